@@ -1,0 +1,51 @@
+import type { type } from 'arktype';
+
+export const API_PREFIX = '/api/v1';
+
+/** Every response carries the server's clock, in epoch milliseconds, in this header. */
+export const SERVER_TIME_HEADER = 'server-time';
+
+export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+export type RouteSchema = Readonly<{
+  summary: string;
+  /** Needed only if a path parameter is not a UUID. */
+  params?: type.Any;
+  query?: type.Any;
+  body?: type.Any;
+  /** The body is a file of at most this size, sent as `application/octet-stream`. */
+  maxUploadBytes?: number;
+  /** A route with neither `response` nor `downloadType` answers 204. */
+  response?: type.Any;
+  /** The response is a file attachment of this media type. */
+  downloadType?: string;
+  /** The response never changes, so a client may cache it. */
+  isImmutable?: true;
+  status?: 201;
+}>;
+
+export type RouteTable = Readonly<Record<`${HttpMethod} /${string}`, RouteSchema>>;
+
+/** Maps an error code to its HTTP status. The catalog has its text under `errors.<code>`. */
+export type ErrorTable = Readonly<Record<string, number>>;
+
+type UrlValues = Readonly<Record<string, string | number | boolean | undefined>>;
+
+export function splitRouteKey(routeKey: string): { method: HttpMethod; path: string } {
+  const [method, path] = routeKey.split(' ') as [HttpMethod, string];
+  return { method, path };
+}
+
+/** Returns the path and query string of a request, without `undefined` query values. */
+export function buildRouteUrl(
+  routeKey: string,
+  { params = {}, query = {} }: { params?: UrlValues; query?: UrlValues } = {},
+): string {
+  const path = splitRouteKey(routeKey).path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+  const queryString = Object.entries(query)
+    .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
+    .join('&');
+  return `${API_PREFIX}${path}${queryString && `?${queryString}`}`;
+}

@@ -1,0 +1,79 @@
+// All minutes in this module are epoch minutes.
+import { BOOKING_DURATIONS_MINUTES } from '../enums.ts';
+import { clipIntervals, type Interval, mergeIntervals, subtractIntervals } from './intervals.ts';
+import { GRID_STEP_MINUTES } from './openingHours.ts';
+import { computePrice, type PriceRule, type PriceTable } from './pricing.ts';
+import { getBusinessDayInterval, resolvePriceRules, type Schedule } from './schedule.ts';
+
+/** One court's offer on one business date, before reservations and the current time apply. */
+export type CourtDay = Readonly<{
+  dayInterval: Interval;
+  priceRules: readonly PriceRule[];
+  /** Open and priced runs that begin on this date. The last may continue into the next date. */
+  bookableIntervals: readonly Interval[];
+}>;
+
+export type Slot = Readonly<{ start: number; priceTetri: number }>;
+
+export function buildCourtDay(
+  schedule: Schedule,
+  priceTables: readonly PriceTable[],
+  date: string,
+): CourtDay {
+  const dayInterval = getBusinessDayInterval(schedule, date);
+  const priceRules = resolvePriceRules(schedule, priceTables, date);
+  const bookableIntervals = mergeIntervals(priceRules).filter(
+    ({ start }) => start < dayInterval.end,
+  );
+  return {
+    dayInterval,
+    priceRules: bookableIntervals.flatMap((interval) => clipIntervals(priceRules, interval)),
+    bookableIntervals,
+  };
+}
+
+/** Returns the bookable time outside `reserved`. Each interval starts on the grid, after `now`. */
+export function listFreeIntervals(
+  day: CourtDay,
+  reserved: readonly Interval[],
+  now: number,
+): Interval[] {
+  const freeIntervals: Interval[] = [];
+  for (const bookable of day.bookableIntervals) {
+    for (const { start, end } of subtractIntervals(bookable, reserved)) {
+      const earliestStart = Math.max(start, Math.floor(now) + 1);
+      const stepCount = Math.ceil((earliestStart - bookable.start) / GRID_STEP_MINUTES);
+      const gridStart = bookable.start + stepCount * GRID_STEP_MINUTES;
+      if (gridStart < Math.min(end, day.dayInterval.end))
+        freeIntervals.push({ start: gridStart, end });
+    }
+  }
+  return freeIntervals;
+}
+
+/** Returns every slot of `durationMinutes` that fits in `freeIntervals` and starts on this date. */
+export function listSlots(
+  day: CourtDay,
+  freeIntervals: readonly Interval[],
+  durationMinutes: number,
+): Slot[] {
+  const slots: Slot[] = [];
+  for (const free of freeIntervals) {
+    const latestStart = Math.min(free.end - durationMinutes, day.dayInterval.end - 1);
+    for (let { start } = free; start <= latestStart; start += GRID_STEP_MINUTES) {
+      const priceTetri = computePrice(day.priceRules, { start, end: start + durationMinutes });
+      if (priceTetri !== undefined) slots.push({ start, priceTetri });
+    }
+  }
+  return slots;
+}
+
+/** Counts this date's free minutes, without gaps shorter than the shortest booking. */
+export function countFreeMinutes(day: CourtDay, freeIntervals: readonly Interval[]): number {
+  let freeMinutes = 0;
+  for (const { start, end } of freeIntervals) {
+    if (end - start >= BOOKING_DURATIONS_MINUTES[0])
+      freeMinutes += Math.min(end, day.dayInterval.end) - start;
+  }
+  return freeMinutes;
+}

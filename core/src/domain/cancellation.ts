@@ -1,0 +1,19 @@
+import { addMinutes } from './dates.ts';
+
+/** Cancelling this soon after booking is free, whatever the club's deadline. */
+export const CANCELLATION_GRACE_MINUTES = 10;
+
+/** An unpaid card checkout reserves its slot for this long. */
+export const CARD_HOLD_MINUTES = 10;
+
+/** Returns the last instant at which a player cancels a court booking for free. */
+export function computeFreeCancellationDeadline(booking: {
+  bookedAt: Date;
+  startsAt: Date;
+  freeCancellationHours: number;
+}): Date {
+  const clubDeadline = addMinutes(booking.startsAt, -booking.freeCancellationHours * 60);
+  const graceDeadline = addMinutes(booking.bookedAt, CANCELLATION_GRACE_MINUTES);
+  const deadline = clubDeadline > graceDeadline ? clubDeadline : graceDeadline;
+  return deadline < booking.startsAt ? deadline : booking.startsAt;
+}

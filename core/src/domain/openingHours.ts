@@ -1,0 +1,26 @@
+import { getWeekdayIndex } from './dates.ts';
+import type { Interval } from './intervals.ts';
+
+/** Slot starts, opening hours and price rules are multiples of this. */
+export const GRID_STEP_MINUTES = 30;
+
+/** A business date ends at 06:00 of the next calendar date at the latest. */
+export const LATEST_CLOSING_MINUTE = 1800;
+
+/** Intervals are in minutes from the business date's midnight, and may pass 1440. */
+export type OpeningHours = Readonly<{
+  /** Index 0 is Monday. */
+  weeklyHours: readonly (readonly Interval[])[];
+  /** Replaces the weekly hours on a date; an empty list is a closure. */
+  hoursByDate: Readonly<Record<string, readonly Interval[]>>;
+}>;
+
+export function getOpeningIntervals(hours: OpeningHours, date: string): readonly Interval[] {
+  return hours.hoursByDate[date] ?? hours.weeklyHours[getWeekdayIndex(date)] ?? [];
+}
+
+/** Returns `start`, `start + 30` and so on, below `end`. */
+export function listGridMinutes({ start, end }: Interval): number[] {
+  const length = Math.ceil((end - start) / GRID_STEP_MINUTES);
+  return Array.from({ length }, (_, index) => start + index * GRID_STEP_MINUTES);
+}

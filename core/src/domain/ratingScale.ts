@@ -1,0 +1,26 @@
+export const MIN_RATING_MILLI = 1000;
+export const MAX_UNVERIFIED_RATING_MILLI = 5000;
+export const MAX_RATING_MILLI = 7000;
+
+/** Rounds `ratingMilli` to the two decimals that the app shows. */
+export function roundRating(ratingMilli: number): number {
+  return Math.round(ratingMilli / 10) * 10;
+}
+
+export type LevelRequirement = Readonly<{
+  minRatingMilli: number;
+  maxRatingMilli: number;
+  isVerifiedOnly: boolean;
+}>;
+
+/** Returns the error code that excludes a player with `rating`, or `undefined` if they may join. */
+export function findIneligibilityReason(
+  rating: Readonly<{ ratingMilli: number; isVerified: boolean }> | undefined,
+  { minRatingMilli, maxRatingMilli, isVerifiedOnly }: LevelRequirement,
+): 'rating_required' | 'rating_out_of_range' | 'verification_required' | undefined {
+  if (!rating) return 'rating_required';
+  const shownRatingMilli = roundRating(rating.ratingMilli);
+  if (shownRatingMilli < minRatingMilli || shownRatingMilli > maxRatingMilli)
+    return 'rating_out_of_range';
+  return isVerifiedOnly && !rating.isVerified ? 'verification_required' : undefined;
+}

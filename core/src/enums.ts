@@ -1,0 +1,31 @@
+export const LANGUAGES = ['en', 'ka', 'ru', 'uk'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const SPORTS = ['padel', 'tennis'] as const;
+export type Sport = (typeof SPORTS)[number];
+
+export const PAYMENT_METHODS = ['cash', 'card'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+export const BOOKING_DURATIONS_MINUTES = [60, 90, 120] as const;
+export type BookingDurationMinutes = (typeof BOOKING_DURATIONS_MINUTES)[number];
+
+export const NOTIFICATION_CATEGORIES = [
+  'bookings',
+  'reminders',
+  'slotAlerts',
+  'matches',
+  'tournaments',
+  'lessons',
+  'clubs',
+  'account',
+] as const;
+export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
+
+/** Returns the member of `values` whose string form is `text`. */
+export function parseEnum<Value extends string | number>(
+  values: readonly Value[],
+  text: string | null | undefined,
+): Value | undefined {
+  return values.find((value) => String(value) === text);
+}

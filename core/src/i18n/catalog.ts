@@ -1,0 +1,26 @@
+import type englishCatalog from '../locales/en/index.ts';
+
+/** One language's sections, one per feature. Loading merges them deeply. */
+export type Catalog = readonly object[];
+
+type MergeSections<Sections> = Sections extends readonly [infer First, ...infer Rest]
+  ? First & MergeSections<Rest>
+  : unknown;
+
+export type EnglishResources = MergeSections<typeof englishCatalog>;
+
+/** The keys of the English `Section`, plus the plural forms that Russian and Ukrainian add. */
+export type Translation<Section> = {
+  [Key in keyof Section]: Section[Key] extends string ? string : Translation<Section[Key]>;
+} & {
+  [
+    Key in keyof Section as Key extends `${infer Stem}_other` ? `${Stem}_${'few' | 'many'}` : never
+  ]?: string;
+};
+
+type Messages = EnglishResources['messages'];
+
+/** `<category>.<name>`: the key of a `{ title, body }` entry under `messages` in the catalog. */
+export type NotificationType = {
+  [Category in keyof Messages]: `${Category}.${keyof Messages[Category] & string}`;
+}[keyof Messages];

@@ -1,0 +1,70 @@
+// Formats without Intl: Chromium has no Georgian locale data, and Hermes has only part of Intl.
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+import { getWallDate } from '../domain/dates.ts';
+import { roundRating } from '../domain/ratingScale.ts';
+import type { Language } from '../enums.ts';
+
+dayjs.extend(utc);
+
+const NO_BREAK_SPACE = '\u00A0';
+
+const DATE_PATTERNS = {
+  day: 'D',
+  weekday: 'dddd',
+  shortWeekday: 'ddd',
+  dayMonth: 'D MMMM',
+  shortDayMonth: 'D MMM',
+  monthYear: 'MMMM YYYY',
+  short: 'ddd, D MMM',
+  long: 'dddd, D MMMM',
+  shortWithYear: 'ddd, D MMM YYYY',
+  withYear: 'D MMMM YYYY',
+} as const;
+export type DateStyle = keyof typeof DATE_PATTERNS;
+
+/** Formats a date, or the wall date of a timestamp. The catalog of `language` must be loaded. */
+export function formatDate(dateOrTimestamp: string, language: Language, style: DateStyle): string {
+  // Russian and Ukrainian abbreviate weekdays to two letters.
+  const isCyrillic = language === 'ru' || language === 'uk';
+  const pattern = isCyrillic ? DATE_PATTERNS[style].replace(/^ddd\b/, 'dd') : DATE_PATTERNS[style];
+  return dayjs.utc(getWallDate(dateOrTimestamp)).locale(language).format(pattern);
+}
+
+/** Returns the wall time of `timestamp`, whatever the host's time zone. */
+export function formatTime(timestamp: string): string {
+  return timestamp.slice(11, 16);
+}
+
+export function formatTimeRange({
+  startsAt,
+  endsAt,
+}: {
+  startsAt: string;
+  endsAt: string;
+}): string {
+  return `${formatTime(startsAt)}–${formatTime(endsAt)}`;
+}
+
+export function formatDecimal(value: number, fractionDigits: number, language: Language): string {
+  const [integerPart = '', fractionPart] = value.toFixed(fractionDigits).split('.');
+  const grouped = integerPart.replace(/\B(?=(\d{3})+$)/g, language === 'en' ? ',' : NO_BREAK_SPACE);
+  return fractionPart ? `${grouped}${language === 'en' ? '.' : ','}${fractionPart}` : grouped;
+}
+
+export function formatPrice(amountTetri: number, language: Language): string {
+  const fractionDigits = amountTetri % 100 === 0 ? 0 : 2;
+  return `${formatDecimal(amountTetri / 100, fractionDigits, language)}${NO_BREAK_SPACE}₾`;
+}
+
+export function formatRating(ratingMilli: number): string {
+  return (roundRating(ratingMilli) / 1000).toFixed(2);
+}
+
+/** Groups the digits of a Georgian E.164 number. Any other number is returned unchanged. */
+export function formatPhone(phone: string): string {
+  return phone.replace(
+    /^(\+995)(\d{3})(\d\d)(\d\d)(\d\d)$/,
+    ['$1', '$2', '$3', '$4', '$5'].join(NO_BREAK_SPACE),
+  );
+}

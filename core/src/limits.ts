@@ -1,0 +1,17 @@
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+export const LIMITS = {
+  jsonBodyBytes: 256 * KILOBYTE,
+  photoBytes: 15 * MEGABYTE,
+  photoPixels: 50_000_000,
+  photosPerClub: 20,
+  importBytes: 5 * MEGABYTE,
+  importRows: 20_000,
+  courtsPerClub: 64,
+  nameLength: 80,
+  freeTextLength: 2000,
+  webSocketMessageBytes: 4 * KILOBYTE,
+  pageSize: 100,
+  amountTetri: 10_000_000,
+} as const;

@@ -1,0 +1,87 @@
+export default {
+  bookings: {
+    title: 'Booking',
+    mine: 'My bookings',
+    confirmTitle: 'Confirm booking',
+    bookFor: 'Book for {{priceTetri, price}}',
+    unavailable: 'Unavailable',
+    slotUnavailable: "This time isn't free. Choose another.",
+    alternatives: 'Nearest free times',
+    searchOtherClubs: 'Search other clubs',
+    freeCancellationUntil: 'Free cancellation until {{deadline, dateAndTime}}.',
+    freeCancellationEnded: 'Free cancellation has ended.',
+    graceOnly:
+      'This booking starts within {{hours}} h. You can cancel for free for {{minutes}} minutes after booking.',
+    confirmed: 'Your court is booked',
+    finishBooking: 'Finish your booking',
+    payAtClubInstead: 'Pay at the club instead',
+    statuses: {
+      held: 'Awaiting payment',
+      cancelled: 'Cancelled',
+      completed: 'Completed',
+    },
+    cancellationReasons: {
+      player: 'You cancelled this booking.',
+      club: 'The club cancelled this booking.',
+      hold_expired: "The payment didn't arrive within 10 minutes.",
+      hold_replaced: 'You made another booking instead.',
+      payment_failed: "The card payment didn't go through.",
+    },
+    shareText: '{{venue}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    addToCalendar: 'Add to calendar',
+    bookAgain: 'Book again',
+    openClub: 'Other times at this club',
+    cancel: 'Cancel booking',
+    cancelTitle: 'Cancel this booking?',
+    keep: 'Keep booking',
+    outcomes: {
+      free: 'Cancelling is free. The court becomes available to others.',
+      late: 'Free cancellation has ended, so this counts as a late cancellation. Nothing is charged in the app.',
+      refunded: 'Cancelling is free. {{paidTetri, price}} goes back to your card.',
+      kept: "Free cancellation has ended. Your {{paidTetri, price}} won't be refunded.",
+    },
+    periods: {
+      upcoming: 'Upcoming',
+      past: 'History',
+    },
+    empty: {
+      upcoming: 'No upcoming bookings',
+      past: 'No past bookings',
+    },
+    findCourt: 'Find a court',
+  },
+  errors: {
+    banned_from_club: "This club doesn't accept your bookings. Please contact the club.",
+    unpaid_limit_reached:
+      "You've reached this club's limit of unpaid bookings ({{maxUnpaidBookings}}). Pay by card or cancel one.",
+    booking_started: 'This booking has already started.',
+    booking_in_tournament: 'A tournament uses this booking. Cancel the tournament first.',
+    free_cancellation_ended: 'Free cancellation has just ended, so nothing was cancelled.',
+  },
+  messages: {
+    bookings: {
+      cancelledByClub: {
+        title: 'The club cancelled your booking',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledWithRefund: {
+        title: 'The club cancelled your booking',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} goes back to your card.',
+      },
+      latePaymentRefunded: {
+        title: 'Your payment came too late',
+        body: '{{clubName}}, {{startsAt, dateAndTime}} was not booked with it. {{refundTetri, price}} goes back to your card.',
+      },
+      latePaymentConfirmed: {
+        title: 'Payment received, your court is booked',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+    reminders: {
+      booking: {
+        title: 'You play at {{startsAt, time}}',
+        body: '{{clubName}}, {{courtName}}',
+      },
+    },
+  },
+};

@@ -1,0 +1,68 @@
+export default {
+  questionnaire: {
+    progress: 'Question {{number}} of {{total}}',
+    start: 'Answer 8 questions',
+    retake: 'Retake the questionnaire',
+    submit: 'Get my rating',
+    chooseAnswer: 'Choose an answer',
+    experience: {
+      question: 'How long have you been playing?',
+      answer0: "I'm just starting",
+      answer1: 'Less than a year',
+      answer2: '1 to 3 years',
+      answer3: 'More than 3 years',
+    },
+    frequency: {
+      question: 'How often do you play?',
+      answer0: 'Less than once a month',
+      answer1: 'A few times a month',
+      answer2: 'Once or twice a week',
+      answer3: 'Three or more times a week',
+    },
+    coaching: {
+      question: 'Have you trained with a coach?',
+      answer0: 'Never',
+      answer1: 'A few lessons',
+      answer2: 'Regularly, for months',
+      answer3: 'Regularly, for years',
+    },
+    rally: {
+      question: 'How are your forehand and backhand?',
+      answer0: 'I often miss the ball',
+      answer1: 'I can keep a slow rally going',
+      answer2: 'Steady on both sides at medium pace',
+      answer3: 'I control depth and spin at high pace',
+    },
+    serve: {
+      question: 'How is your serve?',
+      answer0: "I'm still learning it",
+      answer1: 'It usually goes in',
+      answer2: 'I can aim it',
+      answer3: 'It wins me points',
+    },
+    net: {
+      question: 'How do you play at the net?',
+      answer0: 'I avoid the net',
+      answer1: 'I return easy volleys',
+      answer2: 'I place volleys and overheads',
+      answer3: 'I finish points under pressure',
+    },
+    tactics: {
+      question: 'How do you defend difficult balls?',
+      answer0: 'I rarely reach them',
+      answer1: 'I get some of them back',
+      answer2: 'I read the bounce and use lobs',
+      answer3: 'I turn defence into attack',
+    },
+    competition: {
+      question: 'Have you played in competitions?',
+      answer0: 'Never',
+      answer1: 'Social tournaments',
+      answer2: 'Amateur leagues or club championships',
+      answer3: 'National or international events',
+    },
+  },
+  errors: {
+    questionnaire_locked: 'Your rating now changes only through matches or a coach.',
+  },
+};

@@ -1,0 +1,90 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/bookings.ts';
+
+export default {
+  bookings: {
+    title: 'ჯავშანი',
+    mine: 'ჩემი ჯავშნები',
+    confirmTitle: 'ჯავშნის დადასტურება',
+    bookFor: 'დაჯავშნა: {{priceTetri, price}}',
+    unavailable: 'არ არის',
+    slotUnavailable: 'ეს დრო თავისუფალი არ არის. აირჩიეთ სხვა.',
+    alternatives: 'უახლოესი თავისუფალი დრო',
+    searchOtherClubs: 'სხვა კლუბებში ძებნა',
+    freeCancellationUntil: 'უფასო გაუქმების ბოლო ვადა: {{deadline, dateAndTime}}.',
+    freeCancellationEnded: 'უფასო გაუქმების ვადა ამოიწურა.',
+    graceOnly:
+      'დაწყებამდე {{hours}} საათზე ნაკლებია. უფასოდ გაუქმება დაჯავშნიდან {{minutes}} წუთის განმავლობაში შეგიძლიათ.',
+    confirmed: 'კორტი დაჯავშნილია',
+    finishBooking: 'დაასრულეთ ჯავშანი',
+    payAtClubInstead: 'გადავიხდი კლუბში',
+    statuses: {
+      held: 'გადახდის მოლოდინში',
+      cancelled: 'გაუქმებულია',
+      completed: 'დასრულებულია',
+    },
+    cancellationReasons: {
+      player: 'ეს ჯავშანი თქვენ გააუქმეთ.',
+      club: 'ეს ჯავშანი კლუბმა გააუქმა.',
+      hold_expired: 'გადახდა 10 წუთში არ შესრულდა.',
+      hold_replaced: 'ამის ნაცვლად სხვა ჯავშანი გააკეთეთ.',
+      payment_failed: 'ბარათით გადახდა ვერ შესრულდა.',
+    },
+    shareText: '{{venue}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    addToCalendar: 'კალენდარში დამატება',
+    bookAgain: 'ხელახლა დაჯავშნა',
+    openClub: 'სხვა დრო ამ კლუბში',
+    cancel: 'ჯავშნის გაუქმება',
+    cancelTitle: 'გავაუქმოთ ჯავშანი?',
+    keep: 'ჯავშნის დატოვება',
+    outcomes: {
+      free: 'გაუქმება უფასოა. კორტი სხვებისთვის გათავისუფლდება.',
+      late: 'უფასო გაუქმების ვადა ამოიწურა, ამიტომ ეს დაგვიანებულ გაუქმებად ჩაითვლება. აპში თანხა არ ჩამოგეჭრებათ.',
+      refunded: 'გაუქმება უფასოა. {{paidTetri, price}} ბარათზე დაგიბრუნდებათ.',
+      kept: 'უფასო გაუქმების ვადა ამოიწურა. {{paidTetri, price}} არ დაგიბრუნდებათ.',
+    },
+    periods: {
+      upcoming: 'მომავალი',
+      past: 'ისტორია',
+    },
+    empty: {
+      upcoming: 'მომავალი ჯავშნები არ გაქვთ',
+      past: 'წარსული ჯავშნები არ გაქვთ',
+    },
+    findCourt: 'კორტის პოვნა',
+  },
+  errors: {
+    banned_from_club: 'ეს კლუბი თქვენს ჯავშნებს არ იღებს. დაუკავშირდით კლუბს.',
+    unpaid_limit_reached:
+      'ამ კლუბში გადაუხდელი ჯავშნების ლიმიტი ({{maxUnpaidBookings}}) ამოწურეთ. გადაიხადეთ ბარათით ან გააუქმეთ ერთ-ერთი.',
+    booking_started: 'ეს ჯავშანი უკვე დაიწყო.',
+    booking_in_tournament: 'ამ ჯავშანს ტურნირი იყენებს. ჯერ ტურნირი გააუქმეთ.',
+    free_cancellation_ended: 'უფასო გაუქმების ვადა ახლახან ამოიწურა, ამიტომ არაფერი გაუქმებულა.',
+  },
+  messages: {
+    bookings: {
+      cancelledByClub: {
+        title: 'კლუბმა თქვენი ჯავშანი გააუქმა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledWithRefund: {
+        title: 'კლუბმა თქვენი ჯავშანი გააუქმა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} ბარათზე დაგიბრუნდებათ.',
+      },
+      latePaymentRefunded: {
+        title: 'გადახდა დაგვიანდა',
+        body: 'ამ გადახდით ჯავშანი არ შექმნილა: {{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} ბარათზე დაგიბრუნდებათ.',
+      },
+      latePaymentConfirmed: {
+        title: 'გადახდა მიღებულია, კორტი დაჯავშნილია',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+    reminders: {
+      booking: {
+        title: 'თამაში იწყება {{startsAt, time}}-ზე',
+        body: '{{clubName}}, {{courtName}}',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

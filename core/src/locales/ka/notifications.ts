@@ -1,0 +1,24 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/notifications.ts';
+
+export default {
+  notifications: {
+    title: 'შეტყობინებები',
+    unread: 'შეტყობინებები, წაუკითხავი: {{unreadCount}}',
+    new: 'ახალი',
+    emptyTitle: 'ჯერ არაფერია',
+    emptyMessage: 'დაჯავშნეთ კორტი ან შეუერთდით თამაშს და შეხსენებები და ცვლილებები აქ გამოჩნდება.',
+    settingsHint:
+      'აირჩიეთ, რა მოგივიდეთ ტელეფონზე ან ტელეგრამში. აპში ყველა შეტყობინება მაინც გამოჩნდება.',
+    categories: {
+      bookings: 'ჯავშნების ცვლილებები',
+      reminders: 'შეხსენებები',
+      slotAlerts: 'გათავისუფლებული კორტები',
+      matches: 'მატჩები',
+      tournaments: 'ტურნირები',
+      lessons: 'ვარჯიშები',
+      clubs: 'კლუბის მართვა',
+      account: 'ჩემი ანგარიში',
+    },
+  },
+} satisfies Translation<typeof english>;

@@ -1,0 +1,32 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/payments.ts';
+
+export default {
+  payments: {
+    title: 'გადახდა',
+    methods: {
+      cash: 'გადახდა კლუბში',
+      card: 'ბარათით',
+    },
+    dueAtClub: 'კლუბში გადასახდელი',
+    payByCard: 'ბარათით გადახდა: {{priceTetri, price}}',
+    heldFor: 'თქვენთვის შენახულია: {{time}}',
+    holdHint: 'გადაიხადეთ დროის ამოწურვამდე, თორემ ჯავშანი გაუქმდება.',
+    statuses: {
+      pending: 'გადახდის მოლოდინში',
+      paid: 'გადახდილია ბარათით',
+      failed: 'არ ჩამოჭრილა',
+      refund_pending: 'თანხა ბრუნდება',
+      refunded: 'თანხა დაბრუნდა',
+    },
+    returnTitle: 'დაბრუნდით აპში',
+    returnMessage: 'ეს გვერდი შეგიძლიათ დახუროთ. გადახდის შედეგს აპში ნახავთ.',
+    openApp: 'აპის გახსნა',
+  },
+  errors: {
+    price_changed: 'ფასი შეიცვალა: {{priceTetri, price}}. ჯავშანი არ შექმნილა.',
+    card_payments_disabled: 'ბარათით გადახდა არ მიიღება. გადაიხადეთ კლუბში.',
+    card_payment_unavailable:
+      'ბარათით გადახდა ახლა მიუწვდომელია. სცადეთ ხელახლა ან გადაიხადეთ კლუბში.',
+  },
+} satisfies Translation<typeof english>;

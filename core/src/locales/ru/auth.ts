@@ -1,0 +1,42 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/auth.ts';
+
+export default {
+  auth: {
+    signIn: 'Войти',
+    intro: 'Войдите или создайте аккаунт по номеру телефона. Мы пришлём код.',
+    phone: 'Номер телефона',
+    phoneHint: 'Негрузинский номер начните с + и кода страны.',
+    sendCode: 'Получить код',
+    enterCode: 'Введите код',
+    codeSent: 'Мы отправили код на {{phone}}. Он действует 5 минут.',
+    code: 'Шестизначный код',
+    resend: 'Отправить новый код',
+    resendIn: 'Новый код через {{seconds}} с',
+  },
+  onboarding: {
+    welcome: 'Знакомство',
+    nameHint: 'Это имя видят клубы и другие игроки.',
+    mainSport: 'Ваш основной спорт',
+    questionnaireIntro: 'Дальше 8 коротких вопросов определят ваш стартовый рейтинг.',
+    yourLevel: 'Ваш уровень',
+    ratingHint: 'Рейтинг бывает от 1.00 до 7.00 и меняется после каждого рейтингового матча.',
+    cityQuestion: 'Где вы играете?',
+    location: 'Геопозиция',
+    locationTitle: 'Сначала ближайшие корты',
+    locationMessage:
+      'Геопозиция остаётся на устройстве. Без неё расстояния скрыты, а клубы идут от центра города.',
+    allowLocation: 'Использовать геопозицию',
+  },
+  errors: {
+    invalid_phone: 'Похоже, в номере ошибка.',
+    invalid_code: 'Неверный код. Проверьте и повторите.',
+    code_expired: 'Код больше не действует. Запросите новый.',
+    code_attempts_exceeded: 'Слишком много неверных попыток. Запросите новый код.',
+    code_resend_too_soon: 'Новый код можно запросить через {{retryAfterSeconds}} с.',
+    code_limit_reached: 'Запрошено слишком много кодов. Попробуйте позже.',
+    account_suspended: 'Этот аккаунт заблокирован.',
+    phone_required: 'Сначала подтвердите номер телефона.',
+    sign_in_unavailable: 'Вход недоступен, повторите',
+  },
+} satisfies Translation<typeof english>;

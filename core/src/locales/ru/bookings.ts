@@ -1,0 +1,90 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/bookings.ts';
+
+export default {
+  bookings: {
+    title: 'Бронирование',
+    mine: 'Мои брони',
+    confirmTitle: 'Подтверждение брони',
+    bookFor: 'Забронировать за {{priceTetri, price}}',
+    unavailable: 'Недоступно',
+    slotUnavailable: 'Это время недоступно. Выберите другое.',
+    alternatives: 'Ближайшее свободное время',
+    searchOtherClubs: 'Искать в других клубах',
+    freeCancellationUntil: 'Бесплатная отмена до {{deadline, dateAndTime}}.',
+    freeCancellationEnded: 'Срок бесплатной отмены истёк.',
+    graceOnly:
+      'До начала меньше {{hours}} ч. Бесплатно отменить можно в течение {{minutes}} минут после брони.',
+    confirmed: 'Корт забронирован',
+    finishBooking: 'Завершите бронирование',
+    payAtClubInstead: 'Оплатить в клубе',
+    statuses: {
+      held: 'Ожидает оплаты',
+      cancelled: 'Отменено',
+      completed: 'Завершено',
+    },
+    cancellationReasons: {
+      player: 'Вы отменили эту бронь.',
+      club: 'Клуб отменил эту бронь.',
+      hold_expired: 'Оплата не поступила за 10 минут.',
+      hold_replaced: 'Вместо неё вы оформили другую бронь.',
+      payment_failed: 'Оплата картой не прошла.',
+    },
+    shareText: '{{venue}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    addToCalendar: 'Добавить в календарь',
+    bookAgain: 'Забронировать снова',
+    openClub: 'Другое время в этом клубе',
+    cancel: 'Отменить бронь',
+    cancelTitle: 'Отменить бронь?',
+    keep: 'Оставить бронь',
+    outcomes: {
+      free: 'Отмена бесплатна. Корт станет доступен другим.',
+      late: 'Срок бесплатной отмены истёк, это поздняя отмена. В приложении ничего не спишется.',
+      refunded: 'Отмена бесплатна. {{paidTetri, price}} вернутся на карту.',
+      kept: 'Срок бесплатной отмены истёк. {{paidTetri, price}} не вернутся.',
+    },
+    periods: {
+      upcoming: 'Предстоящие',
+      past: 'История',
+    },
+    empty: {
+      upcoming: 'Предстоящих броней нет',
+      past: 'Прошлых броней нет',
+    },
+    findCourt: 'Найти корт',
+  },
+  errors: {
+    banned_from_club: 'Клуб не принимает ваши брони. Свяжитесь с клубом.',
+    unpaid_limit_reached:
+      'Достигнут лимит неоплаченных броней в клубе ({{maxUnpaidBookings}}). Оплатите картой или отмените одну.',
+    booking_started: 'Эта бронь уже началась.',
+    booking_in_tournament: 'Эта бронь занята турниром. Сначала отмените турнир.',
+    free_cancellation_ended: 'Срок бесплатной отмены только что истёк, поэтому ничего не отменено.',
+  },
+  messages: {
+    bookings: {
+      cancelledByClub: {
+        title: 'Клуб отменил вашу бронь',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledWithRefund: {
+        title: 'Клуб отменил вашу бронь',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернутся на карту.',
+      },
+      latePaymentRefunded: {
+        title: 'Оплата пришла слишком поздно',
+        body: 'Бронь по ней не создана: {{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернутся на карту.',
+      },
+      latePaymentConfirmed: {
+        title: 'Оплата получена, корт забронирован',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+    reminders: {
+      booking: {
+        title: 'Игра в {{startsAt, time}}',
+        body: '{{clubName}}, {{courtName}}',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

@@ -1,0 +1,31 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/payments.ts';
+
+export default {
+  payments: {
+    title: 'Оплата',
+    methods: {
+      cash: 'Оплата в клубе',
+      card: 'Картой',
+    },
+    dueAtClub: 'К оплате в клубе',
+    payByCard: 'Оплатить {{priceTetri, price}} картой',
+    heldFor: 'Держим для вас ещё {{time}}',
+    holdHint: 'Оплатите до конца отсчёта, иначе время освободится.',
+    statuses: {
+      pending: 'Ожидает оплаты',
+      paid: 'Оплачено картой',
+      failed: 'Не списано',
+      refund_pending: 'Возврат в пути',
+      refunded: 'Возвращено',
+    },
+    returnTitle: 'Вернитесь в приложение',
+    returnMessage: 'Эту страницу можно закрыть. Результат оплаты появится в приложении.',
+    openApp: 'Открыть приложение',
+  },
+  errors: {
+    price_changed: 'Цена изменилась: {{priceTetri, price}}. Бронь не создана.',
+    card_payments_disabled: 'Оплата картой не подключена. Оплатите в клубе.',
+    card_payment_unavailable: 'Оплата картой сейчас недоступна. Повторите или оплатите в клубе.',
+  },
+} satisfies Translation<typeof english>;

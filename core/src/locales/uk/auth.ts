@@ -1,0 +1,42 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/auth.ts';
+
+export default {
+  auth: {
+    signIn: 'Увійти',
+    intro: 'Увійдіть або створіть акаунт за номером телефону. Ми надішлемо код.',
+    phone: 'Номер телефону',
+    phoneHint: 'Негрузинський номер почніть із + і коду країни.',
+    sendCode: 'Отримати код',
+    enterCode: 'Введіть код',
+    codeSent: 'Ми надіслали код на {{phone}}. Він діє 5 хвилин.',
+    code: 'Шестизначний код',
+    resend: 'Надіслати новий код',
+    resendIn: 'Новий код за {{seconds}} с',
+  },
+  onboarding: {
+    welcome: 'Знайомство',
+    nameHint: 'Це ім’я бачать клуби та інші гравці.',
+    mainSport: 'Ваш основний спорт',
+    questionnaireIntro: 'Далі 8 коротких запитань визначать ваш стартовий рейтинг.',
+    yourLevel: 'Ваш рівень',
+    ratingHint: 'Рейтинг буває від 1.00 до 7.00 і змінюється після кожного рейтингового матчу.',
+    cityQuestion: 'Де ви граєте?',
+    location: 'Геопозиція',
+    locationTitle: 'Спочатку найближчі корти',
+    locationMessage:
+      'Геопозиція залишається на пристрої. Без неї відстані приховано, а клуби йдуть від центру міста.',
+    allowLocation: 'Використати геопозицію',
+  },
+  errors: {
+    invalid_phone: 'Схоже, у номері помилка.',
+    invalid_code: 'Неправильний код. Перевірте й повторіть.',
+    code_expired: 'Код більше не діє. Запросіть новий.',
+    code_attempts_exceeded: 'Забагато невдалих спроб. Запросіть новий код.',
+    code_resend_too_soon: 'Новий код можна запросити за {{retryAfterSeconds}} с.',
+    code_limit_reached: 'Запитано забагато кодів. Спробуйте пізніше.',
+    account_suspended: 'Цей акаунт заблоковано.',
+    phone_required: 'Спочатку підтвердьте номер телефону.',
+    sign_in_unavailable: 'Вхід недоступний, повторіть',
+  },
+} satisfies Translation<typeof english>;

@@ -1,0 +1,91 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/bookings.ts';
+
+export default {
+  bookings: {
+    title: 'Бронювання',
+    mine: 'Мої бронювання',
+    confirmTitle: 'Підтвердження бронювання',
+    bookFor: 'Забронювати за {{priceTetri, price}}',
+    unavailable: 'Недоступно',
+    slotUnavailable: 'Цей час недоступний. Виберіть інший.',
+    alternatives: 'Найближчий вільний час',
+    searchOtherClubs: 'Шукати в інших клубах',
+    freeCancellationUntil: 'Безкоштовне скасування до {{deadline, dateAndTime}}.',
+    freeCancellationEnded: 'Термін безкоштовного скасування минув.',
+    graceOnly:
+      'До початку менше ніж {{hours}} год. Безкоштовно скасувати можна протягом {{minutes}} хвилин після бронювання.',
+    confirmed: 'Корт заброньовано',
+    finishBooking: 'Завершіть бронювання',
+    payAtClubInstead: 'Сплатити в клубі',
+    statuses: {
+      held: 'Очікує на оплату',
+      cancelled: 'Скасовано',
+      completed: 'Завершено',
+    },
+    cancellationReasons: {
+      player: 'Ви скасували це бронювання.',
+      club: 'Клуб скасував це бронювання.',
+      hold_expired: 'Оплата не надійшла за 10 хвилин.',
+      hold_replaced: 'Натомість ви оформили інше бронювання.',
+      payment_failed: 'Оплата карткою не пройшла.',
+    },
+    shareText: '{{venue}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    addToCalendar: 'Додати до календаря',
+    bookAgain: 'Забронювати знову',
+    openClub: 'Інший час у цьому клубі',
+    cancel: 'Скасувати бронювання',
+    cancelTitle: 'Скасувати бронювання?',
+    keep: 'Залишити бронювання',
+    outcomes: {
+      free: 'Скасування безкоштовне. Корт стане доступним іншим.',
+      late: 'Термін безкоштовного скасування минув, це пізнє скасування. У застосунку нічого не спишеться.',
+      refunded: 'Скасування безкоштовне. {{paidTetri, price}} повернуться на картку.',
+      kept: 'Термін безкоштовного скасування минув. {{paidTetri, price}} не повернуться.',
+    },
+    periods: {
+      upcoming: 'Майбутні',
+      past: 'Історія',
+    },
+    empty: {
+      upcoming: 'Майбутніх бронювань немає',
+      past: 'Минулих бронювань немає',
+    },
+    findCourt: 'Знайти корт',
+  },
+  errors: {
+    banned_from_club: 'Клуб не приймає ваші бронювання. Зв’яжіться з клубом.',
+    unpaid_limit_reached:
+      'Досягнуто ліміту неоплачених бронювань у клубі ({{maxUnpaidBookings}}). Сплатіть карткою або скасуйте одне.',
+    booking_started: 'Це бронювання вже почалося.',
+    booking_in_tournament: 'Це бронювання зайняте турніром. Спочатку скасуйте турнір.',
+    free_cancellation_ended:
+      'Термін безкоштовного скасування щойно минув, тому нічого не скасовано.',
+  },
+  messages: {
+    bookings: {
+      cancelledByClub: {
+        title: 'Клуб скасував ваше бронювання',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledWithRefund: {
+        title: 'Клуб скасував ваше бронювання',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернуться на картку.',
+      },
+      latePaymentRefunded: {
+        title: 'Оплата надійшла запізно',
+        body: 'Бронювання за нею не створено: {{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернуться на картку.',
+      },
+      latePaymentConfirmed: {
+        title: 'Оплату отримано, корт заброньовано',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+    reminders: {
+      booking: {
+        title: 'Гра о {{startsAt, time}}',
+        body: '{{clubName}}, {{courtName}}',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

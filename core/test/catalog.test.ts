@@ -1,0 +1,81 @@
+import { expect, test } from 'vitest';
+import { errorStatuses } from '../src/contract/index.ts';
+import { LANGUAGES, NOTIFICATION_CATEGORIES } from '../src/enums.ts';
+import { addCatalog, createI18n } from '../src/i18n/createI18n.ts';
+import { formatDate, formatPrice } from '../src/i18n/format.ts';
+import en from '../src/locales/en/index.ts';
+import ka from '../src/locales/ka/index.ts';
+import ru from '../src/locales/ru/index.ts';
+import uk from '../src/locales/uk/index.ts';
+
+const CATALOGS = { en, ka, ru, uk };
+const PLURAL_SUFFIX = /_(?:one|few|many|other)$/;
+
+function flattenSection(section, prefix = '') {
+  return Object.entries(section).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flattenSection(value, `${prefix}${key}.`),
+  );
+}
+
+const listEntries = (language) => CATALOGS[language].flatMap((section) => flattenSection(section));
+const listPlaceholders = (text) => new Set(text.match(/\{\{(?!count\}).+?\}\}/g));
+const englishTexts = new Map(listEntries('en'));
+
+test.for(LANGUAGES)(
+  '%s has every key once, with all its plural forms and placeholders',
+  (language) => {
+    const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+    const expectedKeys = new Set(
+      [...englishTexts.keys()].flatMap((key) =>
+        pluralCategories.map((category) => key.replace(PLURAL_SUFFIX, `_${category}`)),
+      ),
+    );
+    const entries = listEntries(language);
+    const keys = entries.map(([key]) => key);
+
+    expect([...expectedKeys.symmetricDifference(new Set(keys))]).toEqual([]);
+    expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
+    for (const [key, text] of entries) {
+      const englishText = englishTexts.get(key.replace(PLURAL_SUFFIX, '_other'));
+      expect({ key, placeholders: listPlaceholders(text), isEmpty: !text }).toEqual({
+        key,
+        placeholders: listPlaceholders(englishText),
+        isEmpty: false,
+      });
+    }
+  },
+);
+
+test('has a text for every error code, and only known notification categories', () => {
+  expect(Object.keys(errorStatuses).filter((code) => !englishTexts.has(`errors.${code}`))).toEqual(
+    [],
+  );
+  const categories = en.flatMap((section) => Object.keys(section.messages ?? {}));
+  expect(categories.filter((category) => !NOTIFICATION_CATEGORIES.includes(category))).toEqual([]);
+});
+
+test('falls back to English for a missing translation', () => {
+  const i18n = createI18n();
+  addCatalog(i18n, 'ka', [{ sports: { padel: 'პადელი' } }]);
+  expect(['sports.padel', 'sports.tennis'].map((key) => i18n.t(key, { lng: 'ka' }))).toEqual([
+    'პადელი',
+    'Tennis',
+  ]);
+});
+
+test('does not expand placeholders inside an interpolated value', () => {
+  const clubName = '<b>{{courtName}} $t(sports.padel)';
+  expect(createI18n().t('messages.reminders.booking.body', { clubName, courtName: 'A' })).toBe(
+    `${clubName}, A`,
+  );
+});
+
+test.for([
+  ['en', 'Friday, 5 March', '1,234.50 ₾'],
+  ['ka', 'პარასკევი, 5 მარტი', '1 234,50 ₾'],
+  ['ru', 'пятница, 5 марта', '1 234,50 ₾'],
+  ['uk', 'п’ятниця, 5 березня', '1 234,50 ₾'],
+])('formats dates and prices in %s', ([language, expectedDate, expectedPrice]) => {
+  expect(formatDate('2027-03-05T00:30:00+04:00', language, 'long')).toBe(expectedDate);
+  expect(formatPrice(123_450, language).replaceAll('\u00A0', ' ')).toBe(expectedPrice);
+});

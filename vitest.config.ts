@@ -1,0 +1,32 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // A worker's server opens up to 13 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(3, availableParallelism()),
+    projects: [
+      {
+        test: {
+          name: 'core',
+          include: ['core/test/**/*.test.ts'],
+          setupFiles: ['core/test/setup.ts'],
+          isolate: false,
+          testTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['server/test/**/*.test.ts'],
+          globalSetup: ['server/test/support/testDatabase.ts'],
+          setupFiles: ['core/test/setup.ts'],
+          isolate: false,
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 10_000 } },
+        },
+      },
+    ],
+  },
+});
