@@ -1,0 +1,52 @@
+import type { FastifyInstance } from 'fastify';
+import { PAYMENT_CALLBACK_PATH } from '../src/features/payments/paymentCallback.ts';
+import type { PaymentProvider, PaymentStatus } from '../src/ports.ts';
+
+/** An in-memory acquirer. Its id for a payment is the server's own. */
+export function createFakePaymentProvider() {
+  const statusByPaymentId = new Map<string, PaymentStatus>();
+  const refundByKey = new Map<string, { paymentId: string; amountTetri: number }>();
+  const provider: PaymentProvider = {
+    createPayment: ({ paymentId, returnUrl }) =>
+      Promise.resolve({
+        providerPaymentId: paymentId,
+        checkoutUrl: new URL(`/dev/checkout/${paymentId}`, returnUrl).href,
+      }),
+    getPaymentStatus: ({ paymentId }) =>
+      Promise.resolve(statusByPaymentId.get(paymentId) ?? 'pending'),
+    verifyCallback: ({ body }) =>
+      statusByPaymentId.has(body.toString()) ? body.toString() : undefined,
+    requestRefund: ({ idempotencyKey, paymentId, amountTetri }) => {
+      refundByKey.set(idempotencyKey, { paymentId, amountTetri });
+      return Promise.resolve({ status: 'completed' });
+    },
+    getRefundStatus: () => Promise.resolve('completed'),
+  };
+  return {
+    ...provider,
+    /** Changes the provider's record without a callback. */
+    setPaymentStatus: (paymentId: string, status: PaymentStatus) =>
+      void statusByPaymentId.set(paymentId, status),
+    listRefunds: () => [...refundByKey.values()],
+  };
+}
+
+export type FakePaymentProvider = ReturnType<typeof createFakePaymentProvider>;
+
+/** Settles a payment at the fake provider, then delivers its callback to `app`. */
+export async function settlePayment(
+  app: FastifyInstance,
+  provider: FakePaymentProvider,
+  paymentId: string,
+  status: PaymentStatus,
+): Promise<void> {
+  provider.setPaymentStatus(paymentId, status);
+  const { statusCode } = await app.inject({
+    method: 'POST',
+    url: PAYMENT_CALLBACK_PATH,
+    body: paymentId,
+    headers: { 'content-type': 'text/plain' },
+  });
+  if (statusCode !== 200)
+    throw new Error(`Payment callback for ${paymentId} returned status ${statusCode}`);
+}

@@ -1,0 +1,66 @@
+import type { Channel } from '@padel/core/contract/live.ts';
+import type { Logger } from 'pino';
+import type { Config } from './config.ts';
+import type { Database } from './database/schema.ts';
+import type { DomainEvents } from './events.ts';
+import type { Clock, CodeSender, Mailer, Notifier, PaymentProvider } from './ports.ts';
+
+/** What an entry point passes to `createServer`. An absent provider disables its capability. */
+export type Dependencies = Readonly<{
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  codeSender?: CodeSender;
+  paymentProvider?: PaymentProvider;
+  pushNotifier?: Notifier;
+  telegramNotifier?: Notifier;
+  mailer?: Mailer;
+  /** The exported web app. Without it the server answers only the API. */
+  webDirectory?: string;
+}>;
+
+/** What a use case receives outside a transaction. */
+export type Context = Dependencies &
+  Readonly<{
+    db: Database;
+    eventHandlers: readonly EventHandlers[];
+    jobQueue: JobQueue;
+    /** Tells the subscribers of `channel`, on every server process, to refetch. */
+    publishUpdate: (channel: Channel) => void;
+  }>;
+
+/** What a use case receives inside `runTransaction`. It has no providers, so it cannot call one. */
+export type Transaction = Readonly<{
+  db: Database;
+  /** The clock's time at the start of the transaction. */
+  now: Date;
+  /** Runs every feature's handler for `name` in this transaction. */
+  emitEvent: <Name extends keyof DomainEvents>(
+    name: Name,
+    event: DomainEvents[Name],
+  ) => Promise<void>;
+  /** The job runs after the commit. A rollback discards it. */
+  enqueueJob: <Payload extends object>(job: Job<Payload>, payload: Payload) => Promise<void>;
+  /** Takes effect after the commit. */
+  publishUpdate: (channel: Channel) => void;
+}>;
+
+export type EventHandlers = {
+  readonly [Name in keyof DomainEvents]?: (
+    transaction: Transaction,
+    event: DomainEvents[Name],
+  ) => Promise<void>;
+};
+
+/** A background job. Its payload is stored, so it holds ids and no personal data. */
+export type Job<Payload> = Readonly<{
+  name: string;
+  retryLimit: number;
+  handler: (context: Context, payload: Payload) => Promise<void>;
+}>;
+
+export type JobQueue = Readonly<{
+  insertJob: (db: Database, name: string, payload: object) => Promise<void>;
+  /** Makes this process poll the queue `name` now instead of at its next interval. */
+  notifyWorker: (name: string) => void;
+}>;

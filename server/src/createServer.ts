@@ -1,0 +1,61 @@
+import type { Context, Dependencies } from './context.ts';
+import { connectDatabase } from './database/connection.ts';
+import { migrateDatabase } from './database/migrate.ts';
+import { features } from './features/index.ts';
+import { createHttpApp } from './http/createHttpApp.ts';
+import { startUpdateBus } from './http/updateBus.ts';
+import { startJobQueue } from './jobQueue.ts';
+
+const PERIODIC_QUEUE_NAME = 'runPeriodicJobs';
+
+/** Migrates the database and starts the job workers. The caller may add routes, then listens. */
+export async function createServer(dependencies: Dependencies) {
+  const { config, clock, logger } = dependencies;
+  await migrateDatabase(config.databaseUrl);
+  const db = connectDatabase(config, logger);
+  const updateBus = await startUpdateBus(dependencies, db);
+  const jobQueue = await startJobQueue(dependencies);
+  const context: Context = {
+    ...dependencies,
+    db,
+    jobQueue,
+    publishUpdate: updateBus.publishUpdate,
+    eventHandlers: features.flatMap((feature) => feature.eventHandlers ?? []),
+  };
+  for (const job of features.flatMap((feature) => feature.jobs ?? []))
+    await jobQueue.startWorker(context, job);
+  const app = await createHttpApp(context, features, updateBus);
+
+  async function runPeriodicJobs() {
+    for (const runJob of features.flatMap((feature) => feature.periodicJobs ?? [])) {
+      await runJob(context, clock.getTime()).catch((error: unknown) =>
+        logger.error({ err: error, job: runJob.name }, 'periodic job failed'),
+      );
+    }
+  }
+
+  return {
+    app,
+    context,
+    runPeriodicJobs,
+    /** Resolves once no job is ready or running in this process. */
+    drainJobs: jobQueue.drainJobs,
+    schedulePeriodicJobs: async () => {
+      await jobQueue.startWorker(context, {
+        name: PERIODIC_QUEUE_NAME,
+        retryLimit: 0,
+        handler: runPeriodicJobs,
+      });
+      await jobQueue.scheduleEveryMinute(PERIODIC_QUEUE_NAME);
+    },
+    /** Finishes the requests and jobs in progress, then closes every connection. */
+    stopServer: async () => {
+      await app.close();
+      await jobQueue.stopWorkers();
+      await updateBus.stopBus();
+      await db.destroy();
+    },
+  };
+}
+
+export type Server = Awaited<ReturnType<typeof createServer>>;

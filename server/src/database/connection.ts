@@ -1,0 +1,91 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from '../config.ts';
+import { StartupError } from '../StartupError.ts';
+import type { Database } from './schema.ts';
+
+export const CONNECTION_TIMEOUT_MS = 5000;
+const STATEMENT_TIMEOUT_MS = 20_000;
+const MAX_NAMED_STATEMENTS = 1000;
+const MAX_NAMED_STATEMENT_PARAMETERS = 32;
+
+const types = new pg.TypeOverrides();
+// The default parsers return a date as the host's midnight, and bigint and numeric as strings.
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const statementNameByText = new Map<string, string>();
+
+function getStatementName(text: string, parameterCount: number): string | undefined {
+  const isEligible = parameterCount > 0 && parameterCount <= MAX_NAMED_STATEMENT_PARAMETERS;
+  if (
+    isEligible &&
+    !statementNameByText.has(text) &&
+    statementNameByText.size < MAX_NAMED_STATEMENTS
+  ) {
+    statementNameByText.set(text, `statement_${statementNameByText.size}`);
+  }
+  return statementNameByText.get(text);
+}
+
+/**
+ * Names parameterized statements, so that PostgreSQL parses each once per connection. A named
+ * `select *` fails after a migration adds a column, so queries list their columns.
+ */
+class PreparingClient extends pg.Client {
+  // oxlint-disable-next-line typescript/no-explicit-any -- Must be assignable to every overload.
+  override query(...parameters: any[]): any {
+    const [text, values] = parameters;
+    return typeof text === 'string' && Array.isArray(values)
+      ? super.query({ text, values, name: getStatementName(text, values.length) })
+      : super.query(text, values);
+  }
+}
+
+export function connectDatabase(
+  config: Pick<Config, 'databaseUrl' | 'databasePoolSize'>,
+  logger: Logger,
+): Database {
+  const pool = new pg.Pool({
+    Client: PreparingClient,
+    connectionString: config.databaseUrl,
+    max: config.databasePoolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: 300_000,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    options: '-c jit=off -c timezone=UTC',
+    types,
+  });
+  pool.on('error', (error) =>
+    logger.warn({ reason: error.message }, 'idle database connection failed'),
+  );
+  // A connection that fails while checked out emits `error` as well as rejecting its query.
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+/** Runs `callback` on a dedicated connection with no statement timeout. */
+export async function runWithClient<Result>(
+  databaseUrl: string,
+  callback: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    const { username, host, pathname } = new URL(databaseUrl);
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${username}@${host}${pathname}: ${error.message || error.code}.\n` +
+        'Start PostgreSQL 15 or later and set the role as README.md describes, or set DATABASE_URL.',
+    );
+  });
+  try {
+    return await callback(client);
+  } finally {
+    await client.end();
+  }
+}

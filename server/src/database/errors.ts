@@ -1,0 +1,30 @@
+import pg from 'pg';
+
+const DEADLOCK_DETECTED = '40P01';
+/** Connection exception, insufficient resources, operator intervention, and a closed database. */
+const UNAVAILABLE_SQL_STATE = /^(?:08|53|57|55000|3D000)/;
+/** pg reports a lost connection or a pool timeout as a plain `Error`. */
+const CONNECTION_FAILURE =
+  /Connection terminated|not queryable|timeout exceeded when trying to connect|Query read timeout/;
+const SOCKET_ERROR_CODES = new Set([
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'EHOSTUNREACH',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+]);
+
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
+}
+
+export function isDatabaseUnavailable(error: Error & { code?: string }): boolean {
+  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQL_STATE.test(error.code ?? '');
+  return SOCKET_ERROR_CODES.has(error.code ?? '') || CONNECTION_FAILURE.test(error.message);
+}
+
+export function getViolatedConstraint(error: unknown): string | undefined {
+  return error instanceof pg.DatabaseError ? error.constraint : undefined;
+}

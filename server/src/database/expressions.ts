@@ -1,0 +1,11 @@
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+
+/** pg would send an array as a PostgreSQL array, so a `jsonb` value is serialized here. */
+export function toJsonb<Value>(value: Value): RawBuilder<Value> {
+  return sql`${JSON.stringify(value)}::jsonb`;
+}
+
+/** Unlike `in`, this accepts an empty list and compiles to one statement for any length. */
+export function isAnyOf(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool> {
+  return sql`${sql.ref(column)} = any(${values})`;
+}

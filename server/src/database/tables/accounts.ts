@@ -1,0 +1,85 @@
+import type { Language, NotificationCategory, Sport } from '@padel/core/enums.ts';
+import type { NotificationType } from '@padel/core/i18n/catalog.ts';
+import type { Generated } from 'kysely';
+
+export type RatingChangeReason = 'questionnaire' | 'match' | 'verification' | 'verification_undone';
+
+export type AccountTables = {
+  cities: {
+    id: string;
+    names: Record<Language, string>;
+    latitude: number;
+    longitude: number;
+    timeZone: string;
+    isActive: boolean;
+    sortIndex: number;
+  };
+  users: {
+    id: Generated<string>;
+    phone: string | null;
+    telegramId: string | null;
+    displayName: string | null;
+    photoId: string | null;
+    language: Language;
+    cityId: string | null;
+    mainSport: Generated<Sport>;
+    mutedCategories: Generated<NotificationCategory[]>;
+    isAdmin: Generated<boolean>;
+    createdAt: Date;
+    suspendedAt: Date | null;
+    deletedAt: Date | null;
+  };
+  sessions: { id: Generated<string>; userId: string; createdAt: Date; expiresAt: Date };
+  phoneCodes: {
+    id: Generated<number>;
+    phone: string;
+    codeHash: Buffer;
+    clientAddress: string;
+    isNewNumber: boolean;
+    status: Generated<'sent' | 'used' | 'undelivered'>;
+    attemptCount: Generated<number>;
+    createdAt: Date;
+  };
+  idempotencyRecords: {
+    userId: string;
+    routeKey: string;
+    key: string;
+    requestHash: string;
+    resourceId: string;
+    createdAt: Date;
+  };
+  userBlocks: { blockerId: string; blockedId: string; createdAt: Date };
+  ratings: {
+    userId: string;
+    sport: Sport;
+    ratingMilli: number;
+    reliability: Generated<number>;
+    ratedMatchCount: Generated<number>;
+    isVerified: Generated<boolean>;
+    updatedAt: Date;
+  };
+  ratingHistory: {
+    id: Generated<number>;
+    userId: string;
+    sport: Sport;
+    reason: RatingChangeReason;
+    matchId: string | null;
+    /** The verifying coach, or the administrator who undid a verification. */
+    actorId: string | null;
+    /** Null in a player's first row of a sport. */
+    beforeMilli: number | null;
+    afterMilli: number;
+    createdAt: Date;
+  };
+  notifications: {
+    id: Generated<number>;
+    userId: string;
+    type: NotificationType;
+    params: Record<string, string | number>;
+    actorId: string | null;
+    path: string;
+    isRead: Generated<boolean>;
+    createdAt: Date;
+  };
+  pushTokens: { token: string; sessionId: string; platform: 'ios' | 'android' };
+};

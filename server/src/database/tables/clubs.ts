@@ -1,0 +1,50 @@
+import type { ClubKind, ClubStatus } from '@padel/core/contract/clubs.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
+import type { PriceRule } from '@padel/core/domain/pricing.ts';
+import type { Sport } from '@padel/core/enums.ts';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+export type ClubTables = {
+  clubs: {
+    id: Generated<string>;
+    /** Triggers replace it on any change to the club, its courts, hours or prices. */
+    revision: GeneratedAlways<string>;
+    cityId: string;
+    kind: ClubKind;
+    status: ClubStatus;
+    name: string;
+    description: Generated<string>;
+    address: string;
+    latitude: number;
+    longitude: number;
+    timeZone: string;
+    phone: string | null;
+    isPhoneHidden: Generated<boolean>;
+    websiteUrl: string | null;
+    photoIds: Generated<string[]>;
+    weeklyHours: Generated<Interval[][]>;
+    bookingHorizonDays: Generated<number>;
+    freeCancellationHours: Generated<number>;
+    maxUnpaidBookings: Generated<number>;
+    createdAt: Date;
+  };
+  clubManagers: { clubId: string; userId: string; createdAt: Date };
+  clubBans: { clubId: string; userId: string; createdAt: Date };
+  hoursOverrides: { clubId: string; date: string; intervals: Interval[] };
+  courts: {
+    id: Generated<string>;
+    clubId: string;
+    name: string;
+    sport: Sport;
+    isIndoor: boolean;
+    sortIndex: number;
+    /** An archived court keeps its bookings and takes no new ones. */
+    isArchived: Generated<boolean>;
+  };
+  priceTables: {
+    clubId: string;
+    courtId: string;
+    effectiveDate: string;
+    weeklyRules: PriceRule[][];
+  };
+};

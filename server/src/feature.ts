@@ -1,0 +1,16 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context, EventHandlers, Job } from './context.ts';
+import type { Route } from './http/defineRoute.ts';
+
+/** Runs every minute, possibly on two processes at once, so it must be idempotent. */
+export type PeriodicJob = (context: Context, now: Date) => Promise<void>;
+
+/** What a directory of `features/` contributes to the server. */
+export type Feature = Readonly<{
+  routes?: readonly Route[];
+  jobs?: readonly Job<never>[];
+  periodicJobs?: readonly PeriodicJob[];
+  eventHandlers?: EventHandlers;
+  /** Registers routes outside the typed contract, such as a provider's webhook, in their own scope. */
+  registerPlugin?: (app: FastifyInstance, context: Context) => void | Promise<void>;
+}>;

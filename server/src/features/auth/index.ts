@@ -1,0 +1,22 @@
+import type { Feature } from '../../feature.ts';
+import { defineRoute } from '../../http/defineRoute.ts';
+import { sendPhoneCode } from './phoneCodes.ts';
+import { deleteSession } from './sessions.ts';
+import { signInByPhone } from './signInByPhone.ts';
+
+export const authFeature: Feature = {
+  routes: [
+    defineRoute('POST /auth/phone-codes', {
+      access: 'public',
+      handler: ({ context, body, clientAddress }) => sendPhoneCode(context, body, clientAddress),
+    }),
+    defineRoute('POST /auth/phone-sessions', {
+      access: 'public',
+      handler: ({ context, body }) => signInByPhone(context, body),
+    }),
+    defineRoute('DELETE /auth/session', {
+      access: 'user',
+      handler: ({ context, user }) => deleteSession(context.db, user.sessionId),
+    }),
+  ],
+};

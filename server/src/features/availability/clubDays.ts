@@ -1,0 +1,61 @@
+import type { BookableDates } from '@padel/core/contract/availability.ts';
+import { buildCourtDay, type CourtDay } from '@padel/core/domain/availability.ts';
+import { addDays, fromEpochMinute } from '@padel/core/domain/dates.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
+import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
+import {
+  getBusinessDate,
+  getBusinessDayInterval,
+  resolveOpenIntervals,
+} from '@padel/core/domain/schedule.ts';
+import { formatTimestamp, getLocalDate } from '@padel/core/domain/timeZones.ts';
+import { LRUCache } from 'lru-cache';
+import { type Club, type Court, listOpenCourts } from '../clubs/clubSnapshots.ts';
+
+/** What a club offers on a business date, before reservations apply. Minutes are epoch minutes. */
+export type ClubDay = Readonly<{
+  dayInterval: Interval;
+  /** Every grid start within opening hours. */
+  startMinutes: readonly number[];
+  courts: readonly { court: Court; day: CourtDay }[];
+  formatMinute: (epochMinute: number) => string;
+}>;
+
+const clubDayCache = new LRUCache<string, ClubDay>({
+  maxSize: 12_000,
+  sizeCalculation: ({ courts }) => courts.length + 1,
+});
+
+function buildClubDay(club: Club, date: string): ClubDay {
+  const startMinutes = resolveOpenIntervals(club, date).flatMap(listGridMinutes);
+  const formatMinute = (epochMinute: number) =>
+    formatTimestamp(fromEpochMinute(epochMinute), club.timeZone);
+  const timestampByMinute = new Map(startMinutes.map((minute) => [minute, formatMinute(minute)]));
+  return {
+    dayInterval: getBusinessDayInterval(club, date),
+    startMinutes,
+    // An external club takes no reservations, so its courts have no priced time.
+    courts: listOpenCourts(club).map((court) => ({
+      court,
+      day: buildCourtDay(club, club.kind === 'managed' ? court.priceTables : [], date),
+    })),
+    formatMinute: (epochMinute) => timestampByMinute.get(epochMinute) ?? formatMinute(epochMinute),
+  };
+}
+
+export function getClubDay(club: Club, date: string): ClubDay {
+  const key = `${club.revision} ${date}`;
+  let clubDay = clubDayCache.get(key);
+  if (!clubDay) clubDayCache.set(key, (clubDay = buildClubDay(club, date)));
+  return clubDay;
+}
+
+/** Returns the business dates on which players can book at the time `now`. */
+export function getBookableDates(club: Club, now: Date): BookableDates {
+  const today = getLocalDate(now, club.timeZone);
+  return {
+    today,
+    firstDate: getBusinessDate(club, now),
+    lastDate: addDays(today, club.bookingHorizonDays),
+  };
+}

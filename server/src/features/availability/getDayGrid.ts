@@ -1,0 +1,50 @@
+import type { DayGrid } from '@padel/core/contract/availability.ts';
+import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { listFreeIntervals, listSlots } from '@padel/core/domain/availability.ts';
+import { toEpochMinute } from '@padel/core/domain/dates.ts';
+import type { Context } from '../../context.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import { attachClubs } from '../clubs/clubSnapshots.ts';
+import { getBookableDates, getClubDay } from './clubDays.ts';
+import { getReservedIntervals, selectClubsWithReservedTime } from './reservedTime.ts';
+
+export async function getDayGrid(
+  { db, clock }: Context,
+  clubId: string,
+  query: RouteQuery<'GET /clubs/:clubId/availability'>,
+): Promise<DayGrid> {
+  const now = clock.getTime();
+  const [row] = await attachClubs(
+    db,
+    await selectClubsWithReservedTime(db, query.date, now).where('id', '=', clubId).execute(),
+  );
+  if (!row) throw createNotFoundError('clubId');
+
+  const bookableDates = getBookableDates(row.club, now);
+  const date = query.date ?? bookableDates.today;
+  const { startMinutes, courts, formatMinute } = getClubDay(row.club, date);
+  const cutoffMinute = date <= bookableDates.lastDate ? toEpochMinute(now) : Infinity;
+  return {
+    date,
+    bookableDates,
+    startTimes: startMinutes.filter((minute) => minute > cutoffMinute).map(formatMinute),
+    courts: courts.map(({ court: { id, name, sport, isIndoor }, day }) => {
+      const freeIntervals = listFreeIntervals(
+        day,
+        getReservedIntervals(row.reservedTime, id),
+        cutoffMinute,
+      );
+      const slots = listSlots(day, freeIntervals, query.durationMinutes);
+      return {
+        id,
+        name,
+        sport,
+        isIndoor,
+        slots: slots.map(({ start, priceTetri }) => ({
+          startsAt: formatMinute(start),
+          priceTetri,
+        })),
+      };
+    }),
+  };
+}

@@ -1,0 +1,30 @@
+import { type TimeSpan, toEpochInterval } from '@padel/core/domain/dates.ts';
+import { computePrice } from '@padel/core/domain/pricing.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
+import { getBookableDates, getClubDay } from './clubDays.ts';
+
+/** Returns the list price of `span` in tetri, or `undefined` if it is off the grid, closed or unpriced. */
+export function findCourtPrice(club: Club, courtId: string, span: TimeSpan): number | undefined {
+  const { startMinutes, courts } = getClubDay(club, getBusinessDate(club, span.startsAt));
+  const interval = toEpochInterval(span);
+  const day = courts.find(({ court }) => court.id === courtId)?.day;
+  return day && startMinutes.includes(interval.start)
+    ? computePrice(day.priceRules, interval)
+    : undefined;
+}
+
+/** Returns the price in tetri at which the club offers `span` to players, or throws the reason that it does not. */
+export function quoteCourtTime(club: Club, courtId: string, span: TimeSpan, now: Date): number {
+  if (span.startsAt <= now) throw new ApiError('slot_started', { field: 'startsAt' });
+  if (getBusinessDate(club, span.startsAt) > getBookableDates(club, now).lastDate) {
+    throw new ApiError('beyond_booking_horizon', {
+      field: 'startsAt',
+      horizonDays: club.bookingHorizonDays,
+    });
+  }
+  const priceTetri = club.status === 'active' ? findCourtPrice(club, courtId, span) : undefined;
+  if (priceTetri === undefined) throw new ApiError('slot_not_offered', { field: 'startsAt' });
+  return priceTetri;
+}

@@ -1,0 +1,93 @@
+import type { Booking } from '@padel/core/contract/bookings.ts';
+import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { getDurationMinutes } from '@padel/core/domain/dates.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { type InferResult, sql, type SqlBool } from 'kysely';
+import type { Context } from '../../context.ts';
+import { type Page, selectPage } from '../../database/pagination.ts';
+import type { Database } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
+import { selectPayment } from '../payments/paymentView.ts';
+import {
+  BOOKING_COLUMNS,
+  type BookingRow,
+  computeAmountDue,
+  deriveBookingStatus,
+} from './bookingState.ts';
+
+export type Customer = Readonly<{ id: string; phone: string | null }>;
+
+/** A user owns the bookings that they made, and the staff bookings under their phone number. */
+export function isOwnBooking(
+  booking: Pick<BookingRow, 'userId' | 'customerPhone'>,
+  customer: Customer,
+): boolean {
+  return (
+    booking.userId === customer.id ||
+    (customer.phone !== null && booking.customerPhone === customer.phone)
+  );
+}
+
+function selectOwnBookings(db: Database, customer: Customer) {
+  return db
+    .selectFrom('bookings')
+    .innerJoin('clubs', 'clubs.id', 'bookings.clubId')
+    .select([...BOOKING_COLUMNS, 'clubs.revision', selectPayment('bookings.id').as('payment')])
+    .where((eb) => eb('userId', '=', customer.id).or('customerPhone', '=', eb.val(customer.phone)));
+}
+
+async function toBookings(
+  { db, clock }: Context,
+  rows: InferResult<ReturnType<typeof selectOwnBookings>>,
+): Promise<Booking[]> {
+  const now = clock.getTime();
+  return (await attachClubs(db, rows)).map((row) => {
+    const { club, payment } = row;
+    const state = deriveBookingStatus(row, now);
+    const isHeld = state.status === 'held';
+    return {
+      ...row,
+      ...state,
+      court: getCourt(club, row.courtId),
+      startsAt: formatTimestamp(row.startsAt, club.timeZone),
+      endsAt: formatTimestamp(row.endsAt, club.timeZone),
+      durationMinutes: getDurationMinutes(row),
+      dueTetri: computeAmountDue(row),
+      payment: payment && { ...payment, checkoutUrl: isHeld ? payment.checkoutUrl : null },
+      holdExpiresAt:
+        isHeld && row.holdExpiresAt ? formatTimestamp(row.holdExpiresAt, club.timeZone) : null,
+      freeCancellationUntil: formatTimestamp(row.freeCancellationUntil, club.timeZone),
+    };
+  });
+}
+
+export async function getOwnBooking(
+  context: Context,
+  customer: Customer,
+  bookingId: string,
+): Promise<Booking> {
+  const rows = await selectOwnBookings(context.db, customer)
+    .where('bookings.id', '=', bookingId)
+    .execute();
+  const [booking] = await toBookings(context, rows);
+  if (!booking) throw createNotFoundError('bookingId');
+  return booking;
+}
+
+export async function listOwnBookings(
+  context: Context,
+  customer: Customer,
+  query: RouteQuery<'GET /bookings'>,
+): Promise<Page<Booking>> {
+  const now = context.clock.getTime();
+  const isUpcoming = sql<SqlBool>`(ends_at > ${now}
+    and (bookings.status = 'confirmed' or coalesce(hold_expires_at > ${now}, false)))`;
+  const bookings = selectOwnBookings(context.db, customer);
+  const filtered =
+    query.period === 'upcoming'
+      ? bookings.where(isUpcoming).orderBy('startsAt')
+      : bookings.where((eb) => eb.not(isUpcoming)).orderBy('startsAt', 'desc');
+  const { items, nextCursor } = await selectPage(filtered.orderBy('bookings.id'), query);
+  return { items: await toBookings(context, items), nextCursor };
+}

@@ -1,0 +1,89 @@
+// A club's configuration changes rarely and is read by almost every request. A query selects
+// `clubs.revision`, and this module returns the immutable snapshot of that revision.
+import type { Interval } from '@padel/core/domain/intervals.ts';
+import type { PriceTable } from '@padel/core/domain/pricing.ts';
+import { type Selectable, sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { isAnyOf } from '../../database/expressions.ts';
+import type { Database, Tables } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+
+export type Court = Readonly<Selectable<Tables['courts']> & { priceTables: PriceTable[] }>;
+
+export type Club = Readonly<
+  Omit<Selectable<Tables['clubs']>, 'createdAt'> & {
+    hoursByDate: Record<string, Interval[]>;
+    /** In display order, archived courts included. */
+    courts: Court[];
+  }
+>;
+
+type ClubReference = Readonly<{ clubId: string; revision: string }>;
+
+const snapshotByRevision = new LRUCache<string, Club>({ max: 2000 });
+
+async function readSnapshots(db: Database, clubIds: readonly string[]): Promise<Club[]> {
+  const rows = await db
+    .selectFrom('clubs')
+    .select(
+      sql<Club>`to_jsonb(clubs) || jsonb_build_object(
+        'hoursByDate', (
+          select coalesce(jsonb_object_agg(date, intervals), '{}')
+          from hours_overrides where club_id = clubs.id),
+        'courts', array(
+          select to_jsonb(courts) || jsonb_build_object('priceTables', array(
+            select jsonb_build_object('effectiveDate', effective_date, 'weeklyRules', weekly_rules)
+            from price_tables where court_id = courts.id order by effective_date))
+          from courts where club_id = clubs.id order by sort_index, id))`.as('club'),
+    )
+    .where(isAnyOf('id', clubIds))
+    .execute();
+  return rows.map(({ club }) => club);
+}
+
+/** Adds `club` to each row: the snapshot of the row's `revision`, or a newer one. */
+export async function attachClubs<Row extends ClubReference>(
+  db: Database,
+  rows: readonly Row[],
+): Promise<(Row & { club: Club })[]> {
+  const clubById = new Map(
+    rows.map(({ clubId, revision }) => [clubId, snapshotByRevision.get(revision)]),
+  );
+  const missingIds = [...clubById.keys()].filter((clubId) => !clubById.get(clubId));
+  for (const club of missingIds.length > 0 ? await readSnapshots(db, missingIds) : []) {
+    snapshotByRevision.set(club.revision, club);
+    clubById.set(club.id, club);
+  }
+  return rows.flatMap((row) => {
+    const club = clubById.get(row.clubId);
+    return club ? { ...row, club } : [];
+  });
+}
+
+/** Returns a club of any status. */
+export async function getClub(db: Database, clubId: string): Promise<Club> {
+  const references = await db
+    .selectFrom('clubs')
+    .select(['id as clubId', 'revision'])
+    .where('id', '=', clubId)
+    .execute();
+  const [row] = await attachClubs(db, references);
+  if (!row) throw createNotFoundError('clubId');
+  return row.club;
+}
+
+export async function getActiveClub(db: Database, clubId: string): Promise<Club> {
+  const club = await getClub(db, clubId);
+  if (club.status !== 'active') throw createNotFoundError('clubId');
+  return club;
+}
+
+export function getCourt(club: Club, courtId: string): Court {
+  const court = club.courts.find(({ id }) => id === courtId);
+  if (!court) throw createNotFoundError('courtId');
+  return court;
+}
+
+export function listOpenCourts(club: Club): Court[] {
+  return club.courts.filter(({ isArchived }) => !isArchived);
+}

@@ -1,0 +1,21 @@
+import type { Language } from '@padel/core/enums.ts';
+import type { NotificationType } from '@padel/core/i18n/catalog.ts';
+import { getTranslator } from '../../translator.ts';
+
+type StoredNotification = {
+  type: NotificationType;
+  params: Record<string, string | number>;
+  actorName: string | null;
+};
+
+export function renderNotification(
+  { type, params, actorName }: StoredNotification,
+  language: Language,
+): { title: string; body: string } {
+  const t = getTranslator(language);
+  const replace = { ...params, actorName: actorName ?? t('common.unnamedPlayer') };
+  return {
+    title: t(`messages.${type}.title`, { replace }),
+    body: t(`messages.${type}.body`, { replace }),
+  };
+}

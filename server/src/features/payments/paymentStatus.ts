@@ -1,0 +1,77 @@
+import { addMinutes, getDurationMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import { sql } from 'kysely';
+import type { Context } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import { lockUser } from '../users/locks.ts';
+
+const CHECK_BATCH_SIZE = 200;
+
+/** Records a final status and emits its event once. `paid` overrides `failed`, never the reverse. */
+export function recordPaymentStatus(
+  context: Context,
+  payment: { id: string; userId: string },
+  status: 'paid' | 'failed',
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await lockUser(transaction, payment.userId);
+    const event = await transaction.db
+      .updateTable('payments')
+      .set({ status, paidAt: status === 'paid' ? transaction.now : null })
+      .where('id', '=', payment.id)
+      .where('status', 'not in', ['paid', status])
+      .returning(['purpose', 'subjectId'])
+      .executeTakeFirst();
+    if (!event) return;
+    await transaction.emitEvent(status === 'paid' ? 'paymentSucceeded' : 'paymentFailed', event);
+    transaction.publishUpdate(`user:${payment.userId}`);
+  });
+}
+
+/** Reads a payment's status from the provider and records it. An unknown id is ignored. */
+export async function synchronizePayment(
+  context: Context,
+  providerPaymentId: string,
+): Promise<void> {
+  const payment = await context.db
+    .selectFrom('payments')
+    .select(['id', 'userId', 'amountTetri'])
+    .where('providerPaymentId', '=', providerPaymentId)
+    .where('status', '<>', 'paid')
+    .executeTakeFirst();
+  if (!payment || !context.paymentProvider) return;
+  const { id: paymentId, amountTetri } = payment;
+  const status = await context.paymentProvider.getPaymentStatus({
+    paymentId,
+    providerPaymentId,
+    amountTetri,
+  });
+  if (status !== 'pending') await recordPaymentStatus(context, payment, status);
+}
+
+/** Covers lost callbacks: checks a payment on every run until it expires, then with backoff. */
+export async function checkPendingPayments(context: Context, now: Date): Promise<void> {
+  const { db, logger } = context;
+  const payments = await db
+    .selectFrom('payments')
+    .select(['id', 'userId', 'providerPaymentId', 'expiresAt'])
+    .where('status', '=', sql.lit('pending'))
+    .where('nextCheckAt', '<=', now)
+    .orderBy('nextCheckAt')
+    .limit(CHECK_BATCH_SIZE)
+    .execute();
+  for (const payment of payments) {
+    const overdueMinutes = Math.max(
+      0,
+      getDurationMinutes({ startsAt: payment.expiresAt, endsAt: now }),
+    );
+    const nextCheckAt = addMinutes(now, Math.min(overdueMinutes / 2, MINUTES_PER_DAY));
+    await db.updateTable('payments').set({ nextCheckAt }).where('id', '=', payment.id).execute();
+    try {
+      if (payment.providerPaymentId) await synchronizePayment(context, payment.providerPaymentId);
+      // No checkout URL was stored, so nobody received one to pay at.
+      else if (overdueMinutes > 0) await recordPaymentStatus(context, payment, 'failed');
+    } catch (error) {
+      logger.warn({ err: error, paymentId: payment.id }, 'checking a pending payment failed');
+    }
+  }
+}

@@ -1,0 +1,40 @@
+import type { Me } from '@padel/core/contract/profiles.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import type { Context } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import { deletePhotoJob } from '../photos/photoStore.ts';
+import { getCity } from '../users/cities.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { getMe } from './getMe.ts';
+
+export function updateProfile(
+  context: Context,
+  userId: string,
+  change: RouteBody<'PATCH /me'>,
+): Promise<Me> {
+  return runTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    await lockActingUser(transaction, userId);
+    if (change.cityId && !(await getCity(db, change.cityId)).isActive)
+      throw createNotFoundError('cityId');
+    if (Object.keys(change).length > 0)
+      await db.updateTable('users').set(change).where('id', '=', userId).execute();
+    return getMe(db, userId);
+  });
+}
+
+export function setProfilePhoto(
+  context: Context,
+  userId: string,
+  photoId: string | null,
+): Promise<Me> {
+  return runTransaction(context, async (transaction) => {
+    await lockActingUser(transaction, userId);
+    const previous = await getMe(transaction.db, userId);
+    await transaction.db.updateTable('users').set({ photoId }).where('id', '=', userId).execute();
+    if (previous.photoId)
+      await transaction.enqueueJob(deletePhotoJob, { photoId: previous.photoId });
+    return { ...previous, photoId };
+  });
+}

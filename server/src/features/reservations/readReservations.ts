@@ -1,0 +1,33 @@
+import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { isAnyOf } from '../../database/expressions.ts';
+import type { Database } from '../../database/schema.ts';
+
+type InstantOperand = Date | Expression<Date>;
+
+/** Matches the reservations that occupy part of [`startsAt`, `endsAt`) at the time `now`. */
+export function isOccupying(
+  startsAt: InstantOperand,
+  endsAt: InstantOperand,
+  now: InstantOperand,
+): RawBuilder<SqlBool> {
+  // The first condition follows from the 24-hour limit on a row, and bounds the index scan.
+  return sql`reservations.starts_at > ${startsAt}::timestamptz - interval '24 hours'
+    and reservations.starts_at < ${endsAt} and reservations.ends_at > ${startsAt}
+    and (reservations.hold_expires_at is null or reservations.hold_expires_at > ${now})`;
+}
+
+export function listReservations(
+  db: Database,
+  courtIds: readonly string[],
+  { startsAt, endsAt }: TimeSpan,
+  now: Date,
+) {
+  return db
+    .selectFrom('reservations')
+    .select(['courtId', 'kind', 'ownerId', 'startsAt', 'endsAt', 'holdExpiresAt'])
+    .where(isAnyOf('courtId', courtIds))
+    .where(isOccupying(startsAt, endsAt, now))
+    .orderBy('startsAt')
+    .execute();
+}

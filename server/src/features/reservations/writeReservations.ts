@@ -1,0 +1,91 @@
+// The only module that writes `reservations`. A caller that inserts has called `lockCourts`.
+import type { Selectable } from 'kysely';
+import type { Transaction } from '../../context.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import type { Tables } from '../../database/schema.ts';
+import { ApiError } from '../../http/ApiError.ts';
+
+type Reservation = Selectable<Tables['reservations']>;
+export type NewReservation = Omit<Reservation, 'holdExpiresAt' | 'debtorId'> & Partial<Reservation>;
+
+function buildDeletion({ db }: Transaction) {
+  return db
+    .deleteFrom('reservations')
+    .using('courts')
+    .whereRef('courts.id', '=', 'reservations.courtId')
+    .returning(['clubId', 'startsAt', 'endsAt']);
+}
+
+async function executeDeletion(
+  transaction: Transaction,
+  deletion: ReturnType<typeof buildDeletion>,
+): Promise<void> {
+  for (const released of await deletion.execute()) {
+    transaction.publishUpdate(`club:${released.clubId}`);
+    await transaction.emitEvent('courtTimeReleased', released);
+  }
+}
+
+/** Inserts those of `reservations` whose time is free, and returns them. Expired holds count as free. */
+export async function reserveFreeCourts(
+  transaction: Transaction,
+  clubId: string,
+  reservations: readonly NewReservation[],
+) {
+  if (reservations.length === 0) return [];
+  const courtIds = [...new Set(reservations.map(({ courtId }) => courtId))];
+  await executeDeletion(
+    transaction,
+    buildDeletion(transaction)
+      .where(isAnyOf('courtId', courtIds))
+      .where('holdExpiresAt', '<=', transaction.now),
+  );
+  transaction.publishUpdate(`club:${clubId}`);
+  return transaction.db
+    .insertInto('reservations')
+    .values(
+      reservations.map(
+        ({ courtId, kind, ownerId, startsAt, endsAt, holdExpiresAt = null, debtorId = null }) => ({
+          courtId,
+          kind,
+          ownerId,
+          startsAt,
+          endsAt,
+          holdExpiresAt,
+          debtorId,
+        }),
+      ),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(['ownerId', 'courtId'])
+    .execute();
+}
+
+/** Inserts all of `reservations`, or throws `slot_taken`. */
+export async function reserveCourts(
+  transaction: Transaction,
+  clubId: string,
+  reservations: readonly NewReservation[],
+): Promise<void> {
+  const inserted = await reserveFreeCourts(transaction, clubId, reservations);
+  if (inserted.length < reservations.length) throw new ApiError('slot_taken');
+}
+
+/** Deletes the reservations of `ownerId`, and emits `courtTimeReleased` for each. */
+export function releaseReservations(transaction: Transaction, ownerId: string): Promise<void> {
+  return executeDeletion(transaction, buildDeletion(transaction).where('ownerId', '=', ownerId));
+}
+
+/** Returns whether `ownerId` still had a reservation: another writer may have deleted an expired hold. */
+export async function updateReservations(
+  { db }: Transaction,
+  ownerId: string,
+  change: Partial<Pick<Reservation, 'holdExpiresAt' | 'debtorId'>>,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('reservations')
+    .set(change)
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}

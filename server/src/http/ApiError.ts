@@ -1,0 +1,26 @@
+import type { ErrorCode, ErrorDetails } from '@padel/core/contract/types.ts';
+
+/** An expected refusal. The client receives `code` and `details` in a problem document. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly details: ErrorDetails;
+
+  constructor(code: ErrorCode, details: ErrorDetails = {}) {
+    super(code);
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** `field` names the id that matches nothing that the caller may see. */
+export function createNotFoundError(field: string): ApiError {
+  return new ApiError('not_found', { field });
+}
+
+/** For a rule that a schema cannot check. `message` completes "`field` ...". */
+export function createValidationError(field: string, message: string): ApiError {
+  return new ApiError('validation_failed', {
+    detail: `${field} ${message}`,
+    issues: [{ field, code: 'predicate', message }],
+  });
+}

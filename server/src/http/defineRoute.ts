@@ -1,0 +1,59 @@
+import type {
+  RouteBody,
+  RouteKey,
+  RouteParams,
+  RouteQuery,
+  RouteResponse,
+} from '@padel/core/contract/types.ts';
+import type { Language } from '@padel/core/enums.ts';
+import type { Context } from '../context.ts';
+import type { IdempotentRequest } from './idempotency.ts';
+
+/**
+ * Who may call a route. `optionalUser` also admits anonymous callers, and `clubManager` admits
+ * the managers of `:clubId` and administrators. Ownership of a row is the use case's check.
+ */
+export type Access = 'public' | 'optionalUser' | 'user' | 'verifiedPhone' | 'clubManager' | 'admin';
+
+export type SessionUser = Readonly<{
+  id: string;
+  sessionId: string;
+  phone: string | null;
+  language: Language;
+  cityId: string | null;
+  isAdmin: boolean;
+}>;
+
+type Caller<Level extends Access> = Level extends 'public'
+  ? undefined
+  : Level extends 'optionalUser'
+    ? SessionUser | undefined
+    : SessionUser;
+
+type RouteRequest<Key extends RouteKey, Level extends Access> = {
+  context: Context;
+  user: Caller<Level>;
+  params: RouteParams<Key>;
+  query: RouteQuery<Key>;
+  body: RouteBody<Key>;
+  /** Present if a signed-in caller sent `Idempotency-Key`. */
+  idempotency: IdempotentRequest | undefined;
+  clientAddress: string;
+};
+
+export type Route = Readonly<{
+  key: RouteKey;
+  access: Access;
+  handler: (request: never) => Promise<unknown>;
+}>;
+
+/** Binds a handler to the method, path and schemas that the contract declares under `key`. */
+export function defineRoute<Key extends RouteKey, Level extends Access>(
+  key: Key,
+  route: {
+    access: Level;
+    handler: (request: RouteRequest<Key, Level>) => Promise<RouteResponse<Key>>;
+  },
+): Route {
+  return { key, ...route };
+}

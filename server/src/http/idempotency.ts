@@ -1,0 +1,66 @@
+import { hash, randomUUID } from 'node:crypto';
+import type { Context, Transaction } from '../context.ts';
+import { runTransaction } from '../database/transaction.ts';
+import { ApiError, createValidationError } from './ApiError.ts';
+
+export type IdempotentRequest = Readonly<{
+  userId: string;
+  routeKey: string;
+  key: string;
+  params: unknown;
+  body: unknown;
+}>;
+
+const MAX_KEY_LENGTH = 200;
+
+function hashRequest({ params, body }: IdempotentRequest): string {
+  return hash(
+    'sha256',
+    JSON.stringify([params, body instanceof Uint8Array ? hash('sha256', body) : body]),
+    'base64url',
+  );
+}
+
+/** Returns the resource id stored under the request's key: `resourceId` if the key is new. */
+async function claimKey(
+  { db, now }: Transaction,
+  request: IdempotentRequest,
+  resourceId: string,
+): Promise<string> {
+  const { userId, routeKey, key } = request;
+  if (key.length > MAX_KEY_LENGTH)
+    throw createValidationError('Idempotency-Key', `must be at most ${MAX_KEY_LENGTH} characters`);
+  const requestHash = hashRequest(request);
+  // A concurrent request with the same key blocks here until the first commits or rolls back.
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('idempotencyRecords')
+    .values({ userId, routeKey, key, requestHash, resourceId, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  if (numInsertedOrUpdatedRows) return resourceId;
+
+  const record = await db
+    .selectFrom('idempotencyRecords')
+    .select(['requestHash', 'resourceId'])
+    .where((eb) => eb.and({ userId, routeKey, key }))
+    .executeTakeFirstOrThrow();
+  if (record.requestHash !== requestHash) throw new ApiError('idempotency_key_reused');
+  return record.resourceId;
+}
+
+/**
+ * Runs `insertResource` in a transaction with a new id, and returns that id. A repeated
+ * `Idempotency-Key` returns the first id instead and writes nothing.
+ */
+export function createIdempotently(
+  context: Context,
+  request: IdempotentRequest | undefined,
+  insertResource: (transaction: Transaction, resourceId: string) => Promise<unknown>,
+): Promise<string> {
+  return runTransaction(context, async (transaction) => {
+    const newId = randomUUID();
+    const resourceId = request ? await claimKey(transaction, request, newId) : newId;
+    if (resourceId === newId) await insertResource(transaction, newId);
+    return resourceId;
+  });
+}

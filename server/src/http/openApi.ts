@@ -1,0 +1,74 @@
+import swagger from '@fastify/swagger';
+import { API_PREFIX } from '@padel/core/contract/route.ts';
+import type { type } from 'arktype';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import type { Route } from './defineRoute.ts';
+import { getRouteSchema } from './registerRoutes.ts';
+
+const BINARY_SCHEMA = { type: 'string', format: 'binary' };
+const PROBLEM_RESPONSE = {
+  description: 'An RFC 9457 problem document',
+  content: {
+    'application/problem+json': {
+      schema: {
+        type: 'object',
+        required: ['title', 'status', 'code'],
+        properties: {
+          title: { type: 'string' },
+          status: { type: 'integer' },
+          code: { type: 'string' },
+        },
+      },
+    },
+  },
+};
+
+function toJsonSchema(schema: type.Any | undefined) {
+  return schema?.['~standard'].jsonSchema.input({ target: 'draft-2020-12' });
+}
+
+function describeRoute({ key, access }: Route): FastifySchema {
+  const {
+    summary,
+    params,
+    query,
+    body,
+    maxUploadBytes,
+    response,
+    downloadType,
+    status = 200,
+  } = getRouteSchema(key);
+  const successSchema = downloadType
+    ? { content: { [downloadType]: { schema: BINARY_SCHEMA } } }
+    : toJsonSchema(response);
+  return {
+    summary,
+    description: `Access: ${access}`,
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    params: toJsonSchema(params),
+    querystring: toJsonSchema(query),
+    ...(maxUploadBytes
+      ? { consumes: ['application/octet-stream'], body: BINARY_SCHEMA }
+      : { body: toJsonSchema(body) }),
+    response: {
+      ...(successSchema ? { [status]: successSchema } : { 204: { type: 'null' } }),
+      default: PROBLEM_RESPONSE,
+    },
+  };
+}
+
+export async function registerOpenApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Padel Tennis Booking API', version: '1' },
+      servers: [{ url: API_PREFIX }],
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: ({ url, route: { config } }) => ({
+      url,
+      schema: config?.route ? describeRoute(config.route) : { hide: true },
+    }),
+  });
+  app.get(`${API_PREFIX}/openapi.json`, () => app.swagger());
+}

@@ -1,0 +1,143 @@
+import { routes as routeSchemas } from '@padel/core/contract/index.ts';
+import { toFieldIssues } from '@padel/core/contract/issues.ts';
+import { Id } from '@padel/core/contract/primitives.ts';
+import {
+  API_PREFIX,
+  type RouteSchema,
+  SERVER_TIME_HEADER,
+  splitRouteKey,
+} from '@padel/core/contract/route.ts';
+import type { Download, RouteKey } from '@padel/core/contract/types.ts';
+import { type } from 'arktype';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { Context } from '../context.ts';
+import { ApiError, createValidationError } from './ApiError.ts';
+import { checkAccess } from './checkAccess.ts';
+import type { Route, SessionUser } from './defineRoute.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    user: SessionUser | undefined;
+  }
+  interface FastifyContextConfig {
+    route?: Route;
+  }
+}
+
+/** Returns the contract's entry, with a UUID schema for each undeclared path parameter. */
+export function getRouteSchema(key: RouteKey): RouteSchema {
+  const paramNames = key.match(/(?<=:)\w+/g);
+  const params = paramNames
+    ? type.raw(Object.fromEntries(paramNames.map((name) => [name, Id])))
+    : undefined;
+  return { params, ...routeSchemas[key] };
+}
+
+/** Returns a validator that removes undeclared fields. It compiles on its first call. */
+function createValidator(schema: type.Any | undefined): (data: unknown) => unknown {
+  let validator: type.Any | undefined;
+  return (data) => (validator ??= schema?.onDeepUndeclaredKey('delete'))?.(data);
+}
+
+function unwrapInput(result: unknown): unknown {
+  if (!(result instanceof type.errors)) return result;
+  const issues = toFieldIssues(result);
+  const detail = issues.map(({ field, message }) => `${field || 'body'} ${message}`).join('; ');
+  throw new ApiError('validation_failed', { detail, issues });
+}
+
+function unwrapUpload(body: unknown): Buffer {
+  if (Buffer.isBuffer(body) && body.length > 0) return body;
+  throw createValidationError('file', 'must be a non-empty application/octet-stream body');
+}
+
+function sendDownload(
+  reply: FastifyReply,
+  { content, fileName, contentType }: Download,
+  defaultType: string,
+) {
+  if (fileName)
+    reply.header(
+      'content-disposition',
+      `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`,
+    );
+  return reply.type(contentType ?? defaultType).send(content);
+}
+
+function registerRoute(app: FastifyInstance, context: Context, route: Route): void {
+  const { method, path } = splitRouteKey(route.key);
+  const schema = getRouteSchema(route.key);
+  const validateParams = createValidator(schema.params);
+  const validateQuery = createValidator(schema.query);
+  const validateBody = createValidator(schema.body);
+  const validateResponse = createValidator(schema.response);
+
+  app.route<{ Params: { clubId?: string }; Headers: { 'idempotency-key'?: string } }>({
+    method,
+    url: API_PREFIX + path,
+    bodyLimit: schema.maxUploadBytes,
+    config: { route },
+    // Runs before the body is read, so an anonymous caller cannot make the server buffer an upload.
+    onRequest: async (request) => {
+      const { authorization } = request.headers;
+      request.user = await checkAccess(context, route.access, {
+        authorization,
+        clubId: request.params.clubId,
+      });
+    },
+    handler: async (request, reply) => {
+      const { user } = request;
+      const params = unwrapInput(validateParams(request.params));
+      const query = unwrapInput(validateQuery(request.query));
+      const body = schema.maxUploadBytes
+        ? unwrapUpload(request.body)
+        : unwrapInput(validateBody(request.body ?? {}));
+      const key = request.headers['idempotency-key'];
+      const idempotency =
+        user && key
+          ? { userId: user.id, routeKey: route.key, key, params: [params, query], body }
+          : undefined;
+      // `defineRoute` has checked the handler against the schemas that validated these values.
+      const result = await route.handler({
+        context,
+        user,
+        params,
+        query,
+        body,
+        idempotency,
+        clientAddress: request.ip,
+      } as never);
+
+      reply.header(SERVER_TIME_HEADER, context.clock.getTime().getTime());
+      reply.header(
+        'cache-control',
+        schema.isImmutable ? 'private, max-age=31536000, immutable' : 'no-store',
+      );
+      if (schema.downloadType) return sendDownload(reply, result as Download, schema.downloadType);
+      if (!schema.response) return reply.code(204).send();
+      const response = validateResponse(result);
+      if (response instanceof type.errors)
+        throw new Error(`Invalid response of ${route.key}: ${response.summary}`);
+      return reply.code(schema.status ?? 200).send(response);
+    },
+  });
+}
+
+export function registerRoutes(
+  app: FastifyInstance,
+  context: Context,
+  routes: readonly Route[],
+): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text ? parseJson(request, text, done) : done(null)),
+  );
+  app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, content, done) =>
+    done(null, content),
+  );
+  app.decorateRequest('user');
+  for (const route of routes) registerRoute(app, context, route);
+}

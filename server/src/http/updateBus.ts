@@ -1,0 +1,86 @@
+import type { Channel } from '@padel/core/contract/live.ts';
+import { sql } from 'kysely';
+import pg from 'pg';
+import type { Dependencies } from '../context.ts';
+import { CONNECTION_TIMEOUT_MS } from '../database/connection.ts';
+import type { Database } from '../database/schema.ts';
+
+const NOTIFY_CHANNEL = 'live_updates';
+/** Updates within this delay share one statement, and repeats of a channel collapse. */
+const PUBLISH_DELAY_MS = 50;
+const RECONNECT_DELAY_MS = 1000;
+
+type Listener = (channel: Channel) => void;
+
+/** Carries "this channel changed" between server processes, through LISTEN and NOTIFY. */
+export async function startUpdateBus({ config, logger }: Dependencies, db: Database) {
+  const listenersByChannel = new Map<Channel, Set<Listener>>();
+  const pendingChannels = new Set<Channel>();
+  let client: pg.Client | undefined;
+  let publishTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+  let isStopped = false;
+
+  function dispatchUpdate(channel: Channel) {
+    for (const listener of listenersByChannel.get(channel) ?? []) listener(channel);
+  }
+
+  async function connectListener() {
+    const connection = new pg.Client({
+      connectionString: config.databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+    });
+    client = connection;
+    function scheduleReconnect(error: Error) {
+      if (isStopped || client !== connection) return;
+      logger.warn({ reason: error.message }, 'live update listener disconnected');
+      client = undefined;
+      void connection.end();
+      reconnectTimer = setTimeout(() => void connectListener(), RECONNECT_DELAY_MS);
+    }
+    connection.on('error', scheduleReconnect);
+    connection.on('notification', ({ payload }) => dispatchUpdate(payload as Channel));
+    await connection
+      .connect()
+      .then(() => connection.query(`listen ${NOTIFY_CHANNEL}`))
+      // Notifications sent during the disconnection are lost, so every subscriber refetches.
+      .then(() => [...listenersByChannel.keys()].forEach(dispatchUpdate), scheduleReconnect);
+  }
+
+  async function flushUpdates() {
+    const channels = [...pendingChannels];
+    pendingChannels.clear();
+    publishTimer = undefined;
+    await sql`select pg_notify(${NOTIFY_CHANNEL}, channel) from unnest(${channels}::text[]) as channel`
+      .execute(db)
+      .catch((error: unknown) => logger.warn({ err: error }, 'publishing live updates failed'));
+  }
+
+  await connectListener();
+  return {
+    publishUpdate: (channel: Channel) => {
+      pendingChannels.add(channel);
+      publishTimer ??= setTimeout(() => void flushUpdates(), PUBLISH_DELAY_MS);
+    },
+    addListener: (channel: Channel, listener: Listener) => {
+      listenersByChannel.set(
+        channel,
+        (listenersByChannel.get(channel) ?? new Set<Listener>()).add(listener),
+      );
+    },
+    removeListener: (channel: Channel, listener: Listener) => {
+      const listeners = listenersByChannel.get(channel);
+      if (listeners?.delete(listener) && listeners.size === 0) listenersByChannel.delete(channel);
+    },
+    stopBus: async () => {
+      isStopped = true;
+      clearTimeout(reconnectTimer);
+      clearTimeout(publishTimer);
+      if (pendingChannels.size > 0) await flushUpdates();
+      await client?.end();
+    },
+  };
+}
+
+export type UpdateBus = Awaited<ReturnType<typeof startUpdateBus>>;

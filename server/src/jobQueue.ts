@@ -1,0 +1,62 @@
+import { fromKysely, PgBoss } from 'pg-boss';
+import type { Context, Dependencies, Job } from './context.ts';
+import { CONNECTION_TIMEOUT_MS } from './database/connection.ts';
+import type { Database } from './database/schema.ts';
+
+const BATCH_SIZE = 8;
+const RETRY_DELAY_SECONDS = 0;
+const JOB_TIMEOUT_SECONDS = 300;
+const COMPLETED_JOB_RETENTION_SECONDS = 3600;
+
+export async function startJobQueue({ config, logger }: Dependencies) {
+  const boss = new PgBoss({
+    connectionString: config.databaseUrl,
+    max: 2,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  boss.on('error', (error) => logger.error({ err: error }, 'job queue error'));
+  await boss.start();
+  const workerIdByName = new Map<string, string>();
+
+  async function startWorker(context: Context, { name, retryLimit, handler }: Job<never>) {
+    await boss.createQueue(name, {
+      retryLimit,
+      retryDelay: RETRY_DELAY_SECONDS,
+      expireInSeconds: JOB_TIMEOUT_SECONDS,
+      deleteAfterSeconds: COMPLETED_JOB_RETENTION_SECONDS,
+    });
+    const options = {
+      batchSize: BATCH_SIZE,
+      burstWhenBatchFull: true,
+      perJobResults: true,
+    } as const;
+    const workerId = await boss.work<never, unknown, typeof options>(name, options, (jobs) =>
+      Promise.all(
+        jobs.map(async ({ id, data }) => {
+          try {
+            await handler(context, data);
+            return { id, status: 'completed' as const };
+          } catch (error) {
+            logger.error({ err: error, job: name, jobId: id }, 'job failed');
+            return { id, status: 'failed' as const };
+          }
+        }),
+      ),
+    );
+    workerIdByName.set(name, workerId);
+  }
+
+  return {
+    startWorker,
+    insertJob: async (db: Database, name: string, payload: object) => {
+      await boss.send(name, payload, { db: fromKysely(db.withoutPlugins()) });
+    },
+    notifyWorker: (name: string) => {
+      const workerId = workerIdByName.get(name);
+      if (workerId) boss.notifyWorker(workerId);
+    },
+    scheduleEveryMinute: (name: string) => boss.schedule(name, '* * * * *'),
+    drainJobs: () => boss.drain(),
+    stopWorkers: () => boss.stop(),
+  };
+}

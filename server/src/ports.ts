@@ -1,0 +1,60 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import type { Language } from '@padel/core/enums.ts';
+
+export interface Clock {
+  getTime(): Date;
+}
+
+export interface CodeSender {
+  /** `phone` is E.164. Rejects if the provider does not accept the message. */
+  sendCode(message: { phone: string; code: string; language: Language }): Promise<void>;
+}
+
+export type PaymentRequest = {
+  paymentId: string;
+  amountTetri: number;
+  language: Language;
+  /** The checkout must not accept a card after this instant. */
+  expiresAt: Date;
+  callbackUrl: string;
+  returnUrl: string;
+};
+export type ProviderPayment = { paymentId: string; providerPaymentId: string; amountTetri: number };
+export type PaymentStatus = 'pending' | 'paid' | 'failed';
+export type RefundStatus = 'pending' | 'completed' | 'rejected';
+
+/** A method rejects if the outcome is unknown, such as after a timeout. */
+export interface PaymentProvider {
+  /** A repeated `paymentId` returns the first result. */
+  createPayment(
+    request: PaymentRequest,
+  ): Promise<{ providerPaymentId: string; checkoutUrl: string }>;
+  /** Returns `paid` only if the provider's record matches `paymentId` and `amountTetri`. */
+  getPaymentStatus(payment: ProviderPayment): Promise<PaymentStatus>;
+  /** Returns the `providerPaymentId` of an authentic callback, or else `undefined`. */
+  verifyCallback(callback: { body: Buffer; headers: IncomingHttpHeaders }): string | undefined;
+  /** Refunds in full. A repeated `idempotencyKey` returns the first result. */
+  requestRefund(
+    refund: ProviderPayment & { idempotencyKey: string },
+  ): Promise<{ status: RefundStatus; providerRefundId?: string }>;
+  getRefundStatus(refund: ProviderPayment & { providerRefundId: string }): Promise<RefundStatus>;
+}
+
+/** `title` and `body` are plain text, and `path` is the app path that a tap opens. */
+export type NotificationMessage = { title: string; body: string; path: string; language: Language };
+
+export interface Notifier {
+  /**
+   * `address` is a push token or a Telegram id. `unreachable` means that the address will never
+   * accept a message; a temporary failure rejects.
+   */
+  sendMessage(
+    address: string,
+    message: NotificationMessage,
+  ): Promise<{ status: 'sent' | 'unreachable' }>;
+}
+
+export interface Mailer {
+  /** Sends a plain-text message to the administrators' address. */
+  sendAdminMail(mail: { subject: string; text: string }): Promise<void>;
+}

@@ -1,0 +1,37 @@
+import { setTimeout } from 'node:timers/promises';
+import pg from 'pg';
+
+const BLOCK_TIMEOUT_MS = 15_000;
+
+/**
+ * Locks one row on its own connection. Requests that need the row then wait together, which
+ * proves that they overlap. A server has 10 connections, so at most 10 of its requests can wait.
+ */
+export async function acquireRowLock(databaseUrl, tableName, id, idColumn = 'id') {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query('begin');
+  await client.query(`select from ${tableName} where ${idColumn} = $1 for no key update`, [id]);
+
+  async function countBlockedTransactions() {
+    await client.query('select pg_stat_clear_snapshot()');
+    const { rowCount } = await client.query(
+      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    );
+    return rowCount;
+  }
+
+  return {
+    waitForBlockedTransactions: async (expectedCount) => {
+      const deadline = performance.now() + BLOCK_TIMEOUT_MS;
+      while ((await countBlockedTransactions()) < expectedCount) {
+        if (performance.now() > deadline) {
+          await client.end();
+          throw new Error(`Fewer than ${expectedCount} transactions blocked on ${tableName}`);
+        }
+        await setTimeout(10);
+      }
+    },
+    releaseLock: () => client.end(),
+  };
+}

@@ -1,0 +1,70 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { settlePayment } from '../../dev/fakePaymentProvider.ts';
+import { insertClub, insertManager, insertPlayer } from '../../dev/fixtures.ts';
+import { createSession } from '../../src/features/auth/sessions.ts';
+import { createApiClient } from './apiClient.ts';
+import { acquireRowLock } from './rowLock.ts';
+
+/** Returns builders with defaults for a test on `server`. */
+export function createScenario(server) {
+  const { context, origin, dependencies } = server;
+  const childProcesses = [];
+
+  /** Returns `user` with a session and the methods of an API client. */
+  async function signIn(user) {
+    const { token } = await createSession(context, user.id);
+    return { ...user, token, ...createApiClient(origin, token) };
+  }
+
+  async function createPlayer(options?) {
+    return signIn(await insertPlayer(context, options));
+  }
+
+  return {
+    db: context.db,
+    anonymous: createApiClient(origin),
+    signIn,
+    createPlayer,
+    createPlayers: (playerCount, options?) =>
+      Promise.all(Array.from({ length: playerCount }, () => createPlayer(options))),
+    createAdmin: () => createPlayer({ isAdmin: true }),
+    createManager: async (club, options?) => {
+      const manager = await createPlayer(options);
+      await insertManager(context, club.id, manager.id);
+      return manager;
+    },
+    /** By default: 2 padel courts, open 08:00 to 02:00, at 50 GEL before 17:00 and 70 GEL after. */
+    createClub: (options?) => insertClub(context, options),
+    /** Settles a card payment, delivers its callback, and waits for the resulting jobs. */
+    settlePayment: async (paymentId, status = 'paid') => {
+      await settlePayment(server.app, dependencies.paymentProvider, paymentId, status);
+      await server.drainJobs();
+    },
+    /** Runs the periodic jobs at the clock's time, and every queued job. */
+    runJobs: async () => {
+      await server.drainJobs();
+      await server.runPeriodicJobs();
+      await server.drainJobs();
+    },
+    acquireRowLock: (tableName, id, idColumn?) =>
+      acquireRowLock(context.config.databaseUrl, tableName, id, idColumn),
+    /** Forks another server process on the same database, and returns its origin. */
+    startServerProcess: async () => {
+      const options = JSON.stringify({ config: context.config, now: context.clock.getTime() });
+      const childProcess = fork(join(import.meta.dirname, 'serverProcess.ts'), [options], {
+        execArgv: [],
+      });
+      childProcesses.push(childProcess);
+      const [processOrigin] = await once(childProcess, 'message');
+      return processOrigin;
+    },
+    stopServerProcesses: () =>
+      Promise.all(
+        childProcesses.map(
+          async (childProcess) => childProcess.kill() && once(childProcess, 'exit'),
+        ),
+      ),
+  };
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { PgBoss } from 'pg-boss';
+import {
+  createDatabase,
+  dropDatabase,
+  getDatabaseName,
+  replaceDatabaseName,
+} from '../../dev/databases.ts';
+import { DEFAULT_DATABASE_URL } from '../../dev/environment.ts';
+import { migrateDatabase } from '../../src/database/migrate.ts';
+
+/** Creates a throwaway database, from this run's template if there is one, and returns its URL. */
+export async function createTestDatabase() {
+  const databaseName = `padel_test_${randomUUID().replaceAll('-', '')}`;
+  const databaseUrl = replaceDatabaseName(
+    process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
+    databaseName,
+  );
+  await createDatabase(databaseUrl, process.env.TEST_TEMPLATE_DATABASE);
+  return databaseUrl;
+}
+
+/** The global setup of Vitest and Playwright: migrates one template and returns its teardown. */
+export default async function createTemplateDatabase() {
+  const databaseUrl = await createTestDatabase();
+  await migrateDatabase(databaseUrl);
+  const boss = await new PgBoss(databaseUrl).start();
+  await boss.stop();
+  process.env.TEST_TEMPLATE_DATABASE = getDatabaseName(databaseUrl);
+  return () => dropDatabase(databaseUrl);
+}
