@@ -1,0 +1,30 @@
+import type { ErrorCode, ErrorDetails } from '@padel/core/contract/types.ts';
+import { i18n } from '../state/language';
+
+export class RequestError extends Error {
+  readonly code: ErrorCode | 'network_error';
+  readonly details: ErrorDetails;
+
+  constructor(code: RequestError['code'], details: ErrorDetails = {}) {
+    super(code);
+    this.code = code;
+    this.details = details;
+  }
+
+  /** The outcome is unknown: a write may or may not have happened, and a retry may succeed. */
+  get isTransient(): boolean {
+    return (
+      this.code === 'network_error' ||
+      this.code === 'service_unavailable' ||
+      this.code === 'internal_error'
+    );
+  }
+}
+
+export function toRequestError(error: unknown): RequestError {
+  return error instanceof RequestError ? error : new RequestError('internal_error');
+}
+
+export function translateError({ code, details }: RequestError): string {
+  return i18n.t([`errors.${code}`, 'errors.internal_error'], { replace: details });
+}

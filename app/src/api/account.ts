@@ -1,0 +1,42 @@
+import type { City } from '@padel/core/contract/system.ts';
+import { formatAtOffset, getWallDate } from '@padel/core/domain/dates.ts';
+import type { Sport } from '@padel/core/enums.ts';
+import { usePreferences } from '../state/preferences';
+import { useNow } from '../state/serverTime';
+import { useUserId } from '../state/session';
+import { useApiQuery } from './useApiQuery';
+
+/** Georgia's offset, used until the first configuration has loaded. */
+const DEFAULT_UTC_OFFSET_MINUTES = 240;
+
+export function useConfig() {
+  return useApiQuery('GET /config', {}, { isShared: true });
+}
+
+/** `data` stays undefined without a session. */
+export function useMe() {
+  return useApiQuery('GET /me', useUserId() ? {} : null, { isShared: true });
+}
+
+/** Returns the city whose clubs, matches and coaches the lists show. */
+export function useCity(): City | undefined {
+  const { cityId } = usePreferences();
+  const cities = useConfig().data?.cities;
+  return cities?.find(({ id }) => id === cityId) ?? cities?.[0];
+}
+
+/** Returns the sport that the lists show. */
+export function useSport(): Sport {
+  const mainSport = useMe().data?.mainSport;
+  return usePreferences().sport ?? mainSport ?? 'padel';
+}
+
+/** Returns today's date in the selected city, whatever the device's clock and time zone. */
+export function useToday(): string {
+  return getWallDate(
+    formatAtOffset(
+      new Date(useNow(60_000)),
+      useCity()?.utcOffsetMinutes ?? DEFAULT_UTC_OFFSET_MINUTES,
+    ),
+  );
+}

@@ -1,0 +1,53 @@
+import { buildRouteUrl } from '@padel/core/contract/route.ts';
+import type { RouteInput, RouteResponse } from '@padel/core/contract/types.ts';
+import { useRef } from 'react';
+import { type AnyRouteInput, callApi } from './client';
+import { type Query, type QueryOptions, type QueryRouteKey, useCachedQuery } from './useApiQuery';
+
+export type Page<Item> = { items: Item[]; nextCursor: string | null };
+export type ListQuery<Data> = Query<Data> & Readonly<{ loadMore: () => void }>;
+
+type ListRouteKey = {
+  [Key in QueryRouteKey]: RouteResponse<Key> extends Page<unknown> ? Key : never;
+}[QueryRouteKey];
+
+/** Rereads from the first page, so that rows added or removed meanwhile are neither repeated nor skipped. */
+async function fetchPages(
+  routeKey: ListRouteKey,
+  input: AnyRouteInput,
+  pageCount: number,
+  cursor?: string,
+): Promise<Page<unknown>> {
+  const page: Page<unknown> = await callApi(routeKey, {
+    ...input,
+    query: { ...input.query, ...(cursor && { cursor }) },
+  } as never);
+  if (pageCount <= 1 || !page.nextCursor) return page;
+  const { items, nextCursor } = await fetchPages(routeKey, input, pageCount - 1, page.nextCursor);
+  return { ...page, items: [...page.items, ...items], nextCursor };
+}
+
+/** Reads a paged route. `data` is the first page's response, with the items of every loaded page. */
+export function useApiList<Key extends ListRouteKey>(
+  routeKey: Key,
+  input: RouteInput<Key> | null,
+  { shouldLoadAll = false, ...options }: QueryOptions & { shouldLoadAll?: boolean } = {},
+): ListQuery<RouteResponse<Key>> {
+  const cacheKey = input ? `list ${buildRouteUrl(routeKey, input as AnyRouteInput)}` : null;
+  const pagingRef = useRef({ cacheKey, pageCount: 1 });
+  const getPageCount = () =>
+    pagingRef.current.cacheKey === cacheKey ? pagingRef.current.pageCount : 1;
+  const query = useCachedQuery(
+    cacheKey,
+    () => fetchPages(routeKey, input as AnyRouteInput, shouldLoadAll ? Infinity : getPageCount()),
+    options,
+  );
+
+  function loadMore() {
+    if (!query.data?.nextCursor) return;
+    // Doubling keeps the total number of requests linear in the number of pages shown.
+    pagingRef.current = { cacheKey, pageCount: getPageCount() * 2 };
+    void query.refresh();
+  }
+  return { ...(query as Query<RouteResponse<Key>>), loadMore };
+}

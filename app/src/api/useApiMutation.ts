@@ -1,0 +1,75 @@
+import type { RouteInput, RouteKey, RouteResponse } from '@padel/core/contract/types.ts';
+import { useRef, useState } from 'react';
+import { createRandomId } from '../platform/randomId';
+import { showToast } from '../state/overlays';
+import { type AnyRouteInput, callApi } from './client';
+import { type RequestError, toRequestError, translateError } from './RequestError';
+import { refreshQueries } from './useApiQuery';
+
+export type MutationOptions<Key extends RouteKey> = Readonly<{
+  /** Runs before the mounted queries refetch. */
+  onSuccess?: (response: RouteResponse<Key>) => unknown;
+  onError?: (error: RequestError) => void;
+  /** The caller renders `error`. Otherwise a failure appears as a toast. */
+  isErrorInline?: boolean;
+}>;
+
+/** Sends a write, then refetches the mounted queries. A second `send` during the first is ignored. */
+export function useApiMutation<Key extends RouteKey>(
+  routeKey: Key,
+  { onSuccess, onError, isErrorInline }: MutationOptions<Key> = {},
+) {
+  const [isPending, setIsPending] = useState(false);
+  const [error, setError] = useState<RequestError>();
+  const [uploadFraction, setUploadFraction] = useState(0);
+  const isSendingRef = useRef(false);
+  // Kept while the outcome is unknown, so that retrying the same input takes effect once.
+  const attemptRef = useRef<{ inputJson: string; idempotencyKey: string }>(undefined);
+
+  function getIdempotencyKey({ file, ...input }: AnyRouteInput): string {
+    const inputJson = JSON.stringify([input, file?.length]);
+    if (attemptRef.current?.inputJson !== inputJson)
+      attemptRef.current = { inputJson, idempotencyKey: createRandomId() };
+    return attemptRef.current.idempotencyKey;
+  }
+
+  async function attemptRequest(input: RouteInput<Key>): Promise<RequestError | undefined> {
+    try {
+      const idempotencyKey = getIdempotencyKey(input as AnyRouteInput);
+      const sendOnce = () =>
+        callApi(routeKey, input, { idempotencyKey, onUploadProgress: setUploadFraction });
+      // A lost response is requested again at once. Every write is idempotent or carries the key.
+      const response = await sendOnce().catch((cause: unknown) =>
+        toRequestError(cause).code === 'network_error' ? sendOnce() : Promise.reject(cause),
+      );
+      await onSuccess?.(response);
+      return undefined;
+    } catch (cause) {
+      return toRequestError(cause);
+    }
+  }
+
+  /** Resolves to whether the write succeeded, and never rejects. */
+  async function send(input: RouteInput<Key>): Promise<boolean> {
+    if (isSendingRef.current) return false;
+    isSendingRef.current = true;
+    setIsPending(true);
+    setError(undefined);
+    setUploadFraction(0);
+    const failure = await attemptRequest(input);
+    setError(failure);
+    if (failure) onError?.(failure);
+    if (failure && !isErrorInline) showToast(translateError(failure));
+    // A refusal also refetches, since it often means that the screen's data is outdated.
+    if (!failure?.isTransient) {
+      attemptRef.current = undefined;
+      const refetch = refreshQueries();
+      if (!failure) await refetch;
+    }
+    isSendingRef.current = false;
+    setIsPending(false);
+    return !failure;
+  }
+
+  return { send, isPending, error, uploadFraction, setError };
+}

@@ -1,0 +1,97 @@
+import type { Channel } from '@padel/core/contract/live.ts';
+import { buildRouteUrl } from '@padel/core/contract/route.ts';
+import type { RouteInput, RouteKey, RouteResponse } from '@padel/core/contract/types.ts';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import useSWR, { mutate as mutateAll } from 'swr';
+import { sessionAtom, useUserId } from '../state/session';
+import { store } from '../state/store';
+import { type AnyRouteInput, callApi } from './client';
+import { subscribeToChannel } from './liveSocket';
+import type { RequestError } from './RequestError';
+import { cacheResponse, getCachedResponse } from './responseCache';
+
+export type Query<Data> = Readonly<{
+  /** Stays set while a refetch fails for a transient reason. */
+  data: Data | undefined;
+  error: RequestError | undefined;
+  refresh: () => Promise<unknown>;
+}>;
+
+export type QueryOptions = Readonly<{
+  /** Refetches when the server reports a change on this channel. */
+  channel?: Channel;
+  /** For data that many components read: it does not refetch each time one mounts or regains focus. */
+  isShared?: boolean;
+}>;
+
+export type QueryRouteKey = Extract<RouteKey, `GET ${string}`>;
+
+/** Refetches every mounted query, and makes the others refetch when they next mount. */
+export function refreshQueries(): Promise<unknown> {
+  return mutateAll(() => true);
+}
+
+/** Caches the result of `fetchData` under `cacheKey` for the current account. Null disables it. */
+export function useCachedQuery<Data>(
+  cacheKey: string | null,
+  fetchData: () => Promise<Data>,
+  { channel, isShared }: QueryOptions = {},
+): Query<Data> {
+  const userId = useUserId();
+  const navigation = useContext(NavigationContext);
+  const { data, error, mutate } = useSWR<
+    unknown,
+    RequestError,
+    [string, string | undefined] | null
+  >(
+    cacheKey === null ? null : [cacheKey, userId],
+    async ([key]) => {
+      const response = await fetchData();
+      if (store.get(sessionAtom)?.user.id === userId) cacheResponse(key, response);
+      return response;
+    },
+    {
+      fallbackData: getCachedResponse(cacheKey ?? ''),
+      dedupingInterval: isShared ? 300_000 : 500,
+      // SWR doubles this interval after each failure.
+      errorRetryInterval: 1000,
+      shouldRetryOnError: ({ isTransient }) => isTransient,
+      // `useConnectionMonitor` handles both, on every platform.
+      revalidateOnFocus: false,
+      revalidateOnReconnect: false,
+    },
+  );
+
+  useEffect(() => channel && subscribeToChannel(channel, () => void mutate()), [channel, mutate]);
+
+  // A screen stays mounted under the next one, so it refetches when the user returns to it.
+  useEffect(() => {
+    if (isShared || !navigation) return undefined;
+    let wasHidden = !navigation.isFocused();
+    const removeListeners = [
+      navigation.addListener('blur', () => (wasHidden = true)),
+      navigation.addListener('focus', () => wasHidden && void mutate()),
+    ];
+    return () => removeListeners.forEach((removeListener) => removeListener());
+  }, [navigation, isShared, mutate]);
+
+  return {
+    data: error && !error.isTransient ? undefined : (data as Data | undefined),
+    error,
+    refresh: () => mutate(),
+  };
+}
+
+/** Reads a route through the cache. A null `input` disables the query. */
+export function useApiQuery<Key extends QueryRouteKey>(
+  routeKey: Key,
+  input: RouteInput<Key> | null,
+  options?: QueryOptions,
+): Query<RouteResponse<Key>> {
+  return useCachedQuery(
+    input ? buildRouteUrl(routeKey, input as AnyRouteInput) : null,
+    () => callApi(routeKey, input as RouteInput<Key>),
+    options,
+  );
+}

@@ -1,0 +1,130 @@
+import type { Me, Rating } from '@padel/core/contract/profiles.ts';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSport } from '../../api/account';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useForm } from '../../api/useForm';
+import { updateLocation } from '../../state/location';
+import { updatePreferences } from '../../state/preferences';
+import { Button } from '../../ui/Button';
+import { ChipField } from '../../ui/Chip';
+import { Section } from '../../ui/Layout';
+import { RadioList } from '../../ui/List';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/StateViews';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { useCityChoice, useSportChoice } from '../profiles/choices';
+import { Questionnaire } from '../profiles/Questionnaire';
+import { RatingCard } from '../profiles/RatingCard';
+
+function NameStep({ me, onComplete }: { me: Me; onComplete: () => void }) {
+  const { t } = useTranslation();
+  const sportChoice = useSportChoice();
+  const mainSport = useSport();
+  const form = useForm('PATCH /me', { displayName: me.displayName ?? '', mainSport });
+
+  async function saveName() {
+    if (!(await form.submit({ body: form.values }))) return;
+    updatePreferences({ sport: form.values.mainSport });
+    onComplete();
+  }
+  return (
+    <Screen
+      title={t('onboarding.welcome')}
+      footer={
+        <PrimaryAction
+          label={t('common.continue')}
+          onPress={saveName}
+          isPending={form.isPending}
+          error={form.error}
+        />
+      }
+    >
+      <TextField
+        {...form.bindField('displayName')}
+        label={t('profile.name')}
+        hint={t('onboarding.nameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={saveName}
+      />
+      <ChipField
+        {...sportChoice}
+        {...form.bindField('mainSport')}
+        label={t('onboarding.mainSport')}
+      />
+      <Text color="textMuted">{t('onboarding.questionnaireIntro')}</Text>
+    </Screen>
+  );
+}
+
+function CityStep({
+  rating,
+  onComplete,
+}: {
+  rating: Rating;
+  onComplete: (cityId: string | undefined) => void;
+}) {
+  const { t } = useTranslation();
+  const cityChoice = useCityChoice();
+  const [cityId = cityChoice.value, setCityId] = useState<string>();
+  return (
+    <Screen
+      title={t('onboarding.yourLevel')}
+      footer={<PrimaryAction label={t('common.continue')} onPress={() => onComplete(cityId)} />}
+    >
+      <RatingCard rating={rating} />
+      <Text color="textMuted">{t('onboarding.ratingHint')}</Text>
+      <Section title={t('onboarding.cityQuestion')}>
+        <RadioList {...cityChoice} value={cityId} onChange={setCityId} />
+      </Section>
+    </Screen>
+  );
+}
+
+/** Saving the city completes onboarding, so it is saved with the location choice. */
+function LocationStep({ cityId, onBack }: { cityId: string; onBack: () => void }) {
+  const { t } = useTranslation();
+  const update = useApiMutation('PATCH /me');
+  const saveCity = () => update.send({ body: { cityId } });
+  return (
+    <Screen
+      title={t('onboarding.location')}
+      onBack={onBack}
+      footer={
+        <>
+          <PrimaryAction
+            label={t('onboarding.allowLocation')}
+            isPending={update.isPending}
+            onPress={() => Promise.all([updateLocation({ shouldPrompt: true }), saveCity()])}
+          />
+          <Button variant="plain" label={t('common.notNow')} onPress={saveCity} />
+        </>
+      }
+    >
+      <EmptyState
+        icon={MapPin}
+        title={t('onboarding.locationTitle')}
+        message={t('onboarding.locationMessage')}
+      />
+    </Screen>
+  );
+}
+
+export default function OnboardingFlow({ me }: { me: Me }) {
+  const [isNameConfirmed, setIsNameConfirmed] = useState(false);
+  const [cityId, setCityId] = useState<string>();
+  const [rating] = me.ratings;
+  if (!me.displayName || (!rating && !isNameConfirmed))
+    return <NameStep me={me} onComplete={() => setIsNameConfirmed(true)} />;
+  if (!rating)
+    return <Questionnaire sport={me.mainSport} onExit={() => setIsNameConfirmed(false)} />;
+  return cityId ? (
+    <LocationStep cityId={cityId} onBack={() => setCityId(undefined)} />
+  ) : (
+    <CityStep rating={rating} onComplete={setCityId} />
+  );
+}

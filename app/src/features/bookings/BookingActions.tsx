@@ -1,0 +1,69 @@
+import type { Booking } from '@padel/core/contract/bookings.ts';
+import { addDays, DAY_MS, getWallDate } from '@padel/core/domain/dates.ts';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useTranslation } from 'react-i18next';
+import { downloadFile } from '../../api/downloadFile';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { openDirections } from '../../platform/links';
+import { useNow } from '../../state/serverTime';
+import { ListCard, ListRow } from '../../ui/List';
+
+/** Returns the next future start at the same weekday and time. A cancelled booking's own start counts. */
+function getRepeatStart({ startsAt, status }: Booking, nowMs: number): string {
+  const elapsedWeeks = Math.floor((nowMs - Date.parse(startsAt)) / (7 * DAY_MS));
+  const weekCount = Math.max(elapsedWeeks + 1, status === 'cancelled' ? 0 : 1);
+  return addDays(getWallDate(startsAt), 7 * weekCount) + startsAt.slice(10);
+}
+
+export function BookingActions({ booking }: { booking: Booking }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const nowMs = useNow();
+  const { id: bookingId, club, court, status } = booking;
+  const startsAt = getRepeatStart(booking, nowMs);
+  return (
+    <ListCard>
+      {status === 'confirmed' && (
+        <>
+          <ListRow
+            icon={CalendarPlus}
+            label={t('bookings.addToCalendar')}
+            onPress={() =>
+              downloadFile(
+                'GET /bookings/:bookingId/calendar-event',
+                { params: { bookingId } },
+                'booking.ics',
+              )
+            }
+          />
+          <ListRow
+            icon={Navigation}
+            label={t('courts.directions')}
+            description={club.address}
+            onPress={() => openDirections(club)}
+          />
+        </>
+      )}
+      <ListRow
+        icon={Repeat}
+        label={t('bookings.bookAgain')}
+        description={t('common.dateAndTime', { timestamp: startsAt })}
+        onPress={() =>
+          navigation.push('ConfirmBooking', {
+            courtId: court.id,
+            startsAt,
+            duration: String(booking.durationMinutes),
+          })
+        }
+      />
+      <ListRow
+        icon={LayoutGrid}
+        label={t('bookings.openClub')}
+        onPress={() => navigation.navigate('Club', { clubId: club.id })}
+      />
+    </ListCard>
+  );
+}

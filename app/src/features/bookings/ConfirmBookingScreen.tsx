@@ -1,0 +1,136 @@
+import type { Quote } from '@padel/core/contract/availability.ts';
+import { CANCELLATION_GRACE_MINUTES } from '@padel/core/domain/cancellation.ts';
+import type { PaymentMethod } from '@padel/core/enums.ts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { Row, Section } from '../../ui/Layout';
+import { Notice } from '../../ui/Notice';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { PlaceholderScreen, Screen } from '../../ui/Screen';
+import { Tile } from '../../ui/Tile';
+import { joinDetails, useFormat } from '../../ui/useFormat';
+import { parseDuration } from '../courts/courtSearch';
+import { PaymentMethodSection } from '../payments/PaymentMethodSection';
+import type { BookingParams } from './screens';
+import { SlotAlternatives } from './SlotAlternatives';
+import { SlotSummary } from './SlotSummary';
+
+type Params = BookingParams['ConfirmBooking'];
+
+function CancellationTerms({
+  quote: { freeCancellationUntil, freeCancellationHours },
+}: {
+  quote: Quote;
+}) {
+  const { t } = useTranslation();
+  if (freeCancellationUntil)
+    return (
+      <Notice
+        tone="success"
+        message={t('bookings.freeCancellationUntil', { deadline: freeCancellationUntil })}
+      />
+    );
+  return (
+    <Notice
+      tone="warning"
+      message={t('bookings.graceOnly', {
+        hours: freeCancellationHours,
+        minutes: CANCELLATION_GRACE_MINUTES,
+      })}
+    />
+  );
+}
+
+export default function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const updateParams = useParamsUpdater<Params>();
+  const { formatPrice, formatDuration } = useFormat();
+  const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cash');
+  const query = useApiQuery('GET /courts/:courtId/quote', {
+    params: { courtId },
+    query: { startsAt },
+  });
+  const creation = useApiMutation('POST /bookings', {
+    isErrorInline: true,
+    onSuccess: ({ id }) => navigation.replace('Booking', { bookingId: id }),
+  });
+
+  const durationMinutes = parseDuration(duration);
+  const quote = query.data;
+  const option = quote?.options.find((candidate) => candidate.durationMinutes === durationMinutes);
+  if (!quote || !option)
+    return <PlaceholderScreen title={t('bookings.confirmTitle')} query={query} />;
+  const { priceTetri } = option;
+
+  function changeSlot(change: Partial<Params>) {
+    creation.setError(undefined);
+    updateParams(change);
+  }
+  return (
+    <Screen
+      title={t('bookings.confirmTitle')}
+      footer={
+        <PrimaryAction
+          label={
+            priceTetri === null ? t('courts.sections.book') : t('bookings.bookFor', { priceTetri })
+          }
+          disabledReason={priceTetri === null ? t('bookings.slotUnavailable') : undefined}
+          isPending={creation.isPending}
+          error={creation.error}
+          onPress={() =>
+            priceTetri !== null &&
+            creation.send({
+              body: {
+                courtId,
+                startsAt,
+                durationMinutes,
+                paymentMethod,
+                expectedPriceTetri: priceTetri,
+              },
+            })
+          }
+        />
+      }
+    >
+      <SlotSummary
+        startsAt={quote.startsAt}
+        endsAt={option.endsAt}
+        venue={joinDetails(
+          quote.club.name,
+          quote.court.name,
+          t(quote.court.isIndoor ? 'courts.indoor' : 'courts.outdoor'),
+        )}
+      />
+      <Section title={t('common.duration')}>
+        <Row role="radiogroup" aria-label={t('common.duration')} align="stretch">
+          {quote.options.map((candidate) => (
+            <Tile
+              key={candidate.durationMinutes}
+              title={formatDuration(candidate.durationMinutes)}
+              caption={
+                candidate.priceTetri === null
+                  ? t('bookings.unavailable')
+                  : formatPrice(candidate.priceTetri)
+              }
+              isSelected={candidate === option}
+              isDisabled={candidate.priceTetri === null}
+              onPress={() => changeSlot({ duration: String(candidate.durationMinutes) })}
+            />
+          ))}
+        </Row>
+      </Section>
+      {priceTetri === null ? (
+        <SlotAlternatives date={quote.date} option={option} onSelect={changeSlot} />
+      ) : (
+        <>
+          <PaymentMethodSection value={paymentMethod} onChange={setPaymentMethod} />
+          <CancellationTerms quote={quote} />
+        </>
+      )}
+    </Screen>
+  );
+}

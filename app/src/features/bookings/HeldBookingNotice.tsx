@@ -1,0 +1,29 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Notice } from '../../ui/Notice';
+import { Touchable } from '../../ui/Touchable';
+import { joinDetails } from '../../ui/useFormat';
+import { useUpcomingBookings } from './useUpcomingBookings';
+
+/** Links to the player's unfinished checkout, whose slot the lists show as taken. */
+export function HeldBookingNotice() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const hold = useUpcomingBookings().data?.items.find(({ status }) => status === 'held');
+  return (
+    hold && (
+      <Touchable onPress={() => navigation.navigate('Booking', { bookingId: hold.id })}>
+        <Notice
+          tone="warning"
+          icon={Timer}
+          title={t('bookings.finishBooking')}
+          message={joinDetails(
+            hold.club.name,
+            t('common.dateAndTime', { timestamp: hold.startsAt }),
+          )}
+        />
+      </Touchable>
+    )
+  );
+}

@@ -1,0 +1,47 @@
+import type { Quote } from '@padel/core/contract/availability.ts';
+import { formatTime } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Section } from '../../ui/Layout';
+import { ListCard, ListRow } from '../../ui/List';
+import { joinDetails, useFormat } from '../../ui/useFormat';
+
+type SlotAlternativesProps = {
+  date: string;
+  option: Quote['options'][number];
+  onSelect: (slot: { courtId: string; startsAt: string }) => void;
+};
+
+export function SlotAlternatives({
+  date,
+  option: { alternatives, durationMinutes },
+  onSelect,
+}: SlotAlternativesProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatPrice } = useFormat();
+  return (
+    <Section title={t(alternatives.length > 0 ? 'bookings.alternatives' : 'courts.noFreeCourts')}>
+      <ListCard>
+        {alternatives.map(({ courtId, courtName, startsAt, priceTetri }) => (
+          <ListRow
+            key={courtId + startsAt}
+            label={joinDetails(formatTime(startsAt), courtName, formatPrice(priceTetri))}
+            isStrong
+            onPress={() => onSelect({ courtId, startsAt })}
+          />
+        ))}
+        <ListRow
+          label={t('bookings.searchOtherClubs')}
+          color="primary"
+          onPress={() =>
+            navigation.popTo('Tabs', {
+              screen: 'Courts',
+              params: { date, duration: String(durationMinutes) },
+            })
+          }
+        />
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,48 @@
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Layout';
+import { ListCard, ListRow } from '../../ui/List';
+import { QueryView } from '../../ui/QueryView';
+import { BookingRow } from './BookingRow';
+import { useUpcomingBookings } from './useUpcomingBookings';
+
+const PREVIEW_COUNT = 3;
+
+export function UpcomingBookingsSection() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useUpcomingBookings();
+  return (
+    <Section
+      title={t('bookings.mine')}
+      action={
+        <Button
+          variant="plain"
+          label={t('common.showAll')}
+          onPress={() => navigation.navigate('MyBookings')}
+        />
+      }
+    >
+      <QueryView query={query} cardCount={1}>
+        {({ items }) =>
+          items.length > 0 ? (
+            items
+              .slice(0, PREVIEW_COUNT)
+              .map((booking) => <BookingRow key={booking.id} booking={booking} />)
+          ) : (
+            <ListCard>
+              <ListRow
+                icon={Search}
+                label={t('bookings.findCourt')}
+                description={t('bookings.empty.upcoming')}
+                onPress={() => navigation.navigate('Tabs', { screen: 'Courts' })}
+              />
+            </ListCard>
+          )
+        }
+      </QueryView>
+    </Section>
+  );
+}

@@ -1,0 +1,92 @@
+import type { DayGrid } from '@padel/core/contract/availability.ts';
+import type { ClubDetails } from '@padel/core/contract/clubs.ts';
+import { addDays } from '@padel/core/domain/dates.ts';
+import type { BookingDurationMinutes } from '@padel/core/enums.ts';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useTranslation } from 'react-i18next';
+import type { Query } from '../../api/useApiQuery';
+import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { Button } from '../../ui/Button';
+import { Stack } from '../../ui/Layout';
+import { QueryView } from '../../ui/QueryView';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { EmptyState } from '../../ui/StateViews';
+import { HeldBookingNotice } from '../bookings/HeldBookingNotice';
+import { useSportChoice } from '../profiles/choices';
+import { BookableDayStrip } from './BookableDayStrip';
+import type { CourtParams } from './screens';
+import { SlotGrid } from './SlotGrid';
+import { useDurationOptions } from './useDurationOptions';
+
+type ClubAvailabilityProps = {
+  club: ClubDetails;
+  gridQuery: Query<DayGrid>;
+  date: string | undefined;
+  durationMinutes: BookingDurationMinutes;
+};
+
+export function ClubAvailability({
+  club,
+  gridQuery,
+  date,
+  durationMinutes,
+}: ClubAvailabilityProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const updateParams = useParamsUpdater<CourtParams['Club']>();
+  const durationOptions = useDurationOptions();
+  const sportChoice = useSportChoice();
+  const hasBothSports = new Set(club.courts.map(({ sport }) => sport)).size > 1;
+  return (
+    <Stack>
+      <BookableDayStrip
+        bookableDates={gridQuery.data?.bookableDates}
+        value={date}
+        onChange={(value) => updateParams({ date: value })}
+      />
+      {hasBothSports && <SegmentedControl {...sportChoice} />}
+      <SegmentedControl
+        label={t('common.duration')}
+        options={durationOptions}
+        value={durationMinutes}
+        onChange={(minutes) => updateParams({ duration: String(minutes) })}
+      />
+      <HeldBookingNotice />
+      <QueryView query={gridQuery}>
+        {(grid) => {
+          const courts = grid.courts.filter(
+            ({ sport }) => !hasBothSports || sport === sportChoice.value,
+          );
+          if (courts.some(({ slots }) => slots.length > 0)) {
+            return (
+              <SlotGrid
+                startTimes={grid.startTimes}
+                courts={courts}
+                onSelect={(slot) =>
+                  navigation.navigate('ConfirmBooking', {
+                    ...slot,
+                    duration: String(durationMinutes),
+                  })
+                }
+              />
+            );
+          }
+          return (
+            <EmptyState
+              icon={CalendarX}
+              title={t('courts.noFreeCourts')}
+              message={t('courts.noFreeCourtsHint')}
+            >
+              {grid.date < grid.bookableDates.lastDate && (
+                <Button
+                  label={t('courts.showNextDay')}
+                  onPress={() => updateParams({ date: addDays(grid.date, 1) })}
+                />
+              )}
+            </EmptyState>
+          );
+        }}
+      </QueryView>
+    </Stack>
+  );
+}

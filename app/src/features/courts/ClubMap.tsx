@@ -1,0 +1,49 @@
+import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
+import { getCenterOfBounds } from 'geolib';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ListCard, ListRow } from '../../ui/List';
+import { MapView } from '../../ui/MapView';
+import { ClubCard } from './ClubCard';
+import type { CourtSearch } from './courtSearch';
+
+/** The height of the header, the filters, one club card and the tab bar. */
+const SURROUNDING_HEIGHT = 470;
+
+/** The search result as pins, with the card of the selected club under the map. */
+export function ClubMap({ clubs, search }: { clubs: ClubSearchItem[]; search: CourtSearch }) {
+  const navigation = useAppNavigation();
+  const { height } = useWindowDimensions();
+  const [selectedId, setSelectedId] = useState<string>();
+  const selected = clubs.find(({ id }) => id === selectedId) ?? clubs[0];
+  return (
+    <>
+      <MapView
+        height={Math.max(240, height - SURROUNDING_HEIGHT)}
+        center={getCenterOfBounds(clubs)}
+        zoom={10}
+        markers={clubs.map(({ id, name, latitude, longitude }) => ({
+          id,
+          label: name,
+          latitude,
+          longitude,
+        }))}
+        onMarkerPress={setSelectedId}
+        fallback={
+          <ListCard>
+            {clubs.map(({ id, name, address }) => (
+              <ListRow
+                key={id}
+                label={name}
+                description={address}
+                onPress={() => navigation.navigate('Club', { clubId: id })}
+              />
+            ))}
+          </ListCard>
+        }
+      />
+      {selected && <ClubCard club={selected} search={search} />}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/Button';
+import { SelectSheet } from '../../ui/Select';
+import { EmptyState } from '../../ui/StateViews';
+import { useCityChoice } from '../profiles/choices';
+import type { CourtSearch } from './courtSearch';
+import type { CourtSearchParams } from './screens';
+
+export function NoClubsState({
+  search,
+  onChange,
+}: {
+  search: CourtSearch;
+  onChange: (change: CourtSearchParams) => void;
+}) {
+  const { t } = useTranslation();
+  const cityChoice = useCityChoice();
+  const [isCityOpen, setIsCityOpen] = useState(false);
+  if (search.isIndoorOnly) {
+    return (
+      <EmptyState icon={MapPin} title={t('courts.noIndoorCourts')}>
+        <Button label={t('courts.showAllCourts')} onPress={() => onChange({ indoor: undefined })} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState icon={MapPin} title={t('courts.noClubs')} message={t('courts.noClubsHint')}>
+      <Button label={t('courts.changeCity')} onPress={() => setIsCityOpen(true)} />
+      {isCityOpen && <SelectSheet {...cityChoice} onClose={() => setIsCityOpen(false)} />}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Notification } from '@padel/core/contract/notifications.ts';
+import { formatTime } from '@padel/core/i18n/format.ts';
+import { useIsFocused, useLinkTo } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import Settings from 'lucide-react-native/icons/settings';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { callApi } from '../../api/client';
+import { useApiList } from '../../api/useApiList';
+import { refreshQueries } from '../../api/useApiQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useLanguage } from '../../state/language';
+import { Badge } from '../../ui/Badge';
+import { IconButton } from '../../ui/Button';
+import { Card, Row } from '../../ui/Layout';
+import { PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/StateViews';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { useFormat } from '../../ui/useFormat';
+
+function NotificationCard({
+  notification: { title, body, path, createdAt, isRead },
+}: {
+  notification: Notification;
+}) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const openPath = useLinkTo();
+  // Opening the inbox marks everything as read, but the badge stays for this visit.
+  const [isNew] = useState(!isRead);
+  return (
+    <Touchable onPress={() => openPath(path)}>
+      <Card gap={4}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text>{body}</Text>
+        <Row justify="space-between">
+          <Text
+            variant="caption"
+            color="textMuted"
+          >{`${formatDay(createdAt)}, ${formatTime(createdAt)}`}</Text>
+          {isNew && <Badge label={t('notifications.new')} />}
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+export default function InboxScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const language = useLanguage();
+  const query = useApiList('GET /notifications', { query: { language } });
+  const lastReadId = query.data?.items.find(({ isRead }) => !isRead)?.id;
+  useEffect(() => {
+    // After a failure the entries stay unread until the next visit.
+    if (isFocused && lastReadId)
+      callApi('PUT /notifications/read-marker', { body: { lastReadId } }).then(
+        refreshQueries,
+        () => {},
+      );
+  }, [isFocused, lastReadId]);
+
+  return (
+    <Screen
+      title={t('notifications.title')}
+      isScrollable={false}
+      actions={
+        <IconButton
+          icon={Settings}
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        renderItem={(notification) => <NotificationCard notification={notification} />}
+        emptyState={
+          <EmptyState
+            icon={Bell}
+            title={t('notifications.emptyTitle')}
+            message={t('notifications.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

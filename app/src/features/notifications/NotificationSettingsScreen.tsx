@@ -1,0 +1,38 @@
+import { NOTIFICATION_CATEGORIES } from '@padel/core/enums.ts';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/account';
+import { useApiMutation } from '../../api/useApiMutation';
+import { ListCard } from '../../ui/List';
+import { Screen } from '../../ui/Screen';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { Text } from '../../ui/Text';
+
+export default function NotificationSettingsScreen() {
+  const { t } = useTranslation();
+  const muted = useMe().data?.mutedCategories ?? [];
+  const update = useApiMutation('PATCH /me');
+  return (
+    <Screen title={t('notifications.title')}>
+      <Text color="textMuted">{t('notifications.settingsHint')}</Text>
+      <ListCard>
+        {NOTIFICATION_CATEGORIES.map((category) => (
+          <SwitchRow
+            key={category}
+            label={t(`notifications.categories.${category}`)}
+            value={!muted.includes(category)}
+            isDisabled={update.isPending}
+            onChange={(isOn) =>
+              update.send({
+                body: {
+                  mutedCategories: isOn
+                    ? muted.filter((item) => item !== category)
+                    : [...muted, category],
+                },
+              })
+            }
+          />
+        ))}
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import type { PaymentMethod } from '@padel/core/enums.ts';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useTranslation } from 'react-i18next';
+import { useConfig } from '../../api/account';
+import type { Option } from '../../ui/Chip';
+import { Section } from '../../ui/Layout';
+import { RadioList } from '../../ui/List';
+
+export function PaymentMethodSection({
+  value,
+  onChange,
+}: {
+  value: PaymentMethod;
+  onChange: (value: PaymentMethod) => void;
+}) {
+  const { t } = useTranslation();
+  const config = useConfig().data;
+  const options: Option<PaymentMethod>[] = [
+    { value: 'cash', label: t('payments.methods.cash'), icon: Banknote },
+  ];
+  if (config?.hasCardPayments)
+    options.push({ value: 'card', label: t('payments.methods.card'), icon: CreditCard });
+  return (
+    <Section title={t('payments.title')}>
+      <RadioList label={t('payments.title')} options={options} value={value} onChange={onChange} />
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import { StackActions } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { openExternalUrl } from '../../platform/links';
+import { useUserId } from '../../state/session';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/StateViews';
+import type { PaymentParams } from './screens';
+
+/**
+ * The bank's page redirects here, which proves nothing about the payment. A browser that a phone
+ * or Telegram opened for the checkout has no session, so it directs the user back to the app.
+ */
+export default function PaymentReturnScreen({
+  purpose,
+  subjectId,
+}: PaymentParams['PaymentReturn']) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const userId = useUserId();
+  const isLesson = purpose === 'lesson';
+  useEffect(() => {
+    if (!userId) return;
+    navigation.dispatch(
+      isLesson
+        ? StackActions.replace('Lesson', { lessonId: subjectId })
+        : StackActions.replace('Booking', { bookingId: subjectId }),
+    );
+  }, [navigation, userId, isLesson, subjectId]);
+  if (userId) return null;
+  return (
+    <Screen title={t('payments.title')}>
+      <EmptyState
+        icon={CreditCard}
+        title={t('payments.returnTitle')}
+        message={t('payments.returnMessage')}
+      >
+        <Button
+          label={t('payments.openApp')}
+          onPress={() =>
+            openExternalUrl(
+              `padel://${isLesson ? 'lessons' : 'bookings'}/${encodeURIComponent(subjectId)}`,
+            )
+          }
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

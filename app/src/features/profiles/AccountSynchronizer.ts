@@ -1,0 +1,31 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useMe } from '../../api/account';
+import { callApi } from '../../api/client';
+import { subscribeToChannel } from '../../api/liveSocket';
+import { refreshQueries } from '../../api/useApiQuery';
+import { useLanguage } from '../../state/language';
+import { updatePreferences } from '../../state/preferences';
+
+/** Follows the account's live channel and city, and stores this device's language for messages. */
+export function AccountSynchronizer() {
+  const { id: userId, cityId, language: accountLanguage } = useMe().data ?? {};
+  const language = useLanguage();
+
+  useEffect(
+    () => (userId ? subscribeToChannel(`user:${userId}`, () => void refreshQueries()) : undefined),
+    [userId],
+  );
+
+  useEffect(() => {
+    if (cityId) updatePreferences({ cityId });
+  }, [cityId]);
+
+  // A change of `accountLanguage` must not trigger this, or two devices would overwrite each other.
+  const isAccountLanguage = useEffectEvent((candidate: string) => candidate === accountLanguage);
+  useEffect(() => {
+    // A failed update is repeated at the next launch.
+    if (userId && !isAccountLanguage(language))
+      callApi('PATCH /me', { body: { language } }).then(refreshQueries, () => {});
+  }, [userId, language]);
+  return null;
+}

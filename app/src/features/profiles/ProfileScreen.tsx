@@ -1,0 +1,52 @@
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { useCity, useMe } from '../../api/account';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useLanguage } from '../../state/language';
+import { IconButton } from '../../ui/Button';
+import { ListCard, ListRow } from '../../ui/List';
+import { Avatar } from '../../ui/Photo';
+import { PlaceholderScreen, Screen } from '../../ui/Screen';
+import { useFormat } from '../../ui/useFormat';
+import { UpcomingBookingsSection } from '../bookings/UpcomingBookingsSection';
+import { InboxButton } from '../notifications/InboxButton';
+import { RatingSection } from './RatingSection';
+
+export default function ProfileScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatName } = useFormat();
+  const language = useLanguage();
+  const city = useCity();
+  const query = useMe();
+  const me = query.data;
+  if (!me) return <PlaceholderScreen title={t('profile.title')} query={query} />;
+  return (
+    <Screen
+      title={t('profile.title')}
+      actions={
+        <>
+          <InboxButton />
+          <IconButton
+            icon={Settings}
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      <ListCard>
+        <ListRow
+          leading={<Avatar user={me} size={52} />}
+          label={formatName(me)}
+          description={city?.names[language]}
+          isStrong
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </ListCard>
+      <RatingSection me={me}>
+        <UpcomingBookingsSection />
+      </RatingSection>
+    </Screen>
+  );
+}

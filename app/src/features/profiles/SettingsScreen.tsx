@@ -1,0 +1,66 @@
+import { formatPhone } from '@padel/core/i18n/format.ts';
+import Bell from 'lucide-react-native/icons/bell';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/account';
+import { callApi } from '../../api/client';
+import { clearSession } from '../../api/session';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { requestLocation, useDistances } from '../../state/location';
+import { confirmAction } from '../../state/overlays';
+import { ChipField } from '../../ui/Chip';
+import { ListCard, ListRow } from '../../ui/List';
+import { Screen } from '../../ui/Screen';
+import { SelectField } from '../../ui/Select';
+import { joinDetails } from '../../ui/useFormat';
+import { useCityChoice, useLanguageChoice } from './choices';
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const me = useMe().data;
+  const languageChoice = useLanguageChoice();
+  const cityChoice = useCityChoice();
+  const { hasLocation } = useDistances();
+
+  async function signOut() {
+    const isConfirmed = await confirmAction({
+      title: t('settings.signOutTitle'),
+      message: t('settings.signOutMessage'),
+      confirmLabel: t('settings.signOut'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    // Offline, the token is still removed from this device.
+    await callApi('DELETE /auth/session', {}).catch(() => {});
+    await clearSession();
+    navigation.reset({ routes: [{ name: 'Tabs' }] });
+  }
+  return (
+    <Screen title={t('settings.title')}>
+      <ListCard>
+        <ListRow
+          icon={UserRound}
+          label={t('profile.edit')}
+          description={joinDetails(me?.displayName, me?.phone && formatPhone(me.phone))}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <ListRow
+          icon={Bell}
+          label={t('notifications.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        {!hasLocation && (
+          <ListRow icon={MapPin} label={t('courts.showDistances')} onPress={requestLocation} />
+        )}
+      </ListCard>
+      <ChipField {...languageChoice} />
+      <SelectField {...cityChoice} />
+      <ListCard>
+        <ListRow icon={LogOut} label={t('settings.signOut')} color="danger" onPress={signOut} />
+      </ListCard>
+    </Screen>
+  );
+}

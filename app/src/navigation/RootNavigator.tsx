@@ -1,0 +1,110 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  type LinkingOptions,
+  NavigationContainer,
+  StackActions,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigatorProps,
+} from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { SERVER_ORIGIN } from '../platform/serverOrigin';
+import { SidebarLayout } from '../ui/SidebarLayout';
+import { useColors, useIsWide } from '../ui/theme';
+import { ScreenHost } from './ScreenHost';
+import { type RootParams, screens, tabs } from './screens';
+import { TabBar } from './TabBar';
+
+const APP_NAME = 'Padel Tennis Booking';
+
+const RootStack = createNativeStackNavigator();
+const TabStack = createBottomTabNavigator();
+
+function mapPaths(definitions: typeof screens): Record<string, string> {
+  return Object.fromEntries(Object.entries(definitions).map(([name, { path }]) => [name, path]));
+}
+
+const linking: LinkingOptions<RootParams> = {
+  prefixes: ['padel://', SERVER_ORIGIN],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: mapPaths(tabs) }, ...mapPaths(screens) },
+  },
+};
+
+function TabNavigator() {
+  const isWide = useIsWide();
+  return (
+    <TabStack.Navigator
+      screenOptions={{ headerShown: false }}
+      backBehavior="history"
+      tabBar={({ state, navigation }) =>
+        !isWide && (
+          <TabBar
+            activeName={state.routes[state.index]?.name}
+            onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
+          />
+        )
+      }
+    >
+      {Object.entries(tabs).map(([name, definition]) => (
+        <TabStack.Screen key={name} name={name}>
+          {({ route }) => <ScreenHost definition={definition} params={route.params} />}
+        </TabStack.Screen>
+      ))}
+    </TabStack.Navigator>
+  );
+}
+
+/** On a wide window the tabs become a sidebar that stays beside every player screen. */
+function RootLayout({
+  state,
+  navigation,
+  children,
+}: Parameters<NonNullable<NativeStackNavigatorProps['layout']>>[0]) {
+  const { t } = useTranslation();
+  const tabsRoute = state.routes.findLast(({ name }) => name === 'Tabs');
+  return (
+    <SidebarLayout
+      title={APP_NAME}
+      isHidden={screens[state.routes[state.index]?.name ?? '']?.isFullWindow}
+      items={Object.entries(tabs).map(([value, { icon, labelKey }]) => ({
+        value,
+        icon,
+        label: t(labelKey),
+      }))}
+      value={(tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Courts'}
+      onChange={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
+    >
+      {children}
+    </SidebarLayout>
+  );
+}
+
+export function RootNavigator() {
+  const { background } = useColors();
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      documentTitle={{
+        formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
+      }}
+    >
+      <RootStack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={(props) => <RootLayout {...props} />}
+      >
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+        {Object.entries(screens).map(([name, definition]) => (
+          <RootStack.Screen key={name} name={name}>
+            {({ route }) => <ScreenHost definition={definition} params={route.params} />}
+          </RootStack.Screen>
+        ))}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { createStyles } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+import { tabs } from './screens';
+
+export function TabBar({
+  activeName,
+  onSelect,
+}: {
+  activeName: string | undefined;
+  onSelect: (name: string) => void;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+      <View role="tablist" style={styles.tabList}>
+        {Object.entries(tabs).map(([name, { icon, labelKey }]) => {
+          const color = name === activeName ? 'primary' : 'textMuted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={name === activeName}
+              onPress={() => onSelect(name)}
+              style={styles.tab}
+            >
+              <Icon icon={icon} color={color} size={22} />
+              <Text variant="tabLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {t(labelKey)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
+  tabList: { flexDirection: 'row' },
+  // Widths follow the labels, so that five Georgian labels fit in 320 points.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 44,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+}));

@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
+import type { Coordinates } from './location';
+
+export type MapMarker = Coordinates & Readonly<{ id: string; label: string }>;
+
+export type MapCanvasProps = {
+  center: Coordinates;
+  zoom: number;
+  markers: readonly MapMarker[];
+  /** The MapLibre style of the web map. Phones use the system's map. */
+  styleUrl: string;
+  markerColor: string;
+  onMarkerPress?: (markerId: string) => void;
+  onMapPress?: (coordinates: Coordinates) => void;
+  onError: () => void;
+};
+
+export default function MapCanvas({
+  center,
+  zoom,
+  markers,
+  markerColor,
+  onMarkerPress,
+  onMapPress,
+}: MapCanvasProps) {
+  const spanDegrees = 360 / 2 ** zoom;
+  return (
+    <MapView
+      key={`${center.latitude},${center.longitude}`}
+      style={StyleSheet.absoluteFill}
+      initialRegion={{
+        latitude: center.latitude,
+        longitude: center.longitude,
+        latitudeDelta: spanDegrees,
+        longitudeDelta: spanDegrees,
+      }}
+      onPress={({ nativeEvent }) => onMapPress?.(nativeEvent.coordinate)}
+    >
+      {markers.map(({ id, label, latitude, longitude }) => (
+        <Marker
+          key={id}
+          title={label}
+          coordinate={{ latitude, longitude }}
+          pinColor={markerColor}
+          onPress={() => onMarkerPress?.(id)}
+        />
+      ))}
+    </MapView>
+  );
+}

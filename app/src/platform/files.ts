@@ -1,0 +1,43 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+
+export type PickedFile = Readonly<{ name: string; content: Uint8Array }>;
+
+/** Returns no files if the user cancels. */
+export async function pickPhotos(maxCount: number): Promise<PickedFile[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    quality: 0.9,
+    // Converts HEIC, which the server does not read, to JPEG.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  return Promise.all(
+    (assets ?? []).map(async ({ uri, fileName }) => ({
+      name: fileName ?? '',
+      content: await new File(uri).bytes(),
+    })),
+  );
+}
+
+export async function pickDocument(mediaTypes: string[]): Promise<PickedFile | undefined> {
+  const asset = (await getDocumentAsync({ type: mediaTypes })).assets?.[0];
+  return asset && { name: asset.name, content: await new File(asset.uri).bytes() };
+}
+
+/** Opens the share sheet on a phone, and downloads the file in a browser. */
+export async function saveFile(
+  fileName: string,
+  content: ArrayBuffer,
+  mediaType: string,
+): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  await file.write(new Uint8Array(content));
+  await shareAsync(file.uri, { mimeType: mediaType });
+}

@@ -1,0 +1,32 @@
+import * as WebBrowser from 'expo-web-browser';
+import { Linking, Platform, Share } from 'react-native';
+import type { Coordinates } from './location';
+import { SERVER_ORIGIN } from './serverOrigin';
+
+export async function openExternalUrl(url: string): Promise<void> {
+  await Linking.openURL(url);
+}
+
+export function openDirections({ latitude, longitude }: Coordinates): Promise<void> {
+  const baseUrl =
+    Platform.OS === 'ios'
+      ? 'https://maps.apple.com/?daddr='
+      : 'https://www.google.com/maps/dir/?api=1&destination=';
+  return openExternalUrl(`${baseUrl}${latitude},${longitude}`);
+}
+
+export async function openCheckout(checkoutUrl: string): Promise<void> {
+  await WebBrowser.openBrowserAsync(checkoutUrl);
+}
+
+/** Android cannot close its browser tab, so the return page there has a button back to the app. */
+export async function closeCheckout(): Promise<void> {
+  // Rejects if no browser is open.
+  if (Platform.OS === 'ios') await Promise.allSettled([WebBrowser.dismissBrowser()]);
+}
+
+/** Shares `text` with a link to the screen at `path`. Returns `copied` if it used the clipboard. */
+export async function shareLink(text: string, path: string): Promise<'shared' | 'copied'> {
+  await Share.share({ message: `${text}\n${SERVER_ORIGIN}${path}` });
+  return 'shared';
+}

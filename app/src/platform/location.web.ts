@@ -1,0 +1,16 @@
+import type * as Native from './location';
+
+export const readDeviceLocation: typeof Native.readDeviceLocation = async ({ shouldPrompt }) => {
+  if (
+    !shouldPrompt &&
+    (await navigator.permissions.query({ name: 'geolocation' })).state !== 'granted'
+  )
+    return null;
+  return new Promise((resolve) => {
+    navigator.geolocation.getCurrentPosition(
+      ({ coords }) => resolve(coords),
+      () => resolve(null),
+      { maximumAge: 600_000, timeout: 10_000 },
+    );
+  });
+};

@@ -1,0 +1,1 @@
+export { randomUUID as createRandomId } from 'expo-crypto';

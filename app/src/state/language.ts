@@ -1,0 +1,44 @@
+import { type Language, LANGUAGES, parseEnum } from '@padel/core/enums.ts';
+import { addCatalog, createI18n } from '@padel/core/i18n/createI18n.ts';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { atom, useAtomValue } from 'jotai';
+import { initReactI18next } from 'react-i18next';
+import { listDeviceLanguages, setDocumentLanguage } from '../platform/locale';
+import { store } from './store';
+
+const STORAGE_KEY = 'language';
+
+const CATALOG_LOADERS = {
+  ka: () => import('@padel/core/locales/ka/index.ts'),
+  ru: () => import('@padel/core/locales/ru/index.ts'),
+  uk: () => import('@padel/core/locales/uk/index.ts'),
+};
+
+export const i18n = createI18n();
+initReactI18next.init(i18n);
+
+const languageAtom = atom<Language>('en');
+
+async function applyLanguage(language: Language): Promise<void> {
+  if (language !== 'en') addCatalog(i18n, language, (await CATALOG_LOADERS[language]()).default);
+  await i18n.changeLanguage(language);
+  store.set(languageAtom, language);
+  setDocumentLanguage(language);
+}
+
+/** Rejects if the language's catalog cannot be downloaded. */
+export async function selectLanguage(language: Language): Promise<void> {
+  await applyLanguage(language);
+  await AsyncStorage.setItem(STORAGE_KEY, language);
+}
+
+export async function restoreLanguage(): Promise<void> {
+  const tags = [await AsyncStorage.getItem(STORAGE_KEY), ...listDeviceLanguages()];
+  await applyLanguage(
+    tags.map((tag) => parseEnum(LANGUAGES, tag?.split('-')[0])).find(Boolean) ?? 'en',
+  );
+}
+
+export function useLanguage(): Language {
+  return useAtomValue(languageAtom);
+}

@@ -1,0 +1,36 @@
+import { atom } from 'jotai';
+import { i18n } from './language';
+import { store } from './store';
+
+type Confirmation = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  dismissLabel?: string;
+  isDestructive?: boolean;
+};
+
+export const toastAtom = atom<{ message: string } | null>(null);
+export const confirmationAtom = atom<
+  (Confirmation & { resolve: (isConfirmed: boolean) => void }) | null
+>(null);
+
+export function showToast(message: string): void {
+  store.set(toastAtom, { message });
+}
+
+/** Shows the app's dialog, whose `message` states the consequence, and resolves to the choice. */
+export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  return new Promise((resolve) => store.set(confirmationAtom, { ...confirmation, resolve }));
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  const { t } = i18n;
+  return confirmAction({
+    title: t('discard.title'),
+    message: t('discard.message'),
+    confirmLabel: t('discard.confirm'),
+    dismissLabel: t('discard.dismiss'),
+    isDestructive: true,
+  });
+}

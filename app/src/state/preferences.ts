@@ -1,0 +1,27 @@
+import type { Sport } from '@padel/core/enums.ts';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { atom, useAtomValue } from 'jotai';
+import { store } from './store';
+
+const STORAGE_KEY = 'preferences';
+
+/** What the lists show on this device, also without an account. */
+type Preferences = Readonly<{ cityId?: string; sport?: Sport }>;
+
+const preferencesAtom = atom<Preferences>({});
+
+export async function restorePreferences(): Promise<void> {
+  store.set(
+    preferencesAtom,
+    JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}') as Preferences,
+  );
+}
+
+export function updatePreferences(change: Preferences): void {
+  store.set(preferencesAtom, (preferences) => ({ ...preferences, ...change }));
+  void AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(store.get(preferencesAtom)));
+}
+
+export function usePreferences(): Preferences {
+  return useAtomValue(preferencesAtom);
+}

@@ -1,0 +1,117 @@
+import { ActivityIndicator } from 'react-native';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { type ColorName, createStyles, MIN_TOUCH_SIZE, RADIUS, useColors } from './theme';
+import { Touchable } from './Touchable';
+
+const LABEL_COLORS = {
+  primary: 'onPrimary',
+  destructive: 'onPrimary',
+  secondary: 'text',
+  secondaryDestructive: 'danger',
+  plain: 'primary',
+} as const satisfies Record<string, ColorName>;
+
+export type ButtonProps = {
+  label: string;
+  onPress: () => unknown;
+  variant?: keyof typeof LABEL_COLORS;
+  icon?: IconComponent;
+  isDisabled?: boolean;
+  isPending?: boolean;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'secondary',
+  icon,
+  isDisabled = false,
+  isPending = false,
+}: ButtonProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const isFilled = LABEL_COLORS[variant] === 'onPrimary';
+  const color = isDisabled ? 'textMuted' : LABEL_COLORS[variant];
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={isDisabled || isPending}
+      aria-busy={isPending}
+      style={[
+        styles.button,
+        isFilled ? styles.filled : variant !== 'plain' && styles.outlined,
+        variant === 'destructive' && styles.destructive,
+        isFilled && isDisabled && styles.disabled,
+      ]}
+    >
+      {isPending ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        icon && <Icon icon={icon} color={color} size={18} />
+      )}
+      <Text variant={isFilled ? 'heading' : 'bodyStrong'} color={color} isCentered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+type IconButtonProps = {
+  icon: IconComponent;
+  label: string;
+  onPress: () => unknown;
+  color?: ColorName;
+  isOutlined?: boolean;
+  isDisabled?: boolean;
+};
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isOutlined,
+  isDisabled,
+}: IconButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.iconButton, isOutlined && styles.outlined, isDisabled && styles.dimmed]}
+    >
+      <Icon icon={icon} color={color} size={22} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  filled: { minHeight: 52, borderRadius: RADIUS.control, backgroundColor: colors.primary },
+  destructive: { backgroundColor: colors.danger },
+  disabled: { backgroundColor: colors.border },
+  outlined: {
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  iconButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dimmed: { opacity: 0.35 },
+}));

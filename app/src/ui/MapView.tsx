@@ -1,0 +1,45 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfig } from '../api/account';
+import type { MapCanvasProps } from '../platform/MapCanvas';
+import { Card } from './Layout';
+import { createLazyComponent, LoadBoundary } from './LoadBoundary';
+import { Notice } from './Notice';
+import { useColors } from './theme';
+
+const MapCanvas = createLazyComponent(() => import('../platform/MapCanvas'));
+
+type MapViewProps = Omit<MapCanvasProps, 'styleUrl' | 'markerColor' | 'onError'> & {
+  height: number;
+  /** Shown under a notice if the map cannot load. */
+  fallback?: ReactNode;
+};
+
+export function MapView({ height, fallback, ...canvas }: MapViewProps) {
+  const { t } = useTranslation();
+  const { court } = useColors();
+  const styleUrl = useConfig().data?.mapStyleUrl;
+  const [hasFailed, setHasFailed] = useState(false);
+  const failure = (
+    <>
+      <Notice tone="neutral" icon={MapPinOff} message={t('courts.mapUnavailable')} />
+      {fallback}
+    </>
+  );
+  if (hasFailed) return failure;
+  return (
+    <LoadBoundary placeholder={<Card aria-busy style={{ height }} />} renderFailure={() => failure}>
+      <Card padding={0} style={{ height }}>
+        {styleUrl ? (
+          <MapCanvas
+            {...canvas}
+            styleUrl={styleUrl}
+            markerColor={court}
+            onError={() => setHasFailed(true)}
+          />
+        ) : null}
+      </Card>
+    </LoadBoundary>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, RADIUS } from './theme';
+
+type ModalFrameProps = {
+  label: string;
+  onClose: () => void;
+  isCentered: boolean;
+  overlay?: ReactNode;
+  children: ReactNode;
+};
+
+/** A panel over a backdrop that closes it: centered, or attached to the bottom edge. */
+export function ModalFrame({ label, onClose, isCentered, overlay, children }: ModalFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          isCentered && styles.centeredBackdrop,
+          { paddingTop: insets.top + 16 },
+        ]}
+      >
+        <View
+          style={[
+            styles.panel,
+            isCentered ? styles.centeredPanel : { paddingBottom: insets.bottom },
+          ]}
+        >
+          {children}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+      {overlay}
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  centeredBackdrop: { justifyContent: 'center', paddingHorizontal: 16 },
+  panel: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    backgroundColor: colors.background,
+  },
+  centeredPanel: {
+    borderRadius: RADIUS.card,
+    marginBottom: 16,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));

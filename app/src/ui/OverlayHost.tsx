@@ -1,0 +1,103 @@
+import { atom, useAtom } from 'jotai';
+import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { confirmationAtom, toastAtom } from '../state/overlays';
+import { Button } from './Button';
+import { Stack } from './Layout';
+import { ModalFrame } from './ModalFrame';
+import { Heading, Text } from './Text';
+import { createStyles, RADIUS } from './theme';
+
+const TOAST_DURATION_MS = 4500;
+
+const hostIdsAtom = atom<readonly string[]>([]);
+
+function Toast() {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [toast, setToast] = useAtom(toastAtom);
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, setToast]);
+  return (
+    toast && (
+      <View role="alert" style={[styles.toast, { bottom: bottom + 92 }]}>
+        <Text color="background">{toast.message}</Text>
+      </View>
+    )
+  );
+}
+
+function ConfirmationDialog() {
+  const { t } = useTranslation();
+  const [confirmation, setConfirmation] = useAtom(confirmationAtom);
+  if (!confirmation) return null;
+  const {
+    title,
+    message,
+    confirmLabel,
+    dismissLabel = t('common.goBack'),
+    isDestructive,
+    resolve,
+  } = confirmation;
+
+  function closeDialog(isConfirmed: boolean) {
+    setConfirmation(null);
+    resolve(isConfirmed);
+  }
+  return (
+    <ModalFrame label={title} onClose={() => closeDialog(false)} isCentered>
+      <ScrollView>
+        <Stack padding={24}>
+          <Heading variant="title">{title}</Heading>
+          <Text>{message}</Text>
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={() => closeDialog(true)}
+          />
+          <Button variant="plain" label={dismissLabel} onPress={() => closeDialog(false)} />
+        </Stack>
+      </ScrollView>
+    </ModalFrame>
+  );
+}
+
+/**
+ * Renders the toast and the confirmation dialog. The app and each sheet have a host, and only the
+ * newest is active, because iOS presents a modal only from inside the topmost one.
+ */
+export function OverlayHost() {
+  const hostId = useId();
+  const [hostIds, setHostIds] = useAtom(hostIdsAtom);
+  useEffect(() => {
+    setHostIds((ids) => [...ids, hostId]);
+    return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
+  }, [hostId, setHostIds]);
+  return (
+    hostIds.at(-1) === hostId && (
+      <>
+        <Toast />
+        <ConfirmationDialog />
+      </>
+    )
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '92%',
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,56 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { type ColorName, useColors } from './theme';
+
+const variants = StyleSheet.create({
+  display: { fontSize: 44, lineHeight: 52, fontWeight: '700' },
+  largeTitle: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
+  title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  heading: { fontSize: 17, lineHeight: 23, fontWeight: '600' },
+  body: { fontSize: 15, lineHeight: 21 },
+  bodyStrong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  tabLabel: { fontSize: 10.5, lineHeight: 15, fontWeight: '500' },
+});
+
+const styles = StyleSheet.create({
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+  flexible: { flex: 1 },
+});
+
+type TextProps = NativeTextProps & {
+  variant?: keyof typeof variants;
+  color?: ColorName;
+  isCentered?: boolean;
+  isFlexible?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isFlexible,
+  style,
+  ...props
+}: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles.base,
+        variants[variant],
+        isCentered && styles.centered,
+        isFlexible && styles.flexible,
+        { color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+/** A heading for screen readers. A screen's title is level 1. */
+export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
+  return <Text role="heading" aria-level={level} variant="heading" {...props} />;
+}

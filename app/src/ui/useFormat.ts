@@ -1,0 +1,65 @@
+import { addDays, formatMinuteOfDay, getWallDate } from '@padel/core/domain/dates.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
+import { type DateStyle, formatDate, formatDecimal, formatPrice } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../api/account';
+import type { Coordinates } from '../platform/location';
+import { useLanguage } from '../state/language';
+import { useDistances } from '../state/location';
+
+export const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
+const REFERENCE_MONDAY = '2024-01-01';
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatIntervals(intervals: readonly Interval[]): string {
+  return intervals
+    .map(({ start, end }) => `${formatMinuteOfDay(start)}–${formatMinuteOfDay(end)}`)
+    .join(', ');
+}
+
+/** Returns formatters for the current language. */
+export function useFormat() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useToday();
+  const { getDistanceMeters } = useDistances();
+
+  /** Returns "Today" or "Tomorrow", or `undefined` for any other date. */
+  function formatRelativeDay(dateOrTimestamp: string): string | undefined {
+    const date = getWallDate(dateOrTimestamp);
+    if (date === today) return t('common.today');
+    return date === addDays(today, 1) ? t('common.tomorrow') : undefined;
+  }
+
+  return {
+    formatPrice: (amountTetri: number) => formatPrice(amountTetri, language),
+    formatDate: (dateOrTimestamp: string, style: DateStyle) =>
+      formatDate(dateOrTimestamp, language, style),
+    formatWeekday: (weekdayIndex: number, style: 'weekday' | 'shortWeekday' = 'weekday') =>
+      formatDate(addDays(REFERENCE_MONDAY, weekdayIndex), language, style),
+    /** "Today", or "Fri, 5 Mar". */
+    formatDay: (dateOrTimestamp: string) =>
+      formatRelativeDay(dateOrTimestamp) ?? formatDate(dateOrTimestamp, language, 'short'),
+    /** "Today, Monday, 1 March", or "Friday, 5 March". */
+    formatLongDay: (dateOrTimestamp: string) =>
+      [formatRelativeDay(dateOrTimestamp), formatDate(dateOrTimestamp, language, 'long')]
+        .filter(Boolean)
+        .join(', '),
+    formatDuration: (minutes: number) => t('common.minutes', { minutes }),
+    /** Returns `undefined` without the device's location. */
+    formatDistance: (destination: Coordinates) => {
+      const meters = getDistanceMeters(destination);
+      return meters === undefined
+        ? undefined
+        : t('common.kilometers', {
+            distance: formatDecimal(meters / 1000, meters < 100_000 ? 1 : 0, language),
+          });
+    },
+    formatName: ({ displayName }: { displayName: string | null }) =>
+      displayName ?? t('common.unnamedPlayer'),
+  };
+}

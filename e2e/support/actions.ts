@@ -1,0 +1,44 @@
+import { expect } from '@playwright/test';
+
+export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const clickButton = (scope, name) => getButton(scope, name).click();
+export const chooseOption = (scope, name) =>
+  scope.getByRole('radio', { name, exact: true }).click();
+export const fillField = (scope, name, text) =>
+  scope.getByRole('textbox', { name, exact: true }).fill(text);
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const getDialog = (page) => page.getByRole('dialog').last();
+
+/** Ignores the screens that stay mounted under the current one. */
+export const getText = (scope, text) => scope.getByText(text).filter({ visible: true });
+export const expectText = (scope, text) => expect(getText(scope, text).first()).toBeVisible();
+
+/** Completes the sign-in screen that `page` shows. `phone` is E.164. */
+export async function signInByPhone(page, server, phone) {
+  await fillField(page, 'Phone number', phone);
+  await clickButton(page, 'Send code');
+  await expectText(page, 'We sent a code');
+  await fillField(page, 'Six-digit code', server.dependencies.codeSender.getLatestCode(phone));
+}
+
+/** Answers every question with its second option, which gives a rating of 2.33. */
+export async function answerQuestionnaire(page) {
+  for (let questionNumber = 1; questionNumber <= 8; questionNumber += 1) {
+    await expectText(page, `Question ${questionNumber} of 8`);
+    await page.getByRole('radio').nth(1).click();
+  }
+  await clickButton(page, 'Get my rating');
+}
+
+export async function completeOnboarding(page, displayName, locationChoice = 'Not now') {
+  await fillField(page, 'Your name', displayName);
+  await clickButton(page, 'Continue');
+  await answerQuestionnaire(page);
+  await expectText(page, 'Where do you play?');
+  await clickButton(page, 'Continue');
+  await clickButton(page, locationChoice);
+}
+
+export function buildConfirmPath({ courtId, startsAt, durationMinutes }) {
+  return `/book/${courtId}?startsAt=${encodeURIComponent(startsAt)}&duration=${durationMinutes}`;
+}

@@ -1,0 +1,103 @@
+// Visits every screen on the demo data. Each `*.stops.ts` file returns one feature's stops:
+// `{ name, path, role?, user?, prepare? }`, where `role` or `user` signs in and `prepare` opens a
+// state that has no URL. With SCREENSHOT_DIRECTORY set, each stop is also saved in three variants.
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import georgianCatalog from '@padel/core/locales/ka/index.ts';
+import { expect } from '@playwright/test';
+import { sql } from 'kysely';
+import { seedDemoData } from '../../server/dev/seed/index.ts';
+import { getTranslator } from '../../server/src/translator.ts';
+import { auditGeorgianScreen } from '../support/auditScreen.ts';
+import { test } from '../support/fixtures.ts';
+
+const { SCREENSHOT_DIRECTORY } = process.env;
+const AUDITED_VARIANT = { language: 'ka', viewport: { width: 320, height: 700 } };
+const SCREENSHOT_VARIANTS = [
+  { language: 'en', viewport: { width: 390, height: 820 } },
+  { language: 'ru', viewport: { width: 1280, height: 820 }, colorScheme: 'dark' },
+];
+
+/** Columns that hold what users typed, which is not translated. */
+const USER_TEXT_COLUMN =
+  /name|address|title|description|note|bio|comment|time_zone|url|(?<!cancellation_)reason/;
+
+const listStrings = (value) =>
+  typeof value === 'string' ? [value] : Object.values(value ?? {}).flatMap(listStrings);
+
+async function collectAllowedLatinWords(db) {
+  const texts = [
+    'English',
+    ...listStrings(georgianCatalog).map((text) => text.replace(/\{\{.+?\}\}/g, '')),
+  ];
+  const { rows: columns } =
+    await sql`select table_name, column_name from information_schema.columns where table_schema = 'public' and table_name not like 'kysely%'`.execute(
+      db,
+    );
+  for (const { tableName, columnName } of columns.filter((column) =>
+    USER_TEXT_COLUMN.test(column.columnName),
+  )) {
+    texts.push(
+      ...listStrings(await db.selectFrom(tableName).select(columnName).distinct().execute()),
+    );
+  }
+  return new Set(texts.join(' ').match(/[A-Za-z]{2,}/g));
+}
+
+async function waitForContent(page) {
+  await expect(page.getByRole('main')).toBeVisible();
+  await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
+}
+
+for (const fileName of readdirSync(import.meta.dirname).filter((name) =>
+  name.endsWith('.stops.ts'),
+)) {
+  test(`shows every screen of ${fileName} in Georgian at 320 px without faults`, async ({
+    server,
+    scenario,
+    openApp,
+  }) => {
+    test.slow();
+    const demo = await seedDemoData(server.context);
+    const stops = await (await import(`./${fileName}`)).default({ demo, scenario, server });
+    const allowedLatinWords = await collectAllowedLatinWords(scenario.db);
+    const problems = [];
+
+    for (const {
+      name,
+      path,
+      role,
+      user = role && (await scenario.signIn(demo.accounts[role])),
+      prepare,
+    } of stops) {
+      for (const variant of [
+        AUDITED_VARIANT,
+        ...(SCREENSHOT_DIRECTORY ? SCREENSHOT_VARIANTS : []),
+      ]) {
+        const t = getTranslator(variant.language);
+        const page = await openApp(path, { user, ...variant });
+        await waitForContent(page);
+        await prepare?.(page, t);
+        await waitForContent(page);
+        await expect(
+          page.getByText(t('common.loadFailed')).filter({ visible: true }),
+          name,
+        ).toHaveCount(0);
+        if (variant === AUDITED_VARIANT)
+          problems.push(
+            ...(await auditGeorgianScreen(page, allowedLatinWords)).map(
+              (problem) => `${name}: ${problem}`,
+            ),
+          );
+        if (SCREENSHOT_DIRECTORY) {
+          await page.waitForLoadState('networkidle');
+          await page.screenshot({
+            path: join(SCREENSHOT_DIRECTORY, `${variant.language}-${name}.png`),
+          });
+        }
+        await page.context().close();
+      }
+    }
+    expect(problems).toEqual([]);
+  });
+}

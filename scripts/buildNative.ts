@@ -1,0 +1,14 @@
+import { exportApp } from './exportApp.ts';
+
+// The Hermes compiler has no build for Linux on Arm.
+const bytecodeOptions =
+  process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+exportApp([
+  '--platform',
+  'ios',
+  '--platform',
+  'android',
+  '--output-dir',
+  'dist-native',
+  ...bytecodeOptions,
+]);
