@@ -7,6 +7,9 @@ export type Sport = (typeof SPORTS)[number];
 export const PAYMENT_METHODS = ['cash', 'card'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
+export const DESK_PAYMENT_METHODS = ['cash', 'terminal', 'transfer'] as const;
+export type DeskPaymentMethod = (typeof DESK_PAYMENT_METHODS)[number];
+
 export const BOOKING_DURATIONS_MINUTES = [60, 90, 120] as const;
 export type BookingDurationMinutes = (typeof BOOKING_DURATIONS_MINUTES)[number];
 

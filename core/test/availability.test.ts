@@ -24,7 +24,7 @@ function listDaySlots({
   return listSlots(day, listFreeIntervals(day, reserved, now), durationMinutes);
 }
 
-test('matches a cell-by-cell model for any hours, prices, reservations and time', () => {
+test('matches a cell-by-cell model for any hours, prices, reservations and time', async () => {
   const midnight = resolveEpochMinute('2027-03-05', 0, 'Asia/Tbilisi');
   const isUsuallyTrue = fc.nat(5).map(Boolean);
   const cell = fc.record({
@@ -33,7 +33,7 @@ test('matches a cell-by-cell model for any hours, prices, reservations and time'
     isFree: isUsuallyTrue,
     hourlyRateTetri: fc.integer({ min: 1, max: 9999 }),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(cell, { minLength: 40, maxLength: 40 }),
       fc.nat(1700),

@@ -9,8 +9,8 @@ const MINUTES = Array.from({ length: 71 }, (_, minute) => minute);
 const listCoveredMinutes = (intervals) =>
   MINUTES.filter((minute) => intervals.some(({ start, end }) => start <= minute && minute < end));
 
-test('subtractIntervals keeps exactly the minutes of source that are not excluded', () => {
-  fc.assert(
+test('subtractIntervals keeps exactly the minutes of source that are not excluded', async () => {
+  await fc.assert(
     fc.property(interval, fc.array(interval), (source, excluded) => {
       const result = subtractIntervals(source, excluded);
       const excludedMinutes = listCoveredMinutes(excluded);
@@ -22,8 +22,8 @@ test('subtractIntervals keeps exactly the minutes of source that are not exclude
   );
 });
 
-test('mergeIntervals covers the same minutes with intervals that do not touch', () => {
-  fc.assert(
+test('mergeIntervals covers the same minutes with intervals that do not touch', async () => {
+  await fc.assert(
     fc.property(fc.array(interval), (intervals) => {
       const merged = mergeIntervals(intervals);
       expect(listCoveredMinutes(merged)).toEqual(listCoveredMinutes(intervals));

@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { computeInitialRating } from '../src/domain/questionnaire.ts';
 import { findIneligibilityReason } from '../src/domain/ratingScale.ts';
 
-test('spans 1.0 to 5.0 and rises with every answer', () => {
+test('spans 1.0 to 5.0 and rises with every answer', async () => {
   expect([0, 3].map((answer) => computeInitialRating(Array(8).fill(answer)))).toEqual([1000, 5000]);
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(fc.nat(2), { minLength: 8, maxLength: 8 }),
       fc.nat(7),

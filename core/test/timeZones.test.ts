@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { fromEpochMinute, getWallDate, getWallMinute } from '../src/domain/dates.ts';
 import { formatTimestamp, resolveInstant } from '../src/domain/timeZones.ts';
 
-test('formats the wall time that Intl gives, and resolves it back', () => {
+test('formats the wall time that Intl gives, and resolves it back', async () => {
   const instant = fc.integer({ min: 29_900_000, max: 30_500_000 }).map(fromEpochMinute);
   const timeZones = fc.constantFrom(
     'Asia/Tbilisi',
@@ -12,7 +12,7 @@ test('formats the wall time that Intl gives, and resolves it back', () => {
     'Asia/Kathmandu',
     'UTC',
   );
-  fc.assert(
+  await fc.assert(
     fc.property(instant, timeZones, (date, timeZone) => {
       const timestamp = formatTimestamp(date, timeZone);
       const wallTime = date.toLocaleString('sv', { timeZone }).replace(' ', 'T');

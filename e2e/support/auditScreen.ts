@@ -40,7 +40,7 @@ function inspectTexts() {
 export async function auditGeorgianScreen(page, allowedLatinWords) {
   const { texts, layoutProblems } = await page.evaluate(inspectTexts);
   // Two capitals are an avatar's initials.
-const latinWords = new Set(texts.join(' ').match(/\b(?![A-Z]{2}\b)[A-Za-z]{2,}/g));
+  const latinWords = new Set(texts.join(' ').match(/\b(?![A-Z]{2}\b)[A-Za-z]{2,}/g));
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])

@@ -8,6 +8,8 @@ export function readDevConfig(environment: NodeJS.ProcessEnv) {
     DATABASE_URL: DEFAULT_DATABASE_URL,
     SESSION_SECRET: 'development-only-session-secret-0000',
     PUBLIC_URL: `http://localhost:${environment.PORT || 3000}`,
+    TELEGRAM_BOT_TOKEN: '123456:TEST_TOKEN',
+    TELEGRAM_BOT_USERNAME: 'padel_demo_bot',
     LOG_LEVEL: 'warn',
     ...environment,
   });

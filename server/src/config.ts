@@ -19,6 +19,9 @@ const Environment = type({
   PHOTO_DIRECTORY: "string = 'data/photos'",
   MAP_STYLE_URL: "string.url = 'https://tiles.openfreemap.org/styles/liberty'",
   NEW_NUMBER_CODES_PER_DAY: PositiveInteger.default('1000'),
+  'TELEGRAM_BOT_TOKEN?': /^\d+:[\w-]+$/,
+  'TELEGRAM_BOT_USERNAME?': /^\w+$/,
+  TELEGRAM_API_URL: "string.url = 'https://api.telegram.org'",
   LOG_LEVEL: "'debug' | 'info' | 'warn' | 'error' | 'silent' = 'info'",
 });
 
@@ -47,6 +50,9 @@ export function readConfig(environment: NodeJS.ProcessEnv) {
     photoDirectory: resolve(PROJECT_DIRECTORY, variables.PHOTO_DIRECTORY),
     mapStyleUrl: variables.MAP_STYLE_URL,
     newNumberCodesPerDay: variables.NEW_NUMBER_CODES_PER_DAY,
+    telegramBotToken: variables.TELEGRAM_BOT_TOKEN,
+    telegramBotUsername: variables.TELEGRAM_BOT_USERNAME,
+    telegramApiUrl: variables.TELEGRAM_API_URL.replace(/\/$/, ''),
     logLevel: variables.LOG_LEVEL,
   };
 }

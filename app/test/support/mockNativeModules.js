@@ -1,6 +1,3 @@
-// The preset stubs networking, but these tests talk to the real server.
-Object.assign(globalThis, globalThis.nodeNetworking);
-
 // LegendList renders no rows until it has measured its container.
 const nativeMethods = require('@react-native/jest-preset/jest/MockNativeMethods').default;
 nativeMethods.measure.mockImplementation((callback) => callback(0, 0, 390, 60, 0, 0));

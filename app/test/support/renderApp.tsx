@@ -3,6 +3,8 @@ import { Linking } from 'react-native';
 import { App } from '../../src/App';
 import { writeStoredSession } from '../../src/platform/storedSession';
 
+// Importing Expo installs a `fetch` whose native part is a stub, but these tests use the real server.
+Object.assign(globalThis, globalThis.nodeNetworking);
 configure({ asyncUtilTimeout: 45_000 });
 
 /** Calls a `/dev` route of the test server, which holds the demo data and serves both platforms. */

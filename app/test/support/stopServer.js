@@ -1,6 +1,6 @@
-const { once } = require('node:events');
+const events = require('node:events');
 
 module.exports = async function stopServer() {
   globalThis.serverProcess.disconnect();
-  await once(globalThis.serverProcess, 'exit');
+  await events.once(globalThis.serverProcess, 'exit');
 };

@@ -1,12 +1,25 @@
+import { adminErrors, adminRoutes } from './admin.ts';
 import { authErrors, authRoutes } from './auth.ts';
 import { availabilityErrors, availabilityRoutes } from './availability.ts';
 import { bookingErrors, bookingRoutes } from './bookings.ts';
+import { clubCalendarErrors, clubCalendarRoutes } from './clubCalendar.ts';
+import { clubDataErrors, clubDataRoutes } from './clubData.ts';
 import { clubRoutes } from './clubs.ts';
+import { clubSettingsErrors, clubSettingsRoutes } from './clubSettings.ts';
+import { coachErrors, coachRoutes } from './coaches.ts';
+import { lessonErrors, lessonRoutes } from './lessons.ts';
+import { matchErrors, matchRoutes } from './matches.ts';
+import { moderationErrors, moderationRoutes } from './moderation.ts';
 import { notificationRoutes } from './notifications.ts';
 import { paymentErrors } from './payments.ts';
 import { photoErrors, photoRoutes } from './photos.ts';
+import { playerErrors, playerRoutes } from './players.ts';
+import { privacyErrors, privacyRoutes } from './privacy.ts';
 import { profileErrors, profileRoutes } from './profiles.ts';
+import { slotAlertErrors, slotAlertRoutes } from './slotAlerts.ts';
 import { systemErrors, systemRoutes } from './system.ts';
+import { telegramErrors, telegramRoutes } from './telegram.ts';
+import { tournamentErrors, tournamentRoutes } from './tournaments.ts';
 
 export const routes = {
   ...systemRoutes,
@@ -16,6 +29,19 @@ export const routes = {
   ...clubRoutes,
   ...availabilityRoutes,
   ...bookingRoutes,
+  ...telegramRoutes,
+  ...matchRoutes,
+  ...tournamentRoutes,
+  ...coachRoutes,
+  ...slotAlertRoutes,
+  ...playerRoutes,
+  ...clubSettingsRoutes,
+  ...clubCalendarRoutes,
+  ...clubDataRoutes,
+  ...privacyRoutes,
+  ...adminRoutes,
+  ...moderationRoutes,
+  ...lessonRoutes,
   ...profileRoutes,
 };
 
@@ -26,5 +52,18 @@ export const errorStatuses = {
   ...paymentErrors,
   ...availabilityErrors,
   ...bookingErrors,
+  ...telegramErrors,
+  ...matchErrors,
+  ...tournamentErrors,
+  ...coachErrors,
+  ...slotAlertErrors,
+  ...playerErrors,
+  ...clubSettingsErrors,
+  ...clubCalendarErrors,
+  ...clubDataErrors,
+  ...privacyErrors,
+  ...adminErrors,
+  ...moderationErrors,
+  ...lessonErrors,
   ...profileErrors,
 };

@@ -24,3 +24,6 @@ type Messages = EnglishResources['messages'];
 export type NotificationType = {
   [Category in keyof Messages]: `${Category}.${keyof Messages[Category] & string}`;
 }[keyof Messages];
+
+/** The key of an action's description under `adminActions` in the catalog. */
+export type AdminAction = keyof EnglishResources['adminActions'];

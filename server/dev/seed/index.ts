@@ -5,8 +5,15 @@ import type { Context } from '../../src/context.ts';
 import { insertManager } from '../fixtures.ts';
 import { seedAccounts } from './accounts.ts';
 import { seedOccupancy, seedPlayerBookings } from './bookings.ts';
+import { seedClubCalendar } from './clubCalendar.ts';
 import { seedClubs } from './clubs.ts';
+import { seedClubSettings } from './clubSettings.ts';
+import { seedCoaches } from './coaches.ts';
 import type { DemoData } from './demoData.ts';
+import { seedMatches } from './matches.ts';
+import { seedModeration } from './moderation.ts';
+import { seedSlotAlerts } from './slotAlerts.ts';
+import { seedTournaments } from './tournaments.ts';
 
 const ACCOUNT_AGE_DAYS = 120;
 
@@ -27,7 +34,14 @@ export async function seedDemoData(context: Context): Promise<DemoData> {
   };
 
   await seedPlayerBookings(context, demo);
-  // Runs last: it fills the time that the other seeds left free.
+  await seedCoaches(context, demo);
+  await seedMatches(context, demo);
+  await seedTournaments(context, demo);
+  await seedClubSettings(context, demo);
+  await seedSlotAlerts(context, demo);
+  await seedModeration(context, demo);
+  // Fills the time that the seeds above left free.
   await seedOccupancy(context, demo);
+  await seedClubCalendar(context, demo);
   return demo;
 }

@@ -1,9 +1,29 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
 import type { BookingTables } from './tables/bookings.ts';
+import type { ClubCalendarTables } from './tables/clubCalendar.ts';
 import type { ClubTables } from './tables/clubs.ts';
+import type { ClubSettingsTables } from './tables/clubSettings.ts';
+import type { CoachTables } from './tables/coaches.ts';
+import type { MatchTables } from './tables/matches.ts';
+import type { ModerationTables } from './tables/moderation.ts';
+import type { PushReceiptTables } from './tables/pushReceipts.ts';
+import type { SlotAlertTables } from './tables/slotAlerts.ts';
+import type { TournamentTables } from './tables/tournaments.ts';
 
-export interface Tables extends AccountTables, ClubTables, BookingTables {}
+export interface Tables
+  extends
+    AccountTables,
+    ClubTables,
+    BookingTables,
+    MatchTables,
+    TournamentTables,
+    CoachTables,
+    SlotAlertTables,
+    ClubSettingsTables,
+    ClubCalendarTables,
+    ModerationTables,
+    PushReceiptTables {}
 
 /** The connection pool or a transaction. Code uses camelCase for the snake_case identifiers. */
 export type Database = Kysely<Tables>;

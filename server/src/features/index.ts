@@ -1,13 +1,26 @@
 import type { Feature } from '../feature.ts';
+import { adminFeature } from './admin/index.ts';
 import { authFeature } from './auth/index.ts';
 import { availabilityFeature } from './availability/index.ts';
 import { bookingsFeature } from './bookings/index.ts';
+import { clubCalendarFeature } from './clubCalendar/index.ts';
+import { clubDataFeature } from './clubData/index.ts';
 import { clubsFeature } from './clubs/index.ts';
+import { clubSettingsFeature } from './clubSettings/index.ts';
+import { coachesFeature } from './coaches/index.ts';
+import { linkPreviewsFeature } from './linkPreviews/index.ts';
+import { matchesFeature } from './matches/index.ts';
+import { moderationFeature } from './moderation/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { paymentsFeature } from './payments/index.ts';
 import { photosFeature } from './photos/index.ts';
+import { playersFeature } from './players/index.ts';
+import { privacyFeature } from './privacy/index.ts';
 import { profilesFeature } from './profiles/index.ts';
+import { slotAlertsFeature } from './slotAlerts/index.ts';
 import { systemFeature } from './system/index.ts';
+import { telegramFeature } from './telegram/index.ts';
+import { tournamentsFeature } from './tournaments/index.ts';
 
 /** Event handlers and periodic jobs run in this order, from the lowest feature to the highest. */
 export const features: readonly Feature[] = [
@@ -19,5 +32,18 @@ export const features: readonly Feature[] = [
   availabilityFeature,
   bookingsFeature,
   profilesFeature,
+  telegramFeature,
+  matchesFeature,
+  tournamentsFeature,
+  coachesFeature,
+  slotAlertsFeature,
+  playersFeature,
+  clubSettingsFeature,
+  clubCalendarFeature,
+  clubDataFeature,
+  privacyFeature,
+  adminFeature,
+  moderationFeature,
+  linkPreviewsFeature,
   systemFeature,
 ];

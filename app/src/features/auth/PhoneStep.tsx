@@ -6,6 +6,7 @@ import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { LegalLinks } from '../legal/LegalLinks';
 import { useLanguageChoice } from '../profiles/choices';
 import type { SentCode } from './CodeStep';
 import { toSignInError } from './signInError';
@@ -61,6 +62,7 @@ export function PhoneStep({
         onSubmitEditing={requestCode}
       />
       <ChipField {...languageChoice} />
+      <LegalLinks />
     </Screen>
   );
 }

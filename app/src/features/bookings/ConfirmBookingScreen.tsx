@@ -13,6 +13,7 @@ import { PlaceholderScreen, Screen } from '../../ui/Screen';
 import { Tile } from '../../ui/Tile';
 import { joinDetails, useFormat } from '../../ui/useFormat';
 import { parseDuration } from '../courts/courtSearch';
+import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';
 import type { BookingParams } from './screens';
 import { SlotAlternatives } from './SlotAlternatives';
@@ -56,7 +57,10 @@ export default function ConfirmBookingScreen({ courtId, startsAt, duration }: Pa
   });
   const creation = useApiMutation('POST /bookings', {
     isErrorInline: true,
-    onSuccess: ({ id }) => navigation.replace('Booking', { bookingId: id }),
+    onSuccess: ({ id }) => {
+      navigation.replace('Booking', { bookingId: id });
+      void requestNotificationPermission();
+    },
   });
 
   const durationMinutes = parseDuration(duration);

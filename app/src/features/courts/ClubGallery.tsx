@@ -71,6 +71,12 @@ export function ClubGallery({ photoIds }: { photoIds: readonly string[] }) {
 }
 
 const styles = StyleSheet.create({
-  gallery: { width: '100%', aspectRatio: 2.2, maxHeight: 220, borderRadius: RADIUS.card, overflow: 'hidden' },
+  gallery: {
+    width: '100%',
+    aspectRatio: 2.2,
+    maxHeight: 220,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
   controls: { position: 'absolute', left: 8, right: 8, bottom: 8, pointerEvents: 'box-none' },
 });

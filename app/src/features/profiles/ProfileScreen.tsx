@@ -1,4 +1,5 @@
 import Settings from 'lucide-react-native/icons/settings';
+import Shield from 'lucide-react-native/icons/shield';
 import { useTranslation } from 'react-i18next';
 import { useCity, useMe } from '../../api/account';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -9,7 +10,10 @@ import { Avatar } from '../../ui/Photo';
 import { PlaceholderScreen, Screen } from '../../ui/Screen';
 import { useFormat } from '../../ui/useFormat';
 import { UpcomingBookingsSection } from '../bookings/UpcomingBookingsSection';
+import { ManagedClubsSection } from '../clubSettings/ManagedClubsSection';
+import { CoachingSection } from '../coaches/CoachingSection';
 import { InboxButton } from '../notifications/InboxButton';
+import { TournamentResultsSection } from '../tournaments/TournamentResultsSection';
 import { RatingSection } from './RatingSection';
 
 export default function ProfileScreen() {
@@ -47,6 +51,18 @@ export default function ProfileScreen() {
       <RatingSection me={me}>
         <UpcomingBookingsSection />
       </RatingSection>
+      <TournamentResultsSection userId={me.id} />
+      <ManagedClubsSection />
+      <CoachingSection />
+      {me.isAdmin && (
+        <ListCard>
+          <ListRow
+            icon={Shield}
+            label={t('common.administration')}
+            onPress={() => navigation.navigate('Admin')}
+          />
+        </ListCard>
+      )}
     </Screen>
   );
 }

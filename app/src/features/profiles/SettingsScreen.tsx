@@ -15,6 +15,9 @@ import { ListCard, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SelectField } from '../../ui/Select';
 import { joinDetails } from '../../ui/useFormat';
+import { LegalLinks } from '../legal/LegalLinks';
+import { PrivacySettings } from '../privacy/PrivacySettings';
+import { TelegramSettings } from '../telegram/TelegramSettings';
 import { useCityChoice, useLanguageChoice } from './choices';
 
 export default function SettingsScreen() {
@@ -58,9 +61,12 @@ export default function SettingsScreen() {
       </ListCard>
       <ChipField {...languageChoice} />
       <SelectField {...cityChoice} />
+      <TelegramSettings />
+      <PrivacySettings />
       <ListCard>
         <ListRow icon={LogOut} label={t('settings.signOut')} color="danger" onPress={signOut} />
       </ListCard>
+      <LegalLinks />
     </Screen>
   );
 }

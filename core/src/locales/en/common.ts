@@ -36,6 +36,7 @@ export default {
     increase: 'Increase: {{label}}',
     decrease: 'Decrease: {{label}}',
     unnamedPlayer: 'Anonymous player',
+    administration: 'Administration',
   },
   sports: {
     padel: 'Padel',

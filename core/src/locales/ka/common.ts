@@ -39,6 +39,7 @@ export default {
     increase: 'გაზრდა: {{label}}',
     decrease: 'შემცირება: {{label}}',
     unnamedPlayer: 'ანონიმური მოთამაშე',
+    administration: 'ადმინისტრირება',
   },
   sports: {
     padel: 'პადელი',

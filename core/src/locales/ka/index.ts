@@ -1,12 +1,27 @@
 import 'dayjs/locale/ka.js';
+import admin from './admin.ts';
 import auth from './auth.ts';
 import bookings from './bookings.ts';
+import clubCalendar from './clubCalendar.ts';
+import clubData from './clubData.ts';
+import clubSettings from './clubSettings.ts';
+import coachConsole from './coachConsole.ts';
+import coaches from './coaches.ts';
 import common from './common.ts';
 import courts from './courts.ts';
+import legal from './legal.ts';
+import lessons from './lessons.ts';
+import matches from './matches.ts';
+import moderation from './moderation.ts';
 import notifications from './notifications.ts';
 import payments from './payments.ts';
+import players from './players.ts';
+import privacy from './privacy.ts';
 import profiles from './profiles.ts';
 import questionnaire from './questionnaire.ts';
+import slotAlerts from './slotAlerts.ts';
+import telegram from './telegram.ts';
+import tournaments from './tournaments.ts';
 
 export default [
   common,
@@ -17,4 +32,19 @@ export default [
   courts,
   payments,
   bookings,
+  telegram,
+  legal,
+  matches,
+  players,
+  tournaments,
+  coaches,
+  lessons,
+  coachConsole,
+  slotAlerts,
+  clubSettings,
+  clubCalendar,
+  clubData,
+  privacy,
+  admin,
+  moderation,
 ] as const;

@@ -39,6 +39,7 @@ export default {
     increase: 'Увеличить: {{label}}',
     decrease: 'Уменьшить: {{label}}',
     unnamedPlayer: 'Анонимный игрок',
+    administration: 'Администрирование',
   },
   sports: {
     padel: 'Падел',

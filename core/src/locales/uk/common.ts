@@ -39,6 +39,7 @@ export default {
     increase: 'Збільшити: {{label}}',
     decrease: 'Зменшити: {{label}}',
     unnamedPlayer: 'Анонімний гравець',
+    administration: 'Адміністрування',
   },
   sports: {
     padel: 'Падел',

@@ -121,3 +121,12 @@ create table push_tokens (
   platform text not null check (platform in ('ios', 'android'))
 );
 create index on push_tokens (session_id);
+
+create table admin_actions (
+  id bigint primary key generated always as identity,
+  admin_id uuid references users,
+  action text not null,
+  target_kind text not null check (target_kind in ('user', 'club', 'city', 'match', 'payment')),
+  target_id uuid not null,
+  created_at timestamptz not null
+);

@@ -26,6 +26,7 @@ create table bookings (
   user_id uuid references users check ((user_id is not null) = (source = 'app')),
   customer_name text,
   customer_phone text,
+  note text not null default '',
   starts_at timestamptz not null,
   ends_at timestamptz not null check (ends_at > starts_at),
   price_tetri integer not null check (price_tetri >= 0),
@@ -39,6 +40,7 @@ create table bookings (
     check ((cancellation_reason is not null) = (status = 'cancelled')),
   cancelled_at timestamptz,
   cancelled_by uuid references users,
+  is_no_show boolean not null default false,
   tournament_id uuid,
   reminded_starts_at timestamptz,
   created_at timestamptz not null,
@@ -48,6 +50,15 @@ create index on bookings (user_id, ends_at) where user_id is not null;
 create index on bookings (customer_phone, ends_at) where customer_phone is not null;
 create index on bookings (club_id, starts_at);
 create unique index bookings_one_hold_per_user on bookings (user_id) where status = 'held';
+
+create table desk_payments (
+  id uuid primary key default gen_random_uuid(),
+  booking_id uuid not null references bookings,
+  amount_tetri integer not null check (amount_tetri <> 0),
+  method text not null check (method in ('cash', 'terminal', 'transfer')),
+  created_at timestamptz not null
+);
+create index on desk_payments (booking_id);
 
 create table payments (
   id uuid primary key default gen_random_uuid(),

@@ -1,5 +1,5 @@
 import type { Language, NotificationCategory, Sport } from '@padel/core/enums.ts';
-import type { NotificationType } from '@padel/core/i18n/catalog.ts';
+import type { AdminAction, NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { Generated } from 'kysely';
 
 export type RatingChangeReason = 'questionnaire' | 'match' | 'verification' | 'verification_undone';
@@ -79,6 +79,15 @@ export type AccountTables = {
     actorId: string | null;
     path: string;
     isRead: Generated<boolean>;
+    createdAt: Date;
+  };
+  adminActions: {
+    id: Generated<number>;
+    /** Null for a server command. */
+    adminId: string | null;
+    action: AdminAction;
+    targetKind: 'user' | 'club' | 'city' | 'match' | 'payment';
+    targetId: string;
     createdAt: Date;
   };
   pushTokens: { token: string; sessionId: string; platform: 'ios' | 'android' };

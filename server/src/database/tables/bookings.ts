@@ -1,5 +1,5 @@
 import type { CancellationReason } from '@padel/core/contract/bookings.ts';
-import type { PaymentMethod } from '@padel/core/enums.ts';
+import type { DeskPaymentMethod, PaymentMethod } from '@padel/core/enums.ts';
 import type { Generated } from 'kysely';
 import type { PaymentStatus } from '../../ports.ts';
 
@@ -28,6 +28,8 @@ export type BookingTables = {
     userId: string | null;
     customerName: string | null;
     customerPhone: string | null;
+    /** Visible only to staff. */
+    note: Generated<string>;
     startsAt: Date;
     endsAt: Date;
     priceTetri: number;
@@ -40,9 +42,18 @@ export type BookingTables = {
     cancellationReason: CancellationReason | null;
     cancelledAt: Date | null;
     cancelledBy: string | null;
+    isNoShow: Generated<boolean>;
     tournamentId: string | null;
     /** The `startsAt` that the last reminder named, so that a moved booking gets another. */
     remindedStartsAt: Date | null;
+    createdAt: Date;
+  };
+  /** A negative amount is money handed back. A booking's rows sum to its `deskPaidTetri`. */
+  deskPayments: {
+    id: Generated<string>;
+    bookingId: string;
+    amountTetri: number;
+    method: DeskPaymentMethod;
     createdAt: Date;
   };
   payments: {

@@ -31,3 +31,17 @@ export function listReservations(
     .orderBy('startsAt')
     .execute();
 }
+
+/** What a club's calendar shows of the lesson or tournament that owns a reservation. */
+export type ReservationDetails = Readonly<{
+  ownerId: string;
+  /** The coach's name, or the tournament's title. */
+  title: string | null;
+  /** The student or the organiser. The id is null for a student without an account. */
+  customerId: string | null;
+  customerName: string | null;
+  customerPhone: string | null;
+  courtPriceTetri: number;
+  playerCount?: number;
+  maxPlayers?: number;
+}>;

@@ -1,0 +1,3 @@
+import type { ClubSection } from '../consoles/screens';
+
+export const calendarSections: readonly ClubSection[] = [];

@@ -1,0 +1,3 @@
+export function ManagedClubsSection() {
+  return null;
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/account';
+import { ConsoleLayout } from '../../ui/Console';
+import { adminSections } from '../admin/sections';
+import { coachAdminSections } from '../coaches/sections';
+import { matchAdminSections } from '../matches/sections';
+import { moderationSections } from '../moderation/sections';
+import { ForbiddenScreen } from './ForbiddenScreen';
+import type { ConsoleParams } from './screens';
+
+const SECTIONS = [
+  ...adminSections,
+  ...coachAdminSections,
+  ...matchAdminSections,
+  ...moderationSections,
+];
+
+export default function AdminScreen({ section }: NonNullable<ConsoleParams['Admin']>) {
+  const { t } = useTranslation();
+  const me = useMe().data;
+  if (!me?.isAdmin) return <ForbiddenScreen />;
+  return (
+    <ConsoleLayout
+      title={t('common.administration')}
+      sections={SECTIONS}
+      sectionName={section}
+      sectionProps={{}}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function PlayerSafetyActions(_props: { userId: string }) {
+  return null;
+}

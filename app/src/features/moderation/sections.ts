@@ -1,0 +1,3 @@
+import type { AdminSection } from '../consoles/screens';
+
+export const moderationSections: readonly AdminSection[] = [];

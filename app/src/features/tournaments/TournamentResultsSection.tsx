@@ -1,0 +1,3 @@
+export function TournamentResultsSection(_props: { userId: string }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ErrorTable, RouteTable } from './route.ts';
+
+export const adminRoutes = {} as const satisfies RouteTable;
+
+export const adminErrors = {} as const satisfies ErrorTable;

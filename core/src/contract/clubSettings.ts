@@ -1,0 +1,5 @@
+import type { ErrorTable, RouteTable } from './route.ts';
+
+export const clubSettingsRoutes = {} as const satisfies RouteTable;
+
+export const clubSettingsErrors = {} as const satisfies ErrorTable;

@@ -1,0 +1,5 @@
+import type { ErrorTable, RouteTable } from './route.ts';
+
+export const lessonRoutes = {} as const satisfies RouteTable;
+
+export const lessonErrors = {} as const satisfies ErrorTable;

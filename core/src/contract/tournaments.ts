@@ -1,0 +1,5 @@
+import type { ErrorTable, RouteTable } from './route.ts';
+
+export const tournamentRoutes = {} as const satisfies RouteTable;
+
+export const tournamentErrors = {} as const satisfies ErrorTable;

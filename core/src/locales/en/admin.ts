@@ -1,0 +1,5 @@
+export default {
+  adminActions: {
+    adminGranted: 'Named an administrator',
+  },
+};

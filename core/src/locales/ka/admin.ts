@@ -1,0 +1,8 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/admin.ts';
+
+export default {
+  adminActions: {
+    adminGranted: 'დაინიშნა ადმინისტრატორი',
+  },
+} satisfies Translation<typeof english>;

@@ -1,0 +1,4 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/coachConsole.ts';
+
+export default {} satisfies Translation<typeof english>;

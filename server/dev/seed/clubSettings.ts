@@ -1,0 +1,4 @@
+import type { Context } from '../../src/context.ts';
+import type { DemoData } from './demoData.ts';
+
+export async function seedClubSettings(_context: Context, _demo: DemoData): Promise<void> {}

@@ -1,0 +1,1 @@
+export type ClubCalendarTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ClubSettingsTables = Record<never, never>;

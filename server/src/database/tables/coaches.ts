@@ -1,0 +1,1 @@
+export type CoachTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MatchTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PushReceiptTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SlotAlertTables = Record<never, never>;

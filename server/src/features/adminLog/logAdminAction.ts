@@ -1,0 +1,14 @@
+import type { Insertable } from 'kysely';
+import type { Transaction } from '../../context.ts';
+import type { Tables } from '../../database/schema.ts';
+
+/** Records an administrator's action in its transaction. The log holds ids and no personal data. */
+export async function logAdminAction(
+  { db, now }: Transaction,
+  entry: Required<Omit<Insertable<Tables['adminActions']>, 'id' | 'createdAt'>>,
+): Promise<void> {
+  await db
+    .insertInto('adminActions')
+    .values({ ...entry, createdAt: now })
+    .execute();
+}
