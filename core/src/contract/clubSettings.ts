@@ -1,5 +1,219 @@
+import { type } from 'arktype';
+import { BOOKING_POLICY_RANGES, SETUP_STEPS } from '../domain/clubSetup.ts';
+import { LIMITS } from '../limits.ts';
+import { ClubKind, ClubStatus, ClubSummary, CourtSummary } from './clubs.ts';
+import {
+  AmountTetri,
+  DayIntervals,
+  definePage,
+  FreeText,
+  GridMinute,
+  Id,
+  IntervalView,
+  LocalDate,
+  Name,
+  PageQuery,
+  PhoneText,
+  SportSchema,
+  UserSummary,
+} from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-export const clubSettingsRoutes = {} as const satisfies RouteTable;
+/** A reservation lasts at most 24 hours, so its price stays within `LIMITS.amountTetri`. */
+const MAX_HOURLY_RATE_TETRI = 400_000;
 
-export const clubSettingsErrors = {} as const satisfies ErrorTable;
+function defineInteger({ min, max }: { min: number; max: number }) {
+  return type('number.integer').atLeast(min).atMost(max);
+}
+
+export const WebsiteUrl = type('string.trim').to(
+  type('string.url')
+    .atMostLength(200)
+    .matching(
+      /^https:\/\/[\p{L}\d-]+(?:\.[\p{L}\d-]+)+(?::\d+)?(?:[/?#][^\s\p{C}]*)?$/u,
+      'must be an https URL without credentials',
+    ),
+);
+
+export const SetupSteps = type.enumerated(...SETUP_STEPS).array();
+export const NewClub = type({ name: Name, cityId: Id, address: Name });
+export const CreatedResource = type({ id: 'string' });
+
+const WeekdayIndexes = defineInteger({ min: 0, max: 6 }).array().atLeastLength(1).atMostLength(7);
+const DateParams = type({ clubId: Id, date: LocalDate });
+const CourtInput = type({ name: Name, sport: SportSchema, isIndoor: 'boolean' });
+
+const CourtSettings = CourtSummary.merge({
+  isArchived: 'boolean',
+  /** The table in force, dated `businessDate`, then the scheduled ones. */
+  priceTables: type({
+    effectiveDate: 'string',
+    weeklyRules: IntervalView.merge({ hourlyRateTetri: 'number' }).array().array(),
+  }).array(),
+});
+export type CourtSettings = typeof CourtSettings.infer;
+
+const ClubSettings = ClubSummary.merge({
+  status: ClubStatus,
+  missingSteps: SetupSteps,
+  cityId: 'string',
+  description: 'string',
+  phone: 'string | null',
+  isPhoneHidden: 'boolean',
+  websiteUrl: 'string | null',
+  /** While false, `latitude` and `longitude` are the city center. */
+  isPinPlaced: 'boolean',
+  timeZone: 'string',
+  businessDate: 'string',
+  photoIds: 'string[]',
+  weeklyHours: IntervalView.array().array(),
+  /** Overrides from `businessDate` on. */
+  hoursByDate: { '[string]': IntervalView.array() },
+  bookingHorizonDays: 'number',
+  freeCancellationHours: 'number',
+  maxUnpaidBookings: 'number',
+  courts: CourtSettings.array(),
+});
+export type ClubSettings = typeof ClubSettings.infer;
+
+const ReservationOutsideHours = type({
+  kind: "'booking' | 'lesson' | 'tournament'",
+  /** The id of the booking, lesson or tournament. */
+  ownerId: 'string',
+  courtName: 'string',
+  isCourtArchived: 'boolean',
+  businessDate: 'string',
+  startsAt: 'string',
+  endsAt: 'string',
+  customerName: 'string | null',
+});
+export type ReservationOutsideHours = typeof ReservationOutsideHours.infer;
+
+const ClubTeam = type({
+  /** `phone` is null unless the caller is an administrator. */
+  managers: UserSummary.merge({ phone: 'string | null' }).array(),
+  invitations: type({ id: 'string', phone: 'string', expiresAt: 'string' }).array(),
+});
+export type ClubTeam = typeof ClubTeam.infer;
+
+const OwnClubs = type({
+  clubs: type({ id: 'string', name: 'string', kind: ClubKind, status: ClubStatus }).array(),
+  invitations: type({ clubId: 'string', clubName: 'string', inviter: UserSummary }).array(),
+});
+export type OwnClubs = typeof OwnClubs.infer;
+
+export const clubSettingsRoutes = {
+  'POST /clubs': {
+    summary: 'Applies with a club, which is pending and managed by the caller',
+    body: NewClub.merge({ phone: PhoneText }),
+    response: CreatedResource,
+    status: 201,
+  },
+  'GET /clubs/:clubId/settings': {
+    summary: "A club's whole configuration, and what it lacks to be listed",
+    response: ClubSettings,
+  },
+  'PATCH /clubs/:clubId/settings': {
+    summary: 'Changes the profile, pin, time zone or booking policy',
+    body: NewClub.merge({
+      description: FreeText,
+      phone: PhoneText.or('null'),
+      isPhoneHidden: 'boolean',
+      websiteUrl: WebsiteUrl.or('null'),
+      pin: { latitude: '-90 <= number <= 90', longitude: '-180 <= number <= 180' },
+      timeZone: 'string <= 64',
+      bookingHorizonDays: defineInteger(BOOKING_POLICY_RANGES.bookingHorizonDays),
+      freeCancellationHours: defineInteger(BOOKING_POLICY_RANGES.freeCancellationHours),
+      maxUnpaidBookings: defineInteger(BOOKING_POLICY_RANGES.maxUnpaidBookings),
+    }).partial(),
+  },
+  'GET /time-zones': {
+    summary: 'The IANA time zones that a club can use',
+    response: type({ names: 'string[]' }),
+  },
+  'POST /clubs/:clubId/photos': {
+    summary: 'Appends a photo to the gallery',
+    maxUploadBytes: LIMITS.photoBytes,
+  },
+  'PUT /clubs/:clubId/photos/:photoId/index': {
+    summary: 'Moves a photo within the gallery; index 0 is the cover',
+    body: type({ index: defineInteger({ min: 0, max: LIMITS.photosPerClub - 1 }) }),
+  },
+  'DELETE /clubs/:clubId/photos/:photoId': { summary: 'Deletes a photo of the gallery' },
+  'POST /clubs/:clubId/courts': {
+    summary: 'Adds a court, which has no prices yet',
+    body: CourtInput,
+    response: CreatedResource,
+    status: 201,
+  },
+  'PATCH /clubs/:clubId/courts/:courtId': {
+    summary: 'Changes, archives or restores a court',
+    body: CourtInput.merge({ isArchived: 'boolean' }).partial(),
+  },
+  'PATCH /clubs/:clubId/weekly-hours': {
+    summary: 'Replaces the opening hours of some weekdays; index 0 is Monday',
+    body: type({
+      weekdayIndexes: WeekdayIndexes,
+      intervals: DayIntervals,
+    }),
+  },
+  'PUT /clubs/:clubId/hours-overrides/:date': {
+    summary: 'Replaces the weekly hours on one date; no intervals is a closure',
+    params: DateParams,
+    body: type({ intervals: DayIntervals }),
+  },
+  'DELETE /clubs/:clubId/hours-overrides/:date': {
+    summary: 'Restores the weekly hours on one date',
+    params: DateParams,
+  },
+  'GET /clubs/:clubId/reservations-outside-hours': {
+    summary: 'Upcoming reservations that are outside opening hours or on an archived court',
+    query: PageQuery,
+    response: definePage(ReservationOutsideHours).merge({ totalCount: 'number' }),
+  },
+  'PATCH /clubs/:clubId/prices': {
+    summary: 'Sets one hourly rate on many courts and weekdays',
+    body: type({
+      courtIds: Id.array().atLeastLength(1).atMostLength(LIMITS.courtsPerClub),
+      weekdayIndexes: WeekdayIndexes,
+      start: GridMinute,
+      end: GridMinute,
+      /** Null removes the price. */
+      hourlyRateTetri: AmountTetri.atMost(MAX_HOURLY_RATE_TETRI).or('null'),
+      /** The default is the current business date. A new date starts as a copy of the table before it. */
+      'effectiveDate?': LocalDate,
+    }),
+  },
+  'DELETE /clubs/:clubId/prices/:date': {
+    summary: 'Deletes a price table that is not yet in force',
+    params: DateParams,
+  },
+  'GET /clubs/:clubId/team': { summary: 'Managers and open invitations', response: ClubTeam },
+  'DELETE /clubs/:clubId/managers/:userId': {
+    summary: 'Removes a manager; only an administrator removes the last one of an active club',
+  },
+  'POST /clubs/:clubId/invitations': {
+    summary: 'Invites a phone number to manage the club, whether or not it has an account',
+    body: type({ phone: PhoneText }),
+  },
+  'DELETE /clubs/:clubId/invitations/:invitationId': { summary: 'Revokes an invitation' },
+  'GET /me/clubs': {
+    summary: 'The clubs that the caller manages or is invited to manage',
+    response: OwnClubs,
+  },
+  'PUT /me/club-invitations/:clubId': {
+    summary: "Accepts or declines a club's invitation",
+    body: type({ isAccepted: 'boolean' }),
+  },
+} as const satisfies RouteTable;
+
+export const clubSettingsErrors = {
+  club_application_limit_reached: 409,
+  club_photo_limit_reached: 409,
+  club_court_limit_reached: 409,
+  club_invitation_limit_reached: 409,
+  price_table_limit_reached: 409,
+  court_name_taken: 409,
+  court_sport_locked: 409,
+  last_club_manager: 409,
+} as const satisfies ErrorTable;

@@ -1,4 +1,38 @@
 import type { Context } from '../../src/context.ts';
+import { editClub } from '../../src/features/clubSettings/editClub.ts';
+import { inviteManager } from '../../src/features/clubSettings/invitations.ts';
+import { insertClub, insertManager, insertPlayer } from '../fixtures.ts';
 import type { DemoData } from './demoData.ts';
 
-export async function seedClubSettings(_context: Context, _demo: DemoData): Promise<void> {}
+/** Adds an application that is ready for approval, an unfinished one, and an open invitation. */
+export async function seedClubSettings(context: Context, demo: DemoData): Promise<void> {
+  const readyClub = await insertClub(context, {
+    status: 'pending',
+    name: 'Turtle Lake Padel',
+    address: '4 Lake Road, Vake',
+    latitude: 41.7005,
+    longitude: 44.7545,
+    phone: '+995555000251',
+    courtCount: 3,
+  });
+  const unfinishedClub = await insertClub(context, {
+    status: 'pending',
+    name: 'Airport Road Courts',
+    address: '77 Airport Road, Varketili',
+    phone: '+995555000252',
+    isPinPlaced: false,
+    priceRules: [],
+  });
+  const applicant = await insertPlayer(context, {
+    displayName: 'Vakho D.',
+    phone: '+995555000250',
+  });
+  await insertManager(context, readyClub.id, applicant.id);
+  await insertManager(context, unfinishedClub.id, applicant.id);
+
+  const user = demo.accounts.manager;
+  await editClub(
+    { context, user, params: { clubId: demo.referenceClub.id } },
+    (transaction, club) => inviteManager(transaction, club, '+995555000253', user.id),
+  );
+}

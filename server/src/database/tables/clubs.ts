@@ -17,6 +17,8 @@ export type ClubTables = {
     address: string;
     latitude: number;
     longitude: number;
+    /** False while the coordinates are still the city center. */
+    isPinPlaced: Generated<boolean>;
     timeZone: string;
     phone: string | null;
     isPhoneHidden: Generated<boolean>;

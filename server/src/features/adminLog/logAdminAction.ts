@@ -4,7 +4,7 @@ import type { Tables } from '../../database/schema.ts';
 
 /** Records an administrator's action in its transaction. The log holds ids and no personal data. */
 export async function logAdminAction(
-  { db, now }: Transaction,
+  { db, now }: Pick<Transaction, 'db' | 'now'>,
   entry: Required<Omit<Insertable<Tables['adminActions']>, 'id' | 'createdAt'>>,
 ): Promise<void> {
   await db

@@ -1,0 +1,93 @@
+import { clipIntervals, type Interval, sortIntervals, subtractIntervals } from './intervals.ts';
+import type { OpeningHours } from './openingHours.ts';
+import { getPriceRules, type PriceRule, type PriceTable } from './pricing.ts';
+
+/** A null rate is time with no price. */
+export type PriceSegment = Interval & Readonly<{ hourlyRateTetri: number | null }>;
+
+type PricedCourt = Readonly<{ priceTables: readonly PriceTable[] }>;
+
+/** Returns the rules of each weekday in the table that is in force on `date`. */
+export function getWeeklyRules(priceTables: readonly PriceTable[], date: string): PriceRule[][] {
+  const table = priceTables.findLast(({ effectiveDate }) => effectiveDate <= date);
+  return Array.from({ length: 7 }, (_, weekdayIndex) => [
+    ...(table?.weeklyRules[weekdayIndex] ?? []),
+  ]);
+}
+
+/** Returns `rules` overwritten by `segment`. Adjacent rules with one rate are joined. */
+export function applyPriceSegment(
+  rules: readonly PriceRule[],
+  { start, end, hourlyRateTetri }: PriceSegment,
+): PriceRule[] {
+  const parts = rules.flatMap((rule) =>
+    subtractIntervals(rule, [{ start, end }]).map((interval) => ({ ...rule, ...interval })),
+  );
+  if (hourlyRateTetri !== null) parts.push({ start, end, hourlyRateTetri });
+
+  const joined: PriceRule[] = [];
+  for (const rule of sortIntervals(parts)) {
+    const previous = joined.at(-1);
+    if (previous?.end === rule.start && previous.hourlyRateTetri === rule.hourlyRateTetri)
+      joined[joined.length - 1] = { ...previous, end: rule.end };
+    else joined.push(rule);
+  }
+  return joined;
+}
+
+/** Returns the open time that has no price, and so cannot be booked. */
+function listPriceGaps(
+  openIntervals: readonly Interval[],
+  rules: readonly PriceRule[],
+): Interval[] {
+  return openIntervals.flatMap((open) => subtractIntervals(open, rules));
+}
+
+/** Splits each weekday's opening hours by the rates that are in force on `date`. */
+export function listWeeklySegments(
+  { weeklyHours }: Pick<OpeningHours, 'weeklyHours'>,
+  { priceTables }: PricedCourt,
+  date: string,
+): PriceSegment[][] {
+  return getWeeklyRules(priceTables, date).map((rules, weekdayIndex) => {
+    const openIntervals = weeklyHours[weekdayIndex] ?? [];
+    return sortIntervals([
+      ...openIntervals.flatMap((open) => clipIntervals(rules, open)),
+      ...listPriceGaps(openIntervals, rules).map((gap) => ({ ...gap, hourlyRateTetri: null })),
+    ]);
+  });
+}
+
+/** Returns the override dates on which one of `courts` is open with no price. */
+export function listUnpricedOverrideDates(
+  { hoursByDate }: OpeningHours,
+  courts: readonly PricedCourt[],
+): string[] {
+  return Object.entries(hoursByDate)
+    .filter(([date, intervals]) =>
+      courts.some(
+        ({ priceTables }) => listPriceGaps(intervals, getPriceRules(priceTables, date)).length > 0,
+      ),
+    )
+    .map(([date]) => date)
+    .sort();
+}
+
+/** Returns the effective dates after `date`, in ascending order. */
+export function listScheduledPriceDates(courts: readonly PricedCourt[], date: string): string[] {
+  const dates = courts.flatMap(({ priceTables }) =>
+    priceTables.map((table) => table.effectiveDate),
+  );
+  return [...new Set(dates)].filter((effectiveDate) => effectiveDate > date).sort();
+}
+
+/** Returns every segment of `courts` in the table in force on `date` and in the later tables. */
+export function listUpcomingSegments(
+  hours: Pick<OpeningHours, 'weeklyHours'>,
+  courts: readonly PricedCourt[],
+  date: string,
+): PriceSegment[] {
+  return [date, ...listScheduledPriceDates(courts, date)].flatMap((tableDate) =>
+    courts.flatMap((court) => listWeeklySegments(hours, court, tableDate).flat()),
+  );
+}

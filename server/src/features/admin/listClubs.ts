@@ -1,0 +1,38 @@
+import type { AdminClub } from '@padel/core/contract/admin.ts';
+import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { listMissingSetupSteps } from '@padel/core/domain/clubSetup.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import { sql } from 'kysely';
+import type { Context } from '../../context.ts';
+import { type Page, selectPage } from '../../database/pagination.ts';
+import { attachClubs } from '../clubs/clubSnapshots.ts';
+
+const HAS_MANAGER = sql<boolean>`exists (select from club_managers where club_id = clubs.id)`;
+
+export async function listClubs(
+  { db, clock }: Context,
+  { status, search, ...pageRequest }: RouteQuery<'GET /admin/clubs'>,
+): Promise<Page<AdminClub>> {
+  let query = db
+    .selectFrom('clubs')
+    .select(['id as clubId', 'revision', HAS_MANAGER.as('hasManager')])
+    .orderBy(sql`status = 'pending'`, 'desc')
+    .orderBy(sql`kind = 'managed' and not ${HAS_MANAGER}`, 'desc')
+    .orderBy('name')
+    .orderBy('id');
+  if (status) query = query.where('status', '=', status);
+  if (search) query = query.where(sql<boolean>`strpos(lower(name), lower(${search})) > 0`);
+
+  const { items, nextCursor } = await selectPage(query, pageRequest);
+  return {
+    items: (await attachClubs(db, items)).map(({ club, hasManager }) => ({
+      ...club,
+      photoId: club.photoIds[0] ?? null,
+      missingSteps: listMissingSetupSteps(
+        { ...club, hasManager },
+        getBusinessDate(club, clock.getTime()),
+      ),
+    })),
+    nextCursor,
+  };
+}

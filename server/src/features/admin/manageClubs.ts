@@ -1,0 +1,85 @@
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import type { AdminAction } from '@padel/core/i18n/catalog.ts';
+import type { Context } from '../../context.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { logAdminAction } from '../adminLog/logAdminAction.ts';
+import { listManagerIds } from '../clubs/managers.ts';
+import { insertPendingClub } from '../clubSettings/applications.ts';
+import { lockClub } from '../clubSettings/editClub.ts';
+import { findMissingSteps } from '../clubSettings/getClubSettings.ts';
+import { addManager } from '../clubSettings/managers.ts';
+import { hasUpcomingReservations } from '../clubSettings/upcomingReservations.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { lockUserByPhone } from './accounts.ts';
+import type { AdminTransaction } from './runAdminTransaction.ts';
+
+async function recordClubAction(
+  transaction: AdminTransaction,
+  action: AdminAction,
+  clubId: string,
+): Promise<void> {
+  const { adminId } = transaction;
+  await logAdminAction(transaction, { adminId, action, targetKind: 'club', targetId: clubId });
+  transaction.publishUpdate(`club:${clubId}`);
+}
+
+export function addExternalClub(
+  context: Context,
+  adminId: string,
+  club: RouteBody<'POST /admin/clubs'>,
+  idempotency?: IdempotentRequest,
+): Promise<string> {
+  return createIdempotently(context, idempotency, async (transaction, id) => {
+    await lockActingUser(transaction, adminId);
+    await insertPendingClub(transaction, { ...club, id, kind: 'external' });
+    await recordClubAction({ ...transaction, adminId }, 'externalClubAdded', id);
+  });
+}
+
+export async function updateListing(
+  transaction: AdminTransaction,
+  clubId: string,
+  change: RouteBody<'PATCH /admin/clubs/:clubId'>,
+): Promise<void> {
+  const { db, now, adminId } = transaction;
+  const club = await lockClub(transaction, clubId);
+  const { status, kind } = { ...club, ...change };
+  if (status === club.status && kind === club.kind) return;
+  if (status === 'active') {
+    const missingSteps = await findMissingSteps(db, { ...club, kind }, now);
+    if (missingSteps.length > 0) throw new ApiError('club_setup_incomplete', { missingSteps });
+  }
+  const isBecomingExternal = kind === 'external' && club.kind === 'managed';
+  if (isBecomingExternal && (await hasUpcomingReservations(transaction, club.courts)))
+    throw new ApiError('club_has_reservations');
+
+  await db.updateTable('clubs').set({ status, kind }).where('id', '=', clubId).execute();
+  if (kind !== club.kind) await recordClubAction(transaction, 'clubKindChanged', clubId);
+  if (status === club.status) return;
+  await recordClubAction(transaction, status === 'active' ? 'clubApproved' : 'clubHidden', clubId);
+  await notifyUsers(transaction, await listManagerIds(db, clubId), {
+    type: status === 'active' ? 'clubs.approved' : 'clubs.hidden',
+    params: { clubName: club.name },
+    path: `/clubs/${clubId}/console?section=setup`,
+    actorId: adminId,
+  });
+}
+
+export async function assignManager(
+  transaction: AdminTransaction,
+  clubId: string,
+  phoneText: string,
+): Promise<void> {
+  const userId = await lockUserByPhone(transaction, phoneText);
+  const club = await lockClub(transaction, clubId);
+  if (!(await addManager(transaction, club, userId))) return;
+  await recordClubAction(transaction, 'clubManagerAssigned', clubId);
+  await notifyUsers(transaction, [userId], {
+    type: 'clubs.managerAssigned',
+    params: { clubName: club.name },
+    path: `/clubs/${clubId}/console`,
+    actorId: transaction.adminId,
+  });
+}

@@ -1,0 +1,68 @@
+import type { ClubKind } from '@padel/core/contract/clubs.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import type { NotificationType } from '@padel/core/i18n/catalog.ts';
+import type { Context, Transaction } from '../../context.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { listAdminIds } from '../users/administrators.ts';
+import { getCity } from '../users/cities.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { normalizePhone } from '../users/phoneNumbers.ts';
+import { listManagedClubs } from './readTeam.ts';
+
+const MAX_PENDING_APPLICATIONS = 3;
+
+/** Inserts a pending club at its city's center, in its city's time zone. */
+export async function insertPendingClub(
+  { db, now }: Transaction,
+  club: RouteBody<'POST /admin/clubs'> & { id: string; kind: ClubKind },
+): Promise<void> {
+  const { latitude, longitude, timeZone } = await getCity(db, club.cityId);
+  await db
+    .insertInto('clubs')
+    .values({
+      ...club,
+      phone: club.phone && normalizePhone(club.phone),
+      status: 'pending',
+      latitude,
+      longitude,
+      isPinPlaced: false,
+      timeZone,
+      createdAt: now,
+    })
+    .execute();
+}
+
+export async function notifyAdminsOfClub(
+  transaction: Transaction,
+  type: NotificationType,
+  club: { name: string },
+  actorId: string,
+): Promise<void> {
+  await notifyUsers(transaction, await listAdminIds(transaction.db), {
+    type,
+    params: { clubName: club.name },
+    path: '/admin?section=clubs',
+    actorId,
+  });
+}
+
+export function applyWithClub(
+  context: Context,
+  userId: string,
+  application: RouteBody<'POST /clubs'>,
+  idempotency?: IdempotentRequest,
+): Promise<string> {
+  return createIdempotently(context, idempotency, async (transaction, clubId) => {
+    const { db, now } = transaction;
+    await lockActingUser(transaction, userId);
+    const clubs = await listManagedClubs(db, userId);
+    if (clubs.filter(({ status }) => status === 'pending').length >= MAX_PENDING_APPLICATIONS)
+      throw new ApiError('club_application_limit_reached', { limit: MAX_PENDING_APPLICATIONS });
+
+    await insertPendingClub(transaction, { ...application, id: clubId, kind: 'managed' });
+    await db.insertInto('clubManagers').values({ clubId, userId, createdAt: now }).execute();
+    await notifyAdminsOfClub(transaction, 'clubs.applied', application, userId);
+  });
+}

@@ -1,0 +1,77 @@
+import type { AdminAction } from '@padel/core/i18n/catalog.ts';
+import type { Context, Transaction } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { logAdminAction } from '../adminLog/logAdminAction.ts';
+import { type Club, getClub } from '../clubs/clubSnapshots.ts';
+import { isClubManager } from '../clubs/managers.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { notifyAdminsOfClub } from './applications.ts';
+import { findMissingSteps } from './getClubSettings.ts';
+
+export type ClubRequest = Readonly<{
+  context: Context;
+  user: SessionUser;
+  params: { clubId: string };
+  idempotency?: IdempotentRequest;
+  /** What the log records if the caller acts as an administrator. */
+  adminAction?: AdminAction;
+}>;
+
+/** Serializes changes to a club's configuration and team. It precedes the lock of any court. */
+export async function lockClub({ db }: Transaction, clubId: string): Promise<Club> {
+  await db.selectFrom('clubs').select('id').where('id', '=', clubId).forNoKeyUpdate().execute();
+  return getClub(db, clubId);
+}
+
+async function isAwaitingApproval({ db, now }: Transaction, club: Club): Promise<boolean> {
+  return club.status === 'pending' && (await findMissingSteps(db, club, now)).length === 0;
+}
+
+async function applyEdit(
+  transaction: Transaction,
+  { user, params: { clubId }, adminAction = 'clubEdited' }: ClubRequest,
+  writeChange: (club: Club) => Promise<void>,
+): Promise<void> {
+  await lockActingUser(transaction, user.id);
+  const club = await lockClub(transaction, clubId);
+  if (!(await isClubManager(transaction.db, clubId, user.id))) {
+    // The caller may have been removed from the team since the route's access check.
+    if (!user.isAdmin) throw new ApiError('forbidden');
+    await logAdminAction(transaction, {
+      adminId: user.id,
+      action: adminAction,
+      targetKind: 'club',
+      targetId: clubId,
+    });
+  }
+
+  const wasAwaitingApproval = await isAwaitingApproval(transaction, club);
+  await writeChange(club);
+  transaction.publishUpdate(`club:${clubId}`);
+  const changedClub = await getClub(transaction.db, clubId);
+  if (!wasAwaitingApproval && (await isAwaitingApproval(transaction, changedClub)))
+    await notifyAdminsOfClub(transaction, 'clubs.readyForApproval', changedClub, user.id);
+}
+
+/** Runs `writeChange` under the club's lock. An edit by an administrator is logged. */
+export function editClub(
+  request: ClubRequest,
+  writeChange: (transaction: Transaction, club: Club) => Promise<void>,
+): Promise<void> {
+  return runTransaction(request.context, (transaction) =>
+    applyEdit(transaction, request, (club) => writeChange(transaction, club)),
+  );
+}
+
+/** Like `editClub`, for an insert that a repeated `Idempotency-Key` must not repeat. */
+export function editClubIdempotently(
+  request: ClubRequest,
+  insertResource: (transaction: Transaction, club: Club, resourceId: string) => Promise<void>,
+): Promise<string> {
+  return createIdempotently(request.context, request.idempotency, (transaction, resourceId) =>
+    applyEdit(transaction, request, (club) => insertResource(transaction, club, resourceId)),
+  );
+}

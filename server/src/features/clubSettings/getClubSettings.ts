@@ -1,0 +1,36 @@
+import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import { listMissingSetupSteps, type SetupStep } from '@padel/core/domain/clubSetup.ts';
+import { getWeeklyRules, listScheduledPriceDates } from '@padel/core/domain/priceEditing.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import type { Context } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
+import { type Club, getClub } from '../clubs/clubSnapshots.ts';
+import { listManagerIds } from '../clubs/managers.ts';
+
+export async function findMissingSteps(db: Database, club: Club, now: Date): Promise<SetupStep[]> {
+  const hasManager = (await listManagerIds(db, club.id)).length > 0;
+  return listMissingSetupSteps({ ...club, hasManager }, getBusinessDate(club, now));
+}
+
+export async function getClubSettings(
+  { db, clock }: Context,
+  clubId: string,
+): Promise<ClubSettings> {
+  const club = await getClub(db, clubId);
+  const now = clock.getTime();
+  const businessDate = getBusinessDate(club, now);
+  return {
+    ...club,
+    businessDate,
+    missingSteps: await findMissingSteps(db, club, now),
+    hoursByDate: Object.fromEntries(
+      Object.entries(club.hoursByDate).filter(([date]) => date >= businessDate),
+    ),
+    courts: club.courts.map((court) => ({
+      ...court,
+      priceTables: [businessDate, ...listScheduledPriceDates([court], businessDate)].map(
+        (date) => ({ effectiveDate: date, weeklyRules: getWeeklyRules(court.priceTables, date) }),
+      ),
+    })),
+  };
+}

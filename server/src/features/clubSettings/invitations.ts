@@ -1,0 +1,107 @@
+// An invitation is addressed to a phone number. Nothing that the club can read depends on whether
+// that number has an account, until its owner accepts.
+import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import type { Context, Transaction } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
+import { isClubManager, listManagerIds } from '../clubs/managers.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { normalizePhone } from '../users/phoneNumbers.ts';
+import { lockClub } from './editClub.ts';
+import { addManager } from './managers.ts';
+
+const INVITATION_LIFETIME_MINUTES = 14 * MINUTES_PER_DAY;
+const MAX_OPEN_INVITATIONS = 20;
+
+export async function deleteExpiredInvitations(
+  { db }: Pick<Context, 'db'>,
+  now: Date,
+): Promise<void> {
+  await db.deleteFrom('clubInvitations').where('expiresAt', '<=', now).execute();
+}
+
+/** Does nothing if the number already has an open invitation from `club`. */
+export async function inviteManager(
+  transaction: Transaction,
+  club: Club,
+  phoneText: string,
+  inviterId: string,
+): Promise<void> {
+  const { db, now } = transaction;
+  const phone = normalizePhone(phoneText);
+  await deleteExpiredInvitations(transaction, now);
+  const invitations = await db
+    .selectFrom('clubInvitations')
+    .select('phone')
+    .where('clubId', '=', club.id)
+    .execute();
+  if (invitations.some((invitation) => invitation.phone === phone)) return;
+  if (invitations.length >= MAX_OPEN_INVITATIONS)
+    throw new ApiError('club_invitation_limit_reached', { limit: MAX_OPEN_INVITATIONS });
+
+  const expiresAt = addMinutes(now, INVITATION_LIFETIME_MINUTES);
+  await db
+    .insertInto('clubInvitations')
+    .values({ clubId: club.id, phone, inviterId, expiresAt })
+    .execute();
+  const invitee = await db
+    .selectFrom('users')
+    .select('id')
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+  if (!invitee || (await isClubManager(db, club.id, invitee.id))) return;
+  await notifyUsers(transaction, [invitee.id], {
+    type: 'clubs.invited',
+    params: { clubName: club.name },
+    path: '/club-invitations',
+    actorId: inviterId,
+  });
+}
+
+export async function deleteInvitation(
+  { db }: Transaction,
+  club: Club,
+  invitationId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('clubInvitations')
+    .where((eb) => eb.and({ clubId: club.id, id: invitationId }))
+    .execute();
+}
+
+export function answerInvitation(
+  context: Context,
+  user: SessionUser,
+  clubId: string,
+  { isAccepted }: { isAccepted: boolean },
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { db, now } = transaction;
+    await lockActingUser(transaction, user.id);
+    const club = await lockClub(transaction, clubId);
+    const managerIds = await listManagerIds(db, clubId);
+    if (managerIds.includes(user.id)) return;
+    const invitation = await db
+      .updateTable('clubInvitations')
+      .set({ isDeclined: !isAccepted })
+      .where('clubId', '=', clubId)
+      .where('phone', '=', user.phone)
+      .where('expiresAt', '>', now)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => createNotFoundError('clubId'));
+    if (!isAccepted) return;
+
+    await deleteInvitation(transaction, club, invitation.id);
+    await addManager(transaction, club, user.id);
+    transaction.publishUpdate(`club:${clubId}`);
+    await notifyUsers(transaction, managerIds, {
+      type: 'clubs.invitationAccepted',
+      params: { clubName: club.name },
+      path: `/clubs/${clubId}/console?section=team`,
+      actorId: user.id,
+    });
+  });
+}

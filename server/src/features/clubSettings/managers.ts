@@ -1,0 +1,68 @@
+import type { Transaction } from '../../context.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
+import { listManagerIds } from '../clubs/managers.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { notifyAdminsOfClub } from './applications.ts';
+
+/** Returns false if `userId` already manages `club`. The caller has called `lockClub`. */
+export async function addManager(
+  { db, now }: Transaction,
+  club: Club,
+  userId: string,
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('clubManagers')
+    .values({ clubId: club.id, userId, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  return Boolean(numInsertedOrUpdatedRows);
+}
+
+/**
+ * Deletes a manager and the invitations that could readmit them. A managed club that loses its last
+ * manager is hidden. The caller has called `lockClub`.
+ */
+export async function deleteManager(
+  transaction: Transaction,
+  club: Club,
+  userId: string,
+  actorId: string,
+): Promise<void> {
+  const { db } = transaction;
+  await db
+    .deleteFrom('clubManagers')
+    .where((eb) => eb.and({ clubId: club.id, userId }))
+    .execute();
+  const phone = db.selectFrom('users').select('phone').where('id', '=', userId);
+  await db
+    .deleteFrom('clubInvitations')
+    .where('clubId', '=', club.id)
+    .where((eb) => eb('inviterId', '=', userId).or('phone', '=', phone))
+    .execute();
+  await notifyUsers(transaction, [userId], {
+    type: 'clubs.managerRemoved',
+    params: { clubName: club.name },
+    path: '/profile',
+    actorId,
+  });
+
+  if (club.kind === 'external' || (await listManagerIds(db, club.id)).length > 0) return;
+  await db.updateTable('clubs').set({ status: 'hidden' }).where('id', '=', club.id).execute();
+  await notifyAdminsOfClub(transaction, 'clubs.lastManagerRemoved', club, actorId);
+}
+
+export async function removeManager(
+  transaction: Transaction,
+  club: Club,
+  userId: string,
+  actor: SessionUser,
+): Promise<void> {
+  const managerIds = await listManagerIds(transaction.db, club.id);
+  if (!managerIds.includes(userId)) return;
+  const isTakingBookings = club.kind === 'managed' && club.status === 'active';
+  if (managerIds.length === 1 && isTakingBookings && !actor.isAdmin)
+    throw new ApiError('last_club_manager');
+  await deleteManager(transaction, club, userId, actor.id);
+}

@@ -1,0 +1,48 @@
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import { type Interval, mergeIntervals } from '@padel/core/domain/intervals.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import type { Transaction } from '../../context.ts';
+import { toJsonb } from '../../database/expressions.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
+import { assertSchedulableDate } from './scheduleDates.ts';
+
+export async function setWeeklyHours(
+  { db }: Transaction,
+  club: Club,
+  { weekdayIndexes, intervals }: RouteBody<'PATCH /clubs/:clubId/weekly-hours'>,
+): Promise<void> {
+  const weeklyHours = club.weeklyHours.map((current, weekdayIndex) =>
+    weekdayIndexes.includes(weekdayIndex) ? mergeIntervals(intervals) : current,
+  );
+  await db
+    .updateTable('clubs')
+    .set({ weeklyHours: toJsonb(weeklyHours) })
+    .where('id', '=', club.id)
+    .execute();
+}
+
+export async function setHoursOverride(
+  { db, now }: Transaction,
+  club: Club,
+  date: string,
+  openIntervals: readonly Interval[],
+): Promise<void> {
+  assertSchedulableDate('date', date, getBusinessDate(club, now));
+  const intervals = toJsonb(mergeIntervals(openIntervals));
+  await db
+    .insertInto('hoursOverrides')
+    .values({ clubId: club.id, date, intervals })
+    .onConflict((conflict) => conflict.columns(['clubId', 'date']).doUpdateSet({ intervals }))
+    .execute();
+}
+
+export async function deleteHoursOverride(
+  { db }: Transaction,
+  club: Club,
+  date: string,
+): Promise<void> {
+  await db
+    .deleteFrom('hoursOverrides')
+    .where((eb) => eb.and({ clubId: club.id, date }))
+    .execute();
+}

@@ -1,0 +1,70 @@
+import type { ClubTeam, OwnClubs } from '@padel/core/contract/clubSettings.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import type { Context } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import { getClub } from '../clubs/clubSnapshots.ts';
+
+export function listManagedClubs(db: Database, userId: string): Promise<OwnClubs['clubs']> {
+  return db
+    .selectFrom('clubManagers')
+    .innerJoin('clubs', 'clubs.id', 'clubManagers.clubId')
+    .select(['clubs.id', 'name', 'kind', 'status'])
+    .where('userId', '=', userId)
+    .orderBy('name')
+    .execute();
+}
+
+export async function getOwnClubs({ db, clock }: Context, user: SessionUser): Promise<OwnClubs> {
+  const clubs = await listManagedClubs(db, user.id);
+  const invitations = await db
+    .selectFrom('clubInvitations')
+    .innerJoin('clubs', 'clubs.id', 'clubInvitations.clubId')
+    .innerJoin('users', 'users.id', 'clubInvitations.inviterId')
+    .select(['clubId', 'name as clubName', 'users.id', 'displayName', 'photoId'])
+    .where('clubInvitations.phone', '=', user.phone)
+    .where('isDeclined', '=', false)
+    .where('expiresAt', '>', clock.getTime())
+    .orderBy('expiresAt')
+    .execute();
+  return {
+    clubs,
+    invitations: invitations
+      .filter(({ clubId }) => !clubs.some(({ id }) => id === clubId))
+      .map(({ clubId, clubName, ...inviter }) => ({ clubId, clubName, inviter })),
+  };
+}
+
+export async function getClubTeam(
+  { db, clock }: Context,
+  viewer: SessionUser,
+  clubId: string,
+): Promise<ClubTeam> {
+  const { timeZone } = await getClub(db, clubId);
+  const managers = await db
+    .selectFrom('clubManagers')
+    .innerJoin('users', 'users.id', 'clubManagers.userId')
+    .select(['users.id', 'displayName', 'photoId', 'phone'])
+    .where('clubId', '=', clubId)
+    .orderBy('clubManagers.createdAt')
+    .orderBy('users.id')
+    .execute();
+  const invitations = await db
+    .selectFrom('clubInvitations')
+    .select(['id', 'phone', 'expiresAt'])
+    .where('clubId', '=', clubId)
+    .where('expiresAt', '>', clock.getTime())
+    .orderBy('expiresAt')
+    .orderBy('phone')
+    .execute();
+  return {
+    managers: managers.map((manager) => ({
+      ...manager,
+      phone: viewer.isAdmin ? manager.phone : null,
+    })),
+    invitations: invitations.map((invitation) => ({
+      ...invitation,
+      expiresAt: formatTimestamp(invitation.expiresAt, timeZone),
+    })),
+  };
+}

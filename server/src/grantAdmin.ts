@@ -1,0 +1,31 @@
+// The entry point of `npm run admin:grant -- <phone>`. It needs only DATABASE_URL.
+import { type } from 'arktype';
+import { pino } from 'pino';
+import { systemClock } from './adapters/systemClock.ts';
+import { parseEnvironment } from './config.ts';
+import { connectDatabase } from './database/connection.ts';
+import { migrateDatabase } from './database/migrate.ts';
+import { grantAdminByCommand } from './features/admin/administrators.ts';
+import { parsePhone } from './features/users/phoneNumbers.ts';
+import { runEntryPoint, StartupError } from './StartupError.ts';
+
+await runEntryPoint(async () => {
+  // An unquoted number with spaces arrives as several arguments.
+  const phoneText = process.argv.slice(2).join(' ');
+  const phone = parsePhone(phoneText);
+  if (!phone) {
+    throw new StartupError(
+      `<phone> must be a valid phone number, received "${phoneText}".\n` +
+        'Usage: npm run admin:grant -- +995555123456',
+    );
+  }
+  const { DATABASE_URL: databaseUrl } = parseEnvironment(
+    type({ DATABASE_URL: 'string.url' }),
+    process.env,
+  );
+
+  await migrateDatabase(databaseUrl);
+  await using db = connectDatabase({ databaseUrl, databasePoolSize: 1 }, pino());
+  await grantAdminByCommand(db, phone, systemClock.getTime());
+  console.log(`${phone} is an administrator. Sign in with it and open Profile > Administration.`);
+});
