@@ -1,5 +1,135 @@
+import { type } from 'arktype';
+import { LIMITS } from '../limits.ts';
+import { BookingEntry, clubBookingRoutes, CourtTime, Customer } from './clubBookings.ts';
+import { ClubKind, CourtSummary } from './clubs.ts';
+import {
+  definePage,
+  FreeText,
+  GridMinute,
+  Id,
+  Instant,
+  LocalDate,
+  PageQuery,
+  QueryInteger,
+  UserSummary,
+} from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-export const clubCalendarRoutes = {} as const satisfies RouteTable;
+const CourtIds = Id.array().atLeastLength(1).atMostLength(LIMITS.courtsPerClub);
 
-export const clubCalendarErrors = {} as const satisfies ErrorTable;
+/** The customer is the student or the organiser. */
+const EventEntry = CourtTime.merge(Customer).merge({
+  kind: "'lesson' | 'tournament'",
+  /** The coach's name, or the tournament's title. */
+  title: 'string | null',
+  courtPriceTetri: 'number',
+  'playerCount?': 'number',
+  'maxPlayers?': 'number',
+});
+export type EventEntry = typeof EventEntry.infer;
+
+const BlockEntry = CourtTime.merge({ kind: "'block'", reason: 'string' });
+
+/** One span on one court. The entries of a tournament or a block share its `id`. */
+const CalendarEntry = BookingEntry.or(EventEntry).or(BlockEntry);
+export type CalendarEntry = typeof CalendarEntry.infer;
+
+const CalendarDay = type({
+  clubId: 'string',
+  clubKind: ClubKind,
+  date: 'string',
+  /** The current business date. */
+  currentDate: 'string',
+  /** Consecutive half hours. */
+  rows: type({ startsAt: 'string', isOpen: 'boolean' }).array(),
+  /** An archived court is listed only on a day on which it has an entry. */
+  courts: CourtSummary.merge({ isArchived: 'boolean' }).array(),
+  entries: CalendarEntry.array(),
+  summary: { bookedPercent: 'number', dueTetri: 'number' },
+});
+export type CalendarDay = typeof CalendarDay.infer;
+
+const Cancellation = type({
+  entry: BookingEntry.or(EventEntry),
+  courtName: 'string',
+  /** No push or Telegram message is known to reach the customer. True for every typed customer. */
+  needsCall: 'boolean',
+});
+export type Cancellation = typeof Cancellation.infer;
+
+const BlockPreview = type({
+  startsAt: 'string',
+  endsAt: 'string',
+  cancellations: Cancellation.array(),
+});
+
+const CourtBlock = BlockPreview.merge({
+  id: 'string',
+  reason: 'string',
+  /** The courts on which the block has neither ended nor been lifted. */
+  courts: CourtSummary.array(),
+  creator: { displayName: 'string | null' },
+  createdAt: 'string',
+});
+export type CourtBlock = typeof CourtBlock.infer;
+
+export const clubCalendarRoutes = {
+  ...clubBookingRoutes,
+  'GET /clubs/:clubId/calendar': {
+    summary: 'Everything that occupies the courts on a business date, by default the current one',
+    query: type({ 'date?': LocalDate }),
+    response: CalendarDay,
+  },
+  'POST /clubs/:clubId/reservations/:ownerId/revocation': {
+    summary: "Cancels and refunds the lesson or tournament ownerId, which uses the club's courts",
+  },
+  'GET /clubs/:clubId/court-block-preview': {
+    summary: 'The instants of a block, and what it would cancel',
+    query: type({
+      /** Separated by commas. */
+      courtIds: type.string.pipe((text) => text.split(',')).to(CourtIds),
+      startDate: LocalDate,
+      startMinute: QueryInteger.to(GridMinute),
+      endDate: LocalDate,
+      endMinute: QueryInteger.to(GridMinute),
+    }),
+    response: BlockPreview,
+  },
+  'POST /clubs/:clubId/court-blocks': {
+    summary: 'Blocks courts, and cancels, refunds and notifies whatever has not started there',
+    body: type({ courtIds: CourtIds, startsAt: Instant, endsAt: Instant, reason: FreeText }),
+    response: CourtBlock,
+    status: 201,
+  },
+  'GET /clubs/:clubId/court-blocks/:blockId': {
+    summary: 'A block and what it cancelled',
+    response: CourtBlock,
+  },
+  'DELETE /clubs/:clubId/court-blocks/:blockId': {
+    summary: 'Lifts a block from the current half hour on, on one court or on all',
+    query: type({ 'courtId?': Id }),
+  },
+  'GET /clubs/:clubId/bans': {
+    summary: 'The players who cannot book at the club, newest ban first',
+    query: PageQuery,
+    response: definePage(UserSummary),
+  },
+  'PUT /clubs/:clubId/bans/:userId': {
+    summary: "Refuses a player's new bookings, lessons and tournaments; existing ones stay",
+  },
+  'DELETE /clubs/:clubId/bans/:userId': { summary: 'Lifts a ban' },
+} as const satisfies RouteTable;
+
+export const clubCalendarErrors = {
+  external_club_has_no_calendar: 409,
+  booking_court_archived: 409,
+  booking_not_confirmed: 409,
+  booking_not_started: 409,
+  booking_sport_mismatch: 422,
+  booking_price_required: 422,
+  booking_price_below_card_payment: 422,
+  series_conflict: 409,
+  desk_payment_exceeds_due: 409,
+  desk_return_exceeds_paid: 409,
+  block_span_invalid: 422,
+} as const satisfies ErrorTable;

@@ -46,6 +46,10 @@ export type BookingTables = {
     tournamentId: string | null;
     /** The `startsAt` that the last reminder named, so that a moved booking gets another. */
     remindedStartsAt: Date | null;
+    /** Shared by the bookings of a weekly series. */
+    seriesId: string | null;
+    /** The staff member who entered or imported the booking. */
+    createdBy: string | null;
     createdAt: Date;
   };
   /** A negative amount is money handed back. A booking's rows sum to its `deskPaidTetri`. */

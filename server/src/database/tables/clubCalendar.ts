@@ -1,1 +1,35 @@
-export type ClubCalendarTables = Record<never, never>;
+import type { BookingHistoryEntry } from '@padel/core/contract/clubBookings.ts';
+import type { Generated } from 'kysely';
+import type { ReservationKind } from './bookings.ts';
+
+export type ClubCalendarTables = {
+  /** Changes by staff. A booking's creation and cancellation are columns of `bookings`. */
+  bookingChanges: {
+    id: Generated<number>;
+    bookingId: string;
+    actorId: string;
+    action: BookingHistoryEntry['action'];
+    /** Values for the translation. Never a person's name or phone number. */
+    params: BookingHistoryEntry['params'];
+    createdAt: Date;
+  };
+  /** The span is the requested one. The block's rows in `reservations` hold the time that it occupies. */
+  courtBlocks: {
+    id: string;
+    clubId: string;
+    reason: string;
+    startsAt: Date;
+    endsAt: Date;
+    createdBy: string;
+    createdAt: Date;
+  };
+  /** The first reservation of each booking, lesson and tournament that a block cancelled. */
+  revokedReservations: {
+    blockId: string;
+    kind: ReservationKind;
+    ownerId: string;
+    courtId: string;
+    startsAt: Date;
+    endsAt: Date;
+  };
+};

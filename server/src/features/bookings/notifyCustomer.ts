@@ -12,9 +12,9 @@ type NotifiedBooking = Pick<
 >;
 
 /** Returns the account that sees `booking`, if there is one. */
-async function findCustomerId(
+export async function findCustomerId(
   db: Database,
-  { userId, customerPhone }: NotifiedBooking,
+  { userId, customerPhone }: Pick<BookingRow, 'userId' | 'customerPhone'>,
 ): Promise<string | null> {
   if (userId || !customerPhone) return userId;
   const account = await db

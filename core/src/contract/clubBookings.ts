@@ -1,0 +1,182 @@
+// Bookings as a club's staff see and change them.
+import { type } from 'arktype';
+import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
+import { MAX_SERIES_WEEKS, MAX_STAFF_BOOKING_MINUTES } from '../domain/staffBookings.ts';
+import { DESK_PAYMENT_METHODS } from '../enums.ts';
+import { LIMITS } from '../limits.ts';
+import { BookingStatus } from './bookings.ts';
+import { CourtSummary } from './clubs.ts';
+import { Payment } from './payments.ts';
+import {
+  AmountTetri,
+  definePage,
+  FreeText,
+  GridMinute,
+  Id,
+  Instant,
+  LocalDate,
+  Name,
+  PageQuery,
+  PhoneText,
+  QueryInteger,
+} from './primitives.ts';
+import type { RouteTable } from './route.ts';
+
+const StaffDuration = type.number
+  .atLeast(GRID_STEP_MINUTES)
+  .atMost(MAX_STAFF_BOOKING_MINUTES)
+  .divisibleBy(GRID_STEP_MINUTES);
+const WeekCount = type('number.integer >= 1').atMost(MAX_SERIES_WEEKS);
+
+export const CourtTime = type({
+  id: 'string',
+  courtId: 'string',
+  startsAt: 'string',
+  endsAt: 'string',
+});
+
+export const Customer = type({
+  /** Null for a customer whom staff typed in, whether or not the number has an account. */
+  customerId: 'string | null',
+  customerName: 'string | null',
+  customerPhone: 'string | null',
+});
+export type Customer = typeof Customer.infer;
+
+export const BookingEntry = CourtTime.merge(Customer).merge({
+  kind: "'booking'",
+  status: BookingStatus,
+  priceTetri: 'number',
+  dueTetri: 'number',
+  deskPaidTetri: 'number',
+  /** Desk payments above the price, or all of them once the booking is cancelled. */
+  overpaidTetri: 'number',
+  payment: Payment.or('null'),
+  isNoShow: 'boolean',
+  note: 'string',
+  seriesId: 'string | null',
+  tournamentId: 'string | null',
+});
+export type BookingEntry = typeof BookingEntry.infer;
+
+const ClubBooking = BookingEntry.merge({
+  /** The business date whose calendar shows the booking. */
+  date: 'string',
+  court: CourtSummary,
+  durationMinutes: 'number',
+  freeCancellationUntil: 'string',
+});
+export type ClubBooking = typeof ClubBooking.infer;
+
+const BookingHistoryEntry = type({
+  /** The key of a text under `calendar.history`, which interpolates `params`. */
+  action: type.enumerated(
+    'bookedInApp',
+    'bookedByStaff',
+    'imported',
+    'moved',
+    'durationChanged',
+    'priceChanged',
+    'detailsEdited',
+    'paid',
+    'paymentReturned',
+    'noShowMarked',
+    'noShowCleared',
+    'cancelledByClub',
+    'cancelledByCustomer',
+    'notPaidInTime',
+  ),
+  params: { '[string]': 'string | number' },
+  /** The staff member, or null for an action of the customer or the system. */
+  actor: type({ displayName: 'string | null' }).or('null'),
+  createdAt: 'string',
+});
+export type BookingHistoryEntry = typeof BookingHistoryEntry.infer;
+
+const ClubBookingDetails = ClubBooking.merge({
+  /** The customer's other past bookings at this club. Null if nothing identifies the customer. */
+  attendance: type({ bookingCount: 'number', noShowCount: 'number' }).or('null'),
+  history: BookingHistoryEntry.array(),
+});
+export type ClubBookingDetails = typeof ClubBookingDetails.infer;
+
+const Occurrence = type({
+  date: 'string',
+  startsAt: 'string',
+  endsAt: 'string',
+  /** Null if the time is closed or has no list price. */
+  priceTetri: 'number | null',
+  /** `closed` marks a week of a series that lacks the list price that other weeks have. */
+  conflict: "'taken' | 'closed' | null",
+});
+export type Occurrence = typeof Occurrence.infer;
+
+const BookingFields = type({
+  courtId: Id,
+  startsAt: Instant,
+  durationMinutes: StaffDuration,
+  customerName: Name,
+  'customerPhone?': PhoneText.or('null'),
+  'note?': FreeText,
+  /** Overrides the list price. Required for time that is closed or has no list price. */
+  'priceTetri?': AmountTetri,
+});
+
+export const clubBookingRoutes = {
+  'GET /clubs/:clubId/booking-quote': {
+    summary: 'The instants, prices and conflicts of a staff booking, a weekly series or a move',
+    query: type({
+      courtId: Id,
+      date: LocalDate,
+      startMinute: QueryInteger.to(GridMinute),
+      durationMinutes: QueryInteger.to(StaffDuration),
+      weekCount: QueryInteger.to(WeekCount).default('1'),
+      'movedBookingId?': Id,
+    }),
+    response: type({ occurrences: Occurrence.array() }),
+  },
+  'POST /clubs/:clubId/bookings': {
+    summary: 'Books for a walk-in or phone customer, once or weekly, and returns the first booking',
+    body: BookingFields.merge({
+      weekCount: WeekCount.default(1),
+      /** Business dates to leave out. Any other conflict refuses the whole series. */
+      'skippedDates?': LocalDate.array().atMostLength(MAX_SERIES_WEEKS),
+    }),
+    response: ClubBookingDetails,
+    status: 201,
+  },
+  'GET /clubs/:clubId/bookings': {
+    summary: "Searches by part of a customer's name or phone number; upcoming bookings come first",
+    query: PageQuery.merge({ customer: Name }),
+    response: definePage(ClubBooking),
+  },
+  'GET /clubs/:clubId/bookings/:bookingId': {
+    summary: 'A booking with its customer and history',
+    response: ClubBookingDetails,
+  },
+  'PATCH /clubs/:clubId/bookings/:bookingId': {
+    summary: 'Moves, extends, shortens or edits a confirmed booking, and notifies the player',
+    body: BookingFields.partial(),
+    response: ClubBookingDetails,
+  },
+  'POST /clubs/:clubId/bookings/:bookingId/desk-payments': {
+    summary: 'Records money taken at the desk or, with isReturn, handed back',
+    body: type({
+      amountTetri: type('number.integer >= 1').atMost(LIMITS.amountTetri),
+      method: type.enumerated(...DESK_PAYMENT_METHODS),
+      isReturn: 'boolean = false',
+    }),
+    response: ClubBookingDetails,
+    status: 201,
+  },
+  'PUT /clubs/:clubId/bookings/:bookingId/no-show': {
+    summary: 'Marks or unmarks a booking that has started as a no-show',
+    body: type({ isNoShow: 'boolean' }),
+    response: ClubBookingDetails,
+  },
+  'POST /clubs/:clubId/bookings/:bookingId/cancellation': {
+    summary: 'Cancels and refunds a booking, or it and the following ones of its series',
+    body: type({ scope: "'single' | 'following' = 'single'" }),
+    response: ClubBookingDetails,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,68 @@
+// The layout and totals of a club's day calendar. Intervals are in epoch minutes.
+import { countDaysBetween, getWallDate, getWallMinute, MINUTES_PER_DAY } from './dates.ts';
+import {
+  clipIntervals,
+  type Interval,
+  subtractIntervals,
+  sumIntervalMinutes,
+} from './intervals.ts';
+import { GRID_STEP_MINUTES } from './openingHours.ts';
+
+export const MAX_BLOCK_DAYS = 366;
+
+type ReservedInterval = Interval & Readonly<{ isBlock: boolean }>;
+
+/**
+ * Returns the part of `day` that the calendar draws: the opening hours, widened to every
+ * reservation that starts on this day. A block that reaches another day does not widen it.
+ * A closed day with no reservation is drawn whole.
+ */
+export function getVisibleInterval(
+  day: Interval,
+  openIntervals: readonly Interval[],
+  reserved: readonly ReservedInterval[],
+): Interval {
+  const intervals = [
+    ...openIntervals,
+    ...reserved.filter(({ start, end, isBlock }) =>
+      isBlock ? start > day.start && end < day.end : start >= day.start,
+    ),
+  ];
+  if (intervals.length === 0) return day;
+  const snapToGrid = (minute: number, round: (value: number) => number) =>
+    day.start + round((minute - day.start) / GRID_STEP_MINUTES) * GRID_STEP_MINUTES;
+  return {
+    start: snapToGrid(Math.min(...intervals.map(({ start }) => start)), Math.floor),
+    end: Math.min(day.end, snapToGrid(Math.max(...intervals.map(({ end }) => end)), Math.ceil)),
+  };
+}
+
+/** Returns the booked share of the court time that is open and not blocked, from 0 to 100. */
+export function computeBookedPercent(
+  openIntervals: readonly Interval[],
+  courtCount: number,
+  reserved: readonly ReservedInterval[],
+): number {
+  const parts = openIntervals.flatMap((open) => clipIntervals(reserved, open));
+  const blockedMinutes = sumIntervalMinutes(parts.filter(({ isBlock }) => isBlock));
+  const bookedMinutes = sumIntervalMinutes(parts) - blockedMinutes;
+  const capacityMinutes = sumIntervalMinutes(openIntervals) * courtCount - blockedMinutes;
+  return capacityMinutes > 0 ? Math.round((100 * bookedMinutes) / capacityMinutes) : 0;
+}
+
+/** Returns the parts of `block` outside `reserved`, split to the 24-hour limit of a reservation. */
+export function listBlockIntervals(block: Interval, reserved: readonly Interval[]): Interval[] {
+  return subtractIntervals(block, reserved).flatMap(({ start, end }) =>
+    Array.from({ length: Math.ceil((end - start) / MINUTES_PER_DAY) }, (_, index) => ({
+      start: start + index * MINUTES_PER_DAY,
+      end: Math.min(end, start + (index + 1) * MINUTES_PER_DAY),
+    })),
+  );
+}
+
+/** Returns the wall time of `timestamp` in minutes from the midnight of the business date `date`. */
+export function getBusinessMinute(date: string, timestamp: string): number {
+  return (
+    countDaysBetween(date, getWallDate(timestamp)) * MINUTES_PER_DAY + getWallMinute(timestamp)
+  );
+}

@@ -1,0 +1,92 @@
+import type { Cancellation } from '@padel/core/contract/clubCalendar.ts';
+import { MAX_BLOCK_DAYS } from '@padel/core/domain/calendarDay.ts';
+import { getDurationMinutes, MINUTES_PER_DAY, type TimeSpan } from '@padel/core/domain/dates.ts';
+import type { Context } from '../../context.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import type { Database } from '../../database/schema.ts';
+import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { listReservations } from '../reservations/readReservations.ts';
+import { type Reservation, toCalendarEntries } from './calendarEntries.ts';
+
+export type BlockArea = TimeSpan & Readonly<{ courtIds: readonly string[] }>;
+
+const CATEGORY_BY_KIND = {
+  booking: 'bookings',
+  lesson: 'lessons',
+  tournament: 'tournaments',
+} as const;
+
+export function assertBlockArea(club: Club, area: BlockArea): void {
+  if (!area.courtIds.every((courtId) => club.courts.some(({ id }) => id === courtId)))
+    throw createNotFoundError('courtIds');
+  const durationMinutes = getDurationMinutes(area);
+  if (durationMinutes <= 0 || durationMinutes > MAX_BLOCK_DAYS * MINUTES_PER_DAY)
+    throw new ApiError('block_span_invalid', { field: 'endsAt', maxDays: MAX_BLOCK_DAYS });
+}
+
+/** Returns the first reservation of each booking, lesson and tournament that a block would cancel. */
+export async function listRevocableReservations(
+  db: Database,
+  area: BlockArea,
+  now: Date,
+): Promise<Reservation[]> {
+  const reservations = await listReservations(db, area.courtIds, area, now);
+  return [...Map.groupBy(reservations, ({ ownerId }) => ownerId).values()]
+    .flatMap((group) => group.slice(0, 1))
+    .filter(({ kind, startsAt }) => kind !== 'block' && startsAt > now)
+    .map(({ holdExpiresAt, ...reservation }) => reservation);
+}
+
+/** Returns those of `userIds` who have a channel on which this server can send a message. */
+async function listReachableUsers(context: Context, userIds: readonly string[]) {
+  const { db, clock, pushNotifier, telegramNotifier } = context;
+  const users = await db
+    .selectFrom('users')
+    .select(['id', 'telegramId', 'mutedCategories'])
+    .select((eb) =>
+      eb
+        .exists(
+          eb
+            .selectFrom('pushTokens')
+            .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
+            .select('token')
+            .whereRef('sessions.userId', '=', 'users.id')
+            .where('expiresAt', '>', clock.getTime()),
+        )
+        .as('hasPushToken'),
+    )
+    .where(isAnyOf('id', userIds))
+    .execute();
+  return users.filter(
+    ({ hasPushToken, telegramId }) =>
+      (pushNotifier && hasPushToken) || (telegramNotifier && telegramId),
+  );
+}
+
+export async function toCancellations(
+  context: Context,
+  club: Club,
+  reservations: readonly Reservation[],
+): Promise<Cancellation[]> {
+  const allEntries = await toCalendarEntries(
+    context.db,
+    club,
+    reservations,
+    context.clock.getTime(),
+  );
+  const entries = allEntries.filter((entry) => entry.kind !== 'block');
+  const customerIds = entries.flatMap(({ customerId }) => customerId ?? []);
+  const users = await listReachableUsers(context, customerIds);
+  const userById = new Map<string | null, (typeof users)[number]>(
+    users.map((user) => [user.id, user]),
+  );
+  return entries.map((entry) => {
+    const user = userById.get(entry.customerId);
+    return {
+      entry,
+      courtName: getCourt(club, entry.courtId).name,
+      needsCall: !user || user.mutedCategories.includes(CATEGORY_BY_KIND[entry.kind]),
+    };
+  });
+}

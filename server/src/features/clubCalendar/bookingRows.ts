@@ -1,0 +1,94 @@
+import type { BookingEntry, ClubBooking } from '@padel/core/contract/clubBookings.ts';
+import { getDurationMinutes, type TimeSpan } from '@padel/core/domain/dates.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import type { InferResult } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import {
+  BOOKING_COLUMNS,
+  computeAmountDue,
+  deriveBookingStatus,
+} from '../bookings/bookingState.ts';
+import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { selectPayment } from '../payments/paymentView.ts';
+
+/** Joins an account only by `userId`: a typed phone number must not reveal whether it has one. */
+export function selectBookingRows(db: Database) {
+  return db
+    .selectFrom('bookings')
+    .leftJoin('users', 'users.id', 'bookings.userId')
+    .select([
+      ...BOOKING_COLUMNS,
+      'customerName',
+      'note',
+      'isNoShow',
+      'seriesId',
+      'users.displayName as accountName',
+      'users.phone as accountPhone',
+      selectPayment('bookings.id').as('payment'),
+    ]);
+}
+
+export type ClubBookingRow = InferResult<ReturnType<typeof selectBookingRows>>[number];
+
+export function getBookingRow(
+  db: Database,
+  clubId: string,
+  bookingId: string,
+): Promise<ClubBookingRow> {
+  return selectBookingRows(db)
+    .where('bookings.id', '=', bookingId)
+    .where('clubId', '=', clubId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('bookingId'));
+}
+
+export function getCardPaidTetri({ payment }: ClubBookingRow): number {
+  return payment?.status === 'paid' ? payment.amountTetri : 0;
+}
+
+/** Returns the player whose limit of unpaid bookings `booking` counts against. */
+export function getDebtorId(booking: ClubBookingRow): string | null {
+  return computeAmountDue(booking) > 0 ? booking.userId : null;
+}
+
+export function formatTimeSpan({ startsAt, endsAt }: TimeSpan, { timeZone }: Club) {
+  return {
+    startsAt: formatTimestamp(startsAt, timeZone),
+    endsAt: formatTimestamp(endsAt, timeZone),
+  };
+}
+
+export function toBookingEntry(row: ClubBookingRow, club: Club, now: Date): BookingEntry {
+  const { id, courtId, priceTetri, deskPaidTetri, isNoShow, note, seriesId, tournamentId } = row;
+  const deskPriceTetri = row.status === 'cancelled' ? 0 : priceTetri - getCardPaidTetri(row);
+  return {
+    kind: 'booking',
+    id,
+    courtId,
+    ...formatTimeSpan(row, club),
+    status: deriveBookingStatus(row, now).status,
+    customerId: row.userId,
+    customerName: row.accountName ?? row.customerName,
+    customerPhone: row.accountPhone ?? row.customerPhone,
+    priceTetri,
+    dueTetri: computeAmountDue(row),
+    deskPaidTetri,
+    overpaidTetri: Math.max(0, deskPaidTetri - deskPriceTetri),
+    payment: row.payment && { ...row.payment, checkoutUrl: null },
+    isNoShow,
+    note,
+    seriesId,
+    tournamentId,
+  };
+}
+
+export function toClubBooking(row: ClubBookingRow, club: Club, now: Date): ClubBooking {
+  return {
+    ...toBookingEntry(row, club, now),
+    date: getBusinessDate(club, row.startsAt),
+    court: getCourt(club, row.courtId),
+    durationMinutes: getDurationMinutes(row),
+    freeCancellationUntil: formatTimestamp(row.freeCancellationUntil, club.timeZone),
+  };
+}

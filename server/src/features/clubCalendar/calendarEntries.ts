@@ -1,0 +1,61 @@
+import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
+import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import type { Database } from '../../database/schema.ts';
+import type { ReservationKind } from '../../database/tables/bookings.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
+import { listLessonDetails } from '../coaches/reservationDetails.ts';
+import { listTournamentDetails } from '../tournaments/reservationDetails.ts';
+import { formatTimeSpan, selectBookingRows, toBookingEntry } from './bookingRows.ts';
+
+export type Reservation = TimeSpan &
+  Readonly<{ kind: ReservationKind; ownerId: string; courtId: string }>;
+
+type OmitCourtTime<Entry> = Entry extends unknown
+  ? Omit<Entry, 'courtId' | 'startsAt' | 'endsAt'>
+  : never;
+type Owner = OmitCourtTime<CalendarEntry>;
+
+async function listOwners(
+  db: Database,
+  club: Club,
+  { kind, ownerIds }: { kind: ReservationKind; ownerIds: readonly string[] },
+  now: Date,
+): Promise<Owner[]> {
+  if (kind === 'booking') {
+    const rows = await selectBookingRows(db).where(isAnyOf('bookings.id', ownerIds)).execute();
+    return rows.map((row) => toBookingEntry(row, club, now));
+  }
+  if (kind === 'block') {
+    const blocks = await db
+      .selectFrom('courtBlocks')
+      .select(['id', 'reason'])
+      .where(isAnyOf('id', ownerIds))
+      .execute();
+    return blocks.map((block) => ({ ...block, kind }));
+  }
+  const listDetails = kind === 'lesson' ? listLessonDetails : listTournamentDetails;
+  const events = await listDetails(db, ownerIds);
+  return events.map(({ ownerId, ...details }) => ({ ...details, id: ownerId, kind }));
+}
+
+/** Describes each of `reservations`, in their order, with one query per kind that occurs. */
+export async function toCalendarEntries(
+  db: Database,
+  club: Club,
+  reservations: readonly Reservation[],
+  now: Date,
+): Promise<CalendarEntry[]> {
+  const ownerById = new Map<string, Owner>();
+  for (const [kind, group] of Map.groupBy(reservations, (reservation) => reservation.kind)) {
+    const ownerIds = group.map(({ ownerId }) => ownerId);
+    for (const owner of await listOwners(db, club, { kind, ownerIds }, now))
+      ownerById.set(owner.id, owner);
+  }
+  return reservations.flatMap((reservation) => {
+    const owner = ownerById.get(reservation.ownerId);
+    return owner
+      ? { ...owner, courtId: reservation.courtId, ...formatTimeSpan(reservation, club) }
+      : [];
+  });
+}

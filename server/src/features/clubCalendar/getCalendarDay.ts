@@ -1,0 +1,80 @@
+import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
+import { computeBookedPercent, getVisibleInterval } from '@padel/core/domain/calendarDay.ts';
+import { fromEpochMinute, toEpochInterval } from '@padel/core/domain/dates.ts';
+import { doIntervalsOverlap } from '@padel/core/domain/intervals.ts';
+import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
+import { getBusinessDate, resolveOpenIntervals } from '@padel/core/domain/schedule.ts';
+import type { Context } from '../../context.ts';
+import { getClubDay } from '../availability/clubDays.ts';
+import { getClub, getCourt, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import { listReservations } from '../reservations/readReservations.ts';
+import { type Reservation, toCalendarEntries } from './calendarEntries.ts';
+
+/** Joins the rows into which a long block was split. `reservations` is sorted by start. */
+function joinAdjacentRows(reservations: readonly Reservation[]): Reservation[] {
+  const joined: Reservation[] = [];
+  const lastIndexByCourtId = new Map<string, number>();
+  for (const row of reservations) {
+    const lastIndex = lastIndexByCourtId.get(row.courtId) ?? -1;
+    const last = joined[lastIndex];
+    if (last?.ownerId === row.ownerId && last.endsAt >= row.startsAt)
+      joined[lastIndex] = { ...last, endsAt: row.endsAt };
+    else lastIndexByCourtId.set(row.courtId, joined.push(row) - 1);
+  }
+  return joined;
+}
+
+/** Sums what the desk can expect for the bookings that start at or after `dayStart`. */
+function sumAmountsDue(entries: readonly CalendarEntry[], dayStart: Date): number {
+  return entries
+    .filter((entry) => entry.kind === 'booking')
+    .filter(({ isNoShow, startsAt }) => !isNoShow && new Date(startsAt) >= dayStart)
+    .reduce((total, { dueTetri }) => total + dueTetri, 0);
+}
+
+export async function getCalendarDay(
+  { db, clock }: Context,
+  clubId: string,
+  requestedDate: string | undefined,
+): Promise<CalendarDay> {
+  const now = clock.getTime();
+  const club = await getClub(db, clubId);
+  const currentDate = getBusinessDate(club, now);
+  const date = requestedDate ?? currentDate;
+  const { dayInterval, startMinutes, formatMinute } = getClubDay(club, date);
+  const daySpan = {
+    startsAt: fromEpochMinute(dayInterval.start),
+    endsAt: fromEpochMinute(dayInterval.end),
+  };
+  const courtIds = club.courts.map(({ id }) => id);
+  const reserved = joinAdjacentRows(await listReservations(db, courtIds, daySpan, now)).map(
+    (row) => ({ ...row, ...toEpochInterval(row), isBlock: row.kind === 'block' }),
+  );
+
+  const openIntervals = resolveOpenIntervals(club, date);
+  const visibleInterval = getVisibleInterval(dayInterval, openIntervals, reserved);
+  const visibleRows = reserved.filter((row) => doIntervalsOverlap(row, visibleInterval));
+  const entries = await toCalendarEntries(db, club, visibleRows, now);
+  return {
+    clubId,
+    clubKind: club.kind,
+    date,
+    currentDate,
+    rows: listGridMinutes(visibleInterval).map((minute) => ({
+      startsAt: formatMinute(minute),
+      isOpen: startMinutes.includes(minute),
+    })),
+    courts: club.courts.filter(
+      ({ id, isArchived }) => !isArchived || entries.some(({ courtId }) => courtId === id),
+    ),
+    entries,
+    summary: {
+      bookedPercent: computeBookedPercent(
+        openIntervals,
+        listOpenCourts(club).length,
+        reserved.filter(({ courtId }) => !getCourt(club, courtId).isArchived),
+      ),
+      dueTetri: sumAmountsDue(entries, daySpan.startsAt),
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { fromEpochMinute, toEpochMinute } from '@padel/core/domain/dates.ts';
+import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
+import { getUtcOffsetMinutes } from '@padel/core/domain/timeZones.ts';
+import type { Context } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import { getCourt } from '../clubs/clubSnapshots.ts';
+import { releaseReservations, reserveCourts } from '../reservations/writeReservations.ts';
+import { getBlockRows } from './readBlocks.ts';
+import { beginStaffWrite, lockClubCourts, type Staff } from './staffLocks.ts';
+
+function floorToGrid(instant: Date, timeZone: string): Date {
+  const minute = Math.floor(toEpochMinute(instant));
+  const wallMinute = minute + getUtcOffsetMinutes(instant, timeZone);
+  return fromEpochMinute(minute - (wallMinute % GRID_STEP_MINUTES));
+}
+
+/** Frees `courtId`, or else every court. Elapsed time stays blocked, as a record for the reports. */
+export function liftBlock(
+  context: Context,
+  staff: Staff,
+  blockId: string,
+  courtId: string | undefined,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const club = await lockClubCourts(transaction, await beginStaffWrite(transaction, staff));
+    const liftedCourts = courtId ? [getCourt(club, courtId)] : club.courts;
+    const liftedFrom = floorToGrid(transaction.now, club.timeZone);
+    const { reservations } = await getBlockRows(transaction.db, club.id, blockId);
+
+    await releaseReservations(transaction, blockId);
+    for (const court of club.courts) {
+      const rows = reservations.filter((row) => row.courtId === court.id);
+      const elapsedRows = rows
+        .filter(({ startsAt }) => startsAt < liftedFrom)
+        .map((row) => ({ ...row, endsAt: row.endsAt < liftedFrom ? row.endsAt : liftedFrom }));
+      await reserveCourts(transaction, club.id, liftedCourts.includes(court) ? elapsedRows : rows);
+    }
+  });
+}

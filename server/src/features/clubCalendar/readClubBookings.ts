@@ -1,0 +1,78 @@
+import type { ClubBooking, ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
+import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import type { Context } from '../../context.ts';
+import { type Page, selectPage } from '../../database/pagination.ts';
+import type { Database } from '../../database/schema.ts';
+import { getClub } from '../clubs/clubSnapshots.ts';
+import { listBookingHistory } from './bookingHistory.ts';
+import {
+  type ClubBookingRow,
+  getBookingRow,
+  selectBookingRows,
+  toClubBooking,
+} from './bookingRows.ts';
+
+/** Counts a player's own bookings, or those typed under one number, and never mixes the two. */
+async function countAttendance(
+  db: Database,
+  { id, clubId, userId, customerPhone }: ClubBookingRow,
+  now: Date,
+): Promise<ClubBookingDetails['attendance']> {
+  if (!userId && !customerPhone) return null;
+  return db
+    .selectFrom('bookings')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('bookingCount'),
+      fn.countAll<number>().filterWhere('isNoShow', '=', true).as('noShowCount'),
+    ])
+    .where((eb) => eb.and(userId ? { clubId, userId } : { clubId, customerPhone }))
+    .where('id', '<>', id)
+    .where('status', '=', 'confirmed')
+    .where('startsAt', '<=', now)
+    .executeTakeFirstOrThrow();
+}
+
+export async function getClubBooking(
+  { db, clock }: Context,
+  clubId: string,
+  bookingId: string,
+): Promise<ClubBookingDetails> {
+  const now = clock.getTime();
+  const club = await getClub(db, clubId);
+  const row = await getBookingRow(db, clubId, bookingId);
+  return {
+    ...toClubBooking(row, club, now),
+    attendance: await countAttendance(db, row, now),
+    history: await listBookingHistory(db, club, bookingId),
+  };
+}
+
+/** Matches part of the name or, if `text` looks like a phone number, part of the number. */
+function matchCustomer(text: string): RawBuilder<SqlBool> {
+  const isNameMatch = sql<SqlBool>`strpos(lower(coalesce(users.display_name, customer_name)), lower(${text})) > 0`;
+  // A leading 0 or 00 is a dialling prefix, which E.164 omits.
+  const digits = /\p{L}/u.test(text) ? '' : text.replace(/\D/g, '').replace(/^0{1,2}(?=\d{7})/, '');
+  return digits
+    ? sql`(${isNameMatch} or strpos(coalesce(users.phone, customer_phone), ${digits}) > 0)`
+    : isNameMatch;
+}
+
+export async function searchClubBookings(
+  { db, clock }: Context,
+  clubId: string,
+  query: RouteQuery<'GET /clubs/:clubId/bookings'>,
+): Promise<Page<ClubBooking>> {
+  const now = clock.getTime();
+  const club = await getClub(db, clubId);
+  const { items, nextCursor } = await selectPage(
+    selectBookingRows(db)
+      .where('clubId', '=', clubId)
+      .where(matchCustomer(query.customer))
+      .orderBy(sql`case when ends_at > ${now} then starts_at end`)
+      .orderBy('startsAt', 'desc')
+      .orderBy('bookings.id'),
+    query,
+  );
+  return { items: items.map((row) => toClubBooking(row, club, now)), nextCursor };
+}

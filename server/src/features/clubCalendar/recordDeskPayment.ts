@@ -1,0 +1,56 @@
+import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import type { Context } from '../../context.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { computeAmountDue } from '../bookings/bookingState.ts';
+import { updateReservations } from '../reservations/writeReservations.ts';
+import { logBookingChange } from './bookingHistory.ts';
+import { type ClubBookingRow, getDebtorId } from './bookingRows.ts';
+import { getClubBooking } from './readClubBookings.ts';
+import { beginStaffWrite, lockClubBooking, type Staff } from './staffLocks.ts';
+
+type DeskPayment = RouteBody<'POST /clubs/:clubId/bookings/:bookingId/desk-payments'> & {
+  bookingId: string;
+};
+
+function assertAmountFits(booking: ClubBookingRow, { amountTetri, isReturn }: DeskPayment): void {
+  if (!isReturn && booking.status !== 'confirmed') throw new ApiError('booking_not_confirmed');
+  const maxTetri = isReturn ? booking.deskPaidTetri : computeAmountDue(booking);
+  if (amountTetri > maxTetri) {
+    const code = isReturn ? 'desk_return_exceeds_paid' : 'desk_payment_exceeds_due';
+    throw new ApiError(code, { field: 'amountTetri', maxTetri });
+  }
+}
+
+export async function recordDeskPayment(
+  context: Context,
+  staff: Staff,
+  payment: DeskPayment,
+  idempotency?: IdempotentRequest,
+): Promise<ClubBookingDetails> {
+  const { bookingId, amountTetri, method, isReturn } = payment;
+  await createIdempotently(context, idempotency, async (transaction, id) => {
+    const { db, now } = transaction;
+    await beginStaffWrite(transaction, staff);
+    const booking = await lockClubBooking(transaction, staff.clubId, bookingId);
+    assertAmountFits(booking, payment);
+
+    const signedTetri = isReturn ? -amountTetri : amountTetri;
+    const deskPaidTetri = booking.deskPaidTetri + signedTetri;
+    await db
+      .insertInto('deskPayments')
+      .values({ id, bookingId, amountTetri: signedTetri, method, createdAt: now })
+      .execute();
+    await db.updateTable('bookings').set({ deskPaidTetri }).where('id', '=', bookingId).execute();
+    await updateReservations(transaction, bookingId, {
+      debtorId: getDebtorId({ ...booking, deskPaidTetri }),
+    });
+    await logBookingChange(transaction, bookingId, staff.userId, {
+      action: isReturn ? 'paymentReturned' : 'paid',
+      params: { amountTetri, method },
+    });
+    if (booking.userId) transaction.publishUpdate(`user:${booking.userId}`);
+  });
+  return getClubBooking(context, staff.clubId, bookingId);
+}

@@ -1,0 +1,121 @@
+import type { Occurrence } from '@padel/core/contract/clubBookings.ts';
+import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { getBusinessMinute } from '@padel/core/domain/calendarDay.ts';
+import {
+  addDays,
+  addMinutes,
+  createTimeSpan,
+  getDurationMinutes,
+  type TimeSpan,
+  toEpochMinute,
+} from '@padel/core/domain/dates.ts';
+import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import { computeChangedPrice } from '@padel/core/domain/staffBookings.ts';
+import {
+  formatTimestamp,
+  getUtcOffsetMinutes,
+  resolveInstant,
+} from '@padel/core/domain/timeZones.ts';
+import type { Context } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
+import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import { findCourtPrice } from '../availability/quoteCourtTime.ts';
+import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
+import { listReservations } from '../reservations/readReservations.ts';
+import {
+  type ClubBookingRow,
+  formatTimeSpan,
+  getBookingRow,
+  getCardPaidTetri,
+} from './bookingRows.ts';
+
+export type CourtSpan = TimeSpan & Readonly<{ courtId: string }>;
+
+/** Staff may book the past, closed time and any date ahead, but only an open court, on the grid. */
+export function assertStaffCanBook(club: Club, { courtId, startsAt }: CourtSpan): void {
+  if (getCourt(club, courtId).isArchived)
+    throw new ApiError('booking_court_archived', { field: 'courtId' });
+  const wallMinute = toEpochMinute(startsAt) + getUtcOffsetMinutes(startsAt, club.timeZone);
+  if (wallMinute % GRID_STEP_MINUTES !== 0)
+    throw createValidationError('startsAt', `must be on the ${GRID_STEP_MINUTES}-minute grid`);
+}
+
+/** Returns the price of `booking` at `target`, or `undefined` if that time has no list price. */
+export function findChangedPrice(
+  club: Club,
+  booking: ClubBookingRow,
+  target: CourtSpan,
+): number | undefined {
+  const describeSpan = (span: CourtSpan) => ({
+    durationMinutes: getDurationMinutes(span),
+    findListPrice: (start: number, end: number) =>
+      findCourtPrice(
+        club,
+        span.courtId,
+        createTimeSpan(addMinutes(span.startsAt, start), end - start),
+      ),
+  });
+  const amounts = { priceTetri: booking.priceTetri, cardPaidTetri: getCardPaidTetri(booking) };
+  return computeChangedPrice({ ...describeSpan(booking), ...amounts }, describeSpan(target));
+}
+
+/** Repeats `first` weekly at the same wall time, with each week's list price and conflict. */
+export async function listOccurrences(
+  db: Database,
+  club: Club,
+  {
+    first,
+    weekCount,
+    movedBookingId,
+  }: { first: CourtSpan; weekCount: number; movedBookingId?: string },
+  now: Date,
+) {
+  const { courtId } = first;
+  const firstDate = getBusinessDate(club, first.startsAt);
+  const startMinute = getBusinessMinute(firstDate, formatTimestamp(first.startsAt, club.timeZone));
+  const weeks = Array.from({ length: weekCount }, (_, weekIndex) => {
+    const date = addDays(firstDate, 7 * weekIndex);
+    const startsAt =
+      weekIndex === 0 ? first.startsAt : resolveInstant(date, startMinute, club.timeZone);
+    const span = { courtId, ...createTimeSpan(startsAt, getDurationMinutes(first)) };
+    return { date, span, priceTetri: findCourtPrice(club, courtId, span) };
+  });
+  const seriesSpan = { startsAt: first.startsAt, endsAt: (weeks.at(-1)?.span ?? first).endsAt };
+  const reservations = await listReservations(db, [courtId], seriesSpan, now);
+  const hasPricedWeek = weeks.some(({ priceTetri }) => priceTetri !== undefined);
+
+  function findConflict({ span, priceTetri }: (typeof weeks)[number]): Occurrence['conflict'] {
+    const isTaken = reservations.some(
+      ({ ownerId, startsAt, endsAt }) =>
+        ownerId !== movedBookingId && startsAt < span.endsAt && span.startsAt < endsAt,
+    );
+    if (isTaken) return 'taken';
+    return hasPricedWeek && priceTetri === undefined ? 'closed' : null;
+  }
+  return weeks.map((week) => ({ ...week, conflict: findConflict(week) }));
+}
+
+export async function getStaffQuote(
+  { db, clock }: Context,
+  clubId: string,
+  query: RouteQuery<'GET /clubs/:clubId/booking-quote'>,
+): Promise<{ occurrences: Occurrence[] }> {
+  const club = await getClub(db, clubId);
+  const startsAt = resolveInstant(query.date, query.startMinute, club.timeZone);
+  const first = {
+    courtId: getCourt(club, query.courtId).id,
+    ...createTimeSpan(startsAt, query.durationMinutes),
+  };
+  const movedBooking =
+    query.movedBookingId && (await getBookingRow(db, clubId, query.movedBookingId));
+  const occurrences = await listOccurrences(db, club, { ...query, first }, clock.getTime());
+  return {
+    occurrences: occurrences.map(({ date, span, priceTetri, conflict }) => ({
+      date,
+      ...formatTimeSpan(span, club),
+      priceTetri: (movedBooking ? findChangedPrice(club, movedBooking, span) : priceTetri) ?? null,
+      conflict,
+    })),
+  };
+}
