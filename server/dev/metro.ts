@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
+import { connect } from 'node:net';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import httpProxy from '@fastify/http-proxy';
@@ -36,11 +38,24 @@ export async function startMetro(publicUrl: string): Promise<string> {
   return origin;
 }
 
+/** The server's WebSocket plugin takes every upgrade and limits message size, so Metro's bypass it. */
+function forwardMetroSockets({ server }: FastifyInstance, { hostname, port }: URL): void {
+  const apiListeners = server.listeners('upgrade');
+  server.removeAllListeners('upgrade').on('upgrade', (request, socket, head) => {
+    if (request.url?.startsWith('/api/'))
+      return apiListeners.forEach((listener) => listener(request, socket, head));
+    const headerLines = Object.entries(request.headers).map(
+      ([name, value]) => `${name}: ${String(value)}`,
+    );
+    const metro = connect(Number(port), hostname);
+    metro.write([`GET ${request.url} HTTP/1.1`, ...headerLines, '', ''].join('\r\n'));
+    pipeline(socket, metro, socket, () => {});
+  });
+}
+
 /** Gives the API, the web app and the phones' bundles one origin. */
 export async function registerMetroProxy(app: FastifyInstance, upstream: string): Promise<void> {
-  for (const prefix of ['/hot', '/message']) {
-    await app.register(httpProxy, { upstream, prefix, rewritePrefix: prefix, websocket: true });
-  }
+  forwardMetroSockets(app, new URL(upstream));
   await app.register(httpProxy, {
     upstream,
     preHandler: (request, _, done) =>
