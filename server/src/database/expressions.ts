@@ -6,6 +6,9 @@ export function toJsonb<Value>(value: Value): RawBuilder<Value> {
 }
 
 /** Unlike `in`, this accepts an empty list and compiles to one statement for any length. */
-export function isAnyOf(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool> {
+export function isAnyOf(
+  column: string,
+  values: readonly (string | number)[] | RawBuilder<readonly string[]>,
+): RawBuilder<SqlBool> {
   return sql`${sql.ref(column)} = any(${values})`;
 }

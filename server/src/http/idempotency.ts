@@ -1,5 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { Context, Transaction } from '../context.ts';
+import { type Bind, prepareQuery } from '../database/prepareQuery.ts';
 import { runTransaction } from '../database/transaction.ts';
 import { ApiError, createValidationError } from './ApiError.ts';
 
@@ -21,6 +22,22 @@ function hashRequest({ params, body }: IdempotentRequest): string {
   );
 }
 
+type NewRecord = IdempotentRequest & { requestHash: string; resourceId: string; now: Date };
+
+const insertRecord = prepareQuery((db, bind: Bind<NewRecord>) =>
+  db
+    .insertInto('idempotencyRecords')
+    .values({
+      userId: bind('userId'),
+      routeKey: bind('routeKey'),
+      key: bind('key'),
+      requestHash: bind('requestHash'),
+      resourceId: bind('resourceId'),
+      createdAt: bind('now'),
+    })
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
 /** Returns the resource id stored under the request's key: `resourceId` if the key is new. */
 async function claimKey(
   { db, now }: Transaction,
@@ -32,12 +49,8 @@ async function claimKey(
     throw createValidationError('Idempotency-Key', `must be at most ${MAX_KEY_LENGTH} characters`);
   const requestHash = hashRequest(request);
   // A concurrent request with the same key blocks here until the first commits or rolls back.
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('idempotencyRecords')
-    .values({ userId, routeKey, key, requestHash, resourceId, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  if (numInsertedOrUpdatedRows) return resourceId;
+  const { numAffectedRows } = await insertRecord(db, { ...request, requestHash, resourceId, now });
+  if (numAffectedRows) return resourceId;
 
   const record = await db
     .selectFrom('idempotencyRecords')

@@ -2,6 +2,7 @@ import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
@@ -14,21 +15,27 @@ const verifiedTokens = new LRUCache<string, { sessionSecret: string; sessionId?:
   max: 20_000,
 });
 
-export async function createSession({ db, clock, config }: Context, userId: string) {
-  const createdAt = clock.getTime();
-  const expiresAt = addMinutes(createdAt, SESSION_LIFETIME_MINUTES);
-  const session = await db
-    .insertInto('sessions')
-    .values({ userId, createdAt, expiresAt })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+export async function signSession(
+  { config }: Context,
+  { id, userId, expiresAt }: { id: string; userId: string; expiresAt: Date },
+) {
   const token = await new SignJWT()
     .setProtectedHeader({ alg: ALGORITHM })
     .setSubject(userId)
-    .setJti(session.id)
+    .setJti(id)
     .setExpirationTime(expiresAt)
     .sign(Buffer.from(config.sessionSecret));
   return { token, user: { id: userId } };
+}
+
+export async function createSession(context: Context, userId: string) {
+  const createdAt = context.clock.getTime();
+  const session = await context.db
+    .insertInto('sessions')
+    .values({ userId, createdAt, expiresAt: addMinutes(createdAt, SESSION_LIFETIME_MINUTES) })
+    .returning(['id', 'userId', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+  return signSession(context, session);
 }
 
 async function readSessionId(
@@ -50,25 +57,22 @@ async function readSessionId(
   }
 }
 
+const selectSessionUser = prepareQuery((db, bind: Bind<{ sessionId: string; now: Date }>) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'sessions.id as sessionId'])
+    .select(['phone', 'language', 'cityId', 'isAdmin', 'suspendedAt'])
+    .where('sessions.id', '=', bind('sessionId'))
+    .where('expiresAt', '>', bind('now'))
+    .where('deletedAt', 'is', null),
+);
+
 export async function authenticateToken(context: Context, token: string): Promise<SessionUser> {
   const sessionId = await readSessionId(context, token);
   if (!sessionId) throw new ApiError('unauthenticated');
-  const user = await context.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([
-      'users.id',
-      'sessions.id as sessionId',
-      'phone',
-      'language',
-      'cityId',
-      'isAdmin',
-      'suspendedAt',
-    ])
-    .where('sessions.id', '=', sessionId)
-    .where('expiresAt', '>', context.clock.getTime())
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
+  const now = context.clock.getTime();
+  const [user] = (await selectSessionUser(context.db, { sessionId, now })).rows;
   if (!user) throw new ApiError('unauthenticated');
   if (user.suspendedAt) throw new ApiError('account_suspended');
   return user;

@@ -3,10 +3,15 @@ import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { listFreeIntervals, listSlots } from '@padel/core/domain/availability.ts';
 import { toEpochMinute } from '@padel/core/domain/dates.ts';
 import type { Context } from '../../context.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
 import { getBookableDates, getClubDay } from './clubDays.ts';
-import { getReservedIntervals, selectClubsWithReservedTime } from './reservedTime.ts';
+import { type DayParams, parseReservedTime, selectClubsWithReservedTime } from './reservedTime.ts';
+
+const selectClub = prepareQuery((db, bind: Bind<DayParams & { clubId: string }>) =>
+  selectClubsWithReservedTime(db, bind).where('id', '=', bind('clubId')),
+);
 
 export async function getDayGrid(
   { db, clock }: Context,
@@ -14,12 +19,11 @@ export async function getDayGrid(
   query: RouteQuery<'GET /clubs/:clubId/availability'>,
 ): Promise<DayGrid> {
   const now = clock.getTime();
-  const [row] = await attachClubs(
-    db,
-    await selectClubsWithReservedTime(db, query.date, now).where('id', '=', clubId).execute(),
-  );
+  const { rows } = await selectClub(db, { clubId, date: query.date ?? null, now });
+  const [row] = await attachClubs(db, rows);
   if (!row) throw createNotFoundError('clubId');
 
+  const getReserved = parseReservedTime(row.reservedTime);
   const bookableDates = getBookableDates(row.club, now);
   const date = query.date ?? bookableDates.today;
   const { startMinutes, courts, formatMinute } = getClubDay(row.club, date);
@@ -29,11 +33,7 @@ export async function getDayGrid(
     bookableDates,
     startTimes: startMinutes.filter((minute) => minute > cutoffMinute).map(formatMinute),
     courts: courts.map(({ court: { id, name, sport, isIndoor }, day }) => {
-      const freeIntervals = listFreeIntervals(
-        day,
-        getReservedIntervals(row.reservedTime, id),
-        cutoffMinute,
-      );
+      const freeIntervals = listFreeIntervals(day, getReserved(id), cutoffMinute);
       const slots = listSlots(day, freeIntervals, query.durationMinutes);
       return {
         id,

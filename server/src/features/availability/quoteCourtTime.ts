@@ -15,15 +15,20 @@ export function findCourtPrice(club: Club, courtId: string, span: TimeSpan): num
     : undefined;
 }
 
-/** Returns the price in tetri at which the club offers `span` to players, or throws the reason that it does not. */
-export function quoteCourtTime(club: Club, courtId: string, span: TimeSpan, now: Date): number {
-  if (span.startsAt <= now) throw new ApiError('slot_started', { field: 'startsAt' });
-  if (getBusinessDate(club, span.startsAt) > getBookableDates(club, now).lastDate) {
+/** Throws unless `startsAt` is in the future and within the club's booking horizon. */
+export function assertBookableStart(club: Club, startsAt: Date, now: Date): void {
+  if (startsAt <= now) throw new ApiError('slot_started', { field: 'startsAt' });
+  if (getBusinessDate(club, startsAt) > getBookableDates(club, now).lastDate) {
     throw new ApiError('beyond_booking_horizon', {
       field: 'startsAt',
       horizonDays: club.bookingHorizonDays,
     });
   }
+}
+
+/** Returns the price in tetri at which the club offers `span` to players, or throws why it does not. */
+export function quoteCourtTime(club: Club, courtId: string, span: TimeSpan, now: Date): number {
+  assertBookableStart(club, span.startsAt, now);
   const priceTetri = club.status === 'active' ? findCourtPrice(club, courtId, span) : undefined;
   if (priceTetri === undefined) throw new ApiError('slot_not_offered', { field: 'startsAt' });
   return priceTetri;

@@ -11,13 +11,24 @@ import { clipIntervals, type Interval } from '@padel/core/domain/intervals.ts';
 import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
 import { getLocalDate, resolveEpochMinute } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
-import { selectPage } from '../../database/pagination.ts';
+import { fetchPage, type RowRange } from '../../database/pagination.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 import { getCity } from '../users/cities.ts';
 import { getClubDay } from './clubDays.ts';
-import { getReservedIntervals, selectClubsWithReservedTime } from './reservedTime.ts';
+import { type DayParams, parseReservedTime, selectClubsWithReservedTime } from './reservedTime.ts';
 
 const SLOTS_PER_CLUB = 4;
+
+const selectCityClubs = prepareQuery((db, bind: Bind<DayParams & RowRange & { cityId: string }>) =>
+  selectClubsWithReservedTime(db, bind)
+    .where('cityId', '=', bind('cityId'))
+    .orderBy('kind', 'desc')
+    .orderBy('name')
+    .orderBy('id')
+    .limit(bind('limit'))
+    .offset(bind('offset')),
+);
 
 type Search = RouteQuery<'GET /clubs'> & { date: string };
 
@@ -102,24 +113,15 @@ export async function searchClubs({ db, clock }: Context, query: RouteQuery<'GET
   const city = await getCity(db, query.cityId);
   const today = getLocalDate(now, city.timeZone);
   const search = { ...query, date: query.date ?? today };
-  const page = await selectPage(
-    selectClubsWithReservedTime(db, search.date, now)
-      .where('cityId', '=', city.id)
-      .orderBy('kind', 'desc')
-      .orderBy('name')
-      .orderBy('id'),
-    query,
-  );
+  const page = await fetchPage(query, async (range) => {
+    const params = { ...range, cityId: city.id, date: search.date, now };
+    return (await selectCityClubs(db, params)).rows;
+  });
   const rows = await attachClubs(db, page.items);
   const dayOffset = countDaysBetween(today, search.date);
   const items = rows.map(({ club, reservedTime }) => {
     const cutoffMinute = dayOffset <= club.bookingHorizonDays ? toEpochMinute(now) : Infinity;
-    return searchClub(
-      club,
-      search,
-      (courtId) => getReservedIntervals(reservedTime, courtId),
-      cutoffMinute,
-    );
+    return searchClub(club, search, parseReservedTime(reservedTime), cutoffMinute);
   });
   return {
     cityId: city.id,

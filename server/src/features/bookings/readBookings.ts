@@ -5,6 +5,7 @@ import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { type InferResult, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
@@ -29,17 +30,20 @@ export function isOwnBooking(
   );
 }
 
-function selectOwnBookings(db: Database, customer: Customer) {
+function selectBookings(db: Database) {
   return db
     .selectFrom('bookings')
     .innerJoin('clubs', 'clubs.id', 'bookings.clubId')
-    .select([...BOOKING_COLUMNS, 'clubs.revision', selectPayment('bookings.id').as('payment')])
-    .where((eb) => eb('userId', '=', customer.id).or('customerPhone', '=', eb.val(customer.phone)));
+    .select([...BOOKING_COLUMNS, 'clubs.revision', selectPayment('bookings.id').as('payment')]);
 }
+
+const selectBookingById = prepareQuery((db, bind: Bind<{ bookingId: string }>) =>
+  selectBookings(db).where('bookings.id', '=', bind('bookingId')),
+);
 
 async function toBookings(
   { db, clock }: Context,
-  rows: InferResult<ReturnType<typeof selectOwnBookings>>,
+  rows: InferResult<ReturnType<typeof selectBookings>>,
 ): Promise<Booking[]> {
   const now = clock.getTime();
   return (await attachClubs(db, rows)).map((row) => {
@@ -67,10 +71,9 @@ export async function getOwnBooking(
   customer: Customer,
   bookingId: string,
 ): Promise<Booking> {
-  const rows = await selectOwnBookings(context.db, customer)
-    .where('bookings.id', '=', bookingId)
-    .execute();
-  const [booking] = await toBookings(context, rows);
+  const { rows } = await selectBookingById(context.db, { bookingId });
+  const ownRows = rows.filter((row) => isOwnBooking(row, customer));
+  const [booking] = await toBookings(context, ownRows);
   if (!booking) throw createNotFoundError('bookingId');
   return booking;
 }
@@ -83,7 +86,9 @@ export async function listOwnBookings(
   const now = context.clock.getTime();
   const isUpcoming = sql<SqlBool>`(ends_at > ${now}
     and (bookings.status = 'confirmed' or coalesce(hold_expires_at > ${now}, false)))`;
-  const bookings = selectOwnBookings(context.db, customer);
+  const bookings = selectBookings(context.db).where((eb) =>
+    eb('userId', '=', customer.id).or('customerPhone', '=', eb.val(customer.phone)),
+  );
   const filtered =
     query.period === 'upcoming'
       ? bookings.where(isUpcoming).orderBy('startsAt')

@@ -1,7 +1,26 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
+
+/** Returns no row for a manager of the club, who is exempt from both restrictions. */
+const selectRestrictions = prepareQuery(
+  (db, bind: Bind<{ clubId: string; userId: string; now: Date }>) => {
+    const isPlayerAtClub = sql`club_id = ${bind('clubId')} and user_id = ${bind('userId')}`;
+    return db
+      .selectNoFrom([
+        sql<boolean>`exists (select from club_bans where ${isPlayerAtClub})`.as('isBanned'),
+        sql<number>`(
+        select count(distinct owner_id) from reservations
+        where debtor_id = ${bind('userId')} and starts_at > ${bind('now')}
+          and (select club_id from courts where id = court_id) = ${bind('clubId')})`.as(
+          'unpaidCount',
+        ),
+      ])
+      .where(sql<boolean>`not exists (select from club_managers where ${isPlayerAtClub})`);
+  },
+);
 
 /**
  * Applies the club's ban list and, if the new reservation `isUnpaid`, its limit on unpaid future
@@ -12,23 +31,10 @@ export async function assertCanReserve(
   club: Club,
   { userId, isUnpaid }: { userId: string; isUnpaid: boolean },
 ): Promise<void> {
-  const { isBanned, isManager, unpaidCount } = await db
-    .selectNoFrom([
-      sql<boolean>`exists (select from club_bans where club_id = ${club.id} and user_id = ${userId})`.as(
-        'isBanned',
-      ),
-      sql<boolean>`exists (select from club_managers where club_id = ${club.id} and user_id = ${userId})`.as(
-        'isManager',
-      ),
-      sql<number>`(
-        select count(distinct owner_id) from reservations
-        where debtor_id = ${userId} and starts_at > ${now}
-          and (select club_id from courts where id = court_id) = ${club.id})`.as('unpaidCount'),
-    ])
-    .executeTakeFirstOrThrow();
-  if (isManager) return;
-  if (isBanned) throw new ApiError('banned_from_club');
-  if (isUnpaid && unpaidCount >= club.maxUnpaidBookings) {
+  const [restrictions] = (await selectRestrictions(db, { clubId: club.id, userId, now })).rows;
+  if (!restrictions) return;
+  if (restrictions.isBanned) throw new ApiError('banned_from_club');
+  if (isUnpaid && restrictions.unpaidCount >= club.maxUnpaidBookings) {
     throw new ApiError('unpaid_limit_reached', { maxUnpaidBookings: club.maxUnpaidBookings });
   }
 }

@@ -1,14 +1,16 @@
-// The only module that writes `reservations`. A caller that inserts has called `lockCourts`.
 import type { Selectable } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
-import type { Tables } from '../../database/schema.ts';
+// The only module that writes `reservations`. A caller that inserts has called `lockCourts`.
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import type { Database, Tables } from '../../database/schema.ts';
+import type { DomainEvents } from '../../events.ts';
 import { ApiError } from '../../http/ApiError.ts';
 
 type Reservation = Selectable<Tables['reservations']>;
 export type NewReservation = Omit<Reservation, 'holdExpiresAt' | 'debtorId'> & Partial<Reservation>;
 
-function buildDeletion({ db }: Transaction) {
+function buildDeletion(db: Database) {
   return db
     .deleteFrom('reservations')
     .using('courts')
@@ -16,11 +18,17 @@ function buildDeletion({ db }: Transaction) {
     .returning(['clubId', 'startsAt', 'endsAt']);
 }
 
-async function executeDeletion(
+const deleteExpiredHolds = prepareQuery((db, bind: Bind<{ courtIds: string[]; now: Date }>) =>
+  buildDeletion(db)
+    .where(isAnyOf('courtId', bind('courtIds')))
+    .where('holdExpiresAt', '<=', bind('now')),
+);
+
+async function emitReleases(
   transaction: Transaction,
-  deletion: ReturnType<typeof buildDeletion>,
+  releases: readonly DomainEvents['courtTimeReleased'][],
 ): Promise<void> {
-  for (const released of await deletion.execute()) {
+  for (const released of releases) {
     transaction.publishUpdate(`club:${released.clubId}`);
     await transaction.emitEvent('courtTimeReleased', released);
   }
@@ -34,12 +42,8 @@ export async function reserveFreeCourts(
 ) {
   if (reservations.length === 0) return [];
   const courtIds = [...new Set(reservations.map(({ courtId }) => courtId))];
-  await executeDeletion(
-    transaction,
-    buildDeletion(transaction)
-      .where(isAnyOf('courtId', courtIds))
-      .where('holdExpiresAt', '<=', transaction.now),
-  );
+  const expired = await deleteExpiredHolds(transaction.db, { courtIds, now: transaction.now });
+  await emitReleases(transaction, expired.rows);
   transaction.publishUpdate(`club:${clubId}`);
   return transaction.db
     .insertInto('reservations')
@@ -72,8 +76,12 @@ export async function reserveCourts(
 }
 
 /** Deletes the reservations of `ownerId`, and emits `courtTimeReleased` for each. */
-export function releaseReservations(transaction: Transaction, ownerId: string): Promise<void> {
-  return executeDeletion(transaction, buildDeletion(transaction).where('ownerId', '=', ownerId));
+export async function releaseReservations(
+  transaction: Transaction,
+  ownerId: string,
+): Promise<void> {
+  const deletion = buildDeletion(transaction.db).where('ownerId', '=', ownerId);
+  await emitReleases(transaction, await deletion.execute());
 }
 
 /** Returns whether `ownerId` still had a reservation: another writer may have deleted an expired hold. */
