@@ -1,5 +1,68 @@
+import { type } from 'arktype';
+import { MatchTypeSchema, RatingChangeView, ScoreView } from './matches.ts';
+import { definePage, PageQuery, SportSchema, UserSummary } from './primitives.ts';
+import { Rating } from './profiles.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-export const playerRoutes = {} as const satisfies RouteTable;
+const RecentMatch = type({
+  id: 'string',
+  startsAt: 'string',
+  matchType: MatchTypeSchema,
+  /** The games of the player's team come first. */
+  score: ScoreView,
+  ratingChange: RatingChangeView.or('null'),
+});
+export type RecentMatch = typeof RecentMatch.infer;
+
+const PlayerProfile = UserSummary.merge({
+  cityId: 'string | null',
+  sport: SportSchema,
+  rating: Rating.or('null'),
+  cityRank: 'number | null',
+  /** How many more competitive matches a city rank needs. */
+  missingMatchCount: 'number',
+  /** The latest values of the rating, oldest first. */
+  ratingSeries: type({ ratingMilli: 'number', date: 'string' }).array(),
+  /** The last 10 matches with a confirmed result, newest first. */
+  recentMatches: RecentMatch.array(),
+});
+export type PlayerProfile = typeof PlayerProfile.infer;
+
+const RatingHistoryEntry = type({
+  id: 'number',
+  reason: "'questionnaire' | 'match' | 'verification' | 'verification_undone'",
+  matchId: 'string | null',
+  /** The coach of a verification. */
+  coach: UserSummary.or('null'),
+  beforeMilli: 'number | null',
+  afterMilli: 'number',
+  createdAt: 'string',
+});
+export type RatingHistoryEntry = typeof RatingHistoryEntry.infer;
+
+const RankingEntry = UserSummary.merge({ rank: 'number', ratingMilli: 'number' });
+export type RankingEntry = typeof RankingEntry.infer;
+
+export const playerRoutes = {
+  'GET /players/:userId': {
+    summary: "A player's public profile in one sport, by default their main sport",
+    query: type({ 'sport?': SportSchema }),
+    response: PlayerProfile,
+  },
+  'GET /players/:userId/rating-history': {
+    summary: "Every change of a player's rating, newest first, by default in their main sport",
+    query: PageQuery.merge({ 'sport?': SportSchema }),
+    response: definePage(RatingHistoryEntry),
+  },
+  'GET /cities/:cityId/ranking': {
+    summary: "A city's ranking; players with the same rating to two decimals share a rank",
+    query: PageQuery.merge({
+      sport: SportSchema.default('padel'),
+      /** Where the page starts without a `cursor`: at rank 1, or a few rows above the caller. */
+      origin: "'top' | 'caller' = 'top'",
+    }),
+    response: definePage(RankingEntry).merge({ ownEntry: RankingEntry.or('null') }),
+  },
+} as const satisfies RouteTable;
 
 export const playerErrors = {} as const satisfies ErrorTable;

@@ -1,1 +1,72 @@
-export type MatchTables = Record<never, never>;
+import type { DisputeResolution, ResultStatus } from '@padel/core/contract/matches.ts';
+import type { MatchCancellationReason, MatchStatus, MatchType } from '@padel/core/domain/match.ts';
+import type { SetScore } from '@padel/core/domain/matchScore.ts';
+import type { Sport } from '@padel/core/enums.ts';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+/** Readers derive `played`, and `cancelled` for a match that did not fill, from the clock. */
+type StoredMatchStatus = Exclude<MatchStatus, 'played'>;
+
+export type MatchTables = {
+  matches: {
+    id: Generated<string>;
+    clubId: string;
+    bookingId: string | null;
+    organiserId: string;
+    sport: Sport;
+    matchType: MatchType;
+    startsAt: Date;
+    endsAt: Date;
+    minRatingMilli: number;
+    maxRatingMilli: number;
+    isVerifiedOnly: Generated<boolean>;
+    description: Generated<string>;
+    chatUrl: string | null;
+    status: Generated<StoredMatchStatus>;
+    cancellationReason: MatchCancellationReason | null;
+    /** The `startsAt` that the last reminder named, so that a moved match gets another. */
+    remindedStartsAt: Date | null;
+    createdAt: Date;
+  };
+  matchSeats: {
+    matchId: string;
+    /** This column and the next two are copies from the match, which a foreign key keeps current. */
+    startsAt: Date;
+    endsAt: Date;
+    matchStatus: StoredMatchStatus;
+    seatIndex: number;
+    /** Null for a guest. */
+    userId: string | null;
+    guestName: string | null;
+    /** This column and the next three are the seat's `RatingChange`, or all null. */
+    beforeMilli: number | null;
+    afterMilli: number | null;
+    kFactorMilli: number | null;
+    expectedScore: number | null;
+  };
+  matchResults: {
+    matchId: string;
+    sets: SetScore[];
+    isLastSetUnfinished: boolean;
+    status: Generated<ResultStatus>;
+    reportedBy: string;
+    autoConfirmsAt: Date;
+    /** An opponent of the reporter or an administrator. Null after an automatic confirmation. */
+    confirmedBy: string | null;
+    disputedBy: string | null;
+    disputeReason: string | null;
+    resolution: DisputeResolution | null;
+  };
+  rankingEntries: {
+    userId: string;
+    sport: Sport;
+    /** Null while the account is suspended or deleted. */
+    cityId: GeneratedAlways<string | null>;
+    /** The rating as shown, rounded to two decimals. */
+    ratingMilli: GeneratedAlways<number>;
+    /** From this instant on the entry does not count, whether or not it has been deleted. */
+    rankedUntil: Date;
+  };
+  /** Written only by triggers. It includes the expired entries that have not been deleted yet. */
+  rankingCounts: { cityId: string; sport: Sport; ratingMilli: number; playerCount: number };
+};

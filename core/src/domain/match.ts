@@ -1,0 +1,82 @@
+import { MINUTES_PER_DAY } from './dates.ts';
+
+export const MATCH_TYPES = ['competitive', 'friendly'] as const;
+export type MatchType = (typeof MATCH_TYPES)[number];
+
+export const MATCH_STATUSES = [
+  'open',
+  'full',
+  'played',
+  'scored',
+  'disputed',
+  'cancelled',
+] as const;
+export type MatchStatus = (typeof MATCH_STATUSES)[number];
+
+export const MATCH_CANCELLATION_REASONS = [
+  'organiser',
+  'booking_cancelled',
+  'not_filled',
+  'result_voided',
+] as const;
+export type MatchCancellationReason = (typeof MATCH_CANCELLATION_REASONS)[number];
+
+export const SEAT_INDEXES = [0, 1, 2, 3] as const;
+export const TEAM_INDEXES = [0, 1] as const;
+export type TeamIndex = (typeof TEAM_INDEXES)[number];
+
+export const DEFAULT_MATCH_DURATION_MINUTES = 90;
+export const MATCH_HORIZON_DAYS = 90;
+
+/** A result that nobody confirms or disputes is confirmed this long after its last correction. */
+export const AUTO_CONFIRMATION_MINUTES = 2 * MINUTES_PER_DAY;
+
+/** Seats 0 and 1 are team A, which has index 0. */
+export function getTeamIndex(seatIndex: number): TeamIndex {
+  return seatIndex < 2 ? 0 : 1;
+}
+
+type Seat = Readonly<{ seatIndex: number; userId: string | null }>;
+
+export function findPlayerSeat<MatchSeat extends Seat>(
+  seats: readonly MatchSeat[],
+  userId: string | undefined,
+): MatchSeat | undefined {
+  return seats.find((seat) => seat.userId === userId);
+}
+
+export function listFreeSeatIndexes(seats: readonly Seat[]): number[] {
+  return SEAT_INDEXES.filter((index) => !seats.some(({ seatIndex }) => seatIndex === index));
+}
+
+/** Returns the users on the other team than `userId`, who confirm or dispute that user's report. */
+export function listOpponentIds(seats: readonly Seat[], userId: string): string[] {
+  const ownSeat = findPlayerSeat(seats, userId);
+  if (!ownSeat) return [];
+  return seats
+    .filter(({ seatIndex }) => getTeamIndex(seatIndex) !== getTeamIndex(ownSeat.seatIndex))
+    .flatMap((seat) => seat.userId ?? []);
+}
+
+/** A guest has no rating to change or to verify. */
+export function allowsGuests(match: { matchType: MatchType; isVerifiedOnly: boolean }): boolean {
+  return match.matchType === 'friendly' && !match.isVerifiedOnly;
+}
+
+type MatchState = { status: MatchStatus; cancellationReason: MatchCancellationReason | null };
+
+/** Applies the clock: at its start a full match becomes `played`, and an open one `cancelled`. */
+export function deriveMatchState(
+  { status, cancellationReason, startsAt }: MatchState & { startsAt: Date | string },
+  now: Date,
+): MatchState {
+  const hasStarted = new Date(startsAt) <= now;
+  if (hasStarted && status === 'open')
+    return { status: 'cancelled', cancellationReason: 'not_filled' };
+  return { status: hasStarted && status === 'full' ? 'played' : status, cancellationReason };
+}
+
+/** Whether a match with the derived `status` is still to be played, so that its seats can change. */
+export function isUpcomingStatus(status: MatchStatus): boolean {
+  return status === 'open' || status === 'full';
+}

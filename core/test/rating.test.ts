@@ -1,0 +1,86 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { getTeamIndex } from '../src/domain/match.ts';
+import { computeSetDifference, orientScore } from '../src/domain/matchScore.ts';
+import {
+  computeRatingChange,
+  computeShownDelta,
+  increaseReliability,
+  previewRatingDeltas,
+} from '../src/domain/rating.ts';
+import { buildRatingChart } from '../src/domain/ratingChart.ts';
+import vectors from './ratingVectors.json' with { type: 'json' };
+
+function computeChanges(players, sets) {
+  const ratingsMilli = players.map(({ ratingMilli }) => ratingMilli);
+  return players.map((player, seatIndex) => {
+    const setDifference = computeSetDifference(orientScore({ sets }, getTeamIndex(seatIndex)));
+    return computeRatingChange(player, { seatIndex, ratingsMilli, setDifference });
+  });
+}
+
+const arbitraryPlayer = fc.boolean().chain((isVerified) =>
+  fc.record({
+    isVerified: fc.constant(isVerified),
+    ratingMilli: fc.integer({ min: 1000, max: isVerified ? 7000 : 5000 }),
+    reliability: fc.nat(100),
+  }),
+);
+const arbitraryPlayers = fc.array(arbitraryPlayer, { minLength: 4, maxLength: 4 });
+const arbitraryWinOfTeamA = fc.array(fc.constant([6, 4]), { minLength: 1, maxLength: 2 });
+
+test.for(vectors)('rates the vector $name', ({ input, expected }) => {
+  const players = [...input.teamA, ...input.teamB];
+  const ratings = computeChanges(players, input.sets).map(({ afterMilli }, seatIndex) => ({
+    ratingMilli: afterMilli,
+    reliability: increaseReliability(players[seatIndex].reliability),
+  }));
+  expect(ratings).toEqual([...expected.teamA, ...expected.teamB]);
+});
+
+test('never lowers a winner, raises a loser or leaves the scale', async () => {
+  await fc.assert(
+    fc.property(arbitraryPlayers, arbitraryWinOfTeamA, (players, sets) => {
+      const changes = computeChanges(players, sets);
+      expect(changes[0].expectedScore + changes[2].expectedScore).toBeCloseTo(1, 10);
+      for (const [seatIndex, { beforeMilli, afterMilli }] of changes.entries()) {
+        const maxRatingMilli = players[seatIndex].isVerified ? 7000 : 5000;
+        const [min, max] = seatIndex < 2 ? [beforeMilli, maxRatingMilli] : [1000, beforeMilli];
+        expect(afterMilli).toBeGreaterThanOrEqual(min);
+        expect(afterMilli).toBeLessThanOrEqual(max);
+      }
+    }),
+  );
+});
+
+test('previews exactly the change that a full match then applies', async () => {
+  await fc.assert(
+    fc.property(arbitraryPlayers, arbitraryWinOfTeamA, fc.nat(3), (players, sets, seatIndex) => {
+      const otherSeats = players
+        .map((player, index) => ({ ...player, seatIndex: index }))
+        .toSpliced(seatIndex, 1);
+      const { win, loss } = previewRatingDeltas(players[seatIndex], seatIndex, otherSeats);
+      expect((seatIndex < 2 ? win : loss)[sets.length - 1]).toBe(
+        computeShownDelta(computeChanges(players, sets)[seatIndex]),
+      );
+    }),
+  );
+});
+
+test('previews an even match while the other seats are free', () => {
+  const player = { ratingMilli: 3000, reliability: 0, isVerified: false };
+  expect(previewRatingDeltas(player, 0, [])).toEqual({ win: [170, 180], loss: [-160, -180] });
+});
+
+test('fits every chart point between three distinct ticks on the rating scale', async () => {
+  await fc.assert(
+    fc.property(fc.array(fc.integer({ min: 1000, max: 7000 }), { minLength: 2 }), (ratings) => {
+      const { points, yTicks } = buildRatingChart(ratings);
+      const [bottom, middle, top] = yTicks;
+      const bounds = [1000, bottom, Math.min(...ratings), Math.max(...ratings), top, 7000];
+      expect(bounds).toEqual(bounds.toSorted((first, second) => first - second));
+      expect([top > bottom, top - middle, middle % 100]).toEqual([true, middle - bottom, 0]);
+      expect([points[0].x, points.at(-1).x]).toEqual([0, 1]);
+    }),
+  );
+});

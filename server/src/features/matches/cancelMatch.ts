@@ -1,0 +1,75 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import { deriveMatchState, type MatchCancellationReason } from '@padel/core/domain/match.ts';
+import type { NotificationType } from '@padel/core/i18n/catalog.ts';
+import { sql } from 'kysely';
+import type { Context, Transaction } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import { changeMatch } from './changeMatch.ts';
+import { hasParticipant } from './listMatches.ts';
+import {
+  assertOrganiser,
+  assertUpcoming,
+  type LockedMatch,
+  lockMatch,
+  updateMatch,
+} from './matchState.ts';
+import { notifyParticipants } from './notifyParticipants.ts';
+import type { Viewer } from './readMatches.ts';
+
+const NOTIFICATION_TYPES: Record<MatchCancellationReason, NotificationType> = {
+  organiser: 'matches.cancelled',
+  booking_cancelled: 'matches.cancelled',
+  not_filled: 'matches.notFilled',
+  result_voided: 'matches.resultVoided',
+};
+
+/** Cancels the locked `match` and notifies its participants. Its booking is left unchanged. */
+export async function markMatchCancelled(
+  transaction: Transaction,
+  match: LockedMatch,
+  reason: MatchCancellationReason,
+  actorId: string | null,
+): Promise<void> {
+  await updateMatch(transaction, match.id, { status: 'cancelled', cancellationReason: reason });
+  await notifyParticipants(transaction, match, { type: NOTIFICATION_TYPES[reason], actorId });
+}
+
+export function cancelOwnMatch(context: Context, user: Viewer, matchId: string): Promise<Match> {
+  return changeMatch(context, user, matchId, async (transaction, match) => {
+    assertOrganiser(match, user.id);
+    if (deriveMatchState(match, transaction.now).status === 'cancelled') return;
+    assertUpcoming(match, transaction.now);
+    await markMatchCancelled(transaction, match, 'organiser', user.id);
+  });
+}
+
+function selectUnfilledMatches(db: Database, now: Date) {
+  return db
+    .selectFrom('matches')
+    .select('id')
+    .where('status', '=', sql.lit('open'))
+    .where('startsAt', '<=', now);
+}
+
+async function cancelIfUnfilled(transaction: Transaction, matchId: string): Promise<void> {
+  const match = await lockMatch(transaction, matchId);
+  if (match.status === 'open' && match.startsAt <= transaction.now)
+    await markMatchCancelled(transaction, match, 'not_filled', null);
+}
+
+export async function cancelUnfilledMatches(context: Context, now: Date): Promise<void> {
+  for (const { id } of await selectUnfilledMatches(context.db, now).execute())
+    await runTransaction(context, (transaction) => cancelIfUnfilled(transaction, id));
+}
+
+/** Does the periodic job's work for one user, so that an unfilled match never blocks a new seat. */
+export async function cancelUnfilledMatchesOf(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const matches = await selectUnfilledMatches(transaction.db, transaction.now)
+    .where(hasParticipant(userId))
+    .execute();
+  for (const { id } of matches) await cancelIfUnfilled(transaction, id);
+}

@@ -1,0 +1,87 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import {
+  findPlayerSeat,
+  getTeamIndex,
+  listOpponentIds,
+  TEAM_INDEXES,
+} from '@padel/core/domain/match.ts';
+import {
+  areScoresEqual,
+  formatScore,
+  type MatchScore,
+  orientScore,
+} from '@padel/core/domain/matchScore.ts';
+import { sql } from 'kysely';
+import type { Context, Transaction } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { applyResult } from './applyResult.ts';
+import { changeMatch } from './changeMatch.ts';
+import { type LockedMatch, lockMatch } from './matchState.ts';
+import { notifyParticipants } from './notifyParticipants.ts';
+import type { Viewer } from './readMatches.ts';
+import type { StoredResult } from './reportResult.ts';
+
+/** Applies `score` to the locked `match`, and tells each team the score from its own side. */
+export async function finalizeResult(
+  transaction: Transaction,
+  match: LockedMatch,
+  score: MatchScore,
+  actorId: string | null,
+): Promise<void> {
+  for (const teamIndex of TEAM_INDEXES) {
+    const team = match.seats.filter(({ seatIndex }) => getTeamIndex(seatIndex) === teamIndex);
+    await notifyParticipants(transaction, match, {
+      type: 'matches.resultConfirmed',
+      actorId,
+      recipientIds: team.map(({ userId }) => userId),
+      params: { score: formatScore(orientScore(score, teamIndex)) },
+    });
+  }
+  await applyResult(transaction, match, score, actorId);
+}
+
+/** Returns the result that `userId` may confirm or dispute, if it still agrees with `seenScore`. */
+export function getResultToAnswer(
+  { seats, result }: LockedMatch,
+  userId: string,
+  seenScore: Partial<MatchScore>,
+): StoredResult {
+  if (!findPlayerSeat(seats, userId)) throw new ApiError('forbidden');
+  if (!result) throw new ApiError('result_not_reported');
+  if (!listOpponentIds(seats, result.reportedBy).includes(userId))
+    throw new ApiError('opponent_answer_required');
+  if (result.status === 'voided') throw new ApiError('match_cancelled');
+  if (!areScoresEqual(result, { ...result, ...seenScore })) throw new ApiError('result_changed');
+  return result;
+}
+
+export function confirmResult(
+  context: Context,
+  user: Viewer,
+  matchId: string,
+  seenScore: Partial<MatchScore>,
+): Promise<Match> {
+  return changeMatch(context, user, matchId, async (transaction, match) => {
+    const result = getResultToAnswer(match, user.id, seenScore);
+    if (result.status === 'disputed') throw new ApiError('result_disputed');
+    if (result.status === 'pending') await finalizeResult(transaction, match, result, user.id);
+  });
+}
+
+export async function confirmOverdueResults(context: Context, now: Date): Promise<void> {
+  const results = await context.db
+    .selectFrom('matchResults')
+    .select('matchId')
+    .where('status', '=', sql.lit('pending'))
+    .where('autoConfirmsAt', '<=', now)
+    .orderBy('autoConfirmsAt')
+    .execute();
+  for (const { matchId } of results) {
+    await runTransaction(context, async (transaction) => {
+      const match = await lockMatch(transaction, matchId);
+      if (match.result?.status === 'pending' && match.result.autoConfirmsAt <= now)
+        await finalizeResult(transaction, match, match.result, null);
+    });
+  }
+}

@@ -1,0 +1,74 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import { addMinutes, createTimeSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import { MATCH_HORIZON_DAYS } from '@padel/core/domain/match.ts';
+import type { Context, Transaction } from '../../context.ts';
+import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { getActiveClub, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { lockBookedVenue, type Venue } from './matchBookings.ts';
+import { lockMatch, rethrowConstraintError } from './matchState.ts';
+import { getMatch } from './readMatches.ts';
+import { seatPlayer } from './writeSeats.ts';
+
+type MatchRequest = RouteBody<'POST /matches'>;
+
+const ORGANISER_SEAT_INDEX = 0;
+const REQUIRED_WITHOUT_BOOKING = 'is required unless bookingId is given';
+
+async function getUnbookedVenue(
+  { db, now }: Transaction,
+  { clubId, sport, startsAt, durationMinutes }: MatchRequest,
+): Promise<Venue> {
+  if (!clubId) throw createValidationError('clubId', REQUIRED_WITHOUT_BOOKING);
+  if (!sport) throw createValidationError('sport', REQUIRED_WITHOUT_BOOKING);
+  if (!startsAt) throw createValidationError('startsAt', REQUIRED_WITHOUT_BOOKING);
+  const club = await getActiveClub(db, clubId);
+  if (!listOpenCourts(club).some((court) => court.sport === sport))
+    throw new ApiError('match_sport_unavailable', { field: 'sport' });
+  if (startsAt <= now || startsAt > addMinutes(now, MATCH_HORIZON_DAYS * MINUTES_PER_DAY)) {
+    throw new ApiError('match_start_out_of_range', {
+      field: 'startsAt',
+      horizonDays: MATCH_HORIZON_DAYS,
+    });
+  }
+  return { clubId, sport, bookingId: null, ...createTimeSpan(startsAt, durationMinutes) };
+}
+
+export async function createMatch(
+  context: Context,
+  user: SessionUser,
+  request: MatchRequest,
+  idempotency?: IdempotentRequest,
+): Promise<Match> {
+  const { matchType, minRatingMilli, maxRatingMilli, isVerifiedOnly, description, chatUrl } =
+    request;
+  if (maxRatingMilli < minRatingMilli)
+    throw createValidationError('maxRatingMilli', 'must be at least minRatingMilli');
+  const matchId = await createIdempotently(context, idempotency, async (transaction, id) => {
+    await lockActingUser(transaction, user.id);
+    const venue = request.bookingId
+      ? await lockBookedVenue(transaction, user, request.bookingId)
+      : await getUnbookedVenue(transaction, request);
+    await transaction.db
+      .insertInto('matches')
+      .values({
+        ...venue,
+        id,
+        organiserId: user.id,
+        matchType,
+        minRatingMilli,
+        maxRatingMilli,
+        isVerifiedOnly,
+        description,
+        chatUrl,
+        createdAt: transaction.now,
+      })
+      .execute()
+      .catch(rethrowConstraintError);
+    await seatPlayer(transaction, await lockMatch(transaction, id), user.id, ORGANISER_SEAT_INDEX);
+  });
+  return getMatch(context, user, matchId);
+}

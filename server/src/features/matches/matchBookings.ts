@@ -1,0 +1,97 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import { deriveMatchState } from '@padel/core/domain/match.ts';
+import type { Sport } from '@padel/core/enums.ts';
+import { sql } from 'kysely';
+import type { Context, Transaction } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import type { DomainEvents } from '../../events.ts';
+import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import { lockBooking } from '../bookings/bookingState.ts';
+import { type Customer, isOwnBooking } from '../bookings/readBookings.ts';
+import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { markMatchCancelled } from './cancelMatch.ts';
+import { assertOrganiser, assertUpcoming, type LockedMatch, lockMatch } from './matchState.ts';
+import { moveMatch } from './moveMatch.ts';
+import { getMatch } from './readMatches.ts';
+
+export type Venue = TimeSpan & Readonly<{ clubId: string; sport: Sport; bookingId: string | null }>;
+
+/** Locks a confirmed, future booking of `customer`, and returns where and when it is. */
+export async function lockBookedVenue(
+  transaction: Transaction,
+  customer: Customer,
+  bookingId: string,
+): Promise<Venue> {
+  const booking = await lockBooking(transaction, bookingId);
+  const { clubId, courtId, startsAt, endsAt } = booking;
+  if (!isOwnBooking(booking, customer)) throw createNotFoundError('bookingId');
+  if (booking.status !== 'confirmed' || booking.tournamentId)
+    throw new ApiError('booking_unusable_for_match');
+  if (startsAt <= transaction.now) throw new ApiError('booking_started');
+  const { sport } = getCourt(await getClub(transaction.db, clubId), courtId);
+  return { bookingId, clubId, sport, startsAt, endsAt };
+}
+
+export async function attachBooking(
+  context: Context,
+  user: SessionUser,
+  matchId: string,
+  bookingId: string,
+): Promise<Match> {
+  // Not `changeMatch`, since the booking's lock precedes the match's.
+  await runTransaction(context, async (transaction) => {
+    await lockActingUser(transaction, user.id);
+    const venue = await lockBookedVenue(transaction, user, bookingId);
+    const match = await lockMatch(transaction, matchId);
+    assertOrganiser(match, user.id);
+    if (match.bookingId === bookingId) return;
+    assertUpcoming(match, transaction.now);
+    if (match.bookingId) throw new ApiError('match_has_court');
+    if (venue.sport !== match.sport)
+      throw new ApiError('match_sport_unavailable', { field: 'bookingId' });
+    const isSameSlot =
+      venue.clubId === match.clubId && venue.startsAt.getTime() === match.startsAt.getTime();
+    await moveMatch(transaction, match, venue, {
+      type: isSameSlot ? 'matches.courtBooked' : 'matches.moved',
+      actorId: user.id,
+    });
+  });
+  return getMatch(context, user, matchId);
+}
+
+/** Locks the match that follows `bookingId`: one that is neither cancelled nor has a result. */
+async function lockDependentMatch(
+  transaction: Transaction,
+  bookingId: string,
+): Promise<LockedMatch | undefined> {
+  const row = await transaction.db
+    .selectFrom('matches')
+    .select('id')
+    .where('bookingId', '=', bookingId)
+    .where('status', '<>', sql.lit('cancelled'))
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const match = await lockMatch(transaction, row.id);
+  const { status } = deriveMatchState(match, transaction.now);
+  return status === 'cancelled' || match.result ? undefined : match;
+}
+
+export async function cancelMatchOfBooking(
+  transaction: Transaction,
+  { bookingId, actorId }: DomainEvents['bookingCancelled'],
+): Promise<void> {
+  const match = await lockDependentMatch(transaction, bookingId);
+  if (match) await markMatchCancelled(transaction, match, 'booking_cancelled', actorId);
+}
+
+export async function moveMatchOfBooking(
+  transaction: Transaction,
+  { bookingId, startsAt, endsAt, actorId }: DomainEvents['bookingMoved'],
+): Promise<void> {
+  const match = await lockDependentMatch(transaction, bookingId);
+  if (match)
+    await moveMatch(transaction, match, { startsAt, endsAt }, { type: 'matches.moved', actorId });
+}

@@ -1,0 +1,108 @@
+import type { Match, MatchResult, MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
+import { getDurationMinutes } from '@padel/core/domain/dates.ts';
+import { deriveMatchState } from '@padel/core/domain/match.ts';
+import type { RatingChange } from '@padel/core/domain/rating.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { type InferResult, sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Context } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import { attachClubs, type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { listParticipantIds, MATCH_COLUMNS } from './matchState.ts';
+
+export type Viewer = Pick<SessionUser, 'id' | 'isAdmin'>;
+
+/** The rating change of the `match_seats` row in scope. */
+export const SEAT_RATING_CHANGE = sql<RatingChange | null>`
+  case when match_seats.after_milli is not null then json_build_object(
+    'beforeMilli', match_seats.before_milli, 'afterMilli', match_seats.after_milli,
+    'kFactorMilli', k_factor_milli, 'expectedScore', expected_score) end`;
+
+const SEATS = sql<MatchSeat[]>`(
+  select coalesce(json_agg(seat order by seat_index), '[]') from (
+    select seat_index, match_seats.user_id, coalesce(guest_name, display_name) as display_name,
+      photo_id, rating_milli, ${SEAT_RATING_CHANGE} as rating_change
+    from match_seats
+    left join users on users.id = match_seats.user_id
+    left join ratings on ratings.user_id = match_seats.user_id and ratings.sport = matches.sport
+    where match_id = matches.id) as seat)`;
+
+export function selectMatchSummaries(db: Database) {
+  return db
+    .selectFrom('matches')
+    .innerJoin('clubs', 'clubs.id', 'matches.clubId')
+    .select([...MATCH_COLUMNS, 'clubs.revision', SEATS.as('seats')]);
+}
+
+type SummaryRow = InferResult<ReturnType<typeof selectMatchSummaries>>[number];
+
+export function toMatchSummary(
+  row: SummaryRow & { club: Club },
+  now: Date,
+): MatchSummary & Pick<Match, 'cancellationReason'> {
+  return {
+    ...row,
+    ...deriveMatchState(row, now),
+    startsAt: formatTimestamp(row.startsAt, row.club.timeZone),
+    endsAt: formatTimestamp(row.endsAt, row.club.timeZone),
+    durationMinutes: getDurationMinutes(row),
+  };
+}
+
+export function selectMatches(db: Database) {
+  return selectMatchSummaries(db).select((eb) => [
+    'matches.description',
+    'matches.chatUrl',
+    jsonObjectFrom(
+      eb
+        .selectFrom('bookings')
+        .select(['courtId', 'priceTetri'])
+        .whereRef('bookings.id', '=', 'matches.bookingId'),
+    ).as('booking'),
+    jsonObjectFrom(
+      eb
+        .selectFrom('matchResults')
+        .select(['sets', 'isLastSetUnfinished', 'matchResults.status', 'reportedBy'])
+        .select(['autoConfirmsAt', 'disputedBy', 'disputeReason', 'resolution'])
+        .whereRef('matchId', '=', 'matches.id'),
+    )
+      .$castTo<MatchResult | null>()
+      .as('result'),
+  ]);
+}
+
+/** Hides the chat link and the dispute's reason from a `viewer` who may not see them. */
+export async function toMatches(
+  { db, clock }: Context,
+  viewer: Viewer,
+  rows: InferResult<ReturnType<typeof selectMatches>>,
+): Promise<Match[]> {
+  const now = clock.getTime();
+  return (await attachClubs(db, rows)).map((row) => {
+    const { club, booking, result } = row;
+    const isParticipant = listParticipantIds(row).includes(viewer.id);
+    return {
+      ...toMatchSummary(row, now),
+      description: row.description,
+      chatUrl: isParticipant ? row.chatUrl : null,
+      court: booking && {
+        name: getCourt(club, booking.courtId).name,
+        priceTetri: booking.priceTetri,
+      },
+      result: result && {
+        ...result,
+        autoConfirmsAt: formatTimestamp(new Date(result.autoConfirmsAt), club.timeZone),
+        disputeReason: isParticipant || viewer.isAdmin ? result.disputeReason : null,
+      },
+    };
+  });
+}
+
+export async function getMatch(context: Context, viewer: Viewer, matchId: string): Promise<Match> {
+  const rows = await selectMatches(context.db).where('matches.id', '=', matchId).execute();
+  const [match] = await toMatches(context, viewer, rows);
+  if (!match) throw createNotFoundError('matchId');
+  return match;
+}

@@ -1,0 +1,26 @@
+import { deriveMatchState, findPlayerSeat, isUpcomingStatus } from '@padel/core/domain/match.ts';
+import type { Transaction } from '../../context.ts';
+import { markMatchCancelled } from './cancelMatch.ts';
+import { hasParticipant } from './listMatches.ts';
+import { lockMatch } from './matchState.ts';
+import { freeSeat } from './writeSeats.ts';
+
+/** Cancels the upcoming matches that the locked user organises, and frees their seats in the others. */
+export async function withdrawFromMatches(transaction: Transaction, userId: string): Promise<void> {
+  const { db, now } = transaction;
+  const matches = await db
+    .selectFrom('matches')
+    .select('id')
+    .where(hasParticipant(userId))
+    .where('startsAt', '>', now)
+    .orderBy('id')
+    .execute();
+  for (const { id } of matches) {
+    const match = await lockMatch(transaction, id);
+    if (!isUpcomingStatus(deriveMatchState(match, now).status)) continue;
+    const seat = findPlayerSeat(match.seats, userId);
+    if (match.organiserId === userId)
+      await markMatchCancelled(transaction, match, 'organiser', userId);
+    else if (seat) await freeSeat(transaction, match, seat, userId);
+  }
+}
