@@ -1,5 +1,171 @@
+import { type } from 'arktype';
+import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
+import { PLAYER_COUNTS, TOURNAMENT_LIMITS } from '../domain/tournaments/setup.ts';
+import { LIMITS } from '../limits.ts';
+import {
+  AmountTetri,
+  ChatUrl,
+  definePage,
+  FreeText,
+  Id,
+  Instant,
+  Name,
+  PageQuery,
+  QueryInteger,
+  RatingMilli,
+  ShortText,
+  SportSchema,
+} from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
+import {
+  CourtOffer,
+  Scoreboard,
+  ScoreEdit,
+  Tournament,
+  TournamentFormatSchema,
+  TournamentResult,
+  TournamentSummary,
+} from './tournamentViews.ts';
 
-export const tournamentRoutes = {} as const satisfies RouteTable;
+const Duration = type('number > 0')
+  .atMost(TOURNAMENT_LIMITS.managerDurationMinutes)
+  .divisibleBy(GRID_STEP_MINUTES);
+const RoundNumber = type('number.integer >= 1').atMost(TOURNAMENT_LIMITS.roundCount);
+const Points = type('number.integer >= 0').atMost(TOURNAMENT_LIMITS.points);
 
-export const tournamentErrors = {} as const satisfies ErrorTable;
+const TournamentSettings = type({
+  courtIds: Id.array().atLeastLength(1).atMostLength(LIMITS.courtsPerClub),
+  startsAt: Instant,
+  durationMinutes: Duration,
+  /** If given, nothing is booked at another total. */
+  'expectedPriceTetri?': 'number.safe >= 0',
+  format: TournamentFormatSchema,
+  maxPlayers: type.enumerated(...PLAYER_COUNTS).as<number>(),
+  pointsPerGame: Points.atLeast(1),
+  roundCount: RoundNumber,
+  'title?': ShortText,
+  'description?': FreeText,
+  'chatUrl?': ChatUrl.or('null'),
+  'entryFeeTetri?': AmountTetri,
+  'minRatingMilli?': RatingMilli,
+  'maxRatingMilli?': RatingMilli,
+  'isVerifiedOnly?': 'boolean',
+});
+
+export const tournamentRoutes = {
+  'GET /tournaments': {
+    summary: "A city's tournaments of the next 7 days or of later dates, or all of the caller's",
+    query: PageQuery.merge({
+      period: "'week' | 'later' | 'mine' = 'week'",
+      'cityId?': Id,
+      'sport?': SportSchema,
+    }),
+    response: definePage(TournamentSummary),
+  },
+  'GET /clubs/:clubId/tournament-quote': {
+    summary: 'Which courts the caller can take for a tournament, and at what price',
+    /** The courts of the caller's tournament `tournamentId` count as free. */
+    query: type({
+      startsAt: Instant,
+      durationMinutes: QueryInteger.to(Duration),
+      'tournamentId?': Id,
+    }),
+    response: type({ courts: CourtOffer.array() }),
+  },
+  'POST /tournaments': {
+    summary: 'Creates a tournament and books all its courts, or none',
+    body: TournamentSettings.merge({ clubId: Id }),
+    response: Tournament,
+    status: 201,
+  },
+  'GET /tournaments/:tournamentId': {
+    summary: 'A tournament with its entries, games and standings',
+    response: Tournament,
+  },
+  'GET /tournaments/:tournamentId/scoreboard': {
+    summary: 'The public view of the games and standings',
+    response: Scoreboard,
+  },
+  'PATCH /tournaments/:tournamentId': {
+    summary: 'Changes a tournament; after the start only its texts, entry fee and round count',
+    body: TournamentSettings.partial(),
+    response: Tournament,
+  },
+  'POST /tournaments/:tournamentId/cancellation': {
+    summary: 'Cancels a tournament, and releases its courts unless their time has begun',
+    response: Tournament,
+  },
+  'POST /tournaments/:tournamentId/completion': {
+    summary: 'Finishes a tournament; a last round without any score is discarded',
+    response: Tournament,
+  },
+  'POST /tournaments/:tournamentId/entries': {
+    summary: 'Gives the caller a spot, or the next position on the waitlist',
+    response: Tournament,
+    status: 201,
+  },
+  'POST /tournaments/:tournamentId/guests': {
+    summary: 'Enters a player who has no account',
+    body: type({ guestName: Name }),
+    response: Tournament,
+    status: 201,
+  },
+  'PATCH /tournaments/:tournamentId/entries/:entryId': {
+    summary: 'Records the entry fee as paid, or the player as absent from the next rounds',
+    body: type({ 'hasPaid?': 'boolean', 'isAbsent?': 'boolean' }),
+    response: Tournament,
+  },
+  'DELETE /tournaments/:tournamentId/entries/:entryId': {
+    summary: 'Removes an entry, and promotes the first on the waitlist',
+    response: Tournament,
+  },
+  'POST /tournaments/:tournamentId/entries/:entryId/substitutions': {
+    summary: 'Lets either a guest or a waitlisted player continue an entry',
+    body: type({ 'guestName?': Name, 'waitlistEntryId?': Id }),
+    response: Tournament,
+    status: 201,
+  },
+  'PUT /tournaments/:tournamentId/rounds/:roundNumber': {
+    summary: 'Pairs and publishes a round; round 1 starts the tournament',
+    params: type({ tournamentId: Id, roundNumber: QueryInteger.to(RoundNumber) }),
+    response: Tournament,
+  },
+  'PUT /tournaments/:tournamentId/games/:gameId/score': {
+    summary: 'Writes a score; a repeated operationId changes nothing',
+    body: type({ scoreA: Points, scoreB: Points, operationId: /^[ -~]{1,200}$/ }),
+    response: Tournament,
+  },
+  'GET /tournaments/:tournamentId/score-edits': {
+    summary: 'Every score that was written, newest first',
+    query: PageQuery,
+    response: definePage(ScoreEdit),
+  },
+  'GET /players/:userId/tournament-results': {
+    summary: "A player's final ranks, newest first",
+    query: PageQuery,
+    response: definePage(TournamentResult),
+  },
+} as const satisfies RouteTable;
+
+export const tournamentErrors = {
+  game_not_own: 403,
+  game_scored_by_organiser: 403,
+  round_closed: 403,
+  round_incomplete: 409,
+  round_not_next: 409,
+  round_too_few_players: 409,
+  tournament_cancelled: 409,
+  tournament_capacity_too_low: 409,
+  tournament_ended: 409,
+  tournament_has_no_scores: 409,
+  tournament_limit_reached: 409,
+  tournament_not_started: 409,
+  tournament_players_missing: 409,
+  tournament_started: 409,
+  tournament_waitlist_full: 409,
+  game_drawn: 422,
+  game_total_mismatch: 422,
+  tournament_needs_more_courts: 422,
+  tournament_too_long: 422,
+  tournament_too_many_courts: 422,
+} as const satisfies ErrorTable;

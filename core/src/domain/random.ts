@@ -11,3 +11,10 @@ export function createRandomGenerator(seed: number): RandomGenerator {
     return ((hash ^ (hash >>> 16)) >>> 0) / 2 ** 32;
   };
 }
+
+export function shuffleItems<Item>(items: readonly Item[], getRandom: RandomGenerator): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: getRandom() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ item }) => item);
+}

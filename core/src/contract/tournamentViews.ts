@@ -1,0 +1,125 @@
+import { type } from 'arktype';
+import { TOURNAMENT_FORMATS, TOURNAMENT_STATUSES } from '../domain/tournaments/setup.ts';
+import { ClubSummary, CourtSummary } from './clubs.ts';
+import { SportSchema, UserSummary } from './primitives.ts';
+
+export const TournamentFormatSchema = type.enumerated(...TOURNAMENT_FORMATS);
+
+const TournamentHeader = type({
+  id: 'string',
+  /** Empty if the organiser gave none. The app then shows the format's name. */
+  title: 'string',
+  format: TournamentFormatSchema,
+  status: type.enumerated(...TOURNAMENT_STATUSES),
+  sport: SportSchema,
+  club: ClubSummary,
+  startsAt: 'string',
+  endsAt: 'string',
+  pointsPerGame: 'number',
+  roundCount: 'number',
+  /** 0 before the start. */
+  currentRound: 'number',
+});
+export type TournamentHeader = typeof TournamentHeader.infer;
+
+const EntryTerms = type({
+  maxPlayers: 'number',
+  entryFeeTetri: 'number',
+  minRatingMilli: 'number',
+  maxRatingMilli: 'number',
+  isVerifiedOnly: 'boolean',
+});
+
+export const TournamentSummary = TournamentHeader.merge(EntryTerms).merge({
+  entryCount: 'number',
+  ownRole: "'organiser' | 'player' | 'waitlisted' | null",
+});
+export type TournamentSummary = typeof TournamentSummary.infer;
+
+const TournamentGame = type({
+  id: 'string',
+  roundNumber: 'number',
+  courtId: 'string',
+  /** Two entry ids. */
+  teamA: 'string[]',
+  teamB: 'string[]',
+  scoreA: 'number | null',
+  scoreB: 'number | null',
+  isScoredByOrganiser: 'boolean',
+});
+export type TournamentGame = typeof TournamentGame.infer;
+
+const PublicEntry = type({ id: 'string', displayName: 'string | null', isAbsent: 'boolean' });
+
+/** What anyone with the link may see: names, but no account ids, photos or ratings. */
+export const Scoreboard = TournamentHeader.merge({
+  courts: type({ id: 'string', name: 'string' }).array(),
+  entries: PublicEntry.array(),
+  /** Who held an entry until `lastRoundNumber`, before a substitute continued it. Oldest first. */
+  substitutions: type({
+    entryId: 'string',
+    lastRoundNumber: 'number',
+    displayName: 'string | null',
+  }).array(),
+  /** Ordered by round, then from the top court down. */
+  games: TournamentGame.array(),
+  byes: type({ roundNumber: 'number', entryId: 'string' }).array(),
+  standings: type({
+    entryId: 'string',
+    rank: 'number',
+    points: 'number',
+    gamesWon: 'number',
+  }).array(),
+});
+export type Scoreboard = typeof Scoreboard.infer;
+
+const TournamentEntry = PublicEntry.merge({
+  /** Null for a guest. */
+  userId: 'string | null',
+  photoId: 'string | null',
+  ratingMilli: 'number | null',
+  /** Null unless the caller is the organiser or this player. */
+  hasPaid: 'boolean | null',
+});
+export type TournamentEntry = typeof TournamentEntry.infer;
+
+export const Tournament = Scoreboard.merge(EntryTerms).merge({
+  description: 'string',
+  /** Null unless the caller is the organiser or has a spot. */
+  chatUrl: 'string | null',
+  organiser: UserSummary,
+  durationMinutes: 'number',
+  /** What the organiser pays at the club, without adopted bookings. Null for other callers. */
+  courtPriceTetri: 'number | null',
+  entries: TournamentEntry.array(),
+  waitlist: TournamentEntry.array(),
+});
+export type Tournament = typeof Tournament.infer;
+
+export const CourtOffer = CourtSummary.merge({
+  /** Null if the court can be booked. */
+  refusal: "'slot_taken' | 'slot_not_offered' | null",
+  /** For the time that the caller has not booked already. */
+  priceTetri: 'number',
+  hasOwnBooking: 'boolean',
+});
+export type CourtOffer = typeof CourtOffer.infer;
+
+export const ScoreEdit = type({
+  id: 'number',
+  gameId: 'string',
+  roundNumber: 'number',
+  courtName: 'string',
+  scoreA: 'number',
+  scoreB: 'number',
+  authorName: 'string | null',
+  createdAt: 'string',
+});
+export type ScoreEdit = typeof ScoreEdit.infer;
+
+export const TournamentResult = TournamentHeader.merge({
+  rank: 'number',
+  points: 'number',
+  entryCount: 'number',
+});
+export type TournamentResult = typeof TournamentResult.infer;

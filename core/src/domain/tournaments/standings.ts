@@ -1,0 +1,73 @@
+import { type Game, getOutcome, hasScore, type TournamentHistory } from './games.ts';
+import { getByePoints } from './scoring.ts';
+
+export type Standing = { entryId: string; rank: number; points: number; gamesWon: number };
+
+type Tally = Omit<Standing, 'rank'> & { results: { opponents: string[]; margin: number }[] };
+
+function tallyEntries(
+  { entryIds, games, byes }: TournamentHistory,
+  pointsPerGame: number,
+): Tally[] {
+  const tallyById = new Map<string, Tally>(
+    entryIds.map((entryId) => [entryId, { entryId, points: 0, gamesWon: 0, results: [] }]),
+  );
+  function addResult(team: string[], opponents: string[], points: number, margin: number) {
+    for (const entryId of team) {
+      const tally = tallyById.get(entryId);
+      if (!tally) throw new Error(`entryIds must include ${entryId}`);
+      tally.points += points;
+      tally.gamesWon += Number(margin > 0);
+      tally.results.push({ opponents, margin });
+    }
+  }
+  for (const { teamA, teamB, scoreA, scoreB } of games.filter(hasScore)) {
+    addResult(teamA, teamB, scoreA, scoreA - scoreB);
+    addResult(teamB, teamA, scoreB, scoreB - scoreA);
+  }
+  for (const { entryId } of byes) addResult([entryId], [], getByePoints(pointsPerGame), 0);
+  return [...tallyById.values()];
+}
+
+/** Splits `tallies` into groups of equal value, the highest first. */
+function groupDescending(tallies: Tally[], getValue: (tally: Tally) => number): Tally[][] {
+  const values = tallies.map(getValue);
+  return [...new Set(values)]
+    .sort((first, second) => second - first)
+    .map((value) => tallies.filter((_, index) => values[index] === value));
+}
+
+function groupByHeadToHead(tied: Tally[]): Tally[][] {
+  if (tied.length === 1) return [tied];
+  const groups = groupDescending(tied, ({ results }) =>
+    results
+      .filter(({ opponents }) => tied.some(({ entryId }) => opponents.includes(entryId)))
+      .reduce((sum, { margin }) => sum + margin, 0),
+  );
+  return groups.length === 1 ? groups : groups.flatMap(groupByHeadToHead);
+}
+
+/**
+ * Ranks by points, then games won, then the point difference in games against the other tied
+ * entries, repeated on each smaller tied group. A shared rank keeps the order of `entryIds`.
+ */
+export function computeStandings(history: TournamentHistory, pointsPerGame: number): Standing[] {
+  const groups = groupDescending(tallyEntries(history, pointsPerGame), ({ points }) => points)
+    .flatMap((group) => groupDescending(group, ({ gamesWon }) => gamesWon))
+    .flatMap(groupByHeadToHead);
+  const standings: Standing[] = [];
+  for (const group of groups) {
+    const rank = standings.length + 1;
+    for (const { entryId, points, gamesWon } of group)
+      standings.push({ entryId, rank, points, gamesWon });
+  }
+  return standings;
+}
+
+/** Returns the winners of the last scored game on the top court of a King of the Hill. */
+export function findTopCourtWinners(games: readonly Game[]): string[] | undefined {
+  const lastGame = games
+    .filter(({ roundNumber }, index) => roundNumber !== games[index - 1]?.roundNumber)
+    .findLast(hasScore);
+  return lastGame && getOutcome(lastGame).winners;
+}

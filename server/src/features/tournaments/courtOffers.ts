@@ -1,0 +1,108 @@
+import type { CourtOffer } from '@padel/core/contract/tournamentViews.ts';
+import type { RouteQuery } from '@padel/core/contract/types.ts';
+import {
+  createTimeSpan,
+  fromEpochMinute,
+  type TimeSpan,
+  toEpochInterval,
+} from '@padel/core/domain/dates.ts';
+import { subtractIntervals } from '@padel/core/domain/intervals.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import type { Context } from '../../context.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import type { Database } from '../../database/schema.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { getBookableDates } from '../availability/clubDays.ts';
+import { findCourtPrice } from '../availability/quoteCourtTime.ts';
+import { BOOKING_COLUMNS } from '../bookings/bookingState.ts';
+import { type Customer, isOwnBooking } from '../bookings/readBookings.ts';
+import { type Club, getActiveClub, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import { isClubManager } from '../clubs/managers.ts';
+import { listReservations } from '../reservations/readReservations.ts';
+
+export type OfferRequest = Readonly<{
+  club: Club;
+  span: TimeSpan;
+  organiser: Customer;
+  isManager: boolean;
+  /** The time that this tournament holds counts as free. */
+  tournamentId?: string;
+}>;
+
+/** `unbookedSpans` is what the tournament must reserve beside `adoptedBookingIds`. */
+type CourtPlan = CourtOffer & { adoptedBookingIds: string[]; unbookedSpans: TimeSpan[] };
+
+function assertStartIsAllowed({ club, span, isManager }: OfferRequest, now: Date): void {
+  const field = 'startsAt';
+  if (span.startsAt <= now) throw new ApiError('slot_started', { field });
+  if (!isManager && getBusinessDate(club, span.startsAt) > getBookableDates(club, now).lastDate)
+    throw new ApiError('beyond_booking_horizon', { field, horizonDays: club.bookingHorizonDays });
+}
+
+/** Returns the reservations in the span. `ownBooking` is set if the tournament may take one over. */
+async function listOverlaps(db: Database, request: OfferRequest, now: Date) {
+  const { club, span, organiser, tournamentId } = request;
+  const courtIds = club.courts.map(({ id }) => id);
+  const reservations = await listReservations(db, courtIds, span, now);
+  const ownerIds = reservations.map(({ ownerId }) => ownerId);
+  const bookings = await db
+    .selectFrom('bookings')
+    .select(BOOKING_COLUMNS)
+    .where(isAnyOf('id', ownerIds))
+    .execute();
+  const ownBookings = bookings
+    .filter((booking) => isOwnBooking(booking, organiser))
+    .filter((booking) => booking.tournamentId === null || booking.tournamentId === tournamentId);
+  return reservations
+    .filter(({ ownerId }) => ownerId !== tournamentId)
+    .map((row) => ({ ...row, ownBooking: ownBookings.find(({ id }) => id === row.ownerId) }));
+}
+
+export async function listCourtPlans(
+  db: Database,
+  request: OfferRequest,
+  now: Date,
+): Promise<CourtPlan[]> {
+  const { club, span } = request;
+  assertStartIsAllowed(request, now);
+  const clubOverlaps = await listOverlaps(db, request, now);
+  return listOpenCourts(club).map((court) => {
+    const overlaps = clubOverlaps.filter(({ courtId }) => courtId === court.id);
+    const adopted = overlaps.filter(({ ownBooking }) => ownBooking?.status === 'confirmed');
+    // An external club takes no reservations: the organiser books with it directly.
+    const unbookedIntervals =
+      club.kind === 'managed'
+        ? subtractIntervals(toEpochInterval(span), adopted.map(toEpochInterval))
+        : [];
+    const unbookedSpans = unbookedIntervals.map(({ start, end }) => ({
+      startsAt: fromEpochMinute(start),
+      endsAt: fromEpochMinute(end),
+    }));
+    const prices = unbookedSpans.flatMap((part) => findCourtPrice(club, court.id, part) ?? []);
+
+    let refusal: CourtOffer['refusal'] = null;
+    if (overlaps.some(({ ownBooking }) => !ownBooking)) refusal = 'slot_taken';
+    if (prices.length < unbookedSpans.length) refusal = 'slot_not_offered';
+    return {
+      ...court,
+      refusal,
+      priceTetri: prices.reduce((total, price) => total + price, 0),
+      hasOwnBooking: adopted.length > 0,
+      adoptedBookingIds: adopted.map(({ ownerId }) => ownerId),
+      unbookedSpans,
+    };
+  });
+}
+
+export async function getTournamentQuote(
+  { db, clock }: Context,
+  organiser: Customer,
+  clubId: string,
+  { startsAt, durationMinutes, tournamentId }: RouteQuery<'GET /clubs/:clubId/tournament-quote'>,
+): Promise<{ courts: CourtOffer[] }> {
+  const club = await getActiveClub(db, clubId);
+  const isManager = await isClubManager(db, clubId, organiser.id);
+  const span = createTimeSpan(startsAt, durationMinutes);
+  const request = { club, span, organiser, isManager, tournamentId };
+  return { courts: await listCourtPlans(db, request, clock.getTime()) };
+}

@@ -1,0 +1,81 @@
+import { randomInt } from 'node:crypto';
+import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import { createTimeSpan } from '@padel/core/domain/dates.ts';
+import { TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
+import type { Context, Transaction } from '../../context.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import type { Customer } from '../bookings/readBookings.ts';
+import { isClubManager } from '../clubs/managers.ts';
+import { lockCourts } from '../reservations/lockCourts.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { assertValidSetup } from './assertValidSetup.ts';
+import { bookCourts, resolveCourts } from './courtBookings.ts';
+import { getTournament } from './getTournament.ts';
+import { IS_ACTIVE } from './listTournaments.ts';
+
+const SEED_RANGE = 2 ** 30;
+
+type TournamentRequest = RouteBody<'POST /tournaments'>;
+
+async function assertBelowLimit({ db, now }: Transaction, clubId: string, organiserId: string) {
+  const upcoming = await db
+    .selectFrom('tournaments')
+    .select('id')
+    .where((eb) => eb.and({ clubId, organiserId }))
+    .where('startsAt', '>', now)
+    .where(IS_ACTIVE)
+    .execute();
+  const maxTournaments = TOURNAMENT_LIMITS.upcomingPerClub;
+  if (upcoming.length >= maxTournaments)
+    throw new ApiError('tournament_limit_reached', { maxTournaments });
+}
+
+async function insertTournament(
+  transaction: Transaction,
+  tournamentId: string,
+  organiser: Customer,
+  { durationMinutes, expectedPriceTetri, ...settings }: TournamentRequest,
+): Promise<void> {
+  const { db, now } = transaction;
+  await lockActingUser(transaction, organiser.id);
+  const club = await lockCourts(transaction, settings.courtIds, settings.clubId);
+  const isManager = await isClubManager(db, club.id, organiser.id);
+  const span = createTimeSpan(settings.startsAt, durationMinutes);
+  const setup = { ...settings, ...span, ...resolveCourts(club, settings.courtIds) };
+  assertValidSetup(setup, isManager);
+  if (!isManager) await assertBelowLimit(transaction, club.id, organiser.id);
+
+  await db
+    .insertInto('tournaments')
+    .values({
+      ...setup,
+      id: tournamentId,
+      organiserId: organiser.id,
+      seed: randomInt(SEED_RANGE),
+      createdAt: now,
+    })
+    .execute();
+  await bookCourts(transaction, {
+    club,
+    span,
+    organiser,
+    isManager,
+    tournamentId,
+    courtIds: setup.courtIds,
+    expectedPriceTetri,
+  });
+}
+
+export async function createTournament(
+  context: Context,
+  organiser: Customer,
+  request: TournamentRequest,
+  idempotency?: IdempotentRequest,
+): Promise<Tournament> {
+  const tournamentId = await createIdempotently(context, idempotency, (transaction, id) =>
+    insertTournament(transaction, id, organiser, request),
+  );
+  return getTournament(context.db, tournamentId, organiser.id);
+}

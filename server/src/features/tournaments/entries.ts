@@ -1,0 +1,92 @@
+import { allowsSittingOut, TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
+import type { Transaction } from '../../context.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import { assertCanJoin } from '../ratings/assertCanJoin.ts';
+import { findUserEntry, getEntry, listEntries } from './entryRows.ts';
+import { notifyPlayers } from './notifications.ts';
+import { assertOrganiser, assertStatus, type TournamentRow } from './tournamentState.ts';
+
+/** Gives `player` a spot, or the next position on the waitlist. */
+export async function insertEntry(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  player: { userId: string } | { guestName: string },
+): Promise<void> {
+  const { db, now } = transaction;
+  assertStatus(tournament, 'open');
+  if (tournament.endsAt <= now) throw new ApiError('tournament_ended');
+  const { entries, waitlist } = await listEntries(db, tournament.id);
+  if (waitlist.length >= TOURNAMENT_LIMITS.waitlistLength)
+    throw new ApiError('tournament_waitlist_full', { limit: TOURNAMENT_LIMITS.waitlistLength });
+  const isWaitlisted = entries.length >= tournament.maxPlayers;
+  await db
+    .insertInto('tournamentEntries')
+    .values({ ...player, tournamentId: tournament.id, isWaitlisted, createdAt: now })
+    .execute();
+  transaction.publishUpdate(`club:${tournament.clubId}`);
+}
+
+/** A player who has an entry keeps it, and its position. */
+export async function joinTournament(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  userId: string,
+): Promise<void> {
+  if (await findUserEntry(transaction.db, tournament.id, userId)) return;
+  await assertCanJoin(transaction.db, userId, tournament);
+  await insertEntry(transaction, tournament, { userId });
+}
+
+/** Fills the free spots from the front of the waitlist. */
+export async function promoteWaitlist(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  actorId: string,
+): Promise<void> {
+  const { entries, waitlist } = await listEntries(transaction.db, tournament.id);
+  const promoted = waitlist.slice(0, tournament.maxPlayers - entries.length);
+  if (promoted.length === 0) return;
+  const promotedIds = promoted.map(({ id }) => id);
+  await transaction.db
+    .updateTable('tournamentEntries')
+    .set({ isWaitlisted: false })
+    .where(isAnyOf('id', promotedIds))
+    .execute();
+  await notifyPlayers(transaction, tournament, promoted, { type: 'tournaments.promoted', actorId });
+}
+
+/** The player leaves, or the organiser removes them. After the start only the waitlist can change. */
+export async function removeEntry(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  entryId: string,
+  actorId: string,
+): Promise<void> {
+  const entry = await getEntry(transaction.db, tournament.id, entryId);
+  if (entry.userId !== actorId) assertOrganiser(tournament, actorId);
+  assertStatus(tournament, 'open', 'running');
+  if (!entry.isWaitlisted) assertStatus(tournament, 'open');
+  await transaction.db.deleteFrom('tournamentEntries').where('id', '=', entryId).execute();
+  await notifyPlayers(transaction, tournament, [entry], { type: 'tournaments.removed', actorId });
+  await promoteWaitlist(transaction, tournament, actorId);
+  transaction.publishUpdate(`club:${tournament.clubId}`);
+}
+
+export async function updateEntry(
+  { db }: Transaction,
+  tournament: TournamentRow,
+  entryId: string,
+  change: { hasPaid?: boolean; isAbsent?: boolean },
+): Promise<void> {
+  const entry = await getEntry(db, tournament.id, entryId);
+  const { hasPaid, isAbsent } = { ...entry, ...change };
+  if (isAbsent !== entry.isAbsent) assertStatus(tournament, 'open', 'running');
+  if (isAbsent && (entry.isWaitlisted || !allowsSittingOut(tournament.format)))
+    throw createValidationError('isAbsent', 'must be false on the waitlist and in king_of_hill');
+  await db
+    .updateTable('tournamentEntries')
+    .set({ hasPaid, isAbsent })
+    .where('id', '=', entryId)
+    .execute();
+}

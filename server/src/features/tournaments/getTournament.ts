@@ -1,0 +1,87 @@
+import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { getDurationMinutes, type TimeSpan } from '@padel/core/domain/dates.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { computeStandings } from '@padel/core/domain/tournaments/standings.ts';
+import { expressionBuilder, sql } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Database, Tables } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import { attachClubs, type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { HISTORY_SELECTIONS } from './history.ts';
+import { selectTournament } from './tournamentState.ts';
+
+const eb = expressionBuilder<Tables, 'tournaments'>();
+const playerName = sql<string | null>`coalesce(guest_name, display_name)`.as('displayName');
+
+const PEOPLE_SELECTIONS = [
+  jsonObjectFrom(
+    eb
+      .selectFrom('users')
+      .select(['users.id', 'displayName', 'photoId'])
+      .whereRef('users.id', '=', 'tournaments.organiserId'),
+  )
+    .$notNull()
+    .as('organiser'),
+  jsonArrayFrom(
+    eb
+      .selectFrom('tournamentEntries as entries')
+      .leftJoin('users', 'users.id', 'entries.userId')
+      .leftJoin('ratings', (join) =>
+        join
+          .onRef('ratings.userId', '=', 'entries.userId')
+          .onRef('ratings.sport', '=', 'tournaments.sport'),
+      )
+      .select(['entries.id', 'entries.userId', playerName, 'photoId', 'ratingMilli'])
+      .select(['isWaitlisted', 'isAbsent', 'hasPaid'])
+      .whereRef('tournamentId', '=', 'tournaments.id')
+      .orderBy('joinOrder'),
+  ).as('allEntries'),
+  jsonArrayFrom(
+    eb
+      .selectFrom('tournamentSubstitutions')
+      .leftJoin('users', 'users.id', 'userId')
+      .select(['entryId', 'lastRoundNumber', playerName])
+      .whereRef('tournamentId', '=', 'tournaments.id')
+      .orderBy('tournamentSubstitutions.id'),
+  ).as('substitutions'),
+] as const;
+
+export function formatSpan({ startsAt, endsAt, club }: TimeSpan & { club: Club }) {
+  return {
+    startsAt: formatTimestamp(startsAt, club.timeZone),
+    endsAt: formatTimestamp(endsAt, club.timeZone),
+  };
+}
+
+/** Reads in one statement, so that the entries, games and standings agree with each other. */
+export async function getTournament(
+  db: Database,
+  tournamentId: string,
+  viewerId?: string,
+): Promise<Tournament> {
+  const rows = await selectTournament(db, tournamentId)
+    .innerJoin('clubs', 'clubs.id', 'tournaments.clubId')
+    .select(['clubs.revision', ...HISTORY_SELECTIONS, ...PEOPLE_SELECTIONS])
+    .execute();
+  const [row] = await attachClubs(db, rows);
+  if (!row) throw createNotFoundError('tournamentId');
+
+  const isOrganiser = row.organiserId === viewerId;
+  const allEntries = row.allEntries.map((entry) => ({
+    ...entry,
+    hasPaid: isOrganiser || entry.userId === viewerId ? entry.hasPaid : null,
+  }));
+  const entries = allEntries.filter(({ isWaitlisted }) => !isWaitlisted);
+  const isParticipant = isOrganiser || entries.some(({ userId }) => userId === viewerId);
+  return {
+    ...row,
+    ...formatSpan(row),
+    durationMinutes: getDurationMinutes(row),
+    courts: row.courtIds.map((courtId) => getCourt(row.club, courtId)),
+    courtPriceTetri: isOrganiser ? row.courtPriceTetri : null,
+    chatUrl: isParticipant ? row.chatUrl : null,
+    entries,
+    waitlist: allEntries.filter(({ isWaitlisted }) => isWaitlisted),
+    standings: computeStandings(row, row.pointsPerGame),
+  };
+}

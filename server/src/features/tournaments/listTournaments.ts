@@ -1,0 +1,110 @@
+import type { TournamentResult, TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
+import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { computeStandings } from '@padel/core/domain/tournaments/standings.ts';
+import { sql, type SqlBool } from 'kysely';
+import type { Context } from '../../context.ts';
+import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import type { Database } from '../../database/schema.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import { attachClubs } from '../clubs/clubSnapshots.ts';
+import { getCity } from '../users/cities.ts';
+import { formatSpan } from './getTournament.ts';
+import { HISTORY_SELECTIONS } from './history.ts';
+import { SUMMARY_COLUMNS } from './tournamentState.ts';
+
+/** Literal values let the planner use the partial index. */
+export const IS_ACTIVE = sql<SqlBool>`tournaments.status in ('open', 'running')`;
+
+export const ENTRY_COUNT = sql<number>`(
+  select count(*) from tournament_entries where tournament_id = tournaments.id and not is_waitlisted)`;
+
+/** Matches the tournaments that `userId` organises or has entered. */
+export function involvesUser(userId: string) {
+  return sql<SqlBool>`(organiser_id = ${userId} or tournaments.id = any(array(
+    select tournament_id from tournament_entries where user_id = ${userId})))`;
+}
+
+function selectSummaries(db: Database) {
+  return db
+    .selectFrom('tournaments')
+    .innerJoin('clubs', 'clubs.id', 'tournaments.clubId')
+    .select([...SUMMARY_COLUMNS, 'clubs.revision']);
+}
+
+function selectOwnSummaries(db: Database, userId: string) {
+  return selectSummaries(db)
+    .where(involvesUser(userId))
+    .orderBy(sql`case when ${IS_ACTIVE} then starts_at end`)
+    .orderBy('startsAt', 'desc');
+}
+
+function selectCitySummaries(
+  { db, clock }: Context,
+  cityId: string,
+  { period, sport }: RouteQuery<'GET /tournaments'>,
+) {
+  const now = clock.getTime();
+  const weekEnd = sql<Date>`date_trunc('day', ${now}::timestamptz + interval '7 days', clubs.time_zone)`;
+  const summaries = selectSummaries(db)
+    .where(IS_ACTIVE)
+    .where(sql<SqlBool>`(ends_at > ${now} or tournaments.status = 'running')`)
+    .where('startsAt', period === 'week' ? '<' : '>=', weekEnd)
+    .where('clubs.cityId', '=', cityId)
+    .where('clubs.status', '=', 'active')
+    .orderBy('startsAt');
+  return sport ? summaries.where('sport', '=', sport) : summaries;
+}
+
+export async function listTournaments(
+  context: Context,
+  user: SessionUser,
+  query: RouteQuery<'GET /tournaments'>,
+): Promise<Page<TournamentSummary>> {
+  const { db } = context;
+  const cityId = query.cityId ?? user.cityId ?? (await getCity(db, undefined)).id;
+  const summaries =
+    query.period === 'mine'
+      ? selectOwnSummaries(db, user.id)
+      : selectCitySummaries(context, cityId, query);
+  const ownRole = sql<TournamentSummary['ownRole']>`
+    case when organiser_id = ${user.id} then 'organiser' else (
+      select case when is_waitlisted then 'waitlisted' else 'player' end
+      from tournament_entries where tournament_id = tournaments.id and user_id = ${user.id}) end`;
+  const { items, nextCursor } = await selectPage(
+    summaries
+      .select([ENTRY_COUNT.as('entryCount'), ownRole.as('ownRole')])
+      .orderBy('tournaments.id'),
+    query,
+  );
+  const rows = await attachClubs(db, items);
+  return { items: rows.map((row) => ({ ...row, ...formatSpan(row) })), nextCursor };
+}
+
+/** An entry's result belongs to the player who held it last. */
+export async function listResults(
+  db: Database,
+  userId: string,
+  pageRequest: PageRequest,
+): Promise<Page<TournamentResult>> {
+  const { items, nextCursor } = await selectPage(
+    selectSummaries(db)
+      .innerJoin('tournamentEntries as ownEntry', 'ownEntry.tournamentId', 'tournaments.id')
+      .select(['ownEntry.id as ownEntryId', ...HISTORY_SELECTIONS])
+      .where('ownEntry.userId', '=', userId)
+      .where('tournaments.status', '=', 'finished')
+      .orderBy('startsAt', 'desc')
+      .orderBy('tournaments.id'),
+    pageRequest,
+  );
+  const results = (await attachClubs(db, items)).flatMap((row) =>
+    computeStandings(row, row.pointsPerGame)
+      .filter(({ entryId }) => entryId === row.ownEntryId)
+      .map((standing) => ({
+        ...row,
+        ...formatSpan(row),
+        ...standing,
+        entryCount: row.entryIds.length,
+      })),
+  );
+  return { items: results, nextCursor };
+}

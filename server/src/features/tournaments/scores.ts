@@ -1,0 +1,77 @@
+import type { ScoreEdit } from '@padel/core/contract/tournamentViews.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import type { Score } from '@padel/core/domain/tournaments/games.ts';
+import {
+  findScoreViolation,
+  findScoringRestriction,
+} from '@padel/core/domain/tournaments/scoring.ts';
+import type { Transaction } from '../../context.ts';
+import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import type { Database } from '../../database/schema.ts';
+import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import { findUserEntry } from './entryRows.ts';
+import type { TournamentRow } from './tournamentState.ts';
+
+type ScoreWrite = Score & { gameId: string; operationId: string; authorId: string };
+
+export async function writeScore(
+  { db, now }: Transaction,
+  tournament: TournamentRow,
+  write: ScoreWrite,
+): Promise<void> {
+  const { gameId, operationId, authorId, scoreA, scoreB } = write;
+  const game = await db
+    .selectFrom('tournamentGames')
+    .select(['roundNumber', 'teamA', 'teamB', 'scoreA', 'scoreB', 'isScoredByOrganiser'])
+    .where((eb) => eb.and({ id: gameId, tournamentId: tournament.id }))
+    .executeTakeFirstOrThrow(() => createNotFoundError('gameId'));
+  // The log entry comes first, so that a replay succeeds even after its author lost the right to
+  // write. A refusal below rolls it back.
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('tournamentScoreEdits')
+    .values({ gameId, operationId, authorId, scoreA, scoreB, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  if (!numInsertedOrUpdatedRows) return;
+
+  const isOrganiser = authorId === tournament.organiserId;
+  const entryId = (await findUserEntry(db, tournament.id, authorId))?.id;
+  const refusal =
+    findScoringRestriction(tournament, game, { isOrganiser, entryId }) ??
+    findScoreViolation(write, tournament);
+  if (refusal) throw new ApiError(refusal, { pointsPerGame: tournament.pointsPerGame });
+  await db
+    .updateTable('tournamentGames')
+    .set({ scoreA, scoreB, isScoredByOrganiser: isOrganiser })
+    .where('id', '=', gameId)
+    .execute();
+}
+
+export async function listScoreEdits(
+  db: Database,
+  tournamentId: string,
+  pageRequest: PageRequest,
+): Promise<Page<ScoreEdit>> {
+  const { timeZone } = await db
+    .selectFrom('tournaments')
+    .innerJoin('clubs', 'clubs.id', 'clubId')
+    .select('timeZone')
+    .where('tournaments.id', '=', tournamentId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('tournamentId'));
+  const { items, nextCursor } = await selectPage(
+    db
+      .selectFrom('tournamentScoreEdits as edits')
+      .innerJoin('tournamentGames', 'tournamentGames.id', 'gameId')
+      .innerJoin('courts', 'courts.id', 'courtId')
+      .innerJoin('users', 'users.id', 'authorId')
+      .select(['edits.id', 'gameId', 'roundNumber', 'edits.scoreA', 'edits.scoreB'])
+      .select(['edits.createdAt', 'courts.name as courtName', 'displayName as authorName'])
+      .where('tournamentId', '=', tournamentId)
+      .orderBy('edits.id', 'desc'),
+    pageRequest,
+  );
+  return {
+    items: items.map((edit) => ({ ...edit, createdAt: formatTimestamp(edit.createdAt, timeZone) })),
+    nextCursor,
+  };
+}

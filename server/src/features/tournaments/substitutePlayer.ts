@@ -1,0 +1,59 @@
+import { filterByRound, hasScore, listPlayers } from '@padel/core/domain/tournaments/games.ts';
+import type { Transaction } from '../../context.ts';
+import { createNotFoundError, createValidationError } from '../../http/ApiError.ts';
+import { getEntry } from './entryRows.ts';
+import { getHistory } from './history.ts';
+import { notifyPlayers } from './notifications.ts';
+import { assertStatus, type TournamentRow } from './tournamentState.ts';
+
+type SubstituteRequest = { guestName?: string; waitlistEntryId?: string };
+
+/** Returns the player that the request names, and takes them off the waitlist if they are on it. */
+async function takeSubstitute(
+  { db }: Transaction,
+  tournamentId: string,
+  { guestName, waitlistEntryId }: SubstituteRequest,
+) {
+  if (guestName && !waitlistEntryId) return { userId: null, guestName };
+  if (guestName || !waitlistEntryId)
+    throw createValidationError('guestName', 'or waitlistEntryId is required, but not both');
+  return db
+    .deleteFrom('tournamentEntries')
+    .where((eb) => eb.and({ id: waitlistEntryId, tournamentId, isWaitlisted: true }))
+    .returning(['userId', 'guestName'])
+    .executeTakeFirstOrThrow(() => createNotFoundError('waitlistEntryId'));
+}
+
+/** The substitute continues the entry with its points, from its first game without a score. */
+export async function substitutePlayer(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  entryId: string,
+  request: SubstituteRequest,
+): Promise<void> {
+  const { db } = transaction;
+  const { id: tournamentId, currentRound, organiserId: actorId } = tournament;
+  assertStatus(tournament, 'running');
+  const { userId, guestName, isWaitlisted } = await getEntry(db, tournamentId, entryId);
+  if (isWaitlisted) throw createValidationError('entryId', 'must not be on the waitlist');
+  const substitute = await takeSubstitute(transaction, tournamentId, request);
+
+  const { games } = await getHistory(db, tournamentId);
+  const hasUnscoredGame = filterByRound(games, currentRound).some(
+    (game) => listPlayers(game).includes(entryId) && !hasScore(game),
+  );
+  const lastRoundNumber = hasUnscoredGame ? currentRound - 1 : currentRound;
+  await db
+    .insertInto('tournamentSubstitutions')
+    .values({ tournamentId, entryId, lastRoundNumber, userId, guestName })
+    .execute();
+  await db
+    .updateTable('tournamentEntries')
+    .set({ ...substitute, isAbsent: false })
+    .where('id', '=', entryId)
+    .execute();
+  await notifyPlayers(transaction, tournament, [substitute], {
+    type: 'tournaments.promoted',
+    actorId,
+  });
+}

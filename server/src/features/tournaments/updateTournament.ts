@@ -1,0 +1,118 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import { createTimeSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
+import { allowsSittingOut } from '@padel/core/domain/tournaments/setup.ts';
+import type { Transaction } from '../../context.ts';
+import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
+import type { Customer } from '../bookings/readBookings.ts';
+import { isClubManager } from '../clubs/managers.ts';
+import { lockCourts } from '../reservations/lockCourts.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { assertValidSetup } from './assertValidSetup.ts';
+import { bookCourts, releaseCourts, resolveCourts } from './courtBookings.ts';
+import { promoteWaitlist } from './entries.ts';
+import { listEntries } from './entryRows.ts';
+import { notifyParticipants } from './notifications.ts';
+import {
+  assertOrganiser,
+  assertStatus,
+  lockTournament,
+  selectTournament,
+  type TournamentRow,
+} from './tournamentState.ts';
+
+const SCHEDULE_COLUMNS = ['courtIds', 'startsAt', 'endsAt'] as const;
+const COLUMNS_FIXED_AT_START = [
+  ...SCHEDULE_COLUMNS,
+  'format',
+  'maxPlayers',
+  'pointsPerGame',
+] as const;
+
+type Change = Readonly<{ current: TournamentRow; next: TournamentRow }>;
+
+function hasChanged({ current, next }: Change, columns: readonly (keyof TournamentRow)[]): boolean {
+  return columns.some((column) => !isDeepStrictEqual(current[column], next[column]));
+}
+
+async function assertChangeIsAllowed({ db, now }: Transaction, change: Change): Promise<void> {
+  const { current, next } = change;
+  assertStatus(current, 'open', 'running');
+  if (hasChanged(change, COLUMNS_FIXED_AT_START)) assertStatus(current, 'open');
+  if (hasChanged(change, SCHEDULE_COLUMNS) && current.startsAt <= now)
+    throw new ApiError('booking_started');
+  if (next.sport !== current.sport)
+    throw createValidationError('courtIds', `must be ${current.sport} courts`);
+  if (next.roundCount < current.currentRound)
+    throw createValidationError(
+      'roundCount',
+      `must be at least currentRound (${current.currentRound})`,
+    );
+  const entryCount = (await listEntries(db, current.id)).entries.length;
+  if (next.maxPlayers < entryCount)
+    throw new ApiError('tournament_capacity_too_low', { field: 'maxPlayers', entryCount });
+}
+
+export async function updateTournament(
+  transaction: Transaction,
+  organiser: Customer,
+  tournamentId: string,
+  {
+    durationMinutes,
+    expectedPriceTetri,
+    ...settings
+  }: RouteBody<'PATCH /tournaments/:tournamentId'>,
+): Promise<void> {
+  const { db } = transaction;
+  // Only the organiser changes the courts, so under their lock the unlocked read stays valid.
+  await lockActingUser(transaction, organiser.id);
+  const unlocked = await selectTournament(db, tournamentId).executeTakeFirstOrThrow(() =>
+    createNotFoundError('tournamentId'),
+  );
+  assertOrganiser(unlocked, organiser.id);
+  const club = await lockCourts(
+    transaction,
+    settings.courtIds ?? unlocked.courtIds,
+    unlocked.clubId,
+  );
+  const current = await lockTournament(transaction, tournamentId);
+
+  const span = createTimeSpan(
+    settings.startsAt ?? current.startsAt,
+    durationMinutes ?? getDurationMinutes(current),
+  );
+  const courts = settings.courtIds && resolveCourts(club, settings.courtIds);
+  const columns = { ...settings, ...span, ...courts };
+  const next = { ...current, ...columns };
+  const isManager = await isClubManager(db, club.id, organiser.id);
+  await assertChangeIsAllowed(transaction, { current, next });
+  assertValidSetup(next, isManager);
+  await db.updateTable('tournaments').set(columns).where('id', '=', tournamentId).execute();
+
+  if (hasChanged({ current, next }, SCHEDULE_COLUMNS)) {
+    await releaseCourts(transaction, tournamentId);
+    await bookCourts(transaction, {
+      club,
+      span,
+      organiser,
+      isManager,
+      tournamentId,
+      courtIds: next.courtIds,
+      expectedPriceTetri,
+    });
+  }
+  if (hasChanged({ current, next }, ['startsAt']))
+    await notifyParticipants(transaction, next, {
+      type: 'tournaments.moved',
+      actorId: organiser.id,
+    });
+  if (!allowsSittingOut(next.format)) {
+    await db
+      .updateTable('tournamentEntries')
+      .set({ isAbsent: false })
+      .where('tournamentId', '=', tournamentId)
+      .execute();
+  }
+  await promoteWaitlist(transaction, next, organiser.id);
+  transaction.publishUpdate(`club:${club.id}`);
+}
