@@ -81,7 +81,11 @@ test('refuses repeated courts, mixed sports, and the courts of another club', as
   const club = await scenario.createClub({ courts: [{ sport: 'padel' }, { sport: 'tennis' }] });
   const [padelId, tennisId] = club.courts.map(({ id }) => id);
   const foreignId = (await scenario.createClub()).courts[0].id;
-  for (const courtIds of [[padelId, padelId], [padelId, tennisId], [foreignId]]) {
+  for (const courtIds of [
+    [padelId, padelId],
+    [padelId, tennisId],
+    [padelId, foreignId],
+  ]) {
     const { error } = await sendCreation(player, club, { courtIds });
     expect(error.field ?? error.issues[0].field).toBe('courtIds');
   }
