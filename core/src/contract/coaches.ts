@@ -1,5 +1,258 @@
+import { type } from 'arktype';
+import { LESSON_KINDS } from '../domain/lessons.ts';
+import { SPORTS } from '../enums.ts';
+import { LIMITS } from '../limits.ts';
+import { BookingDuration } from './availability.ts';
+import { ClubSummary } from './clubs.ts';
+import {
+  AmountTetri,
+  DayIntervals,
+  definePage,
+  FreeText,
+  Id,
+  IntervalView,
+  LocalDate,
+  PageQuery,
+  RatingMilli,
+  ShortText,
+  SportSchema,
+  UserSummary,
+} from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-export const coachRoutes = {} as const satisfies RouteTable;
+const MAX_OVERRIDE_COUNT = 366;
 
-export const coachErrors = {} as const satisfies ErrorTable;
+export const LessonKindSchema = type.enumerated(...LESSON_KINDS);
+
+const SportList = type.string
+  .pipe((text) => [...new Set(text.split(','))].sort())
+  .to(SportSchema.array().atMostLength(SPORTS.length));
+
+const Bios = type({ en: 'string', ka: 'string', ru: 'string', uk: 'string' });
+
+const LessonType = type({
+  id: 'string',
+  sport: SportSchema,
+  kind: LessonKindSchema,
+  durationMinutes: BookingDuration,
+  /** The coach's price, without the court. */
+  priceTetri: 'number',
+});
+export type LessonType = typeof LessonType.infer;
+
+const CoachListItem = UserSummary.merge({
+  clubIds: 'string[]',
+  /** The lowest price of a lesson type, without the court. */
+  minPriceTetri: 'number',
+});
+export type CoachListItem = typeof CoachListItem.infer;
+
+const CoachDetails = UserSummary.merge({
+  sports: SportSchema.array(),
+  bios: Bios,
+  isAutoAccepting: 'boolean',
+  clubs: ClubSummary.array(),
+  lessonTypes: LessonType.array(),
+});
+export type CoachDetails = typeof CoachDetails.infer;
+
+const LessonSlot = type({
+  clubId: 'string',
+  startsAt: 'string',
+  endsAt: 'string',
+  /** The coach's price plus that of the cheapest free court. */
+  priceTetri: 'number',
+  freeCancellationUntil: 'string',
+});
+export type LessonSlot = typeof LessonSlot.infer;
+
+const ApplicationStatus = type("'pending' | 'certified' | 'rejected' | 'revoked'");
+export type ApplicationStatus = typeof ApplicationStatus.infer;
+
+/** A coach's latest application. A certified coach applies again to change their sports. */
+const CoachApplication = type({
+  status: ApplicationStatus,
+  sports: SportSchema.array(),
+  reviewNote: 'string',
+  certificateFormat: "'pdf' | 'webp'",
+});
+export type CoachApplication = typeof CoachApplication.infer;
+
+const CoachClub = type({
+  id: 'string',
+  name: 'string',
+  isAccepted: 'boolean',
+  utcOffsetMinutes: 'number',
+  bookingHorizonDays: 'number',
+  weeklyHours: IntervalView.array().array(),
+  /** From the current business date on, in date order. */
+  overrides: type({ date: 'string', intervals: IntervalView.array() }).array(),
+});
+export type CoachClub = typeof CoachClub.infer;
+
+const CoachAccount = type({
+  id: 'string',
+  isCertified: 'boolean',
+  sports: SportSchema.array(),
+  bios: Bios,
+  isAutoAccepting: 'boolean',
+  application: CoachApplication,
+  clubs: CoachClub.array(),
+  lessonTypes: LessonType.array(),
+});
+export type CoachAccount = typeof CoachAccount.infer;
+
+const ClubCoach = type({
+  coach: UserSummary,
+  sports: SportSchema.array(),
+  clubId: 'string',
+  clubName: 'string',
+  isAccepted: 'boolean',
+  upcomingLessonCount: 'number',
+});
+export type ClubCoach = typeof ClubCoach.infer;
+
+const ReviewedCoach = UserSummary.merge({
+  phone: 'string | null',
+  isCertified: 'boolean',
+  application: CoachApplication,
+  upcomingLessonCount: 'number',
+});
+export type ReviewedCoach = typeof ReviewedCoach.infer;
+
+const VerifiablePlayer = UserSummary.merge({
+  ratingMilli: 'number | null',
+  isVerified: 'boolean',
+  /** Whether the player has booked a lesson with the caller. */
+  isStudent: 'boolean',
+});
+export type VerifiablePlayer = typeof VerifiablePlayer.infer;
+
+const Verification = type({
+  id: 'string',
+  coach: UserSummary,
+  player: UserSummary,
+  sport: SportSchema,
+  beforeMilli: 'number | null',
+  afterMilli: 'number',
+  createdAt: 'string',
+  isUndone: 'boolean',
+});
+export type Verification = typeof Verification.infer;
+
+const NameSearch = PageQuery.merge({ 'name?': ShortText });
+
+export const coachRoutes = {
+  'GET /coaches': {
+    summary: 'The certified coaches who have a club and a lesson type',
+    query: PageQuery.merge({ 'cityId?': Id, 'sport?': SportSchema }),
+    response: definePage(CoachListItem),
+  },
+  'GET /coaches/:coachId': {
+    summary: 'A certified coach, by user id',
+    response: CoachDetails,
+  },
+  'GET /coaches/:coachId/availability': {
+    summary: 'The starts at which both the coach and a court are free on a business date',
+    query: type({ 'date?': LocalDate, lessonTypeId: Id }),
+    response: type({
+      date: 'string',
+      bookableDates: { today: 'string', firstDate: 'string', lastDate: 'string' },
+      slots: LessonSlot.array(),
+    }),
+  },
+  'GET /coaches/:coachId/certificate': {
+    summary: "A coach's certificate, as PDF or WebP, for its owner and administrators",
+    downloadType: 'application/octet-stream',
+  },
+
+  'GET /me/coach': {
+    summary: "The caller's coach account, or null if they never applied",
+    response: type({ coach: CoachAccount.or('null') }),
+  },
+  'PUT /me/coach/application': {
+    summary: 'Applies for certification in comma-separated `sports`, with a PDF or a photo',
+    query: type({ sports: SportList }),
+    maxUploadBytes: LIMITS.photoBytes,
+  },
+  'PATCH /me/coach': {
+    summary: "Changes the coach's bios or automatic acceptance",
+    body: type({
+      'bios?': { en: FreeText, ka: FreeText, ru: FreeText, uk: FreeText },
+      'isAutoAccepting?': 'boolean',
+    }),
+  },
+  'PUT /me/coach/lesson-types': {
+    summary: 'Adds a lesson type, or sets the price of the one with this sport, kind and duration',
+    body: LessonType.omit('id').merge({ priceTetri: AmountTetri }),
+    response: LessonType,
+  },
+  'DELETE /me/coach/lesson-types/:lessonTypeId': {
+    summary: 'Removes a lesson type; booked lessons stay',
+  },
+  'PUT /me/coach/clubs/:clubId': { summary: 'Asks to teach at a club' },
+  'DELETE /me/coach/clubs/:clubId': {
+    summary: 'Leaves a club, and cancels and refunds the future lessons there',
+  },
+  'PUT /me/coach/clubs/:clubId/hours': {
+    summary: 'Replaces the weekly hours and date overrides at a club; booked lessons stay',
+    body: type({
+      weeklyHours: DayIntervals.array().exactlyLength(7),
+      overrides: type({ date: LocalDate, intervals: DayIntervals })
+        .array()
+        .atMostLength(MAX_OVERRIDE_COUNT),
+    }),
+  },
+  'GET /me/coach/players': {
+    summary: "Searches the players whom a coach can verify; without `name`, the coach's students",
+    query: NameSearch.merge({ sport: SportSchema }),
+    response: definePage(VerifiablePlayer),
+  },
+  'POST /verifications': {
+    summary: "Sets a player's rating to the level that a certified coach states",
+    body: type({ playerId: Id, sport: SportSchema, ratingMilli: RatingMilli }),
+    response: type({ id: 'string' }),
+    status: 201,
+  },
+
+  'GET /clubs/:clubId/coaches': {
+    summary: "A club's coaches, requests first",
+    query: PageQuery,
+    response: definePage(ClubCoach),
+  },
+  'PUT /clubs/:clubId/coaches/:coachId': { summary: "Accepts a coach's request" },
+  'DELETE /clubs/:clubId/coaches/:coachId': {
+    summary: 'Declines or removes a coach, and cancels and refunds their future lessons there',
+  },
+
+  'GET /admin/coaches': {
+    summary: 'Every coach and applicant, pending applications first',
+    query: NameSearch,
+    response: definePage(ReviewedCoach),
+  },
+  'PUT /admin/coaches/:coachId/certification': {
+    summary: 'Decides an application, or revokes a certificate and cancels the future lessons',
+    body: type({ status: "'certified' | 'rejected' | 'revoked'", 'reviewNote?': FreeText }),
+  },
+  'GET /admin/coach-requests': {
+    summary: "Coaches' requests to teach at external clubs",
+    query: PageQuery,
+    response: definePage(ClubCoach),
+  },
+  'GET /admin/verifications': {
+    summary: "Verifications, newest first, by the player's or the coach's name",
+    query: NameSearch,
+    response: definePage(Verification),
+  },
+  'DELETE /admin/verifications/:verificationId': { summary: 'Undoes a verification' },
+} as const satisfies RouteTable;
+
+export const coachErrors = {
+  invalid_certificate: 400,
+  coach_not_certified: 403,
+  sport_not_taught: 403,
+  self_verification: 403,
+  coach_application_decided: 409,
+  verification_superseded: 409,
+  player_phone_required: 422,
+} as const satisfies ErrorTable;

@@ -1,5 +1,159 @@
+import { type } from 'arktype';
+import { ClubSummary, CourtSummary } from './clubs.ts';
+import { LessonKindSchema } from './coaches.ts';
+import { Payment } from './payments.ts';
+import {
+  AmountTetri,
+  definePage,
+  FreeText,
+  Id,
+  Instant,
+  Name,
+  PageQuery,
+  PaymentMethodSchema,
+  PhoneText,
+  SportSchema,
+  UserSummary,
+} from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-export const lessonRoutes = {} as const satisfies RouteTable;
+const LessonCancellationReason = type.enumerated(
+  'player',
+  'coach',
+  'declined',
+  'club',
+  'coach_unavailable',
+  'request_expired',
+  'hold_expired',
+  'hold_replaced',
+  'payment_failed',
+);
+export type LessonCancellationReason = typeof LessonCancellationReason.infer;
 
-export const lessonErrors = {} as const satisfies ErrorTable;
+const Lesson = type({
+  id: 'string',
+  status: "'held' | 'requested' | 'confirmed' | 'cancelled' | 'completed'",
+  cancellationReason: LessonCancellationReason.or('null'),
+  coach: UserSummary,
+  /** Null once the coach has removed the lesson type. */
+  lessonTypeId: 'string | null',
+  kind: LessonKindSchema,
+  sport: SportSchema,
+  club: ClubSummary,
+  /** Null at an external club. */
+  court: CourtSummary.or('null'),
+  startsAt: 'string',
+  endsAt: 'string',
+  priceTetri: 'number',
+  coachPriceTetri: 'number',
+  courtPriceTetri: 'number',
+  /** What remains to be paid in cash. */
+  dueTetri: 'number',
+  paymentMethod: PaymentMethodSchema,
+  payment: Payment.or('null'),
+  isPaidInCash: 'boolean',
+  /** When the card hold or the unanswered request ends. */
+  expiresAt: 'string | null',
+  freeCancellationUntil: 'string',
+});
+export type Lesson = typeof Lesson.infer;
+
+const TaughtLesson = Lesson.merge({
+  /** For a lesson that the coach entered: a null id, and the name and phone as typed. */
+  student: { id: 'string | null', displayName: 'string | null', phone: 'string | null' },
+  note: 'string',
+});
+export type TaughtLesson = typeof TaughtLesson.infer;
+
+/** Covers finished lessons, and late cancellations whose card payment was kept. */
+const MonthlyEarnings = type({
+  /** The first date of the month. */
+  month: 'string',
+  lessonCount: 'number',
+  /** The coach's share, which the next three fields divide. */
+  totalTetri: 'number',
+  cardTetri: 'number',
+  cashTetri: 'number',
+  unpaidTetri: 'number',
+  /** The clubs' share of the lessons paid in cash. */
+  cashCourtTetri: 'number',
+});
+export type MonthlyEarnings = typeof MonthlyEarnings.infer;
+
+const SlotChoice = type({ lessonTypeId: Id, clubId: Id, startsAt: Instant });
+
+export const lessonRoutes = {
+  'POST /lessons': {
+    summary: 'Books a lesson and its court: held for a card, then requested or confirmed',
+    body: SlotChoice.merge({ paymentMethod: PaymentMethodSchema, expectedPriceTetri: AmountTetri }),
+    response: Lesson,
+    status: 201,
+  },
+  'GET /lessons': {
+    summary: "The caller's lessons: upcoming ones soonest first, or the others newest first",
+    query: PageQuery.merge({ period: "'upcoming' | 'past' = 'upcoming'" }),
+    response: definePage(Lesson),
+  },
+  'GET /lessons/:lessonId': { summary: "One of the caller's lessons", response: Lesson },
+  'GET /lessons/:lessonId/calendar-event': {
+    summary: 'The lesson as an ICS file',
+    downloadType: 'text/calendar; charset=utf-8',
+  },
+  'POST /lessons/:lessonId/cancellation': {
+    summary: 'Cancels a lesson; refunds until the end of the day before, or while not accepted',
+    /** With `isRefundExpected`, nothing is cancelled if the payment would be kept. */
+    body: type({ 'isRefundExpected?': 'boolean' }),
+    response: Lesson,
+  },
+
+  'GET /me/coach/lessons': {
+    summary: "The coach's open requests, confirmed upcoming lessons, or history",
+    query: PageQuery.merge({ period: "'requested' | 'upcoming' | 'past' = 'upcoming'" }),
+    response: definePage(TaughtLesson),
+  },
+  'POST /me/coach/lessons': {
+    summary: "Enters a student's cash lesson, which may be outside the coach's published hours",
+    body: SlotChoice.merge({
+      customerName: Name,
+      'customerPhone?': PhoneText,
+      'note?': FreeText,
+      'coachPriceTetri?': AmountTetri,
+    }),
+    response: TaughtLesson,
+    status: 201,
+  },
+  'GET /me/coach/lessons/:lessonId': {
+    summary: 'A lesson that the caller teaches',
+    response: TaughtLesson,
+  },
+  'POST /me/coach/lessons/:lessonId/acceptance': {
+    summary: 'Accepts a request',
+    response: TaughtLesson,
+  },
+  'POST /me/coach/lessons/:lessonId/cancellation': {
+    summary: 'Declines a request or cancels a lesson, and always refunds',
+    response: TaughtLesson,
+  },
+  'PUT /me/coach/lessons/:lessonId/cash-payment': {
+    summary: 'Records whether the student has paid in cash',
+    body: type({ isPaidInCash: 'boolean' }),
+    response: TaughtLesson,
+  },
+  'GET /me/coach/earnings': {
+    summary: "The coach's earnings per month, newest first",
+    query: PageQuery,
+    response: definePage(MonthlyEarnings),
+  },
+} as const satisfies RouteTable;
+
+export const lessonErrors = {
+  own_lesson: 403,
+  blocked_by_coach: 403,
+  coach_busy: 409,
+  no_court_for_lesson: 409,
+  lesson_started: 409,
+  lesson_finished: 409,
+  lesson_request_closed: 409,
+  lesson_not_payable: 409,
+  lesson_not_offered: 422,
+} as const satisfies ErrorTable;

@@ -1,4 +1,106 @@
 import type { Translation } from '../../i18n/catalog.ts';
 import type english from '../en/lessons.ts';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  lessons: {
+    title: 'ვარჯიში',
+    listTitle: 'ვარჯიშები',
+    confirmTitle: 'ვარჯიშის დადასტურება',
+    kinds: {
+      private_lesson: 'ინდივიდუალური ვარჯიში',
+      play_hour: 'თამაში მწვრთნელთან',
+    },
+    court: 'კორტი',
+    total: 'ჯამი',
+    requestFor: 'მოთხოვნა: {{priceTetri, price}}',
+    requestHint:
+      'მწვრთნელი {{hours}} საათში გიპასუხებთ. მანამდე გაუქმება უფასოა, უარის შემთხვევაში კი თანხა დაგიბრუნდებათ.',
+    sameDayHint: 'ეს ვარჯიში დღესაა. დადასტურების შემდეგ გაუქმება უფასო აღარ არის.',
+    otherTimes: 'სხვა დრო ამ მწვრთნელთან',
+    statuses: {
+      held: 'ელოდება გადახდას',
+      requested: 'ელოდება დადასტურებას',
+      confirmed: 'ვარჯიში დადასტურებულია',
+      cancelled: 'გაუქმებულია',
+      completed: 'დასრულებულია',
+    },
+    requestExpires: 'პასუხის ბოლო ვადა: {{expiresAt, dateAndTime}}.',
+    cancellationReasons: {
+      player: 'ვარჯიში მოსწავლემ გააუქმა.',
+      coach: 'ვარჯიში მწვრთნელმა გააუქმა.',
+      declined: 'მწვრთნელმა მოთხოვნა უარყო.',
+      club: 'კლუბმა ამ დროს კორტი დახურა.',
+      coach_unavailable: 'მწვრთნელი ამ კლუბში აღარ ავარჯიშებს.',
+      request_expired: 'მოთხოვნას პასუხი დროულად არ გაეცა.',
+    },
+    cancelledByYou: 'თქვენ გააუქმეთ ეს ვარჯიში.',
+    paidInCash: 'გადახდილია ნაღდით',
+    cancel: 'ვარჯიშის გაუქმება',
+    cancelTitle: 'გაუქმდეს ეს ვარჯიში?',
+    keep: 'ვარჯიშის დატოვება',
+    freeOutcome: 'გაუქმება უფასოა. მწვრთნელი მიიღებს შეტყობინებას.',
+    freeUntilAccepted: 'ვარჯიშის დადასტურებამდე გაუქმება უფასოა.',
+    empty: {
+      upcoming: 'მომავალი ვარჯიშები არ არის',
+      past: 'წარსული ვარჯიშები არ არის',
+    },
+    findCoach: 'მწვრთნელის პოვნა',
+  },
+  errors: {
+    own_lesson: 'საკუთარ ვარჯიშს ვერ დაჯავშნით.',
+    blocked_by_coach: 'ეს მწვრთნელი თქვენს ჯავშნებს არ იღებს.',
+    coach_busy: 'ამ დროს უკვე გაქვთ ვარჯიში, ან მოსწავლე მის საფასურს იხდის.',
+    no_court_for_lesson: 'ამ დროს კლუბში თავისუფალი კორტი არ არის.',
+    lesson_started: 'ეს ვარჯიში უკვე დაიწყო.',
+    lesson_finished: 'ეს ვარჯიში უკვე დასრულდა.',
+    lesson_request_closed: 'მოთხოვნას ვადა გაუვიდა ან გაუქმდა.',
+    lesson_not_payable: 'გადახდილად მხოლოდ ნაღდით გადასახდელი დადასტურებული ვარჯიში მოინიშნება.',
+    lesson_not_offered: 'მწვრთნელი ამ დროს არ ავარჯიშებს.',
+  },
+  messages: {
+    lessons: {
+      requested: {
+        title: 'ვარჯიშის მოთხოვნა: {{actorName}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      booked: {
+        title: 'ახალი ვარჯიში: {{actorName}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      confirmed: {
+        title: 'ვარჯიში დადასტურებულია: {{actorName}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledByStudent: {
+        title: 'მოსწავლემ ვარჯიში გააუქმა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelled: {
+        title: 'თქვენი ვარჯიში გაუქმდა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledWithRefund: {
+        title: 'თქვენი ვარჯიში გაუქმდა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} ბარათზე დაგიბრუნდებათ.',
+      },
+      notAccepted: {
+        title: 'მწვრთნელმა თქვენი მოთხოვნა არ მიიღო',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      notAcceptedWithRefund: {
+        title: 'მწვრთნელმა თქვენი მოთხოვნა არ მიიღო',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} ბარათზე დაგიბრუნდებათ.',
+      },
+      latePaymentReceived: {
+        title: 'ვარჯიშის საფასური მიღებულია',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+    reminders: {
+      lesson: {
+        title: 'ვარჯიშის დაწყების დრო: {{startsAt, time}}',
+        body: '{{clubName}}',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

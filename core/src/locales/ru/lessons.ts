@@ -1,4 +1,106 @@
 import type { Translation } from '../../i18n/catalog.ts';
 import type english from '../en/lessons.ts';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  lessons: {
+    title: 'Занятие',
+    listTitle: 'Занятия',
+    confirmTitle: 'Подтверждение занятия',
+    kinds: {
+      private_lesson: 'Индивидуальное занятие',
+      play_hour: 'Игра с тренером',
+    },
+    court: 'Корт',
+    total: 'Итого',
+    requestFor: 'Запросить за {{priceTetri, price}}',
+    requestHint:
+      'Тренер ответит в течение {{hours}} ч. До этого отмена бесплатна, а за непринятое занятие деньги вернутся.',
+    sameDayHint: 'Занятие сегодня. После подтверждения бесплатной отмены не будет.',
+    otherTimes: 'Другое время у этого тренера',
+    statuses: {
+      held: 'Ожидает оплаты',
+      requested: 'Ожидает ответа',
+      confirmed: 'Занятие подтверждено',
+      cancelled: 'Отменено',
+      completed: 'Завершено',
+    },
+    requestExpires: 'Без ответа запрос истечёт {{expiresAt, dateAndTime}}.',
+    cancellationReasons: {
+      player: 'Занятие отменил ученик.',
+      coach: 'Занятие отменил тренер.',
+      declined: 'Тренер отклонил запрос.',
+      club: 'Клуб закрыл корт на это время.',
+      coach_unavailable: 'Тренер больше не работает в этом клубе.',
+      request_expired: 'На запрос не ответили вовремя.',
+    },
+    cancelledByYou: 'Вы отменили это занятие.',
+    paidInCash: 'Оплачено наличными',
+    cancel: 'Отменить занятие',
+    cancelTitle: 'Отменить это занятие?',
+    keep: 'Оставить занятие',
+    freeOutcome: 'Отмена бесплатна. Тренер получит уведомление.',
+    freeUntilAccepted: 'Пока занятие не подтверждено, отмена бесплатна.',
+    empty: {
+      upcoming: 'Нет предстоящих занятий',
+      past: 'Нет прошедших занятий',
+    },
+    findCoach: 'Найти тренера',
+  },
+  errors: {
+    own_lesson: 'Нельзя записаться к самому себе.',
+    blocked_by_coach: 'Этот тренер не принимает ваши записи.',
+    coach_busy: 'На это время уже есть занятие, или ученик сейчас его оплачивает.',
+    no_court_for_lesson: 'В это время в клубе нет свободного корта.',
+    lesson_started: 'Занятие уже началось.',
+    lesson_finished: 'Занятие уже закончилось.',
+    lesson_request_closed: 'Запрос истёк или был отменён.',
+    lesson_not_payable: 'Отметить оплату можно только у подтверждённого занятия за наличные.',
+    lesson_not_offered: 'Тренер не работает в это время.',
+  },
+  messages: {
+    lessons: {
+      requested: {
+        title: 'Запрос на занятие: {{actorName}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      booked: {
+        title: 'Новое занятие: {{actorName}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      confirmed: {
+        title: 'Занятие подтверждено: {{actorName}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledByStudent: {
+        title: 'Ученик отменил занятие',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelled: {
+        title: 'Ваше занятие отменено',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledWithRefund: {
+        title: 'Ваше занятие отменено',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернётся на вашу карту.',
+      },
+      notAccepted: {
+        title: 'Тренер не принял ваш запрос',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      notAcceptedWithRefund: {
+        title: 'Тренер не принял ваш запрос',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернётся на вашу карту.',
+      },
+      latePaymentReceived: {
+        title: 'Оплата занятия получена',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+    reminders: {
+      lesson: {
+        title: 'Занятие начнётся в {{startsAt, time}}',
+        body: '{{clubName}}',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

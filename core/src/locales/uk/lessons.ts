@@ -1,4 +1,106 @@
 import type { Translation } from '../../i18n/catalog.ts';
 import type english from '../en/lessons.ts';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  lessons: {
+    title: 'Заняття',
+    listTitle: 'Заняття',
+    confirmTitle: 'Підтвердження заняття',
+    kinds: {
+      private_lesson: 'Індивідуальне заняття',
+      play_hour: 'Гра з тренером',
+    },
+    court: 'Корт',
+    total: 'Разом',
+    requestFor: 'Надіслати запит: {{priceTetri, price}}',
+    requestHint:
+      'Тренер відповість протягом {{hours}} год. До того скасування безкоштовне, а за неприйняте заняття кошти повернуться.',
+    sameDayHint: 'Заняття сьогодні. Після підтвердження безкоштовного скасування не буде.',
+    otherTimes: 'Інший час у цього тренера',
+    statuses: {
+      held: 'Очікує на оплату',
+      requested: 'Очікує на відповідь',
+      confirmed: 'Заняття підтверджено',
+      cancelled: 'Скасовано',
+      completed: 'Завершено',
+    },
+    requestExpires: 'Без відповіді запит спливе {{expiresAt, dateAndTime}}.',
+    cancellationReasons: {
+      player: 'Заняття скасував учень.',
+      coach: 'Заняття скасував тренер.',
+      declined: 'Тренер відхилив запит.',
+      club: 'Клуб закрив корт на цей час.',
+      coach_unavailable: 'Тренер більше не працює в цьому клубі.',
+      request_expired: 'На запит не відповіли вчасно.',
+    },
+    cancelledByYou: 'Ви скасували це заняття.',
+    paidInCash: 'Сплачено готівкою',
+    cancel: 'Скасувати заняття',
+    cancelTitle: 'Скасувати це заняття?',
+    keep: 'Залишити заняття',
+    freeOutcome: 'Скасування безкоштовне. Тренер отримає сповіщення.',
+    freeUntilAccepted: 'Доки заняття не підтверджено, скасування безкоштовне.',
+    empty: {
+      upcoming: 'Немає майбутніх занять',
+      past: 'Немає минулих занять',
+    },
+    findCoach: 'Знайти тренера',
+  },
+  errors: {
+    own_lesson: 'Не можна записатися до самого себе.',
+    blocked_by_coach: 'Цей тренер не приймає ваші записи.',
+    coach_busy: 'На цей час уже є заняття, або учень саме його оплачує.',
+    no_court_for_lesson: 'У цей час у клубі немає вільного корту.',
+    lesson_started: 'Заняття вже почалося.',
+    lesson_finished: 'Заняття вже закінчилося.',
+    lesson_request_closed: 'Запит сплив або його скасовано.',
+    lesson_not_payable: 'Позначити оплату можна лише для підтвердженого заняття за готівку.',
+    lesson_not_offered: 'Тренер не працює в цей час.',
+  },
+  messages: {
+    lessons: {
+      requested: {
+        title: 'Запит на заняття: {{actorName}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      booked: {
+        title: 'Нове заняття: {{actorName}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      confirmed: {
+        title: 'Заняття підтверджено: {{actorName}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledByStudent: {
+        title: 'Учень скасував заняття',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelled: {
+        title: 'Ваше заняття скасовано',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledWithRefund: {
+        title: 'Ваше заняття скасовано',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернеться на вашу картку.',
+      },
+      notAccepted: {
+        title: 'Тренер не прийняв ваш запит',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      notAcceptedWithRefund: {
+        title: 'Тренер не прийняв ваш запит',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернеться на вашу картку.',
+      },
+      latePaymentReceived: {
+        title: 'Оплату заняття отримано',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+    reminders: {
+      lesson: {
+        title: 'Заняття почнеться о {{startsAt, time}}',
+        body: '{{clubName}}',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

@@ -1,1 +1,86 @@
-export type CoachTables = Record<never, never>;
+import type { ApplicationStatus, CoachApplication } from '@padel/core/contract/coaches.ts';
+import type { LessonCancellationReason } from '@padel/core/contract/lessons.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
+import type { LessonKind } from '@padel/core/domain/lessons.ts';
+import type { BookingDurationMinutes, Language, PaymentMethod, Sport } from '@padel/core/enums.ts';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+export type CoachTables = {
+  coaches: {
+    userId: string;
+    isCertified: Generated<boolean>;
+    /** The certified sports, or those applied for while the coach is not certified. */
+    sports: Sport[];
+    bios: Generated<Record<Language, string>>;
+    isAutoAccepting: Generated<boolean>;
+    createdAt: Date;
+  };
+  coachApplications: {
+    coachId: string;
+    status: ApplicationStatus;
+    sports: Sport[];
+    certificate: Uint8Array;
+    certificateFormat: CoachApplication['certificateFormat'];
+    reviewNote: Generated<string>;
+    submittedAt: Date;
+  };
+  coachClubs: {
+    coachId: string;
+    clubId: string;
+    isAccepted: Generated<boolean>;
+    weeklyHours: Generated<Interval[][]>;
+    hoursByDate: Generated<Record<string, Interval[]>>;
+    createdAt: Date;
+  };
+  lessonTypes: {
+    id: Generated<string>;
+    coachId: string;
+    sport: Sport;
+    kind: LessonKind;
+    durationMinutes: BookingDurationMinutes;
+    priceTetri: number;
+  };
+  lessons: {
+    id: Generated<string>;
+    coachId: string;
+    lessonTypeId: string | null;
+    kind: LessonKind;
+    sport: Sport;
+    clubId: string;
+    /** Null at an external club. */
+    courtId: string | null;
+    /** The student. Null if the coach entered the lesson: it reaches an account by `customerPhone`. */
+    userId: string | null;
+    customerName: string | null;
+    customerPhone: string | null;
+    /** Visible only to the coach. */
+    note: Generated<string>;
+    startsAt: Date;
+    endsAt: Date;
+    coachPriceTetri: number;
+    courtPriceTetri: number;
+    paymentMethod: PaymentMethod;
+    isPaidInCash: Generated<boolean>;
+    /** Readers derive `completed`, and `cancelled` after `expiresAt`, from the clock. */
+    status: 'held' | 'requested' | 'confirmed' | 'cancelled';
+    expiresAt: Date | null;
+    freeCancellationUntil: Date;
+    cancellationReason: LessonCancellationReason | null;
+    isReminded: Generated<boolean>;
+    /** When the lesson reached the coach. Null for an unpaid checkout, which the coach never sees. */
+    submittedAt: Date | null;
+    createdAt: Date;
+  };
+  verifications: {
+    id: Generated<string>;
+    sequenceNumber: GeneratedAlways<number>;
+    coachId: string;
+    playerId: string;
+    sport: Sport;
+    beforeMilli: number | null;
+    afterMilli: number;
+    wasVerified: boolean;
+    isUndone: Generated<boolean>;
+    createdAt: Date;
+  };
+};

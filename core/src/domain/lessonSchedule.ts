@@ -1,0 +1,37 @@
+// All minutes in this module are epoch minutes.
+import { addDays } from './dates.ts';
+import { doIntervalsOverlap, type Interval, mergeIntervals } from './intervals.ts';
+import { listGridMinutes } from './openingHours.ts';
+import { resolveOpenIntervals, type Schedule } from './schedule.ts';
+import { getLocalDate, resolveInstant } from './timeZones.ts';
+
+/** Returns the last millisecond of the calendar day before the lesson, in the club's `timeZone`. */
+export function computeLessonCancellationDeadline(startsAt: Date, timeZone: string): Date {
+  return new Date(resolveInstant(getLocalDate(startsAt, timeZone), 0, timeZone).getTime() - 1);
+}
+
+/**
+ * Returns a coach's hours on `date` and on the adjacent dates, since the coach's business date
+ * and the club's may end at different times after midnight.
+ */
+export function resolveWorkingIntervals(schedule: Schedule, date: string): Interval[] {
+  return mergeIntervals(
+    [-1, 0, 1].flatMap((dayOffset) => resolveOpenIntervals(schedule, addDays(date, dayOffset))),
+  );
+}
+
+/** Returns the grid starts at which a lesson fits in `workingIntervals`, outside `busyIntervals`. */
+export function listLessonStarts(
+  workingIntervals: readonly Interval[],
+  busyIntervals: readonly Interval[],
+  durationMinutes: number,
+): number[] {
+  return workingIntervals.flatMap((working) =>
+    listGridMinutes(working).filter((start) => {
+      const lesson = { start, end: start + durationMinutes };
+      return (
+        lesson.end <= working.end && !busyIntervals.some((busy) => doIntervalsOverlap(busy, lesson))
+      );
+    }),
+  );
+}

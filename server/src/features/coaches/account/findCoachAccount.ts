@@ -1,0 +1,39 @@
+import type { CoachAccount, CoachClub } from '@padel/core/contract/coaches.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import { getUtcOffsetMinutes } from '@padel/core/domain/timeZones.ts';
+import type { Context } from '../../../context.ts';
+import { COACH_APPLICATION, COACH_LESSON_TYPES } from '../queries.ts';
+
+async function listCoachClubs({ db, clock }: Context, coachId: string): Promise<CoachClub[]> {
+  const now = clock.getTime();
+  const clubs = await db
+    .selectFrom('coachClubs')
+    .innerJoin('clubs', 'clubs.id', 'clubId')
+    .select(['id', 'name', 'timeZone', 'bookingHorizonDays'])
+    .select(['isAccepted', 'coachClubs.weeklyHours', 'hoursByDate'])
+    .where('coachId', '=', coachId)
+    .orderBy('name')
+    .execute();
+  return clubs.map((club) => ({
+    ...club,
+    utcOffsetMinutes: getUtcOffsetMinutes(now, club.timeZone),
+    overrides: Object.entries(club.hoursByDate)
+      .map(([date, intervals]) => ({ date, intervals }))
+      .filter(({ date }) => date >= getBusinessDate(club, now))
+      .sort((first, second) => first.date.localeCompare(second.date)),
+  }));
+}
+
+export async function findCoachAccount(
+  context: Context,
+  userId: string,
+): Promise<CoachAccount | null> {
+  const coach = await context.db
+    .selectFrom('coaches')
+    .innerJoin('coachApplications', 'coachApplications.coachId', 'coaches.userId')
+    .select(['userId as id', 'isCertified', 'coaches.sports', 'bios', 'isAutoAccepting'])
+    .select([COACH_APPLICATION.as('application'), COACH_LESSON_TYPES.as('lessonTypes')])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return coach ? { ...coach, clubs: await listCoachClubs(context, userId) } : null;
+}

@@ -1,0 +1,31 @@
+import type { ClubCoach } from '@padel/core/contract/coaches.ts';
+import { sql } from 'kysely';
+import type { Context } from '../../../context.ts';
+import { type Page, type PageRequest, selectPage } from '../../../database/pagination.ts';
+import { countUpcomingLessons, IS_BOOKABLE, selectCoaches, selectUserSummary } from '../queries.ts';
+
+export function listClubCoaches(
+  { db, clock }: Context,
+  filter: { clubId?: string; kind?: 'external'; isAccepted?: boolean },
+  page: PageRequest,
+): Promise<Page<ClubCoach>> {
+  const lessonCount = countUpcomingLessons(
+    sql`lessons.coach_id = users.id and lessons.club_id = clubs.id`,
+    clock.getTime(),
+  );
+  const coaches = selectCoaches(db)
+    .innerJoin('coachClubs', 'coachClubs.coachId', 'coaches.userId')
+    .innerJoin('clubs', 'clubs.id', 'coachClubs.clubId')
+    .select(['sports', 'clubId', 'clubs.name as clubName', 'isAccepted'])
+    .select([
+      selectUserSummary('coaches.userId').as('coach'),
+      lessonCount.as('upcomingLessonCount'),
+    ])
+    .where((eb) => eb.and(filter))
+    .where(IS_BOOKABLE)
+    .orderBy('isAccepted')
+    .orderBy('displayName')
+    .orderBy('coachId')
+    .orderBy('clubId');
+  return selectPage(coaches, page);
+}

@@ -1,0 +1,128 @@
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import type { Context, Transaction } from '../../../context.ts';
+import { toJsonb } from '../../../database/expressions.ts';
+import { runTransaction } from '../../../database/transaction.ts';
+import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
+import { logAdminAction } from '../../adminLog/logAdminAction.ts';
+import { getActiveClub, getClub } from '../../clubs/clubSnapshots.ts';
+import { isClubManager, listManagerIds } from '../../clubs/managers.ts';
+import { notifyUsers } from '../../notifications/notifyUsers.ts';
+import { listAdminIds } from '../../users/administrators.ts';
+import { lockActingUser } from '../../users/locks.ts';
+import { cancelCoachLessons } from '../lessons/cancelLesson.ts';
+import { lockActingCoach, lockCoach } from '../locks.ts';
+
+type Membership = { coachId: string; clubId: string };
+
+export function requestMembership(
+  context: Context,
+  { coachId, clubId }: Membership,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { db, now } = transaction;
+    const { isCertified } = await lockActingCoach(transaction, coachId);
+    if (!isCertified) throw new ApiError('coach_not_certified');
+    const club = await getActiveClub(db, clubId);
+    const { numInsertedOrUpdatedRows } = await db
+      .insertInto('coachClubs')
+      .values({ coachId, clubId, createdAt: now })
+      .onConflict((conflict) => conflict.doNothing())
+      .executeTakeFirst();
+    if (!numInsertedOrUpdatedRows) return;
+
+    const isExternal = club.kind === 'external';
+    await notifyUsers(
+      transaction,
+      await (isExternal ? listAdminIds(db) : listManagerIds(db, clubId)),
+      {
+        type: 'clubs.coachRequested',
+        params: { clubName: club.name },
+        path: `${isExternal ? '/admin' : `/clubs/${clubId}/console`}?section=coaches`,
+        actorId: coachId,
+      },
+    );
+  });
+}
+
+/** Notifies the coach, and logs the decision if an administrator made it in the club's place. */
+async function reportDecision(
+  transaction: Transaction,
+  { coachId, clubId }: Membership,
+  action: 'coachAcceptedAtClub' | 'coachRemovedFromClub',
+  actorId: string,
+): Promise<void> {
+  const { db } = transaction;
+  await notifyUsers(transaction, [coachId], {
+    type: `account.${action}`,
+    params: { clubName: (await getClub(db, clubId)).name },
+    path: '/coach?section=availability',
+    actorId,
+  });
+  if (actorId !== coachId && !(await isClubManager(db, clubId, actorId)))
+    await logAdminAction(transaction, {
+      adminId: actorId,
+      action,
+      targetKind: 'user',
+      targetId: coachId,
+    });
+}
+
+export function acceptMembership(
+  context: Context,
+  membership: Membership,
+  actorId: string,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    await lockActingUser(transaction, actorId);
+    await lockCoach(transaction, membership.coachId);
+    const { isAccepted } = await db
+      .selectFrom('coachClubs')
+      .select('isAccepted')
+      .where((eb) => eb.and(membership))
+      .executeTakeFirstOrThrow(() => createNotFoundError('coachId'));
+    if (isAccepted) return;
+    await db
+      .updateTable('coachClubs')
+      .set({ isAccepted: true })
+      .where((eb) => eb.and(membership))
+      .execute();
+    await reportDecision(transaction, membership, 'coachAcceptedAtClub', actorId);
+  });
+}
+
+/** `actorId` is the coach who leaves, or the manager or administrator who removes them. */
+export function endMembership(
+  context: Context,
+  membership: Membership,
+  actorId: string,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await lockActingUser(transaction, actorId);
+    await lockCoach(transaction, membership.coachId);
+    const { numDeletedRows } = await transaction.db
+      .deleteFrom('coachClubs')
+      .where((eb) => eb.and(membership))
+      .executeTakeFirst();
+    if (!numDeletedRows) return;
+    await cancelCoachLessons(transaction, membership, actorId);
+    await reportDecision(transaction, membership, 'coachRemovedFromClub', actorId);
+  });
+}
+
+export function saveWorkingHours(
+  context: Context,
+  membership: Membership,
+  { weeklyHours, overrides }: RouteBody<'PUT /me/coach/clubs/:clubId/hours'>,
+): Promise<void> {
+  const hoursByDate = Object.fromEntries(overrides.map(({ date, intervals }) => [date, intervals]));
+  return runTransaction(context, async (transaction) => {
+    await lockActingCoach(transaction, membership.coachId);
+    await transaction.db
+      .updateTable('coachClubs')
+      .set({ weeklyHours: toJsonb(weeklyHours), hoursByDate: toJsonb(hoursByDate) })
+      .where((eb) => eb.and(membership))
+      .returning('clubId')
+      .executeTakeFirstOrThrow(() => createNotFoundError('clubId'));
+  });
+}

@@ -1,0 +1,43 @@
+import { defineRoute } from '../../../http/defineRoute.ts';
+import { listClubCoaches } from './listClubCoaches.ts';
+import {
+  acceptMembership,
+  endMembership,
+  requestMembership,
+  saveWorkingHours,
+} from './membership.ts';
+
+export const membershipRoutes = [
+  defineRoute('PUT /me/coach/clubs/:clubId', {
+    access: 'user',
+    handler: ({ context, user, params }) =>
+      requestMembership(context, { ...params, coachId: user.id }),
+  }),
+  defineRoute('DELETE /me/coach/clubs/:clubId', {
+    access: 'user',
+    handler: ({ context, user, params }) =>
+      endMembership(context, { ...params, coachId: user.id }, user.id),
+  }),
+  defineRoute('PUT /me/coach/clubs/:clubId/hours', {
+    access: 'user',
+    handler: ({ context, user, params, body }) =>
+      saveWorkingHours(context, { ...params, coachId: user.id }, body),
+  }),
+  defineRoute('GET /clubs/:clubId/coaches', {
+    access: 'clubManager',
+    handler: ({ context, params, query }) => listClubCoaches(context, params, query),
+  }),
+  defineRoute('PUT /clubs/:clubId/coaches/:coachId', {
+    access: 'clubManager',
+    handler: ({ context, user, params }) => acceptMembership(context, params, user.id),
+  }),
+  defineRoute('DELETE /clubs/:clubId/coaches/:coachId', {
+    access: 'clubManager',
+    handler: ({ context, user, params }) => endMembership(context, params, user.id),
+  }),
+  defineRoute('GET /admin/coach-requests', {
+    access: 'admin',
+    handler: ({ context, query }) =>
+      listClubCoaches(context, { kind: 'external', isAccepted: false }, query),
+  }),
+];

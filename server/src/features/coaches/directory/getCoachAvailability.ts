@@ -1,0 +1,83 @@
+import type { BookableDates } from '@padel/core/contract/availability.ts';
+import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
+import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
+import { getLocalDate } from '@padel/core/domain/timeZones.ts';
+import { sql } from 'kysely';
+import type { Context } from '../../../context.ts';
+import { type Bind, prepareQuery } from '../../../database/prepareQuery.ts';
+import type { Database } from '../../../database/schema.ts';
+import { createNotFoundError } from '../../../http/ApiError.ts';
+import { getBookableDates } from '../../availability/clubDays.ts';
+import {
+  type DayParams,
+  parseReservedTime,
+  selectClubsWithReservedTime,
+} from '../../availability/reservedTime.ts';
+import { attachClubs, type Club } from '../../clubs/clubSnapshots.ts';
+import { getCity } from '../../users/cities.ts';
+import { isOverlapping } from '../lessons/lessonState.ts';
+import { IS_BOOKABLE, selectCoaches } from '../queries.ts';
+import { listVenueSlots } from './listVenueSlots.ts';
+
+type Query = RouteQuery<'GET /coaches/:coachId/availability'>;
+
+/** Returns the lesson type, and the coach's lessons in a span that covers `date` in any time zone. */
+function getOffer(db: Database, coachId: string, { lessonTypeId, date }: Query, now: Date) {
+  const reference = date ? new Date(date) : now;
+  const span = {
+    startsAt: addMinutes(reference, -MINUTES_PER_DAY),
+    endsAt: addMinutes(reference, 2 * MINUTES_PER_DAY),
+  };
+  const busyIntervals = sql<Interval[]>`to_json(array(
+    select json_build_object(
+      'start', date_part('epoch', starts_at) / 60, 'end', date_part('epoch', ends_at) / 60)
+    from lessons
+    where coach_id = ${coachId} and ${isOverlapping(span)}
+      and (status = 'confirmed' or expires_at > ${now})))`;
+  return selectCoaches(db)
+    .innerJoin('lessonTypes', 'lessonTypes.coachId', 'coaches.userId')
+    .select(['sport', 'durationMinutes', 'priceTetri', busyIntervals.as('busyIntervals')])
+    .where('userId', '=', coachId)
+    .where('lessonTypes.id', '=', lessonTypeId)
+    .where(IS_BOOKABLE)
+    .executeTakeFirstOrThrow(() => createNotFoundError('lessonTypeId'));
+}
+
+const selectVenues = prepareQuery((db, bind: Bind<DayParams & { coachId: string }>) =>
+  selectClubsWithReservedTime(db, bind)
+    .innerJoin('coachClubs', 'coachClubs.clubId', 'clubs.id')
+    .select(['coachClubs.weeklyHours', 'hoursByDate'])
+    .where('coachId', '=', bind('coachId'))
+    .where('isAccepted', '=', true)
+    .orderBy('name'),
+);
+
+/** Returns the dates on which at least one of `clubs` can be booked. */
+async function getCoachDates(db: Database, clubs: Club[], now: Date): Promise<BookableDates> {
+  const clubDates = clubs.map((club) => getBookableDates(club, now));
+  const today = clubDates[0]?.today ?? getLocalDate(now, (await getCity(db, null)).timeZone);
+  const dates = clubDates.flatMap(({ firstDate, lastDate }) => [firstDate, lastDate]).sort();
+  return { today, firstDate: dates[0] ?? today, lastDate: dates.at(-1) ?? today };
+}
+
+export async function getCoachAvailability(
+  { db, clock }: Context,
+  coachId: string,
+  query: Query,
+): Promise<RouteResponse<'GET /coaches/:coachId/availability'>> {
+  const now = clock.getTime();
+  const offer = await getOffer(db, coachId, query, now);
+  const { rows } = await selectVenues(db, { coachId, date: query.date ?? null, now });
+  const venues = await attachClubs(db, rows);
+  const bookableDates = await getCoachDates(
+    db,
+    venues.map(({ club }) => club),
+    now,
+  );
+  const date = query.date ?? bookableDates.today;
+  const slots = venues.flatMap((venue) =>
+    listVenueSlots(venue, { ...offer, date, now }, parseReservedTime(venue.reservedTime)),
+  );
+  return { date, bookableDates, slots };
+}

@@ -1,0 +1,42 @@
+import type { CoachListItem } from '@padel/core/contract/coaches.ts';
+import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { sql } from 'kysely';
+import { type Page, selectPage } from '../../../database/pagination.ts';
+import type { Database } from '../../../database/schema.ts';
+import { IS_BOOKABLE, selectCoaches } from '../queries.ts';
+
+/** The order is only stable: the app sorts by distance, which the server does not know. */
+export function listCoaches(
+  db: Database,
+  { cityId, sport, ...page }: RouteQuery<'GET /coaches'>,
+): Promise<Page<CoachListItem>> {
+  const listedClubs = db
+    .selectFrom('clubs')
+    .select('id')
+    .where((eb) => eb.and({ status: 'active', cityId }));
+  const coaches = selectCoaches(db)
+    .innerJoinLateral(
+      (eb) =>
+        eb
+          .selectFrom('lessonTypes')
+          .select(({ fn }) => fn.min<number>('priceTetri').as('minPriceTetri'))
+          .whereRef('coachId', '=', 'coaches.userId')
+          .where((inner) => inner.and({ sport }))
+          .as('prices'),
+      (join) => join.on('minPriceTetri', 'is not', null),
+    )
+    .innerJoinLateral(
+      (eb) =>
+        eb
+          .selectFrom('coachClubs')
+          .select(sql<string[]>`json_agg(club_id)`.as('clubIds'))
+          .whereRef('coachId', '=', 'coaches.userId')
+          .where(sql<boolean>`is_accepted and array[club_id] <@ array${listedClubs}`)
+          .as('venues'),
+      (join) => join.on('clubIds', 'is not', null),
+    )
+    .select(['users.id', 'displayName', 'photoId', 'clubIds', 'minPriceTetri'])
+    .where(IS_BOOKABLE)
+    .orderBy('coaches.userId');
+  return selectPage(coaches, page);
+}

@@ -1,0 +1,22 @@
+import type { Download } from '@padel/core/contract/types.ts';
+import type { Context } from '../../../context.ts';
+import type { SessionUser } from '../../../http/defineRoute.ts';
+import { getTranslator } from '../../../translator.ts';
+import { renderCalendarEvent } from '../../bookings/calendarEvent.ts';
+import { getOwnLesson } from './readLessons.ts';
+
+export async function getLessonCalendarEvent(
+  context: Context,
+  user: SessionUser,
+  lessonId: string,
+): Promise<Download> {
+  const lesson = await getOwnLesson(context, user, lessonId);
+  const t = getTranslator(user.language);
+  const coachName = lesson.coach.displayName ?? t('common.unnamedPlayer');
+  return renderCalendarEvent(context, {
+    ...lesson,
+    summary: `${t(`lessons.kinds.${lesson.kind}`)}: ${coachName}`,
+    path: `/lessons/${lessonId}`,
+    isCancelled: lesson.status === 'cancelled',
+  });
+}

@@ -1,0 +1,107 @@
+import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import type { Transaction } from '../../../context.ts';
+import { refundPayment } from '../../payments/refunds.ts';
+import { lockUser } from '../../users/locks.ts';
+import { lockCoach } from '../locks.ts';
+import { markLessonCancelled } from './cancelLesson.ts';
+import { reclaimCoachTime } from './expiry.ts';
+import {
+  type CourtOffer,
+  extendLessonCourt,
+  findFreeCourt,
+  listCourtOffers,
+  reserveLessonCourt,
+} from './lessonCourts.ts';
+import {
+  deriveLessonStatus,
+  getSubmittedState,
+  isOverlapping,
+  isRestorable,
+  type LessonRow,
+  lockLesson,
+  RESTORABLE_REASONS,
+  selectLessonsForUpdate,
+  updateLesson,
+} from './lessonState.ts';
+import { announceLesson, notifyStudent } from './notifications.ts';
+import { isWithinWorkingHours, lockVenue, type Venue } from './venues.ts';
+
+/**
+ * Cancels the user's lesson holds: all of them, or those that overlap `span`. Lapsed holds are
+ * included, so that a late payment does not restore them.
+ */
+export async function replaceLessonHolds(
+  transaction: Transaction,
+  userId: string,
+  span?: TimeSpan,
+): Promise<void> {
+  const holds = selectLessonsForUpdate(transaction)
+    .where('userId', '=', userId)
+    .where((eb) =>
+      eb('status', '=', 'held').or(
+        eb('cancellationReason', 'in', RESTORABLE_REASONS).and('startsAt', '>', transaction.now),
+      ),
+    );
+  for (const hold of await (span ? holds.where(isOverlapping(span)) : holds).execute())
+    await markLessonCancelled(transaction, hold, 'hold_replaced');
+}
+
+export async function releaseFailedLessonHold(
+  transaction: Transaction,
+  lessonId: string,
+): Promise<void> {
+  const lesson = await lockLesson(transaction, lessonId);
+  if (lesson.status === 'held') await markLessonCancelled(transaction, lesson, 'payment_failed');
+}
+
+/** Returns a court for a lesson whose hold has lapsed, if its student could book that time now. */
+async function findCourtAfterLapse(
+  transaction: Transaction,
+  venue: Venue,
+  lesson: LessonRow,
+): Promise<CourtOffer | undefined> {
+  if (!lesson.userId || lesson.startsAt <= transaction.now) return undefined;
+  const { deletedAt, suspendedAt } = await lockUser(transaction, lesson.userId);
+  if (deletedAt || suspendedAt || !isWithinWorkingHours(venue, lesson)) return undefined;
+  if (!(await reclaimCoachTime(transaction, lesson.coachId, lesson))) return undefined;
+  const offers = listCourtOffers(venue.club, lesson.sport, lesson);
+  return findFreeCourt(transaction, offers, lesson, lesson.courtPriceTetri);
+}
+
+/** Ends a captured payment as either a lesson that reaches its coach, or a refund. */
+export async function submitPaidLesson(transaction: Transaction, lessonId: string): Promise<void> {
+  const { db, now } = transaction;
+  // These columns never change, so they are still current after the locks.
+  const ids = await db
+    .selectFrom('lessons')
+    .select(['coachId', 'clubId', 'sport'])
+    .where('id', '=', lessonId)
+    .executeTakeFirstOrThrow();
+  const coach = await lockCoach(transaction, ids.coachId);
+  const venue = await lockVenue(transaction, ids);
+  const lesson = await lockLesson(transaction, lessonId);
+  const state = getSubmittedState(coach, lesson.startsAt, now);
+
+  const isHeld = deriveLessonStatus(lesson, now).status === 'held';
+  if (isHeld && (await extendLessonCourt(transaction, lesson, state.expiresAt))) {
+    await updateLesson(transaction, lesson, state);
+    return announceLesson(transaction, { ...lesson, ...state });
+  }
+
+  if (lesson.status === 'held') await markLessonCancelled(transaction, lesson, 'hold_expired');
+  const canRestore = coach.isBookable && (lesson.status === 'held' || isRestorable(lesson));
+  const court = canRestore && venue && (await findCourtAfterLapse(transaction, venue, lesson));
+  if (!court) {
+    const refundTetri = await refundPayment(transaction, lessonId);
+    return notifyStudent(transaction, lesson, {
+      type: 'bookings.latePaymentRefunded',
+      refundTetri,
+    });
+  }
+  const change = { ...state, courtId: court.courtId, cancellationReason: null };
+  const restored = { ...lesson, ...change };
+  await updateLesson(transaction, lesson, change);
+  await reserveLessonCourt(transaction, restored);
+  await notifyStudent(transaction, restored, { type: 'lessons.latePaymentReceived' });
+  return announceLesson(transaction, restored);
+}

@@ -1,0 +1,29 @@
+import type { Transaction } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { IS_BOOKABLE, selectCoaches } from './queries.ts';
+
+function selectCoach(db: Database, coachId: string) {
+  return selectCoaches(db)
+    .select(['isCertified', 'sports', 'isAutoAccepting', IS_BOOKABLE.as('isBookable')])
+    .where('userId', '=', coachId);
+}
+
+export function getCoach(db: Database, coachId: string) {
+  return selectCoach(db, coachId).executeTakeFirstOrThrow(() => createNotFoundError('coachId'));
+}
+
+export type Coach = Awaited<ReturnType<typeof getCoach>>;
+
+/** Serializes the writes to a coach's time, clubs and certification. */
+export function lockCoach({ db }: Transaction, coachId: string): Promise<Coach> {
+  return selectCoach(db, coachId)
+    .forNoKeyUpdate('coaches')
+    .executeTakeFirstOrThrow(() => createNotFoundError('coachId'));
+}
+
+export async function lockActingCoach(transaction: Transaction, coachId: string): Promise<Coach> {
+  await lockActingUser(transaction, coachId);
+  return lockCoach(transaction, coachId);
+}

@@ -1,0 +1,43 @@
+// Query fragments that several of this feature's use cases share.
+import type { CoachApplication, LessonType } from '@padel/core/contract/coaches.ts';
+import type { UserSummary } from '@padel/core/contract/primitives.ts';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+
+export function selectCoaches(db: Database) {
+  return db.selectFrom('coaches').innerJoin('users', 'users.id', 'coaches.userId');
+}
+
+/** Whether players can see and book a row of `selectCoaches`. */
+export const IS_BOOKABLE = sql<boolean>`(coaches.is_certified
+  and users.suspended_at is null and users.deleted_at is null)`;
+
+export const COACH_LESSON_TYPES = sql<LessonType[]>`(
+  select coalesce(json_agg(lesson_types order by sport, kind desc, duration_minutes), '[]')
+  from lesson_types where coach_id = coaches.user_id)`;
+
+/** Needs a join of `coachApplications`. It leaves out the certificate's content. */
+export const COACH_APPLICATION = sql<CoachApplication>`json_build_object(
+  'status', coach_applications.status, 'sports', coach_applications.sports,
+  'reviewNote', review_note, 'certificateFormat', certificate_format)`;
+
+/** Counts the future lessons that match `condition`. */
+export function countUpcomingLessons(
+  condition: Expression<SqlBool>,
+  now: Date,
+): RawBuilder<number> {
+  return sql`(
+    select count(*) from lessons
+    where ${condition} and starts_at > ${now} and lessons.status in ('requested', 'confirmed'))`;
+}
+
+export function selectUserSummary(idColumn: string): RawBuilder<UserSummary> {
+  return sql`(
+    select json_build_object('id', id, 'displayName', display_name, 'photoId', photo_id)
+    from users where id = ${sql.ref(idColumn)})`;
+}
+
+/** Ignores case, and treats every character of `text` literally. */
+export function containsText(column: string, text: string): RawBuilder<SqlBool> {
+  return sql`strpos(lower(${sql.ref(column)}), lower(${text})) > 0`;
+}
