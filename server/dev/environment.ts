@@ -10,6 +10,8 @@ export function readDevConfig(environment: NodeJS.ProcessEnv) {
     PUBLIC_URL: `http://localhost:${environment.PORT || 3000}`,
     TELEGRAM_BOT_TOKEN: '123456:TEST_TOKEN',
     TELEGRAM_BOT_USERNAME: 'padel_demo_bot',
+    OPERATOR_NAME: 'Padel Tennis Booking',
+    OPERATOR_EMAIL: 'support@padel.example',
     LOG_LEVEL: 'warn',
     ...environment,
   });

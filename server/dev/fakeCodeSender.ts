@@ -8,7 +8,7 @@ export function createFakeCodeSender(printLine?: (line: string) => void) {
       codeByPhone.delete(phone);
       codeByPhone.set(phone, code);
       printLine?.(`Sign-in code for ${phone}: ${code}`);
-      return Promise.resolve();
+      return Promise.resolve({ status: 'sent' });
     },
   };
   return {

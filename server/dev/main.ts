@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { renderUnicodeCompact } from 'uqr';
+import { startListening } from '../src/lifecycle.ts';
 import { runEntryPoint } from '../src/StartupError.ts';
 import { createDemoServer } from './createDemoServer.ts';
 import { readDevConfig } from './environment.ts';
@@ -24,7 +25,7 @@ await runEntryPoint(async () => {
   const server = await createDemoServer(config, { shouldReset: false });
   await registerMetroProxy(server.app, await startMetro(config.publicUrl));
   await server.schedulePeriodicJobs();
-  await server.app.listen({ host: config.host, port: config.port });
+  await startListening(server);
 
   console.log(
     `\nApp:           ${config.publicUrl}\nDemo accounts: http://localhost:${config.port}/dev\n`,

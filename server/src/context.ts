@@ -3,7 +3,14 @@ import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import type { Database } from './database/schema.ts';
 import type { DomainEvents } from './events.ts';
-import type { Clock, CodeSender, Mailer, Notifier, PaymentProvider } from './ports.ts';
+import type {
+  Clock,
+  CodeSender,
+  Mailer,
+  Notifier,
+  PaymentProvider,
+  PushNotifier,
+} from './ports.ts';
 
 /** What an entry point passes to `createServer`. An absent provider disables its capability. */
 export type Dependencies = Readonly<{
@@ -12,7 +19,7 @@ export type Dependencies = Readonly<{
   logger: Logger;
   codeSender?: CodeSender;
   paymentProvider?: PaymentProvider;
-  pushNotifier?: Notifier;
+  pushNotifier?: PushNotifier;
   telegramNotifier?: Notifier;
   mailer?: Mailer;
   /** The exported web app. Without it the server answers only the API. */

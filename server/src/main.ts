@@ -1,28 +1,36 @@
-import { resolve } from 'node:path';
-import { pino } from 'pino';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { createProviders } from './adapters/createProviders.ts';
 import { systemClock } from './adapters/systemClock.ts';
-import { PROJECT_DIRECTORY, readConfig } from './config.ts';
+import { readConfig } from './config.ts';
 import { createServer } from './createServer.ts';
 import { hasDemoMarker } from './database/demoMarker.ts';
+import { startListening, stopOnSignal } from './lifecycle.ts';
+import { createLogger } from './logger.ts';
 import { runEntryPoint, StartupError } from './StartupError.ts';
 
 await runEntryPoint(async () => {
   const config = readConfig(process.env);
-  const providers = createProviders();
+  const { webDirectory } = config;
+  const logger = createLogger(config);
+  const dependencies = { config, logger, clock: systemClock, webDirectory };
+  const providers = createProviders(process.env, dependencies);
   if (await hasDemoMarker(config.databaseUrl)) {
     throw new StartupError(
       'DATABASE_URL names a demo database. Create a separate database for production.',
     );
   }
-  const server = await createServer({
-    ...providers,
-    config,
-    clock: systemClock,
-    logger: pino({ level: config.logLevel }),
-    webDirectory: resolve(PROJECT_DIRECTORY, 'app/dist'),
-  });
+  if (!existsSync(join(webDirectory, 'index.html')))
+    throw new StartupError(`The web app is missing from ${webDirectory}. Run "npm run build".`);
+
+  const server = await createServer({ ...dependencies, ...providers });
+  stopOnSignal(server);
   await server.schedulePeriodicJobs();
-  await server.app.listen({ host: config.host, port: config.port });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stopServer());
+  await startListening(server);
+  const disabledProviders = Object.entries(providers).flatMap(([name, provider]) =>
+    provider ? [] : name,
+  );
+  logger.info({ disabledProviders }, 'started');
+  if (!config.operator.email)
+    logger.warn('OPERATOR_EMAIL is not set, so the terms and the privacy policy name no contact');
 });

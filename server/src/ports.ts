@@ -5,9 +5,11 @@ export interface Clock {
   getTime(): Date;
 }
 
+type SendResult = { status: 'sent' | 'unreachable' };
+
 export interface CodeSender {
-  /** `phone` is E.164. Rejects if the provider does not accept the message. */
-  sendCode(message: { phone: string; code: string; language: Language }): Promise<void>;
+  /** `phone` is E.164. `unreachable` means that it cannot receive codes; other failures reject. */
+  sendCode(message: { phone: string; code: string; language: Language }): Promise<SendResult>;
 }
 
 export type PaymentRequest = {
@@ -48,10 +50,23 @@ export interface Notifier {
    * `address` is a push token or a Telegram id. `unreachable` means that the address will never
    * accept a message; a temporary failure rejects.
    */
+  sendMessage(address: string, message: NotificationMessage): Promise<SendResult>;
+}
+
+export type PushReceipt = {
+  id: string;
+  status: 'delivered' | 'unreachable' | 'failed';
+  errorCode?: string;
+};
+
+/** A push service accepts a message at once, and reports its delivery later in a receipt. */
+export interface PushNotifier extends Notifier {
   sendMessage(
-    address: string,
+    token: string,
     message: NotificationMessage,
-  ): Promise<{ status: 'sent' | 'unreachable' }>;
+  ): Promise<SendResult & { receiptId?: string }>;
+  /** Omits the receipts that are not ready. */
+  listReceipts(receiptIds: readonly string[]): Promise<PushReceipt[]>;
 }
 
 export interface Mailer {

@@ -25,6 +25,7 @@ export const authErrors = {
   code_expired: 400,
   account_suspended: 403,
   phone_required: 403,
+  phone_unreachable: 422,
   code_attempts_exceeded: 429,
   code_resend_too_soon: 429,
   code_limit_reached: 429,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
+import type { IncomingMessage } from 'node:http';
 import { LIMITS } from '@padel/core/limits.ts';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { Context } from '../context.ts';
@@ -10,7 +10,25 @@ import { registerLiveSocket } from './liveSocket.ts';
 import { registerOpenApi } from './openApi.ts';
 import { registerRoutes } from './registerRoutes.ts';
 import type { UpdateBus } from './updateBus.ts';
-import { registerWebApp } from './webApp.ts';
+import { registerWebApp } from './webApp/index.ts';
+
+const REQUEST_ID_HEADER = 'x-request-id';
+/** Allows the largest photo over a slow mobile connection. */
+const REQUEST_TIMEOUT_MS = 300_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
+
+/** Keeps an id that the reverse proxy generated, so that both logs share it. */
+function getRequestId({ headers }: IncomingMessage): string {
+  const id = headers[REQUEST_ID_HEADER];
+  return typeof id === 'string' && /^[\w-]{16,64}$/.test(id) ? id : randomUUID();
+}
+
+/** Node closes idle connections only once, and would wait for the keep-alive timeout of the others. */
+async function closeConnectionsOnceIdle({ server }: FastifyInstance): Promise<void> {
+  if (!server.listening) return;
+  const timer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  server.once('close', () => clearInterval(timer));
+}
 
 export async function createHttpApp(
   context: Context,
@@ -21,7 +39,11 @@ export async function createHttpApp(
   const app = fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
-    genReqId: () => randomUUID(),
+    genReqId: getRequestId,
+    trustProxy: context.config.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request on an open connection is answered normally while the server stops.
+    return503OnClosing: false,
     bodyLimit: LIMITS.jsonBodyBytes,
     frameworkErrors: handleError,
   });
@@ -29,6 +51,11 @@ export async function createHttpApp(
   app.setNotFoundHandler((request, reply) =>
     handleError(new ApiError('not_found'), request, reply),
   );
+  app.addHook('preClose', () => closeConnectionsOnceIdle(app));
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header(REQUEST_ID_HEADER, request.id).header('x-content-type-options', 'nosniff');
+    done();
+  });
   // Logs the route pattern instead of the URL, whose query can hold a name or a phone number.
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
@@ -44,7 +71,6 @@ export async function createHttpApp(
     done();
   });
 
-  await app.register(helmet, { contentSecurityPolicy: false, frameguard: false });
   await registerOpenApi(app);
   await registerLiveSocket(app, context, updateBus);
   await app.register(async (scope) =>
@@ -57,6 +83,7 @@ export async function createHttpApp(
   for (const { registerPlugin } of features) {
     if (registerPlugin) await app.register(async (scope) => registerPlugin(scope, context));
   }
-  if (context.webDirectory) await registerWebApp(app, context.webDirectory);
+  const { webDirectory } = context;
+  if (webDirectory) await app.register((scope) => registerWebApp(scope, context, webDirectory));
   return app;
 }

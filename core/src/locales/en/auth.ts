@@ -3,13 +3,15 @@ export default {
     signIn: 'Sign in',
     intro: "Sign in or create an account with your phone number. We'll send you a code.",
     phone: 'Phone number',
-    phoneHint: 'For a non-Georgian number, start with + and the country code.',
+    phoneHint:
+      'For a non-Georgian number, start with + and the country code. Its code arrives in Telegram.',
     sendCode: 'Send code',
     enterCode: 'Enter the code',
     codeSent: 'We sent a code to {{phone}}. It works for 5 minutes.',
     code: 'Six-digit code',
     resend: 'Send a new code',
     resendIn: 'New code in {{seconds}} s',
+    codeMessage: "Your Padel Tennis Booking code: {{code}}. Don't share it.",
   },
   onboarding: {
     welcome: 'Welcome',
@@ -35,5 +37,7 @@ export default {
     account_suspended: 'This account is suspended.',
     phone_required: 'Confirm your phone number first.',
     sign_in_unavailable: 'Sign-in unavailable, retry',
+    phone_unreachable:
+      "We can't send a code to this number. Check it, or use another mobile number.",
   },
 };

@@ -6,13 +6,14 @@ export default {
     signIn: 'შესვლა',
     intro: 'შედით ან შექმენით ანგარიში ტელეფონის ნომრით. კოდს გამოგიგზავნით.',
     phone: 'ტელეფონის ნომერი',
-    phoneHint: 'უცხოური ნომერი დაიწყეთ +-ით და ქვეყნის კოდით.',
+    phoneHint: 'უცხოური ნომერი დაიწყეთ +-ით და ქვეყნის კოდით. ასეთ ნომერზე კოდი Telegram-ში მოვა.',
     sendCode: 'კოდის გაგზავნა',
     enterCode: 'შეიყვანეთ კოდი',
     codeSent: 'კოდი გაიგზავნა ნომერზე {{phone}}. ის 5 წუთი მოქმედებს.',
     code: 'ექვსნიშნა კოდი',
     resend: 'ახალი კოდის გაგზავნა',
     resendIn: 'ახალი კოდი {{seconds}} წამში',
+    codeMessage: 'Padel Tennis Booking-ის კოდი: {{code}}. არავის გაუზიაროთ.',
   },
   onboarding: {
     welcome: 'მოგესალმებით',
@@ -38,5 +39,7 @@ export default {
     account_suspended: 'ეს ანგარიში შეჩერებულია.',
     phone_required: 'ჯერ დაადასტურეთ ტელეფონის ნომერი.',
     sign_in_unavailable: 'შესვლა მიუწვდომელია, სცადეთ ხელახლა',
+    phone_unreachable:
+      'ამ ნომერზე კოდს ვერ ვაგზავნით. შეამოწმეთ ან სხვა მობილურის ნომერი გამოიყენეთ.',
   },
 } satisfies Translation<typeof english>;

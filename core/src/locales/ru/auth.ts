@@ -6,13 +6,14 @@ export default {
     signIn: 'Войти',
     intro: 'Войдите или создайте аккаунт по номеру телефона. Мы пришлём код.',
     phone: 'Номер телефона',
-    phoneHint: 'Негрузинский номер начните с + и кода страны.',
+    phoneHint: 'Негрузинский номер начните с + и кода страны. Код для него придёт в Telegram.',
     sendCode: 'Получить код',
     enterCode: 'Введите код',
     codeSent: 'Мы отправили код на {{phone}}. Он действует 5 минут.',
     code: 'Шестизначный код',
     resend: 'Отправить новый код',
     resendIn: 'Новый код через {{seconds}} с',
+    codeMessage: 'Код Padel Tennis Booking: {{code}}. Никому его не сообщайте.',
   },
   onboarding: {
     welcome: 'Знакомство',
@@ -38,5 +39,7 @@ export default {
     account_suspended: 'Этот аккаунт заблокирован.',
     phone_required: 'Сначала подтвердите номер телефона.',
     sign_in_unavailable: 'Вход недоступен, повторите',
+    phone_unreachable:
+      'На этот номер не получается отправить код. Проверьте его или укажите другой мобильный номер.',
   },
 } satisfies Translation<typeof english>;

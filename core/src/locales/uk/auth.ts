@@ -6,13 +6,14 @@ export default {
     signIn: 'Увійти',
     intro: 'Увійдіть або створіть акаунт за номером телефону. Ми надішлемо код.',
     phone: 'Номер телефону',
-    phoneHint: 'Негрузинський номер почніть із + і коду країни.',
+    phoneHint: 'Негрузинський номер почніть із + і коду країни. Код для нього надійде в Telegram.',
     sendCode: 'Отримати код',
     enterCode: 'Введіть код',
     codeSent: 'Ми надіслали код на {{phone}}. Він діє 5 хвилин.',
     code: 'Шестизначний код',
     resend: 'Надіслати новий код',
     resendIn: 'Новий код за {{seconds}} с',
+    codeMessage: 'Код Padel Tennis Booking: {{code}}. Нікому його не повідомляйте.',
   },
   onboarding: {
     welcome: 'Знайомство',
@@ -38,5 +39,7 @@ export default {
     account_suspended: 'Цей акаунт заблоковано.',
     phone_required: 'Спочатку підтвердьте номер телефону.',
     sign_in_unavailable: 'Вхід недоступний, повторіть',
+    phone_unreachable:
+      'На цей номер не вдається надіслати код. Перевірте його або вкажіть інший мобільний номер.',
   },
 } satisfies Translation<typeof english>;

@@ -1,1 +1,4 @@
-export type PushReceiptTables = Record<never, never>;
+export type PushReceiptTables = {
+  /** Accepted push messages whose delivery outcome has not been read yet. */
+  pushReceipts: { id: string; token: string; createdAt: Date };
+};

@@ -41,19 +41,20 @@ export async function sendPhoneCode(
       .executeTakeFirstOrThrow();
   });
 
-  try {
-    await codeSender.sendCode({ phone, code, language: request.language });
-  } catch (error) {
-    logger.error({ err: error }, 'sending a sign-in code failed');
-    // The row still counts against the daily limits, but allows an immediate retry.
-    await context.db
-      .updateTable('phoneCodes')
-      .set({ status: 'undelivered' })
-      .where('id', '=', id)
-      .execute();
-    throw new ApiError('sign_in_unavailable');
-  }
-  return { phone, resendAfterSeconds: RESEND_DELAY_SECONDS };
+  const result = await codeSender
+    .sendCode({ phone, code, language: request.language })
+    .catch((error: unknown) => logger.error({ err: error }, 'sending a sign-in code failed'));
+  if (result?.status === 'sent') return { phone, resendAfterSeconds: RESEND_DELAY_SECONDS };
+
+  // The row still counts against the daily limits, but allows an immediate retry.
+  await context.db
+    .updateTable('phoneCodes')
+    .set({ status: 'undelivered' })
+    .where('id', '=', id)
+    .execute();
+  throw result
+    ? new ApiError('phone_unreachable', { field: 'phone' })
+    : new ApiError('sign_in_unavailable');
 }
 
 /** Marks the latest code of the E.164 number `phone` as used, or throws if `code` is not valid. */

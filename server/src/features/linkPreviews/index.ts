@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.ts';
+import { registerAppLinkFiles } from './appLinks.ts';
 
-export const linkPreviewsFeature: Feature = {};
+export const linkPreviewsFeature: Feature = { registerPlugin: registerAppLinkFiles };

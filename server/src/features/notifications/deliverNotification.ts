@@ -1,5 +1,6 @@
 import type { Context, Job } from '../../context.ts';
 import type { NotificationMessage } from '../../ports.ts';
+import { insertPushReceipt } from './pushReceipts.ts';
 import { deletePushToken, listPushTokens } from './pushTokens.ts';
 import { renderNotification } from './renderNotification.ts';
 
@@ -14,7 +15,8 @@ async function sendPush(
   const tokens = await listPushTokens(context, userId);
   const results = await Promise.allSettled(
     tokens.map(async (token) => {
-      const { status } = await pushNotifier.sendMessage(token, message);
+      const { status, receiptId } = await pushNotifier.sendMessage(token, message);
+      if (receiptId) await insertPushReceipt(context, token, receiptId);
       if (status === 'unreachable') await deletePushToken(context, token);
       return status;
     }),

@@ -2,6 +2,7 @@ import type { Feature } from '../../feature.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { deliverNotificationJob } from './deliverNotification.ts';
 import { countUnreadNotifications, listNotifications, markNotificationsRead } from './inbox.ts';
+import { checkPushReceipts } from './pushReceipts.ts';
 import { registerPushToken } from './pushTokens.ts';
 
 export const notificationsFeature: Feature = {
@@ -25,4 +26,5 @@ export const notificationsFeature: Feature = {
     }),
   ],
   jobs: [deliverNotificationJob],
+  periodicJobs: [checkPushReceipts],
 };

@@ -1,0 +1,93 @@
+import { type KeyObject, verify } from 'node:crypto';
+import { getDurationMinutes } from '@padel/core/domain/dates.ts';
+import { type } from 'arktype';
+import type { PaymentProvider, ProviderPayment } from '../../ports.ts';
+import { ProviderError } from '../providerHttp.ts';
+import { type BankApiOptions, createBankApiClient, PROVIDER_NAME } from './apiClient.ts';
+import {
+  CURRENCY,
+  isFullyRefunded,
+  readPaymentStatus,
+  readRefundStatus,
+  Receipt,
+  TETRI_PER_LARI,
+} from './receipt.ts';
+
+const MIN_ORDER_TTL_MINUTES = 2;
+/** These refuse the refund itself. After any other error status, its outcome is unknown. */
+const REFUND_REFUSAL_STATUSES = new Set([400, 422]);
+
+const OrderResponse = type({ id: 'string', _links: { redirect: { href: 'string.url.http' } } });
+const RefundResponse = type({ action_id: 'string' });
+const parseCallback = type('string.json.parse').to({ body: { order_id: 'string' } });
+
+export function createBankOfGeorgiaProvider(
+  options: BankApiOptions & { publicKey: KeyObject },
+): PaymentProvider {
+  const callApi = createBankApiClient(options);
+
+  async function getReceipt({ providerPaymentId }: ProviderPayment) {
+    return (await callApi(`/receipt/${encodeURIComponent(providerPaymentId)}`)).parseBody(Receipt);
+  }
+
+  return {
+    async createPayment({ paymentId, amountTetri, language, expiresAt, callbackUrl, returnUrl }) {
+      // The largest whole number of minutes that ends before `expiresAt`.
+      const ttl =
+        Math.ceil(getDurationMinutes({ startsAt: options.clock.getTime(), endsAt: expiresAt })) - 1;
+      if (ttl < MIN_ORDER_TTL_MINUTES)
+        throw new ProviderError(PROVIDER_NAME, `needs a ttl of ${MIN_ORDER_TTL_MINUTES} minutes`);
+      const amountLari = amountTetri / TETRI_PER_LARI;
+      const response = await callApi('/ecommerce/orders', {
+        headers: {
+          'idempotency-key': paymentId,
+          // The payment page has only these two languages.
+          'accept-language': language === 'ka' ? 'ka' : 'en',
+        },
+        body: {
+          external_order_id: paymentId,
+          callback_url: callbackUrl,
+          redirect_urls: { success: returnUrl, fail: returnUrl },
+          capture: 'automatic',
+          payment_method: ['card'],
+          ttl,
+          purchase_units: {
+            currency: CURRENCY,
+            total_amount: amountLari,
+            basket: [{ product_id: paymentId, quantity: 1, unit_price: amountLari }],
+          },
+        },
+      });
+      const order = response.parseBody(OrderResponse);
+      return { providerPaymentId: order.id, checkoutUrl: order._links.redirect.href };
+    },
+
+    getPaymentStatus: async (payment) => readPaymentStatus(await getReceipt(payment), payment),
+
+    verifyCallback({ body, headers }) {
+      const signature = Buffer.from(String(headers['callback-signature'] ?? ''), 'base64');
+      if (!verify('sha256', body, options.publicKey, signature)) return undefined;
+      const callback = parseCallback(body.toString());
+      return callback instanceof type.errors ? undefined : callback.body.order_id;
+    },
+
+    async requestRefund(refund) {
+      const orderId = encodeURIComponent(refund.providerPaymentId);
+      const response = await callApi(`/payment/refund/${orderId}`, {
+        headers: { 'idempotency-key': refund.idempotencyKey },
+        body: { amount: refund.amountTetri / TETRI_PER_LARI },
+      });
+      if (!REFUND_REFUSAL_STATUSES.has(response.status))
+        return {
+          status: 'pending',
+          providerRefundId: response.parseBody(RefundResponse).action_id,
+        };
+      // The bank also refuses to refund an order twice, such as after a refund on its own site.
+      const receipt = await getReceipt(refund);
+      if (isFullyRefunded(receipt, refund)) return { status: 'completed' };
+      return { status: receipt.order_status.key === 'refund_requested' ? 'pending' : 'rejected' };
+    },
+
+    getRefundStatus: async (refund) => readRefundStatus(await getReceipt(refund), refund),
+  };
+}

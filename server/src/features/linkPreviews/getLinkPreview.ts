@@ -1,0 +1,36 @@
+import { Id } from '@padel/core/contract/primitives.ts';
+import { type Language, LANGUAGES, parseEnum } from '@padel/core/enums.ts';
+import type { Context } from '../../context.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { getTranslator } from '../../translator.ts';
+import { readClubPreview } from './clubPreview.ts';
+import { APP_NAME, type LinkPreview, type PreviewReader } from './linkPreview.ts';
+
+/** Keyed by the first segment of a screen's path, whose second segment is the id. */
+const PREVIEW_READERS = new Map<string, PreviewReader>([['clubs', readClubPreview]]);
+
+function selectLanguage(acceptLanguage: string): Language {
+  const languages = acceptLanguage
+    .split(',')
+    .map((tag) => parseEnum(LANGUAGES, /[a-z]+/.exec(tag)?.[0]));
+  return languages.find(Boolean) ?? 'en';
+}
+
+/** Never rejects: the app's page must also load while the database is unavailable. */
+export async function getLinkPreview(
+  context: Context,
+  path: string,
+  acceptLanguage = '',
+): Promise<LinkPreview> {
+  const language = selectLanguage(acceptLanguage);
+  const [, collection = '', id] = path.split('/');
+  const readPreview = PREVIEW_READERS.get(collection);
+  try {
+    const preview = Id.allows(id) && (await readPreview?.(context, id, language));
+    if (preview) return preview;
+  } catch (error) {
+    if (!(error instanceof ApiError))
+      context.logger.warn({ err: error }, 'reading a link preview failed');
+  }
+  return { title: APP_NAME, description: getTranslator(language)('linkPreviews.appDescription') };
+}

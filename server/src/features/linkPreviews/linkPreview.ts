@@ -1,0 +1,24 @@
+import { buildRouteUrl } from '@padel/core/contract/route.ts';
+import type { Language } from '@padel/core/enums.ts';
+import type { Context } from '../../context.ts';
+
+export const APP_NAME = 'Padel Tennis Booking';
+
+/** Anyone who has the link sees this, without a session. So it never names a player. */
+export type LinkPreview = Readonly<{ title: string; description: string; imagePath?: string }>;
+
+/** Returns `undefined` if `id` matches nothing that may be previewed. */
+export type PreviewReader = (
+  context: Context,
+  id: string,
+  requestLanguage: Language,
+) => Promise<LinkPreview | undefined>;
+
+export function getPhotoPath(photoId: string | null | undefined): string | undefined {
+  if (!photoId) return undefined;
+  return buildRouteUrl('GET /photos/:photoId/:size', { params: { photoId, size: 'large' } });
+}
+
+export function joinDetails(...details: (string | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

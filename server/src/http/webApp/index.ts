@@ -1,0 +1,49 @@
+import { extname, relative } from 'node:path';
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../../context.ts';
+import { getLinkPreview } from '../../features/linkPreviews/getLinkPreview.ts';
+import { renderPage } from './renderPage.ts';
+import { buildHelmetOptions } from './securityHeaders.ts';
+import { readWebBuild, SERVICE_WORKER_FILE } from './webBuild.ts';
+
+/** The names of these files contain a hash of their content. */
+const HASHED_FILE_PATH = /^(?:_expo|assets)\b/;
+const SERVER_PATH = /^\/(?:api|dev|\.well-known)(?:\/|$)/;
+
+/** Serves the exported web app, and its page for every screen's URL. `app` is a scope of its own. */
+export async function registerWebApp(
+  app: FastifyInstance,
+  context: Context,
+  webDirectory: string,
+): Promise<void> {
+  const build = await readWebBuild(webDirectory);
+  await app.register(helmet, buildHelmetOptions(context.config));
+  await app.register(fastifyStatic, {
+    root: webDirectory,
+    wildcard: false,
+    index: false,
+    globIgnore: ['**/*.{br,gz}', 'index.html', 'metadata.json', SERVICE_WORKER_FILE],
+    preCompressed: true,
+    setHeaders: (reply, filePath) => {
+      const isHashed = HASHED_FILE_PATH.test(relative(webDirectory, filePath));
+      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+  app.get(`/${SERVICE_WORKER_FILE}`, (_, reply) =>
+    reply
+      .type('text/javascript; charset=utf-8')
+      .header('cache-control', 'no-cache')
+      .send(build.serviceWorker),
+  );
+  app.get<{ Params: { '*': string } }>('/*', async ({ params, headers, url }, reply) => {
+    const path = `/${params['*']}`;
+    if (SERVER_PATH.test(path) || extname(path)) return reply.callNotFound();
+    const preview = await getLinkPreview(context, path, headers['accept-language']);
+    return reply
+      .type('text/html; charset=utf-8')
+      .header('cache-control', 'no-cache')
+      .send(renderPage(build, preview, { origin: context.config.publicUrl, url }));
+  });
+}

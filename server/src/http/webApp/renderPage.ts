@@ -1,0 +1,38 @@
+import { APP_NAME, type LinkPreview } from '../../features/linkPreviews/linkPreview.ts';
+import type { WebBuild } from './webBuild.ts';
+
+function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+function renderMetaTags(keyAttribute: string, contentByKey: Record<string, string>): string[] {
+  return Object.entries(contentByKey).map(
+    ([key, content]) => `<meta ${keyAttribute}="${key}" content="${escapeHtml(content)}" />`,
+  );
+}
+
+/** Returns the app's page with the tags from which a chat builds its preview of a link. */
+export function renderPage(
+  build: WebBuild,
+  { title, description, imagePath }: LinkPreview,
+  { origin, url }: { origin: string; url: string },
+): string {
+  const tags = [
+    `<title>${escapeHtml(title)}</title>`,
+    ...renderMetaTags('name', {
+      description,
+      'build-id': build.id,
+      'twitter:card': imagePath ? 'summary_large_image' : 'summary',
+    }),
+    ...renderMetaTags('property', {
+      'og:type': 'website',
+      'og:site_name': APP_NAME,
+      'og:title': title,
+      'og:description': description,
+      'og:url': origin + url,
+      'og:image': origin + (imagePath ?? '/icons/icon-512.png'),
+    }),
+  ];
+  // A replacement function keeps `$&` in users' text literal.
+  return build.pageTemplate.replace(/<title>.*?<\/title>/, () => tags.join('\n'));
+}

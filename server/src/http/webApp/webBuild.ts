@@ -1,0 +1,30 @@
+import { hash } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+export const SERVICE_WORKER_FILE = 'service-worker.js';
+
+const CHUNK_DIRECTORY = '_expo/static/js/web';
+/** The map is a quarter of the app's code, and has no tiles to show offline. */
+const ONLINE_ONLY_CHUNK = /^MapCanvas-/;
+
+/** Reads the parts of the exported web app that the server completes before sending them. */
+export async function readWebBuild(webDirectory: string) {
+  const pageTemplate = await readFile(join(webDirectory, 'index.html'), 'utf8');
+  const serviceWorkerSource = await readFile(join(webDirectory, SERVICE_WORKER_FILE), 'utf8');
+  const chunkNames = (await readdir(join(webDirectory, CHUNK_DIRECTORY)))
+    .filter((fileName) => fileName.endsWith('.js'))
+    .toSorted();
+  const id = hash('sha256', pageTemplate + chunkNames.join()).slice(0, 16);
+  const offlinePaths = chunkNames
+    .filter((fileName) => !ONLINE_ONLY_CHUNK.test(fileName))
+    .map((fileName) => `/${CHUNK_DIRECTORY}/${fileName}`);
+  return {
+    id,
+    pageTemplate,
+    // The changed bytes make browsers install the worker again after a deployment.
+    serviceWorker: `const BUILD = ${JSON.stringify({ id, offlinePaths })};\n${serviceWorkerSource}`,
+  };
+}
+
+export type WebBuild = Awaited<ReturnType<typeof readWebBuild>>;

@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { text as readText } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+/** Starts a relay with no TLS. `options` override those of `SMTPServer`, for example to refuse mail. */
+export async function startSmtpMock(options?) {
+  const messages = [];
+  const smtpServer = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onData: async (stream, { envelope }, callback) => {
+      messages.push({
+        from: envelope.mailFrom.address,
+        to: envelope.rcptTo.map(({ address }) => address),
+        source: await readText(stream),
+      });
+      callback();
+    },
+    ...options,
+  });
+  // A client that disconnects in mid-session causes an `error` event.
+  smtpServer.on('error', () => {});
+  const server = smtpServer.listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    environment: {
+      SMTP_URL: `smtp://127.0.0.1:${server.address().port}`,
+      MAIL_FROM: 'app@padel.example',
+      ADMIN_EMAIL: 'admin@padel.example',
+    },
+    messages,
+    stopServer: () => new Promise((resolve) => smtpServer.close(resolve)),
+  };
+}

@@ -1,0 +1,183 @@
+// Runs server/src/main.ts as its own process, on the system clock, against the mock providers.
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { addDays } from '@padel/core/domain/dates.ts';
+import getPort from 'get-port';
+import { PgBoss } from 'pg-boss';
+import { pino } from 'pino';
+import { expect } from 'vitest';
+import { dropDatabase } from '../dev/databases.ts';
+import { prepareDemoDatabase } from '../dev/demoDatabase.ts';
+import { insertClub } from '../dev/fixtures.ts';
+import { systemClock } from '../src/adapters/systemClock.ts';
+import { connectDatabase } from '../src/database/connection.ts';
+import { createApiClient } from './support/apiClient.ts';
+import { subscribeToChannel } from './support/liveClient.ts';
+import { forkProductionProcess } from './support/productionProcess.ts';
+import { test as providerTest } from './support/providerFixtures.ts';
+import { buildSlot } from './support/slots.ts';
+import { createTestDatabase } from './support/testDatabase.ts';
+import { createWebDirectory } from './support/webDirectory.ts';
+
+const PHONE = '+995555123456';
+const PUSH_TOKEN = 'ExponentPushToken[production]';
+const DEV_ROUTES = [
+  'GET /dev',
+  'GET /dev/state',
+  'POST /dev/sessions',
+  `GET /dev/codes/${PHONE}`,
+  'PUT /dev/clock',
+  'GET /dev/checkout/:paymentId',
+  'POST /dev/payments/:paymentId',
+];
+
+/** Does what the server's schedule does once a minute. */
+async function enqueuePeriodicJobs(connectionString) {
+  const boss = await new PgBoss({ connectionString, schedule: false, supervise: false }).start();
+  await boss.send('runPeriodicJobs');
+  await boss.stop();
+}
+
+const test = providerTest.extend({
+  environment: async ({ mocks }, use) => {
+    const port = await getPort({ host: '127.0.0.1' });
+    const environment = {
+      ...mocks.environment,
+      DATABASE_URL: await createTestDatabase(),
+      WEB_DIRECTORY: await createWebDirectory(),
+      SESSION_SECRET: 'production-test-session-secret-0000',
+      PUBLIC_URL: `http://127.0.0.1:${port}`,
+      PORT: String(port),
+    };
+    await use(environment);
+    await dropDatabase(environment.DATABASE_URL);
+    await rm(environment.WEB_DIRECTORY, { recursive: true });
+  },
+  forkServer: async ({ environment }, use) => {
+    let server;
+    await use((overrides) => (server = forkProductionProcess({ ...environment, ...overrides })));
+    await server?.stopProcess('SIGKILL');
+  },
+});
+
+test('signs in by SMS, takes a card payment, refunds it and sends a push', async ({
+  mocks: { sms, bank, push },
+  environment,
+  forkServer,
+  onTestFinished,
+}) => {
+  const origin = environment.PUBLIC_URL;
+  const server = forkServer();
+  await server.waitForStart();
+  const db = connectDatabase(
+    { databaseUrl: environment.DATABASE_URL, databasePoolSize: 1 },
+    pino({ level: 'silent' }),
+  );
+  onTestFinished(() => db.destroy());
+  const club = await insertClub({ db, clock: systemClock });
+  const slot = buildSlot(club, { date: addDays(new Date().toISOString().slice(0, 10), 5) });
+
+  const anonymous = createApiClient(origin);
+  const requestCode = () =>
+    anonymous.sendRequest('POST /auth/phone-codes', { body: { phone: PHONE } });
+  sms.injectFault('resetAfterProcessing');
+  expect((await requestCode()).error.code).toBe('sign_in_unavailable');
+  const undeliveredCode = sms.getLatestCode(PHONE);
+  const requestId = (await requestCode()).headers.get('x-request-id');
+  const code = sms.getLatestCode(PHONE);
+  const { token } = await anonymous.callApi('POST /auth/phone-sessions', {
+    body: { phone: PHONE, code },
+  });
+  const player = createApiClient(origin, token);
+  await player.callApi('PUT /me/push-token', { body: { token: PUSH_TOKEN, platform: 'android' } });
+
+  const { id, payment } = await player.bookCourt(slot, 'card');
+  expect(await bank.settleOrder(payment.id, { callbackCount: 3 })).toEqual([200, 200, 200]);
+  expect(await player.getBooking(id)).toMatchObject({
+    status: 'confirmed',
+    payment: { status: 'paid' },
+  });
+  await player.cancelBooking(id);
+  await expect.poll(() => bank.getOrder(payment.id).refunds).toMatchObject([{ amountTetri: 7000 }]);
+
+  // Nobody is notified of their own action, so the push is about a payment that arrives too late.
+  const cancelledHold = await player.bookCourt(slot, 'card');
+  await player.cancelBooking(cancelledHold.id);
+  await bank.settleOrder(cancelledHold.payment.id);
+  await expect
+    .poll(() => push.messages)
+    .toMatchObject([{ to: PUSH_TOKEN, data: { path: `/bookings/${cancelledHold.id}` } }]);
+
+  await enqueuePeriodicJobs(environment.DATABASE_URL);
+  await expect
+    .poll(() => player.getBooking(id))
+    .toMatchObject({ status: 'cancelled', payment: { status: 'refunded' } });
+
+  for (const route of DEV_ROUTES) {
+    const [method, path] = route.replace(':paymentId', payment.id).split(' ');
+    expect((await fetch(origin + path, { method })).status, route).toBe(404);
+  }
+  expect(await server.stopProcess()).toBe(0);
+  expect(server.modulePaths).toContain('server/src/adapters/smsOffice.ts');
+  expect(server.modulePaths.filter((path) => !/^(?:core|server)\/src\//.test(path))).toEqual([]);
+
+  const output = server.getOutput();
+  const logRecords = output
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  expect(logRecords).toContainEqual(
+    expect.objectContaining({ reqId: requestId, route: '/api/v1/auth/phone-codes', status: 200 }),
+  );
+  const { SMSOFFICE_API_KEY, BOG_CLIENT_SECRET, EXPO_PUSH_ACCESS_TOKEN, SESSION_SECRET } =
+    environment;
+  const secrets = [SMSOFFICE_API_KEY, BOG_CLIENT_SECRET, EXPO_PUSH_ACCESS_TOKEN, SESSION_SECRET];
+  for (const text of [...secrets, token, PUSH_TOKEN, PHONE.slice(1)])
+    expect(output).not.toContain(text);
+  expect(output).not.toMatch(new RegExp(`(?<!"pid":)\\b(?:${code}|${undeliveredCode})\\b`));
+});
+
+test('finishes a request in progress and closes its sockets on SIGTERM', async ({
+  mocks: { sms },
+  environment,
+  forkServer,
+}) => {
+  const origin = environment.PUBLIC_URL;
+  const server = forkServer();
+  await server.waitForStart();
+  const { socket } = await subscribeToChannel(origin, `club:${crypto.randomUUID()}`);
+  const smsResponse = Promise.withResolvers();
+  sms.setFaultSelector(() => smsResponse.promise);
+  const request = createApiClient(origin).sendRequest('POST /auth/phone-codes', {
+    body: { phone: PHONE },
+  });
+  await expect.poll(() => sms.requests).toHaveLength(1);
+
+  const exitCode = server.stopProcess('SIGTERM');
+  await expect.poll(() => socket.readyState).toBe(WebSocket.CLOSED);
+  smsResponse.resolve();
+
+  expect((await request).status).toBe(200);
+  expect(await exitCode).toBe(0);
+});
+
+test('exits with one sentence if the port, the build or the database is wrong', async ({
+  mocks,
+  environment,
+  forkServer,
+}) => {
+  async function expectRefusal(overrides, expectedMessage) {
+    const server = forkServer(overrides);
+    expect(await server.waitForExit()).toBe(1);
+    expect(server.getOutput().trim().split('\n')).toEqual([
+      expect.stringContaining(expectedMessage),
+    ]);
+  }
+  await expectRefusal({ PORT: new URL(mocks.sms.origin).port }, 'is in use');
+  await expectRefusal(
+    { WEB_DIRECTORY: join(environment.WEB_DIRECTORY, 'missing') },
+    'Run "npm run build"',
+  );
+  await prepareDemoDatabase(environment.DATABASE_URL, { shouldReset: false });
+  await expectRefusal({}, 'names a demo database');
+});

@@ -1,0 +1,42 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { join, relative } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { PROJECT_DIRECTORY } from '../../src/config.ts';
+
+/** Runs the entry point of `npm start`, with `environment` as its only variables. */
+export function forkProductionProcess(environment) {
+  const childProcess = fork(join(PROJECT_DIRECTORY, 'server/src/main.ts'), {
+    env: environment,
+    execArgv: ['--import', new URL('reportModules.ts', import.meta.url).href],
+    silent: true,
+  });
+  const exitCode = once(childProcess, 'close').then(([code]) => code);
+  const startup = Promise.withResolvers();
+  const modulePaths = [];
+  let output = '';
+  for (const stream of [childProcess.stdout, childProcess.stderr]) {
+    stream.setEncoding('utf8').on('data', (text) => {
+      output += text;
+      if (text.includes('"msg":"started"')) startup.resolve(true);
+    });
+  }
+  childProcess.on('message', (url) =>
+    modulePaths.push(relative(PROJECT_DIRECTORY, fileURLToPath(url))),
+  );
+  childProcess.on('close', () => startup.resolve(false));
+
+  return {
+    modulePaths,
+    getOutput: () => output,
+    waitForStart: async () => {
+      if (!(await startup.promise)) throw new Error(`The server exited during startup:\n${output}`);
+    },
+    /** Resolves to the exit code, as does `stopProcess`. */
+    waitForExit: () => exitCode,
+    stopProcess: (signal = 'SIGTERM') => {
+      childProcess.kill(signal);
+      return exitCode;
+    },
+  };
+}
