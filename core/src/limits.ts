@@ -8,6 +8,8 @@ export const LIMITS = {
   photosPerClub: 20,
   importBytes: 5 * MEGABYTE,
   importRows: 20_000,
+  importColumns: 100,
+  reportDays: 366,
   courtsPerClub: 64,
   nameLength: 80,
   freeTextLength: 2000,

@@ -11,8 +11,10 @@ import { Stack } from '../../ui/Layout';
 import { QueryView } from '../../ui/QueryView';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/StateViews';
+import { Text } from '../../ui/Text';
 import { HeldBookingNotice } from '../bookings/HeldBookingNotice';
 import { useSportChoice } from '../profiles/choices';
+import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
 import { BookableDayStrip } from './BookableDayStrip';
 import type { CourtParams } from './screens';
 import { SlotGrid } from './SlotGrid';
@@ -57,18 +59,33 @@ export function ClubAvailability({
           const courts = grid.courts.filter(
             ({ sport }) => !hasBothSports || sport === sportChoice.value,
           );
+          const alertButton = grid.startTimes.length > 0 && (
+            <SlotAlertButton
+              clubId={club.id}
+              sport={courts[0]?.sport}
+              search={{ date: grid.date, durationMinutes }}
+            />
+          );
           if (courts.some(({ slots }) => slots.length > 0)) {
             return (
-              <SlotGrid
-                startTimes={grid.startTimes}
-                courts={courts}
-                onSelect={(slot) =>
-                  navigation.navigate('ConfirmBooking', {
-                    ...slot,
-                    duration: String(durationMinutes),
-                  })
-                }
-              />
+              <>
+                <SlotGrid
+                  startTimes={grid.startTimes}
+                  courts={courts}
+                  onSelect={(slot) =>
+                    navigation.navigate('ConfirmBooking', {
+                      ...slot,
+                      duration: String(durationMinutes),
+                    })
+                  }
+                />
+                <Stack gap={8} align="center">
+                  <Text variant="caption" color="textMuted" isCentered>
+                    {t('slotAlerts.timeTaken')}
+                  </Text>
+                  {alertButton}
+                </Stack>
+              </>
             );
           }
           return (
@@ -77,6 +94,7 @@ export function ClubAvailability({
               title={t('courts.noFreeCourts')}
               message={t('courts.noFreeCourtsHint')}
             >
+              {alertButton}
               {grid.date < grid.bookableDates.lastDate && (
                 <Button
                   label={t('courts.showNextDay')}

@@ -13,6 +13,7 @@ import { RADIUS } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
 import { Touchable } from '../../ui/Touchable';
 import { formatIntervals, joinDetails, useFormat } from '../../ui/useFormat';
+import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
 import type { CourtSearch } from './courtSearch';
 
 const SLOT_INDEXES = [0, 1, 2, 3];
@@ -36,7 +37,7 @@ function AvailabilityBadge({
   );
 }
 
-function ClubSlots({ club: { slots, freeHourCount }, search }: ClubCardProps) {
+function ClubSlots({ club: { id, slots, closingMinute }, search }: ClubCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatPrice, formatDuration } = useFormat();
@@ -47,10 +48,13 @@ function ClubSlots({ club: { slots, freeHourCount }, search }: ClubCardProps) {
       formatDuration(search.durationMinutes),
     );
     return (
-      freeHourCount > 0 && (
-        <Text variant="caption" color="textMuted">
-          {t('courts.nothingMatches', { criteria })}
-        </Text>
+      closingMinute !== null && (
+        <Row isWrapping>
+          <Text variant="caption" color="textMuted" style={styles.criteria}>
+            {t('courts.nothingMatches', { criteria })}
+          </Text>
+          <SlotAlertButton clubId={id} search={search} />
+        </Row>
       )
     );
   }
@@ -124,5 +128,6 @@ export function ClubCard({ club, search }: ClubCardProps) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   photo: { width: 84, height: 68, borderRadius: RADIUS.control },
+  criteria: { flexGrow: 1, flexBasis: 120 },
   emptySlot: { flex: 1, padding: 3 },
 });

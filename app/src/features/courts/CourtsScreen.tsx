@@ -8,6 +8,7 @@ import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { HeldBookingNotice } from '../bookings/HeldBookingNotice';
+import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
 import { BookableDayStrip } from './BookableDayStrip';
 import { ClubCard } from './ClubCard';
 import { ClubMap } from './ClubMap';
@@ -45,7 +46,11 @@ export default function CourtsScreen(params: CourtSearchParams) {
                     tone="warning"
                     title={t('courts.noFreeCourts')}
                     message={t('courts.noFreeCourtsHint')}
-                  />
+                  >
+                    {clubs.some(({ kind }) => kind === 'managed') && (
+                      <SlotAlertButton search={search} />
+                    )}
+                  </Notice>
                 )}
                 {clubs.map((club) => (
                   <ClubCard key={club.id} club={club} search={search} />

@@ -2,6 +2,7 @@ import type { Notification } from '@padel/core/contract/notifications.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
 import { useIsFocused, useLinkTo } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { useLanguage } from '../../state/language';
 import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/Button';
 import { Card, Row } from '../../ui/Layout';
+import { ListCard, ListRow } from '../../ui/List';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/StateViews';
@@ -77,6 +79,15 @@ export default function InboxScreen() {
     >
       <PagedList
         query={query}
+        header={
+          <ListCard>
+            <ListRow
+              icon={BellRing}
+              label={t('slotAlerts.title')}
+              onPress={() => navigation.navigate('SlotAlerts')}
+            />
+          </ListCard>
+        }
         renderItem={(notification) => <NotificationCard notification={notification} />}
         emptyState={
           <EmptyState

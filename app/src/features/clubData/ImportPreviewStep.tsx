@@ -1,0 +1,114 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ImportPreview, ImportRow } from '@padel/core/contract/clubData.ts';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../ui/Button';
+import { ChipField } from '../../ui/Chip';
+import { ConsoleScreen } from '../../ui/Console';
+import { Stack } from '../../ui/Layout';
+import { ListCard, ListRow } from '../../ui/List';
+import { ErrorNotice } from '../../ui/Notice';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Skeleton } from '../../ui/Skeleton';
+import { CONTENT_MAX_WIDTH } from '../../ui/theme';
+import { ImportRowCard } from './ImportRowCard';
+import { ImportSettings } from './ImportSettings';
+import type { BookingImport } from './useBookingImport';
+
+/** In the order of urgency: the first that has rows is selected. */
+const FILTERS = ['error', 'warning', 'new', 'skipped'] as const;
+type Filter = (typeof FILTERS)[number];
+
+function matchesFilter({ result, issue }: ImportRow, filter: Filter): boolean {
+  return filter === 'warning' ? result === 'new' && issue !== undefined : result === filter;
+}
+
+function groupRows(preview: ImportPreview | undefined) {
+  const courtNames = new Map(preview?.courts.map(({ id, name }) => [id, name]));
+  const items = (preview?.rows ?? []).map((row) => ({
+    row,
+    courtName: row.booking && courtNames.get(row.booking.courtId),
+  }));
+  return FILTERS.map((filter) => ({
+    filter,
+    items: items.filter(({ row }) => matchesFilter(row, filter)),
+  })).filter((group) => group.items.length > 0);
+}
+
+export function ImportPreviewStep(bookingImport: BookingImport) {
+  const { file, preview, previewRequest, importRequest, changeOptions } = bookingImport;
+  const { t } = useTranslation();
+  const [chosenFilter, setFilter] = useState<Filter>();
+  const groups = useMemo(() => groupRows(preview), [preview]);
+  const findGroup = (filter: Filter | undefined) => groups.find((group) => group.filter === filter);
+  const selectedGroup = findGroup(chosenFilter) ?? groups[0];
+  const newCount = findGroup('new')?.items.length;
+
+  function getDisabledReason(): string | undefined {
+    if (findGroup('error')) return t('bookingImport.fixErrors');
+    if (newCount) return undefined;
+    return t(selectedGroup ? 'bookingImport.nothingNew' : 'bookingImport.answerFirst');
+  }
+  const footer = preview && (
+    <PrimaryAction
+      label={newCount ? t('bookingImport.submit', { count: newCount }) : t('bookingImport.title')}
+      disabledReason={getDisabledReason()}
+      isPending={importRequest.isPending}
+      error={importRequest.error}
+      onPress={bookingImport.submitImport}
+    />
+  );
+  const header = (
+    <>
+      <ListCard>
+        <ListRow
+          icon={FileSpreadsheet}
+          label={file?.name ?? ''}
+          description={t(previewRequest.isPending ? 'bookingImport.checking' : 'bookingImport.chooseAnother')}
+          isStrong
+          onPress={previewRequest.isPending ? undefined : bookingImport.chooseFile}
+        />
+      </ListCard>
+      <ErrorNotice error={previewRequest.error} />
+      {previewRequest.error && <Button label={t('common.retry')} onPress={() => changeOptions({})} />}
+      {previewRequest.isPending && (
+        <>
+          <ProgressBar label={t('bookingImport.checking')} fraction={previewRequest.uploadFraction} />
+          <Skeleton />
+        </>
+      )}
+      {preview && <ImportSettings preview={preview} options={bookingImport.options} onChange={changeOptions} />}
+      {selectedGroup && (
+        <ChipField
+          label={t('bookingImport.rows')}
+          options={groups.map(({ filter, items }) => ({
+            value: filter,
+            label: `${t(`bookingImport.filters.${filter}`)}: ${items.length}`,
+          }))}
+          value={selectedGroup.filter}
+          onChange={setFilter}
+        />
+      )}
+    </>
+  );
+  return (
+    <ConsoleScreen title={t('bookingImport.title')} onBack={bookingImport.discardFile} footer={footer} isScrollable={false}>
+      <LegendList
+        data={selectedGroup?.items ?? []}
+        keyExtractor={({ row }) => String(row.rowNumber)}
+        renderItem={({ item }) => <Stack style={styles.item}><ImportRowCard {...item} /></Stack>}
+        recycleItems={false}
+        ListHeaderComponent={<Stack style={styles.item}>{header}</Stack>}
+        style={styles.list}
+      />
+    </ConsoleScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  item: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, marginHorizontal: 'auto', paddingHorizontal: 16, paddingBottom: 8 },
+});

@@ -1,0 +1,119 @@
+import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
+import { parseEnum, SPORTS } from '@padel/core/enums.ts';
+import Bell from 'lucide-react-native/icons/bell';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSport, useToday } from '../../api/account';
+import { type RequestError, translateError } from '../../api/RequestError';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { showToast } from '../../state/overlays';
+import { PickerField } from '../../ui/Field';
+import { Notice } from '../../ui/Notice';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { PlaceholderScreen, Screen } from '../../ui/Screen';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { formatIntervals } from '../../ui/useFormat';
+import { parseCourtSearch } from '../courts/courtSearch';
+import { TimeWindowSheet } from '../courts/TimeWindowSheet';
+import { useDurationOptions } from '../courts/useDurationOptions';
+import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
+import type { SlotAlertParams } from './screens';
+import { SlotAlertCard } from './SlotAlertCard';
+
+type Params = SlotAlertParams['NewSlotAlert'];
+
+/** Offers the slot that a `slot_alert_has_free_slot` error names. */
+function FreeSlotAction({ error }: { error: RequestError }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { courtId, startsAt, durationMinutes } = error.details;
+  const slot = {
+    courtId: String(courtId),
+    startsAt: String(startsAt),
+    duration: String(durationMinutes),
+  };
+  return (
+    <>
+      <Notice tone="success" message={translateError(error)} />
+      <PrimaryAction
+        label={t('courts.sections.book')}
+        onPress={() => navigation.replace('ConfirmBooking', slot)}
+      />
+    </>
+  );
+}
+
+export default function NewSlotAlertScreen({ clubId, cityId, ...params }: Params) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const updateParams = useParamsUpdater<Params>();
+  const durationOptions = useDurationOptions();
+  const selectedSport = useSport();
+  const today = useToday();
+  const [isWindowOpen, setIsWindowOpen] = useState(false);
+  const clubQuery = useApiQuery('GET /clubs/:clubId', clubId ? { params: { clubId } } : null);
+  const creation = useApiMutation('POST /slot-alerts', {
+    isErrorInline: true,
+    onSuccess: () => {
+      navigation.replace('SlotAlerts');
+      showToast(t('slotAlerts.created'));
+      void requestNotificationPermission();
+    },
+  });
+  if (clubId && !clubQuery.data)
+    return <PlaceholderScreen title={t('slotAlerts.newTitle')} query={clubQuery} />;
+
+  const { date = today, window, durationMinutes, isIndoorOnly } = parseCourtSearch(params);
+  const search = {
+    sport: parseEnum(SPORTS, params.sport) ?? selectedSport,
+    isIndoorOnly,
+    date,
+    fromMinute: window?.start ?? 0,
+    toMinute: window?.end ?? LATEST_CLOSING_MINUTE,
+    durationMinutes,
+  };
+
+  function changeSearch(change: Params) {
+    creation.setError(undefined);
+    updateParams(change);
+  }
+  const footer =
+    creation.error?.code === 'slot_alert_has_free_slot' ? (
+      <FreeSlotAction error={creation.error} />
+    ) : (
+      <PrimaryAction
+        label={t('slotAlerts.create')}
+        isPending={creation.isPending}
+        error={creation.error}
+        onPress={() => creation.send({ body: { ...search, clubId, cityId } })}
+      />
+    );
+  return (
+    <Screen title={t('slotAlerts.newTitle')} footer={footer}>
+      <SlotAlertCard alert={{ ...search, clubName: clubQuery.data?.name ?? null }} />
+      <PickerField
+        label={t('courts.whenToPlay')}
+        valueText={window ? formatIntervals([window]) : t('courts.anyTime')}
+        onPress={() => setIsWindowOpen(true)}
+      />
+      <SegmentedControl
+        label={t('common.duration')}
+        options={durationOptions}
+        value={durationMinutes}
+        onChange={(minutes) => changeSearch({ duration: String(minutes) })}
+      />
+      <Notice icon={Bell} message={t('slotAlerts.explanation')} />
+      {isWindowOpen && (
+        <TimeWindowSheet
+          value={window}
+          onChange={(changed) =>
+            changeSearch({ from: changed?.start.toString(), to: changed?.end.toString() })
+          }
+          onClose={() => setIsWindowOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useTranslation } from 'react-i18next';
+import { useCity, useSport } from '../../api/account';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Button } from '../../ui/Button';
+import type { CourtSearch } from '../courts/courtSearch';
+import type { SlotAlertParams } from './screens';
+
+type SlotAlertButtonProps = Pick<SlotAlertParams['NewSlotAlert'], 'clubId' | 'sport'> & {
+  search: Partial<CourtSearch>;
+};
+
+/** Opens a new alert for `search`: at one club, or at every club of the selected city. */
+export function SlotAlertButton({ search, clubId, sport }: SlotAlertButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const city = useCity();
+  const selectedSport = useSport();
+  return (
+    <Button
+      icon={Bell}
+      label={t(clubId ? 'slotAlerts.notifyMe' : 'slotAlerts.notifyForAnyClub')}
+      onPress={() =>
+        navigation.navigate('NewSlotAlert', {
+          ...(clubId ? { clubId } : { cityId: city?.id }),
+          sport: sport ?? selectedSport,
+          date: search.date,
+          from: search.window?.start.toString(),
+          to: search.window?.end.toString(),
+          duration: search.durationMinutes?.toString(),
+          indoor: search.isIndoorOnly ? 'true' : undefined,
+        })
+      }
+    />
+  );
+}

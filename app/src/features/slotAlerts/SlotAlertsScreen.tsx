@@ -1,0 +1,68 @@
+import type { SlotAlert } from '@padel/core/contract/slotAlerts.ts';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../api/useApiList';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { confirmAction } from '../../state/overlays';
+import { Button, IconButton } from '../../ui/Button';
+import { PagedList } from '../../ui/PagedList';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/StateViews';
+import { SlotAlertCard } from './SlotAlertCard';
+
+function SlotAlertRow({ alert }: { alert: SlotAlert }) {
+  const { t } = useTranslation();
+  const deletion = useApiMutation('DELETE /slot-alerts/:alertId');
+
+  async function deleteAlert() {
+    const isConfirmed = await confirmAction({
+      title: t('slotAlerts.deleteTitle'),
+      message: t('slotAlerts.deleteMessage'),
+      confirmLabel: t('slotAlerts.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deletion.send({ params: { alertId: alert.id } });
+  }
+  return (
+    <SlotAlertCard
+      alert={alert}
+      action={
+        <IconButton
+          icon={Trash}
+          color="textMuted"
+          label={t('slotAlerts.delete')}
+          isDisabled={deletion.isPending}
+          onPress={deleteAlert}
+        />
+      }
+    />
+  );
+}
+
+export default function SlotAlertsScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useApiList('GET /slot-alerts', {});
+  return (
+    <Screen title={t('slotAlerts.title')} isScrollable={false}>
+      <PagedList
+        query={query}
+        renderItem={(alert) => <SlotAlertRow alert={alert} />}
+        emptyState={
+          <EmptyState
+            icon={BellRing}
+            title={t('slotAlerts.emptyTitle')}
+            message={t('slotAlerts.emptyMessage')}
+          >
+            <Button
+              label={t('bookings.findCourt')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Courts' })}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

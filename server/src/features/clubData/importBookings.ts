@@ -1,0 +1,73 @@
+import { setImmediate } from 'node:timers/promises';
+import type { ImportOptions, ImportPreview, ImportRow } from '@padel/core/contract/clubData.ts';
+import { listNewRows } from '@padel/core/domain/bookingImport/markOverlaps.ts';
+import type { ParsedRow } from '@padel/core/domain/bookingImport/readBooking.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import type { Context } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { getClub, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import { lockCourts } from '../reservations/lockCourts.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { checkRows } from './checkRows.ts';
+import { splitIntoChunks } from './chunks.ts';
+import { insertImportedBookings } from './insertImportedBookings.ts';
+import { parseFile } from './parseFile.ts';
+
+type ImportRequest = { clubId: string; file: Uint8Array; options: ImportOptions };
+
+async function parseRequest({ db }: Context, { clubId, file, options }: ImportRequest) {
+  const snapshot = await getClub(db, clubId);
+  if (snapshot.kind === 'external') throw new ApiError('import_external_club');
+  const club = { ...snapshot, courts: listOpenCourts(snapshot) };
+  return { club, ...(await parseFile({ file, club, options })) };
+}
+
+function toImportRow({ booking, ...row }: ParsedRow, timeZone: string): ImportRow {
+  if (!booking) return row;
+  const { courtId, customerName, customerPhone, priceTetri, paidTetri } = booking;
+  const startsAt = formatTimestamp(booking.startsAt, timeZone);
+  const endsAt = formatTimestamp(booking.endsAt, timeZone);
+  return {
+    ...row,
+    booking: { courtId, startsAt, endsAt, customerName, customerPhone, priceTetri, paidTetri },
+  };
+}
+
+export async function previewImport(
+  context: Context,
+  request: ImportRequest,
+): Promise<ImportPreview> {
+  const { club, layout, rows: parsedRows } = await parseRequest(context, request);
+  const checkedRows = await checkRows(context.db, parsedRows, context.clock.getTime());
+  const rows: ImportRow[] = [];
+  for (const chunk of splitIntoChunks(checkedRows)) {
+    rows.push(...chunk.map((row) => toImportRow(row, club.timeZone)));
+    await setImmediate();
+  }
+  return { ...layout, courts: club.courts, rows };
+}
+
+/** Idempotent: a repeated request skips every row that the first one created. */
+export async function importBookings(context: Context, userId: string, request: ImportRequest) {
+  const { club, layout, rows: parsedRows } = await parseRequest(context, request);
+  const { missingFields, ambiguousDate } = layout;
+  if (missingFields.length > 0) throw new ApiError('import_missing_columns', { missingFields });
+  if (ambiguousDate && !request.options.dateOrder)
+    throw new ApiError('import_ambiguous_date', ambiguousDate);
+
+  return runTransaction(context, async (transaction) => {
+    await lockActingUser(transaction, userId);
+    const courtIds = new Set(listNewRows(parsedRows).map(({ booking }) => booking.courtId));
+    if (courtIds.size > 0) await lockCourts(transaction, [...courtIds], club.id);
+
+    const rows = await checkRows(transaction.db, parsedRows, transaction.now);
+    const failure = rows.find(({ result }) => result === 'error');
+    if (failure)
+      throw new ApiError('import_has_errors', { rowNumber: failure.rowNumber, issue: failure.issue });
+    const bookings = listNewRows(rows).map(({ booking }) => booking);
+    for (const chunk of splitIntoChunks(bookings))
+      await insertImportedBookings(transaction, club, chunk);
+    return { createdCount: bookings.length, skippedCount: rows.length - bookings.length };
+  });
+}

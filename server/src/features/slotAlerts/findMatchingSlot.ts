@@ -1,0 +1,68 @@
+import { listFreeIntervals, listSlots } from '@padel/core/domain/availability.ts';
+import { toEpochMinute } from '@padel/core/domain/dates.ts';
+import { clipIntervals, doIntervalsOverlap, type Interval } from '@padel/core/domain/intervals.ts';
+import { resolveEpochMinute } from '@padel/core/domain/timeZones.ts';
+import type { Selectable } from 'kysely';
+import type { Database, Tables } from '../../database/schema.ts';
+import { getBookableDates, getClubDay } from '../availability/clubDays.ts';
+import { getReservedIntervals, selectClubsWithReservedTime } from '../availability/reservedTime.ts';
+import { attachClubs } from '../clubs/clubSnapshots.ts';
+
+export const SEARCH_COLUMNS = [
+  'sport',
+  'isIndoorOnly',
+  'date',
+  'fromMinute',
+  'toMinute',
+  'durationMinutes',
+] as const;
+
+type SlotSearch = Pick<Selectable<Tables['slotAlerts']>, (typeof SEARCH_COLUMNS)[number]>;
+
+/** Returns the active managed clubs that match `filter`, with their reserved time on `date`. */
+export async function listClubsWithReservedTime(
+  db: Database,
+  filter: { id: string } | { cityId: string },
+  date: string,
+  now: Date,
+) {
+  const rows = await selectClubsWithReservedTime(db, date, now)
+    .where((eb) => eb.and({ ...filter, kind: 'managed' }))
+    .execute();
+  return attachClubs(db, rows);
+}
+
+export type ClubWithReservedTime = Awaited<ReturnType<typeof listClubsWithReservedTime>>[number];
+
+/** Returns the earliest free slot of `search` that overlaps `overlapped`, on its cheapest court. */
+export function findMatchingSlot(
+  { club, reservedTime }: ClubWithReservedTime,
+  { sport, isIndoorOnly, date, fromMinute, toMinute, durationMinutes }: SlotSearch,
+  now: Date,
+  overlapped: Interval = { start: -Infinity, end: Infinity },
+) {
+  if (date > getBookableDates(club, now).lastDate) return undefined;
+  const { courts, formatMinute } = getClubDay(club, date);
+  const window = {
+    start: resolveEpochMinute(date, fromMinute, club.timeZone),
+    end: resolveEpochMinute(date, toMinute, club.timeZone),
+  };
+  const [slot] = courts
+    .filter(({ court }) => court.sport === sport && (court.isIndoor || !isIndoorOnly))
+    .flatMap(({ court, day }) => {
+      const reserved = getReservedIntervals(reservedTime, court.id);
+      const free = clipIntervals(listFreeIntervals(day, reserved, toEpochMinute(now)), window);
+      return listSlots(day, free, durationMinutes).map((candidate) => ({ ...candidate, court }));
+    })
+    .filter(({ start }) => doIntervalsOverlap({ start, end: start + durationMinutes }, overlapped))
+    .sort((first, second) => first.start - second.start || first.priceTetri - second.priceTetri);
+  return (
+    slot && {
+      clubName: club.name,
+      courtId: slot.court.id,
+      startsAt: formatMinute(slot.start),
+      durationMinutes,
+      priceTetri: slot.priceTetri,
+    }
+  );
+}

@@ -1,0 +1,18 @@
+import { FRIDAY, TODAY } from '../support/slots.ts';
+import { CLUB_STAFF } from './callers.ts';
+
+const file = Buffer.from(`Date,Start,End,Court,Customer\n${FRIDAY},18:00,19:00,Court 1,Nino`);
+const query = { firstDate: TODAY, lastDate: FRIDAY };
+
+const createRule = (input = {}) => ({
+  allowed: CLUB_STAFF,
+  prepareInput: ({ club }) => ({ params: { clubId: club.id }, ...input }),
+});
+
+export default {
+  'POST /clubs/:clubId/import-previews': createRule({ file }),
+  'POST /clubs/:clubId/imports': createRule({ file }),
+  'GET /clubs/:clubId/import-template': createRule(),
+  'GET /clubs/:clubId/booking-export': createRule({ query }),
+  'GET /clubs/:clubId/report': createRule({ query }),
+};
