@@ -144,6 +144,5 @@ export const clubDataErrors = {
   import_missing_columns: 422,
   import_ambiguous_date: 422,
   import_has_errors: 422,
-  import_external_club: 422,
   import_busy: 429,
 } as const satisfies ErrorTable;

@@ -1,7 +1,7 @@
 import { getWeekdayIndex } from './dates.ts';
 import type { Interval } from './intervals.ts';
 import { getOpeningIntervals } from './openingHours.ts';
-import type { Schedule } from './schedule.ts';
+import { getBusinessDayInterval, type Schedule } from './schedule.ts';
 import { resolveEpochMinute } from './timeZones.ts';
 
 /** One court's sorted, disjoint intervals, in epoch minutes. `reserved` includes `blocked`. */
@@ -37,7 +37,7 @@ function listOpenHours(schedule: Schedule, dates: readonly string[]) {
       // Time that two dates' hours both cover belongs to the earlier date.
       let start = Math.max(
         resolveEpochMinute(date, open.start, schedule.timeZone),
-        openHours.at(-1)?.end ?? -Infinity,
+        getBusinessDayInterval(schedule, date).start,
       );
       for (let hour = Math.floor(open.start / 60); hour * 60 < open.end; hour += 1) {
         const end = resolveEpochMinute(date, Math.min(hour * 60 + 60, open.end), schedule.timeZone);

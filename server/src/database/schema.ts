@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
 import type { BookingTables } from './tables/bookings.ts';
 import type { ClubCalendarTables } from './tables/clubCalendar.ts';
+import type { ClubDataTables } from './tables/clubData.ts';
 import type { ClubTables } from './tables/clubs.ts';
 import type { ClubSettingsTables } from './tables/clubSettings.ts';
 import type { CoachTables } from './tables/coaches.ts';
@@ -22,6 +23,7 @@ export interface Tables
     SlotAlertTables,
     ClubSettingsTables,
     ClubCalendarTables,
+    ClubDataTables,
     ModerationTables,
     PushReceiptTables {}
 

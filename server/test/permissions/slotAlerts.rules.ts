@@ -16,7 +16,9 @@ export default {
     allowed: SIGNED_IN,
     prepareInput: async (resources) => {
       const input = await prepareSoldOutSearch(resources);
-      return { params: { alertId: (await resources.owner.callApi('POST /slot-alerts', input)).id } };
+      return {
+        params: { alertId: (await resources.owner.callApi('POST /slot-alerts', input)).id },
+      };
     },
   },
 };

@@ -40,7 +40,12 @@ function ExportCard({ clubId }: { clubId: string }) {
     <Card>
       <Heading>{t('bookingExport.title')}</Heading>
       <PeriodField presets={EXPORT_PRESETS} value={period} onChange={setPeriod} />
-      <Button icon={Download} label={t('bookingExport.download')} isPending={isPending} onPress={downloadExport} />
+      <Button
+        icon={Download}
+        label={t('bookingExport.download')}
+        isPending={isPending}
+        onPress={downloadExport}
+      />
     </Card>
   );
 }
@@ -53,17 +58,36 @@ export default function ImportExportSection({ clubId }: { clubId: string }) {
   if (file) return <ImportPreviewStep {...bookingImport} />;
 
   const downloadTemplate = () =>
-    downloadFile('GET /clubs/:clubId/import-template', { params: { clubId }, query: { language } }, 'booking-template.csv');
+    downloadFile(
+      'GET /clubs/:clubId/import-template',
+      { params: { clubId }, query: { language } },
+      'booking-template.csv',
+    );
   return (
     <ConsoleScreen title={t('bookingImport.sectionTitle')}>
       {outcome && (
-        <Notice tone="success" icon={CircleCheck} title={t('bookingImport.done')} message={t('bookingImport.doneCounts', outcome)} />
+        <Notice
+          tone="success"
+          icon={CircleCheck}
+          title={t('bookingImport.done')}
+          message={t('bookingImport.doneCounts', outcome)}
+        />
       )}
       <Card>
         <Heading>{t('bookingImport.title')}</Heading>
         <Text color="textMuted">{t('bookingImport.explanation')}</Text>
-        <PrimaryAction icon={Upload} label={t('bookingImport.chooseFile')} isPending={previewRequest.isPending} onPress={chooseFile} />
-        <Button variant="plain" icon={Download} label={t('bookingImport.downloadTemplate')} onPress={downloadTemplate} />
+        <PrimaryAction
+          icon={Upload}
+          label={t('bookingImport.chooseFile')}
+          isPending={previewRequest.isPending}
+          onPress={chooseFile}
+        />
+        <Button
+          variant="plain"
+          icon={Download}
+          label={t('bookingImport.downloadTemplate')}
+          onPress={downloadTemplate}
+        />
       </Card>
       <ExportCard clubId={clubId} />
     </ConsoleScreen>

@@ -67,20 +67,33 @@ export function ImportPreviewStep(bookingImport: BookingImport) {
         <ListRow
           icon={FileSpreadsheet}
           label={file?.name ?? ''}
-          description={t(previewRequest.isPending ? 'bookingImport.checking' : 'bookingImport.chooseAnother')}
+          description={t(
+            previewRequest.isPending ? 'bookingImport.checking' : 'bookingImport.chooseAnother',
+          )}
           isStrong
           onPress={previewRequest.isPending ? undefined : bookingImport.chooseFile}
         />
       </ListCard>
       <ErrorNotice error={previewRequest.error} />
-      {previewRequest.error && <Button label={t('common.retry')} onPress={() => changeOptions({})} />}
+      {previewRequest.error && (
+        <Button label={t('common.retry')} onPress={() => changeOptions({})} />
+      )}
       {previewRequest.isPending && (
         <>
-          <ProgressBar label={t('bookingImport.checking')} fraction={previewRequest.uploadFraction} />
+          <ProgressBar
+            label={t('bookingImport.checking')}
+            fraction={previewRequest.uploadFraction}
+          />
           <Skeleton />
         </>
       )}
-      {preview && <ImportSettings preview={preview} options={bookingImport.options} onChange={changeOptions} />}
+      {preview && (
+        <ImportSettings
+          preview={preview}
+          options={bookingImport.options}
+          onChange={changeOptions}
+        />
+      )}
       {selectedGroup && (
         <ChipField
           label={t('bookingImport.rows')}
@@ -95,11 +108,20 @@ export function ImportPreviewStep(bookingImport: BookingImport) {
     </>
   );
   return (
-    <ConsoleScreen title={t('bookingImport.title')} onBack={bookingImport.discardFile} footer={footer} isScrollable={false}>
+    <ConsoleScreen
+      title={t('bookingImport.title')}
+      onBack={bookingImport.discardFile}
+      footer={footer}
+      isScrollable={false}
+    >
       <LegendList
         data={selectedGroup?.items ?? []}
         keyExtractor={({ row }) => String(row.rowNumber)}
-        renderItem={({ item }) => <Stack style={styles.item}><ImportRowCard {...item} /></Stack>}
+        renderItem={({ item }) => (
+          <Stack style={styles.item}>
+            <ImportRowCard {...item} />
+          </Stack>
+        )}
         recycleItems={false}
         ListHeaderComponent={<Stack style={styles.item}>{header}</Stack>}
         style={styles.list}
@@ -110,5 +132,11 @@ export function ImportPreviewStep(bookingImport: BookingImport) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  item: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, marginHorizontal: 'auto', paddingHorizontal: 16, paddingBottom: 8 },
+  item: {
+    width: '100%',
+    maxWidth: CONTENT_MAX_WIDTH,
+    marginHorizontal: 'auto',
+    paddingHorizontal: 16,
+    paddingBottom: 8,
+  },
 });

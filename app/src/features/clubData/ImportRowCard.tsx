@@ -14,7 +14,10 @@ const RESULT_STYLES = {
 
 type ImportRowCardProps = { row: ImportRow; courtName: string | undefined };
 
-export function ImportRowCard({ row: { rowNumber, result, issue, booking }, courtName }: ImportRowCardProps) {
+export function ImportRowCard({
+  row: { rowNumber, result, issue, booking },
+  courtName,
+}: ImportRowCardProps) {
   const { t } = useTranslation();
   const { formatDate, formatPrice } = useFormat();
   const { tone, issueColor } = RESULT_STYLES[result];

@@ -23,12 +23,19 @@ function ColumnMapping({ preview: { columns }, onChange }: ImportSettingsProps) 
     hint: sample,
     value: field ?? '',
   }));
-  const titles = entries.filter(({ hint, value }) => hint && !value).map(({ label }) => label).join(', ');
+  const titles = entries
+    .filter(({ hint, value }) => hint && !value)
+    .map(({ label }) => label)
+    .join(', ');
   return (
     <MappingRow
       icon={Columns}
       title={t('bookingImport.matchColumns')}
-      description={titles ? t('bookingImport.ignoredColumns', { titles }) : t('bookingImport.allColumnsMatched')}
+      description={
+        titles
+          ? t('bookingImport.ignoredColumns', { titles })
+          : t('bookingImport.allColumnsMatched')
+      }
       entries={entries}
       options={[
         { value: '', label: t('bookingImport.ignoreColumn') },
@@ -40,7 +47,11 @@ function ColumnMapping({ preview: { columns }, onChange }: ImportSettingsProps) 
   );
 }
 
-function CourtMapping({ preview: { unknownCourts, courts }, options, onChange }: ImportSettingsProps) {
+function CourtMapping({
+  preview: { unknownCourts, courts },
+  options,
+  onChange,
+}: ImportSettingsProps) {
   const { t } = useTranslation();
   const chosenIds = options.courtIds?.split(',') ?? [];
   return (
@@ -74,7 +85,9 @@ export function ImportSettings(props: ImportSettingsProps) {
           }
         />
       )}
-      {fields ? <Notice tone="warning" message={t('bookingImport.missingFields', { fields })} /> : null}
+      {fields ? (
+        <Notice tone="warning" message={t('bookingImport.missingFields', { fields })} />
+      ) : null}
       <ListCard>
         <ColumnMapping {...props} />
         {unknownCourts.length > 0 && <CourtMapping {...props} />}

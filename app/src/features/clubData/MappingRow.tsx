@@ -20,7 +20,15 @@ type MappingRowProps = {
 };
 
 /** A row that opens a sheet, in which each of `entries` is given one of `options`. */
-export function MappingRow({ icon, title, description, entries, options, isOneToOne, onApply }: MappingRowProps) {
+export function MappingRow({
+  icon,
+  title,
+  description,
+  entries,
+  options,
+  isOneToOne,
+  onApply,
+}: MappingRowProps) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<string[]>();
 
@@ -38,16 +46,30 @@ export function MappingRow({ icon, title, description, entries, options, isOneTo
   }
   return (
     <>
-      <ListRow icon={icon} label={title} description={description} onPress={() => setDraft(entries.map(({ value }) => value))} />
+      <ListRow
+        icon={icon}
+        label={title}
+        description={description}
+        onPress={() => setDraft(entries.map(({ value }) => value))}
+      />
       {draft && (
         <Sheet
           title={title}
           isDirty={entries.some(({ value }, index) => value !== draft[index])}
           onClose={() => setDraft(undefined)}
-          footer={<PrimaryAction label={t('bookingImport.apply')} onPress={() => applyValues(draft)} />}
+          footer={
+            <PrimaryAction label={t('bookingImport.apply')} onPress={() => applyValues(draft)} />
+          }
         >
           {entries.map(({ label, hint }, index) => (
-            <SelectField key={index} label={label} hint={hint} options={options} value={draft[index]} onChange={(value) => changeValue(index, value)} />
+            <SelectField
+              key={index}
+              label={label}
+              hint={hint}
+              options={options}
+              value={draft[index]}
+              onChange={(value) => changeValue(index, value)}
+            />
           ))}
         </Sheet>
       )}

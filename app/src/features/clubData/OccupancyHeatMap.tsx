@@ -21,8 +21,13 @@ function OccupancyCell({ percent }: { percent: number | undefined }) {
   const colors = useColors();
   const shade = SHADES.find(({ minPercent }) => percent !== undefined && percent >= minPercent);
   return (
-    <View role="cell" style={[styles.cell, shade && { backgroundColor: colors.primary + shade.alpha }]}>
-      <Text variant="caption" color={shade?.color ?? 'textMuted'}>{percent ?? '–'}</Text>
+    <View
+      role="cell"
+      style={[styles.cell, shade && { backgroundColor: colors.primary + shade.alpha }]}
+    >
+      <Text variant="caption" color={shade?.color ?? 'textMuted'}>
+        {percent ?? '–'}
+      </Text>
     </View>
   );
 }
@@ -34,24 +39,31 @@ export function OccupancyHeatMap({ cells }: { cells: ClubReport['occupancy'] }) 
   if (hours.length === 0) return <Text color="textMuted">{t('clubReport.noOpenHours')}</Text>;
 
   const computePercent = (hour: number, weekdayIndex: number) =>
-    sumOccupancy(cells.filter((cell) => cell.hour === hour && cell.weekdayIndex === weekdayIndex)).percent;
+    sumOccupancy(cells.filter((cell) => cell.hour === hour && cell.weekdayIndex === weekdayIndex))
+      .percent;
   return (
     <>
       <Stack role="table" aria-label={t('clubReport.occupancyByHour')} gap={2}>
         <Row role="row" gap={2}>
           <View role="columnheader" style={styles.hour}>
-            <Text variant="caption" color="textMuted">%</Text>
+            <Text variant="caption" color="textMuted">
+              %
+            </Text>
           </View>
           {WEEKDAY_INDEXES.map((weekdayIndex) => (
             <View key={weekdayIndex} role="columnheader" style={styles.cell}>
-              <Text variant="tabLabel" color="textMuted">{formatWeekday(weekdayIndex, 'shortWeekday')}</Text>
+              <Text variant="tabLabel" color="textMuted">
+                {formatWeekday(weekdayIndex, 'shortWeekday')}
+              </Text>
             </View>
           ))}
         </Row>
         {hours.map((hour) => (
           <Row key={hour} role="row" gap={2}>
             <View role="rowheader" style={styles.hour}>
-              <Text variant="caption" color="textMuted">{formatMinuteOfDay(hour * 60)}</Text>
+              <Text variant="caption" color="textMuted">
+                {formatMinuteOfDay(hour * 60)}
+              </Text>
             </View>
             {WEEKDAY_INDEXES.map((weekdayIndex) => (
               <OccupancyCell key={weekdayIndex} percent={computePercent(hour, weekdayIndex)} />
@@ -59,7 +71,9 @@ export function OccupancyHeatMap({ cells }: { cells: ClubReport['occupancy'] }) 
           </Row>
         ))}
       </Stack>
-      <Text variant="caption" color="textMuted">{t('clubReport.occupancyHint')}</Text>
+      <Text variant="caption" color="textMuted">
+        {t('clubReport.occupancyHint')}
+      </Text>
     </>
   );
 }

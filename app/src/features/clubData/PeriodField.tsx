@@ -34,13 +34,23 @@ type PeriodFieldProps = {
 };
 
 /** Changing one end moves the other where needed, so the period is never empty or over the limit. */
-export function PeriodField({ presets, value: { firstDate, lastDate }, onChange }: PeriodFieldProps) {
+export function PeriodField({
+  presets,
+  value: { firstDate, lastDate },
+  onChange,
+}: PeriodFieldProps) {
   const { t } = useTranslation();
   const periods = buildPresetPeriods(useToday());
   const changeFirstDate = (date: string) =>
-    onChange({ firstDate: date, lastDate: clampDate(lastDate, date, addDays(date, MAX_DAY_OFFSET)) });
+    onChange({
+      firstDate: date,
+      lastDate: clampDate(lastDate, date, addDays(date, MAX_DAY_OFFSET)),
+    });
   const changeLastDate = (date: string) =>
-    onChange({ firstDate: clampDate(firstDate, addDays(date, -MAX_DAY_OFFSET), date), lastDate: date });
+    onChange({
+      firstDate: clampDate(firstDate, addDays(date, -MAX_DAY_OFFSET), date),
+      lastDate: date,
+    });
   return (
     <Stack>
       <ScrollRow role="radiogroup" aria-label={t('clubReport.period')}>
@@ -49,7 +59,9 @@ export function PeriodField({ presets, value: { firstDate, lastDate }, onChange 
             key={name}
             role="radio"
             label={t(`clubReport.periods.${name}`)}
-            isSelected={periods[name].firstDate === firstDate && periods[name].lastDate === lastDate}
+            isSelected={
+              periods[name].firstDate === firstDate && periods[name].lastDate === lastDate
+            }
             onPress={() => onChange(periods[name])}
           />
         ))}

@@ -33,7 +33,9 @@ function ReportTotals({ report }: { report: ClubReport }) {
     <Row gap={16} align="stretch" isWrapping>
       {totals.map(({ label, value }) => (
         <Card key={label} role="group" aria-label={label} gap={2} style={styles.total}>
-          <Text variant="caption" color="textMuted">{label}</Text>
+          <Text variant="caption" color="textMuted">
+            {label}
+          </Text>
           <Text variant="title">{value}</Text>
         </Card>
       ))}

@@ -22,7 +22,9 @@ function MethodTotals({ label, days }: { label: string; days: readonly DailyReve
       {REVENUE_METHODS.map((method) => (
         <Row key={method}>
           <View style={[styles.swatch, { backgroundColor: colors[METHOD_COLORS[method]] }]} />
-          <Text variant="caption" isFlexible>{t(`clubReport.methods.${method}`)}</Text>
+          <Text variant="caption" isFlexible>
+            {t(`clubReport.methods.${method}`)}
+          </Text>
           <Text variant="captionStrong">{formatPrice(sumRevenue(days, [method]))}</Text>
         </Row>
       ))}
@@ -64,9 +66,13 @@ export function RevenueBreakdown({ days }: { days: readonly DailyRevenue[] }) {
         </Row>
         <MethodTotals label={formatDay(selectedDay.date)} days={[selectedDay]} />
       </Stack>
-      <Text variant="bodyStrong">{joinDetails(t('clubReport.wholePeriod'), formatPrice(sumRevenue(days)))}</Text>
+      <Text variant="bodyStrong">
+        {joinDetails(t('clubReport.wholePeriod'), formatPrice(sumRevenue(days)))}
+      </Text>
       <MethodTotals label={t('clubReport.wholePeriod')} days={days} />
-      <Text variant="caption" color="textMuted">{t('clubReport.revenueHint')}</Text>
+      <Text variant="caption" color="textMuted">
+        {t('clubReport.revenueHint')}
+      </Text>
     </>
   );
 }

@@ -66,7 +66,10 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
   const buildPath = (method: RevenueMethod) =>
     segments
       .filter((segment) => segment.method === method)
-      .map(({ dayIndex, from, to }) => `M${dayIndex * dayWidth + gap / 2} ${getY(from)}V${getY(to)}h${dayWidth - gap}V${getY(from)}Z`)
+      .map(
+        ({ dayIndex, from, to }) =>
+          `M${dayIndex * dayWidth + gap / 2} ${getY(from)}V${getY(to)}h${dayWidth - gap}V${getY(from)}Z`,
+      )
       .join('');
   const selectTouchedDay = ({ nativeEvent }: GestureResponderEvent) =>
     onSelect(Math.floor(nativeEvent.locationX / dayWidth));
@@ -74,7 +77,9 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
     <Row role="img" aria-label={t('clubReport.revenueByDay')} align="flex-start">
       <Stack gap={0} align="flex-end" justify="space-between" style={styles.plot}>
         {ticks.map((tick) => (
-          <Text key={tick} variant="caption" color="textMuted">{formatPrice(tick)}</Text>
+          <Text key={tick} variant="caption" color="textMuted">
+            {formatPrice(tick)}
+          </Text>
         ))}
       </Stack>
       <Stack gap={0} isFlexible>
@@ -86,7 +91,12 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
           onResponderMove={selectTouchedDay}
         >
           <Svg width="100%" height="100%">
-            <Rect x={selectedIndex * dayWidth} width={dayWidth} height="100%" fill={colors.border} />
+            <Rect
+              x={selectedIndex * dayWidth}
+              width={dayWidth}
+              height="100%"
+              fill={colors.border}
+            />
             {ticks.map((tick) => (
               <Line key={tick} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.border} />
             ))}
@@ -99,7 +109,9 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
           {days
             .filter((_, index) => index === 0 || index === days.length - 1)
             .map(({ date }) => (
-              <Text key={date} variant="caption" color="textMuted">{formatDate(date, 'shortDayMonth')}</Text>
+              <Text key={date} variant="caption" color="textMuted">
+                {formatDate(date, 'shortDayMonth')}
+              </Text>
             ))}
         </Row>
       </Stack>

@@ -14,6 +14,7 @@ export function sumRevenue(days: readonly DailyRevenue[], methods = REVENUE_METH
 export function sumOccupancy(cells: ClubReport['occupancy']) {
   const bookedMinutes = cells.reduce((total, cell) => total + cell.bookedMinutes, 0);
   const availableMinutes = cells.reduce((total, cell) => total + cell.availableMinutes, 0);
-  const percent = availableMinutes > 0 ? Math.round((bookedMinutes * 100) / availableMinutes) : undefined;
+  const percent =
+    availableMinutes > 0 ? Math.round((bookedMinutes * 100) / availableMinutes) : undefined;
   return { bookedMinutes, percent };
 }

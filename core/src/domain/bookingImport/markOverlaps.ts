@@ -12,7 +12,8 @@ export function listNewRows(rows: readonly ParsedRow[]): NewRow[] {
 export function isSameCustomer(existing: Customer, imported: Customer): boolean {
   return (
     existing.customerName === null ||
-    existing.customerName.toLowerCase().replace(/\s+/g, ' ') === imported.customerName?.toLowerCase() ||
+    existing.customerName.toLowerCase().replace(/\s+/g, ' ') ===
+      imported.customerName?.toLowerCase() ||
     (existing.customerPhone !== null && existing.customerPhone === imported.customerPhone)
   );
 }

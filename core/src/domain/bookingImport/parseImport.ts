@@ -31,7 +31,9 @@ function resolveCourts(
   courts: readonly ImportCourt[],
   courtIds: readonly string[] = [],
 ) {
-  const labels = [...new Set(records.filter((record) => record.startTime).map(({ court }) => court))];
+  const labels = [
+    ...new Set(records.filter((record) => record.startTime).map(({ court }) => court)),
+  ];
   const courtByLabel = new Map<string, ImportCourt | undefined>();
   for (const { court: label } of records) {
     if (!courtByLabel.has(label)) courtByLabel.set(label, findCourt(courts, label));
@@ -71,7 +73,9 @@ export function parseImport(
   const sheetIndex = options.sheetIndex ?? chooseSheetIndex(sheets);
   const table = locateTable(sheets[sheetIndex] ?? { name: '', rows: [] });
   const fields = options.fields?.map((field) => field || null) ?? mapColumns(table.titles);
-  const records = table.rows.slice(0, LIMITS.importRows).map((row) => readRecord(row, fields, club.timeZone));
+  const records = table.rows
+    .slice(0, LIMITS.importRows)
+    .map((row) => readRecord(row, fields, club.timeZone));
   const { courtByLabel, unknownCourts } = resolveCourts(records, club.courts, options.courtIds);
   const inferredOrder = inferDateOrder(records.map(({ date }) => date));
   const isOrderKnown = typeof inferredOrder === 'string';
@@ -82,14 +86,18 @@ export function parseImport(
     rowCount: table.rows.length,
     columns: table.titles.map((title, index) => ({
       title: title.slice(0, LIMITS.nameLength),
-      sample: (table.rows.find(({ cells }) => cells[index])?.cells[index] ?? '').slice(0, LIMITS.nameLength),
+      sample: (table.rows.find(({ cells }) => cells[index])?.cells[index] ?? '').slice(
+        0,
+        LIMITS.nameLength,
+      ),
       field: fields[index] ?? null,
     })),
     missingFields: listMissingFields(fields, records, club.courts.length),
     ambiguousDate: isOrderKnown ? null : inferredOrder,
     unknownCourts,
   };
-  if (!dateOrder || layout.missingFields.length > 0 || layout.rowCount > LIMITS.importRows) return { layout, rows: [] };
+  if (!dateOrder || layout.missingFields.length > 0 || layout.rowCount > LIMITS.importRows)
+    return { layout, rows: [] };
 
   // A date that is written once, or in merged cells, applies to the rows below it.
   let date = '';

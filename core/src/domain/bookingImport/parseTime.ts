@@ -35,9 +35,10 @@ export function splitDateAndTime(text: string): { date: string; time: string } |
 
 /** Splits "18:00–19:30" and "6-7:30 pm". "18-00" and "18-30" are single times. */
 export function splitTimeRange(text: string): { start: string; end: string } {
-  const [, start, end] = /^(.{1,12}?) ?(?:[-–—]|to) ?(.{1,12})$/i.exec(
-    text.replace(/(?<![\d:.])(\d{1,2})-([03]0)(?![\d:.])/g, '$1:$2'),
-  ) ?? [];
+  const [, start, end] =
+    /^(.{1,12}?) ?(?:[-–—]|to) ?(.{1,12})$/i.exec(
+      text.replace(/(?<![\d:.])(\d{1,2})-([03]0)(?![\d:.])/g, '$1:$2'),
+    ) ?? [];
   if (!start || !end) return { start: text, end: '' };
   if (!/m\.?$/i.test(end) || /m\.?$/i.test(start)) return { start, end };
   // The start takes the meridiem that gives the shorter range.

@@ -69,7 +69,11 @@ function findListPrice(club: ImportClub, court: ImportCourt, span: TimeSpan): nu
 export function readBooking(
   record: ImportRecord,
   court: ImportCourt | undefined,
-  { club, dateOrder, parsePhone }: { club: ImportClub; dateOrder: DateOrder; parsePhone: PhoneParser },
+  {
+    club,
+    dateOrder,
+    parsePhone,
+  }: { club: ImportClub; dateOrder: DateOrder; parsePhone: PhoneParser },
 ): ParsedRow {
   const { rowNumber, customerName } = record;
   const rejectRow = (issue: RowIssue): ParsedRow => ({ rowNumber, result: 'error', issue });
@@ -101,7 +105,15 @@ export function readBooking(
   return {
     rowNumber,
     result: 'new',
-    booking: { ...span, ...payment, courtId: court.id, customerName, customerPhone, isNoShow, note },
+    booking: {
+      ...span,
+      ...payment,
+      courtId: court.id,
+      customerName,
+      customerPhone,
+      isNoShow,
+      note,
+    },
     ...(invalidPhone && { issue: { code: 'invalidPhone', value: invalidPhone } }),
     ...(defaultPriceTetri === undefined && { issue: { code: 'noPrice' } }),
   };

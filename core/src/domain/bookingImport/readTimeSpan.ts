@@ -7,6 +7,7 @@ import {
   type TimeSpan,
 } from '../dates.ts';
 import { GRID_STEP_MINUTES, LATEST_CLOSING_MINUTE } from '../openingHours.ts';
+import { MAX_STAFF_BOOKING_MINUTES } from '../staffBookings.ts';
 import { resolveInstant } from '../timeZones.ts';
 import type { DateOrder, ImportField } from './fields.ts';
 import { parseDate } from './parseDate.ts';
@@ -48,7 +49,9 @@ export function readTimeSpan(
   const field = record.duration && !record.endTime ? 'duration' : 'endTime';
   const value = record[field];
   const minutes =
-    field === 'duration' ? parseDuration(value) : parseEndMinute(value, date, startMinute, dateOrder);
+    field === 'duration'
+      ? parseDuration(value)
+      : parseEndMinute(value, date, startMinute, dateOrder);
   if (minutes === undefined) return describeUnreadableField(record, field);
   if (minutes % GRID_STEP_MINUTES !== 0) return { code: 'offGrid', field, value };
 
@@ -58,7 +61,7 @@ export function readTimeSpan(
       ? createTimeSpan(startsAt, minutes)
       : { startsAt, endsAt: resolveInstant(date, minutes, timeZone) };
   const durationMinutes = getDurationMinutes(span);
-  return durationMinutes > 0 && durationMinutes <= MINUTES_PER_DAY
+  return durationMinutes > 0 && durationMinutes <= MAX_STAFF_BOOKING_MINUTES
     ? span
     : { code: 'invalidDuration', field, value };
 }

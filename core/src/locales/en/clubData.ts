@@ -131,7 +131,6 @@ export default {
     import_ambiguous_date:
       '{{text}} could be {{dayFirst, date}} or {{monthFirst, date}}. Choose the date order.',
     import_has_errors: 'Nothing was imported: row {{rowNumber}} has an error.',
-    import_external_club: "This club doesn't take bookings here.",
     import_busy: 'Other imports are running. Retry in a minute.',
   },
 };

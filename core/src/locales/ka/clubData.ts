@@ -133,7 +133,6 @@ export default {
     import_ambiguous_date:
       '{{text}} შეიძლება იყოს {{dayFirst, date}} ან {{monthFirst, date}}. აირჩიეთ თარიღის ფორმატი.',
     import_has_errors: 'არაფერი ჩაიტვირთა: სტრიქონში {{rowNumber}} შეცდომაა.',
-    import_external_club: 'ეს კლუბი აქ ჯავშნებს არ იღებს.',
     import_busy: 'მიმდინარეობს სხვა იმპორტი. სცადეთ ერთ წუთში.',
   },
 } satisfies Translation<typeof english>;

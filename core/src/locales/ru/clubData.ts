@@ -137,7 +137,6 @@ export default {
     import_ambiguous_date:
       '{{text}} может означать {{dayFirst, date}} или {{monthFirst, date}}. Выберите порядок даты.',
     import_has_errors: 'Ничего не импортировано: ошибка в строке {{rowNumber}}.',
-    import_external_club: 'Этот клуб не принимает бронирования здесь.',
     import_busy: 'Идут другие импорты. Повторите через минуту.',
   },
 } satisfies Translation<typeof english>;

@@ -137,7 +137,6 @@ export default {
     import_ambiguous_date:
       '{{text}} може означати {{dayFirst, date}} або {{monthFirst, date}}. Виберіть порядок дати.',
     import_has_errors: 'Нічого не імпортовано: помилка в рядку {{rowNumber}}.',
-    import_external_club: 'Цей клуб не приймає бронювання тут.',
     import_busy: 'Тривають інші імпорти. Повторіть за хвилину.',
   },
 } satisfies Translation<typeof english>;

@@ -48,7 +48,9 @@ function selectBookings(db: Database, clubId: string, { startsAt, endsAt }: Time
     .select((eb) => [
       eb.fn.coalesce('customerName', 'displayName').as('customerName'),
       eb.fn.coalesce('customerPhone', 'phone').as('phone'),
-      sql<number | null>`case when refunds.payment_id is null then amount_tetri end`.as('cardPaidTetri'),
+      sql<number | null>`case when refunds.payment_id is null then amount_tetri end`.as(
+        'cardPaidTetri',
+      ),
       sql<RevenueMethod | null>`(
         select method from desk_payments where booking_id = bookings.id
         group by method having sum(amount_tetri) > 0
@@ -102,7 +104,10 @@ export async function exportBookings(
     const bookings = await selectBookings(db, clubId, span).execute();
     parts.push(formatRecords(bookings.map((booking) => toCsvRecord(booking, club, language))));
   }
-  return { content: parts.join(''), fileName: `bookings-${period.firstDate}-${period.lastDate}.csv` };
+  return {
+    content: parts.join(''),
+    fileName: `bookings-${period.firstDate}-${period.lastDate}.csv`,
+  };
 }
 
 export async function buildImportTemplate(

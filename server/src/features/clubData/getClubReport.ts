@@ -74,7 +74,8 @@ export async function getClubReport(
     .setIsolationLevel('repeatable read')
     .execute(async (db) => {
       const courts: CourtUsage[] = [];
-      for (const { id } of listOpenCourts(club)) courts.push(await readCourtUsage(db, id, span, now));
+      for (const { id } of listOpenCourts(club))
+        courts.push(await readCourtUsage(db, id, span, now));
       return {
         revenue: await readRevenue(db, club, dates, span),
         occupancy: computeOccupancy(club, dates, courts),

@@ -6,9 +6,9 @@ import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { beginStaffWrite, type Staff } from '../clubCalendar/staffLocks.ts';
 import { getClub, listOpenCourts } from '../clubs/clubSnapshots.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
-import { lockActingUser } from '../users/locks.ts';
 import { checkRows } from './checkRows.ts';
 import { splitIntoChunks } from './chunks.ts';
 import { insertImportedBookings } from './insertImportedBookings.ts';
@@ -18,7 +18,7 @@ type ImportRequest = { clubId: string; file: Uint8Array; options: ImportOptions 
 
 async function parseRequest({ db }: Context, { clubId, file, options }: ImportRequest) {
   const snapshot = await getClub(db, clubId);
-  if (snapshot.kind === 'external') throw new ApiError('import_external_club');
+  if (snapshot.kind === 'external') throw new ApiError('external_club_has_no_calendar');
   const club = { ...snapshot, courts: listOpenCourts(snapshot) };
   return { club, ...(await parseFile({ file, club, options })) };
 }
@@ -49,7 +49,7 @@ export async function previewImport(
 }
 
 /** Idempotent: a repeated request skips every row that the first one created. */
-export async function importBookings(context: Context, userId: string, request: ImportRequest) {
+export async function importBookings(context: Context, request: ImportRequest & Staff) {
   const { club, layout, rows: parsedRows } = await parseRequest(context, request);
   const { missingFields, ambiguousDate } = layout;
   if (missingFields.length > 0) throw new ApiError('import_missing_columns', { missingFields });
@@ -57,17 +57,20 @@ export async function importBookings(context: Context, userId: string, request: 
     throw new ApiError('import_ambiguous_date', ambiguousDate);
 
   return runTransaction(context, async (transaction) => {
-    await lockActingUser(transaction, userId);
+    await beginStaffWrite(transaction, request);
     const courtIds = new Set(listNewRows(parsedRows).map(({ booking }) => booking.courtId));
     if (courtIds.size > 0) await lockCourts(transaction, [...courtIds], club.id);
 
     const rows = await checkRows(transaction.db, parsedRows, transaction.now);
     const failure = rows.find(({ result }) => result === 'error');
     if (failure)
-      throw new ApiError('import_has_errors', { rowNumber: failure.rowNumber, issue: failure.issue });
+      throw new ApiError('import_has_errors', {
+        rowNumber: failure.rowNumber,
+        issue: failure.issue,
+      });
     const bookings = listNewRows(rows).map(({ booking }) => booking);
     for (const chunk of splitIntoChunks(bookings))
-      await insertImportedBookings(transaction, club, chunk);
+      await insertImportedBookings(transaction, club, chunk, request.userId);
     return { createdCount: bookings.length, skippedCount: rows.length - bookings.length };
   });
 }

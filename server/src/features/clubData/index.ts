@@ -16,7 +16,13 @@ export const clubDataFeature: Feature = {
       access: 'clubManager',
       handler: ({ context, user, params, query, body }) =>
         runInImportQueue(() =>
-          importBookings(context, user.id, { ...params, file: body, options: query }),
+          importBookings(context, {
+            ...params,
+            userId: user.id,
+            isAdmin: user.isAdmin,
+            file: body,
+            options: query,
+          }),
         ),
     }),
     defineRoute('GET /clubs/:clubId/import-template', {

@@ -10,6 +10,7 @@ export async function insertImportedBookings(
   transaction: Transaction,
   { id: clubId, freeCancellationHours }: Club,
   importedBookings: readonly ImportedBooking[],
+  createdBy: string,
 ): Promise<void> {
   const { db, now } = transaction;
   const bookings = importedBookings.map((booking) => ({ ...booking, id: randomUUID() }));
@@ -33,6 +34,7 @@ export async function insertImportedBookings(
           startsAt: booking.startsAt,
           freeCancellationHours,
         }),
+        createdBy,
         createdAt: now,
       })),
     )
@@ -40,7 +42,12 @@ export async function insertImportedBookings(
   await db
     .insertInto('importedSlots')
     .values(
-      bookings.map(({ id, courtId, startsAt, endsAt }) => ({ bookingId: id, courtId, startsAt, endsAt })),
+      bookings.map(({ id, courtId, startsAt, endsAt }) => ({
+        bookingId: id,
+        courtId,
+        startsAt,
+        endsAt,
+      })),
     )
     .execute();
 

@@ -1,5 +1,10 @@
 import type { Period } from '@padel/core/contract/clubData.ts';
-import { countDaysBetween, fromEpochMinute, listDates, type TimeSpan } from '@padel/core/domain/dates.ts';
+import {
+  countDaysBetween,
+  fromEpochMinute,
+  listDates,
+  type TimeSpan,
+} from '@padel/core/domain/dates.ts';
 import { getBusinessDayInterval, type Schedule } from '@padel/core/domain/schedule.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { createValidationError } from '../../http/ApiError.ts';
@@ -8,7 +13,10 @@ import { createValidationError } from '../../http/ApiError.ts';
 export function listPeriodDates({ firstDate, lastDate }: Period): string[] {
   const dayOffset = countDaysBetween(firstDate, lastDate);
   if (dayOffset < 0 || dayOffset >= LIMITS.reportDays)
-    throw createValidationError('lastDate', `must be 0 to ${LIMITS.reportDays - 1} days after firstDate`);
+    throw createValidationError(
+      'lastDate',
+      `must be 0 to ${LIMITS.reportDays - 1} days after firstDate`,
+    );
   return listDates(firstDate, lastDate);
 }
 

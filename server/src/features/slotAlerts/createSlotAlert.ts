@@ -25,7 +25,8 @@ function assertSoldOut(
 ): void {
   const [freeSlot] = clubs.flatMap((row) => findMatchingSlot(row, request, now) ?? []);
   if (freeSlot) throw new ApiError('slot_alert_has_free_slot', freeSlot);
-  if (clubs.some((row) => findMatchingSlot({ ...row, reservedTime: null }, request, now))) return;
+  if (clubs.some((row) => findMatchingSlot({ ...row, getReserved: () => [] }, request, now)))
+    return;
 
   const isBeyondHorizon =
     clubs.length > 0 &&
@@ -49,8 +50,8 @@ export async function createSlotAlert(
 
   const club = request.clubId ? await getActiveClub(db, request.clubId) : undefined;
   const city = await getCity(db, club?.cityId ?? request.cityId ?? user.cityId);
-  const filter = club ? { id: club.id } : { cityId: city.id };
-  assertSoldOut(await listClubsWithReservedTime(db, filter, request.date, now), request, now);
+  const clubs = await listClubsWithReservedTime(db, (club ?? city).id, request.date, now);
+  assertSoldOut(clubs, request, now);
 
   await db
     .insertInto('slotAlerts')

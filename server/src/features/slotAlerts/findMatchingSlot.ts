@@ -3,9 +3,14 @@ import { toEpochMinute } from '@padel/core/domain/dates.ts';
 import { clipIntervals, doIntervalsOverlap, type Interval } from '@padel/core/domain/intervals.ts';
 import { resolveEpochMinute } from '@padel/core/domain/timeZones.ts';
 import type { Selectable } from 'kysely';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { getBookableDates, getClubDay } from '../availability/clubDays.ts';
-import { getReservedIntervals, selectClubsWithReservedTime } from '../availability/reservedTime.ts';
+import {
+  type DayParams,
+  parseReservedTime,
+  selectClubsWithReservedTime,
+} from '../availability/reservedTime.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
 
 export const SEARCH_COLUMNS = [
@@ -19,24 +24,31 @@ export const SEARCH_COLUMNS = [
 
 type SlotSearch = Pick<Selectable<Tables['slotAlerts']>, (typeof SEARCH_COLUMNS)[number]>;
 
-/** Returns the active managed clubs that match `filter`, with their reserved time on `date`. */
+const selectManagedClubs = prepareQuery((db, bind: Bind<DayParams & { clubOrCityId: string }>) =>
+  selectClubsWithReservedTime(db, bind)
+    .where('kind', '=', 'managed')
+    .where((eb) => eb('id', '=', bind('clubOrCityId')).or('cityId', '=', bind('clubOrCityId'))),
+);
+
+/** Returns one club, or a city's clubs, if active and managed, with their reserved time on `date`. */
 export async function listClubsWithReservedTime(
   db: Database,
-  filter: { id: string } | { cityId: string },
+  clubOrCityId: string,
   date: string,
   now: Date,
 ) {
-  const rows = await selectClubsWithReservedTime(db, date, now)
-    .where((eb) => eb.and({ ...filter, kind: 'managed' }))
-    .execute();
-  return attachClubs(db, rows);
+  const { rows } = await selectManagedClubs(db, { clubOrCityId, date, now });
+  return (await attachClubs(db, rows)).map(({ club, reservedTime }) => ({
+    club,
+    getReserved: parseReservedTime(reservedTime),
+  }));
 }
 
 export type ClubWithReservedTime = Awaited<ReturnType<typeof listClubsWithReservedTime>>[number];
 
 /** Returns the earliest free slot of `search` that overlaps `overlapped`, on its cheapest court. */
 export function findMatchingSlot(
-  { club, reservedTime }: ClubWithReservedTime,
+  { club, getReserved }: ClubWithReservedTime,
   { sport, isIndoorOnly, date, fromMinute, toMinute, durationMinutes }: SlotSearch,
   now: Date,
   overlapped: Interval = { start: -Infinity, end: Infinity },
@@ -50,7 +62,7 @@ export function findMatchingSlot(
   const [slot] = courts
     .filter(({ court }) => court.sport === sport && (court.isIndoor || !isIndoorOnly))
     .flatMap(({ court, day }) => {
-      const reserved = getReservedIntervals(reservedTime, court.id);
+      const reserved = getReserved(court.id);
       const free = clipIntervals(listFreeIntervals(day, reserved, toEpochMinute(now)), window);
       return listSlots(day, free, durationMinutes).map((candidate) => ({ ...candidate, court }));
     })

@@ -72,7 +72,7 @@ async function matchSlotAlerts(context: Context, release: Release): Promise<void
   });
   const alertsByDate = Map.groupBy(await listEligibleAlerts(db, release), (alert) => alert.date);
   for (const [date, alerts] of alertsByDate) {
-    const [club] = await listClubsWithReservedTime(db, { id: release.clubId }, date, now);
+    const [club] = await listClubsWithReservedTime(db, release.clubId, date, now);
     for (const alert of alerts) {
       const slot = club && findMatchingSlot(club, alert, now, released);
       if (slot)
