@@ -1,4 +1,48 @@
 import type { Translation } from '../../i18n/catalog.ts';
 import type english from '../en/telegram.ts';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  telegram: {
+    bot: {
+      welcome:
+        'Бронюйте корти для паделу й тенісу, знаходьте матчі, беріть участь у турнірах і записуйтеся до тренерів. Нагадування надходитимуть у цей чат.',
+      openApp: 'Відкрити застосунок',
+    },
+    open: 'Відкрити в Telegram',
+    signInTitle: 'Увійдіть через Telegram',
+    signInMessage: 'Для входу достатньо акаунта Telegram, пароль не потрібен.',
+    link: 'Прив’язати Telegram',
+    linkHint: 'Відкрийте застосунок у Telegram і підтвердьте там цей номер.',
+    linked: 'Telegram прив’язано',
+    unlink: 'Відв’язати Telegram',
+    unlinkTitle: 'Відв’язати Telegram?',
+    unlinkMessage:
+      'Вхід у цей акаунт через Telegram і повідомлення бота вимкнуться. Бронювання й рейтинг залишаться за вашим номером.',
+    unlinked: 'Telegram відв’язано',
+    downloadHint: 'Якщо файл не зберігся, завантажте його в браузері, а не в Telegram.',
+  },
+  errors: {
+    invalid_init_data: 'Telegram не підтвердив вхід. Закрийте застосунок і відкрийте його знову.',
+    invalid_telegram_contact: 'Telegram не підтвердив цей номер.',
+    phone_already_verified: 'У вашому акаунті вже є номер телефону.',
+    phone_account_suspended: 'Акаунт із цим номером заблоковано.',
+    phone_has_other_telegram:
+      'Цей номер прив’язано до іншого акаунта Telegram. Спершу увійдіть за номером поза Telegram і відв’яжіть його в налаштуваннях.',
+    telegram_is_only_sign_in: 'Увійти можна лише через Telegram, тому відв’язати його не можна.',
+  },
+  phoneVerification: {
+    title: 'Підтвердьте номер',
+    reason: 'Щоб бронювати й грати, потрібен номер телефону',
+    message:
+      'Інші гравці його не бачать. Якщо у вас уже є акаунт, за номером він відкриється й тут.',
+    share: 'Поділитися номером',
+    notShared: 'Номер не передано.',
+    useCode: 'Підтвердити кодом',
+    codeIntro: 'Ми надішлемо код на цей номер.',
+    linkNotice: 'Після введення коду цей акаунт Telegram зможе входити в акаунт із цим номером.',
+  },
+  notificationPermission: {
+    missing: 'Сповіщення вимкнено',
+    allow: 'Дозволити сповіщення',
+  },
+} satisfies Translation<typeof english>;

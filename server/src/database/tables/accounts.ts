@@ -29,7 +29,13 @@ export type AccountTables = {
     suspendedAt: Date | null;
     deletedAt: Date | null;
   };
-  sessions: { id: Generated<string>; userId: string; createdAt: Date; expiresAt: Date };
+  sessions: {
+    id: Generated<string>;
+    userId: string;
+    source: Generated<'phone' | 'telegram'>;
+    createdAt: Date;
+    expiresAt: Date;
+  };
   phoneCodes: {
     id: Generated<number>;
     phone: string;

@@ -11,7 +11,9 @@ async function getPublicConfig({ db, clock, config, codeSender, paymentProvider 
     publicUrl: config.publicUrl,
     mapStyleUrl: config.mapStyleUrl,
     hasPhoneSignIn: codeSender !== undefined,
+    telegramBotUsername: config.telegramBotUsername ?? null,
     hasCardPayments: paymentProvider !== undefined,
+    operator: config.operator,
     cities: cities.map((city) => ({
       ...city,
       utcOffsetMinutes: getUtcOffsetMinutes(clock.getTime(), city.timeZone),
