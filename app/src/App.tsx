@@ -3,21 +3,39 @@ import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreSession } from './api/session';
 import { useConnectionMonitor } from './api/useConnectionMonitor';
+import { usePushRegistration } from './features/notifications/pushRegistration';
 import { AccountSynchronizer } from './features/profiles/AccountSynchronizer';
+import { PhoneVerificationHost } from './features/telegram/PhoneVerificationHost';
+import { signInByTelegram } from './features/telegram/signInByTelegram';
+import { TelegramFrame } from './features/telegram/TelegramFrame';
 import { RootNavigator } from './navigation/RootNavigator';
 import { restoreLanguage } from './state/language';
 import { updateLocation } from './state/location';
 import { restorePreferences } from './state/preferences';
+import { restoreTelegramLaunch } from './state/telegram';
 import { OverlayHost } from './ui/OverlayHost';
+
+/** State that fails to load keeps its default. */
+async function restoreState(): Promise<void> {
+  // A Telegram launch decides which stored session applies.
+  const sessionRestoration = restoreTelegramLaunch().finally(restoreSession);
+  await Promise.allSettled([sessionRestoration, restoreLanguage(), restorePreferences()]);
+  await signInByTelegram();
+  void updateLocation({ shouldPrompt: false });
+}
 
 function AppShell() {
   useConnectionMonitor();
+  usePushRegistration();
   return (
     <SafeAreaProvider>
       <StatusBar />
       <AccountSynchronizer />
-      <RootNavigator />
-      <OverlayHost />
+      <TelegramFrame>
+        <RootNavigator />
+        <OverlayHost />
+        <PhoneVerificationHost />
+      </TelegramFrame>
     </SafeAreaProvider>
   );
 }
@@ -25,11 +43,7 @@ function AppShell() {
 export function App() {
   const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
-    // State that fails to load keeps its default.
-    void Promise.allSettled([restoreSession(), restoreLanguage(), restorePreferences()]).then(() =>
-      setIsRestored(true),
-    );
-    void updateLocation({ shouldPrompt: false });
+    void restoreState().then(() => setIsRestored(true));
   }, []);
   return isRestored ? <AppShell /> : null;
 }

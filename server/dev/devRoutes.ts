@@ -12,6 +12,7 @@ import { ApiError, createNotFoundError } from '../src/http/ApiError.ts';
 import type { AdjustableClock } from './adjustableClock.ts';
 import type { FakeCodeSender } from './fakeCodeSender.ts';
 import { type FakePaymentProvider, settlePayment } from './fakePaymentProvider.ts';
+import { signContact, signInitData } from './fakeTelegram.ts';
 import { insertPlayer } from './fixtures.ts';
 import { DEMO_ROLES, getDemoAccountId } from './seed/accounts.ts';
 
@@ -28,6 +29,13 @@ const SessionRequest = type({
 const ClockRequest = type({ now: Instant });
 const PaymentParams = type({ paymentId: Id });
 const PaymentRequest = type({ status: "'paid' | 'failed'" });
+const TelegramLaunchRequest = type({
+  telegramId: 'string.integer.parse',
+  name: 'string',
+  language: 'string',
+  phone: 'string',
+  startParam: 'string',
+});
 const RECENT_ITEM_COUNT = 10;
 
 function parseInput<Value>(schema: (data: unknown) => Value | type.errors, data: unknown): Value {
@@ -44,10 +52,10 @@ async function sendPage(reply: FastifyReply, fileName: string) {
 }
 
 /** The host name check stops a DNS-rebinding page from using the developer's browser. */
-function isLoopbackRequest({ socket, hostname }: FastifyRequest): boolean {
+function isLoopbackRequest({ socket, headers }: FastifyRequest): boolean {
   return (
     /^(?:::1|(?:::ffff:)?127\.[\d.]+)$/.test(socket.remoteAddress ?? '') &&
-    /^(?:localhost|127\.[\d.]+|\[::1\])$/.test(hostname)
+    /^(?:localhost|127\.[\d.]+|\[::1\])(?::\d+)?$/.test(headers.host ?? '')
   );
 }
 
@@ -98,6 +106,14 @@ function registerLoopbackRoutes(
     const code = codeSender.getLatestCode(params.phone);
     if (!code) throw createNotFoundError('phone');
     return { code };
+  });
+  app.get('/dev/telegram', (_, reply) => sendPage(reply, 'telegram.html'));
+  app.post('/dev/telegram-launches', ({ body }) => {
+    const { startParam, ...account } = parseInput(TelegramLaunchRequest, body);
+    return {
+      initData: signInitData(context, account, startParam),
+      contactData: signContact(context, account),
+    };
   });
   app.put('/dev/clock', async ({ body }) => {
     clock.setTime(parseInput(ClockRequest, body).now);

@@ -1,5 +1,7 @@
 import type { RouteInput, RouteKey } from '@padel/core/contract/types.ts';
 import { saveFile } from '../platform/files';
+import { getTelegramClient } from '../platform/telegram';
+import { i18n } from '../state/language';
 import { showToast } from '../state/overlays';
 import { type AnyRouteInput, sendRequest } from './client';
 import { toRequestError, translateError } from './RequestError';
@@ -17,6 +19,8 @@ export async function downloadFile<Key extends RouteKey>(
       await response.arrayBuffer(),
       response.headers.get('content-type')?.split(';')[0] ?? '',
     );
+    // Telegram's web views on phones can ignore a download without an error.
+    if (getTelegramClient()) showToast(i18n.t('telegram.downloadHint'));
   } catch (error) {
     showToast(translateError(toRequestError(error)));
   }

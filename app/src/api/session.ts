@@ -15,6 +15,8 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function startSession(session: Session): Promise<void> {
+  const previousUserId = store.get(sessionAtom)?.user.id;
+  if (previousUserId && previousUserId !== session.user.id) await deleteResponseCache();
   await writeStoredSession(JSON.stringify(session));
   await activateSession(session);
 }

@@ -1,7 +1,8 @@
 import type { RouteInput, RouteKey, RouteResponse } from '@padel/core/contract/types.ts';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { createRandomId } from '../platform/randomId';
 import { showToast } from '../state/overlays';
+import { requestPhoneVerification } from '../state/phoneVerification';
 import { type AnyRouteInput, callApi } from './client';
 import { type RequestError, toRequestError, translateError } from './RequestError';
 import { refreshQueries } from './useApiQuery';
@@ -10,9 +11,22 @@ export type MutationOptions<Key extends RouteKey> = Readonly<{
   /** Runs before the mounted queries refetch. */
   onSuccess?: (response: RouteResponse<Key>) => unknown;
   onError?: (error: RequestError) => void;
-  /** The caller renders `error`. Otherwise a failure appears as a toast. */
+  /** The caller renders `error` while it is mounted. Otherwise a failure appears as a toast. */
   isErrorInline?: boolean;
 }>;
+
+/** Calls `sendWrite`, and again if it needed a phone number that the user then verifies. */
+async function sendWithVerifiedPhone<Response>(
+  sendWrite: () => Promise<Response>,
+): Promise<Response> {
+  try {
+    return await sendWrite();
+  } catch (cause) {
+    if (toRequestError(cause).code === 'phone_required' && (await requestPhoneVerification()))
+      return sendWrite();
+    throw cause;
+  }
+}
 
 /** Sends a write, then refetches the mounted queries. A second `send` during the first is ignored. */
 export function useApiMutation<Key extends RouteKey>(
@@ -25,6 +39,11 @@ export function useApiMutation<Key extends RouteKey>(
   const isSendingRef = useRef(false);
   // Kept while the outcome is unknown, so that retrying the same input takes effect once.
   const attemptRef = useRef<{ inputJson: string; idempotencyKey: string }>(undefined);
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => void (isMountedRef.current = false);
+  }, []);
 
   function getIdempotencyKey({ file, ...input }: AnyRouteInput): string {
     const inputJson = JSON.stringify([input, file?.length]);
@@ -39,8 +58,10 @@ export function useApiMutation<Key extends RouteKey>(
       const sendOnce = () =>
         callApi(routeKey, input, { idempotencyKey, onUploadProgress: setUploadFraction });
       // A lost response is requested again at once. Every write is idempotent or carries the key.
-      const response = await sendOnce().catch((cause: unknown) =>
-        toRequestError(cause).code === 'network_error' ? sendOnce() : Promise.reject(cause),
+      const response = await sendWithVerifiedPhone(() =>
+        sendOnce().catch((cause: unknown) =>
+          toRequestError(cause).code === 'network_error' ? sendOnce() : Promise.reject(cause),
+        ),
       );
       await onSuccess?.(response);
       return undefined;
@@ -59,7 +80,7 @@ export function useApiMutation<Key extends RouteKey>(
     const failure = await attemptRequest(input);
     setError(failure);
     if (failure) onError?.(failure);
-    if (failure && !isErrorInline) showToast(translateError(failure));
+    if (failure && !(isErrorInline && isMountedRef.current)) showToast(translateError(failure));
     // A refusal also refetches, since it often means that the screen's data is outdated.
     if (!failure?.isTransient) {
       attemptRef.current = undefined;

@@ -11,7 +11,9 @@ import {
   type NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { incomingLinks } from '../platform/incomingLinks';
 import { SERVER_ORIGIN } from '../platform/serverOrigin';
+import { getInitData } from '../platform/telegram';
 import { SidebarLayout } from '../ui/SidebarLayout';
 import { useColors, useIsWide } from '../ui/theme';
 import { ScreenHost } from './ScreenHost';
@@ -28,6 +30,7 @@ function mapPaths(definitions: typeof screens): Record<string, string> {
 }
 
 const linking: LinkingOptions<RootParams> = {
+  ...incomingLinks,
   prefixes: ['padel://', SERVER_ORIGIN],
   config: {
     initialRouteName: 'Tabs',
@@ -37,6 +40,8 @@ const linking: LinkingOptions<RootParams> = {
 
 function TabNavigator() {
   const isWide = useIsWide();
+  // The Mini App has no anonymous visitors, so its home screen starts with onboarding.
+  const accessOverride = getInitData() ? ({ access: 'user' } as const) : undefined;
   return (
     <TabStack.Navigator
       screenOptions={{ headerShown: false }}
@@ -52,7 +57,9 @@ function TabNavigator() {
     >
       {Object.entries(tabs).map(([name, definition]) => (
         <TabStack.Screen key={name} name={name}>
-          {({ route }) => <ScreenHost definition={definition} params={route.params} />}
+          {({ route }) => (
+            <ScreenHost definition={{ ...definition, ...accessOverride }} params={route.params} />
+          )}
         </TabStack.Screen>
       ))}
     </TabStack.Navigator>

@@ -1,15 +1,23 @@
 import { Linking } from 'react-native';
 import type * as Native from './links';
+import { getTelegramClient } from './telegram';
 
-export const openExternalUrl: typeof Native.openExternalUrl = (url) => Linking.openURL(url);
+export const openExternalUrl: typeof Native.openExternalUrl = async (url) => {
+  const telegram = getTelegramClient();
+  // Telegram opens only web links, so `tel:` and `mailto:` go to the web view.
+  if (telegram && url.startsWith('http')) telegram.openUrl(url);
+  else await Linking.openURL(url);
+};
 
 export const openDirections: typeof Native.openDirections = ({ latitude, longitude }) =>
   openExternalUrl(`https://www.google.com/maps/dir/?api=1&destination=${latitude},${longitude}`);
 
-export const openCheckout: typeof Native.openCheckout = async (checkoutUrl) =>
-  location.assign(checkoutUrl);
+export const openCheckout: typeof Native.openCheckout = async (checkoutUrl) => {
+  if (getTelegramClient()) await openExternalUrl(checkoutUrl);
+  else location.assign(checkoutUrl);
+};
 
-/** The checkout replaced this page, so there is nothing to close. */
+/** The checkout replaced this page or opened in another app, so there is nothing to close. */
 export const closeCheckout: typeof Native.closeCheckout = async () => {};
 
 export const shareLink: typeof Native.shareLink = async (text, path) => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTelegramBackButton } from '../navigation/useTelegramBackButton';
 import { createStyles, RADIUS } from './theme';
 
 type ModalFrameProps = {
@@ -15,6 +16,7 @@ type ModalFrameProps = {
 export function ModalFrame({ label, onClose, isCentered, overlay, children }: ModalFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useTelegramBackButton(onClose);
   return (
     <Modal
       aria-label={label}

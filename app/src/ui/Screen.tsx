@@ -6,6 +6,8 @@ import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Query } from '../api/useApiQuery';
 import { useAppNavigation, useGoBack } from '../navigation/useAppNavigation';
+import { useTelegramBackButton } from '../navigation/useTelegramBackButton';
+import { getTelegramClient } from '../platform/telegram';
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
@@ -55,6 +57,8 @@ export function Screen({
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const handleBack = onBack === undefined && !isTab ? goBack : onBack;
+  useTelegramBackButton(isFocused ? handleBack : null);
+  const hasBackButton = handleBack && !getTelegramClient();
   const columnStyle = !isFullWidth && styles.column;
   const isWeb = Platform.OS === 'web';
   return (
@@ -70,8 +74,8 @@ export function Screen({
       <OfflineBanner message={offlineMessage} />
       <View style={columnStyle}>
         {header ?? (
-          <Row gap={4} style={[styles.header, handleBack && styles.headerWithBack]}>
-            {handleBack && (
+          <Row gap={4} style={[styles.header, hasBackButton && styles.headerWithBack]}>
+            {hasBackButton && (
               <IconButton icon={ChevronLeft} label={t('common.back')} onPress={handleBack} />
             )}
             <Stack isFlexible>

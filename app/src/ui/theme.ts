@@ -1,4 +1,5 @@
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useTelegramAppearance } from '../state/telegram';
 
 const LIGHT_COLORS = {
   background: '#F5F6F8',
@@ -69,7 +70,9 @@ export const CONTENT_MAX_WIDTH = 720;
 const WIDE_MIN_WIDTH = 900;
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  const systemScheme = useColorScheme();
+  const colorScheme = useTelegramAppearance()?.colorScheme ?? systemScheme;
+  return colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 }
 
 export function useIsWide(): boolean {

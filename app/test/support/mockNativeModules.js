@@ -18,6 +18,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-notifications', () => require('./fakeNotifications'));
 jest.mock('expo-secure-store', () => {
   const values = new Map();
   return {

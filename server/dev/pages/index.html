@@ -30,6 +30,29 @@
       color: #1546d2;
       cursor: pointer;
     }
+    #mini-app {
+      display: flex;
+      flex-wrap: wrap;
+      gap: 20px;
+    }
+    #mini-app form {
+      flex: 1 1 220px;
+    }
+    #mini-app iframe {
+      width: 390px;
+      height: 760px;
+      border: 1px solid #e3e6ec;
+      border-radius: 16px;
+    }
+    label {
+      display: grid;
+      margin-bottom: 8px;
+    }
+    input,
+    select {
+      font: inherit;
+      padding: 6px;
+    }
     ul:empty::before {
       content: 'None yet';
       color: #5b6474;
@@ -60,6 +83,31 @@
     <section>
       <h2>Notifications</h2>
       <ul id="notifications"></ul>
+    </section>
+    <section>
+      <h2>Telegram Mini App</h2>
+      <div id="mini-app">
+        <form action="/dev/telegram" target="telegram">
+          <label
+            >Telegram id <input name="telegramId" value="1001" pattern="[1-9]\d*" required
+          /></label>
+          <label>Name <input name="name" value="Ann" required /></label>
+          <label>Phone number <input name="phone" value="+995555000001" required /></label>
+          <label
+            >Language
+            <select name="language">
+              <option>en</option>
+              <option>ka</option>
+              <option>ru</option>
+              <option>uk</option>
+            </select></label
+          >
+          <label>startapp <input name="startParam" placeholder="club_&lt;id&gt;" /></label>
+          <button>Launch</button>
+          <p>The default number is the demo player's, so sharing it asks for the code above.</p>
+        </form>
+        <iframe name="telegram" title="Telegram"></iframe>
+      </div>
     </section>
   </main>
   <script type="module">

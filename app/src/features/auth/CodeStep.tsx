@@ -1,6 +1,5 @@
-import type { RouteResponse } from '@padel/core/contract/types.ts';
 import { formatPhone } from '@padel/core/i18n/format.ts';
-import { useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startSession } from '../../api/session';
 import { useApiMutation } from '../../api/useApiMutation';
@@ -8,12 +7,10 @@ import { useForm } from '../../api/useForm';
 import { useLanguage } from '../../state/language';
 import { Button } from '../../ui/Button';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import type { SentCode, StepFrame } from './codeSteps';
 import { toSignInError } from './signInError';
-
-export type SentCode = RouteResponse<'POST /auth/phone-codes'>;
 
 const CODE_LENGTH = 6;
 
@@ -39,12 +36,38 @@ function ResendButton({ sentCode: { phone, resendAfterSeconds } }: { sentCode: S
   );
 }
 
-export function CodeStep({ sentCode, onBack }: { sentCode: SentCode; onBack: () => void }) {
+type CodeStepProps = {
+  Frame: StepFrame;
+  routeKey: 'POST /auth/phone-sessions' | 'PUT /me/phone';
+  submitLabel: string;
+  sentCode: SentCode;
+  onBack: () => void;
+  onComplete?: () => void;
+  children?: ReactNode;
+};
+
+/** Exchanges the code for a session through `routeKey`, and starts that session. */
+export function CodeStep({
+  Frame,
+  routeKey,
+  submitLabel,
+  sentCode,
+  onBack,
+  onComplete,
+  children,
+}: CodeStepProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const form = useForm('POST /auth/phone-sessions', { code: '' }, { onSuccess: startSession });
-  const submitCode = (code: string) =>
-    form.submit({ body: { phone: sentCode.phone, code, language } });
+  const form = useForm(
+    routeKey,
+    { code: '' },
+    { onSuccess: (session) => startSession(session).then(onComplete) },
+  );
+
+  function submitCode(code: string) {
+    const body = { phone: sentCode.phone, code, language };
+    return form.submit({ body });
+  }
 
   function handleChange(text: string) {
     const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
@@ -53,12 +76,12 @@ export function CodeStep({ sentCode, onBack }: { sentCode: SentCode; onBack: () 
     if (code.length === CODE_LENGTH) void submitCode(code);
   }
   return (
-    <Screen
+    <Frame
       title={t('auth.enterCode')}
       onBack={onBack}
       footer={
         <PrimaryAction
-          label={t('auth.signIn')}
+          label={submitLabel}
           onPress={() => submitCode(form.values.code)}
           isPending={form.isPending}
           error={toSignInError(form.error)}
@@ -76,6 +99,7 @@ export function CodeStep({ sentCode, onBack }: { sentCode: SentCode; onBack: () 
         autoFocus
       />
       <ResendButton sentCode={sentCode} />
-    </Screen>
+      {children}
+    </Frame>
   );
 }

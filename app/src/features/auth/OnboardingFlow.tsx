@@ -1,4 +1,5 @@
 import type { Me, Rating } from '@padel/core/contract/profiles.ts';
+import { atom, useAtom } from 'jotai';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +17,14 @@ import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { LegalLinks } from '../legal/LegalLinks';
 import { useCityChoice, useSportChoice } from '../profiles/choices';
 import { Questionnaire } from '../profiles/Questionnaire';
 import { RatingCard } from '../profiles/RatingCard';
+import { PhoneVerificationFlow } from '../telegram/PhoneVerificationFlow';
+
+/** Outside the component, because each tab renders its own flow. */
+const isPhoneSkippedAtom = atom(false);
 
 function NameStep({ me, onComplete }: { me: Me; onComplete: () => void }) {
   const { t } = useTranslation();
@@ -117,7 +123,14 @@ function LocationStep({ cityId, onBack }: { cityId: string; onBack: () => void }
 export default function OnboardingFlow({ me }: { me: Me }) {
   const [isNameConfirmed, setIsNameConfirmed] = useState(false);
   const [cityId, setCityId] = useState<string>();
+  const [isPhoneSkipped, setIsPhoneSkipped] = useAtom(isPhoneSkippedAtom);
   const [rating] = me.ratings;
+  if (!me.phone && !rating && !isPhoneSkipped)
+    return (
+      <PhoneVerificationFlow Frame={Screen} onSkip={() => setIsPhoneSkipped(true)}>
+        <LegalLinks />
+      </PhoneVerificationFlow>
+    );
   if (!me.displayName || (!rating && !isNameConfirmed))
     return <NameStep me={me} onComplete={() => setIsNameConfirmed(true)} />;
   if (!rating)

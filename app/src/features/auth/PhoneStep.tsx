@@ -1,46 +1,45 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
 import { useLanguage } from '../../state/language';
-import { ChipField } from '../../ui/Chip';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { LegalLinks } from '../legal/LegalLinks';
-import { useLanguageChoice } from '../profiles/choices';
-import type { SentCode } from './CodeStep';
+import { buildCodeRequestOptions, type SentCode, type StepFrame } from './codeSteps';
 import { toSignInError } from './signInError';
 
-export function PhoneStep({
-  initialPhone,
-  onSent,
-}: {
+type PhoneStepProps = {
+  Frame: StepFrame;
+  title: string;
+  intro: string;
   initialPhone: string;
   onSent: (sentCode: SentCode) => void;
-}) {
+  onBack?: () => void;
+  children?: ReactNode;
+};
+
+export function PhoneStep({
+  Frame,
+  title,
+  intro,
+  initialPhone,
+  onSent,
+  onBack,
+  children,
+}: PhoneStepProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const languageChoice = useLanguageChoice();
   const form = useForm(
     'POST /auth/phone-codes',
     { phone: initialPhone },
-    {
-      onSuccess: onSent,
-      // The code that was sent less than a minute ago can still be entered.
-      onError: ({ code, details }) => {
-        if (code === 'code_resend_too_soon')
-          onSent({
-            phone: String(details.phone),
-            resendAfterSeconds: Number(details.retryAfterSeconds),
-          });
-      },
-    },
+    buildCodeRequestOptions(onSent),
   );
   const requestCode = () => form.submit({ body: { ...form.values, language } });
 
   return (
-    <Screen
-      title={t('auth.signIn')}
+    <Frame
+      title={title}
+      onBack={onBack}
       footer={
         <PrimaryAction
           label={t('auth.sendCode')}
@@ -51,7 +50,7 @@ export function PhoneStep({
         />
       }
     >
-      <Text color="textMuted">{t('auth.intro')}</Text>
+      <Text color="textMuted">{intro}</Text>
       <TextField
         {...form.bindField('phone')}
         label={t('auth.phone')}
@@ -61,8 +60,7 @@ export function PhoneStep({
         autoComplete="tel"
         onSubmitEditing={requestCode}
       />
-      <ChipField {...languageChoice} />
-      <LegalLinks />
-    </Screen>
+      {children}
+    </Frame>
   );
 }

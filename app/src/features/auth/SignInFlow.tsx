@@ -1,8 +1,22 @@
 import { useState } from 'react';
-import { CodeStep, type SentCode } from './CodeStep';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useConfig } from '../../api/account';
+import { getInitData } from '../../platform/telegram';
+import { ChipField } from '../../ui/Chip';
+import { Screen } from '../../ui/Screen';
+import { LegalLinks } from '../legal/LegalLinks';
+import { useLanguageChoice } from '../profiles/choices';
+import { OpenInTelegramButton } from '../telegram/OpenInTelegramButton';
+import { TelegramSignInStep } from '../telegram/TelegramSignInStep';
+import { CodeStep } from './CodeStep';
+import type { SentCode } from './codeSteps';
 import { PhoneStep } from './PhoneStep';
 
 export default function SignInFlow() {
+  const { t } = useTranslation();
+  const languageChoice = useLanguageChoice();
+  const hasPhoneSignIn = useConfig().data?.hasPhoneSignIn ?? true;
   const [phone, setPhone] = useState('');
   const [sentCode, setSentCode] = useState<SentCode>();
 
@@ -10,9 +24,28 @@ export default function SignInFlow() {
     setPhone(code.phone);
     setSentCode(code);
   }
-  return sentCode ? (
-    <CodeStep sentCode={sentCode} onBack={() => setSentCode(undefined)} />
-  ) : (
-    <PhoneStep initialPhone={phone} onSent={handleSent} />
+  if (getInitData() || !hasPhoneSignIn) return <TelegramSignInStep />;
+  if (sentCode)
+    return (
+      <CodeStep
+        Frame={Screen}
+        routeKey="POST /auth/phone-sessions"
+        submitLabel={t('auth.signIn')}
+        sentCode={sentCode}
+        onBack={() => setSentCode(undefined)}
+      />
+    );
+  return (
+    <PhoneStep
+      Frame={Screen}
+      title={t('auth.signIn')}
+      intro={t('auth.intro')}
+      initialPhone={phone}
+      onSent={handleSent}
+    >
+      {Platform.OS === 'web' && <OpenInTelegramButton />}
+      <ChipField {...languageChoice} />
+      <LegalLinks />
+    </PhoneStep>
   );
 }

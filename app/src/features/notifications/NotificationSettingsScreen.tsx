@@ -6,6 +6,7 @@ import { ListCard } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
+import { PermissionNotice } from './PermissionNotice';
 
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export default function NotificationSettingsScreen() {
   const update = useApiMutation('PATCH /me');
   return (
     <Screen title={t('notifications.title')}>
+      <PermissionNotice />
       <Text color="textMuted">{t('notifications.settingsHint')}</Text>
       <ListCard>
         {NOTIFICATION_CATEGORIES.map((category) => (

@@ -8,6 +8,7 @@ import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/StateViews';
+import { OpenInTelegramButton } from '../telegram/OpenInTelegramButton';
 import type { PaymentParams } from './screens';
 
 /**
@@ -31,6 +32,7 @@ export default function PaymentReturnScreen({
     );
   }, [navigation, userId, isLesson, subjectId]);
   if (userId) return null;
+  const path = `/${isLesson ? 'lessons' : 'bookings'}/${encodeURIComponent(subjectId)}`;
   return (
     <Screen title={t('payments.title')}>
       <EmptyState
@@ -38,14 +40,8 @@ export default function PaymentReturnScreen({
         title={t('payments.returnTitle')}
         message={t('payments.returnMessage')}
       >
-        <Button
-          label={t('payments.openApp')}
-          onPress={() =>
-            openExternalUrl(
-              `padel://${isLesson ? 'lessons' : 'bookings'}/${encodeURIComponent(subjectId)}`,
-            )
-          }
-        />
+        <Button label={t('payments.openApp')} onPress={() => openExternalUrl(`padel:/${path}`)} />
+        <OpenInTelegramButton path={path} />
       </EmptyState>
     </Screen>
   );

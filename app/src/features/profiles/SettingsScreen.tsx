@@ -8,6 +8,7 @@ import { useMe } from '../../api/account';
 import { callApi } from '../../api/client';
 import { clearSession } from '../../api/session';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { getInitData } from '../../platform/telegram';
 import { requestLocation, useDistances } from '../../state/location';
 import { confirmAction } from '../../state/overlays';
 import { ChipField } from '../../ui/Chip';
@@ -63,9 +64,12 @@ export default function SettingsScreen() {
       <SelectField {...cityChoice} />
       <TelegramSettings />
       <PrivacySettings />
-      <ListCard>
-        <ListRow icon={LogOut} label={t('settings.signOut')} color="danger" onPress={signOut} />
-      </ListCard>
+      {/* Telegram signs in again at every launch. */}
+      {!getInitData() && (
+        <ListCard>
+          <ListRow icon={LogOut} label={t('settings.signOut')} color="danger" onPress={signOut} />
+        </ListCard>
+      )}
       <LegalLinks />
     </Screen>
   );

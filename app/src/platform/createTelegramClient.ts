@@ -1,0 +1,108 @@
+// The only module that imports the Mini App SDK. It loads only when Telegram launches the page.
+import {
+  backButton,
+  init,
+  initData,
+  locationManager,
+  miniApp,
+  openLink,
+  openTelegramLink,
+  requestContactComplete,
+  requestWriteAccess,
+  shareURL,
+  swipeBehavior,
+  themeParams,
+  viewport,
+} from '@tma.js/sdk';
+import type { TelegramAppearance, TelegramClient } from './telegram';
+
+const CONTACT_TIMEOUT_MS = 60_000;
+const LOCATION_CHECK_TIMEOUT_MS = 3000;
+
+function getAppearance(): TelegramAppearance {
+  const device = viewport.safeAreaInsets();
+  const controls = viewport.contentSafeAreaInsets();
+  return {
+    colorScheme: themeParams.isDark() ? 'dark' : 'light',
+    insets: {
+      top: device.top + controls.top,
+      right: device.right + controls.right,
+      bottom: device.bottom + controls.bottom,
+      left: device.left + controls.left,
+    },
+  };
+}
+
+function connectBackButton(): TelegramClient['addBackHandler'] {
+  const handlers = new Set<() => void>();
+  backButton.mount();
+  backButton.onClick(() => [...handlers].at(-1)?.());
+  // Deferred, so that the button does not blink while one screen replaces another.
+  const updateButton = () =>
+    queueMicrotask(() => (handlers.size > 0 ? backButton.show() : backButton.hide()));
+  updateButton();
+  return (handler) => {
+    handlers.add(handler);
+    updateButton();
+    return () => {
+      handlers.delete(handler);
+      updateButton();
+    };
+  };
+}
+
+const readLocation: TelegramClient['readLocation'] = async ({ shouldPrompt }) => {
+  // Rejects on a client older than 8.0, which leaves the service unavailable.
+  await Promise.allSettled([locationManager.mount({ timeout: LOCATION_CHECK_TIMEOUT_MS })]);
+  if (!locationManager.isAvailable()) return undefined;
+  if (locationManager.isAccessGranted()) return locationManager.requestLocation();
+  if (!shouldPrompt) return null;
+  // Telegram asks only once. After a refusal, only its settings grant access.
+  if (locationManager.isAccessRequested()) locationManager.openSettings();
+  return locationManager.requestLocation();
+};
+
+/** Throws if no Telegram app surrounds the page. */
+export function createTelegramClient(): TelegramClient {
+  init();
+  initData.restore();
+  themeParams.mount();
+  miniApp.mount();
+  // Not awaited: the insets stay 0 until Telegram answers, and some clients never do.
+  void viewport.mount();
+  viewport.expand();
+  // The keyboard of iOS can cover the focused field of a scroll view.
+  viewport.stableHeight.sub(() => document.activeElement?.scrollIntoView({ block: 'nearest' }));
+  // Otherwise scrolling a list down minimizes the Mini App.
+  swipeBehavior.mount.ifAvailable();
+  swipeBehavior.disableVertical.ifAvailable();
+  miniApp.ready();
+  let hasWriteAccess = initData.user()?.allows_write_to_pm ?? false;
+
+  return {
+    subscribeToAppearance: (listener) => {
+      const notifyListener = () => listener(getAppearance());
+      themeParams.isDark.sub(notifyListener);
+      viewport.safeAreaInsets.sub(notifyListener);
+      viewport.contentSafeAreaInsets.sub(notifyListener);
+      notifyListener();
+    },
+    setFrameColors: ({ background, surface }) => {
+      document.documentElement.style.colorScheme = getAppearance().colorScheme;
+      document.body.style.background = background;
+      miniApp.setHeaderColor.ifAvailable(background);
+      miniApp.setBgColor.ifAvailable(background);
+      miniApp.setBottomBarColor.ifAvailable(surface);
+    },
+    addBackHandler: connectBackButton(),
+    requestContact: async () => (await requestContactComplete({ timeout: CONTACT_TIMEOUT_MS })).raw,
+    hasWriteAccess: () => hasWriteAccess,
+    requestWriteAccess: async () => {
+      hasWriteAccess = (await requestWriteAccess()) === 'allowed';
+    },
+    readLocation,
+    openUrl: (url) =>
+      /^https:\/\/(?:t|telegram)\.me\//.test(url) ? openTelegramLink(url) : openLink(url),
+    shareUrl: (url, text) => shareURL(url, text),
+  };
+}

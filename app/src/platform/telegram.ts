@@ -1,0 +1,35 @@
+// The Mini App is the web build, so the phone app never runs inside Telegram.
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import type { Coordinates } from './location';
+
+export type TelegramAppearance = Readonly<{ colorScheme: 'light' | 'dark'; insets: EdgeInsets }>;
+
+/** What the Telegram app around the Mini App offers. */
+export type TelegramClient = Readonly<{
+  /** Calls `listener` now and on every change. */
+  subscribeToAppearance: (listener: (appearance: TelegramAppearance) => void) => void;
+  setFrameColors: (colors: { background: string; surface: string }) => void;
+  /** Shows the back button until the returned function is called. The newest handler gets a press. */
+  addBackHandler: (handler: () => void) => () => void;
+  /** Resolves to the signed contact data. Rejects if the user declines. */
+  requestContact: () => Promise<string>;
+  hasWriteAccess: () => boolean;
+  requestWriteAccess: () => Promise<void>;
+  /** Resolves to null without permission, and to `undefined` if this client has no location service. */
+  readLocation: (options: { shouldPrompt: boolean }) => Promise<Coordinates | null | undefined>;
+  /** Takes effect only in response to a tap. */
+  openUrl: (url: string) => void;
+  shareUrl: (url: string, text: string) => void;
+}>;
+
+/** Returns the signed init data, if Telegram launched this page. */
+export function getInitData(): string | undefined {
+  return undefined;
+}
+
+export function getTelegramClient(): TelegramClient | undefined {
+  return undefined;
+}
+
+/** Reads the launch parameters, and sets the URL of a `startapp` link. It precedes the getters above. */
+export async function connectTelegram(): Promise<void> {}

@@ -1,0 +1,75 @@
+import { signInitData } from '../../server/dev/fakeTelegram.ts';
+import { buildSlot } from '../../server/test/support/slots.ts';
+import { buildConfirmPath, clickButton, expectText, fillField } from '../support/actions.ts';
+
+export default async function listStops({ demo: { referenceClub }, scenario, server }) {
+  const accounts = { linked: 2001, phoneless: 2002, new: 2003, suspended: 2004 };
+  await scenario.createPlayer({ telegramId: accounts.linked });
+  await scenario.createPlayer({ telegramId: accounts.phoneless, phone: null });
+  await scenario.createPlayer({ telegramId: accounts.suspended, suspendedAt: new Date(0) });
+
+  /** Returns a stop that is the top page of a Telegram web view, as on a phone. */
+  const buildStop = (name, telegramId, path, prepare) => ({
+    name: `telegram-${name}`,
+    path: '/sign-in',
+    prepare: async (page, t) => {
+      const { language, isDark } = await page.evaluate(() => ({
+        language: document.documentElement.lang,
+        isDark: matchMedia('(prefers-color-scheme: dark)').matches,
+      }));
+      await scenario.db
+        .updateTable('users')
+        .set({ language })
+        .where('telegramId', '=', telegramId)
+        .execute();
+      await page.addInitScript(() => (window.TelegramWebviewProxy = { postEvent: () => {} }));
+      const launchParams = new URLSearchParams({
+        tgWebAppData: signInitData(server.context, { telegramId, language }),
+        tgWebAppVersion: '8.0',
+        tgWebAppPlatform: 'ios',
+        tgWebAppThemeParams: JSON.stringify({ bg_color: isDark ? '#17212b' : '#ffffff' }),
+      });
+      await page.goto(`${path}#${launchParams}`);
+      await prepare(page, t);
+    },
+  });
+
+  async function openPhoneSheet(page, t) {
+    await clickButton(page, t('bookings.bookFor', { priceTetri: 7000 }));
+    await expectText(page, t('phoneVerification.useCode'));
+  }
+  const confirmPath = buildConfirmPath(buildSlot(referenceClub));
+  const expectKey = (key) => (page, t) => expectText(page, t(key));
+
+  return [
+    buildStop('share-phone', accounts.new, '/', expectKey('phoneVerification.useCode')),
+    buildStop('phone-sheet', accounts.phoneless, confirmPath, openPhoneSheet),
+    buildStop('code-sheet', accounts.phoneless, confirmPath, async (page, t) => {
+      await openPhoneSheet(page, t);
+      await clickButton(page, t('phoneVerification.useCode'));
+      await fillField(page, t('auth.phone'), '555123456');
+      await clickButton(page, t('auth.sendCode'));
+      await expectText(page, t('auth.enterCode'));
+    }),
+    buildStop('settings', accounts.phoneless, '/settings', expectKey('telegram.linked')),
+    buildStop(
+      'permission',
+      accounts.linked,
+      '/settings/notifications',
+      expectKey('notificationPermission.allow'),
+    ),
+    buildStop('refused', accounts.suspended, '/', expectKey('errors.account_suspended')),
+    {
+      name: 'telegram-only-sign-in',
+      path: '/sign-in',
+      prepare: async (page, t) => {
+        const config = await scenario.anonymous.callApi('GET /config');
+        await page.route('**/api/v1/config', (route) =>
+          route.fulfill({ json: { ...config, hasPhoneSignIn: false } }),
+        );
+        await page.reload();
+        await expectText(page, t('telegram.signInTitle'));
+      },
+    },
+  ];
+}
