@@ -3,9 +3,10 @@ import { pino } from 'pino';
 import { expect } from 'vitest';
 import { configureTelegramBot } from '../src/adapters/configureTelegramBot.ts';
 import { createTelegramNotifier } from '../src/adapters/telegramNotifier.ts';
+import { buildBotApiFault, startTelegramBotMock } from './mocks/telegramBotMock.ts';
 import { test as baseTest } from './support/fixtures.ts';
-import { startMockTelegramApi } from './support/mockTelegramApi.ts';
 
+const BAD_GATEWAY = { status: 502, body: '<h1>Bad Gateway</h1>' };
 const MESSAGE = {
   title: '<b>Nino</b>',
   body: '*Court* [1](a)',
@@ -15,7 +16,7 @@ const MESSAGE = {
 
 const test = baseTest.extend({
   botApi: async ({}, use) => {
-    const botApi = await startMockTelegramApi();
+    const botApi = await startTelegramBotMock();
     await use(botApi);
     await botApi.stopServer();
   },
@@ -24,7 +25,7 @@ const test = baseTest.extend({
   /** Delivers a message to the webhook that the server registered. */
   sendUpdate: async ({ server, botApi, config }, use) => {
     await configureTelegramBot(config, server.context.logger);
-    const webhook = botApi.requests.find(({ method }) => method === 'setWebhook').body;
+    const webhook = botApi.requests.find(({ path }) => path.endsWith('/setWebhook')).json;
     await use((message, secret = webhook.secret_token) =>
       fetch(webhook.url, {
         method: 'POST',
@@ -85,7 +86,7 @@ test('refuses an update with a wrong secret token', async ({ sendUpdate }) => {
 
 test('logs a failed webhook registration without the bot token', async ({ botApi, config }) => {
   const lines = [];
-  botApi.failures.push({ error_code: 502, html: '<h1>Bad Gateway</h1>' });
+  botApi.injectFault(BAD_GATEWAY);
   await configureTelegramBot(config, pino({}, { write: (line) => lines.push(line) }));
   expect(lines).toEqual([expect.stringContaining('setWebhook')]);
   expect(lines[0]).not.toContain('TEST_TOKEN');
@@ -99,38 +100,35 @@ test('sends a notification as plain text with a button to its screen', async ({
   expect(await createTelegramNotifier(config).sendMessage('1001', MESSAGE)).toEqual({
     status: 'sent',
   });
-  expect(botApi.requests).toEqual([
+  expect(botApi.requests.map(({ json }) => json)).toEqual([
     {
-      bot: 'bot123456:TEST_TOKEN',
-      method: 'sendMessage',
-      body: {
-        chat_id: '1001',
-        text: '<b>Nino</b>\n*Court* [1](a)',
-        link_preview_options: { is_disabled: true },
-        reply_markup: buildKeyboard('Открыть приложение', `${server.origin}/bookings/1`),
-      },
+      chat_id: '1001',
+      text: '<b>Nino</b>\n*Court* [1](a)',
+      link_preview_options: { is_disabled: true },
+      reply_markup: buildKeyboard('Открыть приложение', `${server.origin}/bookings/1`),
     },
   ]);
 });
 
 test.for([
-  { error_code: 403, description: 'Forbidden: bot was blocked by the user' },
-  { error_code: 400, description: 'Bad Request: chat not found' },
-])('reports "$description" as unreachable', async (failure, { botApi, config }) => {
-  botApi.failures.push(failure);
+  buildBotApiFault(403, 'Forbidden: bot was blocked by the user'),
+  buildBotApiFault(400, 'Bad Request: chat not found'),
+])('reports $body.description as unreachable', async (fault, { botApi, config }) => {
+  botApi.injectFault(fault);
   expect(await createTelegramNotifier(config).sendMessage('1001', MESSAGE)).toEqual({
     status: 'unreachable',
   });
 });
 
 test.for([
-  { error_code: 429, description: 'Too Many Requests', parameters: { retry_after: 1 } },
-  { error_code: 401, description: 'Unauthorized' },
-  { error_code: 502, html: '<h1>Bad Gateway</h1>' },
+  buildBotApiFault(429, 'Too Many Requests', { retry_after: 1 }),
+  buildBotApiFault(401, 'Unauthorized'),
+  BAD_GATEWAY,
+  'resetAfterProcessing',
 ])(
-  'rejects after one request on status $error_code, without the token or the text',
-  async (failure, { botApi, config }) => {
-    botApi.failures.push(failure);
+  'rejects after one request on the fault %j, without the token or the text',
+  async (fault, { botApi, config }) => {
+    botApi.injectFault(fault);
     const error = await createTelegramNotifier(config)
       .sendMessage('1001', MESSAGE)
       .catch((cause) => cause);
