@@ -2,9 +2,9 @@
 import { type } from 'arktype';
 import { pino } from 'pino';
 import { systemClock } from './adapters/systemClock.ts';
-import { parseEnvironment } from './config.ts';
 import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
+import { parseEnvironment } from './environment.ts';
 import { grantAdminByCommand } from './features/admin/administrators.ts';
 import { parsePhone } from './features/users/phoneNumbers.ts';
 import { runEntryPoint, StartupError } from './StartupError.ts';

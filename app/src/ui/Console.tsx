@@ -6,9 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useParamsUpdater } from '../navigation/useAppNavigation';
 import { Button, IconButton } from './Button';
 import type { IconComponent } from './Icon';
+import { LoadBoundary } from './LoadBoundary';
 import { Screen, type ScreenProps } from './Screen';
 import { SelectSheet } from './Select';
 import { SidebarLayout } from './SidebarLayout';
+import { Skeleton } from './Skeleton';
+import { ErrorState } from './StateViews';
 import { useIsWide } from './theme';
 
 /** `name` is the value of the `section` route param. `component` renders a `ConsoleScreen`. */
@@ -63,7 +66,21 @@ export function ConsoleLayout<Props extends object>({
   return (
     <SidebarLayout {...selection} title={title} items={options} footer={exitButton}>
       <MenuOpenerContext value={isWide ? undefined : () => setIsMenuOpen(true)}>
-        <active.component key={active.name} {...sectionProps} />
+        <LoadBoundary
+          key={active.name}
+          placeholder={
+            <ConsoleScreen title={t(active.labelKey)}>
+              <Skeleton />
+            </ConsoleScreen>
+          }
+          renderFailure={(error, retry) => (
+            <ConsoleScreen title={t(active.labelKey)}>
+              <ErrorState error={error} onRetry={retry} />
+            </ConsoleScreen>
+          )}
+        >
+          <active.component {...sectionProps} />
+        </LoadBoundary>
       </MenuOpenerContext>
       {isMenuOpen && (
         <SelectSheet

@@ -1,25 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
+import { useApiQuery } from '../../api/useApiQuery';
 import { ConsoleLayout } from '../../ui/Console';
 import { calendarSections } from '../clubCalendar/sections';
 import { dataSections } from '../clubData/sections';
-import { settingsSections } from '../clubSettings/sections';
+import { profileSections, scheduleSections } from '../clubSettings/sections';
+import { getInitialSection } from '../clubSettings/useClubSettings';
 import { coachClubSections } from '../coaches/sections';
 import { ForbiddenScreen } from './ForbiddenScreen';
 import type { ConsoleParams } from './screens';
 
-const SECTIONS = [...calendarSections, ...settingsSections, ...coachClubSections, ...dataSections];
+const SECTIONS = [
+  ...calendarSections,
+  ...scheduleSections,
+  ...coachClubSections,
+  ...dataSections,
+  ...profileSections,
+];
 
 export default function ClubConsoleScreen(params: ConsoleParams['ClubConsole']) {
   const { t } = useTranslation();
   const me = useMe().data;
-  const club = me?.managedClubs.find(({ id }) => id === params.clubId);
-  if (!club && !me?.isAdmin) return <ForbiddenScreen />;
+  const { clubId } = params;
+  const hasAccess = me?.isAdmin || me?.managedClubs.some(({ id }) => id === clubId);
+  const club = useApiQuery(
+    'GET /clubs/:clubId/settings',
+    hasAccess ? { params: { clubId } } : null,
+  ).data;
+  if (!hasAccess) return <ForbiddenScreen />;
   return (
     <ConsoleLayout
       title={club?.name ?? t('common.club')}
       sections={SECTIONS}
-      sectionName={params.section}
+      sectionName={params.section ?? (club && getInitialSection(club))}
       sectionProps={params}
     />
   );

@@ -28,4 +28,45 @@ export default {
       },
     },
   },
+  admin: {
+    grantAccess: 'Grant access',
+    clubs: {
+      title: 'Clubs',
+      search: 'Search by name',
+      status: 'Status',
+      statuses: {
+        pending: 'Applications',
+        active: 'Listed',
+        hidden: 'Hidden',
+      },
+      empty: 'No clubs found',
+      emptyHint:
+        'Managers apply from their profile. You can add a club that takes bookings elsewhere as an external one.',
+      addExternal: 'Add an external club',
+      externalHint: 'Listed last, and booked by phone or on its own site.',
+      approve: 'Approve and list',
+      setupIncomplete: "The required set-up steps aren't finished",
+      hide: 'Hide the club',
+      hideMessage:
+        "Players won't find or book it. Existing bookings stay, and its managers are notified.",
+      openConsole: "Open the club's console",
+      assignManager: 'Assign a manager',
+      assignManagerHint: "This account gets the club's calendar, customers and settings at once.",
+    },
+    cities: {
+      title: 'Cities',
+      hint: 'Players can choose only the cities that are switched on.',
+      clubCount: 'Listed clubs: {{clubCount}}',
+      deactivate: 'Switch the city off',
+      deactivateMessage:
+        "Players won't be able to choose this city. Its clubs' links and bookings keep working.",
+    },
+    administrators: {
+      title: 'Administrators',
+      add: 'Name an administrator',
+      warning:
+        'An administrator sees every club and phone number, and can remove other administrators. Check the number.',
+      removeMessage: 'Access to Administration ends at once. The account itself stays.',
+    },
+  },
 };

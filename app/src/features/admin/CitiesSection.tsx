@@ -1,0 +1,56 @@
+import type { AdminCity } from '@padel/core/contract/admin.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useLanguage } from '../../state/language';
+import { confirmAction } from '../../state/overlays';
+import { ConsoleScreen } from '../../ui/Console';
+import { ListCard } from '../../ui/List';
+import { QueryView } from '../../ui/QueryView';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { Text } from '../../ui/Text';
+
+function CityRow({ city }: { city: AdminCity }) {
+  const { t } = useTranslation();
+  const name = city.names[useLanguage()];
+  const update = useApiMutation('PATCH /admin/cities/:cityId');
+
+  async function setActive(isActive: boolean) {
+    const isConfirmed =
+      isActive ||
+      (await confirmAction({
+        title: name,
+        message: t('admin.cities.deactivateMessage'),
+        confirmLabel: t('admin.cities.deactivate'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) await update.send({ params: { cityId: city.id }, body: { isActive } });
+  }
+  return (
+    <SwitchRow
+      label={name}
+      description={t('admin.cities.clubCount', { clubCount: city.activeClubCount })}
+      value={city.isActive}
+      onChange={setActive}
+    />
+  );
+}
+
+export default function CitiesSection() {
+  const { t } = useTranslation();
+  const query = useApiQuery('GET /admin/cities', {});
+  return (
+    <ConsoleScreen title={t('admin.cities.title')}>
+      <Text color="textMuted">{t('admin.cities.hint')}</Text>
+      <QueryView query={query}>
+        {({ items }) => (
+          <ListCard>
+            {items.map((city) => (
+              <CityRow key={city.id} city={city} />
+            ))}
+          </ListCard>
+        )}
+      </QueryView>
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import type { AdminClub } from '@padel/core/contract/admin.ts';
+import { formatPhone } from '@padel/core/i18n/format.ts';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { confirmAction } from '../../state/overlays';
+import { Button } from '../../ui/Button';
+import { ListCard, ListRow } from '../../ui/List';
+import { QueryView } from '../../ui/QueryView';
+import { Sheet } from '../../ui/Sheet';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { joinDetails } from '../../ui/useFormat';
+import { ClubBadges } from '../clubSettings/ClubBadges';
+import { ApproveClubAction } from '../clubSettings/setup/ApproveClubAction';
+import { SetupChecklist } from '../clubSettings/setup/SetupChecklist';
+import { useClubSettings } from '../clubSettings/useClubSettings';
+import { ClubManagers } from './ClubManagers';
+
+export function ClubSheet({
+  club: { id: clubId, name },
+  onClose,
+}: {
+  club: AdminClub;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useClubSettings(clubId);
+  const update = useApiMutation('PATCH /admin/clubs/:clubId');
+  const params = { clubId };
+
+  function openConsole(section: string) {
+    onClose();
+    navigation.navigate('ClubConsole', { clubId, section });
+  }
+
+  async function hideClub() {
+    const isConfirmed = await confirmAction({
+      title: t('admin.clubs.hide'),
+      message: t('admin.clubs.hideMessage'),
+      confirmLabel: t('admin.clubs.hide'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await update.send({ params, body: { status: 'hidden' } });
+  }
+  return (
+    <Sheet
+      title={name}
+      onClose={onClose}
+      footer={
+        query.data && query.data.status !== 'active' && <ApproveClubAction club={query.data} />
+      }
+    >
+      <QueryView query={query}>
+        {(club) => (
+          <>
+            <ClubBadges club={club} />
+            <ListCard>
+              <ListRow
+                icon={Settings}
+                label={t('admin.clubs.openConsole')}
+                description={joinDetails(club.address, club.phone && formatPhone(club.phone))}
+                onPress={() => openConsole('profile')}
+              />
+              <SwitchRow
+                label={t('clubSettings.external')}
+                description={t('admin.clubs.externalHint')}
+                value={club.kind === 'external'}
+                onChange={(isExternal) =>
+                  update.send({ params, body: { kind: isExternal ? 'external' : 'managed' } })
+                }
+              />
+            </ListCard>
+            {club.missingSteps.length > 0 && (
+              <SetupChecklist club={club} onOpenSection={openConsole} />
+            )}
+            <ClubManagers club={club} />
+            {club.status !== 'hidden' && (
+              <Button
+                variant="secondaryDestructive"
+                icon={EyeOff}
+                label={t('admin.clubs.hide')}
+                onPress={hideClub}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { useCity } from '../../api/account';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useForm } from '../../api/useForm';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Text } from '../../ui/Text';
+import { ClubIdentityFields, PhoneField, toWebsiteUrl, WebsiteField } from '../clubSettings/fields';
+import { FormSheet } from '../clubSettings/FormSheet';
+
+export function ExternalClubSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const cities = useApiQuery('GET /admin/cities', {}).data?.items ?? [];
+  const initialValues = {
+    name: '',
+    cityId: useCity()?.id ?? '',
+    address: '',
+    phone: '',
+    websiteUrl: '',
+  };
+  const form = useForm('POST /admin/clubs', initialValues, {
+    onSuccess: ({ id: clubId }) => {
+      onClose();
+      navigation.navigate('ClubConsole', { clubId, section: 'setup' });
+    },
+  });
+  const { values } = form;
+  const submitForm = () =>
+    form.submit({
+      body: {
+        ...values,
+        phone: values.phone.trim() || null,
+        websiteUrl: toWebsiteUrl(values.websiteUrl),
+      },
+    });
+  return (
+    <FormSheet
+      title={t('admin.clubs.addExternal')}
+      form={form}
+      submitLabel={t('common.continue')}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <Text color="textMuted">{t('admin.clubs.externalHint')}</Text>
+      <ClubIdentityFields bindField={form.bindField} cities={cities} />
+      <PhoneField {...form.bindField('phone')} />
+      <WebsiteField {...form.bindField('websiteUrl')} />
+    </FormSheet>
+  );
+}

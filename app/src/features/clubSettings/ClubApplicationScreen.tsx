@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { useConfig, useMe } from '../../api/account';
+import { useForm } from '../../api/useForm';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { ClubIdentityFields, PhoneField } from './fields';
+
+export default function ClubApplicationScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const me = useMe();
+  const cities = useConfig().data?.cities ?? [];
+  const initialValues = { name: '', cityId: me.data?.cityId ?? '', address: '', phone: '' };
+  const form = useForm('POST /clubs', initialValues, {
+    onSuccess: async ({ id: clubId }) => {
+      // The console admits only the clubs in `me.managedClubs`.
+      await me.refresh();
+      navigation.replace('ClubConsole', { clubId, section: 'setup' });
+    },
+  });
+  const submitForm = () => form.submit({ body: form.values });
+  useDiscardGuard(form);
+  return (
+    <Screen
+      title={t('clubSettings.application.title')}
+      footer={
+        <PrimaryAction
+          label={t('clubSettings.application.submit')}
+          isPending={form.isPending}
+          error={form.error}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Text color="textMuted">{t('clubSettings.application.intro')}</Text>
+      <ClubIdentityFields bindField={form.bindField} cities={cities} />
+      <PhoneField
+        {...form.bindField('phone')}
+        hint={t('clubSettings.application.phoneHint')}
+        onSubmitEditing={submitForm}
+      />
+    </Screen>
+  );
+}

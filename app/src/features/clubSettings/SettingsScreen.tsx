@@ -1,0 +1,30 @@
+import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ReactNode } from 'react';
+import { ConsoleScreen } from '../../ui/Console';
+import { QueryView } from '../../ui/QueryView';
+import { NextStepNotice } from './setup/NextStepNotice';
+import { type SectionProps, useClubSettings } from './useClubSettings';
+
+type SettingsScreenProps = SectionProps & {
+  title: string;
+  renderFooter?: (club: ClubSettings) => ReactNode;
+  children: (club: ClubSettings) => ReactNode;
+};
+
+/** A console section that needs the club's settings. For a pending club it links to the next set-up step. */
+export function SettingsScreen({
+  clubId,
+  section,
+  title,
+  renderFooter,
+  children,
+}: SettingsScreenProps) {
+  const query = useClubSettings(clubId);
+  const club = query.data;
+  return (
+    <ConsoleScreen title={title} footer={club && renderFooter?.(club)}>
+      {club?.status === 'pending' && <NextStepNotice club={club} currentSection={section} />}
+      <QueryView query={query}>{children}</QueryView>
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import type { CourtSettings } from '@padel/core/contract/clubSettings.ts';
+import { SPORTS } from '@padel/core/enums.ts';
+import Archive from 'lucide-react-native/icons/archive';
+import { useTranslation } from 'react-i18next';
+import { useForm } from '../../../api/useForm';
+import { confirmAction } from '../../../state/overlays';
+import { Button } from '../../../ui/Button';
+import { ChipField } from '../../../ui/Chip';
+import { ListCard } from '../../../ui/List';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { TextField } from '../../../ui/TextField';
+import type { BoundField } from '../fields';
+import { FormSheet } from '../FormSheet';
+import type { SettingsSheetProps } from '../useClubSettings';
+
+type CourtValues = Pick<CourtSettings, 'name' | 'sport' | 'isIndoor'>;
+
+function CourtFields({
+  bindField,
+}: {
+  bindField: <Name extends keyof CourtValues>(name: Name) => BoundField<CourtValues[Name]>;
+}) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField {...bindField('name')} label={t('clubSettings.courts.name')} />
+      <ChipField
+        {...bindField('sport')}
+        label={t('common.sport')}
+        options={SPORTS.map((value) => ({ value, label: t(`sports.${value}`) }))}
+      />
+      <ListCard>
+        <SwitchRow {...bindField('isIndoor')} label={t('courts.indoor')} />
+      </ListCard>
+    </>
+  );
+}
+
+export function NewCourtSheet({ club, onClose }: SettingsSheetProps) {
+  const { t } = useTranslation();
+  const { sport = 'padel', isIndoor = false } = club.courts.at(-1) ?? {};
+  const name = t('clubSettings.courts.defaultName', { courtNumber: club.courts.length + 1 });
+  const initialValues: CourtValues = { name, sport, isIndoor };
+  const form = useForm('POST /clubs/:clubId/courts', initialValues, { onSuccess: onClose });
+  return (
+    <FormSheet
+      title={t('clubSettings.courts.add')}
+      form={form}
+      onSubmit={() => form.submit({ params: { clubId: club.id }, body: form.values })}
+      onClose={onClose}
+    >
+      <CourtFields bindField={form.bindField} />
+    </FormSheet>
+  );
+}
+
+export function EditCourtSheet({
+  club,
+  court,
+  onClose,
+}: SettingsSheetProps & { court: CourtSettings }) {
+  const { t } = useTranslation();
+  const { name, sport, isIndoor, isArchived } = court;
+  const form = useForm(
+    'PATCH /clubs/:clubId/courts/:courtId',
+    { name, sport, isIndoor },
+    { onSuccess: onClose },
+  );
+  const params = { clubId: club.id, courtId: court.id };
+
+  async function toggleArchived() {
+    const isConfirmed =
+      isArchived ||
+      (await confirmAction({
+        title: t('clubSettings.courts.archiveTitle'),
+        message: t('clubSettings.courts.archiveMessage'),
+        confirmLabel: t('clubSettings.courts.archive'),
+        isDestructive: true,
+      }));
+    if (isConfirmed)
+      await form.submit({ params, body: { ...form.values, isArchived: !isArchived } });
+  }
+  return (
+    <FormSheet
+      title={name}
+      form={form}
+      onSubmit={() => form.submit({ params, body: form.values })}
+      onClose={onClose}
+    >
+      <CourtFields bindField={form.bindField} />
+      <Button
+        variant={isArchived ? 'secondary' : 'secondaryDestructive'}
+        icon={Archive}
+        label={t(isArchived ? 'clubSettings.courts.restore' : 'clubSettings.courts.archive')}
+        onPress={toggleArchived}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,82 @@
+import type { CourtSettings } from '@padel/core/contract/clubSettings.ts';
+import { LIMITS } from '@padel/core/limits.ts';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../ui/Badge';
+import { ListCard, ListRow } from '../../../ui/List';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { EmptyState } from '../../../ui/StateViews';
+import { joinDetails } from '../../../ui/useFormat';
+import { ReservationsOutsideHours } from '../hours/ReservationsOutsideHours';
+import { PriceGapNotice } from '../prices/PriceGapNotice';
+import { SettingsScreen } from '../SettingsScreen';
+import { type SectionProps, useSectionOpener } from '../useClubSettings';
+import { EditCourtSheet, NewCourtSheet } from './CourtSheets';
+
+export default function CourtsSection(props: SectionProps) {
+  const { t } = useTranslation();
+  const openSection = useSectionOpener();
+  const [editedCourt, setEditedCourt] = useState<CourtSettings>();
+  const [isAdding, setIsAdding] = useState(false);
+  const limit = LIMITS.courtsPerClub;
+  return (
+    <SettingsScreen
+      {...props}
+      title={t('courts.title')}
+      renderFooter={({ courts }) => (
+        <PrimaryAction
+          label={t('clubSettings.courts.add')}
+          disabledReason={
+            courts.length >= limit ? t('errors.club_court_limit_reached', { limit }) : undefined
+          }
+          onPress={() => setIsAdding(true)}
+        />
+      )}
+    >
+      {(club) => (
+        <>
+          <PriceGapNotice club={club} onOpenPrices={() => openSection('prices')} />
+          {club.courts.length === 0 ? (
+            <EmptyState
+              icon={LayoutGrid}
+              title={t('clubSettings.courts.empty')}
+              message={t('clubSettings.courts.emptyHint')}
+            />
+          ) : (
+            <ListCard>
+              {club.courts.map((court) => (
+                <ListRow
+                  key={court.id}
+                  label={court.name}
+                  isStrong={!court.isArchived}
+                  description={joinDetails(
+                    t(`sports.${court.sport}`),
+                    t(court.isIndoor ? 'courts.indoor' : 'courts.outdoor'),
+                  )}
+                  badge={
+                    court.isArchived && (
+                      <Badge tone="neutral" label={t('clubSettings.courts.archived')} />
+                    )
+                  }
+                  onPress={() => setEditedCourt(court)}
+                />
+              ))}
+            </ListCard>
+          )}
+          {club.courts.some(({ isArchived }) => isArchived) && (
+            <ReservationsOutsideHours clubId={club.id} />
+          )}
+          {isAdding && <NewCourtSheet club={club} onClose={() => setIsAdding(false)} />}
+          {editedCourt && (
+            <EditCourtSheet
+              club={club}
+              court={editedCourt}
+              onClose={() => setEditedCourt(undefined)}
+            />
+          )}
+        </>
+      )}
+    </SettingsScreen>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '../../../ui/Layout';
+import { ListCard, ListRow } from '../../../ui/List';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { Text } from '../../../ui/Text';
+import { formatIntervals, useFormat, WEEKDAY_INDEXES } from '../../../ui/useFormat';
+import { PriceGapNotice } from '../prices/PriceGapNotice';
+import { SettingsScreen } from '../SettingsScreen';
+import { type SectionProps, useSectionOpener } from '../useClubSettings';
+import { OverrideSheet, WeeklyHoursSheet } from './HoursSheets';
+import { ReservationsOutsideHours } from './ReservationsOutsideHours';
+
+function HoursRow({
+  intervals,
+  ...row
+}: {
+  label: string;
+  intervals: readonly Interval[];
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const text = intervals.map((interval) => formatIntervals([interval])).join('\n');
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        <Text variant="bodyStrong" color={text ? 'text' : 'textMuted'}>
+          {text || t('courts.closed')}
+        </Text>
+      }
+    />
+  );
+}
+
+function Overrides({ club }: { club: ClubSettings }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const [edited, setEdited] = useState<{ existingDate?: string }>();
+  return (
+    <Section title={t('clubSettings.hours.overrides')}>
+      <ListCard>
+        {Object.entries(club.hoursByDate).map(([date, intervals]) => (
+          <HoursRow
+            key={date}
+            label={formatDate(date, 'shortWithYear')}
+            intervals={intervals}
+            onPress={() => setEdited({ existingDate: date })}
+          />
+        ))}
+        <ListRow
+          icon={CalendarPlus}
+          color="primary"
+          label={t('clubSettings.hours.addOverride')}
+          description={t('clubSettings.hours.overrideHint')}
+          onPress={() => setEdited({})}
+        />
+      </ListCard>
+      {edited && <OverrideSheet {...edited} club={club} onClose={() => setEdited(undefined)} />}
+    </Section>
+  );
+}
+
+export default function HoursSection(props: SectionProps) {
+  const { t } = useTranslation();
+  const { formatWeekday } = useFormat();
+  const openSection = useSectionOpener();
+  const [editedIndexes, setEditedIndexes] = useState<number[]>();
+  return (
+    <SettingsScreen
+      {...props}
+      title={t('courts.openingHours')}
+      renderFooter={() => (
+        <PrimaryAction
+          label={t('clubSettings.hours.setWeekly')}
+          onPress={() => setEditedIndexes(WEEKDAY_INDEXES)}
+        />
+      )}
+    >
+      {(club) => (
+        <>
+          <PriceGapNotice club={club} onOpenPrices={() => openSection('prices')} />
+          <ReservationsOutsideHours clubId={club.id} />
+          <ListCard>
+            {club.weeklyHours.map((intervals, weekdayIndex) => (
+              <HoursRow
+                key={weekdayIndex}
+                label={formatWeekday(weekdayIndex)}
+                intervals={intervals}
+                onPress={() => setEditedIndexes([weekdayIndex])}
+              />
+            ))}
+          </ListCard>
+          <Overrides club={club} />
+          {editedIndexes && (
+            <WeeklyHoursSheet
+              club={club}
+              weekdayIndexes={editedIndexes}
+              onClose={() => setEditedIndexes(undefined)}
+            />
+          )}
+        </>
+      )}
+    </SettingsScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReservationOutsideHours } from '@padel/core/contract/clubSettings.ts';
+import { formatTimeRange } from '@padel/core/i18n/format.ts';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../../api/useApiList';
+import { useParamsUpdater } from '../../../navigation/useAppNavigation';
+import { Button } from '../../../ui/Button';
+import { ListCard, ListRow } from '../../../ui/List';
+import { Notice } from '../../../ui/Notice';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+import type { SectionProps } from '../useClubSettings';
+
+const PAGE_SIZE = 5;
+
+function ReservationRow({ reservation }: { reservation: ReservationOutsideHours }) {
+  const { t } = useTranslation();
+  const { formatDay, formatName } = useFormat();
+  const updateParams = useParamsUpdater<SectionProps>();
+  const { kind, ownerId, businessDate, customerName } = reservation;
+  return (
+    <ListRow
+      label={`${formatDay(reservation.startsAt)}, ${formatTimeRange(reservation)}`}
+      description={joinDetails(
+        kind === 'booking'
+          ? formatName({ displayName: customerName })
+          : t(`clubSettings.hours.kinds.${kind}`),
+        reservation.courtName,
+        reservation.isCourtArchived && t('clubSettings.courts.archived'),
+      )}
+      onPress={() =>
+        updateParams({
+          section: 'calendar',
+          date: businessDate,
+          bookingId: kind === 'booking' ? ownerId : undefined,
+        })
+      }
+    />
+  );
+}
+
+/** Lists what a change of hours or an archived court left for staff to move or cancel. */
+export function ReservationsOutsideHours({ clubId }: { clubId: string }) {
+  const { t } = useTranslation();
+  const { data, loadMore } = useApiList(
+    'GET /clubs/:clubId/reservations-outside-hours',
+    { params: { clubId }, query: { limit: PAGE_SIZE } },
+    { channel: `club:${clubId}` },
+  );
+  if (!data?.totalCount) return null;
+  return (
+    <ListCard>
+      <Notice
+        tone="warning"
+        icon={TriangleAlert}
+        title={t('clubSettings.hours.outside', { bookingCount: data.totalCount })}
+        message={t('clubSettings.hours.outsideHint')}
+      />
+      {data.items.map((reservation) => (
+        <ReservationRow
+          key={`${reservation.courtName} ${reservation.startsAt}`}
+          reservation={reservation}
+        />
+      ))}
+      {data.nextCursor ? (
+        <Button variant="plain" label={t('clubSettings.hours.showMore')} onPress={loadMore} />
+      ) : null}
+    </ListCard>
+  );
+}

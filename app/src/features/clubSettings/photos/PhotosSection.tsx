@@ -1,0 +1,68 @@
+import { LIMITS } from '@padel/core/limits.ts';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Images from 'lucide-react-native/icons/images';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../../ui/Layout';
+import { Notice } from '../../../ui/Notice';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { EmptyState } from '../../../ui/StateViews';
+import { Text } from '../../../ui/Text';
+import { SettingsScreen } from '../SettingsScreen';
+import type { SectionProps } from '../useClubSettings';
+import { PhotoCard } from './PhotoCard';
+import { usePhotoUpload } from './usePhotoUpload';
+
+export default function PhotosSection(props: SectionProps) {
+  const { t } = useTranslation();
+  const { pickAndUpload, failures, progress } = usePhotoUpload(props.clubId);
+  const limit = LIMITS.photosPerClub;
+  const label = progress
+    ? t('clubSettings.photos.uploading', progress)
+    : t('clubSettings.photos.add');
+  return (
+    <SettingsScreen
+      {...props}
+      title={t('courts.photos')}
+      renderFooter={({ photoIds }) => (
+        <>
+          {progress && <ProgressBar label={label} fraction={progress.fraction} />}
+          <PrimaryAction
+            label={label}
+            isPending={progress !== undefined}
+            disabledReason={
+              photoIds.length >= limit ? t('errors.club_photo_limit_reached', { limit }) : undefined
+            }
+            onPress={() => pickAndUpload(limit - photoIds.length)}
+          />
+        </>
+      )}
+    >
+      {(club) => (
+        <>
+          {failures.length > 0 && (
+            <Notice tone="danger" icon={CircleAlert} message={failures.join('\n')} />
+          )}
+          {club.photoIds.length === 0 ? (
+            <EmptyState
+              icon={Images}
+              title={t('clubSettings.photos.empty')}
+              message={t('clubSettings.photos.emptyHint', {
+                maxMegabytes: LIMITS.photoBytes / 2 ** 20,
+              })}
+            />
+          ) : (
+            <Text color="textMuted">
+              {t('clubSettings.photos.summary', { photoCount: club.photoIds.length, limit })}
+            </Text>
+          )}
+          <Row isWrapping>
+            {club.photoIds.map((photoId) => (
+              <PhotoCard key={photoId} club={club} photoId={photoId} />
+            ))}
+          </Row>
+        </>
+      )}
+    </SettingsScreen>
+  );
+}

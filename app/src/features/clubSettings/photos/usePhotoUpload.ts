@@ -1,0 +1,39 @@
+import { useRef, useState } from 'react';
+import { translateError } from '../../../api/RequestError';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { pickPhotos } from '../../../platform/files';
+import { joinDetails } from '../../../ui/useFormat';
+
+/** Uploads the picked photos one at a time. A failed photo does not stop the others. */
+export function usePhotoUpload(clubId: string) {
+  const [batch, setBatch] = useState<{ photoIndex: number; photoCount: number }>();
+  const [failures, setFailures] = useState<string[]>([]);
+  const fileNameRef = useRef('');
+  const upload = useApiMutation('POST /clubs/:clubId/photos', {
+    isErrorInline: true,
+    onError: (error) => {
+      const failure = joinDetails(fileNameRef.current, translateError(error));
+      setFailures((current) => [...current, failure]);
+    },
+  });
+
+  async function pickAndUpload(maxCount: number) {
+    const photos = await pickPhotos(maxCount);
+    setFailures([]);
+    for (const [photoIndex, { name, content }] of photos.entries()) {
+      fileNameRef.current = name;
+      setBatch({ photoIndex, photoCount: photos.length });
+      await upload.send({ params: { clubId }, file: content });
+    }
+    setBatch(undefined);
+  }
+  return {
+    pickAndUpload,
+    failures,
+    progress: batch && {
+      photoNumber: batch.photoIndex + 1,
+      photoCount: batch.photoCount,
+      fraction: (batch.photoIndex + upload.uploadFraction) / batch.photoCount,
+    },
+  };
+}

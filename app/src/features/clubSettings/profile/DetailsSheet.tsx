@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { useConfig } from '../../../api/account';
+import { useForm } from '../../../api/useForm';
+import { ListCard } from '../../../ui/List';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { TextField } from '../../../ui/TextField';
+import { ClubIdentityFields, PhoneField, toWebsiteUrl, WebsiteField } from '../fields';
+import { FormSheet } from '../FormSheet';
+import type { SettingsSheetProps } from '../useClubSettings';
+
+export function DetailsSheet({ club, onClose }: SettingsSheetProps) {
+  const { t } = useTranslation();
+  const cities = useConfig().data?.cities ?? [];
+  const { name, cityId, address, description, isPhoneHidden } = club;
+  const contacts = { phone: club.phone ?? '', isPhoneHidden, websiteUrl: club.websiteUrl ?? '' };
+  const form = useForm(
+    'PATCH /clubs/:clubId/settings',
+    { name, cityId, address, description, ...contacts },
+    { onSuccess: onClose },
+  );
+  const { values } = form;
+  const submitForm = () =>
+    form.submit({
+      params: { clubId: club.id },
+      body: {
+        ...values,
+        phone: values.phone.trim() || null,
+        websiteUrl: toWebsiteUrl(values.websiteUrl),
+      },
+    });
+  return (
+    <FormSheet
+      title={t('clubSettings.profile.title')}
+      form={form}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <ClubIdentityFields bindField={form.bindField} cities={cities} />
+      <PhoneField {...form.bindField('phone')} />
+      <ListCard>
+        <SwitchRow
+          {...form.bindField('isPhoneHidden')}
+          label={t('clubSettings.profile.hidePhone')}
+        />
+      </ListCard>
+      <WebsiteField {...form.bindField('websiteUrl')} />
+      <TextField
+        {...form.bindField('description')}
+        label={t('clubSettings.profile.description')}
+        hint={t('clubSettings.profile.descriptionHint')}
+        multiline
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { formatCoordinates, parseCoordinates } from '@padel/core/domain/coordinates.ts';
+import { getDistance } from 'geolib';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfig } from '../../../api/account';
+import { useForm } from '../../../api/useForm';
+import type { Coordinates } from '../../../platform/location';
+import { MapView } from '../../../ui/MapView';
+import { Notice } from '../../../ui/Notice';
+import { TextField } from '../../../ui/TextField';
+import { FormSheet } from '../FormSheet';
+import type { SettingsSheetProps } from '../useClubSettings';
+
+/** A pin farther from its city's center probably has its latitude and longitude swapped. */
+const CITY_RADIUS_METERS = 50_000;
+
+export function PinSheet({ club, onClose }: SettingsSheetProps) {
+  const { t } = useTranslation();
+  const city = useConfig().data?.cities.find(({ id }) => id === club.cityId);
+  const form = useForm(
+    'PATCH /clubs/:clubId/settings',
+    { pin: club.isPinPlaced ? formatCoordinates(club) : '' },
+    { onSuccess: onClose },
+  );
+  // Follows typed coordinates only, so that a press does not reset the user's pan and zoom.
+  const [center, setCenter] = useState<Coordinates>(club);
+  const pin = parseCoordinates(form.values.pin);
+
+  function changeText(text: string) {
+    form.updateValues({ pin: text });
+    setCenter(parseCoordinates(text) ?? center);
+  }
+  return (
+    <FormSheet
+      title={t('clubSettings.pin.title')}
+      form={form}
+      disabledReason={pin ? undefined : t('clubSettings.pin.missing')}
+      onSubmit={() => form.submit({ params: { clubId: club.id }, body: { pin } })}
+      onClose={onClose}
+    >
+      <TextField
+        label={t('clubSettings.pin.coordinates')}
+        hint={t('clubSettings.pin.hint')}
+        value={form.values.pin}
+        onChange={changeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+      />
+      {pin && city && getDistance(pin, city) > CITY_RADIUS_METERS && (
+        <Notice tone="warning" message={t('clubSettings.pin.farFromCity')} />
+      )}
+      <MapView
+        height={320}
+        center={center}
+        zoom={club.isPinPlaced ? 15 : 12}
+        markers={pin ? [{ ...pin, id: club.id, label: club.name }] : []}
+        onMapPress={(coordinates) => form.updateValues({ pin: formatCoordinates(coordinates) })}
+      />
+    </FormSheet>
+  );
+}

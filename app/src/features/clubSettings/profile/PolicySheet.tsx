@@ -1,0 +1,63 @@
+import { BOOKING_POLICY_RANGES } from '@padel/core/domain/clubSetup.ts';
+import { useTranslation } from 'react-i18next';
+import { useForm } from '../../../api/useForm';
+import { Chip } from '../../../ui/Chip';
+import { Row, Stack } from '../../../ui/Layout';
+import { Notice } from '../../../ui/Notice';
+import { Stepper } from '../../../ui/Stepper';
+import { FormSheet } from '../FormSheet';
+import type { SettingsSheetProps } from '../useClubSettings';
+
+export const POLICY_FIELDS = [
+  'bookingHorizonDays',
+  'freeCancellationHours',
+  'maxUnpaidBookings',
+] as const;
+
+const PRESETS = {
+  bookingHorizonDays: [7, 14, 30, 60],
+  freeCancellationHours: [6, 12, 24, 48],
+  maxUnpaidBookings: [1, 3, 5, 10],
+};
+
+export function PolicySheet({ club, onClose }: SettingsSheetProps) {
+  const { t } = useTranslation();
+  const { bookingHorizonDays, freeCancellationHours, maxUnpaidBookings } = club;
+  const form = useForm(
+    'PATCH /clubs/:clubId/settings',
+    { bookingHorizonDays, freeCancellationHours, maxUnpaidBookings },
+    { onSuccess: onClose },
+  );
+  return (
+    <FormSheet
+      title={t('clubSettings.policy.title')}
+      form={form}
+      onSubmit={() => form.submit({ params: { clubId: club.id }, body: form.values })}
+      onClose={onClose}
+    >
+      {POLICY_FIELDS.map((name) => {
+        const field = form.bindField(name);
+        return (
+          <Stack key={name} gap={8}>
+            <Stepper
+              {...field}
+              {...BOOKING_POLICY_RANGES[name]}
+              label={t(`clubSettings.policy.${name}`)}
+            />
+            <Row>
+              {PRESETS[name].map((value) => (
+                <Chip
+                  key={value}
+                  label={String(value)}
+                  isSelected={value === field.value}
+                  onPress={() => field.onChange(value)}
+                />
+              ))}
+            </Row>
+          </Stack>
+        );
+      })}
+      <Notice message={t('clubSettings.policy.hint')} />
+    </FormSheet>
+  );
+}

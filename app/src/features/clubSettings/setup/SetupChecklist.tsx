@@ -1,0 +1,52 @@
+import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import { REQUIRED_SETUP_STEPS, type SetupStep } from '@padel/core/domain/clubSetup.ts';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../ui/Icon';
+import { ListCard, ListRow } from '../../../ui/List';
+
+export const SECTION_BY_STEP: Record<SetupStep | 'photos', string> = {
+  manager: 'team',
+  contact: 'profile',
+  pin: 'profile',
+  courts: 'courts',
+  hours: 'hours',
+  prices: 'prices',
+  photos: 'photos',
+};
+
+export function SetupChecklist({
+  club,
+  onOpenSection,
+}: {
+  club: ClubSettings;
+  onOpenSection: (section: string) => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <ListCard>
+      {[...REQUIRED_SETUP_STEPS[club.kind], 'photos' as const].map((step) => {
+        const isOptional = step === 'photos';
+        const isDone = isOptional ? club.photoIds.length > 0 : !club.missingSteps.includes(step);
+        const requirement = isOptional ? 'optional' : 'required';
+        return (
+          <ListRow
+            key={step}
+            leading={
+              <Icon
+                icon={isDone ? CircleCheck : Circle}
+                color={isDone ? 'success' : 'textMuted'}
+                size={24}
+              />
+            }
+            label={t(`clubSettings.setup.steps.${step}`)}
+            description={t(`clubSettings.setup.${isDone ? 'done' : requirement}`)}
+            isStrong={!isDone}
+            onPress={() => onOpenSection(SECTION_BY_STEP[step])}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../api/account';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { ConsoleScreen } from '../../../ui/Console';
+import { Notice } from '../../../ui/Notice';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { QueryView } from '../../../ui/QueryView';
+import { getListingStage, STAGE_TONES } from '../ClubBadges';
+import { PriceGapNotice } from '../prices/PriceGapNotice';
+import { type SectionProps, useClubSettings, useSectionOpener } from '../useClubSettings';
+import { ApproveClubAction } from './ApproveClubAction';
+import { SetupChecklist } from './SetupChecklist';
+
+function SetupStatus({ club }: { club: ClubSettings }) {
+  const { t } = useTranslation();
+  const openSection = useSectionOpener();
+  const stage = getListingStage(club);
+  return (
+    <>
+      <Notice
+        tone={STAGE_TONES[stage]}
+        title={t(`clubSettings.stages.${stage}.title`)}
+        message={t(`clubSettings.stages.${stage}.message`, { clubName: club.name })}
+      />
+      {club.kind === 'external' && (
+        <Notice
+          tone="neutral"
+          title={t('clubSettings.external')}
+          message={t('clubSettings.externalHint')}
+        />
+      )}
+      <SetupChecklist club={club} onOpenSection={openSection} />
+      <PriceGapNotice club={club} onOpenPrices={() => openSection('prices')} />
+    </>
+  );
+}
+
+export default function SetupSection({ clubId }: SectionProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isAdmin = useMe().data?.isAdmin;
+  const query = useClubSettings(clubId);
+  const footer =
+    query.data?.status === 'active' ? (
+      <PrimaryAction
+        label={t('clubSettings.setup.openClubPage')}
+        isAvailableOffline
+        onPress={() => navigation.navigate('Club', { clubId })}
+      />
+    ) : (
+      isAdmin && query.data && <ApproveClubAction club={query.data} />
+    );
+  return (
+    <ConsoleScreen title={t('clubSettings.setup.title')} footer={footer}>
+      <QueryView query={query}>{(club) => <SetupStatus club={club} />}</QueryView>
+    </ConsoleScreen>
+  );
+}

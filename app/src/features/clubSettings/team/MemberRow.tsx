@@ -1,0 +1,45 @@
+import type { UserSummary } from '@padel/core/contract/primitives.ts';
+import { formatPhone } from '@padel/core/i18n/format.ts';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { confirmAction } from '../../../state/overlays';
+import { useUserId } from '../../../state/session';
+import { IconButton } from '../../../ui/Button';
+import { ListRow } from '../../../ui/List';
+import { Avatar } from '../../../ui/Photo';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+
+type MemberRowProps = {
+  member: UserSummary & { phone: string | null };
+  /** The consequence that the confirmation dialog states. */
+  removalMessage: string;
+  onRemove: () => unknown;
+};
+
+/** A manager or an administrator, with a button that removes their role. */
+export function MemberRow({ member, removalMessage, onRemove }: MemberRowProps) {
+  const { t } = useTranslation();
+  const name = useFormat().formatName(member);
+  const isSelf = useUserId() === member.id;
+  const removalLabel = t('clubSettings.team.removeAccess', { name });
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirmAction({
+      title: removalLabel,
+      message: removalMessage,
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onRemove();
+  }
+  return (
+    <ListRow
+      leading={<Avatar user={member} />}
+      label={joinDetails(name, isSelf && t('clubSettings.team.you'))}
+      description={member.phone ? formatPhone(member.phone) : undefined}
+      trailing={
+        <IconButton icon={X} color="textMuted" label={removalLabel} onPress={confirmRemoval} />
+      }
+    />
+  );
+}

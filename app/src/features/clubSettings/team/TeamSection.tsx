@@ -1,0 +1,116 @@
+import type { ClubSettings, ClubTeam } from '@padel/core/contract/clubSettings.ts';
+import { formatPhone } from '@padel/core/i18n/format.ts';
+import Mail from 'lucide-react-native/icons/mail';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { useForm } from '../../../api/useForm';
+import { IconButton } from '../../../ui/Button';
+import { Section } from '../../../ui/Layout';
+import { ListCard, ListRow } from '../../../ui/List';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { QueryView } from '../../../ui/QueryView';
+import { ShareButton } from '../../../ui/ShareButton';
+import { Text } from '../../../ui/Text';
+import { PhoneField } from '../fields';
+import { FormSheet } from '../FormSheet';
+import { SettingsScreen } from '../SettingsScreen';
+import type { SectionProps, SettingsSheetProps } from '../useClubSettings';
+import { ManagerRows } from './ManagerRows';
+import { useClubTeam } from './useClubTeam';
+
+function InviteSheet({ club, onClose }: SettingsSheetProps) {
+  const { t } = useTranslation();
+  const form = useForm('POST /clubs/:clubId/invitations', { phone: '' }, { onSuccess: onClose });
+  const submitForm = () => form.submit({ params: { clubId: club.id }, body: form.values });
+  return (
+    <FormSheet
+      title={t('clubSettings.team.inviteColleague')}
+      form={form}
+      submitLabel={t('clubSettings.team.invite')}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <PhoneField
+        {...form.bindField('phone')}
+        hint={t('clubSettings.team.inviteHint')}
+        onSubmitEditing={submitForm}
+      />
+    </FormSheet>
+  );
+}
+
+function OpenInvitations({
+  club,
+  invitations,
+}: {
+  club: ClubSettings;
+  invitations: ClubTeam['invitations'];
+}) {
+  const { t } = useTranslation();
+  const revocation = useApiMutation('DELETE /clubs/:clubId/invitations/:invitationId');
+  const shareText = t('clubSettings.team.shareText', { clubName: club.name });
+  return (
+    <Section
+      title={t('clubSettings.invitations.title')}
+      action={<ShareButton text={shareText} path="/club-invitations" />}
+    >
+      <ListCard>
+        {invitations.map(({ id: invitationId, phone, expiresAt }) => (
+          <ListRow
+            key={invitationId}
+            icon={Mail}
+            label={formatPhone(phone)}
+            description={t('clubSettings.team.validUntil', { expiresAt })}
+            trailing={
+              <IconButton
+                icon={X}
+                color="textMuted"
+                label={t('clubSettings.team.revoke', { phone })}
+                onPress={() => revocation.send({ params: { clubId: club.id, invitationId } })}
+              />
+            }
+          />
+        ))}
+      </ListCard>
+      <Text variant="caption" color="textMuted">
+        {t('clubSettings.team.shareHint')}
+      </Text>
+    </Section>
+  );
+}
+
+export default function TeamSection(props: SectionProps) {
+  const { t } = useTranslation();
+  const query = useClubTeam(props.clubId);
+  const [isInviting, setIsInviting] = useState(false);
+  return (
+    <SettingsScreen
+      {...props}
+      title={t('clubSettings.team.title')}
+      renderFooter={() => (
+        <PrimaryAction
+          label={t('clubSettings.team.inviteColleague')}
+          onPress={() => setIsInviting(true)}
+        />
+      )}
+    >
+      {(club) => (
+        <QueryView query={query}>
+          {({ managers, invitations }) => (
+            <>
+              <Section title={t('clubSettings.team.managers')}>
+                <ListCard>
+                  <ManagerRows club={club} managers={managers} />
+                </ListCard>
+              </Section>
+              {invitations.length > 0 && <OpenInvitations club={club} invitations={invitations} />}
+              {isInviting && <InviteSheet club={club} onClose={() => setIsInviting(false)} />}
+            </>
+          )}
+        </QueryView>
+      )}
+    </SettingsScreen>
+  );
+}

@@ -1,0 +1,9 @@
+import { useApiQuery } from '../../../api/useApiQuery';
+
+export function useClubTeam(clubId: string) {
+  return useApiQuery(
+    'GET /clubs/:clubId/team',
+    { params: { clubId } },
+    { channel: `club:${clubId}` },
+  );
+}

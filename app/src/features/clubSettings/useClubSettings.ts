@@ -1,0 +1,29 @@
+import type { ClubSettings, CourtSettings } from '@padel/core/contract/clubSettings.ts';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useParamsUpdater } from '../../navigation/useAppNavigation';
+import type { ConsoleParams } from '../consoles/screens';
+
+export type SectionProps = ConsoleParams['ClubConsole'];
+export type SettingsSheetProps = { club: ClubSettings; onClose: () => void };
+
+export function useClubSettings(clubId: string) {
+  return useApiQuery(
+    'GET /clubs/:clubId/settings',
+    { params: { clubId } },
+    { channel: `club:${clubId}` },
+  );
+}
+
+/** Returns a function that switches the surrounding club console to another section. */
+export function useSectionOpener(): (section: string) => void {
+  const updateParams = useParamsUpdater<SectionProps>();
+  return (section) => updateParams({ section });
+}
+
+export function getInitialSection({ kind, status }: Pick<ClubSettings, 'kind' | 'status'>): string {
+  return status === 'pending' || kind === 'external' ? 'setup' : 'calendar';
+}
+
+export function listCourtsInUse(club: ClubSettings): CourtSettings[] {
+  return club.courts.filter(({ isArchived }) => !isArchived);
+}

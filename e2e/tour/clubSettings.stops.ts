@@ -1,0 +1,69 @@
+import { createConsoleClient } from '../../server/test/support/clubConsole.ts';
+import { FRIDAY, TOMORROW } from '../../server/test/support/slots.ts';
+
+/** Returns a `prepare` that presses the first button whose name contains the text of `key`. */
+const pressButton = (key) => (page, t) =>
+  page
+    .getByRole('button', { name: t(key) })
+    .first()
+    .click();
+
+export default async function listStops({ demo: { referenceClub, accounts }, scenario }) {
+  const client = createConsoleClient(await scenario.signIn(accounts.manager), referenceClub.id);
+  await client.invitePhone(accounts.player.phone);
+  await client.callApi('PUT /clubs/:clubId/hours-overrides/:date', {
+    params: { date: TOMORROW },
+    body: { intervals: [{ start: 480, end: 1260 }] },
+  });
+  const courtIds = referenceClub.courts.slice(0, 2).map(({ id }) => id);
+  const weekend = { courtIds, weekdayIndexes: [5, 6], start: 1440, end: 1560 };
+  await client.callApi('PATCH /clubs/:clubId/prices', {
+    body: { ...weekend, hourlyRateTetri: null },
+  });
+  await client.callApi('PATCH /clubs/:clubId/prices', {
+    body: { ...weekend, hourlyRateTetri: 9000, effectiveDate: FRIDAY },
+  });
+  const pendingClub = await scenario.createClub({ status: 'pending', priceRules: [] });
+  const applicant = await scenario.createManager(pendingClub);
+
+  const createClubStop = (name, section, buttonKey?) => ({
+    name,
+    path: `/clubs/${referenceClub.id}/console?section=${section}`,
+    role: 'manager',
+    prepare: buttonKey && pressButton(buttonKey),
+  });
+  const createAdminStop = (name, section, prepare?) => ({
+    name,
+    path: `/admin?section=${section}`,
+    role: 'admin',
+    prepare,
+  });
+  return [
+    { name: 'club-application', path: '/club-application', role: 'player' },
+    { name: 'club-invitations', path: '/club-invitations', role: 'player' },
+    { name: 'club-setup', path: `/clubs/${pendingClub.id}/console?section=setup`, user: applicant },
+    {
+      name: 'club-courts',
+      path: `/clubs/${pendingClub.id}/console?section=courts`,
+      user: applicant,
+    },
+    createClubStop('club-new-court', 'courts', 'clubSettings.courts.add'),
+    createClubStop('club-prices', 'prices'),
+    createClubStop('club-price-form', 'prices', 'clubSettings.prices.set'),
+    createClubStop('club-hours', 'hours'),
+    createClubStop('club-weekly-hours', 'hours', 'clubSettings.hours.setWeekly'),
+    createClubStop('club-hours-override', 'hours', 'clubSettings.hours.addOverride'),
+    createClubStop('club-profile', 'profile'),
+    createClubStop('club-details', 'profile', 'clubSettings.profile.edit'),
+    createClubStop('club-pin', 'profile', 'clubSettings.pin.title'),
+    createClubStop('club-time-zone', 'profile', 'clubSettings.timeZone.title'),
+    createClubStop('club-policy', 'profile', 'clubSettings.policy.maxUnpaidBookings'),
+    createClubStop('club-photos', 'photos'),
+    createClubStop('club-team', 'team'),
+    createAdminStop('admin-clubs', 'clubs'),
+    createAdminStop('admin-club', 'clubs', pressButton('clubSettings.stages.ready.title')),
+    createAdminStop('admin-external-club', 'clubs', pressButton('admin.clubs.addExternal')),
+    createAdminStop('admin-cities', 'cities'),
+    createAdminStop('admin-administrators', 'administrators'),
+  ];
+}
