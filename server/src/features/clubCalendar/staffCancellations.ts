@@ -43,7 +43,6 @@ export async function cancelClubBooking(
   await runTransaction(context, async (transaction) => {
     await beginStaffWrite(transaction, staff);
     const booking = await lockClubBooking(transaction, staff.clubId, bookingId);
-    if (booking.tournamentId) throw new ApiError('booking_in_tournament');
     if (scope === 'following' && booking.seriesId)
       await cancelFollowingWeeks(transaction, booking, staff.userId);
     else await cancelBookingByClub(transaction, bookingId, staff.userId);

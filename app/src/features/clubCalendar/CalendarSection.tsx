@@ -1,0 +1,98 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useParamsUpdater } from '../../navigation/useAppNavigation';
+import { ConsoleScreen } from '../../ui/Console';
+import { Row, Stack } from '../../ui/Layout';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { QueryView } from '../../ui/QueryView';
+import { useIsWide } from '../../ui/theme';
+import type { ConsoleParams } from '../consoles/screens';
+import { CalendarActions } from './CalendarActions';
+import { DayNavigator } from './DayNavigator';
+import { EntryDetails } from './details/EntryDetails';
+import { CalendarForm, type FormRequest } from './forms/CalendarForm';
+import { DayGrid } from './grid/DayGrid';
+import { NoCalendarState } from './NoCalendarState';
+import { useSelection } from './useSelection';
+
+type Params = ConsoleParams['ClubConsole'];
+
+export default function CalendarSection({ clubId, date, bookingId }: Params) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const updateParams = useParamsUpdater<Params>();
+  const [selection, selectEntry] = useSelection(bookingId);
+  const [formRequest, setFormRequest] = useState<FormRequest>();
+  const query = useApiQuery(
+    'GET /clubs/:clubId/calendar',
+    { params: { clubId }, query: { date } },
+    { channel: `club:${clubId}` },
+  );
+  const day =
+    query.data?.clubKind === 'managed' && query.data.courts.length > 0 ? query.data : undefined;
+
+  const actions = day && <CalendarActions onOpenForm={setFormRequest} />;
+  const navigator = (
+    <DayNavigator
+      date={date ?? query.data?.date}
+      day={day}
+      actions={isWide && actions}
+      onChange={(newDate) => updateParams({ date: newDate, bookingId: undefined })}
+    />
+  );
+  const footer = day && !isWide && (
+    <PrimaryAction
+      icon={Plus}
+      label={t('calendar.newBooking')}
+      onPress={() => setFormRequest({ name: 'newBooking' })}
+    />
+  );
+  return (
+    <Row gap={0} align="stretch" isFlexible>
+      <ConsoleScreen
+        title={t('calendar.title')}
+        header={isWide ? navigator : undefined}
+        actions={actions}
+        footer={footer}
+        isScrollable={false}
+        isFullWidth
+      >
+        {!isWide && navigator}
+        {day ? (
+          <DayGrid
+            key={day.date}
+            day={day}
+            selectedId={selection?.id}
+            onSelectEntry={selectEntry}
+            onSelectCell={(cell) => setFormRequest({ name: 'newBooking', cell })}
+            onDropBooking={(booking, target) => setFormRequest({ name: 'move', booking, target })}
+          />
+        ) : (
+          <Stack padding={16}>
+            <QueryView query={query}>
+              {({ clubKind }) => <NoCalendarState clubKind={clubKind} />}
+            </QueryView>
+          </Stack>
+        )}
+      </ConsoleScreen>
+      {day && selection && (
+        <EntryDetails
+          key={selection.id}
+          day={day}
+          selection={selection}
+          onClose={() => selectEntry(undefined)}
+        />
+      )}
+      {day && formRequest && (
+        <CalendarForm
+          day={day}
+          request={formRequest}
+          onClose={() => setFormRequest(undefined)}
+          onBlockCreated={(id) => selectEntry({ kind: 'block', id })}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,87 @@
+import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
+import { addDays } from '@padel/core/domain/dates.ts';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useToday } from '../../api/account';
+import { IconButton } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { DateSheet } from '../../ui/DateField';
+import { Row } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE, useIsWide } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useFormat } from '../../ui/useFormat';
+
+type DayNavigatorProps = {
+  date: string | undefined;
+  day: CalendarDay | undefined;
+  actions: ReactNode;
+  /** `undefined` is the club's current business date. */
+  onChange: (date: string | undefined) => void;
+};
+
+export function DayNavigator({
+  date: requestedDate = '',
+  day,
+  actions,
+  onChange,
+}: DayNavigatorProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const isWide = useIsWide();
+  const today = useToday();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const date = Number.isNaN(Date.parse(requestedDate)) ? today : requestedDate;
+  const isClosed = day?.entries.length === 0 && !day.rows.some(({ isOpen }) => isOpen);
+  const summary = day && (isClosed ? t('courts.closed') : t('calendar.summary', day.summary));
+  return (
+    <Row justify="space-between" isWrapping={isWide} style={isWide ? styles.wideBar : styles.bar}>
+      <Row gap={0} isFlexible={!isWide}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('calendar.previousDay')}
+          onPress={() => onChange(addDays(date, -1))}
+        />
+        <Touchable
+          onPress={() => setIsPickerOpen(true)}
+          style={isWide ? styles.wideDate : styles.date}
+        >
+          <Text variant={isWide ? 'title' : 'heading'} isCentered>
+            {formatDate(date, isWide ? 'long' : 'short')}
+          </Text>
+          <Text variant="caption" color="textMuted" isCentered>
+            {summary}
+          </Text>
+        </Touchable>
+        <IconButton
+          icon={ChevronRight}
+          label={t('calendar.nextDay')}
+          onPress={() => onChange(addDays(date, 1))}
+        />
+        {date !== (day?.currentDate ?? today) && (
+          <Chip label={t('common.today')} onPress={() => onChange(undefined)} />
+        )}
+      </Row>
+      {actions}
+      {isPickerOpen && (
+        <DateSheet
+          label={t('common.date')}
+          value={date}
+          onChange={onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingLeft: 4, paddingRight: 8, paddingBottom: 8 },
+  wideBar: { paddingLeft: 4, paddingRight: 16, paddingVertical: 12 },
+  date: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  // The minimum width keeps the arrows under the pointer from one day to the next.
+  wideDate: { minWidth: 250, minHeight: MIN_TOUCH_SIZE },
+});

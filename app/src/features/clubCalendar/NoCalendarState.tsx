@@ -1,0 +1,19 @@
+import type { ClubKind } from '@padel/core/contract/clubs.ts';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useTranslation } from 'react-i18next';
+import { useParamsUpdater } from '../../navigation/useAppNavigation';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/StateViews';
+import type { ConsoleParams } from '../consoles/screens';
+
+export function NoCalendarState({ clubKind }: { clubKind: ClubKind }) {
+  const { t } = useTranslation();
+  const updateParams = useParamsUpdater<ConsoleParams['ClubConsole']>();
+  if (clubKind === 'external')
+    return <EmptyState icon={CalendarDays} title={t('errors.external_club_has_no_calendar')} />;
+  return (
+    <EmptyState icon={CalendarDays} title={t('calendar.noCourts')}>
+      <Button label={t('calendar.addCourts')} onPress={() => updateParams({ section: 'courts' })} />
+    </EmptyState>
+  );
+}

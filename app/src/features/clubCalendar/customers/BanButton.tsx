@@ -1,0 +1,51 @@
+import type { UserSummary } from '@padel/core/contract/primitives.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../../api/useApiList';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { confirmAction } from '../../../state/overlays';
+import { Button } from '../../../ui/Button';
+import { useFormat } from '../../../ui/useFormat';
+
+export function useBannedPlayers(clubId: string) {
+  return useApiList('GET /clubs/:clubId/bans', { params: { clubId } }, { shouldLoadAll: true });
+}
+
+/** Bans `player` from the club, or lifts their ban. */
+export function BanButton({
+  clubId,
+  player,
+}: {
+  clubId: string;
+  player: Omit<UserSummary, 'photoId'>;
+}) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  const isBanned = useBannedPlayers(clubId).data?.items.some(({ id }) => id === player.id);
+  const ban = useApiMutation('PUT /clubs/:clubId/bans/:userId');
+  const unban = useApiMutation('DELETE /clubs/:clubId/bans/:userId');
+  const params = { clubId, userId: player.id };
+
+  async function banPlayer() {
+    const isConfirmed = await confirmAction({
+      title: formatName(player),
+      message: t('calendar.bans.message'),
+      confirmLabel: t('calendar.bans.ban'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await ban.send({ params });
+  }
+  return isBanned ? (
+    <Button
+      label={t('calendar.bans.unban')}
+      isPending={unban.isPending}
+      onPress={() => unban.send({ params })}
+    />
+  ) : (
+    <Button
+      variant="secondaryDestructive"
+      label={t('calendar.bans.ban')}
+      isPending={ban.isPending}
+      onPress={banPlayer}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import type { ClubBooking } from '@padel/core/contract/clubBookings.ts';
+import { formatPhone, formatTimeRange } from '@padel/core/i18n/format.ts';
+import { LIMITS } from '@padel/core/limits.ts';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../../api/useApiList';
+import { useParamsUpdater } from '../../../navigation/useAppNavigation';
+import { Badge } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
+import { ConsoleScreen } from '../../../ui/Console';
+import { ListCard, ListRow } from '../../../ui/List';
+import { QueryPlaceholder } from '../../../ui/QueryView';
+import { EmptyState } from '../../../ui/StateViews';
+import { TextField } from '../../../ui/TextField';
+import { useDebouncedValue } from '../../../ui/useDebouncedValue';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+import type { ConsoleParams } from '../../consoles/screens';
+import { describeEntry } from '../describeEntry';
+import { BannedPlayers } from './BannedPlayers';
+
+type Params = ConsoleParams['ClubConsole'];
+
+function BookingResultRow({ booking }: { booking: ClubBooking }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const updateParams = useParamsUpdater<Params>();
+  const { title, status, tone } = describeEntry(t, booking);
+  return (
+    <ListRow
+      label={title}
+      isStrong
+      description={joinDetails(
+        formatDate(booking.startsAt, 'shortWithYear'),
+        formatTimeRange(booking),
+        booking.court.name,
+        booking.customerPhone && formatPhone(booking.customerPhone),
+      )}
+      badge={<Badge label={status} tone={tone} />}
+      onPress={() =>
+        updateParams({ section: 'calendar', date: booking.date, bookingId: booking.id })
+      }
+    />
+  );
+}
+
+function SearchResults({ clubId, customer }: { clubId: string; customer: string }) {
+  const { t } = useTranslation();
+  const query = useApiList(
+    'GET /clubs/:clubId/bookings',
+    { params: { clubId }, query: { customer } },
+    { channel: `club:${clubId}` },
+  );
+  if (!query.data) return <QueryPlaceholder query={query} />;
+  const { items, nextCursor } = query.data;
+  if (items.length === 0)
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('calendar.customers.empty')}
+        message={t('calendar.customers.emptyHint')}
+      />
+    );
+  return (
+    <>
+      <ListCard>
+        {items.map((booking) => (
+          <BookingResultRow key={booking.id} booking={booking} />
+        ))}
+      </ListCard>
+      {nextCursor && <Button label={t('calendar.customers.showMore')} onPress={query.loadMore} />}
+    </>
+  );
+}
+
+export default function CustomersSection({ clubId }: Params) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const customer = useDebouncedValue(searchText.trim());
+  return (
+    <ConsoleScreen title={t('calendar.customers.title')}>
+      <TextField
+        label={t('calendar.customers.search')}
+        placeholder={t('calendar.customers.placeholder')}
+        value={searchText}
+        onChange={setSearchText}
+        maxLength={LIMITS.nameLength}
+        enterKeyHint="search"
+        autoCorrect={false}
+        autoFocus
+      />
+      {customer ? (
+        <SearchResults clubId={clubId} customer={customer} />
+      ) : (
+        <BannedPlayers clubId={clubId} />
+      )}
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
+import { formatTimeRange } from '@padel/core/i18n/format.ts';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { Badge } from '../../../ui/Badge';
+import { Stack } from '../../../ui/Layout';
+import { DetailRow } from '../../../ui/List';
+import { Notice } from '../../../ui/Notice';
+import { QueryView } from '../../../ui/QueryView';
+import { useFormat } from '../../../ui/useFormat';
+import { BanButton } from '../customers/BanButton';
+import { describeEntry } from '../describeEntry';
+import { BookingHistory } from './BookingHistory';
+import { DeskPaymentControls } from './DeskPaymentControls';
+import { DetailsPanel } from './DetailsPanel';
+import type { DetailsProps } from './EntryDetails';
+import { PhoneRow } from './PhoneLink';
+import { StaffActions } from './StaffActions';
+
+function BookingFacts({ booking }: { booking: ClubBookingDetails }) {
+  const { t } = useTranslation();
+  const { formatDay, formatPrice } = useFormat();
+  const { status, tone } = describeEntry(t, booking);
+  const { payment, deskPaidTetri, attendance, note } = booking;
+  return (
+    <Stack gap={8}>
+      <Badge label={status} tone={tone} />
+      <DetailRow label={formatDay(booking.startsAt)} value={formatTimeRange(booking)} />
+      <DetailRow label={t('calendar.court')} value={booking.court.name} />
+      <PhoneRow phone={booking.customerPhone} />
+      <DetailRow label={t('common.price')} value={formatPrice(booking.priceTetri)} />
+      {payment && (
+        <DetailRow
+          label={t(`payments.statuses.${payment.status}`)}
+          value={formatPrice(payment.amountTetri)}
+        />
+      )}
+      {deskPaidTetri > 0 && (
+        <DetailRow label={t('calendar.payment.paidAtDesk')} value={formatPrice(deskPaidTetri)} />
+      )}
+      {attendance && (
+        <DetailRow
+          label={t('calendar.pastNoShows')}
+          value={t('calendar.noShowShare', attendance)}
+          color={attendance.noShowCount > 0 ? 'danger' : 'text'}
+        />
+      )}
+      {note ? <Notice tone="warning" icon={StickyNote} message={note} /> : null}
+    </Stack>
+  );
+}
+
+export function BookingDetails({ day, id, onClose }: DetailsProps) {
+  const { t } = useTranslation();
+  const { clubId } = day;
+  const query = useApiQuery(
+    'GET /clubs/:clubId/bookings/:bookingId',
+    { params: { clubId, bookingId: id } },
+    { channel: `club:${clubId}` },
+  );
+  const title = query.data ? describeEntry(t, query.data).title : t('bookings.title');
+  return (
+    <DetailsPanel title={title} onClose={onClose}>
+      <QueryView query={query} cardCount={2}>
+        {(booking) => (
+          <>
+            <BookingFacts booking={booking} />
+            <DeskPaymentControls clubId={clubId} booking={booking} />
+            {booking.status !== 'cancelled' && <StaffActions day={day} booking={booking} />}
+            <BookingHistory history={booking.history} />
+            {booking.customerId && (
+              <BanButton
+                clubId={clubId}
+                player={{ id: booking.customerId, displayName: booking.customerName }}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </DetailsPanel>
+  );
+}

@@ -1,0 +1,34 @@
+import type { BookingHistoryEntry } from '@padel/core/contract/clubBookings.ts';
+import { DESK_PAYMENT_METHODS, parseEnum } from '@padel/core/enums.ts';
+import { useTranslation } from 'react-i18next';
+import { Section, Stack } from '../../../ui/Layout';
+import { Text } from '../../../ui/Text';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+
+export function BookingHistory({ history }: { history: readonly BookingHistoryEntry[] }) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  return (
+    <Section title={t('calendar.history.title')}>
+      {history.map(({ action, params, actor, createdAt }, index) => {
+        const method = parseEnum(DESK_PAYMENT_METHODS, String(params.method));
+        return (
+          <Stack key={index} gap={0}>
+            <Text variant="caption">
+              {joinDetails(
+                t(`calendar.history.${action}`, { replace: params }),
+                method && t(`calendar.methods.${method}`),
+              )}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {joinDetails(
+                t('common.dateAndTime', { timestamp: createdAt }),
+                actor && formatName(actor),
+              )}
+            </Text>
+          </Stack>
+        );
+      })}
+    </Section>
+  );
+}

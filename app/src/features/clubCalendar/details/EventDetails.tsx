@@ -1,0 +1,69 @@
+import type { EventEntry } from '@padel/core/contract/clubCalendar.ts';
+import { formatTimeRange } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { confirmAction } from '../../../state/overlays';
+import { useNow } from '../../../state/serverTime';
+import { Badge } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
+import { Stack } from '../../../ui/Layout';
+import { DetailRow } from '../../../ui/List';
+import { useFormat } from '../../../ui/useFormat';
+import { BanButton } from '../customers/BanButton';
+import { describeEntry } from '../describeEntry';
+import { DetailsPanel } from './DetailsPanel';
+import type { DetailsProps } from './EntryDetails';
+import { PhoneRow } from './PhoneLink';
+
+/** A lesson or a tournament. The panel disappears with the event's entries. */
+export function EventDetails({ day, id, onClose }: DetailsProps) {
+  const { t } = useTranslation();
+  const { formatName, formatPrice } = useFormat();
+  const nowMs = useNow();
+  const revocation = useApiMutation('POST /clubs/:clubId/reservations/:ownerId/revocation', {
+    onSuccess: onClose,
+  });
+  const entries = day.entries.filter((entry): entry is EventEntry => entry.id === id);
+  const [event] = entries;
+  if (!event) return null;
+
+  const { clubId } = day;
+  const { kind, customerId, customerName: displayName } = event;
+  const { title, status, tone } = describeEntry(t, event);
+
+  async function cancelEvent() {
+    const isConfirmed = await confirmAction({
+      title,
+      message: t(`calendar.${kind}.cancelMessage`),
+      confirmLabel: t(`calendar.${kind}.cancel`),
+      isDestructive: true,
+    });
+    if (isConfirmed) await revocation.send({ params: { clubId, ownerId: id } });
+  }
+  return (
+    <DetailsPanel title={title} onClose={onClose}>
+      <Stack gap={8}>
+        {status ? <Badge label={status} tone={tone} /> : null}
+        {day.courts.map((court) =>
+          entries
+            .filter(({ courtId }) => courtId === court.id)
+            .map((entry) => (
+              <DetailRow key={entry.startsAt} label={court.name} value={formatTimeRange(entry)} />
+            )),
+        )}
+        <DetailRow label={t(`calendar.${kind}.customer`)} value={formatName({ displayName })} />
+        <PhoneRow phone={event.customerPhone} />
+        <DetailRow label={t('calendar.courtPrice')} value={formatPrice(event.courtPriceTetri)} />
+      </Stack>
+      {entries.some(({ endsAt }) => Date.parse(endsAt) > nowMs) && (
+        <Button
+          variant="secondaryDestructive"
+          label={t(`calendar.${kind}.cancel`)}
+          isPending={revocation.isPending}
+          onPress={cancelEvent}
+        />
+      )}
+      {customerId && <BanButton clubId={clubId} player={{ id: customerId, displayName }} />}
+    </DetailsPanel>
+  );
+}

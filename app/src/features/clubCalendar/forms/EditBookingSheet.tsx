@@ -1,0 +1,61 @@
+import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
+import { useTranslation } from 'react-i18next';
+import { useForm } from '../../../api/useForm';
+import { MoneyField } from '../../../ui/MoneyField';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { Sheet } from '../../../ui/Sheet';
+import { TextField } from '../../../ui/TextField';
+import { CustomerFields } from './CustomerFields';
+
+type EditBookingSheetProps = { clubId: string; booking: BookingEntry; onClose: () => void };
+
+export function EditBookingSheet({ clubId, booking, onClose }: EditBookingSheetProps) {
+  const { t } = useTranslation();
+  const initialValues = {
+    customerName: booking.customerName ?? '',
+    customerPhone: booking.customerPhone ?? '',
+    priceTetri: booking.priceTetri as number | undefined,
+    note: booking.note,
+  };
+  const form = useForm('PATCH /clubs/:clubId/bookings/:bookingId', initialValues, {
+    onSuccess: onClose,
+  });
+  const hasTypedCustomer = booking.customerId === null;
+
+  function saveBooking() {
+    const { customerName, customerPhone, ...details } = form.values;
+    const customer = hasTypedCustomer && {
+      customerName,
+      customerPhone: customerPhone.trim() || null,
+    };
+    return form.submit({
+      params: { clubId, bookingId: booking.id },
+      body: { ...details, ...customer },
+    });
+  }
+  const footer = (
+    <PrimaryAction
+      label={t('common.save')}
+      isPending={form.isPending}
+      error={form.error}
+      onPress={saveBooking}
+    />
+  );
+  return (
+    <Sheet title={t('calendar.edit')} isDirty={form.isDirty} onClose={onClose} footer={footer}>
+      {hasTypedCustomer && (
+        <CustomerFields
+          name={form.bindField('customerName')}
+          phone={form.bindField('customerPhone')}
+          onSubmit={saveBooking}
+        />
+      )}
+      <MoneyField
+        {...form.bindField('priceTetri')}
+        label={t('common.price')}
+        placeholder={String(booking.priceTetri / 100)}
+      />
+      <TextField {...form.bindField('note')} label={t('calendar.note')} multiline />
+    </Sheet>
+  );
+}

@@ -1,0 +1,142 @@
+import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
+import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
+import { MAX_SERIES_WEEKS } from '@padel/core/domain/staffBookings.ts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useForm } from '../../../api/useForm';
+import { useParamsUpdater } from '../../../navigation/useAppNavigation';
+import { showToast } from '../../../state/overlays';
+import { useNow } from '../../../state/serverTime';
+import { MoneyField } from '../../../ui/MoneyField';
+import { Notice } from '../../../ui/Notice';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { Sheet } from '../../../ui/Sheet';
+import { Stepper } from '../../../ui/Stepper';
+import { TextField } from '../../../ui/TextField';
+import { useFormat } from '../../../ui/useFormat';
+import type { ConsoleParams } from '../../consoles/screens';
+import { areRowsFree, type Cell, getCurrentRowIndex, getRowMinute } from '../grid/gridLayout';
+import { CustomerFields } from './CustomerFields';
+import { FieldPair } from './FieldPair';
+import { DurationField, SlotFields } from './SlotFields';
+import { useStaffQuote } from './useStaffQuote';
+
+const DEFAULT_VALUES = {
+  durationMinutes: 60,
+  weekCount: 1,
+  customerName: '',
+  customerPhone: '',
+  note: '',
+  priceTetri: undefined as number | undefined,
+};
+
+/** Returns the current half hour, on a court that is free then if there is one. */
+function getDefaultCell(day: CalendarDay, nowMs: number): Cell {
+  const start = getCurrentRowIndex(day, nowMs);
+  const rows = { start, end: start + DEFAULT_VALUES.durationMinutes / GRID_STEP_MINUTES };
+  const court =
+    day.courts.find(({ id, isArchived }) => !isArchived && areRowsFree(day, id, rows)) ??
+    day.courts[0];
+  return { courtId: court?.id ?? '', date: day.date, startMinute: getRowMinute(day, start) };
+}
+
+type NewBookingSheetProps = { day: CalendarDay; cell: Cell | undefined; onClose: () => void };
+
+export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const updateParams = useParamsUpdater<ConsoleParams['ClubConsole']>();
+  const nowMs = useNow();
+  const [initialValues] = useState(() => ({
+    ...DEFAULT_VALUES,
+    ...(cell ?? getDefaultCell(day, nowMs)),
+  }));
+  const form = useForm('POST /clubs/:clubId/bookings', initialValues, {
+    onSuccess: ({ date, startsAt, court }) => {
+      onClose();
+      if (date !== day.date) updateParams({ date });
+      showToast(t('calendar.booked', { courtName: court.name, startsAt }));
+    },
+  });
+  const { values } = form;
+  const quote = useStaffQuote(day.clubId, values);
+  const { first, conflictDates } = quote;
+  const isSeries = values.weekCount > 1;
+
+  async function createBooking() {
+    if (!first || quote.refusal) return;
+    const customerPhone = values.customerPhone.trim() || null;
+    await form.submit({
+      params: { clubId: day.clubId },
+      body: { ...values, customerPhone, startsAt: first.startsAt, skippedDates: conflictDates },
+    });
+  }
+
+  function describeOutcome(): string {
+    const { priceTetri } = quote;
+    if (isSeries)
+      return t('calendar.series.book', { count: values.weekCount - conflictDates.length });
+    return priceTetri === undefined
+      ? t('courts.sections.book')
+      : t('bookings.bookFor', { priceTetri });
+  }
+  const skippedDates = conflictDates.map((date) => formatDate(date, 'shortDayMonth')).join(', ');
+  const footer = (
+    <>
+      {skippedDates && !quote.refusal ? (
+        <Notice tone="warning" message={t('calendar.series.conflicts', { skippedDates })} />
+      ) : null}
+      <PrimaryAction
+        label={describeOutcome()}
+        disabledReason={form.isPending ? undefined : quote.refusal}
+        isPending={form.isPending || quote.isLoading}
+        error={form.error ?? quote.error}
+        onPress={createBooking}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title={t('calendar.newBooking')}
+      isDirty={form.isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
+      <CustomerFields
+        name={form.bindField('customerName')}
+        phone={form.bindField('customerPhone')}
+        onSubmit={createBooking}
+      />
+      <SlotFields
+        courts={day.courts}
+        value={values}
+        onChange={form.updateValues}
+        courtError={form.bindField('courtId').error}
+      />
+      <FieldPair>
+        <DurationField {...form.bindField('durationMinutes')} />
+        <Stepper
+          {...form.bindField('weekCount')}
+          label={t('calendar.series.repeat')}
+          min={1}
+          max={MAX_SERIES_WEEKS}
+          formatValue={(count) =>
+            isSeries ? t('calendar.series.weeks', { count }) : t('calendar.series.once')
+          }
+        />
+      </FieldPair>
+      <FieldPair>
+        <MoneyField
+          {...form.bindField('priceTetri')}
+          label={t(isSeries ? 'calendar.series.price' : 'common.price')}
+          placeholder={quote.pricePlaceholder}
+        />
+        <TextField
+          {...form.bindField('note')}
+          label={t('calendar.note')}
+          onSubmitEditing={createBooking}
+        />
+      </FieldPair>
+    </Sheet>
+  );
+}

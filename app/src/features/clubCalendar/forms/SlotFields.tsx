@@ -1,0 +1,95 @@
+import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
+import { MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import { GRID_STEP_MINUTES, LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
+import { MAX_STAFF_BOOKING_MINUTES } from '@padel/core/domain/staffBookings.ts';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ChipField } from '../../../ui/Chip';
+import { DateField } from '../../../ui/DateField';
+import type { FieldProps } from '../../../ui/Field';
+import { Row, Stack } from '../../../ui/Layout';
+import { Stepper } from '../../../ui/Stepper';
+import { TimeField } from '../../../ui/TimeField';
+import { useFormat } from '../../../ui/useFormat';
+import type { Cell } from '../grid/gridLayout';
+
+export type Slot = Cell & Readonly<{ durationMinutes: number }>;
+
+/** A business date and any of the 48 half hours from 06:00 on it. */
+export function DateTimeFields({
+  date,
+  time,
+}: {
+  date: FieldProps<string>;
+  time: FieldProps<number>;
+}) {
+  return (
+    <Row align="flex-end">
+      <Stack isFlexible>
+        <DateField {...date} />
+      </Stack>
+      <Stack style={styles.time}>
+        <TimeField
+          {...time}
+          min={LATEST_CLOSING_MINUTE - MINUTES_PER_DAY}
+          max={LATEST_CLOSING_MINUTE - GRID_STEP_MINUTES}
+        />
+      </Stack>
+    </Row>
+  );
+}
+
+type SlotFieldsProps = {
+  courts: CalendarDay['courts'];
+  value: Slot;
+  onChange: (change: Partial<Slot>) => void;
+  courtError: string | undefined;
+};
+
+export function SlotFields({ courts, value, onChange, courtError }: SlotFieldsProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ChipField
+        label={t('calendar.court')}
+        options={courts.map(({ id, name, isArchived }) => ({
+          value: id,
+          label: name,
+          isDisabled: isArchived,
+        }))}
+        value={value.courtId}
+        onChange={(courtId) => onChange({ courtId })}
+        error={courtError}
+      />
+      <DateTimeFields
+        date={{
+          label: t('common.date'),
+          value: value.date,
+          onChange: (date) => onChange({ date }),
+        }}
+        time={{
+          label: t('calendar.start'),
+          value: value.startMinute,
+          onChange: (startMinute) => onChange({ startMinute }),
+        }}
+      />
+    </>
+  );
+}
+
+export function DurationField(field: Omit<FieldProps<number>, 'label'>) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  return (
+    <Stepper
+      {...field}
+      label={t('common.duration')}
+      min={GRID_STEP_MINUTES}
+      max={MAX_STAFF_BOOKING_MINUTES}
+      step={GRID_STEP_MINUTES}
+      formatValue={formatDuration}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ time: { minWidth: 104 } });

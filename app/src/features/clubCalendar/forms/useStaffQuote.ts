@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../../api/useApiQuery';
+import type { Slot } from './SlotFields';
+
+type QuoteRequest = Slot & {
+  priceTetri: number | undefined;
+  weekCount?: number;
+  movedBookingId?: string;
+};
+
+/** Resolves a form's wall time on the server, and follows its price and conflicts live. */
+export function useStaffQuote(clubId: string, request: QuoteRequest) {
+  const { t } = useTranslation();
+  const { courtId, date, startMinute, durationMinutes, weekCount, movedBookingId } = request;
+  const { data, error } = useApiQuery(
+    'GET /clubs/:clubId/booking-quote',
+    {
+      params: { clubId },
+      query: { courtId, date, startMinute, durationMinutes, weekCount, movedBookingId },
+    },
+    { channel: `club:${clubId}` },
+  );
+  const occurrences = data?.occurrences ?? [];
+  const firstFree = occurrences.find(({ conflict }) => !conflict);
+  const listPriceTetri = firstFree?.priceTetri ?? undefined;
+  const priceTetri = request.priceTetri ?? listPriceTetri;
+
+  function findRefusal(): string | undefined {
+    if (!firstFree) return t('bookings.slotUnavailable');
+    return priceTetri === undefined ? t('errors.booking_price_required') : undefined;
+  }
+  return {
+    first: occurrences[0],
+    conflictDates: occurrences.flatMap((occurrence) =>
+      occurrence.conflict ? occurrence.date : [],
+    ),
+    /** The typed price, or else the quoted one. */
+    priceTetri,
+    pricePlaceholder: listPriceTetri === undefined ? undefined : String(listPriceTetri / 100),
+    /** Why the form cannot be submitted. */
+    refusal: data && findRefusal(),
+    isLoading: !data && !error,
+    error,
+  };
+}

@@ -1,0 +1,55 @@
+import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
+import { getBusinessMinute } from '@padel/core/domain/calendarDay.ts';
+import { MINUTE_MS } from '@padel/core/domain/dates.ts';
+import { doIntervalsOverlap, type Interval } from '@padel/core/domain/intervals.ts';
+import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
+
+export const TIME_AXIS_WIDTH = 48;
+export const MAX_FONT_SCALE = 1.15;
+
+/** One half hour on one court. */
+export type Cell = Readonly<{ courtId: string; date: string; startMinute: number }>;
+export type Grid = Readonly<{ day: CalendarDay; cellSize: { width: number; height: number } }>;
+
+/** Returns the fractional row index of an instant, which may be outside the grid. */
+export function getRowOffset({ rows }: CalendarDay, epochMs: number): number {
+  return (epochMs - Date.parse(rows[0]?.startsAt ?? '')) / (GRID_STEP_MINUTES * MINUTE_MS);
+}
+
+/** Returns the rows that `entry` covers, clipped to the grid. */
+export function getRowInterval(day: CalendarDay, entry: CalendarEntry): Interval {
+  return {
+    start: Math.max(0, getRowOffset(day, Date.parse(entry.startsAt))),
+    end: Math.min(day.rows.length, getRowOffset(day, Date.parse(entry.endsAt))),
+  };
+}
+
+export function areRowsFree(day: CalendarDay, courtId: string, rows: Interval): boolean {
+  return !day.entries.some(
+    (entry) => entry.courtId === courtId && doIntervalsOverlap(getRowInterval(day, entry), rows),
+  );
+}
+
+/** Returns the start of a row in minutes from the business date's midnight. */
+export function getRowMinute({ date, rows }: CalendarDay, rowIndex: number): number {
+  const row = rows[rowIndex];
+  if (!row) throw new RangeError(`rowIndex must be below ${rows.length}, received ${rowIndex}`);
+  return getBusinessMinute(date, row.startsAt);
+}
+
+/** Returns the absolute position and size of `rows` on the court `courtId`. */
+export function computeFrame({ day, cellSize }: Grid, courtId: string, rows: Interval) {
+  return {
+    left: TIME_AXIS_WIDTH + day.courts.findIndex(({ id }) => id === courtId) * cellSize.width,
+    top: rows.start * cellSize.height,
+    width: cellSize.width,
+    height: (rows.end - rows.start) * cellSize.height,
+  };
+}
+
+/** Returns the index of the row that contains `nowMs`, or else of the first open row. */
+export function getCurrentRowIndex(day: CalendarDay, nowMs: number): number {
+  const rowIndex = Math.floor(getRowOffset(day, nowMs));
+  const firstOpenIndex = day.rows.findIndex(({ isOpen }) => isOpen);
+  return day.rows[rowIndex] ? rowIndex : Math.max(0, firstOpenIndex);
+}

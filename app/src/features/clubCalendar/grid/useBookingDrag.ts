@@ -1,0 +1,70 @@
+import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
+import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
+import { isMovable } from '@padel/core/domain/staffBookings.ts';
+import { useRef, useState } from 'react';
+import { type GestureResponderEvent, Platform, type ViewProps } from 'react-native';
+import { useIsWide } from '../../../ui/theme';
+import { type Cell, getRowInterval, getRowMinute, type Grid } from './gridLayout';
+
+export type Drag = Readonly<{
+  booking: BookingEntry;
+  court: CalendarDay['courts'][number];
+  rowIndex: number;
+}>;
+
+function clampIndex(index: number, length: number): number {
+  return Math.max(0, Math.min(length - 1, Math.round(index)));
+}
+
+/** Drags bookings between cells in a desktop browser. On a phone the same gesture scrolls. */
+export function useBookingDrag(
+  { day, cellSize }: Grid,
+  onDrop: (booking: BookingEntry, target: Cell) => void,
+) {
+  const isEnabled = useIsWide() && Platform.OS === 'web';
+  const originRef = useRef<{ booking: BookingEntry; pageX: number; pageY: number }>(undefined);
+  const [drag, setDrag] = useState<Drag>();
+
+  /** Returns `undefined` unless a booking is pressed and is nearer to another cell than to its own. */
+  function locateDrag({ nativeEvent }: GestureResponderEvent): Drag | undefined {
+    if (!originRef.current) return undefined;
+    const { booking, pageX, pageY } = originRef.current;
+    const ownRowIndex = getRowInterval(day, booking).start;
+    const ownColumnIndex = day.courts.findIndex(({ id }) => id === booking.courtId);
+    const rowOffset = ownRowIndex + (nativeEvent.pageY - pageY) / cellSize.height;
+    const columnOffset = ownColumnIndex + (nativeEvent.pageX - pageX) / cellSize.width;
+    const rowIndex = clampIndex(rowOffset, day.rows.length);
+    const court = day.courts[clampIndex(columnOffset, day.courts.length)];
+    const hasMoved = court?.id !== booking.courtId || rowIndex !== ownRowIndex;
+    return court && hasMoved ? { booking, court, rowIndex } : undefined;
+  }
+
+  // The whole grid follows the gesture, because a fast pointer leaves the entry in its first move.
+  const gridProps: ViewProps = {
+    onStartShouldSetResponderCapture: () => {
+      originRef.current = undefined;
+      return false;
+    },
+    onMoveShouldSetResponderCapture: (event) => locateDrag(event) !== undefined,
+    onResponderMove: (event) => setDrag(locateDrag(event)),
+    onResponderTerminate: () => setDrag(undefined),
+    onResponderRelease: (event) => {
+      const target = locateDrag(event);
+      setDrag(undefined);
+      if (!target) return;
+      const startMinute = getRowMinute(day, target.rowIndex);
+      onDrop(target.booking, { courtId: target.court.id, date: day.date, startMinute });
+    },
+  };
+
+  function bindEntry(entry: CalendarEntry): ViewProps {
+    if (!isEnabled || entry.kind !== 'booking' || !isMovable(entry)) return {};
+    return {
+      onStartShouldSetResponderCapture: ({ nativeEvent: { pageX, pageY } }) => {
+        originRef.current = { booking: entry, pageX, pageY };
+        return false;
+      },
+    };
+  }
+  return { drag, gridProps, bindEntry };
+}

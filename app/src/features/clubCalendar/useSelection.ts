@@ -1,0 +1,22 @@
+import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
+import { useState } from 'react';
+import { useParamsUpdater } from '../../navigation/useAppNavigation';
+import type { ConsoleParams } from '../consoles/screens';
+
+export type Selection = Pick<CalendarEntry, 'kind' | 'id'>;
+
+/** Returns the entry whose details are open, and its setter. A booking's id is part of the URL. */
+export function useSelection(bookingId: string | undefined) {
+  const updateParams = useParamsUpdater<ConsoleParams['ClubConsole']>();
+  const [otherSelection, setOtherSelection] = useState<Selection>();
+  const selection: Selection | undefined = bookingId
+    ? { kind: 'booking', id: bookingId }
+    : otherSelection;
+
+  function selectEntry(entry: Selection | undefined) {
+    const isBooking = entry?.kind === 'booking';
+    updateParams({ bookingId: isBooking ? entry.id : undefined });
+    setOtherSelection(isBooking ? undefined : entry);
+  }
+  return [selection, selectEntry] as const;
+}

@@ -1,0 +1,59 @@
+import { createDeskClient } from '../../server/test/support/frontDesk.ts';
+import { buildSlot, buildTbilisiTime, FRIDAY } from '../../server/test/support/slots.ts';
+import { clickButton, expectText, fillField } from '../support/actions.ts';
+
+export default async function listStops({
+  demo: { referenceClub: club, accounts, players },
+  scenario,
+}) {
+  const desk = createDeskClient(club, await scenario.signIn(accounts.manager));
+  const player = await scenario.signIn(players[0]);
+  const booking = await player.bookCourt(buildSlot(club, { startTime: '10:00' }));
+  await desk.updateBooking(booking.id, {
+    startsAt: buildTbilisiTime(FRIDAY, '10:30'),
+    durationMinutes: 90,
+  });
+  await desk.recordPayment(booking.id, { amountTetri: 2500, method: 'terminal' });
+  const series = await desk.createBooking({
+    startTime: '13:00',
+    weekCount: 4,
+    note: 'Rents two rackets',
+  });
+  await desk.createBooking({ courtIndex: 2, startTime: '11:00', customerPhone: '555123456' });
+  await desk.createBlock({
+    courtIds: club.courts.slice(2).map(({ id }) => id),
+    startTime: '09:00',
+  });
+  await desk.sendClubRequest('PUT /clubs/:clubId/bans/:userId', {
+    params: { userId: players[1].id },
+  });
+
+  const path = `/clubs/${club.id}/console`;
+  const bookingPath = `${path}?date=${FRIDAY}&bookingId=${booking.id}`;
+  const openByKey = (key) => (page, t) => clickButton(page, t(key));
+  const openEntry = (name) => (page) => page.getByRole('button', { name }).first().click();
+  return [
+    { name: 'calendar', path },
+    { name: 'calendar-new-booking', path, prepare: openByKey('calendar.newBooking') },
+    { name: 'calendar-new-block', path, prepare: openByKey('calendar.block.create') },
+    { name: 'calendar-block', path: `${path}?date=${FRIDAY}`, prepare: openEntry('Rain') },
+    { name: 'calendar-booking', path: bookingPath },
+    { name: 'calendar-series', path: `${path}?date=${FRIDAY}&bookingId=${series.id}` },
+    { name: 'calendar-move', path: bookingPath, prepare: openByKey('calendar.move.title') },
+    { name: 'calendar-edit', path: bookingPath, prepare: openByKey('calendar.edit') },
+    {
+      name: 'calendar-payment',
+      path: bookingPath,
+      prepare: openByKey('calendar.payment.part.title'),
+    },
+    { name: 'banned-players', path: `${path}?section=customers` },
+    {
+      name: 'customer-search',
+      path: `${path}?section=customers`,
+      prepare: async (page, t) => {
+        await fillField(page, t('calendar.customers.search'), 'vakho');
+        await expectText(page, 'Vakho R.');
+      },
+    },
+  ].map((stop) => ({ ...stop, role: 'manager' }));
+}
