@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { buildBlock, buildStaffBooking, createDeskClient } from '../support/frontDesk.ts';
 import { buildSlot, FRIDAY, TODAY } from '../support/slots.ts';
+import { createTournament } from '../support/tournaments.ts';
 import { CLUB_STAFF } from './callers.ts';
 
 function defineStaffRule(prepareInput?) {
@@ -44,17 +44,9 @@ export default {
     body: { isNoShow: true },
   })),
   'POST /clubs/:clubId/bookings/:bookingId/cancellation': defineBookingRule(),
-  'POST /clubs/:clubId/reservations/:ownerId/revocation': defineStaffRule(
-    async ({ scenario, club }) => {
-      const { courtIds, startsAt, endsAt } = buildBlock(club);
-      const ownerId = randomUUID();
-      await scenario.db
-        .insertInto('reservations')
-        .values({ kind: 'tournament', ownerId, courtId: courtIds[0], startsAt, endsAt })
-        .execute();
-      return { params: { ownerId } };
-    },
-  ),
+  'POST /clubs/:clubId/reservations/:ownerId/revocation': defineStaffRule(async ({ scenario, club, owner }) => ({
+    params: { ownerId: (await createTournament(scenario, { club, organiser: owner })).id },
+  })),
   'GET /clubs/:clubId/court-block-preview': defineStaffRule(({ club }) => ({
     query: {
       courtIds: club.courts[0].id,

@@ -25,6 +25,25 @@ export function assertBlockArea(club: Club, area: BlockArea): void {
     throw new ApiError('block_span_invalid', { field: 'endsAt', maxDays: MAX_BLOCK_DAYS });
 }
 
+/**
+ * Returns those of `ownerIds` that are a started tournament or a booking that it adopted.
+ * These divide a tournament's time between them, so their own start times may still be ahead.
+ */
+async function listOwnerIdsInPlay(db: Database, ownerIds: readonly string[], now: Date): Promise<Set<string>> {
+  const started = db.selectFrom('tournaments').where('tournaments.startsAt', '<=', now);
+  const rows = await started
+    .select('tournaments.id')
+    .where(isAnyOf('tournaments.id', ownerIds))
+    .unionAll(
+      started
+        .innerJoin('bookings', 'bookings.tournamentId', 'tournaments.id')
+        .select('bookings.id')
+        .where(isAnyOf('bookings.id', ownerIds)),
+    )
+    .execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
 /** Returns the first reservation of each booking, lesson and tournament that a block would cancel. */
 export async function listRevocableReservations(
   db: Database,
@@ -32,9 +51,11 @@ export async function listRevocableReservations(
   now: Date,
 ): Promise<Reservation[]> {
   const reservations = await listReservations(db, area.courtIds, area, now);
-  return [...Map.groupBy(reservations, ({ ownerId }) => ownerId).values()]
+  const groupByOwnerId = Map.groupBy(reservations, ({ ownerId }) => ownerId);
+  const idsInPlay = await listOwnerIdsInPlay(db, [...groupByOwnerId.keys()], now);
+  return [...groupByOwnerId.values()]
     .flatMap((group) => group.slice(0, 1))
-    .filter(({ kind, startsAt }) => kind !== 'block' && startsAt > now)
+    .filter(({ kind, ownerId, startsAt }) => kind !== 'block' && startsAt > now && !idsInPlay.has(ownerId))
     .map(({ holdExpiresAt, ...reservation }) => reservation);
 }
 
