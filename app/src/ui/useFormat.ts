@@ -1,5 +1,4 @@
-import { addDays, formatMinuteOfDay, getWallDate } from '@padel/core/domain/dates.ts';
-import type { Interval } from '@padel/core/domain/intervals.ts';
+import { addDays, getWallDate } from '@padel/core/domain/dates.ts';
 import { type DateStyle, formatDate, formatDecimal, formatPrice } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../api/account';
@@ -7,19 +6,10 @@ import type { Coordinates } from '../platform/location';
 import { useLanguage } from '../state/language';
 import { useDistances } from '../state/location';
 
+export { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
+
 export const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 const REFERENCE_MONDAY = '2024-01-01';
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-export function formatIntervals(intervals: readonly Interval[]): string {
-  return intervals
-    .map(({ start, end }) => `${formatMinuteOfDay(start)}–${formatMinuteOfDay(end)}`)
-    .join(', ');
-}
 
 /** Returns formatters for the current language. */
 export function useFormat() {

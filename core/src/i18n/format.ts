@@ -1,7 +1,8 @@
 // Formats without Intl: Chromium has no Georgian locale data, and Hermes has only part of Intl.
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
-import { getWallDate } from '../domain/dates.ts';
+import { formatMinuteOfDay, getWallDate } from '../domain/dates.ts';
+import type { Interval } from '../domain/intervals.ts';
 import { roundRating } from '../domain/ratingScale.ts';
 import type { Language } from '../enums.ts';
 
@@ -44,6 +45,17 @@ export function formatTimeRange({
   endsAt: string;
 }): string {
   return `${formatTime(startsAt)}–${formatTime(endsAt)}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatIntervals(intervals: readonly Interval[]): string {
+  return intervals
+    .map(({ start, end }) => `${formatMinuteOfDay(start)}–${formatMinuteOfDay(end)}`)
+    .join(', ');
 }
 
 export function formatDecimal(value: number, fractionDigits: number, language: Language): string {

@@ -6,5 +6,25 @@ export default {
     appDescription:
       'დაჯავშნეთ პადელისა და ჩოგბურთის კორტები, ჩაერთეთ მატჩებსა და ტურნირებში, იპოვეთ მწვრთნელი.',
     bookOnline: 'ნახეთ თავისუფალი კორტები და დაჯავშნეთ ონლაინ',
+    coach: 'მწვრთნელი',
+    cancelled: 'გაუქმებულია',
+    levels: 'დონე {{minRatingMilli, rating}}–{{maxRatingMilli, rating}}',
+    matchNames: {
+      competitive: 'სარეიტინგო მატჩი',
+      friendly: 'ამხანაგური მატჩი',
+    },
+    formats: {
+      americano: 'ამერიკანო',
+      mexicano: 'მექსიკანო',
+      king_of_hill: 'მთის მეფე',
+    },
+  },
+  legal: {
+    terms: 'სარგებლობის პირობები',
+    privacyPolicy: 'მონაცემთა დაცვის პოლიტიკა',
+    consent: 'გაგრძელებით ეთანხმებით სარგებლობის პირობებსა და მონაცემთა დაცვის პოლიტიკას.',
+    updated: 'განახლდა: {{date}}',
+    operator: 'სერვისის ოპერატორი',
+    contact: 'მოგვწერეთ',
   },
 } satisfies Translation<typeof english>;

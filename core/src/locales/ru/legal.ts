@@ -6,5 +6,25 @@ export default {
     appDescription:
       'Бронируйте корты для падела и тенниса, играйте в матчах и турнирах, находите тренера.',
     bookOnline: 'Свободные корты и бронирование онлайн',
+    coach: 'Тренер',
+    cancelled: 'Отменён',
+    levels: 'Уровень {{minRatingMilli, rating}}–{{maxRatingMilli, rating}}',
+    matchNames: {
+      competitive: 'Рейтинговый матч',
+      friendly: 'Товарищеский матч',
+    },
+    formats: {
+      americano: 'Американо',
+      mexicano: 'Мексикано',
+      king_of_hill: 'Царь горы',
+    },
+  },
+  legal: {
+    terms: 'Условия использования',
+    privacyPolicy: 'Политика конфиденциальности',
+    consent: 'Продолжая, вы принимаете условия использования и политику конфиденциальности.',
+    updated: 'Обновлено {{date}}',
+    operator: 'Оператор сервиса',
+    contact: 'Напишите нам',
   },
 } satisfies Translation<typeof english>;

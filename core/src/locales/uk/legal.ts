@@ -6,5 +6,25 @@ export default {
     appDescription:
       'Бронюйте корти для паделу й тенісу, грайте в матчах і турнірах, знаходьте тренера.',
     bookOnline: 'Вільні корти й бронювання онлайн',
+    coach: 'Тренер',
+    cancelled: 'Скасовано',
+    levels: 'Рівень {{minRatingMilli, rating}}–{{maxRatingMilli, rating}}',
+    matchNames: {
+      competitive: 'Рейтинговий матч',
+      friendly: 'Товариський матч',
+    },
+    formats: {
+      americano: 'Американо',
+      mexicano: 'Мексикано',
+      king_of_hill: 'Цар гори',
+    },
+  },
+  legal: {
+    terms: 'Умови користування',
+    privacyPolicy: 'Політика конфіденційності',
+    consent: 'Продовжуючи, ви приймаєте умови користування та політику конфіденційності.',
+    updated: 'Оновлено {{date}}',
+    operator: 'Оператор сервісу',
+    contact: 'Напишіть нам',
   },
 } satisfies Translation<typeof english>;

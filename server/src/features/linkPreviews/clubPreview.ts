@@ -1,20 +1,17 @@
-import { formatMinuteOfDay } from '@padel/core/domain/dates.ts';
 import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import { getTranslator } from '../../translator.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
-import { getPhotoPath, joinDetails, type PreviewReader } from './linkPreview.ts';
+import { getPhotoPath, type PreviewReader } from './linkPreview.ts';
 
 export const readClubPreview: PreviewReader = async ({ db, clock }, clubId, language) => {
   const club = await getActiveClub(db, clubId);
-  const openingHours = getOpeningIntervals(club, getBusinessDate(club, clock.getTime()))
-    .map(({ start, end }) => `${formatMinuteOfDay(start)}–${formatMinuteOfDay(end)}`)
-    .join(', ');
   return {
     title: club.name,
     description: joinDetails(
       club.address,
-      openingHours,
+      formatIntervals(getOpeningIntervals(club, getBusinessDate(club, clock.getTime()))),
       club.kind === 'managed' && getTranslator(language)('linkPreviews.bookOnline'),
     ),
     imagePath: getPhotoPath(club.photoIds[0]),

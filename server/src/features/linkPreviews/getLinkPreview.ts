@@ -4,10 +4,17 @@ import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { getTranslator } from '../../translator.ts';
 import { readClubPreview } from './clubPreview.ts';
+import { readCoachPreview } from './coachPreview.ts';
+import { readMatchPreview, readTournamentPreview } from './eventPreviews.ts';
 import { APP_NAME, type LinkPreview, type PreviewReader } from './linkPreview.ts';
 
 /** Keyed by the first segment of a screen's path, whose second segment is the id. */
-const PREVIEW_READERS = new Map<string, PreviewReader>([['clubs', readClubPreview]]);
+const PREVIEW_READERS = new Map<string, PreviewReader>([
+  ['clubs', readClubPreview],
+  ['matches', readMatchPreview],
+  ['tournaments', readTournamentPreview],
+  ['coaches', readCoachPreview],
+]);
 
 function selectLanguage(acceptLanguage: string): Language {
   const languages = acceptLanguage

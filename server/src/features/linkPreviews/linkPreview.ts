@@ -18,7 +18,3 @@ export function getPhotoPath(photoId: string | null | undefined): string | undef
   if (!photoId) return undefined;
   return buildRouteUrl('GET /photos/:photoId/:size', { params: { photoId, size: 'large' } });
 }
-
-export function joinDetails(...details: (string | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}

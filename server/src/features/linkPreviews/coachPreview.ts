@@ -1,0 +1,19 @@
+import { joinDetails } from '@padel/core/i18n/format.ts';
+import { getTranslator } from '../../translator.ts';
+import { getCoachDetails } from '../coaches/directory/getCoachDetails.ts';
+import { getPhotoPath, type PreviewReader } from './linkPreview.ts';
+
+export const readCoachPreview: PreviewReader = async ({ db }, coachId, language) => {
+  const t = getTranslator(language);
+  const { displayName, photoId, sports, clubs, lessonTypes } = await getCoachDetails(db, coachId);
+  const prices = lessonTypes.map(({ priceTetri }) => priceTetri);
+  return {
+    title: joinDetails(displayName, t('linkPreviews.coach')),
+    description: joinDetails(
+      sports.map((sport) => t(`sports.${sport}`)).join(', '),
+      prices.length > 0 && t('coaches.fromPrice', { priceTetri: Math.min(...prices) }),
+      clubs.map(({ name }) => name).join(', '),
+    ),
+    imagePath: getPhotoPath(photoId),
+  };
+};

@@ -1,0 +1,83 @@
+// A chat's crawler does not send its users' language, so these previews use the organiser's.
+// Chats keep a preview for days, so it leaves out the number of free seats.
+import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import type { Language, Sport } from '@padel/core/enums.ts';
+import { formatDate, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
+import type { Database } from '../../database/schema.ts';
+import { getTranslator } from '../../translator.ts';
+import { getActiveClub } from '../clubs/clubSnapshots.ts';
+import { getPhotoPath, type LinkPreview, type PreviewReader } from './linkPreview.ts';
+
+const EVENT_COLUMNS = [
+  'clubId',
+  'sport',
+  'status',
+  'startsAt',
+  'endsAt',
+  'minRatingMilli',
+  'maxRatingMilli',
+  'language',
+] as const;
+
+type EventRow = TimeSpan & {
+  clubId: string;
+  sport: Sport;
+  status: string;
+  minRatingMilli: number;
+  maxRatingMilli: number;
+  language: Language;
+};
+
+async function buildEventPreview(
+  db: Database,
+  event: EventRow,
+  name: string,
+): Promise<LinkPreview> {
+  const { language, minRatingMilli, maxRatingMilli } = event;
+  const t = getTranslator(language);
+  const club = await getActiveClub(db, event.clubId);
+  const startsAt = formatTimestamp(event.startsAt, club.timeZone);
+  const timeRange = formatTimeRange({
+    startsAt,
+    endsAt: formatTimestamp(event.endsAt, club.timeZone),
+  });
+  const hasLevelLimits = minRatingMilli > MIN_RATING_MILLI || maxRatingMilli < MAX_RATING_MILLI;
+  return {
+    title: joinDetails(event.status === 'cancelled' && t('linkPreviews.cancelled'), name),
+    description: joinDetails(
+      `${formatDate(startsAt, language, 'long')}, ${timeRange}`,
+      club.name,
+      t(`sports.${event.sport}`),
+      hasLevelLimits && t('linkPreviews.levels', { minRatingMilli, maxRatingMilli }),
+    ),
+    imagePath: getPhotoPath(club.photoIds[0]),
+  };
+}
+
+export const readMatchPreview: PreviewReader = async ({ db }, matchId) => {
+  const match = await db
+    .selectFrom('matches')
+    .innerJoin('users', 'users.id', 'organiserId')
+    .select([...EVENT_COLUMNS, 'matchType'])
+    .where('matches.id', '=', matchId)
+    .executeTakeFirst();
+  if (!match) return undefined;
+  const name = getTranslator(match.language)(`linkPreviews.matchNames.${match.matchType}`);
+  return buildEventPreview(db, match, name);
+};
+
+export const readTournamentPreview: PreviewReader = async ({ db }, tournamentId) => {
+  const tournament = await db
+    .selectFrom('tournaments')
+    .innerJoin('users', 'users.id', 'organiserId')
+    .select([...EVENT_COLUMNS, 'title', 'format'])
+    .where('tournaments.id', '=', tournamentId)
+    .executeTakeFirst();
+  if (!tournament) return undefined;
+  const formatName = getTranslator(tournament.language)(
+    `linkPreviews.formats.${tournament.format}`,
+  );
+  return buildEventPreview(db, tournament, tournament.title || formatName);
+};
