@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { configureTelegramBot } from './adapters/configureTelegramBot.ts';
 import { createProviders } from './adapters/createProviders.ts';
 import { systemClock } from './adapters/systemClock.ts';
 import { readConfig } from './config.ts';
@@ -33,4 +34,5 @@ await runEntryPoint(async () => {
   logger.info({ disabledProviders }, 'started');
   if (!config.operator.email)
     logger.warn('OPERATOR_EMAIL is not set, so the terms and the privacy policy name no contact');
+  await configureTelegramBot(config, logger);
 });

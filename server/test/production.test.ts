@@ -61,7 +61,7 @@ const test = providerTest.extend({
 });
 
 test('signs in by SMS, takes a card payment, refunds it and sends a push', async ({
-  mocks: { sms, bank, push },
+  mocks: { sms, bank, push, bot },
   environment,
   forkServer,
   onTestFinished,
@@ -113,6 +113,7 @@ test('signs in by SMS, takes a card payment, refunds it and sends a push', async
     .poll(() => player.getBooking(id))
     .toMatchObject({ status: 'cancelled', payment: { status: 'refunded' } });
 
+  await expect.poll(() => bot.requests[0]?.json.url).toContain(origin);
   for (const route of DEV_ROUTES) {
     const [method, path] = route.replace(':paymentId', payment.id).split(' ');
     expect((await fetch(origin + path, { method })).status, route).toBe(404);
@@ -129,9 +130,9 @@ test('signs in by SMS, takes a card payment, refunds it and sends a push', async
   expect(logRecords).toContainEqual(
     expect.objectContaining({ reqId: requestId, route: '/api/v1/auth/phone-codes', status: 200 }),
   );
-  const { SMSOFFICE_API_KEY, BOG_CLIENT_SECRET, EXPO_PUSH_ACCESS_TOKEN, SESSION_SECRET } =
-    environment;
-  const secrets = [SMSOFFICE_API_KEY, BOG_CLIENT_SECRET, EXPO_PUSH_ACCESS_TOKEN, SESSION_SECRET];
+  const secrets = Object.keys(environment)
+    .filter((name) => /_(?:API_KEY|SECRET|TOKEN)$/.test(name))
+    .map((name) => environment[name]);
   for (const text of [...secrets, token, PUSH_TOKEN, PHONE.slice(1)])
     expect(output).not.toContain(text);
   expect(output).not.toMatch(new RegExp(`(?<!"pid":)\\b(?:${code}|${undeliveredCode})\\b`));

@@ -16,6 +16,7 @@ import {
 import { createSmsOfficeSender } from './smsOffice.ts';
 import { createSmtpMailer } from './smtpMailer.ts';
 import { createTelegramGatewaySender } from './telegramGateway.ts';
+import { createTelegramNotifier } from './telegramNotifier.ts';
 
 const GEORGIA_CALLING_CODE = '+995';
 
@@ -95,6 +96,7 @@ export function createProviders(
     codeSender,
     paymentProvider: createPaymentProvider(setup),
     pushNotifier: createPushNotifier(setup),
+    telegramNotifier: createTelegramNotifier(config),
     mailer: createMailer(setup),
   };
 }

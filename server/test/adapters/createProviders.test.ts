@@ -33,7 +33,7 @@ test('requires a code sender or a Telegram bot', () => {
       TELEGRAM_BOT_TOKEN: '1:a',
       TELEGRAM_BOT_USERNAME: 'padel_bot',
     }),
-  ).not.toContain('codeSender');
+  ).toEqual(['telegramNotifier']);
 });
 
 test.for([

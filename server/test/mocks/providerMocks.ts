@@ -2,6 +2,7 @@ import { startBankOfGeorgiaMock } from './bankOfGeorgiaMock.ts';
 import { startExpoPushMock } from './expoPushMock.ts';
 import { startSmsOfficeMock } from './smsOfficeMock.ts';
 import { startSmtpMock } from './smtpMock.ts';
+import { startTelegramBotMock } from './telegramBotMock.ts';
 import { startTelegramGatewayMock } from './telegramGatewayMock.ts';
 
 /** Starts a mock of each provider. `environment` configures the real adapters to use them. */
@@ -9,6 +10,7 @@ export async function startProviderMocks() {
   const mocks = {
     sms: await startSmsOfficeMock(),
     gateway: await startTelegramGatewayMock(),
+    bot: await startTelegramBotMock(),
     bank: await startBankOfGeorgiaMock(),
     push: await startExpoPushMock(),
     smtp: await startSmtpMock(),

@@ -1,22 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 
-/** Before sign-in, it also says that continuing accepts the terms. */
 export function LegalLinks() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const userId = useUserId();
   return (
     <Stack gap={0}>
-      {!userId && (
-        <Text variant="caption" color="textMuted" isCentered>
-          {t('legal.consent')}
-        </Text>
-      )}
+      <Text variant="caption" color="textMuted" isCentered>
+        {t('legal.consent')}
+      </Text>
       <Row gap={0} justify="center" isWrapping>
         <Button
           variant="plain"

@@ -18,7 +18,7 @@ export default {
   legal: {
     terms: 'Terms of use',
     privacyPolicy: 'Privacy policy',
-    consent: 'By continuing, you accept the terms of use and the privacy policy.',
+    consent: 'By using the app, you accept the terms of use and the privacy policy.',
     updated: 'Updated {{date}}',
     operator: 'Operator of the service',
     contact: 'Write to us',
