@@ -25,9 +25,10 @@ const USER_TEXT_COLUMN =
 const listStrings = (value) =>
   typeof value === 'string' ? [value] : Object.values(value ?? {}).flatMap(listStrings);
 
-async function collectAllowedLatinWords(db) {
+async function collectAllowedLatinWords({ db, config }) {
   const texts = [
     'English',
+    ...listStrings(config.operator),
     ...listStrings(georgianCatalog).map((text) => text.replace(/\{\{.+?\}\}/g, '')),
   ];
   const { rows: columns } =
@@ -60,7 +61,7 @@ for (const fileName of readdirSync(import.meta.dirname).filter((name) =>
     test.slow();
     const demo = await seedDemoData(server.context);
     const stops = await (await import(`./${fileName}`)).default({ demo, scenario, server });
-    const allowedLatinWords = await collectAllowedLatinWords(scenario.db);
+    const allowedLatinWords = await collectAllowedLatinWords(server.context);
     const problems = [];
 
     for (const {

@@ -3,8 +3,6 @@ import { resolve } from 'node:path';
 import { type } from 'arktype';
 import { BaseUrl, parseEnvironment, parseOptionalGroup } from './environment.ts';
 
-export { parseEnvironment };
-
 export const PROJECT_DIRECTORY = resolve(import.meta.dirname, '../..');
 
 const PositiveInteger = type('string.integer.parse').to('number > 0');

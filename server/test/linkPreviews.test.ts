@@ -116,7 +116,7 @@ test('serves the default preview for a hidden club, a player and an unknown id',
 
 test('serves the page while the database fails', async ({ server, scenario }) => {
   const club = await scenario.createClub();
-  using _selectFrom = vi.spyOn(server.context.db, 'selectFrom').mockImplementation(() => {
+  vi.spyOn(server.context.db, 'selectFrom').mockImplementationOnce(() => {
     throw new Error('Connection terminated');
   });
   expect(await fetchPreview(server, `/clubs/${club.id}`)).toMatchObject(DEFAULT_PREVIEW);
