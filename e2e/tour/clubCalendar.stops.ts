@@ -28,7 +28,13 @@ export default async function listStops({
   await desk.sendClubRequest('PUT /clubs/:clubId/bans/:userId', {
     params: { userId: players[1].id },
   });
-  await createTournament(scenario, { club, organiser: player, courtIds: [club.courts[1].id], startTime: '09:00', title: 'Morning Cup' });
+  await createTournament(scenario, {
+    club,
+    organiser: player,
+    courtIds: [club.courts[1].id],
+    startTime: '09:00',
+    title: 'Morning Cup',
+  });
 
   const path = `/clubs/${club.id}/console`;
   const bookingPath = `${path}?date=${FRIDAY}&bookingId=${booking.id}`;
@@ -39,7 +45,11 @@ export default async function listStops({
     { name: 'calendar-new-booking', path, prepare: openByKey('calendar.newBooking') },
     { name: 'calendar-new-block', path, prepare: openByKey('calendar.block.create') },
     { name: 'calendar-block', path: `${path}?date=${FRIDAY}`, prepare: openEntry('Rain') },
-    { name: 'calendar-tournament', path: `${path}?date=${FRIDAY}`, prepare: openEntry('Morning Cup') },
+    {
+      name: 'calendar-tournament',
+      path: `${path}?date=${FRIDAY}`,
+      prepare: openEntry('Morning Cup'),
+    },
     { name: 'calendar-booking', path: bookingPath },
     { name: 'calendar-series', path: `${path}?date=${FRIDAY}&bookingId=${series.id}` },
     { name: 'calendar-move', path: bookingPath, prepare: openByKey('calendar.move.title') },

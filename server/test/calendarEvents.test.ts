@@ -24,7 +24,11 @@ async function createEvents(server, scenario) {
 async function createAdoptedBooking(scenario) {
   const { club, desk, player } = await createFrontDesk(scenario, { courtCount: 1 });
   const booking = await player.bookCourt(buildSlot(club, { startTime: '18:30' }));
-  return { desk, booking, tournament: await createTournament(scenario, { club, organiser: player }) };
+  return {
+    desk,
+    booking,
+    tournament: await createTournament(scenario, { club, organiser: player }),
+  };
 }
 
 test('shows lessons and tournaments', async ({ server, scenario }) => {
@@ -50,16 +54,23 @@ test('lets only its own club cancel a lesson or a tournament', async ({ server, 
   const revokeAll = ({ sendClubRequest }) =>
     Promise.all(
       ownerIds.map((ownerId) =>
-        sendClubRequest('POST /clubs/:clubId/reservations/:ownerId/revocation', { params: { ownerId } }),
+        sendClubRequest('POST /clubs/:clubId/reservations/:ownerId/revocation', {
+          params: { ownerId },
+        }),
       ),
     );
-  expect(await revokeAll((await createFrontDesk(scenario)).desk)).toMatchObject([{ code: 'not_found' }, { code: 'not_found' }]);
+  expect(await revokeAll((await createFrontDesk(scenario)).desk)).toMatchObject([
+    { code: 'not_found' },
+    { code: 'not_found' },
+  ]);
   expect(await getStatuses()).toEqual(['confirmed', 'paid', 'open']);
   await revokeAll(desk);
   expect(await getStatuses()).toEqual(['cancelled', 'refunded', 'cancelled']);
 });
 
-test("does not move a tournament's booking, and cancels the tournament with it", async ({ scenario }) => {
+test("does not move a tournament's booking, and cancels the tournament with it", async ({
+  scenario,
+}) => {
   const { desk, booking, tournament } = await createAdoptedBooking(scenario);
   const startsAt = buildTbilisiTime(FRIDAY, '10:00');
   expect((await desk.updateBooking(booking.id, { startsAt })).code).toBe('booking_in_tournament');
@@ -67,9 +78,17 @@ test("does not move a tournament's booking, and cancels the tournament with it",
   expect((await tournament.getDetails()).status).toBe('cancelled');
 });
 
-test('skips the later reservations of a tournament that has started', async ({ scenario, clock }) => {
+test('skips the later reservations of a tournament that has started', async ({
+  scenario,
+  clock,
+}) => {
   const { desk } = await createAdoptedBooking(scenario);
   clock.setTime(buildTbilisiTime(FRIDAY, '18:10'));
   expect((await desk.createBlock({ startTime: '18:30' })).cancellations).toEqual([]);
-  expect((await desk.getDay(FRIDAY)).entries.map(({ kind }) => kind)).toEqual(['tournament', 'booking', 'tournament', 'block']);
+  expect((await desk.getDay(FRIDAY)).entries.map(({ kind }) => kind)).toEqual([
+    'tournament',
+    'booking',
+    'tournament',
+    'block',
+  ]);
 });

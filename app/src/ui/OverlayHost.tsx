@@ -1,10 +1,11 @@
-import { atom, useAtom } from 'jotai';
-import { useEffect, useId } from 'react';
+import { useAtom } from 'jotai';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirmationAtom, toastAtom } from '../state/overlays';
 import { Button } from './Button';
+import { createTopmostHook } from './createTopmostHook';
 import { Stack } from './Layout';
 import { ModalFrame } from './ModalFrame';
 import { Heading, Text } from './Text';
@@ -12,7 +13,7 @@ import { createStyles, RADIUS } from './theme';
 
 const TOAST_DURATION_MS = 4500;
 
-const hostIdsAtom = atom<readonly string[]>([]);
+const useIsTopmostHost = createTopmostHook();
 
 function Toast() {
   const styles = useStyles();
@@ -73,14 +74,8 @@ function ConfirmationDialog() {
  * newest is active, because iOS presents a modal only from inside the topmost one.
  */
 export function OverlayHost() {
-  const hostId = useId();
-  const [hostIds, setHostIds] = useAtom(hostIdsAtom);
-  useEffect(() => {
-    setHostIds((ids) => [...ids, hostId]);
-    return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
-  }, [hostId, setHostIds]);
   return (
-    hostIds.at(-1) === hostId && (
+    useIsTopmostHost() && (
       <>
         <Toast />
         <ConfirmationDialog />

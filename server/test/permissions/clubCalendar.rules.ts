@@ -44,9 +44,11 @@ export default {
     body: { isNoShow: true },
   })),
   'POST /clubs/:clubId/bookings/:bookingId/cancellation': defineBookingRule(),
-  'POST /clubs/:clubId/reservations/:ownerId/revocation': defineStaffRule(async ({ scenario, club, owner }) => ({
-    params: { ownerId: (await createTournament(scenario, { club, organiser: owner })).id },
-  })),
+  'POST /clubs/:clubId/reservations/:ownerId/revocation': defineStaffRule(
+    async ({ scenario, club, owner }) => ({
+      params: { ownerId: (await createTournament(scenario, { club, organiser: owner })).id },
+    }),
+  ),
   'GET /clubs/:clubId/court-block-preview': defineStaffRule(({ club }) => ({
     query: {
       courtIds: club.courts[0].id,

@@ -29,7 +29,11 @@ export function assertBlockArea(club: Club, area: BlockArea): void {
  * Returns those of `ownerIds` that are a started tournament or a booking that it adopted.
  * These divide a tournament's time between them, so their own start times may still be ahead.
  */
-async function listOwnerIdsInPlay(db: Database, ownerIds: readonly string[], now: Date): Promise<Set<string>> {
+async function listOwnerIdsInPlay(
+  db: Database,
+  ownerIds: readonly string[],
+  now: Date,
+): Promise<Set<string>> {
   const started = db.selectFrom('tournaments').where('tournaments.startsAt', '<=', now);
   const rows = await started
     .select('tournaments.id')
@@ -55,7 +59,10 @@ export async function listRevocableReservations(
   const idsInPlay = await listOwnerIdsInPlay(db, [...groupByOwnerId.keys()], now);
   return [...groupByOwnerId.values()]
     .flatMap((group) => group.slice(0, 1))
-    .filter(({ kind, ownerId, startsAt }) => kind !== 'block' && startsAt > now && !idsInPlay.has(ownerId))
+    .filter(
+      ({ kind, ownerId, startsAt }) =>
+        kind !== 'block' && startsAt > now && !idsInPlay.has(ownerId),
+    )
     .map(({ holdExpiresAt, ...reservation }) => reservation);
 }
 
