@@ -19,49 +19,49 @@ import {
 import { markBookingCancelled } from './cancelBooking.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
 
-const selectHoldForUpdate = prepareQuery((db, bind: Bind<{ userId: string }>) =>
+const selectHoldsForUpdate = prepareQuery((db, bind: Bind<{ userId: string; now: Date }>) =>
   db
     .selectFrom('bookings')
     .select(BOOKING_COLUMNS)
-    .where('userId', '=', bind('userId'))
-    .where('status', '=', sql.lit('held'))
+    .where((eb) =>
+      eb.or([
+        eb('userId', '=', bind('userId')).and('status', '=', sql.lit('held' as const)),
+        eb('userId', '=', bind('userId'))
+          .and('endsAt', '>', bind('now'))
+          .and('status', '=', sql.lit('cancelled' as const)),
+      ]),
+    )
     .forNoKeyUpdate(),
 );
 
-/** Cancels the user's card hold: any hold, or only one that overlaps `slot`. */
+/**
+ * Cancels the user's card holds: all of them, or those that overlap `slot`. Lapsed holds are
+ * included, so that a late payment does not restore them.
+ */
 export async function replaceHold(
   transaction: Transaction,
   userId: string,
   slot?: TimeSpan & { courtId: string },
 ): Promise<void> {
-  const [hold] = (await selectHoldForUpdate(transaction.db, { userId })).rows;
-  if (!hold) return;
-  const isReplaced =
-    !slot ||
-    (hold.courtId === slot.courtId && hold.startsAt < slot.endsAt && slot.startsAt < hold.endsAt);
-  if (isReplaced) await markBookingCancelled(transaction, hold, 'hold_replaced', userId);
+  const { rows: holds } = await selectHoldsForUpdate(transaction.db, {
+    userId,
+    now: transaction.now,
+  });
+  for (const hold of holds.filter((row) => row.status === 'held' || isRestorable(row))) {
+    const isLapsed = deriveBookingStatus(hold, transaction.now).status === 'cancelled';
+    // A player may want two courts at once, so a running hold on another court stays.
+    const isReplaced =
+      !slot ||
+      ((isLapsed || hold.courtId === slot.courtId) &&
+        hold.startsAt < slot.endsAt &&
+        slot.startsAt < hold.endsAt);
+    if (isReplaced) await markBookingCancelled(transaction, hold, 'hold_replaced', userId);
+  }
 }
 
-/** Whether the payer has since deleted their account, started another checkout or booked that time again. */
-async function isSuperseded(
-  transaction: Transaction,
-  { id, userId, startsAt, endsAt }: BookingRow,
-): Promise<boolean> {
-  if (!userId) return true;
-  const { deletedAt, suspendedAt } = await lockUser(transaction, userId);
-  const successor = await transaction.db
-    .selectFrom('bookings')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('status', '<>', 'cancelled')
-    .where('createdAt', '>', (eb) =>
-      eb.selectFrom('bookings').select('createdAt').where('id', '=', id),
-    )
-    .where((eb) =>
-      eb('paymentMethod', '=', 'card').or(eb('startsAt', '<', endsAt).and('endsAt', '>', startsAt)),
-    )
-    .executeTakeFirst();
-  return Boolean(deletedAt ?? suspendedAt ?? successor);
+async function isPayerActive(transaction: Transaction, { userId }: BookingRow): Promise<boolean> {
+  const payer = userId ? await lockUser(transaction, userId) : undefined;
+  return payer !== undefined && !payer.deletedAt && !payer.suspendedAt;
 }
 
 /** Makes the hold firm, or reserves the slot again after a lapsed hold. Returns whether it is reserved. */
@@ -81,7 +81,7 @@ async function secureSlot(
     booking.startsAt > transaction.now &&
     club.status === 'active' &&
     findCourtPrice(club, booking.courtId, booking) !== undefined;
-  if (!isOffered || (await isSuperseded(transaction, booking))) return false;
+  if (!isOffered || !(await isPayerActive(transaction, booking))) return false;
   const reserved = await reserveFreeCourts(transaction, club.id, [
     { ...booking, kind: 'booking', ownerId: booking.id, holdExpiresAt: null },
   ]);

@@ -28,7 +28,9 @@ async function emitReleases(
   transaction: Transaction,
   releases: readonly DomainEvents['courtTimeReleased'][],
 ): Promise<void> {
-  for (const released of releases) {
+  // A block or a tournament releases the same span on several courts.
+  const distinctReleases = new Map(releases.map((release) => [JSON.stringify(release), release]));
+  for (const released of distinctReleases.values()) {
     transaction.publishUpdate(`club:${released.clubId}`);
     await transaction.emitEvent('courtTimeReleased', released);
   }
