@@ -137,3 +137,9 @@ test.for([
     expect(botApi.requests).toHaveLength(1);
   },
 );
+
+test('rejects when the Bot API does not answer within the timeout', async ({ botApi, config }) => {
+  botApi.injectFault('timeout');
+  const notifier = createTelegramNotifier({ ...config, providerTimeoutMs: 50 });
+  await expect(notifier.sendMessage('1001', MESSAGE)).rejects.toThrow('sendMessage');
+});

@@ -1,12 +1,17 @@
 import { Api } from 'grammy';
 import type { Config } from '../config.ts';
 
-const TIMEOUT_SECONDS = 10;
-
 /** Returns `undefined` if no bot is configured. */
-export function createTelegramApi({ telegramBotToken, telegramApiUrl }: Config): Api | undefined {
+export function createTelegramApi({
+  telegramBotToken,
+  telegramApiUrl,
+  providerTimeoutMs,
+}: Config): Api | undefined {
   if (!telegramBotToken) return undefined;
-  return new Api(telegramBotToken, { apiRoot: telegramApiUrl, timeoutSeconds: TIMEOUT_SECONDS });
+  return new Api(telegramBotToken, {
+    apiRoot: telegramApiUrl,
+    timeoutSeconds: providerTimeoutMs / 1000,
+  });
 }
 
 /** Keeps only the message. A grammY error's properties hold the bot token or the request's payload. */
