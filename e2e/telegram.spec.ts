@@ -1,5 +1,6 @@
 // `page` is the preview at /dev/telegram, which plays Telegram's part, and `app` is its frame.
 import { expect } from '@playwright/test';
+import { signInitData } from '../server/dev/fakeTelegram.ts';
 import { buildSlot } from '../server/test/support/slots.ts';
 import {
   clickButton,
@@ -193,4 +194,18 @@ test("shows no other account's session, cache or language on a shared device", a
   await expect(getText(app, /Nino|Blue Ridge|Browser user/)).toHaveCount(0);
   await page.goto('/profile');
   await expectText(page, 'Browser user');
+});
+
+test('does not link the Telegram account of a launch URL that opens outside Telegram', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const owner = await scenario.createPlayer({ phone: PHONE, displayName: 'Nino K.' });
+  const tgWebAppData = signInitData(server.context, { telegramId: 1001 });
+  const page = await openApp(`/profile#${new URLSearchParams({ tgWebAppData })}`);
+  await clickButton(page, 'Get a code instead');
+  await signInByPhone(page, server, PHONE);
+  await expectText(page, 'Nino K.');
+  expect(await owner.callApi('GET /me')).toMatchObject({ hasTelegram: false });
 });

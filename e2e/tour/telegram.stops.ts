@@ -1,8 +1,7 @@
 import { signInitData } from '../../server/dev/fakeTelegram.ts';
-import { buildSlot } from '../../server/test/support/slots.ts';
-import { buildConfirmPath, clickButton, expectText, fillField } from '../support/actions.ts';
+import { clickButton, expectText, fillField } from '../support/actions.ts';
 
-export default async function listStops({ demo: { referenceClub }, scenario, server }) {
+export default async function listStops({ scenario, server }) {
   const accounts = { linked: 2001, phoneless: 2002, new: 2003, suspended: 2004 };
   await scenario.createPlayer({ telegramId: accounts.linked });
   await scenario.createPlayer({ telegramId: accounts.phoneless, phone: null });
@@ -35,16 +34,15 @@ export default async function listStops({ demo: { referenceClub }, scenario, ser
   });
 
   async function openPhoneSheet(page, t) {
-    await clickButton(page, t('bookings.bookFor', { priceTetri: 7000 }));
+    await clickButton(page, new RegExp(`^${t('phoneVerification.title')}`));
     await expectText(page, t('phoneVerification.useCode'));
   }
-  const confirmPath = buildConfirmPath(buildSlot(referenceClub));
   const expectKey = (key) => (page, t) => expectText(page, t(key));
 
   return [
     buildStop('share-phone', accounts.new, '/', expectKey('phoneVerification.useCode')),
-    buildStop('phone-sheet', accounts.phoneless, confirmPath, openPhoneSheet),
-    buildStop('code-sheet', accounts.phoneless, confirmPath, async (page, t) => {
+    buildStop('phone-sheet', accounts.phoneless, '/settings', openPhoneSheet),
+    buildStop('code-sheet', accounts.phoneless, '/settings', async (page, t) => {
       await openPhoneSheet(page, t);
       await clickButton(page, t('phoneVerification.useCode'));
       await fillField(page, t('auth.phone'), '555123456');

@@ -108,6 +108,39 @@ test('reaches an existing account only with its code, and deletes the Telegram-o
   ).toMatchObject([{ displayName: null, telegramId: null, deletedAt: expect.any(Date) }]);
 });
 
+test('keeps the blocks of the Telegram-only account', async ({ scenario, server }) => {
+  const owner = await scenario.createPlayer({ phone: PHONE });
+  const other = await scenario.createPlayer();
+  const user = await launchMiniApp(server);
+  const buildBlocks = (pairs) =>
+    pairs.map(([blocker, blocked], index) => ({
+      blockerId: blocker.id,
+      blockedId: blocked.id,
+      createdAt: new Date(index),
+    }));
+  await scenario.db
+    .insertInto('userBlocks')
+    .values(
+      buildBlocks([
+        [user, other],
+        [other, user],
+        [user, owner],
+      ]),
+    )
+    .execute();
+
+  await user.requestCode();
+  await user.submitCode();
+  expect(
+    await scenario.db.selectFrom('userBlocks').selectAll().orderBy('createdAt').execute(),
+  ).toEqual(
+    buildBlocks([
+      [owner, other],
+      [other, owner],
+    ]),
+  );
+});
+
 test.for([
   ['phone_account_suspended', { suspendedAt: new Date(0) }],
   ['phone_has_other_telegram', { telegramId: '1002' }],

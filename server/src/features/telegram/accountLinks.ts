@@ -16,6 +16,29 @@ export async function lockTelegramOnlyAccount(transaction: Transaction, userId: 
     .executeTakeFirstOrThrow(() => new ApiError('phone_already_verified'));
 }
 
+/** A block, in either direction, outlives the account that it named. */
+async function moveBlocks({ db }: Transaction, sourceId: string, targetId: string): Promise<void> {
+  const replaceId = (id: string) => (id === sourceId ? targetId : id);
+  const blocks = await db
+    .deleteFrom('userBlocks')
+    .where((eb) => eb.or({ blockerId: sourceId, blockedId: sourceId }))
+    .returningAll()
+    .execute();
+  const movedBlocks = blocks
+    .map((block) => ({
+      ...block,
+      blockerId: replaceId(block.blockerId),
+      blockedId: replaceId(block.blockedId),
+    }))
+    .filter(({ blockerId, blockedId }) => blockerId !== blockedId);
+  if (movedBlocks.length === 0) return;
+  await db
+    .insertInto('userBlocks')
+    .values(movedBlocks)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 /** Without a phone number the account has no booking, seat or entry, so nothing is cancelled. */
 async function deleteTelegramOnlyAccount(
   { db, now, enqueueJob }: Transaction,
@@ -57,6 +80,7 @@ export async function moveTelegramId(
     .set({ userId: target.id })
     .where('id', '=', user.sessionId)
     .execute();
+  await moveBlocks(transaction, source.id, target.id);
   await deleteTelegramOnlyAccount(transaction, source);
   await db
     .updateTable('users')
