@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTelegramBackButton } from '../navigation/useTelegramBackButton';
+import { createTopmostHook } from './createTopmostHook';
 import { createStyles, RADIUS } from './theme';
 
 type ModalFrameProps = {
@@ -12,14 +13,18 @@ type ModalFrameProps = {
   children: ReactNode;
 };
 
+const useIsTopmostModal = createTopmostHook();
+
 /** A panel over a backdrop that closes it: centered, or attached to the bottom edge. */
 export function ModalFrame({ label, onClose, isCentered, overlay, children }: ModalFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTopmost = useIsTopmostModal();
   useTelegramBackButton(onClose);
   return (
     <Modal
       aria-label={label}
+      aria-hidden={!isTopmost}
       transparent
       statusBarTranslucent
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}

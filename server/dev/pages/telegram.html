@@ -37,7 +37,6 @@
       border: 0;
       border-radius: 12px;
       overflow-wrap: anywhere;
-      white-space: pre-line;
     }
   </style>
   <header>
