@@ -32,6 +32,12 @@ export function refreshQueries(): Promise<unknown> {
   return mutateAll(() => true);
 }
 
+/** Stores a write's response as the data of `url`, which then shows even if the refetch fails. */
+export async function setQueryData(url: string, userId: string, response: unknown): Promise<void> {
+  if (store.get(sessionAtom)?.user.id === userId) cacheResponse(url, response);
+  await mutateAll([url, userId], response);
+}
+
 /** Caches the result of `fetchData` under `cacheKey` for the current account. Null disables it. */
 export function useCachedQuery<Data>(
   cacheKey: string | null,

@@ -5,11 +5,13 @@ import { subscribeToChannel } from '../../api/liveSocket';
 import { refreshQueries } from '../../api/useApiQuery';
 import { useLanguage } from '../../state/language';
 import { updatePreferences } from '../../state/preferences';
+import { useScoreSender } from '../tournaments/scoreQueue';
 
-/** Follows the account's live channel and city, and stores this device's language for messages. */
+/** Follows the account's live channel and city, and sends this device's language and queued scores. */
 export function AccountSynchronizer() {
   const { id: userId, cityId, language: accountLanguage } = useMe().data ?? {};
   const language = useLanguage();
+  useScoreSender();
 
   useEffect(
     () => (userId ? subscribeToChannel(`user:${userId}`, () => void refreshQueries()) : undefined),

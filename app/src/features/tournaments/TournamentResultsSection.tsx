@@ -1,3 +1,59 @@
-export function TournamentResultsSection(_props: { userId: string }) {
-  return null;
+import type { TournamentResult } from '@padel/core/contract/tournamentViews.ts';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../api/useApiList';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Layout';
+import { ListCard, ListRow } from '../../ui/List';
+import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useTournamentText } from './useTournamentText';
+
+const PAGE_SIZE = 5;
+
+function ResultRow({ result }: { result: TournamentResult }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatDate } = useFormat();
+  const { title } = useTournamentText(result);
+  const { id, startsAt, rank, entryCount, points } = result;
+  return (
+    <ListRow
+      label={title}
+      description={joinDetails(
+        formatDate(startsAt, 'dayMonth'),
+        t('tournaments.pointCount', { count: points }),
+      )}
+      isStrong
+      trailing={
+        <Badge
+          {...(rank === 1 && { tone: 'accent', icon: Trophy })}
+          label={t('tournaments.rank', { rank, entryCount })}
+        />
+      }
+      onPress={() => navigation.push('Tournament', { tournamentId: id })}
+    />
+  );
+}
+
+export function TournamentResultsSection({ userId }: { userId: string }) {
+  const { t } = useTranslation();
+  const { data, loadMore } = useApiList('GET /players/:userId/tournament-results', {
+    params: { userId },
+    query: { limit: PAGE_SIZE },
+  });
+  if (!data?.items.length) return null;
+  return (
+    <Section title={t('tournaments.results')}>
+      <ListCard>
+        {data.items.map((result) => (
+          <ResultRow key={result.id} result={result} />
+        ))}
+        {data.nextCursor ? (
+          <Button variant="plain" label={t('tournaments.showMore')} onPress={loadMore} />
+        ) : null}
+      </ListCard>
+    </Section>
+  );
 }

@@ -8,6 +8,7 @@ import {
 } from '@padel/core/domain/dates.ts';
 import { subtractIntervals } from '@padel/core/domain/intervals.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
@@ -19,6 +20,9 @@ import { type Customer, isOwnBooking } from '../bookings/readBookings.ts';
 import { type Club, getActiveClub, listOpenCourts } from '../clubs/clubSnapshots.ts';
 import { isClubManager } from '../clubs/managers.ts';
 import { listReservations } from '../reservations/readReservations.ts';
+
+const HAS_NO_MATCH = sql<SqlBool>`not exists (
+  select from matches where booking_id = bookings.id and matches.status <> 'cancelled')`;
 
 export type OfferRequest = Readonly<{
   club: Club;
@@ -49,6 +53,7 @@ async function listOverlaps(db: Database, request: OfferRequest, now: Date) {
     .selectFrom('bookings')
     .select(BOOKING_COLUMNS)
     .where(isAnyOf('id', ownerIds))
+    .where(HAS_NO_MATCH)
     .execute();
   const ownBookings = bookings
     .filter((booking) => isOwnBooking(booking, organiser))

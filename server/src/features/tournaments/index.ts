@@ -1,5 +1,4 @@
 import type { Feature } from '../../feature.ts';
-import { ApiError } from '../../http/ApiError.ts';
 import { cancelByClub, closeAbandonedTournaments } from './closeTournament.ts';
 import { findAdoptingTournamentId } from './courtBookings.ts';
 import { sendTournamentReminders } from './notifications.ts';
@@ -15,11 +14,6 @@ export const tournamentsFeature: Feature = {
     bookingCancelled: async (transaction, { bookingId, actorId }) => {
       const tournamentId = await findAdoptingTournamentId(transaction, bookingId);
       if (tournamentId) await cancelByClub(transaction, tournamentId, actorId);
-    },
-    // Moving an adopted booking would leave the tournament without that court.
-    bookingMoved: async (transaction, { bookingId }) => {
-      if (await findAdoptingTournamentId(transaction, bookingId))
-        throw new ApiError('booking_in_tournament');
     },
   },
 };

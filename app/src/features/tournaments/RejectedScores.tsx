@@ -1,0 +1,33 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+import { RequestError, translateError } from '../../api/RequestError';
+import { useUserId } from '../../state/session';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { joinDetails } from '../../ui/useFormat';
+import { removeScore, useQueuedScores } from './scoreQueue';
+
+/** The queued scores that the server refused: those of one tournament, or all. */
+export function RejectedScores({ tournamentId }: { tournamentId?: string }) {
+  const { t } = useTranslation();
+  const userId = useUserId();
+  return useQueuedScores(tournamentId).rejectedScores.map((score) => {
+    const { body, roundNumber, courtName, rejection } = score;
+    const game = joinDetails(t('tournaments.round', { roundNumber }), courtName);
+    const reason = translateError(new RequestError(rejection.code, rejection.details));
+    return (
+      <Notice
+        key={body.operationId}
+        tone="danger"
+        icon={CircleAlert}
+        title={`${t('tournaments.scores.rejected')}: ${body.scoreA}–${body.scoreB}`}
+        message={`${game}. ${reason}`}
+      >
+        <Button
+          label={t('tournaments.scores.dismiss')}
+          onPress={() => userId && removeScore(userId, score)}
+        />
+      </Notice>
+    );
+  });
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/useApiQuery';
+import { PlaceholderScreen } from '../../ui/Screen';
+import { DetailsView } from './details/DetailsView';
+import { LiveView } from './live/LiveView';
+import type { TournamentParams } from './screens';
+
+/** Both views are in one bundle, so neither needs a download at the side of the court. */
+export default function TournamentScreen({
+  tournamentId,
+  section,
+}: TournamentParams['Tournament']) {
+  const { t } = useTranslation();
+  const query = useApiQuery(
+    'GET /tournaments/:tournamentId',
+    { params: { tournamentId } },
+    { channel: `tournament:${tournamentId}` },
+  );
+  const tournament = query.data;
+  if (!tournament) return <PlaceholderScreen title={t('tournaments.tournament')} query={query} />;
+  const hasRounds = tournament.status === 'running' || tournament.status === 'finished';
+  return hasRounds && section !== 'details' ? (
+    <LiveView tournament={tournament} />
+  ) : (
+    <DetailsView tournament={tournament} />
+  );
+}

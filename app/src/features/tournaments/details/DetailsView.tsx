@@ -1,0 +1,73 @@
+import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { useTranslation } from 'react-i18next';
+import { Stack } from '../../../ui/Layout';
+import { Screen } from '../../../ui/Screen';
+import { ShareButton } from '../../../ui/ShareButton';
+import { Heading, Text } from '../../../ui/Text';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { RejectedScores } from '../RejectedScores';
+import { ScoreboardButton } from '../scoreboard/ScoreboardButton';
+import { TournamentBadges } from '../TournamentBadges';
+import { useTournamentText } from '../useTournamentText';
+import { useViewer } from '../useViewer';
+import { EntryLists } from './EntryLists';
+import { JoinAction } from './JoinAction';
+import { OrganiserActions } from './OrganiserActions';
+import { OwnEntryNotice } from './OwnEntryNotice';
+import { StartAction } from './StartAction';
+import { TournamentFacts } from './TournamentFacts';
+
+export function DetailsView({ tournament }: { tournament: Tournament }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  const { title, timeLabel } = useTournamentText(tournament);
+  const { isOrganiser, entryId, waitlistEntryId } = useViewer(tournament);
+  const { id, club, sport, status, startsAt, description, entries } = tournament;
+  const canJoin = !entryId && !waitlistEntryId;
+  return (
+    <Screen
+      title={t('tournaments.tournament')}
+      actions={
+        status !== 'cancelled' && (
+          <>
+            <ScoreboardButton tournament={tournament} />
+            <ShareButton
+              text={joinDetails(title, club.name, t('common.dateAndTime', { timestamp: startsAt }))}
+              path={`/tournaments/${id}`}
+            />
+          </>
+        )
+      }
+      footer={
+        status === 'open' &&
+        (isOrganiser ? (
+          <StartAction tournament={tournament} />
+        ) : (
+          canJoin && <JoinAction tournament={tournament} />
+        ))
+      }
+    >
+      <Stack gap={8}>
+        <Stack gap={2}>
+          <Heading variant="largeTitle">{title}</Heading>
+          <Text variant="heading">{timeLabel}</Text>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(club.name, formatDistance(club), t(`sports.${sport}`))}
+          </Text>
+        </Stack>
+        <TournamentBadges tournament={{ ...tournament, entryCount: entries.length }} />
+      </Stack>
+      <RejectedScores tournamentId={id} />
+      <OwnEntryNotice tournament={tournament} />
+      {description ? <Text>{description}</Text> : null}
+      {!isOrganiser && <TournamentFacts tournament={tournament} />}
+      <EntryLists tournament={tournament} />
+      {isOrganiser && (
+        <>
+          <TournamentFacts tournament={tournament} />
+          <OrganiserActions tournament={tournament} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Tournament, TournamentEntry } from '@padel/core/contract/tournamentViews.ts';
+import { allowsSittingOut, isActive } from '@padel/core/domain/tournaments/setup.ts';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { confirmAction } from '../../../state/overlays';
+import { ListCard, ListRow } from '../../../ui/List';
+import { Sheet } from '../../../ui/Sheet';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { useFormat } from '../../../ui/useFormat';
+import { SubstituteForm } from './SubstituteForm';
+
+type EntrySheetProps = {
+  tournament: Tournament;
+  entry: TournamentEntry;
+  onOpenProfile: (() => void) | undefined;
+  onClose: () => void;
+};
+
+/** What the organiser can do with one entry. */
+export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntrySheetProps) {
+  const { t } = useTranslation();
+  const name = useFormat().formatName(entry);
+  const [isSubstituting, setIsSubstituting] = useState(false);
+  const update = useApiMutation('PATCH /tournaments/:tournamentId/entries/:entryId');
+  const removal = useApiMutation('DELETE /tournaments/:tournamentId/entries/:entryId');
+  const { status, format, waitlist } = tournament;
+  const params = { tournamentId: tournament.id, entryId: entry.id };
+  const hasSpot = !waitlist.includes(entry);
+
+  async function removeEntry() {
+    const isConfirmed = await confirmAction({
+      title: t('tournaments.entries.removeTitle', { name }),
+      message: t('tournaments.entries.removeMessage'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removal.send({ params });
+  }
+
+  function openProfile() {
+    onClose();
+    onOpenProfile?.();
+  }
+  return (
+    <Sheet title={name} onClose={onClose}>
+      {isSubstituting ? (
+        <SubstituteForm params={params} waitlist={waitlist} onSuccess={onClose} />
+      ) : (
+        <ListCard>
+          <SwitchRow
+            label={t('tournaments.entries.paid')}
+            value={entry.hasPaid ?? false}
+            isDisabled={update.isPending}
+            onChange={(hasPaid) => update.send({ params, body: { hasPaid } })}
+          />
+          {hasSpot && isActive(tournament) && allowsSittingOut(format) && (
+            <SwitchRow
+              label={t('tournaments.entries.absent')}
+              description={t('tournaments.entries.absentHint')}
+              value={entry.isAbsent}
+              isDisabled={update.isPending}
+              onChange={(isAbsent) => update.send({ params, body: { isAbsent } })}
+            />
+          )}
+          {hasSpot && status === 'running' && (
+            <ListRow
+              icon={ArrowLeftRight}
+              label={t('tournaments.entries.substitute')}
+              onPress={() => setIsSubstituting(true)}
+            />
+          )}
+          {onOpenProfile && (
+            <ListRow icon={CircleUserRound} label={t('profile.title')} onPress={openProfile} />
+          )}
+          {(hasSpot ? status === 'open' : isActive(tournament)) && (
+            <ListRow
+              icon={UserMinus}
+              color="danger"
+              label={t('common.remove')}
+              onPress={removeEntry}
+            />
+          )}
+        </ListCard>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { isActive } from '@padel/core/domain/tournaments/setup.ts';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { useIsOnline } from '../../../state/connection';
+import { confirmAction } from '../../../state/overlays';
+import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
+import { useViewer } from '../useViewer';
+
+function LeaveButton(params: { tournamentId: string; entryId: string }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const removal = useApiMutation('DELETE /tournaments/:tournamentId/entries/:entryId');
+
+  async function leaveTournament() {
+    const isConfirmed = await confirmAction({
+      title: t('tournaments.entries.leaveTitle'),
+      message: t('tournaments.entries.leaveMessage'),
+      confirmLabel: t('tournaments.entries.leave'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removal.send({ params });
+  }
+  return (
+    <Button
+      label={t('tournaments.entries.leave')}
+      isDisabled={!isOnline}
+      isPending={removal.isPending}
+      onPress={leaveTournament}
+    />
+  );
+}
+
+/** The viewer's spot or waitlist position, for as long as they can give it up. */
+export function OwnEntryNotice({ tournament }: { tournament: Tournament }) {
+  const { t } = useTranslation();
+  const { entryId, waitlistEntryId, waitlistPosition } = useViewer(tournament);
+  if (waitlistEntryId && isActive(tournament)) {
+    return (
+      <Notice
+        tone="warning"
+        icon={Clock}
+        title={t('tournaments.entries.waitlistPosition', { position: waitlistPosition })}
+        message={t('tournaments.entries.waitlistHint')}
+      >
+        <LeaveButton tournamentId={tournament.id} entryId={waitlistEntryId} />
+      </Notice>
+    );
+  }
+  if (!entryId || tournament.status !== 'open') return null;
+  return (
+    <Notice tone="success" icon={CircleCheck} title={t('tournaments.entries.joined')}>
+      <LeaveButton tournamentId={tournament.id} entryId={entryId} />
+    </Notice>
+  );
+}

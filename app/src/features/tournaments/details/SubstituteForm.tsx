@@ -1,0 +1,56 @@
+import type { TournamentEntry } from '@padel/core/contract/tournamentViews.ts';
+import { useTranslation } from 'react-i18next';
+import { useForm } from '../../../api/useForm';
+import { RadioList } from '../../../ui/List';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { Text } from '../../../ui/Text';
+import { TextField } from '../../../ui/TextField';
+import { useFormat } from '../../../ui/useFormat';
+
+type SubstituteFormProps = {
+  params: { tournamentId: string; entryId: string };
+  waitlist: TournamentEntry[];
+  onSuccess: () => void;
+};
+
+export function SubstituteForm({ params, waitlist, onSuccess }: SubstituteFormProps) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  const form = useForm(
+    'POST /tournaments/:tournamentId/entries/:entryId/substitutions',
+    { guestName: '', waitlistEntryId: waitlist[0]?.id },
+    { onSuccess },
+  );
+  const { guestName, waitlistEntryId } = form.values;
+  const substitutePlayer = () =>
+    form.submit({ params, body: waitlistEntryId ? { waitlistEntryId } : { guestName } });
+  const waitlistOptions = waitlist.map((entry) => ({
+    value: entry.id,
+    label: formatName(entry),
+    description: t('tournaments.entries.waitlist'),
+  }));
+  return (
+    <>
+      <Text color="textMuted">{t('tournaments.entries.substituteHint')}</Text>
+      <RadioList<string | undefined>
+        {...form.bindField('waitlistEntryId')}
+        label={t('tournaments.entries.substitute')}
+        options={[...waitlistOptions, { value: undefined, label: t('tournaments.entries.guest') }]}
+      />
+      {!waitlistEntryId && (
+        <TextField
+          {...form.bindField('guestName')}
+          label={t('tournaments.entries.guestName')}
+          autoCapitalize="words"
+          onSubmitEditing={substitutePlayer}
+        />
+      )}
+      <PrimaryAction
+        label={t('tournaments.entries.substitute')}
+        isPending={form.isPending}
+        error={form.error}
+        onPress={substitutePlayer}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
+import { openDirections, openExternalUrl } from '../../../platform/links';
+import { Card } from '../../../ui/Layout';
+import { DetailRow, ListCard, ListRow } from '../../../ui/List';
+import { Text } from '../../../ui/Text';
+import { useFormat } from '../../../ui/useFormat';
+
+export function TournamentFacts({ tournament }: { tournament: Tournament }) {
+  const { t } = useTranslation();
+  const { formatName, formatPrice } = useFormat();
+  const { club, courts, chatUrl, entryFeeTetri, courtPriceTetri } = tournament;
+  return (
+    <>
+      <Card gap={8}>
+        <Text variant="caption" color="textMuted">
+          {t(`tournaments.formatHints.${tournament.format}`)}
+        </Text>
+        <DetailRow
+          label={t('tournaments.roles.organiser')}
+          value={formatName(tournament.organiser)}
+        />
+        <DetailRow label={t('tournaments.rounds')} value={String(tournament.roundCount)} />
+        <DetailRow
+          label={t('tournaments.pointsPerGame')}
+          value={String(tournament.pointsPerGame)}
+        />
+        <DetailRow label={t('courts.title')} value={courts.map(({ name }) => name).join(', ')} />
+        {entryFeeTetri > 0 && (
+          <DetailRow label={t('tournaments.feeToOrganiser')} value={formatPrice(entryFeeTetri)} />
+        )}
+        {courtPriceTetri ? (
+          <DetailRow label={t('payments.dueAtClub')} value={formatPrice(courtPriceTetri)} />
+        ) : null}
+      </Card>
+      <ListCard>
+        {chatUrl ? (
+          <ListRow
+            icon={MessageCircle}
+            label={t('tournaments.chat')}
+            onPress={() => openExternalUrl(chatUrl)}
+          />
+        ) : null}
+        <ListRow
+          icon={Navigation}
+          label={t('courts.directions')}
+          description={club.address}
+          onPress={() => openDirections(club)}
+        />
+      </ListCard>
+    </>
+  );
+}

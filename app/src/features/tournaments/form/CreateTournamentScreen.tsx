@@ -1,0 +1,115 @@
+import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { useTranslation } from 'react-i18next';
+import { useSport, useToday } from '../../../api/account';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { useForm } from '../../../api/useForm';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { QueryView } from '../../../ui/QueryView';
+import { PlaceholderScreen, Screen } from '../../../ui/Screen';
+import { SelectField } from '../../../ui/Select';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useClubSearch } from '../../courts/useClubSearch';
+import { requestNotificationPermission } from '../../notifications/requestNotificationPermission';
+import type { TournamentParams } from '../screens';
+import {
+  buildSettings,
+  createDefaultValues,
+  toRepeatValues,
+  type TournamentForm,
+} from './formValues';
+import { ScheduleFields } from './ScheduleFields';
+import { DescriptionFields, RuleFields } from './SettingsFields';
+import { useCourtSelection } from './useCourtSelection';
+
+function ClubField({ form, source }: { form: TournamentForm; source: Tournament | undefined }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  const query = useClubSearch({});
+  return (
+    <QueryView query={query} cardCount={1}>
+      {({ items: clubs }) => (
+        <SelectField
+          {...form.bindField('clubId')}
+          label={t('common.club')}
+          hint={clubs.length === 0 ? t('courts.noClubs') : undefined}
+          options={[
+            ...(source ? [{ value: source.club.id, label: source.club.name }] : []),
+            ...clubs
+              .filter(({ id }) => id !== source?.club.id)
+              .map((club) => ({
+                value: club.id,
+                label: club.name,
+                description: joinDetails(
+                  t('courts.courtCount', { count: club.courtCount }),
+                  formatDistance(club),
+                  club.kind === 'external' && t('courts.bookDirectly'),
+                ),
+              })),
+          ]}
+          onChange={(clubId) => form.updateValues({ clubId, chosenCourtIds: undefined })}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+/** `source` is the tournament to repeat. */
+function CreationForm({ source }: { source: Tournament | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const selectedSport = useSport();
+  const initialValues = source ? toRepeatValues(source, today) : createDefaultValues(today);
+  const form = useForm('POST /tournaments', initialValues, {
+    onSuccess: ({ id }) => {
+      navigation.replace('Tournament', { tournamentId: id });
+      void requestNotificationPermission();
+    },
+  });
+  const selection = useCourtSelection(form.values, source?.sport ?? selectedSport);
+  useDiscardGuard(form);
+  const { clubId } = form.values;
+  const priceTetri = selection.schedule.expectedPriceTetri;
+  return (
+    <Screen
+      title={t('tournaments.form.newTitle')}
+      footer={
+        <PrimaryAction
+          label={
+            priceTetri > 0
+              ? t('tournaments.form.createFor', { priceTetri })
+              : t('tournaments.create')
+          }
+          disabledReason={form.isPending ? undefined : selection.disabledReason}
+          isPending={form.isPending}
+          error={form.error}
+          onPress={() =>
+            clubId &&
+            form.submit({ body: { ...buildSettings(form.values), ...selection.schedule, clubId } })
+          }
+        />
+      }
+    >
+      <RuleFields form={form}>
+        <ClubField form={form} source={source} />
+        <ScheduleFields form={form} selection={selection} />
+      </RuleFields>
+      <DescriptionFields form={form} />
+    </Screen>
+  );
+}
+
+export default function CreateTournamentScreen({
+  repeat,
+}: NonNullable<TournamentParams['CreateTournament']>) {
+  const { t } = useTranslation();
+  const source = useApiQuery(
+    'GET /tournaments/:tournamentId',
+    repeat ? { params: { tournamentId: repeat } } : null,
+  );
+  if (repeat && !source.data)
+    return <PlaceholderScreen title={t('tournaments.form.newTitle')} query={source} />;
+  return <CreationForm source={source.data} />;
+}

@@ -1,0 +1,104 @@
+import type { CourtOffer } from '@padel/core/contract/tournamentViews.ts';
+import { addDays } from '@padel/core/domain/dates.ts';
+import { getOpeningIntervals, GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
+import { PLAYERS_PER_GAME } from '@padel/core/domain/tournaments/games.ts';
+import { getMaxDurationMinutes } from '@padel/core/domain/tournaments/setup.ts';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../api/account';
+import { MultiChipField } from '../../../ui/Chip';
+import { DateField } from '../../../ui/DateField';
+import { Card, Row, Stack } from '../../../ui/Layout';
+import { DetailRow } from '../../../ui/List';
+import { Notice } from '../../../ui/Notice';
+import { Stepper } from '../../../ui/Stepper';
+import { TimeField } from '../../../ui/TimeField';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+import type { TournamentForm } from './formValues';
+import type { CourtSelection } from './useCourtSelection';
+
+type ScheduleFieldsProps = { form: TournamentForm; selection: CourtSelection };
+
+function CourtFields({ form, selection }: ScheduleFieldsProps) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const { club, offers, schedule, disabledReason } = selection;
+  if (!offers) return null;
+  const isManaged = club?.kind === 'managed';
+  const byeCount = form.values.maxPlayers - schedule.courtIds.length * PLAYERS_PER_GAME;
+
+  function formatOffer({ name, refusal, priceTetri, hasOwnBooking }: CourtOffer): string {
+    if (refusal) return joinDetails(name, t('bookings.unavailable'));
+    return joinDetails(
+      name,
+      hasOwnBooking && t('tournaments.form.ownBooking'),
+      isManaged && formatPrice(priceTetri),
+    );
+  }
+  return (
+    <>
+      <MultiChipField
+        label={t('courts.title')}
+        options={offers.map((offer) => ({
+          value: offer.id,
+          label: formatOffer(offer),
+          isDisabled: Boolean(offer.refusal),
+        }))}
+        value={schedule.courtIds}
+        onChange={(chosenCourtIds) => form.updateValues({ chosenCourtIds })}
+      />
+      {!disabledReason && byeCount > 0 && (
+        <Notice message={t('tournaments.form.byes', { byeCount })} />
+      )}
+      {isManaged ? (
+        <Card>
+          <DetailRow
+            label={t('payments.dueAtClub')}
+            value={formatPrice(schedule.expectedPriceTetri)}
+          />
+        </Card>
+      ) : (
+        <Notice tone="warning" message={t('tournaments.form.externalClub')} />
+      )}
+    </>
+  );
+}
+
+export function ScheduleFields({ form, selection }: ScheduleFieldsProps) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  const today = useToday();
+  const { club, isManager } = selection;
+  const openIntervals = club ? getOpeningIntervals(club, form.values.date) : [];
+  const closingMinute = openIntervals.at(-1)?.end;
+  return (
+    <>
+      <DateField
+        {...form.bindField('date')}
+        label={t('common.date')}
+        minDate={today}
+        maxDate={club && !isManager ? addDays(today, club.bookingHorizonDays) : undefined}
+      />
+      <Row gap={16} align="flex-start">
+        <Stack isFlexible>
+          <TimeField
+            {...form.bindField('startMinute')}
+            label={t('tournaments.form.startTime')}
+            min={openIntervals[0]?.start}
+            max={closingMinute && closingMinute - GRID_STEP_MINUTES}
+          />
+        </Stack>
+        <Stack style={{ flex: 2 }}>
+          <Stepper
+            {...form.bindField('durationMinutes')}
+            label={t('common.duration')}
+            min={GRID_STEP_MINUTES}
+            max={getMaxDurationMinutes(isManager)}
+            step={GRID_STEP_MINUTES}
+            formatValue={formatDuration}
+          />
+        </Stack>
+      </Row>
+      <CourtFields form={form} selection={selection} />
+    </>
+  );
+}

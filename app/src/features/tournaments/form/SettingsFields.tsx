@@ -1,0 +1,102 @@
+import {
+  PLAYER_COUNTS,
+  suggestRoundCount,
+  TOURNAMENT_FORMATS,
+  TOURNAMENT_LIMITS,
+} from '@padel/core/domain/tournaments/setup.ts';
+import { LIMITS } from '@padel/core/limits.ts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipField } from '../../../ui/Chip';
+import { Field } from '../../../ui/Field';
+import { RadioList } from '../../../ui/List';
+import { MoneyField } from '../../../ui/MoneyField';
+import { Stepper } from '../../../ui/Stepper';
+import { Heading } from '../../../ui/Text';
+import { TextField } from '../../../ui/TextField';
+import { LevelRequirementFields } from '../../profiles/LevelRequirement';
+import type { TournamentForm } from './formValues';
+
+const POINTS_PER_GAME_OPTIONS = [16, 21, 24, 32, 40];
+
+function toOptions(values: readonly number[]) {
+  return values.map((value) => ({ value, label: String(value) }));
+}
+
+/** What is fixed at the start. `children` are the fields for the club, time and courts. */
+export function RuleFields({ form, children }: { form: TournamentForm; children: ReactNode }) {
+  const { t } = useTranslation();
+  const { values, bindField, updateValues } = form;
+  const suggestedCount = suggestRoundCount(values);
+  return (
+    <>
+      <Field label={t('tournaments.form.format')}>
+        <RadioList
+          {...bindField('format')}
+          label={t('tournaments.form.format')}
+          options={TOURNAMENT_FORMATS.map((value) => ({
+            value,
+            label: t(`tournaments.formats.${value}`),
+            description: t(`tournaments.formatHints.${value}`),
+          }))}
+        />
+      </Field>
+      <ChipField
+        {...bindField('maxPlayers')}
+        label={t('tournaments.form.maxPlayers')}
+        options={toOptions(PLAYER_COUNTS)}
+      />
+      {children}
+      <Heading>{t('tournaments.form.rules')}</Heading>
+      <ChipField
+        {...bindField('pointsPerGame')}
+        label={t('tournaments.pointsPerGame')}
+        options={toOptions([...new Set([...POINTS_PER_GAME_OPTIONS, values.pointsPerGame])])}
+      />
+      <Stepper
+        {...bindField('roundCount')}
+        value={values.roundCount ?? suggestedCount}
+        label={t('tournaments.rounds')}
+        hint={t('tournaments.form.roundsHint', { minutes: values.durationMinutes, suggestedCount })}
+        min={1}
+        max={TOURNAMENT_LIMITS.roundCount}
+      />
+      <LevelRequirementFields value={values} onChange={updateValues} />
+    </>
+  );
+}
+
+export function DescriptionFields({ form: { values, bindField } }: { form: TournamentForm }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Heading>{t('tournaments.form.optional')}</Heading>
+      <TextField
+        {...bindField('title')}
+        label={t('tournaments.form.title')}
+        placeholder={t(`tournaments.formats.${values.format}`)}
+        maxLength={LIMITS.nameLength}
+      />
+      <MoneyField
+        {...bindField('entryFeeTetri')}
+        label={t('tournaments.form.fee')}
+        hint={t('tournaments.form.feeHint')}
+        placeholder="0"
+      />
+      <TextField
+        {...bindField('description')}
+        label={t('tournaments.form.description')}
+        multiline
+      />
+      <TextField
+        {...bindField('chatUrl')}
+        label={t('tournaments.chat')}
+        hint={t('tournaments.form.chatHint')}
+        placeholder="https://t.me/…"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </>
+  );
+}

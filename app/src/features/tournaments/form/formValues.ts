@@ -1,0 +1,92 @@
+import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { addDays, countDaysBetween, getWallDate, getWallMinute } from '@padel/core/domain/dates.ts';
+import {
+  type LevelRequirement,
+  MAX_RATING_MILLI,
+  MIN_RATING_MILLI,
+} from '@padel/core/domain/ratingScale.ts';
+import { suggestRoundCount, type TournamentFormat } from '@padel/core/domain/tournaments/setup.ts';
+import type { useForm } from '../../../api/useForm';
+
+export type FormValues = LevelRequirement & {
+  format: TournamentFormat;
+  maxPlayers: number;
+  pointsPerGame: number;
+  /** Undefined follows the suggestion. */
+  roundCount: number | undefined;
+  clubId: string | undefined;
+  date: string;
+  startMinute: number;
+  durationMinutes: number;
+  /** Undefined takes the cheapest free courts. */
+  chosenCourtIds: string[] | undefined;
+  title: string;
+  description: string;
+  chatUrl: string;
+  entryFeeTetri: number | undefined;
+};
+
+export type TournamentForm = Pick<
+  ReturnType<typeof useForm<'POST /tournaments', FormValues>>,
+  'values' | 'updateValues' | 'bindField'
+>;
+
+export function createDefaultValues(today: string): FormValues {
+  return {
+    format: 'americano',
+    maxPlayers: 8,
+    pointsPerGame: 24,
+    roundCount: undefined,
+    clubId: undefined,
+    date: addDays(today, 1),
+    startMinute: 19 * 60,
+    durationMinutes: 120,
+    chosenCourtIds: undefined,
+    minRatingMilli: MIN_RATING_MILLI,
+    maxRatingMilli: MAX_RATING_MILLI,
+    isVerifiedOnly: false,
+    title: '',
+    description: '',
+    chatUrl: '',
+    entryFeeTetri: undefined,
+  };
+}
+
+export function toFormValues(tournament: Tournament): FormValues {
+  return {
+    format: tournament.format,
+    maxPlayers: tournament.maxPlayers,
+    pointsPerGame: tournament.pointsPerGame,
+    roundCount: tournament.roundCount,
+    clubId: tournament.club.id,
+    date: getWallDate(tournament.startsAt),
+    startMinute: getWallMinute(tournament.startsAt),
+    durationMinutes: tournament.durationMinutes,
+    chosenCourtIds: tournament.courts.map(({ id }) => id),
+    minRatingMilli: tournament.minRatingMilli,
+    maxRatingMilli: tournament.maxRatingMilli,
+    isVerifiedOnly: tournament.isVerifiedOnly,
+    title: tournament.title,
+    description: tournament.description,
+    chatUrl: tournament.chatUrl ?? '',
+    entryFeeTetri: tournament.entryFeeTetri || undefined,
+  };
+}
+
+/** Returns the settings of `tournament` on the first later date with its weekday that is after `today`. */
+export function toRepeatValues(tournament: Tournament, today: string): FormValues {
+  const values = toFormValues(tournament);
+  const elapsedWeeks = Math.max(0, Math.floor(countDaysBetween(values.date, today) / 7));
+  return { ...values, date: addDays(values.date, 7 * (elapsedWeeks + 1)) };
+}
+
+/** Returns the request fields other than the club, time and courts. */
+export function buildSettings(values: FormValues) {
+  const { clubId, date, startMinute, durationMinutes, chosenCourtIds, ...settings } = values;
+  return {
+    ...settings,
+    roundCount: values.roundCount ?? suggestRoundCount(values),
+    chatUrl: values.chatUrl.trim() || null,
+    entryFeeTetri: values.entryFeeTetri ?? 0,
+  };
+}

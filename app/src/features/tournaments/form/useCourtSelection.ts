@@ -1,0 +1,62 @@
+import type { CourtOffer } from '@padel/core/contract/tournamentViews.ts';
+import { buildTimestamp } from '@padel/core/domain/dates.ts';
+import { PLAYERS_PER_GAME } from '@padel/core/domain/tournaments/games.ts';
+import { findSetupViolation } from '@padel/core/domain/tournaments/setup.ts';
+import type { Sport } from '@padel/core/enums.ts';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../api/account';
+import { RequestError, translateError } from '../../../api/RequestError';
+import { useApiQuery } from '../../../api/useApiQuery';
+import type { FormValues } from './formValues';
+
+function selectCourts(offers: CourtOffer[], { chosenCourtIds, maxPlayers }: FormValues) {
+  const freeCourts = offers.filter(({ refusal }) => !refusal);
+  if (chosenCourtIds) return freeCourts.filter(({ id }) => chosenCourtIds.includes(id));
+  return freeCourts
+    .sort((first, second) => first.priceTetri - second.priceTetri)
+    .slice(0, maxPlayers / PLAYERS_PER_GAME);
+}
+
+/** Quotes the form's club and time, live. The courts of `tournamentId` count as free. */
+export function useCourtSelection(values: FormValues, sport: Sport, tournamentId?: string) {
+  const { t } = useTranslation();
+  const { clubId, date, startMinute, durationMinutes } = values;
+  const isManager = useMe().data?.managedClubs.some(({ id }) => id === clubId) ?? false;
+  const clubQuery = useApiQuery('GET /clubs/:clubId', clubId ? { params: { clubId } } : null);
+  const club = clubQuery.data;
+  const startsAt = buildTimestamp(date, startMinute, club?.utcOffsetMinutes ?? 0);
+  const quote = useApiQuery(
+    'GET /clubs/:clubId/tournament-quote',
+    club
+      ? { params: { clubId: club.id }, query: { startsAt, durationMinutes, tournamentId } }
+      : null,
+    { channel: club && `club:${club.id}` },
+  );
+  const offers = quote.data?.courts.filter((court) => court.sport === sport);
+  const selected = selectCourts(offers ?? [], values);
+  const error = clubQuery.error ?? quote.error;
+
+  function findDisabledReason(): string | undefined {
+    if (!clubId) return t('tournaments.form.chooseClub');
+    if (!offers) return error ? translateError(error) : t('common.loading');
+    if (offers.every(({ refusal }) => refusal)) return t('tournaments.form.noFreeCourts');
+    if (selected.length === 0) return t('tournaments.form.chooseCourts');
+    const violation = findSetupViolation({ ...values, courtCount: selected.length }, isManager);
+    return violation && translateError(new RequestError(violation.code, violation.details));
+  }
+  return {
+    club,
+    isManager,
+    offers,
+    disabledReason: findDisabledReason(),
+    /** The request fields of the time and courts. */
+    schedule: {
+      startsAt,
+      durationMinutes,
+      courtIds: selected.map(({ id }) => id),
+      expectedPriceTetri: selected.reduce((total, { priceTetri }) => total + priceTetri, 0),
+    },
+  };
+}
+
+export type CourtSelection = ReturnType<typeof useCourtSelection>;

@@ -1,0 +1,58 @@
+import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
+import Flag from 'lucide-react-native/icons/flag';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { showToast } from '../../../state/overlays';
+import { ListCard, ListRow } from '../../../ui/List';
+import { OrganiserActions } from '../details/OrganiserActions';
+import { useViewer } from '../useViewer';
+import { ScoreLogSheet } from './ScoreLogSheet';
+import { useRoundControl } from './useRoundControl';
+
+export function LiveActions({ tournament }: { tournament: Tournament }) {
+  const { t } = useTranslation();
+  const { isOrganiser } = useViewer(tournament);
+  const { finishTournament } = useRoundControl(tournament);
+  const [isLogOpen, setIsLogOpen] = useState(false);
+  const extension = useApiMutation('PATCH /tournaments/:tournamentId', {
+    onSuccess: (updated) =>
+      showToast(t('tournaments.live.roundAdded', { roundNumber: updated.roundCount })),
+  });
+  const { id: tournamentId, status, roundCount } = tournament;
+  const canControlRounds = isOrganiser && status === 'running';
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon={ListChecks}
+          label={t('tournaments.scores.log')}
+          onPress={() => setIsLogOpen(true)}
+        />
+        {canControlRounds && roundCount < TOURNAMENT_LIMITS.roundCount && (
+          <ListRow
+            icon={Plus}
+            label={t('tournaments.live.addRound')}
+            onPress={() =>
+              extension.send({ params: { tournamentId }, body: { roundCount: roundCount + 1 } })
+            }
+          />
+        )}
+        {canControlRounds && (
+          <ListRow
+            icon={Flag}
+            label={t('tournaments.live.finishEarly')}
+            onPress={finishTournament}
+          />
+        )}
+      </ListCard>
+      {isOrganiser && status === 'finished' && <OrganiserActions tournament={tournament} />}
+      {isLogOpen && (
+        <ScoreLogSheet tournamentId={tournamentId} onClose={() => setIsLogOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import type { Tournament, TournamentGame } from '@padel/core/contract/tournamentViews.ts';
+import { filterByRound, listPlayers } from '@padel/core/domain/tournaments/games.ts';
+import { findScoringRestriction } from '@padel/core/domain/tournaments/scoring.ts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../ui/Chip';
+import { Row, Stack } from '../../../ui/Layout';
+import { Notice } from '../../../ui/Notice';
+import { Text } from '../../../ui/Text';
+import { useQueuedScores } from '../scoreQueue';
+import { useEntryNames } from '../useTournamentText';
+import { useViewer } from '../useViewer';
+import { GameCard } from './GameCard';
+import { ScoreSheet } from './ScoreSheet';
+import type { Side } from './TeamRow';
+
+type RoundPickerProps = { roundCount: number; value: number; onChange: (value: number) => void };
+
+function RoundPicker({ roundCount, value, onChange }: RoundPickerProps) {
+  const { t } = useTranslation();
+  const roundNumbers = Array.from({ length: roundCount }, (_, index) => index + 1);
+  return (
+    <Row role="radiogroup" aria-label={t('tournaments.rounds')} gap={4} isWrapping>
+      {roundNumbers.map((roundNumber) => (
+        <Chip
+          key={roundNumber}
+          role="radio"
+          label={
+            roundNumber === value ? t('tournaments.round', { roundNumber }) : String(roundNumber)
+          }
+          isSelected={roundNumber === value}
+          onPress={() => onChange(roundNumber)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** One round's games, the viewer's first. A new round replaces whichever round was selected. */
+export function RoundGames({ tournament }: { tournament: Tournament }) {
+  const { t } = useTranslation();
+  const viewer = useViewer(tournament);
+  const { formatByes } = useEntryNames(tournament);
+  const { pendingScores } = useQueuedScores(tournament.id);
+  const { currentRound, status } = tournament;
+  const [selection, setSelection] = useState({ currentRound, roundNumber: currentRound });
+  const [editing, setEditing] = useState<{ game: TournamentGame; side: Side }>();
+
+  const roundNumber =
+    selection.currentRound === currentRound ? selection.roundNumber : currentRound;
+  const isOwnGame = (game: TournamentGame) => listPlayers(game).includes(viewer.entryId ?? '');
+  const games = filterByRound(tournament.games, roundNumber).sort(
+    (first, second) => Number(isOwnGame(second)) - Number(isOwnGame(first)),
+  );
+  const byesText = formatByes(roundNumber);
+  return (
+    <Stack>
+      {currentRound > 1 && (
+        <RoundPicker
+          roundCount={currentRound}
+          value={roundNumber}
+          onChange={(value) => setSelection({ currentRound, roundNumber: value })}
+        />
+      )}
+      {status === 'running' && viewer.entryId && !games.some(isOwnGame) ? (
+        <Notice title={t('tournaments.live.sittingOut')} />
+      ) : null}
+      {games.map((storedGame) => {
+        const pending = pendingScores.findLast(({ params }) => params.gameId === storedGame.id);
+        const game = { ...storedGame, ...pending?.body };
+        const canScore = !findScoringRestriction(tournament, game, viewer);
+        return (
+          <GameCard
+            key={game.id}
+            scoreboard={tournament}
+            game={game}
+            isOwn={isOwnGame(game)}
+            isPending={Boolean(pending)}
+            onEdit={canScore ? (side) => setEditing({ game, side }) : undefined}
+          />
+        );
+      })}
+      {byesText ? <Text color="textMuted">{byesText}</Text> : null}
+      {editing && (
+        <ScoreSheet {...editing} tournament={tournament} onClose={() => setEditing(undefined)} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,52 @@
+import { formatTime } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../../api/useApiList';
+import { Button } from '../../../ui/Button';
+import { ListCard, ListRow } from '../../../ui/List';
+import { QueryView } from '../../../ui/QueryView';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+
+export function ScoreLogSheet({
+  tournamentId,
+  onClose,
+}: {
+  tournamentId: string;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  const query = useApiList(
+    'GET /tournaments/:tournamentId/score-edits',
+    { params: { tournamentId } },
+    { channel: `tournament:${tournamentId}` },
+  );
+  return (
+    <Sheet title={t('tournaments.scores.log')} onClose={onClose}>
+      <QueryView query={query} cardCount={1}>
+        {({ items, nextCursor }) => (
+          <ListCard tabIndex={0}>
+            {items.length === 0 && (
+              <ListRow color="textMuted" label={t('tournaments.scores.logEmpty')} />
+            )}
+            {items.map(({ id, roundNumber, courtName, scoreA, scoreB, authorName, createdAt }) => (
+              <ListRow
+                key={id}
+                label={joinDetails(t('tournaments.round', { roundNumber }), courtName)}
+                description={joinDetails(
+                  formatTime(createdAt),
+                  formatName({ displayName: authorName }),
+                )}
+                trailing={<Text variant="heading">{`${scoreA}–${scoreB}`}</Text>}
+              />
+            ))}
+            {nextCursor ? (
+              <Button variant="plain" label={t('tournaments.showMore')} onPress={query.loadMore} />
+            ) : null}
+          </ListCard>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

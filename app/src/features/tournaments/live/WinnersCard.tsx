@@ -1,0 +1,45 @@
+import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
+import { findTopCourtWinners } from '@padel/core/domain/tournaments/standings.ts';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../ui/Icon';
+import { Card, Row, Stack } from '../../../ui/Layout';
+import { Heading, Text } from '../../../ui/Text';
+import { useColors } from '../../../ui/theme';
+import { useEntryNames } from '../useTournamentText';
+
+/** Returns the texts that name the winners of a finished tournament. */
+export function useWinnerText(scoreboard: Scoreboard) {
+  const { t } = useTranslation();
+  const { formatEntries } = useEntryNames(scoreboard);
+  const { format, games, standings } = scoreboard;
+  const winnerIds = standings.filter(({ rank }) => rank === 1).map(({ entryId }) => entryId);
+  const topCourtIds = format === 'king_of_hill' ? findTopCourtWinners(games) : undefined;
+  return {
+    winnerNames: formatEntries(winnerIds),
+    pointsText: t('tournaments.pointCount', { count: standings[0]?.points ?? 0 }),
+    topCourtText:
+      topCourtIds && t('tournaments.live.topCourt', { names: formatEntries(topCourtIds) }),
+  };
+}
+
+export function WinnersCard({ scoreboard }: { scoreboard: Scoreboard }) {
+  const { t } = useTranslation();
+  const { ratingSurface } = useColors();
+  const { winnerNames, pointsText, topCourtText } = useWinnerText(scoreboard);
+  return (
+    <Card style={{ backgroundColor: ratingSurface, borderColor: ratingSurface }}>
+      <Row gap={16}>
+        <Stack gap={2} isFlexible>
+          <Heading color="onRatingSurface">{t('tournaments.live.firstPlace')}</Heading>
+          <Text variant="largeTitle" color="accent">
+            {winnerNames}
+          </Text>
+          <Text color="onRatingSurface">{pointsText}</Text>
+        </Stack>
+        <Icon icon={Trophy} color="accent" size={48} />
+      </Row>
+      {topCourtText ? <Text color="onRatingSurface">{topCourtText}</Text> : null}
+    </Card>
+  );
+}

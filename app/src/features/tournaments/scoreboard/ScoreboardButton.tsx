@@ -1,0 +1,55 @@
+import type { TournamentHeader } from '@padel/core/contract/tournamentViews.ts';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Button, IconButton } from '../../../ui/Button';
+import { Row, Stack } from '../../../ui/Layout';
+import { ShareButton } from '../../../ui/ShareButton';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { useTournamentText } from '../useTournamentText';
+import { ScoreboardQrCode, useScoreboardLink } from './ScoreboardQrCode';
+
+/** Opens a sheet with the public scoreboard's QR code and link. */
+export function ScoreboardButton({ tournament }: { tournament: TournamentHeader }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { title } = useTournamentText(tournament);
+  const { path } = useScoreboardLink(tournament.id);
+  const label = t('tournaments.scoreboard.title');
+
+  function openScoreboard() {
+    setIsOpen(false);
+    navigation.navigate('Scoreboard', { tournamentId: tournament.id });
+  }
+  return (
+    <>
+      <IconButton icon={QrCode} label={label} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet
+          title={label}
+          onClose={() => setIsOpen(false)}
+          footer={
+            <Button
+              variant="primary"
+              label={t('tournaments.scoreboard.open')}
+              onPress={openScoreboard}
+            />
+          }
+        >
+          <Stack align="center">
+            <ScoreboardQrCode tournamentId={tournament.id} size={240} />
+          </Stack>
+          <Row>
+            <Text color="textMuted" isFlexible>
+              {t('tournaments.scoreboard.hint')}
+            </Text>
+            <ShareButton text={title} path={path} />
+          </Row>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
+import { filterByRound } from '@padel/core/domain/tournaments/games.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Button } from '../../../ui/Button';
+import { Stack } from '../../../ui/Layout';
+import { PlaceholderScreen, Screen } from '../../../ui/Screen';
+import { Heading, Text } from '../../../ui/Text';
+import { useIsWide } from '../../../ui/theme';
+import { joinDetails } from '../../../ui/useFormat';
+import { GameCard } from '../live/GameCard';
+import { StandingsTable } from '../live/StandingsTable';
+import { WinnersCard } from '../live/WinnersCard';
+import type { TournamentParams } from '../screens';
+import { useEntryNames, useTournamentText } from '../useTournamentText';
+import { TvScoreboard } from './TvScoreboard';
+
+function PhoneScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { title, statusLabel, timeLabel } = useTournamentText(scoreboard);
+  const { id: tournamentId, club, status, games, currentRound } = scoreboard;
+  const byesText = useEntryNames(scoreboard).formatByes(currentRound);
+  return (
+    <Screen title={title}>
+      <Stack gap={2}>
+        <Heading variant="title">{statusLabel}</Heading>
+        <Text variant="caption" color="textMuted">
+          {joinDetails(club.name, timeLabel)}
+        </Text>
+      </Stack>
+      {status === 'finished' && <WinnersCard scoreboard={scoreboard} />}
+      {status === 'running' && (
+        <Stack>
+          {filterByRound(games, currentRound).map((game) => (
+            <GameCard key={game.id} scoreboard={scoreboard} game={game} />
+          ))}
+          {byesText ? <Text color="textMuted">{byesText}</Text> : null}
+        </Stack>
+      )}
+      <StandingsTable scoreboard={scoreboard} />
+      <Button
+        label={t('tournaments.scoreboard.openTournament')}
+        onPress={() => navigation.popTo('Tournament', { tournamentId })}
+      />
+    </Screen>
+  );
+}
+
+export default function ScoreboardScreen({ tournamentId }: TournamentParams['Scoreboard']) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const query = useApiQuery(
+    'GET /tournaments/:tournamentId/scoreboard',
+    { params: { tournamentId } },
+    { channel: `tournament:${tournamentId}` },
+  );
+  if (!query.data)
+    return <PlaceholderScreen title={t('tournaments.scoreboard.title')} query={query} />;
+  return isWide ? (
+    <TvScoreboard scoreboard={query.data} />
+  ) : (
+    <PhoneScoreboard scoreboard={query.data} />
+  );
+}

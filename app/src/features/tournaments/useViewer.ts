@@ -1,0 +1,14 @@
+import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { useUserId } from '../../state/session';
+
+/** Returns the signed-in user's part in `tournament`. */
+export function useViewer({ organiser, entries, waitlist }: Tournament) {
+  const viewerId = useUserId();
+  const waitlistIndex = waitlist.findIndex(({ userId }) => userId === viewerId);
+  return {
+    isOrganiser: organiser.id === viewerId,
+    entryId: entries.find(({ userId }) => userId === viewerId)?.id,
+    waitlistEntryId: waitlist[waitlistIndex]?.id,
+    waitlistPosition: waitlistIndex + 1,
+  };
+}

@@ -1,0 +1,67 @@
+import { chooseOption, clickButton } from '../support/actions.ts';
+
+export default async function listStops({ demo: { players }, scenario }) {
+  const rows = await scenario.db
+    .selectFrom('tournaments')
+    .select('id')
+    .orderBy('startsAt')
+    .execute();
+  const [finished, running, ready, open, full] = rows.map(({ id }) => `/tournaments/${id}`);
+  const role = 'player';
+  const user = await scenario.signIn(players[0]);
+  const pressButton = (key) => (page, t) => clickButton(page, t(key));
+  const openEntry = (page) => page.getByRole('button', { name: players[1].displayName }).click();
+  const scrollTo = (key) => (page, t) =>
+    page.getByText(t(key), { exact: true }).evaluate((element) => element.scrollIntoView());
+  return [
+    { name: 'tournaments', path: '/tournaments', role },
+    { name: 'tournaments-empty', path: '/tournaments?period=mine', role: 'coach' },
+    { name: 'tournament-open', path: open, role },
+    { name: 'tournament-waitlisted', path: full, user: await scenario.signIn(players.at(-1)) },
+    { name: 'tournament-ready', path: ready, role },
+    {
+      name: 'tournament-guest',
+      path: ready,
+      role,
+      prepare: pressButton('tournaments.entries.addGuest'),
+    },
+    { name: 'tournament-new', path: '/tournaments/new', role },
+    { name: 'tournament-edit', path: `${ready}/edit`, role, prepare: scrollTo('common.date') },
+    { name: 'tournament-live', path: running, user },
+    {
+      name: 'tournament-score',
+      path: running,
+      user,
+      prepare: async (page) => {
+        await page.getByRole('group', { name: 'Court' }).last().getByRole('button').first().click();
+        await chooseOption(page, '15');
+      },
+    },
+    { name: 'tournament-log', path: running, role, prepare: pressButton('tournaments.scores.log') },
+    { name: 'tournament-entry', path: `${running}?section=details`, user, prepare: openEntry },
+    {
+      name: 'tournament-substitute',
+      path: `${running}?section=details`,
+      user,
+      prepare: async (page, t) => {
+        await openEntry(page);
+        await clickButton(page, t('tournaments.entries.substitute'));
+      },
+    },
+    {
+      name: 'tournament-qr-code',
+      path: running,
+      role,
+      prepare: pressButton('tournaments.scoreboard.title'),
+    },
+    { name: 'tournament-finished', path: finished, role },
+    {
+      name: 'tournament-results',
+      path: '/profile',
+      role,
+      prepare: scrollTo('tournaments.results'),
+    },
+    { name: 'scoreboard', path: `${running}/scoreboard` },
+    { name: 'scoreboard-finished', path: `${finished}/scoreboard` },
+  ];
+}
