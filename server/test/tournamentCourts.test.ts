@@ -136,6 +136,17 @@ test("adopts the organiser's booking, and returns it on cancellation", async ({ 
   expect((await organiser.cancelBooking(booking.id)).status).toBe('cancelled');
 });
 
+test("does not adopt the booking of the organiser's match", async ({ scenario }) => {
+  const club = await scenario.createClub();
+  const organiser = await scenario.createPlayer();
+  const { id: bookingId } = await organiser.bookCourt(buildSlot(club));
+  const level = { minRatingMilli: 1000, maxRatingMilli: 7000, isVerifiedOnly: false };
+  await organiser.callApi('POST /matches', {
+    body: { ...level, bookingId, matchType: 'friendly' },
+  });
+  expect((await sendCreation(organiser, club)).error.code).toBe('slot_taken');
+});
+
 test.for([
   ['tournament', ['booking']],
   ['booking', []],

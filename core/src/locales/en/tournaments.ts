@@ -204,7 +204,6 @@ export default {
       hint: "Anyone with this link follows the games and standings live, without signing in. Open it on the club's TV.",
       open: 'Open scoreboard',
       scan: 'Scan to follow on your phone',
-      openTournament: 'Tournament page',
     },
     form: {
       newTitle: 'New tournament',
@@ -229,5 +228,6 @@ export default {
       chatHint: 'A Telegram or WhatsApp link. Only participants see it.',
       createFor: 'Create and book for {{priceTetri, price}}',
     },
+    openPage: 'Tournament page',
   },
 };

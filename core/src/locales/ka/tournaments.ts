@@ -205,7 +205,6 @@ export default {
       hint: 'ამ ბმულით თამაშებსა და ცხრილს ყველა ნახავს, შესვლის გარეშე. გახსენით კლუბის ტელევიზორზე.',
       open: 'ტაბლოს გახსნა',
       scan: 'დაასკანერეთ და ტელეფონში ნახეთ',
-      openTournament: 'ტურნირის გვერდი',
     },
     form: {
       newTitle: 'ახალი ტურნირი',
@@ -229,5 +228,6 @@ export default {
       chatHint: 'Telegram-ის ან WhatsApp-ის ბმული. მას მხოლოდ მონაწილეები ხედავენ.',
       createFor: 'შექმნა და დაჯავშნა: {{priceTetri, price}}',
     },
+    openPage: 'ტურნირის გვერდი',
   },
 } satisfies Translation<typeof english>;

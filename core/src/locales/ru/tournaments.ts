@@ -216,7 +216,6 @@ export default {
       hint: 'По этой ссылке игры и таблицу видно в реальном времени, без входа. Откройте её на телевизоре клуба.',
       open: 'Открыть табло',
       scan: 'Сканируйте, чтобы следить с телефона',
-      openTournament: 'Страница турнира',
     },
     form: {
       newTitle: 'Новый турнир',
@@ -240,5 +239,6 @@ export default {
       chatHint: 'Ссылка на Telegram или WhatsApp. Её видят только участники.',
       createFor: 'Создать и забронировать за {{priceTetri, price}}',
     },
+    openPage: 'Страница турнира',
   },
 } satisfies Translation<typeof english>;

@@ -216,7 +216,6 @@ export default {
       hint: 'За цим посиланням ігри й таблицю видно наживо, без входу. Відкрийте його на телевізорі клубу.',
       open: 'Відкрити табло',
       scan: 'Скануйте, щоб стежити з телефона',
-      openTournament: 'Сторінка турніру',
     },
     form: {
       newTitle: 'Новий турнір',
@@ -240,5 +239,6 @@ export default {
       chatHint: 'Посилання на Telegram або WhatsApp. Його бачать лише учасники.',
       createFor: 'Створити й забронювати за {{priceTetri, price}}',
     },
+    openPage: 'Сторінка турніру',
   },
 } satisfies Translation<typeof english>;

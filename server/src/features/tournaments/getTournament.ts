@@ -4,11 +4,12 @@ import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { computeStandings } from '@padel/core/domain/tournaments/standings.ts';
 import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { HISTORY_SELECTIONS } from './history.ts';
-import { selectTournament } from './tournamentState.ts';
+import { TOURNAMENT_COLUMNS } from './tournamentState.ts';
 
 const eb = expressionBuilder<Tables, 'tournaments'>();
 const playerName = sql<string | null>`coalesce(guest_name, display_name)`.as('displayName');
@@ -46,6 +47,15 @@ const PEOPLE_SELECTIONS = [
   ).as('substitutions'),
 ] as const;
 
+/** One statement, so that the entries and games agree. Every subscriber runs it after each score. */
+const readDetails = prepareQuery((db, bind: Bind<{ tournamentId: string }>) =>
+  db
+    .selectFrom('tournaments')
+    .innerJoin('clubs', 'clubs.id', 'tournaments.clubId')
+    .select([...TOURNAMENT_COLUMNS, 'clubs.revision', ...HISTORY_SELECTIONS, ...PEOPLE_SELECTIONS])
+    .where('tournaments.id', '=', bind('tournamentId')),
+);
+
 export function formatSpan({ startsAt, endsAt, club }: TimeSpan & { club: Club }) {
   return {
     startsAt: formatTimestamp(startsAt, club.timeZone),
@@ -53,16 +63,12 @@ export function formatSpan({ startsAt, endsAt, club }: TimeSpan & { club: Club }
   };
 }
 
-/** Reads in one statement, so that the entries, games and standings agree with each other. */
 export async function getTournament(
   db: Database,
   tournamentId: string,
   viewerId?: string,
 ): Promise<Tournament> {
-  const rows = await selectTournament(db, tournamentId)
-    .innerJoin('clubs', 'clubs.id', 'tournaments.clubId')
-    .select(['clubs.revision', ...HISTORY_SELECTIONS, ...PEOPLE_SELECTIONS])
-    .execute();
+  const { rows } = await readDetails(db, { tournamentId });
   const [row] = await attachClubs(db, rows);
   if (!row) throw createNotFoundError('tournamentId');
 

@@ -51,12 +51,14 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
         <SubstituteForm params={params} waitlist={waitlist} onSuccess={onClose} />
       ) : (
         <ListCard>
-          <SwitchRow
-            label={t('tournaments.entries.paid')}
-            value={entry.hasPaid ?? false}
-            isDisabled={update.isPending}
-            onChange={(hasPaid) => update.send({ params, body: { hasPaid } })}
-          />
+          {tournament.entryFeeTetri > 0 && (
+            <SwitchRow
+              label={t('tournaments.entries.paid')}
+              value={entry.hasPaid ?? false}
+              isDisabled={update.isPending}
+              onChange={(hasPaid) => update.send({ params, body: { hasPaid } })}
+            />
+          )}
           {hasSpot && isActive(tournament) && allowsSittingOut(format) && (
             <SwitchRow
               label={t('tournaments.entries.absent')}

@@ -50,7 +50,7 @@ export function GuestSheet({
         hint={t('tournaments.entries.title', { entryCount: entries.length, maxPlayers })}
         autoFocus
         autoCapitalize="words"
-        submitBehavior="submit"
+        blurOnSubmit={false}
         onSubmitEditing={addGuest}
       />
     </Sheet>

@@ -46,7 +46,7 @@ function EditForm({ tournament }: { tournament: Tournament }) {
       }
     >
       {tournament.status === 'open' && (
-        <RuleFields form={form}>
+        <RuleFields form={form} entryCount={tournament.entries.length}>
           {canReschedule && <ScheduleFields form={form} selection={selection} />}
         </RuleFields>
       )}

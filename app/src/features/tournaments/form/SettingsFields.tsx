@@ -23,8 +23,10 @@ function toOptions(values: readonly number[]) {
   return values.map((value) => ({ value, label: String(value) }));
 }
 
+type RuleFieldsProps = { form: TournamentForm; entryCount?: number; children: ReactNode };
+
 /** What is fixed at the start. `children` are the fields for the club, time and courts. */
-export function RuleFields({ form, children }: { form: TournamentForm; children: ReactNode }) {
+export function RuleFields({ form, entryCount = 0, children }: RuleFieldsProps) {
   const { t } = useTranslation();
   const { values, bindField, updateValues } = form;
   const suggestedCount = suggestRoundCount(values);
@@ -44,7 +46,7 @@ export function RuleFields({ form, children }: { form: TournamentForm; children:
       <ChipField
         {...bindField('maxPlayers')}
         label={t('tournaments.form.maxPlayers')}
-        options={toOptions(PLAYER_COUNTS)}
+        options={toOptions(PLAYER_COUNTS.filter((count) => count >= entryCount))}
       />
       {children}
       <Heading>{t('tournaments.form.rules')}</Heading>

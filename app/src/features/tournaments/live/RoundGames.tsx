@@ -4,9 +4,10 @@ import { findScoringRestriction } from '@padel/core/domain/tournaments/scoring.t
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../ui/Chip';
-import { Row, Stack } from '../../../ui/Layout';
+import { ScrollRow, Stack } from '../../../ui/Layout';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
+import { MIN_TOUCH_SIZE } from '../../../ui/theme';
 import { useQueuedScores } from '../scoreQueue';
 import { useEntryNames } from '../useTournamentText';
 import { useViewer } from '../useViewer';
@@ -14,13 +15,19 @@ import { GameCard } from './GameCard';
 import { ScoreSheet } from './ScoreSheet';
 import type { Side } from './TeamRow';
 
+const CHIP_PITCH = MIN_TOUCH_SIZE + 8;
+
 type RoundPickerProps = { roundCount: number; value: number; onChange: (value: number) => void };
 
 function RoundPicker({ roundCount, value, onChange }: RoundPickerProps) {
   const { t } = useTranslation();
   const roundNumbers = Array.from({ length: roundCount }, (_, index) => index + 1);
   return (
-    <Row role="radiogroup" aria-label={t('tournaments.rounds')} gap={4} isWrapping>
+    <ScrollRow
+      role="radiogroup"
+      aria-label={t('tournaments.rounds')}
+      initialOffset={(value - 3) * CHIP_PITCH}
+    >
       {roundNumbers.map((roundNumber) => (
         <Chip
           key={roundNumber}
@@ -32,7 +39,7 @@ function RoundPicker({ roundCount, value, onChange }: RoundPickerProps) {
           onPress={() => onChange(roundNumber)}
         />
       ))}
-    </Row>
+    </ScrollRow>
   );
 }
 

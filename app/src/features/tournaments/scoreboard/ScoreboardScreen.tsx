@@ -41,7 +41,7 @@ function PhoneScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {
       )}
       <StandingsTable scoreboard={scoreboard} />
       <Button
-        label={t('tournaments.scoreboard.openTournament')}
+        label={t('tournaments.openPage')}
         onPress={() => navigation.popTo('Tournament', { tournamentId })}
       />
     </Screen>
