@@ -4,16 +4,22 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Notice } from '../../ui/Notice';
 import { Touchable } from '../../ui/Touchable';
 import { joinDetails } from '../../ui/useFormat';
-import { useUpcomingBookings } from './useUpcomingBookings';
+import { isLesson, useMyBookings } from './useMyBookings';
 
 /** Links to the player's unfinished checkout, whose slot the lists show as taken. */
 export function HeldBookingNotice() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const hold = useUpcomingBookings().data?.items.find(({ status }) => status === 'held');
+  const hold = useMyBookings('upcoming').data?.items.find(({ status }) => status === 'held');
   return (
     hold && (
-      <Touchable onPress={() => navigation.navigate('Booking', { bookingId: hold.id })}>
+      <Touchable
+        onPress={() =>
+          isLesson(hold)
+            ? navigation.navigate('Lesson', { lessonId: hold.id })
+            : navigation.navigate('Booking', { bookingId: hold.id })
+        }
+      >
         <Notice
           tone="warning"
           icon={Timer}

@@ -1,15 +1,15 @@
 import { parseEnum } from '@padel/core/enums.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
-import { useApiList } from '../../api/useApiList';
 import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/StateViews';
-import { BookingRow } from './BookingRow';
+import { MyBookingRow } from './MyBookingRow';
 import type { BookingParams } from './screens';
+import { useMyBookings } from './useMyBookings';
 
 type Params = NonNullable<BookingParams['MyBookings']>;
 
@@ -20,7 +20,7 @@ export default function MyBookingsScreen(params: Params) {
   const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<Params>();
   const period = parseEnum(PERIODS, params.period) ?? 'upcoming';
-  const query = useApiList('GET /bookings', { query: { period } });
+  const query = useMyBookings(period);
   return (
     <Screen title={t('bookings.mine')} isScrollable={false}>
       <PagedList
@@ -33,12 +33,17 @@ export default function MyBookingsScreen(params: Params) {
             onChange={(value) => updateParams({ period: value })}
           />
         }
-        renderItem={(booking) => <BookingRow booking={booking} />}
+        renderItem={(item) => <MyBookingRow item={item} />}
         emptyState={
           <EmptyState icon={CalendarDays} title={t(`bookings.empty.${period}`)}>
             <Button
               label={t('bookings.findCourt')}
               onPress={() => navigation.popTo('Tabs', { screen: 'Courts' })}
+            />
+            <Button
+              variant="plain"
+              label={t('lessons.findCoach')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Coaches' })}
             />
           </EmptyState>
         }

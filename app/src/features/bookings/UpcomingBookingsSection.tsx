@@ -5,15 +5,15 @@ import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
 import { QueryView } from '../../ui/QueryView';
-import { BookingRow } from './BookingRow';
-import { useUpcomingBookings } from './useUpcomingBookings';
+import { MyBookingRow } from './MyBookingRow';
+import { useMyBookings } from './useMyBookings';
 
 const PREVIEW_COUNT = 3;
 
 export function UpcomingBookingsSection() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useUpcomingBookings();
+  const query = useMyBookings('upcoming');
   return (
     <Section
       title={t('bookings.mine')}
@@ -28,9 +28,7 @@ export function UpcomingBookingsSection() {
       <QueryView query={query} cardCount={1}>
         {({ items }) =>
           items.length > 0 ? (
-            items
-              .slice(0, PREVIEW_COUNT)
-              .map((booking) => <BookingRow key={booking.id} booking={booking} />)
+            items.slice(0, PREVIEW_COUNT).map((item) => <MyBookingRow key={item.id} item={item} />)
           ) : (
             <ListCard>
               <ListRow

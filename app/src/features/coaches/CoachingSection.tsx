@@ -1,3 +1,26 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ListCard, ListRow } from '../../ui/List';
+
 export function CoachingSection() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const coach = useApiQuery('GET /me/coach', {}).data?.coach;
+  if (coach === undefined) return null;
+  return (
+    <ListCard>
+      <ListRow
+        icon={GraduationCap}
+        label={t(coach ? 'coachConsole.title' : 'coachApplication.title')}
+        description={
+          coach
+            ? t(`coachApplication.statuses.${coach.application.status}`)
+            : t('coachApplication.summary')
+        }
+        onPress={() => navigation.navigate(coach ? 'CoachConsole' : 'CoachApplication')}
+      />
+    </ListCard>
+  );
 }

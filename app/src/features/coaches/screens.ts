@@ -1,8 +1,59 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ScreenTable, TabTable } from '../../navigation/screenDefinition';
+import { createLazyComponent } from '../../ui/LoadBoundary';
 
-export type CoachTabParams = Record<never, never>;
-export type CoachParams = Record<never, never>;
+export type CoachSearchParams = { clubId?: string; sort?: string };
 
-export const coachTabs: TabTable<CoachTabParams> = {};
+export type CoachTabParams = { Coaches: CoachSearchParams | undefined };
+export type CoachParams = {
+  Coach: { coachId: string; lessonTypeId?: string; date?: string };
+  ConfirmLesson: Record<'coachId' | 'lessonTypeId' | 'clubId' | 'date' | 'startsAt', string>;
+  Lesson: { lessonId: string };
+  CoachApplication: undefined;
+  CoachConsole: { section?: string } | undefined;
+  TaughtLesson: { lessonId: string };
+};
 
-export const coachScreens: ScreenTable<CoachParams> = {};
+export const coachTabs: TabTable<CoachTabParams> = {
+  Coaches: {
+    path: 'coaches',
+    access: 'user',
+    icon: GraduationCap,
+    labelKey: 'coaches.title',
+    component: createLazyComponent(() => import('./CoachesScreen')),
+  },
+};
+
+export const coachScreens: ScreenTable<CoachParams> = {
+  Coach: {
+    path: 'coaches/:coachId',
+    access: 'user',
+    component: createLazyComponent(() => import('./CoachScreen')),
+  },
+  ConfirmLesson: {
+    path: 'coaches/:coachId/book',
+    access: 'user',
+    component: createLazyComponent(() => import('./lessons/ConfirmLessonScreen')),
+  },
+  Lesson: {
+    path: 'lessons/:lessonId',
+    access: 'user',
+    component: createLazyComponent(() => import('./lessons/LessonScreen')),
+  },
+  CoachApplication: {
+    path: 'coach/application',
+    access: 'user',
+    component: createLazyComponent(() => import('./console/ApplicationScreen')),
+  },
+  CoachConsole: {
+    path: 'coach',
+    access: 'user',
+    isFullWindow: true,
+    component: createLazyComponent(() => import('./console/CoachConsoleScreen')),
+  },
+  TaughtLesson: {
+    path: 'coach/lessons/:lessonId',
+    access: 'user',
+    component: createLazyComponent(() => import('./console/TaughtLessonScreen')),
+  },
+};

@@ -1,14 +1,11 @@
 export default {
   lessons: {
     title: 'Lesson',
-    listTitle: 'Lessons',
     confirmTitle: 'Confirm lesson',
     kinds: {
       private_lesson: 'Private lesson',
       play_hour: 'Play with the coach',
     },
-    court: 'Court',
-    total: 'Total',
     requestFor: 'Request for {{priceTetri, price}}',
     requestHint:
       "The coach answers within {{hours}} hours. Until then you can cancel for free, and a lesson that isn't accepted is refunded.",
@@ -42,6 +39,7 @@ export default {
       past: 'No past lessons',
     },
     findCoach: 'Find a coach',
+    priceShares: 'Coach {{coachPriceTetri, price}} + court {{courtPriceTetri, price}}',
   },
   errors: {
     own_lesson: "You can't book your own lesson.",

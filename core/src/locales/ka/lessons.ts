@@ -4,14 +4,11 @@ import type english from '../en/lessons.ts';
 export default {
   lessons: {
     title: 'ვარჯიში',
-    listTitle: 'ვარჯიშები',
     confirmTitle: 'ვარჯიშის დადასტურება',
     kinds: {
       private_lesson: 'ინდივიდუალური ვარჯიში',
       play_hour: 'თამაში მწვრთნელთან',
     },
-    court: 'კორტი',
-    total: 'ჯამი',
     requestFor: 'მოთხოვნა: {{priceTetri, price}}',
     requestHint:
       'მწვრთნელი {{hours}} საათში გიპასუხებთ. მანამდე გაუქმება უფასოა, უარის შემთხვევაში კი თანხა დაგიბრუნდებათ.',
@@ -45,6 +42,7 @@ export default {
       past: 'წარსული ვარჯიშები არ არის',
     },
     findCoach: 'მწვრთნელის პოვნა',
+    priceShares: 'მწვრთნელი {{coachPriceTetri, price}} + კორტი {{courtPriceTetri, price}}',
   },
   errors: {
     own_lesson: 'საკუთარ ვარჯიშს ვერ დაჯავშნით.',

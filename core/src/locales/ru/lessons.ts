@@ -4,14 +4,11 @@ import type english from '../en/lessons.ts';
 export default {
   lessons: {
     title: 'Занятие',
-    listTitle: 'Занятия',
     confirmTitle: 'Подтверждение занятия',
     kinds: {
       private_lesson: 'Индивидуальное занятие',
       play_hour: 'Игра с тренером',
     },
-    court: 'Корт',
-    total: 'Итого',
     requestFor: 'Запросить за {{priceTetri, price}}',
     requestHint:
       'Тренер ответит в течение {{hours}} ч. До этого отмена бесплатна, а за непринятое занятие деньги вернутся.',
@@ -45,6 +42,7 @@ export default {
       past: 'Нет прошедших занятий',
     },
     findCoach: 'Найти тренера',
+    priceShares: 'Тренер {{coachPriceTetri, price}} + корт {{courtPriceTetri, price}}',
   },
   errors: {
     own_lesson: 'Нельзя записаться к самому себе.',

@@ -4,14 +4,11 @@ import type english from '../en/lessons.ts';
 export default {
   lessons: {
     title: 'Заняття',
-    listTitle: 'Заняття',
     confirmTitle: 'Підтвердження заняття',
     kinds: {
       private_lesson: 'Індивідуальне заняття',
       play_hour: 'Гра з тренером',
     },
-    court: 'Корт',
-    total: 'Разом',
     requestFor: 'Надіслати запит: {{priceTetri, price}}',
     requestHint:
       'Тренер відповість протягом {{hours}} год. До того скасування безкоштовне, а за неприйняте заняття кошти повернуться.',
@@ -45,6 +42,7 @@ export default {
       past: 'Немає минулих занять',
     },
     findCoach: 'Знайти тренера',
+    priceShares: 'Тренер {{coachPriceTetri, price}} + корт {{courtPriceTetri, price}}',
   },
   errors: {
     own_lesson: 'Не можна записатися до самого себе.',

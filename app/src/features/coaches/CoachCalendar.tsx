@@ -1,0 +1,75 @@
+import type { CoachDetails } from '@padel/core/contract/coaches.ts';
+import { addDays } from '@padel/core/domain/dates.ts';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Layout';
+import { QueryView } from '../../ui/QueryView';
+import { EmptyState } from '../../ui/StateViews';
+import { HeldBookingNotice } from '../bookings/HeldBookingNotice';
+import { BookableDayStrip } from '../courts/BookableDayStrip';
+import { ClubSlotsCard } from './ClubSlotsCard';
+import type { CoachParams } from './screens';
+
+type CoachCalendarProps = { coach: CoachDetails; lessonTypeId: string; date: string | undefined };
+
+export function CoachCalendar({
+  coach: { id: coachId, clubs },
+  lessonTypeId,
+  date,
+}: CoachCalendarProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const updateParams = useParamsUpdater<CoachParams['Coach']>();
+  const query = useApiQuery('GET /coaches/:coachId/availability', {
+    params: { coachId },
+    query: { lessonTypeId, date },
+  });
+  return (
+    <Section title={t('coaches.freeHours')}>
+      <BookableDayStrip
+        bookableDates={query.data?.bookableDates}
+        value={date}
+        onChange={(value) => updateParams({ date: value })}
+      />
+      <HeldBookingNotice />
+      <QueryView query={query} cardCount={1}>
+        {(day) =>
+          day.slots.length > 0 ? (
+            clubs.map((club) => (
+              <ClubSlotsCard
+                key={club.id}
+                club={club}
+                slots={day.slots.filter(({ clubId }) => clubId === club.id)}
+                onSelect={({ clubId, startsAt }) =>
+                  navigation.navigate('ConfirmLesson', {
+                    coachId,
+                    lessonTypeId,
+                    clubId,
+                    date: day.date,
+                    startsAt,
+                  })
+                }
+              />
+            ))
+          ) : (
+            <EmptyState
+              icon={CalendarX}
+              title={t('courts.noFreeHours')}
+              message={t('coaches.noFreeHoursHint')}
+            >
+              {day.date < day.bookableDates.lastDate && (
+                <Button
+                  label={t('courts.showNextDay')}
+                  onPress={() => updateParams({ date: addDays(day.date, 1) })}
+                />
+              )}
+            </EmptyState>
+          )
+        }
+      </QueryView>
+    </Section>
+  );
+}

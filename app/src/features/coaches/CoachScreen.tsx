@@ -1,0 +1,80 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { useSport } from '../../api/account';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { useLanguage } from '../../state/language';
+import { Row, Section, Stack } from '../../ui/Layout';
+import { ListCard, ListRow, RadioList } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
+import { Avatar } from '../../ui/Photo';
+import { PlaceholderScreen, Screen } from '../../ui/Screen';
+import { ShareButton } from '../../ui/ShareButton';
+import { Text } from '../../ui/Text';
+import { joinDetails } from '../../ui/useFormat';
+import { CertifiedBadge } from './CertifiedBadge';
+import { CoachCalendar } from './CoachCalendar';
+import type { CoachParams } from './screens';
+import { useLessonFormat } from './useLessonFormat';
+
+export default function CoachScreen({ coachId, lessonTypeId, date }: CoachParams['Coach']) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const updateParams = useParamsUpdater<CoachParams['Coach']>();
+  const { formatName, formatDistance, formatSports, toLessonTypeOption } = useLessonFormat();
+  const language = useLanguage();
+  const listedSport = useSport();
+  const query = useApiQuery('GET /coaches/:coachId', { params: { coachId } });
+  const coach = query.data;
+  if (!coach) return <PlaceholderScreen title={t('coaches.coach')} query={query} />;
+
+  const { bios, clubs, lessonTypes } = coach;
+  const name = formatName(coach);
+  const bio = [bios[language], bios.en, ...Object.values(bios)].find(Boolean);
+  const lessonType =
+    lessonTypes.find(({ id }) => id === lessonTypeId) ??
+    lessonTypes.find(({ sport }) => sport === listedSport) ??
+    lessonTypes[0];
+  return (
+    <Screen
+      title={t('coaches.coach')}
+      actions={<ShareButton text={name} path={`/coaches/${coachId}`} />}
+    >
+      <Row gap={12}>
+        <Avatar user={coach} size={76} />
+        <Stack gap={2} isFlexible>
+          <Text variant="title">{name}</Text>
+          <Text color="textMuted">{formatSports(coach.sports)}</Text>
+          <CertifiedBadge />
+        </Stack>
+      </Row>
+      {bio ? <Text>{bio}</Text> : null}
+      {lessonType && clubs.length > 0 ? (
+        <>
+          <RadioList
+            label={t('coaches.lessonType')}
+            options={lessonTypes.map(toLessonTypeOption)}
+            value={lessonType.id}
+            onChange={(id) => updateParams({ lessonTypeId: id })}
+          />
+          <CoachCalendar coach={coach} lessonTypeId={lessonType.id} date={date} />
+          <Section title={t('coaches.clubs')}>
+            <ListCard>
+              {clubs.map((club) => (
+                <ListRow
+                  key={club.id}
+                  icon={MapPin}
+                  label={club.name}
+                  description={joinDetails(club.address, formatDistance(club))}
+                  onPress={() => navigation.navigate('Club', { clubId: club.id, section: 'info' })}
+                />
+              ))}
+            </ListCard>
+          </Section>
+        </>
+      ) : (
+        <Notice message={t('coaches.noLessonTypes')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,138 @@
+import type { CoachClub } from '@padel/core/contract/coaches.ts';
+import { addDays, listDates } from '@padel/core/domain/dates.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../api/account';
+import { useForm } from '../../../api/useForm';
+import { Button } from '../../../ui/Button';
+import { DateField } from '../../../ui/DateField';
+import { IntervalListField } from '../../../ui/IntervalListField';
+import { ListCard } from '../../../ui/List';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { useFormat } from '../../../ui/useFormat';
+import { type BoundField, WeekdaysField } from '../../clubSettings/fields';
+import { FormSheet } from '../../clubSettings/FormSheet';
+
+const DEFAULT_INTERVAL = { start: 540, end: 1080 };
+const MAX_OVERRIDE_DAYS_AHEAD = 360;
+
+type HoursSheetProps = { club: CoachClub; onClose: () => void };
+
+function DayHoursField({ value, onChange }: BoundField<Interval[]>) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ListCard>
+        <SwitchRow
+          label={t('coachConsole.availability.dayOff')}
+          description={t('coachConsole.lessonsStay')}
+          value={value.length === 0}
+          onChange={(isDayOff) => onChange(isDayOff ? [] : [DEFAULT_INTERVAL])}
+        />
+      </ListCard>
+      {value.length > 0 && (
+        <IntervalListField value={value} onChange={onChange} defaultInterval={DEFAULT_INTERVAL} />
+      )}
+    </>
+  );
+}
+
+export function WeeklyHoursSheet({
+  club,
+  weekdayIndexes,
+  onClose,
+}: HoursSheetProps & { weekdayIndexes: number[] }) {
+  const { t } = useTranslation();
+  const intervals = club.weeklyHours.find(
+    (hours, index) => hours.length > 0 && weekdayIndexes.includes(index),
+  ) ?? [DEFAULT_INTERVAL];
+  const form = useForm(
+    'PUT /me/coach/clubs/:clubId/hours',
+    { weekdayIndexes, intervals },
+    { onSuccess: onClose },
+  );
+  const { values } = form;
+  const weeklyHours = club.weeklyHours.map((hours, index) =>
+    values.weekdayIndexes.includes(index) ? values.intervals : hours,
+  );
+  const input = { params: { clubId: club.id }, body: { weeklyHours, overrides: club.overrides } };
+  return (
+    <FormSheet
+      title={t('coachConsole.availability.setWeekly')}
+      form={form}
+      onSubmit={() => form.submit(input)}
+      onClose={onClose}
+    >
+      <WeekdaysField {...form.bindField('weekdayIndexes')} />
+      <DayHoursField {...form.bindField('intervals')} />
+    </FormSheet>
+  );
+}
+
+/** Edits `override`, or else adds the same hours to each date of a range. */
+export function OverrideSheet({
+  club,
+  override,
+  onClose,
+}: HoursSheetProps & { override?: CoachClub['overrides'][number] }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const today = useToday();
+  const initialDate = override?.date ?? addDays(today, 1);
+  const form = useForm(
+    'PUT /me/coach/clubs/:clubId/hours',
+    { firstDate: initialDate, lastDate: initialDate, intervals: override?.intervals ?? [] },
+    { onSuccess: onClose },
+  );
+  const { firstDate, lastDate, intervals } = form.values;
+  const dates = listDates(firstDate, lastDate);
+  const otherOverrides = club.overrides.filter(({ date }) => !dates.includes(date));
+  const maxDate = addDays(today, MAX_OVERRIDE_DAYS_AHEAD);
+  const saveOverrides = (overrides: CoachClub['overrides']) =>
+    form.submit({
+      params: { clubId: club.id },
+      body: { weeklyHours: club.weeklyHours, overrides },
+    });
+  const changeFirstDate = (date: string) =>
+    form.updateValues({
+      firstDate: date,
+      lastDate: dates.length > 1 && date < lastDate ? lastDate : date,
+    });
+  return (
+    <FormSheet
+      title={
+        override ? formatDate(override.date, 'long') : t('coachConsole.availability.addOverride')
+      }
+      form={form}
+      onSubmit={() =>
+        saveOverrides([...otherOverrides, ...dates.map((date) => ({ date, intervals }))])
+      }
+      onClose={onClose}
+    >
+      {!override && (
+        <>
+          <DateField
+            label={t('coachConsole.availability.firstDate')}
+            value={firstDate}
+            minDate={today}
+            maxDate={maxDate}
+            onChange={changeFirstDate}
+          />
+          <DateField
+            {...form.bindField('lastDate')}
+            label={t('coachConsole.availability.lastDate')}
+            minDate={firstDate}
+            maxDate={maxDate}
+          />
+        </>
+      )}
+      <DayHoursField {...form.bindField('intervals')} />
+      {override && (
+        <Button
+          label={t('coachConsole.availability.useWeekly')}
+          onPress={() => saveOverrides(otherOverrides)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,95 @@
+import type { LessonType } from '@padel/core/contract/coaches.ts';
+import { LESSON_KINDS } from '@padel/core/domain/lessons.ts';
+import { BOOKING_DURATIONS_MINUTES, type Sport, SPORTS } from '@padel/core/enums.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { useForm } from '../../../api/useForm';
+import { confirmAction } from '../../../state/overlays';
+import { Button } from '../../../ui/Button';
+import { ChipField } from '../../../ui/Chip';
+import { MoneyField } from '../../../ui/MoneyField';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { FormSheet } from '../../clubSettings/FormSheet';
+import { useDurationOptions } from '../../courts/useDurationOptions';
+
+type LessonTypeSheetProps = {
+  lessonType?: LessonType;
+  sports: readonly Sport[];
+  onClose: () => void;
+};
+
+/** Adds a lesson type, or changes the price of `lessonType`. */
+export function LessonTypeSheet({ lessonType, sports, onClose }: LessonTypeSheetProps) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  const durationOptions = useDurationOptions();
+  const form = useForm(
+    'PUT /me/coach/lesson-types',
+    {
+      sport: lessonType?.sport ?? sports[0] ?? SPORTS[0],
+      kind: lessonType?.kind ?? LESSON_KINDS[0],
+      durationMinutes: lessonType?.durationMinutes ?? BOOKING_DURATIONS_MINUTES[0],
+      priceTetri: lessonType?.priceTetri,
+    },
+    { onSuccess: onClose },
+  );
+  const removal = useApiMutation('DELETE /me/coach/lesson-types/:lessonTypeId', {
+    onSuccess: onClose,
+  });
+  const { sport, kind, durationMinutes, priceTetri } = form.values;
+  const title = lessonType
+    ? joinDetails(t(`lessons.kinds.${kind}`), t(`sports.${sport}`), formatDuration(durationMinutes))
+    : t('coachConsole.prices.add');
+
+  async function removeLessonType(lessonTypeId: string) {
+    const message = t('coachConsole.prices.removeOutcome');
+    if (
+      await confirmAction({ title, message, confirmLabel: t('common.remove'), isDestructive: true })
+    )
+      await removal.send({ params: { lessonTypeId } });
+  }
+  return (
+    <FormSheet
+      title={title}
+      form={form}
+      disabledReason={priceTetri === undefined ? t('coachConsole.prices.enterPrice') : undefined}
+      onSubmit={() =>
+        priceTetri !== undefined && form.submit({ body: { ...form.values, priceTetri } })
+      }
+      onClose={onClose}
+    >
+      {!lessonType && (
+        <>
+          <ChipField
+            {...form.bindField('kind')}
+            label={t('coaches.lessonType')}
+            options={LESSON_KINDS.map((value) => ({ value, label: t(`lessons.kinds.${value}`) }))}
+          />
+          <ChipField
+            {...form.bindField('sport')}
+            label={t('common.sport')}
+            options={sports.map((value) => ({ value, label: t(`sports.${value}`) }))}
+          />
+          <ChipField
+            {...form.bindField('durationMinutes')}
+            label={t('common.duration')}
+            options={durationOptions}
+          />
+        </>
+      )}
+      <MoneyField
+        {...form.bindField('priceTetri')}
+        label={t('coachConsole.prices.yourPrice')}
+        hint={t('coachConsole.prices.hint')}
+      />
+      {lessonType && (
+        <Button
+          variant="secondaryDestructive"
+          label={t('common.remove')}
+          isPending={removal.isPending}
+          onPress={() => removeLessonType(lessonType.id)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,52 @@
+import type { LessonType } from '@padel/core/contract/coaches.ts';
+import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConsoleScreen } from '../../../ui/Console';
+import { ListCard, ListRow } from '../../../ui/List';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { EmptyState } from '../../../ui/StateViews';
+import { useLessonFormat } from '../useLessonFormat';
+import type { CoachSectionProps } from './CoachConsoleScreen';
+import { LessonTypeSheet } from './LessonTypeSheet';
+
+export function PricesSection({ coach: { lessonTypes, sports } }: CoachSectionProps) {
+  const { t } = useTranslation();
+  const { toLessonTypeOption } = useLessonFormat();
+  const [edited, setEdited] = useState<{ lessonType?: LessonType }>();
+  return (
+    <ConsoleScreen
+      title={t('coachConsole.prices.title')}
+      footer={
+        <PrimaryAction
+          icon={Plus}
+          label={t('coachConsole.prices.add')}
+          onPress={() => setEdited({})}
+        />
+      }
+    >
+      {lessonTypes.length > 0 ? (
+        <ListCard>
+          {lessonTypes.map((lessonType) => (
+            <ListRow
+              key={lessonType.id}
+              {...toLessonTypeOption(lessonType)}
+              isStrong
+              onPress={() => setEdited({ lessonType })}
+            />
+          ))}
+        </ListCard>
+      ) : (
+        <EmptyState
+          icon={Tag}
+          title={t('coachConsole.setup.prices')}
+          message={t('coachConsole.prices.hint')}
+        />
+      )}
+      {edited && (
+        <LessonTypeSheet {...edited} sports={sports} onClose={() => setEdited(undefined)} />
+      )}
+    </ConsoleScreen>
+  );
+}

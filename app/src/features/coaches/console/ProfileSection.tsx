@@ -1,0 +1,112 @@
+import { type Language, LANGUAGES } from '@padel/core/enums.ts';
+import Camera from 'lucide-react-native/icons/camera';
+import Eye from 'lucide-react-native/icons/eye';
+import FileText from 'lucide-react-native/icons/file-text';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { useForm } from '../../../api/useForm';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { ConsoleScreen } from '../../../ui/Console';
+import { Section } from '../../../ui/Layout';
+import { ListCard, ListRow } from '../../../ui/List';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { TextField } from '../../../ui/TextField';
+import { FormSheet } from '../../clubSettings/FormSheet';
+import { LANGUAGE_NAMES } from '../../profiles/choices';
+import { downloadCertificate } from '../downloadCertificate';
+import { useLessonFormat } from '../useLessonFormat';
+import type { CoachSectionProps } from './CoachConsoleScreen';
+import { ApplicationNotice } from './SetupNotices';
+
+type BioSheetProps = CoachSectionProps & { language: Language; onClose: () => void };
+
+function BioSheet({ coach, language, onClose }: BioSheetProps) {
+  const { t } = useTranslation();
+  const form = useForm('PATCH /me/coach', { bios: coach.bios }, { onSuccess: onClose });
+  const { value: bios, onChange, error } = form.bindField('bios');
+  return (
+    <FormSheet
+      title={t('coachConsole.profile.bio')}
+      form={form}
+      onSubmit={() => form.submit({ body: { bios } })}
+      onClose={onClose}
+    >
+      <TextField
+        label={LANGUAGE_NAMES[language]}
+        hint={t('coachConsole.profile.bioHint')}
+        error={error}
+        value={bios[language]}
+        onChange={(text) => onChange({ ...bios, [language]: text })}
+        multiline
+      />
+    </FormSheet>
+  );
+}
+
+export function ProfileSection({ coach }: CoachSectionProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatSports } = useLessonFormat();
+  const [editedLanguage, setEditedLanguage] = useState<Language>();
+  const update = useApiMutation('PATCH /me/coach');
+  return (
+    <ConsoleScreen title={t('coachConsole.profile.title')}>
+      <ApplicationNotice coach={coach} />
+      <ListCard>
+        <SwitchRow
+          label={t('coachConsole.profile.autoAccept')}
+          description={t('coachConsole.profile.autoAcceptHint')}
+          value={coach.isAutoAccepting}
+          isDisabled={update.isPending}
+          onChange={(isAutoAccepting) => update.send({ body: { isAutoAccepting } })}
+        />
+      </ListCard>
+      <Section title={t('coachConsole.profile.bio')}>
+        <ListCard>
+          {LANGUAGES.map((language) => (
+            <ListRow
+              key={language}
+              label={LANGUAGE_NAMES[language]}
+              description={coach.bios[language] || t('coachConsole.profile.noBio')}
+              onPress={() => setEditedLanguage(language)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+      <ListCard>
+        {coach.isCertified && (
+          <ListRow
+            icon={Eye}
+            label={t('coachConsole.profile.preview')}
+            onPress={() => navigation.navigate('Coach', { coachId: coach.id })}
+          />
+        )}
+        <ListRow
+          icon={Camera}
+          label={t('profile.edit')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <ListRow
+          icon={FileText}
+          label={t('coachApplication.certificate')}
+          description={formatSports(coach.application.sports)}
+          onPress={() => downloadCertificate(coach)}
+        />
+        <ListRow
+          icon={Repeat}
+          label={t('coachConsole.profile.reapply')}
+          onPress={() => navigation.navigate('CoachApplication')}
+        />
+      </ListCard>
+      {editedLanguage && (
+        <BioSheet
+          coach={coach}
+          language={editedLanguage}
+          onClose={() => setEditedLanguage(undefined)}
+        />
+      )}
+    </ConsoleScreen>
+  );
+}

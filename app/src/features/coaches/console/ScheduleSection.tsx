@@ -1,0 +1,83 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../../api/useApiList';
+import { ConsoleScreen } from '../../../ui/Console';
+import { Section } from '../../../ui/Layout';
+import { PagedList } from '../../../ui/PagedList';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { EmptyState } from '../../../ui/StateViews';
+import { LessonRow } from '../lessons/LessonRow';
+import type { CoachSectionProps } from './CoachConsoleScreen';
+import { EnterLessonSheet } from './EnterLessonSheet';
+import { ApplicationNotice, SetupSteps } from './SetupNotices';
+
+const PERIODS = ['upcoming', 'past'] as const;
+
+export function ScheduleSection({ coach }: CoachSectionProps) {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  const [isEntering, setIsEntering] = useState(false);
+  const query = useApiList('GET /me/coach/lessons', { query: { period } });
+  const requests =
+    useApiList('GET /me/coach/lessons', { query: { period: 'requested' } }, { shouldLoadAll: true })
+      .data?.items ?? [];
+  const { isCertified, lessonTypes } = coach;
+  const clubs = coach.clubs.filter(({ isAccepted }) => isAccepted);
+  const canTeach = isCertified && clubs.length > 0 && lessonTypes.length > 0;
+  return (
+    <ConsoleScreen
+      title={t('coachConsole.schedule.title')}
+      isScrollable={false}
+      footer={
+        canTeach && (
+          <PrimaryAction
+            icon={Plus}
+            label={t('coachConsole.schedule.add')}
+            onPress={() => setIsEntering(true)}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={query}
+        header={
+          <>
+            <ApplicationNotice coach={coach} />
+            <SetupSteps coach={coach} />
+            {requests.length > 0 && (
+              <Section title={t('coachConsole.schedule.requests')}>
+                {requests.map((lesson) => (
+                  <LessonRow key={lesson.id} lesson={lesson} />
+                ))}
+              </Section>
+            )}
+            <SegmentedControl
+              label={t('coachConsole.schedule.title')}
+              options={PERIODS.map((value) => ({ value, label: t(`bookings.periods.${value}`) }))}
+              value={period}
+              onChange={setPeriod}
+            />
+          </>
+        }
+        renderItem={(lesson) => <LessonRow lesson={lesson} />}
+        emptyState={
+          <EmptyState
+            icon={CalendarDays}
+            title={t(`lessons.empty.${period}`)}
+            message={t('coachConsole.schedule.emptyHint')}
+          />
+        }
+      />
+      {isEntering && (
+        <EnterLessonSheet
+          clubs={clubs}
+          lessonTypes={lessonTypes}
+          onClose={() => setIsEntering(false)}
+        />
+      )}
+    </ConsoleScreen>
+  );
+}

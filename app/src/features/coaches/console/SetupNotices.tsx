@@ -1,0 +1,58 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Tag from 'lucide-react-native/icons/tag';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation, useParamsUpdater } from '../../../navigation/useAppNavigation';
+import { Button } from '../../../ui/Button';
+import { Section } from '../../../ui/Layout';
+import { ListCard, ListRow } from '../../../ui/List';
+import { Notice } from '../../../ui/Notice';
+import type { CoachSectionProps } from './CoachConsoleScreen';
+
+export function ApplicationNotice({ coach }: CoachSectionProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { status, reviewNote } = coach.application;
+  const title = t(`coachApplication.statuses.${status}`);
+  if (status === 'certified') return null;
+  if (status === 'pending')
+    return <Notice title={title} message={t('coachApplication.pendingHint')} />;
+  return (
+    <Notice tone="danger" title={title} message={reviewNote}>
+      <Button
+        label={t('coachApplication.applyAgain')}
+        onPress={() => navigation.navigate('CoachApplication')}
+      />
+    </Notice>
+  );
+}
+
+/** Links to what the coach must still enter before players can book. */
+export function SetupSteps({ coach: { isCertified, lessonTypes, clubs } }: CoachSectionProps) {
+  const { t } = useTranslation();
+  const updateParams = useParamsUpdater<{ section: string }>();
+  const needsPrices = lessonTypes.length === 0;
+  const needsHours =
+    isCertified &&
+    clubs.every(({ weeklyHours, overrides }) => weeklyHours.flat().length + overrides.length === 0);
+  if (!needsPrices && !needsHours) return null;
+  return (
+    <Section title={t('coachConsole.setup.title')}>
+      <ListCard>
+        {needsPrices && (
+          <ListRow
+            icon={Tag}
+            label={t('coachConsole.setup.prices')}
+            onPress={() => updateParams({ section: 'prices' })}
+          />
+        )}
+        {needsHours && (
+          <ListRow
+            icon={Clock}
+            label={t('coachConsole.setup.hours')}
+            onPress={() => updateParams({ section: 'availability' })}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,73 @@
+import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { useIsOnline } from '../../../state/connection';
+import { confirmAction } from '../../../state/overlays';
+import { Button } from '../../../ui/Button';
+import { ListCard } from '../../../ui/List';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { SwitchRow } from '../../../ui/SwitchRow';
+
+type LessonProps = { lesson: TaughtLesson };
+
+export function AcceptLessonButton({ lesson }: LessonProps) {
+  const { t } = useTranslation();
+  const { send, isPending } = useApiMutation('POST /me/coach/lessons/:lessonId/acceptance');
+  return (
+    <PrimaryAction
+      label={t('coaches.accept')}
+      isPending={isPending}
+      onPress={() => send({ params: { lessonId: lesson.id } })}
+    />
+  );
+}
+
+export function CashPaymentSwitch({ lesson }: LessonProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { send, isPending } = useApiMutation('PUT /me/coach/lessons/:lessonId/cash-payment');
+  return (
+    <ListCard>
+      <SwitchRow
+        label={t('lessons.paidInCash')}
+        value={lesson.isPaidInCash}
+        isDisabled={!isOnline || isPending}
+        onChange={(isPaidInCash) =>
+          send({ params: { lessonId: lesson.id }, body: { isPaidInCash } })
+        }
+      />
+    </ListCard>
+  );
+}
+
+export function CancelTaughtLessonButton({ lesson }: LessonProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { send, isPending } = useApiMutation('POST /me/coach/lessons/:lessonId/cancellation');
+  const isRequest = lesson.status === 'requested';
+  const label = t(isRequest ? 'coaches.decline' : 'lessons.cancel');
+
+  async function cancelLesson() {
+    const isConfirmed = await confirmAction({
+      title: t(isRequest ? 'clubCoaches.declineTitle' : 'lessons.cancelTitle'),
+      message: t(
+        lesson.student.id
+          ? 'coachConsole.schedule.cancelOutcome'
+          : 'coachConsole.schedule.enteredCancelOutcome',
+      ),
+      confirmLabel: label,
+      dismissLabel: t('lessons.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await send({ params: { lessonId: lesson.id } });
+  }
+  return (
+    <Button
+      variant="secondaryDestructive"
+      label={label}
+      isDisabled={!isOnline}
+      isPending={isPending}
+      onPress={cancelLesson}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { VerifiablePlayer } from '@padel/core/contract/coaches.ts';
+import { SPORTS } from '@padel/core/enums.ts';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../../api/useApiList';
+import { ConsoleScreen } from '../../../ui/Console';
+import { Notice } from '../../../ui/Notice';
+import { PagedList } from '../../../ui/PagedList';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { EmptyState } from '../../../ui/StateViews';
+import { TextField } from '../../../ui/TextField';
+import { useNameSearch } from '../useNameSearch';
+import type { CoachSectionProps } from './CoachConsoleScreen';
+import { VerifiablePlayerRow, VerifySheet } from './VerifySheet';
+
+export function VerifySection({ coach: { sports, isCertified } }: CoachSectionProps) {
+  const { t } = useTranslation();
+  const { name, searchField } = useNameSearch();
+  const [sport, setSport] = useState(sports[0] ?? SPORTS[0]);
+  const [player, setPlayer] = useState<VerifiablePlayer>();
+  const query = useApiList(
+    'GET /me/coach/players',
+    isCertified ? { query: { sport, name } } : null,
+  );
+  return (
+    <ConsoleScreen title={t('coachConsole.verify.title')} isScrollable={!isCertified}>
+      {isCertified ? (
+        <PagedList
+          query={query}
+          header={
+            <>
+              {sports.length > 1 && (
+                <SegmentedControl
+                  label={t('common.sport')}
+                  options={sports.map((value) => ({ value, label: t(`sports.${value}`) }))}
+                  value={sport}
+                  onChange={setSport}
+                />
+              )}
+              <TextField {...searchField} />
+            </>
+          }
+          renderItem={(item) => (
+            <VerifiablePlayerRow player={item} onPress={() => setPlayer(item)} />
+          )}
+          emptyState={
+            <EmptyState
+              icon={Search}
+              title={t(name ? 'coachConsole.verify.notFound' : 'coaches.searchByName')}
+              message={t('coachConsole.verify.searchHint')}
+            />
+          }
+        />
+      ) : (
+        <Notice message={t('errors.coach_not_certified')} />
+      )}
+      {player && <VerifySheet player={player} sport={sport} onClose={() => setPlayer(undefined)} />}
+    </ConsoleScreen>
+  );
+}

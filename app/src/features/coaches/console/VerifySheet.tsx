@@ -1,0 +1,83 @@
+import type { VerifiablePlayer } from '@padel/core/contract/coaches.ts';
+import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
+import type { Sport } from '@padel/core/enums.ts';
+import { formatRating } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { useForm } from '../../../api/useForm';
+import { showToast } from '../../../state/overlays';
+import { Badge } from '../../../ui/Badge';
+import { ListCard, ListRow } from '../../../ui/List';
+import { Avatar } from '../../../ui/Photo';
+import { Stepper } from '../../../ui/Stepper';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { FormSheet } from '../../clubSettings/FormSheet';
+import { LEVEL_STEP_MILLI } from '../../profiles/LevelRequirement';
+
+export function VerifiablePlayerRow({
+  player,
+  onPress,
+}: {
+  player: VerifiablePlayer;
+  onPress?: () => void;
+}) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  const { ratingMilli, isVerified, isStudent } = player;
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Avatar user={player} />}
+        label={formatName(player)}
+        description={
+          ratingMilli === null
+            ? t('profile.noRating')
+            : joinDetails(
+                formatRating(ratingMilli),
+                t(isVerified ? 'profile.verified' : 'profile.notVerified'),
+              )
+        }
+        badge={isStudent && <Badge tone="lesson" label={t('coachConsole.verify.yourStudent')} />}
+        isStrong
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}
+
+type VerifySheetProps = { player: VerifiablePlayer; sport: Sport; onClose: () => void };
+
+export function VerifySheet({ player, sport, onClose }: VerifySheetProps) {
+  const { t } = useTranslation();
+  const stepCount = Math.round((player.ratingMilli ?? MIN_RATING_MILLI) / LEVEL_STEP_MILLI);
+  const form = useForm(
+    'POST /verifications',
+    { ratingMilli: stepCount * LEVEL_STEP_MILLI },
+    {
+      onSuccess: () => {
+        onClose();
+        showToast(t('coachConsole.verify.done'));
+      },
+    },
+  );
+  const { ratingMilli } = form.values;
+  return (
+    <FormSheet
+      title={joinDetails(t('coachConsole.verify.title'), t(`sports.${sport}`))}
+      form={form}
+      submitLabel={t('coachConsole.verify.confirm', { ratingMilli })}
+      onSubmit={() => form.submit({ body: { playerId: player.id, sport, ratingMilli } })}
+      onClose={onClose}
+    >
+      <VerifiablePlayerRow player={player} />
+      <Stepper
+        {...form.bindField('ratingMilli')}
+        label={t('coachConsole.verify.level')}
+        hint={t('coachConsole.verify.outcome')}
+        min={MIN_RATING_MILLI}
+        max={MAX_RATING_MILLI}
+        step={LEVEL_STEP_MILLI}
+        formatValue={formatRating}
+      />
+    </FormSheet>
+  );
+}

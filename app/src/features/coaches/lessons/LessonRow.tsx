@@ -1,0 +1,41 @@
+import type { Lesson, TaughtLesson } from '@padel/core/contract/lessons.ts';
+import { formatTimeRange } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Badge } from '../../../ui/Badge';
+import { Row } from '../../../ui/Layout';
+import { ListCard, ListRow } from '../../../ui/List';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { LessonStatusBadge } from './LessonStatus';
+
+/** A lesson in its student's bookings, or in its coach's schedule. */
+export function LessonRow({ lesson }: { lesson: Lesson | TaughtLesson }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatDay, formatName, formatPrice } = useFormat();
+  const { id: lessonId, status, club, startsAt, priceTetri, dueTetri } = lesson;
+  const isTaught = 'student' in lesson;
+  return (
+    <ListCard>
+      <ListRow
+        label={`${formatDay(startsAt)}, ${formatTimeRange(lesson)}`}
+        description={joinDetails(
+          formatName(isTaught ? lesson.student : lesson.coach),
+          club.name,
+          formatPrice(priceTetri),
+        )}
+        badge={
+          <Row gap={4} isWrapping>
+            <Badge tone="lesson" label={t(`lessons.kinds.${lesson.kind}`)} />
+            <LessonStatusBadge status={status} />
+            {isTaught && status !== 'requested' && dueTetri > 0 && (
+              <Badge tone="warning" label={t('coachConsole.schedule.unpaid')} />
+            )}
+          </Row>
+        }
+        isStrong
+        onPress={() => navigation.navigate(isTaught ? 'TaughtLesson' : 'Lesson', { lessonId })}
+      />
+    </ListCard>
+  );
+}

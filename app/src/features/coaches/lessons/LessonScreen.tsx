@@ -1,0 +1,70 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useTranslation } from 'react-i18next';
+import { downloadFile } from '../../../api/downloadFile';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { openDirections } from '../../../platform/links';
+import { ListCard, ListRow } from '../../../ui/List';
+import { PlaceholderScreen, Screen } from '../../../ui/Screen';
+import { joinDetails } from '../../../ui/useFormat';
+import { SlotSummary } from '../../bookings/SlotSummary';
+import { HoldCountdown } from '../../payments/HoldCountdown';
+import type { CoachParams } from '../screens';
+import { CancelLessonSection } from './CancelLessonSection';
+import { HeldLessonFooter } from './HeldLessonFooter';
+import { LessonPrice } from './LessonPrice';
+import { LessonStatusNotice } from './LessonStatus';
+import { ParticipantCard } from './ParticipantCard';
+
+export default function LessonScreen({ lessonId }: CoachParams['Lesson']) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const input = { params: { lessonId } };
+  const query = useApiQuery('GET /lessons/:lessonId', input);
+  const lesson = query.data;
+  if (!lesson) return <PlaceholderScreen title={t('lessons.title')} query={query} />;
+
+  const { status, expiresAt, coach, club, court } = lesson;
+  return (
+    <Screen
+      title={t('lessons.title')}
+      footer={status === 'held' && <HeldLessonFooter lesson={lesson} />}
+    >
+      {status === 'held' && expiresAt ? (
+        <HoldCountdown expiresAt={expiresAt} onPoll={query.refresh} />
+      ) : (
+        <LessonStatusNotice lesson={lesson} viewer="student" />
+      )}
+      <SlotSummary {...lesson} venue={joinDetails(club.name, court?.name)} />
+      <ParticipantCard person={coach} lesson={lesson} />
+      <LessonPrice lesson={lesson} />
+      <ListCard>
+        {status === 'confirmed' && (
+          <>
+            <ListRow
+              icon={CalendarPlus}
+              label={t('bookings.addToCalendar')}
+              onPress={() =>
+                downloadFile('GET /lessons/:lessonId/calendar-event', input, 'lesson.ics')
+              }
+            />
+            <ListRow
+              icon={Navigation}
+              label={t('courts.directions')}
+              description={club.address}
+              onPress={() => openDirections(club)}
+            />
+          </>
+        )}
+        <ListRow
+          icon={Repeat}
+          label={t('lessons.otherTimes')}
+          onPress={() => navigation.navigate('Coach', { coachId: coach.id })}
+        />
+      </ListCard>
+      {status !== 'cancelled' && <CancelLessonSection lesson={lesson} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../../api/useApiList';
+import { ConsoleScreen } from '../../../ui/Console';
+import { Section } from '../../../ui/Layout';
+import { PagedList } from '../../../ui/PagedList';
+import { EmptyState } from '../../../ui/StateViews';
+import { TextField } from '../../../ui/TextField';
+import { useNameSearch } from '../useNameSearch';
+import { ClubCoachCard } from './ClubCoachCard';
+import { type Refusal, RefusalSheet } from './RefusalSheet';
+import { ReviewedCoachCard } from './ReviewedCoachCard';
+
+export default function AdminCoachesSection() {
+  const { t } = useTranslation();
+  const { name, searchField } = useNameSearch();
+  const [refusal, setRefusal] = useState<Refusal>();
+  const query = useApiList('GET /admin/coaches', { query: { name } });
+  const requests = useApiList('GET /admin/coach-requests', {}).data?.items ?? [];
+  return (
+    <ConsoleScreen title={t('coaches.title')} isScrollable={false}>
+      <PagedList
+        query={query}
+        header={
+          <>
+            {requests.length > 0 && (
+              <Section title={t('coachAdmin.externalRequests')}>
+                {requests.map((request) => (
+                  <ClubCoachCard key={request.coach.id + request.clubId} membership={request} />
+                ))}
+              </Section>
+            )}
+            <TextField {...searchField} />
+          </>
+        }
+        renderItem={(coach) => <ReviewedCoachCard coach={coach} onRefuse={setRefusal} />}
+        emptyState={<EmptyState icon={GraduationCap} title={t('coachAdmin.noCoaches')} />}
+      />
+      {refusal && <RefusalSheet {...refusal} onClose={() => setRefusal(undefined)} />}
+    </ConsoleScreen>
+  );
+}

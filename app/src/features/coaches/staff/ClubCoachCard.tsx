@@ -1,0 +1,74 @@
+import type { ClubCoach } from '@padel/core/contract/coaches.ts';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { confirmAction } from '../../../state/overlays';
+import { Badge } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
+import { Row } from '../../../ui/Layout';
+import { ListCard, ListRow } from '../../../ui/List';
+import { Avatar } from '../../../ui/Photo';
+import { joinDetails } from '../../../ui/useFormat';
+import { useLessonFormat } from '../useLessonFormat';
+
+export function ClubCoachCard({ membership }: { membership: ClubCoach }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatName, formatSports } = useLessonFormat();
+  const acceptance = useApiMutation('PUT /clubs/:clubId/coaches/:coachId');
+  const removal = useApiMutation('DELETE /clubs/:clubId/coaches/:coachId');
+  const {
+    coach,
+    sports,
+    clubId,
+    clubName,
+    isAccepted,
+    upcomingLessonCount: lessonCount,
+  } = membership;
+  const params = { clubId, coachId: coach.id };
+  const name = formatName(coach);
+  const removalLabel = t(isAccepted ? 'common.remove' : 'coaches.decline');
+
+  async function removeCoach() {
+    const texts = isAccepted
+      ? {
+          title: t('clubCoaches.removeTitle', { name }),
+          message: t('coaches.lessonsWillBeCancelled', { lessonCount }),
+        }
+      : { title: t('clubCoaches.declineTitle'), message: t('clubCoaches.declineMessage') };
+    if (await confirmAction({ ...texts, confirmLabel: removalLabel, isDestructive: true }))
+      await removal.send({ params });
+  }
+  return (
+    <ListCard role="group" aria-label={name}>
+      <ListRow
+        leading={<Avatar user={coach} />}
+        label={name}
+        description={joinDetails(
+          formatSports(sports),
+          isAccepted ? t('coaches.upcomingLessons', { count: lessonCount }) : clubName,
+        )}
+        badge={!isAccepted && <Badge tone="warning" label={t('clubCoaches.asksToTeach')} />}
+        isStrong
+        onPress={() => navigation.navigate('Coach', { coachId: coach.id })}
+      />
+      <Row padding={8} justify="flex-end" isWrapping>
+        <Button
+          variant="secondaryDestructive"
+          label={removalLabel}
+          isPending={removal.isPending}
+          onPress={removeCoach}
+        />
+        {!isAccepted && (
+          <Button
+            icon={Check}
+            label={t('coaches.accept')}
+            isPending={acceptance.isPending}
+            onPress={() => acceptance.send({ params })}
+          />
+        )}
+      </Row>
+    </ListCard>
+  );
+}

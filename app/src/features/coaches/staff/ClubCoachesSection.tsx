@@ -1,0 +1,35 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../../api/useApiList';
+import { ConsoleScreen } from '../../../ui/Console';
+import { QueryView } from '../../../ui/QueryView';
+import { EmptyState } from '../../../ui/StateViews';
+import { ClubCoachCard } from './ClubCoachCard';
+
+export default function ClubCoachesSection({ clubId }: { clubId: string }) {
+  const { t } = useTranslation();
+  const query = useApiList(
+    'GET /clubs/:clubId/coaches',
+    { params: { clubId } },
+    { shouldLoadAll: true },
+  );
+  return (
+    <ConsoleScreen title={t('coaches.title')}>
+      <QueryView query={query}>
+        {({ items }) =>
+          items.length > 0 ? (
+            items.map((membership) => (
+              <ClubCoachCard key={membership.coach.id} membership={membership} />
+            ))
+          ) : (
+            <EmptyState
+              icon={GraduationCap}
+              title={t('coaches.emptyTitle')}
+              message={t('clubCoaches.emptyMessage')}
+            />
+          )
+        }
+      </QueryView>
+    </ConsoleScreen>
+  );
+}

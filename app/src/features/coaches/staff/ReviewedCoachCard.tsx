@@ -1,0 +1,73 @@
+import type { ReviewedCoach } from '@padel/core/contract/coaches.ts';
+import { formatPhone } from '@padel/core/i18n/format.ts';
+import Check from 'lucide-react-native/icons/check';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { Badge } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
+import { Row } from '../../../ui/Layout';
+import { ListCard, ListRow } from '../../../ui/List';
+import { Avatar } from '../../../ui/Photo';
+import { joinDetails } from '../../../ui/useFormat';
+import { downloadCertificate } from '../downloadCertificate';
+import { useLessonFormat } from '../useLessonFormat';
+import type { Refusal } from './RefusalSheet';
+
+const STATUS_TONES = {
+  pending: 'warning',
+  certified: 'success',
+  rejected: 'danger',
+  revoked: 'danger',
+} as const;
+
+type ReviewedCoachCardProps = { coach: ReviewedCoach; onRefuse: (refusal: Refusal) => void };
+
+export function ReviewedCoachCard({ coach, onRefuse }: ReviewedCoachCardProps) {
+  const { t } = useTranslation();
+  const { formatName, formatSports } = useLessonFormat();
+  const certification = useApiMutation('PUT /admin/coaches/:coachId/certification');
+  const { id: coachId, phone, isCertified, application } = coach;
+  const renderRefusalButton = (status: Refusal['status']) => (
+    <Button
+      variant="secondaryDestructive"
+      label={t(`coachAdmin.decisions.${status}`)}
+      onPress={() => onRefuse({ coach, status })}
+    />
+  );
+  return (
+    <ListCard role="group" aria-label={formatName(coach)}>
+      <ListRow
+        leading={<Avatar user={coach} />}
+        label={formatName(coach)}
+        description={joinDetails(formatSports(application.sports), phone && formatPhone(phone))}
+        badge={
+          <Badge
+            tone={STATUS_TONES[application.status]}
+            label={t(`coachApplication.statuses.${application.status}`)}
+          />
+        }
+        isStrong
+      />
+      <Row padding={8} isWrapping>
+        <Button
+          icon={FileText}
+          label={t('coachApplication.certificate')}
+          onPress={() => downloadCertificate(coach)}
+        />
+        {application.status !== 'certified' && (
+          <Button
+            icon={Check}
+            label={t('coachAdmin.certify')}
+            isPending={certification.isPending}
+            onPress={() =>
+              certification.send({ params: { coachId }, body: { status: 'certified' } })
+            }
+          />
+        )}
+        {application.status === 'pending' && renderRefusalButton('rejected')}
+        {isCertified && renderRefusalButton('revoked')}
+      </Row>
+    </ListCard>
+  );
+}

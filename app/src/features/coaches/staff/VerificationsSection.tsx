@@ -1,0 +1,79 @@
+import type { Verification } from '@padel/core/contract/coaches.ts';
+import { formatRating } from '@padel/core/i18n/format.ts';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../../api/useApiList';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { confirmAction } from '../../../state/overlays';
+import { Badge } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
+import { ConsoleScreen } from '../../../ui/Console';
+import { Row } from '../../../ui/Layout';
+import { ListCard, ListRow } from '../../../ui/List';
+import { PagedList } from '../../../ui/PagedList';
+import { Avatar } from '../../../ui/Photo';
+import { EmptyState } from '../../../ui/StateViews';
+import { TextField } from '../../../ui/TextField';
+import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useNameSearch } from '../useNameSearch';
+
+function VerificationCard({ verification }: { verification: Verification }) {
+  const { t } = useTranslation();
+  const { formatName, formatDate } = useFormat();
+  const { send, isPending } = useApiMutation('DELETE /admin/verifications/:verificationId');
+  const { id: verificationId, player, coach, sport, beforeMilli, afterMilli } = verification;
+  const ratings = [beforeMilli, afterMilli].filter((ratingMilli) => ratingMilli !== null);
+
+  async function undoVerification() {
+    const isConfirmed = await confirmAction({
+      title: t('coachAdmin.undoTitle', { name: formatName(player) }),
+      message: t('coachAdmin.undoMessage'),
+      confirmLabel: t('coachAdmin.undo'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await send({ params: { verificationId } });
+  }
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Avatar user={player} />}
+        label={formatName(player)}
+        description={joinDetails(
+          t('coachAdmin.verifiedBy', { name: formatName(coach) }),
+          t(`sports.${sport}`),
+          formatDate(verification.createdAt, 'withYear'),
+        )}
+        isStrong
+      />
+      <Row padding={8} justify="space-between" isWrapping>
+        <Badge tone="accent" label={ratings.map(formatRating).join(' → ')} />
+        {verification.isUndone ? (
+          <Badge tone="neutral" label={t('coachAdmin.undone')} />
+        ) : (
+          <Button
+            variant="secondaryDestructive"
+            label={t('coachAdmin.undo')}
+            isPending={isPending}
+            onPress={undoVerification}
+          />
+        )}
+      </Row>
+    </ListCard>
+  );
+}
+
+export default function VerificationsSection() {
+  const { t } = useTranslation();
+  const { name, searchField } = useNameSearch();
+  const query = useApiList('GET /admin/verifications', { query: { name } });
+  return (
+    <ConsoleScreen title={t('coachAdmin.verifications')} isScrollable={false}>
+      <PagedList
+        query={query}
+        header={<TextField {...searchField} />}
+        renderItem={(verification) => <VerificationCard verification={verification} />}
+        emptyState={<EmptyState icon={BadgeCheck} title={t('coachAdmin.noVerifications')} />}
+      />
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ClubSummary } from '@padel/core/contract/clubs.ts';
+import type { CoachListItem } from '@padel/core/contract/coaches.ts';
+import { LIMITS } from '@padel/core/limits.ts';
+import { useCity, useSport } from '../../api/account';
+import { type ListQuery, type Page, useApiList } from '../../api/useApiList';
+import { refreshQueries } from '../../api/useApiQuery';
+import { useClubSearch } from '../courts/useClubSearch';
+import type { CoachSearchParams } from './screens';
+
+/** `clubs` is sorted by distance. */
+export type ListedCoach = CoachListItem & { clubs: ClubSummary[] };
+
+/** Lists the coaches of the selected city and sport, by their nearest club or by price. */
+export function useCoachSearch({ clubId, sort }: CoachSearchParams) {
+  const city = useCity();
+  const sport = useSport();
+  const clubQuery = useClubSearch({});
+  const coachQuery = useApiList(
+    'GET /coaches',
+    city ? { query: { cityId: city.id, sport, limit: LIMITS.pageSize } } : null,
+    { shouldLoadAll: true },
+  );
+  const coaches = coachQuery.data?.items ?? [];
+  const clubs = (clubQuery.data?.items ?? []).filter(({ id }) =>
+    coaches.some(({ clubIds }) => clubIds.includes(id)),
+  );
+  // A club of another city or sport no longer filters.
+  const selectedClub = clubs.find(({ id }) => id === clubId);
+  const shownClubs = selectedClub ? [selectedClub] : clubs;
+
+  const nearestFirst = new Set(
+    shownClubs.flatMap(({ id }) => coaches.filter(({ clubIds }) => clubIds.includes(id))),
+  );
+  const items = [...nearestFirst].map((coach) => ({
+    ...coach,
+    clubs: shownClubs.filter(({ id }) => coach.clubIds.includes(id)),
+  }));
+  if (sort === 'price') items.sort((first, second) => first.minPriceTetri - second.minPriceTetri);
+
+  const query: ListQuery<Page<ListedCoach>> = {
+    ...coachQuery,
+    data: coachQuery.data && clubQuery.data && { items, nextCursor: null },
+    error: coachQuery.error ?? clubQuery.error,
+    refresh: refreshQueries,
+  };
+  return { query, clubs, selectedClub };
+}
