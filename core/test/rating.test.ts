@@ -75,12 +75,13 @@ test('previews an even match while the other seats are free', () => {
 test('fits every chart point between three distinct ticks on the rating scale', async () => {
   await fc.assert(
     fc.property(fc.array(fc.integer({ min: 1000, max: 7000 }), { minLength: 2 }), (ratings) => {
-      const { points, yTicks } = buildRatingChart(ratings);
-      const [bottom, middle, top] = yTicks;
+      const { points, ticks } = buildRatingChart(ratings);
+      const [top, middle, bottom] = ticks.map(({ ratingMilli }) => ratingMilli);
       const bounds = [1000, bottom, Math.min(...ratings), Math.max(...ratings), top, 7000];
       expect(bounds).toEqual(bounds.toSorted((first, second) => first - second));
       expect([top > bottom, top - middle, middle % 100]).toEqual([true, middle - bottom, 0]);
-      expect([points[0].x, points.at(-1).x]).toEqual([0, 1]);
+      expect(points.map(({ y }) => Math.round(bottom + y * (top - bottom)))).toEqual(ratings);
+expect([points[0].x, points.at(-1).x]).toEqual([0, 1]);
     }),
   );
 });

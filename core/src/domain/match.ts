@@ -80,3 +80,20 @@ export function deriveMatchState(
 export function isUpcomingStatus(status: MatchStatus): boolean {
   return status === 'open' || status === 'full';
 }
+
+type ReportableMatch = Readonly<{
+  status: MatchStatus;
+  seats: readonly Seat[];
+  result?: { reportedBy: string } | null;
+}>;
+
+/** Returns what `userId` can do about the score. To `answer` is to confirm or dispute it. */
+export function getResultAction(
+  { status, seats, result }: ReportableMatch,
+  userId: string | undefined,
+): 'report' | 'correct' | 'answer' | undefined {
+  if (status !== 'played' || !userId || !findPlayerSeat(seats, userId)) return undefined;
+  if (!result) return 'report';
+  if (result.reportedBy === userId) return 'correct';
+  return listOpponentIds(seats, result.reportedBy).includes(userId) ? 'answer' : undefined;
+}

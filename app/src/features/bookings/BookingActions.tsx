@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { openDirections } from '../../platform/links';
 import { useNow } from '../../state/serverTime';
 import { ListCard, ListRow } from '../../ui/List';
+import { BookingMatchRow } from '../matches/BookingMatchRow';
 
 /** Returns the next future start at the same weekday and time. A cancelled booking's own start counts. */
 function getRepeatStart({ startsAt, status }: Booking, nowMs: number): string {
@@ -28,6 +29,7 @@ export function BookingActions({ booking }: { booking: Booking }) {
     <ListCard>
       {status === 'confirmed' && (
         <>
+          <BookingMatchRow booking={booking} />
           <ListRow
             icon={CalendarPlus}
             label={t('bookings.addToCalendar')}

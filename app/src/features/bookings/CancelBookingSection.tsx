@@ -8,11 +8,13 @@ import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/Layout';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { useBookingMatch } from '../matches/useCurrentMatches';
 
 export function CancelBookingSection({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const nowMs = useNow(1000);
+  const match = useBookingMatch(booking.id);
   const cancellation = useApiMutation('POST /bookings/:bookingId/cancellation', {
     isErrorInline: true,
   });
@@ -32,7 +34,9 @@ export function CancelBookingSection({ booking }: { booking: Booking }) {
   async function cancelBooking() {
     const isConfirmed = await confirmAction({
       title: t('bookings.cancelTitle'),
-      message: describeOutcome(),
+      message: match
+        ? `${describeOutcome()} ${t('matches.cancelledWithBooking')}`
+        : describeOutcome(),
       confirmLabel: t('bookings.cancel'),
       dismissLabel: t('bookings.keep'),
       isDestructive: true,

@@ -8,7 +8,9 @@ import { Card, Row, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 
-export function RatingCard({ rating, children }: { rating: Rating; children?: ReactNode }) {
+type RatingCardProps = { rating: Rating; rankText?: string; children?: ReactNode };
+
+export function RatingCard({ rating, rankText, children }: RatingCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -22,12 +24,17 @@ export function RatingCard({ rating, children }: { rating: Rating; children?: Re
             {formatRating(rating.ratingMilli)}
           </Text>
         </Stack>
-        <Stack gap={8} align="flex-end" isFlexible>
+        <Stack gap={4} align="flex-end" isFlexible>
           {rating.isVerified ? (
             <Badge tone="accent" icon={BadgeCheck} label={t('profile.verified')} />
           ) : (
             <Badge tone="neutral" label={t('profile.notVerified')} />
           )}
+          {rankText ? (
+            <Text variant="captionStrong" color="onRatingSurface">
+              {rankText}
+            </Text>
+          ) : null}
           <Text variant="caption" color="onRatingSurface">
             {t('profile.reliability', { percent: rating.reliability })}
           </Text>

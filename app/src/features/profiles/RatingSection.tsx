@@ -1,12 +1,18 @@
 import type { Me } from '@padel/core/contract/profiles.ts';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/useApiQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { Card, Stack } from '../../ui/Layout';
+import { ListRow } from '../../ui/List';
+import { QueryView } from '../../ui/QueryView';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/StateViews';
+import { RatingOverview } from '../players/RatingOverview';
+import { RecentMatchesSection } from '../players/RecentMatchesSection';
 import { useSportChoice } from './choices';
 import { RatingCard } from './RatingCard';
 
@@ -17,14 +23,30 @@ export function RatingSection({ me, children }: { me: Me; children: ReactNode })
   const sportChoice = useSportChoice();
   const [sport, setSport] = useState(me.mainSport);
   const rating = me.ratings.find((candidate) => candidate.sport === sport);
+  const query = useApiQuery(
+    'GET /players/:userId',
+    rating ? { params: { userId: me.id }, query: { sport } } : null,
+  );
   const openQuestionnaire = () => navigation.navigate('Questionnaire', { sport });
+  const findMatchRow = (
+    <ListRow
+      icon={Search}
+      label={t('players.findMatch')}
+      description={t('players.noMatches')}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Matches' })}
+    />
+  );
   return (
     <>
       <Stack gap={8}>
         <SegmentedControl {...sportChoice} value={sport} onChange={setSport} />
-        {rating ? (
-          <RatingCard rating={rating} />
-        ) : (
+        {rating &&
+          (query.data ? (
+            <RatingOverview profile={query.data} rating={rating} />
+          ) : (
+            <RatingCard rating={rating} />
+          ))}
+        {!rating && (
           <Card padding={0}>
             <EmptyState icon={ClipboardList} title={t('profile.noRating')}>
               <Button label={t('questionnaire.start')} onPress={openQuestionnaire} />
@@ -36,6 +58,13 @@ export function RatingSection({ me, children }: { me: Me; children: ReactNode })
         )}
       </Stack>
       {children}
+      {rating && (
+        <QueryView query={query} cardCount={1}>
+          {({ recentMatches }) => (
+            <RecentMatchesSection matches={recentMatches} emptyRow={findMatchRow} />
+          )}
+        </QueryView>
+      )}
     </>
   );
 }

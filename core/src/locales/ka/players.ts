@@ -1,4 +1,38 @@
 import type { Translation } from '../../i18n/catalog.ts';
 import type english from '../en/players.ts';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  players: {
+    player: 'მოთამაშე',
+    chart: 'რეიტინგის გრაფიკი: {{fromMilli, rating}}-დან {{toMilli, rating}}-მდე',
+    unverifiedCap: 'რეიტინგი 5.00-ს ვერ გადააჭარბებს, სანამ მწვრთნელი დონეს არ დაადასტურებს.',
+    rank: '#{{rank}}',
+    ranking: 'ქალაქის რეიტინგი',
+    rankingRule:
+      'მოთამაშეები, რომლებმაც ბოლო {{days}} დღეში მინიმუმ {{minMatchCount}} სარეიტინგო მატჩი ითამაშეს.',
+    missingMatches_one:
+      'ადგილისთვის საჭიროა კიდევ {{count}} სარეიტინგო მატჩი ({{days}} დღეში {{minMatchCount}})',
+    missingMatches_other:
+      'ადგილისთვის საჭიროა კიდევ {{count}} სარეიტინგო მატჩი ({{days}} დღეში {{minMatchCount}})',
+    origins: {
+      top: 'ლიდერები',
+      caller: 'ჩემ გარშემო',
+    },
+    noRanking: 'რეიტინგში ჯერ არავინაა',
+    findMatch: 'მატჩის პოვნა',
+    recentMatches: 'ბოლო 10 მატჩი',
+    noMatches: 'დასრულებული მატჩები ჯერ არ არის',
+    outcomes: {
+      win: 'მოგება',
+      loss: 'წაგება',
+      draw: 'ფრე',
+    },
+    history: 'რეიტინგის ისტორია',
+    reasons: {
+      questionnaire: 'კითხვარი',
+      match: 'სარეიტინგო მატჩი',
+      verification: 'დაადასტურა მწვრთნელმა: {{coachName}}',
+      verification_undone: 'დადასტურება გაუქმდა',
+    },
+  },
+} satisfies Translation<typeof english>;

@@ -1,4 +1,42 @@
 import type { Translation } from '../../i18n/catalog.ts';
 import type english from '../en/players.ts';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  players: {
+    player: 'Игрок',
+    chart: 'График рейтинга: с {{fromMilli, rating}} до {{toMilli, rating}}',
+    unverifiedCap: 'Рейтинг не поднимется выше 5.00, пока тренер не подтвердит уровень.',
+    rank: '№ {{rank}}',
+    ranking: 'Рейтинг города',
+    rankingRule:
+      'Игроки, сыгравшие не менее {{minMatchCount}} рейтинговых матчей за последние {{days}} дней.',
+    missingMatches_one:
+      'До места в рейтинге ещё {{count}} рейтинговый матч ({{minMatchCount}} за {{days}} дней)',
+    missingMatches_few:
+      'До места в рейтинге ещё {{count}} рейтинговых матча ({{minMatchCount}} за {{days}} дней)',
+    missingMatches_many:
+      'До места в рейтинге ещё {{count}} рейтинговых матчей ({{minMatchCount}} за {{days}} дней)',
+    missingMatches_other:
+      'До места в рейтинге ещё {{count}} рейтинговых матча ({{minMatchCount}} за {{days}} дней)',
+    origins: {
+      top: 'Лидеры',
+      caller: 'Рядом со мной',
+    },
+    noRanking: 'В рейтинге пока никого нет',
+    findMatch: 'Найти матч',
+    recentMatches: 'Последние 10 матчей',
+    noMatches: 'Сыгранных матчей пока нет',
+    outcomes: {
+      win: 'Победа',
+      loss: 'Поражение',
+      draw: 'Ничья',
+    },
+    history: 'История рейтинга',
+    reasons: {
+      questionnaire: 'Анкета',
+      match: 'Рейтинговый матч',
+      verification: 'Подтверждено тренером: {{coachName}}',
+      verification_undone: 'Подтверждение отменено',
+    },
+  },
+} satisfies Translation<typeof english>;

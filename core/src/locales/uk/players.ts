@@ -1,4 +1,42 @@
 import type { Translation } from '../../i18n/catalog.ts';
 import type english from '../en/players.ts';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  players: {
+    player: 'Гравець',
+    chart: 'Графік рейтингу: з {{fromMilli, rating}} до {{toMilli, rating}}',
+    unverifiedCap: 'Рейтинг не підніметься вище 5.00, доки тренер не підтвердить рівень.',
+    rank: '№ {{rank}}',
+    ranking: 'Рейтинг міста',
+    rankingRule:
+      'Гравці, які зіграли щонайменше {{minMatchCount}} рейтингових матчів за останні {{days}} днів.',
+    missingMatches_one:
+      'До місця в рейтингу ще {{count}} рейтинговий матч ({{minMatchCount}} за {{days}} днів)',
+    missingMatches_few:
+      'До місця в рейтингу ще {{count}} рейтингові матчі ({{minMatchCount}} за {{days}} днів)',
+    missingMatches_many:
+      'До місця в рейтингу ще {{count}} рейтингових матчів ({{minMatchCount}} за {{days}} днів)',
+    missingMatches_other:
+      'До місця в рейтингу ще {{count}} рейтингові матчі ({{minMatchCount}} за {{days}} днів)',
+    origins: {
+      top: 'Лідери',
+      caller: 'Поруч зі мною',
+    },
+    noRanking: 'У рейтингу поки нікого немає',
+    findMatch: 'Знайти матч',
+    recentMatches: 'Останні 10 матчів',
+    noMatches: 'Зіграних матчів поки немає',
+    outcomes: {
+      win: 'Перемога',
+      loss: 'Поразка',
+      draw: 'Нічия',
+    },
+    history: 'Історія рейтингу',
+    reasons: {
+      questionnaire: 'Анкета',
+      match: 'Рейтинговий матч',
+      verification: 'Підтверджено тренером: {{coachName}}',
+      verification_undone: 'Підтвердження скасовано',
+    },
+  },
+} satisfies Translation<typeof english>;

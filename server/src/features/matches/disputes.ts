@@ -5,6 +5,8 @@ import type { AdminAction } from '@padel/core/i18n/catalog.ts';
 import type { Context } from '../../context.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { listAdminIds } from '../users/administrators.ts';
 import { markMatchCancelled } from './cancelMatch.ts';
 import { changeMatch } from './changeMatch.ts';
 import { finalizeResult, getResultToAnswer } from './confirmResult.ts';
@@ -39,6 +41,12 @@ export function disputeResult(
     await updateMatch(transaction, matchId, { status: 'disputed' });
     await notifyParticipants(transaction, match, {
       type: 'matches.resultDisputed',
+      actorId: user.id,
+    });
+    await notifyUsers(transaction, await listAdminIds(transaction.db), {
+      type: 'matches.disputeOpened',
+      params: {},
+      path: '/admin?section=disputes',
       actorId: user.id,
     });
   });

@@ -1,0 +1,62 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import { addDays, getWallDate, getWallMinute, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Section } from '../../ui/Layout';
+import { ListCard, ListRow } from '../../ui/List';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { joinDetails } from '../../ui/useFormat';
+import { useAttachableBookings } from './useCurrentMatches';
+import { useMatchFormat } from './useMatchFormat';
+
+export function AttachCourtSheet({ match, onClose }: { match: Match; onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatStart } = useMatchFormat();
+  const bookings =
+    useAttachableBookings()?.filter(({ court }) => court.sport === match.sport) ?? [];
+  const attachment = useApiMutation('PUT /matches/:matchId/booking', { onSuccess: onClose });
+
+  function openClub() {
+    const isAfterMidnight = getWallMinute(match.startsAt) + MINUTES_PER_DAY < LATEST_CLOSING_MINUTE;
+    onClose();
+    navigation.navigate('Club', {
+      clubId: match.club.id,
+      date: addDays(getWallDate(match.startsAt), isAfterMidnight ? -1 : 0),
+      duration: String(match.durationMinutes),
+    });
+  }
+  return (
+    <Sheet
+      title={t('matches.addCourt')}
+      onClose={onClose}
+      footer={<PrimaryAction label={t('matches.bookCourt')} onPress={openClub} />}
+    >
+      <Text color="textMuted">{t('matches.addCourtHint')}</Text>
+      {bookings.length > 0 && (
+        <Section title={t('bookings.mine')}>
+          <ListCard>
+            {bookings.map((booking) => (
+              <ListRow
+                key={booking.id}
+                label={formatStart(booking)}
+                description={joinDetails(booking.club.name, booking.court.name)}
+                isStrong
+                onPress={() =>
+                  attachment.send({
+                    params: { matchId: match.id },
+                    body: { bookingId: booking.id },
+                  })
+                }
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,150 @@
+import { addDays } from '@padel/core/domain/dates.ts';
+import {
+  DEFAULT_MATCH_DURATION_MINUTES,
+  MATCH_TYPES,
+  type MatchType,
+} from '@padel/core/domain/match.ts';
+import {
+  type LevelRequirement,
+  MAX_RATING_MILLI,
+  MIN_RATING_MILLI,
+} from '@padel/core/domain/ratingScale.ts';
+import { useTranslation } from 'react-i18next';
+import { useSport, useToday } from '../../api/account';
+import { useForm } from '../../api/useForm';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { Section } from '../../ui/Layout';
+import { RadioList } from '../../ui/List';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { Screen } from '../../ui/Screen';
+import { joinDetails } from '../../ui/useFormat';
+import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
+import { LEVEL_STEP_MILLI, LevelRequirementFields } from '../profiles/LevelRequirement';
+import { MatchNotesFields, type NoteValues, toNotesBody } from './MatchNotes';
+import { QuestionnaireAction } from './QuestionnaireAction';
+import type { MatchParams } from './screens';
+import { useAttachableBookings } from './useCurrentMatches';
+import { useMatchFormat } from './useMatchFormat';
+import { useOwnRating } from './useOwnRating';
+import { useVenueDraft, type VenueValues } from './useVenueDraft';
+import { VenueFields } from './VenueFields';
+
+type MatchValues = VenueValues &
+  NoteValues & {
+    selectedBookingId: string | undefined;
+    matchType: MatchType;
+    /** Undefined until the organiser changes the preset, which follows the sport. */
+    levels: LevelRequirement | undefined;
+  };
+
+const DEFAULT_START_MINUTE = 19 * 60;
+const PRESET_MARGIN_MILLI = 500;
+
+function presetLevels(ratingMilli = MIN_RATING_MILLI): LevelRequirement {
+  const centerMilli = Math.round(ratingMilli / LEVEL_STEP_MILLI) * LEVEL_STEP_MILLI;
+  return {
+    minRatingMilli: Math.max(MIN_RATING_MILLI, centerMilli - PRESET_MARGIN_MILLI),
+    maxRatingMilli: Math.min(MAX_RATING_MILLI, centerMilli + PRESET_MARGIN_MILLI),
+    isVerifiedOnly: false,
+  };
+}
+
+export default function CreateMatchScreen({ bookingId }: NonNullable<MatchParams['CreateMatch']>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatStart } = useMatchFormat();
+  const listedSport = useSport();
+  const initialValues: MatchValues = {
+    selectedBookingId: bookingId,
+    clubId: undefined,
+    date: addDays(useToday(), 1),
+    startMinute: DEFAULT_START_MINUTE,
+    durationMinutes: DEFAULT_MATCH_DURATION_MINUTES,
+    matchType: 'competitive',
+    levels: undefined,
+    description: '',
+    chatUrl: '',
+  };
+  const form = useForm('POST /matches', initialValues, {
+    onSuccess: ({ id }) => {
+      navigation.replace('Match', { matchId: id });
+      void requestNotificationPermission();
+    },
+  });
+  useDiscardGuard(form);
+
+  const { values, updateValues } = form;
+  const bookings = useAttachableBookings() ?? [];
+  const booking = bookings.find(({ id }) => id === values.selectedBookingId);
+  const sport = booking?.court.sport ?? listedSport;
+  const rating = useOwnRating(sport);
+  const levels = values.levels ?? presetLevels(rating?.ratingMilli);
+  const venueDraft = useVenueDraft(values);
+
+  function describeMissingVenue(): string | undefined {
+    if (booking || venueDraft?.startsAt) return undefined;
+    return t(venueDraft ? 'matches.chooseTime' : 'matches.chooseClub');
+  }
+
+  function createMatch() {
+    const { clubId, durationMinutes, matchType } = values;
+    const venue = booking
+      ? { bookingId: booking.id }
+      : { clubId, sport, durationMinutes, startsAt: venueDraft?.startsAt };
+    return form.submit({ body: { ...venue, ...levels, ...toNotesBody(values), matchType } });
+  }
+  return (
+    <Screen
+      title={t('matches.newMatch')}
+      footer={
+        rating ? (
+          <PrimaryAction
+            label={t('matches.create')}
+            disabledReason={describeMissingVenue()}
+            isPending={form.isPending}
+            error={form.error}
+            onPress={createMatch}
+          />
+        ) : (
+          <QuestionnaireAction sport={sport} />
+        )
+      }
+    >
+      {bookings.length > 0 && (
+        <RadioList
+          label={t('bookings.mine')}
+          options={[
+            ...bookings.map((option) => ({
+              value: option.id,
+              label: formatStart(option),
+              description: joinDetails(t('matches.myBooking'), option.club.name, option.court.name),
+            })),
+            { value: undefined, label: t('matches.otherVenue') },
+          ]}
+          value={booking?.id}
+          onChange={(selectedBookingId) => updateValues({ selectedBookingId })}
+        />
+      )}
+      {!booking && <VenueFields value={values} onChange={updateValues} />}
+      <Section title={t('matches.type')}>
+        <RadioList
+          {...form.bindField('matchType')}
+          label={t('matches.type')}
+          options={MATCH_TYPES.map((value) => ({
+            value,
+            label: t(`matches.types.${value}`),
+            description: t(`matches.typeHints.${value}`),
+          }))}
+        />
+      </Section>
+      <Section title={t('matches.whoCanJoin')}>
+        <LevelRequirementFields
+          value={levels}
+          onChange={(change) => updateValues({ levels: { ...levels, ...change } })}
+        />
+      </Section>
+      <MatchNotesFields bindField={form.bindField} />
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import Scale from 'lucide-react-native/icons/scale';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../api/useApiList';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsOnline } from '../../state/connection';
+import { confirmAction } from '../../state/overlays';
+import { Button } from '../../ui/Button';
+import { ConsoleScreen } from '../../ui/Console';
+import { Row, Stack } from '../../ui/Layout';
+import { ListCard, ListRow } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
+import { PagedList } from '../../ui/PagedList';
+import { EmptyState } from '../../ui/StateViews';
+import { Text } from '../../ui/Text';
+import { joinDetails } from '../../ui/useFormat';
+import { Scoreboard } from './Scoreboard';
+import { ScoreSheet } from './ScoreSheet';
+import { useMatchFormat } from './useMatchFormat';
+
+function ResolutionButtons({ match }: { match: Match }) {
+  const { t } = useTranslation();
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const closeSheet = () => setIsCorrecting(false);
+  const submission = useApiMutation('PUT /admin/disputes/:matchId/resolution', {
+    isErrorInline: isCorrecting,
+    onSuccess: closeSheet,
+  });
+  const isDisabled = !useIsOnline() || submission.isPending;
+  const params = { matchId: match.id };
+
+  async function resolveDispute(resolution: 'upheld' | 'voided') {
+    const isConfirmed = await confirmAction({
+      title: t(`disputes.${resolution}.title`),
+      message: t(`disputes.${resolution}.message`),
+      confirmLabel: t(`disputes.${resolution}.action`),
+      isDestructive: resolution === 'voided',
+    });
+    if (isConfirmed) await submission.send({ params, body: { resolution } });
+  }
+  return (
+    <Row isWrapping>
+      <Button
+        label={t('disputes.upheld.action')}
+        isDisabled={isDisabled}
+        onPress={() => resolveDispute('upheld')}
+      />
+      <Button
+        label={t('results.actions.correct')}
+        isDisabled={isDisabled}
+        onPress={() => setIsCorrecting(true)}
+      />
+      <Button
+        variant="secondaryDestructive"
+        label={t('disputes.voided.action')}
+        isDisabled={isDisabled}
+        onPress={() => resolveDispute('voided')}
+      />
+      {isCorrecting && (
+        <ScoreSheet
+          match={match}
+          submission={submission}
+          onSubmit={(score) =>
+            submission.send({ params, body: { resolution: 'corrected', ...score } })
+          }
+          onClose={closeSheet}
+        />
+      )}
+    </Row>
+  );
+}
+
+function DisputeCard({ match }: { match: Match }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatStart, formatPlayer } = useMatchFormat();
+  const { id: matchId, club, sport, matchType, seats, result } = match;
+  return (
+    <ListCard>
+      <ListRow
+        label={formatStart(match)}
+        description={joinDetails(club.name, t(`sports.${sport}`), t(`matches.types.${matchType}`))}
+        isStrong
+        onPress={() => navigation.navigate('Match', { matchId })}
+      />
+      {result && (
+        <Stack gap={8} padding={12}>
+          <Text variant="captionStrong" color="textMuted">
+            {t('results.reportedBy', { name: formatPlayer(seats, result.reportedBy) })}
+          </Text>
+          <Scoreboard seats={seats} score={result} />
+          <Notice
+            tone="warning"
+            icon={Scale}
+            title={formatPlayer(seats, result.disputedBy)}
+            message={result.disputeReason ?? undefined}
+          />
+          <ResolutionButtons match={match} />
+        </Stack>
+      )}
+    </ListCard>
+  );
+}
+
+export default function DisputesSection() {
+  const { t } = useTranslation();
+  const query = useApiList('GET /admin/disputes', {});
+  return (
+    <ConsoleScreen title={t('disputes.title')} isScrollable={false}>
+      <PagedList
+        query={query}
+        renderItem={(match) => <DisputeCard match={match} />}
+        emptyState={
+          <EmptyState icon={Scale} title={t('disputes.empty')} message={t('disputes.emptyHint')} />
+        }
+      />
+    </ConsoleScreen>
+  );
+}

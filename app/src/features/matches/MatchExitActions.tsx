@@ -1,0 +1,59 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import { findPlayerSeat } from '@padel/core/domain/match.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useIsOnline } from '../../state/connection';
+import { confirmAction } from '../../state/overlays';
+import { useUserId } from '../../state/session';
+import { Button } from '../../ui/Button';
+
+export function MatchExitActions({ match }: { match: Match }) {
+  const { t } = useTranslation();
+  const userId = useUserId();
+  const isOnline = useIsOnline();
+  const removal = useApiMutation('DELETE /matches/:matchId/players/:userId');
+  const cancellation = useApiMutation('POST /matches/:matchId/cancellation');
+  const { id: matchId, bookingId, seats } = match;
+  const isOrganiser = userId === match.organiserId;
+
+  async function leaveSeat() {
+    const isConfirmed = await confirmAction({
+      title: t('matches.leaveTitle'),
+      message: t(isOrganiser ? 'matches.leaveAsOrganiser' : 'matches.removeMessage'),
+      confirmLabel: t('matches.leave'),
+      isDestructive: true,
+    });
+    if (isConfirmed && userId) await removal.send({ params: { matchId, userId } });
+  }
+
+  async function cancelMatch() {
+    const isConfirmed = await confirmAction({
+      title: t('matches.cancelTitle'),
+      message: t(bookingId ? 'matches.cancelBookedMessage' : 'matches.cancelMessage'),
+      confirmLabel: t('matches.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await cancellation.send({ params: { matchId } });
+  }
+  return (
+    <>
+      {findPlayerSeat(seats, userId) && (
+        <Button
+          label={t('matches.leave')}
+          isDisabled={!isOnline}
+          isPending={removal.isPending}
+          onPress={leaveSeat}
+        />
+      )}
+      {isOrganiser && (
+        <Button
+          variant="secondaryDestructive"
+          label={t('matches.cancel')}
+          isDisabled={!isOnline}
+          isPending={cancellation.isPending}
+          onPress={cancelMatch}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import { findPlayerSeat, isUpcomingStatus } from '@padel/core/domain/match.ts';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { openDirections, openExternalUrl } from '../../platform/links';
+import { useUserId } from '../../state/session';
+import { Stack } from '../../ui/Layout';
+import { DetailRow, ListCard, ListRow } from '../../ui/List';
+import { Text } from '../../ui/Text';
+import { joinDetails, useFormat } from '../../ui/useFormat';
+import { AttachCourtSheet } from './AttachCourtSheet';
+import { MatchNotesSheet } from './MatchNotes';
+
+export function MatchInfo({ match }: { match: Match }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatName } = useFormat();
+  const [openSheet, setOpenSheet] = useState<'court' | 'notes'>();
+  const { club, court, bookingId, description, chatUrl, organiserId } = match;
+  const isOrganiser = useUserId() === organiserId;
+  const isEditable = isOrganiser && isUpcomingStatus(match.status);
+  const organiserSeat = findPlayerSeat(match.seats, organiserId);
+  const sheetProps = { match, onClose: () => setOpenSheet(undefined) };
+  return (
+    <ListCard>
+      {organiserSeat || description ? (
+        <Stack gap={8} padding={12}>
+          {organiserSeat && (
+            <DetailRow label={t('matches.organiser')} value={formatName(organiserSeat)} />
+          )}
+          {description ? <Text>{description}</Text> : null}
+        </Stack>
+      ) : null}
+      {isEditable && !bookingId && club.kind === 'managed' && (
+        <ListRow
+          icon={CalendarPlus}
+          color="primary"
+          label={t('matches.addCourt')}
+          isStrong
+          onPress={() => setOpenSheet('court')}
+        />
+      )}
+      {chatUrl ? (
+        <ListRow
+          icon={MessageCircle}
+          label={t('matches.openChat')}
+          onPress={() => openExternalUrl(chatUrl)}
+        />
+      ) : null}
+      <ListRow
+        icon={Navigation}
+        label={t('courts.directions')}
+        description={joinDetails(club.address, court?.name)}
+        onPress={() => openDirections(club)}
+      />
+      {isOrganiser && bookingId ? (
+        <ListRow
+          icon={CalendarCheck}
+          label={t('bookings.title')}
+          onPress={() => navigation.navigate('Booking', { bookingId }, { pop: true })}
+        />
+      ) : null}
+      {isEditable && (
+        <ListRow
+          icon={Pencil}
+          label={t('matches.editNotes')}
+          onPress={() => setOpenSheet('notes')}
+        />
+      )}
+      {openSheet === 'court' && <AttachCourtSheet {...sheetProps} />}
+      {openSheet === 'notes' && <MatchNotesSheet {...sheetProps} />}
+    </ListCard>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import { findPlayerSeat, listFreeSeatIndexes, SEAT_INDEXES } from '@padel/core/domain/match.ts';
+import { previewRatingDeltas } from '@padel/core/domain/rating.ts';
+import { useTranslation } from 'react-i18next';
+import { useUserId } from '../../state/session';
+import { Card } from '../../ui/Layout';
+import { DetailRow } from '../../ui/List';
+import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
+import { formatRatingDelta } from '../players/RatingDelta';
+import { useOwnRating } from './useOwnRating';
+
+/** What the match costs the viewer, and what it can do to their rating on their own or the first free seat. */
+export function MatchPreview({ match: { seats, court, sport, matchType } }: { match: Match }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const rating = useOwnRating(sport);
+  const ownSeat = findPlayerSeat(seats, useUserId());
+  const seatIndex = ownSeat?.seatIndex ?? listFreeSeatIndexes(seats)[0];
+  if (seatIndex === undefined) return null;
+
+  const otherSeats = seats.filter((seat) => seat !== ownSeat);
+  const deltas =
+    rating && matchType === 'competitive'
+      ? previewRatingDeltas(rating, seatIndex, otherSeats)
+      : undefined;
+  const isExact = deltas && otherSeats.length === SEAT_INDEXES.length - 1;
+
+  function formatRange(range: readonly number[]): string {
+    const [from = '', to] = range.map((deltaMilli) => formatRatingDelta(deltaMilli));
+    return from === to ? from : t('matches.deltaRange', { from, to });
+  }
+  return (
+    <Card gap={8}>
+      {court && (
+        <DetailRow
+          label={t('matches.courtShare')}
+          value={formatPrice(Math.ceil(court.priceTetri / SEAT_INDEXES.length))}
+        />
+      )}
+      {deltas && (
+        <>
+          <DetailRow
+            label={t('matches.ifYouWin')}
+            value={formatRange(deltas.win)}
+            color="success"
+          />
+          <DetailRow
+            label={t('matches.ifYouLose')}
+            value={formatRange(deltas.loss)}
+            color="danger"
+          />
+        </>
+      )}
+      {!isExact && (
+        <Text variant="caption" color="textMuted">
+          {deltas ? t('matches.previewEstimate') : t(`matches.typeHints.${matchType}`)}
+        </Text>
+      )}
+    </Card>
+  );
+}

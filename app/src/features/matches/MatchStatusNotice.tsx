@@ -1,0 +1,58 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import Scale from 'lucide-react-native/icons/scale';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { useMatchFormat } from './useMatchFormat';
+
+export function MatchStatusNotice({ match }: { match: Match }) {
+  const { t } = useTranslation();
+  const { formatPlayer } = useMatchFormat();
+  const { status, cancellationReason, seats, result } = match;
+  if (cancellationReason) {
+    return (
+      <Notice
+        tone="danger"
+        icon={CircleX}
+        title={t('matches.statuses.cancelled')}
+        message={t(`matches.cancellationReasons.${cancellationReason}`)}
+      />
+    );
+  }
+  if (!result)
+    return status === 'played' && <Notice icon={Clock} title={t('errors.result_not_reported')} />;
+  if (status === 'scored') {
+    return (
+      <Notice
+        tone="success"
+        icon={CircleCheck}
+        title={t('results.confirmed')}
+        message={result.resolution ? t('results.decidedByAdmin') : undefined}
+      />
+    );
+  }
+  if (status === 'disputed') {
+    return (
+      <Notice
+        tone="warning"
+        icon={Scale}
+        title={t('matches.statuses.disputed')}
+        message={t('results.disputeHint')}
+      >
+        {result.disputeReason ? (
+          <Text color="warning">{`${formatPlayer(seats, result.disputedBy)}: ${result.disputeReason}`}</Text>
+        ) : null}
+      </Notice>
+    );
+  }
+  return (
+    <Notice
+      icon={Clock}
+      title={t('results.reportedBy', { name: formatPlayer(seats, result.reportedBy) })}
+      message={t('results.pendingHint', { deadline: result.autoConfirmsAt })}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import { getResultAction } from '@padel/core/domain/match.ts';
+import { parseEnum } from '@padel/core/enums.ts';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { useSport } from '../../api/account';
+import { useApiList } from '../../api/useApiList';
+import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { usePreferences } from '../../state/preferences';
+import { useUserId } from '../../state/session';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { PagedList } from '../../ui/PagedList';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { Screen } from '../../ui/Screen';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { EmptyState } from '../../ui/StateViews';
+import { Touchable } from '../../ui/Touchable';
+import { TabHeader } from '../courts/TabHeader';
+import { MatchCard } from './MatchCard';
+import { MatchFilters, useMatchFilter } from './MatchFilters';
+import type { MatchListParams } from './screens';
+import { useCurrentMatches } from './useCurrentMatches';
+
+const VIEWS = ['open', 'current', 'past'] as const;
+const PAGE_SIZE = 20;
+const DEFAULT_PARAMS = { view: undefined, date: undefined, level: undefined, type: undefined };
+
+function AwaitedScoresNotice({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const userId = useUserId();
+  const actions = useCurrentMatches()?.map((match) => getResultAction(match, userId)) ?? [];
+  const count = actions.filter((action) => action === 'report' || action === 'answer').length;
+  return (
+    count > 0 && (
+      <Touchable onPress={onPress}>
+        <Notice tone="warning" icon={ClipboardPen} title={t('matches.awaitedScores', { count })} />
+      </Touchable>
+    )
+  );
+}
+
+export default function MatchesScreen(params: MatchListParams) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const updateParams = useParamsUpdater<MatchListParams>();
+  const { cityId } = usePreferences();
+  const sport = useSport();
+  const filter = useMatchFilter(params);
+  const view = parseEnum(VIEWS, params.view) ?? 'open';
+  const isOpenView = view === 'open';
+  const openQuery = useApiList(
+    'GET /matches',
+    isOpenView ? { query: { cityId, sport, limit: PAGE_SIZE, ...filter } } : null,
+  );
+  const ownQuery = useApiList('GET /me/matches', isOpenView ? null : { query: { period: view } });
+  const isNarrowed = !isOpenView || Object.values(filter).some(Boolean);
+
+  return (
+    <Screen
+      title={t('matches.title')}
+      header={<TabHeader title={t('matches.title')} />}
+      isScrollable={false}
+      footer={
+        <PrimaryAction
+          icon={Plus}
+          label={t('matches.create')}
+          onPress={() => navigation.navigate('CreateMatch')}
+        />
+      }
+    >
+      <PagedList
+        query={isOpenView ? openQuery : ownQuery}
+        header={
+          <>
+            <SegmentedControl
+              label={t('matches.title')}
+              options={VIEWS.map((value) => ({ value, label: t(`matches.views.${value}`) }))}
+              value={view}
+              onChange={(value) => updateParams({ view: value })}
+            />
+            {isOpenView && (
+              <AwaitedScoresNotice onPress={() => updateParams({ view: 'current' })} />
+            )}
+            {isOpenView && <MatchFilters params={params} onChange={updateParams} />}
+          </>
+        }
+        renderItem={(match) => <MatchCard match={match} />}
+        emptyState={
+          <EmptyState
+            icon={UsersRound}
+            title={t(`matches.empty.${view}`)}
+            message={t('matches.emptyHint')}
+          >
+            {isNarrowed && (
+              <Button
+                label={t('matches.showAllOpen')}
+                onPress={() => updateParams(DEFAULT_PARAMS)}
+              />
+            )}
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

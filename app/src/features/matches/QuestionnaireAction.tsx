@@ -1,0 +1,20 @@
+import type { Sport } from '@padel/core/enums.ts';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Notice } from '../../ui/Notice';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+
+/** Replaces a footer's action while the player has no rating in `sport`. */
+export function QuestionnaireAction({ sport }: { sport: Sport }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <Notice message={t('errors.rating_required')} />
+      <PrimaryAction
+        label={t('questionnaire.start')}
+        onPress={() => navigation.navigate('Questionnaire', { sport })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import { formatScore } from '@padel/core/domain/matchScore.ts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/useApiMutation';
+import { Button } from '../../ui/Button';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { DisputeSheet } from './DisputeSheet';
+import { ScoreSheet } from './ScoreSheet';
+
+type ResultFooterProps = { match: Match; action: 'report' | 'correct' | 'answer' };
+
+export function ResultFooter({ match, action }: ResultFooterProps) {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'score' | 'dispute'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const report = useApiMutation('PUT /matches/:matchId/result', {
+    isErrorInline: true,
+    onSuccess: closeSheet,
+  });
+  const confirmation = useApiMutation('POST /matches/:matchId/result/confirmation');
+  const { result } = match;
+  const params = { matchId: match.id };
+
+  if (action === 'answer' && result) {
+    const seenScore = { sets: result.sets, isLastSetUnfinished: result.isLastSetUnfinished };
+    return (
+      <>
+        <PrimaryAction
+          label={t('results.confirm', { score: formatScore(result) })}
+          isPending={confirmation.isPending}
+          onPress={() => confirmation.send({ params, body: seenScore })}
+        />
+        <Button
+          variant="plain"
+          label={t('results.dispute')}
+          onPress={() => setOpenSheet('dispute')}
+        />
+        {openSheet === 'dispute' && (
+          <DisputeSheet matchId={match.id} score={seenScore} onClose={closeSheet} />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <PrimaryAction
+        variant={result ? 'secondary' : 'primary'}
+        label={t(`results.actions.${action}`)}
+        onPress={() => setOpenSheet('score')}
+      />
+      {openSheet === 'score' && (
+        <ScoreSheet
+          match={match}
+          submission={report}
+          onSubmit={(body) => report.send({ params, body })}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import type { Match } from '@padel/core/contract/matches.ts';
+import { findPlayerSeat, getTeamIndex } from '@padel/core/domain/match.ts';
+import {
+  areScoresEqual,
+  canAddSet,
+  findScoreProblem,
+  formatScore,
+  type MatchScore,
+  TIE_BREAK_TARGET_POINTS,
+} from '@padel/core/domain/matchScore.ts';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RequestError } from '../../api/RequestError';
+import { useUserId } from '../../state/session';
+import { Button } from '../../ui/Button';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { Sheet } from '../../ui/Sheet';
+import { Scoreboard } from './Scoreboard';
+import { createDraftSet, type DraftSet, SetEditor } from './SetEditor';
+import { useMatchFormat } from './useMatchFormat';
+
+function toDraftSets({ sets, isLastSetUnfinished }: MatchScore): DraftSet[] {
+  return sets.map((score, index) => {
+    if (isLastSetUnfinished && index === sets.length - 1) return { kind: 'unfinished', score };
+    return { kind: Math.max(...score) >= TIE_BREAK_TARGET_POINTS ? 'tieBreak' : 'regular', score };
+  });
+}
+
+function toScore(sets: readonly DraftSet[]): MatchScore {
+  return {
+    sets: sets.map(({ score }) => score),
+    isLastSetUnfinished: sets.at(-1)?.kind === 'unfinished',
+  };
+}
+
+type ScoreSheetProps = {
+  match: Match;
+  submission: { isPending: boolean; error: RequestError | undefined };
+  onSubmit: (score: MatchScore) => unknown;
+  onClose: () => void;
+};
+
+/** Enters a score with no keyboard, starting from the match's result if it has one. */
+export function ScoreSheet({
+  match: { seats, result },
+  submission,
+  onSubmit,
+  onClose,
+}: ScoreSheetProps) {
+  const { t } = useTranslation();
+  const { formatTeam } = useMatchFormat();
+  const ownSeat = findPlayerSeat(seats, useUserId());
+  const newSet = createDraftSet('regular', getTeamIndex(ownSeat?.seatIndex ?? 0));
+  const initialSets = result ? toDraftSets(result) : [newSet];
+  const [sets, setSets] = useState(initialSets);
+  const score = toScore(sets);
+  const problem = findScoreProblem(score);
+  return (
+    <Sheet
+      title={t(result ? 'results.actions.correct' : 'results.actions.report')}
+      isDirty={!areScoresEqual(score, toScore(initialSets))}
+      onClose={onClose}
+      footer={
+        <PrimaryAction
+          label={t('results.submit', { score: formatScore(score) })}
+          disabledReason={problem && t(`errors.${problem.code}`, { replace: problem })}
+          isPending={submission.isPending}
+          error={submission.error}
+          onPress={() => onSubmit(score)}
+        />
+      }
+    >
+      {sets.map((set, setIndex) => (
+        <SetEditor
+          key={setIndex}
+          setIndex={setIndex}
+          teamNames={[formatTeam(seats, 0), formatTeam(seats, 1)]}
+          value={set}
+          onChange={(changed) =>
+            setSets(sets.map((other, index) => (index === setIndex ? changed : other)))
+          }
+          onRemove={
+            setIndex > 0 && setIndex === sets.length - 1
+              ? () => setSets(sets.slice(0, -1))
+              : undefined
+          }
+        />
+      ))}
+      {canAddSet(score) && (
+        <Button
+          icon={Plus}
+          label={t('results.addSet')}
+          onPress={() => setSets([...sets, newSet])}
+        />
+      )}
+      <Scoreboard seats={seats} score={score} />
+    </Sheet>
+  );
+}

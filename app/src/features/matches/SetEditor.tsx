@@ -1,0 +1,140 @@
+import { TEAM_INDEXES, type TeamIndex } from '@padel/core/domain/match.ts';
+import {
+  allowsTieBreak,
+  FINAL_SET_SCORES,
+  formatSet,
+  MAX_TIE_BREAK_POINTS,
+  orientSet,
+  SET_TARGET_GAMES,
+  type SetScore,
+} from '@padel/core/domain/matchScore.ts';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/Button';
+import { ChipField } from '../../ui/Chip';
+import { Field } from '../../ui/Field';
+import { Row, Section, Stack } from '../../ui/Layout';
+import { Stepper } from '../../ui/Stepper';
+import { Tile } from '../../ui/Tile';
+
+type SetKind = 'regular' | 'tieBreak' | 'unfinished';
+export type DraftSet = Readonly<{ kind: SetKind; score: SetScore }>;
+
+const INITIAL_SCORES: Record<SetKind, SetScore> = {
+  regular: [6, 4],
+  tieBreak: [10, 8],
+  unfinished: [3, 2],
+};
+
+export function createDraftSet(kind: SetKind, winnerIndex: TeamIndex): DraftSet {
+  return { kind, score: orientSet(INITIAL_SCORES[kind], winnerIndex) };
+}
+
+function getWinnerIndex([gamesA, gamesB]: SetScore): TeamIndex {
+  return gamesA >= gamesB ? 0 : 1;
+}
+
+type ScoreInputProps = {
+  teamNames: readonly [string, string];
+  value: SetScore;
+  onChange: (score: SetScore) => void;
+};
+
+/** Two taps, the winner and the games, give any score that ends a regular set and no other. */
+function FinalScoreInput({ teamNames, value, onChange }: ScoreInputProps) {
+  const { t } = useTranslation();
+  const winnerIndex = getWinnerIndex(value);
+  const winnerScore = orientSet(value, winnerIndex);
+  return (
+    <>
+      <Field label={t('results.wonBy')}>
+        <Row role="radiogroup" aria-label={t('results.wonBy')} align="stretch">
+          {TEAM_INDEXES.map((teamIndex) => (
+            <Tile
+              key={teamIndex}
+              title={teamNames[teamIndex]}
+              isSelected={teamIndex === winnerIndex}
+              onPress={() => onChange(orientSet(winnerScore, teamIndex))}
+            />
+          ))}
+        </Row>
+      </Field>
+      <ChipField
+        label={t('results.games')}
+        options={FINAL_SET_SCORES.map((score) => ({ value: score, label: formatSet(score) }))}
+        value={FINAL_SET_SCORES.find((score) => formatSet(score) === formatSet(winnerScore))}
+        onChange={(score) => onChange(orientSet(score, winnerIndex))}
+      />
+    </>
+  );
+}
+
+function SteppedScoreInput({ teamNames, value, onChange, max }: ScoreInputProps & { max: number }) {
+  return (
+    <Row gap={16} align="flex-end">
+      {TEAM_INDEXES.map((teamIndex) => {
+        const [games, opponentGames] = orientSet(value, teamIndex);
+        return (
+          <Stack key={teamIndex} isFlexible>
+            <Stepper
+              label={teamNames[teamIndex]}
+              min={0}
+              max={max}
+              value={games}
+              onChange={(newGames) => onChange(orientSet([newGames, opponentGames], teamIndex))}
+            />
+          </Stack>
+        );
+      })}
+    </Row>
+  );
+}
+
+type SetEditorProps = Pick<ScoreInputProps, 'teamNames'> & {
+  setIndex: number;
+  value: DraftSet;
+  onChange: (set: DraftSet) => void;
+  /** Given for the last of several sets, which alone can be removed or left unfinished. */
+  onRemove?: () => void;
+};
+
+export function SetEditor({ setIndex, teamNames, value, onChange, onRemove }: SetEditorProps) {
+  const { t } = useTranslation();
+  const title = t('results.set', { number: setIndex + 1 });
+  const kinds: SetKind[] = allowsTieBreak(setIndex)
+    ? ['regular', 'tieBreak', 'unfinished']
+    : ['regular', 'unfinished'];
+  const inputProps = {
+    teamNames,
+    value: value.score,
+    onChange: (score: SetScore) => onChange({ ...value, score }),
+  };
+  return (
+    <Stack role="group" aria-label={title}>
+      <Section
+        title={title}
+        action={
+          onRemove && <Button variant="plain" label={t('common.remove')} onPress={onRemove} />
+        }
+      >
+        {value.kind === 'regular' ? (
+          <FinalScoreInput {...inputProps} />
+        ) : (
+          <SteppedScoreInput
+            {...inputProps}
+            max={allowsTieBreak(setIndex) ? MAX_TIE_BREAK_POINTS : SET_TARGET_GAMES}
+          />
+        )}
+        {onRemove && (
+          <ChipField
+            label={t('results.setKind')}
+            options={kinds.map((kind) => ({ value: kind, label: t(`results.setKinds.${kind}`) }))}
+            value={value.kind}
+            onChange={(kind) =>
+              kind !== value.kind && onChange(createDraftSet(kind, getWinnerIndex(value.score)))
+            }
+          />
+        )}
+      </Section>
+    </Stack>
+  );
+}

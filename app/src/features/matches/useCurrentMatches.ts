@@ -1,0 +1,31 @@
+import type { Booking } from '@padel/core/contract/bookings.ts';
+import type { Match } from '@padel/core/contract/matches.ts';
+import { useApiList } from '../../api/useApiList';
+import { useNow } from '../../state/serverTime';
+import { useUpcomingBookings } from '../bookings/useUpcomingBookings';
+
+/** Returns the player's matches that are still to be played or scored. */
+export function useCurrentMatches(): Match[] | undefined {
+  return useApiList('GET /me/matches', {}, { shouldLoadAll: true }).data?.items;
+}
+
+export function useBookingMatch(bookingId: string): Match | undefined {
+  return useCurrentMatches()?.find((match) => match.bookingId === bookingId);
+}
+
+/** Returns the player's bookings that a match can use, or `undefined` while they load. */
+export function useAttachableBookings(): Booking[] | undefined {
+  const nowMs = useNow();
+  const matches = useCurrentMatches();
+  const bookings = useUpcomingBookings().data?.items;
+  return (
+    matches &&
+    bookings?.filter(
+      ({ id, status, startsAt, tournamentId }) =>
+        status === 'confirmed' &&
+        !tournamentId &&
+        Date.parse(startsAt) > nowMs &&
+        !matches.some(({ bookingId }) => bookingId === id),
+    )
+  );
+}

@@ -1,0 +1,28 @@
+import type { MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
+import { findPlayerSeat, getTeamIndex, type TeamIndex } from '@padel/core/domain/match.ts';
+import { formatTime } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { joinDetails, useFormat } from '../../ui/useFormat';
+
+export function useMatchFormat() {
+  const { t } = useTranslation();
+  const { formatDay, formatDistance, formatDuration, formatName } = useFormat();
+  return {
+    formatStart: ({ startsAt }: { startsAt: string }) =>
+      `${formatDay(startsAt)}, ${formatTime(startsAt)}`,
+    formatVenue: ({ club, sport, durationMinutes }: MatchSummary) =>
+      joinDetails(
+        club.name,
+        formatDistance(club),
+        t(`sports.${sport}`),
+        formatDuration(durationMinutes),
+      ),
+    formatTeam: (seats: readonly MatchSeat[], teamIndex: TeamIndex) =>
+      seats
+        .filter(({ seatIndex }) => getTeamIndex(seatIndex) === teamIndex)
+        .map(formatName)
+        .join(', '),
+    formatPlayer: (seats: readonly MatchSeat[], userId: string | null) =>
+      formatName(findPlayerSeat(seats, userId ?? undefined) ?? { displayName: null }),
+  };
+}

@@ -1,0 +1,64 @@
+import { parseEnum, SPORTS } from '@padel/core/enums.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useParamsUpdater } from '../../navigation/useAppNavigation';
+import { useUserId } from '../../state/session';
+import { Row, Stack } from '../../ui/Layout';
+import { ListRow } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
+import { Avatar } from '../../ui/Photo';
+import { PlaceholderScreen, Screen } from '../../ui/Screen';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Heading, Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
+import { PlayerSafetyActions } from '../moderation/PlayerSafetyActions';
+import { useSportChoice } from '../profiles/choices';
+import { TournamentResultsSection } from '../tournaments/TournamentResultsSection';
+import { RatingOverview } from './RatingOverview';
+import { RecentMatchesSection } from './RecentMatchesSection';
+import type { PlayerParams } from './screens';
+import { useCityName } from './useCityName';
+
+export default function PlayerScreen({ userId, sport }: PlayerParams['Player']) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  const updateParams = useParamsUpdater<PlayerParams['Player']>();
+  const sportChoice = useSportChoice();
+  const isOwnProfile = useUserId() === userId;
+  const query = useApiQuery('GET /players/:userId', {
+    params: { userId },
+    query: { sport: parseEnum(SPORTS, sport) },
+  });
+  const profile = query.data;
+  const cityName = useCityName(profile?.cityId);
+  if (!profile) return <PlaceholderScreen title={t('players.player')} query={query} />;
+  return (
+    <Screen title={t('players.player')}>
+      <Row gap={12}>
+        <Avatar user={profile} size={64} />
+        <Stack gap={0} isFlexible>
+          <Heading variant="title">{formatName(profile)}</Heading>
+          <Text color="textMuted">{cityName}</Text>
+        </Stack>
+      </Row>
+      <SegmentedControl
+        {...sportChoice}
+        value={profile.sport}
+        onChange={(value) => updateParams({ sport: value })}
+      />
+      {profile.rating ? (
+        <>
+          <RatingOverview profile={profile} rating={profile.rating} />
+          <RecentMatchesSection
+            matches={profile.recentMatches}
+            emptyRow={<ListRow color="textMuted" label={t('players.noMatches')} />}
+          />
+        </>
+      ) : (
+        <Notice tone="neutral" message={t('profile.noRating')} />
+      )}
+      <TournamentResultsSection userId={userId} />
+      {!isOwnProfile && <PlayerSafetyActions userId={userId} />}
+    </Screen>
+  );
+}
