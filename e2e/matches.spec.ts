@@ -21,10 +21,15 @@ import { test } from './support/fixtures.ts';
 
 const getGroup = (page, name) => page.getByRole('group', { name });
 
-test('acceptance 4: blocks a seat outside the level range with the numbers, and any seat offline', async ({ scenario, openApp }) => {
+test('acceptance 4: blocks a seat outside the level range with the numbers, and any seat offline', async ({
+  scenario,
+  openApp,
+}) => {
   const levels = { minRatingMilli: 3000, maxRatingMilli: 4000 };
   await createMatch(await scenario.createClub(), [await scenario.createPlayer()], levels);
-  const page = await openApp('/matches', { user: await scenario.createPlayer({ ratingMilli: 2500 }) });
+  const page = await openApp('/matches', {
+    user: await scenario.createPlayer({ ratingMilli: 2500 }),
+  });
   await page.getByRole('checkbox', { name: 'My level' }).click();
   await clickButton(page, 'Show all open matches');
   await clickButton(page, /^Fri, 5 Mar, 18:00 3 seats left/);
@@ -38,7 +43,11 @@ test('acceptance 4: blocks a seat outside the level range with the numbers, and 
   await expectText(page, '3 seats left');
 });
 
-test('acceptance 6: fills a competitive match, confirms its score and explains all four rating changes', async ({ scenario, clock, openApp }) => {
+test('acceptance 6: fills a competitive match, confirms its score and explains all four rating changes', async ({
+  scenario,
+  clock,
+  openApp,
+}) => {
   const players = await scenario.createPlayers(4);
   const booking = await players[0].bookCourt(buildSlot(await scenario.createClub()));
   const organiserPage = await openApp(`/bookings/${booking.id}`, { user: players[0] });
@@ -47,7 +56,9 @@ test('acceptance 6: fills a competitive match, confirms its score and explains a
   await expectText(organiserPage, 'Level 2.50–3.50');
   const [{ id: matchId }] = (await players[1].callApi('GET /matches')).items;
   for (const seatIndex of [1, 2])
-    await players[seatIndex].callApi('PUT /matches/:matchId/seats/:seatIndex', { params: { matchId, seatIndex } });
+    await players[seatIndex].callApi('PUT /matches/:matchId/seats/:seatIndex', {
+      params: { matchId, seatIndex },
+    });
 
   const opponentPage = await openApp('/matches', { user: players[3] });
   await clickButton(opponentPage, /1 seat left/);
@@ -67,7 +78,10 @@ test('acceptance 6: fills a competitive match, confirms its score and explains a
   expect(await listRatings(players)).toEqual([3180, 3180, 2820, 2820]);
 
   for (const [seatIndex, { displayName }] of players.entries()) {
-    const [teamName, expectedRow] = seatIndex < 2 ? ['Team 1', '6–3 6–4 5 March · Win +0.18'] : ['Team 2', '3–6 4–6 5 March · Loss −0.18'];
+    const [teamName, expectedRow] =
+      seatIndex < 2
+        ? ['Team 1', '6–3 6–4 5 March · Win +0.18']
+        : ['Team 2', '3–6 4–6 5 March · Loss −0.18'];
     await clickButton(getGroup(opponentPage, teamName), new RegExp(displayName));
     await expect(getButton(opponentPage, expectedRow)).toBeVisible();
     await clickButton(opponentPage, 'Back');
@@ -78,7 +92,11 @@ test('acceptance 6: fills a competitive match, confirms its score and explains a
   await expectText(organiserPage, '4 more competitive matches to get a rank');
 });
 
-test('acceptance 7: scores a friendly match with a tie-break and changes no rating', async ({ server, scenario, openApp }) => {
+test('acceptance 7: scores a friendly match with a tie-break and changes no rating', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
   const { players, match } = await createPlayedMatch(server, scenario, { matchType: 'friendly' });
   const page = await openApp('/matches', { user: players[0] });
   await clickButton(page, '1 match needs your score');
@@ -107,7 +125,9 @@ test('disputes a score, which an administrator corrects', async ({ server, scena
   await clickButton(page, 'Dispute 6–3 6–4');
   await expectText(page, 'Score disputed');
 
-  const adminPage = await openApp('/admin?section=disputes', { user: await scenario.createAdmin() });
+  const adminPage = await openApp('/admin?section=disputes', {
+    user: await scenario.createAdmin(),
+  });
   await expectText(adminPage, 'The second set was not finished');
   await clickButton(adminPage, 'Correct score');
   await chooseOption(adminPage, 'Time ran out');
@@ -116,7 +136,10 @@ test('disputes a score, which an administrator corrects', async ({ server, scena
   await expectText(page, 'Lost by 1 set');
 });
 
-test('organises a match without a court: seats a guest, removes a player, books, then cancels', async ({ scenario, openApp }) => {
+test('organises a match without a court: seats a guest, removes a player, books, then cancels', async ({
+  scenario,
+  openApp,
+}) => {
   await scenario.createClub();
   const [organiser, player] = await scenario.createPlayers(2);
   const page = await openApp('/matches/new', { user: organiser });
@@ -131,7 +154,9 @@ test('organises a match without a court: seats a guest, removes a player, books,
   await clickButton(page, 'Add guest');
   await expectText(getGroup(page, 'Team 1'), 'Dato');
   const [{ id: matchId }] = (await player.callApi('GET /matches')).items;
-  await player.callApi('PUT /matches/:matchId/seats/:seatIndex', { params: { matchId, seatIndex: 2 } });
+  await player.callApi('PUT /matches/:matchId/seats/:seatIndex', {
+    params: { matchId, seatIndex: 2 },
+  });
   await clickButton(page, new RegExp(player.displayName));
   await clickButton(page, 'Remove from the match');
   await clickButton(getDialog(page), 'Remove');
@@ -153,9 +178,14 @@ test('organises a match without a court: seats a guest, removes a player, books,
   await expectText(page, 'The court booking was cancelled.');
 });
 
-test('asks the questionnaire of a new sport before the first seat, then changes and leaves it', async ({ scenario, openApp }) => {
+test('asks the questionnaire of a new sport before the first seat, then changes and leaves it', async ({
+  scenario,
+  openApp,
+}) => {
   const match = await createMatch(await scenario.createClub(), [await scenario.createPlayer()]);
-  const page = await openApp(match.path, { user: await scenario.createPlayer({ mainSport: 'tennis' }) });
+  const page = await openApp(match.path, {
+    user: await scenario.createPlayer({ mainSport: 'tennis' }),
+  });
   await clickButton(page, 'Answer 8 questions');
   await answerQuestionnaire(page);
   await clickButton(page, 'Take seat');

@@ -81,7 +81,7 @@ test('fits every chart point between three distinct ticks on the rating scale', 
       expect(bounds).toEqual(bounds.toSorted((first, second) => first - second));
       expect([top > bottom, top - middle, middle % 100]).toEqual([true, middle - bottom, 0]);
       expect(points.map(({ y }) => Math.round(bottom + y * (top - bottom)))).toEqual(ratings);
-expect([points[0].x, points.at(-1).x]).toEqual([0, 1]);
+      expect([points[0].x, points.at(-1).x]).toEqual([0, 1]);
     }),
   );
 });

@@ -12,14 +12,24 @@ async function enterThreeSets(page, t) {
   await chooseOption(getSet(3), t('results.setKinds.tieBreak'));
 }
 
-export default async function listStops({ demo: { busyClubs, accounts, players }, scenario, server }) {
+export default async function listStops({
+  demo: { busyClubs, accounts, players },
+  scenario,
+  server,
+}) {
   const [player, partner] = await Promise.all([accounts.player, players[0]].map(scenario.signIn));
   const listMatches = async (routeKey, query?) => (await player.callApi(routeKey, { query })).items;
   const openMatch = (await listMatches('GET /matches')).find(({ seats }) => seats.length === 3);
   const [friendlyMatch, playedMatch] = await listMatches('GET /me/matches');
   const [scoredMatch] = await listMatches('GET /me/matches', { period: 'past' });
-  await player.callApi('PUT /matches/:matchId/result', { params: { matchId: friendlyMatch.id }, body: { sets: STRAIGHT_SETS } });
-  const ownMatch = await createMatch(busyClubs[0], [player, partner], { matchType: 'friendly', chatUrl: 'https://t.me/+example' });
+  await player.callApi('PUT /matches/:matchId/result', {
+    params: { matchId: friendlyMatch.id },
+    body: { sets: STRAIGHT_SETS },
+  });
+  const ownMatch = await createMatch(busyClubs[0], [player, partner], {
+    matchType: 'friendly',
+    chatUrl: 'https://t.me/+example',
+  });
   await ownMatch.seatGuest(player, 2, 'კონსტანტინე ჯავახიშვილი');
   await runTransaction(server.context, (transaction) =>
     writeRating(

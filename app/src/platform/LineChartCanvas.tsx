@@ -31,8 +31,8 @@ export function LineChartCanvas({
       xAxis={{ lineWidth: 0 }}
       yAxis={[{ tickValues: ticks.map(({ y }) => y), lineColor: gridColor, lineWidth: 1 }]}
       frame={{ lineWidth: 0 }}
-    // Children are clipped to the plot, which would halve the stroke along its edges.
-renderOutside={(plot) => (
+      // Children are clipped to the plot, which would halve the stroke along its edges.
+      renderOutside={(plot) => (
         <Line
           points={plot.points.y}
           color={lineColor}
@@ -40,6 +40,9 @@ renderOutside={(plot) => (
           strokeCap="round"
           strokeJoin="round"
         />
-      )}>{() => null}</CartesianChart>
+      )}
+    >
+      {() => null}
+    </CartesianChart>
   );
 }
