@@ -85,3 +85,18 @@ test('fits every chart point between three distinct ticks on the rating scale', 
     }),
   );
 });
+
+test('agrees with the worked example in docs/rating.md', () => {
+  const players = [
+    [3200, 20],
+    [2800, 30],
+    [3400, 100],
+    [3200, 0],
+  ].map(([ratingMilli, reliability]) => ({ ratingMilli, reliability }));
+  const changes = computeChanges(players, [
+    [6, 3],
+    [4, 6],
+    [10, 7],
+  ]);
+  expect(changes.map(({ afterMilli }) => afterMilli)).toEqual([3402, 2901, 3299, 2998]);
+});

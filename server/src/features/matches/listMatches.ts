@@ -1,11 +1,20 @@
 import type { Match, MatchSummary } from '@padel/core/contract/matches.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import type { MatchType } from '@padel/core/domain/match.ts';
 import { roundRating } from '@padel/core/domain/ratingScale.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
+import type { Sport } from '@padel/core/enums.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import {
+  fetchPage,
+  type Page,
+  type PageRequest,
+  type RowRange,
+  selectPage,
+} from '../../database/pagination.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
 import { getCity } from '../users/cities.ts';
@@ -20,35 +29,61 @@ import {
 /** A played match with no score moves from a player's current matches to the past after this long. */
 const UNSCORED_LISTING_MINUTES = 7 * MINUTES_PER_DAY;
 
+type OpenMatchParams = RowRange & {
+  userId: string;
+  cityId: string;
+  now: Date;
+  /** This filter and those below are off if null. */
+  sport: Sport | null;
+  matchType: MatchType | null;
+  ratingMilli: number | null;
+  dayStart: Date | null;
+  dayEnd: Date | null;
+};
+
+const selectOpenMatches = prepareQuery((db, bind: Bind<OpenMatchParams>) =>
+  selectMatchSummaries(db)
+    .where(
+      sql<SqlBool>`matches.status = 'open' and starts_at > ${bind('now')}
+        and clubs.status = 'active' and clubs.city_id = ${bind('cityId')}
+        and starts_at >= coalesce(${bind('dayStart')}, timestamptz '-infinity')
+        and starts_at < coalesce(${bind('dayEnd')}, timestamptz 'infinity')
+        and (sport = ${bind('sport')}) is not false
+        and (match_type = ${bind('matchType')}) is not false
+        and (${bind('ratingMilli')} between min_rating_milli and max_rating_milli) is not false
+        and not exists (select from user_blocks where (blocker_id, blocked_id)
+          in ((organiser_id, ${bind('userId')}), (${bind('userId')}, organiser_id)))`,
+    )
+    .orderBy('startsAt')
+    .orderBy('matches.id')
+    // Subselects hide the values from the planner, which then reuses one plan.
+    .limit(sql<number>`(select ${bind('limit')}::integer)`)
+    .offset(sql<number>`(select ${bind('offset')}::integer)`),
+);
+
 /** Omits the matches of organisers who block `user`, or whom `user` blocks. */
 export async function listOpenMatches(
   { db, clock }: Context,
   user: SessionUser,
   query: RouteQuery<'GET /matches'>,
 ): Promise<Page<MatchSummary>> {
-  const { sport, matchType, date, ratingMilli } = query;
+  const { sport = null, matchType = null, date, ratingMilli } = query;
   const now = clock.getTime();
-  const city = await getCity(db, query.cityId ?? user.cityId);
-  let matches = selectMatchSummaries(db)
-    .where('matches.status', '=', sql.lit('open'))
-    .where('startsAt', '>', now)
-    .where('clubs.cityId', '=', city.id)
-    .where('clubs.status', '=', sql.lit('active'))
-    .where(sql<SqlBool>`not exists (select from user_blocks
-      where (blocker_id, blocked_id) in ((organiser_id, ${user.id}), (${user.id}, organiser_id)))`);
-  if (sport) matches = matches.where('sport', '=', sport);
-  if (matchType) matches = matches.where('matchType', '=', matchType);
-  if (date) {
-    matches = matches
-      .where('startsAt', '>=', resolveInstant(date, 0, city.timeZone))
-      .where('startsAt', '<', resolveInstant(date, MINUTES_PER_DAY, city.timeZone));
-  }
-  if (ratingMilli) {
-    matches = matches
-      .where('minRatingMilli', '<=', roundRating(ratingMilli))
-      .where('maxRatingMilli', '>=', roundRating(ratingMilli));
-  }
-  const page = await selectPage(matches.orderBy('startsAt').orderBy('matches.id'), query);
+  const { id: cityId, timeZone } = await getCity(db, query.cityId ?? user.cityId);
+  const params = {
+    userId: user.id,
+    cityId,
+    now,
+    sport,
+    matchType,
+    ratingMilli: ratingMilli ? roundRating(ratingMilli) : null,
+    dayStart: date ? resolveInstant(date, 0, timeZone) : null,
+    dayEnd: date ? resolveInstant(date, MINUTES_PER_DAY, timeZone) : null,
+  };
+  const page = await fetchPage(
+    query,
+    async (range) => (await selectOpenMatches(db, { ...params, ...range })).rows,
+  );
   const rows = await attachClubs(db, page.items);
   return { ...page, items: rows.map((row) => toMatchSummary(row, now)) };
 }

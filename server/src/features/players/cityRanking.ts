@@ -1,18 +1,25 @@
 import type { RankingEntry } from '@padel/core/contract/players.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import type { Sport } from '@padel/core/enums.ts';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { fetchPage, type RowRange } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { getCity } from '../users/cities.ts';
 
 const ROWS_ABOVE_CALLER = 3;
 
-type Ranking = Readonly<{ cityId: string | null; sport: Sport; now: Date }>;
+type Operand<Value> = Value | Expression<Value>;
+type Ranking = Readonly<{
+  cityId: Operand<string | null>;
+  sport: Operand<Sport>;
+  now: Operand<Date>;
+}>;
 
 /**
  * A subquery with one row per rating: how many ranked players have it, and how many a higher one.
  * It subtracts the expired entries from the histogram, so that no reader waits for their deletion.
+ * The lower bound makes the planner expect few of them, and the subselect lets it reuse its plan.
  */
 function selectLevels({ cityId, sport, now }: Ranking) {
   return sql`(
@@ -23,7 +30,8 @@ function selectLevels({ cityId, sport, now }: Ranking) {
       where city_id = ${cityId} and sport = ${sport}
       union all
       select rating_milli, -1 from ranking_entries
-      where city_id = ${cityId} and sport = ${sport} and ranked_until <= ${now}) as counts
+      where city_id = ${cityId} and sport = ${sport}
+        and ranked_until between '-infinity' and (select ${now}::timestamptz)) as counts
     group by rating_milli)`;
 }
 
@@ -34,7 +42,7 @@ function selectEntries({ cityId, sport, now }: Ranking) {
 }
 
 /** An expression for the rank of `userId`, which is null if they have none. */
-export function selectRank(ranking: Ranking, userId: string) {
+export function selectRank(ranking: Ranking, userId: Operand<string>) {
   return sql<number | null>`(
     select higher_count + 1 from ${selectEntries(ranking)} as entry
     join ${selectLevels(ranking)} as level using (rating_milli)
@@ -56,7 +64,7 @@ async function findEntry(db: Database, ranking: Ranking, userId: string) {
 }
 
 /** Reads only the levels that the requested rows fall in, so a deep page costs as much as the first. */
-async function listEntries(db: Database, ranking: Ranking, offset: number, rowCount: number) {
+async function listEntries(db: Database, ranking: Ranking, { offset, limit }: RowRange) {
   const { rows } = await sql<RankingEntry>`
     select users.id, display_name, photo_id, rating_milli, higher_count + 1 as rank
     from ${selectLevels(ranking)} as level, unnest(array(
@@ -64,9 +72,9 @@ async function listEntries(db: Database, ranking: Ranking, offset: number, rowCo
       where entry.rating_milli = level.rating_milli
       order by user_id
       offset greatest(0, ${offset} - higher_count)
-      limit ${offset + rowCount} - greatest(${offset}, higher_count))) as user_id
+      limit ${offset + limit} - greatest(${offset}, higher_count))) as user_id
     join users on users.id = user_id
-    where higher_count + player_count > ${offset} and higher_count < ${offset + rowCount}
+    where higher_count + player_count > ${offset} and higher_count < ${offset + limit}
     order by rank, user_id`.execute(db);
   return rows;
 }
@@ -82,13 +90,10 @@ export async function getCityRanking(
   const ownEntry = await findEntry(db, ranking, userId);
   const originOffset =
     origin === 'caller' && ownEntry ? Math.max(0, ownEntry.rowOffset - ROWS_ABOVE_CALLER) : 0;
-  const offset = Number(cursor ?? originOffset);
-  const entries = await listEntries(db, ranking, offset, limit + 1);
-  return {
-    ownEntry: ownEntry ?? null,
-    items: entries.slice(0, limit),
-    nextCursor: entries.length > limit ? String(offset + limit) : null,
-  };
+  const page = await fetchPage({ cursor: cursor ?? String(originOffset), limit }, (range) =>
+    listEntries(db, ranking, range),
+  );
+  return { ...page, ownEntry: ownEntry ?? null };
 }
 
 export async function deleteExpiredRankingEntries({ db }: Context, now: Date): Promise<void> {

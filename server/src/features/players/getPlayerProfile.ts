@@ -5,10 +5,10 @@ import { type MatchScore, orientScore } from '@padel/core/domain/matchScore.ts';
 import { RANKING_MIN_MATCH_COUNT, RANKING_PERIOD_MINUTES } from '@padel/core/domain/ranking.ts';
 import { formatTimestamp, getLocalDate } from '@padel/core/domain/timeZones.ts';
 import type { Sport } from '@padel/core/enums.ts';
-import { expressionBuilder, sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
-import type { Tables } from '../../database/schema.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import { SEAT_RATING_CHANGE } from '../matches/readMatches.ts';
 import { RATING_COLUMNS } from '../ratings/ratingStore.ts';
 import { selectRank } from './cityRanking.ts';
@@ -18,55 +18,49 @@ const RECENT_MATCH_COUNT = 10;
 const RATING_SERIES_LENGTH = 30;
 const SCORE = sql<MatchScore>`json_build_object('sets', sets, 'isLastSetUnfinished', is_last_set_unfinished)`;
 
-type RatingKey = Readonly<{ userId: string; sport: Sport }>;
+type StatisticsParams = {
+  userId: string;
+  cityId: string | null;
+  sport: Sport;
+  now: Date;
+  rankingPeriodStart: Date;
+};
 
-const subquery = expressionBuilder<Tables>();
-
-function selectScoredSeats({ userId, sport }: RatingKey) {
-  return subquery
-    .selectFrom('matchSeats')
-    .innerJoin('matches', 'matches.id', 'matchSeats.matchId')
-    .where('userId', '=', userId)
-    .where('sport', '=', sport)
-    .where('matchStatus', '=', sql.lit('scored'));
-}
-
-function selectRecentMatches(key: RatingKey) {
-  return selectScoredSeats(key)
-    .innerJoin('matchResults', 'matchResults.matchId', 'matches.id')
-    .innerJoin('clubs', 'clubs.id', 'clubId')
-    .select(['matches.id', 'matches.startsAt', 'timeZone', 'matchType', 'seatIndex'])
-    .select([SCORE.as('score'), SEAT_RATING_CHANGE.as('ratingChange')])
-    .orderBy('matchSeats.startsAt', 'desc')
-    .limit(sql.lit(RECENT_MATCH_COUNT));
-}
-
-/** Counts the matches that qualify for a rank, up to the number that a rank needs. */
-function countQualifyingMatches(key: RatingKey, now: Date) {
-  const matches = selectScoredSeats(key)
-    .select('matches.id')
-    .where('matchType', '=', sql.lit('competitive'))
-    .where('matchSeats.startsAt', '>', addMinutes(now, -RANKING_PERIOD_MINUTES))
-    .orderBy('matchSeats.startsAt', 'desc')
-    .limit(sql.lit(RANKING_MIN_MATCH_COUNT));
-  return sql<number>`(select count(*) from ${matches} as qualifying_matches)`;
-}
-
-function selectRating(key: RatingKey) {
-  return subquery
-    .selectFrom('ratings')
-    .select(RATING_COLUMNS)
-    .where((eb) => eb.and(key));
-}
-
-function selectLatestHistory(key: RatingKey) {
-  return subquery
+const selectStatistics = prepareQuery((db, bind: Bind<StatisticsParams>) => {
+  const hasUserAndSport = sql<SqlBool>`user_id = ${bind('userId')} and sport = ${bind('sport')}`;
+  const ranking = { cityId: bind('cityId'), sport: bind('sport'), now: bind('now') };
+  const rating = db.selectFrom('ratings').select(RATING_COLUMNS).where(hasUserAndSport);
+  const history = db
     .selectFrom('ratingHistory')
     .select(['afterMilli', 'createdAt'])
-    .where((eb) => eb.and(key))
+    .where(hasUserAndSport)
     .orderBy('id', 'desc')
     .limit(sql.lit(RATING_SERIES_LENGTH));
-}
+  const scoredMatches = db
+    .selectFrom('matchSeats')
+    .innerJoin('matches', 'matches.id', 'matchSeats.matchId')
+    .select('matches.id')
+    .where(hasUserAndSport)
+    .where('matchStatus', '=', sql.lit('scored'))
+    .orderBy('matchSeats.startsAt', 'desc');
+  const qualifyingMatches = scoredMatches
+    .where('matchType', '=', sql.lit('competitive'))
+    .where('matchSeats.startsAt', '>', bind('rankingPeriodStart'))
+    .limit(sql.lit(RANKING_MIN_MATCH_COUNT));
+  const recentMatches = scoredMatches
+    .innerJoin('matchResults', 'matchResults.matchId', 'matches.id')
+    .innerJoin('clubs', 'clubs.id', 'clubId')
+    .select(['matches.startsAt', 'timeZone', 'matchType', 'seatIndex'])
+    .select([SCORE.as('score'), SEAT_RATING_CHANGE.as('ratingChange')])
+    .limit(sql.lit(RECENT_MATCH_COUNT));
+  return db.selectNoFrom([
+    jsonObjectFrom(rating).as('rating'),
+    selectRank(ranking, bind('userId')).as('cityRank'),
+    sql<number>`(select count(*) from ${qualifyingMatches} as qualifying)`.as('qualifyingCount'),
+    jsonArrayFrom(history).as('history'),
+    jsonArrayFrom(recentMatches).as('matches'),
+  ]);
+});
 
 export async function getPlayerProfile(
   { db, clock }: Context,
@@ -76,22 +70,17 @@ export async function getPlayerProfile(
   const now = clock.getTime();
   const player = await getPlayer(db, userId);
   const sport = requestedSport ?? player.mainSport;
-  const key = { userId, sport };
-  const { rating, cityRank, qualifyingMatchCount, history, matches } = await db
-    .selectNoFrom([
-      jsonObjectFrom(selectRating(key)).as('rating'),
-      selectRank({ cityId: player.cityId, sport, now }, userId).as('cityRank'),
-      countQualifyingMatches(key, now).as('qualifyingMatchCount'),
-      jsonArrayFrom(selectLatestHistory(key)).as('history'),
-      jsonArrayFrom(selectRecentMatches(key)).as('matches'),
-    ])
-    .executeTakeFirstOrThrow();
+  const rankingPeriodStart = addMinutes(now, -RANKING_PERIOD_MINUTES);
+  const params = { userId, cityId: player.cityId, sport, now, rankingPeriodStart };
+  const [statistics] = (await selectStatistics(db, params)).rows;
+  if (!statistics) throw new Error('selectStatistics must return one row');
+  const { rating, cityRank, qualifyingCount, history, matches } = statistics;
   return {
     ...player,
     sport,
     rating,
     cityRank,
-    missingMatchCount: RANKING_MIN_MATCH_COUNT - qualifyingMatchCount,
+    missingMatchCount: RANKING_MIN_MATCH_COUNT - qualifyingCount,
     ratingSeries: history.toReversed().map(({ afterMilli, createdAt }) => ({
       ratingMilli: afterMilli,
       date: getLocalDate(new Date(createdAt), player.timeZone),
