@@ -1,6 +1,4 @@
-import { createTimeSpan } from '@padel/core/domain/dates.ts';
 import { expect } from 'vitest';
-import { runTransaction } from '../src/database/transaction.ts';
 import { test } from './support/fixtures.ts';
 import { buildMatch, createMatch, listNotificationTypes, MATCH_START } from './support/matches.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from './support/slots.ts';
@@ -57,21 +55,16 @@ test('cancels the match with its booking', async ({ scenario }) => {
 
 test('moves the match with its booking, and unseats a player who has another match then', async ({
   scenario,
-  server,
 }) => {
   const { club, players, booking, match } = await createBookedMatch(scenario);
   const manager = await scenario.createManager(club);
   const startsAt = buildTbilisiTime(FRIDAY, '21:00');
   await createMatch(club, [players[3]], { startsAt });
 
-  await runTransaction(server.context, (transaction) =>
-    transaction.emitEvent('bookingMoved', {
-      ...createTimeSpan(new Date(startsAt), 60),
-      bookingId: booking.id,
-      courtId: booking.court.id,
-      actorId: manager.id,
-    }),
-  );
+  await manager.callApi('PATCH /clubs/:clubId/bookings/:bookingId', {
+    params: { clubId: club.id, bookingId: booking.id },
+    body: { startsAt },
+  });
 
   expect(await match.getDetails(manager)).toMatchObject({
     startsAt,

@@ -124,7 +124,7 @@ function listOpenMatches({ players }: DemoData): DemoMatch[] {
     },
     {
       dayOffset: 1,
-      hour: 13,
+      hour: 14,
       levels: [2000, 3250],
       players: pickPlayers(3, 0),
       matchType: 'friendly',

@@ -1,9 +1,11 @@
+import type { Booking } from '@padel/core/contract/bookings.ts';
 import type { Match } from '@padel/core/contract/matches.ts';
 import { addDays, getWallDate, getWallMinute, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { confirmAction } from '../../state/overlays';
 import { Section } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
 import { PrimaryAction } from '../../ui/PrimaryAction';
@@ -20,6 +22,18 @@ export function AttachCourtSheet({ match, onClose }: { match: Match; onClose: ()
   const bookings =
     useAttachableBookings()?.filter(({ court }) => court.sport === match.sport) ?? [];
   const attachment = useApiMutation('PUT /matches/:matchId/booking', { onSuccess: onClose });
+
+  async function attachBooking({ id: bookingId, club, startsAt }: Booking) {
+    const isSameSlot = club.id === match.club.id && startsAt === match.startsAt;
+    const isConfirmed =
+      isSameSlot ||
+      (await confirmAction({
+        title: t('matches.moveTitle'),
+        message: t('matches.moveMessage', { clubName: club.name, startsAt }),
+        confirmLabel: t('matches.move'),
+      }));
+    if (isConfirmed) await attachment.send({ params: { matchId: match.id }, body: { bookingId } });
+  }
 
   function openClub() {
     const isAfterMidnight = getWallMinute(match.startsAt) + MINUTES_PER_DAY < LATEST_CLOSING_MINUTE;
@@ -46,12 +60,7 @@ export function AttachCourtSheet({ match, onClose }: { match: Match; onClose: ()
                 label={formatStart(booking)}
                 description={joinDetails(booking.club.name, booking.court.name)}
                 isStrong
-                onPress={() =>
-                  attachment.send({
-                    params: { matchId: match.id },
-                    body: { bookingId: booking.id },
-                  })
-                }
+                onPress={() => attachBooking(booking)}
               />
             ))}
           </ListCard>

@@ -2,7 +2,6 @@ import type { MatchSeat } from '@padel/core/contract/matches.ts';
 import { getTeamIndex, SEAT_INDEXES, TEAM_INDEXES } from '@padel/core/domain/match.ts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { createStyles, RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -26,13 +25,11 @@ export function CourtView({ seats, getPressHandler }: CourtViewProps) {
     const onPress = getPressHandler(index, seat);
     return (
       <Touchable key={index} onPress={onPress} disabled={!onPress} style={styles.seat}>
-        <SeatAvatar seat={seat} size={52} outlineColor="onCourt" />
-        <Row gap={4} justify="center" isWrapping style={styles.caption}>
-          <Text color="onCourt" numberOfLines={seat ? 1 : 2} isCentered>
-            {seat ? formatName(seat) : t('matches.freeSeat')}
-          </Text>
-          {seat && <SeatBadge seat={seat} />}
-        </Row>
+        <SeatAvatar seat={seat} size={56} outlineColor="onCourt" />
+        <View style={styles.badge}>{seat && <SeatBadge seat={seat} />}</View>
+        <Text color="onCourt" numberOfLines={1}>
+          {seat ? formatName(seat) : t('matches.freeSeat')}
+        </Text>
       </Touchable>
     );
   }
@@ -71,11 +68,11 @@ const useStyles = createStyles((colors) => ({
   net: { borderLeftWidth: 3, borderColor: colors.onCourt },
   seat: {
     flexGrow: 1,
-    minHeight: 104,
     alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: 4,
+    gap: 2,
+    paddingHorizontal: 8,
     paddingVertical: 10,
   },
-  caption: { alignSelf: 'stretch' },
+  // Overlaps the avatar, which leaves the seat's whole width to the name.
+  badge: { minHeight: 22, marginTop: -10 },
 }));

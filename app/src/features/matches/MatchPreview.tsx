@@ -24,7 +24,7 @@ export function MatchPreview({ match: { seats, court, sport, matchType } }: { ma
     rating && matchType === 'competitive'
       ? previewRatingDeltas(rating, seatIndex, otherSeats)
       : undefined;
-  const isExact = deltas && otherSeats.length === SEAT_INDEXES.length - 1;
+  const isEstimate = otherSeats.length < SEAT_INDEXES.length - 1;
 
   function formatRange(range: readonly number[]): string {
     const [from = '', to] = range.map((deltaMilli) => formatRatingDelta(deltaMilli));
@@ -52,9 +52,15 @@ export function MatchPreview({ match: { seats, court, sport, matchType } }: { ma
           />
         </>
       )}
-      {!isExact && (
+      {!deltas && (
+        <DetailRow
+          label={t('matches.yourRating')}
+          value={t(rating ? 'matches.ratingUnaffected' : 'matches.ratingMissing')}
+        />
+      )}
+      {deltas && isEstimate && (
         <Text variant="caption" color="textMuted">
-          {deltas ? t('matches.previewEstimate') : t(`matches.typeHints.${matchType}`)}
+          {t('matches.previewEstimate')}
         </Text>
       )}
     </Card>

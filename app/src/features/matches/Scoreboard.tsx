@@ -20,10 +20,10 @@ function TeamRow({ teamName, score }: { teamName: string; score: MatchScore }) {
   const isWinner = computeSetDifference(score) > 0;
   return (
     <Row gap={4}>
-      {isWinner && <Icon icon={Trophy} color="primary" size={16} />}
       <Text variant={isWinner ? 'bodyStrong' : 'body'} isFlexible>
         {teamName}
       </Text>
+      {isWinner && <Icon icon={Trophy} color="primary" size={18} />}
       {score.sets.map(([games, opponentGames], setIndex) => {
         const isCounted = !score.isLastSetUnfinished || setIndex < score.sets.length - 1;
         const isWon = isCounted && games > opponentGames;
@@ -43,11 +43,11 @@ export function Scoreboard({ seats, score }: { seats: readonly MatchSeat[]; scor
   const { t } = useTranslation();
   const { formatTeam } = useMatchFormat();
   return (
-    <Card gap={4} padding={12}>
+    <Card padding={12}>
       {TEAM_INDEXES.map((teamIndex) => (
         <TeamRow
           key={teamIndex}
-          teamName={formatTeam(seats, teamIndex)}
+          teamName={formatTeam(seats, teamIndex, '\n')}
           score={orientScore(score, teamIndex)}
         />
       ))}

@@ -58,12 +58,18 @@ function FinalScoreInput({ teamNames, value, onChange }: ScoreInputProps) {
           ))}
         </Row>
       </Field>
-      <ChipField
-        label={t('results.games')}
-        options={FINAL_SET_SCORES.map((score) => ({ value: score, label: formatSet(score) }))}
-        value={FINAL_SET_SCORES.find((score) => formatSet(score) === formatSet(winnerScore))}
-        onChange={(score) => onChange(orientSet(score, winnerIndex))}
-      />
+      <Field label={t('results.games')}>
+        <Row role="radiogroup" aria-label={t('results.games')} gap={2}>
+          {FINAL_SET_SCORES.map((score) => (
+            <Tile
+              key={formatSet(score)}
+              title={formatSet(score)}
+              isSelected={formatSet(score) === formatSet(winnerScore)}
+              onPress={() => onChange(orientSet(score, winnerIndex))}
+            />
+          ))}
+        </Row>
+      </Field>
     </>
   );
 }

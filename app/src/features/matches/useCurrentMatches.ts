@@ -2,7 +2,6 @@ import type { Booking } from '@padel/core/contract/bookings.ts';
 import type { Match } from '@padel/core/contract/matches.ts';
 import { useApiList } from '../../api/useApiList';
 import { useNow } from '../../state/serverTime';
-import { useUpcomingBookings } from '../bookings/useUpcomingBookings';
 
 /** Returns the player's matches that are still to be played or scored. */
 export function useCurrentMatches(): Match[] | undefined {
@@ -17,7 +16,7 @@ export function useBookingMatch(bookingId: string): Match | undefined {
 export function useAttachableBookings(): Booking[] | undefined {
   const nowMs = useNow();
   const matches = useCurrentMatches();
-  const bookings = useUpcomingBookings().data?.items;
+  const bookings = useApiList('GET /bookings', { query: { period: 'upcoming' } }).data?.items;
   return (
     matches &&
     bookings?.filter(

@@ -17,11 +17,11 @@ export function useMatchFormat() {
         t(`sports.${sport}`),
         formatDuration(durationMinutes),
       ),
-    formatTeam: (seats: readonly MatchSeat[], teamIndex: TeamIndex) =>
+    formatTeam: (seats: readonly MatchSeat[], teamIndex: TeamIndex, separator = ', ') =>
       seats
         .filter(({ seatIndex }) => getTeamIndex(seatIndex) === teamIndex)
         .map(formatName)
-        .join(', '),
+        .join(separator),
     formatPlayer: (seats: readonly MatchSeat[], userId: string | null) =>
       formatName(findPlayerSeat(seats, userId ?? undefined) ?? { displayName: null }),
   };

@@ -201,6 +201,13 @@ export default {
     whoCanJoin: 'Who can join',
     chooseClub: 'Choose a club',
     chooseTime: 'Choose a future time when the club is open',
+    yourRating: 'Your rating',
+    ratingUnaffected: "Won't change",
+    ratingMissing: 'None yet',
+    move: 'Move match',
+    moveTitle: 'Move this match?',
+    moveMessage:
+      'It will be at {{clubName}}, {{startsAt, dateAndTime}}. The other players are told.',
   },
   results: {
     actions: {

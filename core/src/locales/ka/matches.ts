@@ -205,6 +205,13 @@ export default {
     whoCanJoin: 'ვის შეუძლია შემოერთება',
     chooseClub: 'აირჩიეთ კლუბი',
     chooseTime: 'აირჩიეთ მომავალი დრო, როცა კლუბი ღიაა',
+    yourRating: 'თქვენი რეიტინგი',
+    ratingUnaffected: 'არ შეიცვლება',
+    ratingMissing: 'ჯერ არ გაქვთ',
+    move: 'მატჩის გადატანა',
+    moveTitle: 'გადავიტანოთ მატჩი?',
+    moveMessage:
+      'ახალი ადგილი და დრო: {{clubName}}, {{startsAt, dateAndTime}}. სხვა მოთამაშეებს ეცნობებათ.',
   },
   results: {
     actions: {

@@ -209,6 +209,13 @@ export default {
     whoCanJoin: 'Кто может присоединиться',
     chooseClub: 'Выберите клуб',
     chooseTime: 'Выберите время в будущем, когда клуб открыт',
+    yourRating: 'Ваш рейтинг',
+    ratingUnaffected: 'Не изменится',
+    ratingMissing: 'Пока нет',
+    move: 'Перенести матч',
+    moveTitle: 'Перенести этот матч?',
+    moveMessage:
+      'Новое место и время: {{clubName}}, {{startsAt, dateAndTime}}. Остальные игроки получат уведомление.',
   },
   results: {
     actions: {

@@ -210,6 +210,13 @@ export default {
     whoCanJoin: 'Хто може приєднатися',
     chooseClub: 'Оберіть клуб',
     chooseTime: 'Оберіть час у майбутньому, коли клуб відчинено',
+    yourRating: 'Ваш рейтинг',
+    ratingUnaffected: 'Не зміниться',
+    ratingMissing: 'Поки немає',
+    move: 'Перенести матч',
+    moveTitle: 'Перенести цей матч?',
+    moveMessage:
+      'Нове місце й час: {{clubName}}, {{startsAt, dateAndTime}}. Інші гравці отримають сповіщення.',
   },
   results: {
     actions: {
