@@ -1,4 +1,4 @@
-import { addDays } from '@padel/core/domain/dates.ts';
+import { addMinutes, createTimeSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { DeskPaymentMethod } from '@padel/core/enums.ts';
@@ -7,58 +7,62 @@ import { isAnyOf, toJsonb } from '../../src/database/expressions.ts';
 import { createBlock } from '../../src/features/clubCalendar/createBlock.ts';
 import { createStaffBooking } from '../../src/features/clubCalendar/createStaffBooking.ts';
 import type { Staff } from '../../src/features/clubCalendar/staffLocks.ts';
-import { getStaffQuote } from '../../src/features/clubCalendar/staffQuotes.ts';
+import type { CourtSpan } from '../../src/features/clubCalendar/staffQuotes.ts';
+import { listReservations } from '../../src/features/reservations/readReservations.ts';
 import type { DemoData } from './demoData.ts';
 
-const SERIES_WEEK_COUNT = 5;
-const DURATION_MINUTES = 90;
+const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+const SERIES_WEEK_COUNT = 4;
+const DURATION_MINUTES = 60;
 const NO_SHOW_PROBABILITY = 0.04;
 
-/** Returns the free slot of today at the reference club that starts nearest to `preferredMinute`. */
-async function findFreeSlot(
-  context: Context,
+/** Returns today's spans on every court, nearest to `preferredMinute` first, and a test for free time. */
+async function readSchedule(
+  { db, clock }: Context,
   { referenceClub, today }: DemoData,
   preferredMinute: number,
 ) {
-  const startMinutes = listGridMinutes({ start: 480, end: 1380 }).sort(
-    (first, second) => Math.abs(first - preferredMinute) - Math.abs(second - preferredMinute),
-  );
-  for (const startMinute of startMinutes) {
-    for (const { id: courtId } of referenceClub.courts.toReversed()) {
-      const slot = {
+  const courtIds = referenceClub.courts.map(({ id }) => id).toReversed();
+  const resolveMinute = (minute: number) => resolveInstant(today, minute, referenceClub.timeZone);
+  const period = {
+    startsAt: resolveMinute(-SERIES_WEEK_COUNT * MINUTES_PER_WEEK),
+    endsAt: resolveMinute(MINUTES_PER_DAY),
+  };
+  const reservations = await listReservations(db, courtIds, period, clock.getTime());
+  const isFree = (span: CourtSpan) =>
+    !reservations.some(
+      ({ courtId, startsAt, endsAt }) =>
+        courtId === span.courtId && startsAt < span.endsAt && span.startsAt < endsAt,
+    );
+  const spans = listGridMinutes({ start: 480, end: 1380 })
+    .sort((first, second) => Math.abs(first - preferredMinute) - Math.abs(second - preferredMinute))
+    .flatMap((minute) =>
+      courtIds.map((courtId) => ({
         courtId,
-        date: today,
-        startMinute,
-        durationMinutes: DURATION_MINUTES,
-        weekCount: 1,
-      };
-      const [occurrence] = (await getStaffQuote(context, referenceClub.id, slot)).occurrences;
-      if (occurrence?.conflict === null)
-        return {
-          ...slot,
-          startsAt: new Date(occurrence.startsAt),
-          endsAt: new Date(occurrence.endsAt),
-        };
-    }
-  }
-  throw new Error(`referenceClub has no ${DURATION_MINUTES} free minutes on ${today}`);
+        ...createTimeSpan(resolveMinute(minute), DURATION_MINUTES),
+      })),
+    );
+  return { spans, isFree };
 }
 
 /** The last week of the series is today. */
 async function seedSeries(context: Context, demo: DemoData, staff: Staff): Promise<void> {
-  const { timeZone } = demo.referenceClub;
-  const date = addDays(demo.today, -7 * (SERIES_WEEK_COUNT - 1));
-  const series = {
-    ...(await findFreeSlot(context, demo, 1140)),
-    date,
-    weekCount: SERIES_WEEK_COUNT,
-  };
-  const { occurrences } = await getStaffQuote(context, staff.clubId, series);
-  const clock = { getTime: () => resolveInstant(addDays(date, -2), 735, timeZone) };
+  const { spans, isFree } = await readSchedule(context, demo, 1140);
+  const listWeeks = ({ courtId, startsAt }: CourtSpan) =>
+    Array.from({ length: SERIES_WEEK_COUNT }, (_, weeksAgo) => ({
+      courtId,
+      ...createTimeSpan(addMinutes(startsAt, -weeksAgo * MINUTES_PER_WEEK), DURATION_MINUTES),
+    }));
+  const firstWeek = spans
+    .map(listWeeks)
+    .find((weeks) => weeks.every(isFree))
+    ?.at(-1);
+  if (!firstWeek) return;
+  const clock = { getTime: () => addMinutes(firstWeek.startsAt, -2 * MINUTES_PER_DAY) };
   await createStaffBooking({ ...context, clock }, staff, {
-    ...series,
-    startsAt: resolveInstant(date, series.startMinute, timeZone),
-    skippedDates: occurrences.filter(({ conflict }) => conflict).map((week) => week.date),
+    ...firstWeek,
+    durationMinutes: DURATION_MINUTES,
+    weekCount: SERIES_WEEK_COUNT,
     customerName: 'Vakho R.',
     customerPhone: '+995555000901',
     note: 'Rents two rackets',
@@ -66,13 +70,10 @@ async function seedSeries(context: Context, demo: DemoData, staff: Staff): Promi
 }
 
 async function seedBlock(context: Context, demo: DemoData, staff: Staff): Promise<void> {
-  const { courtId, startsAt, endsAt } = await findFreeSlot(context, demo, 840);
-  await createBlock(context, staff, {
-    courtIds: [courtId],
-    startsAt,
-    endsAt,
-    reason: 'Net repair',
-  });
+  const { spans, isFree } = await readSchedule(context, demo, 840);
+  const span = spans.find(isFree);
+  if (span)
+    await createBlock(context, staff, { ...span, courtIds: [span.courtId], reason: 'Net repair' });
 }
 
 function pickPaymentMethod(random: number): DeskPaymentMethod {

@@ -10,33 +10,33 @@ import { useIsWide } from '../../ui/theme';
 import type { ConsoleParams } from '../consoles/screens';
 import type { FormRequest } from './forms/CalendarForm';
 
-/** The header's controls. On a phone "New booking" is in the footer instead. */
+/** The header's controls. A wide window has the search in its sidebar, and a phone "New booking" in its footer. */
 export function CalendarActions({ onOpenForm }: { onOpenForm: (request: FormRequest) => void }) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const updateParams = useParamsUpdater<ConsoleParams['ClubConsole']>();
-  const BlockButton = isWide ? Chip : IconButton;
-  return (
-    <Row gap={isWide ? 8 : 0}>
+  const blockAction = {
+    icon: CloudRain,
+    label: t('calendar.block.create'),
+    onPress: () => onOpenForm({ name: 'block' }),
+  };
+  return useIsWide() ? (
+    <Row>
+      <Chip {...blockAction} />
+      <Chip
+        icon={Plus}
+        label={t('calendar.newBooking')}
+        isSelected
+        onPress={() => onOpenForm({ name: 'newBooking' })}
+      />
+    </Row>
+  ) : (
+    <Row gap={0}>
       <IconButton
         icon={Search}
         label={t('calendar.customers.search')}
-        isOutlined={isWide}
         onPress={() => updateParams({ section: 'customers' })}
       />
-      <BlockButton
-        icon={CloudRain}
-        label={t('calendar.block.create')}
-        onPress={() => onOpenForm({ name: 'block' })}
-      />
-      {isWide && (
-        <Chip
-          icon={Plus}
-          label={t('calendar.newBooking')}
-          isSelected
-          onPress={() => onOpenForm({ name: 'newBooking' })}
-        />
-      )}
+      <IconButton {...blockAction} />
     </Row>
   );
 }

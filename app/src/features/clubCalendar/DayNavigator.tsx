@@ -37,9 +37,13 @@ export function DayNavigator({
   const date = Number.isNaN(Date.parse(requestedDate)) ? today : requestedDate;
   const isClosed = day?.entries.length === 0 && !day.rows.some(({ isOpen }) => isOpen);
   const summary = day && (isClosed ? t('courts.closed') : t('calendar.summary', day.summary));
+  // Placed so that it moves neither arrow when it appears between two presses.
+  const todayChip = date !== (day?.currentDate ?? today) && (
+    <Chip label={t('common.today')} onPress={() => onChange(undefined)} />
+  );
   return (
-    <Row justify="space-between" isWrapping={isWide} style={isWide ? styles.wideBar : styles.bar}>
-      <Row gap={0} isFlexible={!isWide}>
+    <Row style={isWide ? styles.wideBar : styles.bar}>
+      <Row gap={0} isFlexible>
         <IconButton
           icon={ChevronLeft}
           label={t('calendar.previousDay')}
@@ -56,14 +60,13 @@ export function DayNavigator({
             {summary}
           </Text>
         </Touchable>
+        {!isWide && todayChip}
         <IconButton
           icon={ChevronRight}
           label={t('calendar.nextDay')}
           onPress={() => onChange(addDays(date, 1))}
         />
-        {date !== (day?.currentDate ?? today) && (
-          <Chip label={t('common.today')} onPress={() => onChange(undefined)} />
-        )}
+        {isWide && todayChip}
       </Row>
       {actions}
       {isPickerOpen && (
@@ -82,6 +85,5 @@ const styles = StyleSheet.create({
   bar: { paddingLeft: 4, paddingRight: 8, paddingBottom: 8 },
   wideBar: { paddingLeft: 4, paddingRight: 16, paddingVertical: 12 },
   date: { flex: 1, minHeight: MIN_TOUCH_SIZE },
-  // The minimum width keeps the arrows under the pointer from one day to the next.
-  wideDate: { minWidth: 250, minHeight: MIN_TOUCH_SIZE },
+  wideDate: { width: 260, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
 });

@@ -162,6 +162,7 @@ export default {
       liftOneCourt: 'Or lift it on one court only',
       liftMessage:
         'Players can book the remaining time again. Cancelled bookings are not restored.',
+      span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',
     },
     customers: {
       title: 'Customers',

@@ -166,6 +166,7 @@ export default {
       liftOneCourt: 'ან მოხსენით მხოლოდ ერთ კორტზე',
       liftMessage:
         'დარჩენილი დროის დაჯავშნა ისევ შესაძლებელი იქნება. გაუქმებული ჯავშნები არ აღდგება.',
+      span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',
     },
     customers: {
       title: 'კლიენტები',

@@ -174,6 +174,7 @@ export default {
       liftOneCourt: 'Или снять только на одном корте',
       liftMessage:
         'Оставшееся время снова можно будет бронировать. Отменённые брони не восстановятся.',
+      span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',
     },
     customers: {
       title: 'Клиенты',

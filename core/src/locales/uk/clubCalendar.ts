@@ -173,6 +173,7 @@ export default {
       lift: 'Зняти блокування',
       liftOneCourt: 'Або зняти лише на одному корті',
       liftMessage: 'Решту часу знову можна буде бронювати. Скасовані бронювання не відновляться.',
+      span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',
     },
     customers: {
       title: 'Клієнти',

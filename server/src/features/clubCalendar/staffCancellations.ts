@@ -11,7 +11,7 @@ import type { ClubBookingRow } from './bookingRows.ts';
 import { getClubBooking } from './readClubBookings.ts';
 import { beginStaffWrite, lockClubBooking, type Staff } from './staffLocks.ts';
 
-/** Sends one message for all the weeks. A series has no card payments, so nothing is refunded. */
+/** Sends one message per customer. A series has no card payments, so nothing is refunded. */
 async function cancelFollowingWeeks(
   transaction: Transaction,
   { seriesId, startsAt }: ClubBookingRow,
@@ -29,9 +29,10 @@ async function cancelFollowingWeeks(
   if (bookings.some(({ tournamentId }) => tournamentId))
     throw new ApiError('booking_in_tournament');
   for (const booking of bookings) await markBookingCancelled(transaction, booking, 'club', actorId);
-  const [first] = bookings;
-  if (first)
-    await notifyCustomer(transaction, first, { type: 'bookings.seriesCancelledByClub', actorId });
+  for (const [first] of Map.groupBy(bookings, ({ customerPhone }) => customerPhone).values()) {
+    if (first)
+      await notifyCustomer(transaction, first, { type: 'bookings.seriesCancelledByClub', actorId });
+  }
 }
 
 export async function cancelClubBooking(

@@ -13,6 +13,7 @@ import { ListCard, ListRow } from '../../../ui/List';
 import { QueryPlaceholder } from '../../../ui/QueryView';
 import { EmptyState } from '../../../ui/StateViews';
 import { TextField } from '../../../ui/TextField';
+import { useIsWide } from '../../../ui/theme';
 import { useDebouncedValue } from '../../../ui/useDebouncedValue';
 import { joinDetails, useFormat } from '../../../ui/useFormat';
 import type { ConsoleParams } from '../../consoles/screens';
@@ -75,10 +76,15 @@ function SearchResults({ clubId, customer }: { clubId: string; customer: string 
 
 export default function CustomersSection({ clubId }: Params) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
+  const updateParams = useParamsUpdater<Params>();
   const [searchText, setSearchText] = useState('');
   const customer = useDebouncedValue(searchText.trim());
   return (
-    <ConsoleScreen title={t('calendar.customers.title')}>
+    <ConsoleScreen
+      title={t('calendar.customers.title')}
+      onBack={isWide ? null : () => updateParams({ section: 'calendar' })}
+    >
       <TextField
         label={t('calendar.customers.search')}
         placeholder={t('calendar.customers.placeholder')}

@@ -39,7 +39,7 @@ function BookingFacts({ booking }: { booking: ClubBookingDetails }) {
       {deskPaidTetri > 0 && (
         <DetailRow label={t('calendar.payment.paidAtDesk')} value={formatPrice(deskPaidTetri)} />
       )}
-      {attendance && (
+      {attendance && attendance.bookingCount > 0 && (
         <DetailRow
           label={t('calendar.pastNoShows')}
           value={t('calendar.noShowShare', attendance)}

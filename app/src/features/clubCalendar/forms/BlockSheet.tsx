@@ -123,8 +123,11 @@ export function BlockSheet({ day, onClose, onCreated }: BlockSheetProps) {
           />
         ))}
       </Row>
+      <Notice
+        title={preview && t('calendar.block.span', preview)}
+        message={t('calendar.block.hint')}
+      />
       <CancellationList title={t('calendar.block.willCancel')} cancellations={cancellations} />
-      <Notice message={t('calendar.block.hint')} />
     </Sheet>
   );
 }

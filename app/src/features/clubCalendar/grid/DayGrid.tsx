@@ -1,28 +1,20 @@
 import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
-import { type ComponentRef, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Animated, Platform, ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { Animated, Platform, View } from 'react-native';
 import { useNow } from '../../../state/serverTime';
 import { Card } from '../../../ui/Layout';
-import { Text } from '../../../ui/Text';
 import { createStyles, MIN_TOUCH_SIZE, useIsWide } from '../../../ui/theme';
 import { CourtColumn } from './CourtColumn';
+import { CourtHeader } from './CourtHeader';
 import { EntryCard } from './EntryCard';
-import {
-  type Cell,
-  getCurrentRowIndex,
-  getRowInterval,
-  MAX_FONT_SCALE,
-  TIME_AXIS_WIDTH,
-} from './gridLayout';
+import { type Cell, TIME_AXIS_WIDTH } from './gridLayout';
 import { DropPreview, NowLine, TimeAxis } from './GridOverlays';
 import { useBookingDrag } from './useBookingDrag';
+import { useGridScroll } from './useGridScroll';
 
 const PHONE_CELL = { minWidth: 80, height: MIN_TOUCH_SIZE };
 const WIDE_CELL = { minWidth: 112, height: 36 };
-/** Rows left visible above the one to which the grid scrolls when it opens. */
-const LEADING_ROW_COUNT = 2;
 
 type DayGridProps = {
   day: CalendarDay;
@@ -40,14 +32,10 @@ export function DayGrid({
   onSelectCell,
   onDropBooking,
 }: DayGridProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
   const nowMs = useNow();
   const [viewportWidth, setViewportWidth] = useState(0);
-  const [scrollX] = useState(() => new Animated.Value(0));
-  const rowsRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const hasScrolledRef = useRef(false);
 
   const { minWidth, height } = isWide ? WIDE_CELL : PHONE_CELL;
   const width = Math.max(
@@ -56,59 +44,29 @@ export function DayGrid({
   );
   const grid = { day, cellSize: { width, height } };
   const { drag, gridProps, bindEntry } = useBookingDrag(grid, onDropBooking);
-
-  function scrollToInitialRow() {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
-    const selected = day.entries.find(({ id }) => id === selectedId);
-    const rowIndex = selected
-      ? getRowInterval(day, selected).start
-      : getCurrentRowIndex(day, nowMs);
-    rowsRef.current?.scrollTo({
-      y: Math.max(0, rowIndex - LEADING_ROW_COUNT) * height,
-      animated: false,
-    });
-  }
+  const { scrollX, scrollY, horizontalProps, verticalProps } = useGridScroll(
+    grid,
+    selectedId,
+    nowMs,
+  );
   return (
     <Card padding={0} isFlexible style={isWide ? styles.wideCard : styles.card}>
       <Animated.ScrollView
+        {...horizontalProps}
         horizontal
         bounces={false}
-        scrollEventThrottle={16}
         onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
-        onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-          useNativeDriver: Platform.OS !== 'web',
-        })}
       >
         <View style={{ width: TIME_AXIS_WIDTH + width * day.courts.length }}>
           <View style={styles.columns}>
-            {day.courts.map(({ id, name, isArchived, isIndoor }) => (
-              <View key={id} style={[styles.courtHeader, { width }]}>
-                <Text
-                  variant={isWide ? 'bodyStrong' : 'captionStrong'}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={MAX_FONT_SCALE}
-                >
-                  {name}
-                </Text>
-                <Text
-                  variant="tabLabel"
-                  color="textMuted"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={MAX_FONT_SCALE}
-                >
-                  {isArchived
-                    ? t('calendar.archivedCourt')
-                    : t(isIndoor ? 'courts.indoor' : 'courts.outdoor')}
-                </Text>
-              </View>
+            {day.courts.map((court) => (
+              <CourtHeader key={court.id} court={court} width={width} />
             ))}
           </View>
-          <ScrollView
-            ref={rowsRef}
+          <Animated.ScrollView
+            {...verticalProps}
             nestedScrollEnabled
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            onContentSizeChange={scrollToInitialRow}
             style={styles.rows}
           >
             <View {...gridProps} style={styles.columns}>
@@ -120,6 +78,7 @@ export function DayGrid({
                   key={`${entry.courtId} ${entry.startsAt}`}
                   {...grid}
                   entry={entry}
+                  scrollY={scrollY}
                   isSelected={entry.id === selectedId}
                   isDragged={entry.id === drag?.booking.id}
                   dragProps={bindEntry(entry)}
@@ -130,7 +89,7 @@ export function DayGrid({
               <NowLine {...grid} nowMs={nowMs} />
               <TimeAxis {...grid} scrollX={scrollX} />
             </View>
-          </ScrollView>
+          </Animated.ScrollView>
         </View>
       </Animated.ScrollView>
     </Card>
@@ -141,6 +100,5 @@ const useStyles = createStyles((colors) => ({
   card: { marginHorizontal: 8, marginBottom: 8, userSelect: 'none' },
   wideCard: { marginHorizontal: 16, marginBottom: 16, userSelect: 'none' },
   columns: { flexDirection: 'row', paddingLeft: TIME_AXIS_WIDTH },
-  courtHeader: { height: 48, paddingHorizontal: 4, alignItems: 'center', justifyContent: 'center' },
   rows: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
 }));

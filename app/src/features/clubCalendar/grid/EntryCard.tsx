@@ -1,7 +1,7 @@
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from '../../../ui/Text';
 import { RADIUS, TONES, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -10,9 +10,12 @@ import { computeFrame, getRowInterval, type Grid, MAX_FONT_SCALE } from './gridL
 
 const LINE_HEIGHT = 18;
 const VERTICAL_INSETS = 12;
+/** The text of an entry of at least this many rows stays in view while its top scrolls away. */
+const MIN_STICKY_ROW_COUNT = 4;
 
 type EntryCardProps = Grid & {
   entry: CalendarEntry;
+  scrollY: Animated.Value;
   isSelected: boolean;
   isDragged: boolean;
   dragProps: ViewProps;
@@ -23,6 +26,7 @@ export function EntryCard({
   day,
   cellSize,
   entry,
+  scrollY,
   isSelected,
   isDragged,
   dragProps,
@@ -36,6 +40,15 @@ export function EntryCard({
   const frame = computeFrame({ day, cellSize }, entry.courtId, getRowInterval(day, entry));
   const lineCount = Math.max(1, Math.floor((frame.height - VERTICAL_INSETS) / LINE_HEIGHT));
   const lines = [title, status, entry.kind === 'booking' && entry.note].filter(Boolean);
+  const maxTextOffset = frame.height - VERTICAL_INSETS - lines.length * LINE_HEIGHT;
+  const translateY =
+    frame.height < MIN_STICKY_ROW_COUNT * cellSize.height
+      ? 0
+      : scrollY.interpolate({
+          inputRange: [frame.top, frame.top + maxTextOffset],
+          outputRange: [0, maxTextOffset],
+          extrapolate: 'clamp',
+        });
   return (
     <View {...dragProps} style={[styles.frame, frame, isDragged && styles.dragged]}>
       <Touchable
@@ -49,17 +62,19 @@ export function EntryCard({
           },
         ]}
       >
-        {lines.slice(0, lineCount).map((line, index) => (
-          <Text
-            key={index}
-            variant={index === 0 ? 'captionStrong' : 'caption'}
-            color={color}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {line}
-          </Text>
-        ))}
+        <Animated.View style={{ transform: [{ translateY }] }}>
+          {lines.slice(0, lineCount).map((line, index) => (
+            <Text
+              key={index}
+              variant={index === 0 ? 'captionStrong' : 'caption'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {line}
+            </Text>
+          ))}
+        </Animated.View>
       </Touchable>
     </View>
   );

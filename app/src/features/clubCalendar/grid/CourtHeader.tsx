@@ -1,0 +1,30 @@
+import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
+import { useTranslation } from 'react-i18next';
+import { Stack } from '../../../ui/Layout';
+import { Text } from '../../../ui/Text';
+import { useIsWide } from '../../../ui/theme';
+import { MAX_FONT_SCALE } from './gridLayout';
+
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+
+export function CourtHeader({
+  court,
+  width,
+}: {
+  court: CalendarDay['courts'][number];
+  width: number;
+}) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const courtType = t(court.isIndoor ? 'courts.indoor' : 'courts.outdoor');
+  return (
+    <Stack gap={0} padding={4} align="center" style={{ width }}>
+      <Text {...LINE_PROPS} variant={isWide ? 'bodyStrong' : 'captionStrong'}>
+        {court.name}
+      </Text>
+      <Text {...LINE_PROPS} variant="tabLabel" color="textMuted">
+        {court.isArchived ? t('calendar.archivedCourt') : courtType}
+      </Text>
+    </Stack>
+  );
+}
