@@ -4,8 +4,23 @@ import { inviteManager } from '../../src/features/clubSettings/invitations.ts';
 import { insertClub, insertManager, insertPlayer } from '../fixtures.ts';
 import type { DemoData } from './demoData.ts';
 
+async function assignMissingManagers(context: Context): Promise<void> {
+  const manager = await insertPlayer(context, {
+    displayName: 'Rusudan M.',
+    phone: '+995555000254',
+  });
+  const clubs = await context.db
+    .selectFrom('clubs')
+    .select('id')
+    .where('kind', '=', 'managed')
+    .except((eb) => eb.selectFrom('clubManagers').select('clubId as id'))
+    .execute();
+  for (const club of clubs) await insertManager(context, club.id, manager.id);
+}
+
 /** Adds an application that is ready for approval, an unfinished one, and an open invitation. */
 export async function seedClubSettings(context: Context, demo: DemoData): Promise<void> {
+  await assignMissingManagers(context);
   const readyClub = await insertClub(context, {
     status: 'pending',
     name: 'Turtle Lake Padel',

@@ -190,7 +190,7 @@ export default {
       none: 'No price',
       allCourts: 'All courts',
       gaps: 'Some open hours have no price',
-      gapsHint: "Players can't book those hours. Check: {{subjects}}.",
+      gapsHint: "{{subjects}}: players can't book those hours.",
       prerequisites: 'Prices need courts and opening hours',
       table: 'Price table',
       current: 'Current',

@@ -10,7 +10,7 @@ import { getListingStage, STAGE_TONES } from '../ClubBadges';
 import { PriceGapNotice } from '../prices/PriceGapNotice';
 import { type SectionProps, useClubSettings, useSectionOpener } from '../useClubSettings';
 import { ApproveClubAction } from './ApproveClubAction';
-import { SetupChecklist } from './SetupChecklist';
+import { SECTION_BY_STEP, SetupChecklist } from './SetupChecklist';
 
 function SetupStatus({ club }: { club: ClubSettings }) {
   const { t } = useTranslation();
@@ -39,20 +39,32 @@ function SetupStatus({ club }: { club: ClubSettings }) {
 export default function SetupSection({ clubId }: SectionProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const openSection = useSectionOpener();
   const isAdmin = useMe().data?.isAdmin;
   const query = useClubSettings(clubId);
-  const footer =
-    query.data?.status === 'active' ? (
+
+  function renderFooter(club: ClubSettings) {
+    const [step] = club.missingSteps;
+    if (step)
+      return (
+        <PrimaryAction
+          label={t('common.continue')}
+          onPress={() => openSection(SECTION_BY_STEP[step])}
+        />
+      );
+    if (club.status !== 'active') return isAdmin && <ApproveClubAction club={club} />;
+    return (
       <PrimaryAction
         label={t('clubSettings.setup.openClubPage')}
-        isAvailableOffline
         onPress={() => navigation.navigate('Club', { clubId })}
       />
-    ) : (
-      isAdmin && query.data && <ApproveClubAction club={query.data} />
     );
+  }
   return (
-    <ConsoleScreen title={t('clubSettings.setup.title')} footer={footer}>
+    <ConsoleScreen
+      title={t('clubSettings.setup.title')}
+      footer={query.data && renderFooter(query.data)}
+    >
       <QueryView query={query}>{(club) => <SetupStatus club={club} />}</QueryView>
     </ConsoleScreen>
   );
