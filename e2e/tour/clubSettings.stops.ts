@@ -40,6 +40,15 @@ export default async function listStops({ demo: { referenceClub, accounts }, sce
   });
   return [
     { name: 'club-application', path: '/club-application', role: 'player' },
+    {
+      name: 'managed-clubs',
+      path: '/profile',
+      user: applicant,
+      prepare: (page, t) =>
+        page
+          .getByRole('button', { name: t('clubSettings.application.title') })
+          .scrollIntoViewIfNeeded(),
+    },
     { name: 'club-invitations', path: '/club-invitations', role: 'player' },
     { name: 'club-setup', path: `/clubs/${pendingClub.id}/console?section=setup`, user: applicant },
     {
