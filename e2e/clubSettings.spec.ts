@@ -26,8 +26,12 @@ test('lists a booking on a closed date, fills a price gap and schedules a price 
   await clickButton(page, /^Date: /);
   await clickButton(page, '5 March 2027');
   await saveSheet(page);
-  await expect(getButton(page, 'Fri, 5 Mar, 18:00–19:00 Nino · Court 1')).toBeVisible();
+  await clickButton(page, 'Fri, 5 Mar, 18:00–19:00 Nino · Court 1');
+  await expect(getButton(page, 'Move')).toBeVisible();
+  await clickButton(page, 'Close');
 
+  await clickButton(page, 'Menu');
+  await chooseOption(page, 'Opening hours');
   await clickButton(page, /^Sunday/);
   await chooseTime(page, 'From', '07:00');
   await saveSheet(page);
