@@ -36,18 +36,22 @@ test('stores offline scores exactly once, in order, after a restart and a lost r
   expect(await listStoredScores()).toHaveLength(3);
 });
 
-test('keeps a rejected offline score, with its reason, until it is dismissed', async ({
+test('keeps a score through an offline restart, and its rejection until it is dismissed', async ({
   scenario,
   openApp,
 }) => {
   const user = await scenario.createPlayer();
   const tournament = await createTournament(scenario, { players: [user], guestCount: 7 });
   await tournament.startRound(1);
-  const page = await openApp(tournament.path, { user });
+  const page = await openApp(tournament.path, { user, serviceWorkers: 'allow' });
   await expectText(page, 'your game');
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 
   await page.context().setOffline(true);
   await enterScore(page, page.getByRole('group', { name: 'Court' }).first(), 21);
+  await expectText(page, 'Pending');
+  await page.reload();
+  await expectText(page, 'Pending');
   await tournament.scoreRemainingGames();
   await page.context().setOffline(false);
   await expectText(page, 'Score not saved: 21–0');
