@@ -1,9 +1,9 @@
 import type { Tournament, TournamentEntry } from '@padel/core/contract/tournamentViews.ts';
 import { formatRating } from '@padel/core/i18n/format.ts';
-import { useLinkTo } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Row, Section } from '../../../ui/Layout';
@@ -18,12 +18,13 @@ import { JoinAction } from './JoinAction';
 
 function EntryRow({ tournament, entry }: { tournament: Tournament; entry: TournamentEntry }) {
   const { t } = useTranslation();
-  const openPath = useLinkTo();
+  const navigation = useAppNavigation();
   const { formatName } = useFormat();
   const { isOrganiser } = useViewer(tournament);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { userId, ratingMilli, hasPaid, isAbsent } = entry;
-  const openProfile = userId ? () => openPath(`/players/${userId}`) : undefined;
+  const { sport } = tournament;
+  const openProfile = userId ? () => navigation.push('Player', { userId, sport }) : undefined;
   return (
     <>
       <ListRow

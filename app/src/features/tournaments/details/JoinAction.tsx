@@ -2,10 +2,9 @@ import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../../api/RequestError';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { ButtonProps } from '../../../ui/Button';
-import { Notice } from '../../../ui/Notice';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { QuestionnaireAction } from '../../matches/QuestionnaireAction';
 import { requestNotificationPermission } from '../../notifications/requestNotificationPermission';
 import { useIneligibility } from '../../profiles/LevelRequirement';
 
@@ -13,25 +12,14 @@ type JoinActionProps = Pick<ButtonProps, 'variant'> & { tournament: Tournament }
 
 export function JoinAction({ tournament, variant = 'primary' }: JoinActionProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const ineligibility = useIneligibility(tournament);
   const entry = useApiMutation('POST /tournaments/:tournamentId/entries', {
     isErrorInline: true,
     onSuccess: () => void requestNotificationPermission(),
   });
   const { id: tournamentId, sport, entries, maxPlayers } = tournament;
-  if (ineligibility?.code === 'rating_required') {
-    return (
-      <>
-        <Notice message={translateError(ineligibility)} />
-        <PrimaryAction
-          variant={variant}
-          label={t('questionnaire.start')}
-          onPress={() => navigation.navigate('Questionnaire', { sport })}
-        />
-      </>
-    );
-  }
+  if (ineligibility?.code === 'rating_required')
+    return <QuestionnaireAction sport={sport} variant={variant} />;
   return (
     <PrimaryAction
       variant={variant}
