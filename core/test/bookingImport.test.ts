@@ -99,6 +99,7 @@ test('parseAmount reads any price as the app prints it in any language', async (
 
 test.for([
   ['GEL 70', 7000],
+  ['1.05E+02', 10_500],
   ['70,5 ლარი', 7050],
   ['1.050,00', 105_000],
   ['104.99999999', 10_500],
@@ -193,6 +194,16 @@ test('reads a sheet with a title, dates written once, a repeated header and a to
     },
     { rowNumber: 8, result: 'skipped', issue: { code: 'notBooking' } },
   ]);
+});
+
+test('finds a header that is narrower than its rows', () => {
+  const { rows } = parseLines(['Date|Time|Court|Name', `2027-03-05|18-19|1|Nino${'|x'.repeat(9)}`]);
+  expect(rows).toMatchObject([{ rowNumber: 2, result: 'new' }]);
+});
+
+test('warns that an empty cell of a price column takes the list price', () => {
+  const { rows } = parseLines(['Date|Time|Court|Name|Price', '2027-03-05|18-19|1|Nino|#N/A']);
+  expect(rows).toMatchObject([{ issue: { code: 'listPrice' }, booking: { priceTetri: 6000 } }]);
 });
 
 test('gives every row of arbitrary cells a valid booking or an issue', async () => {

@@ -37,6 +37,7 @@ const RowIssue = type({
     'notBooking',
     'inheritedDate',
     'invalidPhone',
+    'listPrice',
     'noPrice',
   ),
   'field?': ImportField,

@@ -1,5 +1,5 @@
 import { buildSlot, FRIDAY } from '../support/slots.ts';
-import { SIGNED_IN } from './callers.ts';
+import { SIGNED_IN, VERIFIED } from './callers.ts';
 
 async function prepareSoldOutSearch({ club, manager }) {
   for (const courtIndex of club.courts.keys())
@@ -9,7 +9,7 @@ async function prepareSoldOutSearch({ club, manager }) {
 }
 
 export default {
-  'POST /slot-alerts': { allowed: SIGNED_IN, prepareInput: prepareSoldOutSearch },
+  'POST /slot-alerts': { allowed: VERIFIED, prepareInput: prepareSoldOutSearch },
   'GET /slot-alerts': { allowed: SIGNED_IN },
   // Another user's request succeeds and deletes nothing, which slotAlerts.test.ts checks.
   'DELETE /slot-alerts/:alertId': {

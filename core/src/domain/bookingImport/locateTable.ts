@@ -31,7 +31,7 @@ function findHeader({ rows }: Sheet): SheetRow | undefined {
   const firstBookingIndex = topRows.findIndex((row) => isTableRow(row) && hasDate(row));
   return topRows
     .slice(0, firstBookingIndex < 0 ? undefined : firstBookingIndex)
-    .filter(isTableRow)
+    .filter((row) => isTableRow(row) || countKnownHeaders(row) >= MIN_TABLE_COLUMNS)
     .sort(
       (first, second) =>
         countKnownHeaders(second) - countKnownHeaders(first) ||

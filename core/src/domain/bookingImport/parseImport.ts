@@ -105,7 +105,12 @@ export function parseImport(
     date = record.date || date;
     const court = courtByLabel.get(record.court);
     const row = readBooking({ ...record, date }, court, { club, dateOrder, parsePhone });
-    return record.date ? row : { issue: { code: 'inheritedDate' }, ...row };
+    if (row.issue) return row;
+    if (!record.date) return { ...row, issue: { code: 'inheritedDate' } };
+    // XLSX also gives an empty cell for a formula that failed.
+    return fields.includes('price') && !record.price
+      ? { ...row, issue: { code: 'listPrice' } }
+      : row;
   });
   return { layout, rows };
 }

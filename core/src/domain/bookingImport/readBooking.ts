@@ -80,7 +80,7 @@ export function readBooking(
   if (CANCELLED_PATTERN.test(record.status))
     return { rowNumber, result: 'skipped', issue: { code: 'cancelled' } };
   // A subtitle or a total has no start, and never both a court and a customer.
-  if (parseTime(record.startTime) === undefined && !(court && customerName))
+  if (parseTime(record.startTime) === undefined && !((court || record.court) && customerName))
     return { rowNumber, result: 'skipped', issue: { code: 'notBooking' } };
 
   const span = readTimeSpan(record, dateOrder, club.timeZone);

@@ -28,7 +28,8 @@ export function readRecord(
 ): ImportRecord {
   const getText = (field: ImportField) => unescapeFormula(cells[fields.indexOf(field)] ?? '');
   const getLine = (field: ImportField) => getText(field).replace(/\s+/g, ' ');
-  const getValue = (field: ImportField) => getLine(field).replace(EMPTY_VALUE_PATTERN, '');
+  const getValue = (field: ImportField) =>
+    getLine(field).normalize('NFKC').replace(EMPTY_VALUE_PATTERN, '');
   const getWallTime = (field: ImportField) => convertToWallTime(getValue(field), timeZone);
 
   const dateText = getWallTime('date');

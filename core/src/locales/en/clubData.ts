@@ -116,6 +116,7 @@ export default {
       inheritedDate: 'No date, so the date above it is used.',
       invalidPhone: '"{{value}}" isn\'t a phone number, so it goes into the note.',
       noPrice: 'Neither the file nor your price table has a price, so it is 0.',
+      listPrice: 'No price, so the one from your price table is used.',
     },
   },
   errors: {

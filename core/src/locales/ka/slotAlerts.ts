@@ -6,7 +6,7 @@ export default {
     title: 'კორტის მოლოდინი',
     newTitle: 'ახალი მოლოდინი',
     notifyMe: 'შემატყობინეთ',
-    notifyForAnyClub: 'შემატყობინეთ, თუ კორტი გათავისუფლდება',
+    notifyForAnyClub: 'გათავისუფლებისას შემატყობინეთ',
     timeTaken: 'სასურველი დრო დაკავებულია?',
     anyClub: 'ქალაქის ნებისმიერი კლუბი',
     explanation:

@@ -6,8 +6,8 @@ import { ApiError } from '../../http/ApiError.ts';
 import type { ParserRequest, ParserResponse } from './parser/main.ts';
 
 const PARSER_PATH = join(import.meta.dirname, 'parser/main.ts');
-const PARSER_HEAP_OPTIONS = ['--max-old-space-size=128', '--max-semi-space-size=4'];
-const PARSER_TIMEOUT_MS = 60_000;
+const PARSER_HEAP_OPTIONS = ['--max-old-space-size=96', '--max-semi-space-size=4'];
+const PARSER_TIMEOUT_MS = 30_000;
 
 function runParser(request: ParserRequest): Promise<ParserResponse> {
   return new Promise((resolve, reject) => {

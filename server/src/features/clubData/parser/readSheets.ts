@@ -10,7 +10,8 @@ import readXlsxFile from 'read-excel-file/node';
 import { ApiError } from '../../../http/ApiError.ts';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
-const MAX_XML_BYTES = 32 * 2 ** 20;
+const MAX_XML_BYTES = 24 * 2 ** 20;
+const MAX_SHEET_CHARACTERS = 8_000_000;
 const DELIMITERS = ['\t', ';', '|', ','];
 
 const CSV_OPTIONS: Options = {
@@ -43,8 +44,12 @@ function formatCell(value: unknown): string {
 }
 
 function toSheetRows(records: readonly (readonly unknown[])[]): SheetRow[] {
+  let characterCount = 0;
   return records.flatMap((record, index) => {
     const cells = record.slice(0, LIMITS.importColumns).map(formatCell);
+    // XLSX stores a repeated text once, so the size of the file does not bound that of its cells.
+    for (const cell of cells) characterCount += cell.length;
+    if (characterCount > MAX_SHEET_CHARACTERS) throw new ApiError('import_too_complex');
     return cells.some(Boolean) ? { rowNumber: index + 1, cells } : [];
   });
 }
@@ -68,7 +73,13 @@ function chooseDelimiter(file: Buffer): string | undefined {
 function readCsv(file: Buffer): Sheet[] {
   if (!isUtf8(file) || file.includes(0)) throw new ApiError('import_not_utf8');
   try {
-    const records = parse(file, { ...CSV_OPTIONS, delimiter: chooseDelimiter(file) });
+    // A spreadsheet can save a million blank rows, which share this array to save memory.
+    const blankRecord: string[] = [];
+    const records = parse(file, {
+      ...CSV_OPTIONS,
+      delimiter: chooseDelimiter(file),
+      on_record: (record) => (record.some(Boolean) ? record : blankRecord),
+    });
     return [{ name: '', rows: toSheetRows(records) }];
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
