@@ -61,7 +61,8 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
   const segments = stackSegments(days);
   const { ticks, getY } = computeAxis(segments.map(({ to }) => to));
   const dayWidth = width / days.length;
-  const gap = days.length > MAX_SPACED_BAR_COUNT ? 0 : dayWidth / 4;
+  const isLongPeriod = days.length > MAX_SPACED_BAR_COUNT;
+  const gap = isLongPeriod ? 0 : dayWidth / 4;
 
   const buildPath = (method: RevenueMethod) =>
     segments
@@ -110,7 +111,7 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
             .filter((_, index) => index === 0 || index === days.length - 1)
             .map(({ date }) => (
               <Text key={date} variant="caption" color="textMuted">
-                {formatDate(date, 'shortDayMonth')}
+                {formatDate(date, isLongPeriod ? 'monthYear' : 'shortDayMonth')}
               </Text>
             ))}
         </Row>

@@ -1,13 +1,18 @@
 import type { ClubReport, DailyRevenue, Period } from '@padel/core/contract/clubData.ts';
 import { fromEpochMinute, type TimeSpan } from '@padel/core/domain/dates.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
 import { computeOccupancy, type CourtUsage } from '@padel/core/domain/occupancy.ts';
 import { getBusinessDayInterval } from '@padel/core/domain/schedule.ts';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { type Club, getClub, listOpenCourts } from '../clubs/clubSnapshots.ts';
 import { isOccupying } from '../reservations/readReservations.ts';
 import { listPeriodDates, resolvePeriod } from './period.ts';
+
+function parseIntervals(json: string): Interval[] {
+  return (JSON.parse(json) as [number, number][]).map(([start, end]) => ({ start, end }));
+}
 
 async function readCourtUsage(
   db: Database,
@@ -15,20 +20,20 @@ async function readCourtUsage(
   { startsAt, endsAt }: TimeSpan,
   now: Date,
 ): Promise<CourtUsage> {
-  const intervals = db
-    .selectFrom('reservations')
-    .select([
-      sql<number>`(date_part('epoch', starts_at) / 60)::integer`.as('start'),
-      sql<number>`(date_part('epoch', ends_at) / 60)::integer`.as('end'),
+  // Text, because the camel case plugin would copy every element of a parsed JSON value.
+  const selectBounds = (condition: Expression<unknown>) => sql<string>`to_json(array(
+    select array[date_part('epoch', starts_at) / 60, date_part('epoch', ends_at) / 60]::int[]
+    from reservations
+    where court_id = ${courtId} and ${isOccupying(startsAt, endsAt, now)} and ${condition}
+    order by starts_at))::text`;
+  // Each subquery reads only an index, whereas selecting `kind` would read the table.
+  const { reserved, blocked } = await db
+    .selectNoFrom([
+      selectBounds(sql`true`).as('reserved'),
+      selectBounds(sql`kind = 'block'`).as('blocked'),
     ])
-    .where('courtId', '=', courtId)
-    .where(isOccupying(startsAt, endsAt, now))
-    .orderBy('startsAt');
-  // Selecting `kind` in one statement would read the table instead of only its indexes.
-  return {
-    reserved: await intervals.execute(),
-    blocked: await intervals.where('kind', '=', sql.lit('block')).execute(),
-  };
+    .executeTakeFirstOrThrow();
+  return { reserved: parseIntervals(reserved), blocked: parseIntervals(blocked) };
 }
 
 async function readRevenue(
@@ -60,25 +65,18 @@ async function readRevenue(
 }
 
 export async function getClubReport(
-  context: Context,
+  { db, clock }: Context,
   clubId: string,
   period: Period,
 ): Promise<ClubReport> {
   const dates = listPeriodDates(period);
-  const club = await getClub(context.db, clubId);
+  const club = await getClub(db, clubId);
   const span = resolvePeriod(club, period);
-  const now = context.clock.getTime();
-  // One snapshot keeps each court's blocks a subset of its reservations.
-  return context.db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async (db) => {
-      const courts: CourtUsage[] = [];
-      for (const { id } of listOpenCourts(club))
-        courts.push(await readCourtUsage(db, id, span, now));
-      return {
-        revenue: await readRevenue(db, club, dates, span),
-        occupancy: computeOccupancy(club, dates, courts),
-      };
-    });
+  const now = clock.getTime();
+  const courts: CourtUsage[] = [];
+  for (const { id } of listOpenCourts(club)) courts.push(await readCourtUsage(db, id, span, now));
+  return {
+    revenue: await readRevenue(db, club, dates, span),
+    occupancy: computeOccupancy(club, dates, courts),
+  };
 }
