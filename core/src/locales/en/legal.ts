@@ -9,11 +9,6 @@ export default {
       competitive: 'Competitive match',
       friendly: 'Friendly match',
     },
-    formats: {
-      americano: 'Americano',
-      mexicano: 'Mexicano',
-      king_of_hill: 'King of the Hill',
-    },
   },
   legal: {
     terms: 'Terms of use',

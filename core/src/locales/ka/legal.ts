@@ -13,11 +13,6 @@ export default {
       competitive: 'სარეიტინგო მატჩი',
       friendly: 'ამხანაგური მატჩი',
     },
-    formats: {
-      americano: 'ამერიკანო',
-      mexicano: 'მექსიკანო',
-      king_of_hill: 'მთის მეფე',
-    },
   },
   legal: {
     terms: 'სარგებლობის პირობები',

@@ -13,11 +13,6 @@ export default {
       competitive: 'Рейтинговый матч',
       friendly: 'Товарищеский матч',
     },
-    formats: {
-      americano: 'Американо',
-      mexicano: 'Мексикано',
-      king_of_hill: 'Царь горы',
-    },
   },
   legal: {
     terms: 'Условия использования',

@@ -13,11 +13,6 @@ export default {
       competitive: 'Рейтинговий матч',
       friendly: 'Товариський матч',
     },
-    formats: {
-      americano: 'Американо',
-      mexicano: 'Мексикано',
-      king_of_hill: 'Цар гори',
-    },
   },
   legal: {
     terms: 'Умови користування',

@@ -76,8 +76,6 @@ export const readTournamentPreview: PreviewReader = async ({ db }, tournamentId)
     .where('tournaments.id', '=', tournamentId)
     .executeTakeFirst();
   if (!tournament) return undefined;
-  const formatName = getTranslator(tournament.language)(
-    `linkPreviews.formats.${tournament.format}`,
-  );
+  const formatName = getTranslator(tournament.language)(`tournaments.formats.${tournament.format}`);
   return buildEventPreview(db, tournament, tournament.title || formatName);
 };
