@@ -1,5 +1,4 @@
 import { expect, onTestFinished, vi } from 'vitest';
-import { runTransaction } from '../src/database/transaction.ts';
 import {
   bookPaidLesson,
   buildLessonInput,
@@ -141,10 +140,11 @@ test.for([
   {
     cause: 'the club closes the court',
     reason: 'club',
-    applyCause: ({ server, admin, lesson }) =>
-      runTransaction(server.context, ({ emitEvent }) =>
-        emitEvent('reservationRevoked', { kind: 'lesson', ownerId: lesson.id, actorId: admin.id }),
-      ),
+    applyCause: ({ admin, club, lesson: { court, startsAt, endsAt } }) =>
+      admin.callApi('POST /clubs/:clubId/court-blocks', {
+        params: { clubId: club.id },
+        body: { courtIds: [court.id], startsAt, endsAt, reason: 'Rain' },
+      }),
   },
   {
     cause: 'the club removes the coach',
@@ -171,7 +171,7 @@ test.for([
       isAutoAccepting,
     });
     const lesson = await bookPaidLesson(scenario, student, coach.buildLesson());
-    await applyCause({ server, clock, club, coach, lesson, admin: await scenario.createAdmin() });
+    await applyCause({ clock, club, coach, lesson, admin: await scenario.createAdmin() });
     await scenario.runJobs();
 
     expect((await getLesson(student, lesson)).cancellationReason).toBe(reason);

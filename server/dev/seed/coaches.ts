@@ -38,12 +38,14 @@ const OTHER_COACHES: (CoachOptions & { displayName: string; clubIndexes: number[
   },
   {
     displayName: 'Oksana T.',
+    priceTetri: 7500,
     clubIndexes: [1, 7],
     sports: ['padel', 'tennis'],
     bios: BEGINNER_BIOS,
   },
   {
     displayName: 'Vakho D.',
+    priceTetri: 10_000,
     clubIndexes: [4],
     dailyHours: [{ start: 840, end: 1380 }],
     bios: TECHNIQUE_BIOS,

@@ -22,12 +22,12 @@ export function PriceBreakdown({
   return (
     <Card gap={4}>
       <DetailRow label={t('common.price')} value={formatPrice(priceTetri)} />
-      {children}
       <Text variant="caption" color="textMuted">
         {club.kind === 'managed'
           ? t('lessons.priceShares', { coachPriceTetri, courtPriceTetri })
           : t('coaches.externalClubHint')}
       </Text>
+      {children}
     </Card>
   );
 }
