@@ -2,6 +2,7 @@
 import { expect } from '@playwright/test';
 import { signInitData } from '../server/dev/fakeTelegram.ts';
 import { buildSlot } from '../server/test/support/slots.ts';
+import { createTournament } from '../server/test/support/tournaments.ts';
 import {
   clickButton,
   completeOnboarding,
@@ -13,6 +14,7 @@ import {
   signInByPhone,
 } from './support/actions.ts';
 import { test as baseTest } from './support/fixtures.ts';
+import { enterScore, getGame } from './support/tournamentActions.ts';
 
 const PHONE = '+995555123456';
 
@@ -194,6 +196,31 @@ test("shows no other account's session, cache or language on a shared device", a
   await expect(getText(app, /Nino|Blue Ridge|Browser user/)).toHaveCount(0);
   await page.goto('/profile');
   await expectText(page, 'Browser user');
+});
+
+test('keeps a queued score for its author while another account uses the device', async ({
+  scenario,
+  openMiniApp,
+}) => {
+  const organiser = await scenario.createPlayer({ telegramId: '1001' });
+  await scenario.createPlayer({ telegramId: '1002' });
+  const tournament = await createTournament(scenario, { organiser, guestCount: 8 });
+  await tournament.startRound(1);
+  const startParam = `tournament_${tournament.id}`;
+  const countScoreEdits = async () => (await tournament.callApi('GET /score-edits')).items.length;
+  const { page, app } = await openMiniApp({ startParam });
+  await page.route('**/score', (route) => route.abort());
+  await enterScore(app, getGame(app, 1), 15);
+  await expectText(app, 'Pending');
+
+  await page.goto(buildPreviewPath({ startParam, telegramId: '1002' }));
+  await page.unrouteAll();
+  await expectText(app, 'Round 1 of 7');
+  await expect(getText(app, /Pending|Score not saved/)).toHaveCount(0);
+  expect(await countScoreEdits()).toBe(0);
+
+  await page.goto(buildPreviewPath({ startParam }));
+  await expect.poll(countScoreEdits).toBe(1);
 });
 
 test('does not link the Telegram account of a launch URL that opens outside Telegram', async ({
