@@ -34,13 +34,13 @@ async function answerTelegramDialog(page, question, answer = 'OK') {
   await clickButton(page, answer);
 }
 
-/** Clicks "Open in Telegram", answers for t.me locally, and returns the link's start parameter. */
-async function followTelegramLink(page) {
-  await page.context().route('https://t.me/**', (route) => route.fulfill({ body: '' }));
-  const request = page.context().waitForEvent('request', (item) => item.url().includes('//t.me/'));
+/** Clicks "Open in Telegram" and returns the link's start parameter, without opening the link. */
+async function captureStartParam(page) {
+  await expect(getButton(page, 'Open in Telegram')).toBeVisible();
+  await page.evaluate(() => void (window.open = (url) => void (window.openedUrl = url)));
   await clickButton(page, 'Open in Telegram');
-  const url = new URL((await request).url());
-  expect(url.pathname).toBe('/padel_demo_bot');
+  const url = new URL(await page.evaluate(() => window.openedUrl));
+  expect(url.origin + url.pathname).toBe('https://t.me/padel_demo_bot');
   return url.searchParams.get('startapp');
 }
 
@@ -93,7 +93,7 @@ test('completes a skipped phone number at the first booking, then pays by card a
   const checkout = await pendingCheckout;
   await clickButton(checkout, 'Approve payment');
   await expectText(app, 'Your court is booked');
-  await page.goto(buildPreviewPath({ startParam: await followTelegramLink(checkout) }));
+  await page.goto(buildPreviewPath({ startParam: await captureStartParam(checkout) }));
   await expectText(app, 'Paid by card');
 });
 
@@ -106,7 +106,7 @@ test('continues a slot from the browser in Telegram, and books it for an account
   await scenario.createPlayer({ phone: null, telegramId: '1001' });
   const page = await openApp(`/clubs/${(await scenario.createClub()).id}`);
   await clickButton(page, 'Court 1, 18:00, 70 ₾');
-  const startParam = await followTelegramLink(page);
+  const startParam = await captureStartParam(page);
   const resourceUrls = await page.evaluate(() => performance.getEntries().map(({ name }) => name));
   expect(resourceUrls.join()).not.toContain('createTelegramClient');
 

@@ -16,11 +16,14 @@ import { restoreTelegramLaunch } from './state/telegram';
 import { OverlayHost } from './ui/OverlayHost';
 
 /** State that fails to load keeps its default. */
-async function restoreState(): Promise<void> {
-  // A Telegram launch decides which stored session applies.
-  const sessionRestoration = restoreTelegramLaunch().finally(restoreSession);
-  await Promise.allSettled([sessionRestoration, restoreLanguage(), restorePreferences()]);
+async function restoreAccount(): Promise<void> {
+  await Promise.allSettled([restoreSession(), restoreLanguage(), restorePreferences()]);
   await signInByTelegram();
+}
+
+async function restoreState(): Promise<void> {
+  // The launch is first, because its init data decides which stored session applies.
+  await Promise.allSettled([restoreTelegramLaunch(), restoreAccount()]);
   void updateLocation({ shouldPrompt: false });
 }
 

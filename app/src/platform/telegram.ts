@@ -31,5 +31,5 @@ export function getTelegramClient(): TelegramClient | undefined {
   return undefined;
 }
 
-/** Reads the launch parameters, and sets the URL of a `startapp` link. It precedes the getters above. */
+/** Reads the init data synchronously, then loads the client and sets the URL of a `startapp` link. */
 export async function connectTelegram(): Promise<void> {}
