@@ -46,7 +46,7 @@ export function ScoreboardButton({ tournament }: { tournament: TournamentHeader 
             <Text color="textMuted" isFlexible>
               {t('tournaments.scoreboard.hint')}
             </Text>
-            <ShareButton text={title} path={path} />
+            <ShareButton text={title} path={path} isForBrowser />
           </Row>
         </Sheet>
       )}
