@@ -5,6 +5,7 @@ import { createAdjustableClock } from './adjustableClock.ts';
 import { prepareDemoDatabase } from './demoDatabase.ts';
 import { registerDevRoutes } from './devRoutes.ts';
 import { createFakeCodeSender } from './fakeCodeSender.ts';
+import { createFakeMailer } from './fakeMailer.ts';
 import { createFakePaymentProvider } from './fakePaymentProvider.ts';
 import { seedDemoData } from './seed/index.ts';
 
@@ -14,6 +15,7 @@ export async function createDemoServer(config: Config, options: { shouldReset: b
   const fakes = {
     clock: createAdjustableClock(),
     codeSender: createFakeCodeSender(console.log),
+    mailer: createFakeMailer(console.log),
     paymentProvider: createFakePaymentProvider(),
   };
   const server = await createServer({ ...fakes, config, logger: pino({ level: config.logLevel }) });

@@ -8,6 +8,7 @@ import { dropDatabase } from '../../dev/databases.ts';
 import { registerDevRoutes } from '../../dev/devRoutes.ts';
 import { readDevConfig } from '../../dev/environment.ts';
 import { createFakeCodeSender } from '../../dev/fakeCodeSender.ts';
+import { createFakeMailer } from '../../dev/fakeMailer.ts';
 import { createFakePaymentProvider } from '../../dev/fakePaymentProvider.ts';
 import { createServer } from '../../src/createServer.ts';
 import { createRecordingNotifier } from './recordingNotifier.ts';
@@ -18,6 +19,7 @@ export function createFakes() {
   return {
     clock: createAdjustableClock(() => Date.parse(START_TIME)),
     codeSender: createFakeCodeSender(),
+    mailer: createFakeMailer(),
     paymentProvider: createFakePaymentProvider(),
     pushNotifier: createRecordingNotifier(),
     telegramNotifier: createRecordingNotifier(),

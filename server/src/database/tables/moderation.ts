@@ -1,1 +1,21 @@
-export type ModerationTables = Record<never, never>;
+import type { ReportReason } from '@padel/core/domain/moderation.ts';
+import type { Generated } from 'kysely';
+
+export type ModerationTables = {
+  accountDeletions: {
+    userId: string;
+    /** The owner, or the administrator who acted on the owner's request. */
+    actorId: string;
+    createdAt: Date;
+  };
+  dailyJobRuns: { name: string; startedAt: Date };
+  userReports: {
+    id: Generated<string>;
+    reporterId: string;
+    reportedId: string;
+    reason: ReportReason;
+    comment: string;
+    createdAt: Date;
+    closedAt: Date | null;
+  };
+};

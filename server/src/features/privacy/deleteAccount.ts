@@ -1,0 +1,46 @@
+import type { Context, Job, Transaction } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import { assertOtherAdminExists } from '../users/administrators.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { ERASERS } from './erasers.ts';
+import { getAccount } from './ownRows.ts';
+import { withdrawAccount } from './withdrawAccount.ts';
+
+export const mailDeletionNoticeJob: Job<{ userId: string }> = {
+  name: 'mailDeletionNotice',
+  retryLimit: 3,
+  handler: async ({ mailer, config }, { userId }) => {
+    await mailer?.sendAdminMail({
+      subject: 'An account was deleted',
+      text: [
+        'An account was deleted, and its personal data was erased.',
+        `Account id: ${userId}`,
+        'If you restore an earlier backup, delete this account again.',
+        `${config.publicUrl}/admin?section=deletions`,
+      ].join('\n\n'),
+    });
+  },
+};
+
+/** Deletes the account of the locked user. Its row stays, anonymous, for past results and payments. */
+export async function deleteAccount(
+  transaction: Transaction,
+  userId: string,
+  actorId: string,
+): Promise<void> {
+  const { db, now } = transaction;
+  const account = await getAccount(db, userId);
+  if (account.isAdmin) await assertOtherAdminExists(transaction, userId);
+  await withdrawAccount(transaction, account);
+  for (const eraseData of ERASERS) await eraseData(transaction, account);
+  await db.insertInto('accountDeletions').values({ userId, actorId, createdAt: now }).execute();
+  await transaction.enqueueJob(mailDeletionNoticeJob, { userId });
+  transaction.publishUpdate(`user:${userId}`);
+}
+
+export function deleteOwnAccount(context: Context, userId: string): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    await lockActingUser(transaction, userId);
+    await deleteAccount(transaction, userId, userId);
+  });
+}

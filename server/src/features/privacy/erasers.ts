@@ -1,0 +1,119 @@
+// One eraser per kind of personal data. A migration that stores a new kind adds its eraser here.
+import { sql } from 'kysely';
+import type { Transaction } from '../../context.ts';
+import { deletePhotoJob } from '../photos/photoStore.ts';
+import { type Account, hasCustomer } from './ownRows.ts';
+
+async function eraseProfile({ db, now }: Transaction, { id }: Account) {
+  await db
+    .updateTable('users')
+    .set({
+      phone: null,
+      telegramId: null,
+      displayName: null,
+      cityId: null,
+      language: 'en',
+      mutedCategories: [],
+      isAdmin: false,
+      deletedAt: now,
+    })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function erasePhoto(
+  { db, enqueueJob }: Transaction,
+  { id, photoId }: Pick<Account, 'id' | 'photoId'>,
+) {
+  if (!photoId) return;
+  await db.updateTable('users').set({ photoId: null }).where('id', '=', id).execute();
+  await enqueueJob(deletePhotoJob, { photoId });
+}
+
+/** Push tokens and their receipts cascade from `sessions`. */
+async function eraseActivity({ db }: Transaction, { id }: Account) {
+  const tables = ['sessions', 'notifications', 'slotAlerts', 'idempotencyRecords'] as const;
+  for (const table of tables) await db.deleteFrom(table).where('userId', '=', id).execute();
+}
+
+/** The rows stay until they expire, so that they still count towards the address and daily limits. */
+async function erasePhoneCodes({ db }: Transaction, { phone }: Account) {
+  await db
+    .updateTable('phoneCodes')
+    .set({ phone: '', codeHash: Buffer.alloc(0) })
+    .where('phone', '=', phone)
+    .execute();
+}
+
+async function eraseCustomerDetails({ db }: Transaction, account: Account) {
+  for (const table of ['bookings', 'lessons'] as const) {
+    await db
+      .updateTable(table)
+      .set({ customerName: null, customerPhone: null, note: '' })
+      .where(hasCustomer(table, account))
+      .execute();
+  }
+}
+
+async function eraseClubContacts({ db }: Transaction, { id, phone }: Account) {
+  await db
+    .deleteFrom('clubInvitations')
+    .where((eb) => eb('inviterId', '=', id).or('phone', '=', phone))
+    .execute();
+  await db.updateTable('clubs').set({ phone: null }).where('phone', '=', phone).execute();
+}
+
+export async function eraseCoachBio({ db }: Transaction, { id }: Pick<Account, 'id'>) {
+  await db
+    .updateTable('coaches')
+    .set({ bios: sql`default` })
+    .where('userId', '=', id)
+    .execute();
+}
+
+async function eraseCoachRecords({ db }: Transaction, { id }: Account) {
+  for (const table of ['coachApplications', 'coachClubs', 'lessonTypes'] as const)
+    await db.deleteFrom(table).where('coachId', '=', id).execute();
+}
+
+/** Free text can name its author, and a chat link can contain their number. */
+async function eraseAuthoredTexts({ db }: Transaction, { id }: Account) {
+  const texts = { description: '', chatUrl: null };
+  await db
+    .updateTable('tournaments')
+    .set({ ...texts, title: '' })
+    .where('organiserId', '=', id)
+    .execute();
+  await db.updateTable('matches').set(texts).where('organiserId', '=', id).execute();
+  await db
+    .updateTable('matchResults')
+    .set({ disputeReason: null })
+    .where('disputedBy', '=', id)
+    .execute();
+  await db.updateTable('userReports').set({ comment: '' }).where('reporterId', '=', id).execute();
+}
+
+async function eraseModerationRecords({ db }: Transaction, { id }: Account) {
+  await db.deleteFrom('userReports').where('reportedId', '=', id).execute();
+  await db.deleteFrom('clubBans').where('userId', '=', id).execute();
+  await db
+    .deleteFrom('userBlocks')
+    .where((eb) => eb.or({ blockerId: id, blockedId: id }))
+    .execute();
+}
+
+/** Each receives the account as it was before the first one ran. */
+export const ERASERS: readonly ((transaction: Transaction, account: Account) => Promise<void>)[] = [
+  eraseCustomerDetails,
+  eraseAuthoredTexts,
+  eraseClubContacts,
+  eraseCoachBio,
+  eraseCoachRecords,
+  erasePhoneCodes,
+  erasePhoto,
+  // Clearing a unique column waits for every uncommitted row that references the user, so the
+  // erasers after this one see those rows.
+  eraseProfile,
+  eraseActivity,
+  eraseModerationRecords,
+];

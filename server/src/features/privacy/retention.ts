@@ -1,0 +1,31 @@
+import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import { sql } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { Tables } from '../../database/schema.ts';
+
+/** Bounds one run's work per table. The next run continues a backlog. */
+export const RETENTION_BATCH_SIZE = 5000;
+
+type RetentionRule = {
+  [Table in keyof Tables]: { table: Table; column: keyof Tables[Table]; retentionDays: number };
+}[keyof Tables];
+
+/** Each `column` has an index. docs/privacy.md and the app's privacy policy state these periods. */
+const RETENTION_RULES: readonly RetentionRule[] = [
+  { table: 'phoneCodes', column: 'createdAt', retentionDays: 1 },
+  { table: 'sessions', column: 'expiresAt', retentionDays: 0 },
+  { table: 'idempotencyRecords', column: 'createdAt', retentionDays: 7 },
+  { table: 'notifications', column: 'createdAt', retentionDays: 90 },
+  { table: 'userReports', column: 'closedAt', retentionDays: 365 },
+];
+
+export async function deleteExpiredRows({ db }: Context, now: Date): Promise<void> {
+  for (const { table, column, retentionDays } of RETENTION_RULES) {
+    const cutoff = addMinutes(now, -retentionDays * MINUTES_PER_DAY);
+    await sql`
+      delete from ${sql.table(table)} where ctid = any(array(
+        select ctid from ${sql.table(table)} where ${sql.ref(column)} <= ${cutoff}
+        order by ${sql.ref(column)} limit ${sql.lit(RETENTION_BATCH_SIZE)}
+        for update skip locked))`.execute(db);
+  }
+}
