@@ -24,7 +24,8 @@ export function ModalFrame({ label, onClose, isCentered, overlay, children }: Mo
   return (
     <Modal
       aria-label={label}
-      aria-hidden={!isTopmost}
+      // On a phone a nested modal is a descendant of the one that it covers.
+      aria-hidden={Platform.OS === 'web' && !isTopmost}
       transparent
       statusBarTranslucent
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
