@@ -11,6 +11,7 @@ import { toSignInError } from './signInError';
 type PhoneStepProps = {
   Frame: StepFrame;
   title: string;
+  banner?: ReactNode;
   intro: string;
   initialPhone: string;
   onSent: (sentCode: SentCode) => void;
@@ -21,6 +22,7 @@ type PhoneStepProps = {
 export function PhoneStep({
   Frame,
   title,
+  banner,
   intro,
   initialPhone,
   onSent,
@@ -50,6 +52,7 @@ export function PhoneStep({
         />
       }
     >
+      {banner}
       <Text color="textMuted">{intro}</Text>
       <TextField
         {...form.bindField('phone')}

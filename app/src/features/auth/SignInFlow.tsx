@@ -12,6 +12,7 @@ import { TelegramSignInStep } from '../telegram/TelegramSignInStep';
 import { CodeStep } from './CodeStep';
 import type { SentCode } from './codeSteps';
 import { PhoneStep } from './PhoneStep';
+import { WelcomeBanner } from './WelcomeBanner';
 
 export default function SignInFlow() {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ export default function SignInFlow() {
     <PhoneStep
       Frame={Screen}
       title={t('auth.signIn')}
+      banner={<WelcomeBanner />}
       intro={t('auth.intro')}
       initialPhone={phone}
       onSent={handleSent}

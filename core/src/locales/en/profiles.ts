@@ -33,4 +33,8 @@ export default {
     verification_required: 'Only for verified players. Ask a coach to confirm your level.',
     blocked_by_organiser: "You can't join this organiser's games.",
   },
+  welcome: {
+    title: 'See you on court',
+    message: 'Padel and tennis with no calls and no booking fee.',
+  },
 };

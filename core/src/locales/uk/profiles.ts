@@ -36,4 +36,8 @@ export default {
     verification_required: 'Лише для підтверджених гравців. Попросіть тренера підтвердити рівень.',
     blocked_by_organiser: 'Ви не можете брати участь в іграх цього організатора.',
   },
+  welcome: {
+    title: 'До зустрічі на корті',
+    message: 'Падел і теніс без дзвінків і комісії за бронювання.',
+  },
 } satisfies Translation<typeof english>;
