@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { incomingLinks } from '../platform/incomingLinks';
 import { SERVER_ORIGIN } from '../platform/serverOrigin';
 import { getInitData } from '../platform/telegram';
+import { dismissConfirmation } from '../state/overlays';
 import { SidebarLayout } from '../ui/SidebarLayout';
 import { useColors, useIsWide } from '../ui/theme';
 import { ScreenHost } from './ScreenHost';
@@ -96,6 +97,8 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       linking={linking}
+      // A confirmation must not outlive the screen that asked for it.
+      onStateChange={dismissConfirmation}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{
         formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),

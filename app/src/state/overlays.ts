@@ -24,6 +24,12 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
   return new Promise((resolve) => store.set(confirmationAtom, { ...confirmation, resolve }));
 }
 
+/** Declines the open confirmation, if there is one. */
+export function dismissConfirmation(): void {
+  store.get(confirmationAtom)?.resolve(false);
+  store.set(confirmationAtom, null);
+}
+
 export function confirmDiscard(): Promise<boolean> {
   const { t } = i18n;
   return confirmAction({

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseOnLeave } from '../navigation/useCloseOnLeave';
 import { useTelegramBackButton } from '../navigation/useTelegramBackButton';
 import { createTopmostHook } from './createTopmostHook';
 import { createStyles, RADIUS } from './theme';
@@ -21,6 +22,7 @@ export function ModalFrame({ label, onClose, isCentered, overlay, children }: Mo
   const insets = useSafeAreaInsets();
   const isTopmost = useIsTopmostModal();
   useTelegramBackButton(onClose);
+  useCloseOnLeave(isTopmost ? onClose : undefined);
   return (
     <Modal
       aria-label={label}
