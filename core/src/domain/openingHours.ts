@@ -1,4 +1,4 @@
-import { getWeekdayIndex } from './dates.ts';
+import { addDays, getWallDate, getWallMinute, getWeekdayIndex, MINUTES_PER_DAY } from './dates.ts';
 import type { Interval } from './intervals.ts';
 
 /** Slot starts, opening hours and price rules are multiples of this. */
@@ -23,4 +23,10 @@ export function getOpeningIntervals(hours: OpeningHours, date: string): readonly
 export function listGridMinutes({ start, end }: Interval): number[] {
   const length = Math.ceil((end - start) / GRID_STEP_MINUTES);
   return Array.from({ length }, (_, index) => start + index * GRID_STEP_MINUTES);
+}
+
+/** Returns the date whose evening a time after midnight continues, or `undefined` for a later time. */
+export function findEveningDate(timestamp: string): string | undefined {
+  const isAfterMidnight = getWallMinute(timestamp) + MINUTES_PER_DAY < LATEST_CLOSING_MINUTE;
+  return isAfterMidnight ? addDays(getWallDate(timestamp), -1) : undefined;
 }

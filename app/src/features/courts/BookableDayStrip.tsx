@@ -1,6 +1,6 @@
 import type { BookableDates } from '@padel/core/contract/availability.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useToday } from '../../api/account';
 import { DayStrip } from '../../ui/DayStrip';
 
@@ -19,6 +19,13 @@ export function BookableDayStrip({ bookableDates, value, onChange }: BookableDay
   const [knownDates, setKnownDates] = useState(bookableDates);
   if (bookableDates && bookableDates !== knownDates) setKnownDates(bookableDates);
   const dates = knownDates ?? { today, lastDate: addDays(today, DEFAULT_HORIZON_DAYS) };
+
+  // An old link, or a screen left open overnight, has a date that is no longer offered.
+  const isPast = Boolean(bookableDates && value && value < bookableDates.firstDate);
+  const selectToday = useEffectEvent(() => onChange(undefined));
+  useEffect(() => {
+    if (isPast) selectToday();
+  }, [isPast]);
   return (
     <DayStrip
       {...dates}

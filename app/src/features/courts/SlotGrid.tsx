@@ -1,6 +1,6 @@
 import type { DayGrid } from '@padel/core/contract/availability.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
-import { useId } from 'react';
+import { Fragment, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Defs, Path, Pattern, Rect, Svg } from 'react-native-svg';
@@ -10,10 +10,13 @@ import { Text } from '../../ui/Text';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
+import { computeColumnWidth, listRowGroups } from './slotGridLayout';
 
 const CELL_MARGIN = 2;
 const ROW_HEIGHT = MIN_TOUCH_SIZE + 2 * CELL_MARGIN;
 const MAX_FONT_SCALE = 1.25;
+
+type GridCourt = DayGrid['courts'][number];
 
 type SlotGridProps = Pick<DayGrid, 'startTimes' | 'courts'> & {
   onSelect: (slot: { courtId: string; startsAt: string }) => void;
@@ -37,81 +40,93 @@ function HatchBackground() {
   );
 }
 
-function CourtColumn({
+function CourtHeader({ court }: { court: GridCourt }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  return (
+    <View style={styles.header}>
+      <Text {...textProps} variant="captionStrong">
+        {court.name}
+      </Text>
+      <Text {...textProps} variant="tabLabel" color="textMuted">
+        {t(court.isIndoor ? 'courts.indoor' : 'courts.outdoor')}
+      </Text>
+    </View>
+  );
+}
+
+function CourtCells({
   court,
   startTimes,
   onSelect,
-}: Omit<SlotGridProps, 'courts'> & { court: DayGrid['courts'][number] }) {
-  const { t } = useTranslation();
+}: Omit<SlotGridProps, 'courts'> & { court: GridCourt }) {
   const styles = useStyles();
   const { formatPrice } = useFormat();
   const isOnline = useIsOnline();
-  const priceByStart = new Map(
-    court.slots.map(({ startsAt, priceTetri }) => [startsAt, formatPrice(priceTetri)]),
-  );
-  return (
-    <View style={styles.column}>
-      <View style={styles.header}>
-        <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {court.name}
-        </Text>
-        <Text
-          variant="tabLabel"
-          color="textMuted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+  return startTimes.map((startsAt) => {
+    const slot = court.slots.find((candidate) => candidate.startsAt === startsAt);
+    if (!slot) return <View key={startsAt} style={styles.cell} />;
+    const price = formatPrice(slot.priceTetri);
+    return (
+      <View key={startsAt} style={[styles.cell, styles.freeCell]}>
+        <Touchable
+          aria-label={`${court.name}, ${formatTime(startsAt)}, ${price}`}
+          disabled={!isOnline}
+          onPress={() => onSelect({ courtId: court.id, startsAt })}
+          style={styles.slot}
         >
-          {t(court.isIndoor ? 'courts.indoor' : 'courts.outdoor')}
-        </Text>
+          <Text
+            variant="captionStrong"
+            color={isOnline ? 'primary' : 'textMuted'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {price}
+          </Text>
+        </Touchable>
       </View>
-      {startTimes.map((startsAt) => {
-        const price = priceByStart.get(startsAt);
-        if (!price) return <View key={startsAt} style={styles.cell} />;
-        return (
-          <View key={startsAt} style={[styles.cell, styles.freeCell]}>
-            <Touchable
-              aria-label={`${court.name}, ${formatTime(startsAt)}, ${price}`}
-              disabled={!isOnline}
-              onPress={() => onSelect({ courtId: court.id, startsAt })}
-              style={styles.slot}
-            >
-              <Text
-                variant="captionStrong"
-                color={isOnline ? 'primary' : 'textMuted'}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
-                {price}
-              </Text>
-            </Touchable>
-          </View>
-        );
-      })}
+    );
+  });
+}
+
+function TimeLabels({ startTimes }: Pick<DayGrid, 'startTimes'>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.times}>
+      {startTimes.map((startsAt) => (
+        <View key={startsAt} style={styles.time}>
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {formatTime(startsAt)}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
 
 /** Courts as columns and start times as rows. The times stay in view while the courts scroll sideways. */
-export function SlotGrid({ startTimes, courts, onSelect }: SlotGridProps) {
+export function SlotGrid({ onSelect, ...grid }: SlotGridProps) {
   const styles = useStyles();
-  // Starts too close to closing time can never be booked, and would look like reservations.
-  const rowCount =
-    Math.max(...courts.map(({ slots }) => startTimes.indexOf(slots.at(-1)?.startsAt ?? ''))) + 1;
-  const rowTimes = startTimes.slice(0, rowCount);
+  const rowGroups = listRowGroups(grid);
+  const width = computeColumnWidth(grid.courts);
   return (
     <Card padding={8} gap={4} style={styles.grid}>
-      <View style={styles.times}>
-        {rowTimes.map((startsAt) => (
-          <View key={startsAt} style={styles.time}>
-            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {formatTime(startsAt)}
-            </Text>
-          </View>
+      <View>
+        {rowGroups.map((startTimes) => (
+          <TimeLabels key={startTimes[0]} startTimes={startTimes} />
         ))}
       </View>
       <ScrollView horizontal contentContainerStyle={styles.columns}>
         <HatchBackground />
-        {courts.map((court) => (
-          <CourtColumn key={court.id} court={court} startTimes={rowTimes} onSelect={onSelect} />
+        {grid.courts.map((court) => (
+          <View key={court.id} style={[styles.column, { width }]}>
+            {rowGroups.map((startTimes) => (
+              <Fragment key={startTimes[0]}>
+                <CourtHeader court={court} />
+                <CourtCells court={court} startTimes={startTimes} onSelect={onSelect} />
+              </Fragment>
+            ))}
+          </View>
         ))}
       </ScrollView>
     </Card>
@@ -124,7 +139,7 @@ const useStyles = createStyles((colors) => ({
   time: { height: ROW_HEIGHT, justifyContent: 'center', paddingHorizontal: 2 },
   columns: { flexGrow: 1 },
   // The overlap hides seams of the background between columns of fractional width.
-  column: { flexGrow: 1, width: 72, marginLeft: -1 },
+  column: { flexGrow: 1, marginLeft: -1 },
   header: {
     height: ROW_HEIGHT,
     alignItems: 'center',

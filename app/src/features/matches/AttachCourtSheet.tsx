@@ -1,11 +1,12 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import type { Match } from '@padel/core/contract/matches.ts';
-import { addDays, getWallDate, getWallMinute, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
-import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
+import { getWallDate } from '@padel/core/domain/dates.ts';
+import { findEveningDate } from '@padel/core/domain/openingHours.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { confirmAction } from '../../state/overlays';
+import { updatePreferences } from '../../state/preferences';
 import { Section } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
 import { PrimaryAction } from '../../ui/PrimaryAction';
@@ -36,11 +37,11 @@ export function AttachCourtSheet({ match, onClose }: { match: Match; onClose: ()
   }
 
   function openClub() {
-    const isAfterMidnight = getWallMinute(match.startsAt) + MINUTES_PER_DAY < LATEST_CLOSING_MINUTE;
     onClose();
+    updatePreferences({ sport: match.sport });
     navigation.navigate('Club', {
       clubId: match.club.id,
-      date: addDays(getWallDate(match.startsAt), isAfterMidnight ? -1 : 0),
+      date: findEveningDate(match.startsAt) ?? getWallDate(match.startsAt),
       duration: String(match.durationMinutes),
     });
   }

@@ -14,6 +14,7 @@ import { Stack } from '../../ui/Layout';
 import { DetailRow, ListCard, ListRow } from '../../ui/List';
 import { Text } from '../../ui/Text';
 import { joinDetails, useFormat } from '../../ui/useFormat';
+import { ClubInfoRow } from '../courts/ClubInfoRow';
 import { AttachCourtSheet } from './AttachCourtSheet';
 import { MatchNotesSheet } from './MatchNotes';
 
@@ -59,6 +60,7 @@ export function MatchInfo({ match }: { match: Match }) {
         description={joinDetails(club.address, court?.name)}
         onPress={() => openDirections(club)}
       />
+      <ClubInfoRow club={club} />
       {isOrganiser && bookingId ? (
         <ListRow
           icon={CalendarCheck}

@@ -45,6 +45,8 @@ export default {
     photos: 'Photos',
     previousPhoto: 'Previous photo',
     nextPhoto: 'Next photo',
+    aboutClub: 'About the club',
+    night: 'Night from {{from}} to {{to}}',
   },
   errors: {
     slot_taken: 'Slot just taken',

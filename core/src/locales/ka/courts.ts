@@ -48,6 +48,8 @@ export default {
     photos: 'ფოტოები',
     previousPhoto: 'წინა ფოტო',
     nextPhoto: 'შემდეგი ფოტო',
+    aboutClub: 'კლუბის შესახებ',
+    night: 'ღამე: {{from}}–{{to}}',
   },
   errors: {
     slot_taken: 'ეს დრო ახლახან დაიკავეს',

@@ -52,6 +52,8 @@ export default {
     photos: 'Фотографии',
     previousPhoto: 'Предыдущее фото',
     nextPhoto: 'Следующее фото',
+    aboutClub: 'О клубе',
+    night: 'Ночь: {{from}}–{{to}}',
   },
   errors: {
     slot_taken: 'Это время только что заняли',

@@ -52,6 +52,8 @@ export default {
     photos: 'Фотографії',
     previousPhoto: 'Попереднє фото',
     nextPhoto: 'Наступне фото',
+    aboutClub: 'Про клуб',
+    night: 'Ніч: {{from}}–{{to}}',
   },
   errors: {
     slot_taken: 'Цей час щойно зайняли',

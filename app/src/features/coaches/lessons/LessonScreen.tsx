@@ -10,6 +10,7 @@ import { ListCard, ListRow } from '../../../ui/List';
 import { PlaceholderScreen, Screen } from '../../../ui/Screen';
 import { joinDetails } from '../../../ui/useFormat';
 import { SlotSummary } from '../../bookings/SlotSummary';
+import { ClubInfoRow } from '../../courts/ClubInfoRow';
 import { HoldCountdown } from '../../payments/HoldCountdown';
 import type { CoachParams } from '../screens';
 import { CancelLessonSection } from './CancelLessonSection';
@@ -58,6 +59,7 @@ export default function LessonScreen({ lessonId }: CoachParams['Lesson']) {
             />
           </>
         )}
+        <ClubInfoRow club={club} />
         <ListRow
           icon={Repeat}
           label={t('lessons.otherTimes')}

@@ -7,6 +7,7 @@ import { Card } from '../../../ui/Layout';
 import { DetailRow, ListCard, ListRow } from '../../../ui/List';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { ClubInfoRow } from '../../courts/ClubInfoRow';
 
 export function TournamentFacts({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
@@ -49,6 +50,7 @@ export function TournamentFacts({ tournament }: { tournament: Tournament }) {
           description={club.address}
           onPress={() => openDirections(club)}
         />
+        <ClubInfoRow club={club} />
       </ListCard>
     </>
   );

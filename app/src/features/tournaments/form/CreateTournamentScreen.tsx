@@ -6,54 +6,14 @@ import { useForm } from '../../../api/useForm';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { QueryView } from '../../../ui/QueryView';
 import { PlaceholderScreen, Screen } from '../../../ui/Screen';
-import { SelectField } from '../../../ui/Select';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
-import { useClubSearch } from '../../courts/useClubSearch';
+import { ClubField, SportAndClubFields } from '../../courts/ClubFields';
 import { requestNotificationPermission } from '../../notifications/requestNotificationPermission';
 import type { TournamentParams } from '../screens';
-import {
-  buildSettings,
-  createDefaultValues,
-  toRepeatValues,
-  type TournamentForm,
-} from './formValues';
+import { buildSettings, createDefaultValues, toRepeatValues } from './formValues';
 import { ScheduleFields } from './ScheduleFields';
 import { DescriptionFields, RuleFields } from './SettingsFields';
 import { useCourtSelection } from './useCourtSelection';
-
-function ClubField({ form, source }: { form: TournamentForm; source: Tournament | undefined }) {
-  const { t } = useTranslation();
-  const { formatDistance } = useFormat();
-  const query = useClubSearch({});
-  return (
-    <QueryView query={query} cardCount={1}>
-      {({ items: clubs }) => (
-        <SelectField
-          {...form.bindField('clubId')}
-          label={t('common.club')}
-          hint={clubs.length === 0 ? t('courts.noClubs') : undefined}
-          options={[
-            ...(source ? [{ value: source.club.id, label: source.club.name }] : []),
-            ...clubs
-              .filter(({ id }) => id !== source?.club.id)
-              .map((club) => ({
-                value: club.id,
-                label: club.name,
-                description: joinDetails(
-                  t('courts.courtCount', { count: club.courtCount }),
-                  formatDistance(club),
-                  club.kind === 'external' && t('courts.bookDirectly'),
-                ),
-              })),
-          ]}
-          onChange={(clubId) => form.updateValues({ clubId, chosenCourtIds: undefined })}
-        />
-      )}
-    </QueryView>
-  );
-}
 
 /** `source` is the tournament to repeat. */
 function CreationForm({ source }: { source: Tournament | undefined }) {
@@ -72,6 +32,11 @@ function CreationForm({ source }: { source: Tournament | undefined }) {
   useDiscardGuard(form);
   const { clubId } = form.values;
   const priceTetri = selection.schedule.expectedPriceTetri;
+  const clubField = {
+    ...form.bindField('clubId'),
+    onChange: (id: string | undefined) =>
+      form.updateValues({ clubId: id, chosenCourtIds: undefined }),
+  };
   return (
     <Screen
       title={t('tournaments.form.newTitle')}
@@ -93,7 +58,11 @@ function CreationForm({ source }: { source: Tournament | undefined }) {
       }
     >
       <RuleFields form={form}>
-        <ClubField form={form} source={source} />
+        {source ? (
+          <ClubField {...clubField} pinnedClub={source.club} />
+        ) : (
+          <SportAndClubFields {...clubField} />
+        )}
         <ScheduleFields form={form} selection={selection} />
       </RuleFields>
       <DescriptionFields form={form} />

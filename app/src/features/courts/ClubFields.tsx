@@ -1,0 +1,61 @@
+import type { ClubSummary } from '@padel/core/contract/clubs.ts';
+import type { Sport } from '@padel/core/enums.ts';
+import { useTranslation } from 'react-i18next';
+import type { FieldProps } from '../../ui/Field';
+import { Notice } from '../../ui/Notice';
+import { QueryView } from '../../ui/QueryView';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { SelectField } from '../../ui/Select';
+import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useSportChoice } from '../profiles/choices';
+import { useClubSearch } from './useClubSearch';
+
+type ClubFieldProps = Omit<FieldProps<string | undefined>, 'label'>;
+
+/** Picks a club of the selected city and sport. `pinnedClub` is listed first, wherever it is. */
+export function ClubField({ pinnedClub, ...field }: ClubFieldProps & { pinnedClub?: ClubSummary }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  return (
+    <QueryView query={useClubSearch({})} cardCount={1}>
+      {({ items: clubs }) => {
+        const options = [
+          ...(pinnedClub ? [{ value: pinnedClub.id, label: pinnedClub.name }] : []),
+          ...clubs
+            .filter(({ id }) => id !== pinnedClub?.id)
+            .map((club) => ({
+              value: club.id,
+              label: club.name,
+              description: joinDetails(
+                formatDistance(club),
+                club.address,
+                t('courts.courtCount', { count: club.courtCount }),
+                club.kind === 'external' && t('courts.bookDirectly'),
+              ),
+            })),
+        ];
+        return options.length > 0 ? (
+          <SelectField {...field} label={t('common.club')} options={options} />
+        ) : (
+          <Notice tone="warning" title={t('courts.noClubs')} message={t('courts.noClubsHint')} />
+        );
+      }}
+    </QueryView>
+  );
+}
+
+/** Picks the sport and then a club. A change of sport clears the club. */
+export function SportAndClubFields(field: ClubFieldProps) {
+  const sportChoice = useSportChoice();
+
+  function selectSport(sport: Sport) {
+    sportChoice.onChange(sport);
+    if (sport !== sportChoice.value) field.onChange(undefined);
+  }
+  return (
+    <>
+      <SegmentedControl {...sportChoice} onChange={selectSport} />
+      <ClubField {...field} />
+    </>
+  );
+}
