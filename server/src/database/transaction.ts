@@ -40,7 +40,7 @@ export async function runTransaction<Result>(
       return await attemptTransaction(context, callback);
     } catch (error) {
       if (!isDeadlock(error) || retryCount === MAX_DEADLOCK_RETRIES) throw error;
-      context.logger.warn({ retryCount }, 'retrying a transaction after a deadlock');
+      context.logger.warn({ err: error, retryCount }, 'retrying a transaction after a deadlock');
     }
   }
 }

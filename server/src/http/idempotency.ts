@@ -28,7 +28,8 @@ const insertRecord = prepareQuery((db, bind: Bind<NewRecord>) =>
   db
     .insertInto('idempotencyRecords')
     .values({
-      userId: bind('userId'),
+      // The user's lock comes first: the foreign key's weaker lock would deadlock with a deletion.
+      userId: db.selectFrom('users').select('id').where('id', '=', bind('userId')).forNoKeyUpdate(),
       routeKey: bind('routeKey'),
       key: bind('key'),
       requestHash: bind('requestHash'),
