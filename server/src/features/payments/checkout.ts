@@ -40,7 +40,7 @@ export async function openCheckout(
   const { db, config, logger } = context;
   const payment = await db
     .selectFrom('payments')
-    .select(['id', 'userId', 'purpose', 'amountTetri', 'expiresAt'])
+    .select(['id', 'userId', 'providerPaymentId', 'purpose', 'amountTetri', 'expiresAt'])
     .where('subjectId', '=', subjectId)
     .where('status', '=', 'pending')
     .where('providerPaymentId', 'is', null)

@@ -18,7 +18,8 @@ export function registerPaymentCallback(app: FastifyInstance, context: Context):
     async ({ body = Buffer.alloc(0), headers }, reply) => {
       const providerPaymentId = paymentProvider.verifyCallback({ body, headers });
       if (!providerPaymentId) throw new ApiError('unauthenticated');
-      await synchronizePayment(context, providerPaymentId);
+      if (!(await synchronizePayment(context, providerPaymentId)))
+        throw new ApiError('card_payment_unavailable');
       return reply.send();
     },
   );

@@ -6,10 +6,13 @@ import { lockUser } from '../users/locks.ts';
 
 const CHECK_BATCH_SIZE = 200;
 
-/** Records a final status and emits its event once. `paid` overrides `failed`, never the reverse. */
+/**
+ * Records a final status and emits its event once. `paid` overrides `failed`, never the reverse.
+ * A null `providerPaymentId` records nothing if a concurrent request has since opened a checkout.
+ */
 export function recordPaymentStatus(
   context: Context,
-  payment: { id: string; userId: string },
+  payment: { id: string; userId: string; providerPaymentId?: string | null },
   status: 'paid' | 'failed',
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
@@ -18,6 +21,9 @@ export function recordPaymentStatus(
       .updateTable('payments')
       .set({ status, paidAt: status === 'paid' ? transaction.now : null })
       .where('id', '=', payment.id)
+      .$if(payment.providerPaymentId === null, (query) =>
+        query.where('providerPaymentId', 'is', null),
+      )
       .where('status', 'not in', ['paid', status])
       .returning(['purpose', 'subjectId'])
       .executeTakeFirst();
@@ -27,25 +33,31 @@ export function recordPaymentStatus(
   });
 }
 
-/** Reads a payment's status from the provider and records it. An unknown id is ignored. */
+/**
+ * Reads a payment's status from the provider and records it. An unknown id is ignored.
+ * Returns false if the provider gave no valid answer.
+ */
 export async function synchronizePayment(
   context: Context,
   providerPaymentId: string,
-): Promise<void> {
+): Promise<boolean> {
   const payment = await context.db
     .selectFrom('payments')
-    .select(['id', 'userId', 'amountTetri'])
+    .select(['id', 'userId', 'providerPaymentId', 'amountTetri'])
     .where('providerPaymentId', '=', providerPaymentId)
     .where('status', '<>', 'paid')
     .executeTakeFirst();
-  if (!payment || !context.paymentProvider) return;
+  if (!payment || !context.paymentProvider) return true;
   const { id: paymentId, amountTetri } = payment;
-  const status = await context.paymentProvider.getPaymentStatus({
-    paymentId,
-    providerPaymentId,
-    amountTetri,
-  });
+  const status = await context.paymentProvider
+    .getPaymentStatus({ paymentId, providerPaymentId, amountTetri })
+    .catch((error: unknown) => {
+      context.logger.warn({ err: error, paymentId }, "reading a payment's status failed");
+      return undefined;
+    });
+  if (!status) return false;
   if (status !== 'pending') await recordPaymentStatus(context, payment, status);
+  return true;
 }
 
 /** Covers lost callbacks: checks a payment on every run until it expires, then with backoff. */
