@@ -15,8 +15,9 @@ export async function startBankOfGeorgiaMock() {
   const settings = { refundOutcome: 'completed', tokenExpiry: 3600 };
   const accessTokens = new Set();
   const orderById = new Map();
+  const orderByPaymentId = new Map();
   const responseByIdempotencyKey = new Map();
-  const getOrder = (paymentId) => orderById.values().find((order) => order.paymentId === paymentId);
+  const getOrder = (paymentId) => orderByPaymentId.get(paymentId);
 
   function issueToken({ headers, form }) {
     if (headers.authorization !== `Basic ${btoa(`${CLIENT_ID}:${CLIENT_SECRET}`)}`)
@@ -45,6 +46,7 @@ export async function startBankOfGeorgiaMock() {
         return BAD_REQUEST;
       const order = createOrder(json);
       orderById.set(order.id, order);
+      orderByPaymentId.set(order.paymentId, order);
       const redirect = { href: `${server.origin}/?order_id=${order.id}` };
       return { body: { id: order.id, _links: { redirect } } };
     }),

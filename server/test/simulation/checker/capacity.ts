@@ -1,0 +1,60 @@
+// No court or coach is booked twice, and no match or tournament is overfilled.
+
+const COURT_USERS = `(
+  select id, court_id, starts_at, ends_at, status from bookings
+  union all select id, court_id, starts_at, ends_at, status from lessons)`;
+
+/** Selects the rows of `source` that start before an earlier row with the same `column` ends. */
+const selectOverlaps = (column, source) => `
+  select * from (
+    select *, max(ends_at) over (
+      partition by ${column} order by starts_at rows between unbounded preceding and 1 preceding
+    ) as previous_ends_at
+    from (${source}) as spans) as ordered_spans
+  where starts_at < previous_ends_at`;
+
+export const CAPACITY_CHECKS = {
+  'a court is booked twice': selectOverlaps(
+    'court_id',
+    `select id, court_id, starts_at, ends_at from ${COURT_USERS} as owners where status = 'confirmed'
+     union select owner_id, court_id, starts_at, ends_at from reservations`,
+  ),
+  'a coach is booked twice': selectOverlaps(
+    'coach_id',
+    `select id, coach_id, starts_at, ends_at from lessons where status <> 'cancelled'`,
+  ),
+  'a player sits in two matches at once': selectOverlaps(
+    'user_id',
+    `select id, user_id, matches.starts_at, matches.ends_at
+     from matches join match_seats on match_id = id where status in ('open', 'full')`,
+  ),
+  'a confirmed booking or lesson has no reservation': `
+    select id, court_id, starts_at, ends_at from ${COURT_USERS} as owners where status = 'confirmed'
+    except select owner_id, court_id, starts_at, ends_at from reservations`,
+  'a reservation has no booking or lesson': `
+    select owner_id, court_id, starts_at, ends_at from reservations where kind in ('booking', 'lesson')
+    except select id, court_id, starts_at, ends_at from ${COURT_USERS} as owners
+      where status <> 'cancelled'`,
+  'a tournament lacks some of its court time': `
+    select id, court from tournaments, unnest(court_ids) as court
+    where status in ('open', 'running') and not tstzrange(starts_at, ends_at) <@ (
+      select coalesce(range_agg(tstzrange(starts_at, ends_at)), '{}') from reservations
+      where court_id = court and owner_id in (
+        select tournaments.id union all select id from bookings where tournament_id = tournaments.id))`,
+  "a match's status disagrees with its seat count": `
+    select id, status, count(match_id) from matches left join match_seats on match_id = id
+    where status <> 'cancelled' group by id
+    having count(match_id) > 4 or (status = 'open') = (count(match_id) = 4)`,
+  'a tournament is overfilled, or has both a free spot and a waitlist': `
+    select * from (
+      select tournaments.id, max_players, bool_or(is_waitlisted) as has_waitlist,
+        count(*) filter (where not is_waitlisted) as entry_count
+      from tournaments join tournament_entries on tournament_id = tournaments.id
+      group by tournaments.id) as totals
+    where entry_count > max_players or (has_waitlist and entry_count < max_players)`,
+  'a game names a missing entry, or an entry plays twice in a round': `
+    select entry_id, round_number
+    from tournament_games cross join unnest(team_a || team_b) as entry_id
+      left join tournament_entries as entries on entries.id = entry_id and not is_waitlisted
+    group by entry_id, round_number having count(entries.id) <> 1`,
+};

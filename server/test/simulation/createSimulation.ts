@@ -1,0 +1,83 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { pino } from 'pino';
+import { createAdjustableClock } from '../../dev/adjustableClock.ts';
+import { dropDatabase } from '../../dev/databases.ts';
+import { readDevConfig } from '../../dev/environment.ts';
+import { connectDatabase } from '../../src/database/connection.ts';
+import { startProviderMocks } from '../mocks/providerMocks.ts';
+import { START_TIME } from '../support/slots.ts';
+import { createTestDatabase } from '../support/testDatabase.ts';
+import { SERVER_APPLICATION_NAME } from './faults.ts';
+import { createPool, createRandom } from './random.ts';
+import { createServerCluster } from './serverCluster.ts';
+
+const POOL_NAMES = [
+  'clubs',
+  'accounts',
+  'admins',
+  'coaches',
+  'players',
+  'bookings',
+  'blocks',
+  'checkouts',
+  'lessons',
+  'matches',
+  'tournaments',
+];
+
+/** Starts the database, mocks and servers of one run, and adds their teardown to `resources`. */
+export async function createSimulation(resources, { seed, signal, report }) {
+  const databaseUrl = resources.adopt(await createTestDatabase(), dropDatabase);
+  const photoDirectory = await mkdtemp(join(tmpdir(), 'padel-photos-'));
+  resources.defer(() => rm(photoDirectory, { recursive: true }));
+  const mocks = await startProviderMocks();
+  resources.defer(mocks.stopMocks);
+
+  const serverDatabaseUrl = new URL(databaseUrl);
+  serverDatabaseUrl.searchParams.set('application_name', SERVER_APPLICATION_NAME);
+  const clock = createAdjustableClock(() => Date.parse(START_TIME));
+  const abortController = new AbortController();
+  const abortRun = (error) => abortController.abort(error);
+  const cluster = createServerCluster({
+    environment: {
+      ...mocks.environment,
+      DATABASE_URL: serverDatabaseUrl.href,
+      PHOTO_DIRECTORY: photoDirectory,
+      PROVIDER_TIMEOUT_MS: '500',
+    },
+    clock,
+    onLogEntry: report.addLogEntry,
+    onFailure: abortRun,
+  });
+  resources.defer(cluster.killProcesses);
+  await cluster.startProcesses();
+
+  const config = readDevConfig({ DATABASE_URL: databaseUrl, DATABASE_POOL_SIZE: '1' });
+  const db = connectDatabase(config, pino({ level: 'silent' }));
+  resources.defer(() => db.destroy());
+  const client = new pg.Pool({ connectionString: databaseUrl, max: 1, idleTimeoutMillis: 0 });
+  resources.defer(() => client.end());
+
+  const random = createRandom(seed);
+  let index = 0;
+  return {
+    ...Object.fromEntries(POOL_NAMES.map((name) => [name, createPool(random)])),
+    client,
+    clock,
+    cluster,
+    mocks,
+    random,
+    report,
+    abortRun,
+    signal: AbortSignal.any([signal, abortController.signal]),
+    fixtureContext: { config, clock, db, publishUpdate: () => {} },
+    /** What the clients sent and what they were told, for the checker. */
+    writes: [],
+    latestActorId: undefined,
+    /** Returns increasing numbers, which order events and make values unique. */
+    getNextIndex: () => (index += 1),
+  };
+}

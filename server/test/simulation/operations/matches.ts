@@ -1,0 +1,107 @@
+import { sendWrite } from '../sendWrite.ts';
+import { isFuture, pickStart } from '../time.ts';
+import { pickUpcomingBooking } from './bookings.ts';
+
+export function changeMatch(simulation, match, { params, ...write }) {
+  return sendWrite(simulation, {
+    actor: match.organiser,
+    params: { matchId: match.id, ...params },
+    onSuccess: simulation.matches.updateItem,
+    ...write,
+  });
+}
+
+function pickUpcomingMatch(simulation, predicate = (_match) => true) {
+  return simulation.matches.pickItem(
+    (match) =>
+      match.status !== 'cancelled' && predicate(match) && isFuture(simulation, match.startsAt),
+  );
+}
+
+function createMatch(simulation, organiser, venue) {
+  const matchType = simulation.random.pickBoolean(0.85) ? 'competitive' : 'friendly';
+  return sendWrite(simulation, {
+    actor: organiser,
+    routeKey: 'POST /matches',
+    body: { ...venue, matchType, minRatingMilli: 1000, maxRatingMilli: 7000 },
+    listFacts: ({ id }) => [
+      ['match', id, organiser.id],
+      ['seat', `${id} ${organiser.id}`, 0],
+    ],
+    onSuccess: (match) => simulation.matches.storeItem({ ...match, organiser }),
+  });
+}
+
+export const matchOperations = {
+  createMatch: {
+    weight: 2,
+    pickTarget: ({ players }) => players.pickItem(),
+    execute: (simulation, organiser) =>
+      createMatch(simulation, organiser, {
+        clubId: simulation.clubs.pickItem().id,
+        sport: 'padel',
+        startsAt: pickStart(simulation, 1, 4),
+        durationMinutes: 60,
+      }),
+  },
+  createMatchOnBooking: {
+    weight: 1,
+    pickTarget: pickUpcomingBooking,
+    execute: (simulation, { id, customer }) => createMatch(simulation, customer, { bookingId: id }),
+  },
+  attachBooking: {
+    weight: 0.5,
+    pickTarget: (simulation) => {
+      const match = pickUpcomingMatch(simulation, ({ bookingId }) => !bookingId);
+      const booking = pickUpcomingBooking(
+        simulation,
+        ({ customer }) => customer.id === match?.organiserId,
+      );
+      return booking && { match, bookingId: booking.id };
+    },
+    execute: (simulation, { match, bookingId }) =>
+      changeMatch(simulation, match, {
+        routeKey: 'PUT /matches/:matchId/booking',
+        body: { bookingId },
+        listFacts: () => [['matchBooking', match.id, bookingId]],
+      }),
+  },
+  joinMatch: {
+    weight: 15,
+    pickTarget: (simulation) => pickUpcomingMatch(simulation, ({ status }) => status === 'open'),
+    execute: (simulation, match) => {
+      const actor = simulation.players.pickItem();
+      const seatIndex = simulation.random.pickItem(
+        [0, 1, 2, 3].filter((index) => !match.seats.some((seat) => seat.seatIndex === index)),
+      );
+      return changeMatch(simulation, match, {
+        actor,
+        routeKey: 'PUT /matches/:matchId/seats/:seatIndex',
+        params: { seatIndex },
+        listFacts: () => [['seat', `${match.id} ${actor.id}`, seatIndex]],
+      });
+    },
+  },
+  leaveMatch: {
+    weight: 1,
+    pickTarget: (simulation) => pickUpcomingMatch(simulation, ({ seats }) => seats.length > 0),
+    execute: (simulation, match) => {
+      const { userId } = simulation.random.pickItem(match.seats);
+      return changeMatch(simulation, match, {
+        actor: simulation.random.pickItem([simulation.accounts.getItem(userId), match.organiser]),
+        routeKey: 'DELETE /matches/:matchId/players/:userId',
+        params: { userId },
+        listFacts: () => [['seat', `${match.id} ${userId}`, null]],
+      });
+    },
+  },
+  cancelMatch: {
+    weight: 0.25,
+    pickTarget: pickUpcomingMatch,
+    execute: (simulation, match) =>
+      changeMatch(simulation, match, {
+        routeKey: 'POST /matches/:matchId/cancellation',
+        listFacts: () => [['matchCancelled', match.id]],
+      }),
+  },
+};

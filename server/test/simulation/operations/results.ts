@@ -1,0 +1,79 @@
+import { isFuture } from '../time.ts';
+import { changeMatch } from './matches.ts';
+
+/** Returns one or two finished sets, so some results are draws. */
+function pickSets({ random }) {
+  return Array.from({ length: random.pickItem([1, 1, 2]) }, () => {
+    const games = [6, random.pickInteger(0, 4)];
+    return random.pickBoolean() ? games : games.toReversed();
+  });
+}
+
+const defineAnswer = ({ weight, routeKey, body, factName }) => ({
+  weight,
+  pickTarget: ({ matches }) => matches.pickItem(({ result }) => result?.status === 'pending'),
+  execute: (simulation, match) => {
+    const { seats, result } = match;
+    const isTeamA = ({ seatIndex }) => seatIndex < 2;
+    const reporterSeat = seats.find(({ userId }) => userId === result.reportedBy);
+    const opponents = seats.filter((seat) => isTeamA(seat) !== isTeamA(reporterSeat));
+    return changeMatch(simulation, match, {
+      actor: simulation.accounts.getItem(simulation.random.pickItem(opponents).userId),
+      routeKey,
+      body: { sets: result.sets, ...body },
+      listFacts: () => [[factName, match.id]],
+    });
+  },
+});
+
+export const resultOperations = {
+  reportResult: {
+    weight: 4,
+    pickTarget: (simulation) =>
+      simulation.matches.pickItem(
+        ({ status, seats, result, startsAt }) =>
+          status !== 'cancelled' &&
+          seats.length === 4 &&
+          (!result || result.status === 'pending') &&
+          !isFuture(simulation, startsAt),
+      ),
+    execute: (simulation, match) => {
+      const sets = pickSets(simulation);
+      const userId = match.result?.reportedBy ?? simulation.random.pickItem(match.seats).userId;
+      return changeMatch(simulation, match, {
+        actor: simulation.accounts.getItem(userId),
+        routeKey: 'PUT /matches/:matchId/result',
+        body: { sets },
+        listFacts: () => [['result', match.id, JSON.stringify(sets)]],
+      });
+    },
+  },
+  confirmResult: defineAnswer({
+    weight: 3,
+    routeKey: 'POST /matches/:matchId/result/confirmation',
+    factName: 'resultConfirmed',
+  }),
+  disputeResult: defineAnswer({
+    weight: 0.8,
+    routeKey: 'POST /matches/:matchId/result/dispute',
+    body: { reason: 'We won the second set' },
+    factName: 'resultDisputed',
+  }),
+  resolveDispute: {
+    weight: 1.5,
+    pickTarget: ({ matches }) => matches.pickItem(({ status }) => status === 'disputed'),
+    execute: (simulation, match) => {
+      const resolution = simulation.random.pickItem(['upheld', 'corrected', 'voided']);
+      const sets = resolution === 'corrected' ? pickSets(simulation) : undefined;
+      return changeMatch(simulation, match, {
+        actor: simulation.admins.pickItem(),
+        routeKey: 'PUT /admin/disputes/:matchId/resolution',
+        body: { resolution, sets },
+        listFacts: () => [
+          ['resolution', match.id, resolution],
+          ...(sets ? [['result', match.id, JSON.stringify(sets)]] : []),
+        ],
+      });
+    },
+  },
+};

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { changeTournament } from './tournaments.ts';
+
+const hasScore = ({ scoreA }) => scoreA !== null;
+
+function canStartRound({ status, entries, maxPlayers, games, currentRound, roundCount }) {
+  return status === 'open'
+    ? entries.length === maxPlayers
+    : status === 'running' && currentRound < roundCount && games.every(hasScore);
+}
+
+export const roundOperations = {
+  startRound: {
+    weight: 2.5,
+    pickTarget: ({ tournaments }) => tournaments.pickItem(canStartRound),
+    execute: (simulation, tournament) => {
+      const roundNumber = tournament.currentRound + 1;
+      return changeTournament(simulation, tournament, {
+        routeKey: 'PUT /tournaments/:tournamentId/rounds/:roundNumber',
+        params: { roundNumber },
+        listFacts: () => [['round', `${tournament.id} ${roundNumber}`]],
+      });
+    },
+  },
+  scoreGame: {
+    weight: 4,
+    pickTarget: ({ tournaments }) =>
+      tournaments.pickItem(({ status, games }) => status === 'running' && games.length > 0),
+    execute: (simulation, tournament) => {
+      const { accounts, random } = simulation;
+      const { games, entries, organiser, pointsPerGame } = tournament;
+      const game = games.find((candidate) => !hasScore(candidate)) ?? random.pickItem(games);
+      const playerId = entries.find(({ id }) => id === game.teamA[0])?.userId;
+      const scoreA = random.pickInteger(0, pointsPerGame);
+      const operationId = randomUUID();
+      return changeTournament(simulation, tournament, {
+        actor: accounts.getItem(playerId && random.pickBoolean() ? playerId : organiser.id),
+        routeKey: 'PUT /tournaments/:tournamentId/games/:gameId/score',
+        params: { gameId: game.id },
+        body: { scoreA, scoreB: pointsPerGame - scoreA, operationId },
+        listFacts: () => [
+          ['gameScore', game.id, scoreA],
+          ['scoreEdit', operationId, 1],
+        ],
+      });
+    },
+  },
+  finishTournament: {
+    weight: 0.6,
+    pickTarget: ({ tournaments }) =>
+      tournaments.pickItem(({ status, currentRound }) => status === 'running' && currentRound > 1),
+    execute: (simulation, tournament) =>
+      changeTournament(simulation, tournament, {
+        routeKey: 'POST /tournaments/:tournamentId/completion',
+        listFacts: () => [['tournamentStatus', tournament.id, 'finished']],
+      }),
+  },
+};

@@ -1,0 +1,123 @@
+import { sendWrite } from '../sendWrite.ts';
+import { pickStart } from '../time.ts';
+import { pickUpcomingBooking } from './bookings.ts';
+
+export function changeTournament(simulation, tournament, { params, ...write }) {
+  return sendWrite(simulation, {
+    actor: simulation.accounts.getItem(tournament.organiser.id),
+    params: { tournamentId: tournament.id, ...params },
+    onSuccess: simulation.tournaments.updateItem,
+    ...write,
+  });
+}
+
+function pickOpenTournament({ tournaments }) {
+  return tournaments.pickItem(({ status }) => status === 'open');
+}
+
+function createTournament(simulation, actor, venue) {
+  const format = simulation.random.pickItem(['americano', 'mexicano']);
+  return sendWrite(simulation, {
+    actor,
+    routeKey: 'POST /tournaments',
+    body: {
+      ...venue,
+      format,
+      durationMinutes: 90,
+      maxPlayers: 8,
+      pointsPerGame: 21,
+      roundCount: 3,
+    },
+    listFacts: ({ id }) => [['tournament', id, actor.id]],
+    onSuccess: simulation.tournaments.storeItem,
+  });
+}
+
+/** `playerKey` is a user's id or a guest's name. */
+function listEntryFacts(tournamentId, playerKey, waitlist = []) {
+  const key = `${tournamentId} ${playerKey}`;
+  const isWaitlisted = waitlist.some(
+    ({ userId, displayName }) => (userId ?? displayName) === playerKey,
+  );
+  return [['entry', key, 1], ...(isWaitlisted ? [['waitlisted', key]] : [])];
+}
+
+export const tournamentOperations = {
+  createTournament: {
+    weight: 0.5,
+    pickTarget: ({ clubs }) => clubs.pickItem(),
+    execute: (simulation, { id: clubId, courtIds }) =>
+      createTournament(simulation, simulation.players.pickItem(), {
+        clubId,
+        courtIds: courtIds.slice(0, 2),
+        startsAt: pickStart(simulation, 8, 16),
+      }),
+  },
+  adoptBooking: {
+    weight: 0.4,
+    pickTarget: pickUpcomingBooking,
+    execute: (simulation, { customer, clubId, court, startsAt }) =>
+      createTournament(simulation, customer, { clubId, courtIds: [court.id], startsAt }),
+  },
+  moveTournament: {
+    weight: 0.4,
+    pickTarget: pickOpenTournament,
+    execute: (simulation, tournament) => {
+      const startsAt = pickStart(simulation, 8, 16);
+      return changeTournament(simulation, tournament, {
+        routeKey: 'PATCH /tournaments/:tournamentId',
+        body: { startsAt },
+        listFacts: () => [['tournamentStart', tournament.id, startsAt.getTime()]],
+      });
+    },
+  },
+  cancelTournament: {
+    weight: 0.2,
+    pickTarget: pickOpenTournament,
+    execute: (simulation, tournament) =>
+      changeTournament(simulation, tournament, {
+        routeKey: 'POST /tournaments/:tournamentId/cancellation',
+        listFacts: () => [['tournamentStatus', tournament.id, 'cancelled']],
+      }),
+  },
+  joinTournament: {
+    weight: 7,
+    pickTarget: pickOpenTournament,
+    execute: (simulation, tournament) => {
+      const actor = simulation.players.pickItem();
+      return changeTournament(simulation, tournament, {
+        actor,
+        routeKey: 'POST /tournaments/:tournamentId/entries',
+        listFacts: ({ waitlist }) => listEntryFacts(tournament.id, actor.id, waitlist),
+      });
+    },
+  },
+  enterGuest: {
+    weight: 1.5,
+    pickTarget: pickOpenTournament,
+    execute: (simulation, tournament) => {
+      const guestName = `Guest ${simulation.getNextIndex()}`;
+      return changeTournament(simulation, tournament, {
+        routeKey: 'POST /tournaments/:tournamentId/guests',
+        body: { guestName },
+        listFacts: ({ waitlist }) => listEntryFacts(tournament.id, guestName, waitlist),
+      });
+    },
+  },
+  leaveTournament: {
+    weight: 1,
+    pickTarget: (simulation) => {
+      const tournament = pickOpenTournament(simulation);
+      const entry =
+        tournament && simulation.random.pickItem([...tournament.entries, ...tournament.waitlist]);
+      return entry?.userId && { tournament, entry };
+    },
+    execute: (simulation, { tournament, entry }) =>
+      changeTournament(simulation, tournament, {
+        actor: simulation.accounts.getItem(entry.userId),
+        routeKey: 'DELETE /tournaments/:tournamentId/entries/:entryId',
+        params: { entryId: entry.id },
+        listFacts: () => [['entry', `${tournament.id} ${entry.userId}`, null]],
+      }),
+  },
+};

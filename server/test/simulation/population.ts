@@ -1,0 +1,62 @@
+// Accounts and clubs are inserted directly. Every other write goes through the API.
+import { insertCoach } from '../../dev/coachFixtures.ts';
+import { insertClub, insertManager, insertPlayer } from '../../dev/fixtures.ts';
+import { createSession } from '../../src/features/auth/sessions.ts';
+
+export const HOURLY_RATE_TETRI = 6000;
+
+const CLUB_COUNT = 6;
+const MANAGERS_PER_CLUB = 2;
+const COACH_COUNT = 8;
+const PLAYER_COUNT = 60;
+/** 06:00 to 06:00, so that there is something to book at every hour. */
+const ALL_DAY = { start: 360, end: 1800 };
+
+async function createAccount(simulation, options?) {
+  const { fixtureContext, random } = simulation;
+  const user = await insertPlayer(fixtureContext, {
+    phone: `+995${599_000_000 + simulation.getNextIndex()}`,
+    ratingMilli: random.pickInteger(1500, 4500),
+    ...options,
+  });
+  const account = { ...user, token: (await createSession(fixtureContext, user.id)).token };
+  simulation.accounts.storeItem(account);
+  return account;
+}
+
+export async function addPlayer(simulation) {
+  simulation.players.storeItem(await createAccount(simulation));
+}
+
+export async function addCoach(simulation, isAutoAccepting) {
+  const account = await createAccount(simulation);
+  const lessonTypes = await insertCoach(simulation.fixtureContext, account.id, {
+    clubs: simulation.clubs.listItems(),
+    dailyHours: [ALL_DAY],
+    isAutoAccepting,
+  });
+  simulation.coaches.storeItem({ ...account, lessonTypes, isAutoAccepting });
+}
+
+async function addClub(simulation) {
+  const { id, courts } = await insertClub(simulation.fixtureContext, {
+    courtCount: 5,
+    dailyHours: [ALL_DAY],
+    priceRules: [{ ...ALL_DAY, hourlyRateTetri: HOURLY_RATE_TETRI }],
+    freeCancellationHours: 4,
+  });
+  const managers = [];
+  while (managers.length < MANAGERS_PER_CLUB) {
+    managers.push(await createAccount(simulation));
+    await insertManager(simulation.fixtureContext, id, managers.at(-1).id);
+  }
+  simulation.clubs.storeItem({ id, courtIds: courts.map((court) => court.id), managers });
+}
+
+export async function insertPopulation(simulation) {
+  for (let index = 0; index < CLUB_COUNT; index += 1) await addClub(simulation);
+  for (let index = 0; index < COACH_COUNT; index += 1) await addCoach(simulation, index % 3 === 0);
+  for (let index = 0; index < PLAYER_COUNT; index += 1) await addPlayer(simulation);
+  simulation.admins.storeItem(await createAccount(simulation, { isAdmin: true }));
+  simulation.admins.storeItem(await createAccount(simulation, { isAdmin: true }));
+}

@@ -1,0 +1,44 @@
+import { createRandomGenerator } from '@padel/core/domain/random.ts';
+
+/** How often a pool returns its previous pick again, which makes concurrent requests collide. */
+const REPEAT_PROBABILITY = 0.4;
+
+export function createRandom(seed) {
+  const getRandom = createRandomGenerator(seed);
+  const pickInteger = (min, max) => min + Math.floor(getRandom() * (max - min + 1));
+  return {
+    /** Both bounds are inclusive. */
+    pickInteger,
+    pickBoolean: (probability = 0.5) => getRandom() < probability,
+    pickItem: (items) => items[pickInteger(0, items.length - 1)],
+    pickWeighted: (items) => {
+      let remainder = getRandom() * items.reduce((total, { weight }) => total + weight, 0);
+      return items.find(({ weight }) => (remainder -= weight) < 0) ?? items.at(-1);
+    },
+  };
+}
+
+/** Holds the clients' latest view of one kind of resource, which may be stale. */
+export function createPool(random) {
+  const itemById = new Map();
+  let previousId;
+  const listItems = (predicate = (_item) => true) => [...itemById.values()].filter(predicate);
+  return {
+    listItems,
+    getItem: (id) => itemById.get(id),
+    storeItem: (item) => void itemById.set(item.id, item),
+    updateItem: (change) => {
+      const item = itemById.get(change.id);
+      if (item) itemById.set(item.id, { ...item, ...change });
+    },
+    deleteItem: ({ id }) => itemById.delete(id),
+    pickItem: (predicate = (_item) => true) => {
+      const previous = itemById.get(previousId);
+      if (previous && predicate(previous) && random.pickBoolean(REPEAT_PROBABILITY))
+        return previous;
+      const item = random.pickItem(listItems(predicate));
+      previousId = item?.id ?? previousId;
+      return item;
+    },
+  };
+}

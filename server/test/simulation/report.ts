@@ -1,0 +1,71 @@
+export const SUCCESS = 'success';
+
+const DEADLOCK_MESSAGE = 'retrying a transaction after a deadlock';
+/** Matches the errors that the injected faults cause. */
+const INJECTED_ERROR =
+  /terminating connection|Connection terminated|not queryable|ECONNRESET|EPIPE|Bank of Georgia|Expo/;
+
+function incrementCount(counts, key) {
+  counts[key] = (counts[key] ?? 0) + 1;
+}
+
+/** Returns the names of the product's functions in `stack`, innermost first. */
+function formatCallers(stack) {
+  const frames = stack.matchAll(/at (?:async )?(\w+) \(.*\/src\/features\//g);
+  return [...new Set(frames.map(([, functionName]) => functionName))].join(' < ');
+}
+
+export function createReport(operationNames) {
+  const outcomeCountsByOperation = Object.fromEntries(operationNames.map((name) => [name, {}]));
+  const eventCounts = {};
+  const deadlockCounts = {};
+  const failureCounts = {};
+  const countEvent = (name) => incrementCount(eventCounts, name);
+  const addFailure = (description) => incrementCount(failureCounts, description);
+  return {
+    outcomeCountsByOperation,
+    eventCounts,
+    deadlockCounts,
+    failureCounts,
+    countEvent,
+    addFailure,
+    countOutcome: (name, outcome) => incrementCount(outcomeCountsByOperation[name], outcome),
+    listUnsuccessfulOperations: () =>
+      operationNames.filter((name) => !outcomeCountsByOperation[name][SUCCESS]),
+    addLogEntry: ({ msg: message, err, error = err }) => {
+      if (message === DEADLOCK_MESSAGE) incrementCount(deadlockCounts, formatCallers(error.stack));
+      else if (error && !INJECTED_ERROR.test(error.stack))
+        addFailure(`${message}: ${error.stack.split('\n')[0]} in ${formatCallers(error.stack)}`);
+    },
+  };
+}
+
+const sumCounts = (counts) =>
+  Object.values<number>(counts).reduce((total, count) => total + count, 0);
+const sortCounts = (counts) => Object.entries(counts).sort((first, second) => second[1] - first[1]);
+const formatCount = (count) => String(count).padStart(8);
+
+function formatSection(title, counts) {
+  const lines = sortCounts(counts).map(([name, count]) => `${formatCount(count)}  ${name}`);
+  return [title, ...lines].join('\n');
+}
+
+function formatOperation([name, { [SUCCESS]: successCount = 0, ...refusalCounts }]) {
+  const refusals = sortCounts(refusalCounts).map((entry) => entry.join(' '));
+  return `${formatCount(successCount)}${formatCount(sumCounts(refusalCounts))}  ${name.padEnd(22)}${refusals.join(', ')}`;
+}
+
+export function formatReport(report) {
+  const { outcomeCountsByOperation, deadlockCounts, failureCounts } = report;
+  const operationCount = sumCounts(Object.values(outcomeCountsByOperation).map(sumCounts));
+  return [
+    [
+      `Operations: ${operationCount} (succeeded, refused)`,
+      ...Object.entries(outcomeCountsByOperation).map(formatOperation),
+    ].join('\n'),
+    formatSection('Faults and retries', report.eventCounts),
+    formatSection('Final state', report.stateCounts),
+    formatSection(`Deadlock retries: ${sumCounts(deadlockCounts)}`, deadlockCounts),
+    formatSection(`Failures: ${sumCounts(failureCounts)}`, failureCounts),
+  ].join('\n\n');
+}

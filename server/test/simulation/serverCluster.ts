@@ -1,0 +1,55 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+const PROCESS_COUNT = 2;
+
+/** Supervises the server processes. `onFailure` receives the error if one exits by itself. */
+export function createServerCluster({ environment, clock, onLogEntry, onFailure }) {
+  const childProcesses = new Set();
+  const originByProcess = new Map();
+
+  function startProcess() {
+    const options = JSON.stringify({ environment, now: clock.getTime() });
+    const childProcess = fork(join(import.meta.dirname, 'serverProcess.ts'), [options], {
+      execArgv: [],
+    });
+    childProcesses.add(childProcess);
+    return new Promise((resolve, reject) => {
+      childProcess.on('message', ({ logLine, origin }) => {
+        if (logLine) return onLogEntry(JSON.parse(logLine));
+        originByProcess.set(childProcess, origin);
+        childProcess.send(clock.getTime(), resolve);
+      });
+      childProcess.on('error', onFailure).once('exit', (exitCode, signal) => {
+        childProcesses.delete(childProcess);
+        originByProcess.delete(childProcess);
+        const error = new Error(`Server ${childProcess.pid} exited with ${exitCode ?? signal}`);
+        reject(error);
+        if (!childProcess.killed) onFailure(error);
+      });
+    });
+  }
+
+  function killProcess(childProcess) {
+    // The origin goes first, so that no request reaches a port that the process has released.
+    originByProcess.delete(childProcess);
+    childProcess.kill('SIGKILL');
+    return once(childProcess, 'exit');
+  }
+
+  return {
+    startProcesses: () => Promise.all(Array.from({ length: PROCESS_COUNT }, startProcess)),
+    killProcesses: () => Promise.all([...childProcesses].map(killProcess)),
+    listOrigins: () => [...originByProcess.values()],
+    /** Sets each process's clock, which also starts its periodic jobs. */
+    broadcastTime: () => {
+      for (const childProcess of originByProcess.keys()) childProcess.send(clock.getTime());
+    },
+    crashOldestProcess: async () => {
+      const [oldest] = childProcesses;
+      await killProcess(oldest);
+      await startProcess();
+    },
+  };
+}

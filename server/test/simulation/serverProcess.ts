@@ -1,0 +1,28 @@
+// A server with the real adapters. Its parent sets the clock and receives the log.
+import { pino } from 'pino';
+import { createAdjustableClock } from '../../dev/adjustableClock.ts';
+import { readDevConfig } from '../../dev/environment.ts';
+import { createProviders } from '../../src/adapters/createProviders.ts';
+import { createServer } from '../../src/createServer.ts';
+
+Error.stackTraceLimit = 30;
+process.once('disconnect', () => process.exit());
+
+const { environment, now } = JSON.parse(process.argv[2]);
+const config = readDevConfig(environment);
+const clock = createAdjustableClock(() => Date.parse(now));
+const logger = pino({ level: 'warn' }, { write: (logLine) => process.send({ logLine }) });
+const providers = createProviders(environment, { config, clock });
+const server = await createServer({ config, clock, logger, ...providers });
+
+let isRunningJobs = false;
+process.on('message', async (time) => {
+  clock.setTime(time);
+  if (isRunningJobs) return;
+  isRunningJobs = true;
+  await server.runPeriodicJobs();
+  isRunningJobs = false;
+});
+
+config.publicUrl = await server.app.listen({ host: '127.0.0.1', port: 0 });
+process.send({ origin: config.publicUrl });

@@ -1,0 +1,35 @@
+import { MINUTE_MS } from '@padel/core/domain/dates.ts';
+
+const GRID_STEP_MS = 30 * MINUTE_MS;
+/** Clients keep acting on a resource for this long after its end. */
+const RETENTION_MINUTES_BY_POOL = {
+  bookings: 0,
+  lessons: 0,
+  blocks: 0,
+  tournaments: 120,
+  matches: 360,
+};
+
+export function isFuture({ clock }, timestamp) {
+  return new Date(timestamp) > clock.getTime();
+}
+
+/** Returns a start on the half-hour grid, between `minHours` and `maxHours` from now. */
+export function pickStart({ clock, random }, minHours, maxHours) {
+  const stepIndex = Math.floor(clock.getTime() / GRID_STEP_MS);
+  return new Date((stepIndex + random.pickInteger(minHours * 2 + 1, maxHours * 2)) * GRID_STEP_MS);
+}
+
+/** Moves every clock, lets the bank finish its pending refunds, and forgets what is long over. */
+export function advanceTime(simulation, minuteCount) {
+  const { clock, cluster, mocks } = simulation;
+  clock.advanceMinutes(minuteCount);
+  cluster.broadcastTime();
+  for (const { status, paymentId } of mocks.bank.listOrders())
+    if (status === 'refund_requested') mocks.bank.settleRefund(paymentId);
+  for (const [poolName, retentionMinutes] of Object.entries(RETENTION_MINUTES_BY_POOL)) {
+    const cutoffMs = clock.getTime() - retentionMinutes * MINUTE_MS;
+    const pool = simulation[poolName];
+    pool.listItems(({ endsAt }) => Date.parse(endsAt) < cutoffMs).forEach(pool.deleteItem);
+  }
+}
