@@ -25,6 +25,7 @@ export default async function listStops({ demo: { referenceClub, accounts }, sce
     { name: 'club', path: `/clubs/${referenceClub.id}` },
     { name: 'club-info', path: `/clubs/${referenceClub.id}?section=info` },
     { name: 'sign-in', path: '/sign-in' },
+    { name: 'completed-sign-in', path: '/sign-in', role },
     {
       name: 'onboarding-name',
       path: '/profile',

@@ -1,15 +1,12 @@
-// Visits every screen on the demo data. Each `*.stops.ts` file returns one feature's stops:
-// `{ name, path, role?, user?, prepare? }`, where `role` or `user` signs in and `prepare` opens a
-// state that has no URL. With SCREENSHOT_DIRECTORY set, each stop is also saved in three variants.
-import { readdirSync } from 'node:fs';
+// Visits every stop on the demo data. With SCREENSHOT_DIRECTORY set, each is also saved in three variants.
 import { join } from 'node:path';
 import georgianCatalog from '@padel/core/locales/ka/index.ts';
 import { expect } from '@playwright/test';
 import { sql } from 'kysely';
-import { seedDemoData } from '../../server/dev/seed/index.ts';
 import { getTranslator } from '../../server/src/translator.ts';
 import { auditGeorgianScreen } from '../support/auditScreen.ts';
 import { test } from '../support/fixtures.ts';
+import { createStops, STOP_FILE_NAMES } from './stops.ts';
 
 const { SCREENSHOT_DIRECTORY } = process.env;
 const AUDITED_VARIANT = { language: 'ka', viewport: { width: 320, height: 700 } };
@@ -50,27 +47,18 @@ async function waitForContent(page) {
   await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
 }
 
-for (const fileName of readdirSync(import.meta.dirname).filter((name) =>
-  name.endsWith('.stops.ts'),
-)) {
+for (const fileName of STOP_FILE_NAMES) {
   test(`shows every screen of ${fileName} in Georgian at 320 px without faults`, async ({
     server,
     scenario,
     openApp,
   }) => {
     test.slow();
-    const demo = await seedDemoData(server.context);
-    const stops = await (await import(`./${fileName}`)).default({ demo, scenario, server });
+    const stops = await createStops(fileName, { server, scenario });
     const allowedLatinWords = await collectAllowedLatinWords(server.context);
     const problems = [];
 
-    for (const {
-      name,
-      path,
-      role,
-      user = role && (await scenario.signIn(demo.accounts[role])),
-      prepare,
-    } of stops) {
+    for (const { name, path, user, prepare } of stops) {
       for (const variant of [
         AUDITED_VARIANT,
         ...(SCREENSHOT_DIRECTORY ? SCREENSHOT_VARIANTS : []),

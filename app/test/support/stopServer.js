@@ -1,6 +1,3 @@
-const events = require('node:events');
-
 module.exports = async function stopServer() {
-  globalThis.serverProcess.disconnect();
-  await events.once(globalThis.serverProcess, 'exit');
+  await globalThis.demoServer.stopServer();
 };

@@ -8,7 +8,7 @@ import { moderationSections } from '../moderation/sections';
 import { ForbiddenScreen } from './ForbiddenScreen';
 import type { ConsoleParams } from './screens';
 
-const SECTIONS = [
+export const ADMIN_CONSOLE_SECTIONS = [
   ...adminSections,
   ...coachAdminSections,
   ...matchAdminSections,
@@ -22,7 +22,7 @@ export default function AdminScreen({ section }: NonNullable<ConsoleParams['Admi
   return (
     <ConsoleLayout
       title={t('common.administration')}
-      sections={SECTIONS}
+      sections={ADMIN_CONSOLE_SECTIONS}
       sectionName={section}
       sectionProps={{}}
     />

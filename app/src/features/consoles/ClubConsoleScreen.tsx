@@ -10,7 +10,7 @@ import { coachClubSections } from '../coaches/sections';
 import { ForbiddenScreen } from './ForbiddenScreen';
 import type { ConsoleParams } from './screens';
 
-const SECTIONS = [
+export const CLUB_CONSOLE_SECTIONS = [
   ...calendarSections,
   ...scheduleSections,
   ...coachClubSections,
@@ -31,7 +31,7 @@ export default function ClubConsoleScreen(params: ConsoleParams['ClubConsole']) 
   return (
     <ConsoleLayout
       title={club?.name ?? t('common.club')}
-      sections={SECTIONS}
+      sections={CLUB_CONSOLE_SECTIONS}
       sectionName={params.section ?? (club && getInitialSection(club))}
       sectionProps={params}
     />

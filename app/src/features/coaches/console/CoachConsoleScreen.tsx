@@ -20,7 +20,7 @@ import { VerifySection } from './VerifySection';
 
 export type CoachSectionProps = { coach: CoachAccount };
 
-const SECTIONS: readonly ConsoleSection<CoachSectionProps>[] = [
+export const COACH_CONSOLE_SECTIONS: readonly ConsoleSection<CoachSectionProps>[] = [
   {
     name: 'schedule',
     icon: CalendarDays,
@@ -63,7 +63,7 @@ export default function CoachConsoleScreen({ section }: NonNullable<CoachParams[
   return coach ? (
     <ConsoleLayout
       title={title}
-      sections={SECTIONS}
+      sections={COACH_CONSOLE_SECTIONS}
       sectionName={section}
       sectionProps={{ coach }}
     />
