@@ -32,3 +32,8 @@ export function parseEnum<Value extends string | number>(
 ): Value | undefined {
   return values.find((value) => String(value) === text);
 }
+
+/** Returns the language of the first supported IETF tag of `tags`, such as `uk-UA`, or else English. */
+export function resolveLanguage(tags: readonly (string | null | undefined)[]): Language {
+  return tags.map((tag) => parseEnum(LANGUAGES, tag?.match(/[a-z]+/)?.[0])).find(Boolean) ?? 'en';
+}

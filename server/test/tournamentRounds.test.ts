@@ -195,7 +195,7 @@ test('finishes early without the unplayed round, and lists the result without ch
     maxPlayers: 12,
     guestCount: 11,
   });
-  const listResults = async () =>
+  const listTournamentResults = async () =>
     (
       await player.callApi('GET /players/:userId/tournament-results', {
         params: { userId: player.id },
@@ -205,7 +205,7 @@ test('finishes early without the unplayed round, and lists the result without ch
   await tournament.scoreRemainingGames();
   const { standings } = await tournament.getDetails();
   await tournament.startRound(2);
-  expect(await listResults()).toEqual([]);
+  expect(await listTournamentResults()).toEqual([]);
 
   expect(await tournament.callApi('POST /completion')).toMatchObject({
     status: 'finished',
@@ -213,7 +213,9 @@ test('finishes early without the unplayed round, and lists the result without ch
     standings,
   });
   const { rank, points } = standings.find((standing) => standing.entryId === entryId);
-  expect(await listResults()).toMatchObject([{ id: tournament.id, rank, points, entryCount: 12 }]);
+  expect(await listTournamentResults()).toMatchObject([
+    { id: tournament.id, rank, points, entryCount: 12 },
+  ]);
   expect((await player.callApi('GET /me')).ratings).toMatchObject([{ ratingMilli: 3000 }]);
 });
 

@@ -1,4 +1,4 @@
-import { type Language, LANGUAGES, parseEnum } from '@padel/core/enums.ts';
+import { type Language, resolveLanguage } from '@padel/core/enums.ts';
 import { addCatalog, createI18n } from '@padel/core/i18n/createI18n.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { atom, useAtomValue } from 'jotai';
@@ -34,9 +34,7 @@ export async function selectLanguage(language: Language): Promise<void> {
 
 export async function restoreLanguage(): Promise<void> {
   const tags = [await AsyncStorage.getItem(STORAGE_KEY), ...listDeviceLanguages()];
-  await applyLanguage(
-    tags.map((tag) => parseEnum(LANGUAGES, tag?.split('-')[0])).find(Boolean) ?? 'en',
-  );
+  await applyLanguage(resolveLanguage(tags));
 }
 
 export function useLanguage(): Language {

@@ -17,3 +17,14 @@ export function computeFreeCancellationDeadline(booking: {
   const deadline = clubDeadline > graceDeadline ? clubDeadline : graceDeadline;
   return deadline < booking.startsAt ? deadline : booking.startsAt;
 }
+
+/** Nobody chose these cancellations, so a late payment may restore the booking or lesson. */
+export const RESTORABLE_REASONS = ['hold_expired', 'payment_failed'] as const;
+
+export function isRestorable({
+  cancellationReason,
+}: {
+  cancellationReason: string | null;
+}): boolean {
+  return RESTORABLE_REASONS.some((reason) => reason === cancellationReason);
+}

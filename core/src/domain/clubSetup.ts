@@ -33,8 +33,14 @@ type SetupState = Pick<OpeningHours, 'weeklyHours'> &
     hasManager: boolean;
   }>;
 
+export function listOpenCourts<Court extends { isArchived: boolean }>(club: {
+  courts: readonly Court[];
+}): Court[] {
+  return club.courts.filter(({ isArchived }) => !isArchived);
+}
+
 export function listMissingSetupSteps(club: SetupState, businessDate: string): SetupStep[] {
-  const courts = club.courts.filter(({ isArchived }) => !isArchived);
+  const courts = listOpenCourts(club);
   const isDone: Record<SetupStep, boolean> = {
     pin: club.isPinPlaced,
     contact: club.websiteUrl !== null || (club.phone !== null && !club.isPhoneHidden),

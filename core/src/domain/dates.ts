@@ -51,6 +51,14 @@ export function toEpochInterval({ startsAt, endsAt }: TimeSpan): Interval {
   return { start: toEpochMinute(startsAt), end: toEpochMinute(endsAt) };
 }
 
+export function fromEpochInterval({ start, end }: Interval): TimeSpan {
+  return { startsAt: fromEpochMinute(start), endsAt: fromEpochMinute(end) };
+}
+
+export function doSpansOverlap(first: TimeSpan, second: TimeSpan): boolean {
+  return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
+}
+
 export function getWallDate(timestamp: string): string {
   return timestamp.slice(0, 10);
 }

@@ -19,6 +19,34 @@ export function getOpeningIntervals(hours: OpeningHours, date: string): readonly
   return hours.hoursByDate[date] ?? hours.weeklyHours[getWeekdayIndex(date)] ?? [];
 }
 
+/** Returns `weeklyHours` with `intervals` on each of `weekdayIndexes`. */
+export function replaceWeekdayHours(
+  weeklyHours: readonly Interval[][],
+  weekdayIndexes: readonly number[],
+  intervals: Interval[],
+): Interval[][] {
+  return weeklyHours.map((current, weekdayIndex) =>
+    weekdayIndexes.includes(weekdayIndex) ? intervals : current,
+  );
+}
+
+/** Returns the hours of the first of `weekdayIndexes` that is not closed. */
+export function findWeekdayHours(
+  weeklyHours: readonly Interval[][],
+  weekdayIndexes: readonly number[],
+): Interval[] | undefined {
+  return weeklyHours.find(
+    (intervals, weekdayIndex) => intervals.length > 0 && weekdayIndexes.includes(weekdayIndex),
+  );
+}
+
+export function omitPastOverrides(
+  hoursByDate: Readonly<Record<string, Interval[]>>,
+  businessDate: string,
+): Record<string, Interval[]> {
+  return Object.fromEntries(Object.entries(hoursByDate).filter(([date]) => date >= businessDate));
+}
+
 /** Returns `start`, `start + 30` and so on, below `end`. */
 export function listGridMinutes({ start, end }: Interval): number[] {
   const length = Math.ceil((end - start) / GRID_STEP_MINUTES);

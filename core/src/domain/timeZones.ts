@@ -7,6 +7,7 @@ import {
   fromEpochMinute,
   getWallDate,
   MINUTE_MS,
+  type TimeSpan,
 } from './dates.ts';
 
 const MAX_CACHED_DAYS = 4000;
@@ -52,6 +53,13 @@ export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
 /** Returns `instant` in the API's format, such as `2027-03-01T18:00:00+04:00`. */
 export function formatTimestamp(instant: Date, timeZone: string): string {
   return formatAtOffset(instant, getUtcOffsetMinutes(instant, timeZone));
+}
+
+export function formatTimeSpan({ startsAt, endsAt }: TimeSpan, timeZone: string) {
+  return {
+    startsAt: formatTimestamp(startsAt, timeZone),
+    endsAt: formatTimestamp(endsAt, timeZone),
+  };
 }
 
 export function getLocalDate(instant: Date, timeZone: string): string {

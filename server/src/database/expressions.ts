@@ -1,4 +1,4 @@
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 /** pg would send an array as a PostgreSQL array, so a `jsonb` value is serialized here. */
 export function toJsonb<Value>(value: Value): RawBuilder<Value> {
@@ -11,4 +11,13 @@ export function isAnyOf(
   values: readonly (string | number)[] | RawBuilder<readonly string[]>,
 ): RawBuilder<SqlBool> {
   return sql`${sql.ref(column)} = any(${values})`;
+}
+
+/** Ignores case, and treats every character of `text` literally. */
+export function containsText(
+  column: string | Expression<string>,
+  text: string,
+): RawBuilder<SqlBool> {
+  const value = typeof column === 'string' ? sql.ref(column) : column;
+  return sql`strpos(lower(${value}), lower(${text})) > 0`;
 }

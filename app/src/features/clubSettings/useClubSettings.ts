@@ -1,4 +1,4 @@
-import type { ClubSettings, CourtSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useParamsUpdater } from '../../navigation/useAppNavigation';
 import type { ConsoleParams } from '../consoles/screens';
@@ -22,8 +22,4 @@ export function useSectionOpener(): (section: string) => void {
 
 export function getInitialSection({ kind, status }: Pick<ClubSettings, 'kind' | 'status'>): string {
   return status === 'pending' || kind === 'external' ? 'setup' : 'calendar';
-}
-
-export function listCourtsInUse(club: ClubSettings): CourtSettings[] {
-  return club.courts.filter(({ isArchived }) => !isArchived);
 }

@@ -1,4 +1,5 @@
 import type { Payment } from '@padel/core/contract/payments.ts';
+import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
 import { useTranslation } from 'react-i18next';
 import type { RequestError } from '../../api/RequestError';
 import { useIsOnline } from '../../state/connection';
@@ -29,7 +30,7 @@ export function CancellationControl({
 }: CancellationControlProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const paidTetri = payment?.status === 'paid' ? payment.amountTetri : 0;
+  const paidTetri = getCardPaidTetri({ payment });
 
   function describeOutcome(): string {
     if (paidTetri > 0)

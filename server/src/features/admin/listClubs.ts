@@ -4,6 +4,7 @@ import { listMissingSetupSteps } from '@padel/core/domain/clubSetup.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { containsText } from '../../database/expressions.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
 
@@ -21,7 +22,7 @@ export async function listClubs(
     .orderBy('name')
     .orderBy('id');
   if (status) query = query.where('status', '=', status);
-  if (search) query = query.where(sql<boolean>`strpos(lower(name), lower(${search})) > 0`);
+  if (search) query = query.where(containsText('name', search));
 
   const { items, nextCursor } = await selectPage(query, pageRequest);
   return {

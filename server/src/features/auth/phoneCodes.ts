@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
+import { findUserIdByPhone } from '../users/readUsers.ts';
 import { assertWithinCodeLimits, RESEND_DELAY_SECONDS } from './codeLimits.ts';
 
 const CODE_LIFETIME_MINUTES = 5;
@@ -27,12 +28,8 @@ export async function sendPhoneCode(
 
   const { id } = await runTransaction(context, async (transaction) => {
     const { db, now } = transaction;
-    const account = await db
-      .selectFrom('users')
-      .select('id')
-      .where('phone', '=', phone)
-      .executeTakeFirst();
-    const codeRequest = { phone, clientAddress, isNewNumber: !account };
+    const isNewNumber = !(await findUserIdByPhone(db, phone));
+    const codeRequest = { phone, clientAddress, isNewNumber };
     await assertWithinCodeLimits(transaction, codeRequest, config.newNumberCodesPerDay);
     return db
       .insertInto('phoneCodes')

@@ -1,5 +1,6 @@
 import type { BookableDates } from '@padel/core/contract/availability.ts';
 import { buildCourtDay, type CourtDay } from '@padel/core/domain/availability.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { addDays, fromEpochMinute } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
@@ -10,7 +11,7 @@ import {
 } from '@padel/core/domain/schedule.ts';
 import { formatTimestamp, getLocalDate } from '@padel/core/domain/timeZones.ts';
 import { LRUCache } from 'lru-cache';
-import { type Club, type Court, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import type { Club, Court } from '../clubs/clubSnapshots.ts';
 
 /** What a club offers on a business date, before reservations apply. Minutes are epoch minutes. */
 export type ClubDay = Readonly<{

@@ -1,5 +1,6 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import type { Payment } from '@padel/core/contract/payments.ts';
+import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
 import type { Selectable } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import type { Tables } from '../../database/schema.ts';
@@ -60,13 +61,5 @@ export function computeAmountDue(
   },
 ): number {
   if (booking.status !== 'confirmed') return 0;
-  const cardPaidTetri = booking.payment?.status === 'paid' ? booking.payment.amountTetri : 0;
-  return Math.max(0, booking.priceTetri - cardPaidTetri - booking.deskPaidTetri);
-}
-
-/** Whether a late payment may restore a cancelled booking: only if nobody chose to cancel it. */
-export function isRestorable({
-  cancellationReason,
-}: Pick<StoredState, 'cancellationReason'>): boolean {
-  return cancellationReason === 'hold_expired' || cancellationReason === 'payment_failed';
+  return Math.max(0, booking.priceTetri - getCardPaidTetri(booking) - booking.deskPaidTetri);
 }

@@ -1,11 +1,12 @@
 import type { Booking, CancellationReason } from '@padel/core/contract/bookings.ts';
+import { isRestorable } from '@padel/core/domain/cancellation.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { refundPayment } from '../payments/refunds.ts';
 import { releaseReservations } from '../reservations/writeReservations.ts';
 import { lockActingUser } from '../users/locks.ts';
-import { type BookingRow, isRestorable, lockBooking } from './bookingState.ts';
+import { type BookingRow, lockBooking } from './bookingState.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
 import { type Customer, getOwnBooking, isOwnBooking } from './readBookings.ts';
 

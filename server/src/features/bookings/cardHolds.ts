@@ -1,4 +1,5 @@
-import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import { isRestorable } from '@padel/core/domain/cancellation.ts';
+import { doSpansOverlap, type TimeSpan } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
@@ -13,7 +14,6 @@ import {
   BOOKING_COLUMNS,
   type BookingRow,
   deriveBookingStatus,
-  isRestorable,
   lockBooking,
 } from './bookingState.ts';
 import { markBookingCancelled } from './cancelBooking.ts';
@@ -51,10 +51,7 @@ export async function replaceHold(
     const isLapsed = deriveBookingStatus(hold, transaction.now).status === 'cancelled';
     // A player may want two courts at once, so a running hold on another court stays.
     const isReplaced =
-      !slot ||
-      ((isLapsed || hold.courtId === slot.courtId) &&
-        hold.startsAt < slot.endsAt &&
-        slot.startsAt < hold.endsAt);
+      !slot || ((isLapsed || hold.courtId === slot.courtId) && doSpansOverlap(hold, slot));
     if (isReplaced) await markBookingCancelled(transaction, hold, 'hold_replaced', userId);
   }
 }
@@ -65,7 +62,7 @@ async function isPayerActive(transaction: Transaction, { userId }: BookingRow): 
 }
 
 /** Makes the hold firm, or reserves the slot again after a lapsed hold. Returns whether it is reserved. */
-async function secureSlot(
+async function confirmReservation(
   transaction: Transaction,
   club: Club,
   booking: BookingRow,
@@ -103,7 +100,7 @@ export async function confirmPaidBooking(
   const club = await lockCourts(transaction, [courtId]);
   const booking = await lockBooking(transaction, bookingId);
 
-  if (!(await secureSlot(transaction, club, booking))) {
+  if (!(await confirmReservation(transaction, club, booking))) {
     if (booking.status === 'held')
       await markBookingCancelled(transaction, booking, 'hold_expired', null);
     const refundTetri = await refundPayment(transaction, bookingId);

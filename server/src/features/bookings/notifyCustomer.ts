@@ -4,6 +4,7 @@ import type { Transaction } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { findUserIdByPhone } from '../users/readUsers.ts';
 import type { BookingRow } from './bookingState.ts';
 
 type NotifiedBooking = Pick<
@@ -17,12 +18,7 @@ export async function findCustomerId(
   { userId, customerPhone }: Pick<BookingRow, 'userId' | 'customerPhone'>,
 ): Promise<string | null> {
   if (userId || !customerPhone) return userId;
-  const account = await db
-    .selectFrom('users')
-    .select('id')
-    .where('phone', '=', customerPhone)
-    .executeTakeFirst();
-  return account?.id ?? null;
+  return (await findUserIdByPhone(db, customerPhone)) ?? null;
 }
 
 /** The translation of `type` can use `clubName`, `courtName`, `startsAt` and the given `params`. */

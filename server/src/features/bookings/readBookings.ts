@@ -1,7 +1,7 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
-import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { type InferResult, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
@@ -54,8 +54,7 @@ async function toBookings(
       ...row,
       ...state,
       court: getCourt(club, row.courtId),
-      startsAt: formatTimestamp(row.startsAt, club.timeZone),
-      endsAt: formatTimestamp(row.endsAt, club.timeZone),
+      ...formatTimeSpan(row, club.timeZone),
       durationMinutes: getDurationMinutes(row),
       dueTetri: computeAmountDue(row),
       payment: payment && { ...payment, checkoutUrl: isHeld ? payment.checkoutUrl : null },

@@ -1,11 +1,12 @@
 // The rules of a change by staff. Nothing here reads or writes the database.
 import type { RouteBody } from '@padel/core/contract/types.ts';
+import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
 import { addMinutes, createTimeSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { isMovable } from '@padel/core/domain/staffBookings.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
-import { type ClubBookingRow, getCardPaidTetri } from './bookingRows.ts';
+import type { ClubBookingRow } from './bookingRows.ts';
 import { assertStaffCanBook, type CourtSpan, findChangedPrice } from './staffQuotes.ts';
 
 export type BookingUpdate = RouteBody<'PATCH /clubs/:clubId/bookings/:bookingId'>;

@@ -1,7 +1,8 @@
 import type { BookingEntry, ClubBooking } from '@padel/core/contract/clubBookings.ts';
-import { getDurationMinutes, type TimeSpan } from '@padel/core/domain/dates.ts';
+import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
+import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
-import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { InferResult } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
@@ -43,20 +44,9 @@ export function getBookingRow(
     .executeTakeFirstOrThrow(() => createNotFoundError('bookingId'));
 }
 
-export function getCardPaidTetri({ payment }: ClubBookingRow): number {
-  return payment?.status === 'paid' ? payment.amountTetri : 0;
-}
-
 /** Returns the player whose limit of unpaid bookings `booking` counts against. */
 export function getDebtorId(booking: ClubBookingRow): string | null {
   return computeAmountDue(booking) > 0 ? booking.userId : null;
-}
-
-export function formatTimeSpan({ startsAt, endsAt }: TimeSpan, { timeZone }: Club) {
-  return {
-    startsAt: formatTimestamp(startsAt, timeZone),
-    endsAt: formatTimestamp(endsAt, timeZone),
-  };
 }
 
 export function toBookingEntry(row: ClubBookingRow, club: Club, now: Date): BookingEntry {
@@ -66,7 +56,7 @@ export function toBookingEntry(row: ClubBookingRow, club: Club, now: Date): Book
     kind: 'booking',
     id,
     courtId,
-    ...formatTimeSpan(row, club),
+    ...formatTimeSpan(row, club.timeZone),
     status: deriveBookingStatus(row, now).status,
     customerId: row.userId,
     customerName: row.accountName ?? row.customerName,

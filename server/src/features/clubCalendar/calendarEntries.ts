@@ -1,12 +1,13 @@
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import type { ReservationKind } from '../../database/tables/bookings.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { listLessonDetails } from '../coaches/reservationDetails.ts';
 import { listTournamentDetails } from '../tournaments/reservationDetails.ts';
-import { formatTimeSpan, selectBookingRows, toBookingEntry } from './bookingRows.ts';
+import { selectBookingRows, toBookingEntry } from './bookingRows.ts';
 
 export type Reservation = TimeSpan &
   Readonly<{ kind: ReservationKind; ownerId: string; courtId: string }>;
@@ -55,7 +56,7 @@ export async function toCalendarEntries(
   return reservations.flatMap((reservation) => {
     const owner = ownerById.get(reservation.ownerId);
     return owner
-      ? { ...owner, courtId: reservation.courtId, ...formatTimeSpan(reservation, club) }
+      ? { ...owner, courtId: reservation.courtId, ...formatTimeSpan(reservation, club.timeZone) }
       : [];
   });
 }

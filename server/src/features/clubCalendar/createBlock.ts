@@ -1,7 +1,12 @@
 import type { CourtBlock } from '@padel/core/contract/clubCalendar.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { listBlockIntervals } from '@padel/core/domain/calendarDay.ts';
-import { fromEpochMinute, toEpochInterval, toEpochMinute } from '@padel/core/domain/dates.ts';
+import {
+  fromEpochInterval,
+  fromEpochMinute,
+  toEpochInterval,
+  toEpochMinute,
+} from '@padel/core/domain/dates.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
 import { listReservations } from '../reservations/readReservations.ts';
@@ -29,12 +34,11 @@ async function reserveRemainingTime(
     await reserveCourts(
       transaction,
       clubId,
-      intervals.map(({ start, end }) => ({
+      intervals.map((interval) => ({
         kind: 'block',
         ownerId: blockId,
         courtId,
-        startsAt: fromEpochMinute(start),
-        endsAt: fromEpochMinute(end),
+        ...fromEpochInterval(interval),
       })),
     );
   }

@@ -1,12 +1,13 @@
 import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { computeBookedPercent, getVisibleInterval } from '@padel/core/domain/calendarDay.ts';
-import { fromEpochMinute, toEpochInterval } from '@padel/core/domain/dates.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
+import { fromEpochInterval, toEpochInterval } from '@padel/core/domain/dates.ts';
 import { doIntervalsOverlap } from '@padel/core/domain/intervals.ts';
 import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
 import { getBusinessDate, resolveOpenIntervals } from '@padel/core/domain/schedule.ts';
 import type { Context } from '../../context.ts';
 import { getClubDay } from '../availability/clubDays.ts';
-import { getClub, getCourt, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { type Reservation, toCalendarEntries } from './calendarEntries.ts';
 
@@ -42,10 +43,7 @@ export async function getCalendarDay(
   const currentDate = getBusinessDate(club, now);
   const date = requestedDate ?? currentDate;
   const { dayInterval, startMinutes, formatMinute } = getClubDay(club, date);
-  const daySpan = {
-    startsAt: fromEpochMinute(dayInterval.start),
-    endsAt: fromEpochMinute(dayInterval.end),
-  };
+  const daySpan = fromEpochInterval(dayInterval);
   const courtIds = club.courts.map(({ id }) => id);
   const reserved = joinAdjacentRows(await listReservations(db, courtIds, daySpan, now)).map(
     (row) => ({ ...row, ...toEpochInterval(row), isBlock: row.kind === 'block' }),

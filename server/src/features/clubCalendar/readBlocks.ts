@@ -1,6 +1,6 @@
 import type { CourtBlock } from '@padel/core/contract/clubCalendar.ts';
 import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
-import { formatTimestamp, resolveInstant } from '@padel/core/domain/timeZones.ts';
+import { formatTimeSpan, formatTimestamp, resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
@@ -10,7 +10,6 @@ import {
   listRevocableReservations,
   toCancellations,
 } from './blockCancellations.ts';
-import { formatTimeSpan } from './bookingRows.ts';
 
 const RESERVATION_COLUMNS = ['kind', 'ownerId', 'courtId', 'startsAt', 'endsAt'] as const;
 
@@ -50,7 +49,7 @@ export async function getBlock(
   return {
     id: blockId,
     reason: block.reason,
-    ...formatTimeSpan(block, club),
+    ...formatTimeSpan(block, club.timeZone),
     courts: club.courts.filter(({ id }) =>
       reservations.some(({ courtId, endsAt }) => courtId === id && endsAt > now),
     ),
@@ -75,7 +74,7 @@ export async function previewBlock(
   assertBlockArea(club, area);
   const revocable = await listRevocableReservations(db, area, clock.getTime());
   return {
-    ...formatTimeSpan(area, club),
+    ...formatTimeSpan(area, club.timeZone),
     cancellations: await toCancellations(context, club, revocable),
   };
 }

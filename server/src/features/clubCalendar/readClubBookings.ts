@@ -2,6 +2,7 @@ import type { ClubBooking, ClubBookingDetails } from '@padel/core/contract/clubB
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
+import { containsText } from '../../database/expressions.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
@@ -50,7 +51,7 @@ export async function getClubBooking(
 
 /** Matches part of the name or, if `text` looks like a phone number, part of the number. */
 function matchCustomer(text: string): RawBuilder<SqlBool> {
-  const isNameMatch = sql<SqlBool>`strpos(lower(coalesce(users.display_name, customer_name)), lower(${text})) > 0`;
+  const isNameMatch = containsText(sql<string>`coalesce(users.display_name, customer_name)`, text);
   // A leading 0 or 00 is a dialling prefix, which E.164 omits.
   const digits = /\p{L}/u.test(text) ? '' : text.replace(/\D/g, '').replace(/^0{1,2}(?=\d{7})/, '');
   return digits

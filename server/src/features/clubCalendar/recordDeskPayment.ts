@@ -14,7 +14,10 @@ type DeskPayment = RouteBody<'POST /clubs/:clubId/bookings/:bookingId/desk-payme
   bookingId: string;
 };
 
-function assertAmountFits(booking: ClubBookingRow, { amountTetri, isReturn }: DeskPayment): void {
+function assertAmountWithinLimit(
+  booking: ClubBookingRow,
+  { amountTetri, isReturn }: DeskPayment,
+): void {
   if (!isReturn && booking.status !== 'confirmed') throw new ApiError('booking_not_confirmed');
   const maxTetri = isReturn ? booking.deskPaidTetri : computeAmountDue(booking);
   if (amountTetri > maxTetri) {
@@ -34,7 +37,7 @@ export async function recordDeskPayment(
     const { db, now } = transaction;
     await beginStaffWrite(transaction, staff);
     const booking = await lockClubBooking(transaction, staff.clubId, bookingId);
-    assertAmountFits(booking, payment);
+    assertAmountWithinLimit(booking, payment);
 
     const signedTetri = isReturn ? -amountTetri : amountTetri;
     const deskPaidTetri = booking.deskPaidTetri + signedTetri;

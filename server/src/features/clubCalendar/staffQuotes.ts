@@ -1,10 +1,12 @@
 import type { Occurrence } from '@padel/core/contract/clubBookings.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { getBusinessMinute } from '@padel/core/domain/calendarDay.ts';
+import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
 import {
   addDays,
   addMinutes,
   createTimeSpan,
+  doSpansOverlap,
   getDurationMinutes,
   type TimeSpan,
   toEpochMinute,
@@ -13,6 +15,7 @@ import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { computeChangedPrice } from '@padel/core/domain/staffBookings.ts';
 import {
+  formatTimeSpan,
   formatTimestamp,
   getUtcOffsetMinutes,
   resolveInstant,
@@ -23,12 +26,7 @@ import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import { findCourtPrice } from '../availability/quoteCourtTime.ts';
 import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { listReservations } from '../reservations/readReservations.ts';
-import {
-  type ClubBookingRow,
-  formatTimeSpan,
-  getBookingRow,
-  getCardPaidTetri,
-} from './bookingRows.ts';
+import { type ClubBookingRow, getBookingRow } from './bookingRows.ts';
 
 export type CourtSpan = TimeSpan & Readonly<{ courtId: string }>;
 
@@ -87,8 +85,7 @@ export async function listOccurrences(
 
   function findConflict({ span, priceTetri }: (typeof weeks)[number]): Occurrence['conflict'] {
     const isTaken = reservations.some(
-      ({ ownerId, startsAt, endsAt }) =>
-        ownerId !== movedBookingId && startsAt < span.endsAt && span.startsAt < endsAt,
+      (reservation) => reservation.ownerId !== movedBookingId && doSpansOverlap(reservation, span),
     );
     if (isTaken) return 'taken';
     return hasPricedWeek && priceTetri === undefined ? 'closed' : null;
@@ -113,7 +110,7 @@ export async function getStaffQuote(
   return {
     occurrences: occurrences.map(({ date, span, priceTetri, conflict }) => ({
       date,
-      ...formatTimeSpan(span, club),
+      ...formatTimeSpan(span, club.timeZone),
       priceTetri: (movedBooking ? findChangedPrice(club, movedBooking, span) : priceTetri) ?? null,
       conflict,
     })),

@@ -1,6 +1,7 @@
 import type { Period, RevenueMethod } from '@padel/core/contract/clubData.ts';
 import type { Download } from '@padel/core/contract/types.ts';
 import { IMPORT_FIELDS, type ImportField } from '@padel/core/domain/bookingImport/fields.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { addDays, getWallDate, type TimeSpan } from '@padel/core/domain/dates.ts';
 import { formatTimestamp, getLocalDate } from '@padel/core/domain/timeZones.ts';
 import type { Language } from '@padel/core/enums.ts';
@@ -10,7 +11,7 @@ import { type InferResult, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { getTranslator } from '../../translator.ts';
-import { type Club, getClub, getCourt, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { listPeriodDates, resolvePeriod } from './period.ts';
 
 const COLUMNS = IMPORT_FIELDS.filter((field) => field !== 'duration');

@@ -1,4 +1,5 @@
 import type { ClubReport, DailyRevenue, Period } from '@padel/core/contract/clubData.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { fromEpochMinute, type TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import { computeOccupancy, type CourtUsage } from '@padel/core/domain/occupancy.ts';
@@ -6,7 +7,7 @@ import { getBusinessDayInterval } from '@padel/core/domain/schedule.ts';
 import { type Expression, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
-import { type Club, getClub, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import { type Club, getClub } from '../clubs/clubSnapshots.ts';
 import { isOccupying } from '../reservations/readReservations.ts';
 import { listPeriodDates, resolvePeriod } from './period.ts';
 

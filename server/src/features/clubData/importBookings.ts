@@ -2,12 +2,13 @@ import { setImmediate } from 'node:timers/promises';
 import type { ImportOptions, ImportPreview, ImportRow } from '@padel/core/contract/clubData.ts';
 import { listNewRows } from '@padel/core/domain/bookingImport/markOverlaps.ts';
 import type { ParsedRow } from '@padel/core/domain/bookingImport/readBooking.ts';
-import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
+import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { beginStaffWrite, type Staff } from '../clubCalendar/staffLocks.ts';
-import { getClub, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import { getClub } from '../clubs/clubSnapshots.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { checkRows } from './checkRows.ts';
 import { splitIntoChunks } from './chunks.ts';
@@ -26,8 +27,7 @@ async function parseRequest({ db }: Context, { clubId, file, options }: ImportRe
 function toImportRow({ booking, ...row }: ParsedRow, timeZone: string): ImportRow {
   if (!booking) return row;
   const { courtId, customerName, customerPhone, priceTetri, paidTetri } = booking;
-  const startsAt = formatTimestamp(booking.startsAt, timeZone);
-  const endsAt = formatTimestamp(booking.endsAt, timeZone);
+  const { startsAt, endsAt } = formatTimeSpan(booking, timeZone);
   return {
     ...row,
     booking: { courtId, startsAt, endsAt, customerName, customerPhone, priceTetri, paidTetri },

@@ -48,7 +48,7 @@ export async function notifyAdminsOfClub(
   });
 }
 
-export function applyWithClub(
+export function submitClubApplication(
   context: Context,
   userId: string,
   application: RouteBody<'POST /clubs'>,

@@ -1,16 +1,15 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import type { Transaction } from '../../context.ts';
-import { getViolatedConstraint } from '../../database/errors.ts';
+import { mapConstraintErrors } from '../../database/mapConstraintErrors.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { hasUpcomingReservations } from './upcomingReservations.ts';
 
-function rethrowCourtError(error: unknown): never {
-  throw getViolatedConstraint(error) === 'courts_unique_name'
-    ? new ApiError('court_name_taken', { field: 'name' })
-    : error;
-}
+const rethrowCourtError = mapConstraintErrors(
+  { courts_unique_name: 'court_name_taken' },
+  { field: 'name' },
+);
 
 export async function insertCourt(
   { db }: Transaction,

@@ -1,5 +1,6 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
 import { listMissingSetupSteps, type SetupStep } from '@padel/core/domain/clubSetup.ts';
+import { omitPastOverrides } from '@padel/core/domain/openingHours.ts';
 import { getWeeklyRules, listScheduledPriceDates } from '@padel/core/domain/priceEditing.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Context } from '../../context.ts';
@@ -23,9 +24,7 @@ export async function getClubSettings(
     ...club,
     businessDate,
     missingSteps: await findMissingSteps(db, club, now),
-    hoursByDate: Object.fromEntries(
-      Object.entries(club.hoursByDate).filter(([date]) => date >= businessDate),
-    ),
+    hoursByDate: omitPastOverrides(club.hoursByDate, businessDate),
     courts: club.courts.map((court) => ({
       ...court,
       priceTables: [businessDate, ...listScheduledPriceDates([court], businessDate)].map(

@@ -10,6 +10,7 @@ import { isClubManager, listManagerIds } from '../clubs/managers.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
+import { findUserIdByPhone } from '../users/readUsers.ts';
 import { lockClub } from './editClub.ts';
 import { addManager } from './managers.ts';
 
@@ -47,13 +48,9 @@ export async function inviteManager(
     .insertInto('clubInvitations')
     .values({ clubId: club.id, phone, inviterId, expiresAt })
     .execute();
-  const invitee = await db
-    .selectFrom('users')
-    .select('id')
-    .where('phone', '=', phone)
-    .executeTakeFirst();
-  if (!invitee || (await isClubManager(db, club.id, invitee.id))) return;
-  await notifyUsers(transaction, [invitee.id], {
+  const inviteeId = await findUserIdByPhone(db, phone);
+  if (!inviteeId || (await isClubManager(db, club.id, inviteeId))) return;
+  await notifyUsers(transaction, [inviteeId], {
     type: 'clubs.invited',
     params: { clubName: club.name },
     path: '/club-invitations',

@@ -1,5 +1,6 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { type Interval, mergeIntervals } from '@padel/core/domain/intervals.ts';
+import { replaceWeekdayHours } from '@padel/core/domain/openingHours.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Transaction } from '../../context.ts';
 import { toJsonb } from '../../database/expressions.ts';
@@ -11,8 +12,10 @@ export async function setWeeklyHours(
   club: Club,
   { weekdayIndexes, intervals }: RouteBody<'PATCH /clubs/:clubId/weekly-hours'>,
 ): Promise<void> {
-  const weeklyHours = club.weeklyHours.map((current, weekdayIndex) =>
-    weekdayIndexes.includes(weekdayIndex) ? mergeIntervals(intervals) : current,
+  const weeklyHours = replaceWeekdayHours(
+    club.weeklyHours,
+    weekdayIndexes,
+    mergeIntervals(intervals),
   );
   await db
     .updateTable('clubs')

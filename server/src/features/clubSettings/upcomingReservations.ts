@@ -2,7 +2,7 @@ import type { ReservationOutsideHours } from '@padel/core/contract/clubSettings.
 import { addDays, type TimeSpan, toEpochInterval } from '@padel/core/domain/dates.ts';
 import { type Interval, subtractIntervals } from '@padel/core/domain/intervals.ts';
 import { getBusinessDate, resolveOpenIntervals } from '@padel/core/domain/schedule.ts';
-import { formatTimestamp, getLocalDate } from '@padel/core/domain/timeZones.ts';
+import { formatTimeSpan, getLocalDate } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -89,8 +89,7 @@ export async function listReservationsOutsideHours(
         courtName: court.name,
         isCourtArchived: court.isArchived,
         businessDate: getBusinessDate(club, startsAt),
-        startsAt: formatTimestamp(startsAt, club.timeZone),
-        endsAt: formatTimestamp(endsAt, club.timeZone),
+        ...formatTimeSpan({ startsAt, endsAt }, club.timeZone),
         customerName: customerNames.get(ownerId) ?? null,
       };
     }),

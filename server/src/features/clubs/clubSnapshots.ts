@@ -83,7 +83,3 @@ export function getCourt(club: Club, courtId: string): Court {
   if (!court) throw createNotFoundError('courtId');
   return court;
 }
-
-export function listOpenCourts(club: Club): Court[] {
-  return club.courts.filter(({ isArchived }) => !isArchived);
-}

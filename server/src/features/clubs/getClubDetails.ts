@@ -1,8 +1,10 @@
 import type { ClubDetails } from '@padel/core/contract/clubs.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
+import { omitPastOverrides } from '@padel/core/domain/openingHours.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { getUtcOffsetMinutes } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
-import { getActiveClub, listOpenCourts } from './clubSnapshots.ts';
+import { getActiveClub } from './clubSnapshots.ts';
 
 export async function getClubDetails({ db, clock }: Context, clubId: string): Promise<ClubDetails> {
   const club = await getActiveClub(db, clubId);
@@ -12,9 +14,7 @@ export async function getClubDetails({ db, clock }: Context, clubId: string): Pr
     ...club,
     phone: club.isPhoneHidden ? null : club.phone,
     utcOffsetMinutes: getUtcOffsetMinutes(now, club.timeZone),
-    hoursByDate: Object.fromEntries(
-      Object.entries(club.hoursByDate).filter(([date]) => date >= businessDate),
-    ),
+    hoursByDate: omitPastOverrides(club.hoursByDate, businessDate),
     courts: listOpenCourts(club),
   };
 }

@@ -36,8 +36,3 @@ export function selectUserSummary(idColumn: string): RawBuilder<UserSummary> {
     select json_build_object('id', id, 'displayName', display_name, 'photoId', photo_id)
     from users where id = ${sql.ref(idColumn)})`;
 }
-
-/** Ignores case, and treats every character of `text` literally. */
-export function containsText(column: string, text: string): RawBuilder<SqlBool> {
-  return sql`strpos(lower(${sql.ref(column)}), lower(${text})) > 0`;
-}

@@ -3,7 +3,7 @@ import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import { getTranslator } from '../../translator.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
-import { getPhotoPath, type PreviewReader } from './linkPreview.ts';
+import { buildPhotoUrl, type PreviewReader } from './linkPreview.ts';
 
 export const readClubPreview: PreviewReader = async ({ db, clock }, clubId, language) => {
   const club = await getActiveClub(db, clubId);
@@ -14,6 +14,6 @@ export const readClubPreview: PreviewReader = async ({ db, clock }, clubId, lang
       formatIntervals(getOpeningIntervals(club, getBusinessDate(club, clock.getTime()))),
       club.kind === 'managed' && getTranslator(language)('linkPreviews.bookOnline'),
     ),
-    imagePath: getPhotoPath(club.photoIds[0]),
+    imagePath: buildPhotoUrl(club.photoIds[0]),
   };
 };

@@ -1,7 +1,7 @@
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { getTranslator } from '../../translator.ts';
 import { getCoachDetails } from '../coaches/directory/getCoachDetails.ts';
-import { getPhotoPath, type PreviewReader } from './linkPreview.ts';
+import { buildPhotoUrl, type PreviewReader } from './linkPreview.ts';
 
 export const readCoachPreview: PreviewReader = async ({ db }, coachId, language) => {
   const t = getTranslator(language);
@@ -14,6 +14,6 @@ export const readCoachPreview: PreviewReader = async ({ db }, coachId, language)
       prices.length > 0 && t('coaches.fromPrice', { priceTetri: Math.min(...prices) }),
       clubs.map(({ name }) => name).join(', '),
     ),
-    imagePath: getPhotoPath(photoId),
+    imagePath: buildPhotoUrl(photoId),
   };
 };

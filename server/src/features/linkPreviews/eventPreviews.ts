@@ -2,13 +2,13 @@
 // Chats keep a preview for days, so it leaves out the number of free seats.
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
-import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import type { Language, Sport } from '@padel/core/enums.ts';
 import { formatDate, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import type { Database } from '../../database/schema.ts';
 import { getTranslator } from '../../translator.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
-import { getPhotoPath, type LinkPreview, type PreviewReader } from './linkPreview.ts';
+import { buildPhotoUrl, type LinkPreview, type PreviewReader } from './linkPreview.ts';
 
 const EVENT_COLUMNS = [
   'clubId',
@@ -38,21 +38,17 @@ async function buildEventPreview(
   const { language, minRatingMilli, maxRatingMilli } = event;
   const t = getTranslator(language);
   const club = await getActiveClub(db, event.clubId);
-  const startsAt = formatTimestamp(event.startsAt, club.timeZone);
-  const timeRange = formatTimeRange({
-    startsAt,
-    endsAt: formatTimestamp(event.endsAt, club.timeZone),
-  });
+  const span = formatTimeSpan(event, club.timeZone);
   const hasLevelLimits = minRatingMilli > MIN_RATING_MILLI || maxRatingMilli < MAX_RATING_MILLI;
   return {
     title: joinDetails(event.status === 'cancelled' && t('linkPreviews.cancelled'), name),
     description: joinDetails(
-      `${formatDate(startsAt, language, 'long')}, ${timeRange}`,
+      `${formatDate(span.startsAt, language, 'long')}, ${formatTimeRange(span)}`,
       club.name,
       t(`sports.${event.sport}`),
       hasLevelLimits && t('linkPreviews.levels', { minRatingMilli, maxRatingMilli }),
     ),
-    imagePath: getPhotoPath(club.photoIds[0]),
+    imagePath: buildPhotoUrl(club.photoIds[0]),
   };
 }
 

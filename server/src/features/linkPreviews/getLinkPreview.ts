@@ -1,5 +1,5 @@
 import { Id } from '@padel/core/contract/primitives.ts';
-import { type Language, LANGUAGES, parseEnum } from '@padel/core/enums.ts';
+import { resolveLanguage } from '@padel/core/enums.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { getTranslator } from '../../translator.ts';
@@ -16,20 +16,13 @@ const PREVIEW_READERS = new Map<string, PreviewReader>([
   ['coaches', readCoachPreview],
 ]);
 
-function selectLanguage(acceptLanguage: string): Language {
-  const languages = acceptLanguage
-    .split(',')
-    .map((tag) => parseEnum(LANGUAGES, /[a-z]+/.exec(tag)?.[0]));
-  return languages.find(Boolean) ?? 'en';
-}
-
 /** Never rejects: the app's page must also load while the database is unavailable. */
 export async function getLinkPreview(
   context: Context,
   path: string,
   acceptLanguage = '',
 ): Promise<LinkPreview> {
-  const language = selectLanguage(acceptLanguage);
+  const language = resolveLanguage(acceptLanguage.split(','));
   const [, collection = '', id] = path.split('/');
   const readPreview = PREVIEW_READERS.get(collection);
   try {

@@ -14,7 +14,7 @@ export type PreviewReader = (
   requestLanguage: Language,
 ) => Promise<LinkPreview | undefined>;
 
-export function getPhotoPath(photoId: string | null | undefined): string | undefined {
+export function buildPhotoUrl(photoId: string | null | undefined): string | undefined {
   if (!photoId) return undefined;
   return buildRouteUrl('GET /photos/:photoId/:size', { params: { photoId, size: 'large' } });
 }

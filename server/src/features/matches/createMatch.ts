@@ -1,15 +1,16 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { addMinutes, createTimeSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { MATCH_HORIZON_DAYS } from '@padel/core/domain/match.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
-import { getActiveClub, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { lockBookedVenue, type Venue } from './matchBookings.ts';
-import { lockMatch, rethrowConstraintError } from './matchState.ts';
+import { lockMatch, rethrowMatchError } from './matchState.ts';
 import { getMatch } from './readMatches.ts';
 import { seatPlayer } from './writeSeats.ts';
 
@@ -67,7 +68,7 @@ export async function createMatch(
         createdAt: transaction.now,
       })
       .execute()
-      .catch(rethrowConstraintError);
+      .catch(rethrowMatchError);
     await seatPlayer(transaction, await lockMatch(transaction, id), user.id, ORGANISER_SEAT_INDEX);
   });
   return getMatch(context, user, matchId);

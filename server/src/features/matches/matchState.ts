@@ -1,7 +1,7 @@
 import { deriveMatchState, isUpcomingStatus } from '@padel/core/domain/match.ts';
 import type { Updateable } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { getViolatedConstraint } from '../../database/errors.ts';
+import { mapConstraintErrors } from '../../database/mapConstraintErrors.ts';
 import type { Tables } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 
@@ -54,12 +54,10 @@ export function listParticipantIds(match: {
   return [...new Set([match.organiserId, ...match.seats.flatMap(({ userId }) => userId ?? [])])];
 }
 
-export function rethrowConstraintError(error: unknown): never {
-  const constraint = getViolatedConstraint(error);
-  if (constraint === 'match_seats_no_overlap') throw new ApiError('match_overlap');
-  if (constraint === 'matches_one_per_booking') throw new ApiError('booking_has_match');
-  throw error;
-}
+export const rethrowMatchError = mapConstraintErrors({
+  match_seats_no_overlap: 'match_overlap',
+  matches_one_per_booking: 'booking_has_match',
+});
 
 export async function updateMatch(
   transaction: Transaction,
@@ -71,7 +69,7 @@ export async function updateMatch(
     .set(change)
     .where('id', '=', matchId)
     .execute()
-    .catch(rethrowConstraintError);
+    .catch(rethrowMatchError);
   transaction.publishUpdate(`match:${matchId}`);
 }
 

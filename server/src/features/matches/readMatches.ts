@@ -2,7 +2,7 @@ import type { Match, MatchResult, MatchSeat, MatchSummary } from '@padel/core/co
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { deriveMatchState } from '@padel/core/domain/match.ts';
 import type { RatingChange } from '@padel/core/domain/rating.ts';
-import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { type InferResult, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
@@ -45,8 +45,7 @@ export function toMatchSummary(
   return {
     ...row,
     ...deriveMatchState(row, now),
-    startsAt: formatTimestamp(row.startsAt, row.club.timeZone),
-    endsAt: formatTimestamp(row.endsAt, row.club.timeZone),
+    ...formatTimeSpan(row, row.club.timeZone),
     durationMinutes: getDurationMinutes(row),
   };
 }

@@ -7,7 +7,7 @@ import { cancelUnfilledMatchesOf } from './cancelMatch.ts';
 import {
   listParticipantIds,
   type LockedMatch,
-  rethrowConstraintError,
+  rethrowMatchError,
   updateMatch,
 } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
@@ -32,7 +32,7 @@ export async function insertSeat(
     .insertInto('matchSeats')
     .values({ ...seat, matchId, startsAt, endsAt, matchStatus })
     .execute()
-    .catch(rethrowConstraintError);
+    .catch(rethrowMatchError);
   const isFull = match.seats.length + 1 === SEAT_INDEXES.length;
   await updateMatch(transaction, matchId, { status: isFull ? 'full' : 'open' });
   const seatType = seat.userId ? 'matches.seatTaken' : 'matches.guestSeated';

@@ -4,9 +4,6 @@ import type { Transaction } from '../../context.ts';
 import { isAnyOf, toJsonb } from '../../database/expressions.ts';
 import { deliverNotificationJob } from './deliverNotification.ts';
 
-/** Reminders are sent this long before the start. */
-export const REMINDER_LEAD_MINUTES = 120;
-
 type NotificationRequest = {
   type: NotificationType;
   /** Values for the translation. Never a person's name, which would outlive their account. */

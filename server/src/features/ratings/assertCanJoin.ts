@@ -2,6 +2,7 @@ import { findIneligibilityReason, type LevelRequirement } from '@padel/core/doma
 import type { Sport } from '@padel/core/enums.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { hasUserBlock } from '../users/readUsers.ts';
 import { findRating } from './ratingStore.ts';
 
 /** Throws unless `userId` meets the level limits of a match or tournament and is not blocked by its organiser. */
@@ -10,13 +11,8 @@ export async function assertCanJoin(
   userId: string,
   event: LevelRequirement & { sport: Sport; organiserId: string },
 ): Promise<void> {
-  const block = await db
-    .selectFrom('userBlocks')
-    .select('blockedId')
-    .where('blockerId', '=', event.organiserId)
-    .where('blockedId', '=', userId)
-    .executeTakeFirst();
-  if (block) throw new ApiError('blocked_by_organiser');
+  if (await hasUserBlock(db, { blockerId: event.organiserId, blockedId: userId }))
+    throw new ApiError('blocked_by_organiser');
   const rating = await findRating(db, userId, event.sport);
   const reason = findIneligibilityReason(rating, event);
   const { sport, minRatingMilli, maxRatingMilli } = event;

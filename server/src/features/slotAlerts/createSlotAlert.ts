@@ -18,7 +18,7 @@ const MAX_ALERTS_PER_USER = 10;
 type AlertRequest = RouteBody<'POST /slot-alerts'>;
 
 /** Throws unless a reservation is all that keeps `request` from having a slot at one of `clubs`. */
-function assertSoldOut(
+function assertFullyReserved(
   clubs: readonly ClubWithReservedTime[],
   request: AlertRequest,
   now: Date,
@@ -51,7 +51,7 @@ export async function createSlotAlert(
   const club = request.clubId ? await getActiveClub(db, request.clubId) : undefined;
   const city = await getCity(db, club?.cityId ?? request.cityId ?? user.cityId);
   const clubs = await listClubsWithReservedTime(db, (club ?? city).id, request.date, now);
-  assertSoldOut(clubs, request, now);
+  assertFullyReserved(clubs, request, now);
 
   await db
     .insertInto('slotAlerts')

@@ -42,7 +42,7 @@ function listEligibleAlerts(db: Database, release: Release) {
     .execute();
 }
 
-async function fireAlert(
+async function sendAlert(
   transaction: Transaction,
   alertId: string,
   slot: NonNullable<ReturnType<typeof findMatchingSlot>>,
@@ -76,7 +76,7 @@ async function matchSlotAlerts(context: Context, release: Release): Promise<void
     for (const alert of alerts) {
       const slot = club && findMatchingSlot(club, alert, now, released);
       if (slot)
-        await runTransaction(context, (transaction) => fireAlert(transaction, alert.id, slot));
+        await runTransaction(context, (transaction) => sendAlert(transaction, alert.id, slot));
     }
   }
 }

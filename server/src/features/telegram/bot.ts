@@ -1,13 +1,12 @@
 import { createHmac } from 'node:crypto';
 import { API_PREFIX } from '@padel/core/contract/route.ts';
 import { decodeStartParam } from '@padel/core/domain/telegramLinks.ts';
-import type { Language } from '@padel/core/enums.ts';
+import { type Language, resolveLanguage } from '@padel/core/enums.ts';
 import type { FastifyInstance } from 'fastify';
 import { Bot, InlineKeyboard, webhookCallback } from 'grammy';
 import type { Config } from '../../config.ts';
 import type { Context } from '../../context.ts';
 import { getTranslator } from '../../translator.ts';
-import { parseLanguageTag } from './parseLanguageTag.ts';
 
 export const BOT_WEBHOOK_PATH = `${API_PREFIX}/telegram-updates`;
 
@@ -37,7 +36,7 @@ function createBot({ db, config }: Context, botToken: string): Bot {
       .select('language')
       .where('telegramId', '=', String(update.from.id))
       .executeTakeFirst();
-    const language = account?.language ?? parseLanguageTag(update.from.language_code);
+    const language = account?.language ?? resolveLanguage([update.from.language_code]);
     const path = decodeStartParam(update.hasCommand('start') ? update.match : undefined) ?? '/';
     await update.reply(getTranslator(language)('telegram.bot.welcome'), {
       reply_markup: buildOpenAppKeyboard(config, language, path),

@@ -1,9 +1,9 @@
 import { Name } from '@padel/core/contract/primitives.ts';
+import { resolveLanguage } from '@padel/core/enums.ts';
 import { type } from 'arktype';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import { parseLanguageTag } from './parseLanguageTag.ts';
 import { InitData, parseSignedData } from './signedData.ts';
 import { createTelegramSession } from './telegramSessions.ts';
 
@@ -20,7 +20,7 @@ export function signInByTelegram(context: Context, initData: string) {
       .values({
         telegramId: String(profile.id),
         displayName: name instanceof type.errors ? null : name,
-        language: parseLanguageTag(profile.language_code),
+        language: resolveLanguage([profile.language_code]),
         createdAt: now,
       })
       // The update changes nothing, but locks the row against a concurrent unlink.

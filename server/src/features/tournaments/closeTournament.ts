@@ -5,7 +5,7 @@ import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { releaseCourts } from './courtBookings.ts';
-import { getHistory } from './history.ts';
+import { getTournamentHistory } from './history.ts';
 import { IS_ACTIVE } from './listTournaments.ts';
 import { notifyParticipants } from './notifications.ts';
 import { assertStatus, lockTournament, type TournamentRow } from './tournamentState.ts';
@@ -21,7 +21,7 @@ async function closeTournament(
 }
 
 async function findLastScoredRound({ db }: Transaction, tournamentId: string) {
-  return (await getHistory(db, tournamentId)).games.findLast(hasScore)?.roundNumber;
+  return (await getTournamentHistory(db, tournamentId)).games.findLast(hasScore)?.roundNumber;
 }
 
 /** A last round without any score is discarded, so that its byes earn nothing. */

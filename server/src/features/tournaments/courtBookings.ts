@@ -1,8 +1,9 @@
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import { replaceHold } from '../bookings/cardHolds.ts';
-import { type Club, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
 import { assertCanReserve } from '../reservations/assertCanReserve.ts';
 import { releaseReservations, reserveCourts } from '../reservations/writeReservations.ts';
 import { listCourtPlans, type OfferRequest } from './courtOffers.ts';

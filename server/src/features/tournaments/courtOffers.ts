@@ -1,23 +1,21 @@
 import type { CourtOffer } from '@padel/core/contract/tournamentViews.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import {
   createTimeSpan,
-  fromEpochMinute,
+  fromEpochInterval,
   type TimeSpan,
   toEpochInterval,
 } from '@padel/core/domain/dates.ts';
 import { subtractIntervals } from '@padel/core/domain/intervals.ts';
-import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
-import { ApiError } from '../../http/ApiError.ts';
-import { getBookableDates } from '../availability/clubDays.ts';
-import { findCourtPrice } from '../availability/quoteCourtTime.ts';
+import { assertBookableStart, findCourtPrice } from '../availability/quoteCourtTime.ts';
 import { BOOKING_COLUMNS } from '../bookings/bookingState.ts';
 import { type Customer, isOwnBooking } from '../bookings/readBookings.ts';
-import { type Club, getActiveClub, listOpenCourts } from '../clubs/clubSnapshots.ts';
+import { type Club, getActiveClub } from '../clubs/clubSnapshots.ts';
 import { isClubManager } from '../clubs/managers.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 
@@ -36,11 +34,9 @@ export type OfferRequest = Readonly<{
 /** `unbookedSpans` is what the tournament must reserve beside `adoptedBookingIds`. */
 type CourtPlan = CourtOffer & { adoptedBookingIds: string[]; unbookedSpans: TimeSpan[] };
 
+/** A manager may plan beyond the booking horizon. */
 function assertStartIsAllowed({ club, span, isManager }: OfferRequest, now: Date): void {
-  const field = 'startsAt';
-  if (span.startsAt <= now) throw new ApiError('slot_started', { field });
-  if (!isManager && getBusinessDate(club, span.startsAt) > getBookableDates(club, now).lastDate)
-    throw new ApiError('beyond_booking_horizon', { field, horizonDays: club.bookingHorizonDays });
+  if (!isManager || span.startsAt <= now) assertBookableStart(club, span.startsAt, now);
 }
 
 /** Returns the reservations in the span. `ownBooking` is set if the tournament may take one over. */
@@ -79,10 +75,7 @@ export async function listCourtPlans(
       club.kind === 'managed'
         ? subtractIntervals(toEpochInterval(span), adopted.map(toEpochInterval))
         : [];
-    const unbookedSpans = unbookedIntervals.map(({ start, end }) => ({
-      startsAt: fromEpochMinute(start),
-      endsAt: fromEpochMinute(end),
-    }));
+    const unbookedSpans = unbookedIntervals.map(fromEpochInterval);
     const prices = unbookedSpans.flatMap((part) => findCourtPrice(club, court.id, part) ?? []);
 
     let refusal: CourtOffer['refusal'] = null;

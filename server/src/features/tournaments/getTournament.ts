@@ -1,13 +1,13 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
-import { getDurationMinutes, type TimeSpan } from '@padel/core/domain/dates.ts';
-import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { getDurationMinutes } from '@padel/core/domain/dates.ts';
+import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { computeStandings } from '@padel/core/domain/tournaments/standings.ts';
 import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { attachClubs, type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
 import { HISTORY_SELECTIONS } from './history.ts';
 import { TOURNAMENT_COLUMNS } from './tournamentState.ts';
 
@@ -48,7 +48,7 @@ const PEOPLE_SELECTIONS = [
 ] as const;
 
 /** One statement, so that the entries and games agree. Every subscriber runs it after each score. */
-const readDetails = prepareQuery((db, bind: Bind<{ tournamentId: string }>) =>
+const selectDetails = prepareQuery((db, bind: Bind<{ tournamentId: string }>) =>
   db
     .selectFrom('tournaments')
     .innerJoin('clubs', 'clubs.id', 'tournaments.clubId')
@@ -56,19 +56,12 @@ const readDetails = prepareQuery((db, bind: Bind<{ tournamentId: string }>) =>
     .where('tournaments.id', '=', bind('tournamentId')),
 );
 
-export function formatSpan({ startsAt, endsAt, club }: TimeSpan & { club: Club }) {
-  return {
-    startsAt: formatTimestamp(startsAt, club.timeZone),
-    endsAt: formatTimestamp(endsAt, club.timeZone),
-  };
-}
-
 export async function getTournament(
   db: Database,
   tournamentId: string,
   viewerId?: string,
 ): Promise<Tournament> {
-  const { rows } = await readDetails(db, { tournamentId });
+  const { rows } = await selectDetails(db, { tournamentId });
   const [row] = await attachClubs(db, rows);
   if (!row) throw createNotFoundError('tournamentId');
 
@@ -81,7 +74,7 @@ export async function getTournament(
   const isParticipant = isOrganiser || entries.some(({ userId }) => userId === viewerId);
   return {
     ...row,
-    ...formatSpan(row),
+    ...formatTimeSpan(row, row.club.timeZone),
     durationMinutes: getDurationMinutes(row),
     courts: row.courtIds.map((courtId) => getCourt(row.club, courtId)),
     courtPriceTetri: isOrganiser ? row.courtPriceTetri : null,

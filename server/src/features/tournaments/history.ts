@@ -33,7 +33,7 @@ export const HISTORY_SELECTIONS = [
   ).as('byes'),
 ] as const;
 
-export function getHistory(db: Database, tournamentId: string) {
+export function getTournamentHistory(db: Database, tournamentId: string) {
   return db
     .selectFrom('tournaments')
     .select(HISTORY_SELECTIONS)

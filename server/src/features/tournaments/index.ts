@@ -1,7 +1,7 @@
 import type { Feature } from '../../feature.ts';
 import { cancelByClub, closeAbandonedTournaments } from './closeTournament.ts';
 import { findAdoptingTournamentId } from './courtBookings.ts';
-import { sendTournamentReminders } from './notifications.ts';
+import { sendTournamentReminders } from './reminders.ts';
 import { organiserRoutes, playerRoutes, readRoutes } from './routes.ts';
 
 export const tournamentsFeature: Feature = {

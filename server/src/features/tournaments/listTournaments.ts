@@ -1,5 +1,6 @@
 import type { TournamentResult, TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { computeStandings } from '@padel/core/domain/tournaments/standings.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
@@ -8,7 +9,6 @@ import type { Database } from '../../database/schema.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
 import { getCity } from '../users/cities.ts';
-import { formatSpan } from './getTournament.ts';
 import { HISTORY_SELECTIONS } from './history.ts';
 import { SUMMARY_COLUMNS } from './tournamentState.ts';
 
@@ -77,11 +77,14 @@ export async function listTournaments(
     query,
   );
   const rows = await attachClubs(db, items);
-  return { items: rows.map((row) => ({ ...row, ...formatSpan(row) })), nextCursor };
+  return {
+    items: rows.map((row) => ({ ...row, ...formatTimeSpan(row, row.club.timeZone) })),
+    nextCursor,
+  };
 }
 
 /** An entry's result belongs to the player who held it last. */
-export async function listResults(
+export async function listTournamentResults(
   db: Database,
   userId: string,
   pageRequest: PageRequest,
@@ -101,7 +104,7 @@ export async function listResults(
       .filter(({ entryId }) => entryId === row.ownEntryId)
       .map((standing) => ({
         ...row,
-        ...formatSpan(row),
+        ...formatTimeSpan(row, row.club.timeZone),
         ...standing,
         entryCount: row.entryIds.length,
       })),

@@ -1,13 +1,10 @@
-import { addMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
-import { sql } from 'kysely';
-import type { Context, Transaction } from '../../context.ts';
-import { runTransaction } from '../../database/transaction.ts';
+import type { Transaction } from '../../context.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
-import { notifyUsers, REMINDER_LEAD_MINUTES } from '../notifications/notifyUsers.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { listEntries } from './entryRows.ts';
-import { TOURNAMENT_COLUMNS, type TournamentRow } from './tournamentState.ts';
+import type { TournamentRow } from './tournamentState.ts';
 
 /** The translation of `type` can use `clubName`, `startsAt` and the given `params`. */
 type Message = {
@@ -40,32 +37,4 @@ export async function notifyParticipants(
   const { entries, waitlist } = await listEntries(transaction.db, tournament.id);
   const participants = [{ userId: tournament.organiserId }, ...entries, ...waitlist];
   await notifyPlayers(transaction, tournament, participants, message);
-}
-
-/** Sends one reminder per tournament and start time. One created within the lead time gets none. */
-export function sendTournamentReminders(context: Context, now: Date): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    const tournaments = await transaction.db
-      .updateTable('tournaments')
-      .set((eb) => ({ remindedStartsAt: eb.ref('startsAt') }))
-      .where('status', '=', sql.lit('open'))
-      .where('startsAt', '>', now)
-      .where('startsAt', '<=', addMinutes(now, REMINDER_LEAD_MINUTES))
-      .whereRef('remindedStartsAt', 'is distinct from', 'startsAt')
-      .where(
-        'createdAt',
-        '<',
-        sql<Date>`starts_at - make_interval(mins => ${REMINDER_LEAD_MINUTES})`,
-      )
-      .returning(TOURNAMENT_COLUMNS)
-      .execute();
-    for (const tournament of tournaments) {
-      const { entries } = await listEntries(transaction.db, tournament.id);
-      const players = [{ userId: tournament.organiserId }, ...entries];
-      await notifyPlayers(transaction, tournament, players, {
-        type: 'reminders.tournament',
-        actorId: null,
-      });
-    }
-  });
 }

@@ -5,7 +5,7 @@ import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { listEntries } from './entryRows.ts';
-import { getHistory } from './history.ts';
+import { getTournamentHistory } from './history.ts';
 import { notifyPlayers } from './notifications.ts';
 import { assertStatus, type TournamentRow } from './tournamentState.ts';
 
@@ -14,7 +14,7 @@ export async function insertNextRound({ db }: Transaction, tournament: Tournamen
   const { id: tournamentId, courtIds } = tournament;
   const roundNumber = tournament.currentRound + 1;
   const { entries } = await listEntries(db, tournamentId);
-  const history = await getHistory(db, tournamentId);
+  const history = await getTournamentHistory(db, tournamentId);
   const missingCount = countMissingPlayers(entries.length);
   if (missingCount > 0) throw new ApiError('tournament_players_missing', { missingCount });
   if (!history.games.every(hasScore)) throw new ApiError('round_incomplete');

@@ -6,7 +6,7 @@ import { getTournamentQuote } from './courtOffers.ts';
 import { createTournament } from './createTournament.ts';
 import { insertEntry, joinTournament, removeEntry, updateEntry } from './entries.ts';
 import { getTournament } from './getTournament.ts';
-import { listResults, listTournaments } from './listTournaments.ts';
+import { listTournamentResults, listTournaments } from './listTournaments.ts';
 import { startRound } from './rounds.ts';
 import { listScoreEdits, writeScore } from './scores.ts';
 import { substitutePlayer } from './substitutePlayer.ts';
@@ -36,7 +36,8 @@ export const readRoutes = [
   }),
   defineRoute('GET /players/:userId/tournament-results', {
     access: 'user',
-    handler: ({ context, params, query }) => listResults(context.db, params.userId, query),
+    handler: ({ context, params, query }) =>
+      listTournamentResults(context.db, params.userId, query),
   }),
 ];
 

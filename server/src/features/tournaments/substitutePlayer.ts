@@ -2,7 +2,7 @@ import { filterByRound, hasScore, listPlayers } from '@padel/core/domain/tournam
 import type { Transaction } from '../../context.ts';
 import { createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import { getEntry } from './entryRows.ts';
-import { getHistory } from './history.ts';
+import { getTournamentHistory } from './history.ts';
 import { notifyPlayers } from './notifications.ts';
 import { assertStatus, type TournamentRow } from './tournamentState.ts';
 
@@ -38,7 +38,7 @@ export async function substitutePlayer(
   if (isWaitlisted) throw createValidationError('entryId', 'must not be on the waitlist');
   const substitute = await takeSubstitute(transaction, tournamentId, request);
 
-  const { games } = await getHistory(db, tournamentId);
+  const { games } = await getTournamentHistory(db, tournamentId);
   const hasUnscoredGame = filterByRound(games, currentRound).some(
     (game) => listPlayers(game).includes(entryId) && !hasScore(game),
   );

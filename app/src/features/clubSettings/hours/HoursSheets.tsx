@@ -1,6 +1,7 @@
 import { MAX_SCHEDULE_DAYS } from '@padel/core/domain/clubSetup.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
+import { findWeekdayHours } from '@padel/core/domain/openingHours.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useForm } from '../../../api/useForm';
@@ -44,9 +45,7 @@ export function WeeklyHoursSheet({
   onClose,
 }: SettingsSheetProps & { weekdayIndexes: number[] }) {
   const { t } = useTranslation();
-  const intervals = club.weeklyHours.find(
-    (hours, weekdayIndex) => hours.length > 0 && weekdayIndexes.includes(weekdayIndex),
-  ) ?? [DEFAULT_INTERVAL];
+  const intervals = findWeekdayHours(club.weeklyHours, weekdayIndexes) ?? [DEFAULT_INTERVAL];
   const form = useForm(
     'PATCH /clubs/:clubId/weekly-hours',
     { weekdayIndexes, intervals },

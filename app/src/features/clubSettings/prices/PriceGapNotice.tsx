@@ -1,4 +1,5 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import {
   listUnpricedOverrideDates,
   listUpcomingSegments,
@@ -8,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { useFormat } from '../../../ui/useFormat';
-import { listCourtsInUse } from '../useClubSettings';
 
 /** Names the courts and the override dates that have open time with no price. */
 export function PriceGapNotice({
@@ -23,7 +23,7 @@ export function PriceGapNotice({
   const isOnChecklist = club.status === 'pending' && club.missingSteps.includes('prices');
   if (club.kind === 'external' || isOnChecklist) return null;
 
-  const courts = listCourtsInUse(club);
+  const courts = listOpenCourts(club);
   const courtNames = courts
     .filter((court) =>
       listUpcomingSegments(club, [court], club.businessDate).some(

@@ -1,4 +1,4 @@
-import { MAX_SCHEDULE_DAYS } from '@padel/core/domain/clubSetup.ts';
+import { listOpenCourts, MAX_SCHEDULE_DAYS } from '@padel/core/domain/clubSetup.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
@@ -14,7 +14,7 @@ import { Notice } from '../../../ui/Notice';
 import { WEEKDAY_INDEXES } from '../../../ui/useFormat';
 import { SelectionField, WeekdaysField } from '../fields';
 import { FormSheet } from '../FormSheet';
-import { listCourtsInUse, type SettingsSheetProps } from '../useClubSettings';
+import type { SettingsSheetProps } from '../useClubSettings';
 
 export type PriceSelection = Interval & {
   courtIds: string[];
@@ -31,7 +31,7 @@ type PriceSheetProps = SettingsSheetProps & {
 
 export function PriceSheet({ club, selection, onSaved, onClose }: PriceSheetProps) {
   const { t } = useTranslation();
-  const courts = listCourtsInUse(club);
+  const courts = listOpenCourts(club);
   const openIntervals = club.weeklyHours.flat();
   const initialValues: PriceSelection = {
     courtIds: courts.map(({ id }) => id),

@@ -1,4 +1,5 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { mergeIntervals } from '@padel/core/domain/intervals.ts';
 import { listWeeklySegments, type PriceSegment } from '@padel/core/domain/priceEditing.ts';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { Heading, Text } from '../../../ui/Text';
 import { RADIUS, TONES, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { formatIntervals, useFormat, WEEKDAY_INDEXES } from '../../../ui/useFormat';
-import { listCourtsInUse } from '../useClubSettings';
 import type { PriceSelection } from './PriceSheet';
 
 /** Groups the members of `items` for which `getValue` returns deeply equal values. */
@@ -73,7 +73,7 @@ export function PriceTable({
   onSelect: (selection: Partial<PriceSelection>) => void;
 }) {
   const { t } = useTranslation();
-  const groups = groupByValue(listCourtsInUse(club), (court) =>
+  const groups = groupByValue(listOpenCourts(club), (court) =>
     listWeeklySegments(club, court, date),
   );
   return groups.map(({ members: courts, value: weeklySegments }) => {

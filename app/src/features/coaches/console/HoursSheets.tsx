@@ -1,6 +1,7 @@
 import type { CoachClub } from '@padel/core/contract/coaches.ts';
 import { addDays, listDates } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
+import { findWeekdayHours, replaceWeekdayHours } from '@padel/core/domain/openingHours.ts';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
@@ -43,17 +44,17 @@ export function WeeklyHoursSheet({
   onClose,
 }: HoursSheetProps & { weekdayIndexes: number[] }) {
   const { t } = useTranslation();
-  const intervals = club.weeklyHours.find(
-    (hours, index) => hours.length > 0 && weekdayIndexes.includes(index),
-  ) ?? [DEFAULT_INTERVAL];
+  const intervals = findWeekdayHours(club.weeklyHours, weekdayIndexes) ?? [DEFAULT_INTERVAL];
   const form = useForm(
     'PUT /me/coach/clubs/:clubId/hours',
     { weekdayIndexes, intervals },
     { onSuccess: onClose },
   );
   const { values } = form;
-  const weeklyHours = club.weeklyHours.map((hours, index) =>
-    values.weekdayIndexes.includes(index) ? values.intervals : hours,
+  const weeklyHours = replaceWeekdayHours(
+    club.weeklyHours,
+    values.weekdayIndexes,
+    values.intervals,
   );
   const input = { params: { clubId: club.id }, body: { weeklyHours, overrides: club.overrides } };
   return (

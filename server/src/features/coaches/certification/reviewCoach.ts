@@ -3,6 +3,7 @@ import type { RouteBody, RouteQuery } from '@padel/core/contract/types.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../../context.ts';
+import { containsText } from '../../../database/expressions.ts';
 import { type Page, selectPage } from '../../../database/pagination.ts';
 import { runTransaction } from '../../../database/transaction.ts';
 import { ApiError } from '../../../http/ApiError.ts';
@@ -11,12 +12,7 @@ import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { lockActingUser } from '../../users/locks.ts';
 import { cancelCoachLessons } from '../lessons/cancelLesson.ts';
 import { lockCoach } from '../locks.ts';
-import {
-  COACH_APPLICATION,
-  containsText,
-  countUpcomingLessons,
-  selectCoaches,
-} from '../queries.ts';
+import { COACH_APPLICATION, countUpcomingLessons, selectCoaches } from '../queries.ts';
 import { selectApplication } from './submitApplication.ts';
 
 /** Each name is both an admin log action and a notification of the `account` category. */

@@ -2,6 +2,7 @@ import type { Transaction } from '../../../context.ts';
 import { ApiError } from '../../../http/ApiError.ts';
 import type { Club } from '../../clubs/clubSnapshots.ts';
 import { assertCanReserve } from '../../reservations/assertCanReserve.ts';
+import { hasUserBlock } from '../../users/readUsers.ts';
 
 /** An external club has no reservations for `assertCanReserve` to count. */
 async function assertExternalUnpaidLimit(
@@ -27,12 +28,8 @@ export async function assertCanBookLesson(
   { userId, coachId, isUnpaid }: { userId: string; coachId: string; isUnpaid: boolean },
 ): Promise<void> {
   if (userId === coachId) throw new ApiError('own_lesson');
-  const block = await transaction.db
-    .selectFrom('userBlocks')
-    .select('blockedId')
-    .where((eb) => eb.and({ blockerId: coachId, blockedId: userId }))
-    .executeTakeFirst();
-  if (block) throw new ApiError('blocked_by_coach');
+  if (await hasUserBlock(transaction.db, { blockerId: coachId, blockedId: userId }))
+    throw new ApiError('blocked_by_coach');
   await assertCanReserve(transaction, club, { userId, isUnpaid });
   if (isUnpaid && club.kind === 'external')
     await assertExternalUnpaidLimit(transaction, club, userId);

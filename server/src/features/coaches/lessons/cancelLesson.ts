@@ -1,4 +1,5 @@
 import type { Lesson, LessonCancellationReason } from '@padel/core/contract/lessons.ts';
+import { isRestorable } from '@padel/core/domain/cancellation.ts';
 import { isLessonCancellationFree } from '@padel/core/domain/lessons.ts';
 import type { Context, Transaction } from '../../../context.ts';
 import { runTransaction } from '../../../database/transaction.ts';
@@ -7,13 +8,7 @@ import { type Customer, isOwnBooking } from '../../bookings/readBookings.ts';
 import { refundPayment } from '../../payments/refunds.ts';
 import { releaseReservations } from '../../reservations/writeReservations.ts';
 import { lockActingUser } from '../../users/locks.ts';
-import {
-  isRestorable,
-  type LessonRow,
-  lockLesson,
-  selectLessonsForUpdate,
-  updateLesson,
-} from './lessonState.ts';
+import { type LessonRow, lockLesson, selectLessonsForUpdate, updateLesson } from './lessonState.ts';
 import { notifyCoach, notifyStudent } from './notifications.ts';
 import { getOwnLesson } from './readLessons.ts';
 

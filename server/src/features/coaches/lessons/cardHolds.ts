@@ -1,3 +1,4 @@
+import { isRestorable, RESTORABLE_REASONS } from '@padel/core/domain/cancellation.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Transaction } from '../../../context.ts';
 import { refundPayment } from '../../payments/refunds.ts';
@@ -16,10 +17,8 @@ import {
   deriveLessonStatus,
   getSubmittedState,
   isOverlapping,
-  isRestorable,
   type LessonRow,
   lockLesson,
-  RESTORABLE_REASONS,
   selectLessonsForUpdate,
   updateLesson,
 } from './lessonState.ts';

@@ -1,4 +1,4 @@
-import type { Lesson, LessonCancellationReason } from '@padel/core/contract/lessons.ts';
+import type { Lesson } from '@padel/core/contract/lessons.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { computeRequestExpiry } from '@padel/core/domain/lessons.ts';
 import { type RawBuilder, sql, type SqlBool, type Updateable } from 'kysely';
@@ -25,9 +25,6 @@ export const LESSON_COLUMNS = [
   'lessons.cancellationReason',
   'lessons.submittedAt',
 ] as const;
-
-/** Nobody chose these cancellations, so a late payment may restore the lesson. */
-export const RESTORABLE_REASONS: LessonCancellationReason[] = ['hold_expired', 'payment_failed'];
 
 /** Returns a query that locks its lessons in id order. */
 export function selectLessonsForUpdate({ db }: Transaction) {
@@ -67,10 +64,6 @@ export function deriveLessonStatus(
     status: status === 'confirmed' && endsAt <= now ? 'completed' : status,
     cancellationReason,
   };
-}
-
-export function isRestorable({ cancellationReason }: LessonRow): boolean {
-  return cancellationReason !== null && RESTORABLE_REASONS.includes(cancellationReason);
 }
 
 /** Returns the state in which a cash lesson, or one paid by card, reaches `coach`. */

@@ -1,5 +1,5 @@
 import type { Lesson, TaughtLesson } from '@padel/core/contract/lessons.ts';
-import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { InferResult } from 'kysely';
 import type { Database } from '../../../database/schema.ts';
 import { type Club, getCourt } from '../../clubs/clubSnapshots.ts';
@@ -35,8 +35,7 @@ export function toLesson(row: LessonViewRow, now: Date): Lesson {
     ...row,
     ...state,
     court: row.courtId ? getCourt(club, row.courtId) : null,
-    startsAt: formatTimestamp(row.startsAt, club.timeZone),
-    endsAt: formatTimestamp(row.endsAt, club.timeZone),
+    ...formatTimeSpan(row, club.timeZone),
     priceTetri,
     dueTetri: isDue ? priceTetri : 0,
     payment: payment && {

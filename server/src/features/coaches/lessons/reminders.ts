@@ -1,8 +1,7 @@
-import { addMinutes } from '@padel/core/domain/dates.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../../context.ts';
 import { runTransaction } from '../../../database/transaction.ts';
-import { REMINDER_LEAD_MINUTES } from '../../notifications/notifyUsers.ts';
+import { isInReminderWindow } from '../../notifications/reminderWindow.ts';
 import { selectLessonsForUpdate, updateLesson } from './lessonState.ts';
 import { notifyCoach, notifyStudent } from './notifications.ts';
 
@@ -12,14 +11,8 @@ export function sendLessonReminders(context: Context, now: Date): Promise<void> 
     const lessons = await selectLessonsForUpdate(transaction)
       // Lets the planner use the index on (club_id, starts_at).
       .where(sql<SqlBool>`club_id = any(array(select id from clubs))`)
-      .where('startsAt', '>', now)
-      .where('startsAt', '<=', addMinutes(now, REMINDER_LEAD_MINUTES))
+      .where(isInReminderWindow(now))
       .where((eb) => eb.and({ status: 'confirmed', isReminded: false }))
-      .where(
-        'createdAt',
-        '<',
-        sql<Date>`starts_at - make_interval(mins => ${REMINDER_LEAD_MINUTES})`,
-      )
       .skipLocked()
       .execute();
     for (const lesson of lessons) {

@@ -1,3 +1,4 @@
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { getDurationMinutes, type TimeSpan, toEpochMinute } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import { listLessonStarts, resolveWorkingIntervals } from '@padel/core/domain/lessonSchedule.ts';
@@ -5,7 +6,7 @@ import type { OpeningHours } from '@padel/core/domain/openingHours.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import type { Transaction } from '../../../context.ts';
-import { attachClubs, type Club, listOpenCourts } from '../../clubs/clubSnapshots.ts';
+import { attachClubs, type Club } from '../../clubs/clubSnapshots.ts';
 import { lockCourts } from '../../reservations/lockCourts.ts';
 
 /** A club that has accepted a coach, with the coach's hours there. */

@@ -2,11 +2,12 @@ import type { Verification } from '@padel/core/contract/coaches.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql, type SqlBool } from 'kysely';
+import { containsText } from '../../../database/expressions.ts';
 import { type Page, selectPage } from '../../../database/pagination.ts';
 import type { Database } from '../../../database/schema.ts';
 import type { SessionUser } from '../../../http/defineRoute.ts';
 import { getCity } from '../../users/cities.ts';
-import { containsText, selectUserSummary } from '../queries.ts';
+import { selectUserSummary } from '../queries.ts';
 
 export async function listVerifications(
   db: Database,

@@ -3,6 +3,7 @@ import type { RouteBody, RouteQuery } from '@padel/core/contract/types.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../../context.ts';
+import { containsText } from '../../../database/expressions.ts';
 import { type Page, selectPage } from '../../../database/pagination.ts';
 import type { Database } from '../../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
@@ -10,7 +11,6 @@ import { createIdempotently, type IdempotentRequest } from '../../../http/idempo
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { lockRatings, writeRating } from '../../ratings/ratingStore.ts';
 import { type Coach, getCoach, lockActingCoach } from '../locks.ts';
-import { containsText } from '../queries.ts';
 
 function assertCanVerify({ isCertified, sports }: Coach, sport: Sport): void {
   if (!isCertified) throw new ApiError('coach_not_certified');
