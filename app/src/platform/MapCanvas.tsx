@@ -1,6 +1,6 @@
+import type { Coordinates } from '@padel/core/domain/coordinates.ts';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
-import type { Coordinates } from './location';
 
 export type MapMarker = Coordinates & Readonly<{ id: string; label: string }>;
 

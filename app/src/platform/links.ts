@@ -1,6 +1,6 @@
+import type { Coordinates } from '@padel/core/domain/coordinates.ts';
 import * as WebBrowser from 'expo-web-browser';
 import { Linking, Platform, Share } from 'react-native';
-import type { Coordinates } from './location';
 import { SERVER_ORIGIN } from './serverOrigin';
 
 export async function openExternalUrl(url: string): Promise<void> {

@@ -1,6 +1,5 @@
+import type { Coordinates } from '@padel/core/domain/coordinates.ts';
 import * as Location from 'expo-location';
-
-export type Coordinates = Readonly<{ latitude: number; longitude: number }>;
 
 /** Returns null without permission. Only `shouldPrompt` shows the system's permission dialog. */
 export async function readDeviceLocation({

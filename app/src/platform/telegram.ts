@@ -1,6 +1,6 @@
-// The Mini App is the web build, so the phone app never runs inside Telegram.
+import type { Coordinates } from '@padel/core/domain/coordinates.ts';
 import type { EdgeInsets } from 'react-native-safe-area-context';
-import type { Coordinates } from './location';
+// The Mini App is the web build, so the phone app never runs inside Telegram.
 
 export type TelegramAppearance = Readonly<{ colorScheme: 'light' | 'dark'; insets: EdgeInsets }>;
 

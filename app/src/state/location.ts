@@ -1,10 +1,11 @@
-// The device's location stays in this module. No request contains it.
+import type { Coordinates } from '@padel/core/domain/coordinates.ts';
 import { getDistance } from 'geolib';
 import { atom, useAtomValue } from 'jotai';
-import { type Coordinates, readDeviceLocation } from '../platform/location';
+import { readDeviceLocation } from '../platform/location';
 import { i18n } from './language';
 import { showToast } from './overlays';
 import { store } from './store';
+// The device's location stays in this module. No request contains it.
 
 const locationAtom = atom<Coordinates | null>(null);
 

@@ -1,4 +1,4 @@
-import { addDays, getWeekdayIndex, listDates } from '@padel/core/domain/dates.ts';
+import { addDays, getMonthStart, getWeekdayIndex, listDates } from '@padel/core/domain/dates.ts';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -14,10 +14,6 @@ import { Touchable } from './Touchable';
 import { useFormat, WEEKDAY_INDEXES } from './useFormat';
 
 type DateFieldProps = FieldProps<string> & { minDate?: string; maxDate?: string };
-
-function getMonthStart(date: string): string {
-  return `${date.slice(0, 8)}01`;
-}
 
 /** A month calendar in a sheet. */
 export function DateSheet({

@@ -15,6 +15,9 @@ export type FieldProps<Value> = {
   error?: string;
 };
 
+/** The props of a field that supplies its own label. */
+export type BoundField<Value> = Omit<FieldProps<Value>, 'label'>;
+
 type FieldFrame = Pick<FieldProps<unknown>, 'label' | 'hint' | 'error'>;
 
 export function Field({ label, hint, error, children }: FieldFrame & { children: ReactNode }) {

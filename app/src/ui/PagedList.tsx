@@ -1,11 +1,9 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import type { ListQuery, Page } from '../api/useApiList';
-import { Stack } from './Layout';
 import { QueryPlaceholder } from './QueryView';
-import { CONTENT_MAX_WIDTH } from './theme';
 import { usePullToRefresh } from './usePullToRefresh';
+import { VirtualList } from './VirtualList';
 
 type PagedListProps<Item> = {
   query: ListQuery<Page<Item>>;
@@ -24,32 +22,14 @@ export function PagedList<Item extends { id: string | number }>({
 }: PagedListProps<Item>) {
   const refreshProps = usePullToRefresh();
   return (
-    <LegendList
+    <VirtualList
       {...(Platform.OS !== 'web' && refreshProps)}
-      data={query.data?.items ?? []}
-      keyExtractor={({ id }) => String(id)}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      recycleItems={false}
+      items={query.data?.items ?? []}
+      getKey={({ id }) => id}
+      renderItem={renderItem}
       onEndReached={query.loadMore}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={header && <Stack style={styles.item}>{header}</Stack>}
-      ListEmptyComponent={
-        <View style={styles.item}>
-          {query.data ? emptyState : <QueryPlaceholder query={query} />}
-        </View>
-      }
-      style={styles.list}
+      header={header}
+      emptyState={query.data ? emptyState : <QueryPlaceholder query={query} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  item: {
-    width: '100%',
-    maxWidth: CONTENT_MAX_WIDTH,
-    marginHorizontal: 'auto',
-    paddingHorizontal: 16,
-    paddingBottom: 12,
-  },
-});

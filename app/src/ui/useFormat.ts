@@ -1,12 +1,18 @@
+import type { Coordinates } from '@padel/core/domain/coordinates.ts';
 import { addDays, getWallDate } from '@padel/core/domain/dates.ts';
-import { type DateStyle, formatDate, formatDecimal, formatPrice } from '@padel/core/i18n/format.ts';
+import type { Sport } from '@padel/core/enums.ts';
+import {
+  type DateStyle,
+  formatDate,
+  formatDecimal,
+  formatPrice,
+  formatTime,
+  formatTimeRange,
+} from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../api/account';
-import type { Coordinates } from '../platform/location';
 import { useLanguage } from '../state/language';
 import { useDistances } from '../state/location';
-
-export { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 
 export const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 const REFERENCE_MONDAY = '2024-01-01';
@@ -25,15 +31,21 @@ export function useFormat() {
     return date === addDays(today, 1) ? t('common.tomorrow') : undefined;
   }
 
+  /** "Today", or "Fri, 5 Mar". */
+  function formatDay(dateOrTimestamp: string): string {
+    return formatRelativeDay(dateOrTimestamp) ?? formatDate(dateOrTimestamp, language, 'short');
+  }
+
   return {
     formatPrice: (amountTetri: number) => formatPrice(amountTetri, language),
     formatDate: (dateOrTimestamp: string, style: DateStyle) =>
       formatDate(dateOrTimestamp, language, style),
     formatWeekday: (weekdayIndex: number, style: 'weekday' | 'shortWeekday' = 'weekday') =>
       formatDate(addDays(REFERENCE_MONDAY, weekdayIndex), language, style),
-    /** "Today", or "Fri, 5 Mar". */
-    formatDay: (dateOrTimestamp: string) =>
-      formatRelativeDay(dateOrTimestamp) ?? formatDate(dateOrTimestamp, language, 'short'),
+    formatDay,
+    formatDayAndTime: (timestamp: string) => `${formatDay(timestamp)}, ${formatTime(timestamp)}`,
+    formatDayAndTimeRange: (span: { startsAt: string; endsAt: string }) =>
+      `${formatDay(span.startsAt)}, ${formatTimeRange(span)}`,
     /** "Today, Monday, 1 March", or "Friday, 5 March". */
     formatLongDay: (dateOrTimestamp: string) =>
       [formatRelativeDay(dateOrTimestamp), formatDate(dateOrTimestamp, language, 'long')]
@@ -49,6 +61,8 @@ export function useFormat() {
             distance: formatDecimal(meters / 1000, meters < 100_000 ? 1 : 0, language),
           });
     },
+    formatSports: (sports: readonly Sport[]) =>
+      sports.map((sport) => t(`sports.${sport}`)).join(', '),
     formatName: ({ displayName }: { displayName: string | null }) =>
       displayName ?? t('common.unnamedPlayer'),
   };

@@ -1,4 +1,4 @@
-type Coordinates = Readonly<{ latitude: number; longitude: number }>;
+export type Coordinates = Readonly<{ latitude: number; longitude: number }>;
 
 const DECIMAL = String.raw`(-?\d{1,3}\.\d+)`;
 const COMMA_DECIMAL = String.raw`(-?\d{1,3},\d+)`;

@@ -83,3 +83,7 @@ export function formatAtOffset(instant: Date, utcOffsetMinutes: number): string 
 export function buildTimestamp(date: string, minute: number, utcOffsetMinutes: number): string {
   return formatAtOffset(addMinutes(new Date(date), minute - utcOffsetMinutes), utcOffsetMinutes);
 }
+
+export function getMonthStart(date: string): string {
+  return `${date.slice(0, 8)}01`;
+}

@@ -13,11 +13,11 @@ export function isAnyOf(
   return sql`${sql.ref(column)} = any(${values})`;
 }
 
-/** Ignores case, and treats every character of `text` literally. */
+/** Ignores case, and treats every character of `text` literally. Null counts as empty. */
 export function containsText(
   column: string | Expression<string>,
   text: string,
 ): RawBuilder<SqlBool> {
   const value = typeof column === 'string' ? sql.ref(column) : column;
-  return sql`strpos(lower(${value}), lower(${text})) > 0`;
+  return sql`strpos(lower(coalesce(${value}, '')), lower(${text})) > 0`;
 }

@@ -4,12 +4,12 @@ import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useForm } from '../../api/useForm';
 import { ConsoleScreen } from '../../ui/Console';
+import { FormSheet } from '../../ui/FormSheet';
 import { ListCard } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
+import { PhoneField } from '../../ui/PhoneField';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { QueryView } from '../../ui/QueryView';
-import { PhoneField } from '../clubSettings/fields';
-import { FormSheet } from '../clubSettings/FormSheet';
 import { MemberRow } from '../clubSettings/team/MemberRow';
 
 function GrantAdminSheet({ onClose }: { onClose: () => void }) {

@@ -1,5 +1,5 @@
 import type { AdminClub } from '@padel/core/contract/admin.ts';
-import { formatPhone } from '@padel/core/i18n/format.ts';
+import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,6 @@ import { ListCard, ListRow } from '../../ui/List';
 import { QueryView } from '../../ui/QueryView';
 import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { joinDetails } from '../../ui/useFormat';
 import { ClubBadges } from '../clubSettings/ClubBadges';
 import { ApproveClubAction } from '../clubSettings/setup/ApproveClubAction';
 import { SetupChecklist } from '../clubSettings/setup/SetupChecklist';

@@ -1,6 +1,5 @@
 import type { AdminClub } from '@padel/core/contract/admin.ts';
 import type { ClubStatus } from '@padel/core/contract/clubs.ts';
-import { LIMITS } from '@padel/core/limits.ts';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { PrimaryAction } from '../../ui/PrimaryAction';
 import { EmptyState } from '../../ui/StateViews';
 import { TextField } from '../../ui/TextField';
 import { RADIUS } from '../../ui/theme';
+import { useSearchField } from '../../ui/useSearchField';
 import { ClubBadges } from '../clubSettings/ClubBadges';
 import { ClubSheet } from './ClubSheet';
 import { ExternalClubSheet } from './ExternalClubSheet';
@@ -42,13 +42,13 @@ function ClubRow({ club, onPress }: { club: AdminClub; onPress: () => void }) {
 
 export default function ClubsSection() {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
+  const { searchText: search, searchField } = useSearchField(t('admin.clubs.search'));
   const [status, setStatus] = useState<ClubStatus>();
   const [selectedClub, setSelectedClub] = useState<AdminClub>();
   const [isAdding, setIsAdding] = useState(false);
   const query = useApiList('GET /admin/clubs', { query: { status, search } });
   const statusOptions = [
-    { value: undefined, label: t('clubSettings.all') },
+    { value: undefined, label: t('common.all') },
     ...STATUSES.map((value) => ({ value, label: t(`admin.clubs.statuses.${value}`) })),
   ];
   return (
@@ -63,13 +63,7 @@ export default function ClubsSection() {
         query={query}
         header={
           <>
-            <TextField
-              label={t('admin.clubs.search')}
-              value={search}
-              onChange={setSearch}
-              maxLength={LIMITS.nameLength}
-              autoCorrect={false}
-            />
+            <TextField {...searchField} />
             <ChipField
               label={t('admin.clubs.status')}
               options={statusOptions}

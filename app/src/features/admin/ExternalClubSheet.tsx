@@ -3,9 +3,11 @@ import { useCity } from '../../api/account';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useForm } from '../../api/useForm';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { FormSheet } from '../../ui/FormSheet';
+import { PhoneField } from '../../ui/PhoneField';
 import { Text } from '../../ui/Text';
-import { ClubIdentityFields, PhoneField, toWebsiteUrl, WebsiteField } from '../clubSettings/fields';
-import { FormSheet } from '../clubSettings/FormSheet';
+import { ClubIdentityFields } from '../clubSettings/profile/ClubIdentityFields';
+import { toContactsBody, WebsiteField } from '../clubSettings/profile/WebsiteField';
 
 export function ExternalClubSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -27,11 +29,7 @@ export function ExternalClubSheet({ onClose }: { onClose: () => void }) {
   const { values } = form;
   const submitForm = () =>
     form.submit({
-      body: {
-        ...values,
-        phone: values.phone.trim() || null,
-        websiteUrl: toWebsiteUrl(values.websiteUrl),
-      },
+      body: { ...values, ...toContactsBody(values) },
     });
   return (
     <FormSheet

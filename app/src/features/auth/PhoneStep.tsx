@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
 import { useLanguage } from '../../state/language';
+import { PhoneField } from '../../ui/PhoneField';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { buildCodeRequestOptions, type SentCode, type StepFrame } from './codeSteps';
 import { toSignInError } from './signInError';
 
@@ -54,12 +54,9 @@ export function PhoneStep({
     >
       {banner}
       <Text color="textMuted">{intro}</Text>
-      <TextField
+      <PhoneField
         {...form.bindField('phone')}
-        label={t('auth.phone')}
         hint={t('auth.phoneHint')}
-        placeholder="555 12 34 56"
-        inputMode="tel"
         autoComplete="tel"
         onSubmitEditing={requestCode}
       />

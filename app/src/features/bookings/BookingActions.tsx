@@ -2,14 +2,13 @@ import type { Booking } from '@padel/core/contract/bookings.ts';
 import { addDays, DAY_MS, getWallDate } from '@padel/core/domain/dates.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Navigation from 'lucide-react-native/icons/navigation';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { downloadFile } from '../../api/downloadFile';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { openDirections } from '../../platform/links';
 import { useNow } from '../../state/serverTime';
 import { ListCard, ListRow } from '../../ui/List';
+import { DirectionsRow } from '../courts/DirectionsRow';
 import { BookingMatchRow } from '../matches/BookingMatchRow';
 
 /** Returns the next future start at the same weekday and time. A cancelled booking's own start counts. */
@@ -41,12 +40,7 @@ export function BookingActions({ booking }: { booking: Booking }) {
               )
             }
           />
-          <ListRow
-            icon={Navigation}
-            label={t('courts.directions')}
-            description={club.address}
-            onPress={() => openDirections(club)}
-          />
+          <DirectionsRow club={club} />
         </>
       )}
       <ListRow

@@ -1,22 +1,22 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
-import { formatTimeRange } from '@padel/core/i18n/format.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Badge } from '../../ui/Badge';
 import { ListCard, ListRow } from '../../ui/List';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 
 const STATUS_TONES = { held: 'warning', cancelled: 'danger', completed: 'neutral' } as const;
 
 export function BookingRow({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDay, formatPrice } = useFormat();
-  const { id, status, club, court, startsAt, priceTetri } = booking;
+  const { formatDayAndTimeRange, formatPrice } = useFormat();
+  const { id, status, club, court, priceTetri } = booking;
   return (
     <ListCard>
       <ListRow
-        label={`${formatDay(startsAt)}, ${formatTimeRange(booking)}`}
+        label={formatDayAndTimeRange(booking)}
         description={joinDetails(club.name, court.name, formatPrice(priceTetri))}
         badge={
           status !== 'confirmed' && (

@@ -1,4 +1,5 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +9,9 @@ import { DetailRow } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { PlaceholderScreen, Screen } from '../../ui/Screen';
 import { ShareButton } from '../../ui/ShareButton';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { HoldCountdown } from '../payments/HoldCountdown';
+import { PaymentRow } from '../payments/PaymentRow';
 import { BookingActions } from './BookingActions';
 import { CancelBookingSection } from './CancelBookingSection';
 import { HeldBookingFooter } from './HeldBookingFooter';
@@ -63,10 +65,7 @@ export default function BookingScreen({ bookingId }: BookingParams['Booking']) {
       <Card gap={8}>
         <DetailRow label={t('common.price')} value={formatPrice(booking.priceTetri)} />
         {payment && (payment.status !== 'pending' || status === 'held') && (
-          <DetailRow
-            label={t(`payments.statuses.${payment.status}`)}
-            value={formatPrice(payment.amountTetri)}
-          />
+          <PaymentRow payment={payment} />
         )}
         {status === 'confirmed' && booking.dueTetri > 0 && (
           <DetailRow label={t('payments.dueAtClub')} value={formatPrice(booking.dueTetri)} />

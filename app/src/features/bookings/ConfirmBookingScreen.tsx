@@ -1,6 +1,7 @@
 import type { Quote } from '@padel/core/contract/availability.ts';
 import { CANCELLATION_GRACE_MINUTES } from '@padel/core/domain/cancellation.ts';
 import type { PaymentMethod } from '@padel/core/enums.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
@@ -11,7 +12,7 @@ import { Notice } from '../../ui/Notice';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { PlaceholderScreen, Screen } from '../../ui/Screen';
 import { Tile } from '../../ui/Tile';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { parseDuration } from '../courts/courtSearch';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';

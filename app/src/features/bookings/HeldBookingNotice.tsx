@@ -1,9 +1,9 @@
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Notice } from '../../ui/Notice';
 import { Touchable } from '../../ui/Touchable';
-import { joinDetails } from '../../ui/useFormat';
 import { isLesson, useMyBookings } from './useMyBookings';
 
 /** Links to the player's unfinished checkout, whose slot the lists show as taken. */

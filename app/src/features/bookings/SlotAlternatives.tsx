@@ -1,10 +1,10 @@
 import type { Quote } from '@padel/core/contract/availability.ts';
-import { formatTime } from '@padel/core/i18n/format.ts';
+import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Section } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 
 type SlotAlternativesProps = {
   date: string;

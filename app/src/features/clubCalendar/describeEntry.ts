@@ -1,8 +1,8 @@
 import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { TFunction } from 'i18next';
 import type { Tone } from '../../ui/theme';
-import { joinDetails } from '../../ui/useFormat';
 
 type EntryStatus = { status: string; tone: Tone };
 

@@ -1,19 +1,16 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ImportPreview, ImportRow } from '@padel/core/contract/clubData.ts';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { ChipField } from '../../ui/Chip';
 import { ConsoleScreen } from '../../ui/Console';
-import { Stack } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
 import { ErrorNotice } from '../../ui/Notice';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Skeleton } from '../../ui/Skeleton';
-import { CONTENT_MAX_WIDTH } from '../../ui/theme';
+import { VirtualList } from '../../ui/VirtualList';
 import { ImportRowCard } from './ImportRowCard';
 import { ImportSettings } from './ImportSettings';
 import type { BookingImport } from './useBookingImport';
@@ -114,29 +111,12 @@ export function ImportPreviewStep(bookingImport: BookingImport) {
       footer={footer}
       isScrollable={false}
     >
-      <LegendList
-        data={selectedGroup?.items ?? []}
-        keyExtractor={({ row }) => String(row.rowNumber)}
-        renderItem={({ item }) => (
-          <Stack style={styles.item}>
-            <ImportRowCard {...item} />
-          </Stack>
-        )}
-        recycleItems={false}
-        ListHeaderComponent={<Stack style={styles.item}>{header}</Stack>}
-        style={styles.list}
+      <VirtualList
+        items={selectedGroup?.items ?? []}
+        getKey={({ row }) => row.rowNumber}
+        renderItem={(item) => <ImportRowCard {...item} />}
+        header={header}
       />
     </ConsoleScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  item: {
-    width: '100%',
-    maxWidth: CONTENT_MAX_WIDTH,
-    marginHorizontal: 'auto',
-    paddingHorizontal: 16,
-    paddingBottom: 8,
-  },
-});

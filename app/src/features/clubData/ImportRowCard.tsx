@@ -1,10 +1,10 @@
 import type { ImportRow } from '@padel/core/contract/clubData.ts';
-import { formatPhone, formatTimeRange } from '@padel/core/i18n/format.ts';
+import { formatPhone, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/Badge';
 import { Card, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 
 const RESULT_STYLES = {
   new: { tone: 'success', issueColor: 'warning' },

@@ -1,5 +1,5 @@
 import type { Period } from '@padel/core/contract/clubData.ts';
-import { addDays } from '@padel/core/domain/dates.ts';
+import { addDays, getMonthStart } from '@padel/core/domain/dates.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/account';
@@ -10,14 +10,14 @@ import { Row, ScrollRow, Stack } from '../../ui/Layout';
 const MAX_DAY_OFFSET = LIMITS.reportDays - 1;
 
 export function buildPresetPeriods(today: string) {
-  const monthStart = `${today.slice(0, 8)}01`;
+  const monthStart = getMonthStart(today);
   const lastMonthEnd = addDays(monthStart, -1);
   return {
     last7Days: { firstDate: addDays(today, -6), lastDate: today },
     last30Days: { firstDate: addDays(today, -29), lastDate: today },
     next30Days: { firstDate: today, lastDate: addDays(today, 29) },
     thisMonth: { firstDate: monthStart, lastDate: today },
-    lastMonth: { firstDate: `${lastMonthEnd.slice(0, 8)}01`, lastDate: lastMonthEnd },
+    lastMonth: { firstDate: getMonthStart(lastMonthEnd), lastDate: lastMonthEnd },
     lastYear: { firstDate: addDays(today, -364), lastDate: today },
   };
 }

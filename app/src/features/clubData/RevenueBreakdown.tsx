@@ -1,4 +1,5 @@
 import type { DailyRevenue } from '@padel/core/contract/clubData.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -8,7 +9,7 @@ import { IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { RADIUS, useColors } from '../../ui/theme';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { REVENUE_METHODS, sumRevenue } from './reportTotals';
 import { METHOD_COLORS, RevenueChart } from './RevenueChart';
 

@@ -3,10 +3,11 @@ import { useConfig, useMe } from '../../api/account';
 import { useForm } from '../../api/useForm';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { PhoneField } from '../../ui/PhoneField';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { ClubIdentityFields, PhoneField } from './fields';
+import { ClubIdentityFields } from './profile/ClubIdentityFields';
 
 export default function ClubApplicationScreen() {
   const { t } = useTranslation();

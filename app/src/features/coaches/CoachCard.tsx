@@ -1,10 +1,11 @@
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Card, Row, Stack } from '../../ui/Layout';
 import { Avatar } from '../../ui/Photo';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { CertifiedBadge } from './CertifiedBadge';
 import type { ListedCoach } from './useCoachSearch';
 

@@ -1,9 +1,11 @@
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useSport } from '../../api/account';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
 import { useLanguage } from '../../state/language';
+import { useUserId } from '../../state/session';
 import { Row, Section, Stack } from '../../ui/Layout';
 import { ListCard, ListRow, RadioList } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
@@ -11,7 +13,8 @@ import { Avatar } from '../../ui/Photo';
 import { PlaceholderScreen, Screen } from '../../ui/Screen';
 import { ShareButton } from '../../ui/ShareButton';
 import { Text } from '../../ui/Text';
-import { joinDetails } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
+import { PlayerSafetyActions } from '../moderation/PlayerSafetyActions';
 import { CertifiedBadge } from './CertifiedBadge';
 import { CoachCalendar } from './CoachCalendar';
 import type { CoachParams } from './screens';
@@ -21,9 +24,11 @@ export default function CoachScreen({ coachId, lessonTypeId, date }: CoachParams
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<CoachParams['Coach']>();
-  const { formatName, formatDistance, formatSports, toLessonTypeOption } = useLessonFormat();
+  const { formatName, formatDistance, formatSports } = useFormat();
+  const { toLessonTypeOption } = useLessonFormat();
   const language = useLanguage();
   const listedSport = useSport();
+  const isOwnProfile = useUserId() === coachId;
   const query = useApiQuery('GET /coaches/:coachId', { params: { coachId } });
   const coach = query.data;
   if (!coach) return <PlaceholderScreen title={t('coaches.coach')} query={query} />;
@@ -75,6 +80,7 @@ export default function CoachScreen({ coachId, lessonTypeId, date }: CoachParams
       ) : (
         <Notice message={t('coaches.noLessonTypes')} />
       )}
+      {!isOwnProfile && <PlayerSafetyActions userId={coachId} />}
     </Screen>
   );
 }

@@ -12,13 +12,13 @@ import { QueryView } from '../../ui/QueryView';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
+import { useDurationOptions } from '../../ui/useDurationOptions';
 import { HeldBookingNotice } from '../bookings/HeldBookingNotice';
 import { useSportChoice } from '../profiles/choices';
 import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
 import { BookableDayStrip } from './BookableDayStrip';
 import type { CourtParams } from './screens';
 import { SlotGrid } from './SlotGrid';
-import { useDurationOptions } from './useDurationOptions';
 
 type ClubAvailabilityProps = {
   club: ClubDetails;

@@ -1,6 +1,6 @@
 import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
 import { formatMinuteOfDay } from '@padel/core/domain/dates.ts';
-import { formatTime } from '@padel/core/i18n/format.ts';
+import { formatIntervals, formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
 import { Touchable } from '../../ui/Touchable';
-import { formatIntervals, joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
 import type { CourtSearch } from './courtSearch';
 

@@ -1,12 +1,13 @@
 import type { ClubSummary } from '@padel/core/contract/clubs.ts';
 import type { Sport } from '@padel/core/enums.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '../../ui/Field';
 import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SelectField } from '../../ui/Select';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { useSportChoice } from '../profiles/choices';
 import { useClubSearch } from './useClubSearch';
 

@@ -1,6 +1,6 @@
 import type { ClubDetails } from '@padel/core/contract/clubs.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
-import { formatPhone } from '@padel/core/i18n/format.ts';
+import { formatIntervals, formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -11,7 +11,7 @@ import { DetailRow, ListCard, ListRow } from '../../ui/List';
 import { MapView } from '../../ui/MapView';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { formatIntervals, joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 
 export function ClubInfo({ club }: { club: ClubDetails }) {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
+import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/account';
@@ -11,7 +12,7 @@ import { PlaceholderScreen, Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ShareButton } from '../../ui/ShareButton';
 import { Text } from '../../ui/Text';
-import { formatIntervals, joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { ClubAvailability } from './ClubAvailability';
 import { ClubGallery } from './ClubGallery';
 import { ClubInfo } from './ClubInfo';

@@ -1,3 +1,4 @@
+import { formatIntervals } from '@padel/core/i18n/format.ts';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState } from 'react';
@@ -5,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../ui/Chip';
 import { ScrollRow } from '../../ui/Layout';
 import { SelectChip } from '../../ui/Select';
-import { formatIntervals } from '../../ui/useFormat';
+import { useDurationOptions } from '../../ui/useDurationOptions';
 import { type CourtSearch, SORT_ORDERS } from './courtSearch';
 import type { CourtSearchParams } from './screens';
 import { TimeWindowSheet } from './TimeWindowSheet';
-import { useDurationOptions } from './useDurationOptions';
 
 export function SearchFilters({
   search,

@@ -1,4 +1,5 @@
 import type { Interval } from '@padel/core/domain/intervals.ts';
+import { formatIntervals } from '@padel/core/i18n/format.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
@@ -6,7 +7,6 @@ import { Chip } from '../../ui/Chip';
 import { IntervalField } from '../../ui/IntervalField';
 import { Row } from '../../ui/Layout';
 import { Sheet } from '../../ui/Sheet';
-import { formatIntervals } from '../../ui/useFormat';
 
 const PRESETS = [
   { name: 'morning', start: 360, end: 720 },

@@ -2,6 +2,7 @@ import type { Booking } from '@padel/core/contract/bookings.ts';
 import type { Match } from '@padel/core/contract/matches.ts';
 import { getWallDate } from '@padel/core/domain/dates.ts';
 import { findEveningDate } from '@padel/core/domain/openingHours.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -12,7 +13,6 @@ import { ListCard, ListRow } from '../../ui/List';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { joinDetails } from '../../ui/useFormat';
 import { useAttachableBookings } from './useCurrentMatches';
 import { useMatchFormat } from './useMatchFormat';
 

@@ -1,12 +1,12 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import type { Match } from '@padel/core/contract/matches.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useUserId } from '../../state/session';
 import { ListRow } from '../../ui/List';
-import { joinDetails } from '../../ui/useFormat';
 import { useAttachableBookings, useBookingMatch, useCurrentMatches } from './useCurrentMatches';
 
 function needsBooking(match: Match, booking: Booking): boolean {

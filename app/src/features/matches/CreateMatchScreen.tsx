@@ -9,6 +9,7 @@ import {
   MAX_RATING_MILLI,
   MIN_RATING_MILLI,
 } from '@padel/core/domain/ratingScale.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useSport, useToday } from '../../api/account';
 import { useForm } from '../../api/useForm';
@@ -18,15 +19,14 @@ import { Section } from '../../ui/Layout';
 import { RadioList } from '../../ui/List';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Screen } from '../../ui/Screen';
-import { joinDetails } from '../../ui/useFormat';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { LEVEL_STEP_MILLI, LevelRequirementFields } from '../profiles/LevelRequirement';
+import { QuestionnaireAction } from '../profiles/QuestionnaireAction';
+import { useOwnRating } from '../profiles/useOwnRating';
 import { MatchNotesFields, type NoteValues, toNotesBody } from './MatchNotes';
-import { QuestionnaireAction } from './QuestionnaireAction';
 import type { MatchParams } from './screens';
 import { useAttachableBookings } from './useCurrentMatches';
 import { useMatchFormat } from './useMatchFormat';
-import { useOwnRating } from './useOwnRating';
 import { useVenueDraft, type VenueValues } from './useVenueDraft';
 import { VenueFields } from './VenueFields';
 
@@ -41,7 +41,7 @@ type MatchValues = VenueValues &
 const DEFAULT_START_MINUTE = 19 * 60;
 const PRESET_MARGIN_MILLI = 500;
 
-function presetLevels(ratingMilli = MIN_RATING_MILLI): LevelRequirement {
+function buildPresetLevels(ratingMilli = MIN_RATING_MILLI): LevelRequirement {
   const centerMilli = Math.round(ratingMilli / LEVEL_STEP_MILLI) * LEVEL_STEP_MILLI;
   return {
     minRatingMilli: Math.max(MIN_RATING_MILLI, centerMilli - PRESET_MARGIN_MILLI),
@@ -79,7 +79,7 @@ export default function CreateMatchScreen({ bookingId }: NonNullable<MatchParams
   const booking = bookings.find(({ id }) => id === values.selectedBookingId);
   const sport = booking?.court.sport ?? listedSport;
   const rating = useOwnRating(sport);
-  const levels = values.levels ?? presetLevels(rating?.ratingMilli);
+  const levels = values.levels ?? buildPresetLevels(rating?.ratingMilli);
   const venueDraft = useVenueDraft(values);
 
   function describeMissingVenue(): string | undefined {

@@ -1,8 +1,7 @@
 import { formatScore, type MatchScore } from '@padel/core/domain/matchScore.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
-import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Sheet } from '../../ui/Sheet';
+import { FormSheet } from '../../ui/FormSheet';
 import { TextField } from '../../ui/TextField';
 
 type DisputeSheetProps = { matchId: string; score: MatchScore; onClose: () => void };
@@ -15,18 +14,12 @@ export function DisputeSheet({ matchId, score, onClose }: DisputeSheetProps) {
     { onSuccess: onClose },
   );
   return (
-    <Sheet
+    <FormSheet
       title={t('results.dispute')}
-      isDirty={form.isDirty}
+      form={form}
+      submitLabel={t('results.submitDispute', { score: formatScore(score) })}
+      onSubmit={() => form.submit({ params: { matchId }, body: { ...score, ...form.values } })}
       onClose={onClose}
-      footer={
-        <PrimaryAction
-          label={t('results.submitDispute', { score: formatScore(score) })}
-          isPending={form.isPending}
-          error={form.error}
-          onPress={() => form.submit({ params: { matchId }, body: { ...score, ...form.values } })}
-        />
-      }
     >
       <TextField
         {...form.bindField('reason')}
@@ -34,6 +27,6 @@ export function DisputeSheet({ matchId, score, onClose }: DisputeSheetProps) {
         hint={t('results.disputeHint')}
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { Match } from '@padel/core/contract/matches.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import { Notice } from '../../ui/Notice';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
-import { joinDetails } from '../../ui/useFormat';
 import { Scoreboard } from './Scoreboard';
 import { ScoreSheet } from './ScoreSheet';
 import { useMatchFormat } from './useMatchFormat';

@@ -3,7 +3,7 @@ import { listFreeSeatIndexes } from '@padel/core/domain/match.ts';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../api/RequestError';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { QuestionnaireAction } from './QuestionnaireAction';
+import { QuestionnaireAction } from '../profiles/QuestionnaireAction';
 import { useSeating } from './useSeating';
 
 export function JoinFooter({ match }: { match: Match }) {

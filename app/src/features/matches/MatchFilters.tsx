@@ -9,8 +9,8 @@ import { Chip } from '../../ui/Chip';
 import { ScrollRow } from '../../ui/Layout';
 import { SelectChip } from '../../ui/Select';
 import { useFormat } from '../../ui/useFormat';
+import { useOwnRating } from '../profiles/useOwnRating';
 import type { MatchListParams } from './screens';
-import { useOwnRating } from './useOwnRating';
 
 const OWN_LEVEL = 'mine';
 const FILTER_DAY_COUNT = 14;

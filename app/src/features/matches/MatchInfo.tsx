@@ -3,18 +3,18 @@ import { findPlayerSeat, isUpcomingStatus } from '@padel/core/domain/match.ts';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { openDirections, openExternalUrl } from '../../platform/links';
+import { openExternalUrl } from '../../platform/links';
 import { useUserId } from '../../state/session';
 import { Stack } from '../../ui/Layout';
 import { DetailRow, ListCard, ListRow } from '../../ui/List';
 import { Text } from '../../ui/Text';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { ClubInfoRow } from '../courts/ClubInfoRow';
+import { DirectionsRow } from '../courts/DirectionsRow';
 import { AttachCourtSheet } from './AttachCourtSheet';
 import { MatchNotesSheet } from './MatchNotes';
 
@@ -54,12 +54,7 @@ export function MatchInfo({ match }: { match: Match }) {
           onPress={() => openExternalUrl(chatUrl)}
         />
       ) : null}
-      <ListRow
-        icon={Navigation}
-        label={t('courts.directions')}
-        description={joinDetails(club.address, court?.name)}
-        onPress={() => openDirections(club)}
-      />
+      <DirectionsRow club={club} courtName={court?.name} />
       <ClubInfoRow club={club} />
       {isOrganiser && bookingId ? (
         <ListRow

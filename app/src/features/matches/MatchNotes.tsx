@@ -1,13 +1,12 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
-import type { FieldProps } from '../../ui/Field';
-import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Sheet } from '../../ui/Sheet';
+import type { BoundField } from '../../ui/Field';
+import { FormSheet } from '../../ui/FormSheet';
 import { TextField } from '../../ui/TextField';
 
 export type NoteValues = { description: string; chatUrl: string };
-type BindNoteField = (name: keyof NoteValues) => Omit<FieldProps<string>, 'label'>;
+type BindNoteField = (name: keyof NoteValues) => BoundField<string>;
 
 export function toNotesBody({ description, chatUrl }: NoteValues) {
   return { description, chatUrl: chatUrl.trim() || null };
@@ -40,22 +39,16 @@ export function MatchNotesSheet({ match, onClose }: { match: Match; onClose: () 
     { onSuccess: onClose },
   );
   return (
-    <Sheet
+    <FormSheet
       title={t('matches.editNotes')}
-      isDirty={form.isDirty}
-      onClose={onClose}
-      footer={
-        <PrimaryAction
-          label={t('common.save')}
-          isPending={form.isPending}
-          error={form.error}
-          onPress={() =>
-            form.submit({ params: { matchId: match.id }, body: toNotesBody(form.values) })
-          }
-        />
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={() =>
+        form.submit({ params: { matchId: match.id }, body: toNotesBody(form.values) })
       }
+      onClose={onClose}
     >
       <MatchNotesFields bindField={form.bindField} />
-    </Sheet>
+    </FormSheet>
   );
 }

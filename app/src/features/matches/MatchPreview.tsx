@@ -8,7 +8,7 @@ import { DetailRow } from '../../ui/List';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { formatRatingDelta } from '../players/RatingDelta';
-import { useOwnRating } from './useOwnRating';
+import { useOwnRating } from '../profiles/useOwnRating';
 
 /** What the match costs the viewer, and what it can do to their rating on their own or the first free seat. */
 export function MatchPreview({ match: { seats, court, sport, matchType } }: { match: Match }) {

@@ -4,8 +4,8 @@ import { useToday } from '../../api/account';
 import { ChipField } from '../../ui/Chip';
 import { DayStrip } from '../../ui/DayStrip';
 import { TimeField } from '../../ui/TimeField';
+import { useDurationOptions } from '../../ui/useDurationOptions';
 import { SportAndClubFields } from '../courts/ClubFields';
-import { useDurationOptions } from '../courts/useDurationOptions';
 import { useVenueDraft, type VenueValues } from './useVenueDraft';
 
 const OFFERED_DAY_COUNT = 28;

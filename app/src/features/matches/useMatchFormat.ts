@@ -1,15 +1,14 @@
 import type { MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
 import { findPlayerSeat, getTeamIndex, type TeamIndex } from '@padel/core/domain/match.ts';
-import { formatTime } from '@padel/core/i18n/format.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 
 export function useMatchFormat() {
   const { t } = useTranslation();
-  const { formatDay, formatDistance, formatDuration, formatName } = useFormat();
+  const { formatDayAndTime, formatDistance, formatDuration, formatName } = useFormat();
   return {
-    formatStart: ({ startsAt }: { startsAt: string }) =>
-      `${formatDay(startsAt)}, ${formatTime(startsAt)}`,
+    formatStart: ({ startsAt }: { startsAt: string }) => formatDayAndTime(startsAt),
     formatVenue: ({ club, sport, durationMinutes }: MatchSummary) =>
       joinDetails(
         club.name,

@@ -1,5 +1,4 @@
 import type { Notification } from '@padel/core/contract/notifications.ts';
-import { formatTime } from '@padel/core/i18n/format.ts';
 import { useIsFocused, useLinkTo } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -28,7 +27,7 @@ function NotificationCard({
   notification: Notification;
 }) {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
+  const { formatDayAndTime } = useFormat();
   const openPath = useLinkTo();
   // Opening the inbox marks everything as read, but the badge stays for this visit.
   const [isNew] = useState(!isRead);
@@ -38,10 +37,9 @@ function NotificationCard({
         <Text variant="bodyStrong">{title}</Text>
         <Text>{body}</Text>
         <Row justify="space-between">
-          <Text
-            variant="caption"
-            color="textMuted"
-          >{`${formatDay(createdAt)}, ${formatTime(createdAt)}`}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatDayAndTime(createdAt)}
+          </Text>
           {isNew && <Badge label={t('notifications.new')} />}
         </Row>
       </Card>

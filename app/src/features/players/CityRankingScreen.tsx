@@ -1,7 +1,7 @@
 import type { RankingEntry } from '@padel/core/contract/players.ts';
 import { RANKING_MIN_MATCH_COUNT, RANKING_PERIOD_DAYS } from '@padel/core/domain/ranking.ts';
 import { parseEnum, type Sport, SPORTS } from '@padel/core/enums.ts';
-import { formatRating } from '@padel/core/i18n/format.ts';
+import { formatRating, joinDetails } from '@padel/core/i18n/format.ts';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
@@ -18,7 +18,7 @@ import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import type { PlayerParams } from './screens';
 import { useCityName } from './useCityName';
 

@@ -1,11 +1,12 @@
 import type { RecentMatch } from '@padel/core/contract/players.ts';
 import { computeSetDifference, formatScore } from '@padel/core/domain/matchScore.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Section } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { RatingDelta } from './RatingDelta';
 
 function getOutcome(setDifference: number) {

@@ -9,13 +9,13 @@ import type { Sport } from '@padel/core/enums.ts';
 import { formatRating } from '@padel/core/i18n/format.ts';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../../api/account';
 import { RequestError } from '../../api/RequestError';
 import { Badge } from '../../ui/Badge';
 import { Row, Stack } from '../../ui/Layout';
 import { ListCard } from '../../ui/List';
 import { Stepper } from '../../ui/Stepper';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { useOwnRating } from './useOwnRating';
 
 export const LEVEL_STEP_MILLI = 250;
 
@@ -85,7 +85,7 @@ export function LevelBadges({
 export function useIneligibility(
   requirement: LevelRequirement & { sport: Sport },
 ): RequestError | undefined {
-  const rating = useMe().data?.ratings.find(({ sport }) => sport === requirement.sport);
+  const rating = useOwnRating(requirement.sport);
   const reason = findIneligibilityReason(rating, requirement);
   const { minRatingMilli, maxRatingMilli } = requirement;
   return (

@@ -1,4 +1,4 @@
-import { formatPhone } from '@padel/core/i18n/format.ts';
+import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import Bell from 'lucide-react-native/icons/bell';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,7 +15,6 @@ import { ChipField } from '../../ui/Chip';
 import { ListCard, ListRow } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SelectField } from '../../ui/Select';
-import { joinDetails } from '../../ui/useFormat';
 import { LegalLinks } from '../legal/LegalLinks';
 import { PrivacySettings } from '../privacy/PrivacySettings';
 import { TelegramSettings } from '../telegram/TelegramSettings';

@@ -1,5 +1,6 @@
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
 import { parseEnum, SPORTS } from '@padel/core/enums.ts';
+import { formatIntervals } from '@padel/core/i18n/format.ts';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +15,9 @@ import { Notice } from '../../ui/Notice';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { PlaceholderScreen, Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { formatIntervals } from '../../ui/useFormat';
+import { useDurationOptions } from '../../ui/useDurationOptions';
 import { parseCourtSearch } from '../courts/courtSearch';
 import { TimeWindowSheet } from '../courts/TimeWindowSheet';
-import { useDurationOptions } from '../courts/useDurationOptions';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import type { SlotAlertParams } from './screens';
 import { SlotAlertCard } from './SlotAlertCard';

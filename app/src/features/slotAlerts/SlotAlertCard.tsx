@@ -1,10 +1,11 @@
 import type { SlotAlert } from '@padel/core/contract/slotAlerts.ts';
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
+import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
-import { formatIntervals, joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 
 type SlotAlertCardProps = { alert: Omit<SlotAlert, 'id'>; action?: ReactNode };
 

@@ -1,10 +1,10 @@
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { RequestError, translateError } from '../../api/RequestError';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { joinDetails } from '../../ui/useFormat';
 import { removeScore, useQueuedScores } from './scoreQueue';
 
 /** The queued scores that the server refused: those of one tournament, or all. */

@@ -1,4 +1,5 @@
 import type { TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -6,7 +7,7 @@ import { Badge } from '../../ui/Badge';
 import { Card, Row, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { TournamentBadges } from './TournamentBadges';
 import { useTournamentText } from './useTournamentText';
 

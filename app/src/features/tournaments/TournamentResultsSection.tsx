@@ -1,4 +1,5 @@
 import type { TournamentResult } from '@padel/core/contract/tournamentViews.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
@@ -7,7 +8,7 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { useTournamentText } from './useTournamentText';
 
 const PAGE_SIZE = 5;
@@ -51,7 +52,7 @@ export function TournamentResultsSection({ userId }: { userId: string }) {
           <ResultRow key={result.id} result={result} />
         ))}
         {data.nextCursor ? (
-          <Button variant="plain" label={t('tournaments.showMore')} onPress={loadMore} />
+          <Button variant="plain" label={t('common.showMore')} onPress={loadMore} />
         ) : null}
       </ListCard>
     </Section>

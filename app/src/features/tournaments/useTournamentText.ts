@@ -3,9 +3,6 @@ import type {
   TournamentGame,
   TournamentHeader,
 } from '@padel/core/contract/tournamentViews.ts';
-import { filterByRound } from '@padel/core/domain/tournaments/games.ts';
-import { getByePoints } from '@padel/core/domain/tournaments/scoring.ts';
-import { formatTimeRange } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/useFormat';
 
@@ -15,38 +12,13 @@ export function getCourtName({ courts }: Scoreboard, { courtId }: TournamentGame
 
 export function useTournamentText(tournament: TournamentHeader) {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
-  const { title, format, status, startsAt, currentRound, roundCount } = tournament;
+  const { formatDayAndTimeRange } = useFormat();
+  const { title, format, status, currentRound, roundCount } = tournament;
   const formatLabel = t(`tournaments.formats.${format}`);
   return {
     title: title || formatLabel,
     formatLabel,
     statusLabel: t(`tournaments.statuses.${status}`, { currentRound, roundCount }),
-    timeLabel: `${formatDay(startsAt)}, ${formatTimeRange(tournament)}`,
+    timeLabel: formatDayAndTimeRange(tournament),
   };
-}
-
-export function useEntryNames({ entries, substitutions, byes, pointsPerGame }: Scoreboard) {
-  const { t } = useTranslation();
-  const { formatName } = useFormat();
-
-  /** Names those who held `entryIds` in `roundNumber`, or who hold them now. */
-  function formatEntries(entryIds: readonly string[], roundNumber = Infinity): string {
-    const findPlayer = (entryId: string) =>
-      substitutions.find((row) => row.entryId === entryId && row.lastRoundNumber >= roundNumber) ??
-      entries.find(({ id }) => id === entryId);
-    return entryIds
-      .flatMap((entryId) => findPlayer(entryId) ?? [])
-      .map(formatName)
-      .join(', ');
-  }
-
-  /** Returns `undefined` if nobody sits out. */
-  function formatByes(roundNumber: number): string | undefined {
-    const entryIds = filterByRound(byes, roundNumber).map(({ entryId }) => entryId);
-    if (entryIds.length === 0) return undefined;
-    const names = formatEntries(entryIds, roundNumber);
-    return t('tournaments.live.byes', { points: getByePoints(pointsPerGame), names });
-  }
-  return { formatEntries, formatByes };
 }

@@ -170,7 +170,6 @@ export default {
       placeholder: 'Name or phone',
       empty: 'No bookings found',
       emptyHint: 'Try part of the name, or the last digits of the number.',
-      showMore: 'Show more',
     },
     bans: {
       title: 'Banned players',

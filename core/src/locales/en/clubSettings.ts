@@ -50,8 +50,6 @@ export default {
     },
   },
   clubSettings: {
-    all: 'All',
-    days: 'Days',
     delete: 'Delete',
     myClubs: 'My clubs',
     forClubs: 'For clubs',
@@ -175,7 +173,6 @@ export default {
       useWeekly: 'Use the usual hours',
       outside: 'Bookings when the court is closed: {{bookingCount}}',
       outsideHint: 'They still stand. Open one to move or cancel it.',
-      showMore: 'Show more',
       kinds: {
         lesson: 'Lesson',
         tournament: 'Tournament',
@@ -230,5 +227,10 @@ export default {
       empty: 'No open invitations',
       emptyHint: 'Ask the club to invite the phone number that you signed in with.',
     },
+  },
+  common: {
+    showMore: 'Show more',
+    all: 'All',
+    days: 'Days',
   },
 };

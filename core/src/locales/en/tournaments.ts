@@ -113,7 +113,6 @@ export default {
     rank: '#{{rank}} of {{entryCount}}',
     pointCount_one: '{{count}} point',
     pointCount_other: '{{count}} points',
-    showMore: 'Show more',
     start: 'Start tournament',
     startTitle: 'Start round 1 now?',
     startMessage:

@@ -53,8 +53,6 @@ export default {
     },
   },
   clubSettings: {
-    all: 'ყველა',
-    days: 'დღეები',
     delete: 'წაშლა',
     myClubs: 'ჩემი კლუბები',
     forClubs: 'კლუბებისთვის',
@@ -178,7 +176,6 @@ export default {
       useWeekly: 'ჩვეულებრივი საათები',
       outside: 'ჯავშნები არასამუშაო დროს: {{bookingCount}}',
       outsideHint: 'ისინი ძალაშია. გახსენით, რომ გადაიტანოთ ან გააუქმოთ.',
-      showMore: 'მეტის ნახვა',
       kinds: {
         lesson: 'გაკვეთილი',
         tournament: 'ტურნირი',
@@ -232,5 +229,10 @@ export default {
       empty: 'მოწვევები არ არის',
       emptyHint: 'სთხოვეთ კლუბს, მოიწვიოს ის ნომერი, რომლითაც შეხვედით.',
     },
+  },
+  common: {
+    showMore: 'მეტის ჩვენება',
+    all: 'ყველა',
+    days: 'დღეები',
   },
 } satisfies Translation<typeof english>;

@@ -116,7 +116,6 @@ export default {
     rank: '#{{rank}}/{{entryCount}}',
     pointCount_one: '{{count}} ქულა',
     pointCount_other: '{{count}} ქულა',
-    showMore: 'მეტის ჩვენება',
     start: 'ტურნირის დაწყება',
     startTitle: 'დავიწყოთ პირველი რაუნდი?',
     startMessage:

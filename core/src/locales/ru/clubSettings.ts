@@ -53,8 +53,6 @@ export default {
     },
   },
   clubSettings: {
-    all: 'Все',
-    days: 'Дни',
     delete: 'Удалить',
     myClubs: 'Мои клубы',
     forClubs: 'Для клубов',
@@ -178,7 +176,6 @@ export default {
       useWeekly: 'Вернуть обычные часы',
       outside: 'Бронирования в нерабочее время корта: {{bookingCount}}',
       outsideHint: 'Они остаются в силе. Откройте, чтобы перенести или отменить.',
-      showMore: 'Показать ещё',
       kinds: {
         lesson: 'Тренировка',
         tournament: 'Турнир',
@@ -235,5 +232,10 @@ export default {
       empty: 'Открытых приглашений нет',
       emptyHint: 'Попросите клуб пригласить номер, с которым вы вошли.',
     },
+  },
+  common: {
+    showMore: 'Показать ещё',
+    all: 'Все',
+    days: 'Дни',
   },
 } satisfies Translation<typeof english>;

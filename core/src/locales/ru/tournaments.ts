@@ -119,7 +119,6 @@ export default {
     pointCount_few: '{{count}} очка',
     pointCount_many: '{{count}} очков',
     pointCount_other: '{{count}} очка',
-    showMore: 'Показать ещё',
     start: 'Начать турнир',
     startTitle: 'Начать первый раунд?',
     startMessage:

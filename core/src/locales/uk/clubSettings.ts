@@ -53,8 +53,6 @@ export default {
     },
   },
   clubSettings: {
-    all: 'Усі',
-    days: 'Дні',
     delete: 'Видалити',
     myClubs: 'Мої клуби',
     forClubs: 'Для клубів',
@@ -178,7 +176,6 @@ export default {
       useWeekly: 'Повернути звичайні години',
       outside: 'Бронювання в неробочий час корту: {{bookingCount}}',
       outsideHint: 'Вони лишаються чинними. Відкрийте, щоб перенести або скасувати.',
-      showMore: 'Показати ще',
       kinds: {
         lesson: 'Тренування',
         tournament: 'Турнір',
@@ -234,5 +231,10 @@ export default {
       empty: 'Відкритих запрошень немає',
       emptyHint: 'Попросіть клуб запросити номер, з яким ви ввійшли.',
     },
+  },
+  common: {
+    showMore: 'Показати ще',
+    all: 'Усі',
+    days: 'Дні',
   },
 } satisfies Translation<typeof english>;

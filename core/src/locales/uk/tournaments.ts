@@ -119,7 +119,6 @@ export default {
     pointCount_few: '{{count}} очки',
     pointCount_many: '{{count}} очок',
     pointCount_other: '{{count}} очки',
-    showMore: 'Показати ще',
     start: 'Почати турнір',
     startTitle: 'Почати перший раунд?',
     startMessage:

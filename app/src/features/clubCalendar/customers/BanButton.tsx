@@ -1,14 +1,10 @@
 import type { UserSummary } from '@padel/core/contract/primitives.ts';
 import { useTranslation } from 'react-i18next';
-import { useApiList } from '../../../api/useApiList';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { useFormat } from '../../../ui/useFormat';
-
-export function useBannedPlayers(clubId: string) {
-  return useApiList('GET /clubs/:clubId/bans', { params: { clubId } }, { shouldLoadAll: true });
-}
+import { useBannedPlayers } from './useBannedPlayers';
 
 /** Bans `player` from the club, or lifts their ban. */
 export function BanButton({

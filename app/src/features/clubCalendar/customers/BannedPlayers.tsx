@@ -4,7 +4,8 @@ import { Avatar } from '../../../ui/Photo';
 import { QueryView } from '../../../ui/QueryView';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
-import { BanButton, useBannedPlayers } from './BanButton';
+import { BanButton } from './BanButton';
+import { useBannedPlayers } from './useBannedPlayers';
 
 export function BannedPlayers({ clubId }: { clubId: string }) {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import type { ClubBooking } from '@padel/core/contract/clubBookings.ts';
-import { formatPhone, formatTimeRange } from '@padel/core/i18n/format.ts';
-import { LIMITS } from '@padel/core/limits.ts';
+import { formatPhone, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
 import { useParamsUpdater } from '../../../navigation/useAppNavigation';
@@ -14,8 +12,8 @@ import { QueryPlaceholder } from '../../../ui/QueryView';
 import { EmptyState } from '../../../ui/StateViews';
 import { TextField } from '../../../ui/TextField';
 import { useIsWide } from '../../../ui/theme';
-import { useDebouncedValue } from '../../../ui/useDebouncedValue';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
+import { useSearchField } from '../../../ui/useSearchField';
 import type { ConsoleParams } from '../../consoles/screens';
 import { describeEntry } from '../describeEntry';
 import { BannedPlayers } from './BannedPlayers';
@@ -69,7 +67,7 @@ function SearchResults({ clubId, customer }: { clubId: string; customer: string 
           <BookingResultRow key={booking.id} booking={booking} />
         ))}
       </ListCard>
-      {nextCursor && <Button label={t('calendar.customers.showMore')} onPress={query.loadMore} />}
+      {nextCursor && <Button label={t('common.showMore')} onPress={query.loadMore} />}
     </>
   );
 }
@@ -78,23 +76,13 @@ export default function CustomersSection({ clubId }: Params) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const updateParams = useParamsUpdater<Params>();
-  const [searchText, setSearchText] = useState('');
-  const customer = useDebouncedValue(searchText.trim());
+  const { searchText: customer, searchField } = useSearchField(t('calendar.customers.search'));
   return (
     <ConsoleScreen
       title={t('calendar.customers.title')}
       onBack={isWide ? null : () => updateParams({ section: 'calendar' })}
     >
-      <TextField
-        label={t('calendar.customers.search')}
-        placeholder={t('calendar.customers.placeholder')}
-        value={searchText}
-        onChange={setSearchText}
-        maxLength={LIMITS.nameLength}
-        enterKeyHint="search"
-        autoCorrect={false}
-        autoFocus
-      />
+      <TextField {...searchField} placeholder={t('calendar.customers.placeholder')} autoFocus />
       {customer ? (
         <SearchResults clubId={clubId} customer={customer} />
       ) : (

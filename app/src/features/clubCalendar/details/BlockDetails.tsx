@@ -1,4 +1,5 @@
 import type { CourtSummary } from '@padel/core/contract/clubs.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
@@ -10,7 +11,7 @@ import { Row, Stack } from '../../../ui/Layout';
 import { DetailRow } from '../../../ui/List';
 import { QueryView } from '../../../ui/QueryView';
 import { Text } from '../../../ui/Text';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
 import { CancellationList } from './CancellationList';
 import { DetailsPanel } from './DetailsPanel';
 import type { DetailsProps } from './EntryDetails';

@@ -9,6 +9,7 @@ import { DetailRow } from '../../../ui/List';
 import { Notice } from '../../../ui/Notice';
 import { QueryView } from '../../../ui/QueryView';
 import { useFormat } from '../../../ui/useFormat';
+import { PaymentRow } from '../../payments/PaymentRow';
 import { BanButton } from '../customers/BanButton';
 import { describeEntry } from '../describeEntry';
 import { BookingHistory } from './BookingHistory';
@@ -30,12 +31,7 @@ function BookingFacts({ booking }: { booking: ClubBookingDetails }) {
       <DetailRow label={t('calendar.court')} value={booking.court.name} />
       <PhoneRow phone={booking.customerPhone} />
       <DetailRow label={t('common.price')} value={formatPrice(booking.priceTetri)} />
-      {payment && (
-        <DetailRow
-          label={t(`payments.statuses.${payment.status}`)}
-          value={formatPrice(payment.amountTetri)}
-        />
-      )}
+      {payment && <PaymentRow payment={payment} />}
       {deskPaidTetri > 0 && (
         <DetailRow label={t('calendar.payment.paidAtDesk')} value={formatPrice(deskPaidTetri)} />
       )}

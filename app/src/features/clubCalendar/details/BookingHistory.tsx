@@ -1,9 +1,10 @@
 import type { BookingHistoryEntry } from '@padel/core/contract/clubBookings.ts';
 import { DESK_PAYMENT_METHODS, parseEnum } from '@padel/core/enums.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Section, Stack } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
 
 export function BookingHistory({ history }: { history: readonly BookingHistoryEntry[] }) {
   const { t } = useTranslation();

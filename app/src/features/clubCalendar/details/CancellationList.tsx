@@ -1,9 +1,9 @@
 import type { Cancellation } from '@padel/core/contract/clubCalendar.ts';
-import { formatTimeRange } from '@padel/core/i18n/format.ts';
+import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
 import { describeEntry } from '../describeEntry';
 import { PhoneLink } from './PhoneLink';
 

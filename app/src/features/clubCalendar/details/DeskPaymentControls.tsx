@@ -7,7 +7,8 @@ import { Button } from '../../../ui/Button';
 import { Row, Stack } from '../../../ui/Layout';
 import { Notice } from '../../../ui/Notice';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { DeskMethodField, DeskPaymentSheet } from '../forms/DeskPaymentSheet';
+import { DeskMethodField } from '../forms/DeskMethodField';
+import { DeskPaymentSheet } from '../forms/DeskPaymentSheet';
 
 export function DeskPaymentControls({
   clubId,

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import type { FieldProps } from '../../../ui/Field';
+import type { BoundField } from '../../../ui/Field';
+import { FieldPair } from '../../../ui/FieldPair';
 import { TextField } from '../../../ui/TextField';
 import { useIsWide } from '../../../ui/theme';
-import { FieldPair } from './FieldPair';
 
-type BoundField = Omit<FieldProps<string>, 'label'>;
-type CustomerFieldsProps = { name: BoundField; phone: BoundField; onSubmit: () => unknown };
+type CustomerFieldsProps = {
+  name: BoundField<string>;
+  phone: BoundField<string>;
+  onSubmit: () => unknown;
+};
 
 export function CustomerFields({ name, phone, onSubmit }: CustomerFieldsProps) {
   const { t } = useTranslation();

@@ -1,26 +1,17 @@
 import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
-import { DESK_PAYMENT_METHODS, type DeskPaymentMethod } from '@padel/core/enums.ts';
+import type { DeskPaymentMethod } from '@padel/core/enums.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { Chip, ChipField } from '../../../ui/Chip';
-import type { FieldProps } from '../../../ui/Field';
+import { Chip } from '../../../ui/Chip';
+import { FormSheet } from '../../../ui/FormSheet';
 import { Row } from '../../../ui/Layout';
 import { MoneyField } from '../../../ui/MoneyField';
-import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { Sheet } from '../../../ui/Sheet';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
+import { DeskMethodField } from './DeskMethodField';
 
 /** Players usually split a court's price four or two ways. */
 const SHARE_COUNTS = [4, 2];
-
-export function DeskMethodField(field: Omit<FieldProps<DeskPaymentMethod>, 'label'>) {
-  const { t } = useTranslation();
-  const options = DESK_PAYMENT_METHODS.map((value) => ({
-    value,
-    label: t(`calendar.methods.${value}`),
-  }));
-  return <ChipField {...field} label={t('calendar.payment.method')} options={options} />;
-}
 
 type DeskPaymentSheetProps = {
   clubId: string;
@@ -43,26 +34,19 @@ export function DeskPaymentSheet({ clubId, booking, mode, onClose }: DeskPayment
     onSuccess: onClose,
   });
   const { amountTetri = 0, method } = form.values;
-  const footer = (
-    <PrimaryAction
-      label={t(`calendar.payment.${mode}.submit`, { amountTetri })}
+  return (
+    <FormSheet
+      title={t(`calendar.payment.${mode}.title`)}
+      form={form}
+      submitLabel={t(`calendar.payment.${mode}.submit`, { amountTetri })}
       disabledReason={amountTetri > 0 ? undefined : t('calendar.payment.enterAmount')}
-      isPending={form.isPending}
-      error={form.error}
-      onPress={() =>
+      onSubmit={() =>
         form.submit({
           params: { clubId, bookingId: booking.id },
           body: { amountTetri, method, isReturn },
         })
       }
-    />
-  );
-  return (
-    <Sheet
-      title={t(`calendar.payment.${mode}.title`)}
-      isDirty={form.isDirty}
       onClose={onClose}
-      footer={footer}
     >
       <MoneyField
         {...form.bindField('amountTetri')}
@@ -85,6 +69,6 @@ export function DeskPaymentSheet({ clubId, booking, mode, onClose }: DeskPayment
         </Row>
       )}
       <DeskMethodField {...form.bindField('method')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,8 @@
 import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
+import { FormSheet } from '../../../ui/FormSheet';
 import { MoneyField } from '../../../ui/MoneyField';
-import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { Sheet } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
 import { CustomerFields } from './CustomerFields';
 
@@ -33,16 +32,8 @@ export function EditBookingSheet({ clubId, booking, onClose }: EditBookingSheetP
       body: { ...details, ...customer },
     });
   }
-  const footer = (
-    <PrimaryAction
-      label={t('common.save')}
-      isPending={form.isPending}
-      error={form.error}
-      onPress={saveBooking}
-    />
-  );
   return (
-    <Sheet title={t('calendar.edit')} isDirty={form.isDirty} onClose={onClose} footer={footer}>
+    <FormSheet title={t('calendar.edit')} form={form} onSubmit={saveBooking} onClose={onClose}>
       {hasTypedCustomer && (
         <CustomerFields
           name={form.bindField('customerName')}
@@ -56,6 +47,6 @@ export function EditBookingSheet({ clubId, booking, onClose }: EditBookingSheetP
         placeholder={String(booking.priceTetri / 100)}
       />
       <TextField {...form.bindField('note')} label={t('calendar.note')} multiline />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import { useForm } from '../../../api/useForm';
 import { useParamsUpdater } from '../../../navigation/useAppNavigation';
 import { showToast } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
+import { FieldPair } from '../../../ui/FieldPair';
 import { MoneyField } from '../../../ui/MoneyField';
 import { Notice } from '../../../ui/Notice';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
@@ -17,7 +18,6 @@ import { useFormat } from '../../../ui/useFormat';
 import type { ConsoleParams } from '../../consoles/screens';
 import { areRowsFree, type Cell, getCurrentRowIndex, getRowMinute } from '../grid/gridLayout';
 import { CustomerFields } from './CustomerFields';
-import { FieldPair } from './FieldPair';
 import { DurationField, SlotFields } from './SlotFields';
 import { useStaffQuote } from './useStaffQuote';
 

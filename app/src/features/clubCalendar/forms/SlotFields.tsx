@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChipField } from '../../../ui/Chip';
 import { DateField } from '../../../ui/DateField';
-import type { FieldProps } from '../../../ui/Field';
+import type { BoundField, FieldProps } from '../../../ui/Field';
 import { Row, Stack } from '../../../ui/Layout';
 import { Stepper } from '../../../ui/Stepper';
 import { TimeField } from '../../../ui/TimeField';
@@ -77,7 +77,7 @@ export function SlotFields({ courts, value, onChange, courtError }: SlotFieldsPr
   );
 }
 
-export function DurationField(field: Omit<FieldProps<number>, 'label'>) {
+export function DurationField(field: BoundField<number>) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   return (

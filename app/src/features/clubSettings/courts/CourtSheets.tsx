@@ -6,11 +6,11 @@ import { useForm } from '../../../api/useForm';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { ChipField } from '../../../ui/Chip';
+import type { BoundField } from '../../../ui/Field';
+import { FormSheet } from '../../../ui/FormSheet';
 import { ListCard } from '../../../ui/List';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { TextField } from '../../../ui/TextField';
-import type { BoundField } from '../fields';
-import { FormSheet } from '../FormSheet';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 type CourtValues = Pick<CourtSettings, 'name' | 'sport' | 'isIndoor'>;

@@ -1,4 +1,5 @@
 import type { CourtSettings } from '@padel/core/contract/clubSettings.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
@@ -7,10 +8,9 @@ import { Badge } from '../../../ui/Badge';
 import { ListCard, ListRow } from '../../../ui/List';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { EmptyState } from '../../../ui/StateViews';
-import { joinDetails } from '../../../ui/useFormat';
+import { ClubSettingsScreen } from '../ClubSettingsScreen';
 import { ReservationsOutsideHours } from '../hours/ReservationsOutsideHours';
 import { PriceGapNotice } from '../prices/PriceGapNotice';
-import { SettingsScreen } from '../SettingsScreen';
 import { type SectionProps, useSectionOpener } from '../useClubSettings';
 import { EditCourtSheet, NewCourtSheet } from './CourtSheets';
 
@@ -21,7 +21,7 @@ export default function CourtsSection(props: SectionProps) {
   const [isAdding, setIsAdding] = useState(false);
   const limit = LIMITS.courtsPerClub;
   return (
-    <SettingsScreen
+    <ClubSettingsScreen
       {...props}
       title={t('courts.title')}
       renderFooter={({ courts }) => (
@@ -77,6 +77,6 @@ export default function CourtsSection(props: SectionProps) {
           )}
         </>
       )}
-    </SettingsScreen>
+    </ClubSettingsScreen>
   );
 }

@@ -1,40 +1,17 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
-import type { Interval } from '@padel/core/domain/intervals.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HoursRow } from '../../../ui/HoursRow';
 import { Section } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { Text } from '../../../ui/Text';
-import { formatIntervals, useFormat, WEEKDAY_INDEXES } from '../../../ui/useFormat';
+import { useFormat, WEEKDAY_INDEXES } from '../../../ui/useFormat';
+import { ClubSettingsScreen } from '../ClubSettingsScreen';
 import { PriceGapNotice } from '../prices/PriceGapNotice';
-import { SettingsScreen } from '../SettingsScreen';
 import { type SectionProps, useSectionOpener } from '../useClubSettings';
 import { OverrideSheet, WeeklyHoursSheet } from './HoursSheets';
 import { ReservationsOutsideHours } from './ReservationsOutsideHours';
-
-function HoursRow({
-  intervals,
-  ...row
-}: {
-  label: string;
-  intervals: readonly Interval[];
-  onPress: () => void;
-}) {
-  const { t } = useTranslation();
-  const text = intervals.map((interval) => formatIntervals([interval])).join('\n');
-  return (
-    <ListRow
-      {...row}
-      trailing={
-        <Text variant="bodyStrong" color={text ? 'text' : 'textMuted'}>
-          {text || t('courts.closed')}
-        </Text>
-      }
-    />
-  );
-}
 
 function Overrides({ club }: { club: ClubSettings }) {
   const { t } = useTranslation();
@@ -48,6 +25,7 @@ function Overrides({ club }: { club: ClubSettings }) {
             key={date}
             label={formatDate(date, 'shortWithYear')}
             intervals={intervals}
+            closedLabel={t('courts.closed')}
             onPress={() => setEdited({ existingDate: date })}
           />
         ))}
@@ -70,7 +48,7 @@ export default function HoursSection(props: SectionProps) {
   const openSection = useSectionOpener();
   const [editedIndexes, setEditedIndexes] = useState<number[]>();
   return (
-    <SettingsScreen
+    <ClubSettingsScreen
       {...props}
       title={t('courts.openingHours')}
       renderFooter={() => (
@@ -90,6 +68,7 @@ export default function HoursSection(props: SectionProps) {
                 key={weekdayIndex}
                 label={formatWeekday(weekdayIndex)}
                 intervals={intervals}
+                closedLabel={t('courts.closed')}
                 onPress={() => setEditedIndexes([weekdayIndex])}
               />
             ))}
@@ -104,6 +83,6 @@ export default function HoursSection(props: SectionProps) {
           )}
         </>
       )}
-    </SettingsScreen>
+    </ClubSettingsScreen>
   );
 }

@@ -7,35 +7,24 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { useForm } from '../../../api/useForm';
 import { Button } from '../../../ui/Button';
 import { DateField } from '../../../ui/DateField';
-import { IntervalListField } from '../../../ui/IntervalListField';
-import { ListCard } from '../../../ui/List';
-import { SwitchRow } from '../../../ui/SwitchRow';
-import { Text } from '../../../ui/Text';
+import { DayHoursField } from '../../../ui/DayHoursField';
+import type { BoundField } from '../../../ui/Field';
+import { FormSheet } from '../../../ui/FormSheet';
 import { useFormat } from '../../../ui/useFormat';
-import { type BoundField, WeekdaysField } from '../fields';
-import { FormSheet } from '../FormSheet';
+import { WeekdaysField } from '../../../ui/WeekdaysField';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 const DEFAULT_INTERVAL = { start: 480, end: 1380 };
 
-function DayHoursField({ value, onChange }: BoundField<Interval[]>) {
+function OpeningHoursField(field: BoundField<Interval[]>) {
   const { t } = useTranslation();
   return (
-    <>
-      <ListCard>
-        <SwitchRow
-          label={t('clubSettings.hours.closedAllDay')}
-          value={value.length === 0}
-          onChange={(isClosed) => onChange(isClosed ? [] : [DEFAULT_INTERVAL])}
-        />
-      </ListCard>
-      {value.length > 0 && (
-        <IntervalListField value={value} onChange={onChange} defaultInterval={DEFAULT_INTERVAL} />
-      )}
-      <Text variant="caption" color="textMuted">
-        {t('clubSettings.hours.bookingsStay')}
-      </Text>
-    </>
+    <DayHoursField
+      {...field}
+      closedLabel={t('clubSettings.hours.closedAllDay')}
+      hint={t('clubSettings.hours.bookingsStay')}
+      defaultInterval={DEFAULT_INTERVAL}
+    />
   );
 }
 
@@ -59,7 +48,7 @@ export function WeeklyHoursSheet({
       onClose={onClose}
     >
       <WeekdaysField {...form.bindField('weekdayIndexes')} />
-      <DayHoursField {...form.bindField('intervals')} />
+      <OpeningHoursField {...form.bindField('intervals')} />
     </FormSheet>
   );
 }
@@ -97,7 +86,7 @@ export function OverrideSheet({
           maxDate={addDays(club.businessDate, MAX_SCHEDULE_DAYS)}
         />
       )}
-      <DayHoursField {...form.bindField('intervals')} />
+      <OpeningHoursField {...form.bindField('intervals')} />
       {existingDate ? (
         <Button
           label={t('clubSettings.hours.useWeekly')}

@@ -1,5 +1,5 @@
 import type { ReservationOutsideHours } from '@padel/core/contract/clubSettings.ts';
-import { formatTimeRange } from '@padel/core/i18n/format.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
@@ -7,19 +7,19 @@ import { useParamsUpdater } from '../../../navigation/useAppNavigation';
 import { Button } from '../../../ui/Button';
 import { ListCard, ListRow } from '../../../ui/List';
 import { Notice } from '../../../ui/Notice';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
 import type { SectionProps } from '../useClubSettings';
 
 const PAGE_SIZE = 5;
 
 function ReservationRow({ reservation }: { reservation: ReservationOutsideHours }) {
   const { t } = useTranslation();
-  const { formatDay, formatName } = useFormat();
+  const { formatDayAndTimeRange, formatName } = useFormat();
   const updateParams = useParamsUpdater<SectionProps>();
   const { kind, ownerId, businessDate, customerName } = reservation;
   return (
     <ListRow
-      label={`${formatDay(reservation.startsAt)}, ${formatTimeRange(reservation)}`}
+      label={formatDayAndTimeRange(reservation)}
       description={joinDetails(
         kind === 'booking'
           ? formatName({ displayName: customerName })
@@ -62,7 +62,7 @@ export function ReservationsOutsideHours({ clubId }: { clubId: string }) {
         />
       ))}
       {data.nextCursor ? (
-        <Button variant="plain" label={t('clubSettings.hours.showMore')} onPress={loadMore} />
+        <Button variant="plain" label={t('common.showMore')} onPress={loadMore} />
       ) : null}
     </ListCard>
   );

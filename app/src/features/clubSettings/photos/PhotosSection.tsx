@@ -8,7 +8,7 @@ import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { EmptyState } from '../../../ui/StateViews';
 import { Text } from '../../../ui/Text';
-import { SettingsScreen } from '../SettingsScreen';
+import { ClubSettingsScreen } from '../ClubSettingsScreen';
 import type { SectionProps } from '../useClubSettings';
 import { PhotoCard } from './PhotoCard';
 import { usePhotoUpload } from './usePhotoUpload';
@@ -21,7 +21,7 @@ export default function PhotosSection(props: SectionProps) {
     ? t('clubSettings.photos.uploading', progress)
     : t('clubSettings.photos.add');
   return (
-    <SettingsScreen
+    <ClubSettingsScreen
       {...props}
       title={t('courts.photos')}
       renderFooter={({ photoIds }) => (
@@ -63,6 +63,6 @@ export default function PhotosSection(props: SectionProps) {
           </Row>
         </>
       )}
-    </SettingsScreen>
+    </ClubSettingsScreen>
   );
 }

@@ -1,8 +1,8 @@
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useRef, useState } from 'react';
 import { translateError } from '../../../api/RequestError';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { pickPhotos } from '../../../platform/files';
-import { joinDetails } from '../../../ui/useFormat';
 
 /** Uploads the picked photos one at a time. A failed photo does not stop the others. */
 export function usePhotoUpload(clubId: string) {

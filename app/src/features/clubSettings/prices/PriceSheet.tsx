@@ -8,12 +8,13 @@ import { useForm } from '../../../api/useForm';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { DateField } from '../../../ui/DateField';
+import { FormSheet } from '../../../ui/FormSheet';
 import { IntervalField } from '../../../ui/IntervalField';
 import { MoneyField } from '../../../ui/MoneyField';
 import { Notice } from '../../../ui/Notice';
+import { SelectAllField } from '../../../ui/SelectAllField';
 import { WEEKDAY_INDEXES } from '../../../ui/useFormat';
-import { SelectionField, WeekdaysField } from '../fields';
-import { FormSheet } from '../FormSheet';
+import { WeekdaysField } from '../../../ui/WeekdaysField';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 export type PriceSelection = Interval & {
@@ -76,7 +77,7 @@ export function PriceSheet({ club, selection, onSaved, onClose }: PriceSheetProp
         onChange={form.updateValues}
       />
       <WeekdaysField {...form.bindField('weekdayIndexes')} />
-      <SelectionField
+      <SelectAllField
         {...form.bindField('courtIds')}
         label={t('courts.title')}
         options={courts.map(({ id, name }) => ({ value: id, label: name }))}

@@ -2,12 +2,13 @@ import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { mergeIntervals } from '@padel/core/domain/intervals.ts';
 import { listWeeklySegments, type PriceSegment } from '@padel/core/domain/priceEditing.ts';
+import { formatIntervals } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Stack } from '../../../ui/Layout';
 import { Heading, Text } from '../../../ui/Text';
 import { RADIUS, TONES, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { formatIntervals, useFormat, WEEKDAY_INDEXES } from '../../../ui/useFormat';
+import { useFormat, WEEKDAY_INDEXES } from '../../../ui/useFormat';
 import type { PriceSelection } from './PriceSheet';
 
 /** Groups the members of `items` for which `getValue` returns deeply equal values. */

@@ -5,8 +5,8 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
 import { IconButton } from '../../../ui/Button';
 import { ChipField } from '../../../ui/Chip';
+import type { BoundField } from '../../../ui/Field';
 import { Row, Stack } from '../../../ui/Layout';
-import type { BoundField } from '../fields';
 
 /** Switches between the table in force and the scheduled ones, and deletes a scheduled one. */
 export function PriceTablePicker({

@@ -7,7 +7,7 @@ import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { EmptyState } from '../../../ui/StateViews';
-import { SettingsScreen } from '../SettingsScreen';
+import { ClubSettingsScreen } from '../ClubSettingsScreen';
 import { type SectionProps, useSectionOpener } from '../useClubSettings';
 import { PriceGapNotice } from './PriceGapNotice';
 import { type PriceSelection, PriceSheet } from './PriceSheet';
@@ -66,7 +66,7 @@ export default function PricesSection(props: SectionProps) {
     );
   }
   return (
-    <SettingsScreen
+    <ClubSettingsScreen
       {...props}
       title={t('clubSettings.prices.title')}
       renderFooter={(club) =>
@@ -76,6 +76,6 @@ export default function PricesSection(props: SectionProps) {
       }
     >
       {renderPrices}
-    </SettingsScreen>
+    </ClubSettingsScreen>
   );
 }

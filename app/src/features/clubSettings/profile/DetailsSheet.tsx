@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
+import { FormSheet } from '../../../ui/FormSheet';
 import { ListCard } from '../../../ui/List';
+import { PhoneField } from '../../../ui/PhoneField';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { TextField } from '../../../ui/TextField';
-import { ClubIdentityFields, PhoneField, toWebsiteUrl, WebsiteField } from '../fields';
-import { FormSheet } from '../FormSheet';
 import type { SettingsSheetProps } from '../useClubSettings';
+import { ClubIdentityFields } from './ClubIdentityFields';
+import { toContactsBody, WebsiteField } from './WebsiteField';
 
 export function DetailsSheet({ club, onClose }: SettingsSheetProps) {
   const { t } = useTranslation();
@@ -22,11 +24,7 @@ export function DetailsSheet({ club, onClose }: SettingsSheetProps) {
   const submitForm = () =>
     form.submit({
       params: { clubId: club.id },
-      body: {
-        ...values,
-        phone: values.phone.trim() || null,
-        websiteUrl: toWebsiteUrl(values.websiteUrl),
-      },
+      body: { ...values, ...toContactsBody(values) },
     });
   return (
     <FormSheet

@@ -1,14 +1,17 @@
-import { formatCoordinates, parseCoordinates } from '@padel/core/domain/coordinates.ts';
+import {
+  type Coordinates,
+  formatCoordinates,
+  parseCoordinates,
+} from '@padel/core/domain/coordinates.ts';
 import { getDistance } from 'geolib';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
-import type { Coordinates } from '../../../platform/location';
+import { FormSheet } from '../../../ui/FormSheet';
 import { MapView } from '../../../ui/MapView';
 import { Notice } from '../../../ui/Notice';
 import { TextField } from '../../../ui/TextField';
-import { FormSheet } from '../FormSheet';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 /** A pin farther from its city's center probably has its latitude and longitude swapped. */

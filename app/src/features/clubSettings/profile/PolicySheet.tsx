@@ -2,10 +2,10 @@ import { BOOKING_POLICY_RANGES } from '@padel/core/domain/clubSetup.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
 import { Chip } from '../../../ui/Chip';
+import { FormSheet } from '../../../ui/FormSheet';
 import { Row, Stack } from '../../../ui/Layout';
 import { Notice } from '../../../ui/Notice';
 import { Stepper } from '../../../ui/Stepper';
-import { FormSheet } from '../FormSheet';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 export const POLICY_FIELDS = [

@@ -1,5 +1,5 @@
 import { formatCoordinates } from '@padel/core/domain/coordinates.ts';
-import { formatPhone } from '@padel/core/i18n/format.ts';
+import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -11,8 +11,7 @@ import { Section } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
-import { joinDetails } from '../../../ui/useFormat';
-import { SettingsScreen } from '../SettingsScreen';
+import { ClubSettingsScreen } from '../ClubSettingsScreen';
 import type { SectionProps } from '../useClubSettings';
 import { DetailsSheet } from './DetailsSheet';
 import { PinSheet } from './PinSheet';
@@ -33,7 +32,7 @@ export default function ProfileSection(props: SectionProps) {
   const openDetails = () => setSheetName('details');
   const notSetText = t('clubSettings.profile.notSet');
   return (
-    <SettingsScreen
+    <ClubSettingsScreen
       {...props}
       title={t('clubSettings.profile.title')}
       renderFooter={({ isPinPlaced }) => (
@@ -100,6 +99,6 @@ export default function ProfileSection(props: SectionProps) {
           {OpenSheet && <OpenSheet club={club} onClose={() => setSheetName(undefined)} />}
         </>
       )}
-    </SettingsScreen>
+    </ClubSettingsScreen>
   );
 }

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
+import { FormSheet } from '../../../ui/FormSheet';
 import { RadioList } from '../../../ui/List';
 import { Notice } from '../../../ui/Notice';
 import { QueryView } from '../../../ui/QueryView';
 import { TextField } from '../../../ui/TextField';
-import { FormSheet } from '../FormSheet';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 const MAX_RESULT_COUNT = 8;

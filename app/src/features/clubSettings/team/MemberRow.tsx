@@ -1,5 +1,5 @@
 import type { UserSummary } from '@padel/core/contract/primitives.ts';
-import { formatPhone } from '@padel/core/i18n/format.ts';
+import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../../state/overlays';
@@ -7,7 +7,7 @@ import { useUserId } from '../../../state/session';
 import { IconButton } from '../../../ui/Button';
 import { ListRow } from '../../../ui/List';
 import { Avatar } from '../../../ui/Photo';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
 
 type MemberRowProps = {
   member: UserSummary & { phone: string | null };

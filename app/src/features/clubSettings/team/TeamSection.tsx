@@ -7,15 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useForm } from '../../../api/useForm';
 import { IconButton } from '../../../ui/Button';
+import { FormSheet } from '../../../ui/FormSheet';
 import { Section } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
+import { PhoneField } from '../../../ui/PhoneField';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { QueryView } from '../../../ui/QueryView';
 import { ShareButton } from '../../../ui/ShareButton';
 import { Text } from '../../../ui/Text';
-import { PhoneField } from '../fields';
-import { FormSheet } from '../FormSheet';
-import { SettingsScreen } from '../SettingsScreen';
+import { ClubSettingsScreen } from '../ClubSettingsScreen';
 import type { SectionProps, SettingsSheetProps } from '../useClubSettings';
 import { ManagerRows } from './ManagerRows';
 import { useClubTeam } from './useClubTeam';
@@ -86,7 +86,7 @@ export default function TeamSection(props: SectionProps) {
   const query = useClubTeam(props.clubId);
   const [isInviting, setIsInviting] = useState(false);
   return (
-    <SettingsScreen
+    <ClubSettingsScreen
       {...props}
       title={t('clubSettings.team.title')}
       renderFooter={() => (
@@ -111,6 +111,6 @@ export default function TeamSection(props: SectionProps) {
           )}
         </QueryView>
       )}
-    </SettingsScreen>
+    </ClubSettingsScreen>
   );
 }

@@ -1,5 +1,4 @@
 import type { CoachClub } from '@padel/core/contract/coaches.ts';
-import type { Interval } from '@padel/core/domain/intervals.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
@@ -7,23 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
+import { HoursRow } from '../../../ui/HoursRow';
 import { Section } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
 import { Notice } from '../../../ui/Notice';
-import { Text } from '../../../ui/Text';
-import { formatIntervals, useFormat, WEEKDAY_INDEXES } from '../../../ui/useFormat';
+import { useFormat, WEEKDAY_INDEXES } from '../../../ui/useFormat';
 import { OverrideSheet, WeeklyHoursSheet } from './HoursSheets';
-
-function HoursText({ intervals }: { intervals: readonly Interval[] }) {
-  const { t } = useTranslation();
-  return intervals.length > 0 ? (
-    <Text variant="bodyStrong">
-      {intervals.map((interval) => formatIntervals([interval])).join('\n')}
-    </Text>
-  ) : (
-    <Text color="textMuted">{t('coachConsole.availability.dayOff')}</Text>
-  );
-}
 
 function LeaveClubButton({ club }: { club: CoachClub }) {
   const { t } = useTranslation();
@@ -65,10 +53,11 @@ export function ClubHours({ club }: { club: CoachClub }) {
           onPress={() => setEditedWeekdays(WEEKDAY_INDEXES)}
         />
         {club.weeklyHours.map((intervals, weekdayIndex) => (
-          <ListRow
+          <HoursRow
             key={weekdayIndex}
             label={formatWeekday(weekdayIndex)}
-            trailing={<HoursText intervals={intervals} />}
+            intervals={intervals}
+            closedLabel={t('coachConsole.availability.dayOff')}
             onPress={() => setEditedWeekdays([weekdayIndex])}
           />
         ))}
@@ -82,10 +71,11 @@ export function ClubHours({ club }: { club: CoachClub }) {
             onPress={() => setEdited({})}
           />
           {club.overrides.map((override) => (
-            <ListRow
+            <HoursRow
               key={override.date}
               label={formatDate(override.date, 'short')}
-              trailing={<HoursText intervals={override.intervals} />}
+              intervals={override.intervals}
+              closedLabel={t('coachConsole.availability.dayOff')}
               onPress={() => setEdited({ override })}
             />
           ))}

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
 import { DateField } from '../../../ui/DateField';
+import { FormSheet } from '../../../ui/FormSheet';
 import { MoneyField } from '../../../ui/MoneyField';
+import { PhoneField } from '../../../ui/PhoneField';
 import { SelectField } from '../../../ui/Select';
 import { TextField } from '../../../ui/TextField';
 import { TimeField } from '../../../ui/TimeField';
-import { PhoneField } from '../../clubSettings/fields';
-import { FormSheet } from '../../clubSettings/FormSheet';
 import { useLessonFormat } from '../useLessonFormat';
 
 const DEFAULT_START_MINUTE = 720;

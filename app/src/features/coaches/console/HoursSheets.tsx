@@ -7,34 +7,26 @@ import { useToday } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
 import { Button } from '../../../ui/Button';
 import { DateField } from '../../../ui/DateField';
-import { IntervalListField } from '../../../ui/IntervalListField';
-import { ListCard } from '../../../ui/List';
-import { SwitchRow } from '../../../ui/SwitchRow';
+import { DayHoursField } from '../../../ui/DayHoursField';
+import type { BoundField } from '../../../ui/Field';
+import { FormSheet } from '../../../ui/FormSheet';
 import { useFormat } from '../../../ui/useFormat';
-import { type BoundField, WeekdaysField } from '../../clubSettings/fields';
-import { FormSheet } from '../../clubSettings/FormSheet';
+import { WeekdaysField } from '../../../ui/WeekdaysField';
 
 const DEFAULT_INTERVAL = { start: 540, end: 1080 };
 const MAX_OVERRIDE_DAYS_AHEAD = 360;
 
 type HoursSheetProps = { club: CoachClub; onClose: () => void };
 
-function DayHoursField({ value, onChange }: BoundField<Interval[]>) {
+function WorkingHoursField(field: BoundField<Interval[]>) {
   const { t } = useTranslation();
   return (
-    <>
-      <ListCard>
-        <SwitchRow
-          label={t('coachConsole.availability.dayOff')}
-          description={t('coachConsole.lessonsStay')}
-          value={value.length === 0}
-          onChange={(isDayOff) => onChange(isDayOff ? [] : [DEFAULT_INTERVAL])}
-        />
-      </ListCard>
-      {value.length > 0 && (
-        <IntervalListField value={value} onChange={onChange} defaultInterval={DEFAULT_INTERVAL} />
-      )}
-    </>
+    <DayHoursField
+      {...field}
+      closedLabel={t('coachConsole.availability.dayOff')}
+      hint={t('coachConsole.lessonsStay')}
+      defaultInterval={DEFAULT_INTERVAL}
+    />
   );
 }
 
@@ -65,7 +57,7 @@ export function WeeklyHoursSheet({
       onClose={onClose}
     >
       <WeekdaysField {...form.bindField('weekdayIndexes')} />
-      <DayHoursField {...form.bindField('intervals')} />
+      <WorkingHoursField {...form.bindField('intervals')} />
     </FormSheet>
   );
 }
@@ -127,7 +119,7 @@ export function OverrideSheet({
           />
         </>
       )}
-      <DayHoursField {...form.bindField('intervals')} />
+      <WorkingHoursField {...form.bindField('intervals')} />
       {override && (
         <Button
           label={t('coachConsole.availability.useWeekly')}

@@ -1,16 +1,17 @@
 import type { LessonType } from '@padel/core/contract/coaches.ts';
 import { LESSON_KINDS } from '@padel/core/domain/lessons.ts';
 import { BOOKING_DURATIONS_MINUTES, type Sport, SPORTS } from '@padel/core/enums.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useForm } from '../../../api/useForm';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { ChipField } from '../../../ui/Chip';
+import { FormSheet } from '../../../ui/FormSheet';
 import { MoneyField } from '../../../ui/MoneyField';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
-import { FormSheet } from '../../clubSettings/FormSheet';
-import { useDurationOptions } from '../../courts/useDurationOptions';
+import { useDurationOptions } from '../../../ui/useDurationOptions';
+import { useFormat } from '../../../ui/useFormat';
 
 type LessonTypeSheetProps = {
   lessonType?: LessonType;

@@ -9,14 +9,14 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { useForm } from '../../../api/useForm';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { ConsoleScreen } from '../../../ui/Console';
+import { FormSheet } from '../../../ui/FormSheet';
 import { Section } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { TextField } from '../../../ui/TextField';
-import { FormSheet } from '../../clubSettings/FormSheet';
+import { useFormat } from '../../../ui/useFormat';
 import { LANGUAGE_NAMES } from '../../profiles/choices';
 import { downloadCertificate } from '../downloadCertificate';
-import { useLessonFormat } from '../useLessonFormat';
 import type { CoachSectionProps } from './CoachConsoleScreen';
 import { ApplicationNotice } from './SetupNotices';
 
@@ -48,7 +48,7 @@ function BioSheet({ coach, language, onClose }: BioSheetProps) {
 export function ProfileSection({ coach }: CoachSectionProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatSports } = useLessonFormat();
+  const { formatSports } = useFormat();
   const [editedLanguage, setEditedLanguage] = useState<Language>();
   const update = useApiMutation('PATCH /me/coach');
   return (

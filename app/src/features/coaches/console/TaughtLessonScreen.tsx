@@ -1,4 +1,4 @@
-import { formatPhone } from '@padel/core/i18n/format.ts';
+import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import Phone from 'lucide-react-native/icons/phone';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { openExternalUrl } from '../../../platform/links';
 import { ListRow } from '../../../ui/List';
 import { PlaceholderScreen, Screen } from '../../../ui/Screen';
-import { joinDetails } from '../../../ui/useFormat';
 import { SlotSummary } from '../../bookings/SlotSummary';
 import { LessonPrice } from '../lessons/LessonPrice';
 import { LessonStatusNotice } from '../lessons/LessonStatus';

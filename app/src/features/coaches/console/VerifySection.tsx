@@ -10,13 +10,14 @@ import { PagedList } from '../../../ui/PagedList';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { EmptyState } from '../../../ui/StateViews';
 import { TextField } from '../../../ui/TextField';
-import { useNameSearch } from '../useNameSearch';
+import { useSearchField } from '../../../ui/useSearchField';
 import type { CoachSectionProps } from './CoachConsoleScreen';
-import { VerifiablePlayerRow, VerifySheet } from './VerifySheet';
+import { VerifiablePlayerRow } from './VerifiablePlayerRow';
+import { VerifySheet } from './VerifySheet';
 
 export function VerifySection({ coach: { sports, isCertified } }: CoachSectionProps) {
   const { t } = useTranslation();
-  const { name, searchField } = useNameSearch();
+  const { searchText: name, searchField } = useSearchField(t('coaches.searchByName'));
   const [sport, setSport] = useState(sports[0] ?? SPORTS[0]);
   const [player, setPlayer] = useState<VerifiablePlayer>();
   const query = useApiList(

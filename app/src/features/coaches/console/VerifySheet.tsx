@@ -1,48 +1,14 @@
 import type { VerifiablePlayer } from '@padel/core/contract/coaches.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import type { Sport } from '@padel/core/enums.ts';
-import { formatRating } from '@padel/core/i18n/format.ts';
+import { formatRating, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
 import { showToast } from '../../../state/overlays';
-import { Badge } from '../../../ui/Badge';
-import { ListCard, ListRow } from '../../../ui/List';
-import { Avatar } from '../../../ui/Photo';
+import { FormSheet } from '../../../ui/FormSheet';
 import { Stepper } from '../../../ui/Stepper';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
-import { FormSheet } from '../../clubSettings/FormSheet';
 import { LEVEL_STEP_MILLI } from '../../profiles/LevelRequirement';
-
-export function VerifiablePlayerRow({
-  player,
-  onPress,
-}: {
-  player: VerifiablePlayer;
-  onPress?: () => void;
-}) {
-  const { t } = useTranslation();
-  const { formatName } = useFormat();
-  const { ratingMilli, isVerified, isStudent } = player;
-  return (
-    <ListCard>
-      <ListRow
-        leading={<Avatar user={player} />}
-        label={formatName(player)}
-        description={
-          ratingMilli === null
-            ? t('profile.noRating')
-            : joinDetails(
-                formatRating(ratingMilli),
-                t(isVerified ? 'profile.verified' : 'profile.notVerified'),
-              )
-        }
-        badge={isStudent && <Badge tone="lesson" label={t('coachConsole.verify.yourStudent')} />}
-        isStrong
-        onPress={onPress}
-      />
-    </ListCard>
-  );
-}
+import { VerifiablePlayerRow } from './VerifiablePlayerRow';
 
 type VerifySheetProps = { player: VerifiablePlayer; sport: Sport; onClose: () => void };
 

@@ -5,6 +5,7 @@ import { Card } from '../../../ui/Layout';
 import { DetailRow } from '../../../ui/List';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { PaymentRow } from '../../payments/PaymentRow';
 
 type PriceBreakdownProps = Pick<Lesson, 'club' | 'priceTetri' | 'coachPriceTetri'> & {
   children?: ReactNode;
@@ -39,10 +40,7 @@ export function LessonPrice({ lesson }: { lesson: Lesson }) {
   return (
     <PriceBreakdown {...lesson}>
       {payment && (payment.status !== 'pending' || status === 'held') && (
-        <DetailRow
-          label={t(`payments.statuses.${payment.status}`)}
-          value={formatPrice(payment.amountTetri)}
-        />
+        <PaymentRow payment={payment} />
       )}
       {isPaidInCash && (
         <DetailRow label={t('lessons.paidInCash')} value={formatPrice(lesson.priceTetri)} />

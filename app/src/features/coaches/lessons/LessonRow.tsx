@@ -1,24 +1,24 @@
 import type { Lesson, TaughtLesson } from '@padel/core/contract/lessons.ts';
-import { formatTimeRange } from '@padel/core/i18n/format.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Badge } from '../../../ui/Badge';
 import { Row } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
 import { LessonStatusBadge } from './LessonStatus';
 
 /** A lesson in its student's bookings, or in its coach's schedule. */
 export function LessonRow({ lesson }: { lesson: Lesson | TaughtLesson }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDay, formatName, formatPrice } = useFormat();
-  const { id: lessonId, status, club, startsAt, priceTetri, dueTetri } = lesson;
+  const { formatDayAndTimeRange, formatName, formatPrice } = useFormat();
+  const { id: lessonId, status, club, priceTetri, dueTetri } = lesson;
   const isTaught = 'student' in lesson;
   return (
     <ListCard>
       <ListRow
-        label={`${formatDay(startsAt)}, ${formatTimeRange(lesson)}`}
+        label={formatDayAndTimeRange(lesson)}
         description={joinDetails(
           formatName(isTaught ? lesson.student : lesson.coach),
           club.name,

@@ -1,16 +1,15 @@
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Navigation from 'lucide-react-native/icons/navigation';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { downloadFile } from '../../../api/downloadFile';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { openDirections } from '../../../platform/links';
 import { ListCard, ListRow } from '../../../ui/List';
 import { PlaceholderScreen, Screen } from '../../../ui/Screen';
-import { joinDetails } from '../../../ui/useFormat';
 import { SlotSummary } from '../../bookings/SlotSummary';
 import { ClubInfoRow } from '../../courts/ClubInfoRow';
+import { DirectionsRow } from '../../courts/DirectionsRow';
 import { HoldCountdown } from '../../payments/HoldCountdown';
 import type { CoachParams } from '../screens';
 import { CancelLessonSection } from './CancelLessonSection';
@@ -51,12 +50,7 @@ export default function LessonScreen({ lessonId }: CoachParams['Lesson']) {
                 downloadFile('GET /lessons/:lessonId/calendar-event', input, 'lesson.ics')
               }
             />
-            <ListRow
-              icon={Navigation}
-              label={t('courts.directions')}
-              description={club.address}
-              onPress={() => openDirections(club)}
-            />
+            <DirectionsRow club={club} />
           </>
         )}
         <ClubInfoRow club={club} />

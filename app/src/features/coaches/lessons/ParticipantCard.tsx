@@ -1,9 +1,10 @@
 import type { Lesson } from '@padel/core/contract/lessons.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../ui/List';
 import { Avatar } from '../../../ui/Photo';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
 
 type ParticipantCardProps = {
   person: { displayName: string | null; photoId?: string | null };

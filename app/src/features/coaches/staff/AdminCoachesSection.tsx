@@ -7,14 +7,14 @@ import { Section } from '../../../ui/Layout';
 import { PagedList } from '../../../ui/PagedList';
 import { EmptyState } from '../../../ui/StateViews';
 import { TextField } from '../../../ui/TextField';
-import { useNameSearch } from '../useNameSearch';
+import { useSearchField } from '../../../ui/useSearchField';
 import { ClubCoachCard } from './ClubCoachCard';
 import { type Refusal, RefusalSheet } from './RefusalSheet';
 import { ReviewedCoachCard } from './ReviewedCoachCard';
 
 export default function AdminCoachesSection() {
   const { t } = useTranslation();
-  const { name, searchField } = useNameSearch();
+  const { searchText: name, searchField } = useSearchField(t('coaches.searchByName'));
   const [refusal, setRefusal] = useState<Refusal>();
   const query = useApiList('GET /admin/coaches', { query: { name } });
   const requests = useApiList('GET /admin/coach-requests', {}).data?.items ?? [];

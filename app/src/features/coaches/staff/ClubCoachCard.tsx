@@ -1,4 +1,5 @@
 import type { ClubCoach } from '@padel/core/contract/coaches.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -9,13 +10,12 @@ import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
 import { Avatar } from '../../../ui/Photo';
-import { joinDetails } from '../../../ui/useFormat';
-import { useLessonFormat } from '../useLessonFormat';
+import { useFormat } from '../../../ui/useFormat';
 
 export function ClubCoachCard({ membership }: { membership: ClubCoach }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatName, formatSports } = useLessonFormat();
+  const { formatName, formatSports } = useFormat();
   const acceptance = useApiMutation('PUT /clubs/:clubId/coaches/:coachId');
   const removal = useApiMutation('DELETE /clubs/:clubId/coaches/:coachId');
   const {

@@ -1,9 +1,8 @@
 import type { ReviewedCoach } from '@padel/core/contract/coaches.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
+import { FormSheet } from '../../../ui/FormSheet';
 import { Notice } from '../../../ui/Notice';
-import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { Sheet } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
 import { useFormat } from '../../../ui/useFormat';
 
@@ -18,21 +17,15 @@ export function RefusalSheet({ coach, status, onClose }: Refusal & { onClose: ()
     { onSuccess: onClose },
   );
   return (
-    <Sheet
+    <FormSheet
       title={formatName(coach)}
-      isDirty={form.isDirty}
-      onClose={onClose}
-      footer={
-        <PrimaryAction
-          variant="destructive"
-          label={t(`coachAdmin.decisions.${status}`)}
-          isPending={form.isPending}
-          error={form.error}
-          onPress={() =>
-            form.submit({ params: { coachId: coach.id }, body: { ...form.values, status } })
-          }
-        />
+      form={form}
+      submitVariant="destructive"
+      submitLabel={t(`coachAdmin.decisions.${status}`)}
+      onSubmit={() =>
+        form.submit({ params: { coachId: coach.id }, body: { ...form.values, status } })
       }
+      onClose={onClose}
     >
       {status === 'revoked' && (
         <Notice
@@ -41,6 +34,6 @@ export function RefusalSheet({ coach, status, onClose }: Refusal & { onClose: ()
         />
       )}
       <TextField {...form.bindField('reviewNote')} label={t('coachAdmin.reviewNote')} multiline />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReviewedCoach } from '@padel/core/contract/coaches.ts';
-import { formatPhone } from '@padel/core/i18n/format.ts';
+import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +9,8 @@ import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
 import { Avatar } from '../../../ui/Photo';
-import { joinDetails } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
 import { downloadCertificate } from '../downloadCertificate';
-import { useLessonFormat } from '../useLessonFormat';
 import type { Refusal } from './RefusalSheet';
 
 const STATUS_TONES = {
@@ -25,7 +24,7 @@ type ReviewedCoachCardProps = { coach: ReviewedCoach; onRefuse: (refusal: Refusa
 
 export function ReviewedCoachCard({ coach, onRefuse }: ReviewedCoachCardProps) {
   const { t } = useTranslation();
-  const { formatName, formatSports } = useLessonFormat();
+  const { formatName, formatSports } = useFormat();
   const certification = useApiMutation('PUT /admin/coaches/:coachId/certification');
   const { id: coachId, phone, isCertified, application } = coach;
   const renderRefusalButton = (status: Refusal['status']) => (

@@ -1,5 +1,5 @@
 import type { Verification } from '@padel/core/contract/coaches.ts';
-import { formatRating } from '@padel/core/i18n/format.ts';
+import { formatRating, joinDetails } from '@padel/core/i18n/format.ts';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
@@ -14,8 +14,8 @@ import { PagedList } from '../../../ui/PagedList';
 import { Avatar } from '../../../ui/Photo';
 import { EmptyState } from '../../../ui/StateViews';
 import { TextField } from '../../../ui/TextField';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
-import { useNameSearch } from '../useNameSearch';
+import { useFormat } from '../../../ui/useFormat';
+import { useSearchField } from '../../../ui/useSearchField';
 
 function VerificationCard({ verification }: { verification: Verification }) {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ function VerificationCard({ verification }: { verification: Verification }) {
 
 export default function VerificationsSection() {
   const { t } = useTranslation();
-  const { name, searchField } = useNameSearch();
+  const { searchText: name, searchField } = useSearchField(t('coaches.searchByName'));
   const query = useApiList('GET /admin/verifications', { query: { name } });
   return (
     <ConsoleScreen title={t('coachAdmin.verifications')} isScrollable={false}>

@@ -1,10 +1,11 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../ui/Layout';
 import { Screen } from '../../../ui/Screen';
 import { ShareButton } from '../../../ui/ShareButton';
 import { Heading, Text } from '../../../ui/Text';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
 import { RejectedScores } from '../RejectedScores';
 import { ScoreboardButton } from '../scoreboard/ScoreboardButton';
 import { TournamentBadges } from '../TournamentBadges';

@@ -1,8 +1,7 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { Sheet } from '../../../ui/Sheet';
+import { FormSheet } from '../../../ui/FormSheet';
 import { TextField } from '../../../ui/TextField';
 
 /** Stays open for the next name until the tournament is full. */
@@ -27,22 +26,16 @@ export function GuestSheet({
     else onClose();
   }
   return (
-    <Sheet
+    <FormSheet
       title={t('tournaments.entries.addGuest')}
-      isDirty={form.isDirty}
+      form={form}
+      submitLabel={t(
+        entries.length < maxPlayers
+          ? 'tournaments.entries.addGuest'
+          : 'tournaments.entries.addToWaitlist',
+      )}
+      onSubmit={addGuest}
       onClose={onClose}
-      footer={
-        <PrimaryAction
-          label={t(
-            entries.length < maxPlayers
-              ? 'tournaments.entries.addGuest'
-              : 'tournaments.entries.addToWaitlist',
-          )}
-          isPending={form.isPending}
-          error={form.error}
-          onPress={addGuest}
-        />
-      }
     >
       <TextField
         {...form.bindField('guestName')}
@@ -53,6 +46,6 @@ export function GuestSheet({
         blurOnSubmit={false}
         onSubmitEditing={addGuest}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,9 +4,9 @@ import { translateError } from '../../../api/RequestError';
 import { useApiMutation } from '../../../api/useApiMutation';
 import type { ButtonProps } from '../../../ui/Button';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { QuestionnaireAction } from '../../matches/QuestionnaireAction';
 import { requestNotificationPermission } from '../../notifications/requestNotificationPermission';
 import { useIneligibility } from '../../profiles/LevelRequirement';
+import { QuestionnaireAction } from '../../profiles/QuestionnaireAction';
 
 type JoinActionProps = Pick<ButtonProps, 'variant'> & { tournament: Tournament };
 

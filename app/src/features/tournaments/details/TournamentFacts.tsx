@@ -1,13 +1,13 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
-import { openDirections, openExternalUrl } from '../../../platform/links';
+import { openExternalUrl } from '../../../platform/links';
 import { Card } from '../../../ui/Layout';
 import { DetailRow, ListCard, ListRow } from '../../../ui/List';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import { ClubInfoRow } from '../../courts/ClubInfoRow';
+import { DirectionsRow } from '../../courts/DirectionsRow';
 
 export function TournamentFacts({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
@@ -44,12 +44,7 @@ export function TournamentFacts({ tournament }: { tournament: Tournament }) {
             onPress={() => openExternalUrl(chatUrl)}
           />
         ) : null}
-        <ListRow
-          icon={Navigation}
-          label={t('courts.directions')}
-          description={club.address}
-          onPress={() => openDirections(club)}
-        />
+        <DirectionsRow club={club} />
         <ClubInfoRow club={club} />
       </ListCard>
     </>

@@ -3,6 +3,7 @@ import { addDays } from '@padel/core/domain/dates.ts';
 import { getOpeningIntervals, GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { PLAYERS_PER_GAME } from '@padel/core/domain/tournaments/games.ts';
 import { getMaxDurationMinutes } from '@padel/core/domain/tournaments/setup.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../api/account';
 import { MultiChipField } from '../../../ui/Chip';
@@ -12,7 +13,7 @@ import { DetailRow } from '../../../ui/List';
 import { Notice } from '../../../ui/Notice';
 import { Stepper } from '../../../ui/Stepper';
 import { TimeField } from '../../../ui/TimeField';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
 import type { TournamentForm } from './formValues';
 import type { CourtSelection } from './useCourtSelection';
 

@@ -1,11 +1,11 @@
 import type { Scoreboard, TournamentGame } from '@padel/core/contract/tournamentViews.ts';
 import { hasScore } from '@padel/core/domain/tournaments/games.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../ui/Badge';
 import { Card, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
-import { joinDetails } from '../../../ui/useFormat';
 import { getCourtName } from '../useTournamentText';
 import { type Side, SIDES, TeamRow } from './TeamRow';
 

@@ -1,10 +1,10 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { IconButton } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
-import { joinDetails } from '../../../ui/useFormat';
 import { RejectedScores } from '../RejectedScores';
 import { ScoreboardButton } from '../scoreboard/ScoreboardButton';
 import { useQueuedScores } from '../scoreQueue';

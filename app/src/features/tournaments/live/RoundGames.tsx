@@ -9,7 +9,7 @@ import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme';
 import { useQueuedScores } from '../scoreQueue';
-import { useEntryNames } from '../useTournamentText';
+import { useEntryNames } from '../useEntryNames';
 import { useViewer } from '../useViewer';
 import { GameCard } from './GameCard';
 import { ScoreSheet } from './ScoreSheet';

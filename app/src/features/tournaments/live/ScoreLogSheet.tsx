@@ -1,4 +1,4 @@
-import { formatTime } from '@padel/core/i18n/format.ts';
+import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
 import { Button } from '../../../ui/Button';
@@ -6,7 +6,7 @@ import { ListCard, ListRow } from '../../../ui/List';
 import { QueryView } from '../../../ui/QueryView';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
-import { joinDetails, useFormat } from '../../../ui/useFormat';
+import { useFormat } from '../../../ui/useFormat';
 
 export function ScoreLogSheet({
   tournamentId,
@@ -42,7 +42,7 @@ export function ScoreLogSheet({
               />
             ))}
             {nextCursor ? (
-              <Button variant="plain" label={t('tournaments.showMore')} onPress={query.loadMore} />
+              <Button variant="plain" label={t('common.showMore')} onPress={query.loadMore} />
             ) : null}
           </ListCard>
         )}

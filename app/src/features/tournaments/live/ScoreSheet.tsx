@@ -2,6 +2,7 @@ import type { Tournament, TournamentGame } from '@padel/core/contract/tournament
 import { hasScore } from '@padel/core/domain/tournaments/games.ts';
 import { findScoreViolation, hasFixedTotal } from '@padel/core/domain/tournaments/scoring.ts';
 import { TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createRandomId } from '../../../platform/randomId';
@@ -11,7 +12,6 @@ import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Layout';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
-import { joinDetails } from '../../../ui/useFormat';
 import { enqueueScore } from '../scoreQueue';
 import { getCourtName } from '../useTournamentText';
 import { PointsGrid } from './PointsGrid';
@@ -99,7 +99,7 @@ export function ScoreSheet({ tournament, game, side: initialSide, onClose }: Sco
       {!hasFixedTotal(format) && maxPoints < TOURNAMENT_LIMITS.points && (
         <Button
           variant="plain"
-          label={t('tournaments.showMore')}
+          label={t('common.showMore')}
           onPress={() => setMaxPoints(TOURNAMENT_LIMITS.points)}
         />
       )}

@@ -1,10 +1,10 @@
 import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Card, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { createStyles, RADIUS } from '../../../ui/theme';
-import { joinDetails } from '../../../ui/useFormat';
-import { useEntryNames } from '../useTournamentText';
+import { useEntryNames } from '../useEntryNames';
 
 type StandingsTableProps = { scoreboard: Scoreboard; ownEntryId?: string };
 

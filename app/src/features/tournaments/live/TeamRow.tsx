@@ -5,7 +5,7 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { type ColorName, createStyles, MIN_TOUCH_SIZE, RADIUS } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { useEntryNames } from '../useTournamentText';
+import { useEntryNames } from '../useEntryNames';
 
 export const SIDES = ['A', 'B'] as const;
 export type Side = (typeof SIDES)[number];

@@ -6,7 +6,7 @@ import { Icon } from '../../../ui/Icon';
 import { Card, Row, Stack } from '../../../ui/Layout';
 import { Heading, Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
-import { useEntryNames } from '../useTournamentText';
+import { useEntryNames } from '../useEntryNames';
 
 /** Returns the texts that name the winners of a finished tournament. */
 export function useWinnerText(scoreboard: Scoreboard) {

@@ -1,5 +1,6 @@
 import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
 import { filterByRound } from '@padel/core/domain/tournaments/games.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -8,12 +9,12 @@ import { Stack } from '../../../ui/Layout';
 import { PlaceholderScreen, Screen } from '../../../ui/Screen';
 import { Heading, Text } from '../../../ui/Text';
 import { useIsWide } from '../../../ui/theme';
-import { joinDetails } from '../../../ui/useFormat';
 import { GameCard } from '../live/GameCard';
 import { StandingsTable } from '../live/StandingsTable';
 import { WinnersCard } from '../live/WinnersCard';
 import type { TournamentParams } from '../screens';
-import { useEntryNames, useTournamentText } from '../useTournamentText';
+import { useEntryNames } from '../useEntryNames';
+import { useTournamentText } from '../useTournamentText';
 import { TvScoreboard } from './TvScoreboard';
 
 function PhoneScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {

@@ -7,7 +7,8 @@ import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
 import { SIDES } from '../live/TeamRow';
 import { useWinnerText } from '../live/WinnersCard';
-import { getCourtName, useEntryNames } from '../useTournamentText';
+import { useEntryNames } from '../useEntryNames';
+import { getCourtName } from '../useTournamentText';
 import { tvText } from './tvStyles';
 
 export function TvGames({ scoreboard }: { scoreboard: Scoreboard }) {

@@ -1,4 +1,5 @@
 import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,7 +8,6 @@ import { IconButton } from '../../../ui/Button';
 import { Row, Stack } from '../../../ui/Layout';
 import { Screen } from '../../../ui/Screen';
 import { Heading, Text } from '../../../ui/Text';
-import { joinDetails } from '../../../ui/useFormat';
 import { useTournamentText } from '../useTournamentText';
 import { ScoreboardQrCode } from './ScoreboardQrCode';
 import { TvGames, TvWinners } from './TvGames';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
-import { useEntryNames } from '../useTournamentText';
+import { useEntryNames } from '../useEntryNames';
 import { tvText } from './tvStyles';
 
 const MAX_ROWS_PER_COLUMN = 12;

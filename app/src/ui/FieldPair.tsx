@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Row, Stack } from '../../../ui/Layout';
-import { useIsWide } from '../../../ui/theme';
+import { Row, Stack } from './Layout';
+import { useIsWide } from './theme';
 
 /** Two fields side by side on a wide window, and one under the other on a phone. */
 export function FieldPair({ children }: { children: [ReactElement, ReactElement] }) {

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RequestError } from '../../api/RequestError';
-import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Sheet } from '../../ui/Sheet';
+import type { RequestError } from '../api/RequestError';
+import type { ButtonProps } from './Button';
+import { PrimaryAction } from './PrimaryAction';
+import { Sheet } from './Sheet';
 
 type FormSheetProps = {
   title: string;
   form: { isDirty: boolean; isPending: boolean; error: RequestError | undefined };
   submitLabel?: string;
+  submitVariant?: ButtonProps['variant'];
   disabledReason?: string;
   onSubmit: () => unknown;
   onClose: () => void;
@@ -18,6 +20,7 @@ type FormSheetProps = {
 export function FormSheet({
   form,
   submitLabel,
+  submitVariant = 'primary',
   disabledReason,
   onSubmit,
   ...sheet
@@ -29,6 +32,7 @@ export function FormSheet({
       isDirty={form.isDirty}
       footer={
         <PrimaryAction
+          variant={submitVariant}
           label={submitLabel ?? t('common.save')}
           disabledReason={disabledReason}
           isPending={form.isPending}

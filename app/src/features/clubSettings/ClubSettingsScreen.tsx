@@ -5,20 +5,20 @@ import { QueryView } from '../../ui/QueryView';
 import { NextStepNotice } from './setup/NextStepNotice';
 import { type SectionProps, useClubSettings } from './useClubSettings';
 
-type SettingsScreenProps = SectionProps & {
+type ClubSettingsScreenProps = SectionProps & {
   title: string;
   renderFooter?: (club: ClubSettings) => ReactNode;
   children: (club: ClubSettings) => ReactNode;
 };
 
 /** A console section that needs the club's settings. For a pending club it links to the next set-up step. */
-export function SettingsScreen({
+export function ClubSettingsScreen({
   clubId,
   section,
   title,
   renderFooter,
   children,
-}: SettingsScreenProps) {
+}: ClubSettingsScreenProps) {
   const query = useClubSettings(clubId);
   const club = query.data;
   return (

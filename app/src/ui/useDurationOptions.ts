@@ -1,5 +1,5 @@
 import { BOOKING_DURATIONS_MINUTES } from '@padel/core/enums.ts';
-import { useFormat } from '../../ui/useFormat';
+import { useFormat } from './useFormat';
 
 export function useDurationOptions() {
   const { formatDuration } = useFormat();

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import type { BoundField } from '../../../ui/Field';
+import { TextField } from '../../../ui/TextField';
+
+/** Returns null for empty `text`, and adds `https://` to an address that has no scheme. */
+function toWebsiteUrl(text: string): string | null {
+  const address = text.trim();
+  if (!address) return null;
+  return address.includes('://') ? address : `https://${address}`;
+}
+
+/** Converts the typed contacts to request fields. */
+export function toContactsBody({ phone, websiteUrl }: { phone: string; websiteUrl: string }) {
+  return { phone: phone.trim() || null, websiteUrl: toWebsiteUrl(websiteUrl) };
+}
+
+export function WebsiteField({ error, ...field }: BoundField<string>) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      {...field}
+      label={t('courts.website')}
+      error={error && t('clubSettings.profile.websiteInvalid')}
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+      placeholder="https://"
+    />
+  );
+}
