@@ -1,5 +1,160 @@
+import { type } from 'arktype';
+import { PROFILE_FIELDS, REPORT_REASONS } from '../domain/moderation.ts';
+import type { AdminAction } from '../i18n/catalog.ts';
+import {
+  definePage,
+  FreeText,
+  Id,
+  LocalDate,
+  PageQuery,
+  QueryBoolean,
+  ShortText,
+  UserSummary,
+} from './primitives.ts';
+import { DeletionPreview } from './privacy.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-export const moderationRoutes = {} as const satisfies RouteTable;
+const ReportReason = type.enumerated(...REPORT_REASONS);
 
-export const moderationErrors = {} as const satisfies ErrorTable;
+const UserReport = type({
+  id: 'string',
+  reporter: UserSummary,
+  reportedUser: UserSummary,
+  reason: ReportReason,
+  comment: 'string',
+  isClosed: 'boolean',
+  createdAt: 'string',
+});
+export type UserReport = typeof UserReport.infer;
+
+const AdminUser = UserSummary.merge({
+  phone: 'string | null',
+  isAdmin: 'boolean',
+  isSuspended: 'boolean',
+});
+export type AdminUser = typeof AdminUser.infer;
+
+const AdminUserDetails = AdminUser.merge({
+  /** A coach's non-empty bios, in any language. */
+  bios: 'string[]',
+  reportCount: 'number',
+  createdAt: 'string',
+});
+export type AdminUserDetails = typeof AdminUserDetails.infer;
+
+const AccountDeletion = type({
+  id: 'string',
+  /** Null if the owner deleted the account. */
+  admin: UserSummary.or('null'),
+  createdAt: 'string',
+});
+export type AccountDeletion = typeof AccountDeletion.infer;
+
+const FailingRefund = type({
+  /** The payment's id. */
+  id: 'string',
+  providerPaymentId: 'string | null',
+  payer: UserSummary,
+  amountTetri: 'number',
+  failureCount: 'number',
+  lastFailure: "'rejected' | 'provider_error'",
+  createdAt: 'string',
+});
+export type FailingRefund = typeof FailingRefund.infer;
+
+const Payout = type({
+  /** The club's or the coach's id. */
+  id: 'string',
+  kind: "'club' | 'coach'",
+  displayName: 'string | null',
+  paidTetri: 'number',
+  refundedTetri: 'number',
+  owedTetri: 'number',
+});
+export type Payout = typeof Payout.infer;
+
+const AdminLogEntry = type({
+  id: 'number',
+  /** Null for a server command. */
+  admin: UserSummary.or('null'),
+  action: type.string.as<AdminAction>(),
+  targetKind: "'user' | 'club' | 'city' | 'match' | 'payment'",
+  targetId: 'string',
+  /** The current name of the user, club or city, of a match's club, or of a payment's payer. */
+  targetName: 'string | null',
+  createdAt: 'string',
+});
+export type AdminLogEntry = typeof AdminLogEntry.infer;
+
+export const moderationRoutes = {
+  'GET /me/blocks': {
+    summary: 'The players whom the caller has blocked',
+    query: PageQuery,
+    response: definePage(UserSummary),
+  },
+  'PUT /me/blocks/:userId': {
+    summary: "Stops a player from joining the caller's matches, tournaments and lessons",
+  },
+  'DELETE /me/blocks/:userId': { summary: 'Unblocks a player' },
+  'POST /players/:userId/reports': {
+    summary: 'Reports a player to the administrators',
+    body: type({ reason: ReportReason, 'comment?': FreeText }),
+    response: type({ id: 'string' }),
+    status: 201,
+  },
+
+  'GET /admin/reports': {
+    summary: 'Open reports, oldest first, or closed ones, latest first',
+    query: PageQuery.merge({ 'isClosed?': QueryBoolean }),
+    response: definePage(UserReport),
+  },
+  'PUT /admin/reports/:reportId/closure': { summary: 'Closes a report and notifies its sender' },
+  'GET /admin/users': {
+    summary: 'Accounts, newest first, found by id or by part of a name or phone number',
+    query: PageQuery.merge({ 'search?': ShortText, 'isSuspended?': QueryBoolean }),
+    response: definePage(AdminUser),
+  },
+  'GET /admin/users/:userId': { summary: 'One account', response: AdminUserDetails },
+  'DELETE /admin/users/:userId/profile/:field': {
+    summary: "Removes an account's name, photo or coach bio",
+    params: type({ userId: Id, field: type.enumerated(...PROFILE_FIELDS) }),
+  },
+  'PUT /admin/users/:userId/suspension': {
+    summary: 'Suspends an account, and withdraws it from matches, tournaments and teaching',
+  },
+  'DELETE /admin/users/:userId/suspension': { summary: 'Lifts a suspension' },
+  'GET /admin/users/:userId/deletion-preview': {
+    summary: 'What deleting an account now would cancel, refund and hide',
+    response: DeletionPreview,
+  },
+  'DELETE /admin/users/:userId': { summary: "Deletes an account on its owner's request" },
+  'GET /admin/deletions': {
+    summary: 'Deleted accounts, latest first',
+    query: PageQuery,
+    response: definePage(AccountDeletion),
+  },
+  'GET /admin/failing-refunds': {
+    summary: 'Incomplete refunds with a failed attempt, oldest first',
+    query: PageQuery,
+    response: definePage(FailingRefund),
+  },
+  'POST /admin/failing-refunds/:paymentId/attempts': {
+    summary: 'Makes the next attempt of a refund now',
+    response: type({ isCompleted: 'boolean' }),
+  },
+  'GET /admin/payouts': {
+    summary: "Each club's and coach's share of a period's card payments, less its refunds",
+    query: PageQuery.merge({ firstDate: LocalDate, lastDate: LocalDate }),
+    response: definePage(Payout),
+  },
+  'GET /admin/actions': {
+    summary: "The log of administrators' actions, latest first",
+    query: PageQuery,
+    response: definePage(AdminLogEntry),
+  },
+} as const satisfies RouteTable;
+
+export const moderationErrors = {
+  report_limit_reached: 409,
+  administrator_not_suspendable: 409,
+} as const satisfies ErrorTable;

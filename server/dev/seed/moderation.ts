@@ -1,4 +1,20 @@
 import type { Context } from '../../src/context.ts';
+import { blockPlayer } from '../../src/features/moderation/blocks.ts';
+import { reportPlayer } from '../../src/features/moderation/reports.ts';
+import { insertPlayer } from '../fixtures.ts';
 import type { DemoData } from './demoData.ts';
 
-export async function seedModeration(_context: Context, _demo: DemoData): Promise<void> {}
+/** Adds an account that advertises in its name, which the demo player has reported and blocked. */
+export async function seedModeration(context: Context, { accounts }: DemoData): Promise<void> {
+  const { id } = await insertPlayer(context, {
+    phone: '+995555000851',
+    displayName: 'Cheap Rackets Shop',
+  });
+  await blockPlayer(context, { blockerId: accounts.player.id, blockedId: id });
+  await reportPlayer(context, {
+    reporterId: accounts.player.id,
+    reportedId: id,
+    reason: 'spam',
+    comment: 'Joins matches only to advertise rackets in the group chat, then leaves.',
+  });
+}

@@ -1,1 +1,133 @@
-export default {};
+export default {
+  safety: {
+    report: 'Report',
+    reason: "What's wrong?",
+    reasons: {
+      profile: 'Offensive name, photo or text',
+      abuse: 'Abuse or harassment',
+      cheating: 'False scores or level',
+      spam: 'Spam or fraud',
+      other: 'Something else',
+    },
+    chooseReason: 'Choose a reason',
+    comment: 'Details (optional)',
+    commentHint: 'Only administrators see your report.',
+    send: 'Send report',
+    sent: 'Report sent',
+    block: 'Block',
+    blockTitle: 'Block this player?',
+    blockMessage:
+      "They won't be able to join your matches and tournaments, or book your lessons. Places that they already have stay.",
+    unblock: 'Unblock',
+    unblockPlayer: 'Unblock {{name}}',
+    blockedPlayers: 'Blocked players',
+    noBlocks: "You haven't blocked anyone",
+    noBlocksHint: 'Block a player from their profile to keep them out of what you organise.',
+  },
+  moderation: {
+    reports: {
+      title: 'Reports',
+      open: 'Open',
+      closed: 'Closed',
+      empty: 'No reports',
+      emptyHint: "Players send reports from a player's or coach's profile.",
+      sender: 'From {{name}}',
+      close: 'Close report',
+    },
+    users: {
+      title: 'Users',
+      search: 'Name, phone or account id',
+      empty: 'Nobody found',
+      emptyHint: 'Try part of the name or number.',
+      account: 'Account',
+      administrator: 'Administrator',
+      suspended: 'Suspended',
+      joined: 'Joined',
+      remove: {
+        name: 'Remove name',
+        photo: 'Remove photo',
+        bio: 'Remove coach bio',
+      },
+      removeMessage: "This can't be undone. The person is told, and can add another.",
+      suspend: 'Suspend',
+      suspendMessage:
+        'The person can no longer sign in and loses their places in upcoming matches and tournaments. What they organise or teach is cancelled. Their own bookings stay.',
+      liftSuspension: 'Lift suspension',
+      deleteWarning:
+        "Delete an account only when its owner asks, and check that the number is theirs. This can't be undone.",
+    },
+    deletions: {
+      title: 'Deletions',
+      empty: 'No deleted accounts',
+      emptyHint: "To delete one on its owner's request, find it under Users.",
+      byOwner: 'Deleted by its owner',
+      byAdmin: 'Deleted on request by {{name}}',
+    },
+    refunds: {
+      title: 'Failing refunds',
+      empty: 'No failing refunds',
+      emptyHint:
+        'A refund that fails is retried automatically, and stays here until it goes through.',
+      failures: {
+        rejected: 'The bank refused',
+        provider_error: 'No answer from the bank',
+      },
+      failureCount: 'Failed attempts',
+      since: 'Due since',
+      bankId: 'Payment id at the bank: {{id}}',
+      retry: 'Retry now',
+      completed: 'The refund went through',
+      incomplete: "Not through yet. We'll keep trying.",
+    },
+    payouts: {
+      title: 'Amounts owed',
+      total: 'Total owed',
+      hint: "Card payments made in this period, less its refunds. Bank fees and your own transfers aren't counted.",
+      breakdown: 'Paid {{paidTetri, price}}, refunded {{refundedTetri, price}}',
+      empty: 'No card payments in this period',
+    },
+    log: {
+      title: 'Action log',
+      empty: 'No actions yet',
+      serverCommand: 'Server command',
+    },
+  },
+  adminActions: {
+    reportClosed: 'Closed a report',
+    nameRemoved: 'Removed a name',
+    photoRemoved: 'Removed a photo',
+    bioRemoved: 'Removed a coach bio',
+    userSuspended: 'Suspended an account',
+    suspensionLifted: 'Lifted a suspension',
+    userDeleted: 'Deleted an account on request',
+    refundRetried: 'Retried a refund',
+  },
+  errors: {
+    report_limit_reached: 'You have {{limit}} reports awaiting review. Wait for an answer first.',
+    administrator_not_suspendable: "Remove this person's administrator role first.",
+  },
+  messages: {
+    account: {
+      playerReported: {
+        title: 'New report',
+        body: 'A report about a player is waiting for review.',
+      },
+      reportClosed: {
+        title: 'Your report was reviewed',
+        body: 'Thank you for telling us.',
+      },
+      nameRemoved: {
+        title: 'Your name was removed',
+        body: 'It broke the terms of use. Please enter another.',
+      },
+      photoRemoved: {
+        title: 'Your photo was removed',
+        body: 'It broke the terms of use. You can add another.',
+      },
+      bioRemoved: {
+        title: 'Your coach bio was removed',
+        body: 'It broke the terms of use. You can write another.',
+      },
+    },
+  },
+};

@@ -1,1 +1,47 @@
-export default {};
+export default {
+  privacy: {
+    download: 'Download my data',
+  },
+  deletion: {
+    title: 'Delete account',
+    intro:
+      "You can delete your Padel Tennis Booking account here. It happens at once and can't be undone.",
+    effects: {
+      erased: {
+        title: 'What is erased',
+        body: 'Your name, photo, phone number, Telegram link, coach profile, notifications and the texts that you wrote as a player.',
+      },
+      cancelled: {
+        title: 'What is cancelled',
+        body: 'Your upcoming bookings and lessons, under the usual refund rules, and whatever you organise or teach.',
+      },
+      kept: {
+        title: 'What stays',
+        body: 'Past results, rating history and payment records, without your name.',
+      },
+    },
+    signIn: 'Sign in to continue',
+    contact: "Can't sign in? Write to {{email}}.",
+    upcoming: 'Will be cancelled',
+    nothingUpcoming: 'There is nothing upcoming to cancel.',
+    counts: {
+      bookings: 'Court bookings',
+      lessons: 'Booked lessons',
+      matchSeats: 'Seats in matches',
+      tournamentEntries: 'Tournament entries',
+      organisedMatches: 'Matches as organiser',
+      organisedTournaments: 'Tournaments as organiser',
+      taughtLessons: "Students' lessons, refunded in full",
+    },
+    refund: 'Refund to the card',
+    forfeited: "{{amountTetri, price}} won't be refunded, because free cancellation has ended.",
+    clubHidden: '{{clubName}} has no other manager and will be hidden from players.',
+    submit: 'Delete my account',
+    confirmTitle: 'Delete your account?',
+    confirmMessage:
+      "This can't be undone. If you sign in again, you start with a new account and a new rating.",
+    confirm: 'Delete for good',
+    done: 'Account deleted',
+    doneMessage: 'Thank you for playing with us.',
+  },
+};

@@ -1,4 +1,49 @@
 import type { Translation } from '../../i18n/catalog.ts';
 import type english from '../en/privacy.ts';
 
-export default {} satisfies Translation<typeof english>;
+export default {
+  privacy: {
+    download: 'ჩემი მონაცემების ჩამოტვირთვა',
+  },
+  deletion: {
+    title: 'ანგარიშის წაშლა',
+    intro:
+      'აქ შეგიძლიათ წაშალოთ Padel Tennis Booking-ის ანგარიში. ის მაშინვე იშლება და ვეღარ აღდგება.',
+    effects: {
+      erased: {
+        title: 'რა იშლება',
+        body: 'თქვენი სახელი, ფოტო, ტელეფონის ნომერი, Telegram-თან კავშირი, მწვრთნელის პროფილი, შეტყობინებები და მოთამაშის სახელით დაწერილი ტექსტები.',
+      },
+      cancelled: {
+        title: 'რა უქმდება',
+        body: 'თქვენი მომავალი ჯავშნები და ვარჯიშები, თანხის დაბრუნების ჩვეული წესებით, და ყველაფერი, რასაც აწყობთ ან ატარებთ.',
+      },
+      kept: {
+        title: 'რა რჩება',
+        body: 'წარსული შედეგები, რეიტინგის ისტორია და გადახდების ჩანაწერები, თქვენი სახელის გარეშე.',
+      },
+    },
+    signIn: 'გასაგრძელებლად შედით',
+    contact: 'ვერ შედიხართ? მოგვწერეთ: {{email}}.',
+    upcoming: 'გაუქმდება',
+    nothingUpcoming: 'გასაუქმებელი არაფერია.',
+    counts: {
+      bookings: 'კორტის ჯავშნები',
+      lessons: 'დაჯავშნილი ვარჯიშები',
+      matchSeats: 'ადგილები მატჩებში',
+      tournamentEntries: 'ადგილები ტურნირებში',
+      organisedMatches: 'ორგანიზებული მატჩები',
+      organisedTournaments: 'ორგანიზებული ტურნირები',
+      taughtLessons: 'მოსწავლეების ვარჯიშები, თანხის სრული დაბრუნებით',
+    },
+    refund: 'დაბრუნდება ბარათზე',
+    forfeited: '{{amountTetri, price}} არ დაბრუნდება, რადგან უფასო გაუქმების ვადა გავიდა.',
+    clubHidden: 'კლუბს „{{clubName}}“ სხვა მენეჯერი არ ჰყავს და მოთამაშეებს აღარ გამოუჩნდებათ.',
+    submit: 'ჩემი ანგარიშის წაშლა',
+    confirmTitle: 'წავშალოთ თქვენი ანგარიში?',
+    confirmMessage: 'აღდგენა შეუძლებელია. თუ ისევ შეხვალთ, ახალი ანგარიშითა და რეიტინგით დაიწყებთ.',
+    confirm: 'სამუდამოდ წაშლა',
+    done: 'ანგარიში წაიშალა',
+    doneMessage: 'გმადლობთ, რომ ჩვენთან თამაშობდით.',
+  },
+} satisfies Translation<typeof english>;

@@ -10,14 +10,18 @@ import { LIMITS } from '@padel/core/limits.ts';
 import { createValidationError } from '../../http/ApiError.ts';
 
 /** Throws unless `period` has between 1 and `LIMITS.reportDays` dates. */
-export function listPeriodDates({ firstDate, lastDate }: Period): string[] {
+export function assertValidPeriod({ firstDate, lastDate }: Period): void {
   const dayOffset = countDaysBetween(firstDate, lastDate);
   if (dayOffset < 0 || dayOffset >= LIMITS.reportDays)
     throw createValidationError(
       'lastDate',
       `must be 0 to ${LIMITS.reportDays - 1} days after firstDate`,
     );
-  return listDates(firstDate, lastDate);
+}
+
+export function listPeriodDates(period: Period): string[] {
+  assertValidPeriod(period);
+  return listDates(period.firstDate, period.lastDate);
 }
 
 export function resolvePeriod(schedule: Schedule, { firstDate, lastDate }: Period): TimeSpan {

@@ -48,7 +48,7 @@ function describeFailure(
 }
 
 /** Safe to run twice at once: both runs send one key, and only one can replace it. */
-async function processRefund(
+export async function processRefund(
   context: Context,
   { paymentId }: { paymentId: string },
 ): Promise<void> {

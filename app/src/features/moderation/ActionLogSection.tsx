@@ -1,0 +1,41 @@
+import type { AdminLogEntry } from '@padel/core/contract/moderation.ts';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../api/useApiList';
+import { ConsoleScreen } from '../../ui/Console';
+import { Card } from '../../ui/Layout';
+import { PagedList } from '../../ui/PagedList';
+import { EmptyState } from '../../ui/StateViews';
+import { Text } from '../../ui/Text';
+import { joinDetails, useFormat } from '../../ui/useFormat';
+
+function ActionCard({ entry }: { entry: AdminLogEntry }) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  return (
+    <Card gap={2}>
+      <Text variant="bodyStrong">{t(`adminActions.${entry.action}`)}</Text>
+      <Text>{formatName({ displayName: entry.targetName })}</Text>
+      <Text variant="caption" color="textMuted">
+        {joinDetails(
+          entry.admin ? formatName(entry.admin) : t('moderation.log.serverCommand'),
+          t('common.dateAndTime', { timestamp: entry.createdAt }),
+        )}
+      </Text>
+    </Card>
+  );
+}
+
+export default function ActionLogSection() {
+  const { t } = useTranslation();
+  const query = useApiList('GET /admin/actions', {});
+  return (
+    <ConsoleScreen title={t('moderation.log.title')} isScrollable={false}>
+      <PagedList
+        query={query}
+        renderItem={(entry) => <ActionCard entry={entry} />}
+        emptyState={<EmptyState icon={ScrollText} title={t('moderation.log.empty')} />}
+      />
+    </ConsoleScreen>
+  );
+}

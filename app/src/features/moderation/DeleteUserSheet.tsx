@@ -1,0 +1,53 @@
+import type { AdminUser } from '@padel/core/contract/moderation.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useApiQuery } from '../../api/useApiQuery';
+import { confirmAction, showToast } from '../../state/overlays';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { QueryView } from '../../ui/QueryView';
+import { Sheet } from '../../ui/Sheet';
+import { useFormat } from '../../ui/useFormat';
+import { DeletionConsequences } from '../privacy/DeletionConsequences';
+import { UserRow } from './UserRow';
+
+export function DeleteUserSheet({ user, onClose }: { user: AdminUser; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  const input = { params: { userId: user.id } };
+  const query = useApiQuery('GET /admin/users/:userId/deletion-preview', input);
+  const deletion = useApiMutation('DELETE /admin/users/:userId', {
+    isErrorInline: true,
+    onSuccess: () => {
+      onClose();
+      showToast(t('deletion.done'));
+    },
+  });
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: formatName(user),
+      message: t('moderation.users.deleteWarning'),
+      confirmLabel: t('deletion.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deletion.send(input);
+  }
+  const footer = query.data && (
+    <PrimaryAction
+      variant="destructive"
+      label={t('deletion.title')}
+      disabledReason={query.data.isLastAdministrator ? t('errors.last_administrator') : undefined}
+      isPending={deletion.isPending}
+      error={deletion.error}
+      onPress={confirmDeletion}
+    />
+  );
+  return (
+    <Sheet title={t('deletion.title')} onClose={onClose} footer={footer}>
+      <UserRow user={user} />
+      <QueryView query={query} cardCount={1}>
+        {(preview) => <DeletionConsequences preview={preview} />}
+      </QueryView>
+    </Sheet>
+  );
+}

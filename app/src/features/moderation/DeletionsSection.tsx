@@ -1,0 +1,48 @@
+import type { AccountDeletion } from '@padel/core/contract/moderation.ts';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../api/useApiList';
+import { ConsoleScreen } from '../../ui/Console';
+import { Card } from '../../ui/Layout';
+import { PagedList } from '../../ui/PagedList';
+import { EmptyState } from '../../ui/StateViews';
+import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
+
+function DeletionCard({ deletion: { id, admin, createdAt } }: { deletion: AccountDeletion }) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  return (
+    <Card gap={2}>
+      <Text variant="bodyStrong">
+        {admin
+          ? t('moderation.deletions.byAdmin', { name: formatName(admin) })
+          : t('moderation.deletions.byOwner')}
+      </Text>
+      <Text>{t('common.dateAndTime', { timestamp: createdAt })}</Text>
+      <Text variant="caption" color="textMuted" selectable>
+        {id}
+      </Text>
+    </Card>
+  );
+}
+
+export default function DeletionsSection() {
+  const { t } = useTranslation();
+  const query = useApiList('GET /admin/deletions', {});
+  return (
+    <ConsoleScreen title={t('moderation.deletions.title')} isScrollable={false}>
+      <PagedList
+        query={query}
+        renderItem={(deletion) => <DeletionCard deletion={deletion} />}
+        emptyState={
+          <EmptyState
+            icon={UserX}
+            title={t('moderation.deletions.empty')}
+            message={t('moderation.deletions.emptyHint')}
+          />
+        }
+      />
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { AdminUserDetails } from '@padel/core/contract/moderation.ts';
+import { listFilledFields, type ProfileField } from '@padel/core/domain/moderation.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/useApiMutation';
+import { confirmAction } from '../../state/overlays';
+import { Button } from '../../ui/Button';
+import { Stack } from '../../ui/Layout';
+import { useFormat } from '../../ui/useFormat';
+
+export function UserActions({ user, onDelete }: { user: AdminUserDetails; onDelete: () => void }) {
+  const { t } = useTranslation();
+  const title = useFormat().formatName(user);
+  const removal = useApiMutation('DELETE /admin/users/:userId/profile/:field');
+  const suspension = useApiMutation('PUT /admin/users/:userId/suspension');
+  const reinstatement = useApiMutation('DELETE /admin/users/:userId/suspension');
+  const params = { userId: user.id };
+  const confirmChange = (confirmLabel: string, message: string) =>
+    confirmAction({ title, message, confirmLabel, isDestructive: true });
+
+  async function removeField(field: ProfileField) {
+    const label = t(`moderation.users.remove.${field}`);
+    if (await confirmChange(label, t('moderation.users.removeMessage')))
+      await removal.send({ params: { ...params, field } });
+  }
+
+  async function suspendUser() {
+    if (await confirmChange(t('moderation.users.suspend'), t('moderation.users.suspendMessage')))
+      await suspension.send({ params });
+  }
+  return (
+    <Stack gap={8}>
+      {listFilledFields(user).map((field) => (
+        <Button
+          key={field}
+          label={t(`moderation.users.remove.${field}`)}
+          isDisabled={removal.isPending}
+          onPress={() => removeField(field)}
+        />
+      ))}
+      {user.isSuspended && (
+        <Button
+          label={t('moderation.users.liftSuspension')}
+          isPending={reinstatement.isPending}
+          onPress={() => reinstatement.send({ params })}
+        />
+      )}
+      {!user.isSuspended && !user.isAdmin && (
+        <Button
+          variant="secondaryDestructive"
+          label={t('moderation.users.suspend')}
+          isPending={suspension.isPending}
+          onPress={suspendUser}
+        />
+      )}
+      <Button variant="secondaryDestructive" label={t('deletion.title')} onPress={onDelete} />
+    </Stack>
+  );
+}

@@ -1,0 +1,60 @@
+import { LIMITS } from '@padel/core/limits.ts';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../api/useApiList';
+import { Chip } from '../../ui/Chip';
+import { ConsoleScreen } from '../../ui/Console';
+import { Row } from '../../ui/Layout';
+import { PagedList } from '../../ui/PagedList';
+import { EmptyState } from '../../ui/StateViews';
+import { TextField } from '../../ui/TextField';
+import { useDebouncedValue } from '../../ui/useDebouncedValue';
+import { UserRow } from './UserRow';
+import { UserSheet } from './UserSheet';
+
+export default function UsersSection() {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [isSuspendedOnly, setIsSuspendedOnly] = useState(false);
+  const [userId, setUserId] = useState<string>();
+  const query = useApiList('GET /admin/users', {
+    query: { search: useDebouncedValue(search), isSuspended: isSuspendedOnly || undefined },
+  });
+  return (
+    <ConsoleScreen title={t('moderation.users.title')} isScrollable={false}>
+      <PagedList
+        query={query}
+        header={
+          <>
+            <TextField
+              label={t('moderation.users.search')}
+              value={search}
+              onChange={setSearch}
+              maxLength={LIMITS.nameLength}
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+            <Row>
+              <Chip
+                role="checkbox"
+                label={t('moderation.users.suspended')}
+                isSelected={isSuspendedOnly}
+                onPress={() => setIsSuspendedOnly(!isSuspendedOnly)}
+              />
+            </Row>
+          </>
+        }
+        renderItem={(user) => <UserRow user={user} onPress={() => setUserId(user.id)} />}
+        emptyState={
+          <EmptyState
+            icon={Users}
+            title={t('moderation.users.empty')}
+            message={t('moderation.users.emptyHint')}
+          />
+        }
+      />
+      {userId ? <UserSheet userId={userId} onClose={() => setUserId(undefined)} /> : null}
+    </ConsoleScreen>
+  );
+}

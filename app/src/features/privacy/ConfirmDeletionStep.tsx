@@ -1,0 +1,63 @@
+import { formatPhone } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/account';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useApiQuery } from '../../api/useApiQuery';
+import { confirmAction } from '../../state/overlays';
+import { ListCard, ListRow } from '../../ui/List';
+import { Avatar } from '../../ui/Photo';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { PlaceholderScreen, Screen } from '../../ui/Screen';
+import { useFormat } from '../../ui/useFormat';
+import { DeletionConsequences } from './DeletionConsequences';
+import { DeletionSummary } from './DeletionSummary';
+import { DownloadDataRow } from './DownloadDataRow';
+
+export function ConfirmDeletionStep({ onDeleted }: { onDeleted: () => Promise<void> }) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  const me = useMe().data;
+  const query = useApiQuery('GET /me/deletion-preview', {});
+  const deletion = useApiMutation('DELETE /me', { onSuccess: onDeleted, isErrorInline: true });
+  const preview = query.data;
+  if (!preview || !me) return <PlaceholderScreen title={t('deletion.title')} query={query} />;
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: t('deletion.confirmTitle'),
+      message: t('deletion.confirmMessage'),
+      confirmLabel: t('deletion.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deletion.send({});
+  }
+  return (
+    <Screen
+      title={t('deletion.title')}
+      footer={
+        <PrimaryAction
+          variant="destructive"
+          label={t('deletion.submit')}
+          disabledReason={preview.isLastAdministrator ? t('errors.last_administrator') : undefined}
+          isPending={deletion.isPending}
+          error={deletion.error}
+          onPress={confirmDeletion}
+        />
+      }
+    >
+      <ListCard>
+        <ListRow
+          leading={<Avatar user={me} />}
+          label={formatName(me)}
+          description={me.phone ? formatPhone(me.phone) : undefined}
+          isStrong
+        />
+      </ListCard>
+      <DeletionConsequences preview={preview} />
+      <DeletionSummary />
+      <ListCard>
+        <DownloadDataRow />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfig } from '../../api/account';
+import { clearSession } from '../../api/session';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useUserId } from '../../state/session';
+import { Button } from '../../ui/Button';
+import { createLazyComponent } from '../../ui/LoadBoundary';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/StateViews';
+import { Text } from '../../ui/Text';
+import { ConfirmDeletionStep } from './ConfirmDeletionStep';
+import { DeletionSummary } from './DeletionSummary';
+
+const SignInFlow = createLazyComponent(() => import('../auth/SignInFlow'));
+
+/** Shows sign-in itself, because the `SignIn` screen would also require onboarding. */
+function SignedOutStep() {
+  const { t } = useTranslation();
+  const email = useConfig().data?.operator.email;
+  const [isSigningIn, setIsSigningIn] = useState(false);
+  if (isSigningIn) return <SignInFlow />;
+  return (
+    <Screen
+      title={t('deletion.title')}
+      footer={<PrimaryAction label={t('deletion.signIn')} onPress={() => setIsSigningIn(true)} />}
+    >
+      <Text>{t('deletion.intro')}</Text>
+      <DeletionSummary />
+      {email ? (
+        <Text color="textMuted" selectable>
+          {t('deletion.contact', { email })}
+        </Text>
+      ) : null}
+    </Screen>
+  );
+}
+
+function DeletedStep() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Screen onBack={null}>
+      <EmptyState icon={CircleCheck} title={t('deletion.done')} message={t('deletion.doneMessage')}>
+        <Button label={t('common.backToApp')} onPress={() => navigation.replace('Tabs')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+export default function DeleteAccountScreen() {
+  const navigation = useAppNavigation();
+  const userId = useUserId();
+  const [isDeleted, setIsDeleted] = useState(false);
+  if (isDeleted) return <DeletedStep />;
+  if (!userId) return <SignedOutStep />;
+
+  const clearDeviceData = async () => {
+    setIsDeleted(true);
+    // In Telegram, a screen left mounted below would sign in again and so create a new account.
+    navigation.reset({ routes: navigation.getState().routes.slice(-1).map(({ key, name }) => ({ key, name })) });
+    await clearSession();
+  };
+  return <ConfirmDeletionStep onDeleted={clearDeviceData} />;
+}

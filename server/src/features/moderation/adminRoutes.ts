@@ -1,0 +1,78 @@
+import { defineRoute, type Route } from '../../http/defineRoute.ts';
+import { runAdminTransaction } from '../admin/runAdminTransaction.ts';
+import { previewDeletion } from '../privacy/previewDeletion.ts';
+import { listFailingRefunds, retryRefund } from './failingRefunds.ts';
+import { listAdminActions } from './listAdminActions.ts';
+import { listPayouts } from './listPayouts.ts';
+import {
+  deleteOnRequest,
+  liftSuspension,
+  removeProfileField,
+  suspendUser,
+} from './moderateUser.ts';
+import { getUserDetails, listDeletions, listUsers } from './readUsers.ts';
+import { closeReport, listReports } from './reports.ts';
+
+export const adminRoutes: readonly Route[] = [
+  defineRoute('GET /admin/reports', {
+    access: 'admin',
+    handler: ({ context, query }) => listReports(context.db, query),
+  }),
+  defineRoute('PUT /admin/reports/:reportId/closure', {
+    access: 'admin',
+    handler: ({ params, ...request }) =>
+      runAdminTransaction(request, (transaction) => closeReport(transaction, params.reportId)),
+  }),
+  defineRoute('GET /admin/users', {
+    access: 'admin',
+    handler: ({ context, query }) => listUsers(context.db, query),
+  }),
+  defineRoute('GET /admin/users/:userId', {
+    access: 'admin',
+    handler: ({ context, params }) => getUserDetails(context.db, params.userId),
+  }),
+  defineRoute('DELETE /admin/users/:userId/profile/:field', {
+    access: 'admin',
+    handler: ({ params, ...request }) =>
+      runAdminTransaction(request, (transaction) => removeProfileField(transaction, params)),
+  }),
+  defineRoute('PUT /admin/users/:userId/suspension', {
+    access: 'admin',
+    handler: ({ params, ...request }) =>
+      runAdminTransaction(request, (transaction) => suspendUser(transaction, params.userId)),
+  }),
+  defineRoute('DELETE /admin/users/:userId/suspension', {
+    access: 'admin',
+    handler: ({ params, ...request }) =>
+      runAdminTransaction(request, (transaction) => liftSuspension(transaction, params.userId)),
+  }),
+  defineRoute('GET /admin/users/:userId/deletion-preview', {
+    access: 'admin',
+    handler: ({ context, params }) => previewDeletion(context, params.userId),
+  }),
+  defineRoute('DELETE /admin/users/:userId', {
+    access: 'admin',
+    handler: ({ params, ...request }) =>
+      runAdminTransaction(request, (transaction) => deleteOnRequest(transaction, params.userId)),
+  }),
+  defineRoute('GET /admin/deletions', {
+    access: 'admin',
+    handler: ({ context, query }) => listDeletions(context.db, query),
+  }),
+  defineRoute('GET /admin/failing-refunds', {
+    access: 'admin',
+    handler: ({ context, query }) => listFailingRefunds(context.db, query),
+  }),
+  defineRoute('POST /admin/failing-refunds/:paymentId/attempts', {
+    access: 'admin',
+    handler: ({ context, user, params }) => retryRefund(context, user.id, params.paymentId),
+  }),
+  defineRoute('GET /admin/payouts', {
+    access: 'admin',
+    handler: ({ context, query }) => listPayouts(context.db, query),
+  }),
+  defineRoute('GET /admin/actions', {
+    access: 'admin',
+    handler: ({ context, user, query }) => listAdminActions(context.db, user.language, query),
+  }),
+];

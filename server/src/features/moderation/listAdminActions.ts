@@ -1,0 +1,29 @@
+import type { AdminLogEntry } from '@padel/core/contract/moderation.ts';
+import type { Language } from '@padel/core/enums.ts';
+import { sql } from 'kysely';
+import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import type { Database } from '../../database/schema.ts';
+import { selectUserSummary } from '../coaches/queries.ts';
+import { formatCreationTimes } from './timestamps.ts';
+
+export async function listAdminActions(
+  db: Database,
+  language: Language,
+  page: PageRequest,
+): Promise<Page<AdminLogEntry>> {
+  const targetName = sql<string | null>`case target_kind
+    when 'user' then (select display_name from users where id = target_id)
+    when 'club' then (select name from clubs where id = target_id)
+    when 'city' then (select names ->> ${language} from cities where id = target_id)
+    when 'match' then (
+      select name from matches join clubs on clubs.id = club_id where matches.id = target_id)
+    when 'payment' then (
+      select display_name from payments join users on users.id = user_id where payments.id = target_id)
+  end`;
+  const actions = db
+    .selectFrom('adminActions')
+    .select(['id', 'action', 'targetKind', 'targetId', 'createdAt'])
+    .select([selectUserSummary('adminId').as('admin'), targetName.as('targetName')])
+    .orderBy('id', 'desc');
+  return formatCreationTimes(db, await selectPage(actions, page));
+}

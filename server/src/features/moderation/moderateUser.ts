@@ -1,0 +1,81 @@
+import { listFilledFields, type ProfileField } from '@padel/core/domain/moderation.ts';
+import type { AdminAction } from '@padel/core/i18n/catalog.ts';
+import type { Transaction } from '../../context.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import type { AdminTransaction } from '../admin/runAdminTransaction.ts';
+import { logAdminAction } from '../adminLog/logAdminAction.ts';
+import { cancelCoachLessons } from '../coaches/lessons/cancelLesson.ts';
+import { lockCoach } from '../coaches/locks.ts';
+import { withdrawFromMatches } from '../matches/withdrawFromMatches.ts';
+import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { deleteAccount } from '../privacy/deleteAccount.ts';
+import { eraseCoachBio, erasePhoto } from '../privacy/erasers.ts';
+import { getAccount } from '../privacy/ownRows.ts';
+import { withdrawFromTournaments } from '../tournaments/withdrawUser.ts';
+import { lockUser } from '../users/locks.ts';
+import { getUserDetails } from './readUsers.ts';
+
+export function logUserAction(transaction: AdminTransaction, action: AdminAction, userId: string) {
+  const { adminId } = transaction;
+  return logAdminAction(transaction, { adminId, action, targetKind: 'user', targetId: userId });
+}
+
+async function lockUserDetails(transaction: Transaction, userId: string) {
+  await lockUser(transaction, userId);
+  return getUserDetails(transaction.db, userId);
+}
+
+async function eraseName({ db }: Transaction, { id }: { id: string }) {
+  await db.updateTable('users').set({ displayName: null }).where('id', '=', id).execute();
+}
+
+const ERASER_BY_FIELD = { name: eraseName, photo: erasePhoto, bio: eraseCoachBio };
+
+export async function removeProfileField(
+  transaction: AdminTransaction,
+  { userId, field }: { userId: string; field: ProfileField },
+): Promise<void> {
+  const user = await lockUserDetails(transaction, userId);
+  if (!listFilledFields(user).includes(field)) return;
+  await ERASER_BY_FIELD[field](transaction, user);
+  await logUserAction(transaction, `${field}Removed`, userId);
+  await notifyUsers(transaction, [userId], {
+    type: `account.${field}Removed`,
+    params: {},
+    path: field === 'bio' ? '/coach' : '/profile',
+    actorId: transaction.adminId,
+  });
+}
+
+/** Ends what other players depend on. The user's own bookings and lessons stay. */
+export async function suspendUser(transaction: AdminTransaction, userId: string): Promise<void> {
+  const { db, now, adminId } = transaction;
+  const { isSuspended, isAdmin } = await lockUserDetails(transaction, userId);
+  if (isSuspended) return;
+  if (isAdmin) throw new ApiError('administrator_not_suspendable');
+  await db.updateTable('users').set({ suspendedAt: now }).where('id', '=', userId).execute();
+  if ((await getAccount(db, userId)).isCoach) {
+    await lockCoach(transaction, userId);
+    await cancelCoachLessons(transaction, { coachId: userId }, adminId);
+  }
+  await withdrawFromTournaments(transaction, userId);
+  await withdrawFromMatches(transaction, userId);
+  await logUserAction(transaction, 'userSuspended', userId);
+  transaction.publishUpdate(`user:${userId}`);
+}
+
+export async function liftSuspension(transaction: AdminTransaction, userId: string): Promise<void> {
+  const { db } = transaction;
+  if (!(await lockUserDetails(transaction, userId)).isSuspended) return;
+  await db.updateTable('users').set({ suspendedAt: null }).where('id', '=', userId).execute();
+  await logUserAction(transaction, 'suspensionLifted', userId);
+}
+
+export async function deleteOnRequest(
+  transaction: AdminTransaction,
+  userId: string,
+): Promise<void> {
+  if ((await lockUser(transaction, userId)).deletedAt) return;
+  await deleteAccount(transaction, userId, transaction.adminId);
+  await logUserAction(transaction, 'userDeleted', userId);
+}

@@ -1,0 +1,69 @@
+import type {
+  AccountDeletion,
+  AdminUser,
+  AdminUserDetails,
+} from '@padel/core/contract/moderation.ts';
+import { Id, type UserSummary } from '@padel/core/contract/primitives.ts';
+import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import type { Database } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import { containsText, selectUserSummary } from '../coaches/queries.ts';
+import { parsePhone } from '../users/phoneNumbers.ts';
+import { formatCreationTimes, getAdminTimeZone } from './timestamps.ts';
+
+const IS_SUSPENDED = sql<boolean>`(suspended_at is not null)`;
+
+function selectUsers(db: Database) {
+  return db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'photoId', 'phone', 'isAdmin', IS_SUSPENDED.as('isSuspended')])
+    .where('deletedAt', 'is', null);
+}
+
+function matchesSearch(search: string): RawBuilder<SqlBool> {
+  const phone = parsePhone(search) ?? search.replace(/\s/g, '');
+  return Id.allows(search)
+    ? sql`id = ${search}`
+    : sql`(${containsText('displayName', search)} or ${containsText('phone', phone)})`;
+}
+
+export function listUsers(
+  db: Database,
+  { search, isSuspended, ...page }: RouteQuery<'GET /admin/users'>,
+): Promise<Page<AdminUser>> {
+  let users = selectUsers(db).orderBy('createdAt', 'desc').orderBy('id', 'desc');
+  if (search) users = users.where(matchesSearch(search));
+  if (isSuspended !== undefined) users = users.where(IS_SUSPENDED, '=', isSuspended);
+  return selectPage(users, page);
+}
+
+export async function getUserDetails(db: Database, userId: string): Promise<AdminUserDetails> {
+  const reportCount = sql<number>`(select count(*) from user_reports where reported_id = users.id)`;
+  const user = await selectUsers(db)
+    .leftJoin('coaches', 'userId', 'id')
+    .select(['bios', 'users.createdAt', reportCount.as('reportCount')])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('userId'));
+  return {
+    ...user,
+    bios: Object.values(user.bios ?? {}).filter(Boolean),
+    createdAt: formatTimestamp(user.createdAt, await getAdminTimeZone(db)),
+  };
+}
+
+export async function listDeletions(
+  db: Database,
+  page: PageRequest,
+): Promise<Page<AccountDeletion>> {
+  const admin = sql<UserSummary | null>`case
+    when actor_id <> user_id then ${selectUserSummary('actorId')} end`;
+  const deletions = db
+    .selectFrom('accountDeletions')
+    .select(['userId as id', 'createdAt', admin.as('admin')])
+    .orderBy('createdAt', 'desc')
+    .orderBy('userId');
+  return formatCreationTimes(db, await selectPage(deletions, page));
+}
