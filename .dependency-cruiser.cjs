@@ -9,7 +9,8 @@ const FEATURE_LAYERS = [
   ['matches', 'tournaments', 'coaches', 'slotAlerts'],
   ['profiles', 'players', 'clubSettings', 'clubCalendar', 'linkPreviews'],
   ['clubData', 'privacy'],
-  ['admin', 'moderation', 'system'],
+  ['admin', 'system'],
+  ['moderation'],
 ];
 
 const matchFeatures = (names) => `^server/src/features/(${names.join('|')})/`;

@@ -14,7 +14,7 @@ import { notificationRoutes } from './notifications.ts';
 import { paymentErrors } from './payments.ts';
 import { photoErrors, photoRoutes } from './photos.ts';
 import { playerErrors, playerRoutes } from './players.ts';
-import { privacyErrors, privacyRoutes } from './privacy.ts';
+import { privacyRoutes } from './privacy.ts';
 import { profileErrors, profileRoutes } from './profiles.ts';
 import { slotAlertErrors, slotAlertRoutes } from './slotAlerts.ts';
 import { systemErrors, systemRoutes } from './system.ts';
@@ -61,7 +61,6 @@ export const errorStatuses = {
   ...clubSettingsErrors,
   ...clubCalendarErrors,
   ...clubDataErrors,
-  ...privacyErrors,
   ...adminErrors,
   ...moderationErrors,
   ...lessonErrors,

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import type { ErrorTable, RouteTable } from './route.ts';
+import type { RouteTable } from './route.ts';
 
 export const DeletionPreview = type({
   counts: {
@@ -32,5 +32,3 @@ export const privacyRoutes = {
     downloadType: 'application/json',
   },
 } as const satisfies RouteTable;
-
-export const privacyErrors = {} as const satisfies ErrorTable;

@@ -4,7 +4,9 @@ export default {
   'GET /me/deletion-preview': { allowed: SIGNED_IN },
   'DELETE /me': {
     allowed: SIGNED_IN,
-    prepareInput: async ({ scenario }) => void (await scenario.createAdmin()),
+    prepareInput: async ({ scenario }) => {
+      await scenario.createAdmin();
+    },
   },
   'GET /me/export': { allowed: SIGNED_IN },
 };

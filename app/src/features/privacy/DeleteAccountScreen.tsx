@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../api/account';
 import { clearSession } from '../../api/session';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { showToast } from '../../state/overlays';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { createLazyComponent } from '../../ui/LoadBoundary';
@@ -44,24 +46,36 @@ function DeletedStep() {
   return (
     <Screen onBack={null}>
       <EmptyState icon={CircleCheck} title={t('deletion.done')} message={t('deletion.doneMessage')}>
-        <Button label={t('common.backToApp')} onPress={() => navigation.replace('Tabs')} />
+        <Button
+          label={t('common.backToApp')}
+          onPress={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
+        />
       </EmptyState>
     </Screen>
   );
 }
 
+/** Unlike sign-out, this also removes what the device keeps for the account's next session. */
+async function clearDeviceData(userId: string): Promise<void> {
+  await clearSession();
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(userId));
+  await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
+}
+
 export default function DeleteAccountScreen() {
-  const navigation = useAppNavigation();
+  const { t } = useTranslation();
   const userId = useUserId();
   const [isDeleted, setIsDeleted] = useState(false);
   if (isDeleted) return <DeletedStep />;
   if (!userId) return <SignedOutStep />;
-
-  const clearDeviceData = async () => {
-    setIsDeleted(true);
-    // In Telegram, a screen left mounted below would sign in again and so create a new account.
-    navigation.reset({ routes: navigation.getState().routes.slice(-1).map(({ key, name }) => ({ key, name })) });
-    await clearSession();
-  };
-  return <ConfirmDeletionStep onDeleted={clearDeviceData} />;
+  return (
+    <ConfirmDeletionStep
+      onDeleted={() => {
+        setIsDeleted(true);
+        // Replaces the sign-in prompt of a refetch that was refused before this response arrived.
+        showToast(t('deletion.done'));
+        return clearDeviceData(userId);
+      }}
+    />
+  );
 }
