@@ -1,4 +1,5 @@
 import type { AdminLogEntry } from '@padel/core/contract/moderation.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
@@ -7,7 +8,7 @@ import { Card } from '../../ui/Layout';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 
 function ActionCard({ entry }: { entry: AdminLogEntry }) {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import type { Period } from '@padel/core/contract/clubData.ts';
 import type { Payout } from '@padel/core/contract/moderation.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { Card, Row } from '../../ui/Layout';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { buildPresetPeriods, PeriodField } from '../clubData/PeriodField';
 
 const PRESETS = ['thisMonth', 'lastMonth', 'last7Days'] as const;

@@ -2,9 +2,9 @@ import { REPORT_REASONS, type ReportReason } from '@padel/core/domain/moderation
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
 import { showToast } from '../../state/overlays';
+import { FormSheet } from '../../ui/FormSheet';
 import { RadioList } from '../../ui/List';
 import { TextField } from '../../ui/TextField';
-import { FormSheet } from '../clubSettings/FormSheet';
 
 const INITIAL_VALUES: { reason?: ReportReason; comment: string } = { comment: '' };
 

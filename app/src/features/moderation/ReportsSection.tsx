@@ -1,4 +1,5 @@
 import type { UserReport } from '@padel/core/contract/moderation.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { Avatar } from '../../ui/Photo';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
-import { joinDetails, useFormat } from '../../ui/useFormat';
+import { useFormat } from '../../ui/useFormat';
 import { UserSheet } from './UserSheet';
 
 type ReportCardProps = { report: UserReport; onOpenUser: (userId: string) => void };

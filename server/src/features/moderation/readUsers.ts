@@ -7,10 +7,11 @@ import { Id, type UserSummary } from '@padel/core/contract/primitives.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { containsText } from '../../database/expressions.ts';
 import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { containsText, selectUserSummary } from '../coaches/queries.ts';
+import { selectUserSummary } from '../coaches/queries.ts';
 import { parsePhone } from '../users/phoneNumbers.ts';
 import { formatCreationTimes, getAdminTimeZone } from './timestamps.ts';
 
