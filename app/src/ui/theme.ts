@@ -1,5 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
-import { useTelegramAppearance } from '../state/telegram';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useIsDarkScheme } from '../state/colorScheme';
 
 const LIGHT_COLORS = {
   background: '#F5F6F8',
@@ -70,9 +70,7 @@ export const CONTENT_MAX_WIDTH = 720;
 const WIDE_MIN_WIDTH = 900;
 
 export function useColors(): Colors {
-  const systemScheme = useColorScheme();
-  const colorScheme = useTelegramAppearance()?.colorScheme ?? systemScheme;
-  return colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return useIsDarkScheme() ? DARK_COLORS : LIGHT_COLORS;
 }
 
 export function useIsWide(): boolean {
