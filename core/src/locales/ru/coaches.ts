@@ -10,7 +10,7 @@ export default {
     fromPrice: 'От {{priceTetri, price}} + корт',
     pricePlusCourt: '{{priceTetri, price}} + корт',
     emptyTitle: 'Здесь пока нет тренеров',
-    emptyMessage: 'Попробуйте другой спорт или другой город.',
+    emptyMessage: 'Попробуйте другой спорт или город.',
     lessonType: 'Тип занятия',
     freeHours: 'Свободное время',
     totalsHint: 'Цены включают корт.',

@@ -28,7 +28,7 @@ export default {
     openUntil: 'до {{time}}',
     closed: 'Закрыто',
     noFreeHours: 'Нет свободных часов',
-    nothingMatches: 'Нет свободных: {{criteria}}',
+    nothingMatches: 'Нет свободного времени: {{criteria}}',
     noFreeCourts: 'Свободных кортов нет',
     noFreeCourtsHint: 'Попробуйте другой день, время или длительность.',
     showNextDay: 'Показать следующий день',

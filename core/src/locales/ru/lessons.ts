@@ -79,7 +79,7 @@ export default {
       },
       cancelledWithRefund: {
         title: 'Ваше занятие отменено',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернётся на вашу карту.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернутся на карту.',
       },
       notAccepted: {
         title: 'Тренер не принял ваш запрос',
@@ -87,7 +87,7 @@ export default {
       },
       notAcceptedWithRefund: {
         title: 'Тренер не принял ваш запрос',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернётся на вашу карту.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернутся на карту.',
       },
       latePaymentReceived: {
         title: 'Оплата занятия получена',

@@ -198,7 +198,7 @@ export default {
     bookCourt: 'Забронировать корт',
     openMatch: 'Открыть матч',
     useForMatch: 'Использовать для моего матча',
-    turnIntoMatch: 'Превратить в матч',
+    turnIntoMatch: 'Создать матч на этом корте',
     turnIntoMatchHint: 'Найдите игроков и запишите счёт',
     newMatch: 'Новый матч',
     create: 'Создать матч',

@@ -10,7 +10,7 @@ export default {
     fromPrice: 'Від {{priceTetri, price}} + корт',
     pricePlusCourt: '{{priceTetri, price}} + корт',
     emptyTitle: 'Тут поки немає тренерів',
-    emptyMessage: 'Спробуйте інший спорт або інше місто.',
+    emptyMessage: 'Спробуйте інший спорт або місто.',
     lessonType: 'Тип заняття',
     freeHours: 'Вільний час',
     totalsHint: 'Ціни включають корт.',

@@ -28,7 +28,7 @@ export default {
     openUntil: 'до {{time}}',
     closed: 'Зачинено',
     noFreeHours: 'Немає вільних годин',
-    nothingMatches: 'Немає вільних: {{criteria}}',
+    nothingMatches: 'Немає вільного часу: {{criteria}}',
     noFreeCourts: 'Вільних кортів немає',
     noFreeCourtsHint: 'Спробуйте інший день, час або тривалість.',
     showNextDay: 'Показати наступний день',

@@ -79,7 +79,7 @@ export default {
       },
       cancelledWithRefund: {
         title: 'Ваше заняття скасовано',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернеться на вашу картку.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернуться на картку.',
       },
       notAccepted: {
         title: 'Тренер не прийняв ваш запит',
@@ -87,7 +87,7 @@ export default {
       },
       notAcceptedWithRefund: {
         title: 'Тренер не прийняв ваш запит',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернеться на вашу картку.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернуться на картку.',
       },
       latePaymentReceived: {
         title: 'Оплату заняття отримано',
