@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createMatch } from '../server/test/support/matches.ts';
-import { buildSlot } from '../server/test/support/slots.ts';
+import { buildSlot, buildTbilisiTime, TODAY } from '../server/test/support/slots.ts';
 import {
   buildConfirmPath,
   chooseOption,
@@ -69,6 +69,19 @@ test("closes sheets and dialogs with the browser's back button, and asks about t
   expect(await match.getDetails(user)).toMatchObject({ status: 'open' });
 });
 
+test('recolors mounted and new components alike when the color scheme changes', async ({
+  openApp,
+}) => {
+  const page = await openApp('/');
+  await expectText(page, 'No clubs in this city yet');
+  await Promise.all([
+    page.setViewportSize({ width: 1280, height: 800 }),
+    page.emulateMedia({ colorScheme: 'dark' }),
+  ]);
+  for (const text of ['Padel Tennis Booking', 'No clubs in this city yet'])
+    await expect(getText(page, text)).toHaveCSS('color', 'rgb(242, 244, 248)');
+});
+
 test('replaces a past date with today, and shows court names beside evening slots', async ({
   scenario,
   openApp,
@@ -78,6 +91,25 @@ test('replaces a past date with today, and shows court names beside evening slot
   await expect(page.getByRole('radio', { name: 'Monday, 1 March' })).toBeChecked();
   await getButton(page, /^Court 8, 01:00/).scrollIntoViewIfNeeded();
   await expect(getText(page, 'Court 8').last()).toBeInViewport();
+});
+
+test('offers the next day instead of an alert at a club that has closed', async ({
+  scenario,
+  clock,
+  openApp,
+}) => {
+  await scenario.createClub({ dailyHours: [{ start: 540, end: 1320 }] });
+  clock.setTime(buildTbilisiTime(TODAY, '21:10'));
+  const page = await openApp('/');
+  await clickButton(page, 'Show the next day');
+  await expect(page.getByRole('radio', { name: 'Tuesday, 2 March' })).toBeChecked();
+  await expect(getButton(page, /^Court 1, 09:00/)).toBeVisible();
+});
+
+test("shows a manager's club on the profile without scrolling", async ({ scenario, openApp }) => {
+  const user = await scenario.createManager(await scenario.createClub());
+  const page = await openApp('/profile', { user });
+  await expect(getButton(page, /^Blue Ridge Padel/)).toBeInViewport();
 });
 
 test('names the night of a slot after midnight', async ({ scenario, openApp }) => {

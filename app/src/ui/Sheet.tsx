@@ -1,14 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { confirmDiscard } from '../state/overlays';
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
 import { ModalFrame } from './ModalFrame';
 import { OverlayHost } from './OverlayHost';
 import { Heading } from './Text';
-import { useIsWide } from './theme';
+import { createStyles, useIsWide } from './theme';
 
 type SheetProps = {
   title: string;
@@ -22,6 +22,7 @@ type SheetProps = {
 /** A bottom sheet on a phone and a dialog on a wide window. It is open while it is mounted. */
 export function Sheet({ title, onClose, isDirty, footer, children }: SheetProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isWide = useIsWide();
 
   async function requestClose() {
@@ -30,7 +31,9 @@ export function Sheet({ title, onClose, isDirty, footer, children }: SheetProps)
   return (
     <ModalFrame label={title} onClose={requestClose} isCentered={isWide} overlay={<OverlayHost />}>
       <Row style={styles.header}>
-        <Heading isFlexible>{title}</Heading>
+        <Heading isFlexible style={styles.title}>
+          {title}
+        </Heading>
         <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
       </Row>
       <ScrollView keyboardShouldPersistTaps="handled">
@@ -39,7 +42,7 @@ export function Sheet({ title, onClose, isDirty, footer, children }: SheetProps)
         </Stack>
       </ScrollView>
       {footer ? (
-        <Stack gap={8} style={styles.content}>
+        <Stack gap={8} style={[styles.content, styles.footer]}>
           {footer}
         </Stack>
       ) : null}
@@ -47,7 +50,9 @@ export function Sheet({ title, onClose, isDirty, footer, children }: SheetProps)
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   header: { paddingLeft: 16, paddingRight: 4, paddingVertical: 4 },
+  title: { paddingVertical: 8 },
   content: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 },
-});
+  footer: { paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
+}));

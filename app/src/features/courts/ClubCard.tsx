@@ -1,6 +1,6 @@
 import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
 import { formatMinuteOfDay } from '@padel/core/domain/dates.ts';
-import { formatIntervals, formatTime, joinDetails } from '@padel/core/i18n/format.ts';
+import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -13,8 +13,8 @@ import { RADIUS } from '../../ui/theme';
 import { Tile } from '../../ui/Tile';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
-import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
 import type { CourtSearch } from './courtSearch';
+import { NoSlotsRow } from './NoSlotsRow';
 
 const SLOT_INDEXES = [0, 1, 2, 3];
 
@@ -37,27 +37,10 @@ function AvailabilityBadge({
   );
 }
 
-function ClubSlots({ club: { id, slots, closingMinute }, search }: ClubCardProps) {
-  const { t } = useTranslation();
+function ClubSlots({ club: { slots }, search }: ClubCardProps) {
   const navigation = useAppNavigation();
-  const { formatPrice, formatDuration } = useFormat();
+  const { formatPrice } = useFormat();
   const isOnline = useIsOnline();
-  if (slots.length === 0) {
-    const criteria = joinDetails(
-      search.window && formatIntervals([search.window]),
-      formatDuration(search.durationMinutes),
-    );
-    return (
-      closingMinute !== null && (
-        <Row isWrapping>
-          <Text variant="caption" color="textMuted" style={styles.criteria}>
-            {t('courts.nothingMatches', { criteria })}
-          </Text>
-          <SlotAlertButton clubId={id} search={search} />
-        </Row>
-      )
-    );
-  }
   return (
     <Row align="stretch">
       {SLOT_INDEXES.map((index) => {
@@ -120,7 +103,11 @@ export function ClubCard({ club, search }: ClubCardProps) {
           </Row>
         </Stack>
       </Touchable>
-      {club.kind === 'managed' && <ClubSlots club={club} search={search} />}
+      {club.slots.length > 0 ? (
+        <ClubSlots club={club} search={search} />
+      ) : (
+        <NoSlotsRow club={club} search={search} />
+      )}
     </Card>
   );
 }
@@ -128,6 +115,5 @@ export function ClubCard({ club, search }: ClubCardProps) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   photo: { width: 84, height: 68, borderRadius: RADIUS.control },
-  criteria: { flexGrow: 1, flexBasis: 120 },
   emptySlot: { flex: 1, padding: 3 },
 });

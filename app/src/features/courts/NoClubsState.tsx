@@ -1,6 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { SelectSheet } from '../../ui/Select';
 import { EmptyState } from '../../ui/StateViews';
@@ -16,6 +17,7 @@ export function NoClubsState({
   onChange: (change: CourtSearchParams) => void;
 }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const cityChoice = useCityChoice();
   const [isCityOpen, setIsCityOpen] = useState(false);
   if (search.isIndoorOnly) {
@@ -27,7 +29,14 @@ export function NoClubsState({
   }
   return (
     <EmptyState icon={MapPin} title={t('courts.noClubs')} message={t('courts.noClubsHint')}>
-      <Button label={t('courts.changeCity')} onPress={() => setIsCityOpen(true)} />
+      {cityChoice.options.length > 1 && (
+        <Button label={t('courts.changeCity')} onPress={() => setIsCityOpen(true)} />
+      )}
+      <Button
+        variant="plain"
+        label={t('clubSettings.application.title')}
+        onPress={() => navigation.navigate('ClubApplication')}
+      />
       {isCityOpen && <SelectSheet {...cityChoice} onClose={() => setIsCityOpen(false)} />}
     </EmptyState>
   );

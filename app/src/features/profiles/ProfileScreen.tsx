@@ -2,6 +2,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
 import { useTranslation } from 'react-i18next';
 import { useCity, useMe } from '../../api/account';
+import { useApiQuery } from '../../api/useApiQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLanguage } from '../../state/language';
 import { IconButton } from '../../ui/Button';
@@ -23,8 +24,11 @@ export default function ProfileScreen() {
   const language = useLanguage();
   const city = useCity();
   const query = useMe();
+  const isCoach = Boolean(useApiQuery('GET /me/coach', {}).data?.coach);
   const me = query.data;
   if (!me) return <PlaceholderScreen title={t('profile.title')} query={query} />;
+
+  const isManager = me.managedClubs.length > 0;
   return (
     <Screen
       title={t('profile.title')}
@@ -48,12 +52,7 @@ export default function ProfileScreen() {
           onPress={() => navigation.navigate('EditProfile')}
         />
       </ListCard>
-      <RatingSection me={me}>
-        <UpcomingBookingsSection />
-      </RatingSection>
-      <TournamentResultsSection userId={me.id} />
-      <ManagedClubsSection />
-      <CoachingSection />
+      {/* A console that is used daily comes first, and the invitation to apply for one last. */}
       {me.isAdmin && (
         <ListCard>
           <ListRow
@@ -63,6 +62,14 @@ export default function ProfileScreen() {
           />
         </ListCard>
       )}
+      {isCoach && <CoachingSection />}
+      {isManager && <ManagedClubsSection />}
+      <RatingSection me={me}>
+        <UpcomingBookingsSection />
+      </RatingSection>
+      <TournamentResultsSection userId={me.id} />
+      {!isManager && <ManagedClubsSection />}
+      {!isCoach && <CoachingSection />}
     </Screen>
   );
 }
