@@ -117,6 +117,8 @@ test('selects a club by its map pin, and lists addresses when the map fails', as
   const page = await openApp('/?view=map');
   await clickButton(page, 'Lakeside');
   await expect(page.getByRole('group', { name: 'Lakeside' })).toBeVisible();
+  await expect(getButton(page, 'Lakeside')).toHaveCSS('opacity', '1');
+  await expect(getButton(page, 'Blue Ridge Padel')).toHaveCSS('opacity', '0.5');
 
   await page.route(server.context.config.mapStyleUrl, (route) => route.abort());
   await page.reload();

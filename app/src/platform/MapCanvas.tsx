@@ -2,7 +2,7 @@ import type { Coordinates } from '@padel/core/domain/coordinates.ts';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 
-export type MapMarker = Coordinates & Readonly<{ id: string; label: string }>;
+export type MapMarker = Coordinates & Readonly<{ id: string; label: string; opacity?: number }>;
 
 export type MapCanvasProps = {
   center: Coordinates;
@@ -37,11 +37,12 @@ export default function MapCanvas({
       }}
       onPress={({ nativeEvent }) => onMapPress?.(nativeEvent.coordinate)}
     >
-      {markers.map(({ id, label, latitude, longitude }) => (
+      {markers.map(({ id, label, opacity, latitude, longitude }) => (
         <Marker
           key={id}
           title={label}
           coordinate={{ latitude, longitude }}
+          opacity={opacity}
           pinColor={markerColor}
           onPress={() => onMarkerPress?.(id)}
         />

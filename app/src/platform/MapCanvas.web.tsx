@@ -24,6 +24,7 @@ export default function MapCanvas({
 }: MapCanvasProps) {
   const title = useTranslation().t('courts.map');
   const containerRef = useRef<HTMLDivElement>(null);
+  const markerInstancesRef = useRef<Marker[]>([]);
   const [map, setMap] = useState<MapLibreMap>();
   const handleError = useEffectEvent(onError);
   const handleMapPress = useEffectEvent(({ lngLat }: MapMouseEvent) =>
@@ -52,7 +53,7 @@ export default function MapCanvas({
   }, [map, latitude, longitude, zoom]);
 
   // Compared by value, so that a render of the parent does not recreate a focused marker.
-  const markersJson = JSON.stringify(markers);
+  const markersJson = JSON.stringify(markers, ['id', 'label', 'latitude', 'longitude']);
   useEffect(() => {
     if (!map) return undefined;
     const instances = (JSON.parse(markersJson) as MapMarker[]).map((marker) => {
@@ -72,8 +73,14 @@ export default function MapCanvas({
       );
       return instance;
     });
+    markerInstancesRef.current = instances;
     return () => instances.forEach((instance) => instance.remove());
   }, [map, markersJson, markerColor]);
+
+  useEffect(() => {
+    for (const [index, { opacity = 1 }] of markers.entries())
+      markerInstancesRef.current[index]?.setOpacity(String(opacity));
+  });
 
   return <div ref={containerRef} style={{ position: 'absolute', inset: 0 }} />;
 }

@@ -10,6 +10,7 @@ import type { CourtSearch } from './courtSearch';
 
 /** The height of the header, the filters, one club card and the tab bar. */
 const SURROUNDING_HEIGHT = 470;
+const UNSELECTED_OPACITY = 0.5;
 
 /** The search result as pins, with the card of the selected club under the map. */
 export function ClubMap({ clubs, search }: { clubs: ClubSearchItem[]; search: CourtSearch }) {
@@ -26,6 +27,7 @@ export function ClubMap({ clubs, search }: { clubs: ClubSearchItem[]; search: Co
         markers={clubs.map(({ id, name, latitude, longitude }) => ({
           id,
           label: name,
+          opacity: id === selected?.id ? 1 : UNSELECTED_OPACITY,
           latitude,
           longitude,
         }))}
