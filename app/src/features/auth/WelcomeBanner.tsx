@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Circle, Ellipse, Path, Svg } from 'react-native-svg';
 import { Card, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { createStyles, useColors } from '../../ui/theme';
+
+/** In a shorter window, the illustration would push the phone field out of view. */
+const ILLUSTRATION_MIN_WINDOW_HEIGHT = 620;
 
 /** A padel court in perspective, with a ball in flight over its net. */
 function CourtIllustration() {
@@ -32,6 +35,7 @@ function CourtIllustration() {
 export function WelcomeBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   return (
     <Card gap={0} padding={0} style={styles.banner}>
       <Stack gap={4} padding={16}>
@@ -42,7 +46,7 @@ export function WelcomeBanner() {
           {t('welcome.message')}
         </Text>
       </Stack>
-      <CourtIllustration />
+      {height >= ILLUSTRATION_MIN_WINDOW_HEIGHT && <CourtIllustration />}
     </Card>
   );
 }

@@ -115,6 +115,7 @@ export default {
       phoneHidden: 'Hidden from players',
       websiteInvalid: 'Enter a web address that starts with https://',
       notSet: 'Not set',
+      location: 'Location',
     },
     pin: {
       title: 'Map pin',

@@ -35,6 +35,6 @@ export default {
   },
   welcome: {
     title: 'See you on court',
-    message: 'Padel and tennis with no calls and no booking fee.',
+    message: 'Padel and tennis. No calls, no booking fee.',
   },
 };

@@ -69,7 +69,7 @@ export default {
     edit: 'შეცვლა',
     due: '{{dueTetri, price}} მისაღებია',
     paid: 'გადახდილია',
-    noShow: 'არ მოვიდა',
+    noShow: 'არ გამოცხადდა',
     clearNoShow: 'მაინც მოვიდა',
     pastNoShows: 'წინა გაცდენები',
     noShowShare: '{{noShowCount}} / {{bookingCount}}',
@@ -125,10 +125,10 @@ export default {
       withTournament: 'გაუქმდება ტურნირიც, რომელიც ამ ჯავშანს იყენებს.',
     },
     lesson: {
-      title: 'გაკვეთილი',
+      title: 'ვარჯიში',
       coach: 'მწვრთნელი {{coachName}}',
       customer: 'მოსწავლე',
-      cancel: 'გაკვეთილის გაუქმება',
+      cancel: 'ვარჯიშის გაუქმება',
       cancelMessage:
         'კორტი გათავისუფლდება, მწვრთნელი და მოსწავლე შეტყობინებას მიიღებენ, ბარათით გადახდილი თანხა დაბრუნდება.',
     },

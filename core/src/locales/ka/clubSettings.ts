@@ -118,6 +118,7 @@ export default {
       phoneHidden: 'დამალულია',
       websiteInvalid: 'მისამართი უნდა იწყებოდეს https://-ით',
       notSet: 'არ არის მითითებული',
+      location: 'მდებარეობა',
     },
     pin: {
       title: 'ადგილი რუკაზე',
@@ -177,7 +178,7 @@ export default {
       outside: 'ჯავშნები არასამუშაო დროს: {{bookingCount}}',
       outsideHint: 'ისინი ძალაშია. გახსენით, რომ გადაიტანოთ ან გააუქმოთ.',
       kinds: {
-        lesson: 'გაკვეთილი',
+        lesson: 'ვარჯიში',
         tournament: 'ტურნირი',
       },
     },

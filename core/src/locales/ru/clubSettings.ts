@@ -118,6 +118,7 @@ export default {
       phoneHidden: 'Скрыт от игроков',
       websiteInvalid: 'Введите адрес, который начинается с https://',
       notSet: 'Не указано',
+      location: 'Расположение',
     },
     pin: {
       title: 'Точка на карте',
@@ -177,7 +178,7 @@ export default {
       outside: 'Бронирования в нерабочее время корта: {{bookingCount}}',
       outsideHint: 'Они остаются в силе. Откройте, чтобы перенести или отменить.',
       kinds: {
-        lesson: 'Тренировка',
+        lesson: 'Занятие',
         tournament: 'Турнир',
       },
     },

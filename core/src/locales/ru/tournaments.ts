@@ -114,7 +114,7 @@ export default {
     feeToOrganiser: 'Взнос организатору',
     chat: 'Чат участников',
     results: 'Результаты турниров',
-    rank: '№{{rank}} из {{entryCount}}',
+    rank: '№ {{rank}} из {{entryCount}}',
     pointCount_one: '{{count}} очко',
     pointCount_few: '{{count}} очка',
     pointCount_many: '{{count}} очков',
@@ -145,7 +145,7 @@ export default {
       joinWaitlist: 'Встать в лист ожидания',
       joined: 'Вы записаны, место за вами.',
       waitlist: 'Лист ожидания',
-      waitlistPosition: 'Вы №{{position}} в листе ожидания',
+      waitlistPosition: 'Вы № {{position}} в листе ожидания',
       waitlistHint:
         'Освободившиеся места достаются по очереди. Мы сообщим, если вы получите место.',
       leave: 'Отказаться',

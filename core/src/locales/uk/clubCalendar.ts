@@ -8,7 +8,7 @@ export default {
     booking_court_archived: 'Цей корт в архіві й не приймає нових бронювань.',
     booking_not_confirmed: 'Бронювання скасовано або ще чекає на оплату карткою.',
     booking_not_started: 'Це бронювання ще не почалося.',
-    booking_sport_mismatch: 'Оберіть корт для того самого виду спорту.',
+    booking_sport_mismatch: 'Виберіть корт для того самого виду спорту.',
     booking_price_required:
       'Цей час поза годинами роботи або без ціни. Вкажіть ціну, щоб усе одно забронювати.',
     booking_price_below_card_payment:
@@ -156,7 +156,7 @@ export default {
       confirmTitle_other: 'Скасувати {{count}} бронювання?',
       confirmMessage:
         'Оплати карткою повернуться, гравці одразу отримають сповіщення. Ви побачите, кому потрібно зателефонувати. Ця дія незворотна.',
-      chooseCourts: 'Оберіть хоча б один корт',
+      chooseCourts: 'Виберіть хоча б один корт',
       startDate: 'Перший день',
       endDate: 'Останній день',
       reason: 'Причина',

@@ -118,6 +118,7 @@ export default {
       phoneHidden: 'Приховано від гравців',
       websiteInvalid: 'Введіть адресу, що починається з https://',
       notSet: 'Не вказано',
+      location: 'Розташування',
     },
     pin: {
       title: 'Точка на карті',
@@ -136,7 +137,7 @@ export default {
       title: 'Правила бронювання',
       bookingHorizonDays: 'За скільки днів можна бронювати',
       freeCancellationHours: 'Безкоштовне скасування, годин до початку',
-      maxUnpaidBookings: 'Неоплачених бронювань на гравця',
+      maxUnpaidBookings: 'Несплачених бронювань на гравця',
       hint: 'Умови наявних бронювань не змінюються.',
     },
     photos: {
@@ -177,7 +178,7 @@ export default {
       outside: 'Бронювання в неробочий час корту: {{bookingCount}}',
       outsideHint: 'Вони лишаються чинними. Відкрийте, щоб перенести або скасувати.',
       kinds: {
-        lesson: 'Тренування',
+        lesson: 'Заняття',
         tournament: 'Турнір',
       },
     },

@@ -10,7 +10,7 @@ export default {
     },
     dueAtClub: 'До сплати в клубі',
     payByCard: 'Сплатити {{priceTetri, price}} карткою',
-    heldFor: 'Тримаємо для вас ще {{time}}',
+    heldFor: 'Час за вами ще {{time}}',
     holdHint: 'Сплатіть до кінця відліку, інакше час звільниться.',
     statuses: {
       pending: 'Очікує на оплату',

@@ -68,7 +68,7 @@ export default function ProfileSection(props: SectionProps) {
               onPress={openDetails}
             />
           </ListCard>
-          <Section title={t('onboarding.location')}>
+          <Section title={t('clubSettings.profile.location')}>
             <ListCard>
               <ListRow
                 icon={MapPin}
