@@ -25,7 +25,10 @@ await runEntryPoint(async () => {
   );
 
   await migrateDatabase(databaseUrl);
-  await using db = connectDatabase({ databaseUrl, databasePoolSize: 1 }, pino());
+  await using db = connectDatabase(
+    { databaseUrl, databasePoolSize: 1, databaseTimeoutMs: 15_000 },
+    pino(),
+  );
   await grantAdminByCommand(db, phone, systemClock.getTime());
   console.log(`${phone} is an administrator. Sign in with it and open Profile > Administration.`);
 });

@@ -1,6 +1,6 @@
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Context, Dependencies, Job } from './context.ts';
-import { CONNECTION_TIMEOUT_MS } from './database/connection.ts';
+import { buildClientOptions } from './database/connection.ts';
 import type { Database } from './database/schema.ts';
 
 const BATCH_SIZE = 8;
@@ -9,11 +9,7 @@ const JOB_TIMEOUT_SECONDS = 300;
 const COMPLETED_JOB_RETENTION_SECONDS = 3600;
 
 export async function startJobQueue({ config, logger }: Dependencies) {
-  const boss = new PgBoss({
-    connectionString: config.databaseUrl,
-    max: 2,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+  const boss = new PgBoss({ ...buildClientOptions(config), max: 2 });
   boss.on('error', (error) => logger.error({ err: error }, 'job queue error'));
   await boss.start();
   const workerIdByName = new Map<string, string>();

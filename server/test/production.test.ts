@@ -70,7 +70,7 @@ test('signs in by SMS, takes a card payment, refunds it and sends a push', async
   const server = forkServer();
   await server.waitForStart();
   const db = connectDatabase(
-    { databaseUrl: environment.DATABASE_URL, databasePoolSize: 1 },
+    { databaseUrl: environment.DATABASE_URL, databasePoolSize: 1, databaseTimeoutMs: 15_000 },
     pino({ level: 'silent' }),
   );
   onTestFinished(() => db.destroy());

@@ -3,10 +3,10 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
 import { StartupError } from '../StartupError.ts';
+import { isQueryTimeout } from './errors.ts';
 import type { Database } from './schema.ts';
 
-export const CONNECTION_TIMEOUT_MS = 5000;
-const STATEMENT_TIMEOUT_MS = 20_000;
+const CONNECTION_TIMEOUT_MS = 5000;
 const MAX_NAMED_STATEMENTS = 1000;
 const MAX_NAMED_STATEMENT_PARAMETERS = 32;
 
@@ -38,23 +38,40 @@ class PreparingClient extends pg.Client {
   // oxlint-disable-next-line typescript/no-explicit-any -- Must be assignable to every overload.
   override query(...parameters: any[]): any {
     const [text, values] = parameters;
-    return typeof text === 'string' && Array.isArray(values)
-      ? super.query({ text, values, name: getStatementName(text, values.length) })
-      : super.query(text, values);
+    const name = values && getStatementName(text, values.length);
+    return super.query({ text, values, name }).catch((error: Error) => {
+      // pg leaves a timed-out connection open, with its statement and transaction still pending.
+      if (isQueryTimeout(error)) void this.end();
+      throw error;
+    });
   }
 }
 
+type ClientConfig = Pick<Config, 'databaseUrl' | 'databaseTimeoutMs'>;
+
+/** Bounds every wait on both ends of a connection, which can fail without closing. */
+export function buildClientOptions({ databaseUrl, databaseTimeoutMs }: ClientConfig) {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: Math.min(CONNECTION_TIMEOUT_MS, databaseTimeoutMs),
+    query_timeout: databaseTimeoutMs,
+    statement_timeout: databaseTimeoutMs,
+    // Releases the locks of a transaction whose client is unreachable.
+    idle_in_transaction_session_timeout: databaseTimeoutMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: databaseTimeoutMs,
+  } satisfies pg.ClientConfig;
+}
+
 export function connectDatabase(
-  config: Pick<Config, 'databaseUrl' | 'databasePoolSize'>,
+  config: ClientConfig & Pick<Config, 'databasePoolSize'>,
   logger: Logger,
 ): Database {
   const pool = new pg.Pool({
+    ...buildClientOptions(config),
     Client: PreparingClient,
-    connectionString: config.databaseUrl,
     max: config.databasePoolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
     options: '-c jit=off -c timezone=UTC',
     types,
   });

@@ -5,13 +5,14 @@ const DEADLOCK_DETECTED = '40P01';
 const UNAVAILABLE_SQL_STATE = /^(?:08|53|57|55000|3D000)/;
 /** pg reports a lost connection or a pool timeout as a plain `Error`. */
 const CONNECTION_FAILURE =
-  /Connection terminated|not queryable|timeout exceeded when trying to connect|Query read timeout/;
+  /Connection terminated|not queryable|timeout exceeded when trying to connect|timeout expired/;
 const SOCKET_ERROR_CODES = new Set([
   'ECONNREFUSED',
   'ECONNRESET',
   'EPIPE',
   'ETIMEDOUT',
   'EHOSTUNREACH',
+  'ENETUNREACH',
   'ENOTFOUND',
   'EAI_AGAIN',
 ]);
@@ -20,9 +21,17 @@ export function isDeadlock(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
 }
 
+export function isQueryTimeout(error: Error): boolean {
+  return error.message === 'Query read timeout';
+}
+
 export function isDatabaseUnavailable(error: Error & { code?: string }): boolean {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQL_STATE.test(error.code ?? '');
-  return SOCKET_ERROR_CODES.has(error.code ?? '') || CONNECTION_FAILURE.test(error.message);
+  return (
+    SOCKET_ERROR_CODES.has(error.code ?? '') ||
+    CONNECTION_FAILURE.test(error.message) ||
+    isQueryTimeout(error)
+  );
 }
 
 export function getViolatedConstraint(error: unknown): string | undefined {

@@ -2,7 +2,7 @@ import type { Channel } from '@padel/core/contract/live.ts';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Dependencies } from '../context.ts';
-import { CONNECTION_TIMEOUT_MS } from '../database/connection.ts';
+import { buildClientOptions } from '../database/connection.ts';
 import type { Database } from '../database/schema.ts';
 
 const NOTIFY_CHANNEL = 'live_updates';
@@ -18,7 +18,7 @@ export async function startUpdateBus({ config, logger }: Dependencies, db: Datab
   const pendingChannels = new Set<Channel>();
   let client: pg.Client | undefined;
   let publishTimer: NodeJS.Timeout | undefined;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let connectionTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
 
   function dispatchUpdate(channel: Channel) {
@@ -26,26 +26,37 @@ export async function startUpdateBus({ config, logger }: Dependencies, db: Datab
   }
 
   async function connectListener() {
-    const connection = new pg.Client({
-      connectionString: config.databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-    });
+    const connection = new pg.Client(buildClientOptions(config));
     client = connection;
     function scheduleReconnect(error: Error) {
       if (isStopped || client !== connection) return;
       logger.warn({ reason: error.message }, 'live update listener disconnected');
       client = undefined;
       void connection.end();
-      reconnectTimer = setTimeout(() => void connectListener(), RECONNECT_DELAY_MS);
+      clearTimeout(connectionTimer);
+      connectionTimer = setTimeout(() => void connectListener(), RECONNECT_DELAY_MS);
+    }
+    // The repeated statement changes nothing, but times out on a connection that failed silently.
+    async function renewListener() {
+      await connection.query(`listen ${NOTIFY_CHANNEL}`);
+      if (isStopped || client !== connection) return;
+      connectionTimer = setTimeout(
+        () => void renewListener().catch(scheduleReconnect),
+        config.databaseTimeoutMs,
+      );
     }
     connection.on('error', scheduleReconnect);
     connection.on('notification', ({ payload }) => dispatchUpdate(payload as Channel));
     await connection
       .connect()
-      .then(() => connection.query(`listen ${NOTIFY_CHANNEL}`))
+      .then(renewListener)
       // Notifications sent during the disconnection are lost, so every subscriber refetches.
       .then(() => [...listenersByChannel.keys()].forEach(dispatchUpdate), scheduleReconnect);
+  }
+
+  function scheduleUpdate(channel: Channel, delayMs: number) {
+    pendingChannels.add(channel);
+    publishTimer ??= setTimeout(() => void flushUpdates(), delayMs);
   }
 
   async function flushUpdates() {
@@ -54,15 +65,15 @@ export async function startUpdateBus({ config, logger }: Dependencies, db: Datab
     publishTimer = undefined;
     await sql`select pg_notify(${NOTIFY_CHANNEL}, channel) from unnest(${channels}::text[]) as channel`
       .execute(db)
-      .catch((error: unknown) => logger.warn({ err: error }, 'publishing live updates failed'));
+      .catch((error: unknown) => {
+        logger.warn({ err: error }, 'publishing live updates failed');
+        if (!isStopped) for (const channel of channels) scheduleUpdate(channel, RECONNECT_DELAY_MS);
+      });
   }
 
   await connectListener();
   return {
-    publishUpdate: (channel: Channel) => {
-      pendingChannels.add(channel);
-      publishTimer ??= setTimeout(() => void flushUpdates(), PUBLISH_DELAY_MS);
-    },
+    publishUpdate: (channel: Channel) => scheduleUpdate(channel, PUBLISH_DELAY_MS),
     addListener: (channel: Channel, listener: Listener) => {
       listenersByChannel.set(
         channel,
@@ -75,7 +86,7 @@ export async function startUpdateBus({ config, logger }: Dependencies, db: Datab
     },
     stopBus: async () => {
       isStopped = true;
-      clearTimeout(reconnectTimer);
+      clearTimeout(connectionTimer);
       clearTimeout(publishTimer);
       if (pendingChannels.size > 0) await flushUpdates();
       await client?.end();
