@@ -54,3 +54,26 @@ test('tells subscribers to refetch after its database listener reconnects', asyn
   );
   await expect.poll(() => messageTypes).toEqual(['subscribed', 'changed']);
 });
+
+test.for([
+  ['sign-out', (player) => player.callApi('DELETE /auth/session')],
+  [
+    'suspension',
+    ({ id }, db) =>
+      db
+        .updateTable('users')
+        .set({ suspendedAt: new Date(0) })
+        .where('id', '=', id)
+        .execute(),
+  ],
+])('ends a private subscription after %s', async ([, endSession], { scenario, server }) => {
+  const player = await scenario.createPlayer();
+  const channel = `user:${player.id}`;
+  const { messageTypes } = await subscribeToChannel(server.origin, channel, player.token);
+  server.context.publishUpdate(channel);
+  await expect.poll(() => messageTypes).toEqual(['subscribed', 'changed']);
+
+  await endSession(player, scenario.db);
+  server.context.publishUpdate(channel);
+  await expect.poll(() => messageTypes).toEqual(['subscribed', 'changed', 'denied']);
+});

@@ -10,7 +10,8 @@ import { ApiError } from './ApiError.ts';
 import type { UpdateBus } from './updateBus.ts';
 
 const MAX_CHANNELS_PER_SOCKET = 32;
-const MAX_QUEUED_MESSAGES = 100;
+const MAX_QUEUED_TASKS = 100;
+const MAX_UNSENT_BYTES = 64 * 1024;
 const PING_INTERVAL_MS = 30_000;
 const CLOSE_POLICY_VIOLATION = 1008;
 const CLOSE_TRY_AGAIN_LATER = 1013;
@@ -21,9 +22,13 @@ const parseMessage = type('string.json.parse').to({
   'token?': 'string',
 });
 
+function isPublicChannel(channel: Channel): boolean {
+  return channel.startsWith('club:') || channel.startsWith('tournament:');
+}
+
 /** Free slots and scoreboards are public, a match needs a session, and `user` is private. */
 async function canSubscribe(context: Context, channel: Channel, token = ''): Promise<boolean> {
-  if (channel.startsWith('club:') || channel.startsWith('tournament:')) return true;
+  if (isPublicChannel(channel)) return true;
   try {
     const user = await authenticateToken(context, token);
     return channel.startsWith('match:') || channel === `user:${user.id}`;
@@ -34,36 +39,59 @@ async function canSubscribe(context: Context, channel: Channel, token = ''): Pro
 }
 
 function serveSocket(socket: WebSocket, context: Context, updateBus: UpdateBus): void {
-  const channels = new Set<Channel>();
-  const sendMessage = (message: ServerMessage) => socket.send(JSON.stringify(message));
-  const sendChange = (channel: Channel) => sendMessage({ type: 'changed', channel });
+  const tokenByChannel = new Map<Channel, string | undefined>();
+
+  function sendMessage(message: ServerMessage) {
+    if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+    else socket.send(JSON.stringify(message));
+  }
+
+  // Tasks run in order, so `unsubscribe` cannot overtake its `subscribe`.
+  let queue = Promise.resolve();
+  let queuedCount = 0;
+  function enqueueTask(runTask: () => Promise<void>) {
+    if (queuedCount >= MAX_QUEUED_TASKS) return socket.close(CLOSE_POLICY_VIOLATION);
+    queuedCount += 1;
+    queue = queue
+      .then(runTask)
+      .catch(() => socket.close(CLOSE_TRY_AGAIN_LATER))
+      .finally(() => (queuedCount -= 1));
+  }
+
+  function removeChannel(channel: Channel) {
+    tokenByChannel.delete(channel);
+    updateBus.removeListener(channel, sendChange);
+  }
+
+  function sendChange(channel: Channel) {
+    if (isPublicChannel(channel)) return sendMessage({ type: 'changed', channel });
+    // The session may have ended since the subscription.
+    enqueueTask(async () => {
+      if (!tokenByChannel.has(channel)) return;
+      const isAllowed = await canSubscribe(context, channel, tokenByChannel.get(channel));
+      if (!isAllowed) removeChannel(channel);
+      sendMessage({ type: isAllowed ? 'changed' : 'denied', channel });
+    });
+  }
 
   async function handleMessage({ type: messageType, channel, token }: typeof parseMessage.infer) {
-    channels.delete(channel);
-    updateBus.removeListener(channel, sendChange);
+    removeChannel(channel);
     if (messageType === 'unsubscribe') return;
     const isAllowed =
-      channels.size < MAX_CHANNELS_PER_SOCKET && (await canSubscribe(context, channel, token));
+      tokenByChannel.size < MAX_CHANNELS_PER_SOCKET &&
+      (await canSubscribe(context, channel, token));
     if (socket.readyState !== socket.OPEN) return;
     if (isAllowed) {
-      channels.add(channel);
+      tokenByChannel.set(channel, token);
       updateBus.addListener(channel, sendChange);
     }
     sendMessage({ type: isAllowed ? 'subscribed' : 'denied', channel });
   }
 
-  // Messages are handled in order, so `unsubscribe` cannot overtake its `subscribe`.
-  let queue = Promise.resolve();
-  let queuedCount = 0;
   socket.on('message', (data: Buffer) => {
     const message = parseMessage(data.toString());
-    if (message instanceof type.errors || queuedCount >= MAX_QUEUED_MESSAGES)
-      return socket.close(CLOSE_POLICY_VIOLATION);
-    queuedCount += 1;
-    queue = queue
-      .then(() => handleMessage(message))
-      .catch(() => socket.close(CLOSE_TRY_AGAIN_LATER))
-      .finally(() => (queuedCount -= 1));
+    if (message instanceof type.errors) socket.close(CLOSE_POLICY_VIOLATION);
+    else enqueueTask(() => handleMessage(message));
   });
 
   let isAwaitingPong = false;
@@ -75,7 +103,7 @@ function serveSocket(socket: WebSocket, context: Context, updateBus: UpdateBus):
   socket.on('pong', () => (isAwaitingPong = false));
   socket.on('close', () => {
     clearInterval(pingTimer);
-    for (const channel of channels) updateBus.removeListener(channel, sendChange);
+    for (const channel of tokenByChannel.keys()) removeChannel(channel);
   });
 }
 
