@@ -5,6 +5,7 @@ export const LIMITS = {
   jsonBodyBytes: 256 * KILOBYTE,
   photoBytes: 15 * MEGABYTE,
   photoPixels: 50_000_000,
+  photoEdgePixels: 16_384,
   photosPerClub: 20,
   importBytes: 5 * MEGABYTE,
   importRows: 20_000,

@@ -72,3 +72,16 @@ test('marks an empty database as demo, and refuses an unmarked one that holds da
     prepareDemoDatabase(server.context.config.databaseUrl, { shouldReset: true }),
   ).rejects.toThrow('is not a demo database');
 });
+
+test('sends security headers and no CORS header with API responses', async ({ scenario }) => {
+  const headers = { origin: 'https://other.example' };
+  for (const routeKey of ['GET /config', 'GET /me']) {
+    const response = await scenario.anonymous.sendRequest(routeKey, { headers });
+    expect(Object.fromEntries(response.headers)).toMatchObject({
+      'cache-control': 'no-store',
+      'strict-transport-security': 'max-age=31536000',
+      'x-content-type-options': 'nosniff',
+    });
+    expect(response.headers.has('access-control-allow-origin')).toBe(false);
+  }
+});

@@ -29,5 +29,6 @@ export const authErrors = {
   code_attempts_exceeded: 429,
   code_resend_too_soon: 429,
   code_limit_reached: 429,
+  write_limit_reached: 429,
   sign_in_unavailable: 503,
 } as const satisfies ErrorTable;

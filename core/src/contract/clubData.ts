@@ -127,6 +127,7 @@ export const clubDataRoutes = {
     summary: 'The bookings of a period of up to 366 days, as a CSV file that the import reads',
     query: Period.merge({ 'language?': LanguageSchema }),
     downloadType: CSV_TYPE,
+    isLargeDownload: true,
   },
   'GET /clubs/:clubId/report': {
     summary: 'Occupancy by weekday and hour, and revenue by date and method, for up to 366 days',
@@ -145,5 +146,4 @@ export const clubDataErrors = {
   import_missing_columns: 422,
   import_ambiguous_date: 422,
   import_has_errors: 422,
-  import_busy: 429,
 } as const satisfies ErrorTable;

@@ -164,6 +164,7 @@ export const coachRoutes = {
   'GET /coaches/:coachId/certificate': {
     summary: "A coach's certificate, as PDF or WebP, for its owner and administrators",
     downloadType: 'application/octet-stream',
+    isLargeDownload: true,
   },
 
   'GET /me/coach': {

@@ -16,5 +16,6 @@ export const photoRoutes = {
 
 export const photoErrors = {
   invalid_photo: 400,
+  photo_edge_exceeded: 413,
   photo_resolution_exceeded: 413,
 } as const satisfies ErrorTable;

@@ -19,6 +19,8 @@ export type RouteSchema = Readonly<{
   response?: type.Any;
   /** The response is a file attachment of this media type. */
   downloadType?: string;
+  /** The response can take megabytes, so the server limits how many it holds at once. */
+  isLargeDownload?: true;
   /** The response never changes, so a client may cache it. */
   isImmutable?: true;
   status?: 201;

@@ -17,6 +17,13 @@ export function createNotFoundError(field: string): ApiError {
   return new ApiError('not_found', { field });
 }
 
+export function createPayloadTooLargeError(maxBytes: number): ApiError {
+  return new ApiError('payload_too_large', {
+    detail: `body must be at most ${maxBytes} bytes`,
+    maxMegabytes: maxBytes / 2 ** 20,
+  });
+}
+
 /** For a rule that a schema cannot check. `message` completes "`field` ...". */
 export function createValidationError(field: string, message: string): ApiError {
   return new ApiError('validation_failed', {

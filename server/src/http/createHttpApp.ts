@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { IncomingMessage } from 'node:http';
+import { type IncomingMessage, maxHeaderSize } from 'node:http';
 import { LIMITS } from '@padel/core/limits.ts';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { Context } from '../context.ts';
@@ -9,13 +9,16 @@ import { handleError } from './handleError.ts';
 import { registerLiveSocket } from './liveSocket.ts';
 import { registerOpenApi } from './openApi.ts';
 import { registerRoutes } from './registerRoutes.ts';
+import { TRANSFER_TIMEOUT_MS } from './transferQueue.ts';
 import type { UpdateBus } from './updateBus.ts';
 import { registerWebApp } from './webApp/index.ts';
 
 const REQUEST_ID_HEADER = 'x-request-id';
-/** Allows the largest photo over a slow mobile connection. */
-const REQUEST_TIMEOUT_MS = 300_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
+const SECURITY_HEADERS = {
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
 
 /** Keeps an id that the reverse proxy generated, so that both logs share it. */
 function getRequestId({ headers }: IncomingMessage): string {
@@ -41,7 +44,9 @@ export async function createHttpApp(
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: getRequestId,
     trustProxy: context.config.trustedProxies,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: TRANSFER_TIMEOUT_MS,
+    // The route's schema refuses a long parameter, and unlike the router it names the field.
+    routerOptions: { maxParamLength: maxHeaderSize },
     // A request on an open connection is answered normally while the server stops.
     return503OnClosing: false,
     bodyLimit: LIMITS.jsonBodyBytes,
@@ -53,7 +58,7 @@ export async function createHttpApp(
   );
   app.addHook('preClose', () => closeConnectionsOnceIdle(app));
   app.addHook('onRequest', (request, reply, done) => {
-    reply.header(REQUEST_ID_HEADER, request.id).header('x-content-type-options', 'nosniff');
+    reply.header(REQUEST_ID_HEADER, request.id).headers(SECURITY_HEADERS);
     done();
   });
   // Logs the route pattern instead of the URL, whose query can hold a name or a phone number.

@@ -3,17 +3,11 @@ import { errorStatuses } from '@padel/core/contract/index.ts';
 import type { Problem } from '@padel/core/contract/types.ts';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseUnavailable } from '../database/errors.ts';
-import { ApiError } from './ApiError.ts';
+import { ApiError, createPayloadTooLargeError } from './ApiError.ts';
 
 function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
-  if (error.statusCode === 413) {
-    const maxBytes = request.routeOptions.bodyLimit;
-    return new ApiError('payload_too_large', {
-      detail: `body must be at most ${maxBytes} bytes`,
-      maxMegabytes: maxBytes / 2 ** 20,
-    });
-  }
+  if (error.statusCode === 413) return createPayloadTooLargeError(request.routeOptions.bodyLimit);
   if (error.statusCode && error.statusCode < 500)
     return new ApiError('malformed_request', { detail: error.message });
   // Other properties of a database error can quote row values, which may be personal data.
@@ -30,6 +24,7 @@ export function handleError(
   const { code, details } = toApiError(error, request);
   const status = errorStatuses[code];
   const problem: Problem = { ...details, title: STATUS_CODES[status] ?? code, status, code };
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   reply
     .code(status)
     .type('application/problem+json')

@@ -9,11 +9,16 @@ import {
 } from '@padel/core/contract/route.ts';
 import type { Download, RouteKey } from '@padel/core/contract/types.ts';
 import { type } from 'arktype';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
-import { ApiError, createValidationError } from './ApiError.ts';
+import { ApiError } from './ApiError.ts';
 import { checkAccess } from './checkAccess.ts';
 import type { Route, SessionUser } from './defineRoute.ts';
+import { createTransferQueue, type TransferQueue } from './transferQueue.ts';
+import { createWriteLimiter, type WriteLimiter } from './writeLimiter.ts';
+
+type RouteTypes = { Params: { clubId?: string }; Headers: { 'idempotency-key'?: string } };
+type Limiters = { transferQueue: TransferQueue; writeLimiter: WriteLimiter };
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -46,11 +51,6 @@ function unwrapInput(result: unknown): unknown {
   throw new ApiError('validation_failed', { detail, issues });
 }
 
-function unwrapUpload(body: unknown): Buffer {
-  if (Buffer.isBuffer(body) && body.length > 0) return body;
-  throw createValidationError('file', 'must be a non-empty application/octet-stream body');
-}
-
 function sendDownload(
   reply: FastifyReply,
   { content, fileName, contentType }: Download,
@@ -64,7 +64,12 @@ function sendDownload(
   return reply.type(contentType ?? defaultType).send(content);
 }
 
-function registerRoute(app: FastifyInstance, context: Context, route: Route): void {
+function registerRoute(
+  app: FastifyInstance,
+  context: Context,
+  { transferQueue, writeLimiter }: Limiters,
+  route: Route,
+): void {
   const { method, path } = splitRouteKey(route.key);
   const schema = getRouteSchema(route.key);
   const validateParams = createValidator(schema.params);
@@ -72,42 +77,48 @@ function registerRoute(app: FastifyInstance, context: Context, route: Route): vo
   const validateBody = createValidator(schema.body);
   const validateResponse = createValidator(schema.response);
 
-  app.route<{ Params: { clubId?: string }; Headers: { 'idempotency-key'?: string } }>({
-    method,
-    url: API_PREFIX + path,
-    bodyLimit: schema.maxUploadBytes,
-    config: { route },
-    // Runs before the body is read, so an anonymous caller cannot make the server buffer an upload.
-    onRequest: async (request) => {
-      const { authorization } = request.headers;
-      request.user = await checkAccess(context, route.access, {
-        authorization,
-        clubId: request.params.clubId,
-      });
-    },
-    handler: async (request, reply) => {
-      const { user } = request;
-      const params = unwrapInput(validateParams(request.params));
-      const query = unwrapInput(validateQuery(request.query));
-      const body = schema.maxUploadBytes
-        ? unwrapUpload(request.body)
-        : unwrapInput(validateBody(request.body ?? {}));
+  function callHandler(request: FastifyRequest<RouteTypes>, reply: FastifyReply) {
+    const { user, ip: clientAddress } = request;
+    const params = unwrapInput(validateParams(request.params));
+    const query = unwrapInput(validateQuery(request.query));
+    function handleBody(body?: unknown) {
       const key = request.headers['idempotency-key'];
       const idempotency =
         user && key
           ? { userId: user.id, routeKey: route.key, key, params: [params, query], body }
           : undefined;
       // `defineRoute` has checked the handler against the schemas that validated these values.
-      const result = await route.handler({
+      return route.handler({
         context,
         user,
         params,
         query,
         body,
         idempotency,
-        clientAddress: request.ip,
+        clientAddress,
       } as never);
+    }
+    if (schema.maxUploadBytes)
+      return transferQueue.runUpload(reply, schema.maxUploadBytes, handleBody);
+    if (schema.isLargeDownload) return transferQueue.runDownload(reply, handleBody);
+    return handleBody(unwrapInput(validateBody(request.body ?? {})));
+  }
 
+  app.route<RouteTypes>({
+    method,
+    url: API_PREFIX + path,
+    config: { route },
+    // Runs before the body is read, so a refused caller cannot make the server parse it.
+    onRequest: async (request) => {
+      const { authorization } = request.headers;
+      request.user = await checkAccess(context, route.access, {
+        authorization,
+        clubId: request.params.clubId,
+      });
+      if (request.user && method !== 'GET') writeLimiter.countWrite(request.user.id);
+    },
+    handler: async (request, reply) => {
+      const result = await callHandler(request, reply);
       reply.header(SERVER_TIME_HEADER, context.clock.getTime().getTime());
       reply.header(
         'cache-control',
@@ -128,16 +139,29 @@ export function registerRoutes(
   context: Context,
   routes: readonly Route[],
 ): void {
+  const limiters = {
+    transferQueue: createTransferQueue(),
+    writeLimiter: createWriteLimiter(context),
+  };
+  const hasUpload = ({ key }: Route) => 'maxUploadBytes' in routeSchemas[key];
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => (text ? parseJson(request, text, done) : done(null)),
-  );
-  app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, content, done) =>
-    done(null, content),
-  );
   app.decorateRequest('user');
-  for (const route of routes) registerRoute(app, context, route);
+
+  // Each scope accepts one content type.
+  app.register(async (scope) => {
+    scope.addContentTypeParser<string>(
+      'application/json',
+      { parseAs: 'string' },
+      (request, text, done) => (text ? parseJson(request, text, done) : done(null)),
+    );
+    for (const route of routes)
+      if (!hasUpload(route)) registerRoute(scope, context, limiters, route);
+  });
+  app.register(async (scope) => {
+    // `runUpload` reads the body.
+    scope.addContentTypeParser('application/octet-stream', async () => {});
+    for (const route of routes)
+      if (hasUpload(route)) registerRoute(scope, context, limiters, route);
+  });
 }

@@ -132,6 +132,5 @@ export default {
     import_ambiguous_date:
       '{{text}} could be {{dayFirst, date}} or {{monthFirst, date}}. Choose the date order.',
     import_has_errors: 'Nothing was imported: row {{rowNumber}} has an error.',
-    import_busy: 'Other imports are running. Retry in a minute.',
   },
 };

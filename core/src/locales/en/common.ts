@@ -78,5 +78,8 @@ export default {
     service_unavailable: 'The service is unavailable. Retry in a minute.',
     invalid_photo: 'Choose a JPEG, PNG or WebP photo.',
     photo_resolution_exceeded: 'The photo is too large: the limit is {{maxMegapixels}} megapixels.',
+    photo_edge_exceeded:
+      'The photo is too wide or too tall: the limit is {{limit}} pixels per side.',
+    write_limit_reached: 'Too many changes at once. Retry in a minute.',
   },
 };

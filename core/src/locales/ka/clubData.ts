@@ -134,6 +134,5 @@ export default {
     import_ambiguous_date:
       '{{text}} შეიძლება იყოს {{dayFirst, date}} ან {{monthFirst, date}}. აირჩიეთ თარიღის ფორმატი.',
     import_has_errors: 'არაფერი ჩაიტვირთა: სტრიქონში {{rowNumber}} შეცდომაა.',
-    import_busy: 'მიმდინარეობს სხვა იმპორტი. სცადეთ ერთ წუთში.',
   },
 } satisfies Translation<typeof english>;

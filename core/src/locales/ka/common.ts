@@ -81,5 +81,7 @@ export default {
     service_unavailable: 'სერვისი მიუწვდომელია. სცადეთ ერთ წუთში.',
     invalid_photo: 'აირჩიეთ JPEG, PNG ან WebP ფოტო.',
     photo_resolution_exceeded: 'ფოტო ძალიან დიდია: ლიმიტია {{maxMegapixels}} მეგაპიქსელი.',
+    photo_edge_exceeded: 'ფოტო ძალიან განიერი ან მაღალია: თითო გვერდის ლიმიტია {{limit}} პიქსელი.',
+    write_limit_reached: 'ერთბაშად ძალიან ბევრი ცვლილებაა. სცადეთ ერთ წუთში.',
   },
 } satisfies Translation<typeof english>;

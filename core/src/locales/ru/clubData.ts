@@ -138,6 +138,5 @@ export default {
     import_ambiguous_date:
       '{{text}} может означать {{dayFirst, date}} или {{monthFirst, date}}. Выберите порядок даты.',
     import_has_errors: 'Ничего не импортировано: ошибка в строке {{rowNumber}}.',
-    import_busy: 'Идут другие импорты. Повторите через минуту.',
   },
 } satisfies Translation<typeof english>;

@@ -81,5 +81,8 @@ export default {
     service_unavailable: 'Сервис недоступен. Повторите через минуту.',
     invalid_photo: 'Выберите фото в формате JPEG, PNG или WebP.',
     photo_resolution_exceeded: 'Фото слишком большое: максимум {{maxMegapixels}} Мп.',
+    photo_edge_exceeded:
+      'Фото слишком широкое или высокое: максимум {{limit}} пикс. по каждой стороне.',
+    write_limit_reached: 'Слишком много изменений подряд. Повторите через минуту.',
   },
 } satisfies Translation<typeof english>;

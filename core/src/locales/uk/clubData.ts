@@ -138,6 +138,5 @@ export default {
     import_ambiguous_date:
       '{{text}} може означати {{dayFirst, date}} або {{monthFirst, date}}. Виберіть порядок дати.',
     import_has_errors: 'Нічого не імпортовано: помилка в рядку {{rowNumber}}.',
-    import_busy: 'Тривають інші імпорти. Повторіть за хвилину.',
   },
 } satisfies Translation<typeof english>;

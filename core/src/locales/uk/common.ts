@@ -81,5 +81,7 @@ export default {
     service_unavailable: 'Сервіс недоступний. Повторіть за хвилину.',
     invalid_photo: 'Виберіть фото у форматі JPEG, PNG або WebP.',
     photo_resolution_exceeded: 'Фото завелике: максимум {{maxMegapixels}} Мп.',
+    photo_edge_exceeded: 'Фото зашироке або зависоке: максимум {{limit}} пікс. з кожного боку.',
+    write_limit_reached: 'Забагато змін поспіль. Повторіть за хвилину.',
   },
 } satisfies Translation<typeof english>;

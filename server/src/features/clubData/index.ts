@@ -3,27 +3,24 @@ import { defineRoute } from '../../http/defineRoute.ts';
 import { buildImportTemplate, exportBookings } from './exportBookings.ts';
 import { getClubReport } from './getClubReport.ts';
 import { importBookings, previewImport } from './importBookings.ts';
-import { runInImportQueue } from './importQueue.ts';
 
 export const clubDataFeature: Feature = {
   routes: [
     defineRoute('POST /clubs/:clubId/import-previews', {
       access: 'clubManager',
       handler: ({ context, params, query, body }) =>
-        runInImportQueue(() => previewImport(context, { ...params, file: body, options: query })),
+        previewImport(context, { ...params, file: body, options: query }),
     }),
     defineRoute('POST /clubs/:clubId/imports', {
       access: 'clubManager',
       handler: ({ context, user, params, query, body }) =>
-        runInImportQueue(() =>
-          importBookings(context, {
-            ...params,
-            userId: user.id,
-            isAdmin: user.isAdmin,
-            file: body,
-            options: query,
-          }),
-        ),
+        importBookings(context, {
+          ...params,
+          userId: user.id,
+          isAdmin: user.isAdmin,
+          file: body,
+          options: query,
+        }),
     }),
     defineRoute('GET /clubs/:clubId/import-template', {
       access: 'clubManager',

@@ -1,4 +1,5 @@
 import type { Download } from '@padel/core/contract/types.ts';
+import { sql } from 'kysely';
 import type { Database } from '../../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
 import type { SessionUser } from '../../../http/defineRoute.ts';
@@ -6,6 +7,8 @@ import { resizeImage } from '../../photos/resizeImage.ts';
 
 const PDF_SIGNATURE = Buffer.from('%PDF-');
 const MAX_EDGE_PIXELS = 2400;
+/** pg needs several times a value's size to parse it, so a file is read as rows of this size. */
+const CHUNK_BYTES = 512 * 1024;
 const CONTENT_TYPES = { pdf: 'application/pdf', webp: 'image/webp' };
 
 /** Keeps a PDF unchanged, and converts a photo to WebP without its metadata. */
@@ -26,13 +29,22 @@ export async function getCertificate(
   coachId: string,
 ): Promise<Download> {
   if (user.id !== coachId && !user.isAdmin) throw new ApiError('forbidden');
-  const { certificate, certificateFormat } = await db
+  const offsets = sql<{ start: number }>`(
+    select generate_series(1, length(certificate), ${CHUNK_BYTES}::integer) as start)`;
+  const chunks = await db
     .selectFrom('coachApplications')
-    .select(['certificate', 'certificateFormat'])
+    .crossJoinLateral(offsets.as('offsets'))
+    .select([
+      'certificateFormat',
+      sql<Buffer>`substr(certificate, start, ${CHUNK_BYTES})`.as('bytes'),
+    ])
     .where('coachId', '=', coachId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('coachId'));
+    .orderBy('start')
+    .execute();
+  if (!chunks[0]) throw createNotFoundError('coachId');
+  const { certificateFormat } = chunks[0];
   return {
-    content: certificate,
+    content: Buffer.concat(chunks.map(({ bytes }) => bytes)),
     contentType: CONTENT_TYPES[certificateFormat],
     fileName: `certificate.${certificateFormat}`,
   };

@@ -44,7 +44,13 @@ export async function submitApplication(
     await db
       .insertInto('coachApplications')
       .values({ ...application, coachId: userId })
-      .onConflict((conflict) => conflict.column('coachId').doUpdateSet(application))
+      .onConflict((conflict) =>
+        conflict.column('coachId').doUpdateSet((eb) => ({
+          // Refers to the inserted row, so that the statement carries the file once.
+          ...application,
+          certificate: eb.ref('excluded.certificate'),
+        })),
+      )
       .execute();
     if (previous?.status === 'pending') return;
     await notifyUsers(transaction, await listAdminIds(db), {

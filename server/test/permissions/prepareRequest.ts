@@ -1,0 +1,29 @@
+export const rules = Object.assign(
+  {},
+  ...Object.values(import.meta.glob('./*.rules.ts', { eager: true, import: 'default' })),
+);
+
+const CALLER_FACTORIES = {
+  anonymous: ({ scenario }) => scenario.anonymous,
+  suspended: ({ scenario }) => scenario.createPlayer({ isAdmin: true, suspendedAt: new Date(0) }),
+  phoneless: ({ scenario }) => scenario.createPlayer({ phone: null, telegramId: '1001' }),
+  stranger: ({ scenario }) => scenario.createPlayer(),
+  owner: ({ owner }) => owner,
+  manager: ({ manager }) => manager,
+  otherManager: async ({ scenario }) =>
+    scenario.createManager(await scenario.createClub({ courtCount: 0 })),
+  admin: ({ scenario }) => scenario.createAdmin(),
+};
+
+/** Creates a new club, a caller of `callerKind` and the valid input of the route's rule. */
+export async function prepareRequest({ scenario, server }, routeKey, callerKind) {
+  const club = await scenario.createClub();
+  const [owner, manager] = await Promise.all([
+    scenario.createPlayer(),
+    scenario.createManager(club),
+  ]);
+  const resources = { scenario, server, club, owner, manager };
+  const caller = await CALLER_FACTORIES[callerKind](resources);
+  const input = (await rules[routeKey].prepareInput?.({ ...resources, caller })) ?? {};
+  return { caller, input };
+}

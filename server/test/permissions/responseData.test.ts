@@ -1,0 +1,140 @@
+// Stores one of each private value, reads every GET route as each kind of user, and records who saw it.
+import { routes } from '@padel/core/contract/index.ts';
+import { expect } from 'vitest';
+import { bookLesson, createCoach } from '../support/coaches.ts';
+import { test } from '../support/fixtures.ts';
+import { createFrontDesk } from '../support/frontDesk.ts';
+import { createMatch, insertPlayedMatch, STRAIGHT_SETS } from '../support/matches.ts';
+import { buildSlot, FRIDAY, TOMORROW } from '../support/slots.ts';
+import { createTournament } from '../support/tournaments.ts';
+
+const TEXTS = {
+  playerPhone: '995555100001',
+  managerPhone: '995555100002',
+  coachPhone: '995555100003',
+  walkInPhone: '995555100004',
+  hiddenClubPhone: '995555100005',
+  playerTelegramId: '700100200300',
+  staffNote: 'Owes for a racket',
+  blockReason: 'Private party',
+  coachNote: 'Weak backhand',
+  disputeReason: 'They miscounted',
+  matchChatUrl: 'https://t.me/+match',
+  tournamentChatUrl: 'https://t.me/+tournament',
+};
+
+async function createResources(server, scenario) {
+  const { club, manager, player, desk } = await createFrontDesk(scenario, {
+    phone: `+${TEXTS.hiddenClubPhone}`,
+    isPhoneHidden: true,
+  });
+  const coach = await createCoach(server, scenario, { clubs: [club] });
+  const [partner, stranger, ...opponents] = await scenario.createPlayers(4);
+  const updateUser = ({ id }, columns) =>
+    scenario.db.updateTable('users').set(columns).where('id', '=', id).execute();
+  await updateUser(player, { phone: `+${TEXTS.playerPhone}`, telegramId: TEXTS.playerTelegramId });
+  await updateUser(manager, { phone: `+${TEXTS.managerPhone}` });
+  await updateUser(coach, { phone: `+${TEXTS.coachPhone}` });
+
+  const slot = buildSlot(club);
+  const booking = await player.bookCourt(slot);
+  await desk.updateBooking(booking.id, { note: TEXTS.staffNote });
+  await desk.createBooking({ startTime: '20:00', customerPhone: `+${TEXTS.walkInPhone}` });
+  const block = await desk.createBlock({ startTime: '21:00', reason: TEXTS.blockReason });
+  const lesson = await bookLesson(player, coach.buildLesson());
+  await coach.callApi('POST /me/coach/lessons', {
+    body: coach.buildLesson({
+      startTime: '12:00',
+      customerName: 'Nino',
+      customerPhone: `+${TEXTS.playerPhone}`,
+      note: TEXTS.coachNote,
+    }),
+  });
+  const match = await createMatch(club, [player, partner], { chatUrl: TEXTS.matchChatUrl });
+  const playedMatch = await insertPlayedMatch(server, club, [...opponents, player, partner], {
+    sets: STRAIGHT_SETS,
+  });
+  await playedMatch.disputeResult(player, TEXTS.disputeReason);
+  const tournament = await createTournament(scenario, {
+    club,
+    organiser: player,
+    players: [partner],
+    date: TOMORROW,
+    chatUrl: TEXTS.tournamentChatUrl,
+  });
+  const { payment } = await player.bookCourt(buildSlot(club, { startTime: '15:00' }), 'card');
+  await server.drainJobs();
+
+  const otherManager = await scenario.createManager(await scenario.createClub());
+  const admin = await scenario.createAdmin();
+  const { anonymous } = scenario;
+  return {
+    texts: { ...TEXTS, checkoutUrl: payment.checkoutUrl },
+    callers: { player, partner, coach, manager, admin, otherManager, stranger, anonymous },
+    inputs: [match, playedMatch].map(({ id: matchId }) => ({
+      params: {
+        matchId,
+        clubId: club.id,
+        cityId: club.cityId,
+        courtId: slot.courtId,
+        userId: player.id,
+        coachId: coach.id,
+        bookingId: booking.id,
+        blockId: block.id,
+        lessonId: lesson.id,
+        tournamentId: tournament.id,
+      },
+      query: {
+        ...slot,
+        courtIds: club.courts.map(({ id }) => id).join(),
+        lessonTypeId: coach.lessonTypeId,
+        sport: 'padel',
+        customer: 'Nino',
+        startMinute: 480,
+        endMinute: 1380,
+        ...Object.fromEntries(
+          ['date', 'firstDate', 'lastDate', 'startDate', 'endDate'].map((name) => [name, FRIDAY]),
+        ),
+      },
+    })),
+  };
+}
+
+test('shows phone numbers, notes and links only to those whom they concern', async ({
+  server,
+  scenario,
+}) => {
+  const { texts, callers, inputs } = await createResources(server, scenario);
+  const routeKeys = Object.keys(routes).filter((routeKey) => /^GET (?!\/photos)/.test(routeKey));
+  const answeredKeys = new Set();
+  const viewersByName = {};
+  for (const [kind, caller] of Object.entries(callers)) {
+    let content = '';
+    for (const routeKey of routeKeys) {
+      for (const input of routeKey.includes(':matchId') ? inputs : [inputs[0]]) {
+        const { body, error } = await caller.sendRequest(routeKey, input);
+        if (!error) answeredKeys.add(routeKey);
+        content += Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
+      }
+    }
+    for (const [name, text] of Object.entries(texts))
+      if (content.includes(text)) (viewersByName[name] ??= []).push(kind);
+  }
+
+  expect(routeKeys.filter((routeKey) => !answeredKeys.has(routeKey))).toEqual([]);
+  expect(viewersByName).toEqual({
+    playerPhone: ['player', 'coach', 'manager', 'admin'],
+    managerPhone: ['manager', 'admin'],
+    coachPhone: ['coach', 'admin'],
+    walkInPhone: ['manager', 'admin'],
+    hiddenClubPhone: ['manager', 'admin'],
+    playerTelegramId: ['player'],
+    staffNote: ['manager', 'admin'],
+    blockReason: ['manager', 'admin'],
+    coachNote: ['coach'],
+    disputeReason: ['player', 'partner', 'admin'],
+    matchChatUrl: ['player', 'partner'],
+    tournamentChatUrl: ['player', 'partner'],
+    checkoutUrl: ['player'],
+  });
+});

@@ -1,0 +1,145 @@
+// Derives variants of a valid request from the route's schemas. Each variant changes one field.
+import { LIMITS } from '@padel/core/limits.ts';
+import { getRouteSchema } from '../../src/http/registerRoutes.ts';
+import { buildTbilisiTime, FRIDAY } from './slots.ts';
+
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+const INVALID_DATES = ['2027-02-29', '2027-04-31', '2027-13-01', '0000-01-01', '9999-12-31'];
+const EXTREME_DATES = ['2000-01-01', '2028-02-29', '2099-12-31'];
+
+/** A string has the first format whose `sample` matches its pattern. */
+const STRING_FORMATS = [
+  { sample: 'text', invalid: [], extreme: ['a'.repeat(200)] },
+  { sample: UNKNOWN_ID, invalid: ['1'], extreme: [UNKNOWN_ID] },
+  { sample: FRIDAY, invalid: INVALID_DATES, extreme: EXTREME_DATES },
+  {
+    sample: buildTbilisiTime(FRIDAY, '18:00'),
+    invalid: [
+      ...INVALID_DATES.map((date) => buildTbilisiTime(date, '18:00')),
+      ...['24:00:00Z', '23:59:60Z', '18:00:00', '18:00:00+99:00'].map(
+        (time) => `${FRIDAY}T${time}`,
+      ),
+    ],
+    extreme: ['2000-01-01T00:00+14:00', '2099-12-31T23:30-14:00', `${FRIDAY}T14:00:00.001Z`],
+  },
+  {
+    sample: '1',
+    invalid: ['-1', '0.5', '1e3', '2147483648', '9'.repeat(30)],
+    extreme: ['0', '9999999'],
+  },
+];
+
+const PLAIN_TEXT = {
+  sample: 'text',
+  invalid: [],
+  extreme: [
+    ' ',
+    '__proto__',
+    `<b>=1+1</b> '";-- {{count}} $1 %_\\`,
+    '🎾'.repeat(LIMITS.nameLength / 2),
+    'ა'.repeat(LIMITS.freeTextLength),
+    UNKNOWN_ID,
+  ],
+};
+
+const getStringFormat = ({ pattern }) =>
+  STRING_FORMATS.find(({ sample }) => pattern && new RegExp(pattern, 'u').test(sample)) ??
+  PLAIN_TEXT;
+const getItemSchema = (schema) => schema.prefixItems?.[0] ?? schema.items;
+const unwrapNullable = (schema) => schema.anyOf?.find(({ type }) => type !== 'null') ?? schema;
+const listBounds = (schema) =>
+  schema.enum ?? [schema.minimum ?? schema.multipleOf ?? 0, schema.maximum ?? 2 ** 31];
+
+/** Returns a valid value for a field that the request omits. */
+function buildSample(nullableSchema) {
+  const schema = unwrapNullable(nullableSchema);
+  if (schema.type === 'object') {
+    const names = schema.required ?? [];
+    return Object.fromEntries(names.map((name) => [name, buildSample(schema.properties[name])]));
+  }
+  if (schema.type === 'array')
+    return Array(schema.minItems ?? 0).fill(buildSample(getItemSchema(schema)));
+  if (schema.type === 'boolean') return true;
+  return schema.type === 'string' && !schema.enum
+    ? getStringFormat(schema).sample
+    : listBounds(schema)[0];
+}
+
+/** Returns the `invalid` values that no route may accept, and the `extreme` ones that it may. */
+function listValues(schema, value, isJson) {
+  if (schema.type === 'object') return { invalid: ['text', 1], extreme: [{}, []] };
+  if (schema.type === 'boolean') return { invalid: ['true', 1, null], extreme: [true, false] };
+  if (schema.type === 'array') {
+    const repeatItem = (count) => Array(count).fill(value[0] ?? buildSample(getItemSchema(schema)));
+    return {
+      invalid: ['text', { length: 1 }, [null], repeatItem(1000)],
+      extreme: [[], repeatItem(2), repeatItem(schema.maxItems)],
+    };
+  }
+  if (schema.type === 'string') {
+    const { invalid, extreme } = schema.enum
+      ? { invalid: ['constructor'], extreme: schema.enum }
+      : getStringFormat(schema);
+    const oversizedText = 'a'.repeat(LIMITS.freeTextLength + 1);
+    const jsonValues = isJson ? ['a\ud800', 1, ['text']] : [];
+    return { invalid: [...invalid, 'a\0b', oversizedText, ...jsonValues], extreme };
+  }
+  return {
+    invalid: ['1', -(2 ** 31), 2 ** 53, 1e308],
+    extreme: [...new Set([...listBounds(schema), -1, 0, 0.5, 2 ** 31])],
+  };
+}
+
+function listVariants(nullableSchema, currentValue, isJson) {
+  const schema = unwrapNullable(nullableSchema);
+  const value = currentValue ?? buildSample(schema);
+  const { invalid, extreme } = listValues(schema, value, isJson);
+  const ownVariants = [...invalid, ...extreme, ...(nullableSchema.anyOf ? [null] : [])].map(
+    (fieldValue, index) => ({
+      path: [],
+      fieldValue,
+      value: fieldValue,
+      isInvalid: index < invalid.length,
+    }),
+  );
+  const isArray = schema.type === 'array';
+  const childSchemas = isArray ? { 0: getItemSchema(schema) } : (schema.properties ?? {});
+  const childVariants = Object.entries(childSchemas).flatMap(([key, childSchema]) =>
+    listVariants(childSchema, value[key], isJson).map((variant) => ({
+      ...variant,
+      path: [key, ...variant.path],
+      value: isArray ? [variant.value, ...value.slice(1)] : { ...value, [key]: variant.value },
+    })),
+  );
+  return [...ownVariants, ...childVariants];
+}
+
+/** A number in a URL is a string, whose bounds only the schema of the parsed value has. */
+function listParsedBounds({ properties }, value) {
+  return Object.entries(properties)
+    .filter(([, { type }]) => type === 'number' || type === 'integer')
+    .flatMap(([name, schema]) =>
+      listBounds(schema).map((fieldValue) => ({
+        path: [name],
+        fieldValue,
+        value: { ...value, [name]: fieldValue },
+      })),
+    );
+}
+
+/** Returns `{ part, path, fieldValue, value, isInvalid }` items. `value` replaces `input[part]`. */
+export function listInputVariants(routeKey, input) {
+  const schemas = getRouteSchema(routeKey);
+  return ['params', 'query', 'body'].flatMap((part) => {
+    const converter = schemas[part]?.['~standard'].jsonSchema;
+    if (!converter) return [];
+    const options = { target: 'draft-2020-12' };
+    const isJson = part === 'body';
+    return [
+      ...listVariants(converter.input(options), input[part], isJson),
+      ...(isJson ? [] : listParsedBounds(converter.output(options), input[part])),
+    ]
+      .filter(({ path }) => isJson || path.length > 0)
+      .map((variant) => ({ ...variant, part }));
+  });
+}
