@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, vi } from 'vitest';
 import { test } from './support/fixtures.ts';
+import { buildBlock, createFrontDesk } from './support/frontDesk.ts';
 import { buildSlot } from './support/slots.ts';
+import { createTournament } from './support/tournaments.ts';
 
 /**
  * Starts each of `requests` once the previous one is blocked, then releases `lock`. Asserts that
@@ -33,4 +35,41 @@ test("deletes an account while its owner's request with an Idempotency-Key waits
     () => player.sendRequest('POST /bookings', booking),
   ]);
   expect(statuses).toEqual([204, 401]);
+});
+
+test.for([
+  ['POST /clubs/:clubId/bookings/:bookingId/cancellation', 200],
+  ['POST /clubs/:clubId/court-blocks', 201],
+])(
+  'cancels a tournament while %s cancels its adopted booking',
+  async ([routeKey, expectedStatus], { scenario, server }) => {
+    const { club, player, manager } = await createFrontDesk(scenario);
+    const { id: bookingId, court } = await player.bookCourt(buildSlot(club));
+    const tournament = await createTournament(scenario, { club, organiser: player });
+    const input = {
+      params: { clubId: club.id, bookingId },
+      body: buildBlock(club, { courtIds: [court.id], endTime: '19:00' }),
+    };
+    const lock = await scenario.acquireRowLock('tournaments', tournament.id);
+    const statuses = await raceWithoutDeadlock(server, lock, [
+      () => tournament.sendRequest('POST /cancellation'),
+      () => manager.sendRequest(routeKey, input),
+    ]);
+    expect(statuses).toEqual([200, expectedStatus]);
+  },
+);
+
+// Waiting would deadlock two players who replace their holds with slots on each other's courts.
+test('books a court without waiting for its expired hold at another time', async ({
+  scenario,
+  clock,
+}) => {
+  const club = await scenario.createClub();
+  const [player, otherPlayer] = await scenario.createPlayers(2);
+  const hold = await otherPlayer.bookCourt(buildSlot(club), 'card');
+  clock.advanceMinutes(10);
+  const lock = await scenario.acquireRowLock('reservations', hold.id, 'owner_id');
+  onTestFinished(lock.releaseLock);
+  const booking = await player.bookCourt(buildSlot(club, { startTime: '20:00' }));
+  expect(booking.status).toBe('confirmed');
 });

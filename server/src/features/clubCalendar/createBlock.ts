@@ -17,7 +17,12 @@ import {
   listRevocableReservations,
 } from './blockCancellations.ts';
 import { getBlock } from './readBlocks.ts';
-import { beginStaffWrite, lockClubCourts, type Staff } from './staffLocks.ts';
+import {
+  beginStaffWrite,
+  lockAdoptingTournament,
+  lockClubCourts,
+  type Staff,
+} from './staffLocks.ts';
 
 type BlockRequest = RouteBody<'POST /clubs/:clubId/court-blocks'>;
 
@@ -73,6 +78,8 @@ async function insertBlock(
 
   const area = { ...span, courtIds: request.courtIds };
   for (const reservation of await listRevocableReservations(db, area, now)) {
+    if (reservation.kind === 'booking')
+      await lockAdoptingTournament(transaction, reservation.ownerId);
     await transaction.emitEvent('reservationRevoked', { ...reservation, actorId });
     await db
       .insertInto('revokedReservations')

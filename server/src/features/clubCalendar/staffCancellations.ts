@@ -9,7 +9,12 @@ import { cancelBookingByClub, markBookingCancelled } from '../bookings/cancelBoo
 import { notifyCustomer } from '../bookings/notifyCustomer.ts';
 import type { ClubBookingRow } from './bookingRows.ts';
 import { getClubBooking } from './readClubBookings.ts';
-import { beginStaffWrite, lockClubBooking, type Staff } from './staffLocks.ts';
+import {
+  beginStaffWrite,
+  lockAdoptingTournament,
+  lockClubBooking,
+  type Staff,
+} from './staffLocks.ts';
 
 /** Sends one message per customer. A series has no card payments, so nothing is refunded. */
 async function cancelFollowingWeeks(
@@ -43,6 +48,7 @@ export async function cancelClubBooking(
 ): Promise<ClubBookingDetails> {
   await runTransaction(context, async (transaction) => {
     await beginStaffWrite(transaction, staff);
+    await lockAdoptingTournament(transaction, bookingId);
     const booking = await lockClubBooking(transaction, staff.clubId, bookingId);
     if (scope === 'following' && booking.seriesId)
       await cancelFollowingWeeks(transaction, booking, staff.userId);

@@ -1,7 +1,8 @@
+// The only module that writes `reservations`. A caller that inserts has called `lockCourts`.
+import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Selectable } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
-// The only module that writes `reservations`. A caller that inserts has called `lockCourts`.
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import type { DomainEvents } from '../../events.ts';
@@ -18,10 +19,14 @@ function buildDeletion(db: Database) {
     .returning(['clubId', 'startsAt', 'endsAt']);
 }
 
-const deleteExpiredHolds = prepareQuery((db, bind: Bind<{ courtIds: string[]; now: Date }>) =>
-  buildDeletion(db)
-    .where(isAnyOf('courtId', bind('courtIds')))
-    .where('holdExpiresAt', '<=', bind('now')),
+/** Holds outside the span are left alone: their owners delete them without the court's lock. */
+const deleteExpiredHolds = prepareQuery(
+  (db, bind: Bind<TimeSpan & { courtIds: string[]; now: Date }>) =>
+    buildDeletion(db)
+      .where(isAnyOf('courtId', bind('courtIds')))
+      .where('startsAt', '<', bind('endsAt'))
+      .where('endsAt', '>', bind('startsAt'))
+      .where('holdExpiresAt', '<=', bind('now')),
 );
 
 async function emitReleases(
@@ -44,7 +49,12 @@ export async function reserveFreeCourts(
 ) {
   if (reservations.length === 0) return [];
   const courtIds = [...new Set(reservations.map(({ courtId }) => courtId))];
-  const expired = await deleteExpiredHolds(transaction.db, { courtIds, now: transaction.now });
+  const expired = await deleteExpiredHolds(transaction.db, {
+    courtIds,
+    startsAt: new Date(Math.min(...reservations.map(({ startsAt }) => startsAt.getTime()))),
+    endsAt: new Date(Math.max(...reservations.map(({ endsAt }) => endsAt.getTime()))),
+    now: transaction.now,
+  });
   await emitReleases(transaction, expired.rows);
   transaction.publishUpdate(`club:${clubId}`);
   return transaction.db
