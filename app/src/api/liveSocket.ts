@@ -39,10 +39,10 @@ export function resetLiveSocket(): void {
     [...listenersByChannel.keys()].forEach(sendSubscription),
   );
   connection.addEventListener('message', ({ data }: MessageEvent<string>) => {
-    const { type, channel } = JSON.parse(data) as ServerMessage;
+    const { channel } = JSON.parse(data) as ServerMessage;
     failureCount = 0;
-    // `subscribed` also refetches, since a change may have preceded the subscription.
-    if (type !== 'denied') listenersByChannel.get(channel)?.forEach((listener) => listener());
+    // Every type refetches: a change may precede `subscribed`, and `denied` follows a session's end.
+    listenersByChannel.get(channel)?.forEach((listener) => listener());
   });
   connection.addEventListener('close', () => {
     if (socket !== connection) return;
