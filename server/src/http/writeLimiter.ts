@@ -3,7 +3,7 @@ import type { Context } from '../context.ts';
 import { ApiError } from './ApiError.ts';
 
 /** Counts each account's writes in the current minute. The counts are this process's own. */
-export function createWriteLimiter({ config, clock }: Context) {
+export function createWriteLimiter({ config }: Context) {
   const limit = config.writesPerAccountPerMinute;
   const writeCountByUserId = new Map<string, number>();
   let windowEndMs = 0;
@@ -11,14 +11,16 @@ export function createWriteLimiter({ config, clock }: Context) {
   return {
     /** Throws if the account has reached its limit. */
     countWrite: (userId: string) => {
-      const nowMs = clock.getTime().getTime();
-      const remainingMs = MINUTE_MS - (nowMs % MINUTE_MS);
-      if (nowMs + remainingMs !== windowEndMs) writeCountByUserId.clear();
-      windowEndMs = nowMs + remainingMs;
+      // Elapsed time, because the load on the server does not depend on `Clock`.
+      const nowMs = performance.now();
+      if (nowMs >= windowEndMs) {
+        writeCountByUserId.clear();
+        windowEndMs = nowMs + MINUTE_MS;
+      }
 
       const writeCount = writeCountByUserId.get(userId) ?? 0;
       if (writeCount >= limit) {
-        const retryAfterSeconds = Math.ceil(remainingMs / 1000);
+        const retryAfterSeconds = Math.ceil((windowEndMs - nowMs) / 1000);
         throw new ApiError('write_limit_reached', { limit, retryAfterSeconds });
       }
       writeCountByUserId.set(userId, writeCount + 1);
