@@ -4,7 +4,8 @@ import { ApiError } from '../../http/ApiError.ts';
 
 sharp.cache(false);
 
-const ACCEPTED_FORMATS = new Set(['jpeg', 'png', 'webp']);
+/** The first bytes of a JPEG, PNG or WebP file, in hexadecimal. */
+const ACCEPTED_SIGNATURE = /^(?:ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
 /** The decoder's memory per pixel, in bytes, that `LIMITS.photoPixels` allows for. */
 const BUDGET_BYTES_PER_PIXEL = 4;
@@ -38,9 +39,11 @@ function assertWithinLimits(metadata: Metadata): void {
 
 /** Returns `image` as upright WebP within `maxEdgePixels`, without EXIF or other metadata. */
 export async function resizeImage(image: Uint8Array, maxEdgePixels: number): Promise<Buffer> {
+  // sharp also reads SVG, and parses the whole document to report its size.
+  if (!ACCEPTED_SIGNATURE.test(Buffer.from(image.subarray(0, 12)).toString('hex'))) rejectPhoto();
   // Reads only the header, so an oversized image is refused before it is decoded.
   const metadata = await sharp(image, { limitInputPixels: false }).metadata().catch(rejectPhoto);
-  if (!ACCEPTED_FORMATS.has(metadata.format)) rejectPhoto();
+  if (!['jpeg', 'png', 'webp'].includes(metadata.format)) rejectPhoto();
   assertWithinLimits(metadata);
   return sharp(image, { autoOrient: true, failOn: 'error' })
     .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
