@@ -72,7 +72,9 @@ test('ignores the cancellations of a rain closure, and fires when its block is l
 });
 
 test('sends one notification when the jobs of two freed courts overlap', async ({ scenario }) => {
-  const { desk, player } = await createFrontDesk(scenario);
+  const { club, desk, player } = await createFrontDesk(scenario);
+  // Equal spans share one job, so the second block starts later on one court.
+  await desk.createBlock({ courtIds: [club.courts[0].id], endTime: '17:30' });
   const block = await desk.createBlock();
   const lock = await scenario.acquireRowLock('slot_alerts', (await createAlert(player)).id);
   await desk.liftBlock(block.id);
