@@ -1,8 +1,7 @@
 import { join } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '../../server/src/config.ts';
-import { createScenario } from '../../server/test/support/scenario.ts';
-import { startTestServer } from '../../server/test/support/testServer.ts';
+import { buildServerFixtures } from '../../server/test/support/serverFixtures.ts';
 
 const MAP_STYLE = {
   version: 8,
@@ -24,26 +23,9 @@ function buildStorageState(origin, { user, language }) {
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
-/** A worker has one server, which serves the built web app. Each test starts with no rows. */
+/** The server also serves the built web app. */
 export const test = baseTest.extend({
-  workerServer: [
-    async ({}, use) => {
-      const server = await startTestServer({ webDirectory: join(PROJECT_DIRECTORY, 'app/dist') });
-      await use(server);
-      await server.stopServer();
-    },
-    { scope: 'worker' },
-  ],
-  server: async ({ workerServer }, use) => {
-    await workerServer.resetState();
-    await use(workerServer);
-  },
-  scenario: async ({ server }, use) => {
-    const scenario = createScenario(server);
-    await use(scenario);
-    await scenario.stopServerProcesses();
-  },
-  clock: ({ server }, use) => use(server.dependencies.clock),
+  ...buildServerFixtures({ webDirectory: join(PROJECT_DIRECTORY, 'app/dist') }),
 
   /** Opens `path` on a new device and returns its page. A console error there fails the test. */
   openApp: async ({ browser, server }, use) => {

@@ -1,7 +1,7 @@
 import { createDeskClient } from '../../server/test/support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from '../../server/test/support/slots.ts';
 import { createTournament } from '../../server/test/support/tournaments.ts';
-import { clickButton, expectText, fillField } from '../support/actions.ts';
+import { expectText, fillField, pressButton } from '../support/actions.ts';
 
 export default async function listStops({
   demo: { referenceClub: club, accounts, players },
@@ -38,12 +38,11 @@ export default async function listStops({
 
   const path = `/clubs/${club.id}/console`;
   const bookingPath = `${path}?date=${FRIDAY}&bookingId=${booking.id}`;
-  const openByKey = (key) => (page, t) => clickButton(page, t(key));
   const openEntry = (name) => (page) => page.getByRole('button', { name }).first().click();
   return [
     { name: 'calendar', path },
-    { name: 'calendar-new-booking', path, prepare: openByKey('calendar.newBooking') },
-    { name: 'calendar-new-block', path, prepare: openByKey('calendar.block.create') },
+    { name: 'calendar-new-booking', path, prepare: pressButton('calendar.newBooking') },
+    { name: 'calendar-new-block', path, prepare: pressButton('calendar.block.create') },
     { name: 'calendar-block', path: `${path}?date=${FRIDAY}`, prepare: openEntry('Rain') },
     {
       name: 'calendar-tournament',
@@ -51,12 +50,12 @@ export default async function listStops({
       prepare: openEntry('Morning Cup'),
     },
     { name: 'calendar-booking', path: bookingPath },
-    { name: 'calendar-move', path: bookingPath, prepare: openByKey('calendar.move.title') },
-    { name: 'calendar-edit', path: bookingPath, prepare: openByKey('calendar.edit') },
+    { name: 'calendar-move', path: bookingPath, prepare: pressButton('calendar.move.title') },
+    { name: 'calendar-edit', path: bookingPath, prepare: pressButton('calendar.edit') },
     {
       name: 'calendar-payment',
       path: bookingPath,
-      prepare: openByKey('calendar.payment.part.title'),
+      prepare: pressButton('calendar.payment.part.title'),
     },
     { name: 'banned-players', path: `${path}?section=customers` },
     {

@@ -2,7 +2,7 @@ import { createConsoleClient } from '../../server/test/support/clubConsole.ts';
 import { FRIDAY, TOMORROW } from '../../server/test/support/slots.ts';
 
 /** Returns a `prepare` that presses the first button whose name contains the text of `key`. */
-const pressButton = (key) => (page, t) =>
+const pressFirstButton = (key) => (page, t) =>
   page
     .getByRole('button', { name: t(key) })
     .first()
@@ -30,7 +30,7 @@ export default async function listStops({ demo: { referenceClub, accounts }, sce
     name,
     path: `/clubs/${referenceClub.id}/console?section=${section}`,
     role: 'manager',
-    prepare: buttonKey && pressButton(buttonKey),
+    prepare: buttonKey && pressFirstButton(buttonKey),
   });
   const createAdminStop = (name, section, prepare?) => ({
     name,
@@ -70,8 +70,8 @@ export default async function listStops({ demo: { referenceClub, accounts }, sce
     createClubStop('club-photos', 'photos'),
     createClubStop('club-team', 'team'),
     createAdminStop('admin-clubs', 'clubs'),
-    createAdminStop('admin-club', 'clubs', pressButton('clubSettings.stages.ready.title')),
-    createAdminStop('admin-external-club', 'clubs', pressButton('admin.clubs.addExternal')),
+    createAdminStop('admin-club', 'clubs', pressFirstButton('clubSettings.stages.ready.title')),
+    createAdminStop('admin-external-club', 'clubs', pressFirstButton('admin.clubs.addExternal')),
     createAdminStop('admin-cities', 'cities'),
     createAdminStop('admin-administrators', 'administrators'),
   ];

@@ -1,8 +1,6 @@
 import { bookLesson, createCoach } from '../../server/test/support/coaches.ts';
 import { FRIDAY } from '../../server/test/support/slots.ts';
-import { clickButton } from '../support/actions.ts';
-
-const openSheet = (key) => (page, t) => clickButton(page, t(key));
+import { clickButton, pressButton } from '../support/actions.ts';
 
 export default async function listStops({
   demo: { referenceClub, accounts, players },
@@ -50,19 +48,19 @@ export default async function listStops({
     { name: 'coach-application', path: '/coach/application', user: player },
     { name: 'coach-schedule', path: '/coach', user },
     { name: 'lesson-request', path: `/coach/lessons/${request.id}`, user },
-    createConsoleStop('enter-lesson', 'schedule', openSheet('coachConsole.schedule.add')),
+    createConsoleStop('enter-lesson', 'schedule', pressButton('coachConsole.schedule.add')),
     createConsoleStop('coach-hours', 'availability'),
     createConsoleStop(
       'coach-weekly-hours',
       'availability',
-      openSheet('coachConsole.availability.setWeekly'),
+      pressButton('coachConsole.availability.setWeekly'),
     ),
     createConsoleStop(
       'coach-override',
       'availability',
-      openSheet('coachConsole.availability.addOverride'),
+      pressButton('coachConsole.availability.addOverride'),
     ),
-    createConsoleStop('coach-prices', 'prices', openSheet('coachConsole.prices.add')),
+    createConsoleStop('coach-prices', 'prices', pressButton('coachConsole.prices.add')),
     createConsoleStop('verify-player', 'verify', (page) => clickButton(page, /Nino K\./)),
     createConsoleStop('coach-earnings', 'earnings'),
     createConsoleStop('coach-profile', 'profile'),

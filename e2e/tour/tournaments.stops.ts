@@ -1,4 +1,4 @@
-import { chooseOption, clickButton } from '../support/actions.ts';
+import { chooseOption, clickButton, pressButton } from '../support/actions.ts';
 
 export default async function listStops({ demo: { players }, scenario }) {
   const rows = await scenario.db
@@ -9,7 +9,6 @@ export default async function listStops({ demo: { players }, scenario }) {
   const [finished, running, ready, open, full] = rows.map(({ id }) => `/tournaments/${id}`);
   const role = 'player';
   const user = await scenario.signIn(players[0]);
-  const pressButton = (key) => (page, t) => clickButton(page, t(key));
   const openEntry = (page) => page.getByRole('button', { name: players[1].displayName }).click();
   const scrollTo = (key) => (page, t) =>
     page.getByText(t(key), { exact: true }).evaluate((element) => element.scrollIntoView());

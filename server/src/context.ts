@@ -66,7 +66,7 @@ export type Job<Payload> = Readonly<{
   handler: (context: Context, payload: Payload) => Promise<void>;
 }>;
 
-export type JobQueue = Readonly<{
+type JobQueue = Readonly<{
   insertJob: (db: Database, name: string, payload: object) => Promise<void>;
   /** Makes this process poll the queue `name` now instead of at its next interval. */
   notifyWorker: (name: string) => void;

@@ -3,7 +3,7 @@ import type { Context, EventHandlers, Job } from './context.ts';
 import type { Route } from './http/defineRoute.ts';
 
 /** Runs every minute, possibly on two processes at once, so it must be idempotent. */
-export type PeriodicJob = (context: Context, now: Date) => Promise<void>;
+type PeriodicJob = (context: Context, now: Date) => Promise<void>;
 
 /** What a directory of `features/` contributes to the server. */
 export type Feature = Readonly<{

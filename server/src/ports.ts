@@ -12,7 +12,7 @@ export interface CodeSender {
   sendCode(message: { phone: string; code: string; language: Language }): Promise<SendResult>;
 }
 
-export type PaymentRequest = {
+type PaymentRequest = {
   paymentId: string;
   amountTetri: number;
   language: Language;

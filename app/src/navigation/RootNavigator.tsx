@@ -1,3 +1,4 @@
+import { APP_NAME } from '@padel/core/appName.ts';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
@@ -20,8 +21,6 @@ import { useColors, useIsWide } from '../ui/theme';
 import { ScreenHost } from './ScreenHost';
 import { type RootParams, screens, tabs } from './screens';
 import { TabBar } from './TabBar';
-
-const APP_NAME = 'Padel Tennis Booking';
 
 const RootStack = createNativeStackNavigator();
 const TabStack = createBottomTabNavigator();

@@ -1,7 +1,7 @@
 /** The WebSocket endpoint, under the API prefix. */
 export const LIVE_PATH = '/live';
 
-export type ChannelKind = 'club' | 'match' | 'tournament' | 'user';
+type ChannelKind = 'club' | 'match' | 'tournament' | 'user';
 export type Channel = `${ChannelKind}:${string}`;
 
 export type ClientMessage =

@@ -6,13 +6,21 @@ export const CANCELLATION_GRACE_MINUTES = 10;
 /** An unpaid card checkout reserves its slot for this long. */
 export const CARD_HOLD_MINUTES = 10;
 
+/** Returns the deadline of the club's policy, without the grace period. */
+export function computeClubDeadline(
+  startsAt: Date,
+  { freeCancellationHours }: { freeCancellationHours: number },
+): Date {
+  return addMinutes(startsAt, -freeCancellationHours * 60);
+}
+
 /** Returns the last instant at which a player cancels a court booking for free. */
 export function computeFreeCancellationDeadline(booking: {
   bookedAt: Date;
   startsAt: Date;
   freeCancellationHours: number;
 }): Date {
-  const clubDeadline = addMinutes(booking.startsAt, -booking.freeCancellationHours * 60);
+  const clubDeadline = computeClubDeadline(booking.startsAt, booking);
   const graceDeadline = addMinutes(booking.bookedAt, CANCELLATION_GRACE_MINUTES);
   const deadline = clubDeadline > graceDeadline ? clubDeadline : graceDeadline;
   return deadline < booking.startsAt ? deadline : booking.startsAt;

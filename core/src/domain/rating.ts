@@ -1,11 +1,6 @@
 // The rating update. docs/rating.md has the formula and a worked example.
 import { getTeamIndex, SEAT_INDEXES } from './match.ts';
-import {
-  MAX_RATING_MILLI,
-  MAX_UNVERIFIED_RATING_MILLI,
-  MIN_RATING_MILLI,
-  roundRating,
-} from './ratingScale.ts';
+import { clampRating, roundRating } from './ratingScale.ts';
 
 /** A team that is rated this much higher is expected to win ten times as often as it loses. */
 const RATING_SCALE_MILLI = 1500;
@@ -73,11 +68,7 @@ export function computeRatingChange(
         : ESTABLISHED_K_FACTOR_MILLI,
   };
   const { deltaMilli } = computeUpdateTerms(factors, match.setDifference);
-  const maxRatingMilli = player.isVerified ? MAX_RATING_MILLI : MAX_UNVERIFIED_RATING_MILLI;
-  const afterMilli = Math.min(
-    Math.max(Math.round(player.ratingMilli + deltaMilli), MIN_RATING_MILLI),
-    maxRatingMilli,
-  );
+  const afterMilli = clampRating(Math.round(player.ratingMilli + deltaMilli), player.isVerified);
   return { ...factors, beforeMilli: player.ratingMilli, afterMilli };
 }
 

@@ -2,9 +2,21 @@ export const MIN_RATING_MILLI = 1000;
 export const MAX_UNVERIFIED_RATING_MILLI = 5000;
 export const MAX_RATING_MILLI = 7000;
 
+/** Level limits and verified levels are chosen in these steps. */
+export const LEVEL_STEP_MILLI = 250;
+
 /** Rounds `ratingMilli` to the two decimals that the app shows. */
 export function roundRating(ratingMilli: number): number {
   return Math.round(ratingMilli / 10) * 10;
+}
+
+export function roundToLevelStep(ratingMilli: number): number {
+  return Math.round(ratingMilli / LEVEL_STEP_MILLI) * LEVEL_STEP_MILLI;
+}
+
+export function clampRating(ratingMilli: number, isVerified: boolean): number {
+  const maxRatingMilli = isVerified ? MAX_RATING_MILLI : MAX_UNVERIFIED_RATING_MILLI;
+  return Math.max(MIN_RATING_MILLI, Math.min(ratingMilli, maxRatingMilli));
 }
 
 export type LevelRequirement = Readonly<{

@@ -1,4 +1,4 @@
-import { MAX_RATING_MILLI, MAX_UNVERIFIED_RATING_MILLI, MIN_RATING_MILLI } from './ratingScale.ts';
+import { clampRating } from './ratingScale.ts';
 
 type Verification = Readonly<{
   /** Null if the verification gave the player their first rating in the sport. */
@@ -13,6 +13,5 @@ export function computeRatingAfterUndo(
   { beforeMilli, afterMilli, wasVerified }: Verification,
 ): number {
   const changeMilli = afterMilli - (beforeMilli ?? afterMilli);
-  const maxMilli = wasVerified ? MAX_RATING_MILLI : MAX_UNVERIFIED_RATING_MILLI;
-  return Math.max(MIN_RATING_MILLI, Math.min(maxMilli, currentMilli - changeMilli));
+  return clampRating(currentMilli - changeMilli, wasVerified);
 }

@@ -13,13 +13,13 @@ import { ListCard, ListRow } from '../../ui/List';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
 import { useAttachableBookings } from './useCurrentMatches';
-import { useMatchFormat } from './useMatchFormat';
 
 export function AttachCourtSheet({ match, onClose }: { match: Match; onClose: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatStart } = useMatchFormat();
+  const { formatDayAndTime } = useFormat();
   const bookings =
     useAttachableBookings()?.filter(({ court }) => court.sport === match.sport) ?? [];
   const attachment = useApiMutation('PUT /matches/:matchId/booking', { onSuccess: onClose });
@@ -58,7 +58,7 @@ export function AttachCourtSheet({ match, onClose }: { match: Match; onClose: ()
             {bookings.map((booking) => (
               <ListRow
                 key={booking.id}
-                label={formatStart(booking)}
+                label={formatDayAndTime(booking.startsAt)}
                 description={joinDetails(booking.club.name, booking.court.name)}
                 isStrong
                 onPress={() => attachBooking(booking)}

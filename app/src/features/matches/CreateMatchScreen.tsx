@@ -8,6 +8,7 @@ import {
   type LevelRequirement,
   MAX_RATING_MILLI,
   MIN_RATING_MILLI,
+  roundToLevelStep,
 } from '@padel/core/domain/ratingScale.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
@@ -19,14 +20,14 @@ import { Section } from '../../ui/Layout';
 import { RadioList } from '../../ui/List';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Screen } from '../../ui/Screen';
+import { useFormat } from '../../ui/useFormat';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
-import { LEVEL_STEP_MILLI, LevelRequirementFields } from '../profiles/LevelRequirement';
+import { LevelRequirementFields } from '../profiles/LevelRequirement';
 import { QuestionnaireAction } from '../profiles/QuestionnaireAction';
 import { useOwnRating } from '../profiles/useOwnRating';
 import { MatchNotesFields, type NoteValues, toNotesBody } from './MatchNotes';
 import type { MatchParams } from './screens';
 import { useAttachableBookings } from './useCurrentMatches';
-import { useMatchFormat } from './useMatchFormat';
 import { useVenueDraft, type VenueValues } from './useVenueDraft';
 import { VenueFields } from './VenueFields';
 
@@ -42,7 +43,7 @@ const DEFAULT_START_MINUTE = 19 * 60;
 const PRESET_MARGIN_MILLI = 500;
 
 function buildPresetLevels(ratingMilli = MIN_RATING_MILLI): LevelRequirement {
-  const centerMilli = Math.round(ratingMilli / LEVEL_STEP_MILLI) * LEVEL_STEP_MILLI;
+  const centerMilli = roundToLevelStep(ratingMilli);
   return {
     minRatingMilli: Math.max(MIN_RATING_MILLI, centerMilli - PRESET_MARGIN_MILLI),
     maxRatingMilli: Math.min(MAX_RATING_MILLI, centerMilli + PRESET_MARGIN_MILLI),
@@ -53,7 +54,7 @@ function buildPresetLevels(ratingMilli = MIN_RATING_MILLI): LevelRequirement {
 export default function CreateMatchScreen({ bookingId }: NonNullable<MatchParams['CreateMatch']>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatStart } = useMatchFormat();
+  const { formatDayAndTime } = useFormat();
   const listedSport = useSport();
   const initialValues: MatchValues = {
     selectedBookingId: bookingId,
@@ -117,7 +118,7 @@ export default function CreateMatchScreen({ bookingId }: NonNullable<MatchParams
           options={[
             ...bookings.map((option) => ({
               value: option.id,
-              label: formatStart(option),
+              label: formatDayAndTime(option.startsAt),
               description: joinDetails(t('matches.myBooking'), option.club.name, option.court.name),
             })),
             { value: undefined, label: t('matches.otherVenue') },

@@ -16,6 +16,7 @@ import { Notice } from '../../ui/Notice';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
 import { Scoreboard } from './Scoreboard';
 import { ScoreSheet } from './ScoreSheet';
 import { useMatchFormat } from './useMatchFormat';
@@ -75,12 +76,13 @@ function ResolutionButtons({ match }: { match: Match }) {
 function DisputeCard({ match }: { match: Match }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatStart, formatPlayer } = useMatchFormat();
+  const { formatDayAndTime } = useFormat();
+  const { formatPlayer } = useMatchFormat();
   const { id: matchId, club, sport, matchType, seats, result } = match;
   return (
     <ListCard>
       <ListRow
-        label={formatStart(match)}
+        label={formatDayAndTime(match.startsAt)}
         description={joinDetails(club.name, t(`sports.${sport}`), t(`matches.types.${matchType}`))}
         isStrong
         onPress={() => navigation.navigate('Match', { matchId })}

@@ -45,15 +45,15 @@ export function MatchCard({ match }: MatchCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { formatName } = useFormat();
-  const { formatStart, formatVenue } = useMatchFormat();
+  const { formatDayAndTime, formatName } = useFormat();
+  const { formatVenue } = useMatchFormat();
   const ownSeat = findPlayerSeat(match.seats, useUserId());
   return (
     <Touchable onPress={() => navigation.navigate('Match', { matchId: match.id })}>
       <Card padding={12}>
         <Stack gap={2}>
           <Row gap={4} justify="space-between" isWrapping>
-            <Text variant="heading">{formatStart(match)}</Text>
+            <Text variant="heading">{formatDayAndTime(match.startsAt)}</Text>
             <StatusBadge match={match} />
           </Row>
           <Text variant="caption" color="textMuted">

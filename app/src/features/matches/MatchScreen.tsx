@@ -13,6 +13,7 @@ import { Stack } from '../../ui/Layout';
 import { PlaceholderScreen, Screen } from '../../ui/Screen';
 import { ShareButton } from '../../ui/ShareButton';
 import { Heading, Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
 import { JoinFooter } from './JoinFooter';
 import { MatchBadges } from './MatchBadges';
 import { MatchExitActions } from './MatchExitActions';
@@ -28,7 +29,8 @@ import { useMatchFormat } from './useMatchFormat';
 
 export default function MatchScreen({ matchId }: MatchParams['Match']) {
   const { t } = useTranslation();
-  const { formatStart, formatVenue } = useMatchFormat();
+  const { formatDayAndTime } = useFormat();
+  const { formatVenue } = useMatchFormat();
   const userId = useUserId();
   const nowMs = useNow();
   const query = useApiQuery(
@@ -64,7 +66,7 @@ export default function MatchScreen({ matchId }: MatchParams['Match']) {
     >
       <Stack gap={8}>
         <Stack gap={0}>
-          <Heading variant="largeTitle">{formatStart(match)}</Heading>
+          <Heading variant="largeTitle">{formatDayAndTime(match.startsAt)}</Heading>
           <Text variant="caption" color="textMuted">
             {formatVenue(match)}
           </Text>

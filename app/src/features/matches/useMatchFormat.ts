@@ -6,9 +6,8 @@ import { useFormat } from '../../ui/useFormat';
 
 export function useMatchFormat() {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatDistance, formatDuration, formatName } = useFormat();
+  const { formatDistance, formatDuration, formatName } = useFormat();
   return {
-    formatStart: ({ startsAt }: { startsAt: string }) => formatDayAndTime(startsAt),
     formatVenue: ({ club, sport, durationMinutes }: MatchSummary) =>
       joinDetails(
         club.name,

@@ -1,6 +1,7 @@
 // The level limits that matches and tournaments share: their form fields and their effect on joining.
 import {
   findIneligibilityReason,
+  LEVEL_STEP_MILLI,
   type LevelRequirement,
   MAX_RATING_MILLI,
   MIN_RATING_MILLI,
@@ -16,8 +17,6 @@ import { ListCard } from '../../ui/List';
 import { Stepper } from '../../ui/Stepper';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useOwnRating } from './useOwnRating';
-
-export const LEVEL_STEP_MILLI = 250;
 
 export function LevelRequirementFields({
   value,

@@ -5,7 +5,7 @@ export type Pairing = Readonly<{ teamA: string[]; teamB: string[] }>;
 export type Score = Readonly<{ scoreA: number; scoreB: number }>;
 export type Game = Pairing &
   Readonly<{ roundNumber: number; scoreA: number | null; scoreB: number | null }>;
-export type Bye = Readonly<{ roundNumber: number; entryId: string }>;
+type Bye = Readonly<{ roundNumber: number; entryId: string }>;
 
 /** The rounds published so far. `games` is ordered by round, then from the top court down. */
 export type TournamentHistory = Readonly<{

@@ -229,9 +229,4 @@ export default {
       emptyHint: 'Ask the club to invite the phone number that you signed in with.',
     },
   },
-  common: {
-    showMore: 'Show more',
-    all: 'All',
-    days: 'Days',
-  },
 };

@@ -37,6 +37,9 @@ export default {
     decrease: 'Decrease: {{label}}',
     unnamedPlayer: 'Anonymous player',
     administration: 'Administration',
+    showMore: 'Show more',
+    all: 'All',
+    days: 'Days',
   },
   sports: {
     padel: 'Padel',

@@ -231,9 +231,4 @@ export default {
       emptyHint: 'სთხოვეთ კლუბს, მოიწვიოს ის ნომერი, რომლითაც შეხვედით.',
     },
   },
-  common: {
-    showMore: 'მეტის ჩვენება',
-    all: 'ყველა',
-    days: 'დღეები',
-  },
 } satisfies Translation<typeof english>;

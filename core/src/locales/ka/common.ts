@@ -40,6 +40,9 @@ export default {
     decrease: 'შემცირება: {{label}}',
     unnamedPlayer: 'ანონიმური მოთამაშე',
     administration: 'ადმინისტრირება',
+    showMore: 'მეტის ჩვენება',
+    all: 'ყველა',
+    days: 'დღეები',
   },
   sports: {
     padel: 'პადელი',

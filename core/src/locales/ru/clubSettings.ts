@@ -234,9 +234,4 @@ export default {
       emptyHint: 'Попросите клуб пригласить номер, с которым вы вошли.',
     },
   },
-  common: {
-    showMore: 'Показать ещё',
-    all: 'Все',
-    days: 'Дни',
-  },
 } satisfies Translation<typeof english>;

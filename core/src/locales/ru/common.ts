@@ -40,6 +40,9 @@ export default {
     decrease: 'Уменьшить: {{label}}',
     unnamedPlayer: 'Анонимный игрок',
     administration: 'Администрирование',
+    showMore: 'Показать ещё',
+    all: 'Все',
+    days: 'Дни',
   },
   sports: {
     padel: 'Падел',

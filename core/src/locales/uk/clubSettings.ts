@@ -233,9 +233,4 @@ export default {
       emptyHint: 'Попросіть клуб запросити номер, з яким ви ввійшли.',
     },
   },
-  common: {
-    showMore: 'Показати ще',
-    all: 'Усі',
-    days: 'Дні',
-  },
 } satisfies Translation<typeof english>;

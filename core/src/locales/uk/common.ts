@@ -40,6 +40,9 @@ export default {
     decrease: 'Зменшити: {{label}}',
     unnamedPlayer: 'Анонімний гравець',
     administration: 'Адміністрування',
+    showMore: 'Показати ще',
+    all: 'Усі',
+    days: 'Дні',
   },
   sports: {
     padel: 'Падел',

@@ -1,6 +1,9 @@
 import type { Quote } from '@padel/core/contract/availability.ts';
 import { listFreeIntervals, listSlots } from '@padel/core/domain/availability.ts';
-import { CANCELLATION_GRACE_MINUTES } from '@padel/core/domain/cancellation.ts';
+import {
+  CANCELLATION_GRACE_MINUTES,
+  computeClubDeadline,
+} from '@padel/core/domain/cancellation.ts';
 import {
   addMinutes,
   fromEpochMinute,
@@ -98,7 +101,7 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
   });
 
   const { freeCancellationHours } = club;
-  const deadline = addMinutes(startsAt, -freeCancellationHours * 60);
+  const deadline = computeClubDeadline(startsAt, club);
   return {
     club,
     court: requestedCourt,

@@ -1,7 +1,8 @@
 // The rules of a change by staff. Nothing here reads or writes the database.
 import type { RouteBody } from '@padel/core/contract/types.ts';
+import { computeClubDeadline } from '@padel/core/domain/cancellation.ts';
 import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
-import { addMinutes, createTimeSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
+import { createTimeSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { isMovable } from '@padel/core/domain/staffBookings.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
@@ -44,7 +45,7 @@ function applySpan(
   const priceTetri = update.priceTetri ?? findChangedPrice(club, booking, target);
   if (priceTetri === undefined)
     throw new ApiError('booking_price_required', { field: 'priceTetri' });
-  const clubDeadline = addMinutes(startsAt, -club.freeCancellationHours * 60);
+  const clubDeadline = computeClubDeadline(startsAt, club);
   return {
     ...booking,
     ...target,

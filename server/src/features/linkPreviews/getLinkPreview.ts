@@ -1,3 +1,4 @@
+import { APP_NAME } from '@padel/core/appName.ts';
 import { Id } from '@padel/core/contract/primitives.ts';
 import { resolveLanguage } from '@padel/core/enums.ts';
 import type { Context } from '../../context.ts';
@@ -6,7 +7,7 @@ import { getTranslator } from '../../translator.ts';
 import { readClubPreview } from './clubPreview.ts';
 import { readCoachPreview } from './coachPreview.ts';
 import { readMatchPreview, readTournamentPreview } from './eventPreviews.ts';
-import { APP_NAME, type LinkPreview, type PreviewReader } from './linkPreview.ts';
+import type { LinkPreview, PreviewReader } from './linkPreview.ts';
 
 /** Keyed by the first segment of a screen's path, whose second segment is the id. */
 const PREVIEW_READERS = new Map<string, PreviewReader>([

@@ -2,8 +2,6 @@ import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { Language } from '@padel/core/enums.ts';
 import type { Context } from '../../context.ts';
 
-export const APP_NAME = 'Padel Tennis Booking';
-
 /** Anyone who has the link sees this, without a session. So it never names a player. */
 export type LinkPreview = Readonly<{ title: string; description: string; imagePath?: string }>;
 

@@ -1,5 +1,10 @@
 import type { VerifiablePlayer } from '@padel/core/contract/coaches.ts';
-import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
+import {
+  LEVEL_STEP_MILLI,
+  MAX_RATING_MILLI,
+  MIN_RATING_MILLI,
+  roundToLevelStep,
+} from '@padel/core/domain/ratingScale.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { formatRating, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
@@ -7,17 +12,15 @@ import { useForm } from '../../../api/useForm';
 import { showToast } from '../../../state/overlays';
 import { FormSheet } from '../../../ui/FormSheet';
 import { Stepper } from '../../../ui/Stepper';
-import { LEVEL_STEP_MILLI } from '../../profiles/LevelRequirement';
 import { VerifiablePlayerRow } from './VerifiablePlayerRow';
 
 type VerifySheetProps = { player: VerifiablePlayer; sport: Sport; onClose: () => void };
 
 export function VerifySheet({ player, sport, onClose }: VerifySheetProps) {
   const { t } = useTranslation();
-  const stepCount = Math.round((player.ratingMilli ?? MIN_RATING_MILLI) / LEVEL_STEP_MILLI);
   const form = useForm(
     'POST /verifications',
-    { ratingMilli: stepCount * LEVEL_STEP_MILLI },
+    { ratingMilli: roundToLevelStep(player.ratingMilli ?? MIN_RATING_MILLI) },
     {
       onSuccess: () => {
         onClose();
