@@ -3,17 +3,29 @@ import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { listMissingSetupSteps } from '@padel/core/domain/clubSetup.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
 import { containsText } from '../../database/expressions.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
-import { attachClubs } from '../clubs/clubSnapshots.ts';
+import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 
 const HAS_MANAGER = sql<boolean>`exists (select from club_managers where club_id = clubs.id)`;
+
+const missingStepsCache = new LRUCache<string, AdminClub['missingSteps']>({ max: 2000 });
+
+function getMissingSteps(club: Club, hasManager: boolean, now: Date) {
+  const date = getBusinessDate(club, now);
+  const key = `${club.revision} ${date} ${hasManager}`;
+  const steps = missingStepsCache.get(key) ?? listMissingSetupSteps({ ...club, hasManager }, date);
+  missingStepsCache.set(key, steps);
+  return steps;
+}
 
 export async function listClubs(
   { db, clock }: Context,
   { status, search, ...pageRequest }: RouteQuery<'GET /admin/clubs'>,
 ): Promise<Page<AdminClub>> {
+  const now = clock.getTime();
   let query = db
     .selectFrom('clubs')
     .select(['id as clubId', 'revision', HAS_MANAGER.as('hasManager')])
@@ -29,10 +41,7 @@ export async function listClubs(
     items: (await attachClubs(db, items)).map(({ club, hasManager }) => ({
       ...club,
       photoId: club.photoIds[0] ?? null,
-      missingSteps: listMissingSetupSteps(
-        { ...club, hasManager },
-        getBusinessDate(club, clock.getTime()),
-      ),
+      missingSteps: getMissingSteps(club, hasManager, now),
     })),
     nextCursor,
   };

@@ -1,8 +1,7 @@
 import type { ReservationOutsideHours } from '@padel/core/contract/clubSettings.ts';
-import { addDays, type TimeSpan, toEpochInterval } from '@padel/core/domain/dates.ts';
-import { type Interval, subtractIntervals } from '@padel/core/domain/intervals.ts';
+import { addDays } from '@padel/core/domain/dates.ts';
 import { getBusinessDate, resolveOpenIntervals } from '@padel/core/domain/schedule.ts';
-import { formatTimeSpan, getLocalDate } from '@padel/core/domain/timeZones.ts';
+import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -36,21 +35,29 @@ export async function hasUpcomingReservations(
   return Boolean(await selectUpcomingReservations(db, courts, now).limit(1).executeTakeFirst());
 }
 
-function filterOutsideHours<Row extends TimeSpan & { courtId: string }>(
-  club: Club,
-  reservations: readonly Row[],
-): Row[] {
-  const openIntervalsByDate = new Map<string, Interval[]>();
-  return reservations.filter((reservation) => {
-    if (getCourt(club, reservation.courtId).isArchived) return true;
-    const date = getLocalDate(reservation.startsAt, club.timeZone);
-    // A reservation can start in the previous business date and end in the next.
-    const openIntervals =
-      openIntervalsByDate.get(date) ??
-      [-1, 0, 1].flatMap((dayOffset) => resolveOpenIntervals(club, addDays(date, dayOffset)));
-    openIntervalsByDate.set(date, openIntervals);
-    return subtractIntervals(toEpochInterval(reservation), openIntervals).length > 0;
-  });
+/** Filters in SQL, because almost every upcoming reservation is within the opening hours. */
+async function findReservationsOutsideHours(db: Database, club: Club, now: Date) {
+  const upcoming = selectUpcomingReservations(db, club.courts, now);
+  const startDates = await upcoming
+    .clearSelect()
+    .select(sql<string>`(starts_at at time zone ${club.timeZone})::date`.as('date'))
+    .distinct()
+    .execute();
+  // A reservation can start in the previous business date and end in the next.
+  const dates = new Set(
+    startDates.flatMap(({ date }) => [addDays(date, -1), date, addDays(date, 1)]),
+  );
+  const openRanges = [...dates]
+    .flatMap((date) => resolveOpenIntervals(club, date))
+    .map(({ start, end }) => `[${start},${end})`);
+  const archivedCourtIds = club.courts.filter(({ isArchived }) => isArchived).map(({ id }) => id);
+  const isOutsideHours = sql<boolean>`not (${`{${openRanges.join()}}`}::int4multirange @> int4range(
+    (date_part('epoch', starts_at) / 60)::int, (date_part('epoch', ends_at) / 60)::int))`;
+  return upcoming
+    .where((eb) => eb.or([isOutsideHours, isAnyOf('courtId', archivedCourtIds)]))
+    .orderBy('startsAt')
+    .orderBy('courtId')
+    .execute();
 }
 
 async function getCustomerNames(db: Database, bookingIds: readonly string[]) {
@@ -69,13 +76,7 @@ export async function listReservationsOutsideHours(
   { cursor, limit }: PageRequest,
 ): Promise<Page<ReservationOutsideHours> & { totalCount: number }> {
   const club = await getClub(db, clubId);
-  const reservations = filterOutsideHours(
-    club,
-    await selectUpcomingReservations(db, club.courts, clock.getTime())
-      .orderBy('startsAt')
-      .orderBy('courtId')
-      .execute(),
-  );
+  const reservations = await findReservationsOutsideHours(db, club, clock.getTime());
   const endIndex = Number(cursor ?? 0) + limit;
   const rows = reservations.slice(endIndex - limit, endIndex);
   const ownerIds = rows.map(({ ownerId }) => ownerId);
