@@ -4,6 +4,7 @@ import { findChromium } from './scripts/findChromium.ts';
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './server/test/support/testDatabase.ts',
+
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
