@@ -13,11 +13,13 @@ async function confirmDeletion(page) {
 
 test('downloads the data, states the consequences, deletes the account and clears the device', async ({
   scenario,
+  clock,
   openApp,
 }) => {
   const { club, player } = await createFrontDesk(scenario);
   await bookByCard(scenario, player, buildSlot(club));
   await bookByCard(scenario, player, buildSlot(club, { date: TODAY, startTime: '15:00' }));
+  clock.advanceMinutes(60);
   const page = await openApp('/settings', { user: player });
 
   const download = page.waitForEvent('download');

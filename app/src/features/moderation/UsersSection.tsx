@@ -1,4 +1,3 @@
-import { LIMITS } from '@padel/core/limits.ts';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,17 +8,17 @@ import { Row } from '../../ui/Layout';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/StateViews';
 import { TextField } from '../../ui/TextField';
-import { useDebouncedValue } from '../../ui/useDebouncedValue';
+import { useSearchField } from '../../ui/useSearchField';
 import { UserRow } from './UserRow';
 import { UserSheet } from './UserSheet';
 
 export default function UsersSection() {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
+  const { searchText, searchField } = useSearchField(t('moderation.users.search'));
   const [isSuspendedOnly, setIsSuspendedOnly] = useState(false);
   const [userId, setUserId] = useState<string>();
   const query = useApiList('GET /admin/users', {
-    query: { search: useDebouncedValue(search), isSuspended: isSuspendedOnly || undefined },
+    query: { search: searchText, isSuspended: isSuspendedOnly || undefined },
   });
   return (
     <ConsoleScreen title={t('moderation.users.title')} isScrollable={false}>
@@ -27,14 +26,7 @@ export default function UsersSection() {
         query={query}
         header={
           <>
-            <TextField
-              label={t('moderation.users.search')}
-              value={search}
-              onChange={setSearch}
-              maxLength={LIMITS.nameLength}
-              autoCapitalize="none"
-              autoCorrect={false}
-            />
+            <TextField {...searchField} autoCapitalize="none" />
             <Row>
               <Chip
                 role="checkbox"
