@@ -30,5 +30,6 @@ export const privacyRoutes = {
   'GET /me/export': {
     summary: "The caller's data as one JSON file",
     downloadType: 'application/json',
+    isLargeDownload: true,
   },
 } as const satisfies RouteTable;
