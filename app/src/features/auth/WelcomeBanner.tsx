@@ -5,8 +5,8 @@ import { Card, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { createStyles, useColors } from '../../ui/theme';
 
-/** In a shorter window, the illustration would push the phone field out of view. */
-const ILLUSTRATION_MIN_WINDOW_HEIGHT = 620;
+/** In a shorter window, such as above a keyboard, each part would push the phone field out of view. */
+const MIN_WINDOW_HEIGHTS = { text: 500, illustration: 620 };
 
 /** A padel court in perspective, with a ball in flight over its net. */
 function CourtIllustration() {
@@ -36,6 +36,7 @@ export function WelcomeBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  if (height < MIN_WINDOW_HEIGHTS.text) return null;
   return (
     <Card gap={0} padding={0} style={styles.banner}>
       <Stack gap={4} padding={16}>
@@ -46,7 +47,7 @@ export function WelcomeBanner() {
           {t('welcome.message')}
         </Text>
       </Stack>
-      {height >= ILLUSTRATION_MIN_WINDOW_HEIGHT && <CourtIllustration />}
+      {height >= MIN_WINDOW_HEIGHTS.illustration && <CourtIllustration />}
     </Card>
   );
 }
