@@ -7,7 +7,7 @@ import { createSemaphore, type Semaphore } from './semaphore.ts';
 
 /** Allows the largest photo over a slow mobile connection. */
 export const TRANSFER_TIMEOUT_MS = 300_000;
-const MAX_BUFFERED_BYTES = 3 * LIMITS.photoBytes;
+const MAX_BUFFERED_BYTES = 2 * LIMITS.photoBytes;
 
 /** Returns the part of `memory` that the body fills. */
 async function readBody(request: IncomingMessage, memory: ArrayBuffer): Promise<Buffer> {
