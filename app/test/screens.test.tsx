@@ -1,5 +1,7 @@
 import { format } from 'node:util';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { mutate } from 'swr';
 import { i18n } from '../src/state/language';
 import { forkServer } from './support/forkServer';
 
@@ -37,6 +39,12 @@ function deduplicateStops(stops) {
   return new Map(stops.map((stop) => [`${stop.path} ${stop.session?.user.id}`, stop])).values();
 }
 
+/** The demo accounts keep their ids when the data is replaced, so their cached responses would be stale. */
+async function clearResponseCaches() {
+  await AsyncStorage.clear();
+  await mutate(() => true, undefined);
+}
+
 function waitForContent(stopName) {
   return waitFor(() => {
     const hasElement = (matchesProps) =>
@@ -53,6 +61,7 @@ test('mounts every tour stop without an error, and every screen and console sect
   const problems = [];
 
   for (let stops; (stops = await server.sendMessage('loadNextStops'));) {
+    await clearResponseCaches();
     for (const { name, path, session } of deduplicateStops(stops)) {
       await renderApp(path, session);
       await waitForContent(name);
