@@ -7,6 +7,7 @@ import {
   createPlayedMatch,
   insertPlayedMatch,
   listRatings,
+  MATCH_START,
   STRAIGHT_SETS,
 } from './support/matches.ts';
 
@@ -127,4 +128,21 @@ test('chains the rating history when two matches of the same players are confirm
       { ratingMilli: items[0].afterMilli, reliability: 20 },
     ]);
   }
+});
+
+test('refuses to free a seat once a result exists, even if the request came before the start', async ({
+  scenario,
+  clock,
+}) => {
+  const players = await scenario.createPlayers(4);
+  const match = await createMatch(await scenario.createClub(), players);
+  const lock = await scenario.acquireRowLock('users', players[3].id);
+  const leaving = match.removePlayer(players[3], players[3]);
+  await lock.waitForBlockedTransactions(1);
+  clock.setTime(MATCH_START);
+  await match.reportResult(players[0]);
+  await lock.releaseLock();
+
+  expect((await leaving).error?.code).toBe('match_started');
+  expect((await match.getDetails(players[0])).seats).toHaveLength(4);
 });

@@ -67,10 +67,12 @@ type MatchState = { status: MatchStatus; cancellationReason: MatchCancellationRe
 
 /** Applies the clock: at its start a full match becomes `played`, and an open one `cancelled`. */
 export function deriveMatchState(
-  { status, cancellationReason, startsAt }: MatchState & { startsAt: Date | string },
+  match: MatchState & { startsAt: Date | string; result?: object | null },
   now: Date,
 ): MatchState {
-  const hasStarted = new Date(startsAt) <= now;
+  const { status, cancellationReason, startsAt, result } = match;
+  // A transaction that waited for the match's lock can have a `now` from before the result.
+  const hasStarted = Boolean(result) || new Date(startsAt) <= now;
   if (hasStarted && status === 'open')
     return { status: 'cancelled', cancellationReason: 'not_filled' };
   return { status: hasStarted && status === 'full' ? 'played' : status, cancellationReason };
