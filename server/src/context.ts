@@ -63,6 +63,7 @@ export type EventHandlers = {
 export type Job<Payload> = Readonly<{
   name: string;
   retryLimit: number;
+  retryDelaySeconds?: number;
   handler: (context: Context, payload: Payload) => Promise<void>;
 }>;
 

@@ -4,7 +4,7 @@ import { buildClientOptions } from './database/connection.ts';
 import type { Database } from './database/schema.ts';
 
 const BATCH_SIZE = 8;
-const RETRY_DELAY_SECONDS = 0;
+
 const JOB_TIMEOUT_SECONDS = 300;
 const COMPLETED_JOB_RETENTION_SECONDS = 3600;
 
@@ -14,10 +14,13 @@ export async function startJobQueue({ config, logger }: Dependencies) {
   await boss.start();
   const workerIdByName = new Map<string, string>();
 
-  async function startWorker(context: Context, { name, retryLimit, handler }: Job<never>) {
+  async function startWorker(
+    context: Context,
+    { name, retryLimit, retryDelaySeconds = 0, handler }: Job<never>,
+  ) {
     await boss.createQueue(name, {
       retryLimit,
-      retryDelay: RETRY_DELAY_SECONDS,
+      retryDelay: retryDelaySeconds,
       expireInSeconds: JOB_TIMEOUT_SECONDS,
       deleteAfterSeconds: COMPLETED_JOB_RETENTION_SECONDS,
     });

@@ -8,7 +8,8 @@ import { withdrawAccount } from './withdrawAccount.ts';
 
 export const mailDeletionNoticeJob: Job<{ userId: string }> = {
   name: 'mailDeletionNotice',
-  retryLimit: 3,
+  retryLimit: 24,
+  retryDelaySeconds: 3600,
   handler: async ({ mailer, config }, { userId }) => {
     await mailer?.sendAdminMail({
       subject: 'An account was deleted',
