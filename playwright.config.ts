@@ -14,6 +14,9 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     viewport: { width: 390, height: 820 },
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-quic', '--disable-gpu-compositing'],
+    },
   },
 });
