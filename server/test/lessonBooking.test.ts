@@ -172,6 +172,17 @@ test.for([
   },
 );
 
+test("exempts an external club's manager from its unpaid limit", async ({ server, scenario }) => {
+  const { club, coach } = await createLessonScenario(server, scenario, {
+    clubOptions: { kind: 'external', maxUnpaidBookings: 1 },
+  });
+  const manager = await scenario.createManager(club);
+  for (const startTime of ['09:00', '10:00']) {
+    const body = coach.buildLesson({ startTime, expectedPriceTetri: 8000 });
+    expect(await tryBookLesson(manager, body)).toBeUndefined();
+  }
+});
+
 test('refuses an overlapping request at another club while the first is only requested', async ({
   server,
   scenario,
