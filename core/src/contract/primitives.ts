@@ -55,7 +55,7 @@ export const LocalDate = type('string.date.iso.date').matching(
 /** An ISO 8601 timestamp with an offset, parsed to a `Date`. */
 export const Instant = type.string
   .matching(
-    /^\d{4}-\d\d-\d\dT(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d{1,3})?)?(?:Z|[+-](?:0\d|1[0-4]):[0-5]\d)$/,
+    /^\d{4}-\d\d-\d\dT(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d{1,9})?)?(?:Z|[+-](?:0\d|1[0-4]):[0-5]\d)$/,
     'must be an ISO 8601 timestamp with a UTC offset',
   )
   .narrow(
