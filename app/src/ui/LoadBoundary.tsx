@@ -1,22 +1,43 @@
-import { Component, type ComponentType, lazy, type ReactNode, Suspense } from 'react';
+import {
+  Component,
+  type ComponentType,
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import { RequestError, toRequestError } from '../api/RequestError';
 
-/** `lazy` caches a rejection. Each of these replaces one failed component, so that a retry downloads again. */
-const pendingResets = new Set<() => void>();
+const PlaceholderContext = createContext<ReactNode>(null);
 
-/** Returns a component whose code downloads on its first render, inside a `LoadBoundary`. */
+type Module<Props> = { default: ComponentType<Props> };
+
+/**
+ * Returns a component whose code downloads on its first render, inside a `LoadBoundary`. It avoids
+ * `lazy`, which caches a failed download and shows its fallback for at least 300 ms.
+ */
 export function createLazyComponent<Props extends object>(
-  loadModule: () => Promise<{ default: ComponentType<Props> }>,
+  loadModule: () => Promise<Module<Props>>,
 ): ComponentType<Props> {
-  const createAttempt = (): ComponentType<Props> =>
-    lazy(() =>
-      Promise.resolve(loadModule()).catch((cause: unknown) => {
-        pendingResets.add(() => (Attempt = createAttempt()));
-        throw new RequestError('network_error', { cause });
-      }),
-    );
-  let Attempt = createAttempt();
-  return (props) => <Attempt {...props} />;
+  let loadedModule: Module<Props> | undefined;
+
+  async function downloadModule(): Promise<Module<Props> | RequestError> {
+    try {
+      return (loadedModule ??= await loadModule());
+    } catch (cause) {
+      return new RequestError('network_error', { cause });
+    }
+  }
+  return function LazyComponent(props) {
+    const placeholder = useContext(PlaceholderContext);
+    const [result, setResult] = useState<Module<Props> | RequestError | undefined>(loadedModule);
+    useEffect(() => {
+      void downloadModule().then(setResult);
+    }, []);
+    if (result instanceof RequestError) throw result;
+    return result ? <result.default {...props} /> : placeholder;
+  };
 }
 
 type LoadBoundaryProps = {
@@ -33,15 +54,10 @@ export class LoadBoundary extends Component<LoadBoundaryProps, { error?: Request
     return { error: toRequestError(error) };
   }
 
-  override componentDidCatch() {
-    for (const resetComponent of pendingResets) resetComponent();
-    pendingResets.clear();
-  }
-
   override render() {
     const { placeholder, renderFailure, children } = this.props;
     if (this.state.error)
       return renderFailure(this.state.error, () => this.setState({ error: undefined }));
-    return <Suspense fallback={placeholder}>{children}</Suspense>;
+    return <PlaceholderContext value={placeholder}>{children}</PlaceholderContext>;
   }
 }
