@@ -4,6 +4,7 @@ import { listNewRows } from '@padel/core/domain/bookingImport/markOverlaps.ts';
 import type { ParsedRow } from '@padel/core/domain/bookingImport/readBooking.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
@@ -71,6 +72,8 @@ export async function importBookings(context: Context, request: ImportRequest & 
     const bookings = listNewRows(rows).map(({ booking }) => booking);
     for (const chunk of splitIntoChunks(bookings))
       await insertImportedBookings(transaction, club, chunk, request.userId);
+    // Invalidates plans cached while the table was small, which would scan it for every checked row.
+    await sql`analyze (skip_locked) imported_slots`.execute(transaction.db);
     return { createdCount: bookings.length, skippedCount: rows.length - bookings.length };
   });
 }
