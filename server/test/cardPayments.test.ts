@@ -7,7 +7,7 @@ async function createHold(scenario) {
   const [player, otherPlayer] = await scenario.createPlayers(2);
   const slot = buildSlot(club, { durationMinutes: 90 });
   const hold = await player.bookCourt(slot, 'card');
-  return { club, player, otherPlayer, slot, hold, paymentId: hold.payment.id };
+  return { db: scenario.db, club, player, otherPlayer, slot, hold, paymentId: hold.payment.id };
 }
 
 test('holds the slot for 10 minutes, then frees it without a job', async ({ scenario, clock }) => {
@@ -105,6 +105,14 @@ test.for([
   [
     'the player started another checkout',
     ({ player, club }) => player.bookCourt(buildSlot(club, { startTime: '12:00' }), 'card'),
+  ],
+  [
+    'the club banned the player',
+    ({ db, club, player }, clock) =>
+      db
+        .insertInto('clubBans')
+        .values({ clubId: club.id, userId: player.id, createdAt: clock.getTime() })
+        .execute(),
   ],
   ['the slot has started', (_, clock) => clock.setTime(buildTbilisiTime(FRIDAY, '18:00'))],
 ])(

@@ -7,9 +7,9 @@ import { runTransaction } from '../../database/transaction.ts';
 import { findCourtPrice } from '../availability/quoteCourtTime.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { refundPayment } from '../payments/refunds.ts';
+import { canRestoreReservation } from '../reservations/assertCanReserve.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { reserveFreeCourts, updateReservations } from '../reservations/writeReservations.ts';
-import { lockUser } from '../users/locks.ts';
 import {
   BOOKING_COLUMNS,
   type BookingRow,
@@ -56,11 +56,6 @@ export async function replaceHold(
   }
 }
 
-async function isPayerActive(transaction: Transaction, { userId }: BookingRow): Promise<boolean> {
-  const payer = userId ? await lockUser(transaction, userId) : undefined;
-  return payer !== undefined && !payer.deletedAt && !payer.suspendedAt;
-}
-
 /** Makes the hold firm, or reserves the slot again after a lapsed hold. Returns whether it is reserved. */
 async function confirmReservation(
   transaction: Transaction,
@@ -78,7 +73,8 @@ async function confirmReservation(
     booking.startsAt > transaction.now &&
     club.status === 'active' &&
     findCourtPrice(club, booking.courtId, booking) !== undefined;
-  if (!isOffered || !(await isPayerActive(transaction, booking))) return false;
+  if (!isOffered || !(await canRestoreReservation(transaction, club.id, booking.userId)))
+    return false;
   const reserved = await reserveFreeCourts(transaction, club.id, [
     { ...booking, kind: 'booking', ownerId: booking.id, holdExpiresAt: null },
   ]);

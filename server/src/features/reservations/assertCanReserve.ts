@@ -3,6 +3,7 @@ import type { Transaction } from '../../context.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
+import { lockUser } from '../users/locks.ts';
 
 /** Returns no row for a manager of the club, who is exempt from both restrictions. */
 const selectRestrictions = prepareQuery(
@@ -37,4 +38,17 @@ export async function assertCanReserve(
   if (isUnpaid && restrictions.unpaidCount >= club.maxUnpaidBookings) {
     throw new ApiError('unpaid_limit_reached', { maxUnpaidBookings: club.maxUnpaidBookings });
   }
+}
+
+/** Whether a late payment by `userId` may reserve again: not after deletion, suspension or a ban. */
+export async function canRestoreReservation(
+  transaction: Transaction,
+  clubId: string,
+  userId: string | null,
+): Promise<boolean> {
+  if (!userId) return false;
+  const { db, now } = transaction;
+  const { deletedAt, suspendedAt } = await lockUser(transaction, userId);
+  const [restrictions] = (await selectRestrictions(db, { clubId, userId, now })).rows;
+  return !deletedAt && !suspendedAt && !restrictions?.isBanned;
 }

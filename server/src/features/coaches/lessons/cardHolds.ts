@@ -2,7 +2,7 @@ import { isRestorable, RESTORABLE_REASONS } from '@padel/core/domain/cancellatio
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Transaction } from '../../../context.ts';
 import { refundPayment } from '../../payments/refunds.ts';
-import { lockUser } from '../../users/locks.ts';
+import { canRestoreReservation } from '../../reservations/assertCanReserve.ts';
 import { lockCoach } from '../locks.ts';
 import { markLessonCancelled } from './cancelLesson.ts';
 import { reclaimCoachTime } from './expiry.ts';
@@ -59,9 +59,8 @@ async function findCourtAfterLapse(
   venue: Venue,
   lesson: LessonRow,
 ): Promise<CourtOffer | undefined> {
-  if (!lesson.userId || lesson.startsAt <= transaction.now) return undefined;
-  const { deletedAt, suspendedAt } = await lockUser(transaction, lesson.userId);
-  if (deletedAt || suspendedAt || !isWithinWorkingHours(venue, lesson)) return undefined;
+  if (lesson.startsAt <= transaction.now || !isWithinWorkingHours(venue, lesson)) return undefined;
+  if (!(await canRestoreReservation(transaction, lesson.clubId, lesson.userId))) return undefined;
   if (!(await reclaimCoachTime(transaction, lesson.coachId, lesson))) return undefined;
   const offers = listCourtOffers(venue.club, lesson.sport, lesson);
   return findFreeCourt(transaction, offers, lesson, lesson.courtPriceTetri);
