@@ -8,7 +8,7 @@ import { type Page, selectPage } from '../../database/pagination.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
+import { attachClubs, type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { selectPayment } from '../payments/paymentView.ts';
 import {
   BOOKING_COLUMNS,
@@ -41,28 +41,33 @@ const selectBookingById = prepareQuery((db, bind: Bind<{ bookingId: string }>) =
   selectBookings(db).where('bookings.id', '=', bind('bookingId')),
 );
 
+export function toBooking(
+  row: BookingRow & { club: Club; payment: Booking['payment'] },
+  now: Date,
+): Booking {
+  const { club, payment } = row;
+  const state = deriveBookingStatus(row, now);
+  const isHeld = state.status === 'held';
+  return {
+    ...row,
+    ...state,
+    court: getCourt(club, row.courtId),
+    ...formatTimeSpan(row, club.timeZone),
+    durationMinutes: getDurationMinutes(row),
+    dueTetri: computeAmountDue(row),
+    payment: payment && { ...payment, checkoutUrl: isHeld ? payment.checkoutUrl : null },
+    holdExpiresAt:
+      isHeld && row.holdExpiresAt ? formatTimestamp(row.holdExpiresAt, club.timeZone) : null,
+    freeCancellationUntil: formatTimestamp(row.freeCancellationUntil, club.timeZone),
+  };
+}
+
 async function toBookings(
   { db, clock }: Context,
   rows: InferResult<ReturnType<typeof selectBookings>>,
 ): Promise<Booking[]> {
   const now = clock.getTime();
-  return (await attachClubs(db, rows)).map((row) => {
-    const { club, payment } = row;
-    const state = deriveBookingStatus(row, now);
-    const isHeld = state.status === 'held';
-    return {
-      ...row,
-      ...state,
-      court: getCourt(club, row.courtId),
-      ...formatTimeSpan(row, club.timeZone),
-      durationMinutes: getDurationMinutes(row),
-      dueTetri: computeAmountDue(row),
-      payment: payment && { ...payment, checkoutUrl: isHeld ? payment.checkoutUrl : null },
-      holdExpiresAt:
-        isHeld && row.holdExpiresAt ? formatTimestamp(row.holdExpiresAt, club.timeZone) : null,
-      freeCancellationUntil: formatTimestamp(row.freeCancellationUntil, club.timeZone),
-    };
-  });
+  return (await attachClubs(db, rows)).map((row) => toBooking(row, now));
 }
 
 export async function getOwnBooking(

@@ -1,6 +1,6 @@
 // The only module that writes `reservations`. A caller that inserts has called `lockCourts`.
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
@@ -10,6 +10,16 @@ import { ApiError } from '../../http/ApiError.ts';
 
 type Reservation = Selectable<Tables['reservations']>;
 export type NewReservation = Omit<Reservation, 'holdExpiresAt' | 'debtorId'> & Partial<Reservation>;
+
+const COLUMNS: (keyof Reservation)[] = [
+  'courtId',
+  'kind',
+  'ownerId',
+  'startsAt',
+  'endsAt',
+  'holdExpiresAt',
+  'debtorId',
+];
 
 function buildDeletion(db: Database) {
   return db
@@ -27,6 +37,18 @@ const deleteExpiredHolds = prepareQuery(
       .where('startsAt', '<', bind('endsAt'))
       .where('endsAt', '>', bind('startsAt'))
       .where('holdExpiresAt', '<=', bind('now')),
+);
+
+/** The rows are one JSON parameter, so that any number of them shares a prepared statement. */
+const insertWithoutOverlap = prepareQuery((db, bind: Bind<{ rowsJson: string }>) =>
+  db
+    .insertInto('reservations')
+    .columns(COLUMNS)
+    .expression(sql`select * from json_to_recordset(${bind('rowsJson')}) as reservation(
+      "courtId" uuid, kind text, "ownerId" uuid, "startsAt" timestamptz, "endsAt" timestamptz,
+      "holdExpiresAt" timestamptz, "debtorId" uuid)`)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(['ownerId', 'courtId']),
 );
 
 async function emitReleases(
@@ -48,6 +70,11 @@ export async function reserveFreeCourts(
   reservations: readonly NewReservation[],
 ) {
   if (reservations.length === 0) return [];
+  transaction.publishUpdate(`club:${clubId}`);
+  const rowsJson = JSON.stringify(reservations, COLUMNS);
+  const { rows: inserted } = await insertWithoutOverlap(transaction.db, { rowsJson });
+  if (inserted.length === reservations.length) return inserted;
+
   const courtIds = [...new Set(reservations.map(({ courtId }) => courtId))];
   const expired = await deleteExpiredHolds(transaction.db, {
     courtIds,
@@ -56,25 +83,8 @@ export async function reserveFreeCourts(
     now: transaction.now,
   });
   await emitReleases(transaction, expired.rows);
-  transaction.publishUpdate(`club:${clubId}`);
-  return transaction.db
-    .insertInto('reservations')
-    .values(
-      reservations.map(
-        ({ courtId, kind, ownerId, startsAt, endsAt, holdExpiresAt = null, debtorId = null }) => ({
-          courtId,
-          kind,
-          ownerId,
-          startsAt,
-          endsAt,
-          holdExpiresAt,
-          debtorId,
-        }),
-      ),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .returning(['ownerId', 'courtId'])
-    .execute();
+  // The rows that are already inserted overlap themselves, and are skipped.
+  return [...inserted, ...(await insertWithoutOverlap(transaction.db, { rowsJson })).rows];
 }
 
 /** Inserts all of `reservations`, or throws `slot_taken`. */
