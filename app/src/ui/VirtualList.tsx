@@ -1,6 +1,6 @@
 import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Stack } from './Layout';
 import { CONTENT_MAX_WIDTH } from './theme';
 
@@ -32,7 +32,7 @@ export function VirtualList<Item>({
       keyExtractor={(item) => String(getKey(item))}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       recycleItems={false}
-      keyboardShouldPersistTaps="handled"
+      {...(Platform.OS !== 'web' && { keyboardShouldPersistTaps: 'handled' })}
       ListHeaderComponent={header && <Stack style={styles.item}>{header}</Stack>}
       ListEmptyComponent={emptyState && <View style={styles.item}>{emptyState}</View>}
       style={styles.list}
