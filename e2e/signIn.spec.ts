@@ -137,3 +137,17 @@ test('acceptance 12: switches text, months, weekdays and prices to Georgian', as
   await expectText(page, '55,50 ₾');
   await expect(page.locator('html')).toHaveAttribute('lang', 'ka');
 });
+
+test('asks for the city only once the list of cities has loaded', async ({ scenario, openApp }) => {
+  const page = await openApp('about:blank', {
+    user: await scenario.createPlayer({ cityId: null }),
+  });
+  await page.route('**/api/v1/config', (route) => route.abort());
+  await page.goto('/profile');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getButton(page, 'Continue')).toBeHidden();
+
+  await page.unrouteAll();
+  await clickButton(page, 'Continue');
+  await expect(getButton(page, 'Not now')).toBeVisible();
+});

@@ -3,7 +3,7 @@ import { atom, useAtom } from 'jotai';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSport } from '../../api/account';
+import { useConfig, useSport } from '../../api/account';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useForm } from '../../api/useForm';
 import { updateLocation } from '../../state/location';
@@ -13,7 +13,7 @@ import { ChipField } from '../../ui/Chip';
 import { Section } from '../../ui/Layout';
 import { RadioList } from '../../ui/List';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Screen } from '../../ui/Screen';
+import { PlaceholderScreen, Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -124,6 +124,7 @@ export default function OnboardingFlow({ me }: { me: Me }) {
   const [isNameConfirmed, setIsNameConfirmed] = useState(false);
   const [cityId, setCityId] = useState<string>();
   const [isPhoneSkipped, setIsPhoneSkipped] = useAtom(isPhoneSkippedAtom);
+  const config = useConfig();
   const [rating] = me.ratings;
   if (!me.phone && !rating && !isPhoneSkipped)
     return (
@@ -135,6 +136,7 @@ export default function OnboardingFlow({ me }: { me: Me }) {
     return <NameStep me={me} onComplete={() => setIsNameConfirmed(true)} />;
   if (!rating)
     return <Questionnaire sport={me.mainSport} onExit={() => setIsNameConfirmed(false)} />;
+  if (!config.data) return <PlaceholderScreen query={config} />;
   return cityId ? (
     <LocationStep cityId={cityId} onBack={() => setCityId(undefined)} />
   ) : (
