@@ -45,6 +45,9 @@ async function deleteAllRows(db) {
     where schemaname = 'public' and tablename <> 'cities' and tablename not like 'kysely%'`.execute(
     db,
   );
+  // Deleting checks foreign keys row by row, which times out after a large import.
+  if (await db.selectFrom('bookings').select('id').offset(1000).limit(1).executeTakeFirst())
+    await sql.raw(`truncate ${rows.map(({ tablename }) => tablename).join(', ')}`).execute(db);
   // One statement, so that foreign keys are checked after every table is empty.
   const deletions = rows.map(
     ({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`,
