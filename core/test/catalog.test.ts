@@ -2,7 +2,12 @@ import { expect, test } from 'vitest';
 import { errorStatuses } from '../src/contract/index.ts';
 import { LANGUAGES, NOTIFICATION_CATEGORIES } from '../src/enums.ts';
 import { addCatalog, createI18n } from '../src/i18n/createI18n.ts';
-import { formatDate, formatPrice } from '../src/i18n/format.ts';
+import {
+  formatDate,
+  formatEditableAmount,
+  formatPrice,
+  toSentenceCase,
+} from '../src/i18n/format.ts';
 import en from '../src/locales/en/index.ts';
 import ka from '../src/locales/ka/index.ts';
 import ru from '../src/locales/ru/index.ts';
@@ -68,6 +73,17 @@ test('does not expand placeholders inside an interpolated value', () => {
   expect(createI18n().t('messages.reminders.booking.body', { clubName, courtName: 'A' })).toBe(
     `${clubName}, A`,
   );
+});
+
+test('formats an editable amount without digit grouping', () => {
+  expect(formatEditableAmount(123_450, 'en')).toBe('1234.50');
+  expect(formatEditableAmount(123_450, 'ru')).toBe('1234,50');
+  expect(formatEditableAmount(7000, 'ka')).toBe('70');
+});
+
+test('capitalizes the first letter, except in Georgian', () => {
+  expect(toSentenceCase('пятница, 5 марта', 'ru')).toBe('Пятница, 5 марта');
+  expect(toSentenceCase('პარასკევი', 'ka')).toBe('პარასკევი');
 });
 
 test.for([

@@ -1,6 +1,9 @@
 import { atom } from 'jotai';
+import { AccessibilityInfo } from 'react-native';
 import { i18n } from './language';
 import { store } from './store';
+
+const TOAST_DURATION_MS = 4500;
 
 type Confirmation = {
   title: string;
@@ -16,7 +19,13 @@ export const confirmationAtom = atom<
 >(null);
 
 export function showToast(message: string): void {
-  store.set(toastAtom, { message });
+  const toast = { message };
+  store.set(toastAtom, toast);
+  AccessibilityInfo.announceForAccessibility(message);
+  setTimeout(
+    () => store.set(toastAtom, (current) => (current === toast ? null : current)),
+    TOAST_DURATION_MS,
+  );
 }
 
 /** Shows the app's dialog, whose `message` states the consequence, and resolves to the choice. */

@@ -74,7 +74,16 @@ export const useFieldStyles = createStyles((colors) => ({
   },
   picker: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   // Safari zooms the page when an input smaller than 16 px receives focus.
-  input: { fontSize: 17, color: colors.text },
+  input: { fontSize: 17, color: colors.text, outlineColor: colors.primary },
+  inputWithIcon: { paddingLeft: 40 },
+  inputIcon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 12,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },
 }));

@@ -1,4 +1,6 @@
+import { formatEditableAmount } from '@padel/core/i18n/format.ts';
 import { useState } from 'react';
+import { useLanguage } from '../state/language';
 import type { FieldProps } from './Field';
 import { TextField } from './TextField';
 
@@ -13,10 +15,13 @@ export function MoneyField({
   label,
   value,
   onChange,
+  placeholderTetri,
   ...field
-}: FieldProps<number | undefined> & { placeholder?: string }) {
+}: FieldProps<number | undefined> & { placeholder?: string; placeholderTetri?: number }) {
   const [typedText, setTypedText] = useState('');
-  const formattedText = value === undefined ? '' : String(value / 100);
+  const language = useLanguage();
+  const formatAmount = (amountTetri: number | undefined) =>
+    amountTetri === undefined ? '' : formatEditableAmount(amountTetri, language);
 
   function handleChange(text: string) {
     if (!AMOUNT_PATTERN.test(text)) return;
@@ -25,10 +30,11 @@ export function MoneyField({
   }
   return (
     <TextField
+      placeholder={formatAmount(placeholderTetri)}
       {...field}
       label={`${label}, ₾`}
       inputMode="decimal"
-      value={parseTetri(typedText) === value ? typedText : formattedText}
+      value={parseTetri(typedText) === value ? typedText : formatAmount(value)}
       onChange={handleChange}
     />
   );

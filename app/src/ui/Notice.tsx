@@ -26,7 +26,7 @@ export function Notice({ message, title, tone = 'primary', icon = Info, children
       style={{ backgroundColor: colors[background], borderRadius: RADIUS.control }}
     >
       <Icon icon={icon} color={color} size={title ? 20 : 18} />
-      <Stack gap={4} align="flex-start" isFlexible>
+      <Stack gap={children ? 8 : 4} align="flex-start" isFlexible>
         {title ? (
           <Text variant="bodyStrong" color={color}>
             {title}

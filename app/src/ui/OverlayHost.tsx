@@ -1,7 +1,6 @@
-import { useAtom } from 'jotai';
-import { useEffect } from 'react';
+import { useAtom, useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirmationAtom, toastAtom } from '../state/overlays';
 import { Button } from './Button';
@@ -11,20 +10,12 @@ import { ModalFrame } from './ModalFrame';
 import { Heading, Text } from './Text';
 import { createStyles, RADIUS } from './theme';
 
-const TOAST_DURATION_MS = 4500;
-
 const useIsTopmostHost = createTopmostHook();
 
 function Toast() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const [toast, setToast] = useAtom(toastAtom);
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast, setToast]);
+  const toast = useAtomValue(toastAtom);
   return (
     toast && (
       <View role="alert" style={[styles.toast, { bottom: bottom + 92 }]}>

@@ -40,5 +40,5 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 3,
     borderColor: colors.border,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.surfaceRaised },
 }));

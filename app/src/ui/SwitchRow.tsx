@@ -1,4 +1,4 @@
-import { Platform, Switch } from 'react-native';
+import { Platform, Switch, View } from 'react-native';
 import { ListRow } from './List';
 import { useColors } from './theme';
 
@@ -10,26 +10,31 @@ type SwitchRowProps = {
   isDisabled?: boolean;
 };
 
+/** On the web the row is a `<label>`, so a press anywhere on it toggles the switch. */
+const ROW_PROPS = Platform.select<object>({ web: { role: 'label' } });
+
 export function SwitchRow({ label, description, value, onChange, isDisabled }: SwitchRowProps) {
   const colors = useColors();
   const webProps = Platform.select({
     web: { activeThumbColor: colors.onCourt, style: { height: 26 } },
   });
   return (
-    <ListRow
-      label={label}
-      description={description}
-      trailing={
-        <Switch
-          {...webProps}
-          aria-label={label}
-          value={value}
-          disabled={isDisabled}
-          onValueChange={(isOn) => void onChange(isOn)}
-          thumbColor={colors.onCourt}
-          trackColor={{ true: colors.primary, false: colors.textMuted }}
-        />
-      }
-    />
+    <View {...ROW_PROPS}>
+      <ListRow
+        label={label}
+        description={description}
+        trailing={
+          <Switch
+            {...webProps}
+            aria-label={label}
+            value={value}
+            disabled={isDisabled}
+            onValueChange={(isOn) => void onChange(isOn)}
+            thumbColor={colors.onCourt}
+            trackColor={{ true: colors.primary, false: colors.switchOff }}
+          />
+        }
+      />
+    </View>
   );
 }

@@ -8,6 +8,7 @@ import {
   formatPrice,
   formatTime,
   formatTimeRange,
+  toSentenceCase,
 } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../api/account';
@@ -31,26 +32,32 @@ export function useFormat() {
     return date === addDays(today, 1) ? t('common.tomorrow') : undefined;
   }
 
+  function formatDateLabel(dateOrTimestamp: string, style: DateStyle): string {
+    return toSentenceCase(formatDate(dateOrTimestamp, language, style), language);
+  }
+
   /** "Today", or "Fri, 5 Mar". */
   function formatDay(dateOrTimestamp: string): string {
-    return formatRelativeDay(dateOrTimestamp) ?? formatDate(dateOrTimestamp, language, 'short');
+    return formatRelativeDay(dateOrTimestamp) ?? formatDateLabel(dateOrTimestamp, 'short');
   }
 
   return {
     formatPrice: (amountTetri: number) => formatPrice(amountTetri, language),
-    formatDate: (dateOrTimestamp: string, style: DateStyle) =>
-      formatDate(dateOrTimestamp, language, style),
+    formatDate: formatDateLabel,
     formatWeekday: (weekdayIndex: number, style: 'weekday' | 'shortWeekday' = 'weekday') =>
-      formatDate(addDays(REFERENCE_MONDAY, weekdayIndex), language, style),
+      formatDateLabel(addDays(REFERENCE_MONDAY, weekdayIndex), style),
     formatDay,
     formatDayAndTime: (timestamp: string) => `${formatDay(timestamp)}, ${formatTime(timestamp)}`,
     formatDayAndTimeRange: (span: { startsAt: string; endsAt: string }) =>
       `${formatDay(span.startsAt)}, ${formatTimeRange(span)}`,
     /** "Today, Monday, 1 March", or "Friday, 5 March". */
-    formatLongDay: (dateOrTimestamp: string) =>
-      [formatRelativeDay(dateOrTimestamp), formatDate(dateOrTimestamp, language, 'long')]
-        .filter(Boolean)
-        .join(', '),
+    formatLongDay: (dateOrTimestamp: string) => {
+      const parts = [
+        formatRelativeDay(dateOrTimestamp),
+        formatDate(dateOrTimestamp, language, 'long'),
+      ];
+      return toSentenceCase(parts.filter(Boolean).join(', '), language);
+    },
     formatDuration: (minutes: number) => t('common.minutes', { minutes }),
     /** Returns `undefined` without the device's location. */
     formatDistance: (destination: Coordinates) => {

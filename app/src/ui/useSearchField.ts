@@ -1,4 +1,5 @@
 import { LIMITS } from '@padel/core/limits.ts';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useDebouncedValue } from './useDebouncedValue';
 
@@ -9,6 +10,7 @@ export function useSearchField(label: string) {
     searchText: useDebouncedValue(text.trim()) || undefined,
     searchField: {
       label,
+      icon: Search,
       value: text,
       onChange: setText,
       maxLength: LIMITS.nameLength,

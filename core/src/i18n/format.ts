@@ -32,6 +32,11 @@ export function formatDate(dateOrTimestamp: string, language: Language, style: D
   return dayjs.utc(getWallDate(dateOrTimestamp)).locale(language).format(pattern);
 }
 
+/** Georgian has no sentence case: its upper case is another script. */
+export function toSentenceCase(text: string, language: Language): string {
+  return language === 'ka' ? text : text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Returns the wall time of `timestamp`, whatever the host's time zone. */
 export function formatTime(timestamp: string): string {
   return timestamp.slice(11, 16);
@@ -58,15 +63,27 @@ export function formatIntervals(intervals: readonly Interval[]): string {
     .join(', ');
 }
 
+function getGroupSeparator(language: Language): string {
+  return language === 'en' ? ',' : NO_BREAK_SPACE;
+}
+
 export function formatDecimal(value: number, fractionDigits: number, language: Language): string {
   const [integerPart = '', fractionPart] = value.toFixed(fractionDigits).split('.');
-  const grouped = integerPart.replace(/\B(?=(\d{3})+$)/g, language === 'en' ? ',' : NO_BREAK_SPACE);
+  const grouped = integerPart.replace(/\B(?=(\d{3})+$)/g, getGroupSeparator(language));
   return fractionPart ? `${grouped}${language === 'en' ? '.' : ','}${fractionPart}` : grouped;
 }
 
+function formatAmount(amountTetri: number, language: Language): string {
+  return formatDecimal(amountTetri / 100, amountTetri % 100 === 0 ? 0 : 2, language);
+}
+
 export function formatPrice(amountTetri: number, language: Language): string {
-  const fractionDigits = amountTetri % 100 === 0 ? 0 : 2;
-  return `${formatDecimal(amountTetri / 100, fractionDigits, language)}${NO_BREAK_SPACE}₾`;
+  return `${formatAmount(amountTetri, language)}${NO_BREAK_SPACE}₾`;
+}
+
+/** Returns lari as a user types them, with no digit grouping or currency sign. */
+export function formatEditableAmount(amountTetri: number, language: Language): string {
+  return formatAmount(amountTetri, language).replaceAll(getGroupSeparator(language), '');
 }
 
 export function formatRating(ratingMilli: number): string {
