@@ -1,4 +1,5 @@
 import type { CancellationReason } from '@padel/core/contract/bookings.ts';
+import type { ReplacingSlot } from '@padel/core/domain/cancellation.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { PaymentPurpose, ReservationKind } from './database/tables/bookings.ts';
 
@@ -9,8 +10,8 @@ type PaymentEvent = { purpose: PaymentPurpose; subjectId: string };
  * `actorId` is the user who caused the event, or null for the system.
  */
 export type DomainEvents = {
-  /** The user is starting a card checkout, which replaces any earlier hold of theirs. */
-  cardCheckoutStarted: { userId: string };
+  /** The user starts a card checkout, or reserves `slot` without one. See `isHoldReplaced`. */
+  holdsSuperseded: { userId: string; slot?: ReplacingSlot };
   /** The payer's row is locked. The handler confirms the subject or refunds the payment. */
   paymentSucceeded: PaymentEvent;
   paymentFailed: PaymentEvent;

@@ -9,6 +9,7 @@ import {
 } from './support/coaches.ts';
 import { test } from './support/fixtures.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from './support/slots.ts';
+import { buildTournament } from './support/tournaments.ts';
 
 async function createHold(server, scenario) {
   const resources = await createLessonScenario(server, scenario);
@@ -47,6 +48,42 @@ test('keeps one card hold per player across lessons and courts', async ({ server
   expect((await student.getBooking(courtHold.id)).cancellationReason).toBe('hold_replaced');
 });
 
+test.for([
+  ['POST /bookings', buildSlot],
+  ['POST /tournaments', buildTournament],
+])(
+  "replaces the player's own lesson hold when %s needs its court",
+  async ([routeKey, buildBody], { server, scenario, payments }) => {
+    const { club, student, hold } = await createHold(server, scenario);
+    await student.callApi(routeKey, { body: buildBody(club, { startTime: '10:00' }) });
+    await scenario.settlePayment(hold.payment.id);
+    expect((await getLesson(student, hold)).cancellationReason).toBe('hold_replaced');
+    expect(payments.listRefunds()).toEqual([{ paymentId: hold.payment.id, amountTetri: 13_000 }]);
+  },
+);
+
+test('keeps a lesson hold when its student books another court or time', async ({
+  server,
+  scenario,
+}) => {
+  const { club, student, hold } = await createHold(server, scenario);
+  await student.bookCourt(buildSlot(club, { startTime: '10:00', courtIndex: 1 }));
+  await student.bookCourt(buildSlot(club, { startTime: '11:00' }));
+  expect((await getLesson(student, hold)).status).toBe('held');
+});
+
+test("replaces the player's own court hold with their cash lesson", async ({
+  server,
+  scenario,
+}) => {
+  const { club, coach, student } = await createLessonScenario(server, scenario, {
+    clubOptions: { courtCount: 1 },
+  });
+  const hold = await student.bookCourt(buildSlot(club, { startTime: '10:00' }), 'card');
+  expect((await bookLesson(student, coach.buildLesson())).status).toBe('confirmed');
+  expect((await student.getBooking(hold.id)).cancellationReason).toBe('hold_replaced');
+});
+
 test('releases the hold when the payment fails', async ({ server, scenario }) => {
   const { student, otherStudent, body, hold } = await createHold(server, scenario);
   await scenario.settlePayment(hold.payment.id, 'failed');
@@ -83,6 +120,8 @@ const REFUND_CAUSES = {
     ),
   'the student cancelled': ({ student, hold }) => cancelLesson(student, hold),
   'the student switched to cash': ({ student, body }) => bookLesson(student, body),
+  'the student booked a court for that time': ({ club, student }) =>
+    student.bookCourt(buildSlot(club, { startTime: '10:00', courtIndex: 1 })),
   'the student started another checkout': ({ club, student }) =>
     student.bookCourt(buildSlot(club), 'card'),
   'the coach left the club': ({ club, coach }) =>

@@ -1,4 +1,4 @@
-import { addMinutes } from './dates.ts';
+import { addMinutes, doSpansOverlap, type TimeSpan } from './dates.ts';
 
 /** Cancelling this soon after booking is free, whatever the club's deadline. */
 export const CANCELLATION_GRACE_MINUTES = 10;
@@ -35,4 +35,21 @@ export function isRestorable({
   cancellationReason: string | null;
 }): boolean {
   return RESTORABLE_REASONS.some((reason) => reason === cancellationReason);
+}
+
+/** A lesson has no `courtId`, since its court is chosen after the holds are replaced. */
+export type ReplacingSlot = TimeSpan & Readonly<{ courtId?: string }>;
+
+/**
+ * Whether a player's reservation of `slot` ends their own card hold of a booking or a lesson.
+ * A new card checkout has no `slot`, and ends every hold.
+ */
+export function isHoldReplaced(
+  hold: TimeSpan & { courtId: string | null; isLapsed: boolean },
+  slot: ReplacingSlot | undefined,
+): boolean {
+  if (!slot) return true;
+  // A player may want two courts at once, so a running hold on another court stays.
+  const isOnOtherCourt = slot.courtId !== undefined && slot.courtId !== hold.courtId;
+  return doSpansOverlap(hold, slot) && (hold.isLapsed || !isOnOtherCourt);
 }

@@ -1,9 +1,9 @@
-import { isRestorable } from '@padel/core/domain/cancellation.ts';
-import { doSpansOverlap, type TimeSpan } from '@padel/core/domain/dates.ts';
+import { isHoldReplaced, isRestorable } from '@padel/core/domain/cancellation.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import { runTransaction } from '../../database/transaction.ts';
+import type { DomainEvents } from '../../events.ts';
 import { findCourtPrice } from '../availability/quoteCourtTime.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { refundPayment } from '../payments/refunds.ts';
@@ -34,25 +34,17 @@ const selectHoldsForUpdate = prepareQuery((db, bind: Bind<{ userId: string; now:
     .forNoKeyUpdate(),
 );
 
-/**
- * Cancels the user's card holds: all of them, or those that overlap `slot`. Lapsed holds are
- * included, so that a late payment does not restore them.
- */
-export async function replaceHold(
+/** Lapsed holds are included, so that a late payment does not restore them. */
+export async function replaceBookingHolds(
   transaction: Transaction,
-  userId: string,
-  slot?: TimeSpan & { courtId: string },
+  { userId, slot }: DomainEvents['holdsSuperseded'],
 ): Promise<void> {
-  const { rows: holds } = await selectHoldsForUpdate(transaction.db, {
-    userId,
-    now: transaction.now,
-  });
+  const { db, now } = transaction;
+  const { rows: holds } = await selectHoldsForUpdate(db, { userId, now });
   for (const hold of holds.filter((row) => row.status === 'held' || isRestorable(row))) {
-    const isLapsed = deriveBookingStatus(hold, transaction.now).status === 'cancelled';
-    // A player may want two courts at once, so a running hold on another court stays.
-    const isReplaced =
-      !slot || ((isLapsed || hold.courtId === slot.courtId) && doSpansOverlap(hold, slot));
-    if (isReplaced) await markBookingCancelled(transaction, hold, 'hold_replaced', userId);
+    const isLapsed = deriveBookingStatus(hold, now).status === 'cancelled';
+    if (isHoldReplaced({ ...hold, isLapsed }, slot))
+      await markBookingCancelled(transaction, hold, 'hold_replaced', userId);
   }
 }
 

@@ -9,11 +9,11 @@ import type { SessionUser } from '../../http/defineRoute.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
 import { quoteCourtTime } from '../availability/quoteCourtTime.ts';
 import { openCheckout, requirePaymentProvider, startCardPayment } from '../payments/checkout.ts';
+import { replaceCardHolds } from '../payments/replaceCardHolds.ts';
 import { assertCanReserve } from '../reservations/assertCanReserve.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { reserveCourts } from '../reservations/writeReservations.ts';
 import { lockActingUser } from '../users/locks.ts';
-import { replaceHold } from './cardHolds.ts';
 import { getOwnBooking, toBooking } from './readBookings.ts';
 
 type BookingRequest = RouteBody<'POST /bookings'>;
@@ -38,7 +38,7 @@ async function insertBooking(
   const isUnpaid = paymentMethod === 'cash' || priceTetri === 0;
   await assertCanReserve(transaction, club, { userId, isUnpaid });
 
-  if (isUnpaid) await replaceHold(transaction, userId, { courtId, ...span });
+  if (isUnpaid) await replaceCardHolds(transaction, userId, { courtId, ...span });
   const holdExpiresAt = isUnpaid
     ? null
     : await startCardPayment(transaction, {

@@ -2,7 +2,12 @@ import type { Feature } from '../../feature.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { getBookingCalendarEvent } from './calendarEvent.ts';
 import { cancelBookingByClub, cancelOwnBooking } from './cancelBooking.ts';
-import { confirmPaidBooking, expireHolds, releaseFailedHold, replaceHold } from './cardHolds.ts';
+import {
+  confirmPaidBooking,
+  expireHolds,
+  releaseFailedHold,
+  replaceBookingHolds,
+} from './cardHolds.ts';
 import { createBooking } from './createBooking.ts';
 import { getOwnBooking, listOwnBookings } from './readBookings.ts';
 import { sendBookingReminders } from './reminders.ts';
@@ -35,7 +40,7 @@ export const bookingsFeature: Feature = {
   ],
   periodicJobs: [expireHolds, sendBookingReminders],
   eventHandlers: {
-    cardCheckoutStarted: (transaction, { userId }) => replaceHold(transaction, userId),
+    holdsSuperseded: replaceBookingHolds,
     paymentSucceeded: async (transaction, { purpose, subjectId }) => {
       if (purpose === 'booking') await confirmPaidBooking(transaction, subjectId);
     },

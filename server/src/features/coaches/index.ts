@@ -26,7 +26,7 @@ export const coachesFeature: Feature = {
   ],
   periodicJobs: [expireLessons, sendLessonReminders],
   eventHandlers: {
-    cardCheckoutStarted: (transaction, { userId }) => replaceLessonHolds(transaction, userId),
+    holdsSuperseded: replaceLessonHolds,
     paymentSucceeded: async (transaction, { purpose, subjectId }) => {
       if (purpose === 'lesson') await submitPaidLesson(transaction, subjectId);
     },

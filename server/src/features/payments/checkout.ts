@@ -22,7 +22,7 @@ export async function startCardPayment(
   payment: { userId: string; purpose: PaymentPurpose; subjectId: string; amountTetri: number },
 ): Promise<Date> {
   const { db, now } = transaction;
-  await transaction.emitEvent('cardCheckoutStarted', { userId: payment.userId });
+  await transaction.emitEvent('holdsSuperseded', { userId: payment.userId });
   const expiresAt = addMinutes(now, CARD_HOLD_MINUTES);
   await db
     .insertInto('payments')

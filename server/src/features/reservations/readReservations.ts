@@ -32,6 +32,13 @@ export function listReservations(
     .execute();
 }
 
+/** Selects the booking or lesson that `userId` holds by card. Its time is free for them. */
+export function selectOwnHoldId(userId: string | null): RawBuilder<string | null> {
+  const isOwnHold = sql`user_id = ${userId} and status = 'held'`;
+  return sql`coalesce(
+    (select id from bookings where ${isOwnHold}), (select id from lessons where ${isOwnHold}))`;
+}
+
 /** What a club's calendar shows of the lesson or tournament that owns a reservation. */
 export type ReservationDetails = Readonly<{
   ownerId: string;

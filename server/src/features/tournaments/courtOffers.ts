@@ -17,7 +17,7 @@ import { BOOKING_COLUMNS } from '../bookings/bookingState.ts';
 import { type Customer, isOwnBooking } from '../bookings/readBookings.ts';
 import { type Club, getActiveClub } from '../clubs/clubSnapshots.ts';
 import { isClubManager } from '../clubs/managers.ts';
-import { listReservations } from '../reservations/readReservations.ts';
+import { listReservations, selectOwnHoldId } from '../reservations/readReservations.ts';
 
 const HAS_NO_MATCH = sql<SqlBool>`not exists (
   select from matches where booking_id = bookings.id and matches.status <> 'cancelled')`;
@@ -54,8 +54,11 @@ async function listOverlaps(db: Database, request: OfferRequest, now: Date) {
   const ownBookings = bookings
     .filter((booking) => isOwnBooking(booking, organiser))
     .filter((booking) => booking.tournamentId === null || booking.tournamentId === tournamentId);
+  const { ownHoldId } = await db
+    .selectNoFrom(selectOwnHoldId(organiser.id).as('ownHoldId'))
+    .executeTakeFirstOrThrow();
   return reservations
-    .filter(({ ownerId }) => ownerId !== tournamentId)
+    .filter(({ ownerId }) => ownerId !== tournamentId && ownerId !== ownHoldId)
     .map((row) => ({ ...row, ownBooking: ownBookings.find(({ id }) => id === row.ownerId) }));
 }
 

@@ -1,6 +1,10 @@
-import { isRestorable, RESTORABLE_REASONS } from '@padel/core/domain/cancellation.ts';
-import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import {
+  isHoldReplaced,
+  isRestorable,
+  RESTORABLE_REASONS,
+} from '@padel/core/domain/cancellation.ts';
 import type { Transaction } from '../../../context.ts';
+import type { DomainEvents } from '../../../events.ts';
 import { refundPayment } from '../../payments/refunds.ts';
 import { canRestoreReservation } from '../../reservations/assertCanReserve.ts';
 import { lockCoach } from '../locks.ts';
@@ -25,24 +29,24 @@ import {
 import { announceLesson, notifyStudent } from './notifications.ts';
 import { isWithinWorkingHours, lockVenue, type Venue } from './venues.ts';
 
-/**
- * Cancels the user's lesson holds: all of them, or those that overlap `span`. Lapsed holds are
- * included, so that a late payment does not restore them.
- */
+/** Lapsed holds are included, so that a late payment does not restore them. */
 export async function replaceLessonHolds(
   transaction: Transaction,
-  userId: string,
-  span?: TimeSpan,
+  { userId, slot }: DomainEvents['holdsSuperseded'],
 ): Promise<void> {
-  const holds = selectLessonsForUpdate(transaction)
+  const holds = await selectLessonsForUpdate(transaction)
     .where('userId', '=', userId)
     .where((eb) =>
       eb('status', '=', 'held').or(
         eb('cancellationReason', 'in', RESTORABLE_REASONS).and('startsAt', '>', transaction.now),
       ),
-    );
-  for (const hold of await (span ? holds.where(isOverlapping(span)) : holds).execute())
-    await markLessonCancelled(transaction, hold, 'hold_replaced');
+    )
+    .execute();
+  for (const hold of holds) {
+    const isLapsed = deriveLessonStatus(hold, transaction.now).status === 'cancelled';
+    if (isHoldReplaced({ ...hold, isLapsed }, slot))
+      await markLessonCancelled(transaction, hold, 'hold_replaced');
+  }
 }
 
 export async function releaseFailedLessonHold(

@@ -5,10 +5,10 @@ import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
 import type { SessionUser } from '../../../http/defineRoute.ts';
 import { createIdempotently, type IdempotentRequest } from '../../../http/idempotency.ts';
 import { openCheckout, requirePaymentProvider, startCardPayment } from '../../payments/checkout.ts';
+import { replaceCardHolds } from '../../payments/replaceCardHolds.ts';
 import { lockActingUser } from '../../users/locks.ts';
 import { lockCoach } from '../locks.ts';
 import { assertCanBookLesson } from './assertCanBookLesson.ts';
-import { replaceLessonHolds } from './cardHolds.ts';
 import { reclaimCoachTime } from './expiry.ts';
 import { findFreeCourt } from './lessonCourts.ts';
 import { draftLesson, getLessonType, insertLesson } from './lessonDraft.ts';
@@ -38,7 +38,7 @@ async function bookLesson(
   await assertCanBookLesson(transaction, venue.club, { userId, coachId, isUnpaid });
 
   // The user's own hold ends first, so that it occupies neither the coach nor a court.
-  if (isUnpaid) await replaceLessonHolds(transaction, userId, draft);
+  if (isUnpaid) await replaceCardHolds(transaction, userId, draft);
   const holdExpiresAt = isUnpaid
     ? null
     : await startCardPayment(transaction, {
