@@ -15,7 +15,7 @@ export type DomainEvents = {
   /** The payer's row is locked. The handler confirms the subject or refunds the payment. */
   paymentSucceeded: PaymentEvent;
   paymentFailed: PaymentEvent;
-  courtTimeReleased: TimeSpan & { clubId: string };
+  courtTimeReleased: TimeSpan & { clubId: string; actorId: string | null };
   /** The club withdraws a reservation. Its owner cancels, refunds, notifies and releases it. */
   reservationRevoked: { kind: ReservationKind; ownerId: string; actorId: string };
   bookingCancelled: { bookingId: string; reason: CancellationReason; actorId: string | null };

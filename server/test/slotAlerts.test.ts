@@ -1,7 +1,9 @@
 import { expect, onTestFinished, vi } from 'vitest';
+import { bookLesson, cancelLesson, createCoach } from './support/coaches.ts';
 import { test } from './support/fixtures.ts';
 import { createFrontDesk } from './support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY, TODAY } from './support/slots.ts';
+import { createTournament } from './support/tournaments.ts';
 
 /** Friday, 18:00 to 20:00. */
 const SEARCH = {
@@ -84,19 +86,53 @@ test('sends one notification when the jobs of two freed courts overlap', async (
   expect(await player.listNotifications()).toHaveLength(1);
 });
 
-test("fires when a card hold expires, and not for the player's own cancellation", async ({
-  scenario,
-  clock,
-}) => {
-  const { club, player, manager } = await createFrontDesk(scenario, { courtCount: 1 });
-  const slot = buildSlot(club, { durationMinutes: 120 });
-  const ownBooking = await player.bookCourt(slot);
-  await createAlert(player);
-  await player.cancelBooking(ownBooking.id);
-  await scenario.runJobs();
-  expect(await player.listNotifications()).toEqual([]);
+/** Each reserves the only court on Friday at 10:00, and returns a function by which `actor` frees it. */
+const OWN_RELEASES = {
+  'cancels a booking': async ({ club, actor }) => {
+    const { id } = await actor.bookCourt(buildSlot(club, { startTime: '10:00' }));
+    return () => actor.cancelBooking(id);
+  },
+  'cancels a lesson': async ({ server, scenario, club, actor }) => {
+    const coach = await createCoach(server, scenario, { clubs: [club] });
+    const lesson = await bookLesson(actor, coach.buildLesson());
+    return () => cancelLesson(actor, lesson);
+  },
+  'cancels a tournament': async ({ scenario, club, actor: organiser }) => {
+    const tournament = await createTournament(scenario, { club, organiser, startTime: '10:00' });
+    return () => tournament.callApi('POST /cancellation');
+  },
+  'moves a booking': async ({ desk }) => {
+    const { id } = await desk.createBooking({ startTime: '10:00' });
+    return () => desk.updateBooking(id, { startsAt: buildTbilisiTime(FRIDAY, '12:00') });
+  },
+  'lifts a block': async ({ desk }) => {
+    const { id } = await desk.createBlock({ startTime: '10:00' });
+    return () => desk.liftBlock(id);
+  },
+};
 
-  await manager.bookCourt(slot, 'card');
+test.for(Object.keys(OWN_RELEASES))(
+  'alerts others, and not the user who %s',
+  async (action, { server, scenario }) => {
+    const {
+      club,
+      desk,
+      player,
+      manager: actor,
+    } = await createFrontDesk(scenario, { courtCount: 1 });
+    const releaseCourt = await OWN_RELEASES[action]({ server, scenario, club, desk, actor });
+    for (const user of [actor, player]) await createAlert(user, { fromMinute: 600, toMinute: 660 });
+    await releaseCourt();
+    await scenario.runJobs();
+    expect(await listAlerts(actor)).toHaveLength(1);
+    expect(await player.listNotifications()).toMatchObject([{ type: 'slotAlerts.courtFreed' }]);
+  },
+);
+
+test('fires when a card hold expires', async ({ scenario, clock }) => {
+  const { club, player, manager } = await createFrontDesk(scenario, { courtCount: 1 });
+  await manager.bookCourt(buildSlot(club, { durationMinutes: 120 }), 'card');
+  await createAlert(player);
   clock.setTime(buildTbilisiTime(TODAY, '10:11'));
   await scenario.runJobs();
   expect(await player.listNotifications()).toHaveLength(1);

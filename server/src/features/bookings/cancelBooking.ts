@@ -28,7 +28,7 @@ export async function markBookingCancelled(
     })
     .where('id', '=', booking.id)
     .execute();
-  await releaseReservations(transaction, booking.id);
+  await releaseReservations(transaction, booking.id, actorId);
   await transaction.emitEvent('bookingCancelled', { bookingId: booking.id, reason, actorId });
   if (booking.userId) transaction.publishUpdate(`user:${booking.userId}`);
 }

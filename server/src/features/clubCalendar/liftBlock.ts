@@ -27,7 +27,7 @@ export function liftBlock(
     const liftedFrom = floorToGrid(transaction.now, club.timeZone);
     const { reservations } = await getBlockRows(transaction.db, club.id, blockId);
 
-    await releaseReservations(transaction, blockId);
+    await releaseReservations(transaction, blockId, staff.userId);
     for (const court of club.courts) {
       const rows = reservations.filter((row) => row.courtId === court.id);
       const elapsedRows = rows

@@ -72,7 +72,7 @@ async function storeRevision(transaction: Transaction, revision: Revision): Prom
 
   if (!hasSameSpan(before, after)) {
     // Releasing first lets the new span overlap the old one. A conflict rolls both back.
-    await releaseReservations(transaction, bookingId);
+    await releaseReservations(transaction, bookingId, actorId);
     await reserveCourts(transaction, club.id, [{ ...span, kind: 'booking', ownerId: bookingId }]);
     await transaction.emitEvent('bookingMoved', { ...span, bookingId, actorId });
   }

@@ -5,7 +5,6 @@ import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
-import type { DomainEvents } from '../../events.ts';
 import { ApiError } from '../../http/ApiError.ts';
 
 type Reservation = Selectable<Tables['reservations']>;
@@ -53,13 +52,14 @@ const insertWithoutOverlap = prepareQuery((db, bind: Bind<{ rowsJson: string }>)
 
 async function emitReleases(
   transaction: Transaction,
-  releases: readonly DomainEvents['courtTimeReleased'][],
+  releases: readonly (TimeSpan & { clubId: string })[],
+  actorId: string | null,
 ): Promise<void> {
   // A block or a tournament releases the same span on several courts.
   const distinctReleases = new Map(releases.map((release) => [JSON.stringify(release), release]));
   for (const released of distinctReleases.values()) {
     transaction.publishUpdate(`club:${released.clubId}`);
-    await transaction.emitEvent('courtTimeReleased', released);
+    await transaction.emitEvent('courtTimeReleased', { ...released, actorId });
   }
 }
 
@@ -82,7 +82,7 @@ export async function reserveFreeCourts(
     endsAt: new Date(Math.max(...reservations.map(({ endsAt }) => endsAt.getTime()))),
     now: transaction.now,
   });
-  await emitReleases(transaction, expired.rows);
+  await emitReleases(transaction, expired.rows, null);
   // The rows that are already inserted overlap themselves, and are skipped.
   return [...inserted, ...(await insertWithoutOverlap(transaction.db, { rowsJson })).rows];
 }
@@ -101,9 +101,10 @@ export async function reserveCourts(
 export async function releaseReservations(
   transaction: Transaction,
   ownerId: string,
+  actorId: string | null,
 ): Promise<void> {
   const deletion = buildDeletion(transaction.db).where('ownerId', '=', ownerId);
-  await emitReleases(transaction, await deletion.execute());
+  await emitReleases(transaction, await deletion.execute(), actorId);
 }
 
 /** Returns whether `ownerId` still had a reservation: another writer may have deleted an expired hold. */

@@ -8,7 +8,13 @@ import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { findMatchingSlot, listClubsWithReservedTime, SEARCH_COLUMNS } from './findMatchingSlot.ts';
 
 /** The instants are ISO 8601 strings, because a job's payload is stored as JSON. */
-type Release = { clubId: string; startsAt: string; endsAt: string; releasedAt: string };
+type Release = {
+  clubId: string;
+  startsAt: string;
+  endsAt: string;
+  releasedAt: string;
+  actorId: string | null;
+};
 
 /** Selects the alerts whose window overlaps the released time, in the club's time zone. */
 function selectCandidates(db: Database, { clubId, startsAt, endsAt, releasedAt }: Release) {
@@ -27,16 +33,13 @@ function selectCandidates(db: Database, { clubId, startsAt, endsAt, releasedAt }
     );
 }
 
-/** Leaves out the users whom the club has banned, and the one whose cancellation is the release. */
+/** Leaves out the users whom the club has banned, and the one who released the time. */
 function listEligibleAlerts(db: Database, release: Release) {
   return selectCandidates(db, release)
+    .where('userId', 'is distinct from', release.actorId)
     .where(
       sql<SqlBool>`not exists (
-          select from club_bans where club_id = clubs.id and user_id = slot_alerts.user_id)
-        and not exists (
-          select from bookings
-          where club_id = clubs.id and starts_at = ${release.startsAt}
-            and cancelled_at = ${release.releasedAt} and cancelled_by = slot_alerts.user_id)`,
+        select from club_bans where club_id = clubs.id and user_id = slot_alerts.user_id)`,
     )
     .orderBy('slotAlerts.createdAt')
     .execute();
@@ -89,7 +92,7 @@ export const matchSlotAlertsJob: Job<Release> = {
 
 export async function enqueueAlertMatching(
   { db, now, enqueueJob }: Transaction,
-  { clubId, startsAt, endsAt }: DomainEvents['courtTimeReleased'],
+  { clubId, startsAt, endsAt, actorId }: DomainEvents['courtTimeReleased'],
 ): Promise<void> {
   if (endsAt <= now) return;
   const release = {
@@ -97,6 +100,7 @@ export async function enqueueAlertMatching(
     startsAt: startsAt.toISOString(),
     endsAt: endsAt.toISOString(),
     releasedAt: now.toISOString(),
+    actorId,
   };
   if (await selectCandidates(db, release).limit(1).executeTakeFirst())
     await enqueueJob(matchSlotAlertsJob, release);

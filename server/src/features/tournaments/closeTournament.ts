@@ -13,11 +13,11 @@ import { assertStatus, lockTournament, type TournamentRow } from './tournamentSt
 /** Like a booking, court time that has begun stays booked. */
 async function closeTournament(
   transaction: Transaction,
-  { id, startsAt }: TournamentRow,
+  { id, startsAt, organiserId }: TournamentRow,
   columns: { status: 'finished' | 'cancelled'; currentRound?: number },
 ): Promise<void> {
   await transaction.db.updateTable('tournaments').set(columns).where('id', '=', id).execute();
-  if (transaction.now < startsAt) await releaseCourts(transaction, id);
+  if (transaction.now < startsAt) await releaseCourts(transaction, id, organiserId);
 }
 
 async function findLastScoredRound({ db }: Transaction, tournamentId: string) {
@@ -68,7 +68,7 @@ export async function cancelByClub(
   actorId: string | null,
 ): Promise<void> {
   const tournament = await lockTournament(transaction, tournamentId);
-  await releaseCourts(transaction, tournamentId);
+  await releaseCourts(transaction, tournamentId, actorId);
   if (!isActive(tournament)) return;
   await closeTournament(transaction, tournament, { status: 'cancelled' });
   await notifyParticipants(transaction, tournament, {

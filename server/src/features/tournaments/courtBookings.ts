@@ -70,8 +70,12 @@ export async function bookCourts(transaction: Transaction, request: BookingReque
 }
 
 /** Frees the tournament's own reservations. Its adopted bookings become ordinary bookings again. */
-export async function releaseCourts(transaction: Transaction, tournamentId: string): Promise<void> {
-  await releaseReservations(transaction, tournamentId);
+export async function releaseCourts(
+  transaction: Transaction,
+  tournamentId: string,
+  actorId: string | null,
+): Promise<void> {
+  await releaseReservations(transaction, tournamentId, actorId);
   await transaction.db
     .updateTable('bookings')
     .set({ tournamentId: null })

@@ -90,7 +90,7 @@ export async function updateTournament(
   await db.updateTable('tournaments').set(columns).where('id', '=', tournamentId).execute();
 
   if (hasChanged({ current, next }, SCHEDULE_COLUMNS)) {
-    await releaseCourts(transaction, tournamentId);
+    await releaseCourts(transaction, tournamentId, organiser.id);
     await bookCourts(transaction, {
       club,
       span,

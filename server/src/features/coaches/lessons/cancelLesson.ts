@@ -17,13 +17,14 @@ export async function markLessonCancelled(
   transaction: Transaction,
   lesson: LessonRow,
   cancellationReason: LessonCancellationReason,
+  actorId: string | null,
 ): Promise<void> {
   await updateLesson(transaction, lesson, {
     status: 'cancelled',
     expiresAt: null,
     cancellationReason,
   });
-  await releaseReservations(transaction, lesson.id);
+  await releaseReservations(transaction, lesson.id, actorId);
 }
 
 /** Cancels the locked `lesson` under the student's rules: a late cancellation keeps the payment. */
@@ -32,7 +33,7 @@ export async function cancelLessonByStudent(
   lesson: LessonRow,
   userId: string,
 ): Promise<void> {
-  await markLessonCancelled(transaction, lesson, 'player');
+  await markLessonCancelled(transaction, lesson, 'player', userId);
   if (isLessonCancellationFree(lesson, transaction.now))
     await refundPayment(transaction, lesson.id);
   await notifyCoach(transaction, lesson, { type: 'lessons.cancelledByStudent', actorId: userId });
@@ -46,7 +47,7 @@ export async function cancelAndRefundLesson(
   actorId: string | null,
 ): Promise<void> {
   if (lesson.status === 'cancelled') return;
-  await markLessonCancelled(transaction, lesson, reason);
+  await markLessonCancelled(transaction, lesson, reason, actorId);
   const refundTetri = await refundPayment(transaction, lesson.id);
   const type =
     reason === 'declined' || reason === 'request_expired'

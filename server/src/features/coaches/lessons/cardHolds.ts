@@ -45,7 +45,7 @@ export async function replaceLessonHolds(
   for (const hold of holds) {
     const isLapsed = deriveLessonStatus(hold, transaction.now).status === 'cancelled';
     if (isHoldReplaced({ ...hold, isLapsed }, slot))
-      await markLessonCancelled(transaction, hold, 'hold_replaced');
+      await markLessonCancelled(transaction, hold, 'hold_replaced', userId);
   }
 }
 
@@ -54,7 +54,8 @@ export async function releaseFailedLessonHold(
   lessonId: string,
 ): Promise<void> {
   const lesson = await lockLesson(transaction, lessonId);
-  if (lesson.status === 'held') await markLessonCancelled(transaction, lesson, 'payment_failed');
+  if (lesson.status === 'held')
+    await markLessonCancelled(transaction, lesson, 'payment_failed', null);
 }
 
 /** Returns a court for a lesson whose hold has lapsed, if its student could book that time now. */
@@ -90,7 +91,8 @@ export async function submitPaidLesson(transaction: Transaction, lessonId: strin
     return announceLesson(transaction, { ...lesson, ...state });
   }
 
-  if (lesson.status === 'held') await markLessonCancelled(transaction, lesson, 'hold_expired');
+  if (lesson.status === 'held')
+    await markLessonCancelled(transaction, lesson, 'hold_expired', null);
   const canRestore = coach.isBookable && (lesson.status === 'held' || isRestorable(lesson));
   const court = canRestore && venue && (await findCourtAfterLapse(transaction, venue, lesson));
   if (!court) {

@@ -12,7 +12,8 @@ import {
 /** Cancels the locked `lesson` if its hold or request has expired, and returns whether it had. */
 async function cancelIfExpired(transaction: Transaction, lesson: LessonRow): Promise<boolean> {
   if (!lesson.expiresAt || lesson.expiresAt > transaction.now) return false;
-  if (lesson.status === 'held') await markLessonCancelled(transaction, lesson, 'hold_expired');
+  if (lesson.status === 'held')
+    await markLessonCancelled(transaction, lesson, 'hold_expired', null);
   else await cancelAndRefundLesson(transaction, lesson, 'request_expired', null);
   return true;
 }
