@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, vi } from 'vitest';
 import { test } from './support/fixtures.ts';
 import { buildBlock, createFrontDesk } from './support/frontDesk.ts';
-import { buildSlot } from './support/slots.ts';
+import { createMatch } from './support/matches.ts';
+import { buildSlot, buildTbilisiTime, FRIDAY } from './support/slots.ts';
 import { createTournament } from './support/tournaments.ts';
 
 /**
@@ -72,4 +73,48 @@ test('books a court without waiting for its expired hold at another time', async
   onTestFinished(lock.releaseLock);
   const booking = await player.bookCourt(buildSlot(club, { startTime: '20:00' }));
   expect(booking.status).toBe('confirmed');
+});
+
+const MOVED_START = buildTbilisiTime(FRIDAY, '21:00');
+
+/** Books a match of `players` at a new club. Returns the request by which staff move it to `MOVED_START`. */
+async function prepareMatchMove(scenario, players, startTime) {
+  const { club, manager } = await createFrontDesk(scenario);
+  const { id: bookingId } = await players[0].bookCourt(buildSlot(club, { startTime }));
+  await createMatch(club, players, { bookingId });
+  return () =>
+    manager.sendRequest('PATCH /clubs/:clubId/bookings/:bookingId', {
+      params: { clubId: club.id, bookingId },
+      body: { startsAt: MOVED_START },
+    });
+}
+
+test('moves two matches that share players to the same time at once', async ({
+  scenario,
+  server,
+}) => {
+  const [first, second, third] = await scenario.createPlayers(3);
+  const moves = [
+    await prepareMatchMove(scenario, [first, second, third], '16:00'),
+    await prepareMatchMove(scenario, [third, first], '18:00'),
+  ];
+  const lock = await scenario.acquireRowLock('match_seats', second.id, 'user_id');
+  expect(await raceWithoutDeadlock(server, lock, moves)).toEqual([200, 200]);
+});
+
+test('moves a match while one of its players takes a seat at the new time', async ({
+  scenario,
+  server,
+}) => {
+  const [organiser, player, otherOrganiser] = await scenario.createPlayers(3);
+  const moveBooking = await prepareMatchMove(scenario, [organiser, player], '18:00');
+  const otherMatch = await createMatch(await scenario.createClub(), [otherOrganiser], {
+    startsAt: MOVED_START,
+  });
+  const lock = await scenario.acquireRowLock('match_seats', organiser.id, 'user_id');
+  const statuses = await raceWithoutDeadlock(server, lock, [
+    moveBooking,
+    () => otherMatch.takeSeat(player, 1),
+  ]);
+  expect(statuses).toEqual([200, 409]);
 });

@@ -70,6 +70,7 @@ export async function cancelUnfilledMatchesOf(
 ): Promise<void> {
   const matches = await selectUnfilledMatches(transaction.db, transaction.now)
     .where(hasParticipant(userId))
+    .orderBy('id')
     .execute();
   for (const { id } of matches) await cancelIfUnfilled(transaction, id);
 }

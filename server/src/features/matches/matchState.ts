@@ -55,7 +55,6 @@ export function listParticipantIds(match: {
 }
 
 export const rethrowMatchError = mapConstraintErrors({
-  match_seats_no_overlap: 'match_overlap',
   matches_one_per_booking: 'booking_has_match',
 });
 

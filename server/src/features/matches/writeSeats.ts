@@ -2,14 +2,11 @@ import { SEAT_INDEXES } from '@padel/core/domain/match.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
+import { ApiError } from '../../http/ApiError.ts';
 import { assertCanJoin } from '../ratings/assertCanJoin.ts';
 import { cancelUnfilledMatchesOf } from './cancelMatch.ts';
-import {
-  listParticipantIds,
-  type LockedMatch,
-  rethrowMatchError,
-  updateMatch,
-} from './matchState.ts';
+import { lockSchedules } from './lockSchedules.ts';
+import { listParticipantIds, type LockedMatch, updateMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
 
 type Seat = LockedMatch['seats'][number];
@@ -31,8 +28,7 @@ export async function insertSeat(
   await transaction.db
     .insertInto('matchSeats')
     .values({ ...seat, matchId, startsAt, endsAt, matchStatus })
-    .execute()
-    .catch(rethrowMatchError);
+    .execute();
   const isFull = match.seats.length + 1 === SEAT_INDEXES.length;
   await updateMatch(transaction, matchId, { status: isFull ? 'full' : 'open' });
   const seatType = seat.userId ? 'matches.seatTaken' : 'matches.guestSeated';
@@ -52,6 +48,11 @@ export async function seatPlayer(
   const isOrganiser = userId === match.organiserId;
   await assertCanJoin(transaction.db, userId, { ...match, ...(isOrganiser && NO_LEVEL_LIMITS) });
   await cancelUnfilledMatchesOf(transaction, userId);
+  const { busyUserIds } = await lockSchedules(transaction, [userId], {
+    matchId: match.id,
+    span: match,
+  });
+  if (busyUserIds.length > 0) throw new ApiError('match_overlap');
   await insertSeat(transaction, match, { seatIndex, userId, guestName: null }, userId);
 }
 
