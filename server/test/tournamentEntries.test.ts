@@ -80,6 +80,34 @@ test('applies the level limits to the waitlist too', async ({ scenario }) => {
   expect(await sendJoin({ isVerified: true })).toBeUndefined();
 });
 
+test('passes over waiting players who could no longer join, and tells them', async ({
+  scenario,
+}) => {
+  const tournament = await createTournament(scenario, { guestCount: 8 });
+  const players = await Promise.all(
+    [{ ratingMilli: 2000 }, { isVerified: false }, {}, {}, {}].map((options) =>
+      scenario.createPlayer({ isVerified: true, ...options }),
+    ),
+  );
+  for (const user of players) await tournament.callApi('POST /entries', { user });
+  await tournament.organiser.callApi('PUT /me/blocks/:userId', {
+    params: { userId: players[2].id },
+  });
+  const {
+    entries: [guest],
+  } = await tournament.callApi('PATCH', { body: { minRatingMilli: 2500, isVerifiedOnly: true } });
+
+  const { entries, waitlist } = await tournament.callApi('DELETE /entries/:entryId', {
+    params: { entryId: guest.id },
+  });
+  expect(listUserIds([entries.at(-1), ...waitlist])).toEqual(listIds(players.slice(3)));
+  expect(await Promise.all(players.map(listNotificationTitles))).toEqual([
+    ...Array(3).fill(['You are no longer on the waitlist']),
+    [PROMOTION_TITLE],
+    [],
+  ]);
+});
+
 test('refuses to join, leave or change the rules after the start', async ({ scenario }) => {
   const [user, latecomer] = await scenario.createPlayers(2);
   const tournament = await createTournament(scenario, { players: [user], guestCount: 7 });

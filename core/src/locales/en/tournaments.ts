@@ -56,6 +56,10 @@ export default {
         title: 'The club cancelled your tournament',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      notEligible: {
+        title: 'You are no longer on the waitlist',
+        body: "{{clubName}}, {{startsAt, dateAndTime}}. You no longer meet this tournament's entry conditions.",
+      },
     },
     reminders: {
       tournament: {

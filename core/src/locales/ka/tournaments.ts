@@ -59,6 +59,10 @@ export default {
         title: 'კლუბმა ტურნირი გააუქმა',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      notEligible: {
+        title: 'მოლოდინის სიაში აღარ ხართ',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. ამ ტურნირში მონაწილეობის პირობებს ვეღარ აკმაყოფილებთ.',
+      },
     },
     reminders: {
       tournament: {

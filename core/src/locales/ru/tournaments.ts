@@ -59,6 +59,10 @@ export default {
         title: 'Клуб отменил турнир',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      notEligible: {
+        title: 'Вы больше не в листе ожидания',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Вы больше не подходите под условия участия в этом турнире.',
+      },
     },
     reminders: {
       tournament: {

@@ -59,6 +59,10 @@ export default {
         title: 'Клуб скасував турнір',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      notEligible: {
+        title: 'Ви більше не в списку очікування',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Ви більше не відповідаєте умовам участі в цьому турнірі.',
+      },
     },
     reminders: {
       tournament: {

@@ -5,22 +5,28 @@ import { ApiError } from '../../http/ApiError.ts';
 import { hasUserBlock } from '../users/readUsers.ts';
 import { findRating } from './ratingStore.ts';
 
-/** Throws unless `userId` meets the level limits of a match or tournament and is not blocked by its organiser. */
-export async function assertCanJoin(
+type JoinedEvent = LevelRequirement & { sport: Sport; organiserId: string };
+
+/** Returns the error if `userId` misses the level limits of a match or tournament, or its organiser blocks them. */
+export async function findJoinError(
   db: Database,
   userId: string,
-  event: LevelRequirement & { sport: Sport; organiserId: string },
-): Promise<void> {
+  event: JoinedEvent,
+): Promise<ApiError | undefined> {
   if (await hasUserBlock(db, { blockerId: event.organiserId, blockedId: userId }))
-    throw new ApiError('blocked_by_organiser');
+    return new ApiError('blocked_by_organiser');
   const rating = await findRating(db, userId, event.sport);
   const reason = findIneligibilityReason(rating, event);
   const { sport, minRatingMilli, maxRatingMilli } = event;
-  if (reason)
-    throw new ApiError(reason, {
-      sport,
-      minRatingMilli,
-      maxRatingMilli,
-      ratingMilli: rating?.ratingMilli,
-    });
+  const details = { sport, minRatingMilli, maxRatingMilli, ratingMilli: rating?.ratingMilli };
+  return reason && new ApiError(reason, details);
+}
+
+export async function assertCanJoin(
+  db: Database,
+  userId: string,
+  event: JoinedEvent,
+): Promise<void> {
+  const error = await findJoinError(db, userId, event);
+  if (error) throw error;
 }

@@ -1,8 +1,7 @@
 import { allowsSittingOut, TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
-import { isAnyOf } from '../../database/expressions.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
-import { assertCanJoin } from '../ratings/assertCanJoin.ts';
+import { assertCanJoin, findJoinError } from '../ratings/assertCanJoin.ts';
 import { findUserEntry, getEntry, listEntries } from './entryRows.ts';
 import { notifyPlayers } from './notifications.ts';
 import { assertOrganiser, assertStatus, type TournamentRow } from './tournamentState.ts';
@@ -38,22 +37,29 @@ export async function joinTournament(
   await insertEntry(transaction, tournament, { userId });
 }
 
-/** Fills the free spots from the front of the waitlist. */
+/** Fills the free spots from the front of the waitlist. A player who could no longer join is removed. */
 export async function promoteWaitlist(
   transaction: Transaction,
   tournament: TournamentRow,
   actorId: string,
 ): Promise<void> {
-  const { entries, waitlist } = await listEntries(transaction.db, tournament.id);
-  const promoted = waitlist.slice(0, tournament.maxPlayers - entries.length);
-  if (promoted.length === 0) return;
-  const promotedIds = promoted.map(({ id }) => id);
-  await transaction.db
-    .updateTable('tournamentEntries')
-    .set({ isWaitlisted: false })
-    .where(isAnyOf('id', promotedIds))
-    .execute();
-  await notifyPlayers(transaction, tournament, promoted, { type: 'tournaments.promoted', actorId });
+  const { db } = transaction;
+  const { entries, waitlist } = await listEntries(db, tournament.id);
+  let freeSpotCount = tournament.maxPlayers - entries.length;
+  for (const { id, userId } of waitlist) {
+    if (freeSpotCount === 0) return;
+    const isEligible = !userId || !(await findJoinError(db, userId, tournament));
+    if (isEligible) {
+      await db
+        .updateTable('tournamentEntries')
+        .set({ isWaitlisted: false })
+        .where('id', '=', id)
+        .execute();
+      freeSpotCount -= 1;
+    } else await db.deleteFrom('tournamentEntries').where('id', '=', id).execute();
+    const type = isEligible ? 'tournaments.promoted' : 'tournaments.notEligible';
+    await notifyPlayers(transaction, tournament, [{ userId }], { type, actorId });
+  }
 }
 
 /** The player leaves, or the organiser removes them. After the start only the waitlist can change. */
