@@ -6,7 +6,7 @@ import {
   MATCH_START,
   STRAIGHT_SETS,
 } from '../server/test/support/matches.ts';
-import { buildSlot } from '../server/test/support/slots.ts';
+import { buildSlot, buildTbilisiTime, TOMORROW } from '../server/test/support/slots.ts';
 import {
   answerQuestionnaire,
   chooseOption,
@@ -176,6 +176,21 @@ test('organises a match without a court: seats a guest, removes a player, books,
   await clickButton(getDialog(page), 'Cancel booking');
   await clickButton(page, 'Back');
   await expectText(page, 'The court booking was cancelled.');
+});
+
+test('sets a match for the same night after midnight', async ({ scenario, clock, openApp }) => {
+  const [user, club] = await Promise.all([scenario.createPlayer(), scenario.createClub()]);
+  clock.setTime(buildTbilisiTime(TOMORROW, '00:10'));
+  const page = await openApp('/matches/new', { user });
+  await clickButton(page, /^Club/);
+  await chooseOption(page, new RegExp(club.name));
+  await chooseOption(page, 'Monday, 1 March');
+  await clickButton(page, /^Start time/);
+  await chooseOption(page, '00:30');
+  await clickButton(page, 'Create match');
+  await expect
+    .poll(async () => (await user.callApi('GET /me/matches')).items)
+    .toMatchObject([{ startsAt: buildTbilisiTime(TOMORROW, '00:30') }]);
 });
 
 test('asks the questionnaire of a new sport before the first seat, then changes and leaves it', async ({

@@ -1,5 +1,6 @@
 import type { City } from '@padel/core/contract/system.ts';
 import { formatAtOffset, getWallDate } from '@padel/core/domain/dates.ts';
+import { findEveningDate } from '@padel/core/domain/openingHours.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { usePreferences } from '../state/preferences';
 import { useNow } from '../state/serverTime';
@@ -31,12 +32,18 @@ export function useSport(): Sport {
   return usePreferences().sport ?? mainSport ?? 'padel';
 }
 
+function useCityTimestamp(): string {
+  const utcOffsetMinutes = useCity()?.utcOffsetMinutes ?? DEFAULT_UTC_OFFSET_MINUTES;
+  return formatAtOffset(new Date(useNow(60_000)), utcOffsetMinutes);
+}
+
 /** Returns today's date in the selected city, whatever the device's clock and time zone. */
 export function useToday(): string {
-  return getWallDate(
-    formatAtOffset(
-      new Date(useNow(60_000)),
-      useCity()?.utcOffsetMinutes ?? DEFAULT_UTC_OFFSET_MINUTES,
-    ),
-  );
+  return getWallDate(useCityTimestamp());
+}
+
+/** Returns the first date that a picker offers: yesterday, while its night can still go on. */
+export function useEarliestDate(): string {
+  const timestamp = useCityTimestamp();
+  return findEveningDate(timestamp) ?? getWallDate(timestamp);
 }

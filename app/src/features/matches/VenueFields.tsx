@@ -1,6 +1,6 @@
 import { addDays } from '@padel/core/domain/dates.ts';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../api/account';
+import { useEarliestDate, useToday } from '../../api/account';
 import { ChipField } from '../../ui/Chip';
 import { DayStrip } from '../../ui/DayStrip';
 import { TimeField } from '../../ui/TimeField';
@@ -17,6 +17,10 @@ export function VenueFields({ value, onChange }: VenueFieldsProps) {
   const today = useToday();
   const durationOptions = useDurationOptions();
   const startMinutes = useVenueDraft(value)?.startMinutes;
+  const earliestDate = useEarliestDate();
+  const hasEarliestStart = Boolean(
+    useVenueDraft({ ...value, date: earliestDate })?.startMinutes.length,
+  );
   return (
     <>
       <SportAndClubFields
@@ -26,6 +30,7 @@ export function VenueFields({ value, onChange }: VenueFieldsProps) {
       />
       <DayStrip
         today={today}
+        firstDate={hasEarliestStart ? earliestDate : today}
         lastDate={addDays(today, OFFERED_DAY_COUNT)}
         value={value.date}
         onChange={(date) => onChange({ date })}

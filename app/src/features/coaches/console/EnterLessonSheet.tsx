@@ -1,7 +1,7 @@
 import type { CoachAccount } from '@padel/core/contract/coaches.ts';
 import { addDays, buildTimestamp } from '@padel/core/domain/dates.ts';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../../api/account';
+import { useEarliestDate, useToday } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
 import { DateField } from '../../../ui/DateField';
 import { FormSheet } from '../../../ui/FormSheet';
@@ -20,6 +20,7 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
   const { t } = useTranslation();
   const { toLessonTypeOption } = useLessonFormat();
   const today = useToday();
+  const earliestDate = useEarliestDate();
   const form = useForm(
     'POST /me/coach/lessons',
     {
@@ -70,7 +71,7 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
       <DateField
         {...form.bindField('date')}
         label={t('common.date')}
-        minDate={today}
+        minDate={earliestDate}
         maxDate={addDays(today, club.bookingHorizonDays)}
       />
       <TimeField {...form.bindField('startMinute')} label={t('coachConsole.schedule.start')} />

@@ -3,7 +3,7 @@ import { addDays, listDates } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import { findWeekdayHours, replaceWeekdayHours } from '@padel/core/domain/openingHours.ts';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../../api/account';
+import { useEarliestDate, useToday } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
 import { Button } from '../../../ui/Button';
 import { DateField } from '../../../ui/DateField';
@@ -71,6 +71,7 @@ export function OverrideSheet({
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const today = useToday();
+  const earliestDate = useEarliestDate();
   const initialDate = override?.date ?? addDays(today, 1);
   const form = useForm(
     'PUT /me/coach/clubs/:clubId/hours',
@@ -107,7 +108,7 @@ export function OverrideSheet({
           <DateField
             label={t('coachConsole.availability.firstDate')}
             value={firstDate}
-            minDate={today}
+            minDate={earliestDate}
             maxDate={maxDate}
             onChange={changeFirstDate}
           />

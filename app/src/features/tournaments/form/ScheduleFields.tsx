@@ -5,7 +5,7 @@ import { PLAYERS_PER_GAME } from '@padel/core/domain/tournaments/games.ts';
 import { getMaxDurationMinutes } from '@padel/core/domain/tournaments/setup.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../../api/account';
+import { useEarliestDate, useToday } from '../../../api/account';
 import { MultiChipField } from '../../../ui/Chip';
 import { DateField } from '../../../ui/DateField';
 import { Card, Row, Stack } from '../../../ui/Layout';
@@ -68,6 +68,7 @@ export function ScheduleFields({ form, selection }: ScheduleFieldsProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const today = useToday();
+  const earliestDate = useEarliestDate();
   const { club, isManager } = selection;
   const openIntervals = club ? getOpeningIntervals(club, form.values.date) : [];
   const closingMinute = openIntervals.at(-1)?.end;
@@ -76,7 +77,7 @@ export function ScheduleFields({ form, selection }: ScheduleFieldsProps) {
       <DateField
         {...form.bindField('date')}
         label={t('common.date')}
-        minDate={today}
+        minDate={earliestDate}
         maxDate={club && !isManager ? addDays(today, club.bookingHorizonDays) : undefined}
       />
       <Row gap={16} align="flex-start">

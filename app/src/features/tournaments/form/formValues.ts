@@ -1,5 +1,12 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
-import { addDays, countDaysBetween, getWallDate, getWallMinute } from '@padel/core/domain/dates.ts';
+import {
+  addDays,
+  countDaysBetween,
+  getWallDate,
+  getWallMinute,
+  MINUTES_PER_DAY,
+} from '@padel/core/domain/dates.ts';
+import { findEveningDate } from '@padel/core/domain/openingHours.ts';
 import {
   type LevelRequirement,
   MAX_RATING_MILLI,
@@ -53,14 +60,15 @@ export function createDefaultValues(today: string): FormValues {
 }
 
 export function toFormValues(tournament: Tournament): FormValues {
+  const eveningDate = findEveningDate(tournament.startsAt);
   return {
     format: tournament.format,
     maxPlayers: tournament.maxPlayers,
     pointsPerGame: tournament.pointsPerGame,
     roundCount: tournament.roundCount,
     clubId: tournament.club.id,
-    date: getWallDate(tournament.startsAt),
-    startMinute: getWallMinute(tournament.startsAt),
+    date: eveningDate ?? getWallDate(tournament.startsAt),
+    startMinute: getWallMinute(tournament.startsAt) + (eveningDate ? MINUTES_PER_DAY : 0),
     durationMinutes: tournament.durationMinutes,
     chosenCourtIds: tournament.courts.map(({ id }) => id),
     minRatingMilli: tournament.minRatingMilli,
