@@ -39,7 +39,7 @@ test('downloads the data, states the consequences, deletes the account and clear
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(player.id);
 });
 
-test('deletes from the public page after sign-in, with no onboarding', async ({
+test('deletes from the public page with no onboarding, and confirms it if the response is lost', async ({
   server,
   scenario,
   openApp,
@@ -49,7 +49,15 @@ test('deletes from the public page after sign-in, with no onboarding', async ({
   await expectText(page, 'What is erased');
   await clickButton(page, 'Sign in to continue');
   await signInByPhone(page, server, player.phone);
+  await expect(getButton(page, 'Delete my account')).toBeVisible();
+  await page.route('**/api/v1/me', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await confirmDeletion(page);
 
-  expect((await player.sendRequest('GET /me')).status).toBe(401);
+  await expect(page.getByText('Please sign in again.')).toBeHidden();
+  expect((await player.sendRequest('GET /me')).error).toMatchObject({
+    status: 401,
+    isAccountDeleted: true,
+  });
 });

@@ -154,7 +154,10 @@ test('refuses a signed-out, suspended, tampered or expired session at once', asy
     valid.token.replace(/[^.]+$/, signedOut.token.split('.')[2]),
   );
 
-  expect((await signedOut.sendRequest('GET /me')).status).toBe(401);
+  expect((await signedOut.sendRequest('GET /me')).error).toMatchObject({
+    status: 401,
+    isAccountDeleted: false,
+  });
   expect((await suspended.sendRequest('GET /me')).error.code).toBe('account_suspended');
   expect((await tampered.sendRequest('GET /me')).status).toBe(401);
   clock.advanceMinutes(181 * 24 * 60);

@@ -26,5 +26,6 @@ export function toRequestError(error: unknown): RequestError {
 }
 
 export function translateError({ code, details }: RequestError): string {
+  if (details.isAccountDeleted) return i18n.t('deletion.done');
   return i18n.t([`errors.${code}`, 'errors.internal_error'], { replace: details });
 }

@@ -18,7 +18,14 @@ export function ConfirmDeletionStep({ onDeleted }: { onDeleted: () => Promise<vo
   const { formatName } = useFormat();
   const me = useMe().data;
   const query = useApiQuery('GET /me/deletion-preview', {});
-  const deletion = useApiMutation('DELETE /me', { onSuccess: onDeleted, isErrorInline: true });
+  const deletion = useApiMutation('DELETE /me', {
+    onSuccess: onDeleted,
+    // After a lost response, the repeated request finds the account already deleted.
+    onError: ({ details }) => {
+      if (details.isAccountDeleted) void onDeleted();
+    },
+    isErrorInline: true,
+  });
   const preview = query.data;
   if (!preview || !me) return <PlaceholderScreen title={t('deletion.title')} query={query} />;
 

@@ -1,5 +1,5 @@
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
@@ -68,12 +68,22 @@ const selectSessionUser = prepareQuery((db, bind: Bind<{ sessionId: string; now:
     .where('deletedAt', 'is', null),
 );
 
+/** Lets a client that lost the response to `DELETE /me` learn that it succeeded. */
+async function createEndedSessionError(db: Database, verifiedToken: string): Promise<ApiError> {
+  const deletion = await db
+    .selectFrom('accountDeletions')
+    .select('userId')
+    .where('userId', '=', decodeJwt<{ sub: string }>(verifiedToken).sub)
+    .executeTakeFirst();
+  return new ApiError('unauthenticated', { isAccountDeleted: deletion !== undefined });
+}
+
 export async function authenticateToken(context: Context, token: string): Promise<SessionUser> {
   const sessionId = await readSessionId(context, token);
   if (!sessionId) throw new ApiError('unauthenticated');
   const now = context.clock.getTime();
   const [user] = (await selectSessionUser(context.db, { sessionId, now })).rows;
-  if (!user) throw new ApiError('unauthenticated');
+  if (!user) throw await createEndedSessionError(context.db, token);
   if (user.suspendedAt) throw new ApiError('account_suspended');
   return user;
 }

@@ -22,6 +22,6 @@ export async function lockUser({ db }: Transaction, userId: string) {
  */
 export async function lockActingUser(transaction: Transaction, userId: string): Promise<void> {
   const { suspendedAt, deletedAt } = await lockUser(transaction, userId);
-  if (deletedAt) throw new ApiError('unauthenticated');
+  if (deletedAt) throw new ApiError('unauthenticated', { isAccountDeleted: true });
   if (suspendedAt) throw new ApiError('account_suspended');
 }
