@@ -118,6 +118,23 @@ test("ends the session and removes the account's cached data at sign-out", async
   expect((await user.sendRequest('GET /me')).status).toBe(401);
 });
 
+test('ends the server session of an offline sign-out once the device is online', async ({
+  scenario,
+  openApp,
+}) => {
+  const user = await scenario.createPlayer();
+  const page = await openApp('/settings', { user });
+  await clickButton(page, 'Sign out');
+  await page.route('**/api/**', (route) => route.abort());
+  await clickButton(getDialog(page), 'Sign out');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.token);
+  expect((await user.sendRequest('GET /me')).status).toBe(200);
+
+  await page.unroute('**/api/**');
+  await expect.poll(async () => (await user.sendRequest('GET /me')).status).toBe(401);
+});
+
 test('acceptance 12: switches text, months, weekdays and prices to Georgian', async ({
   scenario,
   openApp,

@@ -10,9 +10,14 @@ import { startListening, stopOnSignal } from './lifecycle.ts';
 import { createLogger } from './logger.ts';
 import { runEntryPoint, StartupError } from './StartupError.ts';
 
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+
 await runEntryPoint(async () => {
   const config = readConfig(process.env);
   const { webDirectory } = config;
+  const { protocol, hostname } = new URL(config.publicUrl);
+  if (protocol !== 'https:' && !LOOPBACK_HOSTNAMES.includes(hostname))
+    throw new StartupError('PUBLIC_URL must use https, unless its host is a loopback address.');
   const logger = createLogger(config);
   const dependencies = { config, logger, clock: systemClock, webDirectory };
   const providers = createProviders(process.env, dependencies);

@@ -154,7 +154,8 @@ test('suspends at once, ends what others depend on, and keeps own bookings', asy
   ]);
 
   await admin.callApi('DELETE /admin/users/:userId/suspension', buildUserInput(coach));
-  expect((await coach.getBooking(booking.id)).status).toBe('confirmed');
+  expect((await coach.sendRequest('GET /me')).status).toBe(401);
+  expect((await (await scenario.signIn(coach)).getBooking(booking.id)).status).toBe('confirmed');
   expect(await listItems(student, '/coaches')).toMatchObject([{ id: coach.id }]);
   expect(await listActions(admin)).toEqual(['userSuspended', 'suspensionLifted']);
 });

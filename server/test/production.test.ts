@@ -162,7 +162,7 @@ test('finishes a request in progress and closes its sockets on SIGTERM', async (
   expect(await exitCode).toBe(0);
 });
 
-test('exits with one sentence if the port, the build or the database is wrong', async ({
+test('exits with one sentence if the port, the URL, the build or the database is wrong', async ({
   mocks,
   environment,
   forkServer,
@@ -175,6 +175,7 @@ test('exits with one sentence if the port, the build or the database is wrong', 
     ]);
   }
   await expectRefusal({ PORT: new URL(mocks.sms.origin).port }, 'is in use');
+  await expectRefusal({ PUBLIC_URL: 'http://padel.example' }, 'PUBLIC_URL must use https');
   await expectRefusal(
     { WEB_DIRECTORY: join(environment.WEB_DIRECTORY, 'missing') },
     'Run "npm run build"',

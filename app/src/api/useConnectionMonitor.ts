@@ -6,6 +6,7 @@ import { isDeviceOnlineAtom, serverStatusAtom } from '../state/connection';
 import { store } from '../state/store';
 import { callApi } from './client';
 import { resetLiveSocket } from './liveSocket';
+import { sendPendingSignOut } from './signOut';
 import { refreshQueries } from './useApiQuery';
 
 const FIRST_PROBE_DELAY_MS = 1000;
@@ -35,6 +36,10 @@ export function useConnectionMonitor(): void {
       unsubscribe();
     };
   }, []);
+
+  useEffect(() => {
+    if (isServerAvailable) sendPendingSignOut().catch(() => {});
+  }, [isServerAvailable]);
 
   useEffect(() => {
     if (isServerAvailable) return undefined;

@@ -17,6 +17,9 @@ export const authRoutes = {
     response: Session,
   },
   'DELETE /auth/session': { summary: 'Ends the current session' },
+  'DELETE /auth/sessions/:sessionId': {
+    summary: 'Ends the session whose token had this jti, for a device that has discarded the token',
+  },
 } as const satisfies RouteTable;
 
 export const authErrors = {

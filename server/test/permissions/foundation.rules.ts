@@ -23,6 +23,10 @@ export default {
     },
   },
   'DELETE /auth/session': { allowed: SIGNED_IN },
+  'DELETE /auth/sessions/:sessionId': {
+    allowed: EVERYONE,
+    prepareInput: () => ({ params: { sessionId: crypto.randomUUID() } }),
+  },
   'GET /photos/:photoId/:size': {
     allowed: EVERYONE,
     prepareInput: async ({ server }) => ({

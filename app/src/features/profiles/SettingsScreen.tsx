@@ -5,8 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
-import { callApi } from '../../api/client';
-import { clearSession } from '../../api/session';
+import { signOut } from '../../api/signOut';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getInitData } from '../../platform/telegram';
 import { requestLocation, useDistances } from '../../state/location';
@@ -28,7 +27,7 @@ export default function SettingsScreen() {
   const cityChoice = useCityChoice();
   const { hasLocation } = useDistances();
 
-  async function signOut() {
+  async function confirmSignOut() {
     const isConfirmed = await confirmAction({
       title: t('settings.signOutTitle'),
       message: t('settings.signOutMessage'),
@@ -36,9 +35,7 @@ export default function SettingsScreen() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    // Offline, the token is still removed from this device.
-    await callApi('DELETE /auth/session', {}).catch(() => {});
-    await clearSession();
+    await signOut();
     navigation.reset({ routes: [{ name: 'Tabs' }] });
   }
   return (
@@ -66,7 +63,12 @@ export default function SettingsScreen() {
       {/* Telegram signs in again at every launch. */}
       {!getInitData() && (
         <ListCard>
-          <ListRow icon={LogOut} label={t('settings.signOut')} color="danger" onPress={signOut} />
+          <ListRow
+            icon={LogOut}
+            label={t('settings.signOut')}
+            color="danger"
+            onPress={confirmSignOut}
+          />
         </ListCard>
       )}
       <LegalLinks />

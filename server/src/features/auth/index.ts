@@ -18,5 +18,10 @@ export const authFeature: Feature = {
       access: 'user',
       handler: ({ context, user }) => deleteSession(context.db, user.sessionId),
     }),
+    defineRoute('DELETE /auth/sessions/:sessionId', {
+      // The id is random, and only the token's holder has seen it.
+      access: 'public',
+      handler: ({ context, params }) => deleteSession(context.db, params.sessionId),
+    }),
   ],
 };

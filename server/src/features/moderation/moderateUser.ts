@@ -68,6 +68,8 @@ export async function liftSuspension(transaction: AdminTransaction, userId: stri
   const { db } = transaction;
   if (!(await lockUserDetails(transaction, userId)).isSuspended) return;
   await db.updateTable('users').set({ suspendedAt: null }).where('id', '=', userId).execute();
+  // The sessions stayed until now, so that their requests got `account_suspended`.
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
   await logUserAction(transaction, 'suspensionLifted', userId);
 }
 
