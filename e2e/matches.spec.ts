@@ -182,7 +182,7 @@ test('sets a match for the same night after midnight', async ({ scenario, clock,
   const [user, club] = await Promise.all([scenario.createPlayer(), scenario.createClub()]);
   clock.setTime(buildTbilisiTime(TOMORROW, '00:10'));
   const page = await openApp('/matches/new', { user });
-  await clickButton(page, /^Club/);
+  await clickButton(page, 'Club: Choose');
   await chooseOption(page, new RegExp(club.name));
   await chooseOption(page, 'Monday, 1 March');
   await clickButton(page, /^Start time/);

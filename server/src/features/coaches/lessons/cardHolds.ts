@@ -20,7 +20,6 @@ import {
 import {
   deriveLessonStatus,
   getSubmittedState,
-  isOverlapping,
   type LessonRow,
   lockLesson,
   selectLessonsForUpdate,
