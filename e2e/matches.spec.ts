@@ -185,7 +185,7 @@ test('sets a match for the same night after midnight', async ({ scenario, clock,
   await clickButton(page, 'Club: Choose');
   await chooseOption(page, new RegExp(club.name));
   await chooseOption(page, 'Monday, 1 March');
-  await clickButton(page, /^Start time/);
+  await clickButton(page, /19:00$/);
   await chooseOption(page, '00:30');
   await clickButton(page, 'Create match');
   await expect

@@ -62,6 +62,14 @@ test.for([
   },
 );
 
+test('quotes the court of a lesson hold only to its student', async ({ server, scenario }) => {
+  const { student, otherStudent, hold } = await createHold(server, scenario);
+  const input = { params: { courtId: hold.court.id }, query: { startsAt: hold.startsAt } };
+  const getPrice = async (user) =>
+    (await user.callApi('GET /courts/:courtId/quote', input)).options[0].priceTetri;
+  expect([await getPrice(student), await getPrice(otherStudent)]).toEqual([5000, null]);
+});
+
 test('keeps a lesson hold when its student books another court or time', async ({
   server,
   scenario,
