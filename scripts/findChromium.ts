@@ -1,6 +1,12 @@
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first, because it runs the browser tests in two thirds of the time. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns the browser's path, or exits with a message that says how to provide one. */
 export function findChromium(): string {
