@@ -1,5 +1,5 @@
 import type { LineChart } from '@padel/core/domain/ratingChart.ts';
-import { CartesianChart, Line } from 'victory-native';
+import { createLazyComponent, LoadBoundary } from '../ui/LoadBoundary';
 
 export type LineChartCanvasProps = {
   chart: LineChart;
@@ -11,38 +11,14 @@ export type LineChartCanvasProps = {
   gridColor: string;
 };
 
+// Skia and Reanimated initialize on import, which only a screen with a chart should wait for.
+const SkiaLineChart = createLazyComponent(() => import('./SkiaLineChart'));
+
 /** Draws the line and a grid line per tick. The caller draws the labels. */
-export function LineChartCanvas({
-  chart: { points, ticks },
-  size,
-  padding,
-  strokeWidth,
-  lineColor,
-  gridColor,
-}: LineChartCanvasProps) {
+export function LineChartCanvas(props: LineChartCanvasProps) {
   return (
-    <CartesianChart
-      data={points}
-      xKey="x"
-      yKeys={['y']}
-      explicitSize={size}
-      domain={{ x: [0, 1], y: [0, 1] }}
-      padding={padding}
-      xAxis={{ lineWidth: 0 }}
-      yAxis={[{ tickValues: ticks.map(({ y }) => y), lineColor: gridColor, lineWidth: 1 }]}
-      frame={{ lineWidth: 0 }}
-      // Children are clipped to the plot, which would halve the stroke along its edges.
-      renderOutside={(plot) => (
-        <Line
-          points={plot.points.y}
-          color={lineColor}
-          strokeWidth={strokeWidth}
-          strokeCap="round"
-          strokeJoin="round"
-        />
-      )}
-    >
-      {() => null}
-    </CartesianChart>
+    <LoadBoundary renderFailure={() => null}>
+      <SkiaLineChart {...props} />
+    </LoadBoundary>
   );
 }

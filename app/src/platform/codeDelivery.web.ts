@@ -1,6 +1,7 @@
+import { playerScreenChunk } from '../navigation/playerScreenChunk';
 import type * as Native from './codeDelivery';
 
-const NETWORK_IDLE_MS = 2000;
+const NETWORK_IDLE_MS = 1000;
 
 /** Resolves once no download has finished for `NETWORK_IDLE_MS`. */
 function waitForNetworkIdle(): Promise<void> {
@@ -13,9 +14,10 @@ function waitForNetworkIdle(): Promise<void> {
   });
 }
 
-/** The worker downloads every screen, so it waits until the first screen has loaded. */
-async function registerServiceWorker(): Promise<void> {
+/** Once the first screen has loaded, downloads the players' screens. The worker then stores all code. */
+async function downloadRemainingCode(): Promise<void> {
   await waitForNetworkIdle();
+  await playerScreenChunk.loadModule();
   await navigator.serviceWorker.register('/service-worker.js');
 }
 
@@ -29,7 +31,7 @@ export const manageCodeDelivery: typeof Native.manageCodeDelivery = () => {
   const buildId = document.querySelector<HTMLMetaElement>('meta[name="build-id"]')?.content;
   if (!buildId) return;
   // Some embedded browsers and private windows have no service workers, and work only online.
-  registerServiceWorker().catch(() => {});
+  downloadRemainingCode().catch(() => {});
   // A deployment removes the previous build's chunks. Offline, the screen offers a retry instead.
   addEventListener(
     'error',

@@ -10,7 +10,6 @@ import { LoadBoundary } from './LoadBoundary';
 import { Screen, type ScreenProps } from './Screen';
 import { SelectSheet } from './Select';
 import { SidebarLayout } from './SidebarLayout';
-import { Skeleton } from './Skeleton';
 import { ErrorState } from './StateViews';
 import { useIsWide } from './theme';
 
@@ -68,11 +67,7 @@ export function ConsoleLayout<Props extends object>({
       <MenuOpenerContext value={isWide ? undefined : () => setIsMenuOpen(true)}>
         <LoadBoundary
           key={active.name}
-          placeholder={
-            <ConsoleScreen title={t(active.labelKey)}>
-              <Skeleton />
-            </ConsoleScreen>
-          }
+
           renderFailure={(error, retry) => (
             <ConsoleScreen title={t(active.labelKey)}>
               <ErrorState error={error} onRetry={retry} />

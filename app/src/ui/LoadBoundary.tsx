@@ -11,37 +11,45 @@ import { RequestError, toRequestError } from '../api/RequestError';
 
 const PlaceholderContext = createContext<ReactNode>(null);
 
-type Module<Props> = { default: ComponentType<Props> };
-
 /**
- * Returns a component whose code downloads on its first render, inside a `LoadBoundary`. It avoids
- * `lazy`, which caches a failed download and shows its fallback for at least 300 ms.
+ * Wraps a module of components, which downloads when one first renders inside a `LoadBoundary`. It
+ * avoids `lazy`, which caches a failed download and shows its fallback for at least 300 ms.
  */
-export function createLazyComponent<Props extends object>(
-  loadModule: () => Promise<Module<Props>>,
-): ComponentType<Props> {
-  let loadedModule: Module<Props> | undefined;
+export function createLazyChunk<Module>(importModule: () => Promise<Module>) {
+  let loadedModule: Module | undefined;
 
-  async function downloadModule(): Promise<Module<Props> | RequestError> {
+  async function loadModule(): Promise<Module | RequestError> {
     try {
-      return (loadedModule ??= await loadModule());
+      return (loadedModule ??= await importModule());
     } catch (cause) {
       return new RequestError('network_error', { cause });
     }
   }
-  return function LazyComponent(props) {
-    const placeholder = useContext(PlaceholderContext);
-    const [result, setResult] = useState<Module<Props> | RequestError | undefined>(loadedModule);
-    useEffect(() => {
-      void downloadModule().then(setResult);
-    }, []);
-    if (result instanceof RequestError) throw result;
-    return result ? <result.default {...props} /> : placeholder;
-  };
+
+  function getComponent<Name extends keyof Module>(name: Name): Module[Name] {
+    function LazyComponent(props: object) {
+      const placeholder = useContext(PlaceholderContext);
+      const [result, setResult] = useState<Module | RequestError | undefined>(loadedModule);
+      useEffect(() => {
+        void loadModule().then(setResult);
+      }, []);
+      if (result instanceof RequestError) throw result;
+      if (!result) return placeholder;
+      const LoadedComponent = result[name] as ComponentType;
+      return <LoadedComponent {...props} />;
+    }
+    return LazyComponent as Module[Name];
+  }
+  return { loadModule, getComponent };
+}
+
+/** Returns the default export of a chunk of its own. */
+export function createLazyComponent<Export>(importModule: () => Promise<{ default: Export }>) {
+  return createLazyChunk(importModule).getComponent('default');
 }
 
 type LoadBoundaryProps = {
-  placeholder: ReactNode;
+  placeholder?: ReactNode;
   renderFailure: (error: RequestError, retry: () => void) => ReactNode;
   children: ReactNode;
 };

@@ -1,5 +1,5 @@
+import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable } from '../../navigation/screenDefinition';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 import BookingScreen from './BookingScreen';
 import ConfirmBookingScreen from './ConfirmBookingScreen';
 
@@ -15,6 +15,6 @@ export const bookingScreens: ScreenTable<BookingParams> = {
   MyBookings: {
     path: 'bookings',
     access: 'user',
-    component: createLazyComponent(() => import('./MyBookingsScreen')),
+    component: playerScreenChunk.getComponent('MyBookingsScreen'),
   },
 };

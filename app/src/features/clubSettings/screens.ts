@@ -1,5 +1,5 @@
+import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable } from '../../navigation/screenDefinition';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 
 export type ClubSettingsParams = { ClubApplication: undefined; ClubInvitations: undefined };
 
@@ -7,11 +7,11 @@ export const clubSettingsScreens: ScreenTable<ClubSettingsParams> = {
   ClubApplication: {
     path: 'club-application',
     access: 'user',
-    component: createLazyComponent(() => import('./ClubApplicationScreen')),
+    component: playerScreenChunk.getComponent('ClubApplicationScreen'),
   },
   ClubInvitations: {
     path: 'club-invitations',
     access: 'user',
-    component: createLazyComponent(() => import('./team/ClubInvitationsScreen')),
+    component: playerScreenChunk.getComponent('ClubInvitationsScreen'),
   },
 };

@@ -5,27 +5,33 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 import type { ClubSection } from '../consoles/screens';
+import CourtsSection from './courts/CourtsSection';
+import HoursSection from './hours/HoursSection';
+import PhotosSection from './photos/PhotosSection';
+import PricesSection from './prices/PricesSection';
+import ProfileSection from './profile/ProfileSection';
+import SetupSection from './setup/SetupSection';
+import TeamSection from './team/TeamSection';
 
 export const scheduleSections: readonly ClubSection[] = [
   {
     name: 'prices',
     icon: Tag,
     labelKey: 'clubSettings.prices.title',
-    component: createLazyComponent(() => import('./prices/PricesSection')),
+    component: PricesSection,
   },
   {
     name: 'hours',
     icon: Clock,
     labelKey: 'courts.openingHours',
-    component: createLazyComponent(() => import('./hours/HoursSection')),
+    component: HoursSection,
   },
   {
     name: 'courts',
     icon: LayoutGrid,
     labelKey: 'courts.title',
-    component: createLazyComponent(() => import('./courts/CourtsSection')),
+    component: CourtsSection,
   },
 ];
 
@@ -34,24 +40,24 @@ export const profileSections: readonly ClubSection[] = [
     name: 'profile',
     icon: Settings,
     labelKey: 'clubSettings.profile.title',
-    component: createLazyComponent(() => import('./profile/ProfileSection')),
+    component: ProfileSection,
   },
   {
     name: 'photos',
     icon: Images,
     labelKey: 'courts.photos',
-    component: createLazyComponent(() => import('./photos/PhotosSection')),
+    component: PhotosSection,
   },
   {
     name: 'team',
     icon: Users,
     labelKey: 'clubSettings.team.title',
-    component: createLazyComponent(() => import('./team/TeamSection')),
+    component: TeamSection,
   },
   {
     name: 'setup',
     icon: ListChecks,
     labelKey: 'clubSettings.setup.title',
-    component: createLazyComponent(() => import('./setup/SetupSection')),
+    component: SetupSection,
   },
 ];

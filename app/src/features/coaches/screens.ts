@@ -1,4 +1,5 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable, TabTable } from '../../navigation/screenDefinition';
 import { createLazyComponent } from '../../ui/LoadBoundary';
 
@@ -20,7 +21,7 @@ export const coachTabs: TabTable<CoachTabParams> = {
     access: 'user',
     icon: GraduationCap,
     labelKey: 'coaches.title',
-    component: createLazyComponent(() => import('./CoachesScreen')),
+    component: playerScreenChunk.getComponent('CoachesScreen'),
   },
 };
 
@@ -28,22 +29,22 @@ export const coachScreens: ScreenTable<CoachParams> = {
   Coach: {
     path: 'coaches/:coachId',
     access: 'user',
-    component: createLazyComponent(() => import('./CoachScreen')),
+    component: playerScreenChunk.getComponent('CoachScreen'),
   },
   ConfirmLesson: {
     path: 'coaches/:coachId/book',
     access: 'user',
-    component: createLazyComponent(() => import('./lessons/ConfirmLessonScreen')),
+    component: playerScreenChunk.getComponent('ConfirmLessonScreen'),
   },
   Lesson: {
     path: 'lessons/:lessonId',
     access: 'user',
-    component: createLazyComponent(() => import('./lessons/LessonScreen')),
+    component: playerScreenChunk.getComponent('LessonScreen'),
   },
   CoachApplication: {
     path: 'coach/application',
     access: 'user',
-    component: createLazyComponent(() => import('./console/ApplicationScreen')),
+    component: playerScreenChunk.getComponent('ApplicationScreen'),
   },
   CoachConsole: {
     path: 'coach',
@@ -54,6 +55,6 @@ export const coachScreens: ScreenTable<CoachParams> = {
   TaughtLesson: {
     path: 'coach/lessons/:lessonId',
     access: 'user',
-    component: createLazyComponent(() => import('./console/TaughtLessonScreen')),
+    component: playerScreenChunk.getComponent('TaughtLessonScreen'),
   },
 };

@@ -1,14 +1,16 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 import type { AdminSection, ClubSection } from '../consoles/screens';
+import AdminCoachesSection from './staff/AdminCoachesSection';
+import ClubCoachesSection from './staff/ClubCoachesSection';
+import VerificationsSection from './staff/VerificationsSection';
 
 export const coachClubSections: readonly ClubSection[] = [
   {
     name: 'coaches',
     icon: GraduationCap,
     labelKey: 'coaches.title',
-    component: createLazyComponent(() => import('./staff/ClubCoachesSection')),
+    component: ClubCoachesSection,
   },
 ];
 
@@ -17,12 +19,12 @@ export const coachAdminSections: readonly AdminSection[] = [
     name: 'coaches',
     icon: GraduationCap,
     labelKey: 'coaches.title',
-    component: createLazyComponent(() => import('./staff/AdminCoachesSection')),
+    component: AdminCoachesSection,
   },
   {
     name: 'verifications',
     icon: BadgeCheck,
     labelKey: 'coachAdmin.verifications',
-    component: createLazyComponent(() => import('./staff/VerificationsSection')),
+    component: VerificationsSection,
   },
 ];

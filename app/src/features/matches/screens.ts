@@ -1,6 +1,6 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable, TabTable } from '../../navigation/screenDefinition';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 
 export type MatchListParams = Partial<Record<'view' | 'date' | 'level' | 'type', string>>;
 
@@ -16,7 +16,7 @@ export const matchTabs: TabTable<MatchTabParams> = {
     access: 'user',
     icon: UsersRound,
     labelKey: 'matches.title',
-    component: createLazyComponent(() => import('./MatchesScreen')),
+    component: playerScreenChunk.getComponent('MatchesScreen'),
   },
 };
 
@@ -24,11 +24,11 @@ export const matchScreens: ScreenTable<MatchParams> = {
   CreateMatch: {
     path: 'matches/new',
     access: 'user',
-    component: createLazyComponent(() => import('./CreateMatchScreen')),
+    component: playerScreenChunk.getComponent('CreateMatchScreen'),
   },
   Match: {
     path: 'matches/:matchId',
     access: 'user',
-    component: createLazyComponent(() => import('./MatchScreen')),
+    component: playerScreenChunk.getComponent('MatchScreen'),
   },
 };

@@ -1,12 +1,12 @@
 import Scale from 'lucide-react-native/icons/scale';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 import type { AdminSection } from '../consoles/screens';
+import DisputesSection from './DisputesSection';
 
 export const matchAdminSections: readonly AdminSection[] = [
   {
     name: 'disputes',
     icon: Scale,
     labelKey: 'disputes.title',
-    component: createLazyComponent(() => import('./DisputesSection')),
+    component: DisputesSection,
   },
 ];

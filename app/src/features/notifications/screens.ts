@@ -1,5 +1,5 @@
+import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable } from '../../navigation/screenDefinition';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 
 export type NotificationParams = { Inbox: undefined; NotificationSettings: undefined };
 
@@ -7,11 +7,11 @@ export const notificationScreens: ScreenTable<NotificationParams> = {
   Inbox: {
     path: 'notifications',
     access: 'user',
-    component: createLazyComponent(() => import('./InboxScreen')),
+    component: playerScreenChunk.getComponent('InboxScreen'),
   },
   NotificationSettings: {
     path: 'settings/notifications',
     access: 'user',
-    component: createLazyComponent(() => import('./NotificationSettingsScreen')),
+    component: playerScreenChunk.getComponent('NotificationSettingsScreen'),
   },
 };

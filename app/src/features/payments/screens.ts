@@ -1,5 +1,5 @@
+import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable } from '../../navigation/screenDefinition';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 
 export type PaymentParams = { PaymentReturn: { purpose: string; subjectId: string } };
 
@@ -7,6 +7,6 @@ export const paymentScreens: ScreenTable<PaymentParams> = {
   PaymentReturn: {
     path: 'payment-return/:purpose/:subjectId',
     access: 'public',
-    component: createLazyComponent(() => import('./PaymentReturnScreen')),
+    component: playerScreenChunk.getComponent('PaymentReturnScreen'),
   },
 };

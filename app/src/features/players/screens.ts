@@ -1,5 +1,5 @@
+import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable } from '../../navigation/screenDefinition';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 
 export type PlayerParams = {
   Player: { userId: string; sport?: string };
@@ -11,16 +11,16 @@ export const playerScreens: ScreenTable<PlayerParams> = {
   Player: {
     path: 'players/:userId',
     access: 'user',
-    component: createLazyComponent(() => import('./PlayerScreen')),
+    component: playerScreenChunk.getComponent('PlayerScreen'),
   },
   RatingHistory: {
     path: 'players/:userId/rating-history',
     access: 'user',
-    component: createLazyComponent(() => import('./RatingHistoryScreen')),
+    component: playerScreenChunk.getComponent('RatingHistoryScreen'),
   },
   CityRanking: {
     path: 'cities/:cityId/ranking',
     access: 'user',
-    component: createLazyComponent(() => import('./CityRankingScreen')),
+    component: playerScreenChunk.getComponent('CityRankingScreen'),
   },
 };

@@ -1,5 +1,5 @@
+import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable } from '../../navigation/screenDefinition';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 
 export type PrivacyParams = { DeleteAccount: undefined; BlockedPlayers: undefined };
 
@@ -7,11 +7,11 @@ export const privacyScreens: ScreenTable<PrivacyParams> = {
   DeleteAccount: {
     path: 'delete-account',
     access: 'public',
-    component: createLazyComponent(() => import('./DeleteAccountScreen')),
+    component: playerScreenChunk.getComponent('DeleteAccountScreen'),
   },
   BlockedPlayers: {
     path: 'settings/blocked-players',
     access: 'user',
-    component: createLazyComponent(() => import('./BlockedPlayersScreen')),
+    component: playerScreenChunk.getComponent('BlockedPlayersScreen'),
   },
 };

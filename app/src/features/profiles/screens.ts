@@ -1,6 +1,6 @@
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable, TabTable } from '../../navigation/screenDefinition';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 
 export type ProfileTabParams = { Profile: undefined };
 export type ProfileParams = {
@@ -15,7 +15,7 @@ export const profileTabs: TabTable<ProfileTabParams> = {
     access: 'user',
     icon: CircleUserRound,
     labelKey: 'profile.title',
-    component: createLazyComponent(() => import('./ProfileScreen')),
+    component: playerScreenChunk.getComponent('ProfileScreen'),
   },
 };
 
@@ -23,16 +23,16 @@ export const profileScreens: ScreenTable<ProfileParams> = {
   Settings: {
     path: 'settings',
     access: 'user',
-    component: createLazyComponent(() => import('./SettingsScreen')),
+    component: playerScreenChunk.getComponent('SettingsScreen'),
   },
   EditProfile: {
     path: 'settings/profile',
     access: 'user',
-    component: createLazyComponent(() => import('./EditProfileScreen')),
+    component: playerScreenChunk.getComponent('EditProfileScreen'),
   },
   Questionnaire: {
     path: 'questionnaire/:sport',
     access: 'user',
-    component: createLazyComponent(() => import('./QuestionnaireScreen')),
+    component: playerScreenChunk.getComponent('QuestionnaireScreen'),
   },
 };

@@ -1,5 +1,5 @@
+import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable } from '../../navigation/screenDefinition';
-import { createLazyComponent } from '../../ui/LoadBoundary';
 import type { CourtSearchParams } from '../courts/screens';
 
 export type SlotAlertParams = {
@@ -11,11 +11,11 @@ export const slotAlertScreens: ScreenTable<SlotAlertParams> = {
   NewSlotAlert: {
     path: 'slot-alerts/new',
     access: 'user',
-    component: createLazyComponent(() => import('./NewSlotAlertScreen')),
+    component: playerScreenChunk.getComponent('NewSlotAlertScreen'),
   },
   SlotAlerts: {
     path: 'slot-alerts',
     access: 'user',
-    component: createLazyComponent(() => import('./SlotAlertsScreen')),
+    component: playerScreenChunk.getComponent('SlotAlertsScreen'),
   },
 };

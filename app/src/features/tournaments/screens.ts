@@ -1,4 +1,5 @@
 import Trophy from 'lucide-react-native/icons/trophy';
+import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable, TabTable } from '../../navigation/screenDefinition';
 import { createLazyComponent } from '../../ui/LoadBoundary';
 
@@ -17,7 +18,7 @@ export const tournamentTabs: TabTable<TournamentTabParams> = {
     access: 'user',
     icon: Trophy,
     labelKey: 'tournaments.title',
-    component: createLazyComponent(() => import('./TournamentsScreen')),
+    component: playerScreenChunk.getComponent('TournamentsScreen'),
   },
 };
 
@@ -25,17 +26,17 @@ export const tournamentScreens: ScreenTable<TournamentParams> = {
   CreateTournament: {
     path: 'tournaments/new',
     access: 'user',
-    component: createLazyComponent(() => import('./form/CreateTournamentScreen')),
+    component: playerScreenChunk.getComponent('CreateTournamentScreen'),
   },
   Tournament: {
     path: 'tournaments/:tournamentId',
     access: 'user',
-    component: createLazyComponent(() => import('./TournamentScreen')),
+    component: playerScreenChunk.getComponent('TournamentScreen'),
   },
   EditTournament: {
     path: 'tournaments/:tournamentId/edit',
     access: 'user',
-    component: createLazyComponent(() => import('./form/EditTournamentScreen')),
+    component: playerScreenChunk.getComponent('EditTournamentScreen'),
   },
   Scoreboard: {
     path: 'tournaments/:tournamentId/scoreboard',
