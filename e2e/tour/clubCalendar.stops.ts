@@ -28,13 +28,25 @@ export default async function listStops({
   await desk.sendClubRequest('PUT /clubs/:clubId/bans/:userId', {
     params: { userId: players[1].id },
   });
-  await createTournament(scenario, {
+  const tournament = await createTournament(scenario, {
     club,
     organiser: player,
     courtIds: [club.courts[1].id],
     startTime: '09:00',
     title: 'Morning Cup',
   });
+  const cancelled = await createTournament(scenario, {
+    club,
+    organiser: await scenario.signIn(accounts.manager),
+    courtIds: [club.courts[1].id],
+    startTime: '12:00',
+  });
+  for (const { id: ownerId } of [tournament, cancelled])
+    await desk.sendClubRequest('POST /clubs/:clubId/reservations/:ownerId/desk-payments', {
+      params: { ownerId },
+      body: { amountTetri: 4000, method: 'cash' },
+    });
+  await cancelled.callApi('POST /cancellation');
 
   const path = `/clubs/${club.id}/console`;
   const bookingPath = `${path}?date=${FRIDAY}&bookingId=${booking.id}`;

@@ -43,20 +43,33 @@ export const Customer = type({
 });
 export type Customer = typeof Customer.infer;
 
-export const BookingEntry = CourtTime.merge(Customer).merge({
-  kind: "'booking'",
-  status: BookingStatus,
-  priceTetri: 'number',
+export const DeskBalance = type({
   dueTetri: 'number',
   deskPaidTetri: 'number',
-  /** Desk payments above the price, or all of them once the booking is cancelled. */
+  /** Desk payments above the price, or all of them after a cancellation. */
   overpaidTetri: 'number',
-  payment: Payment.or('null'),
-  isNoShow: 'boolean',
-  note: 'string',
-  seriesId: 'string | null',
-  tournamentId: 'string | null',
 });
+export type DeskBalance = typeof DeskBalance.infer;
+
+export const DeskPayment = type({
+  amountTetri: type('number.integer >= 1').atMost(LIMITS.amountTetri),
+  method: type.enumerated(...DESK_PAYMENT_METHODS),
+  isReturn: 'boolean = false',
+});
+export type DeskPayment = typeof DeskPayment.infer;
+
+export const BookingEntry = CourtTime.merge(Customer)
+  .merge(DeskBalance)
+  .merge({
+    kind: "'booking'",
+    status: BookingStatus,
+    priceTetri: 'number',
+    payment: Payment.or('null'),
+    isNoShow: 'boolean',
+    note: 'string',
+    seriesId: 'string | null',
+    tournamentId: 'string | null',
+  });
 export type BookingEntry = typeof BookingEntry.infer;
 
 const ClubBooking = BookingEntry.merge({
@@ -68,7 +81,7 @@ const ClubBooking = BookingEntry.merge({
 });
 export type ClubBooking = typeof ClubBooking.infer;
 
-const BookingHistoryEntry = type({
+export const BookingHistoryEntry = type({
   /** The key of a text under `calendar.history`, which interpolates `params`. */
   action: type.enumerated(
     'bookedInApp',
@@ -161,11 +174,7 @@ export const clubBookingRoutes = {
   },
   'POST /clubs/:clubId/bookings/:bookingId/desk-payments': {
     summary: 'Records money taken at the desk or, with isReturn, handed back',
-    body: type({
-      amountTetri: type('number.integer >= 1').atMost(LIMITS.amountTetri),
-      method: type.enumerated(...DESK_PAYMENT_METHODS),
-      isReturn: 'boolean = false',
-    }),
+    body: DeskPayment,
     response: ClubBookingDetails,
     status: 201,
   },

@@ -1,6 +1,14 @@
 import { type } from 'arktype';
 import { LIMITS } from '../limits.ts';
-import { BookingEntry, clubBookingRoutes, CourtTime, Customer } from './clubBookings.ts';
+import {
+  BookingEntry,
+  BookingHistoryEntry,
+  clubBookingRoutes,
+  CourtTime,
+  Customer,
+  DeskBalance,
+  DeskPayment,
+} from './clubBookings.ts';
 import { ClubKind, CourtSummary } from './clubs.ts';
 import {
   definePage,
@@ -17,12 +25,14 @@ import type { ErrorTable, RouteTable } from './route.ts';
 
 const CourtIds = Id.array().atLeastLength(1).atMostLength(LIMITS.courtsPerClub);
 
-/** The customer is the student or the organiser. */
-const EventEntry = CourtTime.merge(Customer).merge({
+/** The customer is the student or the organiser. The balance is that of `courtPriceTetri`. */
+const EventEntry = CourtTime.merge(Customer).merge(DeskBalance).merge({
   kind: "'lesson' | 'tournament'",
   /** The coach's name, or the tournament's title. */
   title: 'string | null',
   courtPriceTetri: 'number',
+  /** How a student has paid the whole lesson, if they have. Cash goes to the coach. */
+  'lessonPayment?': "'card' | 'cash' | null",
   'playerCount?': 'number',
   'maxPlayers?': 'number',
 });
@@ -82,6 +92,21 @@ export const clubCalendarRoutes = {
   },
   'POST /clubs/:clubId/reservations/:ownerId/revocation': {
     summary: "Cancels and refunds the lesson or tournament ownerId, which uses the club's courts",
+  },
+  'POST /clubs/:clubId/reservations/:ownerId/desk-payments': {
+    summary:
+      'Records money taken or handed back for the courts of the lesson or tournament ownerId',
+    body: DeskPayment,
+  },
+  'GET /clubs/:clubId/reservations/:ownerId/desk-payments': {
+    summary: 'The desk payments of the lesson or tournament ownerId, oldest first',
+    query: PageQuery,
+    response: definePage(BookingHistoryEntry),
+  },
+  'GET /clubs/:clubId/overpaid-events': {
+    summary: 'The lessons and tournaments, mostly cancelled, for which the desk owes money back',
+    query: PageQuery,
+    response: definePage(EventEntry),
   },
   'GET /clubs/:clubId/court-block-preview': {
     summary: 'The instants of a block, and what it would cancel',

@@ -75,7 +75,7 @@ const MonthlyEarnings = type({
   cardTetri: 'number',
   cashTetri: 'number',
   unpaidTetri: 'number',
-  /** The clubs' share of the lessons paid in cash. */
+  /** The clubs' share of the lessons paid in cash, less what their desks have received. */
   cashCourtTetri: 'number',
 });
 export type MonthlyEarnings = typeof MonthlyEarnings.infer;

@@ -91,6 +91,8 @@ export const Tournament = Scoreboard.merge(EntryTerms).merge({
   durationMinutes: 'number',
   /** What the organiser pays at the club, without adopted bookings. Null for other callers. */
   courtPriceTetri: 'number | null',
+  /** The part of `courtPriceTetri` that the club has not yet received. */
+  courtDueTetri: 'number | null',
   entries: TournamentEntry.array(),
   waitlist: TournamentEntry.array(),
 });

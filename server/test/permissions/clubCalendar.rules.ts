@@ -19,6 +19,11 @@ const defineBookingRule = (body?) =>
     params: { bookingId: (await owner.bookCourt(buildSlot(club))).id },
     body,
   }));
+const defineEventRule = (body?) =>
+  defineStaffRule(async ({ scenario, club, owner }) => ({
+    params: { ownerId: (await createTournament(scenario, { club, organiser: owner })).id },
+    body,
+  }));
 const blockRule = defineStaffRule(async ({ desk }) => ({
   params: { blockId: (await desk.createBlock()).id },
 }));
@@ -44,11 +49,13 @@ export default {
     body: { isNoShow: true },
   })),
   'POST /clubs/:clubId/bookings/:bookingId/cancellation': defineBookingRule(),
-  'POST /clubs/:clubId/reservations/:ownerId/revocation': defineStaffRule(
-    async ({ scenario, club, owner }) => ({
-      params: { ownerId: (await createTournament(scenario, { club, organiser: owner })).id },
-    }),
-  ),
+  'POST /clubs/:clubId/reservations/:ownerId/revocation': defineEventRule(),
+  'POST /clubs/:clubId/reservations/:ownerId/desk-payments': defineEventRule({
+    amountTetri: 1000,
+    method: 'cash',
+  }),
+  'GET /clubs/:clubId/reservations/:ownerId/desk-payments': defineEventRule(),
+  'GET /clubs/:clubId/overpaid-events': defineStaffRule(),
   'GET /clubs/:clubId/court-block-preview': defineStaffRule(({ club }) => ({
     query: {
       courtIds: club.courts[0].id,

@@ -83,6 +83,7 @@ async function createResources(server, scenario) {
         blockId: block.id,
         lessonId: lesson.id,
         tournamentId: tournament.id,
+        ownerId: tournament.id,
       },
       query: {
         ...slot,

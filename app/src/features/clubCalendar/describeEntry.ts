@@ -48,3 +48,12 @@ export function describeEntry(t: TFunction, entry: CalendarEntry): EntryStatus &
       };
   }
 }
+
+/** Returns the third line of `entry` in the grid. A booking's status already names its amount due. */
+export function getEntryNote(t: TFunction, entry: CalendarEntry): string {
+  if (entry.kind === 'block') return '';
+  if (entry.kind === 'booking') return entry.note;
+  const { kind, dueTetri } = entry;
+  if (dueTetri === 0) return '';
+  return t(kind === 'lesson' ? 'calendar.due' : 'calendar.tournament.due', { dueTetri });
+}

@@ -127,6 +127,8 @@ export default {
       cancel: 'Cancel lesson',
       cancelMessage:
         'The court becomes free, the coach and the student are notified, and a card payment is refunded.',
+      paidToCoach:
+        "The student paid the coach in cash, court included. Collect the court's price from the coach.",
     },
     tournament: {
       title: 'Tournament',
@@ -134,6 +136,7 @@ export default {
       customer: 'Organiser',
       cancel: 'Cancel tournament',
       cancelMessage: 'Its courts become free, and the organiser and the players are notified.',
+      due: '{{dueTetri, price}} due in all',
     },
     block: {
       title: 'Blocked',
@@ -196,6 +199,10 @@ export default {
       cancelledByClub: 'Cancelled by the club',
       cancelledByCustomer: 'Cancelled by the customer',
       notPaidInTime: "Released: the card payment didn't arrive",
+    },
+    returns: {
+      title: 'Money to return',
+      hint: 'The {{deskPaidTetri, price}} paid at the desk will appear in Customers under “Money to return”.',
     },
   },
 };

@@ -19,7 +19,7 @@ export default {
     noOpenHours: 'The club has no opening hours in this period.',
     revenueByDay: 'Revenue by day',
     revenueHint:
-      "Payments for court bookings minus refunds, on the day they were made. Lessons and tournaments aren't included.",
+      'Payments for court time minus refunds, on the day they were made: bookings, tournaments and the courts of lessons.',
     noRevenue:
       'No payments in this period. Card payments, and those you record in the calendar, appear here.',
     wholePeriod: 'Whole period',

@@ -135,6 +135,8 @@ export default {
       cancel: 'Отменить занятие',
       cancelMessage:
         'Корт освободится, тренер и ученик получат уведомление, оплата картой вернётся.',
+      paidToCoach:
+        'Ученик заплатил тренеру наличными, включая корт. Плату за корт возьмите у тренера.',
     },
     tournament: {
       title: 'Турнир',
@@ -142,6 +144,7 @@ export default {
       customer: 'Организатор',
       cancel: 'Отменить турнир',
       cancelMessage: 'Корты освободятся, организатор и игроки получат уведомление.',
+      due: 'Всего {{dueTetri, price}} к оплате',
     },
     block: {
       title: 'Закрыто',
@@ -208,6 +211,10 @@ export default {
       cancelledByClub: 'Отменено клубом',
       cancelledByCustomer: 'Отменено клиентом',
       notPaidInTime: 'Снято: оплата картой не поступила',
+    },
+    returns: {
+      title: 'Деньги к возврату',
+      hint: 'Оплаченные в клубе {{deskPaidTetri, price}} появятся в разделе «Клиенты», в списке «Деньги к возврату».',
     },
   },
 } satisfies Translation<typeof english>;

@@ -135,6 +135,8 @@ export default {
       cancel: 'Скасувати заняття',
       cancelMessage:
         'Корт звільниться, тренер і учень отримають сповіщення, оплату карткою буде повернено.',
+      paidToCoach:
+        'Учень заплатив тренерові готівкою, разом із кортом. Плату за корт візьміть у тренера.',
     },
     tournament: {
       title: 'Турнір',
@@ -142,6 +144,7 @@ export default {
       customer: 'Організатор',
       cancel: 'Скасувати турнір',
       cancelMessage: 'Корти звільняться, організатор і гравці отримають сповіщення.',
+      due: 'Разом {{dueTetri, price}} до сплати',
     },
     block: {
       title: 'Закрито',
@@ -207,6 +210,10 @@ export default {
       cancelledByClub: 'Скасовано клубом',
       cancelledByCustomer: 'Скасовано клієнтом',
       notPaidInTime: 'Знято: оплата карткою не надійшла',
+    },
+    returns: {
+      title: 'Кошти до повернення',
+      hint: 'Сплачені в клубі {{deskPaidTetri, price}} з’являться в розділі «Клієнти», у списку «Кошти до повернення».',
     },
   },
 } satisfies Translation<typeof english>;

@@ -59,6 +59,8 @@ export type CoachTables = {
     endsAt: Date;
     coachPriceTetri: number;
     courtPriceTetri: number;
+    /** The part of `courtPriceTetri` that the club's desk has received. */
+    deskPaidTetri: Generated<number>;
     paymentMethod: PaymentMethod;
     isPaidInCash: Generated<boolean>;
     /** Readers derive `completed`, and `cancelled` after `expiresAt`, from the clock. */

@@ -14,6 +14,7 @@ export type TournamentTables = {
     courtIds: string[];
     /** The price of the tournament's own reservations. Adopted bookings keep theirs. */
     courtPriceTetri: Generated<number>;
+    deskPaidTetri: Generated<number>;
     sport: Sport;
     startsAt: Date;
     endsAt: Date;

@@ -35,9 +35,7 @@ async function listOwners(
       .execute();
     return blocks.map((block) => ({ ...block, kind }));
   }
-  const listDetails = kind === 'lesson' ? listLessonDetails : listTournamentDetails;
-  const events = await listDetails(db, ownerIds);
-  return events.map(({ ownerId, ...details }) => ({ ...details, id: ownerId, kind }));
+  return kind === 'lesson' ? listLessonDetails(db, ownerIds) : listTournamentDetails(db, ownerIds);
 }
 
 /** Describes each of `reservations`, in their order, with one query per kind that occurs. */

@@ -25,12 +25,15 @@ function joinAdjacentRows(reservations: readonly Reservation[]): Reservation[] {
   return joined;
 }
 
-/** Sums what the desk can expect for the bookings that start at or after `dayStart`. */
+/** Sums what the desk can expect for the entries that start at or after `dayStart`. */
 function sumAmountsDue(entries: readonly CalendarEntry[], dayStart: Date): number {
-  return entries
-    .filter((entry) => entry.kind === 'booking')
-    .filter(({ isNoShow, startsAt }) => !isNoShow && new Date(startsAt) >= dayStart)
-    .reduce((total, { dueTetri }) => total + dueTetri, 0);
+  const expectedEntries = entries
+    .filter((entry) => entry.kind !== 'block')
+    .filter((entry) => entry.kind !== 'booking' || !entry.isNoShow)
+    .filter(({ startsAt }) => new Date(startsAt) >= dayStart);
+  // Each entry of a tournament repeats its whole balance.
+  const dueById = new Map(expectedEntries.map(({ id, dueTetri }) => [id, dueTetri]));
+  return [...dueById.values()].reduce((total, dueTetri) => total + dueTetri, 0);
 }
 
 export async function getCalendarDay(

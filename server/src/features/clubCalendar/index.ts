@@ -7,7 +7,9 @@ import { getCalendarDay } from './getCalendarDay.ts';
 import { liftBlock } from './liftBlock.ts';
 import { getBlock, previewBlock } from './readBlocks.ts';
 import { getClubBooking, searchClubBookings } from './readClubBookings.ts';
+import { listEventPayments, listOverpaidEvents } from './readEventPayments.ts';
 import { recordDeskPayment } from './recordDeskPayment.ts';
+import { recordEventPayment } from './recordEventPayment.ts';
 import { setNoShow } from './setNoShow.ts';
 import { cancelClubBooking, revokeReservation } from './staffCancellations.ts';
 import type { Staff } from './staffLocks.ts';
@@ -65,6 +67,19 @@ export const clubCalendarFeature: Feature = {
       access: 'clubManager',
       handler: ({ context, user, params, idempotency }) =>
         revokeReservation(context, toStaff(user, params), params.ownerId, idempotency),
+    }),
+    defineRoute('POST /clubs/:clubId/reservations/:ownerId/desk-payments', {
+      access: 'clubManager',
+      handler: ({ context, user, params, body, idempotency }) =>
+        recordEventPayment(context, toStaff(user, params), { ...params, ...body }, idempotency),
+    }),
+    defineRoute('GET /clubs/:clubId/reservations/:ownerId/desk-payments', {
+      access: 'clubManager',
+      handler: ({ context, params, query }) => listEventPayments(context.db, params, query),
+    }),
+    defineRoute('GET /clubs/:clubId/overpaid-events', {
+      access: 'clubManager',
+      handler: ({ context, params, query }) => listOverpaidEvents(context, params.clubId, query),
     }),
     defineRoute('GET /clubs/:clubId/court-block-preview', {
       access: 'clubManager',

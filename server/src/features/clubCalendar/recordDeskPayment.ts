@@ -1,35 +1,35 @@
-import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
-import type { RouteBody } from '@padel/core/contract/types.ts';
+import type {
+  ClubBookingDetails,
+  DeskBalance,
+  DeskPayment,
+} from '@padel/core/contract/clubBookings.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
 import { computeAmountDue } from '../bookings/bookingState.ts';
 import { updateReservations } from '../reservations/writeReservations.ts';
 import { logBookingChange } from './bookingHistory.ts';
-import { type ClubBookingRow, getDebtorId } from './bookingRows.ts';
+import { getDebtorId } from './bookingRows.ts';
 import { getClubBooking } from './readClubBookings.ts';
 import { beginStaffWrite, lockClubBooking, type Staff } from './staffLocks.ts';
 
-type DeskPayment = RouteBody<'POST /clubs/:clubId/bookings/:bookingId/desk-payments'> & {
-  bookingId: string;
-};
-
-function assertAmountWithinLimit(
-  booking: ClubBookingRow,
+/** Returns the amount of `payment`, negative for a return. Throws if it exceeds what the balance allows. */
+export function getSignedAmount(
   { amountTetri, isReturn }: DeskPayment,
-): void {
-  if (!isReturn && booking.status !== 'confirmed') throw new ApiError('booking_not_confirmed');
-  const maxTetri = isReturn ? booking.deskPaidTetri : computeAmountDue(booking);
+  { dueTetri, deskPaidTetri }: Omit<DeskBalance, 'overpaidTetri'>,
+): number {
+  const maxTetri = isReturn ? deskPaidTetri : dueTetri;
   if (amountTetri > maxTetri) {
     const code = isReturn ? 'desk_return_exceeds_paid' : 'desk_payment_exceeds_due';
     throw new ApiError(code, { field: 'amountTetri', maxTetri });
   }
+  return isReturn ? -amountTetri : amountTetri;
 }
 
 export async function recordDeskPayment(
   context: Context,
   staff: Staff,
-  payment: DeskPayment,
+  payment: DeskPayment & { bookingId: string },
   idempotency?: IdempotentRequest,
 ): Promise<ClubBookingDetails> {
   const { bookingId, amountTetri, method, isReturn } = payment;
@@ -37,9 +37,12 @@ export async function recordDeskPayment(
     const { db, now } = transaction;
     await beginStaffWrite(transaction, staff);
     const booking = await lockClubBooking(transaction, staff.clubId, bookingId);
-    assertAmountWithinLimit(booking, payment);
+    if (!isReturn && booking.status !== 'confirmed') throw new ApiError('booking_not_confirmed');
 
-    const signedTetri = isReturn ? -amountTetri : amountTetri;
+    const signedTetri = getSignedAmount(payment, {
+      ...booking,
+      dueTetri: computeAmountDue(booking),
+    });
     const deskPaidTetri = booking.deskPaidTetri + signedTetri;
     await db
       .insertInto('deskPayments')

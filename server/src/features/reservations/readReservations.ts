@@ -1,3 +1,4 @@
+import type { EventEntry } from '@padel/core/contract/clubCalendar.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -40,15 +41,4 @@ export function selectOwnHoldId(userId: string | null): RawBuilder<string | null
 }
 
 /** What a club's calendar shows of the lesson or tournament that owns a reservation. */
-export type ReservationDetails = Readonly<{
-  ownerId: string;
-  /** The coach's name, or the tournament's title. */
-  title: string | null;
-  /** The student or the organiser. The id is null for a student without an account. */
-  customerId: string | null;
-  customerName: string | null;
-  customerPhone: string | null;
-  courtPriceTetri: number;
-  playerCount?: number;
-  maxPlayers?: number;
-}>;
+export type ReservationDetails = Omit<EventEntry, 'courtId' | 'startsAt' | 'endsAt'>;

@@ -1,5 +1,6 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
+import { computeDeskBalance } from '@padel/core/domain/deskBalance.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { computeStandings } from '@padel/core/domain/tournaments/standings.ts';
 import { expressionBuilder, sql } from 'kysely';
@@ -72,12 +73,14 @@ export async function getTournament(
   }));
   const entries = allEntries.filter(({ isWaitlisted }) => !isWaitlisted);
   const isParticipant = isOrganiser || entries.some(({ userId }) => userId === viewerId);
+  const { dueTetri } = computeDeskBalance(row.courtPriceTetri, row.deskPaidTetri);
   return {
     ...row,
     ...formatTimeSpan(row, row.club.timeZone),
     durationMinutes: getDurationMinutes(row),
     courts: row.courtIds.map((courtId) => getCourt(row.club, courtId)),
     courtPriceTetri: isOrganiser ? row.courtPriceTetri : null,
+    courtDueTetri: isOrganiser ? dueTetri : null,
     chatUrl: isParticipant ? row.chatUrl : null,
     entries,
     waitlist: allEntries.filter(({ isWaitlisted }) => isWaitlisted),

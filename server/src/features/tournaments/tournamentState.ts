@@ -27,6 +27,7 @@ export const TOURNAMENT_COLUMNS = [
   ...SUMMARY_COLUMNS,
   'tournaments.courtIds',
   'tournaments.courtPriceTetri',
+  'tournaments.deskPaidTetri',
   'tournaments.description',
   'tournaments.chatUrl',
   'tournaments.seed',

@@ -99,6 +99,7 @@ export async function updateTournament(
       tournamentId,
       courtIds: next.courtIds,
       expectedPriceTetri,
+      deskPaidTetri: current.deskPaidTetri,
     });
   }
   if (hasChanged({ current, next }, ['startsAt']))

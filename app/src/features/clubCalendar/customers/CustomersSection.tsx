@@ -17,6 +17,7 @@ import { useSearchField } from '../../../ui/useSearchField';
 import type { ConsoleParams } from '../../consoles/screens';
 import { describeEntry } from '../describeEntry';
 import { BannedPlayers } from './BannedPlayers';
+import { OverpaidEvents } from './OverpaidEvents';
 
 type Params = ConsoleParams['ClubConsole'];
 
@@ -86,7 +87,10 @@ export default function CustomersSection({ clubId }: Params) {
       {customer ? (
         <SearchResults clubId={clubId} customer={customer} />
       ) : (
-        <BannedPlayers clubId={clubId} />
+        <>
+          <OverpaidEvents clubId={clubId} />
+          <BannedPlayers clubId={clubId} />
+        </>
       )}
     </ConsoleScreen>
   );

@@ -19,8 +19,8 @@ export function CancellationList({ title, cancellations, hasPhoneLinks }: Cancel
   if (cancellations.length === 0) return null;
 
   function describePayments(entry: Cancellation['entry']): string {
-    if (entry.kind !== 'booking') return '';
-    const { payment, deskPaidTetri } = entry;
+    const payment = entry.kind === 'booking' && entry.payment;
+    const { deskPaidTetri } = entry;
     return joinDetails(
       payment && `${t(`payments.statuses.${payment.status}`)}: ${formatPrice(payment.amountTetri)}`,
       deskPaidTetri > 0 && `${t('calendar.payment.paidAtDesk')}: ${formatPrice(deskPaidTetri)}`,

@@ -1,4 +1,3 @@
-import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import type { DeskPaymentMethod } from '@padel/core/enums.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,21 +6,17 @@ import { Button } from '../../../ui/Button';
 import { Row, Stack } from '../../../ui/Layout';
 import { Notice } from '../../../ui/Notice';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { getDeskPaymentRoute, type PayableEntry } from '../deskPayments';
 import { DeskMethodField } from '../forms/DeskMethodField';
 import { DeskPaymentSheet } from '../forms/DeskPaymentSheet';
 
-export function DeskPaymentControls({
-  clubId,
-  booking,
-}: {
-  clubId: string;
-  booking: BookingEntry;
-}) {
+export function DeskPaymentControls({ clubId, entry }: { clubId: string; entry: PayableEntry }) {
   const { t } = useTranslation();
   const [method, setMethod] = useState<DeskPaymentMethod>('cash');
   const [sheetMode, setSheetMode] = useState<'part' | 'return'>();
-  const payment = useApiMutation('POST /clubs/:clubId/bookings/:bookingId/desk-payments');
-  const { id: bookingId, dueTetri, deskPaidTetri, overpaidTetri } = booking;
+  const { routeKey, params } = getDeskPaymentRoute(clubId, entry);
+  const payment = useApiMutation(routeKey);
+  const { dueTetri, deskPaidTetri, overpaidTetri } = entry;
   if (dueTetri === 0 && deskPaidTetri === 0) return null;
   return (
     <Stack gap={8}>
@@ -31,12 +26,7 @@ export function DeskPaymentControls({
           <PrimaryAction
             label={t('calendar.payment.markPaid', { dueTetri })}
             isPending={payment.isPending}
-            onPress={() =>
-              payment.send({
-                params: { clubId, bookingId },
-                body: { amountTetri: dueTetri, method },
-              })
-            }
+            onPress={() => payment.send({ params, body: { amountTetri: dueTetri, method } })}
           />
         </>
       )}
@@ -62,7 +52,7 @@ export function DeskPaymentControls({
       {sheetMode && (
         <DeskPaymentSheet
           clubId={clubId}
-          booking={booking}
+          entry={entry}
           mode={sheetMode}
           onClose={() => setSheetMode(undefined)}
         />

@@ -1,6 +1,7 @@
 import type { EventEntry } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../../api/useApiList';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
@@ -11,15 +12,24 @@ import { DetailRow } from '../../../ui/List';
 import { useFormat } from '../../../ui/useFormat';
 import { BanButton } from '../customers/BanButton';
 import { describeEntry } from '../describeEntry';
+import { BookingHistory } from './BookingHistory';
+import { DeskPaymentControls } from './DeskPaymentControls';
 import { DetailsPanel } from './DetailsPanel';
 import type { DetailsProps } from './EntryDetails';
+import { EventBalance } from './EventBalance';
 import { PhoneRow } from './PhoneLink';
 
 /** A lesson or a tournament. The panel disappears with the event's entries. */
 export function EventDetails({ day, id, onClose }: DetailsProps) {
   const { t } = useTranslation();
-  const { formatName, formatPrice } = useFormat();
+  const { formatName } = useFormat();
   const nowMs = useNow();
+  const { clubId } = day;
+  const payments = useApiList(
+    'GET /clubs/:clubId/reservations/:ownerId/desk-payments',
+    { params: { clubId, ownerId: id } },
+    { channel: `club:${clubId}`, shouldLoadAll: true },
+  ).data?.items;
   const revocation = useApiMutation('POST /clubs/:clubId/reservations/:ownerId/revocation', {
     onSuccess: onClose,
   });
@@ -27,14 +37,17 @@ export function EventDetails({ day, id, onClose }: DetailsProps) {
   const [event] = entries;
   if (!event) return null;
 
-  const { clubId } = day;
-  const { kind, customerId, customerName: displayName } = event;
+  const { kind, customerId, customerName: displayName, deskPaidTetri } = event;
   const { title, status, tone } = describeEntry(t, event);
 
   async function cancelEvent() {
+    const outcomes = [
+      t(`calendar.${kind}.cancelMessage`),
+      deskPaidTetri > 0 && t('calendar.returns.hint', { deskPaidTetri }),
+    ];
     const isConfirmed = await confirmAction({
       title,
-      message: t(`calendar.${kind}.cancelMessage`),
+      message: outcomes.filter(Boolean).join(' '),
       confirmLabel: t(`calendar.${kind}.cancel`),
       isDestructive: true,
     });
@@ -53,8 +66,9 @@ export function EventDetails({ day, id, onClose }: DetailsProps) {
         )}
         <DetailRow label={t(`calendar.${kind}.customer`)} value={formatName({ displayName })} />
         <PhoneRow phone={event.customerPhone} />
-        <DetailRow label={t('calendar.courtPrice')} value={formatPrice(event.courtPriceTetri)} />
+        <EventBalance event={event} />
       </Stack>
+      <DeskPaymentControls clubId={clubId} entry={event} />
       {entries.some(({ endsAt }) => Date.parse(endsAt) > nowMs) && (
         <Button
           variant="secondaryDestructive"
@@ -63,6 +77,7 @@ export function EventDetails({ day, id, onClose }: DetailsProps) {
           onPress={cancelEvent}
         />
       )}
+      {payments && payments.length > 0 && <BookingHistory history={payments} />}
       {customerId && <BanButton clubId={clubId} player={{ id: customerId, displayName }} />}
     </DetailsPanel>
   );

@@ -1,4 +1,3 @@
-import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import type { DeskPaymentMethod } from '@padel/core/enums.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { FormSheet } from '../../../ui/FormSheet';
 import { Row } from '../../../ui/Layout';
 import { MoneyField } from '../../../ui/MoneyField';
 import { useFormat } from '../../../ui/useFormat';
+import { getDeskPaymentRoute, type PayableEntry } from '../deskPayments';
 import { DeskMethodField } from './DeskMethodField';
 
 /** Players usually split a court's price four or two ways. */
@@ -15,24 +15,24 @@ const SHARE_COUNTS = [4, 2];
 
 type DeskPaymentSheetProps = {
   clubId: string;
-  booking: BookingEntry;
+  entry: PayableEntry;
   mode: 'part' | 'return';
   onClose: () => void;
 };
 
-export function DeskPaymentSheet({ clubId, booking, mode, onClose }: DeskPaymentSheetProps) {
+export function DeskPaymentSheet({ clubId, entry, mode, onClose }: DeskPaymentSheetProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const isReturn = mode === 'return';
+  const priceTetri = entry.kind === 'booking' ? entry.priceTetri : entry.courtPriceTetri;
   const computeShare = (shareCount: number) =>
-    Math.min(booking.dueTetri, Math.ceil(booking.priceTetri / shareCount));
+    Math.min(entry.dueTetri, Math.ceil(priceTetri / shareCount));
   const initialValues: { amountTetri: number | undefined; method: DeskPaymentMethod } = {
-    amountTetri: isReturn ? booking.overpaidTetri || booking.deskPaidTetri : computeShare(4),
+    amountTetri: isReturn ? entry.overpaidTetri || entry.deskPaidTetri : computeShare(4),
     method: 'cash',
   };
-  const form = useForm('POST /clubs/:clubId/bookings/:bookingId/desk-payments', initialValues, {
-    onSuccess: onClose,
-  });
+  const { routeKey, params } = getDeskPaymentRoute(clubId, entry);
+  const form = useForm(routeKey, initialValues, { onSuccess: onClose });
   const { amountTetri = 0, method } = form.values;
   return (
     <FormSheet
@@ -40,12 +40,7 @@ export function DeskPaymentSheet({ clubId, booking, mode, onClose }: DeskPayment
       form={form}
       submitLabel={t(`calendar.payment.${mode}.submit`, { amountTetri })}
       disabledReason={amountTetri > 0 ? undefined : t('calendar.payment.enterAmount')}
-      onSubmit={() =>
-        form.submit({
-          params: { clubId, bookingId: booking.id },
-          body: { amountTetri, method, isReturn },
-        })
-      }
+      onSubmit={() => form.submit({ params, body: { amountTetri, method, isReturn } })}
       onClose={onClose}
     >
       <MoneyField
@@ -54,7 +49,7 @@ export function DeskPaymentSheet({ clubId, booking, mode, onClose }: DeskPayment
         hint={
           isReturn
             ? t('calendar.payment.return.hint')
-            : t('calendar.due', { dueTetri: booking.dueTetri })
+            : t('calendar.due', { dueTetri: entry.dueTetri })
         }
       />
       {!isReturn && (

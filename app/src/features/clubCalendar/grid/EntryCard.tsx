@@ -5,7 +5,7 @@ import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from '../../../ui/Text';
 import { RADIUS, TONES, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { describeEntry } from '../describeEntry';
+import { describeEntry, getEntryNote } from '../describeEntry';
 import { computeFrame, getRowInterval, type Grid, MAX_FONT_SCALE } from './gridLayout';
 
 const LINE_HEIGHT = 18;
@@ -39,7 +39,7 @@ export function EntryCard({
   const court = day.courts.find(({ id }) => id === entry.courtId);
   const frame = computeFrame({ day, cellSize }, entry.courtId, getRowInterval(day, entry));
   const lineCount = Math.max(1, Math.floor((frame.height - VERTICAL_INSETS) / LINE_HEIGHT));
-  const lines = [title, status, entry.kind === 'booking' && entry.note].filter(Boolean);
+  const lines = [title, status, getEntryNote(t, entry)].filter(Boolean);
   const maxTextOffset = frame.height - VERTICAL_INSETS - lines.length * LINE_HEIGHT;
   const translateY =
     frame.height < MIN_STICKY_ROW_COUNT * cellSize.height

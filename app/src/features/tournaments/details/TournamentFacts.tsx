@@ -12,7 +12,7 @@ import { DirectionsRow } from '../../courts/DirectionsRow';
 export function TournamentFacts({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const { formatName, formatPrice } = useFormat();
-  const { club, courts, chatUrl, entryFeeTetri, courtPriceTetri } = tournament;
+  const { club, courts, chatUrl, entryFeeTetri, courtDueTetri } = tournament;
   return (
     <>
       <Card gap={8}>
@@ -32,8 +32,8 @@ export function TournamentFacts({ tournament }: { tournament: Tournament }) {
         {entryFeeTetri > 0 && (
           <DetailRow label={t('tournaments.feeToOrganiser')} value={formatPrice(entryFeeTetri)} />
         )}
-        {courtPriceTetri ? (
-          <DetailRow label={t('payments.dueAtClub')} value={formatPrice(courtPriceTetri)} />
+        {courtDueTetri ? (
+          <DetailRow label={t('payments.dueAtClub')} value={formatPrice(courtDueTetri)} />
         ) : null}
       </Card>
       <ListCard>

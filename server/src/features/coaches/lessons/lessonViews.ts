@@ -14,6 +14,7 @@ export function selectLessons(db: Database) {
     .leftJoin('users as student', 'student.id', 'lessons.userId')
     .select(LESSON_COLUMNS)
     .select(['revision', 'lessonTypeId', 'lessons.kind', 'coachPriceTetri', 'isPaidInCash', 'note'])
+    .select('deskPaidTetri')
     .select(({ fn }) => [
       fn.coalesce('customerName', 'student.displayName').as('studentName'),
       fn.coalesce('customerPhone', 'student.phone').as('studentPhone'),
@@ -37,7 +38,7 @@ export function toLesson(row: LessonViewRow, now: Date): Lesson {
     court: row.courtId ? getCourt(club, row.courtId) : null,
     ...formatTimeSpan(row, club.timeZone),
     priceTetri,
-    dueTetri: isDue ? priceTetri : 0,
+    dueTetri: isDue ? priceTetri - row.deskPaidTetri : 0,
     payment: payment && {
       ...payment,
       checkoutUrl: state.status === 'held' ? payment.checkoutUrl : null,

@@ -29,7 +29,9 @@ export function listEarnings(
       sumWhere('coachPriceTetri', sql`payment_method = 'cash' and not is_paid_in_cash`).as(
         'unpaidTetri',
       ),
-      sumWhere('courtPriceTetri', sql`is_paid_in_cash`).as('cashCourtTetri'),
+      sql<number>`coalesce(sum(court_price_tetri - desk_paid_tetri) filter (where is_paid_in_cash), 0)`.as(
+        'cashCourtTetri',
+      ),
     ])
     .where('coachId', '=', coachId)
     .where(isEarned)

@@ -1,0 +1,39 @@
+import { joinDetails } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../../api/useApiList';
+import { Card, Section } from '../../../ui/Layout';
+import { DetailRow } from '../../../ui/List';
+import { Text } from '../../../ui/Text';
+import { useFormat } from '../../../ui/useFormat';
+import { describeEntry } from '../describeEntry';
+import { DeskPaymentControls } from '../details/DeskPaymentControls';
+import { PhoneRow } from '../details/PhoneLink';
+
+/** The lessons and tournaments whose desk payments the club has to hand back. */
+export function OverpaidEvents({ clubId }: { clubId: string }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime, formatName } = useFormat();
+  const events = useApiList(
+    'GET /clubs/:clubId/overpaid-events',
+    { params: { clubId } },
+    { channel: `club:${clubId}`, shouldLoadAll: true },
+  ).data?.items;
+  if (!events?.length) return null;
+  return (
+    <Section title={t('calendar.returns.title')}>
+      {events.map((event) => (
+        <Card key={event.id} gap={8}>
+          <Text variant="bodyStrong">
+            {joinDetails(describeEntry(t, event).title, formatDayAndTime(event.startsAt))}
+          </Text>
+          <DetailRow
+            label={t(`calendar.${event.kind}.customer`)}
+            value={formatName({ displayName: event.customerName })}
+          />
+          <PhoneRow phone={event.customerPhone} />
+          <DeskPaymentControls clubId={clubId} entry={event} />
+        </Card>
+      ))}
+    </Section>
+  );
+}
