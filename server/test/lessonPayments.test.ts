@@ -152,3 +152,19 @@ test.for(Object.keys(REFUND_CAUSES))(
     expect(await listNotificationTypes(student)).toEqual(['bookings.latePaymentRefunded']);
   },
 );
+
+test('stops counting an expired request as unpaid without a job', async ({
+  server,
+  scenario,
+  clock,
+}) => {
+  const { coach, student } = await createLessonScenario(server, scenario, {
+    clubOptions: { maxUnpaidBookings: 1 },
+    isAutoAccepting: false,
+  });
+  await bookLesson(student, coach.buildLesson());
+  const body = coach.buildLesson({ startTime: '12:00' });
+  expect(await tryBookLesson(student, body)).toBe('unpaid_limit_reached');
+  clock.advanceMinutes(24 * 60);
+  expect(await tryBookLesson(student, body)).toBeUndefined();
+});

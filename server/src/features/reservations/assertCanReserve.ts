@@ -15,6 +15,7 @@ const selectRestrictions = prepareQuery(
         sql<number>`(
         select count(distinct owner_id) from reservations
         where debtor_id = ${bind('userId')} and starts_at > ${bind('now')}
+          and (hold_expires_at is null or hold_expires_at > ${bind('now')})
           and (select club_id from courts where id = court_id) = ${bind('clubId')})`.as(
           'unpaidCount',
         ),
