@@ -3,10 +3,9 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { parseEnv } from 'node:util';
 import { LIMITS } from '@padel/core/limits.ts';
 import { expect, onTestFinished } from 'vitest';
-import packageJson from '../../package.json' with { type: 'json' };
+import { PROJECT_DIRECTORY } from '../src/config.ts';
 import { createApiClient } from './support/apiClient.ts';
 import { PDF_FILE } from './support/coaches.ts';
 import { test } from './support/fixtures.ts';
@@ -15,14 +14,11 @@ import { START_TIME } from './support/slots.ts';
 
 const MAX_RESIDENT_MEGABYTES = 512;
 
-/** Uses the heap and allocator options of `npm start`. */
 async function forkServer({ config }) {
-  const startCommand = packageJson.scripts.start;
-  const allocatorVariables = parseEnv(startCommand.match(/MALLOC_\S+/g).join('\n'));
   const childProcess = fork(
     join(import.meta.dirname, 'support/serverProcess.ts'),
     [JSON.stringify({ config, now: START_TIME })],
-    { execArgv: startCommand.match(/--max-\S+/g), env: { ...process.env, ...allocatorVariables } },
+    { execPath: join(PROJECT_DIRECTORY, 'scripts/runNodeWithMemoryLimits.sh'), execArgv: [] },
   );
   const exit = once(childProcess, 'exit');
   onTestFinished(async () => {
