@@ -1,4 +1,4 @@
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 /** pg would send an array as a PostgreSQL array, so a `jsonb` value is serialized here. */
 export function toJsonb<Value>(value: Value): RawBuilder<Value> {
@@ -13,11 +13,8 @@ export function isAnyOf(
   return sql`${sql.ref(column)} = any(${values})`;
 }
 
-/** Ignores case, and treats every character of `text` literally. Null counts as empty. */
-export function containsText(
-  column: string | Expression<string>,
-  text: string,
-): RawBuilder<SqlBool> {
-  const value = typeof column === 'string' ? sql.ref(column) : column;
-  return sql`strpos(lower(coalesce(${value}, '')), lower(${text})) > 0`;
+/** Ignores case, and treats every character of `text` literally. An empty `text` also matches null. */
+export function containsText(column: string, text: string): RawBuilder<SqlBool> {
+  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+  return text ? sql`${sql.ref(column)} ilike ${pattern}` : sql`true`;
 }

@@ -51,12 +51,12 @@ export async function getClubBooking(
 
 /** Matches part of the name or, if `text` looks like a phone number, part of the number. */
 function matchCustomer(text: string): RawBuilder<SqlBool> {
-  const isNameMatch = containsText(sql<string>`coalesce(users.display_name, customer_name)`, text);
   // A leading 0 or 00 is a dialling prefix, which E.164 omits.
   const digits = /\p{L}/u.test(text) ? '' : text.replace(/\D/g, '').replace(/^0{1,2}(?=\d{7})/, '');
-  return digits
-    ? sql`(${isNameMatch} or strpos(coalesce(users.phone, customer_phone), ${digits}) > 0)`
-    : isNameMatch;
+  const matchColumns = (nameColumn: string, phoneColumn: string) =>
+    sql`(${containsText(nameColumn, text)} or ${digits ? containsText(phoneColumn, digits) : sql`false`})`;
+  return sql`(user_id = any(array(select id from users where ${matchColumns('displayName', 'phone')}))
+    or user_id is null and ${matchColumns('customerName', 'customerPhone')})`;
 }
 
 export async function searchClubBookings(

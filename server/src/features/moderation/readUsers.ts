@@ -25,18 +25,20 @@ function selectUsers(db: Database) {
 }
 
 function matchesSearch(search: string): RawBuilder<SqlBool> {
-  const phone = parsePhone(search) ?? search.replace(/\s/g, '');
-  return Id.allows(search)
-    ? sql`id = ${search}`
-    : sql`(${containsText('displayName', search)} or ${containsText('phone', phone)})`;
+  if (Id.allows(search)) return sql`id = ${search}`;
+  if (/\p{L}/u.test(search)) return containsText('displayName', search);
+  const phone = parsePhone(search) ?? String(search).replace(/\s/g, '');
+  return sql`(${containsText('displayName', search)} or ${containsText('phone', phone)})`;
 }
 
 export function listUsers(
   db: Database,
   { search, isSuspended, ...page }: RouteQuery<'GET /admin/users'>,
 ): Promise<Page<AdminUser>> {
-  let users = selectUsers(db).orderBy('createdAt', 'desc').orderBy('id', 'desc');
-  if (search) users = users.where(matchesSearch(search));
+  // In creation order, the planner would scan that index for matches instead of using the trigrams.
+  let users = search
+    ? selectUsers(db).where(matchesSearch(search)).orderBy('displayName').orderBy('id')
+    : selectUsers(db).orderBy('createdAt', 'desc').orderBy('id', 'desc');
   if (isSuspended !== undefined) users = users.where(IS_SUSPENDED, '=', isSuspended);
   return selectPage(users, page);
 }
