@@ -116,8 +116,8 @@ test('serves the default preview for a hidden club, a player and an unknown id',
 
 test('serves the page while the database fails', async ({ server, scenario }) => {
   const club = await scenario.createClub();
-  vi.spyOn(server.context.db, 'selectFrom').mockImplementationOnce(() => {
-    throw new Error('Connection terminated');
-  });
+  vi.spyOn(server.context.db, 'executeQuery').mockRejectedValueOnce(
+    new Error('Connection terminated'),
+  );
   expect(await fetchPreview(server, `/clubs/${club.id}`)).toMatchObject(DEFAULT_PREVIEW);
 });

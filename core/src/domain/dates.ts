@@ -8,8 +8,17 @@ export const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 
 export type TimeSpan = Readonly<{ startsAt: Date; endsAt: Date }>;
 
+function formatTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
+/** Takes a third of the time of `toISOString`. */
+function formatUtcDate(instant: Date): string {
+  return `${instant.getUTCFullYear()}-${formatTwoDigits(instant.getUTCMonth() + 1)}-${formatTwoDigits(instant.getUTCDate())}`;
+}
+
 export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatUtcDate(new Date(Date.parse(date) + dayCount * DAY_MS));
 }
 
 export function countDaysBetween(fromDate: string, toDate: string): number {
@@ -69,14 +78,15 @@ export function getWallMinute(timestamp: string): number {
 
 /** Returns `HH:mm`. A `minute` past midnight wraps: 1560 gives `02:00`. */
 export function formatMinuteOfDay(minute: number): string {
-  const hours = Math.floor(minute / 60) % 24;
-  return `${String(hours).padStart(2, '0')}:${String(minute % 60).padStart(2, '0')}`;
+  return `${formatTwoDigits(Math.floor(minute / 60) % 24)}:${formatTwoDigits(minute % 60)}`;
 }
 
 /** Returns `instant` as a timestamp at `utcOffsetMinutes`, in whole seconds. */
 export function formatAtOffset(instant: Date, utcOffsetMinutes: number): string {
-  const wallTime = addMinutes(instant, utcOffsetMinutes).toISOString().slice(0, 19);
-  return `${wallTime}${utcOffsetMinutes < 0 ? '-' : '+'}${formatMinuteOfDay(Math.abs(utcOffsetMinutes))}`;
+  const wallTime = addMinutes(instant, utcOffsetMinutes);
+  const time = formatMinuteOfDay(wallTime.getUTCHours() * 60 + wallTime.getUTCMinutes());
+  const offset = `${utcOffsetMinutes < 0 ? '-' : '+'}${formatMinuteOfDay(Math.abs(utcOffsetMinutes))}`;
+  return `${formatUtcDate(wallTime)}T${time}:${formatTwoDigits(wallTime.getUTCSeconds())}${offset}`;
 }
 
 /** Returns the timestamp of the wall time `minute` minutes after the midnight of `date`. */

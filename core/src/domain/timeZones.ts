@@ -1,7 +1,6 @@
 // Conversions that need the time zone database. Only the server imports this module: the app
 // prints the wall time of the timestamps that it receives.
 import {
-  addMinutes,
   DAY_MS,
   formatAtOffset,
   fromEpochMinute,
@@ -41,13 +40,16 @@ function getOffsetAtUtcMidnight(cache: ZoneCache, utcDay: number): number {
 }
 
 /** Calls `Intl` only for an uncached UTC day, or for one in which the offset changes. */
-export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
-  const cache = getZoneCache(timeZone);
-  const utcDay = Math.floor(instant.getTime() / DAY_MS);
+function getOffsetAt(cache: ZoneCache, epochMs: number): number {
+  const utcDay = Math.floor(epochMs / DAY_MS);
   const offsetMinutes = getOffsetAtUtcMidnight(cache, utcDay);
   return offsetMinutes === getOffsetAtUtcMidnight(cache, utcDay + 1)
     ? offsetMinutes
-    : readOffsetMinutes(cache, instant.getTime());
+    : readOffsetMinutes(cache, epochMs);
+}
+
+export function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
+  return getOffsetAt(getZoneCache(timeZone), instant.getTime());
 }
 
 /** Returns `instant` in the API's format, such as `2027-03-01T18:00:00+04:00`. */
@@ -68,9 +70,10 @@ export function getLocalDate(instant: Date, timeZone: string): string {
 
 /** Returns the epoch minute of the wall time `minute` minutes after the midnight of `date`. */
 export function resolveEpochMinute(date: string, minute: number, timeZone: string): number {
-  const wallTime = new Date(Date.parse(date) + minute * MINUTE_MS);
-  const estimate = addMinutes(wallTime, -getUtcOffsetMinutes(wallTime, timeZone));
-  return wallTime.getTime() / MINUTE_MS - getUtcOffsetMinutes(estimate, timeZone);
+  const cache = getZoneCache(timeZone);
+  const wallMs = Date.parse(date) + minute * MINUTE_MS;
+  const estimatedMs = wallMs - getOffsetAt(cache, wallMs) * MINUTE_MS;
+  return wallMs / MINUTE_MS - getOffsetAt(cache, estimatedMs);
 }
 
 /** Returns the instant of the wall time `minute` minutes after the midnight of `date`. */

@@ -1,7 +1,6 @@
 import { Id } from '@padel/core/contract/primitives.ts';
 import type { Context } from '../context.ts';
 import { authenticateToken } from '../features/auth/sessions.ts';
-import { isClubManager } from '../features/clubs/managers.ts';
 import { ApiError } from './ApiError.ts';
 import type { Access, SessionUser } from './defineRoute.ts';
 
@@ -12,13 +11,12 @@ export async function checkAccess(
   { authorization, clubId }: { authorization?: string; clubId?: string },
 ): Promise<SessionUser | undefined> {
   if (access === 'public' || (access === 'optionalUser' && !authorization)) return undefined;
-  const user = await authenticateToken(context, authorization?.replace(/^Bearer /i, '') ?? '');
+  const token = authorization?.replace(/^Bearer /i, '') ?? '';
+  const user = await authenticateToken(context, token, Id.allows(clubId) ? clubId : null);
 
   if (access === 'verifiedPhone' && !user.phone) throw new ApiError('phone_required');
   if (access === 'admin' && !user.isAdmin) throw new ApiError('forbidden');
-  if (access === 'clubManager' && !user.isAdmin) {
-    const isManager = Id.allows(clubId) && (await isClubManager(context.db, clubId, user.id));
-    if (!isManager) throw new ApiError('forbidden');
-  }
+  if (access === 'clubManager' && !user.isAdmin && !user.isClubManager)
+    throw new ApiError('forbidden');
   return user;
 }

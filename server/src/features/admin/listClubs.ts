@@ -11,14 +11,19 @@ import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 
 const HAS_MANAGER = sql<boolean>`exists (select from club_managers where club_id = clubs.id)`;
 
-const missingStepsCache = new LRUCache<string, AdminClub['missingSteps']>({ max: 2000 });
+const missingStepsCache = new LRUCache<
+  string,
+  AdminClub['missingSteps'],
+  Parameters<typeof listMissingSetupSteps>
+>({
+  max: 2000,
+  memoMethod: (_key, _staleValue, { context }) => listMissingSetupSteps(...context),
+});
 
 function getMissingSteps(club: Club, hasManager: boolean, now: Date) {
   const date = getBusinessDate(club, now);
   const key = `${club.revision} ${date} ${hasManager}`;
-  const steps = missingStepsCache.get(key) ?? listMissingSetupSteps({ ...club, hasManager }, date);
-  missingStepsCache.set(key, steps);
-  return steps;
+  return missingStepsCache.memo(key, { context: [{ ...club, hasManager }, date] });
 }
 
 export async function listClubs(

@@ -1,5 +1,6 @@
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
@@ -57,12 +58,20 @@ async function readSessionId(
   }
 }
 
-const selectSessionUser = prepareQuery((db, bind: Bind<{ sessionId: string; now: Date }>) =>
+type SessionParams = { sessionId: string; clubId: string | null; now: Date };
+
+const selectSessionUser = prepareQuery((db, bind: Bind<SessionParams>) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'sessions.id as sessionId'])
     .select(['phone', 'language', 'cityId', 'isAdmin', 'suspendedAt'])
+    .select(
+      sql<boolean>`exists (
+        select from club_managers where club_id = ${bind('clubId')} and user_id = users.id)`.as(
+        'isClubManager',
+      ),
+    )
     .where('sessions.id', '=', bind('sessionId'))
     .where('expiresAt', '>', bind('now'))
     .where('deletedAt', 'is', null),
@@ -78,11 +87,16 @@ async function createEndedSessionError(db: Database, verifiedToken: string): Pro
   return new ApiError('unauthenticated', { isAccountDeleted: deletion !== undefined });
 }
 
-export async function authenticateToken(context: Context, token: string): Promise<SessionUser> {
+/** `isClubManager` refers to `clubId`, which saves a console's request one statement. */
+export async function authenticateToken(
+  context: Context,
+  token: string,
+  clubId: string | null = null,
+): Promise<SessionUser & { isClubManager: boolean }> {
   const sessionId = await readSessionId(context, token);
   if (!sessionId) throw new ApiError('unauthenticated');
   const now = context.clock.getTime();
-  const [user] = (await selectSessionUser(context.db, { sessionId, now })).rows;
+  const [user] = (await selectSessionUser(context.db, { sessionId, clubId, now })).rows;
   if (!user) throw await createEndedSessionError(context.db, token);
   if (user.suspendedAt) throw new ApiError('account_suspended');
   return user;

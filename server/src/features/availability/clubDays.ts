@@ -22,9 +22,10 @@ export type ClubDay = Readonly<{
   formatMinute: (epochMinute: number) => string;
 }>;
 
-const clubDayCache = new LRUCache<string, ClubDay>({
+const clubDayCache = new LRUCache<string, ClubDay, { club: Club; date: string }>({
   maxSize: 12_000,
   sizeCalculation: ({ courts }) => courts.length + 1,
+  memoMethod: (_key, _staleValue, { context }) => buildClubDay(context.club, context.date),
 });
 
 function buildClubDay(club: Club, date: string): ClubDay {
@@ -45,10 +46,7 @@ function buildClubDay(club: Club, date: string): ClubDay {
 }
 
 export function getClubDay(club: Club, date: string): ClubDay {
-  const key = `${club.revision} ${date}`;
-  let clubDay = clubDayCache.get(key);
-  if (!clubDay) clubDayCache.set(key, (clubDay = buildClubDay(club, date)));
-  return clubDay;
+  return clubDayCache.memo(`${club.revision} ${date}`, { context: { club, date } });
 }
 
 /** Returns the business dates on which players can book at the time `now`. */

@@ -61,6 +61,7 @@ async function findReservationsOutsideHours(db: Database, club: Club, now: Date)
 }
 
 async function getCustomerNames(db: Database, bookingIds: readonly string[]) {
+  if (bookingIds.length === 0) return new Map<string, string | null>();
   const rows = await db
     .selectFrom('bookings')
     .leftJoin('users', 'users.id', 'bookings.userId')

@@ -5,6 +5,7 @@ import type { PriceTable } from '@padel/core/domain/pricing.ts';
 import { type Selectable, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { isAnyOf } from '../../database/expressions.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 
@@ -60,14 +61,13 @@ export async function attachClubs<Row extends ClubReference>(
   });
 }
 
+const selectRevision = prepareQuery((db, bind: Bind<{ clubId: string }>) =>
+  db.selectFrom('clubs').select(['id as clubId', 'revision']).where('id', '=', bind('clubId')),
+);
+
 /** Returns a club of any status. */
 export async function getClub(db: Database, clubId: string): Promise<Club> {
-  const references = await db
-    .selectFrom('clubs')
-    .select(['id as clubId', 'revision'])
-    .where('id', '=', clubId)
-    .execute();
-  const [row] = await attachClubs(db, references);
+  const [row] = await attachClubs(db, (await selectRevision(db, { clubId })).rows);
   if (!row) throw createNotFoundError('clubId');
   return row.club;
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 
@@ -12,10 +14,15 @@ export function listActiveCities(db: Database) {
   return selectCities(db).where('isActive', '=', true).execute();
 }
 
+const selectCity = prepareQuery((db, bind: Bind<{ cityId: string | null }>) =>
+  selectCities(db)
+    .where(sql<boolean>`coalesce(id = ${bind('cityId')}, is_active)`)
+    .limit(sql.lit(1)),
+);
+
 /** Returns the city `cityId`, or the first active city if `cityId` is absent. */
-export function getCity(db: Database, cityId: string | null | undefined) {
-  const query = cityId
-    ? selectCities(db).where('id', '=', cityId)
-    : selectCities(db).where('isActive', '=', true);
-  return query.executeTakeFirstOrThrow(() => createNotFoundError('cityId'));
+export async function getCity(db: Database, cityId: string | null = null) {
+  const [city] = (await selectCity(db, { cityId })).rows;
+  if (!city) throw createNotFoundError('cityId');
+  return city;
 }
