@@ -47,6 +47,7 @@ export default {
     nextPhoto: 'Next photo',
     aboutClub: 'About the club',
     night: 'Night from {{from}} to {{to}}',
+    nextFreeDate: 'Next free day: {{date, date}}',
   },
   errors: {
     slot_taken: 'Slot just taken',

@@ -186,8 +186,8 @@ export default {
     chatUrlHint: 'Telegram or WhatsApp. Only the players see it.',
     chatUrlInvalid: 'Paste a Telegram or WhatsApp link that starts with https://',
     addCourt: 'Add a court',
-    addCourtHint: 'Book a court, then use that booking here. The match takes its club and time.',
-    bookCourt: 'Book a court',
+    addCourtHint:
+      "Book a court and use it for this match. The match moves to the booking's club and time.",
     openMatch: 'Open the match',
     useForMatch: 'Use this court for my match',
     turnIntoMatch: 'Turn into a match',
@@ -208,6 +208,9 @@ export default {
     moveTitle: 'Move this match?',
     moveMessage:
       'It will be at {{clubName}}, {{startsAt, dateAndTime}}. The other players are told.',
+    whoSitsHere: 'Who takes this seat?',
+    freeAtStart: 'Free at {{startsAt, time}}',
+    noCourtAtStart: 'The club has no free court at {{startsAt, time}}.',
   },
   results: {
     actions: {

@@ -230,6 +230,8 @@ export default {
       description: 'Description',
       chatHint: 'A Telegram or WhatsApp link. Only participants see it.',
       createFor: 'Create and book for {{priceTetri, price}}',
+      suggestedStarts_one: 'Starts with {{count}} court free',
+      suggestedStarts_other: 'Starts with {{count}} courts free',
     },
     openPage: 'Tournament page',
   },

@@ -21,7 +21,7 @@ export default {
     courtCount_other: '{{count}} კორტი',
     freeHours_one: '{{count}} თავისუფალი სთ',
     freeHours_other: '{{count}} თავისუფალი სთ',
-    openUntil: '{{time}}-მდე',
+    openUntil: '{{time}}‑მდე',
     closed: 'დაკეტილია',
     noFreeHours: 'დრო აღარ არის',
     nothingMatches: 'თავისუფალი არ არის: {{criteria}}',
@@ -40,7 +40,7 @@ export default {
     directions: 'მარშრუტი',
     website: 'ვებსაიტი',
     openingHours: 'სამუშაო საათები',
-    cancellationPolicy: 'გაუქმება უფასოა დაწყებამდე {{hours}} საათით ადრე.',
+    cancellationPolicy: 'უფასო გაუქმება შესაძლებელია დაწყებამდე მინიმუმ {{hours}} საათით ადრე.',
     sections: {
       book: 'დაჯავშნა',
       info: 'ინფო და რუკა',
@@ -50,6 +50,7 @@ export default {
     nextPhoto: 'შემდეგი ფოტო',
     aboutClub: 'კლუბის შესახებ',
     night: 'ღამე: {{from}}–{{to}}',
+    nextFreeDate: 'უახლოესი: {{date, date}}',
   },
   errors: {
     slot_taken: 'ეს დრო ახლახან დაიკავეს',

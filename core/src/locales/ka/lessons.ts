@@ -33,8 +33,8 @@ export default {
     cancelledByYou: 'თქვენ გააუქმეთ ეს ვარჯიში.',
     paidInCash: 'გადახდილია ნაღდით',
     cancel: 'ვარჯიშის გაუქმება',
-    cancelTitle: 'გაუქმდეს ეს ვარჯიში?',
-    keep: 'ვარჯიშის დატოვება',
+    cancelTitle: 'გავაუქმოთ ვარჯიში?',
+    keep: 'ვარჯიშის შენარჩუნება',
     freeOutcome: 'გაუქმება უფასოა. მწვრთნელი მიიღებს შეტყობინებას.',
     freeUntilAccepted: 'ვარჯიშის დადასტურებამდე გაუქმება უფასოა.',
     empty: {
@@ -96,7 +96,7 @@ export default {
     },
     reminders: {
       lesson: {
-        title: 'ვარჯიშის დაწყების დრო: {{startsAt, time}}',
+        title: 'თქვენი ვარჯიში იწყება {{startsAt, time}}-ზე',
         body: '{{clubName}}',
       },
     },

@@ -92,7 +92,7 @@ export default {
     },
     reminders: {
       match: {
-        title: 'თქვენი მატჩი იწყება: {{startsAt, time}}',
+        title: 'თქვენი მატჩი იწყება {{startsAt, time}}-ზე',
         body: '{{clubName}}',
       },
     },
@@ -166,12 +166,12 @@ export default {
     remove: 'მატჩიდან ამოწერა',
     removeTitle: 'ამოიწეროს {{name}}?',
     removeMessage: 'ადგილი გათავისუფლდება და მოთამაშეებს ეცნობებათ.',
-    leave: 'ადგილის დატოვება',
-    leaveTitle: 'ტოვებთ ადგილს?',
+    leave: 'ადგილის გათავისუფლება',
+    leaveTitle: 'გავათავისუფლოთ თქვენი ადგილი?',
     leaveAsOrganiser:
       'თქვენი ადგილი გათავისუფლდება. მატჩი ძალაში რჩება და ორგანიზატორი კვლავ თქვენ იქნებით.',
     cancel: 'მატჩის გაუქმება',
-    cancelTitle: 'გაუქმდეს ეს მატჩი?',
+    cancelTitle: 'გავაუქმოთ მატჩი?',
     cancelMessage: 'სხვა მოთამაშეებს ეცნობებათ.',
     cancelBookedMessage:
       'სხვა მოთამაშეებს ეცნობებათ. კორტი დაჯავშნილი დარჩება, სანამ ჯავშანსაც არ გააუქმებთ.',
@@ -190,11 +190,11 @@ export default {
     chatUrlHint: 'Telegram ან WhatsApp. ხედავენ მხოლოდ მოთამაშეები.',
     chatUrlInvalid: 'ჩასვით Telegram-ის ან WhatsApp-ის ბმული, რომლის დასაწყისია https://',
     addCourt: 'კორტის დამატება',
-    addCourtHint: 'დაჯავშნეთ კორტი და ჯავშანი აქ გამოიყენეთ. მატჩი მის კლუბსა და დროზე გადავა.',
-    bookCourt: 'კორტის დაჯავშნა',
+    addCourtHint:
+      'დაჯავშნეთ კორტი და ამ მატჩისთვის გამოიყენეთ. მატჩი ჯავშნის კლუბსა და დროზე გადავა.',
     openMatch: 'მატჩის ნახვა',
     useForMatch: 'ჩემი მატჩისთვის გამოყენება',
-    turnIntoMatch: 'მატჩად გადაქცევა',
+    turnIntoMatch: 'ამ კორტზე მატჩის შექმნა',
     turnIntoMatchHint: 'იპოვეთ მოთამაშეები და ჩაწერეთ ანგარიში',
     newMatch: 'ახალი მატჩი',
     create: 'მატჩის შექმნა',
@@ -212,6 +212,9 @@ export default {
     moveTitle: 'გადავიტანოთ მატჩი?',
     moveMessage:
       'ახალი ადგილი და დრო: {{clubName}}, {{startsAt, dateAndTime}}. სხვა მოთამაშეებს ეცნობებათ.',
+    whoSitsHere: 'ვინ დაიკავებს ამ ადგილს?',
+    freeAtStart: 'თავისუფალია {{startsAt, time}}-ზე',
+    noCourtAtStart: '{{startsAt, time}}-ზე კლუბში თავისუფალი კორტი არ არის.',
   },
   results: {
     actions: {

@@ -10,7 +10,7 @@ export default {
     },
     dueAtClub: 'კლუბში გადასახდელი',
     payByCard: 'ბარათით გადახდა: {{priceTetri, price}}',
-    heldFor: 'თქვენთვის შენახულია: {{time}}',
+    heldFor: 'გადახდისთვის დარჩა {{time}}',
     holdHint: 'გადაიხადეთ დროის ამოწურვამდე, თორემ ჯავშანი გაუქმდება.',
     statuses: {
       pending: 'გადახდის მოლოდინში',

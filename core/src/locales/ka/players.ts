@@ -11,9 +11,9 @@ export default {
     rankingRule:
       'მოთამაშეები, რომლებმაც ბოლო {{days}} დღეში მინიმუმ {{minMatchCount}} სარეიტინგო მატჩი ითამაშეს.',
     missingMatches_one:
-      'ადგილისთვის საჭიროა კიდევ {{count}} სარეიტინგო მატჩი ({{days}} დღეში {{minMatchCount}})',
+      'რეიტინგში მოსახვედრად აკლია {{count}} სარეიტინგო მატჩი (საჭიროა {{minMatchCount}} ბოლო {{days}} დღეში)',
     missingMatches_other:
-      'ადგილისთვის საჭიროა კიდევ {{count}} სარეიტინგო მატჩი ({{days}} დღეში {{minMatchCount}})',
+      'რეიტინგში მოსახვედრად აკლია {{count}} სარეიტინგო მატჩი (საჭიროა {{minMatchCount}} ბოლო {{days}} დღეში)',
     origins: {
       top: 'ლიდერები',
       caller: 'ჩემ გარშემო',

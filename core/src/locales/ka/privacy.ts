@@ -26,7 +26,7 @@ export default {
     signIn: 'გასაგრძელებლად შედით',
     contact: 'ვერ შედიხართ? მოგვწერეთ: {{email}}.',
     upcoming: 'გაუქმდება',
-    nothingUpcoming: 'გასაუქმებელი არაფერია.',
+    nothingUpcoming: 'მომავალი ჯავშნები და თამაშები არ არის.',
     counts: {
       bookings: 'კორტის ჯავშნები',
       lessons: 'დაჯავშნილი ვარჯიშები',

@@ -4,7 +4,7 @@ import type english from '../en/slotAlerts.ts';
 export default {
   slotAlerts: {
     title: 'კორტის მოლოდინი',
-    newTitle: 'ახალი მოლოდინი',
+    newTitle: 'კორტის მოლოდინი',
     notifyMe: 'შემატყობინეთ',
     notifyForAnyClub: 'გათავისუფლებისას შემატყობინეთ',
     timeTaken: 'სასურველი დრო დაკავებულია?',

@@ -14,7 +14,7 @@ export default {
     freeCancellationUntil: 'Бесплатная отмена до {{deadline, dateAndTime}}.',
     freeCancellationEnded: 'Срок бесплатной отмены истёк.',
     graceOnly:
-      'До начала меньше {{hours}} ч. Бесплатно отменить можно в течение {{minutes}} минут после брони.',
+      'До начала меньше {{hours}} ч. Бесплатно отменить можно в течение {{minutes}} минут после бронирования.',
     confirmed: 'Корт забронирован',
     finishBooking: 'Завершите бронирование',
     payAtClubInstead: 'Оплатить в клубе',
@@ -40,8 +40,8 @@ export default {
     outcomes: {
       free: 'Отмена бесплатна. Корт станет доступен другим.',
       late: 'Срок бесплатной отмены истёк, это поздняя отмена. В приложении ничего не спишется.',
-      refunded: 'Отмена бесплатна. {{paidTetri, price}} вернутся на карту.',
-      kept: 'Срок бесплатной отмены истёк. {{paidTetri, price}} не вернутся.',
+      refunded: 'Отмена бесплатна. Мы вернём {{paidTetri, price}} на карту.',
+      kept: 'Срок бесплатной отмены истёк. Оплата {{paidTetri, price}} не возвращается.',
     },
     periods: {
       upcoming: 'Предстоящие',
@@ -57,7 +57,7 @@ export default {
     banned_from_club: 'Клуб не принимает ваши брони. Свяжитесь с клубом.',
     unpaid_limit_reached:
       'Достигнут лимит неоплаченных броней в клубе ({{maxUnpaidBookings}}). Оплатите картой или отмените одну.',
-    booking_started: 'Эта бронь уже началась.',
+    booking_started: 'Время этой брони уже наступило.',
     booking_in_tournament: 'Эта бронь занята турниром. Сначала отмените турнир.',
     free_cancellation_ended: 'Срок бесплатной отмены только что истёк, поэтому ничего не отменено.',
   },
@@ -69,11 +69,11 @@ export default {
       },
       cancelledWithRefund: {
         title: 'Клуб отменил вашу бронь',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернутся на карту.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Мы вернём {{refundTetri, price}} на карту.',
       },
       latePaymentRefunded: {
         title: 'Оплата пришла слишком поздно',
-        body: 'Бронь по ней не создана: {{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернутся на карту.',
+        body: 'Бронь не создана: {{clubName}}, {{startsAt, dateAndTime}}. Мы вернём {{refundTetri, price}} на карту.',
       },
       latePaymentConfirmed: {
         title: 'Оплата получена, корт забронирован',

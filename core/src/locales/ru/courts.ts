@@ -33,7 +33,7 @@ export default {
     noFreeCourtsHint: 'Попробуйте другой день, время или длительность.',
     showNextDay: 'Показать следующий день',
     noClubs: 'В этом городе пока нет клубов',
-    noClubsHint: 'Попробуйте другой спорт или город.',
+    noClubsHint: 'Попробуйте другой вид спорта или город.',
     changeCity: 'Сменить город',
     noIndoorCourts: 'Крытых кортов здесь нет',
     showAllCourts: 'Показать все корты',
@@ -54,6 +54,7 @@ export default {
     nextPhoto: 'Следующее фото',
     aboutClub: 'О клубе',
     night: 'Ночь: {{from}}–{{to}}',
+    nextFreeDate: 'Ближайший день: {{date, date}}',
   },
   errors: {
     slot_taken: 'Это время только что заняли',

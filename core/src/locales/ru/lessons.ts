@@ -9,7 +9,7 @@ export default {
       private_lesson: 'Индивидуальное занятие',
       play_hour: 'Игра с тренером',
     },
-    requestFor: 'Запросить за {{priceTetri, price}}',
+    requestFor: 'Отправить запрос: {{priceTetri, price}}',
     requestHint:
       'Тренер ответит в течение {{hours}} ч. До этого отмена бесплатна, а за непринятое занятие деньги вернутся.',
     sameDayHint: 'Занятие сегодня. После подтверждения бесплатной отмены не будет.',
@@ -21,7 +21,7 @@ export default {
       cancelled: 'Отменено',
       completed: 'Завершено',
     },
-    requestExpires: 'Без ответа запрос истечёт {{expiresAt, dateAndTime}}.',
+    requestExpires: 'Запрос ждёт ответа до {{expiresAt, dateAndTime}}.',
     cancellationReasons: {
       player: 'Занятие отменил ученик.',
       coach: 'Занятие отменил тренер.',
@@ -46,7 +46,7 @@ export default {
   },
   errors: {
     own_lesson: 'Нельзя записаться к самому себе.',
-    blocked_by_coach: 'Этот тренер не принимает ваши записи.',
+    blocked_by_coach: 'Вы не можете записаться к этому тренеру.',
     coach_busy: 'На это время уже есть занятие, или ученик сейчас его оплачивает.',
     no_court_for_lesson: 'В это время в клубе нет свободного корта.',
     lesson_started: 'Занятие уже началось.',
@@ -79,7 +79,7 @@ export default {
       },
       cancelledWithRefund: {
         title: 'Ваше занятие отменено',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернутся на карту.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Мы вернём {{refundTetri, price}} на карту.',
       },
       notAccepted: {
         title: 'Тренер не принял ваш запрос',
@@ -87,7 +87,7 @@ export default {
       },
       notAcceptedWithRefund: {
         title: 'Тренер не принял ваш запрос',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернутся на карту.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Мы вернём {{refundTetri, price}} на карту.',
       },
       latePaymentReceived: {
         title: 'Оплата занятия получена',

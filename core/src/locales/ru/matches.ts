@@ -9,8 +9,8 @@ export default {
     match_not_played: 'Счёт можно внести после начала матча.',
     match_overlap: 'У вас уже есть матч в это время.',
     match_has_court: 'У этого матча уже есть корт.',
-    booking_has_match: 'На это бронирование уже создан матч.',
-    booking_unusable_for_match: 'Выберите подтверждённое бронирование, не занятое турниром.',
+    booking_has_match: 'По этой брони уже создан матч.',
+    booking_unusable_for_match: 'Выберите подтверждённую бронь, не занятую турниром.',
     seat_taken: 'Это место только что заняли.',
     match_guests_not_allowed:
       'Гости играют только в товарищеских матчах, где не нужен подтверждённый уровень.',
@@ -145,7 +145,7 @@ export default {
     },
     cancellationReasons: {
       organiser: 'Организатор отменил этот матч.',
-      booking_cancelled: 'Бронирование корта отменено.',
+      booking_cancelled: 'Бронь корта отменена.',
       not_filled: 'К началу не набралось четырёх игроков.',
       result_voided: 'Администратор аннулировал оспоренный результат.',
     },
@@ -177,7 +177,7 @@ export default {
     cancelTitle: 'Отменить этот матч?',
     cancelMessage: 'Остальные игроки получат уведомление.',
     cancelBookedMessage:
-      'Остальные игроки получат уведомление. Корт останется за вами, пока вы не отмените и бронирование.',
+      'Остальные игроки получат уведомление. Корт останется за вами, пока вы не отмените и бронь.',
     cancelledWithBooking: 'Ваш матч на этом корте тоже отменится, игроки получат уведомление.',
     invite: 'Пригласить игроков',
     shareText: '{{sport}}, матч: {{clubName}}, {{startsAt, dateAndTime}}',
@@ -185,7 +185,7 @@ export default {
     ifYouWin: 'При победе',
     ifYouLose: 'При поражении',
     deltaRange: 'от {{from}} до {{to}}',
-    previewEstimate: 'Оценка, пока не заняты все четыре места',
+    previewEstimate: 'Расчёт примерный, пока не заняты все четыре места',
     openChat: 'Открыть чат игроков',
     editNotes: 'Описание и чат',
     description: 'Описание (необязательно)',
@@ -194,15 +194,14 @@ export default {
     chatUrlInvalid: 'Вставьте ссылку Telegram или WhatsApp, которая начинается с https://',
     addCourt: 'Добавить корт',
     addCourtHint:
-      'Забронируйте корт и выберите это бронирование здесь. Матч получит его клуб и время.',
-    bookCourt: 'Забронировать корт',
+      'Забронируйте корт и используйте его для матча. Клуб и время матча станут такими же, как в брони.',
     openMatch: 'Открыть матч',
     useForMatch: 'Использовать для моего матча',
     turnIntoMatch: 'Создать матч на этом корте',
     turnIntoMatchHint: 'Найдите игроков и запишите счёт',
     newMatch: 'Новый матч',
     create: 'Создать матч',
-    myBooking: 'Моё бронирование',
+    myBooking: 'Моя бронь',
     otherVenue: 'Другой клуб или время',
     venueHint: 'Корт при этом не бронируется. Его можно добавить позже.',
     startTime: 'Начало',
@@ -216,6 +215,9 @@ export default {
     moveTitle: 'Перенести этот матч?',
     moveMessage:
       'Новое место и время: {{clubName}}, {{startsAt, dateAndTime}}. Остальные игроки получат уведомление.',
+    whoSitsHere: 'Кто займёт это место?',
+    freeAtStart: 'Свободно в {{startsAt, time}}',
+    noCourtAtStart: 'В {{startsAt, time}} в клубе нет свободного корта.',
   },
   results: {
     actions: {

@@ -11,13 +11,13 @@ export default {
     rankingRule:
       'Игроки, сыгравшие не менее {{minMatchCount}} рейтинговых матчей за последние {{days}} дней.',
     missingMatches_one:
-      'До места в рейтинге ещё {{count}} рейтинговый матч ({{minMatchCount}} за {{days}} дней)',
+      'Не хватает {{count}} рейтингового матча (нужно {{minMatchCount}} за {{days}} дней)',
     missingMatches_few:
-      'До места в рейтинге ещё {{count}} рейтинговых матча ({{minMatchCount}} за {{days}} дней)',
+      'Не хватает {{count}} рейтинговых матчей (нужно {{minMatchCount}} за {{days}} дней)',
     missingMatches_many:
-      'До места в рейтинге ещё {{count}} рейтинговых матчей ({{minMatchCount}} за {{days}} дней)',
+      'Не хватает {{count}} рейтинговых матчей (нужно {{minMatchCount}} за {{days}} дней)',
     missingMatches_other:
-      'До места в рейтинге ещё {{count}} рейтинговых матча ({{minMatchCount}} за {{days}} дней)',
+      'Не хватает {{count}} рейтинговых матчей (нужно {{minMatchCount}} за {{days}} дней)',
     origins: {
       top: 'Лидеры',
       caller: 'Рядом со мной',

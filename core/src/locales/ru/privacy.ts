@@ -26,7 +26,7 @@ export default {
     signIn: 'Войти и продолжить',
     contact: 'Не получается войти? Напишите на {{email}}.',
     upcoming: 'Будет отменено',
-    nothingUpcoming: 'Отменять нечего.',
+    nothingUpcoming: 'Предстоящих броней и игр нет.',
     counts: {
       bookings: 'Бронирования кортов',
       lessons: 'Записи на занятия',
@@ -37,7 +37,7 @@ export default {
       taughtLessons: 'Занятия учеников, с полным возвратом',
     },
     refund: 'Возврат на карту',
-    forfeited: '{{amountTetri, price}} не вернутся: срок бесплатной отмены прошёл.',
+    forfeited: 'Оплата {{amountTetri, price}} не возвращается: срок бесплатной отмены истёк.',
     clubHidden: 'У клуба «{{clubName}}» нет другого менеджера, он будет скрыт от игроков.',
     submit: 'Удалить мой аккаунт',
     confirmTitle: 'Удалить ваш аккаунт?',

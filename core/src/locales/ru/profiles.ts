@@ -11,7 +11,7 @@ export default {
     verified: 'Подтверждён',
     notVerified: 'Не подтверждён',
     reliability: 'Надёжность {{percent}}%',
-    noRating: 'В этом спорте рейтинга пока нет',
+    noRating: 'В этом виде спорта рейтинга пока нет',
   },
   level: {
     min: 'Уровень от',
@@ -27,10 +27,10 @@ export default {
     city: 'Город',
     signOut: 'Выйти',
     signOutTitle: 'Выйти из аккаунта?',
-    signOutMessage: 'Бронирования сохранятся. Для входа понадобится новый код.',
+    signOutMessage: 'Брони сохранятся. Для входа понадобится новый код.',
   },
   errors: {
-    rating_required: 'Сначала нужен рейтинг в этом спорте. Это 8 вопросов.',
+    rating_required: 'Сначала нужен рейтинг в этом виде спорта: ответьте на 8 вопросов.',
     rating_out_of_range:
       'Нужен уровень {{minRatingMilli, rating}}–{{maxRatingMilli, rating}}. У вас {{ratingMilli, rating}}.',
     verification_required:

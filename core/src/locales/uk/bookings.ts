@@ -40,8 +40,8 @@ export default {
     outcomes: {
       free: 'Скасування безкоштовне. Корт стане доступним іншим.',
       late: 'Термін безкоштовного скасування минув, це пізнє скасування. У застосунку нічого не спишеться.',
-      refunded: 'Скасування безкоштовне. {{paidTetri, price}} повернуться на картку.',
-      kept: 'Термін безкоштовного скасування минув. {{paidTetri, price}} не повернуться.',
+      refunded: 'Скасування безкоштовне. Ми повернемо {{paidTetri, price}} на картку.',
+      kept: 'Термін безкоштовного скасування минув. Оплата {{paidTetri, price}} не повертається.',
     },
     periods: {
       upcoming: 'Майбутні',
@@ -57,7 +57,7 @@ export default {
     banned_from_club: 'Клуб не приймає ваші бронювання. Зв’яжіться з клубом.',
     unpaid_limit_reached:
       'Досягнуто ліміту несплачених бронювань у клубі ({{maxUnpaidBookings}}). Сплатіть карткою або скасуйте одне.',
-    booking_started: 'Це бронювання вже почалося.',
+    booking_started: 'Час цього бронювання вже настав.',
     booking_in_tournament: 'Це бронювання зайняте турніром. Спочатку скасуйте турнір.',
     free_cancellation_ended:
       'Термін безкоштовного скасування щойно минув, тому нічого не скасовано.',
@@ -70,11 +70,11 @@ export default {
       },
       cancelledWithRefund: {
         title: 'Клуб скасував ваше бронювання',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернуться на картку.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Ми повернемо {{refundTetri, price}} на картку.',
       },
       latePaymentRefunded: {
         title: 'Оплата надійшла запізно',
-        body: 'Бронювання за нею не створено: {{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернуться на картку.',
+        body: 'Бронювання не створено: {{clubName}}, {{startsAt, dateAndTime}}. Ми повернемо {{refundTetri, price}} на картку.',
       },
       latePaymentConfirmed: {
         title: 'Оплату отримано, корт заброньовано',

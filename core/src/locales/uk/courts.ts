@@ -33,7 +33,7 @@ export default {
     noFreeCourtsHint: 'Спробуйте інший день, час або тривалість.',
     showNextDay: 'Показати наступний день',
     noClubs: 'У цьому місті ще немає клубів',
-    noClubsHint: 'Спробуйте інший спорт або місто.',
+    noClubsHint: 'Спробуйте інший вид спорту або місто.',
     changeCity: 'Змінити місто',
     noIndoorCourts: 'Критих кортів тут немає',
     showAllCourts: 'Показати всі корти',
@@ -54,6 +54,7 @@ export default {
     nextPhoto: 'Наступне фото',
     aboutClub: 'Про клуб',
     night: 'Ніч: {{from}}–{{to}}',
+    nextFreeDate: 'Найближчий день: {{date, date}}',
   },
   errors: {
     slot_taken: 'Цей час щойно зайняли',

@@ -21,7 +21,7 @@ export default {
       cancelled: 'Скасовано',
       completed: 'Завершено',
     },
-    requestExpires: 'Без відповіді запит спливе {{expiresAt, dateAndTime}}.',
+    requestExpires: 'Запит чекає на відповідь до {{expiresAt, dateAndTime}}.',
     cancellationReasons: {
       player: 'Заняття скасував учень.',
       coach: 'Заняття скасував тренер.',
@@ -46,12 +46,12 @@ export default {
   },
   errors: {
     own_lesson: 'Не можна записатися до самого себе.',
-    blocked_by_coach: 'Цей тренер не приймає ваші записи.',
+    blocked_by_coach: 'Ви не можете записатися до цього тренера.',
     coach_busy: 'На цей час уже є заняття, або учень саме його оплачує.',
     no_court_for_lesson: 'У цей час у клубі немає вільного корту.',
     lesson_started: 'Заняття вже почалося.',
     lesson_finished: 'Заняття вже закінчилося.',
-    lesson_request_closed: 'Запит сплив або його скасовано.',
+    lesson_request_closed: 'Термін запиту минув, або його скасовано.',
     lesson_not_payable: 'Позначити оплату можна лише для підтвердженого заняття за готівку.',
     lesson_not_offered: 'Тренер не працює в цей час.',
   },
@@ -79,7 +79,7 @@ export default {
       },
       cancelledWithRefund: {
         title: 'Ваше заняття скасовано',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернуться на картку.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Ми повернемо {{refundTetri, price}} на картку.',
       },
       notAccepted: {
         title: 'Тренер не прийняв ваш запит',
@@ -87,7 +87,7 @@ export default {
       },
       notAcceptedWithRefund: {
         title: 'Тренер не прийняв ваш запит',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернуться на картку.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Ми повернемо {{refundTetri, price}} на картку.',
       },
       latePaymentReceived: {
         title: 'Оплату заняття отримано',

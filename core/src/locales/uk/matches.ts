@@ -187,7 +187,7 @@ export default {
     ifYouWin: 'У разі перемоги',
     ifYouLose: 'У разі поразки',
     deltaRange: 'від {{from}} до {{to}}',
-    previewEstimate: 'Оцінка, доки не зайнято всі чотири місця',
+    previewEstimate: 'Розрахунок приблизний, доки не зайнято всі чотири місця',
     openChat: 'Відкрити чат гравців',
     editNotes: 'Опис і чат',
     description: 'Опис (необов’язково)',
@@ -195,8 +195,8 @@ export default {
     chatUrlHint: 'Telegram або WhatsApp. Його бачать лише гравці.',
     chatUrlInvalid: 'Вставте посилання Telegram або WhatsApp, що починається з https://',
     addCourt: 'Додати корт',
-    addCourtHint: 'Забронюйте корт і виберіть це бронювання тут. Матч отримає його клуб і час.',
-    bookCourt: 'Забронювати корт',
+    addCourtHint:
+      'Забронюйте корт і використайте його для матчу. Клуб і час матчу стануть такими, як у бронюванні.',
     openMatch: 'Відкрити матч',
     useForMatch: 'Використати для мого матчу',
     turnIntoMatch: 'Створити матч на цьому корті',
@@ -217,6 +217,9 @@ export default {
     moveTitle: 'Перенести цей матч?',
     moveMessage:
       'Нове місце й час: {{clubName}}, {{startsAt, dateAndTime}}. Інші гравці отримають сповіщення.',
+    whoSitsHere: 'Хто займе це місце?',
+    freeAtStart: 'Вільно о {{startsAt, time}}',
+    noCourtAtStart: 'О {{startsAt, time}} у клубі немає вільного корту.',
   },
   results: {
     actions: {

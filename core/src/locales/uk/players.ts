@@ -11,13 +11,13 @@ export default {
     rankingRule:
       'Гравці, які зіграли щонайменше {{minMatchCount}} рейтингових матчів за останні {{days}} днів.',
     missingMatches_one:
-      'До місця в рейтингу ще {{count}} рейтинговий матч ({{minMatchCount}} за {{days}} днів)',
+      'Бракує {{count}} рейтингового матчу (потрібно {{minMatchCount}} за {{days}} днів)',
     missingMatches_few:
-      'До місця в рейтингу ще {{count}} рейтингові матчі ({{minMatchCount}} за {{days}} днів)',
+      'Бракує {{count}} рейтингових матчів (потрібно {{minMatchCount}} за {{days}} днів)',
     missingMatches_many:
-      'До місця в рейтингу ще {{count}} рейтингових матчів ({{minMatchCount}} за {{days}} днів)',
+      'Бракує {{count}} рейтингових матчів (потрібно {{minMatchCount}} за {{days}} днів)',
     missingMatches_other:
-      'До місця в рейтингу ще {{count}} рейтингові матчі ({{minMatchCount}} за {{days}} днів)',
+      'Бракує {{count}} рейтингових матчів (потрібно {{minMatchCount}} за {{days}} днів)',
     origins: {
       top: 'Лідери',
       caller: 'Поруч зі мною',

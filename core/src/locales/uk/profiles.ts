@@ -11,7 +11,7 @@ export default {
     verified: 'Підтверджено',
     notVerified: 'Не підтверджено',
     reliability: 'Надійність {{percent}}%',
-    noRating: 'У цьому спорті рейтингу ще немає',
+    noRating: 'У цьому виді спорту рейтингу ще немає',
   },
   level: {
     min: 'Рівень від',
@@ -30,7 +30,8 @@ export default {
     signOutMessage: 'Бронювання збережуться. Для входу знадобиться новий код.',
   },
   errors: {
-    rating_required: 'Спочатку потрібен рейтинг у цьому спорті. Це 8 запитань.',
+    rating_required:
+      'Спочатку потрібен рейтинг у цьому виді спорту: дайте відповідь на 8 запитань.',
     rating_out_of_range:
       'Потрібен рівень {{minRatingMilli, rating}}–{{maxRatingMilli, rating}}. У вас {{ratingMilli, rating}}.',
     verification_required: 'Лише для підтверджених гравців. Попросіть тренера підтвердити рівень.',
