@@ -83,7 +83,6 @@ test('takes a club from an empty database through approval, import, a move, a ra
     await clickButton(playerPage, '18:00 60 ₾');
     await chooseOption(playerPage, 'Card');
     await clickButton(playerPage, 'Book for 60 ₾');
-    await clickButton(playerPage, 'Pay 60 ₾ by card');
     await clickButton(playerPage, 'Approve payment');
     await expectText(playerPage, 'Paid by card');
     await expect(getEntry(managerPage, 'Nino, Paid by card, Court 1, 18:00–19:00')).toBeVisible();

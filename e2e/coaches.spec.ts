@@ -34,7 +34,6 @@ test('acceptance 10: refunds a lesson cancelled the evening before, but not on i
   await expectText(page, 'Free cancellation until 1 March, 23:59.');
   await chooseOption(page, 'Card');
   await clickButton(page, 'Book for 130 ₾');
-  await clickButton(page, 'Pay 130 ₾ by card');
   await clickButton(page, 'Approve payment');
   await expectText(page, 'Lesson confirmed');
 

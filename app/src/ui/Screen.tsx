@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactNode, useEffect } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +30,8 @@ export type ScreenProps = {
   offlineMessage?: string;
   /** False if the content scrolls by itself. It then also sets its own padding and width. */
   isScrollable?: boolean;
+  /** The content returns to its top when this changes. */
+  scrollKey?: string;
   isFullWidth?: boolean;
   children?: ReactNode;
 };
@@ -43,6 +45,7 @@ export function Screen({
   onBack,
   offlineMessage,
   isScrollable = true,
+  scrollKey,
   isFullWidth,
   children,
 }: ScreenProps) {
@@ -55,6 +58,10 @@ export function Screen({
   const goBack = useGoBack();
   const refreshProps = usePullToRefresh();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
 
   const handleBack = onBack === undefined && !isTab ? goBack : onBack;
   useTelegramBackButton(isFocused ? handleBack : null);
@@ -95,6 +102,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           tabIndex={isWeb ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           refreshControl={isWeb ? undefined : <RefreshControl {...refreshProps} />}

@@ -45,6 +45,7 @@ export default function BookingScreen({ bookingId }: BookingParams['Booking']) {
   const venue = joinDetails(club.name, court.name);
   return (
     <Screen
+      scrollKey={status}
       title={t('bookings.title')}
       actions={
         status === 'confirmed' && (

@@ -16,6 +16,7 @@ import { useFormat } from '../../ui/useFormat';
 import { parseDuration } from '../courts/courtSearch';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';
+import { startCheckout } from '../payments/startCheckout';
 import type { BookingParams } from './screens';
 import { SlotAlternatives } from './SlotAlternatives';
 import { SlotSummary } from './SlotSummary';
@@ -58,9 +59,9 @@ export default function ConfirmBookingScreen({ courtId, startsAt, duration }: Pa
   });
   const creation = useApiMutation('POST /bookings', {
     isErrorInline: true,
-    onSuccess: ({ id }) => {
+    onSuccess: ({ id, payment }) => {
       navigation.replace('Booking', { bookingId: id });
-      void requestNotificationPermission();
+      void requestNotificationPermission().then(() => startCheckout(payment));
     },
   });
 

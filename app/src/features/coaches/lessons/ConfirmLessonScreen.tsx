@@ -15,6 +15,7 @@ import { EmptyState } from '../../../ui/StateViews';
 import { SlotSummary } from '../../bookings/SlotSummary';
 import { requestNotificationPermission } from '../../notifications/requestNotificationPermission';
 import { PaymentMethodSection } from '../../payments/PaymentMethodSection';
+import { startCheckout } from '../../payments/startCheckout';
 import type { CoachParams } from '../screens';
 import { PriceBreakdown } from './LessonPrice';
 import { ParticipantCard } from './ParticipantCard';
@@ -46,9 +47,9 @@ export default function ConfirmLessonScreen({
   });
   const creation = useApiMutation('POST /lessons', {
     isErrorInline: true,
-    onSuccess: ({ id }) => {
+    onSuccess: ({ id, payment }) => {
       navigation.replace('Lesson', { lessonId: id });
-      void requestNotificationPermission();
+      void requestNotificationPermission().then(() => startCheckout(payment));
     },
   });
   const title = t('lessons.confirmTitle');
@@ -94,8 +95,8 @@ export default function ConfirmLessonScreen({
       <SlotSummary startsAt={startsAt} endsAt={slot.endsAt} venue={club.name} />
       <ParticipantCard person={coach} lesson={lessonType} />
       <PriceBreakdown club={club} priceTetri={priceTetri} coachPriceTetri={lessonType.priceTetri} />
-      <CancellationTerms deadline={slot.freeCancellationUntil} />
       <PaymentMethodSection value={paymentMethod} onChange={setPaymentMethod} />
+      <CancellationTerms deadline={slot.freeCancellationUntil} />
       {!coach.isAutoAccepting && (
         <Notice message={t('lessons.requestHint', { hours: REQUEST_TIMEOUT_HOURS })} />
       )}

@@ -29,6 +29,7 @@ export default function LessonScreen({ lessonId }: CoachParams['Lesson']) {
   const { status, expiresAt, coach, club, court } = lesson;
   return (
     <Screen
+      scrollKey={status}
       title={t('lessons.title')}
       footer={status === 'held' && <HeldLessonFooter lesson={lesson} />}
     >
