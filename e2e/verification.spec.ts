@@ -25,6 +25,7 @@ test('acceptance 5: admits a player to a verified-only match after a coach verif
   });
   await expectText(page, 'Only for verified players.');
   await expect(getButton(page, 'Take seat')).toBeDisabled();
+  await expect(getButton(page, 'Find a coach')).toBeVisible();
 
   const coachPage = await openApp('/coach?section=verify', {
     user: await createCoach(server, scenario),

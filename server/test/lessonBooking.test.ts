@@ -41,6 +41,22 @@ test('lists only bookable coaches of the sport, with their clubs and lowest pric
   ]);
 });
 
+test('names the next free date when a date has no free hours', async ({ server, scenario }) => {
+  const { coach, student } = await createLessonScenario(server, scenario, {
+    dailyHours: [{ start: 540, end: 600 }],
+  });
+  await bookLesson(student, coach.buildLesson({ date: TOMORROW, startTime: '09:00' }));
+  const getDay = (date) =>
+    student.callApi('GET /coaches/:coachId/availability', {
+      params: { coachId: coach.id },
+      query: { date, lessonTypeId: coach.lessonTypeId },
+    });
+
+  expect(await getDay(TODAY)).toMatchObject({ slots: [], nextFreeDate: '2027-03-03' });
+  expect(await getDay(FRIDAY)).toMatchObject({ slots: [{}], nextFreeDate: null });
+  expect(await getDay('2027-06-01')).toMatchObject({ slots: [], nextFreeDate: null });
+});
+
 test('offers the hours with a free coach and court, at the sum of their prices', async ({
   server,
   scenario,

@@ -159,6 +159,8 @@ export const coachRoutes = {
       date: 'string',
       bookableDates: { today: 'string', firstDate: 'string', lastDate: 'string' },
       slots: LessonSlot.array(),
+      /** If `slots` is empty, the first of the coach's next 7 working dates that has a slot. */
+      nextFreeDate: 'string | null',
     }),
   },
   'GET /coaches/:coachId/certificate': {

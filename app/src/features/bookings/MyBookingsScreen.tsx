@@ -7,6 +7,7 @@ import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/StateViews';
+import { FindCoachButton } from '../coaches/FindCoachButton';
 import { MyBookingRow } from './MyBookingRow';
 import type { BookingParams } from './screens';
 import { useMyBookings } from './useMyBookings';
@@ -40,11 +41,7 @@ export default function MyBookingsScreen(params: Params) {
               label={t('bookings.findCourt')}
               onPress={() => navigation.popTo('Tabs', { screen: 'Courts' })}
             />
-            <Button
-              variant="plain"
-              label={t('lessons.findCoach')}
-              onPress={() => navigation.popTo('Tabs', { screen: 'Coaches' })}
-            />
+            <FindCoachButton />
           </EmptyState>
         }
       />

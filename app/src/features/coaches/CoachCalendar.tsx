@@ -1,5 +1,4 @@
 import type { CoachDetails } from '@padel/core/contract/coaches.ts';
-import { addDays } from '@padel/core/domain/dates.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
@@ -27,6 +26,7 @@ export function CoachCalendar({
     params: { coachId },
     query: { lessonTypeId, date },
   });
+  const nextFreeDate = query.data?.nextFreeDate;
   return (
     <Section title={t('coaches.freeHours')}>
       <BookableDayStrip
@@ -60,12 +60,12 @@ export function CoachCalendar({
               title={t('courts.noFreeHours')}
               message={t('coaches.noFreeHoursHint')}
             >
-              {day.date < day.bookableDates.lastDate && (
+              {nextFreeDate ? (
                 <Button
-                  label={t('courts.showNextDay')}
-                  onPress={() => updateParams({ date: addDays(day.date, 1) })}
+                  label={t('courts.nextFreeDate', { date: nextFreeDate })}
+                  onPress={() => updateParams({ date: nextFreeDate })}
                 />
-              )}
+              ) : null}
             </EmptyState>
           )
         }

@@ -3,6 +3,7 @@ import { listFreeSeatIndexes } from '@padel/core/domain/match.ts';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../api/RequestError';
 import { PrimaryAction } from '../../ui/PrimaryAction';
+import { FindCoachButton } from '../coaches/FindCoachButton';
 import { QuestionnaireAction } from '../profiles/QuestionnaireAction';
 import { useSeating } from './useSeating';
 
@@ -14,13 +15,16 @@ export function JoinFooter({ match }: { match: Match }) {
   if (!isFull && ineligibility?.code === 'rating_required')
     return <QuestionnaireAction sport={match.sport} />;
   return (
-    <PrimaryAction
-      label={t('matches.takeSeat')}
-      disabledReason={
-        isFull ? t('matches.noFreeSeat') : ineligibility && translateError(ineligibility)
-      }
-      isPending={isPending}
-      onPress={() => !isFull && takeSeat(seatIndex)}
-    />
+    <>
+      <PrimaryAction
+        label={t('matches.takeSeat')}
+        disabledReason={
+          isFull ? t('matches.noFreeSeat') : ineligibility && translateError(ineligibility)
+        }
+        isPending={isPending}
+        onPress={() => !isFull && takeSeat(seatIndex)}
+      />
+      {!isFull && ineligibility?.code === 'verification_required' && <FindCoachButton />}
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { translateError } from '../../../api/RequestError';
 import { useApiMutation } from '../../../api/useApiMutation';
 import type { ButtonProps } from '../../../ui/Button';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { FindCoachButton } from '../../coaches/FindCoachButton';
 import { requestNotificationPermission } from '../../notifications/requestNotificationPermission';
 import { useIneligibility } from '../../profiles/LevelRequirement';
 import { QuestionnaireAction } from '../../profiles/QuestionnaireAction';
@@ -21,17 +22,20 @@ export function JoinAction({ tournament, variant = 'primary' }: JoinActionProps)
   if (ineligibility?.code === 'rating_required')
     return <QuestionnaireAction sport={sport} variant={variant} />;
   return (
-    <PrimaryAction
-      variant={variant}
-      label={t(
-        entries.length < maxPlayers
-          ? 'tournaments.entries.join'
-          : 'tournaments.entries.joinWaitlist',
-      )}
-      disabledReason={ineligibility && translateError(ineligibility)}
-      isPending={entry.isPending}
-      error={entry.error}
-      onPress={() => entry.send({ params: { tournamentId } })}
-    />
+    <>
+      <PrimaryAction
+        variant={variant}
+        label={t(
+          entries.length < maxPlayers
+            ? 'tournaments.entries.join'
+            : 'tournaments.entries.joinWaitlist',
+        )}
+        disabledReason={ineligibility && translateError(ineligibility)}
+        isPending={entry.isPending}
+        error={entry.error}
+        onPress={() => entry.send({ params: { tournamentId } })}
+      />
+      {ineligibility?.code === 'verification_required' && <FindCoachButton />}
+    </>
   );
 }

@@ -1,7 +1,8 @@
 import type { BookableDates } from '@padel/core/contract/availability.ts';
 import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
-import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import { addMinutes, listDates, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
+import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
 import { getLocalDate } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../../context.ts';
@@ -21,6 +22,8 @@ import { IS_BOOKABLE, selectCoaches } from '../queries.ts';
 import { listVenueSlots } from './listVenueSlots.ts';
 
 type Query = RouteQuery<'GET /coaches/:coachId/availability'>;
+
+const MAX_SEARCHED_DATE_COUNT = 7;
 
 /** Returns the lesson type, and the coach's lessons in a span that covers `date` in any time zone. */
 function getOffer(db: Database, coachId: string, { lessonTypeId, date }: Query, now: Date) {
@@ -61,12 +64,7 @@ async function getCoachDates(db: Database, clubs: Club[], now: Date): Promise<Bo
   return { today, firstDate: dates[0] ?? today, lastDate: dates.at(-1) ?? today };
 }
 
-export async function getCoachAvailability(
-  { db, clock }: Context,
-  coachId: string,
-  query: Query,
-): Promise<RouteResponse<'GET /coaches/:coachId/availability'>> {
-  const now = clock.getTime();
+async function getCoachDay(db: Database, coachId: string, query: Query, now: Date) {
   const offer = await getOffer(db, coachId, query, now);
   const { rows } = await selectVenues(db, { coachId, date: query.date ?? null, now });
   const venues = await attachClubs(db, rows);
@@ -79,5 +77,27 @@ export async function getCoachAvailability(
   const slots = venues.flatMap((venue) =>
     listVenueSlots(venue, { ...offer, date, now }, parseReservedTime(venue.reservedTime)),
   );
-  return { date, bookableDates, slots };
+  return { date, bookableDates, slots, venues };
+}
+
+export async function getCoachAvailability(
+  { db, clock }: Context,
+  coachId: string,
+  query: Query,
+): Promise<RouteResponse<'GET /coaches/:coachId/availability'>> {
+  const now = clock.getTime();
+  const { venues, ...day } = await getCoachDay(db, coachId, query, now);
+
+  async function findNextFreeDate(): Promise<string | null> {
+    const workingDates = listDates(day.bookableDates.firstDate, day.bookableDates.lastDate).filter(
+      (date) =>
+        date > day.date && venues.some((venue) => getOpeningIntervals(venue, date).length > 0),
+    );
+    for (const date of workingDates.slice(0, MAX_SEARCHED_DATE_COUNT)) {
+      const { slots } = await getCoachDay(db, coachId, { ...query, date }, now);
+      if (slots.length > 0) return date;
+    }
+    return null;
+  }
+  return { ...day, nextFreeDate: day.slots.length > 0 ? null : await findNextFreeDate() };
 }
