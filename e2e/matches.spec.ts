@@ -163,8 +163,7 @@ test('organises a match without a court: seats a guest, removes a player, books,
   await expect(getText(page, player.displayName)).toHaveCount(0);
 
   await clickButton(page, 'Add a court');
-  await clickButton(page, 'Book a court');
-  await clickButton(page, /Court 1, 19:00/);
+  await clickButton(page, /^Court 1 · 105/);
   await clickButton(page, 'Book for 105 ₾');
   await clickButton(page, /^Use this court for my match/);
   await expectText(page, '26.25 ₾');

@@ -145,6 +145,7 @@ test("opens the courts of a match's sport at a club with both sports", async ({
   await chooseOption(page, 'Tennis');
   await clickButton(page, /Court not booked/);
   await clickButton(page, 'Add a court');
-  await clickButton(page, 'Book a court');
+  await expect(getButton(page, /^Court \d · 105/)).toHaveText([/^Court 2/]);
+  await clickButton(page, 'Other times at this club');
   await expect(getButton(page, /^Court 2, 18:00/)).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { errorStatuses } from '../src/contract/index.ts';
 import { LANGUAGES, NOTIFICATION_CATEGORIES } from '../src/enums.ts';
 import { addCatalog, createI18n } from '../src/i18n/createI18n.ts';
 import {
+  abbreviateName,
   formatDate,
   formatEditableAmount,
   formatPrice,
@@ -79,6 +80,16 @@ test('formats an editable amount without digit grouping', () => {
   expect(formatEditableAmount(123_450, 'en')).toBe('1234.50');
   expect(formatEditableAmount(123_450, 'ru')).toBe('1234,50');
   expect(formatEditableAmount(7000, 'ka')).toBe('70');
+});
+
+test.for([
+  ['Олександра Шевченко', 'Олександра Ш.'],
+  ['ნინო კაპანაძე', 'ნინო კ.'],
+  ['Nino K.', 'Nino K.'],
+  ['Dato', 'Dato'],
+  ['Guest 12', 'Guest 12'],
+])('abbreviates the name %s to %s', ([name, expected]) => {
+  expect(abbreviateName(name)).toBe(expected);
 });
 
 test('capitalizes the first letter, except in Georgian', () => {

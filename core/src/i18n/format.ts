@@ -90,6 +90,11 @@ export function formatRating(ratingMilli: number): string {
   return (roundRating(ratingMilli) / 1000).toFixed(2);
 }
 
+/** Shortens "Nino Kapanadze" to "Nino K.". A name that is not two or more words is unchanged. */
+export function abbreviateName(name: string): string {
+  return name.replace(/^(\S+)\s+(\p{L})\p{L}{2}.*/u, '$1 $2.');
+}
+
 /** Groups the digits of a Georgian E.164 number. Any other number is returned unchanged. */
 export function formatPhone(phone: string): string {
   return phone.replace(

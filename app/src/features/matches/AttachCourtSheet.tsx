@@ -5,18 +5,68 @@ import { findEveningDate } from '@padel/core/domain/openingHours.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
+import { useApiQuery } from '../../api/useApiQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { confirmAction } from '../../state/overlays';
 import { updatePreferences } from '../../state/preferences';
 import { Section } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
 import { PrimaryAction } from '../../ui/PrimaryAction';
+import { QueryPlaceholder } from '../../ui/QueryView';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
+import { parseDuration } from '../courts/courtSearch';
 import { useAttachableBookings } from './useCurrentMatches';
 
-export function AttachCourtSheet({ match, onClose }: { match: Match; onClose: () => void }) {
+type SheetProps = { match: Match; onClose: () => void };
+
+function getBusinessDate({ startsAt }: Match): string {
+  return findEveningDate(startsAt) ?? getWallDate(startsAt);
+}
+
+/** The club's courts that are free at the match's time. */
+function FreeCourts({ match, onClose }: SheetProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatPrice } = useFormat();
+  const { club, sport, startsAt } = match;
+  const duration = String(match.durationMinutes);
+  const query = useApiQuery('GET /clubs/:clubId/availability', {
+    params: { clubId: club.id },
+    query: { date: getBusinessDate(match), durationMinutes: parseDuration(duration) },
+  });
+  const offers = query.data?.courts.flatMap((court) => {
+    const slot = court.slots.find((candidate) => candidate.startsAt === startsAt);
+    return slot && court.sport === sport ? { ...court, ...slot } : [];
+  });
+
+  function bookCourt(courtId: string) {
+    onClose();
+    navigation.navigate('ConfirmBooking', { courtId, startsAt, duration });
+  }
+  if (!offers) return <QueryPlaceholder query={query} cardCount={1} />;
+  if (offers.length === 0)
+    return <Notice tone="warning" message={t('matches.noCourtAtStart', { startsAt })} />;
+  return (
+    <Section title={t('matches.freeAtStart', { startsAt })}>
+      <ListCard>
+        {offers.map(({ id, name, isIndoor, priceTetri }) => (
+          <ListRow
+            key={id}
+            label={joinDetails(name, formatPrice(priceTetri))}
+            description={t(isIndoor ? 'courts.indoor' : 'courts.outdoor')}
+            isStrong
+            onPress={() => bookCourt(id)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function AttachCourtSheet({ match, onClose }: SheetProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDayAndTime } = useFormat();
@@ -41,7 +91,7 @@ export function AttachCourtSheet({ match, onClose }: { match: Match; onClose: ()
     updatePreferences({ sport: match.sport });
     navigation.navigate('Club', {
       clubId: match.club.id,
-      date: findEveningDate(match.startsAt) ?? getWallDate(match.startsAt),
+      date: getBusinessDate(match),
       duration: String(match.durationMinutes),
     });
   }
@@ -49,7 +99,9 @@ export function AttachCourtSheet({ match, onClose }: { match: Match; onClose: ()
     <Sheet
       title={t('matches.addCourt')}
       onClose={onClose}
-      footer={<PrimaryAction label={t('matches.bookCourt')} onPress={openClub} />}
+      footer={
+        <PrimaryAction variant="secondary" label={t('bookings.openClub')} onPress={openClub} />
+      }
     >
       <Text color="textMuted">{t('matches.addCourtHint')}</Text>
       {bookings.length > 0 && (
@@ -67,6 +119,7 @@ export function AttachCourtSheet({ match, onClose }: { match: Match; onClose: ()
           </ListCard>
         </Section>
       )}
+      <FreeCourts match={match} onClose={onClose} />
     </Sheet>
   );
 }

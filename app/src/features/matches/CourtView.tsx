@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { createStyles, RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useFormat } from '../../ui/useFormat';
 import { SeatAvatar, SeatBadge } from './SeatView';
+import { useMatchFormat } from './useMatchFormat';
 
 type CourtViewProps = {
   seats: readonly MatchSeat[];
@@ -18,7 +18,7 @@ type CourtViewProps = {
 export function CourtView({ seats, getPressHandler }: CourtViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatName } = useFormat();
+  const { formatSeatName } = useMatchFormat();
 
   function renderSeat(index: number) {
     const seat = seats.find(({ seatIndex }) => seatIndex === index);
@@ -28,7 +28,7 @@ export function CourtView({ seats, getPressHandler }: CourtViewProps) {
         <SeatAvatar seat={seat} size={56} outlineColor="onCourt" />
         <View style={styles.badge}>{seat && <SeatBadge seat={seat} />}</View>
         <Text color="onCourt" numberOfLines={1}>
-          {seat ? formatName(seat) : t('matches.freeSeat')}
+          {seat ? formatSeatName(seat) : t('matches.freeSeat')}
         </Text>
       </Touchable>
     );
@@ -70,7 +70,7 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     paddingVertical: 10,
   },
   // Overlaps the avatar, which leaves the seat's whole width to the name.

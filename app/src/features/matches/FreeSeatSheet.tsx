@@ -21,7 +21,7 @@ export function FreeSeatSheet({ match, seatIndex, onClose }: FreeSeatSheetProps)
     form.submit({ params: { matchId: match.id, seatIndex }, body: form.values });
   return (
     <Sheet
-      title={t('matches.freeSeat')}
+      title={t('matches.whoSitsHere')}
       isDirty={form.isDirty}
       onClose={onClose}
       footer={

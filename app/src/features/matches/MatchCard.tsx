@@ -45,8 +45,8 @@ export function MatchCard({ match }: MatchCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { formatDayAndTime, formatName } = useFormat();
-  const { formatVenue } = useMatchFormat();
+  const { formatDayAndTime } = useFormat();
+  const { formatSeatName, formatVenue } = useMatchFormat();
   const ownSeat = findPlayerSeat(match.seats, useUserId());
   return (
     <Touchable onPress={() => navigation.navigate('Match', { matchId: match.id })}>
@@ -74,7 +74,7 @@ export function MatchCard({ match }: MatchCardProps) {
                 <SeatAvatar seat={seat} size={40} outlineColor="textMuted" />
                 {seat && (
                   <Text variant={seat === ownSeat ? 'captionStrong' : 'caption'} numberOfLines={1}>
-                    {seat === ownSeat ? t('matches.you') : formatName(seat)}
+                    {seat === ownSeat ? t('matches.you') : formatSeatName(seat)}
                   </Text>
                 )}
                 {seat?.userId ? <SeatBadge seat={seat} /> : null}

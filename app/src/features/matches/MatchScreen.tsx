@@ -60,6 +60,7 @@ export default function MatchScreen({ matchId }: MatchParams['Match']) {
   }
   return (
     <Screen
+      scrollKey={result?.status ?? status}
       title={t('matches.match')}
       actions={status !== 'cancelled' && <ShareButton {...link} />}
       footer={renderFooter()}

@@ -75,7 +75,7 @@ export function ScoreSheet({
         <SetEditor
           key={setIndex}
           setIndex={setIndex}
-          teamNames={[formatTeam(seats, 0), formatTeam(seats, 1)]}
+          teamNames={[formatTeam(seats, 0, '\n'), formatTeam(seats, 1, '\n')]}
           value={set}
           onChange={(changed) =>
             setSets(sets.map((other, index) => (index === setIndex ? changed : other)))

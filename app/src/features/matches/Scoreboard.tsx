@@ -62,7 +62,7 @@ export function Scoreboard({ seats, score }: { seats: readonly MatchSeat[]; scor
 
 const useStyles = createStyles((colors) => ({
   cell: {
-    minWidth: 40,
+    minWidth: 34,
     minHeight: 40,
     alignItems: 'center',
     justifyContent: 'center',

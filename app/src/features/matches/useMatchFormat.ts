@@ -1,13 +1,16 @@
 import type { MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
 import { findPlayerSeat, getTeamIndex, type TeamIndex } from '@padel/core/domain/match.ts';
-import { joinDetails } from '@padel/core/i18n/format.ts';
+import { abbreviateName, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/useFormat';
 
 export function useMatchFormat() {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatName } = useFormat();
+  const formatSeatName = (seat: MatchSeat) =>
+    seat.displayName ? abbreviateName(seat.displayName) : formatName(seat);
   return {
+    formatSeatName,
     formatVenue: ({ club, sport, durationMinutes }: MatchSummary) =>
       joinDetails(
         club.name,
@@ -18,7 +21,7 @@ export function useMatchFormat() {
     formatTeam: (seats: readonly MatchSeat[], teamIndex: TeamIndex, separator = ', ') =>
       seats
         .filter(({ seatIndex }) => getTeamIndex(seatIndex) === teamIndex)
-        .map(formatName)
+        .map(formatSeatName)
         .join(separator),
     formatPlayer: (seats: readonly MatchSeat[], userId: string | null) =>
       formatName(findPlayerSeat(seats, userId ?? undefined) ?? { displayName: null }),
