@@ -5,12 +5,14 @@ import {
   getFocusedRouteNameFromRoute,
   type LinkingOptions,
   NavigationContainer,
+  type NavigationState,
   StackActions,
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { incomingLinks } from '../platform/incomingLinks';
 import { SERVER_ORIGIN } from '../platform/serverOrigin';
@@ -21,6 +23,7 @@ import { useColors, useIsWide } from '../ui/theme';
 import { ScreenHost } from './ScreenHost';
 import { type RootParams, screens, tabs } from './screens';
 import { TabBar } from './TabBar';
+import { useAppNavigation } from './useAppNavigation';
 
 const RootStack = createNativeStackNavigator();
 const TabStack = createBottomTabNavigator();
@@ -38,13 +41,21 @@ const linking: LinkingOptions<RootParams> = {
   },
 };
 
+/** Returns the tab under a linked screen: the one whose path begins the screen's, or the first. */
+function findInitialTab({ routes }: NavigationState): string {
+  const [pathSegment] = screens[routes[1]?.name ?? '']?.path.split('/') ?? [];
+  return Object.keys(tabs).find((name) => tabs[name]?.path === pathSegment) ?? 'Courts';
+}
+
 function TabNavigator() {
+  const [initialTab] = useState(findInitialTab(useAppNavigation().getState()));
   const isWide = useIsWide();
   // The Mini App has no anonymous visitors, so its home screen starts with onboarding.
   const accessOverride = getInitData() ? ({ access: 'user' } as const) : undefined;
   return (
     <TabStack.Navigator
       screenOptions={{ headerShown: false }}
+      initialRouteName={initialTab}
       backBehavior="history"
       tabBar={({ state, navigation }) =>
         !isWide && (
@@ -83,7 +94,7 @@ function RootLayout({
         icon,
         label: t(labelKey),
       }))}
-      value={(tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Courts'}
+      value={(tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? findInitialTab(state)}
       onChange={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
     >
       {children}

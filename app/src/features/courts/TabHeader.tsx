@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LogIn from 'lucide-react-native/icons/log-in';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -29,15 +28,9 @@ export function TabHeader({ title }: { title: string }) {
   return (
     <Stack gap={0} style={styles.header}>
       <Row justify="space-between">
-        <Touchable
-          aria-label={`${cityChoice.label}: ${cityName}`}
-          onPress={() => setIsCityOpen(true)}
-          style={styles.city}
-        >
-          <Icon icon={MapPin} color="textMuted" size={16} />
-          <Text color="textMuted">{cityName}</Text>
-          <Icon icon={ChevronDown} color="textMuted" size={16} />
-        </Touchable>
+        <Heading level={1} variant="largeTitle">
+          {title}
+        </Heading>
         {userId ? (
           <InboxButton />
         ) : (
@@ -49,10 +42,17 @@ export function TabHeader({ title }: { title: string }) {
           />
         )}
       </Row>
-      <Row justify="space-between" isWrapping style={styles.titleRow}>
-        <Heading level={1} variant="largeTitle">
-          {title}
-        </Heading>
+      <Row justify="space-between" gap={0} isWrapping style={styles.filterRow}>
+        <Touchable
+          aria-label={`${cityChoice.label}: ${cityName}`}
+          onPress={() => setIsCityOpen(true)}
+          style={styles.city}
+        >
+          <Text variant="bodyStrong" color="textMuted">
+            {cityName}
+          </Text>
+          <Icon icon={ChevronDown} color="textMuted" size={16} />
+        </Touchable>
         <SegmentedControl {...sportChoice} />
       </Row>
       {isCityOpen && <SelectSheet {...cityChoice} onClose={() => setIsCityOpen(false)} />}
@@ -61,7 +61,7 @@ export function TabHeader({ title }: { title: string }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: 16, paddingRight: 4, paddingBottom: 8 },
+  header: { paddingLeft: 16, paddingRight: 8, paddingVertical: 8 },
   city: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  titleRow: { paddingRight: 12 },
+  filterRow: { paddingRight: 8 },
 });

@@ -1,4 +1,5 @@
 import type { Notification } from '@padel/core/contract/notifications.ts';
+import { NOTIFICATION_CATEGORIES, parseEnum } from '@padel/core/enums.ts';
 import { useIsFocused, useLinkTo } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -12,7 +13,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLanguage } from '../../state/language';
 import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/Button';
-import { Card, Row } from '../../ui/Layout';
+import { Icon } from '../../ui/Icon';
+import { Card, Row, Stack } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
@@ -20,9 +22,14 @@ import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
+import { CATEGORY_ICONS } from './categoryIcons';
+
+function getNotificationIcon(type: string) {
+  return CATEGORY_ICONS[parseEnum(NOTIFICATION_CATEGORIES, type.split('.')[0]) ?? 'account'];
+}
 
 function NotificationCard({
-  notification: { title, body, path, createdAt, isRead },
+  notification: { type, title, body, path, createdAt, isRead },
 }: {
   notification: Notification;
 }) {
@@ -33,14 +40,19 @@ function NotificationCard({
   const [isNew] = useState(!isRead);
   return (
     <Touchable onPress={() => openPath(path)}>
-      <Card gap={4}>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text>{body}</Text>
-        <Row justify="space-between">
-          <Text variant="caption" color="textMuted">
-            {formatDayAndTime(createdAt)}
-          </Text>
-          {isNew && <Badge label={t('notifications.new')} />}
+      <Card>
+        <Row gap={12} align="flex-start">
+          <Icon icon={getNotificationIcon(type)} color={isNew ? 'primary' : 'textMuted'} />
+          <Stack gap={4} isFlexible>
+            <Text variant="bodyStrong">{title}</Text>
+            <Text>{body}</Text>
+            <Row justify="space-between">
+              <Text variant="caption" color="textMuted">
+                {formatDayAndTime(createdAt)}
+              </Text>
+              {isNew && <Badge label={t('notifications.new')} />}
+            </Row>
+          </Stack>
         </Row>
       </Card>
     </Touchable>

@@ -25,10 +25,11 @@ export default function ProfileScreen() {
   const city = useCity();
   const query = useMe();
   const isCoach = Boolean(useApiQuery('GET /me/coach', {}).data?.coach);
+  const isInvited = Boolean(useApiQuery('GET /me/clubs', {}).data?.invitations.length);
   const me = query.data;
   if (!me) return <PlaceholderScreen title={t('profile.title')} query={query} />;
 
-  const isManager = me.managedClubs.length > 0;
+  const hasClubs = isInvited || me.managedClubs.length > 0;
   return (
     <Screen
       title={t('profile.title')}
@@ -63,12 +64,12 @@ export default function ProfileScreen() {
         </ListCard>
       )}
       {isCoach && <CoachingSection />}
-      {isManager && <ManagedClubsSection />}
+      {hasClubs && <ManagedClubsSection />}
       <RatingSection me={me}>
         <UpcomingBookingsSection />
       </RatingSection>
       <TournamentResultsSection userId={me.id} />
-      {!isManager && <ManagedClubsSection />}
+      {!hasClubs && <ManagedClubsSection />}
       {!isCoach && <CoachingSection />}
     </Screen>
   );
