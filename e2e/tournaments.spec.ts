@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { buildSlot } from '../server/test/support/slots.ts';
 import { createTournament } from '../server/test/support/tournaments.ts';
 import {
   chooseOption,
@@ -7,6 +8,7 @@ import {
   fillField,
   getButton,
   getDialog,
+  getText,
   openTab,
 } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
@@ -22,7 +24,7 @@ async function startTournament(page) {
 async function finishTournament(page, buttonName = 'Finish tournament') {
   await clickButton(page, buttonName);
   await clickButton(getDialog(page), 'Finish tournament');
-  await expectText(page, 'First place');
+  await expect(getText(page, 'First place')).toBeInViewport();
 }
 
 test('acceptance 8 and 9: creates and runs an Americano on 2 courts, and rejects 15-10', async ({
@@ -143,6 +145,34 @@ test('runs a King of the Hill with an added round, and names the top court winne
   );
   await expectText(spectatorPage, `Last winners on the top court: ${names.join(', ')}`);
   await expectPoints(spectatorPage, [42, 42, 40, 40, 31, 31, 29, 29]);
+});
+
+test('suggests other starts and courts when those of a repeated tournament are taken', async ({
+  scenario,
+  openApp,
+}) => {
+  const club = await scenario.createClub({ courtCount: 3 });
+  const tournament = await createTournament(scenario, {
+    club,
+    courtIds: club.courts.slice(0, 2).map(({ id }) => id),
+  });
+  const player = await scenario.createPlayer();
+  const bookCourt = (courtIndex) =>
+    player.bookCourt(buildSlot(club, { date: '2027-03-12', courtIndex }));
+  await bookCourt(0);
+  const page = await openApp(`/tournaments/new?repeat=${tournament.id}`, {
+    user: tournament.organiser,
+  });
+  const chosenCourts = page.getByRole('checkbox', { checked: true });
+  await expect(chosenCourts).toHaveText([/^Court 2/, /^Court 3/]);
+
+  await bookCourt(1);
+  await clickButton(page, '19:00');
+  await expect(chosenCourts).toHaveText([/^Court 1/, /^Court 2/]);
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Discard');
+  await expect(page).toHaveURL('/tournaments');
 });
 
 test('fits 6 games and 24 players with long names on a 1920 x 1080 scoreboard', async ({

@@ -9,14 +9,18 @@ export function useEntryNames({ entries, substitutions, byes, pointsPerGame }: S
   const { formatName } = useFormat();
 
   /** Names those who held `entryIds` in `roundNumber`, or who hold them now. */
-  function formatEntries(entryIds: readonly string[], roundNumber = Infinity): string {
+  function formatEntries(
+    entryIds: readonly string[],
+    roundNumber = Infinity,
+    separator = ', ',
+  ): string {
     const findPlayer = (entryId: string) =>
       substitutions.find((row) => row.entryId === entryId && row.lastRoundNumber >= roundNumber) ??
       entries.find(({ id }) => id === entryId);
     return entryIds
       .flatMap((entryId) => findPlayer(entryId) ?? [])
       .map(formatName)
-      .join(', ');
+      .join(separator);
   }
 
   /** Returns `undefined` if nobody sits out. */

@@ -24,7 +24,17 @@ export function DetailsView({ tournament }: { tournament: Tournament }) {
   const { title, timeLabel } = useTournamentText(tournament);
   const { isOrganiser, entryId, waitlistEntryId } = useViewer(tournament);
   const { id, club, sport, status, startsAt, description, entries } = tournament;
-  const canJoin = !entryId && !waitlistEntryId;
+  const link = {
+    text: joinDetails(title, club.name, t('common.dateAndTime', { timestamp: startsAt })),
+    path: `/tournaments/${id}`,
+  };
+
+  function renderFooter() {
+    const inviteButton = <ShareButton {...link} label={t('matches.invite')} />;
+    if (isOrganiser) return <StartAction tournament={tournament} inviteButton={inviteButton} />;
+    if (!entryId && !waitlistEntryId) return <JoinAction tournament={tournament} />;
+    return entries.length < tournament.maxPlayers && inviteButton;
+  }
   return (
     <Screen
       title={t('tournaments.tournament')}
@@ -32,21 +42,12 @@ export function DetailsView({ tournament }: { tournament: Tournament }) {
         status !== 'cancelled' && (
           <>
             <ScoreboardButton tournament={tournament} />
-            <ShareButton
-              text={joinDetails(title, club.name, t('common.dateAndTime', { timestamp: startsAt }))}
-              path={`/tournaments/${id}`}
-            />
+            <ShareButton {...link} />
           </>
         )
       }
-      footer={
-        status === 'open' &&
-        (isOrganiser ? (
-          <StartAction tournament={tournament} />
-        ) : (
-          canJoin && <JoinAction tournament={tournament} />
-        ))
-      }
+      footer={status === 'open' && renderFooter()}
+      scrollKey={status}
     >
       <Stack gap={8}>
         <Stack gap={2}>

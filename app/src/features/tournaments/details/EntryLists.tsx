@@ -30,6 +30,7 @@ function EntryRow({ tournament, entry }: { tournament: Tournament; entry: Tourna
       <ListRow
         leading={<Avatar user={entry} size={36} />}
         label={formatName(entry)}
+        description={userId ? undefined : t('tournaments.entries.guest')}
         badge={
           (hasPaid || isAbsent) && (
             <Row gap={4} isWrapping>
@@ -38,13 +39,7 @@ function EntryRow({ tournament, entry }: { tournament: Tournament; entry: Tourna
             </Row>
           )
         }
-        trailing={
-          ratingMilli === null ? (
-            !userId && <Badge tone="neutral" label={t('tournaments.entries.guest')} />
-          ) : (
-            <Badge tone="accent" label={formatRating(ratingMilli)} />
-          )
-        }
+        trailing={ratingMilli !== null && <Badge tone="accent" label={formatRating(ratingMilli)} />}
         onPress={isOrganiser ? () => setIsSheetOpen(true) : openProfile}
       />
       {isSheetOpen && (

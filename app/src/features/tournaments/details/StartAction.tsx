@@ -1,11 +1,22 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { countMissingPlayers } from '@padel/core/domain/tournaments/setup.ts';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { Text } from '../../../ui/Text';
 
-export function StartAction({ tournament: { id, entries, startsAt } }: { tournament: Tournament }) {
+type StartActionProps = {
+  tournament: Tournament;
+  /** The action while there are too few players to start. */
+  inviteButton: ReactNode;
+};
+
+export function StartAction({
+  tournament: { id, entries, startsAt },
+  inviteButton,
+}: StartActionProps) {
   const { t } = useTranslation();
   const start = useApiMutation('PUT /tournaments/:tournamentId/rounds/:roundNumber', {
     isErrorInline: true,
@@ -20,12 +31,18 @@ export function StartAction({ tournament: { id, entries, startsAt } }: { tournam
     });
     if (isConfirmed) await start.send({ params: { tournamentId: id, roundNumber: 1 } });
   }
+  if (missingCount > 0)
+    return (
+      <>
+        <Text variant="caption" color="textMuted" isCentered>
+          {t('tournaments.playersMissing', { count: missingCount })}
+        </Text>
+        {inviteButton}
+      </>
+    );
   return (
     <PrimaryAction
       label={t('tournaments.start')}
-      disabledReason={
-        missingCount > 0 ? t('tournaments.playersMissing', { count: missingCount }) : undefined
-      }
       isPending={start.isPending}
       error={start.error}
       onPress={startTournament}

@@ -15,6 +15,7 @@ import { Stepper } from '../../../ui/Stepper';
 import { TimeField } from '../../../ui/TimeField';
 import { useFormat } from '../../../ui/useFormat';
 import type { TournamentForm } from './formValues';
+import { StartSuggestions } from './StartSuggestions';
 import type { CourtSelection } from './useCourtSelection';
 
 type ScheduleFieldsProps = { form: TournamentForm; selection: CourtSelection };
@@ -25,6 +26,8 @@ function CourtFields({ form, selection }: ScheduleFieldsProps) {
   const { club, offers, schedule, disabledReason } = selection;
   if (!offers) return null;
   const isManaged = club?.kind === 'managed';
+  const courtCount = Math.min(offers.length, form.values.maxPlayers / PLAYERS_PER_GAME);
+  const hasEnoughCourts = offers.filter(({ refusal }) => !refusal).length >= courtCount;
   const byeCount = form.values.maxPlayers - schedule.courtIds.length * PLAYERS_PER_GAME;
 
   function formatOffer({ name, refusal, priceTetri, hasOwnBooking }: CourtOffer): string {
@@ -37,6 +40,15 @@ function CourtFields({ form, selection }: ScheduleFieldsProps) {
   }
   return (
     <>
+      {isManaged && !hasEnoughCourts && (
+        <StartSuggestions
+          form={form}
+          clubId={club.id}
+          courtIds={offers.map(({ id }) => id)}
+          courtCount={courtCount}
+          startsAt={schedule.startsAt}
+        />
+      )}
       <MultiChipField
         label={t('courts.title')}
         options={offers.map((offer) => ({

@@ -83,7 +83,7 @@ export function DescriptionFields({ form: { values, bindField } }: { form: Tourn
         {...bindField('entryFeeTetri')}
         label={t('tournaments.form.fee')}
         hint={t('tournaments.form.feeHint')}
-        placeholder="0"
+        placeholderTetri={0}
       />
       <TextField
         {...bindField('description')}

@@ -9,12 +9,16 @@ import { RequestError, translateError } from '../../../api/RequestError';
 import { useApiQuery } from '../../../api/useApiQuery';
 import type { FormValues } from './formValues';
 
+/** The cheapest free courts replace any of `chosenCourtIds` that is unavailable. */
 function selectCourts(offers: CourtOffer[], { chosenCourtIds, maxPlayers }: FormValues) {
-  const freeCourts = offers.filter(({ refusal }) => !refusal);
-  if (chosenCourtIds) return freeCourts.filter(({ id }) => chosenCourtIds.includes(id));
-  return freeCourts
-    .sort((first, second) => first.priceTetri - second.priceTetri)
-    .slice(0, maxPlayers / PLAYERS_PER_GAME);
+  const getPriority = ({ id }: CourtOffer) => (chosenCourtIds?.includes(id) ? 0 : 1);
+  return offers
+    .filter(({ refusal }) => !refusal)
+    .sort(
+      (first, second) =>
+        getPriority(first) - getPriority(second) || first.priceTetri - second.priceTetri,
+    )
+    .slice(0, chosenCourtIds?.length ?? maxPlayers / PLAYERS_PER_GAME);
 }
 
 /** Quotes the form's club and time, live. The courts of `tournamentId` count as free. */

@@ -33,6 +33,7 @@ export function LiveView({ tournament }: { tournament: Tournament }) {
   }
   return (
     <Screen
+      scrollKey={statusLabel}
       title={isRunning ? joinDetails(formatLabel, statusLabel) : title}
       offlineMessage={getOfflineMessage()}
       actions={

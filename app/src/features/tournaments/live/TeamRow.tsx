@@ -26,9 +26,10 @@ export function TeamRow({ scoreboard, game, side, onPress, isSelected }: TeamRow
   const points = game[`score${side}`];
   let color: ColorName = onPress ? 'primary' : 'text';
   if (isSelected) color = 'onPrimary';
+  const rowStyle = [styles.row, side === 'B' && styles.secondRow];
   const content = (
     <>
-      <Text isFlexible>{formatEntries(game[`team${side}`], game.roundNumber)}</Text>
+      <Text isFlexible>{formatEntries(game[`team${side}`], game.roundNumber, '\n')}</Text>
       <View style={[styles.points, onPress && styles.editable, isSelected && styles.selected]}>
         {points === null && onPress ? (
           <Icon icon={Pencil} color={color} size={18} />
@@ -40,13 +41,13 @@ export function TeamRow({ scoreboard, game, side, onPress, isSelected }: TeamRow
       </View>
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </Touchable>
@@ -55,6 +56,7 @@ export function TeamRow({ scoreboard, game, side, onPress, isSelected }: TeamRow
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  secondRow: { marginTop: 2, paddingTop: 6, borderTopWidth: 1, borderColor: colors.border },
   points: {
     minWidth: 56,
     minHeight: MIN_TOUCH_SIZE,
