@@ -98,9 +98,9 @@ export default {
     },
   },
   adminActions: {
-    resultUpheld: 'გასაჩივრებული შედეგი ძალაში დატოვა',
-    resultCorrected: 'გასაჩივრებული შედეგი შეასწორა',
-    resultVoided: 'გასაჩივრებული შედეგი გააბათილა',
+    resultUpheld: 'გასაჩივრებული შედეგი ძალაში დარჩა',
+    resultCorrected: 'გასაჩივრებული შედეგი შესწორდა',
+    resultVoided: 'გასაჩივრებული შედეგი გაბათილდა',
   },
   matches: {
     title: 'მატჩები',
