@@ -14,6 +14,7 @@ import { useFormat } from '../../ui/useFormat';
 import { PlayerSafetyActions } from '../moderation/PlayerSafetyActions';
 import { useSportChoice } from '../profiles/choices';
 import { TournamentResultsSection } from '../tournaments/TournamentResultsSection';
+import { RatingLinks } from './RatingLinks';
 import { RatingOverview } from './RatingOverview';
 import { RecentMatchesSection } from './RecentMatchesSection';
 import type { PlayerParams } from './screens';
@@ -49,6 +50,7 @@ export default function PlayerScreen({ userId, sport }: PlayerParams['Player']) 
       {profile.rating ? (
         <>
           <RatingOverview profile={profile} rating={profile.rating} />
+          <RatingLinks profile={profile} />
           <RecentMatchesSection
             matches={profile.recentMatches}
             emptyRow={<ListRow color="textMuted" label={t('players.noMatches')} />}

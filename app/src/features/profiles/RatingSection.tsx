@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button } from '../../ui/Button';
-import { Card, Stack } from '../../ui/Layout';
+import { Card, Section, Stack } from '../../ui/Layout';
 import { ListRow } from '../../ui/List';
 import { QueryView } from '../../ui/QueryView';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/StateViews';
+import { RatingLinks } from '../players/RatingLinks';
 import { RatingOverview } from '../players/RatingOverview';
 import { RecentMatchesSection } from '../players/RecentMatchesSection';
 import { useSportChoice } from './choices';
@@ -53,15 +54,25 @@ export function RatingSection({ me, children }: { me: Me; children: ReactNode })
             </EmptyState>
           </Card>
         )}
-        {rating?.ratedMatchCount === 0 && !rating.isVerified && (
-          <Button variant="plain" label={t('questionnaire.retake')} onPress={openQuestionnaire} />
-        )}
       </Stack>
       {children}
       {rating && (
         <QueryView query={query} cardCount={1}>
-          {({ recentMatches }) => (
-            <RecentMatchesSection matches={recentMatches} emptyRow={findMatchRow} />
+          {(profile) => (
+            <>
+              <Section title={t('matches.yourRating')}>
+                <RatingLinks profile={profile}>
+                  {rating.ratedMatchCount === 0 && !rating.isVerified && (
+                    <ListRow
+                      icon={ClipboardList}
+                      label={t('questionnaire.retake')}
+                      onPress={openQuestionnaire}
+                    />
+                  )}
+                </RatingLinks>
+              </Section>
+              <RecentMatchesSection matches={profile.recentMatches} emptyRow={findMatchRow} />
+            </>
           )}
         </QueryView>
       )}

@@ -69,9 +69,8 @@ export function EntryLists({ tournament }: { tournament: Tournament }) {
   return (
     <>
       <Section title={t('tournaments.entries.title', { entryCount: entries.length, maxPlayers })}>
-        {entries.length > 0 ? (
-          renderRows(entries)
-        ) : (
+        {entries.length > 0 && renderRows(entries)}
+        {entries.length === 0 && status === 'open' && (
           <Text color="textMuted">{t('tournaments.entries.empty')}</Text>
         )}
         {isOrganiser && status === 'open' && (

@@ -62,16 +62,15 @@ function CourtFields({ form, selection }: ScheduleFieldsProps) {
       {!disabledReason && byeCount > 0 && (
         <Notice message={t('tournaments.form.byes', { byeCount })} />
       )}
-      {isManaged ? (
+      {isManaged && schedule.courtIds.length > 0 && (
         <Card>
           <DetailRow
             label={t('payments.dueAtClub')}
             value={formatPrice(schedule.expectedPriceTetri)}
           />
         </Card>
-      ) : (
-        <Notice tone="warning" message={t('tournaments.form.externalClub')} />
       )}
+      {!isManaged && <Notice tone="warning" message={t('tournaments.form.externalClub')} />}
     </>
   );
 }
