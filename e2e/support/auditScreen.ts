@@ -1,4 +1,15 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+
+const AXE_SOURCE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+
+/** Runs in the page, after `AXE_SOURCE`. */
+async function listAxeViolations() {
+  const { violations } = await window.axe.run({
+    runOnly: ['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'],
+    resultTypes: ['violations'],
+  });
+  return violations.map(({ id, nodes }) => `axe ${id}: ${nodes[0].html.slice(0, 200)}`);
+}
 
 /** Runs in the page. Returns the visible texts and labels, and the texts that do not fit. */
 function inspectTexts() {
@@ -41,16 +52,13 @@ export async function auditGeorgianScreen(page, allowedLatinWords) {
   const { texts, layoutProblems } = await page.evaluate(inspectTexts);
   // Two capitals are an avatar's initials.
   const latinWords = new Set(texts.join(' ').match(/\b(?![A-Z]{2}\b)[A-Za-z]{2,}/g));
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
-    .analyze();
+  await page.evaluate(AXE_SOURCE);
   return [
     ...layoutProblems,
     ...[...latinWords.difference(allowedLatinWords)].map((word) => `untranslated: ${word}`),
     ...texts
       .filter((text) => /[\u1C90-\u1CBF]/.test(text))
       .map((text) => `Mtavruli capitals: ${text}`),
-    ...violations.map(({ id, nodes }) => `axe ${id}: ${nodes[0].html.slice(0, 200)}`),
+    ...(await page.evaluate(listAxeViolations)),
   ];
 }
