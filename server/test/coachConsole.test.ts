@@ -1,3 +1,4 @@
+import { addDays } from '@padel/core/domain/dates.ts';
 import { expect } from 'vitest';
 import {
   bookLesson,
@@ -180,4 +181,35 @@ test("sums the coach's share of finished lessons and kept payments per month", a
       cashCourtTetri: 5000,
     },
   ]);
+});
+
+test("pages through earnings by the club's month, and skips a month without lessons", async ({
+  server,
+  scenario,
+  clock,
+}) => {
+  const { coach, student } = await createLessonScenario(server, scenario, {
+    dailyHours: [{ start: 1380, end: 1560 }],
+  });
+  for (const [date, startTime] of [
+    ['2027-03-31', '23:00'],
+    ['2027-04-01', '00:00'],
+    ['2027-06-01', '00:00'],
+  ]) {
+    clock.setTime(buildTbilisiTime(addDays(date, -1), '10:00'));
+    await bookLesson(student, coach.buildLesson({ date, startTime, expectedPriceTetri: 15_000 }));
+  }
+
+  clock.setTime(buildTbilisiTime('2027-06-01', '01:00'));
+  const listEarnings = (cursor?) =>
+    coach.callApi('GET /me/coach/earnings', { query: { limit: 2, cursor } });
+  const { items, nextCursor } = await listEarnings();
+  expect(items).toMatchObject([
+    { month: '2027-06-01', lessonCount: 1 },
+    { month: '2027-04-01', lessonCount: 1 },
+  ]);
+  expect(await listEarnings(nextCursor)).toMatchObject({
+    items: [{ month: '2027-03-01', lessonCount: 1 }],
+    nextCursor: null,
+  });
 });

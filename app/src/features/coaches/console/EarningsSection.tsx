@@ -2,6 +2,7 @@ import type { MonthlyEarnings } from '@padel/core/contract/lessons.ts';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
+import { Button } from '../../../ui/Button';
 import { ConsoleScreen } from '../../../ui/Console';
 import { Card } from '../../../ui/Layout';
 import { DetailRow } from '../../../ui/List';
@@ -10,6 +11,7 @@ import { EmptyState } from '../../../ui/StateViews';
 import { Heading, Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 
+const MONTHS_PER_PAGE = 3;
 const AMOUNT_NAMES = ['cardTetri', 'cashTetri', 'unpaidTetri'] as const;
 
 function MonthCard({ earnings }: { earnings: MonthlyEarnings }) {
@@ -39,7 +41,7 @@ function MonthCard({ earnings }: { earnings: MonthlyEarnings }) {
 
 export function EarningsSection() {
   const { t } = useTranslation();
-  const query = useApiList('GET /me/coach/earnings', {}, { shouldLoadAll: true });
+  const query = useApiList('GET /me/coach/earnings', { query: { limit: MONTHS_PER_PAGE } });
   return (
     <ConsoleScreen title={t('coachConsole.earnings.title')}>
       <Text variant="caption" color="textMuted">
@@ -54,6 +56,9 @@ export function EarningsSection() {
           )
         }
       </QueryView>
+      {query.data?.nextCursor ? (
+        <Button variant="plain" label={t('common.showMore')} onPress={query.loadMore} />
+      ) : null}
     </ConsoleScreen>
   );
 }
