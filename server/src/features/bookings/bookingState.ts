@@ -3,6 +3,7 @@ import type { Payment } from '@padel/core/contract/payments.ts';
 import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
 import type { Selectable } from 'kysely';
 import type { Transaction } from '../../context.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 
@@ -34,6 +35,25 @@ export function lockBooking({ db }: Transaction, bookingId: string) {
 }
 
 export type BookingRow = Awaited<ReturnType<typeof lockBooking>>;
+
+export const insertPlayerBooking = prepareQuery(
+  (db, bind: Bind<BookingRow & { createdAt: Date }>) =>
+    db.insertInto('bookings').values({
+      id: bind('id'),
+      source: 'app',
+      userId: bind('userId'),
+      clubId: bind('clubId'),
+      courtId: bind('courtId'),
+      startsAt: bind('startsAt'),
+      endsAt: bind('endsAt'),
+      priceTetri: bind('priceTetri'),
+      paymentMethod: bind('paymentMethod'),
+      status: bind('status'),
+      holdExpiresAt: bind('holdExpiresAt'),
+      freeCancellationUntil: bind('freeCancellationUntil'),
+      createdAt: bind('createdAt'),
+    }),
+);
 
 type StoredState = Pick<
   Selectable<Tables['bookings']>,

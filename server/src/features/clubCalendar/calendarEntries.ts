@@ -2,6 +2,7 @@ import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { isAnyOf } from '../../database/expressions.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { ReservationKind } from '../../database/tables/bookings.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
@@ -17,6 +18,10 @@ type OmitCourtTime<Entry> = Entry extends unknown
   : never;
 type Owner = OmitCourtTime<CalendarEntry>;
 
+const selectBookingsById = prepareQuery((db, bind: Bind<{ ownerIds: readonly string[] }>) =>
+  selectBookingRows(db).where(isAnyOf('bookings.id', bind('ownerIds'))),
+);
+
 async function listOwners(
   db: Database,
   club: Club,
@@ -24,7 +29,7 @@ async function listOwners(
   now: Date,
 ): Promise<Owner[]> {
   if (kind === 'booking') {
-    const rows = await selectBookingRows(db).where(isAnyOf('bookings.id', ownerIds)).execute();
+    const { rows } = await selectBookingsById(db, { ownerIds });
     return rows.map((row) => toBookingEntry(row, club, now));
   }
   if (kind === 'block') {

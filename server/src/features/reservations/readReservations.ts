@@ -2,6 +2,7 @@ import type { EventEntry } from '@padel/core/contract/clubCalendar.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../database/expressions.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 
 type InstantOperand = Date | Expression<Date>;
@@ -18,19 +19,23 @@ export function isOccupying(
     and (reservations.hold_expires_at is null or reservations.hold_expires_at > ${now})`;
 }
 
-export function listReservations(
+const selectReservations = prepareQuery(
+  (db, bind: Bind<TimeSpan & { courtIds: readonly string[]; now: Date }>) =>
+    db
+      .selectFrom('reservations')
+      .select(['courtId', 'kind', 'ownerId', 'startsAt', 'endsAt', 'holdExpiresAt'])
+      .where(isAnyOf('courtId', bind('courtIds')))
+      .where(isOccupying(bind('startsAt'), bind('endsAt'), bind('now')))
+      .orderBy('startsAt'),
+);
+
+export async function listReservations(
   db: Database,
   courtIds: readonly string[],
   { startsAt, endsAt }: TimeSpan,
   now: Date,
 ) {
-  return db
-    .selectFrom('reservations')
-    .select(['courtId', 'kind', 'ownerId', 'startsAt', 'endsAt', 'holdExpiresAt'])
-    .where(isAnyOf('courtId', courtIds))
-    .where(isOccupying(startsAt, endsAt, now))
-    .orderBy('startsAt')
-    .execute();
+  return (await selectReservations(db, { courtIds, startsAt, endsAt, now })).rows;
 }
 
 /** Selects the booking or lesson that `userId` holds by card. Its time is free for them. */

@@ -3,7 +3,6 @@ import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
-import { replaceCardHolds } from '../payments/replaceCardHolds.ts';
 import { assertCanReserve } from '../reservations/assertCanReserve.ts';
 import { releaseReservations, reserveCourts } from '../reservations/writeReservations.ts';
 import { listCourtPlans, type OfferRequest } from './courtOffers.ts';
@@ -67,8 +66,8 @@ export async function bookCourts(transaction: Transaction, request: BookingReque
   );
   const isUnpaid = reservations.length > 0 && !isPaid;
   await assertCanReserve(transaction, club, { userId: organiser.id, isUnpaid });
-  for (const reservation of reservations)
-    await replaceCardHolds(transaction, organiser.id, reservation);
+  for (const slot of reservations)
+    await transaction.emitEvent('holdsSuperseded', { userId: organiser.id, slot });
   await reserveCourts(transaction, club.id, reservations);
   const bookingIds = plans.flatMap(({ adoptedBookingIds }) => adoptedBookingIds);
   await adoptBookings(transaction, tournamentId, bookingIds);

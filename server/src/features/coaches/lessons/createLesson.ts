@@ -5,7 +5,6 @@ import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
 import type { SessionUser } from '../../../http/defineRoute.ts';
 import { createIdempotently, type IdempotentRequest } from '../../../http/idempotency.ts';
 import { openCheckout, requirePaymentProvider, startCardPayment } from '../../payments/checkout.ts';
-import { replaceCardHolds } from '../../payments/replaceCardHolds.ts';
 import { lockActingUser } from '../../users/locks.ts';
 import { lockCoach } from '../locks.ts';
 import { assertCanBookLesson } from './assertCanBookLesson.ts';
@@ -38,7 +37,7 @@ async function bookLesson(
   await assertCanBookLesson(transaction, venue.club, { userId, coachId, isUnpaid });
 
   // The user's own hold ends first, so that it occupies neither the coach nor a court.
-  if (isUnpaid) await replaceCardHolds(transaction, userId, draft);
+  if (isUnpaid) await transaction.emitEvent('holdsSuperseded', { userId, slot: draft });
   const holdExpiresAt = isUnpaid
     ? null
     : await startCardPayment(transaction, {
