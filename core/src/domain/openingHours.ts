@@ -47,6 +47,26 @@ export function omitPastOverrides(
   return Object.fromEntries(Object.entries(hoursByDate).filter(([date]) => date >= businessDate));
 }
 
+/** The same hours on every date from `firstDate` to `lastDate`, both included. */
+export type OverrideRange = { firstDate: string; lastDate: string; intervals: Interval[] };
+
+/** Joins consecutive dates that have equal hours. `overrides` is sorted by date. */
+export function groupOverrides(
+  overrides: readonly { date: string; intervals: Interval[] }[],
+): OverrideRange[] {
+  const ranges: OverrideRange[] = [];
+  for (const { date, intervals } of overrides) {
+    const previous = ranges.at(-1);
+    if (
+      previous?.lastDate === addDays(date, -1) &&
+      JSON.stringify(previous.intervals) === JSON.stringify(intervals)
+    )
+      previous.lastDate = date;
+    else ranges.push({ firstDate: date, lastDate: date, intervals });
+  }
+  return ranges;
+}
+
 /** Returns `start`, `start + 30` and so on, below `end`. */
 export function listGridMinutes({ start, end }: Interval): number[] {
   const length = Math.ceil((end - start) / GRID_STEP_MINUTES);

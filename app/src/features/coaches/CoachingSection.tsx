@@ -2,6 +2,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Section } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
 
 export function CoachingSection() {
@@ -9,7 +10,7 @@ export function CoachingSection() {
   const navigation = useAppNavigation();
   const coach = useApiQuery('GET /me/coach', {}).data?.coach;
   if (coach === undefined) return null;
-  return (
+  const card = (
     <ListCard>
       <ListRow
         icon={GraduationCap}
@@ -23,4 +24,5 @@ export function CoachingSection() {
       />
     </ListCard>
   );
+  return coach ? card : <Section title={t('coachApplication.heading')}>{card}</Section>;
 }

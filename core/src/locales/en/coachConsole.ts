@@ -20,6 +20,7 @@ export default {
       rejected: 'Application rejected',
       revoked: 'Certificate revoked',
     },
+    heading: 'For coaches',
   },
   coachConsole: {
     title: 'Coach console',
@@ -28,6 +29,7 @@ export default {
       title: 'Before players can book you',
       prices: 'Set your prices',
       hours: 'Add a club and your hours',
+      acceptance: 'Wait for a club to accept you',
     },
     schedule: {
       title: 'Schedule',
@@ -71,6 +73,7 @@ export default {
       hint: "The student pays your price plus the club's price for the court.",
       enterPrice: 'Enter a price',
       removeOutcome: 'Players can no longer book it. Lessons that are already booked stay.',
+      replaces: 'You already offer this for {{priceTetri, price}}. Saving replaces that price.',
     },
     verify: {
       title: 'Verify player',

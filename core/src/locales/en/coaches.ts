@@ -47,6 +47,7 @@ export default {
     undoTitle: 'Undo the verification of {{name}}?',
     undoMessage:
       "The coach's change to the rating is removed. Changes from matches since then stay.",
+    certifyMessage: "A certified coach can join clubs, give lessons and confirm players' levels.",
   },
   adminActions: {
     coachCertified: 'Certified a coach',

@@ -43,7 +43,7 @@ export default {
       revoked: 'სერტიფიკატის გაუქმება',
     },
     reviewNote: 'მიზეზი, რომელსაც მწვრთნელი ნახავს',
-    verifications: 'დადასტურებები',
+    verifications: 'დონის დადასტურებები',
     noVerifications: 'დადასტურებები ვერ მოიძებნა',
     verifiedBy: 'მწვრთნელი: {{name}}',
     undo: 'დადასტურების გაუქმება',
@@ -51,14 +51,16 @@ export default {
     undoTitle: 'გაუქმდეს დადასტურება: {{name}}?',
     undoMessage:
       'მწვრთნელის მიერ შეტანილი ცვლილება გაუქმდება. შემდგომი მატჩების ცვლილებები დარჩება.',
+    certifyMessage:
+      'სერტიფიცირებულ მწვრთნელს შეუძლია კლუბებში ვარჯიშების ჩატარება და მოთამაშეების დონის დადასტურება.',
   },
   adminActions: {
-    coachCertified: 'დაამტკიცა მწვრთნელი',
-    coachRejected: 'უარყო მწვრთნელის განაცხადი',
-    coachRevoked: 'გააუქმა მწვრთნელის სერტიფიკატი',
-    coachAcceptedAtClub: 'მიიღო მწვრთნელი კლუბში',
-    coachRemovedFromClub: 'წაშალა მწვრთნელი კლუბიდან',
-    verificationUndone: 'გააუქმა დონის დადასტურება',
+    coachCertified: 'მწვრთნელი დამტკიცდა',
+    coachRejected: 'მწვრთნელის განაცხადი უარყოფილია',
+    coachRevoked: 'მწვრთნელის სერტიფიკატი გაუქმდა',
+    coachAcceptedAtClub: 'მწვრთნელი კლუბს დაემატა',
+    coachRemovedFromClub: 'მწვრთნელი კლუბიდან წაიშალა',
+    verificationUndone: 'დონის დადასტურება გაუქმდა',
   },
   errors: {
     invalid_certificate: 'აირჩიეთ PDF ფაილი ან JPEG, PNG ან WebP ფოტო.',

@@ -10,7 +10,7 @@ export default {
     fromPrice: 'От {{priceTetri, price}} + корт',
     pricePlusCourt: '{{priceTetri, price}} + корт',
     emptyTitle: 'Здесь пока нет тренеров',
-    emptyMessage: 'Попробуйте другой спорт или город.',
+    emptyMessage: 'Попробуйте другой вид спорта или город.',
     lessonType: 'Тип занятия',
     freeHours: 'Свободное время',
     totalsHint: 'Цены включают корт.',
@@ -29,7 +29,7 @@ export default {
     decline: 'Отклонить',
   },
   clubCoaches: {
-    asksToTeach: 'Хочет проводить занятия',
+    asksToTeach: 'Хочет тренировать',
     removeTitle: 'Убрать тренера {{name}} из клуба?',
     declineTitle: 'Отклонить этот запрос?',
     declineMessage: 'Тренер получит уведомление и сможет отправить запрос снова.',
@@ -39,7 +39,7 @@ export default {
   coachAdmin: {
     externalRequests: 'Запросы во внешние клубы',
     noCoaches: 'Тренеры и заявки не найдены',
-    certify: 'Сертифицировать',
+    certify: 'Одобрить',
     decisions: {
       rejected: 'Отклонить заявку',
       revoked: 'Отозвать сертификат',
@@ -53,6 +53,8 @@ export default {
     undoTitle: 'Отменить подтверждение игрока {{name}}?',
     undoMessage:
       'Изменение рейтинга, внесённое тренером, отменится. Изменения за последующие матчи останутся.',
+    certifyMessage:
+      'Сертифицированный тренер может проводить занятия в клубах и подтверждать уровень игроков.',
   },
   adminActions: {
     coachCertified: 'Тренер сертифицирован',

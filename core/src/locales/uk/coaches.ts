@@ -10,7 +10,7 @@ export default {
     fromPrice: 'Від {{priceTetri, price}} + корт',
     pricePlusCourt: '{{priceTetri, price}} + корт',
     emptyTitle: 'Тут поки немає тренерів',
-    emptyMessage: 'Спробуйте інший спорт або місто.',
+    emptyMessage: 'Спробуйте інший вид спорту або місто.',
     lessonType: 'Тип заняття',
     freeHours: 'Вільний час',
     totalsHint: 'Ціни включають корт.',
@@ -29,7 +29,7 @@ export default {
     decline: 'Відхилити',
   },
   clubCoaches: {
-    asksToTeach: 'Хоче проводити заняття',
+    asksToTeach: 'Хоче тренувати',
     removeTitle: 'Вилучити тренера {{name}} з клубу?',
     declineTitle: 'Відхилити цей запит?',
     declineMessage: 'Тренер отримає сповіщення і зможе надіслати запит знову.',
@@ -39,7 +39,7 @@ export default {
   coachAdmin: {
     externalRequests: 'Запити до зовнішніх клубів',
     noCoaches: 'Тренерів і заявок не знайдено',
-    certify: 'Сертифікувати',
+    certify: 'Схвалити',
     decisions: {
       rejected: 'Відхилити заявку',
       revoked: 'Відкликати сертифікат',
@@ -53,6 +53,8 @@ export default {
     undoTitle: 'Скасувати підтвердження гравця {{name}}?',
     undoMessage:
       'Зміну рейтингу, внесену тренером, буде скасовано. Зміни за подальші матчі залишаться.',
+    certifyMessage:
+      'Сертифікований тренер може проводити заняття в клубах і підтверджувати рівень гравців.',
   },
   adminActions: {
     coachCertified: 'Тренера сертифіковано',

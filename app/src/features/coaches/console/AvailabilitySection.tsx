@@ -2,30 +2,43 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/Button';
 import { ChipField } from '../../../ui/Chip';
 import { ConsoleScreen } from '../../../ui/Console';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { EmptyState } from '../../../ui/StateViews';
+import { WEEKDAY_INDEXES } from '../../../ui/useFormat';
 import { AddClubSheet } from './AddClubSheet';
 import { ClubHours } from './ClubHours';
 import type { CoachSectionProps } from './CoachConsoleScreen';
+import { WeeklyHoursSheet } from './HoursSheets';
 
 export function AvailabilitySection({ coach }: CoachSectionProps) {
   const { t } = useTranslation();
   const [clubId, setClubId] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
+  const [editedWeekdays, setEditedWeekdays] = useState<number[]>();
   const club = coach.clubs.find(({ id }) => id === clubId) ?? coach.clubs[0];
+  const addClubAction = {
+    icon: Plus,
+    label: t('coachConsole.availability.addClub'),
+    onPress: () => setIsAdding(true),
+  };
   return (
     <ConsoleScreen
       title={t('coachConsole.availability.title')}
       footer={
-        <PrimaryAction
-          icon={Plus}
-          variant={club ? 'secondary' : 'primary'}
-          label={t('coachConsole.availability.addClub')}
-          disabledReason={coach.isCertified ? undefined : t('errors.coach_not_certified')}
-          onPress={() => setIsAdding(true)}
-        />
+        club ? (
+          <PrimaryAction
+            label={t('coachConsole.availability.setWeekly')}
+            onPress={() => setEditedWeekdays(WEEKDAY_INDEXES)}
+          />
+        ) : (
+          <PrimaryAction
+            {...addClubAction}
+            disabledReason={coach.isCertified ? undefined : t('errors.coach_not_certified')}
+          />
+        )
       }
     >
       {club ? (
@@ -36,7 +49,19 @@ export function AvailabilitySection({ coach }: CoachSectionProps) {
             value={club.id}
             onChange={setClubId}
           />
-          <ClubHours key={club.id} club={club} />
+          {coach.isCertified && <Button {...addClubAction} />}
+          <ClubHours
+            key={club.id}
+            club={club}
+            onEditWeekday={(weekdayIndex) => setEditedWeekdays([weekdayIndex])}
+          />
+          {editedWeekdays && (
+            <WeeklyHoursSheet
+              club={club}
+              weekdayIndexes={editedWeekdays}
+              onClose={() => setEditedWeekdays(undefined)}
+            />
+          )}
         </>
       ) : (
         <EmptyState

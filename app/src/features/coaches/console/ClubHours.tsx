@@ -1,6 +1,6 @@
 import type { CoachClub } from '@padel/core/contract/coaches.ts';
+import { groupOverrides, type OverrideRange } from '@padel/core/domain/openingHours.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -10,8 +10,8 @@ import { HoursRow } from '../../../ui/HoursRow';
 import { Section } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
 import { Notice } from '../../../ui/Notice';
-import { useFormat, WEEKDAY_INDEXES } from '../../../ui/useFormat';
-import { OverrideSheet, WeeklyHoursSheet } from './HoursSheets';
+import { useFormat } from '../../../ui/useFormat';
+import { OverrideSheet } from './HoursSheets';
 
 function LeaveClubButton({ club }: { club: CoachClub }) {
   const { t } = useTranslation();
@@ -35,30 +35,29 @@ function LeaveClubButton({ club }: { club: CoachClub }) {
   );
 }
 
-export function ClubHours({ club }: { club: CoachClub }) {
+type ClubHoursProps = { club: CoachClub; onEditWeekday: (weekdayIndex: number) => void };
+
+export function ClubHours({ club, onEditWeekday }: ClubHoursProps) {
   const { t } = useTranslation();
   const { formatWeekday, formatDate } = useFormat();
-  const [editedWeekdays, setEditedWeekdays] = useState<number[]>();
-  const [edited, setEdited] = useState<{ override?: CoachClub['overrides'][number] }>();
+  const [edited, setEdited] = useState<{ override?: OverrideRange }>();
+  const formatRange = ({ firstDate, lastDate }: OverrideRange) =>
+    firstDate === lastDate
+      ? formatDate(firstDate, 'short')
+      : [firstDate, lastDate].map((date) => formatDate(date, 'shortDayMonth')).join(' – ');
   return (
     <>
       {!club.isAccepted && (
         <Notice tone="warning" message={t('coachConsole.availability.awaitingClub')} />
       )}
       <ListCard>
-        <ListRow
-          icon={Clock}
-          color="primary"
-          label={t('coachConsole.availability.setWeekly')}
-          onPress={() => setEditedWeekdays(WEEKDAY_INDEXES)}
-        />
         {club.weeklyHours.map((intervals, weekdayIndex) => (
           <HoursRow
             key={weekdayIndex}
             label={formatWeekday(weekdayIndex)}
             intervals={intervals}
             closedLabel={t('coachConsole.availability.dayOff')}
-            onPress={() => setEditedWeekdays([weekdayIndex])}
+            onPress={() => onEditWeekday(weekdayIndex)}
           />
         ))}
       </ListCard>
@@ -70,10 +69,10 @@ export function ClubHours({ club }: { club: CoachClub }) {
             label={t('coachConsole.availability.addOverride')}
             onPress={() => setEdited({})}
           />
-          {club.overrides.map((override) => (
+          {groupOverrides(club.overrides).map((override) => (
             <HoursRow
-              key={override.date}
-              label={formatDate(override.date, 'short')}
+              key={override.firstDate}
+              label={formatRange(override)}
               intervals={override.intervals}
               closedLabel={t('coachConsole.availability.dayOff')}
               onPress={() => setEdited({ override })}
@@ -82,13 +81,6 @@ export function ClubHours({ club }: { club: CoachClub }) {
         </ListCard>
       </Section>
       <LeaveClubButton club={club} />
-      {editedWeekdays && (
-        <WeeklyHoursSheet
-          club={club}
-          weekdayIndexes={editedWeekdays}
-          onClose={() => setEditedWeekdays(undefined)}
-        />
-      )}
       {edited && <OverrideSheet {...edited} club={club} onClose={() => setEdited(undefined)} />}
     </>
   );

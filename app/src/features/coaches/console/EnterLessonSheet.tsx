@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useEarliestDate, useToday } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
 import { DateField } from '../../../ui/DateField';
+import { FieldPair } from '../../../ui/FieldPair';
 import { FormSheet } from '../../../ui/FormSheet';
 import { MoneyField } from '../../../ui/MoneyField';
 import { PhoneField } from '../../../ui/PhoneField';
@@ -68,18 +69,22 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
         {...form.bindField('customerPhone')}
         hint={t('coachConsole.schedule.phoneHint')}
       />
-      <DateField
-        {...form.bindField('date')}
-        label={t('common.date')}
-        minDate={earliestDate}
-        maxDate={addDays(today, club.bookingHorizonDays)}
-      />
-      <TimeField {...form.bindField('startMinute')} label={t('coachConsole.schedule.start')} />
-      <SelectField
-        {...form.bindField('clubId')}
-        label={t('common.club')}
-        options={clubs.map(({ id, name }) => ({ value: id, label: name }))}
-      />
+      <FieldPair>
+        <DateField
+          {...form.bindField('date')}
+          label={t('common.date')}
+          minDate={earliestDate}
+          maxDate={addDays(today, club.bookingHorizonDays)}
+        />
+        <TimeField {...form.bindField('startMinute')} label={t('coachConsole.schedule.start')} />
+      </FieldPair>
+      {clubs.length > 1 && (
+        <SelectField
+          {...form.bindField('clubId')}
+          label={t('common.club')}
+          options={clubs.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
       <SelectField
         label={t('coaches.lessonType')}
         hint={toLessonTypeOption(lessonType).description}

@@ -1,7 +1,11 @@
 import type { CoachClub } from '@padel/core/contract/coaches.ts';
 import { addDays, listDates } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
-import { findWeekdayHours, replaceWeekdayHours } from '@padel/core/domain/openingHours.ts';
+import {
+  findWeekdayHours,
+  type OverrideRange,
+  replaceWeekdayHours,
+} from '@padel/core/domain/openingHours.ts';
 import { useTranslation } from 'react-i18next';
 import { useEarliestDate, useToday } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
@@ -10,7 +14,6 @@ import { DateField } from '../../../ui/DateField';
 import { DayHoursField } from '../../../ui/DayHoursField';
 import type { BoundField } from '../../../ui/Field';
 import { FormSheet } from '../../../ui/FormSheet';
-import { useFormat } from '../../../ui/useFormat';
 import { WeekdaysField } from '../../../ui/WeekdaysField';
 
 const DEFAULT_INTERVAL = { start: 540, end: 1080 };
@@ -62,25 +65,26 @@ export function WeeklyHoursSheet({
   );
 }
 
-/** Edits `override`, or else adds the same hours to each date of a range. */
+/** Gives each date of a range the same hours. The range replaces `override`. */
 export function OverrideSheet({
   club,
   override,
   onClose,
-}: HoursSheetProps & { override?: CoachClub['overrides'][number] }) {
+}: HoursSheetProps & { override?: OverrideRange }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
   const today = useToday();
   const earliestDate = useEarliestDate();
-  const initialDate = override?.date ?? addDays(today, 1);
+  const tomorrow = addDays(today, 1);
   const form = useForm(
     'PUT /me/coach/clubs/:clubId/hours',
-    { firstDate: initialDate, lastDate: initialDate, intervals: override?.intervals ?? [] },
+    override ?? { firstDate: tomorrow, lastDate: tomorrow, intervals: [] },
     { onSuccess: onClose },
   );
   const { firstDate, lastDate, intervals } = form.values;
   const dates = listDates(firstDate, lastDate);
-  const otherOverrides = club.overrides.filter(({ date }) => !dates.includes(date));
+  const otherOverrides = club.overrides.filter(
+    ({ date }) => !override || date < override.firstDate || date > override.lastDate,
+  );
   const maxDate = addDays(today, MAX_OVERRIDE_DAYS_AHEAD);
   const saveOverrides = (overrides: CoachClub['overrides']) =>
     form.submit({
@@ -94,32 +98,30 @@ export function OverrideSheet({
     });
   return (
     <FormSheet
-      title={
-        override ? formatDate(override.date, 'long') : t('coachConsole.availability.addOverride')
-      }
+      title={t(`coachConsole.availability.${override ? 'overrides' : 'addOverride'}`)}
       form={form}
       onSubmit={() =>
-        saveOverrides([...otherOverrides, ...dates.map((date) => ({ date, intervals }))])
+        saveOverrides([
+          ...otherOverrides.filter(({ date }) => !dates.includes(date)),
+          ...dates.map((date) => ({ date, intervals })),
+        ])
       }
       onClose={onClose}
     >
-      {!override && (
-        <>
-          <DateField
-            label={t('coachConsole.availability.firstDate')}
-            value={firstDate}
-            minDate={earliestDate}
-            maxDate={maxDate}
-            onChange={changeFirstDate}
-          />
-          <DateField
-            {...form.bindField('lastDate')}
-            label={t('coachConsole.availability.lastDate')}
-            minDate={firstDate}
-            maxDate={maxDate}
-          />
-        </>
-      )}
+      <DateField
+        label={t('coachConsole.availability.firstDate')}
+        value={firstDate}
+        minDate={earliestDate}
+        maxDate={maxDate}
+        onChange={changeFirstDate}
+      />
+      <DateField
+        {...form.bindField('lastDate')}
+        label={t('coachConsole.availability.lastDate')}
+        minDate={firstDate}
+        maxDate={maxDate}
+      />
+
       <WorkingHoursField {...form.bindField('intervals')} />
       {override && (
         <Button

@@ -1,6 +1,6 @@
 import type { LessonType } from '@padel/core/contract/coaches.ts';
 import { LESSON_KINDS } from '@padel/core/domain/lessons.ts';
-import { BOOKING_DURATIONS_MINUTES, type Sport, SPORTS } from '@padel/core/enums.ts';
+import { BOOKING_DURATIONS_MINUTES, SPORTS } from '@padel/core/enums.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -10,17 +10,19 @@ import { Button } from '../../../ui/Button';
 import { ChipField } from '../../../ui/Chip';
 import { FormSheet } from '../../../ui/FormSheet';
 import { MoneyField } from '../../../ui/MoneyField';
+import { Notice } from '../../../ui/Notice';
 import { useDurationOptions } from '../../../ui/useDurationOptions';
 import { useFormat } from '../../../ui/useFormat';
+import type { CoachSectionProps } from './CoachConsoleScreen';
 
-type LessonTypeSheetProps = {
-  lessonType?: LessonType;
-  sports: readonly Sport[];
-  onClose: () => void;
-};
+type LessonTypeSheetProps = CoachSectionProps & { lessonType?: LessonType; onClose: () => void };
 
 /** Adds a lesson type, or changes the price of `lessonType`. */
-export function LessonTypeSheet({ lessonType, sports, onClose }: LessonTypeSheetProps) {
+export function LessonTypeSheet({
+  coach: { sports, lessonTypes },
+  lessonType,
+  onClose,
+}: LessonTypeSheetProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const durationOptions = useDurationOptions();
@@ -38,6 +40,12 @@ export function LessonTypeSheet({ lessonType, sports, onClose }: LessonTypeSheet
     onSuccess: onClose,
   });
   const { sport, kind, durationMinutes, priceTetri } = form.values;
+  const replacedType = lessonTypes.find(
+    (existing) =>
+      existing.sport === sport &&
+      existing.kind === kind &&
+      existing.durationMinutes === durationMinutes,
+  );
   const title = lessonType
     ? joinDetails(t(`lessons.kinds.${kind}`), t(`sports.${sport}`), formatDuration(durationMinutes))
     : t('coachConsole.prices.add');
@@ -66,11 +74,13 @@ export function LessonTypeSheet({ lessonType, sports, onClose }: LessonTypeSheet
             label={t('coaches.lessonType')}
             options={LESSON_KINDS.map((value) => ({ value, label: t(`lessons.kinds.${value}`) }))}
           />
-          <ChipField
-            {...form.bindField('sport')}
-            label={t('common.sport')}
-            options={sports.map((value) => ({ value, label: t(`sports.${value}`) }))}
-          />
+          {sports.length > 1 && (
+            <ChipField
+              {...form.bindField('sport')}
+              label={t('common.sport')}
+              options={sports.map((value) => ({ value, label: t(`sports.${value}`) }))}
+            />
+          )}
           <ChipField
             {...form.bindField('durationMinutes')}
             label={t('common.duration')}
@@ -83,6 +93,12 @@ export function LessonTypeSheet({ lessonType, sports, onClose }: LessonTypeSheet
         label={t('coachConsole.prices.yourPrice')}
         hint={t('coachConsole.prices.hint')}
       />
+      {!lessonType && replacedType && (
+        <Notice
+          tone="warning"
+          message={t('coachConsole.prices.replaces', { priceTetri: replacedType.priceTetri })}
+        />
+      )}
       {lessonType && (
         <Button
           variant="secondaryDestructive"

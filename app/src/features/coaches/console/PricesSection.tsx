@@ -11,7 +11,7 @@ import { useLessonFormat } from '../useLessonFormat';
 import type { CoachSectionProps } from './CoachConsoleScreen';
 import { LessonTypeSheet } from './LessonTypeSheet';
 
-export function PricesSection({ coach: { lessonTypes, sports } }: CoachSectionProps) {
+export function PricesSection({ coach }: CoachSectionProps) {
   const { t } = useTranslation();
   const { toLessonTypeOption } = useLessonFormat();
   const [edited, setEdited] = useState<{ lessonType?: LessonType }>();
@@ -26,9 +26,9 @@ export function PricesSection({ coach: { lessonTypes, sports } }: CoachSectionPr
         />
       }
     >
-      {lessonTypes.length > 0 ? (
+      {coach.lessonTypes.length > 0 ? (
         <ListCard>
-          {lessonTypes.map((lessonType) => (
+          {coach.lessonTypes.map((lessonType) => (
             <ListRow
               key={lessonType.id}
               {...toLessonTypeOption(lessonType)}
@@ -44,9 +44,7 @@ export function PricesSection({ coach: { lessonTypes, sports } }: CoachSectionPr
           message={t('coachConsole.prices.hint')}
         />
       )}
-      {edited && (
-        <LessonTypeSheet {...edited} sports={sports} onClose={() => setEdited(undefined)} />
-      )}
+      {edited && <LessonTypeSheet {...edited} coach={coach} onClose={() => setEdited(undefined)} />}
     </ConsoleScreen>
   );
 }

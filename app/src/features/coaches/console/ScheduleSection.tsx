@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
 import { ConsoleScreen } from '../../../ui/Console';
-import { Section } from '../../../ui/Layout';
 import { PagedList } from '../../../ui/PagedList';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
@@ -12,6 +11,7 @@ import { EmptyState } from '../../../ui/StateViews';
 import { LessonRow } from '../lessons/LessonRow';
 import type { CoachSectionProps } from './CoachConsoleScreen';
 import { EnterLessonSheet } from './EnterLessonSheet';
+import { LessonRequests } from './LessonRequests';
 import { ApplicationNotice, SetupSteps } from './SetupNotices';
 
 const PERIODS = ['upcoming', 'past'] as const;
@@ -21,9 +21,6 @@ export function ScheduleSection({ coach }: CoachSectionProps) {
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const [isEntering, setIsEntering] = useState(false);
   const query = useApiList('GET /me/coach/lessons', { query: { period } });
-  const requests =
-    useApiList('GET /me/coach/lessons', { query: { period: 'requested' } }, { shouldLoadAll: true })
-      .data?.items ?? [];
   const { isCertified, lessonTypes } = coach;
   const clubs = coach.clubs.filter(({ isAccepted }) => isAccepted);
   const canTeach = isCertified && clubs.length > 0 && lessonTypes.length > 0;
@@ -47,13 +44,7 @@ export function ScheduleSection({ coach }: CoachSectionProps) {
           <>
             <ApplicationNotice coach={coach} />
             <SetupSteps coach={coach} />
-            {requests.length > 0 && (
-              <Section title={t('coachConsole.schedule.requests')}>
-                {requests.map((lesson) => (
-                  <LessonRow key={lesson.id} lesson={lesson} />
-                ))}
-              </Section>
-            )}
+            <LessonRequests />
             <SegmentedControl
               label={t('coachConsole.schedule.title')}
               options={PERIODS.map((value) => ({ value, label: t(`bookings.periods.${value}`) }))}

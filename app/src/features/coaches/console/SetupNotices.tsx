@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useParamsUpdater } from '../../../navigation/useAppNavigation';
@@ -26,7 +27,7 @@ export function ApplicationNotice({ coach }: CoachSectionProps) {
   );
 }
 
-/** Links to what the coach must still enter before players can book. */
+/** Links to what is still missing before players can book. */
 export function SetupSteps({ coach: { isCertified, lessonTypes, clubs } }: CoachSectionProps) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<{ section: string }>();
@@ -34,7 +35,9 @@ export function SetupSteps({ coach: { isCertified, lessonTypes, clubs } }: Coach
   const needsHours =
     isCertified &&
     clubs.every(({ weeklyHours, overrides }) => weeklyHours.flat().length + overrides.length === 0);
-  if (!needsPrices && !needsHours) return null;
+  const needsAcceptance =
+    isCertified && clubs.length > 0 && !clubs.some(({ isAccepted }) => isAccepted);
+  if (!needsPrices && !needsHours && !needsAcceptance) return null;
   return (
     <Section title={t('coachConsole.setup.title')}>
       <ListCard>
@@ -50,6 +53,13 @@ export function SetupSteps({ coach: { isCertified, lessonTypes, clubs } }: Coach
             icon={Clock}
             label={t('coachConsole.setup.hours')}
             onPress={() => updateParams({ section: 'availability' })}
+          />
+        )}
+        {needsAcceptance && (
+          <ListRow
+            icon={Hourglass}
+            label={t('coachConsole.setup.acceptance')}
+            description={clubs.map(({ name }) => name).join(', ')}
           />
         )}
       </ListCard>

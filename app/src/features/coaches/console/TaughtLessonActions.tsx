@@ -1,20 +1,26 @@
 import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useIsOnline } from '../../../state/connection';
 import { confirmAction } from '../../../state/overlays';
-import { Button } from '../../../ui/Button';
+import { Button, type ButtonProps } from '../../../ui/Button';
 import { ListCard } from '../../../ui/List';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { SwitchRow } from '../../../ui/SwitchRow';
 
 type LessonProps = { lesson: TaughtLesson };
 
-export function AcceptLessonButton({ lesson }: LessonProps) {
+export function AcceptLessonButton({
+  lesson,
+  variant = 'primary',
+}: LessonProps & Pick<ButtonProps, 'variant'>) {
   const { t } = useTranslation();
   const { send, isPending } = useApiMutation('POST /me/coach/lessons/:lessonId/acceptance');
   return (
     <PrimaryAction
+      variant={variant}
+      icon={Check}
       label={t('coaches.accept')}
       isPending={isPending}
       onPress={() => send({ params: { lessonId: lesson.id } })}
@@ -56,7 +62,7 @@ export function CancelTaughtLessonButton({ lesson }: LessonProps) {
           : 'coachConsole.schedule.enteredCancelOutcome',
       ),
       confirmLabel: label,
-      dismissLabel: t('lessons.keep'),
+      dismissLabel: isRequest ? undefined : t('lessons.keep'),
       isDestructive: true,
     });
     if (isConfirmed) await send({ params: { lessonId: lesson.id } });

@@ -1,5 +1,6 @@
 import type { Lesson, TaughtLesson } from '@padel/core/contract/lessons.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Badge } from '../../../ui/Badge';
@@ -9,7 +10,13 @@ import { useFormat } from '../../../ui/useFormat';
 import { LessonStatusBadge } from './LessonStatus';
 
 /** A lesson in its student's bookings, or in its coach's schedule. */
-export function LessonRow({ lesson }: { lesson: Lesson | TaughtLesson }) {
+export function LessonRow({
+  lesson,
+  children,
+}: {
+  lesson: Lesson | TaughtLesson;
+  children?: ReactNode;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDayAndTimeRange, formatName, formatPrice } = useFormat();
@@ -36,6 +43,7 @@ export function LessonRow({ lesson }: { lesson: Lesson | TaughtLesson }) {
         isStrong
         onPress={() => navigation.navigate(isTaught ? 'TaughtLesson' : 'Lesson', { lessonId })}
       />
+      {children}
     </ListCard>
   );
 }

@@ -7,10 +7,10 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { confirmAction } from '../../../state/overlays';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
-import { Row } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
 import { Avatar } from '../../../ui/Photo';
 import { useFormat } from '../../../ui/useFormat';
+import { ButtonRow } from '../../consoles/ButtonRow';
 
 export function ClubCoachCard({ membership }: { membership: ClubCoach }) {
   const { t } = useTranslation();
@@ -53,7 +53,7 @@ export function ClubCoachCard({ membership }: { membership: ClubCoach }) {
         isStrong
         onPress={() => navigation.navigate('Coach', { coachId: coach.id })}
       />
-      <Row padding={8} justify="flex-end" isWrapping>
+      <ButtonRow padding={8}>
         <Button
           variant="secondaryDestructive"
           label={removalLabel}
@@ -68,7 +68,7 @@ export function ClubCoachCard({ membership }: { membership: ClubCoach }) {
             onPress={() => acceptance.send({ params })}
           />
         )}
-      </Row>
+      </ButtonRow>
     </ListCard>
   );
 }

@@ -4,12 +4,13 @@ import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
+import { confirmAction } from '../../../state/overlays';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
-import { Row } from '../../../ui/Layout';
 import { ListCard, ListRow } from '../../../ui/List';
 import { Avatar } from '../../../ui/Photo';
 import { useFormat } from '../../../ui/useFormat';
+import { ButtonRow } from '../../consoles/ButtonRow';
 import { downloadCertificate } from '../downloadCertificate';
 import type { Refusal } from './RefusalSheet';
 
@@ -34,6 +35,16 @@ export function ReviewedCoachCard({ coach, onRefuse }: ReviewedCoachCardProps) {
       onPress={() => onRefuse({ coach, status })}
     />
   );
+
+  async function certifyCoach() {
+    const isConfirmed = await confirmAction({
+      title: formatName(coach),
+      message: t('coachAdmin.certifyMessage'),
+      confirmLabel: t('coachAdmin.certify'),
+    });
+    if (isConfirmed)
+      await certification.send({ params: { coachId }, body: { status: 'certified' } });
+  }
   return (
     <ListCard role="group" aria-label={formatName(coach)}>
       <ListRow
@@ -48,7 +59,7 @@ export function ReviewedCoachCard({ coach, onRefuse }: ReviewedCoachCardProps) {
         }
         isStrong
       />
-      <Row padding={8} isWrapping>
+      <ButtonRow padding={8}>
         <Button
           icon={FileText}
           label={t('coachApplication.certificate')}
@@ -59,14 +70,12 @@ export function ReviewedCoachCard({ coach, onRefuse }: ReviewedCoachCardProps) {
             icon={Check}
             label={t('coachAdmin.certify')}
             isPending={certification.isPending}
-            onPress={() =>
-              certification.send({ params: { coachId }, body: { status: 'certified' } })
-            }
+            onPress={certifyCoach}
           />
         )}
         {application.status === 'pending' && renderRefusalButton('rejected')}
         {isCertified && renderRefusalButton('revoked')}
-      </Row>
+      </ButtonRow>
     </ListCard>
   );
 }
