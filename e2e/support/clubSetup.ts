@@ -17,12 +17,11 @@ export async function chooseTime(page, label, time) {
 
 /** From the set-up checklist: places the pin, adds courts, and opens daily from 08:00 to 23:00. */
 export async function configureVenue(page, { courtCount }) {
-  await clickButton(page, 'Place the pin on the map Required');
   await clickButton(page, 'Place the pin on the map');
   await fillField(page, 'Coordinates', '41.7089, 44.7602');
   await saveSheet(page);
 
-  await clickButton(page, /^Add courts/);
+  await clickButton(page, 'Add courts');
   for (let courtIndex = 0; courtIndex < courtCount; courtIndex += 1) {
     await clickButton(page, 'Add a court');
     await saveSheet(page);

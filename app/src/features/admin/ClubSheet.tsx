@@ -13,7 +13,7 @@ import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { ClubBadges } from '../clubSettings/ClubBadges';
 import { ApproveClubAction } from '../clubSettings/setup/ApproveClubAction';
-import { SetupChecklist } from '../clubSettings/setup/SetupChecklist';
+import { SECTION_BY_STEP, SetupChecklist } from '../clubSettings/setup/SetupChecklist';
 import { useClubSettings } from '../clubSettings/useClubSettings';
 import { ClubManagers } from './ClubManagers';
 
@@ -29,6 +29,9 @@ export function ClubSheet({
   const query = useClubSettings(clubId);
   const update = useApiMutation('PATCH /admin/clubs/:clubId');
   const params = { clubId };
+  const isApplication = query.data?.status === 'pending' && query.data.kind === 'managed';
+  const removal = isApplication ? 'reject' : 'hide';
+  const removalLabel = t(`admin.clubs.${removal}`);
 
   function openConsole(section: string) {
     onClose();
@@ -37,9 +40,9 @@ export function ClubSheet({
 
   async function hideClub() {
     const isConfirmed = await confirmAction({
-      title: t('admin.clubs.hide'),
-      message: t('admin.clubs.hideMessage'),
-      confirmLabel: t('admin.clubs.hide'),
+      title: removalLabel,
+      message: t(`admin.clubs.${removal}Message`),
+      confirmLabel: removalLabel,
       isDestructive: true,
     });
     if (isConfirmed) await update.send({ params, body: { status: 'hidden' } });
@@ -73,14 +76,17 @@ export function ClubSheet({
               />
             </ListCard>
             {club.missingSteps.length > 0 && (
-              <SetupChecklist club={club} onOpenSection={openConsole} />
+              <SetupChecklist
+                club={club}
+                onOpenStep={(step) => openConsole(SECTION_BY_STEP[step])}
+              />
             )}
             <ClubManagers club={club} />
             {club.status !== 'hidden' && (
               <Button
                 variant="secondaryDestructive"
                 icon={EyeOff}
-                label={t('admin.clubs.hide')}
+                label={removalLabel}
                 onPress={hideClub}
               />
             )}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useCity } from '../../api/account';
-import { useApiQuery } from '../../api/useApiQuery';
 import { useForm } from '../../api/useForm';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { FormSheet } from '../../ui/FormSheet';
@@ -12,7 +11,6 @@ import { toContactsBody, WebsiteField } from '../clubSettings/profile/WebsiteFie
 export function ExternalClubSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const cities = useApiQuery('GET /admin/cities', {}).data?.items ?? [];
   const initialValues = {
     name: '',
     cityId: useCity()?.id ?? '',
@@ -40,7 +38,7 @@ export function ExternalClubSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <Text color="textMuted">{t('admin.clubs.externalHint')}</Text>
-      <ClubIdentityFields bindField={form.bindField} cities={cities} />
+      <ClubIdentityFields bindField={form.bindField} />
       <PhoneField {...form.bindField('phone')} />
       <WebsiteField {...form.bindField('websiteUrl')} />
     </FormSheet>

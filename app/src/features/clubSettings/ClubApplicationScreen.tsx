@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useConfig, useMe } from '../../api/account';
+import { useMe } from '../../api/account';
 import { useForm } from '../../api/useForm';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
@@ -13,7 +13,6 @@ export default function ClubApplicationScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const me = useMe();
-  const cities = useConfig().data?.cities ?? [];
   const initialValues = { name: '', cityId: me.data?.cityId ?? '', address: '', phone: '' };
   const form = useForm('POST /clubs', initialValues, {
     onSuccess: async ({ id: clubId }) => {
@@ -37,7 +36,7 @@ export default function ClubApplicationScreen() {
       }
     >
       <Text color="textMuted">{t('clubSettings.application.intro')}</Text>
-      <ClubIdentityFields bindField={form.bindField} cities={cities} />
+      <ClubIdentityFields bindField={form.bindField} />
       <PhoneField
         {...form.bindField('phone')}
         hint={t('clubSettings.application.phoneHint')}

@@ -10,13 +10,14 @@ import { useIsOnline } from '../../state/connection';
 import { confirmAction } from '../../state/overlays';
 import { Button } from '../../ui/Button';
 import { ConsoleScreen } from '../../ui/Console';
-import { Row, Stack } from '../../ui/Layout';
+import { Stack } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
+import { ButtonRow } from '../consoles/ButtonRow';
 import { Scoreboard } from './Scoreboard';
 import { ScoreSheet } from './ScoreSheet';
 import { useMatchFormat } from './useMatchFormat';
@@ -42,23 +43,25 @@ function ResolutionButtons({ match }: { match: Match }) {
     if (isConfirmed) await submission.send({ params, body: { resolution } });
   }
   return (
-    <Row isWrapping>
-      <Button
-        label={t('disputes.upheld.action')}
-        isDisabled={isDisabled}
-        onPress={() => resolveDispute('upheld')}
-      />
-      <Button
-        label={t('results.actions.correct')}
-        isDisabled={isDisabled}
-        onPress={() => setIsCorrecting(true)}
-      />
-      <Button
-        variant="secondaryDestructive"
-        label={t('disputes.voided.action')}
-        isDisabled={isDisabled}
-        onPress={() => resolveDispute('voided')}
-      />
+    <>
+      <ButtonRow>
+        <Button
+          label={t('disputes.upheld.action')}
+          isDisabled={isDisabled}
+          onPress={() => resolveDispute('upheld')}
+        />
+        <Button
+          label={t('results.actions.correct')}
+          isDisabled={isDisabled}
+          onPress={() => setIsCorrecting(true)}
+        />
+        <Button
+          variant="secondaryDestructive"
+          label={t('disputes.voided.action')}
+          isDisabled={isDisabled}
+          onPress={() => resolveDispute('voided')}
+        />
+      </ButtonRow>
       {isCorrecting && (
         <ScoreSheet
           match={match}
@@ -69,7 +72,7 @@ function ResolutionButtons({ match }: { match: Match }) {
           onClose={closeSheet}
         />
       )}
-    </Row>
+    </>
   );
 }
 

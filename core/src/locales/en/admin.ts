@@ -52,6 +52,9 @@ export default {
       openConsole: "Open the club's console",
       assignManager: 'Assign a manager',
       assignManagerHint: "This account gets the club's calendar, customers and settings at once.",
+      reject: 'Reject application',
+      rejectMessage:
+        'The club stays hidden from players, and its managers are notified. You can still approve it later.',
     },
     cities: {
       title: 'Cities',

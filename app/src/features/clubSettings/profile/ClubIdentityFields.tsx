@@ -1,5 +1,6 @@
-import type { City } from '@padel/core/contract/system.ts';
 import { useTranslation } from 'react-i18next';
+import { useConfig, useMe } from '../../../api/account';
+import { useApiQuery } from '../../../api/useApiQuery';
 import { useLanguage } from '../../../state/language';
 import type { BoundField } from '../../../ui/Field';
 import { SelectField } from '../../../ui/Select';
@@ -7,13 +8,15 @@ import { TextField } from '../../../ui/TextField';
 
 export function ClubIdentityFields({
   bindField,
-  cities,
 }: {
   bindField: (name: 'name' | 'cityId' | 'address') => BoundField<string>;
-  cities: readonly Pick<City, 'id' | 'names'>[];
 }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const activeCities = useConfig().data?.cities ?? [];
+  // An administrator can put a club in a city that is not active yet.
+  const cities =
+    useApiQuery('GET /admin/cities', useMe().data?.isAdmin ? {} : null).data?.items ?? activeCities;
   return (
     <>
       <TextField

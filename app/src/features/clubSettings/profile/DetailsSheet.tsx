@@ -1,5 +1,5 @@
+import { formatPhone } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { useConfig } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
 import { FormSheet } from '../../../ui/FormSheet';
 import { ListCard } from '../../../ui/List';
@@ -12,9 +12,12 @@ import { toContactsBody, WebsiteField } from './WebsiteField';
 
 export function DetailsSheet({ club, onClose }: SettingsSheetProps) {
   const { t } = useTranslation();
-  const cities = useConfig().data?.cities ?? [];
   const { name, cityId, address, description, isPhoneHidden } = club;
-  const contacts = { phone: club.phone ?? '', isPhoneHidden, websiteUrl: club.websiteUrl ?? '' };
+  const contacts = {
+    phone: formatPhone(club.phone ?? ''),
+    isPhoneHidden,
+    websiteUrl: club.websiteUrl ?? '',
+  };
   const form = useForm(
     'PATCH /clubs/:clubId/settings',
     { name, cityId, address, description, ...contacts },
@@ -33,7 +36,7 @@ export function DetailsSheet({ club, onClose }: SettingsSheetProps) {
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <ClubIdentityFields bindField={form.bindField} cities={cities} />
+      <ClubIdentityFields bindField={form.bindField} />
       <PhoneField {...form.bindField('phone')} />
       <ListCard>
         <SwitchRow

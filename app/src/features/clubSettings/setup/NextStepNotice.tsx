@@ -18,6 +18,7 @@ export function NextStepNotice({
   const openSection = useSectionOpener();
   const [step] = club.missingSteps;
   const section = step ? SECTION_BY_STEP[step] : 'setup';
+  if (section === currentSection) return null;
   return (
     <ListCard style={{ backgroundColor: primarySubtle }}>
       <ListRow
@@ -30,7 +31,7 @@ export function NextStepNotice({
             ? t('clubSettings.setup.nextStep', { stepCount: club.missingSteps.length })
             : t('clubSettings.stages.ready.title')
         }
-        onPress={section === currentSection ? undefined : () => openSection(section)}
+        onPress={() => openSection(section)}
       />
     </ListCard>
   );

@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../ui/Icon';
 import { ListCard, ListRow } from '../../../ui/List';
 
-export const SECTION_BY_STEP: Record<SetupStep | 'photos', string> = {
+export type ChecklistStep = SetupStep | 'photos';
+
+export const SECTION_BY_STEP: Record<ChecklistStep, string> = {
   manager: 'team',
   contact: 'profile',
   pin: 'profile',
@@ -18,10 +20,10 @@ export const SECTION_BY_STEP: Record<SetupStep | 'photos', string> = {
 
 export function SetupChecklist({
   club,
-  onOpenSection,
+  onOpenStep,
 }: {
   club: ClubSettings;
-  onOpenSection: (section: string) => void;
+  onOpenStep: (step: ChecklistStep) => void;
 }) {
   const { t } = useTranslation();
   return (
@@ -43,7 +45,7 @@ export function SetupChecklist({
             label={t(`clubSettings.setup.steps.${step}`)}
             description={t(`clubSettings.setup.${isDone ? 'done' : requirement}`)}
             isStrong={!isDone}
-            onPress={() => onOpenSection(SECTION_BY_STEP[step])}
+            onPress={() => onOpenStep(step)}
           />
         );
       })}

@@ -1,4 +1,5 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api/account';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -8,13 +9,13 @@ import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { QueryView } from '../../../ui/QueryView';
 import { getListingStage, STAGE_TONES } from '../ClubBadges';
 import { PriceGapNotice } from '../prices/PriceGapNotice';
+import { PinSheet } from '../profile/PinSheet';
 import { type SectionProps, useClubSettings, useSectionOpener } from '../useClubSettings';
 import { ApproveClubAction } from './ApproveClubAction';
-import { SECTION_BY_STEP, SetupChecklist } from './SetupChecklist';
+import { type ChecklistStep, SECTION_BY_STEP, SetupChecklist } from './SetupChecklist';
 
 function SetupStatus({ club }: { club: ClubSettings }) {
   const { t } = useTranslation();
-  const openSection = useSectionOpener();
   const stage = getListingStage(club);
   return (
     <>
@@ -30,8 +31,6 @@ function SetupStatus({ club }: { club: ClubSettings }) {
           message={t('clubSettings.externalHint')}
         />
       )}
-      <SetupChecklist club={club} onOpenSection={openSection} />
-      <PriceGapNotice club={club} onOpenPrices={() => openSection('prices')} />
     </>
   );
 }
@@ -42,14 +41,17 @@ export default function SetupSection({ clubId }: SectionProps) {
   const openSection = useSectionOpener();
   const isAdmin = useMe().data?.isAdmin;
   const query = useClubSettings(clubId);
+  const [isPlacingPin, setIsPlacingPin] = useState(false);
+  const openStep = (step: ChecklistStep) =>
+    step === 'pin' ? setIsPlacingPin(true) : openSection(SECTION_BY_STEP[step]);
 
   function renderFooter(club: ClubSettings) {
     const [step] = club.missingSteps;
     if (step)
       return (
         <PrimaryAction
-          label={t('common.continue')}
-          onPress={() => openSection(SECTION_BY_STEP[step])}
+          label={t(`clubSettings.setup.steps.${step}`)}
+          onPress={() => openStep(step)}
         />
       );
     if (club.status !== 'active') return isAdmin && <ApproveClubAction club={club} />;
@@ -65,7 +67,16 @@ export default function SetupSection({ clubId }: SectionProps) {
       title={t('clubSettings.setup.title')}
       footer={query.data && renderFooter(query.data)}
     >
-      <QueryView query={query}>{(club) => <SetupStatus club={club} />}</QueryView>
+      <QueryView query={query}>
+        {(club) => (
+          <>
+            <SetupStatus club={club} />
+            <SetupChecklist club={club} onOpenStep={openStep} />
+            <PriceGapNotice club={club} onOpenPrices={() => openSection('prices')} />
+            {isPlacingPin && <PinSheet club={club} onClose={() => setIsPlacingPin(false)} />}
+          </>
+        )}
+      </QueryView>
     </ConsoleScreen>
   );
 }
