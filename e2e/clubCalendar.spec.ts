@@ -71,8 +71,8 @@ test('books a weekly series around a conflict on a phone, finds it and cancels i
   await clickButton(page, 'New booking: Court 1, 18:00');
   await fillField(page, "Customer's name", 'Vakho');
   await fillField(page, 'Phone (optional)', '555 12');
-  for (let weekCount = 1; weekCount < 4; weekCount += 1)
-    await clickButton(page, 'Increase: Repeat weekly');
+  await clickButton(page, 'Repeat weekly: No');
+  await chooseOption(page, '4 weeks Last game: 26 March');
   await expectText(page, 'will be skipped: 12 Mar');
   await clickButton(page, 'Book 3 weeks');
   await expectText(page, "This phone number doesn't look right.");
@@ -105,7 +105,12 @@ test('closes the outdoor courts for rain, lists whom to call, and lifts the bloc
   const player = await scenario.createPlayer({ displayName: 'Olena', telegramId: '1' });
   await bookByCard(scenario, player, buildSlot(club, { date: TODAY }));
   await desk.createBooking({ date: TODAY, startTime: '12:00', customerPhone: '555123456' });
-  await desk.createBooking({ date: TODAY, courtIndex: 1, customerName: 'Dato' });
+  await desk.createBooking({
+    date: TODAY,
+    startTime: '10:00',
+    courtIndex: 1,
+    customerName: 'Dato',
+  });
   const page = await openApp(`/clubs/${club.id}/console`, {
     user: manager,
     viewport: DESKTOP_VIEWPORT,
@@ -129,6 +134,9 @@ test('closes the outdoor courts for rain, lists whom to call, and lifts the bloc
   );
   await expect(getEntry(page, 'Blocked, Rain, Court 1, 10:00–02:00')).toBeVisible();
   await expect(getEntry(page, 'Dato')).toBeVisible();
+  await clickButton(page, 'New booking');
+  await expect(getButton(page, 'Start: 11:00')).toBeVisible();
+  await clickButton(getDialog(page), 'Close');
 
   await clickButton(page, 'Lift block');
   await clickButton(getDialog(page), 'Lift block');

@@ -10,8 +10,14 @@ import { useIsWide } from '../../ui/theme';
 import type { ConsoleParams } from '../consoles/screens';
 import type { FormRequest } from './forms/CalendarForm';
 
+type CalendarActionsProps = {
+  /** The details panel takes part of the header's width. */
+  isCompact: boolean;
+  onOpenForm: (request: FormRequest) => void;
+};
+
 /** The header's controls. A wide window has the search in its sidebar, and a phone "New booking" in its footer. */
-export function CalendarActions({ onOpenForm }: { onOpenForm: (request: FormRequest) => void }) {
+export function CalendarActions({ isCompact, onOpenForm }: CalendarActionsProps) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<ConsoleParams['ClubConsole']>();
   const blockAction = {
@@ -21,7 +27,7 @@ export function CalendarActions({ onOpenForm }: { onOpenForm: (request: FormRequ
   };
   return useIsWide() ? (
     <Row>
-      <Chip {...blockAction} />
+      {isCompact ? <IconButton {...blockAction} isOutlined /> : <Chip {...blockAction} />}
       <Chip
         icon={Plus}
         label={t('calendar.newBooking')}

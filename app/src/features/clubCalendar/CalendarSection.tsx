@@ -33,7 +33,9 @@ export default function CalendarSection({ clubId, date, bookingId }: Params) {
   const day =
     query.data?.clubKind === 'managed' && query.data.courts.length > 0 ? query.data : undefined;
 
-  const actions = day && <CalendarActions onOpenForm={setFormRequest} />;
+  const actions = day && (
+    <CalendarActions isCompact={Boolean(selection)} onOpenForm={setFormRequest} />
+  );
   const navigator = (
     <DayNavigator
       date={date ?? query.data?.date}

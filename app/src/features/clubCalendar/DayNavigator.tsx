@@ -6,8 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../api/account';
-import { IconButton } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
+import { Button, IconButton } from '../../ui/Button';
 import { DateSheet } from '../../ui/DateField';
 import { Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
@@ -38,52 +37,59 @@ export function DayNavigator({
   const isClosed = day?.entries.length === 0 && !day.rows.some(({ isOpen }) => isOpen);
   const summary = day && (isClosed ? t('courts.closed') : t('calendar.summary', day.summary));
   // Placed so that it moves neither arrow when it appears between two presses.
-  const todayChip = date !== (day?.currentDate ?? today) && (
-    <Chip label={t('common.today')} onPress={() => onChange(undefined)} />
+  const todayButton = date !== (day?.currentDate ?? today) && (
+    <Button variant="plain" label={t('common.today')} onPress={() => onChange(undefined)} />
+  );
+  const summaryText = (
+    <Text variant="caption" color="textMuted" isCentered style={styles.summary}>
+      {summary}
+    </Text>
   );
   return (
-    <Row style={isWide ? styles.wideBar : styles.bar}>
-      <Row gap={0} isFlexible>
-        <IconButton
-          icon={ChevronLeft}
-          label={t('calendar.previousDay')}
-          onPress={() => onChange(addDays(date, -1))}
-        />
-        <Touchable
-          onPress={() => setIsPickerOpen(true)}
-          style={isWide ? styles.wideDate : styles.date}
-        >
-          <Text variant={isWide ? 'title' : 'heading'} isCentered>
-            {formatDate(date, isWide ? 'long' : 'short')}
-          </Text>
-          <Text variant="caption" color="textMuted" isCentered>
-            {summary}
-          </Text>
-        </Touchable>
-        {!isWide && todayChip}
-        <IconButton
-          icon={ChevronRight}
-          label={t('calendar.nextDay')}
-          onPress={() => onChange(addDays(date, 1))}
-        />
-        {isWide && todayChip}
+    <>
+      <Row style={isWide ? styles.wideBar : styles.bar}>
+        <Row gap={0} isFlexible>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('calendar.previousDay')}
+            onPress={() => onChange(addDays(date, -1))}
+          />
+          <Touchable
+            onPress={() => setIsPickerOpen(true)}
+            style={isWide ? styles.wideDate : styles.date}
+          >
+            <Text variant={isWide ? 'title' : 'heading'} isCentered>
+              {formatDate(date, isWide ? 'long' : 'short')}
+            </Text>
+            {isWide && summaryText}
+          </Touchable>
+          {!isWide && todayButton}
+          <IconButton
+            icon={ChevronRight}
+            label={t('calendar.nextDay')}
+            onPress={() => onChange(addDays(date, 1))}
+          />
+          {isWide && todayButton}
+        </Row>
+        {actions}
+        {isPickerOpen && (
+          <DateSheet
+            label={t('common.date')}
+            value={date}
+            onChange={onChange}
+            onClose={() => setIsPickerOpen(false)}
+          />
+        )}{' '}
       </Row>
-      {actions}
-      {isPickerOpen && (
-        <DateSheet
-          label={t('common.date')}
-          value={date}
-          onChange={onChange}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </Row>
+      {!isWide && summaryText}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingLeft: 4, paddingRight: 8, paddingBottom: 8 },
+  bar: { paddingLeft: 4, paddingRight: 8, marginVertical: -8 },
   wideBar: { paddingLeft: 4, paddingRight: 16, paddingVertical: 12 },
-  date: { flex: 1, minHeight: MIN_TOUCH_SIZE },
-  wideDate: { width: 260, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
+  date: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  wideDate: { width: 300, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
+  summary: { minHeight: 24, pointerEvents: 'none' },
 });

@@ -13,6 +13,7 @@ import { Card } from '../../ui/Layout';
 import { Notice } from '../../ui/Notice';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Heading, Text } from '../../ui/Text';
+import { useSectionOpener } from '../clubSettings/useClubSettings';
 import { ImportPreviewStep } from './ImportPreviewStep';
 import { buildPresetPeriods, PeriodField } from './PeriodField';
 import { useBookingImport } from './useBookingImport';
@@ -53,6 +54,7 @@ function ExportCard({ clubId }: { clubId: string }) {
 export default function ImportExportSection({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const openSection = useSectionOpener();
   const bookingImport = useBookingImport(clubId);
   const { file, outcome, previewRequest, chooseFile } = bookingImport;
   if (file) return <ImportPreviewStep {...bookingImport} />;
@@ -71,7 +73,9 @@ export default function ImportExportSection({ clubId }: { clubId: string }) {
           icon={CircleCheck}
           title={t('bookingImport.done')}
           message={t('bookingImport.doneCounts', outcome)}
-        />
+        >
+          <Button label={t('bookingImport.openCalendar')} onPress={() => openSection('calendar')} />
+        </Notice>
       )}
       <Card>
         <Heading>{t('bookingImport.title')}</Heading>

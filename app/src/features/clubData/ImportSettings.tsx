@@ -54,11 +54,15 @@ function CourtMapping({
 }: ImportSettingsProps) {
   const { t } = useTranslation();
   const chosenIds = options.courtIds?.split(',') ?? [];
+  const matches = unknownCourts.map((name, index) => {
+    const court = courts.find(({ id }) => id === chosenIds[index]);
+    return court ? `${name} → ${court.name}` : name;
+  });
   return (
     <MappingRow
       icon={LayoutGrid}
       title={t('bookingImport.matchCourts')}
-      description={unknownCourts.join(', ')}
+      description={matches.join(', ')}
       entries={unknownCourts.map((label, index) => ({ label, value: chosenIds[index] ?? '' }))}
       options={courts.map(({ id, name }) => ({ value: id, label: name }))}
       onApply={(courtIds) => onChange({ courtIds: courtIds.join() })}

@@ -83,6 +83,7 @@ export default {
     extend: {
       title: 'Extend',
       submit: 'Change to {{timeRange}}',
+      hint: 'Added time is charged at your list price and paid at the club.',
     },
     payment: {
       method: 'Payment method',
@@ -107,12 +108,13 @@ export default {
       once: 'No',
       weeks_one: '{{count}} week',
       weeks_other: '{{count}} weeks',
-      price: 'Price per week',
+      price: 'Price per game',
       book_one: 'Book {{count}} week',
       book_other: 'Book {{count}} weeks',
       conflicts: 'Taken or closed, and will be skipped: {{skippedDates}}',
       cancel: 'Cancel this and later weeks',
       cancelTitle: 'Cancel this and all later weeks?',
+      lastGame: 'Last game: {{date, date}}',
     },
     cancellation: {
       notifiesPlayer: 'The court becomes free, and the player is notified.',

@@ -118,6 +118,7 @@ export default {
       noPrice: 'Neither the file nor your price table has a price, so it is 0.',
       listPrice: 'No price, so the one from your price table is used.',
     },
+    openCalendar: 'Open the calendar',
   },
   errors: {
     import_not_utf8:

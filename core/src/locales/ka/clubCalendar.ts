@@ -17,10 +17,10 @@ export default {
     desk_payment_exceeds_due: 'გადასახდელია მხოლოდ {{maxTetri, price}}.',
     desk_return_exceeds_paid: 'კლუბში გადახდილია მხოლოდ {{maxTetri, price}}.',
     block_span_invalid:
-      'ბლოკი დაწყების შემდეგ უნდა დასრულდეს და მაქსიმუმ {{maxDays}} დღე გაგრძელდეს.',
+      'დაბლოკვა დაწყების შემდეგ უნდა დასრულდეს და მაქსიმუმ {{maxDays}} დღე გაგრძელდეს.',
   },
   adminActions: {
-    calendarChanged: 'შეცვალა კლუბის კალენდარი',
+    calendarChanged: 'შეიცვალა კლუბის კალენდარი',
   },
   messages: {
     bookings: {
@@ -54,7 +54,7 @@ export default {
     title: 'კალენდარი',
     previousDay: 'წინა დღე',
     nextDay: 'შემდეგი დღე',
-    summary: 'დაკავებულია {{bookedPercent}}% · მისაღებია {{dueTetri, price}}',
+    summary: 'დაკავებულია {{bookedPercent}}% · გადასახდელია {{dueTetri, price}}',
     noCourts: 'ამ კლუბს ჯერ კორტები არ აქვს',
     addCourts: 'კორტების დამატება',
     archivedCourt: 'არქივში',
@@ -67,7 +67,7 @@ export default {
     start: 'დაწყება',
     note: 'შენიშვნა პერსონალისთვის',
     edit: 'შეცვლა',
-    due: '{{dueTetri, price}} მისაღებია',
+    due: '{{dueTetri, price}} გადასახდელი',
     paid: 'გადახდილია',
     noShow: 'არ გამოცხადდა',
     clearNoShow: 'მაინც მოვიდა',
@@ -85,8 +85,9 @@ export default {
       hint: 'გადატანისას ფასი არ იცვლება. დამატებული დროის საფასურს კლუბში იხდიან. აპით დამჯავშნელი მოთამაშე შეტყობინებას მიიღებს.',
     },
     extend: {
-      title: 'გაგრძელება',
+      title: 'გახანგრძლივება',
       submit: 'შეცვლა: {{timeRange}}',
+      hint: 'დამატებული დრო ფასების ცხრილით ითვლება და მის საფასურს კლუბში იხდიან.',
     },
     payment: {
       method: 'გადახდის მეთოდი',
@@ -111,12 +112,13 @@ export default {
       once: 'არა',
       weeks_one: '{{count}} კვირა',
       weeks_other: '{{count}} კვირა',
-      price: 'ერთი კვირის ფასი',
+      price: 'ერთი თამაშის ფასი',
       book_one: '{{count}} კვირის დაჯავშნა',
       book_other: '{{count}} კვირის დაჯავშნა',
       conflicts: 'დაკავებულია ან დაკეტილია და გამოიტოვება: {{skippedDates}}',
       cancel: 'ამ და მომდევნო კვირების გაუქმება',
       cancelTitle: 'გაუქმდეს ეს და ყველა მომდევნო კვირა?',
+      lastGame: 'ბოლო თამაში: {{date, date}}',
     },
     cancellation: {
       notifiesPlayer: 'კორტი გათავისუფლდება და მოთამაშე შეტყობინებას მიიღებს.',
@@ -140,7 +142,7 @@ export default {
       customer: 'ორგანიზატორი',
       cancel: 'ტურნირის გაუქმება',
       cancelMessage: 'კორტები გათავისუფლდება, ორგანიზატორი და მოთამაშეები შეტყობინებას მიიღებენ.',
-      due: 'სულ {{dueTetri, price}} მისაღებია',
+      due: 'სულ {{dueTetri, price}} გადასახდელი',
     },
     block: {
       title: 'დაბლოკილია',
@@ -165,8 +167,8 @@ export default {
       notified: 'შეტყობინება გაეგზავნათ',
       noPhone: 'ნომერი არ არის',
       createdBy: 'დაბლოკა: {{name}}, {{createdAt, dateAndTime}}',
-      lift: 'ბლოკის მოხსნა',
-      liftOneCourt: 'ან მოხსენით მხოლოდ ერთ კორტზე',
+      lift: 'განბლოკვა',
+      liftOneCourt: 'ან განბლოკეთ მხოლოდ ერთი კორტი',
       liftMessage:
         'დარჩენილი დროის დაჯავშნა ისევ შესაძლებელი იქნება. გაუქმებული ჯავშნები არ აღდგება.',
       span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',

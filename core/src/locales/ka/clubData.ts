@@ -14,7 +14,7 @@ export default {
       lastYear: 'ბოლო 12 თვე',
     },
     occupancy: 'დატვირთვა',
-    bookedHours: 'საათები',
+    bookedHours: 'დაკავებული საათები',
     revenue: 'შემოსავალი',
     occupancyByHour: 'დატვირთვა დღეებისა და საათების მიხედვით',
     occupancyHint:
@@ -60,7 +60,7 @@ export default {
     matchColumns: 'სვეტების მითითება',
     matchCourts: 'კორტების მითითება',
     allColumnsMatched: 'ყველა სვეტი მითითებულია',
-    ignoredColumns: 'არ იტვირთება: {{titles}}',
+    ignoredColumns: 'გამოიტოვება: {{titles}}',
     ignoreColumn: 'გამოტოვება',
     column: 'სვეტი {{columnNumber}}',
     missingFields: 'ვერ მოიძებნა სვეტები: {{fields}}. აირჩიეთ ისინი „სვეტების მითითებაში“.',
@@ -120,6 +120,7 @@ export default {
       noPrice: 'ფასი არც ფაილშია და არც ფასების ცხრილში, ამიტომ ის 0-ია.',
       listPrice: 'ფასი აკლია, ამიტომ აღებულია ფასების ცხრილიდან.',
     },
+    openCalendar: 'კალენდრის გახსნა',
   },
   errors: {
     import_not_utf8:

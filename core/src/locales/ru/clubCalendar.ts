@@ -16,8 +16,7 @@ export default {
     series_conflict: 'Некоторые недели заняты. Ничего не забронировано.',
     desk_payment_exceeds_due: 'К оплате только {{maxTetri, price}}.',
     desk_return_exceeds_paid: 'В клубе оплачено только {{maxTetri, price}}.',
-    block_span_invalid:
-      'Блокировка должна заканчиваться после начала и длиться не более {{maxDays}} дней.',
+    block_span_invalid: 'Конец должен быть позже начала, а срок не больше {{maxDays}} дней.',
   },
   adminActions: {
     calendarChanged: 'Изменён календарь клуба',
@@ -67,7 +66,7 @@ export default {
     start: 'Начало',
     note: 'Заметка для персонала',
     edit: 'Изменить',
-    due: '{{dueTetri, price}} к оплате',
+    due: '{{dueTetri, price}} к\u00A0оплате',
     paid: 'Оплачено',
     noShow: 'Неявка',
     clearNoShow: 'Снять неявку',
@@ -87,6 +86,7 @@ export default {
     extend: {
       title: 'Продлить',
       submit: 'Изменить на {{timeRange}}',
+      hint: 'Добавленное время считается по таблице цен и оплачивается в клубе.',
     },
     payment: {
       method: 'Способ оплаты',
@@ -113,7 +113,7 @@ export default {
       weeks_few: '{{count}} недели',
       weeks_many: '{{count}} недель',
       weeks_other: '{{count}} недели',
-      price: 'Цена за неделю',
+      price: 'Цена за игру',
       book_one: 'Забронировать {{count}} неделю',
       book_few: 'Забронировать {{count}} недели',
       book_many: 'Забронировать {{count}} недель',
@@ -121,6 +121,7 @@ export default {
       conflicts: 'Занято или закрыто, будет пропущено: {{skippedDates}}',
       cancel: 'Отменить эту и следующие недели',
       cancelTitle: 'Отменить эту и все следующие недели?',
+      lastGame: 'Последняя игра: {{date, date}}',
     },
     cancellation: {
       notifiesPlayer: 'Корт освободится, игрок получит уведомление.',
@@ -144,7 +145,7 @@ export default {
       customer: 'Организатор',
       cancel: 'Отменить турнир',
       cancelMessage: 'Корты освободятся, организатор и игроки получат уведомление.',
-      due: 'Всего {{dueTetri, price}} к оплате',
+      due: 'Всего {{dueTetri, price}} к\u00A0оплате',
     },
     block: {
       title: 'Закрыто',
@@ -170,11 +171,11 @@ export default {
       hint: 'Уже начавшиеся игры и уже закрытое время останутся как есть.',
       willCancel: 'Будет отменено',
       toCall: 'Позвоните этим клиентам',
-      notified: 'Уведомлены сообщением',
+      notified: 'Получили уведомление',
       noPhone: 'Нет телефона',
       createdBy: 'Закрыто: {{name}}, {{createdAt, dateAndTime}}',
-      lift: 'Снять блокировку',
-      liftOneCourt: 'Или снять только на одном корте',
+      lift: 'Снова открыть',
+      liftOneCourt: 'Или открыть только один корт',
       liftMessage:
         'Оставшееся время снова можно будет бронировать. Отменённые брони не восстановятся.',
       span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',

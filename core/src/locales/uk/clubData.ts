@@ -65,7 +65,7 @@ export default {
     column: 'Стовпець {{columnNumber}}',
     missingFields: 'Не знайдено стовпці: {{fields}}. Укажіть їх у розділі «Зіставити стовпці».',
     apply: 'Оновити перегляд',
-    dateQuestion: 'Дати можна прочитати двояко. Яка дата {{text}}?',
+    dateQuestion: 'Дати можна прочитати двояко. Що означає {{text}}?',
     dateOrders: {
       dayFirst: '{{date, date}} (спершу день)',
       monthFirst: '{{date, date}} (спершу місяць)',
@@ -119,10 +119,11 @@ export default {
       cancelled: 'Позначено як скасоване.',
       notBooking: 'Не бронювання: немає часу початку.',
       inheritedDate: 'Дати немає, тому взято дату з рядка вище.',
-      invalidPhone: '«{{value}}» не номер телефону, тому потрапить у примітку.',
+      invalidPhone: '«{{value}}» не схоже на номер телефону, тому потрапить у примітку.',
       noPrice: 'Ціни немає ні у файлі, ні в таблиці цін, тому вона дорівнює 0.',
       listPrice: 'Ціни немає, тому її взято з таблиці цін.',
     },
+    openCalendar: 'Відкрити календар',
   },
   errors: {
     import_not_utf8:

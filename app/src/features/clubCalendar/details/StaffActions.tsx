@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useNow } from '../../../state/serverTime';
 import { Button } from '../../../ui/Button';
-import { Row } from '../../../ui/Layout';
+import { ButtonRow } from '../../consoles/ButtonRow';
 import { EditBookingSheet } from '../forms/EditBookingSheet';
 import { MoveBookingSheet } from '../forms/MoveBookingSheet';
 import { CancelBookingButton } from './CancelBookingButton';
@@ -22,27 +22,31 @@ export function StaffActions({ day, booking }: { day: CalendarDay; booking: Club
   const isConfirmed = booking.status !== 'held';
   const sheet = { booking, onClose: () => setSheetName(undefined) };
   return (
-    <Row isWrapping>
-      {isMovable(booking) && (
-        <>
-          <Button label={t('calendar.move.title')} onPress={() => setSheetName('move')} />
-          <Button label={t('calendar.extend.title')} onPress={() => setSheetName('extend')} />
-        </>
-      )}
-      {isConfirmed && <Button label={t('calendar.edit')} onPress={() => setSheetName('edit')} />}
-      {isConfirmed && Date.parse(startsAt) <= nowMs && (
-        <Button
-          label={t(isNoShow ? 'calendar.clearNoShow' : 'calendar.noShow')}
-          isPending={noShow.isPending}
-          onPress={() =>
-            noShow.send({ params: { clubId, bookingId }, body: { isNoShow: !isNoShow } })
-          }
-        />
-      )}
-      <CancelBookingButton clubId={clubId} booking={booking} scope="single" />
-      {booking.seriesId && (
-        <CancelBookingButton clubId={clubId} booking={booking} scope="following" />
-      )}
+    <>
+      <ButtonRow>
+        {isMovable(booking) &&
+          (['move', 'extend'] as const).map((name) => (
+            <Button
+              key={name}
+              label={t(`calendar.${name}.title`)}
+              onPress={() => setSheetName(name)}
+            />
+          ))}
+        {isConfirmed && <Button label={t('calendar.edit')} onPress={() => setSheetName('edit')} />}
+        {isConfirmed && Date.parse(startsAt) <= nowMs && (
+          <Button
+            label={t(isNoShow ? 'calendar.clearNoShow' : 'calendar.noShow')}
+            isPending={noShow.isPending}
+            onPress={() =>
+              noShow.send({ params: { clubId, bookingId }, body: { isNoShow: !isNoShow } })
+            }
+          />
+        )}
+        <CancelBookingButton clubId={clubId} booking={booking} scope="single" />
+        {booking.seriesId && (
+          <CancelBookingButton clubId={clubId} booking={booking} scope="following" />
+        )}
+      </ButtonRow>
       {sheetName === 'edit' && <EditBookingSheet {...sheet} clubId={clubId} />}
       {(sheetName === 'move' || sheetName === 'extend') && (
         <MoveBookingSheet
@@ -52,6 +56,6 @@ export function StaffActions({ day, booking }: { day: CalendarDay; booking: Club
           target={{ courtId, date, startMinute: getBusinessMinute(date, startsAt) }}
         />
       )}
-    </Row>
+    </>
   );
 }

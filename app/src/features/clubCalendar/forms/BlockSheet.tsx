@@ -7,10 +7,11 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
 import { confirmAction } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
-import { Chip, MultiChipField } from '../../../ui/Chip';
+import { Chip } from '../../../ui/Chip';
 import { Row } from '../../../ui/Layout';
 import { Notice } from '../../../ui/Notice';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { SelectAllField } from '../../../ui/SelectAllField';
 import { Sheet } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
 import { CancellationList } from '../details/CancellationList';
@@ -95,7 +96,7 @@ export function BlockSheet({ day, onClose, onCreated }: BlockSheetProps) {
       onClose={onClose}
       footer={footer}
     >
-      <MultiChipField
+      <SelectAllField
         {...form.bindField('courtIds')}
         label={t('courts.title')}
         options={day.courts.map(({ id, name }) => ({ value: id, label: name }))}

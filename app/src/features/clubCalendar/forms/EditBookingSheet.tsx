@@ -1,4 +1,5 @@
 import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
+import { formatPhone } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
 import { FormSheet } from '../../../ui/FormSheet';
@@ -12,7 +13,7 @@ export function EditBookingSheet({ clubId, booking, onClose }: EditBookingSheetP
   const { t } = useTranslation();
   const initialValues = {
     customerName: booking.customerName ?? '',
-    customerPhone: booking.customerPhone ?? '',
+    customerPhone: formatPhone(booking.customerPhone ?? ''),
     priceTetri: booking.priceTetri as number | undefined,
     note: booking.note,
   };
@@ -44,7 +45,7 @@ export function EditBookingSheet({ clubId, booking, onClose }: EditBookingSheetP
       <MoneyField
         {...form.bindField('priceTetri')}
         label={t('common.price')}
-        placeholder={String(booking.priceTetri / 100)}
+        placeholderTetri={booking.priceTetri}
       />
       <TextField {...form.bindField('note')} label={t('calendar.note')} multiline />
     </FormSheet>

@@ -94,11 +94,11 @@ export function MoveBookingSheet({ day, booking, mode, target, onClose }: MoveBo
         <MoneyField
           {...form.bindField('priceTetri')}
           label={t('common.price')}
-          placeholder={quote.pricePlaceholder}
+          placeholderTetri={quote.listPriceTetri}
         />
       </FieldPair>
       <Text variant="caption" color="textMuted">
-        {t('calendar.move.hint')}
+        {t(`calendar.${mode}.hint`)}
       </Text>
     </Sheet>
   );

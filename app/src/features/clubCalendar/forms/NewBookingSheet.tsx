@@ -1,5 +1,5 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
-import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
+import { addDays } from '@padel/core/domain/dates.ts';
 import { MAX_SERIES_WEEKS } from '@padel/core/domain/staffBookings.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +11,12 @@ import { FieldPair } from '../../../ui/FieldPair';
 import { MoneyField } from '../../../ui/MoneyField';
 import { Notice } from '../../../ui/Notice';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { SelectField } from '../../../ui/Select';
 import { Sheet } from '../../../ui/Sheet';
-import { Stepper } from '../../../ui/Stepper';
 import { TextField } from '../../../ui/TextField';
 import { useFormat } from '../../../ui/useFormat';
 import type { ConsoleParams } from '../../consoles/screens';
-import { areRowsFree, type Cell, getCurrentRowIndex, getRowMinute } from '../grid/gridLayout';
+import { type Cell, findFreeCell } from '../grid/gridLayout';
 import { CustomerFields } from './CustomerFields';
 import { DurationField, SlotFields } from './SlotFields';
 import { useStaffQuote } from './useStaffQuote';
@@ -30,16 +30,6 @@ const DEFAULT_VALUES = {
   priceTetri: undefined as number | undefined,
 };
 
-/** Returns the current half hour, on a court that is free then if there is one. */
-function getDefaultCell(day: CalendarDay, nowMs: number): Cell {
-  const start = getCurrentRowIndex(day, nowMs);
-  const rows = { start, end: start + DEFAULT_VALUES.durationMinutes / GRID_STEP_MINUTES };
-  const court =
-    day.courts.find(({ id, isArchived }) => !isArchived && areRowsFree(day, id, rows)) ??
-    day.courts[0];
-  return { courtId: court?.id ?? '', date: day.date, startMinute: getRowMinute(day, start) };
-}
-
 type NewBookingSheetProps = { day: CalendarDay; cell: Cell | undefined; onClose: () => void };
 
 export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
@@ -49,7 +39,7 @@ export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
   const nowMs = useNow();
   const [initialValues] = useState(() => ({
     ...DEFAULT_VALUES,
-    ...(cell ?? getDefaultCell(day, nowMs)),
+    ...(cell ?? findFreeCell(day, nowMs, DEFAULT_VALUES.durationMinutes)),
   }));
   const form = useForm('POST /clubs/:clubId/bookings', initialValues, {
     onSuccess: ({ date, startsAt, court }) => {
@@ -80,6 +70,15 @@ export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
       ? t('courts.sections.book')
       : t('bookings.bookFor', { priceTetri });
   }
+  const repeatOptions = Array.from({ length: MAX_SERIES_WEEKS }, (_, weekIndex) =>
+    weekIndex === 0
+      ? { value: 1, label: t('calendar.series.once') }
+      : {
+          value: weekIndex + 1,
+          label: t('calendar.series.weeks', { count: weekIndex + 1 }),
+          description: t('calendar.series.lastGame', { date: addDays(values.date, weekIndex * 7) }),
+        },
+  );
   const skippedDates = conflictDates.map((date) => formatDate(date, 'shortDayMonth')).join(', ');
   const footer = (
     <>
@@ -115,21 +114,17 @@ export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
       />
       <FieldPair>
         <DurationField {...form.bindField('durationMinutes')} />
-        <Stepper
+        <SelectField
           {...form.bindField('weekCount')}
           label={t('calendar.series.repeat')}
-          min={1}
-          max={MAX_SERIES_WEEKS}
-          formatValue={(count) =>
-            isSeries ? t('calendar.series.weeks', { count }) : t('calendar.series.once')
-          }
+          options={repeatOptions}
         />
       </FieldPair>
       <FieldPair>
         <MoneyField
           {...form.bindField('priceTetri')}
           label={t(isSeries ? 'calendar.series.price' : 'common.price')}
-          placeholder={quote.pricePlaceholder}
+          placeholderTetri={quote.listPriceTetri}
         />
         <TextField
           {...form.bindField('note')}

@@ -36,7 +36,7 @@ export function useStaffQuote(clubId: string, request: QuoteRequest) {
     ),
     /** The typed price, or else the quoted one. */
     priceTetri,
-    pricePlaceholder: listPriceTetri === undefined ? undefined : String(listPriceTetri / 100),
+    listPriceTetri,
     /** Why the form cannot be submitted. */
     refusal: data && findRefusal(),
     isLoading: !data && !error,

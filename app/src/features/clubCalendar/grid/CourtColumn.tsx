@@ -2,6 +2,7 @@ import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
+import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
 import { areRowsFree, type Cell, getRowMinute, type Grid } from './gridLayout';
 
@@ -34,8 +35,16 @@ export function CourtColumn({ day, cellSize, court, onSelectCell }: CourtColumnP
             aria-label={`${actionLabel}: ${court.name}, ${formatTime(startsAt)}`}
             tabIndex={Platform.OS === 'web' ? -1 : undefined}
             onPress={() => onSelectCell({ courtId: court.id, date: day.date, startMinute })}
-            style={({ pressed }) => [style, pressed && styles.pressed]}
-          />
+            style={({ pressed, hovered }) => [style, (pressed || hovered) && styles.highlighted]}
+          >
+            {({ hovered }) =>
+              hovered && (
+                <Text variant="captionStrong" color="primary">
+                  {formatTime(startsAt)}
+                </Text>
+              )
+            }
+          </Pressable>
         );
       })}
     </View>
@@ -46,5 +55,5 @@ const useStyles = createStyles((colors) => ({
   cell: { borderLeftWidth: 1, borderColor: colors.border },
   endOfHour: { borderBottomWidth: 1 },
   closed: { backgroundColor: colors.background },
-  pressed: { backgroundColor: colors.primarySubtle },
+  highlighted: { justifyContent: 'center', paddingLeft: 12, backgroundColor: colors.primarySubtle },
 }));

@@ -73,6 +73,7 @@ export function DayGrid({
               {day.courts.map((court) => (
                 <CourtColumn key={court.id} {...grid} court={court} onSelectCell={onSelectCell} />
               ))}
+              <NowLine {...grid} nowMs={nowMs} />
               {day.entries.map((entry) => (
                 <EntryCard
                   key={`${entry.courtId} ${entry.startsAt}`}
@@ -86,8 +87,7 @@ export function DayGrid({
                 />
               ))}
               {drag && <DropPreview {...grid} drag={drag} />}
-              <NowLine {...grid} nowMs={nowMs} />
-              <TimeAxis {...grid} scrollX={scrollX} />
+              <TimeAxis {...grid} scrollX={scrollX} nowMs={nowMs} />
             </View>
           </Animated.ScrollView>
         </View>

@@ -2,13 +2,12 @@ import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
-import { Text } from '../../../ui/Text';
 import { RADIUS, TONES, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { describeEntry, getEntryNote } from '../describeEntry';
-import { computeFrame, getRowInterval, type Grid, MAX_FONT_SCALE } from './gridLayout';
+import { EntryText, LINE_HEIGHT } from './EntryText';
+import { computeFrame, getRowInterval, type Grid } from './gridLayout';
 
-const LINE_HEIGHT = 18;
 const VERTICAL_INSETS = 12;
 /** The text of an entry of at least this many rows stays in view while its top scrolls away. */
 const MIN_STICKY_ROW_COUNT = 4;
@@ -40,7 +39,10 @@ export function EntryCard({
   const frame = computeFrame({ day, cellSize }, entry.courtId, getRowInterval(day, entry));
   const lineCount = Math.max(1, Math.floor((frame.height - VERTICAL_INSETS) / LINE_HEIGHT));
   const lines = [title, status, getEntryNote(t, entry)].filter(Boolean);
-  const maxTextOffset = frame.height - VERTICAL_INSETS - lines.length * LINE_HEIGHT;
+  // The title, and then the status, may take a second line where the entry is tall enough.
+  const wrappedCount = Math.min(2, lineCount - lines.length);
+  const maxTextOffset =
+    frame.height - VERTICAL_INSETS - (lines.length + wrappedCount) * LINE_HEIGHT;
   const translateY =
     frame.height < MIN_STICKY_ROW_COUNT * cellSize.height
       ? 0
@@ -64,15 +66,13 @@ export function EntryCard({
       >
         <Animated.View style={{ transform: [{ translateY }] }}>
           {lines.slice(0, lineCount).map((line, index) => (
-            <Text
+            <EntryText
               key={index}
-              variant={index === 0 ? 'captionStrong' : 'caption'}
+              text={line}
+              maxLineCount={index < wrappedCount ? 2 : 1}
               color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {line}
-            </Text>
+              isStrong={index === 0}
+            />
           ))}
         </Animated.View>
       </Touchable>

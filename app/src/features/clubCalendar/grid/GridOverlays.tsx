@@ -14,9 +14,21 @@ import {
 } from './gridLayout';
 import type { Drag } from './useBookingDrag';
 
+/** Returns the vertical position of an instant, or `undefined` outside the grid. */
+function findTop({ day, cellSize }: Grid, epochMs: number): number | undefined {
+  const rowOffset = getRowOffset(day, epochMs);
+  return rowOffset >= 0 && rowOffset < day.rows.length ? rowOffset * cellSize.height : undefined;
+}
+
 /** Follows `scrollX`, so that it stays at the left edge while the courts scroll under it. */
-export function TimeAxis({ day, cellSize, scrollX }: Grid & { scrollX: Animated.Value }) {
+export function TimeAxis({
+  day,
+  cellSize,
+  scrollX,
+  nowMs,
+}: Grid & { scrollX: Animated.Value; nowMs: number }) {
   const styles = useStyles();
+  const nowTop = findTop({ day, cellSize }, nowMs);
   return (
     <Animated.View aria-hidden style={[styles.timeAxis, { transform: [{ translateX: scrollX }] }]}>
       {day.rows.map(({ startsAt }, rowIndex) => (
@@ -33,15 +45,16 @@ export function TimeAxis({ day, cellSize, scrollX }: Grid & { scrollX: Animated.
           )}
         </View>
       ))}
+      {nowTop !== undefined && <View style={[styles.nowMarker, { top: nowTop }]} />}
     </Animated.View>
   );
 }
 
-export function NowLine({ day, cellSize, nowMs }: Grid & { nowMs: number }) {
+/** Drawn behind the entries, so that it strikes out no name. The time axis marks the same instant. */
+export function NowLine({ nowMs, ...grid }: Grid & { nowMs: number }) {
   const styles = useStyles();
-  const rowOffset = getRowOffset(day, nowMs);
-  if (rowOffset < 0 || rowOffset >= day.rows.length) return null;
-  return <View style={[styles.nowLine, { top: rowOffset * cellSize.height - 1 }]} />;
+  const top = findTop(grid, nowMs);
+  return top !== undefined && <View style={[styles.nowLine, { top }]} />;
 }
 
 /** Where the dragged booking would land. It turns red over time that is taken. */
@@ -89,8 +102,18 @@ const useStyles = createStyles((colors) => ({
     left: 0,
     right: 0,
     height: 2,
+    marginTop: -1,
     backgroundColor: colors.danger,
     pointerEvents: 'none',
+  },
+  nowMarker: {
+    position: 'absolute',
+    right: -4,
+    width: 10,
+    height: 10,
+    marginTop: -5,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.danger,
   },
   dropPreview: {
     position: 'absolute',

@@ -53,3 +53,19 @@ export function getCurrentRowIndex(day: CalendarDay, nowMs: number): number {
   const firstOpenIndex = day.rows.findIndex(({ isOpen }) => isOpen);
   return day.rows[rowIndex] ? rowIndex : Math.max(0, firstOpenIndex);
 }
+
+/** Returns the first cell from `nowMs` on with `durationMinutes` free, or else the first court's current one. */
+export function findFreeCell(day: CalendarDay, nowMs: number, durationMinutes: number): Cell {
+  const courts = day.courts.filter(({ isArchived }) => !isArchived);
+  const currentIndex = getCurrentRowIndex(day, nowMs);
+  for (let start = currentIndex; start < day.rows.length; start += 1) {
+    const rows = { start, end: start + durationMinutes / GRID_STEP_MINUTES };
+    const court = courts.find(({ id }) => areRowsFree(day, id, rows));
+    if (court) return { courtId: court.id, date: day.date, startMinute: getRowMinute(day, start) };
+  }
+  return {
+    courtId: day.courts[0]?.id ?? '',
+    date: day.date,
+    startMinute: getRowMinute(day, currentIndex),
+  };
+}
