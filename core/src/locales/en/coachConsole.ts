@@ -93,8 +93,7 @@ export default {
       cardTetri: 'Paid by card in the app',
       cashTetri: 'Received in cash',
       unpaidTetri: 'Not marked paid',
-      courtFees:
-        'The cash payments also included {{cashCourtTetri, price}} of court fees for the clubs.',
+      courtFees: 'Court fees still to hand in to the clubs: {{cashCourtTetri, price}}',
     },
     profile: {
       title: 'Coach profile',

@@ -96,7 +96,7 @@ export default {
       cardTetri: 'ბარათით აპში',
       cashTetri: 'მიღებულია ნაღდით',
       unpaidTetri: 'გადახდა არ მონიშნულა',
-      courtFees: 'ნაღდი გადახდები კლუბების კორტის საფასურსაც მოიცავდა: {{cashCourtTetri, price}}.',
+      courtFees: 'კორტების საფასური, რომელიც კლუბებს უნდა გადასცეთ: {{cashCourtTetri, price}}',
     },
     profile: {
       title: 'მწვრთნელის პროფილი',

@@ -95,7 +95,7 @@ export default {
       cardTetri: 'Картой в приложении',
       cashTetri: 'Получено наличными',
       unpaidTetri: 'Оплата не отмечена',
-      courtFees: 'В наличные также вошла плата клубам за корты: {{cashCourtTetri, price}}.',
+      courtFees: 'Осталось передать клубам за корты: {{cashCourtTetri, price}}',
     },
     profile: {
       title: 'Профиль тренера',

@@ -94,7 +94,7 @@ export default {
       cardTetri: 'Карткою в застосунку',
       cashTetri: 'Отримано готівкою',
       unpaidTetri: 'Оплату не позначено',
-      courtFees: 'Готівка також включала плату клубам за корти: {{cashCourtTetri, price}}.',
+      courtFees: 'Залишилося передати клубам за корти: {{cashCourtTetri, price}}',
     },
     profile: {
       title: 'Профіль тренера',

@@ -2,9 +2,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/Button';
 import { ChipField } from '../../../ui/Chip';
 import { ConsoleScreen } from '../../../ui/Console';
+import { Row, Stack } from '../../../ui/Layout';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { EmptyState } from '../../../ui/StateViews';
 import { WEEKDAY_INDEXES } from '../../../ui/useFormat';
@@ -43,13 +44,17 @@ export function AvailabilitySection({ coach }: CoachSectionProps) {
     >
       {club ? (
         <>
-          <ChipField
-            label={t('common.club')}
-            options={coach.clubs.map(({ id, name }) => ({ value: id, label: name }))}
-            value={club.id}
-            onChange={setClubId}
-          />
-          {coach.isCertified && <Button {...addClubAction} />}
+          <Row align="flex-end">
+            <Stack isFlexible>
+              <ChipField
+                label={t('common.club')}
+                options={coach.clubs.map(({ id, name }) => ({ value: id, label: name }))}
+                value={club.id}
+                onChange={setClubId}
+              />
+            </Stack>
+            {coach.isCertified && <IconButton {...addClubAction} isOutlined />}
+          </Row>
           <ClubHours
             key={club.id}
             club={club}

@@ -93,7 +93,7 @@ export function LessonTypeSheet({
         label={t('coachConsole.prices.yourPrice')}
         hint={t('coachConsole.prices.hint')}
       />
-      {!lessonType && replacedType && (
+      {!lessonType && replacedType && form.isDirty && (
         <Notice
           tone="warning"
           message={t('coachConsole.prices.replaces', { priceTetri: replacedType.priceTetri })}

@@ -20,7 +20,7 @@ export function ScheduleSection({ coach }: CoachSectionProps) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const [isEntering, setIsEntering] = useState(false);
-  const query = useApiList('GET /me/coach/lessons', { query: { period } });
+  const query = useApiList('GET /me/coach/lessons', { query: { period, limit: 20 } });
   const { isCertified, lessonTypes } = coach;
   const clubs = coach.clubs.filter(({ isAccepted }) => isAccepted);
   const canTeach = isCertified && clubs.length > 0 && lessonTypes.length > 0;
