@@ -7,6 +7,7 @@ import {
   chooseTime,
   configureVenue,
   DESKTOP_VIEWPORT,
+  openMenuSection,
   openSection,
   saveSheet,
 } from './support/clubSetup.ts';
@@ -30,8 +31,7 @@ test('lists a booking on a closed date, fills a price gap and schedules a price 
   await expect(getButton(page, 'Move')).toBeVisible();
   await clickButton(page, 'Close');
 
-  await clickButton(page, 'Menu');
-  await chooseOption(page, 'Opening hours');
+  await openMenuSection(page, 'Opening hours');
   await clickButton(page, /^Sunday/);
   await chooseTime(page, 'From', '07:00');
   await saveSheet(page);
@@ -145,6 +145,7 @@ test('activates a city and lists an external club there while the map is unavail
   await fillField(page, 'Website', 'steel.example');
   await saveSheet(page, 'Continue');
   await configureVenue(page, { courtCount: 1 });
+  await expect(getButton(page, 'Calendar')).toHaveCount(0);
   await clickButton(page, /^Set-up is complete/);
   await clickButton(page, 'Approve and list');
   await clickButton(page, "Open the club's page");

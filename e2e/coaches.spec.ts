@@ -77,6 +77,7 @@ test('takes a coach from the application to an accepted lesson', async ({ scenar
   await clickButton(adminPage, 'Certificate');
   expect((await download).suggestedFilename()).toBe('certificate.pdf');
   await clickButton(adminPage, 'Certify');
+  await clickButton(getDialog(adminPage), 'Certify');
 
   await openSection(page, 'Clubs and hours');
   await clickButton(page, 'Add a club');
@@ -84,6 +85,8 @@ test('takes a coach from the application to an accepted lesson', async ({ scenar
   await clickButton(page, 'Ask to teach here');
   await clickButton(page, 'Set weekly hours');
   await clickButton(page, 'Save');
+  await openSection(page, 'Schedule');
+  await expectText(page, 'Wait for a club to accept you');
   const managerPage = await openApp(`/clubs/${club.id}/console?section=coaches`, {
     user: await scenario.createManager(club),
   });
@@ -94,8 +97,6 @@ test('takes a coach from the application to an accepted lesson', async ({ scenar
   await chooseTomorrowAtTen(studentPage);
   await clickButton(studentPage, 'Request for 130 ₾');
   await expectText(studentPage, 'Awaiting acceptance');
-  await openSection(page, 'Schedule');
-  await clickButton(page, /^Tomorrow, 10:00–11:00/);
   await clickButton(page, 'Accept');
   await expectText(studentPage, 'Lesson confirmed');
 });

@@ -3,7 +3,14 @@ import { chooseOption, clickButton, fillField, getDialog } from './actions.ts';
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 
-export const openSection = (page, name) => clickButton(page.getByRole('navigation'), name);
+/** A count of pending work may follow `name`. */
+export const openSection = (page, name) =>
+  clickButton(page.getByRole('navigation'), new RegExp(`^${name}`));
+
+export async function openMenuSection(page, name) {
+  await clickButton(page, 'Menu');
+  await openSection(page, name);
+}
 
 export async function saveSheet(page, buttonName = 'Save') {
   await clickButton(getDialog(page), buttonName);

@@ -73,6 +73,7 @@ export default async function listStops({ demo: { referenceClub, accounts }, sce
     createAdminStop('admin-club', 'clubs', pressFirstButton('clubSettings.stages.ready.title')),
     createAdminStop('admin-external-club', 'clubs', pressFirstButton('admin.clubs.addExternal')),
     createAdminStop('admin-cities', 'cities'),
+    createAdminStop('admin-menu', 'cities', pressFirstButton('common.menu')),
     createAdminStop('admin-administrators', 'administrators'),
   ];
 }

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { bookPaidLesson, createLessonScenario, tryBookLesson } from './support/coaches.ts';
+import { createManagedClub } from './support/clubConsole.ts';
+import {
+  bookPaidLesson,
+  createCoach,
+  createLessonScenario,
+  tryBookLesson,
+} from './support/coaches.ts';
 import { test } from './support/fixtures.ts';
 import { createImage } from './support/images.ts';
-import { createMatch, listNotificationTypes } from './support/matches.ts';
-import { buildUserInput, reportPlayer } from './support/moderation.ts';
+import { createMatch, createPlayedMatch, listNotificationTypes } from './support/matches.ts';
+import { buildUserInput, createFailingRefund, reportPlayer } from './support/moderation.ts';
 import { buildSlot, START_TIME } from './support/slots.ts';
 import { createTournament } from './support/tournaments.ts';
 
@@ -190,4 +196,29 @@ test('deletes a suspended account on request once, and lists who deleted each ac
   expect(await listItems(admin, '/admin/users')).toMatchObject([{ id: admin.id }]);
   expect(await listActions(admin)).toEqual(['userDeleted']);
   expect(server.dependencies.mailer.listMails()).toHaveLength(2);
+});
+
+test('counts only the work that an administrator can act on', async ({ server, scenario }) => {
+  const admin = await scenario.createAdmin();
+  const { club, players, match } = await createPlayedMatch(server, scenario);
+  await match.reportResult(players[0]);
+  await match.disputeResult(players[2]);
+  await createManagedClub(scenario, { status: 'pending' });
+  await createManagedClub(scenario, { status: 'pending', courtCount: 0 });
+  await createCoach(server, scenario, { isCertified: false });
+  const coach = await createCoach(server, scenario);
+  for (const { id: clubId } of [club, await scenario.createClub({ kind: 'external' })])
+    await coach.callApi('PUT /me/coach/clubs/:clubId', { params: { clubId } });
+  await createFailingRefund(server, scenario, club, players[0]);
+  await reportPlayer(players[0], players[1]);
+  const reportId = (await reportPlayer(players[0], players[2])).body.id;
+  await admin.callApi('PUT /admin/reports/:reportId/closure', { params: { reportId } });
+
+  expect(await admin.callApi('GET /admin/pending-counts')).toEqual({
+    clubs: 1,
+    coaches: 2,
+    disputes: 1,
+    reports: 1,
+    refunds: 1,
+  });
 });

@@ -1,17 +1,21 @@
+import { useNavigationState } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
-import { type ComponentType, createContext, useContext, useState } from 'react';
+import { type ComponentType, createContext, type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAppNavigation, useParamsUpdater } from '../navigation/useAppNavigation';
 import { Button, IconButton } from './Button';
 import type { IconComponent } from './Icon';
+import { ListCard } from './List';
 import { LoadBoundary } from './LoadBoundary';
+import { NavigationItems } from './NavigationItems';
 import { Screen, type ScreenProps } from './Screen';
-import { SelectSheet } from './Select';
+import { Sheet } from './Sheet';
 import { SidebarLayout } from './SidebarLayout';
 import { ErrorState } from './StateViews';
-import { useIsWide } from './theme';
+import { createStyles, RADIUS, useIsWide } from './theme';
 
 /** `name` is the value of the `section` route param. `component` renders a `ConsoleScreen`. */
 export type ConsoleSection<Props> = Readonly<{
@@ -21,13 +25,44 @@ export type ConsoleSection<Props> = Readonly<{
   component: ComponentType<Props>;
 }>;
 
-const MenuOpenerContext = createContext<(() => void) | undefined>(undefined);
+/** The button that opens the menu. A wide window has none. */
+const MenuButtonContext = createContext<ReactNode>(null);
+
+function MenuButton({ hasPendingWork, onPress }: { hasPendingWork: boolean; onPress: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View>
+      <IconButton icon={Menu} label={t('common.menu')} onPress={onPress} />
+      {hasPendingWork && <View style={styles.pendingMarker} />}
+    </View>
+  );
+}
+
+/** An administrator who opened a club's console returns to Administration. */
+function ExitButton() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isFromAdmin = useNavigationState(({ routes }) => routes.at(-2)?.name === 'Admin');
+  return (
+    <Button
+      variant="plain"
+      icon={ArrowLeft}
+      label={t(isFromAdmin ? 'common.back' : 'common.backToApp')}
+      onPress={() =>
+        isFromAdmin ? navigation.goBack() : navigation.popTo('Tabs', { screen: 'Profile' })
+      }
+    />
+  );
+}
 
 type ConsoleLayoutProps<Props> = {
   title: string;
   sections: readonly ConsoleSection<Props>[];
   sectionName: string | undefined;
   sectionProps: Props;
+  /** By section name: how many things wait for the user there. */
+  pendingCounts?: Partial<Record<string, number>>;
 };
 
 /** Switches between a console's sections: in a sidebar on a wide window, and in a menu on a phone. */
@@ -36,38 +71,42 @@ export function ConsoleLayout<Props extends object>({
   sections,
   sectionName,
   sectionProps,
+  pendingCounts,
 }: ConsoleLayoutProps<Props>) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<{ section: string }>();
   const isWide = useIsWide();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const active = sections.find(({ name }) => name === sectionName) ?? sections[0];
   if (!active) return null;
 
-  const options = sections.map(({ name, icon, labelKey }) => ({
+  const items = sections.map(({ name, icon, labelKey }) => ({
     value: name,
     icon,
     label: t(labelKey),
+    pendingCount: pendingCounts?.[name],
   }));
-  const selection = {
+  const menu = {
+    items,
     value: active.name,
-    onChange: (section: string) => updateParams({ section }),
+    onChange: (section: string) => {
+      setIsMenuOpen(false);
+      updateParams({ section });
+    },
   };
-  const exitButton = (
-    <Button
-      variant="plain"
-      icon={ArrowLeft}
-      label={t('common.backToApp')}
-      onPress={() => navigation.popTo('Tabs', { screen: 'Profile' })}
+  const menuButton = !isWide && (
+    <MenuButton
+      hasPendingWork={items.some(
+        ({ value, pendingCount }) => pendingCount && value !== active.name,
+      )}
+      onPress={() => setIsMenuOpen(true)}
     />
   );
   return (
-    <SidebarLayout {...selection} title={title} items={options} footer={exitButton}>
-      <MenuOpenerContext value={isWide ? undefined : () => setIsMenuOpen(true)}>
+    <SidebarLayout {...menu} title={title} footer={<ExitButton />}>
+      <MenuButtonContext value={menuButton}>
         <LoadBoundary
           key={active.name}
-
           renderFailure={(error, retry) => (
             <ConsoleScreen title={t(active.labelKey)}>
               <ErrorState error={error} onRetry={retry} />
@@ -76,14 +115,13 @@ export function ConsoleLayout<Props extends object>({
         >
           <active.component {...sectionProps} />
         </LoadBoundary>
-      </MenuOpenerContext>
+      </MenuButtonContext>
       {isMenuOpen && (
-        <SelectSheet
-          {...selection}
-          label={title}
-          options={options}
-          onClose={() => setIsMenuOpen(false)}
-        />
+        <Sheet title={title} onClose={() => setIsMenuOpen(false)}>
+          <ListCard role="navigation" aria-label={title}>
+            <NavigationItems {...menu} />
+          </ListCard>
+        </Sheet>
       )}
     </SidebarLayout>
   );
@@ -91,18 +129,30 @@ export function ConsoleLayout<Props extends object>({
 
 /** The `Screen` of one section inside a `ConsoleLayout`. */
 export function ConsoleScreen({ actions, ...screen }: ScreenProps) {
-  const { t } = useTranslation();
-  const openMenu = useContext(MenuOpenerContext);
+  const menuButton = useContext(MenuButtonContext);
   return (
     <Screen
-      onBack={openMenu ? undefined : null}
+      onBack={menuButton ? undefined : null}
       {...screen}
       actions={
         <>
           {actions}
-          {openMenu && <IconButton icon={Menu} label={t('common.menu')} onPress={openMenu} />}
+          {menuButton}
         </>
       }
     />
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  pendingMarker: {
+    position: 'absolute',
+    top: 8,
+    right: 6,
+    width: 10,
+    height: 10,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.danger,
+    pointerEvents: 'none',
+  },
+}));

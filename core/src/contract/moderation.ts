@@ -147,6 +147,16 @@ export const moderationRoutes = {
     query: PageQuery.merge({ firstDate: LocalDate, lastDate: LocalDate }),
     response: definePage(Payout),
   },
+  'GET /admin/pending-counts': {
+    summary: 'How many items await an administrator in each section, counting at most one page',
+    response: type({
+      clubs: 'number',
+      coaches: 'number',
+      disputes: 'number',
+      reports: 'number',
+      refunds: 'number',
+    }),
+  },
   'GET /admin/actions': {
     summary: "The log of administrators' actions, latest first",
     query: PageQuery,

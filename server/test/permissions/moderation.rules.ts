@@ -45,5 +45,6 @@ export default {
     allowed: ADMIN,
     prepareInput: () => ({ query: { firstDate: TODAY, lastDate: TODAY } }),
   },
+  'GET /admin/pending-counts': { allowed: ADMIN },
   'GET /admin/actions': { allowed: ADMIN },
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
+import { useApiQuery } from '../../api/useApiQuery';
 import { ConsoleLayout } from '../../ui/Console';
 import { adminSections } from '../admin/sections';
 import { coachAdminSections } from '../coaches/sections';
@@ -18,6 +19,7 @@ export const ADMIN_CONSOLE_SECTIONS = [
 export default function AdminScreen({ section }: NonNullable<ConsoleParams['Admin']>) {
   const { t } = useTranslation();
   const me = useMe().data;
+  const pendingCounts = useApiQuery('GET /admin/pending-counts', me?.isAdmin ? {} : null).data;
   if (!me?.isAdmin) return <ForbiddenScreen />;
   return (
     <ConsoleLayout
@@ -25,6 +27,7 @@ export default function AdminScreen({ section }: NonNullable<ConsoleParams['Admi
       sections={ADMIN_CONSOLE_SECTIONS}
       sectionName={section}
       sectionProps={{}}
+      pendingCounts={pendingCounts}
     />
   );
 }

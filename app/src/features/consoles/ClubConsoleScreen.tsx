@@ -7,6 +7,7 @@ import { dataSections } from '../clubData/sections';
 import { profileSections, scheduleSections } from '../clubSettings/sections';
 import { getInitialSection } from '../clubSettings/useClubSettings';
 import { coachClubSections } from '../coaches/sections';
+import { useClubCoaches } from '../coaches/staff/useClubCoaches';
 import { ForbiddenScreen } from './ForbiddenScreen';
 import type { ConsoleParams } from './screens';
 
@@ -18,6 +19,9 @@ export const CLUB_CONSOLE_SECTIONS = [
   ...profileSections,
 ];
 
+/** An external club has no bookings here. Its prices can be entered before it becomes managed. */
+const EXTERNAL_CLUB_SECTIONS = [...profileSections, ...scheduleSections, ...coachClubSections];
+
 export default function ClubConsoleScreen(params: ConsoleParams['ClubConsole']) {
   const { t } = useTranslation();
   const me = useMe().data;
@@ -27,13 +31,15 @@ export default function ClubConsoleScreen(params: ConsoleParams['ClubConsole']) 
     'GET /clubs/:clubId/settings',
     hasAccess ? { params: { clubId } } : null,
   ).data;
+  const coaches = useClubCoaches(hasAccess ? clubId : undefined).data?.items;
   if (!hasAccess) return <ForbiddenScreen />;
   return (
     <ConsoleLayout
       title={club?.name ?? t('common.club')}
-      sections={CLUB_CONSOLE_SECTIONS}
+      sections={club?.kind === 'external' ? EXTERNAL_CLUB_SECTIONS : CLUB_CONSOLE_SECTIONS}
       sectionName={params.section ?? (club && getInitialSection(club))}
       sectionProps={params}
+      pendingCounts={{ coaches: coaches?.filter(({ isAccepted }) => !isAccepted).length }}
     />
   );
 }

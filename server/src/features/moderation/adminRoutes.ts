@@ -1,6 +1,7 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { runAdminTransaction } from '../admin/runAdminTransaction.ts';
 import { previewDeletion } from '../privacy/previewDeletion.ts';
+import { countPendingWork } from './countPendingWork.ts';
 import { listFailingRefunds, retryRefund } from './failingRefunds.ts';
 import { listAdminActions } from './listAdminActions.ts';
 import { listPayouts } from './listPayouts.ts';
@@ -70,6 +71,10 @@ export const adminRoutes: readonly Route[] = [
   defineRoute('GET /admin/payouts', {
     access: 'admin',
     handler: ({ context, query }) => listPayouts(context.db, query),
+  }),
+  defineRoute('GET /admin/pending-counts', {
+    access: 'admin',
+    handler: ({ context, user }) => countPendingWork(context, user),
   }),
   defineRoute('GET /admin/actions', {
     access: 'admin',

@@ -13,6 +13,7 @@ import { CoachingSection } from '../CoachingSection';
 import type { CoachParams } from '../screens';
 import { AvailabilitySection } from './AvailabilitySection';
 import { EarningsSection } from './EarningsSection';
+import { useLessonRequests } from './LessonRequests';
 import { PricesSection } from './PricesSection';
 import { ProfileSection } from './ProfileSection';
 import { ScheduleSection } from './ScheduleSection';
@@ -54,6 +55,20 @@ export const COACH_CONSOLE_SECTIONS: readonly ConsoleSection<CoachSectionProps>[
   },
 ];
 
+function CoachConsole({ coach, section }: CoachSectionProps & { section: string | undefined }) {
+  const { t } = useTranslation();
+  const requests = useLessonRequests();
+  return (
+    <ConsoleLayout
+      title={t('coachConsole.title')}
+      sections={COACH_CONSOLE_SECTIONS}
+      sectionName={section}
+      sectionProps={{ coach }}
+      pendingCounts={{ schedule: requests.length }}
+    />
+  );
+}
+
 export default function CoachConsoleScreen({ section }: NonNullable<CoachParams['CoachConsole']>) {
   const { t } = useTranslation();
   const title = t('coachConsole.title');
@@ -61,12 +76,7 @@ export default function CoachConsoleScreen({ section }: NonNullable<CoachParams[
   if (!query.data) return <PlaceholderScreen title={title} query={query} />;
   const { coach } = query.data;
   return coach ? (
-    <ConsoleLayout
-      title={title}
-      sections={COACH_CONSOLE_SECTIONS}
-      sectionName={section}
-      sectionProps={{ coach }}
-    />
+    <CoachConsole coach={coach} section={section} />
   ) : (
     <Screen title={title}>
       <CoachingSection />

@@ -1,18 +1,14 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
-import { useApiList } from '../../../api/useApiList';
 import { ConsoleScreen } from '../../../ui/Console';
 import { QueryView } from '../../../ui/QueryView';
 import { EmptyState } from '../../../ui/StateViews';
 import { ClubCoachCard } from './ClubCoachCard';
+import { useClubCoaches } from './useClubCoaches';
 
 export default function ClubCoachesSection({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
-  const query = useApiList(
-    'GET /clubs/:clubId/coaches',
-    { params: { clubId } },
-    { shouldLoadAll: true },
-  );
+  const query = useClubCoaches(clubId);
   return (
     <ConsoleScreen title={t('coaches.title')}>
       <QueryView query={query}>

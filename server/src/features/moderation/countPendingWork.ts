@@ -1,0 +1,30 @@
+import { LIMITS } from '@padel/core/limits.ts';
+import type { Context } from '../../context.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import { listClubs } from '../admin/listClubs.ts';
+import { listReviewedCoaches } from '../coaches/certification/reviewCoach.ts';
+import { listClubCoaches } from '../coaches/clubs/listClubCoaches.ts';
+import { listDisputes } from '../matches/listMatches.ts';
+import { listFailingRefunds } from './failingRefunds.ts';
+import { listReports } from './reports.ts';
+
+/** Counts the first page of each section's own list, so that a count never disagrees with its list. */
+export async function countPendingWork(context: Context, admin: SessionUser) {
+  const page = { limit: LIMITS.pageSize };
+  const [clubs, coaches, coachRequests, disputes, reports, refunds] = await Promise.all([
+    listClubs(context, { ...page, status: 'pending' }),
+    listReviewedCoaches(context, page),
+    listClubCoaches(context, { kind: 'external', isAccepted: false }, page),
+    listDisputes(context, admin, page),
+    listReports(context.db, { ...page, isClosed: false }),
+    listFailingRefunds(context.db, page),
+  ]);
+  const applicants = coaches.items.filter(({ application }) => application.status === 'pending');
+  return {
+    clubs: clubs.items.filter(({ missingSteps }) => missingSteps.length === 0).length,
+    coaches: applicants.length + coachRequests.items.length,
+    disputes: disputes.items.length,
+    reports: reports.items.length,
+    refunds: refunds.items.length,
+  };
+}
