@@ -117,6 +117,8 @@ export default {
       invalidPhone: '"{{value}}" isn\'t a phone number, so it goes into the note.',
       noPrice: 'Neither the file nor your price table has a price, so it is 0.',
       listPrice: 'No price, so the one from your price table is used.',
+      afterMidnight:
+        'Read as the night after {{value, date}}. For the following night, write the next date.',
     },
     openCalendar: 'Open the calendar',
   },
