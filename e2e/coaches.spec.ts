@@ -9,12 +9,8 @@ import {
   getButton,
   getDialog,
 } from './support/actions.ts';
+import { openMenuSection } from './support/clubSetup.ts';
 import { test } from './support/fixtures.ts';
-
-async function openSection(page, name) {
-  await clickButton(page, 'Menu');
-  await chooseOption(page, name);
-}
 
 async function chooseTomorrowAtTen(page) {
   await clickButton(page, /^Levan A\./);
@@ -72,20 +68,21 @@ test('takes a coach from the application to an accepted lesson', async ({ scenar
   await fillField(page, 'Your price, ₾', '80');
   await clickButton(page, 'Save');
 
-  const adminPage = await openApp('/admin?section=coaches', { user: await scenario.createAdmin() });
+  const adminPage = await openApp('/admin', { user: await scenario.createAdmin() });
+  await openMenuSection(adminPage, 'Coaches 1');
   const download = adminPage.waitForEvent('download');
   await clickButton(adminPage, 'Certificate');
   expect((await download).suggestedFilename()).toBe('certificate.pdf');
   await clickButton(adminPage, 'Certify');
   await clickButton(getDialog(adminPage), 'Certify');
 
-  await openSection(page, 'Clubs and hours');
+  await openMenuSection(page, 'Clubs and hours');
   await clickButton(page, 'Add a club');
   await chooseOption(page, /^Blue Ridge Padel/);
   await clickButton(page, 'Ask to teach here');
   await clickButton(page, 'Set weekly hours');
   await clickButton(page, 'Save');
-  await openSection(page, 'Schedule');
+  await openMenuSection(page, 'Schedule');
   await expectText(page, 'Wait for a club to accept you');
   const managerPage = await openApp(`/clubs/${club.id}/console?section=coaches`, {
     user: await scenario.createManager(club),
@@ -117,14 +114,18 @@ test('enters a lesson for a student who phones, takes the rest of the day off an
   await expect(page.getByRole('switch', { name: 'Paid in cash' })).toBeChecked();
   await clickButton(page, 'Back');
 
-  await openSection(page, 'Clubs and hours');
+  await openMenuSection(page, 'Clubs and hours');
   await clickButton(page, 'Add days off or special hours');
   await clickButton(page, 'Save');
-  await expect(getButton(page, 'Tue, 2 Mar Day off')).toBeVisible();
+  await clickButton(page, 'Tue, 2 Mar Day off');
+  await clickButton(page, /^Last day/);
+  await clickButton(page, '5 March 2027');
+  await clickButton(page, 'Save');
+  await expect(getButton(page, '2 Mar – 5 Mar Day off')).toBeVisible();
   expect(await coach.listSlots(TOMORROW)).toEqual([]);
 
   clock.setTime(buildTbilisiTime(TOMORROW, '13:00'));
-  await openSection(page, 'Earnings');
+  await openMenuSection(page, 'Earnings');
   await expectText(page, /^Received in cash80\s₾$/);
 });
 

@@ -73,7 +73,11 @@ export default async function listStops({ demo: { referenceClub, accounts }, sce
     createAdminStop('admin-club', 'clubs', pressFirstButton('clubSettings.stages.ready.title')),
     createAdminStop('admin-external-club', 'clubs', pressFirstButton('admin.clubs.addExternal')),
     createAdminStop('admin-cities', 'cities'),
-    createAdminStop('admin-menu', 'cities', pressFirstButton('common.menu')),
+    createAdminStop('admin-menu', 'cities', async (page, t) => {
+      // A wide window has no menu.
+      await page.setViewportSize({ width: 320, height: 700 });
+      await pressFirstButton('common.menu')(page, t);
+    }),
     createAdminStop('admin-administrators', 'administrators'),
   ];
 }

@@ -17,7 +17,7 @@ export function MoneyField({
   onChange,
   placeholderTetri,
   ...field
-}: FieldProps<number | undefined> & { placeholder?: string; placeholderTetri?: number }) {
+}: FieldProps<number | undefined> & { placeholderTetri?: number }) {
   const [typedText, setTypedText] = useState('');
   const language = useLanguage();
   const formatAmount = (amountTetri: number | undefined) =>
