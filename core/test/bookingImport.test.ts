@@ -196,6 +196,47 @@ test('reads a sheet with a title, dates written once, a repeated header and a to
   ]);
 });
 
+test('warns that a start after midnight belongs to the previous evening', () => {
+  const { rows } = parseLines([
+    'Date|Time|Court|Name',
+    '05.03.2027|23:00-00:00|1|Nino',
+    '|00:00-01:00|1|Luka',
+    '05.03.2027|24:00-01:00|1|Anna',
+  ]);
+  expect(rows.map(({ issue }) => issue)).toEqual([
+    undefined,
+    { code: 'afterMidnight', value: '2027-03-04' },
+    undefined,
+  ]);
+});
+
+test.for([
+  ['Статус', 'Оплачено', { booking: { paidTetri: 6000 } }],
+  ['Статус', 'Не оплачено', { booking: { paidTetri: 0 } }],
+  ['Статус|Оплачено', 'Оплачен|20', { booking: { paidTetri: 2000 } }],
+  ['Статус', 'Оплачено частично', { booking: { paidTetri: 0 } }],
+  ['Статус', 'Відмінено', { result: 'skipped' }],
+  ['Статус', 'не пришёл', { booking: { isNoShow: true } }],
+  ['სტატუსი', 'არ მოვიდა', { booking: { isNoShow: true } }],
+  ['Оплачено', 'ИСТИНА', { booking: { paidTetri: 6000 } }],
+  ['Оплачено', 'ЛОЖЬ', { booking: { paidTetri: 0 } }],
+  ['Цена', '#Н/Д', { issue: { code: 'listPrice' } }],
+  ['Paid|Payment method', 'yes|Bank card', { booking: { deskPaymentMethod: 'terminal' } }],
+  ['Paid|Payment method', 'yes|безнал', { booking: { deskPaymentMethod: 'transfer' } }],
+  ['Paid|Payment method', 'yes|Deposit', { issue: { code: 'invalid' } }],
+] as const)('reads %s = %s', ([header, cells, expected]) => {
+  const { rows } = parseLines([
+    `Date|Time|Court|Name|${header}`,
+    `2027-03-05|18-19|1|Nino|${cells}`,
+  ]);
+  expect(rows).toMatchObject([expected]);
+});
+
+test('rejects a name that a legacy code page has replaced with question marks', () => {
+  const { rows } = parseLines(['Date|Time|Court|Name', '2027-03-05|18-19|1|???? ??????']);
+  expect(rows).toMatchObject([{ result: 'error', issue: { field: 'customerName' } }]);
+});
+
 test('finds a header that is narrower than its rows', () => {
   const { rows } = parseLines(['Date|Time|Court|Name', `2027-03-05|18-19|1|Nino${'|x'.repeat(9)}`]);
   expect(rows).toMatchObject([{ rowNumber: 2, result: 'new' }]);

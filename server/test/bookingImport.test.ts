@@ -83,6 +83,16 @@ test('creates no duplicates on a second import, also of a booking that was moved
   expect(await importFile(desk, file)).toEqual({ createdCount: 0, skippedCount: 600 });
 });
 
+test('does not take the booking of a player with no name for the imported one', async ({
+  scenario,
+}) => {
+  const { club, desk } = await createFrontDesk(scenario);
+  const player = await scenario.createPlayer({ displayName: null });
+  await player.bookCourt(buildSlot(club));
+  const file = buildFile(HEADER, `${FRIDAY},18:00,19:00,Court 1,Luka`);
+  expect(await importFile(desk, file)).toMatchObject({ issue: { code: 'slotTaken' } });
+});
+
 test('lets either an import or a concurrent booking of its slot succeed', async ({ scenario }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
   const lock = await scenario.acquireRowLock('courts', club.courts[0].id);
@@ -157,6 +167,7 @@ test('reads typed dates, times and numbers from the XLSX sheet that has the book
         ['Bookings'],
         HEADER.split(','),
         [dateCell, toTimeCell(23.5), toTimeCell(1), 2, 'ნინო', 555_123_456],
+        [dateCell, { ...toTimeCell(24.5), format: '[h]:mm:ss' }, toTimeCell(25.5), 1, 'Luka'],
       ],
     },
   ]).toBuffer();
@@ -172,6 +183,7 @@ test('reads typed dates, times and numbers from the XLSX sheet that has the book
           priceTetri: 10_500,
         },
       },
+      { booking: { startsAt: buildTbilisiTime('2027-03-06', '00:30'), priceTetri: 7000 } },
     ],
   });
 });

@@ -36,6 +36,7 @@ const RowIssue = type({
     'cancelled',
     'notBooking',
     'inheritedDate',
+    'afterMidnight',
     'invalidPhone',
     'listPrice',
     'noPrice',

@@ -8,11 +8,11 @@ export function listNewRows(rows: readonly ParsedRow[]): NewRow[] {
   return rows.filter((row): row is NewRow => row.result === 'new');
 }
 
-/** An `existing` customer whose name was erased matches anyone, so that no import restores the name. */
+/** An `existing` customer who was erased matches anyone, so that no import restores the name. */
 export function isSameCustomer(existing: Customer, imported: Customer): boolean {
   return (
-    existing.customerName === null ||
-    existing.customerName.toLowerCase().replace(/\s+/g, ' ') ===
+    (existing.customerName ?? existing.customerPhone) === null ||
+    existing.customerName?.toLowerCase().replace(/\s+/g, ' ') ===
       imported.customerName?.toLowerCase() ||
     (existing.customerPhone !== null && existing.customerPhone === imported.customerPhone)
   );

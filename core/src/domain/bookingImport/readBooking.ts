@@ -1,11 +1,12 @@
 import type { ImportRow, RowIssue } from '../../contract/clubData.ts';
 import type { DeskPaymentMethod } from '../../enums.ts';
 import { LIMITS } from '../../limits.ts';
-import { type TimeSpan, toEpochInterval } from '../dates.ts';
+import { addDays, toEpochInterval, type TimeSpan } from '../dates.ts';
 import { computePrice, type PriceTable } from '../pricing.ts';
 import { getBusinessDate, resolvePriceRules, type Schedule } from '../schedule.ts';
 import type { DateOrder } from './fields.ts';
 import { parseAmount } from './parseAmount.ts';
+import { parseDate } from './parseDate.ts';
 import { parseTime } from './parseTime.ts';
 import type { ImportRecord } from './readRecord.ts';
 import { describeUnreadableField, readTimeSpan } from './readTimeSpan.ts';
@@ -15,6 +16,7 @@ import {
   PAID_PATTERN,
   parsePaymentMethod,
   UNPAID_PATTERN,
+  YES_PATTERN,
 } from './vocabulary.ts';
 
 export type ImportCourt = Readonly<{ id: string; name: string; priceTables: PriceTable[] }>;
@@ -37,6 +39,9 @@ export type ParsedRow = Pick<ImportRow, 'rowNumber' | 'result' | 'issue'> & {
   booking?: ImportedBooking;
 };
 
+/** Excel's plain CSV replaces each letter outside its code page, such as a Georgian one, with `?`. */
+const UNENCODED_NAME = /^\?{3}\P{L}*$/u;
+
 function readAmount(record: ImportRecord, field: 'price' | 'paid'): number | RowIssue {
   const amountTetri = parseAmount(record[field]);
   if (amountTetri === 'ambiguous') return { code: 'ambiguousAmount', field, value: record[field] };
@@ -44,8 +49,9 @@ function readAmount(record: ImportRecord, field: 'price' | 'paid'): number | Row
 }
 
 function readPaidAmount(record: ImportRecord, priceTetri: number): number | RowIssue {
-  if (!record.paid || UNPAID_PATTERN.test(record.paid)) return 0;
-  return PAID_PATTERN.test(record.paid) ? priceTetri : readAmount(record, 'paid');
+  const { paid, status } = record;
+  if (PAID_PATTERN.test(paid || status) || YES_PATTERN.test(paid)) return priceTetri;
+  return !paid || UNPAID_PATTERN.test(paid) ? 0 : readAmount(record, 'paid');
 }
 
 function readPayment(record: ImportRecord, defaultPriceTetri: number): Payment | RowIssue {
@@ -58,11 +64,6 @@ function readPayment(record: ImportRecord, defaultPriceTetri: number): Payment |
   return deskPaymentMethod
     ? { priceTetri, paidTetri, deskPaymentMethod }
     : describeUnreadableField(record, 'paymentMethod');
-}
-
-function findListPrice(club: ImportClub, court: ImportCourt, span: TimeSpan): number | undefined {
-  const rules = resolvePriceRules(club, court.priceTables, getBusinessDate(club, span.startsAt));
-  return computePrice(rules, toEpochInterval(span));
 }
 
 /** `court` is undefined if the court of `record` matches none of the club's. */
@@ -87,7 +88,8 @@ export function readBooking(
   if ('code' in span) return rejectRow(span);
   if (!court && record.court) return rejectRow({ code: 'unknownCourt', value: record.court });
   if (!court) return rejectRow({ code: 'missing', field: 'court' });
-  if (!customerName) return rejectRow({ code: 'missing', field: 'customerName' });
+  if (!customerName || UNENCODED_NAME.test(customerName))
+    return rejectRow(describeUnreadableField(record, 'customerName'));
   if (customerName.length > LIMITS.nameLength)
     return rejectRow({ code: 'tooLong', field: 'customerName', value: `${LIMITS.nameLength}` });
 
@@ -97,11 +99,16 @@ export function readBooking(
   if (note.length > LIMITS.freeTextLength)
     return rejectRow({ code: 'tooLong', field: 'note', value: `${LIMITS.freeTextLength}` });
 
-  const defaultPriceTetri = record.price ? 0 : findListPrice(club, court, span);
+  const businessDate = getBusinessDate(club, span.startsAt);
+  const defaultPriceTetri = record.price
+    ? 0
+    : computePrice(resolvePriceRules(club, court.priceTables, businessDate), toEpochInterval(span));
   const payment = readPayment(record, defaultPriceTetri ?? 0);
   if ('code' in payment) return rejectRow(payment);
 
   const isNoShow = NO_SHOW_PATTERN.test(record.status);
+  // A club may write either date for the night between them.
+  const isPreviousNight = addDays(businessDate, 1) === parseDate(record.date, dateOrder);
   return {
     rowNumber,
     result: 'new',
@@ -116,5 +123,6 @@ export function readBooking(
     },
     ...(invalidPhone && { issue: { code: 'invalidPhone', value: invalidPhone } }),
     ...(defaultPriceTetri === undefined && { issue: { code: 'noPrice' } }),
+    ...(isPreviousNight && { issue: { code: 'afterMidnight', value: businessDate } }),
   };
 }

@@ -52,15 +52,18 @@ const MONTH_PREFIXES = [
 
 const PAYMENT_METHOD_PATTERNS: Record<DeskPaymentMethod, RegExp> = {
   cash: /^(?:cash|ნაღდ|нал|готів)/i,
-  terminal: /terminal|card|pos|ტერმინალ|ბარათ|терм[иі]нал|карт/i,
-  transfer: /transfer|bank|რიცხვ|перевод|переказ/i,
+  terminal: /terminal|card|\bpos\b|ტერმინალ|ბარათ|терм[иі]нал|карт/i,
+  transfer: /transfer|bank(?! card)|რიცხვ|перевод|переказ|безнал|безготів/i,
 };
 
-export const CANCELLED_PATTERN = /^(?:cancel|გაუქმ|отмен|скасов)/i;
-export const NO_SHOW_PATTERN = /^(?:no.?show|არ გამოცხად|неявк)/i;
-export const PAID_PATTERN = /^(?:yes|y|true|paid|\+|✓|კი|დიახ|გადახდილია?|да|так|[ос]плачено)$/i;
-export const UNPAID_PATTERN = /^(?:no|n|false|unpaid|not paid|არა|нет|ні|не [ос]плачено)$/i;
-export const EMPTY_VALUE_PATTERN = /^(?:[-–—]*|#?n\/?a|null|none)$/i;
+export const CANCELLED_PATTERN = /^(?:cancel|გაუქმ|отмен|скасов|відмін)/i;
+export const NO_SHOW_PATTERN =
+  /^(?:no.?show|არ (?:გამოცხად|მოვიდ)|неявк|не (?:при[шй]|з?.?явил|з.?явив))/i;
+export const PAID_PATTERN = /^(?:paid|გადახდილია?|[ос]плачен[оа]?)$/i;
+export const YES_PATTERN = /^(?:yes|y|true|\+|✓|კი|დიახ|да|так|[иі]стина)$/i;
+export const UNPAID_PATTERN =
+  /^(?:no|n|false|unpaid|not paid|არა|нет|ні|ложь|хибність|не [ос]плачен[оа]?)$/i;
+export const EMPTY_VALUE_PATTERN = /^(?:[-–—]*|#?n\/?a|#н\/д|null|none)$/i;
 
 function listWords(text: string): string[] {
   return (

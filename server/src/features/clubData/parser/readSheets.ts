@@ -2,9 +2,9 @@ import { isUtf8 } from 'node:buffer';
 import type { Sheet, SheetRow } from '@padel/core/domain/bookingImport/fields.ts';
 import { HEADER_SEARCH_ROWS } from '@padel/core/domain/bookingImport/locateTable.ts';
 import { recognizeHeader } from '@padel/core/domain/bookingImport/vocabulary.ts';
-import { MINUTE_MS } from '@padel/core/domain/dates.ts';
+import { fromEpochMinute, getDurationMinutes, toEpochMinute } from '@padel/core/domain/dates.ts';
 import { LIMITS } from '@padel/core/limits.ts';
-import { CsvError, type Options, parse } from 'csv-parse/sync';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { ApiError } from '../../../http/ApiError.ts';
@@ -22,14 +22,17 @@ const CSV_OPTIONS: Options = {
   relax_quotes: true,
 };
 
-/** XLSX stores a time as a date in 1899 or 1904, and both as a float that can fall short of the minute. */
+/** XLSX stores a date or a time as fractional days since 1899 or 1904, which can fall short of the minute. */
 function formatDateCell(value: Date): string {
-  const rounded = new Date(Math.round(value.getTime() / MINUTE_MS) * MINUTE_MS);
-  if (Number.isNaN(rounded.getTime())) return '#####';
-  return rounded
-    .toISOString()
-    .slice(rounded.getUTCFullYear() <= 1904 ? 11 : 0, 16)
-    .replace('T', ' ');
+  const rounded = fromEpochMinute(Math.round(toEpochMinute(value)));
+  const year = rounded.getUTCFullYear();
+  if (Number.isNaN(year)) return '#####';
+  const timestamp = rounded.toISOString();
+  if (year > 1904) return timestamp.slice(0, 16).replace('T', ' ');
+  // The hours pass 23 for a time such as 24:30.
+  const epoch = new Date(year === 1904 ? '1904-01-01' : '1899-12-30');
+  const hours = Math.floor(getDurationMinutes({ startsAt: epoch, endsAt: rounded }) / 60);
+  return `${hours}${timestamp.slice(13, 16)}`;
 }
 
 /** Returns trimmed text without the characters that are invisible or that PostgreSQL cannot store. */
