@@ -172,6 +172,22 @@ test('hands an unscored game to a substitute from the waitlist', async ({ scenar
   expect((await tournament.sendScore(game, [15, 6], { user })).status).toBe(200);
 });
 
+test('refuses a substitute from the waitlist whom the organiser has since blocked', async ({
+  scenario,
+}) => {
+  const tournament = await createTournament(scenario, { guestCount: 8 });
+  const user = await scenario.createPlayer();
+  const { waitlist } = await tournament.callApi('POST /entries', { user });
+  const [game] = await tournament.startRound(1);
+  await tournament.organiser.callApi('PUT /me/blocks/:userId', { params: { userId: user.id } });
+
+  const { error } = await tournament.sendRequest('POST /entries/:entryId/substitutions', {
+    params: { entryId: game.teamA[0] },
+    body: { waitlistEntryId: waitlist[0].id },
+  });
+  expect(error?.code).toBe('substitute_not_eligible');
+});
+
 test('gives an absent entry nothing, and half a game to those who sit out', async ({
   scenario,
 }) => {

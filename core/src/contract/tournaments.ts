@@ -154,6 +154,7 @@ export const tournamentErrors = {
   round_incomplete: 409,
   round_not_next: 409,
   round_too_few_players: 409,
+  substitute_not_eligible: 409,
   tournament_cancelled: 409,
   tournament_capacity_too_low: 409,
   tournament_ended: 409,

@@ -1,6 +1,7 @@
 import { filterByRound, hasScore, listPlayers } from '@padel/core/domain/tournaments/games.ts';
 import type { Transaction } from '../../context.ts';
-import { createNotFoundError, createValidationError } from '../../http/ApiError.ts';
+import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
+import { findJoinError } from '../ratings/assertCanJoin.ts';
 import { getEntry } from './entryRows.ts';
 import { getTournamentHistory } from './history.ts';
 import { notifyPlayers } from './notifications.ts';
@@ -37,6 +38,8 @@ export async function substitutePlayer(
   const { userId, guestName, isWaitlisted } = await getEntry(db, tournamentId, entryId);
   if (isWaitlisted) throw createValidationError('entryId', 'must not be on the waitlist');
   const substitute = await takeSubstitute(transaction, tournamentId, request);
+  if (substitute.userId && (await findJoinError(db, substitute.userId, tournament)))
+    throw new ApiError('substitute_not_eligible');
 
   const { games } = await getTournamentHistory(db, tournamentId);
   const hasUnscoredGame = filterByRound(games, currentRound).some(
