@@ -3,13 +3,13 @@ const FEATURE_LAYERS = [
   ['users'],
   ['notifications', 'payments', 'photos', 'adminLog'],
   ['auth', 'clubs', 'ratings'],
-  ['reservations', 'telegram'],
+  ['reservations'],
   ['availability'],
   ['bookings'],
   ['matches', 'tournaments', 'coaches', 'slotAlerts'],
   ['profiles', 'players', 'clubSettings', 'clubCalendar', 'linkPreviews'],
   ['clubData', 'privacy'],
-  ['admin', 'system'],
+  ['admin', 'system', 'telegram'],
   ['moderation'],
 ];
 

@@ -5,6 +5,7 @@ import { unlinkTelegram } from '../src/features/telegram/accountLinks.ts';
 import { createApiClient } from './support/apiClient.ts';
 import { test } from './support/fixtures.ts';
 import { createImage } from './support/images.ts';
+import { reportPlayer } from './support/moderation.ts';
 import { buildSlot } from './support/slots.ts';
 
 const PHONE = '+995555123456';
@@ -139,6 +140,22 @@ test('keeps the blocks of the Telegram-only account', async ({ scenario, server 
       [other, owner],
     ]),
   );
+});
+
+test('keeps the reports about the Telegram-only account, except those by its owner', async ({
+  scenario,
+  server,
+}) => {
+  const owner = await scenario.createPlayer({ phone: PHONE });
+  const admin = await scenario.createAdmin();
+  const user = await launchMiniApp(server);
+  for (const reporter of [admin, owner]) await reportPlayer(reporter, user);
+
+  await user.requestCode();
+  await user.submitCode();
+  expect((await admin.callApi('GET /admin/reports')).items).toMatchObject([
+    { reporter: { id: admin.id }, reportedUser: { id: owner.id } },
+  ]);
 });
 
 test.for([

@@ -2,7 +2,7 @@ import type { Context, Job, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { assertOtherAdminExists } from '../users/administrators.ts';
 import { lockActingUser } from '../users/locks.ts';
-import { ERASERS } from './erasers.ts';
+import { erasePersonalData } from './erasers.ts';
 import { getAccount } from './ownRows.ts';
 import { withdrawAccount } from './withdrawAccount.ts';
 
@@ -33,7 +33,7 @@ export async function deleteAccount(
   const account = await getAccount(db, userId);
   if (account.isAdmin) await assertOtherAdminExists(transaction, userId);
   await withdrawAccount(transaction, account);
-  for (const eraseData of ERASERS) await eraseData(transaction, account);
+  await erasePersonalData(transaction, account);
   await db.insertInto('accountDeletions').values({ userId, actorId, createdAt: now }).execute();
   await transaction.enqueueJob(mailDeletionNoticeJob, { userId });
   transaction.publishUpdate(`user:${userId}`);

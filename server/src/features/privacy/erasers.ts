@@ -103,7 +103,7 @@ async function eraseModerationRecords({ db }: Transaction, { id }: Account) {
 }
 
 /** Each receives the account as it was before the first one ran. */
-export const ERASERS: readonly ((transaction: Transaction, account: Account) => Promise<void>)[] = [
+const ERASERS = [
   eraseCustomerDetails,
   eraseAuthoredTexts,
   eraseClubContacts,
@@ -117,3 +117,7 @@ export const ERASERS: readonly ((transaction: Transaction, account: Account) => 
   eraseActivity,
   eraseModerationRecords,
 ];
+
+export async function erasePersonalData(transaction: Transaction, account: Account): Promise<void> {
+  for (const eraseData of ERASERS) await eraseData(transaction, account);
+}

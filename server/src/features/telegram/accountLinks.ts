@@ -2,7 +2,8 @@ import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
-import { deletePhotoJob } from '../photos/photoStore.ts';
+import { erasePersonalData } from '../privacy/erasers.ts';
+import { getAccount } from '../privacy/ownRows.ts';
 import { lockActingUser } from '../users/locks.ts';
 
 /** Throws if the account has a phone number, which is never replaced. */
@@ -10,7 +11,7 @@ export async function lockTelegramOnlyAccount(transaction: Transaction, userId: 
   await lockActingUser(transaction, userId);
   return transaction.db
     .selectFrom('users')
-    .select(['id', 'telegramId', 'photoId'])
+    .select(['id', 'telegramId'])
     .where('id', '=', userId)
     .where('phone', 'is', null)
     .executeTakeFirstOrThrow(() => new ApiError('phone_already_verified'));
@@ -39,19 +40,13 @@ async function moveBlocks({ db }: Transaction, sourceId: string, targetId: strin
     .execute();
 }
 
-/** Without a phone number the account has no booking, seat or entry, so nothing is cancelled. */
-async function deleteTelegramOnlyAccount(
-  { db, now, enqueueJob }: Transaction,
-  { id, photoId }: { id: string; photoId: string | null },
-): Promise<void> {
+async function moveReports({ db }: Transaction, sourceId: string, targetId: string): Promise<void> {
   await db
-    .updateTable('users')
-    .set({ telegramId: null, displayName: null, photoId: null, cityId: null, deletedAt: now })
-    .where('id', '=', id)
+    .updateTable('userReports')
+    .set({ reportedId: targetId })
+    .where('reportedId', '=', sourceId)
+    .where('reporterId', '<>', targetId)
     .execute();
-  for (const tableName of ['sessions', 'ratings', 'notifications'] as const)
-    await db.deleteFrom(tableName).where('userId', '=', id).execute();
-  if (photoId) await enqueueJob(deletePhotoJob, { photoId });
 }
 
 /**
@@ -81,7 +76,9 @@ export async function moveTelegramId(
     .where('id', '=', user.sessionId)
     .execute();
   await moveBlocks(transaction, source.id, target.id);
-  await deleteTelegramOnlyAccount(transaction, source);
+  await moveReports(transaction, source.id, target.id);
+  // Without a phone number the account has no booking, seat or entry, so nothing is cancelled.
+  await erasePersonalData(transaction, await getAccount(db, source.id));
   await db
     .updateTable('users')
     .set({ telegramId: source.telegramId })
