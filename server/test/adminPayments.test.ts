@@ -64,3 +64,18 @@ test('splits card payments between clubs and coaches, and counts a refund on its
     { field: 'lastDate' },
   ]);
 });
+
+test('does not list an external club, which has no share of a lesson', async ({
+  server,
+  scenario,
+}) => {
+  const admin = await scenario.createAdmin();
+  const { coach, student } = await createLessonScenario(server, scenario, {
+    clubOptions: { kind: 'external' },
+  });
+  await bookPaidLesson(scenario, student, coach.buildLesson({ expectedPriceTetri: 8000 }));
+  const query = { firstDate: TODAY, lastDate: TODAY };
+  expect((await admin.callApi('GET /admin/payouts', { query })).items).toMatchObject([
+    { kind: 'coach', owedTetri: 8000 },
+  ]);
+});

@@ -73,6 +73,18 @@ test('offers an invitation to an account created later, for 14 days', async ({
   expect(await scenario.db.selectFrom('clubInvitations').select('id').execute()).toEqual([]);
 });
 
+test('closes the invitation of a manager whom an administrator assigns', async ({ scenario }) => {
+  const { club, client } = await createManagedClub(scenario);
+  const admin = await scenario.createAdmin();
+  const { phone } = await scenario.createPlayer();
+  await client.invitePhone(phone);
+  await admin.callApi('POST /admin/clubs/:clubId/managers', {
+    params: { clubId: club.id },
+    body: { phone },
+  });
+  expect((await client.getTeam()).invitations).toEqual([]);
+});
+
 test('refuses a revoked invitation', async ({ scenario }) => {
   const { club, client } = await createManagedClub(scenario);
   const colleague = await scenario.createPlayer();

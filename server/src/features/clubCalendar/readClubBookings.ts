@@ -1,17 +1,17 @@
 import type { ClubBooking, ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { containsText } from '../../database/expressions.ts';
-import { type Page, selectPage } from '../../database/pagination.ts';
+import { selectPage, type Page } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
+import { matchesNameOrPhone } from '../users/readUsers.ts';
 import { listBookingHistory } from './bookingHistory.ts';
 import {
-  type ClubBookingRow,
   getBookingRow,
   selectBookingRows,
   toClubBooking,
+  type ClubBookingRow,
 } from './bookingRows.ts';
 
 /** Counts a player's own bookings, or those typed under one number, and never mixes the two. */
@@ -49,14 +49,10 @@ export async function getClubBooking(
   };
 }
 
-/** Matches part of the name or, if `text` looks like a phone number, part of the number. */
-function matchCustomer(text: string): RawBuilder<SqlBool> {
-  // A leading 0 or 00 is a dialling prefix, which E.164 omits.
-  const digits = /\p{L}/u.test(text) ? '' : text.replace(/\D/g, '').replace(/^0{1,2}(?=\d{7})/, '');
-  const matchColumns = (nameColumn: string, phoneColumn: string) =>
-    sql`(${containsText(nameColumn, text)} or ${digits ? containsText(phoneColumn, digits) : sql`false`})`;
-  return sql`(user_id = any(array(select id from users where ${matchColumns('displayName', 'phone')}))
-    or user_id is null and ${matchColumns('customerName', 'customerPhone')})`;
+function matchesCustomer(text: string): RawBuilder<SqlBool> {
+  const matchesAccount = matchesNameOrPhone('displayName', 'phone', text);
+  return sql`(user_id = any(array(select id from users where ${matchesAccount}))
+    or user_id is null and ${matchesNameOrPhone('customerName', 'customerPhone', text)})`;
 }
 
 export async function searchClubBookings(
@@ -69,7 +65,7 @@ export async function searchClubBookings(
   const { items, nextCursor } = await selectPage(
     selectBookingRows(db)
       .where('clubId', '=', clubId)
-      .where(matchCustomer(query.customer))
+      .where(matchesCustomer(query.customer))
       .orderBy(sql`case when ends_at > ${now} then starts_at end`)
       .orderBy('startsAt', 'desc')
       .orderBy('bookings.id'),

@@ -81,7 +81,7 @@ export function answerInvitation(
     const club = await lockClub(transaction, clubId);
     const managerIds = await listManagerIds(db, clubId);
     if (managerIds.includes(user.id)) return;
-    const invitation = await db
+    await db
       .updateTable('clubInvitations')
       .set({ isDeclined: !isAccepted })
       .where('clubId', '=', clubId)
@@ -91,7 +91,6 @@ export function answerInvitation(
       .executeTakeFirstOrThrow(() => createNotFoundError('clubId'));
     if (!isAccepted) return;
 
-    await deleteInvitation(transaction, club, invitation.id);
     await addManager(transaction, club, user.id);
     transaction.publishUpdate(`club:${clubId}`);
     await notifyUsers(transaction, managerIds, {

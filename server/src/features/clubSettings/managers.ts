@@ -1,4 +1,5 @@
 import type { Transaction } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
@@ -6,12 +7,21 @@ import { listManagerIds } from '../clubs/managers.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { notifyAdminsOfClub } from './applications.ts';
 
+function selectPhone(db: Database, userId: string) {
+  return db.selectFrom('users').select('phone').where('id', '=', userId);
+}
+
 /** Returns false if `userId` already manages `club`. The caller has called `lockClub`. */
 export async function addManager(
   { db, now }: Transaction,
   club: Club,
   userId: string,
 ): Promise<boolean> {
+  await db
+    .deleteFrom('clubInvitations')
+    .where('clubId', '=', club.id)
+    .where('phone', '=', selectPhone(db, userId))
+    .execute();
   const { numInsertedOrUpdatedRows } = await db
     .insertInto('clubManagers')
     .values({ clubId: club.id, userId, createdAt: now })
@@ -35,11 +45,10 @@ export async function deleteManager(
     .deleteFrom('clubManagers')
     .where((eb) => eb.and({ clubId: club.id, userId }))
     .execute();
-  const phone = db.selectFrom('users').select('phone').where('id', '=', userId);
   await db
     .deleteFrom('clubInvitations')
     .where('clubId', '=', club.id)
-    .where((eb) => eb('inviterId', '=', userId).or('phone', '=', phone))
+    .where((eb) => eb('inviterId', '=', userId).or('phone', '=', selectPhone(db, userId)))
     .execute();
   await notifyUsers(transaction, [userId], {
     type: 'clubs.managerRemoved',

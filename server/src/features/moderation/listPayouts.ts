@@ -40,7 +40,7 @@ export async function listPayouts(
         select id, kind,
           coalesce(sum(amount_tetri) filter (where not is_refund), 0) as paid_tetri,
           coalesce(sum(amount_tetri) filter (where is_refund), 0) as refunded_tetri
-        from shares group by id, kind
+        from shares where amount_tetri > 0 group by id, kind
       )
       select totals.*, paid_tetri - refunded_tetri as owed_tetri,
         coalesce(clubs.name, users.display_name) as display_name

@@ -6,13 +6,12 @@ import type {
 import { Id, type UserSummary } from '@padel/core/contract/primitives.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
-import { containsText } from '../../database/expressions.ts';
-import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { selectPage, type Page, type PageRequest } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { selectUserSummary } from '../coaches/queries.ts';
-import { parsePhone } from '../users/phoneNumbers.ts';
+import { matchesNameOrPhone } from '../users/readUsers.ts';
 import { formatCreationTimes, getAdminTimeZone } from './timestamps.ts';
 
 const IS_SUSPENDED = sql<boolean>`(suspended_at is not null)`;
@@ -25,10 +24,9 @@ function selectUsers(db: Database) {
 }
 
 function matchesSearch(search: string): RawBuilder<SqlBool> {
-  if (Id.allows(search)) return sql`id = ${search}`;
-  if (/\p{L}/u.test(search)) return containsText('displayName', search);
-  const phone = parsePhone(search) ?? String(search).replace(/\s/g, '');
-  return sql`(${containsText('displayName', search)} or ${containsText('phone', phone)})`;
+  return Id.allows(search)
+    ? sql`id = ${search}`
+    : matchesNameOrPhone('displayName', 'phone', search);
 }
 
 export function listUsers(

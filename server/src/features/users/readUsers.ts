@@ -1,3 +1,5 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { containsText } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 
 /** `phone` is E.164. */
@@ -20,4 +22,17 @@ export async function hasUserBlock(
     .where((eb) => eb.and(block))
     .executeTakeFirst();
   return row !== undefined;
+}
+
+/** Matches part of the name or, if `text` has no letter, part of the E.164 number. */
+export function matchesNameOrPhone(
+  nameColumn: string,
+  phoneColumn: string,
+  text: string,
+): RawBuilder<SqlBool> {
+  // A leading 0 or 00 is a dialling prefix, which E.164 omits.
+  const digits = text.replace(/\D/g, '').replace(/^0{1,2}(?=\d{7})/, '');
+  const matchesName = containsText(nameColumn, text);
+  if (!digits || /\p{L}/u.test(text)) return matchesName;
+  return sql`(${matchesName} or ${containsText(phoneColumn, digits)})`;
 }
