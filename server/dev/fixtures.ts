@@ -82,6 +82,8 @@ export async function insertClub({ db, clock }: Context, options: ClubOptions = 
   return getClub(db, clubId);
 }
 
+const OPERATOR_CODES = [551, 557, 558, 568, 571, 574, 577, 591, 592, 593, 595, 597, 598, 599];
+
 export type PlayerOptions = Partial<Insertable<Tables['users']>> & {
   ratingMilli?: number;
   reliability?: number;
@@ -92,25 +94,10 @@ export type PlayerOptions = Partial<Insertable<Tables['users']>> & {
 export function insertPlayer(context: Context, options: PlayerOptions = {}) {
   const { ratingMilli = 3000, reliability, isVerified, ...columns } = options;
   const suffix = String(randomInt(1_000_000)).padStart(6, '0');
-  const operatorCode = [
-    '551',
-    '557',
-    '558',
-    '568',
-    '571',
-    '574',
-    '577',
-    '591',
-    '592',
-    '593',
-    '595',
-    '597',
-    '598',
-    '599',
-  ][randomInt(14)];
+  const operatorCode = OPERATOR_CODES[randomInt(OPERATOR_CODES.length)];
   return runTransaction(context, async (transaction) => {
     const { db, now } = transaction;
-    const city = await getCity(db, undefined);
+    const city = await getCity(db);
     const user = await db
       .insertInto('users')
       .values({

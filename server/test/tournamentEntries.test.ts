@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { runTransaction } from '../src/database/transaction.ts';
-import { withdrawFromTournaments } from '../src/features/tournaments/withdrawUser.ts';
+import { withdrawFromTournaments } from '../src/features/tournaments/withdrawFromTournaments.ts';
 import { test } from './support/fixtures.ts';
 import { buildTbilisiTime, FRIDAY } from './support/slots.ts';
 import { createTournament, listNotificationTitles } from './support/tournaments.ts';

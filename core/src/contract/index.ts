@@ -13,7 +13,7 @@ import { moderationErrors, moderationRoutes } from './moderation.ts';
 import { notificationRoutes } from './notifications.ts';
 import { paymentErrors } from './payments.ts';
 import { photoErrors, photoRoutes } from './photos.ts';
-import { playerErrors, playerRoutes } from './players.ts';
+import { playerRoutes } from './players.ts';
 import { privacyRoutes } from './privacy.ts';
 import { profileErrors, profileRoutes } from './profiles.ts';
 import { slotAlertErrors, slotAlertRoutes } from './slotAlerts.ts';
@@ -57,7 +57,6 @@ export const errorStatuses = {
   ...tournamentErrors,
   ...coachErrors,
   ...slotAlertErrors,
-  ...playerErrors,
   ...clubSettingsErrors,
   ...clubCalendarErrors,
   ...clubDataErrors,

@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import { MatchTypeSchema, RatingChangeView, ScoreView } from './matches.ts';
 import { definePage, PageQuery, SportSchema, UserSummary } from './primitives.ts';
 import { Rating } from './profiles.ts';
-import type { ErrorTable, RouteTable } from './route.ts';
+import type { RouteTable } from './route.ts';
 
 const RecentMatch = type({
   id: 'string',
@@ -64,5 +64,3 @@ export const playerRoutes = {
     response: definePage(RankingEntry).merge({ ownEntry: RankingEntry.or('null') }),
   },
 } as const satisfies RouteTable;
-
-export const playerErrors = {} as const satisfies ErrorTable;

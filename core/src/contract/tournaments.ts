@@ -87,7 +87,8 @@ export const tournamentRoutes = {
     response: Scoreboard,
   },
   'PATCH /tournaments/:tournamentId': {
-    summary: 'Changes a tournament; after the start only its texts, entry fee and round count',
+    summary:
+      'Changes a tournament; its time, courts, format, size and points are fixed at the start',
     body: TournamentSettings.partial(),
     response: Tournament,
   },

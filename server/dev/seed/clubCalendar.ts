@@ -1,4 +1,9 @@
-import { addMinutes, createTimeSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import {
+  addMinutes,
+  createTimeSpan,
+  doSpansOverlap,
+  MINUTES_PER_DAY,
+} from '@padel/core/domain/dates.ts';
 import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { DeskPaymentMethod } from '@padel/core/enums.ts';
@@ -30,10 +35,7 @@ async function readSchedule(
   };
   const reservations = await listReservations(db, courtIds, period, clock.getTime());
   const isFree = (span: CourtSpan) =>
-    !reservations.some(
-      ({ courtId, startsAt, endsAt }) =>
-        courtId === span.courtId && startsAt < span.endsAt && span.startsAt < endsAt,
-    );
+    !reservations.some((row) => row.courtId === span.courtId && doSpansOverlap(row, span));
   const spans = listGridMinutes({ start: 480, end: 1380 })
     .sort((first, second) => Math.abs(first - preferredMinute) - Math.abs(second - preferredMinute))
     .flatMap((minute) =>

@@ -1,3 +1,4 @@
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { SelectQueryBuilder } from 'kysely';
 
 export type PageRequest = Readonly<{ cursor?: string; limit: number }>;
@@ -25,4 +26,14 @@ export function selectPage<Tables, Name extends keyof Tables, Row>(
   return fetchPage<Row>(request, ({ offset, limit }) =>
     query.limit(limit).offset(offset).execute(),
   );
+}
+
+export function formatCreationTimes<Row extends { createdAt: Date }>(
+  { items, nextCursor }: Page<Row>,
+  timeZone: string,
+): Page<Omit<Row, 'createdAt'> & { createdAt: string }> {
+  return {
+    items: items.map((row) => ({ ...row, createdAt: formatTimestamp(row.createdAt, timeZone) })),
+    nextCursor,
+  };
 }

@@ -8,7 +8,9 @@ import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 
-const SESSION_LIFETIME_MINUTES = 180 * MINUTES_PER_DAY;
+/** A Telegram session is short, because every launch of the Mini App starts a new one. */
+const SESSION_LIFETIME_DAYS = { phone: 180, telegram: 7 };
+const TOKEN_COLUMNS = ['id', 'userId', 'expiresAt'] as const;
 const ALGORITHM = 'HS256';
 
 /** Saves only the signature check. Every request still reads the session row. */
@@ -29,13 +31,28 @@ export async function signSession(
   return { token, user: { id: userId } };
 }
 
-export async function createSession(context: Context, userId: string) {
+export async function createSession(
+  context: Context,
+  userId: string,
+  source: keyof typeof SESSION_LIFETIME_DAYS = 'phone',
+) {
   const createdAt = context.clock.getTime();
+  const expiresAt = addMinutes(createdAt, SESSION_LIFETIME_DAYS[source] * MINUTES_PER_DAY);
   const session = await context.db
     .insertInto('sessions')
-    .values({ userId, createdAt, expiresAt: addMinutes(createdAt, SESSION_LIFETIME_MINUTES) })
-    .returning(['id', 'userId', 'expiresAt'])
+    .values({ userId, source, createdAt, expiresAt })
+    .returning(TOKEN_COLUMNS)
     .executeTakeFirstOrThrow();
+  return signSession(context, session);
+}
+
+/** Returns a token that names the account to which the session `sessionId` now belongs. */
+export async function reissueSession(context: Context, sessionId: string) {
+  const session = await context.db
+    .selectFrom('sessions')
+    .select(TOKEN_COLUMNS)
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated'));
   return signSession(context, session);
 }
 

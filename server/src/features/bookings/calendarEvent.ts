@@ -1,5 +1,6 @@
 import type { ClubSummary } from '@padel/core/contract/clubs.ts';
 import type { Download } from '@padel/core/contract/types.ts';
+import { getWallDate } from '@padel/core/domain/dates.ts';
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';
 import type { Context } from '../../context.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
@@ -29,7 +30,7 @@ export function renderCalendarEvent({ clock, config }: Context, event: CalendarE
     url: config.publicUrl + path,
     status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   });
-  return { content: calendar.toString(), fileName: `booking-${startsAt.slice(0, 10)}.ics` };
+  return { content: calendar.toString(), fileName: `booking-${getWallDate(startsAt)}.ics` };
 }
 
 export async function getBookingCalendarEvent(

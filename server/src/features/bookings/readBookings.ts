@@ -2,19 +2,19 @@ import type { Booking } from '@padel/core/contract/bookings.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
-import { type InferResult, sql, type SqlBool } from 'kysely';
+import { sql, type InferResult, type RawBuilder, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { type Page, selectPage } from '../../database/pagination.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { selectPage, type Page } from '../../database/pagination.ts';
+import { prepareQuery, type Bind } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { attachClubs, type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { attachClubs, getCourt, type Club } from '../clubs/clubSnapshots.ts';
 import { selectPayment } from '../payments/paymentView.ts';
 import {
   BOOKING_COLUMNS,
-  type BookingRow,
   computeAmountDue,
   deriveBookingStatus,
+  type BookingRow,
 } from './bookingState.ts';
 
 export type Customer = Readonly<{ id: string; phone: string | null }>;
@@ -28,6 +28,14 @@ export function isOwnBooking(
     booking.userId === customer.id ||
     (customer.phone !== null && booking.customerPhone === customer.phone)
   );
+}
+
+/** The SQL form of `isOwnBooking`. */
+export function hasCustomer(
+  table: 'bookings' | 'lessons',
+  { id, phone }: Customer,
+): RawBuilder<SqlBool> {
+  return sql`(${sql.table(table)}.user_id = ${id} or customer_phone = ${phone})`;
 }
 
 function selectBookings(db: Database) {
@@ -90,9 +98,7 @@ export async function listOwnBookings(
   const now = context.clock.getTime();
   const isUpcoming = sql<SqlBool>`(ends_at > ${now}
     and (bookings.status = 'confirmed' or coalesce(hold_expires_at > ${now}, false)))`;
-  const bookings = selectBookings(context.db).where((eb) =>
-    eb('userId', '=', customer.id).or('customerPhone', '=', eb.val(customer.phone)),
-  );
+  const bookings = selectBookings(context.db).where(hasCustomer('bookings', customer));
   const filtered =
     query.period === 'upcoming'
       ? bookings.where(isUpcoming).orderBy('startsAt')

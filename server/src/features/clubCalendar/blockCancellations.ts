@@ -4,10 +4,10 @@ import { getDurationMinutes, MINUTES_PER_DAY, type TimeSpan } from '@padel/core/
 import type { Context } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
-import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
-import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { assertHasCourts, getCourt, type Club } from '../clubs/clubSnapshots.ts';
 import { listReservations } from '../reservations/readReservations.ts';
-import { type Reservation, toCalendarEntries } from './calendarEntries.ts';
+import { toCalendarEntries, type Reservation } from './calendarEntries.ts';
 
 export type BlockArea = TimeSpan & Readonly<{ courtIds: readonly string[] }>;
 
@@ -18,8 +18,7 @@ const CATEGORY_BY_KIND = {
 } as const;
 
 export function assertBlockArea(club: Club, area: BlockArea): void {
-  if (!area.courtIds.every((courtId) => club.courts.some(({ id }) => id === courtId)))
-    throw createNotFoundError('courtIds');
+  assertHasCourts(club, area.courtIds);
   const durationMinutes = getDurationMinutes(area);
   if (durationMinutes <= 0 || durationMinutes > MAX_BLOCK_DAYS * MINUTES_PER_DAY)
     throw new ApiError('block_span_invalid', { field: 'endsAt', maxDays: MAX_BLOCK_DAYS });

@@ -7,8 +7,8 @@ import {
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Transaction } from '../../context.ts';
 import { toJsonb } from '../../database/expressions.ts';
-import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
-import type { Club } from '../clubs/clubSnapshots.ts';
+import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import { assertHasCourts, type Club } from '../clubs/clubSnapshots.ts';
 import { assertSchedulableDate } from './scheduleDates.ts';
 
 const MAX_SCHEDULED_TABLES = 12;
@@ -26,8 +26,7 @@ export async function setPrices(
   const { courtIds, weekdayIndexes, effectiveDate = businessDate, ...segment } = edit;
   assertSchedulableDate('effectiveDate', effectiveDate, businessDate);
   if (segment.end <= segment.start) throw createValidationError('end', 'must be after start');
-  if (!courtIds.every((courtId) => club.courts.some(({ id }) => id === courtId)))
-    throw createNotFoundError('courtIds');
+  assertHasCourts(club, courtIds);
   const scheduledDates = listScheduledPriceDates(club.courts, businessDate);
   const isNewTable = effectiveDate > businessDate && !scheduledDates.includes(effectiveDate);
   if (isNewTable && scheduledDates.length >= MAX_SCHEDULED_TABLES)

@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
+import { selectUserSummary } from '../users/readUsers.ts';
 
 export function listManagedClubs(db: Database, userId: string): Promise<OwnClubs['clubs']> {
   return db
@@ -20,8 +21,7 @@ export async function getOwnClubs({ db, clock }: Context, user: SessionUser): Pr
   const invitations = await db
     .selectFrom('clubInvitations')
     .innerJoin('clubs', 'clubs.id', 'clubInvitations.clubId')
-    .innerJoin('users', 'users.id', 'clubInvitations.inviterId')
-    .select(['clubId', 'name as clubName', 'users.id', 'displayName', 'photoId'])
+    .select(['clubId', 'name as clubName', selectUserSummary('inviterId').as('inviter')])
     .where('clubInvitations.phone', '=', user.phone)
     .where('isDeclined', '=', false)
     .where('expiresAt', '>', clock.getTime())
@@ -29,9 +29,7 @@ export async function getOwnClubs({ db, clock }: Context, user: SessionUser): Pr
     .execute();
   return {
     clubs,
-    invitations: invitations
-      .filter(({ clubId }) => !clubs.some(({ id }) => id === clubId))
-      .map(({ clubId, clubName, ...inviter }) => ({ clubId, clubName, inviter })),
+    invitations: invitations.filter(({ clubId }) => !clubs.some(({ id }) => id === clubId)),
   };
 }
 

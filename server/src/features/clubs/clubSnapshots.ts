@@ -83,3 +83,8 @@ export function getCourt(club: Club, courtId: string): Court {
   if (!court) throw createNotFoundError('courtId');
   return court;
 }
+
+export function assertHasCourts(club: Club, courtIds: readonly string[]): void {
+  if (!courtIds.every((courtId) => club.courts.some(({ id }) => id === courtId)))
+    throw createNotFoundError('courtIds');
+}

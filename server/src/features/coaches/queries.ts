@@ -1,7 +1,6 @@
 // Query fragments that several of this feature's use cases share.
 import type { CoachApplication, LessonType } from '@padel/core/contract/coaches.ts';
-import type { UserSummary } from '@padel/core/contract/primitives.ts';
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
 export function selectCoaches(db: Database) {
@@ -29,10 +28,4 @@ export function countUpcomingLessons(
   return sql`(
     select count(*) from lessons
     where ${condition} and starts_at > ${now} and lessons.status in ('requested', 'confirmed'))`;
-}
-
-export function selectUserSummary(idColumn: string): RawBuilder<UserSummary> {
-  return sql`(
-    select json_build_object('id', id, 'displayName', display_name, 'photoId', photo_id)
-    from users where id = ${sql.ref(idColumn)})`;
 }

@@ -1,7 +1,8 @@
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { getTranslator } from '../../translator.ts';
 import { getCoachDetails } from '../coaches/directory/getCoachDetails.ts';
-import { buildPhotoUrl, type PreviewReader } from './linkPreview.ts';
+import { buildPhotoUrl } from '../photos/photoStore.ts';
+import type { PreviewReader } from './linkPreview.ts';
 
 export const readCoachPreview: PreviewReader = async ({ db }, coachId, language) => {
   const t = getTranslator(language);

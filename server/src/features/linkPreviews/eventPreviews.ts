@@ -8,7 +8,8 @@ import { formatDate, formatTimeRange, joinDetails } from '@padel/core/i18n/forma
 import type { Database } from '../../database/schema.ts';
 import { getTranslator } from '../../translator.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
-import { buildPhotoUrl, type LinkPreview, type PreviewReader } from './linkPreview.ts';
+import { buildPhotoUrl } from '../photos/photoStore.ts';
+import type { LinkPreview, PreviewReader } from './linkPreview.ts';
 
 const EVENT_COLUMNS = [
   'clubId',

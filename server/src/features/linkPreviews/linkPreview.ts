@@ -1,4 +1,3 @@
-import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { Language } from '@padel/core/enums.ts';
 import type { Context } from '../../context.ts';
 
@@ -11,8 +10,3 @@ export type PreviewReader = (
   id: string,
   requestLanguage: Language,
 ) => Promise<LinkPreview | undefined>;
-
-export function buildPhotoUrl(photoId: string | null | undefined): string | undefined {
-  if (!photoId) return undefined;
-  return buildRouteUrl('GET /photos/:photoId/:size', { params: { photoId, size: 'large' } });
-}

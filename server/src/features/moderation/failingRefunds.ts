@@ -1,13 +1,18 @@
 import type { FailingRefund } from '@padel/core/contract/moderation.ts';
 import type { NotNull } from 'kysely';
 import type { Context } from '../../context.ts';
-import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import {
+  formatCreationTimes,
+  selectPage,
+  type Page,
+  type PageRequest,
+} from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
-import { selectUserSummary } from '../coaches/queries.ts';
 import { processRefund } from '../payments/refunds.ts';
-import { formatCreationTimes } from './timestamps.ts';
+import { getAdminTimeZone } from '../users/cities.ts';
+import { selectUserSummary } from '../users/readUsers.ts';
 
 export async function listFailingRefunds(
   db: Database,
@@ -23,7 +28,7 @@ export async function listFailingRefunds(
     .$narrowType<{ lastFailure: NotNull }>()
     .orderBy('refunds.createdAt')
     .orderBy('id');
-  return formatCreationTimes(db, await selectPage(refunds, page));
+  return formatCreationTimes(await selectPage(refunds, page), await getAdminTimeZone(db));
 }
 
 async function isRefundCompleted(db: Database, paymentId: string): Promise<boolean> {

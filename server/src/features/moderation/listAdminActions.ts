@@ -1,10 +1,15 @@
 import type { AdminLogEntry } from '@padel/core/contract/moderation.ts';
 import type { Language } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
-import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import {
+  formatCreationTimes,
+  selectPage,
+  type Page,
+  type PageRequest,
+} from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
-import { selectUserSummary } from '../coaches/queries.ts';
-import { formatCreationTimes } from './timestamps.ts';
+import { getAdminTimeZone } from '../users/cities.ts';
+import { selectUserSummary } from '../users/readUsers.ts';
 
 export async function listAdminActions(
   db: Database,
@@ -25,5 +30,5 @@ export async function listAdminActions(
     .select(['id', 'action', 'targetKind', 'targetId', 'createdAt'])
     .select([selectUserSummary('adminId').as('admin'), targetName.as('targetName')])
     .orderBy('id', 'desc');
-  return formatCreationTimes(db, await selectPage(actions, page));
+  return formatCreationTimes(await selectPage(actions, page), await getAdminTimeZone(db));
 }

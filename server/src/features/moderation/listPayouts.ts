@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { fetchPage, type Page } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { assertValidPeriod } from '../clubData/period.ts';
-import { getAdminTimeZone } from './timestamps.ts';
+import { getAdminTimeZone } from '../users/cities.ts';
 
 /**
  * A payment counts on the date of its capture and a refund on the date of its creation, so the

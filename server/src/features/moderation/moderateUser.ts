@@ -11,7 +11,7 @@ import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { deleteAccount } from '../privacy/deleteAccount.ts';
 import { eraseCoachBio, erasePhoto } from '../privacy/erasers.ts';
 import { getAccount } from '../privacy/ownRows.ts';
-import { withdrawFromTournaments } from '../tournaments/withdrawUser.ts';
+import { withdrawFromTournaments } from '../tournaments/withdrawFromTournaments.ts';
 import { lockUser } from '../users/locks.ts';
 import { getUserDetails } from './readUsers.ts';
 

@@ -7,12 +7,16 @@ import { Id, type UserSummary } from '@padel/core/contract/primitives.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { selectPage, type Page, type PageRequest } from '../../database/pagination.ts';
+import {
+  formatCreationTimes,
+  selectPage,
+  type Page,
+  type PageRequest,
+} from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { selectUserSummary } from '../coaches/queries.ts';
-import { matchesNameOrPhone } from '../users/readUsers.ts';
-import { formatCreationTimes, getAdminTimeZone } from './timestamps.ts';
+import { getAdminTimeZone } from '../users/cities.ts';
+import { matchesNameOrPhone, selectUserSummary } from '../users/readUsers.ts';
 
 const IS_SUSPENDED = sql<boolean>`(suspended_at is not null)`;
 
@@ -66,5 +70,5 @@ export async function listDeletions(
     .select(['userId as id', 'createdAt', admin.as('admin')])
     .orderBy('createdAt', 'desc')
     .orderBy('userId');
-  return formatCreationTimes(db, await selectPage(deletions, page));
+  return formatCreationTimes(await selectPage(deletions, page), await getAdminTimeZone(db));
 }

@@ -2,17 +2,17 @@ import type { UserReport } from '@padel/core/contract/moderation.ts';
 import type { RouteBody, RouteQuery } from '@padel/core/contract/types.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { type Page, selectPage } from '../../database/pagination.ts';
+import { formatCreationTimes, selectPage, type Page } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
 import type { AdminTransaction } from '../admin/runAdminTransaction.ts';
-import { selectUserSummary } from '../coaches/queries.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { listAdminIds } from '../users/administrators.ts';
+import { getAdminTimeZone } from '../users/cities.ts';
+import { selectUserSummary } from '../users/readUsers.ts';
 import { lockPlayers } from './lockPlayers.ts';
 import { logUserAction } from './moderateUser.ts';
-import { formatCreationTimes } from './timestamps.ts';
 
 const MAX_OPEN_REPORTS = 10;
 
@@ -62,7 +62,7 @@ export async function listReports(
     .orderBy('closedAt', 'desc')
     .orderBy('createdAt')
     .orderBy('id');
-  return formatCreationTimes(db, await selectPage(reports, page));
+  return formatCreationTimes(await selectPage(reports, page), await getAdminTimeZone(db));
 }
 
 export async function closeReport(transaction: AdminTransaction, reportId: string): Promise<void> {

@@ -4,7 +4,7 @@ import type { Transaction } from '../../context.ts';
 import { isAnyOf, toJsonb } from '../../database/expressions.ts';
 import { deliverNotificationJob } from './deliverNotification.ts';
 
-type NotificationRequest = {
+export type NotificationRequest = {
   type: NotificationType;
   /** Values for the translation. Never a person's name, which would outlive their account. */
   params: Record<string, string | number>;

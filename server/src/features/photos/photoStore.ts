@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { PhotoSize } from '@padel/core/contract/photos.ts';
+import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { Context, Job } from '../../context.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { resizeImage } from './resizeImage.ts';
@@ -38,3 +39,8 @@ export const deletePhotoJob: Job<{ photoId: string }> = {
     await rm(getPhotoPath(context, photoId, 'small'), { force: true });
   },
 };
+
+export function buildPhotoUrl(photoId: string | null | undefined): string | undefined {
+  if (!photoId) return undefined;
+  return buildRouteUrl('GET /photos/:photoId/:size', { params: { photoId, size: 'large' } });
+}

@@ -1,9 +1,10 @@
 import type { RatingHistoryEntry } from '@padel/core/contract/players.ts';
+import { UserSummary } from '@padel/core/contract/primitives.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
-import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { type Page, selectPage } from '../../database/pagination.ts';
+import { sql } from 'kysely';
+import { formatCreationTimes, selectPage, type Page } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
+import { selectUserSummary } from '../users/readUsers.ts';
 import { getPlayer } from './getPlayer.ts';
 
 /** Names the coach of a verification, but not the administrator who undid one. */
@@ -13,26 +14,17 @@ export async function listRatingHistory(
   query: RouteQuery<'GET /players/:userId/rating-history'>,
 ): Promise<Page<RatingHistoryEntry>> {
   const { mainSport, timeZone } = await getPlayer(db, userId);
-  const { items, nextCursor } = await selectPage(
+  const coach = sql<UserSummary | null>`case
+    when reason = 'verification' then ${selectUserSummary('actorId')} end`;
+  const page = await selectPage(
     db
       .selectFrom('ratingHistory')
       .select(['id', 'reason', 'matchId', 'beforeMilli', 'afterMilli', 'createdAt'])
-      .select((eb) =>
-        jsonObjectFrom(
-          eb
-            .selectFrom('users')
-            .select(['users.id', 'displayName', 'photoId'])
-            .whereRef('users.id', '=', 'actorId')
-            .where('reason', '=', 'verification'),
-        ).as('coach'),
-      )
+      .select(coach.as('coach'))
       .where('userId', '=', userId)
       .where('sport', '=', query.sport ?? mainSport)
       .orderBy('id', 'desc'),
     query,
   );
-  return {
-    items: items.map((row) => ({ ...row, createdAt: formatTimestamp(row.createdAt, timeZone) })),
-    nextCursor,
-  };
+  return formatCreationTimes(page, timeZone);
 }

@@ -1,8 +1,9 @@
 // One eraser per kind of personal data. A migration that stores a new kind adds its eraser here.
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
+import { hasCustomer } from '../bookings/readBookings.ts';
 import { deletePhotoJob } from '../photos/photoStore.ts';
-import { type Account, hasCustomer } from './ownRows.ts';
+import type { Account } from './ownRows.ts';
 
 async function eraseProfile({ db, now }: Transaction, { id }: Account) {
   await db

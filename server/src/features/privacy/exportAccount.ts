@@ -1,6 +1,6 @@
-import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { Download } from '@padel/core/contract/types.ts';
 import type { Context } from '../../context.ts';
+import { buildPhotoUrl } from '../photos/photoStore.ts';
 import {
   selectAccountData,
   selectBookingData,
@@ -17,9 +17,7 @@ async function getProfile({ db, config }: Context, userId: string) {
     .select(['names as cityNames', 'mainSport', 'mutedCategories', 'isAdmin', 'createdAt'])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow();
-  const photoPath =
-    photoId && buildRouteUrl('GET /photos/:photoId/:size', { params: { photoId, size: 'large' } });
-  return { ...profile, photoUrl: photoPath && config.publicUrl + photoPath };
+  return { ...profile, photoUrl: photoId && config.publicUrl + buildPhotoUrl(photoId) };
 }
 
 export async function exportAccount(context: Context, userId: string): Promise<Download> {

@@ -1,7 +1,8 @@
 // Each query lists its columns, so that nobody else's contact details and no staff note are exported.
 import type { Database } from '../../database/schema.ts';
+import { hasCustomer } from '../bookings/readBookings.ts';
 import { hasParticipant } from '../matches/listMatches.ts';
-import { type Account, hasCustomer } from './ownRows.ts';
+import type { Account } from './ownRows.ts';
 
 export function selectAccountData(db: Database, { id, phone }: Account) {
   return {

@@ -1,7 +1,8 @@
 // Conditions that deletion, its preview and the export share.
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
+import { hasCustomer } from '../bookings/readBookings.ts';
 
 export function getAccount(db: Database, userId: string) {
   return db
@@ -14,14 +15,6 @@ export function getAccount(db: Database, userId: string) {
 }
 
 export type Account = Awaited<ReturnType<typeof getAccount>>;
-
-/** Matches the rows that the account made, and those that staff or a coach made under its number. */
-export function hasCustomer(
-  table: 'bookings' | 'lessons',
-  { id, phone }: Account,
-): RawBuilder<SqlBool> {
-  return sql`(${sql.table(table)}.user_id = ${id} or customer_phone = ${phone})`;
-}
 
 /** Matches the account's holds and requests, and its confirmed rows that have not started. */
 export function isCancellable(

@@ -1,4 +1,5 @@
 import type { DeletionPreview } from '@padel/core/contract/privacy.ts';
+import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
 import { isLessonCancellationFree } from '@padel/core/domain/lessons.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
@@ -8,7 +9,7 @@ import { hasParticipant } from '../matches/listMatches.ts';
 import { selectPayment } from '../payments/paymentView.ts';
 import { involvesUser, IS_ACTIVE } from '../tournaments/listTournaments.ts';
 import { listAdminIds } from '../users/administrators.ts';
-import { type Account, getAccount, isCancellable } from './ownRows.ts';
+import { getAccount, isCancellable, type Account } from './ownRows.ts';
 
 function listCancellable(db: Database, table: 'bookings' | 'lessons', account: Account, now: Date) {
   return db
@@ -19,10 +20,7 @@ function listCancellable(db: Database, table: 'bookings' | 'lessons', account: A
 }
 
 function sumPaidTetri(rows: Awaited<ReturnType<typeof listCancellable>>): number {
-  return rows.reduce(
-    (total, { payment }) => total + (payment?.status === 'paid' ? payment.amountTetri : 0),
-    0,
-  );
+  return rows.reduce((total, row) => total + getCardPaidTetri(row), 0);
 }
 
 async function countEvents(db: Database, userId: string, now: Date) {

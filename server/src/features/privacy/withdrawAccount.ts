@@ -8,8 +8,8 @@ import { cancelLessonByStudent } from '../coaches/lessons/cancelLesson.ts';
 import { selectLessonsForUpdate } from '../coaches/lessons/lessonState.ts';
 import { lockCoach } from '../coaches/locks.ts';
 import { withdrawFromMatches } from '../matches/withdrawFromMatches.ts';
-import { withdrawFromTournaments } from '../tournaments/withdrawUser.ts';
-import { type Account, isCancellable } from './ownRows.ts';
+import { withdrawFromTournaments } from '../tournaments/withdrawFromTournaments.ts';
+import { isCancellable, type Account } from './ownRows.ts';
 
 async function leaveManagedClubs(transaction: Transaction, userId: string): Promise<void> {
   const memberships = await transaction.db

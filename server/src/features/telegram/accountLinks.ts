@@ -23,7 +23,7 @@ async function moveBlocks({ db }: Transaction, sourceId: string, targetId: strin
   const blocks = await db
     .deleteFrom('userBlocks')
     .where((eb) => eb.or({ blockerId: sourceId, blockedId: sourceId }))
-    .returningAll()
+    .returning(['blockerId', 'blockedId', 'createdAt'])
     .execute();
   const movedBlocks = blocks
     .map((block) => ({

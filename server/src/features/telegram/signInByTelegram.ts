@@ -4,8 +4,8 @@ import { type } from 'arktype';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { createSession } from '../auth/sessions.ts';
 import { InitData, parseSignedData } from './signedData.ts';
-import { createTelegramSession } from './telegramSessions.ts';
 
 /** Telegram's name and language are only the initial values of a new account. */
 export function signInByTelegram(context: Context, initData: string) {
@@ -13,8 +13,7 @@ export function signInByTelegram(context: Context, initData: string) {
   if (!profile) throw new ApiError('invalid_init_data', { field: 'initData' });
   const name = Name([profile.first_name, profile.last_name].join(' '));
 
-  return runTransaction(context, async (transaction) => {
-    const { db, now } = transaction;
+  return runTransaction(context, async ({ db, now }) => {
     const user = await db
       .insertInto('users')
       .values({
@@ -30,7 +29,7 @@ export function signInByTelegram(context: Context, initData: string) {
       .returning(['id', 'language', 'suspendedAt'])
       .executeTakeFirstOrThrow();
     if (user.suspendedAt) throw new ApiError('account_suspended');
-    const session = await createTelegramSession(context, transaction, user.id);
+    const session = await createSession({ ...context, db }, user.id, 'telegram');
     return { ...session, language: user.language };
   });
 }

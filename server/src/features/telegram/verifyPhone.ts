@@ -6,10 +6,10 @@ import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { consumePhoneCode } from '../auth/phoneCodes.ts';
+import { reissueSession } from '../auth/sessions.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
 import { lockTelegramOnlyAccount, moveTelegramId } from './accountLinks.ts';
 import { ContactData, parseSignedData } from './signedData.ts';
-import { reissueSession } from './telegramSessions.ts';
 
 /** Gives `phone` to the account `userId`. Returns false if another account has that number. */
 async function assignPhone(context: Context, userId: string, phone: string): Promise<boolean> {

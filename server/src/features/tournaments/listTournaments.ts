@@ -61,7 +61,7 @@ export async function listTournaments(
   query: RouteQuery<'GET /tournaments'>,
 ): Promise<Page<TournamentSummary>> {
   const { db } = context;
-  const cityId = query.cityId ?? user.cityId ?? (await getCity(db, undefined)).id;
+  const cityId = query.cityId ?? user.cityId ?? (await getCity(db)).id;
   const summaries =
     query.period === 'mine'
       ? selectOwnSummaries(db, user.id)

@@ -1,12 +1,16 @@
 import type { ScoreEdit } from '@padel/core/contract/tournamentViews.ts';
-import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Score } from '@padel/core/domain/tournaments/games.ts';
 import {
   findScoreViolation,
   findScoringRestriction,
 } from '@padel/core/domain/tournaments/scoring.ts';
 import type { Transaction } from '../../context.ts';
-import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import {
+  formatCreationTimes,
+  selectPage,
+  type Page,
+  type PageRequest,
+} from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { findUserEntry } from './entryRows.ts';
@@ -58,7 +62,7 @@ export async function listScoreEdits(
     .select('timeZone')
     .where('tournaments.id', '=', tournamentId)
     .executeTakeFirstOrThrow(() => createNotFoundError('tournamentId'));
-  const { items, nextCursor } = await selectPage(
+  const page = await selectPage(
     db
       .selectFrom('tournamentScoreEdits as edits')
       .innerJoin('tournamentGames', 'tournamentGames.id', 'gameId')
@@ -70,8 +74,5 @@ export async function listScoreEdits(
       .orderBy('edits.id', 'desc'),
     pageRequest,
   );
-  return {
-    items: items.map((edit) => ({ ...edit, createdAt: formatTimestamp(edit.createdAt, timeZone) })),
-    nextCursor,
-  };
+  return formatCreationTimes(page, timeZone);
 }

@@ -26,3 +26,8 @@ export async function getCity(db: Database, cityId: string | null = null) {
   if (!city) throw createNotFoundError('cityId');
   return city;
 }
+
+/** The admin console uses the time zone of the first active city. */
+export async function getAdminTimeZone(db: Database): Promise<string> {
+  return (await getCity(db)).timeZone;
+}

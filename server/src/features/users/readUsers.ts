@@ -1,3 +1,4 @@
+import { UserSummary } from '@padel/core/contract/primitives.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { containsText } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
@@ -35,4 +36,10 @@ export function matchesNameOrPhone(
   const matchesName = containsText(nameColumn, text);
   if (!digits || /\p{L}/u.test(text)) return matchesName;
   return sql`(${matchesName} or ${containsText(phoneColumn, digits)})`;
+}
+
+export function selectUserSummary(idColumn: string): RawBuilder<UserSummary> {
+  return sql`(
+    select json_build_object('id', id, 'displayName', display_name, 'photoId', photo_id)
+    from users where id = ${sql.ref(idColumn)})`;
 }

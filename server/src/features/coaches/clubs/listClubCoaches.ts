@@ -1,8 +1,9 @@
 import type { ClubCoach } from '@padel/core/contract/coaches.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../../context.ts';
-import { type Page, type PageRequest, selectPage } from '../../../database/pagination.ts';
-import { countUpcomingLessons, IS_BOOKABLE, selectCoaches, selectUserSummary } from '../queries.ts';
+import { selectPage, type Page, type PageRequest } from '../../../database/pagination.ts';
+import { selectUserSummary } from '../../users/readUsers.ts';
+import { countUpcomingLessons, IS_BOOKABLE, selectCoaches } from '../queries.ts';
 
 export function listClubCoaches(
   { db, clock }: Context,

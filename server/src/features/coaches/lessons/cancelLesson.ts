@@ -56,7 +56,7 @@ export async function cancelAndRefundLesson(
   await notifyStudent(transaction, lesson, {
     type: refundTetri > 0 ? `${type}WithRefund` : type,
     actorId,
-    refundTetri,
+    params: { refundTetri },
   });
   if (reason === 'club') await notifyCoach(transaction, lesson, { type, actorId });
 }

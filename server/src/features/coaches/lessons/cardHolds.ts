@@ -98,7 +98,7 @@ export async function submitPaidLesson(transaction: Transaction, lessonId: strin
     const refundTetri = await refundPayment(transaction, lessonId);
     return notifyStudent(transaction, lesson, {
       type: 'bookings.latePaymentRefunded',
-      refundTetri,
+      params: { refundTetri },
     });
   }
   const change = { ...state, courtId: court.courtId, cancellationReason: null };

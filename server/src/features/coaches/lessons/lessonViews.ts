@@ -2,9 +2,9 @@ import type { Lesson, TaughtLesson } from '@padel/core/contract/lessons.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { InferResult } from 'kysely';
 import type { Database } from '../../../database/schema.ts';
-import { type Club, getCourt } from '../../clubs/clubSnapshots.ts';
+import { getCourt, type Club } from '../../clubs/clubSnapshots.ts';
 import { selectPayment } from '../../payments/paymentView.ts';
-import { selectUserSummary } from '../queries.ts';
+import { selectUserSummary } from '../../users/readUsers.ts';
 import { deriveLessonStatus, LESSON_COLUMNS } from './lessonState.ts';
 
 export function selectLessons(db: Database) {

@@ -1,25 +1,23 @@
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../../context.ts';
-import { type Page, type PageRequest, selectPage } from '../../../database/pagination.ts';
+import { selectPage, type Page, type PageRequest } from '../../../database/pagination.ts';
 import { createNotFoundError } from '../../../http/ApiError.ts';
-import type { Customer } from '../../bookings/readBookings.ts';
+import { hasCustomer, type Customer } from '../../bookings/readBookings.ts';
 import { attachClubs } from '../../clubs/clubSnapshots.ts';
 import {
-  type LessonQuery,
-  type LessonViewRow,
   selectLessons,
   toLesson,
   toTaughtLesson,
+  type LessonQuery,
+  type LessonViewRow,
 } from './lessonViews.ts';
 
 /** The lessons that one caller may see, and what the caller sees of each. */
 type Scope<View> = { query: LessonQuery; toView: (row: LessonViewRow, now: Date) => View };
 
-function getStudentScope({ db }: Context, { id, phone }: Customer) {
-  const query = selectLessons(db).where((eb) =>
-    eb('userId', '=', id).or('customerPhone', '=', eb.val(phone)),
-  );
+function getStudentScope({ db }: Context, student: Customer) {
+  const query = selectLessons(db).where(hasCustomer('lessons', student));
   return { query, toView: toLesson };
 }
 

@@ -16,7 +16,7 @@ export const verificationRoutes = [
   }),
   defineRoute('GET /admin/verifications', {
     access: 'admin',
-    handler: ({ context, user, query }) => listVerifications(context.db, user, query),
+    handler: ({ context, query }) => listVerifications(context.db, query),
   }),
   defineRoute('DELETE /admin/verifications/:verificationId', {
     access: 'admin',

@@ -21,7 +21,7 @@ async function withdrawFromTournament(
 }
 
 /**
- * Cancels the tournaments that `userId` organises and frees their entries, for an account deletion.
+ * Cancels the tournaments that `userId` organises and frees their entries.
  * An entry that has begun to play stays in the standings. Call it before cancelling their bookings.
  */
 export async function withdrawFromTournaments(
