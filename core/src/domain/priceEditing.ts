@@ -1,6 +1,6 @@
-import { clipIntervals, type Interval, sortIntervals, subtractIntervals } from './intervals.ts';
+import { clipIntervals, sortIntervals, subtractIntervals, type Interval } from './intervals.ts';
 import type { OpeningHours } from './openingHours.ts';
-import { getPriceRules, type PriceRule, type PriceTable } from './pricing.ts';
+import { findPriceTable, getPriceRules, type PriceRule, type PriceTable } from './pricing.ts';
 
 /** A null rate is time with no price. */
 export type PriceSegment = Interval & Readonly<{ hourlyRateTetri: number | null }>;
@@ -9,7 +9,7 @@ type PricedCourt = Readonly<{ priceTables: readonly PriceTable[] }>;
 
 /** Returns the rules of each weekday in the table that is in force on `date`. */
 export function getWeeklyRules(priceTables: readonly PriceTable[], date: string): PriceRule[][] {
-  const table = priceTables.findLast(({ effectiveDate }) => effectiveDate <= date);
+  const table = findPriceTable(priceTables, date);
   return Array.from({ length: 7 }, (_, weekdayIndex) => [
     ...(table?.weeklyRules[weekdayIndex] ?? []),
   ]);

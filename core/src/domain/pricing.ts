@@ -9,13 +9,19 @@ export type PriceTable = Readonly<{
   weeklyRules: readonly (readonly PriceRule[])[];
 }>;
 
-/** Returns the rules in force on `date`. `priceTables` is sorted by `effectiveDate`. */
+/** Returns the table in force on `date`. `priceTables` is sorted by `effectiveDate`. */
+export function findPriceTable(
+  priceTables: readonly PriceTable[],
+  date: string,
+): PriceTable | undefined {
+  return priceTables.findLast(({ effectiveDate }) => effectiveDate <= date);
+}
+
 export function getPriceRules(
   priceTables: readonly PriceTable[],
   date: string,
 ): readonly PriceRule[] {
-  const table = priceTables.findLast(({ effectiveDate }) => effectiveDate <= date);
-  return table?.weeklyRules[getWeekdayIndex(date)] ?? [];
+  return findPriceTable(priceTables, date)?.weeklyRules[getWeekdayIndex(date)] ?? [];
 }
 
 /**

@@ -10,7 +10,7 @@ import { assertStatus, type TournamentRow } from './tournamentState.ts';
 type SubstituteRequest = { guestName?: string; waitlistEntryId?: string };
 
 /** Returns the player that the request names, and takes them off the waitlist if they are on it. */
-async function takeSubstitute(
+async function dequeueSubstitute(
   { db }: Transaction,
   tournamentId: string,
   { guestName, waitlistEntryId }: SubstituteRequest,
@@ -37,7 +37,7 @@ export async function substitutePlayer(
   assertStatus(tournament, 'running');
   const { userId, guestName, isWaitlisted } = await getEntry(db, tournamentId, entryId);
   if (isWaitlisted) throw createValidationError('entryId', 'must not be on the waitlist');
-  const substitute = await takeSubstitute(transaction, tournamentId, request);
+  const substitute = await dequeueSubstitute(transaction, tournamentId, request);
   if (substitute.userId && (await findJoinError(db, substitute.userId, tournament)))
     throw new ApiError('substitute_not_eligible');
 
