@@ -25,6 +25,8 @@ export default {
     tournament_too_long: 'A tournament lasts at most {{maxMinutes}} min.',
     tournament_too_many_courts:
       'One court for every four players is the limit: choose at most {{courtCount}}.',
+    substitute_not_eligible:
+      'You have blocked this player, or their level no longer fits. Choose someone else.',
   },
   messages: {
     tournaments: {

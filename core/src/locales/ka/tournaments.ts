@@ -28,6 +28,8 @@ export default {
     tournament_too_long: 'ტურნირი მაქსიმუმ {{maxMinutes}} წუთს გრძელდება.',
     tournament_too_many_courts:
       'ყოველ ოთხ მოთამაშეზე ერთი კორტია დაშვებული: აირჩიეთ მაქსიმუმ {{courtCount}}.',
+    substitute_not_eligible:
+      'ეს მოთამაშე დაბლოკილი გყავთ ან მისი დონე აღარ შეესაბამება. აირჩიეთ სხვა.',
   },
   messages: {
     tournaments: {

@@ -28,6 +28,8 @@ export default {
     tournament_too_long: 'Турнир длится не больше {{maxMinutes}} мин.',
     tournament_too_many_courts:
       'Не больше одного корта на четвёрку: выберите максимум {{courtCount}}.',
+    substitute_not_eligible:
+      'Вы заблокировали этого игрока, или его уровень больше не подходит. Выберите другого.',
   },
   messages: {
     tournaments: {

@@ -28,6 +28,8 @@ export default {
     tournament_too_long: 'Турнір триває не більше ніж {{maxMinutes}} хв.',
     tournament_too_many_courts:
       'Не більше одного корту на четвірку: виберіть щонайбільше {{courtCount}}.',
+    substitute_not_eligible:
+      'Ви заблокували цього гравця, або його рівень більше не підходить. Виберіть іншого.',
   },
   messages: {
     tournaments: {
