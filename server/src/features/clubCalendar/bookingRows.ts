@@ -1,6 +1,7 @@
 import type { BookingEntry, ClubBooking } from '@padel/core/contract/clubBookings.ts';
 import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
+import { computeDeskBalance } from '@padel/core/domain/deskBalance.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { InferResult } from 'kysely';
@@ -51,7 +52,7 @@ export function getDebtorId(booking: ClubBookingRow): string | null {
 
 export function toBookingEntry(row: ClubBookingRow, club: Club, now: Date): BookingEntry {
   const { id, courtId, priceTetri, deskPaidTetri, isNoShow, note, seriesId, tournamentId } = row;
-  const deskPriceTetri = row.status === 'cancelled' ? 0 : priceTetri - getCardPaidTetri(row);
+  const deskPriceTetri = row.status === 'confirmed' ? priceTetri - getCardPaidTetri(row) : 0;
   return {
     kind: 'booking',
     id,
@@ -62,9 +63,7 @@ export function toBookingEntry(row: ClubBookingRow, club: Club, now: Date): Book
     customerName: row.accountName ?? row.customerName,
     customerPhone: row.accountPhone ?? row.customerPhone,
     priceTetri,
-    dueTetri: computeAmountDue(row),
-    deskPaidTetri,
-    overpaidTetri: Math.max(0, deskPaidTetri - deskPriceTetri),
+    ...computeDeskBalance(deskPriceTetri, deskPaidTetri),
     payment: row.payment && { ...row.payment, checkoutUrl: null },
     isNoShow,
     note,
