@@ -1,11 +1,11 @@
 import type { Transaction } from '../../context.ts';
-import { type PageRequest, selectPage } from '../../database/pagination.ts';
+import { selectPage, type PageRequest } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
+import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { assertOtherAdminExists } from '../users/administrators.ts';
 import { lockUserByPhone } from './accounts.ts';
-import type { AdminTransaction } from './runAdminTransaction.ts';
 
 export function listAdministrators(db: Database, page: PageRequest) {
   return selectPage(

@@ -1,10 +1,10 @@
 import type { AdminCity } from '@padel/core/contract/admin.ts';
 import { sql } from 'kysely';
-import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import { selectPage, type Page, type PageRequest } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
-import type { AdminTransaction } from './runAdminTransaction.ts';
+import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
 
 export function listCities(db: Database, page: PageRequest): Promise<Page<AdminCity>> {
   const activeClubCount = sql<number>`(

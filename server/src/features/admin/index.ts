@@ -1,10 +1,10 @@
 import type { Feature } from '../../feature.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
+import { runAdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import { grantAdmin, listAdministrators, revokeAdmin } from './administrators.ts';
 import { listCities, updateCity } from './cities.ts';
 import { listClubs } from './listClubs.ts';
 import { addExternalClub, assignManager, updateListing } from './manageClubs.ts';
-import { runAdminTransaction } from './runAdminTransaction.ts';
 
 export const adminFeature: Feature = {
   routes: [

@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
+import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import { listManagerIds } from '../clubs/managers.ts';
 import { insertPendingClub } from '../clubSettings/applications.ts';
 import { lockClub } from '../clubSettings/editClub.ts';
@@ -13,7 +14,6 @@ import { hasUpcomingReservations } from '../clubSettings/upcomingReservations.ts
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { lockUserByPhone } from './accounts.ts';
-import type { AdminTransaction } from './runAdminTransaction.ts';
 
 async function recordClubAction(
   transaction: AdminTransaction,

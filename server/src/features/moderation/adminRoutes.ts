@@ -1,5 +1,5 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
-import { runAdminTransaction } from '../admin/runAdminTransaction.ts';
+import { runAdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import { previewDeletion } from '../privacy/previewDeletion.ts';
 import { countPendingWork } from './countPendingWork.ts';
 import { listFailingRefunds, retryRefund } from './failingRefunds.ts';

@@ -1,9 +1,8 @@
 import { listFilledFields, type ProfileField } from '@padel/core/domain/moderation.ts';
-import type { AdminAction } from '@padel/core/i18n/catalog.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import type { AdminTransaction } from '../admin/runAdminTransaction.ts';
-import { logAdminAction } from '../adminLog/logAdminAction.ts';
+import { logUserAction } from '../adminLog/logAdminAction.ts';
+import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import { cancelCoachLessons } from '../coaches/lessons/cancelLesson.ts';
 import { lockCoach } from '../coaches/locks.ts';
 import { withdrawFromMatches } from '../matches/withdrawFromMatches.ts';
@@ -14,11 +13,6 @@ import { getAccount } from '../privacy/ownRows.ts';
 import { withdrawFromTournaments } from '../tournaments/withdrawFromTournaments.ts';
 import { lockUser } from '../users/locks.ts';
 import { getUserDetails } from './readUsers.ts';
-
-export function logUserAction(transaction: AdminTransaction, action: AdminAction, userId: string) {
-  const { adminId } = transaction;
-  return logAdminAction(transaction, { adminId, action, targetKind: 'user', targetId: userId });
-}
 
 async function lockUserDetails(transaction: Transaction, userId: string) {
   await lockUser(transaction, userId);

@@ -6,13 +6,13 @@ import { formatCreationTimes, selectPage, type Page } from '../../database/pagin
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
-import type { AdminTransaction } from '../admin/runAdminTransaction.ts';
+import { logUserAction } from '../adminLog/logAdminAction.ts';
+import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { listAdminIds } from '../users/administrators.ts';
 import { getAdminTimeZone } from '../users/cities.ts';
 import { selectUserSummary } from '../users/readUsers.ts';
 import { lockPlayers } from './lockPlayers.ts';
-import { logUserAction } from './moderateUser.ts';
 
 const MAX_OPEN_REPORTS = 10;
 

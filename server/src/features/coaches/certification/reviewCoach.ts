@@ -4,12 +4,11 @@ import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../../context.ts';
 import { containsText } from '../../../database/expressions.ts';
-import { type Page, selectPage } from '../../../database/pagination.ts';
-import { runTransaction } from '../../../database/transaction.ts';
+import { selectPage, type Page } from '../../../database/pagination.ts';
 import { ApiError } from '../../../http/ApiError.ts';
-import { logAdminAction } from '../../adminLog/logAdminAction.ts';
+import { logUserAction } from '../../adminLog/logAdminAction.ts';
+import type { AdminTransaction } from '../../adminLog/runAdminTransaction.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
-import { lockActingUser } from '../../users/locks.ts';
 import { cancelCoachLessons } from '../lessons/cancelLesson.ts';
 import { lockCoach } from '../locks.ts';
 import { COACH_APPLICATION, countUpcomingLessons, selectCoaches } from '../queries.ts';
@@ -65,34 +64,31 @@ export async function revokeCoach(
   await cancelCoachLessons(transaction, { coachId }, actorId);
 }
 
-export function reviewCoach(
-  context: Context,
-  { adminId, coachId }: { adminId: string; coachId: string },
+export async function reviewCoach(
+  transaction: AdminTransaction,
+  coachId: string,
   { status, reviewNote = '' }: RouteBody<'PUT /admin/coaches/:coachId/certification'>,
 ): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    const { db } = transaction;
-    await lockActingUser(transaction, adminId);
-    await lockCoach(transaction, coachId);
-    const application = await selectApplication(db, coachId).executeTakeFirstOrThrow();
-    if (application.status === status) return;
-    if (status === 'rejected' && application.status !== 'pending')
-      throw new ApiError('coach_application_decided');
+  const { db, adminId } = transaction;
+  await lockCoach(transaction, coachId);
+  const application = await selectApplication(db, coachId).executeTakeFirstOrThrow();
+  if (application.status === status) return;
+  if (status === 'rejected' && application.status !== 'pending')
+    throw new ApiError('coach_application_decided');
 
-    await db
-      .updateTable('coachApplications')
-      .set({ status, reviewNote })
-      .where('coachId', '=', coachId)
-      .execute();
-    if (status === 'certified') await certifyCoach(transaction, coachId, application.sports);
-    if (status === 'revoked') await revokeCoach(transaction, coachId, adminId);
-    const action = DECISION_NAMES[status];
-    await logAdminAction(transaction, { adminId, action, targetKind: 'user', targetId: coachId });
-    await notifyUsers(transaction, [coachId], {
-      type: `account.${action}`,
-      params: {},
-      path: '/coach',
-      actorId: adminId,
-    });
+  await db
+    .updateTable('coachApplications')
+    .set({ status, reviewNote })
+    .where('coachId', '=', coachId)
+    .execute();
+  if (status === 'certified') await certifyCoach(transaction, coachId, application.sports);
+  if (status === 'revoked') await revokeCoach(transaction, coachId, adminId);
+  const action = DECISION_NAMES[status];
+  await logUserAction(transaction, action, coachId);
+  await notifyUsers(transaction, [coachId], {
+    type: `account.${action}`,
+    params: {},
+    path: '/coach',
+    actorId: adminId,
   });
 }

@@ -1,4 +1,5 @@
 import { defineRoute } from '../../../http/defineRoute.ts';
+import { runAdminTransaction } from '../../adminLog/runAdminTransaction.ts';
 import { getCertificate } from './certificates.ts';
 import { listReviewedCoaches, reviewCoach } from './reviewCoach.ts';
 import { submitApplication } from './submitApplication.ts';
@@ -19,7 +20,7 @@ export const certificationRoutes = [
   }),
   defineRoute('PUT /admin/coaches/:coachId/certification', {
     access: 'admin',
-    handler: ({ context, user, params, body }) =>
-      reviewCoach(context, { ...params, adminId: user.id }, body),
+    handler: ({ params, body, ...request }) =>
+      runAdminTransaction(request, (transaction) => reviewCoach(transaction, params.coachId, body)),
   }),
 ];

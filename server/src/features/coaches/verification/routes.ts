@@ -1,4 +1,5 @@
 import { defineRoute } from '../../../http/defineRoute.ts';
+import { runAdminTransaction } from '../../adminLog/runAdminTransaction.ts';
 import { listVerifications } from './listVerifications.ts';
 import { undoVerification } from './undoVerification.ts';
 import { searchVerifiablePlayers, verifyPlayer } from './verifyPlayer.ts';
@@ -20,7 +21,9 @@ export const verificationRoutes = [
   }),
   defineRoute('DELETE /admin/verifications/:verificationId', {
     access: 'admin',
-    handler: ({ context, user, params }) =>
-      undoVerification(context, user.id, params.verificationId),
+    handler: ({ params, ...request }) =>
+      runAdminTransaction(request, (transaction) =>
+        undoVerification(transaction, params.verificationId),
+      ),
   }),
 ];

@@ -1,59 +1,48 @@
 import { computeRatingAfterUndo } from '@padel/core/domain/verification.ts';
-import type { Context } from '../../../context.ts';
-import { runTransaction } from '../../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
-import { logAdminAction } from '../../adminLog/logAdminAction.ts';
+import { logUserAction } from '../../adminLog/logAdminAction.ts';
+import type { AdminTransaction } from '../../adminLog/runAdminTransaction.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { lockRatings, writeRating } from '../../ratings/ratingStore.ts';
-import { lockActingUser } from '../../users/locks.ts';
 
 /** A player's verifications in one sport are undone from the newest to the oldest. */
-export function undoVerification(
-  context: Context,
-  adminId: string,
+export async function undoVerification(
+  transaction: AdminTransaction,
   verificationId: string,
 ): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    const { db } = transaction;
-    await lockActingUser(transaction, adminId);
-    const { playerId, sport, ...verification } = await db
-      .selectFrom('verifications')
-      .select(['playerId', 'sport', 'beforeMilli', 'afterMilli', 'wasVerified'])
-      .where('id', '=', verificationId)
-      .executeTakeFirstOrThrow(() => createNotFoundError('verificationId'));
-    const [rating] = await lockRatings(transaction, [playerId], sport);
-    const effectiveVerifications = await db
-      .selectFrom('verifications')
-      .select('id')
-      .where((eb) => eb.and({ playerId, sport, isUndone: false }))
-      .orderBy('sequenceNumber', 'desc')
-      .execute();
-    const index = effectiveVerifications.findIndex(({ id }) => id === verificationId);
-    if (!rating || index === -1) return;
-    if (index > 0) throw new ApiError('verification_superseded');
+  const { db, adminId } = transaction;
+  const { playerId, sport, ...verification } = await db
+    .selectFrom('verifications')
+    .select(['playerId', 'sport', 'beforeMilli', 'afterMilli', 'wasVerified'])
+    .where('id', '=', verificationId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('verificationId'));
+  const [rating] = await lockRatings(transaction, [playerId], sport);
+  const effectiveVerifications = await db
+    .selectFrom('verifications')
+    .select('id')
+    .where((eb) => eb.and({ playerId, sport, isUndone: false }))
+    .orderBy('sequenceNumber', 'desc')
+    .execute();
+  const index = effectiveVerifications.findIndex(({ id }) => id === verificationId);
+  if (!rating || index === -1) return;
+  if (index > 0) throw new ApiError('verification_superseded');
 
-    const ratingMilli = computeRatingAfterUndo(rating.ratingMilli, verification);
-    await writeRating(
-      transaction,
-      { userId: playerId, sport, ratingMilli, isVerified: verification.wasVerified },
-      { reason: 'verification_undone', actorId: adminId },
-    );
-    await db
-      .updateTable('verifications')
-      .set({ isUndone: true })
-      .where('id', '=', verificationId)
-      .execute();
-    await logAdminAction(transaction, {
-      adminId,
-      action: 'verificationUndone',
-      targetKind: 'user',
-      targetId: playerId,
-    });
-    await notifyUsers(transaction, [playerId], {
-      type: 'account.verificationUndone',
-      params: { ratingMilli },
-      path: '/profile',
-      actorId: adminId,
-    });
+  const ratingMilli = computeRatingAfterUndo(rating.ratingMilli, verification);
+  await writeRating(
+    transaction,
+    { userId: playerId, sport, ratingMilli, isVerified: verification.wasVerified },
+    { reason: 'verification_undone', actorId: adminId },
+  );
+  await db
+    .updateTable('verifications')
+    .set({ isUndone: true })
+    .where('id', '=', verificationId)
+    .execute();
+  await logUserAction(transaction, 'verificationUndone', playerId);
+  await notifyUsers(transaction, [playerId], {
+    type: 'account.verificationUndone',
+    params: { ratingMilli },
+    path: '/profile',
+    actorId: adminId,
   });
 }
