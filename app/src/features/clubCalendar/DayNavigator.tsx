@@ -79,7 +79,7 @@ export function DayNavigator({
             onChange={onChange}
             onClose={() => setIsPickerOpen(false)}
           />
-        )}{' '}
+        )}
       </Row>
       {!isWide && summaryText}
     </>
