@@ -59,6 +59,8 @@ test('shows a booking from another server process live, then drags, extends and 
     startsAt: buildTbilisiTime(TODAY, '16:00'),
     dueTetri: 0,
   });
+  await clickButton(page, 'Return money');
+  await expect(page.getByRole('radio', { name: 'Terminal' })).toBeChecked();
 });
 
 test('books a weekly series around a conflict on a phone, finds it and cancels its later weeks', async ({

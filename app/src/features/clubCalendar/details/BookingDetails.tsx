@@ -62,7 +62,7 @@ export function BookingDetails({ day, id, onClose }: DetailsProps) {
         {(booking) => (
           <>
             <BookingFacts booking={booking} />
-            <DeskPaymentControls clubId={clubId} entry={booking} />
+            <DeskPaymentControls clubId={clubId} entry={booking} history={booking.history} />
             {booking.status !== 'cancelled' && <StaffActions day={day} booking={booking} />}
             <BookingHistory history={booking.history} />
             {booking.customerId && (

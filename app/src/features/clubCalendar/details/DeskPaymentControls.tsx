@@ -1,4 +1,5 @@
-import type { DeskPaymentMethod } from '@padel/core/enums.ts';
+import type { BookingHistoryEntry } from '@padel/core/contract/clubBookings.ts';
+import { DESK_PAYMENT_METHODS, type DeskPaymentMethod, parseEnum } from '@padel/core/enums.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -10,13 +11,22 @@ import { getDeskPaymentRoute, type PayableEntry } from '../deskPayments';
 import { DeskMethodField } from '../forms/DeskMethodField';
 import { DeskPaymentSheet } from '../forms/DeskPaymentSheet';
 
-export function DeskPaymentControls({ clubId, entry }: { clubId: string; entry: PayableEntry }) {
+type DeskPaymentControlsProps = {
+  clubId: string;
+  entry: PayableEntry;
+  /** A return defaults to the method of the latest payment in it. */
+  history?: readonly BookingHistoryEntry[];
+};
+
+export function DeskPaymentControls({ clubId, entry, history }: DeskPaymentControlsProps) {
   const { t } = useTranslation();
   const [method, setMethod] = useState<DeskPaymentMethod>('cash');
   const [sheetMode, setSheetMode] = useState<'part' | 'return'>();
   const { routeKey, params } = getDeskPaymentRoute(clubId, entry);
   const payment = useApiMutation(routeKey);
   const { dueTetri, deskPaidTetri, overpaidTetri } = entry;
+  const lastPayment = history?.findLast(({ action }) => action === 'paid');
+  const paidMethod = parseEnum(DESK_PAYMENT_METHODS, String(lastPayment?.params.method)) ?? method;
   if (dueTetri === 0 && deskPaidTetri === 0) return null;
   return (
     <Stack gap={8}>
@@ -54,6 +64,7 @@ export function DeskPaymentControls({ clubId, entry }: { clubId: string; entry: 
           clubId={clubId}
           entry={entry}
           mode={sheetMode}
+          initialMethod={sheetMode === 'return' ? paidMethod : method}
           onClose={() => setSheetMode(undefined)}
         />
       )}

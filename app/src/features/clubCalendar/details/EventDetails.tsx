@@ -68,7 +68,7 @@ export function EventDetails({ day, id, onClose }: DetailsProps) {
         <PhoneRow phone={event.customerPhone} />
         <EventBalance event={event} />
       </Stack>
-      <DeskPaymentControls clubId={clubId} entry={event} />
+      <DeskPaymentControls clubId={clubId} entry={event} history={payments} />
       {entries.some(({ endsAt }) => Date.parse(endsAt) > nowMs) && (
         <Button
           variant="secondaryDestructive"

@@ -17,10 +17,17 @@ type DeskPaymentSheetProps = {
   clubId: string;
   entry: PayableEntry;
   mode: 'part' | 'return';
+  initialMethod: DeskPaymentMethod;
   onClose: () => void;
 };
 
-export function DeskPaymentSheet({ clubId, entry, mode, onClose }: DeskPaymentSheetProps) {
+export function DeskPaymentSheet({
+  clubId,
+  entry,
+  mode,
+  initialMethod,
+  onClose,
+}: DeskPaymentSheetProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const isReturn = mode === 'return';
@@ -29,7 +36,7 @@ export function DeskPaymentSheet({ clubId, entry, mode, onClose }: DeskPaymentSh
     Math.min(entry.dueTetri, Math.ceil(priceTetri / shareCount));
   const initialValues: { amountTetri: number | undefined; method: DeskPaymentMethod } = {
     amountTetri: isReturn ? entry.overpaidTetri || entry.deskPaidTetri : computeShare(4),
-    method: 'cash',
+    method: initialMethod,
   };
   const { routeKey, params } = getDeskPaymentRoute(clubId, entry);
   const form = useForm(routeKey, initialValues, { onSuccess: onClose });
