@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { sql } from 'kysely';
 import { getTranslator } from '../../server/src/translator.ts';
 import { auditGeorgianScreen } from '../support/auditScreen.ts';
-import { test } from '../support/fixtures.ts';
+import { reopenApp, test } from '../support/fixtures.ts';
 import { createStops, STOP_FILE_NAMES } from './stops.ts';
 
 const { SCREENSHOT_DIRECTORY } = process.env;
@@ -14,6 +14,7 @@ const SCREENSHOT_VARIANTS = [
   { language: 'en', viewport: { width: 390, height: 820 } },
   { language: 'ru', viewport: { width: 1280, height: 820 }, colorScheme: 'dark' },
 ];
+const VARIANTS = [AUDITED_VARIANT, ...(SCREENSHOT_DIRECTORY ? SCREENSHOT_VARIANTS : [])];
 
 /** Columns that hold what users typed, which is not translated. */
 const USER_TEXT_COLUMN =
@@ -58,13 +59,13 @@ for (const fileName of STOP_FILE_NAMES) {
     const allowedLatinWords = await collectAllowedLatinWords(server.context);
     const problems = [];
 
+    const pageByVariant = new Map();
+    for (const variant of VARIANTS) pageByVariant.set(variant, await openApp('/icon.svg', variant));
+
     for (const { name, path, user, prepare } of stops) {
-      for (const variant of [
-        AUDITED_VARIANT,
-        ...(SCREENSHOT_DIRECTORY ? SCREENSHOT_VARIANTS : []),
-      ]) {
+      for (const [variant, page] of pageByVariant) {
         const t = getTranslator(variant.language);
-        const page = await openApp(path, { user, ...variant });
+        await reopenApp(page, path, { user, ...variant });
         await waitForContent(page);
         await prepare?.(page, t);
         await waitForContent(page);
@@ -84,7 +85,6 @@ for (const fileName of STOP_FILE_NAMES) {
             path: join(SCREENSHOT_DIRECTORY, `${variant.language}-${name}.png`),
           });
         }
-        await page.context().close();
       }
     }
     expect(problems).toEqual([]);
