@@ -145,7 +145,7 @@ const NameSearch = PageQuery.merge({ 'name?': ShortText });
 export const coachRoutes = {
   'GET /coaches': {
     summary: 'The certified coaches who have a club and a lesson type',
-    query: PageQuery.merge({ 'cityId?': Id, 'sport?': SportSchema }),
+    query: PageQuery.merge({ 'cityId?': Id, 'sport?': SportSchema, 'cursor?': Id }),
     response: definePage(CoachListItem),
   },
   'GET /coaches/:coachId': {

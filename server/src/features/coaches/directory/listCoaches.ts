@@ -1,14 +1,17 @@
 import type { CoachListItem } from '@padel/core/contract/coaches.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { sql } from 'kysely';
-import { type Page, selectPage } from '../../../database/pagination.ts';
+import type { Page } from '../../../database/pagination.ts';
 import type { Database } from '../../../database/schema.ts';
 import { IS_BOOKABLE, selectCoaches } from '../queries.ts';
 
-/** The order is only stable: the app sorts by distance, which the server does not know. */
-export function listCoaches(
+/**
+ * The app loads every page and sorts by distance, which the server does not know. The cursor is the
+ * next coach's id, because an offset would make each page compute the pages before it.
+ */
+export async function listCoaches(
   db: Database,
-  { cityId, sport, ...page }: RouteQuery<'GET /coaches'>,
+  { cityId, sport, cursor, limit }: RouteQuery<'GET /coaches'>,
 ): Promise<Page<CoachListItem>> {
   const listedClubs = db
     .selectFrom('clubs')
@@ -37,6 +40,8 @@ export function listCoaches(
     )
     .select(['users.id', 'displayName', 'photoId', 'clubIds', 'minPriceTetri'])
     .where(IS_BOOKABLE)
-    .orderBy('coaches.userId');
-  return selectPage(coaches, page);
+    .orderBy('coaches.userId')
+    .limit(limit + 1);
+  const rows = await (cursor ? coaches.where('coaches.userId', '>=', cursor) : coaches).execute();
+  return { items: rows.slice(0, limit), nextCursor: rows[limit]?.id ?? null };
 }
