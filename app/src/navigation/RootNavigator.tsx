@@ -20,6 +20,7 @@ import { getInitData } from '../platform/telegram';
 import { dismissConfirmation } from '../state/overlays';
 import { SidebarLayout } from '../ui/SidebarLayout';
 import { useColors, useIsWide } from '../ui/theme';
+import { DeferUntilFocus } from './DeferUntilFocus';
 import { ScreenHost } from './ScreenHost';
 import { type RootParams, screens, tabs } from './screens';
 import { TabBar } from './TabBar';
@@ -69,7 +70,9 @@ function TabNavigator() {
       {Object.entries(tabs).map(([name, definition]) => (
         <TabStack.Screen key={name} name={name}>
           {({ route }) => (
-            <ScreenHost definition={{ ...definition, ...accessOverride }} params={route.params} />
+            <DeferUntilFocus>
+              <ScreenHost definition={{ ...definition, ...accessOverride }} params={route.params} />
+            </DeferUntilFocus>
           )}
         </TabStack.Screen>
       ))}
