@@ -2,7 +2,7 @@ import type { Channel } from '@padel/core/contract/live.ts';
 import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { RouteInput, RouteKey, RouteResponse } from '@padel/core/contract/types.ts';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, useReducer } from 'react';
 import useSWR, { mutate as mutateAll } from 'swr';
 import { sessionAtom, useUserId } from '../state/session';
 import { store } from '../state/store';
@@ -46,6 +46,7 @@ export function useCachedQuery<Data>(
 ): Query<Data> {
   const userId = useUserId();
   const navigation = useContext(NavigationContext);
+  const [, renderAgain] = useReducer(() => ({}), {});
   const { data, error, mutate } = useSWR<
     unknown,
     RequestError,
@@ -59,6 +60,8 @@ export function useCachedQuery<Data>(
     },
     {
       fallbackData: getCachedResponse(cacheKey ?? ''),
+      // SWR drops a response once a refetch has started. `fallbackData` shows it in the meantime.
+      onDiscarded: renderAgain,
       dedupingInterval: isShared ? 300_000 : 500,
       // SWR doubles this interval after each failure.
       errorRetryInterval: 1000,

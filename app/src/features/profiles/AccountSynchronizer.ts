@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useMe } from '../../api/account';
+import { useConfig, useMe } from '../../api/account';
 import { callApi } from '../../api/client';
 import { subscribeToChannel } from '../../api/liveSocket';
 import { refreshQueries } from '../../api/useApiQuery';
 import { useLanguage } from '../../state/language';
-import { updatePreferences } from '../../state/preferences';
+import { updatePreferences, usePreferences } from '../../state/preferences';
 import { useScoreSender } from '../tournaments/scoreQueue';
 
 /** Follows the account's live channel and city, and sends this device's language and queued scores. */
@@ -18,9 +18,13 @@ export function AccountSynchronizer() {
     [userId],
   );
 
+  // Storing the city that the lists already show would make them load again.
+  const defaultCityId = useConfig().data?.cities[0]?.id;
+  const shownCityId = usePreferences().cityId ?? defaultCityId;
+  const isShownCity = useEffectEvent((candidateId: string) => candidateId === shownCityId);
   useEffect(() => {
-    if (cityId) updatePreferences({ cityId });
-  }, [cityId]);
+    if (cityId && defaultCityId && !isShownCity(cityId)) updatePreferences({ cityId });
+  }, [cityId, defaultCityId]);
 
   // A change of `accountLanguage` must not trigger this, or two devices would overwrite each other.
   const isAccountLanguage = useEffectEvent((candidate: string) => candidate === accountLanguage);
