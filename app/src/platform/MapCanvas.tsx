@@ -5,7 +5,8 @@ import MapView, { Marker } from 'react-native-maps';
 export type MapMarker = Coordinates & Readonly<{ id: string; label: string; opacity?: number }>;
 
 export type MapCanvasProps = {
-  center: Coordinates;
+  bounds: Record<'minLat' | 'maxLat' | 'minLng' | 'maxLng', number>;
+  /** The highest initial zoom. */
   zoom: number;
   markers: readonly MapMarker[];
   /** The MapLibre style of the web map. Phones use the system's map. */
@@ -17,7 +18,7 @@ export type MapCanvasProps = {
 };
 
 export default function MapCanvas({
-  center,
+  bounds: { minLat, maxLat, minLng, maxLng },
   zoom,
   markers,
   markerColor,
@@ -27,13 +28,13 @@ export default function MapCanvas({
   const spanDegrees = 360 / 2 ** zoom;
   return (
     <MapView
-      key={`${center.latitude},${center.longitude}`}
+      key={`${minLat},${maxLat},${minLng},${maxLng}`}
       style={StyleSheet.absoluteFill}
       initialRegion={{
-        latitude: center.latitude,
-        longitude: center.longitude,
-        latitudeDelta: spanDegrees,
-        longitudeDelta: spanDegrees,
+        latitude: (minLat + maxLat) / 2,
+        longitude: (minLng + maxLng) / 2,
+        latitudeDelta: maxLat - minLat + spanDegrees,
+        longitudeDelta: maxLng - minLng + spanDegrees,
       }}
       onPress={({ nativeEvent }) => onMapPress?.(nativeEvent.coordinate)}
     >

@@ -28,7 +28,7 @@ async function reloadIfOutdated(buildId: string): Promise<void> {
 }
 
 export const manageCodeDelivery: typeof Native.manageCodeDelivery = () => {
-    // The app does this too once React has started, by when the catalog is already downloading.
+  // The app does this too once React has started, by when the catalog is already downloading.
   restoreLanguage().catch(() => {});
   // The server adds this tag to the page of an exported build.
   const buildId = document.querySelector<HTMLMetaElement>('meta[name="build-id"]')?.content;

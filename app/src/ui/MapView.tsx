@@ -1,3 +1,5 @@
+import type { Coordinates } from '@padel/core/domain/coordinates.ts';
+import { getBounds } from 'geolib';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +12,15 @@ import { useColors } from './theme';
 
 const MapCanvas = createLazyComponent(() => import('../platform/MapCanvas'));
 
-type MapViewProps = Omit<MapCanvasProps, 'styleUrl' | 'markerColor' | 'onError'> & {
+type MapViewProps = Omit<MapCanvasProps, 'bounds' | 'styleUrl' | 'markerColor' | 'onError'> & {
   height: number;
+  /** Without it, the map zooms out until it shows every marker. */
+  center?: Coordinates;
   /** Shown under a notice if the map cannot load. */
   fallback?: ReactNode;
 };
 
-export function MapView({ height, fallback, ...canvas }: MapViewProps) {
+export function MapView({ height, center, fallback, ...canvas }: MapViewProps) {
   const { t } = useTranslation();
   const { court } = useColors();
   const styleUrl = useConfig().data?.mapStyleUrl;
@@ -34,6 +38,7 @@ export function MapView({ height, fallback, ...canvas }: MapViewProps) {
         {styleUrl ? (
           <MapCanvas
             {...canvas}
+            bounds={getBounds(center ? [center] : [...canvas.markers])}
             styleUrl={styleUrl}
             markerColor={court}
             onError={() => setHasFailed(true)}

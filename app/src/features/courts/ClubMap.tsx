@@ -1,5 +1,4 @@
 import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
-import { getCenterOfBounds } from 'geolib';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -22,8 +21,7 @@ export function ClubMap({ clubs, search }: { clubs: ClubSearchItem[]; search: Co
     <>
       <MapView
         height={Math.max(240, height - SURROUNDING_HEIGHT)}
-        center={getCenterOfBounds(clubs)}
-        zoom={10}
+        zoom={13}
         markers={clubs.map(({ id, name, latitude, longitude }) => ({
           id,
           label: name,

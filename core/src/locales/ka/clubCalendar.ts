@@ -67,7 +67,7 @@ export default {
     start: 'დაწყება',
     note: 'შენიშვნა პერსონალისთვის',
     edit: 'შეცვლა',
-    due: '{{dueTetri, price}} გადასახდელი',
+    due: 'დარჩა {{dueTetri, price}}',
     paid: 'გადახდილია',
     noShow: 'არ გამოცხადდა',
     clearNoShow: 'მაინც მოვიდა',
