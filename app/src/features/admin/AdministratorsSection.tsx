@@ -29,7 +29,7 @@ function GrantAdminSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-export default function AdministratorsSection() {
+export function AdministratorsSection() {
   const { t } = useTranslation();
   const query = useApiList('GET /admin/administrators', {}, { shouldLoadAll: true });
   const revocation = useApiMutation('DELETE /admin/administrators/:userId');

@@ -36,7 +36,7 @@ function CityRow({ city }: { city: AdminCity }) {
   );
 }
 
-export default function CitiesSection() {
+export function CitiesSection() {
   const { t } = useTranslation();
   const query = useApiQuery('GET /admin/cities', {});
   return (

@@ -40,7 +40,7 @@ function ClubRow({ club, onPress }: { club: AdminClub; onPress: () => void }) {
   );
 }
 
-export default function ClubsSection() {
+export function ClubsSection() {
   const { t } = useTranslation();
   const { searchText: search, searchField } = useSearchField(t('admin.clubs.search'));
   const [status, setStatus] = useState<ClubStatus>();

@@ -2,9 +2,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Shield from 'lucide-react-native/icons/shield';
 import Store from 'lucide-react-native/icons/store';
 import type { AdminSection } from '../consoles/screens';
-import AdministratorsSection from './AdministratorsSection';
-import CitiesSection from './CitiesSection';
-import ClubsSection from './ClubsSection';
+import { AdministratorsSection } from './AdministratorsSection';
+import { CitiesSection } from './CitiesSection';
+import { ClubsSection } from './ClubsSection';
 
 export const adminSections: readonly AdminSection[] = [
   {

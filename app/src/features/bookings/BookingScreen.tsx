@@ -34,7 +34,7 @@ function StatusNotice({ booking: { status, cancellationReason } }: { booking: Bo
   );
 }
 
-export default function BookingScreen({ bookingId }: BookingParams['Booking']) {
+export function BookingScreen({ bookingId }: BookingParams['Booking']) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const query = useApiQuery('GET /bookings/:bookingId', { params: { bookingId } });

@@ -47,7 +47,7 @@ function CancellationTerms({
   );
 }
 
-export default function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
+export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<Params>();

@@ -16,7 +16,7 @@ type Params = NonNullable<BookingParams['MyBookings']>;
 
 const PERIODS = ['upcoming', 'past'] as const;
 
-export default function MyBookingsScreen(params: Params) {
+export function MyBookingsScreen(params: Params) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<Params>();

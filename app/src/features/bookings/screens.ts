@@ -1,7 +1,7 @@
 import { playerScreenChunk } from '../../navigation/playerScreenChunk';
 import type { ScreenTable } from '../../navigation/screenDefinition';
-import BookingScreen from './BookingScreen';
-import ConfirmBookingScreen from './ConfirmBookingScreen';
+import { BookingScreen } from './BookingScreen';
+import { ConfirmBookingScreen } from './ConfirmBookingScreen';
 
 export type BookingParams = {
   ConfirmBooking: { courtId: string; startsAt: string; duration?: string };

@@ -19,7 +19,7 @@ import { useSelection } from './useSelection';
 
 type Params = ConsoleParams['ClubConsole'];
 
-export default function CalendarSection({ clubId, date, bookingId }: Params) {
+export function CalendarSection({ clubId, date, bookingId }: Params) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const updateParams = useParamsUpdater<Params>();

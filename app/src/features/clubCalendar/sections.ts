@@ -1,8 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ClubSection } from '../consoles/screens';
-import CalendarSection from './CalendarSection';
-import CustomersSection from './customers/CustomersSection';
+import { CalendarSection } from './CalendarSection';
+import { CustomersSection } from './customers/CustomersSection';
 
 export const calendarSections: readonly ClubSection[] = [
   {

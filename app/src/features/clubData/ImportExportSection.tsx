@@ -51,7 +51,7 @@ function ExportCard({ clubId }: { clubId: string }) {
   );
 }
 
-export default function ImportExportSection({ clubId }: { clubId: string }) {
+export function ImportExportSection({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const openSection = useSectionOpener();

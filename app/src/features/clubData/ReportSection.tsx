@@ -43,7 +43,7 @@ function ReportTotals({ report }: { report: ClubReport }) {
   );
 }
 
-export default function ReportSection({ clubId }: { clubId: string }) {
+export function ReportSection({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
   const today = useToday();
   const [chosenPeriod, setPeriod] = useState<Period>();

@@ -9,7 +9,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { ClubIdentityFields } from './profile/ClubIdentityFields';
 
-export default function ClubApplicationScreen() {
+export function ClubApplicationScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const me = useMe();

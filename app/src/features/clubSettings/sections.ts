@@ -6,13 +6,13 @@ import Settings from 'lucide-react-native/icons/settings';
 import Tag from 'lucide-react-native/icons/tag';
 import Users from 'lucide-react-native/icons/users';
 import type { ClubSection } from '../consoles/screens';
-import CourtsSection from './courts/CourtsSection';
-import HoursSection from './hours/HoursSection';
-import PhotosSection from './photos/PhotosSection';
-import PricesSection from './prices/PricesSection';
-import ProfileSection from './profile/ProfileSection';
-import SetupSection from './setup/SetupSection';
-import TeamSection from './team/TeamSection';
+import { CourtsSection } from './courts/CourtsSection';
+import { HoursSection } from './hours/HoursSection';
+import { PhotosSection } from './photos/PhotosSection';
+import { PricesSection } from './prices/PricesSection';
+import { ProfileSection } from './profile/ProfileSection';
+import { SetupSection } from './setup/SetupSection';
+import { TeamSection } from './team/TeamSection';
 
 export const scheduleSections: readonly ClubSection[] = [
   {

@@ -20,7 +20,7 @@ import { CoachCalendar } from './CoachCalendar';
 import type { CoachParams } from './screens';
 import { useLessonFormat } from './useLessonFormat';
 
-export default function CoachScreen({ coachId, lessonTypeId, date }: CoachParams['Coach']) {
+export function CoachScreen({ coachId, lessonTypeId, date }: CoachParams['Coach']) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<CoachParams['Coach']>();

@@ -20,7 +20,7 @@ import { useCoachSearch } from './useCoachSearch';
 
 const SORT_ORDERS = ['distance', 'price'] as const;
 
-export default function CoachesScreen(params: CoachSearchParams) {
+export function CoachesScreen(params: CoachSearchParams) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<CoachSearchParams>();
   const { hasLocation } = useDistances();

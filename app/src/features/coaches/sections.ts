@@ -1,9 +1,9 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { AdminSection, ClubSection } from '../consoles/screens';
-import AdminCoachesSection from './staff/AdminCoachesSection';
-import ClubCoachesSection from './staff/ClubCoachesSection';
-import VerificationsSection from './staff/VerificationsSection';
+import { AdminCoachesSection } from './staff/AdminCoachesSection';
+import { ClubCoachesSection } from './staff/ClubCoachesSection';
+import { VerificationsSection } from './staff/VerificationsSection';
 
 export const coachClubSections: readonly ClubSection[] = [
   {

@@ -21,12 +21,7 @@ import type { CourtParams } from './screens';
 
 const SECTIONS = ['book', 'info'] as const;
 
-export default function ClubScreen({
-  clubId,
-  date,
-  duration,
-  section = 'book',
-}: CourtParams['Club']) {
+export function ClubScreen({ clubId, date, duration, section = 'book' }: CourtParams['Club']) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<CourtParams['Club']>();
   const { formatDistance } = useFormat();

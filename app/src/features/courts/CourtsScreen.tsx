@@ -19,7 +19,7 @@ import { SearchFilters } from './SearchFilters';
 import { TabHeader } from './TabHeader';
 import { useClubSearch } from './useClubSearch';
 
-export default function CourtsScreen(params: CourtSearchParams) {
+export function CourtsScreen(params: CourtSearchParams) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<CourtSearchParams>();
   const { hasLocation } = useDistances();

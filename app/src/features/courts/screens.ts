@@ -1,7 +1,7 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ScreenTable, TabTable } from '../../navigation/screenDefinition';
-import ClubScreen from './ClubScreen';
-import CourtsScreen from './CourtsScreen';
+import { ClubScreen } from './ClubScreen';
+import { CourtsScreen } from './CourtsScreen';
 
 export type CourtSearchParams = Partial<
   Record<'date' | 'from' | 'to' | 'duration' | 'indoor' | 'sort' | 'view', string>

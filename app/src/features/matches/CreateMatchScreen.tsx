@@ -51,7 +51,7 @@ function buildPresetLevels(ratingMilli = MIN_RATING_MILLI): LevelRequirement {
   };
 }
 
-export default function CreateMatchScreen({ bookingId }: NonNullable<MatchParams['CreateMatch']>) {
+export function CreateMatchScreen({ bookingId }: NonNullable<MatchParams['CreateMatch']>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDayAndTime } = useFormat();

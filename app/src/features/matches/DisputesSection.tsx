@@ -109,7 +109,7 @@ function DisputeCard({ match }: { match: Match }) {
   );
 }
 
-export default function DisputesSection() {
+export function DisputesSection() {
   const { t } = useTranslation();
   const query = useApiList('GET /admin/disputes', {});
   return (

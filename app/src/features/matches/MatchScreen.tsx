@@ -27,7 +27,7 @@ import { Scoreboard } from './Scoreboard';
 import type { MatchParams } from './screens';
 import { useMatchFormat } from './useMatchFormat';
 
-export default function MatchScreen({ matchId }: MatchParams['Match']) {
+export function MatchScreen({ matchId }: MatchParams['Match']) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
   const { formatVenue } = useMatchFormat();

@@ -41,7 +41,7 @@ function AwaitedScoresNotice({ onPress }: { onPress: () => void }) {
   );
 }
 
-export default function MatchesScreen(params: MatchListParams) {
+export function MatchesScreen(params: MatchListParams) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<MatchListParams>();

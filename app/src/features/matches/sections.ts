@@ -1,6 +1,6 @@
 import Scale from 'lucide-react-native/icons/scale';
 import type { AdminSection } from '../consoles/screens';
-import DisputesSection from './DisputesSection';
+import { DisputesSection } from './DisputesSection';
 
 export const matchAdminSections: readonly AdminSection[] = [
   {

@@ -27,7 +27,7 @@ function ActionCard({ entry }: { entry: AdminLogEntry }) {
   );
 }
 
-export default function ActionLogSection() {
+export function ActionLogSection() {
   const { t } = useTranslation();
   const query = useApiList('GET /admin/actions', {});
   return (

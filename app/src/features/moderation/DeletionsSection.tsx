@@ -27,7 +27,7 @@ function DeletionCard({ deletion: { id, admin, createdAt } }: { deletion: Accoun
   );
 }
 
-export default function DeletionsSection() {
+export function DeletionsSection() {
   const { t } = useTranslation();
   const query = useApiList('GET /admin/deletions', {});
   return (

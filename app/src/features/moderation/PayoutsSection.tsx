@@ -56,7 +56,7 @@ function TotalCard({ payouts }: { payouts: readonly Payout[] }) {
   );
 }
 
-export default function PayoutsSection() {
+export function PayoutsSection() {
   const { t } = useTranslation();
   const today = useToday();
   const [period = buildPresetPeriods(today).thisMonth, setPeriod] = useState<Period>();

@@ -47,7 +47,7 @@ function RefundCard({ refund }: { refund: FailingRefund }) {
   );
 }
 
-export default function RefundsSection() {
+export function RefundsSection() {
   const { t } = useTranslation();
   const query = useApiList('GET /admin/failing-refunds', {});
   return (

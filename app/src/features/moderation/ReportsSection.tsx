@@ -54,7 +54,7 @@ function ReportCard({ report, onOpenUser }: ReportCardProps) {
   );
 }
 
-export default function ReportsSection() {
+export function ReportsSection() {
   const { t } = useTranslation();
   const [isClosed, setIsClosed] = useState(false);
   const [userId, setUserId] = useState<string>();

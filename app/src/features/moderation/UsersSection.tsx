@@ -12,7 +12,7 @@ import { useSearchField } from '../../ui/useSearchField';
 import { UserRow } from './UserRow';
 import { UserSheet } from './UserSheet';
 
-export default function UsersSection() {
+export function UsersSection() {
   const { t } = useTranslation();
   const { searchText, searchField } = useSearchField(t('moderation.users.search'));
   const [isSuspendedOnly, setIsSuspendedOnly] = useState(false);

@@ -5,12 +5,12 @@ import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { AdminSection } from '../consoles/screens';
-import ActionLogSection from './ActionLogSection';
-import DeletionsSection from './DeletionsSection';
-import PayoutsSection from './PayoutsSection';
-import RefundsSection from './RefundsSection';
-import ReportsSection from './ReportsSection';
-import UsersSection from './UsersSection';
+import { ActionLogSection } from './ActionLogSection';
+import { DeletionsSection } from './DeletionsSection';
+import { PayoutsSection } from './PayoutsSection';
+import { RefundsSection } from './RefundsSection';
+import { ReportsSection } from './ReportsSection';
+import { UsersSection } from './UsersSection';
 
 export const moderationSections: readonly AdminSection[] = [
   {

@@ -59,7 +59,7 @@ function NotificationCard({
   );
 }
 
-export default function InboxScreen() {
+export function InboxScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();

@@ -8,7 +8,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { PermissionNotice } from './PermissionNotice';
 
-export default function NotificationSettingsScreen() {
+export function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const muted = useMe().data?.mutedCategories ?? [];
   const update = useApiMutation('PATCH /me');

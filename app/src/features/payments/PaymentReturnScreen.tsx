@@ -15,10 +15,7 @@ import type { PaymentParams } from './screens';
  * The bank's page redirects here, which proves nothing about the payment. A browser that a phone
  * or Telegram opened for the checkout has no session, so it directs the user back to the app.
  */
-export default function PaymentReturnScreen({
-  purpose,
-  subjectId,
-}: PaymentParams['PaymentReturn']) {
+export function PaymentReturnScreen({ purpose, subjectId }: PaymentParams['PaymentReturn']) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const userId = useUserId();

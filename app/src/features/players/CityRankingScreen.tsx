@@ -47,7 +47,7 @@ function RankingRow({ entry, sport }: { entry: RankingEntry; sport: Sport }) {
   );
 }
 
-export default function CityRankingScreen({ cityId, ...params }: Params) {
+export function CityRankingScreen({ cityId, ...params }: Params) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<Params>();

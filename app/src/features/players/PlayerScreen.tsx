@@ -20,7 +20,7 @@ import { RecentMatchesSection } from './RecentMatchesSection';
 import type { PlayerParams } from './screens';
 import { useCityName } from './useCityName';
 
-export default function PlayerScreen({ userId, sport }: PlayerParams['Player']) {
+export function PlayerScreen({ userId, sport }: PlayerParams['Player']) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
   const updateParams = useParamsUpdater<PlayerParams['Player']>();

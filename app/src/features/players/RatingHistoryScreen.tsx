@@ -46,7 +46,7 @@ function HistoryRow({ entry }: { entry: RatingHistoryEntry }) {
   );
 }
 
-export default function RatingHistoryScreen({ userId, sport }: PlayerParams['RatingHistory']) {
+export function RatingHistoryScreen({ userId, sport }: PlayerParams['RatingHistory']) {
   const { t } = useTranslation();
   const query = useApiList('GET /players/:userId/rating-history', {
     params: { userId },

@@ -34,7 +34,7 @@ function BlockedPlayerRow({ player }: { player: UserSummary }) {
   );
 }
 
-export default function BlockedPlayersScreen() {
+export function BlockedPlayersScreen() {
   const { t } = useTranslation();
   const query = useApiList('GET /me/blocks', {}, { shouldLoadAll: true });
   return (

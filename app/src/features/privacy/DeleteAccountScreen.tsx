@@ -62,7 +62,7 @@ async function clearDeviceData(userId: string): Promise<void> {
   await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
 }
 
-export default function DeleteAccountScreen() {
+export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const userId = useUserId();
   const [isDeleted, setIsDeleted] = useState(false);

@@ -13,7 +13,7 @@ import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 
-export default function EditProfileScreen() {
+export function EditProfileScreen() {
   const { t } = useTranslation();
   const me = useMe().data;
   const goBack = useGoBack();

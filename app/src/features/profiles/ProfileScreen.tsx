@@ -17,7 +17,7 @@ import { InboxButton } from '../notifications/InboxButton';
 import { TournamentResultsSection } from '../tournaments/TournamentResultsSection';
 import { RatingSection } from './RatingSection';
 
-export default function ProfileScreen() {
+export function ProfileScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatName } = useFormat();

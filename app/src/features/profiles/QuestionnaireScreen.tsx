@@ -3,7 +3,7 @@ import { useGoBack } from '../../navigation/useAppNavigation';
 import { Questionnaire } from './Questionnaire';
 import type { ProfileParams } from './screens';
 
-export default function QuestionnaireScreen({ sport }: ProfileParams['Questionnaire']) {
+export function QuestionnaireScreen({ sport }: ProfileParams['Questionnaire']) {
   const goBack = useGoBack();
   return (
     <Questionnaire

@@ -19,7 +19,7 @@ import { PrivacySettings } from '../privacy/PrivacySettings';
 import { TelegramSettings } from '../telegram/TelegramSettings';
 import { useCityChoice, useLanguageChoice } from './choices';
 
-export default function SettingsScreen() {
+export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const me = useMe().data;

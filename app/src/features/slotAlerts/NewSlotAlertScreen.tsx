@@ -45,7 +45,7 @@ function FreeSlotAction({ error }: { error: RequestError }) {
   );
 }
 
-export default function NewSlotAlertScreen({ clubId, cityId, ...params }: Params) {
+export function NewSlotAlertScreen({ clubId, cityId, ...params }: Params) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<Params>();

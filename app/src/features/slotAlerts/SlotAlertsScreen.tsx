@@ -41,7 +41,7 @@ function SlotAlertRow({ alert }: { alert: SlotAlert }) {
   );
 }
 
-export default function SlotAlertsScreen() {
+export function SlotAlertsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useApiList('GET /slot-alerts', {});

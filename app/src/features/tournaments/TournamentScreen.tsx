@@ -6,10 +6,7 @@ import { LiveView } from './live/LiveView';
 import type { TournamentParams } from './screens';
 
 /** Both views are in one bundle, so neither needs a download at the side of the court. */
-export default function TournamentScreen({
-  tournamentId,
-  section,
-}: TournamentParams['Tournament']) {
+export function TournamentScreen({ tournamentId, section }: TournamentParams['Tournament']) {
   const { t } = useTranslation();
   const query = useApiQuery(
     'GET /tournaments/:tournamentId',

@@ -20,7 +20,7 @@ type Params = NonNullable<TournamentTabParams['Tournaments']>;
 
 const PERIODS = ['week', 'later', 'mine'] as const;
 
-export default function TournamentsScreen(params: Params) {
+export function TournamentsScreen(params: Params) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<Params>();

@@ -73,7 +73,7 @@ function SearchResults({ clubId, customer }: { clubId: string; customer: string 
   );
 }
 
-export default function CustomersSection({ clubId }: Params) {
+export function CustomersSection({ clubId }: Params) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const updateParams = useParamsUpdater<Params>();

@@ -14,7 +14,7 @@ import { PriceGapNotice } from '../prices/PriceGapNotice';
 import { type SectionProps, useSectionOpener } from '../useClubSettings';
 import { EditCourtSheet, NewCourtSheet } from './CourtSheets';
 
-export default function CourtsSection(props: SectionProps) {
+export function CourtsSection(props: SectionProps) {
   const { t } = useTranslation();
   const openSection = useSectionOpener();
   const [editedCourt, setEditedCourt] = useState<CourtSettings>();

@@ -42,7 +42,7 @@ function Overrides({ club }: { club: ClubSettings }) {
   );
 }
 
-export default function HoursSection(props: SectionProps) {
+export function HoursSection(props: SectionProps) {
   const { t } = useTranslation();
   const { formatWeekday } = useFormat();
   const openSection = useSectionOpener();

@@ -13,7 +13,7 @@ import type { SectionProps } from '../useClubSettings';
 import { PhotoCard } from './PhotoCard';
 import { usePhotoUpload } from './usePhotoUpload';
 
-export default function PhotosSection(props: SectionProps) {
+export function PhotosSection(props: SectionProps) {
   const { t } = useTranslation();
   const { pickAndUpload, failures, progress } = usePhotoUpload(props.clubId);
   const limit = LIMITS.photosPerClub;

@@ -19,7 +19,7 @@ function findPrerequisite({ missingSteps }: ClubSettings) {
   return missingSteps.find((step) => step === 'courts' || step === 'hours');
 }
 
-export default function PricesSection(props: SectionProps) {
+export function PricesSection(props: SectionProps) {
   const { t } = useTranslation();
   const openSection = useSectionOpener();
   const [selectedDate, setSelectedDate] = useState('');

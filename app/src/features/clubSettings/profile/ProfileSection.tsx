@@ -25,7 +25,7 @@ const SHEETS = {
   policy: PolicySheet,
 };
 
-export default function ProfileSection(props: SectionProps) {
+export function ProfileSection(props: SectionProps) {
   const { t } = useTranslation();
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS>();
   const OpenSheet = sheetName && SHEETS[sheetName];

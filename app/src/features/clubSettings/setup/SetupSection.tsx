@@ -35,7 +35,7 @@ function SetupStatus({ club }: { club: ClubSettings }) {
   );
 }
 
-export default function SetupSection({ clubId }: SectionProps) {
+export function SetupSection({ clubId }: SectionProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openSection = useSectionOpener();

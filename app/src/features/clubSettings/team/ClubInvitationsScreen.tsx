@@ -8,7 +8,7 @@ import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/StateViews';
 import { InvitationCard } from './InvitationCard';
 
-export default function ClubInvitationsScreen() {
+export function ClubInvitationsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useApiQuery('GET /me/clubs', {});

@@ -81,7 +81,7 @@ function OpenInvitations({
   );
 }
 
-export default function TeamSection(props: SectionProps) {
+export function TeamSection(props: SectionProps) {
   const { t } = useTranslation();
   const query = useClubTeam(props.clubId);
   const [isInviting, setIsInviting] = useState(false);

@@ -19,7 +19,7 @@ import { Text } from '../../../ui/Text';
 import { requestNotificationPermission } from '../../notifications/requestNotificationPermission';
 import { useSportChoice } from '../../profiles/choices';
 
-export default function ApplicationScreen() {
+export function ApplicationScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { options: sportOptions } = useSportChoice();

@@ -17,7 +17,7 @@ import {
   CashPaymentSwitch,
 } from './TaughtLessonActions';
 
-export default function TaughtLessonScreen({ lessonId }: CoachParams['TaughtLesson']) {
+export function TaughtLessonScreen({ lessonId }: CoachParams['TaughtLesson']) {
   const { t } = useTranslation();
   const query = useApiQuery('GET /me/coach/lessons/:lessonId', { params: { lessonId } });
   const lesson = query.data;

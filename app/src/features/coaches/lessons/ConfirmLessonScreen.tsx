@@ -29,7 +29,7 @@ function CancellationTerms({ deadline }: { deadline: string }) {
   );
 }
 
-export default function ConfirmLessonScreen({
+export function ConfirmLessonScreen({
   coachId,
   lessonTypeId,
   clubId,

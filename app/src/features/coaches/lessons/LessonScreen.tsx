@@ -18,7 +18,7 @@ import { LessonPrice } from './LessonPrice';
 import { LessonStatusNotice } from './LessonStatus';
 import { ParticipantCard } from './ParticipantCard';
 
-export default function LessonScreen({ lessonId }: CoachParams['Lesson']) {
+export function LessonScreen({ lessonId }: CoachParams['Lesson']) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const input = { params: { lessonId } };

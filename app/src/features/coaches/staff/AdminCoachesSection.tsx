@@ -12,7 +12,7 @@ import { ClubCoachCard } from './ClubCoachCard';
 import { type Refusal, RefusalSheet } from './RefusalSheet';
 import { ReviewedCoachCard } from './ReviewedCoachCard';
 
-export default function AdminCoachesSection() {
+export function AdminCoachesSection() {
   const { t } = useTranslation();
   const { searchText: name, searchField } = useSearchField(t('coaches.searchByName'));
   const [refusal, setRefusal] = useState<Refusal>();

@@ -6,7 +6,7 @@ import { EmptyState } from '../../../ui/StateViews';
 import { ClubCoachCard } from './ClubCoachCard';
 import { useClubCoaches } from './useClubCoaches';
 
-export default function ClubCoachesSection({ clubId }: { clubId: string }) {
+export function ClubCoachesSection({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
   const query = useClubCoaches(clubId);
   return (

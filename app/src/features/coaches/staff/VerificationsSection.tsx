@@ -62,7 +62,7 @@ function VerificationCard({ verification }: { verification: Verification }) {
   );
 }
 
-export default function VerificationsSection() {
+export function VerificationsSection() {
   const { t } = useTranslation();
   const { searchText: name, searchField } = useSearchField(t('coaches.searchByName'));
   const query = useApiList('GET /admin/verifications', { query: { name } });

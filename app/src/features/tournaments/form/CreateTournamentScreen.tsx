@@ -70,7 +70,7 @@ function CreationForm({ source }: { source: Tournament | undefined }) {
   );
 }
 
-export default function CreateTournamentScreen({
+export function CreateTournamentScreen({
   repeat,
 }: NonNullable<TournamentParams['CreateTournament']>) {
   const { t } = useTranslation();

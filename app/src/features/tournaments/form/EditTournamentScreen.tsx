@@ -55,7 +55,7 @@ function EditForm({ tournament }: { tournament: Tournament }) {
   );
 }
 
-export default function EditTournamentScreen({ tournamentId }: TournamentParams['EditTournament']) {
+export function EditTournamentScreen({ tournamentId }: TournamentParams['EditTournament']) {
   const { t } = useTranslation();
   const userId = useUserId();
   const query = useApiQuery('GET /tournaments/:tournamentId', { params: { tournamentId } });
