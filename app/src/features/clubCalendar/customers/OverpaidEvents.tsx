@@ -1,3 +1,4 @@
+import type { EventEntry } from '@padel/core/contract/clubCalendar.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
@@ -8,11 +9,30 @@ import { useFormat } from '../../../ui/useFormat';
 import { describeEntry } from '../describeEntry';
 import { DeskPaymentControls } from '../details/DeskPaymentControls';
 import { PhoneRow } from '../details/PhoneLink';
+import { useEventPayments } from '../details/useEventPayments';
+
+function OverpaidEventCard({ clubId, event }: { clubId: string; event: EventEntry }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime, formatName } = useFormat();
+  const payments = useEventPayments(clubId, event.id);
+  return (
+    <Card gap={8}>
+      <Text variant="bodyStrong">
+        {joinDetails(describeEntry(t, event).title, formatDayAndTime(event.startsAt))}
+      </Text>
+      <DetailRow
+        label={t(`calendar.${event.kind}.customer`)}
+        value={formatName({ displayName: event.customerName })}
+      />
+      <PhoneRow phone={event.customerPhone} />
+      <DeskPaymentControls clubId={clubId} entry={event} history={payments} />
+    </Card>
+  );
+}
 
 /** The lessons and tournaments whose desk payments the club has to hand back. */
 export function OverpaidEvents({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatName } = useFormat();
   const events = useApiList(
     'GET /clubs/:clubId/overpaid-events',
     { params: { clubId } },
@@ -22,17 +42,7 @@ export function OverpaidEvents({ clubId }: { clubId: string }) {
   return (
     <Section title={t('calendar.returns.title')}>
       {events.map((event) => (
-        <Card key={event.id} gap={8}>
-          <Text variant="bodyStrong">
-            {joinDetails(describeEntry(t, event).title, formatDayAndTime(event.startsAt))}
-          </Text>
-          <DetailRow
-            label={t(`calendar.${event.kind}.customer`)}
-            value={formatName({ displayName: event.customerName })}
-          />
-          <PhoneRow phone={event.customerPhone} />
-          <DeskPaymentControls clubId={clubId} entry={event} />
-        </Card>
+        <OverpaidEventCard key={event.id} clubId={clubId} event={event} />
       ))}
     </Section>
   );

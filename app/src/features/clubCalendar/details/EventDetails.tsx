@@ -1,7 +1,6 @@
 import type { EventEntry } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { useApiList } from '../../../api/useApiList';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
@@ -18,6 +17,7 @@ import { DetailsPanel } from './DetailsPanel';
 import type { DetailsProps } from './EntryDetails';
 import { EventBalance } from './EventBalance';
 import { PhoneRow } from './PhoneLink';
+import { useEventPayments } from './useEventPayments';
 
 /** A lesson or a tournament. The panel disappears with the event's entries. */
 export function EventDetails({ day, id, onClose }: DetailsProps) {
@@ -25,11 +25,7 @@ export function EventDetails({ day, id, onClose }: DetailsProps) {
   const { formatName } = useFormat();
   const nowMs = useNow();
   const { clubId } = day;
-  const payments = useApiList(
-    'GET /clubs/:clubId/reservations/:ownerId/desk-payments',
-    { params: { clubId, ownerId: id } },
-    { channel: `club:${clubId}`, shouldLoadAll: true },
-  ).data?.items;
+  const payments = useEventPayments(clubId, id);
   const revocation = useApiMutation('POST /clubs/:clubId/reservations/:ownerId/revocation', {
     onSuccess: onClose,
   });
