@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -23,6 +24,8 @@ export default defineConfig({
           setupFiles: ['core/test/setup.ts'],
           isolate: false,
           testTimeout: 60_000,
+          // The forked server processes then share their compiled code.
+          env: { NODE_COMPILE_CACHE: join(import.meta.dirname, 'node_modules/.cache/node') },
           hookTimeout: 60_000,
           expect: { poll: { timeout: 10_000 } },
         },

@@ -7,6 +7,7 @@ import {
   getButton,
   getText,
   openTab,
+  waitForStoredHomeScreen,
 } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
 
@@ -160,9 +161,7 @@ test('keeps the session and lists across a restart while the server is unreachab
 }) => {
   await scenario.createClub();
   const page = await openApp('/', { user: await scenario.createPlayer({ displayName: 'Nino' }) });
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .toContain('clubs?cityId');
+  await waitForStoredHomeScreen(page);
 
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();

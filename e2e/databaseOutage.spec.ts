@@ -2,7 +2,13 @@ import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '../server/src/config.ts';
 import { startProxiedServer } from '../server/test/support/databaseProxy.ts';
-import { clickButton, expectText, getButton, getText } from './support/actions.ts';
+import {
+  clickButton,
+  expectText,
+  getButton,
+  getText,
+  waitForStoredHomeScreen,
+} from './support/actions.ts';
 import { test as baseTest } from './support/fixtures.ts';
 
 const BANNER = 'The service is unavailable. Showing saved data.';
@@ -23,9 +29,7 @@ test('shows cached clubs with a banner while the database is unavailable, then b
   await scenario.createClub();
   const player = await scenario.createPlayer();
   const page = await openApp('/', { user: player });
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .toContain('clubs?cityId');
+  await waitForStoredHomeScreen(page);
 
   server.proxy.startOutage('refusal');
   await page.reload();

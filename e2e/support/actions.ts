@@ -44,3 +44,10 @@ export async function completeOnboarding(page, displayName, locationChoice = 'No
 export function buildConfirmPath({ courtId, startsAt, durationMinutes }) {
   return `/book/${courtId}?startsAt=${encodeURIComponent(startsAt)}&duration=${durationMinutes}`;
 }
+
+/** Waits until the device has stored the responses that a signed-in user's first screen needs. */
+export async function waitForStoredHomeScreen(page) {
+  const readStorage = () => page.evaluate(() => Object.values(localStorage).join());
+  for (const urlPart of ['/v1/clubs?', '/v1/config"', '/v1/me"'])
+    await expect.poll(readStorage).toContain(urlPart);
+}

@@ -20,7 +20,7 @@ export function ClubMap({ clubs, search }: { clubs: ClubSearchItem[]; search: Co
   return (
     <>
       <MapView
-        height={Math.max(240, height - SURROUNDING_HEIGHT)}
+        height={Math.max(320, height - SURROUNDING_HEIGHT)}
         zoom={13}
         markers={clubs.map(({ id, name, latitude, longitude }) => ({
           id,
