@@ -53,7 +53,7 @@ export function toEpochMinute(instant: Date): number {
 }
 
 export function fromEpochMinute(epochMinute: number): Date {
-  return new Date(epochMinute * MINUTE_MS);
+  return new Date(Math.round(epochMinute * MINUTE_MS));
 }
 
 export function toEpochInterval({ startsAt, endsAt }: TimeSpan): Interval {

@@ -1,8 +1,8 @@
 import { getWeekdayIndex } from './dates.ts';
 import type { Interval } from './intervals.ts';
 import { getOpeningIntervals } from './openingHours.ts';
-import { getBusinessDayInterval, type Schedule } from './schedule.ts';
-import { resolveEpochMinute } from './timeZones.ts';
+import { getBusinessDayStart, type Schedule } from './schedule.ts';
+import { createMinuteResolver } from './timeZones.ts';
 
 /** One court's sorted, disjoint intervals, in epoch minutes. `reserved` includes `blocked`. */
 export type CourtUsage = Readonly<Record<'reserved' | 'blocked', readonly Interval[]>>;
@@ -33,14 +33,12 @@ function listOpenHours(schedule: Schedule, dates: readonly string[]) {
   const openHours: (Interval & Pick<OccupancyCell, 'weekdayIndex' | 'hour'>)[] = [];
   for (const date of dates) {
     const weekdayIndex = getWeekdayIndex(date);
+    const resolveMinute = createMinuteResolver(date, schedule.timeZone);
     for (const open of getOpeningIntervals(schedule, date)) {
       // Time that two dates' hours both cover belongs to the earlier date.
-      let start = Math.max(
-        resolveEpochMinute(date, open.start, schedule.timeZone),
-        getBusinessDayInterval(schedule, date).start,
-      );
+      let start = Math.max(resolveMinute(open.start), getBusinessDayStart(schedule, date));
       for (let hour = Math.floor(open.start / 60); hour * 60 < open.end; hour += 1) {
-        const end = resolveEpochMinute(date, Math.min(hour * 60 + 60, open.end), schedule.timeZone);
+        const end = resolveMinute(Math.min(hour * 60 + 60, open.end));
         if (end <= start) continue;
         openHours.push({ weekdayIndex, hour, start, end });
         start = end;

@@ -7,18 +7,23 @@ import {
   getWallDate,
   MINUTE_MS,
   type TimeSpan,
+  toEpochMinute,
 } from './dates.ts';
 
-const MAX_CACHED_DAYS = 4000;
+const MAX_CACHED_VALUES = 8000;
 
-type ZoneCache = { formatter: Intl.DateTimeFormat; offsetByUtcDay: Map<number, number> };
+type ZoneCache = {
+  formatter: Intl.DateTimeFormat;
+  offsetByUtcDay: Map<number, number>;
+  timestampByEpochMinute: Map<number, string>;
+};
 const cacheByTimeZone = new Map<string, ZoneCache>();
 
 function getZoneCache(timeZone: string): ZoneCache {
   let cache = cacheByTimeZone.get(timeZone);
-  if (!cache || cache.offsetByUtcDay.size > MAX_CACHED_DAYS) {
+  if (!cache || cache.offsetByUtcDay.size + cache.timestampByEpochMinute.size > MAX_CACHED_VALUES) {
     const formatter = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
-    cache = { formatter, offsetByUtcDay: new Map() };
+    cache = { formatter, offsetByUtcDay: new Map(), timestampByEpochMinute: new Map() };
     cacheByTimeZone.set(timeZone, cache);
   }
   return cache;
@@ -57,10 +62,21 @@ export function formatTimestamp(instant: Date, timeZone: string): string {
   return formatAtOffset(instant, getUtcOffsetMinutes(instant, timeZone));
 }
 
+/** A cached `formatTimestamp`, for the times on the grid that all clubs share. */
+export function formatEpochMinute(epochMinute: number, timeZone: string): string {
+  const { timestampByEpochMinute } = getZoneCache(timeZone);
+  let timestamp = timestampByEpochMinute.get(epochMinute);
+  if (timestamp === undefined) {
+    timestamp = formatTimestamp(fromEpochMinute(epochMinute), timeZone);
+    timestampByEpochMinute.set(epochMinute, timestamp);
+  }
+  return timestamp;
+}
+
 export function formatTimeSpan({ startsAt, endsAt }: TimeSpan, timeZone: string) {
   return {
-    startsAt: formatTimestamp(startsAt, timeZone),
-    endsAt: formatTimestamp(endsAt, timeZone),
+    startsAt: formatEpochMinute(toEpochMinute(startsAt), timeZone),
+    endsAt: formatEpochMinute(toEpochMinute(endsAt), timeZone),
   };
 }
 
@@ -68,12 +84,20 @@ export function getLocalDate(instant: Date, timeZone: string): string {
   return getWallDate(formatTimestamp(instant, timeZone));
 }
 
+/** Returns `resolveEpochMinute` for one date. */
+export function createMinuteResolver(date: string, timeZone: string): (minute: number) => number {
+  const cache = getZoneCache(timeZone);
+  const midnightMs = Date.parse(date);
+  return (minute) => {
+    const wallMs = midnightMs + minute * MINUTE_MS;
+    const estimatedMs = wallMs - getOffsetAt(cache, wallMs) * MINUTE_MS;
+    return wallMs / MINUTE_MS - getOffsetAt(cache, estimatedMs);
+  };
+}
+
 /** Returns the epoch minute of the wall time `minute` minutes after the midnight of `date`. */
 export function resolveEpochMinute(date: string, minute: number, timeZone: string): number {
-  const cache = getZoneCache(timeZone);
-  const wallMs = Date.parse(date) + minute * MINUTE_MS;
-  const estimatedMs = wallMs - getOffsetAt(cache, wallMs) * MINUTE_MS;
-  return wallMs / MINUTE_MS - getOffsetAt(cache, estimatedMs);
+  return createMinuteResolver(date, timeZone)(minute);
 }
 
 /** Returns the instant of the wall time `minute` minutes after the midnight of `date`. */

@@ -1,7 +1,7 @@
 import type { BookableDates } from '@padel/core/contract/availability.ts';
 import { buildCourtDay, type CourtDay } from '@padel/core/domain/availability.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
-import { addDays, fromEpochMinute } from '@padel/core/domain/dates.ts';
+import { addDays } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
 import {
@@ -9,7 +9,7 @@ import {
   getBusinessDayInterval,
   resolveOpenIntervals,
 } from '@padel/core/domain/schedule.ts';
-import { formatTimestamp, getLocalDate } from '@padel/core/domain/timeZones.ts';
+import { formatEpochMinute, getLocalDate } from '@padel/core/domain/timeZones.ts';
 import { LRUCache } from 'lru-cache';
 import type { Club, Court } from '../clubs/clubSnapshots.ts';
 
@@ -29,19 +29,15 @@ const clubDayCache = new LRUCache<string, ClubDay, { club: Club; date: string }>
 });
 
 function buildClubDay(club: Club, date: string): ClubDay {
-  const startMinutes = resolveOpenIntervals(club, date).flatMap(listGridMinutes);
-  const formatMinute = (epochMinute: number) =>
-    formatTimestamp(fromEpochMinute(epochMinute), club.timeZone);
-  const timestampByMinute = new Map(startMinutes.map((minute) => [minute, formatMinute(minute)]));
   return {
     dayInterval: getBusinessDayInterval(club, date),
-    startMinutes,
+    startMinutes: resolveOpenIntervals(club, date).flatMap(listGridMinutes),
     // An external club takes no reservations, so its courts have no priced time.
     courts: listOpenCourts(club).map((court) => ({
       court,
       day: buildCourtDay(club, club.kind === 'managed' ? court.priceTables : [], date),
     })),
-    formatMinute: (epochMinute) => timestampByMinute.get(epochMinute) ?? formatMinute(epochMinute),
+    formatMinute: (epochMinute) => formatEpochMinute(epochMinute, club.timeZone),
   };
 }
 

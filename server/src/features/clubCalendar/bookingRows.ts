@@ -7,31 +7,35 @@ import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts
 import type { InferResult } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import {
-  BOOKING_COLUMNS,
-  computeAmountDue,
-  deriveBookingStatus,
-} from '../bookings/bookingState.ts';
+import { computeAmountDue, deriveBookingStatus } from '../bookings/bookingState.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { selectPayment } from '../payments/paymentView.ts';
 
-/** Joins an account only by `userId`: a typed phone number must not reveal whether it has one. */
-export function selectBookingRows(db: Database) {
+/**
+ * Selects what a calendar entry adds to a reservation. It joins an account only by `userId`: a typed
+ * phone number must not reveal whether it has one.
+ */
+export function selectBookingDetails(db: Database) {
   return db
     .selectFrom('bookings')
     .leftJoin('users', 'users.id', 'bookings.userId')
-    .select([
-      ...BOOKING_COLUMNS,
-      'customerName',
-      'note',
-      'isNoShow',
-      'seriesId',
-      'users.displayName as accountName',
-      'users.phone as accountPhone',
-      selectPayment('bookings.id').as('payment'),
-    ]);
+    .select(['bookings.id', 'status', 'cancellationReason', 'holdExpiresAt', 'endsAt', 'isNoShow'])
+    .select(['userId', 'customerName', 'customerPhone', 'note', 'seriesId', 'tournamentId'])
+    .select(['users.displayName as accountName', 'users.phone as accountPhone'])
+    .select(['priceTetri', 'deskPaidTetri', selectPayment('bookings.id').as('payment')]);
 }
 
+export function selectBookingRows(db: Database) {
+  return selectBookingDetails(db).select([
+    'clubId',
+    'courtId',
+    'startsAt',
+    'paymentMethod',
+    'freeCancellationUntil',
+  ]);
+}
+
+type BookingDetailsRow = InferResult<ReturnType<typeof selectBookingDetails>>[number];
 export type ClubBookingRow = InferResult<ReturnType<typeof selectBookingRows>>[number];
 
 export function getBookingRow(
@@ -50,14 +54,15 @@ export function getDebtorId(booking: ClubBookingRow): string | null {
   return computeAmountDue(booking) > 0 ? booking.userId : null;
 }
 
-export function toBookingEntry(row: ClubBookingRow, club: Club, now: Date): BookingEntry {
-  const { id, courtId, priceTetri, deskPaidTetri, isNoShow, note, seriesId, tournamentId } = row;
+export function toBookingDetails(
+  row: BookingDetailsRow,
+  now: Date,
+): Omit<BookingEntry, 'courtId' | 'startsAt' | 'endsAt'> {
+  const { id, priceTetri, deskPaidTetri, isNoShow, note, seriesId, tournamentId } = row;
   const deskPriceTetri = row.status === 'confirmed' ? priceTetri - getCardPaidTetri(row) : 0;
   return {
     kind: 'booking',
     id,
-    courtId,
-    ...formatTimeSpan(row, club.timeZone),
     status: deriveBookingStatus(row, now).status,
     customerId: row.userId,
     customerName: row.accountName ?? row.customerName,
@@ -74,7 +79,9 @@ export function toBookingEntry(row: ClubBookingRow, club: Club, now: Date): Book
 
 export function toClubBooking(row: ClubBookingRow, club: Club, now: Date): ClubBooking {
   return {
-    ...toBookingEntry(row, club, now),
+    ...toBookingDetails(row, now),
+    ...formatTimeSpan(row, club.timeZone),
+    courtId: row.courtId,
     date: getBusinessDate(club, row.startsAt),
     court: getCourt(club, row.courtId),
     durationMinutes: getDurationMinutes(row),

@@ -8,7 +8,7 @@ import type { ReservationKind } from '../../database/tables/bookings.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { listLessonDetails } from '../coaches/reservationDetails.ts';
 import { listTournamentDetails } from '../tournaments/reservationDetails.ts';
-import { selectBookingRows, toBookingEntry } from './bookingRows.ts';
+import { selectBookingDetails, toBookingDetails } from './bookingRows.ts';
 
 export type Reservation = TimeSpan &
   Readonly<{ kind: ReservationKind; ownerId: string; courtId: string }>;
@@ -19,18 +19,17 @@ type OmitCourtTime<Entry> = Entry extends unknown
 type Owner = OmitCourtTime<CalendarEntry>;
 
 const selectBookingsById = prepareQuery((db, bind: Bind<{ ownerIds: readonly string[] }>) =>
-  selectBookingRows(db).where(isAnyOf('bookings.id', bind('ownerIds'))),
+  selectBookingDetails(db).where(isAnyOf('bookings.id', bind('ownerIds'))),
 );
 
 async function listOwners(
   db: Database,
-  club: Club,
   { kind, ownerIds }: { kind: ReservationKind; ownerIds: readonly string[] },
   now: Date,
 ): Promise<Owner[]> {
   if (kind === 'booking') {
     const { rows } = await selectBookingsById(db, { ownerIds });
-    return rows.map((row) => toBookingEntry(row, club, now));
+    return rows.map((row) => toBookingDetails(row, now));
   }
   if (kind === 'block') {
     const blocks = await db
@@ -53,7 +52,7 @@ export async function toCalendarEntries(
   const ownerById = new Map<string, Owner>();
   for (const [kind, group] of Map.groupBy(reservations, (reservation) => reservation.kind)) {
     const ownerIds = group.map(({ ownerId }) => ownerId);
-    for (const owner of await listOwners(db, club, { kind, ownerIds }, now))
+    for (const owner of await listOwners(db, { kind, ownerIds }, now))
       ownerById.set(owner.id, owner);
   }
   return reservations.flatMap((reservation) => {

@@ -30,7 +30,7 @@ function sumAmountsDue(entries: readonly CalendarEntry[], dayStart: Date): numbe
   const expectedEntries = entries
     .filter((entry) => entry.kind !== 'block')
     .filter((entry) => entry.kind !== 'booking' || !entry.isNoShow)
-    .filter(({ startsAt }) => new Date(startsAt) >= dayStart);
+    .filter(({ startsAt }) => Date.parse(startsAt) >= dayStart.getTime());
   // Each entry of a tournament repeats its whole balance.
   const dueById = new Map(expectedEntries.map(({ id, dueTetri }) => [id, dueTetri]));
   return [...dueById.values()].reduce((total, dueTetri) => total + dueTetri, 0);

@@ -1,8 +1,9 @@
 import type { ClubReport, DailyRevenue, Period } from '@padel/core/contract/clubData.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
-import { fromEpochMinute, type TimeSpan } from '@padel/core/domain/dates.ts';
+import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { computeOccupancy, type CourtUsage } from '@padel/core/domain/occupancy.ts';
-import { getBusinessDayInterval } from '@padel/core/domain/schedule.ts';
+import { getBusinessDayStart } from '@padel/core/domain/schedule.ts';
+import { DESK_PAYMENT_METHODS } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -41,26 +42,33 @@ async function readRevenue(
   dates: readonly string[],
   { startsAt, endsAt }: TimeSpan,
 ): Promise<DailyRevenue[]> {
-  const dayEnds = dates.map((date) => fromEpochMinute(getBusinessDayInterval(club, date).end));
+  const dayStarts = dates.map((date) => getBusinessDayStart(club, date));
+  const dayStartTimes = sql`array(select to_timestamp(unnest(${dayStarts}::bigint[]) * 60))`;
+  const sumAmounts = <Method extends string>(method: Method) =>
+    sql<number>`coalesce(sum(amount_tetri) filter (where method = ${sql.lit(method)}), 0)`.as(
+      method,
+    );
   const totals = await db
     .selectFrom('revenueEntries')
-    .select((eb) => [
-      sql<number>`width_bucket(occurred_at, ${dayEnds}::timestamptz[])`.as('dateIndex'),
-      'method',
-      eb.fn.sum<number>('amountTetri').as('amountTetri'),
-    ])
+    .select(sql<number>`width_bucket(occurred_at, ${dayStartTimes}) - 1`.as('dateIndex'))
+    .select((['card', ...DESK_PAYMENT_METHODS] as const).map(sumAmounts))
     .where('clubId', '=', club.id)
     .where('occurredAt', '>=', startsAt)
     .where('occurredAt', '<', endsAt)
-    .groupBy(['dateIndex', 'method'])
+    .groupBy('dateIndex')
     .execute();
-  const totalsByDateIndex = Map.groupBy(totals, ({ dateIndex }) => dateIndex);
-  return dates.map((date, dateIndex) => {
-    const amountsTetri = { card: 0, cash: 0, terminal: 0, transfer: 0 };
-    for (const { method, amountTetri } of totalsByDateIndex.get(dateIndex) ?? [])
-      amountsTetri[method] = amountTetri;
-    return { date, amountsTetri };
-  });
+  const amountsByDateIndex = new Map(
+    totals.map(({ dateIndex, ...amounts }) => [dateIndex, amounts]),
+  );
+  return dates.map((date, dateIndex) => ({
+    date,
+    amountsTetri: amountsByDateIndex.get(dateIndex) ?? {
+      card: 0,
+      cash: 0,
+      terminal: 0,
+      transfer: 0,
+    },
+  }));
 }
 
 export async function getClubReport(

@@ -12,6 +12,9 @@ import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { lockRatings, writeRating } from '../../ratings/ratingStore.ts';
 import { type Coach, getCoach, lockActingCoach } from '../locks.ts';
 
+/** A coach's students are those of this many latest lessons. */
+const RECENT_LESSON_COUNT = 200;
+
 function assertCanVerify({ isCertified, sports }: Coach, sport: Sport): void {
   if (!isCertified) throw new ApiError('coach_not_certified');
   if (!sports.includes(sport)) throw new ApiError('sport_not_taught', { field: 'sport' });
@@ -28,9 +31,10 @@ export async function searchVerifiablePlayers(
   { name, sport, ...page }: RouteQuery<'GET /me/coach/players'>,
 ): Promise<Page<VerifiablePlayer>> {
   assertCanVerify(await getCoach(db, coachId), sport);
-  const isStudent = sql<boolean>`users.id in (
+  const isStudent = sql<boolean>`users.id = any(array(
     select lessons.user_id from lessons
-    where coach_id = ${coachId} and status = 'confirmed' and lessons.user_id is not null)`;
+    where coach_id = ${coachId} and status = 'confirmed' and lessons.user_id is not null
+    order by starts_at desc limit ${sql.lit(RECENT_LESSON_COUNT)}))`;
   const players = selectActiveUsers(db)
     .leftJoin('ratings', (join) =>
       join.onRef('ratings.userId', '=', 'users.id').on('sport', '=', sport),
