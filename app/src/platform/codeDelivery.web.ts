@@ -1,5 +1,5 @@
 import { playerScreenChunk } from '../navigation/playerScreenChunk';
-import { restoreLanguage } from '../state/language';
+import { preloadCatalog } from '../state/language';
 import type * as Native from './codeDelivery';
 
 const NETWORK_IDLE_MS = 1000;
@@ -28,8 +28,7 @@ async function reloadIfOutdated(buildId: string): Promise<void> {
 }
 
 export const manageCodeDelivery: typeof Native.manageCodeDelivery = () => {
-  // The app does this too once React has started, by when the catalog is already downloading.
-  restoreLanguage().catch(() => {});
+  preloadCatalog().catch(() => {});
   // The server adds this tag to the page of an exported build.
   const buildId = document.querySelector<HTMLMetaElement>('meta[name="build-id"]')?.content;
   if (!buildId) return;

@@ -19,8 +19,12 @@ initReactI18next.init(i18n);
 
 const languageAtom = atom<Language>('en');
 
-async function applyLanguage(language: Language): Promise<void> {
+async function loadCatalog(language: Language): Promise<void> {
   if (language !== 'en') addCatalog(i18n, language, (await CATALOG_LOADERS[language]()).default);
+}
+
+async function applyLanguage(language: Language): Promise<void> {
+  await loadCatalog(language);
   await i18n.changeLanguage(language);
   store.set(languageAtom, language);
   setDocumentLanguage(language);
@@ -32,9 +36,17 @@ export async function selectLanguage(language: Language): Promise<void> {
   await AsyncStorage.setItem(STORAGE_KEY, language);
 }
 
+async function readPreferredLanguage(): Promise<Language> {
+  return resolveLanguage([await AsyncStorage.getItem(STORAGE_KEY), ...listDeviceLanguages()]);
+}
+
+/** Starts the download that `restoreLanguage` will wait for. */
+export async function preloadCatalog(): Promise<void> {
+  await loadCatalog(await readPreferredLanguage());
+}
+
 export async function restoreLanguage(): Promise<void> {
-  const tags = [await AsyncStorage.getItem(STORAGE_KEY), ...listDeviceLanguages()];
-  await applyLanguage(resolveLanguage(tags));
+  await applyLanguage(await readPreferredLanguage());
 }
 
 export function useLanguage(): Language {
