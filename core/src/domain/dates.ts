@@ -12,7 +12,7 @@ function formatTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;
 }
 
-/** Takes a third of the time of `toISOString`. */
+/** Takes about half the time of `toISOString`. */
 function formatUtcDate(instant: Date): string {
   return `${instant.getUTCFullYear()}-${formatTwoDigits(instant.getUTCMonth() + 1)}-${formatTwoDigits(instant.getUTCDate())}`;
 }
