@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../api/account';
 import type { MapCanvasProps } from '../platform/MapCanvas';
-import { Card } from './Layout';
+import { Card, Stack } from './Layout';
 import { createLazyComponent, LoadBoundary } from './LoadBoundary';
 import { Notice } from './Notice';
 import { useColors } from './theme';
@@ -25,11 +25,12 @@ export function MapView({ height, center, fallback, ...canvas }: MapViewProps) {
   const { court } = useColors();
   const styleUrl = useConfig().data?.mapStyleUrl;
   const [hasFailed, setHasFailed] = useState(false);
+  // It keeps the map's height, so that a late failure moves no button under the user's finger.
   const failure = (
-    <>
+    <Stack justify="center" style={{ minHeight: height }}>
       <Notice tone="neutral" icon={MapPinOff} message={t('courts.mapUnavailable')} />
       {fallback}
-    </>
+    </Stack>
   );
   if (hasFailed) return failure;
   return (
