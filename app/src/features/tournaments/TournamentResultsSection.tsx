@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/List';
+import { ShowMoreButton } from '../../ui/ShowMoreButton';
 import { useFormat } from '../../ui/useFormat';
 import { useTournamentText } from './useTournamentText';
 
@@ -40,10 +40,11 @@ function ResultRow({ result }: { result: TournamentResult }) {
 
 export function TournamentResultsSection({ userId }: { userId: string }) {
   const { t } = useTranslation();
-  const { data, loadMore } = useApiList('GET /players/:userId/tournament-results', {
+  const query = useApiList('GET /players/:userId/tournament-results', {
     params: { userId },
     query: { limit: PAGE_SIZE },
   });
+  const { data } = query;
   if (!data?.items.length) return null;
   return (
     <Section title={t('tournaments.results')}>
@@ -51,9 +52,7 @@ export function TournamentResultsSection({ userId }: { userId: string }) {
         {data.items.map((result) => (
           <ResultRow key={result.id} result={result} />
         ))}
-        {data.nextCursor ? (
-          <Button variant="plain" label={t('common.showMore')} onPress={loadMore} />
-        ) : null}
+        <ShowMoreButton query={query} />
       </ListCard>
     </Section>
   );

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
 import { useParamsUpdater } from '../../../navigation/useAppNavigation';
 import { Badge } from '../../../ui/Badge';
-import { Button } from '../../../ui/Button';
 import { ConsoleScreen } from '../../../ui/Console';
 import { ListCard, ListRow } from '../../../ui/List';
 import { QueryPlaceholder } from '../../../ui/QueryView';
+import { ShowMoreButton } from '../../../ui/ShowMoreButton';
 import { EmptyState } from '../../../ui/StateViews';
 import { TextField } from '../../../ui/TextField';
 import { useIsWide } from '../../../ui/theme';
@@ -52,7 +52,7 @@ function SearchResults({ clubId, customer }: { clubId: string; customer: string 
     { channel: `club:${clubId}` },
   );
   if (!query.data) return <QueryPlaceholder query={query} />;
-  const { items, nextCursor } = query.data;
+  const { items } = query.data;
   if (items.length === 0)
     return (
       <EmptyState
@@ -68,7 +68,7 @@ function SearchResults({ clubId, customer }: { clubId: string; customer: string 
           <BookingResultRow key={booking.id} booking={booking} />
         ))}
       </ListCard>
-      {nextCursor && <Button label={t('common.showMore')} onPress={query.loadMore} />}
+      <ShowMoreButton query={query} variant="secondary" />
     </>
   );
 }

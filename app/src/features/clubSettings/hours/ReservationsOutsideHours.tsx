@@ -4,9 +4,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
 import { useParamsUpdater } from '../../../navigation/useAppNavigation';
-import { Button } from '../../../ui/Button';
 import { ListCard, ListRow } from '../../../ui/List';
 import { Notice } from '../../../ui/Notice';
+import { ShowMoreButton } from '../../../ui/ShowMoreButton';
 import { useFormat } from '../../../ui/useFormat';
 import type { SectionProps } from '../useClubSettings';
 
@@ -41,11 +41,12 @@ function ReservationRow({ reservation }: { reservation: ReservationOutsideHours 
 /** Lists what a change of hours or an archived court left for staff to move or cancel. */
 export function ReservationsOutsideHours({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
-  const { data, loadMore } = useApiList(
+  const query = useApiList(
     'GET /clubs/:clubId/reservations-outside-hours',
     { params: { clubId }, query: { limit: PAGE_SIZE } },
     { channel: `club:${clubId}` },
   );
+  const { data } = query;
   if (!data?.totalCount) return null;
   return (
     <ListCard>
@@ -61,9 +62,7 @@ export function ReservationsOutsideHours({ clubId }: { clubId: string }) {
           reservation={reservation}
         />
       ))}
-      {data.nextCursor ? (
-        <Button variant="plain" label={t('common.showMore')} onPress={loadMore} />
-      ) : null}
+      <ShowMoreButton query={query} />
     </ListCard>
   );
 }

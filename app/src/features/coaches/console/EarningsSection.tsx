@@ -2,11 +2,11 @@ import type { MonthlyEarnings } from '@padel/core/contract/lessons.ts';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
-import { Button } from '../../../ui/Button';
 import { ConsoleScreen } from '../../../ui/Console';
 import { Card } from '../../../ui/Layout';
 import { DetailRow } from '../../../ui/List';
 import { QueryView } from '../../../ui/QueryView';
+import { ShowMoreButton } from '../../../ui/ShowMoreButton';
 import { EmptyState } from '../../../ui/StateViews';
 import { Heading, Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
@@ -56,9 +56,7 @@ export function EarningsSection() {
           )
         }
       </QueryView>
-      {query.data?.nextCursor ? (
-        <Button variant="plain" label={t('common.showMore')} onPress={query.loadMore} />
-      ) : null}
+      <ShowMoreButton query={query} />
     </ConsoleScreen>
   );
 }

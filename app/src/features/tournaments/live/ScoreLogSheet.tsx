@@ -1,10 +1,10 @@
 import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
-import { Button } from '../../../ui/Button';
 import { ListCard, ListRow } from '../../../ui/List';
 import { QueryView } from '../../../ui/QueryView';
 import { Sheet } from '../../../ui/Sheet';
+import { ShowMoreButton } from '../../../ui/ShowMoreButton';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 
@@ -25,7 +25,7 @@ export function ScoreLogSheet({
   return (
     <Sheet title={t('tournaments.scores.log')} onClose={onClose}>
       <QueryView query={query} cardCount={1}>
-        {({ items, nextCursor }) => (
+        {({ items }) => (
           <ListCard tabIndex={0}>
             {items.length === 0 && (
               <ListRow color="textMuted" label={t('tournaments.scores.logEmpty')} />
@@ -41,9 +41,7 @@ export function ScoreLogSheet({
                 trailing={<Text variant="heading">{`${scoreA}–${scoreB}`}</Text>}
               />
             ))}
-            {nextCursor ? (
-              <Button variant="plain" label={t('common.showMore')} onPress={query.loadMore} />
-            ) : null}
+            <ShowMoreButton query={query} />
           </ListCard>
         )}
       </QueryView>
