@@ -1,6 +1,8 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
+import type { DeskBalance } from '@padel/core/contract/clubBookings.ts';
 import type { Payment } from '@padel/core/contract/payments.ts';
 import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
+import { computeDeskBalance } from '@padel/core/domain/deskBalance.ts';
 import type { Selectable } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
@@ -74,12 +76,17 @@ export function deriveBookingStatus(
   };
 }
 
+type PayableBooking = Pick<BookingRow, 'status' | 'priceTetri' | 'deskPaidTetri'> & {
+  payment: Payment | null;
+};
+
+export function computeBookingBalance(booking: PayableBooking): DeskBalance {
+  const { status, priceTetri, deskPaidTetri } = booking;
+  const deskPriceTetri = status === 'confirmed' ? priceTetri - getCardPaidTetri(booking) : 0;
+  return computeDeskBalance(deskPriceTetri, deskPaidTetri);
+}
+
 /** Returns what remains to be paid at the club, in tetri. */
-export function computeAmountDue(
-  booking: Pick<BookingRow, 'status' | 'priceTetri' | 'deskPaidTetri'> & {
-    payment: Payment | null;
-  },
-): number {
-  if (booking.status !== 'confirmed') return 0;
-  return Math.max(0, booking.priceTetri - getCardPaidTetri(booking) - booking.deskPaidTetri);
+export function computeAmountDue(booking: PayableBooking): number {
+  return computeBookingBalance(booking).dueTetri;
 }

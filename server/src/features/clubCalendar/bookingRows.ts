@@ -1,13 +1,15 @@
 import type { BookingEntry, ClubBooking } from '@padel/core/contract/clubBookings.ts';
-import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
-import { computeDeskBalance } from '@padel/core/domain/deskBalance.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { InferResult } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { computeAmountDue, deriveBookingStatus } from '../bookings/bookingState.ts';
+import {
+  computeAmountDue,
+  computeBookingBalance,
+  deriveBookingStatus,
+} from '../bookings/bookingState.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { selectPayment } from '../payments/paymentView.ts';
 
@@ -58,8 +60,7 @@ export function toBookingDetails(
   row: BookingDetailsRow,
   now: Date,
 ): Omit<BookingEntry, 'courtId' | 'startsAt' | 'endsAt'> {
-  const { id, priceTetri, deskPaidTetri, isNoShow, note, seriesId, tournamentId } = row;
-  const deskPriceTetri = row.status === 'confirmed' ? priceTetri - getCardPaidTetri(row) : 0;
+  const { id, priceTetri, isNoShow, note, seriesId, tournamentId } = row;
   return {
     kind: 'booking',
     id,
@@ -68,7 +69,7 @@ export function toBookingDetails(
     customerName: row.accountName ?? row.customerName,
     customerPhone: row.accountPhone ?? row.customerPhone,
     priceTetri,
-    ...computeDeskBalance(deskPriceTetri, deskPaidTetri),
+    ...computeBookingBalance(row),
     payment: row.payment && { ...row.payment, checkoutUrl: null },
     isNoShow,
     note,
