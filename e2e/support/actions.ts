@@ -9,7 +9,8 @@ export const chooseOption = (scope, name) =>
 export const fillField = (scope, name, text) =>
   scope.getByRole('textbox', { name, exact: true }).fill(text);
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-export const getDialog = (page) => page.getByRole('dialog').last();
+/** A new modal gets the `dialog` role one render after it appears, and until then the one under it has it. */
+export const getDialog = (page) => page.locator('[aria-modal="true"]').last();
 
 /** Ignores the screens that stay mounted under the current one. */
 export const getText = (scope, text) => scope.getByText(text).filter({ visible: true });
