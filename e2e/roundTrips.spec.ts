@@ -1,13 +1,13 @@
 import { expect } from '@playwright/test';
 import { expectText, getButton, openTab } from './support/actions.ts';
-import { test } from './support/fixtures.ts';
+import { BLANK_PATH, test } from './support/fixtures.ts';
 
 test('shows a linked screen from its first response, without loading the tab under it', async ({
   scenario,
   openApp,
 }) => {
   const club = await scenario.createClub();
-  const page = await openApp('/icon.svg');
+  const page = await openApp(BLANK_PATH);
   const requestedPaths = [];
   const heldRoutes = [];
   page.on('request', (request) => requestedPaths.push(new URL(request.url()).pathname));

@@ -4,6 +4,9 @@ import { PROJECT_DIRECTORY } from '../../server/src/config.ts';
 import { buildServerFixtures } from '../../server/test/support/serverFixtures.ts';
 import { serveMapStyle } from './mapStyleServer.ts';
 
+/** A page on the app's origin that does not start the app. */
+export const BLANK_PATH = '/icon.svg';
+
 /** The browser logs every error status and lost connection, which tests cause on purpose. */
 const NETWORK_LOG = /Failed to load resource|WebSocket connection/;
 
@@ -17,7 +20,7 @@ function buildStorageItems({ user, language }) {
 
 /** Like `openApp` with empty storage, but faster, because `page` keeps the app's compiled code. */
 export async function reopenApp(page, path, options) {
-  await page.goto('/icon.svg');
+  await page.goto(BLANK_PATH);
   await page.evaluate((items) => {
     sessionStorage.clear();
     localStorage.clear();

@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { sql } from 'kysely';
 import { getTranslator } from '../../server/src/translator.ts';
 import { auditGeorgianScreen } from '../support/auditScreen.ts';
-import { reopenApp, test } from '../support/fixtures.ts';
+import { BLANK_PATH, reopenApp, test } from '../support/fixtures.ts';
 import { createStops, STOP_FILE_NAMES } from './stops.ts';
 
 const { SCREENSHOT_DIRECTORY } = process.env;
@@ -60,7 +60,7 @@ for (const fileName of STOP_FILE_NAMES) {
     const problems = [];
 
     const pageByVariant = new Map();
-    for (const variant of VARIANTS) pageByVariant.set(variant, await openApp('/icon.svg', variant));
+    for (const variant of VARIANTS) pageByVariant.set(variant, await openApp(BLANK_PATH, variant));
 
     for (const { name, path, user, prepare } of stops) {
       for (const [variant, page] of pageByVariant) {
