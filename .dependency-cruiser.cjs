@@ -8,7 +8,7 @@ const FEATURE_LAYERS = [
   ['bookings'],
   ['matches', 'tournaments', 'coaches', 'slotAlerts'],
   ['profiles', 'players', 'clubSettings', 'clubCalendar', 'linkPreviews'],
-  ['clubData', 'privacy'],
+  ['clubImport', 'clubExport', 'clubReports', 'privacy'],
   ['admin', 'system', 'telegram'],
   ['moderation'],
 ];

@@ -1,5 +1,6 @@
 // Inserts rows directly. The demo seed, the tests and the benchmark share these builders.
 import { randomInt } from 'node:crypto';
+import type { ClubRole } from '@padel/core/domain/clubRoles.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import type { PriceRule } from '@padel/core/domain/pricing.ts';
 import type { Sport } from '@padel/core/enums.ts';
@@ -119,13 +120,14 @@ export function insertPlayer(context: Context, options: PlayerOptions = {}) {
   });
 }
 
-export async function insertManager(
+export async function insertStaffMember(
   { db, clock }: Context,
   clubId: string,
   userId: string,
+  role: ClubRole = 'manager',
 ): Promise<void> {
   await db
-    .insertInto('clubManagers')
-    .values({ clubId, userId, createdAt: clock.getTime() })
+    .insertInto('clubStaff')
+    .values({ clubId, userId, role, createdAt: clock.getTime() })
     .execute();
 }

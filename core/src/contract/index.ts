@@ -3,7 +3,9 @@ import { authErrors, authRoutes } from './auth.ts';
 import { availabilityErrors, availabilityRoutes } from './availability.ts';
 import { bookingErrors, bookingRoutes } from './bookings.ts';
 import { clubCalendarErrors, clubCalendarRoutes } from './clubCalendar.ts';
-import { clubDataErrors, clubDataRoutes } from './clubData.ts';
+import { clubExportRoutes } from './clubExport.ts';
+import { clubImportErrors, clubImportRoutes } from './clubImport.ts';
+import { clubReportRoutes } from './clubReports.ts';
 import { clubRoutes } from './clubs.ts';
 import { clubSettingsErrors, clubSettingsRoutes } from './clubSettings.ts';
 import { coachErrors, coachRoutes } from './coaches.ts';
@@ -37,7 +39,9 @@ export const routes = {
   ...playerRoutes,
   ...clubSettingsRoutes,
   ...clubCalendarRoutes,
-  ...clubDataRoutes,
+  ...clubImportRoutes,
+  ...clubExportRoutes,
+  ...clubReportRoutes,
   ...privacyRoutes,
   ...adminRoutes,
   ...moderationRoutes,
@@ -59,7 +63,7 @@ export const errorStatuses = {
   ...slotAlertErrors,
   ...clubSettingsErrors,
   ...clubCalendarErrors,
-  ...clubDataErrors,
+  ...clubImportErrors,
   ...adminErrors,
   ...moderationErrors,
   ...lessonErrors,

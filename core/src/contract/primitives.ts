@@ -52,6 +52,10 @@ export const LocalDate = type('string.date.iso.date').matching(
   'must be between the years 2000 and 2099',
 );
 
+/** Business dates, both included. */
+export const Period = type({ firstDate: LocalDate, lastDate: LocalDate });
+export type Period = typeof Period.infer;
+
 /** An ISO 8601 timestamp with an offset, parsed to a `Date`. */
 export const Instant = type.string
   .matching(

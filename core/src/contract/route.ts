@@ -5,6 +5,8 @@ export const API_PREFIX = '/api/v1';
 /** Every response carries the server's clock, in epoch milliseconds, in this header. */
 export const SERVER_TIME_HEADER = 'server-time';
 
+export const CSV_TYPE = 'text/csv; charset=utf-8';
+
 export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export type RouteSchema = Readonly<{
@@ -13,6 +15,8 @@ export type RouteSchema = Readonly<{
   params?: type.Any;
   query?: type.Any;
   body?: type.Any;
+  /** A POST that only reads. Its search text is in the body, which no access log records. */
+  isSearch?: true;
   /** The body is a file of at most this size, sent as `application/octet-stream`. */
   maxUploadBytes?: number;
   /** A route with neither `response` nor `downloadType` answers 204. */

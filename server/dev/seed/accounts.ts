@@ -23,7 +23,7 @@ export async function seedAccounts(context: Context) {
       phone: `+995555${String(phoneSuffix).padStart(6, '0')}`,
       ...options,
     });
-    return { ...user, sessionId: '' };
+    return { ...user, sessionId: '', clubRole: null };
   }
   const insertAccount = (role: DemoRole, options: PlayerOptions) =>
     insertUser(DEMO_ROLES.indexOf(role) + 1, { id: getDemoAccountId(role), ...options });

@@ -11,9 +11,9 @@ import type { Context } from '../../src/context.ts';
 import { isAnyOf, toJsonb } from '../../src/database/expressions.ts';
 import { createBlock } from '../../src/features/clubCalendar/createBlock.ts';
 import { createStaffBooking } from '../../src/features/clubCalendar/createStaffBooking.ts';
-import type { Staff } from '../../src/features/clubCalendar/staffLocks.ts';
 import type { CourtSpan } from '../../src/features/clubCalendar/staffQuotes.ts';
 import { listReservations } from '../../src/features/reservations/readReservations.ts';
+import type { Staff } from '../../src/http/defineRoute.ts';
 import type { DemoData } from './demoData.ts';
 
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
@@ -124,7 +124,12 @@ async function seedDeskPayments(
 }
 
 export async function seedClubCalendar(context: Context, demo: DemoData): Promise<void> {
-  const staff = { userId: demo.accounts.manager.id, isAdmin: false, clubId: demo.referenceClub.id };
+  const staff = {
+    userId: demo.accounts.manager.id,
+    isAdmin: false,
+    clubRole: 'manager' as const,
+    clubId: demo.referenceClub.id,
+  };
   await seedSeries(context, demo, staff);
   await seedBlock(context, demo, staff);
   await seedDeskPayments(context, demo, staff);

@@ -1,7 +1,7 @@
 import type { Context } from '../../src/context.ts';
 import { editClub } from '../../src/features/clubSettings/editClub.ts';
 import { inviteManager } from '../../src/features/clubSettings/invitations.ts';
-import { insertClub, insertManager, insertPlayer } from '../fixtures.ts';
+import { insertClub, insertStaffMember, insertPlayer } from '../fixtures.ts';
 import type { DemoData } from './demoData.ts';
 
 async function assignMissingManagers(context: Context): Promise<void> {
@@ -13,9 +13,9 @@ async function assignMissingManagers(context: Context): Promise<void> {
     .selectFrom('clubs')
     .select('id')
     .where('kind', '=', 'managed')
-    .except((eb) => eb.selectFrom('clubManagers').select('clubId as id'))
+    .except((eb) => eb.selectFrom('clubStaff').select('clubId as id'))
     .execute();
-  for (const club of clubs) await insertManager(context, club.id, manager.id);
+  for (const club of clubs) await insertStaffMember(context, club.id, manager.id);
 }
 
 /** Adds an application that is ready for approval, an unfinished one, and an open invitation. */
@@ -42,8 +42,8 @@ export async function seedClubSettings(context: Context, demo: DemoData): Promis
     displayName: 'Vakho D.',
     phone: '+995555000250',
   });
-  await insertManager(context, readyClub.id, applicant.id);
-  await insertManager(context, unfinishedClub.id, applicant.id);
+  await insertStaffMember(context, readyClub.id, applicant.id);
+  await insertStaffMember(context, unfinishedClub.id, applicant.id);
 
   const user = demo.accounts.manager;
   await editClub(

@@ -2,7 +2,7 @@ import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { createRandomGenerator } from '@padel/core/domain/random.ts';
 import { getLocalDate } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../src/context.ts';
-import { insertManager } from '../fixtures.ts';
+import { insertStaffMember } from '../fixtures.ts';
 import { seedAccounts } from './accounts.ts';
 import { seedOccupancy, seedPlayerBookings } from './bookings.ts';
 import { seedClubCalendar } from './clubCalendar.ts';
@@ -25,7 +25,7 @@ export async function seedDemoData(context: Context): Promise<DemoData> {
   };
   const people = await seedAccounts(pastContext);
   const clubs = await seedClubs(pastContext);
-  await insertManager(pastContext, clubs.referenceClub.id, people.accounts.manager.id);
+  await insertStaffMember(pastContext, clubs.referenceClub.id, people.accounts.manager.id);
   const demo = {
     ...people,
     ...clubs,

@@ -4,7 +4,9 @@ import { authFeature } from './auth/index.ts';
 import { availabilityFeature } from './availability/index.ts';
 import { bookingsFeature } from './bookings/index.ts';
 import { clubCalendarFeature } from './clubCalendar/index.ts';
-import { clubDataFeature } from './clubData/index.ts';
+import { clubExportFeature } from './clubExport/index.ts';
+import { clubImportFeature } from './clubImport/index.ts';
+import { clubReportsFeature } from './clubReports/index.ts';
 import { clubsFeature } from './clubs/index.ts';
 import { clubSettingsFeature } from './clubSettings/index.ts';
 import { coachesFeature } from './coaches/index.ts';
@@ -39,7 +41,9 @@ export const features: readonly Feature[] = [
   playersFeature,
   clubSettingsFeature,
   clubCalendarFeature,
-  clubDataFeature,
+  clubImportFeature,
+  clubExportFeature,
+  clubReportsFeature,
   privacyFeature,
   telegramFeature,
   adminFeature,

@@ -1,4 +1,5 @@
 import { Id } from '@padel/core/contract/primitives.ts';
+import { hasClubPermission, isClubPermission } from '@padel/core/domain/clubRoles.ts';
 import type { Context } from '../context.ts';
 import { authenticateToken } from '../features/auth/sessions.ts';
 import { ApiError } from './ApiError.ts';
@@ -16,7 +17,6 @@ export async function checkAccess(
 
   if (access === 'verifiedPhone' && !user.phone) throw new ApiError('phone_required');
   if (access === 'admin' && !user.isAdmin) throw new ApiError('forbidden');
-  if (access === 'clubManager' && !user.isAdmin && !user.isClubManager)
-    throw new ApiError('forbidden');
+  if (isClubPermission(access) && !hasClubPermission(user, access)) throw new ApiError('forbidden');
   return user;
 }

@@ -5,15 +5,22 @@ import type {
   RouteQuery,
   RouteResponse,
 } from '@padel/core/contract/types.ts';
+import type { ClubPermission, ClubRole } from '@padel/core/domain/clubRoles.ts';
 import type { Language } from '@padel/core/enums.ts';
 import type { Context } from '../context.ts';
 import type { IdempotentRequest } from './idempotency.ts';
 
 /**
- * Who may call a route. `optionalUser` also admits anonymous callers, and `clubManager` admits
- * the managers of `:clubId` and administrators. Ownership of a row is the use case's check.
+ * Who may call a route. `optionalUser` also admits anonymous callers. A `ClubPermission` admits the
+ * staff of `:clubId` whose role has it, and administrators. Ownership of a row is the use case's check.
  */
-export type Access = 'public' | 'optionalUser' | 'user' | 'verifiedPhone' | 'clubManager' | 'admin';
+export type Access =
+  | 'public'
+  | 'optionalUser'
+  | 'user'
+  | 'verifiedPhone'
+  | 'admin'
+  | ClubPermission;
 
 export type SessionUser = Readonly<{
   id: string;
@@ -22,7 +29,13 @@ export type SessionUser = Readonly<{
   language: Language;
   cityId: string | null;
   isAdmin: boolean;
+  /** The user's role at the route's `:clubId`. */
+  clubRole: ClubRole | null;
 }>;
+
+/** A staff member or an administrator who acts for the club `clubId`. */
+export type Staff = Pick<SessionUser, 'isAdmin' | 'clubRole'> &
+  Readonly<{ userId: string; clubId: string }>;
 
 type Caller<Level extends Access> = Level extends 'public'
   ? undefined
@@ -33,6 +46,7 @@ type Caller<Level extends Access> = Level extends 'public'
 type RouteRequest<Key extends RouteKey, Level extends Access> = {
   context: Context;
   user: Caller<Level>;
+  staff: Level extends ClubPermission ? Staff : unknown;
   params: RouteParams<Key>;
   query: RouteQuery<Key>;
   body: RouteBody<Key>;

@@ -91,6 +91,7 @@ function registerRoute(
       return route.handler({
         context,
         user,
+        staff: user && { ...user, userId: user.id, clubId: request.params.clubId },
         params,
         query,
         body,
@@ -115,7 +116,8 @@ function registerRoute(
         authorization,
         clubId: request.params.clubId,
       });
-      if (request.user && method !== 'GET') writeLimiter.countWrite(request.user.id);
+      if (request.user && method !== 'GET' && !schema.isSearch)
+        writeLimiter.countWrite(request.user.id);
     },
     handler: async (request, reply) => {
       const result = await callHandler(request, reply);

@@ -1,6 +1,6 @@
 // Accounts and clubs are inserted directly. Every other write goes through the API.
 import { insertCoach } from '../../dev/coachFixtures.ts';
-import { insertClub, insertManager, insertPlayer } from '../../dev/fixtures.ts';
+import { insertClub, insertStaffMember, insertPlayer } from '../../dev/fixtures.ts';
 import { createSession } from '../../src/features/auth/sessions.ts';
 
 export const HOURLY_RATE_TETRI = 6000;
@@ -48,7 +48,7 @@ async function addClub(simulation) {
   const managers = [];
   while (managers.length < MANAGERS_PER_CLUB) {
     managers.push(await createAccount(simulation));
-    await insertManager(simulation.fixtureContext, id, managers.at(-1).id);
+    await insertStaffMember(simulation.fixtureContext, id, managers.at(-1).id);
   }
   simulation.clubs.storeItem({ id, courtIds: courts.map((court) => court.id), managers });
 }

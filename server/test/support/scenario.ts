@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { settlePayment } from '../../dev/fakePaymentProvider.ts';
-import { insertClub, insertManager, insertPlayer } from '../../dev/fixtures.ts';
+import { insertClub, insertStaffMember, insertPlayer } from '../../dev/fixtures.ts';
 import { createSession } from '../../src/features/auth/sessions.ts';
 import { createApiClient } from './apiClient.ts';
 import { acquireRowLock } from './rowLock.ts';
@@ -32,7 +32,7 @@ export function createScenario(server) {
     createAdmin: () => createPlayer({ isAdmin: true }),
     createManager: async (club, options?) => {
       const manager = await createPlayer(options);
-      await insertManager(context, club.id, manager.id);
+      await insertStaffMember(context, club.id, manager.id);
       return manager;
     },
     /** By default: 2 padel courts, open 08:00 to 02:00, at 50 GEL before 17:00 and 70 GEL after. */

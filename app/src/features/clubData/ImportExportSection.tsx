@@ -1,4 +1,4 @@
-import type { Period } from '@padel/core/contract/clubData.ts';
+import type { Period } from '@padel/core/contract/clubImport.ts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';

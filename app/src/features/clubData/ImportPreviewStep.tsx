@@ -1,4 +1,4 @@
-import type { ImportPreview, ImportRow } from '@padel/core/contract/clubData.ts';
+import type { ImportPreview, ImportRow } from '@padel/core/contract/clubImport.ts';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { ImportRow } from '@padel/core/contract/clubData.ts';
+import type { ImportRow } from '@padel/core/contract/clubImport.ts';
 import { formatPhone, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/Badge';

@@ -1,5 +1,5 @@
-import type { ImportPreview } from '@padel/core/contract/clubData.ts';
-import { DATE_ORDERS, IMPORT_FIELDS } from '@padel/core/domain/bookingImport/fields.ts';
+import type { ImportPreview } from '@padel/core/contract/clubImport.ts';
+import { DATE_ORDERS, IMPORT_FIELDS } from '@padel/core/domain/clubImport/fields.ts';
 import Columns from 'lucide-react-native/icons/columns-3';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';

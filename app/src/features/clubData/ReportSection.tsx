@@ -1,4 +1,4 @@
-import type { ClubReport, Period } from '@padel/core/contract/clubData.ts';
+import type { ClubReport, Period } from '@padel/core/contract/clubImport.ts';
 import { formatDecimal } from '@padel/core/i18n/format.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

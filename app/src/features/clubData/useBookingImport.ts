@@ -1,4 +1,4 @@
-import type { ImportPreview } from '@padel/core/contract/clubData.ts';
+import type { ImportPreview } from '@padel/core/contract/clubImport.ts';
 import type { RouteQueryInput, RouteResponse } from '@padel/core/contract/types.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import type { Period } from '@padel/core/contract/clubData.ts';
+import type { Period } from '@padel/core/contract/clubImport.ts';
 import type { Payout } from '@padel/core/contract/moderation.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Wallet from 'lucide-react-native/icons/wallet';

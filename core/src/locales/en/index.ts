@@ -2,7 +2,9 @@ import admin from './admin.ts';
 import auth from './auth.ts';
 import bookings from './bookings.ts';
 import clubCalendar from './clubCalendar.ts';
-import clubData from './clubData.ts';
+import clubExport from './clubExport.ts';
+import clubImport from './clubImport.ts';
+import clubReports from './clubReports.ts';
 import clubSettings from './clubSettings.ts';
 import coachConsole from './coachConsole.ts';
 import coaches from './coaches.ts';
@@ -42,7 +44,9 @@ export default [
   slotAlerts,
   clubSettings,
   clubCalendar,
-  clubData,
+  clubImport,
+  clubExport,
+  clubReports,
   privacy,
   admin,
   moderation,

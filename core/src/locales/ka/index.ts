@@ -3,7 +3,9 @@ import admin from './admin.ts';
 import auth from './auth.ts';
 import bookings from './bookings.ts';
 import clubCalendar from './clubCalendar.ts';
-import clubData from './clubData.ts';
+import clubExport from './clubExport.ts';
+import clubImport from './clubImport.ts';
+import clubReports from './clubReports.ts';
 import clubSettings from './clubSettings.ts';
 import coachConsole from './coachConsole.ts';
 import coaches from './coaches.ts';
@@ -43,7 +45,9 @@ export default [
   slotAlerts,
   clubSettings,
   clubCalendar,
-  clubData,
+  clubImport,
+  clubExport,
+  clubReports,
   privacy,
   admin,
   moderation,

@@ -1,4 +1,4 @@
-import type { RevenueMethod } from '@padel/core/contract/clubData.ts';
+import type { RevenueMethod } from '@padel/core/contract/clubReports.ts';
 
 export type ClubDataTables = {
   /** The court and time that a booking had in the file from which it was imported. */

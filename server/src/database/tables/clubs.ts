@@ -1,4 +1,5 @@
 import type { ClubKind, ClubStatus } from '@padel/core/contract/clubs.ts';
+import type { ClubRole } from '@padel/core/domain/clubRoles.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import type { PriceRule } from '@padel/core/domain/pricing.ts';
 import type { Sport } from '@padel/core/enums.ts';
@@ -30,7 +31,7 @@ export type ClubTables = {
     maxUnpaidBookings: Generated<number>;
     createdAt: Date;
   };
-  clubManagers: { clubId: string; userId: string; createdAt: Date };
+  clubStaff: { clubId: string; userId: string; role: ClubRole; createdAt: Date };
   clubBans: { clubId: string; userId: string; createdAt: Date };
   hoursOverrides: { clubId: string; date: string; intervals: Interval[] };
   courts: {

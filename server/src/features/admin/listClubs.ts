@@ -9,7 +9,7 @@ import { containsText } from '../../database/expressions.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 
-const HAS_MANAGER = sql<boolean>`exists (select from club_managers where club_id = clubs.id)`;
+const HAS_MANAGER = sql<boolean>`exists (select from club_staff where club_id = clubs.id and role = 'manager')`;
 
 const missingStepsCache = new LRUCache<
   string,

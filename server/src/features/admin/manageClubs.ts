@@ -5,7 +5,7 @@ import { ApiError } from '../../http/ApiError.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
-import { listManagerIds } from '../clubs/managers.ts';
+import { listManagerIds } from '../clubs/staff.ts';
 import { insertPendingClub } from '../clubSettings/applications.ts';
 import { lockClub } from '../clubSettings/editClub.ts';
 import { findMissingSteps } from '../clubSettings/getClubSettings.ts';

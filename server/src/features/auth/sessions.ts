@@ -1,6 +1,5 @@
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
-import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
@@ -83,11 +82,13 @@ const selectSessionUser = prepareQuery((db, bind: Bind<SessionParams>) =>
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'sessions.id as sessionId'])
     .select(['phone', 'language', 'cityId', 'isAdmin', 'suspendedAt'])
-    .select(
-      sql<boolean>`exists (
-        select from club_managers where club_id = ${bind('clubId')} and user_id = users.id)`.as(
-        'isClubManager',
-      ),
+    .select((eb) =>
+      eb
+        .selectFrom('clubStaff')
+        .select('role')
+        .where('clubId', '=', bind('clubId').$notNull())
+        .whereRef('clubStaff.userId', '=', 'users.id')
+        .as('clubRole'),
     )
     .where('sessions.id', '=', bind('sessionId'))
     .where('expiresAt', '>', bind('now'))
@@ -104,12 +105,12 @@ async function createEndedSessionError(db: Database, verifiedToken: string): Pro
   return new ApiError('unauthenticated', { isAccountDeleted: deletion !== undefined });
 }
 
-/** `isClubManager` refers to `clubId`, which saves a console's request one statement. */
+/** `clubRole` refers to `clubId`, which saves a console's request one statement. */
 export async function authenticateToken(
   context: Context,
   token: string,
   clubId: string | null = null,
-): Promise<SessionUser & { isClubManager: boolean }> {
+): Promise<SessionUser> {
   const sessionId = await readSessionId(context, token);
   if (!sessionId) throw new ApiError('unauthenticated');
   const now = context.clock.getTime();

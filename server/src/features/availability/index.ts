@@ -1,23 +1,6 @@
 import type { Feature } from '../../feature.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
-import { getDayGrid } from './getDayGrid.ts';
-import { getQuote } from './getQuote.ts';
-import { searchClubs } from './searchClubs.ts';
+import { availabilityRoutes } from './routes.ts';
 
 export const availabilityFeature: Feature = {
-  routes: [
-    defineRoute('GET /clubs', {
-      access: 'public',
-      handler: ({ context, query }) => searchClubs(context, query),
-    }),
-    defineRoute('GET /clubs/:clubId/availability', {
-      access: 'public',
-      handler: ({ context, params, query }) => getDayGrid(context, params.clubId, query),
-    }),
-    defineRoute('GET /courts/:courtId/quote', {
-      access: 'optionalUser',
-      handler: ({ context, user, params, query }) =>
-        getQuote(context, { ...params, ...query, userId: user?.id }),
-    }),
-  ],
+  routes: availabilityRoutes,
 };

@@ -3,8 +3,9 @@ import type { Context } from '../../context.ts';
 import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
+import type { Staff } from '../../http/defineRoute.ts';
+import { beginStaffWrite } from '../clubs/staff.ts';
 import { lockUser } from '../users/locks.ts';
-import { beginStaffWrite, type Staff } from './staffLocks.ts';
 
 export function listBannedPlayers(
   { db }: Context,

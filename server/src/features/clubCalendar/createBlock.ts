@@ -8,7 +8,9 @@ import {
   toEpochMinute,
 } from '@padel/core/domain/dates.ts';
 import type { Context, Transaction } from '../../context.ts';
+import type { Staff } from '../../http/defineRoute.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { beginStaffWrite } from '../clubs/staff.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { reserveCourts } from '../reservations/writeReservations.ts';
 import {
@@ -17,12 +19,7 @@ import {
   listRevocableReservations,
 } from './blockCancellations.ts';
 import { getBlock } from './readBlocks.ts';
-import {
-  beginStaffWrite,
-  lockAdoptingTournament,
-  lockClubCourts,
-  type Staff,
-} from './staffLocks.ts';
+import { lockAdoptingTournament, lockClubCourts } from './staffLocks.ts';
 
 type BlockRequest = RouteBody<'POST /clubs/:clubId/court-blocks'>;
 

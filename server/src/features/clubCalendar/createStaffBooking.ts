@@ -5,13 +5,15 @@ import { computeFreeCancellationDeadline } from '@padel/core/domain/cancellation
 import { createTimeSpan } from '@padel/core/domain/dates.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import type { Staff } from '../../http/defineRoute.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
 import { notifyCustomer } from '../bookings/notifyCustomer.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
+import { beginStaffWrite } from '../clubs/staff.ts';
 import { reserveCourts } from '../reservations/writeReservations.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
 import { getClubBooking } from './readClubBookings.ts';
-import { beginStaffWrite, lockClubCourts, type Staff } from './staffLocks.ts';
+import { lockClubCourts } from './staffLocks.ts';
 import { assertStaffCanBook, listOccurrences } from './staffQuotes.ts';
 
 type StaffBookingRequest = RouteBody<'POST /clubs/:clubId/bookings'>;

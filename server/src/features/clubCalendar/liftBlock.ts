@@ -3,10 +3,12 @@ import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { getUtcOffsetMinutes } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
+import type { Staff } from '../../http/defineRoute.ts';
 import { getCourt } from '../clubs/clubSnapshots.ts';
+import { beginStaffWrite } from '../clubs/staff.ts';
 import { releaseReservations, reserveCourts } from '../reservations/writeReservations.ts';
 import { getBlockRows } from './readBlocks.ts';
-import { beginStaffWrite, lockClubCourts, type Staff } from './staffLocks.ts';
+import { lockClubCourts } from './staffLocks.ts';
 
 function floorToGrid(instant: Date, timeZone: string): Date {
   const minute = Math.floor(toEpochMinute(instant));

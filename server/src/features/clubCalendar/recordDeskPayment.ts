@@ -5,13 +5,15 @@ import type {
 } from '@padel/core/contract/clubBookings.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import type { Staff } from '../../http/defineRoute.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
 import { computeAmountDue } from '../bookings/bookingState.ts';
+import { beginStaffWrite } from '../clubs/staff.ts';
 import { updateReservations } from '../reservations/writeReservations.ts';
 import { logBookingChange } from './bookingHistory.ts';
 import { getDebtorId } from './bookingRows.ts';
 import { getClubBooking } from './readClubBookings.ts';
-import { beginStaffWrite, lockClubBooking, type Staff } from './staffLocks.ts';
+import { lockClubBooking } from './staffLocks.ts';
 
 /** Returns the amount of `payment`, negative for a return. Throws if it exceeds what the balance allows. */
 export function getSignedAmount(

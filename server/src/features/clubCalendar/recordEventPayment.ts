@@ -1,13 +1,14 @@
 import type { DeskPayment } from '@padel/core/contract/clubBookings.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
+import type { Staff } from '../../http/defineRoute.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { beginStaffWrite } from '../clubs/staff.ts';
 import { listLessonDetails } from '../coaches/reservationDetails.ts';
 import { updateReservations } from '../reservations/writeReservations.ts';
 import { listTournamentDetails } from '../tournaments/reservationDetails.ts';
 import { getEventTableName } from './readEventPayments.ts';
 import { getSignedAmount } from './recordDeskPayment.ts';
-import { beginStaffWrite, type Staff } from './staffLocks.ts';
 
 async function lockEvent({ db }: Transaction, clubId: string, ownerId: string) {
   const tableName = await getEventTableName(db, clubId, ownerId);

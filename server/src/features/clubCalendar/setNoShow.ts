@@ -2,10 +2,12 @@ import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import type { Staff } from '../../http/defineRoute.ts';
 import { notifyCustomer } from '../bookings/notifyCustomer.ts';
+import { beginStaffWrite } from '../clubs/staff.ts';
 import { logBookingChange } from './bookingHistory.ts';
 import { getClubBooking } from './readClubBookings.ts';
-import { beginStaffWrite, lockClubBooking, type Staff } from './staffLocks.ts';
+import { lockClubBooking } from './staffLocks.ts';
 
 export async function setNoShow(
   context: Context,

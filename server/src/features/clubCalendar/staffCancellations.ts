@@ -3,18 +3,15 @@ import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import type { Staff } from '../../http/defineRoute.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
 import { BOOKING_COLUMNS } from '../bookings/bookingState.ts';
 import { cancelBookingByClub, markBookingCancelled } from '../bookings/cancelBooking.ts';
 import { notifyCustomer } from '../bookings/notifyCustomer.ts';
+import { beginStaffWrite } from '../clubs/staff.ts';
 import type { ClubBookingRow } from './bookingRows.ts';
 import { getClubBooking } from './readClubBookings.ts';
-import {
-  beginStaffWrite,
-  lockAdoptingTournament,
-  lockClubBooking,
-  type Staff,
-} from './staffLocks.ts';
+import { lockAdoptingTournament, lockClubBooking } from './staffLocks.ts';
 
 /** Sends one message per customer. A series has no card payments, so nothing is refunded. */
 async function cancelFollowingWeeks(

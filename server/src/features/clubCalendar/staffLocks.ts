@@ -1,33 +1,8 @@
 import type { Transaction } from '../../context.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
-import { logAdminAction } from '../adminLog/logAdminAction.ts';
-import { type Club, getClub } from '../clubs/clubSnapshots.ts';
-import { isClubManager } from '../clubs/managers.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
-import { lockActingUser } from '../users/locks.ts';
 import { type ClubBookingRow, getBookingRow } from './bookingRows.ts';
-
-/** A manager or an administrator who acts for the club `clubId`. */
-export type Staff = Readonly<{ userId: string; isAdmin: boolean; clubId: string }>;
-
-/** The first step of every write by staff. It also schedules the calendar's live update. */
-export async function beginStaffWrite(
-  transaction: Transaction,
-  { userId, isAdmin, clubId }: Staff,
-): Promise<Club> {
-  await lockActingUser(transaction, userId);
-  const club = await getClub(transaction.db, clubId);
-  if (isAdmin && !(await isClubManager(transaction.db, clubId, userId))) {
-    await logAdminAction(transaction, {
-      adminId: userId,
-      action: 'calendarChanged',
-      targetKind: 'club',
-      targetId: clubId,
-    });
-  }
-  transaction.publishUpdate(`club:${clubId}`);
-  return club;
-}
 
 /** Locks every court of `club`, so that no booking moves between them, and returns the club anew. */
 export function lockClubCourts(transaction: Transaction, club: Club): Promise<Club> {

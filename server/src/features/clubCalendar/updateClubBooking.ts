@@ -3,8 +3,10 @@ import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
+import type { Staff } from '../../http/defineRoute.ts';
 import { notifyCustomer } from '../bookings/notifyCustomer.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { beginStaffWrite } from '../clubs/staff.ts';
 import {
   releaseReservations,
   reserveCourts,
@@ -19,7 +21,7 @@ import {
 import { type BookingChange, logBookingChange } from './bookingHistory.ts';
 import { type ClubBookingRow, getDebtorId } from './bookingRows.ts';
 import { getClubBooking } from './readClubBookings.ts';
-import { beginStaffWrite, lockClubBooking, lockClubCourts, type Staff } from './staffLocks.ts';
+import { lockClubBooking, lockClubCourts } from './staffLocks.ts';
 
 type Revision = Readonly<{
   club: Club;

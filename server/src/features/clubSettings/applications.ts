@@ -62,7 +62,10 @@ export function submitClubApplication(
       throw new ApiError('club_application_limit_reached', { limit: MAX_PENDING_APPLICATIONS });
 
     await insertPendingClub(transaction, { ...application, id: clubId, kind: 'managed' });
-    await db.insertInto('clubManagers').values({ clubId, userId, createdAt: now }).execute();
+    await db
+      .insertInto('clubStaff')
+      .values({ clubId, userId, role: 'manager', createdAt: now })
+      .execute();
     await notifyAdminsOfClub(transaction, 'clubs.applied', application, userId);
   });
 }

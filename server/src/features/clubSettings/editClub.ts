@@ -1,12 +1,10 @@
 import type { AdminAction } from '@padel/core/i18n/catalog.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
-import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
-import { logAdminAction } from '../adminLog/logAdminAction.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
-import { isClubManager } from '../clubs/managers.ts';
+import { confirmStaffAccess } from '../clubs/staff.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { notifyAdminsOfClub } from './applications.ts';
 import { findMissingSteps } from './getClubSettings.ts';
@@ -35,18 +33,10 @@ async function applyEdit(
   { user, params: { clubId }, adminAction = 'clubEdited' }: ClubRequest,
   writeChange: (club: Club) => Promise<void>,
 ): Promise<void> {
+  const staff = { ...user, userId: user.id, clubId };
   await lockActingUser(transaction, user.id);
   const club = await lockClub(transaction, clubId);
-  if (!(await isClubManager(transaction.db, clubId, user.id))) {
-    // The caller may have been removed from the team since the route's access check.
-    if (!user.isAdmin) throw new ApiError('forbidden');
-    await logAdminAction(transaction, {
-      adminId: user.id,
-      action: adminAction,
-      targetKind: 'club',
-      targetId: clubId,
-    });
-  }
+  await confirmStaffAccess(transaction, staff, adminAction);
 
   const wasAwaitingApproval = await isAwaitingApproval(transaction, club);
   await writeChange(club);

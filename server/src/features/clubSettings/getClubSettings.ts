@@ -6,7 +6,7 @@ import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
-import { listManagerIds } from '../clubs/managers.ts';
+import { listManagerIds } from '../clubs/staff.ts';
 
 export async function findMissingSteps(db: Database, club: Club, now: Date): Promise<SetupStep[]> {
   const hasManager = (await listManagerIds(db, club.id)).length > 0;

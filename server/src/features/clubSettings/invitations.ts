@@ -6,7 +6,7 @@ import { runTransaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
-import { isClubManager, listManagerIds } from '../clubs/managers.ts';
+import { isClubStaff, listManagerIds } from '../clubs/staff.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
@@ -49,7 +49,7 @@ export async function inviteManager(
     .values({ clubId: club.id, phone, inviterId, expiresAt })
     .execute();
   const inviteeId = await findUserIdByPhone(db, phone);
-  if (!inviteeId || (await isClubManager(db, club.id, inviteeId))) return;
+  if (!inviteeId || (await isClubStaff(db, club.id, inviteeId))) return;
   await notifyUsers(transaction, [inviteeId], {
     type: 'clubs.invited',
     params: { clubName: club.name },

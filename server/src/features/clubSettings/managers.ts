@@ -3,7 +3,7 @@ import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
-import { listManagerIds } from '../clubs/managers.ts';
+import { listManagerIds } from '../clubs/staff.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { notifyAdminsOfClub } from './applications.ts';
 
@@ -23,8 +23,8 @@ export async function addManager(
     .where('phone', '=', selectPhone(db, userId))
     .execute();
   const { numInsertedOrUpdatedRows } = await db
-    .insertInto('clubManagers')
-    .values({ clubId: club.id, userId, createdAt: now })
+    .insertInto('clubStaff')
+    .values({ clubId: club.id, userId, role: 'manager', createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirst();
   return Boolean(numInsertedOrUpdatedRows);
@@ -42,7 +42,7 @@ export async function deleteManager(
 ): Promise<void> {
   const { db } = transaction;
   await db
-    .deleteFrom('clubManagers')
+    .deleteFrom('clubStaff')
     .where((eb) => eb.and({ clubId: club.id, userId }))
     .execute();
   await db

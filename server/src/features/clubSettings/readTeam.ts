@@ -8,8 +8,8 @@ import { selectUserSummary } from '../users/readUsers.ts';
 
 export function listManagedClubs(db: Database, userId: string): Promise<OwnClubs['clubs']> {
   return db
-    .selectFrom('clubManagers')
-    .innerJoin('clubs', 'clubs.id', 'clubManagers.clubId')
+    .selectFrom('clubStaff')
+    .innerJoin('clubs', 'clubs.id', 'clubStaff.clubId')
     .select(['clubs.id', 'name', 'kind', 'status'])
     .where('userId', '=', userId)
     .orderBy('name')
@@ -40,11 +40,11 @@ export async function getClubTeam(
 ): Promise<ClubTeam> {
   const { timeZone } = await getClub(db, clubId);
   const managers = await db
-    .selectFrom('clubManagers')
-    .innerJoin('users', 'users.id', 'clubManagers.userId')
+    .selectFrom('clubStaff')
+    .innerJoin('users', 'users.id', 'clubStaff.userId')
     .select(['users.id', 'displayName', 'photoId', 'phone'])
     .where('clubId', '=', clubId)
-    .orderBy('clubManagers.createdAt')
+    .orderBy('clubStaff.createdAt')
     .orderBy('users.id')
     .execute();
   const invitations = await db

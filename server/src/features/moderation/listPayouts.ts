@@ -5,7 +5,7 @@ import { resolveInstant } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import { fetchPage, type Page } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
-import { assertValidPeriod } from '../clubData/period.ts';
+import { assertValidPeriod } from '../clubs/period.ts';
 import { getAdminTimeZone } from '../users/cities.ts';
 
 /**

@@ -1,25 +1,8 @@
 import type { Feature } from '../../feature.ts';
-import { defineRoute } from '../../http/defineRoute.ts';
-import { deleteExpiredRankingEntries, getCityRanking } from './cityRanking.ts';
-import { getPlayerProfile } from './getPlayerProfile.ts';
-import { listRatingHistory } from './listRatingHistory.ts';
+import { deleteExpiredRankingEntries } from './cityRanking.ts';
+import { playerRoutes } from './routes.ts';
 
 export const playersFeature: Feature = {
-  routes: [
-    defineRoute('GET /players/:userId', {
-      access: 'user',
-      handler: ({ context, params, query }) =>
-        getPlayerProfile(context, params.userId, query.sport),
-    }),
-    defineRoute('GET /players/:userId/rating-history', {
-      access: 'user',
-      handler: ({ context, params, query }) => listRatingHistory(context.db, params.userId, query),
-    }),
-    defineRoute('GET /cities/:cityId/ranking', {
-      access: 'user',
-      handler: ({ context, user, params, query }) =>
-        getCityRanking(context, user.id, params.cityId, query),
-    }),
-  ],
+  routes: playerRoutes,
   periodicJobs: [deleteExpiredRankingEntries],
 };

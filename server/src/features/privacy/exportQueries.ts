@@ -31,9 +31,9 @@ export function selectAccountData(db: Database, { id, phone }: Account) {
       .select(['reportedId', 'reason', 'comment', 'createdAt'])
       .where('reporterId', '=', id),
     managedClubs: db
-      .selectFrom('clubManagers')
+      .selectFrom('clubStaff')
       .innerJoin('clubs', 'clubs.id', 'clubId')
-      .select(['name as clubName', 'clubManagers.createdAt'])
+      .select(['name as clubName', 'clubStaff.createdAt'])
       .where('userId', '=', id),
     clubInvitations: db
       .selectFrom('clubInvitations')

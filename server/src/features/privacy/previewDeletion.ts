@@ -55,11 +55,13 @@ async function countEvents(db: Database, userId: string, now: Date) {
 
 async function listSolelyManagedClubNames(db: Database, userId: string): Promise<string[]> {
   const clubs = await db
-    .selectFrom('clubManagers')
+    .selectFrom('clubStaff')
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select('name')
-    .where((eb) => eb.and({ userId, kind: 'managed' }))
-    .where(sql<SqlBool>`(select count(*) from club_managers where club_id = clubs.id) = 1`)
+    .where((eb) => eb.and({ userId, kind: 'managed', role: 'manager' }))
+    .where(
+      sql<SqlBool>`(select count(*) from club_staff where club_id = clubs.id and role = 'manager') = 1`,
+    )
     .orderBy('name')
     .execute();
   return clubs.map(({ name }) => name);

@@ -13,7 +13,7 @@ import { isCancellable, type Account } from './ownRows.ts';
 
 async function leaveManagedClubs(transaction: Transaction, userId: string): Promise<void> {
   const memberships = await transaction.db
-    .selectFrom('clubManagers')
+    .selectFrom('clubStaff')
     .select('clubId')
     .where('userId', '=', userId)
     .orderBy('clubId')

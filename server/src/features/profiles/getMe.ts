@@ -28,7 +28,7 @@ export function getMe(db: Database, userId: string): Promise<Me> {
       ).as('ratings'),
       jsonArrayFrom(
         eb
-          .selectFrom('clubManagers')
+          .selectFrom('clubStaff')
           .innerJoin('clubs', 'clubs.id', 'clubId')
           .select(['clubs.id', 'name'])
           .whereRef('userId', '=', 'users.id')

@@ -16,7 +16,7 @@ const selectRestrictions = prepareQuery(
     const hasUnpaidCheckout = sql<boolean>`exists (
       select from payments where user_id = ${bind('userId')} and status <> 'paid')`;
     return db.selectNoFrom([
-      sql<boolean>`exists (select from club_managers where ${isPlayerAtClub})`.as('isExempt'),
+      sql<boolean>`exists (select from club_staff where ${isPlayerAtClub})`.as('isExempt'),
       sql<boolean>`exists (select from club_bans where ${isPlayerAtClub})`.as('isBanned'),
       unpaidCount.as('unpaidCount'),
       hasUnpaidCheckout.as('mayHaveCardHold'),

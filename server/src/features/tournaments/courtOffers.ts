@@ -16,7 +16,7 @@ import { assertBookableStart, findCourtPrice } from '../availability/quoteCourtT
 import { BOOKING_COLUMNS } from '../bookings/bookingState.ts';
 import { type Customer, isOwnBooking } from '../bookings/readBookings.ts';
 import { type Club, getActiveClub } from '../clubs/clubSnapshots.ts';
-import { isClubManager } from '../clubs/managers.ts';
+import { isClubStaff } from '../clubs/staff.ts';
 import { listReservations, selectOwnHoldId } from '../reservations/readReservations.ts';
 
 const HAS_NO_MATCH = sql<SqlBool>`not exists (
@@ -102,7 +102,7 @@ export async function getTournamentQuote(
   { startsAt, durationMinutes, tournamentId }: RouteQuery<'GET /clubs/:clubId/tournament-quote'>,
 ): Promise<{ courts: CourtOffer[] }> {
   const club = await getActiveClub(db, clubId);
-  const isManager = await isClubManager(db, clubId, organiser.id);
+  const isManager = await isClubStaff(db, clubId, organiser.id);
   const span = createTimeSpan(startsAt, durationMinutes);
   const request = { club, span, organiser, isManager, tournamentId };
   return { courts: await listCourtPlans(db, request, clock.getTime()) };

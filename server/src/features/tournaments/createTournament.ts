@@ -7,7 +7,7 @@ import type { Context, Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
 import type { Customer } from '../bookings/readBookings.ts';
-import { isClubManager } from '../clubs/managers.ts';
+import { isClubStaff } from '../clubs/staff.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { assertValidSetup } from './assertValidSetup.ts';
@@ -41,7 +41,7 @@ async function insertTournament(
   const { db, now } = transaction;
   await lockActingUser(transaction, organiser.id);
   const club = await lockCourts(transaction, settings.courtIds, settings.clubId);
-  const isManager = await isClubManager(db, club.id, organiser.id);
+  const isManager = await isClubStaff(db, club.id, organiser.id);
   const span = createTimeSpan(settings.startsAt, durationMinutes);
   const setup = { ...settings, ...span, ...resolveCourts(club, settings.courtIds) };
   assertValidSetup(setup, isManager);

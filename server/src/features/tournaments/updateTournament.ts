@@ -5,7 +5,7 @@ import { allowsSittingOut } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import type { Customer } from '../bookings/readBookings.ts';
-import { isClubManager } from '../clubs/managers.ts';
+import { isClubStaff } from '../clubs/staff.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { assertValidSetup } from './assertValidSetup.ts';
@@ -84,7 +84,7 @@ export async function updateTournament(
   const courts = settings.courtIds && resolveCourts(club, settings.courtIds);
   const columns = { ...settings, ...span, ...courts };
   const next = { ...current, ...columns };
-  const isManager = await isClubManager(db, club.id, organiser.id);
+  const isManager = await isClubStaff(db, club.id, organiser.id);
   await assertChangeIsAllowed(transaction, { current, next });
   assertValidSetup(next, isManager);
   await db.updateTable('tournaments').set(columns).where('id', '=', tournamentId).execute();

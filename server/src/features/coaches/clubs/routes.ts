@@ -24,15 +24,15 @@ export const membershipRoutes = [
       saveWorkingHours(context, { ...params, coachId: user.id }, body),
   }),
   defineRoute('GET /clubs/:clubId/coaches', {
-    access: 'clubManager',
+    access: 'manageTeam',
     handler: ({ context, params, query }) => listClubCoaches(context, params, query),
   }),
   defineRoute('PUT /clubs/:clubId/coaches/:coachId', {
-    access: 'clubManager',
+    access: 'manageTeam',
     handler: ({ context, user, params }) => acceptMembership(context, params, user.id),
   }),
   defineRoute('DELETE /clubs/:clubId/coaches/:coachId', {
-    access: 'clubManager',
+    access: 'manageTeam',
     handler: ({ context, user, params }) => endMembership(context, params, user.id),
   }),
   defineRoute('GET /admin/coach-requests', {

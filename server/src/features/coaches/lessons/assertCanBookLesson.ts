@@ -1,7 +1,7 @@
 import type { Transaction } from '../../../context.ts';
 import { ApiError } from '../../../http/ApiError.ts';
 import type { Club } from '../../clubs/clubSnapshots.ts';
-import { isClubManager } from '../../clubs/managers.ts';
+import { isClubStaff } from '../../clubs/staff.ts';
 import { assertCanReserve } from '../../reservations/assertCanReserve.ts';
 import { hasUserBlock } from '../../users/readUsers.ts';
 
@@ -18,7 +18,7 @@ async function assertExternalUnpaidLimit(
     .where('startsAt', '>', now)
     .where((eb) => eb('status', '=', 'confirmed').or('expiresAt', '>', now))
     .execute();
-  if (unpaidLessons.length >= maxUnpaidBookings && !(await isClubManager(db, clubId, userId)))
+  if (unpaidLessons.length >= maxUnpaidBookings && !(await isClubStaff(db, clubId, userId)))
     throw new ApiError('unpaid_limit_reached', { maxUnpaidBookings });
 }
 

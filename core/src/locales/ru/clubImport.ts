@@ -1,0 +1,103 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/clubImport.ts';
+
+export default {
+  bookingImport: {
+    sectionTitle: 'Импорт и экспорт',
+    title: 'Импорт бронирований',
+    explanation:
+      'Выберите файл CSV или XLSX, где в каждой строке одно бронирование: дата, начало, конец, корт и клиент. Перед сохранением вы увидите результат каждой строки.',
+    chooseFile: 'Выбрать файл',
+    chooseAnother: 'Выбрать другой файл',
+    downloadTemplate: 'Скачать шаблон',
+    exampleName: 'Нино Беридзе',
+    exampleNote: 'Пример: замените эту строку',
+    checking: 'Проверяем файл',
+    sheet: 'Лист',
+    sheetHint: 'За один раз импортируется один лист.',
+    matchColumns: 'Сопоставить столбцы',
+    matchCourts: 'Сопоставить корты',
+    allColumnsMatched: 'Все столбцы сопоставлены',
+    ignoredColumns: 'Не импортируются: {{titles}}',
+    ignoreColumn: 'Не импортировать',
+    column: 'Столбец {{columnNumber}}',
+    missingFields: 'Не найдены столбцы: {{fields}}. Укажите их в разделе «Сопоставить столбцы».',
+    apply: 'Обновить предпросмотр',
+    dateQuestion: 'Даты можно прочитать двояко. Что означает {{text}}?',
+    dateOrders: {
+      dayFirst: '{{date, date}} (сначала день)',
+      monthFirst: '{{date, date}} (сначала месяц)',
+    },
+    rows: 'Строки',
+    row: 'Строка {{rowNumber}}',
+    paid: 'оплачено {{paidTetri, price}}',
+    filters: {
+      error: 'Ошибки',
+      warning: 'Предупреждения',
+      new: 'Новые',
+      skipped: 'Пропущены',
+    },
+    submit_one: 'Добавить {{count}} бронирование',
+    submit_few: 'Добавить {{count}} бронирования',
+    submit_many: 'Добавить {{count}} бронирований',
+    submit_other: 'Добавить {{count}} бронирования',
+    fixErrors: 'Для импорта нужно исправить все ошибки',
+    nothingNew: 'В файле нет новых бронирований',
+    answerFirst: 'Сначала сделайте выбор выше',
+    done: 'Импорт завершён',
+    doneCounts: 'Добавлено в календарь: {{createdCount}}. Пропущено: {{skippedCount}}.',
+    fields: {
+      date: 'Дата',
+      startTime: 'Начало',
+      endTime: 'Конец',
+      duration: 'Длительность',
+      court: 'Корт',
+      customerName: 'Клиент',
+      phone: 'Телефон',
+      price: 'Цена',
+      paid: 'Оплачено',
+      paymentMethod: 'Способ оплаты',
+      status: 'Статус',
+      note: 'Примечание',
+    },
+    issues: {
+      missing: '{{field}}: ячейка пуста.',
+      invalid: '{{field}}: не удалось прочитать «{{value}}». Запишите как в шаблоне.',
+      offGrid: '{{field}}: «{{value}}» не кратно 30 минутам.',
+      invalidDuration:
+        '{{field}}: «{{value}}». Бронирование должно закончиться после начала, не позже чем через 24 часа.',
+      ambiguousAmount:
+        '{{field}}: «{{value}}» может быть и тысячами, и дробью. Запишите как 1050 или 10,50.',
+      tooLong: '{{field}}: длиннее {{value}} символов.',
+      unknownCourt: 'В клубе нет корта «{{value}}». Укажите его в разделе «Сопоставить корты».',
+      overlappingRow: 'Пересекается со строкой {{value}} на том же корте.',
+      slotTaken: 'Это время в календаре уже занято.',
+      alreadyBooked: 'Уже есть в календаре или импортировано раньше.',
+      repeatedRow: 'Повторяет строку {{value}}.',
+      cancelled: 'Отмечено как отменённое.',
+      notBooking: 'Не бронирование: нет времени начала.',
+      inheritedDate: 'Даты нет, поэтому взята дата из строки выше.',
+      invalidPhone: '«{{value}}» не похоже на номер телефона, поэтому попадёт в примечание.',
+      noPrice: 'Цены нет ни в файле, ни в таблице цен, поэтому она равна 0.',
+      listPrice: 'Цены нет, поэтому она взята из таблицы цен.',
+      afterMidnight:
+        'Прочитано как ночь после {{value, date}}. Для следующей ночи укажите следующую дату.',
+    },
+    openCalendar: 'Открыть календарь',
+  },
+  errors: {
+    import_not_utf8:
+      'Этот файл не XLSX и не текст в кодировке UTF-8. Сохраните его как «Книга Excel (.xlsx)» или «CSV UTF-8».',
+    import_malformed_csv: 'В строке {{rowNumber}} не закрыта кавычка.',
+    import_malformed_xlsx:
+      'Не удалось прочитать книгу. Сохраните её заново как XLSX или «CSV UTF-8».',
+    import_empty: 'В файле нет строк для импорта.',
+    import_too_many_rows: 'Слишком много строк: предел {{maxRows}}. Разделите файл.',
+    import_too_complex:
+      'В файле слишком много ячеек. Скопируйте в новый файл только бронирования или разделите его.',
+    import_missing_columns: 'Не хватает обязательных столбцов. Сначала сопоставьте столбцы.',
+    import_ambiguous_date:
+      '{{text}} может означать {{dayFirst, date}} или {{monthFirst, date}}. Выберите порядок даты.',
+    import_has_errors: 'Ничего не импортировано: ошибка в строке {{rowNumber}}.',
+  },
+} satisfies Translation<typeof english>;

@@ -1,0 +1,103 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/clubImport.ts';
+
+export default {
+  bookingImport: {
+    sectionTitle: 'Імпорт і експорт',
+    title: 'Імпорт бронювань',
+    explanation:
+      'Виберіть файл CSV або XLSX, де в кожному рядку одне бронювання: дата, початок, кінець, корт і клієнт. Перед збереженням ви побачите результат кожного рядка.',
+    chooseFile: 'Вибрати файл',
+    chooseAnother: 'Вибрати інший файл',
+    downloadTemplate: 'Завантажити шаблон',
+    exampleName: 'Ніно Берідзе',
+    exampleNote: 'Приклад: замініть цей рядок',
+    checking: 'Перевіряємо файл',
+    sheet: 'Аркуш',
+    sheetHint: 'За один раз імпортується один аркуш.',
+    matchColumns: 'Зіставити стовпці',
+    matchCourts: 'Зіставити корти',
+    allColumnsMatched: 'Усі стовпці зіставлено',
+    ignoredColumns: 'Не імпортуються: {{titles}}',
+    ignoreColumn: 'Не імпортувати',
+    column: 'Стовпець {{columnNumber}}',
+    missingFields: 'Не знайдено стовпці: {{fields}}. Укажіть їх у розділі «Зіставити стовпці».',
+    apply: 'Оновити перегляд',
+    dateQuestion: 'Дати можна прочитати двояко. Що означає {{text}}?',
+    dateOrders: {
+      dayFirst: '{{date, date}} (спершу день)',
+      monthFirst: '{{date, date}} (спершу місяць)',
+    },
+    rows: 'Рядки',
+    row: 'Рядок {{rowNumber}}',
+    paid: 'сплачено {{paidTetri, price}}',
+    filters: {
+      error: 'Помилки',
+      warning: 'Попередження',
+      new: 'Нові',
+      skipped: 'Пропущені',
+    },
+    submit_one: 'Додати {{count}} бронювання',
+    submit_few: 'Додати {{count}} бронювання',
+    submit_many: 'Додати {{count}} бронювань',
+    submit_other: 'Додати {{count}} бронювання',
+    fixErrors: 'Для імпорту треба виправити всі помилки',
+    nothingNew: 'У файлі немає нових бронювань',
+    answerFirst: 'Спершу зробіть вибір вище',
+    done: 'Імпорт завершено',
+    doneCounts: 'Додано до календаря: {{createdCount}}. Пропущено: {{skippedCount}}.',
+    fields: {
+      date: 'Дата',
+      startTime: 'Початок',
+      endTime: 'Кінець',
+      duration: 'Тривалість',
+      court: 'Корт',
+      customerName: 'Клієнт',
+      phone: 'Телефон',
+      price: 'Ціна',
+      paid: 'Сплачено',
+      paymentMethod: 'Спосіб оплати',
+      status: 'Статус',
+      note: 'Примітка',
+    },
+    issues: {
+      missing: '{{field}}: клітинка порожня.',
+      invalid: '{{field}}: не вдалося прочитати «{{value}}». Запишіть як у шаблоні.',
+      offGrid: '{{field}}: «{{value}}» не кратне 30 хвилинам.',
+      invalidDuration:
+        '{{field}}: «{{value}}». Бронювання має закінчитися після початку, не пізніше ніж за 24 години.',
+      ambiguousAmount:
+        '{{field}}: «{{value}}» може бути і тисячами, і дробом. Запишіть як 1050 або 10,50.',
+      tooLong: '{{field}}: довше за {{value}} символів.',
+      unknownCourt: 'У клубі немає корту «{{value}}». Укажіть його в розділі «Зіставити корти».',
+      overlappingRow: 'Перетинається з рядком {{value}} на тому самому корті.',
+      slotTaken: 'Цей час у календарі вже зайнятий.',
+      alreadyBooked: 'Уже є в календарі або імпортовано раніше.',
+      repeatedRow: 'Повторює рядок {{value}}.',
+      cancelled: 'Позначено як скасоване.',
+      notBooking: 'Не бронювання: немає часу початку.',
+      inheritedDate: 'Дати немає, тому взято дату з рядка вище.',
+      invalidPhone: '«{{value}}» не схоже на номер телефону, тому потрапить у примітку.',
+      noPrice: 'Ціни немає ні у файлі, ні в таблиці цін, тому вона дорівнює 0.',
+      listPrice: 'Ціни немає, тому її взято з таблиці цін.',
+      afterMidnight:
+        'Прочитано як ніч після {{value, date}}. Для наступної ночі вкажіть наступну дату.',
+    },
+    openCalendar: 'Відкрити календар',
+  },
+  errors: {
+    import_not_utf8:
+      'Цей файл не XLSX і не текст у кодуванні UTF-8. Збережіть його як «Книга Excel (.xlsx)» або «CSV UTF-8».',
+    import_malformed_csv: 'У рядку {{rowNumber}} не закрито лапки.',
+    import_malformed_xlsx:
+      'Не вдалося прочитати книгу. Збережіть її знову як XLSX або «CSV UTF-8».',
+    import_empty: 'У файлі немає рядків для імпорту.',
+    import_too_many_rows: 'Забагато рядків: межа {{maxRows}}. Розділіть файл.',
+    import_too_complex:
+      'У файлі забагато клітинок. Скопіюйте в новий файл лише бронювання або розділіть його.',
+    import_missing_columns: 'Бракує обов’язкових стовпців. Спершу зіставте стовпці.',
+    import_ambiguous_date:
+      '{{text}} може означати {{dayFirst, date}} або {{monthFirst, date}}. Виберіть порядок дати.',
+    import_has_errors: 'Нічого не імпортовано: помилка в рядку {{rowNumber}}.',
+  },
+} satisfies Translation<typeof english>;

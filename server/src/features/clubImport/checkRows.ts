@@ -1,0 +1,68 @@
+import {
+  isSameCustomer,
+  listNewRows,
+  markOverlaps,
+  type NewRow,
+} from '@padel/core/domain/clubImport/markOverlaps.ts';
+import type { ParsedRow } from '@padel/core/domain/clubImport/readBooking.ts';
+import { sql } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+import { isOccupying } from '../reservations/readReservations.ts';
+import { splitIntoChunks } from './chunks.ts';
+
+type SlotState = {
+  rowNumber: number;
+  isTaken: boolean;
+  /** Of the bookings that have exactly this slot now, or had it when they were imported. */
+  customers: { customerName: string | null; customerPhone: string | null }[];
+};
+
+async function readSlotStates(db: Database, rows: readonly NewRow[], now: Date) {
+  const result = await sql<SlotState>`
+    select slot.row_number,
+      exists (
+        select from reservations where court_id = slot.court_id
+          and ${isOccupying(sql.ref<Date>('slot.starts_at'), sql.ref<Date>('slot.ends_at'), now)}
+      ) as is_taken,
+      array(
+        select (
+          select json_build_object(
+            'customerName', coalesce(customer_name, display_name),
+            'customerPhone', coalesce(customer_phone, phone))
+          from bookings left join users on users.id = user_id where bookings.id = booking_id)
+        from (
+          select owner_id as booking_id, court_id, starts_at, ends_at from reservations
+          where kind = 'booking' and hold_expires_at is null
+          union all
+          select booking_id, court_id, starts_at, ends_at from imported_slots) as known
+        where (court_id, starts_at, ends_at) = (slot.court_id, slot.starts_at, slot.ends_at)
+      ) as customers
+    from unnest(
+      ${rows.map(({ rowNumber }) => rowNumber)}::integer[],
+      ${rows.map(({ booking }) => booking.courtId)}::uuid[],
+      ${rows.map(({ booking }) => booking.startsAt)}::timestamptz[],
+      ${rows.map(({ booking }) => booking.endsAt)}::timestamptz[]
+    ) as slot (row_number, court_id, starts_at, ends_at)`.execute(db);
+  return result.rows;
+}
+
+function applySlotState(row: ParsedRow, state: SlotState | undefined): ParsedRow {
+  const { booking } = row;
+  if (booking && state?.customers.some((customer) => isSameCustomer(customer, booking)))
+    return { ...row, result: 'skipped', issue: { code: 'alreadyBooked' } };
+  return state?.isTaken ? { ...row, result: 'error', issue: { code: 'slotTaken' } } : row;
+}
+
+/** Compares the new ones of `rows` with the calendar, then with each other. */
+export async function checkRows(
+  db: Database,
+  rows: readonly ParsedRow[],
+  now: Date,
+): Promise<ParsedRow[]> {
+  const stateByRowNumber = new Map<number, SlotState>();
+  for (const chunk of splitIntoChunks(listNewRows(rows))) {
+    for (const state of await readSlotStates(db, chunk, now))
+      stateByRowNumber.set(state.rowNumber, state);
+  }
+  return markOverlaps(rows.map((row) => applySlotState(row, stateByRowNumber.get(row.rowNumber))));
+}

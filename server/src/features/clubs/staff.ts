@@ -1,0 +1,59 @@
+import type { ClubRole } from '@padel/core/domain/clubRoles.ts';
+import type { AdminAction } from '@padel/core/i18n/catalog.ts';
+import type { Transaction } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import type { Staff } from '../../http/defineRoute.ts';
+import { logAdminAction } from '../adminLog/logAdminAction.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { type Club, getClub } from './clubSnapshots.ts';
+
+/** Returns the ids of the club's staff: those in `role`, or else all. */
+export async function listStaffIds(
+  db: Database,
+  clubId: string,
+  role?: ClubRole,
+): Promise<string[]> {
+  const members = await db
+    .selectFrom('clubStaff')
+    .select('userId')
+    .where((eb) => eb.and({ clubId, role }))
+    .execute();
+  return members.map(({ userId }) => userId);
+}
+
+export function listManagerIds(db: Database, clubId: string): Promise<string[]> {
+  return listStaffIds(db, clubId, 'manager');
+}
+
+export async function isClubStaff(db: Database, clubId: string, userId: string): Promise<boolean> {
+  return (await listStaffIds(db, clubId)).includes(userId);
+}
+
+/**
+ * Refuses a caller who has left the team since the route's access check, and logs `adminAction` for
+ * one who acts as an administrator.
+ */
+export async function confirmStaffAccess(
+  transaction: Transaction,
+  { userId, isAdmin, clubId }: Staff,
+  adminAction: AdminAction,
+): Promise<void> {
+  if (await isClubStaff(transaction.db, clubId, userId)) return;
+  if (!isAdmin) throw new ApiError('forbidden');
+  await logAdminAction(transaction, {
+    adminId: userId,
+    action: adminAction,
+    targetKind: 'club',
+    targetId: clubId,
+  });
+}
+
+/** The first step of every write at the front desk. It also schedules the console's live update. */
+export async function beginStaffWrite(transaction: Transaction, staff: Staff): Promise<Club> {
+  await lockActingUser(transaction, staff.userId);
+  const club = await getClub(transaction.db, staff.clubId);
+  await confirmStaffAccess(transaction, staff, 'calendarChanged');
+  transaction.publishUpdate(`club:${club.id}`);
+  return club;
+}

@@ -1,0 +1,20 @@
+import { defineRoute } from '../../http/defineRoute.ts';
+import { getCityRanking } from './cityRanking.ts';
+import { getPlayerProfile } from './getPlayerProfile.ts';
+import { listRatingHistory } from './listRatingHistory.ts';
+
+export const playerRoutes = [
+  defineRoute('GET /players/:userId', {
+    access: 'user',
+    handler: ({ context, params, query }) => getPlayerProfile(context, params.userId, query.sport),
+  }),
+  defineRoute('GET /players/:userId/rating-history', {
+    access: 'user',
+    handler: ({ context, params, query }) => listRatingHistory(context.db, params.userId, query),
+  }),
+  defineRoute('GET /cities/:cityId/ranking', {
+    access: 'user',
+    handler: ({ context, user, params, query }) =>
+      getCityRanking(context, user.id, params.cityId, query),
+  }),
+];

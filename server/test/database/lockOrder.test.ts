@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, vi } from 'vitest';
+import { test } from '../support/fixtures.ts';
+import { buildBlock, createFrontDesk } from '../support/frontDesk.ts';
+import { createMatch } from '../support/matches.ts';
+import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
+import { createTournament } from '../support/tournaments.ts';
+
+/**
+ * Starts each of `requests` once the previous one is blocked, then releases `lock`. Asserts that
+ * no transaction was retried after a deadlock, and returns the HTTP statuses.
+ */
+async function raceWithoutDeadlock(server, lock, requests) {
+  const logWarning = vi.spyOn(server.context.logger, 'warn');
+  onTestFinished(() => logWarning.mockRestore());
+  const pendingResponses = [];
+  for (const sendRequest of requests) {
+    pendingResponses.push(sendRequest());
+    await lock.waitForBlockedTransactions(pendingResponses.length);
+  }
+  await lock.releaseLock();
+  const responses = await Promise.all(pendingResponses);
+  expect(logWarning.mock.calls.map(([, message]) => message)).toEqual([]);
+  return responses.map(({ status }) => status);
+}
+
+test("deletes an account while its owner's request with an Idempotency-Key waits", async ({
+  scenario,
+  server,
+}) => {
+  const [club, player] = await Promise.all([scenario.createClub(), scenario.createPlayer()]);
+  const booking = { body: buildSlot(club), headers: { 'idempotency-key': randomUUID() } };
+  const lock = await scenario.acquireRowLock('users', player.id);
+  const statuses = await raceWithoutDeadlock(server, lock, [
+    () => player.sendRequest('DELETE /me'),
+    () => player.sendRequest('POST /bookings', booking),
+  ]);
+  expect(statuses).toEqual([204, 401]);
+});
+
+test.for([
+  ['POST /clubs/:clubId/bookings/:bookingId/cancellation', 200],
+  ['POST /clubs/:clubId/court-blocks', 201],
+])(
+  'cancels a tournament while %s cancels its adopted booking',
+  async ([routeKey, expectedStatus], { scenario, server }) => {
+    const { club, player, manager } = await createFrontDesk(scenario);
+    const { id: bookingId, court } = await player.bookCourt(buildSlot(club));
+    const tournament = await createTournament(scenario, { club, organiser: player });
+    const input = {
+      params: { clubId: club.id, bookingId },
+      body: buildBlock(club, { courtIds: [court.id], endTime: '19:00' }),
+    };
+    const lock = await scenario.acquireRowLock('tournaments', tournament.id);
+    const statuses = await raceWithoutDeadlock(server, lock, [
+      () => tournament.sendRequest('POST /cancellation'),
+      () => manager.sendRequest(routeKey, input),
+    ]);
+    expect(statuses).toEqual([200, expectedStatus]);
+  },
+);
+
+// Waiting would deadlock two players who replace their holds with slots on each other's courts.
+test('books a court without waiting for its expired hold at another time', async ({
+  scenario,
+  clock,
+}) => {
+  const club = await scenario.createClub();
+  const [player, otherPlayer] = await scenario.createPlayers(2);
+  const hold = await otherPlayer.bookCourt(buildSlot(club), 'card');
+  clock.advanceMinutes(10);
+  const lock = await scenario.acquireRowLock('reservations', hold.id, 'owner_id');
+  onTestFinished(lock.releaseLock);
+  const booking = await player.bookCourt(buildSlot(club, { startTime: '20:00' }));
+  expect(booking.status).toBe('confirmed');
+});
+
+const MOVED_START = buildTbilisiTime(FRIDAY, '21:00');
+
+/** Books a match of `players` at a new club. Returns the request by which staff move it to `MOVED_START`. */
+async function prepareMatchMove(scenario, players, startTime) {
+  const { club, manager } = await createFrontDesk(scenario);
+  const { id: bookingId } = await players[0].bookCourt(buildSlot(club, { startTime }));
+  await createMatch(club, players, { bookingId });
+  return () =>
+    manager.sendRequest('PATCH /clubs/:clubId/bookings/:bookingId', {
+      params: { clubId: club.id, bookingId },
+      body: { startsAt: MOVED_START },
+    });
+}
+
+test('moves two matches that share players to the same time at once', async ({
+  scenario,
+  server,
+}) => {
+  const [first, second, third] = await scenario.createPlayers(3);
+  const moves = [
+    await prepareMatchMove(scenario, [first, second, third], '16:00'),
+    await prepareMatchMove(scenario, [third, first], '18:00'),
+  ];
+  const lock = await scenario.acquireRowLock('match_seats', second.id, 'user_id');
+  expect(await raceWithoutDeadlock(server, lock, moves)).toEqual([200, 200]);
+});
+
+test('moves a match while one of its players takes a seat at the new time', async ({
+  scenario,
+  server,
+}) => {
+  const [organiser, player, otherOrganiser] = await scenario.createPlayers(3);
+  const moveBooking = await prepareMatchMove(scenario, [organiser, player], '18:00');
+  const otherMatch = await createMatch(await scenario.createClub(), [otherOrganiser], {
+    startsAt: MOVED_START,
+  });
+  const lock = await scenario.acquireRowLock('match_seats', organiser.id, 'user_id');
+  const statuses = await raceWithoutDeadlock(server, lock, [
+    moveBooking,
+    () => otherMatch.takeSeat(player, 1),
+  ]);
+  expect(statuses).toEqual([200, 409]);
+});

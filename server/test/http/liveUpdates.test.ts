@@ -1,0 +1,79 @@
+import { once } from 'node:events';
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { test } from '../support/fixtures.ts';
+import { subscribeToChannel } from '../support/liveClient.ts';
+import { buildSlot } from '../support/slots.ts';
+
+test('notifies a subscriber on another server process of a booking', async ({ scenario }) => {
+  const club = await scenario.createClub();
+  const { messageTypes } = await subscribeToChannel(
+    await scenario.startServerProcess(),
+    `club:${club.id}`,
+  );
+  await (await scenario.createPlayer()).bookCourt(buildSlot(club));
+  await expect.poll(() => messageTypes).toEqual(['subscribed', 'changed']);
+});
+
+test('checks access per channel kind', async ({ scenario, server }) => {
+  const [player, stranger] = await scenario.createPlayers(2);
+  const getAnswer = async (channel, token?) =>
+    (await subscribeToChannel(server.origin, channel, token)).messageTypes[0];
+  expect(await getAnswer(`user:${player.id}`, player.token)).toBe('subscribed');
+  expect(await getAnswer(`user:${player.id}`, stranger.token)).toBe('denied');
+  expect(await getAnswer(`match:${player.id}`, stranger.token)).toBe('subscribed');
+  expect(await getAnswer(`match:${player.id}`)).toBe('denied');
+});
+
+test.for([
+  [1008, 'not JSON'],
+  [1009, 'x'.repeat(4097)],
+])(
+  'closes the socket with code %i on an invalid or oversized message',
+  async ([expectedCode, message], { scenario, server }) => {
+    const { socket } = await subscribeToChannel(
+      server.origin,
+      `club:${(await scenario.createClub()).id}`,
+    );
+    socket.send(message);
+    const [{ code }] = await once(socket, 'close');
+    expect(code).toBe(expectedCode);
+  },
+);
+
+test('tells subscribers to refetch after its database listener reconnects', async ({
+  scenario,
+  server,
+}) => {
+  const { messageTypes } = await subscribeToChannel(
+    server.origin,
+    `club:${(await scenario.createClub()).id}`,
+  );
+  await sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen live_updates'`.execute(
+    scenario.db,
+  );
+  await expect.poll(() => messageTypes).toEqual(['subscribed', 'changed']);
+});
+
+test.for([
+  ['sign-out', (player) => player.callApi('DELETE /auth/session')],
+  [
+    'suspension',
+    ({ id }, db) =>
+      db
+        .updateTable('users')
+        .set({ suspendedAt: new Date(0) })
+        .where('id', '=', id)
+        .execute(),
+  ],
+])('ends a private subscription after %s', async ([, endSession], { scenario, server }) => {
+  const player = await scenario.createPlayer();
+  const channel = `user:${player.id}`;
+  const { messageTypes } = await subscribeToChannel(server.origin, channel, player.token);
+  server.context.publishUpdate(channel);
+  await expect.poll(() => messageTypes).toEqual(['subscribed', 'changed']);
+
+  await endSession(player, scenario.db);
+  server.context.publishUpdate(channel);
+  await expect.poll(() => messageTypes).toEqual(['subscribed', 'changed', 'denied']);
+});

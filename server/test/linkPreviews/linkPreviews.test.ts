@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { expect, vi } from 'vitest';
+import { storePhoto } from '../../src/features/photos/photoStore.ts';
+import { createCoach } from '../support/coaches.ts';
+import { createImage } from '../support/images.ts';
+import { createMatch } from '../support/matches.ts';
+import { createTournament } from '../support/tournaments.ts';
+import { test } from '../support/webFixtures.ts';
+
+const DEFAULT_PREVIEW = {
+  title: 'Padel Tennis Booking',
+  image: expect.stringMatching(/icon-512\.png$/),
+};
+
+/** Requests `path` as a chat's crawler does, with no session, and returns its Open Graph values. */
+async function fetchPreview({ origin }, path, headers?) {
+  const html = await (await fetch(origin + path, { headers })).text();
+  const tags = html.matchAll(/<meta property="og:(\w+)" content="([^"]*)"/g);
+  return { html, ...Object.fromEntries(tags.map(([, name, content]) => [name, content])) };
+}
+
+test("previews a club with its hours and photo, in the request's language", async ({
+  server,
+  scenario,
+}) => {
+  const club = await scenario.createClub({
+    photoIds: [await storePhoto(server.context, await createImage())],
+  });
+  const path = `/clubs/${club.id}`;
+  const preview = await fetchPreview(server, path, { 'accept-language': 'de, ru-RU;q=0.9' });
+
+  expect(preview).toMatchObject({
+    title: 'Blue Ridge Padel',
+    description: '12 Ridge Road, Vake · 08:00–02:00 · Свободные корты и бронирование онлайн',
+    url: server.origin + path,
+  });
+  expect((await fetch(preview.image)).headers.get('content-type')).toBe('image/webp');
+});
+
+test("previews a match with the club's time and photo, but no player or chat link", async ({
+  server,
+  scenario,
+}) => {
+  const club = await scenario.createClub({ photoIds: [randomUUID()] });
+  const organiser = await scenario.createPlayer();
+  const match = await createMatch(club, [organiser], {
+    maxRatingMilli: 4000,
+    chatUrl: 'https://t.me/private_chat',
+  });
+  const preview = await fetchPreview(server, match.path);
+
+  expect(preview).toMatchObject({
+    title: 'Competitive match',
+    description: 'Friday, 5 March, 18:00–19:30 · Blue Ridge Padel · Padel · Level 1.00–4.00',
+    image: expect.stringContaining(club.photoIds[0]),
+  });
+  expect(preview.html).not.toMatch(new RegExp(`${organiser.displayName}|private_chat`));
+
+  await match.sendRequest(organiser, 'POST /matches/:matchId/cancellation');
+  expect((await fetchPreview(server, match.path)).title).toBe('Cancelled · Competitive match');
+});
+
+test("previews a tournament and its scoreboard in the organiser's language", async ({
+  server,
+  scenario,
+}) => {
+  const { path } = await createTournament(scenario, {
+    organiser: await scenario.createPlayer({ language: 'ka' }),
+  });
+  const expected = {
+    title: 'ამერიკანო',
+    description: 'პარასკევი, 5 მარტი, 18:00–20:00 · Blue Ridge Padel · პადელი',
+  };
+  expect(await fetchPreview(server, path)).toMatchObject(expected);
+  expect(await fetchPreview(server, `${path}/scoreboard`)).toMatchObject(expected);
+});
+
+test('previews a coach only while players can book them', async ({ server, scenario }) => {
+  const photoId = randomUUID();
+  const user = await scenario.createPlayer({ displayName: 'Levan A.', photoId });
+  await createCoach(server, scenario, { user, clubs: [await scenario.createClub()] });
+  expect(await fetchPreview(server, `/coaches/${user.id}`)).toMatchObject({
+    title: 'Levan A. · Coach',
+    description: expect.stringMatching(/^Padel · From 60\s₾.* · Blue Ridge Padel$/),
+    image: expect.stringContaining(photoId),
+  });
+
+  await scenario.db
+    .updateTable('users')
+    .set({ suspendedAt: new Date(0) })
+    .where('id', '=', user.id)
+    .execute();
+  expect(await fetchPreview(server, `/coaches/${user.id}`)).toMatchObject(DEFAULT_PREVIEW);
+});
+
+test("keeps users' text as text", async ({ server, scenario }) => {
+  const club = await scenario.createClub({ name: '"></title><script>$& $` {{count}}' });
+  const { html, title } = await fetchPreview(server, `/clubs/${club.id}`);
+  expect(title).toBe('&#34;&#62;&#60;/title&#62;&#60;script&#62;$&#38; $` {{count}}');
+  expect(html.match(/<script|<\/title>|<head>/g)).toEqual(['<head>', '</title>']);
+});
+
+test('serves the default preview for a hidden club, a player and an unknown id', async ({
+  server,
+  scenario,
+}) => {
+  for (const path of [
+    `/clubs/${(await scenario.createClub({ status: 'hidden' })).id}`,
+    `/coaches/${(await scenario.createPlayer()).id}`,
+    `/matches/${randomUUID()}`,
+    '/tournaments/new',
+  ]) {
+    expect(await fetchPreview(server, path)).toMatchObject(DEFAULT_PREVIEW);
+  }
+});
+
+test('serves the page while the database fails', async ({ server, scenario }) => {
+  const club = await scenario.createClub();
+  vi.spyOn(server.context.db, 'executeQuery').mockRejectedValueOnce(
+    new Error('Connection terminated'),
+  );
+  expect(await fetchPreview(server, `/clubs/${club.id}`)).toMatchObject(DEFAULT_PREVIEW);
+});

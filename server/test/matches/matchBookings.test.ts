@@ -1,0 +1,96 @@
+import { expect } from 'vitest';
+import { test } from '../support/fixtures.ts';
+import { buildMatch, createMatch, listNotificationTypes, MATCH_START } from '../support/matches.ts';
+import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
+
+async function createBookedMatch(scenario) {
+  const [club, players] = await Promise.all([scenario.createClub(), scenario.createPlayers(4)]);
+  const booking = await players[0].bookCourt(buildSlot(club));
+  const venue = { bookingId: booking.id, clubId: undefined, sport: undefined, startsAt: undefined };
+  return { club, players, booking, match: await createMatch(club, players, venue) };
+}
+
+test('takes the time, court and price from the booking, which outlives the match', async ({
+  scenario,
+}) => {
+  const {
+    club,
+    players: [organiser],
+    booking,
+    match,
+  } = await createBookedMatch(scenario);
+  expect(await match.getDetails(organiser)).toMatchObject({
+    startsAt: MATCH_START,
+    durationMinutes: 60,
+    court: { name: 'Court 1', priceTetri: 7000 },
+  });
+  const createAgain = () =>
+    organiser.sendRequest('POST /matches', { body: buildMatch(club, { bookingId: booking.id }) });
+  expect((await createAgain()).error.code).toBe('booking_has_match');
+  await match.sendRequest(organiser, 'POST /matches/:matchId/cancellation');
+  expect((await createAgain()).status).toBe(201);
+});
+
+test("refuses an unpaid hold and another player's booking", async ({ scenario }) => {
+  const club = await scenario.createClub();
+  const [customer, stranger] = await scenario.createPlayers(2);
+  const body = buildMatch(club, {
+    bookingId: (await customer.bookCourt(buildSlot(club), 'card')).id,
+  });
+  expect((await customer.sendRequest('POST /matches', { body })).error.code).toBe(
+    'booking_unusable_for_match',
+  );
+  expect((await stranger.sendRequest('POST /matches', { body })).error.code).toBe('not_found');
+});
+
+test('cancels the match with its booking', async ({ scenario }) => {
+  const { players, booking, match } = await createBookedMatch(scenario);
+  await players[0].cancelBooking(booking.id);
+  expect(await match.getDetails(players[3])).toMatchObject({
+    status: 'cancelled',
+    cancellationReason: 'booking_cancelled',
+  });
+  expect(await listNotificationTypes(players[3])).toEqual(['matches.cancelled']);
+});
+
+test('moves the match with its booking, and unseats a player who has another match then', async ({
+  scenario,
+}) => {
+  const { club, players, booking, match } = await createBookedMatch(scenario);
+  const manager = await scenario.createManager(club);
+  const startsAt = buildTbilisiTime(FRIDAY, '21:00');
+  await createMatch(club, [players[3]], { startsAt });
+
+  await manager.callApi('PATCH /clubs/:clubId/bookings/:bookingId', {
+    params: { clubId: club.id, bookingId: booking.id },
+    body: { startsAt },
+  });
+
+  expect(await match.getDetails(manager)).toMatchObject({
+    startsAt,
+    status: 'open',
+    seats: players.slice(0, 3).map(({ id }) => ({ userId: id })),
+  });
+  expect((await players[2].listNotifications())[0].body).toBe(
+    'Now: Blue Ridge Padel, 5 March, 21:00',
+  );
+  expect(await listNotificationTypes(players[3])).toEqual(['matches.movedWithConflict']);
+});
+
+test("attaches one of the organiser's bookings in the match's sport", async ({ scenario }) => {
+  const club = await scenario.createClub({ courts: [{}, {}, { sport: 'tennis' }, {}] });
+  const [organiser, player] = await scenario.createPlayers(2);
+  const match = await createMatch(club, [organiser, player]);
+  async function attachCourt(caller, courtIndex) {
+    const { id: bookingId } = await caller.bookCourt(buildSlot(club, { courtIndex }));
+    return match.sendRequest(caller, 'PUT /matches/:matchId/booking', { bookingId });
+  }
+  expect((await attachCourt(player, 3)).error.code).toBe('forbidden');
+  expect((await attachCourt(organiser, 2)).error.code).toBe('match_sport_unavailable');
+  expect((await attachCourt(organiser, 1)).body).toMatchObject({
+    durationMinutes: 60,
+    court: { name: 'Court 2' },
+  });
+  expect((await attachCourt(organiser, 0)).error.code).toBe('match_has_court');
+  expect(await listNotificationTypes(player)).toEqual(['matches.courtBooked']);
+});

@@ -1,0 +1,191 @@
+import { expect, onTestFinished } from 'vitest';
+import { createSmtpMailer } from '../../src/adapters/smtpMailer.ts';
+import { startSmtpMock } from '../mocks/smtpMock.ts';
+import { bookPaidLesson, createLessonScenario, getLesson } from '../support/coaches.ts';
+import { test } from '../support/fixtures.ts';
+import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
+import { createMatch, createPlayedMatch, listRatings, STRAIGHT_SETS } from '../support/matches.ts';
+import { buildSlot, TODAY } from '../support/slots.ts';
+import { createTournament } from '../support/tournaments.ts';
+
+const deleteAccount = (user) => user.callApi('DELETE /me');
+const previewDeletion = (user) => user.callApi('GET /me/deletion-preview');
+const listReservations = ({ db }) => db.selectFrom('reservations').select('ownerId').execute();
+
+test('cancels future bookings under the refund rules that the preview states', async ({
+  scenario,
+  clock,
+  payments,
+}) => {
+  const { club, desk, player } = await createFrontDesk(scenario);
+  const started = await player.bookCourt(buildSlot(club, { date: TODAY, startTime: '11:00' }));
+  const refundable = await bookByCard(scenario, player, buildSlot(club));
+  await bookByCard(scenario, player, buildSlot(club, { date: TODAY, startTime: '15:00' }));
+  await desk.createBooking({ startTime: '20:00', customerPhone: player.phone });
+  clock.advanceMinutes(70);
+
+  expect(await previewDeletion(player)).toMatchObject({
+    counts: { bookings: 3 },
+    refundTetri: 7000,
+    forfeitedTetri: 5000,
+  });
+  await deleteAccount(player);
+  await scenario.runJobs();
+
+  expect((await player.sendRequest('GET /me')).status).toBe(401);
+  expect(await listReservations(scenario)).toEqual([{ ownerId: started.id }]);
+  expect(payments.listRefunds()).toEqual([{ paymentId: refundable.payment.id, amountTetri: 7000 }]);
+});
+
+test.for([0, 11])(
+  'refunds a checkout that is paid after a deletion %i minutes into its hold',
+  async (minuteCount, { scenario, clock, payments }) => {
+    const { club, player } = await createFrontDesk(scenario);
+    const { payment } = await player.bookCourt(buildSlot(club), 'card');
+    clock.advanceMinutes(minuteCount);
+    await scenario.runJobs();
+    await deleteAccount(player);
+    await scenario.settlePayment(payment.id);
+
+    expect(payments.listRefunds()).toEqual([{ paymentId: payment.id, amountTetri: 7000 }]);
+    expect(await listReservations(scenario)).toEqual([]);
+  },
+);
+
+test('leaves no reservation when a booking overlaps the deletion', async ({ scenario }) => {
+  const { club, player } = await createFrontDesk(scenario);
+  const lock = await scenario.acquireRowLock('users', player.id);
+  const deletion = player.sendRequest('DELETE /me');
+  await lock.waitForBlockedTransactions(1);
+  const booking = player.sendRequest('POST /bookings', {
+    body: buildSlot(club),
+    headers: { 'idempotency-key': 'first' },
+  });
+  await lock.waitForBlockedTransactions(2);
+  await lock.releaseLock();
+
+  expect((await deletion).status).toBe(204);
+  expect((await booking).status).toBeOneOf([201, 401]);
+  expect(await listReservations(scenario)).toEqual([]);
+});
+
+test('cancels organised matches and tournaments, and frees seats and entries', async ({
+  scenario,
+}) => {
+  const club = await scenario.createClub();
+  const [player, other] = await scenario.createPlayers(2);
+  const ownMatch = await createMatch(club, [player, other]);
+  const joinedMatch = await createMatch(club, [other, player], {
+    startsAt: `${TODAY}T18:00:00+04:00`,
+  });
+  await player.bookCourt(buildSlot(club));
+  const ownTournament = await createTournament(scenario, { club, organiser: player });
+  const joinedTournament = await createTournament(scenario, {
+    players: [player],
+    guestCount: 7,
+    startTime: '10:00',
+  });
+  await joinedTournament.callApi('POST /entries', { user: other });
+
+  expect((await previewDeletion(player)).counts).toMatchObject({
+    matchSeats: 1,
+    organisedMatches: 1,
+    tournamentEntries: 1,
+    organisedTournaments: 1,
+  });
+  await deleteAccount(player);
+
+  expect((await ownMatch.getDetails(other)).status).toBe('cancelled');
+  expect(JSON.stringify(await joinedMatch.getDetails(other))).not.toContain(player.id);
+  expect((await ownTournament.getDetails(other)).status).toBe('cancelled');
+  expect((await joinedTournament.getDetails()).waitlist).toEqual([]);
+  expect(await listReservations(scenario)).toEqual(Array(2).fill({ ownerId: joinedTournament.id }));
+});
+
+test("keeps a student's late payment, and refunds a deleted coach's students in full", async ({
+  server,
+  scenario,
+  payments,
+}) => {
+  const { coach, student, otherStudent } = await createLessonScenario(server, scenario);
+  const bookToday = (user, startTime) =>
+    bookPaidLesson(scenario, user, coach.buildLesson({ date: TODAY, startTime }));
+  await bookToday(student, '14:00');
+  const lesson = await bookToday(otherStudent, '15:00');
+
+  expect(await previewDeletion(student)).toMatchObject({ refundTetri: 0, forfeitedTetri: 13_000 });
+  await deleteAccount(student);
+  expect((await previewDeletion(coach)).counts.taughtLessons).toBe(1);
+  await deleteAccount(coach);
+  await scenario.runJobs();
+
+  expect(payments.listRefunds()).toEqual([{ paymentId: lesson.payment.id, amountTetri: 13_000 }]);
+  expect((await getLesson(otherStudent, lesson)).status).toBe('cancelled');
+  expect((await otherStudent.callApi('GET /coaches')).items).toEqual([]);
+  expect(await listReservations(scenario)).toEqual([]);
+});
+
+test("keeps a past match, anonymous, and the other players' ratings", async ({
+  server,
+  scenario,
+}) => {
+  const options = { sets: STRAIGHT_SETS, isConfirmed: true };
+  const { players, match } = await createPlayedMatch(server, scenario, options);
+  const [player, ...others] = players;
+  const ratings = await listRatings(others);
+  const details = JSON.stringify(await match.getDetails(others[0]));
+  await deleteAccount(player);
+
+  expect(JSON.stringify(await match.getDetails(others[0]))).toBe(
+    details.replaceAll(`"${player.displayName}"`, 'null'),
+  );
+  expect(await listRatings(others)).toEqual(ratings);
+});
+
+test('hides and flags a club that loses its last manager', async ({ scenario }) => {
+  const { club, manager } = await createFrontDesk(scenario);
+  const colleague = await scenario.createManager(club);
+  const admin = await scenario.createAdmin();
+  expect((await previewDeletion(colleague)).hiddenClubNames).toEqual([]);
+  await deleteAccount(colleague);
+  expect((await previewDeletion(manager)).hiddenClubNames).toEqual([club.name]);
+  await deleteAccount(manager);
+
+  expect((await admin.callApi('GET /admin/clubs')).items).toMatchObject([
+    { status: 'hidden', missingSteps: ['manager'] },
+  ]);
+  expect(await admin.listNotifications()).toMatchObject([{ type: 'clubs.lastManagerRemoved' }]);
+});
+
+test('keeps one of two administrators who delete their accounts at once', async ({ scenario }) => {
+  const admins = await scenario.createPlayers(2, { isAdmin: true });
+  const responses = await Promise.all(admins.map((admin) => admin.sendRequest('DELETE /me')));
+
+  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['last_administrator']);
+  const remainingAdmin = admins[responses.findIndex(({ error }) => error)];
+  expect((await previewDeletion(remainingAdmin)).isLastAdministrator).toBe(true);
+});
+
+test('mails the administrators one notice over SMTP, with no name or number', async ({
+  server,
+  scenario,
+}) => {
+  const { environment, messages, stopServer } = await startSmtpMock();
+  onTestFinished(stopServer);
+  Object.assign(
+    server.dependencies.mailer,
+    createSmtpMailer({
+      url: environment.SMTP_URL,
+      fromAddress: environment.MAIL_FROM,
+      adminAddress: environment.ADMIN_EMAIL,
+      timeoutMs: 10_000,
+    }),
+  );
+  const player = await scenario.createPlayer({ displayName: 'Nino', phone: '+995555123456' });
+  await deleteAccount(player);
+  await scenario.runJobs();
+
+  expect(messages).toMatchObject([{ to: [environment.ADMIN_EMAIL] }]);
+  expect(messages[0].source).toContain(`Account id: ${player.id}`);
+  expect(messages[0].source).not.toMatch(/Nino|555123456/);
+});

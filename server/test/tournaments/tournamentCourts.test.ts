@@ -1,0 +1,212 @@
+import { expect } from 'vitest';
+import { runTransaction } from '../../src/database/transaction.ts';
+import { listTournamentDetails } from '../../src/features/tournaments/reservationDetails.ts';
+import { test } from '../support/fixtures.ts';
+import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
+import {
+  buildTournament,
+  createTournament,
+  listNotificationTitles,
+} from '../support/tournaments.ts';
+
+const listReservations = ({ db }) =>
+  db
+    .selectFrom('reservations')
+    .select(['kind', 'ownerId', 'startsAt'])
+    .orderBy('startsAt')
+    .execute();
+const sendCreation = (user, club, overrides?) =>
+  user.sendRequest('POST /tournaments', { body: buildTournament(club, overrides) });
+
+test('books every court at the list price, as one unpaid booking', async ({ scenario }) => {
+  const club = await scenario.createClub({ maxUnpaidBookings: 2 });
+  const { id, organiser } = await createTournament(scenario, {
+    club,
+    startTime: '16:00',
+    guestCount: 3,
+  });
+  expect(await listTournamentDetails(scenario.db, [id])).toMatchObject([
+    { courtPriceTetri: 24_000, customerPhone: organiser.phone, playerCount: 3, maxPlayers: 8 },
+  ]);
+  await organiser.bookCourt(buildSlot(club, { startTime: '10:00' }));
+  expect((await sendCreation(organiser, club)).error.code).toBe('unpaid_limit_reached');
+});
+
+test('gives both courts to one of two requests that list them in opposite orders', async ({
+  scenario,
+}) => {
+  const club = await scenario.createClub();
+  const [first, second] = await scenario.createPlayers(2);
+  const courtIds = club.courts.map(({ id }) => id).sort();
+
+  const lock = await scenario.acquireRowLock('courts', courtIds[0]);
+  const requests = [
+    sendCreation(first, club, { courtIds }),
+    sendCreation(second, club, { courtIds: courtIds.toReversed() }),
+  ];
+  await lock.waitForBlockedTransactions(2);
+  await lock.releaseLock();
+  const responses = await Promise.all(requests);
+
+  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['slot_taken']);
+  const ownerId = responses.find(({ error }) => !error).body.id;
+  expect(await listReservations(scenario)).toMatchObject([{ ownerId }, { ownerId }]);
+});
+
+test.for([
+  ['slot_started', { date: '2027-02-28' }],
+  ['beyond_booking_horizon', { date: '2027-03-16' }],
+  ['slot_not_offered', { startTime: '07:00' }],
+  ['slot_not_offered', { startTime: '18:10' }],
+  ['price_changed', { expectedPriceTetri: 1 }],
+  ['tournament_too_long', { durationMinutes: 270 }],
+  ['tournament_needs_more_courts', { format: 'king_of_hill', maxPlayers: 12 }],
+  ['validation_failed', { maxPlayers: 10 }],
+  ['validation_failed', { roundCount: 1e9 }],
+  ['validation_failed', { minRatingMilli: 4000, maxRatingMilli: 3000 }],
+])('answers %s to %j and books nothing', async ([expectedCode, overrides], { scenario }) => {
+  const { error } = await sendCreation(
+    await scenario.createPlayer(),
+    await scenario.createClub(),
+    overrides,
+  );
+  expect(error.code).toBe(expectedCode);
+  expect(await listReservations(scenario)).toEqual([]);
+});
+
+test('refuses repeated courts, mixed sports, and the courts of another club', async ({
+  scenario,
+}) => {
+  const player = await scenario.createPlayer();
+  const club = await scenario.createClub({ courts: [{ sport: 'padel' }, { sport: 'tennis' }] });
+  const [padelId, tennisId] = club.courts.map(({ id }) => id);
+  const foreignId = (await scenario.createClub()).courts[0].id;
+  for (const courtIds of [
+    [padelId, padelId],
+    [padelId, tennisId],
+    [padelId, foreignId],
+  ]) {
+    const { error } = await sendCreation(player, club, { courtIds });
+    expect(error.field ?? error.issues[0].field).toBe('courtIds');
+  }
+});
+
+test("limits a player's tournaments and courts at a club, but not a manager's", async ({
+  scenario,
+}) => {
+  const club = await scenario.createClub({ courtCount: 3 });
+  const player = await scenario.createPlayer();
+  expect((await sendCreation(player, club)).error.code).toBe('tournament_too_many_courts');
+  const errorCodes = [];
+  for (const startTime of ['10:00', '12:00', '14:00'])
+    errorCodes.push((await sendCreation(player, club, { startTime, maxPlayers: 12 })).error?.code);
+  expect(errorCodes).toEqual([undefined, undefined, 'tournament_limit_reached']);
+
+  const manager = await scenario.createManager(club);
+  for (const date of ['2027-04-01', '2027-04-02', '2027-04-03'])
+    expect((await sendCreation(manager, club, { date, durationMinutes: 360 })).status).toBe(201);
+});
+
+test('reserves nothing at an external club', async ({ scenario }) => {
+  const club = await scenario.createClub({ kind: 'external' });
+  const tournament = await createTournament(scenario, { club });
+  expect(await tournament.getDetails()).toMatchObject({ status: 'open', courtPriceTetri: 0 });
+  expect(await listReservations(scenario)).toEqual([]);
+});
+
+async function createAdoptingTournament(scenario) {
+  const club = await scenario.createClub();
+  const [organiser, player] = await scenario.createPlayers(2);
+  const booking = await organiser.bookCourt(
+    buildSlot(club, { startTime: '17:30', durationMinutes: 90 }),
+  );
+  const tournament = await createTournament(scenario, { club, organiser, players: [player] });
+  return { tournament, organiser, player, booking };
+}
+
+test("adopts the organiser's booking, and returns it on cancellation", async ({ scenario }) => {
+  const { tournament, organiser, player, booking } = await createAdoptingTournament(scenario);
+  expect((await tournament.getDetails()).courtPriceTetri).toBe(21_000);
+  await expect(organiser.cancelBooking(booking.id)).rejects.toThrow('booking_in_tournament');
+
+  await tournament.callApi('POST /cancellation');
+  await tournament.callApi('POST /cancellation');
+  expect(await listReservations(scenario)).toMatchObject([{ ownerId: booking.id }]);
+  expect(await listNotificationTitles(player)).toEqual(['The organiser cancelled your tournament']);
+  expect((await organiser.cancelBooking(booking.id)).status).toBe('cancelled');
+});
+
+test("does not adopt the booking of the organiser's match", async ({ scenario }) => {
+  const club = await scenario.createClub();
+  const organiser = await scenario.createPlayer();
+  const { id: bookingId } = await organiser.bookCourt(buildSlot(club));
+  const level = { minRatingMilli: 1000, maxRatingMilli: 7000, isVerifiedOnly: false };
+  await organiser.callApi('POST /matches', {
+    body: { ...level, bookingId, matchType: 'friendly' },
+  });
+  expect((await sendCreation(organiser, club)).error.code).toBe('slot_taken');
+});
+
+test.for([
+  ['tournament', ['booking']],
+  ['booking', []],
+])(
+  'is cancelled when the club revokes its %s reservation',
+  async ([kind, expectedKinds], { scenario, server }) => {
+    const { tournament, organiser, player, booking } = await createAdoptingTournament(scenario);
+    const { id: actorId } = await scenario.createManager(tournament.club);
+    const ownerId = { tournament, booking }[kind].id;
+    await runTransaction(server.context, (transaction) =>
+      transaction.emitEvent('reservationRevoked', { kind, ownerId, actorId }),
+    );
+    expect((await tournament.getDetails()).status).toBe('cancelled');
+    expect((await listReservations(scenario)).map((row) => row.kind)).toEqual(expectedKinds);
+    for (const user of [organiser, player])
+      expect(await listNotificationTitles(user)).toContain('The club cancelled your tournament');
+  },
+);
+
+test("quotes taken courts, and treats the caller's own hold as free", async ({ scenario }) => {
+  const club = await scenario.createClub({ courtCount: 3 });
+  const [organiser, stranger] = await scenario.createPlayers(2);
+  await organiser.bookCourt(buildSlot(club));
+  const hold = await organiser.bookCourt(buildSlot(club, { courtIndex: 1 }), 'card');
+  await stranger.bookCourt(buildSlot(club, { courtIndex: 2 }));
+  const { startsAt, durationMinutes, courtIds } = buildTournament(club);
+
+  const { courts } = await organiser.callApi('GET /clubs/:clubId/tournament-quote', {
+    params: { clubId: club.id },
+    query: { startsAt, durationMinutes },
+  });
+  expect(courts).toMatchObject([
+    { refusal: null, priceTetri: 7000, hasOwnBooking: true },
+    { refusal: null, priceTetri: 14_000, hasOwnBooking: false },
+    { refusal: 'slot_taken' },
+  ]);
+  const overrides = { courtIds: courtIds.slice(0, 2), expectedPriceTetri: 21_000 };
+  expect((await sendCreation(organiser, club, overrides)).status).toBe(201);
+  expect((await organiser.getBooking(hold.id)).cancellationReason).toBe('hold_replaced');
+});
+
+test('moves to an overlapping time, and keeps its courts if the new time is taken', async ({
+  scenario,
+}) => {
+  const player = await scenario.createPlayer();
+  const tournament = await createTournament(scenario, { players: [player] });
+  await player.bookCourt(buildSlot(tournament.club, { startTime: '21:00' }));
+  const sendMove = (time) =>
+    tournament.getErrorCode('PATCH', { body: { startsAt: buildTbilisiTime(FRIDAY, time) } });
+
+  expect(await sendMove('19:00')).toBeUndefined();
+  expect(await sendMove('20:00')).toBe('slot_taken');
+  const moved = { kind: 'tournament', startsAt: new Date(buildTbilisiTime(FRIDAY, '19:00')) };
+  expect(await listReservations(scenario)).toMatchObject([moved, moved, { kind: 'booking' }]);
+  expect(await listNotificationTitles(player)).toEqual(['Your tournament has a new time']);
+});
+
+test('keeps court time that has begun when the organiser cancels', async ({ scenario, clock }) => {
+  const tournament = await createTournament(scenario);
+  clock.setTime(buildTbilisiTime(FRIDAY, '18:00'));
+  expect((await tournament.callApi('POST /cancellation')).status).toBe('cancelled');
+  expect(await listReservations(scenario)).toHaveLength(2);
+});
