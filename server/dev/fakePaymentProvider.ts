@@ -6,6 +6,10 @@ import type { PaymentProvider, PaymentStatus } from '../src/ports.ts';
 export function createFakePaymentProvider() {
   const statusByPaymentId = new Map<string, PaymentStatus>();
   const refundByKey = new Map<string, { paymentId: string; amountTetri: number }>();
+  const getRefundedTetri = (paymentId: string) =>
+    [...refundByKey.values()]
+      .filter((refund) => refund.paymentId === paymentId)
+      .reduce((sumTetri, refund) => sumTetri + refund.amountTetri, 0);
   const provider: PaymentProvider = {
     createPayment: ({ paymentId, returnUrl }) =>
       Promise.resolve({
@@ -16,8 +20,11 @@ export function createFakePaymentProvider() {
       Promise.resolve(statusByPaymentId.get(paymentId) ?? 'pending'),
     verifyCallback: ({ body }) =>
       statusByPaymentId.has(body.toString()) ? body.toString() : undefined,
-    requestRefund: ({ idempotencyKey, paymentId, amountTetri }) => {
-      refundByKey.set(idempotencyKey, { paymentId, amountTetri });
+    requestRefund: ({ idempotencyKey, paymentId, amountTetri, refundTetri }) => {
+      if (refundByKey.has(idempotencyKey)) return Promise.resolve({ status: 'completed' });
+      if (getRefundedTetri(paymentId) + refundTetri > amountTetri)
+        return Promise.resolve({ status: 'rejected' });
+      refundByKey.set(idempotencyKey, { paymentId, amountTetri: refundTetri });
       return Promise.resolve({ status: 'completed' });
     },
     getRefundStatus: () => Promise.resolve('completed'),

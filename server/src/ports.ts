@@ -21,7 +21,9 @@ type PaymentRequest = {
   callbackUrl: string;
   returnUrl: string;
 };
+/** `amountTetri` is the amount of the whole payment. */
 export type ProviderPayment = { paymentId: string; providerPaymentId: string; amountTetri: number };
+export type ProviderRefund = ProviderPayment & { refundTetri: number };
 export type PaymentStatus = 'pending' | 'paid' | 'failed';
 export type RefundStatus = 'pending' | 'completed' | 'rejected';
 
@@ -35,11 +37,14 @@ export interface PaymentProvider {
   getPaymentStatus(payment: ProviderPayment): Promise<PaymentStatus>;
   /** Returns the `providerPaymentId` of an authentic callback, or else `undefined`. */
   verifyCallback(callback: { body: Buffer; headers: IncomingHttpHeaders }): string | undefined;
-  /** Refunds in full. A repeated `idempotencyKey` returns the first result. */
+  /**
+   * Refunds `refundTetri`. The caller has at most one refund in progress per payment, and repeats a
+   * request that is `pending` without a `providerRefundId`. One `idempotencyKey` refunds at most once.
+   */
   requestRefund(
-    refund: ProviderPayment & { idempotencyKey: string },
+    refund: ProviderRefund & { idempotencyKey: string },
   ): Promise<{ status: RefundStatus; providerRefundId?: string }>;
-  getRefundStatus(refund: ProviderPayment & { providerRefundId: string }): Promise<RefundStatus>;
+  getRefundStatus(refund: ProviderRefund & { providerRefundId: string }): Promise<RefundStatus>;
 }
 
 /** `title` and `body` are plain text, and `path` is the app path that a tap opens. */

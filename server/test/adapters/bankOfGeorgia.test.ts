@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from '@padel/core/domain/dates.ts';
 import { expect } from 'vitest';
+import { createFakePaymentProvider } from '../../dev/fakePaymentProvider.ts';
 import { expectProviderError, SHORT_TIMEOUT, test } from '../support/providerFixtures.ts';
 import { buildSlot, START_TIME } from '../support/slots.ts';
 
@@ -21,6 +22,12 @@ async function createPaidPayment(provider, bank) {
   const payment = await createPayment(provider);
   await bank.settleOrder(payment.paymentId, { callbackCount: 0 });
   return payment;
+}
+
+/** Requests a refund, by default of the whole payment, and returns the request with its result. */
+async function requestRefund(provider, payment, refundTetri = payment.amountTetri) {
+  const request = { ...payment, refundTetri, idempotencyKey: randomUUID() };
+  return { ...request, ...(await provider.requestRefund(request)) };
 }
 
 const countTokenRequests = (bank) =>
@@ -102,6 +109,7 @@ test('reports wrong credentials and a timeout', async ({ mocks: { bank }, create
 test.for([
   ['processing', 'pending'],
   ['completed', 'paid'],
+  ['refunded_partially', 'paid'],
   ['rejected', 'failed'],
   ['refunded', 'failed'],
 ])(
@@ -156,10 +164,7 @@ test.for(['completed', 'rejected'])(
     bank.settings.refundOutcome = 'pending';
     const provider = createAdapters().paymentProvider;
     const payment = await createPaidPayment(provider, bank);
-    const refund = {
-      ...payment,
-      ...(await provider.requestRefund({ ...payment, idempotencyKey: randomUUID() })),
-    };
+    const refund = await requestRefund(provider, payment);
     expect([refund.status, await provider.getRefundStatus(refund)]).toEqual(['pending', 'pending']);
 
     bank.settleRefund(payment.paymentId, outcome);
@@ -174,17 +179,81 @@ test('resolves a refused refund request from the receipt', async ({
   bank.settings.refundOutcome = 'pending';
   const provider = createAdapters().paymentProvider;
   const payment = await createPaidPayment(provider, bank);
-  const requestRefund = () => provider.requestRefund({ ...payment, idempotencyKey: randomUUID() });
+  const requestFullRefund = () =>
+    provider.requestRefund({ ...payment, refundTetri: 10_505, idempotencyKey: randomUUID() });
 
   bank.injectFault({ status: 503 }, '/refund/');
-  await expect(requestRefund()).rejects.toThrow('status 503');
+  await expect(requestFullRefund()).rejects.toThrow('status 503');
   bank.injectFault({ status: 400 }, '/refund/');
-  expect(await requestRefund()).toEqual({ status: 'rejected' });
-  await requestRefund();
-  expect(await requestRefund()).toEqual({ status: 'pending' });
+  expect(await requestFullRefund()).toEqual({ status: 'rejected' });
+  await requestFullRefund();
+  expect(await requestFullRefund()).toEqual({ status: 'pending' });
   bank.settleRefund(payment.paymentId);
-  expect(await requestRefund()).toEqual({ status: 'completed' });
+  expect(await requestFullRefund()).toEqual({ status: 'completed' });
   expect(bank.getOrder(payment.paymentId).refunds).toMatchObject([{ amountTetri: 10_505 }]);
+});
+
+test('reads the second of two equal partial refunds as pending, then rejected', async ({
+  mocks: { bank },
+  createAdapters,
+}) => {
+  const provider = createAdapters().paymentProvider;
+  const payment = await createPaidPayment(provider, bank);
+  const firstRefund = await requestRefund(provider, payment, 2626);
+  bank.settings.refundOutcome = 'pending';
+  const secondRefund = await requestRefund(provider, payment, 2626);
+  const getRefundStatuses = () =>
+    Promise.all([firstRefund, secondRefund].map((refund) => provider.getRefundStatus(refund)));
+  expect(await getRefundStatuses()).toEqual(['completed', 'pending']);
+
+  bank.settleRefund(payment.paymentId, 'rejected');
+  expect(await getRefundStatuses()).toEqual(['completed', 'rejected']);
+  bank.injectFault({ status: 400 }, '/refund/');
+  expect(await requestRefund(provider, payment, 2626)).toMatchObject({ status: 'rejected' });
+  expect(await provider.getPaymentStatus(payment)).toBe('paid');
+  expect(bank.getOrder(payment.paymentId).refundedTetri).toBe(2626);
+});
+
+test('refunds in parts up to the captured amount, once per idempotencyKey', async ({
+  mocks: { bank },
+  createAdapters,
+}) => {
+  const fakeProvider = createFakePaymentProvider();
+  const bankProvider = createAdapters().paymentProvider;
+  const payment = await createPaidPayment(bankProvider, bank);
+  for (const provider of [bankProvider, fakeProvider]) {
+    const firstRefund = await requestRefund(provider, payment, 5000);
+    await provider.requestRefund(firstRefund);
+    expect(await requestRefund(provider, payment, 5506)).toMatchObject({ status: 'rejected' });
+    const lastRefund = await requestRefund(provider, payment, 5505);
+    expect(await provider.getRefundStatus(lastRefund)).toBe('completed');
+    expect(await provider.requestRefund(lastRefund)).toMatchObject({ status: lastRefund.status });
+    expect(await requestRefund(provider, payment, 1)).toMatchObject({ status: 'rejected' });
+  }
+
+  const expectedRefunds = [{ amountTetri: 5000 }, { amountTetri: 5505 }];
+  expect(bank.getOrder(payment.paymentId).refunds).toMatchObject(expectedRefunds);
+  expect(fakeProvider.listRefunds()).toMatchObject(expectedRefunds);
+});
+
+test('completes a full refund after a restart from its stored id or idempotencyKey', async ({
+  mocks: { bank },
+  createAdapters,
+}) => {
+  bank.settings.refundOutcome = 'pending';
+  const provider = createAdapters().paymentProvider;
+  const payment = await createPaidPayment(provider, bank);
+  const acceptedRefund = await requestRefund(provider, payment);
+  const refusedRefund = await requestRefund(provider, payment);
+  bank.settleRefund(payment.paymentId);
+
+  const restartedProvider = createAdapters().paymentProvider;
+  expect(await restartedProvider.requestRefund(acceptedRefund)).toMatchObject({
+    providerRefundId: acceptedRefund.providerRefundId,
+  });
+  expect(await restartedProvider.getRefundStatus(acceptedRefund)).toBe('completed');
+  expect(await restartedProvider.requestRefund(refusedRefund)).toEqual({ status: 'completed' });
+  expect(bank.getOrder(payment.paymentId).refunds).toHaveLength(1);
 });
 
 test('confirms and refunds once although the callback and a response are lost', async ({

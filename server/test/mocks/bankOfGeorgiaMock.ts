@@ -4,6 +4,7 @@ import { startMockServer } from './mockServer.ts';
 
 const CLIENT_ID = '10001';
 const CLIENT_SECRET = 'bank-client-secret';
+const CAPTURED_STATUSES = new Set(['completed', 'refunded_partially', 'refunded']);
 const BAD_REQUEST = { status: 400, body: { message: 'Bad request' } };
 const UNAUTHORIZED = { status: 401, body: { error: 'unauthorized_client' } };
 
@@ -102,7 +103,7 @@ export async function startBankOfGeorgiaMock() {
     settleOrder: (paymentId, { status = 'completed', ...callbackOptions } = {}) => {
       const order = getOrder(paymentId);
       order.status = status;
-      if (status === 'completed') order.capturedTetri = order.requestedTetri;
+      if (CAPTURED_STATUSES.has(status)) order.capturedTetri = order.requestedTetri;
       return sendCallbacks(paymentId, callbackOptions);
     },
     settleRefund: (paymentId, status = 'completed') => finishRefund(getOrder(paymentId), status),

@@ -22,8 +22,8 @@ export function createOrder(request) {
 export function startRefund(order, amountLari) {
   const amountTetri = toTetri(amountLari);
   const isRefundable = ['completed', 'refunded_partially'].includes(order.status);
-  if (!isRefundable || !(amountTetri <= order.capturedTetri - order.refundedTetri))
-    return undefined;
+  const isValidAmount = amountTetri > 0 && amountTetri <= order.capturedTetri - order.refundedTetri;
+  if (!isRefundable || !isValidAmount) return undefined;
   const refund = { id: randomUUID(), amountTetri, status: 'pending' };
   order.refunds.push(refund);
   order.status = 'refund_requested';

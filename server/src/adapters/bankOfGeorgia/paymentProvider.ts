@@ -6,9 +6,9 @@ import { ProviderError } from '../providerHttp.ts';
 import { type BankApiOptions, createBankApiClient, PROVIDER_NAME } from './apiClient.ts';
 import {
   CURRENCY,
-  isFullyRefunded,
   readPaymentStatus,
   readRefundStatus,
+  readRefusedRefundStatus,
   Receipt,
   TETRI_PER_LARI,
 } from './receipt.ts';
@@ -75,19 +75,14 @@ export function createBankOfGeorgiaProvider(
       const orderId = encodeURIComponent(refund.providerPaymentId);
       const response = await callApi(`/payment/refund/${orderId}`, {
         headers: { 'idempotency-key': refund.idempotencyKey },
-        body: { amount: refund.amountTetri / TETRI_PER_LARI },
+        body: { amount: refund.refundTetri / TETRI_PER_LARI },
       });
-      if (!REFUND_REFUSAL_STATUSES.has(response.status))
-        return {
-          status: 'pending',
-          providerRefundId: response.parseBody(RefundResponse).action_id,
-        };
-      // The bank also refuses to refund an order twice, such as after a refund on its own site.
-      const receipt = await getReceipt(refund);
-      if (isFullyRefunded(receipt, refund)) return { status: 'completed' };
-      return { status: receipt.order_status.key === 'refund_requested' ? 'pending' : 'rejected' };
+      if (REFUND_REFUSAL_STATUSES.has(response.status))
+        return { status: readRefusedRefundStatus(await getReceipt(refund), refund) };
+      return { status: 'pending', providerRefundId: response.parseBody(RefundResponse).action_id };
     },
 
-    getRefundStatus: async (refund) => readRefundStatus(await getReceipt(refund), refund),
+    getRefundStatus: async (refund) =>
+      readRefundStatus(await getReceipt(refund), refund.providerRefundId),
   };
 }

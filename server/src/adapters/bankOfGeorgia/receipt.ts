@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import type { PaymentStatus, ProviderPayment, RefundStatus } from '../../ports.ts';
+import type { PaymentStatus, ProviderPayment, ProviderRefund, RefundStatus } from '../../ports.ts';
 import { ProviderError } from '../providerHttp.ts';
 import { PROVIDER_NAME } from './apiClient.ts';
 
@@ -13,7 +13,6 @@ export const Receipt = type({
   purchase_units: {
     currency_code: 'string',
     'transfer_amount?': 'string | number | null',
-    'refund_amount?': 'string | number | null',
   },
   'actions?': type({ action_id: 'string', status: 'string' }).array().or('null'),
 });
@@ -26,7 +25,7 @@ function toTetri(amountLari: string | number | null | undefined): number {
 export function readPaymentStatus(receipt: Receipt, payment: ProviderPayment): PaymentStatus {
   const orderStatus = receipt.order_status.key;
   if (orderStatus === 'rejected' || orderStatus === 'refunded') return 'failed';
-  if (orderStatus !== 'completed') return 'pending';
+  if (orderStatus !== 'completed' && orderStatus !== 'refunded_partially') return 'pending';
   const isMatch =
     receipt.external_order_id === payment.paymentId &&
     receipt.purchase_units.currency_code === CURRENCY &&
@@ -38,18 +37,19 @@ export function readPaymentStatus(receipt: Receipt, payment: ProviderPayment): P
   );
 }
 
-export function isFullyRefunded(receipt: Receipt, { amountTetri }: ProviderPayment): boolean {
-  return (
-    receipt.order_status.key.startsWith('refunded') &&
-    toTetri(receipt.purchase_units.refund_amount) >= amountTetri
-  );
+/** Reads only the refund's own action: the order's status and amounts cover all of its refunds. */
+export function readRefundStatus(receipt: Receipt, providerRefundId: string): RefundStatus {
+  const status = receipt.actions?.find(({ action_id }) => action_id === providerRefundId)?.status;
+  return status === 'completed' || status === 'rejected' ? status : 'pending';
 }
 
-export function readRefundStatus(
+/** Returns the status of a refund that has no action, because the bank refused its request. */
+export function readRefusedRefundStatus(
   receipt: Receipt,
-  refund: ProviderPayment & { providerRefundId: string },
+  { amountTetri, refundTetri }: ProviderRefund,
 ): RefundStatus {
-  const action = receipt.actions?.find(({ action_id }) => action_id === refund.providerRefundId);
-  if (action?.status === 'completed' || isFullyRefunded(receipt, refund)) return 'completed';
-  return action?.status === 'rejected' ? 'rejected' : 'pending';
+  const orderStatus = receipt.order_status.key;
+  if (orderStatus === 'refund_requested') return 'pending';
+  // A refund of the whole payment is its only one, so it is the one made on the bank's own site.
+  return orderStatus === 'refunded' && refundTetri === amountTetri ? 'completed' : 'rejected';
 }

@@ -24,10 +24,11 @@ async function advanceRefund(
     ? {
         status: await provider.getRefundStatus({
           ...refund,
+          refundTetri: refund.amountTetri,
           providerRefundId: refund.providerRefundId,
         }),
       }
-    : await provider.requestRefund(refund);
+    : await provider.requestRefund({ ...refund, refundTetri: refund.amountTetri });
   if (status === 'completed') return { completedAt: now };
   if (status === 'pending') return { providerRefundId, nextAttemptAt: now };
   // Only a confirmed rejection gets a new key. After an unknown outcome it could refund twice.
