@@ -31,6 +31,11 @@ module.exports = {
       { path: '^server/src' },
       { path: '^(app|bench|e2e|server/(dev|test))/' },
     ),
+    forbidImports(
+      'infrastructure-excludes-features',
+      { path: '^server/src/(http|adapters|database)/' },
+      { path: '^server/src/features/', reachable: true },
+    ),
     forbidImports('dev-excludes-test', { path: '^server/dev' }, { path: '^(e2e|server/test)/' }),
     forbidImports(
       'app-loads-schemas-on-demand',

@@ -1,7 +1,9 @@
 import type { Context, Dependencies } from './context.ts';
 import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
+import { authenticateToken } from './features/auth/sessions.ts';
 import { features } from './features/index.ts';
+import { getLinkPreview } from './features/linkPreviews/getLinkPreview.ts';
 import { createHttpApp } from './http/createHttpApp.ts';
 import { startUpdateBus } from './http/updateBus.ts';
 import { startJobQueue } from './jobQueue.ts';
@@ -24,7 +26,12 @@ export async function createServer(dependencies: Dependencies) {
   };
   for (const job of features.flatMap((feature) => feature.jobs ?? []))
     await jobQueue.startWorker(context, job);
-  const app = await createHttpApp(context, features, updateBus);
+  const app = await createHttpApp(context, {
+    features,
+    updateBus,
+    authenticateToken: (token, clubId) => authenticateToken(context, token, clubId),
+    getLinkPreview: (path, acceptLanguage) => getLinkPreview(context, path, acceptLanguage),
+  });
 
   async function runPeriodicJobs() {
     for (const runJob of features.flatMap((feature) => feature.periodicJobs ?? [])) {

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
-import { BOT_WEBHOOK_PATH, deriveWebhookSecret } from '../features/telegram/bot.ts';
 import { createTelegramApi, redactTelegramError } from './telegramApi.ts';
+import { BOT_WEBHOOK_PATH, deriveWebhookSecret } from './telegramBot.ts';
 
 /** One label serves every language, so it is the app's short name. */
 const MENU_BUTTON_TEXT = 'Padel';

@@ -1,9 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
 import { GrammyError } from 'grammy';
 import type { Config } from '../config.ts';
-import { buildOpenAppKeyboard } from '../features/telegram/bot.ts';
 import type { Notifier } from '../ports.ts';
 import { createTelegramApi, redactTelegramError } from './telegramApi.ts';
+import { buildOpenAppKeyboard } from './telegramBot.ts';
 
 const MAX_RETRY_DELAY_SECONDS = 20;
 

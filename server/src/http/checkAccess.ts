@@ -1,19 +1,20 @@
 import { Id } from '@padel/core/contract/primitives.ts';
 import { hasClubPermission, isClubPermission } from '@padel/core/domain/clubRoles.ts';
-import type { Context } from '../context.ts';
-import { authenticateToken } from '../features/auth/sessions.ts';
 import { ApiError } from './ApiError.ts';
 import type { Access, SessionUser } from './defineRoute.ts';
 
+/** Returns the token's user with their role at `clubId`, or rejects with an `ApiError`. */
+export type TokenAuthenticator = (token: string, clubId?: string) => Promise<SessionUser>;
+
 /** Returns the caller if `access` admits them, or `undefined` for an admitted anonymous caller. */
 export async function checkAccess(
-  context: Context,
+  authenticateToken: TokenAuthenticator,
   access: Access,
   { authorization, clubId }: { authorization?: string; clubId?: string },
 ): Promise<SessionUser | undefined> {
   if (access === 'public' || (access === 'optionalUser' && !authorization)) return undefined;
   const token = authorization?.replace(/^Bearer /i, '') ?? '';
-  const user = await authenticateToken(context, token, Id.allows(clubId) ? clubId : null);
+  const user = await authenticateToken(token, Id.allows(clubId) ? clubId : undefined);
 
   if (access === 'verifiedPhone' && !user.phone) throw new ApiError('phone_required');
   if (access === 'admin' && !user.isAdmin) throw new ApiError('forbidden');

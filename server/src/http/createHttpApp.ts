@@ -5,6 +5,7 @@ import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } 
 import type { Context } from '../context.ts';
 import type { Feature } from '../feature.ts';
 import { ApiError } from './ApiError.ts';
+import type { TokenAuthenticator } from './checkAccess.ts';
 import { handleError } from './handleError.ts';
 import { registerLiveSocket } from './liveSocket.ts';
 import { registerOpenApi } from './openApi.ts';
@@ -12,6 +13,14 @@ import { registerRoutes } from './registerRoutes.ts';
 import { TRANSFER_TIMEOUT_MS } from './transferQueue.ts';
 import type { UpdateBus } from './updateBus.ts';
 import { registerWebApp } from './webApp/index.ts';
+import type { LinkPreviewResolver } from './webApp/linkPreview.ts';
+
+type HttpAppOptions = Readonly<{
+  features: readonly Feature[];
+  updateBus: UpdateBus;
+  authenticateToken: TokenAuthenticator;
+  getLinkPreview: LinkPreviewResolver;
+}>;
 
 const REQUEST_ID_HEADER = 'x-request-id';
 const IDLE_CHECK_INTERVAL_MS = 100;
@@ -35,8 +44,7 @@ async function closeConnectionsOnceIdle({ server }: FastifyInstance): Promise<vo
 
 export async function createHttpApp(
   context: Context,
-  features: readonly Feature[],
-  updateBus: UpdateBus,
+  { features, updateBus, authenticateToken, getLinkPreview }: HttpAppOptions,
 ): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = fastify({
@@ -77,18 +85,13 @@ export async function createHttpApp(
   });
 
   await registerOpenApi(app);
-  await registerLiveSocket(app, context, updateBus);
-  await app.register(async (scope) =>
-    registerRoutes(
-      scope,
-      context,
-      features.flatMap((feature) => feature.routes ?? []),
-    ),
-  );
+  await registerLiveSocket(app, authenticateToken, updateBus);
+  const routes = features.flatMap((feature) => feature.routes ?? []);
+  await app.register(async (scope) => registerRoutes(scope, context, routes, authenticateToken));
   for (const { registerPlugin } of features) {
     if (registerPlugin) await app.register(async (scope) => registerPlugin(scope, context));
   }
-  const { webDirectory } = context;
-  if (webDirectory) await app.register((scope) => registerWebApp(scope, context, webDirectory));
+  const { config, webDirectory } = context;
+  if (webDirectory) await app.register(registerWebApp, { config, webDirectory, getLinkPreview });
   return app;
 }

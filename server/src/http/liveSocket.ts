@@ -4,9 +4,8 @@ import { API_PREFIX } from '@padel/core/contract/route.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
-import type { Context } from '../context.ts';
-import { authenticateToken } from '../features/auth/sessions.ts';
 import { ApiError } from './ApiError.ts';
+import type { TokenAuthenticator } from './checkAccess.ts';
 import type { UpdateBus } from './updateBus.ts';
 
 const MAX_CHANNELS_PER_SOCKET = 32;
@@ -27,10 +26,14 @@ function isPublicChannel(channel: Channel): boolean {
 }
 
 /** Free slots and scoreboards are public, a match needs a session, and `user` is private. */
-async function canSubscribe(context: Context, channel: Channel, token = ''): Promise<boolean> {
+async function canSubscribe(
+  authenticateToken: TokenAuthenticator,
+  channel: Channel,
+  token = '',
+): Promise<boolean> {
   if (isPublicChannel(channel)) return true;
   try {
-    const user = await authenticateToken(context, token);
+    const user = await authenticateToken(token);
     return channel.startsWith('match:') || channel === `user:${user.id}`;
   } catch (error) {
     if (error instanceof ApiError) return false;
@@ -38,7 +41,11 @@ async function canSubscribe(context: Context, channel: Channel, token = ''): Pro
   }
 }
 
-function serveSocket(socket: WebSocket, context: Context, updateBus: UpdateBus): void {
+function serveSocket(
+  socket: WebSocket,
+  authenticateToken: TokenAuthenticator,
+  updateBus: UpdateBus,
+): void {
   const tokenByChannel = new Map<Channel, string | undefined>();
 
   function sendMessage(message: ServerMessage) {
@@ -68,7 +75,7 @@ function serveSocket(socket: WebSocket, context: Context, updateBus: UpdateBus):
     // The session may have ended since the subscription.
     enqueueTask(async () => {
       if (!tokenByChannel.has(channel)) return;
-      const isAllowed = await canSubscribe(context, channel, tokenByChannel.get(channel));
+      const isAllowed = await canSubscribe(authenticateToken, channel, tokenByChannel.get(channel));
       if (!isAllowed) removeChannel(channel);
       sendMessage({ type: isAllowed ? 'changed' : 'denied', channel });
     });
@@ -79,7 +86,7 @@ function serveSocket(socket: WebSocket, context: Context, updateBus: UpdateBus):
     if (messageType === 'unsubscribe') return;
     const isAllowed =
       tokenByChannel.size < MAX_CHANNELS_PER_SOCKET &&
-      (await canSubscribe(context, channel, token));
+      (await canSubscribe(authenticateToken, channel, token));
     if (socket.readyState !== socket.OPEN) return;
     if (isAllowed) {
       tokenByChannel.set(channel, token);
@@ -109,7 +116,7 @@ function serveSocket(socket: WebSocket, context: Context, updateBus: UpdateBus):
 
 export async function registerLiveSocket(
   app: FastifyInstance,
-  context: Context,
+  authenticateToken: TokenAuthenticator,
   updateBus: UpdateBus,
 ): Promise<void> {
   await app.register(websocket, {
@@ -118,6 +125,6 @@ export async function registerLiveSocket(
       request.log.info({ reason: error.message }, 'WebSocket protocol error'),
   });
   app.get(API_PREFIX + LIVE_PATH, { websocket: true }, (socket) =>
-    serveSocket(socket, context, updateBus),
+    serveSocket(socket, authenticateToken, updateBus),
   );
 }

@@ -12,13 +12,17 @@ import { type } from 'arktype';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
 import { ApiError } from './ApiError.ts';
-import { checkAccess } from './checkAccess.ts';
+import { checkAccess, type TokenAuthenticator } from './checkAccess.ts';
 import type { Route, SessionUser } from './defineRoute.ts';
 import { createTransferQueue, type TransferQueue } from './transferQueue.ts';
 import { createWriteLimiter, type WriteLimiter } from './writeLimiter.ts';
 
 type RouteTypes = { Params: { clubId?: string }; Headers: { 'idempotency-key'?: string } };
-type Limiters = { transferQueue: TransferQueue; writeLimiter: WriteLimiter };
+type RouteGuards = {
+  authenticateToken: TokenAuthenticator;
+  transferQueue: TransferQueue;
+  writeLimiter: WriteLimiter;
+};
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -67,7 +71,7 @@ function sendDownload(
 function registerRoute(
   app: FastifyInstance,
   context: Context,
-  { transferQueue, writeLimiter }: Limiters,
+  { authenticateToken, transferQueue, writeLimiter }: RouteGuards,
   route: Route,
 ): void {
   const { method, path } = splitRouteKey(route.key);
@@ -112,7 +116,7 @@ function registerRoute(
     // Runs before the body is read, so a refused caller cannot make the server parse it.
     onRequest: async (request) => {
       const { authorization } = request.headers;
-      request.user = await checkAccess(context, route.access, {
+      request.user = await checkAccess(authenticateToken, route.access, {
         authorization,
         clubId: request.params.clubId,
       });
@@ -140,8 +144,10 @@ export function registerRoutes(
   app: FastifyInstance,
   context: Context,
   routes: readonly Route[],
+  authenticateToken: TokenAuthenticator,
 ): void {
-  const limiters = {
+  const guards = {
+    authenticateToken,
     transferQueue: createTransferQueue(),
     writeLimiter: createWriteLimiter(context),
   };
@@ -157,13 +163,11 @@ export function registerRoutes(
       { parseAs: 'string' },
       (request, text, done) => (text ? parseJson(request, text, done) : done(null)),
     );
-    for (const route of routes)
-      if (!hasUpload(route)) registerRoute(scope, context, limiters, route);
+    for (const route of routes) if (!hasUpload(route)) registerRoute(scope, context, guards, route);
   });
   app.register(async (scope) => {
     // `runUpload` reads the body.
     scope.addContentTypeParser('application/octet-stream', async () => {});
-    for (const route of routes)
-      if (hasUpload(route)) registerRoute(scope, context, limiters, route);
+    for (const route of routes) if (hasUpload(route)) registerRoute(scope, context, guards, route);
   });
 }

@@ -4,7 +4,7 @@ import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import { getTranslator } from '../../translator.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { buildPhotoUrl } from '../photos/photoStore.ts';
-import type { PreviewReader } from './linkPreview.ts';
+import type { PreviewReader } from './previewReader.ts';
 
 export const readClubPreview: PreviewReader = async ({ db, clock }, clubId, language) => {
   const club = await getActiveClub(db, clubId);

@@ -2,7 +2,7 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import { getTranslator } from '../../translator.ts';
 import { getCoachDetails } from '../coaches/directory/getCoachDetails.ts';
 import { buildPhotoUrl } from '../photos/photoStore.ts';
-import type { PreviewReader } from './linkPreview.ts';
+import type { PreviewReader } from './previewReader.ts';
 
 export const readCoachPreview: PreviewReader = async ({ db }, coachId, language) => {
   const t = getTranslator(language);

@@ -6,10 +6,11 @@ import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import type { Language, Sport } from '@padel/core/enums.ts';
 import { formatDate, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import type { Database } from '../../database/schema.ts';
+import type { LinkPreview } from '../../http/webApp/linkPreview.ts';
 import { getTranslator } from '../../translator.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { buildPhotoUrl } from '../photos/photoStore.ts';
-import type { LinkPreview, PreviewReader } from './linkPreview.ts';
+import type { PreviewReader } from './previewReader.ts';
 
 const EVENT_COLUMNS = [
   'clubId',

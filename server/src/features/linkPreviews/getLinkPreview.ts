@@ -3,11 +3,12 @@ import { Id } from '@padel/core/contract/primitives.ts';
 import { resolveLanguage } from '@padel/core/enums.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import type { LinkPreview } from '../../http/webApp/linkPreview.ts';
 import { getTranslator } from '../../translator.ts';
 import { readClubPreview } from './clubPreview.ts';
 import { readCoachPreview } from './coachPreview.ts';
 import { readMatchPreview, readTournamentPreview } from './eventPreviews.ts';
-import type { LinkPreview, PreviewReader } from './linkPreview.ts';
+import type { PreviewReader } from './previewReader.ts';
 
 /** Keyed by the first segment of a screen's path, whose second segment is the id. */
 const PREVIEW_READERS = new Map<string, PreviewReader>([
@@ -17,7 +18,7 @@ const PREVIEW_READERS = new Map<string, PreviewReader>([
   ['coaches', readCoachPreview],
 ]);
 
-/** Never rejects: the app's page must also load while the database is unavailable. */
+/** Returns the app's own preview if `path` has none, or if reading it fails. */
 export async function getLinkPreview(
   context: Context,
   path: string,

@@ -2,8 +2,8 @@ import { extname, relative } from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import type { Context } from '../../context.ts';
-import { getLinkPreview } from '../../features/linkPreviews/getLinkPreview.ts';
+import type { Config } from '../../config.ts';
+import type { LinkPreviewResolver } from './linkPreview.ts';
 import { renderPage } from './renderPage.ts';
 import { buildHelmetOptions } from './securityHeaders.ts';
 import { readWebBuild, SERVICE_WORKER_FILE } from './webBuild.ts';
@@ -12,14 +12,15 @@ import { readWebBuild, SERVICE_WORKER_FILE } from './webBuild.ts';
 const HASHED_FILE_PATH = /^(?:_expo|assets)\b/;
 const SERVER_PATH = /^\/(?:api|dev|\.well-known)(?:\/|$)/;
 
+type WebAppOptions = { config: Config; webDirectory: string; getLinkPreview: LinkPreviewResolver };
+
 /** Serves the exported web app, and its page for every screen's URL. `app` is a scope of its own. */
 export async function registerWebApp(
   app: FastifyInstance,
-  context: Context,
-  webDirectory: string,
+  { config, webDirectory, getLinkPreview }: WebAppOptions,
 ): Promise<void> {
   const build = await readWebBuild(webDirectory);
-  await app.register(helmet, buildHelmetOptions(context.config));
+  await app.register(helmet, buildHelmetOptions(config));
   await app.register(fastifyStatic, {
     root: webDirectory,
     wildcard: false,
@@ -40,10 +41,10 @@ export async function registerWebApp(
   app.get<{ Params: { '*': string } }>('/*', async ({ params, headers, url }, reply) => {
     const path = `/${params['*']}`;
     if (SERVER_PATH.test(path) || extname(path)) return reply.callNotFound();
-    const preview = await getLinkPreview(context, path, headers['accept-language']);
+    const preview = await getLinkPreview(path, headers['accept-language']);
     return reply
       .type('text/html; charset=utf-8')
       .header('cache-control', 'no-cache')
-      .send(renderPage(build, preview, { origin: context.config.publicUrl, url }));
+      .send(renderPage(build, preview, { origin: config.publicUrl, url }));
   });
 }

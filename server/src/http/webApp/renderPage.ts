@@ -1,5 +1,5 @@
 import { APP_NAME } from '@padel/core/appName.ts';
-import type { LinkPreview } from '../../features/linkPreviews/linkPreview.ts';
+import type { LinkPreview } from './linkPreview.ts';
 import type { WebBuild } from './webBuild.ts';
 
 function escapeHtml(text: string): string {

@@ -1,8 +1,6 @@
 import type { Language } from '@padel/core/enums.ts';
 import type { Context } from '../../context.ts';
-
-/** Anyone who has the link sees this, without a session. So it never names a player. */
-export type LinkPreview = Readonly<{ title: string; description: string; imagePath?: string }>;
+import type { LinkPreview } from '../../http/webApp/linkPreview.ts';
 
 /** Returns `undefined` if `id` matches nothing that may be previewed. */
 export type PreviewReader = (
