@@ -13,8 +13,48 @@ const FEATURE_LAYERS = [
   ['moderation'],
 ];
 
-const matchFeatures = (names) => `^server/src/features/(${names.join('|')})/`;
+const APP_LAYERS = [
+  ['platform'],
+  ['state'],
+  ['api'],
+  ['screenPaths'],
+  ['ui'],
+  ['components'],
+  ['features'],
+  ['navigation'],
+];
+
+const APP_FEATURE_LAYERS = [
+  ['legal', 'notifications', 'ratings', 'telegram'],
+  ['auth', 'payments', 'slotAlerts'],
+  ['orders', 'availability', 'privacy'],
+  ['customers', 'payouts', 'moderation'],
+  ['matches', 'tournaments', 'coaches', 'clubSettings', 'clubExport', 'clubReports'],
+  ['lessons', 'players', 'clubCalendar', 'clubImport', 'admin'],
+  ['bookings', 'clubs'],
+  ['profiles'],
+];
+
 const forbidImports = (name, from, to) => ({ name, severity: 'error', from, to });
+
+/** Each subdirectory of `directory` must be in `layers`, and imports only from the layers before its own. */
+function defineLayerRules(ruleName, directory, layers) {
+  const matchSubdirectories = (names) => `^${directory}/(${names.join('|')})/`;
+  const unlistedModules = {
+    path: `^${directory}/[^/]+/`,
+    pathNot: matchSubdirectories(layers.flat()),
+  };
+  return [
+    forbidImports(`${ruleName}-has-a-layer`, unlistedModules, {}),
+    ...layers.map((names, index) =>
+      forbidImports(
+        `${ruleName}-layer-${index}`,
+        { path: matchSubdirectories(names) },
+        { path: matchSubdirectories(layers.slice(index).flat()), pathNot: `^${directory}/$1/` },
+      ),
+    ),
+  ];
+}
 
 module.exports = {
   forbidden: [
@@ -54,21 +94,10 @@ module.exports = {
         dependencyTypesNot: ['type-only'],
       },
     ),
-    forbidImports(
-      'feature-has-a-layer',
-      { path: '^server/src/features/[^/]+/', pathNot: matchFeatures(FEATURE_LAYERS.flat()) },
-      {},
-    ),
-    ...FEATURE_LAYERS.map((names, index) =>
-      forbidImports(
-        `feature-layer-${index}`,
-        { path: matchFeatures(names) },
-        {
-          path: matchFeatures(FEATURE_LAYERS.slice(index).flat()),
-          pathNot: '^server/src/features/$1/',
-        },
-      ),
-    ),
+    forbidImports('no-app-cycle', { path: '^app/src' }, { circular: true }),
+    ...defineLayerRules('server-feature', 'server/src/features', FEATURE_LAYERS),
+    ...defineLayerRules('app-directory', 'app/src', APP_LAYERS),
+    ...defineLayerRules('app-feature', 'app/src/features', APP_FEATURE_LAYERS),
   ],
   options: {
     doNotFollow: { path: 'node_modules' },

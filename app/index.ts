@@ -1,7 +1,9 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
+import { playerScreenChunk } from './src/navigation/screenComponents';
 import { manageCodeDelivery } from './src/platform/codeDelivery';
+import { preloadCatalog } from './src/state/language';
 
-manageCodeDelivery();
+manageCodeDelivery({ preloadCatalog, loadPlayerScreens: () => playerScreenChunk.loadModule() });
 registerRootComponent(App);

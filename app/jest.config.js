@@ -24,7 +24,7 @@ module.exports = {
   forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/*.test.tsx'],
+    testMatch: ['<rootDir>/test/*/*.test.tsx'],
     // Mounting every screen is slow, and both platforms load the same source files.
     testPathIgnorePatterns: platform === 'ios' ? ['screens.test'] : [],
     testEnvironment: '<rootDir>/test/support/environment.js',

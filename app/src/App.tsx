@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreSession } from './api/session';
 import { useConnectionMonitor } from './api/useConnectionMonitor';
+import { PhoneVerificationHost } from './features/auth/PhoneVerificationHost';
 import { usePushRegistration } from './features/notifications/pushRegistration';
 import { AccountSynchronizer } from './features/profiles/AccountSynchronizer';
-import { PhoneVerificationHost } from './features/telegram/PhoneVerificationHost';
 import { signInByTelegram } from './features/telegram/signInByTelegram';
 import { TelegramFrame } from './features/telegram/TelegramFrame';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -13,7 +13,7 @@ import { restoreLanguage } from './state/language';
 import { updateLocation } from './state/location';
 import { restorePreferences } from './state/preferences';
 import { restoreTelegramLaunch } from './state/telegram';
-import { OverlayHost } from './ui/OverlayHost';
+import { OverlayHost } from './ui/overlays/OverlayHost';
 
 /** State that fails to load keeps its default. */
 async function restoreAccount(): Promise<void> {

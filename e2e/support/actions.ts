@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 export const clickButton = (scope, name) => getButton(scope, name).click();
-/** Returns a tour stop's `prepare` that presses the button with the translation of `key`. */
+/** Returns a screen case's `prepareScreen` that presses the button with the translation of `key`. */
 export const pressButton = (key) => (page, t) => clickButton(page, t(key));
 export const chooseOption = (scope, name) =>
   scope.getByRole('radio', { name, exact: true }).click();

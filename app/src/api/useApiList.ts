@@ -47,7 +47,7 @@ export function useApiList<Key extends ListRouteKey>(
     if (!query.data?.nextCursor) return;
     // Doubling keeps the total number of requests linear in the number of pages shown.
     pagingRef.current = { cacheKey, pageCount: getPageCount() * 2 };
-    void query.refresh();
+    void query.refetchData();
   }
   return { ...(query as Query<RouteResponse<Key>>), loadMore };
 }

@@ -28,7 +28,7 @@ async function sendWithVerifiedPhone<Response>(
   }
 }
 
-/** Sends a write, then refetches the mounted queries. A second `send` during the first is ignored. */
+/** Sends a write, then refetches the mounted queries. A second `sendRequest` during the first is ignored. */
 export function useApiMutation<Key extends RouteKey>(
   routeKey: Key,
   { onSuccess, onError, isErrorInline }: MutationOptions<Key> = {},
@@ -71,7 +71,7 @@ export function useApiMutation<Key extends RouteKey>(
   }
 
   /** Resolves to whether the write succeeded, and never rejects. */
-  async function send(input: RouteInput<Key>): Promise<boolean> {
+  async function sendRequest(input: RouteInput<Key>): Promise<boolean> {
     if (isSendingRef.current) return false;
     isSendingRef.current = true;
     setIsPending(true);
@@ -92,5 +92,5 @@ export function useApiMutation<Key extends RouteKey>(
     return !failure;
   }
 
-  return { send, isPending, error, uploadFraction, setError };
+  return { sendRequest, isPending, error, uploadFraction, setError };
 }

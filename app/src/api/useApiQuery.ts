@@ -15,7 +15,7 @@ export type Query<Data> = Readonly<{
   /** Stays set while a refetch fails for a transient reason. */
   data: Data | undefined;
   error: RequestError | undefined;
-  refresh: () => Promise<unknown>;
+  refetchData: () => Promise<unknown>;
 }>;
 
 export type QueryOptions = Readonly<{
@@ -88,7 +88,7 @@ export function useCachedQuery<Data>(
   return {
     data: error && !error.isTransient ? undefined : (data as Data | undefined),
     error,
-    refresh: () => mutate(),
+    refetchData: () => mutate(),
   };
 }
 

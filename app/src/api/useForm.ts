@@ -40,7 +40,7 @@ export function useForm<Key extends RouteKey, Values extends object>(
   options?: MutationOptions<Key>,
 ) {
   const [values, setValues] = useState(initialValues);
-  const { send, isPending, error, setError } = useApiMutation(routeKey, {
+  const { sendRequest, isPending, error, setError } = useApiMutation(routeKey, {
     ...options,
     isErrorInline: true,
   });
@@ -51,9 +51,9 @@ export function useForm<Key extends RouteKey, Values extends object>(
     setError(undefined);
   }
 
-  async function submit(input: RouteInput<Key>): Promise<boolean> {
+  async function submitForm(input: RouteInput<Key>): Promise<boolean> {
     const issues = validator?.findBodyIssues(routeKey, (input as AnyRouteInput).body);
-    if (!issues) return send(input);
+    if (!issues) return sendRequest(input);
     setError(new RequestError('validation_failed', { issues }));
     return false;
   }
@@ -62,7 +62,7 @@ export function useForm<Key extends RouteKey, Values extends object>(
   return {
     values,
     updateValues,
-    submit,
+    submitForm,
     isPending,
     isDirty: JSON.stringify(values) !== JSON.stringify(initialValues),
     /** The error to show beside the submit button. */

@@ -3,7 +3,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
-  type LinkingOptions,
   NavigationContainer,
   type NavigationState,
   StackActions,
@@ -14,38 +13,25 @@ import {
 } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { incomingLinks } from '../platform/incomingLinks';
-import { SERVER_ORIGIN } from '../platform/serverOrigin';
 import { getInitData } from '../platform/telegram';
+import { linking } from '../screenPaths/linking';
+import { findScreen, STACK_SCREENS, TAB_SCREENS } from '../screenPaths/screens';
+import { useAppNavigation } from '../screenPaths/useAppNavigation';
 import { dismissConfirmation } from '../state/overlays';
-import { SidebarLayout } from '../ui/SidebarLayout';
+import { SidebarLayout } from '../ui/layout/SidebarLayout';
 import { useColors, useIsWide } from '../ui/theme';
 import { DeferUntilFocus } from './DeferUntilFocus';
+import { getSubjectId, preserveRouteOrder } from './routeIdentity';
 import { ScreenHost } from './ScreenHost';
-import { type RootParams, screens, tabs } from './screens';
 import { TabBar } from './TabBar';
-import { useAppNavigation } from './useAppNavigation';
 
 const RootStack = createNativeStackNavigator();
 const TabStack = createBottomTabNavigator();
 
-function mapPaths(definitions: typeof screens): Record<string, string> {
-  return Object.fromEntries(Object.entries(definitions).map(([name, { path }]) => [name, path]));
-}
-
-const linking: LinkingOptions<RootParams> = {
-  ...incomingLinks,
-  prefixes: ['padel://', SERVER_ORIGIN],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: mapPaths(tabs) }, ...mapPaths(screens) },
-  },
-};
-
 /** Returns the tab under a linked screen: the one whose path begins the screen's, or the first. */
 function findInitialTab({ routes }: NavigationState): string {
-  const [pathSegment] = screens[routes[1]?.name ?? '']?.path.split('/') ?? [];
-  return Object.keys(tabs).find((name) => tabs[name]?.path === pathSegment) ?? 'Courts';
+  const [pathSegment] = findScreen(routes[1]?.name)?.path.split('/') ?? [];
+  return TAB_SCREENS.find(({ path }) => path === pathSegment)?.name ?? 'Courts';
 }
 
 function TabNavigator() {
@@ -67,11 +53,11 @@ function TabNavigator() {
         )
       }
     >
-      {Object.entries(tabs).map(([name, definition]) => (
-        <TabStack.Screen key={name} name={name}>
+      {TAB_SCREENS.map((screen) => (
+        <TabStack.Screen key={screen.name} name={screen.name}>
           {({ route }) => (
             <DeferUntilFocus>
-              <ScreenHost definition={{ ...definition, ...accessOverride }} params={route.params} />
+              <ScreenHost screen={{ ...screen, ...accessOverride }} params={route.params} />
             </DeferUntilFocus>
           )}
         </TabStack.Screen>
@@ -91,9 +77,9 @@ function RootLayout({
   return (
     <SidebarLayout
       title={APP_NAME}
-      isHidden={screens[state.routes[state.index]?.name ?? '']?.isFullWindow}
-      items={Object.entries(tabs).map(([value, { icon, labelKey }]) => ({
-        value,
+      isHidden={findScreen(state.routes[state.index]?.name)?.isFullWindow}
+      items={TAB_SCREENS.map(({ name, icon, labelKey }) => ({
+        value: name,
         icon,
         label: t(labelKey),
       }))}
@@ -119,12 +105,17 @@ export function RootNavigator() {
     >
       <RootStack.Navigator
         screenOptions={{ headerShown: false }}
+        UNSTABLE_router={preserveRouteOrder}
         layout={(props) => <RootLayout {...props} />}
       >
         <RootStack.Screen name="Tabs" component={TabNavigator} />
-        {Object.entries(screens).map(([name, definition]) => (
-          <RootStack.Screen key={name} name={name}>
-            {({ route }) => <ScreenHost definition={definition} params={route.params} />}
+        {STACK_SCREENS.map((screen) => (
+          <RootStack.Screen
+            key={screen.name}
+            name={screen.name}
+            getId={({ params }) => getSubjectId(screen.path, params)}
+          >
+            {({ route }) => <ScreenHost screen={screen} params={route.params} />}
           </RootStack.Screen>
         ))}
       </RootStack.Navigator>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useMe } from '../api/account';
+import type { NamedScreen } from '../screenPaths/screens';
 import { useUserId } from '../state/session';
-import { createLazyComponent, LoadBoundary } from '../ui/LoadBoundary';
-import { PlaceholderScreen, Screen } from '../ui/Screen';
-import { Skeleton } from '../ui/Skeleton';
-import { ErrorState } from '../ui/StateViews';
-import type { ScreenDefinition } from './screenDefinition';
+import { createLazyComponent, LoadBoundary } from '../ui/feedback/LoadBoundary';
+import { Skeleton } from '../ui/feedback/Skeleton';
+import { ErrorState } from '../ui/feedback/StateViews';
+import { PlaceholderScreen, Screen } from '../ui/layout/Screen';
+import { screenComponents } from './screenComponents';
 
 const SignInFlow = createLazyComponent(() => import('../features/auth/SignInFlow'));
 const OnboardingFlow = createLazyComponent(() => import('../features/auth/OnboardingFlow'));
@@ -21,13 +22,14 @@ function AccountGate({ children }: { children: ReactNode }) {
 }
 
 export function ScreenHost({
-  definition,
+  screen,
   params,
 }: {
-  definition: ScreenDefinition<object>;
+  screen: NamedScreen;
   params: object | undefined;
 }) {
-  const content = <definition.component {...params} />;
+  const ScreenComponent = screenComponents[screen.name];
+  const content = <ScreenComponent {...params} />;
   return (
     <LoadBoundary
       placeholder={
@@ -41,7 +43,7 @@ export function ScreenHost({
         </Screen>
       )}
     >
-      {definition.access === 'user' ? <AccountGate>{content}</AccountGate> : content}
+      {screen.access === 'user' ? <AccountGate>{content}</AccountGate> : content}
     </LoadBoundary>
   );
 }

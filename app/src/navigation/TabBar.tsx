@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TAB_SCREENS } from '../screenPaths/screens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { tabs } from './screens';
 
 export function TabBar({
   activeName,
@@ -20,7 +20,7 @@ export function TabBar({
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabList}>
-        {Object.entries(tabs).map(([name, { icon, labelKey }]) => {
+        {TAB_SCREENS.map(({ name, icon, labelKey }) => {
           const color = name === activeName ? 'primary' : 'textMuted';
           return (
             <Touchable

@@ -1,5 +1,5 @@
 // victory-native needs Skia's WebAssembly build on the web, which is a 2.9 MB download.
-import type { LineChartCanvasProps } from './LineChartCanvas';
+import type { LineChartCanvasProps } from './LineChartCanvasProps';
 
 export function LineChartCanvas({
   chart: { points, ticks },

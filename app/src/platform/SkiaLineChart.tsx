@@ -1,5 +1,5 @@
 import { CartesianChart, Line } from 'victory-native';
-import type { LineChartCanvasProps } from './LineChartCanvas';
+import type { LineChartCanvasProps } from './LineChartCanvasProps';
 
 export default function SkiaLineChart({
   chart: { points, ticks },

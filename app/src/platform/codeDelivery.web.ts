@@ -1,5 +1,3 @@
-import { playerScreenChunk } from '../navigation/playerScreenChunk';
-import { preloadCatalog } from '../state/language';
 import type * as Native from './codeDelivery';
 
 const NETWORK_IDLE_MS = 1000;
@@ -16,9 +14,9 @@ function waitForNetworkIdle(): Promise<void> {
 }
 
 /** Once the first screen has loaded, downloads the players' screens. The worker then stores all code. */
-async function downloadRemainingCode(): Promise<void> {
+async function downloadRemainingCode(loadPlayerScreens: () => Promise<unknown>): Promise<void> {
   await waitForNetworkIdle();
-  await playerScreenChunk.loadModule();
+  await loadPlayerScreens();
   await navigator.serviceWorker.register('/service-worker.js');
 }
 
@@ -27,13 +25,16 @@ async function reloadIfOutdated(buildId: string): Promise<void> {
   if (response.ok && !(await response.text()).includes(buildId)) location.reload();
 }
 
-export const manageCodeDelivery: typeof Native.manageCodeDelivery = () => {
+export const manageCodeDelivery: typeof Native.manageCodeDelivery = ({
+  preloadCatalog,
+  loadPlayerScreens,
+}) => {
   preloadCatalog().catch(() => {});
   // The server adds this tag to the page of an exported build.
   const buildId = document.querySelector<HTMLMetaElement>('meta[name="build-id"]')?.content;
   if (!buildId) return;
   // Some embedded browsers and private windows have no service workers, and work only online.
-  downloadRemainingCode().catch(() => {});
+  downloadRemainingCode(loadPlayerScreens).catch(() => {});
   // A deployment removes the previous build's chunks. Offline, the screen offers a retry instead.
   addEventListener(
     'error',

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
-import { Row } from './Layout';
+import { Row } from './layout/Layout';
 import { Text } from './Text';
 import { RADIUS, type Tone, TONES, useColors } from './theme';
 

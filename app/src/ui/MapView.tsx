@@ -5,9 +5,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../api/account';
 import type { MapCanvasProps } from '../platform/MapCanvas';
-import { Card, Stack } from './Layout';
-import { createLazyComponent, LoadBoundary } from './LoadBoundary';
-import { Notice } from './Notice';
+import { createLazyComponent, LoadBoundary } from './feedback/LoadBoundary';
+import { Notice } from './feedback/Notice';
+import { Card, Stack } from './layout/Layout';
 import { useColors } from './theme';
 
 const MapCanvas = createLazyComponent(() => import('../platform/MapCanvas'));

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { RequestError } from '../api/RequestError';
 import { useIsOnline } from '../state/connection';
 import { Button, type ButtonProps } from './Button';
-import { Stack } from './Layout';
-import { ErrorNotice } from './Notice';
+import { ErrorNotice } from './feedback/Notice';
+import { Stack } from './layout/Layout';
 import { Text } from './Text';
 
 type PrimaryActionProps = Omit<ButtonProps, 'isDisabled'> & {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useForm } from '../../api/useForm';
-import { ConsoleScreen } from '../../ui/Console';
-import { FormSheet } from '../../ui/FormSheet';
-import { ListCard } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
-import { PhoneField } from '../../ui/PhoneField';
+import { Notice } from '../../ui/feedback/Notice';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { PhoneField } from '../../ui/fields/PhoneField';
+import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
+import { ListCard } from '../../ui/layout/List';
+import { FormSheet } from '../../ui/overlays/FormSheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { QueryView } from '../../ui/QueryView';
 import { MemberRow } from '../clubSettings/team/MemberRow';
 
 function GrantAdminSheet({ onClose }: { onClose: () => void }) {
@@ -20,7 +20,7 @@ function GrantAdminSheet({ onClose }: { onClose: () => void }) {
       title={t('admin.administrators.add')}
       form={form}
       submitLabel={t('admin.grantAccess')}
-      onSubmit={() => form.submit({ body: form.values })}
+      onSubmit={() => form.submitForm({ body: form.values })}
       onClose={onClose}
     >
       <PhoneField {...form.bindField('phone')} />
@@ -49,7 +49,7 @@ export function AdministratorsSection() {
                 key={admin.id}
                 member={admin}
                 removalMessage={t('admin.administrators.removeMessage')}
-                onRemove={() => revocation.send({ params: { userId: admin.id } })}
+                onRemove={() => revocation.sendRequest({ params: { userId: admin.id } })}
               />
             ))}
           </ListCard>

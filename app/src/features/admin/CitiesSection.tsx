@@ -4,10 +4,10 @@ import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useLanguage } from '../../state/language';
 import { confirmAction } from '../../state/overlays';
-import { ConsoleScreen } from '../../ui/Console';
-import { ListCard } from '../../ui/List';
-import { QueryView } from '../../ui/QueryView';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { SwitchRow } from '../../ui/fields/SwitchRow';
+import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
+import { ListCard } from '../../ui/layout/List';
 import { Text } from '../../ui/Text';
 
 function CityRow({ city }: { city: AdminCity }) {
@@ -24,7 +24,7 @@ function CityRow({ city }: { city: AdminCity }) {
         confirmLabel: t('admin.cities.deactivate'),
         isDestructive: true,
       }));
-    if (isConfirmed) await update.send({ params: { cityId: city.id }, body: { isActive } });
+    if (isConfirmed) await update.sendRequest({ params: { cityId: city.id }, body: { isActive } });
   }
   return (
     <SwitchRow

@@ -3,11 +3,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
-import { FormSheet } from '../../ui/FormSheet';
-import { Section } from '../../ui/Layout';
-import { ListCard, ListRow } from '../../ui/List';
-import { PhoneField } from '../../ui/PhoneField';
-import { QueryView } from '../../ui/QueryView';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { PhoneField } from '../../ui/fields/PhoneField';
+import { Section } from '../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { FormSheet } from '../../ui/overlays/FormSheet';
 import { ManagerRows } from '../clubSettings/team/ManagerRows';
 import { useClubTeam } from '../clubSettings/team/useClubTeam';
 import type { SettingsSheetProps } from '../clubSettings/useClubSettings';
@@ -15,7 +15,7 @@ import type { SettingsSheetProps } from '../clubSettings/useClubSettings';
 function AssignManagerSheet({ club, onClose }: SettingsSheetProps) {
   const { t } = useTranslation();
   const form = useForm('POST /admin/clubs/:clubId/managers', { phone: '' }, { onSuccess: onClose });
-  const submitForm = () => form.submit({ params: { clubId: club.id }, body: form.values });
+  const submitForm = () => form.submitForm({ params: { clubId: club.id }, body: form.values });
   return (
     <FormSheet
       title={t('admin.clubs.assignManager')}

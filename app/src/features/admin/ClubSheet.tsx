@@ -4,13 +4,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { confirmAction } from '../../state/overlays';
 import { Button } from '../../ui/Button';
-import { ListCard, ListRow } from '../../ui/List';
-import { QueryView } from '../../ui/QueryView';
-import { Sheet } from '../../ui/Sheet';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { SwitchRow } from '../../ui/fields/SwitchRow';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { Sheet } from '../../ui/overlays/Sheet';
 import { ClubBadges } from '../clubSettings/ClubBadges';
 import { ApproveClubAction } from '../clubSettings/setup/ApproveClubAction';
 import { SECTION_BY_STEP, SetupChecklist } from '../clubSettings/setup/SetupChecklist';
@@ -45,7 +45,7 @@ export function ClubSheet({
       confirmLabel: removalLabel,
       isDestructive: true,
     });
-    if (isConfirmed) await update.send({ params, body: { status: 'hidden' } });
+    if (isConfirmed) await update.sendRequest({ params, body: { status: 'hidden' } });
   }
   return (
     <Sheet
@@ -71,7 +71,10 @@ export function ClubSheet({
                 description={t('admin.clubs.externalHint')}
                 value={club.kind === 'external'}
                 onChange={(isExternal) =>
-                  update.send({ params, body: { kind: isExternal ? 'external' : 'managed' } })
+                  update.sendRequest({
+                    params,
+                    body: { kind: isExternal ? 'external' : 'managed' },
+                  })
                 }
               />
             </ListCard>

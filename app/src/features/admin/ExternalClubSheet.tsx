@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useCity } from '../../api/account';
 import { useForm } from '../../api/useForm';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { FormSheet } from '../../ui/FormSheet';
-import { PhoneField } from '../../ui/PhoneField';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { PhoneField } from '../../ui/fields/PhoneField';
+import { FormSheet } from '../../ui/overlays/FormSheet';
 import { Text } from '../../ui/Text';
 import { ClubIdentityFields } from '../clubSettings/profile/ClubIdentityFields';
 import { toContactsBody, WebsiteField } from '../clubSettings/profile/WebsiteField';
@@ -26,7 +26,7 @@ export function ExternalClubSheet({ onClose }: { onClose: () => void }) {
   });
   const { values } = form;
   const submitForm = () =>
-    form.submit({
+    form.submitForm({
       body: { ...values, ...toContactsBody(values) },
     });
   return (

@@ -6,9 +6,9 @@ import { useApiMutation } from '../../api/useApiMutation';
 import { useForm } from '../../api/useForm';
 import { useLanguage } from '../../state/language';
 import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/fields/TextField';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import type { SentCode, StepFrame } from './codeSteps';
 import { toSignInError } from './signInError';
 
@@ -31,7 +31,7 @@ function ResendButton({ sentCode: { phone, resendAfterSeconds } }: { sentCode: S
       label={seconds > 0 ? t('auth.resendIn', { seconds }) : t('auth.resend')}
       isDisabled={seconds > 0}
       isPending={resend.isPending}
-      onPress={() => resend.send({ body: { phone, language } })}
+      onPress={() => resend.sendRequest({ body: { phone, language } })}
     />
   );
 }
@@ -66,7 +66,7 @@ export function CodeStep({
 
   function submitCode(code: string) {
     const body = { phone: sentCode.phone, code, language };
-    return form.submit({ body });
+    return form.submitForm({ body });
   }
 
   function handleChange(text: string) {

@@ -6,22 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { useConfig, useSport } from '../../api/account';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useForm } from '../../api/useForm';
+import { useCityChoice, useSportChoice } from '../../components/choices';
 import { updateLocation } from '../../state/location';
 import { updatePreferences } from '../../state/preferences';
 import { Button } from '../../ui/Button';
-import { ChipField } from '../../ui/Chip';
-import { Section } from '../../ui/Layout';
-import { RadioList } from '../../ui/List';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { ChipField } from '../../ui/fields/Chip';
+import { TextField } from '../../ui/fields/TextField';
+import { Section } from '../../ui/layout/Layout';
+import { RadioList } from '../../ui/layout/List';
+import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { PlaceholderScreen, Screen } from '../../ui/Screen';
-import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { LegalLinks } from '../legal/LegalLinks';
-import { useCityChoice, useSportChoice } from '../profiles/choices';
-import { Questionnaire } from '../profiles/Questionnaire';
-import { RatingCard } from '../profiles/RatingCard';
-import { PhoneVerificationFlow } from '../telegram/PhoneVerificationFlow';
+import { Questionnaire } from '../ratings/Questionnaire';
+import { RatingCard } from '../ratings/RatingCard';
+import { PhoneVerificationFlow } from './PhoneVerificationFlow';
 
 /** Outside the component, because each tab renders its own flow. */
 const isPhoneSkippedAtom = atom(false);
@@ -33,7 +33,7 @@ function NameStep({ me, onComplete }: { me: Me; onComplete: () => void }) {
   const form = useForm('PATCH /me', { displayName: me.displayName ?? '', mainSport });
 
   async function saveName() {
-    if (!(await form.submit({ body: form.values }))) return;
+    if (!(await form.submitForm({ body: form.values }))) return;
     updatePreferences({ sport: form.values.mainSport });
     onComplete();
   }
@@ -95,7 +95,7 @@ function CityStep({
 function LocationStep({ cityId, onBack }: { cityId: string; onBack: () => void }) {
   const { t } = useTranslation();
   const update = useApiMutation('PATCH /me');
-  const saveCity = () => update.send({ body: { cityId } });
+  const saveCity = () => update.sendRequest({ body: { cityId } });
   return (
     <Screen
       title={t('onboarding.location')}

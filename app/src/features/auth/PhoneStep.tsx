@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
 import { useLanguage } from '../../state/language';
-import { PhoneField } from '../../ui/PhoneField';
+import { PhoneField } from '../../ui/fields/PhoneField';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Text } from '../../ui/Text';
 import { buildCodeRequestOptions, type SentCode, type StepFrame } from './codeSteps';
@@ -36,7 +36,7 @@ export function PhoneStep({
     { phone: initialPhone },
     buildCodeRequestOptions(onSent),
   );
-  const requestCode = () => form.submit({ body: { ...form.values, language } });
+  const requestCode = () => form.submitForm({ body: { ...form.values, language } });
 
   return (
     <Frame

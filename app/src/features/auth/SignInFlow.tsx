@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useConfig } from '../../api/account';
+import { useLanguageChoice } from '../../components/choices';
 import { getInitData } from '../../platform/telegram';
-import { ChipField } from '../../ui/Chip';
-import { Screen } from '../../ui/Screen';
+import { ChipField } from '../../ui/fields/Chip';
+import { Screen } from '../../ui/layout/Screen';
 import { LegalLinks } from '../legal/LegalLinks';
-import { useLanguageChoice } from '../profiles/choices';
 import { OpenInTelegramButton } from '../telegram/OpenInTelegramButton';
-import { TelegramSignInStep } from '../telegram/TelegramSignInStep';
 import { CodeStep } from './CodeStep';
 import type { SentCode } from './codeSteps';
 import { PhoneStep } from './PhoneStep';
+import { TelegramSignInStep } from './TelegramSignInStep';
 import { WelcomeBanner } from './WelcomeBanner';
 
 export default function SignInFlow() {

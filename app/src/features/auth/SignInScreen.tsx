@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 
 /** Its `user` access shows sign-in and onboarding. Once this renders, both are complete. */
 export function SignInScreen() {

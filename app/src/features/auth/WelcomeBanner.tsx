@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Circle, Ellipse, Path, Svg } from 'react-native-svg';
-import { Card, Stack } from '../../ui/Layout';
+import { Card, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { createStyles, useColors } from '../../ui/theme';
 

@@ -5,10 +5,10 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { downloadFile } from '../../api/downloadFile';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { DirectionsRow } from '../../components/DirectionsRow';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useNow } from '../../state/serverTime';
-import { ListCard, ListRow } from '../../ui/List';
-import { DirectionsRow } from '../courts/DirectionsRow';
+import { ListCard, ListRow } from '../../ui/layout/List';
 import { BookingMatchRow } from '../matches/BookingMatchRow';
 
 /** Returns the next future start at the same weekday and time. A cancelled booking's own start counts. */

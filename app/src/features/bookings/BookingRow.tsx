@@ -1,9 +1,9 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Badge } from '../../ui/Badge';
-import { ListCard, ListRow } from '../../ui/List';
+import { ListCard, ListRow } from '../../ui/layout/List';
 import { useFormat } from '../../ui/useFormat';
 
 const STATUS_TONES = { held: 'warning', cancelled: 'danger', completed: 'neutral' } as const;

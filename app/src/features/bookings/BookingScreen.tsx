@@ -4,19 +4,19 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { Card } from '../../ui/Layout';
-import { DetailRow } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
-import { PlaceholderScreen, Screen } from '../../ui/Screen';
-import { ShareButton } from '../../ui/ShareButton';
+import { ShareButton } from '../../components/ShareButton';
+import { SlotSummary } from '../../components/SlotSummary';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { Notice } from '../../ui/feedback/Notice';
+import { Card } from '../../ui/layout/Layout';
+import { DetailRow } from '../../ui/layout/List';
+import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { useFormat } from '../../ui/useFormat';
 import { HoldCountdown } from '../payments/HoldCountdown';
 import { PaymentRow } from '../payments/PaymentRow';
 import { BookingActions } from './BookingActions';
 import { CancelBookingSection } from './CancelBookingSection';
 import { HeldBookingFooter } from './HeldBookingFooter';
-import type { BookingParams } from './screens';
-import { SlotSummary } from './SlotSummary';
 
 function StatusNotice({ booking: { status, cancellationReason } }: { booking: Booking }) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ function StatusNotice({ booking: { status, cancellationReason } }: { booking: Bo
   );
 }
 
-export function BookingScreen({ bookingId }: BookingParams['Booking']) {
+export function BookingScreen({ bookingId }: ScreenProps<'Booking'>) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const query = useApiQuery('GET /bookings/:bookingId', { params: { bookingId } });
@@ -58,7 +58,7 @@ export function BookingScreen({ bookingId }: BookingParams['Booking']) {
       footer={status === 'held' && <HeldBookingFooter booking={booking} />}
     >
       {holdExpiresAt ? (
-        <HoldCountdown expiresAt={holdExpiresAt} onPoll={query.refresh} />
+        <HoldCountdown expiresAt={holdExpiresAt} onPoll={query.refetchData} />
       ) : (
         <StatusNotice booking={booking} />
       )}

@@ -1,10 +1,10 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useNow } from '../../state/serverTime';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
 import { useBookingMatch } from '../matches/useCurrentMatches';
 import { CancellationControl } from '../payments/CancellationControl';
 
@@ -41,7 +41,7 @@ export function CancelBookingSection({ booking }: { booking: Booking }) {
       isFree={nowMs <= Date.parse(deadline)}
       payment={booking.payment}
       mutation={cancellation}
-      onConfirm={(body) => cancellation.send({ params: { bookingId }, body })}
+      onConfirm={(body) => cancellation.sendRequest({ params: { bookingId }, body })}
     />
   );
 }

@@ -6,22 +6,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
-import { Row, Section } from '../../ui/Layout';
-import { Notice } from '../../ui/Notice';
+import { parseDuration } from '../../components/courtSearch';
+import { SlotSummary } from '../../components/SlotSummary';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
+import { Notice } from '../../ui/feedback/Notice';
+import { Row, Section } from '../../ui/layout/Layout';
+import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { PlaceholderScreen, Screen } from '../../ui/Screen';
 import { Tile } from '../../ui/Tile';
 import { useFormat } from '../../ui/useFormat';
-import { parseDuration } from '../courts/courtSearch';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';
 import { startCheckout } from '../payments/startCheckout';
-import type { BookingParams } from './screens';
 import { SlotAlternatives } from './SlotAlternatives';
-import { SlotSummary } from './SlotSummary';
 
-type Params = BookingParams['ConfirmBooking'];
+type Params = ScreenProps<'ConfirmBooking'>;
 
 function CancellationTerms({
   quote: { freeCancellationUntil, freeCancellationHours },
@@ -89,7 +89,7 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
           error={creation.error}
           onPress={() =>
             priceTetri !== null &&
-            creation.send({
+            creation.sendRequest({
               body: {
                 courtId,
                 startsAt,

@@ -1,7 +1,7 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import { useApiMutation } from '../../api/useApiMutation';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { parseDuration } from '../courts/courtSearch';
+import { parseDuration } from '../../components/courtSearch';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { HoldActions } from '../payments/HoldActions';
 
 export function HeldBookingFooter({ booking }: { booking: Booking }) {
@@ -11,7 +11,7 @@ export function HeldBookingFooter({ booking }: { booking: Booking }) {
     onSuccess: ({ id }) => navigation.replace('Booking', { bookingId: id }),
   });
   const bookForCash = () =>
-    cashBooking.send({
+    cashBooking.sendRequest({
       body: {
         courtId: booking.court.id,
         startsAt: booking.startsAt,

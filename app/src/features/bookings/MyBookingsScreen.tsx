@@ -1,18 +1,18 @@
 import { parseEnum } from '@padel/core/enums.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { FindCoachButton } from '../../components/FindCoachButton';
+import { useMyBookings } from '../../components/useMyBookings';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
-import { PagedList } from '../../ui/PagedList';
-import { Screen } from '../../ui/Screen';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { EmptyState } from '../../ui/StateViews';
-import { FindCoachButton } from '../coaches/FindCoachButton';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { PagedList } from '../../ui/layout/PagedList';
+import { Screen } from '../../ui/layout/Screen';
 import { MyBookingRow } from './MyBookingRow';
-import type { BookingParams } from './screens';
-import { useMyBookings } from './useMyBookings';
 
-type Params = NonNullable<BookingParams['MyBookings']>;
+type Params = ScreenProps<'MyBookings'>;
 
 const PERIODS = ['upcoming', 'past'] as const;
 

@@ -1,9 +1,9 @@
 import type { Quote } from '@padel/core/contract/availability.ts';
 import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Section } from '../../ui/Layout';
-import { ListCard, ListRow } from '../../ui/List';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { Section } from '../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../ui/layout/List';
 import { useFormat } from '../../ui/useFormat';
 
 type SlotAlternativesProps = {

@@ -1,12 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useMyBookings } from '../../components/useMyBookings';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
-import { Section } from '../../ui/Layout';
-import { ListCard, ListRow } from '../../ui/List';
-import { QueryView } from '../../ui/QueryView';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { Section } from '../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../ui/layout/List';
 import { MyBookingRow } from './MyBookingRow';
-import { useMyBookings } from './useMyBookings';
 
 const PREVIEW_COUNT = 3;
 

@@ -2,12 +2,12 @@ import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { useParamsUpdater } from '../../navigation/useAppNavigation';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { IconButton } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
-import { Row } from '../../ui/Layout';
+import { Chip } from '../../ui/fields/Chip';
+import { Row } from '../../ui/layout/Layout';
 import { useIsWide } from '../../ui/theme';
-import type { ConsoleParams } from '../consoles/screens';
 import type { FormRequest } from './forms/CalendarForm';
 
 type CalendarActionsProps = {
@@ -19,7 +19,7 @@ type CalendarActionsProps = {
 /** The header's controls. A wide window has the search in its sidebar, and a phone "New booking" in its footer. */
 export function CalendarActions({ isCompact, onOpenForm }: CalendarActionsProps) {
   const { t } = useTranslation();
-  const updateParams = useParamsUpdater<ConsoleParams['ClubConsole']>();
+  const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   const blockAction = {
     icon: CloudRain,
     label: t('calendar.block.create'),

@@ -2,13 +2,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useParamsUpdater } from '../../navigation/useAppNavigation';
-import { ConsoleScreen } from '../../ui/Console';
-import { Row, Stack } from '../../ui/Layout';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
+import { Row, Stack } from '../../ui/layout/Layout';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { QueryView } from '../../ui/QueryView';
 import { useIsWide } from '../../ui/theme';
-import type { ConsoleParams } from '../consoles/screens';
 import { CalendarActions } from './CalendarActions';
 import { DayNavigator } from './DayNavigator';
 import { EntryDetails } from './details/EntryDetails';
@@ -17,7 +17,7 @@ import { DayGrid } from './grid/DayGrid';
 import { NoCalendarState } from './NoCalendarState';
 import { useSelection } from './useSelection';
 
-type Params = ConsoleParams['ClubConsole'];
+type Params = ScreenProps<'ClubConsole'>;
 
 export function CalendarSection({ clubId, date, bookingId }: Params) {
   const { t } = useTranslation();

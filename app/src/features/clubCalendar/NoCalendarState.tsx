@@ -1,14 +1,14 @@
 import type { ClubKind } from '@padel/core/contract/clubs.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
-import { useParamsUpdater } from '../../navigation/useAppNavigation';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/StateViews';
-import type { ConsoleParams } from '../consoles/screens';
+import { EmptyState } from '../../ui/feedback/StateViews';
 
 export function NoCalendarState({ clubKind }: { clubKind: ClubKind }) {
   const { t } = useTranslation();
-  const updateParams = useParamsUpdater<ConsoleParams['ClubConsole']>();
+  const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   if (clubKind === 'external')
     return <EmptyState icon={CalendarDays} title={t('errors.external_club_has_no_calendar')} />;
   return (

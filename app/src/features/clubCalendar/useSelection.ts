@@ -1,13 +1,13 @@
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { useState } from 'react';
-import { useParamsUpdater } from '../../navigation/useAppNavigation';
-import type { ConsoleParams } from '../consoles/screens';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 
 export type Selection = Pick<CalendarEntry, 'kind' | 'id'>;
 
 /** Returns the entry whose details are open, and its setter. A booking's id is part of the URL. */
 export function useSelection(bookingId: string | undefined) {
-  const updateParams = useParamsUpdater<ConsoleParams['ClubConsole']>();
+  const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   const [otherSelection, setOtherSelection] = useState<Selection>();
   const selection: Selection | undefined = bookingId
     ? { kind: 'booking', id: bookingId }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { useForm } from '../../api/useForm';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useDiscardGuard } from '../../navigation/useDiscardGuard';
-import { PhoneField } from '../../ui/PhoneField';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { useDiscardGuard } from '../../screenPaths/useDiscardGuard';
+import { PhoneField } from '../../ui/fields/PhoneField';
+import { Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { ClubIdentityFields } from './profile/ClubIdentityFields';
 
@@ -17,11 +17,11 @@ export function ClubApplicationScreen() {
   const form = useForm('POST /clubs', initialValues, {
     onSuccess: async ({ id: clubId }) => {
       // The console admits only the clubs in `me.managedClubs`.
-      await me.refresh();
+      await me.refetchData();
       navigation.replace('ClubConsole', { clubId, section: 'setup' });
     },
   });
-  const submitForm = () => form.submit({ body: form.values });
+  const submitForm = () => form.submitForm({ body: form.values });
   useDiscardGuard(form);
   return (
     <Screen

@@ -2,7 +2,7 @@ import type { ClubKind, ClubStatus } from '@padel/core/contract/clubs.ts';
 import type { SetupStep } from '@padel/core/domain/clubSetup.ts';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/Badge';
-import { Row } from '../../ui/Layout';
+import { Row } from '../../ui/layout/Layout';
 import type { Tone } from '../../ui/theme';
 
 type ClubListing = { kind: ClubKind; status: ClubStatus; missingSteps?: readonly SetupStep[] };

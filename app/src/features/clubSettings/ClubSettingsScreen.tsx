@@ -1,7 +1,7 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
 import type { ReactNode } from 'react';
-import { ConsoleScreen } from '../../ui/Console';
-import { QueryView } from '../../ui/QueryView';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
 import { NextStepNotice } from './setup/NextStepNotice';
 import { type SectionProps, useClubSettings } from './useClubSettings';
 

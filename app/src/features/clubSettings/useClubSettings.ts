@@ -1,9 +1,9 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useParamsUpdater } from '../../navigation/useAppNavigation';
-import type { ConsoleParams } from '../consoles/screens';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 
-export type SectionProps = ConsoleParams['ClubConsole'];
+export type SectionProps = ScreenProps<'ClubConsole'>;
 export type SettingsSheetProps = { club: ClubSettings; onClose: () => void };
 
 export function useClubSettings(clubId: string) {

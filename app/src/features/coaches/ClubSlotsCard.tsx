@@ -4,7 +4,7 @@ import { formatTime } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../state/connection';
-import { Card, Row, Stack } from '../../ui/Layout';
+import { Card, Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { Tile } from '../../ui/Tile';
 import { useFormat } from '../../ui/useFormat';

@@ -2,15 +2,15 @@ import type { CoachDetails } from '@padel/core/contract/coaches.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { BookableDayStrip } from '../../components/BookableDayStrip';
+import { HeldBookingNotice } from '../../components/HeldBookingNotice';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
-import { Section } from '../../ui/Layout';
-import { QueryView } from '../../ui/QueryView';
-import { EmptyState } from '../../ui/StateViews';
-import { HeldBookingNotice } from '../bookings/HeldBookingNotice';
-import { BookableDayStrip } from '../courts/BookableDayStrip';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { Section } from '../../ui/layout/Layout';
 import { ClubSlotsCard } from './ClubSlotsCard';
-import type { CoachParams } from './screens';
 
 type CoachCalendarProps = { coach: CoachDetails; lessonTypeId: string; date: string | undefined };
 
@@ -21,7 +21,7 @@ export function CoachCalendar({
 }: CoachCalendarProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const updateParams = useParamsUpdater<CoachParams['Coach']>();
+  const updateParams = useParamsUpdater<ScreenProps<'Coach'>>();
   const query = useApiQuery('GET /coaches/:coachId/availability', {
     params: { coachId },
     query: { lessonTypeId, date },

@@ -1,7 +1,7 @@
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Card, Row, Stack } from '../../ui/Layout';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { Card, Row, Stack } from '../../ui/layout/Layout';
 import { Avatar } from '../../ui/Photo';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';

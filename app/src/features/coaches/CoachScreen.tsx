@@ -3,27 +3,27 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useSport } from '../../api/account';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { ShareButton } from '../../components/ShareButton';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { useLanguage } from '../../state/language';
 import { useUserId } from '../../state/session';
-import { Row, Section, Stack } from '../../ui/Layout';
-import { ListCard, ListRow, RadioList } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
+import { Row, Section, Stack } from '../../ui/layout/Layout';
+import { ListCard, ListRow, RadioList } from '../../ui/layout/List';
+import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { Avatar } from '../../ui/Photo';
-import { PlaceholderScreen, Screen } from '../../ui/Screen';
-import { ShareButton } from '../../ui/ShareButton';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { PlayerSafetyActions } from '../moderation/PlayerSafetyActions';
 import { CertifiedBadge } from './CertifiedBadge';
 import { CoachCalendar } from './CoachCalendar';
-import type { CoachParams } from './screens';
 import { useLessonFormat } from './useLessonFormat';
 
-export function CoachScreen({ coachId, lessonTypeId, date }: CoachParams['Coach']) {
+export function CoachScreen({ coachId, lessonTypeId, date }: ScreenProps<'Coach'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const updateParams = useParamsUpdater<CoachParams['Coach']>();
+  const updateParams = useParamsUpdater<ScreenProps<'Coach'>>();
   const { formatName, formatDistance, formatSports } = useFormat();
   const { toLessonTypeOption } = useLessonFormat();
   const language = useLanguage();

@@ -3,26 +3,26 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { useParamsUpdater } from '../../navigation/useAppNavigation';
+import { CityHeader } from '../../components/CityHeader';
+import { HeldBookingNotice } from '../../components/HeldBookingNotice';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { requestLocation, useDistances } from '../../state/location';
-import { Chip } from '../../ui/Chip';
-import { ScrollRow } from '../../ui/Layout';
-import { PagedList } from '../../ui/PagedList';
-import { Screen } from '../../ui/Screen';
-import { SelectChip } from '../../ui/Select';
-import { EmptyState } from '../../ui/StateViews';
-import { HeldBookingNotice } from '../bookings/HeldBookingNotice';
-import { TabHeader } from '../courts/TabHeader';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { Chip } from '../../ui/fields/Chip';
+import { SelectChip } from '../../ui/fields/Select';
+import { ScrollRow } from '../../ui/layout/Layout';
+import { PagedList } from '../../ui/layout/PagedList';
+import { Screen } from '../../ui/layout/Screen';
 import { CoachCard } from './CoachCard';
 import { CoachingSection } from './CoachingSection';
-import type { CoachSearchParams } from './screens';
 import { useCoachSearch } from './useCoachSearch';
 
 const SORT_ORDERS = ['distance', 'price'] as const;
 
-export function CoachesScreen(params: CoachSearchParams) {
+export function CoachesScreen(params: ScreenProps<'Coaches'>) {
   const { t } = useTranslation();
-  const updateParams = useParamsUpdater<CoachSearchParams>();
+  const updateParams = useParamsUpdater<ScreenProps<'Coaches'>>();
   const { hasLocation } = useDistances();
   const { query, clubs, selectedClub } = useCoachSearch(params);
   const header = (
@@ -54,7 +54,7 @@ export function CoachesScreen(params: CoachSearchParams) {
   return (
     <Screen
       title={t('coaches.title')}
-      header={<TabHeader title={t('coaches.title')} />}
+      header={<CityHeader title={t('coaches.title')} />}
       isScrollable={false}
     >
       <PagedList

@@ -1,9 +1,9 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Section } from '../../ui/Layout';
-import { ListCard, ListRow } from '../../ui/List';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { Section } from '../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../ui/layout/List';
 
 export function CoachingSection() {
   const { t } = useTranslation();

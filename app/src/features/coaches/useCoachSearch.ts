@@ -4,14 +4,14 @@ import { LIMITS } from '@padel/core/limits.ts';
 import { useCity, useSport } from '../../api/account';
 import { type ListQuery, type Page, useApiList } from '../../api/useApiList';
 import { refreshQueries } from '../../api/useApiQuery';
-import { useClubSearch } from '../courts/useClubSearch';
-import type { CoachSearchParams } from './screens';
+import { useClubSearch } from '../../components/useClubSearch';
+import type { ScreenProps } from '../../screenPaths/screenParams';
 
 /** `clubs` is sorted by distance. */
 export type ListedCoach = CoachListItem & { clubs: ClubSummary[] };
 
 /** Lists the coaches of the selected city and sport, by their nearest club or by price. */
-export function useCoachSearch({ clubId, sort }: CoachSearchParams) {
+export function useCoachSearch({ clubId, sort }: ScreenProps<'Coaches'>) {
   const city = useCity();
   const sport = useSport();
   const clubQuery = useClubSearch({});
@@ -41,7 +41,7 @@ export function useCoachSearch({ clubId, sort }: CoachSearchParams) {
     ...coachQuery,
     data: coachQuery.data && clubQuery.data && { items, nextCursor: null },
     error: coachQuery.error ?? clubQuery.error,
-    refresh: refreshQueries,
+    refetchData: refreshQueries,
   };
   return { query, clubs, selectedClub };
 }

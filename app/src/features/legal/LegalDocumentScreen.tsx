@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../api/account';
 import { openExternalUrl } from '../../platform/links';
 import { useLanguage } from '../../state/language';
-import { Section } from '../../ui/Layout';
-import { ListCard, ListRow } from '../../ui/List';
-import { PlaceholderScreen, Screen } from '../../ui/Screen';
+import { Section } from '../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { Text } from '../../ui/Text';
 
 /** Kept out of the catalogs, which load at startup. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
-import { Row, Stack } from '../../ui/Layout';
+import { Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 
 export function LegalLinks() {

@@ -6,18 +6,18 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { parseDuration } from '../../components/courtSearch';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { confirmAction } from '../../state/overlays';
 import { updatePreferences } from '../../state/preferences';
-import { Section } from '../../ui/Layout';
-import { ListCard, ListRow } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
+import { QueryPlaceholder } from '../../ui/feedback/QueryView';
+import { Section } from '../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { Sheet } from '../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { QueryPlaceholder } from '../../ui/QueryView';
-import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
-import { parseDuration } from '../courts/courtSearch';
 import { useAttachableBookings } from './useCurrentMatches';
 
 type SheetProps = { match: Match; onClose: () => void };
@@ -83,7 +83,8 @@ export function AttachCourtSheet({ match, onClose }: SheetProps) {
         message: t('matches.moveMessage', { clubName: club.name, startsAt }),
         confirmLabel: t('matches.move'),
       }));
-    if (isConfirmed) await attachment.send({ params: { matchId: match.id }, body: { bookingId } });
+    if (isConfirmed)
+      await attachment.sendRequest({ params: { matchId: match.id }, body: { bookingId } });
   }
 
   function openClub() {

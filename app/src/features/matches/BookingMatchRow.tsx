@@ -4,9 +4,9 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useUserId } from '../../state/session';
-import { ListRow } from '../../ui/List';
+import { ListRow } from '../../ui/layout/List';
 import { useAttachableBookings, useBookingMatch, useCurrentMatches } from './useCurrentMatches';
 
 function needsBooking(match: Match, booking: Booking): boolean {
@@ -51,7 +51,7 @@ export function BookingMatchRow({ booking }: { booking: Booking }) {
         t('common.dateAndTime', { timestamp: unbookedMatch.startsAt }),
       )}
       onPress={() =>
-        attachment.send({ params: { matchId: unbookedMatch.id }, body: { bookingId } })
+        attachment.sendRequest({ params: { matchId: unbookedMatch.id }, body: { bookingId } })
       }
     />
   ) : (

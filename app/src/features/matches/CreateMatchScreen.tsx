@@ -14,19 +14,19 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useSport, useToday } from '../../api/account';
 import { useForm } from '../../api/useForm';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useDiscardGuard } from '../../navigation/useDiscardGuard';
-import { Section } from '../../ui/Layout';
-import { RadioList } from '../../ui/List';
+import { LevelRequirementFields } from '../../components/LevelRequirement';
+import { useOwnRating } from '../../components/useOwnRating';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { useDiscardGuard } from '../../screenPaths/useDiscardGuard';
+import { Section } from '../../ui/layout/Layout';
+import { RadioList } from '../../ui/layout/List';
+import { Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Screen } from '../../ui/Screen';
 import { useFormat } from '../../ui/useFormat';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
-import { LevelRequirementFields } from '../profiles/LevelRequirement';
-import { QuestionnaireAction } from '../profiles/QuestionnaireAction';
-import { useOwnRating } from '../profiles/useOwnRating';
+import { QuestionnaireAction } from '../ratings/QuestionnaireAction';
 import { MatchNotesFields, type NoteValues, toNotesBody } from './MatchNotes';
-import type { MatchParams } from './screens';
 import { useAttachableBookings } from './useCurrentMatches';
 import { useVenueDraft, type VenueValues } from './useVenueDraft';
 import { VenueFields } from './VenueFields';
@@ -51,7 +51,7 @@ function buildPresetLevels(ratingMilli = MIN_RATING_MILLI): LevelRequirement {
   };
 }
 
-export function CreateMatchScreen({ bookingId }: NonNullable<MatchParams['CreateMatch']>) {
+export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDayAndTime } = useFormat();
@@ -93,7 +93,7 @@ export function CreateMatchScreen({ bookingId }: NonNullable<MatchParams['Create
     const venue = booking
       ? { bookingId: booking.id }
       : { clubId, sport, durationMinutes, startsAt: venueDraft?.startsAt };
-    return form.submit({ body: { ...venue, ...levels, ...toNotesBody(values), matchType } });
+    return form.submitForm({ body: { ...venue, ...levels, ...toNotesBody(values), matchType } });
   }
   return (
     <Screen

@@ -1,8 +1,8 @@
 import { formatScore, type MatchScore } from '@padel/core/domain/matchScore.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
-import { FormSheet } from '../../ui/FormSheet';
-import { TextField } from '../../ui/TextField';
+import { TextField } from '../../ui/fields/TextField';
+import { FormSheet } from '../../ui/overlays/FormSheet';
 
 type DisputeSheetProps = { matchId: string; score: MatchScore; onClose: () => void };
 
@@ -18,7 +18,7 @@ export function DisputeSheet({ matchId, score, onClose }: DisputeSheetProps) {
       title={t('results.dispute')}
       form={form}
       submitLabel={t('results.submitDispute', { score: formatScore(score) })}
-      onSubmit={() => form.submit({ params: { matchId }, body: { ...score, ...form.values } })}
+      onSubmit={() => form.submitForm({ params: { matchId }, body: { ...score, ...form.values } })}
       onClose={onClose}
     >
       <TextField

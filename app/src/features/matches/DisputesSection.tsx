@@ -5,19 +5,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useIsOnline } from '../../state/connection';
 import { confirmAction } from '../../state/overlays';
 import { Button } from '../../ui/Button';
-import { ConsoleScreen } from '../../ui/Console';
-import { Stack } from '../../ui/Layout';
-import { ListCard, ListRow } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
-import { PagedList } from '../../ui/PagedList';
-import { EmptyState } from '../../ui/StateViews';
+import { Notice } from '../../ui/feedback/Notice';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { ButtonRow } from '../../ui/layout/ButtonRow';
+import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
+import { Stack } from '../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { PagedList } from '../../ui/layout/PagedList';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
-import { ButtonRow } from '../consoles/ButtonRow';
 import { Scoreboard } from './Scoreboard';
 import { ScoreSheet } from './ScoreSheet';
 import { useMatchFormat } from './useMatchFormat';
@@ -40,7 +40,7 @@ function ResolutionButtons({ match }: { match: Match }) {
       confirmLabel: t(`disputes.${resolution}.action`),
       isDestructive: resolution === 'voided',
     });
-    if (isConfirmed) await submission.send({ params, body: { resolution } });
+    if (isConfirmed) await submission.sendRequest({ params, body: { resolution } });
   }
   return (
     <>
@@ -67,7 +67,7 @@ function ResolutionButtons({ match }: { match: Match }) {
           match={match}
           submission={submission}
           onSubmit={(score) =>
-            submission.send({ params, body: { resolution: 'corrected', ...score } })
+            submission.sendRequest({ params, body: { resolution: 'corrected', ...score } })
           }
           onClose={closeSheet}
         />

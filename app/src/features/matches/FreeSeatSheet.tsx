@@ -2,9 +2,9 @@ import type { Match } from '@padel/core/contract/matches.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
 import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/fields/TextField';
+import { Sheet } from '../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Sheet } from '../../ui/Sheet';
-import { TextField } from '../../ui/TextField';
 import { useSeating } from './useSeating';
 
 type FreeSeatSheetProps = { match: Match; seatIndex: number; onClose: () => void };
@@ -18,7 +18,7 @@ export function FreeSeatSheet({ match, seatIndex, onClose }: FreeSeatSheetProps)
     { onSuccess: onClose },
   );
   const seatGuest = () =>
-    form.submit({ params: { matchId: match.id, seatIndex }, body: form.values });
+    form.submitForm({ params: { matchId: match.id, seatIndex }, body: form.values });
   return (
     <Sheet
       title={t('matches.whoSitsHere')}

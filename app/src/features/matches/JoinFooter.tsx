@@ -2,9 +2,9 @@ import type { Match } from '@padel/core/contract/matches.ts';
 import { listFreeSeatIndexes } from '@padel/core/domain/match.ts';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../api/RequestError';
+import { FindCoachButton } from '../../components/FindCoachButton';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { FindCoachButton } from '../coaches/FindCoachButton';
-import { QuestionnaireAction } from '../profiles/QuestionnaireAction';
+import { QuestionnaireAction } from '../ratings/QuestionnaireAction';
 import { useSeating } from './useSeating';
 
 export function JoinFooter({ match }: { match: Match }) {

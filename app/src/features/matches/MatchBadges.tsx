@@ -1,9 +1,9 @@
 import type { MatchSummary } from '@padel/core/contract/matches.ts';
 import { isUpcomingStatus } from '@padel/core/domain/match.ts';
 import { useTranslation } from 'react-i18next';
+import { LevelBadges } from '../../components/LevelRequirement';
 import { Badge } from '../../ui/Badge';
-import { Row } from '../../ui/Layout';
-import { LevelBadges } from '../profiles/LevelRequirement';
+import { Row } from '../../ui/layout/Layout';
 
 /** The app cannot know whether a court of an external club is booked. */
 function CourtBadge({ match: { bookingId, club } }: { match: MatchSummary }) {

@@ -23,7 +23,7 @@ export function MatchExitActions({ match }: { match: Match }) {
       confirmLabel: t('matches.leave'),
       isDestructive: true,
     });
-    if (isConfirmed && userId) await removal.send({ params: { matchId, userId } });
+    if (isConfirmed && userId) await removal.sendRequest({ params: { matchId, userId } });
   }
 
   async function cancelMatch() {
@@ -33,7 +33,7 @@ export function MatchExitActions({ match }: { match: Match }) {
       confirmLabel: t('matches.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed) await cancellation.send({ params: { matchId } });
+    if (isConfirmed) await cancellation.sendRequest({ params: { matchId } });
   }
   return (
     <>

@@ -5,12 +5,12 @@ import { parseEnum } from '@padel/core/enums.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { useSport, useToday } from '../../api/account';
-import { Chip } from '../../ui/Chip';
-import { ScrollRow } from '../../ui/Layout';
-import { SelectChip } from '../../ui/Select';
+import { useOwnRating } from '../../components/useOwnRating';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { Chip } from '../../ui/fields/Chip';
+import { SelectChip } from '../../ui/fields/Select';
+import { ScrollRow } from '../../ui/layout/Layout';
 import { useFormat } from '../../ui/useFormat';
-import { useOwnRating } from '../profiles/useOwnRating';
-import type { MatchListParams } from './screens';
 
 const OWN_LEVEL = 'mine';
 const FILTER_DAY_COUNT = 14;
@@ -26,7 +26,7 @@ function useFilterDates(): string[] {
 }
 
 /** Returns the `GET /matches` filters that the screen's params select. An unknown value selects none. */
-export function useMatchFilter({ date, level, type }: MatchListParams) {
+export function useMatchFilter({ date, level, type }: ScreenProps<'Matches'>) {
   const ownRating = useOwnRating(useSport());
   return {
     date: parseEnum(useFilterDates(), date),
@@ -35,7 +35,10 @@ export function useMatchFilter({ date, level, type }: MatchListParams) {
   };
 }
 
-type MatchFiltersProps = { params: MatchListParams; onChange: (change: MatchListParams) => void };
+type MatchFiltersProps = {
+  params: ScreenProps<'Matches'>;
+  onChange: (change: ScreenProps<'Matches'>) => void;
+};
 
 export function MatchFilters({ params, onChange }: MatchFiltersProps) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
-import type { BoundField } from '../../ui/Field';
-import { FormSheet } from '../../ui/FormSheet';
-import { TextField } from '../../ui/TextField';
+import type { BoundField } from '../../ui/fields/Field';
+import { TextField } from '../../ui/fields/TextField';
+import { FormSheet } from '../../ui/overlays/FormSheet';
 
 export type NoteValues = { description: string; chatUrl: string };
 type BindNoteField = (name: keyof NoteValues) => BoundField<string>;
@@ -44,7 +44,7 @@ export function MatchNotesSheet({ match, onClose }: { match: Match; onClose: () 
       form={form}
       submitLabel={t('common.save')}
       onSubmit={() =>
-        form.submit({ params: { matchId: match.id }, body: toNotesBody(form.values) })
+        form.submitForm({ params: { matchId: match.id }, body: toNotesBody(form.values) })
       }
       onClose={onClose}
     >

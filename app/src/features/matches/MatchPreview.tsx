@@ -2,13 +2,13 @@ import type { Match } from '@padel/core/contract/matches.ts';
 import { findPlayerSeat, listFreeSeatIndexes, SEAT_INDEXES } from '@padel/core/domain/match.ts';
 import { previewRatingDeltas } from '@padel/core/domain/rating.ts';
 import { useTranslation } from 'react-i18next';
+import { useOwnRating } from '../../components/useOwnRating';
 import { useUserId } from '../../state/session';
-import { Card } from '../../ui/Layout';
-import { DetailRow } from '../../ui/List';
+import { Card } from '../../ui/layout/Layout';
+import { DetailRow } from '../../ui/layout/List';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
-import { formatRatingDelta } from '../players/RatingDelta';
-import { useOwnRating } from '../profiles/useOwnRating';
+import { formatRatingDelta } from '../ratings/RatingDelta';
 
 /** What the match costs the viewer, and what it can do to their rating on their own or the first free seat. */
 export function MatchPreview({ match: { seats, court, sport, matchType } }: { match: Match }) {

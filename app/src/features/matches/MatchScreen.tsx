@@ -7,11 +7,12 @@ import {
 } from '@padel/core/domain/match.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
+import { ShareButton } from '../../components/ShareButton';
+import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useNow } from '../../state/serverTime';
 import { useUserId } from '../../state/session';
-import { Stack } from '../../ui/Layout';
-import { PlaceholderScreen, Screen } from '../../ui/Screen';
-import { ShareButton } from '../../ui/ShareButton';
+import { Stack } from '../../ui/layout/Layout';
+import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { Heading, Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { JoinFooter } from './JoinFooter';
@@ -24,10 +25,9 @@ import { MatchStatusNotice } from './MatchStatusNotice';
 import { RatingExplanation } from './RatingExplanation';
 import { ResultFooter } from './ResultFooter';
 import { Scoreboard } from './Scoreboard';
-import type { MatchParams } from './screens';
 import { useMatchFormat } from './useMatchFormat';
 
-export function MatchScreen({ matchId }: MatchParams['Match']) {
+export function MatchScreen({ matchId }: ScreenProps<'Match'>) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
   const { formatVenue } = useMatchFormat();

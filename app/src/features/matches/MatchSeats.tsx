@@ -2,7 +2,7 @@ import type { Match, MatchSeat } from '@padel/core/contract/matches.ts';
 import { allowsGuests, isUpcomingStatus } from '@padel/core/domain/match.ts';
 import { useState } from 'react';
 import { translateError } from '../../api/RequestError';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useIsOnline } from '../../state/connection';
 import { showToast } from '../../state/overlays';
 import { useUserId } from '../../state/session';

@@ -4,7 +4,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
 import { Text } from '../../ui/Text';
 import { useMatchFormat } from './useMatchFormat';
 

@@ -6,21 +6,21 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { useSport } from '../../api/account';
 import { useApiList } from '../../api/useApiList';
-import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { CityHeader } from '../../components/CityHeader';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { usePreferences } from '../../state/preferences';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
-import { PagedList } from '../../ui/PagedList';
+import { Notice } from '../../ui/feedback/Notice';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { PagedList } from '../../ui/layout/PagedList';
+import { Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Screen } from '../../ui/Screen';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { EmptyState } from '../../ui/StateViews';
 import { Touchable } from '../../ui/Touchable';
-import { TabHeader } from '../courts/TabHeader';
 import { MatchCard } from './MatchCard';
 import { MatchFilters, useMatchFilter } from './MatchFilters';
-import type { MatchListParams } from './screens';
 import { useCurrentMatches } from './useCurrentMatches';
 
 const VIEWS = ['open', 'current', 'past'] as const;
@@ -41,10 +41,10 @@ function AwaitedScoresNotice({ onPress }: { onPress: () => void }) {
   );
 }
 
-export function MatchesScreen(params: MatchListParams) {
+export function MatchesScreen(params: ScreenProps<'Matches'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const updateParams = useParamsUpdater<MatchListParams>();
+  const updateParams = useParamsUpdater<ScreenProps<'Matches'>>();
   const { cityId } = usePreferences();
   const sport = useSport();
   const filter = useMatchFilter(params);
@@ -60,7 +60,7 @@ export function MatchesScreen(params: MatchListParams) {
   return (
     <Screen
       title={t('matches.title')}
-      header={<TabHeader title={t('matches.title')} />}
+      header={<CityHeader title={t('matches.title')} />}
       isScrollable={false}
       footer={
         <PrimaryAction

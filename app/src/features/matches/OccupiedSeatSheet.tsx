@@ -3,10 +3,10 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { confirmAction } from '../../state/overlays';
-import { ListCard, ListRow } from '../../ui/List';
-import { Sheet } from '../../ui/Sheet';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { Sheet } from '../../ui/overlays/Sheet';
 import { useFormat } from '../../ui/useFormat';
 
 type OccupiedSeatSheetProps = { match: Match; seat: MatchSeat; onClose: () => void };
@@ -29,8 +29,8 @@ export function OccupiedSeatSheet({ match, seat, onClose }: OccupiedSeatSheetPro
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    if (userId) await playerRemoval.send({ params: { matchId, userId } });
-    else await guestRemoval.send({ params: { matchId, seatIndex } });
+    if (userId) await playerRemoval.sendRequest({ params: { matchId, userId } });
+    else await guestRemoval.sendRequest({ params: { matchId, seatIndex } });
   }
 
   function openProfile(playerId: string) {

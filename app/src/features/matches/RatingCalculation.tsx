@@ -14,12 +14,12 @@ import {
 import { MAX_UNVERIFIED_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import { formatRating } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../ui/Layout';
-import { DetailRow } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
+import { Stack } from '../../ui/layout/Layout';
+import { DetailRow } from '../../ui/layout/List';
 import { Text } from '../../ui/Text';
 import { RADIUS, useColors } from '../../ui/theme';
-import { formatRatingDelta } from '../players/RatingDelta';
+import { formatRatingDelta } from '../ratings/RatingDelta';
 
 type RatingCalculationProps = {
   seatIndex: number;

@@ -6,13 +6,13 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserId } from '../../state/session';
+import { Notice } from '../../ui/feedback/Notice';
 import { Icon } from '../../ui/Icon';
-import { Section } from '../../ui/Layout';
-import { ListCard, ListRow } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
+import { Section } from '../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../ui/layout/List';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
-import { formatRatingTransition, RatingDelta } from '../players/RatingDelta';
+import { formatRatingTransition, RatingDelta } from '../ratings/RatingDelta';
 import { RatingCalculation } from './RatingCalculation';
 
 /** Every player's rating change. A row expands to its calculation, and the viewer's starts expanded. */

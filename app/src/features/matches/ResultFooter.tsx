@@ -29,7 +29,7 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
         <PrimaryAction
           label={t('results.confirm', { score: formatScore(result) })}
           isPending={confirmation.isPending}
-          onPress={() => confirmation.send({ params, body: seenScore })}
+          onPress={() => confirmation.sendRequest({ params, body: seenScore })}
         />
         <Button
           variant="plain"
@@ -53,7 +53,7 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
         <ScoreSheet
           match={match}
           submission={report}
-          onSubmit={(body) => report.send({ params, body })}
+          onSubmit={(body) => report.sendRequest({ params, body })}
           onClose={closeSheet}
         />
       )}

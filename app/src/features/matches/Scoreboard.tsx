@@ -9,7 +9,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
-import { Card, Row } from '../../ui/Layout';
+import { Card, Row } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { createStyles, RADIUS } from '../../ui/theme';
 import { useMatchFormat } from './useMatchFormat';

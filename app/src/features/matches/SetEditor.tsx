@@ -10,10 +10,10 @@ import {
 } from '@padel/core/domain/matchScore.ts';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
-import { ChipField } from '../../ui/Chip';
-import { Field } from '../../ui/Field';
-import { Row, Section, Stack } from '../../ui/Layout';
-import { Stepper } from '../../ui/Stepper';
+import { ChipField } from '../../ui/fields/Chip';
+import { Field } from '../../ui/fields/Field';
+import { Stepper } from '../../ui/fields/Stepper';
+import { Row, Section, Stack } from '../../ui/layout/Layout';
 import { Tile } from '../../ui/Tile';
 
 type SetKind = 'regular' | 'tieBreak' | 'unfinished';

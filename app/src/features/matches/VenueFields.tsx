@@ -1,11 +1,11 @@
 import { addDays } from '@padel/core/domain/dates.ts';
 import { useTranslation } from 'react-i18next';
 import { useEarliestDate, useToday } from '../../api/account';
-import { ChipField } from '../../ui/Chip';
-import { DayStrip } from '../../ui/DayStrip';
-import { TimeField } from '../../ui/TimeField';
-import { useDurationOptions } from '../../ui/useDurationOptions';
-import { SportAndClubFields } from '../courts/ClubFields';
+import { SportAndClubFields } from '../../components/ClubFields';
+import { useDurationOptions } from '../../components/useDurationOptions';
+import { ChipField } from '../../ui/fields/Chip';
+import { DayStrip } from '../../ui/fields/DayStrip';
+import { TimeField } from '../../ui/fields/TimeField';
 import { useVenueDraft, type VenueValues } from './useVenueDraft';
 
 const OFFERED_DAY_COUNT = 28;

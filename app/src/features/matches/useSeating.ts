@@ -1,9 +1,9 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import { findPlayerSeat } from '@padel/core/domain/match.ts';
 import { useApiMutation } from '../../api/useApiMutation';
+import { useIneligibility } from '../../components/LevelRequirement';
 import { useUserId } from '../../state/session';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
-import { useIneligibility } from '../profiles/LevelRequirement';
 
 export function useSeating(match: Match) {
   const userId = useUserId();
@@ -16,6 +16,7 @@ export function useSeating(match: Match) {
     /** The error with which the server would refuse the player a seat. */
     ineligibility: isExempt ? undefined : levelError,
     isPending: seating.isPending,
-    takeSeat: (seatIndex: number) => seating.send({ params: { matchId: match.id, seatIndex } }),
+    takeSeat: (seatIndex: number) =>
+      seating.sendRequest({ params: { matchId: match.id, seatIndex } }),
   };
 }

@@ -3,10 +3,10 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
-import { ConsoleScreen } from '../../ui/Console';
-import { Card } from '../../ui/Layout';
-import { PagedList } from '../../ui/PagedList';
-import { EmptyState } from '../../ui/StateViews';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
+import { Card } from '../../ui/layout/Layout';
+import { PagedList } from '../../ui/layout/PagedList';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
 import { confirmAction, showToast } from '../../state/overlays';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { Sheet } from '../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { QueryView } from '../../ui/QueryView';
-import { Sheet } from '../../ui/Sheet';
 import { useFormat } from '../../ui/useFormat';
 import { DeletionConsequences } from '../privacy/DeletionConsequences';
 import { UserRow } from './UserRow';
@@ -30,7 +30,7 @@ export function DeleteUserSheet({ user, onClose }: { user: AdminUser; onClose: (
       confirmLabel: t('deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await deletion.send(input);
+    if (isConfirmed) await deletion.sendRequest(input);
   }
   const footer = query.data && (
     <PrimaryAction

@@ -2,10 +2,10 @@ import type { AccountDeletion } from '@padel/core/contract/moderation.ts';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
-import { ConsoleScreen } from '../../ui/Console';
-import { Card } from '../../ui/Layout';
-import { PagedList } from '../../ui/PagedList';
-import { EmptyState } from '../../ui/StateViews';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
+import { Card } from '../../ui/layout/Layout';
+import { PagedList } from '../../ui/layout/PagedList';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 

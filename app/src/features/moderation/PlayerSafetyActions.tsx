@@ -6,8 +6,8 @@ import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
 import { confirmAction } from '../../state/overlays';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/Layout';
-import { ReportSheet } from './ReportSheet';
+import { Row } from '../../ui/layout/Layout';
+import { ComplaintSheet } from './ComplaintSheet';
 
 export function PlayerSafetyActions({ userId }: { userId: string }) {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function PlayerSafetyActions({ userId }: { userId: string }) {
       confirmLabel: t('safety.block'),
       isDestructive: true,
     });
-    if (isConfirmed) await blocking.send(input);
+    if (isConfirmed) await blocking.sendRequest(input);
   }
   return (
     <Row justify="center" isWrapping>
@@ -40,9 +40,9 @@ export function PlayerSafetyActions({ userId }: { userId: string }) {
         icon={Ban}
         label={t(isBlocked ? 'safety.unblock' : 'safety.block')}
         isPending={blocking.isPending || unblocking.isPending}
-        onPress={isBlocked ? () => unblocking.send(input) : confirmBlock}
+        onPress={isBlocked ? () => unblocking.sendRequest(input) : confirmBlock}
       />
-      {isReporting && <ReportSheet userId={userId} onClose={() => setIsReporting(false)} />}
+      {isReporting && <ComplaintSheet userId={userId} onClose={() => setIsReporting(false)} />}
     </Row>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { confirmAction } from '../../state/overlays';
 import { Button } from '../../ui/Button';
-import { Stack } from '../../ui/Layout';
+import { Stack } from '../../ui/layout/Layout';
 import { useFormat } from '../../ui/useFormat';
 
 export function UserActions({ user, onDelete }: { user: AdminUserDetails; onDelete: () => void }) {
@@ -20,12 +20,12 @@ export function UserActions({ user, onDelete }: { user: AdminUserDetails; onDele
   async function removeField(field: ProfileField) {
     const label = t(`moderation.users.remove.${field}`);
     if (await confirmChange(label, t('moderation.users.removeMessage')))
-      await removal.send({ params: { ...params, field } });
+      await removal.sendRequest({ params: { ...params, field } });
   }
 
   async function suspendUser() {
     if (await confirmChange(t('moderation.users.suspend'), t('moderation.users.suspendMessage')))
-      await suspension.send({ params });
+      await suspension.sendRequest({ params });
   }
   return (
     <Stack gap={8}>
@@ -41,7 +41,7 @@ export function UserActions({ user, onDelete }: { user: AdminUserDetails; onDele
         <Button
           label={t('moderation.users.liftSuspension')}
           isPending={reinstatement.isPending}
-          onPress={() => reinstatement.send({ params })}
+          onPress={() => reinstatement.sendRequest({ params })}
         />
       )}
       {!user.isSuspended && !user.isAdmin && (

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Card } from '../../ui/Layout';
-import { DetailRow } from '../../ui/List';
-import { QueryView } from '../../ui/QueryView';
-import { Sheet } from '../../ui/Sheet';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { Card } from '../../ui/layout/Layout';
+import { DetailRow } from '../../ui/layout/List';
+import { Sheet } from '../../ui/overlays/Sheet';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { DeleteUserSheet } from './DeleteUserSheet';

@@ -2,9 +2,9 @@ import { NOTIFICATION_CATEGORIES } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { useApiMutation } from '../../api/useApiMutation';
-import { ListCard } from '../../ui/List';
-import { Screen } from '../../ui/Screen';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { SwitchRow } from '../../ui/fields/SwitchRow';
+import { ListCard } from '../../ui/layout/List';
+import { Screen } from '../../ui/layout/Screen';
 import { Text } from '../../ui/Text';
 import { PermissionNotice } from './PermissionNotice';
 
@@ -24,7 +24,7 @@ export function NotificationSettingsScreen() {
             value={!muted.includes(category)}
             isDisabled={update.isPending}
             onChange={(isOn) =>
-              update.send({
+              update.sendRequest({
                 body: {
                   mutedCategories: isOn
                     ? muted.filter((item) => item !== category)

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import useSWR from 'swr';
 import { getNotificationPermission } from '../../platform/notifications';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
 import { enableNotifications } from './requestNotificationPermission';
 
 /** For those who declined the prompt, or never saw it because they only coach or run a club. */

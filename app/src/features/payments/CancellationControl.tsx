@@ -5,8 +5,8 @@ import type { RequestError } from '../../api/RequestError';
 import { useIsOnline } from '../../state/connection';
 import { confirmAction } from '../../state/overlays';
 import { Button } from '../../ui/Button';
-import { Stack } from '../../ui/Layout';
-import { ErrorNotice } from '../../ui/Notice';
+import { ErrorNotice } from '../../ui/feedback/Notice';
+import { Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 
 type CancellationControlProps = {

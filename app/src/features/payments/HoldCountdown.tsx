@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { closeCheckout } from '../../platform/links';
 import { useNow } from '../../state/serverTime';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
 
 const POLL_INTERVAL_MS = 4000;
 

@@ -3,9 +3,9 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../api/account';
-import type { Option } from '../../ui/Chip';
-import { Section } from '../../ui/Layout';
-import { RadioList } from '../../ui/List';
+import type { Option } from '../../ui/fields/Chip';
+import { Section } from '../../ui/layout/Layout';
+import { RadioList } from '../../ui/layout/List';
 
 export function PaymentMethodSection({
   value,

@@ -2,20 +2,20 @@ import { StackActions } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { openExternalUrl } from '../../platform/links';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
-import { Screen } from '../../ui/Screen';
-import { EmptyState } from '../../ui/StateViews';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { Screen } from '../../ui/layout/Screen';
 import { OpenInTelegramButton } from '../telegram/OpenInTelegramButton';
-import type { PaymentParams } from './screens';
 
 /**
  * The bank's page redirects here, which proves nothing about the payment. A browser that a phone
  * or Telegram opened for the checkout has no session, so it directs the user back to the app.
  */
-export function PaymentReturnScreen({ purpose, subjectId }: PaymentParams['PaymentReturn']) {
+export function PaymentReturnScreen({ purpose, subjectId }: ScreenProps<'PaymentReturn'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const userId = useUserId();

@@ -1,6 +1,6 @@
 import type { Payment } from '@padel/core/contract/payments.ts';
 import { useTranslation } from 'react-i18next';
-import { DetailRow } from '../../ui/List';
+import { DetailRow } from '../../ui/layout/List';
 import { useFormat } from '../../ui/useFormat';
 
 export function PaymentRow({ payment: { status, amountTetri } }: { payment: Payment }) {

@@ -5,24 +5,24 @@ import { formatRating, joinDetails } from '@padel/core/i18n/format.ts';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
-import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { useUserId } from '../../state/session';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Layout';
-import { PagedList } from '../../ui/PagedList';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { Card } from '../../ui/layout/Layout';
+import { PagedList } from '../../ui/layout/PagedList';
+import { Screen } from '../../ui/layout/Screen';
 import { Avatar } from '../../ui/Photo';
-import { Screen } from '../../ui/Screen';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { EmptyState } from '../../ui/StateViews';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
-import type { PlayerParams } from './screens';
 import { useCityName } from './useCityName';
 
-type Params = PlayerParams['CityRanking'];
+type Params = ScreenProps<'CityRanking'>;
 
 const ORIGINS = ['top', 'caller'] as const;
 

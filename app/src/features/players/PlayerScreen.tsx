@@ -1,29 +1,29 @@
 import { parseEnum, SPORTS } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useParamsUpdater } from '../../navigation/useAppNavigation';
+import { useSportChoice } from '../../components/choices';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { useUserId } from '../../state/session';
-import { Row, Stack } from '../../ui/Layout';
-import { ListRow } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
+import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { Row, Stack } from '../../ui/layout/Layout';
+import { ListRow } from '../../ui/layout/List';
+import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { Avatar } from '../../ui/Photo';
-import { PlaceholderScreen, Screen } from '../../ui/Screen';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Heading, Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { PlayerSafetyActions } from '../moderation/PlayerSafetyActions';
-import { useSportChoice } from '../profiles/choices';
 import { TournamentResultsSection } from '../tournaments/TournamentResultsSection';
 import { RatingLinks } from './RatingLinks';
 import { RatingOverview } from './RatingOverview';
 import { RecentMatchesSection } from './RecentMatchesSection';
-import type { PlayerParams } from './screens';
 import { useCityName } from './useCityName';
 
-export function PlayerScreen({ userId, sport }: PlayerParams['Player']) {
+export function PlayerScreen({ userId, sport }: ScreenProps<'Player'>) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
-  const updateParams = useParamsUpdater<PlayerParams['Player']>();
+  const updateParams = useParamsUpdater<ScreenProps<'Player'>>();
   const sportChoice = useSportChoice();
   const isOwnProfile = useUserId() === userId;
   const query = useApiQuery('GET /players/:userId', {

@@ -7,14 +7,14 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ListCard, ListRow } from '../../ui/List';
-import { PagedList } from '../../ui/PagedList';
-import { Screen } from '../../ui/Screen';
-import { EmptyState } from '../../ui/StateViews';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { PagedList } from '../../ui/layout/PagedList';
+import { Screen } from '../../ui/layout/Screen';
 import { useFormat } from '../../ui/useFormat';
-import { formatRatingTransition, RatingDelta } from './RatingDelta';
-import type { PlayerParams } from './screens';
+import { formatRatingTransition, RatingDelta } from '../ratings/RatingDelta';
 
 const REASON_ICONS = {
   questionnaire: ClipboardList,
@@ -46,7 +46,7 @@ function HistoryRow({ entry }: { entry: RatingHistoryEntry }) {
   );
 }
 
-export function RatingHistoryScreen({ userId, sport }: PlayerParams['RatingHistory']) {
+export function RatingHistoryScreen({ userId, sport }: ScreenProps<'RatingHistory'>) {
   const { t } = useTranslation();
   const query = useApiList('GET /players/:userId/rating-history', {
     params: { userId },

@@ -4,8 +4,8 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ListCard, ListRow } from '../../ui/List';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { ListCard, ListRow } from '../../ui/layout/List';
 
 /** The rows for the city ranking and the rating history. `children` are further rows. */
 export function RatingLinks({

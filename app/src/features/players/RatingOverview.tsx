@@ -3,10 +3,10 @@ import type { Rating } from '@padel/core/contract/profiles.ts';
 import { MAX_UNVERIFIED_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../ui/Layout';
-import { Notice } from '../../ui/Notice';
-import { RatingCard } from '../profiles/RatingCard';
-import { RatingChart } from './RatingChart';
+import { Notice } from '../../ui/feedback/Notice';
+import { Stack } from '../../ui/layout/Layout';
+import { RatingCard } from '../ratings/RatingCard';
+import { RatingChart } from '../ratings/RatingChart';
 import { useCityName } from './useCityName';
 
 export function RatingOverview({ profile, rating }: { profile: PlayerProfile; rating: Rating }) {

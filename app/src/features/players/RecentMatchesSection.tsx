@@ -3,11 +3,11 @@ import { computeSetDifference, formatScore } from '@padel/core/domain/matchScore
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Section } from '../../ui/Layout';
-import { ListCard, ListRow } from '../../ui/List';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { Section } from '../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../ui/layout/List';
 import { useFormat } from '../../ui/useFormat';
-import { RatingDelta } from './RatingDelta';
+import { RatingDelta } from '../ratings/RatingDelta';
 
 function getOutcome(setDifference: number) {
   if (setDifference === 0) return 'draw';

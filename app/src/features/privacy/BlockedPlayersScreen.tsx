@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
 import { IconButton } from '../../ui/Button';
-import { ListCard, ListRow } from '../../ui/List';
-import { PagedList } from '../../ui/PagedList';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { PagedList } from '../../ui/layout/PagedList';
+import { Screen } from '../../ui/layout/Screen';
 import { Avatar } from '../../ui/Photo';
-import { Screen } from '../../ui/Screen';
-import { EmptyState } from '../../ui/StateViews';
 import { useFormat } from '../../ui/useFormat';
 
 function BlockedPlayerRow({ player }: { player: UserSummary }) {
@@ -26,7 +26,7 @@ function BlockedPlayerRow({ player }: { player: UserSummary }) {
             icon={X}
             color="textMuted"
             label={t('safety.unblockPlayer', { name })}
-            onPress={() => unblocking.send({ params: { userId: player.id } })}
+            onPress={() => unblocking.sendRequest({ params: { userId: player.id } })}
           />
         }
       />

@@ -4,10 +4,10 @@ import { useMe } from '../../api/account';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
 import { confirmAction } from '../../state/overlays';
-import { ListCard, ListRow } from '../../ui/List';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { Avatar } from '../../ui/Photo';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { PlaceholderScreen, Screen } from '../../ui/Screen';
 import { useFormat } from '../../ui/useFormat';
 import { DeletionConsequences } from './DeletionConsequences';
 import { DeletionSummary } from './DeletionSummary';
@@ -36,7 +36,7 @@ export function ConfirmDeletionStep({ onDeleted }: { onDeleted: () => Promise<vo
       confirmLabel: t('deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await deletion.send({});
+    if (isConfirmed) await deletion.sendRequest({});
   }
   return (
     <Screen

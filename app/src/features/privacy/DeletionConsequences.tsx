@@ -1,8 +1,8 @@
 import type { DeletionPreview } from '@padel/core/contract/privacy.ts';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../ui/Layout';
-import { DetailRow } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
+import { Card } from '../../ui/layout/Layout';
+import { DetailRow } from '../../ui/layout/List';
 import { Heading } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 

@@ -2,7 +2,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../ui/List';
+import { ListCard, ListRow } from '../../ui/layout/List';
 
 const EFFECTS = [
   { name: 'erased', icon: Eraser },

@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { downloadFile } from '../../api/downloadFile';
-import { ListRow } from '../../ui/List';
+import { ListRow } from '../../ui/layout/List';
 
 export function DownloadDataRow() {
   const { t } = useTranslation();

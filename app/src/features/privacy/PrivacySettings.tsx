@@ -1,8 +1,8 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ListCard, ListRow } from '../../ui/List';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { ListCard, ListRow } from '../../ui/layout/List';
 import { DownloadDataRow } from './DownloadDataRow';
 
 export function PrivacySettings() {

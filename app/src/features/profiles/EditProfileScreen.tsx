@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useForm } from '../../api/useForm';
-import { useGoBack } from '../../navigation/useAppNavigation';
-import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { pickPhotos } from '../../platform/files';
+import { useGoBack } from '../../screenPaths/useAppNavigation';
+import { useDiscardGuard } from '../../screenPaths/useDiscardGuard';
 import { Button } from '../../ui/Button';
-import { Row, Stack } from '../../ui/Layout';
+import { TextField } from '../../ui/fields/TextField';
+import { Row, Stack } from '../../ui/layout/Layout';
+import { Screen } from '../../ui/layout/Screen';
 import { Avatar } from '../../ui/Photo';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Screen } from '../../ui/Screen';
-import { TextField } from '../../ui/TextField';
 
 export function EditProfileScreen() {
   const { t } = useTranslation();
@@ -20,12 +20,12 @@ export function EditProfileScreen() {
   const form = useForm('PATCH /me', { displayName: me?.displayName ?? '' }, { onSuccess: goBack });
   const upload = useApiMutation('PUT /me/photo');
   const removal = useApiMutation('DELETE /me/photo');
-  const saveName = () => form.submit({ body: form.values });
+  const saveName = () => form.submitForm({ body: form.values });
   useDiscardGuard(form);
 
   async function replacePhoto() {
     const [photo] = await pickPhotos(1);
-    if (photo) await upload.send({ file: photo.content });
+    if (photo) await upload.sendRequest({ file: photo.content });
   }
   return (
     <Screen
@@ -52,7 +52,7 @@ export function EditProfileScreen() {
             variant="secondaryDestructive"
             label={t('profile.removePhoto')}
             isPending={removal.isPending}
-            onPress={() => removal.send({})}
+            onPress={() => removal.sendRequest({})}
           />
         ) : null}
       </Row>

@@ -4,18 +4,18 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useSportChoice } from '../../components/choices';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
-import { Card, Section, Stack } from '../../ui/Layout';
-import { ListRow } from '../../ui/List';
-import { QueryView } from '../../ui/QueryView';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { EmptyState } from '../../ui/StateViews';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { Card, Section, Stack } from '../../ui/layout/Layout';
+import { ListRow } from '../../ui/layout/List';
 import { RatingLinks } from '../players/RatingLinks';
 import { RatingOverview } from '../players/RatingOverview';
 import { RecentMatchesSection } from '../players/RecentMatchesSection';
-import { useSportChoice } from './choices';
-import { RatingCard } from './RatingCard';
+import { RatingCard } from '../ratings/RatingCard';
 
 /** The parts of the own profile that depend on the sport. `children` follows the rating card. */
 export function RatingSection({ me, children }: { me: Me; children: ReactNode }) {

@@ -6,18 +6,18 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { signOut } from '../../api/signOut';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useCityChoice, useLanguageChoice } from '../../components/choices';
 import { getInitData } from '../../platform/telegram';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { requestLocation, useDistances } from '../../state/location';
 import { confirmAction } from '../../state/overlays';
-import { ChipField } from '../../ui/Chip';
-import { ListCard, ListRow } from '../../ui/List';
-import { Screen } from '../../ui/Screen';
-import { SelectField } from '../../ui/Select';
+import { ChipField } from '../../ui/fields/Chip';
+import { SelectField } from '../../ui/fields/Select';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { Screen } from '../../ui/layout/Screen';
 import { LegalLinks } from '../legal/LegalLinks';
 import { PrivacySettings } from '../privacy/PrivacySettings';
 import { TelegramSettings } from '../telegram/TelegramSettings';
-import { useCityChoice, useLanguageChoice } from './choices';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

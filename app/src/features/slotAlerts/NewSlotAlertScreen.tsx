@@ -8,21 +8,21 @@ import { useSport, useToday } from '../../api/account';
 import { type RequestError, translateError } from '../../api/RequestError';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { parseCourtSearch } from '../../components/courtSearch';
+import { TimeWindowSheet } from '../../components/TimeWindowSheet';
+import { useDurationOptions } from '../../components/useDurationOptions';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { showToast } from '../../state/overlays';
-import { PickerField } from '../../ui/Field';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
+import { PickerField } from '../../ui/fields/Field';
+import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { PlaceholderScreen, Screen } from '../../ui/Screen';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { useDurationOptions } from '../../ui/useDurationOptions';
-import { parseCourtSearch } from '../courts/courtSearch';
-import { TimeWindowSheet } from '../courts/TimeWindowSheet';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
-import type { SlotAlertParams } from './screens';
 import { SlotAlertCard } from './SlotAlertCard';
 
-type Params = SlotAlertParams['NewSlotAlert'];
+type Params = ScreenProps<'NewSlotAlert'>;
 
 /** Offers the slot that a `slot_alert_has_free_slot` error names. */
 function FreeSlotAction({ error }: { error: RequestError }) {
@@ -87,7 +87,7 @@ export function NewSlotAlertScreen({ clubId, cityId, ...params }: Params) {
         label={t('slotAlerts.create')}
         isPending={creation.isPending}
         error={creation.error}
-        onPress={() => creation.send({ body: { ...search, clubId, cityId } })}
+        onPress={() => creation.sendRequest({ body: { ...search, clubId, cityId } })}
       />
     );
   return (

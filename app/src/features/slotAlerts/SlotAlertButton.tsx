@@ -1,12 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { useCity, useSport } from '../../api/account';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { CourtSearch } from '../../components/courtSearch';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
-import type { CourtSearch } from '../courts/courtSearch';
-import type { SlotAlertParams } from './screens';
 
-type SlotAlertButtonProps = Pick<SlotAlertParams['NewSlotAlert'], 'clubId' | 'sport'> & {
+type SlotAlertButtonProps = Pick<ScreenProps<'NewSlotAlert'>, 'clubId' | 'sport'> & {
   search: Partial<CourtSearch>;
 };
 

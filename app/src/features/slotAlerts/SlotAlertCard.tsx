@@ -3,7 +3,7 @@ import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
 import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Row, Stack } from '../../ui/Layout';
+import { Card, Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 

@@ -4,12 +4,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { confirmAction } from '../../state/overlays';
 import { Button, IconButton } from '../../ui/Button';
-import { PagedList } from '../../ui/PagedList';
-import { Screen } from '../../ui/Screen';
-import { EmptyState } from '../../ui/StateViews';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { PagedList } from '../../ui/layout/PagedList';
+import { Screen } from '../../ui/layout/Screen';
 import { SlotAlertCard } from './SlotAlertCard';
 
 function SlotAlertRow({ alert }: { alert: SlotAlert }) {
@@ -23,7 +23,7 @@ function SlotAlertRow({ alert }: { alert: SlotAlert }) {
       confirmLabel: t('slotAlerts.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await deletion.send({ params: { alertId: alert.id } });
+    if (isConfirmed) await deletion.sendRequest({ params: { alertId: alert.id } });
   }
   return (
     <SlotAlertCard

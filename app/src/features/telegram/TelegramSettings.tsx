@@ -10,7 +10,7 @@ import { openExternalUrl } from '../../platform/links';
 import { getInitData } from '../../platform/telegram';
 import { confirmAction, showToast } from '../../state/overlays';
 import { requestPhoneVerification } from '../../state/phoneVerification';
-import { ListCard, ListRow } from '../../ui/List';
+import { ListCard, ListRow } from '../../ui/layout/List';
 
 function UnlinkRow() {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ function UnlinkRow() {
       confirmLabel: t('telegram.unlink'),
       isDestructive: true,
     });
-    if (isConfirmed) await unlinking.send({});
+    if (isConfirmed) await unlinking.sendRequest({});
   }
   return <ListRow icon={Unlink} label={t('telegram.unlink')} onPress={unlinkTelegram} />;
 }

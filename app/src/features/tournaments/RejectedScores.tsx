@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RequestError, translateError } from '../../api/RequestError';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
 import { removeScore, useQueuedScores } from './scoreQueue';
 
 /** The queued scores that the server refused: those of one tournament, or all. */

@@ -1,9 +1,9 @@
 import type { TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LevelBadges } from '../../components/LevelRequirement';
 import { Badge } from '../../ui/Badge';
-import { Row } from '../../ui/Layout';
-import { LevelBadges } from '../profiles/LevelRequirement';
+import { Row } from '../../ui/layout/Layout';
 import { useTournamentText } from './useTournamentText';
 
 const STATUS_TONES = { running: 'accent', finished: 'neutral', cancelled: 'danger' } as const;

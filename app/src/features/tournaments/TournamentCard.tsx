@@ -2,9 +2,9 @@ import type { TournamentSummary } from '@padel/core/contract/tournamentViews.ts'
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Badge } from '../../ui/Badge';
-import { Card, Row, Stack } from '../../ui/Layout';
+import { Card, Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';

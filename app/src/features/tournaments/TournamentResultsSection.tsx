@@ -3,11 +3,11 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Badge } from '../../ui/Badge';
-import { Section } from '../../ui/Layout';
-import { ListCard, ListRow } from '../../ui/List';
-import { ShowMoreButton } from '../../ui/ShowMoreButton';
+import { Section } from '../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { ShowMoreButton } from '../../ui/layout/ShowMoreButton';
 import { useFormat } from '../../ui/useFormat';
 import { useTournamentText } from './useTournamentText';
 

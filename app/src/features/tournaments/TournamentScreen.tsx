@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { PlaceholderScreen } from '../../ui/Screen';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { PlaceholderScreen } from '../../ui/layout/Screen';
 import { DetailsView } from './details/DetailsView';
 import { LiveView } from './live/LiveView';
-import type { TournamentParams } from './screens';
 
 /** Both views are in one bundle, so neither needs a download at the side of the court. */
-export function TournamentScreen({ tournamentId, section }: TournamentParams['Tournament']) {
+export function TournamentScreen({ tournamentId, section }: ScreenProps<'Tournament'>) {
   const { t } = useTranslation();
   const query = useApiQuery(
     'GET /tournaments/:tournamentId',

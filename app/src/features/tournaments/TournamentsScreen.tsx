@@ -4,19 +4,19 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { useSport } from '../../api/account';
 import { useApiList } from '../../api/useApiList';
-import { useAppNavigation, useParamsUpdater } from '../../navigation/useAppNavigation';
+import { CityHeader } from '../../components/CityHeader';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { usePreferences } from '../../state/preferences';
-import { PagedList } from '../../ui/PagedList';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { PagedList } from '../../ui/layout/PagedList';
+import { Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { Screen } from '../../ui/Screen';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { EmptyState } from '../../ui/StateViews';
-import { TabHeader } from '../courts/TabHeader';
 import { RejectedScores } from './RejectedScores';
-import type { TournamentTabParams } from './screens';
 import { TournamentCard } from './TournamentCard';
 
-type Params = NonNullable<TournamentTabParams['Tournaments']>;
+type Params = ScreenProps<'Tournaments'>;
 
 const PERIODS = ['week', 'later', 'mine'] as const;
 
@@ -31,7 +31,7 @@ export function TournamentsScreen(params: Params) {
   return (
     <Screen
       title={t('tournaments.title')}
-      header={<TabHeader title={t('tournaments.title')} />}
+      header={<CityHeader title={t('tournaments.title')} />}
       isScrollable={false}
       footer={
         <PrimaryAction

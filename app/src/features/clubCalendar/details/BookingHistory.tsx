@@ -2,7 +2,7 @@ import type { BookingHistoryEntry } from '@padel/core/contract/clubBookings.ts';
 import { DESK_PAYMENT_METHODS, parseEnum } from '@padel/core/enums.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { Section, Stack } from '../../../ui/Layout';
+import { Section, Stack } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 

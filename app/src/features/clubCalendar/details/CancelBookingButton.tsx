@@ -36,7 +36,10 @@ export function CancelBookingButton({ clubId, booking, scope }: CancelBookingBut
       isDestructive: true,
     });
     if (isConfirmed)
-      await cancellation.send({ params: { clubId, bookingId: booking.id }, body: { scope } });
+      await cancellation.sendRequest({
+        params: { clubId, bookingId: booking.id },
+        body: { scope },
+      });
   }
   return (
     <Button

@@ -1,11 +1,11 @@
 import type { Cancellation } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { Section } from '../../../ui/Layout';
-import { ListCard, ListRow } from '../../../ui/List';
+import { describeEntry } from '../../../components/calendarEntryText';
+import { PhoneLink } from '../../../components/PhoneLink';
+import { Section } from '../../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../../ui/layout/List';
 import { useFormat } from '../../../ui/useFormat';
-import { describeEntry } from '../describeEntry';
-import { PhoneLink } from './PhoneLink';
 
 type CancellationListProps = {
   title: string;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../ui/Button';
-import { Row, Stack } from '../../../ui/Layout';
-import { Sheet } from '../../../ui/Sheet';
+import { Row, Stack } from '../../../ui/layout/Layout';
+import { Sheet } from '../../../ui/overlays/Sheet';
 import { Heading } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
 

@@ -1,16 +1,14 @@
-import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import type { Selection } from '../useSelection';
-import { BlockDetails } from './BlockDetails';
 import { BookingDetails } from './BookingDetails';
-import { EventDetails } from './EventDetails';
-
-export type DetailsProps = { day: CalendarDay; id: string; onClose: () => void };
+import { CourtBlockDetails } from './CourtBlockDetails';
+import type { DetailsProps } from './DetailsProps';
+import { ReservationDetails } from './ReservationDetails';
 
 const COMPONENT_BY_KIND = {
   booking: BookingDetails,
-  block: BlockDetails,
-  lesson: EventDetails,
-  tournament: EventDetails,
+  block: CourtBlockDetails,
+  lesson: ReservationDetails,
+  tournament: ReservationDetails,
 };
 
 export function EntryDetails({

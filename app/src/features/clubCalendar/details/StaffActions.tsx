@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useNow } from '../../../state/serverTime';
 import { Button } from '../../../ui/Button';
-import { ButtonRow } from '../../consoles/ButtonRow';
+import { ButtonRow } from '../../../ui/layout/ButtonRow';
 import { EditBookingSheet } from '../forms/EditBookingSheet';
 import { MoveBookingSheet } from '../forms/MoveBookingSheet';
 import { CancelBookingButton } from './CancelBookingButton';
@@ -38,7 +38,7 @@ export function StaffActions({ day, booking }: { day: CalendarDay; booking: Club
             label={t(isNoShow ? 'calendar.clearNoShow' : 'calendar.noShow')}
             isPending={noShow.isPending}
             onPress={() =>
-              noShow.send({ params: { clubId, bookingId }, body: { isNoShow: !isNoShow } })
+              noShow.sendRequest({ params: { clubId, bookingId }, body: { isNoShow: !isNoShow } })
             }
           />
         )}

@@ -1,7 +1,7 @@
 import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import type { Cell } from '../grid/gridLayout';
-import { BlockSheet } from './BlockSheet';
+import { CourtBlockSheet } from './CourtBlockSheet';
 import { MoveBookingSheet } from './MoveBookingSheet';
 import { NewBookingSheet } from './NewBookingSheet';
 
@@ -32,6 +32,6 @@ export function CalendarForm({ request, onBlockCreated, ...sheet }: CalendarForm
         />
       );
     case 'block':
-      return <BlockSheet {...sheet} onCreated={onBlockCreated} />;
+      return <CourtBlockSheet {...sheet} onCreated={onBlockCreated} />;
   }
 }

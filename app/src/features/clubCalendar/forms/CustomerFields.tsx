@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { BoundField } from '../../../ui/Field';
-import { FieldPair } from '../../../ui/FieldPair';
-import { TextField } from '../../../ui/TextField';
+import type { BoundField } from '../../../ui/fields/Field';
+import { FieldPair } from '../../../ui/fields/FieldPair';
+import { TextField } from '../../../ui/fields/TextField';
 import { useIsWide } from '../../../ui/theme';
 
 type CustomerFieldsProps = {

@@ -2,9 +2,9 @@ import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import { formatPhone } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { FormSheet } from '../../../ui/FormSheet';
-import { MoneyField } from '../../../ui/MoneyField';
-import { TextField } from '../../../ui/TextField';
+import { MoneyField } from '../../../ui/fields/MoneyField';
+import { TextField } from '../../../ui/fields/TextField';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { CustomerFields } from './CustomerFields';
 
 type EditBookingSheetProps = { clubId: string; booking: BookingEntry; onClose: () => void };
@@ -28,7 +28,7 @@ export function EditBookingSheet({ clubId, booking, onClose }: EditBookingSheetP
       customerName,
       customerPhone: customerPhone.trim() || null,
     };
-    return form.submit({
+    return form.submitForm({
       params: { clubId, bookingId: booking.id },
       body: { ...details, ...customer },
     });

@@ -5,15 +5,15 @@ import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { useParamsUpdater } from '../../../navigation/useAppNavigation';
-import { FieldPair } from '../../../ui/FieldPair';
-import { MoneyField } from '../../../ui/MoneyField';
+import { describeEntry } from '../../../components/calendarEntryText';
+import type { ScreenProps } from '../../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
+import { FieldPair } from '../../../ui/fields/FieldPair';
+import { MoneyField } from '../../../ui/fields/MoneyField';
+import { Sheet } from '../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
-import type { ConsoleParams } from '../../consoles/screens';
-import { describeEntry } from '../describeEntry';
 import type { Cell } from '../grid/gridLayout';
 import { DurationField, SlotFields } from './SlotFields';
 import { useStaffQuote } from './useStaffQuote';
@@ -30,7 +30,7 @@ type MoveBookingSheetProps = {
 export function MoveBookingSheet({ day, booking, mode, target, onClose }: MoveBookingSheetProps) {
   const { t } = useTranslation();
   const { formatDay, formatPrice } = useFormat();
-  const updateParams = useParamsUpdater<ConsoleParams['ClubConsole']>();
+  const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   const currentMinutes = (Date.parse(booking.endsAt) - Date.parse(booking.startsAt)) / MINUTE_MS;
   const initialValues = {
     ...target,
@@ -61,7 +61,7 @@ export function MoveBookingSheet({ day, booking, mode, target, onClose }: MoveBo
       isPending={form.isPending || quote.isLoading}
       error={form.error ?? quote.error}
       onPress={() =>
-        first && form.submit({ params, body: { ...form.values, startsAt: first.startsAt } })
+        first && form.submitForm({ params, body: { ...form.values, startsAt: first.startsAt } })
       }
     />
   );

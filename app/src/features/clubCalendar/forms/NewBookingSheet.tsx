@@ -4,18 +4,18 @@ import { MAX_SERIES_WEEKS } from '@padel/core/domain/staffBookings.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { useParamsUpdater } from '../../../navigation/useAppNavigation';
+import type { ScreenProps } from '../../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
 import { showToast } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
-import { FieldPair } from '../../../ui/FieldPair';
-import { MoneyField } from '../../../ui/MoneyField';
-import { Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/feedback/Notice';
+import { FieldPair } from '../../../ui/fields/FieldPair';
+import { MoneyField } from '../../../ui/fields/MoneyField';
+import { SelectField } from '../../../ui/fields/Select';
+import { TextField } from '../../../ui/fields/TextField';
+import { Sheet } from '../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { SelectField } from '../../../ui/Select';
-import { Sheet } from '../../../ui/Sheet';
-import { TextField } from '../../../ui/TextField';
 import { useFormat } from '../../../ui/useFormat';
-import type { ConsoleParams } from '../../consoles/screens';
 import { type Cell, findFreeCell } from '../grid/gridLayout';
 import { CustomerFields } from './CustomerFields';
 import { DurationField, SlotFields } from './SlotFields';
@@ -35,7 +35,7 @@ type NewBookingSheetProps = { day: CalendarDay; cell: Cell | undefined; onClose:
 export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const updateParams = useParamsUpdater<ConsoleParams['ClubConsole']>();
+  const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   const nowMs = useNow();
   const [initialValues] = useState(() => ({
     ...DEFAULT_VALUES,
@@ -56,7 +56,7 @@ export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
   async function createBooking() {
     if (!first || quote.refusal) return;
     const customerPhone = values.customerPhone.trim() || null;
-    await form.submit({
+    await form.submitForm({
       params: { clubId: day.clubId },
       body: { ...values, customerPhone, startsAt: first.startsAt, skippedDates: conflictDates },
     });

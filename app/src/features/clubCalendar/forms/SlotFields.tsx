@@ -4,12 +4,12 @@ import { GRID_STEP_MINUTES, LATEST_CLOSING_MINUTE } from '@padel/core/domain/ope
 import { MAX_STAFF_BOOKING_MINUTES } from '@padel/core/domain/staffBookings.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ChipField } from '../../../ui/Chip';
-import { DateField } from '../../../ui/DateField';
-import type { BoundField, FieldProps } from '../../../ui/Field';
-import { Row, Stack } from '../../../ui/Layout';
-import { Stepper } from '../../../ui/Stepper';
-import { TimeField } from '../../../ui/TimeField';
+import { ChipField } from '../../../ui/fields/Chip';
+import { DateField } from '../../../ui/fields/DateField';
+import type { BoundField, FieldProps } from '../../../ui/fields/Field';
+import { Stepper } from '../../../ui/fields/Stepper';
+import { TimeField } from '../../../ui/fields/TimeField';
+import { Row, Stack } from '../../../ui/layout/Layout';
 import { useFormat } from '../../../ui/useFormat';
 import type { Cell } from '../grid/gridLayout';
 

@@ -1,6 +1,6 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../../ui/Layout';
+import { Stack } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { useIsWide } from '../../../ui/theme';
 import { MAX_FONT_SCALE } from './gridLayout';

@@ -3,7 +3,7 @@ import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalend
 import { useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { useNow } from '../../../state/serverTime';
-import { Card } from '../../../ui/Layout';
+import { Card } from '../../../ui/layout/Layout';
 import { createStyles, MIN_TOUCH_SIZE, useIsWide } from '../../../ui/theme';
 import { CourtColumn } from './CourtColumn';
 import { CourtHeader } from './CourtHeader';

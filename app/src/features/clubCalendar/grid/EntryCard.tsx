@@ -2,9 +2,9 @@ import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
+import { describeEntry, getEntryNote } from '../../../components/calendarEntryText';
 import { RADIUS, TONES, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { describeEntry, getEntryNote } from '../describeEntry';
 import { EntryText, LINE_HEIGHT } from './EntryText';
 import { computeFrame, getRowInterval, type Grid } from './gridLayout';
 

@@ -1,5 +1,5 @@
 import { PixelRatio } from 'react-native';
-import { Row } from '../../../ui/Layout';
+import { Row } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme';
 import { MAX_FONT_SCALE } from './gridLayout';

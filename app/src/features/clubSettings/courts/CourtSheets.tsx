@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
-import { ChipField } from '../../../ui/Chip';
-import type { BoundField } from '../../../ui/Field';
-import { FormSheet } from '../../../ui/FormSheet';
-import { ListCard } from '../../../ui/List';
-import { SwitchRow } from '../../../ui/SwitchRow';
-import { TextField } from '../../../ui/TextField';
+import { ChipField } from '../../../ui/fields/Chip';
+import type { BoundField } from '../../../ui/fields/Field';
+import { SwitchRow } from '../../../ui/fields/SwitchRow';
+import { TextField } from '../../../ui/fields/TextField';
+import { ListCard } from '../../../ui/layout/List';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 type CourtValues = Pick<CourtSettings, 'name' | 'sport' | 'isIndoor'>;
@@ -46,7 +46,7 @@ export function NewCourtSheet({ club, onClose }: SettingsSheetProps) {
     <FormSheet
       title={t('clubSettings.courts.add')}
       form={form}
-      onSubmit={() => form.submit({ params: { clubId: club.id }, body: form.values })}
+      onSubmit={() => form.submitForm({ params: { clubId: club.id }, body: form.values })}
       onClose={onClose}
     >
       <CourtFields bindField={form.bindField} />
@@ -78,13 +78,13 @@ export function EditCourtSheet({
         isDestructive: true,
       }));
     if (isConfirmed)
-      await form.submit({ params, body: { ...form.values, isArchived: !isArchived } });
+      await form.submitForm({ params, body: { ...form.values, isArchived: !isArchived } });
   }
   return (
     <FormSheet
       title={name}
       form={form}
-      onSubmit={() => form.submit({ params, body: form.values })}
+      onSubmit={() => form.submitForm({ params, body: form.values })}
       onClose={onClose}
     >
       <CourtFields bindField={form.bindField} />

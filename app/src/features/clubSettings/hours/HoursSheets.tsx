@@ -5,13 +5,13 @@ import { findWeekdayHours } from '@padel/core/domain/openingHours.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useForm } from '../../../api/useForm';
+import { DayHoursField } from '../../../components/DayHoursField';
 import { Button } from '../../../ui/Button';
-import { DateField } from '../../../ui/DateField';
-import { DayHoursField } from '../../../ui/DayHoursField';
-import type { BoundField } from '../../../ui/Field';
-import { FormSheet } from '../../../ui/FormSheet';
+import { DateField } from '../../../ui/fields/DateField';
+import type { BoundField } from '../../../ui/fields/Field';
+import { WeekdaysField } from '../../../ui/fields/WeekdaysField';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { useFormat } from '../../../ui/useFormat';
-import { WeekdaysField } from '../../../ui/WeekdaysField';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 const DEFAULT_INTERVAL = { start: 480, end: 1380 };
@@ -44,7 +44,7 @@ export function WeeklyHoursSheet({
     <FormSheet
       title={t('courts.openingHours')}
       form={form}
-      onSubmit={() => form.submit({ params: { clubId: club.id }, body: form.values })}
+      onSubmit={() => form.submitForm({ params: { clubId: club.id }, body: form.values })}
       onClose={onClose}
     >
       <WeekdaysField {...form.bindField('weekdayIndexes')} />
@@ -75,7 +75,7 @@ export function OverrideSheet({
     <FormSheet
       title={existingDate ? formatDate(existingDate, 'long') : t('clubSettings.hours.addOverride')}
       form={form}
-      onSubmit={() => form.submit({ params, body: { intervals } })}
+      onSubmit={() => form.submitForm({ params, body: { intervals } })}
       onClose={onClose}
     >
       {!existingDate && (
@@ -91,7 +91,7 @@ export function OverrideSheet({
         <Button
           label={t('clubSettings.hours.useWeekly')}
           isPending={deletion.isPending}
-          onPress={() => deletion.send({ params })}
+          onPress={() => deletion.sendRequest({ params })}
         />
       ) : null}
     </FormSheet>

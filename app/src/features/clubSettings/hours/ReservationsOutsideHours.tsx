@@ -3,10 +3,10 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
-import { useParamsUpdater } from '../../../navigation/useAppNavigation';
-import { ListCard, ListRow } from '../../../ui/List';
-import { Notice } from '../../../ui/Notice';
-import { ShowMoreButton } from '../../../ui/ShowMoreButton';
+import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
+import { Notice } from '../../../ui/feedback/Notice';
+import { ListCard, ListRow } from '../../../ui/layout/List';
+import { ShowMoreButton } from '../../../ui/layout/ShowMoreButton';
 import { useFormat } from '../../../ui/useFormat';
 import type { SectionProps } from '../useClubSettings';
 

@@ -8,7 +8,7 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
 import { Badge } from '../../../ui/Badge';
 import { IconButton } from '../../../ui/Button';
-import { Card, Row } from '../../../ui/Layout';
+import { Card, Row } from '../../../ui/layout/Layout';
 import { Photo } from '../../../ui/Photo';
 import { useIsWide } from '../../../ui/theme';
 
@@ -27,7 +27,7 @@ export function PhotoCard({ club, photoId }: { club: ClubSettings; photoId: stri
       confirmLabel: t('clubSettings.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await deletion.send({ params });
+    if (isConfirmed) await deletion.sendRequest({ params });
   }
   return (
     <Card
@@ -48,7 +48,7 @@ export function PhotoCard({ club, photoId }: { club: ClubSettings; photoId: stri
           icon={ArrowLeft}
           label={t('clubSettings.photos.moveEarlier')}
           isDisabled={index === 0}
-          onPress={() => move.send({ params, body: { index: index - 1 } })}
+          onPress={() => move.sendRequest({ params, body: { index: index - 1 } })}
         />
         <IconButton
           icon={Trash2}
@@ -60,7 +60,7 @@ export function PhotoCard({ club, photoId }: { club: ClubSettings; photoId: stri
           icon={ArrowRight}
           label={t('clubSettings.photos.moveLater')}
           isDisabled={index === club.photoIds.length - 1}
-          onPress={() => move.send({ params, body: { index: index + 1 } })}
+          onPress={() => move.sendRequest({ params, body: { index: index + 1 } })}
         />
       </Row>
     </Card>

@@ -23,7 +23,7 @@ export function usePhotoUpload(clubId: string) {
     for (const [photoIndex, { name, content }] of photos.entries()) {
       fileNameRef.current = name;
       setBatch({ photoIndex, photoCount: photos.length });
-      await upload.send({ params: { clubId }, file: content });
+      await upload.sendRequest({ params: { clubId }, file: content });
     }
     setBatch(undefined);
   }

@@ -7,7 +7,7 @@ import {
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
-import { Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/feedback/Notice';
 import { useFormat } from '../../../ui/useFormat';
 
 /** Names the courts and the override dates that have open time with no price. */

@@ -7,14 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
-import { DateField } from '../../../ui/DateField';
-import { FormSheet } from '../../../ui/FormSheet';
-import { IntervalField } from '../../../ui/IntervalField';
-import { MoneyField } from '../../../ui/MoneyField';
-import { Notice } from '../../../ui/Notice';
-import { SelectAllField } from '../../../ui/SelectAllField';
+import { Notice } from '../../../ui/feedback/Notice';
+import { DateField } from '../../../ui/fields/DateField';
+import { IntervalField } from '../../../ui/fields/IntervalField';
+import { MoneyField } from '../../../ui/fields/MoneyField';
+import { SelectAllField } from '../../../ui/fields/SelectAllField';
+import { WeekdaysField } from '../../../ui/fields/WeekdaysField';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { WEEKDAY_INDEXES } from '../../../ui/useFormat';
-import { WeekdaysField } from '../../../ui/WeekdaysField';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 export type PriceSelection = Interval & {
@@ -48,7 +48,7 @@ export function PriceSheet({ club, selection, onSaved, onClose }: PriceSheetProp
 
   async function saveRate(hourlyRateTetri: number | null) {
     const body = { ...values, hourlyRateTetri };
-    if (await form.submit({ params: { clubId: club.id }, body })) onSaved(values.effectiveDate);
+    if (await form.submitForm({ params: { clubId: club.id }, body })) onSaved(values.effectiveDate);
   }
 
   async function removeRate() {

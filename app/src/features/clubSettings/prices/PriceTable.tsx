@@ -4,7 +4,7 @@ import { mergeIntervals } from '@padel/core/domain/intervals.ts';
 import { listWeeklySegments, type PriceSegment } from '@padel/core/domain/priceEditing.ts';
 import { formatIntervals } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { Card, Row, Stack } from '../../../ui/Layout';
+import { Card, Row, Stack } from '../../../ui/layout/Layout';
 import { Heading, Text } from '../../../ui/Text';
 import { RADIUS, TONES, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';

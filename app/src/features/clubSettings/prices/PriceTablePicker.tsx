@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
 import { IconButton } from '../../../ui/Button';
-import { ChipField } from '../../../ui/Chip';
-import type { BoundField } from '../../../ui/Field';
-import { Row, Stack } from '../../../ui/Layout';
+import { ChipField } from '../../../ui/fields/Chip';
+import type { BoundField } from '../../../ui/fields/Field';
+import { Row, Stack } from '../../../ui/layout/Layout';
 
 /** Switches between the table in force and the scheduled ones, and deletes a scheduled one. */
 export function PriceTablePicker({
@@ -31,7 +31,7 @@ export function PriceTablePicker({
       confirmLabel: t('clubSettings.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await deletion.send({ params: { clubId: club.id, date: field.value } });
+    if (isConfirmed) await deletion.sendRequest({ params: { clubId: club.id, date: field.value } });
   }
   return (
     <Row align="flex-end">

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useConfig, useMe } from '../../../api/account';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useLanguage } from '../../../state/language';
-import type { BoundField } from '../../../ui/Field';
-import { SelectField } from '../../../ui/Select';
-import { TextField } from '../../../ui/TextField';
+import type { BoundField } from '../../../ui/fields/Field';
+import { SelectField } from '../../../ui/fields/Select';
+import { TextField } from '../../../ui/fields/TextField';
 
 export function ClubIdentityFields({
   bindField,

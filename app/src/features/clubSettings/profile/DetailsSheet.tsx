@@ -1,11 +1,11 @@
 import { formatPhone } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { FormSheet } from '../../../ui/FormSheet';
-import { ListCard } from '../../../ui/List';
-import { PhoneField } from '../../../ui/PhoneField';
-import { SwitchRow } from '../../../ui/SwitchRow';
-import { TextField } from '../../../ui/TextField';
+import { PhoneField } from '../../../ui/fields/PhoneField';
+import { SwitchRow } from '../../../ui/fields/SwitchRow';
+import { TextField } from '../../../ui/fields/TextField';
+import { ListCard } from '../../../ui/layout/List';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import type { SettingsSheetProps } from '../useClubSettings';
 import { ClubIdentityFields } from './ClubIdentityFields';
 import { toContactsBody, WebsiteField } from './WebsiteField';
@@ -25,7 +25,7 @@ export function DetailsSheet({ club, onClose }: SettingsSheetProps) {
   );
   const { values } = form;
   const submitForm = () =>
-    form.submit({
+    form.submitForm({
       params: { clubId: club.id },
       body: { ...values, ...toContactsBody(values) },
     });

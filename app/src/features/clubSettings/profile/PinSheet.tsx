@@ -8,10 +8,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
-import { FormSheet } from '../../../ui/FormSheet';
+import { Notice } from '../../../ui/feedback/Notice';
+import { TextField } from '../../../ui/fields/TextField';
 import { MapView } from '../../../ui/MapView';
-import { Notice } from '../../../ui/Notice';
-import { TextField } from '../../../ui/TextField';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 /** A pin farther from its city's center probably has its latitude and longitude swapped. */
@@ -38,7 +38,7 @@ export function PinSheet({ club, onClose }: SettingsSheetProps) {
       title={t('clubSettings.pin.title')}
       form={form}
       disabledReason={pin ? undefined : t('clubSettings.pin.missing')}
-      onSubmit={() => form.submit({ params: { clubId: club.id }, body: { pin } })}
+      onSubmit={() => form.submitForm({ params: { clubId: club.id }, body: { pin } })}
       onClose={onClose}
     >
       <TextField

@@ -1,11 +1,11 @@
 import { BOOKING_POLICY_RANGES } from '@padel/core/domain/clubSetup.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { Chip } from '../../../ui/Chip';
-import { FormSheet } from '../../../ui/FormSheet';
-import { Row, Stack } from '../../../ui/Layout';
-import { Notice } from '../../../ui/Notice';
-import { Stepper } from '../../../ui/Stepper';
+import { Notice } from '../../../ui/feedback/Notice';
+import { Chip } from '../../../ui/fields/Chip';
+import { Stepper } from '../../../ui/fields/Stepper';
+import { Row, Stack } from '../../../ui/layout/Layout';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 export const POLICY_FIELDS = [
@@ -32,7 +32,7 @@ export function PolicySheet({ club, onClose }: SettingsSheetProps) {
     <FormSheet
       title={t('clubSettings.policy.title')}
       form={form}
-      onSubmit={() => form.submit({ params: { clubId: club.id }, body: form.values })}
+      onSubmit={() => form.submitForm({ params: { clubId: club.id }, body: form.values })}
       onClose={onClose}
     >
       {POLICY_FIELDS.map((name) => {

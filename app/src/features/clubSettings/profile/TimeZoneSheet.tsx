@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
-import { FormSheet } from '../../../ui/FormSheet';
-import { RadioList } from '../../../ui/List';
-import { Notice } from '../../../ui/Notice';
-import { QueryView } from '../../../ui/QueryView';
-import { TextField } from '../../../ui/TextField';
+import { Notice } from '../../../ui/feedback/Notice';
+import { QueryView } from '../../../ui/feedback/QueryView';
+import { TextField } from '../../../ui/fields/TextField';
+import { RadioList } from '../../../ui/layout/List';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import type { SettingsSheetProps } from '../useClubSettings';
 
 const MAX_RESULT_COUNT = 8;
@@ -38,7 +38,7 @@ export function TimeZoneSheet({ club, onClose }: SettingsSheetProps) {
     <FormSheet
       title={t('clubSettings.timeZone.title')}
       form={form}
-      onSubmit={() => form.submit({ params: { clubId: club.id }, body: form.values })}
+      onSubmit={() => form.submitForm({ params: { clubId: club.id }, body: form.values })}
       onClose={onClose}
     >
       <TextField

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { BoundField } from '../../../ui/Field';
-import { TextField } from '../../../ui/TextField';
+import type { BoundField } from '../../../ui/fields/Field';
+import { TextField } from '../../../ui/fields/TextField';
 
 /** Returns null for empty `text`, and adds `https://` to an address that has no scheme. */
 function toWebsiteUrl(text: string): string | null {

@@ -11,7 +11,9 @@ export function ApproveClubAction({ club }: { club: ClubSettings }) {
       label={t('admin.clubs.approve')}
       disabledReason={club.missingSteps.length > 0 ? t('admin.clubs.setupIncomplete') : undefined}
       isPending={update.isPending}
-      onPress={() => update.send({ params: { clubId: club.id }, body: { status: 'active' } })}
+      onPress={() =>
+        update.sendRequest({ params: { clubId: club.id }, body: { status: 'active' } })
+      }
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../../ui/List';
+import { ListCard, ListRow } from '../../../ui/layout/List';
 import { useColors } from '../../../ui/theme';
 import { useSectionOpener } from '../useClubSettings';
 import { SECTION_BY_STEP } from './SetupChecklist';

@@ -4,7 +4,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../ui/Icon';
-import { ListCard, ListRow } from '../../../ui/List';
+import { ListCard, ListRow } from '../../../ui/layout/List';
 
 export type ChecklistStep = SetupStep | 'photos';
 

@@ -1,11 +1,11 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { Button } from '../../../ui/Button';
-import { QueryView } from '../../../ui/QueryView';
-import { Screen } from '../../../ui/Screen';
-import { EmptyState } from '../../../ui/StateViews';
+import { QueryView } from '../../../ui/feedback/QueryView';
+import { EmptyState } from '../../../ui/feedback/StateViews';
+import { Screen } from '../../../ui/layout/Screen';
 import { InvitationCard } from './InvitationCard';
 
 export function ClubInvitationsScreen() {

@@ -1,9 +1,9 @@
 import type { OwnClubs } from '@padel/core/contract/clubSettings.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Layout';
+import { Card } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 
@@ -18,7 +18,7 @@ export function InvitationCard({
   const answer = useApiMutation('PUT /me/club-invitations/:clubId');
 
   async function sendAnswer(isAccepted: boolean) {
-    const isSent = await answer.send({ params: { clubId }, body: { isAccepted } });
+    const isSent = await answer.sendRequest({ params: { clubId }, body: { isAccepted } });
     if (isSent && isAccepted) navigation.navigate('ClubConsole', { clubId });
   }
   return (

@@ -2,8 +2,8 @@ import type { ClubSettings, ClubTeam } from '@padel/core/contract/clubSettings.t
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api/account';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { ListRow } from '../../../ui/List';
+import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
+import { ListRow } from '../../../ui/layout/List';
 import { MemberRow } from './MemberRow';
 
 export function ManagerRows({
@@ -20,7 +20,7 @@ export function ManagerRows({
   const isLastManager = managers.length === 1 && club.kind === 'managed';
 
   async function removeManager(userId: string) {
-    const isRemoved = await removal.send({ params: { clubId: club.id, userId } });
+    const isRemoved = await removal.sendRequest({ params: { clubId: club.id, userId } });
     if (isRemoved && userId === me?.id && !me.isAdmin)
       navigation.popTo('Tabs', { screen: 'Profile' });
   }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../../state/overlays';
 import { useUserId } from '../../../state/session';
 import { IconButton } from '../../../ui/Button';
-import { ListRow } from '../../../ui/List';
+import { ListRow } from '../../../ui/layout/List';
 import { Avatar } from '../../../ui/Photo';
 import { useFormat } from '../../../ui/useFormat';
 

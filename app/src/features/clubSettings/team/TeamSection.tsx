@@ -6,14 +6,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useForm } from '../../../api/useForm';
+import { ShareButton } from '../../../components/ShareButton';
 import { IconButton } from '../../../ui/Button';
-import { FormSheet } from '../../../ui/FormSheet';
-import { Section } from '../../../ui/Layout';
-import { ListCard, ListRow } from '../../../ui/List';
-import { PhoneField } from '../../../ui/PhoneField';
+import { QueryView } from '../../../ui/feedback/QueryView';
+import { PhoneField } from '../../../ui/fields/PhoneField';
+import { Section } from '../../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../../ui/layout/List';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { QueryView } from '../../../ui/QueryView';
-import { ShareButton } from '../../../ui/ShareButton';
 import { Text } from '../../../ui/Text';
 import { ClubSettingsScreen } from '../ClubSettingsScreen';
 import type { SectionProps, SettingsSheetProps } from '../useClubSettings';
@@ -23,7 +23,7 @@ import { useClubTeam } from './useClubTeam';
 function InviteSheet({ club, onClose }: SettingsSheetProps) {
   const { t } = useTranslation();
   const form = useForm('POST /clubs/:clubId/invitations', { phone: '' }, { onSuccess: onClose });
-  const submitForm = () => form.submit({ params: { clubId: club.id }, body: form.values });
+  const submitForm = () => form.submitForm({ params: { clubId: club.id }, body: form.values });
   return (
     <FormSheet
       title={t('clubSettings.team.inviteColleague')}
@@ -68,7 +68,9 @@ function OpenInvitations({
                 icon={X}
                 color="textMuted"
                 label={t('clubSettings.team.revoke', { phone })}
-                onPress={() => revocation.send({ params: { clubId: club.id, invitationId } })}
+                onPress={() =>
+                  revocation.sendRequest({ params: { clubId: club.id, invitationId } })
+                }
               />
             }
           />

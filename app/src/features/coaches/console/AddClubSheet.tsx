@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useCity } from '../../../api/account';
 import { useApiList } from '../../../api/useApiList';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { RadioList } from '../../../ui/List';
-import { Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/feedback/Notice';
+import { QueryView } from '../../../ui/feedback/QueryView';
+import { RadioList } from '../../../ui/layout/List';
+import { Sheet } from '../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { QueryView } from '../../../ui/QueryView';
-import { Sheet } from '../../../ui/Sheet';
-import type { CoachSectionProps } from './CoachConsoleScreen';
+import type { CoachSectionProps } from './CoachSectionProps';
 
 type AddClubSheetProps = CoachSectionProps & {
   onAdded: (clubId: string) => void;
@@ -29,7 +29,7 @@ export function AddClubSheet({ coach: { sports, clubs }, onAdded, onClose }: Add
   const request = useApiMutation('PUT /me/coach/clubs/:clubId', { isErrorInline: true });
 
   async function sendRequest() {
-    if (!clubId || !(await request.send({ params: { clubId } }))) return;
+    if (!clubId || !(await request.sendRequest({ params: { clubId } }))) return;
     onAdded(clubId);
     onClose();
   }

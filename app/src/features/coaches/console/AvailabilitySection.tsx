@@ -3,15 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../ui/Button';
-import { ChipField } from '../../../ui/Chip';
-import { ConsoleScreen } from '../../../ui/Console';
-import { Row, Stack } from '../../../ui/Layout';
+import { EmptyState } from '../../../ui/feedback/StateViews';
+import { ChipField } from '../../../ui/fields/Chip';
+import { ConsoleScreen } from '../../../ui/layout/ConsoleScreen';
+import { Row, Stack } from '../../../ui/layout/Layout';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { EmptyState } from '../../../ui/StateViews';
 import { WEEKDAY_INDEXES } from '../../../ui/useFormat';
 import { AddClubSheet } from './AddClubSheet';
 import { ClubHours } from './ClubHours';
-import type { CoachSectionProps } from './CoachConsoleScreen';
+import type { CoachSectionProps } from './CoachSectionProps';
 import { WeeklyHoursSheet } from './HoursSheets';
 
 export function AvailabilitySection({ coach }: CoachSectionProps) {

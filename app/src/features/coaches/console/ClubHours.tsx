@@ -4,18 +4,18 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
+import { HoursRow } from '../../../components/HoursRow';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
-import { HoursRow } from '../../../ui/HoursRow';
-import { Section } from '../../../ui/Layout';
-import { ListCard, ListRow } from '../../../ui/List';
-import { Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/feedback/Notice';
+import { Section } from '../../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../../ui/layout/List';
 import { useFormat } from '../../../ui/useFormat';
 import { OverrideSheet } from './HoursSheets';
 
 function LeaveClubButton({ club }: { club: CoachClub }) {
   const { t } = useTranslation();
-  const { send, isPending } = useApiMutation('DELETE /me/coach/clubs/:clubId');
+  const { sendRequest, isPending } = useApiMutation('DELETE /me/coach/clubs/:clubId');
   const label = t('coachConsole.availability.leave');
 
   async function leaveClub() {
@@ -23,7 +23,7 @@ function LeaveClubButton({ club }: { club: CoachClub }) {
     if (
       await confirmAction({ title: club.name, message, confirmLabel: label, isDestructive: true })
     )
-      await send({ params: { clubId: club.id } });
+      await sendRequest({ params: { clubId: club.id } });
   }
   return (
     <Button

@@ -9,12 +9,12 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useEarliestDate, useToday } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
+import { DayHoursField } from '../../../components/DayHoursField';
 import { Button } from '../../../ui/Button';
-import { DateField } from '../../../ui/DateField';
-import { DayHoursField } from '../../../ui/DayHoursField';
-import type { BoundField } from '../../../ui/Field';
-import { FormSheet } from '../../../ui/FormSheet';
-import { WeekdaysField } from '../../../ui/WeekdaysField';
+import { DateField } from '../../../ui/fields/DateField';
+import type { BoundField } from '../../../ui/fields/Field';
+import { WeekdaysField } from '../../../ui/fields/WeekdaysField';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 
 const DEFAULT_INTERVAL = { start: 540, end: 1080 };
 const MAX_OVERRIDE_DAYS_AHEAD = 360;
@@ -56,7 +56,7 @@ export function WeeklyHoursSheet({
     <FormSheet
       title={t('coachConsole.availability.setWeekly')}
       form={form}
-      onSubmit={() => form.submit(input)}
+      onSubmit={() => form.submitForm(input)}
       onClose={onClose}
     >
       <WeekdaysField {...form.bindField('weekdayIndexes')} />
@@ -87,7 +87,7 @@ export function OverrideSheet({
   );
   const maxDate = addDays(today, MAX_OVERRIDE_DAYS_AHEAD);
   const saveOverrides = (overrides: CoachClub['overrides']) =>
-    form.submit({
+    form.submitForm({
       params: { clubId: club.id },
       body: { weeklyHours: club.weeklyHours, overrides },
     });

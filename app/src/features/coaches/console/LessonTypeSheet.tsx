@@ -5,15 +5,15 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useForm } from '../../../api/useForm';
+import { useDurationOptions } from '../../../components/useDurationOptions';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
-import { ChipField } from '../../../ui/Chip';
-import { FormSheet } from '../../../ui/FormSheet';
-import { MoneyField } from '../../../ui/MoneyField';
-import { Notice } from '../../../ui/Notice';
-import { useDurationOptions } from '../../../ui/useDurationOptions';
+import { Notice } from '../../../ui/feedback/Notice';
+import { ChipField } from '../../../ui/fields/Chip';
+import { MoneyField } from '../../../ui/fields/MoneyField';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { useFormat } from '../../../ui/useFormat';
-import type { CoachSectionProps } from './CoachConsoleScreen';
+import type { CoachSectionProps } from './CoachSectionProps';
 
 type LessonTypeSheetProps = CoachSectionProps & { lessonType?: LessonType; onClose: () => void };
 
@@ -55,7 +55,7 @@ export function LessonTypeSheet({
     if (
       await confirmAction({ title, message, confirmLabel: t('common.remove'), isDestructive: true })
     )
-      await removal.send({ params: { lessonTypeId } });
+      await removal.sendRequest({ params: { lessonTypeId } });
   }
   return (
     <FormSheet
@@ -63,7 +63,7 @@ export function LessonTypeSheet({
       form={form}
       disabledReason={priceTetri === undefined ? t('coachConsole.prices.enterPrice') : undefined}
       onSubmit={() =>
-        priceTetri !== undefined && form.submit({ body: { ...form.values, priceTetri } })
+        priceTetri !== undefined && form.submitForm({ body: { ...form.values, priceTetri } })
       }
       onClose={onClose}
     >

@@ -3,12 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConsoleScreen } from '../../../ui/Console';
-import { ListCard, ListRow } from '../../../ui/List';
+import { EmptyState } from '../../../ui/feedback/StateViews';
+import { ConsoleScreen } from '../../../ui/layout/ConsoleScreen';
+import { ListCard, ListRow } from '../../../ui/layout/List';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { EmptyState } from '../../../ui/StateViews';
 import { useLessonFormat } from '../useLessonFormat';
-import type { CoachSectionProps } from './CoachConsoleScreen';
+import type { CoachSectionProps } from './CoachSectionProps';
 import { LessonTypeSheet } from './LessonTypeSheet';
 
 export function PricesSection({ coach }: CoachSectionProps) {

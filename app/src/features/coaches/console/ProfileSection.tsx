@@ -7,17 +7,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useForm } from '../../../api/useForm';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { ConsoleScreen } from '../../../ui/Console';
-import { FormSheet } from '../../../ui/FormSheet';
-import { Section } from '../../../ui/Layout';
-import { ListCard, ListRow } from '../../../ui/List';
-import { SwitchRow } from '../../../ui/SwitchRow';
-import { TextField } from '../../../ui/TextField';
+import { LANGUAGE_NAMES } from '../../../components/choices';
+import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
+import { SwitchRow } from '../../../ui/fields/SwitchRow';
+import { TextField } from '../../../ui/fields/TextField';
+import { ConsoleScreen } from '../../../ui/layout/ConsoleScreen';
+import { Section } from '../../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../../ui/layout/List';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { useFormat } from '../../../ui/useFormat';
-import { LANGUAGE_NAMES } from '../../profiles/choices';
 import { downloadCertificate } from '../downloadCertificate';
-import type { CoachSectionProps } from './CoachConsoleScreen';
+import type { CoachSectionProps } from './CoachSectionProps';
 import { ApplicationNotice } from './SetupNotices';
 
 type BioSheetProps = CoachSectionProps & { language: Language; onClose: () => void };
@@ -30,7 +30,7 @@ function BioSheet({ coach, language, onClose }: BioSheetProps) {
     <FormSheet
       title={t('coachConsole.profile.bio')}
       form={form}
-      onSubmit={() => form.submit({ body: { bios } })}
+      onSubmit={() => form.submitForm({ body: { bios } })}
       onClose={onClose}
     >
       <TextField
@@ -60,7 +60,7 @@ export function ProfileSection({ coach }: CoachSectionProps) {
           description={t('coachConsole.profile.autoAcceptHint')}
           value={coach.isAutoAccepting}
           isDisabled={update.isPending}
-          onChange={(isAutoAccepting) => update.send({ body: { isAutoAccepting } })}
+          onChange={(isAutoAccepting) => update.sendRequest({ body: { isAutoAccepting } })}
         />
       </ListCard>
       <Section title={t('coachConsole.profile.bio')}>

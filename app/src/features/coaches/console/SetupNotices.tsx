@@ -2,12 +2,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, useParamsUpdater } from '../../../navigation/useAppNavigation';
+import { useAppNavigation, useParamsUpdater } from '../../../screenPaths/useAppNavigation';
 import { Button } from '../../../ui/Button';
-import { Section } from '../../../ui/Layout';
-import { ListCard, ListRow } from '../../../ui/List';
-import { Notice } from '../../../ui/Notice';
-import type { CoachSectionProps } from './CoachConsoleScreen';
+import { Notice } from '../../../ui/feedback/Notice';
+import { Section } from '../../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../../ui/layout/List';
+import type { CoachSectionProps } from './CoachSectionProps';
 
 export function ApplicationNotice({ coach }: CoachSectionProps) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { VerifiablePlayer } from '@padel/core/contract/coaches.ts';
 import { formatRating, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../ui/Badge';
-import { ListCard, ListRow } from '../../../ui/List';
+import { ListCard, ListRow } from '../../../ui/layout/List';
 import { Avatar } from '../../../ui/Photo';
 import { useFormat } from '../../../ui/useFormat';
 

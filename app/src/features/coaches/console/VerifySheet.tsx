@@ -10,8 +10,8 @@ import { formatRating, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
 import { showToast } from '../../../state/overlays';
-import { FormSheet } from '../../../ui/FormSheet';
-import { Stepper } from '../../../ui/Stepper';
+import { Stepper } from '../../../ui/fields/Stepper';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { VerifiablePlayerRow } from './VerifiablePlayerRow';
 
 type VerifySheetProps = { player: VerifiablePlayer; sport: Sport; onClose: () => void };
@@ -34,7 +34,7 @@ export function VerifySheet({ player, sport, onClose }: VerifySheetProps) {
       title={joinDetails(t('coachConsole.verify.title'), t(`sports.${sport}`))}
       form={form}
       submitLabel={t('coachConsole.verify.confirm', { ratingMilli })}
-      onSubmit={() => form.submit({ body: { playerId: player.id, sport, ratingMilli } })}
+      onSubmit={() => form.submitForm({ body: { playerId: player.id, sport, ratingMilli } })}
       onClose={onClose}
     >
       <VerifiablePlayerRow player={player} />

@@ -3,14 +3,14 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { confirmAction } from '../../../state/overlays';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
-import { ListCard, ListRow } from '../../../ui/List';
+import { ButtonRow } from '../../../ui/layout/ButtonRow';
+import { ListCard, ListRow } from '../../../ui/layout/List';
 import { Avatar } from '../../../ui/Photo';
 import { useFormat } from '../../../ui/useFormat';
-import { ButtonRow } from '../../consoles/ButtonRow';
 
 export function ClubCoachCard({ membership }: { membership: ClubCoach }) {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function ClubCoachCard({ membership }: { membership: ClubCoach }) {
         }
       : { title: t('clubCoaches.declineTitle'), message: t('clubCoaches.declineMessage') };
     if (await confirmAction({ ...texts, confirmLabel: removalLabel, isDestructive: true }))
-      await removal.send({ params });
+      await removal.sendRequest({ params });
   }
   return (
     <ListCard role="group" aria-label={name}>
@@ -65,7 +65,7 @@ export function ClubCoachCard({ membership }: { membership: ClubCoach }) {
             icon={Check}
             label={t('coaches.accept')}
             isPending={acceptance.isPending}
-            onPress={() => acceptance.send({ params })}
+            onPress={() => acceptance.sendRequest({ params })}
           />
         )}
       </ButtonRow>

@@ -1,8 +1,8 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
-import { ConsoleScreen } from '../../../ui/Console';
-import { QueryView } from '../../../ui/QueryView';
-import { EmptyState } from '../../../ui/StateViews';
+import { QueryView } from '../../../ui/feedback/QueryView';
+import { EmptyState } from '../../../ui/feedback/StateViews';
+import { ConsoleScreen } from '../../../ui/layout/ConsoleScreen';
 import { ClubCoachCard } from './ClubCoachCard';
 import { useClubCoaches } from './useClubCoaches';
 

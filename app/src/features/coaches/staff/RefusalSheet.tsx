@@ -1,9 +1,9 @@
 import type { ReviewedCoach } from '@padel/core/contract/coaches.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { FormSheet } from '../../../ui/FormSheet';
-import { Notice } from '../../../ui/Notice';
-import { TextField } from '../../../ui/TextField';
+import { Notice } from '../../../ui/feedback/Notice';
+import { TextField } from '../../../ui/fields/TextField';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { useFormat } from '../../../ui/useFormat';
 
 export type Refusal = { coach: ReviewedCoach; status: 'rejected' | 'revoked' };
@@ -23,7 +23,7 @@ export function RefusalSheet({ coach, status, onClose }: Refusal & { onClose: ()
       submitVariant="destructive"
       submitLabel={t(`coachAdmin.decisions.${status}`)}
       onSubmit={() =>
-        form.submit({ params: { coachId: coach.id }, body: { ...form.values, status } })
+        form.submitForm({ params: { coachId: coach.id }, body: { ...form.values, status } })
       }
       onClose={onClose}
     >

@@ -7,10 +7,10 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
-import { ListCard, ListRow } from '../../../ui/List';
+import { ButtonRow } from '../../../ui/layout/ButtonRow';
+import { ListCard, ListRow } from '../../../ui/layout/List';
 import { Avatar } from '../../../ui/Photo';
 import { useFormat } from '../../../ui/useFormat';
-import { ButtonRow } from '../../consoles/ButtonRow';
 import { downloadCertificate } from '../downloadCertificate';
 import type { Refusal } from './RefusalSheet';
 
@@ -43,7 +43,7 @@ export function ReviewedCoachCard({ coach, onRefuse }: ReviewedCoachCardProps) {
       confirmLabel: t('coachAdmin.certify'),
     });
     if (isConfirmed)
-      await certification.send({ params: { coachId }, body: { status: 'certified' } });
+      await certification.sendRequest({ params: { coachId }, body: { status: 'certified' } });
   }
   return (
     <ListCard role="group" aria-label={formatName(coach)}>

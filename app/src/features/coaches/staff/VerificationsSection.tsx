@@ -7,20 +7,20 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
-import { ConsoleScreen } from '../../../ui/Console';
-import { Row } from '../../../ui/Layout';
-import { ListCard, ListRow } from '../../../ui/List';
-import { PagedList } from '../../../ui/PagedList';
+import { EmptyState } from '../../../ui/feedback/StateViews';
+import { TextField } from '../../../ui/fields/TextField';
+import { useSearchField } from '../../../ui/fields/useSearchField';
+import { ConsoleScreen } from '../../../ui/layout/ConsoleScreen';
+import { Row } from '../../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../../ui/layout/List';
+import { PagedList } from '../../../ui/layout/PagedList';
 import { Avatar } from '../../../ui/Photo';
-import { EmptyState } from '../../../ui/StateViews';
-import { TextField } from '../../../ui/TextField';
 import { useFormat } from '../../../ui/useFormat';
-import { useSearchField } from '../../../ui/useSearchField';
 
 function VerificationCard({ verification }: { verification: Verification }) {
   const { t } = useTranslation();
   const { formatName, formatDate } = useFormat();
-  const { send, isPending } = useApiMutation('DELETE /admin/verifications/:verificationId');
+  const { sendRequest, isPending } = useApiMutation('DELETE /admin/verifications/:verificationId');
   const { id: verificationId, player, coach, sport, beforeMilli, afterMilli } = verification;
   const ratings = [beforeMilli, afterMilli].filter((ratingMilli) => ratingMilli !== null);
 
@@ -31,7 +31,7 @@ function VerificationCard({ verification }: { verification: Verification }) {
       confirmLabel: t('coachAdmin.undo'),
       isDestructive: true,
     });
-    if (isConfirmed) await send({ params: { verificationId } });
+    if (isConfirmed) await sendRequest({ params: { verificationId } });
   }
   return (
     <ListCard>

@@ -1,9 +1,9 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '../../../ui/Layout';
-import { Screen } from '../../../ui/Screen';
-import { ShareButton } from '../../../ui/ShareButton';
+import { ShareButton } from '../../../components/ShareButton';
+import { Stack } from '../../../ui/layout/Layout';
+import { Screen } from '../../../ui/layout/Screen';
 import { Heading, Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import { RejectedScores } from '../RejectedScores';

@@ -7,9 +7,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
-import { ListCard, ListRow } from '../../../ui/List';
-import { Sheet } from '../../../ui/Sheet';
-import { SwitchRow } from '../../../ui/SwitchRow';
+import { SwitchRow } from '../../../ui/fields/SwitchRow';
+import { ListCard, ListRow } from '../../../ui/layout/List';
+import { Sheet } from '../../../ui/overlays/Sheet';
 import { useFormat } from '../../../ui/useFormat';
 import { SubstituteForm } from './SubstituteForm';
 
@@ -38,7 +38,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) await removal.send({ params });
+    if (isConfirmed) await removal.sendRequest({ params });
   }
 
   function openProfile() {
@@ -56,7 +56,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
               label={t('tournaments.entries.paid')}
               value={entry.hasPaid ?? false}
               isDisabled={update.isPending}
-              onChange={(hasPaid) => update.send({ params, body: { hasPaid } })}
+              onChange={(hasPaid) => update.sendRequest({ params, body: { hasPaid } })}
             />
           )}
           {hasSpot && isActive(tournament) && allowsSittingOut(format) && (
@@ -65,7 +65,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
               description={t('tournaments.entries.absentHint')}
               value={entry.isAbsent}
               isDisabled={update.isPending}
-              onChange={(isAbsent) => update.send({ params, body: { isAbsent } })}
+              onChange={(isAbsent) => update.sendRequest({ params, body: { isAbsent } })}
             />
           )}
           {hasSpot && status === 'running' && (

@@ -1,8 +1,8 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { FormSheet } from '../../../ui/FormSheet';
-import { TextField } from '../../../ui/TextField';
+import { TextField } from '../../../ui/fields/TextField';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 
 /** Stays open for the next name until the tournament is full. */
 export function GuestSheet({
@@ -19,7 +19,7 @@ export function GuestSheet({
     { guestName: '' },
     { onSuccess: (updated) => handleAdded(updated.entries.length) },
   );
-  const addGuest = () => form.submit({ params: { tournamentId }, body: form.values });
+  const addGuest = () => form.submitForm({ params: { tournamentId }, body: form.values });
 
   function handleAdded(entryCount: number): void {
     if (entryCount < maxPlayers) form.updateValues({ guestName: '' });

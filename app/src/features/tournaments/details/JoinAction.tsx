@@ -2,12 +2,12 @@ import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../../api/RequestError';
 import { useApiMutation } from '../../../api/useApiMutation';
+import { FindCoachButton } from '../../../components/FindCoachButton';
+import { useIneligibility } from '../../../components/LevelRequirement';
 import type { ButtonProps } from '../../../ui/Button';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { FindCoachButton } from '../../coaches/FindCoachButton';
 import { requestNotificationPermission } from '../../notifications/requestNotificationPermission';
-import { useIneligibility } from '../../profiles/LevelRequirement';
-import { QuestionnaireAction } from '../../profiles/QuestionnaireAction';
+import { QuestionnaireAction } from '../../ratings/QuestionnaireAction';
 
 type JoinActionProps = Pick<ButtonProps, 'variant'> & { tournament: Tournament };
 
@@ -33,7 +33,7 @@ export function JoinAction({ tournament, variant = 'primary' }: JoinActionProps)
         disabledReason={ineligibility && translateError(ineligibility)}
         isPending={entry.isPending}
         error={entry.error}
-        onPress={() => entry.send({ params: { tournamentId } })}
+        onPress={() => entry.sendRequest({ params: { tournamentId } })}
       />
       {ineligibility?.code === 'verification_required' && <FindCoachButton />}
     </>

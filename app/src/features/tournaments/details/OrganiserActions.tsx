@@ -5,10 +5,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { confirmAction } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
-import { ListCard, ListRow } from '../../../ui/List';
+import { ListCard, ListRow } from '../../../ui/layout/List';
 
 export function OrganiserActions({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function OrganiserActions({ tournament }: { tournament: Tournament }) {
       confirmLabel: t('tournaments.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed) await cancellation.send({ params });
+    if (isConfirmed) await cancellation.sendRequest({ params });
   }
   return (
     <ListCard>

@@ -7,7 +7,7 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { useIsOnline } from '../../../state/connection';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
-import { Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/feedback/Notice';
 import { useViewer } from '../useViewer';
 
 function LeaveButton(params: { tournamentId: string; entryId: string }) {
@@ -22,7 +22,7 @@ function LeaveButton(params: { tournamentId: string; entryId: string }) {
       confirmLabel: t('tournaments.entries.leave'),
       isDestructive: true,
     });
-    if (isConfirmed) await removal.send({ params });
+    if (isConfirmed) await removal.sendRequest({ params });
   }
   return (
     <Button

@@ -29,7 +29,7 @@ export function StartAction({
       message: t('tournaments.startMessage', { startsAt }),
       confirmLabel: t('tournaments.startNow'),
     });
-    if (isConfirmed) await start.send({ params: { tournamentId: id, roundNumber: 1 } });
+    if (isConfirmed) await start.sendRequest({ params: { tournamentId: id, roundNumber: 1 } });
   }
   if (missingCount > 0)
     return (

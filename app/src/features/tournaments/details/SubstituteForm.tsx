@@ -1,10 +1,10 @@
 import type { TournamentEntry } from '@padel/core/contract/tournamentViews.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { RadioList } from '../../../ui/List';
+import { TextField } from '../../../ui/fields/TextField';
+import { RadioList } from '../../../ui/layout/List';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
-import { TextField } from '../../../ui/TextField';
 import { useFormat } from '../../../ui/useFormat';
 
 type SubstituteFormProps = {
@@ -23,7 +23,7 @@ export function SubstituteForm({ params, waitlist, onSuccess }: SubstituteFormPr
   );
   const { guestName, waitlistEntryId } = form.values;
   const substitutePlayer = () =>
-    form.submit({ params, body: waitlistEntryId ? { waitlistEntryId } : { guestName } });
+    form.submitForm({ params, body: waitlistEntryId ? { waitlistEntryId } : { guestName } });
   const waitlistOptions = waitlist.map((entry) => ({
     value: entry.id,
     label: formatName(entry),

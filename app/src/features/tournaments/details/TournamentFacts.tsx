@@ -1,13 +1,13 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
+import { ClubInfoRow } from '../../../components/ClubInfoRow';
+import { DirectionsRow } from '../../../components/DirectionsRow';
 import { openExternalUrl } from '../../../platform/links';
-import { Card } from '../../../ui/Layout';
-import { DetailRow, ListCard, ListRow } from '../../../ui/List';
+import { Card } from '../../../ui/layout/Layout';
+import { DetailRow, ListCard, ListRow } from '../../../ui/layout/List';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
-import { ClubInfoRow } from '../../courts/ClubInfoRow';
-import { DirectionsRow } from '../../courts/DirectionsRow';
 
 export function TournamentFacts({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();

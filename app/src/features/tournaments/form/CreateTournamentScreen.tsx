@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useSport, useToday } from '../../../api/account';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import { ClubField, SportAndClubFields } from '../../../components/ClubFields';
+import type { ScreenProps } from '../../../screenPaths/screenParams';
+import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
+import { useDiscardGuard } from '../../../screenPaths/useDiscardGuard';
+import { PlaceholderScreen, Screen } from '../../../ui/layout/Screen';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { PlaceholderScreen, Screen } from '../../../ui/Screen';
-import { ClubField, SportAndClubFields } from '../../courts/ClubFields';
 import { requestNotificationPermission } from '../../notifications/requestNotificationPermission';
-import type { TournamentParams } from '../screens';
 import { buildSettings, createDefaultValues, toRepeatValues } from './formValues';
 import { ScheduleFields } from './ScheduleFields';
 import { DescriptionFields, RuleFields } from './SettingsFields';
@@ -52,7 +52,9 @@ function CreationForm({ source }: { source: Tournament | undefined }) {
           error={form.error}
           onPress={() =>
             clubId &&
-            form.submit({ body: { ...buildSettings(form.values), ...selection.schedule, clubId } })
+            form.submitForm({
+              body: { ...buildSettings(form.values), ...selection.schedule, clubId },
+            })
           }
         />
       }
@@ -70,9 +72,7 @@ function CreationForm({ source }: { source: Tournament | undefined }) {
   );
 }
 
-export function CreateTournamentScreen({
-  repeat,
-}: NonNullable<TournamentParams['CreateTournament']>) {
+export function CreateTournamentScreen({ repeat }: ScreenProps<'CreateTournament'>) {
   const { t } = useTranslation();
   const source = useApiQuery(
     'GET /tournaments/:tournamentId',

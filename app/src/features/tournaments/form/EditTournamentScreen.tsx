@@ -2,14 +2,14 @@ import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useDiscardGuard } from '../../../navigation/useDiscardGuard';
+import type { ScreenProps } from '../../../screenPaths/screenParams';
+import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
+import { useDiscardGuard } from '../../../screenPaths/useDiscardGuard';
 import { useNow } from '../../../state/serverTime';
 import { useUserId } from '../../../state/session';
+import { ForbiddenScreen } from '../../../ui/feedback/ForbiddenScreen';
+import { PlaceholderScreen, Screen } from '../../../ui/layout/Screen';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { PlaceholderScreen, Screen } from '../../../ui/Screen';
-import { ForbiddenScreen } from '../../consoles/ForbiddenScreen';
-import type { TournamentParams } from '../screens';
 import { buildSettings, type FormValues, toFormValues } from './formValues';
 import { ScheduleFields } from './ScheduleFields';
 import { DescriptionFields, RuleFields } from './SettingsFields';
@@ -41,7 +41,7 @@ function EditForm({ tournament }: { tournament: Tournament }) {
           disabledReason={isRescheduled ? selection.disabledReason : undefined}
           isPending={form.isPending}
           error={form.error}
-          onPress={() => form.submit({ params, body })}
+          onPress={() => form.submitForm({ params, body })}
         />
       }
     >
@@ -55,7 +55,7 @@ function EditForm({ tournament }: { tournament: Tournament }) {
   );
 }
 
-export function EditTournamentScreen({ tournamentId }: TournamentParams['EditTournament']) {
+export function EditTournamentScreen({ tournamentId }: ScreenProps<'EditTournament'>) {
   const { t } = useTranslation();
   const userId = useUserId();
   const query = useApiQuery('GET /tournaments/:tournamentId', { params: { tournamentId } });

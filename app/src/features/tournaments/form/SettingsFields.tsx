@@ -7,14 +7,14 @@ import {
 import { LIMITS } from '@padel/core/limits.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipField } from '../../../ui/Chip';
-import { Field } from '../../../ui/Field';
-import { RadioList } from '../../../ui/List';
-import { MoneyField } from '../../../ui/MoneyField';
-import { Stepper } from '../../../ui/Stepper';
+import { LevelRequirementFields } from '../../../components/LevelRequirement';
+import { ChipField } from '../../../ui/fields/Chip';
+import { Field } from '../../../ui/fields/Field';
+import { MoneyField } from '../../../ui/fields/MoneyField';
+import { Stepper } from '../../../ui/fields/Stepper';
+import { TextField } from '../../../ui/fields/TextField';
+import { RadioList } from '../../../ui/layout/List';
 import { Heading } from '../../../ui/Text';
-import { TextField } from '../../../ui/TextField';
-import { LevelRequirementFields } from '../../profiles/LevelRequirement';
 import type { TournamentForm } from './formValues';
 
 const POINTS_PER_GAME_OPTIONS = [16, 21, 24, 32, 40];

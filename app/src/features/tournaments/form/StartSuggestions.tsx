@@ -3,9 +3,9 @@ import { suggestStarts } from '@padel/core/domain/tournaments/suggestStarts.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { Chip } from '../../../ui/Chip';
-import { Field } from '../../../ui/Field';
-import { Row } from '../../../ui/Layout';
+import { Chip } from '../../../ui/fields/Chip';
+import { Field } from '../../../ui/fields/Field';
+import { Row } from '../../../ui/layout/Layout';
 import type { TournamentForm } from './formValues';
 
 type StartSuggestionsProps = {

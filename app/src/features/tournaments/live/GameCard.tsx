@@ -4,7 +4,7 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../ui/Badge';
-import { Card, Row } from '../../../ui/Layout';
+import { Card, Row } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { getCourtName } from '../useTournamentText';
 import { type Side, SIDES, TeamRow } from './TeamRow';

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { showToast } from '../../../state/overlays';
-import { ListCard, ListRow } from '../../../ui/List';
+import { ListCard, ListRow } from '../../../ui/layout/List';
 import { OrganiserActions } from '../details/OrganiserActions';
 import { useViewer } from '../useViewer';
 import { ScoreLogSheet } from './ScoreLogSheet';
@@ -37,7 +37,10 @@ export function LiveActions({ tournament }: { tournament: Tournament }) {
             icon={Plus}
             label={t('tournaments.live.addRound')}
             onPress={() =>
-              extension.send({ params: { tournamentId }, body: { roundCount: roundCount + 1 } })
+              extension.sendRequest({
+                params: { tournamentId },
+                body: { roundCount: roundCount + 1 },
+              })
             }
           />
         )}

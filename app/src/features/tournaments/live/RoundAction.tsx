@@ -12,7 +12,7 @@ export function RoundAction({ tournament }: { tournament: Tournament }) {
   const { id: tournamentId, currentRound, roundCount } = tournament;
   const isLastRound = currentRound === roundCount;
   const startNextRound = () =>
-    advance.send({ params: { tournamentId, roundNumber: currentRound + 1 } });
+    advance.sendRequest({ params: { tournamentId, roundNumber: currentRound + 1 } });
   return (
     <PrimaryAction
       label={t(isLastRound ? 'tournaments.live.finish' : 'tournaments.live.nextRound')}

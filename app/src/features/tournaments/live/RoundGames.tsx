@@ -3,9 +3,9 @@ import { filterByRound, listPlayers } from '@padel/core/domain/tournaments/games
 import { findScoringRestriction } from '@padel/core/domain/tournaments/scoring.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../ui/Chip';
-import { ScrollRow, Stack } from '../../../ui/Layout';
-import { Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/feedback/Notice';
+import { Chip } from '../../../ui/fields/Chip';
+import { ScrollRow, Stack } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme';
 import { useQueuedScores } from '../scoreQueue';

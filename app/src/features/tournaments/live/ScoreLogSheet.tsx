@@ -1,10 +1,10 @@
 import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
-import { ListCard, ListRow } from '../../../ui/List';
-import { QueryView } from '../../../ui/QueryView';
-import { Sheet } from '../../../ui/Sheet';
-import { ShowMoreButton } from '../../../ui/ShowMoreButton';
+import { QueryView } from '../../../ui/feedback/QueryView';
+import { ListCard, ListRow } from '../../../ui/layout/List';
+import { ShowMoreButton } from '../../../ui/layout/ShowMoreButton';
+import { Sheet } from '../../../ui/overlays/Sheet';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 

@@ -1,7 +1,7 @@
 import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { Card, Row } from '../../../ui/Layout';
+import { Card, Row } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { createStyles, RADIUS } from '../../../ui/theme';
 import { useEntryNames } from '../useEntryNames';

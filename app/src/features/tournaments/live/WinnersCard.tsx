@@ -3,7 +3,7 @@ import { findTopCourtWinners } from '@padel/core/domain/tournaments/standings.ts
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../ui/Icon';
-import { Card, Row, Stack } from '../../../ui/Layout';
+import { Card, Row, Stack } from '../../../ui/layout/Layout';
 import { Heading, Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import { useEntryNames } from '../useEntryNames';

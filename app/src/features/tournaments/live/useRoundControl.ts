@@ -28,7 +28,7 @@ export function useRoundControl({ id: tournamentId, games, currentRound }: Tourn
       ),
       confirmLabel: t('tournaments.live.finish'),
     });
-    if (isConfirmed) await completion.send({ params: { tournamentId } });
+    if (isConfirmed) await completion.sendRequest({ params: { tournamentId } });
   }
   return { incompleteReason, finishTournament, isFinishing: completion.isPending };
 }

@@ -3,16 +3,16 @@ import { filterByRound } from '@padel/core/domain/tournaments/games.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import type { ScreenProps } from '../../../screenPaths/screenParams';
+import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { Button } from '../../../ui/Button';
-import { Stack } from '../../../ui/Layout';
-import { PlaceholderScreen, Screen } from '../../../ui/Screen';
+import { Stack } from '../../../ui/layout/Layout';
+import { PlaceholderScreen, Screen } from '../../../ui/layout/Screen';
 import { Heading, Text } from '../../../ui/Text';
 import { useIsWide } from '../../../ui/theme';
 import { GameCard } from '../live/GameCard';
 import { StandingsTable } from '../live/StandingsTable';
 import { WinnersCard } from '../live/WinnersCard';
-import type { TournamentParams } from '../screens';
 import { useEntryNames } from '../useEntryNames';
 import { useTournamentText } from '../useTournamentText';
 import { TvScoreboard } from './TvScoreboard';
@@ -49,7 +49,7 @@ function PhoneScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {
   );
 }
 
-export default function ScoreboardScreen({ tournamentId }: TournamentParams['Scoreboard']) {
+export default function ScoreboardScreen({ tournamentId }: ScreenProps<'Scoreboard'>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const query = useApiQuery(

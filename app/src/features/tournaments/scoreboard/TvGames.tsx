@@ -2,7 +2,7 @@ import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
 import { filterByRound } from '@padel/core/domain/tournaments/games.ts';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { Icon } from '../../../ui/Icon';
-import { Card, Row, Stack } from '../../../ui/Layout';
+import { Card, Row, Stack } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
 import { SIDES } from '../live/TeamRow';

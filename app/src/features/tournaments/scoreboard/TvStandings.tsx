@@ -1,6 +1,6 @@
 import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
 import { useTranslation } from 'react-i18next';
-import { Card, Row } from '../../../ui/Layout';
+import { Card, Row } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
 import { useEntryNames } from '../useEntryNames';

@@ -1,0 +1,94 @@
+// The level limits that matches and tournaments share: their form fields and their effect on joining.
+import {
+  findIneligibilityReason,
+  LEVEL_STEP_MILLI,
+  type LevelRequirement,
+  MAX_RATING_MILLI,
+  MIN_RATING_MILLI,
+} from '@padel/core/domain/ratingScale.ts';
+import type { Sport } from '@padel/core/enums.ts';
+import { formatRating } from '@padel/core/i18n/format.ts';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import { useTranslation } from 'react-i18next';
+import { RequestError } from '../api/RequestError';
+import { Badge } from '../ui/Badge';
+import { Stepper } from '../ui/fields/Stepper';
+import { SwitchRow } from '../ui/fields/SwitchRow';
+import { Row, Stack } from '../ui/layout/Layout';
+import { ListCard } from '../ui/layout/List';
+import { useOwnRating } from './useOwnRating';
+
+export function LevelRequirementFields({
+  value,
+  onChange,
+}: {
+  value: LevelRequirement;
+  onChange: (change: Partial<LevelRequirement>) => void;
+}) {
+  const { t } = useTranslation();
+  const stepper = { step: LEVEL_STEP_MILLI, formatValue: formatRating };
+  return (
+    <>
+      <Row gap={16} align="flex-end">
+        <Stack isFlexible>
+          <Stepper
+            {...stepper}
+            label={t('level.min')}
+            min={MIN_RATING_MILLI}
+            max={value.maxRatingMilli}
+            value={value.minRatingMilli}
+            onChange={(minRatingMilli) => onChange({ minRatingMilli })}
+          />
+        </Stack>
+        <Stack isFlexible>
+          <Stepper
+            {...stepper}
+            label={t('level.max')}
+            min={value.minRatingMilli}
+            max={MAX_RATING_MILLI}
+            value={value.maxRatingMilli}
+            onChange={(maxRatingMilli) => onChange({ maxRatingMilli })}
+          />
+        </Stack>
+      </Row>
+      <ListCard>
+        <SwitchRow
+          label={t('level.verifiedOnly')}
+          description={t('level.verifiedOnlyHint')}
+          value={value.isVerifiedOnly}
+          onChange={(isVerifiedOnly) => onChange({ isVerifiedOnly })}
+        />
+      </ListCard>
+    </>
+  );
+}
+
+export function LevelBadges({
+  requirement: { minRatingMilli, maxRatingMilli, isVerifiedOnly },
+}: {
+  requirement: LevelRequirement;
+}) {
+  const { t } = useTranslation();
+  const isAnyLevel = minRatingMilli === MIN_RATING_MILLI && maxRatingMilli === MAX_RATING_MILLI;
+  return (
+    <>
+      <Badge
+        label={isAnyLevel ? t('level.any') : t('level.range', { minRatingMilli, maxRatingMilli })}
+      />
+      {isVerifiedOnly && <Badge tone="accent" icon={BadgeCheck} label={t('level.verifiedOnly')} />}
+    </>
+  );
+}
+
+/** Returns the error with which the server would refuse the signed-in player, if any. */
+export function useIneligibility(
+  requirement: LevelRequirement & { sport: Sport },
+): RequestError | undefined {
+  const rating = useOwnRating(requirement.sport);
+  const reason = findIneligibilityReason(rating, requirement);
+  const { minRatingMilli, maxRatingMilli } = requirement;
+  return (
+    reason &&
+    new RequestError(reason, { minRatingMilli, maxRatingMilli, ratingMilli: rating?.ratingMilli })
+  );
+}

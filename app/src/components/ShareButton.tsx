@@ -1,0 +1,39 @@
+import { buildMiniAppUrl } from '@padel/core/domain/telegramLinks.ts';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import { useConfig } from '../api/account';
+import { shareLink } from '../platform/links';
+import { SERVER_ORIGIN } from '../platform/serverOrigin';
+import { getTelegramClient } from '../platform/telegram';
+import { showToast } from '../state/overlays';
+import { Button, IconButton } from '../ui/Button';
+
+type ShareButtonProps = {
+  text: string;
+  path: string;
+  /** Makes it a primary button instead of an icon. */
+  label?: string;
+  /** Shares the web address in Telegram too, for a screen that a TV opens. */
+  isForBrowser?: boolean;
+};
+
+/** Shares `text` with a link to the screen at `path`. In Telegram the link opens the Mini App. */
+export function ShareButton({ text, path, label, isForBrowser }: ShareButtonProps) {
+  const { t } = useTranslation();
+  const botUsername = useConfig().data?.telegramBotUsername;
+
+  function handlePress() {
+    const telegram = getTelegramClient();
+    if (telegram) {
+      const url =
+        botUsername && !isForBrowser ? buildMiniAppUrl(botUsername, path) : SERVER_ORIGIN + path;
+      return telegram.shareUrl(url, text);
+    }
+    return shareLink(text, path).then(
+      (outcome) => outcome === 'copied' && showToast(t('common.linkCopied')),
+      () => showToast(t('errors.internal_error')),
+    );
+  }
+  if (label) return <Button variant="primary" icon={Share2} label={label} onPress={handlePress} />;
+  return <IconButton icon={Share2} label={t('common.share')} onPress={handlePress} />;
+}

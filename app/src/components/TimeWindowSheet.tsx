@@ -1,0 +1,62 @@
+import type { Interval } from '@padel/core/domain/intervals.ts';
+import { formatIntervals } from '@padel/core/i18n/format.ts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/fields/Chip';
+import { IntervalField } from '../ui/fields/IntervalField';
+import { Row } from '../ui/layout/Layout';
+import { Sheet } from '../ui/overlays/Sheet';
+
+const PRESETS = [
+  { name: 'morning', start: 360, end: 720 },
+  { name: 'afternoon', start: 720, end: 1080 },
+  { name: 'evening', start: 1080, end: 1320 },
+  { name: 'night', start: 1320, end: 1560 },
+] as const;
+
+type TimeWindowSheetProps = {
+  value: Interval | undefined;
+  onChange: (value: Interval | undefined) => void;
+  onClose: () => void;
+};
+
+export function TimeWindowSheet({ value, onChange, onClose }: TimeWindowSheetProps) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState<Interval>(value ?? PRESETS[2]);
+
+  function applyWindow(window: Interval | undefined) {
+    onClose();
+    onChange(window);
+  }
+  return (
+    <Sheet
+      title={t('courts.whenToPlay')}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="primary"
+          label={t('courts.searchWindow', { window: formatIntervals([draft]) })}
+          onPress={() => applyWindow(draft)}
+        />
+      }
+    >
+      <Row isWrapping>
+        <Chip
+          label={t('courts.anyTime')}
+          isSelected={!value}
+          onPress={() => applyWindow(undefined)}
+        />
+        {PRESETS.map((preset) => (
+          <Chip
+            key={preset.name}
+            label={t(`dayParts.${preset.name}`)}
+            isSelected={preset.start === value?.start && preset.end === value.end}
+            onPress={() => applyWindow(preset)}
+          />
+        ))}
+      </Row>
+      <IntervalField value={draft} onChange={setDraft} bounds={{ start: 360, end: 1620 }} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+// The props of the language, city and sport pickers, for any single-choice control.
+import { type Language, LANGUAGES, type Sport, SPORTS } from '@padel/core/enums.ts';
+import { useTranslation } from 'react-i18next';
+import { useCity, useConfig, useMe, useSport } from '../api/account';
+import { useApiMutation } from '../api/useApiMutation';
+import { selectLanguage, useLanguage } from '../state/language';
+import { showToast } from '../state/overlays';
+import { updatePreferences } from '../state/preferences';
+import type { ChoiceProps } from '../ui/fields/Chip';
+
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  ka: 'ქართული',
+  ru: 'Русский',
+  uk: 'Українська',
+};
+
+export function useLanguageChoice(): ChoiceProps<Language> {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return {
+    label: t('settings.language'),
+    options: LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+    value: language,
+    onChange: (value) =>
+      void selectLanguage(value).catch(() => showToast(t('errors.network_error'))),
+  };
+}
+
+export function useCityChoice(): ChoiceProps<string> {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const me = useMe().data;
+  const cities = useConfig().data?.cities ?? [];
+  const city = useCity();
+  const update = useApiMutation('PATCH /me');
+  return {
+    label: t('settings.city'),
+    options: cities.map(({ id, names }) => ({ value: id, label: names[language] })),
+    value: city?.id,
+    onChange: (cityId) => {
+      updatePreferences({ cityId });
+      if (me?.cityId) void update.sendRequest({ body: { cityId } });
+    },
+  };
+}
+
+export function useSportChoice(): ChoiceProps<Sport> {
+  const { t } = useTranslation();
+  const sport = useSport();
+  return {
+    label: t('common.sport'),
+    options: SPORTS.map((value) => ({ value, label: t(`sports.${value}`) })),
+    value: sport,
+    onChange: (value) => updatePreferences({ sport: value }),
+  };
+}

@@ -1,0 +1,42 @@
+import type { Interval } from '@padel/core/domain/intervals.ts';
+import {
+  BOOKING_DURATIONS_MINUTES,
+  type BookingDurationMinutes,
+  parseEnum,
+} from '@padel/core/enums.ts';
+import type { ScreenProps } from '../screenPaths/screenParams';
+
+export const SORT_ORDERS = ['distance', 'time', 'price'] as const;
+
+export type CourtSearch = Readonly<{
+  /** Undefined means today. */
+  date: string | undefined;
+  window: Interval | undefined;
+  durationMinutes: BookingDurationMinutes;
+  isIndoorOnly: boolean;
+  sortOrder: (typeof SORT_ORDERS)[number];
+  isMapView: boolean;
+}>;
+
+export function parseDuration(text: string | undefined): BookingDurationMinutes {
+  return parseEnum(BOOKING_DURATIONS_MINUTES, text) ?? BOOKING_DURATIONS_MINUTES[0];
+}
+
+export function parseCourtSearch({
+  date,
+  from,
+  to,
+  duration,
+  indoor,
+  sort,
+  view,
+}: ScreenProps<'Courts'>): CourtSearch {
+  return {
+    date,
+    window: Number(from) < Number(to) ? { start: Number(from), end: Number(to) } : undefined,
+    durationMinutes: parseDuration(duration),
+    isIndoorOnly: indoor === 'true',
+    sortOrder: parseEnum(SORT_ORDERS, sort) ?? 'distance',
+    isMapView: view === 'map',
+  };
+}

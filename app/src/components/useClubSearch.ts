@@ -1,0 +1,53 @@
+import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
+import { LIMITS } from '@padel/core/limits.ts';
+import { useCity, useSport } from '../api/account';
+import { useApiList } from '../api/useApiList';
+import { useDistances } from '../state/location';
+import { usePreferences } from '../state/preferences';
+import type { CourtSearch } from './courtSearch';
+
+/** Runs `search` in the selected city. The device sorts the result, since only it knows the distances. */
+export function useClubSearch({
+  date,
+  window,
+  durationMinutes,
+  isIndoorOnly,
+  sortOrder = 'distance',
+}: Partial<CourtSearch>) {
+  const city = useCity();
+  const sport = useSport();
+  const { cityId } = usePreferences();
+  const { getDistanceMeters } = useDistances();
+  const query = useApiList(
+    'GET /clubs',
+    {
+      query: {
+        cityId,
+        sport,
+        date,
+        durationMinutes,
+        fromMinute: window?.start,
+        toMinute: window?.end,
+        isIndoor: isIndoorOnly || undefined,
+        slotOrder: sortOrder === 'price' ? 'price' : undefined,
+        limit: LIMITS.pageSize,
+      },
+    },
+    { shouldLoadAll: true },
+  );
+
+  function getSlotRank({ slots: [slot] }: ClubSearchItem): number {
+    if (sortOrder === 'distance') return 0;
+    if (!slot) return Number.MAX_SAFE_INTEGER;
+    return sortOrder === 'price' ? slot.priceTetri : Date.parse(slot.startsAt);
+  }
+  const compareClubs = (first: ClubSearchItem, second: ClubSearchItem) =>
+    Number(first.kind === 'external') - Number(second.kind === 'external') ||
+    getSlotRank(first) - getSlotRank(second) ||
+    (getDistanceMeters(first, city) ?? 0) - (getDistanceMeters(second, city) ?? 0);
+
+  return {
+    ...query,
+    data: query.data && { ...query.data, items: [...query.data.items].sort(compareClubs) },
+  };
+}

@@ -1,0 +1,73 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { BookableDayStrip } from '../../components/BookableDayStrip';
+import { CityHeader } from '../../components/CityHeader';
+import { parseCourtSearch } from '../../components/courtSearch';
+import { HeldBookingNotice } from '../../components/HeldBookingNotice';
+import { useClubSearch } from '../../components/useClubSearch';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
+import { requestLocation, useDistances } from '../../state/location';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/feedback/Notice';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { Stack } from '../../ui/layout/Layout';
+import { Screen } from '../../ui/layout/Screen';
+import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
+import { ClubCard } from './ClubCard';
+import { ClubMap } from './ClubMap';
+import { NoClubsState } from './NoClubsState';
+import { SearchFilters } from './SearchFilters';
+
+export function CourtsScreen(params: ScreenProps<'Courts'>) {
+  const { t } = useTranslation();
+  const updateParams = useParamsUpdater<ScreenProps<'Courts'>>();
+  const { hasLocation } = useDistances();
+  const search = parseCourtSearch(params);
+  const query = useClubSearch(search);
+  return (
+    <Screen title={t('courts.title')} header={<CityHeader title={t('courts.title')} />}>
+      <Stack>
+        <BookableDayStrip
+          bookableDates={query.data?.bookableDates}
+          value={search.date}
+          onChange={(date) => updateParams({ date })}
+        />
+        <SearchFilters search={search} onChange={updateParams} />
+        <HeldBookingNotice />
+        <QueryView query={query}>
+          {({ items: clubs }) => {
+            if (clubs.length === 0) return <NoClubsState search={search} onChange={updateParams} />;
+            if (search.isMapView) return <ClubMap clubs={clubs} search={search} />;
+            return (
+              <>
+                {clubs.every(({ slots }) => slots.length === 0) && (
+                  <Notice
+                    tone="warning"
+                    title={t('courts.noFreeCourts')}
+                    message={t('courts.noFreeCourtsHint')}
+                  >
+                    {clubs.some(({ kind }) => kind === 'managed') && (
+                      <SlotAlertButton search={search} />
+                    )}
+                  </Notice>
+                )}
+                {clubs.map((club) => (
+                  <ClubCard key={club.id} club={club} search={search} />
+                ))}
+                {!hasLocation && (
+                  <Button
+                    variant="plain"
+                    icon={MapPin}
+                    label={t('courts.showDistances')}
+                    onPress={requestLocation}
+                  />
+                )}
+              </>
+            );
+          }}
+        </QueryView>
+      </Stack>
+    </Screen>
+  );
+}

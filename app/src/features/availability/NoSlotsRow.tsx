@@ -1,0 +1,49 @@
+import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
+import { addDays, buildTimestamp } from '@padel/core/domain/dates.ts';
+import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useCity, useToday } from '../../api/account';
+import type { CourtSearch } from '../../components/courtSearch';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { useNow } from '../../state/serverTime';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/layout/Layout';
+import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
+import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
+
+/** The next step at a club with no matching slot: an alert while one can free up, else the next day. */
+export function NoSlotsRow({ club, search }: { club: ClubSearchItem; search: CourtSearch }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatDuration } = useFormat();
+  const city = useCity();
+  const today = useToday();
+  const nowMs = useNow();
+  const { id: clubId, kind, closingMinute } = club;
+  if (kind === 'external' || closingMinute === null || !city) return null;
+
+  const { date = today, window, durationMinutes } = search;
+  const lastStart = buildTimestamp(date, closingMinute - durationMinutes, city.utcOffsetMinutes);
+  if (Date.parse(lastStart) <= nowMs) {
+    const params = { clubId, date: addDays(date, 1), duration: String(durationMinutes) };
+    return (
+      <Button label={t('courts.showNextDay')} onPress={() => navigation.navigate('Club', params)} />
+    );
+  }
+  const criteria = joinDetails(
+    window && formatIntervals([window]),
+    formatDuration(durationMinutes),
+  );
+  return (
+    <Row isWrapping>
+      <Text variant="caption" color="textMuted" style={styles.criteria}>
+        {t('courts.nothingMatches', { criteria })}
+      </Text>
+      <SlotAlertButton clubId={clubId} search={search} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ criteria: { flexGrow: 1, flexBasis: 120 } });

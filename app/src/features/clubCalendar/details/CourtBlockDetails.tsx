@@ -1,0 +1,84 @@
+import type { CourtSummary } from '@padel/core/contract/clubs.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { useApiQuery } from '../../../api/useApiQuery';
+import { confirmAction } from '../../../state/overlays';
+import { Button } from '../../../ui/Button';
+import { QueryView } from '../../../ui/feedback/QueryView';
+import { Chip } from '../../../ui/fields/Chip';
+import { Field } from '../../../ui/fields/Field';
+import { Row, Stack } from '../../../ui/layout/Layout';
+import { DetailRow } from '../../../ui/layout/List';
+import { Text } from '../../../ui/Text';
+import { useFormat } from '../../../ui/useFormat';
+import { CancellationList } from './CancellationList';
+import { DetailsPanel } from './DetailsPanel';
+import type { DetailsProps } from './DetailsProps';
+
+export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  const params = { clubId, blockId: id };
+  const query = useApiQuery(
+    'GET /clubs/:clubId/court-blocks/:blockId',
+    { params },
+    { channel: `club:${clubId}` },
+  );
+  const removal = useApiMutation('DELETE /clubs/:clubId/court-blocks/:blockId', {
+    onSuccess: onClose,
+  });
+  const formatInstant = (timestamp: string) => t('common.dateAndTime', { timestamp });
+
+  async function liftBlock(court?: CourtSummary) {
+    const isConfirmed = await confirmAction({
+      title: joinDetails(t('calendar.block.lift'), court?.name),
+      message: t('calendar.block.liftMessage'),
+      confirmLabel: t('calendar.block.lift'),
+    });
+    if (isConfirmed) await removal.sendRequest({ params, query: { courtId: court?.id } });
+  }
+  return (
+    <DetailsPanel title={t('calendar.block.title')} onClose={onClose}>
+      <QueryView query={query} cardCount={2}>
+        {({ reason, startsAt, endsAt, courts, creator, createdAt, cancellations }) => (
+          <>
+            <Stack gap={8}>
+              {reason ? <Text variant="bodyStrong">{reason}</Text> : null}
+              <DetailRow label={t('common.from')} value={formatInstant(startsAt)} />
+              <DetailRow label={t('common.until')} value={formatInstant(endsAt)} />
+              <Text variant="caption" color="textMuted">
+                {t('calendar.block.createdBy', { name: formatName(creator), createdAt })}
+              </Text>
+            </Stack>
+            <CancellationList
+              title={t('calendar.block.toCall')}
+              cancellations={cancellations.filter(({ needsCall }) => needsCall)}
+              hasPhoneLinks
+            />
+            <CancellationList
+              title={t('calendar.block.notified')}
+              cancellations={cancellations.filter(({ needsCall }) => !needsCall)}
+            />
+            {courts.length > 0 && (
+              <Button
+                label={t('calendar.block.lift')}
+                isPending={removal.isPending}
+                onPress={liftBlock}
+              />
+            )}
+            {courts.length > 1 && (
+              <Field label={t('calendar.block.liftOneCourt')}>
+                <Row isWrapping>
+                  {courts.map((court) => (
+                    <Chip key={court.id} label={court.name} onPress={() => liftBlock(court)} />
+                  ))}
+                </Row>
+              </Field>
+            )}
+          </>
+        )}
+      </QueryView>
+    </DetailsPanel>
+  );
+}

@@ -1,0 +1,3 @@
+import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
+
+export type DetailsProps = { day: CalendarDay; id: string; onClose: () => void };

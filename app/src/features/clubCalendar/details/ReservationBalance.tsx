@@ -1,0 +1,25 @@
+import type { EventEntry } from '@padel/core/contract/clubCalendar.ts';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../ui/feedback/Notice';
+import { DetailRow } from '../../../ui/layout/List';
+import { useFormat } from '../../../ui/useFormat';
+
+export function ReservationBalance({ event }: { event: EventEntry }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const { courtPriceTetri, deskPaidTetri, dueTetri, lessonPayment } = event;
+  return (
+    <>
+      <DetailRow label={t('calendar.courtPrice')} value={formatPrice(courtPriceTetri)} />
+      {lessonPayment === 'card' && (
+        <DetailRow label={t('payments.statuses.paid')} value={formatPrice(courtPriceTetri)} />
+      )}
+      {deskPaidTetri > 0 && (
+        <DetailRow label={t('calendar.payment.paidAtDesk')} value={formatPrice(deskPaidTetri)} />
+      )}
+      {lessonPayment === 'cash' && dueTetri > 0 && (
+        <Notice message={t('calendar.lesson.paidToCoach')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ClubReport, Period } from '@padel/core/contract/clubImport.ts';
+import { formatDecimal } from '@padel/core/i18n/format.ts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useToday } from '../../api/account';
+import { useApiQuery } from '../../api/useApiQuery';
+import { buildPresetPeriods, PeriodField } from '../../components/PeriodField';
+import { useLanguage } from '../../state/language';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
+import { Card, Row, Stack } from '../../ui/layout/Layout';
+import { Heading, Text } from '../../ui/Text';
+import { CONTENT_MAX_WIDTH } from '../../ui/theme';
+import { useFormat } from '../../ui/useFormat';
+import { OccupancyHeatMap } from './OccupancyHeatMap';
+import { sumOccupancy, sumRevenue } from './reportTotals';
+import { RevenueBreakdown } from './RevenueBreakdown';
+
+const PRESETS = ['last30Days', 'last7Days', 'thisMonth', 'lastMonth', 'lastYear'] as const;
+
+function ReportTotals({ report }: { report: ClubReport }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { formatPrice } = useFormat();
+  const { percent = 0, bookedMinutes } = sumOccupancy(report.occupancy);
+  const totals = [
+    { label: t('clubReport.occupancy'), value: `${percent}%` },
+    { label: t('clubReport.bookedHours'), value: formatDecimal(bookedMinutes / 60, 0, language) },
+    { label: t('clubReport.revenue'), value: formatPrice(sumRevenue(report.revenue)) },
+  ];
+  return (
+    <Row gap={16} align="stretch" isWrapping>
+      {totals.map(({ label, value }) => (
+        <Card key={label} role="group" aria-label={label} gap={2} style={styles.total}>
+          <Text variant="caption" color="textMuted">
+            {label}
+          </Text>
+          <Text variant="title">{value}</Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+export function ReportSection({ clubId }: { clubId: string }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [chosenPeriod, setPeriod] = useState<Period>();
+  const period = chosenPeriod ?? buildPresetPeriods(today).last30Days;
+  const query = useApiQuery('GET /clubs/:clubId/report', { params: { clubId }, query: period });
+  return (
+    <ConsoleScreen title={t('clubReport.title')} isFullWidth>
+      <Stack style={styles.period}>
+        <PeriodField presets={PRESETS} value={period} onChange={setPeriod} />
+      </Stack>
+      <QueryView query={query}>
+        {(report) => (
+          <>
+            <ReportTotals report={report} />
+            <Row gap={16} align="flex-start" isWrapping>
+              <Card style={styles.chart}>
+                <Heading>{t('clubReport.occupancyByHour')}</Heading>
+                <OccupancyHeatMap cells={report.occupancy} />
+              </Card>
+              <Card style={styles.chart}>
+                <Heading>{t('clubReport.revenueByDay')}</Heading>
+                <RevenueBreakdown days={report.revenue} />
+              </Card>
+            </Row>
+          </>
+        )}
+      </QueryView>
+    </ConsoleScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  period: { maxWidth: CONTENT_MAX_WIDTH },
+  total: { flexGrow: 1, minWidth: 120 },
+  chart: { flexGrow: 1, flexShrink: 1, flexBasis: 400 },
+});

@@ -1,0 +1,105 @@
+import { REQUEST_TIMEOUT_HOURS } from '@padel/core/domain/lessons.ts';
+import type { PaymentMethod } from '@padel/core/enums.ts';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useApiQuery } from '../../api/useApiQuery';
+import { SlotSummary } from '../../components/SlotSummary';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { useNow } from '../../state/serverTime';
+import { Button } from '../../ui/Button';
+import { ErrorNotice, Notice } from '../../ui/feedback/Notice';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
+import { PaymentMethodSection } from '../payments/PaymentMethodSection';
+import { startCheckout } from '../payments/startCheckout';
+import { PriceBreakdown } from './LessonPrice';
+import { ParticipantCard } from './ParticipantCard';
+
+function CancellationTerms({ deadline }: { deadline: string }) {
+  const { t } = useTranslation();
+  return useNow() <= Date.parse(deadline) ? (
+    <Notice tone="success" message={t('bookings.freeCancellationUntil', { deadline })} />
+  ) : (
+    <Notice tone="warning" message={t('lessons.sameDayHint')} />
+  );
+}
+
+export function ConfirmLessonScreen({
+  coachId,
+  lessonTypeId,
+  clubId,
+  date,
+  startsAt,
+}: ScreenProps<'ConfirmLesson'>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cash');
+  const params = { coachId };
+  const coachQuery = useApiQuery('GET /coaches/:coachId', { params });
+  const dayQuery = useApiQuery('GET /coaches/:coachId/availability', {
+    params,
+    query: { lessonTypeId, date },
+  });
+  const creation = useApiMutation('POST /lessons', {
+    isErrorInline: true,
+    onSuccess: ({ id, payment }) => {
+      navigation.replace('Lesson', { lessonId: id });
+      void requestNotificationPermission().then(() => startCheckout(payment));
+    },
+  });
+  const title = t('lessons.confirmTitle');
+  const coach = coachQuery.data;
+  if (!coach || !dayQuery.data)
+    return <PlaceholderScreen title={title} query={coach ? dayQuery : coachQuery} />;
+
+  const slot = dayQuery.data.slots.find(
+    (free) => free.clubId === clubId && free.startsAt === startsAt,
+  );
+  const club = coach.clubs.find(({ id }) => id === clubId);
+  const lessonType = coach.lessonTypes.find(({ id }) => id === lessonTypeId);
+  if (!slot || !club || !lessonType) {
+    return (
+      <Screen title={title}>
+        <ErrorNotice error={creation.error} />
+        <EmptyState icon={CalendarX} title={t('bookings.slotUnavailable')}>
+          <Button
+            label={t('lessons.otherTimes')}
+            onPress={() => navigation.popTo('Coach', { coachId, lessonTypeId, date })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const { priceTetri } = slot;
+  const body = { lessonTypeId, clubId, startsAt, paymentMethod, expectedPriceTetri: priceTetri };
+  return (
+    <Screen
+      title={title}
+      footer={
+        <PrimaryAction
+          label={t(coach.isAutoAccepting ? 'bookings.bookFor' : 'lessons.requestFor', {
+            priceTetri,
+          })}
+          isPending={creation.isPending}
+          error={creation.error}
+          onPress={() => creation.sendRequest({ body })}
+        />
+      }
+    >
+      <SlotSummary startsAt={startsAt} endsAt={slot.endsAt} venue={club.name} />
+      <ParticipantCard person={coach} lesson={lessonType} />
+      <PriceBreakdown club={club} priceTetri={priceTetri} coachPriceTetri={lessonType.priceTetri} />
+      <PaymentMethodSection value={paymentMethod} onChange={setPaymentMethod} />
+      <CancellationTerms deadline={slot.freeCancellationUntil} />
+      {!coach.isAutoAccepting && (
+        <Notice message={t('lessons.requestHint', { hours: REQUEST_TIMEOUT_HOURS })} />
+      )}
+    </Screen>
+  );
+}

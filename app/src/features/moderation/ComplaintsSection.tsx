@@ -1,0 +1,89 @@
+import type { UserReport } from '@padel/core/contract/moderation.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
+import Flag from 'lucide-react-native/icons/flag';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../api/useApiList';
+import { useApiMutation } from '../../api/useApiMutation';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
+import { Stack } from '../../ui/layout/Layout';
+import { ListCard, ListRow } from '../../ui/layout/List';
+import { PagedList } from '../../ui/layout/PagedList';
+import { Avatar } from '../../ui/Photo';
+import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
+import { UserSheet } from './UserSheet';
+
+type ReportCardProps = { report: UserReport; onOpenUser: (userId: string) => void };
+
+function ReportCard({ report, onOpenUser }: ReportCardProps) {
+  const { t } = useTranslation();
+  const { formatName } = useFormat();
+  const closure = useApiMutation('PUT /admin/reports/:reportId/closure');
+  const { reportedUser } = report;
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Avatar user={reportedUser} />}
+        label={formatName(reportedUser)}
+        isStrong
+        badge={<Badge tone="warning" label={t(`safety.reasons.${report.reason}`)} />}
+        onPress={() => onOpenUser(reportedUser.id)}
+      />
+      <Stack gap={8} padding={12} style={{ paddingTop: 4 }}>
+        {report.comment ? <Text>{report.comment}</Text> : null}
+        <Text variant="caption" color="textMuted">
+          {joinDetails(
+            t('moderation.reports.sender', { name: formatName(report.reporter) }),
+            t('common.dateAndTime', { timestamp: report.createdAt }),
+          )}
+        </Text>
+        {!report.isClosed && (
+          <Button
+            label={t('moderation.reports.close')}
+            isPending={closure.isPending}
+            onPress={() => closure.sendRequest({ params: { reportId: report.id } })}
+          />
+        )}
+      </Stack>
+    </ListCard>
+  );
+}
+
+export function ComplaintsSection() {
+  const { t } = useTranslation();
+  const [isClosed, setIsClosed] = useState(false);
+  const [userId, setUserId] = useState<string>();
+  const query = useApiList('GET /admin/reports', { query: { isClosed } });
+  return (
+    <ConsoleScreen title={t('moderation.reports.title')} isScrollable={false}>
+      <PagedList
+        query={query}
+        header={
+          <SegmentedControl
+            label={t('moderation.reports.title')}
+            options={[
+              { value: false, label: t('moderation.reports.open') },
+              { value: true, label: t('moderation.reports.closed') },
+            ]}
+            value={isClosed}
+            onChange={setIsClosed}
+          />
+        }
+        renderItem={(report) => <ReportCard report={report} onOpenUser={setUserId} />}
+        emptyState={
+          <EmptyState
+            icon={Flag}
+            title={t('moderation.reports.empty')}
+            message={t('moderation.reports.emptyHint')}
+          />
+        }
+      />
+      {userId ? <UserSheet userId={userId} onClose={() => setUserId(undefined)} /> : null}
+    </ConsoleScreen>
+  );
+}

@@ -1,0 +1,107 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Clock from 'lucide-react-native/icons/clock';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Images from 'lucide-react-native/icons/images';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Settings from 'lucide-react-native/icons/settings';
+import Tag from 'lucide-react-native/icons/tag';
+import Upload from 'lucide-react-native/icons/upload';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../api/account';
+import { useApiQuery } from '../../api/useApiQuery';
+import { CalendarSection } from '../../features/clubCalendar/CalendarSection';
+import { ImportExportSection } from '../../features/clubImport/ImportExportSection';
+import { ReportSection } from '../../features/clubReports/ReportSection';
+import { CourtsSection } from '../../features/clubSettings/courts/CourtsSection';
+import { HoursSection } from '../../features/clubSettings/hours/HoursSection';
+import { PhotosSection } from '../../features/clubSettings/photos/PhotosSection';
+import { PricesSection } from '../../features/clubSettings/prices/PricesSection';
+import { ProfileSection } from '../../features/clubSettings/profile/ProfileSection';
+import { SetupSection } from '../../features/clubSettings/setup/SetupSection';
+import { TeamSection } from '../../features/clubSettings/team/TeamSection';
+import { getInitialSection } from '../../features/clubSettings/useClubSettings';
+import { ClubCoachesSection } from '../../features/coaches/staff/ClubCoachesSection';
+import { useClubCoaches } from '../../features/coaches/staff/useClubCoaches';
+import { CustomersSection } from '../../features/customers/CustomersSection';
+import type { ScreenProps } from '../../screenPaths/screenParams';
+import { ForbiddenScreen } from '../../ui/feedback/ForbiddenScreen';
+import { ConsoleLayout, type ConsoleSection } from './ConsoleLayout';
+
+type ClubSections = readonly ConsoleSection<ScreenProps<'ClubConsole'>>[];
+
+const SCHEDULE_SECTIONS: ClubSections = [
+  { name: 'prices', icon: Tag, labelKey: 'clubSettings.prices.title', component: PricesSection },
+  { name: 'hours', icon: Clock, labelKey: 'courts.openingHours', component: HoursSection },
+  { name: 'courts', icon: LayoutGrid, labelKey: 'courts.title', component: CourtsSection },
+  {
+    name: 'coaches',
+    icon: GraduationCap,
+    labelKey: 'coaches.title',
+    component: ClubCoachesSection,
+  },
+];
+
+const PROFILE_SECTIONS: ClubSections = [
+  {
+    name: 'profile',
+    icon: Settings,
+    labelKey: 'clubSettings.profile.title',
+    component: ProfileSection,
+  },
+  { name: 'photos', icon: Images, labelKey: 'courts.photos', component: PhotosSection },
+  { name: 'team', icon: Users, labelKey: 'clubSettings.team.title', component: TeamSection },
+  {
+    name: 'setup',
+    icon: ListChecks,
+    labelKey: 'clubSettings.setup.title',
+    component: SetupSection,
+  },
+];
+
+export const CLUB_CONSOLE_SECTIONS: ClubSections = [
+  { name: 'calendar', icon: CalendarDays, labelKey: 'calendar.title', component: CalendarSection },
+  {
+    name: 'customers',
+    icon: UserSearch,
+    labelKey: 'calendar.customers.title',
+    component: CustomersSection,
+  },
+  ...SCHEDULE_SECTIONS,
+  { name: 'reports', icon: ChartColumn, labelKey: 'clubReport.title', component: ReportSection },
+  {
+    name: 'import',
+    icon: Upload,
+    labelKey: 'bookingImport.sectionTitle',
+    component: ImportExportSection,
+  },
+  ...PROFILE_SECTIONS,
+];
+
+/** An external club has no bookings here. Its prices can be entered before it becomes managed. */
+const EXTERNAL_CLUB_SECTIONS = [...PROFILE_SECTIONS, ...SCHEDULE_SECTIONS];
+
+export default function ClubConsoleScreen(params: ScreenProps<'ClubConsole'>) {
+  const { t } = useTranslation();
+  const me = useMe().data;
+  const { clubId } = params;
+  const hasAccess = me?.isAdmin || me?.managedClubs.some(({ id }) => id === clubId);
+  const club = useApiQuery(
+    'GET /clubs/:clubId/settings',
+    hasAccess ? { params: { clubId } } : null,
+  ).data;
+  const coaches = useClubCoaches(hasAccess ? clubId : undefined).data?.items;
+  if (!hasAccess) return <ForbiddenScreen />;
+  return (
+    <ConsoleLayout
+      title={club?.name ?? t('common.club')}
+      sections={club?.kind === 'external' ? EXTERNAL_CLUB_SECTIONS : CLUB_CONSOLE_SECTIONS}
+      sectionName={params.section ?? (club && getInitialSection(club))}
+      sectionProps={params}
+      pendingCounts={{ coaches: coaches?.filter(({ isAccepted }) => !isAccepted).length }}
+    />
+  );
+}

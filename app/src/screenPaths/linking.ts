@@ -1,0 +1,18 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { incomingLinks } from '../platform/incomingLinks';
+import { SERVER_ORIGIN } from '../platform/serverOrigin';
+import type { RootParams } from './screenParams';
+import { type NamedScreen, STACK_SCREENS, TAB_SCREENS } from './screens';
+
+function mapPaths(screens: readonly NamedScreen[]): Record<string, string> {
+  return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+}
+
+export const linking: LinkingOptions<RootParams> = {
+  ...incomingLinks,
+  prefixes: ['padel://', SERVER_ORIGIN],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: mapPaths(TAB_SCREENS) }, ...mapPaths(STACK_SCREENS) },
+  },
+};

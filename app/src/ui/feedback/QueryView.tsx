@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import type { Query } from '../../api/useApiQuery';
+import { Skeleton } from './Skeleton';
+import { ErrorState } from './StateViews';
+
+/** The error state of a query that has no data, or else a skeleton. */
+export function QueryPlaceholder({
+  query,
+  cardCount,
+}: {
+  query: Query<unknown>;
+  cardCount?: number;
+}) {
+  return query.error ? (
+    <ErrorState error={query.error} onRetry={query.refetchData} />
+  ) : (
+    <Skeleton cardCount={cardCount} />
+  );
+}
+
+export function QueryView<Data>({
+  query,
+  cardCount,
+  children,
+}: {
+  query: Query<Data>;
+  cardCount?: number;
+  children: (data: Data) => ReactNode;
+}) {
+  return query.data === undefined ? (
+    <QueryPlaceholder query={query} cardCount={cardCount} />
+  ) : (
+    children(query.data)
+  );
+}

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { Text } from '../Text';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../theme';
+import { Touchable } from '../Touchable';
+import type { ChoiceProps } from './Chip';
+
+export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text variant={isSelected ? 'bodyStrong' : 'body'} isCentered>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.border },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.control,
+    borderWidth: 3,
+    borderColor: colors.border,
+  },
+  selected: { backgroundColor: colors.surfaceRaised },
+}));

@@ -1,0 +1,89 @@
+import { useAtom, useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { confirmationAtom, toastAtom } from '../../state/overlays';
+import { Button } from '../Button';
+import { Stack } from '../layout/Layout';
+import { Heading, Text } from '../Text';
+import { createStyles, RADIUS } from '../theme';
+import { createTopmostHook } from './createTopmostHook';
+import { ModalFrame } from './ModalFrame';
+
+const useIsTopmostHost = createTopmostHook();
+
+function Toast() {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const toast = useAtomValue(toastAtom);
+  return (
+    toast && (
+      <View role="alert" style={[styles.toast, { bottom: bottom + 92 }]}>
+        <Text color="background">{toast.message}</Text>
+      </View>
+    )
+  );
+}
+
+function ConfirmationDialog() {
+  const { t } = useTranslation();
+  const [confirmation, setConfirmation] = useAtom(confirmationAtom);
+  if (!confirmation) return null;
+  const {
+    title,
+    message,
+    confirmLabel,
+    dismissLabel = t('common.goBack'),
+    isDestructive,
+    resolve,
+  } = confirmation;
+
+  function closeDialog(isConfirmed: boolean) {
+    setConfirmation(null);
+    resolve(isConfirmed);
+  }
+  return (
+    <ModalFrame label={title} onClose={() => closeDialog(false)} isCentered>
+      <ScrollView>
+        <Stack padding={24}>
+          <Heading variant="title">{title}</Heading>
+          <Text>{message}</Text>
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={() => closeDialog(true)}
+          />
+          <Button variant="plain" label={dismissLabel} onPress={() => closeDialog(false)} />
+        </Stack>
+      </ScrollView>
+    </ModalFrame>
+  );
+}
+
+/**
+ * Renders the toast and the confirmation dialog. The app and each sheet have a host, and only the
+ * newest is active, because iOS presents a modal only from inside the topmost one.
+ */
+export function OverlayHost() {
+  return (
+    useIsTopmostHost() && (
+      <>
+        <Toast />
+        <ConfirmationDialog />
+      </>
+    )
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '92%',
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+}));

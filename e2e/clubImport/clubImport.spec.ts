@@ -1,0 +1,53 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { chooseOption, clickButton, expectText, getButton } from '../support/actions.ts';
+import { test } from '../support/fixtures.ts';
+import { uploadCsv } from '../support/importActions.ts';
+
+test('imports a file after a column, the date order and a court are chosen, then exports and reports it', async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager } = await createFrontDesk(scenario);
+  const page = await openApp(`/clubs/${club.id}/console?section=import`, {
+    user: manager,
+    viewport: { width: 1280, height: 820 },
+  });
+  await uploadCsv(getButton(page, 'Choose a file'), [
+    'Our bookings',
+    'DATE;TIME;COURT;WHO;PAID',
+    '05/02/2027;18:00-19:30;1;ნინო;yes',
+    '05/03/2027;18:00-19:00;Central;Ґалина;',
+  ]);
+  await expectText(page, 'No column was recognised as: Customer');
+  await clickButton(page, /^Match columns/);
+  await clickButton(page, "WHO: Don't import");
+  await chooseOption(page, 'Customer');
+  await clickButton(page, 'Update the preview');
+  await chooseOption(page, '5 February (day first)');
+
+  await expect(page.getByRole('group', { name: 'Row 4' })).toContainText('no court "Central"');
+  await expect(getButton(page, 'Import 1 booking')).toBeDisabled();
+  await clickButton(page, /^Match courts/);
+  await clickButton(page, 'Central: Choose');
+  await chooseOption(page, 'Court 2');
+  await clickButton(page, 'Update the preview');
+  await clickButton(page, 'Import 2 bookings');
+  await expectText(page, 'Added to the calendar: 2.');
+
+  const download = page.waitForEvent('download');
+  await clickButton(page, 'Download CSV');
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    '2027-03-05,18:00,19:00,Court 2,Ґалина',
+  );
+
+  await clickButton(page, 'Reports');
+  await expect(page.getByRole('row', { name: '18:00 0 0 0 0 13 0 0' })).toBeVisible();
+  await expectText(page, 'Fri, 5 Feb · 105 ₾');
+  const chart = page.getByRole('img', { name: 'Revenue by day' });
+  await chart.click({ position: { x: (await chart.boundingBox()).width - 2, y: 50 } });
+  await expectText(page, 'Today · 0 ₾');
+  await chooseOption(page, 'Last 7 days');
+  await expectText(page, 'No payments in this period');
+});

@@ -1,0 +1,87 @@
+import { expect } from '@playwright/test';
+import { createLessonScenario } from '../../server/test/support/coaches.ts';
+import { bookByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { createFailingRefund } from '../../server/test/support/moderation.ts';
+import { buildSlot } from '../../server/test/support/slots.ts';
+import {
+  chooseOption,
+  clickButton,
+  expectText,
+  fillField,
+  getButton,
+  getDialog,
+  getText,
+} from '../support/actions.ts';
+import { test } from '../support/fixtures.ts';
+
+async function confirmAction(page, label, message) {
+  await clickButton(page, label);
+  await expectText(page, message);
+  await clickButton(getDialog(page), label);
+}
+
+test('a player reports and blocks a coach, whom an administrator suspends and then deletes', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const { coach, student } = await createLessonScenario(server, scenario, {
+    bios: { en: 'Buy my rackets' },
+  });
+  const page = await openApp(`/coaches/${coach.id}`, { user: student });
+  await clickButton(page, 'Report');
+  await chooseOption(page, 'Spam or fraud');
+  await fillField(page, 'Details (optional)', 'The bio is an advert');
+  await clickButton(page, 'Send report');
+  await expectText(page, 'Report sent');
+  await confirmAction(page, 'Block', 'Block this player?');
+  await expect(getButton(page, 'Unblock')).toBeVisible();
+  await page.goto('/settings/blocked-players');
+  await clickButton(page, 'Unblock Levan A.');
+  await expectText(page, "You haven't blocked anyone");
+
+  const adminPage = await openApp('/admin?section=reports', { user: await scenario.createAdmin() });
+  const openAccount = () => adminPage.getByRole('button', { name: 'Levan A.' }).click();
+  await expectText(adminPage, 'The bio is an advert');
+  await openAccount();
+  await expectText(adminPage, 'Buy my rackets');
+  await confirmAction(adminPage, 'Remove coach bio', 'The person is told');
+  await expect(getText(adminPage, 'Buy my rackets')).toHaveCount(0);
+  await confirmAction(adminPage, 'Suspend', 'can no longer sign in');
+  await expect(getButton(adminPage, 'Lift suspension')).toBeVisible();
+  await clickButton(getDialog(adminPage), 'Close');
+  await clickButton(adminPage, 'Close report');
+  await expectText(adminPage, 'No reports');
+
+  await adminPage.goto('/admin?section=users');
+  await fillField(adminPage, 'Name, phone or account id', coach.phone);
+  await openAccount();
+  await clickButton(adminPage, 'Delete account');
+  await expectText(adminPage, 'There is nothing upcoming to cancel.');
+  await clickButton(adminPage, 'Delete account');
+  await clickButton(adminPage, 'Delete for good');
+  await expectText(adminPage, 'Nobody found');
+  await adminPage.goto('/admin?section=log');
+  for (const action of ['Removed a coach bio', 'Suspended an account', 'Deleted an account'])
+    await expectText(adminPage, action);
+});
+
+test('an administrator retries a failing refund, and sees what the club is owed', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const { club, player } = await createFrontDesk(scenario);
+  await createFailingRefund(server, scenario, club, player);
+  await bookByCard(scenario, player, buildSlot(club, { startTime: '10:00' }));
+  const page = await openApp('/admin?section=refunds', { user: await scenario.createAdmin() });
+  await expectText(page, 'The bank refused');
+  await clickButton(page, 'Retry now');
+  await expectText(page, 'No failing refunds');
+
+  await page.goto('/admin?section=payouts');
+  await expectText(page, /^50\s₾$/);
+  await expectText(page, /Paid 120\s₾, refunded 70\s₾/);
+  await chooseOption(page, 'Last month');
+  await expectText(page, 'No card payments in this period');
+});

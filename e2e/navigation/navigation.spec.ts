@@ -1,0 +1,151 @@
+import { expect } from '@playwright/test';
+import { createMatch } from '../../server/test/support/matches.ts';
+import { buildSlot, buildTbilisiTime, TODAY } from '../../server/test/support/slots.ts';
+import {
+  buildConfirmPath,
+  chooseOption,
+  clickButton,
+  expectText,
+  fillField,
+  getButton,
+  getText,
+  openTab,
+} from '../support/actions.ts';
+import { test } from '../support/fixtures.ts';
+
+// `page.goBack` would wait for a navigation that the app reverts.
+const pressBrowserBack = (page) => page.evaluate(() => history.back());
+
+async function pressKeys(page, ...keys) {
+  for (const key of keys) await page.keyboard.press(key);
+}
+
+test('operates radios, checkboxes, sheets and tabs by keyboard', async ({ scenario, openApp }) => {
+  await scenario.createClub();
+  const page = await openApp('/');
+  await page.getByRole('radio', { name: 'Monday, 1 March' }).focus();
+  await pressKeys(page, 'ArrowRight', 'ArrowRight', 'ArrowLeft', 'Space', 'Tab');
+  await expect(page.getByRole('radio', { name: 'Tuesday, 2 March' })).toBeChecked();
+  await expect(getButton(page, 'Any time')).toBeFocused();
+
+  await pressKeys(page, 'Enter');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await pressKeys(page, 'Escape');
+  await expect(getButton(page, 'Any time')).toBeFocused();
+
+  await pressKeys(page, 'Tab', 'Tab', 'Space');
+  await expect(page.getByRole('checkbox', { name: 'Indoor' })).toBeChecked();
+
+  await page.getByRole('tab', { name: 'Courts' }).focus();
+  await pressKeys(page, 'ArrowLeft', 'Space');
+  await expect(page).toHaveURL('/profile');
+});
+
+test("closes sheets and dialogs with the browser's back button, and asks about typed text", async ({
+  scenario,
+  openApp,
+}) => {
+  const user = await scenario.createPlayer();
+  const match = await createMatch(await scenario.createClub(), [user]);
+  const page = await openApp('/', { user });
+  const dialogs = page.getByRole('dialog');
+  await openTab(page, 'Matches');
+  await clickButton(page, /Blue Ridge Padel.*Court not booked/);
+
+  await clickButton(page, 'Description and chat');
+  await fillField(page, 'Description (optional)', 'Bring balls');
+  await pressBrowserBack(page);
+  await clickButton(page, 'Discard');
+  await expect(dialogs).toHaveCount(0);
+  await expect(page).toHaveURL(match.path);
+
+  await clickButton(page, 'Cancel match');
+  await pressBrowserBack(page);
+  await expect(dialogs).toHaveCount(0);
+
+  await clickButton(page, 'Any day');
+  await pressBrowserBack(page);
+  await expect(dialogs).toHaveCount(0);
+  expect(await match.getDetails(user)).toMatchObject({ status: 'open' });
+});
+
+test('recolors mounted and new components alike when the color scheme changes', async ({
+  openApp,
+}) => {
+  const page = await openApp('/');
+  await expectText(page, 'No clubs in this city yet');
+  await Promise.all([
+    page.setViewportSize({ width: 1280, height: 800 }),
+    page.emulateMedia({ colorScheme: 'dark' }),
+  ]);
+  for (const text of ['Padel Tennis Booking', 'No clubs in this city yet'])
+    await expect(getText(page, text)).toHaveCSS('color', 'rgb(242, 244, 248)');
+});
+
+test('replaces a past date with today, and shows court names beside evening slots', async ({
+  scenario,
+  openApp,
+}) => {
+  const club = await scenario.createClub({ courtCount: 8 });
+  const page = await openApp(`/clubs/${club.id}?date=2027-02-20`);
+  await expect(page.getByRole('radio', { name: 'Monday, 1 March' })).toBeChecked();
+  await getButton(page, /^Court 8, 01:00/).scrollIntoViewIfNeeded();
+  await expect(getText(page, 'Court 8').last()).toBeInViewport();
+});
+
+test('offers the next day instead of an alert at a club that has closed', async ({
+  scenario,
+  clock,
+  openApp,
+}) => {
+  await scenario.createClub({ dailyHours: [{ start: 540, end: 1320 }] });
+  clock.setTime(buildTbilisiTime(TODAY, '21:10'));
+  const page = await openApp('/');
+  await clickButton(page, 'Show the next day');
+  await expect(page.getByRole('radio', { name: 'Tuesday, 2 March' })).toBeChecked();
+  await expect(getButton(page, /^Court 1, 09:00/)).toBeVisible();
+});
+
+test("shows a manager's club on the profile without scrolling", async ({ scenario, openApp }) => {
+  const user = await scenario.createManager(await scenario.createClub());
+  const page = await openApp('/profile', { user });
+  await expect(getButton(page, /^Blue Ridge Padel/)).toBeInViewport();
+});
+
+test('names the night of a slot after midnight', async ({ scenario, openApp }) => {
+  const slot = buildSlot(await scenario.createClub(), { startTime: '00:30' });
+  const page = await openApp(buildConfirmPath(slot), { user: await scenario.createPlayer() });
+  await expectText(page, 'Night from Thu to Fri');
+});
+
+test("leads from a tennis tournament at an external club to the club's phone", async ({
+  scenario,
+  openApp,
+}) => {
+  const courts = [{ sport: 'tennis' }, { sport: 'tennis' }];
+  await scenario.createClub({ kind: 'external', phone: '+995555123456', courts });
+  const page = await openApp('/tournaments/new', { user: await scenario.createPlayer() });
+  await expectText(page, 'No clubs in this city yet');
+  await chooseOption(page, 'Tennis');
+  await clickButton(page, 'Club: Choose');
+  await chooseOption(page, /^Blue Ridge Padel/);
+  await clickButton(page, 'Create tournament');
+  await clickButton(page, /^About the club/);
+  await expectText(page, /555.12.34.56/);
+});
+
+test("opens the courts of a match's sport at a club with both sports", async ({
+  scenario,
+  openApp,
+}) => {
+  const club = await scenario.createClub({ courts: [{ sport: 'tennis' }, { sport: 'padel' }] });
+  const user = await scenario.createPlayer();
+  await createMatch(club, [user]);
+  const page = await openApp('/matches?view=current', { user });
+  await chooseOption(page, 'Tennis');
+  await clickButton(page, /Court not booked/);
+  await clickButton(page, 'Add a court');
+  await expect(getButton(page, /^Court \d · 105/)).toHaveText([/^Court 2/]);
+  await clickButton(page, 'Other times at this club');
+  await expect(getButton(page, /^Court 2, 18:00/)).toBeVisible();
+});

@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+import { expectText, getButton, openTab } from '../support/actions.ts';
+import { BLANK_PATH, test } from '../support/fixtures.ts';
+
+test('shows a linked screen from its first response, without loading the tab under it', async ({
+  scenario,
+  openApp,
+}) => {
+  const club = await scenario.createClub();
+  const page = await openApp(BLANK_PATH);
+  const requestedPaths = [];
+  const heldRoutes = [];
+  page.on('request', (request) => requestedPaths.push(new URL(request.url()).pathname));
+  await page.route('**/availability*', (route) => void heldRoutes.push(route));
+  await page.goto(`/clubs/${club.id}`);
+
+  // The second request follows the acknowledgement of the live subscription.
+  await expect.poll(() => heldRoutes.length).toBe(2);
+  await heldRoutes[0].continue();
+  await expect(getButton(page, /^Court 1, 18:00/)).toBeVisible();
+  expect(requestedPaths).not.toContain('/api/v1/clubs');
+});
+
+test('opens another tab without a request for code, once the first screen is idle', async ({
+  scenario,
+  openApp,
+}) => {
+  const page = await openApp('/', { user: await scenario.createPlayer() });
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.includes('/playerScreens-')),
+  );
+  const requestedUrls = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+
+  await openTab(page, 'Tournaments');
+  await expectText(page, 'Create tournament');
+  expect(requestedUrls.filter((url) => url.endsWith('.js'))).toEqual([]);
+});

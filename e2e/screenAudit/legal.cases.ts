@@ -1,0 +1,6 @@
+export default function listCases() {
+  return [
+    { name: 'terms', path: '/terms' },
+    { name: 'privacy-policy', path: '/privacy' },
+  ];
+}

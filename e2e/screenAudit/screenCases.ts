@@ -1,0 +1,20 @@
+// Each `*.cases.ts` file returns one feature's cases: `{ name, path, role?, user?, prepareScreen? }`, where
+// `role` or `user` signs in and `prepareScreen` opens a state that has no URL. `screenAudit.spec.ts` visits them
+// in a browser, and `app/test/navigation/screens.test.tsx` mounts them under jest-expo.
+import { globSync } from 'node:fs';
+import { seedDemoData } from '../../server/dev/seed/index.ts';
+
+export const CASE_FILE_NAMES = globSync('*.cases.ts', { cwd: import.meta.dirname }).toSorted();
+
+/** Seeds the empty database of `server`, and returns the cases of `fileName` with `role` resolved to `user`. */
+export async function createCases(fileName, { server, scenario }) {
+  const demo = await seedDemoData(server.context);
+  const { default: listCases } = await import(`./${fileName}`);
+  const cases = await listCases({ demo, scenario, server });
+  return Promise.all(
+    cases.map(async ({ role, ...screenCase }) => ({
+      user: role && (await scenario.signIn(demo.accounts[role])),
+      ...screenCase,
+    })),
+  );
+}
