@@ -29,12 +29,13 @@ test('acceptance 3: confirms one of two simultaneous bookings and offers the oth
   for (const page of pages) await expectText(page, /Your court is booked|Slot just taken/);
   const bookings = await scenario.db.selectFrom('bookings').select('userId').execute();
   expect(bookings).toHaveLength(1);
-  const [winnerPage, loserPage] = bookings[0].userId === users[0].id ? pages : pages.toReversed();
-  await expectText(winnerPage, 'Your court is booked');
-  await expectText(loserPage, 'Slot just taken');
-  await clickButton(loserPage, '18:00 · Court 2 · 70 ₾');
-  await clickButton(loserPage, 'Book for 70 ₾');
-  await expectText(loserPage, 'Your court is booked');
+  const [confirmedPage, rejectedPage] =
+    bookings[0].userId === users[0].id ? pages : pages.toReversed();
+  await expectText(confirmedPage, 'Your court is booked');
+  await expectText(rejectedPage, 'Slot just taken');
+  await clickButton(rejectedPage, '18:00 · Court 2 · 70 ₾');
+  await clickButton(rejectedPage, 'Book for 70 ₾');
+  await expectText(rejectedPage, 'Your court is booked');
 });
 
 async function startCardBooking(scenario, openApp, slotOptions?) {
@@ -127,7 +128,7 @@ test('books once when the response is lost and the app resends the request', asy
   expect((await user.callApi('GET /bookings')).items).toHaveLength(1);
 });
 
-test('shares a booking, downloads its calendar event and repeats it a week later', async ({
+test('shares a booking, downloads its ICS file and repeats it a week later', async ({
   scenario,
   openApp,
 }) => {

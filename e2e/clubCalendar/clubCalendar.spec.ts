@@ -97,7 +97,7 @@ test('books a weekly series around a conflict on a phone, finds it and cancels i
   expect(items.map(({ status }) => status)).toEqual(['confirmed', 'cancelled', 'cancelled']);
 });
 
-test('closes the outdoor courts for rain, lists whom to call, and lifts the block', async ({
+test('closes the outdoor courts for rain, lists the affected customers, and removes the court block', async ({
   scenario,
   openApp,
 }) => {
@@ -145,7 +145,11 @@ test('closes the outdoor courts for rain, lists whom to call, and lifts the bloc
   await expect(getButton(page, 'New booking: Court 1, 12:00')).toBeVisible();
 });
 
-test('marks a no-show, bans the player and lifts the ban', async ({ scenario, openApp, clock }) => {
+test('marks a no-show, bans the player and removes the ban', async ({
+  scenario,
+  openApp,
+  clock,
+}) => {
   const { club, manager, player } = await createFrontDesk(scenario);
   await player.bookCourt(buildSlot(club, { date: TODAY, startTime: '10:30' }));
   clock.advanceMinutes(45);

@@ -5,7 +5,7 @@ import { chooseOption, clickButton, expectText, getButton } from '../support/act
 import { test } from '../support/fixtures.ts';
 import { uploadCsv } from '../support/importActions.ts';
 
-test('imports a file after a column, the date order and a court are chosen, then exports and reports it', async ({
+test('imports a file after a column, the date order and a court are chosen, then shows it in the export and the report', async ({
   scenario,
   openApp,
 }) => {

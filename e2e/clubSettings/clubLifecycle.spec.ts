@@ -32,7 +32,7 @@ test('takes a club from an empty database through approval, import, a move, a ra
   }
 
   const adminPage =
-    await test.step('the server command names the first administrator', async () => {
+    await test.step('the server command creates the first administrator', async () => {
       await runGrantAdmin(server.context.config.databaseUrl, ADMIN_PHONE);
       const page = await createAccount('/admin', ADMIN_PHONE, 'Otar');
       await expectText(page, 'No clubs found');
@@ -113,7 +113,7 @@ test('takes a club from an empty database through approval, import, a move, a ra
     await expectText(playerPage, 'Vake Padel, 1 March, 18:00. 60 ₾ goes back to your card.');
   });
 
-  await test.step('lifting the block fires a slot alert', async () => {
+  await test.step('removing the court block triggers a slot alert', async () => {
     await playerPage.goto(EVENING_SEARCH_PATH);
     await clickButton(playerPage, 'Notify me');
     await clickButton(playerPage, 'Create alert');

@@ -96,31 +96,34 @@ test('edits the profile, the pin and the photos', async ({ scenario, openApp }) 
     timeZone: 'Asia/Yerevan',
   });
   expect(settings.latitude).toBeGreaterThan(club.latitude);
-  const cover = page.getByRole('group', { name: 'Photo 1' });
-  await clickButton(cover, 'Move later');
-  await expect(cover.locator('img')).toHaveAttribute('src', new RegExp(settings.photoIds[1]));
-  await clickButton(cover, 'Delete');
+  const coverPhoto = page.getByRole('group', { name: 'Photo 1' });
+  await clickButton(coverPhoto, 'Move later');
+  await expect(coverPhoto.locator('img')).toHaveAttribute('src', new RegExp(settings.photoIds[1]));
+  await clickButton(coverPhoto, 'Delete');
   await saveSheet(page, 'Delete');
   await expectText(page, '1 of 20');
   expect((await client.getSettings()).photoIds).toEqual([settings.photoIds[0]]);
 });
 
-test('invites a colleague, who accepts and is later removed', async ({ scenario, openApp }) => {
+test('invites a second manager, who accepts and is later removed', async ({
+  scenario,
+  openApp,
+}) => {
   const { club, manager } = await createManagedClub(scenario);
-  const colleague = await scenario.createPlayer({ displayName: 'Keti' });
+  const invitee = await scenario.createPlayer({ displayName: 'Keti' });
   const page = await openApp(`/clubs/${club.id}/console?section=team`, { user: manager });
   await clickButton(page, 'Invite a colleague');
-  await fillField(page, 'Phone number', colleague.phone);
+  await fillField(page, 'Phone number', invitee.phone);
   await saveSheet(page, 'Invite');
   await expectText(page, 'Valid until 15 March');
 
-  const colleaguePage = await openApp('/profile', { user: colleague });
-  await clickButton(colleaguePage, 'Accept invitation');
-  await expect(getButton(colleaguePage, 'Menu')).toBeVisible();
+  const inviteePage = await openApp('/profile', { user: invitee });
+  await clickButton(inviteePage, 'Accept invitation');
+  await expect(getButton(inviteePage, 'Menu')).toBeVisible();
 
   await clickButton(page, 'Remove access: Keti');
   await saveSheet(page, 'Remove');
-  await expectText(colleaguePage, "You don't have access to this.");
+  await expectText(inviteePage, "You don't have access to this.");
 });
 
 test('activates a city and lists an external club there while the map is unavailable', async ({

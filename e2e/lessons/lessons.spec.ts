@@ -45,12 +45,12 @@ test('acceptance 10: refunds a lesson cancelled the evening before, but not on i
 
   await bookPaidLesson(scenario, otherStudent, coach.buildLesson({ date: TOMORROW }));
   clock.setTime(buildTbilisiTime(TOMORROW, '08:00'));
-  const latePage = await openApp('/bookings', { user: otherStudent });
-  await clickButton(latePage, /^Today, 10:00–11:00/);
-  await clickButton(latePage, 'Cancel lesson');
-  await expectText(latePage, "Your 130 ₾ won't be refunded");
-  await clickButton(getDialog(latePage), 'Cancel lesson');
-  await expectText(latePage, 'You cancelled this lesson.');
+  const otherStudentPage = await openApp('/bookings', { user: otherStudent });
+  await clickButton(otherStudentPage, /^Today, 10:00–11:00/);
+  await clickButton(otherStudentPage, 'Cancel lesson');
+  await expectText(otherStudentPage, "Your 130 ₾ won't be refunded");
+  await clickButton(getDialog(otherStudentPage), 'Cancel lesson');
+  await expectText(otherStudentPage, 'You cancelled this lesson.');
   await scenario.runJobs();
   expect(server.dependencies.paymentProvider.listRefunds()).toHaveLength(1);
 });

@@ -21,7 +21,7 @@ import { test } from '../support/fixtures.ts';
 
 const getGroup = (page, name) => page.getByRole('group', { name });
 
-test('acceptance 4: blocks a seat outside the level range with the numbers, and any seat offline', async ({
+test('acceptance 4: refuses a seat outside the level range, stating the range, and any seat offline', async ({
   scenario,
   openApp,
 }) => {

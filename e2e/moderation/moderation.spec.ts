@@ -20,7 +20,7 @@ async function confirmAction(page, label, message) {
   await clickButton(getDialog(page), label);
 }
 
-test('a player reports and blocks a coach, whom an administrator suspends and then deletes', async ({
+test('a player files a complaint about and blocks a coach, whom an administrator suspends and then deletes', async ({
   server,
   scenario,
   openApp,

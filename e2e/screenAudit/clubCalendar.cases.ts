@@ -7,25 +7,25 @@ export default async function listCases({
   demo: { referenceClub: club, accounts, players },
   scenario,
 }) {
-  const desk = createDeskClient(club, await scenario.signIn(accounts.manager));
+  const deskClient = createDeskClient(club, await scenario.signIn(accounts.manager));
   const player = await scenario.signIn(players[0]);
   const booking = await player.bookCourt(buildSlot(club, { startTime: '10:00' }));
-  await desk.updateBooking(booking.id, {
+  await deskClient.updateBooking(booking.id, {
     startsAt: buildTbilisiTime(FRIDAY, '10:30'),
     durationMinutes: 90,
   });
-  await desk.recordPayment(booking.id, { amountTetri: 2500, method: 'terminal' });
-  await desk.createBooking({
+  await deskClient.recordPayment(booking.id, { amountTetri: 2500, method: 'terminal' });
+  await deskClient.createBooking({
     startTime: '13:00',
     weekCount: 4,
     note: 'Rents two rackets',
   });
-  await desk.createBooking({ courtIndex: 2, startTime: '11:00', customerPhone: '555123456' });
-  await desk.createBlock({
+  await deskClient.createBooking({ courtIndex: 2, startTime: '11:00', customerPhone: '555123456' });
+  await deskClient.createBlock({
     courtIds: club.courts.slice(2).map(({ id }) => id),
     startTime: '09:00',
   });
-  await desk.sendClubRequest('PUT /clubs/:clubId/bans/:userId', {
+  await deskClient.sendClubRequest('PUT /clubs/:clubId/bans/:userId', {
     params: { userId: players[1].id },
   });
   const tournament = await createTournament(scenario, {
@@ -35,18 +35,18 @@ export default async function listCases({
     startTime: '09:00',
     title: 'Morning Cup',
   });
-  const cancelled = await createTournament(scenario, {
+  const cancelledTournament = await createTournament(scenario, {
     club,
     organiser: await scenario.signIn(accounts.manager),
     courtIds: [club.courts[1].id],
     startTime: '12:00',
   });
-  for (const { id: ownerId } of [tournament, cancelled])
-    await desk.sendClubRequest('POST /clubs/:clubId/reservations/:ownerId/desk-payments', {
+  for (const { id: ownerId } of [tournament, cancelledTournament])
+    await deskClient.sendClubRequest('POST /clubs/:clubId/reservations/:ownerId/desk-payments', {
       params: { ownerId },
       body: { amountTetri: 4000, method: 'cash' },
     });
-  await cancelled.callApi('POST /cancellation');
+  await cancelledTournament.callApi('POST /cancellation');
 
   const path = `/clubs/${club.id}/console`;
   const bookingPath = `${path}?date=${FRIDAY}&bookingId=${booking.id}`;
@@ -54,8 +54,12 @@ export default async function listCases({
   return [
     { name: 'calendar', path },
     { name: 'calendar-new-booking', path, prepareScreen: pressButton('calendar.newBooking') },
-    { name: 'calendar-new-block', path, prepareScreen: pressButton('calendar.block.create') },
-    { name: 'calendar-block', path: `${path}?date=${FRIDAY}`, prepareScreen: openEntry('Rain') },
+    { name: 'calendar-new-court-block', path, prepareScreen: pressButton('calendar.block.create') },
+    {
+      name: 'calendar-court-block',
+      path: `${path}?date=${FRIDAY}`,
+      prepareScreen: openEntry('Rain'),
+    },
     {
       name: 'calendar-tournament',
       path: `${path}?date=${FRIDAY}`,

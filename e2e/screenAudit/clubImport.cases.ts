@@ -1,7 +1,7 @@
 import { expectText, getButton, getText } from '../support/actions.ts';
 import { uploadCsv } from '../support/importActions.ts';
 
-const LINES = [
+const CSV_LINES = [
   'თარიღი;დრო;კორტი;კლიენტი;ტელეფონი;ფასი;მწვრთნელი',
   '15.03.2027;18:00-19:30;1;ნინო ბერიძე;555 12 34 56;105;ლევანი',
   '15.03.2027;19:00-20:00;1;გიორგი;599 12 34 56;70',
@@ -16,7 +16,7 @@ const createUpload = (lines, expectedKey) => async (page, t) => {
 
 export default function listCases({ demo: { referenceClub } }) {
   const path = `/clubs/${referenceClub.id}/console?section=import`;
-  const openPreview = createUpload(LINES, 'bookingImport.fixErrors');
+  const openPreview = createUpload(CSV_LINES, 'bookingImport.fixErrors');
   return [
     { name: 'import-and-export' },
     { name: 'import-preview', prepareScreen: openPreview },

@@ -16,12 +16,12 @@ export default async function listCases({ demo: { referenceClub, accounts }, sce
     body: { intervals: [{ start: 480, end: 1260 }] },
   });
   const courtIds = referenceClub.courts.slice(0, 2).map(({ id }) => id);
-  const weekend = { courtIds, weekdayIndexes: [5, 6], start: 1440, end: 1560 };
+  const weekendScope = { courtIds, weekdayIndexes: [5, 6], start: 1440, end: 1560 };
   await client.callApi('PATCH /clubs/:clubId/prices', {
-    body: { ...weekend, hourlyRateTetri: null },
+    body: { ...weekendScope, hourlyRateTetri: null },
   });
   await client.callApi('PATCH /clubs/:clubId/prices', {
-    body: { ...weekend, hourlyRateTetri: 9000, effectiveDate: FRIDAY },
+    body: { ...weekendScope, hourlyRateTetri: 9000, effectiveDate: FRIDAY },
   });
   const pendingClub = await scenario.createClub({ status: 'pending', priceRules: [] });
   const applicant = await scenario.createManager(pendingClub);

@@ -4,7 +4,8 @@ import { createMatch, STRAIGHT_SETS } from '../../server/test/support/matches.ts
 import { chooseOption, clickButton, getButton } from '../support/actions.ts';
 
 async function enterThreeSets(page, t) {
-  const getSet = (number) => page.getByRole('group', { name: t('results.set', { number }) });
+  const getSet = (setNumber) =>
+    page.getByRole('group', { name: t('results.set', { number: setNumber }) });
   await clickButton(page, t('results.actions.report'));
   await clickButton(page, t('results.addSet'));
   await getSet(2).getByRole('radio').nth(1).click();
@@ -56,7 +57,7 @@ export default async function listCases({
     openSheet('occupied-seat', () => new RegExp(partner.displayName)),
     openSheet('attach-court', (t) => t('matches.addCourt')),
     {
-      name: 'report-score',
+      name: 'submit-score',
       path: `/matches/${playedMatch.id}`,
       role,
       prepareScreen: enterThreeSets,

@@ -33,7 +33,7 @@ export default async function listCases({ demo, scenario, server }) {
     { name: 'delete-account', path: '/delete-account', user: player },
     { name: 'blocked-players', path: '/settings/blocked-players', user: player },
     {
-      name: 'report-player',
+      name: 'complaint',
       path: `/players/${accounts.manager.id}`,
       user: player,
       prepareScreen: (page, t) => clickButton(page, t('safety.report')),

@@ -49,7 +49,7 @@ async function waitForContent(page) {
 }
 
 for (const fileName of CASE_FILE_NAMES) {
-  test(`shows every screen of ${fileName} in Georgian at 320 px without faults`, async ({
+  test(`shows every screen of ${fileName} in Georgian at 320 px without violations`, async ({
     server,
     scenario,
     openApp,

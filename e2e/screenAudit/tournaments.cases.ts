@@ -6,35 +6,37 @@ export default async function listCases({ demo: { players }, scenario }) {
     .select('id')
     .orderBy('startsAt')
     .execute();
-  const [finished, running, ready, open, full] = rows.map(({ id }) => `/tournaments/${id}`);
+  const [finishedPath, runningPath, readyPath, openPath, fullPath] = rows.map(
+    ({ id }) => `/tournaments/${id}`,
+  );
   const role = 'player';
   const user = await scenario.signIn(players[0]);
   const openEntry = (page) => page.getByRole('button', { name: players[1].displayName }).click();
-  const scrollTo = (key) => (page, t) =>
+  const scrollToText = (key) => (page, t) =>
     page.getByText(t(key), { exact: true }).evaluate((element) => element.scrollIntoView());
   return [
     { name: 'tournaments', path: '/tournaments', role },
     { name: 'tournaments-empty', path: '/tournaments?period=mine', role: 'coach' },
-    { name: 'tournament-open', path: open, role },
-    { name: 'tournament-waitlisted', path: full, user: await scenario.signIn(players.at(-1)) },
-    { name: 'tournament-ready', path: ready, role },
+    { name: 'tournament-open', path: openPath, role },
+    { name: 'tournament-waitlisted', path: fullPath, user: await scenario.signIn(players.at(-1)) },
+    { name: 'tournament-ready', path: readyPath, role },
     {
       name: 'tournament-guest',
-      path: ready,
+      path: readyPath,
       role,
       prepareScreen: pressButton('tournaments.entries.addGuest'),
     },
     { name: 'tournament-new', path: '/tournaments/new', role },
     {
       name: 'tournament-edit',
-      path: `${ready}/edit`,
+      path: `${readyPath}/edit`,
       role,
-      prepareScreen: scrollTo('common.date'),
+      prepareScreen: scrollToText('common.date'),
     },
-    { name: 'tournament-live', path: running, user },
+    { name: 'tournament-live', path: runningPath, user },
     {
       name: 'tournament-score',
-      path: running,
+      path: runningPath,
       user,
       prepareScreen: async (page) => {
         await page.getByRole('group', { name: 'Court' }).last().getByRole('button').first().click();
@@ -43,19 +45,19 @@ export default async function listCases({ demo: { players }, scenario }) {
     },
     {
       name: 'tournament-log',
-      path: running,
+      path: runningPath,
       role,
       prepareScreen: pressButton('tournaments.scores.log'),
     },
     {
       name: 'tournament-entry',
-      path: `${running}?section=details`,
+      path: `${runningPath}?section=details`,
       user,
       prepareScreen: openEntry,
     },
     {
       name: 'tournament-substitute',
-      path: `${running}?section=details`,
+      path: `${runningPath}?section=details`,
       user,
       prepareScreen: async (page, t) => {
         await openEntry(page);
@@ -64,18 +66,18 @@ export default async function listCases({ demo: { players }, scenario }) {
     },
     {
       name: 'tournament-qr-code',
-      path: running,
+      path: runningPath,
       role,
       prepareScreen: pressButton('tournaments.scoreboard.title'),
     },
-    { name: 'tournament-finished', path: finished, role },
+    { name: 'tournament-finished', path: finishedPath, role },
     {
       name: 'tournament-results',
       path: '/profile',
       role,
-      prepareScreen: scrollTo('tournaments.results'),
+      prepareScreen: scrollToText('tournaments.results'),
     },
-    { name: 'scoreboard', path: `${running}/scoreboard` },
-    { name: 'scoreboard-finished', path: `${finished}/scoreboard` },
+    { name: 'scoreboard', path: `${runningPath}/scoreboard` },
+    { name: 'scoreboard-finished', path: `${finishedPath}/scoreboard` },
   ];
 }

@@ -10,7 +10,7 @@ import {
 } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
-test('signs in from a sold-out search, manages alerts, and books the slot that frees up', async ({
+test('signs in from a search with no free slot, manages alerts, and books the slot that becomes available', async ({
   scenario,
   server,
   openApp,

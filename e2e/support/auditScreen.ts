@@ -47,7 +47,7 @@ function inspectTexts() {
   return { texts, layoutProblems };
 }
 
-/** Returns the faults of a page in Georgian: untranslated text, text that does not fit, and axe violations. */
+/** Returns the problems of a page in Georgian: untranslated text, text that does not fit, and axe violations. */
 export async function auditGeorgianScreen(page, allowedLatinWords) {
   const { texts, layoutProblems } = await page.evaluate(inspectTexts);
   // Two capitals are an avatar's initials.

@@ -3,7 +3,7 @@ import { chooseOption, clickButton, fillField, getDialog } from './actions.ts';
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 
-/** A count of pending work may follow `name`. */
+/** A pending item count may follow `name`. */
 export const openSection = (page, name) =>
   clickButton(page.getByRole('navigation'), new RegExp(`^${name}`));
 

@@ -1,4 +1,4 @@
-// `page` is the preview at /dev/telegram, which plays Telegram's part, and `app` is its frame.
+// `page` is the preview at /dev/telegram, which simulates the Telegram client, and `app` is its frame.
 import { expect } from '@playwright/test';
 import { signInitData } from '../../server/dev/fakeTelegram.ts';
 import { buildSlot } from '../../server/test/support/slots.ts';
@@ -158,9 +158,9 @@ test('keeps the screen and the session after navigating and reloading', async ({
 
   // The init data has expired by now, but the session has not.
   clock.advanceMinutes(25 * 60);
-  const reload = page.waitForEvent('framenavigated');
+  const pendingReload = page.waitForEvent('framenavigated');
   await clickButton(page, 'Reload');
-  expect((await reload).url()).toMatch(/\/profile$/);
+  expect((await pendingReload).url()).toMatch(/\/profile$/);
   await expectText(app, 'Nino K.');
 });
 
@@ -169,12 +169,12 @@ test("shows no other account's session, cache or language on a shared device", a
   openMiniApp,
 }) => {
   const browserUser = await scenario.createPlayer({ displayName: 'Browser user' });
-  const first = await scenario.createPlayer({
+  const firstPlayer = await scenario.createPlayer({
     telegramId: '1001',
     displayName: 'Nino',
     language: 'ru',
   });
-  await first.bookCourt(buildSlot(await scenario.createClub()));
+  await firstPlayer.bookCourt(buildSlot(await scenario.createClub()));
   await scenario.createPlayer({ telegramId: '1002', displayName: 'Luka' });
   const { page, app } = await openMiniApp({ path: '/profile' }, { user: browserUser });
   await expectText(app, 'Профиль');

@@ -14,7 +14,7 @@ import {
 import { test } from '../support/fixtures.ts';
 import { choosePoints, enterScore, expectPoints, getGame } from '../support/tournamentActions.ts';
 
-const TV = { viewport: { width: 1920, height: 1080 } };
+const TV_DEVICE = { viewport: { width: 1920, height: 1080 } };
 
 async function startTournament(page) {
   await clickButton(page, 'Start tournament');
@@ -49,7 +49,7 @@ test('acceptance 8 and 9: creates and runs an Americano on 2 courts, and rejects
     await clickButton(getDialog(page), 'Add guest');
     await expectText(page, `Players: ${entryCount} of 8`);
   }
-  const tv = await openApp(`${page.url()}/scoreboard`, TV);
+  const scoreboardPage = await openApp(`${page.url()}/scoreboard`, TV_DEVICE);
   await startTournament(page);
   await expect(page.getByRole('group', { name: 'Court' })).toHaveCount(2);
 
@@ -64,13 +64,14 @@ test('acceptance 8 and 9: creates and runs an Americano on 2 courts, and rejects
   await clickButton(page, 'Save score');
   await expectText(page, 'Waiting for 1 score');
   await enterScore(page, getGame(page, 2), 10);
-  for (const viewer of [page, tv]) await expectPoints(viewer, [15, 15, 11, 11, 10, 10, 6, 6]);
+  for (const viewer of [page, scoreboardPage])
+    await expectPoints(viewer, [15, 15, 11, 11, 10, 10, 6, 6]);
 
   await clickButton(page, 'Next round');
-  for (const viewer of [page, tv]) await expectText(viewer, 'Round 2 of 2');
+  for (const viewer of [page, scoreboardPage]) await expectText(viewer, 'Round 2 of 2');
   for (const courtNumber of [1, 2]) await enterScore(page, getGame(page, courtNumber), 12);
   await finishTournament(page);
-  await expectText(tv, 'Finished');
+  await expectText(scoreboardPage, 'Finished');
   await clickButton(page, 'Repeat');
   await expect(page.getByRole('button', { name: /Date: .*9 Mar/ })).toBeVisible();
   await clickButton(page, 'Back');
@@ -187,8 +188,8 @@ test('fits 6 games and 24 players with long names on a 1920 x 1080 scoreboard', 
     maxPlayers: 24,
   });
   await tournament.startRound(1);
-  const tv = await openApp(`${tournament.path}/scoreboard`, TV);
-  const names = tv.getByText('Konstantine');
+  const scoreboardPage = await openApp(`${tournament.path}/scoreboard`, TV_DEVICE);
+  const names = scoreboardPage.getByText('Konstantine');
   await expect(names).toHaveCount(24 + 12);
   const boxes = await names.evaluateAll((elements) =>
     elements.map((element) => element.getBoundingClientRect().toJSON()),
@@ -196,7 +197,9 @@ test('fits 6 games and 24 players with long names on a 1920 x 1080 scoreboard', 
   expect(
     boxes.filter(({ right, bottom, height }) => right > 1920 || bottom > 1080 || height < 40),
   ).toEqual([]);
-  await expect(tv.getByRole('img', { name: 'Scan to follow on your phone' })).toBeInViewport({
+  await expect(
+    scoreboardPage.getByRole('img', { name: 'Scan to follow on your phone' }),
+  ).toBeInViewport({
     ratio: 1,
   });
 });

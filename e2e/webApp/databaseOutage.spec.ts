@@ -11,7 +11,7 @@ import {
 } from '../support/actions.ts';
 import { test as baseTest } from '../support/fixtures.ts';
 
-const BANNER = 'The service is unavailable. Showing saved data.';
+const BANNER_TEXT = 'The service is unavailable. Showing saved data.';
 
 const test = baseTest.extend({
   server: async ({}, use) => {
@@ -33,12 +33,12 @@ test('shows cached clubs with a banner while the database is unavailable, then b
 
   server.proxy.startOutage('refusal');
   await page.reload();
-  await expectText(page, BANNER);
+  await expectText(page, BANNER_TEXT);
   await expectText(page, 'Blue Ridge Padel');
   await expect(getButton(page, '10:30 50 ₾')).toBeDisabled();
 
   await server.proxy.endOutage();
-  await expect(getText(page, BANNER)).toHaveCount(0, { timeout: 30_000 });
+  await expect(getText(page, BANNER_TEXT)).toHaveCount(0, { timeout: 30_000 });
   await clickButton(page, '10:30 50 ₾');
   await clickButton(page, 'Book for 50 ₾');
   await expect.poll(async () => (await player.callApi('GET /bookings')).items).toHaveLength(1);

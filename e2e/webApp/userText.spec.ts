@@ -4,15 +4,19 @@ import { createTournament } from '../../server/test/support/tournaments.ts';
 import { expectText } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
-const NAME = '<b>=1+1</b>';
+const MARKUP_NAME = '<b>=1+1</b>';
 
 test('shows markup in the name of a club, a player or a tournament as text', async ({
   scenario,
   openApp,
 }) => {
-  const club = await scenario.createClub({ name: NAME, description: NAME });
-  const player = await scenario.createPlayer({ displayName: NAME });
-  const tournament = await createTournament(scenario, { club, title: NAME, players: [player] });
+  const club = await scenario.createClub({ name: MARKUP_NAME, description: MARKUP_NAME });
+  const player = await scenario.createPlayer({ displayName: MARKUP_NAME });
+  const tournament = await createTournament(scenario, {
+    club,
+    title: MARKUP_NAME,
+    players: [player],
+  });
   const booking = await player.bookCourt(buildSlot(club, { date: TODAY }));
 
   const page = await openApp('/', { user: player });
@@ -23,7 +27,7 @@ test('shows markup in the name of a club, a player or a tournament as text', asy
     tournament.path,
   ]) {
     await page.goto(path);
-    await expectText(page, NAME);
+    await expectText(page, MARKUP_NAME);
     await expect(page.locator('b')).toHaveCount(0);
   }
 });

@@ -57,8 +57,8 @@ export async function sendRequest(
 
   const error = response.ok ? undefined : await readError(response);
   store.set(serverStatusAtom, error?.code === 'service_unavailable' ? 'unavailable' : 'available');
-  const serverTime = response.headers.get(SERVER_TIME_HEADER);
-  if (serverTime) recordServerTime(Number(serverTime));
+  const serverTimeHeader = response.headers.get(SERVER_TIME_HEADER);
+  if (serverTimeHeader) recordServerTime(Number(serverTimeHeader));
   if (!error) return response;
 
   const isSessionRefused = error.code === 'unauthenticated' || error.code === 'account_suspended';

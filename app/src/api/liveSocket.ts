@@ -28,9 +28,9 @@ function sendSubscription(channel: Channel): void {
 /** Closes the socket, and opens a new one if there are subscriptions. */
 export function resetLiveSocket(): void {
   clearTimeout(reconnectTimer);
-  const previous = socket;
+  const previousSocket = socket;
   socket = undefined;
-  previous?.close();
+  previousSocket?.close();
   if (listenersByChannel.size === 0) return;
 
   const connection = new WebSocket(SERVER_ORIGIN.replace(/^http/, 'ws') + API_PREFIX + LIVE_PATH);

@@ -15,7 +15,7 @@ function saveResponseCache(): void {
     .reverse()
     .map((entry) => JSON.stringify(entry))
     .filter((json) => (remainingCharacters -= json.length) >= 0);
-  // Full storage only costs offline data.
+  // If the storage quota is exceeded, only offline data is lost.
   AsyncStorage.setItem(storageKey, `[${newestEntries.reverse().join()}]`).catch(() => {});
 }
 

@@ -84,8 +84,8 @@ export function useApiMutation<Key extends RouteKey>(
     // A refusal also refetches, since it often means that the screen's data is outdated.
     if (!failure?.isTransient) {
       attemptRef.current = undefined;
-      const refetch = refreshQueries();
-      if (!failure) await refetch;
+      const pendingRefetch = refreshQueries();
+      if (!failure) await pendingRefetch;
     }
     isSendingRef.current = false;
     setIsPending(false);

@@ -46,7 +46,7 @@ export function useCachedQuery<Data>(
 ): Query<Data> {
   const userId = useUserId();
   const navigation = useContext(NavigationContext);
-  const [, renderAgain] = useReducer(() => ({}), {});
+  const [, forceRender] = useReducer(() => ({}), {});
   const { data, error, mutate } = useSWR<
     unknown,
     RequestError,
@@ -61,7 +61,7 @@ export function useCachedQuery<Data>(
     {
       fallbackData: getCachedResponse(cacheKey ?? ''),
       // SWR drops a response once a refetch has started. `fallbackData` shows it in the meantime.
-      onDiscarded: renderAgain,
+      onDiscarded: forceRender,
       dedupingInterval: isShared ? 300_000 : 500,
       // SWR doubles this interval after each failure.
       errorRetryInterval: 1000,

@@ -18,7 +18,7 @@ function resynchronizeData(): void {
   void refreshQueries();
 }
 
-/** Tracks connectivity, and refetches when the app, the network or the server comes back. */
+/** Tracks connectivity, and refetches when the app resumes, or the network or the server recovers. */
 export function useConnectionMonitor(): void {
   const isServerAvailable = useAtomValue(serverStatusAtom) === 'available';
 
@@ -27,13 +27,13 @@ export function useConnectionMonitor(): void {
       'change',
       (state) => state === 'active' && resynchronizeData(),
     );
-    const unsubscribe = subscribeToNetwork((isConnected) => {
+    const removeNetworkListener = subscribeToNetwork((isConnected) => {
       if (isConnected && !store.get(isDeviceOnlineAtom)) resynchronizeData();
       store.set(isDeviceOnlineAtom, isConnected);
     });
     return () => {
       subscription.remove();
-      unsubscribe();
+      removeNetworkListener();
     };
   }, []);
 

@@ -47,7 +47,7 @@ export function useForm<Key extends RouteKey, Values extends object>(
   useEffect(loadValidator, []);
 
   function updateValues(change: Partial<Values>) {
-    setValues((current) => ({ ...current, ...change }));
+    setValues((currentValues) => ({ ...currentValues, ...change }));
     setError(undefined);
   }
 

@@ -17,7 +17,10 @@ function describeBookingStatus(t: TFunction, booking: BookingEntry): EntryStatus
 }
 
 /** Returns the two lines of text and the color with which `entry` appears everywhere. */
-export function describeEntry(t: TFunction, entry: CalendarEntry): EntryStatus & { title: string } {
+export function describeCalendarEntry(
+  t: TFunction,
+  entry: CalendarEntry,
+): EntryStatus & { title: string } {
   if (entry.kind === 'block')
     return { title: t('calendar.block.title'), status: entry.reason, tone: 'neutral' };
   const customerName = entry.customerName ?? t('common.unnamedPlayer');
@@ -50,7 +53,7 @@ export function describeEntry(t: TFunction, entry: CalendarEntry): EntryStatus &
 }
 
 /** Returns the third line of `entry` in the grid. A booking's status already names its amount due. */
-export function getEntryNote(t: TFunction, entry: CalendarEntry): string {
+export function getCalendarEntryNote(t: TFunction, entry: CalendarEntry): string {
   if (entry.kind === 'block') return '';
   if (entry.kind === 'booking') return entry.note;
   const { kind, dueTetri } = entry;

@@ -37,9 +37,9 @@ export function ScreenHost({
           <Skeleton />
         </Screen>
       }
-      renderFailure={(error, retry) => (
+      renderFailure={(error, retryLoad) => (
         <Screen>
-          <ErrorState error={error} onRetry={retry} />
+          <ErrorState error={error} onRetry={retryLoad} />
         </Screen>
       )}
     >

@@ -62,7 +62,7 @@ const readLocation: TelegramClient['readLocation'] = async ({ shouldPrompt }) =>
   return locationManager.requestLocation();
 };
 
-/** Throws if no Telegram app surrounds the page. */
+/** Throws if no Telegram client hosts the page. */
 export function createTelegramClient(): TelegramClient {
   init();
   initData.restore();

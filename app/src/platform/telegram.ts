@@ -4,7 +4,7 @@ import type { EdgeInsets } from 'react-native-safe-area-context';
 
 export type TelegramAppearance = Readonly<{ colorScheme: 'light' | 'dark'; insets: EdgeInsets }>;
 
-/** What the Telegram app around the Mini App offers. */
+/** The API of the Telegram client that hosts the Mini App. */
 export type TelegramClient = Readonly<{
   /** Calls `listener` now and on every change. */
   subscribeToAppearance: (listener: (appearance: TelegramAppearance) => void) => void;

@@ -2,7 +2,7 @@ import { atom, useAtomValue } from 'jotai';
 
 export const isDeviceOnlineAtom = atom(true);
 
-/** The outcome of the last request: no answer, an answer that the service is down, or any other. */
+/** The outcome of the last request: no response, a service-unavailable response, or any other. */
 export const serverStatusAtom = atom<'unreachable' | 'unavailable' | 'available'>('available');
 
 const isOnlineAtom = atom(

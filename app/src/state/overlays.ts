@@ -23,7 +23,7 @@ export function showToast(message: string): void {
   store.set(toastAtom, toast);
   AccessibilityInfo.announceForAccessibility(message);
   setTimeout(
-    () => store.set(toastAtom, (current) => (current === toast ? null : current)),
+    () => store.set(toastAtom, (currentToast) => (currentToast === toast ? null : currentToast)),
     TOAST_DURATION_MS,
   );
 }

@@ -5,7 +5,7 @@ import { store } from './store';
 
 const STORAGE_KEY = 'preferences';
 
-/** What the lists show on this device, also without an account. */
+/** The list filters stored on this device, which need no account. */
 type Preferences = Readonly<{ cityId?: string; sport?: Sport }>;
 
 const preferencesAtom = atom<Preferences>({});

@@ -48,8 +48,8 @@ export function useFormat() {
       formatDateLabel(addDays(REFERENCE_MONDAY, weekdayIndex), style),
     formatDay,
     formatDayAndTime: (timestamp: string) => `${formatDay(timestamp)}, ${formatTime(timestamp)}`,
-    formatDayAndTimeRange: (span: { startsAt: string; endsAt: string }) =>
-      `${formatDay(span.startsAt)}, ${formatTimeRange(span)}`,
+    formatDayAndTimeRange: (timeRange: { startsAt: string; endsAt: string }) =>
+      `${formatDay(timeRange.startsAt)}, ${formatTimeRange(timeRange)}`,
     /** "Today, Monday, 1 March", or "Friday, 5 March". */
     formatLongDay: (dateOrTimestamp: string) => {
       const parts = [

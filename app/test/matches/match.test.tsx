@@ -18,7 +18,7 @@ test('takes a seat in a match from the list', async () => {
   expect(await screen.findByRole('button', { name: 'Leave my seat' })).toBeOnTheScreen();
 });
 
-test("reports a score and shows the opponent's confirmation", async () => {
+test("submits a score and shows the opponent's confirmation", async () => {
   const session = await callDevRoute('sessions', { role: 'player' });
   const { items } = await createClient(session).callApi('GET /me/matches');
   const matchId = items.find((match) => match.matchType === matchType).id;

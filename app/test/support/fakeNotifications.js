@@ -1,13 +1,13 @@
 // Replaces expo-notifications, whose native part needs a device. Tests control it through `device`.
 const { EventEmitter } = require('node:events');
 
-const taps = new EventEmitter();
+const tapEmitter = new EventEmitter();
 const device = {
   isPermissionGranted: false,
   lastTap: null,
   tapPush: (data) => {
     device.lastTap = { notification: { request: { content: { data } } } };
-    taps.emit('tap', device.lastTap);
+    tapEmitter.emit('tap', device.lastTap);
   },
 };
 
@@ -22,7 +22,7 @@ module.exports = {
   getLastNotificationResponse: () => device.lastTap,
   clearLastNotificationResponse: () => void (device.lastTap = null),
   addNotificationResponseReceivedListener: (listener) => {
-    taps.on('tap', listener);
-    return { remove: () => taps.off('tap', listener) };
+    tapEmitter.on('tap', listener);
+    return { remove: () => tapEmitter.off('tap', listener) };
   },
 };

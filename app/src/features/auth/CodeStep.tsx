@@ -17,21 +17,26 @@ const CODE_LENGTH = 6;
 function ResendButton({ sentCode: { phone, resendAfterSeconds } }: { sentCode: SentCode }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [seconds, setSeconds] = useState(resendAfterSeconds);
-  const resend = useApiMutation('POST /auth/phone-codes', {
-    onSuccess: (response) => setSeconds(response.resendAfterSeconds),
+  const [remainingSeconds, setRemainingSeconds] = useState(resendAfterSeconds);
+  const codeRequest = useApiMutation('POST /auth/phone-codes', {
+    onSuccess: (response) => setRemainingSeconds(response.resendAfterSeconds),
   });
   useEffect(() => {
-    const timer = setInterval(() => setSeconds((remaining) => Math.max(0, remaining - 1)), 1000);
+    const timer = setInterval(
+      () => setRemainingSeconds((remaining) => Math.max(0, remaining - 1)),
+      1000,
+    );
     return () => clearInterval(timer);
   }, []);
   return (
     <Button
       variant="plain"
-      label={seconds > 0 ? t('auth.resendIn', { seconds }) : t('auth.resend')}
-      isDisabled={seconds > 0}
-      isPending={resend.isPending}
-      onPress={() => resend.sendRequest({ body: { phone, language } })}
+      label={
+        remainingSeconds > 0 ? t('auth.resendIn', { seconds: remainingSeconds }) : t('auth.resend')
+      }
+      isDisabled={remainingSeconds > 0}
+      isPending={codeRequest.isPending}
+      onPress={() => codeRequest.sendRequest({ body: { phone, language } })}
     />
   );
 }

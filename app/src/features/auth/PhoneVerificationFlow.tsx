@@ -22,7 +22,7 @@ export function PhoneVerificationFlow(props: PhoneVerificationFlowProps) {
   const [phone, setPhone] = useState('');
   const [sentCode, setSentCode] = useState<SentCode>();
 
-  function handleSent(code: SentCode) {
+  function handleCodeSent(code: SentCode) {
     setPhone(code.phone);
     setSentCode(code);
   }
@@ -30,7 +30,7 @@ export function PhoneVerificationFlow(props: PhoneVerificationFlowProps) {
     return (
       <CodeStep
         Frame={props.Frame}
-        // Outside Telegram the init data may come from a stranger's link, so the code links nothing.
+        // Outside Telegram the init data may come from another user's link, so the code links nothing.
         routeKey={getTelegramClient() ? 'PUT /me/phone' : 'POST /auth/phone-sessions'}
         submitLabel={t('common.continue')}
         sentCode={sentCode}
@@ -47,14 +47,14 @@ export function PhoneVerificationFlow(props: PhoneVerificationFlowProps) {
         title={t('phoneVerification.title')}
         intro={t('phoneVerification.codeIntro')}
         initialPhone={phone}
-        onSent={handleSent}
+        onSent={handleCodeSent}
         onBack={() => setIsEnteringNumber(false)}
       />
     );
   return (
     <ContactStep
       {...props}
-      onCodeSent={handleSent}
+      onCodeSent={handleCodeSent}
       onEnterNumber={() => setIsEnteringNumber(true)}
     />
   );

@@ -21,7 +21,7 @@ export default function SignInFlow() {
   const [phone, setPhone] = useState('');
   const [sentCode, setSentCode] = useState<SentCode>();
 
-  function handleSent(code: SentCode) {
+  function handleCodeSent(code: SentCode) {
     setPhone(code.phone);
     setSentCode(code);
   }
@@ -43,7 +43,7 @@ export default function SignInFlow() {
       banner={<WelcomeBanner />}
       intro={t('auth.intro')}
       initialPhone={phone}
-      onSent={handleSent}
+      onSent={handleCodeSent}
     >
       {Platform.OS === 'web' && <OpenInTelegramButton />}
       <ChipField {...languageChoice} />

@@ -11,22 +11,22 @@ const MIN_WINDOW_HEIGHTS = { text: 500, illustration: 620 };
 /** A padel court in perspective, with a ball in flight over its net. */
 function CourtIllustration() {
   const { accent, court, onAccent, onCourt } = useColors();
-  const line = { stroke: onCourt, strokeWidth: 1.5, fill: 'none' };
+  const lineProps = { stroke: onCourt, strokeWidth: 1.5, fill: 'none' };
   return (
     <View aria-hidden>
       <Svg width="100%" height={104} viewBox="0 0 360 104" preserveAspectRatio="xMidYMax meet">
         <Path
-          {...line}
+          {...lineProps}
           d="M112 32V6H248V32M112 6 12 54V104M248 6 348 54V104M157 6V32M203 6V32M72 25V61M288 25V61"
           strokeOpacity={0.35}
         />
-        <Path {...line} d="M12 104 112 32H248L348 104" fill={onCourt} fillOpacity={0.12} />
-        <Path {...line} d="M102 39H258M29 92H331M180 39V92" />
-        <Path {...line} d="M72 46H288V61H72Z" fill={onAccent} fillOpacity={0.55} />
-        <Path {...line} d="M132 36Q190-14 236 52" stroke={accent} strokeDasharray="2 5" />
+        <Path {...lineProps} d="M12 104 112 32H248L348 104" fill={onCourt} fillOpacity={0.12} />
+        <Path {...lineProps} d="M102 39H258M29 92H331M180 39V92" />
+        <Path {...lineProps} d="M72 46H288V61H72Z" fill={onAccent} fillOpacity={0.55} />
+        <Path {...lineProps} d="M132 36Q190-14 236 52" stroke={accent} strokeDasharray="2 5" />
         <Ellipse cx={244} cy={85} rx={10} ry={2.5} fill={onAccent} fillOpacity={0.35} />
         <Circle cx={244} cy={66} r={12} fill={accent} />
-        <Path {...line} d="M235 58c6 4 6 12 0 16M253 58c-6 4-6 12 0 16" stroke={court} />
+        <Path {...lineProps} d="M235 58c6 4 6 12 0 16M253 58c-6 4-6 12 0 16" stroke={court} />
       </Svg>
     </View>
   );

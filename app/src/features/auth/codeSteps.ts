@@ -1,4 +1,4 @@
-// What the phone and code steps share between sign-in and the verification of a Telegram account.
+// The types and options that the phone and code steps share between sign-in and the verification of a Telegram account.
 import type { RouteResponse } from '@padel/core/contract/types.ts';
 import type { ComponentType, ReactNode } from 'react';
 import type { MutationOptions } from '../../api/useApiMutation';

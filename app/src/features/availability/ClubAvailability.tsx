@@ -51,7 +51,7 @@ export function ClubAvailability({
         label={t('common.duration')}
         options={durationOptions}
         value={durationMinutes}
-        onChange={(minutes) => updateParams({ duration: String(minutes) })}
+        onChange={(selectedMinutes) => updateParams({ duration: String(selectedMinutes) })}
       />
       <HeldBookingNotice />
       <QueryView query={gridQuery}>

@@ -16,7 +16,7 @@ export function ClubMap({ clubs, search }: { clubs: ClubSearchItem[]; search: Co
   const navigation = useAppNavigation();
   const { height } = useWindowDimensions();
   const [selectedId, setSelectedId] = useState<string>();
-  const selected = clubs.find(({ id }) => id === selectedId) ?? clubs[0];
+  const selectedClub = clubs.find(({ id }) => id === selectedId) ?? clubs[0];
   return (
     <>
       <MapView
@@ -25,7 +25,7 @@ export function ClubMap({ clubs, search }: { clubs: ClubSearchItem[]; search: Co
         markers={clubs.map(({ id, name, latitude, longitude }) => ({
           id,
           label: name,
-          opacity: id === selected?.id ? 1 : UNSELECTED_OPACITY,
+          opacity: id === selectedClub?.id ? 1 : UNSELECTED_OPACITY,
           latitude,
           longitude,
         }))}
@@ -43,7 +43,7 @@ export function ClubMap({ clubs, search }: { clubs: ClubSearchItem[]; search: Co
           </ListCard>
         }
       />
-      {selected && <ClubCard club={selected} search={search} />}
+      {selectedClub && <ClubCard club={selectedClub} search={search} />}
     </>
   );
 }

@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
 
-/** The next step at a club with no matching slot: an alert while one can free up, else the next day. */
+/** The next step at a club with no matching slot: an alert while one can become available, else the next day. */
 export function NoSlotsRow({ club, search }: { club: ClubSearchItem; search: CourtSearch }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -25,8 +25,8 @@ export function NoSlotsRow({ club, search }: { club: ClubSearchItem; search: Cou
   if (kind === 'external' || closingMinute === null || !city) return null;
 
   const { date = today, window, durationMinutes } = search;
-  const lastStart = buildTimestamp(date, closingMinute - durationMinutes, city.utcOffsetMinutes);
-  if (Date.parse(lastStart) <= nowMs) {
+  const lastStartsAt = buildTimestamp(date, closingMinute - durationMinutes, city.utcOffsetMinutes);
+  if (Date.parse(lastStartsAt) <= nowMs) {
     const params = { clubId, date: addDays(date, 1), duration: String(durationMinutes) };
     return (
       <Button label={t('courts.showNextDay')} onPress={() => navigation.navigate('Club', params)} />

@@ -34,7 +34,7 @@ export function SearchFilters({
           label={t('common.duration')}
           options={durationOptions}
           value={durationMinutes}
-          onChange={(minutes) => onChange({ duration: String(minutes) })}
+          onChange={(selectedMinutes) => onChange({ duration: String(selectedMinutes) })}
         />
         <Chip
           role="checkbox"
@@ -60,8 +60,8 @@ export function SearchFilters({
       {isWindowOpen && (
         <TimeWindowSheet
           value={window}
-          onChange={(changed) =>
-            onChange({ from: changed?.start.toString(), to: changed?.end.toString() })
+          onChange={(newWindow) =>
+            onChange({ from: newWindow?.start.toString(), to: newWindow?.end.toString() })
           }
           onClose={() => setIsWindowOpen(false)}
         />

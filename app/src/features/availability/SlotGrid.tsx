@@ -67,11 +67,11 @@ function CourtCells({
   return startTimes.map((startsAt) => {
     const slot = court.slots.find((candidate) => candidate.startsAt === startsAt);
     if (!slot) return <View key={startsAt} style={styles.cell} />;
-    const price = formatPrice(slot.priceTetri);
+    const priceText = formatPrice(slot.priceTetri);
     return (
       <View key={startsAt} style={[styles.cell, styles.freeCell]}>
         <Touchable
-          aria-label={`${court.name}, ${formatTime(startsAt)}, ${price}`}
+          aria-label={`${court.name}, ${formatTime(startsAt)}, ${priceText}`}
           disabled={!isOnline}
           onPress={() => onSelect({ courtId: court.id, startsAt })}
           style={styles.slot}
@@ -81,7 +81,7 @@ function CourtCells({
             color={isOnline ? 'primary' : 'textMuted'}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {price}
+            {priceText}
           </Text>
         </Touchable>
       </View>

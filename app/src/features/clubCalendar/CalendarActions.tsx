@@ -20,14 +20,14 @@ type CalendarActionsProps = {
 export function CalendarActions({ isCompact, onOpenForm }: CalendarActionsProps) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
-  const blockAction = {
+  const courtBlockAction = {
     icon: CloudRain,
     label: t('calendar.block.create'),
-    onPress: () => onOpenForm({ name: 'block' }),
+    onPress: () => onOpenForm({ name: 'courtBlock' }),
   };
   return useIsWide() ? (
     <Row>
-      {isCompact ? <IconButton {...blockAction} isOutlined /> : <Chip {...blockAction} />}
+      {isCompact ? <IconButton {...courtBlockAction} isOutlined /> : <Chip {...courtBlockAction} />}
       <Chip
         icon={Plus}
         label={t('calendar.newBooking')}
@@ -42,7 +42,7 @@ export function CalendarActions({ isCompact, onOpenForm }: CalendarActionsProps)
         label={t('calendar.customers.search')}
         onPress={() => updateParams({ section: 'customers' })}
       />
-      <IconButton {...blockAction} />
+      <IconButton {...courtBlockAction} />
     </Row>
   );
 }

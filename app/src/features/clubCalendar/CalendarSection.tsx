@@ -92,7 +92,7 @@ export function CalendarSection({ clubId, date, bookingId }: Params) {
           day={day}
           request={formRequest}
           onClose={() => setFormRequest(undefined)}
-          onBlockCreated={(id) => selectEntry({ kind: 'block', id })}
+          onCourtBlockCreated={(id) => selectEntry({ kind: 'block', id })}
         />
       )}
     </Row>

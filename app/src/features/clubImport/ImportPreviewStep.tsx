@@ -42,16 +42,18 @@ export function ImportPreviewStep(bookingImport: BookingImport) {
   const groups = useMemo(() => groupRows(preview), [preview]);
   const findGroup = (filter: Filter | undefined) => groups.find((group) => group.filter === filter);
   const selectedGroup = findGroup(chosenFilter) ?? groups[0];
-  const newCount = findGroup('new')?.items.length;
+  const newRowCount = findGroup('new')?.items.length;
 
   function getDisabledReason(): string | undefined {
     if (findGroup('error')) return t('bookingImport.fixErrors');
-    if (newCount) return undefined;
+    if (newRowCount) return undefined;
     return t(selectedGroup ? 'bookingImport.nothingNew' : 'bookingImport.answerFirst');
   }
   const footer = preview && (
     <PrimaryAction
-      label={newCount ? t('bookingImport.submit', { count: newCount }) : t('bookingImport.title')}
+      label={
+        newRowCount ? t('bookingImport.submit', { count: newRowCount }) : t('bookingImport.title')
+      }
       disabledReason={getDisabledReason()}
       isPending={importRequest.isPending}
       error={importRequest.error}

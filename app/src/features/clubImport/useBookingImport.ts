@@ -54,12 +54,12 @@ export function useBookingImport(clubId: string) {
   }
 
   async function chooseFile() {
-    const picked = await pickDocument(MEDIA_TYPES);
-    if (!picked) return;
-    setFile(picked);
+    const pickedFile = await pickDocument(MEDIA_TYPES);
+    if (!pickedFile) return;
+    setFile(pickedFile);
     setOutcome(undefined);
     importRequest.setError(undefined);
-    requestPreview(picked, {});
+    requestPreview(pickedFile, {});
   }
 
   return {

@@ -16,34 +16,36 @@ export const METHOD_COLORS: Record<RevenueMethod, ColorName> = {
   transfer: 'warning',
 };
 
-const HEIGHT = 180;
+const CHART_HEIGHT = 180;
 const LABEL_HEIGHT = 18;
 const MAX_SPACED_BAR_COUNT = 62;
 
 /** Stacks each day's receipts above zero and its net refunds below. `from` and `to` are tetri. */
 function stackSegments(days: readonly DailyRevenue[]) {
   return days.flatMap(({ amountsTetri }, dayIndex) => {
-    const totals = { positive: 0, negative: 0 };
+    const totalsTetri = { positive: 0, negative: 0 };
     return REVENUE_METHODS.map((method) => {
       const sign = amountsTetri[method] < 0 ? 'negative' : 'positive';
-      const from = totals[sign];
-      totals[sign] += amountsTetri[method];
-      return { method, dayIndex, from, to: totals[sign] };
+      const from = totalsTetri[sign];
+      totalsTetri[sign] += amountsTetri[method];
+      return { method, dayIndex, from, to: totalsTetri[sign] };
     });
   });
 }
 
 /** Returns descending round ticks that cover zero and `values`, and the scale from tetri to points. */
 function computeAxis(values: readonly number[]) {
-  const [min, max] = [Math.min(0, ...values), Math.max(400, ...values)];
-  const minStep = (max - min) / 4;
-  const magnitude = 10 ** Math.floor(Math.log10(minStep));
-  const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10);
-  const top = Math.ceil(max / step) * step;
-  const stepCount = Math.ceil((top - min) / step);
+  const [minTetri, maxTetri] = [Math.min(0, ...values), Math.max(400, ...values)];
+  const minStepTetri = (maxTetri - minTetri) / 4;
+  const magnitude = 10 ** Math.floor(Math.log10(minStepTetri));
+  const stepTetri =
+    magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStepTetri) ?? 10);
+  const topTickTetri = Math.ceil(maxTetri / stepTetri) * stepTetri;
+  const stepCount = Math.ceil((topTickTetri - minTetri) / stepTetri);
   return {
-    ticks: Array.from({ length: stepCount + 1 }, (_, index) => top - index * step),
-    getY: (value: number) => LABEL_HEIGHT / 2 + (HEIGHT * (top - value)) / (stepCount * step),
+    ticks: Array.from({ length: stepCount + 1 }, (_, index) => topTickTetri - index * stepTetri),
+    getY: (value: number) =>
+      LABEL_HEIGHT / 2 + (CHART_HEIGHT * (topTickTetri - value)) / (stepCount * stepTetri),
   };
 }
 
@@ -77,9 +79,9 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
   return (
     <Row role="img" aria-label={t('clubReport.revenueByDay')} align="flex-start">
       <Stack gap={0} align="flex-end" justify="space-between" style={styles.plot}>
-        {ticks.map((tick) => (
-          <Text key={tick} variant="caption" color="textMuted">
-            {formatPrice(tick)}
+        {ticks.map((tickTetri) => (
+          <Text key={tickTetri} variant="caption" color="textMuted">
+            {formatPrice(tickTetri)}
           </Text>
         ))}
       </Stack>
@@ -98,8 +100,14 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
               height="100%"
               fill={colors.border}
             />
-            {ticks.map((tick) => (
-              <Line key={tick} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.border} />
+            {ticks.map((tickTetri) => (
+              <Line
+                key={tickTetri}
+                x2={width}
+                y1={getY(tickTetri)}
+                y2={getY(tickTetri)}
+                stroke={colors.border}
+              />
             ))}
             {REVENUE_METHODS.map((method) => (
               <Path key={method} d={buildPath(method)} fill={colors[METHOD_COLORS[method]]} />
@@ -121,5 +129,5 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
 }
 
 const styles = StyleSheet.create({
-  plot: { height: HEIGHT + LABEL_HEIGHT, pointerEvents: 'box-only' },
+  plot: { height: CHART_HEIGHT + LABEL_HEIGHT, pointerEvents: 'box-only' },
 });

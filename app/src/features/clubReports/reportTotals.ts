@@ -3,17 +3,17 @@ import { DESK_PAYMENT_METHODS } from '@padel/core/enums.ts';
 
 export const REVENUE_METHODS: readonly RevenueMethod[] = ['card', ...DESK_PAYMENT_METHODS];
 
-/** Returns tetri. */
+/** Returns the total revenue in tetri. */
 export function sumRevenue(days: readonly DailyRevenue[], methods = REVENUE_METHODS): number {
   return days
     .flatMap(({ amountsTetri }) => methods.map((method) => amountsTetri[method]))
-    .reduce((total, amountTetri) => total + amountTetri, 0);
+    .reduce((sum, amountTetri) => sum + amountTetri, 0);
 }
 
 /** `percent` is undefined if `cells` have no available time. */
 export function sumOccupancy(cells: ClubReport['occupancy']) {
-  const bookedMinutes = cells.reduce((total, cell) => total + cell.bookedMinutes, 0);
-  const availableMinutes = cells.reduce((total, cell) => total + cell.availableMinutes, 0);
+  const bookedMinutes = cells.reduce((sum, cell) => sum + cell.bookedMinutes, 0);
+  const availableMinutes = cells.reduce((sum, cell) => sum + cell.availableMinutes, 0);
   const percent =
     availableMinutes > 0 ? Math.round((bookedMinutes * 100) / availableMinutes) : undefined;
   return { bookedMinutes, percent };

@@ -28,10 +28,10 @@ export function useCoachSearch({ clubId, sort }: ScreenProps<'Coaches'>) {
   const selectedClub = clubs.find(({ id }) => id === clubId);
   const shownClubs = selectedClub ? [selectedClub] : clubs;
 
-  const nearestFirst = new Set(
+  const coachesByDistance = new Set(
     shownClubs.flatMap(({ id }) => coaches.filter(({ clubIds }) => clubIds.includes(id))),
   );
-  const items = [...nearestFirst].map((coach) => ({
+  const items = [...coachesByDistance].map((coach) => ({
     ...coach,
     clubs: shownClubs.filter(({ id }) => coach.clubIds.includes(id)),
   }));

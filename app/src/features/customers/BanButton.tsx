@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { useFormat } from '../../ui/useFormat';
 import { useBannedPlayers } from './useBannedPlayers';
 
-/** Bans `player` from the club, or lifts their ban. */
+/** Bans `player` from the club, or removes the ban. */
 export function BanButton({
   clubId,
   player,

@@ -3,7 +3,7 @@ import { formatPhone, formatTimeRange, joinDetails } from '@padel/core/i18n/form
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
-import { describeEntry } from '../../components/calendarEntryText';
+import { describeCalendarEntry } from '../../components/calendarEntryText';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { Badge } from '../../ui/Badge';
@@ -25,7 +25,7 @@ function BookingResultRow({ booking }: { booking: ClubBooking }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const updateParams = useParamsUpdater<Params>();
-  const { title, status, tone } = describeEntry(t, booking);
+  const { title, status, tone } = describeCalendarEntry(t, booking);
   return (
     <ListRow
       label={title}

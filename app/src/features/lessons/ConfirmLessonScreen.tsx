@@ -58,7 +58,7 @@ export function ConfirmLessonScreen({
     return <PlaceholderScreen title={title} query={coach ? dayQuery : coachQuery} />;
 
   const slot = dayQuery.data.slots.find(
-    (free) => free.clubId === clubId && free.startsAt === startsAt,
+    (freeSlot) => freeSlot.clubId === clubId && freeSlot.startsAt === startsAt,
   );
   const club = coach.clubs.find(({ id }) => id === clubId);
   const lessonType = coach.lessonTypes.find(({ id }) => id === lessonTypeId);

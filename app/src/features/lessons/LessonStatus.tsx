@@ -35,12 +35,12 @@ export function LessonStatusNotice({
   viewer: 'student' | 'coach';
 }) {
   const { t } = useTranslation();
-  const expiry = expiresAt ? t('lessons.requestExpires', { expiresAt }) : undefined;
+  const expiryText = expiresAt ? t('lessons.requestExpires', { expiresAt }) : undefined;
   return (
     <Notice
       {...STATUS_STYLES[status]}
       title={t(`lessons.statuses.${status}`)}
-      message={cancellationReason ? t(getReasonKey(cancellationReason, viewer)) : expiry}
+      message={cancellationReason ? t(getReasonKey(cancellationReason, viewer)) : expiryText}
     />
   );
 }

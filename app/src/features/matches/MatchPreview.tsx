@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { formatRatingDelta } from '../ratings/RatingDelta';
 
-/** What the match costs the viewer, and what it can do to their rating on their own or the first free seat. */
+/** The viewer's share of the price, and their possible rating change on their own or the first free seat. */
 export function MatchPreview({ match: { seats, court, sport, matchType } }: { match: Match }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
@@ -20,7 +20,7 @@ export function MatchPreview({ match: { seats, court, sport, matchType } }: { ma
   if (seatIndex === undefined) return null;
 
   const otherSeats = seats.filter((seat) => seat !== ownSeat);
-  const deltas =
+  const deltasMilli =
     rating && matchType === 'competitive'
       ? previewRatingDeltas(rating, seatIndex, otherSeats)
       : undefined;
@@ -38,27 +38,27 @@ export function MatchPreview({ match: { seats, court, sport, matchType } }: { ma
           value={formatPrice(Math.ceil(court.priceTetri / SEAT_INDEXES.length))}
         />
       )}
-      {deltas && (
+      {deltasMilli && (
         <>
           <DetailRow
             label={t('matches.ifYouWin')}
-            value={formatRange(deltas.win)}
+            value={formatRange(deltasMilli.win)}
             color="success"
           />
           <DetailRow
             label={t('matches.ifYouLose')}
-            value={formatRange(deltas.loss)}
+            value={formatRange(deltasMilli.loss)}
             color="danger"
           />
         </>
       )}
-      {!deltas && (
+      {!deltasMilli && (
         <DetailRow
           label={t('matches.yourRating')}
           value={t(rating ? 'matches.ratingUnaffected' : 'matches.ratingMissing')}
         />
       )}
-      {deltas && isEstimate && (
+      {deltasMilli && isEstimate && (
         <Text variant="caption" color="textMuted">
           {t('matches.previewEstimate')}
         </Text>

@@ -31,11 +31,17 @@ function AwaitedScoresNotice({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const userId = useUserId();
   const actions = useCurrentMatches()?.map((match) => getResultAction(match, userId)) ?? [];
-  const count = actions.filter((action) => action === 'report' || action === 'answer').length;
+  const pendingScoreCount = actions.filter(
+    (action) => action === 'report' || action === 'answer',
+  ).length;
   return (
-    count > 0 && (
+    pendingScoreCount > 0 && (
       <Touchable onPress={onPress}>
-        <Notice tone="warning" icon={ClipboardPen} title={t('matches.awaitedScores', { count })} />
+        <Notice
+          tone="warning"
+          icon={ClipboardPen}
+          title={t('matches.awaitedScores', { count: pendingScoreCount })}
+        />
       </Touchable>
     )
   );
@@ -55,7 +61,7 @@ export function MatchesScreen(params: ScreenProps<'Matches'>) {
     isOpenView ? { query: { cityId, sport, limit: PAGE_SIZE, ...filter } } : null,
   );
   const ownQuery = useApiList('GET /me/matches', isOpenView ? null : { query: { period: view } });
-  const isNarrowed = !isOpenView || Object.values(filter).some(Boolean);
+  const isFiltered = !isOpenView || Object.values(filter).some(Boolean);
 
   return (
     <Screen
@@ -93,7 +99,7 @@ export function MatchesScreen(params: ScreenProps<'Matches'>) {
             title={t(`matches.empty.${view}`)}
             message={t('matches.emptyHint')}
           >
-            {isNarrowed && (
+            {isFiltered && (
               <Button
                 label={t('matches.showAllOpen')}
                 onPress={() => updateParams(DEFAULT_PARAMS)}

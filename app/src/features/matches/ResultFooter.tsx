@@ -14,7 +14,7 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'score' | 'dispute'>();
   const closeSheet = () => setOpenSheet(undefined);
-  const report = useApiMutation('PUT /matches/:matchId/result', {
+  const scoreSubmission = useApiMutation('PUT /matches/:matchId/result', {
     isErrorInline: true,
     onSuccess: closeSheet,
   });
@@ -23,13 +23,13 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
   const params = { matchId: match.id };
 
   if (action === 'answer' && result) {
-    const seenScore = { sets: result.sets, isLastSetUnfinished: result.isLastSetUnfinished };
+    const displayedScore = { sets: result.sets, isLastSetUnfinished: result.isLastSetUnfinished };
     return (
       <>
         <PrimaryAction
           label={t('results.confirm', { score: formatScore(result) })}
           isPending={confirmation.isPending}
-          onPress={() => confirmation.sendRequest({ params, body: seenScore })}
+          onPress={() => confirmation.sendRequest({ params, body: displayedScore })}
         />
         <Button
           variant="plain"
@@ -37,7 +37,7 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
           onPress={() => setOpenSheet('dispute')}
         />
         {openSheet === 'dispute' && (
-          <DisputeSheet matchId={match.id} score={seenScore} onClose={closeSheet} />
+          <DisputeSheet matchId={match.id} score={displayedScore} onClose={closeSheet} />
         )}
       </>
     );
@@ -52,8 +52,8 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
       {openSheet === 'score' && (
         <ScoreSheet
           match={match}
-          submission={report}
-          onSubmit={(body) => report.sendRequest({ params, body })}
+          submission={scoreSubmission}
+          onSubmit={(body) => scoreSubmission.sendRequest({ params, body })}
           onClose={closeSheet}
         />
       )}

@@ -77,8 +77,8 @@ export function ScoreSheet({
           setIndex={setIndex}
           teamNames={[formatTeam(seats, 0, '\n'), formatTeam(seats, 1, '\n')]}
           value={set}
-          onChange={(changed) =>
-            setSets(sets.map((other, index) => (index === setIndex ? changed : other)))
+          onChange={(changedSet) =>
+            setSets(sets.map((otherSet, index) => (index === setIndex ? changedSet : otherSet)))
           }
           onRemove={
             setIndex > 0 && setIndex === sets.length - 1

@@ -18,35 +18,35 @@ import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { UserSheet } from './UserSheet';
 
-type ReportCardProps = { report: UserReport; onOpenUser: (userId: string) => void };
+type ComplaintCardProps = { complaint: UserReport; onOpenUser: (userId: string) => void };
 
-function ReportCard({ report, onOpenUser }: ReportCardProps) {
+function ComplaintCard({ complaint, onOpenUser }: ComplaintCardProps) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
   const closure = useApiMutation('PUT /admin/reports/:reportId/closure');
-  const { reportedUser } = report;
+  const { reportedUser } = complaint;
   return (
     <ListCard>
       <ListRow
         leading={<Avatar user={reportedUser} />}
         label={formatName(reportedUser)}
         isStrong
-        badge={<Badge tone="warning" label={t(`safety.reasons.${report.reason}`)} />}
+        badge={<Badge tone="warning" label={t(`safety.reasons.${complaint.reason}`)} />}
         onPress={() => onOpenUser(reportedUser.id)}
       />
       <Stack gap={8} padding={12} style={{ paddingTop: 4 }}>
-        {report.comment ? <Text>{report.comment}</Text> : null}
+        {complaint.comment ? <Text>{complaint.comment}</Text> : null}
         <Text variant="caption" color="textMuted">
           {joinDetails(
-            t('moderation.reports.sender', { name: formatName(report.reporter) }),
-            t('common.dateAndTime', { timestamp: report.createdAt }),
+            t('moderation.reports.sender', { name: formatName(complaint.reporter) }),
+            t('common.dateAndTime', { timestamp: complaint.createdAt }),
           )}
         </Text>
-        {!report.isClosed && (
+        {!complaint.isClosed && (
           <Button
             label={t('moderation.reports.close')}
             isPending={closure.isPending}
-            onPress={() => closure.sendRequest({ params: { reportId: report.id } })}
+            onPress={() => closure.sendRequest({ params: { reportId: complaint.id } })}
           />
         )}
       </Stack>
@@ -74,7 +74,7 @@ export function ComplaintsSection() {
             onChange={setIsClosed}
           />
         }
-        renderItem={(report) => <ReportCard report={report} onOpenUser={setUserId} />}
+        renderItem={(complaint) => <ComplaintCard complaint={complaint} onOpenUser={setUserId} />}
         emptyState={
           <EmptyState
             icon={Flag}

@@ -11,21 +11,21 @@ import { ComplaintSheet } from './ComplaintSheet';
 
 export function PlayerSafetyActions({ userId }: { userId: string }) {
   const { t } = useTranslation();
-  const [isReporting, setIsReporting] = useState(false);
+  const [isComplaintOpen, setIsComplaintOpen] = useState(false);
   const blockedPlayers = useApiList('GET /me/blocks', {}, { shouldLoadAll: true }).data?.items;
-  const blocking = useApiMutation('PUT /me/blocks/:userId');
-  const unblocking = useApiMutation('DELETE /me/blocks/:userId');
-  const isBlocked = blockedPlayers?.some(({ id }) => id === userId);
+  const playerBlockCreation = useApiMutation('PUT /me/blocks/:userId');
+  const playerBlockRemoval = useApiMutation('DELETE /me/blocks/:userId');
+  const isPlayerBlocked = blockedPlayers?.some(({ id }) => id === userId);
   const input = { params: { userId } };
 
-  async function confirmBlock() {
+  async function confirmPlayerBlock() {
     const isConfirmed = await confirmAction({
       title: t('safety.blockTitle'),
       message: t('safety.blockMessage'),
       confirmLabel: t('safety.block'),
       isDestructive: true,
     });
-    if (isConfirmed) await blocking.sendRequest(input);
+    if (isConfirmed) await playerBlockCreation.sendRequest(input);
   }
   return (
     <Row justify="center" isWrapping>
@@ -33,16 +33,18 @@ export function PlayerSafetyActions({ userId }: { userId: string }) {
         variant="plain"
         icon={Flag}
         label={t('safety.report')}
-        onPress={() => setIsReporting(true)}
+        onPress={() => setIsComplaintOpen(true)}
       />
       <Button
         variant="plain"
         icon={Ban}
-        label={t(isBlocked ? 'safety.unblock' : 'safety.block')}
-        isPending={blocking.isPending || unblocking.isPending}
-        onPress={isBlocked ? () => unblocking.sendRequest(input) : confirmBlock}
+        label={t(isPlayerBlocked ? 'safety.unblock' : 'safety.block')}
+        isPending={playerBlockCreation.isPending || playerBlockRemoval.isPending}
+        onPress={isPlayerBlocked ? () => playerBlockRemoval.sendRequest(input) : confirmPlayerBlock}
       />
-      {isReporting && <ComplaintSheet userId={userId} onClose={() => setIsReporting(false)} />}
+      {isComplaintOpen && (
+        <ComplaintSheet userId={userId} onClose={() => setIsComplaintOpen(false)} />
+      )}
     </Row>
   );
 }

@@ -10,7 +10,7 @@ import { PermissionNotice } from './PermissionNotice';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
-  const muted = useMe().data?.mutedCategories ?? [];
+  const mutedCategories = useMe().data?.mutedCategories ?? [];
   const update = useApiMutation('PATCH /me');
   return (
     <Screen title={t('notifications.title')}>
@@ -21,14 +21,14 @@ export function NotificationSettingsScreen() {
           <SwitchRow
             key={category}
             label={t(`notifications.categories.${category}`)}
-            value={!muted.includes(category)}
+            value={!mutedCategories.includes(category)}
             isDisabled={update.isPending}
-            onChange={(isOn) =>
+            onChange={(isEnabled) =>
               update.sendRequest({
                 body: {
-                  mutedCategories: isOn
-                    ? muted.filter((item) => item !== category)
-                    : [...muted, category],
+                  mutedCategories: isEnabled
+                    ? mutedCategories.filter((item) => item !== category)
+                    : [...mutedCategories, category],
                 },
               })
             }

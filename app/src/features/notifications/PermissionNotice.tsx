@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { enableNotifications } from './requestNotificationPermission';
 
-/** For those who declined the prompt, or never saw it because they only coach or run a club. */
+/** For users who declined the prompt, or never saw it because they only coach or run a club. */
 export function PermissionNotice() {
   const { t } = useTranslation();
   // Like every query, it is read again when the app returns from the system's settings.

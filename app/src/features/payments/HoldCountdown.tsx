@@ -24,12 +24,12 @@ export function HoldCountdown({ expiresAt, onPoll }: { expiresAt: string; onPoll
       void closeCheckout();
     };
   }, []);
-  const time = `${Math.floor(remainingSeconds / 60)}:${String(remainingSeconds % 60).padStart(2, '0')}`;
+  const remainingTimeText = `${Math.floor(remainingSeconds / 60)}:${String(remainingSeconds % 60).padStart(2, '0')}`;
   return (
     <Notice
       tone="warning"
       icon={Timer}
-      title={t('payments.heldFor', { time })}
+      title={t('payments.heldFor', { time: remainingTimeText })}
       message={t('payments.holdHint')}
     />
   );

@@ -47,7 +47,7 @@ function TotalCard({ payouts }: { payouts: readonly Payout[] }) {
     <Card gap={2}>
       <Text color="textMuted">{t('moderation.payouts.total')}</Text>
       <Text variant="title">
-        {formatPrice(payouts.reduce((total, { owedTetri }) => total + owedTetri, 0))}
+        {formatPrice(payouts.reduce((totalTetri, { owedTetri }) => totalTetri + owedTetri, 0))}
       </Text>
       <Text variant="caption" color="textMuted">
         {t('moderation.payouts.hint')}

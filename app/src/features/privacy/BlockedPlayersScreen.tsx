@@ -15,7 +15,7 @@ import { useFormat } from '../../ui/useFormat';
 function BlockedPlayerRow({ player }: { player: UserSummary }) {
   const { t } = useTranslation();
   const name = useFormat().formatName(player);
-  const unblocking = useApiMutation('DELETE /me/blocks/:userId');
+  const playerBlockRemoval = useApiMutation('DELETE /me/blocks/:userId');
   return (
     <ListCard>
       <ListRow
@@ -26,7 +26,7 @@ function BlockedPlayerRow({ player }: { player: UserSummary }) {
             icon={X}
             color="textMuted"
             label={t('safety.unblockPlayer', { name })}
-            onPress={() => unblocking.sendRequest({ params: { userId: player.id } })}
+            onPress={() => playerBlockRemoval.sendRequest({ params: { userId: player.id } })}
           />
         }
       />

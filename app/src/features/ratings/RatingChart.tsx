@@ -29,11 +29,14 @@ export function RatingChart({ series }: { series: PlayerProfile['ratingSeries'] 
   const { formatDate } = useFormat();
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const [first, last] = [series[0], series.at(-1)];
-  if (!first || !last || first === last) return null;
+  const [firstPoint, lastPoint] = [series[0], series.at(-1)];
+  if (!firstPoint || !lastPoint || firstPoint === lastPoint) return null;
 
   const chart = buildRatingChart(series.map(({ ratingMilli }) => ratingMilli));
-  const label = t('players.chart', { fromMilli: first.ratingMilli, toMilli: last.ratingMilli });
+  const label = t('players.chart', {
+    fromMilli: firstPoint.ratingMilli,
+    toMilli: lastPoint.ratingMilli,
+  });
   return (
     <Row align="flex-start">
       <Stack aria-hidden gap={0} justify="space-between" style={styles.canvas}>
@@ -63,8 +66,8 @@ export function RatingChart({ series }: { series: PlayerProfile['ratingSeries'] 
           )}
         </View>
         <Row aria-hidden justify="space-between">
-          <AxisLabel text={formatDate(first.date, 'shortDayMonth')} />
-          <AxisLabel text={formatDate(last.date, 'shortDayMonth')} />
+          <AxisLabel text={formatDate(firstPoint.date, 'shortDayMonth')} />
+          <AxisLabel text={formatDate(lastPoint.date, 'shortDayMonth')} />
         </Row>
       </Stack>
     </Row>

@@ -102,14 +102,14 @@ export function NewSlotAlertScreen({ clubId, cityId, ...params }: Params) {
         label={t('common.duration')}
         options={durationOptions}
         value={durationMinutes}
-        onChange={(minutes) => changeSearch({ duration: String(minutes) })}
+        onChange={(selectedMinutes) => changeSearch({ duration: String(selectedMinutes) })}
       />
       <Notice icon={Bell} message={t('slotAlerts.explanation')} />
       {isWindowOpen && (
         <TimeWindowSheet
           value={window}
-          onChange={(changed) =>
-            changeSearch({ from: changed?.start.toString(), to: changed?.end.toString() })
+          onChange={(newWindow) =>
+            changeSearch({ from: newWindow?.start.toString(), to: newWindow?.end.toString() })
           }
           onClose={() => setIsWindowOpen(false)}
         />

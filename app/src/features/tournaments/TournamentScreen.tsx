@@ -5,7 +5,7 @@ import { PlaceholderScreen } from '../../ui/layout/Screen';
 import { DetailsView } from './details/DetailsView';
 import { LiveView } from './live/LiveView';
 
-/** Both views are in one bundle, so neither needs a download at the side of the court. */
+/** Both views are in one bundle, so neither needs a download during a tournament. */
 export function TournamentScreen({ tournamentId, section }: ScreenProps<'Tournament'>) {
   const { t } = useTranslation();
   const query = useApiQuery(

@@ -8,7 +8,7 @@ export function useEntryNames({ entries, substitutions, byes, pointsPerGame }: S
   const { t } = useTranslation();
   const { formatName } = useFormat();
 
-  /** Names those who held `entryIds` in `roundNumber`, or who hold them now. */
+  /** Formats the player names of `entryIds` in `roundNumber`, or the current ones without it. */
   function formatEntries(
     entryIds: readonly string[],
     roundNumber = Infinity,
@@ -23,7 +23,7 @@ export function useEntryNames({ entries, substitutions, byes, pointsPerGame }: S
       .join(separator);
   }
 
-  /** Returns `undefined` if nobody sits out. */
+  /** Returns `undefined` if the round has no byes. */
   function formatByes(roundNumber: number): string | undefined {
     const entryIds = filterByRound(byes, roundNumber).map(({ entryId }) => entryId);
     if (entryIds.length === 0) return undefined;

@@ -1,7 +1,7 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { useUserId } from '../../state/session';
 
-/** Returns the signed-in user's part in `tournament`. */
+/** Returns the signed-in user's role in `tournament`. */
 export function useViewer({ organiser, entries, waitlist }: Tournament) {
   const viewerId = useUserId();
   const waitlistIndex = waitlist.findIndex(({ userId }) => userId === viewerId);

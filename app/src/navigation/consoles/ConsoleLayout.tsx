@@ -58,7 +58,7 @@ type ConsoleLayoutProps<Props> = {
   sections: readonly ConsoleSection<Props>[];
   sectionName: string | undefined;
   sectionProps: Props;
-  /** By section name: how many things wait for the user there. */
+  /** The number of pending items, by section name. */
   pendingCounts?: Partial<Record<string, number>>;
 };
 
@@ -74,8 +74,8 @@ export function ConsoleLayout<Props extends object>({
   const updateParams = useParamsUpdater<{ section: string }>();
   const isWide = useIsWide();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const active = sections.find(({ name }) => name === sectionName) ?? sections[0];
-  if (!active) return null;
+  const activeSection = sections.find(({ name }) => name === sectionName) ?? sections[0];
+  if (!activeSection) return null;
 
   const items = sections.map(({ name, icon, labelKey }) => ({
     value: name,
@@ -85,7 +85,7 @@ export function ConsoleLayout<Props extends object>({
   }));
   const menu = {
     items,
-    value: active.name,
+    value: activeSection.name,
     onChange: (section: string) => {
       setIsMenuOpen(false);
       updateParams({ section });
@@ -94,7 +94,7 @@ export function ConsoleLayout<Props extends object>({
   const menuButton = !isWide && (
     <MenuButton
       hasPendingWork={items.some(
-        ({ value, pendingCount }) => pendingCount && value !== active.name,
+        ({ value, pendingCount }) => pendingCount && value !== activeSection.name,
       )}
       onPress={() => setIsMenuOpen(true)}
     />
@@ -103,14 +103,14 @@ export function ConsoleLayout<Props extends object>({
     <SidebarLayout {...menu} title={title} footer={<ExitButton />}>
       <MenuButtonContext value={menuButton}>
         <LoadBoundary
-          key={active.name}
-          renderFailure={(error, retry) => (
-            <ConsoleScreen title={t(active.labelKey)}>
-              <ErrorState error={error} onRetry={retry} />
+          key={activeSection.name}
+          renderFailure={(error, retryLoad) => (
+            <ConsoleScreen title={t(activeSection.labelKey)}>
+              <ErrorState error={error} onRetry={retryLoad} />
             </ConsoleScreen>
           )}
         >
-          <active.component {...sectionProps} />
+          <activeSection.component {...sectionProps} />
         </LoadBoundary>
       </MenuButtonContext>
       {isMenuOpen && (

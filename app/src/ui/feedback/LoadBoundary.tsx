@@ -50,7 +50,7 @@ export function createLazyComponent<Export>(importModule: () => Promise<{ defaul
 
 type LoadBoundaryProps = {
   placeholder?: ReactNode;
-  renderFailure: (error: RequestError, retry: () => void) => ReactNode;
+  renderFailure: (error: RequestError, retryLoad: () => void) => ReactNode;
   children: ReactNode;
 };
 

@@ -95,9 +95,11 @@ export function MultiChipField<Value>({
   onChange,
   error,
 }: MultiChipFieldProps<Value>) {
-  const toggleValue = (toggled: Value) =>
+  const toggleValue = (toggledValue: Value) =>
     onChange(
-      value.includes(toggled) ? value.filter((item) => item !== toggled) : [...value, toggled],
+      value.includes(toggledValue)
+        ? value.filter((item) => item !== toggledValue)
+        : [...value, toggledValue],
     );
   return (
     <Field label={label} error={error}>

@@ -16,8 +16,10 @@ type IntervalListFieldProps = {
 /** Edits one day's hours. Each interval is bounded by its neighbors, so the list stays sorted and disjoint. */
 export function IntervalListField({ value, onChange, defaultInterval }: IntervalListFieldProps) {
   const { t } = useTranslation();
-  const last = value.at(-1);
-  const nextInterval = last ? { start: last.end + 60, end: last.end + 120 } : defaultInterval;
+  const lastInterval = value.at(-1);
+  const nextInterval = lastInterval
+    ? { start: lastInterval.end + 60, end: lastInterval.end + 120 }
+    : defaultInterval;
   return (
     <Stack gap={8}>
       {value.map((interval, index) => (
@@ -29,8 +31,8 @@ export function IntervalListField({ value, onChange, defaultInterval }: Interval
                 start: value[index - 1]?.end ?? 0,
                 end: value[index + 1]?.start ?? LATEST_CLOSING_MINUTE,
               }}
-              onChange={(changed) =>
-                onChange(value.map((item) => (item === interval ? changed : item)))
+              onChange={(changedInterval) =>
+                onChange(value.map((item) => (item === interval ? changedInterval : item)))
               }
             />
           </Stack>

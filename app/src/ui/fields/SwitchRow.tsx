@@ -29,7 +29,7 @@ export function SwitchRow({ label, description, value, onChange, isDisabled }: S
             aria-label={label}
             value={value}
             disabled={isDisabled}
-            onValueChange={(isOn) => void onChange(isOn)}
+            onValueChange={(isEnabled) => void onChange(isEnabled)}
             thumbColor={colors.onCourt}
             trackColor={{ true: colors.primary, false: colors.switchOff }}
           />

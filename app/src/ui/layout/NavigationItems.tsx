@@ -6,7 +6,7 @@ import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../theme';
 import { Touchable } from '../Touchable';
 
 export type NavigationItemsProps<Value> = {
-  /** `pendingCount` is the number of things that wait for the user there. */
+  /** `pendingCount` is the number of pending items at that destination. */
   items: readonly (Option<Value> & { pendingCount?: number })[];
   value: Value;
   onChange: (value: Value) => void;

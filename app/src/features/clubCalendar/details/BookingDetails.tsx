@@ -3,7 +3,7 @@ import { formatTimeRange } from '@padel/core/i18n/format.ts';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { describeEntry } from '../../../components/calendarEntryText';
+import { describeCalendarEntry } from '../../../components/calendarEntryText';
 import { PhoneRow } from '../../../components/PhoneLink';
 import { Badge } from '../../../ui/Badge';
 import { Notice } from '../../../ui/feedback/Notice';
@@ -22,7 +22,7 @@ import { StaffActions } from './StaffActions';
 function BookingFacts({ booking }: { booking: ClubBookingDetails }) {
   const { t } = useTranslation();
   const { formatDay, formatPrice } = useFormat();
-  const { status, tone } = describeEntry(t, booking);
+  const { status, tone } = describeCalendarEntry(t, booking);
   const { payment, deskPaidTetri, attendance, note } = booking;
   return (
     <Stack gap={8}>
@@ -55,7 +55,7 @@ export function BookingDetails({ day, id, onClose }: DetailsProps) {
     { params: { clubId, bookingId: id } },
     { channel: `club:${clubId}` },
   );
-  const title = query.data ? describeEntry(t, query.data).title : t('bookings.title');
+  const title = query.data ? describeCalendarEntry(t, query.data).title : t('bookings.title');
   return (
     <DetailsPanel title={title} onClose={onClose}>
       <QueryView query={query} cardCount={2}>

@@ -1,7 +1,7 @@
 import type { Cancellation } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { describeEntry } from '../../../components/calendarEntryText';
+import { describeCalendarEntry } from '../../../components/calendarEntryText';
 import { PhoneLink } from '../../../components/PhoneLink';
 import { Section } from '../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../ui/layout/List';
@@ -32,7 +32,7 @@ export function CancellationList({ title, cancellations, hasPhoneLinks }: Cancel
         {cancellations.map(({ entry, courtName }) => (
           <ListRow
             key={entry.id}
-            label={describeEntry(t, entry).title}
+            label={describeCalendarEntry(t, entry).title}
             isStrong
             description={joinDetails(
               formatDay(entry.startsAt),

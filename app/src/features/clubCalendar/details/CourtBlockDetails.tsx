@@ -30,7 +30,7 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
   });
   const formatInstant = (timestamp: string) => t('common.dateAndTime', { timestamp });
 
-  async function liftBlock(court?: CourtSummary) {
+  async function removeCourtBlock(court?: CourtSummary) {
     const isConfirmed = await confirmAction({
       title: joinDetails(t('calendar.block.lift'), court?.name),
       message: t('calendar.block.liftMessage'),
@@ -64,14 +64,18 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
               <Button
                 label={t('calendar.block.lift')}
                 isPending={removal.isPending}
-                onPress={liftBlock}
+                onPress={removeCourtBlock}
               />
             )}
             {courts.length > 1 && (
               <Field label={t('calendar.block.liftOneCourt')}>
                 <Row isWrapping>
                   {courts.map((court) => (
-                    <Chip key={court.id} label={court.name} onPress={() => liftBlock(court)} />
+                    <Chip
+                      key={court.id}
+                      label={court.name}
+                      onPress={() => removeCourtBlock(court)}
+                    />
                   ))}
                 </Row>
               </Field>

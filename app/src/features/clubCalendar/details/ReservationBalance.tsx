@@ -4,10 +4,10 @@ import { Notice } from '../../../ui/feedback/Notice';
 import { DetailRow } from '../../../ui/layout/List';
 import { useFormat } from '../../../ui/useFormat';
 
-export function ReservationBalance({ event }: { event: EventEntry }) {
+export function ReservationBalance({ entry }: { entry: EventEntry }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
-  const { courtPriceTetri, deskPaidTetri, dueTetri, lessonPayment } = event;
+  const { courtPriceTetri, deskPaidTetri, dueTetri, lessonPayment } = entry;
   return (
     <>
       <DetailRow label={t('calendar.courtPrice')} value={formatPrice(courtPriceTetri)} />

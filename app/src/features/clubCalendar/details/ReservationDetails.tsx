@@ -2,7 +2,7 @@ import type { EventEntry } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { describeEntry } from '../../../components/calendarEntryText';
+import { describeCalendarEntry } from '../../../components/calendarEntryText';
 import { PhoneRow } from '../../../components/PhoneLink';
 import { confirmAction } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
@@ -19,7 +19,7 @@ import { DetailsPanel } from './DetailsPanel';
 import type { DetailsProps } from './DetailsProps';
 import { ReservationBalance } from './ReservationBalance';
 
-/** A lesson or a tournament. The panel disappears with the event's entries. */
+/** A lesson or a tournament. The panel disappears with its calendar entries. */
 export function ReservationDetails({ day, id, onClose }: DetailsProps) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
@@ -30,13 +30,13 @@ export function ReservationDetails({ day, id, onClose }: DetailsProps) {
     onSuccess: onClose,
   });
   const entries = day.entries.filter((entry): entry is EventEntry => entry.id === id);
-  const [event] = entries;
-  if (!event) return null;
+  const [entry] = entries;
+  if (!entry) return null;
 
-  const { kind, customerId, customerName: displayName, deskPaidTetri } = event;
-  const { title, status, tone } = describeEntry(t, event);
+  const { kind, customerId, customerName: displayName, deskPaidTetri } = entry;
+  const { title, status, tone } = describeCalendarEntry(t, entry);
 
-  async function cancelEvent() {
+  async function cancelReservation() {
     const outcomes = [
       t(`calendar.${kind}.cancelMessage`),
       deskPaidTetri > 0 && t('calendar.returns.hint', { deskPaidTetri }),
@@ -56,21 +56,25 @@ export function ReservationDetails({ day, id, onClose }: DetailsProps) {
         {day.courts.map((court) =>
           entries
             .filter(({ courtId }) => courtId === court.id)
-            .map((entry) => (
-              <DetailRow key={entry.startsAt} label={court.name} value={formatTimeRange(entry)} />
+            .map((courtEntry) => (
+              <DetailRow
+                key={courtEntry.startsAt}
+                label={court.name}
+                value={formatTimeRange(courtEntry)}
+              />
             )),
         )}
         <DetailRow label={t(`calendar.${kind}.customer`)} value={formatName({ displayName })} />
-        <PhoneRow phone={event.customerPhone} />
-        <ReservationBalance event={event} />
+        <PhoneRow phone={entry.customerPhone} />
+        <ReservationBalance entry={entry} />
       </Stack>
-      <DeskPaymentControls clubId={clubId} entry={event} history={payments} />
+      <DeskPaymentControls clubId={clubId} entry={entry} history={payments} />
       {entries.some(({ endsAt }) => Date.parse(endsAt) > nowMs) && (
         <Button
           variant="secondaryDestructive"
           label={t(`calendar.${kind}.cancel`)}
           isPending={revocation.isPending}
-          onPress={cancelEvent}
+          onPress={cancelReservation}
         />
       )}
       {payments && payments.length > 0 && <BookingHistory history={payments} />}

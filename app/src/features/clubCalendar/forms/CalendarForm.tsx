@@ -8,17 +8,17 @@ import { NewBookingSheet } from './NewBookingSheet';
 export type FormRequest =
   | { name: 'newBooking'; cell?: Cell }
   | { name: 'move'; booking: BookingEntry; target: Cell }
-  | { name: 'block' };
+  | { name: 'courtBlock' };
 
 type CalendarFormProps = {
   day: CalendarDay;
   request: FormRequest;
   onClose: () => void;
-  onBlockCreated: (blockId: string) => void;
+  onCourtBlockCreated: (blockId: string) => void;
 };
 
 /** The sheet that the grid or the header has opened. */
-export function CalendarForm({ request, onBlockCreated, ...sheet }: CalendarFormProps) {
+export function CalendarForm({ request, onCourtBlockCreated, ...sheet }: CalendarFormProps) {
   switch (request.name) {
     case 'newBooking':
       return <NewBookingSheet {...sheet} cell={request.cell} />;
@@ -31,7 +31,7 @@ export function CalendarForm({ request, onBlockCreated, ...sheet }: CalendarForm
           target={request.target}
         />
       );
-    case 'block':
-      return <CourtBlockSheet {...sheet} onCreated={onBlockCreated} />;
+    case 'courtBlock':
+      return <CourtBlockSheet {...sheet} onCreated={onCourtBlockCreated} />;
   }
 }

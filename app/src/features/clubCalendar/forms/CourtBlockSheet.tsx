@@ -50,43 +50,48 @@ export function CourtBlockSheet({ day, onClose, onCreated }: CourtBlockSheetProp
       onCreated(id);
     },
   });
-  const { courtIds, reason, ...span } = form.values;
+  const { courtIds, reason, ...timeRange } = form.values;
   const params = { clubId: day.clubId };
   const { data: preview, error } = useApiQuery(
     'GET /clubs/:clubId/court-block-preview',
-    courtIds.length > 0 ? { params, query: { ...span, courtIds: courtIds.join() } } : null,
+    courtIds.length > 0 ? { params, query: { ...timeRange, courtIds: courtIds.join() } } : null,
     { channel: `club:${day.clubId}` },
   );
   const cancellations = preview?.cancellations ?? [];
-  const count = cancellations.length;
+  const cancellationCount = cancellations.length;
   const label =
-    count > 0 ? t('calendar.block.createAndCancel', { count }) : t('calendar.block.create');
+    cancellationCount > 0
+      ? t('calendar.block.createAndCancel', { count: cancellationCount })
+      : t('calendar.block.create');
   const refusal =
     courtIds.length > 0 ? error && translateError(error) : t('calendar.block.chooseCourts');
 
-  async function createBlock() {
+  async function createCourtBlock() {
     const confirmation = {
-      title: t('calendar.block.confirmTitle', { count }),
+      title: t('calendar.block.confirmTitle', { count: cancellationCount }),
       message: t('calendar.block.confirmMessage'),
       confirmLabel: label,
       isDestructive: true,
     };
-    if (!preview || (count > 0 && !(await confirmAction(confirmation)))) return;
+    if (!preview || (cancellationCount > 0 && !(await confirmAction(confirmation)))) return;
     await form.submitForm({
       params,
       body: { courtIds, reason, startsAt: preview.startsAt, endsAt: preview.endsAt },
     });
   }
   const changeStartDate = (startDate: string) =>
-    form.updateValues({ startDate, endDate: startDate > span.endDate ? startDate : span.endDate });
+    form.updateValues({
+      startDate,
+      endDate: startDate > timeRange.endDate ? startDate : timeRange.endDate,
+    });
   const footer = (
     <PrimaryAction
-      variant={count > 0 ? 'destructive' : 'primary'}
+      variant={cancellationCount > 0 ? 'destructive' : 'primary'}
       label={label}
       disabledReason={refusal}
       isPending={form.isPending || (!preview && !refusal)}
       error={form.error}
-      onPress={createBlock}
+      onPress={createCourtBlock}
     />
   );
   return (
@@ -104,7 +109,7 @@ export function CourtBlockSheet({ day, onClose, onCreated }: CourtBlockSheetProp
       <DateTimeFields
         date={{
           label: t('calendar.block.startDate'),
-          value: span.startDate,
+          value: timeRange.startDate,
           onChange: changeStartDate,
         }}
         time={{ label: t('common.from'), ...form.bindField('startMinute') }}

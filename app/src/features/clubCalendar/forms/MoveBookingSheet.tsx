@@ -5,7 +5,7 @@ import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { describeEntry } from '../../../components/calendarEntryText';
+import { describeCalendarEntry } from '../../../components/calendarEntryText';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
 import { FieldPair } from '../../../ui/fields/FieldPair';
@@ -74,7 +74,7 @@ export function MoveBookingSheet({ day, booking, mode, target, onClose }: MoveBo
     >
       <Text color="textMuted">
         {joinDetails(
-          describeEntry(t, booking).title,
+          describeCalendarEntry(t, booking).title,
           court?.name,
           formatDay(booking.startsAt),
           formatTimeRange(booking),

@@ -21,12 +21,12 @@ export function useStaffQuote(clubId: string, request: QuoteRequest) {
     { channel: `club:${clubId}` },
   );
   const occurrences = data?.occurrences ?? [];
-  const firstFree = occurrences.find(({ conflict }) => !conflict);
-  const listPriceTetri = firstFree?.priceTetri ?? undefined;
+  const firstFreeOccurrence = occurrences.find(({ conflict }) => !conflict);
+  const listPriceTetri = firstFreeOccurrence?.priceTetri ?? undefined;
   const priceTetri = request.priceTetri ?? listPriceTetri;
 
   function findRefusal(): string | undefined {
-    if (!firstFree) return t('bookings.slotUnavailable');
+    if (!firstFreeOccurrence) return t('bookings.slotUnavailable');
     return priceTetri === undefined ? t('errors.booking_price_required') : undefined;
   }
   return {

@@ -2,7 +2,7 @@ import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
-import { describeEntry, getEntryNote } from '../../../components/calendarEntryText';
+import { describeCalendarEntry, getCalendarEntryNote } from '../../../components/calendarEntryText';
 import { RADIUS, TONES, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { EntryText, LINE_HEIGHT } from './EntryText';
@@ -33,12 +33,12 @@ export function EntryCard({
 }: EntryCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { title, status, tone } = describeEntry(t, entry);
+  const { title, status, tone } = describeCalendarEntry(t, entry);
   const { color, background } = TONES[tone];
   const court = day.courts.find(({ id }) => id === entry.courtId);
   const frame = computeFrame({ day, cellSize }, entry.courtId, getRowInterval(day, entry));
   const lineCount = Math.max(1, Math.floor((frame.height - VERTICAL_INSETS) / LINE_HEIGHT));
-  const lines = [title, status, getEntryNote(t, entry)].filter(Boolean);
+  const lines = [title, status, getCalendarEntryNote(t, entry)].filter(Boolean);
   // The title, and then the status, may take a second line where the entry is tall enough.
   const wrappedCount = Math.min(2, lineCount - lines.length);
   const maxTextOffset =

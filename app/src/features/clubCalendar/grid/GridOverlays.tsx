@@ -15,7 +15,7 @@ import {
 import type { Drag } from './useBookingDrag';
 
 /** Returns the vertical position of an instant, or `undefined` outside the grid. */
-function findTop({ day, cellSize }: Grid, epochMs: number): number | undefined {
+function findTopOffset({ day, cellSize }: Grid, epochMs: number): number | undefined {
   const rowOffset = getRowOffset(day, epochMs);
   return rowOffset >= 0 && rowOffset < day.rows.length ? rowOffset * cellSize.height : undefined;
 }
@@ -28,7 +28,7 @@ export function TimeAxis({
   nowMs,
 }: Grid & { scrollX: Animated.Value; nowMs: number }) {
   const styles = useStyles();
-  const nowTop = findTop({ day, cellSize }, nowMs);
+  const nowTop = findTopOffset({ day, cellSize }, nowMs);
   return (
     <Animated.View aria-hidden style={[styles.timeAxis, { transform: [{ translateX: scrollX }] }]}>
       {day.rows.map(({ startsAt }, rowIndex) => (
@@ -50,14 +50,14 @@ export function TimeAxis({
   );
 }
 
-/** Drawn behind the entries, so that it strikes out no name. The time axis marks the same instant. */
+/** Drawn behind the entries, so that it covers no name. The time axis marks the same instant. */
 export function NowLine({ nowMs, ...grid }: Grid & { nowMs: number }) {
   const styles = useStyles();
-  const top = findTop(grid, nowMs);
+  const top = findTopOffset(grid, nowMs);
   return top !== undefined && <View style={[styles.nowLine, { top }]} />;
 }
 
-/** Where the dragged booking would land. It turns red over time that is taken. */
+/** The drop target of the dragged booking. It is red over reserved time. */
 export function DropPreview({
   day,
   cellSize,

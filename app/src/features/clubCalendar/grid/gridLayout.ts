@@ -58,10 +58,11 @@ export function getCurrentRowIndex(day: CalendarDay, nowMs: number): number {
 export function findFreeCell(day: CalendarDay, nowMs: number, durationMinutes: number): Cell {
   const courts = day.courts.filter(({ isArchived }) => !isArchived);
   const currentIndex = getCurrentRowIndex(day, nowMs);
-  for (let start = currentIndex; start < day.rows.length; start += 1) {
-    const rows = { start, end: start + durationMinutes / GRID_STEP_MINUTES };
+  for (let startIndex = currentIndex; startIndex < day.rows.length; startIndex += 1) {
+    const rows = { start: startIndex, end: startIndex + durationMinutes / GRID_STEP_MINUTES };
     const court = courts.find(({ id }) => areRowsFree(day, id, rows));
-    if (court) return { courtId: court.id, date: day.date, startMinute: getRowMinute(day, start) };
+    if (court)
+      return { courtId: court.id, date: day.date, startMinute: getRowMinute(day, startIndex) };
   }
   return {
     courtId: day.courts[0]?.id ?? '',

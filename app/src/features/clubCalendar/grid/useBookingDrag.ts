@@ -12,8 +12,8 @@ export type Drag = Readonly<{
   rowIndex: number;
 }>;
 
-function clampIndex(index: number, length: number): number {
-  return Math.max(0, Math.min(length - 1, Math.round(index)));
+function clampIndex(index: number, itemCount: number): number {
+  return Math.max(0, Math.min(itemCount - 1, Math.round(index)));
 }
 
 /** Drags bookings between cells in a desktop browser. On a phone the same gesture scrolls. */

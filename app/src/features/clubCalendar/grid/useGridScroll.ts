@@ -30,8 +30,8 @@ export function useGridScroll(
   const firstMinute = getRowMinute(day, 0);
 
   function getInitialRowOffset(): number {
-    const selected = day.entries.find(({ id }) => id === selectedId);
-    if (selected) return getRowInterval(day, selected).start - LEADING_ROW_COUNT;
+    const selectedEntry = day.entries.find(({ id }) => id === selectedId);
+    if (selectedEntry) return getRowInterval(day, selectedEntry).start - LEADING_ROW_COUNT;
     const topMinute = store.get(topMinuteAtom);
     return topMinute === undefined || day.date === day.currentDate
       ? getCurrentRowIndex(day, nowMs) - LEADING_ROW_COUNT

@@ -16,7 +16,7 @@ import { ReservationsOutsideHours } from './ReservationsOutsideHours';
 function Overrides({ club }: { club: ClubSettings }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const [edited, setEdited] = useState<{ existingDate?: string }>();
+  const [editTarget, setEditTarget] = useState<{ existingDate?: string }>();
   return (
     <Section title={t('clubSettings.hours.overrides')}>
       <ListCard>
@@ -26,7 +26,7 @@ function Overrides({ club }: { club: ClubSettings }) {
             label={formatDate(date, 'shortWithYear')}
             intervals={intervals}
             closedLabel={t('courts.closed')}
-            onPress={() => setEdited({ existingDate: date })}
+            onPress={() => setEditTarget({ existingDate: date })}
           />
         ))}
         <ListRow
@@ -34,10 +34,12 @@ function Overrides({ club }: { club: ClubSettings }) {
           color="primary"
           label={t('clubSettings.hours.addOverride')}
           description={t('clubSettings.hours.overrideHint')}
-          onPress={() => setEdited({})}
+          onPress={() => setEditTarget({})}
         />
       </ListCard>
-      {edited && <OverrideSheet {...edited} club={club} onClose={() => setEdited(undefined)} />}
+      {editTarget && (
+        <OverrideSheet {...editTarget} club={club} onClose={() => setEditTarget(undefined)} />
+      )}
     </Section>
   );
 }

@@ -38,7 +38,7 @@ function ReservationRow({ reservation }: { reservation: ReservationOutsideHours 
   );
 }
 
-/** Lists what a change of hours or an archived court left for staff to move or cancel. */
+/** Lists the reservations that a change of hours or an archived court left for staff to move or cancel. */
 export function ReservationsOutsideHours({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
   const query = useApiList(

@@ -15,7 +15,7 @@ import { useIsWide } from '../../../ui/theme';
 export function PhotoCard({ club, photoId }: { club: ClubSettings; photoId: string }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const move = useApiMutation('PUT /clubs/:clubId/photos/:photoId/index');
+  const indexUpdate = useApiMutation('PUT /clubs/:clubId/photos/:photoId/index');
   const deletion = useApiMutation('DELETE /clubs/:clubId/photos/:photoId');
   const params = { clubId: club.id, photoId };
   const index = club.photoIds.indexOf(photoId);
@@ -48,7 +48,7 @@ export function PhotoCard({ club, photoId }: { club: ClubSettings; photoId: stri
           icon={ArrowLeft}
           label={t('clubSettings.photos.moveEarlier')}
           isDisabled={index === 0}
-          onPress={() => move.sendRequest({ params, body: { index: index - 1 } })}
+          onPress={() => indexUpdate.sendRequest({ params, body: { index: index - 1 } })}
         />
         <IconButton
           icon={Trash2}
@@ -60,7 +60,7 @@ export function PhotoCard({ club, photoId }: { club: ClubSettings; photoId: stri
           icon={ArrowRight}
           label={t('clubSettings.photos.moveLater')}
           isDisabled={index === club.photoIds.length - 1}
-          onPress={() => move.sendRequest({ params, body: { index: index + 1 } })}
+          onPress={() => indexUpdate.sendRequest({ params, body: { index: index + 1 } })}
         />
       </Row>
     </Card>

@@ -15,7 +15,7 @@ import { usePhotoUpload } from './usePhotoUpload';
 
 export function PhotosSection(props: SectionProps) {
   const { t } = useTranslation();
-  const { pickAndUpload, failures, progress } = usePhotoUpload(props.clubId);
+  const { pickAndUploadPhotos, failures, progress } = usePhotoUpload(props.clubId);
   const limit = LIMITS.photosPerClub;
   const label = progress
     ? t('clubSettings.photos.uploading', progress)
@@ -33,7 +33,7 @@ export function PhotosSection(props: SectionProps) {
             disabledReason={
               photoIds.length >= limit ? t('errors.club_photo_limit_reached', { limit }) : undefined
             }
-            onPress={() => pickAndUpload(limit - photoIds.length)}
+            onPress={() => pickAndUploadPhotos(limit - photoIds.length)}
           />
         </>
       )}

@@ -13,11 +13,11 @@ export function usePhotoUpload(clubId: string) {
     isErrorInline: true,
     onError: (error) => {
       const failure = joinDetails(fileNameRef.current, translateError(error));
-      setFailures((current) => [...current, failure]);
+      setFailures((currentFailures) => [...currentFailures, failure]);
     },
   });
 
-  async function pickAndUpload(maxCount: number) {
+  async function pickAndUploadPhotos(maxCount: number) {
     const photos = await pickPhotos(maxCount);
     setFailures([]);
     for (const [photoIndex, { name, content }] of photos.entries()) {
@@ -28,7 +28,7 @@ export function usePhotoUpload(clubId: string) {
     setBatch(undefined);
   }
   return {
-    pickAndUpload,
+    pickAndUploadPhotos,
     failures,
     progress: batch && {
       photoNumber: batch.photoIndex + 1,

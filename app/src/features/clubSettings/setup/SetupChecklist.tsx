@@ -30,21 +30,23 @@ export function SetupChecklist({
     <ListCard>
       {[...REQUIRED_SETUP_STEPS[club.kind], 'photos' as const].map((step) => {
         const isOptional = step === 'photos';
-        const isDone = isOptional ? club.photoIds.length > 0 : !club.missingSteps.includes(step);
+        const isComplete = isOptional
+          ? club.photoIds.length > 0
+          : !club.missingSteps.includes(step);
         const requirement = isOptional ? 'optional' : 'required';
         return (
           <ListRow
             key={step}
             leading={
               <Icon
-                icon={isDone ? CircleCheck : Circle}
-                color={isDone ? 'success' : 'textMuted'}
+                icon={isComplete ? CircleCheck : Circle}
+                color={isComplete ? 'success' : 'textMuted'}
                 size={24}
               />
             }
             label={t(`clubSettings.setup.steps.${step}`)}
-            description={t(`clubSettings.setup.${isDone ? 'done' : requirement}`)}
-            isStrong={!isDone}
+            description={t(`clubSettings.setup.${isComplete ? 'done' : requirement}`)}
+            isStrong={!isComplete}
             onPress={() => onOpenStep(step)}
           />
         );

@@ -40,7 +40,7 @@ type ClubHoursProps = { club: CoachClub; onEditWeekday: (weekdayIndex: number) =
 export function ClubHours({ club, onEditWeekday }: ClubHoursProps) {
   const { t } = useTranslation();
   const { formatWeekday, formatDate } = useFormat();
-  const [edited, setEdited] = useState<{ override?: OverrideRange }>();
+  const [editTarget, setEditTarget] = useState<{ override?: OverrideRange }>();
   const formatRange = ({ firstDate, lastDate }: OverrideRange) =>
     firstDate === lastDate
       ? formatDate(firstDate, 'short')
@@ -67,7 +67,7 @@ export function ClubHours({ club, onEditWeekday }: ClubHoursProps) {
             icon={CalendarPlus}
             color="primary"
             label={t('coachConsole.availability.addOverride')}
-            onPress={() => setEdited({})}
+            onPress={() => setEditTarget({})}
           />
           {groupOverrides(club.overrides).map((override) => (
             <HoursRow
@@ -75,13 +75,15 @@ export function ClubHours({ club, onEditWeekday }: ClubHoursProps) {
               label={formatRange(override)}
               intervals={override.intervals}
               closedLabel={t('coachConsole.availability.dayOff')}
-              onPress={() => setEdited({ override })}
+              onPress={() => setEditTarget({ override })}
             />
           ))}
         </ListCard>
       </Section>
       <LeaveClubButton club={club} />
-      {edited && <OverrideSheet {...edited} club={club} onClose={() => setEdited(undefined)} />}
+      {editTarget && (
+        <OverrideSheet {...editTarget} club={club} onClose={() => setEditTarget(undefined)} />
+      )}
     </>
   );
 }

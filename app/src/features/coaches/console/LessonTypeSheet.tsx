@@ -41,10 +41,10 @@ export function LessonTypeSheet({
   });
   const { sport, kind, durationMinutes, priceTetri } = form.values;
   const replacedType = lessonTypes.find(
-    (existing) =>
-      existing.sport === sport &&
-      existing.kind === kind &&
-      existing.durationMinutes === durationMinutes,
+    (existingType) =>
+      existingType.sport === sport &&
+      existingType.kind === kind &&
+      existingType.durationMinutes === durationMinutes,
   );
   const title = lessonType
     ? joinDetails(t(`lessons.kinds.${kind}`), t(`sports.${sport}`), formatDuration(durationMinutes))

@@ -14,7 +14,7 @@ import { LessonTypeSheet } from './LessonTypeSheet';
 export function PricesSection({ coach }: CoachSectionProps) {
   const { t } = useTranslation();
   const { toLessonTypeOption } = useLessonFormat();
-  const [edited, setEdited] = useState<{ lessonType?: LessonType }>();
+  const [editTarget, setEditTarget] = useState<{ lessonType?: LessonType }>();
   return (
     <ConsoleScreen
       title={t('coachConsole.prices.title')}
@@ -22,7 +22,7 @@ export function PricesSection({ coach }: CoachSectionProps) {
         <PrimaryAction
           icon={Plus}
           label={t('coachConsole.prices.add')}
-          onPress={() => setEdited({})}
+          onPress={() => setEditTarget({})}
         />
       }
     >
@@ -33,7 +33,7 @@ export function PricesSection({ coach }: CoachSectionProps) {
               key={lessonType.id}
               {...toLessonTypeOption(lessonType)}
               isStrong
-              onPress={() => setEdited({ lessonType })}
+              onPress={() => setEditTarget({ lessonType })}
             />
           ))}
         </ListCard>
@@ -44,7 +44,9 @@ export function PricesSection({ coach }: CoachSectionProps) {
           message={t('coachConsole.prices.hint')}
         />
       )}
-      {edited && <LessonTypeSheet {...edited} coach={coach} onClose={() => setEdited(undefined)} />}
+      {editTarget && (
+        <LessonTypeSheet {...editTarget} coach={coach} onClose={() => setEditTarget(undefined)} />
+      )}
     </ConsoleScreen>
   );
 }

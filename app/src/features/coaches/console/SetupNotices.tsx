@@ -27,7 +27,7 @@ export function ApplicationNotice({ coach }: CoachSectionProps) {
   );
 }
 
-/** Links to what is still missing before players can book. */
+/** Links to the setup steps that remain before players can book. */
 export function SetupSteps({ coach: { isCertified, lessonTypes, clubs } }: CoachSectionProps) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<{ section: string }>();

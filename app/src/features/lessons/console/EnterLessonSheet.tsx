@@ -49,8 +49,8 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
   };
 
   function selectLessonType(lessonTypeId: string) {
-    const selected = lessonTypes.find(({ id }) => id === lessonTypeId);
-    form.updateValues({ lessonType: selected, coachPriceTetri: selected?.priceTetri });
+    const selectedType = lessonTypes.find(({ id }) => id === lessonTypeId);
+    form.updateValues({ lessonType: selectedType, coachPriceTetri: selectedType?.priceTetri });
   }
   return (
     <FormSheet

@@ -19,7 +19,7 @@ const PERIODS = ['upcoming', 'past'] as const;
 export function ScheduleSection({ coach }: CoachSectionProps) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
-  const [isEntering, setIsEntering] = useState(false);
+  const [isEnteringLesson, setIsEnteringLesson] = useState(false);
   const query = useApiList('GET /me/coach/lessons', { query: { period, limit: 20 } });
   const { isCertified, lessonTypes } = coach;
   const clubs = coach.clubs.filter(({ isAccepted }) => isAccepted);
@@ -33,7 +33,7 @@ export function ScheduleSection({ coach }: CoachSectionProps) {
           <PrimaryAction
             icon={Plus}
             label={t('coachConsole.schedule.add')}
-            onPress={() => setIsEntering(true)}
+            onPress={() => setIsEnteringLesson(true)}
           />
         )
       }
@@ -62,11 +62,11 @@ export function ScheduleSection({ coach }: CoachSectionProps) {
           />
         }
       />
-      {isEntering && (
+      {isEnteringLesson && (
         <EnterLessonSheet
           clubs={clubs}
           lessonTypes={lessonTypes}
-          onClose={() => setIsEntering(false)}
+          onClose={() => setIsEnteringLesson(false)}
         />
       )}
     </ConsoleScreen>

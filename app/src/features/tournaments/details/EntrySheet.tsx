@@ -20,7 +20,7 @@ type EntrySheetProps = {
   onClose: () => void;
 };
 
-/** What the organiser can do with one entry. */
+/** The organiser's actions on one entry. */
 export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntrySheetProps) {
   const { t } = useTranslation();
   const name = useFormat().formatName(entry);
@@ -29,7 +29,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
   const removal = useApiMutation('DELETE /tournaments/:tournamentId/entries/:entryId');
   const { status, format, waitlist } = tournament;
   const params = { tournamentId: tournament.id, entryId: entry.id };
-  const hasSpot = !waitlist.includes(entry);
+  const isEnrolled = !waitlist.includes(entry);
 
   async function removeEntry() {
     const isConfirmed = await confirmAction({
@@ -59,7 +59,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
               onChange={(hasPaid) => update.sendRequest({ params, body: { hasPaid } })}
             />
           )}
-          {hasSpot && isActive(tournament) && allowsSittingOut(format) && (
+          {isEnrolled && isActive(tournament) && allowsSittingOut(format) && (
             <SwitchRow
               label={t('tournaments.entries.absent')}
               description={t('tournaments.entries.absentHint')}
@@ -68,7 +68,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
               onChange={(isAbsent) => update.sendRequest({ params, body: { isAbsent } })}
             />
           )}
-          {hasSpot && status === 'running' && (
+          {isEnrolled && status === 'running' && (
             <ListRow
               icon={ArrowLeftRight}
               label={t('tournaments.entries.substitute')}
@@ -78,7 +78,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
           {onOpenProfile && (
             <ListRow icon={CircleUserRound} label={t('profile.title')} onPress={openProfile} />
           )}
-          {(hasSpot ? status === 'open' : isActive(tournament)) && (
+          {(isEnrolled ? status === 'open' : isActive(tournament)) && (
             <ListRow
               icon={UserMinus}
               color="danger"

@@ -17,11 +17,11 @@ export function GuestSheet({
   const form = useForm(
     'POST /tournaments/:tournamentId/guests',
     { guestName: '' },
-    { onSuccess: (updated) => handleAdded(updated.entries.length) },
+    { onSuccess: (updatedTournament) => handleGuestAdded(updatedTournament.entries.length) },
   );
   const addGuest = () => form.submitForm({ params: { tournamentId }, body: form.values });
 
-  function handleAdded(entryCount: number): void {
+  function handleGuestAdded(entryCount: number): void {
     if (entryCount < maxPlayers) form.updateValues({ guestName: '' });
     else onClose();
   }

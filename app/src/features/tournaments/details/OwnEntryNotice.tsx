@@ -34,7 +34,7 @@ function LeaveButton(params: { tournamentId: string; entryId: string }) {
   );
 }
 
-/** The viewer's spot or waitlist position, for as long as they can give it up. */
+/** The viewer's entry or waitlist position, while they can still withdraw. */
 export function OwnEntryNotice({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const { entryId, waitlistEntryId, waitlistPosition } = useViewer(tournament);

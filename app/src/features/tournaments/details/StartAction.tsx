@@ -18,7 +18,7 @@ export function StartAction({
   inviteButton,
 }: StartActionProps) {
   const { t } = useTranslation();
-  const start = useApiMutation('PUT /tournaments/:tournamentId/rounds/:roundNumber', {
+  const firstRoundCreation = useApiMutation('PUT /tournaments/:tournamentId/rounds/:roundNumber', {
     isErrorInline: true,
   });
   const missingCount = countMissingPlayers(entries.length);
@@ -29,7 +29,8 @@ export function StartAction({
       message: t('tournaments.startMessage', { startsAt }),
       confirmLabel: t('tournaments.startNow'),
     });
-    if (isConfirmed) await start.sendRequest({ params: { tournamentId: id, roundNumber: 1 } });
+    if (isConfirmed)
+      await firstRoundCreation.sendRequest({ params: { tournamentId: id, roundNumber: 1 } });
   }
   if (missingCount > 0)
     return (
@@ -43,8 +44,8 @@ export function StartAction({
   return (
     <PrimaryAction
       label={t('tournaments.start')}
-      isPending={start.isPending}
-      error={start.error}
+      isPending={firstRoundCreation.isPending}
+      error={firstRoundCreation.error}
       onPress={startTournament}
     />
   );

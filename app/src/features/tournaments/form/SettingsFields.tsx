@@ -25,7 +25,7 @@ function toOptions(values: readonly number[]) {
 
 type RuleFieldsProps = { form: TournamentForm; entryCount?: number; children: ReactNode };
 
-/** What is fixed at the start. `children` are the fields for the club, time and courts. */
+/** The settings that are immutable after the start. `children` are the fields for the club, time and courts. */
 export function RuleFields({ form, entryCount = 0, children }: RuleFieldsProps) {
   const { t } = useTranslation();
   const { values, bindField, updateValues } = form;
@@ -46,7 +46,7 @@ export function RuleFields({ form, entryCount = 0, children }: RuleFieldsProps) 
       <ChipField
         {...bindField('maxPlayers')}
         label={t('tournaments.form.maxPlayers')}
-        options={toOptions(PLAYER_COUNTS.filter((count) => count >= entryCount))}
+        options={toOptions(PLAYER_COUNTS.filter((playerCount) => playerCount >= entryCount))}
       />
       {children}
       <Heading>{t('tournaments.form.rules')}</Heading>

@@ -32,18 +32,22 @@ export function StartSuggestions({
     query: { date },
   }).data;
   const courts = day?.courts.filter(({ id }) => courtIds.includes(id)) ?? [];
-  const starts = suggestStarts(courts, { startsAt, durationMinutes, courtCount });
-  if (starts.length === 0) return null;
+  const suggestedStartTimes = suggestStarts(courts, { startsAt, durationMinutes, courtCount });
+  if (suggestedStartTimes.length === 0) return null;
 
-  function chooseStart(start: string) {
-    const offsetMinutes = (Date.parse(start) - Date.parse(startsAt)) / MINUTE_MS;
+  function chooseStart(startTime: string) {
+    const offsetMinutes = (Date.parse(startTime) - Date.parse(startsAt)) / MINUTE_MS;
     form.updateValues({ startMinute: startMinute + offsetMinutes });
   }
   return (
     <Field label={t('tournaments.form.suggestedStarts', { count: courtCount })}>
       <Row isWrapping>
-        {starts.map((start) => (
-          <Chip key={start} label={formatTime(start)} onPress={() => chooseStart(start)} />
+        {suggestedStartTimes.map((startTime) => (
+          <Chip
+            key={startTime}
+            label={formatTime(startTime)}
+            onPress={() => chooseStart(startTime)}
+          />
         ))}
       </Row>
     </Field>

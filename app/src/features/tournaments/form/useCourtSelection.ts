@@ -37,15 +37,18 @@ export function useCourtSelection(values: FormValues, sport: Sport, tournamentId
     { channel: club && `club:${club.id}` },
   );
   const offers = quote.data?.courts.filter((court) => court.sport === sport);
-  const selected = selectCourts(offers ?? [], values);
+  const selectedCourts = selectCourts(offers ?? [], values);
   const error = clubQuery.error ?? quote.error;
 
   function findDisabledReason(): string | undefined {
     if (!clubId) return t('tournaments.form.chooseClub');
     if (!offers) return error ? translateError(error) : t('common.loading');
     if (offers.every(({ refusal }) => refusal)) return t('tournaments.form.noFreeCourts');
-    if (selected.length === 0) return t('tournaments.form.chooseCourts');
-    const violation = findSetupViolation({ ...values, courtCount: selected.length }, isManager);
+    if (selectedCourts.length === 0) return t('tournaments.form.chooseCourts');
+    const violation = findSetupViolation(
+      { ...values, courtCount: selectedCourts.length },
+      isManager,
+    );
     return violation && translateError(new RequestError(violation.code, violation.details));
   }
   return {
@@ -57,8 +60,11 @@ export function useCourtSelection(values: FormValues, sport: Sport, tournamentId
     schedule: {
       startsAt,
       durationMinutes,
-      courtIds: selected.map(({ id }) => id),
-      expectedPriceTetri: selected.reduce((total, { priceTetri }) => total + priceTetri, 0),
+      courtIds: selectedCourts.map(({ id }) => id),
+      expectedPriceTetri: selectedCourts.reduce(
+        (totalTetri, { priceTetri }) => totalTetri + priceTetri,
+        0,
+      ),
     },
   };
 }

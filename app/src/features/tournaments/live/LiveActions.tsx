@@ -19,8 +19,8 @@ export function LiveActions({ tournament }: { tournament: Tournament }) {
   const { finishTournament } = useRoundControl(tournament);
   const [isLogOpen, setIsLogOpen] = useState(false);
   const extension = useApiMutation('PATCH /tournaments/:tournamentId', {
-    onSuccess: (updated) =>
-      showToast(t('tournaments.live.roundAdded', { roundNumber: updated.roundCount })),
+    onSuccess: (updatedTournament) =>
+      showToast(t('tournaments.live.roundAdded', { roundNumber: updatedTournament.roundCount })),
   });
   const { id: tournamentId, status, roundCount } = tournament;
   const canControlRounds = isOrganiser && status === 'running';

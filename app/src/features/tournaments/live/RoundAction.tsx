@@ -8,16 +8,16 @@ import { useRoundControl } from './useRoundControl';
 export function RoundAction({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const { incompleteReason, finishTournament, isFinishing } = useRoundControl(tournament);
-  const advance = useApiMutation('PUT /tournaments/:tournamentId/rounds/:roundNumber');
+  const nextRoundCreation = useApiMutation('PUT /tournaments/:tournamentId/rounds/:roundNumber');
   const { id: tournamentId, currentRound, roundCount } = tournament;
   const isLastRound = currentRound === roundCount;
   const startNextRound = () =>
-    advance.sendRequest({ params: { tournamentId, roundNumber: currentRound + 1 } });
+    nextRoundCreation.sendRequest({ params: { tournamentId, roundNumber: currentRound + 1 } });
   return (
     <PrimaryAction
       label={t(isLastRound ? 'tournaments.live.finish' : 'tournaments.live.nextRound')}
       disabledReason={incompleteReason}
-      isPending={advance.isPending || isFinishing}
+      isPending={nextRoundCreation.isPending || isFinishing}
       onPress={isLastRound ? finishTournament : startNextRound}
     />
   );

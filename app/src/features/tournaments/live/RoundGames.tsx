@@ -51,7 +51,7 @@ export function RoundGames({ tournament }: { tournament: Tournament }) {
   const { pendingScores } = useQueuedScores(tournament.id);
   const { currentRound, status } = tournament;
   const [selection, setSelection] = useState({ currentRound, roundNumber: currentRound });
-  const [editing, setEditing] = useState<{ game: TournamentGame; side: Side }>();
+  const [editTarget, setEditTarget] = useState<{ game: TournamentGame; side: Side }>();
 
   const roundNumber =
     selection.currentRound === currentRound ? selection.roundNumber : currentRound;
@@ -73,8 +73,10 @@ export function RoundGames({ tournament }: { tournament: Tournament }) {
         <Notice title={t('tournaments.live.sittingOut')} />
       ) : null}
       {games.map((storedGame) => {
-        const pending = pendingScores.findLast(({ params }) => params.gameId === storedGame.id);
-        const game = { ...storedGame, ...pending?.body };
+        const pendingScore = pendingScores.findLast(
+          ({ params }) => params.gameId === storedGame.id,
+        );
+        const game = { ...storedGame, ...pendingScore?.body };
         const canScore = !findScoringRestriction(tournament, game, viewer);
         return (
           <GameCard
@@ -82,14 +84,18 @@ export function RoundGames({ tournament }: { tournament: Tournament }) {
             scoreboard={tournament}
             game={game}
             isOwn={isOwnGame(game)}
-            isPending={Boolean(pending)}
-            onEdit={canScore ? (side) => setEditing({ game, side }) : undefined}
+            isPending={Boolean(pendingScore)}
+            onEdit={canScore ? (side) => setEditTarget({ game, side }) : undefined}
           />
         );
       })}
       {byesText ? <Text color="textMuted">{byesText}</Text> : null}
-      {editing && (
-        <ScoreSheet {...editing} tournament={tournament} onClose={() => setEditing(undefined)} />
+      {editTarget && (
+        <ScoreSheet
+          {...editTarget}
+          tournament={tournament}
+          onClose={() => setEditTarget(undefined)}
+        />
       )}
     </Stack>
   );

@@ -41,12 +41,12 @@ export function ScoreSheet({ tournament, game, side: initialSide, onClose }: Sco
   /** Fills in the other side, or moves to it, unless its points were chosen too. */
   function choosePoints(points: number) {
     const otherSide = activeSide === 'A' ? 'B' : 'A';
-    const next = { ...draft, [`score${activeSide}`]: points };
+    const nextDraft = { ...draft, [`score${activeSide}`]: points };
     if (!chosenSides.includes(otherSide)) {
-      if (hasFixedTotal(format)) next[`score${otherSide}`] = pointsPerGame - points;
+      if (hasFixedTotal(format)) nextDraft[`score${otherSide}`] = pointsPerGame - points;
       else setActiveSide(otherSide);
     }
-    setDraft(next);
+    setDraft(nextDraft);
     setChosenSides([...chosenSides, activeSide]);
   }
 
