@@ -1,4 +1,4 @@
-import type { Period } from '@padel/core/contract/clubImport.ts';
+import type { Period } from '@padel/core/contract/primitives.ts';
 import { addDays, getMonthStart } from '@padel/core/domain/dates.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Period } from '@padel/core/contract/clubImport.ts';
+import type { Period } from '@padel/core/contract/primitives.ts';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { ClubReport } from '@padel/core/contract/clubImport.ts';
+import type { ClubReport } from '@padel/core/contract/clubReports.ts';
 import { formatMinuteOfDay } from '@padel/core/domain/dates.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,5 @@
-import type { ClubReport, Period } from '@padel/core/contract/clubImport.ts';
+import type { ClubReport } from '@padel/core/contract/clubReports.ts';
+import type { Period } from '@padel/core/contract/primitives.ts';
 import { formatDecimal } from '@padel/core/i18n/format.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { DailyRevenue } from '@padel/core/contract/clubImport.ts';
+import type { DailyRevenue } from '@padel/core/contract/clubReports.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

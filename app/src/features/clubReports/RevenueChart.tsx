@@ -1,4 +1,4 @@
-import type { DailyRevenue, RevenueMethod } from '@padel/core/contract/clubImport.ts';
+import type { DailyRevenue, RevenueMethod } from '@padel/core/contract/clubReports.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { ClubReport, DailyRevenue, RevenueMethod } from '@padel/core/contract/clubImport.ts';
+import type { ClubReport, DailyRevenue, RevenueMethod } from '@padel/core/contract/clubReports.ts';
 import { DESK_PAYMENT_METHODS } from '@padel/core/enums.ts';
 
 export const REVENUE_METHODS: readonly RevenueMethod[] = ['card', ...DESK_PAYMENT_METHODS];

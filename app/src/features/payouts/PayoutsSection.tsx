@@ -1,5 +1,5 @@
-import type { Period } from '@padel/core/contract/clubImport.ts';
 import type { Payout } from '@padel/core/contract/moderation.ts';
+import type { Period } from '@padel/core/contract/primitives.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
