@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { fromEpochMinute, getWeekdayIndex, listDates } from '../src/domain/dates.ts';
-import { mergeIntervals } from '../src/domain/intervals.ts';
-import { computeOccupancy } from '../src/domain/occupancy.ts';
-import { getBusinessDate, resolveOpenIntervals } from '../src/domain/schedule.ts';
+import { getWeekdayIndex, listDates } from '../src/domain/dates.ts';
+import { doIntervalsOverlap, mergeIntervals } from '../src/domain/intervals.ts';
+import { computeBookedPercent, computeOccupancy } from '../src/domain/occupancy.ts';
+import { getBusinessDayInterval, resolveOpenIntervals } from '../src/domain/schedule.ts';
 import { resolveEpochMinute } from '../src/domain/timeZones.ts';
 
 const timeZone = 'Asia/Tbilisi';
@@ -20,27 +20,43 @@ const createIntervals = (offset, stepMinutes, maxStartStep) =>
     ),
   );
 const weeklyHours = fc.array(createIntervals(0, 30, 40), { minLength: 7, maxLength: 7 });
-const court = createIntervals(FIRST_MINUTE, 15, 800).map((reserved) => ({
-  reserved,
-  blocked: reserved.filter((_, index) => index % 3 === 0),
-}));
+const OPEN_COURT = { isArchived: false, serviceHistory: [] };
+const courtUsage = fc
+  .tuple(createIntervals(FIRST_MINUTE, 15, 800), fc.subarray(DATES))
+  .map(([reserved, serviceDates]) => ({
+    court: {
+      isArchived: false,
+      serviceHistory: DATES.map((date) => ({ lastDate: date, value: serviceDates.includes(date) })),
+    },
+    serviceDates,
+    reserved,
+    blocked: reserved.filter((_, index) => index % 3 === 0),
+    booked: reserved.filter((_, index) => index % 3 !== 0),
+  }));
 const includesMinute = (intervals, minute) =>
   intervals.some(({ start, end }) => start <= minute && minute < end);
 
 function countByQuarterHour(schedule, courts) {
   const cells = {};
-  for (const { start, end } of DATES.flatMap((date) => resolveOpenIntervals(schedule, date))) {
-    for (let minute = start; minute < end; minute += 15) {
-      const date = getBusinessDate(schedule, fromEpochMinute(minute));
+  for (const date of DATES) {
+    const day = getBusinessDayInterval(schedule, date);
+    const openIntervals = resolveOpenIntervals(schedule, date);
+    const countedCourts = courts.filter(
+      ({ serviceDates, booked }) =>
+        serviceDates.includes(date) || booked.some((interval) => doIntervalsOverlap(interval, day)),
+    );
+    for (let minute = day.start; minute < day.end; minute += 15) {
+      const isOpen = includesMinute(openIntervals, minute);
+      const bookedCourts = courts.filter(({ booked }) => includesMinute(booked, minute));
+      if (!isOpen && bookedCourts.length === 0) continue;
       const hour = Math.floor((minute - resolveEpochMinute(date, 0, timeZone)) / 60);
       const cell = (cells[`${getWeekdayIndex(date)} ${hour}`] ??= {
         availableMinutes: 0,
         bookedMinutes: 0,
       });
-      const available = courts.filter(({ blocked }) => !includesMinute(blocked, minute));
-      cell.availableMinutes += 15 * available.length;
-      cell.bookedMinutes +=
-        15 * available.filter(({ reserved }) => includesMinute(reserved, minute)).length;
+      const unblocked = countedCourts.filter(({ blocked }) => !includesMinute(blocked, minute));
+      cell.availableMinutes += 15 * (isOpen ? unblocked : bookedCourts).length;
+      cell.bookedMinutes += 15 * bookedCourts.length;
     }
   }
   return cells;
@@ -48,7 +64,7 @@ function countByQuarterHour(schedule, courts) {
 
 test('computeOccupancy equals a count of every quarter hour', async () => {
   await fc.assert(
-    fc.property(weeklyHours, fc.array(court, { maxLength: 3 }), (hours, courts) => {
+    fc.property(weeklyHours, fc.array(courtUsage, { maxLength: 3 }), (hours, courts) => {
       const schedule = { timeZone, weeklyHours: hours, hoursByDate: {} };
       const cells = computeOccupancy(schedule, DATES, courts).map(
         ({ weekdayIndex, hour, ...minutes }) => [`${weekdayIndex} ${hour}`, minutes],
@@ -56,6 +72,21 @@ test('computeOccupancy equals a count of every quarter hour', async () => {
       expect(Object.fromEntries(cells)).toEqual(countByQuarterHour(schedule, courts));
     }),
   );
+});
+
+test('computeBookedPercent excludes blocked time, and closed time unless it is booked', () => {
+  const courts = [{ ...OPEN_COURT, id: 'court' }];
+  const club = { timeZone, weeklyHours: [[{ start: 600, end: 840 }]], hoursByDate: {}, courts };
+  const buildReservation = (start, end, isBlock = false) => ({
+    courtId: 'court',
+    start: FIRST_MINUTE + start,
+    end: FIRST_MINUTE + end,
+    isBlock,
+  });
+  const block = buildReservation(720, 900, true);
+  expect(computeBookedPercent(club, DATES[0], [buildReservation(600, 660), block])).toBe(50);
+  expect(computeBookedPercent(club, DATES[0], [buildReservation(540, 660), block])).toBe(67);
+  expect(computeBookedPercent(club, DATES[1], [])).toBe(0);
 });
 
 test.for([
@@ -67,6 +98,10 @@ test.for([
     weeklyHours: Array(7).fill([{ start: 0, end: 1440 }]),
     hoursByDate: {},
   };
-  const cells = computeOccupancy(schedule, [date], [{ reserved: [], blocked: [] }]);
+  const cells = computeOccupancy(
+    schedule,
+    [date],
+    [{ court: OPEN_COURT, reserved: [], blocked: [] }],
+  );
   expect(cells.reduce((total, cell) => total + cell.availableMinutes, 0)).toBe(expectedHours * 60);
 });

@@ -52,7 +52,7 @@ const CalendarDay = type({
   currentDate: 'string',
   /** Consecutive half hours. */
   rows: type({ startsAt: 'string', isOpen: 'boolean' }).array(),
-  /** An archived court is listed only on a day on which it has an entry. */
+  /** An archived court is listed only on a day on which it was in service or has an entry. */
   courts: CourtSummary.merge({ isArchived: 'boolean' }).array(),
   entries: CalendarEntry.array(),
   summary: { bookedPercent: 'number', dueTetri: 'number' },

@@ -163,7 +163,7 @@ export const clubSettingsRoutes = {
     body: type({ intervals: DayIntervals }),
   },
   'DELETE /clubs/:clubId/hours-overrides/:date': {
-    summary: 'Restores the weekly hours on one date',
+    summary: 'Restores the weekly hours on one date that has not passed',
     params: DateParams,
   },
   'GET /clubs/:clubId/reservations-outside-hours': {

@@ -1,11 +1,6 @@
 // The layout and totals of a club's day calendar. Intervals are in epoch minutes.
 import { countDaysBetween, getWallDate, getWallMinute, MINUTES_PER_DAY } from './dates.ts';
-import {
-  clipIntervals,
-  type Interval,
-  subtractIntervals,
-  sumIntervalMinutes,
-} from './intervals.ts';
+import { type Interval, subtractIntervals } from './intervals.ts';
 import { GRID_STEP_MINUTES } from './openingHours.ts';
 
 export const MAX_BLOCK_DAYS = 366;
@@ -35,19 +30,6 @@ export function getVisibleInterval(
     start: snapToGrid(Math.min(...intervals.map(({ start }) => start)), Math.floor),
     end: Math.min(day.end, snapToGrid(Math.max(...intervals.map(({ end }) => end)), Math.ceil)),
   };
-}
-
-/** Returns the booked share of the court time that is open and not blocked, from 0 to 100. */
-export function computeBookedPercent(
-  openIntervals: readonly Interval[],
-  courtCount: number,
-  reserved: readonly ReservedInterval[],
-): number {
-  const parts = openIntervals.flatMap((open) => clipIntervals(reserved, open));
-  const blockedMinutes = sumIntervalMinutes(parts.filter(({ isBlock }) => isBlock));
-  const bookedMinutes = sumIntervalMinutes(parts) - blockedMinutes;
-  const capacityMinutes = sumIntervalMinutes(openIntervals) * courtCount - blockedMinutes;
-  return capacityMinutes > 0 ? Math.round((100 * bookedMinutes) / capacityMinutes) : 0;
 }
 
 /** Returns the parts of `block` outside `reserved`, split to the 24-hour limit of a reservation. */

@@ -1,11 +1,16 @@
-import { getWeekdayIndex } from './dates.ts';
+import { type CourtService, isCourtInService } from './courtService.ts';
+import { getWeekdayIndex, MINUTES_PER_DAY } from './dates.ts';
 import type { Interval } from './intervals.ts';
 import { getOpeningIntervals } from './openingHours.ts';
-import { getBusinessDayStart, type Schedule } from './schedule.ts';
+import { getBusinessDayInterval, type Schedule } from './schedule.ts';
 import { createMinuteResolver } from './timeZones.ts';
 
-/** One court's sorted, disjoint intervals, in epoch minutes. `reserved` includes `blocked`. */
-export type CourtUsage = Readonly<Record<'reserved' | 'blocked', readonly Interval[]>>;
+/** Intervals are sorted, disjoint and in epoch minutes. `reserved` includes `blocked`. */
+export type CourtUsage = Readonly<{
+  court: CourtService;
+  reserved: readonly Interval[];
+  blocked: readonly Interval[];
+}>;
 
 /** Minutes are summed over courts and dates. `hour` passes 23 after a business date's midnight. */
 export type OccupancyCell = {
@@ -28,47 +33,92 @@ function createOverlapCounter(intervals: readonly Interval[]): (range: Interval)
   };
 }
 
-/** Splits the opening hours of the ascending `dates` at each full hour, in epoch minutes. */
-function listOpenHours(schedule: Schedule, dates: readonly string[]) {
-  const openHours: (Interval & Pick<OccupancyCell, 'weekdayIndex' | 'hour'>)[] = [];
-  for (const date of dates) {
-    const weekdayIndex = getWeekdayIndex(date);
-    const resolveMinute = createMinuteResolver(date, schedule.timeZone);
-    for (const open of getOpeningIntervals(schedule, date)) {
-      // Time that two dates' hours both cover belongs to the earlier date.
-      let start = Math.max(resolveMinute(open.start), getBusinessDayStart(schedule, date));
-      for (let hour = Math.floor(open.start / 60); hour * 60 < open.end; hour += 1) {
-        const end = resolveMinute(Math.min(hour * 60 + 60, open.end));
-        if (end <= start) continue;
-        openHours.push({ weekdayIndex, hour, start, end });
-        start = end;
-      }
-    }
-  }
-  return openHours;
+function createUsageCounters({ reserved, blocked }: CourtUsage) {
+  return {
+    countReserved: createOverlapCounter(reserved),
+    countBlocked: createOverlapCounter(blocked),
+  };
 }
 
-/** Returns a cell for each weekday and hour that is open on any of `dates`. Blocked time is not available. */
+/** Splits `day`, the epoch minutes of `date`, at each full hour, opening and closing. */
+function splitBusinessDay(schedule: Schedule, date: string, day: Interval) {
+  const resolveMinute = createMinuteResolver(date, schedule.timeZone);
+  const segments: (Interval & { hour: number; isOpen: boolean })[] = [];
+  let wallMinute = 0;
+  let { start } = day;
+  function appendSegments(endWallMinute: number, isOpen: boolean) {
+    while (wallMinute < endWallMinute) {
+      const hour = Math.floor(wallMinute / 60);
+      wallMinute = Math.min(hour * 60 + 60, endWallMinute);
+      const end = resolveMinute(wallMinute);
+      if (end <= start) continue;
+      segments.push({ hour, isOpen, start, end });
+      start = end;
+    }
+  }
+  for (const open of getOpeningIntervals(schedule, date)) {
+    appendSegments(open.start, false);
+    appendSegments(open.end, true);
+  }
+  appendSegments(MINUTES_PER_DAY, false);
+  return segments;
+}
+
+/**
+ * Returns a cell for each weekday and hour that is open or booked on any of the ascending `dates`.
+ * A court counts on each date on which it is in service or booked. Its available time is the open
+ * time that is not blocked, plus the time booked outside the opening hours.
+ */
 export function computeOccupancy(
   schedule: Schedule,
   dates: readonly string[],
-  courts: readonly CourtUsage[],
+  usages: readonly CourtUsage[],
 ): OccupancyCell[] {
-  const counters = courts.map(({ reserved, blocked }) => ({
-    countReserved: createOverlapCounter(reserved),
-    countBlocked: createOverlapCounter(blocked),
+  const courts = usages.map((usage) => ({
+    court: usage.court,
+    daily: createUsageCounters(usage),
+    hourly: createUsageCounters(usage),
   }));
   const cells = new Map<number, OccupancyCell>();
-  for (const openHour of listOpenHours(schedule, dates)) {
-    const { weekdayIndex, hour, start, end } = openHour;
-    const key = hour * 7 + weekdayIndex;
-    const cell = cells.get(key) ?? { weekdayIndex, hour, availableMinutes: 0, bookedMinutes: 0 };
-    cells.set(key, cell);
-    for (const { countReserved, countBlocked } of counters) {
-      const blockedMinutes = countBlocked(openHour);
-      cell.availableMinutes += end - start - blockedMinutes;
-      cell.bookedMinutes += countReserved(openHour) - blockedMinutes;
+  for (const date of dates) {
+    const weekdayIndex = getWeekdayIndex(date);
+    const day = getBusinessDayInterval(schedule, date);
+    const countedCourts = courts.filter(
+      ({ court, daily }) =>
+        isCourtInService(court, date) || daily.countReserved(day) > daily.countBlocked(day),
+    );
+    for (const segment of splitBusinessDay(schedule, date, day)) {
+      const { hour, isOpen, start, end } = segment;
+      let unblockedMinutes = 0;
+      let bookedMinutes = 0;
+      for (const { hourly } of countedCourts) {
+        const blockedMinutes = hourly.countBlocked(segment);
+        unblockedMinutes += end - start - blockedMinutes;
+        bookedMinutes += hourly.countReserved(segment) - blockedMinutes;
+      }
+      if (!isOpen && bookedMinutes === 0) continue;
+      const key = hour * 7 + weekdayIndex;
+      const cell = cells.get(key) ?? { weekdayIndex, hour, availableMinutes: 0, bookedMinutes: 0 };
+      cells.set(key, cell);
+      cell.availableMinutes += isOpen ? unblockedMinutes : bookedMinutes;
+      cell.bookedMinutes += bookedMinutes;
     }
   }
   return [...cells.values()];
+}
+
+/** Returns the occupancy of `date`, from 0 to 100. `reservations` is sorted by start. */
+export function computeBookedPercent(
+  club: Schedule & Readonly<{ courts: readonly (CourtService & { id: string })[] }>,
+  date: string,
+  reservations: readonly (Interval & { courtId: string; isBlock: boolean })[],
+): number {
+  const usages = club.courts.map((court) => {
+    const reserved = reservations.filter(({ courtId }) => courtId === court.id);
+    return { court, reserved, blocked: reserved.filter(({ isBlock }) => isBlock) };
+  });
+  const cells = computeOccupancy(club, [date], usages);
+  const availableMinutes = cells.reduce((total, cell) => total + cell.availableMinutes, 0);
+  const bookedMinutes = cells.reduce((total, cell) => total + cell.bookedMinutes, 0);
+  return availableMinutes > 0 ? Math.round((100 * bookedMinutes) / availableMinutes) : 0;
 }

@@ -1,4 +1,5 @@
 import { addDays, getWallDate, getWallMinute, getWeekdayIndex, MINUTES_PER_DAY } from './dates.ts';
+import { getValueOnDate, type History } from './history.ts';
 import type { Interval } from './intervals.ts';
 
 /** Slot starts, opening hours and price rules are multiples of this. */
@@ -7,16 +8,21 @@ export const GRID_STEP_MINUTES = 30;
 /** A business date ends at 06:00 of the next calendar date at the latest. */
 export const LATEST_CLOSING_MINUTE = 1800;
 
+/** Index 0 is Monday. */
+export type WeeklyHours = readonly (readonly Interval[])[];
+
 /** Intervals are in minutes from the business date's midnight, and may pass 1440. */
 export type OpeningHours = Readonly<{
-  /** Index 0 is Monday. */
-  weeklyHours: readonly (readonly Interval[])[];
+  weeklyHours: WeeklyHours;
+  /** Absent from a coach's hours and from API responses, which describe no past date. */
+  weeklyHoursHistory?: History<WeeklyHours>;
   /** Replaces the weekly hours on a date; an empty list is a closure. */
   hoursByDate: Readonly<Record<string, readonly Interval[]>>;
 }>;
 
 export function getOpeningIntervals(hours: OpeningHours, date: string): readonly Interval[] {
-  return hours.hoursByDate[date] ?? hours.weeklyHours[getWeekdayIndex(date)] ?? [];
+  const weeklyHours = getValueOnDate(hours.weeklyHoursHistory ?? [], hours.weeklyHours, date);
+  return hours.hoursByDate[date] ?? weeklyHours[getWeekdayIndex(date)] ?? [];
 }
 
 /** Returns `weeklyHours` with `intervals` on each of `weekdayIndexes`. */

@@ -1,8 +1,9 @@
 // Resolves a club's wall-clock hours and prices to epoch minutes, in which durations stay exact
 // across midnight and across a change of UTC offset.
 import { addDays, toEpochMinute } from './dates.ts';
+import { appendHistory, type History } from './history.ts';
 import { clipIntervals, type Interval } from './intervals.ts';
-import { getOpeningIntervals, type OpeningHours } from './openingHours.ts';
+import { getOpeningIntervals, type OpeningHours, type WeeklyHours } from './openingHours.ts';
 import { getPriceRules, type PriceRule, type PriceTable } from './pricing.ts';
 import { getLocalDate, resolveEpochMinute } from './timeZones.ts';
 
@@ -44,6 +45,21 @@ export function getBusinessDayInterval(schedule: Schedule, date: string): Interv
 export function getBusinessDate(schedule: Schedule, instant: Date): string {
   const date = getLocalDate(instant, schedule.timeZone);
   return toEpochMinute(instant) < getBusinessDayStart(schedule, date) ? addDays(date, -1) : date;
+}
+
+/**
+ * Returns the history of `schedule` after a change to `weeklyHours` at the time `now`. The change
+ * applies from the current business date, or from the next one if it would end the current one.
+ */
+export function recordReplacedHours(
+  schedule: Schedule,
+  weeklyHours: WeeklyHours,
+  now: Date,
+): History<WeeklyHours> {
+  const businessDate = getBusinessDate(schedule, now);
+  const isEndingDate = getBusinessDate({ ...schedule, weeklyHours }, now) > businessDate;
+  const lastDate = isEndingDate ? businessDate : addDays(businessDate, -1);
+  return appendHistory(schedule.weeklyHoursHistory ?? [], schedule.weeklyHours, lastDate);
 }
 
 /** Returns the opening hours of the business date `date`, in epoch minutes. */

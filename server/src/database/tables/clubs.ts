@@ -1,6 +1,8 @@
 import type { ClubKind, ClubStatus } from '@padel/core/contract/clubs.ts';
 import type { ClubRole } from '@padel/core/domain/clubRoles.ts';
+import type { History } from '@padel/core/domain/history.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
+import type { WeeklyHours } from '@padel/core/domain/openingHours.ts';
 import type { PriceRule } from '@padel/core/domain/pricing.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import type { Generated, GeneratedAlways } from 'kysely';
@@ -26,6 +28,7 @@ export type ClubTables = {
     websiteUrl: string | null;
     photoIds: Generated<string[]>;
     weeklyHours: Generated<Interval[][]>;
+    weeklyHoursHistory: Generated<History<WeeklyHours>>;
     bookingHorizonDays: Generated<number>;
     freeCancellationHours: Generated<number>;
     maxUnpaidBookings: Generated<number>;
@@ -43,6 +46,7 @@ export type ClubTables = {
     sortIndex: number;
     /** An archived court keeps its bookings and takes no new ones. */
     isArchived: Generated<boolean>;
+    serviceHistory: Generated<History<boolean>>;
   };
   priceTables: {
     clubId: string;

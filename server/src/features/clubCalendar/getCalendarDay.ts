@@ -1,13 +1,14 @@
 import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
-import { computeBookedPercent, getVisibleInterval } from '@padel/core/domain/calendarDay.ts';
-import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
+import { getVisibleInterval } from '@padel/core/domain/calendarDay.ts';
+import { isCourtInService } from '@padel/core/domain/courtService.ts';
 import { fromEpochInterval, toEpochInterval } from '@padel/core/domain/dates.ts';
 import { doIntervalsOverlap } from '@padel/core/domain/intervals.ts';
+import { computeBookedPercent } from '@padel/core/domain/occupancy.ts';
 import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
 import { getBusinessDate, resolveOpenIntervals } from '@padel/core/domain/schedule.ts';
 import type { Context } from '../../context.ts';
 import { getClubDay } from '../availability/clubDays.ts';
-import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
+import { getClub } from '../clubs/clubSnapshots.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { type Reservation, toCalendarEntries } from './calendarEntries.ts';
 
@@ -66,15 +67,14 @@ export async function getCalendarDay(
       isOpen: startMinutes.includes(minute),
     })),
     courts: club.courts.filter(
-      ({ id, isArchived }) => !isArchived || entries.some(({ courtId }) => courtId === id),
+      (court) =>
+        !court.isArchived ||
+        isCourtInService(court, date) ||
+        entries.some(({ courtId }) => courtId === court.id),
     ),
     entries,
     summary: {
-      bookedPercent: computeBookedPercent(
-        openIntervals,
-        listOpenCourts(club).length,
-        reserved.filter(({ courtId }) => !getCourt(club, courtId).isArchived),
-      ),
+      bookedPercent: computeBookedPercent(club, date, reserved),
       dueTetri: sumAmountsDue(entries, daySpan.startsAt),
     },
   };

@@ -1,14 +1,14 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { type Interval, mergeIntervals } from '@padel/core/domain/intervals.ts';
 import { replaceWeekdayHours } from '@padel/core/domain/openingHours.ts';
-import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import { getBusinessDate, recordReplacedHours } from '@padel/core/domain/schedule.ts';
 import type { Transaction } from '../../context.ts';
 import { toJsonb } from '../../database/expressions.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { assertSchedulableDate } from './scheduleDates.ts';
 
 export async function setWeeklyHours(
-  { db }: Transaction,
+  { db, now }: Transaction,
   club: Club,
   { weekdayIndexes, intervals }: RouteBody<'PATCH /clubs/:clubId/weekly-hours'>,
 ): Promise<void> {
@@ -17,9 +17,11 @@ export async function setWeeklyHours(
     weekdayIndexes,
     mergeIntervals(intervals),
   );
+  // The hours that a club enters before its approval also apply to the past dates that it imports.
+  const history = club.status === 'pending' ? [] : recordReplacedHours(club, weeklyHours, now);
   await db
     .updateTable('clubs')
-    .set({ weeklyHours: toJsonb(weeklyHours) })
+    .set({ weeklyHours: toJsonb(weeklyHours), weeklyHoursHistory: toJsonb(history) })
     .where('id', '=', club.id)
     .execute();
 }
@@ -40,10 +42,11 @@ export async function setHoursOverride(
 }
 
 export async function deleteHoursOverride(
-  { db }: Transaction,
+  { db, now }: Transaction,
   club: Club,
   date: string,
 ): Promise<void> {
+  assertSchedulableDate('date', date, getBusinessDate(club, now));
   await db
     .deleteFrom('hoursOverrides')
     .where((eb) => eb.and({ clubId: club.id, date }))

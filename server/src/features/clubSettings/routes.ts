@@ -1,5 +1,5 @@
-import type { ClubPermission } from '@padel/core/domain/clubRoles.ts';
 import type { RouteBody, RouteKey, RouteParams } from '@padel/core/contract/types.ts';
+import type { ClubPermission } from '@padel/core/domain/clubRoles.ts';
 import type { Transaction } from '../../context.ts';
 import { defineRoute, type Route, type SessionUser } from '../../http/defineRoute.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
