@@ -7,12 +7,11 @@ import { getLinkPreview } from './features/linkPreviews/getLinkPreview.ts';
 import { createHttpApp } from './http/createHttpApp.ts';
 import { startUpdateBus } from './http/updateBus.ts';
 import { startJobQueue } from './jobQueue.ts';
-
-const PERIODIC_QUEUE_NAME = 'runPeriodicJobs';
+import { createPeriodicJobRunner } from './periodicJobs.ts';
 
 /** Migrates the database and starts the job workers. The caller may add routes, then listens. */
 export async function createServer(dependencies: Dependencies) {
-  const { config, clock, logger } = dependencies;
+  const { config, logger } = dependencies;
   await migrateDatabase(config.databaseUrl);
   const db = connectDatabase(config, logger);
   const updateBus = await startUpdateBus(dependencies, db);
@@ -32,29 +31,14 @@ export async function createServer(dependencies: Dependencies) {
     authenticateToken: (token, clubId) => authenticateToken(context, token, clubId),
     getLinkPreview: (path, acceptLanguage) => getLinkPreview(context, path, acceptLanguage),
   });
-
-  async function runPeriodicJobs() {
-    for (const runJob of features.flatMap((feature) => feature.periodicJobs ?? [])) {
-      await runJob(context, clock.getTime()).catch((error: unknown) =>
-        logger.error({ err: error, job: runJob.name }, 'periodic job failed'),
-      );
-    }
-  }
+  const periodicJobs = features.flatMap((feature) => feature.periodicJobs ?? []);
 
   return {
     app,
     context,
-    runPeriodicJobs,
+    ...createPeriodicJobRunner(context, jobQueue, periodicJobs),
     /** Resolves once no job is ready or running in this process. */
     drainJobs: jobQueue.drainJobs,
-    schedulePeriodicJobs: async () => {
-      await jobQueue.startWorker(context, {
-        name: PERIODIC_QUEUE_NAME,
-        retryLimit: 0,
-        handler: runPeriodicJobs,
-      });
-      await jobQueue.scheduleEveryMinute(PERIODIC_QUEUE_NAME);
-    },
     /** Finishes the requests and jobs in progress, then closes every connection. */
     stopServer: async () => {
       await app.close();

@@ -1,9 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context, EventHandlers, Job } from './context.ts';
 import type { Route } from './http/defineRoute.ts';
-
-/** Runs every minute, possibly on two processes at once, so it must be idempotent. */
-type PeriodicJob = (context: Context, now: Date) => Promise<void>;
+import type { PeriodicJob } from './periodicJobs.ts';
 
 /** What a directory of `features/` contributes to the server. */
 export type Feature = Readonly<{

@@ -54,8 +54,12 @@ export async function startJobQueue({ config, logger }: Dependencies) {
       const workerId = workerIdByName.get(name);
       if (workerId) boss.notifyWorker(workerId);
     },
-    scheduleEveryMinute: (name: string) => boss.schedule(name, '* * * * *'),
+    /** The occurrences of `cron` that pass while no process runs produce one job at the next start. */
+    scheduleJob: (name: string, cron: string) =>
+      boss.schedule(name, cron, null, { missed: 'once' }),
     drainJobs: () => boss.drain(),
     stopWorkers: () => boss.stop(),
   };
 }
+
+export type RunningJobQueue = Awaited<ReturnType<typeof startJobQueue>>;

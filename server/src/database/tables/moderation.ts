@@ -8,7 +8,6 @@ export type ModerationTables = {
     actorId: string;
     createdAt: Date;
   };
-  dailyJobRuns: { name: string; startedAt: Date };
   userReports: {
     id: Generated<string>;
     reporterId: string;

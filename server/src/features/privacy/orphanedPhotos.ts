@@ -4,23 +4,9 @@ import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
+import type { PeriodicJob } from '../../periodicJobs.ts';
 
 const PHOTO_FILE_PATTERN = /^(?<photoId>[\da-f-]{36})-\w+\.webp$/;
-
-/** Returns true for one caller a day, across all server processes. */
-async function claimDailyRun(db: Database, name: string, now: Date): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('dailyJobRuns')
-    .values({ name, startedAt: now })
-    .onConflict((conflict) =>
-      conflict
-        .column('name')
-        .doUpdateSet({ startedAt: now })
-        .where('dailyJobRuns.startedAt', '<=', addMinutes(now, -MINUTES_PER_DAY)),
-    )
-    .executeTakeFirst();
-  return Boolean(numInsertedOrUpdatedRows);
-}
 
 async function listReferencedPhotoIds(db: Database): Promise<Set<string>> {
   const { rows } = await sql<{ photoId: string }>`
@@ -33,8 +19,7 @@ async function listReferencedPhotoIds(db: Database): Promise<Set<string>> {
  * Deletes the photo files that no row references. It skips the last day's, whose upload may not have
  * committed, and those older than the first account, so that a start on an empty database deletes none.
  */
-export async function deleteOrphanedPhotos({ db, config }: Context, now: Date): Promise<void> {
-  if (!(await claimDailyRun(db, 'deleteOrphanedPhotos', now))) return;
+async function deleteUnreferencedFiles({ db, config }: Context, now: Date): Promise<void> {
   const firstAccount = await db
     .selectFrom('users')
     .select('createdAt')
@@ -52,3 +37,10 @@ export async function deleteOrphanedPhotos({ db, config }: Context, now: Date): 
       await rm(path, { force: true });
   }
 }
+
+/** Runs daily at 04:00 in Tbilisi, because it lists the whole photo directory. */
+export const deleteOrphanedPhotos: PeriodicJob = {
+  queueName: 'deleteOrphanedPhotos',
+  cron: '0 0 * * *',
+  handlers: [deleteUnreferencedFiles],
+};

@@ -1,0 +1,2 @@
+-- pg-boss schedules the daily job.
+drop table daily_job_runs;
