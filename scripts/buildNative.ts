@@ -1,7 +1,7 @@
 import { exportApp } from './exportApp.ts';
 
 // The Hermes compiler has no build for Linux on Arm.
-const bytecodeOptions =
+const bytecodeArguments =
   process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 exportApp([
   '--platform',
@@ -10,5 +10,5 @@ exportApp([
   'android',
   '--output-dir',
   'dist-native',
-  ...bytecodeOptions,
+  ...bytecodeArguments,
 ]);

@@ -18,10 +18,10 @@ async function compressFile(path: string): Promise<void> {
 async function measureStartupBytes(): Promise<number> {
   const html = await readFile(join(OUTPUT_DIRECTORY, 'index.html'), 'utf8');
   const scriptPaths = new Set(html.match(/(?<=(?:src|href)=")[^"]+\.js(?=")/g));
-  const files = await Promise.all(
+  const fileStats = await Promise.all(
     [...scriptPaths].map((path) => stat(join(OUTPUT_DIRECTORY, `${path}.br`))),
   );
-  return files.reduce((total, { size }) => total + size, 0);
+  return fileStats.reduce((totalBytes, { size }) => totalBytes + size, 0);
 }
 
 exportApp(['--platform', 'web']);

@@ -6,7 +6,7 @@ import { BaseUrl, parseEnvironment, parseOptionalGroup } from './environment.ts'
 export const PROJECT_DIRECTORY = resolve(import.meta.dirname, '../..');
 
 const PositiveInteger = type('string.integer.parse').to('number > 0');
-const CommaSeparated = type.string.pipe((text) => text.split(',').map((item) => item.trim()));
+const CommaSeparatedList = type.string.pipe((text) => text.split(',').map((item) => item.trim()));
 const Origin = type.string.matching(
   /^https?:\/\/[\w.:[\]-]+\/?$/,
   'must be an origin such as https://padel.example',
@@ -24,13 +24,13 @@ const Environment = type({
   PUBLIC_URL: Origin.to(BaseUrl),
   HOST: "string = '127.0.0.1'",
   PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
-  TRUSTED_PROXIES: CommaSeparated.to(AddressRange.array()).default('127.0.0.1,::1'),
+  TRUSTED_PROXIES: CommaSeparatedList.to(AddressRange.array()).default('127.0.0.1,::1'),
   DATABASE_POOL_SIZE: PositiveInteger.default('10'),
   DATABASE_TIMEOUT_MS: PositiveInteger.to('number <= 600000').default('15000'),
   PHOTO_DIRECTORY: "string = 'data/photos'",
   WEB_DIRECTORY: "string = 'app/dist'",
   MAP_STYLE_URL: "string.url.http = 'https://tiles.openfreemap.org/styles/liberty'",
-  'MAP_TILE_ORIGINS?': CommaSeparated.to(Origin.array()),
+  'MAP_TILE_ORIGINS?': CommaSeparatedList.to(Origin.array()),
   NEW_NUMBER_CODES_PER_DAY: PositiveInteger.default('1000'),
   WRITES_PER_ACCOUNT_PER_MINUTE: PositiveInteger.default('1200'),
   PROVIDER_TIMEOUT_MS: PositiveInteger.to('number <= 60000').default('10000'),
@@ -48,7 +48,7 @@ const TelegramBotVariables = type({
 
 const AndroidAppVariables = type({
   ANDROID_PACKAGE_NAME: /^\w+(?:\.\w+)+$/,
-  ANDROID_CERTIFICATE_FINGERPRINTS: CommaSeparated.to(
+  ANDROID_CERTIFICATE_FINGERPRINTS: CommaSeparatedList.to(
     type(/^[\dA-F]{2}(?::[\dA-F]{2}){31}$/)
       .describe('a SHA-256 fingerprint in the form AB:CD:...')
       .array(),

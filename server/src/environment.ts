@@ -29,6 +29,6 @@ export function parseOptionalGroup<Variables>(
   schema: VariableSchema<Variables>,
   environment: NodeJS.ProcessEnv,
 ): Variables | undefined {
-  const isAnySet = schema.props.some(({ key }) => environment[key]);
-  return isAnySet ? parseEnvironment(schema, environment) : undefined;
+  const hasAnyVariable = schema.props.some(({ key }) => environment[key]);
+  return hasAnyVariable ? parseEnvironment(schema, environment) : undefined;
 }

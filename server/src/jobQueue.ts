@@ -3,7 +3,7 @@ import type { Context, Dependencies, Job } from './context.ts';
 import { buildClientOptions } from './database/connection.ts';
 import type { Database } from './database/schema.ts';
 
-const BATCH_SIZE = 8;
+const JOBS_PER_BATCH = 8;
 
 const JOB_TIMEOUT_SECONDS = 300;
 const COMPLETED_JOB_RETENTION_SECONDS = 3600;
@@ -25,7 +25,7 @@ export async function startJobQueue({ config, logger }: Dependencies) {
       deleteAfterSeconds: COMPLETED_JOB_RETENTION_SECONDS,
     });
     const options = {
-      batchSize: BATCH_SIZE,
+      batchSize: JOBS_PER_BATCH,
       burstWhenBatchFull: true,
       perJobResults: true,
     } as const;

@@ -24,20 +24,20 @@ type ProviderSetup = { environment: NodeJS.ProcessEnv; timeoutMs: number; clock:
 
 /** Georgian numbers get an SMS, if that provider is configured. All others use Telegram. */
 function createCodeSender({ environment, timeoutMs }: ProviderSetup): CodeSender | undefined {
-  const sms = parseOptionalGroup(SmsOfficeVariables, environment);
-  const gateway = parseOptionalGroup(TelegramGatewayVariables, environment);
+  const smsVariables = parseOptionalGroup(SmsOfficeVariables, environment);
+  const gatewayVariables = parseOptionalGroup(TelegramGatewayVariables, environment);
   const gatewaySender =
-    gateway &&
+    gatewayVariables &&
     createTelegramGatewaySender({
-      apiUrl: gateway.TELEGRAM_GATEWAY_API_URL,
-      token: gateway.TELEGRAM_GATEWAY_TOKEN,
+      apiUrl: gatewayVariables.TELEGRAM_GATEWAY_API_URL,
+      token: gatewayVariables.TELEGRAM_GATEWAY_TOKEN,
       timeoutMs,
     });
-  if (!sms) return gatewaySender;
+  if (!smsVariables) return gatewaySender;
   const smsSender = createSmsOfficeSender({
-    apiUrl: sms.SMSOFFICE_API_URL,
-    apiKey: sms.SMSOFFICE_API_KEY,
-    senderName: sms.SMSOFFICE_SENDER,
+    apiUrl: smsVariables.SMSOFFICE_API_URL,
+    apiKey: smsVariables.SMSOFFICE_API_KEY,
+    senderName: smsVariables.SMSOFFICE_SENDER,
     timeoutMs,
   });
   return {

@@ -7,17 +7,17 @@ const PROVIDER_NAME = 'Expo push';
 /** The app creates this Android notification channel. */
 const CHANNEL_ID = 'default';
 // At 4 bytes a character, both limits together stay within the payload limit of 4096 bytes.
-const MAX_TITLE_LENGTH = 150;
-const MAX_BODY_LENGTH = 600;
+const MAX_TITLE_CHARACTERS = 150;
+const MAX_BODY_CHARACTERS = 600;
 
-const Failure = type({ status: "'error'", 'details?': { 'error?': 'string' } });
-const Ticket = Failure.or({ status: "'ok'", id: 'string' });
-const Receipt = Failure.or({ status: "'ok'" });
+const ErrorResult = type({ status: "'error'", 'details?': { 'error?': 'string' } });
+const Ticket = ErrorResult.or({ status: "'ok'", id: 'string' });
+const Receipt = ErrorResult.or({ status: "'ok'" });
 const SendResponse = type({ data: [Ticket] });
 const ReceiptsResponse = type({ data: { '[string]': Receipt } });
 const ErrorResponse = type({ errors: type({ code: 'string' }).array() });
 
-function isDeviceUnregistered({ details }: typeof Failure.infer): boolean {
+function isDeviceUnregistered({ details }: typeof ErrorResult.infer): boolean {
   return details?.error === 'DeviceNotRegistered';
 }
 
@@ -27,9 +27,11 @@ function toPushReceipt([id, receipt]: [string, typeof Receipt.infer]): PushRecei
   return { id, status, errorCode: receipt.details?.error };
 }
 
-function truncateText(text: string, maxLength: number): string {
+function truncateText(text: string, maxCharacters: number): string {
   const characters = Array.from(text);
-  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text;
+  return characters.length > maxCharacters
+    ? `${characters.slice(0, maxCharacters - 1).join('')}…`
+    : text;
 }
 
 type ExpoPushOptions = { apiUrl: string; accessToken: string; timeoutMs: number };
@@ -53,8 +55,8 @@ export function createExpoPushNotifier(options: ExpoPushOptions): PushNotifier {
       const response = await callMethod('send', [
         {
           to: token,
-          title: truncateText(title, MAX_TITLE_LENGTH),
-          body: truncateText(body, MAX_BODY_LENGTH),
+          title: truncateText(title, MAX_TITLE_CHARACTERS),
+          body: truncateText(body, MAX_BODY_CHARACTERS),
           data: { path },
           sound: 'default',
           priority: 'high',

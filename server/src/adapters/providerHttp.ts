@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
-/** Admits `20`, `-100` and `FLOOD_WAIT_30`, but no sign-in code, phone number or free text. */
-const LOGGABLE_ERROR_CODE = /^[A-Za-z_-]{0,40}\d{0,5}$/;
+/** Matches `20`, `-100` and `FLOOD_WAIT_30`, but no sign-in code, phone number or free text. */
+const LOGGABLE_ERROR_CODE_PATTERN = /^[A-Za-z_-]{0,40}\d{0,5}$/;
 
 /**
  * A provider's own messages can quote a key, a code or a phone number, so this error has no `cause`
@@ -9,7 +9,7 @@ const LOGGABLE_ERROR_CODE = /^[A-Za-z_-]{0,40}\d{0,5}$/;
  */
 export class ProviderError extends Error {
   constructor(providerName: string, problem: string, errorCode: string | number = '') {
-    const isLoggable = errorCode !== '' && LOGGABLE_ERROR_CODE.test(String(errorCode));
+    const isLoggable = errorCode !== '' && LOGGABLE_ERROR_CODE_PATTERN.test(String(errorCode));
     super(`${providerName} ${problem}${isLoggable ? ` (${errorCode})` : ''}`);
   }
 }

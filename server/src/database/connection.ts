@@ -10,13 +10,13 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const MAX_NAMED_STATEMENTS = 1000;
 const MAX_NAMED_STATEMENT_PARAMETERS = 32;
 
-const types = new pg.TypeOverrides();
+const typeParsers = new pg.TypeOverrides();
 // The default parsers return a date as the host's midnight, and bigint and numeric as strings.
-types.setTypeParser(pg.types.builtins.DATE, String);
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+typeParsers.setTypeParser(pg.types.builtins.DATE, String);
+typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
+typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // Three times as fast as the default, which also reads years that no column holds.
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text));
+typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text));
 
 const statementNameByText = new Map<string, string>();
 
@@ -76,7 +76,7 @@ export function connectDatabase(
     idleTimeoutMillis: 300_000,
     // The default `random_page_cost` assumes a spinning disk.
     options: '-c jit=off -c random_page_cost=1.1 -c timezone=UTC',
-    types,
+    types: typeParsers,
   });
   pool.on('error', (error) =>
     logger.warn({ reason: error.message }, 'idle database connection failed'),
@@ -94,7 +94,7 @@ export async function runWithClient<Result>(
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    types,
+    types: typeParsers,
   });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     const { username, host, pathname } = new URL(databaseUrl);

@@ -1,10 +1,10 @@
 import pg from 'pg';
 
-const DEADLOCK_DETECTED = '40P01';
+const DEADLOCK_SQL_STATE = '40P01';
 /** Connection exception, insufficient resources, operator intervention, and a closed database. */
-const UNAVAILABLE_SQL_STATE = /^(?:08|53|57|55000|3D000)/;
+const UNAVAILABLE_SQL_STATE_PATTERN = /^(?:08|53|57|55000|3D000)/;
 /** pg reports a lost connection or a pool timeout as a plain `Error`. */
-const CONNECTION_FAILURE =
+const CONNECTION_FAILURE_PATTERN =
   /Connection terminated|not queryable|timeout exceeded when trying to connect|timeout expired/;
 const SOCKET_ERROR_CODES = new Set([
   'ECONNREFUSED',
@@ -18,7 +18,7 @@ const SOCKET_ERROR_CODES = new Set([
 ]);
 
 export function isDeadlock(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
+  return error instanceof pg.DatabaseError && error.code === DEADLOCK_SQL_STATE;
 }
 
 export function isQueryTimeout(error: Error): boolean {
@@ -26,10 +26,11 @@ export function isQueryTimeout(error: Error): boolean {
 }
 
 export function isDatabaseUnavailable(error: Error & { code?: string }): boolean {
-  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQL_STATE.test(error.code ?? '');
+  if (error instanceof pg.DatabaseError)
+    return UNAVAILABLE_SQL_STATE_PATTERN.test(error.code ?? '');
   return (
     SOCKET_ERROR_CODES.has(error.code ?? '') ||
-    CONNECTION_FAILURE.test(error.message) ||
+    CONNECTION_FAILURE_PATTERN.test(error.message) ||
     isQueryTimeout(error)
   );
 }

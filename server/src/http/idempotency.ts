@@ -12,7 +12,7 @@ export type IdempotentRequest = Readonly<{
   body: unknown;
 }>;
 
-const MAX_KEY_LENGTH = 200;
+const MAX_KEY_CHARACTERS = 200;
 
 function hashRequest({ params, body }: IdempotentRequest): string {
   return hash(
@@ -46,8 +46,11 @@ async function claimKey(
   resourceId: string,
 ): Promise<string> {
   const { userId, routeKey, key } = request;
-  if (key.length > MAX_KEY_LENGTH)
-    throw createValidationError('Idempotency-Key', `must be at most ${MAX_KEY_LENGTH} characters`);
+  if (key.length > MAX_KEY_CHARACTERS)
+    throw createValidationError(
+      'Idempotency-Key',
+      `must be at most ${MAX_KEY_CHARACTERS} characters`,
+    );
   const requestHash = hashRequest(request);
   // A concurrent request with the same key blocks here until the first commits or rolls back.
   const { numAffectedRows } = await insertRecord(db, { ...request, requestHash, resourceId, now });

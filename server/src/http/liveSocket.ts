@@ -54,15 +54,15 @@ function serveSocket(
   }
 
   // Tasks run in order, so `unsubscribe` cannot overtake its `subscribe`.
-  let queue = Promise.resolve();
-  let queuedCount = 0;
+  let taskQueue = Promise.resolve();
+  let queuedTaskCount = 0;
   function enqueueTask(runTask: () => Promise<void>) {
-    if (queuedCount >= MAX_QUEUED_TASKS) return socket.close(CLOSE_POLICY_VIOLATION);
-    queuedCount += 1;
-    queue = queue
+    if (queuedTaskCount >= MAX_QUEUED_TASKS) return socket.close(CLOSE_POLICY_VIOLATION);
+    queuedTaskCount += 1;
+    taskQueue = taskQueue
       .then(runTask)
       .catch(() => socket.close(CLOSE_TRY_AGAIN_LATER))
-      .finally(() => (queuedCount -= 1));
+      .finally(() => (queuedTaskCount -= 1));
   }
 
   function removeChannel(channel: Channel) {

@@ -9,9 +9,9 @@ import { createSemaphore, type Semaphore } from './semaphore.ts';
 export const TRANSFER_TIMEOUT_MS = 300_000;
 const MAX_BUFFERED_BYTES = 2 * LIMITS.photoBytes;
 
-/** Returns the part of `memory` that the body fills. */
-async function readBody(request: IncomingMessage, memory: ArrayBuffer): Promise<Buffer> {
-  const body = Buffer.from(memory);
+/** Returns the part of `arrayBuffer` that the body fills. */
+async function readBody(request: IncomingMessage, arrayBuffer: ArrayBuffer): Promise<Buffer> {
+  const body = Buffer.from(arrayBuffer);
   const chunks: AsyncIterable<Buffer> = request.iterator({ destroyOnReturn: false });
   let byteCount = 0;
   try {
@@ -71,13 +71,13 @@ export function createTransferQueue() {
       const byteCount = Number(headers['content-length'] ?? maxBytes);
       if (byteCount > maxBytes) throw createPayloadTooLargeError(maxBytes);
       return runTransfer(reply, byteCount, async () => {
-        const memory = new ArrayBuffer(byteCount);
+        const arrayBuffer = new ArrayBuffer(byteCount);
         try {
-          const body = await readBody(raw, memory);
+          const body = await readBody(raw, arrayBuffer);
           return await handlerSemaphore.runTask(1, () => handler(body));
         } finally {
           // Frees the memory now instead of at the next full garbage collection.
-          memory.transfer(0);
+          arrayBuffer.transfer(0);
         }
       });
     },

@@ -114,11 +114,11 @@ test.for([
   ['refunded', 'failed'],
 ])(
   'reads the order status %s as %s',
-  async ([status, expected], { mocks: { bank }, createAdapters }) => {
+  async ([status, expectedStatus], { mocks: { bank }, createAdapters }) => {
     const provider = createAdapters().paymentProvider;
     const payment = await createPayment(provider);
     await bank.settleOrder(payment.paymentId, { status, callbackCount: 0 });
-    expect(await provider.getPaymentStatus(payment)).toBe(expected);
+    expect(await provider.getPaymentStatus(payment)).toBe(expectedStatus);
   },
 );
 

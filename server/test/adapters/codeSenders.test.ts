@@ -4,8 +4,8 @@ import { expectProviderError, SHORT_TIMEOUT, test } from '../support/providerFix
 
 const GEORGIAN_MESSAGE = { phone: '+995555123456', code: '012345', language: 'en' };
 const FOREIGN_MESSAGE = { ...GEORGIAN_MESSAGE, phone: '+380671234567' };
-const NO_SMS = { SMSOFFICE_API_URL: '', SMSOFFICE_API_KEY: '', SMSOFFICE_SENDER: '' };
-const NO_GATEWAY = { TELEGRAM_GATEWAY_API_URL: '', TELEGRAM_GATEWAY_TOKEN: '' };
+const EMPTY_SMS_VARIABLES = { SMSOFFICE_API_URL: '', SMSOFFICE_API_KEY: '', SMSOFFICE_SENDER: '' };
+const EMPTY_GATEWAY_VARIABLES = { TELEGRAM_GATEWAY_API_URL: '', TELEGRAM_GATEWAY_TOKEN: '' };
 
 test('sends a Georgian number one urgent SMS segment in its language', async ({
   mocks,
@@ -23,18 +23,20 @@ test('sends a Georgian number one urgent SMS segment in its language', async ({
   expect(mocks.gateway.requests).toEqual([]);
 });
 
-test('uses Telegram Gateway for a foreign number, and for all if SMS is off', async ({
+test('uses Telegram Gateway for a foreign number, and for all if SMS is disabled', async ({
   mocks,
   createAdapters,
 }) => {
   await createAdapters().codeSender.sendCode(FOREIGN_MESSAGE);
-  await createAdapters(NO_SMS).codeSender.sendCode(GEORGIAN_MESSAGE);
+  await createAdapters(EMPTY_SMS_VARIABLES).codeSender.sendCode(GEORGIAN_MESSAGE);
 
   expect(mocks.gateway.messages).toEqual([
     { phone_number: FOREIGN_MESSAGE.phone, code: '012345', ttl: 300 },
     { phone_number: GEORGIAN_MESSAGE.phone, code: '012345', ttl: 300 },
   ]);
-  expect(await createAdapters(NO_GATEWAY).codeSender.sendCode(FOREIGN_MESSAGE)).toEqual({
+  expect(
+    await createAdapters(EMPTY_GATEWAY_VARIABLES).codeSender.sendCode(FOREIGN_MESSAGE),
+  ).toEqual({
     status: 'unreachable',
   });
   expect(mocks.sms.requests).toEqual([]);
@@ -55,11 +57,17 @@ test.for([
     'smsoffice.ge sent an unexpected response, status 502',
   ],
   ['resetAfterProcessing', 'smsoffice.ge connection failed (UND_ERR_SOCKET)'],
-])('reports the smsoffice.ge fault %j', async ([fault, expected], { mocks, createAdapters }) => {
-  mocks.sms.injectFault(fault);
-  await expectProviderError(createAdapters().codeSender.sendCode(GEORGIAN_MESSAGE), expected);
-  expect(mocks.sms.requests).toHaveLength(1);
-});
+])(
+  'reports the smsoffice.ge fault %j',
+  async ([fault, expectedMessage], { mocks, createAdapters }) => {
+    mocks.sms.injectFault(fault);
+    await expectProviderError(
+      createAdapters().codeSender.sendCode(GEORGIAN_MESSAGE),
+      expectedMessage,
+    );
+    expect(mocks.sms.requests).toHaveLength(1);
+  },
+);
 
 test.for([
   ['BALANCE_NOT_ENOUGH', 'refused the message (BALANCE_NOT_ENOUGH)'],
@@ -67,11 +75,11 @@ test.for([
   ['CODE_INVALID_012345', 'refused the message'],
 ])(
   'reports the Telegram Gateway error %s',
-  async ([error, expected], { mocks, createAdapters }) => {
+  async ([error, expectedMessage], { mocks, createAdapters }) => {
     mocks.gateway.injectFault({ status: 400, body: { ok: false, error } });
     await expectProviderError(
       createAdapters().codeSender.sendCode(FOREIGN_MESSAGE),
-      `Telegram Gateway ${expected}`,
+      `Telegram Gateway ${expectedMessage}`,
     );
   },
 );
@@ -91,7 +99,7 @@ test('reports wrong credentials without quoting them', async ({ createAdapters }
   );
 });
 
-test('times out if a provider does not answer', async ({ mocks, createAdapters }) => {
+test('times out if a provider does not respond', async ({ mocks, createAdapters }) => {
   const { codeSender } = createAdapters(SHORT_TIMEOUT);
   mocks.sms.injectFault('timeout');
   mocks.gateway.injectFault('timeoutAfterProcessing');

@@ -27,7 +27,7 @@ const listTokens = async (db, tableName) =>
     ({ token }) => token,
   );
 
-test('sends the path to open, and shortens text to the payload limit', async ({
+test('sends the path to open, and truncates text to the payload limit', async ({
   mocks: { push },
   createAdapters,
 }) => {
@@ -99,7 +99,7 @@ test('removes the tokens that a ticket or a receipt reports as unregistered', as
   expect(await listTokens(scenario.db, 'pushReceipts')).toEqual([]);
 });
 
-test('stops asking for a receipt after a day', async ({ mocks: { push }, scenario, clock }) => {
+test('stops polling a receipt after a day', async ({ mocks: { push }, scenario, clock }) => {
   await sendReminder({ scenario, clock }, [TOKEN]);
   clock.advanceMinutes(24 * 60 + 1);
   await scenario.runJobs();

@@ -5,8 +5,8 @@ import { startMockServer } from './mockServer.ts';
 const CLIENT_ID = '10001';
 const CLIENT_SECRET = 'bank-client-secret';
 const CAPTURED_STATUSES = new Set(['completed', 'refunded_partially', 'refunded']);
-const BAD_REQUEST = { status: 400, body: { message: 'Bad request' } };
-const UNAUTHORIZED = { status: 401, body: { error: 'unauthorized_client' } };
+const BAD_REQUEST_RESPONSE = { status: 400, body: { message: 'Bad request' } };
+const UNAUTHORIZED_RESPONSE = { status: 401, body: { error: 'unauthorized_client' } };
 
 const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
@@ -22,8 +22,8 @@ export async function startBankOfGeorgiaMock() {
 
   function issueToken({ headers, form }) {
     if (headers.authorization !== `Basic ${btoa(`${CLIENT_ID}:${CLIENT_SECRET}`)}`)
-      return UNAUTHORIZED;
-    if (form?.grant_type !== 'client_credentials') return BAD_REQUEST;
+      return UNAUTHORIZED_RESPONSE;
+    if (form?.grant_type !== 'client_credentials') return BAD_REQUEST_RESPONSE;
     const accessToken = `bank-access-token-${randomUUID()}`;
     accessTokens.add(`Bearer ${accessToken}`);
     return { body: { access_token: accessToken, expires_in: settings.tokenExpiry } };
@@ -31,20 +31,21 @@ export async function startBankOfGeorgiaMock() {
 
   /** Adds the token check, the order lookup and the replay of a repeated `Idempotency-Key`. */
   const defineApiRoute = (handler) => (request, orderId) => {
-    if (!accessTokens.has(request.headers.authorization)) return UNAUTHORIZED;
-    if (orderId && !orderById.has(orderId)) return BAD_REQUEST;
-    const key = request.headers['idempotency-key'];
-    const response = responseByIdempotencyKey.get(key) ?? handler(request, orderById.get(orderId));
-    if (key) responseByIdempotencyKey.set(key, response);
+    if (!accessTokens.has(request.headers.authorization)) return UNAUTHORIZED_RESPONSE;
+    if (orderId && !orderById.has(orderId)) return BAD_REQUEST_RESPONSE;
+    const idempotencyKey = request.headers['idempotency-key'];
+    const response =
+      responseByIdempotencyKey.get(idempotencyKey) ?? handler(request, orderById.get(orderId));
+    if (idempotencyKey) responseByIdempotencyKey.set(idempotencyKey, response);
     return response;
   };
 
   const server = await startMockServer({
     'POST /auth/realms/bog/protocol/openid-connect/token': issueToken,
     'POST /payments/v1/ecommerce/orders': defineApiRoute(({ json }) => {
-      const { callback_url, purchase_units, ttl = 15 } = json;
-      if (!callback_url || !purchase_units?.basket?.length || ttl < 2 || ttl > 1440)
-        return BAD_REQUEST;
+      const { callback_url, purchase_units, ttl: ttlMinutes = 15 } = json;
+      if (!callback_url || !purchase_units?.basket?.length || ttlMinutes < 2 || ttlMinutes > 1440)
+        return BAD_REQUEST_RESPONSE;
       const order = createOrder(json);
       orderById.set(order.id, order);
       orderByPaymentId.set(order.paymentId, order);
@@ -54,7 +55,7 @@ export async function startBankOfGeorgiaMock() {
     'GET /payments/v1/receipt/(.+)': defineApiRoute((_, order) => ({ body: buildReceipt(order) })),
     'POST /payments/v1/payment/refund/(.+)': defineApiRoute(({ json }, order) => {
       const refund = startRefund(order, json.amount);
-      if (!refund) return BAD_REQUEST;
+      if (!refund) return BAD_REQUEST_RESPONSE;
       if (settings.refundOutcome !== 'pending') finishRefund(order, settings.refundOutcome);
       return { body: { key: 'request_received', message: 'Received', action_id: refund.id } };
     }),

@@ -22,8 +22,8 @@ export async function startExpoPushMock() {
   const receiptById = new Map();
 
   function acceptMessage(message) {
-    const isTooBig = Buffer.byteLength(JSON.stringify(message)) > MAX_PAYLOAD_BYTES;
-    const ticketError = isTooBig ? 'MessageTooBig' : ticketErrorByToken.get(message.to);
+    const isPayloadTooLarge = Buffer.byteLength(JSON.stringify(message)) > MAX_PAYLOAD_BYTES;
+    const ticketError = isPayloadTooLarge ? 'MessageTooBig' : ticketErrorByToken.get(message.to);
     if (ticketError) return buildFailure(ticketError, message.to);
     const id = randomUUID();
     const receiptError = receiptErrorByToken.get(message.to);

@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
-async function readRequest(incoming) {
-  const { method, url: path, headers } = incoming;
-  const text = await readText(incoming);
+async function readRequest(incomingMessage) {
+  const { method, url: path, headers } = incomingMessage;
+  const text = await readText(incomingMessage);
   const contentType = headers['content-type'] ?? '';
   const isForm = contentType.startsWith('application/x-www-form-urlencoded');
   return {
@@ -39,23 +39,23 @@ export async function startMockServer(routes) {
     return { status: 404, body: 'Not Found' };
   }
 
-  function takeFault(request) {
+  function getNextFault(request) {
     const index = queuedFaults.findIndex(({ pathPart }) => request.path.includes(pathPart));
     return index === -1 ? selectFault?.(request) : queuedFaults.splice(index, 1)[0].fault;
   }
 
-  const server = createServer(async (incoming, outgoing) => {
+  const server = createServer(async (incomingMessage, serverResponse) => {
     // Rejects if the client disconnects while sending.
-    const request = await readRequest(incoming).catch(() => undefined);
-    if (!request) return outgoing.destroy();
+    const request = await readRequest(incomingMessage).catch(() => undefined);
+    if (!request) return serverResponse.destroy();
     requests.push(request);
-    const fault = await takeFault(request);
+    const fault = await getNextFault(request);
     if (fault === 'timeout') return;
     const { status = 200, body = '' } = typeof fault === 'object' ? fault : handleRequest(request);
     if (fault === 'timeoutAfterProcessing') return;
-    if (fault === 'resetAfterProcessing') return outgoing.destroy();
+    if (fault === 'resetAfterProcessing') return serverResponse.destroy();
     const isText = typeof body === 'string';
-    outgoing
+    serverResponse
       .writeHead(status, { 'content-type': isText ? 'text/html' : 'application/json' })
       .end(isText ? body : JSON.stringify(body));
   });

@@ -40,8 +40,12 @@ export function createBankApiClient(options: BankApiOptions) {
     });
     if (response.status !== 200)
       throw new ProviderError(PROVIDER_NAME, 'issued no access token', response.status);
-    const { access_token: value, expires_in: expiry } = response.parseBody(TokenResponse);
-    const expiresAtMs = expiry >= MIN_EPOCH_MS ? expiry : clock.getTime().getTime() + expiry * 1000;
+    const { access_token: value, expires_in: expirySecondsOrEpochMs } =
+      response.parseBody(TokenResponse);
+    const expiresAtMs =
+      expirySecondsOrEpochMs >= MIN_EPOCH_MS
+        ? expirySecondsOrEpochMs
+        : clock.getTime().getTime() + expirySecondsOrEpochMs * 1000;
     token = { value, renewAtMs: expiresAtMs - TOKEN_RENEWAL_MARGIN_MS };
     return value;
   }

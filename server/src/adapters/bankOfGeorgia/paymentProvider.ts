@@ -33,9 +33,9 @@ export function createBankOfGeorgiaProvider(
   return {
     async createPayment({ paymentId, amountTetri, language, expiresAt, callbackUrl, returnUrl }) {
       // The largest whole number of minutes that ends before `expiresAt`.
-      const ttl =
+      const ttlMinutes =
         Math.ceil(getDurationMinutes({ startsAt: options.clock.getTime(), endsAt: expiresAt })) - 1;
-      if (ttl < MIN_ORDER_TTL_MINUTES)
+      if (ttlMinutes < MIN_ORDER_TTL_MINUTES)
         throw new ProviderError(PROVIDER_NAME, `needs a ttl of ${MIN_ORDER_TTL_MINUTES} minutes`);
       const amountLari = amountTetri / TETRI_PER_LARI;
       const response = await callApi('/ecommerce/orders', {
@@ -50,7 +50,7 @@ export function createBankOfGeorgiaProvider(
           redirect_urls: { success: returnUrl, fail: returnUrl },
           capture: 'automatic',
           payment_method: ['card'],
-          ttl,
+          ttl: ttlMinutes,
           purchase_units: {
             currency: CURRENCY,
             total_amount: amountLari,

@@ -9,8 +9,8 @@ import { buildHelmetOptions } from './securityHeaders.ts';
 import { readWebBuild, SERVICE_WORKER_FILE } from './webBuild.ts';
 
 /** The names of these files contain a hash of their content. */
-const HASHED_FILE_PATH = /^(?:_expo|assets)\b/;
-const SERVER_PATH = /^\/(?:api|dev|\.well-known)(?:\/|$)/;
+const HASHED_FILE_PATH_PATTERN = /^(?:_expo|assets)\b/;
+const SERVER_PATH_PATTERN = /^\/(?:api|dev|\.well-known)(?:\/|$)/;
 
 type WebAppOptions = { config: Config; webDirectory: string; getLinkPreview: LinkPreviewResolver };
 
@@ -28,7 +28,7 @@ export async function registerWebApp(
     globIgnore: ['**/*.{br,gz}', 'index.html', 'metadata.json', SERVICE_WORKER_FILE],
     preCompressed: true,
     setHeaders: (reply, filePath) => {
-      const isHashed = HASHED_FILE_PATH.test(relative(webDirectory, filePath));
+      const isHashed = HASHED_FILE_PATH_PATTERN.test(relative(webDirectory, filePath));
       reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
     },
   });
@@ -40,7 +40,7 @@ export async function registerWebApp(
   );
   app.get<{ Params: { '*': string } }>('/*', async ({ params, headers, url }, reply) => {
     const path = `/${params['*']}`;
-    if (SERVER_PATH.test(path) || extname(path)) return reply.callNotFound();
+    if (SERVER_PATH_PATTERN.test(path) || extname(path)) return reply.callNotFound();
     const preview = await getLinkPreview(path, headers['accept-language']);
     return reply
       .type('text/html; charset=utf-8')

@@ -6,7 +6,7 @@ export const SERVICE_WORKER_FILE = 'service-worker.js';
 
 const CHUNK_DIRECTORY = '_expo/static/js/web';
 /** The map is a quarter of the app's code, and has no tiles to show offline. */
-const ONLINE_ONLY_CHUNK = /^MapCanvas-/;
+const ONLINE_ONLY_CHUNK_PATTERN = /^MapCanvas-/;
 
 /** Reads the parts of the exported web app that the server completes before sending them. */
 export async function readWebBuild(webDirectory: string) {
@@ -17,7 +17,7 @@ export async function readWebBuild(webDirectory: string) {
     .toSorted();
   const id = hash('sha256', pageTemplate + chunkNames.join()).slice(0, 16);
   const offlinePaths = chunkNames
-    .filter((fileName) => !ONLINE_ONLY_CHUNK.test(fileName))
+    .filter((fileName) => !ONLINE_ONLY_CHUNK_PATTERN.test(fileName))
     .map((fileName) => `/${CHUNK_DIRECTORY}/${fileName}`);
   return {
     id,
