@@ -1,13 +1,17 @@
 import type { IncomingMessage } from 'node:http';
 import { finished } from 'node:stream/promises';
 import { LIMITS } from '@padel/core/limits.ts';
+import { Mutex, Semaphore } from 'async-mutex';
 import type { FastifyReply } from 'fastify';
 import { ApiError, createPayloadTooLargeError, createValidationError } from './ApiError.ts';
-import { createSemaphore, type Semaphore } from './semaphore.ts';
 
 /** Allows the largest photo over a slow mobile connection. */
 export const TRANSFER_TIMEOUT_MS = 300_000;
 const MAX_BUFFERED_BYTES = 2 * LIMITS.photoBytes;
+
+function createEmptyBodyError(): ApiError {
+  return createValidationError('file', 'must be a non-empty application/octet-stream body');
+}
 
 /** Returns the part of `arrayBuffer` that the body fills. */
 async function readBody(request: IncomingMessage, arrayBuffer: ArrayBuffer): Promise<Buffer> {
@@ -24,8 +28,7 @@ async function readBody(request: IncomingMessage, arrayBuffer: ArrayBuffer): Pro
     request.resume();
     throw error instanceof ApiError ? error : new ApiError('malformed_request');
   }
-  if (byteCount === 0)
-    throw createValidationError('file', 'must be a non-empty application/octet-stream body');
+  if (byteCount === 0) throw createEmptyBodyError();
   return body.subarray(0, byteCount);
 }
 
@@ -34,9 +37,9 @@ async function readBody(request: IncomingMessage, arrayBuffer: ArrayBuffer): Pro
  * handler runs at a time. An account has one transfer at a time, so it cannot fill the capacity.
  */
 export function createTransferQueue() {
-  const semaphoreByUserId = new Map<string | undefined, Semaphore>();
-  const bufferSemaphore = createSemaphore(MAX_BUFFERED_BYTES);
-  const handlerSemaphore = createSemaphore(1);
+  const mutexByUserId = new Map<string | undefined, Mutex>();
+  const bufferSemaphore = new Semaphore(MAX_BUFFERED_BYTES);
+  const handlerMutex = new Mutex();
 
   async function reserveBytes(
     reply: FastifyReply,
@@ -44,14 +47,14 @@ export function createTransferQueue() {
     callback: () => Promise<void>,
   ) {
     const userId = reply.request.user?.id;
-    const userSemaphore = semaphoreByUserId.get(userId) ?? createSemaphore(1);
-    semaphoreByUserId.set(userId, userSemaphore);
+    const userMutex = mutexByUserId.get(userId) ?? new Mutex();
+    mutexByUserId.set(userId, userMutex);
     const signal = AbortSignal.timeout(TRANSFER_TIMEOUT_MS);
     const responseEnd = finished(reply.raw, { signal }).catch(() => reply.request.socket.destroy());
-    await userSemaphore.runTask(1, () =>
-      bufferSemaphore.runTask(byteCount, () => Promise.all([callback(), responseEnd])),
+    await userMutex.runExclusive(() =>
+      bufferSemaphore.runExclusive(() => Promise.all([callback(), responseEnd]), byteCount),
     );
-    if (userSemaphore.isIdle()) semaphoreByUserId.delete(userId);
+    if (!userMutex.isLocked()) mutexByUserId.delete(userId);
   }
 
   /** Settles with `getResult`, and keeps `byteCount` reserved until the response has been sent. */
@@ -69,12 +72,13 @@ export function createTransferQueue() {
     ) => {
       const { headers, raw } = reply.request;
       const byteCount = Number(headers['content-length'] ?? maxBytes);
+      if (byteCount === 0) throw createEmptyBodyError();
       if (byteCount > maxBytes) throw createPayloadTooLargeError(maxBytes);
       return runTransfer(reply, byteCount, async () => {
         const arrayBuffer = new ArrayBuffer(byteCount);
         try {
           const body = await readBody(raw, arrayBuffer);
-          return await handlerSemaphore.runTask(1, () => handler(body));
+          return await handlerMutex.runExclusive(() => handler(body));
         } finally {
           // Frees the memory now instead of at the next full garbage collection.
           arrayBuffer.transfer(0);
@@ -82,7 +86,7 @@ export function createTransferQueue() {
       });
     },
     runDownload: (reply: FastifyReply, handler: () => Promise<unknown>) =>
-      runTransfer(reply, LIMITS.photoBytes, () => handlerSemaphore.runTask(1, handler)),
+      runTransfer(reply, LIMITS.photoBytes, () => handlerMutex.runExclusive(handler)),
   };
 }
 

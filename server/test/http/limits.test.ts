@@ -18,7 +18,7 @@ function startUpload({ origin }, { token }, routeKey, { input, byteCount } = {})
     headers: {
       authorization: `Bearer ${token}`,
       'content-type': 'application/octet-stream',
-      ...(byteCount && { 'content-length': byteCount }),
+      ...(byteCount !== undefined && { 'content-length': byteCount }),
     },
   });
   request.on('error', () => {}).flushHeaders();
@@ -52,6 +52,15 @@ test('refuses an upload with no declared length once it passes the limit', async
   request.write(Buffer.alloc(15 * MEGABYTE + 1));
   expect(await readResponse(request)).toMatchObject({ status: 413, maxMegabytes: 15 });
 });
+
+test.for([0, undefined])(
+  'refuses an empty upload with the Content-Length %s',
+  async (byteCount, { scenario, server }) => {
+    const player = await scenario.createPlayer();
+    const request = startUpload(server, player, 'PUT /me/photo', { byteCount }).end();
+    expect(await readResponse(request)).toMatchObject({ status: 400, issues: [{ field: 'file' }] });
+  },
+);
 
 test("serves uploads while another account's uploads stall, and after they abort", async ({
   scenario,
