@@ -6,6 +6,7 @@ import {
   abbreviateName,
   formatDate,
   formatEditableAmount,
+  formatHourCount,
   formatPrice,
   toSentenceCase,
 } from '../src/i18n/format.ts';
@@ -74,6 +75,18 @@ test('does not expand placeholders inside an interpolated value', () => {
   expect(createI18n().t('messages.reminders.booking.body', { clubName, courtName: 'A' })).toBe(
     `${clubName}, A`,
   );
+});
+
+test.for([
+  [90, 'en', '1.5'],
+  [90, 'ka', '1,5'],
+  [90, 'ru', '1,5'],
+  [75, 'uk', '1,25'],
+  [0, 'en', '0'],
+  [600, 'ru', '10'],
+  [60_000, 'en', '1,000'],
+])('formats %i minutes as hours in %s', ([minutes, language, expected]) => {
+  expect(formatHourCount(minutes, language)).toBe(expected);
 });
 
 test('formats an editable amount without digit grouping', () => {

@@ -43,6 +43,7 @@ test('imports a file after a column, the date order and a court are chosen, then
   );
 
   await clickButton(page, 'Reports');
+  await expect(page.getByRole('group', { name: 'Hours booked' })).toHaveText('Hours booked1.5');
   await expect(page.getByRole('row', { name: '18:00 0 0 0 0 13 0 0' })).toBeVisible();
   await expectText(page, 'Fri, 5 Feb · 105 ₾');
   const chart = page.getByRole('img', { name: 'Revenue by day' });

@@ -73,6 +73,11 @@ export function formatDecimal(value: number, fractionDigits: number, language: L
   return fractionPart ? `${grouped}${language === 'en' ? '.' : ','}${fractionPart}` : grouped;
 }
 
+/** Returns `minutes` in hours, with up to two fraction digits and no trailing zero. */
+export function formatHourCount(minutes: number, language: Language): string {
+  return formatDecimal(minutes / 60, 2, language).replace(/(?:[.,]0)?0$/, '');
+}
+
 function formatAmount(amountTetri: number, language: Language): string {
   return formatDecimal(amountTetri / 100, amountTetri % 100 === 0 ? 0 : 2, language);
 }

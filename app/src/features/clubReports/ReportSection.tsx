@@ -1,6 +1,6 @@
 import type { ClubReport } from '@padel/core/contract/clubReports.ts';
 import type { Period } from '@padel/core/contract/primitives.ts';
-import { formatDecimal } from '@padel/core/i18n/format.ts';
+import { formatHourCount } from '@padel/core/i18n/format.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -27,7 +27,7 @@ function ReportTotals({ report }: { report: ClubReport }) {
   const { percent = 0, bookedMinutes } = sumOccupancy(report.occupancy);
   const totals = [
     { label: t('clubReport.occupancy'), value: `${percent}%` },
-    { label: t('clubReport.bookedHours'), value: formatDecimal(bookedMinutes / 60, 0, language) },
+    { label: t('clubReport.bookedHours'), value: formatHourCount(bookedMinutes, language) },
     { label: t('clubReport.revenue'), value: formatPrice(sumRevenue(report.revenue)) },
   ];
   return (
