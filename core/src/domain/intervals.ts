@@ -47,10 +47,6 @@ export function clipIntervals<Item extends Interval>(
     }));
 }
 
-export function sumIntervalMinutes(intervals: readonly Interval[]): number {
-  return intervals.reduce((total, { start, end }) => total + end - start, 0);
-}
-
 /** Whether every interval is non-empty and starts at or after the end of the one before it. */
 export function areIntervalsOrdered(intervals: readonly Interval[]): boolean {
   return intervals.every(

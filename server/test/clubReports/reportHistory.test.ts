@@ -192,7 +192,7 @@ test('migrates an archived court as in service until its last reservation', asyn
   scenario,
 }) => {
   const client = await createReportClient(scenario, { courtCount: 3 });
-  await client.importBooking('2026-06-10', 'Court 1');
+  await client.importBooking('2024-06-10', 'Court 1');
   const migration = await readFile(
     new URL('../../src/database/migrations/0122_schedule_history.sql', import.meta.url),
     'utf8',
@@ -205,5 +205,5 @@ test('migrates an archived court as in service until its last reservation', asyn
       ${migration}`,
     )
     .execute(scenario.db);
-  expect(await client.listCourtCounts('2026-06-09', '2026-06-11')).toEqual([2, 2, 1]);
+  expect(await client.listCourtCounts('2024-06-09', '2024-06-11')).toEqual([2, 2, 1]);
 });
