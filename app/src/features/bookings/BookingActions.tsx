@@ -4,7 +4,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { downloadFile } from '../../api/downloadFile';
+import { addToCalendar } from '../../api/addToCalendar';
 import { DirectionsRow } from '../../components/DirectionsRow';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useNow } from '../../state/serverTime';
@@ -33,7 +33,7 @@ export function BookingActions({ booking }: { booking: Booking }) {
             icon={CalendarPlus}
             label={t('bookings.addToCalendar')}
             onPress={() =>
-              downloadFile(
+              addToCalendar(
                 'GET /bookings/:bookingId/calendar-event',
                 { params: { bookingId } },
                 'booking.ics',

@@ -77,7 +77,7 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
   const selectTouchedDay = ({ nativeEvent }: GestureResponderEvent) =>
     onSelect(Math.floor(nativeEvent.locationX / dayWidth));
   return (
-    <Row role="img" aria-label={t('clubReport.revenueByDay')} align="flex-start">
+    <Row accessible role="img" aria-label={t('clubReport.revenueByDay')} align="flex-start">
       <Stack gap={0} align="flex-end" justify="space-between" style={styles.plot}>
         {ticks.map((tickTetri) => (
           <Text key={tickTetri} variant="caption" color="textMuted">

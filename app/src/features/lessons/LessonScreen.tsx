@@ -2,7 +2,7 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { downloadFile } from '../../api/downloadFile';
+import { addToCalendar } from '../../api/addToCalendar';
 import { useApiQuery } from '../../api/useApiQuery';
 import { ClubInfoRow } from '../../components/ClubInfoRow';
 import { DirectionsRow } from '../../components/DirectionsRow';
@@ -48,7 +48,7 @@ export function LessonScreen({ lessonId }: ScreenProps<'Lesson'>) {
               icon={CalendarPlus}
               label={t('bookings.addToCalendar')}
               onPress={() =>
-                downloadFile('GET /lessons/:lessonId/calendar-event', input, 'lesson.ics')
+                addToCalendar('GET /lessons/:lessonId/calendar-event', input, 'lesson.ics')
               }
             />
             <DirectionsRow club={club} />

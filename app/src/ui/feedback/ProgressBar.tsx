@@ -5,7 +5,13 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (
-    <View role="progressbar" aria-label={label} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );

@@ -7,7 +7,7 @@ export function Skeleton({ cardCount = 3 }: { cardCount?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Stack role="progressbar" aria-label={t('common.loading')} aria-busy>
+    <Stack accessible role="progressbar" aria-label={t('common.loading')} aria-busy>
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index}>
           <View style={[styles.line, { width: '55%' }]} />

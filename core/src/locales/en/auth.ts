@@ -27,6 +27,7 @@ export default {
       'Your location stays on this device. Without it, distances are hidden and clubs are sorted from the city centre.',
     allowLocation: 'Use my location',
   },
+  device: { calendarDenied: "Allow access to the calendar in your phone's settings." },
   errors: {
     invalid_phone: "This phone number doesn't look right.",
     invalid_code: 'Wrong code. Check it and try again.',

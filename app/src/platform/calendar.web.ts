@@ -1,0 +1,3 @@
+import type * as Native from './calendar';
+
+export const openCalendarDialog: typeof Native.openCalendarDialog = undefined;
