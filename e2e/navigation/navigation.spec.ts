@@ -78,8 +78,11 @@ test('recolors mounted and new components alike when the color scheme changes', 
     page.setViewportSize({ width: 1280, height: 800 }),
     page.emulateMedia({ colorScheme: 'dark' }),
   ]);
-  for (const text of ['Padel Tennis Booking', 'No clubs in this city yet'])
-    await expect(getText(page, text)).toHaveCSS('color', 'rgb(242, 244, 248)');
+  await expect(page.getByRole('navigation', { name: 'Padel Tennis Booking' })).toHaveCSS(
+    'background-color',
+    'rgb(26, 34, 56)',
+  );
+  await expect(getText(page, 'No clubs in this city yet')).toHaveCSS('color', 'rgb(242, 244, 248)');
 });
 
 test('replaces a past date with today, and shows court names beside evening slots', async ({

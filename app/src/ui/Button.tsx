@@ -9,6 +9,7 @@ const LABEL_COLORS = {
   destructive: 'onPrimary',
   secondary: 'text',
   secondaryDestructive: 'danger',
+  subtle: 'primary',
   plain: 'primary',
 } as const satisfies Record<string, ColorName>;
 
@@ -41,6 +42,7 @@ export function Button({
       style={[
         styles.button,
         isFilled ? styles.filled : variant !== 'plain' && styles.outlined,
+        variant === 'subtle' && styles.subtle,
         variant === 'destructive' && styles.destructive,
         isFilled && isDisabled && styles.disabled,
       ]}
@@ -99,10 +101,11 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 8,
   },
   filled: { minHeight: 52, borderRadius: RADIUS.control, backgroundColor: colors.primary },
+  subtle: { borderColor: colors.primarySubtle, backgroundColor: colors.primarySubtle },
   destructive: { backgroundColor: colors.danger },
   disabled: { backgroundColor: colors.border },
   outlined: {
-    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type ViewProps } from 'react-native';
 import { SERVER_ORIGIN } from '../platform/serverOrigin';
 import { Icon } from './Icon';
-import { Text } from './Text';
-import { createStyles, RADIUS } from './theme';
+import { createStyles } from './theme';
 
 type PhotoProps = {
   photoId: string | null | undefined;
@@ -32,30 +31,6 @@ export function Photo({ photoId, size = 'small', style, placeholder }: PhotoProp
         />
       ) : null}
     </View>
-  );
-}
-
-export function Avatar({
-  user,
-  size = 40,
-}: {
-  user: { displayName: string | null; photoId?: string | null };
-  size?: number;
-}) {
-  const initials = (user.displayName ?? '?')
-    .split(/\s+/, 2)
-    .map((word) => Array.from(word)[0])
-    .join('');
-  return (
-    <Photo
-      photoId={user.photoId}
-      style={{ width: size, height: size, borderRadius: RADIUS.round }}
-      placeholder={
-        <Text variant={size > 56 ? 'title' : 'bodyStrong'} color="primary" allowFontScaling={false}>
-          {initials}
-        </Text>
-      }
-    />
   );
 }
 

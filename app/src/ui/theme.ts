@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useIsDarkScheme } from '../state/colorScheme';
 
@@ -22,10 +23,15 @@ const LIGHT_COLORS = {
   dangerSubtle: '#FDECEA',
   lesson: '#5B21B6',
   lessonSubtle: '#F1E8FD',
-  ratingSurface: '#101828',
-  onRatingSurface: '#F2F4F8',
+  ink: '#101828',
+  onInk: '#F2F4F8',
   court: '#1546D2',
+  courtDark: '#0E2F94',
+  courtLine: '#7C9AEE',
   onCourt: '#FFFFFF',
+  chartCredit: '#0E9F9A',
+  chartProducts: '#E07800',
+  chartFees: '#D6337F',
   scrim: 'rgba(12, 17, 29, 0.55)',
 };
 
@@ -52,9 +58,53 @@ const DARK_COLORS: Colors = {
   dangerSubtle: '#3D1714',
   lesson: '#CDB4FF',
   lessonSubtle: '#2C1F4D',
-  ratingSurface: '#1E2A4D',
+  ink: '#1A2238',
+  chartCredit: '#4FD6CF',
+  chartProducts: '#FFB054',
+  chartFees: '#FF85B8',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
+
+const INK_COLORS: Colors = { ...DARK_COLORS, border: '#323C55', primary: DARK_COLORS.accent };
+const COURT_COLORS: Colors = {
+  ...INK_COLORS,
+  background: DARK_COLORS.courtDark,
+  surface: DARK_COLORS.court,
+  border: DARK_COLORS.court,
+  text: DARK_COLORS.onCourt,
+  textMuted: '#D5DFFB',
+};
+
+const PALETTES = {
+  default: { light: LIGHT_COLORS, dark: DARK_COLORS },
+  ink: {
+    light: { ...INK_COLORS, surface: LIGHT_COLORS.ink },
+    dark: { ...INK_COLORS, surface: DARK_COLORS.ink },
+  },
+  court: { light: COURT_COLORS, dark: COURT_COLORS },
+};
+
+/**
+ * Gives its descendants the colors for a near-black (`ink`) or blue (`court`) surface, so that a
+ * `Card` and its content need no color props. Render sheets outside it: they would inherit it.
+ */
+export const PaletteContext = createContext<keyof typeof PALETTES>('default');
+
+const AVATAR_COLORS = [
+  { fill: '#FFD9C2', text: '#7A2E00' },
+  { fill: '#C5EFD6', text: '#0A5232' },
+  { fill: '#E2D4FF', text: '#46209A' },
+  { fill: '#FFE7A0', text: '#614200' },
+  { fill: '#C7E5FF', text: '#0A4373' },
+  { fill: '#FFD2E1', text: '#86173F' },
+] as const;
+
+/** Hashes `key` to a fill and its text color, which are the same in both color schemes. */
+export function getTint(key: string): { fill: string; text: string } {
+  let hash = 0;
+  for (const character of key) hash = (hash * 31 + character.charCodeAt(0)) % 65_521;
+  return AVATAR_COLORS[hash % AVATAR_COLORS.length] ?? AVATAR_COLORS[0];
+}
 
 /** Pairs of a text color and the background on which it meets WCAG AA. */
 export const TONES = {
@@ -74,20 +124,26 @@ export const CONTENT_MAX_WIDTH = 720;
 const WIDE_MIN_WIDTH = 900;
 
 export function useColors(): Colors {
-  return useIsDarkScheme() ? DARK_COLORS : LIGHT_COLORS;
+  const { light, dark } = PALETTES[useContext(PaletteContext)];
+  return useIsDarkScheme() ? dark : light;
 }
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_MIN_WIDTH;
 }
 
-/** Returns a hook that gives the styles for the current color scheme. */
+/** Returns a hook that gives the styles for the current palette and color scheme. */
 export function createStyles<Styles extends Parameters<typeof StyleSheet.create>[0]>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Readonly<Styles> {
-  const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
-  const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
+  const stylesByColors = new Map<Colors, Readonly<Styles>>();
+
+  function getStyles(colors: Colors) {
+    const styles = stylesByColors.get(colors) ?? StyleSheet.create(buildStyles(colors));
+    stylesByColors.set(colors, styles);
+    return styles;
+  }
   return function useStyles() {
-    return useColors() === DARK_COLORS ? darkStyles : lightStyles;
+    return getStyles(useColors());
   };
 }

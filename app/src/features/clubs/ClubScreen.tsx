@@ -10,7 +10,7 @@ import { openDirections } from '../../platform/links';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
-import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { Tabs } from '../../ui/fields/Tabs';
 import { Row } from '../../ui/layout/Layout';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { Text } from '../../ui/Text';
@@ -57,7 +57,7 @@ export function ClubScreen({ clubId, date, duration, section = 'book' }: ScreenP
         />
       </Row>
       {isManaged && (
-        <SegmentedControl<string>
+        <Tabs<string>
           label={club.name}
           options={SECTIONS.map((value) => ({ value, label: t(`courts.sections.${value}`) }))}
           value={section}

@@ -1,8 +1,8 @@
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { Avatar } from '../../ui/Avatar';
 import { Card, Row, Stack } from '../../ui/layout/Layout';
-import { Avatar } from '../../ui/Photo';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../ui/Avatar';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { Card, Row, Section } from '../../ui/layout/Layout';
-import { Avatar } from '../../ui/Photo';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { BanButton } from './BanButton';

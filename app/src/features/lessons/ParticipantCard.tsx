@@ -2,8 +2,8 @@ import type { Lesson } from '@padel/core/contract/lessons.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../ui/Avatar';
 import { ListCard, ListRow } from '../../ui/layout/List';
-import { Avatar } from '../../ui/Photo';
 import { useFormat } from '../../ui/useFormat';
 
 type ParticipantCardProps = {

@@ -3,9 +3,9 @@ import { formatRating } from '@padel/core/i18n/format.ts';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
-import { Avatar } from '../../ui/Photo';
 import { type ColorName, RADIUS, useColors } from '../../ui/theme';
 
 type SeatAvatarProps = { seat: MatchSeat | undefined; size: number; outlineColor: ColorName };

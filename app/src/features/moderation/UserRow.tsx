@@ -1,9 +1,9 @@
 import type { AdminUser } from '@padel/core/contract/moderation.ts';
 import { formatPhone } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { ListCard, ListRow } from '../../ui/layout/List';
-import { Avatar } from '../../ui/Photo';
 import { useFormat } from '../../ui/useFormat';
 
 type UserRowProps = { user: AdminUser; avatarSize?: number; onPress?: () => void };

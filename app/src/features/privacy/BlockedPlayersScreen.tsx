@@ -4,12 +4,12 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
+import { Avatar } from '../../ui/Avatar';
 import { IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { PagedList } from '../../ui/layout/PagedList';
 import { Screen } from '../../ui/layout/Screen';
-import { Avatar } from '../../ui/Photo';
 import { useFormat } from '../../ui/useFormat';
 
 function BlockedPlayerRow({ player }: { player: UserSummary }) {

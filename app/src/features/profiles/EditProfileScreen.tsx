@@ -6,11 +6,11 @@ import { useForm } from '../../api/useForm';
 import { pickPhotos } from '../../platform/files';
 import { useGoBack } from '../../screenPaths/useAppNavigation';
 import { useDiscardGuard } from '../../screenPaths/useDiscardGuard';
+import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields/TextField';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { Screen } from '../../ui/layout/Screen';
-import { Avatar } from '../../ui/Photo';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 
 export function EditProfileScreen() {

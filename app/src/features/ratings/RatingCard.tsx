@@ -14,10 +14,10 @@ export function RatingCard({ rating, rankText, children }: RatingCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <Card style={{ backgroundColor: colors.ratingSurface, borderWidth: 0 }}>
+    <Card style={{ backgroundColor: colors.ink, borderWidth: 0 }}>
       <Row>
         <Stack gap={0}>
-          <Text variant="bodyStrong" color="onRatingSurface">
+          <Text variant="bodyStrong" color="onInk">
             {t(`sports.${rating.sport}`)}
           </Text>
           <Text variant="display" color="accent">
@@ -31,11 +31,11 @@ export function RatingCard({ rating, rankText, children }: RatingCardProps) {
             <Badge tone="neutral" label={t('profile.notVerified')} />
           )}
           {rankText ? (
-            <Text variant="captionStrong" color="onRatingSurface">
+            <Text variant="captionStrong" color="onInk">
               {rankText}
             </Text>
           ) : null}
-          <Text variant="caption" color="onRatingSurface">
+          <Text variant="caption" color="onInk">
             {t('profile.reliability', { percent: rating.reliability })}
           </Text>
         </Stack>

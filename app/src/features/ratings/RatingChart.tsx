@@ -17,7 +17,7 @@ const GRID_ALPHA_HEX = '29';
 
 function AxisLabel({ text }: { text: string }) {
   return (
-    <Text variant="caption" color="onRatingSurface" allowFontScaling={false} style={styles.label}>
+    <Text variant="caption" color="onInk" allowFontScaling={false} style={styles.label}>
       {text}
     </Text>
   );
@@ -60,7 +60,7 @@ export function RatingChart({ series }: { series: PlayerProfile['ratingSeries'] 
                 padding={PLOT_PADDING}
                 strokeWidth={3}
                 lineColor={colors.accent}
-                gridColor={colors.onRatingSurface + GRID_ALPHA_HEX}
+                gridColor={colors.onInk + GRID_ALPHA_HEX}
               />
             </LoadBoundary>
           )}

@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Badge } from '../../ui/Badge';
+import { CapacityBar } from '../../ui/CapacityBar';
 import { Card, Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -37,6 +38,9 @@ export function TournamentCard({ tournament }: { tournament: TournamentSummary }
             <Badge tone="neutral" icon={Check} label={t(`tournaments.roles.${ownRole}`)} />
           )}
         </TournamentBadges>
+        {tournament.status === 'open' && (
+          <CapacityBar value={tournament.entryCount} max={tournament.maxPlayers} />
+        )}
       </Card>
     </Touchable>
   );

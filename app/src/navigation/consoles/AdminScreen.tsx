@@ -27,7 +27,7 @@ import { PayoutsSection } from '../../features/payouts/PayoutsSection';
 import { RefundsSection } from '../../features/payouts/RefundsSection';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { ForbiddenScreen } from '../../ui/feedback/ForbiddenScreen';
-import { ConsoleLayout, type ConsoleSection } from './ConsoleLayout';
+import { ConsoleLayout, type ConsoleSection, groupSections } from './ConsoleLayout';
 
 export const ADMIN_CONSOLE_SECTIONS: readonly ConsoleSection<object>[] = [
   { name: 'clubs', icon: Store, labelKey: 'admin.clubs.title', component: ClubsSection },
@@ -38,39 +38,48 @@ export const ADMIN_CONSOLE_SECTIONS: readonly ConsoleSection<object>[] = [
     labelKey: 'admin.administrators.title',
     component: AdministratorsSection,
   },
-  {
-    name: 'coaches',
-    icon: GraduationCap,
-    labelKey: 'coaches.title',
-    component: AdminCoachesSection,
-  },
-  {
-    name: 'verifications',
-    icon: BadgeCheck,
-    labelKey: 'coachAdmin.verifications',
-    component: VerificationsSection,
-  },
-  { name: 'disputes', icon: Scale, labelKey: 'disputes.title', component: DisputesSection },
-  {
-    name: 'reports',
-    icon: Flag,
-    labelKey: 'moderation.reports.title',
-    component: ComplaintsSection,
-  },
-  { name: 'users', icon: Users, labelKey: 'moderation.users.title', component: UsersSection },
-  {
-    name: 'deletions',
-    icon: UserX,
-    labelKey: 'moderation.deletions.title',
-    component: DeletionsSection,
-  },
-  { name: 'refunds', icon: Undo2, labelKey: 'moderation.refunds.title', component: RefundsSection },
-  {
-    name: 'payouts',
-    icon: Wallet,
-    labelKey: 'moderation.payouts.title',
-    component: PayoutsSection,
-  },
+  ...groupSections('moderation', [
+    {
+      name: 'coaches',
+      icon: GraduationCap,
+      labelKey: 'coaches.title',
+      component: AdminCoachesSection,
+    },
+    {
+      name: 'verifications',
+      icon: BadgeCheck,
+      labelKey: 'coachAdmin.verifications',
+      component: VerificationsSection,
+    },
+    { name: 'disputes', icon: Scale, labelKey: 'disputes.title', component: DisputesSection },
+    {
+      name: 'reports',
+      icon: Flag,
+      labelKey: 'moderation.reports.title',
+      component: ComplaintsSection,
+    },
+    { name: 'users', icon: Users, labelKey: 'moderation.users.title', component: UsersSection },
+    {
+      name: 'deletions',
+      icon: UserX,
+      labelKey: 'moderation.deletions.title',
+      component: DeletionsSection,
+    },
+  ]),
+  ...groupSections('money', [
+    {
+      name: 'refunds',
+      icon: Undo2,
+      labelKey: 'moderation.refunds.title',
+      component: RefundsSection,
+    },
+    {
+      name: 'payouts',
+      icon: Wallet,
+      labelKey: 'moderation.payouts.title',
+      component: PayoutsSection,
+    },
+  ]),
   { name: 'log', icon: ScrollText, labelKey: 'moderation.log.title', component: ActionLogSection },
 ];
 
@@ -82,6 +91,7 @@ export default function AdminScreen({ section }: ScreenProps<'Admin'>) {
   return (
     <ConsoleLayout
       title={t('common.administration')}
+      roleName={t('moderation.users.administrator')}
       sections={ADMIN_CONSOLE_SECTIONS}
       sectionName={section}
       sectionProps={{}}

@@ -29,11 +29,11 @@ import { useClubCoaches } from '../../features/coaches/staff/useClubCoaches';
 import { CustomersSection } from '../../features/customers/CustomersSection';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { ForbiddenScreen } from '../../ui/feedback/ForbiddenScreen';
-import { ConsoleLayout, type ConsoleSection } from './ConsoleLayout';
+import { ConsoleLayout, type ConsoleSection, groupSections } from './ConsoleLayout';
 
-type ClubSections = readonly ConsoleSection<ScreenProps<'ClubConsole'>>[];
+type SectionProps = ScreenProps<'ClubConsole'>;
 
-const SCHEDULE_SECTIONS: ClubSections = [
+const SCHEDULE_SECTIONS = groupSections<SectionProps>('schedule', [
   { name: 'prices', icon: Tag, labelKey: 'clubSettings.prices.title', component: PricesSection },
   { name: 'hours', icon: Clock, labelKey: 'courts.openingHours', component: HoursSection },
   { name: 'courts', icon: LayoutGrid, labelKey: 'courts.title', component: CourtsSection },
@@ -43,9 +43,9 @@ const SCHEDULE_SECTIONS: ClubSections = [
     labelKey: 'coaches.title',
     component: ClubCoachesSection,
   },
-];
+]);
 
-const PROFILE_SECTIONS: ClubSections = [
+const PROFILE_SECTIONS = groupSections<SectionProps>('profile', [
   {
     name: 'profile',
     icon: Settings,
@@ -60,9 +60,9 @@ const PROFILE_SECTIONS: ClubSections = [
     labelKey: 'clubSettings.setup.title',
     component: SetupSection,
   },
-];
+]);
 
-export const CLUB_CONSOLE_SECTIONS: ClubSections = [
+export const CLUB_CONSOLE_SECTIONS: readonly ConsoleSection<SectionProps>[] = [
   { name: 'calendar', icon: CalendarDays, labelKey: 'calendar.title', component: CalendarSection },
   {
     name: 'customers',
@@ -70,15 +70,16 @@ export const CLUB_CONSOLE_SECTIONS: ClubSections = [
     labelKey: 'calendar.customers.title',
     component: CustomersSection,
   },
-  ...SCHEDULE_SECTIONS,
   { name: 'reports', icon: ChartColumn, labelKey: 'clubReport.title', component: ReportSection },
+  ...SCHEDULE_SECTIONS,
+  ...PROFILE_SECTIONS,
   {
     name: 'import',
     icon: Upload,
     labelKey: 'bookingImport.sectionTitle',
     component: ImportExportSection,
+    group: 'profile',
   },
-  ...PROFILE_SECTIONS,
 ];
 
 /** An external club has no bookings here. Its prices can be entered before it becomes managed. */
@@ -98,6 +99,8 @@ export default function ClubConsoleScreen(params: ScreenProps<'ClubConsole'>) {
   return (
     <ConsoleLayout
       title={club?.name ?? t('common.club')}
+      subtitle={club?.address}
+      roleName={t(me?.isAdmin ? 'moderation.users.administrator' : 'common.manager')}
       sections={club?.kind === 'external' ? EXTERNAL_CLUB_SECTIONS : CLUB_CONSOLE_SECTIONS}
       sectionName={params.section ?? (club && getInitialSection(club))}
       sectionProps={params}

@@ -59,6 +59,7 @@ function CoachConsole({ coach, section }: CoachSectionProps & { section: string 
   return (
     <ConsoleLayout
       title={t('coachConsole.title')}
+      roleName={t('coaches.coach')}
       sections={COACH_CONSOLE_SECTIONS}
       sectionName={section}
       sectionProps={{ coach }}

@@ -1,12 +1,10 @@
-import { useNavigationState } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
 import { type ComponentType, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
-import { Button, IconButton } from '../../ui/Button';
+import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
+import { IconButton } from '../../ui/Button';
 import { LoadBoundary } from '../../ui/feedback/LoadBoundary';
 import { ErrorState } from '../../ui/feedback/StateViews';
 import type { IconComponent } from '../../ui/Icon';
@@ -16,6 +14,7 @@ import { NavigationItems } from '../../ui/layout/NavigationItems';
 import { SidebarLayout } from '../../ui/layout/SidebarLayout';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { createStyles, RADIUS, useIsWide } from '../../ui/theme';
+import { ConsoleFooter } from './ConsoleFooter';
 
 /** `name` is the value of the `section` route param. `component` renders a `ConsoleScreen`. */
 export type ConsoleSection<Props> = Readonly<{
@@ -23,7 +22,16 @@ export type ConsoleSection<Props> = Readonly<{
   icon: IconComponent;
   labelKey: ParseKeys;
   component: ComponentType<Props>;
+  /** The menu separates adjacent sections of different groups. */
+  group?: string;
 }>;
+
+export function groupSections<Props>(
+  group: string,
+  sections: readonly ConsoleSection<Props>[],
+): ConsoleSection<Props>[] {
+  return sections.map((section) => ({ ...section, group }));
+}
 
 function MenuButton({ hasPendingWork, onPress }: { hasPendingWork: boolean; onPress: () => void }) {
   const { t } = useTranslation();
@@ -36,25 +44,11 @@ function MenuButton({ hasPendingWork, onPress }: { hasPendingWork: boolean; onPr
   );
 }
 
-/** An administrator who opened a club's console returns to Administration. */
-function ExitButton() {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const isFromAdmin = useNavigationState(({ routes }) => routes.at(-2)?.name === 'Admin');
-  return (
-    <Button
-      variant="plain"
-      icon={ArrowLeft}
-      label={t(isFromAdmin ? 'common.back' : 'common.backToApp')}
-      onPress={() =>
-        isFromAdmin ? navigation.goBack() : navigation.popTo('Tabs', { screen: 'Profile' })
-      }
-    />
-  );
-}
-
 type ConsoleLayoutProps<Props> = {
   title: string;
+  subtitle?: string;
+  /** The signed-in user's role in this console. */
+  roleName: string;
   sections: readonly ConsoleSection<Props>[];
   sectionName: string | undefined;
   sectionProps: Props;
@@ -65,6 +59,8 @@ type ConsoleLayoutProps<Props> = {
 /** Switches between a console's sections: in a sidebar on a wide window, and in a menu on a phone. */
 export function ConsoleLayout<Props extends object>({
   title,
+  subtitle,
+  roleName,
   sections,
   sectionName,
   sectionProps,
@@ -77,9 +73,10 @@ export function ConsoleLayout<Props extends object>({
   const activeSection = sections.find(({ name }) => name === sectionName) ?? sections[0];
   if (!activeSection) return null;
 
-  const items = sections.map(({ name, icon, labelKey }) => ({
+  const items = sections.map(({ name, icon, labelKey, group }) => ({
     value: name,
     icon,
+    group,
     label: t(labelKey),
     pendingCount: pendingCounts?.[name],
   }));
@@ -100,7 +97,14 @@ export function ConsoleLayout<Props extends object>({
     />
   );
   return (
-    <SidebarLayout {...menu} title={title} footer={<ExitButton />}>
+    <SidebarLayout
+      {...menu}
+      title={title}
+      subtitle={subtitle}
+      renderFooter={(isCollapsed) => (
+        <ConsoleFooter roleName={roleName} isCollapsed={isCollapsed} />
+      )}
+    >
       <MenuButtonContext value={menuButton}>
         <LoadBoundary
           key={activeSection.name}

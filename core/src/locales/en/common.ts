@@ -2,6 +2,7 @@ export default {
   common: {
     back: 'Back',
     goBack: 'Go back',
+    manager: 'Manager',
     backToApp: 'Back to the app',
     close: 'Close',
     menu: 'Menu',

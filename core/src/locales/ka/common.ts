@@ -5,6 +5,7 @@ export default {
   common: {
     back: 'უკან',
     goBack: 'უკან დაბრუნება',
+    manager: 'მენეჯერი',
     backToApp: 'აპში დაბრუნება',
     close: 'დახურვა',
     menu: 'მენიუ',

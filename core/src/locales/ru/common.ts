@@ -5,6 +5,7 @@ export default {
   common: {
     back: 'Назад',
     goBack: 'Вернуться',
+    manager: 'Менеджер',
     backToApp: 'В приложение',
     close: 'Закрыть',
     menu: 'Меню',

@@ -5,6 +5,7 @@ export default {
   common: {
     back: 'Назад',
     goBack: 'Повернутися',
+    manager: 'Менеджер',
     backToApp: 'До застосунку',
     close: 'Закрити',
     menu: 'Меню',

@@ -10,12 +10,12 @@ import { Notice } from '../../../ui/feedback/Notice';
 import { QueryView } from '../../../ui/feedback/QueryView';
 import { Stack } from '../../../ui/layout/Layout';
 import { DetailRow } from '../../../ui/layout/List';
+import { SidePanel } from '../../../ui/layout/SidePanel';
 import { useFormat } from '../../../ui/useFormat';
 import { BanButton } from '../../customers/BanButton';
 import { DeskPaymentControls } from '../../payments/desk/DeskPaymentControls';
 import { PaymentRow } from '../../payments/PaymentRow';
 import { BookingHistory } from './BookingHistory';
-import { DetailsPanel } from './DetailsPanel';
 import type { DetailsProps } from './DetailsProps';
 import { StaffActions } from './StaffActions';
 
@@ -57,7 +57,7 @@ export function BookingDetails({ day, id, onClose }: DetailsProps) {
   );
   const title = query.data ? describeCalendarEntry(t, query.data).title : t('bookings.title');
   return (
-    <DetailsPanel title={title} onClose={onClose}>
+    <SidePanel title={title} onClose={onClose}>
       <QueryView query={query} cardCount={2}>
         {(booking) => (
           <>
@@ -74,6 +74,6 @@ export function BookingDetails({ day, id, onClose }: DetailsProps) {
           </>
         )}
       </QueryView>
-    </DetailsPanel>
+    </SidePanel>
   );
 }

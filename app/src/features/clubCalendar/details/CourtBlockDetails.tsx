@@ -10,10 +10,10 @@ import { Chip } from '../../../ui/fields/Chip';
 import { Field } from '../../../ui/fields/Field';
 import { Row, Stack } from '../../../ui/layout/Layout';
 import { DetailRow } from '../../../ui/layout/List';
+import { SidePanel } from '../../../ui/layout/SidePanel';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import { CancellationList } from './CancellationList';
-import { DetailsPanel } from './DetailsPanel';
 import type { DetailsProps } from './DetailsProps';
 
 export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps) {
@@ -39,7 +39,7 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
     if (isConfirmed) await removal.sendRequest({ params, query: { courtId: court?.id } });
   }
   return (
-    <DetailsPanel title={t('calendar.block.title')} onClose={onClose}>
+    <SidePanel title={t('calendar.block.title')} onClose={onClose}>
       <QueryView query={query} cardCount={2}>
         {({ reason, startsAt, endsAt, courts, creator, createdAt, cancellations }) => (
           <>
@@ -83,6 +83,6 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
           </>
         )}
       </QueryView>
-    </DetailsPanel>
+    </SidePanel>
   );
 }

@@ -10,12 +10,12 @@ import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Stack } from '../../../ui/layout/Layout';
 import { DetailRow } from '../../../ui/layout/List';
+import { SidePanel } from '../../../ui/layout/SidePanel';
 import { useFormat } from '../../../ui/useFormat';
 import { BanButton } from '../../customers/BanButton';
 import { DeskPaymentControls } from '../../payments/desk/DeskPaymentControls';
 import { useReservationPayments } from '../../payments/desk/useReservationPayments';
 import { BookingHistory } from './BookingHistory';
-import { DetailsPanel } from './DetailsPanel';
 import type { DetailsProps } from './DetailsProps';
 import { ReservationBalance } from './ReservationBalance';
 
@@ -50,7 +50,7 @@ export function ReservationDetails({ day, id, onClose }: DetailsProps) {
     if (isConfirmed) await revocation.sendRequest({ params: { clubId, ownerId: id } });
   }
   return (
-    <DetailsPanel title={title} onClose={onClose}>
+    <SidePanel title={title} onClose={onClose}>
       <Stack gap={8}>
         {status ? <Badge label={status} tone={tone} /> : null}
         {day.courts.map((court) =>
@@ -79,6 +79,6 @@ export function ReservationDetails({ day, id, onClose }: DetailsProps) {
       )}
       {payments && payments.length > 0 && <BookingHistory history={payments} />}
       {customerId && <BanButton clubId={clubId} player={{ id: customerId, displayName }} />}
-    </DetailsPanel>
+    </SidePanel>
   );
 }

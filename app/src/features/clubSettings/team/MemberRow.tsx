@@ -4,9 +4,9 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../../state/overlays';
 import { useUserId } from '../../../state/session';
+import { Avatar } from '../../../ui/Avatar';
 import { IconButton } from '../../../ui/Button';
 import { ListRow } from '../../../ui/layout/List';
-import { Avatar } from '../../../ui/Photo';
 import { useFormat } from '../../../ui/useFormat';
 
 type MemberRowProps = {

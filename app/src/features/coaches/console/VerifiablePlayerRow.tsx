@@ -1,9 +1,9 @@
 import type { VerifiablePlayer } from '@padel/core/contract/coaches.ts';
 import { formatRating, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
 import { ListCard, ListRow } from '../../../ui/layout/List';
-import { Avatar } from '../../../ui/Photo';
 import { useFormat } from '../../../ui/useFormat';
 
 export function VerifiablePlayerRow({

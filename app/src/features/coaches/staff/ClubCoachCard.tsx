@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { confirmAction } from '../../../state/overlays';
+import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/layout/ButtonRow';
 import { ListCard, ListRow } from '../../../ui/layout/List';
-import { Avatar } from '../../../ui/Photo';
 import { useFormat } from '../../../ui/useFormat';
 
 export function ClubCoachCard({ membership }: { membership: ClubCoach }) {

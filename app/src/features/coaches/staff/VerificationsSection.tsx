@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { confirmAction } from '../../../state/overlays';
+import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/feedback/StateViews';
@@ -14,7 +15,6 @@ import { ConsoleScreen } from '../../../ui/layout/ConsoleScreen';
 import { Row } from '../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../ui/layout/List';
 import { PagedList } from '../../../ui/layout/PagedList';
-import { Avatar } from '../../../ui/Photo';
 import { useFormat } from '../../../ui/useFormat';
 
 function VerificationCard({ verification }: { verification: Verification }) {

@@ -25,21 +25,21 @@ export function useWinnerText(scoreboard: Scoreboard) {
 
 export function WinnersCard({ scoreboard }: { scoreboard: Scoreboard }) {
   const { t } = useTranslation();
-  const { ratingSurface } = useColors();
+  const { ink } = useColors();
   const { winnerNames, pointsText, topCourtText } = useWinnerText(scoreboard);
   return (
-    <Card style={{ backgroundColor: ratingSurface, borderColor: ratingSurface }}>
+    <Card style={{ backgroundColor: ink, borderColor: ink }}>
       <Row gap={16}>
         <Stack gap={2} isFlexible>
-          <Heading color="onRatingSurface">{t('tournaments.live.firstPlace')}</Heading>
+          <Heading color="onInk">{t('tournaments.live.firstPlace')}</Heading>
           <Text variant="largeTitle" color="accent">
             {winnerNames}
           </Text>
-          <Text color="onRatingSurface">{pointsText}</Text>
+          <Text color="onInk">{pointsText}</Text>
         </Stack>
         <Icon icon={Trophy} color="accent" size={48} />
       </Row>
-      {topCourtText ? <Text color="onRatingSurface">{topCourtText}</Text> : null}
+      {topCourtText ? <Text color="onInk">{topCourtText}</Text> : null}
     </Card>
   );
 }

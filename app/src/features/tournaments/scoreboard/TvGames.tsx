@@ -69,10 +69,10 @@ export function TvWinners({ scoreboard }: { scoreboard: Scoreboard }) {
       <Text color="accent" numberOfLines={4} isCentered style={tvText.title}>
         {winnerNames}
       </Text>
-      <Text color="onRatingSurface" style={tvText.strong}>
+      <Text color="onInk" style={tvText.strong}>
         {pointsText}
       </Text>
-      <Text color="onRatingSurface" isCentered style={tvText.body}>
+      <Text color="onInk" isCentered style={tvText.body}>
         {topCourtText}
       </Text>
     </Card>
@@ -84,5 +84,5 @@ const useStyles = createStyles((colors) => ({
   game: { flex: 1, maxHeight: 196, flexDirection: 'row' },
   court: { width: 128, backgroundColor: colors.court },
   team: { paddingHorizontal: 24 },
-  winners: { backgroundColor: colors.ratingSurface },
+  winners: { backgroundColor: colors.ink },
 }));

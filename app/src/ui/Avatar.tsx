@@ -1,0 +1,42 @@
+import { Photo } from './Photo';
+import { Text } from './Text';
+import { getTint, RADIUS } from './theme';
+
+type Person = {
+  displayName: string | null;
+  photoId?: string | null;
+  id?: string | null;
+  /** Takes precedence over `id`, which then identifies a seat or an entry. Null for a guest. */
+  userId?: string | null;
+};
+
+/** Returns the same tint for a person on every screen: by their id, or by the name of a guest. */
+function getPersonTint({ id, userId = id, displayName }: Person) {
+  return getTint(userId ?? displayName ?? '');
+}
+
+function getInitials({ displayName }: Person): string {
+  return (displayName ?? '?')
+    .split(/\s+/, 2)
+    .map((word) => Array.from(word)[0])
+    .join('');
+}
+
+export function Avatar({ user, size = 40 }: { user: Person; size?: number }) {
+  const { fill, text } = getPersonTint(user);
+  return (
+    <Photo
+      photoId={user.photoId}
+      style={{ width: size, height: size, borderRadius: RADIUS.round, backgroundColor: fill }}
+      placeholder={
+        <Text
+          variant="title"
+          allowFontScaling={false}
+          style={{ color: text, fontSize: Math.max(10, size * 0.36), lineHeight: size * 0.6 }}
+        >
+          {getInitials(user)}
+        </Text>
+      }
+    />
+  );
+}

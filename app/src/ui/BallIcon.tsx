@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { useColors } from './theme';
+
+export function BallIcon({ size = 24 }: { size?: number }) {
+  const { accent, onAccent } = useColors();
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Circle cx={12} cy={12} r={12} fill={accent} />
+        <Path
+          d="M4 3.5c5 4.5 5 12.5 0 17M20 3.5c-5 4.5-5 12.5 0 17"
+          fill="none"
+          stroke={onAccent}
+          strokeWidth={1.4}
+        />
+      </Svg>
+    </View>
+  );
+}
