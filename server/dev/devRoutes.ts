@@ -131,8 +131,9 @@ function registerCheckoutRoutes(
   function getPayment(params: unknown) {
     return context.db
       .selectFrom('payments')
-      .select(['id', 'amountTetri', 'purpose', 'subjectId'])
-      .where('id', '=', parseInput(PaymentParams, params).paymentId)
+      .innerJoin('orders', 'orders.id', 'orderId')
+      .select(['payments.id', 'amountTetri', 'kind', 'orderId'])
+      .where('payments.id', '=', parseInput(PaymentParams, params).paymentId)
       .executeTakeFirstOrThrow(() => createNotFoundError('paymentId'));
   }
   app.get('/dev/checkout/:paymentId', (_, reply) => sendPage(reply, 'checkout.html'));

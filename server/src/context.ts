@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import type { Database } from './database/schema.ts';
 import type { DomainEvents } from './events.ts';
+import type { OrderHandlers } from './orderHandlers.ts';
 import type {
   Clock,
   CodeSender,
@@ -31,6 +32,7 @@ export type Context = Dependencies &
   Readonly<{
     db: Database;
     eventHandlers: readonly EventHandlers[];
+    orderHandlers: OrderHandlers;
     jobQueue: JobQueue;
     /** Tells the subscribers of `channel`, on every server process, to refetch. */
     publishUpdate: (channel: Channel) => void;
@@ -41,6 +43,7 @@ export type Transaction = Readonly<{
   db: Database;
   /** The clock's time at the start of the transaction. */
   now: Date;
+  orderHandlers: OrderHandlers;
   /** Runs every feature's handler for `name` in this transaction. */
   emitEvent: <Name extends keyof DomainEvents>(
     name: Name,

@@ -12,7 +12,7 @@ import { createPeriodicJobRunner } from './periodicJobs.ts';
 /** Migrates the database and starts the job workers. The caller may add routes, then listens. */
 export async function createServer(dependencies: Dependencies) {
   const { config, logger } = dependencies;
-  await migrateDatabase(config.databaseUrl);
+  await migrateDatabase(config.databaseUrl, dependencies.clock.getTime());
   const db = connectDatabase(config, logger);
   const updateBus = await startUpdateBus(dependencies, db);
   const jobQueue = await startJobQueue(dependencies);
@@ -22,6 +22,7 @@ export async function createServer(dependencies: Dependencies) {
     jobQueue,
     publishUpdate: updateBus.publishUpdate,
     eventHandlers: features.flatMap((feature) => feature.eventHandlers ?? []),
+    orderHandlers: Object.assign({}, ...features.map((feature) => feature.orderHandlers)),
   };
   for (const job of features.flatMap((feature) => feature.jobs ?? []))
     await jobQueue.startWorker(context, job);

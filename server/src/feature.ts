@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context, EventHandlers, Job } from './context.ts';
 import type { Route } from './http/defineRoute.ts';
+import type { OrderHandlers } from './orderHandlers.ts';
 import type { PeriodicJob } from './periodicJobs.ts';
 
 /** What a directory of `features/` contributes to the server. */
@@ -9,6 +10,7 @@ export type Feature = Readonly<{
   jobs?: readonly Job<never>[];
   periodicJobs?: readonly PeriodicJob[];
   eventHandlers?: EventHandlers;
+  orderHandlers?: OrderHandlers;
   /** Registers routes outside the typed contract, such as a provider's webhook, in their own scope. */
   registerPlugin?: (app: FastifyInstance, context: Context) => void | Promise<void>;
 }>;

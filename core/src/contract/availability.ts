@@ -56,6 +56,8 @@ const Quote = type({
   date: 'string',
   startsAt: 'string',
   freeCancellationHours: 'number',
+  /** Whether a late cancellation or a no-show of a court booking costs its whole price. */
+  chargesLateCancellations: 'boolean',
   /** Null if the club's deadline has passed, so that only the grace period applies. */
   freeCancellationUntil: 'string | null',
   options: type({

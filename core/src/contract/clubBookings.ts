@@ -2,21 +2,16 @@
 import { type } from 'arktype';
 import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
 import { MAX_SERIES_WEEKS, MAX_STAFF_BOOKING_MINUTES } from '../domain/staffBookings.ts';
-import { DESK_PAYMENT_METHODS } from '../enums.ts';
-import { LIMITS } from '../limits.ts';
-import { BookingStatus } from './bookings.ts';
 import { CourtSummary } from './clubs.ts';
-import { Payment } from './payments.ts';
+import { OrderCustomer, OrderState, ProviderCancellation } from './orders.ts';
 import {
   AmountTetri,
-  definePage,
   FreeText,
   GridMinute,
   Id,
   Instant,
   LocalDate,
   Name,
-  PageQuery,
   PhoneText,
   QueryInteger,
 } from './primitives.ts';
@@ -28,60 +23,18 @@ const StaffDuration = type.number
   .divisibleBy(GRID_STEP_MINUTES);
 const WeekCount = type('number.integer >= 1').atMost(MAX_SERIES_WEEKS);
 
-export const CourtTime = type({
-  id: 'string',
+export const BookingEntry = OrderState.merge(OrderCustomer).merge({
+  kind: "'booking'",
   courtId: 'string',
-  startsAt: 'string',
-  endsAt: 'string',
-});
-
-export const Customer = type({
-  /** Null for a customer whom staff typed in, whether or not the number has an account. */
-  customerId: 'string | null',
-  customerName: 'string | null',
-  customerPhone: 'string | null',
-});
-export type Customer = typeof Customer.infer;
-
-export const DeskBalance = type({
-  dueTetri: 'number',
+  /** What the desk has taken and not returned. */
   deskPaidTetri: 'number',
-  /** Desk payments above the price, or all of them after a cancellation. */
-  overpaidTetri: 'number',
+  note: 'string',
+  seriesId: 'string | null',
+  tournamentId: 'string | null',
 });
-export type DeskBalance = typeof DeskBalance.infer;
-
-export const DeskPayment = type({
-  amountTetri: type('number.integer >= 1').atMost(LIMITS.amountTetri),
-  method: type.enumerated(...DESK_PAYMENT_METHODS),
-  isReturn: 'boolean = false',
-});
-export type DeskPayment = typeof DeskPayment.infer;
-
-export const BookingEntry = CourtTime.merge(Customer)
-  .merge(DeskBalance)
-  .merge({
-    kind: "'booking'",
-    status: BookingStatus,
-    priceTetri: 'number',
-    payment: Payment.or('null'),
-    isNoShow: 'boolean',
-    note: 'string',
-    seriesId: 'string | null',
-    tournamentId: 'string | null',
-  });
 export type BookingEntry = typeof BookingEntry.infer;
 
-const ClubBooking = BookingEntry.merge({
-  /** The business date whose calendar shows the booking. */
-  date: 'string',
-  court: CourtSummary,
-  durationMinutes: 'number',
-  freeCancellationUntil: 'string',
-});
-export type ClubBooking = typeof ClubBooking.infer;
-
-export const BookingHistoryEntry = type({
+const BookingHistoryEntry = type({
   /** The key of a text under `calendar.history`, which interpolates `params`. */
   action: type.enumerated(
     'bookedInApp',
@@ -106,7 +59,11 @@ export const BookingHistoryEntry = type({
 });
 export type BookingHistoryEntry = typeof BookingHistoryEntry.infer;
 
-const ClubBookingDetails = ClubBooking.merge({
+const ClubBookingDetails = BookingEntry.merge({
+  /** The business date whose calendar shows the booking. */
+  date: 'string',
+  court: CourtSummary,
+  durationMinutes: 'number',
   /** The customer's other past bookings at this club. Null if nothing identifies the customer. */
   attendance: type({ bookingCount: 'number', noShowCount: 'number' }).or('null'),
   history: BookingHistoryEntry.array(),
@@ -128,7 +85,9 @@ const BookingFields = type({
   courtId: Id,
   startsAt: Instant,
   durationMinutes: StaffDuration,
-  customerName: Name,
+  /** An existing record. Without it, `customerPhone` finds or creates one, which `customerName` names. */
+  'customerId?': Id,
+  'customerName?': Name,
   'customerPhone?': PhoneText.or('null'),
   'note?': FreeText,
   /** Overrides the list price. Required for time that is closed or has no list price. */
@@ -158,25 +117,17 @@ export const clubBookingRoutes = {
     response: ClubBookingDetails,
     status: 201,
   },
-  'GET /clubs/:clubId/bookings': {
-    summary: "Searches by part of a customer's name or phone number; upcoming bookings come first",
-    query: PageQuery.merge({ customer: Name }),
-    response: definePage(ClubBooking),
-  },
   'GET /clubs/:clubId/bookings/:bookingId': {
     summary: 'A booking with its customer and history',
     response: ClubBookingDetails,
   },
   'PATCH /clubs/:clubId/bookings/:bookingId': {
     summary: 'Moves, extends, shortens or edits a confirmed booking, and notifies the player',
-    body: BookingFields.partial(),
+    body: BookingFields.partial().merge({
+      /** The price of the added time, whereas `priceTetri` is the new total. */
+      'extensionPriceTetri?': AmountTetri,
+    }),
     response: ClubBookingDetails,
-  },
-  'POST /clubs/:clubId/bookings/:bookingId/desk-payments': {
-    summary: 'Records money taken at the desk or, with isReturn, handed back',
-    body: DeskPayment,
-    response: ClubBookingDetails,
-    status: 201,
   },
   'PUT /clubs/:clubId/bookings/:bookingId/no-show': {
     summary: 'Marks or unmarks a booking that has started as a no-show',
@@ -184,8 +135,8 @@ export const clubBookingRoutes = {
     response: ClubBookingDetails,
   },
   'POST /clubs/:clubId/bookings/:bookingId/cancellation': {
-    summary: 'Cancels and refunds a booking, or it and the following ones of its series',
-    body: type({ scope: "'single' | 'following' = 'single'" }),
+    summary: 'Cancels a booking, or it and the following ones of its series',
+    body: ProviderCancellation.merge({ scope: "'single' | 'following' = 'single'" }),
     response: ClubBookingDetails,
   },
 } as const satisfies RouteTable;

@@ -1,47 +1,40 @@
 import { type } from 'arktype';
 import { LIMITS } from '../limits.ts';
-import {
-  BookingEntry,
-  BookingHistoryEntry,
-  clubBookingRoutes,
-  CourtTime,
-  Customer,
-  DeskBalance,
-  DeskPayment,
-} from './clubBookings.ts';
+import { BookingEntry, clubBookingRoutes } from './clubBookings.ts';
 import { ClubKind, CourtSummary } from './clubs.ts';
-import {
-  definePage,
-  FreeText,
-  GridMinute,
-  Id,
-  Instant,
-  LocalDate,
-  PageQuery,
-  QueryInteger,
-  UserSummary,
-} from './primitives.ts';
+import { OrderCustomer, ProviderCancellation } from './orders.ts';
+import { FreeText, GridMinute, Id, Instant, LocalDate, QueryInteger } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 const CourtIds = Id.array().atLeastLength(1).atMostLength(LIMITS.courtsPerClub);
 
-/** The customer is the student or the organiser. The balance is that of `courtPriceTetri`. */
-const EventEntry = CourtTime.merge(Customer).merge(DeskBalance).merge({
+const CourtTime = type({
+  id: 'string',
+  courtId: 'string',
+  startsAt: 'string',
+  endsAt: 'string',
+});
+
+/** The customer is the student or the organiser. The amounts due and overpaid are the whole order's. */
+const LessonOrTournamentEntry = CourtTime.merge(OrderCustomer).merge({
   kind: "'lesson' | 'tournament'",
+  dueTetri: 'number',
+  overpaidTetri: 'number',
+  deskPaidTetri: 'number',
   /** The coach's name, or the tournament's title. */
   title: 'string | null',
   courtPriceTetri: 'number',
-  /** How a student has paid the whole lesson, if they have. Cash goes to the coach. */
+  /** How a student has paid the whole lesson, if they have. */
   'lessonPayment?': "'card' | 'cash' | null",
   'playerCount?': 'number',
   'maxPlayers?': 'number',
 });
-export type EventEntry = typeof EventEntry.infer;
+export type LessonOrTournamentEntry = typeof LessonOrTournamentEntry.infer;
 
 const BlockEntry = CourtTime.merge({ kind: "'block'", reason: 'string' });
 
 /** One span on one court. The entries of a tournament or a block share its `id`. */
-const CalendarEntry = BookingEntry.or(EventEntry).or(BlockEntry);
+const CalendarEntry = BookingEntry.or(LessonOrTournamentEntry).or(BlockEntry);
 export type CalendarEntry = typeof CalendarEntry.infer;
 
 const CalendarDay = type({
@@ -60,9 +53,9 @@ const CalendarDay = type({
 export type CalendarDay = typeof CalendarDay.infer;
 
 const Cancellation = type({
-  entry: BookingEntry.or(EventEntry),
+  entry: BookingEntry.or(LessonOrTournamentEntry),
   courtName: 'string',
-  /** No push or Telegram message is known to reach the customer. True for every typed customer. */
+  /** No push or Telegram message is known to reach the customer. True for every unlinked record. */
   needsCall: 'boolean',
 });
 export type Cancellation = typeof Cancellation.infer;
@@ -91,22 +84,8 @@ export const clubCalendarRoutes = {
     response: CalendarDay,
   },
   'POST /clubs/:clubId/reservations/:ownerId/revocation': {
-    summary: "Cancels and refunds the lesson or tournament ownerId, which uses the club's courts",
-  },
-  'POST /clubs/:clubId/reservations/:ownerId/desk-payments': {
-    summary:
-      'Records money taken or handed back for the courts of the lesson or tournament ownerId',
-    body: DeskPayment,
-  },
-  'GET /clubs/:clubId/reservations/:ownerId/desk-payments': {
-    summary: 'The desk payments of the lesson or tournament ownerId, oldest first',
-    query: PageQuery,
-    response: definePage(BookingHistoryEntry),
-  },
-  'GET /clubs/:clubId/overpaid-events': {
-    summary: 'The lessons and tournaments, mostly cancelled, for which the desk owes money back',
-    query: PageQuery,
-    response: definePage(EventEntry),
+    summary: "Cancels the lesson or tournament ownerId, which uses the club's courts",
+    body: ProviderCancellation,
   },
   'GET /clubs/:clubId/court-block-preview': {
     summary: 'The instants of a block, and what it would cancel',
@@ -134,27 +113,13 @@ export const clubCalendarRoutes = {
     summary: 'Lifts a block from the current half hour on, on one court or on all',
     query: type({ 'courtId?': Id }),
   },
-  'GET /clubs/:clubId/bans': {
-    summary: 'The players who cannot book at the club, newest ban first',
-    query: PageQuery,
-    response: definePage(UserSummary),
-  },
-  'PUT /clubs/:clubId/bans/:userId': {
-    summary: "Refuses a player's new bookings, lessons and tournaments; existing ones stay",
-  },
-  'DELETE /clubs/:clubId/bans/:userId': { summary: 'Lifts a ban' },
 } as const satisfies RouteTable;
 
 export const clubCalendarErrors = {
   external_club_has_no_calendar: 409,
   booking_court_archived: 409,
-  booking_not_confirmed: 409,
-  booking_not_started: 409,
   booking_sport_mismatch: 422,
   booking_price_required: 422,
-  booking_price_below_card_payment: 422,
   series_conflict: 409,
-  desk_payment_exceeds_due: 409,
-  desk_return_exceeds_paid: 409,
   block_span_invalid: 422,
 } as const satisfies ErrorTable;

@@ -13,6 +13,8 @@ const ClubReport = type({
   revenue: type({
     date: 'string',
     amountsTetri: { card: 'number', cash: 'number', terminal: 'number', transfer: 'number' },
+    /** The same total, by kind of order. */
+    kindAmountsTetri: { booking: 'number', lesson: 'number', tournament: 'number' },
   }).array(),
 });
 export type ClubReport = typeof ClubReport.infer;

@@ -71,6 +71,8 @@ const ClubSettings = ClubSummary.merge({
   hoursByDate: { '[string]': IntervalView.array() },
   bookingHorizonDays: 'number',
   freeCancellationHours: 'number',
+  /** Whether a late cancellation or a no-show of a court booking costs its whole price. */
+  chargesLateCancellations: 'boolean',
   maxUnpaidBookings: 'number',
   courts: CourtSettings.array(),
 });
@@ -124,6 +126,7 @@ export const clubSettingsRoutes = {
       timeZone: 'string <= 64',
       bookingHorizonDays: defineInteger(BOOKING_POLICY_RANGES.bookingHorizonDays),
       freeCancellationHours: defineInteger(BOOKING_POLICY_RANGES.freeCancellationHours),
+      chargesLateCancellations: 'boolean',
       maxUnpaidBookings: defineInteger(BOOKING_POLICY_RANGES.maxUnpaidBookings),
     }).partial(),
   },

@@ -39,6 +39,8 @@ const ClubDetails = ClubSummary.merge({
   hoursByDate: { '[string]': IntervalView.array() },
   bookingHorizonDays: 'number',
   freeCancellationHours: 'number',
+  /** Whether a late cancellation or a no-show of a court booking costs its whole price. */
+  chargesLateCancellations: 'boolean',
   courts: CourtSummary.array(),
 });
 export type ClubDetails = typeof ClubDetails.infer;

@@ -9,10 +9,12 @@ import { clubReportRoutes } from './clubReports.ts';
 import { clubRoutes } from './clubs.ts';
 import { clubSettingsErrors, clubSettingsRoutes } from './clubSettings.ts';
 import { coachErrors, coachRoutes } from './coaches.ts';
+import { customerErrors, customerRoutes } from './customers.ts';
 import { lessonErrors, lessonRoutes } from './lessons.ts';
 import { matchErrors, matchRoutes } from './matches.ts';
 import { moderationErrors, moderationRoutes } from './moderation.ts';
 import { notificationRoutes } from './notifications.ts';
+import { orderErrors, orderRoutes } from './orders.ts';
 import { paymentErrors } from './payments.ts';
 import { photoErrors, photoRoutes } from './photos.ts';
 import { playerRoutes } from './players.ts';
@@ -30,6 +32,8 @@ export const routes = {
   ...notificationRoutes,
   ...clubRoutes,
   ...availabilityRoutes,
+  ...customerRoutes,
+  ...orderRoutes,
   ...bookingRoutes,
   ...telegramRoutes,
   ...matchRoutes,
@@ -55,6 +59,8 @@ export const errorStatuses = {
   ...photoErrors,
   ...paymentErrors,
   ...availabilityErrors,
+  ...customerErrors,
+  ...orderErrors,
   ...bookingErrors,
   ...telegramErrors,
   ...matchErrors,

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { ClubSummary, CourtSummary } from './clubs.ts';
 import { LessonKindSchema } from './coaches.ts';
-import { Payment } from './payments.ts';
+import { CancellationExpectations, OrderState, ProviderCancellation } from './orders.ts';
 import {
   AmountTetri,
   definePage,
@@ -17,23 +17,7 @@ import {
 } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-const LessonCancellationReason = type.enumerated(
-  'player',
-  'coach',
-  'declined',
-  'club',
-  'coach_unavailable',
-  'request_expired',
-  'hold_expired',
-  'hold_replaced',
-  'payment_failed',
-);
-export type LessonCancellationReason = typeof LessonCancellationReason.infer;
-
-const Lesson = type({
-  id: 'string',
-  status: "'held' | 'requested' | 'confirmed' | 'cancelled' | 'completed'",
-  cancellationReason: LessonCancellationReason.or('null'),
+const Lesson = OrderState.merge({
   coach: UserSummary,
   /** Null once the coach has removed the lesson type. */
   lessonTypeId: 'string | null',
@@ -42,19 +26,12 @@ const Lesson = type({
   club: ClubSummary,
   /** Null at an external club. */
   court: CourtSummary.or('null'),
-  startsAt: 'string',
-  endsAt: 'string',
-  priceTetri: 'number',
   coachPriceTetri: 'number',
   courtPriceTetri: 'number',
-  /** What remains to be paid in cash. */
-  dueTetri: 'number',
-  paymentMethod: PaymentMethodSchema,
-  payment: Payment.or('null'),
+  /** Whether the coach holds cash for it. */
   isPaidInCash: 'boolean',
   /** When the card hold or the unanswered request ends. */
   expiresAt: 'string | null',
-  freeCancellationUntil: 'string',
 });
 export type Lesson = typeof Lesson.infer;
 
@@ -65,7 +42,7 @@ const TaughtLesson = Lesson.merge({
 });
 export type TaughtLesson = typeof TaughtLesson.infer;
 
-/** Covers finished lessons, and late cancellations whose card payment was kept. */
+/** Covers finished lessons, and the fees of late cancellations and no-shows. */
 const MonthlyEarnings = type({
   /** The first date of the month. */
   month: 'string',
@@ -75,7 +52,7 @@ const MonthlyEarnings = type({
   cardTetri: 'number',
   cashTetri: 'number',
   unpaidTetri: 'number',
-  /** The clubs' share of the lessons paid in cash, less what their desks have received. */
+  /** The clubs' share of the cash that the coach took. */
   cashCourtTetri: 'number',
 });
 export type MonthlyEarnings = typeof MonthlyEarnings.infer;
@@ -101,8 +78,7 @@ export const lessonRoutes = {
   },
   'POST /lessons/:lessonId/cancellation': {
     summary: 'Cancels a lesson; refunds until the end of the day before, or while not accepted',
-    /** With `isRefundExpected`, nothing is cancelled if the payment would be kept. */
-    body: type({ 'isRefundExpected?': 'boolean' }),
+    body: CancellationExpectations,
     response: Lesson,
   },
 
@@ -131,12 +107,18 @@ export const lessonRoutes = {
     response: TaughtLesson,
   },
   'POST /me/coach/lessons/:lessonId/cancellation': {
-    summary: 'Declines a request or cancels a lesson, and always refunds',
+    summary: 'Declines a request or cancels a lesson',
+    body: ProviderCancellation,
     response: TaughtLesson,
   },
   'PUT /me/coach/lessons/:lessonId/cash-payment': {
-    summary: 'Records whether the student has paid in cash',
+    summary: 'Records the amount due as cash that the coach has taken, or reverses that',
     body: type({ isPaidInCash: 'boolean' }),
+    response: TaughtLesson,
+  },
+  'PUT /me/coach/lessons/:lessonId/no-show': {
+    summary: 'Marks or unmarks a lesson that has started as missed',
+    body: type({ isNoShow: 'boolean' }),
     response: TaughtLesson,
   },
   'GET /me/coach/earnings': {

@@ -89,9 +89,11 @@ export const Tournament = Scoreboard.merge(EntryTerms).merge({
   chatUrl: 'string | null',
   organiser: UserSummary,
   durationMinutes: 'number',
-  /** What the organiser pays at the club, without adopted bookings. Null for other callers. */
+  /** The price of the courts that the tournament itself booked. Null except for the organiser. */
   courtPriceTetri: 'number | null',
-  /** The part of `courtPriceTetri` that the club has not yet received. */
+  /** Its own order and its linked bookings. Empty except for the organiser. */
+  courtOrderIds: 'string[]',
+  /** What is still due for those orders. */
   courtDueTetri: 'number | null',
   entries: TournamentEntry.array(),
   waitlist: TournamentEntry.array(),

@@ -1,3 +1,4 @@
+import type { PaymentMethod } from '../enums.ts';
 import { addMinutes, doSpansOverlap, type TimeSpan } from './dates.ts';
 
 /** Cancelling this soon after booking is free, whatever the club's deadline. */
@@ -26,6 +27,16 @@ export function computeFreeCancellationDeadline(booking: {
   return deadline < booking.startsAt ? deadline : booking.startsAt;
 }
 
+/** A customer cancels for free until the deadline, and at any time before the order is confirmed. */
+export function isCancellationFree(
+  order: Readonly<{ status: string; freeCancellationUntil: Date }>,
+  now: Date,
+): boolean {
+  return (
+    order.status === 'held' || order.status === 'requested' || now <= order.freeCancellationUntil
+  );
+}
+
 /** Nobody chose these cancellations, so a late payment may restore the booking or lesson. */
 export const RESTORABLE_REASONS = ['hold_expired', 'payment_failed'] as const;
 
@@ -40,16 +51,20 @@ export function isRestorable({
 /** A lesson has no `courtId`, since its court is chosen after the holds are replaced. */
 export type ReplacingSlot = TimeSpan & Readonly<{ courtId?: string }>;
 
-/**
- * Whether a player's reservation of `slot` ends their own card hold of a booking or a lesson.
- * A new card checkout has no `slot`, and ends every hold.
- */
-export function isHoldReplaced(
-  hold: TimeSpan & { courtId: string | null; isLapsed: boolean },
-  slot: ReplacingSlot | undefined,
-): boolean {
-  if (!slot) return true;
-  // A player may want two courts at once, so a running hold on another court stays.
-  const isOnOtherCourt = slot.courtId !== undefined && slot.courtId !== hold.courtId;
-  return doSpansOverlap(hold, slot) && (hold.isLapsed || !isOnOtherCourt);
+export type HoldFilter = (
+  hold: TimeSpan & { courtId: string | null; isExpired: boolean },
+) => boolean;
+
+/** Selects the player's own card holds that their new order of `slots` ends. A new checkout ends all. */
+export function createHoldFilter(
+  paymentMethod: PaymentMethod,
+  slots: readonly ReplacingSlot[],
+): HoldFilter {
+  return (hold) =>
+    paymentMethod === 'card' ||
+    slots.some((slot) => {
+      // A player may want two courts at once, so a running hold on another court stays.
+      const isOnOtherCourt = slot.courtId !== undefined && slot.courtId !== hold.courtId;
+      return doSpansOverlap(hold, slot) && (hold.isExpired || !isOnOtherCourt);
+    });
 }

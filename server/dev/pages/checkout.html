@@ -45,7 +45,7 @@
           headers: { 'content-type': 'application/json' },
           body: JSON.stringify({ status: button.value }),
         });
-        location.replace(`/payment-return/${payment.purpose}/${payment.subjectId}`);
+        location.replace(`/payment-return/${payment.kind}/${payment.orderId}`);
       });
     }
   </script>

@@ -3,58 +3,85 @@ import {
   addDays,
   addMinutes,
   createTimeSpan,
+  doSpansOverlap,
   listDates,
   MINUTES_PER_DAY,
   type TimeSpan,
 } from '@padel/core/domain/dates.ts';
 import { getOpeningIntervals, GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
-import type { Context } from '../../src/context.ts';
+import type { Context, Transaction } from '../../src/context.ts';
 import { runTransaction } from '../../src/database/transaction.ts';
 import { findCourtPrice } from '../../src/features/availability/quoteCourtTime.ts';
+import { insertBookings } from '../../src/features/bookings/insertBookings.ts';
+import { lockClubCourts } from '../../src/features/clubCalendar/staffLocks.ts';
 import type { Club } from '../../src/features/clubs/clubSnapshots.ts';
-import { lockCourts } from '../../src/features/reservations/lockCourts.ts';
-import { reserveFreeCourts } from '../../src/features/reservations/writeReservations.ts';
+import { resolvePeriod } from '../../src/features/clubs/period.ts';
+import {
+  attachCustomers,
+  type Contact,
+  linkCustomerAccount,
+} from '../../src/features/customers/findOrCreateCustomer.ts';
+import { listReservations } from '../../src/features/reservations/readReservations.ts';
 import { PLAYER_NAMES } from './accounts.ts';
 import type { DemoData } from './demoData.ts';
 
-type DemoBooking = TimeSpan & { courtId: string; userId?: string; customerName?: string };
+type DemoBooking = TimeSpan & { courtId: string };
 
 const REFERENCE_HISTORY_DAYS = 35;
 
-/** Inserts those of `bookings` whose time is free. */
-async function insertBookings(
+/** Runs `callback` two days before the earlier of now and `instant`, with every court of `club` locked. */
+function runBeforehand(
   context: Context,
   club: Club,
-  bookings: readonly DemoBooking[],
-): Promise<void> {
-  await runTransaction(context, async (transaction) => {
-    const rows = bookings.map((booking) => ({
-      ...booking,
-      id: randomUUID(),
-      clubId: club.id,
-      source: booking.userId ? ('app' as const) : ('staff' as const),
-      status: 'confirmed' as const,
-      paymentMethod: 'cash' as const,
-      priceTetri: findCourtPrice(club, booking.courtId, booking) ?? 0,
-      freeCancellationUntil: addMinutes(booking.startsAt, -MINUTES_PER_DAY),
-      createdAt: addMinutes(
-        booking.startsAt < transaction.now ? booking.startsAt : transaction.now,
-        -2 * MINUTES_PER_DAY,
-      ),
-    }));
-    await lockCourts(
-      transaction,
+  instant: Date,
+  callback: (transaction: Transaction) => Promise<unknown>,
+) {
+  const now = context.clock.getTime();
+  const clock = { getTime: () => addMinutes(instant < now ? instant : now, -2 * MINUTES_PER_DAY) };
+  return runTransaction({ ...context, clock }, async (transaction) => {
+    await lockClubCourts(transaction, club);
+    await callback(transaction);
+  });
+}
+
+function toDraft<Booking extends DemoBooking>(club: Club, booking: Booking) {
+  return {
+    ...booking,
+    id: randomUUID(),
+    priceTetri: findCourtPrice(club, booking.courtId, booking) ?? 0,
+  };
+}
+
+/** Enters those of one date's `bookings` whose time is free. */
+function insertStaffBookings(
+  context: Context,
+  club: Club,
+  date: string,
+  bookings: readonly (DemoBooking & Contact)[],
+  createdBy: string,
+) {
+  const daySpan = resolvePeriod(club, { firstDate: date, lastDate: date });
+  return runBeforehand(context, club, daySpan.startsAt, async (transaction) => {
+    const reservations = await listReservations(
+      transaction.db,
       club.courts.map(({ id }) => id),
+      daySpan,
+      transaction.now,
     );
-    const reserved = await reserveFreeCourts(
+    const freeBookings = bookings.filter(
+      (booking) =>
+        !reservations.some(
+          (row) => row.courtId === booking.courtId && doSpansOverlap(row, booking),
+        ),
+    );
+    if (freeBookings.length === 0) return;
+    const drafts = await attachCustomers(
       transaction,
-      club.id,
-      rows.map((row) => ({ ...row, kind: 'booking', ownerId: row.id, debtorId: row.userId })),
+      { clubId: club.id },
+      freeBookings.map((booking) => toDraft(club, booking)),
     );
-    const reservedRows = rows.filter(({ id }) => reserved.some(({ ownerId }) => ownerId === id));
-    if (reservedRows.length > 0)
-      await transaction.db.insertInto('bookings').values(reservedRows).execute();
+    await insertBookings(transaction, club, { source: 'staff', createdBy }, drafts);
   });
 }
 
@@ -69,8 +96,8 @@ function generateDay(
   date: string,
   dayOffset: number,
   { getRandom }: DemoData,
-): DemoBooking[] {
-  const bookings: DemoBooking[] = [];
+): (DemoBooking & Contact)[] {
+  const bookings: (DemoBooking & Contact)[] = [];
   for (const { id: courtId } of club.courts) {
     for (const { start, end } of getOpeningIntervals(club, date)) {
       for (let minute = start; minute < end; minute += GRID_STEP_MINUTES) {
@@ -80,10 +107,11 @@ function generateDay(
           getRandom() > getBookingProbability(minute, dayOffset)
         )
           continue;
-        const customerName = PLAYER_NAMES[Math.floor(getRandom() * PLAYER_NAMES.length)];
+        const customerIndex = Math.floor(getRandom() * PLAYER_NAMES.length);
         bookings.push({
           courtId,
-          customerName,
+          customerName: PLAYER_NAMES[customerIndex] ?? null,
+          customerPhone: `+995555000${700 + customerIndex}`,
           ...createTimeSpan(resolveInstant(date, minute, club.timeZone), durationMinutes),
         });
         minute += durationMinutes - GRID_STEP_MINUTES;
@@ -102,10 +130,12 @@ export async function seedOccupancy(context: Context, demo: DemoData): Promise<v
       lastDate,
     ).entries()) {
       const bookings = generateDay(club, date, firstDayOffset + index, demo);
-      await insertBookings(
+      await insertStaffBookings(
         context,
         club,
+        date,
         bookings.filter(({ endsAt }) => endsAt <= latestEnd),
+        demo.accounts.manager.id,
       );
     }
   }
@@ -120,12 +150,18 @@ export async function seedPlayerBookings(
 ): Promise<void> {
   const courtId = club?.courts[0]?.id;
   if (!club || !courtId) throw new Error('busyClubs[0] must have a court');
-  const spans = [-3, 2].map((dayOffset) =>
-    createTimeSpan(resolveInstant(addDays(today, dayOffset), 1140, club.timeZone), 90),
-  );
-  await insertBookings(
-    context,
-    club,
-    spans.map((span) => ({ ...span, courtId, userId: accounts.player.id })),
-  );
+  const userId = accounts.player.id;
+  for (const dayOffset of [-3, 2]) {
+    const span = createTimeSpan(resolveInstant(addDays(today, dayOffset), 1140, club.timeZone), 90);
+    await runBeforehand(context, club, span.startsAt, async (transaction) => {
+      const customer = {
+        userId,
+        id: await linkCustomerAccount(transaction, { clubId: club.id }, userId),
+      };
+      const author = { source: 'app', bookerId: userId, paymentMethod: 'cash' } as const;
+      await insertBookings(transaction, club, author, [
+        toDraft(club, { ...span, courtId, customer }),
+      ]);
+    });
+  }
 }

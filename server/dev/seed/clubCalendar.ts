@@ -7,11 +7,16 @@ import {
 import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { DeskPaymentMethod } from '@padel/core/enums.ts';
+import { sql } from 'kysely';
 import type { Context } from '../../src/context.ts';
-import { isAnyOf, toJsonb } from '../../src/database/expressions.ts';
+import { runTransaction } from '../../src/database/transaction.ts';
 import { createBlock } from '../../src/features/clubCalendar/createBlock.ts';
 import { createStaffBooking } from '../../src/features/clubCalendar/createStaffBooking.ts';
 import type { CourtSpan } from '../../src/features/clubCalendar/staffQuotes.ts';
+import { isUnpaid } from '../../src/features/ledger/readLedger.ts';
+import { setNoShow } from '../../src/features/orders/cancelOrder.ts';
+import { lockOrders } from '../../src/features/orders/orderRows.ts';
+import { takePayment } from '../../src/features/orders/payeeActions.ts';
 import { listReservations } from '../../src/features/reservations/readReservations.ts';
 import type { Staff } from '../../src/http/defineRoute.ts';
 import type { DemoData } from './demoData.ts';
@@ -20,6 +25,7 @@ const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 const SERIES_WEEK_COUNT = 4;
 const DURATION_MINUTES = 60;
 const NO_SHOW_PROBABILITY = 0.04;
+const DEBT_PROBABILITY = 0.005;
 
 /** Returns today's spans on every court, nearest to `preferredMinute` first, and a test for free time. */
 async function readSchedule(
@@ -83,44 +89,29 @@ function pickPaymentMethod(random: number): DeskPaymentMethod {
   return random < 0.85 ? 'cash' : 'transfer';
 }
 
-/** Marks each staff booking that has ended as paid in full or as a no-show. */
+/** Records each booking that has ended as paid in full, except a few no-shows and debts at the reference club. */
 async function seedDeskPayments(
-  { db, clock }: Context,
+  context: Context,
   { getRandom }: DemoData,
   staff: Staff,
 ): Promise<void> {
-  const bookings = await db
-    .selectFrom('bookings')
-    .select(['id as bookingId', 'priceTetri as amountTetri', 'endsAt as createdAt'])
-    .where((eb) => eb.and({ clubId: staff.clubId, source: 'staff', status: 'confirmed' }))
-    .where('endsAt', '<=', clock.getTime())
-    .orderBy('startsAt')
-    .execute();
-  const { missed = [], paid = [] } = Object.groupBy(bookings, () =>
-    getRandom() < NO_SHOW_PROBABILITY ? 'missed' : 'paid',
-  );
-  const payments = paid.map((booking) => ({ ...booking, method: pickPaymentMethod(getRandom()) }));
-  const changes = payments.map(({ bookingId, createdAt, ...params }) => ({
-    bookingId,
-    createdAt,
-    actorId: staff.userId,
-    action: 'paid' as const,
-    params: toJsonb(params),
-  }));
-  const updateBookings = (rows: typeof bookings) =>
-    db.updateTable('bookings').where(
-      isAnyOf(
-        'id',
-        rows.map(({ bookingId }) => bookingId),
-      ),
+  const actorId = staff.userId;
+  await runTransaction(context, async (transaction) => {
+    const orders = await lockOrders(
+      transaction,
+      sql`kind = 'booking' and ${isUnpaid(transaction.now)}`,
     );
-
-  await db.insertInto('deskPayments').values(payments).execute();
-  await db.insertInto('bookingChanges').values(changes).execute();
-  await updateBookings(paid)
-    .set((eb) => ({ deskPaidTetri: eb.ref('priceTetri') }))
-    .execute();
-  await updateBookings(missed).set({ isNoShow: true }).execute();
+    for (const order of orders) {
+      const pastTransaction = { ...transaction, now: order.endsAt };
+      const isTypical = order.clubId !== staff.clubId || order.bookerId !== null;
+      if (!isTypical && getRandom() < NO_SHOW_PROBABILITY)
+        await setNoShow(pastTransaction, order, true, actorId);
+      else if (isTypical || getRandom() > DEBT_PROBABILITY) {
+        const payment = { amountTetri: order.dueTetri, method: pickPaymentMethod(getRandom()) };
+        await takePayment(pastTransaction, order, { payee: 'club', actorId }, payment);
+      }
+    }
+  });
 }
 
 export async function seedClubCalendar(context: Context, demo: DemoData): Promise<void> {

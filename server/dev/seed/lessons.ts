@@ -2,8 +2,8 @@ import { addDays, addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.t
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { PaymentMethod } from '@padel/core/enums.ts';
 import type { Context } from '../../src/context.ts';
-import { recordCashPayment } from '../../src/features/coaches/lessons/coachActions.ts';
-import { createLesson } from '../../src/features/coaches/lessons/createLesson.ts';
+import { setCashPayment } from '../../src/features/lessons/coachActions.ts';
+import { createLesson } from '../../src/features/lessons/createLesson.ts';
 import { recordPaymentStatus } from '../../src/features/payments/paymentStatus.ts';
 import type { SessionUser } from '../../src/http/defineRoute.ts';
 import type { DemoData } from './demoData.ts';
@@ -34,8 +34,9 @@ export async function seedLessons(
       paymentMethod,
       expectedPriceTetri: lessonType.priceTetri + COURT_PRICE_TETRI,
     });
-    if (payment) await recordPaymentStatus(pastContext, { ...payment, userId: student.id }, 'paid');
-    else await recordCashPayment(context, { coachId: accounts.coach.id, lessonId }, true);
+    if (payment)
+      await recordPaymentStatus(pastContext, { ...payment, payerId: student.id }, 'paid');
+    else await setCashPayment(context, { coachId: accounts.coach.id, lessonId }, true);
   }
 
   for (const [index, dayOffset] of PAST_DAY_OFFSETS.entries())

@@ -82,12 +82,12 @@ async function insertDemoTournament(context: Context, demo: DemoData, plan: Demo
   );
   const pastContext = { ...context, clock: { getTime: () => createdAt } };
 
-  const { courts } = await getTournamentQuote(pastContext, organiser, club.id, settings);
+  const { courts } = await getTournamentQuote(pastContext, organiser.id, club.id, settings);
   const courtIds = courts
     .filter(({ refusal }) => !refusal)
     .slice(0, settings.maxPlayers / PLAYERS_PER_GAME)
     .map(({ id }) => id);
-  const { id } = await createTournament(pastContext, organiser, { ...settings, courtIds });
+  const { id } = await createTournament(pastContext, organiser.id, { ...settings, courtIds });
   const playContext = dayOffset < 0 ? { ...context, clock: { getTime: () => startsAt } } : context;
   await runTransaction(playContext, async (transaction) => {
     const tournament = await lockTournament(transaction, id);

@@ -1,4 +1,5 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import type { Database } from './schema.ts';
 
 /** pg would send an array as a PostgreSQL array, so a `jsonb` value is serialized here. */
 export function toJsonb<Value>(value: Value): RawBuilder<Value> {
@@ -17,4 +18,8 @@ export function isAnyOf(
 export function containsText(column: string, text: string): RawBuilder<SqlBool> {
   const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
   return text ? sql`${sql.ref(column)} ilike ${pattern}` : sql`true`;
+}
+
+export async function selectValue<Value>(db: Database, expression: RawBuilder<Value>) {
+  return (await db.selectNoFrom(expression.as('value')).executeTakeFirstOrThrow()).value;
 }

@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import { type Migration, Migrator } from 'kysely/migration';
+import { StartupError } from '../StartupError.ts';
 import { runWithClient } from './connection.ts';
 
 const MIGRATION_DIRECTORY = join(import.meta.dirname, 'migrations');
@@ -19,9 +20,13 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
-/** Applies the pending migrations in one transaction, under the migrator's advisory lock. */
-export function migrateDatabase(databaseUrl: string): Promise<void> {
+/**
+ * Applies the pending migrations in one transaction, under the migrator's advisory lock and with no
+ * statement timeout. A migration reads `now` from the setting `migration.now`.
+ */
+export function migrateDatabase(databaseUrl: string, now = new Date()): Promise<void> {
   return runWithClient(databaseUrl, async (client) => {
+    await client.query("select set_config('migration.now', $1, false)", [now.toISOString()]);
     const connection = Object.assign(client, { release: () => {} });
     const pool = {
       connect: () => Promise.resolve(connection),
@@ -29,7 +34,14 @@ export function migrateDatabase(databaseUrl: string): Promise<void> {
       options: {},
     };
     const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
-    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-    if (error) throw new Error('Database migration failed', { cause: error });
+    const { error, results } = await new Migrator({
+      db,
+      provider: { getMigrations },
+    }).migrateToLatest();
+    if (!error) return;
+    const migrationName = results?.find(({ status }) => status === 'Error')?.migrationName;
+    throw new StartupError(
+      `Migration ${migrationName ?? 'of the database'} failed, and nothing was changed: ${(error as Error).message}`,
+    );
   });
 }

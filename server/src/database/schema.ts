@@ -2,12 +2,13 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
 import type { BookingTables } from './tables/bookings.ts';
 import type { ClubCalendarTables } from './tables/clubCalendar.ts';
-import type { ClubDataTables } from './tables/clubData.ts';
+import type { ClubImportTables } from './tables/clubImport.ts';
 import type { ClubTables } from './tables/clubs.ts';
 import type { ClubSettingsTables } from './tables/clubSettings.ts';
 import type { CoachTables } from './tables/coaches.ts';
 import type { MatchTables } from './tables/matches.ts';
 import type { ModerationTables } from './tables/moderation.ts';
+import type { OrderTables } from './tables/orders.ts';
 import type { PushReceiptTables } from './tables/pushReceipts.ts';
 import type { SlotAlertTables } from './tables/slotAlerts.ts';
 import type { TournamentTables } from './tables/tournaments.ts';
@@ -23,7 +24,8 @@ export interface Tables
     SlotAlertTables,
     ClubSettingsTables,
     ClubCalendarTables,
-    ClubDataTables,
+    ClubImportTables,
+    OrderTables,
     ModerationTables,
     PushReceiptTables {}
 

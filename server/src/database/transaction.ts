@@ -14,6 +14,7 @@ async function attemptTransaction<Result>(
     const transaction: Transaction = {
       db,
       now: context.clock.getTime(),
+      orderHandlers: context.orderHandlers,
       emitEvent: async (name, event) => {
         for (const handlers of context.eventHandlers) await handlers[name]?.(transaction, event);
       },

@@ -10,10 +10,13 @@ import { clubReportsFeature } from './clubReports/index.ts';
 import { clubsFeature } from './clubs/index.ts';
 import { clubSettingsFeature } from './clubSettings/index.ts';
 import { coachesFeature } from './coaches/index.ts';
+import { customersFeature } from './customers/index.ts';
+import { lessonsFeature } from './lessons/index.ts';
 import { linkPreviewsFeature } from './linkPreviews/index.ts';
 import { matchesFeature } from './matches/index.ts';
 import { moderationFeature } from './moderation/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
+import { ordersFeature } from './orders/index.ts';
 import { paymentsFeature } from './payments/index.ts';
 import { photosFeature } from './photos/index.ts';
 import { playersFeature } from './players/index.ts';
@@ -32,11 +35,14 @@ export const features: readonly Feature[] = [
   authFeature,
   clubsFeature,
   availabilityFeature,
+  customersFeature,
+  ordersFeature,
   bookingsFeature,
   profilesFeature,
   matchesFeature,
   tournamentsFeature,
   coachesFeature,
+  lessonsFeature,
   slotAlertsFeature,
   playersFeature,
   clubSettingsFeature,

@@ -69,7 +69,7 @@ async function claimKey(
  * Runs `insertResource` in a transaction with a new id, and returns that id. A repeated
  * `Idempotency-Key` returns the first id instead and writes nothing.
  */
-export function createIdempotently(
+export function runIdempotentWrite(
   context: Context,
   request: IdempotentRequest | undefined,
   insertResource: (transaction: Transaction, resourceId: string) => Promise<unknown>,

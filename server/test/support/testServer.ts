@@ -42,12 +42,14 @@ export async function listenOnLoopback(dependencies) {
 async function deleteAllRows(db) {
   const { rows } = await sql`
     select tablename from pg_tables
-    where schemaname = 'public' and tablename <> 'cities' and tablename not like 'kysely%'`.execute(
-    db,
-  );
+    where schemaname = 'public' and tablename not in ('cities', 'phone_hash_key')
+      and tablename not like 'kysely%'`.execute(db);
   // Deleting checks foreign keys row by row, which times out after a large import.
   if (await db.selectFrom('bookings').select('id').offset(1000).limit(1).executeTakeFirst())
     await sql.raw(`truncate ${rows.map(({ tablename }) => tablename).join(', ')}`).execute(db);
+  // These two refuse a `delete`.
+  if (await db.selectFrom('charges').select('id').limit(1).executeTakeFirst())
+    await sql`truncate charges, ledger_entries`.execute(db);
   // One statement, so that foreign keys are checked after every table is empty.
   const deletions = rows.map(
     ({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`,

@@ -51,12 +51,8 @@ export default {
     findCourt: 'Find a court',
   },
   errors: {
-    banned_from_club: "This club doesn't accept your bookings. Please contact the club.",
-    unpaid_limit_reached:
-      "You've reached this club's limit of unpaid bookings ({{maxUnpaidBookings}}). Pay by card or cancel one.",
     booking_started: 'This booking has already started.',
     booking_in_tournament: 'A tournament uses this booking. Cancel the tournament first.',
-    free_cancellation_ended: 'Free cancellation has just ended, so nothing was cancelled.',
   },
   messages: {
     bookings: {

@@ -3,16 +3,10 @@ export default {
     external_club_has_no_calendar:
       'This club takes its bookings outside the app, so it has no calendar here.',
     booking_court_archived: 'This court is archived and takes no new bookings.',
-    booking_not_confirmed: 'This booking is cancelled or is still awaiting its card payment.',
-    booking_not_started: "This booking hasn't started yet.",
     booking_sport_mismatch: 'Choose a court for the same sport.',
     booking_price_required:
       'This time is outside opening hours or has no price. Enter a price to book it anyway.',
-    booking_price_below_card_payment:
-      "The price can't be lower than the {{cardPaidTetri, price}} paid by card.",
     series_conflict: "Some of these weeks aren't free. Nothing was booked.",
-    desk_payment_exceeds_due: 'Only {{maxTetri, price}} is due.',
-    desk_return_exceeds_paid: 'Only {{maxTetri, price}} was paid at the desk.',
     block_span_invalid: 'A block must end after it starts, and last at most {{maxDays}} days.',
   },
   adminActions: {

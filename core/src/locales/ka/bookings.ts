@@ -54,12 +54,8 @@ export default {
     findCourt: 'კორტის პოვნა',
   },
   errors: {
-    banned_from_club: 'ეს კლუბი თქვენს ჯავშნებს არ იღებს. დაუკავშირდით კლუბს.',
-    unpaid_limit_reached:
-      'ამ კლუბში გადაუხდელი ჯავშნების ლიმიტი ({{maxUnpaidBookings}}) ამოწურეთ. გადაიხადეთ ბარათით ან გააუქმეთ ერთ-ერთი.',
     booking_started: 'ამ ჯავშნის დრო უკვე დადგა.',
     booking_in_tournament: 'ამ ჯავშანს ტურნირი იყენებს. ჯერ ტურნირი გააუქმეთ.',
-    free_cancellation_ended: 'უფასო გაუქმების ვადა ახლახან ამოიწურა, ამიტომ არაფერი გაუქმებულა.',
   },
   messages: {
     bookings: {

@@ -6,16 +6,10 @@ export default {
     external_club_has_no_calendar:
       'ეს კლუბი ჯავშნებს აპის გარეთ იღებს, ამიტომ აქ კალენდარი არ აქვს.',
     booking_court_archived: 'ეს კორტი დაარქივებულია და ახალ ჯავშნებს არ იღებს.',
-    booking_not_confirmed: 'ეს ჯავშანი გაუქმებულია ან ჯერ ბარათით გადახდას ელოდება.',
-    booking_not_started: 'ეს ჯავშანი ჯერ არ დაწყებულა.',
     booking_sport_mismatch: 'აირჩიეთ იმავე სპორტის კორტი.',
     booking_price_required:
       'ეს დრო სამუშაო საათების გარეთაა ან ფასი არ აქვს. დასაჯავშნად მიუთითეთ ფასი.',
-    booking_price_below_card_payment:
-      'ფასი ბარათით გადახდილზე ({{cardPaidTetri, price}}) ნაკლები ვერ იქნება.',
     series_conflict: 'ზოგიერთი კვირა დაკავებულია. არაფერი დაჯავშნილა.',
-    desk_payment_exceeds_due: 'გადასახდელია მხოლოდ {{maxTetri, price}}.',
-    desk_return_exceeds_paid: 'კლუბში გადახდილია მხოლოდ {{maxTetri, price}}.',
     block_span_invalid:
       'დაბლოკვა დაწყების შემდეგ უნდა დასრულდეს და მაქსიმუმ {{maxDays}} დღე გაგრძელდეს.',
   },

@@ -54,12 +54,8 @@ export default {
     findCourt: 'Найти корт',
   },
   errors: {
-    banned_from_club: 'Клуб не принимает ваши брони. Свяжитесь с клубом.',
-    unpaid_limit_reached:
-      'Достигнут лимит неоплаченных броней в клубе ({{maxUnpaidBookings}}). Оплатите картой или отмените одну.',
     booking_started: 'Время этой брони уже наступило.',
     booking_in_tournament: 'Эта бронь занята турниром. Сначала отмените турнир.',
-    free_cancellation_ended: 'Срок бесплатной отмены только что истёк, поэтому ничего не отменено.',
   },
   messages: {
     bookings: {

@@ -6,16 +6,10 @@ export default {
     external_club_has_no_calendar:
       'Этот клуб принимает бронирования вне приложения, поэтому календаря здесь нет.',
     booking_court_archived: 'Этот корт в архиве и не принимает новые бронирования.',
-    booking_not_confirmed: 'Бронирование отменено или ещё ждёт оплаты картой.',
-    booking_not_started: 'Это бронирование ещё не началось.',
     booking_sport_mismatch: 'Выберите корт для того же вида спорта.',
     booking_price_required:
       'Это время вне часов работы или без цены. Укажите цену, чтобы всё равно забронировать.',
-    booking_price_below_card_payment:
-      'Цена не может быть ниже оплаченных картой {{cardPaidTetri, price}}.',
     series_conflict: 'Некоторые недели заняты. Ничего не забронировано.',
-    desk_payment_exceeds_due: 'К оплате только {{maxTetri, price}}.',
-    desk_return_exceeds_paid: 'В клубе оплачено только {{maxTetri, price}}.',
     block_span_invalid: 'Конец должен быть позже начала, а срок не больше {{maxDays}} дней.',
   },
   adminActions: {

@@ -11,11 +11,13 @@ import coachConsole from './coachConsole.ts';
 import coaches from './coaches.ts';
 import common from './common.ts';
 import courts from './courts.ts';
+import customers from './customers.ts';
 import legal from './legal.ts';
 import lessons from './lessons.ts';
 import matches from './matches.ts';
 import moderation from './moderation.ts';
 import notifications from './notifications.ts';
+import orders from './orders.ts';
 import payments from './payments.ts';
 import players from './players.ts';
 import privacy from './privacy.ts';
@@ -33,6 +35,8 @@ export default [
   notifications,
   courts,
   payments,
+  customers,
+  orders,
   bookings,
   telegram,
   legal,

@@ -54,13 +54,8 @@ export default {
     findCourt: 'Знайти корт',
   },
   errors: {
-    banned_from_club: 'Клуб не приймає ваші бронювання. Зв’яжіться з клубом.',
-    unpaid_limit_reached:
-      'Досягнуто ліміту несплачених бронювань у клубі ({{maxUnpaidBookings}}). Сплатіть карткою або скасуйте одне.',
     booking_started: 'Час цього бронювання вже настав.',
     booking_in_tournament: 'Це бронювання зайняте турніром. Спочатку скасуйте турнір.',
-    free_cancellation_ended:
-      'Термін безкоштовного скасування щойно минув, тому нічого не скасовано.',
   },
   messages: {
     bookings: {

@@ -6,16 +6,10 @@ export default {
     external_club_has_no_calendar:
       'Цей клуб приймає бронювання поза застосунком, тому календаря тут немає.',
     booking_court_archived: 'Цей корт в архіві й не приймає нових бронювань.',
-    booking_not_confirmed: 'Бронювання скасовано або ще чекає на оплату карткою.',
-    booking_not_started: 'Це бронювання ще не почалося.',
     booking_sport_mismatch: 'Виберіть корт для того самого виду спорту.',
     booking_price_required:
       'Цей час поза годинами роботи або без ціни. Вкажіть ціну, щоб усе одно забронювати.',
-    booking_price_below_card_payment:
-      'Ціна не може бути нижчою за сплачені карткою {{cardPaidTetri, price}}.',
     series_conflict: 'Деякі тижні зайняті. Нічого не заброньовано.',
-    desk_payment_exceeds_due: 'До сплати лише {{maxTetri, price}}.',
-    desk_return_exceeds_paid: 'У клубі сплачено лише {{maxTetri, price}}.',
     block_span_invalid:
       'Кінець має бути пізніше за початок, а строк не довший за {{maxDays}} днів.',
   },

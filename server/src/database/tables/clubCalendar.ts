@@ -1,10 +1,9 @@
 import type { BookingHistoryEntry } from '@padel/core/contract/clubBookings.ts';
-import type { DeskPaymentMethod } from '@padel/core/enums.ts';
 import type { Generated } from 'kysely';
 import type { ReservationKind } from './bookings.ts';
 
 export type ClubCalendarTables = {
-  /** Changes by staff. A booking's creation and cancellation are columns of `bookings`. */
+  /** Changes by staff. A booking's creation and cancellation are columns of `orders`. */
   bookingChanges: {
     id: Generated<number>;
     bookingId: string;
@@ -15,17 +14,6 @@ export type ClubCalendarTables = {
     createdAt: Date;
   };
   /** The span is the requested one. The block's rows in `reservations` hold the time that it occupies. */
-  /** A negative amount is money handed back. An event's rows sum to its `deskPaidTetri`. */
-  eventPayments: {
-    id: Generated<number>;
-    clubId: string;
-    /** The id of the lesson or tournament. */
-    ownerId: string;
-    actorId: string;
-    amountTetri: number;
-    method: DeskPaymentMethod;
-    createdAt: Date;
-  };
   courtBlocks: {
     id: string;
     clubId: string;

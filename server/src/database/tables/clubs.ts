@@ -31,11 +31,12 @@ export type ClubTables = {
     weeklyHoursHistory: Generated<History<WeeklyHours>>;
     bookingHorizonDays: Generated<number>;
     freeCancellationHours: Generated<number>;
+    chargesLateCancellations: Generated<boolean>;
     maxUnpaidBookings: Generated<number>;
     createdAt: Date;
   };
   clubStaff: { clubId: string; userId: string; role: ClubRole; createdAt: Date };
-  clubBans: { clubId: string; userId: string; createdAt: Date };
+  clubBans: { clubId: string; phoneHash: Buffer; createdAt: Date };
   hoursOverrides: { clubId: string; date: string; intervals: Interval[] };
   courts: {
     id: Generated<string>;

@@ -1,8 +1,7 @@
 import type { ApplicationStatus, CoachApplication } from '@padel/core/contract/coaches.ts';
-import type { LessonCancellationReason } from '@padel/core/contract/lessons.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import type { LessonKind } from '@padel/core/domain/lessons.ts';
-import type { BookingDurationMinutes, Language, PaymentMethod, Sport } from '@padel/core/enums.ts';
+import type { BookingDurationMinutes, Language, Sport } from '@padel/core/enums.ts';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export type CoachTables = {
@@ -40,8 +39,9 @@ export type CoachTables = {
     durationMinutes: BookingDurationMinutes;
     priceTetri: number;
   };
+  /** What a lesson adds to its order, whose lock also covers this row. */
   lessons: {
-    id: Generated<string>;
+    id: string;
     coachId: string;
     lessonTypeId: string | null;
     kind: LessonKind;
@@ -49,29 +49,13 @@ export type CoachTables = {
     clubId: string;
     /** Null at an external club. */
     courtId: string | null;
-    /** The student. Null if the coach entered the lesson: it reaches an account by `customerPhone`. */
-    userId: string | null;
-    customerName: string | null;
-    customerPhone: string | null;
     /** Visible only to the coach. */
     note: Generated<string>;
     startsAt: Date;
     endsAt: Date;
-    coachPriceTetri: number;
-    courtPriceTetri: number;
-    /** The part of `courtPriceTetri` that the club's desk has received. */
-    deskPaidTetri: Generated<number>;
-    paymentMethod: PaymentMethod;
-    isPaidInCash: Generated<boolean>;
-    /** Readers derive `completed`, and `cancelled` after `expiresAt`, from the clock. */
-    status: 'held' | 'requested' | 'confirmed' | 'cancelled';
-    expiresAt: Date | null;
-    freeCancellationUntil: Date;
-    cancellationReason: LessonCancellationReason | null;
+    /** False once the lesson is cancelled. */
+    reservesCoach: Generated<boolean>;
     isReminded: Generated<boolean>;
-    /** When the lesson reached the coach. Null for an unpaid checkout, which the coach never sees. */
-    submittedAt: Date | null;
-    createdAt: Date;
   };
   verifications: {
     id: Generated<string>;

@@ -12,9 +12,6 @@ export type TournamentTables = {
     organiserId: string;
     /** In the club's display order. The first is the top court. */
     courtIds: string[];
-    /** The price of the tournament's own reservations. Adopted bookings keep theirs. */
-    courtPriceTetri: Generated<number>;
-    deskPaidTetri: Generated<number>;
     sport: Sport;
     startsAt: Date;
     endsAt: Date;

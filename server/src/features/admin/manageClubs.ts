@@ -2,7 +2,7 @@ import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { AdminAction } from '@padel/core/i18n/catalog.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import { listManagerIds } from '../clubs/staff.ts';
@@ -31,7 +31,7 @@ export function addExternalClub(
   club: RouteBody<'POST /admin/clubs'>,
   idempotency?: IdempotentRequest,
 ): Promise<string> {
-  return createIdempotently(context, idempotency, async (transaction, id) => {
+  return runIdempotentWrite(context, idempotency, async (transaction, id) => {
     await lockActingUser(transaction, adminId);
     await insertPendingClub(transaction, { ...club, id, kind: 'external' });
     await recordClubAction({ ...transaction, adminId }, 'externalClubAdded', id);

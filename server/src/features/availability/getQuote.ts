@@ -93,7 +93,7 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
     };
   });
 
-  const { freeCancellationHours } = club;
+  const { freeCancellationHours, chargesLateCancellations } = club;
   const deadline = computeClubDeadline(startsAt, club);
   return {
     club,
@@ -102,6 +102,7 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
     startsAt: formatMinute(requestedStart),
     options,
     freeCancellationHours,
+    chargesLateCancellations,
     freeCancellationUntil:
       deadline > addMinutes(now, CANCELLATION_GRACE_MINUTES)
         ? formatTimestamp(deadline, club.timeZone)

@@ -1,5 +1,5 @@
 import { defineRoute } from '../../http/defineRoute.ts';
-import { getBookingCalendarEvent } from './calendarEvent.ts';
+import { getBookingCalendarFile } from './calendarFile.ts';
 import { cancelOwnBooking } from './cancelBooking.ts';
 import { createBooking } from './createBooking.ts';
 import { getOwnBooking, listOwnBookings } from './readBookings.ts';
@@ -12,20 +12,19 @@ export const bookingRoutes = [
   }),
   defineRoute('GET /bookings', {
     access: 'user',
-    handler: ({ context, user, query }) => listOwnBookings(context, user, query),
+    handler: ({ context, user, query }) => listOwnBookings(context, user.id, query),
   }),
   defineRoute('GET /bookings/:bookingId', {
     access: 'user',
-    handler: ({ context, user, params }) => getOwnBooking(context, user, params.bookingId),
+    handler: ({ context, user, params }) => getOwnBooking(context, user.id, params.bookingId),
   }),
   defineRoute('GET /bookings/:bookingId/calendar-event', {
     access: 'user',
-    handler: ({ context, user, params }) =>
-      getBookingCalendarEvent(context, user, params.bookingId),
+    handler: ({ context, user, params }) => getBookingCalendarFile(context, user, params.bookingId),
   }),
   defineRoute('POST /bookings/:bookingId/cancellation', {
     access: 'user',
     handler: ({ context, user, params, body }) =>
-      cancelOwnBooking(context, user, params.bookingId, body),
+      cancelOwnBooking(context, user.id, params.bookingId, body),
   }),
 ];

@@ -1,14 +1,14 @@
-// The rules of a change by staff. Nothing here reads or writes the database.
 import type { RouteBody } from '@padel/core/contract/types.ts';
+import { type Ledger, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { computeClubDeadline } from '@padel/core/domain/cancellation.ts';
-import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
 import { createTimeSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { isMovable } from '@padel/core/domain/staffBookings.ts';
-import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import { ApiError } from '../../http/ApiError.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
-import { normalizePhone } from '../users/phoneNumbers.ts';
 import type { ClubBookingRow } from './bookingRows.ts';
-import { assertStaffCanBook, type CourtSpan, findChangedPrice } from './staffQuotes.ts';
+import { assertStaffCanBook, type CourtSpan, planBookingCharges } from './staffQuotes.ts';
+
+// The rules of a change by staff. Nothing here reads or writes the database.
 
 export type BookingUpdate = RouteBody<'PATCH /clubs/:clubId/bookings/:bookingId'>;
 
@@ -42,44 +42,30 @@ function applySpan(
     if (booking.endsAt > now && target.endsAt <= now)
       throw new ApiError('slot_started', { field: 'startsAt' });
   }
-  const priceTetri = update.priceTetri ?? findChangedPrice(club, booking, target);
-  if (priceTetri === undefined)
-    throw new ApiError('booking_price_required', { field: 'priceTetri' });
   const clubDeadline = computeClubDeadline(startsAt, club);
   return {
     ...booking,
     ...target,
-    priceTetri,
     isNoShow: booking.isNoShow && startsAt <= now,
     freeCancellationUntil:
       clubDeadline > booking.freeCancellationUntil ? clubDeadline : booking.freeCancellationUntil,
   };
 }
 
-/** Returns `booking` as `update` leaves it, or throws the reason that the update is refused. */
+/** Returns `booking` as `update` leaves it and the charges to add, or throws the reason that it is refused. */
 export function applyBookingUpdate(
   club: Club,
-  booking: ClubBookingRow,
+  booking: ClubBookingRow & Ledger,
   update: BookingUpdate,
   now: Date,
-): ClubBookingRow {
+) {
   if (booking.status !== 'confirmed') throw new ApiError('booking_not_confirmed');
-  for (const field of ['customerName', 'customerPhone'] as const) {
-    if (booking.userId && update[field] !== undefined)
-      throw createValidationError(field, 'must be absent for a booking made in the app');
-  }
-  const rescheduled = applySpan(club, booking, update, now);
-  const { priceTetri, customerName, customerPhone, note } = { ...rescheduled, ...update };
-  const cardPaidTetri = getCardPaidTetri(booking);
-  if (priceTetri < cardPaidTetri)
-    throw new ApiError('booking_price_below_card_payment', { field: 'priceTetri', cardPaidTetri });
+  const movedBooking = applySpan(club, booking, update, now);
+  const charges = planBookingCharges(club, booking, movedBooking, update);
+  if (!charges) throw new ApiError('booking_price_required', { field: 'extensionPriceTetri' });
+  const priceTetri = booking.priceTetri + sumAmounts(charges);
   return {
-    ...rescheduled,
-    priceTetri,
-    customerName,
-    customerPhone: update.customerPhone
-      ? normalizePhone(update.customerPhone, 'customerPhone')
-      : customerPhone,
-    note,
+    charges,
+    newBooking: { ...movedBooking, priceTetri, note: update.note ?? booking.note },
   };
 }

@@ -5,9 +5,10 @@ import type { Context } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import { assertHasCourts, getCourt, type Club } from '../clubs/clubSnapshots.ts';
+import { assertHasCourts, type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { selectOrders } from '../orders/orderRows.ts';
 import { listReservations } from '../reservations/readReservations.ts';
-import { toCalendarEntries, type Reservation } from './calendarEntries.ts';
+import { type Reservation, toCalendarEntries } from './calendarEntries.ts';
 
 export type BlockArea = TimeSpan & Readonly<{ courtIds: readonly string[] }>;
 
@@ -25,7 +26,7 @@ export function assertBlockArea(club: Club, area: BlockArea): void {
 }
 
 /**
- * Returns those of `ownerIds` that are a started tournament or a booking that it adopted.
+ * Returns those of `ownerIds` that are a started tournament or a booking linked to one.
  * These divide a tournament's time between them, so their own start times may still be ahead.
  */
 async function listOwnerIdsInPlay(
@@ -103,13 +104,24 @@ export async function toCancellations(
     context.clock.getTime(),
   );
   const entries = allEntries.filter((entry) => entry.kind !== 'block');
-  const customerIds = entries.flatMap(({ customerId }) => customerId ?? []);
-  const users = await listReachableUsers(context, customerIds);
-  const userById = new Map<string | null, (typeof users)[number]>(
-    users.map((user) => [user.id, user]),
+  const orders = await selectOrders(context.db)
+    .where(
+      isAnyOf(
+        'orders.id',
+        entries.map(({ id }) => id),
+      ),
+    )
+    .execute();
+  const users = await listReachableUsers(
+    context,
+    orders.flatMap(({ userId }) => userId ?? []),
+  );
+  const userById = new Map(users.map((user) => [user.id, user]));
+  const userByOrderId = new Map(
+    orders.map(({ id, userId }) => [id, userId && userById.get(userId)]),
   );
   return entries.map((entry) => {
-    const user = userById.get(entry.customerId);
+    const user = userByOrderId.get(entry.id);
     return {
       entry,
       courtName: getCourt(club, entry.courtId).name,

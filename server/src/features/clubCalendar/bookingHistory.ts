@@ -1,9 +1,14 @@
 import type { BookingHistoryEntry } from '@padel/core/contract/clubBookings.ts';
+import { isRestorable } from '@padel/core/domain/cancellation.ts';
+import type { CancellationReason } from '@padel/core/domain/orders.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { toJsonb } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
+import { getLedger } from '../ledger/readLedger.ts';
+import { listTransfers } from '../ledger/transfers.ts';
 
 export type BookingChange = Pick<BookingHistoryEntry, 'action'> &
   Partial<Pick<BookingHistoryEntry, 'params'>>;
@@ -15,13 +20,11 @@ const CREATION_ACTIONS = {
   staff: 'bookedByStaff',
   import: 'imported',
 } as const;
-const CANCELLATION_ACTIONS = {
-  club: 'cancelledByClub',
-  player: 'cancelledByCustomer',
-  hold_replaced: 'cancelledByCustomer',
-  hold_expired: 'notPaidInTime',
-  payment_failed: 'notPaidInTime',
-} as const;
+
+function getCancellationAction(cancellationReason: CancellationReason) {
+  if (isRestorable({ cancellationReason })) return 'notPaidInTime';
+  return cancellationReason === 'club' ? 'cancelledByClub' : 'cancelledByCustomer';
+}
 
 export async function logBookingChange(
   { db, now }: Transaction,
@@ -35,7 +38,7 @@ export async function logBookingChange(
     .execute();
 }
 
-/** Returns the creation, every change by staff and any cancellation, oldest first. */
+/** Returns the creation, every change by staff, every desk payment and any cancellation, oldest first. */
 export async function listBookingHistory(
   db: Database,
   club: Club,
@@ -43,10 +46,15 @@ export async function listBookingHistory(
 ): Promise<BookingHistoryEntry[]> {
   const booking = await db
     .selectFrom('bookings')
-    .leftJoin('users as creator', 'creator.id', 'bookings.createdBy')
-    .leftJoin('users as canceller', 'canceller.id', 'bookings.cancelledBy')
-    .select(['source', 'bookings.createdAt', 'createdBy', 'cancelledAt', 'cancellationReason'])
+    .innerJoin('orders', 'orders.id', 'bookings.id')
+    .leftJoin('users as creator', 'creator.id', 'createdBy')
+    .leftJoin('users as canceller', 'canceller.id', 'cancelledBy')
+    .select(['source', 'orders.createdAt', 'createdBy', 'cancelledAt', 'cancellationReason'])
     .select(['creator.displayName as creatorName', 'canceller.displayName as cancellerName'])
+    .select(
+      sql<boolean | null>`cancellation_reason = 'club' or cancelled_by in (
+      select user_id from club_staff where club_id = orders.club_id)`.as('isCancelledByStaff'),
+    )
     .where('bookings.id', '=', bookingId)
     .executeTakeFirstOrThrow();
   const changes = await db
@@ -57,6 +65,10 @@ export async function listBookingHistory(
     .orderBy('bookingChanges.id')
     .execute();
 
+  const deskTransfers = listTransfers((await getLedger(db, bookingId)).entries).filter(
+    ({ receivedBy }) => receivedBy === 'club',
+  );
+
   const rows: HistoryRow[] = [
     {
       action: CREATION_ACTIONS[booking.source],
@@ -64,12 +76,17 @@ export async function listBookingHistory(
       createdAt: booking.createdAt,
     },
     ...changes.map(({ displayName, ...change }) => ({ ...change, actor: { displayName } })),
+    ...deskTransfers.map(({ amountTetri, method, actor, occurredAt }): HistoryRow => ({
+      action: amountTetri > 0 ? 'paid' : 'paymentReturned',
+      params: { amountTetri: Math.abs(amountTetri), method },
+      actor,
+      createdAt: new Date(occurredAt),
+    })),
   ];
   if (booking.cancellationReason && booking.cancelledAt) {
     rows.push({
-      action: CANCELLATION_ACTIONS[booking.cancellationReason],
-      // The account that cancelled a staff booking under its phone number stays unnamed.
-      actor: booking.cancellationReason === 'club' ? { displayName: booking.cancellerName } : null,
+      action: getCancellationAction(booking.cancellationReason),
+      actor: booking.isCancelledByStaff ? { displayName: booking.cancellerName } : null,
       createdAt: booking.cancelledAt,
     });
   }

@@ -1,4 +1,5 @@
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
+import { CHARGE_KINDS } from '@padel/core/domain/billing/ledger.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -6,9 +7,12 @@ import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { ReservationKind } from '../../database/tables/bookings.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
-import { listLessonDetails } from '../coaches/reservationDetails.ts';
-import { listTournamentDetails } from '../tournaments/reservationDetails.ts';
-import { selectBookingDetails, toBookingDetails } from './bookingRows.ts';
+import { selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
+import { selectLessons } from '../lessons/lessonViews.ts';
+import { selectOrders } from '../orders/orderRows.ts';
+import { CUSTOMER_COLUMNS, getDeskAmounts, toOrderCustomer } from '../orders/orderState.ts';
+import { ENTRY_COUNT } from '../tournaments/listTournaments.ts';
+import { selectClubBookings, toBookingEntry } from './bookingRows.ts';
 
 export type Reservation = TimeSpan &
   Readonly<{ kind: ReservationKind; ownerId: string; courtId: string }>;
@@ -17,30 +21,74 @@ type OmitCourtTime<Entry> = Entry extends unknown
   ? Omit<Entry, 'courtId' | 'startsAt' | 'endsAt'>
   : never;
 type Owner = OmitCourtTime<CalendarEntry>;
+type OwnerQuery = Readonly<{ db: Database; club: Club; ownerIds: readonly string[]; now: Date }>;
 
 const selectBookingsById = prepareQuery((db, bind: Bind<{ ownerIds: readonly string[] }>) =>
-  selectBookingDetails(db).where(isAnyOf('bookings.id', bind('ownerIds'))),
+  selectClubBookings(db).where(isAnyOf('orders.id', bind('ownerIds'))),
 );
 
-async function listOwners(
-  db: Database,
-  { kind, ownerIds }: { kind: ReservationKind; ownerIds: readonly string[] },
-  now: Date,
-): Promise<Owner[]> {
-  if (kind === 'booking') {
-    const { rows } = await selectBookingsById(db, { ownerIds });
-    return rows.map((row) => toBookingDetails(row, now));
-  }
-  if (kind === 'block') {
-    const blocks = await db
-      .selectFrom('courtBlocks')
-      .select(['id', 'reason'])
-      .where(isAnyOf('id', ownerIds))
-      .execute();
-    return blocks.map((block) => ({ ...block, kind }));
-  }
-  return kind === 'lesson' ? listLessonDetails(db, ownerIds) : listTournamentDetails(db, ownerIds);
+async function listBookingOwners({ db, club, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
+  const { rows } = await selectBookingsById(db, { ownerIds });
+  return rows.map((row) => toBookingEntry(row, club, now));
 }
+
+const selectLessonsById = prepareQuery((db, bind: Bind<{ ownerIds: readonly string[] }>) =>
+  selectLessons(db)
+    .select(selectReceivedSum('club').as('deskPaidTetri'))
+    .where(isAnyOf('orders.id', bind('ownerIds'))),
+);
+
+async function listLessonOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
+  const { rows } = await selectLessonsById(db, { ownerIds });
+  return rows.map((row) => {
+    const method = row.payment?.status === 'paid' ? 'card' : 'cash';
+    return {
+      ...toOrderCustomer(row),
+      ...getDeskAmounts(row, now),
+      kind: 'lesson',
+      id: row.id,
+      title: row.coach.displayName,
+      courtPriceTetri: row.priceTetri - row.coachPriceTetri,
+      deskPaidTetri: row.deskPaidTetri,
+      lessonPayment:
+        row.dueTetri === 0 && !row.isNoShow && row.status !== 'cancelled' ? method : null,
+    };
+  });
+}
+
+async function listTournamentOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
+  const rows = await selectOrders(db)
+    .innerJoin('tournaments', 'tournaments.id', 'orders.id')
+    .select([...CUSTOMER_COLUMNS, 'title', 'maxPlayers', ENTRY_COUNT.as('playerCount')])
+    .select([
+      selectChargeSum(CHARGE_KINDS).as('courtPriceTetri'),
+      selectReceivedSum('club').as('deskPaidTetri'),
+    ])
+    .where(isAnyOf('orders.id', ownerIds))
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    ...getDeskAmounts(row, now),
+    kind: 'tournament',
+    title: row.title || null,
+  }));
+}
+
+async function listBlockOwners({ db, ownerIds }: OwnerQuery): Promise<Owner[]> {
+  const courtBlocks = await db
+    .selectFrom('courtBlocks')
+    .select(['id', 'reason'])
+    .where(isAnyOf('id', ownerIds))
+    .execute();
+  return courtBlocks.map((courtBlock) => ({ ...courtBlock, kind: 'block' }));
+}
+
+const OWNER_READERS = {
+  booking: listBookingOwners,
+  lesson: listLessonOwners,
+  tournament: listTournamentOwners,
+  block: listBlockOwners,
+};
 
 /** Describes each of `reservations`, in their order, with one query per kind that occurs. */
 export async function toCalendarEntries(
@@ -52,7 +100,7 @@ export async function toCalendarEntries(
   const ownerById = new Map<string, Owner>();
   for (const [kind, group] of Map.groupBy(reservations, (reservation) => reservation.kind)) {
     const ownerIds = group.map(({ ownerId }) => ownerId);
-    for (const owner of await listOwners(db, { kind, ownerIds }, now))
+    for (const owner of await OWNER_READERS[kind]({ db, club, ownerIds, now }))
       ownerById.set(owner.id, owner);
   }
   return reservations.flatMap((reservation) => {

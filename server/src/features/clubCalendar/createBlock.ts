@@ -9,7 +9,7 @@ import {
 } from '@padel/core/domain/dates.ts';
 import type { Context, Transaction } from '../../context.ts';
 import type { Staff } from '../../http/defineRoute.ts';
-import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { reserveCourts } from '../reservations/writeReservations.ts';
@@ -19,7 +19,8 @@ import {
   listRevocableReservations,
 } from './blockCancellations.ts';
 import { getBlock } from './readBlocks.ts';
-import { lockAdoptingTournament, lockClubCourts } from './staffLocks.ts';
+import { cancelReservationOwner } from './staffCancellations.ts';
+import { lockClubCourts } from './staffLocks.ts';
 
 type BlockRequest = RouteBody<'POST /clubs/:clubId/court-blocks'>;
 
@@ -75,9 +76,7 @@ async function insertBlock(
 
   const area = { ...span, courtIds: request.courtIds };
   for (const reservation of await listRevocableReservations(db, area, now)) {
-    if (reservation.kind === 'booking')
-      await lockAdoptingTournament(transaction, reservation.ownerId);
-    await transaction.emitEvent('reservationRevoked', { ...reservation, actorId });
+    await cancelReservationOwner(transaction, reservation, { reason: 'club', actorId });
     await db
       .insertInto('revokedReservations')
       .values({ ...reservation, blockId })
@@ -92,7 +91,7 @@ export async function createBlock(
   request: BlockRequest,
   idempotency?: IdempotentRequest,
 ): Promise<CourtBlock> {
-  const blockId = await createIdempotently(context, idempotency, (transaction, id) =>
+  const blockId = await runIdempotentWrite(context, idempotency, (transaction, id) =>
     insertBlock(transaction, id, staff, request),
   );
   return getBlock(context, staff.clubId, blockId);

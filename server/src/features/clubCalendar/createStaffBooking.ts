@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
-import { computeFreeCancellationDeadline } from '@padel/core/domain/cancellation.ts';
 import { createTimeSpan } from '@padel/core/domain/dates.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
-import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
-import { notifyCustomer } from '../bookings/notifyCustomer.ts';
-import type { Club } from '../clubs/clubSnapshots.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import { insertBookings } from '../bookings/insertBookings.ts';
+import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
-import { reserveCourts } from '../reservations/writeReservations.ts';
-import { normalizePhone } from '../users/phoneNumbers.ts';
+import { announceEnteredOrder } from '../orders/notifyCustomer.ts';
+import { resolveCustomer } from './bookingCustomers.ts';
 import { getClubBooking } from './readClubBookings.ts';
 import { lockClubCourts } from './staffLocks.ts';
 import { assertStaffCanBook, listOccurrences } from './staffQuotes.ts';
@@ -43,44 +42,33 @@ async function insertStaffBookings(
   staff: Staff,
   request: StaffBookingRequest,
 ): Promise<void> {
-  const { db, now } = transaction;
-  const customerPhone = request.customerPhone
-    ? normalizePhone(request.customerPhone, 'customerPhone')
-    : null;
   const club = await lockClubCourts(transaction, await beginStaffWrite(transaction, staff));
-  const bookings = (await planWeeks(transaction, club, request)).map((week, index) => ({
+  const customer = await resolveCustomer(transaction, club.id, request);
+  const drafts = (await planWeeks(transaction, club, request)).map((week, index) => ({
     ...week,
     id: index === 0 ? firstId : randomUUID(),
     seriesId: request.weekCount > 1 ? firstId : null,
-    clubId: club.id,
-    source: 'staff' as const,
-    status: 'confirmed' as const,
-    paymentMethod: 'cash' as const,
-    userId: null,
-    customerName: request.customerName,
-    customerPhone,
+    customer,
     note: request.note,
-    freeCancellationUntil: computeFreeCancellationDeadline({
-      bookedAt: now,
-      startsAt: week.startsAt,
-      freeCancellationHours: club.freeCancellationHours,
-    }),
-    createdBy: staff.userId,
-    createdAt: now,
   }));
-  if (bookings.length === 0)
+  if (drafts.length === 0)
     throw createValidationError('skippedDates', 'must leave at least one date');
-  await reserveCourts(
+  const bookings = await insertBookings(
     transaction,
-    club.id,
-    bookings.map((booking) => ({ ...booking, kind: 'booking', ownerId: booking.id })),
+    club,
+    { source: 'staff', createdBy: staff.userId },
+    drafts,
   );
-  await db.insertInto('bookings').values(bookings).execute();
 
-  const [next, ...later] = bookings.filter(({ startsAt }) => startsAt > now);
-  if (!next) return;
-  const type = later.length > 0 ? 'bookings.seriesBookedByClub' : 'bookings.bookedByClub';
-  await notifyCustomer(transaction, next, { type, actorId: staff.userId });
+  const [nextBooking, ...laterBookings] = bookings.filter(
+    ({ startsAt }) => startsAt > transaction.now,
+  );
+  if (!nextBooking) return;
+  await announceEnteredOrder(transaction, nextBooking, {
+    type: laterBookings.length > 0 ? 'bookings.seriesBookedByClub' : 'bookings.bookedByClub',
+    actorId: staff.userId,
+    params: { courtName: getCourt(club, nextBooking.courtId).name },
+  });
 }
 
 export async function createStaffBooking(
@@ -89,7 +77,7 @@ export async function createStaffBooking(
   request: StaffBookingRequest,
   idempotency?: IdempotentRequest,
 ): Promise<ClubBookingDetails> {
-  const bookingId = await createIdempotently(context, idempotency, (transaction, id) =>
+  const bookingId = await runIdempotentWrite(context, idempotency, (transaction, id) =>
     insertStaffBookings(transaction, id, staff, request),
   );
   return getClubBooking(context, staff.clubId, bookingId);

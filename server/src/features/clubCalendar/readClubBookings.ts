@@ -1,37 +1,29 @@
-import type { ClubBooking, ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
-import type { RouteQuery } from '@padel/core/contract/types.ts';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
+import { getDurationMinutes } from '@padel/core/domain/dates.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Context } from '../../context.ts';
-import { selectPage, type Page } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
-import { getClub } from '../clubs/clubSnapshots.ts';
-import { matchesNameOrPhone } from '../users/readUsers.ts';
+import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { listBookingHistory } from './bookingHistory.ts';
-import {
-  getBookingRow,
-  selectBookingRows,
-  toClubBooking,
-  type ClubBookingRow,
-} from './bookingRows.ts';
+import { type ClubBookingRow, getClubBookingRow, toBookingEntry } from './bookingRows.ts';
 
-/** Counts a player's own bookings, or those typed under one number, and never mixes the two. */
+/** Counts the customer's other bookings that have started. A record that has no number may be a one-time visitor's. */
 async function countAttendance(
   db: Database,
-  { id, clubId, userId, customerPhone }: ClubBookingRow,
+  { id, customerId, customerPhone }: ClubBookingRow,
   now: Date,
 ): Promise<ClubBookingDetails['attendance']> {
-  if (!userId && !customerPhone) return null;
-  return db
-    .selectFrom('bookings')
+  const attendance = await db
+    .selectFrom('orders')
     .select(({ fn }) => [
       fn.countAll<number>().as('bookingCount'),
       fn.countAll<number>().filterWhere('isNoShow', '=', true).as('noShowCount'),
     ])
-    .where((eb) => eb.and(userId ? { clubId, userId } : { clubId, customerPhone }))
+    .where((eb) => eb.and({ customerId, kind: 'booking', status: 'confirmed' }))
     .where('id', '<>', id)
-    .where('status', '=', 'confirmed')
     .where('startsAt', '<=', now)
     .executeTakeFirstOrThrow();
+  return customerPhone || attendance.bookingCount > 0 ? attendance : null;
 }
 
 export async function getClubBooking(
@@ -41,35 +33,13 @@ export async function getClubBooking(
 ): Promise<ClubBookingDetails> {
   const now = clock.getTime();
   const club = await getClub(db, clubId);
-  const row = await getBookingRow(db, clubId, bookingId);
+  const row = await getClubBookingRow(db, clubId, bookingId);
   return {
-    ...toClubBooking(row, club, now),
+    ...toBookingEntry(row, club, now),
+    date: getBusinessDate(club, row.startsAt),
+    court: getCourt(club, row.courtId),
+    durationMinutes: getDurationMinutes(row),
     attendance: await countAttendance(db, row, now),
     history: await listBookingHistory(db, club, bookingId),
   };
-}
-
-function matchesCustomer(text: string): RawBuilder<SqlBool> {
-  const matchesAccount = matchesNameOrPhone('displayName', 'phone', text);
-  return sql`(user_id = any(array(select id from users where ${matchesAccount}))
-    or user_id is null and ${matchesNameOrPhone('customerName', 'customerPhone', text)})`;
-}
-
-export async function searchClubBookings(
-  { db, clock }: Context,
-  clubId: string,
-  query: RouteQuery<'GET /clubs/:clubId/bookings'>,
-): Promise<Page<ClubBooking>> {
-  const now = clock.getTime();
-  const club = await getClub(db, clubId);
-  const { items, nextCursor } = await selectPage(
-    selectBookingRows(db)
-      .where('clubId', '=', clubId)
-      .where(matchesCustomer(query.customer))
-      .orderBy(sql`case when ends_at > ${now} then starts_at end`)
-      .orderBy('startsAt', 'desc')
-      .orderBy('bookings.id'),
-    query,
-  );
-  return { items: items.map((row) => toClubBooking(row, club, now)), nextCursor };
 }

@@ -1,7 +1,8 @@
 import type { Occurrence } from '@padel/core/contract/clubBookings.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { type Charge, type Ledger, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { planRepricing, type TypedPrices } from '@padel/core/domain/billing/repricing.ts';
 import { getBusinessMinute } from '@padel/core/domain/calendarDay.ts';
-import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
 import {
   addDays,
   addMinutes,
@@ -13,7 +14,6 @@ import {
 } from '@padel/core/domain/dates.ts';
 import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
-import { computeChangedPrice } from '@padel/core/domain/staffBookings.ts';
 import {
   formatTimeSpan,
   formatTimestamp,
@@ -25,8 +25,9 @@ import type { Database } from '../../database/schema.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import { findCourtPrice } from '../availability/quoteCourtTime.ts';
 import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
+import { getLedger } from '../ledger/readLedger.ts';
 import { listReservations } from '../reservations/readReservations.ts';
-import { type ClubBookingRow, getBookingRow } from './bookingRows.ts';
+import { getClubBookingRow } from './bookingRows.ts';
 
 export type CourtSpan = TimeSpan & Readonly<{ courtId: string }>;
 
@@ -39,12 +40,13 @@ export function assertStaffCanBook(club: Club, { courtId, startsAt }: CourtSpan)
     throw createValidationError('startsAt', `must be on the ${GRID_STEP_MINUTES}-minute grid`);
 }
 
-/** Returns the price of `booking` at `target`, or `undefined` if that time has no list price. */
-export function findChangedPrice(
+/** Returns the charges for giving `booking` the span `target`, or `undefined` if its added time has no price. */
+export function planBookingCharges(
   club: Club,
-  booking: ClubBookingRow,
+  booking: CourtSpan & Ledger,
   target: CourtSpan,
-): number | undefined {
+  typedPrices?: TypedPrices,
+): Charge[] | undefined {
   const describeSpan = (span: CourtSpan) => ({
     durationMinutes: getDurationMinutes(span),
     findListPrice: (start: number, end: number) =>
@@ -54,8 +56,22 @@ export function findChangedPrice(
         createTimeSpan(addMinutes(span.startsAt, start), end - start),
       ),
   });
-  const amounts = { priceTetri: booking.priceTetri, cardPaidTetri: getCardPaidTetri(booking) };
-  return computeChangedPrice({ ...describeSpan(booking), ...amounts }, describeSpan(target));
+  return planRepricing(booking, describeSpan(booking), describeSpan(target), typedPrices);
+}
+
+async function findMovedPrice(
+  db: Database,
+  club: Club,
+  bookingId: string,
+  target: CourtSpan,
+): Promise<number | undefined> {
+  const booking = await getClubBookingRow(db, club.id, bookingId);
+  const charges = planBookingCharges(
+    club,
+    { ...booking, ...(await getLedger(db, bookingId)) },
+    target,
+  );
+  return charges && booking.priceTetri + sumAmounts(charges);
 }
 
 /** Repeats `first` weekly at the same wall time, with each week's list price and conflict. */
@@ -104,14 +120,16 @@ export async function getStaffQuote(
     courtId: getCourt(club, query.courtId).id,
     ...createTimeSpan(startsAt, query.durationMinutes),
   };
-  const movedBooking =
-    query.movedBookingId && (await getBookingRow(db, clubId, query.movedBookingId));
+  const { movedBookingId } = query;
+  const movedPriceTetri = movedBookingId
+    ? await findMovedPrice(db, club, movedBookingId, first)
+    : undefined;
   const occurrences = await listOccurrences(db, club, { ...query, first }, clock.getTime());
   return {
     occurrences: occurrences.map(({ date, span, priceTetri, conflict }) => ({
       date,
       ...formatTimeSpan(span, club.timeZone),
-      priceTetri: (movedBooking ? findChangedPrice(club, movedBooking, span) : priceTetri) ?? null,
+      priceTetri: (movedBookingId ? movedPriceTetri : priceTetri) ?? null,
       conflict,
     })),
   };

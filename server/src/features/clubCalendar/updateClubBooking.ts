@@ -1,97 +1,113 @@
 import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
+import type { Charge } from '@padel/core/domain/billing/ledger.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { Staff } from '../../http/defineRoute.ts';
-import { notifyCustomer } from '../bookings/notifyCustomer.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
-import {
-  releaseReservations,
-  reserveCourts,
-  updateReservations,
-} from '../reservations/writeReservations.ts';
+import { getLedger } from '../ledger/readLedger.ts';
+import { addCharges } from '../ledger/writeLedger.ts';
+import { setNoShow } from '../orders/cancelOrder.ts';
+import { notifyCustomer } from '../orders/notifyCustomer.ts';
+import { getOrderRow, updateOrder } from '../orders/orderRows.ts';
+import { releaseReservations, reserveCourts } from '../reservations/writeReservations.ts';
 import {
   applyBookingUpdate,
   type BookingUpdate,
   hasSameSpan,
   hasSameStart,
 } from './applyBookingUpdate.ts';
+import { changeBookingCustomer } from './bookingCustomers.ts';
 import { type BookingChange, logBookingChange } from './bookingHistory.ts';
-import { type ClubBookingRow, getDebtorId } from './bookingRows.ts';
+import type { ClubBookingRow } from './bookingRows.ts';
 import { getClubBooking } from './readClubBookings.ts';
 import { lockClubBooking, lockClubCourts } from './staffLocks.ts';
 
 type Revision = Readonly<{
   club: Club;
-  before: ClubBookingRow;
-  after: ClubBookingRow;
+  oldBooking: ClubBookingRow;
+  newBooking: ClubBookingRow;
+  charges: readonly Charge[];
+  hasCustomerChange: boolean;
   actorId: string;
 }>;
 
-function listChanges({ club, before, after }: Revision): BookingChange[] {
+function listChanges({
+  club,
+  oldBooking,
+  newBooking,
+  hasCustomerChange,
+}: Revision): BookingChange[] {
   const changes: BookingChange[] = [];
-  if (!hasSameStart(before, after)) {
+  if (!hasSameStart(oldBooking, newBooking)) {
     const params = {
-      fromCourtName: getCourt(club, before.courtId).name,
-      toCourtName: getCourt(club, after.courtId).name,
-      from: formatTimestamp(before.startsAt, club.timeZone),
-      to: formatTimestamp(after.startsAt, club.timeZone),
+      fromCourtName: getCourt(club, oldBooking.courtId).name,
+      toCourtName: getCourt(club, newBooking.courtId).name,
+      from: formatTimestamp(oldBooking.startsAt, club.timeZone),
+      to: formatTimestamp(newBooking.startsAt, club.timeZone),
     };
     changes.push({ action: 'moved', params });
   }
-  const durations = { from: getDurationMinutes(before), to: getDurationMinutes(after) };
+  const durations = { from: getDurationMinutes(oldBooking), to: getDurationMinutes(newBooking) };
   if (durations.from !== durations.to)
     changes.push({ action: 'durationChanged', params: durations });
-  const prices = { from: before.priceTetri, to: after.priceTetri };
+  const prices = { from: oldBooking.priceTetri, to: newBooking.priceTetri };
   if (prices.from !== prices.to) changes.push({ action: 'priceChanged', params: prices });
-  const textFields = ['customerName', 'customerPhone', 'note'] as const;
-  if (textFields.some((field) => before[field] !== after[field]))
+  if (hasCustomerChange || oldBooking.note !== newBooking.note)
     changes.push({ action: 'detailsEdited' });
   return changes;
 }
 
 async function storeRevision(transaction: Transaction, revision: Revision): Promise<void> {
-  const { club, before, after, actorId } = revision;
-  const { id: bookingId, courtId, startsAt, endsAt } = after;
-  const span = { courtId, startsAt, endsAt };
+  const { club, oldBooking, newBooking, charges, actorId } = revision;
+  const {
+    id: bookingId,
+    courtId,
+    startsAt,
+    endsAt,
+    freeCancellationUntil,
+    note,
+    isNoShow,
+  } = newBooking;
+  await updateOrder(transaction, oldBooking, { startsAt, endsAt, freeCancellationUntil });
   await transaction.db
     .updateTable('bookings')
-    .set({
-      ...span,
-      priceTetri: after.priceTetri,
-      freeCancellationUntil: after.freeCancellationUntil,
-      isNoShow: after.isNoShow,
-      customerName: after.customerName,
-      customerPhone: after.customerPhone,
-      note: after.note,
-    })
+    .set({ courtId, note })
     .where('id', '=', bookingId)
     .execute();
+  await addCharges(transaction, oldBooking, charges, actorId);
+  // A no-show's fee follows the new price, and ends with a move into the future.
+  if (oldBooking.isNoShow && (charges.length > 0 || !isNoShow))
+    await setNoShow(transaction, oldBooking, isNoShow, actorId);
   for (const change of listChanges(revision))
     await logBookingChange(transaction, bookingId, actorId, change);
 
-  if (!hasSameSpan(before, after)) {
-    // Releasing first lets the new span overlap the old one. A conflict rolls both back.
-    await releaseReservations(transaction, bookingId, actorId);
-    await reserveCourts(transaction, club.id, [{ ...span, kind: 'booking', ownerId: bookingId }]);
-    await transaction.emitEvent('bookingMoved', { ...span, bookingId, actorId });
-  }
-  await updateReservations(transaction, bookingId, { debtorId: getDebtorId(after) });
+  if (hasSameSpan(oldBooking, newBooking)) return;
+  const span = { courtId, startsAt, endsAt };
+  // Releasing first lets the new span overlap the old one. A conflict rolls both back.
+  await releaseReservations(transaction, bookingId, actorId);
+  await reserveCourts(transaction, club.id, [{ ...span, kind: 'booking', ownerId: bookingId }]);
+  await transaction.emitEvent('bookingMoved', { ...span, bookingId, actorId });
 }
 
 /** A correction of a booking that is over sends no message. */
-async function notifyOfRevision(
+async function announceRevision(
   transaction: Transaction,
-  { club, before, after, actorId }: Revision,
+  { club, oldBooking, newBooking, actorId }: Revision,
 ): Promise<void> {
-  const isUnchanged = hasSameSpan(before, after) && before.priceTetri === after.priceTetri;
-  if (isUnchanged || after.endsAt <= transaction.now) return;
-  await notifyCustomer(transaction, after, {
-    type: hasSameStart(before, after) ? 'bookings.changedByClub' : 'bookings.movedByClub',
+  const { id, courtId, endsAt, priceTetri } = newBooking;
+  const isUnchanged = hasSameSpan(oldBooking, newBooking) && oldBooking.priceTetri === priceTetri;
+  if (isUnchanged || endsAt <= transaction.now) return;
+  await notifyCustomer(transaction, await getOrderRow(transaction.db, id), {
+    type: hasSameStart(oldBooking, newBooking) ? 'bookings.changedByClub' : 'bookings.movedByClub',
     actorId,
-    params: { endsAt: formatTimestamp(after.endsAt, club.timeZone), priceTetri: after.priceTetri },
+    params: {
+      courtName: getCourt(club, courtId).name,
+      endsAt: formatTimestamp(endsAt, club.timeZone),
+      priceTetri,
+    },
   });
 }
 
@@ -103,11 +119,17 @@ export async function updateClubBooking(
 ): Promise<ClubBookingDetails> {
   await runTransaction(context, async (transaction) => {
     const club = await lockClubCourts(transaction, await beginStaffWrite(transaction, staff));
-    const before = await lockClubBooking(transaction, club.id, bookingId);
-    const after = applyBookingUpdate(club, before, update, transaction.now);
-    const revision = { club, before, after, actorId: staff.userId };
+    const oldBooking = await lockClubBooking(transaction, club.id, bookingId);
+    const ledger = await getLedger(transaction.db, bookingId);
+    const revision = {
+      ...applyBookingUpdate(club, { ...oldBooking, ...ledger }, update, transaction.now),
+      club,
+      oldBooking,
+      hasCustomerChange: await changeBookingCustomer(transaction, staff, oldBooking, update),
+      actorId: staff.userId,
+    };
     await storeRevision(transaction, revision);
-    await notifyOfRevision(transaction, revision);
+    await announceRevision(transaction, revision);
   });
   return getClubBooking(context, staff.clubId, bookingId);
 }

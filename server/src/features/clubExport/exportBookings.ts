@@ -1,6 +1,6 @@
-import type { RevenueMethod } from '@padel/core/contract/clubReports.ts';
 import type { Period } from '@padel/core/contract/primitives.ts';
 import type { Download } from '@padel/core/contract/types.ts';
+import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { IMPORT_FIELDS, type ImportField } from '@padel/core/domain/clubImport/fields.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { addDays, getWallDate, type TimeSpan } from '@padel/core/domain/dates.ts';
@@ -9,11 +9,15 @@ import type { Language } from '@padel/core/enums.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
 import { stringify } from 'csv-stringify/sync';
 import { type InferResult, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { getTranslator } from '../../translator.ts';
+import { selectBookings } from '../bookings/bookingRows.ts';
 import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { listPeriodDates, resolvePeriod } from '../clubs/period.ts';
+import { selectChargeSum } from '../ledger/readLedger.ts';
+import { CUSTOMER_COLUMNS } from '../orders/orderState.ts';
 
 const COLUMNS = IMPORT_FIELDS.filter((field) => field !== 'duration');
 
@@ -37,45 +41,37 @@ function formatRecords(records: CsvRecord[]): string {
 }
 
 /** Selects confirmed and cancelled bookings, without unpaid card checkouts. */
-function selectBookings(db: Database, clubId: string, { startsAt, endsAt }: TimeSpan) {
-  return db
-    .selectFrom('bookings')
-    .leftJoin('users', 'users.id', 'bookings.userId')
-    .leftJoin('payments', (join) =>
-      join.onRef('subjectId', '=', 'bookings.id').on('payments.status', '=', 'paid'),
+function selectExportedBookings(db: Database, clubId: string, { startsAt, endsAt }: TimeSpan) {
+  return selectBookings(db)
+    .select([...CUSTOMER_COLUMNS, selectChargeSum().as('priceTetri')])
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('ledgerEntries')
+          .select(({ fn }) => ['method', fn.sum<number>('amountTetri').as('amountTetri')])
+          .whereRef('orderId', '=', 'orders.id')
+          .groupBy('method')
+          .orderBy('amountTetri', 'desc')
+          .orderBy('method'),
+      ).as('methodSums'),
     )
-    .leftJoin('refunds', 'refunds.paymentId', 'payments.id')
-    .select(['courtId', 'startsAt', 'endsAt', 'priceTetri', 'deskPaidTetri'])
-    .select(['bookings.status', 'isNoShow', 'note'])
-    .select((eb) => [
-      eb.fn.coalesce('customerName', 'displayName').as('customerName'),
-      eb.fn.coalesce('customerPhone', 'phone').as('phone'),
-      sql<number | null>`case when refunds.payment_id is null then amount_tetri end`.as(
-        'cardPaidTetri',
-      ),
-      sql<RevenueMethod | null>`(
-        select method from desk_payments where booking_id = bookings.id
-        group by method having sum(amount_tetri) > 0
-        order by sum(amount_tetri) desc, method limit 1)`.as('deskPaymentMethod'),
-    ])
-    .where('clubId', '=', clubId)
+    .where('orders.clubId', '=', clubId)
     .where('startsAt', '>=', startsAt)
     .where('startsAt', '<', endsAt)
-    .where((eb) =>
-      eb('bookings.status', '=', 'confirmed').or('cancellationReason', 'in', ['player', 'club']),
-    )
+    .where('submittedAt', 'is not', null)
     .orderBy('startsAt')
     .orderBy(sql`(select sort_index from courts where id = court_id)`);
 }
 
 function toCsvRecord(
-  booking: InferResult<ReturnType<typeof selectBookings>>[number],
+  booking: InferResult<ReturnType<typeof selectExportedBookings>>[number],
   club: Club,
   language: Language,
 ): CsvRecord {
   const t = getTranslator(language);
   const startsAt = formatTimestamp(booking.startsAt, club.timeZone);
-  const method = booking.cardPaidTetri ? 'card' : booking.deskPaymentMethod;
+  const paidTetri = sumAmounts(booking.methodSums);
+  const method = paidTetri > 0 ? booking.methodSums[0]?.method : undefined;
   const status = booking.isNoShow ? 'noShow' : 'confirmed';
   return {
     date: getWallDate(startsAt),
@@ -83,9 +79,9 @@ function toCsvRecord(
     endTime: formatTime(formatTimestamp(booking.endsAt, club.timeZone)),
     court: getCourt(club, booking.courtId).name,
     customerName: booking.customerName ?? t('common.unnamedPlayer'),
-    phone: booking.phone,
+    phone: booking.customerPhone,
     price: booking.priceTetri / 100,
-    paid: ((booking.cardPaidTetri ?? 0) + booking.deskPaidTetri) / 100,
+    paid: paidTetri / 100,
     paymentMethod: method && t(`clubReport.methods.${method}`),
     status: t(`bookingExport.statuses.${booking.status === 'cancelled' ? 'cancelled' : status}`),
     note: booking.note,
@@ -103,7 +99,7 @@ export async function exportBookings(
   // One date per statement, so that other requests run in between.
   for (const date of listPeriodDates(period)) {
     const span = resolvePeriod(club, { firstDate: date, lastDate: date });
-    const bookings = await selectBookings(db, clubId, span).execute();
+    const bookings = await selectExportedBookings(db, clubId, span).execute();
     parts.push(formatRecords(bookings.map((booking) => toCsvRecord(booking, club, language))));
   }
   return {

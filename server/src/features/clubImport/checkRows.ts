@@ -26,10 +26,8 @@ async function readSlotStates(db: Database, rows: readonly NewRow[], now: Date) 
       ) as is_taken,
       array(
         select (
-          select json_build_object(
-            'customerName', coalesce(customer_name, display_name),
-            'customerPhone', coalesce(customer_phone, phone))
-          from bookings left join users on users.id = user_id where bookings.id = booking_id)
+          select json_build_object('customerName', name, 'customerPhone', phone)
+          from orders join customers on customers.id = customer_id where orders.id = booking_id)
         from (
           select owner_id as booking_id, court_id, starts_at, ends_at from reservations
           where kind = 'booking' and hold_expires_at is null

@@ -2,8 +2,6 @@ import type { ClubReport, DailyRevenue } from '@padel/core/contract/clubReports.
 import type { Period } from '@padel/core/contract/primitives.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { computeOccupancy, type CourtUsage } from '@padel/core/domain/occupancy.ts';
-import { getBusinessDayStart } from '@padel/core/domain/schedule.ts';
-import { DESK_PAYMENT_METHODS } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -11,6 +9,7 @@ import type { Database } from '../../database/schema.ts';
 import { selectReservedBounds, toIntervals } from '../availability/reservedTime.ts';
 import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { listPeriodDates, resolvePeriod } from '../clubs/period.ts';
+import { sumRevenue } from '../ledger/sumRevenue.ts';
 import { isOccupying } from '../reservations/readReservations.ts';
 
 const parseIntervals = (json: string) => toIntervals(JSON.parse(json) as number[]);
@@ -38,39 +37,17 @@ async function readCourtUsage(
   }));
 }
 
-async function readRevenue(
-  db: Database,
-  club: Club,
-  dates: readonly string[],
-  { startsAt, endsAt }: TimeSpan,
-): Promise<DailyRevenue[]> {
-  const dayStarts = dates.map((date) => getBusinessDayStart(club, date));
-  const dayStartTimes = sql`array(select to_timestamp(unnest(${dayStarts}::bigint[]) * 60))`;
-  const sumAmounts = <Method extends string>(method: Method) =>
-    sql<number>`coalesce(sum(amount_tetri) filter (where method = ${sql.lit(method)}), 0)`.as(
-      method,
-    );
-  const totals = await db
-    .selectFrom('revenueEntries')
-    .select(sql<number>`width_bucket(occurred_at, ${dayStartTimes}) - 1`.as('dateIndex'))
-    .select((['card', ...DESK_PAYMENT_METHODS] as const).map(sumAmounts))
-    .where('clubId', '=', club.id)
-    .where('occurredAt', '>=', startsAt)
-    .where('occurredAt', '<', endsAt)
-    .groupBy('dateIndex')
-    .execute();
-  const amountsByDateIndex = new Map(
-    totals.map(({ dateIndex, ...amounts }) => [dateIndex, amounts]),
-  );
-  return dates.map((date, dateIndex) => ({
-    date,
-    amountsTetri: amountsByDateIndex.get(dateIndex) ?? {
-      card: 0,
-      cash: 0,
-      terminal: 0,
-      transfer: 0,
-    },
-  }));
+async function readRevenue(db: Database, clubId: string, period: Period): Promise<DailyRevenue[]> {
+  const rowsByDate = Map.groupBy(await sumRevenue(db, clubId, period), (row) => row.businessDate);
+  return listPeriodDates(period).map((date) => {
+    const amountsTetri = { card: 0, cash: 0, terminal: 0, transfer: 0 };
+    const kindAmountsTetri = { booking: 0, lesson: 0, tournament: 0 };
+    for (const { method, orderKind, amountTetri } of rowsByDate.get(date) ?? []) {
+      amountsTetri[method] += amountTetri;
+      kindAmountsTetri[orderKind] += amountTetri;
+    }
+    return { date, amountsTetri, kindAmountsTetri };
+  });
 }
 
 export async function getClubReport(
@@ -83,7 +60,7 @@ export async function getClubReport(
   const span = resolvePeriod(club, period);
   const courts = await readCourtUsage(db, club, span, clock.getTime());
   return {
-    revenue: await readRevenue(db, club, dates, span),
+    revenue: await readRevenue(db, clubId, period),
     occupancy: computeOccupancy(club, dates, courts),
   };
 }

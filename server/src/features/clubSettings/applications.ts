@@ -3,7 +3,7 @@ import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { listAdminIds } from '../users/administrators.ts';
 import { getCity } from '../users/cities.ts';
@@ -54,7 +54,7 @@ export function submitClubApplication(
   application: RouteBody<'POST /clubs'>,
   idempotency?: IdempotentRequest,
 ): Promise<string> {
-  return createIdempotently(context, idempotency, async (transaction, clubId) => {
+  return runIdempotentWrite(context, idempotency, async (transaction, clubId) => {
     const { db, now } = transaction;
     await lockActingUser(transaction, userId);
     const clubs = await listManagedClubs(db, userId);

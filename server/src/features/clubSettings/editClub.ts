@@ -2,7 +2,7 @@ import type { AdminAction } from '@padel/core/i18n/catalog.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
-import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
 import { confirmStaffAccess } from '../clubs/staff.ts';
 import { lockActingUser } from '../users/locks.ts';
@@ -61,7 +61,7 @@ export function editClubIdempotently(
   request: ClubRequest,
   insertResource: (transaction: Transaction, club: Club, resourceId: string) => Promise<void>,
 ): Promise<string> {
-  return createIdempotently(request.context, request.idempotency, (transaction, resourceId) =>
+  return runIdempotentWrite(request.context, request.idempotency, (transaction, resourceId) =>
     applyEdit(transaction, request, (club) => insertResource(transaction, club, resourceId)),
   );
 }

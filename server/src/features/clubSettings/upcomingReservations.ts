@@ -63,12 +63,12 @@ async function findReservationsOutsideHours(db: Database, club: Club, now: Date)
 async function getCustomerNames(db: Database, bookingIds: readonly string[]) {
   if (bookingIds.length === 0) return new Map<string, string | null>();
   const rows = await db
-    .selectFrom('bookings')
-    .leftJoin('users', 'users.id', 'bookings.userId')
-    .select(['bookings.id', 'customerName', 'displayName'])
-    .where(isAnyOf('bookings.id', bookingIds))
+    .selectFrom('orders')
+    .innerJoin('customers', 'customers.id', 'customerId')
+    .select(['orders.id', 'name'])
+    .where(isAnyOf('orders.id', bookingIds))
     .execute();
-  return new Map(rows.map((row) => [row.id, row.customerName ?? row.displayName]));
+  return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
 export async function listReservationsOutsideHours(

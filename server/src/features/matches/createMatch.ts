@@ -6,7 +6,7 @@ import { MATCH_HORIZON_DAYS } from '@padel/core/domain/match.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
-import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { lockBookedVenue, type Venue } from './matchBookings.ts';
@@ -48,10 +48,10 @@ export async function createMatch(
     request;
   if (maxRatingMilli < minRatingMilli)
     throw createValidationError('maxRatingMilli', 'must be at least minRatingMilli');
-  const matchId = await createIdempotently(context, idempotency, async (transaction, id) => {
+  const matchId = await runIdempotentWrite(context, idempotency, async (transaction, id) => {
     await lockActingUser(transaction, user.id);
     const venue = request.bookingId
-      ? await lockBookedVenue(transaction, user, request.bookingId)
+      ? await lockBookedVenue(transaction, user.id, request.bookingId)
       : await getUnbookedVenue(transaction, request);
     await transaction.db
       .insertInto('matches')

@@ -8,8 +8,7 @@ import { runTransaction } from '../../database/transaction.ts';
 import type { DomainEvents } from '../../events.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
-import { lockBooking } from '../bookings/bookingState.ts';
-import { type Customer, isOwnBooking } from '../bookings/readBookings.ts';
+import { lockBooking } from '../bookings/bookingRows.ts';
 import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { markMatchCancelled } from './cancelMatch.ts';
@@ -19,15 +18,15 @@ import { getMatch } from './readMatches.ts';
 
 export type Venue = TimeSpan & Readonly<{ clubId: string; sport: Sport; bookingId: string | null }>;
 
-/** Locks a confirmed, future booking of `customer`, and returns where and when it is. */
+/** Locks a confirmed, future booking of `userId`, and returns where and when it is. */
 export async function lockBookedVenue(
   transaction: Transaction,
-  customer: Customer,
+  userId: string,
   bookingId: string,
 ): Promise<Venue> {
   const booking = await lockBooking(transaction, bookingId);
   const { clubId, courtId, startsAt, endsAt } = booking;
-  if (!isOwnBooking(booking, customer)) throw createNotFoundError('bookingId');
+  if (booking.userId !== userId) throw createNotFoundError('bookingId');
   if (booking.status !== 'confirmed' || booking.tournamentId)
     throw new ApiError('booking_unusable_for_match');
   if (startsAt <= transaction.now) throw new ApiError('booking_started');
@@ -44,7 +43,7 @@ export async function attachBooking(
   // Not `changeMatch`, since the booking's lock precedes the match's.
   await runTransaction(context, async (transaction) => {
     await lockActingUser(transaction, user.id);
-    const venue = await lockBookedVenue(transaction, user, bookingId);
+    const venue = await lockBookedVenue(transaction, user.id, bookingId);
     const match = await lockMatch(transaction, matchId);
     assertOrganiser(match, user.id);
     if (match.bookingId === bookingId) return;

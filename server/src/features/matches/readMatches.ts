@@ -1,4 +1,5 @@
 import type { Match, MatchResult, MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
+import { PRICE_CHARGE_KINDS } from '@padel/core/domain/billing/ledger.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { deriveMatchState } from '@padel/core/domain/match.ts';
 import type { RatingChange } from '@padel/core/domain/rating.ts';
@@ -10,6 +11,7 @@ import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { attachClubs, type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { selectChargeSum } from '../ledger/readLedger.ts';
 import { listParticipantIds, MATCH_COLUMNS } from './matchState.ts';
 
 export type Viewer = Pick<SessionUser, 'id' | 'isAdmin'>;
@@ -57,7 +59,7 @@ export function selectMatches(db: Database) {
     jsonObjectFrom(
       eb
         .selectFrom('bookings')
-        .select(['courtId', 'priceTetri'])
+        .select(['courtId', selectChargeSum(PRICE_CHARGE_KINDS, 'bookings.id').as('priceTetri')])
         .whereRef('bookings.id', '=', 'matches.bookingId'),
     ).as('booking'),
     jsonObjectFrom(

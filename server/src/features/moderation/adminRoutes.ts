@@ -1,10 +1,10 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { runAdminTransaction } from '../adminLog/runAdminTransaction.ts';
+import { listFailingRefunds, retryRefund } from '../payouts/failingRefunds.ts';
+import { listPayouts } from '../payouts/listPayouts.ts';
 import { previewDeletion } from '../privacy/previewDeletion.ts';
 import { countPendingWork } from './countPendingWork.ts';
-import { listFailingRefunds, retryRefund } from './failingRefunds.ts';
 import { listAdminActions } from './listAdminActions.ts';
-import { listPayouts } from './listPayouts.ts';
 import {
   deleteOnRequest,
   liftSuspension,

@@ -5,7 +5,7 @@ import { listClubs } from '../admin/listClubs.ts';
 import { listReviewedCoaches } from '../coaches/certification/reviewCoach.ts';
 import { listClubCoaches } from '../coaches/clubs/listClubCoaches.ts';
 import { listDisputes } from '../matches/listMatches.ts';
-import { listFailingRefunds } from './failingRefunds.ts';
+import { listFailingRefunds } from '../payouts/failingRefunds.ts';
 import { listReports } from './reports.ts';
 
 /** Counts the first page of each section's own list, so that a count never disagrees with its list. */

@@ -3,8 +3,9 @@ import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { logUserAction } from '../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
-import { cancelCoachLessons } from '../coaches/lessons/cancelLesson.ts';
+import { cancelCoachLessons } from '../coaches/cancelCoachLessons.ts';
 import { lockCoach } from '../coaches/locks.ts';
+import { renameLinkedCustomers } from '../customers/accountLinks.ts';
 import { withdrawFromMatches } from '../matches/withdrawFromMatches.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { deleteAccount } from '../privacy/deleteAccount.ts';
@@ -19,8 +20,13 @@ async function lockUserDetails(transaction: Transaction, userId: string) {
   return getUserDetails(transaction.db, userId);
 }
 
-async function eraseName({ db }: Transaction, { id }: { id: string }) {
-  await db.updateTable('users').set({ displayName: null }).where('id', '=', id).execute();
+async function eraseName(transaction: Transaction, { id }: { id: string }) {
+  await renameLinkedCustomers(transaction, id, null);
+  await transaction.db
+    .updateTable('users')
+    .set({ displayName: null })
+    .where('id', '=', id)
+    .execute();
 }
 
 const ERASER_BY_FIELD = { name: eraseName, photo: erasePhoto, bio: eraseCoachBio };

@@ -5,7 +5,7 @@ import type { Context } from '../../context.ts';
 import { formatCreationTimes, selectPage, type Page } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
-import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
 import { logUserAction } from '../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
@@ -22,7 +22,7 @@ export function reportPlayer(
   idempotency?: IdempotentRequest,
 ): Promise<string> {
   const { reporterId, reportedId } = report;
-  return createIdempotently(context, idempotency, async (transaction, id) => {
+  return runIdempotentWrite(context, idempotency, async (transaction, id) => {
     const { db, now } = transaction;
     await lockPlayers(transaction, reporterId, reportedId);
     const openReports = await db

@@ -5,7 +5,11 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 const REMINDER_LEAD_MINUTES = 120;
 
 /** Matches the rows that start within the lead time after `now`, unless they were created within it. */
-export function isInReminderWindow(now: Date): RawBuilder<SqlBool> {
-  return sql`starts_at > ${now} and starts_at <= ${addMinutes(now, REMINDER_LEAD_MINUTES)}
-    and created_at < starts_at - make_interval(mins => ${REMINDER_LEAD_MINUTES})`;
+export function isInReminderWindow(
+  tableName: 'orders' | 'matches' | 'tournaments',
+  now: Date,
+): RawBuilder<SqlBool> {
+  const table = sql.table(tableName);
+  return sql`${table}.starts_at > ${now} and ${table}.starts_at <= ${addMinutes(now, REMINDER_LEAD_MINUTES)}
+    and ${table}.created_at < ${table}.starts_at - make_interval(mins => ${REMINDER_LEAD_MINUTES})`;
 }

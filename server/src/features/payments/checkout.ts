@@ -1,8 +1,6 @@
-import { CARD_HOLD_MINUTES } from '@padel/core/domain/cancellation.ts';
-import { addMinutes } from '@padel/core/domain/dates.ts';
 import type { Language } from '@padel/core/enums.ts';
 import type { Context, Transaction } from '../../context.ts';
-import type { PaymentPurpose } from '../../database/tables/bookings.ts';
+import type { CardPayment } from '../../events.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { PaymentProvider } from '../../ports.ts';
 import { PAYMENT_CALLBACK_PATH } from './paymentCallback.ts';
@@ -13,37 +11,51 @@ export function requirePaymentProvider({ paymentProvider }: Context): PaymentPro
   return paymentProvider;
 }
 
-/**
- * Replaces the user's earlier hold, inserts a pending payment, and returns when the new hold
- * expires. The caller has locked the user, and calls `openCheckout` after the commit.
- */
-export async function startCardPayment(
-  transaction: Transaction,
-  payment: { userId: string; purpose: PaymentPurpose; subjectId: string; amountTetri: number },
-): Promise<Date> {
-  const { db, now } = transaction;
-  await transaction.emitEvent('holdsSuperseded', { userId: payment.userId });
-  const expiresAt = addMinutes(now, CARD_HOLD_MINUTES);
+type NewPayment = Omit<CardPayment, 'id'>;
+
+/** The caller has locked the payer, and calls `openCheckout` after the commit. */
+export async function insertPendingPayment(
+  { db, now }: Transaction,
+  payment: NewPayment & { expiresAt: Date },
+): Promise<void> {
   await db
     .insertInto('payments')
-    .values({ ...payment, expiresAt, nextCheckAt: now, createdAt: now })
+    .values({ ...payment, nextCheckAt: now, createdAt: now })
     .execute();
-  return expiresAt;
 }
 
-/** Creates the provider's checkout for `subjectId`, unless it has one. A failure ends the hold. */
+/** Whether the order's latest payment is this one, and can still be paid. */
+export async function hasOpenCheckout(
+  { db, now }: Transaction,
+  { orderId, payerId, amountTetri }: NewPayment,
+): Promise<boolean> {
+  const latestPayment = await db
+    .selectFrom('payments')
+    .select((eb) =>
+      eb.and({ payerId, amountTetri, status: 'pending' }).and('expiresAt', '>', now).as('isOpen'),
+    )
+    .where('orderId', '=', orderId)
+    .orderBy('sequenceNumber', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return Boolean(latestPayment?.isOpen);
+}
+
+/** Creates the provider's checkout for the latest pending payment of `orderId`, unless it has one. */
 export async function openCheckout(
   context: Context,
-  subjectId: string,
+  orderId: string,
   language: Language,
 ): Promise<void> {
   const { db, config, logger } = context;
   const payment = await db
     .selectFrom('payments')
-    .select(['id', 'userId', 'providerPaymentId', 'purpose', 'amountTetri', 'expiresAt'])
-    .where('subjectId', '=', subjectId)
-    .where('status', '=', 'pending')
+    .innerJoin('orders', 'orders.id', 'orderId')
+    .select(['payments.id', 'payerId', 'providerPaymentId', 'kind', 'amountTetri', 'expiresAt'])
+    .where('orderId', '=', orderId)
+    .where('payments.status', '=', 'pending')
     .where('providerPaymentId', 'is', null)
+    .orderBy('sequenceNumber', 'desc')
     .executeTakeFirst();
   if (!payment) return;
 
@@ -54,7 +66,7 @@ export async function openCheckout(
       expiresAt: payment.expiresAt,
       language,
       callbackUrl: config.publicUrl + PAYMENT_CALLBACK_PATH,
-      returnUrl: `${config.publicUrl}/payment-return/${payment.purpose}/${subjectId}`,
+      returnUrl: `${config.publicUrl}/payment-return/${payment.kind}/${orderId}`,
     })
     .catch(async (error: unknown) => {
       logger.error({ err: error, paymentId: payment.id }, 'creating a checkout failed');

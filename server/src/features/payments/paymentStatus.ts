@@ -12,12 +12,12 @@ const CHECK_BATCH_SIZE = 200;
  */
 export function recordPaymentStatus(
   context: Context,
-  payment: { id: string; userId: string; providerPaymentId?: string | null },
+  payment: { id: string; payerId: string; providerPaymentId?: string | null },
   status: 'paid' | 'failed',
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    await lockUser(transaction, payment.userId);
-    const event = await transaction.db
+    await lockUser(transaction, payment.payerId);
+    const row = await transaction.db
       .updateTable('payments')
       .set({ status, paidAt: status === 'paid' ? transaction.now : null })
       .where('id', '=', payment.id)
@@ -25,11 +25,12 @@ export function recordPaymentStatus(
         query.where('providerPaymentId', 'is', null),
       )
       .where('status', 'not in', ['paid', status])
-      .returning(['purpose', 'subjectId'])
+      .returning(['id', 'orderId', 'payerId', 'amountTetri', 'providerPaymentId'])
       .executeTakeFirst();
-    if (!event) return;
-    await transaction.emitEvent(status === 'paid' ? 'paymentSucceeded' : 'paymentFailed', event);
-    transaction.publishUpdate(`user:${payment.userId}`);
+    if (!row) return;
+    if (status === 'paid') await transaction.emitEvent('paymentCaptured', row);
+    else if (!row.providerPaymentId) await transaction.emitEvent('checkoutFailed', row);
+    transaction.publishUpdate(`user:${payment.payerId}`);
   });
 }
 
@@ -43,7 +44,7 @@ export async function synchronizePayment(
 ): Promise<boolean> {
   const payment = await context.db
     .selectFrom('payments')
-    .select(['id', 'userId', 'providerPaymentId', 'amountTetri'])
+    .select(['id', 'payerId', 'providerPaymentId', 'amountTetri'])
     .where('providerPaymentId', '=', providerPaymentId)
     .where('status', '<>', 'paid')
     .executeTakeFirst();
@@ -65,7 +66,7 @@ export async function checkPendingPayments(context: Context, now: Date): Promise
   const { db, logger } = context;
   const payments = await db
     .selectFrom('payments')
-    .select(['id', 'userId', 'providerPaymentId', 'expiresAt'])
+    .select(['id', 'payerId', 'providerPaymentId', 'expiresAt'])
     .where('status', '=', sql.lit('pending'))
     .where('nextCheckAt', '<=', now)
     .orderBy('nextCheckAt')

@@ -1,18 +1,16 @@
 import type { Payment } from '@padel/core/contract/payments.ts';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
-/** A subquery for the payment of the booking or lesson whose id is in `subjectColumn`. */
-export function selectPayment(subjectColumn: string): RawBuilder<Payment | null> {
-  return sql`(
-    select json_build_object(
-      'id', payments.id,
-      'amountTetri', payments.amount_tetri,
-      'checkoutUrl', case when payments.status = 'pending' then payments.checkout_url end,
-      'status', case
-        when refunds.completed_at is not null then 'refunded'
-        when refunds.payment_id is not null then 'refund_pending'
-        else payments.status
-      end)
-    from payments left join refunds on refunds.payment_id = payments.id
-    where payments.subject_id = ${sql.ref(subjectColumn)})`;
-}
+const PAYMENT_STATUS = sql`coalesce((
+  select case
+    when bool_or(completed_at is null) then 'refund_pending'
+    when sum(refunds.amount_tetri) = payments.amount_tetri then 'refunded' end
+  from refunds where payment_id = payments.id), payments.status)`;
+
+/** The latest card payment of the query's row of `orders`. */
+export const LATEST_PAYMENT = sql<(Payment & { payerId: string; expiresAt: string }) | null>`(
+  select json_build_object(
+    'id', payments.id, 'amountTetri', payments.amount_tetri, 'status', ${PAYMENT_STATUS},
+    'checkoutUrl', case when payments.status = 'pending' then checkout_url end,
+    'payerId', payer_id, 'expiresAt', expires_at)
+  from payments where order_id = orders.id order by sequence_number desc limit 1)`;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from '@padel/core/domain/dates.ts';
-import type { Updateable } from 'kysely';
+import { sql, type SqlBool, type Updateable } from 'kysely';
 import type { Context, Job, Transaction } from '../../context.ts';
-import type { Tables } from '../../database/schema.ts';
+import type { Database, Tables } from '../../database/schema.ts';
 import type { PaymentProvider, ProviderPayment } from '../../ports.ts';
 
 const MAX_RETRY_DELAY_MINUTES = 360;
@@ -35,6 +35,7 @@ async function advanceRefund(
   return {
     ...describeFailure(refund, 'rejected', now),
     idempotencyKey: randomUUID(),
+    isSubmitted: false,
     providerRefundId: null,
   };
 }
@@ -48,29 +49,45 @@ function describeFailure(
   return { lastFailure, failureCount: failureCount + 1, nextAttemptAt };
 }
 
-/** Safe to run twice at once: both runs send one key, and only one can replace it. */
+/** Marks the payment's oldest incomplete refund as submitted, so that nobody closes it during the attempt. */
+function claimNextRefund(db: Database, paymentId: string) {
+  const nextRefundId = db
+    .selectFrom('refunds')
+    .select('id')
+    .where('paymentId', '=', paymentId)
+    .where('completedAt', 'is', null)
+    .orderBy('sequenceNumber')
+    .limit(1);
+  return db
+    .updateTable('refunds')
+    .from('payments')
+    .set({ isSubmitted: true })
+    .whereRef('payments.id', '=', 'paymentId')
+    .where('refunds.id', '=', nextRefundId)
+    .where('completedAt', 'is', null)
+    .returning([
+      'refunds.id',
+      'refunds.amountTetri as refundTetri',
+      'idempotencyKey',
+      'providerRefundId',
+      'failureCount',
+    ])
+    .returning(['paymentId', 'payerId', 'providerPaymentId', 'payments.amountTetri'])
+    .$narrowType<{ providerPaymentId: string }>()
+    .executeTakeFirst();
+}
+
+/**
+ * Advances the payment's refunds one at a time, oldest first. Safe to run twice at once: both runs
+ * send one key, and only one can replace it.
+ */
 export async function processRefund(
   context: Context,
   { paymentId }: { paymentId: string },
 ): Promise<void> {
   const { db, clock, logger, paymentProvider } = context;
-  const refund = await db
-    .selectFrom('refunds')
-    .innerJoin('payments', 'payments.id', 'refunds.paymentId')
-    .select([
-      'paymentId',
-      'userId',
-      'providerPaymentId',
-      'amountTetri',
-      'idempotencyKey',
-      'providerRefundId',
-      'failureCount',
-    ])
-    .where('paymentId', '=', paymentId)
-    .where('completedAt', 'is', null)
-    .$narrowType<{ providerPaymentId: string }>()
-    .executeTakeFirst();
-  if (!refund || !paymentProvider) return;
+  const refund = paymentProvider && (await claimNextRefund(db, paymentId));
+  if (!refund) return;
 
   const now = clock.getTime();
   const change = await advanceRefund(paymentProvider, refund, now).catch((error: unknown) => {
@@ -80,10 +97,12 @@ export async function processRefund(
   await db
     .updateTable('refunds')
     .set(change)
-    .where('paymentId', '=', paymentId)
+    .where('id', '=', refund.id)
     .where('idempotencyKey', '=', refund.idempotencyKey)
     .execute();
-  if ('completedAt' in change) context.publishUpdate(`user:${refund.userId}`);
+  if (!('completedAt' in change)) return;
+  context.publishUpdate(`user:${refund.payerId}`);
+  await processRefund(context, { paymentId });
 }
 
 /** The first attempt. `processDueRefunds` makes the later ones. */
@@ -98,6 +117,9 @@ export async function processDueRefunds(context: Context, now: Date): Promise<vo
     .selectFrom('refunds')
     .select('paymentId')
     .where('completedAt', 'is', null)
+    .where(sql<SqlBool>`not exists (
+      select from refunds as earlier_refunds where payment_id = refunds.payment_id
+        and completed_at is null and sequence_number < refunds.sequence_number)`)
     .where('nextAttemptAt', '<=', now)
     .orderBy('nextAttemptAt')
     .limit(REFUND_BATCH_SIZE)
@@ -105,25 +127,16 @@ export async function processDueRefunds(context: Context, now: Date): Promise<vo
   for (const refund of refunds) await processRefund(context, refund);
 }
 
-/**
- * Starts the full refund of the payment for `subjectId`, whose row the caller has locked.
- * Returns the amount in tetri: 0 if nothing was captured or a refund already exists.
- */
-export async function refundPayment(transaction: Transaction, subjectId: string): Promise<number> {
-  const { db, now } = transaction;
-  const payment = await db
-    .selectFrom('payments')
-    .leftJoin('refunds', 'refunds.paymentId', 'payments.id')
-    .select(['id', 'amountTetri'])
-    .where('subjectId', '=', subjectId)
-    .where('status', '=', 'paid')
-    .where('refunds.paymentId', 'is', null)
-    .executeTakeFirst();
-  if (!payment) return 0;
-  await db
+/** Inserts a refund, which the caller enters in the ledger, and returns its id. */
+export async function startRefund(
+  { db, now, enqueueJob }: Transaction,
+  { paymentId, amountTetri }: { paymentId: string; amountTetri: number },
+): Promise<string> {
+  const { id } = await db
     .insertInto('refunds')
-    .values({ paymentId: payment.id, nextAttemptAt: addMinutes(now, 1), createdAt: now })
-    .execute();
-  await transaction.enqueueJob(processRefundJob, { paymentId: payment.id });
-  return payment.amountTetri;
+    .values({ paymentId, amountTetri, nextAttemptAt: addMinutes(now, 1), createdAt: now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await enqueueJob(processRefundJob, { paymentId });
+  return id;
 }

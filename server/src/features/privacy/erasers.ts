@@ -1,7 +1,8 @@
 // One eraser per kind of personal data. A migration that stores a new kind adds its eraser here.
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { hasCustomer } from '../bookings/readBookings.ts';
+import { eraseCustomers } from '../customers/accountLinks.ts';
+import { belongsToUser } from '../orders/orderRows.ts';
 import { deletePhotoJob } from '../photos/photoStore.ts';
 import type { Account } from './ownRows.ts';
 
@@ -46,14 +47,22 @@ async function erasePhoneCodes({ db }: Transaction, { phone }: Account) {
     .execute();
 }
 
-async function eraseCustomerDetails({ db }: Transaction, account: Account) {
-  for (const table of ['bookings', 'lessons'] as const) {
+/** What staff or a coach wrote about an order can name its customer. */
+async function eraseOrderTexts({ db }: Transaction, { id }: Account) {
+  const orderIds = db.selectFrom('orders').select('id').where(belongsToUser(id));
+  for (const table of ['bookings', 'lessons'] as const)
     await db
       .updateTable(table)
-      .set({ customerName: null, customerPhone: null, note: '' })
-      .where(hasCustomer(table, account))
+      .set({ note: '' })
+      .where('id', 'in', orderIds)
+      .where('note', '<>', '')
       .execute();
-  }
+  await db
+    .updateTable('ledgerEntries')
+    .set({ reason: null })
+    .where('orderId', 'in', orderIds)
+    .where('reason', 'is not', null)
+    .execute();
 }
 
 async function eraseClubContacts({ db }: Transaction, { id, phone }: Account) {
@@ -96,7 +105,6 @@ async function eraseAuthoredTexts({ db }: Transaction, { id }: Account) {
 
 async function eraseModerationRecords({ db }: Transaction, { id }: Account) {
   await db.deleteFrom('userReports').where('reportedId', '=', id).execute();
-  await db.deleteFrom('clubBans').where('userId', '=', id).execute();
   await db
     .deleteFrom('userBlocks')
     .where((eb) => eb.or({ blockerId: id, blockedId: id }))
@@ -105,7 +113,8 @@ async function eraseModerationRecords({ db }: Transaction, { id }: Account) {
 
 /** Each receives the account as it was before the first one ran. */
 const ERASERS = [
-  eraseCustomerDetails,
+  eraseOrderTexts,
+  eraseCustomers,
   eraseAuthoredTexts,
   eraseClubContacts,
   eraseCoachBio,

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { buildPhotoUrl } from '../photos/photoStore.ts';
 import {
   selectAccountData,
-  selectBookingData,
+  selectOrderData,
   selectCoachData,
   selectPlayerData,
 } from './exportQueries.ts';
@@ -24,7 +24,7 @@ export async function exportAccount(context: Context, userId: string): Promise<D
   const { db, clock } = context;
   const account = await getAccount(db, userId);
   const queries = {
-    ...selectBookingData(db, account),
+    ...selectOrderData(db, account),
     ...selectPlayerData(db, account),
     ...selectCoachData(db, account),
     ...selectAccountData(db, account),

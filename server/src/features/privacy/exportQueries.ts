@@ -1,7 +1,11 @@
 // Each query lists its columns, so that nobody else's contact details and no staff note are exported.
+import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import { hasCustomer } from '../bookings/readBookings.ts';
+import { matchesBannedPhone } from '../customers/bans.ts';
+import { selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
 import { hasParticipant } from '../matches/listMatches.ts';
+import { belongsToUser } from '../orders/orderRows.ts';
+import { isPayableTo } from '../orders/payeeActions.ts';
 import type { Account } from './ownRows.ts';
 
 export function selectAccountData(db: Database, { id, phone }: Account) {
@@ -44,36 +48,73 @@ export function selectAccountData(db: Database, { id, phone }: Account) {
       .selectFrom('clubBans')
       .innerJoin('clubs', 'clubs.id', 'clubId')
       .select(['name as clubName', 'clubBans.createdAt'])
-      .where('userId', '=', id),
+      .where(matchesBannedPhone(sql.val(phone))),
   };
 }
 
-export function selectBookingData(db: Database, account: Account) {
-  const lessons = db
-    .selectFrom('lessons')
-    .innerJoin('clubs', 'clubs.id', 'clubId')
-    .select(['lessons.id', 'name as clubName', 'sport', 'lessons.kind', 'startsAt', 'endsAt'])
-    .select(['lessons.status', 'coachPriceTetri', 'courtPriceTetri', 'paymentMethod'])
-    .orderBy('startsAt');
+export function selectOrderData(db: Database, { id }: Account) {
+  const orders = db
+    .selectFrom('orders')
+    .innerJoin('clubs', 'clubs.id', 'orders.clubId')
+    .select(['orders.id', 'clubs.name as clubName', 'orders.startsAt', 'orders.endsAt'])
+    .select([
+      'orders.status',
+      'isNoShow',
+      'paymentMethod',
+      selectChargeSum().as('priceTetri'),
+      'dueTetri',
+    ])
+    .orderBy('orders.startsAt');
+  const lessons = orders
+    .innerJoin('lessons', 'lessons.id', 'orders.id')
+    .select(['sport', 'lessons.kind'])
+    .select([
+      selectChargeSum(['coaching']).as('coachPriceTetri'),
+      selectChargeSum(['court']).as('courtPriceTetri'),
+    ]);
+  const ownOrderIds = db.selectFrom('orders').select('id').where(belongsToUser(id));
+  const entries = db
+    .selectFrom('ledgerEntries')
+    .select(['orderId', 'kind', 'payee', 'receivedBy', 'method', 'amountTetri', 'occurredAt'])
+    .orderBy('id');
   return {
-    bookings: db
-      .selectFrom('bookings')
-      .innerJoin('clubs', 'clubs.id', 'bookings.clubId')
+    customerRecords: db
+      .selectFrom('customers')
+      .leftJoin('clubs', 'clubs.id', 'clubId')
+      .select([
+        'clubs.name as clubName',
+        'coachId',
+        'customers.name',
+        'customers.phone',
+        'isTrusted',
+      ])
+      .where('userId', '=', id),
+    bookings: orders
+      .innerJoin('bookings', 'bookings.id', 'orders.id')
       .innerJoin('courts', 'courts.id', 'courtId')
-      .select(['bookings.id', 'clubs.name as clubName', 'courts.name as courtName'])
-      .select(['startsAt', 'endsAt', 'bookings.status', 'customerName', 'isNoShow'])
-      .select(['priceTetri', 'deskPaidTetri', 'paymentMethod'])
-      .where(hasCustomer('bookings', account))
-      .orderBy('startsAt'),
-    lessons: lessons.select(['coachId', 'customerName']).where(hasCustomer('lessons', account)),
-    taughtLessons: lessons.where('coachId', '=', account.id),
+      .select(['courts.name as courtName', selectReceivedSum('club').as('deskPaidTetri')])
+      .where(belongsToUser(id)),
+    lessons: lessons.select('lessons.coachId').where(belongsToUser(id)),
+    taughtLessons: lessons.where(isPayableTo('coach', id)),
+    tournamentOrders: orders.where('orders.kind', '=', 'tournament').where(belongsToUser(id)),
+    charges: db
+      .selectFrom('charges')
+      .select(['orderId', 'kind', 'payee', 'amountTetri', 'occurredAt'])
+      .where('orderId', 'in', ownOrderIds)
+      .orderBy('id'),
+    ledgerEntries: entries.where('orderId', 'in', ownOrderIds),
+    coachLedgerEntries: entries.select('bankReference').where('coachId', '=', id),
     payments: db
       .selectFrom('payments')
-      .leftJoin('refunds', 'paymentId', 'payments.id')
-      .select(['purpose', 'subjectId', 'amountTetri', 'status', 'paidAt'])
-      .select('completedAt as refundedAt')
-      .where('userId', '=', account.id)
-      .orderBy('payments.createdAt'),
+      .select(['id', 'orderId', 'amountTetri', 'status', 'paidAt'])
+      .where('payerId', '=', id)
+      .orderBy('sequenceNumber'),
+    refunds: db
+      .selectFrom('refunds')
+      .innerJoin('payments', 'payments.id', 'paymentId')
+      .select(['paymentId', 'refunds.amountTetri', 'refunds.createdAt', 'completedAt'])
+      .where('payerId', '=', id)
+      .orderBy('refunds.sequenceNumber'),
   };
 }
 

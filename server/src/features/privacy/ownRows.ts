@@ -1,8 +1,8 @@
 // Conditions that deletion, its preview and the export share.
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { hasCustomer } from '../bookings/readBookings.ts';
+import { belongsToUser } from '../orders/orderRows.ts';
 
 export function getAccount(db: Database, userId: string) {
   return db
@@ -16,13 +16,8 @@ export function getAccount(db: Database, userId: string) {
 
 export type Account = Awaited<ReturnType<typeof getAccount>>;
 
-/** Matches the account's holds and requests, and its confirmed rows that have not started. */
-export function isCancellable(
-  table: 'bookings' | 'lessons',
-  account: Account,
-  now: Date,
-): RawBuilder<SqlBool> {
-  const status = sql.ref(`${table}.status`);
-  return sql`${hasCustomer(table, account)}
-    and ${status} <> 'cancelled' and (${status} <> 'confirmed' or starts_at > ${now})`;
+/** Matches the account's holds and requests, and its confirmed bookings and lessons that have not started. */
+export function isCancellable(userId: string, now: Date): RawBuilder<SqlBool> {
+  return sql`${belongsToUser(userId)} and orders.kind <> 'tournament'
+    and orders.status <> 'cancelled' and (orders.status <> 'confirmed' or starts_at > ${now})`;
 }

@@ -1,26 +1,28 @@
 import type { DeletionPreview } from '@padel/core/contract/privacy.ts';
-import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
-import { isLessonCancellationFree } from '@padel/core/domain/lessons.ts';
+import { previewCancellation } from '@padel/core/domain/billing/fees.ts';
+import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import type { OrderKind } from '@padel/core/domain/orders.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { countUpcomingLessons } from '../coaches/queries.ts';
+import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
 import { hasParticipant } from '../matches/listMatches.ts';
-import { selectPayment } from '../payments/paymentView.ts';
+import { getFeeTerms } from '../orders/cancelOrder.ts';
+import { selectOrders } from '../orders/orderRows.ts';
 import { involvesUser, IS_ACTIVE } from '../tournaments/listTournaments.ts';
 import { listAdminIds } from '../users/administrators.ts';
-import { getAccount, isCancellable, type Account } from './ownRows.ts';
+import { getAccount, isCancellable } from './ownRows.ts';
 
-function listCancellable(db: Database, table: 'bookings' | 'lessons', account: Account, now: Date) {
-  return db
-    .selectFrom(table)
-    .select(['status', 'freeCancellationUntil', selectPayment(`${table}.id`).as('payment')])
-    .where(isCancellable(table, account, now))
+async function previewCancellations(db: Database, userId: string, now: Date) {
+  const orders = await selectOrders(db)
+    .select(LEDGER_SELECTIONS)
+    .where(isCancellable(userId, now))
     .execute();
-}
-
-function sumPaidTetri(rows: Awaited<ReturnType<typeof listCancellable>>): number {
-  return rows.reduce((total, row) => total + getCardPaidTetri(row), 0);
+  return orders.map((order) => ({
+    order,
+    ...previewCancellation(order, getFeeTerms(order, 'player', now)),
+  }));
 }
 
 async function countEvents(db: Database, userId: string, now: Date) {
@@ -73,20 +75,21 @@ export async function previewDeletion(
 ): Promise<DeletionPreview> {
   const now = clock.getTime();
   const account = await getAccount(db, userId);
-  const bookings = await listCancellable(db, 'bookings', account, now);
-  const lessons = await listCancellable(db, 'lessons', account, now);
-  const refundTetri = sumPaidTetri([
-    ...bookings.filter(({ freeCancellationUntil }) => now <= freeCancellationUntil),
-    ...lessons.filter((lesson) => isLessonCancellationFree(lesson, now)),
-  ]);
+  const cancellations = await previewCancellations(db, userId, now);
+  const countOrders = (kind: OrderKind) =>
+    cancellations.filter(({ order }) => order.kind === kind).length;
+  const returns = cancellations.flatMap((cancellation) => cancellation.returns);
   return {
     counts: {
-      bookings: bookings.length,
-      lessons: lessons.length,
+      bookings: countOrders('booking'),
+      lessons: countOrders('lesson'),
       ...(await countEvents(db, userId, now)),
     },
-    refundTetri,
-    forfeitedTetri: sumPaidTetri([...bookings, ...lessons]) - refundTetri,
+    refundTetri: sumAmounts(returns.filter(({ method }) => method === 'card')),
+    forfeitedTetri: cancellations.reduce(
+      (totalTetri, { feeTetri, dueTetri }) => totalTetri + feeTetri - dueTetri,
+      0,
+    ),
     hiddenClubNames: await listSolelyManagedClubNames(db, userId),
     isLastAdministrator: account.isAdmin && (await listAdminIds(db)).every((id) => id === userId),
   };

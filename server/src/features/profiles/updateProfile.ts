@@ -3,6 +3,7 @@ import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
+import { renameLinkedCustomers } from '../customers/accountLinks.ts';
 import { deletePhotoJob } from '../photos/photoStore.ts';
 import { getCity } from '../users/cities.ts';
 import { lockActingUser } from '../users/locks.ts';
@@ -18,6 +19,7 @@ export function updateProfile(
     await lockActingUser(transaction, userId);
     if (change.cityId && !(await getCity(db, change.cityId)).isActive)
       throw createNotFoundError('cityId');
+    if (change.displayName) await renameLinkedCustomers(transaction, userId, change.displayName);
     if (Object.keys(change).length > 0)
       await db.updateTable('users').set(change).where('id', '=', userId).execute();
     return getMe(db, userId);

@@ -2,22 +2,24 @@ import { findIneligibilityReason, type LevelRequirement } from '@padel/core/doma
 import type { Sport } from '@padel/core/enums.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { isBannedFromClub } from '../customers/bans.ts';
 import { hasUserBlock } from '../users/readUsers.ts';
 import { findRating } from './ratingStore.ts';
 
-type JoinedEvent = LevelRequirement & { sport: Sport; organiserId: string };
+type JoinTarget = LevelRequirement & { clubId: string; sport: Sport; organiserId: string };
 
-/** Returns the error if `userId` misses the level limits of a match or tournament, or its organiser blocks them. */
+/** Returns the error if `userId` misses the level limits of a match or tournament, or is banned by its club or blocked by its organiser. */
 export async function findJoinError(
   db: Database,
   userId: string,
-  event: JoinedEvent,
+  target: JoinTarget,
 ): Promise<ApiError | undefined> {
-  if (await hasUserBlock(db, { blockerId: event.organiserId, blockedId: userId }))
+  if (await hasUserBlock(db, { blockerId: target.organiserId, blockedId: userId }))
     return new ApiError('blocked_by_organiser');
-  const rating = await findRating(db, userId, event.sport);
-  const reason = findIneligibilityReason(rating, event);
-  const { sport, minRatingMilli, maxRatingMilli } = event;
+  if (await isBannedFromClub(db, target.clubId, userId)) return new ApiError('banned_from_club');
+  const rating = await findRating(db, userId, target.sport);
+  const reason = findIneligibilityReason(rating, target);
+  const { sport, minRatingMilli, maxRatingMilli } = target;
   const details = { sport, minRatingMilli, maxRatingMilli, ratingMilli: rating?.ratingMilli };
   return reason && new ApiError(reason, details);
 }
@@ -25,8 +27,8 @@ export async function findJoinError(
 export async function assertCanJoin(
   db: Database,
   userId: string,
-  event: JoinedEvent,
+  target: JoinTarget,
 ): Promise<void> {
-  const error = await findJoinError(db, userId, event);
+  const error = await findJoinError(db, userId, target);
   if (error) throw error;
 }

@@ -1,4 +1,3 @@
-import type { EventEntry } from '@padel/core/contract/clubCalendar.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -40,10 +39,5 @@ export async function listReservations(
 
 /** Selects the booking or lesson that `userId` holds by card. Its time is free for them. */
 export function selectOwnHoldId(userId: string | null): RawBuilder<string | null> {
-  const isOwnHold = sql`user_id = ${userId} and status = 'held'`;
-  return sql`coalesce(
-    (select id from bookings where ${isOwnHold}), (select id from lessons where ${isOwnHold}))`;
+  return sql`(select id from orders where booker_id = ${userId} and status = 'held')`;
 }
-
-/** What a club's calendar shows of the lesson or tournament that owns a reservation. */
-export type ReservationDetails = Omit<EventEntry, 'courtId' | 'startsAt' | 'endsAt'>;

@@ -8,7 +8,7 @@ import type { Database, Tables } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 
 type Reservation = Selectable<Tables['reservations']>;
-export type NewReservation = Omit<Reservation, 'holdExpiresAt' | 'debtorId'> & Partial<Reservation>;
+export type NewReservation = Omit<Reservation, 'holdExpiresAt'> & Partial<Reservation>;
 
 const COLUMNS: (keyof Reservation)[] = [
   'courtId',
@@ -17,7 +17,6 @@ const COLUMNS: (keyof Reservation)[] = [
   'startsAt',
   'endsAt',
   'holdExpiresAt',
-  'debtorId',
 ];
 
 function buildDeletion(db: Database) {
@@ -45,7 +44,7 @@ const insertWithoutOverlap = prepareQuery((db, bind: Bind<{ rowsJson: string }>)
     .columns(COLUMNS)
     .expression(sql`select * from json_to_recordset(${bind('rowsJson')}) as reservation(
       "courtId" uuid, kind text, "ownerId" uuid, "startsAt" timestamptz, "endsAt" timestamptz,
-      "holdExpiresAt" timestamptz, "debtorId" uuid)`)
+      "holdExpiresAt" timestamptz)`)
     .onConflict((conflict) => conflict.doNothing())
     .returning(['ownerId', 'courtId']),
 );
@@ -108,14 +107,14 @@ export async function releaseReservations(
 }
 
 /** Returns whether `ownerId` still had a reservation: another writer may have deleted an expired hold. */
-export async function updateReservations(
+export async function setReservationExpiry(
   { db }: Transaction,
   ownerId: string,
-  change: Partial<Pick<Reservation, 'holdExpiresAt' | 'debtorId'>>,
+  holdExpiresAt: Date | null,
 ): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('reservations')
-    .set(change)
+    .set({ holdExpiresAt })
     .where('ownerId', '=', ownerId)
     .executeTakeFirst();
   return numUpdatedRows > 0;

@@ -8,7 +8,7 @@ type Setup = Partial<TournamentRow> &
   Pick<TournamentRow, 'format' | 'maxPlayers' | 'courtIds' | 'startsAt' | 'endsAt'>;
 
 /** Checks the rules that relate several fields, for a new or a changed tournament. */
-export function assertValidSetup(setup: Setup, isManager: boolean): void {
+export function assertValidSetup(setup: Setup, isExempt: boolean): void {
   const { minRatingMilli = MIN_RATING_MILLI, maxRatingMilli = MAX_RATING_MILLI } = setup;
   if (minRatingMilli > maxRatingMilli)
     throw createValidationError(
@@ -17,7 +17,7 @@ export function assertValidSetup(setup: Setup, isManager: boolean): void {
     );
   const violation = findSetupViolation(
     { ...setup, courtCount: setup.courtIds.length, durationMinutes: getDurationMinutes(setup) },
-    isManager,
+    isExempt,
   );
   if (violation) throw new ApiError(violation.code, violation.details);
 }

@@ -1,6 +1,6 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import type { Context, Transaction } from '../../context.ts';
-import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
+import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { getTournament } from './getTournament.ts';
 import { assertOrganiser, lockTournament, type TournamentRow } from './tournamentState.ts';
@@ -18,7 +18,7 @@ export async function changeTournament(
   { context, user, params: { tournamentId }, idempotency }: ChangeRequest,
   applyChange: Change,
 ): Promise<Tournament> {
-  await createIdempotently(context, idempotency, async (transaction) => {
+  await runIdempotentWrite(context, idempotency, async (transaction) => {
     await lockActingUser(transaction, user.id);
     await applyChange(transaction, await lockTournament(transaction, tournamentId));
   });

@@ -17,7 +17,8 @@ async function closeTournament(
   columns: { status: 'finished' | 'cancelled'; currentRound?: number },
 ): Promise<void> {
   await transaction.db.updateTable('tournaments').set(columns).where('id', '=', id).execute();
-  if (transaction.now < startsAt) await releaseCourts(transaction, id, organiserId);
+  if (transaction.now < startsAt)
+    await releaseCourts(transaction, id, { reason: 'player', actorId: organiserId });
 }
 
 async function findLastScoredRound({ db }: Transaction, tournamentId: string) {
@@ -48,7 +49,7 @@ export async function finishTournament(
   await closeTournament(transaction, tournament, { status: 'finished', currentRound });
 }
 
-export async function cancelByOrganiser(
+export async function cancelOwnTournament(
   transaction: Transaction,
   tournament: TournamentRow,
 ): Promise<void> {
@@ -62,13 +63,13 @@ export async function cancelByOrganiser(
 }
 
 /** Always frees the courts. A finished tournament keeps its results. */
-export async function cancelByClub(
+export async function revokeTournamentCourts(
   transaction: Transaction,
   tournamentId: string,
   actorId: string | null,
 ): Promise<void> {
   const tournament = await lockTournament(transaction, tournamentId);
-  await releaseCourts(transaction, tournamentId, actorId);
+  await releaseCourts(transaction, tournamentId, { reason: 'club', actorId });
   if (!isActive(tournament)) return;
   await closeTournament(transaction, tournament, { status: 'cancelled' });
   await notifyParticipants(transaction, tournament, {

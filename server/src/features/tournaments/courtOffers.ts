@@ -13,10 +13,9 @@ import type { Context } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { assertBookableStart, findCourtPrice } from '../availability/quoteCourtTime.ts';
-import { BOOKING_COLUMNS } from '../bookings/bookingState.ts';
-import { type Customer, isOwnBooking } from '../bookings/readBookings.ts';
+import { selectBookings } from '../bookings/bookingRows.ts';
 import { type Club, getActiveClub } from '../clubs/clubSnapshots.ts';
-import { isClubStaff } from '../clubs/staff.ts';
+import { isExemptFromLimits } from '../orders/admitBooker.ts';
 import { listReservations, selectOwnHoldId } from '../reservations/readReservations.ts';
 
 const HAS_NO_MATCH = sql<SqlBool>`not exists (
@@ -25,37 +24,36 @@ const HAS_NO_MATCH = sql<SqlBool>`not exists (
 export type OfferRequest = Readonly<{
   club: Club;
   span: TimeSpan;
-  organiser: Customer;
-  isManager: boolean;
+  organiserId: string;
+  /** True for the club's staff and its trusted customers. */
+  isExempt: boolean;
   /** The time that this tournament holds counts as free. */
   tournamentId?: string;
 }>;
 
-/** `unbookedSpans` is what the tournament must reserve beside `adoptedBookingIds`. */
-type CourtPlan = CourtOffer & { adoptedBookingIds: string[]; unbookedSpans: TimeSpan[] };
+/** `unbookedSpans` is what the tournament must reserve beside `linkedBookingIds`. */
+type CourtPlan = CourtOffer & { linkedBookingIds: string[]; unbookedSpans: TimeSpan[] };
 
-/** A manager may plan beyond the booking horizon. */
-function assertStartIsAllowed({ club, span, isManager }: OfferRequest, now: Date): void {
-  if (!isManager || span.startsAt <= now) assertBookableStart(club, span.startsAt, now);
+/** An exempt organiser may plan beyond the booking horizon. */
+function assertStartIsAllowed({ club, span, isExempt }: OfferRequest, now: Date): void {
+  if (!isExempt || span.startsAt <= now) assertBookableStart(club, span.startsAt, now);
 }
 
-/** Returns the reservations in the span. `ownBooking` is set if the tournament may take one over. */
+/** Returns the reservations in the span. `ownBooking` is set if the tournament may link it. */
 async function listOverlaps(db: Database, request: OfferRequest, now: Date) {
-  const { club, span, organiser, tournamentId } = request;
+  const { club, span, organiserId, tournamentId } = request;
   const courtIds = club.courts.map(({ id }) => id);
   const reservations = await listReservations(db, courtIds, span, now);
   const ownerIds = reservations.map(({ ownerId }) => ownerId);
-  const bookings = await db
-    .selectFrom('bookings')
-    .select(BOOKING_COLUMNS)
-    .where(isAnyOf('id', ownerIds))
+  const bookings = await selectBookings(db)
+    .where(isAnyOf('orders.id', ownerIds))
     .where(HAS_NO_MATCH)
     .execute();
   const ownBookings = bookings
-    .filter((booking) => isOwnBooking(booking, organiser))
+    .filter((booking) => booking.userId === organiserId)
     .filter((booking) => booking.tournamentId === null || booking.tournamentId === tournamentId);
   const { ownHoldId } = await db
-    .selectNoFrom(selectOwnHoldId(organiser.id).as('ownHoldId'))
+    .selectNoFrom(selectOwnHoldId(organiserId).as('ownHoldId'))
     .executeTakeFirstOrThrow();
   return reservations
     .filter(({ ownerId }) => ownerId !== tournamentId && ownerId !== ownHoldId)
@@ -72,11 +70,11 @@ export async function listCourtPlans(
   const clubOverlaps = await listOverlaps(db, request, now);
   return listOpenCourts(club).map((court) => {
     const overlaps = clubOverlaps.filter(({ courtId }) => courtId === court.id);
-    const adopted = overlaps.filter(({ ownBooking }) => ownBooking?.status === 'confirmed');
+    const linkedBookings = overlaps.filter(({ ownBooking }) => ownBooking?.status === 'confirmed');
     // An external club takes no reservations: the organiser books with it directly.
     const unbookedIntervals =
       club.kind === 'managed'
-        ? subtractIntervals(toEpochInterval(span), adopted.map(toEpochInterval))
+        ? subtractIntervals(toEpochInterval(span), linkedBookings.map(toEpochInterval))
         : [];
     const unbookedSpans = unbookedIntervals.map(fromEpochInterval);
     const prices = unbookedSpans.flatMap((part) => findCourtPrice(club, court.id, part) ?? []);
@@ -88,8 +86,8 @@ export async function listCourtPlans(
       ...court,
       refusal,
       priceTetri: prices.reduce((total, price) => total + price, 0),
-      hasOwnBooking: adopted.length > 0,
-      adoptedBookingIds: adopted.map(({ ownerId }) => ownerId),
+      hasOwnBooking: linkedBookings.length > 0,
+      linkedBookingIds: linkedBookings.map(({ ownerId }) => ownerId),
       unbookedSpans,
     };
   });
@@ -97,13 +95,13 @@ export async function listCourtPlans(
 
 export async function getTournamentQuote(
   { db, clock }: Context,
-  organiser: Customer,
+  organiserId: string,
   clubId: string,
   { startsAt, durationMinutes, tournamentId }: RouteQuery<'GET /clubs/:clubId/tournament-quote'>,
 ): Promise<{ courts: CourtOffer[] }> {
   const club = await getActiveClub(db, clubId);
-  const isManager = await isClubStaff(db, clubId, organiser.id);
+  const isExempt = await isExemptFromLimits(db, clubId, organiserId);
   const span = createTimeSpan(startsAt, durationMinutes);
-  const request = { club, span, organiser, isManager, tournamentId };
+  const request = { club, span, organiserId, isExempt, tournamentId };
   return { courts: await listCourtPlans(db, request, clock.getTime()) };
 }

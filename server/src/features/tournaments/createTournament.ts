@@ -5,9 +5,8 @@ import { createTimeSpan } from '@padel/core/domain/dates.ts';
 import { TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import { createIdempotently, type IdempotentRequest } from '../../http/idempotency.ts';
-import type { Customer } from '../bookings/readBookings.ts';
-import { isClubStaff } from '../clubs/staff.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import { isExemptFromLimits } from '../orders/admitBooker.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { assertValidSetup } from './assertValidSetup.ts';
@@ -35,24 +34,24 @@ async function assertBelowLimit({ db, now }: Transaction, clubId: string, organi
 async function insertTournament(
   transaction: Transaction,
   tournamentId: string,
-  organiser: Customer,
+  organiserId: string,
   { durationMinutes, expectedPriceTetri, ...settings }: TournamentRequest,
 ): Promise<void> {
   const { db, now } = transaction;
-  await lockActingUser(transaction, organiser.id);
+  await lockActingUser(transaction, organiserId);
   const club = await lockCourts(transaction, settings.courtIds, settings.clubId);
-  const isManager = await isClubStaff(db, club.id, organiser.id);
+  const isExempt = await isExemptFromLimits(db, club.id, organiserId);
   const span = createTimeSpan(settings.startsAt, durationMinutes);
   const setup = { ...settings, ...span, ...resolveCourts(club, settings.courtIds) };
-  assertValidSetup(setup, isManager);
-  if (!isManager) await assertBelowLimit(transaction, club.id, organiser.id);
+  assertValidSetup(setup, isExempt);
+  if (!isExempt) await assertBelowLimit(transaction, club.id, organiserId);
 
   await db
     .insertInto('tournaments')
     .values({
       ...setup,
       id: tournamentId,
-      organiserId: organiser.id,
+      organiserId,
       seed: randomInt(SEED_RANGE),
       createdAt: now,
     })
@@ -60,8 +59,8 @@ async function insertTournament(
   await bookCourts(transaction, {
     club,
     span,
-    organiser,
-    isManager,
+    organiserId,
+    isExempt,
     tournamentId,
     courtIds: setup.courtIds,
     expectedPriceTetri,
@@ -70,12 +69,12 @@ async function insertTournament(
 
 export async function createTournament(
   context: Context,
-  organiser: Customer,
+  organiserId: string,
   request: TournamentRequest,
   idempotency?: IdempotentRequest,
 ): Promise<Tournament> {
-  const tournamentId = await createIdempotently(context, idempotency, (transaction, id) =>
-    insertTournament(transaction, id, organiser, request),
+  const tournamentId = await runIdempotentWrite(context, idempotency, (transaction, id) =>
+    insertTournament(transaction, id, organiserId, request),
   );
-  return getTournament(context.db, tournamentId, organiser.id);
+  return getTournament(context.db, tournamentId, organiserId);
 }

@@ -1,6 +1,5 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
-import { computeDeskBalance } from '@padel/core/domain/deskBalance.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { computeStandings } from '@padel/core/domain/tournaments/standings.ts';
 import { expressionBuilder, sql } from 'kysely';
@@ -9,6 +8,7 @@ import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
+import { getCourtCosts } from './courtBookings.ts';
 import { HISTORY_SELECTIONS } from './history.ts';
 import { TOURNAMENT_COLUMNS } from './tournamentState.ts';
 
@@ -73,14 +73,14 @@ export async function getTournament(
   }));
   const entries = allEntries.filter(({ isWaitlisted }) => !isWaitlisted);
   const isParticipant = isOrganiser || entries.some(({ userId }) => userId === viewerId);
-  const { dueTetri } = computeDeskBalance(row.courtPriceTetri, row.deskPaidTetri);
   return {
     ...row,
     ...formatTimeSpan(row, row.club.timeZone),
     durationMinutes: getDurationMinutes(row),
     courts: row.courtIds.map((courtId) => getCourt(row.club, courtId)),
-    courtPriceTetri: isOrganiser ? row.courtPriceTetri : null,
-    courtDueTetri: isOrganiser ? dueTetri : null,
+    ...(isOrganiser
+      ? await getCourtCosts(db, tournamentId)
+      : { courtOrderIds: [], courtPriceTetri: null, courtDueTetri: null }),
     chatUrl: isParticipant ? row.chatUrl : null,
     entries,
     waitlist: allEntries.filter(({ isWaitlisted }) => isWaitlisted),

@@ -1,5 +1,5 @@
 import type { Transaction } from '../../context.ts';
-import { notifyAboutEvent, type EventMessage } from '../clubs/notifyAboutEvent.ts';
+import { notifyAboutSubject, type SubjectMessage } from '../clubs/notifyAboutSubject.ts';
 import { listEntries } from './entryRows.ts';
 import type { TournamentRow } from './tournamentState.ts';
 
@@ -7,18 +7,18 @@ export function notifyPlayers(
   transaction: Transaction,
   tournament: TournamentRow,
   players: readonly { userId: string | null }[],
-  message: EventMessage,
+  message: SubjectMessage,
 ): Promise<void> {
   const userIds = players.map(({ userId }) => userId);
   const path = `/tournaments/${tournament.id}`;
-  return notifyAboutEvent(transaction, userIds, { ...tournament, path }, message);
+  return notifyAboutSubject(transaction, userIds, { ...tournament, path }, message);
 }
 
 /** Notifies the organiser, the entries and the waitlist. */
 export async function notifyParticipants(
   transaction: Transaction,
   tournament: TournamentRow,
-  message: EventMessage,
+  message: SubjectMessage,
 ): Promise<void> {
   const { entries, waitlist } = await listEntries(transaction.db, tournament.id);
   const participants = [{ userId: tournament.organiserId }, ...entries, ...waitlist];

@@ -13,7 +13,7 @@ export function sendTournamentReminders(context: Context, now: Date): Promise<vo
       .updateTable('tournaments')
       .set((eb) => ({ remindedStartsAt: eb.ref('startsAt') }))
       .where('status', '=', sql.lit('open'))
-      .where(isInReminderWindow(now))
+      .where(isInReminderWindow('tournaments', now))
       .whereRef('remindedStartsAt', 'is distinct from', 'startsAt')
       .returning(TOURNAMENT_COLUMNS)
       .execute();

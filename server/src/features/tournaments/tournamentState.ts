@@ -26,8 +26,6 @@ export const SUMMARY_COLUMNS = [
 export const TOURNAMENT_COLUMNS = [
   ...SUMMARY_COLUMNS,
   'tournaments.courtIds',
-  'tournaments.courtPriceTetri',
-  'tournaments.deskPaidTetri',
   'tournaments.description',
   'tournaments.chatUrl',
   'tournaments.seed',

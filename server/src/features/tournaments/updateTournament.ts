@@ -4,12 +4,11 @@ import { createTimeSpan, getDurationMinutes } from '@padel/core/domain/dates.ts'
 import { allowsSittingOut } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
-import type { Customer } from '../bookings/readBookings.ts';
-import { isClubStaff } from '../clubs/staff.ts';
+import { isExemptFromLimits } from '../orders/admitBooker.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { assertValidSetup } from './assertValidSetup.ts';
-import { bookCourts, releaseCourts, resolveCourts } from './courtBookings.ts';
+import { bookCourts, resolveCourts } from './courtBookings.ts';
 import { promoteWaitlist } from './entries.ts';
 import { listEntries } from './entryRows.ts';
 import { notifyParticipants } from './notifications.ts';
@@ -55,7 +54,7 @@ async function assertChangeIsAllowed({ db, now }: Transaction, change: Change): 
 
 export async function updateTournament(
   transaction: Transaction,
-  organiser: Customer,
+  organiserId: string,
   tournamentId: string,
   {
     durationMinutes,
@@ -65,11 +64,11 @@ export async function updateTournament(
 ): Promise<void> {
   const { db } = transaction;
   // Only the organiser changes the courts, so under their lock the unlocked read stays valid.
-  await lockActingUser(transaction, organiser.id);
+  await lockActingUser(transaction, organiserId);
   const unlocked = await selectTournament(db, tournamentId).executeTakeFirstOrThrow(() =>
     createNotFoundError('tournamentId'),
   );
-  assertOrganiser(unlocked, organiser.id);
+  assertOrganiser(unlocked, organiserId);
   const club = await lockCourts(
     transaction,
     settings.courtIds ?? unlocked.courtIds,
@@ -84,28 +83,26 @@ export async function updateTournament(
   const courts = settings.courtIds && resolveCourts(club, settings.courtIds);
   const columns = { ...settings, ...span, ...courts };
   const next = { ...current, ...columns };
-  const isManager = await isClubStaff(db, club.id, organiser.id);
+  const isExempt = await isExemptFromLimits(db, club.id, organiserId);
   await assertChangeIsAllowed(transaction, { current, next });
-  assertValidSetup(next, isManager);
+  assertValidSetup(next, isExempt);
   await db.updateTable('tournaments').set(columns).where('id', '=', tournamentId).execute();
 
   if (hasChanged({ current, next }, SCHEDULE_COLUMNS)) {
-    await releaseCourts(transaction, tournamentId, organiser.id);
     await bookCourts(transaction, {
       club,
       span,
-      organiser,
-      isManager,
+      organiserId,
+      isExempt,
       tournamentId,
       courtIds: next.courtIds,
       expectedPriceTetri,
-      deskPaidTetri: current.deskPaidTetri,
     });
   }
   if (hasChanged({ current, next }, ['startsAt']))
     await notifyParticipants(transaction, next, {
       type: 'tournaments.moved',
-      actorId: organiser.id,
+      actorId: organiserId,
     });
   if (!allowsSittingOut(next.format)) {
     await db
@@ -114,6 +111,6 @@ export async function updateTournament(
       .where('tournamentId', '=', tournamentId)
       .execute();
   }
-  await promoteWaitlist(transaction, next, organiser.id);
+  await promoteWaitlist(transaction, next, organiserId);
   transaction.publishUpdate(`club:${club.id}`);
 }

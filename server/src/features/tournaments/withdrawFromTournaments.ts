@@ -1,6 +1,6 @@
 import { allowsSittingOut, isActive } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
-import { cancelByOrganiser } from './closeTournament.ts';
+import { cancelOwnTournament } from './closeTournament.ts';
 import { removeEntry, updateEntry } from './entries.ts';
 import { findUserEntry } from './entryRows.ts';
 import { involvesUser, IS_ACTIVE } from './listTournaments.ts';
@@ -11,7 +11,7 @@ async function withdrawFromTournament(
   tournament: TournamentRow,
   userId: string,
 ): Promise<void> {
-  if (tournament.organiserId === userId) return cancelByOrganiser(transaction, tournament);
+  if (tournament.organiserId === userId) return cancelOwnTournament(transaction, tournament);
   const entry = await findUserEntry(transaction.db, tournament.id, userId);
   if (!entry) return;
   if (tournament.status === 'open' || entry.isWaitlisted)

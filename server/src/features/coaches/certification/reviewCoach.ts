@@ -4,12 +4,12 @@ import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../../context.ts';
 import { containsText } from '../../../database/expressions.ts';
-import { selectPage, type Page } from '../../../database/pagination.ts';
+import { type Page, selectPage } from '../../../database/pagination.ts';
 import { ApiError } from '../../../http/ApiError.ts';
 import { logUserAction } from '../../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../../adminLog/runAdminTransaction.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
-import { cancelCoachLessons } from '../lessons/cancelLesson.ts';
+import { cancelCoachLessons } from '../cancelCoachLessons.ts';
 import { lockCoach } from '../locks.ts';
 import { COACH_APPLICATION, countUpcomingLessons, selectCoaches } from '../queries.ts';
 import { selectApplication } from './submitApplication.ts';
@@ -25,7 +25,7 @@ export function listReviewedCoaches(
   { db, clock }: Context,
   { name = '', ...page }: RouteQuery<'GET /admin/coaches'>,
 ): Promise<Page<ReviewedCoach>> {
-  const lessonCount = countUpcomingLessons(sql`lessons.coach_id = users.id`, clock.getTime());
+  const lessonCount = countUpcomingLessons(sql`orders.coach_id = users.id`, clock.getTime());
   const coaches = selectCoaches(db)
     .innerJoin('coachApplications', 'coachApplications.coachId', 'coaches.userId')
     .select(['id', 'displayName', 'photoId', 'phone', 'isCertified'])

@@ -11,7 +11,7 @@ export function listClubCoaches(
   page: PageRequest,
 ): Promise<Page<ClubCoach>> {
   const lessonCount = countUpcomingLessons(
-    sql`lessons.coach_id = users.id and lessons.club_id = clubs.id`,
+    sql`orders.coach_id = users.id and orders.club_id = clubs.id`,
     clock.getTime(),
   );
   const coaches = selectCoaches(db)

@@ -9,7 +9,7 @@ import { isClubStaff, listManagerIds } from '../../clubs/staff.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { listAdminIds } from '../../users/administrators.ts';
 import { lockActingUser } from '../../users/locks.ts';
-import { cancelCoachLessons } from '../lessons/cancelLesson.ts';
+import { cancelCoachLessons } from '../cancelCoachLessons.ts';
 import { lockActingCoach, lockCoach } from '../locks.ts';
 
 type Membership = { coachId: string; clubId: string };

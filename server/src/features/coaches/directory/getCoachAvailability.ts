@@ -16,9 +16,9 @@ import {
   selectClubsWithReservedTime,
 } from '../../availability/reservedTime.ts';
 import { attachClubs, type Club } from '../../clubs/clubSnapshots.ts';
+import { isInForce } from '../../orders/orderRows.ts';
 import { getCity } from '../../users/cities.ts';
-import { isOverlapping } from '../lessons/lessonState.ts';
-import { IS_BOOKABLE, selectCoaches } from '../queries.ts';
+import { IS_BOOKABLE, isTaughtDuring, selectCoaches } from '../queries.ts';
 import { listVenueSlots } from './listVenueSlots.ts';
 
 type Query = RouteQuery<'GET /coaches/:coachId/availability'>;
@@ -35,9 +35,7 @@ function getOffer(db: Database, coachId: string, { lessonTypeId, date }: Query, 
   const busyIntervals = sql<Interval[]>`to_json(array(
     select json_build_object(
       'start', date_part('epoch', starts_at) / 60, 'end', date_part('epoch', ends_at) / 60)
-    from lessons
-    where coach_id = ${coachId} and ${isOverlapping(span)}
-      and (status = 'confirmed' or expires_at > ${now})))`;
+    from orders where ${isTaughtDuring(coachId, span)} and ${isInForce(now)}))`;
   return selectCoaches(db)
     .innerJoin('lessonTypes', 'lessonTypes.coachId', 'coaches.userId')
     .select(['sport', 'durationMinutes', 'priceTetri', busyIntervals.as('busyIntervals')])

@@ -10,7 +10,7 @@ import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { getBookableDates, getClubDay } from '../../availability/clubDays.ts';
 import type { Club } from '../../clubs/clubSnapshots.ts';
-import { getWorkingIntervals, type Venue } from '../lessons/venues.ts';
+import { getWorkingIntervals, type Venue } from '../venues.ts';
 
 type SlotSearch = Pick<LessonType, 'sport' | 'durationMinutes' | 'priceTetri'> & {
   busyIntervals: readonly Interval[];

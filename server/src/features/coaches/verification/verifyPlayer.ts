@@ -7,7 +7,7 @@ import { containsText } from '../../../database/expressions.ts';
 import { type Page, selectPage } from '../../../database/pagination.ts';
 import type { Database } from '../../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
-import { createIdempotently, type IdempotentRequest } from '../../../http/idempotency.ts';
+import { runIdempotentWrite, type IdempotentRequest } from '../../../http/idempotency.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { lockRatings, writeRating } from '../../ratings/ratingStore.ts';
 import { type Coach, getCoach, lockActingCoach } from '../locks.ts';
@@ -32,8 +32,8 @@ export async function searchVerifiablePlayers(
 ): Promise<Page<VerifiablePlayer>> {
   assertCanVerify(await getCoach(db, coachId), sport);
   const isStudent = sql<boolean>`users.id = any(array(
-    select lessons.user_id from lessons
-    where coach_id = ${coachId} and status = 'confirmed' and lessons.user_id is not null
+    select booker_id from orders
+    where coach_id = ${coachId} and status = 'confirmed' and booker_id is not null
     order by starts_at desc limit ${sql.lit(RECENT_LESSON_COUNT)}))`;
   const players = selectActiveUsers(db)
     .leftJoin('ratings', (join) =>
@@ -56,7 +56,7 @@ export function verifyPlayer(
   { playerId, sport, ratingMilli }: RouteBody<'POST /verifications'>,
   idempotency?: IdempotentRequest,
 ): Promise<string> {
-  return createIdempotently(context, idempotency, async (transaction, id) => {
+  return runIdempotentWrite(context, idempotency, async (transaction, id) => {
     const { db, now } = transaction;
     assertCanVerify(await lockActingCoach(transaction, coachId), sport);
     if (playerId === coachId) throw new ApiError('self_verification', { field: 'playerId' });

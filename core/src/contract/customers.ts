@@ -1,0 +1,79 @@
+import { type } from 'arktype';
+import { definePage, FreeText, Id, Name, PageQuery, PhoneText, ShortText } from './primitives.ts';
+import type { ErrorTable, RouteTable } from './route.ts';
+
+const CustomerSummary = type({
+  id: 'string',
+  /** Null once the customer has deleted their account. */
+  name: 'string | null',
+  phone: 'string | null',
+  /** Whether the customer has claimed the record in the app. It does not tell whether an account exists. */
+  isLinked: 'boolean',
+  isTrusted: 'boolean',
+  isBanned: 'boolean',
+  /** What is due on orders that have ended or are cancelled. */
+  unpaidTetri: 'number',
+  overpaidTetri: 'number',
+});
+export type CustomerSummary = typeof CustomerSummary.infer;
+
+const Customer = CustomerSummary.merge({
+  note: 'string',
+  visitCount: 'number',
+  noShowCount: 'number',
+  /** Changing the number then needs the permission `manageCustomers`. */
+  hasPayments: 'boolean',
+});
+export type Customer = typeof Customer.infer;
+
+const LinkRequest = type({ customerId: 'string', clubName: 'string', startsAt: 'string' });
+export type LinkRequest = typeof LinkRequest.infer;
+
+export const customerRoutes = {
+  'POST /clubs/:clubId/customer-searches': {
+    summary:
+      "The club's customers by name: all, or those with part of a name or number, or a reference",
+    isSearch: true,
+    query: PageQuery,
+    body: type({ text: ShortText.default(''), 'isBanned?': 'boolean' }),
+    response: definePage(CustomerSummary),
+  },
+  'GET /clubs/:clubId/customers/:customerId': {
+    summary: "A customer's record",
+    response: Customer,
+  },
+  'PATCH /clubs/:clubId/customers/:customerId': {
+    summary: 'Edits a record. Another number unlinks it from its account',
+    body: type({
+      'name?': Name,
+      'phone?': PhoneText.or('null'),
+      'note?': FreeText,
+      'isTrusted?': 'boolean',
+      'isBanned?': 'boolean',
+    }),
+    response: Customer,
+  },
+  'POST /clubs/:clubId/customers/:customerId/merges': {
+    summary: 'Moves the orders and note of duplicateId to this record, and deletes that one',
+    body: type({ duplicateId: Id }),
+    response: Customer,
+  },
+  'GET /me/link-requests': {
+    summary: "The unlinked records with the caller's number, each with its next booking or lesson",
+    response: type({ items: LinkRequest.array(), nextCursor: 'null' }),
+  },
+  'PUT /me/link-requests/:customerId': {
+    summary: "Links the record to the caller's account, or removes their number from it",
+    body: type({ isMine: 'boolean' }),
+  },
+} as const satisfies RouteTable;
+
+export const customerErrors = {
+  banned_from_club: 403,
+  customer_banned: 409,
+  customer_has_no_phone: 409,
+  customer_phone_taken: 409,
+  customer_has_payments: 403,
+  customers_both_linked: 409,
+  order_has_payments: 409,
+} as const satisfies ErrorTable;

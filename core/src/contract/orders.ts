@@ -1,0 +1,234 @@
+import { type } from 'arktype';
+import { CHARGE_KINDS, LEDGER_METHODS, PAYEES, RECEIVERS } from '../domain/billing/ledger.ts';
+import { CANCELLATION_REASONS, ORDER_KINDS } from '../domain/orders.ts';
+import { DESK_PAYMENT_METHODS } from '../enums.ts';
+import { LIMITS } from '../limits.ts';
+import { Payment } from './payments.ts';
+import {
+  AmountTetri,
+  definePage,
+  Id,
+  PageQuery,
+  PaymentMethodSchema,
+  RequiredFreeText,
+  UserSummary,
+} from './primitives.ts';
+import type { ErrorTable, RouteTable } from './route.ts';
+
+export const OrderStatus = type("'held' | 'requested' | 'confirmed' | 'cancelled' | 'completed'");
+export type OrderStatus = typeof OrderStatus.infer;
+
+export const CancellationReasonSchema = type.enumerated(...CANCELLATION_REASONS);
+
+/** What a booking and a lesson show of their order, which has the same id. */
+export const OrderState = type({
+  id: 'string',
+  status: OrderStatus,
+  cancellationReason: CancellationReasonSchema.or('null'),
+  isNoShow: 'boolean',
+  startsAt: 'string',
+  endsAt: 'string',
+  /** The agreed price, also after a cancellation. */
+  priceTetri: 'number',
+  /** What remains to be paid. It is 0 during a card hold. */
+  dueTetri: 'number',
+  /** What has yet to be returned. */
+  overpaidTetri: 'number',
+  paymentMethod: PaymentMethodSchema,
+  /** The latest card payment. */
+  payment: Payment.or('null'),
+  freeCancellationUntil: 'string',
+});
+export type OrderState = typeof OrderState.infer;
+
+export const OrderCustomer = type({
+  /** The club's record. Null if the order belongs to a coach's own record. */
+  customerId: 'string | null',
+  /** Null once the customer has deleted their account. */
+  customerName: 'string | null',
+  customerPhone: 'string | null',
+});
+export type OrderCustomer = typeof OrderCustomer.infer;
+
+const LedgerMethodSchema = type.enumerated(...LEDGER_METHODS);
+const ReceiverSchema = type.enumerated(...RECEIVERS);
+
+/** Card money returns by itself. The club or the coach records the return of what they received. */
+const PendingReturn = type({
+  method: LedgerMethodSchema,
+  receivedBy: ReceiverSchema,
+  amountTetri: 'number',
+});
+
+const CancellationOutcome = type({
+  feeTetri: 'number',
+  /** The part of the fee that is not paid yet. */
+  dueTetri: 'number',
+  returns: PendingReturn.array(),
+});
+
+const ChargeLine = type({
+  kind: type.enumerated(...CHARGE_KINDS),
+  payee: type.enumerated(...PAYEES),
+  amountTetri: 'number',
+  occurredAt: 'string',
+});
+
+/** One movement of money: positive towards the club and the coach. */
+const Transfer = type({
+  id: 'string',
+  kind: "'payment' | 'return' | 'reversal'",
+  method: LedgerMethodSchema,
+  receivedBy: ReceiverSchema,
+  amountTetri: 'number',
+  occurredAt: 'string',
+  /** The account that paid in the app. Null for the customer in person. */
+  payer: UserSummary.or('null'),
+  /** Who recorded it, and why they made a reversal. Both are null for the customer's own view. */
+  actor: type({ displayName: 'string | null' }).or('null'),
+  reason: 'string | null',
+  /** True for a return to a card that the bank has not completed. */
+  isPending: 'boolean',
+  /** Whether its receiver can reverse it as a mistake. */
+  isReversible: 'boolean',
+});
+export type Transfer = typeof Transfer.infer;
+
+/** The customer fields are null unless the caller is the club's staff, the coach or an administrator. */
+const OrderSummary = OrderCustomer.merge({
+  id: 'string',
+  kind: type.enumerated(...ORDER_KINDS),
+  status: OrderStatus,
+  cancellationReason: CancellationReasonSchema.or('null'),
+  isNoShow: 'boolean',
+  clubId: 'string',
+  /** The business date whose calendar shows the order. */
+  date: 'string',
+  startsAt: 'string',
+  endsAt: 'string',
+  priceTetri: 'number',
+  /** What a late cancellation or a no-show costs, less any waiver. */
+  feeTetri: 'number',
+  /** The sum of the charges. */
+  totalTetri: 'number',
+  /** Payments minus returns. */
+  paidTetri: 'number',
+  /** `totalTetri` minus `paidTetri`. A negative amount is divided into `pendingReturns`. */
+  dueTetri: 'number',
+  pendingReturns: PendingReturn.array(),
+});
+export type OrderSummary = typeof OrderSummary.infer;
+
+const Order = OrderSummary.merge({
+  charges: ChargeLine.array(),
+  transfers: Transfer.array(),
+  /** The returns to cards. */
+  refunds: type({ userId: 'string | null', amountTetri: 'number' }).array(),
+  /** The latest card payment. Only its payer gets the `checkoutUrl`. */
+  payment: Payment.or('null'),
+  holdExpiresAt: 'string | null',
+  freeCancellationUntil: 'string',
+  /** What the customer's cancellation would do while it is free, and afterwards. */
+  cancellationOutcomes: { free: CancellationOutcome, late: CancellationOutcome },
+});
+export type Order = typeof Order.infer;
+
+/** If a given expectation no longer holds, nothing is cancelled. */
+export const CancellationExpectations = type({
+  /** Expects the cancellation to be free. */
+  'isRefundExpected?': 'boolean',
+  'expectedFeeTetri?': 'number.integer >= 0',
+});
+export type CancellationExpectations = typeof CancellationExpectations.infer;
+
+/** A cancellation by staff or the coach is free, unless the customer asked for it. */
+export const ProviderCancellation = CancellationExpectations.merge({
+  isCustomerRequest: 'boolean = false',
+});
+export type ProviderCancellation = typeof ProviderCancellation.infer;
+
+const DeskAmount = type({
+  amountTetri: type('number.integer >= 1').atMost(LIMITS.amountTetri),
+  method: type.enumerated(...DESK_PAYMENT_METHODS),
+});
+export type DeskAmount = typeof DeskAmount.infer;
+
+const OrderQuery = PageQuery.merge({
+  /** `unpaid` is an amount due on an order that has ended or is cancelled. */
+  'balanceStatus?': "'unpaid' | 'overpaid'",
+  'customerId?': Id,
+});
+export type OrderQuery = typeof OrderQuery.infer;
+
+export const orderRoutes = {
+  'GET /orders/:orderId': {
+    summary: 'The charges and payments of the booking, lesson or tournament that has this id',
+    response: Order,
+  },
+  'POST /orders/:orderId/payments': {
+    summary: 'Opens a card checkout for what is due, or returns the one that is open',
+    body: type({ method: "'card'", scope: "'all' = 'all'", expectedAmountTetri: AmountTetri }),
+    response: Order,
+    status: 201,
+  },
+  'POST /orders/:orderId/confirmation': {
+    summary: 'Ends a running card hold by choosing to pay at the club',
+    response: Order,
+  },
+  'GET /clubs/:clubId/orders': {
+    summary: "The club's orders, latest start first",
+    query: OrderQuery,
+    response: definePage(OrderSummary),
+  },
+  'POST /clubs/:clubId/orders/:orderId/desk-payments': {
+    summary: 'Records money taken at the desk, up to the amount due',
+    body: DeskAmount,
+    response: Order,
+    status: 201,
+  },
+  'POST /clubs/:clubId/orders/:orderId/desk-returns': {
+    summary: 'Records money returned at the desk, up to the pending returns of that method',
+    body: DeskAmount,
+    response: Order,
+    status: 201,
+  },
+  'PUT /clubs/:clubId/orders/:orderId/transfers/:transferId/reversal': {
+    summary: 'Reverses a desk payment or return that was recorded by mistake',
+    body: type({ reason: RequiredFreeText }),
+    response: Order,
+  },
+  'PUT /clubs/:clubId/orders/:orderId/fee-waiver': {
+    summary: "Waives the club's fee for a late cancellation or a no-show",
+    response: Order,
+  },
+  'GET /me/coach/orders': {
+    summary: "The orders of the coach's lessons, latest start first",
+    query: OrderQuery,
+    response: definePage(OrderSummary),
+  },
+  'POST /me/coach/orders/:orderId/cash-returns': {
+    summary: 'Records cash that the coach has returned, up to their pending returns',
+    body: DeskAmount.pick('amountTetri'),
+    response: Order,
+    status: 201,
+  },
+  'PUT /me/coach/orders/:orderId/fee-waiver': {
+    summary: "Waives the coach's fee for a late cancellation or a no-show",
+    response: Order,
+  },
+} as const satisfies RouteTable;
+
+export const orderErrors = {
+  unpaid_limit_reached: 409,
+  free_cancellation_ended: 409,
+  cancellation_fee_changed: 409,
+  amount_due_changed: 409,
+  nothing_due: 409,
+  hold_ended: 409,
+  order_awaits_card_payment: 409,
+  desk_payment_exceeds_due: 409,
+  return_exceeds_overpayment: 409,
+  transfer_not_reversible: 409,
+  booking_not_confirmed: 409,
+  booking_not_started: 409,
+} as const satisfies ErrorTable;

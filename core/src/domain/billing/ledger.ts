@@ -1,0 +1,84 @@
+import { DESK_PAYMENT_METHODS } from '../../enums.ts';
+
+/** In the order in which a payment covers their charges. */
+export const PAYEES = ['club', 'coach'] as const;
+export type Payee = (typeof PAYEES)[number];
+
+/** The operator receives card payments. */
+export const RECEIVERS = ['operator', ...PAYEES] as const;
+export type Receiver = (typeof RECEIVERS)[number];
+
+export const LEDGER_METHODS = ['card', ...DESK_PAYMENT_METHODS] as const;
+export type LedgerMethod = (typeof LEDGER_METHODS)[number];
+
+/** These sum to the agreed price, also after a cancellation. */
+export const PRICE_CHARGE_KINDS = [
+  'court',
+  'coaching',
+  'extension',
+  'shortening',
+  'adjustment',
+] as const;
+export const FEE_CHARGE_KINDS = ['cancellation_fee', 'no_show_fee', 'waiver'] as const;
+/** A `reversal` takes the price off an order that is cancelled or missed. */
+export const CHARGE_KINDS = [...PRICE_CHARGE_KINDS, 'reversal', ...FEE_CHARGE_KINDS] as const;
+export type ChargeKind = (typeof CHARGE_KINDS)[number];
+
+export type PayeeAmount = Readonly<{ payee: Payee; amountTetri: number }>;
+
+export type Charge = PayeeAmount &
+  Readonly<{
+    kind: ChargeKind;
+    /** The time that an `extension` adds or, if negative, takes off the latest one. */
+    durationMinutes?: number | null;
+  }>;
+
+/** How a payment arrived, and so how its money returns. */
+export type PaymentSource = Readonly<{
+  paymentId: string;
+  /** The account that paid in the app. Null for the customer in person. */
+  payerId: string | null;
+  method: LedgerMethod;
+  receivedBy: Receiver;
+}>;
+
+/** One payee's part of a payment or, if negative, of its return or reversal. */
+export type Entry = PayeeAmount & PaymentSource;
+
+/** An order's charges and entries, each oldest first. */
+export type Ledger = Readonly<{ charges: readonly Charge[]; entries: readonly Entry[] }>;
+
+export function sumAmounts(lines: readonly { amountTetri: number }[]): number {
+  return lines.reduce((totalTetri, { amountTetri }) => totalTetri + amountTetri, 0);
+}
+
+export function negateAmounts<Line extends PayeeAmount>(lines: readonly Line[]): Line[] {
+  return lines.map((line) => ({ ...line, amountTetri: -line.amountTetri }));
+}
+
+export function hasAmount({ amountTetri }: { amountTetri: number }): boolean {
+  return amountTetri !== 0;
+}
+
+/** Returns the balance with `payee`, or else of the whole order. A negative `dueTetri` is money to return. */
+export function computeBalance({ charges, entries }: Ledger, payee?: Payee) {
+  const isIncluded = (line: PayeeAmount) => payee === undefined || line.payee === payee;
+  const sumCharges = (kinds: readonly ChargeKind[]) =>
+    sumAmounts(charges.filter((charge) => isIncluded(charge) && kinds.includes(charge.kind)));
+  const totalTetri = sumCharges(CHARGE_KINDS);
+  const paidTetri = sumAmounts(entries.filter(isIncluded));
+  return {
+    priceTetri: sumCharges(PRICE_CHARGE_KINDS),
+    feeTetri: sumCharges(FEE_CHARGE_KINDS),
+    totalTetri,
+    paidTetri,
+    dueTetri: totalTetri - paidTetri,
+  };
+}
+
+export type Balance = ReturnType<typeof computeBalance>;
+
+/** Divides a signed amount due into two amounts that are never negative. */
+export function splitAmountDue(dueTetri: number) {
+  return { dueTetri: Math.max(0, dueTetri), overpaidTetri: Math.max(0, -dueTetri) };
+}

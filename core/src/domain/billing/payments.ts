@@ -1,0 +1,75 @@
+import {
+  computeBalance,
+  type Entry,
+  hasAmount,
+  type Ledger,
+  type PayeeAmount,
+  PAYEES,
+  type PaymentSource,
+  sumAmounts,
+} from './ledger.ts';
+
+/** Divides a payment so that it covers the club's charges first. Any excess is the last payee's. */
+export function allocatePayment(ledger: Ledger, amountTetri: number): PayeeAmount[] {
+  const hasCoach = ledger.charges.some(({ payee }) => payee === 'coach');
+  const clubDueTetri = Math.max(0, computeBalance(ledger, 'club').dueTetri);
+  const clubTetri = hasCoach ? Math.min(amountTetri, clubDueTetri) : amountTetri;
+  const parts: PayeeAmount[] = [
+    { payee: 'club', amountTetri: clubTetri },
+    { payee: 'coach', amountTetri: amountTetri - clubTetri },
+  ];
+  return parts.filter(hasAmount);
+}
+
+/** The money of one payment that goes back. `amountTetri` is the sum of `parts`, and positive. */
+export type PlannedReturn = PaymentSource & Readonly<{ amountTetri: number; parts: PayeeAmount[] }>;
+
+/** Takes each payee's overpayment from the newest payments that still hold money of theirs. */
+export function planReturns(ledger: Ledger): PlannedReturn[] {
+  const overpaidTetriByPayee = {
+    club: -computeBalance(ledger, 'club').dueTetri,
+    coach: -computeBalance(ledger, 'coach').dueTetri,
+  };
+  const entriesByPaymentId = new Map<string, [Entry, ...Entry[]]>();
+  for (const entry of ledger.entries) {
+    const earlierEntries = entriesByPaymentId.get(entry.paymentId);
+    entriesByPaymentId.set(entry.paymentId, earlierEntries ? [...earlierEntries, entry] : [entry]);
+  }
+
+  const plannedReturns: PlannedReturn[] = [];
+  for (const entries of [...entriesByPaymentId.values()].reverse()) {
+    const parts: PayeeAmount[] = [];
+    for (const payee of PAYEES) {
+      const remainingTetri = sumAmounts(entries.filter((entry) => entry.payee === payee));
+      const amountTetri = Math.min(remainingTetri, overpaidTetriByPayee[payee]);
+      if (amountTetri <= 0) continue;
+      overpaidTetriByPayee[payee] -= amountTetri;
+      parts.push({ payee, amountTetri });
+    }
+    const [{ paymentId, payerId, method, receivedBy }] = entries;
+    plannedReturns.push({
+      paymentId,
+      payerId,
+      method,
+      receivedBy,
+      parts,
+      amountTetri: sumAmounts(parts),
+    });
+  }
+  return plannedReturns.filter(hasAmount);
+}
+
+/** Returns the first `amountTetri` of `lines`, whose amounts are positive. */
+export function takeAmount<Line extends { amountTetri: number }>(
+  lines: readonly Line[],
+  amountTetri: number,
+): Line[] {
+  let remainingTetri = amountTetri;
+  return lines
+    .map((line) => {
+      const takenTetri = Math.min(line.amountTetri, remainingTetri);
+      remainingTetri -= takenTetri;
+      return { ...line, amountTetri: takenTetri };
+    })
+    .filter(hasAmount);
+}

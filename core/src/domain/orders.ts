@@ -1,0 +1,50 @@
+export const ORDER_KINDS = ['booking', 'lesson', 'tournament'] as const;
+export type OrderKind = (typeof ORDER_KINDS)[number];
+
+/** `held` awaits a card payment, and `requested` a coach's answer. */
+export type StoredOrderStatus = 'held' | 'requested' | 'confirmed' | 'cancelled';
+
+export const CANCELLATION_REASONS = [
+  'player',
+  'club',
+  'coach',
+  'declined',
+  'coach_unavailable',
+  'request_expired',
+  'hold_expired',
+  'hold_replaced',
+  'payment_failed',
+] as const;
+export type CancellationReason = (typeof CANCELLATION_REASONS)[number];
+
+type StoredState = Readonly<{
+  status: StoredOrderStatus;
+  cancellationReason: CancellationReason | null;
+  holdExpiresAt: Date | null;
+  endsAt: Date;
+}>;
+
+/** Returns the reason to cancel a hold or a request that has expired, but is not yet stored as cancelled. */
+export function findExpiryReason({ status, holdExpiresAt }: StoredState, now: Date) {
+  if (!holdExpiresAt || holdExpiresAt > now) return undefined;
+  return status === 'held' ? 'hold_expired' : 'request_expired';
+}
+
+/** Applies the clock to the stored status, so that no reader waits for a periodic job. */
+export function deriveOrderStatus(
+  order: StoredState,
+  now: Date,
+): { status: StoredOrderStatus | 'completed'; cancellationReason: CancellationReason | null } {
+  const expiryReason = findExpiryReason(order, now);
+  if (expiryReason) return { status: 'cancelled', cancellationReason: expiryReason };
+  const { status, cancellationReason, endsAt } = order;
+  return {
+    status: status === 'confirmed' && endsAt <= now ? 'completed' : status,
+    cancellationReason,
+  };
+}
+
+/** Returns the short form of a record's or an account's id, which names its money after a deletion. */
+export function formatReference(id: string): string {
+  return id.slice(0, 8);
+}

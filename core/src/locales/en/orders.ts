@@ -1,0 +1,52 @@
+export default {
+  errors: {
+    unpaid_limit_reached:
+      "You've reached this club's limit of unpaid bookings ({{maxUnpaidBookings}}). Pay by card or cancel one.",
+    free_cancellation_ended: 'Free cancellation has just ended, so nothing was cancelled.',
+    booking_not_confirmed: 'This booking is cancelled or is still awaiting its card payment.',
+    booking_not_started: "This booking hasn't started yet.",
+    desk_payment_exceeds_due: 'Only {{maxTetri, price}} is due.',
+    cancellation_fee_changed: 'Cancelling now costs {{feeTetri, price}}, so nothing was cancelled.',
+    amount_due_changed: 'The amount to pay is now {{dueTetri, price}}. Nothing was charged.',
+    nothing_due: 'There is nothing left to pay.',
+    hold_ended: 'The time to pay has run out. Please book again.',
+    order_awaits_card_payment: 'The customer is paying for this by card right now.',
+    return_exceeds_overpayment: 'Only {{maxTetri, price}} is left to return this way.',
+    transfer_not_reversible:
+      "This entry can't be undone. If part of the payment was returned, undo the return first.",
+  },
+  messages: {
+    bookings: {
+      cancelledOnRequest: {
+        title: 'Cancelled at your request',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledOnRequestWithFee: {
+        title: 'Cancelled at your request',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Late cancellation fee: {{feeTetri, price}}.',
+      },
+      seriesCancelledOnRequest: {
+        title: 'Cancelled at your request',
+        body: '{{clubName}}, {{startsAt, dateAndTime}} and all the following weeks',
+      },
+      paymentNotDue: {
+        title: 'Your payment was no longer needed',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} goes back to your card.',
+      },
+      overpaymentRefunded: {
+        title: 'You paid more than the final price',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} goes back to your card.',
+      },
+      feeWaived: {
+        title: 'A fee of {{feeTetri, price}} was waived',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+    lessons: {
+      markedNoShow: {
+        title: 'The coach marked your lesson as missed',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. If you were there, tell the coach.',
+      },
+    },
+  },
+};

@@ -1,0 +1,55 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/orders.ts';
+
+export default {
+  errors: {
+    unpaid_limit_reached:
+      'ამ კლუბში გადაუხდელი ჯავშნების ლიმიტი ({{maxUnpaidBookings}}) ამოწურეთ. გადაიხადეთ ბარათით ან გააუქმეთ ერთ-ერთი.',
+    free_cancellation_ended: 'უფასო გაუქმების ვადა ახლახან ამოიწურა, ამიტომ არაფერი გაუქმებულა.',
+    booking_not_confirmed: 'ეს ჯავშანი გაუქმებულია ან ჯერ ბარათით გადახდას ელოდება.',
+    booking_not_started: 'ეს ჯავშანი ჯერ არ დაწყებულა.',
+    desk_payment_exceeds_due: 'გადასახდელია მხოლოდ {{maxTetri, price}}.',
+    cancellation_fee_changed: 'გაუქმება ახლა {{feeTetri, price}} ღირს, ამიტომ არაფერი გაუქმებულა.',
+    amount_due_changed: 'გადასახდელი თანხა ახლა არის {{dueTetri, price}}. თანხა არ ჩამოჭრილა.',
+    nothing_due: 'გადასახდელი აღარაფერია.',
+    hold_ended: 'გადახდის დრო ამოიწურა. დაჯავშნეთ თავიდან.',
+    order_awaits_card_payment: 'კლიენტი ამას ახლა ბარათით იხდის.',
+    return_exceeds_overpayment: 'ამ გზით დასაბრუნებელია მხოლოდ {{maxTetri, price}}.',
+    transfer_not_reversible:
+      'ამ ჩანაწერს ვერ გააუქმებთ. თუ თანხის ნაწილი დაბრუნებულია, ჯერ დაბრუნება გააუქმეთ.',
+  },
+  messages: {
+    bookings: {
+      cancelledOnRequest: {
+        title: 'გაუქმდა თქვენი მოთხოვნით',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledOnRequestWithFee: {
+        title: 'გაუქმდა თქვენი მოთხოვნით',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. გვიანი გაუქმების საფასური: {{feeTetri, price}}.',
+      },
+      seriesCancelledOnRequest: {
+        title: 'გაუქმდა თქვენი მოთხოვნით',
+        body: '{{clubName}}, {{startsAt, dateAndTime}} და ყველა მომდევნო კვირა',
+      },
+      paymentNotDue: {
+        title: 'თქვენი გადახდა საჭირო აღარ იყო',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} ბარათზე დაგიბრუნდებათ.',
+      },
+      overpaymentRefunded: {
+        title: 'საბოლოო ფასზე მეტი გადაიხადეთ',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} ბარათზე დაგიბრუნდებათ.',
+      },
+      feeWaived: {
+        title: 'საფასური მოგეხსნათ: {{feeTetri, price}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+    lessons: {
+      markedNoShow: {
+        title: 'მწვრთნელმა ვარჯიში გაცდენილად მონიშნა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. თუ დაესწარით, შეატყობინეთ მწვრთნელს.',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

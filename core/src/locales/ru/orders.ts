@@ -1,0 +1,56 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/orders.ts';
+
+export default {
+  errors: {
+    unpaid_limit_reached:
+      'Достигнут лимит неоплаченных броней в клубе ({{maxUnpaidBookings}}). Оплатите картой или отмените одну.',
+    free_cancellation_ended: 'Срок бесплатной отмены только что истёк, поэтому ничего не отменено.',
+    booking_not_confirmed: 'Бронирование отменено или ещё ждёт оплаты картой.',
+    booking_not_started: 'Это бронирование ещё не началось.',
+    desk_payment_exceeds_due: 'К оплате только {{maxTetri, price}}.',
+    cancellation_fee_changed:
+      'Теперь отмена стоит {{feeTetri, price}}, поэтому ничего не отменено.',
+    amount_due_changed: 'Теперь к оплате {{dueTetri, price}}. Деньги не списаны.',
+    nothing_due: 'Платить больше ничего не нужно.',
+    hold_ended: 'Время на оплату истекло. Забронируйте заново.',
+    order_awaits_card_payment: 'Клиент сейчас оплачивает это картой.',
+    return_exceeds_overpayment: 'Этим способом осталось вернуть только {{maxTetri, price}}.',
+    transfer_not_reversible:
+      'Эту запись нельзя отменить. Если часть платежа возвращена, сначала отмените возврат.',
+  },
+  messages: {
+    bookings: {
+      cancelledOnRequest: {
+        title: 'Отменено по вашей просьбе',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledOnRequestWithFee: {
+        title: 'Отменено по вашей просьбе',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Плата за позднюю отмену: {{feeTetri, price}}.',
+      },
+      seriesCancelledOnRequest: {
+        title: 'Отменено по вашей просьбе',
+        body: '{{clubName}}, {{startsAt, dateAndTime}} и все следующие недели',
+      },
+      paymentNotDue: {
+        title: 'Ваш платёж больше не требовался',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Мы вернём {{refundTetri, price}} на карту.',
+      },
+      overpaymentRefunded: {
+        title: 'Вы заплатили больше итоговой цены',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Мы вернём {{refundTetri, price}} на карту.',
+      },
+      feeWaived: {
+        title: 'Плата {{feeTetri, price}} отменена',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+    lessons: {
+      markedNoShow: {
+        title: 'Тренер отметил занятие как пропущенное',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Если вы были на занятии, сообщите тренеру.',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

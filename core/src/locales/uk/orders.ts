@@ -1,0 +1,57 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/orders.ts';
+
+export default {
+  errors: {
+    unpaid_limit_reached:
+      'Досягнуто ліміту несплачених бронювань у клубі ({{maxUnpaidBookings}}). Сплатіть карткою або скасуйте одне.',
+    free_cancellation_ended:
+      'Термін безкоштовного скасування щойно минув, тому нічого не скасовано.',
+    booking_not_confirmed: 'Бронювання скасовано або ще чекає на оплату карткою.',
+    booking_not_started: 'Це бронювання ще не почалося.',
+    desk_payment_exceeds_due: 'До сплати лише {{maxTetri, price}}.',
+    cancellation_fee_changed:
+      'Тепер скасування коштує {{feeTetri, price}}, тому нічого не скасовано.',
+    amount_due_changed: 'Тепер до сплати {{dueTetri, price}}. Гроші не списано.',
+    nothing_due: 'Сплачувати більше нічого не потрібно.',
+    hold_ended: 'Час на оплату минув. Забронюйте знову.',
+    order_awaits_card_payment: 'Клієнт зараз оплачує це карткою.',
+    return_exceeds_overpayment: 'Цим способом залишилося повернути лише {{maxTetri, price}}.',
+    transfer_not_reversible:
+      'Цей запис не можна скасувати. Якщо частину платежу повернуто, спершу скасуйте повернення.',
+  },
+  messages: {
+    bookings: {
+      cancelledOnRequest: {
+        title: 'Скасовано на ваше прохання',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      cancelledOnRequestWithFee: {
+        title: 'Скасовано на ваше прохання',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Плата за пізнє скасування: {{feeTetri, price}}.',
+      },
+      seriesCancelledOnRequest: {
+        title: 'Скасовано на ваше прохання',
+        body: '{{clubName}}, {{startsAt, dateAndTime}} і всі наступні тижні',
+      },
+      paymentNotDue: {
+        title: 'Ваш платіж більше не був потрібен',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Ми повернемо {{refundTetri, price}} на картку.',
+      },
+      overpaymentRefunded: {
+        title: 'Ви сплатили більше за остаточну ціну',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Ми повернемо {{refundTetri, price}} на картку.',
+      },
+      feeWaived: {
+        title: 'Плату {{feeTetri, price}} скасовано',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+    lessons: {
+      markedNoShow: {
+        title: 'Тренер позначив заняття як пропущене',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Якщо ви були на занятті, повідомте тренера.',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

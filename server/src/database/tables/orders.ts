@@ -1,0 +1,138 @@
+import type {
+  ChargeKind,
+  LedgerMethod,
+  Payee,
+  Receiver,
+} from '@padel/core/domain/billing/ledger.ts';
+import type {
+  CancellationReason,
+  OrderKind,
+  StoredOrderStatus,
+} from '@padel/core/domain/orders.ts';
+import type { PaymentMethod } from '@padel/core/enums.ts';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { PaymentStatus } from '../../ports.ts';
+
+export type EntryKind = 'payment' | 'return' | 'reversal' | 'payout' | 'settlement' | 'opening';
+
+export type OrderTables = {
+  customers: {
+    id: Generated<string>;
+    /** A record belongs to either a club or a coach. */
+    clubId: string | null;
+    coachId: string | null;
+    ownerId: GeneratedAlways<string>;
+    /** The linked account, whose number is `phone`. */
+    userId: string | null;
+    name: string | null;
+    phone: string | null;
+    note: Generated<string>;
+    isTrusted: Generated<boolean>;
+    createdAt: Date;
+  };
+  /** An order has the id of its booking, lesson or tournament. */
+  orders: {
+    id: string;
+    kind: OrderKind;
+    clubId: string;
+    customerId: string;
+    /** The account that placed it in the app. Any other order belongs to its customer's linked account. */
+    bookerId: string | null;
+    coachId: string | null;
+    startsAt: Date;
+    endsAt: Date;
+    /** Readers apply the clock with `deriveOrderStatus`. */
+    status: StoredOrderStatus;
+    /** What the customer chose at booking. Payments may use any method. */
+    paymentMethod: PaymentMethod;
+    /** The ledger's copy of `computeBalance`'s result, so that an index finds unpaid and overpaid orders. */
+    dueTetri: number;
+    /** The end of a card hold or of a request to a coach. */
+    holdExpiresAt: Date | null;
+    /** Null for a checkout that never became a booking, which no list shows. */
+    submittedAt: Date | null;
+    freeCancellationUntil: Date;
+    chargesLateCancellations: boolean;
+    isNoShow: Generated<boolean>;
+    cancellationReason: CancellationReason | null;
+    cancelledAt: Date | null;
+    cancelledBy: string | null;
+    /** The staff member or coach who entered or imported it. */
+    createdBy: string | null;
+    createdAt: Date;
+  };
+  charges: {
+    id: GeneratedAlways<number>;
+    orderId: string;
+    kind: ChargeKind;
+    payee: Payee;
+    amountTetri: number;
+    durationMinutes: number | null;
+    actorId: string | null;
+    occurredAt: Date;
+    businessDate: string;
+  };
+  /** A row says that `receivedBy` holds `amountTetri` more of `payee`'s money. */
+  ledgerEntries: {
+    id: GeneratedAlways<number>;
+    /** Shared by the rows of one movement of money. */
+    transferId: string;
+    kind: EntryKind;
+    orderId: string | null;
+    /** The kind of revenue. A settlement between a club and a coach is for lessons. */
+    orderKind: OrderKind | null;
+    /** Null only for a coach's payout. */
+    clubId: string | null;
+    coachId: string | null;
+    payee: Payee;
+    payeeId: GeneratedAlways<string>;
+    payerId: string | null;
+    receivedBy: Receiver;
+    method: LedgerMethod;
+    amountTetri: number;
+    /** The `transferId` of the payment that the row makes, returns or reverses. For a card it is `payments.id`. */
+    paymentId: string | null;
+    refundId: string | null;
+    reversedTransferId: string | null;
+    reason: string | null;
+    bankReference: string | null;
+    /** True if the row came from a file or a migration, and not from the desk's daily work. */
+    isImported: boolean;
+    actorId: string | null;
+    occurredAt: Date;
+    businessDate: string;
+  };
+  /** A card checkout. */
+  payments: {
+    id: Generated<string>;
+    sequenceNumber: GeneratedAlways<number>;
+    orderId: string;
+    payerId: string;
+    amountTetri: number;
+    status: Generated<PaymentStatus>;
+    providerPaymentId: string | null;
+    checkoutUrl: string | null;
+    expiresAt: Date;
+    nextCheckAt: Date;
+    paidAt: Date | null;
+    createdAt: Date;
+  };
+  refunds: {
+    id: Generated<string>;
+    /** A payment's refunds go to the provider one at a time, in this order. */
+    sequenceNumber: GeneratedAlways<number>;
+    paymentId: string;
+    amountTetri: number;
+    idempotencyKey: Generated<string>;
+    /** Whether a request with the current key may have reached the provider. */
+    isSubmitted: Generated<boolean>;
+    providerRefundId: string | null;
+    failureCount: Generated<number>;
+    lastFailure: 'rejected' | 'provider_error' | null;
+    nextAttemptAt: Date;
+    completedAt: Date | null;
+    /** The administrator who completed it, after the operator had repaid it another way. */
+    closedBy: string | null;
+    createdAt: Date;
+  };
+};

@@ -1,0 +1,46 @@
+import type { OrderHandler } from '../../orderHandlers.ts';
+import { findCourtPrice } from '../availability/quoteCourtTime.ts';
+import { getClub } from '../clubs/clubSnapshots.ts';
+import { notifyCustomer } from '../orders/notifyCustomer.ts';
+import { lockCourts } from '../reservations/lockCourts.ts';
+import { reserveFreeCourts, setReservationExpiry } from '../reservations/writeReservations.ts';
+import { getBookingRow } from './bookingRows.ts';
+
+const CONFIRMED_STATE = { status: 'confirmed', holdExpiresAt: null } as const;
+
+export const bookingOrderHandler: OrderHandler = {
+  // Staff move only confirmed bookings, so a checkout's court is still current after the lock.
+  async lockResources(transaction, { id }) {
+    await lockCourts(transaction, [(await getBookingRow(transaction.db, id)).courtId]);
+  },
+
+  async confirmReservation(transaction, { id }) {
+    return (await setReservationExpiry(transaction, id, null)) ? CONFIRMED_STATE : undefined;
+  },
+
+  async restoreReservation(transaction, { id, clubId }) {
+    const booking = await getBookingRow(transaction.db, id);
+    const club = await getClub(transaction.db, clubId);
+    if (club.status !== 'active' || findCourtPrice(club, booking.courtId, booking) === undefined)
+      return undefined;
+    const reservations = await reserveFreeCourts(transaction, clubId, [
+      { ...booking, ownerId: id },
+    ]);
+    return reservations.length > 0 ? CONFIRMED_STATE : undefined;
+  },
+
+  releaseReservation(transaction, { id: bookingId }, { reason, actorId }) {
+    return transaction.emitEvent('bookingCancelled', { bookingId, reason, actorId });
+  },
+
+  async announceSubmission(transaction, order, { isRestored }) {
+    if (isRestored)
+      await notifyCustomer(transaction, order, { type: 'bookings.latePaymentConfirmed' });
+  },
+
+  async announceCancellation(transaction, order, { reason, actorId, refundTetri }) {
+    if (reason !== 'club') return;
+    const type = refundTetri > 0 ? 'bookings.cancelledWithRefund' : 'bookings.cancelledByClub';
+    await notifyCustomer(transaction, order, { type, actorId, params: { refundTetri } });
+  },
+};

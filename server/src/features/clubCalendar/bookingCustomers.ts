@@ -1,0 +1,97 @@
+import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
+import { sql } from 'kysely';
+import type { Transaction } from '../../context.ts';
+import { selectValue } from '../../database/expressions.ts';
+import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import type { Staff } from '../../http/defineRoute.ts';
+import { assertCustomerNotBanned } from '../customers/bans.ts';
+import { applyCustomerChange } from '../customers/editCustomers.ts';
+import {
+  type CustomerRow,
+  findOrCreateCustomer,
+  getCustomerForOrder,
+} from '../customers/findOrCreateCustomer.ts';
+import { getLedger } from '../ledger/readLedger.ts';
+import { publishOrderUpdate, updateOrder } from '../orders/orderRows.ts';
+import { normalizePhone } from '../users/phoneNumbers.ts';
+import type { BookingUpdate } from './applyBookingUpdate.ts';
+import type { ClubBookingRow } from './bookingRows.ts';
+
+type CustomerChoice = Pick<BookingUpdate, 'customerId' | 'customerName' | 'customerPhone'>;
+
+/** Returns the record that staff picked, or the one for the name and number that they typed. */
+export async function resolveCustomer(
+  transaction: Transaction,
+  clubId: string,
+  { customerId, customerName, customerPhone }: CustomerChoice,
+): Promise<CustomerRow> {
+  if (!customerId && !customerName)
+    throw createValidationError('customerName', 'must be present unless customerId is');
+  const customer = customerId
+    ? await getCustomerForOrder(transaction, { clubId }, customerId)
+    : await findOrCreateCustomer(
+        transaction,
+        { clubId },
+        {
+          customerName: customerName ?? null,
+          customerPhone: customerPhone ? normalizePhone(customerPhone, 'customerPhone') : null,
+        },
+      );
+  await assertCustomerNotBanned(transaction.db, clubId, customer);
+  return customer;
+}
+
+/** Whether `booking` is its record's only order, and no other record has `phone`. */
+function canRenumberRecord(
+  { db }: Transaction,
+  booking: ClubBookingRow,
+  phone: string | null,
+): Promise<boolean> {
+  const { id, clubId, customerId } = booking;
+  return selectValue(
+    db,
+    sql<boolean>`not exists (select from orders where customer_id = ${customerId} and id <> ${id})
+    and not exists (select from customers where owner_id = ${clubId} and phone = ${phone})`,
+  );
+}
+
+/**
+ * Applies the customer fields of `update` to the locked `booking`, and returns whether anything changed.
+ * Another number means another customer, unless it can correct the record of this booking alone.
+ */
+export async function changeBookingCustomer(
+  transaction: Transaction,
+  staff: Staff,
+  booking: ClubBookingRow,
+  update: CustomerChoice,
+): Promise<boolean> {
+  for (const field of ['customerId', 'customerName', 'customerPhone'] as const) {
+    if (booking.bookerId && update[field] !== undefined)
+      throw createValidationError(field, 'must be absent for a booking made in the app');
+  }
+  const { customerId, customerName: name = booking.customerName ?? undefined } = update;
+  const typedPhone = update.customerPhone && normalizePhone(update.customerPhone, 'customerPhone');
+  const phone = typedPhone === undefined ? booking.customerPhone : typedPhone;
+  const hasSamePhone = phone === booking.customerPhone;
+  if (
+    customerId
+      ? customerId === booking.customerId
+      : hasSamePhone && (name ?? null) === booking.customerName
+  )
+    return false;
+
+  if (!customerId && (hasSamePhone || (await canRenumberRecord(transaction, booking, phone)))) {
+    await applyCustomerChange(transaction, staff, booking.customerId, { name, phone });
+    return true;
+  }
+  if (computeBalance(await getLedger(transaction.db, booking.id)).paidTetri > 0)
+    throw new ApiError('order_has_payments');
+  const customer = await resolveCustomer(transaction, staff.clubId, {
+    customerId,
+    customerName: name,
+    customerPhone: phone,
+  });
+  await updateOrder(transaction, booking, { customerId: customer.id });
+  publishOrderUpdate(transaction, { ...booking, userId: customer.userId });
+  return true;
+}

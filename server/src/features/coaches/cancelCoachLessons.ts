@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+import type { Transaction } from '../../context.ts';
+import { cancelOrder } from '../orders/cancelOrder.ts';
+import { lockOrders } from '../orders/orderRows.ts';
+
+/** Cancels and refunds the future lessons of a locked coach: all of them, or those at `clubId`. */
+export async function cancelCoachLessons(
+  transaction: Transaction,
+  { coachId, clubId }: { coachId: string; clubId?: string },
+  actorId: string,
+): Promise<void> {
+  const orders = await lockOrders(
+    transaction,
+    sql`coach_id = ${coachId} and starts_at > ${transaction.now} and status <> 'cancelled'
+      and club_id = coalesce(${clubId ?? null}, club_id)`,
+  );
+  for (const order of orders)
+    await cancelOrder(transaction, order, { reason: 'coach_unavailable', actorId });
+}

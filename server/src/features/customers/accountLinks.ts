@@ -1,0 +1,137 @@
+import type { LinkRequest } from '@padel/core/contract/customers.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { LIMITS } from '@padel/core/limits.ts';
+import { sql } from 'kysely';
+import type { Context, Transaction } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import type { OrderRow } from '../../orderHandlers.ts';
+import { notifyAboutSubject } from '../clubs/notifyAboutSubject.ts';
+import { listStaffIds } from '../clubs/staff.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { findUserIdByPhone } from '../users/readUsers.ts';
+
+/** A request shows only the club and the time, because staff may have mistyped the number. */
+export async function listLinkRequests(
+  { db, clock }: Context,
+  { phone }: SessionUser,
+): Promise<LinkRequest[]> {
+  const rows = await db
+    .selectFrom('customers')
+    .innerJoin('orders', 'orders.customerId', 'customers.id')
+    .innerJoin('clubs', 'clubs.id', 'orders.clubId')
+    .distinctOn('customerId')
+    .select(['customerId', 'clubs.name as clubName', 'timeZone', 'startsAt'])
+    .where('customers.phone', '=', phone)
+    .where('userId', 'is', null)
+    .where('bookerId', 'is', null)
+    .where('orders.status', '=', 'confirmed')
+    .where('endsAt', '>', clock.getTime())
+    .orderBy('customerId')
+    .orderBy('startsAt')
+    .limit(LIMITS.pageSize)
+    .execute();
+  return rows
+    .toSorted((first, second) => first.startsAt.getTime() - second.startsAt.getTime())
+    .map((row) => ({ ...row, startsAt: formatTimestamp(row.startsAt, row.timeZone) }));
+}
+
+/** Asks the account with the number of an unlinked record, if there is one, whether `order` is theirs. */
+export async function sendLinkRequest(
+  transaction: Transaction,
+  phone: string,
+  order: Pick<OrderRow, 'clubId' | 'startsAt'>,
+): Promise<void> {
+  const userId = await findUserIdByPhone(transaction.db, phone);
+  if (userId)
+    await notifyAboutSubject(
+      transaction,
+      [userId],
+      { ...order, path: '/bookings' },
+      { type: 'bookings.linkRequested' },
+    );
+}
+
+export function answerLinkRequest(
+  context: Context,
+  user: SessionUser,
+  customerId: string,
+  isMine: boolean,
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    await lockActingUser(transaction, user.id);
+    const customer = await db
+      .updateTable('customers')
+      .set(isMine ? { userId: user.id } : { phone: null })
+      .where('id', '=', customerId)
+      .where('phone', '=', user.phone)
+      .where('userId', 'is', null)
+      .returning(['clubId', 'coachId'])
+      .executeTakeFirst();
+    // A repeated answer and another person's record get the same response.
+    if (!customer) return;
+    const { clubId, coachId } = customer;
+    transaction.publishUpdate(`user:${user.id}`);
+    transaction.publishUpdate(clubId ? `club:${clubId}` : `user:${coachId}`);
+    if (!isMine) await announceWrongNumber(transaction, { id: customerId, clubId, coachId });
+  });
+}
+
+async function announceWrongNumber(
+  transaction: Transaction,
+  { id, clubId, coachId }: { id: string; clubId: string | null; coachId: string | null },
+): Promise<void> {
+  const { db, now } = transaction;
+  const order = await db
+    .selectFrom('orders')
+    .select(['id', 'clubId', 'startsAt'])
+    .where('customerId', '=', id)
+    .orderBy(sql`status = 'confirmed' and ends_at > ${now}`, 'desc')
+    .orderBy('startsAt')
+    .limit(1)
+    .executeTakeFirst();
+  if (!order) return;
+  const recipientIds = clubId ? await listStaffIds(db, clubId) : [coachId];
+  const path = clubId
+    ? `/clubs/${clubId}/console?section=customers&customerId=${id}`
+    : `/coach/lessons/${order.id}`;
+  // The message has no actor, since staff must not learn whose number it is.
+  await notifyAboutSubject(
+    transaction,
+    recipientIds,
+    { ...order, path },
+    { type: 'clubs.wrongNumber' },
+  );
+}
+
+/** Gives the locked user's new name to their records, except those that staff have named differently. */
+export async function renameLinkedCustomers(
+  { db }: Transaction,
+  userId: string,
+  name: string | null,
+): Promise<void> {
+  await db
+    .updateTable('customers')
+    .set({ name })
+    .where('userId', '=', userId)
+    .where(
+      'name',
+      'is not distinct from',
+      db.selectFrom('users').select('displayName').where('id', '=', userId),
+    )
+    .execute();
+}
+
+/** Makes the account's records anonymous. An unlinked one may be someone else's, and loses only the number. */
+export async function eraseCustomers(
+  { db }: Transaction,
+  { id, phone }: { id: string; phone: string | null },
+): Promise<void> {
+  await db
+    .updateTable('customers')
+    .set({ userId: null, name: null, phone: null, note: '', isTrusted: false })
+    .where('userId', '=', id)
+    .execute();
+  await db.updateTable('customers').set({ phone: null }).where('phone', '=', phone).execute();
+}

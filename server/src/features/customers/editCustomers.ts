@@ -1,0 +1,118 @@
+import type { Customer } from '@padel/core/contract/customers.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import { hasClubPermission } from '@padel/core/domain/clubRoles.ts';
+import { sql } from 'kysely';
+import type { Context, Transaction } from '../../context.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import { mapConstraintErrors } from '../../database/mapConstraintErrors.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
+import type { Staff } from '../../http/defineRoute.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import { beginStaffWrite } from '../clubs/staff.ts';
+import { normalizePhone } from '../users/phoneNumbers.ts';
+import { isPhoneBanned, setBan } from './bans.ts';
+import { getCustomer } from './readCustomers.ts';
+
+type CustomerChange = RouteBody<'PATCH /clubs/:clubId/customers/:customerId'>;
+
+/** Locks records of `clubId` in id order. The lock waits for every order that is being added to them. */
+function lockCustomers({ db }: Transaction, clubId: string, customerIds: readonly string[]) {
+  return db
+    .selectFrom('customers')
+    .select(['id', 'userId', 'name', 'phone', 'note', 'isTrusted'])
+    .select(isPhoneBanned(clubId, sql.ref('customers.phone')).as('isBanned'))
+    .where('ownerId', '=', clubId)
+    .where(isAnyOf('id', customerIds))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+export async function applyCustomerChange(
+  transaction: Transaction,
+  staff: Staff,
+  customerId: string,
+  { isBanned, ...change }: CustomerChange,
+): Promise<void> {
+  const { db, now } = transaction;
+  const { clubId } = staff;
+  const [row] = await lockCustomers(transaction, clubId, [customerId]);
+  if (!row) throw createNotFoundError('customerId');
+  const canManage = hasClubPermission(staff, 'manageCustomers');
+  if (!canManage && (isBanned ?? change.isTrusted) !== undefined) throw new ApiError('forbidden');
+
+  const { phone = row.phone } = { phone: change.phone && normalizePhone(change.phone) };
+  const hasNewPhone = phone !== row.phone;
+  if (hasNewPhone && !canManage && (await getCustomer(db, { clubId, customerId }, now)).hasPayments)
+    throw new ApiError('customer_has_payments', { field: 'phone' });
+  await db
+    .updateTable('customers')
+    .set({ ...change, phone, userId: hasNewPhone ? null : row.userId })
+    .where('id', '=', customerId)
+    .execute()
+    .catch(
+      mapConstraintErrors({ customers_unique_phone: 'customer_phone_taken' }, { field: 'phone' }),
+    );
+  if (hasNewPhone && row.userId) transaction.publishUpdate(`user:${row.userId}`);
+
+  if (isBanned && !phone) throw new ApiError('customer_has_no_phone');
+  if (isBanned !== undefined && phone) await setBan(transaction, clubId, phone, isBanned);
+}
+
+export function updateCustomer(
+  context: Context,
+  staff: Staff,
+  customerId: string,
+  change: CustomerChange,
+): Promise<Customer> {
+  return runTransaction(context, async (transaction) => {
+    await beginStaffWrite(transaction, staff);
+    await applyCustomerChange(transaction, staff, customerId, change);
+    return getCustomer(transaction.db, { ...staff, customerId }, transaction.now);
+  });
+}
+
+/** The merged record keeps its name. It takes the linked record's number, or else its own if it has one. */
+export async function mergeCustomers(
+  context: Context,
+  staff: Staff,
+  { customerId, duplicateId }: { customerId: string; duplicateId: string },
+  idempotency?: IdempotentRequest,
+): Promise<Customer> {
+  if (duplicateId === customerId)
+    throw createValidationError('duplicateId', 'must differ from customerId');
+  await runIdempotentWrite(context, idempotency, async (transaction) => {
+    const { db } = transaction;
+    await beginStaffWrite(transaction, staff);
+    const rows = await lockCustomers(transaction, staff.clubId, [customerId, duplicateId]);
+    const [customer, duplicate] = [customerId, duplicateId].map((id) =>
+      rows.find((row) => row.id === id),
+    );
+    if (!customer || !duplicate) throw createNotFoundError(customer ? 'duplicateId' : 'customerId');
+    if (customer.userId && duplicate.userId) throw new ApiError('customers_both_linked');
+
+    const { userId, phone } = duplicate.userId || !customer.phone ? duplicate : customer;
+    await db
+      .updateTable('orders')
+      .set({ customerId })
+      .where('customerId', '=', duplicateId)
+      .execute();
+    await db.deleteFrom('customers').where('id', '=', duplicateId).execute();
+    await db
+      .updateTable('customers')
+      .set({
+        userId,
+        phone,
+        name: customer.name ?? duplicate.name,
+        note: [...new Set([customer.note, duplicate.note])].filter(Boolean).join('\n'),
+        isTrusted: customer.isTrusted || duplicate.isTrusted,
+      })
+      .where('id', '=', customerId)
+      .execute();
+    if (phone && (customer.isBanned || duplicate.isBanned))
+      await setBan(transaction, staff.clubId, phone, true);
+    if (userId) transaction.publishUpdate(`user:${userId}`);
+  });
+  return getCustomer(context.db, { ...staff, customerId }, context.clock.getTime());
+}

@@ -1,0 +1,81 @@
+import type { Customer, CustomerSummary } from '@padel/core/contract/customers.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import type { Context } from '../../context.ts';
+import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import type { Database } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import { HAS_ENTRIES, IS_OVERPAID, isUnpaid } from '../ledger/readLedger.ts';
+import { matchesNameOrPhone } from '../users/readUsers.ts';
+import { isPhoneBanned } from './bans.ts';
+
+function aggregateOrders<Value>(
+  aggregate: RawBuilder<Value>,
+  condition: Expression<SqlBool> = sql`true`,
+) {
+  return sql<Value>`(select ${aggregate} from orders where customer_id = customers.id and ${condition})`;
+}
+
+function selectCustomers(db: Database, clubId: string, now: Date) {
+  const sumAmountsDue = sql<number>`coalesce(abs(sum(due_tetri)), 0)`;
+  return db
+    .selectFrom('customers')
+    .select(['id', 'name', 'phone', 'isTrusted'])
+    .select([
+      sql<boolean>`user_id is not null`.as('isLinked'),
+      isPhoneBanned(clubId, sql.ref('customers.phone')).as('isBanned'),
+      aggregateOrders(sumAmountsDue, isUnpaid(now)).as('unpaidTetri'),
+      aggregateOrders(sumAmountsDue, IS_OVERPAID).as('overpaidTetri'),
+    ])
+    .where('ownerId', '=', clubId);
+}
+
+export function getCustomer(
+  db: Database,
+  { clubId, customerId }: { clubId: string; customerId: string },
+  now: Date,
+): Promise<Customer> {
+  const hasStarted = sql<SqlBool>`status = 'confirmed' and starts_at <= ${now}`;
+  const orderCount = sql<number>`count(*)`;
+  return selectCustomers(db, clubId, now)
+    .select([
+      'note',
+      aggregateOrders(orderCount, sql`${hasStarted} and not is_no_show`).as('visitCount'),
+      aggregateOrders(orderCount, sql`${hasStarted} and is_no_show`).as('noShowCount'),
+      sql<boolean>`exists ${aggregateOrders(sql`true`, HAS_ENTRIES)}`.as('hasPayments'),
+    ])
+    .where('id', '=', customerId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('customerId'));
+}
+
+/** Matches part of a name or number, or a whole reference of `formatReference`. */
+function matchesSearchText(text: string): RawBuilder<SqlBool> {
+  const matchesContact = matchesNameOrPhone('name', 'phone', text);
+  if (!/^[\da-f]{8}$/i.test(text)) return matchesContact;
+  return sql`(${matchesContact} or id between ${text.padEnd(32, '0')} and ${text.padEnd(32, 'f')})`;
+}
+
+/** A record without a number is listed while an order is open or unsettled, or if it is a regular's. */
+function isListed(now: Date): RawBuilder<SqlBool> {
+  const isRelevant = sql<SqlBool>`count(*) > 1 and customers.name is not null
+    or bool_or(due_tetri <> 0 or status <> 'cancelled' and ends_at > ${now})`;
+  return sql`(phone is not null or ${aggregateOrders(isRelevant)})`;
+}
+
+export function searchCustomers(
+  { db, clock }: Context,
+  clubId: string,
+  { text, isBanned }: RouteBody<'POST /clubs/:clubId/customer-searches'>,
+  page: PageRequest,
+): Promise<Page<CustomerSummary>> {
+  const now = clock.getTime();
+  const customers = selectCustomers(db, clubId, now)
+    .where(matchesSearchText(text))
+    .where(isListed(now))
+    .$if(isBanned !== undefined, (query) =>
+      query.where(isPhoneBanned(clubId, sql.ref('customers.phone')), '=', Boolean(isBanned)),
+    )
+    .orderBy('name')
+    .orderBy('id');
+  return selectPage(customers, page);
+}

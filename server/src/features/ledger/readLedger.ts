@@ -1,0 +1,94 @@
+import type { Transfer } from '@padel/core/contract/orders.ts';
+import type { UserSummary } from '@padel/core/contract/primitives.ts';
+import {
+  type ChargeKind,
+  PRICE_CHARGE_KINDS,
+  type Receiver,
+} from '@padel/core/domain/billing/ledger.ts';
+import { expressionBuilder, type NotNull, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import type { Database, Tables } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import { selectUserSummary } from '../users/readUsers.ts';
+
+// These selections need `orders` in their query.
+
+const eb = expressionBuilder<Tables, 'orders'>();
+
+const CHARGES = jsonArrayFrom(
+  eb
+    .selectFrom('charges')
+    .select(['charges.kind', 'payee', 'amountTetri', 'durationMinutes', 'occurredAt'])
+    .whereRef('orderId', '=', 'orders.id')
+    .orderBy('charges.id'),
+);
+
+const ENTRIES = jsonArrayFrom(
+  eb
+    .selectFrom('ledgerEntries')
+    .leftJoin('refunds', 'refunds.id', 'refundId')
+    .select(['transferId', 'ledgerEntries.kind', 'ledgerEntries.paymentId', 'payerId', 'payee'])
+    .select([
+      'receivedBy',
+      'method',
+      'ledgerEntries.amountTetri',
+      'reversedTransferId',
+      'reason',
+      'occurredAt',
+    ])
+    .select([
+      sql<boolean>`refund_id is not null and completed_at is null`.as('isPending'),
+      selectUserSummary('payerId').$castTo<UserSummary | null>().as('payer'),
+      selectUserSummary('actorId').$castTo<UserSummary | null>().as('actor'),
+    ])
+    .whereRef('orderId', '=', 'orders.id')
+    .$narrowType<{ kind: Transfer['kind']; paymentId: NotNull }>()
+    .orderBy('ledgerEntries.id'),
+);
+
+export const LEDGER_SELECTIONS = [CHARGES.as('charges'), ENTRIES.as('entries')] as const;
+
+const selectLedger = prepareQuery((db, bind: Bind<{ orderId: string }>) =>
+  db.selectFrom('orders').select(LEDGER_SELECTIONS).where('id', '=', bind('orderId')),
+);
+
+export async function getLedger(db: Database, orderId: string) {
+  const [ledger] = (await selectLedger(db, { orderId })).rows;
+  if (!ledger) throw createNotFoundError('orderId');
+  return ledger;
+}
+
+export type StoredEntry = Awaited<ReturnType<typeof getLedger>>['entries'][number];
+
+/** Sums the order's charges of `kinds`: by default, its agreed price. */
+export function selectChargeSum(
+  kinds: readonly ChargeKind[] = PRICE_CHARGE_KINDS,
+  orderIdColumn = 'orders.id',
+): RawBuilder<number> {
+  return sql`(
+    select coalesce(sum(amount_tetri), 0) from charges
+    where order_id = ${sql.ref(orderIdColumn)}
+      and charges.kind in (${sql.join(kinds.map((kind) => sql.lit(kind)))}))`;
+}
+
+/** Sums what `receivedBy` has taken for the order and not returned. */
+export function selectReceivedSum(receivedBy: Receiver): RawBuilder<number> {
+  return sql`(
+    select coalesce(sum(amount_tetri), 0) from ledger_entries
+    where order_id = orders.id and received_by = ${sql.lit(receivedBy)})`;
+}
+
+export const HAS_ENTRIES = sql<boolean>`exists (select from ledger_entries where order_id = orders.id)`;
+
+/** False for a lesson at an external club, which that club's staff do not see. */
+export const HAS_CLUB_CHARGE = sql<boolean>`(orders.coach_id is null
+  or exists (select from charges where order_id = orders.id and payee = 'club'))`;
+
+/** Matches the orders that have ended or are cancelled, and still have an amount due. */
+export function isUnpaid(now: Date): RawBuilder<SqlBool> {
+  return sql`(orders.due_tetri > 0 and (orders.status = 'cancelled'
+    or orders.status = 'confirmed' and orders.ends_at <= ${now}))`;
+}
+
+export const IS_OVERPAID = sql<SqlBool>`orders.due_tetri < 0`;

@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type Ledger,
+  negateAmounts,
+  type Payee,
+  type PaymentSource,
+  sumAmounts,
+} from '@padel/core/domain/billing/ledger.ts';
+import {
+  allocatePayment,
+  type PlannedReturn,
+  planReturns,
+  takeAmount,
+} from '@padel/core/domain/billing/payments.ts';
+import type { Transaction } from '../../context.ts';
+import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import { startRefund } from '../payments/refunds.ts';
+import { getLedger, type StoredEntry } from './readLedger.ts';
+import { addEntries, type LedgerOrder } from './writeLedger.ts';
+
+// The movements of a locked order's money.
+
+/** Records a payment, and returns the return that would undo it. */
+export async function recordPayment(
+  transaction: Transaction,
+  order: LedgerOrder,
+  payment: PaymentSource & { amountTetri: number },
+  actorId: string,
+): Promise<PlannedReturn> {
+  const parts = allocatePayment(await getLedger(transaction.db, order.id), payment.amountTetri);
+  const transfer = { ...payment, kind: 'payment', transferId: payment.paymentId } as const;
+  await addEntries(
+    transaction,
+    order,
+    parts.map((part) => ({ ...transfer, ...part })),
+    actorId,
+  );
+  return { ...payment, parts };
+}
+
+/** Records the first `amountTetri` of a return's parts. A return to a card also starts its refund. */
+export async function recordReturn(
+  transaction: Transaction,
+  order: LedgerOrder,
+  { parts, ...plannedReturn }: PlannedReturn,
+  actorId: string | null,
+): Promise<void> {
+  const refundId =
+    plannedReturn.method === 'card' ? await startRefund(transaction, plannedReturn) : null;
+  const transfer = {
+    ...plannedReturn,
+    kind: 'return',
+    transferId: randomUUID(),
+    refundId,
+  } as const;
+  const returnedParts = negateAmounts(takeAmount(parts, plannedReturn.amountTetri));
+  await addEntries(
+    transaction,
+    order,
+    returnedParts.map((part) => ({ ...transfer, ...part })),
+    actorId,
+  );
+}
+
+export function planCardReturns(ledger: Ledger): PlannedReturn[] {
+  return planReturns(ledger).filter(({ method }) => method === 'card');
+}
+
+/** Refunds the part of an overpayment that came by card, and returns its amount in tetri. */
+export async function refundOverpayment(
+  transaction: Transaction,
+  order: LedgerOrder,
+  actorId: string | null,
+): Promise<number> {
+  const cardReturns = planCardReturns(await getLedger(transaction.db, order.id));
+  for (const cardReturn of cardReturns) await recordReturn(transaction, order, cardReturn, actorId);
+  return sumAmounts(cardReturns);
+}
+
+/** A transfer in person is reversed once, and a payment only while none of it has been returned. */
+export function isReversible(entries: readonly StoredEntry[], transferId: string): boolean {
+  const transferEntries = entries.filter((entry) => entry.transferId === transferId);
+  const paymentEntries = entries.filter(({ paymentId }) => paymentId === transferId);
+  return (
+    transferEntries.every(({ kind, method }) => kind !== 'reversal' && method !== 'card') &&
+    entries.every(({ reversedTransferId }) => reversedTransferId !== transferId) &&
+    sumAmounts(paymentEntries) >= sumAmounts(transferEntries)
+  );
+}
+
+/** Joins the entries of each transfer, which has one per payee. */
+export function listTransfers(entries: readonly StoredEntry[]) {
+  const entriesByTransferId = Map.groupBy(entries, ({ transferId }) => transferId);
+  return [...entriesByTransferId].flatMap(([id, transferEntries]) =>
+    transferEntries.slice(0, 1).map((entry) => ({
+      ...entry,
+      id,
+      amountTetri: sumAmounts(transferEntries),
+      isReversible: isReversible(entries, id),
+    })),
+  );
+}
+
+/** Reverses a transfer that `receivedBy` recorded. One that is already reversed is left unchanged. */
+export async function reverseTransfer(
+  transaction: Transaction,
+  order: LedgerOrder,
+  { transferId, receivedBy, reason }: { transferId: string; receivedBy: Payee; reason?: string },
+  actorId: string,
+): Promise<void> {
+  const { entries } = await getLedger(transaction.db, order.id);
+  const transferEntries = entries.filter(
+    (entry) => entry.transferId === transferId && entry.receivedBy === receivedBy,
+  );
+  if (transferEntries.length === 0) throw createNotFoundError('transferId');
+  if (entries.some(({ reversedTransferId }) => reversedTransferId === transferId)) return;
+  if (!isReversible(entries, transferId)) throw new ApiError('transfer_not_reversible');
+  const reversal = {
+    kind: 'reversal',
+    transferId: randomUUID(),
+    reversedTransferId: transferId,
+    reason,
+    occurredAt: transaction.now,
+  } as const;
+  const reversalEntries = negateAmounts(transferEntries).map((entry) => ({
+    ...entry,
+    ...reversal,
+  }));
+  await addEntries(transaction, order, reversalEntries, actorId);
+}

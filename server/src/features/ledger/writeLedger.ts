@@ -1,0 +1,129 @@
+import { type Charge, computeBalance, type Entry } from '@padel/core/domain/billing/ledger.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import type { Insertable } from 'kysely';
+import type { Transaction } from '../../context.ts';
+import { prepareBulkInsert } from '../../database/prepareBulkInsert.ts';
+import type { Tables } from '../../database/schema.ts';
+import type { OrderRow } from '../../orderHandlers.ts';
+import { type Club, getClub } from '../clubs/clubSnapshots.ts';
+
+// The only module that inserts into `charges` and `ledger_entries`. A caller has locked the order.
+
+export type LedgerOrder = Pick<OrderRow, 'id' | 'kind' | 'clubId' | 'coachId'>;
+
+type EntryRow = Insertable<Tables['ledgerEntries']>;
+
+export type NewEntry = Entry &
+  Pick<EntryRow, 'transferId' | 'kind'> &
+  Partial<
+    Pick<EntryRow, 'refundId' | 'reversedTransferId' | 'reason' | 'isImported' | 'occurredAt'>
+  >;
+
+export type NewLines = Readonly<{ charges: readonly Charge[]; entries: readonly NewEntry[] }>;
+
+const insertChargeRows = prepareBulkInsert('charges', [
+  'orderId',
+  'kind',
+  'payee',
+  'amountTetri',
+  'durationMinutes',
+  'actorId',
+  'occurredAt',
+  'businessDate',
+]);
+
+const insertEntryRows = prepareBulkInsert('ledgerEntries', [
+  'transferId',
+  'kind',
+  'orderId',
+  'orderKind',
+  'clubId',
+  'coachId',
+  'payee',
+  'payerId',
+  'receivedBy',
+  'method',
+  'amountTetri',
+  'paymentId',
+  'refundId',
+  'reversedTransferId',
+  'reason',
+  'bankReference',
+  'isImported',
+  'actorId',
+  'occurredAt',
+  'businessDate',
+]);
+
+/** Inserts lines of orders of `club` whose `dueTetri` includes them. */
+export async function insertLines(
+  { db, now }: Transaction,
+  club: Club,
+  orders: readonly (LedgerOrder & NewLines)[],
+  actorId: string | null,
+): Promise<void> {
+  const describeOrigin = (orderId: string, occurredAt = now) => ({
+    orderId,
+    actorId,
+    occurredAt,
+    businessDate: getBusinessDate(club, occurredAt),
+  });
+  await insertChargeRows(
+    db,
+    orders.flatMap(({ id, charges }) =>
+      charges.map((charge) => ({ ...charge, ...describeOrigin(id) })),
+    ),
+  );
+  await insertEntryRows(
+    db,
+    orders.flatMap(({ id, kind: orderKind, clubId, coachId, entries }) =>
+      entries.map(({ isImported = false, ...entry }) => ({
+        ...entry,
+        ...describeOrigin(id, entry.occurredAt),
+        isImported,
+        orderKind,
+        clubId,
+        coachId,
+      })),
+    ),
+  );
+}
+
+async function appendLines(
+  transaction: Transaction,
+  order: LedgerOrder,
+  lines: NewLines,
+  actorId: string | null,
+): Promise<void> {
+  const { db } = transaction;
+  if (lines.charges.length + lines.entries.length === 0) return;
+  await insertLines(
+    transaction,
+    await getClub(db, order.clubId),
+    [{ ...order, ...lines }],
+    actorId,
+  );
+  await db
+    .updateTable('orders')
+    .set((eb) => ({ dueTetri: eb('dueTetri', '+', computeBalance(lines).dueTetri) }))
+    .where('id', '=', order.id)
+    .execute();
+}
+
+export function addCharges(
+  transaction: Transaction,
+  order: LedgerOrder,
+  charges: readonly Charge[],
+  actorId: string | null,
+): Promise<void> {
+  return appendLines(transaction, order, { charges, entries: [] }, actorId);
+}
+
+export function addEntries(
+  transaction: Transaction,
+  order: LedgerOrder,
+  entries: readonly NewEntry[],
+  actorId: string | null,
+): Promise<void> {
+  return appendLines(transaction, order, { charges: [], entries }, actorId);
+}

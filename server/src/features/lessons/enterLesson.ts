@@ -1,0 +1,56 @@
+import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import type { Context } from '../../context.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import { lockActingCoach } from '../coaches/locks.ts';
+import { assertCustomerNotBanned } from '../customers/bans.ts';
+import { findOrCreateCustomer } from '../customers/findOrCreateCustomer.ts';
+import { assertCanOrder } from '../orders/admitBooker.ts';
+import { announceEnteredOrder } from '../orders/notifyCustomer.ts';
+import { normalizePhone } from '../users/phoneNumbers.ts';
+import { findFreeCourt } from './lessonCourts.ts';
+import { draftLesson, insertLesson } from './lessonDraft.ts';
+import { getTaughtLesson } from './readLessons.ts';
+import { reclaimCoachTime } from './reclaimCoachTime.ts';
+
+/** Books a confirmed cash lesson for a student who arranged it with the coach directly. */
+export async function enterLesson(
+  context: Context,
+  coachId: string,
+  request: RouteBody<'POST /me/coach/lessons'>,
+  idempotency?: IdempotentRequest,
+): Promise<TaughtLesson> {
+  const customerPhone = request.customerPhone
+    ? normalizePhone(request.customerPhone, 'customerPhone')
+    : null;
+  const lessonId = await runIdempotentWrite(context, idempotency, async (transaction, id) => {
+    const { isCertified } = await lockActingCoach(transaction, coachId);
+    if (!isCertified) throw new ApiError('coach_not_certified');
+    const { venue, courtOffers, draft } = await draftLesson(transaction, coachId, request);
+    await assertCanOrder(transaction, venue.club, {
+      userId: coachId,
+      orderId: id,
+      isUnpaid: false,
+    });
+    const customer = await findOrCreateCustomer(
+      transaction,
+      { coachId },
+      { customerName: request.customerName, customerPhone },
+    );
+    await assertCustomerNotBanned(transaction.db, venue.club.id, customer);
+    if (!(await reclaimCoachTime(transaction, coachId, draft))) throw new ApiError('coach_busy');
+    const court = await findFreeCourt(transaction, courtOffers, draft);
+    if (!court) throw new ApiError('no_court_for_lesson');
+
+    const coachPriceTetri = request.coachPriceTetri ?? draft.coachPriceTetri;
+    const lesson = { ...draft, ...court, id, customer, coachPriceTetri, note: request.note };
+    const order = await insertLesson(transaction, venue.club, { createdBy: coachId }, lesson);
+    await announceEnteredOrder(
+      transaction,
+      { ...order, customer },
+      { type: 'lessons.confirmed', actorId: coachId },
+    );
+  });
+  return getTaughtLesson(context, coachId, lessonId);
+}

@@ -1,0 +1,40 @@
+import { computeRequestExpiry } from '@padel/core/domain/lessons.ts';
+import { type Expression, sql, type SqlBool } from 'kysely';
+import type { Transaction } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import type { OrderRow, SubmittedState } from '../../orderHandlers.ts';
+import type { Coach } from '../coaches/locks.ts';
+import { selectChargeSum } from '../ledger/readLedger.ts';
+import { hasOrderId, lockOrders } from '../orders/orderRows.ts';
+
+export async function lockLessonOrder(
+  transaction: Transaction,
+  lessonId: string,
+  isVisible: Expression<SqlBool>,
+): Promise<OrderRow> {
+  const [order] = await lockOrders(
+    transaction,
+    sql`${hasOrderId(lessonId)} and kind = 'lesson' and ${isVisible}`,
+  );
+  if (!order) throw createNotFoundError('lessonId');
+  return order;
+}
+
+export function getLessonRow(db: Database, lessonId: string) {
+  return db
+    .selectFrom('lessons')
+    .select(['id', 'coachId', 'clubId', 'courtId', 'sport', 'startsAt', 'endsAt'])
+    .select(selectChargeSum(['court'], 'lessons.id').as('courtPriceTetri'))
+    .where('id', '=', lessonId)
+    .executeTakeFirstOrThrow();
+}
+
+export type LessonRow = Awaited<ReturnType<typeof getLessonRow>>;
+
+/** Returns the state in which a cash lesson, or one paid by card, reaches `coach`. */
+export function getSubmittedState(coach: Coach, startsAt: Date, now: Date): SubmittedState {
+  return coach.isAutoAccepting
+    ? { status: 'confirmed', holdExpiresAt: null }
+    : { status: 'requested', holdExpiresAt: computeRequestExpiry(now, startsAt) };
+}

@@ -1,0 +1,41 @@
+import { isRestorable } from '@padel/core/domain/cancellation.ts';
+import type { Transaction } from '../../context.ts';
+import type { OrderCancellation, OrderRow } from '../../orderHandlers.ts';
+import { notifyAboutSubject, type SubjectMessage } from '../clubs/notifyAboutSubject.ts';
+import { notifyCustomer } from '../orders/notifyCustomer.ts';
+
+/** Sends nothing about a lesson that never reached the coach. */
+export async function notifyCoach(
+  transaction: Transaction,
+  order: OrderRow,
+  message: SubjectMessage,
+): Promise<void> {
+  if (!order.submittedAt) return;
+  const path = `/coach/lessons/${order.id}`;
+  await notifyAboutSubject(transaction, [order.coachId], { ...order, path }, message);
+}
+
+export function announceLesson(transaction: Transaction, order: OrderRow): Promise<void> {
+  const type = order.status === 'requested' ? 'lessons.requested' : 'lessons.booked';
+  return notifyCoach(transaction, order, { type, actorId: order.userId });
+}
+
+export async function announceLessonCancellation(
+  transaction: Transaction,
+  order: OrderRow,
+  { reason, actorId, refundTetri }: OrderCancellation & { refundTetri: number },
+): Promise<void> {
+  if (reason === 'player')
+    return notifyCoach(transaction, order, { type: 'lessons.cancelledByStudent', actorId });
+  if (reason === 'hold_replaced' || isRestorable({ cancellationReason: reason })) return;
+  const type =
+    reason === 'declined' || reason === 'request_expired'
+      ? 'lessons.notAccepted'
+      : 'lessons.cancelled';
+  await notifyCustomer(transaction, order, {
+    type: refundTetri > 0 ? `${type}WithRefund` : type,
+    actorId,
+    params: { refundTetri },
+  });
+  if (reason === 'club') await notifyCoach(transaction, order, { type, actorId });
+}

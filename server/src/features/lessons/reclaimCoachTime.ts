@@ -1,0 +1,23 @@
+import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import { sql } from 'kysely';
+import type { Transaction } from '../../context.ts';
+import { isTaughtDuring } from '../coaches/queries.ts';
+import { cancelIfExpired } from '../orders/cancelOrder.ts';
+import { lockOrders } from '../orders/orderRows.ts';
+
+/**
+ * Cancels the locked coach's expired lessons in `span`, which the exclusion constraint would
+ * still count, and returns whether the span is then free.
+ */
+export async function reclaimCoachTime(
+  transaction: Transaction,
+  coachId: string,
+  span: TimeSpan,
+): Promise<boolean> {
+  const orders = await lockOrders(
+    transaction,
+    sql`${isTaughtDuring(coachId, span)} and status <> 'cancelled'`,
+  );
+  for (const order of orders) if (!(await cancelIfExpired(transaction, order))) return false;
+  return true;
+}

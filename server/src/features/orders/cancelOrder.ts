@@ -1,0 +1,105 @@
+import type { CancellationExpectations } from '@padel/core/contract/orders.ts';
+import {
+  type FeeTerms,
+  planCancellationCharges,
+  planRestorationCharges,
+  previewCancellation,
+} from '@padel/core/domain/billing/fees.ts';
+import { isCancellationFree, isRestorable } from '@padel/core/domain/cancellation.ts';
+import { type CancellationReason, findExpiryReason } from '@padel/core/domain/orders.ts';
+import type { Transaction } from '../../context.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import type { OrderCancellation, OrderRow } from '../../orderHandlers.ts';
+import { getLedger } from '../ledger/readLedger.ts';
+import { refundOverpayment } from '../ledger/transfers.ts';
+import { addCharges } from '../ledger/writeLedger.ts';
+import { releaseReservations } from '../reservations/writeReservations.ts';
+import { notifyCustomer } from './notifyCustomer.ts';
+import { updateOrder } from './orderRows.ts';
+
+export function getFeeTerms(order: OrderRow, reason: CancellationReason, now: Date): FeeTerms {
+  return { ...order, isFree: reason !== 'player' || isCancellationFree(order, now) };
+}
+
+export type CancellationRequest = OrderCancellation &
+  CancellationExpectations &
+  Readonly<{
+    /** Set by a caller that sends one message for several orders. A fee is still announced. */
+    isSilent?: boolean;
+  }>;
+
+/**
+ * Cancels the locked `order`: frees what it holds, replaces its price with any fee, refunds card
+ * money and notifies.
+ */
+export async function cancelOrder(
+  transaction: Transaction,
+  order: OrderRow,
+  request: CancellationRequest,
+): Promise<void> {
+  const { db, now } = transaction;
+  const { reason, actorId } = request;
+  const cancellation = { cancellationReason: reason, cancelledAt: now, cancelledBy: actorId };
+  if (order.status === 'cancelled') {
+    // The new reason keeps a late payment from restoring an expired hold.
+    if (isRestorable(order)) await updateOrder(transaction, order, cancellation);
+    return;
+  }
+
+  const ledger = await getLedger(db, order.id);
+  const terms = getFeeTerms(order, reason, now);
+  const { feeTetri } = previewCancellation(ledger, terms);
+  if (request.isRefundExpected && !terms.isFree) throw new ApiError('free_cancellation_ended');
+  if (feeTetri !== (request.expectedFeeTetri ?? feeTetri))
+    throw new ApiError('cancellation_fee_changed', { feeTetri });
+
+  const handler = transaction.orderHandlers[order.kind];
+  await updateOrder(transaction, order, {
+    ...cancellation,
+    status: 'cancelled',
+    holdExpiresAt: null,
+  });
+  await addCharges(
+    transaction,
+    order,
+    planCancellationCharges(ledger, 'cancellation_fee', terms),
+    actorId,
+  );
+  const refundTetri =
+    ledger.entries.length > 0 ? await refundOverpayment(transaction, order, actorId) : 0;
+  await releaseReservations(transaction, order.id, actorId);
+  await handler?.releaseReservation(transaction, order, request);
+
+  if (!request.isSilent)
+    await handler?.announceCancellation(transaction, order, { reason, actorId, refundTetri });
+  const isOnCustomerBehalf = reason === 'player' && actorId !== order.userId;
+  if (isOnCustomerBehalf && (feeTetri > 0 || !request.isSilent)) {
+    const type =
+      feeTetri > 0 ? 'bookings.cancelledOnRequestWithFee' : 'bookings.cancelledOnRequest';
+    await notifyCustomer(transaction, order, { type, actorId, params: { feeTetri } });
+  }
+}
+
+/** Cancels the locked `order` if its hold or request has expired, and returns whether it had. */
+export async function cancelIfExpired(transaction: Transaction, order: OrderRow): Promise<boolean> {
+  const reason = findExpiryReason(order, transaction.now);
+  if (reason) await cancelOrder(transaction, order, { reason, actorId: null });
+  return reason !== undefined;
+}
+
+/** A no-show costs what a late cancellation does. Removing the mark makes the price due again. */
+export async function setNoShow(
+  transaction: Transaction,
+  order: OrderRow,
+  isNoShow: boolean,
+  actorId: string,
+): Promise<void> {
+  if (order.status !== 'confirmed') throw new ApiError('booking_not_confirmed');
+  if (order.startsAt > transaction.now) throw new ApiError('booking_not_started');
+  const ledger = await getLedger(transaction.db, order.id);
+  const charges = isNoShow
+    ? planCancellationCharges(ledger, 'no_show_fee', { ...order, isFree: false })
+    : planRestorationCharges(ledger);
+  await updateOrder(transaction, order, { isNoShow });
+  await addCharges(transaction, order, charges, actorId);
+}

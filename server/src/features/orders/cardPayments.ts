@@ -1,0 +1,179 @@
+import type { Order } from '@padel/core/contract/orders.ts';
+import { CARD_HOLD_MINUTES } from '@padel/core/domain/cancellation.ts';
+import { addMinutes, getDurationMinutes } from '@padel/core/domain/dates.ts';
+import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
+import { sql } from 'kysely';
+import type { Context, Transaction } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import type { CardPayment } from '../../events.ts';
+import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import type { OrderRow } from '../../orderHandlers.ts';
+import { getActiveClub } from '../clubs/clubSnapshots.ts';
+import { IS_OVERPAID, LEDGER_SELECTIONS, selectReceivedSum } from '../ledger/readLedger.ts';
+import {
+  planCardReturns,
+  recordPayment,
+  recordReturn,
+  refundOverpayment,
+} from '../ledger/transfers.ts';
+import {
+  hasOpenCheckout,
+  insertPendingPayment,
+  openCheckout,
+  requirePaymentProvider,
+} from '../payments/checkout.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { assertCanOrder } from './admitBooker.ts';
+import { cancelIfExpired, cancelOrder } from './cancelOrder.ts';
+import { lockOrderForPayment, restoreHold, submitHold } from './holds.ts';
+import { notifyCustomer } from './notifyCustomer.ts';
+import {
+  getOrderRow,
+  hasOrderId,
+  lockOrder,
+  lockOrders,
+  publishOrderUpdate,
+  updateOrder,
+} from './orderRows.ts';
+import { getOrder } from './readOrders.ts';
+
+/** The bank opens no shorter checkout. A payment after the hold's end restores it or is refunded. */
+const MIN_CHECKOUT_MINUTES = 3;
+
+/** Applies the clock and a capture to the state of the locked `order`. */
+async function advancePaidOrder(transaction: Transaction, order: OrderRow): Promise<void> {
+  if (order.submittedAt) return void (await cancelIfExpired(transaction, order));
+  if (await submitHold(transaction, order)) return;
+  if (order.status === 'held')
+    await cancelOrder(transaction, order, { reason: 'hold_expired', actorId: null });
+  await restoreHold(transaction, await getOrderRow(transaction.db, order.id));
+}
+
+/** Enters a captured payment in the ledger, and refunds it in full unless that much is still due. */
+export async function confirmPaidOrder(
+  transaction: Transaction,
+  { id: paymentId, orderId, payerId, amountTetri }: CardPayment,
+): Promise<void> {
+  const { db } = transaction;
+  await advancePaidOrder(
+    transaction,
+    await lockOrderForPayment(transaction, await getOrderRow(db, orderId)),
+  );
+  const order = await getOrderRow(db, orderId);
+  const payment = {
+    paymentId,
+    payerId,
+    amountTetri,
+    method: 'card',
+    receivedBy: 'operator',
+  } as const;
+  const fullReturn = await recordPayment(transaction, order, payment, payerId);
+  publishOrderUpdate(transaction, order);
+  if (amountTetri <= order.dueTetri) return;
+
+  await recordReturn(transaction, order, fullReturn, null);
+  await notifyCustomer(
+    transaction,
+    { ...order, userId: payerId },
+    {
+      type: order.submittedAt ? 'bookings.paymentNotDue' : 'bookings.latePaymentRefunded',
+      params: { refundTetri: amountTetri },
+    },
+  );
+}
+
+/** Ends a hold whose first checkout never opened: its booker got an error, and does not know of it. */
+export async function releaseUnopenedHold(
+  transaction: Transaction,
+  { id, orderId }: CardPayment,
+): Promise<void> {
+  const isOnlyPayment = sql`not exists (select from payments where order_id = orders.id and id <> ${id})`;
+  const [hold] = await lockOrders(
+    transaction,
+    sql`${hasOrderId(orderId)} and status = 'held' and ${isOnlyPayment}`,
+  );
+  if (hold) await cancelOrder(transaction, hold, { reason: 'payment_failed', actorId: null });
+}
+
+async function lockOwnOrder(
+  transaction: Transaction,
+  userId: string,
+  orderId: string,
+): Promise<OrderRow> {
+  await lockActingUser(transaction, userId);
+  const order = await getOrderRow(transaction.db, orderId);
+  if (order.userId !== userId) throw createNotFoundError('orderId');
+  return lockOrderForPayment(transaction, order);
+}
+
+/** Opens a checkout for the amount due. It neither extends a running hold nor replaces another. */
+export async function payByCard(
+  context: Context,
+  user: SessionUser,
+  { orderId, expectedAmountTetri }: { orderId: string; expectedAmountTetri: number },
+  idempotency?: IdempotentRequest,
+): Promise<Order> {
+  requirePaymentProvider(context);
+  await runIdempotentWrite(context, idempotency, async (transaction) => {
+    const { now } = transaction;
+    const order = await lockOwnOrder(transaction, user.id, orderId);
+    const { dueTetri } = order;
+    if (!order.submittedAt && deriveOrderStatus(order, now).status !== 'held')
+      throw new ApiError('hold_ended');
+    if (dueTetri <= 0 || findExpiryReason(order, now)) throw new ApiError('nothing_due');
+    if (dueTetri !== expectedAmountTetri) throw new ApiError('amount_due_changed', { dueTetri });
+
+    const payment = { orderId, payerId: user.id, amountTetri: dueTetri };
+    if (await hasOpenCheckout(transaction, payment)) return;
+    const holdEnd = order.status === 'held' && order.holdExpiresAt;
+    const remainingMinutes = holdEnd
+      ? getDurationMinutes({ startsAt: now, endsAt: holdEnd })
+      : CARD_HOLD_MINUTES;
+    const expiresAt = addMinutes(now, Math.max(MIN_CHECKOUT_MINUTES, remainingMinutes));
+    await insertPendingPayment(transaction, { ...payment, expiresAt });
+  });
+  await openCheckout(context, orderId, user.language);
+  return getOrder(context, user, orderId);
+}
+
+/** Replaces the card hold with payment at the club. An order that is already submitted is left unchanged. */
+export async function confirmWithoutCard(
+  context: Context,
+  user: SessionUser,
+  orderId: string,
+): Promise<Order> {
+  await runTransaction(context, async (transaction) => {
+    const order = await lockOwnOrder(transaction, user.id, orderId);
+    if (order.submittedAt) return;
+    const club = await getActiveClub(transaction.db, order.clubId);
+    await assertCanOrder(transaction, club, { userId: user.id, orderId, isUnpaid: true });
+    await updateOrder(transaction, order, { paymentMethod: 'cash' });
+    if (!(await submitHold(transaction, order))) throw new ApiError('hold_ended');
+  });
+  return getOrder(context, user, orderId);
+}
+
+/** Refunds overpaid card money once an order has ended. Until then its price may rise again. */
+export async function refundEndedOrders(context: Context, now: Date): Promise<void> {
+  const ledgers = await context.db
+    .selectFrom('orders')
+    .select(['id', ...LEDGER_SELECTIONS])
+    .where(IS_OVERPAID)
+    .where((eb) => eb('endsAt', '<=', now).or('status', '=', 'cancelled'))
+    .where(selectReceivedSum('operator'), '>', 0)
+    .execute();
+  for (const { id } of ledgers.filter((ledger) => planCardReturns(ledger).length > 0)) {
+    await runTransaction(context, async (transaction) => {
+      const order = await lockOrder(transaction, id);
+      const refundTetri = await refundOverpayment(transaction, order, null);
+      if (refundTetri === 0) return;
+      publishOrderUpdate(transaction, order);
+      await notifyCustomer(transaction, order, {
+        type: 'bookings.overpaymentRefunded',
+        params: { refundTetri },
+      });
+    });
+  }
+}

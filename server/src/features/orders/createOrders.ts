@@ -1,0 +1,96 @@
+import { type Charge, computeBalance } from '@padel/core/domain/billing/ledger.ts';
+import { CARD_HOLD_MINUTES } from '@padel/core/domain/cancellation.ts';
+import { addMinutes } from '@padel/core/domain/dates.ts';
+import type { PaymentMethod } from '@padel/core/enums.ts';
+import type { Transaction } from '../../context.ts';
+import { prepareBulkInsert } from '../../database/prepareBulkInsert.ts';
+import type { OrderRow, SubmittedState } from '../../orderHandlers.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
+import type { CustomerRow } from '../customers/findOrCreateCustomer.ts';
+import { insertLines, type NewEntry } from '../ledger/writeLedger.ts';
+import { insertPendingPayment } from '../payments/checkout.ts';
+
+export type OrderDraft = Pick<
+  OrderRow,
+  'id' | 'kind' | 'startsAt' | 'endsAt' | 'freeCancellationUntil'
+> &
+  Partial<Pick<OrderRow, 'coachId' | 'chargesLateCancellations'> & SubmittedState> &
+  Readonly<{
+    customer: Pick<CustomerRow, 'id' | 'userId'>;
+    charges: readonly Charge[];
+    /** Payments that preceded an imported order. */
+    entries?: readonly NewEntry[];
+  }>;
+
+/** A player places an order in the app. Staff or a coach enter one for a customer, who pays in person. */
+export type OrderAuthor = Readonly<
+  { bookerId: string; paymentMethod: PaymentMethod } | { createdBy: string }
+>;
+
+const insertOrderRows = prepareBulkInsert('orders', [
+  'id',
+  'kind',
+  'clubId',
+  'customerId',
+  'bookerId',
+  'coachId',
+  'startsAt',
+  'endsAt',
+  'status',
+  'paymentMethod',
+  'dueTetri',
+  'holdExpiresAt',
+  'submittedAt',
+  'freeCancellationUntil',
+  'chargesLateCancellations',
+  'createdBy',
+  'createdAt',
+]);
+
+/**
+ * Inserts orders with their charges. A card order starts as a hold with a pending payment, for
+ * which the caller calls `openCheckout` after the commit. The caller reserves the courts.
+ */
+export async function createOrders<Draft extends OrderDraft>(
+  transaction: Transaction,
+  club: Club,
+  author: OrderAuthor,
+  drafts: readonly Draft[],
+): Promise<(Draft & OrderRow)[]> {
+  const { db, now } = transaction;
+  const origin = { bookerId: null, createdBy: null, paymentMethod: 'cash' as const, ...author };
+  const cardHold = origin.paymentMethod === 'card' && {
+    status: 'held' as const,
+    holdExpiresAt: addMinutes(now, CARD_HOLD_MINUTES),
+    submittedAt: null,
+  };
+  const orders = drafts.map((draft) => {
+    const lines = { charges: draft.charges, entries: draft.entries ?? [] };
+    return {
+      ...draft,
+      ...origin,
+      ...lines,
+      clubId: club.id,
+      customerId: draft.customer.id,
+      userId: draft.customer.userId,
+      coachId: draft.coachId ?? null,
+      chargesLateCancellations: draft.chargesLateCancellations ?? false,
+      status: draft.status ?? 'confirmed',
+      holdExpiresAt: draft.holdExpiresAt ?? null,
+      submittedAt: now,
+      ...cardHold,
+      dueTetri: computeBalance(lines).dueTetri,
+      isNoShow: false,
+      cancellationReason: null,
+      createdAt: now,
+    };
+  });
+  await insertOrderRows(db, orders);
+  await insertLines(transaction, club, orders, origin.bookerId ?? origin.createdBy);
+  if (cardHold && origin.bookerId) {
+    const payment = { payerId: origin.bookerId, expiresAt: cardHold.holdExpiresAt };
+    for (const { id: orderId, dueTetri: amountTetri } of orders)
+      await insertPendingPayment(transaction, { ...payment, orderId, amountTetri });
+  }
+  return orders;
+}

@@ -1,0 +1,10 @@
+import type { Feature } from '../../feature.ts';
+import { confirmPaidOrder, refundEndedOrders, releaseUnopenedHold } from './cardPayments.ts';
+import { expireHolds } from './holds.ts';
+import { orderRoutes } from './routes.ts';
+
+export const ordersFeature: Feature = {
+  routes: orderRoutes,
+  periodicJobs: [expireHolds, refundEndedOrders],
+  eventHandlers: { paymentCaptured: confirmPaidOrder, checkoutFailed: releaseUnopenedHold },
+};

@@ -1,0 +1,65 @@
+import type { OrderCustomer, OrderState } from '@padel/core/contract/orders.ts';
+import type { Payment } from '@padel/core/contract/payments.ts';
+import { splitAmountDue } from '@padel/core/domain/billing/ledger.ts';
+import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
+import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import type { Database } from '../../database/schema.ts';
+import type { OrderRow } from '../../orderHandlers.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
+import { selectChargeSum } from '../ledger/readLedger.ts';
+import { LATEST_PAYMENT } from '../payments/paymentView.ts';
+import { selectOrders } from './orderRows.ts';
+
+/** Selects what `toOrderState` needs. A kind joins its own table to it. */
+export function selectOrderStates(db: Database) {
+  return selectOrders(db).select([
+    selectChargeSum().as('priceTetri'),
+    LATEST_PAYMENT.as('payment'),
+  ]);
+}
+
+/** Returns the amounts for the desk, which collects nothing for a card hold or an expired request. */
+export function getDeskAmounts(order: OrderRow, now: Date) {
+  return splitAmountDue(
+    order.status === 'held' || findExpiryReason(order, now) ? 0 : order.dueTetri,
+  );
+}
+
+export function toOrderState(
+  row: OrderRow & { priceTetri: number; payment: Payment | null },
+  { timeZone }: Club,
+  now: Date,
+): OrderState & { holdExpiresAt: string | null } {
+  const { id, isNoShow, priceTetri, paymentMethod, payment, holdExpiresAt } = row;
+  const state = deriveOrderStatus(row, now);
+  return {
+    id,
+    isNoShow,
+    priceTetri,
+    paymentMethod,
+    ...state,
+    ...formatTimeSpan(row, timeZone),
+    ...getDeskAmounts(row, now),
+    payment: payment && {
+      ...payment,
+      checkoutUrl: state.status === 'held' ? payment.checkoutUrl : null,
+    },
+    holdExpiresAt:
+      holdExpiresAt && holdExpiresAt > now ? formatTimestamp(holdExpiresAt, timeZone) : null,
+    freeCancellationUntil: formatTimestamp(row.freeCancellationUntil, timeZone),
+  };
+}
+
+/** With `selectOrders`, these are what `toOrderCustomer` needs. */
+export const CUSTOMER_COLUMNS = [
+  'customers.clubId as customerClubId',
+  'customers.name as customerName',
+  'customers.phone as customerPhone',
+] as const;
+
+export function toOrderCustomer(
+  row: OrderCustomer & { customerClubId: string | null },
+): OrderCustomer {
+  const { customerId, customerClubId, customerName, customerPhone } = row;
+  return { customerId: customerClubId && customerId, customerName, customerPhone };
+}

@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+import type { DeskAmount, Order } from '@padel/core/contract/orders.ts';
+import { planFeeReductions } from '@padel/core/domain/billing/fees.ts';
+import { computeBalance, type Payee, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { planReturns, takeAmount } from '@padel/core/domain/billing/payments.ts';
+import { findExpiryReason } from '@padel/core/domain/orders.ts';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import type { Context, Transaction } from '../../context.ts';
+import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import type { SessionUser, Staff } from '../../http/defineRoute.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import type { OrderRow } from '../../orderHandlers.ts';
+import { beginStaffWrite } from '../clubs/staff.ts';
+import { getLedger, HAS_CLUB_CHARGE } from '../ledger/readLedger.ts';
+import {
+  recordPayment,
+  recordReturn,
+  refundOverpayment,
+  reverseTransfer,
+} from '../ledger/transfers.ts';
+import { addCharges } from '../ledger/writeLedger.ts';
+import { lockActingUser } from '../users/locks.ts';
+import { notifyCustomer } from './notifyCustomer.ts';
+import { hasOrderId, lockOrders, publishOrderUpdate } from './orderRows.ts';
+import { getOrder } from './readOrders.ts';
+
+// What the club's staff and the coach do with an order's money. The same rules bind both.
+
+/** A staff member who acts for the club, or the coach. */
+export type PayeeActor = Readonly<{ payee: Payee; actorId: string }>;
+
+export async function takePayment(
+  transaction: Transaction,
+  order: OrderRow,
+  { payee, actorId }: PayeeActor,
+  { amountTetri, method }: DeskAmount,
+): Promise<void> {
+  if (order.status === 'held') throw new ApiError('order_awaits_card_payment');
+  const maxTetri = findExpiryReason(order, transaction.now) ? 0 : Math.max(0, order.dueTetri);
+  if (amountTetri > maxTetri)
+    throw new ApiError('desk_payment_exceeds_due', { field: 'amountTetri', maxTetri });
+  const payment = {
+    paymentId: randomUUID(),
+    payerId: null,
+    receivedBy: payee,
+    amountTetri,
+    method,
+  };
+  await recordPayment(transaction, order, payment, actorId);
+}
+
+export async function returnOverpayment(
+  transaction: Transaction,
+  order: OrderRow,
+  { payee, actorId }: PayeeActor,
+  { amountTetri, method }: DeskAmount,
+): Promise<void> {
+  const ownReturns = planReturns(await getLedger(transaction.db, order.id)).filter(
+    (plannedReturn) => plannedReturn.receivedBy === payee && plannedReturn.method === method,
+  );
+  const maxTetri = sumAmounts(ownReturns);
+  if (amountTetri > maxTetri)
+    throw new ApiError('return_exceeds_overpayment', { field: 'amountTetri', maxTetri });
+  for (const plannedReturn of takeAmount(ownReturns, amountTetri))
+    await recordReturn(transaction, order, plannedReturn, actorId);
+}
+
+/** Reverses a mistaken transfer. A fee that only kept what was paid falls with the payment. */
+export async function correctTransfer(
+  transaction: Transaction,
+  order: OrderRow,
+  { payee, actorId }: PayeeActor,
+  correction: { transferId: string; reason?: string },
+): Promise<void> {
+  await reverseTransfer(transaction, order, { ...correction, receivedBy: payee }, actorId);
+  if (order.chargesLateCancellations) return;
+  const feeKind = order.status === 'cancelled' ? 'cancellation_fee' : 'no_show_fee';
+  await addCharges(
+    transaction,
+    order,
+    planFeeReductions(await getLedger(transaction.db, order.id), feeKind),
+    actorId,
+  );
+}
+
+export async function waiveFee(
+  transaction: Transaction,
+  order: OrderRow,
+  { payee, actorId }: PayeeActor,
+): Promise<void> {
+  const { feeTetri } = computeBalance(await getLedger(transaction.db, order.id), payee);
+  if (feeTetri === 0) return;
+  await addCharges(
+    transaction,
+    order,
+    [{ kind: 'waiver', payee, amountTetri: -feeTetri }],
+    actorId,
+  );
+  await refundOverpayment(transaction, order, actorId);
+  await notifyCustomer(transaction, order, {
+    type: 'bookings.feeWaived',
+    actorId,
+    params: { feeTetri },
+  });
+}
+
+/** Matches the orders that the club's staff, or the coach, with the id `payeeId` see. */
+export function isPayableTo(payee: Payee, payeeId: string): RawBuilder<SqlBool> {
+  return payee === 'club'
+    ? sql`orders.club_id = ${payeeId} and ${HAS_CLUB_CHARGE}`
+    : sql`orders.coach_id = ${payeeId} and orders.submitted_at is not null`;
+}
+
+type OrderRequest = Readonly<{
+  context: Context;
+  user: SessionUser;
+  params: { orderId: string };
+  idempotency?: IdempotentRequest;
+}>;
+type OrderChange<Input> = (
+  transaction: Transaction,
+  order: OrderRow,
+  actor: PayeeActor,
+  input: Input,
+) => Promise<void>;
+
+/** Runs `applyChange` under the order's lock: for the club of `staff` if given, or else for the calling coach. */
+export async function changeOrder<Input>(
+  { context, user, params: { orderId }, idempotency }: OrderRequest,
+  staff: Staff | null,
+  applyChange: OrderChange<Input>,
+  input: Input,
+): Promise<Order> {
+  await runIdempotentWrite(context, idempotency, async (transaction) => {
+    await (staff ? beginStaffWrite(transaction, staff) : lockActingUser(transaction, user.id));
+    const payee = staff ? 'club' : 'coach';
+    const isVisible = isPayableTo(payee, staff?.clubId ?? user.id);
+    const [order] = await lockOrders(transaction, sql`${hasOrderId(orderId)} and ${isVisible}`);
+    if (!order) throw createNotFoundError('orderId');
+    await applyChange(transaction, order, { payee, actorId: user.id }, input);
+    publishOrderUpdate(transaction, order);
+  });
+  return getOrder(context, user, orderId);
+}

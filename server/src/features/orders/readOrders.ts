@@ -1,0 +1,140 @@
+import type { Order, OrderQuery, OrderSummary } from '@padel/core/contract/orders.ts';
+import { planCancellationCharges, previewCancellation } from '@padel/core/domain/billing/fees.ts';
+import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
+import { planReturns } from '@padel/core/domain/billing/payments.ts';
+import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { type Expression, type InferResult, sql, type SqlBool } from 'kysely';
+import type { Context } from '../../context.ts';
+import { type Page, selectPage } from '../../database/pagination.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import type { Database } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
+import type { SessionUser } from '../../http/defineRoute.ts';
+import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
+import { HAS_CLUB_CHARGE, IS_OVERPAID, isUnpaid, LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
+import { listTransfers } from '../ledger/transfers.ts';
+import { LATEST_PAYMENT } from '../payments/paymentView.ts';
+import { getFeeTerms } from './cancelOrder.ts';
+import { selectOrders } from './orderRows.ts';
+import { CUSTOMER_COLUMNS, toOrderCustomer } from './orderState.ts';
+
+const HIDDEN_CUSTOMER = { customerId: null, customerName: null, customerPhone: null };
+
+function selectOrdersWithLedger(db: Database) {
+  return selectOrders(db)
+    .innerJoin('clubs', 'clubs.id', 'orders.clubId')
+    .select(['revision', ...CUSTOMER_COLUMNS, ...LEDGER_SELECTIONS]);
+}
+
+type LedgerRow = InferResult<ReturnType<typeof selectOrdersWithLedger>>[number] & { club: Club };
+
+/** Adds the reversal that `expireHolds` will store for an expired hold or request. */
+function applyExpiry<Row extends LedgerRow>(row: Row, now: Date): Row {
+  const reason = findExpiryReason(row, now);
+  if (!reason) return row;
+  const reversals = planCancellationCharges(row, 'cancellation_fee', getFeeTerms(row, reason, now));
+  const occurredAt = row.holdExpiresAt?.toISOString();
+  return {
+    ...row,
+    charges: [...row.charges, ...reversals.map((charge) => ({ ...charge, occurredAt }))],
+  };
+}
+
+function toOrderSummary(row: LedgerRow, now: Date): OrderSummary {
+  const { id, kind, isNoShow, clubId, club } = row;
+  return {
+    id,
+    kind,
+    isNoShow,
+    clubId,
+    date: getBusinessDate(club, row.startsAt),
+    ...deriveOrderStatus(row, now),
+    ...formatTimeSpan(row, club.timeZone),
+    ...toOrderCustomer(row),
+    ...computeBalance(row),
+    pendingReturns: planReturns(row),
+  };
+}
+
+const selectOrderForViewer = prepareQuery((db, bind: Bind<{ orderId: string; viewerId: string }>) =>
+  selectOrdersWithLedger(db)
+    .select(LATEST_PAYMENT.as('payment'))
+    .select(
+      sql<boolean>`${HAS_CLUB_CHARGE} and exists (
+        select from club_staff where club_id = orders.club_id and user_id = ${bind('viewerId')})`.as(
+        'isStaff',
+      ),
+    )
+    .where('orders.id', '=', bind('orderId')),
+);
+
+/** Returns the order to its customer, its payers, its coach, the club's staff and administrators. */
+export async function getOrder(
+  { db, clock }: Context,
+  viewer: SessionUser,
+  orderId: string,
+): Promise<Order> {
+  const now = clock.getTime();
+  const { rows } = await selectOrderForViewer(db, { orderId, viewerId: viewer.id });
+  const [row] = (await attachClubs(db, rows)).map((storedRow) => applyExpiry(storedRow, now));
+  if (!row) throw createNotFoundError('orderId');
+  const isPayee =
+    viewer.isAdmin || row.isStaff || (row.coachId === viewer.id && row.submittedAt !== null);
+  const isPayer =
+    row.userId === viewer.id || row.entries.some(({ payerId }) => payerId === viewer.id);
+  if (!isPayee && !isPayer) throw createNotFoundError('orderId');
+
+  const { payment, holdExpiresAt } = row;
+  const summary = toOrderSummary(row, now);
+  const transfers = listTransfers(row.entries);
+  const formatInstant = (instant: Date | string) =>
+    formatTimestamp(new Date(instant), row.club.timeZone);
+  const canUseCheckout =
+    payment?.payerId === viewer.id &&
+    new Date(payment.expiresAt) > now &&
+    payment.amountTetri === summary.dueTetri;
+  return {
+    ...summary,
+    ...(!isPayee && HIDDEN_CUSTOMER),
+    charges: row.charges.map((charge) => ({
+      ...charge,
+      occurredAt: formatInstant(charge.occurredAt),
+    })),
+    transfers: transfers.map((transfer) => ({
+      ...transfer,
+      ...(!isPayee && { actor: null, reason: null }),
+      occurredAt: formatInstant(transfer.occurredAt),
+    })),
+    refunds: transfers
+      .filter(({ kind, method }) => kind === 'return' && method === 'card')
+      .map(({ payerId, amountTetri }) => ({ userId: payerId, amountTetri: -amountTetri })),
+    payment: payment && { ...payment, checkoutUrl: canUseCheckout ? payment.checkoutUrl : null },
+    holdExpiresAt: holdExpiresAt && holdExpiresAt > now ? formatInstant(holdExpiresAt) : null,
+    freeCancellationUntil: formatInstant(row.freeCancellationUntil),
+    cancellationOutcomes: {
+      free: previewCancellation(row, { ...row, isFree: true }),
+      late: previewCancellation(row, { ...row, isFree: false }),
+    },
+  };
+}
+
+export async function listOrders(
+  { db, clock }: Context,
+  isVisible: Expression<SqlBool>,
+  { balanceStatus, customerId, ...page }: OrderQuery,
+): Promise<Page<OrderSummary>> {
+  const now = clock.getTime();
+  const orders = selectOrdersWithLedger(db)
+    .where(isVisible)
+    .where('submittedAt', 'is not', null)
+    .where((eb) => eb.and({ customerId }))
+    .$if(balanceStatus === 'unpaid', (query) => query.where(isUnpaid(now)))
+    .$if(balanceStatus === 'overpaid', (query) => query.where(IS_OVERPAID))
+    .orderBy('startsAt', 'desc')
+    .orderBy('orders.id');
+  const { items, nextCursor } = await selectPage(orders, page);
+  const rows = await attachClubs(db, items);
+  return { items: rows.map((row) => toOrderSummary(applyExpiry(row, now), now)), nextCursor };
+}

@@ -1,0 +1,65 @@
+import { defineRoute } from '../../http/defineRoute.ts';
+import { confirmWithoutCard, payByCard } from './cardPayments.ts';
+import {
+  changeOrder,
+  correctTransfer,
+  isPayableTo,
+  returnOverpayment,
+  takePayment,
+  waiveFee,
+} from './payeeActions.ts';
+import { getOrder, listOrders } from './readOrders.ts';
+
+export const orderRoutes = [
+  defineRoute('GET /orders/:orderId', {
+    access: 'user',
+    handler: ({ context, user, params }) => getOrder(context, user, params.orderId),
+  }),
+  defineRoute('POST /orders/:orderId/payments', {
+    access: 'user',
+    handler: ({ context, user, params, body, idempotency }) =>
+      payByCard(context, user, { ...params, ...body }, idempotency),
+  }),
+  defineRoute('POST /orders/:orderId/confirmation', {
+    access: 'user',
+    handler: ({ context, user, params }) => confirmWithoutCard(context, user, params.orderId),
+  }),
+
+  defineRoute('GET /clubs/:clubId/orders', {
+    access: 'takePayments',
+    handler: ({ context, params, query }) =>
+      listOrders(context, isPayableTo('club', params.clubId), query),
+  }),
+  defineRoute('POST /clubs/:clubId/orders/:orderId/desk-payments', {
+    access: 'takePayments',
+    handler: (request) => changeOrder(request, request.staff, takePayment, request.body),
+  }),
+  defineRoute('POST /clubs/:clubId/orders/:orderId/desk-returns', {
+    access: 'takePayments',
+    handler: (request) => changeOrder(request, request.staff, returnOverpayment, request.body),
+  }),
+  defineRoute('PUT /clubs/:clubId/orders/:orderId/transfers/:transferId/reversal', {
+    access: 'takePayments',
+    handler: (request) =>
+      changeOrder(request, request.staff, correctTransfer, { ...request.params, ...request.body }),
+  }),
+  defineRoute('PUT /clubs/:clubId/orders/:orderId/fee-waiver', {
+    access: 'waiveCharges',
+    handler: (request) => changeOrder(request, request.staff, waiveFee, undefined),
+  }),
+
+  defineRoute('GET /me/coach/orders', {
+    access: 'user',
+    handler: ({ context, user, query }) =>
+      listOrders(context, isPayableTo('coach', user.id), query),
+  }),
+  defineRoute('POST /me/coach/orders/:orderId/cash-returns', {
+    access: 'user',
+    handler: (request) =>
+      changeOrder(request, null, returnOverpayment, { ...request.body, method: 'cash' }),
+  }),
+  defineRoute('PUT /me/coach/orders/:orderId/fee-waiver', {
+    access: 'user',
+    handler: (request) => changeOrder(request, null, waiveFee, undefined),
+  }),
+];

@@ -1,0 +1,40 @@
+import type { CancellationReason, OrderKind } from '@padel/core/domain/orders.ts';
+import type { Selectable } from 'kysely';
+import type { Transaction } from './context.ts';
+import type { Tables } from './database/schema.ts';
+
+export type OrderRow = Readonly<
+  Omit<Selectable<Tables['orders']>, 'cancelledAt' | 'cancelledBy' | 'createdBy' | 'createdAt'> & {
+    /** The account that sees the order as its own. */
+    userId: string | null;
+  }
+>;
+
+/** `actorId` is null for the system. */
+export type OrderCancellation = Readonly<{ reason: CancellationReason; actorId: string | null }>;
+
+/** The state that follows a card hold: `confirmed`, or `requested` until `holdExpiresAt`. */
+export type SubmittedState = Pick<OrderRow, 'status' | 'holdExpiresAt'>;
+
+type OrderStep<Result = void, Details = void> = (
+  transaction: Transaction,
+  order: OrderRow,
+  details: Details,
+) => Promise<Result>;
+
+/** What a kind of order adds to the steps that all orders share. */
+export type OrderHandler = Readonly<{
+  /** Takes the locks that the next two need, which precede the order's. */
+  lockResources: OrderStep;
+  /** Keeps what a running hold has reserved. Returns `undefined` if that is gone. */
+  confirmReservation: OrderStep<SubmittedState | undefined>;
+  /** Reserves again after an expired hold. Returns `undefined` if that is no longer possible. */
+  restoreReservation: OrderStep<SubmittedState | undefined>;
+  /** Releases what a cancelled order holds besides its courts. */
+  releaseReservation: OrderStep<void, OrderCancellation>;
+  announceSubmission: OrderStep<void, { isRestored: boolean }>;
+  announceCancellation: OrderStep<void, OrderCancellation & { refundTetri: number }>;
+}>;
+
+/** A tournament's order has no handler: it is never held, and only its tournament cancels it. */
+export type OrderHandlers = Readonly<Partial<Record<OrderKind, OrderHandler>>>;
