@@ -1,5 +1,5 @@
 import { buildRouteUrl } from '@padel/core/contract/route.ts';
-import type { RouteInput, RouteResponse } from '@padel/core/contract/types.ts';
+import type { RouteInput, RouteResponse, SearchRouteKey } from '@padel/core/contract/types.ts';
 import { useRef } from 'react';
 import { type AnyRouteInput, callApi } from './client';
 import { type Query, type QueryOptions, type QueryRouteKey, useCachedQuery } from './useApiQuery';
@@ -8,8 +8,12 @@ export type Page<Item> = { items: Item[]; nextCursor: string | null };
 export type ListQuery<Data> = Query<Data> & Readonly<{ loadMore: () => void }>;
 
 type ListRouteKey = {
-  [Key in QueryRouteKey]: RouteResponse<Key> extends Page<unknown> ? Key : never;
-}[QueryRouteKey];
+  [Key in QueryRouteKey | SearchRouteKey]: RouteResponse<Key> extends Page<unknown> ? Key : never;
+}[QueryRouteKey | SearchRouteKey];
+
+function buildCacheKey(routeKey: ListRouteKey, input: AnyRouteInput): string {
+  return `list ${buildRouteUrl(routeKey, input)}${JSON.stringify(input.body) ?? ''}`;
+}
 
 /** Rereads from the first page, so that rows added or removed meanwhile are neither repeated nor skipped. */
 async function fetchPages(
@@ -27,13 +31,16 @@ async function fetchPages(
   return { ...page, items: [...page.items, ...items], nextCursor };
 }
 
-/** Reads a paged route. `data` is the first page's response, with the items of every loaded page. */
+/**
+ * Reads a paged route. `data` is the first page's response, with the items of every loaded page.
+ * `useSWRInfinite` would not do: the filter of SWR's global `mutate` skips its keys.
+ */
 export function useApiList<Key extends ListRouteKey>(
   routeKey: Key,
   input: RouteInput<Key> | null,
   { shouldLoadAll = false, ...options }: QueryOptions & { shouldLoadAll?: boolean } = {},
 ): ListQuery<RouteResponse<Key>> {
-  const cacheKey = input ? `list ${buildRouteUrl(routeKey, input as AnyRouteInput)}` : null;
+  const cacheKey = input ? buildCacheKey(routeKey, input as AnyRouteInput) : null;
   const pagingRef = useRef({ cacheKey, pageCount: 1 });
   const getPageCount = () =>
     pagingRef.current.cacheKey === cacheKey ? pagingRef.current.pageCount : 1;

@@ -3,6 +3,9 @@ import type { errorStatuses, routes } from './index.ts';
 
 type Routes = typeof routes;
 export type RouteKey = keyof Routes;
+export type SearchRouteKey = {
+  [Key in RouteKey]: Routes[Key] extends { isSearch: true } ? Key : never;
+}[RouteKey];
 export type ErrorCode = keyof typeof errorStatuses;
 
 export type FieldIssue = { field: string; code: string; message: string; limit?: number };

@@ -1,4 +1,3 @@
-import type { ClubBooking } from '@padel/core/contract/clubBookings.ts';
 import { formatPhone, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,4 @@
 import type { Lesson } from '@padel/core/contract/lessons.ts';
-import { isLessonCancellationFree } from '@padel/core/domain/lessons.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useNow } from '../../state/serverTime';

@@ -1,4 +1,4 @@
-import type { Lesson, LessonCancellationReason } from '@padel/core/contract/lessons.ts';
+import type { Lesson } from '@padel/core/contract/lessons.ts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Timer from 'lucide-react-native/icons/timer';

@@ -1,5 +1,4 @@
 import type { Payment } from '@padel/core/contract/payments.ts';
-import { getCardPaidTetri } from '@padel/core/domain/cardPayments.ts';
 import { useTranslation } from 'react-i18next';
 import type { RequestError } from '../../api/RequestError';
 import { useIsOnline } from '../../state/connection';

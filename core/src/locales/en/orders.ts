@@ -1,4 +1,53 @@
 export default {
+  orders: {
+    title: 'Charges and payments',
+    charges: {
+      court: 'Court',
+      coaching: 'Coach',
+      extension: 'Added time',
+      shortening: 'Shortened',
+      adjustment: 'Price change',
+      reversal: 'Cancellation',
+      no_show: 'Missed',
+      cancellation_fee: 'Late cancellation fee',
+      no_show_fee: 'No-show fee',
+      waiver: 'Fee waived',
+    },
+    total: 'Total',
+    due: 'To pay',
+    unpaid: 'Unpaid',
+    payment: {
+      card: 'Paid by card',
+      cash: 'Paid in cash',
+      terminal: 'Paid by terminal',
+      transfer: 'Paid by transfer',
+      coach: 'Paid to the coach in cash',
+    },
+    return: {
+      card: 'Refund to the card',
+      cash: 'Returned in cash',
+      terminal: 'Returned by terminal',
+      transfer: 'Returned by transfer',
+      coach: 'Returned by the coach',
+    },
+    reversal: 'Correction of a mistake',
+    refundPending: 'On its way',
+    refundAfterEnd: 'Automatically, when the game ends',
+    pendingReturn: {
+      card: 'Goes back to the card',
+      cash: 'The club returns in cash',
+      terminal: 'The club returns by terminal',
+      transfer: 'The club returns by transfer',
+      coach: 'The coach returns in cash',
+    },
+    outcome: {
+      noFee: 'There is no fee.',
+      fee: 'The late cancellation fee is {{feeTetri, price}}.',
+      kept: 'The {{keptTetri, price}} already paid is kept.',
+      due: '{{dueTetri, price}} will be left to pay.',
+      return: '{{label}}: {{amountTetri, price}}.',
+    },
+  },
   errors: {
     unpaid_limit_reached:
       "You've reached this club's limit of unpaid bookings ({{maxUnpaidBookings}}). Pay by card or cancel one.",

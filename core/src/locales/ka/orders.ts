@@ -2,6 +2,55 @@ import type { Translation } from '../../i18n/catalog.ts';
 import type english from '../en/orders.ts';
 
 export default {
+  orders: {
+    title: 'დარიცხვები და გადახდები',
+    charges: {
+      court: 'კორტი',
+      coaching: 'მწვრთნელი',
+      extension: 'დამატებული დრო',
+      shortening: 'შემცირებული დრო',
+      adjustment: 'ფასის ცვლილება',
+      reversal: 'გაუქმება',
+      no_show: 'გაცდენა',
+      cancellation_fee: 'გვიანი გაუქმების საფასური',
+      no_show_fee: 'გამოუცხადებლობის საფასური',
+      waiver: 'საფასური მოიხსნა',
+    },
+    total: 'ჯამი',
+    due: 'გადასახდელი',
+    unpaid: 'გადაუხდელი',
+    payment: {
+      card: 'გადახდილია ბარათით',
+      cash: 'გადახდილია ნაღდით',
+      terminal: 'გადახდილია ტერმინალით',
+      transfer: 'გადახდილია გადარიცხვით',
+      coach: 'გადახდილია მწვრთნელთან ნაღდით',
+    },
+    return: {
+      card: 'დაბრუნება ბარათზე',
+      cash: 'დაბრუნდა ნაღდით',
+      terminal: 'დაბრუნდა ტერმინალით',
+      transfer: 'დაბრუნდა გადარიცხვით',
+      coach: 'დააბრუნა მწვრთნელმა',
+    },
+    reversal: 'შეცდომის გასწორება',
+    refundPending: 'მუშავდება',
+    refundAfterEnd: 'ავტომატურად, თამაშის დასრულების შემდეგ',
+    pendingReturn: {
+      card: 'დაბრუნდება ბარათზე',
+      cash: 'კლუბი დააბრუნებს ნაღდით',
+      terminal: 'კლუბი დააბრუნებს ტერმინალით',
+      transfer: 'კლუბი დააბრუნებს გადარიცხვით',
+      coach: 'მწვრთნელი დააბრუნებს ნაღდით',
+    },
+    outcome: {
+      noFee: 'გაუქმება უფასოა.',
+      fee: 'გვიანი გაუქმების საფასურია {{feeTetri, price}}.',
+      kept: 'უკვე გადახდილი {{keptTetri, price}} არ დაბრუნდება.',
+      due: 'გადასახდელი დარჩება {{dueTetri, price}}.',
+      return: '{{label}}: {{amountTetri, price}}.',
+    },
+  },
   errors: {
     unpaid_limit_reached:
       'ამ კლუბში გადაუხდელი ჯავშნების ლიმიტი ({{maxUnpaidBookings}}) ამოწურეთ. გადაიხადეთ ბარათით ან გააუქმეთ ერთ-ერთი.',

@@ -2,6 +2,55 @@ import type { Translation } from '../../i18n/catalog.ts';
 import type english from '../en/orders.ts';
 
 export default {
+  orders: {
+    title: 'Начисления и платежи',
+    charges: {
+      court: 'Корт',
+      coaching: 'Тренер',
+      extension: 'Продление',
+      shortening: 'Сокращение',
+      adjustment: 'Изменение цены',
+      reversal: 'Отмена',
+      no_show: 'Пропуск',
+      cancellation_fee: 'Плата за позднюю отмену',
+      no_show_fee: 'Плата за неявку',
+      waiver: 'Плата отменена',
+    },
+    total: 'Итого',
+    due: 'К оплате',
+    unpaid: 'Не оплачено',
+    payment: {
+      card: 'Оплачено картой',
+      cash: 'Оплачено наличными',
+      terminal: 'Оплачено через терминал',
+      transfer: 'Оплачено переводом',
+      coach: 'Оплачено тренеру наличными',
+    },
+    return: {
+      card: 'Возврат на карту',
+      cash: 'Возвращено наличными',
+      terminal: 'Возвращено через терминал',
+      transfer: 'Возвращено переводом',
+      coach: 'Возвращено тренером',
+    },
+    reversal: 'Исправление ошибки',
+    refundPending: 'В обработке',
+    refundAfterEnd: 'Автоматически после окончания игры',
+    pendingReturn: {
+      card: 'Вернётся на карту',
+      cash: 'Клуб вернёт наличными',
+      terminal: 'Клуб вернёт через терминал',
+      transfer: 'Клуб вернёт переводом',
+      coach: 'Тренер вернёт наличными',
+    },
+    outcome: {
+      noFee: 'Платы за отмену нет.',
+      fee: 'Плата за позднюю отмену: {{feeTetri, price}}.',
+      kept: 'Уже оплаченные {{keptTetri, price}} не возвращаются.',
+      due: 'Останется оплатить {{dueTetri, price}}.',
+      return: '{{label}}: {{amountTetri, price}}.',
+    },
+  },
   errors: {
     unpaid_limit_reached:
       'Достигнут лимит неоплаченных броней в клубе ({{maxUnpaidBookings}}). Оплатите картой или отмените одну.',

@@ -2,6 +2,55 @@ import type { Translation } from '../../i18n/catalog.ts';
 import type english from '../en/orders.ts';
 
 export default {
+  orders: {
+    title: 'Нарахування та платежі',
+    charges: {
+      court: 'Корт',
+      coaching: 'Тренер',
+      extension: 'Продовження',
+      shortening: 'Скорочення',
+      adjustment: 'Зміна ціни',
+      reversal: 'Скасування',
+      no_show: 'Пропуск',
+      cancellation_fee: 'Плата за пізнє скасування',
+      no_show_fee: 'Плата за неявку',
+      waiver: 'Плату скасовано',
+    },
+    total: 'Разом',
+    due: 'До сплати',
+    unpaid: 'Не сплачено',
+    payment: {
+      card: 'Сплачено карткою',
+      cash: 'Сплачено готівкою',
+      terminal: 'Сплачено через термінал',
+      transfer: 'Сплачено переказом',
+      coach: 'Сплачено тренеру готівкою',
+    },
+    return: {
+      card: 'Повернення на картку',
+      cash: 'Повернуто готівкою',
+      terminal: 'Повернуто через термінал',
+      transfer: 'Повернуто переказом',
+      coach: 'Повернуто тренером',
+    },
+    reversal: 'Виправлення помилки',
+    refundPending: 'В обробці',
+    refundAfterEnd: 'Автоматично після завершення гри',
+    pendingReturn: {
+      card: 'Повернеться на картку',
+      cash: 'Клуб поверне готівкою',
+      terminal: 'Клуб поверне через термінал',
+      transfer: 'Клуб поверне переказом',
+      coach: 'Тренер поверне готівкою',
+    },
+    outcome: {
+      noFee: 'Плати за скасування немає.',
+      fee: 'Плата за пізнє скасування: {{feeTetri, price}}.',
+      kept: 'Уже сплачені {{keptTetri, price}} не повертаються.',
+      due: 'Залишиться сплатити {{dueTetri, price}}.',
+      return: '{{label}}: {{amountTetri, price}}.',
+    },
+  },
   errors: {
     unpaid_limit_reached:
       'Досягнуто ліміту несплачених бронювань у клубі ({{maxUnpaidBookings}}). Сплатіть карткою або скасуйте одне.',

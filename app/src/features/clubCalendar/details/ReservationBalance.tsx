@@ -1,4 +1,3 @@
-import type { EventEntry } from '@padel/core/contract/clubCalendar.ts';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../ui/feedback/Notice';
 import { DetailRow } from '../../../ui/layout/List';

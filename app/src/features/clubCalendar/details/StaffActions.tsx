@@ -1,4 +1,3 @@
-import type { ClubBooking } from '@padel/core/contract/clubBookings.ts';
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import { getBusinessMinute } from '@padel/core/domain/calendarDay.ts';
 import { isMovable } from '@padel/core/domain/staffBookings.ts';

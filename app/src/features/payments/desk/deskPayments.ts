@@ -1,5 +1,4 @@
 import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
-import type { EventEntry } from '@padel/core/contract/clubCalendar.ts';
 
 export type PayableEntry = BookingEntry | EventEntry;
 
