@@ -1,48 +1,54 @@
-import type { Booking } from '@padel/core/contract/bookings.ts';
+import type { Order } from '@padel/core/contract/orders.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
 import { ShareButton } from '../../components/ShareButton';
-import { SlotSummary } from '../../components/SlotSummary';
 import type { ScreenProps } from '../../screenPaths/screenParams';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
-import { Card } from '../../ui/layout/Layout';
-import { DetailRow } from '../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
-import { useFormat } from '../../ui/useFormat';
-import { HoldCountdown } from '../payments/HoldCountdown';
-import { PaymentRow } from '../payments/PaymentRow';
+import { useBookingMatch } from '../matches/useCurrentMatches';
+import { CancelOrderSection } from '../orders/CancelOrderSection';
+import { HoldFooter } from '../orders/HoldFooter';
+import { OrderCard } from '../orders/OrderCard';
+import { OrderHeader } from '../orders/OrderHeader';
+import { useOrderWithSubject } from '../orders/usePolledOrder';
 import { BookingActions } from './BookingActions';
-import { CancelBookingSection } from './CancelBookingSection';
-import { HeldBookingFooter } from './HeldBookingFooter';
 
-function StatusNotice({ booking: { status, cancellationReason } }: { booking: Booking }) {
+function CancelBookingSection({
+  order,
+  tournamentId,
+}: {
+  order: Order;
+  tournamentId: string | null;
+}) {
   const { t } = useTranslation();
-  if (status === 'confirmed')
-    return <Notice tone="success" icon={CircleCheck} title={t('bookings.confirmed')} />;
-  if (!cancellationReason)
-    return <Notice tone="neutral" icon={CircleCheck} title={t('bookings.statuses.completed')} />;
+  const navigation = useAppNavigation();
+  const match = useBookingMatch(order.id);
+  if (!tournamentId)
+    return (
+      <CancelOrderSection order={order} sideEffect={match && t('matches.cancelledWithBooking')} />
+    );
   return (
-    <Notice
-      tone="danger"
-      icon={CircleX}
-      title={t('bookings.statuses.cancelled')}
-      message={t(`bookings.cancellationReasons.${cancellationReason}`)}
-    />
+    <Notice message={t('errors.booking_in_tournament')}>
+      <Button
+        label={t('tournaments.openPage')}
+        onPress={() => navigation.navigate('Tournament', { tournamentId })}
+      />
+    </Notice>
   );
 }
 
 export function BookingScreen({ bookingId }: ScreenProps<'Booking'>) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormat();
-  const query = useApiQuery('GET /bookings/:bookingId', { params: { bookingId } });
-  const booking = query.data;
-  if (!booking) return <PlaceholderScreen title={t('bookings.title')} query={query} />;
+  const bookingQuery = useApiQuery('GET /bookings/:bookingId', { params: { bookingId } });
+  const query = useOrderWithSubject(bookingId, bookingQuery);
+  if (!query.data) return <PlaceholderScreen title={t('bookings.title')} query={query} />;
 
-  const { club, court, startsAt, endsAt, status, payment, holdExpiresAt } = booking;
-  const venue = joinDetails(club.name, court.name);
+  const { order, subject: booking } = query.data;
+  const { status, startsAt, endsAt } = order;
+  const venue = joinDetails(booking.club.name, booking.court.name);
   return (
     <Screen
       scrollKey={status}
@@ -51,29 +57,18 @@ export function BookingScreen({ bookingId }: ScreenProps<'Booking'>) {
         status === 'confirmed' && (
           <ShareButton
             text={t('bookings.shareText', { venue, startsAt, endsAt })}
-            path={`/clubs/${club.id}?section=info`}
+            path={`/clubs/${booking.club.id}?section=info`}
           />
         )
       }
-      footer={status === 'held' && <HeldBookingFooter booking={booking} />}
+      footer={status === 'held' && <HoldFooter order={order} />}
     >
-      {holdExpiresAt ? (
-        <HoldCountdown expiresAt={holdExpiresAt} onPoll={query.refetchData} />
-      ) : (
-        <StatusNotice booking={booking} />
+      <OrderHeader order={order} venue={venue} />
+      <OrderCard order={order} />
+      {status !== 'held' && <BookingActions booking={{ ...booking, status }} />}
+      {(status === 'held' || status === 'confirmed') && (
+        <CancelBookingSection order={order} tournamentId={booking.tournamentId} />
       )}
-      <SlotSummary startsAt={startsAt} endsAt={endsAt} venue={venue} />
-      <Card gap={8}>
-        <DetailRow label={t('common.price')} value={formatPrice(booking.priceTetri)} />
-        {payment && (payment.status !== 'pending' || status === 'held') && (
-          <PaymentRow payment={payment} />
-        )}
-        {status === 'confirmed' && booking.dueTetri > 0 && (
-          <DetailRow label={t('payments.dueAtClub')} value={formatPrice(booking.dueTetri)} />
-        )}
-      </Card>
-      {status !== 'held' && <BookingActions booking={booking} />}
-      {(status === 'held' || status === 'confirmed') && <CancelBookingSection booking={booking} />}
     </Screen>
   );
 }

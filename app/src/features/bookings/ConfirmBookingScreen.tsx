@@ -17,8 +17,9 @@ import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Tile } from '../../ui/Tile';
 import { useFormat } from '../../ui/useFormat';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
+import { LateFeeTerms } from '../orders/LateFeeTerms';
+import { startCheckout } from '../payments/checkout';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';
-import { startCheckout } from '../payments/startCheckout';
 import { SlotAlternatives } from './SlotAlternatives';
 
 type Params = ScreenProps<'ConfirmBooking'>;
@@ -59,9 +60,9 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
   });
   const creation = useApiMutation('POST /bookings', {
     isErrorInline: true,
-    onSuccess: ({ id, payment }) => {
-      navigation.replace('Booking', { bookingId: id });
-      void requestNotificationPermission().then(() => startCheckout(payment));
+    onSuccess: (booking) => {
+      navigation.replace('Booking', { bookingId: booking.id });
+      void requestNotificationPermission().then(() => startCheckout(booking));
     },
   });
 
@@ -80,26 +81,37 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
     <Screen
       title={t('bookings.confirmTitle')}
       footer={
-        <PrimaryAction
-          label={
-            priceTetri === null ? t('courts.sections.book') : t('bookings.bookFor', { priceTetri })
-          }
-          disabledReason={priceTetri === null ? t('bookings.slotUnavailable') : undefined}
-          isPending={creation.isPending}
-          error={creation.error}
-          onPress={() =>
-            priceTetri !== null &&
-            creation.sendRequest({
-              body: {
-                courtId,
-                startsAt,
-                durationMinutes,
-                paymentMethod,
-                expectedPriceTetri: priceTetri,
-              },
-            })
-          }
-        />
+        <>
+          {priceTetri !== null && (
+            <LateFeeTerms
+              priceTetri={priceTetri}
+              paymentMethod={paymentMethod}
+              chargesLateCancellations={quote.chargesLateCancellations}
+            />
+          )}
+          <PrimaryAction
+            label={
+              priceTetri === null
+                ? t('courts.sections.book')
+                : t('bookings.bookFor', { priceTetri })
+            }
+            disabledReason={priceTetri === null ? t('bookings.slotUnavailable') : undefined}
+            isPending={creation.isPending}
+            error={creation.error}
+            onPress={() =>
+              priceTetri !== null &&
+              creation.sendRequest({
+                body: {
+                  courtId,
+                  startsAt,
+                  durationMinutes,
+                  paymentMethod,
+                  expectedPriceTetri: priceTetri,
+                },
+              })
+            }
+          />
+        </>
       }
     >
       <SlotSummary

@@ -7,9 +7,10 @@ import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/StateViews';
-import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { Tabs } from '../../ui/fields/Tabs';
 import { PagedList } from '../../ui/layout/PagedList';
 import { Screen } from '../../ui/layout/Screen';
+import { LinkRequests } from './LinkRequests';
 import { MyBookingRow } from './MyBookingRow';
 
 type Params = ScreenProps<'MyBookings'>;
@@ -27,12 +28,15 @@ export function MyBookingsScreen(params: Params) {
       <PagedList
         query={query}
         header={
-          <SegmentedControl
-            label={t('bookings.mine')}
-            options={PERIODS.map((value) => ({ value, label: t(`bookings.periods.${value}`) }))}
-            value={period}
-            onChange={(value) => updateParams({ period: value })}
-          />
+          <>
+            <LinkRequests />
+            <Tabs
+              label={t('bookings.mine')}
+              options={PERIODS.map((value) => ({ value, label: t(`bookings.periods.${value}`) }))}
+              value={period}
+              onChange={(value) => updateParams({ period: value })}
+            />
+          </>
         }
         renderItem={(item) => <MyBookingRow item={item} />}
         emptyState={

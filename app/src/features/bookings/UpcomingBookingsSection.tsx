@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { Section } from '../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../ui/layout/List';
+import { LinkRequests } from './LinkRequests';
 import { MyBookingRow } from './MyBookingRow';
 
 const PREVIEW_COUNT = 3;
@@ -25,6 +26,7 @@ export function UpcomingBookingsSection() {
         />
       }
     >
+      <LinkRequests />
       <QueryView query={query} cardCount={1}>
         {({ items }) =>
           items.length > 0 ? (

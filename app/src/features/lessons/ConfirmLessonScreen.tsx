@@ -1,3 +1,4 @@
+import type { Lesson } from '@padel/core/contract/lessons.ts';
 import { REQUEST_TIMEOUT_HOURS } from '@padel/core/domain/lessons.ts';
 import type { PaymentMethod } from '@padel/core/enums.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -12,12 +13,16 @@ import { useNow } from '../../state/serverTime';
 import { Button } from '../../ui/Button';
 import { ErrorNotice, Notice } from '../../ui/feedback/Notice';
 import { EmptyState } from '../../ui/feedback/StateViews';
+import { Card } from '../../ui/layout/Layout';
+import { DetailRow } from '../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
+import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/useFormat';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
+import { LateFeeTerms } from '../orders/LateFeeTerms';
+import { startCheckout } from '../payments/checkout';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';
-import { startCheckout } from '../payments/startCheckout';
-import { PriceBreakdown } from './LessonPrice';
 import { ParticipantCard } from './ParticipantCard';
 
 function CancellationTerms({ deadline }: { deadline: string }) {
@@ -26,6 +31,26 @@ function CancellationTerms({ deadline }: { deadline: string }) {
     <Notice tone="success" message={t('bookings.freeCancellationUntil', { deadline })} />
   ) : (
     <Notice tone="warning" message={t('lessons.sameDayHint')} />
+  );
+}
+
+function PriceBreakdown({
+  club,
+  priceTetri,
+  coachPriceTetri,
+}: Pick<Lesson, 'club' | 'priceTetri' | 'coachPriceTetri'>) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const courtPriceTetri = priceTetri - coachPriceTetri;
+  return (
+    <Card gap={4}>
+      <DetailRow label={t('common.price')} value={formatPrice(priceTetri)} />
+      <Text variant="caption" color="textMuted">
+        {club.kind === 'managed'
+          ? t('lessons.priceShares', { coachPriceTetri, courtPriceTetri })
+          : t('coaches.externalClubHint')}
+      </Text>
+    </Card>
   );
 }
 
@@ -47,9 +72,9 @@ export function ConfirmLessonScreen({
   });
   const creation = useApiMutation('POST /lessons', {
     isErrorInline: true,
-    onSuccess: ({ id, payment }) => {
-      navigation.replace('Lesson', { lessonId: id });
-      void requestNotificationPermission().then(() => startCheckout(payment));
+    onSuccess: (lesson) => {
+      navigation.replace('Lesson', { lessonId: lesson.id });
+      void requestNotificationPermission().then(() => startCheckout(lesson));
     },
   });
   const title = t('lessons.confirmTitle');
@@ -82,14 +107,17 @@ export function ConfirmLessonScreen({
     <Screen
       title={title}
       footer={
-        <PrimaryAction
-          label={t(coach.isAutoAccepting ? 'bookings.bookFor' : 'lessons.requestFor', {
-            priceTetri,
-          })}
-          isPending={creation.isPending}
-          error={creation.error}
-          onPress={() => creation.sendRequest({ body })}
-        />
+        <>
+          <LateFeeTerms priceTetri={priceTetri} paymentMethod={paymentMethod} />
+          <PrimaryAction
+            label={t(coach.isAutoAccepting ? 'bookings.bookFor' : 'lessons.requestFor', {
+              priceTetri,
+            })}
+            isPending={creation.isPending}
+            error={creation.error}
+            onPress={() => creation.sendRequest({ body })}
+          />
+        </>
       }
     >
       <SlotSummary startsAt={startsAt} endsAt={slot.endsAt} venue={club.name} />

@@ -6,41 +6,36 @@ import { addToCalendar } from '../../api/addToCalendar';
 import { useApiQuery } from '../../api/useApiQuery';
 import { ClubInfoRow } from '../../components/ClubInfoRow';
 import { DirectionsRow } from '../../components/DirectionsRow';
-import { SlotSummary } from '../../components/SlotSummary';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
-import { HoldCountdown } from '../payments/HoldCountdown';
-import { CancelLessonSection } from './CancelLessonSection';
-import { HeldLessonFooter } from './HeldLessonFooter';
-import { LessonPrice } from './LessonPrice';
-import { LessonStatusNotice } from './LessonStatus';
+import { CancelOrderSection } from '../orders/CancelOrderSection';
+import { HoldFooter } from '../orders/HoldFooter';
+import { OrderCard } from '../orders/OrderCard';
+import { OrderHeader } from '../orders/OrderHeader';
+import { useOrderWithSubject } from '../orders/usePolledOrder';
 import { ParticipantCard } from './ParticipantCard';
 
 export function LessonScreen({ lessonId }: ScreenProps<'Lesson'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const input = { params: { lessonId } };
-  const query = useApiQuery('GET /lessons/:lessonId', input);
-  const lesson = query.data;
-  if (!lesson) return <PlaceholderScreen title={t('lessons.title')} query={query} />;
+  const query = useOrderWithSubject(lessonId, useApiQuery('GET /lessons/:lessonId', input));
+  if (!query.data) return <PlaceholderScreen title={t('lessons.title')} query={query} />;
 
-  const { status, expiresAt, coach, club, court } = lesson;
+  const { order, subject: lesson } = query.data;
+  const { status } = order;
+  const { coach, club, court } = lesson;
   return (
     <Screen
       scrollKey={status}
       title={t('lessons.title')}
-      footer={status === 'held' && <HeldLessonFooter lesson={lesson} />}
+      footer={status === 'held' && <HoldFooter order={order} />}
     >
-      {status === 'held' && expiresAt ? (
-        <HoldCountdown expiresAt={expiresAt} onPoll={query.refetchData} />
-      ) : (
-        <LessonStatusNotice lesson={lesson} viewer="student" />
-      )}
-      <SlotSummary {...lesson} venue={joinDetails(club.name, court?.name)} />
+      <OrderHeader order={order} venue={joinDetails(club.name, court?.name)} />
       <ParticipantCard person={coach} lesson={lesson} />
-      <LessonPrice lesson={lesson} />
+      <OrderCard order={order} note={court ? undefined : t('coaches.externalClubHint')} />
       <ListCard>
         {status === 'confirmed' && (
           <>
@@ -61,7 +56,7 @@ export function LessonScreen({ lessonId }: ScreenProps<'Lesson'>) {
           onPress={() => navigation.navigate('Coach', { coachId: coach.id })}
         />
       </ListCard>
-      {status !== 'cancelled' && <CancelLessonSection lesson={lesson} />}
+      <CancelOrderSection order={order} />
     </Screen>
   );
 }

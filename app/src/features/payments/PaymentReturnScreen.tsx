@@ -1,4 +1,6 @@
-import { StackActions } from '@react-navigation/native';
+import { ORDER_KINDS, type OrderKind } from '@padel/core/domain/orders.ts';
+import { parseEnum } from '@padel/core/enums.ts';
+import { StackActions, type StackActionType } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +8,19 @@ import { openExternalUrl } from '../../platform/links';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useUserId } from '../../state/session';
+import { store } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { Screen } from '../../ui/layout/Screen';
 import { OpenInTelegramButton } from '../telegram/OpenInTelegramButton';
+import { checkoutOrderIdAtom } from './checkout';
+
+const SUBJECT_ACTIONS: Record<OrderKind, (id: string) => StackActionType> = {
+  booking: (bookingId) => StackActions.replace('Booking', { bookingId }),
+  lesson: (lessonId) => StackActions.replace('Lesson', { lessonId }),
+  tournament: (tournamentId) =>
+    StackActions.replace('Tournament', { tournamentId, section: 'details' }),
+};
 
 /**
  * The bank's page redirects here, which proves nothing about the payment. A browser that a phone
@@ -19,17 +30,14 @@ export function PaymentReturnScreen({ purpose, subjectId }: ScreenProps<'Payment
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const userId = useUserId();
-  const isLesson = purpose === 'lesson';
+  const kind = parseEnum(ORDER_KINDS, purpose) ?? 'booking';
   useEffect(() => {
     if (!userId) return;
-    navigation.dispatch(
-      isLesson
-        ? StackActions.replace('Lesson', { lessonId: subjectId })
-        : StackActions.replace('Booking', { bookingId: subjectId }),
-    );
-  }, [navigation, userId, isLesson, subjectId]);
+    store.set(checkoutOrderIdAtom, subjectId);
+    navigation.dispatch(SUBJECT_ACTIONS[kind](subjectId));
+  }, [navigation, userId, kind, subjectId]);
   if (userId) return null;
-  const path = `/${isLesson ? 'lessons' : 'bookings'}/${encodeURIComponent(subjectId)}`;
+  const path = `/${kind}s/${encodeURIComponent(subjectId)}`;
   return (
     <Screen title={t('payments.title')}>
       <EmptyState

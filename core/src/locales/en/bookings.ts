@@ -14,11 +14,12 @@ export default {
       'This booking starts within {{hours}} h. You can cancel for free for {{minutes}} minutes after booking.',
     confirmed: 'Your court is booked',
     finishBooking: 'Finish your booking',
-    payAtClubInstead: 'Pay at the club instead',
     statuses: {
       held: 'Awaiting payment',
       cancelled: 'Cancelled',
       completed: 'Completed',
+      requested: 'Awaiting acceptance',
+      no_show: 'Missed',
     },
     cancellationReasons: {
       player: 'You cancelled this booking.',
@@ -34,12 +35,6 @@ export default {
     cancel: 'Cancel booking',
     cancelTitle: 'Cancel this booking?',
     keep: 'Keep booking',
-    outcomes: {
-      free: 'Cancelling is free. The court becomes available to others.',
-      late: 'Free cancellation has ended, so this counts as a late cancellation. Nothing is charged in the app.',
-      refunded: 'Cancelling is free. {{paidTetri, price}} goes back to your card.',
-      kept: "Free cancellation has ended. Your {{paidTetri, price}} won't be refunded.",
-    },
     periods: {
       upcoming: 'Upcoming',
       past: 'History',
@@ -49,6 +44,14 @@ export default {
       past: 'No past bookings',
     },
     findCourt: 'Find a court',
+    linkRequest: {
+      title: 'Is this your booking?',
+      accept: 'This is mine',
+      reject: 'Not mine',
+      rejectTitle: 'Not your booking?',
+      rejectOutcome:
+        "Your number is removed from it, and whoever entered the number is told that it was wrong. The booking isn't cancelled.",
+    },
   },
   errors: {
     booking_started: 'This booking has already started.',

@@ -34,17 +34,20 @@ export default {
     schedule: {
       title: 'Schedule',
       requests: 'Requests',
-      unpaid: 'Not paid',
       emptyHint: 'Lessons that players book, and those that you add, appear here.',
       add: 'Add a lesson',
       book: 'Book the lesson',
       studentName: "Student's name",
-      phoneHint: 'Optional. If the student uses the app, the lesson appears there.',
+      phoneHint: 'Optional. A student who uses the app is asked whether the lesson is theirs.',
       start: 'Start',
       note: 'Private note',
-      cancelOutcome: 'The student is notified, and any card payment is refunded in full.',
+      cancelOutcome: 'The student is notified.',
       enteredCancelOutcome:
         'The time becomes free. You added this lesson yourself, so tell the student.',
+      whoCancels: 'Who is cancelling?',
+      coachCancels: 'I am cancelling',
+      studentCancels: 'The student cancelled',
+      declineOutcome: 'The student is notified, and gets back anything that they have paid.',
     },
     availability: {
       title: 'Clubs and hours',
@@ -104,6 +107,30 @@ export default {
       noBio: 'Not written yet',
       preview: 'See your page as players do',
       reapply: 'Change sports or certificate',
+    },
+    money: {
+      overpaid: 'Money to return',
+      unpaid: 'Unpaid',
+      settled: 'Everything is settled',
+      takeCash: 'Take {{amountTetri, price}} in cash',
+      undoCash: 'Undo the cash payment',
+      undoCashTitle: 'Was this payment a mistake?',
+      undoCashOutcome:
+        'The {{amountTetri, price}} no longer counts as paid. The correction stays visible on the lesson.',
+      returnCash: 'Return {{amountTetri, price}} in cash',
+      returnCashTitle: 'Has the student got the money?',
+      returnCashOutcome:
+        "{{amountTetri, price}} is recorded as returned by you. This can't be undone.",
+      waive: 'Waive your fee of {{amountTetri, price}}',
+      waiveTitle: 'Waive your fee?',
+      waiveOutcome:
+        '{{amountTetri, price}} goes back to the student the way that it was paid. Only the club can waive a fee for its court.',
+    },
+    noShow: {
+      mark: 'Mark as a no-show',
+      unmark: 'Remove the no-show mark',
+      title: "The student didn't come?",
+      outcome: 'The lesson shows as missed, and nothing is left to pay.',
     },
   },
 };

@@ -11,13 +11,6 @@ export default {
       "The coach answers within {{hours}} hours. Until then you can cancel for free, and a lesson that isn't accepted is refunded.",
     sameDayHint: "This lesson is today. Once it is confirmed, cancelling isn't free.",
     otherTimes: 'Other times with this coach',
-    statuses: {
-      held: 'Awaiting payment',
-      requested: 'Awaiting acceptance',
-      confirmed: 'Lesson confirmed',
-      cancelled: 'Cancelled',
-      completed: 'Completed',
-    },
     requestExpires: 'Without an answer, the request ends on {{expiresAt, dateAndTime}}.',
     cancellationReasons: {
       player: 'The student cancelled this lesson.',
@@ -28,11 +21,9 @@ export default {
       request_expired: "The request wasn't answered in time.",
     },
     cancelledByYou: 'You cancelled this lesson.',
-    paidInCash: 'Paid in cash',
     cancel: 'Cancel lesson',
     cancelTitle: 'Cancel this lesson?',
     keep: 'Keep lesson',
-    freeOutcome: 'Cancelling is free. The coach is notified.',
     freeUntilAccepted: 'Cancelling is free until the lesson is confirmed.',
     empty: {
       upcoming: 'No upcoming lessons',
@@ -40,6 +31,7 @@ export default {
     },
     findCoach: 'Find a coach',
     priceShares: 'Coach {{coachPriceTetri, price}} + court {{courtPriceTetri, price}}',
+    confirmed: 'Lesson confirmed',
   },
   errors: {
     own_lesson: "You can't book your own lesson.",
@@ -49,7 +41,7 @@ export default {
     lesson_started: 'This lesson has already started.',
     lesson_finished: 'This lesson is already over.',
     lesson_request_closed: 'This request has expired or was cancelled.',
-    lesson_not_payable: 'Only a confirmed cash lesson can be marked paid.',
+    lesson_not_payable: 'This lesson is not confirmed, or nothing is left to pay.',
     lesson_not_offered: "The coach doesn't teach at this time.",
   },
   messages: {

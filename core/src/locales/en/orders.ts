@@ -47,6 +47,16 @@ export default {
       due: '{{dueTetri, price}} will be left to pay.',
       return: '{{label}}: {{amountTetri, price}}.',
     },
+    badges: {
+      due: 'To pay {{amountTetri, price}}',
+      unpaid: 'Unpaid {{amountTetri, price}}',
+      overpaid: 'To be returned {{amountTetri, price}}',
+      paid: 'Paid',
+    },
+    payClubHint: 'You can pay at the club.',
+    payCoachHint: 'You can pay the coach in cash.',
+    lateFee: 'Cancelling late or not coming costs {{feeTetri, price}}.',
+    freeWhileUnpaid: 'Cancelling costs nothing until you pay.',
   },
   errors: {
     unpaid_limit_reached:

@@ -14,13 +14,6 @@ export default {
       'მწვრთნელი {{hours}} საათში გიპასუხებთ. მანამდე გაუქმება უფასოა, უარის შემთხვევაში კი თანხა დაგიბრუნდებათ.',
     sameDayHint: 'ეს ვარჯიში დღესაა. დადასტურების შემდეგ გაუქმება უფასო აღარ არის.',
     otherTimes: 'სხვა დრო ამ მწვრთნელთან',
-    statuses: {
-      held: 'გადახდის მოლოდინში',
-      requested: 'ელოდება დადასტურებას',
-      confirmed: 'ვარჯიში დადასტურებულია',
-      cancelled: 'გაუქმებულია',
-      completed: 'დასრულებულია',
-    },
     requestExpires: 'პასუხის ბოლო ვადა: {{expiresAt, dateAndTime}}.',
     cancellationReasons: {
       player: 'ვარჯიში მოსწავლემ გააუქმა.',
@@ -31,11 +24,9 @@ export default {
       request_expired: 'მოთხოვნას პასუხი დროულად არ გაეცა.',
     },
     cancelledByYou: 'თქვენ გააუქმეთ ეს ვარჯიში.',
-    paidInCash: 'გადახდილია ნაღდით',
     cancel: 'ვარჯიშის გაუქმება',
     cancelTitle: 'გავაუქმოთ ვარჯიში?',
     keep: 'ვარჯიშის შენარჩუნება',
-    freeOutcome: 'გაუქმება უფასოა. მწვრთნელი მიიღებს შეტყობინებას.',
     freeUntilAccepted: 'ვარჯიშის დადასტურებამდე გაუქმება უფასოა.',
     empty: {
       upcoming: 'მომავალი ვარჯიშები არ არის',
@@ -43,6 +34,7 @@ export default {
     },
     findCoach: 'მწვრთნელის პოვნა',
     priceShares: 'მწვრთნელი {{coachPriceTetri, price}} + კორტი {{courtPriceTetri, price}}',
+    confirmed: 'ვარჯიში დადასტურებულია',
   },
   errors: {
     own_lesson: 'საკუთარ ვარჯიშს ვერ დაჯავშნით.',
@@ -52,7 +44,7 @@ export default {
     lesson_started: 'ეს ვარჯიში უკვე დაიწყო.',
     lesson_finished: 'ეს ვარჯიში უკვე დასრულდა.',
     lesson_request_closed: 'მოთხოვნას ვადა გაუვიდა ან გაუქმდა.',
-    lesson_not_payable: 'გადახდილად მხოლოდ ნაღდით გადასახდელი დადასტურებული ვარჯიში მოინიშნება.',
+    lesson_not_payable: 'ეს ვარჯიში დადასტურებული არ არის ან გადასახდელი აღარაფერია.',
     lesson_not_offered: 'მწვრთნელი ამ დროს არ ავარჯიშებს.',
   },
   messages: {

@@ -50,6 +50,16 @@ export default {
       due: 'გადასახდელი დარჩება {{dueTetri, price}}.',
       return: '{{label}}: {{amountTetri, price}}.',
     },
+    badges: {
+      due: 'გადასახდელია {{amountTetri, price}}',
+      unpaid: 'გადაუხდელია {{amountTetri, price}}',
+      overpaid: 'დასაბრუნებელია {{amountTetri, price}}',
+      paid: 'გადახდილია',
+    },
+    payClubHint: 'გადახდა კლუბში შეგიძლიათ.',
+    payCoachHint: 'შეგიძლიათ მწვრთნელს ნაღდით გადაუხადოთ.',
+    lateFee: 'გვიანი გაუქმების ან გამოუცხადებლობის საფასურია {{feeTetri, price}}.',
+    freeWhileUnpaid: 'სანამ არ გადაგიხდიათ, გაუქმება უფასოა.',
   },
   errors: {
     unpaid_limit_reached:

@@ -14,13 +14,6 @@ export default {
       'Тренер ответит в течение {{hours}} ч. До этого отмена бесплатна, а за непринятое занятие деньги вернутся.',
     sameDayHint: 'Занятие сегодня. После подтверждения бесплатной отмены не будет.',
     otherTimes: 'Другое время у этого тренера',
-    statuses: {
-      held: 'Ожидает оплаты',
-      requested: 'Ожидает ответа',
-      confirmed: 'Занятие подтверждено',
-      cancelled: 'Отменено',
-      completed: 'Завершено',
-    },
     requestExpires: 'Запрос ждёт ответа до {{expiresAt, dateAndTime}}.',
     cancellationReasons: {
       player: 'Занятие отменил ученик.',
@@ -31,11 +24,9 @@ export default {
       request_expired: 'На запрос не ответили вовремя.',
     },
     cancelledByYou: 'Вы отменили это занятие.',
-    paidInCash: 'Оплачено наличными',
     cancel: 'Отменить занятие',
     cancelTitle: 'Отменить это занятие?',
     keep: 'Оставить занятие',
-    freeOutcome: 'Отмена бесплатна. Тренер получит уведомление.',
     freeUntilAccepted: 'Пока занятие не подтверждено, отмена бесплатна.',
     empty: {
       upcoming: 'Нет предстоящих занятий',
@@ -43,6 +34,7 @@ export default {
     },
     findCoach: 'Найти тренера',
     priceShares: 'Тренер {{coachPriceTetri, price}} + корт {{courtPriceTetri, price}}',
+    confirmed: 'Занятие подтверждено',
   },
   errors: {
     own_lesson: 'Нельзя записаться к самому себе.',
@@ -52,7 +44,7 @@ export default {
     lesson_started: 'Занятие уже началось.',
     lesson_finished: 'Занятие уже закончилось.',
     lesson_request_closed: 'Запрос истёк или был отменён.',
-    lesson_not_payable: 'Отметить оплату можно только у подтверждённого занятия за наличные.',
+    lesson_not_payable: 'Занятие не подтверждено, или платить уже нечего.',
     lesson_not_offered: 'Тренер не работает в это время.',
   },
   messages: {

@@ -50,6 +50,16 @@ export default {
       due: 'Останется оплатить {{dueTetri, price}}.',
       return: '{{label}}: {{amountTetri, price}}.',
     },
+    badges: {
+      due: 'К оплате {{amountTetri, price}}',
+      unpaid: 'Не оплачено {{amountTetri, price}}',
+      overpaid: 'К возврату {{amountTetri, price}}',
+      paid: 'Оплачено',
+    },
+    payClubHint: 'Оплатить можно в клубе.',
+    payCoachHint: 'Можно заплатить тренеру наличными.',
+    lateFee: 'Поздняя отмена или неявка стоит {{feeTetri, price}}.',
+    freeWhileUnpaid: 'Пока вы не оплатили, отмена бесплатна.',
   },
   errors: {
     unpaid_limit_reached:

@@ -14,13 +14,6 @@ export default {
       'Тренер відповість протягом {{hours}} год. До того скасування безкоштовне, а за неприйняте заняття кошти повернуться.',
     sameDayHint: 'Заняття сьогодні. Після підтвердження безкоштовного скасування не буде.',
     otherTimes: 'Інший час у цього тренера',
-    statuses: {
-      held: 'Очікує на оплату',
-      requested: 'Очікує на відповідь',
-      confirmed: 'Заняття підтверджено',
-      cancelled: 'Скасовано',
-      completed: 'Завершено',
-    },
     requestExpires: 'Запит чекає на відповідь до {{expiresAt, dateAndTime}}.',
     cancellationReasons: {
       player: 'Заняття скасував учень.',
@@ -31,11 +24,9 @@ export default {
       request_expired: 'На запит не відповіли вчасно.',
     },
     cancelledByYou: 'Ви скасували це заняття.',
-    paidInCash: 'Сплачено готівкою',
     cancel: 'Скасувати заняття',
     cancelTitle: 'Скасувати це заняття?',
     keep: 'Залишити заняття',
-    freeOutcome: 'Скасування безкоштовне. Тренер отримає сповіщення.',
     freeUntilAccepted: 'Доки заняття не підтверджено, скасування безкоштовне.',
     empty: {
       upcoming: 'Немає майбутніх занять',
@@ -43,6 +34,7 @@ export default {
     },
     findCoach: 'Знайти тренера',
     priceShares: 'Тренер {{coachPriceTetri, price}} + корт {{courtPriceTetri, price}}',
+    confirmed: 'Заняття підтверджено',
   },
   errors: {
     own_lesson: 'Не можна записатися до самого себе.',
@@ -52,7 +44,7 @@ export default {
     lesson_started: 'Заняття вже почалося.',
     lesson_finished: 'Заняття вже закінчилося.',
     lesson_request_closed: 'Термін запиту минув, або його скасовано.',
-    lesson_not_payable: 'Позначити оплату можна лише для підтвердженого заняття за готівку.',
+    lesson_not_payable: 'Заняття не підтверджено, або сплачувати вже нічого.',
     lesson_not_offered: 'Тренер не працює в цей час.',
   },
   messages: {

@@ -50,6 +50,16 @@ export default {
       due: 'Залишиться сплатити {{dueTetri, price}}.',
       return: '{{label}}: {{amountTetri, price}}.',
     },
+    badges: {
+      due: 'До сплати {{amountTetri, price}}',
+      unpaid: 'Не сплачено {{amountTetri, price}}',
+      overpaid: 'До повернення {{amountTetri, price}}',
+      paid: 'Сплачено',
+    },
+    payClubHint: 'Сплатити можна в клубі.',
+    payCoachHint: 'Можна заплатити тренеру готівкою.',
+    lateFee: 'Пізнє скасування або неявка коштує {{feeTetri, price}}.',
+    freeWhileUnpaid: 'Поки ви не сплатили, скасування безкоштовне.',
   },
   errors: {
     unpaid_limit_reached:

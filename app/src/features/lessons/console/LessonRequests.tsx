@@ -3,7 +3,7 @@ import { useApiList } from '../../../api/useApiList';
 import { ButtonRow } from '../../../ui/layout/ButtonRow';
 import { Section } from '../../../ui/layout/Layout';
 import { LessonRow } from '../LessonRow';
-import { AcceptLessonButton, CancelTaughtLessonButton } from './TaughtLessonActions';
+import { AcceptLessonButton, DeclineLessonButton } from './RequestActions';
 
 export function useLessonRequests() {
   const input = { query: { period: 'requested' } } as const;
@@ -19,8 +19,8 @@ export function LessonRequests() {
       {requests.map((lesson) => (
         <LessonRow key={lesson.id} lesson={lesson}>
           <ButtonRow padding={8}>
-            <CancelTaughtLessonButton lesson={lesson} />
-            <AcceptLessonButton lesson={lesson} variant="secondary" />
+            <DeclineLessonButton lessonId={lesson.id} />
+            <AcceptLessonButton lessonId={lesson.id} variant="secondary" />
           </ButtonRow>
         </LessonRow>
       ))}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
 import { EmptyState } from '../../../ui/feedback/StateViews';
-import { SegmentedControl } from '../../../ui/fields/SegmentedControl';
+import { Tabs } from '../../../ui/fields/Tabs';
 import { ConsoleScreen } from '../../../ui/layout/ConsoleScreen';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
@@ -13,6 +13,7 @@ import { ApplicationNotice, SetupSteps } from '../../coaches/console/SetupNotice
 import { LessonRow } from '../LessonRow';
 import { EnterLessonSheet } from './EnterLessonSheet';
 import { LessonRequests } from './LessonRequests';
+import { OpenBalance } from './OpenBalance';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
@@ -45,7 +46,9 @@ export function ScheduleSection({ coach }: CoachSectionProps) {
             <ApplicationNotice coach={coach} />
             <SetupSteps coach={coach} />
             <LessonRequests />
-            <SegmentedControl
+            <OpenBalance balanceStatus="overpaid" />
+            <OpenBalance balanceStatus="unpaid" />
+            <Tabs
               label={t('coachConsole.schedule.title')}
               options={PERIODS.map((value) => ({ value, label: t(`bookings.periods.${value}`) }))}
               value={period}

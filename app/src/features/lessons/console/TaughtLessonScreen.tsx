@@ -1,36 +1,46 @@
 import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import Phone from 'lucide-react-native/icons/phone';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { SlotSummary } from '../../../components/SlotSummary';
 import { openExternalUrl } from '../../../platform/links';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
+import { Button } from '../../../ui/Button';
 import { ListRow } from '../../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../../ui/layout/Screen';
-import { LessonPrice } from '../LessonPrice';
-import { LessonStatusNotice } from '../LessonStatus';
+import { OrderHeader } from '../../orders/OrderHeader';
+import { useOrderWithSubject } from '../../orders/usePolledOrder';
 import { ParticipantCard } from '../ParticipantCard';
-import {
-  AcceptLessonButton,
-  CancelTaughtLessonButton,
-  CashPaymentSwitch,
-} from './TaughtLessonActions';
+import { CancelLessonSheet } from './CancelLessonSheet';
+import { CashButton, getCoachCashTetri } from './CashButton';
+import { NoShowButton } from './NoShowButton';
+import { AcceptLessonButton, DeclineLessonButton } from './RequestActions';
+import { TaughtOrderCard } from './TaughtOrderCard';
 
 export function TaughtLessonScreen({ lessonId }: ScreenProps<'TaughtLesson'>) {
   const { t } = useTranslation();
-  const query = useApiQuery('GET /me/coach/lessons/:lessonId', { params: { lessonId } });
-  const lesson = query.data;
-  if (!lesson) return <PlaceholderScreen title={t('lessons.title')} query={query} />;
+  const [isCancelling, setIsCancelling] = useState(false);
+  const lessonQuery = useApiQuery('GET /me/coach/lessons/:lessonId', { params: { lessonId } });
+  const query = useOrderWithSubject(lessonId, lessonQuery);
+  if (!query.data) return <PlaceholderScreen title={t('lessons.title')} query={query} />;
 
-  const { status, student, club, court, note } = lesson;
+  const { order, subject: lesson } = query.data;
+  const { status } = order;
+  const { student, club, court, note } = lesson;
   return (
     <Screen
+      scrollKey={status}
       title={t('lessons.title')}
-      footer={status === 'requested' && <AcceptLessonButton lesson={lesson} />}
+      footer={
+        status === 'requested' ? (
+          <AcceptLessonButton lessonId={lessonId} />
+        ) : (
+          getCoachCashTetri(order) !== 0 && <CashButton order={order} variant="primary" />
+        )
+      }
     >
-      <LessonStatusNotice lesson={lesson} viewer="coach" />
-      <SlotSummary {...lesson} venue={joinDetails(club.name, court?.name)} />
+      <OrderHeader order={order} venue={joinDetails(club.name, court?.name)} isCoachView />
       <ParticipantCard person={student} lesson={lesson}>
         {student.phone ? (
           <ListRow
@@ -41,12 +51,18 @@ export function TaughtLessonScreen({ lessonId }: ScreenProps<'TaughtLesson'>) {
         ) : null}
         {note ? <ListRow icon={StickyNote} label={note} /> : null}
       </ParticipantCard>
-      <LessonPrice lesson={lesson} />
-      {lesson.paymentMethod === 'cash' && (status === 'confirmed' || status === 'completed') && (
-        <CashPaymentSwitch lesson={lesson} />
+      <TaughtOrderCard order={order} />
+      <NoShowButton order={order} />
+      {status === 'requested' && <DeclineLessonButton lessonId={lessonId} />}
+      {status === 'confirmed' && (
+        <Button
+          variant="secondaryDestructive"
+          label={t('lessons.cancel')}
+          onPress={() => setIsCancelling(true)}
+        />
       )}
-      {(status === 'requested' || status === 'confirmed') && (
-        <CancelTaughtLessonButton lesson={lesson} />
+      {status === 'confirmed' && isCancelling && (
+        <CancelLessonSheet lesson={lesson} order={order} onClose={() => setIsCancelling(false)} />
       )}
     </Screen>
   );

@@ -8,11 +8,12 @@ import { Card } from '../../../ui/layout/Layout';
 import { DetailRow, ListCard, ListRow } from '../../../ui/layout/List';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { TournamentOrders } from '../../orders/TournamentOrders';
 
 export function TournamentFacts({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const { formatName, formatPrice } = useFormat();
-  const { club, courts, chatUrl, entryFeeTetri, courtDueTetri } = tournament;
+  const { club, courts, chatUrl, entryFeeTetri } = tournament;
   return (
     <>
       <Card gap={8}>
@@ -32,10 +33,8 @@ export function TournamentFacts({ tournament }: { tournament: Tournament }) {
         {entryFeeTetri > 0 && (
           <DetailRow label={t('tournaments.feeToOrganiser')} value={formatPrice(entryFeeTetri)} />
         )}
-        {courtDueTetri ? (
-          <DetailRow label={t('payments.dueAtClub')} value={formatPrice(courtDueTetri)} />
-        ) : null}
       </Card>
+      <TournamentOrders tournament={tournament} />
       <ListCard>
         {chatUrl ? (
           <ListRow

@@ -1,0 +1,31 @@
+import type { Order } from '@padel/core/contract/orders.ts';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../../state/serverTime';
+import { MutationButton } from './MutationButton';
+
+/** Marks or unmarks a lesson as missed, once it has started. */
+export function NoShowButton({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+  const { id: lessonId, status, isNoShow } = order;
+  const isRunning = status === 'confirmed' && nowMs >= Date.parse(order.startsAt);
+  if (!isRunning && status !== 'completed') return null;
+
+  const keptTetri = order.cancellationOutcomes.late.feeTetri;
+  const keptText = keptTetri > 0 ? ` ${t('orders.outcome.kept', { keptTetri })}` : '';
+  const confirmation = {
+    title: t('coachConsole.noShow.title'),
+    message: t('coachConsole.noShow.outcome') + keptText,
+    isDestructive: true,
+  };
+  return (
+    <MutationButton
+      icon={UserX}
+      label={t(isNoShow ? 'coachConsole.noShow.unmark' : 'coachConsole.noShow.mark')}
+      routeKey="PUT /me/coach/lessons/:lessonId/no-show"
+      input={{ params: { lessonId }, body: { isNoShow: !isNoShow } }}
+      confirmation={isNoShow ? undefined : confirmation}
+    />
+  );
+}

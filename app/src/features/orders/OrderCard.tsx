@@ -1,0 +1,29 @@
+import type { Order } from '@padel/core/contract/orders.ts';
+import { useTranslation } from 'react-i18next';
+import { useConfig } from '../../api/account';
+import { OrderLines } from '../../components/OrderLines';
+import { Card, Stack } from '../../ui/layout/Layout';
+import { Text } from '../../ui/Text';
+import { CardPayment } from './CardPayment';
+
+/** An order's lines for its customer, with the ways to pay what is due. `note` follows the lines. */
+export function OrderCard({ order, note }: { order: Order; note?: string }) {
+  const { t } = useTranslation();
+  const hasCardPayments = useConfig().data?.hasCardPayments;
+  const isPayable = order.dueTetri > 0 && order.status !== 'held';
+  const paymentHint = t(order.kind === 'lesson' ? 'orders.payCoachHint' : 'orders.payClubHint');
+  const caption = [isPayable && paymentHint, note].filter(Boolean).join(' ');
+  return (
+    <Card>
+      <Stack gap={4}>
+        <OrderLines order={order} />
+        {caption ? (
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        ) : null}
+      </Stack>
+      {isPayable && hasCardPayments && <CardPayment order={order} />}
+    </Card>
+  );
+}

@@ -1,0 +1,13 @@
+import type { OrderState } from '@padel/core/contract/orders.ts';
+
+export const STATUS_TONES = {
+  held: 'warning',
+  requested: 'warning',
+  cancelled: 'danger',
+  no_show: 'danger',
+  completed: 'neutral',
+} as const;
+
+export function getDisplayedStatus({ status, isNoShow }: Pick<OrderState, 'status' | 'isNoShow'>) {
+  return isNoShow && status !== 'cancelled' ? 'no_show' : status;
+}
