@@ -16,6 +16,7 @@ import { moderationErrors, moderationRoutes } from './moderation.ts';
 import { notificationRoutes } from './notifications.ts';
 import { orderErrors, orderRoutes } from './orders.ts';
 import { paymentErrors } from './payments.ts';
+import { payoutErrors, payoutRoutes } from './payouts.ts';
 import { photoErrors, photoRoutes } from './photos.ts';
 import { playerRoutes } from './players.ts';
 import { privacyRoutes } from './privacy.ts';
@@ -34,6 +35,7 @@ export const routes = {
   ...availabilityRoutes,
   ...customerRoutes,
   ...orderRoutes,
+  ...payoutRoutes,
   ...bookingRoutes,
   ...telegramRoutes,
   ...matchRoutes,
@@ -61,6 +63,7 @@ export const errorStatuses = {
   ...availabilityErrors,
   ...customerErrors,
   ...orderErrors,
+  ...payoutErrors,
   ...bookingErrors,
   ...telegramErrors,
   ...matchErrors,

@@ -5,7 +5,6 @@ import {
   definePage,
   FreeText,
   Id,
-  LocalDate,
   PageQuery,
   QueryBoolean,
   ShortText,
@@ -49,29 +48,6 @@ const AccountDeletion = type({
   createdAt: 'string',
 });
 export type AccountDeletion = typeof AccountDeletion.infer;
-
-const FailingRefund = type({
-  /** The payment's id. */
-  id: 'string',
-  providerPaymentId: 'string | null',
-  payer: UserSummary,
-  amountTetri: 'number',
-  failureCount: 'number',
-  lastFailure: "'rejected' | 'provider_error'",
-  createdAt: 'string',
-});
-export type FailingRefund = typeof FailingRefund.infer;
-
-const Payout = type({
-  /** The club's or the coach's id. */
-  id: 'string',
-  kind: "'club' | 'coach'",
-  displayName: 'string | null',
-  paidTetri: 'number',
-  refundedTetri: 'number',
-  owedTetri: 'number',
-});
-export type Payout = typeof Payout.infer;
 
 const AdminLogEntry = type({
   id: 'number',
@@ -132,20 +108,6 @@ export const moderationRoutes = {
     summary: 'Deleted accounts, latest first',
     query: PageQuery,
     response: definePage(AccountDeletion),
-  },
-  'GET /admin/failing-refunds': {
-    summary: 'Incomplete refunds with a failed attempt, oldest first',
-    query: PageQuery,
-    response: definePage(FailingRefund),
-  },
-  'POST /admin/failing-refunds/:paymentId/attempts': {
-    summary: 'Makes the next attempt of a refund now',
-    response: type({ isCompleted: 'boolean' }),
-  },
-  'GET /admin/payouts': {
-    summary: "Each club's and coach's share of a period's card payments, less its refunds",
-    query: PageQuery.merge({ firstDate: LocalDate, lastDate: LocalDate }),
-    response: definePage(Payout),
   },
   'GET /admin/pending-counts': {
     summary: 'How many items await an administrator in each section, counting at most one page',

@@ -1,6 +1,19 @@
 import { type } from 'arktype';
 import type { RouteTable } from './route.ts';
 
+/** Money that would be open after the deletion, including what its own cancellations cause. */
+const OpenAmount = type({
+  /** A customer has a `debt` or awaits a `return` in person. The other kinds are a coach's. */
+  kind: "'debt' | 'return' | 'payout' | 'owedByClub' | 'owedToClub' | 'owedToStudents'",
+  /** The club or the coach on the other side, if there is one. */
+  counterpartyName: 'string | null',
+  /** Only a `payout` balance can be negative. */
+  amountTetri: 'number',
+  /** Identifies the anonymous customer record, or the deleted coach. */
+  reference: 'string',
+});
+export type OpenAmount = typeof OpenAmount.infer;
+
 export const DeletionPreview = type({
   counts: {
     bookings: 'number',
@@ -12,8 +25,9 @@ export const DeletionPreview = type({
     taughtLessons: 'number',
   },
   refundTetri: 'number',
-  /** Card payments that are kept, because their free cancellation has ended. */
+  /** Payments that are kept, because their free cancellation has ended. */
   forfeitedTetri: 'number',
+  openAmounts: OpenAmount.array(),
   hiddenClubNames: 'string[]',
   isLastAdministrator: 'boolean',
 });

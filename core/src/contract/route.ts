@@ -6,6 +6,7 @@ export const API_PREFIX = '/api/v1';
 export const SERVER_TIME_HEADER = 'server-time';
 
 export const CSV_TYPE = 'text/csv; charset=utf-8';
+export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 

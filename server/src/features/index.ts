@@ -18,6 +18,7 @@ import { moderationFeature } from './moderation/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { ordersFeature } from './orders/index.ts';
 import { paymentsFeature } from './payments/index.ts';
+import { payoutsFeature } from './payouts/index.ts';
 import { photosFeature } from './photos/index.ts';
 import { playersFeature } from './players/index.ts';
 import { privacyFeature } from './privacy/index.ts';
@@ -37,6 +38,7 @@ export const features: readonly Feature[] = [
   availabilityFeature,
   customersFeature,
   ordersFeature,
+  payoutsFeature,
   bookingsFeature,
   profilesFeature,
   matchesFeature,

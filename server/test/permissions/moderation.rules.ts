@@ -1,5 +1,4 @@
-import { buildUserInput, createFailingRefund, reportPlayer } from '../support/moderation.ts';
-import { TODAY } from '../support/slots.ts';
+import { buildUserInput, reportPlayer } from '../support/moderation.ts';
 import { ADMIN, SIGNED_IN, VERIFIED } from './callers.ts';
 
 const prepareUserInput = async ({ scenario }) => buildUserInput(await scenario.createPlayer());
@@ -34,17 +33,6 @@ export default {
   'GET /admin/users/:userId/deletion-preview': ADMIN_USER_RULE,
   'DELETE /admin/users/:userId': ADMIN_USER_RULE,
   'GET /admin/deletions': { allowed: ADMIN },
-  'GET /admin/failing-refunds': { allowed: ADMIN },
-  'POST /admin/failing-refunds/:paymentId/attempts': {
-    allowed: ADMIN,
-    prepareInput: async ({ server, scenario, club, owner }) => ({
-      params: { paymentId: await createFailingRefund(server, scenario, club, owner) },
-    }),
-  },
-  'GET /admin/payouts': {
-    allowed: ADMIN,
-    prepareInput: () => ({ query: { firstDate: TODAY, lastDate: TODAY } }),
-  },
   'GET /admin/pending-counts': { allowed: ADMIN },
   'GET /admin/actions': { allowed: ADMIN },
 };

@@ -4,14 +4,14 @@ import pg from 'pg';
 const BLOCK_TIMEOUT_MS = 15_000;
 
 /**
- * Locks one row on its own connection. Requests that need the row then wait together, which
+ * Takes a lock on its own connection. Requests that need the lock then wait together, which
  * proves that they overlap. A server has 10 connections, so at most 10 of its requests can wait.
  */
-export async function acquireRowLock(databaseUrl, tableName, id, idColumn = 'id') {
+async function acquireLock(databaseUrl, statement, values?) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   await client.query('begin');
-  await client.query(`select from ${tableName} where ${idColumn} = $1 for no key update`, [id]);
+  await client.query(statement, values);
 
   async function countBlockedTransactions() {
     await client.query('select pg_stat_clear_snapshot()');
@@ -27,7 +27,7 @@ export async function acquireRowLock(databaseUrl, tableName, id, idColumn = 'id'
       while ((await countBlockedTransactions()) < expectedCount) {
         if (performance.now() > deadline) {
           await client.end();
-          throw new Error(`Fewer than ${expectedCount} transactions blocked on ${tableName}`);
+          throw new Error(`Fewer than ${expectedCount} transactions blocked on "${statement}"`);
         }
         await setTimeout(10);
       }
@@ -35,3 +35,12 @@ export async function acquireRowLock(databaseUrl, tableName, id, idColumn = 'id'
     releaseLock: () => client.end(),
   };
 }
+
+export const acquireRowLock = (databaseUrl, tableName, id, idColumn = 'id') =>
+  acquireLock(databaseUrl, `select from ${tableName} where ${idColumn} = $1 for no key update`, [
+    id,
+  ]);
+
+/** Blocks writes to the table, but not reads. */
+export const acquireTableLock = (databaseUrl, tableName) =>
+  acquireLock(databaseUrl, `lock table ${tableName} in share mode`);

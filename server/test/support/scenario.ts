@@ -5,7 +5,7 @@ import { settlePayment } from '../../dev/fakePaymentProvider.ts';
 import { insertClub, insertStaffMember, insertPlayer } from '../../dev/fixtures.ts';
 import { createSession } from '../../src/features/auth/sessions.ts';
 import { createApiClient } from './apiClient.ts';
-import { acquireRowLock } from './rowLock.ts';
+import { acquireRowLock, acquireTableLock } from './rowLock.ts';
 
 /** Returns builders with defaults for a test on `server`. */
 export function createScenario(server) {
@@ -50,6 +50,7 @@ export function createScenario(server) {
     },
     acquireRowLock: (tableName, id, idColumn?) =>
       acquireRowLock(context.config.databaseUrl, tableName, id, idColumn),
+    acquireTableLock: (tableName) => acquireTableLock(context.config.databaseUrl, tableName),
     /** Forks another server process on the same database, and returns its origin. */
     startServerProcess: async () => {
       const options = JSON.stringify({ config: context.config, now: context.clock.getTime() });

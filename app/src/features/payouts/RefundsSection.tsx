@@ -19,7 +19,7 @@ function RefundCard({ refund }: { refund: FailingRefund }) {
   const { formatName, formatPrice } = useFormat();
   const attempt = useApiMutation('POST /admin/failing-refunds/:paymentId/attempts', {
     onSuccess: ({ isCompleted }) =>
-      showToast(t(isCompleted ? 'moderation.refunds.completed' : 'moderation.refunds.incomplete')),
+      showToast(t(isCompleted ? 'failingRefunds.completed' : 'failingRefunds.incomplete')),
   });
   return (
     <Card gap={8}>
@@ -29,17 +29,17 @@ function RefundCard({ refund }: { refund: FailingRefund }) {
         </Text>
         <Text variant="heading">{formatPrice(refund.amountTetri)}</Text>
       </Row>
-      <Badge tone="danger" label={t(`moderation.refunds.failures.${refund.lastFailure}`)} />
+      <Badge tone="danger" label={t(`failingRefunds.failures.${refund.lastFailure}`)} />
       <DetailRow
-        label={t('moderation.refunds.since')}
+        label={t('failingRefunds.since')}
         value={t('common.dateAndTime', { timestamp: refund.createdAt })}
       />
-      <DetailRow label={t('moderation.refunds.failureCount')} value={String(refund.failureCount)} />
+      <DetailRow label={t('failingRefunds.failureCount')} value={String(refund.failureCount)} />
       <Text variant="caption" color="textMuted" selectable>
-        {t('moderation.refunds.bankId', { id: refund.providerPaymentId })}
+        {t('failingRefunds.bankId', { id: refund.providerPaymentId })}
       </Text>
       <Button
-        label={t('moderation.refunds.retry')}
+        label={t('failingRefunds.retry')}
         isPending={attempt.isPending}
         onPress={() => attempt.sendRequest({ params: { paymentId: refund.id } })}
       />
@@ -51,15 +51,15 @@ export function RefundsSection() {
   const { t } = useTranslation();
   const query = useApiList('GET /admin/failing-refunds', {});
   return (
-    <ConsoleScreen title={t('moderation.refunds.title')} isScrollable={false}>
+    <ConsoleScreen title={t('failingRefunds.title')} isScrollable={false}>
       <PagedList
         query={query}
         renderItem={(refund) => <RefundCard refund={refund} />}
         emptyState={
           <EmptyState
             icon={Undo2}
-            title={t('moderation.refunds.empty')}
-            message={t('moderation.refunds.emptyHint')}
+            title={t('failingRefunds.empty')}
+            message={t('failingRefunds.emptyHint')}
           />
         }
       />

@@ -70,7 +70,7 @@ export const ADMIN_CONSOLE_SECTIONS: readonly ConsoleSection<object>[] = [
     {
       name: 'refunds',
       icon: Undo2,
-      labelKey: 'moderation.refunds.title',
+      labelKey: 'failingRefunds.title',
       component: RefundsSection,
     },
     {

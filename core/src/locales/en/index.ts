@@ -18,6 +18,7 @@ import moderation from './moderation.ts';
 import notifications from './notifications.ts';
 import orders from './orders.ts';
 import payments from './payments.ts';
+import payouts from './payouts.ts';
 import players from './players.ts';
 import privacy from './privacy.ts';
 import profiles from './profiles.ts';
@@ -36,6 +37,7 @@ export default [
   payments,
   customers,
   orders,
+  payouts,
   bookings,
   telegram,
   legal,

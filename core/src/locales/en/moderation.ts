@@ -63,22 +63,6 @@ export default {
       byOwner: 'Deleted by its owner',
       byAdmin: 'Deleted on request by {{name}}',
     },
-    refunds: {
-      title: 'Failing refunds',
-      empty: 'No failing refunds',
-      emptyHint:
-        'A refund that fails is retried automatically, and stays here until it goes through.',
-      failures: {
-        rejected: 'The bank refused',
-        provider_error: 'No answer from the bank',
-      },
-      failureCount: 'Failed attempts',
-      since: 'Due since',
-      bankId: 'Payment id at the bank: {{id}}',
-      retry: 'Retry now',
-      completed: 'The refund went through',
-      incomplete: "Not through yet. We'll keep trying.",
-    },
     payouts: {
       title: 'Amounts owed',
       total: 'Total owed',
@@ -100,7 +84,6 @@ export default {
     userSuspended: 'Suspended an account',
     suspensionLifted: 'Lifted a suspension',
     userDeleted: 'Deleted an account on request',
-    refundRetried: 'Retried a refund',
   },
   errors: {
     report_limit_reached: 'You have {{limit}} reports awaiting review. Wait for an answer first.',

@@ -19,6 +19,7 @@ import moderation from './moderation.ts';
 import notifications from './notifications.ts';
 import orders from './orders.ts';
 import payments from './payments.ts';
+import payouts from './payouts.ts';
 import players from './players.ts';
 import privacy from './privacy.ts';
 import profiles from './profiles.ts';
@@ -37,6 +38,7 @@ export default [
   payments,
   customers,
   orders,
+  payouts,
   bookings,
   telegram,
   legal,

@@ -1,7 +1,12 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { lockOrders } from '../orders/orderRows.ts';
+
+/** Matches the orders of the coach's lessons that have not started and are not cancelled. */
+export function isFutureLesson(coachId: string, now: Date): RawBuilder<SqlBool> {
+  return sql`(orders.coach_id = ${coachId} and starts_at > ${now} and orders.status <> 'cancelled')`;
+}
 
 /** Cancels and refunds the future lessons of a locked coach: all of them, or those at `clubId`. */
 export async function cancelCoachLessons(
@@ -11,7 +16,7 @@ export async function cancelCoachLessons(
 ): Promise<void> {
   const orders = await lockOrders(
     transaction,
-    sql`coach_id = ${coachId} and starts_at > ${transaction.now} and status <> 'cancelled'
+    sql`${isFutureLesson(coachId, transaction.now)}
       and club_id = coalesce(${clubId ?? null}, club_id)`,
   );
   for (const order of orders)

@@ -7,7 +7,8 @@ import type { Tables } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
 
-// The only module that inserts into `charges` and `ledger_entries`. A caller has locked the order.
+// The only module that inserts into `charges` and `ledger_entries`. A caller has locked the order,
+// or the payee of a transfer without one.
 
 export type LedgerOrder = Pick<OrderRow, 'id' | 'kind' | 'clubId' | 'coachId'>;
 
@@ -126,4 +127,29 @@ export function addEntries(
   actorId: string | null,
 ): Promise<void> {
   return appendLines(transaction, order, { charges: [], entries }, actorId);
+}
+
+type OrderlessTransfer = Pick<
+  EntryRow,
+  | 'transferId'
+  | 'orderKind'
+  | 'clubId'
+  | 'coachId'
+  | 'method'
+  | 'bankReference'
+  | 'actorId'
+  | 'businessDate'
+> & {
+  kind: 'payout' | 'settlement';
+  entries: readonly Pick<Entry, 'payee' | 'receivedBy' | 'amountTetri'>[];
+};
+
+export function addOrderlessTransfer(
+  { db, now }: Transaction,
+  { entries, ...transfer }: OrderlessTransfer,
+): Promise<void> {
+  return insertEntryRows(
+    db,
+    entries.map((entry) => ({ ...transfer, ...entry, isImported: false, occurredAt: now })),
+  );
 }

@@ -1,7 +1,5 @@
 import { defineRoute, type Route } from '../../http/defineRoute.ts';
 import { runAdminTransaction } from '../adminLog/runAdminTransaction.ts';
-import { listFailingRefunds, retryRefund } from '../payouts/failingRefunds.ts';
-import { listPayouts } from '../payouts/listPayouts.ts';
 import { previewDeletion } from '../privacy/previewDeletion.ts';
 import { countPendingWork } from './countPendingWork.ts';
 import { listAdminActions } from './listAdminActions.ts';
@@ -59,18 +57,6 @@ export const adminRoutes: readonly Route[] = [
   defineRoute('GET /admin/deletions', {
     access: 'admin',
     handler: ({ context, query }) => listDeletions(context.db, query),
-  }),
-  defineRoute('GET /admin/failing-refunds', {
-    access: 'admin',
-    handler: ({ context, query }) => listFailingRefunds(context.db, query),
-  }),
-  defineRoute('POST /admin/failing-refunds/:paymentId/attempts', {
-    access: 'admin',
-    handler: ({ context, user, params }) => retryRefund(context, user.id, params.paymentId),
-  }),
-  defineRoute('GET /admin/payouts', {
-    access: 'admin',
-    handler: ({ context, query }) => listPayouts(context.db, query),
   }),
   defineRoute('GET /admin/pending-counts', {
     access: 'admin',

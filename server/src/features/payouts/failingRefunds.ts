@@ -1,39 +1,38 @@
-import type { FailingRefund } from '@padel/core/contract/moderation.ts';
-import type { NotNull } from 'kysely';
+import type { FailingRefund } from '@padel/core/contract/payouts.ts';
+import type { RouteQuery } from '@padel/core/contract/types.ts';
+import { type NotNull, sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import {
-  formatCreationTimes,
-  selectPage,
-  type Page,
-  type PageRequest,
-} from '../../database/pagination.ts';
+import { formatCreationTimes, type Page, selectPage } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
-import { createNotFoundError } from '../../http/ApiError.ts';
+import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
-import { processRefund } from '../payments/refunds.ts';
+import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
+import { processRefund, processRefundJob } from '../payments/refunds.ts';
 import { getAdminTimeZone } from '../users/cities.ts';
 import { selectUserSummary } from '../users/readUsers.ts';
 
+/** In any other state, an attempt may have reached the bank, which can still complete it. */
+const IS_CLOSABLE = sql<boolean>`(completed_at is null and last_failure = 'rejected' and not is_submitted)`;
+
 export async function listFailingRefunds(
   db: Database,
-  page: PageRequest,
+  { isClosed, ...page }: RouteQuery<'GET /admin/failing-refunds'>,
 ): Promise<Page<FailingRefund>> {
-  const refunds = db
+  const failedRefunds = db
     .selectFrom('refunds')
     .innerJoin('payments', 'payments.id', 'paymentId')
-    .select([
-      'payments.id',
-      'providerPaymentId',
-      'refunds.amountTetri',
-      'failureCount',
-      'lastFailure',
-    ])
-    .select(['refunds.createdAt', selectUserSummary('payerId').as('payer')])
-    .where('completedAt', 'is', null)
+    .innerJoin('users as payers', 'payers.id', 'payerId')
+    .select(['payments.id', 'refunds.id as refundId', 'providerPaymentId', 'refunds.amountTetri'])
+    .select(['failureCount', 'lastFailure', 'refunds.createdAt', IS_CLOSABLE.as('isClosable')])
+    .select([selectUserSummary('payerId').as('payer'), 'payers.phone as payerPhone'])
+    .select(selectUserSummary('closedBy').as('closedBy'))
     .where('lastFailure', 'is not', null)
-    .$narrowType<{ lastFailure: NotNull }>()
-    .orderBy('refunds.createdAt')
-    .orderBy('refunds.id');
+    .$narrowType<{ lastFailure: NotNull }>();
+  const refunds = (
+    isClosed
+      ? failedRefunds.where('closedBy', 'is not', null).orderBy('completedAt', 'desc')
+      : failedRefunds.where('completedAt', 'is', null).orderBy('refunds.createdAt')
+  ).orderBy('refunds.id');
   return formatCreationTimes(await selectPage(refunds, page), await getAdminTimeZone(db));
 }
 
@@ -57,4 +56,42 @@ export async function retryRefund(context: Context, adminId: string, paymentId: 
   );
   await processRefund(context, { paymentId });
   return { isCompleted: await isRefundCompleted(db, paymentId) };
+}
+
+/**
+ * Ends the attempts of a rejected refund. An attempt claims the same row before it calls the bank,
+ * so only one of the two succeeds. Only the administrator who closed it can repeat the request,
+ * because a success tells the caller to repay the money.
+ */
+export async function closeRefund(transaction: AdminTransaction, refundId: string): Promise<void> {
+  const { db, now, adminId } = transaction;
+  const closedRefund = await db
+    .updateTable('refunds')
+    .from('payments')
+    .set({ completedAt: now, closedBy: adminId })
+    .whereRef('payments.id', '=', 'paymentId')
+    .where('refunds.id', '=', refundId)
+    .where(IS_CLOSABLE)
+    .returning(['paymentId', 'payerId'])
+    .executeTakeFirst();
+  if (!closedRefund) {
+    const { completedAt, closedBy } = await db
+      .selectFrom('refunds')
+      .select(['completedAt', 'closedBy'])
+      .where('id', '=', refundId)
+      .executeTakeFirstOrThrow(() => createNotFoundError('refundId'));
+    if (closedBy === adminId) return;
+    throw new ApiError(completedAt ? 'refund_already_completed' : 'refund_not_closable');
+  }
+
+  const { paymentId, payerId } = closedRefund;
+  await logAdminAction(transaction, {
+    adminId,
+    action: 'refundClosed',
+    targetKind: 'payment',
+    targetId: paymentId,
+  });
+  // Starts the payment's next refund, if one is waiting.
+  await transaction.enqueueJob(processRefundJob, { paymentId });
+  transaction.publishUpdate(`user:${payerId}`);
 }

@@ -1,29 +1,15 @@
 import type { DeletionPreview } from '@padel/core/contract/privacy.ts';
-import { previewCancellation } from '@padel/core/domain/billing/fees.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import type { OrderKind } from '@padel/core/domain/orders.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { countUpcomingLessons } from '../coaches/queries.ts';
-import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
 import { hasParticipant } from '../matches/listMatches.ts';
-import { getFeeTerms } from '../orders/cancelOrder.ts';
-import { selectOrders } from '../orders/orderRows.ts';
 import { involvesUser, IS_ACTIVE } from '../tournaments/listTournaments.ts';
 import { listAdminIds } from '../users/administrators.ts';
-import { getAccount, isCancellable } from './ownRows.ts';
-
-async function previewCancellations(db: Database, userId: string, now: Date) {
-  const orders = await selectOrders(db)
-    .select(LEDGER_SELECTIONS)
-    .where(isCancellable(userId, now))
-    .execute();
-  return orders.map((order) => ({
-    order,
-    ...previewCancellation(order, getFeeTerms(order, 'player', now)),
-  }));
-}
+import { getAccount } from './ownRows.ts';
+import { previewCoachAmounts, previewOwnOrders, sumCustomerAmounts } from './previewMoney.ts';
 
 async function countEvents(db: Database, userId: string, now: Date) {
   const counts = [
@@ -75,7 +61,8 @@ export async function previewDeletion(
 ): Promise<DeletionPreview> {
   const now = clock.getTime();
   const account = await getAccount(db, userId);
-  const cancellations = await previewCancellations(db, userId, now);
+  const orders = await previewOwnOrders(db, userId, now);
+  const cancellations = orders.filter(({ order }) => order.isCancelled);
   const countOrders = (kind: OrderKind) =>
     cancellations.filter(({ order }) => order.kind === kind).length;
   const returns = cancellations.flatMap((cancellation) => cancellation.returns);
@@ -90,6 +77,10 @@ export async function previewDeletion(
       (totalTetri, { feeTetri, dueTetri }) => totalTetri + feeTetri - dueTetri,
       0,
     ),
+    openAmounts: [
+      ...sumCustomerAmounts(orders),
+      ...(account.isCoach ? await previewCoachAmounts(db, userId, now) : []),
+    ],
     hiddenClubNames: await listSolelyManagedClubNames(db, userId),
     isLastAdministrator: account.isAdmin && (await listAdminIds(db)).every((id) => id === userId),
   };

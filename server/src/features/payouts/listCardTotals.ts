@@ -1,4 +1,4 @@
-import type { Payout } from '@padel/core/contract/moderation.ts';
+import type { CardTotal } from '@padel/core/contract/payouts.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
@@ -7,24 +7,25 @@ import { fetchPage, type Page } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { assertValidPeriod } from '../clubs/period.ts';
 import { getAdminTimeZone } from '../users/cities.ts';
+import { IS_HELD_BY_OPERATOR } from './payees.ts';
 
 /** A payment counts on the date of its capture and a refund on the date of its creation. */
-export async function listPayouts(
+export async function listCardTotals(
   db: Database,
   query: RouteQuery<'GET /admin/payouts'>,
-): Promise<Page<Payout>> {
+): Promise<Page<CardTotal>> {
   assertValidPeriod(query);
   const timeZone = await getAdminTimeZone(db);
   const startsAt = resolveInstant(query.firstDate, 0, timeZone);
   const endsAt = resolveInstant(query.lastDate, MINUTES_PER_DAY, timeZone);
   return fetchPage(query, async ({ offset, limit }) => {
-    const { rows } = await sql<Payout>`
+    const { rows } = await sql<CardTotal>`
       with totals as (
         select payee_id as id,
           coalesce(sum(amount_tetri) filter (where kind = 'payment'), 0) as paid_tetri,
           coalesce(-sum(amount_tetri) filter (where kind = 'return'), 0) as refunded_tetri
         from ledger_entries
-        where received_by = 'operator' and kind <> 'payout'
+        where ${IS_HELD_BY_OPERATOR} and kind <> 'payout'
           and occurred_at >= ${startsAt} and occurred_at < ${endsAt}
         group by payee_id
       )

@@ -1,0 +1,68 @@
+import type { Statement, StatementLine } from '@padel/core/contract/payouts.ts';
+import type { Period } from '@padel/core/contract/primitives.ts';
+import { type Expression, sql, type SqlBool } from 'kysely';
+import { fetchPage, type PageRequest, type RowRange } from '../../database/pagination.ts';
+import type { Database } from '../../database/schema.ts';
+import { assertValidPeriod } from '../clubs/period.ts';
+import { getAdminTimeZone } from '../users/cities.ts';
+import { toLedgerLine } from './ledgerLines.ts';
+import { getPayee, IS_HELD_BY_OPERATOR } from './payees.ts';
+
+export async function sumStatement(db: Database, payeeId: string, period: Period) {
+  assertValidPeriod(period);
+  const { firstDate, lastDate } = period;
+  const sumEntries = (condition: Expression<SqlBool>) =>
+    sql<number>`coalesce(sum(amount_tetri) filter (where ${condition}), 0)`;
+  const sumKind = (kind: StatementLine['kind']) =>
+    sql<number>`abs(${sumEntries(sql`kind = ${kind} and business_date between ${firstDate} and ${lastDate}`)})`;
+  const payee = await getPayee(db, payeeId);
+  const totals = await db
+    .selectFrom('ledgerEntries')
+    .select([
+      sumEntries(sql`business_date < ${firstDate}`).as('openingTetri'),
+      sumKind('payment').as('paidTetri'),
+      sumKind('return').as('refundedTetri'),
+      sumKind('payout').as('paidOutTetri'),
+      sumEntries(sql`business_date <= ${lastDate}`).as('closingTetri'),
+      sumEntries(sql`true`).as('balanceTetri'),
+    ])
+    .where('payeeId', '=', payeeId)
+    .where(IS_HELD_BY_OPERATOR)
+    .executeTakeFirstOrThrow();
+  return { payee, ...totals };
+}
+
+/** Returns the lines of `period`, latest first: those in `range`, or else all. */
+export async function listStatementLines(
+  db: Database,
+  payeeId: string,
+  { firstDate, lastDate }: Period,
+  range?: RowRange,
+): Promise<StatementLine[]> {
+  const query = db
+    .selectFrom('ledgerEntries')
+    .leftJoin('orders', 'orders.id', 'orderId')
+    .leftJoin('clubs', 'clubs.id', 'ledgerEntries.clubId')
+    .select(['ledgerEntries.id', 'ledgerEntries.kind', 'amountTetri', 'bankReference'])
+    .select(['businessDate', 'occurredAt', 'orderKind', 'startsAt', 'timeZone'])
+    .where('payeeId', '=', payeeId)
+    .where(IS_HELD_BY_OPERATOR)
+    .where((eb) => eb.between('businessDate', firstDate, lastDate))
+    .$narrowType<{ kind: StatementLine['kind'] }>()
+    .orderBy('businessDate', 'desc')
+    .orderBy('ledgerEntries.id', 'desc');
+  const rows = await (range ? query.limit(range.limit).offset(range.offset) : query).execute();
+  const adminTimeZone = await getAdminTimeZone(db);
+  return rows.map((row) => toLedgerLine(row, row.timeZone ?? adminTimeZone));
+}
+
+export async function getStatement(
+  db: Database,
+  payeeId: string,
+  query: Period & PageRequest,
+): Promise<Statement> {
+  return {
+    ...(await sumStatement(db, payeeId, query)),
+    ...(await fetchPage(query, (range) => listStatementLines(db, payeeId, query, range))),
+  };
+}

@@ -1,0 +1,126 @@
+import type { OpenAmount } from '@padel/core/contract/privacy.ts';
+import { previewCancellation } from '@padel/core/domain/billing/fees.ts';
+import {
+  computeBalance,
+  hasAmount,
+  type Ledger,
+  type Payee,
+  splitAmountDue,
+  sumAmounts,
+} from '@padel/core/domain/billing/ledger.ts';
+import { planReturns } from '@padel/core/domain/billing/payments.ts';
+import { type CancellationReason, formatReference } from '@padel/core/domain/orders.ts';
+import { sql, type SqlBool } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+import type { OrderRow } from '../../orderHandlers.ts';
+import { isFutureLesson } from '../coaches/cancelCoachLessons.ts';
+import { IS_OVERPAID, LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
+import { getFeeTerms } from '../orders/cancelOrder.ts';
+import { belongsToUser, selectOrders } from '../orders/orderRows.ts';
+import { listCoachBalances } from '../payouts/coachBalances.ts';
+import { getPayoutBalance } from '../payouts/payees.ts';
+import { isCancellable } from './ownRows.ts';
+
+// What the deletion of an account would do to its orders, and the money that would then be open.
+
+function selectOrderLedgers(db: Database) {
+  return selectOrders(db)
+    .innerJoin('clubs', 'clubs.id', 'orders.clubId')
+    .leftJoin('users', 'users.id', 'orders.coachId')
+    .select(['clubs.name as clubName', 'users.displayName as coachName', 'customers.ownerId'])
+    .select(LEDGER_SELECTIONS)
+    .orderBy('orders.startsAt')
+    .orderBy('orders.id');
+}
+
+/** Returns the fee, the debt and the returns of `order`: after its cancellation if `isCancelled`. */
+function previewOrder<Row extends OrderRow & Ledger & { isCancelled: SqlBool }>(
+  order: Row,
+  reason: CancellationReason,
+  now: Date,
+) {
+  const outcome = order.isCancelled
+    ? previewCancellation(order, getFeeTerms(order, reason, now))
+    : { ...computeBalance(order), ...splitAmountDue(order.dueTetri), returns: planReturns(order) };
+  return { order, ...outcome };
+}
+
+/** Previews the account's orders that its deletion cancels, and any other whose amount due is not 0. */
+export async function previewOwnOrders(db: Database, userId: string, now: Date) {
+  // A tournament's order is cancelled with the tournament, unless it has begun.
+  const isCancelled = sql<SqlBool>`(${isCancellable(userId, now)}
+    or orders.kind = 'tournament' and orders.status = 'confirmed' and starts_at > ${now})`;
+  const orders = await selectOrderLedgers(db)
+    .select(isCancelled.as('isCancelled'))
+    .where(belongsToUser(userId))
+    .where(sql<SqlBool>`(due_tetri <> 0 or ${isCancelled})`)
+    .execute();
+  return orders.map((order) => previewOrder(order, 'player', now));
+}
+
+type OrderPreview = Awaited<ReturnType<typeof previewOwnOrders>>[number];
+
+/** Sums the debts of each customer record, and what each club or coach must return to it in person. */
+export function sumCustomerAmounts(previews: readonly OrderPreview[]): OpenAmount[] {
+  const amountByKey = new Map<string, OpenAmount>();
+  function addAmount(
+    { order }: OrderPreview,
+    kind: OpenAmount['kind'],
+    payee: Payee,
+    amountTetri: number,
+  ) {
+    const key = [kind, order.customerId, order[`${payee}Id`]].join();
+    amountByKey.set(key, {
+      kind,
+      counterpartyName: order[`${payee}Name`],
+      amountTetri: amountTetri + (amountByKey.get(key)?.amountTetri ?? 0),
+      reference: formatReference(order.customerId),
+    });
+  }
+  for (const preview of previews) {
+    const { order, dueTetri, returns } = preview;
+    addAmount(preview, 'debt', order.ownerId === order.clubId ? 'club' : 'coach', dueTetri);
+    for (const { receivedBy, amountTetri } of returns)
+      if (receivedBy !== 'operator') addAmount(preview, 'return', receivedBy, amountTetri);
+  }
+  return [...amountByKey.values()].filter(hasAmount);
+}
+
+/** Returns a coach's open money after the deletion has cancelled and refunded their future lessons. */
+export async function previewCoachAmounts(
+  db: Database,
+  coachId: string,
+  now: Date,
+): Promise<OpenAmount[]> {
+  const isCancelled = isFutureLesson(coachId, now);
+  const lessons = await selectOrderLedgers(db)
+    .select(isCancelled.as('isCancelled'))
+    .where('orders.coachId', '=', coachId)
+    .where((eb) => eb.or([IS_OVERPAID, isCancelled]))
+    .execute();
+  const returns = lessons.flatMap(
+    (lesson) => previewOrder(lesson, 'coach_unavailable', now).returns,
+  );
+  const refundedParts = returns
+    .filter(({ receivedBy }) => receivedBy === 'operator')
+    .flatMap(({ parts }) => parts.filter(({ payee }) => payee === 'coach'));
+  const buildAmount = (
+    kind: OpenAmount['kind'],
+    amountTetri: number,
+    counterpartyName: string | null = null,
+  ) => ({ kind, amountTetri, counterpartyName, reference: formatReference(coachId) });
+  return [
+    buildAmount('payout', (await getPayoutBalance(db, coachId)) - sumAmounts(refundedParts)),
+    ...(await listCoachBalances(db, { coachId })).map(({ club, balanceTetri }) =>
+      buildAmount(
+        balanceTetri > 0 ? 'owedByClub' : 'owedToClub',
+        Math.abs(balanceTetri),
+        club.displayName,
+      ),
+    ),
+    buildAmount(
+      'owedToStudents',
+      sumAmounts(returns.filter(({ receivedBy }) => receivedBy === 'coach')),
+    ),
+  ].filter(hasAmount);
+}

@@ -1,0 +1,169 @@
+import readXlsxFile from 'read-excel-file/node';
+import { expect } from 'vitest';
+import { bookPaidLesson, cancelLesson } from '../support/coaches.ts';
+import { test } from '../support/fixtures.ts';
+import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
+import {
+  bookLessonPaidAtDesk,
+  createSettlementScenario,
+  recordPayout,
+} from '../support/payouts.ts';
+import {
+  buildSlot,
+  buildTbilisiTime,
+  FRIDAY,
+  START_TIME,
+  TODAY,
+  TOMORROW,
+} from '../support/slots.ts';
+
+test('pays out at most the balance, once per request key and bank reference', async ({
+  server,
+  scenario,
+}) => {
+  const admin = await scenario.createAdmin();
+  const resources = await createSettlementScenario(server, scenario);
+  const { club, coach, student } = resources;
+  await bookPaidLesson(scenario, student, coach.buildLesson());
+  await bookLessonPaidAtDesk(resources);
+
+  const sendFirstPayout = () =>
+    recordPayout(admin, coach, 6000, 'trf-1', { 'idempotency-key': 'a' });
+  const { body } = await sendFirstPayout();
+  expect(body.balanceTetri).toBe(2000);
+  expect((await sendFirstPayout()).body).toEqual(body);
+  expect((await recordPayout(admin, coach, 2001, 'TRF-2')).error).toMatchObject({
+    code: 'payout_exceeds_balance',
+    maxTetri: 2000,
+  });
+  expect((await recordPayout(admin, coach, 2000, ' TRF-1 ')).error).toMatchObject({
+    code: 'bank_reference_used',
+    field: 'bankReference',
+  });
+  expect((await recordPayout(admin, student, 1)).status).toBe(404);
+  expect((await recordPayout(admin, club, 1000, 'TRF-1')).body.balanceTetri).toBe(4000);
+
+  expect(await admin.callApi('GET /admin/payees')).toMatchObject({
+    totalTetri: 6000,
+    items: [
+      { id: club.id, kind: 'club', balanceTetri: 4000, lastPayoutDate: TODAY },
+      { id: coach.id, kind: 'coach', balanceTetri: 2000, isDeleted: false },
+    ],
+  });
+  expect((await admin.callApi('GET /admin/actions')).items).toMatchObject([
+    { action: 'payoutRecorded', targetName: club.name },
+    { action: 'payoutRecorded', targetName: 'Levan A.' },
+  ]);
+});
+
+test('records exactly one of 3 concurrent payouts of the whole balance', async ({ scenario }) => {
+  const { club, player } = await createFrontDesk(scenario);
+  await bookByCard(scenario, player, buildSlot(club));
+  const admins = await scenario.createPlayers(3, { isAdmin: true });
+
+  const lock = await scenario.acquireTableLock('ledger_entries');
+  const requests = admins.map((admin, index) => recordPayout(admin, club, 7000, `TRF-${index}`));
+  await lock.waitForBlockedTransactions(admins.length);
+  await lock.releaseLock();
+
+  const errorCodes = (await Promise.all(requests)).flatMap(({ error }) => error?.code ?? []);
+  expect(errorCodes).toEqual(Array(2).fill('payout_exceeds_balance'));
+  expect((await admins[0].callApi('GET /admin/payees')).items).toMatchObject([{ balanceTetri: 0 }]);
+});
+
+test('carries a negative balance forward after a refund of money that was paid out', async ({
+  scenario,
+}) => {
+  const admin = await scenario.createAdmin();
+  const { club, player } = await createFrontDesk(scenario);
+  const booking = await bookByCard(scenario, player, buildSlot(club, { startTime: '10:00' }));
+  await recordPayout(admin, club, 5000);
+  await player.cancelBooking(booking.id);
+  expect(await admin.callApi('GET /admin/payees')).toMatchObject({
+    totalTetri: 0,
+    items: [{ balanceTetri: -5000 }],
+  });
+  expect((await recordPayout(admin, club, 1, 'TRF-2')).error.maxTetri).toBe(0);
+
+  await bookByCard(scenario, player, buildSlot(club));
+  expect((await recordPayout(admin, club, 7000, 'TRF-2')).error.maxTetri).toBe(2000);
+});
+
+test('gives the payee and the administrator one statement, whose past periods do not change', async ({
+  server,
+  scenario,
+  clock,
+}) => {
+  const admin = await scenario.createAdmin();
+  const { club, coach, student, desk } = await createSettlementScenario(server, scenario);
+  const getStatement = ({ id: payeeId }, query) =>
+    admin.callApi('GET /admin/payees/:payeeId/statement', { params: { payeeId }, query });
+  const lesson = await bookPaidLesson(scenario, student, coach.buildLesson());
+  clock.advanceMinutes(24 * 60);
+  await bookByCard(scenario, student, buildSlot(club));
+  await recordPayout(admin, club, 4000);
+  await cancelLesson(student, lesson);
+
+  const query = { firstDate: TOMORROW, lastDate: TOMORROW, limit: 2 };
+  const statement = await getStatement(club, query);
+  expect(statement).toMatchObject({
+    openingTetri: 5000,
+    paidTetri: 7000,
+    refundedTetri: 5000,
+    paidOutTetri: 4000,
+    closingTetri: 3000,
+    items: [
+      { kind: 'return', amountTetri: -5000, order: { kind: 'lesson' } },
+      { kind: 'payout', amountTetri: -4000, order: null, bankReference: 'TRF-1' },
+    ],
+  });
+  expect(
+    (await getStatement(club, { ...query, cursor: statement.nextCursor })).items,
+  ).toMatchObject([{ kind: 'payment', amountTetri: 7000, order: { kind: 'booking' } }]);
+  expect(await desk.sendClubRequest('GET /clubs/:clubId/statement', { query })).toEqual(statement);
+
+  const firstDay = { firstDate: TODAY, lastDate: TODAY };
+  const coachStatement = await coach.callApi('GET /me/coach/statement', { query: firstDay });
+  expect(coachStatement).toEqual(await getStatement(coach, firstDay));
+  expect(coachStatement).toMatchObject({ openingTetri: 0, closingTetri: 8000, balanceTetri: 0 });
+  expect(coachStatement.items).toEqual([
+    {
+      id: expect.any(Number),
+      kind: 'payment',
+      businessDate: TODAY,
+      occurredAt: START_TIME,
+      amountTetri: 8000,
+      order: { kind: 'lesson', startsAt: buildTbilisiTime(FRIDAY, '10:00') },
+      bankReference: null,
+    },
+  ]);
+});
+
+test('exports date and number cells, and keeps a reference that looks like a formula or a number as text', async ({
+  scenario,
+}) => {
+  const admin = await scenario.createAdmin();
+  const { club, player, desk } = await createFrontDesk(scenario);
+  await bookByCard(scenario, player, buildSlot(club));
+  await recordPayout(admin, club, 1234, '=1+1');
+  await recordPayout(admin, club, 100, '007');
+
+  const file = await desk.sendClubRequest('GET /clubs/:clubId/statement-export', {
+    query: { firstDate: TODAY, lastDate: TODAY, language: 'en' },
+  });
+  const [summary, lines] = await readXlsxFile(file);
+  expect(Object.fromEntries(summary.data)).toMatchObject({
+    From: new Date(TODAY),
+    'Opening balance': 0,
+    'Card payments': 70,
+    'Card refunds': 0,
+    Payouts: -13.34,
+    'Closing balance': 56.66,
+  });
+  const times = [new Date(TODAY), new Date(`${TODAY}T10:00Z`)];
+  expect(lines.data.slice(1)).toEqual([
+    [...times, 'Card payment', 'Booking', new Date(`${FRIDAY}T18:00Z`), null, 70],
+    [...times, 'Payout', null, null, '=1+1', -12.34],
+    [...times, 'Payout', null, null, '007', -1],
+  ]);
+});

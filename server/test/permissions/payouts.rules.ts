@@ -1,0 +1,62 @@
+import { createCoach } from '../support/coaches.ts';
+import { bookByCard } from '../support/frontDesk.ts';
+import { createFailingRefund } from '../support/moderation.ts';
+import { bookLessonPaidToCoach } from '../support/payouts.ts';
+import { buildSlot, TODAY } from '../support/slots.ts';
+import { ADMIN, CLUB_STAFF, OWNER, SIGNED_IN } from './callers.ts';
+
+const query = { firstDate: TODAY, lastDate: TODAY };
+const prepareClub = ({ club }) => ({ params: { clubId: club.id, payeeId: club.id }, query });
+
+/** `owner` is a coach who owes the club 50 GEL. */
+async function prepareCoach({ server, scenario, club, owner, manager }) {
+  const coach = await createCoach(server, scenario, { user: owner, clubs: [club] });
+  await bookLessonPaidToCoach({ coach, student: manager });
+  return { params: { clubId: club.id, coachId: coach.id }, query };
+}
+
+export default {
+  'GET /admin/payees': { allowed: ADMIN },
+  'POST /admin/payees/:payeeId/payouts': {
+    allowed: ADMIN,
+    prepareInput: async ({ scenario, club, owner }) => {
+      await bookByCard(scenario, owner, buildSlot(club));
+      return { params: { payeeId: club.id }, body: { amountTetri: 100, bankReference: 'TRF-1' } };
+    },
+  },
+  'GET /admin/payouts': { allowed: ADMIN, prepareInput: () => ({ query }) },
+  'GET /admin/payees/:payeeId/statement': { allowed: ADMIN, prepareInput: prepareClub },
+  'GET /admin/payees/:payeeId/statement-export': { allowed: ADMIN, prepareInput: prepareClub },
+  'GET /clubs/:clubId/statement': { allowed: CLUB_STAFF, prepareInput: prepareClub },
+  'GET /clubs/:clubId/statement-export': { allowed: CLUB_STAFF, prepareInput: prepareClub },
+  'GET /me/coach/statement': { allowed: OWNER, prepareInput: prepareCoach },
+  'GET /me/coach/statement-export': { allowed: OWNER, prepareInput: prepareCoach },
+  'GET /clubs/:clubId/coach-balances': { allowed: CLUB_STAFF, prepareInput: prepareCoach },
+  'GET /clubs/:clubId/coach-balances/:coachId': { allowed: CLUB_STAFF, prepareInput: prepareCoach },
+  'POST /clubs/:clubId/coach-balances/:coachId/settlements': {
+    allowed: CLUB_STAFF,
+    prepareInput: async (resources) => ({
+      params: (await prepareCoach(resources)).params,
+      body: { expectedBalanceTetri: -5000, method: 'cash' },
+    }),
+  },
+  'GET /me/coach/club-balances': { allowed: SIGNED_IN },
+  'GET /me/coach/club-balances/:clubId': { allowed: OWNER, prepareInput: prepareCoach },
+  'GET /admin/failing-refunds': { allowed: ADMIN },
+  'POST /admin/failing-refunds/:paymentId/attempts': {
+    allowed: ADMIN,
+    prepareInput: async ({ server, scenario, club, owner }) => ({
+      params: { paymentId: await createFailingRefund(server, scenario, club, owner) },
+    }),
+  },
+  'PUT /admin/refunds/:refundId/closure': {
+    allowed: ADMIN,
+    prepareInput: async ({ server, scenario, club, owner }) => ({
+      params: await scenario.db
+        .selectFrom('refunds')
+        .select('id as refundId')
+        .where('paymentId', '=', await createFailingRefund(server, scenario, club, owner))
+        .executeTakeFirstOrThrow(),
+    }),
+  },
+};
