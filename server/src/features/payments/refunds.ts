@@ -3,12 +3,12 @@ import { addMinutes } from '@padel/core/domain/dates.ts';
 import { sql, type SqlBool, type Updateable } from 'kysely';
 import type { Context, Job, Transaction } from '../../context.ts';
 import type { Database, Tables } from '../../database/schema.ts';
-import type { PaymentProvider, ProviderPayment } from '../../ports.ts';
+import type { PaymentProvider, ProviderRefund } from '../../ports.ts';
 
 const MAX_RETRY_DELAY_MINUTES = 360;
 const REFUND_BATCH_SIZE = 200;
 
-type OpenRefund = ProviderPayment & {
+type OpenRefund = ProviderRefund & {
   idempotencyKey: string;
   providerRefundId: string | null;
   failureCount: number;
@@ -24,11 +24,10 @@ async function advanceRefund(
     ? {
         status: await provider.getRefundStatus({
           ...refund,
-          refundTetri: refund.amountTetri,
           providerRefundId: refund.providerRefundId,
         }),
       }
-    : await provider.requestRefund({ ...refund, refundTetri: refund.amountTetri });
+    : await provider.requestRefund(refund);
   if (status === 'completed') return { completedAt: now };
   if (status === 'pending') return { providerRefundId, nextAttemptAt: now };
   // Only a confirmed rejection gets a new key. After an unknown outcome it could refund twice.
