@@ -9,7 +9,8 @@ function hasData(databaseUrl: string): Promise<boolean> {
   return runWithClient(databaseUrl, async (client) => {
     const { rows: tables } = await client.query<{ name: string }>(
       `select relid::regclass::text as name from pg_stat_user_tables
-       where schemaname <> 'pgboss' and relname <> 'cities' and relname not like 'kysely%'`,
+       where schemaname <> 'pgboss' and relname not in ('cities', 'phone_hash_key')
+         and relname not like 'kysely%'`,
     );
     for (const { name } of tables) {
       if ((await client.query(`select from ${name} limit 1`)).rowCount) return true;

@@ -25,7 +25,7 @@ test('stores no overlap when 50 players book one court through two server proces
   const responses = await Promise.all(requests);
 
   const bookings = await scenario.db
-    .selectFrom('bookings')
+    .selectFrom('orders')
     .select(['startsAt', 'endsAt'])
     .orderBy('startsAt')
     .execute();

@@ -69,7 +69,7 @@ test('lists the customers to call, including every typed number with or without 
   await desk.createBooking({
     courtIndex: 4,
     customerName: 'Typed, account',
-    customerPhone: players[0].phone,
+    customerPhone: (await scenario.createPlayer({ telegramId: '3' })).phone,
   });
   await desk.createBooking({
     courtIndex: 5,

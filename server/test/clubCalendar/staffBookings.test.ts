@@ -54,18 +54,20 @@ test('takes no booking or block at an external club', async ({ scenario }) => {
   expect((await desk.createBlock()).code).toBe('external_club_has_no_calendar');
 });
 
-test("shows a booking in its number's account, and staff only what they typed", async ({
+test('shows a booking in the account that claims it, and staff only what they typed', async ({
   scenario,
 }) => {
   const { club, desk, player } = await createFrontDesk(scenario, { maxUnpaidBookings: 1 });
   const booking = await desk.createBooking({ customerPhone: player.phone.slice(4) });
   expect(booking).toMatchObject({
-    customerId: null,
     customerName: 'Walk-in',
     customerPhone: player.phone,
   });
+  await player.answerLinkRequest(booking.customerId);
+  await desk.createBooking({ startTime: '20:00', customerPhone: player.phone });
   expect(await player.listNotifications()).toMatchObject([
     { title: 'The club booked a court for you' },
+    { type: 'bookings.linkRequested' },
   ]);
   expect((await player.bookCourt(buildSlot(club, { courtIndex: 1 }))).status).toBe('confirmed');
 
@@ -80,6 +82,7 @@ test('names the taken week of a series of 10 first, then creates 9 or none', asy
 }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
   await desk.createBooking({ date: '2027-03-26', startTime: '18:30' });
+  await scenario.linkCustomer(club, player);
   const series = { weekCount: 10, customerPhone: player.phone };
 
   const { occurrences } = await desk.sendClubRequest('GET /clubs/:clubId/booking-quote', {
@@ -119,7 +122,8 @@ test('treats a closed date of a series as a conflict, even with a price override
 });
 
 test('keeps the wall time of a series across a change of UTC offset', async ({ scenario }) => {
-  const { desk, player } = await createFrontDesk(scenario, { timeZone: 'Europe/Berlin' });
+  const { club, desk, player } = await createFrontDesk(scenario, { timeZone: 'Europe/Berlin' });
+  await scenario.linkCustomer(club, player);
   await desk.createBooking({
     startsAt: '2027-03-27T00:30:00+01:00',
     weekCount: 2,
@@ -132,7 +136,8 @@ test('keeps the wall time of a series across a change of UTC offset', async ({ s
 });
 
 test('cancels one occurrence, or all the following with one message', async ({ scenario }) => {
-  const { desk, player } = await createFrontDesk(scenario);
+  const { club, desk, player } = await createFrontDesk(scenario);
+  await scenario.linkCustomer(club, player);
   await desk.createBooking({ weekCount: 6, customerPhone: player.phone });
   const { items: weeks } = await player.callApi('GET /bookings');
 

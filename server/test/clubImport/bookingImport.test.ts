@@ -3,6 +3,7 @@ import { LANGUAGES } from '@padel/core/enums.ts';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { expect } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
+import { selectClubBookings } from '../../src/features/clubCalendar/bookingRows.ts';
 import { test } from '../support/fixtures.ts';
 import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
@@ -20,9 +21,9 @@ const exportFriday = (desk, language?) =>
     query: { firstDate: FRIDAY, lastDate: FRIDAY, language },
   });
 const listBookings = ({ db }, club) =>
-  db.selectFrom('bookings').selectAll().where('clubId', '=', club.id).orderBy('startsAt').execute();
+  selectClubBookings(db).where('orders.clubId', '=', club.id).orderBy('startsAt').execute();
 
-test('previews without writing, then reserves the court and shows the booking in the account of its phone', async ({
+test('previews without writing, then reserves the court and shows the booking in the account that claims it', async ({
   scenario,
 }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
@@ -35,6 +36,8 @@ test('previews without writing, then reserves the court and shows the booking in
   expect(await listBookings(scenario, club)).toEqual([]);
 
   expect(await importFile(desk, file)).toEqual({ createdCount: 1, skippedCount: 0 });
+  expect((await customer.callApi('GET /bookings')).items).toEqual([]);
+  await customer.answerLinkRequest((await desk.searchCustomers())[0].id);
   expect((await customer.callApi('GET /bookings')).items).toMatchObject([expected]);
   const { error } = await player.sendRequest('POST /bookings', { body: buildSlot(club) });
   expect(error.code).toBe('slot_taken');
@@ -81,6 +84,31 @@ test('creates no duplicates on a second import, also of a booking that was moved
   await desk.updateBooking(first.id, { courtId: club.courts[1].id });
   await desk.cancelBooking(second.id);
   expect(await importFile(desk, file)).toEqual({ createdCount: 0, skippedCount: 600 });
+});
+
+test('gives the rows of one number one record, which keeps its first name', async ({
+  scenario,
+}) => {
+  const { club, desk, player } = await createFrontDesk(scenario);
+  await scenario.linkCustomer(club, player);
+  const file = buildFile(
+    `${HEADER},Paid`,
+    `${FRIDAY},10:00,11:00,Court 1,Dato,555 12 34 56,50`,
+    `${FRIDAY},11:00,12:00,Court 1,David,+995555123456,20`,
+    `${FRIDAY},12:00,13:00,Court 1,Nina,${player.phone}`,
+    `${FRIDAY},13:00,14:00,Court 1,Luka`,
+    `${FRIDAY},14:00,15:00,Court 1,Luka`,
+  );
+  expect(await importFile(desk, file)).toEqual({ createdCount: 5, skippedCount: 0 });
+  expect(await importFile(desk, file)).toEqual({ createdCount: 0, skippedCount: 5 });
+
+  const customers = await desk.searchCustomers();
+  expect(customers.map(({ name }) => name)).toEqual(['Dato', 'Luka', 'Luka', 'Nino']);
+  expect(await desk.listOrders({ customerId: customers[0].id })).toMatchObject([
+    { paidTetri: 2000, dueTetri: 3000 },
+    { paidTetri: 5000, dueTetri: 0 },
+  ]);
+  expect((await player.callApi('GET /bookings')).items).toMatchObject([{ dueTetri: 5000 }]);
 });
 
 test('does not take the booking of a player with no name for the imported one', async ({

@@ -40,12 +40,21 @@ test("counts one club's payments minus refunds by method, on the business date o
   await desk.recordPayment(id, { amountTetri: 2500, method: 'terminal' });
   clock.setTime(buildTbilisiTime(TOMORROW, '09:00'));
   await desk.recordPayment(id, { amountTetri: 1500, method: 'transfer' });
-  await desk.recordPayment(id, { amountTetri: 500, method: 'cash', isReturn: true });
+  await desk.updateBooking(id, { priceTetri: 6500 });
+  await desk.recordReturn(id, { amountTetri: 500, method: 'cash' });
   await player.cancelBooking(refunded.id);
 
   expect((await getReport(desk, TODAY, TOMORROW)).revenue).toEqual([
-    { date: TODAY, amountsTetri: { card: 12_000, cash: 3000, terminal: 2500, transfer: 0 } },
-    { date: TOMORROW, amountsTetri: { card: -7000, cash: -500, terminal: 0, transfer: 1500 } },
+    {
+      date: TODAY,
+      amountsTetri: { card: 12_000, cash: 3000, terminal: 2500, transfer: 0 },
+      kindAmountsTetri: { booking: 17_500, lesson: 0, tournament: 0 },
+    },
+    {
+      date: TOMORROW,
+      amountsTetri: { card: -7000, cash: -500, terminal: 0, transfer: 1500 },
+      kindAmountsTetri: { booking: -6000, lesson: 0, tournament: 0 },
+    },
   ]);
 });
 

@@ -123,7 +123,7 @@ test('keeps a lesson when its type is repriced or removed, or the coach leaves a
   expect(await getLesson(student, lesson)).toEqual({ ...lesson, lessonTypeId: null });
 });
 
-test("shows an entered lesson in its phone number's account, and only the typed name to the coach", async ({
+test('shows an entered lesson in the account that claims it, and only the typed name to the coach', async ({
   server,
   scenario,
 }) => {
@@ -146,6 +146,9 @@ test("shows an entered lesson in its phone number's account, and only the typed 
   expect((await coach.sendRequest('POST /me/coach/lessons', { body })).error.code).toBe(
     'coach_busy',
   );
+  expect((await student.callApi('GET /lessons')).items).toEqual([]);
+  const { items: linkRequests } = await student.callApi('GET /me/link-requests');
+  await student.answerLinkRequest(linkRequests[0].customerId);
   expect(await getLesson(student, lesson)).not.toHaveProperty('note');
   expect((await cancelLesson(student, lesson)).status).toBe('cancelled');
   expect(JSON.stringify(await coach.listNotifications())).not.toContain(student.displayName);

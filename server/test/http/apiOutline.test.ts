@@ -181,7 +181,7 @@ test('books once per idempotency key, refuses a taken slot, then moves and block
   expect(findSlot((await getReferenceClub(date)).courts[3], '21:00')).toBeUndefined();
 });
 
-test('releases a declined card booking, and refunds a paid one on cancellation', async () => {
+test('keeps the hold of a declined card booking, and refunds a paid one on cancellation', async () => {
   const { courts } = await getReferenceClub('2027-03-05');
   const [player] = await createPlayers(1);
   async function payByCard(status) {
@@ -196,7 +196,7 @@ test('releases a declined card booking, and refunds a paid one on cancellation',
   }
 
   expect(await payByCard('failed')).toMatchObject({
-    status: 'cancelled',
+    status: 'held',
     payment: { status: 'failed' },
   });
   const booking = await payByCard('paid');
@@ -305,4 +305,40 @@ test('books a lesson by card, and refunds it on cancellation', async () => {
 
   expect((await player.callRoute(`POST /lessons/${id}/cancellation`)).status).toBe('cancelled');
   await expect.poll(getLesson).toMatchObject({ payment: { status: 'refunded' } });
+});
+
+test("takes an order's price at the desk and by card, returns it, and edits its customer", async () => {
+  const { clubId, courts } = await getReferenceClub('2027-03-11');
+  const [player] = await createPlayers(1);
+  const manager = await signIn({ role: 'manager' });
+  const { id } = await player.callRoute('POST /bookings', buildBookingRequest(courts[0], '18:00'));
+  const clubPath = `/clubs/${clubId}`;
+
+  expect(
+    await manager.callRoute(`POST ${clubPath}/orders/${id}/desk-payments`, {
+      amountTetri: 2000,
+      method: 'cash',
+    }),
+  ).toMatchObject({ totalTetri: 7000, paidTetri: 2000, dueTetri: 5000 });
+  const { payment } = await player.callRoute(`POST /orders/${id}/payments`, {
+    method: 'card',
+    scope: 'all',
+    expectedAmountTetri: 5000,
+  });
+  expect(payment).toMatchObject({ status: 'pending', checkoutUrl: ANY_STRING });
+  await callRoute(`POST /dev/payments/${payment.id}`, { status: 'paid' });
+  await player.callRoute(`POST /bookings/${id}/cancellation`);
+
+  expect(await player.callRoute(`GET /orders/${id}`)).toMatchObject({
+    totalTetri: 0,
+    paidTetri: 2000,
+    dueTetri: -2000,
+    refunds: [{ userId: player.id, amountTetri: 5000 }],
+  });
+  const { items } = await manager.callRoute(`GET ${clubPath}/orders?balanceStatus=overpaid`);
+  expect(items).toContainEqual(expect.objectContaining({ id, dueTetri: -2000 }));
+  const { customerId } = await manager.callRoute(`GET ${clubPath}/bookings/${id}`);
+  const change = { isTrusted: true, isBanned: true };
+  await manager.callRoute(`PATCH ${clubPath}/customers/${customerId}`, change);
+  expect(await manager.callRoute(`GET ${clubPath}/customers/${customerId}`)).toMatchObject(change);
 });

@@ -1,5 +1,4 @@
 import { expect } from 'vitest';
-import { listLessonDetails } from '../../src/features/coaches/reservationDetails.ts';
 import {
   bookLesson,
   buildLessonInput,
@@ -9,6 +8,7 @@ import {
   tryBookLesson,
 } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
+import { createDeskClient } from '../support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY, TODAY, TOMORROW } from '../support/slots.ts';
 
 const listTimes = (slots) => slots.map(({ startsAt }) => startsAt.slice(11, 16));
@@ -119,7 +119,8 @@ test('reserves a court, stores both shares, and shows the lesson to the club', a
     body: buildSlot(club, { startTime: '10:00' }),
   });
   expect(error.code).toBe('slot_taken');
-  expect(await listLessonDetails(scenario.db, [lesson.id])).toMatchObject([
+  const desk = createDeskClient(club, await scenario.createManager(club));
+  expect((await desk.getDay(FRIDAY)).entries).toMatchObject([
     { title: 'Levan A.', customerPhone: student.phone, courtPriceTetri: 5000 },
   ]);
   const calendarEvent = await student.callApi(
@@ -153,10 +154,7 @@ test('refuses the coach, a blocked player and a banned player', async ({ server,
     .insertInto('userBlocks')
     .values({ blockerId: coach.id, blockedId: student.id, createdAt })
     .execute();
-  await scenario.db
-    .insertInto('clubBans')
-    .values({ clubId: club.id, userId: otherStudent.id, createdAt })
-    .execute();
+  await scenario.banPlayer(club, otherStudent);
   const errorCodes = await Promise.all(
     [coach, student, otherStudent].map((user) => tryBookLesson(user, coach.buildLesson())),
   );
@@ -215,7 +213,7 @@ test('refuses an overlapping request at another club while the first is only req
   await lock.releaseLock();
 
   expect((await Promise.all(requests)).sort()).toEqual(['slot_taken', undefined]);
-  expect(await scenario.db.selectFrom('lessons').select('status').execute()).toEqual([
+  expect(await scenario.db.selectFrom('orders').select('status').execute()).toEqual([
     { status: 'requested' },
   ]);
 });

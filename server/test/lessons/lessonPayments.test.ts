@@ -92,11 +92,21 @@ test("replaces the player's own court hold with their cash lesson", async ({
   expect((await student.getBooking(hold.id)).cancellationReason).toBe('hold_replaced');
 });
 
-test('releases the hold when the payment fails', async ({ server, scenario }) => {
+test('keeps the hold when the card is declined, and submits it for payment at the club', async ({
+  server,
+  scenario,
+}) => {
   const { student, otherStudent, body, hold } = await createHold(server, scenario);
   await scenario.settlePayment(hold.payment.id, 'failed');
-  expect((await getLesson(student, hold)).cancellationReason).toBe('payment_failed');
-  expect(await tryBookLesson(otherStudent, body)).toBeUndefined();
+  expect((await getLesson(student, hold)).status).toBe('held');
+  expect(await tryBookLesson(otherStudent, body)).toBe('slot_taken');
+
+  await student.callApi('POST /orders/:orderId/confirmation', { params: { orderId: hold.id } });
+  expect(await getLesson(student, hold)).toMatchObject({
+    status: 'confirmed',
+    paymentMethod: 'cash',
+    dueTetri: 13_000,
+  });
 });
 
 test.for([true, false])(

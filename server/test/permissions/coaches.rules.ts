@@ -113,5 +113,9 @@ export default {
     allowed: OWNER,
     prepareInput: prepareTaughtLesson({ isPaidInCash: true }),
   },
+  'PUT /me/coach/lessons/:lessonId/no-show': {
+    allowed: OWNER,
+    prepareInput: prepareTaughtLesson({ isNoShow: false }),
+  },
   'GET /me/coach/earnings': { allowed: SIGNED_IN },
 };

@@ -8,7 +8,6 @@ import { prepareRequest, rules } from './prepareRequest.ts';
 
 /** The ids that may name any player or club. */
 const UNRESTRICTED_IDS = {
-  'PUT /clubs/:clubId/bans/:userId': ['userId'],
   'POST /verifications': ['playerId'],
   'PUT /me/coach/clubs/:clubId': ['clubId'],
 };

@@ -10,6 +10,7 @@ const CALLER_FACTORIES = {
   stranger: ({ scenario }) => scenario.createPlayer(),
   owner: ({ owner }) => owner,
   manager: ({ manager }) => manager,
+  receptionist: ({ scenario, club }) => scenario.createReceptionist(club),
   otherManager: async ({ scenario }) =>
     scenario.createManager(await scenario.createClub({ courtCount: 0 })),
   admin: ({ scenario }) => scenario.createAdmin(),

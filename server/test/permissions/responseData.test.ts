@@ -16,6 +16,9 @@ const TEXTS = {
   hiddenClubPhone: '995555100005',
   playerTelegramId: '700100200300',
   staffNote: 'Owes for a racket',
+  customerNote: 'Always late',
+  customerName: 'Nino the lefty',
+  reversalReason: 'Counted twice',
   blockReason: 'Private party',
   coachNote: 'Weak backhand',
   disputeReason: 'They miscounted',
@@ -38,7 +41,10 @@ async function createResources(server, scenario) {
 
   const slot = buildSlot(club);
   const booking = await player.bookCourt(slot);
-  await desk.updateBooking(booking.id, { note: TEXTS.staffNote });
+  const { customerId } = await desk.updateBooking(booking.id, { note: TEXTS.staffNote });
+  await desk.updateCustomer(customerId, { name: TEXTS.customerName, note: TEXTS.customerNote });
+  const { transfers } = await desk.recordPayment(booking.id, { amountTetri: 100, method: 'cash' });
+  await desk.reverseTransfer(booking.id, transfers[0].id, TEXTS.reversalReason);
   await desk.createBooking({ startTime: '20:00', customerPhone: `+${TEXTS.walkInPhone}` });
   const block = await desk.createBlock({ startTime: '21:00', reason: TEXTS.blockReason });
   const lesson = await bookLesson(player, coach.buildLesson());
@@ -66,11 +72,22 @@ async function createResources(server, scenario) {
   await server.drainJobs();
 
   const otherManager = await scenario.createManager(await scenario.createClub());
+  const receptionist = await scenario.createReceptionist(club);
   const admin = await scenario.createAdmin();
   const { anonymous } = scenario;
   return {
     texts: { ...TEXTS, checkoutUrl: payment.checkoutUrl },
-    callers: { player, partner, coach, manager, admin, otherManager, stranger, anonymous },
+    callers: {
+      player,
+      partner,
+      coach,
+      manager,
+      receptionist,
+      admin,
+      otherManager,
+      stranger,
+      anonymous,
+    },
     inputs: [match, playedMatch].map(({ id: matchId }) => ({
       params: {
         matchId,
@@ -80,6 +97,8 @@ async function createResources(server, scenario) {
         userId: player.id,
         coachId: coach.id,
         bookingId: booking.id,
+        orderId: booking.id,
+        customerId,
         blockId: block.id,
         lessonId: lesson.id,
         tournamentId: tournament.id,
@@ -124,14 +143,18 @@ test('shows phone numbers, notes and links only to those whom they concern', asy
 
   expect(routeKeys.filter((routeKey) => !answeredKeys.has(routeKey))).toEqual([]);
   expect(viewersByName).toEqual({
-    playerPhone: ['player', 'coach', 'manager', 'admin'],
+    playerPhone: ['player', 'coach', 'manager', 'receptionist', 'admin'],
     managerPhone: ['manager', 'admin'],
     coachPhone: ['coach', 'admin'],
-    walkInPhone: ['manager', 'admin'],
+    walkInPhone: ['manager', 'receptionist', 'admin'],
     hiddenClubPhone: ['manager', 'admin'],
     playerTelegramId: ['player'],
-    staffNote: ['manager', 'admin'],
-    blockReason: ['manager', 'admin'],
+    staffNote: ['manager', 'receptionist', 'admin'],
+    customerNote: ['manager', 'receptionist', 'admin'],
+    // The player's export lists the name that each club stores for them.
+    customerName: ['player', 'manager', 'receptionist', 'admin'],
+    reversalReason: ['manager', 'receptionist', 'admin'],
+    blockReason: ['manager', 'receptionist', 'admin'],
     coachNote: ['coach'],
     disputeReason: ['player', 'partner', 'admin'],
     matchChatUrl: ['player', 'partner'],

@@ -31,7 +31,9 @@ test.for(Object.keys(DELETIONS))(
         'public.clubs',
         'public.coach_applications',
         'public.coaches',
+        'public.customers',
         'public.idempotency_records',
+        'public.ledger_entries',
         'public.lessons',
         'public.match_results',
         'public.matches',
@@ -64,8 +66,18 @@ test("exports every section of a user's data, without other people's names or nu
   expect(headers.get('content-disposition')).toContain('my-data.json');
   expect(body.profile).toMatchObject(IDENTITY);
   expect((await fetch(body.profile.photoUrl)).status).toBe(200);
-  expect(body.bookings).toHaveLength(3);
-  expect(Object.keys(body).filter((name) => body[name].length === 0)).toEqual(['clubBans']);
+  expect(body.bookings).toHaveLength(4);
+  expect(body.ledgerEntries.map(({ kind, amountTetri }) => [kind, amountTetri])).toEqual([
+    ['payment', 7000],
+    ['payment', 7000],
+    ['return', -7000],
+    ['payment', 5000],
+    ['reversal', -5000],
+    ['payment', 5000],
+    ['payment', 8000],
+  ]);
+  expect(body.refunds).toMatchObject([{ amountTetri: 7000 }]);
+  expect(Object.keys(body).filter((name) => body[name].length === 0)).toEqual([]);
   const foreignTexts = [other, coach, manager].flatMap(({ phone, displayName }) => [
     phone,
     displayName,

@@ -141,7 +141,7 @@ test('fires when a card hold expires', async ({ scenario, clock }) => {
 test('keeps the alerts for another club, sport, roof or duration, and those of a banned player', async ({
   scenario,
 }) => {
-  const { desk, player, bookings } = await createSoldOutClub(scenario);
+  const { club, desk, player, bookings } = await createSoldOutClub(scenario);
   const indoor = await createSoldOutClub(scenario, { courts: [{ isIndoor: true }] });
   await createSoldOutClub(scenario, { courts: [{ sport: 'tennis' }] });
   for (const overrides of [
@@ -152,9 +152,7 @@ test('keeps the alerts for another club, sport, roof or duration, and those of a
   ])
     await createAlert(player, overrides);
   await createAlert(indoor.player);
-  await desk.sendClubRequest('PUT /clubs/:clubId/bans/:userId', {
-    params: { userId: indoor.player.id },
-  });
+  await scenario.banPlayer(club, indoor.player);
 
   await desk.cancelBooking(bookings[0].id);
   await scenario.runJobs();

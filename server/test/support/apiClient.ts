@@ -39,6 +39,14 @@ export function createApiClient(origin, token?) {
     getBooking: (bookingId) => callApi('GET /bookings/:bookingId', { params: { bookingId } }),
     cancelBooking: (bookingId) =>
       callApi('POST /bookings/:bookingId/cancellation', { params: { bookingId } }),
+    getOrder: (orderId) => callApi('GET /orders/:orderId', { params: { orderId } }),
+    /** Resolves to the card payment for the amount due. */
+    openCheckout: async (orderId, expectedAmountTetri) => {
+      const input = { params: { orderId }, body: { method: 'card', expectedAmountTetri } };
+      return (await callApi('POST /orders/:orderId/payments', input)).payment;
+    },
+    answerLinkRequest: (customerId, isMine = true) =>
+      callApi('PUT /me/link-requests/:customerId', { params: { customerId }, body: { isMine } }),
     listNotifications: async () => (await callApi('GET /notifications')).items,
   };
 }

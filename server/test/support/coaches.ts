@@ -19,6 +19,11 @@ export async function createCoach(server, scenario, { user, ...options } = {}) {
       expectedPriceTetri: 13_000,
       ...overrides,
     }),
+    setCashPayment: (lesson, isPaidInCash = true) =>
+      account.callApi(
+        'PUT /me/coach/lessons/:lessonId/cash-payment',
+        buildLessonInput(lesson, { isPaidInCash }),
+      ),
     listSlots: async (date = FRIDAY) => {
       const input = { params: { coachId: account.id }, query: { date, lessonTypeId } };
       return (await account.callApi('GET /coaches/:coachId/availability', input)).slots;

@@ -1,6 +1,8 @@
 import { buildSlot, buildTbilisiTime, FRIDAY } from './slots.ts';
 
 const BOOKING_PATH = '/clubs/:clubId/bookings/:bookingId';
+const ORDER_PATH = '/clubs/:clubId/orders/:orderId';
+const CUSTOMER_PATH = '/clubs/:clubId/customers/:customerId';
 
 /** Returns a `POST /clubs/:clubId/bookings` body. It takes the options of `buildSlot`. */
 export function buildStaffBooking(club, options?) {
@@ -21,15 +23,18 @@ export function buildBlock(
   };
 }
 
-/** Calls the calendar's routes as `manager`. Each method resolves to the response or its problem document. */
-export function createDeskClient(club, manager) {
+/** Calls the front desk's routes as `staffMember`. Each method resolves to the response or its problem document. */
+export function createDeskClient(club, staffMember) {
   async function sendClubRequest(routeKey, { params, ...input } = {}) {
     return (
-      await manager.sendRequest(routeKey, { ...input, params: { clubId: club.id, ...params } })
+      await staffMember.sendRequest(routeKey, { ...input, params: { clubId: club.id, ...params } })
     ).body;
   }
-  const bindBookingRoute = (routeKey) => (bookingId, body?, headers?) =>
-    sendClubRequest(routeKey, { params: { bookingId }, body, headers });
+  const bindRoute = (idName) => (routeKey) => (id, body?, headers?) =>
+    sendClubRequest(routeKey, { params: { [idName]: id }, body, headers });
+  const bindBookingRoute = bindRoute('bookingId');
+  const bindOrderRoute = bindRoute('orderId');
+  const bindCustomerRoute = bindRoute('customerId');
   return {
     sendClubRequest,
     getDay: (date?) => sendClubRequest('GET /clubs/:clubId/calendar', { query: { date } }),
@@ -40,9 +45,24 @@ export function createDeskClient(club, manager) {
       }),
     getBooking: bindBookingRoute(`GET ${BOOKING_PATH}`),
     updateBooking: bindBookingRoute(`PATCH ${BOOKING_PATH}`),
-    recordPayment: bindBookingRoute(`POST ${BOOKING_PATH}/desk-payments`),
     setNoShow: bindBookingRoute(`PUT ${BOOKING_PATH}/no-show`),
     cancelBooking: bindBookingRoute(`POST ${BOOKING_PATH}/cancellation`),
+    getOrder: bindOrderRoute('GET /orders/:orderId'),
+    listOrders: async (query?) =>
+      (await sendClubRequest('GET /clubs/:clubId/orders', { query })).items,
+    recordPayment: bindOrderRoute(`POST ${ORDER_PATH}/desk-payments`),
+    recordReturn: bindOrderRoute(`POST ${ORDER_PATH}/desk-returns`),
+    reverseTransfer: (orderId, transferId, reason = 'Wrong booking') =>
+      sendClubRequest(`PUT ${ORDER_PATH}/transfers/:transferId/reversal`, {
+        params: { orderId, transferId },
+        body: { reason },
+      }),
+    waiveFee: bindOrderRoute(`PUT ${ORDER_PATH}/fee-waiver`),
+    searchCustomers: async (body = {}) =>
+      (await sendClubRequest('POST /clubs/:clubId/customer-searches', { body })).items,
+    getCustomer: bindCustomerRoute(`GET ${CUSTOMER_PATH}`),
+    updateCustomer: bindCustomerRoute(`PATCH ${CUSTOMER_PATH}`),
+    mergeCustomers: bindCustomerRoute(`POST ${CUSTOMER_PATH}/merges`),
     createBlock: (options?, headers?) =>
       sendClubRequest('POST /clubs/:clubId/court-blocks', {
         body: buildBlock(club, options),

@@ -65,8 +65,15 @@ async function useAccountFeatures({ user, other, club }) {
 async function useClubFeatures({ scenario, user, club, manager }) {
   const desk = createDeskClient(club, manager);
   const booking = await bookByCard(scenario, user, buildSlot(club));
-  await desk.updateBooking(booking.id, { note: CUSTOMER.note });
-  await desk.createBooking({ ...CUSTOMER, date: TODAY, startTime: '10:00' });
+  const { customerId } = await desk.updateBooking(booking.id, { note: CUSTOMER.note });
+  await desk.updateCustomer(customerId, { note: CUSTOMER.note });
+  await user.cancelBooking(
+    (await bookByCard(scenario, user, buildSlot(club, { startTime: '19:00' }))).id,
+  );
+  const { id } = await desk.createBooking({ ...CUSTOMER, date: TODAY, startTime: '10:00' });
+  const { transfers } = await desk.recordPayment(id, { amountTetri: 5000, method: 'cash' });
+  await desk.reverseTransfer(id, transfers[0].id, CUSTOMER.note);
+  await scenario.banPlayer(await scenario.createClub({ courtCount: 0 }), user);
   await manager.callApi('POST /clubs/:clubId/imports', {
     params: { clubId: club.id },
     file: Buffer.from(
@@ -87,6 +94,8 @@ async function useLessonFeatures({ server, scenario, user, other, club, coach })
   await coach.callApi('POST /me/coach/lessons', {
     body: coach.buildLesson({ ...CUSTOMER, startTime: '12:00' }),
   });
+  const { items: linkRequests } = await user.callApi('GET /me/link-requests');
+  await user.answerLinkRequest(linkRequests[0].customerId);
   await coach.callApi('POST /verifications', {
     body: { playerId: user.id, sport: 'padel', ratingMilli: 3500 },
   });

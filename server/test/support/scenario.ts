@@ -3,7 +3,10 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { settlePayment } from '../../dev/fakePaymentProvider.ts';
 import { insertClub, insertStaffMember, insertPlayer } from '../../dev/fixtures.ts';
+import { runTransaction } from '../../src/database/transaction.ts';
 import { createSession } from '../../src/features/auth/sessions.ts';
+import { setBan } from '../../src/features/customers/bans.ts';
+import { linkCustomerAccount } from '../../src/features/customers/findOrCreateCustomer.ts';
 import { createApiClient } from './apiClient.ts';
 import { acquireRowLock, acquireTableLock } from './rowLock.ts';
 
@@ -22,6 +25,12 @@ export function createScenario(server) {
     return signIn(await insertPlayer(context, options));
   }
 
+  const bindStaffRole = (role) => async (club, options?) => {
+    const member = await createPlayer(options);
+    await insertStaffMember(context, club.id, member.id, role);
+    return member;
+  };
+
   return {
     db: context.db,
     anonymous: createApiClient(origin),
@@ -30,11 +39,15 @@ export function createScenario(server) {
     createPlayers: (playerCount, options?) =>
       Promise.all(Array.from({ length: playerCount }, () => createPlayer(options))),
     createAdmin: () => createPlayer({ isAdmin: true }),
-    createManager: async (club, options?) => {
-      const manager = await createPlayer(options);
-      await insertStaffMember(context, club.id, manager.id);
-      return manager;
-    },
+    createManager: bindStaffRole('manager'),
+    createReceptionist: bindStaffRole('receptionist'),
+    /** Gives `player` a linked record at `club`, as a first booking in the app does. Returns its id. */
+    linkCustomer: (club, player) =>
+      runTransaction(context, (transaction) =>
+        linkCustomerAccount(transaction, { clubId: club.id }, player.id),
+      ),
+    banPlayer: (club, player) =>
+      runTransaction(context, (transaction) => setBan(transaction, club.id, player.phone, true)),
     /** By default: 2 padel courts, open 08:00 to 02:00, at 50 GEL before 17:00 and 70 GEL after. */
     createClub: (options?) => insertClub(context, options),
     /** Settles a card payment, delivers its callback, and waits for the resulting jobs. */

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { runTransaction } from '../../src/database/transaction.ts';
-import { listTournamentDetails } from '../../src/features/tournaments/reservationDetails.ts';
 import { test } from '../support/fixtures.ts';
+import { createDeskClient } from '../support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
 import {
   buildTournament,
@@ -25,9 +25,15 @@ test('books every court at the list price, as one unpaid booking', async ({ scen
     startTime: '16:00',
     guestCount: 3,
   });
-  expect(await listTournamentDetails(scenario.db, [id])).toMatchObject([
-    { courtPriceTetri: 24_000, customerPhone: organiser.phone, playerCount: 3, maxPlayers: 8 },
-  ]);
+  const desk = createDeskClient(club, await scenario.createManager(club));
+  const entry = {
+    id,
+    courtPriceTetri: 24_000,
+    customerPhone: organiser.phone,
+    playerCount: 3,
+    maxPlayers: 8,
+  };
+  expect((await desk.getDay(FRIDAY)).entries).toMatchObject([entry, entry]);
   await organiser.bookCourt(buildSlot(club, { startTime: '10:00' }));
   expect((await sendCreation(organiser, club)).error.code).toBe('unpaid_limit_reached');
 });

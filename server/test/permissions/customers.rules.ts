@@ -1,0 +1,34 @@
+import { createDeskClient } from '../support/frontDesk.ts';
+import { CLUB_STAFF, SIGNED_IN, VERIFIED } from './callers.ts';
+import { defineDeskRule } from './deskRule.ts';
+
+const prepareCustomer = async ({ scenario, club, owner }) => ({
+  params: { customerId: await scenario.linkCustomer(club, owner) },
+});
+
+export default {
+  'POST /clubs/:clubId/customer-searches': defineDeskRule(() => ({ body: { text: 'Nino' } })),
+  'GET /clubs/:clubId/customers/:customerId': defineDeskRule(prepareCustomer),
+  'PATCH /clubs/:clubId/customers/:customerId': defineDeskRule(async (resources) => ({
+    ...(await prepareCustomer(resources)),
+    body: { note: 'Left-handed' },
+  })),
+  'POST /clubs/:clubId/customers/:customerId/merges': defineDeskRule(
+    async (resources) => ({
+      ...(await prepareCustomer(resources)),
+      body: { duplicateId: (await resources.desk.createBooking()).customerId },
+    }),
+    CLUB_STAFF,
+  ),
+  'GET /me/link-requests': { allowed: SIGNED_IN },
+  'PUT /me/link-requests/:customerId': {
+    // An answer about a record with another number succeeds, and changes nothing.
+    allowed: VERIFIED,
+    prepareInput: async ({ club, manager, owner }) => {
+      const { customerId } = await createDeskClient(club, manager).createBooking({
+        customerPhone: owner.phone,
+      });
+      return { params: { customerId }, body: { isMine: true } };
+    },
+  },
+};
