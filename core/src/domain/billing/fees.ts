@@ -6,6 +6,7 @@ import {
   FEE_CHARGE_KINDS,
   hasAmount,
   type Ledger,
+  type Payee,
   PAYEES,
   sumAmounts,
 } from './ledger.ts';
@@ -28,32 +29,37 @@ export function computeCancellationFee(
   return chargesLateCancellations ? priceTetri : Math.min(priceTetri, paidTetri);
 }
 
+function sumCharges({ charges }: Ledger, payee: Payee, kind: ChargeKind): number {
+  return sumAmounts(charges.filter((charge) => charge.payee === payee && charge.kind === kind));
+}
+
 /** Returns the charges that bring each payee's reversal and fees to the given sums, by default 0. */
 function planChargeSums(
   ledger: Ledger,
-  getSums: (balance: Balance) => Partial<Record<ChargeKind, number>>,
+  getSums: (payee: Payee) => Partial<Record<ChargeKind, number>>,
 ): Charge[] {
   return PAYEES.flatMap((payee) => {
-    const sumByKind = getSums(computeBalance(ledger, payee));
-    return (['reversal', ...FEE_CHARGE_KINDS] as const).map((kind) => {
-      const charges = ledger.charges.filter(
-        (charge) => charge.payee === payee && charge.kind === kind,
-      );
-      return { kind, payee, amountTetri: (sumByKind[kind] ?? 0) - sumAmounts(charges) };
-    });
+    const sumByKind = getSums(payee);
+    return (['reversal', ...FEE_CHARGE_KINDS] as const).map((kind) => ({
+      kind,
+      payee,
+      amountTetri: (sumByKind[kind] ?? 0) - sumCharges(ledger, payee, kind),
+    }));
   }).filter(hasAmount);
 }
 
-/** Returns the charges that replace the price with the fee. */
+/** Returns the charges that replace the price with the fee. A payee's earlier waiver covers their new fee. */
 export function planCancellationCharges(
   ledger: Ledger,
   feeKind: FeeKind,
   terms: FeeTerms,
 ): Charge[] {
-  return planChargeSums(ledger, (balance) => ({
-    reversal: -balance.priceTetri,
-    [feeKind]: computeCancellationFee(balance, terms),
-  }));
+  return planChargeSums(ledger, (payee) => {
+    const balance = computeBalance(ledger, payee);
+    const feeTetri = computeCancellationFee(balance, terms);
+    const isWaived = sumCharges(ledger, payee, 'waiver') < 0;
+    return { reversal: -balance.priceTetri, [feeKind]: feeTetri, waiver: isWaived ? -feeTetri : 0 };
+  });
 }
 
 /** Returns the charges that undo `planCancellationCharges`, so that the price is due again. */

@@ -1,17 +1,17 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { mapColumns } from '../src/domain/clubImport/locateTable.ts';
-import { parseAmount } from '../src/domain/clubImport/parseAmount.ts';
-import { inferDateOrder, parseDate } from '../src/domain/clubImport/parseDate.ts';
-import { parseImport } from '../src/domain/clubImport/parseImport.ts';
-import { parseDuration } from '../src/domain/clubImport/parseTime.ts';
-import { addDays, getDurationMinutes } from '../src/domain/dates.ts';
-import { formatTimestamp } from '../src/domain/timeZones.ts';
-import { LANGUAGES } from '../src/enums.ts';
-import { formatDate, formatPrice } from '../src/i18n/format.ts';
-import '../src/locales/ka/index.ts';
-import '../src/locales/ru/index.ts';
-import '../src/locales/uk/index.ts';
+import { mapColumns } from '../../src/domain/clubImport/locateTable.ts';
+import { parseAmount } from '../../src/domain/clubImport/parseAmount.ts';
+import { inferDateOrder, parseDate } from '../../src/domain/clubImport/parseDate.ts';
+import { parseImport } from '../../src/domain/clubImport/parseImport.ts';
+import { parseDuration } from '../../src/domain/clubImport/parseTime.ts';
+import { addDays, getDurationMinutes } from '../../src/domain/dates.ts';
+import { formatTimestamp } from '../../src/domain/timeZones.ts';
+import { LANGUAGES } from '../../src/enums.ts';
+import { formatDate, formatPrice } from '../../src/i18n/format.ts';
+import '../../src/locales/ka/index.ts';
+import '../../src/locales/ru/index.ts';
+import '../../src/locales/uk/index.ts';
 
 const priceTables = [
   {

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, addMinutes, listDates } from '../src/domain/dates.ts';
-import { appendHistory, getValueOnDate } from '../src/domain/history.ts';
-import { getOpeningIntervals } from '../src/domain/openingHours.ts';
-import { getBusinessDate, recordReplacedHours } from '../src/domain/schedule.ts';
+import { addDays, addMinutes, listDates } from '../../src/domain/dates.ts';
+import { appendHistory, getValueOnDate } from '../../src/domain/history.ts';
+import { getOpeningIntervals } from '../../src/domain/openingHours.ts';
+import { getBusinessDate, recordReplacedHours } from '../../src/domain/schedule.ts';
 
 const FIRST_DATE = '2027-03-25';
 

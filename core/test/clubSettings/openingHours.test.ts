@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { groupOverrides } from '../src/domain/openingHours.ts';
+import { groupOverrides } from '../../src/domain/openingHours.ts';
 
 test('groupOverrides joins consecutive dates that have equal hours', () => {
   const morning = [{ start: 540, end: 720 }];

@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { areIntervalsOrdered, mergeIntervals, subtractIntervals } from '../src/domain/intervals.ts';
+import {
+  areIntervalsOrdered,
+  mergeIntervals,
+  subtractIntervals,
+} from '../../src/domain/intervals.ts';
 
 const interval = fc
   .tuple(fc.nat(50), fc.integer({ min: 1, max: 20 }))

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays } from '../src/domain/dates.ts';
-import { mergeIntervals } from '../src/domain/intervals.ts';
+import { addDays } from '../../src/domain/dates.ts';
+import { mergeIntervals } from '../../src/domain/intervals.ts';
 import {
   computeLessonCancellationDeadline,
   listLessonStarts,
-} from '../src/domain/lessonSchedule.ts';
-import { formatTimestamp, getLocalDate } from '../src/domain/timeZones.ts';
-import { computeRatingAfterUndo } from '../src/domain/verification.ts';
+} from '../../src/domain/lessonSchedule.ts';
+import { formatTimestamp, getLocalDate } from '../../src/domain/timeZones.ts';
+import { computeRatingAfterUndo } from '../../src/domain/verification.ts';
 
 const cellIndexes = fc.uniqueArray(fc.integer({ min: 0, max: 15 }), { maxLength: 16 });
 const toIntervals = (indexes) =>

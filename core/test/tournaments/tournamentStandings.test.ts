@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { countMissingPlayers, suggestRoundCount } from '../src/domain/tournaments/setup.ts';
-import { computeStandings, findTopCourtWinners } from '../src/domain/tournaments/standings.ts';
+import { countMissingPlayers, suggestRoundCount } from '../../src/domain/tournaments/setup.ts';
+import { computeStandings, findTopCourtWinners } from '../../src/domain/tournaments/standings.ts';
 
 /** Parses `ab 15-6 cd`, in which each letter is an entry id. */
 function parseGame(text, index) {

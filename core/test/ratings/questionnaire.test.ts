@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { computeInitialRating } from '../src/domain/questionnaire.ts';
-import { findIneligibilityReason } from '../src/domain/ratingScale.ts';
+import { computeInitialRating } from '../../src/domain/questionnaire.ts';
+import { findIneligibilityReason } from '../../src/domain/ratingScale.ts';
 
 test('spans 1.0 to 5.0 and rises with every answer', async () => {
   expect([0, 3].map((answer) => computeInitialRating(Array(8).fill(answer)))).toEqual([1000, 5000]);

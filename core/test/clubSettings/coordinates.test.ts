@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatCoordinates, parseCoordinates } from '../src/domain/coordinates.ts';
+import { formatCoordinates, parseCoordinates } from '../../src/domain/coordinates.ts';
 
 const matchCoordinates = (latitude, longitude) => ({
   latitude: expect.closeTo(latitude, 4),

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { fromEpochMinute, getWallDate, getWallMinute } from '../src/domain/dates.ts';
-import { formatTimestamp, resolveInstant } from '../src/domain/timeZones.ts';
+import { fromEpochMinute, getWallDate, getWallMinute } from '../../src/domain/dates.ts';
+import { formatTimestamp, resolveInstant } from '../../src/domain/timeZones.ts';
 
 test('formats the wall time that Intl gives, and resolves it back', async () => {
   const instant = fc.integer({ min: 29_900_000, max: 30_500_000 }).map(fromEpochMinute);

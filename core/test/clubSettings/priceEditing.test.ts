@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { areIntervalsOrdered, mergeIntervals } from '../src/domain/intervals.ts';
+import { areIntervalsOrdered, mergeIntervals } from '../../src/domain/intervals.ts';
 import {
   applyPriceSegment,
   listUnpricedOverrideDates,
   listWeeklySegments,
-} from '../src/domain/priceEditing.ts';
+} from '../../src/domain/priceEditing.ts';
 
 const MONDAY = '2027-03-01';
 const MINUTES = Array.from({ length: 71 }, (_, minute) => minute);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { suggestStarts } from '../src/domain/tournaments/suggestStarts.ts';
+import { suggestStarts } from '../../src/domain/tournaments/suggestStarts.ts';
 
 const toTimestamp = (time) => `2027-03-05T${time}:00+04:00`;
 const COURTS = [

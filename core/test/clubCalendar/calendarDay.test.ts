@@ -1,7 +1,11 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { getVisibleInterval, listBlockIntervals } from '../src/domain/calendarDay.ts';
-import { areIntervalsOrdered, mergeIntervals, subtractIntervals } from '../src/domain/intervals.ts';
+import { getVisibleInterval, listBlockIntervals } from '../../src/domain/calendarDay.ts';
+import {
+  areIntervalsOrdered,
+  mergeIntervals,
+  subtractIntervals,
+} from '../../src/domain/intervals.ts';
 
 const DAY = { start: 120, end: 1560 };
 const generateInterval = (minStart, maxStart, maxLength) =>

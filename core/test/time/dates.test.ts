@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, DAY_MS, formatAtOffset } from '../src/domain/dates.ts';
+import { addDays, DAY_MS, formatAtOffset } from '../../src/domain/dates.ts';
 
 const instants = fc.nat(4_000_000_000).map((epochSeconds) => new Date(epochSeconds * 1000));
 

@@ -1,14 +1,14 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { getTeamIndex } from '../src/domain/match.ts';
-import { computeSetDifference, orientScore } from '../src/domain/matchScore.ts';
+import { getTeamIndex } from '../../src/domain/match.ts';
+import { computeSetDifference, orientScore } from '../../src/domain/matchScore.ts';
 import {
   computeRatingChange,
   computeShownDelta,
   increaseReliability,
   previewRatingDeltas,
-} from '../src/domain/rating.ts';
-import { buildRatingChart } from '../src/domain/ratingChart.ts';
+} from '../../src/domain/rating.ts';
+import { buildRatingChart } from '../../src/domain/ratingChart.ts';
 import vectors from './ratingVectors.json' with { type: 'json' };
 
 function computeChanges(players, sets) {

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { buildCourtDay, listFreeIntervals, listSlots } from '../src/domain/availability.ts';
-import { fromEpochMinute } from '../src/domain/dates.ts';
-import { formatTimestamp, resolveEpochMinute } from '../src/domain/timeZones.ts';
+import { buildCourtDay, listFreeIntervals, listSlots } from '../../src/domain/availability.ts';
+import { fromEpochMinute } from '../../src/domain/dates.ts';
+import { formatTimestamp, resolveEpochMinute } from '../../src/domain/timeZones.ts';
 
 const repeatDaily = (value) => Array.from({ length: 7 }, () => value);
 

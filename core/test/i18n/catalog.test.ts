@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { errorStatuses } from '../src/contract/index.ts';
-import { LANGUAGES, NOTIFICATION_CATEGORIES } from '../src/enums.ts';
-import { addCatalog, createI18n } from '../src/i18n/createI18n.ts';
+import { errorStatuses } from '../../src/contract/index.ts';
+import { LANGUAGES, NOTIFICATION_CATEGORIES } from '../../src/enums.ts';
+import { addCatalog, createI18n } from '../../src/i18n/createI18n.ts';
 import {
   abbreviateName,
   formatDate,
@@ -9,11 +9,11 @@ import {
   formatHourCount,
   formatPrice,
   toSentenceCase,
-} from '../src/i18n/format.ts';
-import en from '../src/locales/en/index.ts';
-import ka from '../src/locales/ka/index.ts';
-import ru from '../src/locales/ru/index.ts';
-import uk from '../src/locales/uk/index.ts';
+} from '../../src/i18n/format.ts';
+import en from '../../src/locales/en/index.ts';
+import ka from '../../src/locales/ka/index.ts';
+import ru from '../../src/locales/ru/index.ts';
+import uk from '../../src/locales/uk/index.ts';
 
 const CATALOGS = { en, ka, ru, uk };
 const PLURAL_SUFFIX = /_(?:one|few|many|other)$/;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { buildMiniAppUrl, decodeStartParam } from '../src/domain/telegramLinks.ts';
+import { buildMiniAppUrl, decodeStartParam } from '../../src/domain/telegramLinks.ts';
 
 const ID = '0b0e7c1e-52a4-4b7e-9d55-3f6f0c8a1d22';
 const getStartParam = (path) =>

@@ -5,7 +5,7 @@ import {
   findScoreProblem,
   formatScore,
   orientScore,
-} from '../src/domain/matchScore.ts';
+} from '../../src/domain/matchScore.ts';
 
 function parseScore(text) {
   return {

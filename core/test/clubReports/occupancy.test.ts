@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { getWeekdayIndex, listDates } from '../src/domain/dates.ts';
-import { doIntervalsOverlap, mergeIntervals } from '../src/domain/intervals.ts';
-import { computeBookedPercent, computeOccupancy } from '../src/domain/occupancy.ts';
-import { getBusinessDayInterval, resolveOpenIntervals } from '../src/domain/schedule.ts';
-import { resolveEpochMinute } from '../src/domain/timeZones.ts';
+import { getWeekdayIndex, listDates } from '../../src/domain/dates.ts';
+import { doIntervalsOverlap, mergeIntervals } from '../../src/domain/intervals.ts';
+import { computeBookedPercent, computeOccupancy } from '../../src/domain/occupancy.ts';
+import { getBusinessDayInterval, resolveOpenIntervals } from '../../src/domain/schedule.ts';
+import { resolveEpochMinute } from '../../src/domain/timeZones.ts';
 
 const timeZone = 'Asia/Tbilisi';
 const DATES = listDates('2027-03-01', '2027-03-08');

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createRandomGenerator } from '../src/domain/random.ts';
-import { filterByRound, getOutcome, listPlayers } from '../src/domain/tournaments/games.ts';
-import { pairRound } from '../src/domain/tournaments/pairRound.ts';
-import { PLAYER_COUNTS, TOURNAMENT_LIMITS } from '../src/domain/tournaments/setup.ts';
-import { computeStandings } from '../src/domain/tournaments/standings.ts';
+import { createRandomGenerator } from '../../src/domain/random.ts';
+import { filterByRound, getOutcome, listPlayers } from '../../src/domain/tournaments/games.ts';
+import { pairRound } from '../../src/domain/tournaments/pairRound.ts';
+import { PLAYER_COUNTS, TOURNAMENT_LIMITS } from '../../src/domain/tournaments/setup.ts';
+import { computeStandings } from '../../src/domain/tournaments/standings.ts';
 
 const POINTS_PER_GAME = 21;
 const seeds = fc.nat(2 ** 30);
