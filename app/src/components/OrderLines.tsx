@@ -60,7 +60,7 @@ function ChargeLines({ order }: { order: Order }) {
   );
 }
 
-function TransferLine({ transfer, action }: { transfer: Transfer; action: ReactNode }) {
+export function TransferLine({ transfer, action }: { transfer: Transfer; action?: ReactNode }) {
   const { t } = useTranslation();
   const { formatDayAndTime, formatName } = useFormat();
   const { kind, method, receivedBy, actor, reason, isPending } = transfer;

@@ -1,8 +1,6 @@
 import { formatPhone } from '@padel/core/i18n/format.ts';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { openExternalUrl } from '../platform/links';
-import { Row } from '../ui/layout/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -13,17 +11,6 @@ export function PhoneLink({ phone }: { phone: string }) {
         {formatPhone(phone)}
       </Text>
     </Touchable>
-  );
-}
-
-export function PhoneRow({ phone }: { phone: string | null }) {
-  const { t } = useTranslation();
-  if (!phone) return null;
-  return (
-    <Row justify="space-between" isWrapping>
-      <Text color="textMuted">{t('calendar.phone')}</Text>
-      <PhoneLink phone={phone} />
-    </Row>
   );
 }
 

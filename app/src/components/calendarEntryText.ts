@@ -1,62 +1,82 @@
-import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
+import type { OrderSummary } from '@padel/core/contract/orders.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { TFunction } from 'i18next';
 import type { Tone } from '../ui/theme';
+import { formatCustomerName, getCustomerContact } from './customerText';
 
-type EntryStatus = { status: string; tone: Tone };
+type Status = { status: string; tone: Tone };
 
-function describeBookingStatus(t: TFunction, booking: BookingEntry): EntryStatus {
-  const { status, dueTetri } = booking;
-  if (status === 'held' || status === 'cancelled')
-    return { status: t(`bookings.statuses.${status}`), tone: 'neutral' };
-  if (booking.isNoShow) return { status: t('calendar.noShow'), tone: 'danger' };
-  if (dueTetri > 0) return { status: t('calendar.due', { dueTetri }), tone: 'primary' };
-  const isPaidByCard = booking.payment?.status === 'paid';
-  return { status: t(isPaidByCard ? 'payments.statuses.paid' : 'calendar.paid'), tone: 'success' };
+/** `dueTetri` is negative if money has to be returned. */
+type OrderBalance = Pick<OrderSummary, 'status' | 'dueTetri'> & { isNoShow?: boolean };
+
+/** Returns the words and the color that tell staff what is left to do about an order's money. */
+export function describeOrderStatus(
+  t: TFunction,
+  { status, dueTetri, isNoShow }: OrderBalance,
+): Status {
+  if (status === 'held') return { status: t('bookings.statuses.held'), tone: 'neutral' };
+  const isCancelled = status === 'cancelled';
+  const outcome = isCancelled ? t('bookings.statuses.cancelled') : isNoShow && t('calendar.noShow');
+  if (dueTetri < 0)
+    return {
+      status: joinDetails(outcome, t('desk.toReturn', { amountTetri: -dueTetri })),
+      tone: 'warning',
+    };
+  if (dueTetri === 0)
+    return outcome
+      ? { status: outcome, tone: 'neutral' }
+      : { status: t('calendar.paid'), tone: 'success' };
+  return isCancelled || status === 'completed'
+    ? { status: joinDetails(outcome, t('calendar.unpaid', { dueTetri })), tone: 'danger' }
+    : { status: joinDetails(outcome, t('calendar.due', { dueTetri })), tone: 'primary' };
 }
 
-/** Returns the two lines of text and the color with which `entry` appears everywhere. */
-export function describeCalendarEntry(
-  t: TFunction,
-  entry: CalendarEntry,
-): EntryStatus & { title: string } {
-  if (entry.kind === 'block')
-    return { title: t('calendar.block.title'), status: entry.reason, tone: 'neutral' };
-  const customerName = entry.customerName ?? t('common.unnamedPlayer');
+export function formatEntryTitle(t: TFunction, entry: CalendarEntry): string {
+  if (entry.kind === 'block') return t('calendar.block.title');
+  const customerName = formatCustomerName(t, getCustomerContact(entry));
   switch (entry.kind) {
     case 'booking':
-      return {
-        title: joinDetails(
-          customerName,
-          entry.seriesId && t('calendar.series.weekly'),
-          entry.tournamentId && t('calendar.tournament.title'),
-        ),
-        ...describeBookingStatus(t, entry),
-      };
+      return joinDetails(
+        customerName,
+        entry.seriesId && t('calendar.series.weekly'),
+        entry.tournamentId && t('calendar.tournament.title'),
+      );
     case 'lesson':
-      return {
-        title: joinDetails(t('calendar.lesson.title'), customerName),
-        status: entry.title ? t('calendar.lesson.coach', { coachName: entry.title }) : '',
-        tone: 'lesson',
-      };
+      return joinDetails(t('calendar.lesson.title'), customerName);
     case 'tournament':
-      return {
-        title: entry.title ?? t('calendar.tournament.title'),
-        status: t('calendar.tournament.players', {
-          playerCount: entry.playerCount,
-          maxPlayers: entry.maxPlayers,
-        }),
-        tone: 'warning',
-      };
+      return entry.title ?? t('calendar.tournament.title');
   }
 }
 
-/** Returns the third line of `entry` in the grid. A booking's status already names its amount due. */
-export function getCalendarEntryNote(t: TFunction, entry: CalendarEntry): string {
-  if (entry.kind === 'block') return '';
-  if (entry.kind === 'booking') return entry.note;
-  const { kind, dueTetri } = entry;
-  if (dueTetri === 0) return '';
-  return t(kind === 'lesson' ? 'calendar.due' : 'calendar.tournament.due', { dueTetri });
+/** Returns the staff's note on a booking, a lesson's coach, or a tournament's player count. */
+export function formatEntryNote(t: TFunction, entry: CalendarEntry): string {
+  switch (entry.kind) {
+    case 'block':
+      return '';
+    case 'booking':
+      return entry.note;
+    case 'lesson':
+      return entry.title ? t('calendar.lesson.coach', { coachName: entry.title }) : '';
+    case 'tournament':
+      return t('calendar.tournament.players', {
+        playerCount: entry.playerCount,
+        maxPlayers: entry.maxPlayers,
+      });
+  }
+}
+
+/** A lesson keeps its own color unless it has ended unpaid. */
+export function describeEntryStatus(t: TFunction, entry: CalendarEntry, nowMs: number): Status {
+  if (entry.kind === 'block') return { status: entry.reason, tone: 'neutral' };
+  const dueTetri = entry.dueTetri - entry.overpaidTetri;
+  const hasEnded = entry.status === 'confirmed' && Date.parse(entry.endsAt) <= nowMs;
+  const { status, tone } = describeOrderStatus(t, {
+    ...entry,
+    dueTetri,
+    status: hasEnded ? 'completed' : entry.status,
+  });
+  if (entry.kind === 'tournament' && tone === 'primary')
+    return { status: t('calendar.tournament.due', { dueTetri }), tone };
+  return { status, tone: entry.kind === 'lesson' && tone !== 'danger' ? 'lesson' : tone };
 }

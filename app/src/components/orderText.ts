@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { CancellationTerms, Order } from '@padel/core/contract/orders.ts';
 import { hasAmount, LEDGER_METHODS, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { isCancellationFree } from '@padel/core/domain/cancellation.ts';
 import type { TFunction } from 'i18next';
@@ -17,8 +17,16 @@ export function sumReturnsByRoute(returns: Order['pendingReturns']) {
     .filter(hasAmount);
 }
 
+export function describeReturns(t: TFunction, returns: Order['pendingReturns']): string {
+  return sumReturnsByRoute(returns)
+    .map(({ route, amountTetri }) =>
+      t('orders.outcome.return', { label: t(`orders.pendingReturn.${route}`), amountTetri }),
+    )
+    .join(' ');
+}
+
 /** Returns what a cancellation by the customer would do at `now`. */
-export function getCustomerCancellation(order: Order, now: Date) {
+export function getCustomerCancellation(order: CancellationTerms, now: Date) {
   const freeCancellationUntil = new Date(order.freeCancellationUntil);
   const isFree = isCancellationFree({ status: order.status, freeCancellationUntil }, now);
   return { isFree, ...order.cancellationOutcomes[isFree ? 'free' : 'late'] };
@@ -34,9 +42,7 @@ export function describeCancellation(
     feeTetri > 0 ? t('orders.outcome.fee', { feeTetri }) : t('orders.outcome.noFee'),
     keptTetri > 0 && t('orders.outcome.kept', { keptTetri }),
     dueTetri > 0 && t('orders.outcome.due', { dueTetri }),
-    ...sumReturnsByRoute(returns).map(({ route, amountTetri }) =>
-      t('orders.outcome.return', { label: t(`orders.pendingReturn.${route}`), amountTetri }),
-    ),
+    describeReturns(t, returns),
   ]
     .filter(Boolean)
     .join(' ');

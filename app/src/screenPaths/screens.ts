@@ -112,7 +112,7 @@ const SCREEN_TABLE = {
   ClubConsole: {
     path: 'clubs/:clubId/console',
     access: 'user',
-    query: ['section', 'date', 'bookingId'],
+    query: ['section', 'date', 'bookingId', 'customerId', 'orderId'],
     isFullWindow: true,
   },
   CoachConsole: { path: 'coach', access: 'user', query: ['section'], isFullWindow: true },

@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
 import { MAX_SERIES_WEEKS, MAX_STAFF_BOOKING_MINUTES } from '../domain/staffBookings.ts';
 import { CourtSummary } from './clubs.ts';
-import { OrderCustomer, OrderState, ProviderCancellation } from './orders.ts';
+import { CancellationTerms, OrderCustomer, OrderState, ProviderCancellation } from './orders.ts';
 import {
   AmountTetri,
   FreeText,
@@ -35,7 +35,7 @@ export const BookingEntry = OrderState.merge(OrderCustomer).merge({
 export type BookingEntry = typeof BookingEntry.infer;
 
 const BookingHistoryEntry = type({
-  /** The key of a text under `calendar.history`, which interpolates `params`. */
+  /** A desk payment or return, or the key of a text under `calendar.history`, which interpolates `params`. */
   action: type.enumerated(
     'bookedInApp',
     'bookedByStaff',
@@ -67,6 +67,8 @@ const ClubBookingDetails = BookingEntry.merge({
   /** The customer's other past bookings at this club. Null if nothing identifies the customer. */
   attendance: type({ bookingCount: 'number', noShowCount: 'number' }).or('null'),
   history: BookingHistoryEntry.array(),
+  /** The other bookings that a cancellation with the scope `following` would cancel. */
+  laterWeeks: CancellationTerms.array(),
 });
 export type ClubBookingDetails = typeof ClubBookingDetails.infer;
 
@@ -124,6 +126,8 @@ export const clubBookingRoutes = {
   'PATCH /clubs/:clubId/bookings/:bookingId': {
     summary: 'Moves, extends, shortens or edits a confirmed booking, and notifies the player',
     body: BookingFields.partial().merge({
+      /** Null gives the booking to the typed customer, and leaves its present record as it is. */
+      'customerId?': Id.or('null'),
       /** The price of the added time, whereas `priceTetri` is the new total. */
       'extensionPriceTetri?': AmountTetri,
     }),

@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import { LIMITS } from '../limits.ts';
 import { BookingEntry, clubBookingRoutes } from './clubBookings.ts';
 import { ClubKind, CourtSummary } from './clubs.ts';
-import { OrderCustomer, ProviderCancellation } from './orders.ts';
+import { OrderCustomer, OrderStatus, PendingReturn, ProviderCancellation } from './orders.ts';
 import { FreeText, GridMinute, Id, Instant, LocalDate, QueryInteger } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
@@ -18,6 +18,8 @@ const CourtTime = type({
 /** The customer is the student or the organiser. The amounts due and overpaid are the whole order's. */
 const LessonOrTournamentEntry = CourtTime.merge(OrderCustomer).merge({
   kind: "'lesson' | 'tournament'",
+  status: OrderStatus,
+  isNoShow: 'boolean',
   dueTetri: 'number',
   overpaidTetri: 'number',
   deskPaidTetri: 'number',
@@ -57,6 +59,8 @@ const Cancellation = type({
   courtName: 'string',
   /** No push or Telegram message is known to reach the customer. True for every unlinked record. */
   needsCall: 'boolean',
+  /** What has yet to go back once the order is cancelled. */
+  returns: PendingReturn.array(),
 });
 export type Cancellation = typeof Cancellation.infer;
 

@@ -38,6 +38,16 @@ export const customerRoutes = {
     body: type({ text: ShortText.default(''), 'isBanned?': 'boolean' }),
     response: definePage(CustomerSummary),
   },
+  'GET /clubs/:clubId/customer-totals': {
+    summary:
+      'The numbers of listed and banned customers, and the sums that are unpaid and to return',
+    response: type({
+      customerCount: 'number',
+      bannedCount: 'number',
+      unpaidTetri: 'number',
+      overpaidTetri: 'number',
+    }),
+  },
   'GET /clubs/:clubId/customers/:customerId': {
     summary: "A customer's record",
     response: Customer,

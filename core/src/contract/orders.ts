@@ -54,7 +54,7 @@ const LedgerMethodSchema = type.enumerated(...LEDGER_METHODS);
 const ReceiverSchema = type.enumerated(...RECEIVERS);
 
 /** Card money returns by itself. The club or the coach records the return of what they received. */
-const PendingReturn = type({
+export const PendingReturn = type({
   method: LedgerMethodSchema,
   receivedBy: ReceiverSchema,
   amountTetri: 'number',
@@ -132,6 +132,13 @@ const Order = OrderSummary.merge({
   cancellationOutcomes: { free: CancellationOutcome, late: CancellationOutcome },
 });
 export type Order = typeof Order.infer;
+
+export const CancellationTerms = Order.pick(
+  'status',
+  'freeCancellationUntil',
+  'cancellationOutcomes',
+);
+export type CancellationTerms = typeof CancellationTerms.infer;
 
 /** If a given expectation no longer holds, nothing is cancelled. */
 export const CancellationExpectations = type({

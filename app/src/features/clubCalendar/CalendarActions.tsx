@@ -39,7 +39,7 @@ export function CalendarActions({ isCompact, onOpenForm }: CalendarActionsProps)
     <Row gap={0}>
       <IconButton
         icon={Search}
-        label={t('calendar.customers.search')}
+        label={t('customers.search')}
         onPress={() => updateParams({ section: 'customers' })}
       />
       <IconButton {...courtBlockAction} />

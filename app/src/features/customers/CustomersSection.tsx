@@ -1,96 +1,108 @@
-import { formatPhone, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
-import SearchX from 'lucide-react-native/icons/search-x';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiList } from '../../api/useApiList';
-import { describeCalendarEntry } from '../../components/calendarEntryText';
+import { useOrder } from '../../api/useOrder';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
-import { Badge } from '../../ui/Badge';
-import { QueryPlaceholder } from '../../ui/feedback/QueryView';
-import { EmptyState } from '../../ui/feedback/StateViews';
+import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields/TextField';
 import { useSearchField } from '../../ui/fields/useSearchField';
 import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
-import { ListCard, ListRow } from '../../ui/layout/List';
-import { ShowMoreButton } from '../../ui/layout/ShowMoreButton';
+import { Row } from '../../ui/layout/Layout';
 import { useIsWide } from '../../ui/theme';
-import { useFormat } from '../../ui/useFormat';
-import { BannedPlayers } from './BannedPlayers';
-import { OverpaidReservations } from './OverpaidReservations';
+import { OrderPanel } from '../orders/desk/OrderPanel';
+import { type CustomerFilter, CustomerFilters } from './CustomerFilters';
+import { CustomerList, UnsettledOrderList } from './CustomerLists';
+import { CustomerPanel } from './panel/CustomerPanel';
 
 type Params = ScreenProps<'ClubConsole'>;
 
-function BookingResultRow({ booking }: { booking: ClubBooking }) {
+function SelectedOrderPanel({ clubId, orderId }: { clubId: string; orderId: string }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
   const updateParams = useParamsUpdater<Params>();
-  const { title, status, tone } = describeCalendarEntry(t, booking);
+  const query = useOrder(orderId, clubId);
+  const order = query.data;
+  const bookingId = order?.kind === 'booking' ? orderId : undefined;
+  // The calendar opens a cancelled booking, but no cancelled lesson or tournament.
+  const isInCalendar = bookingId !== undefined || order?.status !== 'cancelled';
   return (
-    <ListRow
-      label={title}
-      isStrong
-      description={joinDetails(
-        formatDate(booking.startsAt, 'shortWithYear'),
-        formatTimeRange(booking),
-        booking.court.name,
-        booking.customerPhone && formatPhone(booking.customerPhone),
+    <OrderPanel clubId={clubId} query={query} onClose={() => updateParams({ orderId: undefined })}>
+      {isInCalendar && (
+        <Button
+          icon={CalendarDays}
+          label={t('customers.openInCalendar')}
+          onPress={() =>
+            updateParams({
+              section: 'calendar',
+              date: order?.date,
+              bookingId,
+              orderId: undefined,
+              customerId: undefined,
+            })
+          }
+        />
       )}
-      badge={<Badge label={status} tone={tone} />}
-      onPress={() =>
-        updateParams({ section: 'calendar', date: booking.date, bookingId: booking.id })
-      }
-    />
+    </OrderPanel>
   );
 }
 
-function SearchResults({ clubId, customer }: { clubId: string; customer: string }) {
-  const { t } = useTranslation();
-  const query = useApiList(
-    'GET /clubs/:clubId/bookings',
-    { params: { clubId }, query: { customer } },
-    { channel: `club:${clubId}` },
-  );
-  if (!query.data) return <QueryPlaceholder query={query} />;
-  const { items } = query.data;
-  if (items.length === 0)
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('calendar.customers.empty')}
-        message={t('calendar.customers.emptyHint')}
-      />
-    );
-  return (
-    <>
-      <ListCard>
-        {items.map((booking) => (
-          <BookingResultRow key={booking.id} booking={booking} />
-        ))}
-      </ListCard>
-      <ShowMoreButton query={query} variant="secondary" />
-    </>
-  );
-}
-
-export function CustomersSection({ clubId }: Params) {
+export function CustomersSection({ clubId, customerId, orderId }: Params) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const updateParams = useParamsUpdater<Params>();
-  const { searchText: customer, searchField } = useSearchField(t('calendar.customers.search'));
+  const [filter, setFilter] = useState<CustomerFilter>('all');
+  const { searchText, searchField } = useSearchField(t('customers.search'));
+  const isOrderList = filter === 'unpaid' || filter === 'overpaid';
+
+  function changeText(text: string) {
+    searchField.onChange(text);
+    if (isOrderList) setFilter('all');
+  }
+
+  function changeFilter(newFilter: CustomerFilter) {
+    searchField.onChange('');
+    setFilter(newFilter);
+  }
   return (
-    <ConsoleScreen
-      title={t('calendar.customers.title')}
-      onBack={isWide ? null : () => updateParams({ section: 'calendar' })}
-    >
-      <TextField {...searchField} placeholder={t('calendar.customers.placeholder')} autoFocus />
-      {customer ? (
-        <SearchResults clubId={clubId} customer={customer} />
-      ) : (
-        <>
-          <OverpaidReservations clubId={clubId} />
-          <BannedPlayers clubId={clubId} />
-        </>
-      )}
-    </ConsoleScreen>
+    <Row gap={0} align="stretch" isFlexible>
+      <ConsoleScreen
+        title={t('customers.title')}
+        onBack={isWide ? null : () => updateParams({ section: 'calendar' })}
+      >
+        <TextField
+          {...searchField}
+          onChange={changeText}
+          placeholder={t('customers.searchPlaceholder')}
+          autoFocus={isWide && !customerId && !orderId}
+        />
+        <CustomerFilters clubId={clubId} value={filter} onChange={changeFilter} />
+        {isOrderList ? (
+          <UnsettledOrderList
+            clubId={clubId}
+            balanceStatus={filter}
+            selectedId={orderId}
+            onSelect={({ id }) => updateParams({ orderId: id, customerId: undefined })}
+          />
+        ) : (
+          <CustomerList
+            clubId={clubId}
+            text={searchText}
+            isBanned={filter === 'banned' || undefined}
+            selectedId={customerId}
+            onSelect={({ id }) => updateParams({ customerId: id, orderId: undefined })}
+          />
+        )}
+      </ConsoleScreen>
+      {orderId ? <SelectedOrderPanel key={orderId} clubId={clubId} orderId={orderId} /> : null}
+      {customerId && !orderId ? (
+        <CustomerPanel
+          key={customerId}
+          clubId={clubId}
+          customerId={customerId}
+          onOpenOrder={({ id }) => updateParams({ orderId: id })}
+          onClose={() => updateParams({ customerId: undefined })}
+        />
+      ) : null}
+    </Row>
   );
 }

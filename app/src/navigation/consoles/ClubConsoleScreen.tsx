@@ -67,7 +67,7 @@ export const CLUB_CONSOLE_SECTIONS: readonly ConsoleSection<SectionProps>[] = [
   {
     name: 'customers',
     icon: UserSearch,
-    labelKey: 'calendar.customers.title',
+    labelKey: 'customers.title',
     component: CustomersSection,
   },
   { name: 'reports', icon: ChartColumn, labelKey: 'clubReport.title', component: ReportSection },

@@ -135,6 +135,13 @@ export default {
       bookingHorizonDays: 'Days ahead that players can book',
       freeCancellationHours: 'Free cancellation, hours before the start',
       maxUnpaidBookings: 'Unpaid bookings per player',
+      chargesLateCancellations: 'Charge late cancellations and no-shows',
+      lateFee: {
+        price: 'The customer owes the whole price of the court, even if they have not paid yet.',
+        paid: 'The club keeps only what the customer has already paid.',
+      },
+      yes: 'Yes',
+      no: 'No',
       hint: 'Existing bookings keep their terms.',
     },
     photos: {

@@ -55,7 +55,6 @@ export default {
     booked: 'Забронировано: {{courtName}}, {{startsAt, dateAndTime}}',
     customerName: 'Имя клиента',
     optionalPhone: 'Телефон (необязательно)',
-    phone: 'Телефон',
     court: 'Корт',
     start: 'Начало',
     note: 'Заметка для персонала',
@@ -64,9 +63,6 @@ export default {
     paid: 'Оплачено',
     noShow: 'Неявка',
     clearNoShow: 'Снять неявку',
-    pastNoShows: 'Прошлые неявки',
-    noShowShare: '{{noShowCount}} из {{bookingCount}}',
-    courtPrice: 'Цена корта',
     methods: {
       cash: 'Наличные',
       terminal: 'Терминал',
@@ -75,29 +71,14 @@ export default {
     move: {
       title: 'Перенести',
       submit: 'Перенести на {{timeRange}}',
-      hint: 'При переносе цена сохраняется. Добавленное время оплачивается в клубе. Игрок, бронировавший в приложении, получит уведомление.',
+      hint: 'При переносе цена сохраняется. Клиент, связанный с приложением, получит уведомление.',
     },
     extend: {
       title: 'Продлить',
       submit: 'Изменить на {{timeRange}}',
-      hint: 'Добавленное время считается по таблице цен и оплачивается в клубе.',
-    },
-    payment: {
-      method: 'Способ оплаты',
-      amount: 'Сумма',
-      enterAmount: 'Введите сумму',
-      markPaid: 'Принять {{dueTetri, price}}',
-      paidAtDesk: 'Оплачено в клубе',
-      overpaid: 'Клиенту нужно вернуть {{overpaidTetri, price}}, оплаченные в клубе.',
-      part: {
-        title: 'Часть суммы',
-        submit: 'Принять {{amountTetri, price}}',
-      },
-      return: {
-        title: 'Вернуть деньги',
-        submit: 'Вернуть {{amountTetri, price}}',
-        hint: 'Так же исправляется оплата, записанная по ошибке.',
-      },
+      hint: 'Добавленное время считается по таблице цен, если не указать другую цену.',
+      price: 'Цена добавленного времени',
+      priceRequired: 'У добавленного времени нет цены в таблице. Укажите её.',
     },
     series: {
       weekly: 'еженедельно',
@@ -114,29 +95,22 @@ export default {
       book_other: 'Забронировать {{count}} недели',
       conflicts: 'Занято или закрыто, будет пропущено: {{skippedDates}}',
       cancel: 'Отменить эту и следующие недели',
-      cancelTitle: 'Отменить эту и все следующие недели?',
       lastGame: 'Последняя игра: {{date, date}}',
     },
     cancellation: {
       notifiesPlayer: 'Корт освободится, игрок получит уведомление.',
       tellCustomer: 'Корт освободится. Убедитесь, что клиент об этом знает.',
-      cardRefund: '{{amountTetri, price}} вернутся на карту.',
       withTournament: 'Турнир, который использует это бронирование, тоже будет отменён.',
     },
     lesson: {
       title: 'Занятие',
       coach: 'Тренер {{coachName}}',
-      customer: 'Ученик',
       cancel: 'Отменить занятие',
-      cancelMessage:
-        'Корт освободится, тренер и ученик получат уведомление, оплата картой вернётся.',
-      paidToCoach:
-        'Ученик заплатил тренеру наличными, включая корт. Плату за корт возьмите у тренера.',
+      cancelMessage: 'Корт освободится, тренер и ученик получат уведомление.',
     },
     tournament: {
       title: 'Турнир',
       players: '{{playerCount}} из {{maxPlayers}} игроков',
-      customer: 'Организатор',
       cancel: 'Отменить турнир',
       cancelMessage: 'Корты освободятся, организатор и игроки получат уведомление.',
       due: 'Всего {{dueTetri, price}} к\u00A0оплате',
@@ -153,11 +127,10 @@ export default {
       confirmTitle_many: 'Отменить {{count}} броней?',
       confirmTitle_other: 'Отменить {{count}} брони?',
       confirmMessage:
-        'Оплаты картой вернутся, игроки сразу получат уведомления. Вы увидите, кому нужно позвонить. Это действие необратимо.',
+        'Игроки сразу получат уведомления. Вы увидите, кому нужно позвонить. Это действие необратимо.',
       chooseCourts: 'Выберите хотя бы один корт',
       startDate: 'Первый день',
       endDate: 'Последний день',
-      reason: 'Причина',
       reasons: {
         rain: 'Дождь',
         maintenance: 'Ремонт',
@@ -166,28 +139,12 @@ export default {
       willCancel: 'Будет отменено',
       toCall: 'Позвоните этим клиентам',
       notified: 'Получили уведомление',
-      noPhone: 'Нет телефона',
       createdBy: 'Закрыто: {{name}}, {{createdAt, dateAndTime}}',
       lift: 'Снова открыть',
       liftOneCourt: 'Или открыть только один корт',
       liftMessage:
         'Оставшееся время снова можно будет бронировать. Отменённые брони не восстановятся.',
       span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',
-    },
-    customers: {
-      title: 'Клиенты',
-      search: 'Поиск бронирований',
-      placeholder: 'Имя или телефон',
-      empty: 'Бронирования не найдены',
-      emptyHint: 'Попробуйте часть имени или последние цифры номера.',
-    },
-    bans: {
-      title: 'Чёрный список',
-      empty: 'Список пуст. Чтобы добавить игрока, откройте его бронирование из приложения.',
-      ban: 'В чёрный список',
-      unban: 'Убрать из чёрного списка',
-      message:
-        'Игрок не сможет бронировать в вашем клубе через приложение. Его текущие брони сохранятся.',
     },
     history: {
       title: 'История',
@@ -199,17 +156,73 @@ export default {
       durationChanged: 'Длительность: {{from}} → {{to}} мин',
       priceChanged: 'Цена: {{from, price}} → {{to, price}}',
       detailsEdited: 'Изменены клиент или заметка',
-      paid: 'Оплачено {{amountTetri, price}}',
-      paymentReturned: 'Возвращено {{amountTetri, price}}',
       noShowMarked: 'Отмечена неявка',
       noShowCleared: 'Неявка снята',
       cancelledByClub: 'Отменено клубом',
       cancelledByCustomer: 'Отменено клиентом',
       notPaidInTime: 'Снято: оплата картой не поступила',
     },
-    returns: {
-      title: 'Деньги к возврату',
-      hint: 'Оплаченные в клубе {{deskPaidTetri, price}} появятся в разделе «Клиенты», в списке «Деньги к возврату».',
+    unpaid: 'Долг {{dueTetri, price}}',
+    changeCustomer: 'Передать другому клиенту',
+    newTotal: 'Новая сумма',
+    legend: {
+      due: 'К оплате',
+      unpaid: 'Прошло и не оплачено',
+    },
+    shorten: {
+      title: 'Сократить',
+      hint: 'Сначала снимается добавленное время. Переплата возвращается тем же способом.',
+    },
+  },
+  desk: {
+    kinds: {
+      booking: 'Корт',
+      lesson: 'Занятие',
+      tournament: 'Турнир',
+    },
+    method: 'Способ оплаты',
+    amount: 'Сумма',
+    enterAmount: 'Введите сумму',
+    reason: 'Причина',
+    otherAmount: 'Другая сумма',
+    maxAmount: 'Не больше {{maxTetri, price}}',
+    toReturn: '{{amountTetri, price}} к\u00A0возврату',
+    otherDebt: 'Долг за другие игры: {{amountTetri, price}}',
+    payment: {
+      cash: 'Принять {{amountTetri, price}} наличными',
+      terminal: 'Принять {{amountTetri, price}} через терминал',
+      transfer: 'Принять {{amountTetri, price}} переводом',
+    },
+    return: {
+      cash: 'Вернуть {{amountTetri, price}} наличными',
+      terminal: 'Вернуть {{amountTetri, price}} через терминал',
+      transfer: 'Вернуть {{amountTetri, price}} переводом',
+    },
+    reversal: {
+      action: 'Отменить запись на {{amountTetri, price}}',
+      title: 'Записано по ошибке?',
+      submit: 'Отменить запись',
+      hint: 'Только если запись не соответствует действительности. Она останется в списке вместе с вашим исправлением.',
+      reasons: {
+        wrongAmount: 'Не та сумма',
+        wrongMethod: 'Не тот способ',
+        wrongOrder: 'Не та бронь',
+      },
+    },
+    waiver: {
+      action: 'Не брать плату {{feeTetri, price}}',
+      title: 'Отменить плату клуба?',
+      message:
+        'Клиент больше не будет её должен. Уже оплаченная часть возвращается тем же способом.',
+    },
+    cancellation: {
+      initiator: 'Кто отменяет',
+      club: 'Отменяет клуб',
+      clubHint: 'Для клиента всегда бесплатно',
+      customer: 'Отменил клиент',
+      customerHint: 'Действуют условия отмены',
+      returnHint:
+        'Пока вы не запишете возврат, сумма видна в разделе «Клиенты», в списке «К возврату».',
     },
   },
 } satisfies Translation<typeof english>;

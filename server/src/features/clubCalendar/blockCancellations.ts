@@ -1,4 +1,5 @@
 import type { Cancellation } from '@padel/core/contract/clubCalendar.ts';
+import { previewCancellation } from '@padel/core/domain/billing/fees.ts';
 import { MAX_BLOCK_DAYS } from '@padel/core/domain/calendarDay.ts';
 import { getDurationMinutes, MINUTES_PER_DAY, type TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Context } from '../../context.ts';
@@ -6,6 +7,7 @@ import { isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { assertHasCourts, type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
 import { selectOrders } from '../orders/orderRows.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { type Reservation, toCalendarEntries } from './calendarEntries.ts';
@@ -105,6 +107,7 @@ export async function toCancellations(
   );
   const entries = allEntries.filter((entry) => entry.kind !== 'block');
   const orders = await selectOrders(context.db)
+    .select(LEDGER_SELECTIONS)
     .where(
       isAnyOf(
         'orders.id',
@@ -117,15 +120,15 @@ export async function toCancellations(
     orders.flatMap(({ userId }) => userId ?? []),
   );
   const userById = new Map(users.map((user) => [user.id, user]));
-  const userByOrderId = new Map(
-    orders.map(({ id, userId }) => [id, userId && userById.get(userId)]),
-  );
+  const orderById = new Map(orders.map((order) => [order.id, order]));
   return entries.map((entry) => {
-    const user = userByOrderId.get(entry.id);
+    const order = orderById.get(entry.id);
+    const user = order?.userId && userById.get(order.userId);
     return {
       entry,
       courtName: getCourt(club, entry.courtId).name,
       needsCall: !user || user.mutedCategories.includes(CATEGORY_BY_KIND[entry.kind]),
+      returns: order ? previewCancellation(order, { ...order, isFree: true }).returns : [],
     };
   });
 }

@@ -73,14 +73,11 @@ export async function changeBookingCustomer(
   const typedPhone = update.customerPhone && normalizePhone(update.customerPhone, 'customerPhone');
   const phone = typedPhone === undefined ? booking.customerPhone : typedPhone;
   const hasSamePhone = phone === booking.customerPhone;
-  if (
-    customerId
-      ? customerId === booking.customerId
-      : hasSamePhone && (name ?? null) === booking.customerName
-  )
-    return false;
+  const canEditRecord = customerId === undefined;
+  const hasSameContact = hasSamePhone && (name ?? null) === booking.customerName;
+  if (canEditRecord ? hasSameContact : customerId === booking.customerId) return false;
 
-  if (!customerId && (hasSamePhone || (await canRenumberRecord(transaction, booking, phone)))) {
+  if (canEditRecord && (hasSamePhone || (await canRenumberRecord(transaction, booking, phone)))) {
     await applyCustomerChange(transaction, staff, booking.customerId, { name, phone });
     return true;
   }

@@ -1,6 +1,7 @@
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { CHARGE_KINDS } from '@padel/core/domain/billing/ledger.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
@@ -45,7 +46,9 @@ async function listLessonOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owne
     return {
       ...toOrderCustomer(row),
       ...getDeskAmounts(row, now),
+      ...deriveOrderStatus(row, now),
       kind: 'lesson',
+      isNoShow: row.isNoShow,
       id: row.id,
       title: row.coach.displayName,
       courtPriceTetri: row.priceTetri - row.coachPriceTetri,
@@ -69,6 +72,7 @@ async function listTournamentOwners({ db, ownerIds, now }: OwnerQuery): Promise<
   return rows.map((row) => ({
     ...row,
     ...getDeskAmounts(row, now),
+    ...deriveOrderStatus(row, now),
     kind: 'tournament',
     title: row.title || null,
   }));

@@ -1,7 +1,6 @@
 import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
 import type { ProviderCancellation } from '@padel/core/contract/orders.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
-import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { runTransaction } from '../../database/transaction.ts';
@@ -14,7 +13,7 @@ import { type CancellationRequest, cancelOrder } from '../orders/cancelOrder.ts'
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
 import { lockOrder, lockOrderIds } from '../orders/orderRows.ts';
 import { revokeTournamentCourts } from '../tournaments/closeTournament.ts';
-import type { ClubBookingRow } from './bookingRows.ts';
+import { type ClubBookingRow, isInRestOfSeries } from './bookingRows.ts';
 import type { Reservation } from './calendarEntries.ts';
 import { getClubBooking } from './readClubBookings.ts';
 import { lockClubBooking, lockLinkedTournament } from './staffLocks.ts';
@@ -40,15 +39,11 @@ export async function cancelReservationOwner(
 /** Sends one message per customer. The expectations of `request` are about the first week. */
 async function cancelFollowingWeeks(
   transaction: Transaction,
-  { id: firstId, seriesId, startsAt }: ClubBookingRow,
+  firstWeek: ClubBookingRow,
   request: CancellationRequest,
 ): Promise<void> {
   const { reason, actorId } = request;
-  const bookingIds = await lockOrderIds(
-    transaction,
-    sql`id in (select id from bookings where series_id = ${seriesId})
-      and starts_at >= ${startsAt} and status = 'confirmed'`,
-  );
+  const bookingIds = await lockOrderIds(transaction, isInRestOfSeries(firstWeek));
   const bookings = await selectBookings(transaction.db)
     .where(isAnyOf('orders.id', bookingIds))
     .orderBy('startsAt')
@@ -58,7 +53,7 @@ async function cancelFollowingWeeks(
   for (const weeks of Map.groupBy(bookings, ({ customerId }) => customerId).values()) {
     for (const [index, booking] of weeks.entries()) {
       await cancelOrder(transaction, booking, {
-        ...(booking.id === firstId && request),
+        ...(booking.id === firstWeek.id && request),
         reason,
         actorId,
         isSilent: true,

@@ -1,6 +1,7 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { hasClubPermission } from '@padel/core/domain/clubRoles.ts';
+import { selectMergedContact } from '@padel/core/domain/customers.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -21,6 +22,7 @@ function lockCustomers({ db }: Transaction, clubId: string, customerIds: readonl
   return db
     .selectFrom('customers')
     .select(['id', 'userId', 'name', 'phone', 'note', 'isTrusted'])
+    .select(sql<boolean>`user_id is not null`.as('isLinked'))
     .select(isPhoneBanned(clubId, sql.ref('customers.phone')).as('isBanned'))
     .where('ownerId', '=', clubId)
     .where(isAnyOf('id', customerIds))
@@ -73,7 +75,7 @@ export function updateCustomer(
   });
 }
 
-/** The merged record keeps its name. It takes the linked record's number, or else its own if it has one. */
+/** The merged record keeps its name. */
 export async function mergeCustomers(
   context: Context,
   staff: Staff,
@@ -92,7 +94,7 @@ export async function mergeCustomers(
     if (!customer || !duplicate) throw createNotFoundError(customer ? 'duplicateId' : 'customerId');
     if (customer.userId && duplicate.userId) throw new ApiError('customers_both_linked');
 
-    const { userId, phone } = duplicate.userId || !customer.phone ? duplicate : customer;
+    const { userId, phone } = selectMergedContact(customer, duplicate);
     await db
       .updateTable('orders')
       .set({ customerId })

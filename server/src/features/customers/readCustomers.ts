@@ -2,12 +2,15 @@ import type { Customer, CustomerSummary } from '@padel/core/contract/customers.t
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
+import { selectValue } from '../../database/expressions.ts';
 import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { HAS_ENTRIES, IS_OVERPAID, isUnpaid } from '../ledger/readLedger.ts';
+import { HAS_CLUB_CHARGE, HAS_ENTRIES, IS_OVERPAID, isUnpaid } from '../ledger/readLedger.ts';
 import { matchesNameOrPhone } from '../users/readUsers.ts';
 import { isPhoneBanned } from './bans.ts';
+
+const AMOUNT_DUE_SUM = sql<number>`coalesce(abs(sum(due_tetri)), 0)`;
 
 function aggregateOrders<Value>(
   aggregate: RawBuilder<Value>,
@@ -17,15 +20,14 @@ function aggregateOrders<Value>(
 }
 
 function selectCustomers(db: Database, clubId: string, now: Date) {
-  const sumAmountsDue = sql<number>`coalesce(abs(sum(due_tetri)), 0)`;
   return db
     .selectFrom('customers')
     .select(['id', 'name', 'phone', 'isTrusted'])
     .select([
       sql<boolean>`user_id is not null`.as('isLinked'),
       isPhoneBanned(clubId, sql.ref('customers.phone')).as('isBanned'),
-      aggregateOrders(sumAmountsDue, isUnpaid(now)).as('unpaidTetri'),
-      aggregateOrders(sumAmountsDue, IS_OVERPAID).as('overpaidTetri'),
+      aggregateOrders(AMOUNT_DUE_SUM, isUnpaid(now)).as('unpaidTetri'),
+      aggregateOrders(AMOUNT_DUE_SUM, IS_OVERPAID).as('overpaidTetri'),
     ])
     .where('ownerId', '=', clubId);
 }
@@ -60,6 +62,33 @@ function isListed(now: Date): RawBuilder<SqlBool> {
   const isRelevant = sql<SqlBool>`count(*) > 1 and customers.name is not null
     or bool_or(due_tetri <> 0 or status <> 'cancelled' and ends_at > ${now})`;
   return sql`(phone is not null or ${aggregateOrders(isRelevant)})`;
+}
+
+export async function getCustomerTotals({ db, clock }: Context, clubId: string) {
+  const now = clock.getTime();
+  const counts = await db
+    .selectFrom('customers')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('customerCount'),
+      fn
+        .countAll<number>()
+        .filterWhere(isPhoneBanned(clubId, sql.ref('customers.phone')))
+        .as('bannedCount'),
+    ])
+    .where('ownerId', '=', clubId)
+    .where(isListed(now))
+    .executeTakeFirstOrThrow();
+  const sumAmountsDue = (condition: Expression<SqlBool>) =>
+    selectValue(
+      db,
+      sql<number>`(select ${AMOUNT_DUE_SUM} from orders
+      where club_id = ${clubId} and ${condition} and ${HAS_CLUB_CHARGE})`,
+    );
+  return {
+    ...counts,
+    unpaidTetri: await sumAmountsDue(isUnpaid(now)),
+    overpaidTetri: await sumAmountsDue(IS_OVERPAID),
+  };
 }
 
 export function searchCustomers(

@@ -1,13 +1,17 @@
 import { defineRoute } from '../../http/defineRoute.ts';
 import { answerLinkRequest, listLinkRequests } from './accountLinks.ts';
 import { mergeCustomers, updateCustomer } from './editCustomers.ts';
-import { getCustomer, searchCustomers } from './readCustomers.ts';
+import { getCustomer, getCustomerTotals, searchCustomers } from './readCustomers.ts';
 
 export const customerRoutes = [
   defineRoute('POST /clubs/:clubId/customer-searches', {
     access: 'serveCustomers',
     handler: ({ context, params, body, query }) =>
       searchCustomers(context, params.clubId, body, query),
+  }),
+  defineRoute('GET /clubs/:clubId/customer-totals', {
+    access: 'serveCustomers',
+    handler: ({ context, params }) => getCustomerTotals(context, params.clubId),
   }),
   defineRoute('GET /clubs/:clubId/customers/:customerId', {
     access: 'serveCustomers',

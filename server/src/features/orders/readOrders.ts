@@ -1,6 +1,11 @@
-import type { Order, OrderQuery, OrderSummary } from '@padel/core/contract/orders.ts';
+import type {
+  CancellationTerms,
+  Order,
+  OrderQuery,
+  OrderSummary,
+} from '@padel/core/contract/orders.ts';
 import { planCancellationCharges, previewCancellation } from '@padel/core/domain/billing/fees.ts';
-import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
+import { computeBalance, type Ledger } from '@padel/core/domain/billing/ledger.ts';
 import { planReturns } from '@padel/core/domain/billing/payments.ts';
 import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
@@ -12,6 +17,7 @@ import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
+import type { OrderRow } from '../../orderHandlers.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 import { HAS_CLUB_CHARGE, IS_OVERPAID, isUnpaid, LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
 import { listTransfers } from '../ledger/transfers.ts';
@@ -55,6 +61,21 @@ function toOrderSummary(row: LedgerRow, now: Date): OrderSummary {
     ...toOrderCustomer(row),
     ...computeBalance(row),
     pendingReturns: planReturns(row),
+  };
+}
+
+export function toCancellationTerms(
+  row: OrderRow & Ledger,
+  { timeZone }: Club,
+  now: Date,
+): CancellationTerms {
+  return {
+    status: deriveOrderStatus(row, now).status,
+    freeCancellationUntil: formatTimestamp(row.freeCancellationUntil, timeZone),
+    cancellationOutcomes: {
+      free: previewCancellation(row, { ...row, isFree: true }),
+      late: previewCancellation(row, { ...row, isFree: false }),
+    },
   };
 }
 
@@ -112,11 +133,7 @@ export async function getOrder(
       .map(({ payerId, amountTetri }) => ({ userId: payerId, amountTetri: -amountTetri })),
     payment: payment && { ...payment, checkoutUrl: canUseCheckout ? payment.checkoutUrl : null },
     holdExpiresAt: holdExpiresAt && holdExpiresAt > now ? formatInstant(holdExpiresAt) : null,
-    freeCancellationUntil: formatInstant(row.freeCancellationUntil),
-    cancellationOutcomes: {
-      free: previewCancellation(row, { ...row, isFree: true }),
-      late: previewCancellation(row, { ...row, isFree: false }),
-    },
+    ...toCancellationTerms(row, row.club, now),
   };
 }
 

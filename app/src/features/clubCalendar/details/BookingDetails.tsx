@@ -1,79 +1,97 @@
 import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
-import { formatTimeRange } from '@padel/core/i18n/format.ts';
+import type { Order } from '@padel/core/contract/orders.ts';
+import { isMovable } from '@padel/core/domain/staffBookings.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
+import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { describeCalendarEntry } from '../../../components/calendarEntryText';
-import { PhoneRow } from '../../../components/PhoneLink';
-import { Badge } from '../../../ui/Badge';
+import { useOrder } from '../../../api/useOrder';
+import { useNow } from '../../../state/serverTime';
+import { Button, IconButton } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
-import { QueryView } from '../../../ui/feedback/QueryView';
-import { Stack } from '../../../ui/layout/Layout';
-import { DetailRow } from '../../../ui/layout/List';
-import { SidePanel } from '../../../ui/layout/SidePanel';
-import { useFormat } from '../../../ui/useFormat';
-import { BanButton } from '../../customers/BanButton';
-import { DeskPaymentControls } from '../../payments/desk/DeskPaymentControls';
-import { PaymentRow } from '../../payments/PaymentRow';
+import { ButtonRow } from '../../../ui/layout/ButtonRow';
+import { OrderPanel } from '../../orders/desk/OrderPanel';
+import { EditBookingSheet } from '../forms/EditBookingSheet';
 import { BookingHistory } from './BookingHistory';
+import { CancelBookingButton } from './CancelBookingButton';
 import type { DetailsProps } from './DetailsProps';
-import { StaffActions } from './StaffActions';
+import { RescheduleButtons } from './RescheduleButtons';
 
-function BookingFacts({ booking }: { booking: ClubBookingDetails }) {
+type BookingProps = { booking: ClubBookingDetails; order: Order };
+
+function EditBookingButton(props: BookingProps) {
   const { t } = useTranslation();
-  const { formatDay, formatPrice } = useFormat();
-  const { status, tone } = describeCalendarEntry(t, booking);
-  const { payment, deskPaidTetri, attendance, note } = booking;
+  const [isOpen, setIsOpen] = useState(false);
   return (
-    <Stack gap={8}>
-      <Badge label={status} tone={tone} />
-      <DetailRow label={formatDay(booking.startsAt)} value={formatTimeRange(booking)} />
-      <DetailRow label={t('calendar.court')} value={booking.court.name} />
-      <PhoneRow phone={booking.customerPhone} />
-      <DetailRow label={t('common.price')} value={formatPrice(booking.priceTetri)} />
-      {payment && <PaymentRow payment={payment} />}
-      {deskPaidTetri > 0 && (
-        <DetailRow label={t('calendar.payment.paidAtDesk')} value={formatPrice(deskPaidTetri)} />
-      )}
-      {attendance && attendance.bookingCount > 0 && (
-        <DetailRow
-          label={t('calendar.pastNoShows')}
-          value={t('calendar.noShowShare', attendance)}
-          color={attendance.noShowCount > 0 ? 'danger' : 'text'}
-        />
-      )}
-      {note ? <Notice tone="warning" icon={StickyNote} message={note} /> : null}
-    </Stack>
+    <>
+      <IconButton icon={Pencil} label={t('calendar.edit')} onPress={() => setIsOpen(true)} />
+      {isOpen && <EditBookingSheet {...props} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function NoShowButton({ order: { clubId, id: bookingId, isNoShow } }: { order: Order }) {
+  const { t } = useTranslation();
+  const noShow = useApiMutation('PUT /clubs/:clubId/bookings/:bookingId/no-show');
+  return (
+    <Button
+      label={t(isNoShow ? 'calendar.clearNoShow' : 'calendar.noShow')}
+      isPending={noShow.isPending}
+      onPress={() =>
+        noShow.sendRequest({ params: { clubId, bookingId }, body: { isNoShow: !isNoShow } })
+      }
+    />
   );
 }
 
 export function BookingDetails({ day, id, onClose }: DetailsProps) {
   const { t } = useTranslation();
+  const nowMs = useNow();
   const { clubId } = day;
-  const query = useApiQuery(
+  const orderQuery = useOrder(id, clubId);
+  const bookingQuery = useApiQuery(
     'GET /clubs/:clubId/bookings/:bookingId',
     { params: { clubId, bookingId: id } },
     { channel: `club:${clubId}` },
   );
-  const title = query.data ? describeCalendarEntry(t, query.data).title : t('bookings.title');
+  const order = orderQuery.data;
+  const booking = bookingQuery.data;
+  const panel = {
+    clubId,
+    onClose,
+    query: booking ? orderQuery : { ...bookingQuery, data: undefined },
+  };
+  if (!booking || !order) return <OrderPanel {...panel} />;
+
+  const { status, seriesId, note } = booking;
+  const isConfirmed = status === 'confirmed' || status === 'completed';
   return (
-    <SidePanel title={title} onClose={onClose}>
-      <QueryView query={query} cardCount={2}>
-        {(booking) => (
-          <>
-            <BookingFacts booking={booking} />
-            <DeskPaymentControls clubId={clubId} entry={booking} history={booking.history} />
-            {booking.status !== 'cancelled' && <StaffActions day={day} booking={booking} />}
-            <BookingHistory history={booking.history} />
-            {booking.customerId && (
-              <BanButton
-                clubId={clubId}
-                player={{ id: booking.customerId, displayName: booking.customerName }}
-              />
-            )}
-          </>
-        )}
-      </QueryView>
-    </SidePanel>
+    <OrderPanel
+      {...panel}
+      caption={joinDetails(
+        booking.court.name,
+        seriesId && t('calendar.series.weekly'),
+        booking.tournamentId && t('calendar.tournament.title'),
+      )}
+      headerActions={isConfirmed && <EditBookingButton booking={booking} order={order} />}
+      details={
+        <>
+          {note ? <Notice tone="warning" icon={StickyNote} message={note} /> : null}
+          {isMovable(booking) && <RescheduleButtons day={day} booking={booking} />}
+        </>
+      }
+    >
+      {status !== 'cancelled' && (
+        <ButtonRow>
+          {isConfirmed && Date.parse(booking.startsAt) <= nowMs && <NoShowButton order={order} />}
+          <CancelBookingButton booking={booking} order={order} scope="single" />
+          {seriesId && <CancelBookingButton booking={booking} order={order} scope="following" />}
+        </ButtonRow>
+      )}
+      <BookingHistory history={booking.history} />
+    </OrderPanel>
   );
 }

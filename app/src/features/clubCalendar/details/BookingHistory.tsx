@@ -1,26 +1,20 @@
 import type { BookingHistoryEntry } from '@padel/core/contract/clubBookings.ts';
-import { DESK_PAYMENT_METHODS, parseEnum } from '@padel/core/enums.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Section, Stack } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 
+/** Omits payments and returns, which the order's lines show. */
 export function BookingHistory({ history }: { history: readonly BookingHistoryEntry[] }) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
   return (
     <Section title={t('calendar.history.title')}>
-      {history.map(({ action, params, actor, createdAt }, index) => {
-        const method = parseEnum(DESK_PAYMENT_METHODS, String(params.method));
-        return (
+      {history.map(({ action, params, actor, createdAt }, index) =>
+        action === 'paid' || action === 'paymentReturned' ? null : (
           <Stack key={index} gap={0}>
-            <Text variant="caption">
-              {joinDetails(
-                t(`calendar.history.${action}`, { replace: params }),
-                method && t(`calendar.methods.${method}`),
-              )}
-            </Text>
+            <Text variant="caption">{t(`calendar.history.${action}`, { replace: params })}</Text>
             <Text variant="caption" color="textMuted">
               {joinDetails(
                 t('common.dateAndTime', { timestamp: createdAt }),
@@ -28,8 +22,8 @@ export function BookingHistory({ history }: { history: readonly BookingHistoryEn
               )}
             </Text>
           </Stack>
-        );
-      })}
+        ),
+      )}
     </Section>
   );
 }

@@ -1,52 +1,35 @@
-import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
+import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
+import type { Order } from '@padel/core/contract/orders.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { confirmAction } from '../../../state/overlays';
-import { Button } from '../../../ui/Button';
+import { useCustomer } from '../../../api/useCustomer';
+import { DeskCancellation } from '../../orders/desk/DeskCancellation';
 
 type CancelBookingButtonProps = {
-  clubId: string;
-  booking: BookingEntry;
+  booking: ClubBookingDetails;
+  order: Order;
   scope: 'single' | 'following';
 };
 
-export function CancelBookingButton({ clubId, booking, scope }: CancelBookingButtonProps) {
+export function CancelBookingButton({ booking, order, scope }: CancelBookingButtonProps) {
   const { t } = useTranslation();
-  const cancellation = useApiMutation('POST /clubs/:clubId/bookings/:bookingId/cancellation');
-  const label = t(scope === 'single' ? 'bookings.cancel' : 'calendar.series.cancel');
-
-  async function cancelBooking() {
-    const { payment, deskPaidTetri } = booking;
-    const consequences = [
-      booking.tournamentId && t('calendar.cancellation.withTournament'),
-      t(
-        booking.customerId
-          ? 'calendar.cancellation.notifiesPlayer'
-          : 'calendar.cancellation.tellCustomer',
-      ),
-      payment?.status === 'paid' &&
-        t('calendar.cancellation.cardRefund', { amountTetri: payment.amountTetri }),
-      deskPaidTetri > 0 && t('calendar.payment.overpaid', { overpaidTetri: deskPaidTetri }),
-    ];
-    const isConfirmed = await confirmAction({
-      title: t(scope === 'single' ? 'bookings.cancelTitle' : 'calendar.series.cancelTitle'),
-      message: consequences.filter(Boolean).join(' '),
-      confirmLabel: label,
-      dismissLabel: t('bookings.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      await cancellation.sendRequest({
-        params: { clubId, bookingId: booking.id },
-        body: { scope },
-      });
-  }
+  const cancellation = useApiMutation('POST /clubs/:clubId/bookings/:bookingId/cancellation', {
+    isErrorInline: true,
+  });
+  const isLinked = useCustomer(order.clubId, order.customerId).data?.isLinked;
+  const params = { clubId: order.clubId, bookingId: booking.id };
+  const consequences = [
+    booking.tournamentId && t('calendar.cancellation.withTournament'),
+    t(isLinked ? 'calendar.cancellation.notifiesPlayer' : 'calendar.cancellation.tellCustomer'),
+  ];
   return (
-    <Button
-      variant="secondaryDestructive"
-      label={label}
-      isPending={cancellation.isPending}
-      onPress={cancelBooking}
+    <DeskCancellation
+      label={t(scope === 'single' ? 'bookings.cancel' : 'calendar.series.cancel')}
+      message={consequences.filter(Boolean).join(' ')}
+      order={order}
+      laterOrders={scope === 'following' ? booking.laterWeeks : undefined}
+      mutation={cancellation}
+      onConfirm={(body) => cancellation.sendRequest({ params, body: { ...body, scope } })}
     />
   );
 }

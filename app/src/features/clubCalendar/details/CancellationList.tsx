@@ -1,7 +1,8 @@
 import type { Cancellation } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { describeCalendarEntry } from '../../../components/calendarEntryText';
+import { formatEntryTitle } from '../../../components/calendarEntryText';
+import { describeReturns } from '../../../components/orderText';
 import { PhoneLink } from '../../../components/PhoneLink';
 import { Section } from '../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../ui/layout/List';
@@ -18,28 +19,27 @@ export function CancellationList({ title, cancellations, hasPhoneLinks }: Cancel
   const { formatDay, formatPrice } = useFormat();
   if (cancellations.length === 0) return null;
 
-  function describePayments(entry: Cancellation['entry']): string {
-    const payment = entry.kind === 'booking' && entry.payment;
-    const { deskPaidTetri } = entry;
-    return joinDetails(
-      payment && `${t(`payments.statuses.${payment.status}`)}: ${formatPrice(payment.amountTetri)}`,
-      deskPaidTetri > 0 && `${t('calendar.payment.paidAtDesk')}: ${formatPrice(deskPaidTetri)}`,
+  function describeRefund(entry: Cancellation['entry']) {
+    const payment = entry.kind === 'booking' && entry.status === 'cancelled' && entry.payment;
+    return (
+      payment && `${t(`payments.statuses.${payment.status}`)}: ${formatPrice(payment.amountTetri)}`
     );
   }
   return (
     <Section title={title}>
       <ListCard role="group" aria-label={title}>
-        {cancellations.map(({ entry, courtName }) => (
+        {cancellations.map(({ entry, courtName, returns }) => (
           <ListRow
             key={entry.id}
-            label={describeCalendarEntry(t, entry).title}
+            label={formatEntryTitle(t, entry)}
             isStrong
             description={joinDetails(
               formatDay(entry.startsAt),
               formatTimeRange(entry),
               courtName,
-              describePayments(entry),
-              hasPhoneLinks && !entry.customerPhone && t('calendar.block.noPhone'),
+              describeRefund(entry),
+              hasPhoneLinks && !entry.customerPhone && t('customers.noPhone'),
+              describeReturns(t, returns),
             )}
             badge={
               hasPhoneLinks && entry.customerPhone && <PhoneLink phone={entry.customerPhone} />

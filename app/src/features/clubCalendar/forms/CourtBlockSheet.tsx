@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { translateError } from '../../../api/RequestError';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
+import { describeReturns } from '../../../components/orderText';
 import { confirmAction } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
 import { Notice } from '../../../ui/feedback/Notice';
-import { Chip } from '../../../ui/fields/Chip';
 import { SelectAllField } from '../../../ui/fields/SelectAllField';
-import { TextField } from '../../../ui/fields/TextField';
-import { Row } from '../../../ui/layout/Layout';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { ReasonField } from '../../orders/desk/ReasonField';
 import { CancellationList } from '../details/CancellationList';
 import { getCurrentRowIndex, getRowMinute } from '../grid/gridLayout';
 import { DateTimeFields } from './SlotFields';
@@ -67,9 +66,13 @@ export function CourtBlockSheet({ day, onClose, onCreated }: CourtBlockSheetProp
     courtIds.length > 0 ? error && translateError(error) : t('calendar.block.chooseCourts');
 
   async function createCourtBlock() {
+    const returnsText = describeReturns(
+      t,
+      cancellations.flatMap(({ returns }) => returns),
+    );
     const confirmation = {
       title: t('calendar.block.confirmTitle', { count: cancellationCount }),
-      message: t('calendar.block.confirmMessage'),
+      message: [returnsText, t('calendar.block.confirmMessage')].filter(Boolean).join(' '),
       confirmLabel: label,
       isDestructive: true,
     };
@@ -118,17 +121,10 @@ export function CourtBlockSheet({ day, onClose, onCreated }: CourtBlockSheetProp
         date={{ label: t('calendar.block.endDate'), ...form.bindField('endDate') }}
         time={{ label: t('common.until'), ...form.bindField('endMinute') }}
       />
-      <TextField {...form.bindField('reason')} label={t('calendar.block.reason')} />
-      <Row isWrapping>
-        {COMMON_REASONS.map((name) => t(`calendar.block.reasons.${name}`)).map((text) => (
-          <Chip
-            key={text}
-            label={text}
-            isSelected={reason === text}
-            onPress={() => form.updateValues({ reason: text })}
-          />
-        ))}
-      </Row>
+      <ReasonField
+        {...form.bindField('reason')}
+        commonReasons={COMMON_REASONS.map((name) => t(`calendar.block.reasons.${name}`))}
+      />
       <Notice
         title={preview && t('calendar.block.span', preview)}
         message={t('calendar.block.hint')}

@@ -3,13 +3,15 @@ import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { pickChangedValues } from '../../../api/pickChangedValues';
 import { useForm } from '../../../api/useForm';
-import { describeCalendarEntry } from '../../../components/calendarEntryText';
+import { formatEntryTitle } from '../../../components/calendarEntryText';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
-import { FieldPair } from '../../../ui/fields/FieldPair';
 import { MoneyField } from '../../../ui/fields/MoneyField';
+import { DetailRow } from '../../../ui/layout/List';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
@@ -18,11 +20,15 @@ import type { Cell } from '../grid/gridLayout';
 import { DurationField, SlotFields } from './SlotFields';
 import { useStaffQuote } from './useStaffQuote';
 
+const INITIAL_ADDED_MINUTES = { move: 0, extend: GRID_STEP_MINUTES, shorten: -GRID_STEP_MINUTES };
+
+/** `extend` and `shorten` change only the duration. */
+export type MoveMode = keyof typeof INITIAL_ADDED_MINUTES;
+
 type MoveBookingSheetProps = {
   day: CalendarDay;
   booking: BookingEntry;
-  /** `extend` shows only the duration, and starts half an hour longer. */
-  mode: 'move' | 'extend';
+  mode: MoveMode;
   target: Cell;
   onClose: () => void;
 };
@@ -32,74 +38,110 @@ export function MoveBookingSheet({ day, booking, mode, target, onClose }: MoveBo
   const { formatDay, formatPrice } = useFormat();
   const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   const currentMinutes = (Date.parse(booking.endsAt) - Date.parse(booking.startsAt)) / MINUTE_MS;
-  const initialValues = {
+  const [initialSpan] = useState({ ...booking, durationMinutes: currentMinutes });
+  const [initialValues] = useState({
     ...target,
-    durationMinutes: currentMinutes + (mode === 'extend' ? GRID_STEP_MINUTES : 0),
-    priceTetri: undefined as number | undefined,
-  };
+    durationMinutes: currentMinutes + INITIAL_ADDED_MINUTES[mode],
+    extensionPriceTetri: undefined as number | undefined,
+  });
   const form = useForm('PATCH /clubs/:clubId/bookings/:bookingId', initialValues, {
     onSuccess: ({ date }) => {
       onClose();
       if (date !== day.date) updateParams({ date });
     },
   });
-  const quote = useStaffQuote(day.clubId, { ...form.values, movedBookingId: booking.id });
-  const { first, priceTetri = booking.priceTetri } = quote;
-  const court = day.courts.find(({ id }) => id === booking.courtId);
 
+  // What this form has not changed follows the booking, which a colleague may change meanwhile.
+  const isMove = mode === 'move';
+  const { courtId, date, startMinute } = isMove ? form.values : target;
+  const durationChange = pickChangedValues(
+    { durationMinutes: form.values.durationMinutes },
+    initialSpan,
+  );
+  const { durationMinutes = currentMinutes } = durationChange;
+  const isExtension = durationMinutes > currentMinutes;
+  const extensionPriceTetri = isExtension ? form.values.extensionPriceTetri : undefined;
+  const quote = useStaffQuote(day.clubId, {
+    courtId,
+    date,
+    startMinute,
+    durationMinutes,
+    priceTetri:
+      extensionPriceTetri === undefined ? undefined : booking.priceTetri + extensionPriceTetri,
+    movedBookingId: booking.id,
+  });
+  const { first, listPriceTetri, priceTetri = booking.priceTetri } = quote;
+
+  async function saveBooking() {
+    if (!first) return;
+    const startChange =
+      isMove && pickChangedValues({ courtId, startsAt: first.startsAt }, initialSpan);
+    await form.submitForm({
+      params: { clubId: day.clubId, bookingId: booking.id },
+      body: { ...startChange, ...durationChange, extensionPriceTetri },
+    });
+  }
+  const title = t(`calendar.${mode}.title`);
   const label = first
     ? joinDetails(
-        t(`calendar.${mode}.submit`, { timeRange: formatTimeRange(first) }),
+        t(isMove ? 'calendar.move.submit' : 'calendar.extend.submit', {
+          timeRange: formatTimeRange(first),
+        }),
         priceTetri !== booking.priceTetri && formatPrice(priceTetri),
       )
-    : t(`calendar.${mode}.title`);
-  const params = { clubId: day.clubId, bookingId: booking.id };
+    : title;
   const footer = (
     <PrimaryAction
       label={label}
       disabledReason={quote.refusal}
       isPending={form.isPending || quote.isLoading}
       error={form.error ?? quote.error}
-      onPress={() =>
-        first && form.submitForm({ params, body: { ...form.values, startsAt: first.startsAt } })
-      }
+      onPress={saveBooking}
     />
   );
   return (
-    <Sheet
-      title={t(`calendar.${mode}.title`)}
-      isDirty={form.isDirty}
-      onClose={onClose}
-      footer={footer}
-    >
+    <Sheet title={title} isDirty={form.isDirty} onClose={onClose} footer={footer}>
       <Text color="textMuted">
         {joinDetails(
-          describeCalendarEntry(t, booking).title,
-          court?.name,
+          formatEntryTitle(t, booking),
+          day.courts.find(({ id }) => id === booking.courtId)?.name,
           formatDay(booking.startsAt),
           formatTimeRange(booking),
           formatPrice(booking.priceTetri),
         )}
       </Text>
-      {mode === 'move' && (
+      {isMove && (
         <SlotFields
-          courts={day.courts.filter(({ sport }) => sport === (court?.sport ?? sport))}
+          courts={listSameSportCourts(day, booking.courtId)}
           value={form.values}
           onChange={form.updateValues}
           courtError={form.bindField('courtId').error}
         />
       )}
-      <FieldPair>
-        <DurationField {...form.bindField('durationMinutes')} />
+      <DurationField {...form.bindField('durationMinutes')} />
+      {isExtension && (
         <MoneyField
-          {...form.bindField('priceTetri')}
-          label={t('common.price')}
-          placeholderTetri={quote.listPriceTetri}
+          {...form.bindField('extensionPriceTetri')}
+          label={t('calendar.extend.price')}
+          placeholderTetri={
+            listPriceTetri === undefined ? undefined : listPriceTetri - booking.priceTetri
+          }
         />
-      </FieldPair>
+      )}
+      {durationMinutes !== currentMinutes && (
+        <DetailRow
+          label={t('calendar.newTotal')}
+          value={quote.priceTetri === undefined ? '–' : formatPrice(quote.priceTetri)}
+        />
+      )}
       <Text variant="caption" color="textMuted">
-        {t(`calendar.${mode}.hint`)}
+        {t(`calendar.${durationMinutes < currentMinutes ? 'shorten' : mode}.hint`)}
       </Text>
     </Sheet>
   );
+}
+
+function listSameSportCourts({ courts }: CalendarDay, courtId: string) {
+  const court = courts.find(({ id }) => id === courtId);
+  return courts.filter(({ sport }) => sport === (court?.sport ?? sport));
 }

@@ -16,16 +16,19 @@ import { TextField } from '../../../ui/fields/TextField';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { useFormat } from '../../../ui/useFormat';
+import {
+  CustomerFields,
+  EMPTY_CUSTOMER_VALUES,
+  toCustomerChoice,
+} from '../../customers/CustomerFields';
 import { type Cell, findFreeCell } from '../grid/gridLayout';
-import { CustomerFields } from './CustomerFields';
 import { DurationField, SlotFields } from './SlotFields';
 import { useStaffQuote } from './useStaffQuote';
 
 const DEFAULT_VALUES = {
   durationMinutes: 60,
   weekCount: 1,
-  customerName: '',
-  customerPhone: '',
+  ...EMPTY_CUSTOMER_VALUES,
   note: '',
   priceTetri: undefined as number | undefined,
 };
@@ -55,10 +58,15 @@ export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
 
   async function createBooking() {
     if (!first || quote.refusal) return;
-    const customerPhone = values.customerPhone.trim() || null;
+    const { customerId, customerName, customerPhone, ...details } = values;
     await form.submitForm({
       params: { clubId: day.clubId },
-      body: { ...values, customerPhone, startsAt: first.startsAt, skippedDates: conflictDates },
+      body: {
+        ...details,
+        ...toCustomerChoice(values),
+        startsAt: first.startsAt,
+        skippedDates: conflictDates,
+      },
     });
   }
 
@@ -101,11 +109,7 @@ export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
       onClose={onClose}
       footer={footer}
     >
-      <CustomerFields
-        name={form.bindField('customerName')}
-        phone={form.bindField('customerPhone')}
-        onSubmit={createBooking}
-      />
+      <CustomerFields clubId={day.clubId} form={form} onSubmit={createBooking} />
       <SlotFields
         courts={day.courts}
         value={values}

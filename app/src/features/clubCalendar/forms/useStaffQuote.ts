@@ -27,7 +27,8 @@ export function useStaffQuote(clubId: string, request: QuoteRequest) {
 
   function findRefusal(): string | undefined {
     if (!firstFreeOccurrence) return t('bookings.slotUnavailable');
-    return priceTetri === undefined ? t('errors.booking_price_required') : undefined;
+    if (priceTetri !== undefined) return undefined;
+    return t(movedBookingId ? 'calendar.extend.priceRequired' : 'errors.booking_price_required');
   }
   return {
     first: occurrences[0],

@@ -9,12 +9,12 @@ import { CourtColumn } from './CourtColumn';
 import { CourtHeader } from './CourtHeader';
 import { EntryCard } from './EntryCard';
 import { type Cell, TIME_AXIS_WIDTH } from './gridLayout';
+import { GridLegend } from './GridLegend';
 import { DropPreview, NowLine, TimeAxis } from './GridOverlays';
 import { useBookingDrag } from './useBookingDrag';
 import { useGridScroll } from './useGridScroll';
 
-const PHONE_CELL = { minWidth: 80, height: MIN_TOUCH_SIZE };
-const WIDE_CELL = { minWidth: 112, height: 36 };
+const MIN_COLUMN_WIDTHS = { phone: 80, wide: 112 };
 
 type DayGridProps = {
   day: CalendarDay;
@@ -37,12 +37,11 @@ export function DayGrid({
   const nowMs = useNow();
   const [viewportWidth, setViewportWidth] = useState(0);
 
-  const { minWidth, height } = isWide ? WIDE_CELL : PHONE_CELL;
   const width = Math.max(
-    minWidth,
+    MIN_COLUMN_WIDTHS[isWide ? 'wide' : 'phone'],
     Math.floor((viewportWidth - TIME_AXIS_WIDTH) / day.courts.length),
   );
-  const grid = { day, cellSize: { width, height } };
+  const grid = { day, cellSize: { width, height: MIN_TOUCH_SIZE } };
   const { drag, gridProps, bindEntry } = useBookingDrag(grid, onDropBooking);
   const { scrollX, scrollY, horizontalProps, verticalProps } = useGridScroll(
     grid,
@@ -79,6 +78,7 @@ export function DayGrid({
                   key={`${entry.courtId} ${entry.startsAt}`}
                   {...grid}
                   entry={entry}
+                  nowMs={nowMs}
                   scrollY={scrollY}
                   isSelected={entry.id === selectedId}
                   isDragged={entry.id === drag?.booking.id}
@@ -92,6 +92,7 @@ export function DayGrid({
           </Animated.ScrollView>
         </View>
       </Animated.ScrollView>
+      {isWide && <GridLegend />}
     </Card>
   );
 }

@@ -2,18 +2,26 @@ import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
-import { describeCalendarEntry, getCalendarEntryNote } from '../../../components/calendarEntryText';
-import { RADIUS, TONES, useColors } from '../../../ui/theme';
+import {
+  describeEntryStatus,
+  formatEntryNote,
+  formatEntryTitle,
+} from '../../../components/calendarEntryText';
+import { RADIUS, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { getEntryColors } from './entryColors';
 import { EntryText, LINE_HEIGHT } from './EntryText';
 import { computeFrame, getRowInterval, type Grid } from './gridLayout';
 
-const VERTICAL_INSETS = 12;
+const VERTICAL_INSETS = 7;
+/** A smaller entry has no room for its time range. */
+const TIME_MIN_SIZE = { width: 104, lineCount: 4 };
 /** The text of an entry of at least this many rows stays in view while its top scrolls away. */
 const MIN_STICKY_ROW_COUNT = 4;
 
 type EntryCardProps = Grid & {
   entry: CalendarEntry;
+  nowMs: number;
   scrollY: Animated.Value;
   isSelected: boolean;
   isDragged: boolean;
@@ -25,6 +33,7 @@ export function EntryCard({
   day,
   cellSize,
   entry,
+  nowMs,
   scrollY,
   isSelected,
   isDragged,
@@ -33,16 +42,20 @@ export function EntryCard({
 }: EntryCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { title, status, tone } = describeCalendarEntry(t, entry);
-  const { color, background } = TONES[tone];
+  const title = formatEntryTitle(t, entry);
+  const note = formatEntryNote(t, entry);
+  const { status, tone } = describeEntryStatus(t, entry, nowMs);
+  const { color, background } = getEntryColors(tone);
   const court = day.courts.find(({ id }) => id === entry.courtId);
   const frame = computeFrame({ day, cellSize }, entry.courtId, getRowInterval(day, entry));
   const lineCount = Math.max(1, Math.floor((frame.height - VERTICAL_INSETS) / LINE_HEIGHT));
-  const lines = [title, status, getCalendarEntryNote(t, entry)].filter(Boolean);
-  // The title, and then the status, may take a second line where the entry is tall enough.
-  const wrappedCount = Math.min(2, lineCount - lines.length);
+  const timeRange = formatTimeRange(entry);
+  const hasTime = frame.width >= TIME_MIN_SIZE.width && lineCount >= TIME_MIN_SIZE.lineCount;
+  const lines = [title, hasTime ? timeRange : '', status, note].filter(Boolean);
+  // The status, and then the title, may take a second line where the entry is tall enough.
+  const wrappedLines = [status, title].slice(0, Math.max(0, lineCount - lines.length));
   const maxTextOffset =
-    frame.height - VERTICAL_INSETS - (lines.length + wrappedCount) * LINE_HEIGHT;
+    frame.height - VERTICAL_INSETS - (lines.length + wrappedLines.length) * LINE_HEIGHT;
   const translateY =
     frame.height < MIN_STICKY_ROW_COUNT * cellSize.height
       ? 0
@@ -54,13 +67,14 @@ export function EntryCard({
   return (
     <View {...dragProps} style={[styles.frame, frame, isDragged && styles.dragged]}>
       <Touchable
-        aria-label={[...lines, court?.name, formatTimeRange(entry)].join(', ')}
+        aria-label={[title, status, note, court?.name, timeRange].filter(Boolean).join(', ')}
         onPress={onPress}
         style={[
           styles.card,
           {
             backgroundColor: colors[background],
-            borderColor: colors[isSelected ? color : background],
+            borderColor: colors[isSelected ? 'text' : background],
+            paddingVertical: lineCount > 2 ? 4 : 0,
           },
         ]}
       >
@@ -69,7 +83,7 @@ export function EntryCard({
             <EntryText
               key={index}
               text={line}
-              maxLineCount={index < wrappedCount ? 2 : 1}
+              maxLineCount={wrappedLines.includes(line) ? 2 : 1}
               color={color}
               isStrong={index === 0}
             />
@@ -85,7 +99,6 @@ const styles = StyleSheet.create({
   card: {
     flex: 1,
     paddingHorizontal: '3%',
-    paddingVertical: 2,
     borderWidth: 2,
     borderRadius: RADIUS.small,
     overflow: 'hidden',

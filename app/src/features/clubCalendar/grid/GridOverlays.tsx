@@ -103,7 +103,7 @@ const useStyles = createStyles((colors) => ({
     right: 0,
     height: 2,
     marginTop: -1,
-    backgroundColor: colors.danger,
+    backgroundColor: colors.text,
     pointerEvents: 'none',
   },
   nowMarker: {
@@ -113,7 +113,7 @@ const useStyles = createStyles((colors) => ({
     height: 10,
     marginTop: -5,
     borderRadius: RADIUS.round,
-    backgroundColor: colors.danger,
+    backgroundColor: colors.text,
   },
   dropPreview: {
     position: 'absolute',

@@ -1,10 +1,14 @@
 import { BOOKING_POLICY_RANGES } from '@padel/core/domain/clubSetup.ts';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { pickChangedValues } from '../../../api/pickChangedValues';
 import { useForm } from '../../../api/useForm';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Chip } from '../../../ui/fields/Chip';
 import { Stepper } from '../../../ui/fields/Stepper';
+import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { Row, Stack } from '../../../ui/layout/Layout';
+import { ListCard } from '../../../ui/layout/List';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import type { SettingsSheetProps } from '../useClubSettings';
 
@@ -22,17 +26,25 @@ const PRESETS = {
 
 export function PolicySheet({ club, onClose }: SettingsSheetProps) {
   const { t } = useTranslation();
-  const { bookingHorizonDays, freeCancellationHours, maxUnpaidBookings } = club;
-  const form = useForm(
-    'PATCH /clubs/:clubId/settings',
-    { bookingHorizonDays, freeCancellationHours, maxUnpaidBookings },
-    { onSuccess: onClose },
-  );
+  const { bookingHorizonDays, freeCancellationHours, maxUnpaidBookings, chargesLateCancellations } =
+    club;
+  const [initialValues] = useState({
+    bookingHorizonDays,
+    freeCancellationHours,
+    maxUnpaidBookings,
+    chargesLateCancellations,
+  });
+  const form = useForm('PATCH /clubs/:clubId/settings', initialValues, { onSuccess: onClose });
   return (
     <FormSheet
       title={t('clubSettings.policy.title')}
       form={form}
-      onSubmit={() => form.submitForm({ params: { clubId: club.id }, body: form.values })}
+      onSubmit={() =>
+        form.submitForm({
+          params: { clubId: club.id },
+          body: pickChangedValues(form.values, initialValues),
+        })
+      }
       onClose={onClose}
     >
       {POLICY_FIELDS.map((name) => {
@@ -57,6 +69,15 @@ export function PolicySheet({ club, onClose }: SettingsSheetProps) {
           </Stack>
         );
       })}
+      <ListCard>
+        <SwitchRow
+          {...form.bindField('chargesLateCancellations')}
+          label={t('clubSettings.policy.chargesLateCancellations')}
+          description={t(
+            `clubSettings.policy.lateFee.${form.values.chargesLateCancellations ? 'price' : 'paid'}`,
+          )}
+        />
+      </ListCard>
       <Notice message={t('clubSettings.policy.hint')} />
     </FormSheet>
   );

@@ -94,6 +94,19 @@ export function ProfileSection(props: SectionProps) {
                   onPress={() => setSheetName('policy')}
                 />
               ))}
+              <ListRow
+                label={t('clubSettings.policy.chargesLateCancellations')}
+                trailing={
+                  <Text variant="bodyStrong">
+                    {t(
+                      club.chargesLateCancellations
+                        ? 'clubSettings.policy.yes'
+                        : 'clubSettings.policy.no',
+                    )}
+                  </Text>
+                }
+                onPress={() => setSheetName('policy')}
+              />
             </ListCard>
           </Section>
           {OpenSheet && <OpenSheet club={club} onClose={() => setSheetName(undefined)} />}

@@ -1,0 +1,117 @@
+import type { CustomerSummary } from '@padel/core/contract/customers.ts';
+import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ListQuery, Page } from '../../api/useApiList';
+import { QueryPlaceholder } from '../../ui/feedback/QueryView';
+import { EmptyState } from '../../ui/feedback/StateViews';
+import { ListCard } from '../../ui/layout/List';
+import { ShowMoreButton } from '../../ui/layout/ShowMoreButton';
+import { CustomerRow, UnsettledOrderRow } from './CustomerRows';
+import { useClubOrders } from './useClubOrders';
+import { useCustomerSearch } from './useCustomerSearch';
+
+type ResultListProps<Item> = {
+  query: ListQuery<Page<Item>>;
+  emptyState: ReactElement;
+  renderItem: (item: Item) => ReactElement;
+};
+
+function ResultList<Item>({ query, emptyState, renderItem }: ResultListProps<Item>) {
+  if (!query.data) return <QueryPlaceholder query={query} />;
+  if (query.data.items.length === 0) return emptyState;
+  return (
+    <>
+      <ListCard>{query.data.items.map(renderItem)}</ListCard>
+      <ShowMoreButton query={query} variant="secondary" />
+    </>
+  );
+}
+
+type CustomerListProps = {
+  clubId: string;
+  text: string | undefined;
+  isBanned?: true;
+  selectedId?: string;
+  excludedId?: string;
+  onSelect: (customer: CustomerSummary) => unknown;
+};
+
+export function CustomerList({
+  clubId,
+  text,
+  isBanned,
+  selectedId,
+  excludedId,
+  onSelect,
+}: CustomerListProps) {
+  const { t } = useTranslation();
+  const query = useCustomerSearch(clubId, { text, isBanned });
+  const data = query.data && {
+    ...query.data,
+    items: query.data.items.filter(({ id }) => id !== excludedId),
+  };
+  const filter = isBanned ? 'banned' : 'all';
+  const emptyKey = `customers.empty.${text || excludedId ? 'search' : filter}` as const;
+  return (
+    <ResultList
+      query={{ ...query, data }}
+      emptyState={
+        <EmptyState
+          icon={text ? SearchX : Users}
+          title={t(`${emptyKey}.title`)}
+          message={t(`${emptyKey}.hint`)}
+        />
+      }
+      renderItem={(customer) => (
+        <CustomerRow
+          key={customer.id}
+          customer={customer}
+          isHighlighted={customer.id === selectedId}
+          onPress={() => onSelect(customer)}
+        />
+      )}
+    />
+  );
+}
+
+type UnsettledOrderListProps = {
+  clubId: string;
+  balanceStatus: 'unpaid' | 'overpaid';
+  selectedId: string | undefined;
+  onSelect: (order: OrderSummary) => void;
+};
+
+export function UnsettledOrderList({
+  clubId,
+  balanceStatus,
+  selectedId,
+  onSelect,
+}: UnsettledOrderListProps) {
+  const { t } = useTranslation();
+  const query = useClubOrders(clubId, { balanceStatus });
+  const emptyKey = `customers.empty.${balanceStatus}` as const;
+  return (
+    <ResultList
+      query={query}
+      emptyState={
+        <EmptyState
+          icon={CircleCheck}
+          title={t(`${emptyKey}.title`)}
+          message={t(`${emptyKey}.hint`)}
+        />
+      }
+      renderItem={(order) => (
+        <UnsettledOrderRow
+          key={order.id}
+          order={order}
+          isHighlighted={order.id === selectedId}
+          onPress={() => onSelect(order)}
+        />
+      )}
+    />
+  );
+}

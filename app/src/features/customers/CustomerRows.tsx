@@ -1,0 +1,114 @@
+import type { CustomerSummary } from '@padel/core/contract/customers.ts';
+import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { describeOrderStatus } from '../../components/calendarEntryText';
+import {
+  type CustomerContact,
+  formatCustomerName,
+  getCustomerContact,
+} from '../../components/customerText';
+import { describeReturns } from '../../components/orderText';
+import { Avatar } from '../../ui/Avatar';
+import { Stack } from '../../ui/layout/Layout';
+import { ListRow } from '../../ui/layout/List';
+import { Text } from '../../ui/Text';
+import { createStyles, RADIUS, TONES, useIsWide } from '../../ui/theme';
+import { useFormat } from '../../ui/useFormat';
+
+type RowProps = { isHighlighted?: boolean; onPress: () => unknown };
+
+type ContactRowProps = RowProps & {
+  contact: CustomerContact;
+  description: string;
+  balance: ReactNode;
+};
+
+function ContactRow({ contact, description, balance, isHighlighted, onPress }: ContactRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  return (
+    <View style={isHighlighted && styles.highlighted}>
+      <ListRow
+        leading={
+          <View aria-hidden>
+            <Avatar user={{ id: contact.id, displayName: contact.name }} size={36} />
+          </View>
+        }
+        label={formatCustomerName(t, contact)}
+        isStrong
+        description={description}
+        badge={!isWide && balance}
+        trailing={
+          isWide && (
+            <Stack gap={0} align="flex-end" style={styles.balance}>
+              {balance}
+            </Stack>
+          )
+        }
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+export function CustomerRow({ customer, ...row }: RowProps & { customer: CustomerSummary }) {
+  const { t } = useTranslation();
+  const { phone, isTrusted, isBanned, unpaidTetri, overpaidTetri } = customer;
+  return (
+    <ContactRow
+      {...row}
+      contact={customer}
+      description={joinDetails(
+        phone ? formatPhone(phone) : t('customers.noPhone'),
+        isTrusted && t('customers.trusted'),
+        isBanned && t('customers.banned'),
+      )}
+      balance={
+        <>
+          {unpaidTetri > 0 && (
+            <Text variant="bodyStrong" color="danger">
+              {t('customers.owes', { amountTetri: unpaidTetri })}
+            </Text>
+          )}
+          {overpaidTetri > 0 && (
+            <Text variant="bodyStrong" color="warning">
+              {t('desk.toReturn', { amountTetri: overpaidTetri })}
+            </Text>
+          )}
+        </>
+      }
+    />
+  );
+}
+
+/** An order under "Unpaid" or "Money to return". */
+export function UnsettledOrderRow({ order, ...row }: RowProps & { order: OrderSummary }) {
+  const { t } = useTranslation();
+  const { formatDayAndTimeRange } = useFormat();
+  const { status, tone } = describeOrderStatus(t, order);
+  const lines = [
+    joinDetails(t(`desk.kinds.${order.kind}`), formatDayAndTimeRange(order)),
+    describeReturns(t, order.pendingReturns),
+  ];
+  return (
+    <ContactRow
+      {...row}
+      contact={getCustomerContact(order)}
+      description={lines.filter(Boolean).join('\n')}
+      balance={
+        <Text variant="bodyStrong" color={TONES[tone].color}>
+          {status}
+        </Text>
+      }
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  highlighted: { borderRadius: RADIUS.control, backgroundColor: colors.primarySubtle },
+  balance: { maxWidth: '45%' },
+}));

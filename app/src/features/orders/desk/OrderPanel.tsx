@@ -1,0 +1,140 @@
+import type { Customer } from '@padel/core/contract/customers.ts';
+import type { Order } from '@padel/core/contract/orders.ts';
+import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Query } from '../../../api/useApiQuery';
+import { useCustomer } from '../../../api/useCustomer';
+import { describeOrderStatus } from '../../../components/calendarEntryText';
+import { formatCustomerName, getCustomerContact } from '../../../components/customerText';
+import { PhoneLink } from '../../../components/PhoneLink';
+import type { ScreenProps } from '../../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
+import { Avatar } from '../../../ui/Avatar';
+import { Badge } from '../../../ui/Badge';
+import { Notice } from '../../../ui/feedback/Notice';
+import { QueryPlaceholder } from '../../../ui/feedback/QueryView';
+import { Row, Stack } from '../../../ui/layout/Layout';
+import { SidePanel } from '../../../ui/layout/SidePanel';
+import { Text } from '../../../ui/Text';
+import { useFormat } from '../../../ui/useFormat';
+import { DeskOrderLines } from './DeskOrderLines';
+import { InlineAction } from './InlineAction';
+import { listSettlements } from './settlement';
+import { SettlementControls } from './SettlementControls';
+
+function OrderHeading({ order, caption }: { order: Order; caption: string | undefined }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  const { status, tone } = describeOrderStatus(t, order);
+  return (
+    <Stack gap={2}>
+      <Row justify="space-between" gap={4} isWrapping>
+        <Text variant="largeTitle">{formatTimeRange(order)}</Text>
+        <Badge label={status} tone={tone} />
+      </Row>
+      <Text color="textMuted">
+        {joinDetails(formatDay(order.startsAt), caption ?? t(`desk.kinds.${order.kind}`))}
+      </Text>
+    </Stack>
+  );
+}
+
+function CustomerFacts({ order, customer }: { order: Order; customer: Customer | undefined }) {
+  const { t } = useTranslation();
+  const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
+  const { customerId, customerPhone, status, dueTetri } = order;
+  const ownUnpaidTetri =
+    status === 'completed' || status === 'cancelled' ? Math.max(0, dueTetri) : 0;
+  const otherUnpaidTetri = (customer?.unpaidTetri ?? 0) - ownUnpaidTetri;
+  return (
+    <>
+      <Row justify="space-between" gap={24} isWrapping>
+        {customerPhone ? <PhoneLink phone={customerPhone} /> : null}
+        {customerId ? (
+          <InlineAction
+            label={t('customers.open')}
+            onPress={() => updateParams({ section: 'customers', customerId, orderId: undefined })}
+          />
+        ) : null}
+      </Row>
+      {customer?.note ? <Notice icon={StickyNote} message={customer.note} /> : null}
+      {otherUnpaidTetri > 0 && (
+        <Notice
+          tone="danger"
+          icon={TriangleAlert}
+          title={t('desk.otherDebt', { amountTetri: otherUnpaidTetri })}
+        />
+      )}
+    </>
+  );
+}
+
+type OrderPanelProps = {
+  clubId: string;
+  /** The result of `useOrder`. */
+  query: Query<Order>;
+  /** Follows the date. By default it is the kind of the order. */
+  caption?: string;
+  headerActions?: ReactNode;
+  /** Above the order's lines, whereas `children` are below them. */
+  details?: ReactNode;
+  children?: ReactNode;
+  onClose: () => void;
+};
+
+/** A booking, a lesson or a tournament at the desk: its customer, its lines and what settles it. */
+export function OrderPanel({
+  clubId,
+  query,
+  caption,
+  headerActions,
+  details,
+  children,
+  onClose,
+}: OrderPanelProps) {
+  const { t } = useTranslation();
+  const order = query.data;
+  const customer = useCustomer(clubId, order?.customerId).data;
+  if (!order)
+    return (
+      <SidePanel title={t('orders.title')} onClose={onClose}>
+        <QueryPlaceholder query={query} cardCount={2} />
+      </SidePanel>
+    );
+
+  const settlements = listSettlements(order);
+  const attendance =
+    customer &&
+    joinDetails(
+      t('customers.visitCount', { count: customer.visitCount }),
+      customer.noShowCount > 0 && t('customers.noShowCount', { count: customer.noShowCount }),
+      customer.isBanned && t('customers.banned'),
+    );
+  return (
+    <SidePanel
+      title={formatCustomerName(t, getCustomerContact(order))}
+      subtitle={attendance}
+      leading={<Avatar user={{ id: order.customerId, displayName: order.customerName }} />}
+      actions={headerActions}
+      footer={
+        settlements.length > 0 && (
+          <SettlementControls
+            key={settlements[0]?.direction}
+            order={order}
+            settlements={settlements}
+          />
+        )
+      }
+      onClose={onClose}
+    >
+      <OrderHeading order={order} caption={caption} />
+      <CustomerFacts order={order} customer={customer} />
+      {details}
+      <DeskOrderLines order={order} />
+      {children}
+    </SidePanel>
+  );
+}

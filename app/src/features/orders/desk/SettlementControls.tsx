@@ -1,0 +1,71 @@
+import type { Order } from '@padel/core/contract/orders.ts';
+import type { DeskPaymentMethod } from '@padel/core/enums.ts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { SegmentedControl } from '../../../ui/fields/SegmentedControl';
+import { Row } from '../../../ui/layout/Layout';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { Text } from '../../../ui/Text';
+import { InlineAction } from './InlineAction';
+import { OtherAmountSheet } from './OtherAmountSheet';
+import { type Settlement, SETTLEMENT_ROUTES } from './settlement';
+
+/** Takes what is due, or records a return, in one press. `settlements` has one item per method. */
+export function SettlementControls({
+  order,
+  settlements,
+}: {
+  order: Order;
+  settlements: readonly Settlement[];
+}) {
+  const { t } = useTranslation();
+  const [chosenMethod, setChosenMethod] = useState<DeskPaymentMethod>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const settlement = settlements.find(({ method }) => method === chosenMethod) ?? settlements[0];
+  const mutation = useApiMutation(SETTLEMENT_ROUTES[settlement?.direction ?? 'payment']);
+  if (!settlement) return null;
+
+  const { direction, method, amountTetri } = settlement;
+  const params = { clubId: order.clubId, orderId: order.id };
+  const methodField = settlements.length > 1 && (
+    <SegmentedControl
+      label={t('desk.method')}
+      options={settlements.map(({ method: value }) => ({
+        value,
+        label: t(`calendar.methods.${value}`),
+      }))}
+      value={method}
+      onChange={setChosenMethod}
+    />
+  );
+  return (
+    <>
+      <Row justify="space-between" isWrapping style={styles.summary}>
+        <Text variant="heading">
+          {direction === 'payment'
+            ? t('calendar.due', { dueTetri: amountTetri })
+            : t('desk.toReturn', { amountTetri })}
+        </Text>
+        <InlineAction label={t('desk.otherAmount')} onPress={() => setIsSheetOpen(true)} />
+      </Row>
+      {methodField}
+      <PrimaryAction
+        label={t(`desk.${direction}.${method}`, { amountTetri })}
+        isPending={mutation.isPending}
+        onPress={() => mutation.sendRequest({ params, body: { amountTetri, method } })}
+      />
+      {isSheetOpen && (
+        <OtherAmountSheet
+          order={order}
+          settlement={settlement}
+          methodField={methodField}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { paddingBottom: 4 } });
