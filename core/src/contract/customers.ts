@@ -48,6 +48,11 @@ export const customerRoutes = {
       overpaidTetri: 'number',
     }),
   },
+  'POST /clubs/:clubId/customers': {
+    summary: 'Returns the record with this number, and first creates it if there is none',
+    body: type({ name: Name, phone: PhoneText }),
+    response: Customer,
+  },
   'GET /clubs/:clubId/customers/:customerId': {
     summary: "A customer's record",
     response: Customer,

@@ -41,7 +41,7 @@ test("counts one club's payments minus refunds by method, on the business date o
   clock.setTime(buildTbilisiTime(TOMORROW, '09:00'));
   await desk.recordPayment(id, { amountTetri: 1500, method: 'transfer' });
   await desk.updateBooking(id, { priceTetri: 6500 });
-  await desk.recordReturn(id, { amountTetri: 500, method: 'cash' });
+  await desk.recordReturn(id, { amountTetri: 500, method: 'transfer' });
   await player.cancelBooking(refunded.id);
 
   expect((await getReport(desk, TODAY, TOMORROW)).revenue).toEqual([
@@ -52,7 +52,7 @@ test("counts one club's payments minus refunds by method, on the business date o
     },
     {
       date: TOMORROW,
-      amountsTetri: { card: -7000, cash: -500, terminal: 0, transfer: 1500 },
+      amountsTetri: { card: -7000, cash: 0, terminal: 0, transfer: 1000 },
       kindAmountsTetri: { booking: -6000, lesson: 0, tournament: 0 },
     },
   ]);

@@ -1,28 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { test } from '../support/fixtures.ts';
 import { buildBlock, createFrontDesk } from '../support/frontDesk.ts';
 import { createMatch } from '../support/matches.ts';
+import { raceWithoutDeadlock } from '../support/races.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
 import { createTournament } from '../support/tournaments.ts';
 
-/**
- * Starts each of `requests` once the previous one is blocked, then releases `lock`. Asserts that
- * no transaction was retried after a deadlock, and returns the HTTP statuses.
- */
-async function raceWithoutDeadlock(server, lock, requests) {
-  const logWarning = vi.spyOn(server.context.logger, 'warn');
-  onTestFinished(() => logWarning.mockRestore());
-  const pendingResponses = [];
-  for (const sendRequest of requests) {
-    pendingResponses.push(sendRequest());
-    await lock.waitForBlockedTransactions(pendingResponses.length);
-  }
-  await lock.releaseLock();
-  const responses = await Promise.all(pendingResponses);
-  expect(logWarning.mock.calls.map(([, message]) => message)).toEqual([]);
-  return responses.map(({ status }) => status);
-}
+const listRaceStatuses = async (server, lock, requests) =>
+  (await raceWithoutDeadlock(server, lock, requests)).map(({ status }) => status);
 
 test("deletes an account while its owner's request with an Idempotency-Key waits", async ({
   scenario,
@@ -31,7 +17,7 @@ test("deletes an account while its owner's request with an Idempotency-Key waits
   const [club, player] = await Promise.all([scenario.createClub(), scenario.createPlayer()]);
   const booking = { body: buildSlot(club), headers: { 'idempotency-key': randomUUID() } };
   const lock = await scenario.acquireRowLock('users', player.id);
-  const statuses = await raceWithoutDeadlock(server, lock, [
+  const statuses = await listRaceStatuses(server, lock, [
     () => player.sendRequest('DELETE /me'),
     () => player.sendRequest('POST /bookings', booking),
   ]);
@@ -52,7 +38,7 @@ test.for([
       body: buildBlock(club, { courtIds: [court.id], endTime: '19:00' }),
     };
     const lock = await scenario.acquireRowLock('tournaments', tournament.id);
-    const statuses = await raceWithoutDeadlock(server, lock, [
+    const statuses = await listRaceStatuses(server, lock, [
       () => tournament.sendRequest('POST /cancellation'),
       () => manager.sendRequest(routeKey, input),
     ]);
@@ -99,7 +85,7 @@ test('moves two matches that share players to the same time at once', async ({
     await prepareMatchMove(scenario, [third, first], '18:00'),
   ];
   const lock = await scenario.acquireRowLock('match_seats', second.id, 'user_id');
-  expect(await raceWithoutDeadlock(server, lock, moves)).toEqual([200, 200]);
+  expect(await listRaceStatuses(server, lock, moves)).toEqual([200, 200]);
 });
 
 test('moves a match while one of its players takes a seat at the new time', async ({
@@ -112,7 +98,7 @@ test('moves a match while one of its players takes a seat at the new time', asyn
     startsAt: MOVED_START,
   });
   const lock = await scenario.acquireRowLock('match_seats', organiser.id, 'user_id');
-  const statuses = await raceWithoutDeadlock(server, lock, [
+  const statuses = await listRaceStatuses(server, lock, [
     moveBooking,
     () => otherMatch.takeSeat(player, 1),
   ]);

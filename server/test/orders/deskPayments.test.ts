@@ -134,8 +134,8 @@ test('reverses a desk entry once, but neither a card payment nor a payment that 
   const cardPaymentId = await payByCard(scenario, player, id, 4000);
   await desk.cancelBooking(id);
   const deskReturn = (await desk.recordReturn(id, buildAmount(1000))).transfers.at(-1);
-  for (const transferId of [cardPaymentId, payment.id])
-    expect((await desk.reverseTransfer(id, transferId)).code).toBe('transfer_not_reversible');
+  expect((await desk.reverseTransfer(id, cardPaymentId)).code).toBe('not_found');
+  expect((await desk.reverseTransfer(id, payment.id)).code).toBe('transfer_not_reversible');
 
   for (const transfer of [deskReturn, deskReturn, payment, payment])
     await desk.reverseTransfer(id, transfer.id, 'Typo');

@@ -8,6 +8,10 @@ const prepareCustomer = async ({ scenario, club, owner }) => ({
 
 export default {
   'POST /clubs/:clubId/customer-searches': defineDeskRule(() => ({ body: { text: 'Nino' } })),
+  'GET /clubs/:clubId/customer-totals': defineDeskRule(),
+  'POST /clubs/:clubId/customers': defineDeskRule(({ owner }) => ({
+    body: { name: 'Nino', phone: owner.phone },
+  })),
   'GET /clubs/:clubId/customers/:customerId': defineDeskRule(prepareCustomer),
   'PATCH /clubs/:clubId/customers/:customerId': defineDeskRule(async (resources) => ({
     ...(await prepareCustomer(resources)),

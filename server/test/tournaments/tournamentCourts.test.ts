@@ -1,5 +1,4 @@
 import { expect } from 'vitest';
-import { runTransaction } from '../../src/database/transaction.ts';
 import { test } from '../support/fixtures.ts';
 import { createDeskClient } from '../support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
@@ -158,13 +157,14 @@ test.for([
   ['booking', []],
 ])(
   'is cancelled when the club revokes its %s reservation',
-  async ([kind, expectedKinds], { scenario, server }) => {
+  async ([kind, expectedKinds], { scenario }) => {
     const { tournament, organiser, player, booking } = await createAdoptingTournament(scenario);
-    const { id: actorId } = await scenario.createManager(tournament.club);
-    const ownerId = { tournament, booking }[kind].id;
-    await runTransaction(server.context, (transaction) =>
-      transaction.emitEvent('reservationRevoked', { kind, ownerId, actorId }),
-    );
+    const desk = createDeskClient(tournament.club, await scenario.createManager(tournament.club));
+    await (kind === 'booking'
+      ? desk.cancelBooking(booking.id)
+      : desk.sendClubRequest('POST /clubs/:clubId/reservations/:ownerId/revocation', {
+          params: { ownerId: tournament.id },
+        }));
     expect((await tournament.getDetails()).status).toBe('cancelled');
     expect((await listReservations(scenario)).map((row) => row.kind)).toEqual(expectedKinds);
     for (const user of [organiser, player])

@@ -18,7 +18,7 @@ export type FeeTerms = Readonly<{
   chargesLateCancellations: boolean;
 }>;
 
-export type FeeKind = 'cancellation_fee' | 'no_show_fee';
+type FeeKind = 'cancellation_fee' | 'no_show_fee';
 
 /** Returns what a cancellation or a no-show costs, in tetri. */
 export function computeCancellationFee(

@@ -1,7 +1,7 @@
 import type { Interval } from '../intervals.ts';
 import { type Charge, computeBalance, type Ledger, sumAmounts } from './ledger.ts';
 
-export type PricedSpan = Readonly<{
+type PricedSpan = Readonly<{
   durationMinutes: number;
   /** Returns the list price of the minutes [`start`, `end`) from the booking's start, if it has one. */
   findListPrice: (start: number, end: number) => number | undefined;

@@ -15,7 +15,7 @@ export function getBookingRow(db: Database, bookingId: string) {
     .executeTakeFirstOrThrow(() => createNotFoundError('bookingId'));
 }
 
-export type BookingRow = Awaited<ReturnType<typeof getBookingRow>>;
+type BookingRow = Awaited<ReturnType<typeof getBookingRow>>;
 
 export async function lockBooking(
   transaction: Transaction,

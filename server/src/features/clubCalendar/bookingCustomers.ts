@@ -41,13 +41,17 @@ export async function resolveCustomer(
   return customer;
 }
 
-/** Whether `booking` is its record's only order, and no other record has `phone`. */
-function canRenumberRecord(
+/**
+ * Whether a typed contact corrects the booking's record: it has the record's number, or the record
+ * is unlinked and has no other order, and no other record has `phone`.
+ */
+async function isRecordCorrection(
   { db }: Transaction,
-  booking: ClubBookingRow,
+  { id, clubId, customerId, customerPhone, userId }: ClubBookingRow,
   phone: string | null,
 ): Promise<boolean> {
-  const { id, clubId, customerId } = booking;
+  if (phone && phone === customerPhone) return true;
+  if (userId) return false;
   return selectValue(
     db,
     sql<boolean>`not exists (select from orders where customer_id = ${customerId} and id <> ${id})
@@ -55,10 +59,7 @@ function canRenumberRecord(
   );
 }
 
-/**
- * Applies the customer fields of `update` to the locked `booking`, and returns whether anything changed.
- * Another number means another customer, unless it can correct the record of this booking alone.
- */
+/** Applies the customer fields of `update` to the locked `booking`, and returns whether anything changed. */
 export async function changeBookingCustomer(
   transaction: Transaction,
   staff: Staff,
@@ -77,7 +78,8 @@ export async function changeBookingCustomer(
   const hasSameContact = hasSamePhone && (name ?? null) === booking.customerName;
   if (canEditRecord ? hasSameContact : customerId === booking.customerId) return false;
 
-  if (canEditRecord && (hasSamePhone || (await canRenumberRecord(transaction, booking, phone)))) {
+  if (canEditRecord && (await isRecordCorrection(transaction, booking, phone))) {
+    if (!hasSamePhone) await assertCustomerNotBanned(transaction.db, staff.clubId, { phone });
     await applyCustomerChange(transaction, staff, booking.customerId, { name, phone });
     return true;
   }

@@ -1,5 +1,5 @@
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
-import { CHARGE_KINDS } from '@padel/core/domain/billing/ledger.ts';
+import { CHARGE_KINDS, splitAmountDue } from '@padel/core/domain/billing/ledger.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
@@ -71,7 +71,7 @@ async function listTournamentOwners({ db, ownerIds, now }: OwnerQuery): Promise<
     .execute();
   return rows.map((row) => ({
     ...row,
-    ...getDeskAmounts(row, now),
+    ...splitAmountDue(row.dueTetri),
     ...deriveOrderStatus(row, now),
     kind: 'tournament',
     title: row.title || null,

@@ -64,7 +64,7 @@ async function insertStaffBookings(
     ({ startsAt }) => startsAt > transaction.now,
   );
   if (!nextBooking) return;
-  await announceEnteredOrder(transaction, nextBooking, {
+  await announceEnteredOrder(transaction, nextBooking, customer.phone, {
     type: laterBookings.length > 0 ? 'bookings.seriesBookedByClub' : 'bookings.bookedByClub',
     actorId: staff.userId,
     params: { courtName: getCourt(club, nextBooking.courtId).name },

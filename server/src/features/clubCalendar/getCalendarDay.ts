@@ -30,7 +30,6 @@ function joinAdjacentRows(reservations: readonly Reservation[]): Reservation[] {
 function sumAmountsDue(entries: readonly CalendarEntry[], dayStart: Date): number {
   const expectedEntries = entries
     .filter((entry) => entry.kind !== 'block')
-    .filter((entry) => entry.kind !== 'booking' || !entry.isNoShow)
     .filter(({ startsAt }) => Date.parse(startsAt) >= dayStart.getTime());
   // Each entry of a tournament repeats its whole balance.
   const dueById = new Map(expectedEntries.map(({ id, dueTetri }) => [id, dueTetri]));

@@ -10,8 +10,8 @@ import { beginStaffWrite } from '../clubs/staff.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
 import { setNoShow } from '../orders/cancelOrder.ts';
-import { notifyCustomer } from '../orders/notifyCustomer.ts';
-import { getOrderRow, updateOrder } from '../orders/orderRows.ts';
+import { announceEnteredOrder, notifyCustomer } from '../orders/notifyCustomer.ts';
+import { updateOrder } from '../orders/orderRows.ts';
 import { releaseReservations, reserveCourts } from '../reservations/writeReservations.ts';
 import {
   applyBookingUpdate,
@@ -21,7 +21,7 @@ import {
 } from './applyBookingUpdate.ts';
 import { changeBookingCustomer } from './bookingCustomers.ts';
 import { type BookingChange, logBookingChange } from './bookingHistory.ts';
-import type { ClubBookingRow } from './bookingRows.ts';
+import { type ClubBookingRow, getClubBookingRow } from './bookingRows.ts';
 import { getClubBooking } from './readClubBookings.ts';
 import { lockClubBooking, lockClubCourts } from './staffLocks.ts';
 
@@ -95,20 +95,29 @@ async function storeRevision(transaction: Transaction, revision: Revision): Prom
 /** A correction of a booking that is over sends no message. */
 async function announceRevision(
   transaction: Transaction,
-  { club, oldBooking, newBooking, actorId }: Revision,
+  { club, oldBooking, newBooking, hasCustomerChange, actorId }: Revision,
 ): Promise<void> {
   const { id, courtId, endsAt, priceTetri } = newBooking;
-  const isUnchanged = hasSameSpan(oldBooking, newBooking) && oldBooking.priceTetri === priceTetri;
-  if (isUnchanged || endsAt <= transaction.now) return;
-  await notifyCustomer(transaction, await getOrderRow(transaction.db, id), {
-    type: hasSameStart(oldBooking, newBooking) ? 'bookings.changedByClub' : 'bookings.movedByClub',
-    actorId,
-    params: {
-      courtName: getCourt(club, courtId).name,
-      endsAt: formatTimestamp(endsAt, club.timeZone),
-      priceTetri,
-    },
-  });
+  if (endsAt <= transaction.now) return;
+  const booking = await getClubBookingRow(transaction.db, club.id, id);
+  const params = {
+    courtName: getCourt(club, courtId).name,
+    endsAt: formatTimestamp(endsAt, club.timeZone),
+    priceTetri,
+  };
+  if (hasCustomerChange && booking.customerPhone !== oldBooking.customerPhone) {
+    await notifyCustomer(transaction, oldBooking, { type: 'bookings.cancelledByClub', actorId });
+    await announceEnteredOrder(transaction, booking, booking.customerPhone, {
+      type: 'bookings.bookedByClub',
+      actorId,
+      params,
+    });
+  } else if (!hasSameSpan(oldBooking, booking) || oldBooking.priceTetri !== priceTetri) {
+    const type = hasSameStart(oldBooking, booking)
+      ? 'bookings.changedByClub'
+      : 'bookings.movedByClub';
+    await notifyCustomer(transaction, booking, { type, actorId, params });
+  }
 }
 
 export async function updateClubBooking(

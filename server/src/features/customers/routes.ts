@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.ts';
 import { answerLinkRequest, listLinkRequests } from './accountLinks.ts';
-import { mergeCustomers, updateCustomer } from './editCustomers.ts';
+import { createCustomer, mergeCustomers, updateCustomer } from './editCustomers.ts';
 import { getCustomer, getCustomerTotals, searchCustomers } from './readCustomers.ts';
 
 export const customerRoutes = [
@@ -12,6 +12,10 @@ export const customerRoutes = [
   defineRoute('GET /clubs/:clubId/customer-totals', {
     access: 'serveCustomers',
     handler: ({ context, params }) => getCustomerTotals(context, params.clubId),
+  }),
+  defineRoute('POST /clubs/:clubId/customers', {
+    access: 'serveCustomers',
+    handler: ({ context, staff, body }) => createCustomer(context, staff, body),
   }),
   defineRoute('GET /clubs/:clubId/customers/:customerId', {
     access: 'serveCustomers',

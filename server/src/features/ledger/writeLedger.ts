@@ -20,7 +20,7 @@ export type NewEntry = Entry &
     Pick<EntryRow, 'refundId' | 'reversedTransferId' | 'reason' | 'isImported' | 'occurredAt'>
   >;
 
-export type NewLines = Readonly<{ charges: readonly Charge[]; entries: readonly NewEntry[] }>;
+type NewLines = Readonly<{ charges: readonly Charge[]; entries: readonly NewEntry[] }>;
 
 const insertChargeRows = prepareBulkInsert('charges', [
   'orderId',

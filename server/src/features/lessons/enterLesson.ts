@@ -46,11 +46,10 @@ export async function enterLesson(
     const coachPriceTetri = request.coachPriceTetri ?? draft.coachPriceTetri;
     const lesson = { ...draft, ...court, id, customer, coachPriceTetri, note: request.note };
     const order = await insertLesson(transaction, venue.club, { createdBy: coachId }, lesson);
-    await announceEnteredOrder(
-      transaction,
-      { ...order, customer },
-      { type: 'lessons.confirmed', actorId: coachId },
-    );
+    await announceEnteredOrder(transaction, order, customerPhone, {
+      type: 'lessons.confirmed',
+      actorId: coachId,
+    });
   });
   return getTaughtLesson(context, coachId, lessonId);
 }

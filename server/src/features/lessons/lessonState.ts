@@ -2,23 +2,17 @@ import { computeRequestExpiry } from '@padel/core/domain/lessons.ts';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
-import { createNotFoundError } from '../../http/ApiError.ts';
 import type { OrderRow, SubmittedState } from '../../orderHandlers.ts';
 import type { Coach } from '../coaches/locks.ts';
 import { selectChargeSum } from '../ledger/readLedger.ts';
-import { hasOrderId, lockOrders } from '../orders/orderRows.ts';
+import { lockOrder } from '../orders/orderRows.ts';
 
-export async function lockLessonOrder(
+export function lockLessonOrder(
   transaction: Transaction,
   lessonId: string,
   isVisible: Expression<SqlBool>,
 ): Promise<OrderRow> {
-  const [order] = await lockOrders(
-    transaction,
-    sql`${hasOrderId(lessonId)} and kind = 'lesson' and ${isVisible}`,
-  );
-  if (!order) throw createNotFoundError('lessonId');
-  return order;
+  return lockOrder(transaction, lessonId, sql`kind = 'lesson' and ${isVisible}`, 'lessonId');
 }
 
 export function getLessonRow(db: Database, lessonId: string) {

@@ -1,9 +1,14 @@
 import type { Lesson, TaughtLesson } from '@padel/core/contract/lessons.ts';
-import { type InferResult, sql } from 'kysely';
+import type { InferResult } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
-import { CUSTOMER_COLUMNS, selectOrderStates, toOrderState } from '../orders/orderState.ts';
+import {
+  CUSTOMER_COLUMNS,
+  selectOrderStates,
+  STUDENT,
+  toOrderState,
+} from '../orders/orderState.ts';
 import { selectUserSummary } from '../users/readUsers.ts';
 
 export function selectLessons(db: Database) {
@@ -16,7 +21,7 @@ export function selectLessons(db: Database) {
       selectChargeSum(['coaching']).as('coachPriceTetri'),
       selectReceivedSum('coach').as('coachReceivedTetri'),
       selectUserSummary('lessons.coachId').as('coach'),
-      sql<string | null>`(select display_name from users where id = booker_id)`.as('bookerName'),
+      STUDENT.as('student'),
     ]);
 }
 
@@ -42,12 +47,5 @@ export function toLesson(row: LessonViewRow, now: Date): Lesson {
 }
 
 export function toTaughtLesson(row: LessonViewRow, now: Date): TaughtLesson {
-  const { bookerId, customerName, customerPhone, note, bookerName } = row;
-  // The name on a club's record is for its staff only.
-  const displayName = bookerId ? bookerName : customerName;
-  return {
-    ...toLesson(row, now),
-    student: { id: bookerId, displayName, phone: customerPhone },
-    note,
-  };
+  return { ...toLesson(row, now), student: row.student, note: row.note };
 }

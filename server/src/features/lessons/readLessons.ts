@@ -5,8 +5,7 @@ import type { Context } from '../../context.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
-import { belongsToUser, filterByPeriod, hasOrderId } from '../orders/orderRows.ts';
-import { isPayableTo } from '../orders/payeeActions.ts';
+import { belongsToUser, filterByPeriod, hasOrderId, isPayableTo } from '../orders/orderRows.ts';
 import {
   type LessonQuery,
   type LessonViewRow,

@@ -2,7 +2,6 @@ import type { Transaction } from '../../context.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { notifyAboutSubject, type SubjectMessage } from '../clubs/notifyAboutSubject.ts';
 import { sendLinkRequest } from '../customers/accountLinks.ts';
-import type { CustomerRow } from '../customers/findOrCreateCustomer.ts';
 
 /** Notifies the account that sees `order`, if there is one. */
 export async function notifyCustomer(
@@ -18,9 +17,10 @@ export async function notifyCustomer(
 /** Announces an order that staff or a coach entered. An unlinked record's number gets only a link request. */
 export async function announceEnteredOrder(
   transaction: Transaction,
-  order: OrderRow & { customer: CustomerRow },
+  order: OrderRow,
+  customerPhone: string | null,
   message: SubjectMessage,
 ): Promise<void> {
   if (order.userId) await notifyCustomer(transaction, order, message);
-  else if (order.customer.phone) await sendLinkRequest(transaction, order.customer.phone, order);
+  else if (customerPhone) await sendLinkRequest(transaction, customerPhone, order);
 }

@@ -1,3 +1,4 @@
+import type { Payee } from '@padel/core/domain/billing/ledger.ts';
 import {
   type Expression,
   type RawBuilder,
@@ -11,6 +12,7 @@ import { isAnyOf } from '../../database/expressions.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
+import { HAS_CLUB_CHARGE } from '../ledger/readLedger.ts';
 import { isInReminderWindow } from '../notifications/reminderWindow.ts';
 
 export function selectOrders(db: Database) {
@@ -35,6 +37,13 @@ export function selectOrders(db: Database) {
 export function belongsToUser(userId: string): RawBuilder<SqlBool> {
   return sql`(orders.booker_id = ${userId} or orders.booker_id is null
     and orders.customer_id = any(array(select id from customers where user_id = ${userId})))`;
+}
+
+/** Matches the orders that the club's staff, or the coach, with the id `payeeId` see. */
+export function isPayableTo(payee: Payee, payeeId: string): RawBuilder<SqlBool> {
+  return payee === 'club'
+    ? sql`orders.club_id = ${payeeId} and ${HAS_CLUB_CHARGE}`
+    : sql`orders.coach_id = ${payeeId} and orders.submitted_at is not null`;
 }
 
 /** Matches the orders that are confirmed, or whose hold or request is running. */
@@ -103,9 +112,16 @@ export function hasOrderId(orderId: string): RawBuilder<SqlBool> {
   return sql`orders.id = ${orderId}`;
 }
 
-export async function lockOrder(transaction: Transaction, orderId: string): Promise<OrderRow> {
-  await lockOrderIds(transaction, hasOrderId(orderId));
-  return getOrderRow(transaction.db, orderId);
+/** Throws `not_found` for `field` unless the order matches `condition`. */
+export async function lockOrder(
+  transaction: Transaction,
+  orderId: string,
+  condition: Expression<SqlBool> = sql`true`,
+  field = 'orderId',
+): Promise<OrderRow> {
+  const [order] = await lockOrders(transaction, sql`${hasOrderId(orderId)} and ${condition}`);
+  if (!order) throw createNotFoundError(field);
+  return order;
 }
 
 /** Makes the screens of the order's customer, coach and club refetch. */

@@ -1,8 +1,10 @@
+import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
 import type { OrderCustomer, OrderState } from '@padel/core/contract/orders.ts';
 import type { Payment } from '@padel/core/contract/payments.ts';
 import { splitAmountDue } from '@padel/core/domain/billing/ledger.ts';
 import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
@@ -18,11 +20,10 @@ export function selectOrderStates(db: Database) {
   ]);
 }
 
-/** Returns the amounts for the desk, which collects nothing for a card hold or an expired request. */
-export function getDeskAmounts(order: OrderRow, now: Date) {
-  return splitAmountDue(
-    order.status === 'held' || findExpiryReason(order, now) ? 0 : order.dueTetri,
-  );
+/** Returns the amounts for the desk, without the price of a card hold or of an expired request. */
+export function getDeskAmounts(order: OrderRow & { priceTetri: number }, now: Date) {
+  const isCharged = order.status !== 'held' && !findExpiryReason(order, now);
+  return splitAmountDue(order.dueTetri - (isCharged ? 0 : order.priceTetri));
 }
 
 export function toOrderState(
@@ -63,3 +64,9 @@ export function toOrderCustomer(
   const { customerId, customerClubId, customerName, customerPhone } = row;
   return { customerId: customerClubId && customerId, customerName, customerPhone };
 }
+
+/** The customer as their coach sees them: the account that booked, since a club's record is for its staff only. */
+export const STUDENT = sql<TaughtLesson['student']>`coalesce(
+  (select json_build_object('id', id, 'displayName', display_name, 'phone', phone)
+    from users where id = booker_id),
+  json_build_object('id', null, 'displayName', customers.name, 'phone', customers.phone))`;

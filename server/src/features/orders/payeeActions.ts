@@ -4,14 +4,13 @@ import { planFeeReductions } from '@padel/core/domain/billing/fees.ts';
 import { computeBalance, type Payee, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { planReturns, takeAmount } from '@padel/core/domain/billing/payments.ts';
 import { findExpiryReason } from '@padel/core/domain/orders.ts';
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
-import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser, Staff } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
-import { getLedger, HAS_CLUB_CHARGE } from '../ledger/readLedger.ts';
+import { getLedger } from '../ledger/readLedger.ts';
 import {
   recordPayment,
   recordReturn,
@@ -21,13 +20,13 @@ import {
 import { addCharges } from '../ledger/writeLedger.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
-import { hasOrderId, lockOrders, publishOrderUpdate } from './orderRows.ts';
+import { isPayableTo, lockOrder, publishOrderUpdate } from './orderRows.ts';
 import { getOrder } from './readOrders.ts';
 
 // What the club's staff and the coach do with an order's money. The same rules bind both.
 
 /** A staff member who acts for the club, or the coach. */
-export type PayeeActor = Readonly<{ payee: Payee; actorId: string }>;
+type PayeeActor = Readonly<{ payee: Payee; actorId: string }>;
 
 export async function takePayment(
   transaction: Transaction,
@@ -104,13 +103,6 @@ export async function waiveFee(
   });
 }
 
-/** Matches the orders that the club's staff, or the coach, with the id `payeeId` see. */
-export function isPayableTo(payee: Payee, payeeId: string): RawBuilder<SqlBool> {
-  return payee === 'club'
-    ? sql`orders.club_id = ${payeeId} and ${HAS_CLUB_CHARGE}`
-    : sql`orders.coach_id = ${payeeId} and orders.submitted_at is not null`;
-}
-
 type OrderRequest = Readonly<{
   context: Context;
   user: SessionUser;
@@ -135,8 +127,7 @@ export async function changeOrder<Input>(
     await (staff ? beginStaffWrite(transaction, staff) : lockActingUser(transaction, user.id));
     const payee = staff ? 'club' : 'coach';
     const isVisible = isPayableTo(payee, staff?.clubId ?? user.id);
-    const [order] = await lockOrders(transaction, sql`${hasOrderId(orderId)} and ${isVisible}`);
-    if (!order) throw createNotFoundError('orderId');
+    const order = await lockOrder(transaction, orderId, isVisible);
     await applyChange(transaction, order, { payee, actorId: user.id }, input);
     publishOrderUpdate(transaction, order);
   });

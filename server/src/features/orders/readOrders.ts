@@ -1,16 +1,22 @@
 import type {
   CancellationTerms,
   Order,
+  OrderCustomer,
   OrderQuery,
   OrderSummary,
 } from '@padel/core/contract/orders.ts';
 import { planCancellationCharges, previewCancellation } from '@padel/core/domain/billing/fees.ts';
-import { computeBalance, type Ledger } from '@padel/core/domain/billing/ledger.ts';
+import {
+  computeBalance,
+  type Ledger,
+  type Payee,
+  PAYEES,
+} from '@padel/core/domain/billing/ledger.ts';
 import { planReturns } from '@padel/core/domain/billing/payments.ts';
 import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
-import { type Expression, type InferResult, sql, type SqlBool } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
@@ -23,15 +29,13 @@ import { HAS_CLUB_CHARGE, IS_OVERPAID, isUnpaid, LEDGER_SELECTIONS } from '../le
 import { listTransfers } from '../ledger/transfers.ts';
 import { LATEST_PAYMENT } from '../payments/paymentView.ts';
 import { getFeeTerms } from './cancelOrder.ts';
-import { selectOrders } from './orderRows.ts';
-import { CUSTOMER_COLUMNS, toOrderCustomer } from './orderState.ts';
-
-const HIDDEN_CUSTOMER = { customerId: null, customerName: null, customerPhone: null };
+import { isPayableTo, selectOrders } from './orderRows.ts';
+import { CUSTOMER_COLUMNS, STUDENT, toOrderCustomer } from './orderState.ts';
 
 function selectOrdersWithLedger(db: Database) {
   return selectOrders(db)
     .innerJoin('clubs', 'clubs.id', 'orders.clubId')
-    .select(['revision', ...CUSTOMER_COLUMNS, ...LEDGER_SELECTIONS]);
+    .select(['revision', STUDENT.as('student'), ...CUSTOMER_COLUMNS, ...LEDGER_SELECTIONS]);
 }
 
 type LedgerRow = InferResult<ReturnType<typeof selectOrdersWithLedger>>[number] & { club: Club };
@@ -48,7 +52,13 @@ function applyExpiry<Row extends LedgerRow>(row: Row, now: Date): Row {
   };
 }
 
-function toOrderSummary(row: LedgerRow, now: Date): OrderSummary {
+function toVisibleCustomer(row: LedgerRow, viewingPayee: Payee | undefined): OrderCustomer {
+  if (viewingPayee === 'club') return toOrderCustomer(row);
+  const { displayName, phone } = viewingPayee ? row.student : { displayName: null, phone: null };
+  return { customerId: null, customerName: displayName, customerPhone: phone };
+}
+
+function toOrderSummary(row: LedgerRow, viewingPayee: Payee | undefined, now: Date): OrderSummary {
   const { id, kind, isNoShow, clubId, club } = row;
   return {
     id,
@@ -58,7 +68,7 @@ function toOrderSummary(row: LedgerRow, now: Date): OrderSummary {
     date: getBusinessDate(club, row.startsAt),
     ...deriveOrderStatus(row, now),
     ...formatTimeSpan(row, club.timeZone),
-    ...toOrderCustomer(row),
+    ...toVisibleCustomer(row, viewingPayee),
     ...computeBalance(row),
     pendingReturns: planReturns(row),
   };
@@ -101,14 +111,17 @@ export async function getOrder(
   const { rows } = await selectOrderForViewer(db, { orderId, viewerId: viewer.id });
   const [row] = (await attachClubs(db, rows)).map((storedRow) => applyExpiry(storedRow, now));
   if (!row) throw createNotFoundError('orderId');
-  const isPayee =
-    viewer.isAdmin || row.isStaff || (row.coachId === viewer.id && row.submittedAt !== null);
+  const isViewerByPayee = {
+    club: viewer.isAdmin || row.isStaff,
+    coach: row.coachId === viewer.id && row.submittedAt !== null,
+  };
+  const viewingPayee = PAYEES.find((payee) => isViewerByPayee[payee]);
   const isPayer =
     row.userId === viewer.id || row.entries.some(({ payerId }) => payerId === viewer.id);
-  if (!isPayee && !isPayer) throw createNotFoundError('orderId');
+  if (!viewingPayee && !isPayer) throw createNotFoundError('orderId');
 
   const { payment, holdExpiresAt } = row;
-  const summary = toOrderSummary(row, now);
+  const summary = toOrderSummary(row, viewingPayee, now);
   const transfers = listTransfers(row.entries);
   const formatInstant = (instant: Date | string) =>
     formatTimestamp(new Date(instant), row.club.timeZone);
@@ -118,14 +131,13 @@ export async function getOrder(
     payment.amountTetri === summary.dueTetri;
   return {
     ...summary,
-    ...(!isPayee && HIDDEN_CUSTOMER),
     charges: row.charges.map((charge) => ({
       ...charge,
       occurredAt: formatInstant(charge.occurredAt),
     })),
     transfers: transfers.map((transfer) => ({
       ...transfer,
-      ...(!isPayee && { actor: null, reason: null }),
+      ...(!viewingPayee && { actor: null, reason: null }),
       occurredAt: formatInstant(transfer.occurredAt),
     })),
     refunds: transfers
@@ -139,12 +151,13 @@ export async function getOrder(
 
 export async function listOrders(
   { db, clock }: Context,
-  isVisible: Expression<SqlBool>,
+  payee: Payee,
+  payeeId: string,
   { balanceStatus, customerId, ...page }: OrderQuery,
 ): Promise<Page<OrderSummary>> {
   const now = clock.getTime();
   const orders = selectOrdersWithLedger(db)
-    .where(isVisible)
+    .where(isPayableTo(payee, payeeId))
     .where('submittedAt', 'is not', null)
     .where((eb) => eb.and({ customerId }))
     .$if(balanceStatus === 'unpaid', (query) => query.where(isUnpaid(now)))
@@ -153,5 +166,8 @@ export async function listOrders(
     .orderBy('orders.id');
   const { items, nextCursor } = await selectPage(orders, page);
   const rows = await attachClubs(db, items);
-  return { items: rows.map((row) => toOrderSummary(applyExpiry(row, now), now)), nextCursor };
+  return {
+    items: rows.map((row) => toOrderSummary(applyExpiry(row, now), payee, now)),
+    nextCursor,
+  };
 }

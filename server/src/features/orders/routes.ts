@@ -3,7 +3,6 @@ import { confirmWithoutCard, payByCard } from './cardPayments.ts';
 import {
   changeOrder,
   correctTransfer,
-  isPayableTo,
   returnOverpayment,
   takePayment,
   waiveFee,
@@ -27,8 +26,7 @@ export const orderRoutes = [
 
   defineRoute('GET /clubs/:clubId/orders', {
     access: 'takePayments',
-    handler: ({ context, params, query }) =>
-      listOrders(context, isPayableTo('club', params.clubId), query),
+    handler: ({ context, params, query }) => listOrders(context, 'club', params.clubId, query),
   }),
   defineRoute('POST /clubs/:clubId/orders/:orderId/desk-payments', {
     access: 'takePayments',
@@ -50,8 +48,7 @@ export const orderRoutes = [
 
   defineRoute('GET /me/coach/orders', {
     access: 'user',
-    handler: ({ context, user, query }) =>
-      listOrders(context, isPayableTo('coach', user.id), query),
+    handler: ({ context, user, query }) => listOrders(context, 'coach', user.id, query),
   }),
   defineRoute('POST /me/coach/orders/:orderId/cash-returns', {
     access: 'user',

@@ -4,8 +4,7 @@ import type { Database } from '../../database/schema.ts';
 import { matchesBannedPhone } from '../customers/bans.ts';
 import { selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
 import { hasParticipant } from '../matches/listMatches.ts';
-import { belongsToUser } from '../orders/orderRows.ts';
-import { isPayableTo } from '../orders/payeeActions.ts';
+import { belongsToUser, isPayableTo } from '../orders/orderRows.ts';
 import type { Account } from './ownRows.ts';
 
 export function selectAccountData(db: Database, { id, phone }: Account) {
