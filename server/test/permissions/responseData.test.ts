@@ -48,6 +48,7 @@ async function createResources(server, scenario) {
   await desk.createBooking({ startTime: '20:00', customerPhone: `+${TEXTS.walkInPhone}` });
   const block = await desk.createBlock({ startTime: '21:00', reason: TEXTS.blockReason });
   const lesson = await bookLesson(player, coach.buildLesson());
+  await coach.setCashPayment(lesson);
   await coach.callApi('POST /me/coach/lessons', {
     body: coach.buildLesson({
       startTime: '12:00',
@@ -99,17 +100,16 @@ async function createResources(server, scenario) {
         bookingId: booking.id,
         orderId: booking.id,
         customerId,
+        payeeId: club.id,
         blockId: block.id,
         lessonId: lesson.id,
         tournamentId: tournament.id,
-        ownerId: tournament.id,
       },
       query: {
         ...slot,
         courtIds: club.courts.map(({ id }) => id).join(),
         lessonTypeId: coach.lessonTypeId,
         sport: 'padel',
-        customer: 'Nino',
         startMinute: 480,
         endMinute: 1380,
         ...Object.fromEntries(

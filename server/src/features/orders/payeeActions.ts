@@ -3,7 +3,6 @@ import type { DeskAmount, Order } from '@padel/core/contract/orders.ts';
 import { planFeeReductions } from '@padel/core/domain/billing/fees.ts';
 import { computeBalance, type Payee, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { planReturns, takeAmount } from '@padel/core/domain/billing/payments.ts';
-import { findExpiryReason } from '@padel/core/domain/orders.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser, Staff } from '../../http/defineRoute.ts';
@@ -19,8 +18,9 @@ import {
 } from '../ledger/transfers.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
 import { lockActingUser } from '../users/locks.ts';
+import { cancelIfExpired } from './cancelOrder.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
-import { isPayableTo, lockOrder, publishOrderUpdate } from './orderRows.ts';
+import { getOrderRow, isPayableTo, lockOrder, publishOrderUpdate } from './orderRows.ts';
 import { getOrder } from './readOrders.ts';
 
 // What the club's staff and the coach do with an order's money. The same rules bind both.
@@ -35,7 +35,7 @@ export async function takePayment(
   { amountTetri, method }: DeskAmount,
 ): Promise<void> {
   if (order.status === 'held') throw new ApiError('order_awaits_card_payment');
-  const maxTetri = findExpiryReason(order, transaction.now) ? 0 : Math.max(0, order.dueTetri);
+  const maxTetri = Math.max(0, order.dueTetri);
   if (amountTetri > maxTetri)
     throw new ApiError('desk_payment_exceeds_due', { field: 'amountTetri', maxTetri });
   const payment = {
@@ -127,7 +127,8 @@ export async function changeOrder<Input>(
     await (staff ? beginStaffWrite(transaction, staff) : lockActingUser(transaction, user.id));
     const payee = staff ? 'club' : 'coach';
     const isVisible = isPayableTo(payee, staff?.clubId ?? user.id);
-    const order = await lockOrder(transaction, orderId, isVisible);
+    await cancelIfExpired(transaction, await lockOrder(transaction, orderId, isVisible));
+    const order = await getOrderRow(transaction.db, orderId);
     await applyChange(transaction, order, { payee, actorId: user.id }, input);
     publishOrderUpdate(transaction, order);
   });
