@@ -144,7 +144,7 @@ export type CancellationTerms = typeof CancellationTerms.infer;
 export const CancellationExpectations = type({
   /** Expects the cancellation to be free. */
   'isRefundExpected?': 'boolean',
-  'expectedFeeTetri?': 'number.integer >= 0',
+  'expectedFeeTetri?': AmountTetri,
 });
 export type CancellationExpectations = typeof CancellationExpectations.infer;
 
