@@ -7,6 +7,11 @@ import { runWithClient } from './connection.ts';
 
 const MIGRATION_DIRECTORY = join(import.meta.dirname, 'migrations');
 
+/** Overrides the settings of the role and the database. `transaction_timeout` needs PostgreSQL 17. */
+const DISABLE_TIMEOUTS_SQL = `set statement_timeout = 0;
+  select set_config(name, '0', false) from pg_settings
+  where name in ('lock_timeout', 'transaction_timeout')`;
+
 async function getMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
   for (const fileName of await readdir(MIGRATION_DIRECTORY)) {
@@ -21,11 +26,16 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 /**
- * Applies the pending migrations in one transaction, under the migrator's advisory lock and with no
- * statement timeout. A migration reads `now` from the setting `migration.now`.
+ * Applies the pending migrations, by default all, in one transaction and under the migrator's
+ * advisory lock. A migration reads `now` from the setting `migration.now`.
  */
-export function migrateDatabase(databaseUrl: string, now = new Date()): Promise<void> {
+export function migrateDatabase(
+  databaseUrl: string,
+  now = new Date(),
+  lastMigrationName?: string,
+): Promise<void> {
   return runWithClient(databaseUrl, async (client) => {
+    await client.query(DISABLE_TIMEOUTS_SQL);
     await client.query("select set_config('migration.now', $1, false)", [now.toISOString()]);
     const connection = Object.assign(client, { release: () => {} });
     const pool = {
@@ -34,10 +44,10 @@ export function migrateDatabase(databaseUrl: string, now = new Date()): Promise<
       options: {},
     };
     const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
-    const { error, results } = await new Migrator({
-      db,
-      provider: { getMigrations },
-    }).migrateToLatest();
+    const migrator = new Migrator({ db, provider: { getMigrations } });
+    const { error, results } = await (lastMigrationName
+      ? migrator.migrateTo(lastMigrationName)
+      : migrator.migrateToLatest());
     if (!error) return;
     const migrationName = results?.find(({ status }) => status === 'Error')?.migrationName;
     throw new StartupError(

@@ -5,6 +5,9 @@ set local work_mem = '128MB';
 set local maintenance_work_mem = '256MB';
 set local jit = off;
 
+-- A process of the released version must not write a row between its copy and the drop in 0132.
+lock table bookings, lessons, tournaments, payments, refunds, desk_payments, event_payments;
+
 create function pg_temp.get_closing_minute(target_club_id uuid, business_date date)
 returns integer language sql stable as $$
   select coalesce((coalesce(
@@ -28,12 +31,13 @@ with sources as (
     customer_name, customer_phone, series_id, starts_at, ends_at, status, payment_method,
     price_tetri::bigint as court_tetri, 0 as coach_tetri, desk_paid_tetri::bigint,
     false as is_paid_in_cash, hold_expires_at,
-    case when payment_method = 'cash' or status = 'confirmed' then created_at end as submitted_at,
+    case when status = 'confirmed' then created_at end as submitted_at,
     free_cancellation_until, is_no_show, cancellation_reason, cancelled_at, cancelled_by,
     created_by, created_at
   from bookings
   union all
-  select id, 'lesson', club_id, coach_id, court_id is not null, user_id,
+  -- A lesson that was restored after its club became external has a court price and no court.
+  select id, 'lesson', club_id, coach_id, court_id is not null or court_price_tetri > 0, user_id,
     customer_name, customer_phone, null, starts_at, ends_at, status, payment_method,
     court_price_tetri, coach_price_tetri, desk_paid_tetri, is_paid_in_cash, expires_at,
     coalesce(submitted_at, case when status in ('requested', 'confirmed') then created_at end),
@@ -45,33 +49,38 @@ with sources as (
     null, null, null, starts_at, ends_at,
     case when is_released then 'cancelled' else 'confirmed' end, 'cash',
     court_price_tetri, 0, desk_paid_tetri, false, null, created_at,
-    starts_at, false, case when is_released then 'player' end, null, null, null, created_at
+    starts_at, false,
+    case when not is_released then null when is_revoked then 'club' else 'player' end,
+    null, null, null, created_at
   from tournaments,
-    lateral (select exists (select from reservations where owner_id = id) as has_courts) as courts,
+    lateral (select exists (select from reservations where owner_id = id) as has_courts,
+      id in (select owner_id from revoked_reservations) as is_revoked) as courts,
     lateral (select not has_courts and court_price_tetri = 0
       and status in ('finished', 'cancelled') as is_released) as state
-  where has_courts or court_price_tetri > 0
+  where has_courts or is_revoked or court_price_tetri > 0
     or exists (select from event_payments where owner_id = tournaments.id)
 )
 select sources.*, time_zone,
-  case when has_court then club_id else coach_id end as owner_id,
+  case when coach_id is null or has_court and sources.user_id is not null
+    then club_id else coach_id end as owner_id,
   coalesce(users.display_name, customer_name) as name,
   coalesce(users.phone, customer_phone) as phone,
   coalesce(users.phone, customer_phone, sources.user_id::text,
     series_id || coalesce(customer_name, ''), sources.id::text) as customer_key,
   payments.id as payment_id, payments.user_id as payer_id, paid_at,
-  coalesce(payments.amount_tetri, 0) as card_tetri, refunds.created_at as refunded_at
+  case payments.status when 'paid' then payments.amount_tetri else 0 end as card_tetri,
+  refunds.created_at as refunded_at
 from sources
   join clubs on clubs.id = club_id
   left join users on users.id = sources.user_id
-  left join payments on subject_id = sources.id and payments.status = 'paid'
+  left join payments on subject_id = sources.id
   left join refunds on refunds.payment_id = payments.id;
 analyze old_orders;
 
 -- A record takes its account's name if that person has booked in the app, and else the latest typed one.
 create temporary table old_customers on commit drop as
 select distinct on (owner_id, customer_key collate "C")
-  gen_random_uuid() as customer_id, owner_id, customer_key, has_court as is_owned_by_club,
+  gen_random_uuid() as customer_id, owner_id, customer_key, owner_id = club_id as is_owned_by_club,
   name as record_name, phone as record_phone, created_at as record_created_at
 from old_orders
 order by owner_id, customer_key collate "C", name is null, user_id is null, created_at desc;
@@ -98,6 +107,11 @@ update club_bans set phone_hash = sha256(key || convert_to(phone, 'utf8'))
 from users, phone_hash_key where users.id = user_id;
 -- An account without a number has never booked, and has no number to ban.
 delete from club_bans where phone_hash is null;
+-- Staff see and lift a ban on its customer's record.
+insert into customers (club_id, user_id, name, phone, created_at)
+select club_id, user_id, display_name, phone, club_bans.created_at
+from club_bans join users on users.id = user_id
+where not exists (select from old_customers where owner_id = club_id and record_phone = phone);
 
 insert into orders (id, kind, club_id, customer_id, booker_id, coach_id, starts_at, ends_at, status,
   payment_method, due_tetri, hold_expires_at, submitted_at, free_cancellation_until, is_no_show,
@@ -110,8 +124,9 @@ select id, kind, club_id, customer_id, user_id, coach_id, starts_at, ends_at, st
       - case when refunded_at is null then card_tetri else 0 end
   end,
   hold_expires_at,
-  coalesce(submitted_at,
-    case when cancellation_reason in ('player', 'club') and paid_at <= cancelled_at then paid_at end),
+  coalesce(submitted_at, case
+    when payment_id is null and kind = 'booking' then created_at
+    when cancellation_reason in ('player', 'club') and paid_at <= cancelled_at then paid_at end),
   free_cancellation_until, is_no_show, cancellation_reason, cancelled_at, cancelled_by,
   created_by, created_at
 from old_orders join old_customers using (owner_id, customer_key);
@@ -232,6 +247,22 @@ group by club_id, coach_id, time_zone, now;
 
 drop view old_parts;
 delete from booking_changes where action in ('paid', 'paymentReturned');
+
+-- The revocation route now has a body, whose default value is part of a request's hash.
+create function pg_temp.hash_revocation(club_id uuid, owner_id uuid, body text)
+returns text language sql immutable as $$
+  select translate(encode(sha256(convert_to(
+    format('[[{"clubId":"%s","ownerId":"%s"},null],%s]', club_id, owner_id, body), 'utf8')),
+    'base64'), '+/=', '-_')
+$$;
+update idempotency_records
+set request_hash = pg_temp.hash_revocation(club_id, id, '{"isCustomerRequest":false}')
+from (
+  select club_id, id from lessons where cancellation_reason = 'club'
+  union all
+  select club_id, id from tournaments) as owners
+where route_key = 'POST /clubs/:clubId/reservations/:ownerId/revocation'
+  and request_hash = pg_temp.hash_revocation(club_id, id, 'null');
 
 do $$
 declare

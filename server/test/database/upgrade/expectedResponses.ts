@@ -1,0 +1,62 @@
+// Applies the changes of meaning that CHANGELOG.md lists to the released version's responses.
+import { released } from './releasedDatabase.ts';
+
+const { ids, endedCheckoutIds } = released;
+
+/** Each value replaces the released one in the objects that have this id and this field. */
+const CHANGED_FIELDS_BY_ID = {
+  // A number has one record, and another name that was typed for it moves to the note.
+  [ids.typedFirstName]: { customerName: 'Gio Beridze', note: 'Giorgi\nNeeds rackets' },
+  // Attendance is that of the record.
+  [ids.typedWithAccountNumber]: { attendance: { bookingCount: 2, noShowCount: 0 } },
+  [ids.deletedAccountPast]: { attendance: null },
+  [ids.lessonCancelledAfterCash]: { isPaidInCash: false },
+  [ids.tournamentWithLinkedBooking]: { courtDueTetri: 21_000 + 7000 },
+};
+
+/** The history of an imported booking now includes its payment. */
+const IMPORTED_PAYMENT_BY_ID = {
+  [ids.importedPaid]: { index: 0, amountTetri: 7000 },
+  [ids.importedPartlyPaid]: { index: 1, amountTetri: 2000 },
+};
+
+const STUDENT_DUE_TETRI_BY_LESSON_ID = new Map(
+  Object.values(released.responses)
+    .flatMap((bodyByPath) => Object.entries(bodyByPath))
+    .filter(([path]) => path.startsWith('/me/coach/lessons'))
+    .flatMap(([, { items }]) => items.map(({ id, dueTetri }) => [id, dueTetri])),
+);
+
+/** The order of the entries that start at the same time is unspecified. */
+export function sortCalendarEntries(body) {
+  if (!body.summary) return body;
+  const getSortKey = ({ startsAt, courtId }) => startsAt + courtId;
+  const entries = body.entries.toSorted((first, second) =>
+    getSortKey(first).localeCompare(getSortKey(second)),
+  );
+  return { ...body, entries };
+}
+
+function upgradeObject({ customerId, ...object }) {
+  for (const [field, value] of Object.entries(CHANGED_FIELDS_BY_ID[object.id] ?? {}))
+    if (field in object) object[field] = value;
+  if (object.history && object.id in IMPORTED_PAYMENT_BY_ID) {
+    const { index, amountTetri } = IMPORTED_PAYMENT_BY_ID[object.id];
+    object.history.splice(index, 0, { action: 'paid', params: { amountTetri } });
+  }
+  if (object.items) object.items = object.items.filter(({ id }) => !endedCheckoutIds.includes(id));
+  // The desk now sees what the student owes, instead of the court's part.
+  for (const entry of object.summary ? object.entries : []) {
+    const dueTetri = STUDENT_DUE_TETRI_BY_LESSON_ID.get(entry.id);
+    if (dueTetri === undefined) continue;
+    object.summary.dueTetri += dueTetri - entry.dueTetri;
+    entry.dueTetri = dueTetri;
+  }
+  return sortCalendarEntries(object);
+}
+
+export function buildExpectedBody(releasedBody) {
+  return JSON.parse(JSON.stringify(releasedBody), (_key, value) =>
+    value?.constructor === Object ? upgradeObject(value) : value,
+  );
+}

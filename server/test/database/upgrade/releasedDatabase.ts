@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { PgBoss } from 'pg-boss';
+import { createDatabase, replaceDatabaseName } from '../../../dev/databases.ts';
+import { readDevConfig } from '../../../dev/environment.ts';
+import { runWithClient } from '../../../src/database/connection.ts';
+import { migrateDatabase } from '../../../src/database/migrate.ts';
+
+const LAST_RELEASED_MIGRATION = '0120_search';
+const QUEUE_NAMES = ['deliverNotification', 'matchSlotAlerts', 'processRefund'];
+
+const readFixture = (fileName) => readFile(new URL(fileName, import.meta.url), 'utf8');
+
+export const released = JSON.parse(await readFixture('released.json'));
+
+export function executeSql(databaseUrl, text) {
+  return runWithClient(databaseUrl, async (client) => (await client.query(text)).rows);
+}
+
+/** Creates a database, by default an empty one, and returns its URL. */
+export async function createThrowawayDatabase(templateName?) {
+  const databaseUrl = replaceDatabaseName(
+    readDevConfig(process.env).databaseUrl,
+    `padel_test_upgrade_${randomUUID().slice(0, 8)}`,
+  );
+  await createDatabase(databaseUrl, templateName);
+  return databaseUrl;
+}
+
+/** Gives the empty database at `databaseUrl` the released version's schema, rows and jobs. */
+export async function loadReleasedDatabase(databaseUrl) {
+  await migrateDatabase(databaseUrl, new Date(released.now), LAST_RELEASED_MIGRATION);
+  const boss = await new PgBoss(databaseUrl).start();
+  for (const name of QUEUE_NAMES) await boss.createQueue(name);
+  await boss.stop();
+
+  // The dump already contains the rows that triggers derive.
+  const tables = await executeSql(
+    databaseUrl,
+    `select tablename from pg_tables where schemaname = 'public'`,
+  );
+  const buildTriggerSql = (action) =>
+    tables.map(({ tablename }) => `alter table ${tablename} ${action} trigger user;`).join('');
+  await executeSql(databaseUrl, `${buildTriggerSql('disable')} delete from cities`);
+  await executeSql(databaseUrl, await readFixture('released.sql'));
+  await executeSql(databaseUrl, buildTriggerSql('enable'));
+}
