@@ -124,12 +124,15 @@ alter table bookings
   drop column created_at;
 
 -- A lesson keeps its coach and its time, which never change, for the exclusion constraint.
-alter table lessons add column reserves_coach boolean not null default true;
-update lessons set reserves_coach = false where status = 'cancelled';
+-- No new lesson can overlap one that has ended, and indexing those would slow the migration.
+alter table lessons add column reserves_coach boolean not null default false;
+update lessons set reserves_coach = true
+where status <> 'cancelled' and ends_at > (select current_setting('migration.now')::timestamptz);
 drop index lessons_club_id_starts_at_idx, lessons_coach_id_starts_at_idx;
 alter table lessons
   add foreign key (id) references orders,
   alter column id drop default,
+  alter column reserves_coach set default true,
   drop constraint lessons_no_overlap,
   add constraint lessons_no_overlap
     exclude using gist (coach_id with =, tstzrange(starts_at, ends_at) with &&) where (reserves_coach),

@@ -201,6 +201,18 @@ test('keeps a ban, which staff can lift', async ({ runUpgrade }) => {
   expect(await banned.bookCourt(body)).toMatchObject({ status: 'confirmed' });
 });
 
+test("keeps an upcoming lesson's coach reserved, and frees a cancelled one's", async ({
+  runUpgrade,
+}) => {
+  const { coach } = await runUpgrade();
+  const routeKey = 'POST /me/coach/lessons';
+  const { body } = released.idempotentWrites.find((write) => write.routeKey === routeKey).input;
+  const enterLesson = (time) =>
+    coach.sendRequest(routeKey, { body: { ...body, startsAt: `2027-03-05T${time}:00+04:00` } });
+  expect((await enterLesson('09:00')).error.code).toBe('coach_busy');
+  expect((await enterLesson('16:00')).status).toBe(201);
+});
+
 test('runs the queued jobs', async ({ runUpgrade, fakes }) => {
   const { server, elene } = await runUpgrade();
   await server.drainJobs();
