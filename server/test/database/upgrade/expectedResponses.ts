@@ -45,8 +45,9 @@ function upgradeObject({ customerId, ...object }) {
     object.history.splice(index, 0, { action: 'paid', params: { amountTetri } });
   }
   if (object.items) object.items = object.items.filter(({ id }) => !endedCheckoutIds.includes(id));
-  // The desk now sees what the student owes, instead of the court's part.
   for (const entry of object.summary ? object.entries : []) {
+    if (entry.isNoShow) object.summary.dueTetri += entry.dueTetri;
+    // The desk now sees what the student owes, instead of the court's part.
     const dueTetri = STUDENT_DUE_TETRI_BY_LESSON_ID.get(entry.id);
     if (dueTetri === undefined) continue;
     object.summary.dueTetri += dueTetri - entry.dueTetri;
