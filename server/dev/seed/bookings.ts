@@ -143,6 +143,24 @@ export async function seedOccupancy(context: Context, demo: DemoData): Promise<v
   for (const club of demo.busyClubs) await fillClub(club, -1, club.bookingHorizonDays);
 }
 
+/** Enters a booking with the demo player's number at a club where they have never booked in the app. */
+export async function seedLinkRequest(
+  context: Context,
+  { accounts, busyClubs, today }: DemoData,
+): Promise<void> {
+  const club = busyClubs.at(-1);
+  const courtId = club?.courts[0]?.id;
+  if (!club || !courtId) throw new Error('busyClubs.at(-1) must have a court');
+  const date = addDays(today, 3);
+  const booking = {
+    courtId,
+    customerName: 'Nino',
+    customerPhone: accounts.player.phone,
+    ...createTimeSpan(resolveInstant(date, 1080, club.timeZone), 60),
+  };
+  await insertStaffBookings(context, club, date, [booking], accounts.manager.id);
+}
+
 /** Gives the demo player one past and one upcoming booking. */
 export async function seedPlayerBookings(
   context: Context,

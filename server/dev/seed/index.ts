@@ -4,7 +4,7 @@ import { getLocalDate } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../src/context.ts';
 import { insertStaffMember } from '../fixtures.ts';
 import { seedAccounts } from './accounts.ts';
-import { seedOccupancy, seedPlayerBookings } from './bookings.ts';
+import { seedLinkRequest, seedOccupancy, seedPlayerBookings } from './bookings.ts';
 import { seedClubCalendar } from './clubCalendar.ts';
 import { seedClubs } from './clubs.ts';
 import { seedClubSettings } from './clubSettings.ts';
@@ -40,6 +40,7 @@ export async function seedDemoData(context: Context): Promise<DemoData> {
   await seedClubSettings(context, demo);
   await seedSlotAlerts(context, demo);
   await seedModeration(context, demo);
+  await seedLinkRequest(context, demo);
   // Fills the time that the seeds above left free.
   await seedOccupancy(context, demo);
   await seedClubCalendar(context, demo);
