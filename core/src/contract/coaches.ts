@@ -14,8 +14,8 @@ import {
   LocalDate,
   PageQuery,
   RatingMilli,
-  ShortText,
   SportSchema,
+  TextSearch,
   UserSummary,
 } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
@@ -140,8 +140,6 @@ const Verification = type({
 });
 export type Verification = typeof Verification.infer;
 
-const NameSearch = PageQuery.merge({ 'name?': ShortText });
-
 export const coachRoutes = {
   'GET /coaches': {
     summary: 'The certified coaches who have a club and a lesson type',
@@ -206,9 +204,11 @@ export const coachRoutes = {
         .atMostLength(MAX_OVERRIDE_COUNT),
     }),
   },
-  'GET /me/coach/players': {
-    summary: "Searches the players whom a coach can verify; without `name`, the coach's students",
-    query: NameSearch.merge({ sport: SportSchema }),
+  'POST /me/coach/player-searches': {
+    summary: "Searches the players whom a coach can verify; without `text`, the coach's students",
+    isSearch: true,
+    query: PageQuery,
+    body: TextSearch.merge({ sport: SportSchema }),
     response: definePage(VerifiablePlayer),
   },
   'POST /verifications': {
@@ -228,9 +228,11 @@ export const coachRoutes = {
     summary: 'Declines or removes a coach, and cancels and refunds their future lessons there',
   },
 
-  'GET /admin/coaches': {
+  'POST /admin/coach-searches': {
     summary: 'Every coach and applicant, pending applications first',
-    query: NameSearch,
+    isSearch: true,
+    query: PageQuery,
+    body: TextSearch,
     response: definePage(ReviewedCoach),
   },
   'PUT /admin/coaches/:coachId/certification': {
@@ -242,9 +244,11 @@ export const coachRoutes = {
     query: PageQuery,
     response: definePage(ClubCoach),
   },
-  'GET /admin/verifications': {
+  'POST /admin/verification-searches': {
     summary: "Verifications, newest first, by the player's or the coach's name",
-    query: NameSearch,
+    isSearch: true,
+    query: PageQuery,
+    body: TextSearch,
     response: definePage(Verification),
   },
   'DELETE /admin/verifications/:verificationId': { summary: 'Undoes a verification' },

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { definePage, FreeText, Id, Name, PageQuery, PhoneText, ShortText } from './primitives.ts';
+import { definePage, FreeText, Id, Name, PageQuery, PhoneText, TextSearch } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 const CustomerSummary = type({
@@ -35,7 +35,7 @@ export const customerRoutes = {
       "The club's customers by name: all, or those with part of a name or number, or a reference",
     isSearch: true,
     query: PageQuery,
-    body: type({ text: ShortText.default(''), 'isBanned?': 'boolean' }),
+    body: TextSearch.merge({ 'isBanned?': 'boolean' }),
     response: definePage(CustomerSummary),
   },
   'GET /clubs/:clubId/customer-totals': {

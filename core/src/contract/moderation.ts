@@ -7,7 +7,7 @@ import {
   Id,
   PageQuery,
   QueryBoolean,
-  ShortText,
+  TextSearch,
   UserSummary,
 } from './primitives.ts';
 import { DeletionPreview } from './privacy.ts';
@@ -85,9 +85,11 @@ export const moderationRoutes = {
     response: definePage(UserReport),
   },
   'PUT /admin/reports/:reportId/closure': { summary: 'Closes a report and notifies its sender' },
-  'GET /admin/users': {
+  'POST /admin/user-searches': {
     summary: 'Accounts, newest first, found by id or by part of a name or phone number',
-    query: PageQuery.merge({ 'search?': ShortText, 'isSuspended?': QueryBoolean }),
+    isSearch: true,
+    query: PageQuery,
+    body: TextSearch.merge({ 'isSuspended?': 'boolean' }),
     response: definePage(AdminUser),
   },
   'GET /admin/users/:userId': { summary: 'One account', response: AdminUserDetails },

@@ -27,6 +27,8 @@ const MultiLine = type.string.matching(
 
 /** Trimmed single-line text that may be empty. */
 export const ShortText = type('string.trim').to(SingleLine.atMostLength(LIMITS.nameLength));
+/** The body of a route with `isSearch`. */
+export const TextSearch = type({ text: ShortText.default('') });
 export const Name = type('string.trim').to(
   SingleLine.atLeastLength(1).atMostLength(LIMITS.nameLength),
 );

@@ -199,7 +199,7 @@ test('finds an account by part of its number in any spelling', async ({ scenario
   const admin = await scenario.createPlayer({ isAdmin: true, displayName: 'Otar', phone: null });
   const { id } = await scenario.createPlayer({ phone: '+995555123456' });
   for (const search of ['12-34-56', '(555) 12', '+995 555-12', '00995555123456'])
-    expect((await admin.callApi('GET /admin/users', { query: { search } })).items).toMatchObject([
-      { id },
-    ]);
+    expect(
+      (await admin.callApi('POST /admin/user-searches', { body: { text: search } })).items,
+    ).toMatchObject([{ id }]);
 });

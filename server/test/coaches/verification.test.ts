@@ -57,7 +57,7 @@ test('undoes verifications from the newest to the oldest, each once', async ({
   await sendVerification(coach, player, { ratingMilli: 4000 });
   await sendVerification(coach, player, { ratingMilli: 6000 });
   const [newer, older] = (
-    await admin.callApi('GET /admin/verifications', { query: { name: 'levan' } })
+    await admin.callApi('POST /admin/verification-searches', { body: { text: 'levan' } })
   ).items;
   const sendUndo = ({ id }) =>
     admin.sendRequest('DELETE /admin/verifications/:verificationId', {
@@ -80,8 +80,8 @@ test("searches names literally, and lists the coach's students by default", asyn
   await bookLesson(student, coach.buildLesson());
   for (const displayName of ['Nino 100%', 'ნინო']) await scenario.createPlayer({ displayName });
   async function searchNames(name?) {
-    const { items } = await coach.callApi('GET /me/coach/players', {
-      query: { sport: 'padel', name },
+    const { items } = await coach.callApi('POST /me/coach/player-searches', {
+      body: { sport: 'padel', text: name },
     });
     return items.map(({ displayName }) => displayName);
   }

@@ -63,21 +63,21 @@ export default {
       body: { weeklyHours: [[], [], [], [], [], [], []], overrides: [] },
     })),
   },
-  'GET /me/coach/players': {
+  'POST /me/coach/player-searches': {
     allowed: OWNER,
-    prepareInput: prepareAsCoach(() => ({ query: { sport: 'padel' } })),
+    prepareInput: prepareAsCoach(() => ({ body: { sport: 'padel' } })),
   },
   'POST /verifications': { allowed: OWNER, prepareInput: prepareAsCoach(buildVerification) },
   'GET /clubs/:clubId/coaches': { allowed: CLUB_STAFF, prepareInput: prepareCoach },
   'PUT /clubs/:clubId/coaches/:coachId': { allowed: CLUB_STAFF, prepareInput: prepareCoach },
   'DELETE /clubs/:clubId/coaches/:coachId': { allowed: CLUB_STAFF, prepareInput: prepareCoach },
-  'GET /admin/coaches': { allowed: ADMIN, prepareInput: prepareCoach },
+  'POST /admin/coach-searches': { allowed: ADMIN, prepareInput: prepareCoach },
   'PUT /admin/coaches/:coachId/certification': {
     allowed: ADMIN,
     prepareInput: prepareAsCoach(() => ({ body: { status: 'revoked' } })),
   },
   'GET /admin/coach-requests': { allowed: ADMIN },
-  'GET /admin/verifications': { allowed: ADMIN },
+  'POST /admin/verification-searches': { allowed: ADMIN },
   'DELETE /admin/verifications/:verificationId': {
     allowed: ADMIN,
     prepareInput: prepareAsCoach(async (resources) => {

@@ -22,7 +22,7 @@ export default {
       params: { reportId: (await reportPlayer(owner, manager)).body.id },
     }),
   },
-  'GET /admin/users': { allowed: ADMIN },
+  'POST /admin/user-searches': { allowed: ADMIN },
   'GET /admin/users/:userId': ADMIN_USER_RULE,
   'DELETE /admin/users/:userId/profile/:field': {
     allowed: ADMIN,

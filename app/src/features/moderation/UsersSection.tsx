@@ -17,8 +17,8 @@ export function UsersSection() {
   const { searchText, searchField } = useSearchField(t('moderation.users.search'));
   const [isSuspendedOnly, setIsSuspendedOnly] = useState(false);
   const [userId, setUserId] = useState<string>();
-  const query = useApiList('GET /admin/users', {
-    query: { search: searchText, isSuspended: isSuspendedOnly || undefined },
+  const query = useApiList('POST /admin/user-searches', {
+    body: { text: searchText, isSuspended: isSuspendedOnly || undefined },
   });
   return (
     <ConsoleScreen title={t('moderation.users.title')} isScrollable={false}>

@@ -65,13 +65,12 @@ export function TournamentOrders({ tournament }: { tournament: Tournament }) {
       />
       {isOpen && (
         <Sheet title={t('payments.courtCosts')} onClose={closeSheet}>
-          {courtOrderIds.map((orderId) =>
-            orderId === id ? (
-              <OwnOrder key={orderId} orderId={orderId} />
-            ) : (
-              <LinkedBookingOrder key={orderId} bookingId={orderId} />
-            ),
-          )}
+          {courtOrderIds.includes(id) && <OwnOrder orderId={id} />}
+          {courtOrderIds
+            .filter((orderId) => orderId !== id)
+            .map((bookingId) => (
+              <LinkedBookingOrder key={bookingId} bookingId={bookingId} />
+            ))}
         </Sheet>
       )}
     </ListCard>

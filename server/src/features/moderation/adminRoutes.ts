@@ -22,9 +22,9 @@ export const adminRoutes: readonly Route[] = [
     handler: ({ params, ...request }) =>
       runAdminTransaction(request, (transaction) => closeReport(transaction, params.reportId)),
   }),
-  defineRoute('GET /admin/users', {
+  defineRoute('POST /admin/user-searches', {
     access: 'admin',
-    handler: ({ context, query }) => listUsers(context.db, query),
+    handler: ({ context, body, query }) => listUsers(context.db, body, query),
   }),
   defineRoute('GET /admin/users/:userId', {
     access: 'admin',

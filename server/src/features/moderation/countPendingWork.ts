@@ -13,7 +13,7 @@ export async function countPendingWork(context: Context, admin: SessionUser) {
   const page = { limit: LIMITS.pageSize };
   const [clubs, coaches, coachRequests, disputes, reports, refunds] = await Promise.all([
     listClubs(context, { ...page, status: 'pending' }),
-    listReviewedCoaches(context, page),
+    listReviewedCoaches(context, '', page),
     listClubCoaches(context, { kind: 'external', isAccepted: false }, page),
     listDisputes(context, admin, page),
     listReports(context.db, { ...page, isClosed: false }),

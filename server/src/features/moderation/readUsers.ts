@@ -4,14 +4,14 @@ import type {
   AdminUserDetails,
 } from '@padel/core/contract/moderation.ts';
 import { Id, type UserSummary } from '@padel/core/contract/primitives.ts';
-import type { RouteQuery } from '@padel/core/contract/types.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import {
   formatCreationTimes,
-  selectPage,
   type Page,
   type PageRequest,
+  selectPage,
 } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
@@ -35,7 +35,8 @@ function matchesSearch(search: string): RawBuilder<SqlBool> {
 
 export function listUsers(
   db: Database,
-  { search, isSuspended, ...page }: RouteQuery<'GET /admin/users'>,
+  { text: search, isSuspended }: RouteBody<'POST /admin/user-searches'>,
+  page: PageRequest,
 ): Promise<Page<AdminUser>> {
   // In creation order, the planner would scan that index for matches instead of using the trigrams.
   let users = search

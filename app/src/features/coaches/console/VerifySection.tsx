@@ -21,8 +21,8 @@ export function VerifySection({ coach: { sports, isCertified } }: CoachSectionPr
   const [sport, setSport] = useState(sports[0] ?? SPORTS[0]);
   const [player, setPlayer] = useState<VerifiablePlayer>();
   const query = useApiList(
-    'GET /me/coach/players',
-    isCertified ? { query: { sport, name } } : null,
+    'POST /me/coach/player-searches',
+    isCertified ? { body: { sport, text: name } } : null,
   );
   return (
     <ConsoleScreen title={t('coachConsole.verify.title')} isScrollable={!isCertified}>

@@ -16,7 +16,7 @@ export function AdminCoachesSection() {
   const { t } = useTranslation();
   const { searchText: name, searchField } = useSearchField(t('coaches.searchByName'));
   const [refusal, setRefusal] = useState<Refusal>();
-  const query = useApiList('GET /admin/coaches', { query: { name } });
+  const query = useApiList('POST /admin/coach-searches', { body: { text: name } });
   const requests = useApiList('GET /admin/coach-requests', {}).data?.items ?? [];
   return (
     <ConsoleScreen title={t('coaches.title')} isScrollable={false}>

@@ -65,7 +65,7 @@ function VerificationCard({ verification }: { verification: Verification }) {
 export function VerificationsSection() {
   const { t } = useTranslation();
   const { searchText: name, searchField } = useSearchField(t('coaches.searchByName'));
-  const query = useApiList('GET /admin/verifications', { query: { name } });
+  const query = useApiList('POST /admin/verification-searches', { body: { text: name } });
   return (
     <ConsoleScreen title={t('coachAdmin.verifications')} isScrollable={false}>
       <PagedList

@@ -1,10 +1,10 @@
 import type { ReviewedCoach } from '@padel/core/contract/coaches.ts';
-import type { RouteBody, RouteQuery } from '@padel/core/contract/types.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../../context.ts';
 import { containsText } from '../../../database/expressions.ts';
-import { type Page, selectPage } from '../../../database/pagination.ts';
+import { type Page, type PageRequest, selectPage } from '../../../database/pagination.ts';
 import { ApiError } from '../../../http/ApiError.ts';
 import { logUserAction } from '../../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../../adminLog/runAdminTransaction.ts';
@@ -23,7 +23,8 @@ const DECISION_NAMES = {
 
 export function listReviewedCoaches(
   { db, clock }: Context,
-  { name = '', ...page }: RouteQuery<'GET /admin/coaches'>,
+  name: string,
+  page: PageRequest,
 ): Promise<Page<ReviewedCoach>> {
   const lessonCount = countUpcomingLessons(sql`orders.coach_id = users.id`, clock.getTime());
   const coaches = selectCoaches(db)

@@ -14,9 +14,9 @@ export const certificationRoutes = [
     access: 'user',
     handler: ({ context, user, params }) => getCertificate(context.db, user, params.coachId),
   }),
-  defineRoute('GET /admin/coaches', {
+  defineRoute('POST /admin/coach-searches', {
     access: 'admin',
-    handler: ({ context, query }) => listReviewedCoaches(context, query),
+    handler: ({ context, body, query }) => listReviewedCoaches(context, body.text, query),
   }),
   defineRoute('PUT /admin/coaches/:coachId/certification', {
     access: 'admin',

@@ -1,15 +1,20 @@
 import type { Verification } from '@padel/core/contract/coaches.ts';
-import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { sql, type SqlBool } from 'kysely';
 import { containsText } from '../../../database/expressions.ts';
-import { formatCreationTimes, selectPage, type Page } from '../../../database/pagination.ts';
+import {
+  formatCreationTimes,
+  type Page,
+  type PageRequest,
+  selectPage,
+} from '../../../database/pagination.ts';
 import type { Database } from '../../../database/schema.ts';
 import { getAdminTimeZone } from '../../users/cities.ts';
 import { selectUserSummary } from '../../users/readUsers.ts';
 
 export async function listVerifications(
   db: Database,
-  { name, ...page }: RouteQuery<'GET /admin/verifications'>,
+  name: string,
+  page: PageRequest,
 ): Promise<Page<Verification>> {
   let verifications = db
     .selectFrom('verifications')

@@ -1,13 +1,13 @@
 import type { VerifiablePlayer } from '@padel/core/contract/coaches.ts';
-import type { RouteBody, RouteQuery } from '@padel/core/contract/types.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../../context.ts';
 import { containsText } from '../../../database/expressions.ts';
-import { type Page, selectPage } from '../../../database/pagination.ts';
+import { type Page, type PageRequest, selectPage } from '../../../database/pagination.ts';
 import type { Database } from '../../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
-import { runIdempotentWrite, type IdempotentRequest } from '../../../http/idempotency.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../../http/idempotency.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { lockRatings, writeRating } from '../../ratings/ratingStore.ts';
 import { type Coach, getCoach, lockActingCoach } from '../locks.ts';
@@ -28,7 +28,8 @@ function selectActiveUsers(db: Database) {
 export async function searchVerifiablePlayers(
   db: Database,
   coachId: string,
-  { name, sport, ...page }: RouteQuery<'GET /me/coach/players'>,
+  { text: name, sport }: RouteBody<'POST /me/coach/player-searches'>,
+  page: PageRequest,
 ): Promise<Page<VerifiablePlayer>> {
   assertCanVerify(await getCoach(db, coachId), sport);
   const isStudent = sql<boolean>`users.id = any(array(
