@@ -11,6 +11,7 @@ import {
   openTab,
 } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
+import { expectOrderLine } from '../support/orderActions.ts';
 
 test('acceptance 3: confirms one of two simultaneous bookings and offers the other alternatives', async ({
   scenario,
@@ -27,10 +28,10 @@ test('acceptance 3: confirms one of two simultaneous bookings and offers the oth
   await lock.releaseLock();
 
   for (const page of pages) await expectText(page, /Your court is booked|Slot just taken/);
-  const bookings = await scenario.db.selectFrom('bookings').select('userId').execute();
+  const bookings = await scenario.db.selectFrom('orders').select('bookerId').execute();
   expect(bookings).toHaveLength(1);
   const [confirmedPage, rejectedPage] =
-    bookings[0].userId === users[0].id ? pages : pages.toReversed();
+    bookings[0].bookerId === users[0].id ? pages : pages.toReversed();
   await expectText(confirmedPage, 'Your court is booked');
   await expectText(rejectedPage, 'Slot just taken');
   await clickButton(rejectedPage, '18:00 · Court 2 · 70 ₾');
@@ -62,9 +63,9 @@ test('pays by card, then cancels with a refund', async ({ scenario, openApp }) =
   const page = await startCardBooking(scenario, openApp);
   await approvePayment(page);
   await clickButton(page, 'Cancel booking');
-  await expectText(page, '105 ₾ goes back to your card');
+  await expectText(page, 'There is no fee. Goes back to the card: 105 ₾.');
   await clickButton(getDialog(page), 'Cancel booking');
-  await expectText(page, /^Refunded$/);
+  await expectOrderLine(page, 'Refund to the card', 105);
 
   await clickButton(page, 'Back');
   await openTab(page, 'Profile');
@@ -84,7 +85,7 @@ test('states before a late cancellation that the payment is kept', async ({
   await page.reload();
   await expectText(page, 'Free cancellation has ended.');
   await clickButton(page, 'Cancel booking');
-  await expectText(page, "Your 105 ₾ won't be refunded");
+  await expectText(page, 'The 105 ₾ already paid is kept.');
 });
 
 test('switches an abandoned checkout to payment at the club', async ({ scenario, openApp }) => {
@@ -92,8 +93,27 @@ test('switches an abandoned checkout to payment at the club', async ({ scenario,
   await abandonCheckout(page);
   await clickButton(page, 'Back');
   await clickButton(page, /^Finish your booking/);
-  await clickButton(page, 'Pay at the club instead');
-  await expectText(page, 'To pay at the club');
+  await clickButton(page, 'Pay at the club');
+  await expectText(page, 'Your court is booked');
+  await expectOrderLine(page, 'To pay', 105);
+});
+
+test('keeps the hold through declined cards, and leaves no trace of them in the history', async ({
+  scenario,
+  openApp,
+}) => {
+  const page = await startCardBooking(scenario, openApp);
+  await clickButton(page, 'Decline payment');
+  await clickButton(page, 'Try again');
+  await clickButton(page, 'Decline payment');
+  await expectText(page, "The card payment didn't go through");
+  await expectText(page, /^Held for you for/);
+
+  await clickButton(page, 'Pay at the club');
+  await expectText(page, 'Your court is booked');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await page.goto('/bookings?period=past');
+  await expectText(page, 'No past bookings');
 });
 
 test('shows an expired hold and books the same slot again', async ({

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import {
+  bookLesson,
   bookPaidLesson,
   createLessonScenario,
   PDF_FILE,
@@ -15,6 +16,7 @@ import {
 } from '../support/actions.ts';
 import { openMenuSection } from '../support/clubSetup.ts';
 import { test } from '../support/fixtures.ts';
+import { clickAndConfirm, expectOrderLine } from '../support/orderActions.ts';
 
 async function chooseTomorrowAtTen(page) {
   await clickButton(page, /^Levan A\./);
@@ -39,20 +41,42 @@ test('acceptance 10: refunds a lesson cancelled the evening before, but not on i
 
   clock.setTime(buildTbilisiTime(TODAY, '20:00'));
   await clickButton(page, 'Cancel lesson');
-  await expectText(page, 'Cancelling is free. 130 ₾ goes back to your card.');
+  await expectText(page, 'There is no fee. Goes back to the card: 130 ₾.');
   await clickButton(getDialog(page), 'Cancel lesson');
-  await expectText(page, /^Refunded$/);
+  await expectOrderLine(page, 'Refund to the card', 130);
 
   await bookPaidLesson(scenario, otherStudent, coach.buildLesson({ date: TOMORROW }));
   clock.setTime(buildTbilisiTime(TOMORROW, '08:00'));
   const otherStudentPage = await openApp('/bookings', { user: otherStudent });
   await clickButton(otherStudentPage, /^Today, 10:00–11:00/);
   await clickButton(otherStudentPage, 'Cancel lesson');
-  await expectText(otherStudentPage, "Your 130 ₾ won't be refunded");
+  await expectText(otherStudentPage, 'The 130 ₾ already paid is kept.');
   await clickButton(getDialog(otherStudentPage), 'Cancel lesson');
   await expectText(otherStudentPage, 'You cancelled this lesson.');
   await scenario.runJobs();
   expect(server.dependencies.paymentProvider.listRefunds()).toHaveLength(1);
+});
+
+test('turns a lesson whose card is declined into a request, which the coach declines', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const { coach, student } = await createLessonScenario(server, scenario, {
+    isAutoAccepting: false,
+  });
+  const hold = await bookLesson(student, coach.buildLesson({ paymentMethod: 'card' }));
+  const page = await openApp(`/lessons/${hold.id}`, { user: student });
+  await clickButton(page, 'Pay 130 ₾ by card');
+  await clickButton(page, 'Decline payment');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await clickButton(page, 'Pay at the club');
+  await expectText(page, 'Awaiting acceptance');
+  await expectOrderLine(page, 'Coach', 80);
+
+  await clickAndConfirm(await openApp('/coach', { user: coach }), 'Decline');
+  await expectText(page, 'The coach declined this request.');
+  await expectOrderLine(page, 'Total', 0);
 });
 
 test('takes a coach from the application to an accepted lesson', async ({ scenario, openApp }) => {
@@ -114,8 +138,8 @@ test('enters a lesson for a student who phones, takes the rest of the day off an
   await fillField(page, "Student's name", 'Nino');
   await clickButton(page, 'Book the lesson');
   await clickButton(page, /^Tomorrow, 12:00–13:00 Nino/);
-  await page.getByRole('switch', { name: 'Paid in cash' }).click();
-  await expect(page.getByRole('switch', { name: 'Paid in cash' })).toBeChecked();
+  await clickButton(page, 'Take 130 ₾ in cash');
+  await expectOrderLine(page, 'Paid to the coach in cash', 130);
   await clickButton(page, 'Back');
 
   await openMenuSection(page, 'Clubs and hours');

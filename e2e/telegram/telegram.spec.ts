@@ -88,8 +88,15 @@ test('completes a skipped phone number at the first booking, then pays by card a
   await answerTelegramDialog(page, `Share ${PHONE}`);
   await answerTelegramDialog(page, 'message you');
 
-  const pendingCheckout = page.context().waitForEvent('page');
+  const declinedCheckout = page.context().waitForEvent('page');
   await clickButton(app, 'Pay 70 ₾ by card');
+  await clickButton(await declinedCheckout, 'Decline payment');
+  await clickButton(app, 'Try again');
+  await expectText(app, 'Open the payment page');
+  expect(page.context().pages()).toHaveLength(2);
+
+  const pendingCheckout = page.context().waitForEvent('page');
+  await clickButton(app, 'Open the payment page');
   const checkout = await pendingCheckout;
   await clickButton(checkout, 'Approve payment');
   await expectText(app, 'Your court is booked');

@@ -7,7 +7,7 @@ const { phone, courtName } = Platform.select({
   android: { phone: '+995555111002', courtName: 'Court 2' },
 });
 
-test('signs in, completes onboarding and books a court', async () => {
+test('signs in, completes onboarding, books a court and cancels it', async () => {
   await renderApp();
   await pressControl('button', 'Sign in');
   await fillField('Phone number', phone);
@@ -31,4 +31,10 @@ test('signs in, completes onboarding and books a court', async () => {
   await pressControl('button', /Book for 60/);
   expect(await screen.findByText('Your court is booked')).toBeOnTheScreen();
   expect(screen.getByText('18:00–19:00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Charges and payments')).toHaveTextContent(/To pay60\s₾/);
+
+  await pressControl('button', 'Cancel booking');
+  expect(await screen.findByText('There is no fee.')).toBeOnTheScreen();
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Cancel booking' }).at(-1));
+  expect(await screen.findByText('You cancelled this booking.')).toBeOnTheScreen();
 });
