@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { buildAmount } from '../../server/test/support/orders.ts';
 import { buildSlot, buildTbilisiTime, TODAY } from '../../server/test/support/slots.ts';
 import { createTournament } from '../../server/test/support/tournaments.ts';
 import {
@@ -13,7 +14,6 @@ import {
 } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 import { expectOrderLine } from '../support/orderActions.ts';
-import { enableLateFees, payAtDesk } from '../support/orderSetup.ts';
 
 test('requests a booking and its order in parallel, and shows them together', async ({
   scenario,
@@ -42,12 +42,11 @@ test('follows a desk payment live, and shows that the club returns it after a fr
   scenario,
   openApp,
 }) => {
-  const frontDesk = await createFrontDesk(scenario);
-  const { club, player } = frontDesk;
+  const { club, player, desk } = await createFrontDesk(scenario);
   const { id } = await player.bookCourt(buildSlot(club));
   const page = await openApp(`/bookings/${id}`, { user: player });
   await expectOrderLine(page, 'To pay', 70);
-  await payAtDesk(frontDesk, id, 3000);
+  await desk.recordPayment(id, buildAmount(3000));
   await expectOrderLine(page, 'Paid in cash', 30);
   await clickButton(page, 'Pay 40 ₾ by card');
   await clickButton(page, 'Approve payment');
@@ -69,10 +68,9 @@ test('cancels nothing if the fee has changed since its dialog opened, then keeps
   clock,
   openApp,
 }) => {
-  const frontDesk = await createFrontDesk(scenario);
-  const { club, player } = frontDesk;
+  const { club, player, desk } = await createFrontDesk(scenario);
   const { id } = await player.bookCourt(buildSlot(club, { date: TODAY }));
-  await payAtDesk(frontDesk, id, 7000, 'transfer');
+  await desk.recordPayment(id, buildAmount(7000, 'transfer'));
   const page = await openApp(`/bookings/${id}`, { user: player });
   await clickButton(page, 'Cancel booking');
   await expectText(page, 'The club returns by transfer: 70 ₾.');
@@ -92,10 +90,9 @@ test("states the club's late fee with the button, and takes it by card after a d
   clock,
   openApp,
 }) => {
-  const frontDesk = await createFrontDesk(scenario);
-  await enableLateFees(frontDesk);
-  const page = await openApp(buildConfirmPath(buildSlot(frontDesk.club, { date: TODAY })), {
-    user: frontDesk.player,
+  const { club, player } = await createFrontDesk(scenario, { chargesLateCancellations: true });
+  const page = await openApp(buildConfirmPath(buildSlot(club, { date: TODAY })), {
+    user: player,
     viewport: { width: 320, height: 480 },
   });
   const feeTerms = 'Cancelling late or not coming costs 70 ₾.';

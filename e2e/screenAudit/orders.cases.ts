@@ -5,10 +5,10 @@ import {
   createCoach,
 } from '../../server/test/support/coaches.ts';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { buildAmount } from '../../server/test/support/orders.ts';
 import { buildSlot, buildTbilisiTime, TOMORROW } from '../../server/test/support/slots.ts';
 import { createTournament } from '../../server/test/support/tournaments.ts';
 import { buildConfirmPath, chooseOption, clickButton } from '../support/actions.ts';
-import { enableLateFees, payAtDesk } from '../support/orderSetup.ts';
 
 const openRow = (key) => (page, t) => clickButton(page, new RegExp(`^${t(key)} `));
 
@@ -50,11 +50,13 @@ async function listCoachCases({ scenario, server }, { club, player }) {
 }
 
 export default async function listCases({ scenario, server }) {
-  const frontDesk = await createFrontDesk(scenario, { name: 'Old Mill Padel' });
-  const { club, player: user } = frontDesk;
-  await enableLateFees(frontDesk);
+  const frontDesk = await createFrontDesk(scenario, {
+    name: 'Old Mill Padel',
+    chargesLateCancellations: true,
+  });
+  const { club, desk, player: user } = frontDesk;
   const lateBooking = await user.bookCourt(buildSlot(club, { date: TOMORROW }));
-  await payAtDesk(frontDesk, lateBooking.id, 3050, 'transfer');
+  await desk.recordPayment(lateBooking.id, buildAmount(3050, 'transfer'));
   // Moves the clock past the deadline of `lateBooking`.
   const coachCases = await listCoachCases({ scenario, server }, frontDesk);
   await user.cancelBooking(lateBooking.id);
