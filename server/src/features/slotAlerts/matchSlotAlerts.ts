@@ -4,6 +4,7 @@ import type { Context, Job, Transaction } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { DomainEvents } from '../../events.ts';
+import { isUserBanned } from '../customers/bans.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { findMatchingSlot, listClubsWithReservedTime, SEARCH_COLUMNS } from './findMatchingSlot.ts';
 
@@ -37,10 +38,7 @@ function selectCandidates(db: Database, { clubId, startsAt, endsAt, releasedAt }
 function listEligibleAlerts(db: Database, release: Release) {
   return selectCandidates(db, release)
     .where('userId', 'is distinct from', release.actorId)
-    .where(
-      sql<SqlBool>`not exists (
-        select from club_bans where club_id = clubs.id and user_id = slot_alerts.user_id)`,
-    )
+    .where((eb) => eb.not(isUserBanned(release.clubId, eb.ref('slotAlerts.userId'))))
     .orderBy('slotAlerts.createdAt')
     .execute();
 }
