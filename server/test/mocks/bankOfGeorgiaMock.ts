@@ -13,7 +13,7 @@ const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 20
 /** The methods take the server's `paymentId`. Unlike the bank, the mock calls back over plain HTTP. */
 export async function startBankOfGeorgiaMock() {
   /** `refundOutcome` is `completed`, `rejected`, or `pending` until `settleRefund` is called. */
-  const settings = { refundOutcome: 'completed', tokenExpiry: 3600 };
+  const settings = { refundOutcome: 'completed', tokenExpiry: 3600, onRefund: undefined };
   const accessTokens = new Set();
   const orderById = new Map();
   const orderByPaymentId = new Map();
@@ -55,8 +55,12 @@ export async function startBankOfGeorgiaMock() {
     'GET /payments/v1/receipt/(.+)': defineApiRoute((_, order) => ({ body: buildReceipt(order) })),
     'POST /payments/v1/payment/refund/(.+)': defineApiRoute(({ json }, order) => {
       const refund = startRefund(order, json.amount);
-      if (!refund) return BAD_REQUEST_RESPONSE;
+      if (!refund) {
+        order.refusedRefundCount += 1;
+        return BAD_REQUEST_RESPONSE;
+      }
       if (settings.refundOutcome !== 'pending') finishRefund(order, settings.refundOutcome);
+      settings.onRefund?.(refund, order);
       return { body: { key: 'request_received', message: 'Received', action_id: refund.id } };
     }),
   });

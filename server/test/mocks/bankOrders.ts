@@ -15,6 +15,7 @@ export function createOrder(request) {
     capturedTetri: 0,
     refundedTetri: 0,
     refunds: [],
+    refusedRefundCount: 0,
   };
 }
 

@@ -10,20 +10,21 @@ import { connectDatabase } from '../../src/database/connection.ts';
 import { startProviderMocks } from '../mocks/providerMocks.ts';
 import { START_TIME } from '../support/slots.ts';
 import { createTestDatabase } from '../support/testDatabase.ts';
+import { CREATE_LEDGER_VIEWS } from './checker/ledgerViews.ts';
 import { SERVER_APPLICATION_NAME } from './faults.ts';
 import { createPool, createRandom } from './random.ts';
 import { createServerCluster } from './serverCluster.ts';
 
 const POOL_NAMES = [
   'clubs',
+  'externalClubs',
   'accounts',
   'admins',
   'coaches',
   'players',
-  'bookings',
+  'orders',
   'blocks',
   'checkouts',
-  'lessons',
   'matches',
   'tournaments',
 ];
@@ -58,8 +59,15 @@ export async function createSimulation(resources, { seed, signal, report }) {
   const config = readDevConfig({ DATABASE_URL: databaseUrl, DATABASE_POOL_SIZE: '1' });
   const db = connectDatabase(config, pino({ level: 'silent' }));
   resources.defer(() => db.destroy());
-  const client = new pg.Pool({ connectionString: databaseUrl, max: 1, idleTimeoutMillis: 0 });
+  // One session that queues its queries. They read whole tables, whose statistics are outdated.
+  const client = new pg.Pool({
+    connectionString: databaseUrl,
+    max: 1,
+    idleTimeoutMillis: 0,
+    options: '-c enable_nestloop=off -c jit=off',
+  });
   resources.defer(() => client.end());
+  await client.query(CREATE_LEDGER_VIEWS);
 
   const random = createRandom(seed);
   let index = 0;

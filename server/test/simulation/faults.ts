@@ -8,7 +8,7 @@ const PROVIDER_FAULTS = [
   'resetAfterProcessing',
   { status: 502, body: 'Bad Gateway' },
 ];
-const REFUND_OUTCOMES = ['completed', 'completed', 'completed', 'pending', 'rejected'];
+const REFUND_OUTCOMES = ['completed', 'completed', 'pending', 'rejected'];
 
 export async function crashServer({ cluster, report }) {
   report.countEvent('server process killed');
@@ -33,6 +33,8 @@ export function startProviderFaults({ mocks, random, report }) {
     return fault;
   }
   mocks.push.setFaultSelector(() => selectFault('push'));
+  mocks.bank.settings.onRefund = ({ amountTetri, status }, { capturedTetri }) =>
+    report.countCase(`${amountTetri < capturedTetri ? 'partial' : 'full'} refund ${status}`);
   mocks.bank.setFaultSelector(() => {
     mocks.bank.settings.refundOutcome = random.pickItem(REFUND_OUTCOMES);
     return selectFault('bank');

@@ -7,15 +7,19 @@ export const HOURLY_RATE_TETRI = 6000;
 
 const CLUB_COUNT = 6;
 const MANAGERS_PER_CLUB = 2;
-const COACH_COUNT = 8;
+const COACH_COUNT = 10;
 const PLAYER_COUNT = 60;
 /** 06:00 to 06:00, so that there is something to book at every hour. */
 const ALL_DAY = { start: 360, end: 1800 };
 
+export function createPhone({ getNextIndex }) {
+  return `+995${599_000_000 + getNextIndex()}`;
+}
+
 async function createAccount(simulation, options?) {
   const { fixtureContext, random } = simulation;
   const user = await insertPlayer(fixtureContext, {
-    phone: `+995${599_000_000 + simulation.getNextIndex()}`,
+    phone: createPhone(simulation),
     ratingMilli: random.pickInteger(1500, 4500),
     ...options,
   });
@@ -31,19 +35,20 @@ export async function addPlayer(simulation) {
 export async function addCoach(simulation, isAutoAccepting) {
   const account = await createAccount(simulation);
   const lessonTypes = await insertCoach(simulation.fixtureContext, account.id, {
-    clubs: simulation.clubs.listItems(),
+    clubs: [...simulation.clubs.listItems(), ...simulation.externalClubs.listItems()],
     dailyHours: [ALL_DAY],
     isAutoAccepting,
   });
   simulation.coaches.storeItem({ ...account, lessonTypes, isAutoAccepting });
 }
 
-async function addClub(simulation) {
+async function addClub(simulation, chargesLateCancellations) {
   const { id, courts } = await insertClub(simulation.fixtureContext, {
     courtCount: 5,
     dailyHours: [ALL_DAY],
     priceRules: [{ ...ALL_DAY, hourlyRateTetri: HOURLY_RATE_TETRI }],
     freeCancellationHours: 4,
+    chargesLateCancellations,
   });
   const managers = [];
   while (managers.length < MANAGERS_PER_CLUB) {
@@ -54,8 +59,11 @@ async function addClub(simulation) {
 }
 
 export async function insertPopulation(simulation) {
-  for (let index = 0; index < CLUB_COUNT; index += 1) await addClub(simulation);
-  for (let index = 0; index < COACH_COUNT; index += 1) await addCoach(simulation, index % 3 === 0);
+  for (let index = 0; index < CLUB_COUNT; index += 1) await addClub(simulation, index % 2 === 0);
+  simulation.externalClubs.storeItem(
+    await insertClub(simulation.fixtureContext, { kind: 'external', dailyHours: [ALL_DAY] }),
+  );
+  for (let index = 0; index < COACH_COUNT; index += 1) await addCoach(simulation, index % 2 === 0);
   for (let index = 0; index < PLAYER_COUNT; index += 1) await addPlayer(simulation);
   simulation.admins.storeItem(await createAccount(simulation, { isAdmin: true }));
   simulation.admins.storeItem(await createAccount(simulation, { isAdmin: true }));

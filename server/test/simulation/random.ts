@@ -10,6 +10,8 @@ export function createRandom(seed) {
     /** Both bounds are inclusive. */
     pickInteger,
     pickBoolean: (probability = 0.5) => getRandom() < probability,
+    /** Returns `maxTetri` or, as often, a positive part of it. */
+    pickAmount: (maxTetri) => (getRandom() < 0.5 ? maxTetri : pickInteger(1, maxTetri)),
     pickItem: (items) => items[pickInteger(0, items.length - 1)],
     pickWeighted: (items) => {
       let remainder = getRandom() * items.reduce((total, { weight }) => total + weight, 0);

@@ -1,4 +1,6 @@
 export const SUCCESS = 'success';
+/** The outcome of an operation that reads a list and finds nothing to act on. */
+export const NO_TARGET = 'no_target';
 
 const DEADLOCK_MESSAGE = 'retrying a transaction after a deadlock';
 /** Matches the errors that the injected faults cause. */
@@ -18,6 +20,7 @@ function formatCallers(stack) {
 export function createReport(operationNames) {
   const outcomeCountsByOperation = Object.fromEntries(operationNames.map((name) => [name, {}]));
   const eventCounts = {};
+  const caseCounts = {};
   const deadlockCounts = {};
   const failureCounts = {};
   const countEvent = (name) => incrementCount(eventCounts, name);
@@ -25,13 +28,18 @@ export function createReport(operationNames) {
   return {
     outcomeCountsByOperation,
     eventCounts,
+    caseCounts,
     deadlockCounts,
     failureCounts,
     countEvent,
     addFailure,
     countOutcome: (name, outcome) => incrementCount(outcomeCountsByOperation[name], outcome),
-    listUnsuccessfulOperations: () =>
-      operationNames.filter((name) => !outcomeCountsByOperation[name][SUCCESS]),
+    countCase: (name) => incrementCount(caseCounts, name),
+    /** Describes what an operation has yet to cover. */
+    listGaps: ({ name, cases = [] as string[] }) => [
+      ...(outcomeCountsByOperation[name][SUCCESS] ? [] : [`${name} never succeeded`]),
+      ...cases.filter((item) => !caseCounts[item]).map((item) => `"${item}" never occurred`),
+    ],
     addLogEntry: ({ msg: message, err, error = err }) => {
       if (message === DEADLOCK_MESSAGE) incrementCount(deadlockCounts, formatCallers(error.stack));
       else if (error && !INJECTED_ERROR.test(error.stack))
@@ -52,7 +60,7 @@ function formatSection(title, counts) {
 
 function formatOperation([name, { [SUCCESS]: successCount = 0, ...refusalCounts }]) {
   const refusals = sortCounts(refusalCounts).map((entry) => entry.join(' '));
-  return `${formatCount(successCount)}${formatCount(sumCounts(refusalCounts))}  ${name.padEnd(22)}${refusals.join(', ')}`;
+  return `${formatCount(successCount)}${formatCount(sumCounts(refusalCounts))}  ${name.padEnd(24)}${refusals.join(', ')}`;
 }
 
 export function formatReport(report) {
@@ -64,7 +72,7 @@ export function formatReport(report) {
       ...Object.entries(outcomeCountsByOperation).map(formatOperation),
     ].join('\n'),
     formatSection('Faults and retries', report.eventCounts),
-    formatSection('Final state', report.stateCounts),
+    formatSection('Cases', report.caseCounts),
     formatSection(`Deadlock retries: ${sumCounts(deadlockCounts)}`, deadlockCounts),
     formatSection(`Failures: ${sumCounts(failureCounts)}`, failureCounts),
   ].join('\n\n');

@@ -1,6 +1,13 @@
 import { setTimeout } from 'node:timers/promises';
 import { MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
-import { checkHistory, checkState, countFinalState, hasPendingWork } from './checker/index.ts';
+import { countCases } from './checker/cases.ts';
+import {
+  ALL_CHECKS,
+  hasPendingWork,
+  listViolations,
+  STATE_CHECKS,
+  storeObservations,
+} from './checker/index.ts';
 import { createSimulation } from './createSimulation.ts';
 import {
   crashServer,
@@ -9,6 +16,8 @@ import {
   terminateBackends,
 } from './faults.ts';
 import { OPERATIONS } from './operations/index.ts';
+import { readOrder } from './operations/orders.ts';
+import { readCoachBalances, readPayoutBalances } from './operations/payouts.ts';
 import { insertPopulation } from './population.ts';
 import { createReport } from './report.ts';
 import { advanceTime } from './time.ts';
@@ -16,33 +25,28 @@ import { advanceTime } from './time.ts';
 const CLIENT_COUNT = 16;
 /** How often an operation is of the same kind as the one started before it. */
 const REPEAT_PROBABILITY = 0.25;
-/** A run continues by at most this many operations until every kind has succeeded. */
-const MAX_EXTRA_OPERATIONS = 5000;
+/** In a run's second half, an operation gains this weight until it has succeeded in all its cases. */
+const UNCOVERED_WEIGHT = 5;
+/** A run continues by at most this many operations until every operation is covered. */
+const MAX_EXTRA_OPERATIONS = 8000;
+const OPERATIONS_PER_COVERAGE_CHECK = 200;
 const POLL_INTERVAL_MS = 100;
 const MAX_SETTLEMENT_STEPS = 1000;
 /** These refusals tell a client that another write has ended the target. */
-const ENDED_TARGET_CODES = new Set([
-  'booking_not_confirmed',
-  'lesson_request_closed',
-  'match_cancelled',
-  'tournament_cancelled',
-  'match_not_played',
-]);
+const ENDED_TARGET_CODES = new Set(['match_cancelled', 'tournament_cancelled', 'match_not_played']);
 
 async function runOperations(simulation, options) {
-  const { client, random, report, signal, bookings, lessons, matches, tournaments } = simulation;
+  const { client, random, report, signal, matches, tournaments } = simulation;
   const { operationCount } = options;
+  let operationLimit = operationCount + MAX_EXTRA_OPERATIONS;
+  let weightedOperations = OPERATIONS;
   let startedCount = 0;
   let operation;
 
-  const isComplete = () =>
-    startedCount >= operationCount + MAX_EXTRA_OPERATIONS ||
-    (startedCount >= operationCount && report.listUnsuccessfulOperations().length === 0);
-
   async function runClient() {
-    while (!isComplete() && !signal.aborted) {
+    while (startedCount < operationLimit && !signal.aborted) {
       if (!operation || !random.pickBoolean(REPEAT_PROBABILITY))
-        operation = random.pickWeighted(OPERATIONS);
+        operation = random.pickWeighted(weightedOperations);
       const { name, pickTarget, execute } = operation;
       const target = pickTarget(simulation);
       if (!target) continue;
@@ -50,16 +54,35 @@ async function runOperations(simulation, options) {
       const outcome = await execute(simulation, target);
       report.countOutcome(name, outcome);
       if (ENDED_TARGET_CODES.has(outcome))
-        for (const pool of [bookings, lessons, matches, tournaments]) pool.deleteItem(target);
+        for (const pool of [matches, tournaments]) pool.deleteItem(target);
     }
+  }
+
+  async function waitForOperations(count) {
+    while (startedCount < count) await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
   }
 
   /** Runs `action` at `runCount` evenly spaced points of the run. */
   async function runPeriodically(runCount, action) {
     for (let runIndex = 0; runIndex < runCount; runIndex += 1) {
-      const isDue = () => startedCount >= (operationCount * (runIndex + 0.5)) / runCount;
-      while (!isDue()) await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
+      await waitForOperations((operationCount * (runIndex + 0.5)) / runCount);
       await action(runIndex);
+    }
+  }
+
+  async function prioritizeUncoveredOperations() {
+    const step = OPERATIONS_PER_COVERAGE_CHECK;
+    for (let count = operationCount / 2; count < operationLimit; count = startedCount + step) {
+      await waitForOperations(count);
+      Object.assign(report.caseCounts, await countCases(client));
+      const uncoveredOperations = OPERATIONS.filter((item) => report.listGaps(item).length > 0);
+      weightedOperations = [
+        ...OPERATIONS,
+        ...uncoveredOperations.map((item) => ({ ...item, weight: UNCOVERED_WEIGHT })),
+      ];
+      if (uncoveredOperations.length > 0) continue;
+      operationLimit = operationCount;
+      return;
     }
   }
 
@@ -70,8 +93,9 @@ async function runOperations(simulation, options) {
       runIndex % 3 === 1 ? crashServer(simulation) : terminateBackends(simulation),
     ),
     runPeriodically(options.checkCount, async () =>
-      (await checkState(client)).forEach(report.addFailure),
+      (await listViolations(client, STATE_CHECKS)).forEach(report.addFailure),
     ),
+    prioritizeUncoveredOperations(),
   ];
   await Promise.all(tasks.map((task) => task.catch(simulation.abortRun)));
   signal.throwIfAborted();
@@ -79,12 +103,12 @@ async function runOperations(simulation, options) {
 
 /** Expires the bank's unpaid orders, and moves the clock until the periodic jobs have no work. */
 async function settlePendingWork(simulation) {
-  const { client, mocks, report, signal } = simulation;
+  const { client, clock, mocks, report, signal } = simulation;
   for (const { status, paymentId } of mocks.bank.listOrders()) {
     if (status === 'created')
       await mocks.bank.settleOrder(paymentId, { status: 'rejected', callbackCount: 0 });
   }
-  for (let stepCount = 0; await hasPendingWork(client); stepCount += 1) {
+  for (let stepCount = 0; await hasPendingWork(client, clock.getTime()); stepCount += 1) {
     if (stepCount === MAX_SETTLEMENT_STEPS)
       return report.addFailure('a hold, request, payment, refund or result stays pending');
     advanceTime(simulation, stepCount === 0 ? 2 * MINUTES_PER_DAY : 60);
@@ -92,25 +116,43 @@ async function settlePendingWork(simulation) {
   }
 }
 
+/** Reads every order and balance through the API. */
+async function readFinalResponses(simulation) {
+  const { rows } = await simulation.client.query('select id from orders');
+  const unreadRows = rows.values();
+  const orders = [];
+  async function readOrders() {
+    for (const { id } of unreadRows) orders.push(await readOrder(simulation, id));
+  }
+  await Promise.all(Array.from({ length: CLIENT_COUNT }, readOrders));
+  const balancesByClub = await Promise.all(
+    simulation.clubs.listItems().map(({ id }) => readCoachBalances(simulation, id)),
+  );
+  const payoutBalances = await readPayoutBalances(simulation);
+  return { orders, payoutBalances, coachBalances: balancesByClub.flat() };
+}
+
 /**
  * Runs `operationCount` operations, with `outageCount` outages and `checkCount` intermediate
- * checks, and returns the report. Rejects once `signal` aborts.
+ * checks. Returns the report and the checker's database client, which is open until `resources`
+ * is disposed. Rejects once `signal` aborts.
  */
-export async function runSimulation({ seed, signal, ...options }) {
-  await using resources = new AsyncDisposableStack();
+export async function runSimulation(resources, { seed, signal, ...options }) {
   const report = createReport(OPERATIONS.map(({ name }) => name));
   const simulation = await createSimulation(resources, { seed, signal, report });
-  const { client, mocks, writes } = simulation;
+  const { client, cluster, mocks, writes } = simulation;
   await insertPopulation(simulation);
 
   startProviderFaults(simulation);
   await runOperations(simulation, options);
   stopProviderFaults(simulation);
   await settlePendingWork(simulation);
+  const responses = await readFinalResponses(simulation);
+  await cluster.killProcesses();
 
-  for (const name of report.listUnsuccessfulOperations())
-    report.addFailure(`${name} never succeeded`);
-  (await checkState(client)).forEach(report.addFailure);
-  (await checkHistory(client, writes, mocks.bank.listOrders())).forEach(report.addFailure);
-  return { ...report, stateCounts: await countFinalState(client) };
+  await storeObservations(client, { ...responses, writes, bankOrders: mocks.bank.listOrders() });
+  Object.assign(report.caseCounts, await countCases(client));
+  OPERATIONS.flatMap(report.listGaps).forEach(report.addFailure);
+  (await listViolations(client, ALL_CHECKS)).forEach(report.addFailure);
+  return { report, client };
 }

@@ -1,18 +1,41 @@
-import { expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { ALL_CHECKS, listViolations } from './checker/index.ts';
+import { CORRUPTIONS } from './corruptions.ts';
 import { formatReport } from './report.ts';
 import { runSimulation } from './runSimulation.ts';
 
-test(
-  'keeps courts, writes, payments and ratings consistent under random writes and outages',
-  { timeout: 300_000 },
-  async ({ signal }) => {
-    const report = await runSimulation({
-      seed: 20_270_301,
-      operationCount: 3000,
-      outageCount: 3,
-      checkCount: 10,
-      signal,
-    });
-    expect(report.failureCounts, formatReport(report)).toEqual({});
-  },
-);
+const RUN_TIMEOUT_MS = 300_000;
+
+const resources = new AsyncDisposableStack();
+let run;
+
+beforeAll(async () => {
+  run = await runSimulation(resources, {
+    seed: 20_270_301,
+    operationCount: 3000,
+    outageCount: 3,
+    checkCount: 10,
+    signal: AbortSignal.timeout(RUN_TIMEOUT_MS),
+  });
+}, RUN_TIMEOUT_MS);
+
+afterAll(() => resources.disposeAsync());
+
+test('keeps courts, writes, money and ratings consistent under random writes and outages', () => {
+  expect(run.report.failureCounts, formatReport(run.report)).toEqual({});
+});
+
+test.for(Object.keys(ALL_CHECKS))('reports that %s', async (description, { onTestFinished }) => {
+  const connection = await run.client.connect();
+  onTestFinished(async () => {
+    await connection.query('rollback');
+    connection.release();
+  });
+  await connection.query(`begin;
+    alter table charges disable trigger append_only;
+    alter table ledger_entries disable trigger append_only;
+    ${CORRUPTIONS[description]}`);
+
+  const violations = await listViolations(connection, { [description]: ALL_CHECKS[description] });
+  expect(violations).toEqual([expect.stringContaining(description)]);
+});

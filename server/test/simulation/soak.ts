@@ -27,7 +27,8 @@ const interruption = new AbortController();
 process.on('SIGINT', () => interruption.abort()).on('SIGTERM', () => interruption.abort());
 
 console.log(`Running ${operationCount} operations with seed ${values.seed}\n`);
-const report = await runSimulation({
+await using resources = new AsyncDisposableStack();
+const { report } = await runSimulation(resources, {
   seed: Number(values.seed),
   operationCount,
   outageCount: Math.ceil(operationCount / OPERATIONS_PER_OUTAGE),

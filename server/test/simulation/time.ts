@@ -3,8 +3,7 @@ import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 const GRID_STEP_MS = 30 * MINUTE_MS;
 /** Clients keep acting on a resource for this long after its end. */
 const RETENTION_MINUTES_BY_POOL = {
-  bookings: 0,
-  lessons: 0,
+  orders: 180,
   blocks: 0,
   tournaments: 120,
   matches: 360,

@@ -1,8 +1,9 @@
 // No court or coach is booked twice, and no match or tournament is overfilled.
 
 const COURT_USERS = `(
-  select id, court_id, starts_at, ends_at, status from bookings
-  union all select id, court_id, starts_at, ends_at, status from lessons)`;
+  select id, court_id, starts_at, ends_at, status from orders
+    join (select id, court_id from bookings union all select id, court_id from lessons) as courts using (id)
+  where court_id is not null)`;
 
 /** Selects the rows of `source` that start before an earlier row with the same `column` ends. */
 const selectOverlaps = (column, source) => `
@@ -21,7 +22,7 @@ export const CAPACITY_CHECKS = {
   ),
   'a coach is booked twice': selectOverlaps(
     'coach_id',
-    `select id, coach_id, starts_at, ends_at from lessons where status <> 'cancelled'`,
+    `select id, coach_id, starts_at, ends_at from orders where kind = 'lesson' and status <> 'cancelled'`,
   ),
   'a player sits in two matches at once': selectOverlaps(
     'user_id',

@@ -1,10 +1,35 @@
 // The checker imports no product code. A check is a query that returns the rows that violate it.
 import { CAPACITY_CHECKS } from './capacity.ts';
-import { CREATE_PAYMENT_OUTCOMES, PAYMENT_CHECKS } from './payments.ts';
+import { CUSTOMER_CHECKS } from './customers.ts';
+import { FEE_CHECKS } from './fees.ts';
+import { LEDGER_HISTORY_CHECKS, LEDGER_STATE_CHECKS } from './ledger.ts';
+import {
+  PAYMENT_HISTORY_CHECKS,
+  PAYMENT_STATE_CHECKS,
+  SELECT_CARD_OVERPAYMENTS,
+} from './payments.ts';
 import { RATING_CHECKS } from './ratings.ts';
-import { CREATE_STORED_FACTS, WRITE_CHECKS } from './writes.ts';
+import { WRITE_CHECKS } from './writes.ts';
 
-async function listViolations(client, checks) {
+/** These hold in every snapshot, even while requests run. */
+export const STATE_CHECKS = {
+  ...CAPACITY_CHECKS,
+  ...RATING_CHECKS,
+  ...CUSTOMER_CHECKS,
+  ...LEDGER_STATE_CHECKS,
+  ...PAYMENT_STATE_CHECKS,
+};
+
+/** These need a database without pending work, and the tables of `storeObservations`. */
+export const ALL_CHECKS = {
+  ...STATE_CHECKS,
+  ...WRITE_CHECKS,
+  ...LEDGER_HISTORY_CHECKS,
+  ...FEE_CHECKS,
+  ...PAYMENT_HISTORY_CHECKS,
+};
+
+export async function listViolations(client, checks) {
   const violations = [];
   for (const [description, query] of Object.entries(checks)) {
     const { rows } = await client.query(query);
@@ -14,50 +39,39 @@ async function listViolations(client, checks) {
   return violations;
 }
 
-/** Checks what must hold in every snapshot, even while requests run. */
-export function checkState(client) {
-  return listViolations(client, { ...CAPACITY_CHECKS, ...RATING_CHECKS });
+const defineResponseTable = (name) => `${name} (body) as select * from jsonb_array_elements($1)`;
+
+const OBSERVATION_TABLES = {
+  writes: `
+    writes (name, key, value, actor_id, is_acknowledged, attempt_count, start_index, end_index, ended_at)
+    as select * from json_to_recordset($1) as (name text, key text, value text, "actorId" uuid,
+      "isAcknowledged" boolean, "attemptCount" integer, "startIndex" integer, "endIndex" integer,
+      "endedAt" timestamptz)`,
+  bankOrders: `
+    bank_orders (payment_id, captured_tetri, refunded_tetri, refunds, refused_refund_count)
+    as select * from json_to_recordset($1) as ("paymentId" uuid, "capturedTetri" integer,
+      "refundedTetri" integer, refunds jsonb, "refusedRefundCount" integer)`,
+  orders: defineResponseTable('order_responses'),
+  payoutBalances: defineResponseTable('payout_balance_responses'),
+  coachBalances: defineResponseTable('coach_balance_responses'),
+};
+
+/** Stores what the clients sent, the bank's orders and the API's final responses as tables. */
+export async function storeObservations(client, observations) {
+  for (const [name, definition] of Object.entries(OBSERVATION_TABLES))
+    await client.query(`create table ${definition}`, [JSON.stringify(observations[name])]);
+  await client.query('create index on writes (name, key); analyze');
 }
 
-/** Compares the settled database with the clients' `writes` and the bank's `orders`. */
-export async function checkHistory(client, writes, orders) {
-  await client.query(
-    `create temporary table writes (name, key, value, is_acknowledged, start_index, end_index, ended_at)
-     as select * from json_to_recordset($1) as (name text, key text, value text,
-       "isAcknowledged" boolean, "startIndex" integer, "endIndex" integer, "endedAt" timestamptz)`,
-    [JSON.stringify(writes)],
-  );
-  await client.query(
-    `create temporary table bank_orders (payment_id, captured_tetri, refunded_tetri, refunds)
-     as select * from json_to_recordset($1)
-       as ("paymentId" uuid, "capturedTetri" integer, "refundedTetri" integer, refunds jsonb)`,
-    [JSON.stringify(orders)],
-  );
-  await client.query(CREATE_STORED_FACTS);
-  await client.query('analyze');
-  await client.query(CREATE_PAYMENT_OUTCOMES);
-  return listViolations(client, { ...WRITE_CHECKS, ...PAYMENT_CHECKS });
-}
-
-export async function hasPendingWork(client) {
+/** Also stores `now` in the session of `client`, for the checks that depend on the time. */
+export async function hasPendingWork(client, now) {
+  await client.query(`select set_config('simulation.now', $1, false)`, [now.toISOString()]);
   const { rowCount } = await client.query(`
-    select from bookings where status = 'held'
-    union all select from lessons where status in ('held', 'requested')
+    select from orders where status in ('held', 'requested')
     union all select from payments where status = 'pending'
     union all select from refunds where completed_at is null
-    union all select from match_results where status = 'pending'`);
+    union all select from match_results where status = 'pending'
+    union all select from (${SELECT_CARD_OVERPAYMENTS}) as overpayments
+    limit 1`);
   return rowCount > 0;
-}
-
-/** Returns how much the checks covered. It reads the tables that `checkHistory` creates. */
-export async function countFinalState(client) {
-  const { rows } = await client.query(`
-    select 'captured payments that ended as: ' || coalesce(outcome, 'nothing') as name, count(*)
-      from payment_outcomes group by outcome
-    union all select 'acknowledged facts', count(*) from writes where is_acknowledged
-    union all select 'rating changes by ' || reason, count(*) from rating_history group by reason
-    union all select 'results confirmed by the clock', count(*) from match_results
-      where status = 'confirmed' and confirmed_by is null
-    union all select 'simulated days', extract(day from max(ended_at) - min(ended_at)) from writes`);
-  return Object.fromEntries(rows.map(({ name, count }) => [name, Number(count)]));
 }

@@ -2,25 +2,58 @@
 
 /** For each kind of row whose id the server chooses, selects the id and the creator. */
 const CREATION_QUERIES = {
-  booking: 'select id, coalesce(user_id, created_by) from bookings',
+  booking: `select id, coalesce(booker_id, created_by) from orders join bookings using (id)
+    where id = coalesce(series_id, id)`,
   block: 'select id, created_by from court_blocks',
-  lesson: 'select id, coalesce(user_id, coach_id) from lessons',
+  lesson: `select id, coalesce(booker_id, created_by) from orders where kind = 'lesson'`,
   match: 'select id, organiser_id from matches',
   tournament: 'select id, organiser_id from tournaments',
   verification: 'select id, coach_id from verifications',
 };
 
+const selectKeys = (name) => `(select key from writes where name = '${name}' and key is not null)`;
+
+/** A merge, "Not mine" and the deletion of an account overwrite what staff have typed. */
+const INTACT_CUSTOMERS = `customers where phone is not null and name is not null
+  and id::text not in ${selectKeys('mergeTarget')}`;
+const HAS_ORIGINAL_PHONE = `id::text not in ${selectKeys('customerPhone')}`;
+
+/** These omit the keys whose value another kind of write may have changed. */
+const PARTIAL_FACT_QUERIES = {
+  typedPrice: `select order_id, price_tetri from payee_balances
+    where order_id not in (select order_id from charges where duration_minutes is not null)`,
+  noShow: `select id, is_no_show from orders where id::text not in ${selectKeys('bookingMoved')}`,
+  coachCash: `select orders.id, coalesce(sum(amount_tetri), 0) > 0
+    from orders left join ledger_entries as entries on order_id = orders.id and received_by = 'coach'
+    group by orders.id having count(*) filter (where entries.kind = 'return') = 0`,
+  customerPhone: `select id, phone from ${INTACT_CUSTOMERS}`,
+  customerTrusted: `select id, is_trusted from ${INTACT_CUSTOMERS}`,
+  customerBanned: `select id, (club_id, sha256(key || convert_to(phone, 'utf8')))
+      in (select club_id, phone_hash from club_bans)
+    from phone_hash_key, ${INTACT_CUSTOMERS} and ${HAS_ORIGINAL_PHONE}`,
+  linkAnswered: `select id, user_id is not null from ${INTACT_CUSTOMERS} and ${HAS_ORIGINAL_PHONE}`,
+};
+
 /** For each name of a fact that an operation records, selects the stored keys and values. */
 const FACT_QUERIES = {
   ...CREATION_QUERIES,
+  ...PARTIAL_FACT_QUERIES,
   bookingCourt: 'select id, court_id from bookings',
-  bookingStart: 'select id, extract(epoch from starts_at)::bigint * 1000 from bookings',
-  bookingDuration: 'select id, extract(epoch from ends_at - starts_at)::bigint / 60 from bookings',
-  bookingCancelled: `select id, status = 'cancelled' from bookings`,
-  deskPayment: `select booking_id || ' ' || amount_tetri, count(*) from desk_payments group by 1`,
+  bookingStart: 'select id, extract(epoch from starts_at)::bigint * 1000 from orders',
+  bookingDuration: 'select id, extract(epoch from ends_at - starts_at)::bigint / 60 from orders',
+  weekCount: 'select coalesce(series_id, id), count(*) from bookings group by 1',
+  seriesCancelled: `select series_id, bool_and(status = 'cancelled')
+    from orders join bookings using (id) group by 1`,
+  orderSubmitted: 'select id, submitted_at is not null from orders',
+  orderCancelled: `select id, status = 'cancelled' from orders`,
+  deskReversal: `select reversed_transfer_id, count(distinct transfer_id) from ledger_entries
+    where kind = 'reversal' and received_by = 'club' group by 1`,
+  fee: `select order_id || ' ' || payee, fee_tetri from payee_balances`,
+  refundClosed: 'select id, closed_by from refunds where closed_by is not null',
+  customer: 'select id, true from customers',
+  lessonPrice: `select order_id || ' ' || payee, price_tetri from payee_balances`,
   lessonAccepted: `select id, status = 'confirmed'
-    or cancellation_reason in ('player', 'coach', 'club', 'coach_unavailable') from lessons`,
-  lessonCancelled: `select id, status = 'cancelled' from lessons`,
+    or cancellation_reason in ('player', 'coach', 'club', 'coach_unavailable') from orders`,
   matchBooking: 'select id, booking_id from matches',
   matchCancelled: `select id, status = 'cancelled' from matches`,
   seat: `select match_id || ' ' || user_id, seat_index from match_seats`,
@@ -58,14 +91,32 @@ const quoteNames = (queries) =>
     .map((name) => `'${name}'`)
     .join();
 
-export const CREATE_STORED_FACTS = `create temporary table stored_facts as ${Object.entries(
-  FACT_QUERIES,
-)
-  .map(
+const selectCancellations = (condition) => `
+  select coalesce(series_id, id), true from orders left join bookings using (id)
+  where kind <> 'tournament' and ${condition}`;
+
+/** Only a request stores these facts. The first three may be acknowledged without an effect. */
+const REQUESTED_FACT_QUERIES = {
+  cancelledByCustomer: selectCancellations(`cancellation_reason = 'player'
+    and cancelled_by not in (select id from users where deleted_at is not null)`),
+  // A new block cancels whatever it covers.
+  cancelledByProvider: selectCancellations(`cancellation_reason in ('club', 'coach', 'declined')
+    and (cancelled_by, cancelled_at) not in (select created_by, created_at from court_blocks)`),
+  waiver: `select order_id || ' ' || payee, true from charges where kind = 'waiver'`,
+  ...Object.fromEntries(
+    ['deskReversal', 'refundClosed', 'seat', 'result', 'entry', 'round', 'scoreEdit'].map(
+      (name) => [name, FACT_QUERIES[name]],
+    ),
+  ),
+};
+
+function selectStoredFacts(queries) {
+  const selections = Object.entries<string>(queries).map(
     ([name, query]) =>
       `select '${name}' as name, key::text, value::text from (${query}) as facts (key, value)`,
-  )
-  .join(' union all ')}`;
+  );
+  return `(${selections.join(' union all ')}) as stored_facts`;
+}
 
 export const WRITE_CHECKS = {
   // A write can be the last one unless an acknowledged write started after it had ended.
@@ -77,25 +128,22 @@ export const WRITE_CHECKS = {
       select name, key, array_agg(value) as expected_values from writes join latest using (name, key)
       where end_index > latest_start_index group by name, key)
     select name, key, expected_values, value
-    from candidates left join stored_facts using (name, key)
+    from candidates left join ${selectStoredFacts(FACT_QUERIES)} using (name, key)
     where array_position(expected_values, value) is null
+      and not (value is null and name in (${quoteNames(PARTIAL_FACT_QUERIES)}))
       and not (value is null and (name, key) in (${REMOVABLE_FACTS}))`,
   // Only a client whose account was deleted before its retry cannot learn the id.
   'a row was created twice, or by a refused request': `
-    select name, value as creator_id from stored_facts
-    where name in (${quoteNames(CREATION_QUERIES)}) and not exists (
+    select name, value as creator_id from ${selectStoredFacts(CREATION_QUERIES)}
+    where not exists (
       select from writes where (name, key) = (stored_facts.name, stored_facts.key))
     except all select name, value from writes join users on users.id::text = value
       where not is_acknowledged and deleted_at is not null`,
   'a refused write is stored': `
-    select name, key, value from stored_facts
-    where name in ('deskPayment', 'seat', 'result', 'entry', 'round', 'scoreEdit')
+    select name, key, value from ${selectStoredFacts(REQUESTED_FACT_QUERIES)}
     except select name, key, value from writes
     except select 'seat', id || ' ' || organiser_id, '0' from matches`,
   'a lifted block still occupies a court': `
     select owner_id, ends_at from reservations join writes on key = owner_id::text
     where name = 'blockLifted' and is_acknowledged and ends_at > ended_at`,
-  "a booking's paid amount differs from its desk payments": `
-    select bookings.id, desk_paid_tetri from bookings left join desk_payments on booking_id = bookings.id
-    group by bookings.id having desk_paid_tetri <> coalesce(sum(amount_tetri), 0)`,
 };

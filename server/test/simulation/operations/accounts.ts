@@ -1,5 +1,5 @@
 import { addCoach, addPlayer } from '../population.ts';
-import { sendWrite } from '../sendWrite.ts';
+import { sendWrite } from '../requests.ts';
 
 function deleteAccount(simulation, actor) {
   return sendWrite(simulation, {

@@ -1,15 +1,20 @@
 import { HOURLY_RATE_TETRI } from '../population.ts';
-import { sendWrite } from '../sendWrite.ts';
+import { sendWrite } from '../requests.ts';
 import { isFuture, pickStart } from '../time.ts';
-import { storeCheckout } from './payments.ts';
+import { storeCheckout } from './cardPayments.ts';
+import { storeOrder } from './orders.ts';
+
+export const isConfirmedBooking = ({ kind, status }) =>
+  kind === 'booking' && status === 'confirmed';
 
 /** Returns a random slot, or one on which a known booking starts. */
 export function pickSlot(simulation, club = simulation.clubs.pickItem()) {
-  const { bookings, random } = simulation;
+  const { orders, random } = simulation;
   const rival =
     random.pickBoolean(0.2) &&
-    bookings.pickItem(
-      ({ clubId, startsAt }) => clubId === club.id && isFuture(simulation, startsAt),
+    orders.pickItem(
+      ({ kind, clubId, startsAt }) =>
+        kind === 'booking' && clubId === club.id && isFuture(simulation, startsAt),
     );
   return {
     clubId: club.id,
@@ -29,16 +34,15 @@ export function listBookingFacts(id, creator, { courtId, startsAt, durationMinut
 }
 
 export function pickUpcomingBooking(simulation, predicate = (_booking) => true) {
-  return simulation.bookings.pickItem(
-    (booking) =>
-      booking.status === 'confirmed' &&
-      predicate(booking) &&
-      isFuture(simulation, booking.startsAt),
+  return simulation.orders.pickItem(
+    (order) =>
+      isConfirmedBooking(order) && predicate(order) && isFuture(simulation, order.startsAt),
   );
 }
 
 const defineBooking = (paymentMethod, weight) => ({
   weight,
+  cases: ['booking placed in the app'],
   pickTarget: ({ players }) => players.pickItem(),
   execute: (simulation, actor) => {
     const { clubId, ...slot } = pickSlot(simulation);
@@ -49,10 +53,8 @@ const defineBooking = (paymentMethod, weight) => ({
       body: { ...slot, paymentMethod, expectedPriceTetri },
       listFacts: ({ id }) => listBookingFacts(id, actor, slot),
       onSuccess: (booking) => {
-        simulation.bookings.storeItem({ ...booking, clubId, customer: actor });
-        storeCheckout(simulation, booking.payment, booking.holdExpiresAt, () =>
-          simulation.bookings.updateItem({ id: booking.id, status: 'confirmed' }),
-        );
+        storeOrder(simulation, { ...booking, kind: 'booking', clubId, customer: actor });
+        storeCheckout(simulation, booking);
       },
     });
   },
@@ -61,16 +63,4 @@ const defineBooking = (paymentMethod, weight) => ({
 export const bookingOperations = {
   bookByCash: defineBooking('cash', 5),
   bookByCard: defineBooking('card', 9),
-  cancelBooking: {
-    weight: 3,
-    pickTarget: ({ bookings }) => bookings.pickItem(({ status }) => status !== 'cancelled'),
-    execute: (simulation, { id: bookingId, customer }) =>
-      sendWrite(simulation, {
-        actor: customer,
-        routeKey: 'POST /bookings/:bookingId/cancellation',
-        params: { bookingId },
-        listFacts: () => [['bookingCancelled', bookingId]],
-        onSuccess: simulation.bookings.deleteItem,
-      }),
-  },
 };

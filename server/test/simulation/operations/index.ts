@@ -1,10 +1,14 @@
 import { accountOperations } from './accounts.ts';
 import { bookingOperations } from './bookings.ts';
+import { cancellationOperations } from './cancellations.ts';
+import { cardPaymentOperations } from './cardPayments.ts';
 import { clockOperations } from './clock.ts';
+import { customerOperations } from './customers.ts';
 import { frontDeskOperations } from './frontDesk.ts';
 import { lessonOperations } from './lessons.ts';
 import { matchOperations } from './matches.ts';
-import { paymentOperations } from './payments.ts';
+import { payeeOperations } from './payeeActions.ts';
+import { payoutOperations } from './payouts.ts';
 import { resultOperations } from './results.ts';
 import { roundOperations } from './rounds.ts';
 import { tournamentOperations } from './tournaments.ts';
@@ -12,10 +16,15 @@ import { tournamentOperations } from './tournaments.ts';
 /**
  * An operation is chosen in proportion to its `weight`, and skipped if `pickTarget` returns
  * nothing. `execute` receives the target, and resolves to `SUCCESS` or the refusal's code.
+ * `cases` names the results, counted in `report.caseCounts`, that a run must reach with it.
  */
 export const OPERATIONS = Object.entries({
   ...bookingOperations,
-  ...paymentOperations,
+  ...cardPaymentOperations,
+  ...payeeOperations,
+  ...cancellationOperations,
+  ...customerOperations,
+  ...payoutOperations,
   ...frontDeskOperations,
   ...matchOperations,
   ...resultOperations,

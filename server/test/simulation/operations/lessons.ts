@@ -1,107 +1,85 @@
 import { HOURLY_RATE_TETRI } from '../population.ts';
-import { sendWrite } from '../sendWrite.ts';
+import { sendWrite } from '../requests.ts';
 import { pickStart } from '../time.ts';
-import { sendStaffWrite } from './frontDesk.ts';
-import { storeCheckout } from './payments.ts';
+import { storeCheckout } from './cardPayments.ts';
+import { changeOrder, storeOrder } from './orders.ts';
 
-function pickLessonSlot(simulation) {
-  const coach = simulation.coaches.pickItem();
-  const { id: lessonTypeId, priceTetri } = simulation.random.pickItem(coach.lessonTypes);
-  const clubId = simulation.clubs.pickItem().id;
+function pickLessonDraft(simulation) {
+  const { clubs, coaches, externalClubs, players, random } = simulation;
+  const coach = coaches.pickItem();
+  const { id: lessonTypeId, priceTetri: coachPriceTetri } = random.pickItem(coach.lessonTypes);
+  const isAtExternalClub = random.pickBoolean(0.15);
+  const clubId = (isAtExternalClub ? externalClubs : clubs).pickItem().id;
+  // At any hour, some lessons are soon missed and some are before their cancellation deadline.
+  const startsAt = pickStart(simulation, 0, random.pickItem([8, 36]));
   return {
-    coach,
-    priceTetri,
-    slot: { lessonTypeId, clubId, startsAt: pickStart(simulation, 0, 20) },
+    parties: { clubId, isAtExternalClub, coach, customer: players.pickItem() },
+    slot: { lessonTypeId, clubId, startsAt },
+    coachPriceTetri,
+    courtPriceTetri: isAtExternalClub ? 0 : HOURLY_RATE_TETRI,
   };
 }
 
+const listLessonFacts = (id, creator, { courtPriceTetri, coachPriceTetri }) => [
+  ['lesson', id, creator.id],
+  ['lessonPrice', `${id} club`, courtPriceTetri || null],
+  ['lessonPrice', `${id} coach`, coachPriceTetri],
+];
+
 const defineBooking = (paymentMethod, weight) => ({
   weight,
-  pickTarget: pickLessonSlot,
-  execute: (simulation, { coach, priceTetri, slot }) => {
-    const actor = simulation.players.pickItem();
-    return sendWrite(simulation, {
-      actor,
-      routeKey: 'POST /lessons',
-      body: { ...slot, paymentMethod, expectedPriceTetri: priceTetri + HOURLY_RATE_TETRI },
-      listFacts: ({ id }) => [['lesson', id, actor.id]],
-      onSuccess: (lesson) => {
-        const status = coach.isAutoAccepting ? 'confirmed' : 'requested';
-        simulation.lessons.storeItem({ ...lesson, studentId: actor.id, coachId: coach.id });
-        storeCheckout(simulation, lesson.payment, lesson.expiresAt, () =>
-          simulation.lessons.updateItem({ id: lesson.id, status }),
-        );
-      },
-    });
-  },
-});
-
-const defineChange = ({ weight, statuses, actorField, routeKey, factName }) => ({
-  weight,
-  pickTarget: ({ lessons }) => lessons.pickItem(({ status }) => statuses.includes(status)),
-  execute: (simulation, lesson) =>
+  cases: ['lesson placed in the app', 'lesson at an external club'],
+  pickTarget: pickLessonDraft,
+  execute: (simulation, { parties, slot, ...prices }) =>
     sendWrite(simulation, {
-      actor: simulation.accounts.getItem(lesson[actorField]),
-      routeKey,
-      params: { lessonId: lesson.id },
-      listFacts: () => [[factName, lesson.id]],
-      onSuccess: simulation.lessons.updateItem,
+      actor: parties.customer,
+      routeKey: 'POST /lessons',
+      body: {
+        ...slot,
+        paymentMethod,
+        expectedPriceTetri: prices.courtPriceTetri + prices.coachPriceTetri,
+      },
+      listFacts: ({ id }) => listLessonFacts(id, parties.customer, prices),
+      onSuccess: (lesson) => {
+        const order = { ...lesson, ...parties, kind: 'lesson', holdExpiresAt: lesson.expiresAt };
+        storeOrder(simulation, order);
+        storeCheckout(simulation, order);
+      },
     }),
 });
 
-const COACH_CANCELLATION = {
-  actorField: 'coachId',
-  routeKey: 'POST /me/coach/lessons/:lessonId/cancellation',
-  factName: 'lessonCancelled',
-};
-
 export const lessonOperations = {
-  bookLessonByCash: defineBooking('cash', 2),
+  bookLessonByCash: defineBooking('cash', 3),
   bookLessonByCard: defineBooking('card', 4),
   enterLesson: {
-    weight: 0.5,
-    pickTarget: pickLessonSlot,
-    execute: (simulation, { coach, slot }) => {
-      const { id: studentId, displayName, phone } = simulation.players.pickItem();
+    weight: 1.2,
+    cases: ['lesson entered for a customer'],
+    pickTarget: pickLessonDraft,
+    execute: (simulation, { parties, slot, ...prices }) => {
+      const { coach, customer } = parties;
+      const coachPriceTetri = simulation.random.pickAmount(prices.coachPriceTetri);
       return sendWrite(simulation, {
         actor: coach,
         routeKey: 'POST /me/coach/lessons',
-        body: { ...slot, customerName: displayName, customerPhone: phone },
-        listFacts: ({ id }) => [['lesson', id, coach.id]],
+        body: {
+          ...slot,
+          coachPriceTetri,
+          customerName: customer.displayName,
+          customerPhone: customer.phone,
+        },
+        listFacts: ({ id }) => listLessonFacts(id, coach, { ...prices, coachPriceTetri }),
         onSuccess: (lesson) =>
-          simulation.lessons.storeItem({ ...lesson, studentId, coachId: coach.id }),
+          storeOrder(simulation, { ...lesson, ...parties, kind: 'lesson', mayNeedLink: true }),
       });
     },
   },
-  acceptLesson: defineChange({
-    weight: 1.5,
-    statuses: ['requested'],
-    actorField: 'coachId',
-    routeKey: 'POST /me/coach/lessons/:lessonId/acceptance',
-    factName: 'lessonAccepted',
-  }),
-  declineLesson: defineChange({ weight: 0.5, statuses: ['requested'], ...COACH_CANCELLATION }),
-  cancelLessonAsCoach: defineChange({
-    weight: 0.3,
-    statuses: ['confirmed'],
-    ...COACH_CANCELLATION,
-  }),
-  cancelLesson: defineChange({
-    weight: 1,
-    statuses: ['held', 'requested', 'confirmed'],
-    actorField: 'studentId',
-    routeKey: 'POST /lessons/:lessonId/cancellation',
-    factName: 'lessonCancelled',
-  }),
-  revokeLesson: {
-    weight: 0.3,
-    pickTarget: ({ lessons }) => lessons.pickItem(({ status }) => status === 'confirmed'),
-    execute: (simulation, lesson) =>
-      sendStaffWrite(simulation, lesson.club.id, {
-        routeKey: 'POST /clubs/:clubId/reservations/:ownerId/revocation',
-        params: { ownerId: lesson.id },
-        listFacts: () => [['lessonCancelled', lesson.id]],
-        onSuccess: () => simulation.lessons.deleteItem(lesson),
+  acceptLesson: {
+    weight: 2.5,
+    pickTarget: ({ orders }) => orders.pickItem(({ status }) => status === 'requested'),
+    execute: (simulation, order) =>
+      changeOrder(simulation, order, 'coach', {
+        routeKey: 'POST /me/coach/lessons/:lessonId/acceptance',
+        listFacts: () => [['lessonAccepted', order.id]],
       }),
   },
 };

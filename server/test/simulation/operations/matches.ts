@@ -1,4 +1,4 @@
-import { sendWrite } from '../sendWrite.ts';
+import { sendWrite } from '../requests.ts';
 import { isFuture, pickStart } from '../time.ts';
 import { pickUpcomingBooking } from './bookings.ts';
 

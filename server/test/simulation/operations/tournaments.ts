@@ -1,6 +1,7 @@
-import { sendWrite } from '../sendWrite.ts';
+import { sendWrite } from '../requests.ts';
 import { pickStart } from '../time.ts';
 import { pickUpcomingBooking } from './bookings.ts';
+import { storeOrder } from './orders.ts';
 
 export function changeTournament(simulation, tournament, { params, ...write }) {
   return sendWrite(simulation, {
@@ -29,7 +30,14 @@ function createTournament(simulation, actor, venue) {
       roundCount: 3,
     },
     listFacts: ({ id }) => [['tournament', id, actor.id]],
-    onSuccess: simulation.tournaments.storeItem,
+    onSuccess: (tournament) => {
+      simulation.tournaments.storeItem(tournament);
+      const { id, startsAt, endsAt, courtPriceTetri: dueTetri } = tournament;
+      const order = { id, startsAt, endsAt, dueTetri, clubId: venue.clubId, customer: actor };
+      // A tournament that fits into its organiser's bookings has no order.
+      if (dueTetri > 0)
+        storeOrder(simulation, { ...order, kind: 'tournament', status: 'confirmed' });
+    },
   });
 }
 
@@ -44,7 +52,8 @@ function listEntryFacts(tournamentId, playerKey, waitlist = []) {
 
 export const tournamentOperations = {
   createTournament: {
-    weight: 0.5,
+    weight: 0.8,
+    cases: ['tournament placed in the app'],
     pickTarget: ({ clubs }) => clubs.pickItem(),
     execute: (simulation, { id: clubId, courtIds }) =>
       createTournament(simulation, simulation.players.pickItem(), {
@@ -73,6 +82,7 @@ export const tournamentOperations = {
   },
   cancelTournament: {
     weight: 0.2,
+    cases: ['tournament cancelled early by the customer'],
     pickTarget: pickOpenTournament,
     execute: (simulation, tournament) =>
       changeTournament(simulation, tournament, {

@@ -19,13 +19,25 @@ async function sendAttempt({ cluster, random, report }, { actor, routeKey, ...in
   return response;
 }
 
-async function sendUntilAnswered(simulation, request) {
-  for (let isRetried = false; ; isRetried = true) {
+export async function sendUntilAnswered(simulation, request) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
     const response = await sendAttempt(simulation, request);
-    if (response) return { ...response, isRetried };
+    if (response) return { ...response, attemptCount };
     await setTimeout(RETRY_DELAY_MS);
     simulation.signal.throwIfAborted();
   }
+}
+
+/** Resolves to the body of a read that must succeed. */
+export async function readBody(simulation, request) {
+  const { body, error } = await sendUntilAnswered(simulation, request);
+  if (error) throw new Error(`${request.routeKey} failed: ${JSON.stringify(error)}`);
+  return body;
+}
+
+export async function readAllPages(simulation, request, cursor?) {
+  const { items, nextCursor } = await readBody(simulation, { ...request, query: { cursor } });
+  return nextCursor ? [...items, ...(await readAllPages(simulation, request, nextCursor))] : items;
 }
 
 /**
@@ -47,10 +59,12 @@ export async function sendWrite(simulation, { listFacts, onSuccess, ...input }) 
   const { body, error } = responses.find((response) => !response.error) ?? responses[0];
 
   // If a retry is refused, an earlier attempt may still have taken effect.
-  if (!error || responses.some(({ isRetried }) => isRetried)) {
+  const attemptCount = responses.reduce((total, response) => total + response.attemptCount, 0);
+  if (!error || attemptCount > responses.length) {
     const timing = { startIndex, endIndex: simulation.getNextIndex(), endedAt: clock.getTime() };
+    const write = { ...timing, actorId: input.actor.id, isAcknowledged: !error, attemptCount };
     for (const [name, key, value = true] of listFacts(error ? {} : body))
-      writes.push({ name, key, value, isAcknowledged: !error, ...timing });
+      writes.push({ ...write, name, key, value });
   }
   if (error) return error.code;
   onSuccess?.(body);

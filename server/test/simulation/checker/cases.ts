@@ -1,0 +1,69 @@
+// Names what the stored rows prove to have happened. A 2xx response does not: it can be a no-op.
+
+const CLUB_SETTING = `case when charges_late_cancellations then ', with chargesLateCancellations' end`;
+
+const CASE_QUERIES = [
+  `select orders.kind || case
+      when series_id is not null then ' in a series'
+      when clubs.kind = 'external' then ' at an external club'
+      when booker_id is null then ' entered for a customer'
+      else ' placed in the app' end
+    from orders left join bookings using (id) join clubs on clubs.id = orders.club_id`,
+  `select 'hold switched to paying at the club' from orders
+    where payment_method = 'cash' and submitted_at > created_at`,
+  `select concat(kind, ' cancelled ',
+      case when cancelled_at <= free_cancellation_until then 'early' else 'late' end, ' by the ',
+      case when cancellation_reason <> 'player' then cancellation_reason
+        when cancelled_by = coach_id then 'coach on request'
+        when cancelled_by in (select user_id from club_staff) then 'club on request'
+        else 'customer' end, ${CLUB_SETTING})
+    from orders where cancellation_reason in ('player', 'club', 'coach') and submitted_at is not null`,
+  `select 'lesson declined' from orders where cancellation_reason = 'declined'`,
+  `select 'series cancelled' from orders join bookings using (id)
+    where series_id is not null group by series_id having bool_and(status = 'cancelled')`,
+  `select concat(kind, ' missed', ${CLUB_SETTING}) from orders where is_no_show`,
+  `select concat(kind, ' for the ', payee,
+      case when (amount_tetri < 0) <> (kind in ('shortening', 'waiver')) then ', taken off' end)
+    from charges where kind not in ('court', 'coaching', 'reversal') and amount_tetri <> 0`,
+
+  `select 'card payment ' || case
+      when transfers.due_tetri < 0 then 'that was no longer due'
+      when payments.created_at > submitted_at then 'after booking'
+      when payment_method = 'card' and paid_at = submitted_at and exists (
+        select from payments as declined where order_id = orders.id and status = 'failed'
+          and provider_payment_id is not null and sequence_number < payments.sequence_number)
+        then 'after a decline'
+      else 'at booking' end
+    from transfers join payments on payments.id = transfer_id
+      join orders on orders.id = payments.order_id`,
+  `select format('%s payment for a %s', case method when 'card' then 'card' else 'desk' end, orders.kind)
+    from transfers join orders on orders.id = order_id
+    where transfers.kind = 'payment' and received_by <> 'coach'`,
+  `select format('%s payment to the %s, in %s', method, received_by,
+      case due_tetri when 0 then 'full' else 'part' end)
+    from transfers where kind = 'payment' and method <> 'card'`,
+  `select method || ' return by the ' || received_by from transfers where kind = 'return'`,
+  `select kind || ' reversed by the ' || received_by from transfers
+    where transfer_id in (select reversed_transfer_id from ledger_entries)`,
+  `select 'card payment with several refunds' from refunds group by payment_id having count(*) > 1`,
+  `select 'refund closed by an administrator' from refunds where closed_by is not null`,
+  `select 'payout to a ' || payee from ledger_entries where kind = 'payout'`,
+  `select 'settlement paid by a ' || received_by from ledger_entries where kind = 'settlement'
+    group by transfer_id, received_by having sum(amount_tetri) < 0`,
+
+  `select 'customer linked without an order in the app' from customers where user_id is not null
+    and not exists (select from orders where customer_id = customers.id and booker_id is not null)`,
+  `select 'customer unlinked by a new number' from customers where user_id is null and phone is not null
+    and exists (select from orders where customer_id = customers.id and booker_id is not null)`,
+  `select 'wrong number reported' from notifications where type = 'clubs.wrongNumber' group by path`,
+  `select 'customer banned' from club_bans`,
+  `select 'customer trusted' from customers where is_trusted`,
+];
+
+/** Returns the number of stored instances of each case. An operation's `cases` uses these names. */
+export async function countCases(client) {
+  const { rows } = await client.query(`
+    with transfers as materialized (select * from order_transfers)
+    select name, count(*) from (${CASE_QUERIES.join(' union all ')}) as cases (name) group by name`);
+  return Object.fromEntries(rows.map(({ name, count }) => [name, Number(count)]));
+}

@@ -1,0 +1,166 @@
+// For each check, a change to a finished run's tables that breaks its rule.
+
+/** Changes one row of `table` that matches `condition`. */
+const updateRow = (table, assignment, condition = 'true') =>
+  `update ${table} set ${assignment}
+   where ctid = (select ctid from ${table} where ${condition} limit 1)`;
+
+const deleteRow = (table, condition = 'true') =>
+  `delete from ${table} where ctid = (select ctid from ${table} where ${condition} limit 1)`;
+
+const updateEntry = (assignment, condition) => updateRow('ledger_entries', assignment, condition);
+
+const CONFIRMED_BOOKING = `kind = 'booking' and status = 'confirmed'`;
+const CARD_PAYMENT = `kind = 'payment' and method = 'card'`;
+const DESK_PAYMENT = `kind = 'payment' and received_by = 'club'`;
+const DESK_RETURN = `kind = 'return' and received_by = 'club'`;
+const ADD_ONE_TETRI = 'amount_tetri = amount_tetri + 1';
+const SUBTRACT_LARGE_AMOUNT = 'amount_tetri = amount_tetri - 100000000';
+
+export const CORRUPTIONS = {
+  'a court is booked twice': `update orders set ends_at = 'infinity' where ${CONFIRMED_BOOKING}`,
+  'a coach is booked twice': `update orders set ends_at = 'infinity' where kind = 'lesson'`,
+  'a player sits in two matches at once': `
+    alter table match_seats drop constraint match_seats_no_overlap;
+    update matches set status = 'full', ends_at = 'infinity' where status = 'scored'`,
+  'a confirmed booking or lesson has no reservation': deleteRow('reservations', `kind = 'booking'`),
+  'a reservation has no booking or lesson': updateRow(
+    'reservations',
+    'owner_id = gen_random_uuid()',
+    `kind = 'booking'`,
+  ),
+  'a tournament lacks some of its court time': `update tournaments set status = 'open', current_round = 0`,
+  "a match's status disagrees with its seat count": updateRow(
+    'matches',
+    `status = 'open'`,
+    `status = 'scored'`,
+  ),
+  'a tournament is overfilled, or has both a free spot and a waitlist': updateRow(
+    'tournament_entries',
+    'is_waitlisted = true',
+    'not is_waitlisted',
+  ),
+  'a game names a missing entry, or an entry plays twice in a round': updateRow(
+    'tournament_games',
+    'team_a[1] = gen_random_uuid()',
+  ),
+
+  'a rating differs from the end of its history': updateRow(
+    'ratings',
+    'rating_milli = rating_milli + 1',
+  ),
+  'a rating change does not start where the previous one ended': updateRow(
+    'rating_history',
+    'before_milli = before_milli + 1',
+    'before_milli is not null',
+  ),
+  'a result was rated from an outdated rating':
+    'update match_seats set before_milli = before_milli + 1',
+  'a result does not count exactly once for each of its players': deleteRow(
+    'rating_history',
+    `reason = 'match'`,
+  ),
+  'a verification or its undoing does not count exactly once': deleteRow(
+    'rating_history',
+    `reason like 'verification%'`,
+  ),
+
+  'a record is linked to an account that is deleted or has another number': updateRow(
+    'customers',
+    'phone = null',
+    'user_id is not null',
+  ),
+  "an order's customer is a record of another club or coach":
+    'update orders set customer_id = (select id from customers limit 1)',
+
+  'an acknowledged write is not stored': updateRow(
+    'orders',
+    `ends_at = ends_at + '1 minute'`,
+    `${CONFIRMED_BOOKING} and id::text in (select key from writes)`,
+  ),
+  'a row was created twice, or by a refused request': updateRow(
+    'verifications',
+    'id = gen_random_uuid()',
+  ),
+  'a refused write is stored': updateEntry(
+    'reversed_transfer_id = gen_random_uuid()',
+    `kind = 'reversal' and received_by = 'club'`,
+  ),
+  'a lifted block still occupies a court': `update reservations set owner_id = (
+    select key::uuid from writes where name = 'blockLifted' and is_acknowledged limit 1)`,
+
+  "an order's amount due is not its charges minus its payments": updateRow(
+    'orders',
+    'due_tetri = due_tetri + 1',
+  ),
+  "an entry names another club, coach or kind than its order's": updateEntry(
+    `order_kind = 'lesson'`,
+    `order_kind = 'booking'`,
+  ),
+  'a payment has more returned than it brought': updateEntry(SUBTRACT_LARGE_AMOUNT, DESK_RETURN),
+  'money returns by another method, receiver or payer than it came by': updateEntry(
+    `method = 'cash'`,
+    `${DESK_RETURN} and method = 'terminal'`,
+  ),
+  'a reversal is not the opposite of its transfer': updateEntry(
+    'amount_tetri = amount_tetri * 2',
+    `kind = 'reversal'`,
+  ),
+  'a payment in person exceeds the amount due, or a return the overpayment': updateEntry(
+    SUBTRACT_LARGE_AMOUNT,
+    DESK_RETURN,
+  ),
+  "a payment covers the coach's charge before the club's": `update charges set ${ADD_ONE_TETRI} where kind = 'court'`,
+  'a card payment that was no longer due is not refunded in full at once': `update refunds set created_at = created_at + '1 hour'`,
+  "a settlement changes the amount of a payee's money": deleteRow(
+    'ledger_entries',
+    `kind = 'settlement'`,
+  ),
+  'GET /orders/:orderId differs from the tables': updateRow('charges', ADD_ONE_TETRI),
+  'the entries differ from the acknowledged payments, returns, payouts and settlements':
+    updateEntry(ADD_ONE_TETRI, DESK_PAYMENT),
+  "a coach's cash was recorded or reversed without a request": updateEntry(
+    `received_by = 'coach'`,
+    `${DESK_PAYMENT} and order_kind = 'booking'`,
+  ),
+  'a booking without a typed price does not cost its list price': `delete from charges where kind = 'extension'`,
+  "the balance between a club and a coach is not what they hold of each other's money": deleteRow(
+    'ledger_entries',
+    `payee = 'club' and received_by = 'coach'`,
+  ),
+
+  'the price is not reversed exactly when an order is cancelled or missed': deleteRow(
+    'charges',
+    `kind = 'reversal'`,
+  ),
+  "an order's fee differs from the cancellation rules": updateRow(
+    'charges',
+    ADD_ONE_TETRI,
+    `kind = 'cancellation_fee'`,
+  ),
+
+  'a payment has several refunds in progress':
+    'update refunds set is_submitted = true, completed_at = null',
+  "the refunds differ from the ledger's returns to cards": updateRow('refunds', ADD_ONE_TETRI),
+  'a card hold became an order without a payment': `update orders set submitted_at = created_at`,
+  "the card payments differ from the bank's captures": deleteRow('ledger_entries', CARD_PAYMENT),
+  "the refunds differ from the bank's, in amount or order": updateRow(
+    'refunds',
+    ADD_ONE_TETRI,
+    'closed_by is null',
+  ),
+  'the bank was asked for a refund during another, or for more than remained': updateRow(
+    'bank_orders',
+    'refused_refund_count = 1',
+  ),
+  'a card overpayment remains on an order that is cancelled or over': `delete from ledger_entries where refund_id is not null`,
+  "the bank's captures minus refunds are not the payout balances plus payouts": updateRow(
+    'refunds',
+    'closed_by = null',
+    'closed_by is not null',
+  ),
+  "a payee's payouts exceed their card payments": updateEntry(
+    SUBTRACT_LARGE_AMOUNT,
+    `kind = 'payout'`,
+  ),
+};

@@ -1,0 +1,94 @@
+import { isFuture } from '../time.ts';
+import { changeOrder, isVisibleTo, pickOrder } from './orders.ts';
+
+const STAFF_BOOKING_ROUTE = 'POST /clubs/:clubId/bookings/:bookingId/cancellation';
+const REVOCATION_ROUTE = 'POST /clubs/:clubId/reservations/:ownerId/revocation';
+const ROUTE_KEYS = {
+  booking: { customer: 'POST /bookings/:bookingId/cancellation', club: STAFF_BOOKING_ROUTE },
+  lesson: {
+    customer: 'POST /lessons/:lessonId/cancellation',
+    coach: 'POST /me/coach/lessons/:lessonId/cancellation',
+    club: REVOCATION_ROUTE,
+  },
+};
+
+const listCancellationFacts = ({ id }, isCustomerChoice) => [
+  ['orderCancelled', id],
+  [isCustomerChoice ? 'cancelledByCustomer' : 'cancelledByProvider', id],
+];
+
+/** Lists each timing and, for a court booking, each value of the club's setting. */
+function listCases(kind, canceller) {
+  const cases = ['early', 'late'].map(
+    (timing) => `${kind} cancelled ${timing} by the ${canceller}`,
+  );
+  if (kind !== 'booking') return cases;
+  return cases.flatMap((name) => [name, `${name}, with chargesLateCancellations`]);
+}
+
+const defineCancellation = (kind, party, weight, { isCustomerRequest = false } = {}) => ({
+  weight,
+  cases: listCases(kind, isCustomerRequest ? `${party} on request` : party),
+  pickTarget: (simulation) => {
+    const isEarly = simulation.random.pickBoolean();
+    return pickOrder(
+      simulation,
+      (order) =>
+        order.kind === kind &&
+        order.status !== 'cancelled' &&
+        isVisibleTo(party, order) &&
+        isFuture(simulation, party === 'customer' ? order.startsAt : order.endsAt) &&
+        isFuture(simulation, order.freeCancellationUntil) === isEarly,
+    );
+  },
+  execute: (simulation, order) =>
+    changeOrder(simulation, order, party, {
+      routeKey: ROUTE_KEYS[kind][party],
+      body: isCustomerRequest ? { isCustomerRequest } : undefined,
+      listFacts: () => listCancellationFacts(order, party === 'customer' || isCustomerRequest),
+    }),
+});
+
+export const cancellationOperations = {
+  cancelBooking: defineCancellation('booking', 'customer', 2),
+  cancelBookingAsClub: defineCancellation('booking', 'club', 0.8),
+  cancelBookingOnRequest: defineCancellation('booking', 'club', 0.8, { isCustomerRequest: true }),
+  cancelLesson: defineCancellation('lesson', 'customer', 0.7),
+  cancelLessonAsCoach: defineCancellation('lesson', 'coach', 0.4),
+  cancelLessonOnRequest: defineCancellation('lesson', 'coach', 0.4, { isCustomerRequest: true }),
+  revokeLesson: defineCancellation('lesson', 'club', 0.3),
+  revokeLessonOnRequest: defineCancellation('lesson', 'club', 0.3, { isCustomerRequest: true }),
+  declineLesson: {
+    ...defineCancellation('lesson', 'coach', 0.4),
+    cases: ['lesson declined'],
+    pickTarget: ({ orders }) => orders.pickItem(({ status }) => status === 'requested'),
+  },
+  cancelSeries: {
+    weight: 0.2,
+    cases: ['series cancelled'],
+    pickTarget: ({ orders }) =>
+      orders.pickItem(({ seriesId, status }) => seriesId && status === 'confirmed'),
+    execute: (simulation, order) => {
+      const isCustomerRequest = simulation.random.pickBoolean();
+      return changeOrder(simulation, order, 'club', {
+        routeKey: STAFF_BOOKING_ROUTE,
+        body: { scope: 'following', isCustomerRequest },
+        listFacts: () => [
+          ...listCancellationFacts(order, isCustomerRequest),
+          ['seriesCancelled', order.id],
+        ],
+      });
+    },
+  },
+  revokeTournament: {
+    weight: 0.1,
+    cases: ['tournament cancelled early by the club'],
+    pickTarget: (simulation) =>
+      pickOrder(simulation, ({ kind, status }) => kind === 'tournament' && status === 'confirmed'),
+    execute: (simulation, order) =>
+      changeOrder(simulation, order, 'club', {
+        routeKey: REVOCATION_ROUTE,
+        listFacts: () => [['orderCancelled', order.id]],
+      }),
+  },
+};
