@@ -17,4 +17,6 @@ export const LIMITS = {
   webSocketMessageBytes: 4 * KILOBYTE,
   pageSize: 100,
   amountTetri: 10_000_000,
+  /** A payout or a settlement, which covers many orders. */
+  balanceTetri: 1_000_000_000,
 } as const;

@@ -154,7 +154,7 @@ test('enters a lesson for a student who phones, takes the rest of the day off an
 
   clock.setTime(buildTbilisiTime(TOMORROW, '13:00'));
   await openMenuSection(page, 'Earnings');
-  await expectText(page, /^Received in cash80\s₾$/);
+  await expectText(page, /^Paid to you or at the desk80\s₾$/);
 });
 
 test('shows cached coaches and disables their hours when offline', async ({

@@ -1,20 +1,14 @@
 import { bookByCard } from '../../server/test/support/frontDesk.ts';
-import { buildUserInput, createFailingRefund } from '../../server/test/support/moderation.ts';
+import { buildUserInput } from '../../server/test/support/moderation.ts';
 import { buildSlot } from '../../server/test/support/slots.ts';
 import { clickButton, expectText } from '../support/actions.ts';
 
 /** Has no letters, which the audit would report as untranslated. */
 const NUMERIC_ID = '10203040-5060-4070-8090-102030405060';
 
-export default async function listCases({ demo, scenario, server }) {
+export default async function listCases({ demo, scenario }) {
   const { accounts, referenceClub } = demo;
   const [admin, player] = await Promise.all([accounts.admin, accounts.player].map(scenario.signIn));
-  const paymentId = await createFailingRefund(server, scenario, referenceClub, player);
-  await scenario.db
-    .updateTable('payments')
-    .set({ providerPaymentId: NUMERIC_ID })
-    .where('id', '=', paymentId)
-    .execute();
   await bookByCard(scenario, player, buildSlot(referenceClub));
   const deletedPlayer = await scenario.createPlayer({ id: NUMERIC_ID });
   await admin.callApi('DELETE /admin/users/:userId', buildUserInput(deletedPlayer));
@@ -38,7 +32,7 @@ export default async function listCases({ demo, scenario, server }) {
       user: player,
       prepareScreen: (page, t) => clickButton(page, t('safety.report')),
     },
-    ...['reports', 'users', 'deletions', 'refunds', 'payouts', 'log'].map(createAdminCase),
+    ...['reports', 'users', 'deletions', 'log'].map(createAdminCase),
     { ...createAdminCase('reports'), name: 'admin-account', prepareScreen: openAccount },
     {
       ...createAdminCase('reports'),

@@ -50,8 +50,8 @@ function inspectTexts() {
 /** Returns the problems of a page in Georgian: untranslated text, text that does not fit, and axe violations. */
 export async function auditGeorgianScreen(page, allowedLatinWords) {
   const { texts, layoutProblems } = await page.evaluate(inspectTexts);
-  // Two capitals are an avatar's initials.
-  const latinWords = new Set(texts.join(' ').match(/\b(?![A-Z]{2}\b)[A-Za-z]{2,}/g));
+  // Two capitals are an avatar's initials, and eight hexadecimal digits are a reference.
+  const latinWords = new Set(texts.join(' ').match(/\b(?![A-Z]{2}\b|[\da-f]{8}\b)[A-Za-z]{2,}/g));
   await page.evaluate(AXE_SOURCE);
   return [
     ...layoutProblems,

@@ -6,6 +6,7 @@ import {
   formatDate,
   formatDecimal,
   formatPrice,
+  formatPriceChange,
   formatTime,
   formatTimeRange,
   toSentenceCase,
@@ -43,6 +44,7 @@ export function useFormat() {
 
   return {
     formatPrice: (amountTetri: number) => formatPrice(amountTetri, language),
+    formatPriceChange: (amountTetri: number) => formatPriceChange(amountTetri, language),
     formatDate: formatDateLabel,
     formatWeekday: (weekdayIndex: number, style: 'weekday' | 'shortWeekday' = 'weekday') =>
       formatDateLabel(addDays(REFERENCE_MONDAY, weekdayIndex), style),

@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import { LEDGER_METHODS, PAYEES } from '../domain/billing/ledger.ts';
 import { ORDER_KINDS } from '../domain/orders.ts';
 import { DESK_PAYMENT_METHODS } from '../enums.ts';
+import { LIMITS } from '../limits.ts';
 import {
   definePage,
   LanguageSchema,
@@ -12,6 +13,10 @@ import {
   UserSummary,
 } from './primitives.ts';
 import { type ErrorTable, type RouteTable, XLSX_TYPE } from './route.ts';
+
+const BalanceTetri = type('number.integer')
+  .atLeast(-LIMITS.balanceTetri)
+  .atMost(LIMITS.balanceTetri);
 
 const PayeeKind = type.enumerated(...PAYEES);
 
@@ -133,7 +138,7 @@ export const payoutRoutes = {
   },
   'POST /admin/payees/:payeeId/payouts': {
     summary: "Records a bank transfer to a club or a coach, of at most the payee's balance",
-    body: type({ amountTetri: 'number.integer >= 1', bankReference: Name }),
+    body: type({ amountTetri: BalanceTetri.atLeast(1), bankReference: Name }),
     response: type({ id: 'string', balanceTetri: 'number' }),
     status: 201,
   },
@@ -166,9 +171,9 @@ export const payoutRoutes = {
   'POST /clubs/:clubId/coach-balances/:coachId/settlements': {
     summary: 'Offsets what the club and the coach owe each other, and records what the debtor paid',
     body: type({
-      expectedBalanceTetri: 'number.integer',
+      expectedBalanceTetri: BalanceTetri,
       /** By default, the whole balance. */
-      'amountTetri?': 'number.integer >= 0',
+      'amountTetri?': BalanceTetri.atLeast(0),
       method: type.enumerated(...DESK_PAYMENT_METHODS),
     }),
     response: CoachBalance,

@@ -86,6 +86,12 @@ export function formatPrice(amountTetri: number, language: Language): string {
   return `${formatAmount(amountTetri, language)}${NO_BREAK_SPACE}₾`;
 }
 
+/** Formats a change in a balance, with its sign unless it is 0. */
+export function formatPriceChange(amountTetri: number, language: Language): string {
+  const price = formatPrice(Math.abs(amountTetri), language);
+  return amountTetri === 0 ? price : `${amountTetri > 0 ? '+' : '−'}${price}`;
+}
+
 /** Returns lari as a user types them, with no digit grouping or currency sign. */
 export function formatEditableAmount(amountTetri: number, language: Language): string {
   return formatAmount(amountTetri, language).replaceAll(getGroupSeparator(language), '');

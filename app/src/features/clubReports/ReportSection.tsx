@@ -14,9 +14,12 @@ import { Card, Row, Stack } from '../../ui/layout/Layout';
 import { Heading, Text } from '../../ui/Text';
 import { CONTENT_MAX_WIDTH } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
+import { StatementCard } from '../payouts/StatementCard';
+import { StatementPanel } from '../payouts/StatementPanel';
 import { OccupancyHeatMap } from './OccupancyHeatMap';
 import { sumOccupancy, sumRevenue } from './reportTotals';
 import { RevenueBreakdown } from './RevenueBreakdown';
+import { RevenueByKind } from './RevenueByKind';
 
 const PRESETS = ['last30Days', 'last7Days', 'thisMonth', 'lastMonth', 'lastYear'] as const;
 
@@ -50,34 +53,54 @@ export function ReportSection({ clubId }: { clubId: string }) {
   const [chosenPeriod, setPeriod] = useState<Period>();
   const period = chosenPeriod ?? buildPresetPeriods(today).last30Days;
   const query = useApiQuery('GET /clubs/:clubId/report', { params: { clubId }, query: period });
+  const [isStatementOpen, setIsStatementOpen] = useState(false);
+  const source = { viewer: 'club', payeeId: clubId } as const;
   return (
-    <ConsoleScreen title={t('clubReport.title')} isFullWidth>
-      <Stack style={styles.period}>
-        <PeriodField presets={PRESETS} value={period} onChange={setPeriod} />
-      </Stack>
-      <QueryView query={query}>
-        {(report) => (
-          <>
-            <ReportTotals report={report} />
-            <Row gap={16} align="flex-start" isWrapping>
-              <Card style={styles.chart}>
+    <Row gap={0} align="stretch" isFlexible>
+      <ConsoleScreen title={t('clubReport.title')} isFullWidth>
+        <Stack style={styles.period}>
+          <PeriodField presets={PRESETS} value={period} onChange={setPeriod} />
+        </Stack>
+        <QueryView query={query}>
+          {(report) => (
+            <>
+              <ReportTotals report={report} />
+              <Row gap={16} align="flex-start" isWrapping>
+                <Card style={styles.chart}>
+                  <Heading>{t('clubReport.revenueByDay')}</Heading>
+                  <RevenueBreakdown days={report.revenue} />
+                </Card>
+                <Stack gap={16} style={styles.summaries}>
+                  <StatementCard
+                    source={source}
+                    period={period}
+                    onOpen={() => setIsStatementOpen(true)}
+                  />
+                  <RevenueByKind days={report.revenue} />
+                </Stack>
+              </Row>
+              <Card>
                 <Heading>{t('clubReport.occupancyByHour')}</Heading>
                 <OccupancyHeatMap cells={report.occupancy} />
               </Card>
-              <Card style={styles.chart}>
-                <Heading>{t('clubReport.revenueByDay')}</Heading>
-                <RevenueBreakdown days={report.revenue} />
-              </Card>
-            </Row>
-          </>
-        )}
-      </QueryView>
-    </ConsoleScreen>
+            </>
+          )}
+        </QueryView>
+      </ConsoleScreen>
+      {isStatementOpen && (
+        <StatementPanel
+          source={source}
+          initialPeriod={period}
+          onClose={() => setIsStatementOpen(false)}
+        />
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   period: { maxWidth: CONTENT_MAX_WIDTH },
   total: { flexGrow: 1, minWidth: 120 },
-  chart: { flexGrow: 1, flexShrink: 1, flexBasis: 400 },
+  chart: { flexGrow: 3, flexShrink: 1, flexBasis: 400 },
+  summaries: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 });

@@ -1,80 +1,94 @@
-import type { Payout } from '@padel/core/contract/moderation.ts';
-import type { Period } from '@padel/core/contract/primitives.ts';
+import type { PayeeBalance } from '@padel/core/contract/payouts.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
+import { formatPayeeName } from '@padel/core/i18n/payouts.ts';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/account';
 import { useApiList } from '../../api/useApiList';
-import { buildPresetPeriods, PeriodField } from '../../components/PeriodField';
+import { buildPresetPeriods } from '../../components/PeriodField';
+import { QueryView } from '../../ui/feedback/QueryView';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
-import { Card, Row } from '../../ui/layout/Layout';
-import { PagedList } from '../../ui/layout/PagedList';
-import { Text } from '../../ui/Text';
-import { useFormat } from '../../ui/useFormat';
+import { Row } from '../../ui/layout/Layout';
+import { ListCard } from '../../ui/layout/List';
+import { ShowMoreButton } from '../../ui/layout/ShowMoreButton';
+import { PrimaryAction } from '../../ui/PrimaryAction';
+import { BalanceCard } from './BalanceCard';
+import { BalanceRow } from './BalanceRow';
+import { PayoutSheet } from './PayoutSheet';
+import { StatementPanel } from './StatementPanel';
 
-const PRESETS = ['thisMonth', 'lastMonth', 'last7Days'] as const;
-
-function PayoutCard({ payout }: { payout: Payout }) {
+function PayeePanel({ payee, onClose }: { payee: PayeeBalance; onClose: () => void }) {
   const { t } = useTranslation();
-  const { formatName, formatPrice } = useFormat();
-  const { kind, paidTetri, refundedTetri, owedTetri } = payout;
+  const today = useToday();
+  const [isRecording, setIsRecording] = useState(false);
   return (
-    <Card gap={4}>
-      <Row>
-        <Text variant="bodyStrong" isFlexible>
-          {formatName(payout)}
-        </Text>
-        <Text variant="heading" color={owedTetri < 0 ? 'danger' : 'text'}>
-          {formatPrice(owedTetri)}
-        </Text>
-      </Row>
-      <Text variant="caption" color="textMuted">
-        {joinDetails(
-          t(kind === 'club' ? 'common.club' : 'coaches.coach'),
-          refundedTetri > 0 && t('moderation.payouts.breakdown', { paidTetri, refundedTetri }),
-        )}
-      </Text>
-    </Card>
-  );
-}
-
-function TotalCard({ payouts }: { payouts: readonly Payout[] }) {
-  const { t } = useTranslation();
-  const { formatPrice } = useFormat();
-  return (
-    <Card gap={2}>
-      <Text color="textMuted">{t('moderation.payouts.total')}</Text>
-      <Text variant="title">
-        {formatPrice(payouts.reduce((totalTetri, { owedTetri }) => totalTetri + owedTetri, 0))}
-      </Text>
-      <Text variant="caption" color="textMuted">
-        {t('moderation.payouts.hint')}
-      </Text>
-    </Card>
+    <StatementPanel
+      title={formatPayeeName(t, payee)}
+      source={{ viewer: 'admin', payeeId: payee.id }}
+      initialPeriod={buildPresetPeriods(today).last30Days}
+      onClose={onClose}
+      footer={
+        <>
+          <PrimaryAction
+            label={t('payouts.record')}
+            disabledReason={payee.balanceTetri > 0 ? undefined : t('payouts.nothingDue')}
+            onPress={() => setIsRecording(true)}
+          />
+          {isRecording && <PayoutSheet payee={payee} onClose={() => setIsRecording(false)} />}
+        </>
+      }
+    />
   );
 }
 
 export function PayoutsSection() {
   const { t } = useTranslation();
-  const today = useToday();
-  const [period = buildPresetPeriods(today).thisMonth, setPeriod] = useState<Period>();
-  const query = useApiList('GET /admin/payouts', { query: period }, { shouldLoadAll: true });
-  const payouts = query.data?.items ?? [];
+  const query = useApiList('GET /admin/payees', {});
+  const [payeeId, setPayeeId] = useState<string>();
+  const selectedPayee = query.data?.items.find(({ id }) => id === payeeId);
+  const describePayee = ({ kind, lastPayoutDate: date }: PayeeBalance) =>
+    joinDetails(
+      t(kind === 'club' ? 'common.club' : 'coaches.coach'),
+      date && t('payouts.lastPayout', { date }),
+    );
   return (
-    <ConsoleScreen title={t('moderation.payouts.title')} isScrollable={false}>
-      <PagedList
-        query={query}
-        header={
-          <>
-            <PeriodField presets={PRESETS} value={period} onChange={setPeriod} />
-            {payouts.length > 0 && <TotalCard payouts={payouts} />}
-          </>
-        }
-        renderItem={(payout) => <PayoutCard payout={payout} />}
-        emptyState={<EmptyState icon={Wallet} title={t('moderation.payouts.empty')} />}
-      />
-    </ConsoleScreen>
+    <Row gap={0} align="stretch" isFlexible>
+      <ConsoleScreen title={t('payouts.title')}>
+        <QueryView query={query}>
+          {({ items, totalTetri }) =>
+            items.length > 0 ? (
+              <>
+                <BalanceCard
+                  title={t('payouts.total')}
+                  amountTetri={totalTetri}
+                  hint={t('payouts.totalHint')}
+                />
+                <ListCard>
+                  {items.map((payee) => (
+                    <BalanceRow
+                      key={payee.id}
+                      payee={payee}
+                      description={describePayee(payee)}
+                      amountTetri={payee.balanceTetri}
+                      onPress={() => setPayeeId(payee.id)}
+                    />
+                  ))}
+                </ListCard>
+              </>
+            ) : (
+              <EmptyState
+                icon={Wallet}
+                title={t('payouts.empty')}
+                message={t('payouts.emptyHint')}
+              />
+            )
+          }
+        </QueryView>
+        <ShowMoreButton query={query} />
+      </ConsoleScreen>
+      {selectedPayee && <PayeePanel payee={selectedPayee} onClose={() => setPayeeId(undefined)} />}
+    </Row>
   );
 }

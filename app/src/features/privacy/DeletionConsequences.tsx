@@ -5,14 +5,16 @@ import { Card } from '../../ui/layout/Layout';
 import { DetailRow } from '../../ui/layout/List';
 import { Heading } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
+import { OpenAmountsCard } from './OpenAmountsCard';
 
 export function DeletionConsequences({ preview }: { preview: DeletionPreview }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
-  const { counts, refundTetri, forfeitedTetri, hiddenClubNames } = preview;
+  const { counts, refundTetri, forfeitedTetri, openAmounts, hiddenClubNames } = preview;
   const kinds = (Object.keys(counts) as (keyof typeof counts)[]).filter((kind) => counts[kind] > 0);
   return (
     <>
+      {openAmounts.length > 0 && <OpenAmountsCard amounts={openAmounts} />}
       {kinds.length === 0 ? (
         <Notice message={t('deletion.nothingUpcoming')} />
       ) : (

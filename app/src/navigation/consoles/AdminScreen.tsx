@@ -76,7 +76,7 @@ export const ADMIN_CONSOLE_SECTIONS: readonly ConsoleSection<object>[] = [
     {
       name: 'payouts',
       icon: Wallet,
-      labelKey: 'moderation.payouts.title',
+      labelKey: 'payouts.title',
       component: PayoutsSection,
     },
   ]),

@@ -22,6 +22,12 @@ export default {
       'Payments for court time minus refunds, on the day they were made: bookings, tournaments and the courts of lessons.',
     noRevenue:
       'No payments in this period. Card payments, and those you record in the calendar, appear here.',
+    revenueByKind: 'Revenue by source',
+    kinds: {
+      booking: 'Bookings',
+      lesson: 'Courts for lessons',
+      tournament: 'Tournaments',
+    },
     wholePeriod: 'Whole period',
     previousDay: 'Previous day',
     nextDay: 'Next day',

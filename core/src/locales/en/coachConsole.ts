@@ -90,13 +90,13 @@ export default {
     },
     earnings: {
       title: 'Earnings',
-      hint: 'Your share of finished lessons and of late cancellations paid by card, without the court.',
+      hint: 'Your share of finished lessons, late cancellations and no-shows, without the court.',
       empty: 'Earnings appear after your first lesson',
       lessonCount: 'Lessons',
       cardTetri: 'Paid by card in the app',
-      cashTetri: 'Received in cash',
+      cashTetri: 'Paid to you or at the desk',
       unpaidTetri: 'Not marked paid',
-      courtFees: 'Court fees still to hand in to the clubs: {{cashCourtTetri, price}}',
+      byMonth: 'By month',
     },
     profile: {
       title: 'Coach profile',

@@ -23,6 +23,7 @@ export default {
     decline: 'Decline',
   },
   clubCoaches: {
+    listTitle: 'Coaches at the club',
     asksToTeach: 'Asks to teach',
     removeTitle: 'Remove {{name}} from the club?',
     declineTitle: 'Decline this request?',

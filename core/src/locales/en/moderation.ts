@@ -63,13 +63,6 @@ export default {
       byOwner: 'Deleted by its owner',
       byAdmin: 'Deleted on request by {{name}}',
     },
-    payouts: {
-      title: 'Amounts owed',
-      total: 'Total owed',
-      hint: "Card payments made in this period, less its refunds. Bank fees and your own transfers aren't counted.",
-      breakdown: 'Paid {{paidTetri, price}}, refunded {{refundedTetri, price}}',
-      empty: 'No card payments in this period',
-    },
     log: {
       title: 'Action log',
       empty: 'No actions yet',

@@ -27,6 +27,7 @@ export default {
     decline: 'უარყოფა',
   },
   clubCoaches: {
+    listTitle: 'კლუბის მწვრთნელები',
     asksToTeach: 'სურს ვარჯიშების ჩატარება',
     removeTitle: 'წაიშალოს {{name}} კლუბიდან?',
     declineTitle: 'უარყოფთ ამ მოთხოვნას?',

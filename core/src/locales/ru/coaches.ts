@@ -29,6 +29,7 @@ export default {
     decline: 'Отклонить',
   },
   clubCoaches: {
+    listTitle: 'Тренеры клуба',
     asksToTeach: 'Хочет тренировать',
     removeTitle: 'Убрать тренера {{name}} из клуба?',
     declineTitle: 'Отклонить этот запрос?',

@@ -29,6 +29,7 @@ export default {
     decline: 'Відхилити',
   },
   clubCoaches: {
+    listTitle: 'Тренери клубу',
     asksToTeach: 'Хоче тренувати',
     removeTitle: 'Вилучити тренера {{name}} з клубу?',
     declineTitle: 'Відхилити цей запит?',
