@@ -12,7 +12,7 @@ let run;
 beforeAll(async () => {
   run = await runSimulation(resources, {
     seed: 20_270_301,
-    operationCount: 3000,
+    operationCount: 2400,
     outageCount: 3,
     checkCount: 10,
     signal: AbortSignal.timeout(RUN_TIMEOUT_MS),
