@@ -153,6 +153,16 @@ test('replaces a hold on a new checkout, but not on an unrelated cash booking', 
   expect((await player.getBooking(hold.id)).cancellationReason).toBe('hold_replaced');
 });
 
+test('replaces a hold whose slot has ended before a job cancelled it', async ({
+  scenario,
+  clock,
+}) => {
+  const { club, player, hold } = await createHold(scenario);
+  clock.setTime(hold.endsAt);
+  const slot = buildSlot(club, { startTime: '21:00' });
+  expect((await player.bookCourt(slot, 'card')).status).toBe('held');
+});
+
 test('frees the slot when the provider opens no checkout', async ({ scenario, payments }) => {
   const { player, otherPlayer, slot } = await createHold(scenario);
   vi.spyOn(payments, 'createPayment').mockRejectedValue(new Error('timeout'));

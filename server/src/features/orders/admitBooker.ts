@@ -46,6 +46,12 @@ const selectStanding = prepareQuery((db, bind: Bind<StandingParams>) => {
     .where(isInForce(bind('now')))
     // An order that costs nothing counts too, or a player could reserve every free court.
     .where(sql<SqlBool>`(due_tetri > 0 or not ${HAS_ENTRIES})`);
+  // `orders_one_hold_per_user` counts a hold until it is stored as cancelled, even after its end.
+  const storedHold = db
+    .selectFrom('orders')
+    .select('id')
+    .where('bookerId', '=', bind('userId'))
+    .where('status', '=', sql.lit('held'));
   return db.selectNoFrom((eb) => [
     db
       .selectFrom('customers')
@@ -57,7 +63,10 @@ const selectStanding = prepareQuery((db, bind: Bind<StandingParams>) => {
     isUserBanned(bind('clubId'), bind('userId')).as('isBanned'),
     selectIsExempt(bind('clubId'), bind('userId')).as('isExempt'),
     sql<string[]>`array${unpaidOrders}`.as('unpaidOrderIds'),
-    eb.exists(ownOrders.select('id').where('submittedAt', 'is', null)).as('hasCheckout'),
+    eb
+      .exists(ownOrders.select('id').where('submittedAt', 'is', null))
+      .or(eb.exists(storedHold))
+      .as('hasCheckout'),
   ]);
 });
 

@@ -26,8 +26,8 @@ export async function replaceHolds(
   const { db, now } = transaction;
   const holds = await lockOrders(
     transaction,
-    sql`booker_id = ${userId} and ends_at > ${now}
-      and (status = 'held' or ${isAnyOf('cancellationReason', RESTORABLE_REASONS)})`,
+    sql`booker_id = ${userId} and (status = 'held'
+      or ends_at > ${now} and ${isAnyOf('cancellationReason', RESTORABLE_REASONS)})`,
   );
   for (const hold of holds) {
     const reservation = await db
