@@ -1,6 +1,5 @@
 import { formatReference } from '@padel/core/domain/orders.ts';
 import { expect } from '@playwright/test';
-import readXlsxFile from 'read-excel-file/node';
 import { bookPaidLesson } from '../../server/test/support/coaches.ts';
 import { bookByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { createFailingRefund } from '../../server/test/support/moderation.ts';
@@ -8,6 +7,7 @@ import {
   bookLessonPaidAtDesk,
   bookLessonPaidToCoach,
   createSettlementScenario,
+  readStatementFile,
 } from '../../server/test/support/payouts.ts';
 import { buildSlot, TOMORROW } from '../../server/test/support/slots.ts';
 import {
@@ -54,8 +54,8 @@ test('an administrator records a payout, which the club sees in its report and e
   ]);
   const download = page.waitForEvent('download');
   await clickButton(panel, 'Export XLSX');
-  const [summary] = await readXlsxFile(await (await download).path());
-  expect(summary.data).toContainEqual(['Closing balance', 24.5]);
+  const { totals } = await readStatementFile(await (await download).path());
+  expect(totals['Closing balance']).toBe(24.5);
   await chooseOption(panel, 'Last month');
   await expectText(panel, 'No card payments or payouts in this period.');
 });

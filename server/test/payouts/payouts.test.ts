@@ -1,4 +1,3 @@
-import readXlsxFile from 'read-excel-file/node';
 import { expect } from 'vitest';
 import { bookPaidLesson, cancelLesson } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
@@ -6,6 +5,7 @@ import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
 import {
   bookLessonPaidAtDesk,
   createSettlementScenario,
+  readStatementFile,
   recordPayout,
 } from '../support/payouts.ts';
 import {
@@ -151,8 +151,8 @@ test('exports date and number cells, and keeps a reference that looks like a for
   const file = await desk.sendClubRequest('GET /clubs/:clubId/statement-export', {
     query: { firstDate: TODAY, lastDate: TODAY, language: 'en' },
   });
-  const [summary, lines] = await readXlsxFile(file);
-  expect(Object.fromEntries(summary.data)).toMatchObject({
+  const { totals, lines } = await readStatementFile(file);
+  expect(totals).toMatchObject({
     From: new Date(TODAY),
     'Opening balance': 0,
     'Card payments': 70,
@@ -161,7 +161,7 @@ test('exports date and number cells, and keeps a reference that looks like a for
     'Closing balance': 56.66,
   });
   const times = [new Date(TODAY), new Date(`${TODAY}T10:00Z`)];
-  expect(lines.data.slice(1)).toEqual([
+  expect(lines).toEqual([
     [...times, 'Card payment', 'Booking', new Date(`${FRIDAY}T18:00Z`), null, 70],
     [...times, 'Payout', null, null, '=1+1', -12.34],
     [...times, 'Payout', null, null, '007', -1],

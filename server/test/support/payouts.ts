@@ -1,4 +1,5 @@
-import { bookLesson, buildLessonInput, createLessonScenario } from './coaches.ts';
+import readXlsxFile from 'read-excel-file/node';
+import { bookLesson, createLessonScenario } from './coaches.ts';
 import { createDeskClient } from './frontDesk.ts';
 
 export const recordPayout = (
@@ -24,10 +25,7 @@ export const recordSettlement = (desk, { id: coachId }, body, headers?) =>
 /** Books a lesson and pays its total to `coach`, who then holds the court's price. */
 export async function bookLessonPaidToCoach({ coach, student }, options?) {
   const lesson = await bookLesson(student, coach.buildLesson(options));
-  await coach.callApi(
-    'PUT /me/coach/lessons/:lessonId/cash-payment',
-    buildLessonInput(lesson, { isPaidInCash: true }),
-  );
+  await coach.setCashPayment(lesson);
   return lesson;
 }
 
@@ -46,4 +44,10 @@ export async function createSettlementScenario(server, scenario, options?) {
   const resources = await createLessonScenario(server, scenario, options);
   const manager = await scenario.createManager(resources.club);
   return { ...resources, manager, desk: createDeskClient(resources.club, manager) };
+}
+
+/** Returns the totals by label, and the lines without their header. `file` is a path or a buffer. */
+export async function readStatementFile(file) {
+  const [summary, lines] = await readXlsxFile(file);
+  return { totals: Object.fromEntries(summary.data), lines: lines.data.slice(1) };
 }
