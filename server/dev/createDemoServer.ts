@@ -1,6 +1,6 @@
-import { pino } from 'pino';
 import type { Config } from '../src/config.ts';
 import { createServer } from '../src/createServer.ts';
+import { createLogger } from '../src/logger.ts';
 import { createAdjustableClock } from './adjustableClock.ts';
 import { prepareDemoDatabase } from './demoDatabase.ts';
 import { registerDevRoutes } from './devRoutes.ts';
@@ -18,7 +18,7 @@ export async function createDemoServer(config: Config, options: { shouldReset: b
     mailer: createFakeMailer(console.log),
     paymentProvider: createFakePaymentProvider(),
   };
-  const server = await createServer({ ...fakes, config, logger: pino({ level: config.logLevel }) });
+  const server = await createServer({ ...fakes, config, logger: createLogger(config) });
   const hasUsers = await server.context.db
     .selectFrom('users')
     .select('id')

@@ -50,10 +50,18 @@ export type Transaction = Readonly<{
     event: DomainEvents[Name],
   ) => Promise<void>;
   /** The job runs after the commit. A rollback discards it. */
-  enqueueJob: <Payload extends object>(job: Job<Payload>, payload: Payload) => Promise<void>;
+  enqueueJob: <Payload extends object>(
+    job: AnyJob<Payload>,
+    payload: Payload,
+    options?: Pick<QueuedJob, 'delaySeconds'>,
+  ) => Promise<void>;
+  /** Before the commit, `handler` runs once with all the items that were deferred to it. */
+  deferItem: <Item>(handler: DeferredHandler<Item>, item: Item) => void;
   /** Takes effect after the commit. */
   publishUpdate: (channel: Channel) => void;
 }>;
+
+export type DeferredHandler<Item> = (transaction: Transaction, items: Item[]) => Promise<void>;
 
 export type EventHandlers = {
   readonly [Name in keyof DomainEvents]?: (
@@ -62,16 +70,31 @@ export type EventHandlers = {
   ) => Promise<void>;
 };
 
-/** A background job. Its payload is stored, so it holds ids and no personal data. */
-export type Job<Payload> = Readonly<{
+type QueueSettings = Readonly<{
   name: string;
   retryLimit: number;
   retryDelaySeconds?: number;
-  handler: (context: Context, payload: Payload) => Promise<void>;
+  /** How many jobs, or batches, one process runs at once. */
+  concurrency?: number;
 }>;
 
+/** A background job. Its payload is stored, so it holds ids and no personal data. */
+export type Job<Payload> = QueueSettings &
+  Readonly<{ handler: (context: Context, payload: Payload) => Promise<void> }>;
+
+/** `batchHandler` receives up to `batchSize` payloads. Its rejection fails all of their jobs. */
+export type BatchJob<Payload> = QueueSettings &
+  Readonly<{
+    batchSize: number;
+    batchHandler: (context: Context, payloads: Payload[]) => Promise<void>;
+  }>;
+
+export type AnyJob<Payload = never> = Job<Payload> | BatchJob<Payload>;
+
+export type QueuedJob = Readonly<{ name: string; payload: object; delaySeconds?: number }>;
+
 type JobQueue = Readonly<{
-  insertJob: (db: Database, name: string, payload: object) => Promise<void>;
+  insertJobs: (db: Database, name: string, jobs: readonly QueuedJob[]) => Promise<void>;
   /** Makes this process poll the queue `name` now instead of at its next interval. */
   notifyWorker: (name: string) => void;
 }>;

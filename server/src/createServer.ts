@@ -9,6 +9,9 @@ import { startUpdateBus } from './http/updateBus.ts';
 import { startJobQueue } from './jobQueue.ts';
 import { createPeriodicJobRunner } from './periodicJobs.ts';
 
+/** Jobs have their own pool, so that they never hold a connection that a request needs. */
+const JOB_POOL_SIZE = 4;
+
 /** Migrates the database and starts the job workers. The caller may add routes, then listens. */
 export async function createServer(dependencies: Dependencies) {
   const { config, logger } = dependencies;
@@ -24,8 +27,10 @@ export async function createServer(dependencies: Dependencies) {
     eventHandlers: features.flatMap((feature) => feature.eventHandlers ?? []),
     orderHandlers: Object.assign({}, ...features.map((feature) => feature.orderHandlers)),
   };
+  const jobDb = connectDatabase({ ...config, databasePoolSize: JOB_POOL_SIZE }, logger);
+  const jobContext = { ...context, db: jobDb };
   for (const job of features.flatMap((feature) => feature.jobs ?? []))
-    await jobQueue.startWorker(context, job);
+    await jobQueue.startQueue(jobContext, job);
   const app = await createHttpApp(context, {
     features,
     updateBus,
@@ -37,7 +42,7 @@ export async function createServer(dependencies: Dependencies) {
   return {
     app,
     context,
-    ...createPeriodicJobRunner(context, jobQueue, periodicJobs),
+    ...createPeriodicJobRunner(jobContext, jobQueue, periodicJobs),
     /** Resolves once no job is ready or running in this process. */
     drainJobs: jobQueue.drainJobs,
     /** Finishes the requests and jobs in progress, then closes every connection. */
@@ -45,6 +50,7 @@ export async function createServer(dependencies: Dependencies) {
       await app.close();
       await jobQueue.stopWorkers();
       await updateBus.stopBus();
+      await jobDb.destroy();
       await db.destroy();
     },
   };

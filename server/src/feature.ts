@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { Context, EventHandlers, Job } from './context.ts';
+import type { AnyJob, Context, EventHandlers } from './context.ts';
 import type { Route } from './http/defineRoute.ts';
 import type { OrderHandlers } from './orderHandlers.ts';
 import type { PeriodicJob } from './periodicJobs.ts';
@@ -7,7 +7,7 @@ import type { PeriodicJob } from './periodicJobs.ts';
 /** What a directory of `features/` contributes to the server. */
 export type Feature = Readonly<{
   routes?: readonly Route[];
-  jobs?: readonly Job<never>[];
+  jobs?: readonly AnyJob[];
   periodicJobs?: readonly PeriodicJob[];
   eventHandlers?: EventHandlers;
   orderHandlers?: OrderHandlers;

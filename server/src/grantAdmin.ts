@@ -1,12 +1,12 @@
-// The entry point of `npm run admin:grant -- <phone>`. It needs only DATABASE_URL.
 import { type } from 'arktype';
-import { pino } from 'pino';
 import { systemClock } from './adapters/systemClock.ts';
 import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { parseEnvironment } from './environment.ts';
 import { grantAdminByCommand } from './features/admin/administrators.ts';
 import { parsePhone } from './features/users/phoneNumbers.ts';
+// The entry point of `npm run admin:grant -- <phone>`. It needs only DATABASE_URL.
+import { createLogger } from './logger.ts';
 import { runEntryPoint, StartupError } from './StartupError.ts';
 
 await runEntryPoint(async () => {
@@ -27,7 +27,7 @@ await runEntryPoint(async () => {
   await migrateDatabase(databaseUrl);
   await using db = connectDatabase(
     { databaseUrl, databasePoolSize: 1, databaseTimeoutMs: 15_000 },
-    pino(),
+    createLogger({ logLevel: 'info' }),
   );
   await grantAdminByCommand(db, phone, systemClock.getTime());
   console.log(`${phone} is an administrator. Sign in with it and open Profile > Administration.`);

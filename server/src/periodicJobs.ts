@@ -1,11 +1,11 @@
 import type { Context } from './context.ts';
 import type { RunningJobQueue } from './jobQueue.ts';
 
-/** May run on two processes at once, so it must be idempotent. */
+/** Must be idempotent: a run whose heartbeat is lost can overlap the next one. */
 type PeriodicHandler = (context: Context, now: Date) => Promise<void>;
 
-/** `cron` is in UTC. pg-boss stores the schedule under `queueName`. */
-type Schedule = Readonly<{ queueName: string; cron: string; handlers: readonly PeriodicHandler[] }>;
+/** `cron` is in UTC. The name of `handler` is the name of the job's queue. */
+type Schedule = Readonly<{ cron: string; handler: PeriodicHandler }>;
 
 /** A plain function runs every minute. */
 export type PeriodicJob = PeriodicHandler | Schedule;
@@ -15,34 +15,25 @@ export function createPeriodicJobRunner(
   jobQueue: RunningJobQueue,
   periodicJobs: readonly PeriodicJob[],
 ) {
-  const schedules: Schedule[] = [
-    {
-      queueName: 'runPeriodicJobs',
-      cron: '* * * * *',
-      handlers: periodicJobs.filter((job) => typeof job === 'function'),
-    },
-    ...periodicJobs.filter((job) => typeof job !== 'function'),
-  ];
-
-  async function runHandlers(handlers: readonly PeriodicHandler[]) {
-    for (const handler of handlers) {
-      await handler(context, context.clock.getTime()).catch((error: unknown) =>
-        context.logger.error({ err: error, job: handler.name }, 'periodic job failed'),
-      );
-    }
-  }
+  const schedules = periodicJobs.map((job) =>
+    typeof job === 'function' ? { cron: '* * * * *', handler: job } : job,
+  );
+  const runHandler = (handler: PeriodicHandler) => handler(context, context.clock.getTime());
 
   return {
-    /** Runs every periodic job once, whatever its schedule. */
-    runPeriodicJobs: () => runHandlers(schedules.flatMap(({ handlers }) => handlers)),
+    /** Runs every periodic job once, in turn and outside its queue, whatever its schedule. */
+    runPeriodicJobs: async () => {
+      for (const { handler } of schedules) {
+        await runHandler(handler).catch((error: unknown) =>
+          context.logger.error({ err: error, job: handler.name }, 'job failed'),
+        );
+      }
+    },
     schedulePeriodicJobs: async () => {
-      for (const { queueName, cron, handlers } of schedules) {
-        await jobQueue.startWorker(context, {
-          name: queueName,
-          retryLimit: 0,
-          handler: () => runHandlers(handlers),
-        });
-        await jobQueue.scheduleJob(queueName, cron);
+      await jobQueue.deleteOtherPeriodicQueues(schedules.map(({ handler }) => handler.name));
+      for (const { cron, handler } of schedules) {
+        const job = { name: handler.name, retryLimit: 0, handler: () => runHandler(handler) };
+        await jobQueue.startPeriodicQueue(context, job, cron);
       }
     },
   };

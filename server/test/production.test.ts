@@ -32,9 +32,9 @@ const DEV_ROUTES = [
 ];
 
 /** Does what the server's schedule does once a minute. */
-async function enqueuePeriodicJobs(connectionString) {
+async function enqueuePeriodicJob(connectionString, queueName) {
   const boss = await new PgBoss({ connectionString, schedule: false, supervise: false }).start();
-  await boss.send('runPeriodicJobs');
+  await boss.send(queueName);
   await boss.stop();
 }
 
@@ -108,9 +108,10 @@ test('signs in by SMS, takes a card payment, refunds it and sends a push', async
     .poll(() => push.messages)
     .toMatchObject([{ to: PUSH_TOKEN, data: { path: `/bookings/${cancelledHold.id}` } }]);
 
-  await enqueuePeriodicJobs(environment.DATABASE_URL);
+  await enqueuePeriodicJob(environment.DATABASE_URL, 'processDueRefunds');
+  // A periodic job's worker polls every 10 seconds.
   await expect
-    .poll(() => player.getBooking(id))
+    .poll(() => player.getBooking(id), { timeout: 20_000 })
     .toMatchObject({ status: 'cancelled', payment: { status: 'refunded' } });
 
   await expect.poll(() => bot.requests[0]?.json.url).toContain(origin);

@@ -1,5 +1,5 @@
 import type { Channel } from '@padel/core/contract/live.ts';
-import type { Context, Transaction } from '../context.ts';
+import type { Context, DeferredHandler, QueuedJob, Transaction } from '../context.ts';
 import { isDeadlock } from './errors.ts';
 
 const MAX_DEADLOCK_RETRIES = 3;
@@ -9,8 +9,9 @@ async function attemptTransaction<Result>(
   callback: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const channels = new Set<Channel>();
-  const jobNames = new Set<string>();
-  const result = await context.db.transaction().execute((db) => {
+  const jobs: QueuedJob[] = [];
+  const itemsByHandler = new Map<DeferredHandler<never>, unknown[]>();
+  const result = await context.db.transaction().execute(async (db) => {
     const transaction: Transaction = {
       db,
       now: context.clock.getTime(),
@@ -18,16 +19,25 @@ async function attemptTransaction<Result>(
       emitEvent: async (name, event) => {
         for (const handlers of context.eventHandlers) await handlers[name]?.(transaction, event);
       },
-      enqueueJob: async ({ name }, payload) => {
-        await context.jobQueue.insertJob(db, name, payload);
-        jobNames.add(name);
+      enqueueJob: ({ name }, payload, options) => {
+        jobs.push({ name, payload, ...options });
+        return Promise.resolve();
+      },
+      deferItem: (handler, item) => {
+        const items = itemsByHandler.get(handler) ?? [];
+        items.push(item);
+        itemsByHandler.set(handler, items);
       },
       publishUpdate: (channel) => void channels.add(channel),
     };
-    return callback(transaction);
+    const callbackResult = await callback(transaction);
+    for (const [handler, items] of itemsByHandler) await handler(transaction, items as never[]);
+    for (const [name, queueJobs] of Map.groupBy(jobs, (job) => job.name))
+      await context.jobQueue.insertJobs(db, name, queueJobs);
+    return callbackResult;
   });
   for (const channel of channels) context.publishUpdate(channel);
-  for (const name of jobNames) context.jobQueue.notifyWorker(name);
+  for (const { name } of jobs) context.jobQueue.notifyWorker(name);
   return result;
 }
 

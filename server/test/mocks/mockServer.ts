@@ -68,6 +68,17 @@ export async function startMockServer(routes) {
     injectFault: (fault, pathPart = '') => void queuedFaults.push({ fault, pathPart }),
     /** `selector` returns, or resolves to, a fault or `undefined` for each request. */
     setFaultSelector: (selector) => void (selectFault = selector),
+    /** Leaves the requests that `isHeld` selects unanswered, until `releaseRequests(fault?)`. */
+    holdRequests: (isHeld = (_request) => true) => {
+      const heldRequests = [];
+      const { promise, resolve } = Promise.withResolvers();
+      selectFault = (request) => {
+        if (!isHeld(request)) return undefined;
+        heldRequests.push(request);
+        return promise;
+      };
+      return { heldRequests, releaseRequests: resolve };
+    },
     stopServer: async () => {
       server.close().closeAllConnections();
       await once(server, 'close');

@@ -3,6 +3,7 @@ import { test as baseTest, expect } from 'vitest';
 import { createAdjustableClock } from '../../dev/adjustableClock.ts';
 import { readDevConfig } from '../../dev/environment.ts';
 import { createProviders } from '../../src/adapters/createProviders.ts';
+import { createLogger } from '../../src/logger.ts';
 import { startProviderMocks } from '../mocks/providerMocks.ts';
 import { createScenario } from './scenario.ts';
 import { START_TIME } from './slots.ts';
@@ -24,11 +25,19 @@ export const test = baseTest.extend({
       const environment = { ...mocks.environment, ...overrides };
       return createProviders(environment, { config: readDevConfig(environment), clock });
     }),
-  scenario: async ({ createAdapters, clock }, use) => {
-    const server = await startTestServer({ ...createAdapters(), clock });
-    await use(createScenario(server));
+  /** By default no request that a mock holds times out within a test. */
+  providerEnvironment: { PROVIDER_TIMEOUT_MS: '60000' },
+  logLines: ({}, use) => use([]),
+  server: async ({ createAdapters, providerEnvironment, clock, logLines }, use) => {
+    const logger = createLogger(
+      { logLevel: 'warn' },
+      { write: (line) => logLines.push(JSON.parse(line)) },
+    );
+    const server = await startTestServer({ ...createAdapters(providerEnvironment), clock, logger });
+    await use(server);
     await server.stopServer();
   },
+  scenario: ({ server }, use) => use(createScenario(server)),
 });
 
 /** Asserts that `promise` rejects with `expectedMessage`, and with no other data on the error. */

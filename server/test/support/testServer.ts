@@ -2,7 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { pino } from 'pino';
 import { createAdjustableClock } from '../../dev/adjustableClock.ts';
 import { dropDatabase } from '../../dev/databases.ts';
 import { registerDevRoutes } from '../../dev/devRoutes.ts';
@@ -11,6 +10,7 @@ import { createFakeCodeSender } from '../../dev/fakeCodeSender.ts';
 import { createFakeMailer } from '../../dev/fakeMailer.ts';
 import { createFakePaymentProvider } from '../../dev/fakePaymentProvider.ts';
 import { createServer } from '../../src/createServer.ts';
+import { createLogger } from '../../src/logger.ts';
 import { createRecordingNotifier } from './recordingNotifier.ts';
 import { START_TIME } from './slots.ts';
 import { createTestDatabase } from './testDatabase.ts';
@@ -30,7 +30,7 @@ export function createFakes() {
 export async function listenOnLoopback(dependencies) {
   const config = { ...dependencies.config };
   const server = await createServer({
-    logger: pino({ level: config.logLevel }),
+    logger: createLogger(config),
     ...dependencies,
     config,
   });

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
+import { processRows } from '../../processRows.ts';
 import { changeMatch } from './changeMatch.ts';
 import { hasParticipant } from './listMatches.ts';
 import {
@@ -59,8 +60,9 @@ async function cancelIfUnfilled(transaction: Transaction, matchId: string): Prom
 }
 
 export async function cancelUnfilledMatches(context: Context, now: Date): Promise<void> {
-  for (const { id } of await selectUnfilledMatches(context.db, now).execute())
-    await runTransaction(context, (transaction) => cancelIfUnfilled(transaction, id));
+  await processRows(context, await selectUnfilledMatches(context.db, now).execute(), ({ id }) =>
+    runTransaction(context, (transaction) => cancelIfUnfilled(transaction, id)),
+  );
 }
 
 /** Does the periodic job's work for one user, so that an unfilled match never blocks a new seat. */

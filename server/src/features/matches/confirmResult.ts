@@ -15,6 +15,7 @@ import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { processRows } from '../../processRows.ts';
 import { applyResult } from './applyResult.ts';
 import { changeMatch } from './changeMatch.ts';
 import { type LockedMatch, lockMatch } from './matchState.ts';
@@ -72,16 +73,16 @@ export function confirmResult(
 export async function confirmOverdueResults(context: Context, now: Date): Promise<void> {
   const results = await context.db
     .selectFrom('matchResults')
-    .select('matchId')
+    .select('matchId as id')
     .where('status', '=', sql.lit('pending'))
     .where('autoConfirmsAt', '<=', now)
     .orderBy('autoConfirmsAt')
     .execute();
-  for (const { matchId } of results) {
-    await runTransaction(context, async (transaction) => {
+  await processRows(context, results, ({ id: matchId }) =>
+    runTransaction(context, async (transaction) => {
       const match = await lockMatch(transaction, matchId);
       if (match.result?.status === 'pending' && match.result.autoConfirmsAt <= now)
         await finalizeResult(transaction, match, match.result, null);
-    });
-  }
+    }),
+  );
 }

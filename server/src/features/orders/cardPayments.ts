@@ -10,6 +10,7 @@ import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
+import { processRows } from '../../processRows.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { IS_OVERPAID, LEDGER_SELECTIONS, selectReceivedSum } from '../ledger/readLedger.ts';
 import {
@@ -164,8 +165,9 @@ export async function refundEndedOrders(context: Context, now: Date): Promise<vo
     .where((eb) => eb('endsAt', '<=', now).or('status', '=', 'cancelled'))
     .where(selectReceivedSum('operator'), '>', 0)
     .execute();
-  for (const { id } of ledgers.filter((ledger) => planCardReturns(ledger).length > 0)) {
-    await runTransaction(context, async (transaction) => {
+  const overpaidOrders = ledgers.filter((ledger) => planCardReturns(ledger).length > 0);
+  await processRows(context, overpaidOrders, ({ id }) =>
+    runTransaction(context, async (transaction) => {
       const order = await lockOrder(transaction, id);
       const refundTetri = await refundOverpayment(transaction, order, null);
       if (refundTetri === 0) return;
@@ -174,6 +176,6 @@ export async function refundEndedOrders(context: Context, now: Date): Promise<vo
         type: 'bookings.overpaymentRefunded',
         params: { refundTetri },
       });
-    });
-  }
+    }),
+  );
 }

@@ -10,6 +10,7 @@ import type { Context, Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { OrderRow, SubmittedState } from '../../orderHandlers.ts';
+import { processRows } from '../../processRows.ts';
 import { isBannedFromClub } from '../customers/bans.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
@@ -103,9 +104,9 @@ export async function expireHolds(context: Context, now: Date): Promise<void> {
     .select('id')
     .where('holdExpiresAt', '<=', now)
     .execute();
-  for (const { id } of orders) {
-    await runTransaction(context, async (transaction) =>
+  await processRows(context, orders, ({ id }) =>
+    runTransaction(context, async (transaction) =>
       cancelIfExpired(transaction, await lockOrder(transaction, id)),
-    );
-  }
+    ),
+  );
 }

@@ -2,9 +2,8 @@ import { addMinutes, getDurationMinutes, MINUTES_PER_DAY } from '@padel/core/dom
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
+import { processRows, PROVIDER_CONCURRENCY } from '../../processRows.ts';
 import { lockUser } from '../users/locks.ts';
-
-const CHECK_BATCH_SIZE = 200;
 
 /**
  * Records a final status and emits its event once. `paid` overrides `failed`, never the reverse.
@@ -61,30 +60,35 @@ export async function synchronizePayment(
   return true;
 }
 
+async function checkPendingPayment(
+  context: Context,
+  payment: { id: string; payerId: string; providerPaymentId: string | null; expiresAt: Date },
+  now: Date,
+): Promise<void> {
+  const overdueMinutes = Math.max(
+    0,
+    getDurationMinutes({ startsAt: payment.expiresAt, endsAt: now }),
+  );
+  await context.db
+    .updateTable('payments')
+    .set({ nextCheckAt: addMinutes(now, Math.min(overdueMinutes / 2, MINUTES_PER_DAY)) })
+    .where('id', '=', payment.id)
+    .execute();
+  if (payment.providerPaymentId) await synchronizePayment(context, payment.providerPaymentId);
+  // No checkout URL was stored, so nobody received one to pay at.
+  else if (overdueMinutes > 0) await recordPaymentStatus(context, payment, 'failed');
+}
+
 /** Covers lost callbacks: checks a payment on every run until it expires, then with backoff. */
 export async function checkPendingPayments(context: Context, now: Date): Promise<void> {
-  const { db, logger } = context;
-  const payments = await db
+  const payments = await context.db
     .selectFrom('payments')
     .select(['id', 'payerId', 'providerPaymentId', 'expiresAt'])
     .where('status', '=', sql.lit('pending'))
     .where('nextCheckAt', '<=', now)
     .orderBy('nextCheckAt')
-    .limit(CHECK_BATCH_SIZE)
     .execute();
-  for (const payment of payments) {
-    const overdueMinutes = Math.max(
-      0,
-      getDurationMinutes({ startsAt: payment.expiresAt, endsAt: now }),
-    );
-    const nextCheckAt = addMinutes(now, Math.min(overdueMinutes / 2, MINUTES_PER_DAY));
-    await db.updateTable('payments').set({ nextCheckAt }).where('id', '=', payment.id).execute();
-    try {
-      if (payment.providerPaymentId) await synchronizePayment(context, payment.providerPaymentId);
-      // No checkout URL was stored, so nobody received one to pay at.
-      else if (overdueMinutes > 0) await recordPaymentStatus(context, payment, 'failed');
-    } catch (error) {
-      logger.warn({ err: error, paymentId: payment.id }, 'checking a pending payment failed');
-    }
-  }
+  await processRows(context, payments, (payment) => checkPendingPayment(context, payment, now), {
+    concurrency: PROVIDER_CONCURRENCY,
+  });
 }

@@ -4,9 +4,9 @@ import { sql, type SqlBool, type Updateable } from 'kysely';
 import type { Context, Job, Transaction } from '../../context.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import type { PaymentProvider, ProviderRefund } from '../../ports.ts';
+import { processRows, PROVIDER_CONCURRENCY } from '../../processRows.ts';
 
 const MAX_RETRY_DELAY_MINUTES = 360;
-const REFUND_BATCH_SIZE = 200;
 
 type OpenRefund = ProviderRefund & {
   idempotencyKey: string;
@@ -114,16 +114,17 @@ export const processRefundJob: Job<{ paymentId: string }> = {
 export async function processDueRefunds(context: Context, now: Date): Promise<void> {
   const refunds = await context.db
     .selectFrom('refunds')
-    .select('paymentId')
+    .select(['id', 'paymentId'])
     .where('completedAt', 'is', null)
     .where(sql<SqlBool>`not exists (
       select from refunds as earlier_refunds where payment_id = refunds.payment_id
         and completed_at is null and sequence_number < refunds.sequence_number)`)
     .where('nextAttemptAt', '<=', now)
     .orderBy('nextAttemptAt')
-    .limit(REFUND_BATCH_SIZE)
     .execute();
-  for (const refund of refunds) await processRefund(context, refund);
+  await processRows(context, refunds, (refund) => processRefund(context, refund), {
+    concurrency: PROVIDER_CONCURRENCY,
+  });
 }
 
 /** Inserts a refund, which the caller enters in the ledger, and returns its id. */

@@ -40,7 +40,6 @@ async function deleteUnreferencedFiles({ db, config }: Context, now: Date): Prom
 
 /** Runs daily at 04:00 in Tbilisi, because it lists the whole photo directory. */
 export const deleteOrphanedPhotos: PeriodicJob = {
-  queueName: 'deleteOrphanedPhotos',
   cron: '0 0 * * *',
-  handlers: [deleteUnreferencedFiles],
+  handler: deleteUnreferencedFiles,
 };

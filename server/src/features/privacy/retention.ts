@@ -2,6 +2,7 @@ import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Tables } from '../../database/schema.ts';
+import { processRows } from '../../processRows.ts';
 
 /** Bounds one run's work per table. The next run continues a backlog. */
 export const RETENTION_BATCH_SIZE = 5000;
@@ -19,13 +20,14 @@ const RETENTION_RULES: readonly RetentionRule[] = [
   { table: 'userReports', column: 'closedAt', retentionDays: 365 },
 ];
 
-export async function deleteExpiredRows({ db }: Context, now: Date): Promise<void> {
-  for (const { table, column, retentionDays } of RETENTION_RULES) {
+export async function deleteExpiredRows(context: Context, now: Date): Promise<void> {
+  const rules = RETENTION_RULES.map((rule) => ({ ...rule, id: rule.table }));
+  await processRows(context, rules, async ({ table, column, retentionDays }) => {
     const cutoff = addMinutes(now, -retentionDays * MINUTES_PER_DAY);
     await sql`
       delete from ${sql.table(table)} where ctid = any(array(
         select ctid from ${sql.table(table)} where ${sql.ref(column)} <= ${cutoff}
         order by ${sql.ref(column)} limit ${sql.lit(RETENTION_BATCH_SIZE)}
-        for update skip locked))`.execute(db);
-  }
+        for update skip locked))`.execute(context.db);
+  });
 }

@@ -4,6 +4,7 @@ import { isActive } from '@padel/core/domain/tournaments/setup.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { processRows } from '../../processRows.ts';
 import { releaseCourts } from './courtBookings.ts';
 import { getTournamentHistory } from './history.ts';
 import { IS_ACTIVE } from './listTournaments.ts';
@@ -86,13 +87,13 @@ export async function closeAbandonedTournaments(context: Context, now: Date): Pr
     .where(IS_ACTIVE)
     .where('endsAt', '<=', addMinutes(now, -MINUTES_PER_DAY))
     .execute();
-  for (const { id } of abandoned) {
-    await runTransaction(context, async (transaction) => {
+  await processRows(context, abandoned, ({ id }) =>
+    runTransaction(context, async (transaction) => {
       const tournament = await lockTournament(transaction, id);
       if (!isActive(tournament)) return;
       if (await findLastScoredRound(transaction, id))
         await finishTournament(transaction, tournament);
       else await closeTournament(transaction, tournament, { status: 'cancelled' });
-    });
-  }
+    }),
+  );
 }

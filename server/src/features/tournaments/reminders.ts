@@ -1,29 +1,37 @@
-import { sql } from 'kysely';
-import type { Context } from '../../context.ts';
+import { sql, type SqlBool } from 'kysely';
+import type { Context, Transaction } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
+import { processRows } from '../../processRows.ts';
 import { isInReminderWindow } from '../notifications/reminderWindow.ts';
 import { listEntries } from './entryRows.ts';
 import { notifyPlayers } from './notifications.ts';
 import { TOURNAMENT_COLUMNS } from './tournamentState.ts';
 
+function isReminderDue(now: Date) {
+  return sql<SqlBool>`status = 'open' and ${isInReminderWindow('tournaments', now)}
+    and reminded_starts_at is distinct from starts_at`;
+}
+
+async function sendReminder(transaction: Transaction, tournamentId: string): Promise<void> {
+  const { db, now } = transaction;
+  const tournament = await db
+    .updateTable('tournaments')
+    .set((eb) => ({ remindedStartsAt: eb.ref('startsAt') }))
+    .where('id', '=', tournamentId)
+    .where(isReminderDue(now))
+    .returning(TOURNAMENT_COLUMNS)
+    .executeTakeFirst();
+  if (!tournament) return;
+  const { entries } = await listEntries(db, tournamentId);
+  const players = [{ userId: tournament.organiserId }, ...entries];
+  await notifyPlayers(transaction, tournament, players, { type: 'reminders.tournament' });
+}
+
 /** Sends one reminder per tournament and start time. One created within the lead time gets none. */
-export function sendTournamentReminders(context: Context, now: Date): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    const tournaments = await transaction.db
-      .updateTable('tournaments')
-      .set((eb) => ({ remindedStartsAt: eb.ref('startsAt') }))
-      .where('status', '=', sql.lit('open'))
-      .where(isInReminderWindow('tournaments', now))
-      .whereRef('remindedStartsAt', 'is distinct from', 'startsAt')
-      .returning(TOURNAMENT_COLUMNS)
-      .execute();
-    for (const tournament of tournaments) {
-      const { entries } = await listEntries(transaction.db, tournament.id);
-      const players = [{ userId: tournament.organiserId }, ...entries];
-      await notifyPlayers(transaction, tournament, players, {
-        type: 'reminders.tournament',
-        actorId: null,
-      });
-    }
-  });
+export async function sendTournamentReminders(context: Context, now: Date): Promise<void> {
+  const tournaments = context.db.selectFrom('tournaments').select('id').where(isReminderDue(now));
+  await processRows(context, await tournaments.execute(), ({ id }) =>
+    runTransaction(context, (transaction) => sendReminder(transaction, id)),
+  );
 }
