@@ -1,7 +1,8 @@
 import { createDeskClient } from '../../server/test/support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from '../../server/test/support/slots.ts';
 import { createTournament } from '../../server/test/support/tournaments.ts';
-import { expectText, fillField, pressButton } from '../support/actions.ts';
+import { clickButton, expectText, fillField, getDialog, pressButton } from '../support/actions.ts';
+import { buildBookingPath } from '../support/deskActions.ts';
 
 export default async function listCases({
   demo: { referenceClub: club, accounts, players },
@@ -15,18 +16,16 @@ export default async function listCases({
     durationMinutes: 90,
   });
   await deskClient.recordPayment(booking.id, { amountTetri: 2500, method: 'terminal' });
-  await deskClient.createBooking({
+  const firstWeek = await deskClient.createBooking({
     startTime: '13:00',
     weekCount: 4,
     note: 'Rents two rackets',
   });
+  await deskClient.recordPayment(firstWeek.id, { amountTetri: 2500, method: 'cash' });
   await deskClient.createBooking({ courtIndex: 2, startTime: '11:00', customerPhone: '555123456' });
   await deskClient.createBlock({
     courtIds: club.courts.slice(2).map(({ id }) => id),
     startTime: '09:00',
-  });
-  await deskClient.sendClubRequest('PUT /clubs/:clubId/bans/:userId', {
-    params: { userId: players[1].id },
   });
   const tournament = await createTournament(scenario, {
     club,
@@ -35,21 +34,10 @@ export default async function listCases({
     startTime: '09:00',
     title: 'Morning Cup',
   });
-  const cancelledTournament = await createTournament(scenario, {
-    club,
-    organiser: await scenario.signIn(accounts.manager),
-    courtIds: [club.courts[1].id],
-    startTime: '12:00',
-  });
-  for (const { id: ownerId } of [tournament, cancelledTournament])
-    await deskClient.sendClubRequest('POST /clubs/:clubId/reservations/:ownerId/desk-payments', {
-      params: { ownerId },
-      body: { amountTetri: 4000, method: 'cash' },
-    });
-  await cancelledTournament.callApi('POST /cancellation');
+  await deskClient.recordPayment(tournament.id, { amountTetri: 4000, method: 'cash' });
 
   const path = `/clubs/${club.id}/console`;
-  const bookingPath = `${path}?date=${FRIDAY}&bookingId=${booking.id}`;
+  const bookingPath = buildBookingPath(club, booking);
   const openEntry = (name) => (page) => page.getByRole('button', { name }).first().click();
   return [
     { name: 'calendar', path },
@@ -71,15 +59,31 @@ export default async function listCases({
     {
       name: 'calendar-payment',
       path: bookingPath,
-      prepareScreen: pressButton('calendar.payment.part.title'),
+      prepareScreen: pressButton('desk.otherAmount'),
     },
-    { name: 'banned-players', path: `${path}?section=customers` },
     {
-      name: 'customer-search',
-      path: `${path}?section=customers`,
+      name: 'calendar-extend',
+      path: bookingPath,
+      prepareScreen: pressButton('calendar.extend.title'),
+    },
+    {
+      name: 'calendar-reversal',
+      path: bookingPath,
+      prepareScreen: (page, t) =>
+        clickButton(page, t('desk.reversal.action', { amountTetri: 2500 })),
+    },
+    {
+      name: 'calendar-series-cancellation',
+      path: buildBookingPath(club, firstWeek),
+      prepareScreen: pressButton('calendar.series.cancel'),
+    },
+    {
+      name: 'calendar-customer-suggestions',
+      path,
       prepareScreen: async (page, t) => {
-        await fillField(page, t('calendar.customers.search'), 'giorgi');
-        await expectText(page, 'Giorgi B.');
+        await clickButton(page, t('calendar.newBooking'));
+        await fillField(page, t('calendar.customerName'), 'gi');
+        await expectText(getDialog(page), 'Giorgi B.');
       },
     },
   ].map((screenCase) => ({ ...screenCase, role: 'manager' }));

@@ -4,7 +4,7 @@ import { callDevRoute, fillField, pressControl, renderApp } from '../support/ren
 
 const date = Platform.select({ ios: '2027-04-05', android: '2027-04-06' });
 
-test('books an empty cell for a walk-in customer, moves the booking and marks it paid', async () => {
+test('books an empty cell for a walk-in customer, moves the booking, takes its payment and opens the customer', async () => {
   const session = await callDevRoute('sessions', { role: 'manager' });
   const response = await fetch(`${process.env.EXPO_PUBLIC_SERVER_URL}/api/v1/me`, {
     headers: { authorization: `Bearer ${session.token}` },
@@ -20,6 +20,8 @@ test('books an empty cell for a walk-in customer, moves the booking and marks it
   await pressControl('radio', 'Court 2');
   await pressControl('button', 'Move to 18:00–19:00');
   await screen.findByText(/^Moved: Court 1.*Court 2/);
-  await pressControl('button', /Mark 70/);
-  expect(await screen.findByText(/^Paid 70.*Cash$/)).toBeOnTheScreen();
+  await pressControl('button', /^Take 70.*in cash$/);
+  await screen.findByText('Paid in cash');
+  await pressControl('button', "Customer's page");
+  expect(await screen.findByText('Not linked to the app')).toBeOnTheScreen();
 });

@@ -1,0 +1,22 @@
+import { clickButton, getDialog } from './actions.ts';
+
+export const DESKTOP_VIEWPORT = { width: 1360, height: 900 };
+
+export const buildConsolePath = (club, query = {}) =>
+  `/clubs/${club.id}/console?${new URLSearchParams(query)}`;
+export const buildBookingPath = (club, { id, startsAt }) =>
+  buildConsolePath(club, { date: startsAt.slice(0, 10), bookingId: id });
+export const buildCustomersPath = (club, query = {}) =>
+  buildConsolePath(club, { section: 'customers', ...query });
+
+/** A calendar entry or a list row, by a part of its label. */
+export const getEntry = (scope, name) => scope.getByRole('button', { name });
+export const getPanel = (page) => page.getByRole('complementary');
+export const getOrderLines = (page) => page.getByRole('group', { name: 'Charges and payments' });
+export const getFilter = (page, name) => page.getByRole('radio', { name });
+
+/** Presses the button `name`, then the one with the same name in the dialog that it opens. */
+export async function clickAndConfirm(page, name) {
+  await clickButton(page, name);
+  await clickButton(getDialog(page), name);
+}
