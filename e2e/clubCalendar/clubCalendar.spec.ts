@@ -86,7 +86,8 @@ test('books a weekly series around a conflict on a phone, finds it and cancels i
   await clickButton(page, 'Open in the calendar');
   await clickAndConfirm(page, 'Cancel this and later weeks');
   await expectText(page, 'Cancelled by the club');
-  const orders = await desk.listOrders();
+  const [{ id: customerId }] = await desk.searchCustomers({ text: 'Vakho' });
+  const orders = await desk.listOrders({ customerId });
   expect(orders.map(({ status }) => status)).toEqual(['cancelled', 'cancelled', 'confirmed']);
 });
 

@@ -156,3 +156,15 @@ test("names a deleted account's record by its reference, and returns its money",
   await clickButton(page, 'Return 70 ₾ in cash');
   await expect(getOrderLines(page)).toContainText('Returned in cash');
 });
+
+test('adds a customer who has no booking, and opens their page', async ({ scenario, openApp }) => {
+  const { club, manager, desk } = await createFrontDesk(scenario);
+  const page = await openApp(buildCustomersPath(club), { user: manager });
+  await expectText(page, 'No customers yet');
+  await clickButton(page, 'Add a customer');
+  await fillField(page, "Customer's name", 'Rezo');
+  await fillField(page, 'Phone number', '555 12 34 78');
+  await clickButton(page, 'Save');
+  await expectText(page, 'No bookings yet.');
+  expect(await desk.searchCustomers()).toMatchObject([{ name: 'Rezo', phone: '+995555123478' }]);
+});

@@ -21,7 +21,7 @@ export default async function listCases({
     weekCount: 4,
     note: 'Rents two rackets',
   });
-  await deskClient.recordPayment(firstWeek.id, { amountTetri: 2500, method: 'cash' });
+  await deskClient.recordPayment(firstWeek.id, { amountTetri: 5000, method: 'cash' });
   await deskClient.createBooking({ courtIndex: 2, startTime: '11:00', customerPhone: '555123456' });
   await deskClient.createBlock({
     courtIds: club.courts.slice(2).map(({ id }) => id),

@@ -35,6 +35,7 @@ export default async function listCases({ demo: { referenceClub: club, accounts 
       path,
       prepareScreen: (page, t) => getFilter(page, t(`customers.filters.${filter}`)).click(),
     })),
+    { name: 'customer-add', path, prepareScreen: pressButton('customers.add') },
     { name: 'customer', path: customerPath },
     { name: 'customer-edit', path: customerPath, prepareScreen: pressButton('calendar.edit') },
     {

@@ -135,4 +135,4 @@ export function OrderLines({
   );
 }
 
-const styles = StyleSheet.create({ amount: { flexShrink: 0 } });
+const styles = StyleSheet.create({ amount: { flexShrink: 0, minWidth: 68, textAlign: 'right' } });

@@ -11,6 +11,8 @@ const CustomerSummary = type({
   isLinked: 'boolean',
   isTrusted: 'boolean',
   isBanned: 'boolean',
+  visitCount: 'number',
+  noShowCount: 'number',
   /** What is due on orders that have ended or are cancelled. */
   unpaidTetri: 'number',
   overpaidTetri: 'number',
@@ -19,8 +21,6 @@ export type CustomerSummary = typeof CustomerSummary.infer;
 
 const Customer = CustomerSummary.merge({
   note: 'string',
-  visitCount: 'number',
-  noShowCount: 'number',
   /** Changing the number then needs the permission `manageCustomers`. */
   hasPayments: 'boolean',
 });

@@ -2,13 +2,15 @@ import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
-import { IconButton } from '../../ui/Button';
-import { Chip } from '../../ui/fields/Chip';
+import { Button, IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout/Layout';
 import { useIsWide } from '../../ui/theme';
 import type { FormRequest } from './forms/CalendarForm';
+
+const LABELLED_MIN_WINDOW_WIDTH = 1200;
 
 type CalendarActionsProps = {
   /** The details panel takes part of the header's width. */
@@ -20,6 +22,7 @@ type CalendarActionsProps = {
 export function CalendarActions({ isCompact, onOpenForm }: CalendarActionsProps) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
+  const isCrowded = useWindowDimensions().width < LABELLED_MIN_WINDOW_WIDTH || isCompact;
   const courtBlockAction = {
     icon: CloudRain,
     label: t('calendar.block.create'),
@@ -27,11 +30,15 @@ export function CalendarActions({ isCompact, onOpenForm }: CalendarActionsProps)
   };
   return useIsWide() ? (
     <Row>
-      {isCompact ? <IconButton {...courtBlockAction} isOutlined /> : <Chip {...courtBlockAction} />}
-      <Chip
+      {isCrowded ? (
+        <IconButton {...courtBlockAction} isOutlined />
+      ) : (
+        <Button {...courtBlockAction} />
+      )}
+      <Button
+        variant="subtle"
         icon={Plus}
         label={t('calendar.newBooking')}
-        isSelected
         onPress={() => onOpenForm({ name: 'newBooking' })}
       />
     </Row>

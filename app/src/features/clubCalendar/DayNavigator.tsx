@@ -41,35 +41,45 @@ export function DayNavigator({
     <Button variant="plain" label={t('common.today')} onPress={() => onChange(undefined)} />
   );
   const summaryText = (
-    <Text variant="caption" color="textMuted" isCentered style={styles.summary}>
+    <Text
+      variant="caption"
+      color="textMuted"
+      isCentered={!isWide}
+      style={isWide ? styles.wideSummary : styles.summary}
+    >
       {summary}
     </Text>
+  );
+  const nextButton = (
+    <IconButton
+      icon={ChevronRight}
+      label={t('calendar.nextDay')}
+      isOutlined={isWide}
+      onPress={() => onChange(addDays(date, 1))}
+    />
   );
   return (
     <>
       <Row style={isWide ? styles.wideBar : styles.bar}>
-        <Row gap={0} isFlexible>
+        <Row gap={isWide ? 8 : 0} isFlexible>
           <IconButton
             icon={ChevronLeft}
             label={t('calendar.previousDay')}
+            isOutlined={isWide}
             onPress={() => onChange(addDays(date, -1))}
           />
+          {isWide && nextButton}
           <Touchable
             onPress={() => setIsPickerOpen(true)}
             style={isWide ? styles.wideDate : styles.date}
           >
-            <Text variant={isWide ? 'title' : 'heading'} isCentered>
+            <Text variant={isWide ? 'title' : 'heading'} isCentered={!isWide}>
               {formatDate(date, isWide ? 'long' : 'short')}
             </Text>
             {isWide && summaryText}
           </Touchable>
-          {!isWide && todayButton}
-          <IconButton
-            icon={ChevronRight}
-            label={t('calendar.nextDay')}
-            onPress={() => onChange(addDays(date, 1))}
-          />
-          {isWide && todayButton}
+          {todayButton}
+          {!isWide && nextButton}
         </Row>
         {actions}
         {isPickerOpen && (
@@ -88,8 +98,9 @@ export function DayNavigator({
 
 const styles = StyleSheet.create({
   bar: { paddingLeft: 4, paddingRight: 8, marginVertical: -8 },
-  wideBar: { paddingLeft: 4, paddingRight: 16, paddingVertical: 12 },
+  wideBar: { paddingHorizontal: 16, paddingVertical: 12 },
   date: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  wideDate: { width: 300, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
+  wideDate: { paddingLeft: 8, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
+  wideSummary: { minHeight: 18 },
   summary: { minHeight: 24, pointerEvents: 'none' },
 });

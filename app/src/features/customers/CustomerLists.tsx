@@ -3,29 +3,45 @@ import type { OrderSummary } from '@padel/core/contract/orders.ts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { ListQuery, Page } from '../../api/useApiList';
 import { QueryPlaceholder } from '../../ui/feedback/QueryView';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { ListCard } from '../../ui/layout/List';
 import { ShowMoreButton } from '../../ui/layout/ShowMoreButton';
-import { CustomerRow, UnsettledOrderRow } from './CustomerRows';
+import { createStyles } from '../../ui/theme';
+import { CustomerRow, CustomerTableHeader, UnsettledOrderRow } from './CustomerRows';
 import { useClubOrders } from './useClubOrders';
 import { useCustomerSearch } from './useCustomerSearch';
 
 type ResultListProps<Item> = {
   query: ListQuery<Page<Item>>;
+  header?: ReactNode;
   emptyState: ReactElement;
   renderItem: (item: Item) => ReactElement;
 };
 
-function ResultList<Item>({ query, emptyState, renderItem }: ResultListProps<Item>) {
+function ResultList<Item extends { id: string }>({
+  query,
+  header,
+  emptyState,
+  renderItem,
+}: ResultListProps<Item>) {
+  const styles = useStyles();
   if (!query.data) return <QueryPlaceholder query={query} />;
   if (query.data.items.length === 0) return emptyState;
   return (
     <>
-      <ListCard>{query.data.items.map(renderItem)}</ListCard>
+      <ListCard>
+        {header}
+        {query.data.items.map((item, index) => (
+          <View key={item.id} style={(index > 0 || Boolean(header)) && styles.separated}>
+            {renderItem(item)}
+          </View>
+        ))}
+      </ListCard>
       <ShowMoreButton query={query} variant="secondary" />
     </>
   );
@@ -35,6 +51,7 @@ type CustomerListProps = {
   clubId: string;
   text: string | undefined;
   isBanned?: true;
+  isTable?: boolean;
   selectedId?: string;
   excludedId?: string;
   onSelect: (customer: CustomerSummary) => unknown;
@@ -44,6 +61,7 @@ export function CustomerList({
   clubId,
   text,
   isBanned,
+  isTable,
   selectedId,
   excludedId,
   onSelect,
@@ -59,6 +77,7 @@ export function CustomerList({
   return (
     <ResultList
       query={{ ...query, data }}
+      header={isTable && <CustomerTableHeader />}
       emptyState={
         <EmptyState
           icon={text ? SearchX : Users}
@@ -68,7 +87,7 @@ export function CustomerList({
       }
       renderItem={(customer) => (
         <CustomerRow
-          key={customer.id}
+          isInTable={isTable}
           customer={customer}
           isHighlighted={customer.id === selectedId}
           onPress={() => onSelect(customer)}
@@ -106,7 +125,6 @@ export function UnsettledOrderList({
       }
       renderItem={(order) => (
         <UnsettledOrderRow
-          key={order.id}
           order={order}
           isHighlighted={order.id === selectedId}
           onPress={() => onSelect(order)}
@@ -115,3 +133,7 @@ export function UnsettledOrderList({
     />
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  separated: { borderTopWidth: 1, borderColor: colors.border },
+}));

@@ -12,7 +12,7 @@ import {
 } from '../../components/customerText';
 import { describeReturns } from '../../components/orderText';
 import { Avatar } from '../../ui/Avatar';
-import { Stack } from '../../ui/layout/Layout';
+import { Row, Stack } from '../../ui/layout/Layout';
 import { ListRow } from '../../ui/layout/List';
 import { Text } from '../../ui/Text';
 import { createStyles, RADIUS, TONES, useIsWide } from '../../ui/theme';
@@ -24,9 +24,18 @@ type ContactRowProps = RowProps & {
   contact: CustomerContact;
   description: string;
   balance: ReactNode;
+  /** The figures under a `CustomerTableHeader`. */
+  counts?: ReactNode;
 };
 
-function ContactRow({ contact, description, balance, isHighlighted, onPress }: ContactRowProps) {
+function ContactRow({
+  contact,
+  description,
+  balance,
+  counts,
+  isHighlighted,
+  onPress,
+}: ContactRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -44,9 +53,16 @@ function ContactRow({ contact, description, balance, isHighlighted, onPress }: C
         badge={!isWide && balance}
         trailing={
           isWide && (
-            <Stack gap={0} align="flex-end" style={styles.balance}>
-              {balance}
-            </Stack>
+            <>
+              {counts}
+              <Stack
+                gap={0}
+                align="flex-end"
+                style={counts ? styles.balanceColumn : styles.balance}
+              >
+                {balance}
+              </Stack>
+            </>
           )
         }
         onPress={onPress}
@@ -55,8 +71,35 @@ function ContactRow({ contact, description, balance, isHighlighted, onPress }: C
   );
 }
 
-export function CustomerRow({ customer, ...row }: RowProps & { customer: CustomerSummary }) {
+export function CustomerTableHeader() {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const label = { variant: 'caption', color: 'textMuted' } as const;
+  return (
+    <Row aria-hidden gap={12} style={styles.header}>
+      <Text {...label} isFlexible>
+        {t('customers.customer')}
+      </Text>
+      <Text {...label} style={styles.countColumn}>
+        {t('customers.visits')}
+      </Text>
+      <Text {...label} style={styles.countColumn}>
+        {t('customers.noShows')}
+      </Text>
+      <Stack align="flex-end" style={styles.balanceColumn}>
+        <Text {...label}>{t('customers.balance')}</Text>
+      </Stack>
+    </Row>
+  );
+}
+
+export function CustomerRow({
+  customer,
+  isInTable,
+  ...row
+}: RowProps & { customer: CustomerSummary; isInTable?: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
   const { phone, isTrusted, isBanned, unpaidTetri, overpaidTetri } = customer;
   return (
     <ContactRow
@@ -67,6 +110,20 @@ export function CustomerRow({ customer, ...row }: RowProps & { customer: Custome
         isTrusted && t('customers.trusted'),
         isBanned && t('customers.banned'),
       )}
+      counts={
+        isInTable && (
+          <>
+            <Text style={styles.countColumn}>{customer.visitCount}</Text>
+            <Text
+              variant={customer.noShowCount > 0 ? 'bodyStrong' : 'body'}
+              color={customer.noShowCount > 0 ? 'text' : 'textMuted'}
+              style={styles.countColumn}
+            >
+              {customer.noShowCount}
+            </Text>
+          </>
+        )
+      }
       balance={
         <>
           {unpaidTetri > 0 && (
@@ -92,7 +149,10 @@ export function UnsettledOrderRow({ order, ...row }: RowProps & { order: OrderSu
   const { status, tone } = describeOrderStatus(t, order);
   const lines = [
     joinDetails(t(`desk.kinds.${order.kind}`), formatDayAndTimeRange(order)),
-    describeReturns(t, order.pendingReturns),
+    describeReturns(
+      t,
+      order.pendingReturns.filter(({ receivedBy }) => receivedBy !== 'club'),
+    ),
   ];
   return (
     <ContactRow
@@ -110,5 +170,8 @@ export function UnsettledOrderRow({ order, ...row }: RowProps & { order: OrderSu
 
 const useStyles = createStyles((colors) => ({
   highlighted: { borderRadius: RADIUS.control, backgroundColor: colors.primarySubtle },
+  header: { paddingLeft: 12, paddingRight: 42, paddingVertical: 8 },
+  countColumn: { width: 84, textAlign: 'right' },
+  balanceColumn: { width: 200 },
   balance: { maxWidth: '45%' },
 }));

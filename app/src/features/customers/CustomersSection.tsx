@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useOrder } from '../../api/useOrder';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
@@ -9,11 +10,16 @@ import { TextField } from '../../ui/fields/TextField';
 import { useSearchField } from '../../ui/fields/useSearchField';
 import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
 import { Row } from '../../ui/layout/Layout';
+import { Heading } from '../../ui/Text';
 import { useIsWide } from '../../ui/theme';
 import { OrderPanel } from '../orders/desk/OrderPanel';
+import { AddCustomerButton } from './AddCustomerButton';
 import { type CustomerFilter, CustomerFilters } from './CustomerFilters';
 import { CustomerList, UnsettledOrderList } from './CustomerLists';
 import { CustomerPanel } from './panel/CustomerPanel';
+
+/** The table's columns fit beside an open panel from this width on. */
+const TABLE_MIN_WINDOW_WIDTH = 1240;
 
 type Params = ScreenProps<'ClubConsole'>;
 
@@ -49,6 +55,7 @@ function SelectedOrderPanel({ clubId, orderId }: { clubId: string; orderId: stri
 export function CustomersSection({ clubId, customerId, orderId }: Params) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isTable = useWindowDimensions().width >= TABLE_MIN_WINDOW_WIDTH;
   const updateParams = useParamsUpdater<Params>();
   const [filter, setFilter] = useState<CustomerFilter>('all');
   const { searchText, searchField } = useSearchField(t('customers.search'));
@@ -63,11 +70,25 @@ export function CustomersSection({ clubId, customerId, orderId }: Params) {
     searchField.onChange('');
     setFilter(newFilter);
   }
+  const openCustomer = ({ id }: { id: string }) =>
+    updateParams({ customerId: id, orderId: undefined });
+  const addButton = <AddCustomerButton clubId={clubId} onAdded={openCustomer} />;
+  const wideHeader = (
+    <Row style={styles.header}>
+      <Heading level={1} variant="largeTitle" isFlexible>
+        {t('customers.title')}
+      </Heading>
+      {addButton}
+    </Row>
+  );
   return (
     <Row gap={0} align="stretch" isFlexible>
       <ConsoleScreen
         title={t('customers.title')}
+        header={isWide ? wideHeader : undefined}
+        actions={addButton}
         onBack={isWide ? null : () => updateParams({ section: 'calendar' })}
+        isFullWidth={isWide}
       >
         <TextField
           {...searchField}
@@ -89,7 +110,8 @@ export function CustomersSection({ clubId, customerId, orderId }: Params) {
             text={searchText}
             isBanned={filter === 'banned' || undefined}
             selectedId={customerId}
-            onSelect={({ id }) => updateParams({ customerId: id, orderId: undefined })}
+            isTable={isTable}
+            onSelect={openCustomer}
           />
         )}
       </ConsoleScreen>
@@ -106,3 +128,7 @@ export function CustomersSection({ clubId, customerId, orderId }: Params) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 4 },
+});

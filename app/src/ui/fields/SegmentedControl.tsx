@@ -35,7 +35,7 @@ const useStyles = createStyles((colors) => ({
     flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.control,
     borderWidth: 3,
     borderColor: colors.border,

@@ -100,5 +100,8 @@ export default {
       irreversible: "This can't be undone.",
       confirm: 'Merge',
     },
+    add: 'Add a customer',
+    customer: 'Customer',
+    balance: 'Balance',
   },
 };

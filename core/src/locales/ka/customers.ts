@@ -104,5 +104,8 @@ export default {
       irreversible: 'ამის უკან დაბრუნება შეუძლებელია.',
       confirm: 'გაერთიანება',
     },
+    add: 'კლიენტის დამატება',
+    customer: 'კლიენტი',
+    balance: 'ბალანსი',
   },
 } satisfies Translation<typeof english>;

@@ -107,5 +107,8 @@ export default {
       irreversible: 'Это действие необратимо.',
       confirm: 'Объединить',
     },
+    add: 'Добавить клиента',
+    customer: 'Клиент',
+    balance: 'Баланс',
   },
 } satisfies Translation<typeof english>;

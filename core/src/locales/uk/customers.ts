@@ -107,5 +107,8 @@ export default {
       irreversible: 'Ця дія незворотна.',
       confirm: 'Об’єднати',
     },
+    add: 'Додати клієнта',
+    customer: 'Клієнт',
+    balance: 'Баланс',
   },
 } satisfies Translation<typeof english>;

@@ -20,6 +20,8 @@ function aggregateOrders<Value>(
 }
 
 function selectCustomers(db: Database, clubId: string, now: Date) {
+  const hasStarted = sql<SqlBool>`status = 'confirmed' and starts_at <= ${now}`;
+  const orderCount = sql<number>`count(*)`;
   return db
     .selectFrom('customers')
     .select(['id', 'name', 'phone', 'isTrusted'])
@@ -28,6 +30,8 @@ function selectCustomers(db: Database, clubId: string, now: Date) {
       isPhoneBanned(clubId, sql.ref('customers.phone')).as('isBanned'),
       aggregateOrders(AMOUNT_DUE_SUM, isUnpaid(now)).as('unpaidTetri'),
       aggregateOrders(AMOUNT_DUE_SUM, IS_OVERPAID).as('overpaidTetri'),
+      aggregateOrders(orderCount, sql`${hasStarted} and not is_no_show`).as('visitCount'),
+      aggregateOrders(orderCount, sql`${hasStarted} and is_no_show`).as('noShowCount'),
     ])
     .where('ownerId', '=', clubId);
 }
@@ -37,13 +41,9 @@ export function getCustomer(
   { clubId, customerId }: { clubId: string; customerId: string },
   now: Date,
 ): Promise<Customer> {
-  const hasStarted = sql<SqlBool>`status = 'confirmed' and starts_at <= ${now}`;
-  const orderCount = sql<number>`count(*)`;
   return selectCustomers(db, clubId, now)
     .select([
       'note',
-      aggregateOrders(orderCount, sql`${hasStarted} and not is_no_show`).as('visitCount'),
-      aggregateOrders(orderCount, sql`${hasStarted} and is_no_show`).as('noShowCount'),
       sql<boolean>`exists ${aggregateOrders(sql`true`, HAS_ENTRIES)}`.as('hasPayments'),
     ])
     .where('id', '=', customerId)

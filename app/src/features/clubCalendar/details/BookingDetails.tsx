@@ -3,7 +3,6 @@ import type { Order } from '@padel/core/contract/orders.ts';
 import { isMovable } from '@padel/core/domain/staffBookings.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Pencil from 'lucide-react-native/icons/pencil';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -11,9 +10,9 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { useOrder } from '../../../api/useOrder';
 import { useNow } from '../../../state/serverTime';
 import { Button, IconButton } from '../../../ui/Button';
-import { Notice } from '../../../ui/feedback/Notice';
 import { ButtonRow } from '../../../ui/layout/ButtonRow';
 import { OrderPanel } from '../../orders/desk/OrderPanel';
+import { StaffNote } from '../../orders/desk/StaffNote';
 import { EditBookingSheet } from '../forms/EditBookingSheet';
 import { BookingHistory } from './BookingHistory';
 import { CancelBookingButton } from './CancelBookingButton';
@@ -79,7 +78,7 @@ export function BookingDetails({ day, id, onClose }: DetailsProps) {
       headerActions={isConfirmed && <EditBookingButton booking={booking} order={order} />}
       details={
         <>
-          {note ? <Notice tone="warning" icon={StickyNote} message={note} /> : null}
+          <StaffNote note={note} />
           {isMovable(booking) && <RescheduleButtons day={day} booking={booking} />}
         </>
       }

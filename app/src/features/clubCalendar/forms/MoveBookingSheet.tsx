@@ -17,13 +17,13 @@ import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import type { Cell } from '../grid/gridLayout';
-import { DurationField, SlotFields } from './SlotFields';
+import { DurationField, type Slot, SlotFields } from './SlotFields';
 import { useStaffQuote } from './useStaffQuote';
 
-const INITIAL_ADDED_MINUTES = { move: 0, extend: GRID_STEP_MINUTES, shorten: -GRID_STEP_MINUTES };
+const INITIAL_ADDED_MINUTES = { extend: GRID_STEP_MINUTES, shorten: -GRID_STEP_MINUTES };
 
 /** `extend` and `shorten` change only the duration. */
-export type MoveMode = keyof typeof INITIAL_ADDED_MINUTES;
+export type MoveMode = 'move' | keyof typeof INITIAL_ADDED_MINUTES;
 
 type MoveBookingSheetProps = {
   day: CalendarDay;
@@ -38,34 +38,31 @@ export function MoveBookingSheet({ day, booking, mode, target, onClose }: MoveBo
   const { formatDay, formatPrice } = useFormat();
   const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   const currentMinutes = (Date.parse(booking.endsAt) - Date.parse(booking.startsAt)) / MINUTE_MS;
-  const [initialSpan] = useState({ ...booking, durationMinutes: currentMinutes });
-  const [initialValues] = useState({
-    ...target,
-    durationMinutes: currentMinutes + INITIAL_ADDED_MINUTES[mode],
-    extensionPriceTetri: undefined as number | undefined,
+  const isMove = mode === 'move';
+  // A value that stays undefined follows the booking, which a colleague may change meanwhile.
+  const [initialValues] = useState<Partial<Slot> & { extensionPriceTetri?: number }>({
+    courtId: undefined,
+    durationMinutes: isMove ? undefined : currentMinutes + INITIAL_ADDED_MINUTES[mode],
+    extensionPriceTetri: undefined,
   });
   const form = useForm('PATCH /clubs/:clubId/bookings/:bookingId', initialValues, {
-    onSuccess: ({ date }) => {
+    onSuccess: (movedBooking) => {
       onClose();
-      if (date !== day.date) updateParams({ date });
+      if (movedBooking.date !== day.date) updateParams({ date: movedBooking.date });
     },
   });
 
-  // What this form has not changed follows the booking, which a colleague may change meanwhile.
-  const isMove = mode === 'move';
-  const { courtId, date, startMinute } = isMove ? form.values : target;
-  const durationChange = pickChangedValues(
-    { durationMinutes: form.values.durationMinutes },
-    initialSpan,
-  );
-  const { durationMinutes = currentMinutes } = durationChange;
+  const {
+    courtId = target.courtId,
+    date = target.date,
+    startMinute = target.startMinute,
+    durationMinutes = currentMinutes,
+  } = form.values;
+  const slot = { courtId, date, startMinute, durationMinutes };
   const isExtension = durationMinutes > currentMinutes;
   const extensionPriceTetri = isExtension ? form.values.extensionPriceTetri : undefined;
   const quote = useStaffQuote(day.clubId, {
-    courtId,
-    date,
-    startMinute,
-    durationMinutes,
+    ...slot,
     priceTetri:
       extensionPriceTetri === undefined ? undefined : booking.priceTetri + extensionPriceTetri,
     movedBookingId: booking.id,
@@ -74,11 +71,13 @@ export function MoveBookingSheet({ day, booking, mode, target, onClose }: MoveBo
 
   async function saveBooking() {
     if (!first) return;
-    const startChange =
-      isMove && pickChangedValues({ courtId, startsAt: first.startsAt }, initialSpan);
+    const change = pickChangedValues(
+      { courtId, startsAt: first.startsAt, durationMinutes },
+      { ...booking, durationMinutes: currentMinutes },
+    );
     await form.submitForm({
       params: { clubId: day.clubId, bookingId: booking.id },
-      body: { ...startChange, ...durationChange, extensionPriceTetri },
+      body: { ...change, extensionPriceTetri },
     });
   }
   const title = t(`calendar.${mode}.title`);
@@ -113,12 +112,12 @@ export function MoveBookingSheet({ day, booking, mode, target, onClose }: MoveBo
       {isMove && (
         <SlotFields
           courts={listSameSportCourts(day, booking.courtId)}
-          value={form.values}
+          value={slot}
           onChange={form.updateValues}
           courtError={form.bindField('courtId').error}
         />
       )}
-      <DurationField {...form.bindField('durationMinutes')} />
+      <DurationField {...form.bindField('durationMinutes')} value={durationMinutes} />
       {isExtension && (
         <MoneyField
           {...form.bindField('extensionPriceTetri')}

@@ -49,7 +49,7 @@ export function DayGrid({
     nowMs,
   );
   return (
-    <Card padding={0} isFlexible style={isWide ? styles.wideCard : styles.card}>
+    <Card gap={0} padding={0} isFlexible style={isWide ? styles.wideCard : styles.card}>
       <Animated.ScrollView
         {...horizontalProps}
         horizontal

@@ -1,5 +1,7 @@
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange } from '@padel/core/i18n/format.ts';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
 import {
@@ -7,17 +9,22 @@ import {
   formatEntryNote,
   formatEntryTitle,
 } from '../../../components/calendarEntryText';
-import { RADIUS, useColors } from '../../../ui/theme';
+import type { IconComponent } from '../../../ui/Icon';
+import { RADIUS, type Tone, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { getEntryColors } from './entryColors';
 import { EntryText, LINE_HEIGHT } from './EntryText';
 import { computeFrame, getRowInterval, type Grid } from './gridLayout';
 
 const VERTICAL_INSETS = 7;
-/** A smaller entry has no room for its time range. */
+/** A smaller entry has no room for its time range and icon. */
 const TIME_MIN_SIZE = { width: 104, lineCount: 4 };
 /** The text of an entry of at least this many rows stays in view while its top scrolls away. */
 const MIN_STICKY_ROW_COUNT = 4;
+const STATUS_ICONS: Partial<Record<Tone, IconComponent>> = {
+  success: Check,
+  danger: TriangleAlert,
+};
 
 type EntryCardProps = Grid & {
   entry: CalendarEntry;
@@ -73,9 +80,10 @@ export function EntryCard({
           styles.card,
           {
             backgroundColor: colors[background],
-            borderColor: colors[isSelected ? 'text' : background],
-            paddingVertical: lineCount > 2 ? 4 : 0,
+            borderColor: color === 'onPrimary' ? colors[background] : `${colors[color]}40`,
+            paddingVertical: lineCount > 2 ? 5 : 1,
           },
+          isSelected && [styles.selected, { outlineColor: colors.text }],
         ]}
       >
         <Animated.View style={{ transform: [{ translateY }] }}>
@@ -85,7 +93,8 @@ export function EntryCard({
               text={line}
               maxLineCount={wrappedLines.includes(line) ? 2 : 1}
               color={color}
-              isStrong={index === 0}
+              isStrong={line === title || (hasTime && line === status)}
+              icon={hasTime && line === status ? STATUS_ICONS[tone] : undefined}
             />
           ))}
         </Animated.View>
@@ -98,10 +107,11 @@ const styles = StyleSheet.create({
   frame: { position: 'absolute', paddingLeft: 3, paddingRight: 2, paddingTop: 1, paddingBottom: 2 },
   card: {
     flex: 1,
-    paddingHorizontal: '3%',
-    borderWidth: 2,
+    paddingHorizontal: '4%',
+    borderWidth: 1,
     borderRadius: RADIUS.small,
     overflow: 'hidden',
   },
+  selected: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 1 },
   dragged: { opacity: 0.4 },
 });

@@ -1,4 +1,5 @@
 import { PixelRatio } from 'react-native';
+import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme';
@@ -6,15 +7,26 @@ import { MAX_FONT_SCALE } from './gridLayout';
 
 export const LINE_HEIGHT = 18;
 
-type EntryTextProps = { text: string; maxLineCount: number; color: ColorName; isStrong: boolean };
+type EntryTextProps = {
+  text: string;
+  maxLineCount: number;
+  color: ColorName;
+  isStrong: boolean;
+  icon?: IconComponent;
+};
 
 /** Wraps only between words: a word wider than the column gets an ellipsis, where `Text` would break it. */
-export function EntryText({ text, maxLineCount, color, isStrong }: EntryTextProps) {
+export function EntryText({ text, maxLineCount, color, isStrong, icon }: EntryTextProps) {
   const maxHeight =
     maxLineCount * LINE_HEIGHT * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
   const segments = maxLineCount > 1 ? text.split(/ (?!·)/) : [text];
   return (
-    <Row gap={0} isWrapping style={{ columnGap: 3, maxHeight, overflow: 'hidden' }}>
+    <Row
+      gap={0}
+      isWrapping={maxLineCount > 1}
+      style={{ columnGap: 3, maxHeight, overflow: 'hidden' }}
+    >
+      {icon && <Icon icon={icon} color={color} size={14} />}
       {segments.map((segment, index) => (
         <Text
           key={index}

@@ -2,7 +2,6 @@ import type { Customer } from '@padel/core/contract/customers.ts';
 import type { OrderSummary } from '@padel/core/contract/orders.ts';
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCustomer } from '../../../api/useCustomer';
@@ -19,6 +18,7 @@ import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
 import { type ColorName, createStyles, RADIUS } from '../../../ui/theme';
 import { useFormat } from '../../../ui/useFormat';
+import { StaffNote } from '../../orders/desk/StaffNote';
 import { useClubOrders } from '../useClubOrders';
 import { CustomerControls } from './CustomerControls';
 import { CustomerOrders } from './CustomerOrders';
@@ -127,7 +127,7 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
       ) : null}
       {isErased && <Notice message={t('customers.deletedHint')} />}
       <CustomerFigures customer={customer} />
-      {note ? <Notice icon={StickyNote} message={note} /> : null}
+      <StaffNote note={note} />
       <CustomerOrders clubId={clubId} customerId={customerId} onOpenOrder={onOpenOrder} />
       {!isErased && <CustomerControls clubId={clubId} customer={customer} />}
       {isEditing && (

@@ -1,7 +1,6 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
 import type { Order } from '@padel/core/contract/orders.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +23,7 @@ import { DeskOrderLines } from './DeskOrderLines';
 import { InlineAction } from './InlineAction';
 import { listSettlements } from './settlement';
 import { SettlementControls } from './SettlementControls';
+import { StaffNote } from './StaffNote';
 
 function OrderHeading({ order, caption }: { order: Order; caption: string | undefined }) {
   const { t } = useTranslation();
@@ -60,7 +60,7 @@ function CustomerFacts({ order, customer }: { order: Order; customer: Customer |
           />
         ) : null}
       </Row>
-      {customer?.note ? <Notice icon={StickyNote} message={customer.note} /> : null}
+      <StaffNote note={customer?.note} />
       {otherUnpaidTetri > 0 && (
         <Notice
           tone="danger"

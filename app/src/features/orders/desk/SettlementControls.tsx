@@ -1,4 +1,5 @@
 import type { Order } from '@padel/core/contract/orders.ts';
+import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import type { DeskPaymentMethod } from '@padel/core/enums.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +47,7 @@ export function SettlementControls({
         <Text variant="heading">
           {direction === 'payment'
             ? t('calendar.due', { dueTetri: amountTetri })
-            : t('desk.toReturn', { amountTetri })}
+            : t('desk.toReturn', { amountTetri: sumAmounts(settlements) })}
         </Text>
         <InlineAction label={t('desk.otherAmount')} onPress={() => setIsSheetOpen(true)} />
       </Row>
