@@ -10,7 +10,7 @@ const FEATURE_LAYERS = [
   ['matches', 'tournaments', 'lessons', 'slotAlerts'],
   ['profiles', 'players', 'clubSettings', 'clubCalendar', 'linkPreviews'],
   ['clubImport', 'clubExport', 'clubReports', 'privacy'],
-  ['admin', 'system', 'telegram'],
+  ['admin', 'status', 'system', 'telegram'],
   ['moderation'],
 ];
 
@@ -29,7 +29,7 @@ const APP_FEATURE_LAYERS = [
   ['legal', 'notifications', 'ratings', 'telegram'],
   ['auth', 'payments', 'slotAlerts'],
   ['orders', 'availability', 'privacy'],
-  ['customers', 'payouts', 'moderation'],
+  ['customers', 'payouts', 'moderation', 'status'],
   ['matches', 'tournaments', 'coaches', 'clubSettings', 'clubExport', 'clubReports'],
   ['lessons', 'players', 'clubCalendar', 'clubImport', 'admin'],
   ['bookings', 'clubs'],

@@ -18,7 +18,13 @@ export async function createDemoServer(config: Config, options: { shouldReset: b
     mailer: createFakeMailer(console.log),
     paymentProvider: createFakePaymentProvider(),
   };
-  const server = await createServer({ ...fakes, config, logger: createLogger(config) });
+  const server = await createServer({
+    ...fakes,
+    smsCodeSender: fakes.codeSender,
+    telegramCodeSender: fakes.codeSender,
+    config,
+    logger: createLogger(config),
+  });
   const hasUsers = await server.context.db
     .selectFrom('users')
     .select('id')

@@ -19,7 +19,7 @@ export function createFakePaymentProvider() {
     getPaymentStatus: ({ paymentId }) =>
       Promise.resolve(statusByPaymentId.get(paymentId) ?? 'pending'),
     verifyCallback: ({ body }) =>
-      statusByPaymentId.has(body.toString()) ? body.toString() : undefined,
+      statusByPaymentId.has(body.toString()) ? { providerPaymentId: body.toString() } : undefined,
     requestRefund: ({ idempotencyKey, paymentId, amountTetri, refundTetri }) => {
       if (refundByKey.has(idempotencyKey)) return Promise.resolve({ status: 'completed' });
       if (getRefundedTetri(paymentId) + refundTetri > amountTetri)

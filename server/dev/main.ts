@@ -25,6 +25,7 @@ await runEntryPoint(async () => {
   const server = await createDemoServer(config, { shouldReset: false });
   await registerMetroProxy(server.app, await startMetro(config.publicUrl));
   await server.schedulePeriodicJobs();
+  server.startMonitor();
   await startListening(server);
 
   console.log(

@@ -1,4 +1,5 @@
 import type { Channel } from '@padel/core/contract/live.ts';
+import type { ComponentName } from '@padel/core/domain/status.ts';
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import type { Database } from './database/schema.ts';
@@ -10,6 +11,7 @@ import type {
   Mailer,
   Notifier,
   PaymentProvider,
+  PhotoStore,
   PushNotifier,
 } from './ports.ts';
 
@@ -18,7 +20,8 @@ export type Dependencies = Readonly<{
   config: Config;
   clock: Clock;
   logger: Logger;
-  codeSender?: CodeSender;
+  smsCodeSender?: CodeSender;
+  telegramCodeSender?: CodeSender;
   paymentProvider?: PaymentProvider;
   pushNotifier?: PushNotifier;
   telegramNotifier?: Notifier;
@@ -27,10 +30,20 @@ export type Dependencies = Readonly<{
   webDirectory?: string;
 }>;
 
+/** The providers and the photo store. `createServer` records the outcome of each call to one. */
+export type Ports = Omit<Dependencies, 'config' | 'clock' | 'logger' | 'webDirectory'> &
+  Readonly<{ photoStore: PhotoStore }>;
+
 /** What a use case receives outside a transaction. */
 export type Context = Dependencies &
+  Ports &
   Readonly<{
     db: Database;
+    /** Chooses among the configured code senders. */
+    codeSender?: CodeSender;
+    enabledComponents: ReadonlySet<ComponentName>;
+    /** Writes the outcomes of this process's latest port calls. Never rejects. */
+    flushHealth: () => Promise<void>;
     eventHandlers: readonly EventHandlers[];
     orderHandlers: OrderHandlers;
     jobQueue: JobQueue;

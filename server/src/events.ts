@@ -17,6 +17,8 @@ export type DomainEvents = {
   paymentCaptured: CardPayment;
   /** The provider opened no checkout, so nobody could pay. */
   checkoutFailed: CardPayment;
+  /** An authentic callback named a payment that the database does not have, as after a restore. */
+  unknownPaymentReported: { providerPaymentId: string };
   courtTimeReleased: TimeSpan & { clubId: string; actorId: string | null };
   bookingCancelled: { bookingId: string; reason: CancellationReason; actorId: string | null };
   bookingMoved: TimeSpan & { bookingId: string; courtId: string; actorId: string };

@@ -1,18 +1,30 @@
+import type { FastifyInstance } from 'fastify';
 import type { Server } from './createServer.ts';
 import { StartupError } from './StartupError.ts';
 
 const STOP_TIMEOUT_MS = 45_000;
 
-export async function startListening({ app, context: { config } }: Server): Promise<void> {
-  const { host, port } = config;
+/** `variablePrefix` precedes `HOST` and `PORT` in the names of the address's variables. */
+async function listenOnAddress(
+  app: FastifyInstance,
+  host: string,
+  port: number,
+  variablePrefix = '',
+) {
   await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     if (!error.syscall) throw error;
     throw new StartupError(
       error.code === 'EADDRINUSE'
-        ? `Port ${port} on ${host} is in use. Stop the other process, or set PORT.`
-        : `Cannot listen on ${host}:${port} (${error.code}). Check HOST and PORT.`,
+        ? `Port ${port} on ${host} is in use. Stop the other process, or set ${variablePrefix}PORT.`
+        : `Cannot listen on ${host}:${port} (${error.code}). Check ${variablePrefix}HOST and ${variablePrefix}PORT.`,
     );
   });
+}
+
+export async function startListening({ app, metricsApp, context: { config } }: Server) {
+  if (metricsApp && config.metricsPort)
+    await listenOnAddress(metricsApp, config.metricsHost, config.metricsPort, 'METRICS_');
+  await listenOnAddress(app, config.host, config.port);
 }
 
 /** On SIGINT or SIGTERM, finishes the requests and jobs in progress, then exits. */

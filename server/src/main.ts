@@ -32,6 +32,7 @@ await runEntryPoint(async () => {
   const server = await createServer({ ...dependencies, ...providers });
   stopOnSignal(server);
   await server.schedulePeriodicJobs();
+  server.startMonitor();
   await startListening(server);
   const disabledProviders = Object.entries(providers).flatMap(([name, provider]) =>
     provider ? [] : name,

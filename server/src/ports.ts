@@ -1,4 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import type { PhotoSize } from '@padel/core/contract/photos.ts';
 import type { Language } from '@padel/core/enums.ts';
 
 export interface Clock {
@@ -24,6 +25,7 @@ type PaymentRequest = {
 /** `amountTetri` is the amount of the whole payment. */
 export type ProviderPayment = { paymentId: string; providerPaymentId: string; amountTetri: number };
 export type ProviderRefund = ProviderPayment & { refundTetri: number };
+export type CallbackPayment = { providerPaymentId: string; paymentId?: string | null };
 export type PaymentStatus = 'pending' | 'paid' | 'failed';
 export type RefundStatus = 'pending' | 'completed' | 'rejected';
 
@@ -35,8 +37,11 @@ export interface PaymentProvider {
   ): Promise<{ providerPaymentId: string; checkoutUrl: string }>;
   /** Returns `paid` only if the provider's record matches `paymentId` and `amountTetri`. */
   getPaymentStatus(payment: ProviderPayment): Promise<PaymentStatus>;
-  /** Returns the `providerPaymentId` of an authentic callback, or else `undefined`. */
-  verifyCallback(callback: { body: Buffer; headers: IncomingHttpHeaders }): string | undefined;
+  /** Returns the ids in an authentic callback, or else `undefined`. */
+  verifyCallback(callback: {
+    body: Buffer;
+    headers: IncomingHttpHeaders;
+  }): CallbackPayment | undefined;
   /**
    * Refunds `refundTetri`. The caller has at most one refund in progress per payment, and repeats a
    * request that is `pending` without a `providerRefundId`. One `idempotencyKey` refunds at most once.
@@ -77,4 +82,14 @@ export interface PushNotifier extends Notifier {
 export interface Mailer {
   /** Sends a plain-text message to the administrators' address. */
   sendAdminMail(mail: { subject: string; text: string }): Promise<void>;
+}
+
+export interface PhotoStore {
+  /** Leaves no file of `photoId` if it rejects. */
+  writePhoto(photoId: string, contentBySize: Record<PhotoSize, Uint8Array>): Promise<void>;
+  /** Returns `undefined` if the photo does not exist. */
+  readPhoto(photoId: string, size: PhotoSize): Promise<Buffer | undefined>;
+  deletePhoto(photoId: string): Promise<void>;
+  /** Rejects unless a file can be written. */
+  probeStorage(): Promise<{ freeBytes: number; totalBytes: number }>;
 }

@@ -22,6 +22,7 @@ import { playerRoutes } from './players.ts';
 import { privacyRoutes } from './privacy.ts';
 import { profileErrors, profileRoutes } from './profiles.ts';
 import { slotAlertErrors, slotAlertRoutes } from './slotAlerts.ts';
+import { statusRoutes } from './status.ts';
 import { systemErrors, systemRoutes } from './system.ts';
 import { telegramErrors, telegramRoutes } from './telegram.ts';
 import { tournamentErrors, tournamentRoutes } from './tournaments.ts';
@@ -53,6 +54,7 @@ export const routes = {
   ...moderationRoutes,
   ...lessonRoutes,
   ...profileRoutes,
+  ...statusRoutes,
 };
 
 export const errorStatuses = {

@@ -119,6 +119,7 @@ export const moderationRoutes = {
       disputes: 'number',
       reports: 'number',
       refunds: 'number',
+      status: 'number',
     }),
   },
   'GET /admin/actions': {

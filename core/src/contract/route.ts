@@ -16,6 +16,8 @@ export type RouteSchema = Readonly<{
   params?: type.Any;
   query?: type.Any;
   body?: type.Any;
+  /** Lowers the limit on the size of `body`. */
+  maxBodyBytes?: number;
   /** A POST that only reads. Its search text is in the body, which no access log records. */
   isSearch?: true;
   /** The body is a file of at most this size, sent as `application/octet-stream`. */

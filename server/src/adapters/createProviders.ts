@@ -18,34 +18,27 @@ import { createSmtpMailer } from './smtpMailer.ts';
 import { createTelegramGatewaySender } from './telegramGateway.ts';
 import { createTelegramNotifier } from './telegramNotifier.ts';
 
-const GEORGIA_CALLING_CODE = '+995';
-
 type ProviderSetup = { environment: NodeJS.ProcessEnv; timeoutMs: number; clock: Clock };
 
-/** Georgian numbers get an SMS, if that provider is configured. All others use Telegram. */
-function createCodeSender({ environment, timeoutMs }: ProviderSetup): CodeSender | undefined {
-  const smsVariables = parseOptionalGroup(SmsOfficeVariables, environment);
-  const gatewayVariables = parseOptionalGroup(TelegramGatewayVariables, environment);
-  const gatewaySender =
-    gatewayVariables &&
-    createTelegramGatewaySender({
-      apiUrl: gatewayVariables.TELEGRAM_GATEWAY_API_URL,
-      token: gatewayVariables.TELEGRAM_GATEWAY_TOKEN,
-      timeoutMs,
-    });
-  if (!smsVariables) return gatewaySender;
-  const smsSender = createSmsOfficeSender({
-    apiUrl: smsVariables.SMSOFFICE_API_URL,
-    apiKey: smsVariables.SMSOFFICE_API_KEY,
-    senderName: smsVariables.SMSOFFICE_SENDER,
+function createSmsCodeSender({ environment, timeoutMs }: ProviderSetup): CodeSender | undefined {
+  const variables = parseOptionalGroup(SmsOfficeVariables, environment);
+  if (!variables) return undefined;
+  return createSmsOfficeSender({
+    apiUrl: variables.SMSOFFICE_API_URL,
+    apiKey: variables.SMSOFFICE_API_KEY,
+    senderName: variables.SMSOFFICE_SENDER,
     timeoutMs,
   });
-  return {
-    async sendCode(message) {
-      const sender = message.phone.startsWith(GEORGIA_CALLING_CODE) ? smsSender : gatewaySender;
-      return sender ? sender.sendCode(message) : { status: 'unreachable' };
-    },
-  };
+}
+
+function createTelegramCodeSender({
+  environment,
+  timeoutMs,
+}: ProviderSetup): CodeSender | undefined {
+  const variables = parseOptionalGroup(TelegramGatewayVariables, environment);
+  if (!variables) return undefined;
+  const { TELEGRAM_GATEWAY_API_URL: apiUrl, TELEGRAM_GATEWAY_TOKEN: token } = variables;
+  return createTelegramGatewaySender({ apiUrl, token, timeoutMs });
 }
 
 function createPaymentProvider({
@@ -85,15 +78,17 @@ export function createProviders(
   { config, clock }: Pick<Dependencies, 'config' | 'clock'>,
 ) {
   const setup = { environment, clock, timeoutMs: config.providerTimeoutMs };
-  const codeSender = createCodeSender(setup);
-  if (!codeSender && !config.telegramBotToken) {
+  const smsCodeSender = createSmsCodeSender(setup);
+  const telegramCodeSender = createTelegramCodeSender(setup);
+  if (!smsCodeSender && !telegramCodeSender && !config.telegramBotToken) {
     throw new StartupError(
       'No sign-in method is configured. Set SMSOFFICE_API_KEY and SMSOFFICE_SENDER, or ' +
         'TELEGRAM_GATEWAY_TOKEN, or TELEGRAM_BOT_TOKEN and TELEGRAM_BOT_USERNAME.',
     );
   }
   return {
-    codeSender,
+    smsCodeSender,
+    telegramCodeSender,
     paymentProvider: createPaymentProvider(setup),
     pushNotifier: createPushNotifier(setup),
     telegramNotifier: createTelegramNotifier(config),

@@ -18,6 +18,8 @@ export type ProviderRequest = Readonly<{
   headers?: Record<string, string>;
   /** Makes the request a POST: of a form if it is `URLSearchParams`, or else of JSON. */
   body?: object;
+  /** Cancels the request before its own timeout. */
+  signal?: AbortSignal;
 }>;
 
 export type ProviderResponse = Readonly<{
@@ -44,10 +46,13 @@ async function fetchText(url: string, { headers, body }: ProviderRequest, signal
 /** Returns a function that sends one request. `timeoutMs` also covers reading the response. */
 export function createRequestSender(providerName: string, timeoutMs: number) {
   return async (url: string, request: ProviderRequest): Promise<ProviderResponse> => {
-    const signal = AbortSignal.timeout(timeoutMs);
+    const timeoutSignal = AbortSignal.timeout(timeoutMs);
+    const signal = request.signal
+      ? AbortSignal.any([timeoutSignal, request.signal])
+      : timeoutSignal;
     const { status, text } = await fetchText(url, request, signal).catch(
       (error: { cause?: { code?: string } }) => {
-        throw signal.aborted
+        throw timeoutSignal.aborted
           ? new ProviderError(providerName, `timed out after ${timeoutMs} ms`)
           : new ProviderError(providerName, 'connection failed', error.cause?.code);
       },

@@ -1,5 +1,6 @@
-import { Api } from 'grammy';
+import { Api, GrammyError, HttpError } from 'grammy';
 import type { Config } from '../config.ts';
+import { ProviderError } from './providerHttp.ts';
 
 /** Returns `undefined` if no bot is configured. */
 export function createTelegramApi({
@@ -14,7 +15,10 @@ export function createTelegramApi({
   });
 }
 
-/** Keeps only the message. A grammY error's properties hold the bot token or the request's payload. */
+/** Keeps only the method and the status. A grammY error's properties hold the bot token or the request's payload. */
 export function redactTelegramError(error: unknown): Error {
-  return new Error((error as Error).message);
+  if (error instanceof GrammyError)
+    return new ProviderError('Telegram bot', `refused ${error.method}`, error.error_code);
+  const detail = error instanceof HttpError ? `: ${error.message}` : '';
+  return new ProviderError('Telegram bot', `sent no valid response${detail}`);
 }

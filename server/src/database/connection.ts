@@ -65,10 +65,9 @@ export function buildClientOptions({ databaseUrl, databaseTimeoutMs }: ClientCon
   } satisfies pg.ClientConfig;
 }
 
-export function connectDatabase(
-  config: ClientConfig & Pick<Config, 'databasePoolSize'>,
-  logger: Logger,
-): Database {
+type PoolConfig = ClientConfig & Pick<Config, 'databasePoolSize'>;
+
+export function createPool(config: PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     ...buildClientOptions(config),
     Client: PreparingClient,
@@ -83,7 +82,15 @@ export function connectDatabase(
   );
   // A connection that fails while checked out emits `error` as well as rejecting its query.
   pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+export function createQueryBuilder(pool: pg.Pool): Database {
   return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+export function connectDatabase(config: PoolConfig, logger: Logger): Database {
+  return createQueryBuilder(createPool(config, logger));
 }
 
 /** Runs `callback` on a dedicated connection with no statement timeout. */

@@ -9,8 +9,10 @@ import type { CoachTables } from './tables/coaches.ts';
 import type { MatchTables } from './tables/matches.ts';
 import type { ModerationTables } from './tables/moderation.ts';
 import type { OrderTables } from './tables/orders.ts';
+import type { PhotoTables } from './tables/photos.ts';
 import type { PushReceiptTables } from './tables/pushReceipts.ts';
 import type { SlotAlertTables } from './tables/slotAlerts.ts';
+import type { StatusTables } from './tables/status.ts';
 import type { TournamentTables } from './tables/tournaments.ts';
 
 export interface Tables
@@ -27,6 +29,8 @@ export interface Tables
     ClubImportTables,
     OrderTables,
     ModerationTables,
+    PhotoTables,
+    StatusTables,
     PushReceiptTables {}
 
 /** The connection pool or a transaction. Code uses camelCase for the snake_case identifiers. */

@@ -24,6 +24,7 @@ import { playersFeature } from './players/index.ts';
 import { privacyFeature } from './privacy/index.ts';
 import { profilesFeature } from './profiles/index.ts';
 import { slotAlertsFeature } from './slotAlerts/index.ts';
+import { statusFeature } from './status/index.ts';
 import { systemFeature } from './system/index.ts';
 import { telegramFeature } from './telegram/index.ts';
 import { tournamentsFeature } from './tournaments/index.ts';
@@ -55,6 +56,7 @@ export const features: readonly Feature[] = [
   privacyFeature,
   telegramFeature,
   adminFeature,
+  statusFeature,
   moderationFeature,
   linkPreviewsFeature,
   systemFeature,

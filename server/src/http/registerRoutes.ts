@@ -113,6 +113,7 @@ function registerRoute(
     method,
     url: API_PREFIX + path,
     config: { route },
+    bodyLimit: schema.maxBodyBytes,
     // Runs before the body is read, so a refused caller cannot make the server parse it.
     onRequest: async (request) => {
       const { authorization } = request.headers;

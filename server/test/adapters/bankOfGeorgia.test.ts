@@ -4,6 +4,7 @@ import { expect } from 'vitest';
 import { createFakePaymentProvider } from '../../dev/fakePaymentProvider.ts';
 import { expectProviderError, SHORT_TIMEOUT, test } from '../support/providerFixtures.ts';
 import { buildSlot, START_TIME } from '../support/slots.ts';
+import { bindTimeoutSignals } from '../support/timeoutSignals.ts';
 
 async function createPayment(provider, overrides?) {
   const request = {
@@ -106,6 +107,25 @@ test('reports wrong credentials and a timeout', async ({ mocks: { bank }, create
   );
 });
 
+test('gives up a checkout 12 s after its start, although the token took 8 s of them', async ({
+  mocks: { bank },
+  createAdapters,
+  clock,
+}) => {
+  const advanceSeconds = bindTimeoutSignals(clock);
+  const orderRequest = Promise.withResolvers();
+  bank.setFaultSelector(({ path }) => {
+    if (path.endsWith('/token')) return advanceSeconds(8);
+    orderRequest.resolve();
+    return 'timeout';
+  });
+  const checkout = createPayment(createAdapters({ PROVIDER_TIMEOUT_MS: '60000' }).paymentProvider);
+  await orderRequest.promise;
+
+  advanceSeconds(4);
+  await expectProviderError(checkout, 'Bank of Georgia timed out after 12000 ms');
+});
+
 test.for([
   ['processing', 'pending'],
   ['completed', 'paid'],
@@ -144,7 +164,7 @@ test('accepts only a callback whose bytes the bank signed', async ({
   const { paymentId, providerPaymentId } = await createPaidPayment(provider, bank);
   const { body, headers } = bank.buildCallback(paymentId);
 
-  expect(provider.verifyCallback({ body, headers })).toBe(providerPaymentId);
+  expect(provider.verifyCallback({ body, headers })).toEqual({ providerPaymentId, paymentId });
   for (const callback of [
     { body: Buffer.from(`${body.toString()} `), headers },
     { body, headers: {} },

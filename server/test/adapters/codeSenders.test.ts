@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@padel/core/enums.ts';
 import { expect } from 'vitest';
+import { combineCodeSenders } from '../../src/adapters/combineCodeSenders.ts';
 import { expectProviderError, SHORT_TIMEOUT, test } from '../support/providerFixtures.ts';
 
 const GEORGIAN_MESSAGE = { phone: '+995555123456', code: '012345', language: 'en' };
@@ -11,7 +12,7 @@ test('sends a Georgian number one urgent SMS segment in its language', async ({
   mocks,
   createAdapters,
 }) => {
-  const { codeSender } = createAdapters();
+  const codeSender = combineCodeSenders(createAdapters());
   for (const language of LANGUAGES) await codeSender.sendCode({ ...GEORGIAN_MESSAGE, language });
 
   expect(new Set(mocks.sms.messages.map(({ content }) => content)).size).toBe(LANGUAGES.length);
@@ -27,15 +28,15 @@ test('uses Telegram Gateway for a foreign number, and for all if SMS is disabled
   mocks,
   createAdapters,
 }) => {
-  await createAdapters().codeSender.sendCode(FOREIGN_MESSAGE);
-  await createAdapters(EMPTY_SMS_VARIABLES).codeSender.sendCode(GEORGIAN_MESSAGE);
+  await combineCodeSenders(createAdapters()).sendCode(FOREIGN_MESSAGE);
+  await combineCodeSenders(createAdapters(EMPTY_SMS_VARIABLES)).sendCode(GEORGIAN_MESSAGE);
 
   expect(mocks.gateway.messages).toEqual([
     { phone_number: FOREIGN_MESSAGE.phone, code: '012345', ttl: 300 },
     { phone_number: GEORGIAN_MESSAGE.phone, code: '012345', ttl: 300 },
   ]);
   expect(
-    await createAdapters(EMPTY_GATEWAY_VARIABLES).codeSender.sendCode(FOREIGN_MESSAGE),
+    await combineCodeSenders(createAdapters(EMPTY_GATEWAY_VARIABLES)).sendCode(FOREIGN_MESSAGE),
   ).toEqual({
     status: 'unreachable',
   });
@@ -62,7 +63,7 @@ test.for([
   async ([fault, expectedMessage], { mocks, createAdapters }) => {
     mocks.sms.injectFault(fault);
     await expectProviderError(
-      createAdapters().codeSender.sendCode(GEORGIAN_MESSAGE),
+      combineCodeSenders(createAdapters()).sendCode(GEORGIAN_MESSAGE),
       expectedMessage,
     );
     expect(mocks.sms.requests).toHaveLength(1);
@@ -78,17 +79,19 @@ test.for([
   async ([error, expectedMessage], { mocks, createAdapters }) => {
     mocks.gateway.injectFault({ status: 400, body: { ok: false, error } });
     await expectProviderError(
-      createAdapters().codeSender.sendCode(FOREIGN_MESSAGE),
+      combineCodeSenders(createAdapters()).sendCode(FOREIGN_MESSAGE),
       `Telegram Gateway ${expectedMessage}`,
     );
   },
 );
 
 test('reports wrong credentials without quoting them', async ({ createAdapters }) => {
-  const { codeSender } = createAdapters({
-    SMSOFFICE_API_KEY: 'wrong',
-    TELEGRAM_GATEWAY_TOKEN: 'wrong',
-  });
+  const codeSender = combineCodeSenders(
+    createAdapters({
+      SMSOFFICE_API_KEY: 'wrong',
+      TELEGRAM_GATEWAY_TOKEN: 'wrong',
+    }),
+  );
   await expectProviderError(
     codeSender.sendCode(GEORGIAN_MESSAGE),
     'smsoffice.ge refused the message (80)',
@@ -100,7 +103,7 @@ test('reports wrong credentials without quoting them', async ({ createAdapters }
 });
 
 test('times out if a provider does not respond', async ({ mocks, createAdapters }) => {
-  const { codeSender } = createAdapters(SHORT_TIMEOUT);
+  const codeSender = combineCodeSenders(createAdapters(SHORT_TIMEOUT));
   mocks.sms.injectFault('timeout');
   mocks.gateway.injectFault('timeoutAfterProcessing');
   await expectProviderError(

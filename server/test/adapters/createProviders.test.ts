@@ -20,7 +20,7 @@ function listEnabledProviders(overrides) {
 }
 
 test('disables each provider that has no variable set', () => {
-  expect(listEnabledProviders({})).toEqual(['codeSender']);
+  expect(listEnabledProviders({})).toEqual(['telegramCodeSender']);
 });
 
 test('requires a code sender or a Telegram bot', () => {

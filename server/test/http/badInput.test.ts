@@ -35,7 +35,8 @@ test.for(Object.keys(rules))(
         ...request.input,
         [part]: value,
       });
-      if (!isAcceptable(variant, response)) {
+      const isTooLarge = JSON.stringify(value).length > routes[routeKey].maxBodyBytes;
+      if (isTooLarge ? response.status !== 413 : !isAcceptable(variant, response)) {
         const change = `${[part, ...path].join('.')} = ${JSON.stringify(fieldValue).slice(0, 60)}`;
         failures.push(`${change}: ${response.status} ${response.error?.code}`);
       }

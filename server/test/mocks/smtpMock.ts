@@ -5,11 +5,14 @@ import { SMTPServer } from 'smtp-server';
 /** Starts a relay with no TLS. `options` override those of `SMTPServer`, for example to refuse mail. */
 export async function startSmtpMock(options?) {
   const messages = [];
+  const settings = { isRefusing: false };
   const smtpServer = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    onConnect: (_, callback) =>
+      callback(settings.isRefusing ? new Error('Unavailable') : undefined),
     onData: async (stream, { envelope }, callback) => {
       messages.push({
         from: envelope.mailFrom.address,
@@ -31,6 +34,7 @@ export async function startSmtpMock(options?) {
       ADMIN_EMAIL: 'admin@padel.example',
     },
     messages,
+    settings,
     stopServer: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

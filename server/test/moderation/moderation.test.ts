@@ -220,5 +220,6 @@ test('counts only the work that an administrator can act on', async ({ server, s
     disputes: 1,
     reports: 1,
     refunds: 1,
+    status: 0,
   });
 });

@@ -31,6 +31,8 @@ export async function listenOnLoopback(dependencies) {
   const config = { ...dependencies.config };
   const server = await createServer({
     logger: createLogger(config),
+    smsCodeSender: dependencies.codeSender,
+    telegramCodeSender: dependencies.codeSender,
     ...dependencies,
     config,
   });
@@ -77,6 +79,7 @@ export async function startTestServer({ environment = {}, ...overrides } = {}) {
     /** Restores the state after startup: no rows, fresh fakes and the initial time. */
     resetState: async () => {
       await server.drainJobs();
+      await server.context.flushHealth();
       await deleteAllRows(server.context.db);
       for (const [name, fake] of Object.entries(createFakes())) {
         if (!(name in overrides)) Object.assign(dependencies[name], fake);

@@ -32,6 +32,6 @@ export default {
   errors: {
     price_changed: 'The price has changed to {{priceTetri, price}}. Nothing was booked.',
     card_payments_disabled: "Card payments aren't offered. Pay at the club.",
-    card_payment_unavailable: 'Card payments are unavailable right now. Retry, or pay at the club.',
+    card_payment_unavailable: 'The bank is not answering. Try again, or pay at the club.',
   },
 };

@@ -35,7 +35,6 @@ export default {
   errors: {
     price_changed: 'ფასი შეიცვალა: {{priceTetri, price}}. ჯავშანი არ შექმნილა.',
     card_payments_disabled: 'ბარათით გადახდა არ მიიღება. გადაიხადეთ კლუბში.',
-    card_payment_unavailable:
-      'ბარათით გადახდა ახლა მიუწვდომელია. სცადეთ ხელახლა ან გადაიხადეთ კლუბში.',
+    card_payment_unavailable: 'ბანკი არ პასუხობს. სცადეთ ხელახლა ან გადაიხადეთ კლუბში.',
   },
 } satisfies Translation<typeof english>;

@@ -35,6 +35,6 @@ export default {
   errors: {
     price_changed: 'Цена изменилась: {{priceTetri, price}}. Бронь не создана.',
     card_payments_disabled: 'Оплата картой не подключена. Оплатите в клубе.',
-    card_payment_unavailable: 'Оплата картой сейчас недоступна. Повторите или оплатите в клубе.',
+    card_payment_unavailable: 'Банк не отвечает. Повторите или оплатите в клубе.',
   },
 } satisfies Translation<typeof english>;

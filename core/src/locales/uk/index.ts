@@ -25,6 +25,7 @@ import privacy from './privacy.ts';
 import profiles from './profiles.ts';
 import questionnaire from './questionnaire.ts';
 import slotAlerts from './slotAlerts.ts';
+import status from './status.ts';
 import telegram from './telegram.ts';
 import tournaments from './tournaments.ts';
 
@@ -57,4 +58,5 @@ export default [
   privacy,
   admin,
   moderation,
+  status,
 ] as const;

@@ -35,6 +35,6 @@ export default {
   errors: {
     price_changed: 'Ціна змінилася: {{priceTetri, price}}. Бронювання не створено.',
     card_payments_disabled: 'Оплату карткою не підключено. Сплатіть у клубі.',
-    card_payment_unavailable: 'Оплата карткою зараз недоступна. Повторіть або сплатіть у клубі.',
+    card_payment_unavailable: 'Банк не відповідає. Повторіть або сплатіть у клубі.',
   },
 } satisfies Translation<typeof english>;

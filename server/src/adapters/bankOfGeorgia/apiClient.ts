@@ -56,10 +56,10 @@ export function createBankApiClient(options: BankApiOptions) {
     return (tokenRequest ??= requestToken().finally(() => (tokenRequest = undefined)));
   }
 
-  async function sendWithToken(path: string, { headers, body }: ProviderRequest) {
+  async function sendWithToken(path: string, { headers, ...request }: ProviderRequest) {
     return sendRequest(`${apiUrl}/payments/v1${path}`, {
+      ...request,
       headers: { ...headers, authorization: `Bearer ${await getAccessToken()}` },
-      body,
     });
   }
 

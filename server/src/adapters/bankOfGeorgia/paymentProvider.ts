@@ -3,6 +3,7 @@ import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { type } from 'arktype';
 import type { PaymentProvider, ProviderPayment } from '../../ports.ts';
 import { ProviderError } from '../providerHttp.ts';
+import { runWithDeadline } from '../runWithDeadline.ts';
 import { type BankApiOptions, createBankApiClient, PROVIDER_NAME } from './apiClient.ts';
 import {
   CURRENCY,
@@ -14,12 +15,16 @@ import {
 } from './receipt.ts';
 
 const MIN_ORDER_TTL_MINUTES = 2;
+/** Covers all requests of one checkout, so that the app gets an answer long before it would resend. */
+const CHECKOUT_TIMEOUT_MS = 12_000;
 /** These refuse the refund itself. After any other error status, its outcome is unknown. */
 const REFUND_REFUSAL_STATUSES = new Set([400, 422]);
 
 const OrderResponse = type({ id: 'string', _links: { redirect: { href: 'string.url.http' } } });
 const RefundResponse = type({ action_id: 'string' });
-const parseCallback = type('string.json.parse').to({ body: { order_id: 'string' } });
+const parseCallback = type('string.json.parse').to({
+  body: { order_id: 'string', 'external_order_id?': 'string | null' },
+});
 
 export function createBankOfGeorgiaProvider(
   options: BankApiOptions & { publicKey: KeyObject },
@@ -38,7 +43,7 @@ export function createBankOfGeorgiaProvider(
       if (ttlMinutes < MIN_ORDER_TTL_MINUTES)
         throw new ProviderError(PROVIDER_NAME, `needs a ttl of ${MIN_ORDER_TTL_MINUTES} minutes`);
       const amountLari = amountTetri / TETRI_PER_LARI;
-      const response = await callApi('/ecommerce/orders', {
+      const request = {
         headers: {
           'idempotency-key': paymentId,
           // The payment page has only these two languages.
@@ -57,7 +62,10 @@ export function createBankOfGeorgiaProvider(
             basket: [{ product_id: paymentId, quantity: 1, unit_price: amountLari }],
           },
         },
-      });
+      };
+      const response = await runWithDeadline(PROVIDER_NAME, CHECKOUT_TIMEOUT_MS, (signal) =>
+        callApi('/ecommerce/orders', { ...request, signal }),
+      );
       const order = response.parseBody(OrderResponse);
       return { providerPaymentId: order.id, checkoutUrl: order._links.redirect.href };
     },
@@ -68,7 +76,9 @@ export function createBankOfGeorgiaProvider(
       const signature = Buffer.from(String(headers['callback-signature'] ?? ''), 'base64');
       if (!verify('sha256', body, options.publicKey, signature)) return undefined;
       const callback = parseCallback(body.toString());
-      return callback instanceof type.errors ? undefined : callback.body.order_id;
+      if (callback instanceof type.errors) return undefined;
+      const { order_id: providerPaymentId, external_order_id: paymentId } = callback.body;
+      return { providerPaymentId, paymentId };
     },
 
     async requestRefund(refund) {

@@ -13,7 +13,8 @@ export function renderNotification(
   language: Language,
 ): { title: string; body: string } {
   const t = getTranslator(language);
-  const replace = { ...params, actorName: actorName ?? t('common.unnamedPlayer') };
+  // A nested `$t()` reads its language from `replace`.
+  const replace = { ...params, lng: language, actorName: actorName ?? t('common.unnamedPlayer') };
   return {
     title: t(`messages.${type}.title`, { replace }),
     body: t(`messages.${type}.body`, { replace }),

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { PhotoSize } from '@padel/core/contract/photos.ts';
 import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { Context, Job } from '../../context.ts';
@@ -9,35 +7,31 @@ import { resizeImage } from './resizeImage.ts';
 
 const MAX_EDGE_PIXELS: Record<PhotoSize, number> = { large: 1600, small: 400 };
 
-function getPhotoPath({ config }: Context, photoId: string, size: PhotoSize): string {
-  return join(config.photoDirectory, `${photoId}-${size}.webp`);
-}
-
 /** Stores `upload` in both sizes, without its metadata, and returns the new photo's id. */
-export async function storePhoto(context: Context, upload: Uint8Array): Promise<string> {
+export async function storePhoto(
+  { db, clock, photoStore }: Context,
+  upload: Uint8Array,
+): Promise<string> {
   const large = await resizeImage(upload, MAX_EDGE_PIXELS.large);
   const small = await resizeImage(large, MAX_EDGE_PIXELS.small);
   const photoId = randomUUID();
-  await mkdir(context.config.photoDirectory, { recursive: true });
-  await writeFile(getPhotoPath(context, photoId, 'large'), large, { flush: true });
-  await writeFile(getPhotoPath(context, photoId, 'small'), small, { flush: true });
+  // Precedes the write, so that the files of an interrupted request can be found and deleted.
+  await db.insertInto('photoUploads').values({ photoId, createdAt: clock.getTime() }).execute();
+  await photoStore.writePhoto(photoId, { large, small });
   return photoId;
 }
 
-export function readPhoto(context: Context, photoId: string, size: PhotoSize): Promise<Buffer> {
-  return readFile(getPhotoPath(context, photoId, size)).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'ENOENT' ? createNotFoundError('photoId') : error;
-  });
+export async function readPhoto(context: Context, photoId: string, size: PhotoSize) {
+  const content = await context.photoStore.readPhoto(photoId, size);
+  if (!content) throw createNotFoundError('photoId');
+  return content;
 }
 
 /** Enqueued by the transaction that removes the last reference to a photo. */
 export const deletePhotoJob: Job<{ photoId: string }> = {
   name: 'deletePhoto',
   retryLimit: 3,
-  handler: async (context, { photoId }) => {
-    await rm(getPhotoPath(context, photoId, 'large'), { force: true });
-    await rm(getPhotoPath(context, photoId, 'small'), { force: true });
-  },
+  handler: ({ photoStore }, { photoId }) => photoStore.deletePhoto(photoId),
 };
 
 export function buildPhotoUrl(photoId: string | null | undefined): string | undefined {

@@ -1,12 +1,9 @@
-import { glob, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import type { PeriodicJob } from '../../periodicJobs.ts';
-
-const PHOTO_FILE_PATTERN = /^(?<photoId>[\da-f-]{36})-\w+\.webp$/;
+import { processRows } from '../../processRows.ts';
 
 async function listReferencedPhotoIds(db: Database): Promise<Set<string>> {
   const { rows } = await sql<{ photoId: string }>`
@@ -16,29 +13,24 @@ async function listReferencedPhotoIds(db: Database): Promise<Set<string>> {
 }
 
 /**
- * Deletes the photo files that no row references. It skips the last day's, whose upload may not have
- * committed, and those older than the first account, so that a start on an empty database deletes none.
+ * Deletes this database's uploads that no row references, and never another file of the directory.
+ * It skips the last day's, whose request may not have committed.
  */
-async function deleteUnreferencedFiles({ db, config }: Context, now: Date): Promise<void> {
-  const firstAccount = await db
-    .selectFrom('users')
-    .select('createdAt')
-    .orderBy('createdAt')
-    .limit(1)
-    .executeTakeFirst();
-  if (!firstAccount) return;
+async function deleteUnreferencedFiles(context: Context, now: Date): Promise<void> {
+  const { db, photoStore } = context;
+  const uploads = await db
+    .selectFrom('photoUploads')
+    .select('photoId as id')
+    .where('createdAt', '<=', addMinutes(now, -MINUTES_PER_DAY))
+    .execute();
   const referencedIds = await listReferencedPhotoIds(db);
-  for await (const fileName of glob('*.webp', { cwd: config.photoDirectory })) {
-    const photoId = PHOTO_FILE_PATTERN.exec(fileName)?.groups?.photoId;
-    if (!photoId || referencedIds.has(photoId)) continue;
-    const path = join(config.photoDirectory, fileName);
-    const { mtime } = await stat(path);
-    if (mtime >= firstAccount.createdAt && mtime <= addMinutes(now, -MINUTES_PER_DAY))
-      await rm(path, { force: true });
-  }
+  await processRows(context, uploads, async ({ id: photoId }) => {
+    if (!referencedIds.has(photoId)) await photoStore.deletePhoto(photoId);
+    await db.deleteFrom('photoUploads').where('photoId', '=', photoId).execute();
+  });
 }
 
-/** Runs daily at 04:00 in Tbilisi, because it lists the whole photo directory. */
+/** Runs daily at 04:00 in Tbilisi, because it reads every photo reference. */
 export const deleteOrphanedPhotos: PeriodicJob = {
   cron: '0 0 * * *',
   handler: deleteUnreferencedFiles,

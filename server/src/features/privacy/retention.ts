@@ -18,6 +18,8 @@ const RETENTION_RULES: readonly RetentionRule[] = [
   { table: 'idempotencyRecords', column: 'createdAt', retentionDays: 7 },
   { table: 'notifications', column: 'createdAt', retentionDays: 90 },
   { table: 'userReports', column: 'closedAt', retentionDays: 365 },
+  { table: 'appCrashes', column: 'createdAt', retentionDays: 30 },
+  { table: 'incidents', column: 'closedAt', retentionDays: 365 },
 ];
 
 export async function deleteExpiredRows(context: Context, now: Date): Promise<void> {

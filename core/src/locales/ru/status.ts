@@ -1,0 +1,93 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/status.ts';
+
+export default {
+  status: {
+    title: 'Состояние',
+    refresh: 'Обновить',
+    noIncidents: 'Открытых инцидентов нет',
+    noIncidentsHint:
+      'Администраторы получают уведомление, когда начинается сбой и когда он устранён.',
+    since: 'Начало: {{timestamp, dateAndTime}}',
+    dismiss: 'Убрать',
+    dismissTitle: 'Убрать этот платёж?',
+    dismissMessage: 'Платёж {{subject}} больше не появится здесь. Деньги при этом не возвращаются.',
+    services: 'Сервисы',
+    service: 'Сервис',
+    lastSuccess: 'Последний успех',
+    lastFailure: 'Последний сбой',
+    failuresInRow: 'Сбоев подряд: {{failureCount}}',
+    components: {
+      bank: 'Банк',
+      smsCodes: 'Коды по SMS',
+      telegramCodes: 'Коды в Telegram',
+      push: 'Пуш-уведомления',
+      telegramBot: 'Бот Telegram',
+      mail: 'Почта',
+      photos: 'Хранилище фото',
+    },
+    states: {
+      disabled: 'Не настроено',
+      unused: 'Запросов ещё не было',
+      working: 'Работает',
+      unstable: 'Последний запрос не прошёл',
+      failing: 'Сбой',
+    },
+    failedJobs: 'Задачи с ошибкой',
+    lastHour: 'За последний час',
+    queueAge: 'Задержка очереди',
+    waitingJobs: 'Задач в очереди: {{jobCount}}',
+    unreadableQueue: 'Очередь недоступна',
+    photoSpace: 'Место для фото',
+    gigabytes: '{{size}} ГБ',
+    freeOf: 'Свободно из {{size}} ГБ',
+    unwritable: 'Фото не сохраняются',
+    codeTotals: { newNumbers: 'Коды на новые номера' },
+    codeLimit: 'Из {{limit}} за 24 часа',
+    crashes: 'Недавние сбои приложения',
+    noCrashes: 'За последние 30 дней сообщений о сбоях не было.',
+    reportCount: 'Сообщений: {{reportCount}}',
+    platforms: { ios: 'iOS', android: 'Android', web: 'Браузер', telegram: 'Telegram' },
+    incidents: {
+      bank: 'Сбой в работе банка',
+      smsCodes: 'Коды по SMS не отправляются',
+      telegramCodes: 'Коды в Telegram не отправляются',
+      push: 'Пуш-уведомления не отправляются',
+      telegramBot: 'Бот Telegram не работает',
+      mail: 'Почта не отправляется',
+      photos: 'Хранилище фото недоступно или почти заполнено',
+      failedJobs: 'Фоновые задачи завершились с ошибкой',
+      jobQueue: 'Фоновые задачи задерживаются',
+      appCrashes: 'В приложении происходят сбои',
+      signInCodes: 'Суточный лимит кодов входа заканчивается',
+      unknownPayment: 'Банк сообщил о неизвестном платеже',
+    },
+    hints: {
+      bank: 'Оплата картой и возвраты могут не проходить. Проверьте сервис банка и ключи доступа.',
+      smsCodes: 'Игроки могут не войти. Проверьте баланс и ключ у провайдера SMS.',
+      telegramCodes: 'Игроки могут не войти. Проверьте баланс и токен Telegram.',
+      push: 'Напоминания и изменения могут не приходить на телефоны. Проверьте сервис уведомлений и его токен.',
+      telegramBot: 'Напоминания и изменения могут не приходить в Telegram. Проверьте токен бота.',
+      mail: 'Письма администраторам не уходят. Проверьте почтовый сервер.',
+      photos: 'Новые фото могут не сохраняться. Проверьте место на диске и права доступа.',
+      failedJobs: 'Часть работы не выполнена. Причина указана в журнале сервера.',
+      jobQueue:
+        'Сообщения, напоминания и возвраты опаздывают. Проверьте журнал сервера и перезапустите сервер.',
+      appCrashes: 'Несколько устройств сообщили о сбое за 15 минут. Передайте это разработчикам.',
+      signInCodes:
+        'Использовано 80% суточного лимита. Когда он закончится, новые игроки не смогут войти. Увеличьте его, если спрос настоящий.',
+      unknownPayment:
+        'Платежа {{subject}} нет в базе данных. Найдите его в кабинете банка и верните деньги, если он оплачен.',
+    },
+  },
+  adminActions: { unknownPaymentDismissed: 'Неизвестный платёж убран из инцидентов' },
+  messages: {
+    account: {
+      incidentOpened: { title: '$t(status.incidents.{{kind}})', body: '$t(status.hints.{{kind}})' },
+      incidentResolved: {
+        title: 'Устранено: $t(status.incidents.{{kind}})',
+        body: 'Проблема не повторялась 10 минут.',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

@@ -1,0 +1,93 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/status.ts';
+
+export default {
+  status: {
+    title: 'Стан',
+    refresh: 'Оновити',
+    noIncidents: 'Відкритих інцидентів немає',
+    noIncidentsHint:
+      'Адміністратори отримують сповіщення, коли починається збій і коли його усунуто.',
+    since: 'Початок: {{timestamp, dateAndTime}}',
+    dismiss: 'Прибрати',
+    dismissTitle: 'Прибрати цей платіж?',
+    dismissMessage: 'Платіж {{subject}} більше не з’явиться тут. Гроші при цьому не повертаються.',
+    services: 'Сервіси',
+    service: 'Сервіс',
+    lastSuccess: 'Останній успіх',
+    lastFailure: 'Останній збій',
+    failuresInRow: 'Збоїв поспіль: {{failureCount}}',
+    components: {
+      bank: 'Банк',
+      smsCodes: 'Коди через SMS',
+      telegramCodes: 'Коди в Telegram',
+      push: 'Пуш-сповіщення',
+      telegramBot: 'Бот Telegram',
+      mail: 'Пошта',
+      photos: 'Сховище фото',
+    },
+    states: {
+      disabled: 'Не налаштовано',
+      unused: 'Запитів ще не було',
+      working: 'Працює',
+      unstable: 'Останній запит не пройшов',
+      failing: 'Збій',
+    },
+    failedJobs: 'Завдання з помилкою',
+    lastHour: 'За останню годину',
+    queueAge: 'Затримка черги',
+    waitingJobs: 'Завдань у черзі: {{jobCount}}',
+    unreadableQueue: 'Черга недоступна',
+    photoSpace: 'Місце для фото',
+    gigabytes: '{{size}} ГБ',
+    freeOf: 'Вільно з {{size}} ГБ',
+    unwritable: 'Фото не зберігаються',
+    codeTotals: { newNumbers: 'Коди на нові номери' },
+    codeLimit: 'Із {{limit}} за 24 години',
+    crashes: 'Нещодавні збої застосунку',
+    noCrashes: 'За останні 30 днів повідомлень про збої не було.',
+    reportCount: 'Повідомлень: {{reportCount}}',
+    platforms: { ios: 'iOS', android: 'Android', web: 'Браузер', telegram: 'Telegram' },
+    incidents: {
+      bank: 'Збій у роботі банку',
+      smsCodes: 'Коди через SMS не надсилаються',
+      telegramCodes: 'Коди в Telegram не надсилаються',
+      push: 'Пуш-сповіщення не надсилаються',
+      telegramBot: 'Бот Telegram не працює',
+      mail: 'Пошта не надсилається',
+      photos: 'Сховище фото недоступне або майже заповнене',
+      failedJobs: 'Фонові завдання завершилися з помилкою',
+      jobQueue: 'Фонові завдання затримуються',
+      appCrashes: 'У застосунку стаються збої',
+      signInCodes: 'Добовий ліміт кодів входу закінчується',
+      unknownPayment: 'Банк повідомив про невідомий платіж',
+    },
+    hints: {
+      bank: 'Оплата карткою та повернення можуть не проходити. Перевірте сервіс банку й ключі доступу.',
+      smsCodes: 'Гравці можуть не ввійти. Перевірте баланс і ключ у провайдера SMS.',
+      telegramCodes: 'Гравці можуть не ввійти. Перевірте баланс і токен Telegram.',
+      push: 'Нагадування та зміни можуть не надходити на телефони. Перевірте сервіс сповіщень і його токен.',
+      telegramBot: 'Нагадування та зміни можуть не надходити в Telegram. Перевірте токен бота.',
+      mail: 'Листи адміністраторам не надходять. Перевірте поштовий сервер.',
+      photos: 'Нові фото можуть не зберігатися. Перевірте місце на диску та права доступу.',
+      failedJobs: 'Частину роботи не виконано. Причину вказано в журналі сервера.',
+      jobQueue:
+        'Повідомлення, нагадування та повернення запізнюються. Перевірте журнал сервера й перезапустіть сервер.',
+      appCrashes: 'Кілька пристроїв повідомили про збій за 15 хвилин. Передайте це розробникам.',
+      signInCodes:
+        'Використано 80% добового ліміту. Коли він закінчиться, нові гравці не зможуть увійти. Збільште його, якщо попит справжній.',
+      unknownPayment:
+        'Платежу {{subject}} немає в базі даних. Знайдіть його в кабінеті банку й поверніть гроші, якщо його сплачено.',
+    },
+  },
+  adminActions: { unknownPaymentDismissed: 'Невідомий платіж прибрано з інцидентів' },
+  messages: {
+    account: {
+      incidentOpened: { title: '$t(status.incidents.{{kind}})', body: '$t(status.hints.{{kind}})' },
+      incidentResolved: {
+        title: 'Усунуто: $t(status.incidents.{{kind}})',
+        body: 'Проблема не повторювалася 10 хвилин.',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

@@ -1,0 +1,14 @@
+import { CRASH_REPORT } from '../support/crashes.ts';
+import { reportUnknownPayment } from '../support/incidents.ts';
+import { ADMIN, EVERYONE } from './callers.ts';
+
+export default {
+  'GET /admin/status': { allowed: ADMIN },
+  'PUT /admin/incidents/:incidentId/dismissal': {
+    allowed: ADMIN,
+    prepareInput: async ({ server }) => ({
+      params: { incidentId: await reportUnknownPayment(server.context) },
+    }),
+  },
+  'POST /app-crashes': { allowed: EVERYONE, prepareInput: () => ({ body: CRASH_REPORT }) },
+};

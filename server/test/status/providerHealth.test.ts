@@ -1,0 +1,185 @@
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { buildBotApiFault } from '../mocks/telegramBotMock.ts';
+import { createDeskClient } from '../support/frontDesk.ts';
+import { reportUnknownPayment } from '../support/incidents.ts';
+import { SHORT_TIMEOUT } from '../support/providerFixtures.ts';
+import { buildSlot } from '../support/slots.ts';
+import { buildAnnouncements, test } from '../support/statusFixtures.ts';
+
+const SECRET_TEXT = 'Nino +995555123456 secret';
+const PUSH_TOKEN = { token: 'ExponentPushToken[status]', platform: 'ios' };
+
+const bindCodeRequest = (phone) => async (scenario) => () =>
+  scenario.anonymous.sendRequest('POST /auth/phone-codes', { body: { phone } });
+
+/** Returns a function that causes one message to `player`. */
+async function prepareMessage(scenario, player) {
+  const club = await scenario.createClub();
+  const desk = createDeskClient(club, await scenario.createManager(club));
+  return async () => desk.cancelBooking((await player.bookCourt(buildSlot(club))).id);
+}
+
+/** `prepareCall` returns a function that makes the server call the provider. */
+const PROVIDERS = {
+  bank: {
+    portName: 'paymentProvider',
+    mockName: 'bank',
+    title: 'The bank is failing',
+    refusal: { status: 401, body: { error: SECRET_TEXT } },
+    prepareCall: async (scenario) => {
+      const body = buildSlot(await scenario.createClub(), { paymentMethod: 'card' });
+      return async () => (await scenario.createPlayer()).sendRequest('POST /bookings', { body });
+    },
+  },
+  smsCodes: {
+    portName: 'smsCodeSender',
+    mockName: 'sms',
+    title: 'Codes by SMS are failing',
+    refusal: { body: { Success: false, ErrorCode: 20, Message: SECRET_TEXT } },
+    prepareCall: bindCodeRequest('+995555123456'),
+  },
+  telegramCodes: {
+    portName: 'telegramCodeSender',
+    mockName: 'gateway',
+    title: 'Codes by Telegram are failing',
+    refusal: { body: { ok: false, error: SECRET_TEXT } },
+    prepareCall: bindCodeRequest('+380501234567'),
+  },
+  push: {
+    portName: 'pushNotifier',
+    mockName: 'push',
+    title: 'Push notifications are failing',
+    refusal: { status: 401, body: { errors: [{ code: 'UNAUTHORIZED', message: SECRET_TEXT }] } },
+    // The recipient is the administrator, so the announcement's own push fails too.
+    prepareCall: async (scenario, admin) => {
+      await admin.callApi('PUT /me/push-token', { body: PUSH_TOKEN });
+      return prepareMessage(scenario, admin);
+    },
+  },
+  telegramBot: {
+    portName: 'telegramNotifier',
+    mockName: 'bot',
+    title: 'The Telegram bot is failing',
+    refusal: buildBotApiFault(401, SECRET_TEXT),
+    prepareCall: async (scenario) =>
+      prepareMessage(scenario, await scenario.createPlayer({ telegramId: '1001' })),
+  },
+};
+
+test.for(
+  Object.keys(PROVIDERS).flatMap((name) =>
+    ['refuses', 'fails', 'hangs'].map((mode) => [name, mode]),
+  ),
+)('announces once that %s %s', async ([name, mode], { startDeployment, createAdapters, mocks }) => {
+  const { portName, mockName, title, refusal, prepareCall } = PROVIDERS[name];
+  const { scenario, admin, runMonitor, getComponent, listAnnouncements } = await startDeployment(
+    mode === 'hangs' ? { [portName]: createAdapters(SHORT_TIMEOUT)[portName] } : {},
+  );
+  const callProvider = await prepareCall(scenario, admin);
+  const faults = { refuses: refusal, fails: { status: 503, body: SECRET_TEXT }, hangs: 'timeout' };
+  mocks[mockName].setFaultSelector(() => faults[mode]);
+
+  for (let callCount = 0; callCount < 5; callCount += 1) {
+    await callProvider();
+    await runMonitor();
+  }
+
+  const { notifications, mails } = await listAnnouncements();
+  expect(mails).toEqual([title]);
+  expect(notifications.filter((text) => text === title)).toHaveLength(1);
+  const component = await getComponent(name);
+  expect(component).toMatchObject({ state: 'failing', lastSuccessAt: null });
+  expect(component.lastFailureReason).toMatch(/refused|no access token|response|timed out/);
+  expect(component.lastFailureReason).not.toMatch(/Nino|995|secret/);
+});
+
+test('announces one recovery of a provider that fails intermittently', async ({
+  startDeployment,
+  mocks: { gateway },
+}) => {
+  const { scenario, runMonitor, getComponent, listAnnouncements } = await startDeployment();
+  const { title, refusal, prepareCall } = PROVIDERS.telegramCodes;
+  const requestCode = await prepareCall(scenario);
+  async function failRequests(requestCount) {
+    for (let index = 0; index < requestCount; index += 1) {
+      gateway.injectFault(refusal);
+      await requestCode();
+    }
+    await runMonitor();
+  }
+
+  await failRequests(2);
+  expect(await getComponent('telegramCodes')).toMatchObject({
+    state: 'unstable',
+    consecutiveFailureCount: 2,
+  });
+  expect(await listAnnouncements()).toEqual(buildAnnouncements());
+
+  for (const requestCount of [1, 3]) {
+    await failRequests(requestCount);
+    expect((await requestCode()).error).toBeUndefined();
+    await runMonitor(9);
+    expect(await listAnnouncements()).toEqual(buildAnnouncements(title));
+  }
+  await runMonitor();
+  await runMonitor();
+
+  expect(await listAnnouncements()).toEqual(buildAnnouncements(title, `Resolved: ${title}`));
+  expect(await getComponent('telegramCodes')).toMatchObject({
+    state: 'working',
+    lastFailureReason: 'Telegram Gateway refused the message',
+  });
+  expect((await getComponent('smsCodes')).state).toBe('unused');
+});
+
+test('notifies of failing mail, and sends each mail once it works again', async ({
+  startDeployment,
+  mocks: { smtp },
+}) => {
+  const { server, runMonitor, listAnnouncements } = await startDeployment();
+  const titles = ['The bank reported an unknown payment', 'Mail is failing'];
+  smtp.settings.isRefusing = true;
+  await reportUnknownPayment(server.context);
+
+  for (let runCount = 0; runCount < 5; runCount += 1) await runMonitor();
+  expect(await listAnnouncements()).toEqual({ notifications: titles, mails: [] });
+
+  smtp.settings.isRefusing = false;
+  await runMonitor();
+  await runMonitor(10);
+  expect(await listAnnouncements()).toEqual(
+    buildAnnouncements(...titles, 'Resolved: Mail is failing'),
+  );
+});
+
+test('answers a request while its health record is blocked or cannot be written', async ({
+  startDeployment,
+  clock,
+  logLines,
+}) => {
+  const { server, scenario } = await startDeployment();
+  const requestCode = await PROVIDERS.smsCodes.prepareCall(scenario);
+  const lock = await scenario.acquireTableLock('component_health');
+  expect((await requestCode()).error).toBeUndefined();
+  await lock.releaseLock();
+
+  await sql`drop table component_health`.execute(scenario.db);
+  clock.advanceMinutes(1);
+  expect((await requestCode()).error).toBeUndefined();
+  await server.context.flushHealth();
+  expect(logLines.at(-1)).toMatchObject({ component: 'smsCodes' });
+});
+
+test('ignores the past failures of a provider that is no longer configured', async ({
+  startDeployment,
+}) => {
+  const { scenario, runMonitor, getComponent, getStatus } = await startDeployment({
+    pushNotifier: undefined,
+  });
+  const health = { component: 'push', consecutiveFailureCount: 9 };
+  await scenario.db.insertInto('componentHealth').values(health).execute();
+  await runMonitor();
+  expect((await getComponent('push')).state).toBe('disabled');
+  expect((await getStatus()).incidents).toEqual([]);
+});
