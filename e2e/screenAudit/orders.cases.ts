@@ -53,6 +53,7 @@ export default async function listCases({ scenario, server }) {
   const frontDesk = await createFrontDesk(scenario, {
     name: 'Old Mill Padel',
     chargesLateCancellations: true,
+    maxUnpaidBookings: 5,
   });
   const { club, desk, player: user } = frontDesk;
   const lateBooking = await user.bookCourt(buildSlot(club, { date: TOMORROW }));

@@ -30,8 +30,11 @@ function CancelBookingSection({
     return (
       <CancelOrderSection order={order} sideEffect={match && t('matches.cancelledWithBooking')} />
     );
+
+  const { feeTetri } = order.cancellationOutcomes.late;
+  const feeText = feeTetri > 0 ? ` ${t('orders.lateFee', { feeTetri })}` : '';
   return (
-    <Notice message={t('errors.booking_in_tournament')}>
+    <Notice message={t('errors.booking_in_tournament') + feeText}>
       <Button
         label={t('tournaments.openPage')}
         onPress={() => navigation.navigate('Tournament', { tournamentId })}

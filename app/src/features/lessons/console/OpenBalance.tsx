@@ -38,11 +38,6 @@ export function OpenBalance({ balanceStatus }: { balanceStatus: keyof typeof BAL
     .filter(hasAmount);
   const title = t(`coachConsole.money.${balanceStatus}`);
   const { icon, color } = BALANCE_STYLES[balanceStatus];
-
-  function openLesson(lessonId: string) {
-    setIsOpen(false);
-    navigation.navigate('TaughtLesson', { lessonId });
-  }
   return (
     <>
       {balances.length > 0 && (
@@ -66,7 +61,7 @@ export function OpenBalance({ balanceStatus }: { balanceStatus: keyof typeof BAL
               key={order.id}
               order={{ ...order, ...splitAmountDue(amountTetri) }}
               description={formatName({ displayName: order.customerName })}
-              onPress={() => openLesson(order.id)}
+              onPress={() => navigation.navigate('TaughtLesson', { lessonId: order.id })}
             >
               <ButtonRow padding={8}>
                 <CashButton order={order} variant="subtle" />
