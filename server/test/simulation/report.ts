@@ -6,6 +6,8 @@ const DEADLOCK_MESSAGE = 'retrying a transaction after a deadlock';
 /** Matches the errors that the injected faults cause. */
 const INJECTED_ERROR =
   /terminating connection|Connection terminated|not queryable|ECONNRESET|EPIPE|Bank of Georgia|Expo/;
+/** `processRows` logs each row's own error, which is judged separately, before it throws this one. */
+const ROW_FAILURE_SUMMARY = /^\d+ of \d+ rows failed$/;
 
 function incrementCount(counts, key) {
   counts[key] = (counts[key] ?? 0) + 1;
@@ -42,7 +44,11 @@ export function createReport(operationNames) {
     ],
     addLogEntry: ({ msg: message, err, error = err }) => {
       if (message === DEADLOCK_MESSAGE) incrementCount(deadlockCounts, formatCallers(error.stack));
-      else if (error && !INJECTED_ERROR.test(error.stack))
+      else if (
+        error &&
+        !INJECTED_ERROR.test(error.stack) &&
+        !ROW_FAILURE_SUMMARY.test(error.message)
+      )
         addFailure(`${message}: ${error.stack.split('\n')[0]} in ${formatCallers(error.stack)}`);
     },
   };
