@@ -19,7 +19,8 @@ export type DomainEvents = {
   checkoutFailed: CardPayment;
   /** An authentic callback named a payment that the database does not have, as after a restore. */
   unknownPaymentReported: { providerPaymentId: string };
-  courtTimeReleased: TimeSpan & { clubId: string; actorId: string | null };
+  courtTimeReleased: TimeSpan & { clubId: string; courtId: string; actorId: string | null };
+  deliveryStatusChanged: { notificationIds: readonly number[] };
   bookingCancelled: { bookingId: string; reason: CancellationReason; actorId: string | null };
   bookingMoved: TimeSpan & { bookingId: string; courtId: string; actorId: string };
 };

@@ -56,12 +56,19 @@ export interface PaymentProvider {
 export type NotificationMessage = { title: string; body: string; path: string; language: Language };
 
 export interface Notifier {
-  /**
-   * `address` is a push token or a Telegram id. `unreachable` means that the address will never
-   * accept a message; a temporary failure rejects.
-   */
-  sendMessage(address: string, message: NotificationMessage): Promise<SendResult>;
+  /** `unreachable` means that the user accepts no message from the bot; a temporary failure rejects. */
+  sendMessage(
+    telegramId: string,
+    message: NotificationMessage,
+  ): Promise<SendResult | { status: 'rate_limited'; retryAfterSeconds: number }>;
 }
+
+export const MAX_PUSH_BATCH_SIZE = 100;
+
+export type PushMessage = { token: string; message: NotificationMessage };
+
+/** `unreachable` means that the token will never accept a message. */
+export type PushTicket = { status: 'accepted' | 'unreachable' | 'failed'; receiptId?: string };
 
 export type PushReceipt = {
   id: string;
@@ -70,11 +77,9 @@ export type PushReceipt = {
 };
 
 /** A push service accepts a message at once, and reports its delivery later in a receipt. */
-export interface PushNotifier extends Notifier {
-  sendMessage(
-    token: string,
-    message: NotificationMessage,
-  ): Promise<SendResult & { receiptId?: string }>;
+export interface PushNotifier {
+  /** Takes up to `MAX_PUSH_BATCH_SIZE` messages, and returns their tickets in order. Rejects if all failed. */
+  sendMessages(messages: readonly PushMessage[]): Promise<PushTicket[]>;
   /** Omits the receipts that are not ready. */
   listReceipts(receiptIds: readonly string[]): Promise<PushReceipt[]>;
 }

@@ -11,7 +11,7 @@ export const PROVIDER_CONCURRENCY = 8;
 export async function processRows<Row extends { id: string | number }>(
   { logger }: Pick<Context, 'logger'>,
   rows: readonly Row[],
-  handler: (row: Row) => Promise<unknown>,
+  handler: (row: Row) => unknown,
   { concurrency = 1 } = {},
 ): Promise<void> {
   let failureCount = 0;

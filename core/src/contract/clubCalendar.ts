@@ -57,8 +57,10 @@ export type CalendarDay = typeof CalendarDay.infer;
 const Cancellation = type({
   entry: BookingEntry.or(LessonOrTournamentEntry),
   courtName: 'string',
-  /** No push or Telegram message is known to reach the customer. True for every unlinked record. */
+  /** No message reached the customer or, in a preview, none can. True for every unlinked record. */
   needsCall: 'boolean',
+  /** The message's outcome is not known yet. A customer is notified if this and `needsCall` are false. */
+  isSending: 'boolean',
   /** What has yet to go back once the order is cancelled. */
   returns: PendingReturn.array(),
 });

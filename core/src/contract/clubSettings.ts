@@ -92,6 +92,8 @@ const ReservationOutsideHours = type({
 export type ReservationOutsideHours = typeof ReservationOutsideHours.infer;
 
 const ClubTeam = type({
+  /** How many more invitations the caller's account may send now, at any club. */
+  remainingInvitationCount: 'number',
   /** `phone` is null unless the caller is an administrator. */
   managers: UserSummary.merge({ phone: 'string | null' }).array(),
   invitations: type({ id: 'string', phone: 'string', expiresAt: 'string' }).array(),
@@ -215,6 +217,8 @@ export const clubSettingsErrors = {
   club_photo_limit_reached: 409,
   club_court_limit_reached: 409,
   club_invitation_limit_reached: 409,
+  daily_invitation_limit_reached: 409,
+  club_not_listed: 409,
   price_table_limit_reached: 409,
   court_name_taken: 409,
   court_sport_locked: 409,

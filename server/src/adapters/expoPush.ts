@@ -1,6 +1,6 @@
 import { type } from 'arktype';
-import type { PushNotifier, PushReceipt } from '../ports.ts';
-import { createRequestSender, ProviderError } from './providerHttp.ts';
+import type { PushMessage, PushNotifier, PushReceipt, PushTicket } from '../ports.ts';
+import { createRequestSender, ProviderError, type ProviderResponse } from './providerHttp.ts';
 
 const PROVIDER_NAME = 'Expo push';
 
@@ -13,9 +13,11 @@ const MAX_BODY_CHARACTERS = 600;
 const ErrorResult = type({ status: "'error'", 'details?': { 'error?': 'string' } });
 const Ticket = ErrorResult.or({ status: "'ok'", id: 'string' });
 const Receipt = ErrorResult.or({ status: "'ok'" });
-const SendResponse = type({ data: [Ticket] });
+const SendResponse = type({ data: Ticket.array() });
 const ReceiptsResponse = type({ data: { '[string]': Receipt } });
 const ErrorResponse = type({ errors: type({ code: 'string' }).array() });
+/** `details` has the request's tokens by Expo project. */
+const MixedProjectsResponse = type({ errors: [{ details: { '[string]': 'string[]' } }] });
 
 function isDeviceUnregistered({ details }: typeof ErrorResult.infer): boolean {
   return details?.error === 'DeviceNotRegistered';
@@ -34,43 +36,80 @@ function truncateText(text: string, maxCharacters: number): string {
     : text;
 }
 
+function toExpoMessage({ token, message: { title, body, path } }: PushMessage) {
+  return {
+    to: token,
+    title: truncateText(title, MAX_TITLE_CHARACTERS),
+    body: truncateText(body, MAX_BODY_CHARACTERS),
+    data: { path },
+    sound: 'default',
+    priority: 'high',
+    channelId: CHANNEL_ID,
+  };
+}
+
+function findErrorCode(response: ProviderResponse): string | undefined {
+  return response.status === 200 ? undefined : response.parseBody(ErrorResponse).errors[0]?.code;
+}
+
+function assertSuccess(response: ProviderResponse): void {
+  if (response.status !== 200)
+    throw new ProviderError(PROVIDER_NAME, 'refused the request', findErrorCode(response));
+}
+
+function parseTickets(response: ProviderResponse): PushTicket[] {
+  assertSuccess(response);
+  const tickets = response.parseBody(SendResponse).data;
+  const failures = tickets
+    .filter((ticket) => ticket.status === 'error')
+    .filter((ticket) => !isDeviceUnregistered(ticket));
+  if (failures.length === tickets.length)
+    throw new ProviderError(PROVIDER_NAME, 'refused the message', failures[0]?.details?.error);
+  return tickets.map((ticket) =>
+    ticket.status === 'ok'
+      ? { status: 'accepted', receiptId: ticket.id }
+      : { status: isDeviceUnregistered(ticket) ? 'unreachable' : 'failed' },
+  );
+}
+
 type ExpoPushOptions = { apiUrl: string; accessToken: string; timeoutMs: number };
 
-/** Sends each request once, because the delivery job retries. expo-server-sdk adds two retries. */
+/** Repeats no failed request, because the delivery job does. expo-server-sdk adds two retries. */
 export function createExpoPushNotifier(options: ExpoPushOptions): PushNotifier {
   const sendRequest = createRequestSender(PROVIDER_NAME, options.timeoutMs);
-
-  async function callMethod(methodName: string, body: object) {
-    const response = await sendRequest(`${options.apiUrl}/--/api/v2/push/${methodName}`, {
+  const callMethod = (methodName: string, body: object) =>
+    sendRequest(`${options.apiUrl}/--/api/v2/push/${methodName}`, {
       headers: { authorization: `Bearer ${options.accessToken}` },
       body,
     });
-    if (response.status === 200) return response;
-    const { errors } = response.parseBody(ErrorResponse);
-    throw new ProviderError(PROVIDER_NAME, 'refused the request', errors[0]?.code);
+
+  /** One token of another Expo project, which any account can register, fails a whole request. */
+  async function sendPerProject(messages: readonly PushMessage[], tokenGroups: string[][]) {
+    const ticketByMessage = new Map<PushMessage, PushTicket | undefined>();
+    await Promise.allSettled(
+      tokenGroups.map(async (tokens) => {
+        const group = messages.filter(({ token }) => tokens.includes(token));
+        const tickets = parseTickets(await callMethod('send', group.map(toExpoMessage)));
+        for (const [index, message] of group.entries())
+          ticketByMessage.set(message, tickets[index]);
+      }),
+    );
+    return messages.map(
+      (message): PushTicket => ticketByMessage.get(message) ?? { status: 'failed' },
+    );
   }
 
   return {
-    async sendMessage(token, { title, body, path }) {
-      const response = await callMethod('send', [
-        {
-          to: token,
-          title: truncateText(title, MAX_TITLE_CHARACTERS),
-          body: truncateText(body, MAX_BODY_CHARACTERS),
-          data: { path },
-          sound: 'default',
-          priority: 'high',
-          channelId: CHANNEL_ID,
-        },
-      ]);
-      const [ticket] = response.parseBody(SendResponse).data;
-      if (ticket.status === 'ok') return { status: 'sent', receiptId: ticket.id };
-      if (isDeviceUnregistered(ticket)) return { status: 'unreachable' };
-      throw new ProviderError(PROVIDER_NAME, 'refused the message', ticket.details?.error);
+    async sendMessages(messages) {
+      const response = await callMethod('send', messages.map(toExpoMessage));
+      if (findErrorCode(response) !== 'PUSH_TOO_MANY_EXPERIENCE_IDS') return parseTickets(response);
+      const [{ details }] = response.parseBody(MixedProjectsResponse).errors;
+      return sendPerProject(messages, Object.values(details));
     },
 
     async listReceipts(receiptIds) {
       const response = await callMethod('getReceipts', { ids: receiptIds });
+      assertSuccess(response);
       return Object.entries(response.parseBody(ReceiptsResponse).data).map(toPushReceipt);
     },
   };

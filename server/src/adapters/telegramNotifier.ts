@@ -1,11 +1,8 @@
-import { setTimeout } from 'node:timers/promises';
 import { GrammyError } from 'grammy';
 import type { Config } from '../config.ts';
 import type { Notifier } from '../ports.ts';
 import { createTelegramApi, redactTelegramError } from './telegramApi.ts';
 import { buildOpenAppKeyboard } from './telegramBot.ts';
-
-const MAX_RETRY_DELAY_SECONDS = 20;
 
 /** The user has blocked the bot, or has never allowed it to write. */
 function isUnreachable({ error_code: status, description }: GrammyError): boolean {
@@ -28,9 +25,8 @@ export function createTelegramNotifier(config: Config): Notifier | undefined {
       } catch (error) {
         if (error instanceof GrammyError) {
           if (isUnreachable(error)) return { status: 'unreachable' };
-          // The job's one retry follows the rejection at once, so `retry_after` elapses here.
-          const delaySeconds = Math.min(error.parameters.retry_after ?? 0, MAX_RETRY_DELAY_SECONDS);
-          await setTimeout(delaySeconds * 1000);
+          const retryAfterSeconds = error.parameters.retry_after;
+          if (retryAfterSeconds !== undefined) return { status: 'rate_limited', retryAfterSeconds };
         }
         throw redactTelegramError(error);
       }

@@ -8,9 +8,9 @@ import type { ClubSettingsTables } from './tables/clubSettings.ts';
 import type { CoachTables } from './tables/coaches.ts';
 import type { MatchTables } from './tables/matches.ts';
 import type { ModerationTables } from './tables/moderation.ts';
+import type { NotificationTables } from './tables/notifications.ts';
 import type { OrderTables } from './tables/orders.ts';
 import type { PhotoTables } from './tables/photos.ts';
-import type { PushReceiptTables } from './tables/pushReceipts.ts';
 import type { SlotAlertTables } from './tables/slotAlerts.ts';
 import type { StatusTables } from './tables/status.ts';
 import type { TournamentTables } from './tables/tournaments.ts';
@@ -31,7 +31,7 @@ export interface Tables
     ModerationTables,
     PhotoTables,
     StatusTables,
-    PushReceiptTables {}
+    NotificationTables {}
 
 /** The connection pool or a transaction. Code uses camelCase for the snake_case identifiers. */
 export type Database = Kysely<Tables>;

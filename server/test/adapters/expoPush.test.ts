@@ -33,8 +33,10 @@ test('sends the path to open, and truncates text to the payload limit', async ({
 }) => {
   const { pushNotifier } = createAdapters();
   const longText = '🎾'.repeat(2000);
-  await pushNotifier.sendMessage(TOKEN, MESSAGE);
-  await pushNotifier.sendMessage(TOKEN, { ...MESSAGE, title: longText, body: longText });
+  await pushNotifier.sendMessages([
+    { token: TOKEN, message: MESSAGE },
+    { token: TOKEN, message: { ...MESSAGE, title: longText, body: longText } },
+  ]);
 
   expect(push.messages).toMatchObject([
     {
@@ -53,7 +55,7 @@ test('reports errors without the push token, and never retries by itself', async
   createAdapters,
 }) => {
   const sendMessage = (overrides?) =>
-    createAdapters(overrides).pushNotifier.sendMessage(TOKEN, MESSAGE);
+    createAdapters(overrides).pushNotifier.sendMessages([{ token: TOKEN, message: MESSAGE }]);
   await expectProviderError(
     sendMessage({ EXPO_PUSH_ACCESS_TOKEN: 'wrong' }),
     'Expo push refused the request (UNAUTHORIZED)',

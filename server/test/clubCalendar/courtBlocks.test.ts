@@ -77,7 +77,9 @@ test('lists the customers to call, including every typed number with or without 
     customerPhone: '555123456',
   });
 
-  const { cancellations } = await desk.createBlock();
+  const block = await desk.createBlock();
+  await scenario.runJobs();
+  const { cancellations } = await desk.getBlock(block.id);
   expect(
     Object.fromEntries(
       cancellations.map(({ entry, needsCall }) => [entry.customerName, needsCall]),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { COALESCING_WINDOW_MINUTES } from '@padel/core/domain/notificationPolicies.ts';
 import { expect } from 'vitest';
 import { runTransaction } from '../../src/database/transaction.ts';
 import { withdrawFromMatches } from '../../src/features/matches/withdrawFromMatches.ts';
@@ -104,7 +105,10 @@ test('refuses a seat for level, verification, a missing rating or a block', asyn
   expect(await listMatchIds(blocked, 'GET /matches')).toEqual([]);
 });
 
-test('takes, changes and frees seats, with one notification per event', async ({ scenario }) => {
+test('takes, changes and frees seats, with one notification per event', async ({
+  scenario,
+  clock,
+}) => {
   const [organiser, second, third, fourth] = await scenario.createPlayers(4);
   const match = await createMatch(await scenario.createClub(), [organiser, second]);
   await match.takeSeat(second, 3);
@@ -117,6 +121,7 @@ test('takes, changes and frees seats, with one notification per event', async ({
   await match.takeSeat(third, 1);
   expect((await match.takeSeat(fourth, 2)).body.status).toBe('full');
 
+  clock.advanceMinutes(COALESCING_WINDOW_MINUTES);
   expect((await match.removePlayer(third, second)).status).toBe(403);
   expect((await match.removePlayer(third, third)).body.status).toBe('open');
   await match.removePlayer(organiser, second);

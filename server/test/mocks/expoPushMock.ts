@@ -3,6 +3,7 @@ import { startMockServer } from './mockServer.ts';
 
 const ACCESS_TOKEN = 'expo-secret-token';
 const MAX_PAYLOAD_BYTES = 4096;
+const MAX_BATCH_SIZE = 100;
 
 function buildFailure(error, token) {
   return { status: 'error', message: `Delivery to "${token}" failed`, details: { error } };
@@ -11,7 +12,7 @@ function buildFailure(error, token) {
 function requireAccessToken(handler) {
   return (request) =>
     request.headers.authorization === `Bearer ${ACCESS_TOKEN}`
-      ? { body: { data: handler(request.json) } }
+      ? handler(request.json)
       : { status: 401, body: { errors: [{ code: 'UNAUTHORIZED', message: 'Invalid token' }] } };
 }
 
@@ -19,6 +20,7 @@ export async function startExpoPushMock() {
   const messages = [];
   const ticketErrorByToken = new Map();
   const receiptErrorByToken = new Map();
+  const projectByToken = new Map();
   const receiptById = new Map();
 
   function acceptMessage(message) {
@@ -32,11 +34,21 @@ export async function startExpoPushMock() {
     return { status: 'ok', id };
   }
 
+  function acceptBatch(batch) {
+    if (batch.length > MAX_BATCH_SIZE)
+      return { status: 400, body: { errors: [{ code: 'PUSH_TOO_MANY_NOTIFICATIONS' }] } };
+    const tokens = batch.map(({ to }) => to);
+    const details = Object.groupBy(tokens, (token) => projectByToken.get(token) ?? '@padel/app');
+    if (Object.keys(details).length > 1)
+      return { status: 400, body: { errors: [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', details }] } };
+    return { body: { data: batch.map(acceptMessage) } };
+  }
+
   const server = await startMockServer({
-    'POST /--/api/v2/push/send': requireAccessToken((batch) => batch.map(acceptMessage)),
-    'POST /--/api/v2/push/getReceipts': requireAccessToken(({ ids }) =>
-      Object.fromEntries(ids.map((id) => [id, receiptById.get(id)])),
-    ),
+    'POST /--/api/v2/push/send': requireAccessToken(acceptBatch),
+    'POST /--/api/v2/push/getReceipts': requireAccessToken(({ ids }) => ({
+      body: { data: Object.fromEntries(ids.map((id) => [id, receiptById.get(id)])) },
+    })),
   });
   return {
     ...server,
@@ -45,5 +57,7 @@ export async function startExpoPushMock() {
     /** Each maps a push token to an error such as `DeviceNotRegistered`. */
     ticketErrorByToken,
     receiptErrorByToken,
+    /** The tokens of other Expo projects. */
+    projectByToken,
   };
 }

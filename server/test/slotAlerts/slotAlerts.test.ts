@@ -74,12 +74,12 @@ test('ignores the cancellations of a rain closure, and fires when its block is l
 });
 
 test('sends one notification when the jobs of two freed courts overlap', async ({ scenario }) => {
-  const { club, desk, player } = await createFrontDesk(scenario);
-  // Equal spans share one job, so the second block starts later on one court.
-  await desk.createBlock({ courtIds: [club.courts[0].id], endTime: '17:30' });
-  const block = await desk.createBlock();
+  const { desk, player } = await createFrontDesk(scenario);
+  const bookings = await Promise.all(
+    [0, 1].map((courtIndex) => desk.createBooking({ courtIndex, durationMinutes: 120 })),
+  );
   const lock = await scenario.acquireRowLock('slot_alerts', (await createAlert(player)).id);
-  await desk.liftBlock(block.id);
+  for (const { id } of bookings) await desk.cancelBooking(id);
   await lock.waitForBlockedTransactions(2);
   await lock.releaseLock();
   await scenario.runJobs();
@@ -166,11 +166,11 @@ test("enqueues a job only for a release that overlaps an alert's window", async 
 }) => {
   const { desk, player, bookings } = await createSoldOutClub(scenario);
   await createAlert(player);
-  const insertJob = vi.spyOn(server.context.jobQueue, 'insertJob');
-  onTestFinished(() => insertJob.mockRestore());
+  const insertJobs = vi.spyOn(server.context.jobQueue, 'insertJobs');
+  onTestFinished(() => insertJobs.mockRestore());
   await desk.cancelBooking((await desk.createBooking({ startTime: '20:00' })).id);
   await desk.cancelBooking(bookings[0].id);
-  expect(insertJob.mock.calls.filter(([, name]) => name === 'matchSlotAlerts')).toHaveLength(1);
+  expect(insertJobs.mock.calls.filter(([, name]) => name === 'matchSlotAlerts')).toHaveLength(1);
 });
 
 test.for([

@@ -68,6 +68,7 @@ export function createDeskClient(club, staffMember) {
         body: buildBlock(club, options),
         headers,
       }),
+    getBlock: bindRoute('blockId')('GET /clubs/:clubId/court-blocks/:blockId'),
     liftBlock: (blockId, query?) =>
       sendClubRequest('DELETE /clubs/:clubId/court-blocks/:blockId', {
         params: { blockId },

@@ -11,6 +11,8 @@ import { startTestServer } from './testServer.ts';
 
 /** For a request that is never answered. A response may take longer on a busy machine. */
 export const SHORT_TIMEOUT = { PROVIDER_TIMEOUT_MS: '50' };
+/** No request that a mock holds times out within a test. */
+export const LONG_TIMEOUT = { PROVIDER_TIMEOUT_MS: '60000' };
 
 /** Tests of the real adapters against the mock providers. */
 export const test = baseTest.extend({
@@ -25,18 +27,21 @@ export const test = baseTest.extend({
       const environment = { ...mocks.environment, ...overrides };
       return createProviders(environment, { config: readDevConfig(environment), clock });
     }),
-  /** By default no request that a mock holds times out within a test. */
-  providerEnvironment: { PROVIDER_TIMEOUT_MS: '60000' },
   logLines: ({}, use) => use([]),
-  server: async ({ createAdapters, providerEnvironment, clock, logLines }, use) => {
+  server: async ({ createAdapters, clock, logLines }, use) => {
     const logger = createLogger(
       { logLevel: 'warn' },
       { write: (line) => logLines.push(JSON.parse(line)) },
     );
-    const server = await startTestServer({ ...createAdapters(providerEnvironment), clock, logger });
+    const server = await startTestServer({ ...createAdapters(LONG_TIMEOUT), clock, logger });
     await use(server);
     await server.stopServer();
   },
+  /** Replaces one of the running server's adapters with one that has `overrides` in its environment. */
+  configureAdapter: ({ server, createAdapters }, use) =>
+    use((name, overrides) =>
+      Object.assign(server.dependencies[name], createAdapters(overrides)[name]),
+    ),
   scenario: ({ server }, use) => use(createScenario(server)),
 });
 

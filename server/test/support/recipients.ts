@@ -27,3 +27,17 @@ export async function bookEveryCourt(scenario, club, buildOptions?) {
   }
   return players;
 }
+
+/** Returns the delivery status of each notification of `player`, oldest first. */
+export async function listDeliveryStatuses({ db }, player) {
+  const rows = await db
+    .selectFrom('notifications')
+    .select('deliveryStatus')
+    .where('userId', '=', player.id)
+    .orderBy('id')
+    .execute();
+  return rows.map(({ deliveryStatus }) => deliveryStatus);
+}
+
+export const blockPlayer = (blocker, { id: userId }) =>
+  blocker.callApi('PUT /me/blocks/:userId', { params: { userId } });

@@ -120,12 +120,15 @@ test.for([
   });
 });
 
-test.for([
-  buildBotApiFault(429, 'Too Many Requests', { retry_after: 1 }),
-  buildBotApiFault(401, 'Unauthorized'),
-  BAD_GATEWAY,
-  'resetAfterProcessing',
-])(
+test('returns the delay of a rate limit without waiting for it', async ({ botApi, config }) => {
+  botApi.injectFault(buildBotApiFault(429, 'Too Many Requests', { retry_after: 600 }));
+  expect(await createTelegramNotifier(config).sendMessage('1001', MESSAGE)).toEqual({
+    status: 'rate_limited',
+    retryAfterSeconds: 600,
+  });
+});
+
+test.for([buildBotApiFault(401, 'Unauthorized'), BAD_GATEWAY, 'resetAfterProcessing'])(
   'rejects after one request on the fault %j, without the token or the text',
   async (fault, { botApi, config }) => {
     botApi.injectFault(fault);

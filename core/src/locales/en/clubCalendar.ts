@@ -28,7 +28,7 @@ export default {
       },
       changedByClub: {
         title: 'The club changed your booking',
-        body: '{{clubName}}. Now: {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
+        body: '{{clubName}}. Now: {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
       },
       markedNoShow: {
         title: 'The club marked your booking as missed',
@@ -127,6 +127,7 @@ export default {
       hint: 'Games that have already started, and time that is already blocked, stay as they are.',
       willCancel: 'Will be cancelled',
       toCall: 'Call these customers',
+      sending: 'Sending a message',
       notified: 'Notified by message',
       createdBy: 'Blocked by {{name}}, {{createdAt, dateAndTime}}',
       lift: 'Lift block',

@@ -32,7 +32,7 @@ export default {
       },
       changedByClub: {
         title: 'კლუბმა თქვენი ჯავშანი შეცვალა',
-        body: '{{clubName}}. ახლა: {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
+        body: '{{clubName}}. ახლა: {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
       },
       markedNoShow: {
         title: 'კლუბმა თქვენი ჯავშანი გაცდენილად მონიშნა',
@@ -131,6 +131,7 @@ export default {
       hint: 'უკვე დაწყებული თამაშები და უკვე დაბლოკილი დრო უცვლელი რჩება.',
       willCancel: 'გაუქმდება',
       toCall: 'დაურეკეთ ამ კლიენტებს',
+      sending: 'შეტყობინება იგზავნება',
       notified: 'შეტყობინება გაეგზავნათ',
       createdBy: 'დაბლოკა: {{name}}, {{createdAt, dateAndTime}}',
       lift: 'განბლოკვა',

@@ -6,6 +6,9 @@ export default {
     club_application_limit_reached: 'განსახილველი განაცხადების ლიმიტი ({{limit}}) ამოწურულია.',
     club_photo_limit_reached: 'ფოტოების ლიმიტია {{limit}}. ჯერ ერთი წაშალეთ.',
     club_court_limit_reached: 'კორტების ლიმიტია {{limit}}, დაარქივებულების ჩათვლით.',
+    daily_invitation_limit_reached:
+      '24 საათში შეგიძლიათ {{limit}} მოწვევის გაგზავნა, ტელეფონის ნომრით ჯავშნების ჩათვლით. სცადეთ მოგვიანებით ან სთხოვეთ სხვა მენეჯერს.',
+    club_not_listed: 'კოლეგების მოწვევას შეძლებთ, როცა ადმინისტრატორი კლუბს გამოაქვეყნებს.',
     club_invitation_limit_reached: 'მოწვევების ლიმიტია {{limit}}. ჯერ ერთი გააუქმეთ.',
     price_table_limit_reached: 'ფასის დაგეგმილი ცვლილებების ლიმიტია {{limit}}.',
     court_name_taken: 'ეს სახელი სხვა კორტს აქვს, შესაძლოა დაარქივებულს.',

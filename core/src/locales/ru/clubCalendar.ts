@@ -31,7 +31,7 @@ export default {
       },
       changedByClub: {
         title: 'Клуб изменил ваше бронирование',
-        body: '{{clubName}}. Теперь: {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
+        body: '{{clubName}}. Теперь: {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
       },
       markedNoShow: {
         title: 'Клуб отметил неявку',
@@ -138,6 +138,7 @@ export default {
       hint: 'Уже начавшиеся игры и уже закрытое время останутся как есть.',
       willCancel: 'Будет отменено',
       toCall: 'Позвоните этим клиентам',
+      sending: 'Отправляем уведомление',
       notified: 'Получили уведомление',
       createdBy: 'Закрыто: {{name}}, {{createdAt, dateAndTime}}',
       lift: 'Снова открыть',

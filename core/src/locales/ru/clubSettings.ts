@@ -6,6 +6,9 @@ export default {
     club_application_limit_reached: 'Достигнут лимит заявок на рассмотрении ({{limit}}).',
     club_photo_limit_reached: 'Лимит фотографий: {{limit}}. Сначала удалите одну.',
     club_court_limit_reached: 'Лимит кортов: {{limit}}, включая архивные.',
+    daily_invitation_limit_reached:
+      'Лимит приглашений за 24 часа: {{limit}}, включая брони по номеру телефона. Повторите позже или попросите другого менеджера.',
+    club_not_listed: 'Пригласить коллег можно будет, когда администратор опубликует клуб.',
     club_invitation_limit_reached: 'Лимит открытых приглашений: {{limit}}. Сначала отзовите одно.',
     price_table_limit_reached: 'Лимит запланированных изменений цен: {{limit}}.',
     court_name_taken: 'Так называется другой корт, возможно архивный.',

@@ -32,7 +32,7 @@ export default {
       },
       changedByClub: {
         title: 'Клуб змінив ваше бронювання',
-        body: '{{clubName}}. Тепер: {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
+        body: '{{clubName}}. Тепер: {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
       },
       markedNoShow: {
         title: 'Клуб позначив неявку',
@@ -139,6 +139,7 @@ export default {
       hint: 'Ігри, що вже почалися, і вже закритий час залишаться як є.',
       willCancel: 'Буде скасовано',
       toCall: 'Зателефонуйте цим клієнтам',
+      sending: 'Надсилаємо сповіщення',
       notified: 'Отримали сповіщення',
       createdBy: 'Закрито: {{name}}, {{createdAt, dateAndTime}}',
       lift: 'Знову відкрити',

@@ -6,6 +6,9 @@ export default {
     club_application_limit_reached: 'Досягнуто ліміту заявок на розгляді ({{limit}}).',
     club_photo_limit_reached: 'Ліміт фотографій: {{limit}}. Спершу видаліть одну.',
     club_court_limit_reached: 'Ліміт кортів: {{limit}}, разом з архівними.',
+    daily_invitation_limit_reached:
+      'Ліміт запрошень за 24 години: {{limit}}, разом із бронюваннями за номером телефону. Спробуйте пізніше або попросіть іншого менеджера.',
+    club_not_listed: 'Запросити колег можна буде, коли адміністратор опублікує клуб.',
     club_invitation_limit_reached: 'Ліміт відкритих запрошень: {{limit}}. Спершу відкличте одне.',
     price_table_limit_reached: 'Ліміт запланованих змін цін: {{limit}}.',
     court_name_taken: 'Таку назву має інший корт, можливо архівний.',

@@ -1,5 +1,5 @@
 import type { Language, NotificationCategory, Sport } from '@padel/core/enums.ts';
-import type { AdminAction, NotificationType } from '@padel/core/i18n/catalog.ts';
+import type { AdminAction } from '@padel/core/i18n/catalog.ts';
 import type { Generated } from 'kysely';
 
 export type RatingChangeReason = 'questionnaire' | 'match' | 'verification' | 'verification_undone';
@@ -75,16 +75,6 @@ export type AccountTables = {
     /** Null in a player's first row of a sport. */
     beforeMilli: number | null;
     afterMilli: number;
-    createdAt: Date;
-  };
-  notifications: {
-    id: Generated<number>;
-    userId: string;
-    type: NotificationType;
-    params: Record<string, string | number>;
-    actorId: string | null;
-    path: string;
-    isRead: Generated<boolean>;
     createdAt: Date;
   };
   adminActions: {

@@ -31,5 +31,7 @@ export type ClubCalendarTables = {
     courtId: string;
     startsAt: Date;
     endsAt: Date;
+    /** The message that told the customer, if there was one. */
+    notificationId: number | null;
   };
 };

@@ -61,7 +61,7 @@ export async function updateListing(
   await recordClubAction(transaction, status === 'active' ? 'clubApproved' : 'clubHidden', clubId);
   await notifyUsers(transaction, await listManagerIds(db, clubId), {
     type: status === 'active' ? 'clubs.approved' : 'clubs.hidden',
-    params: { clubName: club.name },
+    club,
     path: `/clubs/${clubId}/console?section=setup`,
     actorId: adminId,
   });
@@ -78,7 +78,7 @@ export async function assignManager(
   await recordClubAction(transaction, 'clubManagerAssigned', clubId);
   await notifyUsers(transaction, [userId], {
     type: 'clubs.managerAssigned',
-    params: { clubName: club.name },
+    club,
     path: `/clubs/${clubId}/console`,
     actorId: transaction.adminId,
   });

@@ -1,6 +1,7 @@
 import type { OrderHandler } from '../../orderHandlers.ts';
 import { findCourtPrice } from '../availability/quoteCourtTime.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
+import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { reserveFreeCourts, setReservationExpiry } from '../reservations/writeReservations.ts';
@@ -29,8 +30,11 @@ export const bookingOrderHandler: OrderHandler = {
     return reservations.length > 0 ? CONFIRMED_STATE : undefined;
   },
 
-  releaseReservation(transaction, { id: bookingId }, { reason, actorId }) {
-    return transaction.emitEvent('bookingCancelled', { bookingId, reason, actorId });
+  async releaseReservation(transaction, { id: bookingId, userId }, { reason, actorId }) {
+    // A cancellation by the player, or with a series, sends no message that would supersede these.
+    if (userId)
+      await discardHeldNotifications(transaction, `/bookings/${bookingId}`, { userIds: [userId] });
+    await transaction.emitEvent('bookingCancelled', { bookingId, reason, actorId });
   },
 
   async announceSubmission(transaction, order, { isRestored }) {

@@ -11,14 +11,9 @@ import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
 import { selectOrders } from '../orders/orderRows.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { type Reservation, toCalendarEntries } from './calendarEntries.ts';
+import type { ContactStateByOrderId } from './callList.ts';
 
 export type BlockArea = TimeSpan & Readonly<{ courtIds: readonly string[] }>;
-
-const CATEGORY_BY_KIND = {
-  booking: 'bookings',
-  lesson: 'lessons',
-  tournament: 'tournaments',
-} as const;
 
 export function assertBlockArea(club: Club, area: BlockArea): void {
   assertHasCourts(club, area.courtIds);
@@ -68,36 +63,11 @@ export async function listRevocableReservations(
     .map(({ holdExpiresAt, ...reservation }) => reservation);
 }
 
-/** Returns those of `userIds` who have a channel on which this server can send a message. */
-async function listReachableUsers(context: Context, userIds: readonly string[]) {
-  const { db, clock, pushNotifier, telegramNotifier } = context;
-  const users = await db
-    .selectFrom('users')
-    .select(['id', 'telegramId', 'mutedCategories'])
-    .select((eb) =>
-      eb
-        .exists(
-          eb
-            .selectFrom('pushTokens')
-            .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
-            .select('token')
-            .whereRef('sessions.userId', '=', 'users.id')
-            .where('expiresAt', '>', clock.getTime()),
-        )
-        .as('hasPushToken'),
-    )
-    .where(isAnyOf('id', userIds))
-    .execute();
-  return users.filter(
-    ({ hasPushToken, telegramId }) =>
-      (pushNotifier && hasPushToken) || (telegramNotifier && telegramId),
-  );
-}
-
 export async function toCancellations(
   context: Context,
   club: Club,
   reservations: readonly Reservation[],
+  contactStateByOrderId: ContactStateByOrderId,
 ): Promise<Cancellation[]> {
   const allEntries = await toCalendarEntries(
     context.db,
@@ -115,19 +85,13 @@ export async function toCancellations(
       ),
     )
     .execute();
-  const users = await listReachableUsers(
-    context,
-    orders.flatMap(({ userId }) => userId ?? []),
-  );
-  const userById = new Map(users.map((user) => [user.id, user]));
   const orderById = new Map(orders.map((order) => [order.id, order]));
   return entries.map((entry) => {
     const order = orderById.get(entry.id);
-    const user = order?.userId && userById.get(order.userId);
     return {
       entry,
       courtName: getCourt(club, entry.courtId).name,
-      needsCall: !user || user.mutedCategories.includes(CATEGORY_BY_KIND[entry.kind]),
+      ...(contactStateByOrderId.get(entry.id) ?? { needsCall: true, isSending: false }),
       returns: order ? previewCancellation(order, { ...order, isFree: true }).returns : [],
     };
   });

@@ -18,6 +18,7 @@ import {
   type BlockArea,
   listRevocableReservations,
 } from './blockCancellations.ts';
+import { attachCancellationMessages } from './callList.ts';
 import { getBlock } from './readBlocks.ts';
 import { cancelReservationOwner } from './staffCancellations.ts';
 import { lockClubCourts } from './staffLocks.ts';
@@ -82,6 +83,7 @@ async function insertBlock(
       .values({ ...reservation, blockId })
       .execute();
   }
+  await attachCancellationMessages(transaction, blockId, actorId);
   await reserveRemainingTime(transaction, clubId, blockId, area);
 }
 

@@ -10,6 +10,7 @@ import {
   listRevocableReservations,
   toCancellations,
 } from './blockCancellations.ts';
+import { getContactStates, predictContactStates } from './callList.ts';
 
 const RESERVATION_COLUMNS = ['kind', 'ownerId', 'courtId', 'startsAt', 'endsAt'] as const;
 
@@ -55,7 +56,12 @@ export async function getBlock(
     ),
     creator: { displayName: block.displayName },
     createdAt: formatTimestamp(block.createdAt, club.timeZone),
-    cancellations: await toCancellations(context, club, revoked),
+    cancellations: await toCancellations(
+      context,
+      club,
+      revoked,
+      await getContactStates(context, blockId),
+    ),
   };
 }
 
@@ -73,8 +79,12 @@ export async function previewBlock(
   };
   assertBlockArea(club, area);
   const revocable = await listRevocableReservations(db, area, clock.getTime());
+  const contactStates = await predictContactStates(
+    context,
+    revocable.map(({ ownerId }) => ownerId),
+  );
   return {
     ...formatTimeSpan(area, club.timeZone),
-    cancellations: await toCancellations(context, club, revocable),
+    cancellations: await toCancellations(context, club, revocable, contactStates),
   };
 }

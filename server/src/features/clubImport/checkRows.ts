@@ -6,9 +6,9 @@ import {
 } from '@padel/core/domain/clubImport/markOverlaps.ts';
 import type { ParsedRow } from '@padel/core/domain/clubImport/readBooking.ts';
 import { sql } from 'kysely';
+import { splitIntoChunks } from '../../chunks.ts';
 import type { Database } from '../../database/schema.ts';
 import { isOccupying } from '../reservations/readReservations.ts';
-import { splitIntoChunks } from './chunks.ts';
 
 type SlotState = {
   rowNumber: number;

@@ -5,6 +5,7 @@ import type { ParsedRow } from '@padel/core/domain/clubImport/readBooking.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
+import { splitIntoChunks } from '../../chunks.ts';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
@@ -13,7 +14,6 @@ import { getClub } from '../clubs/clubSnapshots.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { checkRows } from './checkRows.ts';
-import { splitIntoChunks } from './chunks.ts';
 import { insertImportedBookings } from './insertImportedBookings.ts';
 import { parseFile } from './parseFile.ts';
 

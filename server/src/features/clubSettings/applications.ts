@@ -4,6 +4,7 @@ import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { listAdminIds } from '../users/administrators.ts';
 import { getCity } from '../users/cities.ts';
@@ -37,12 +38,13 @@ export async function insertPendingClub(
 export async function notifyAdminsOfClub(
   transaction: Transaction,
   type: NotificationType,
-  club: { name: string },
+  club: Pick<Club, 'id' | 'name' | 'status'>,
   actorId: string,
 ): Promise<void> {
   await notifyUsers(transaction, await listAdminIds(transaction.db), {
     type,
-    params: { clubName: club.name },
+    club,
+    subject: club.id,
     path: '/admin?section=clubs',
     actorId,
   });
@@ -66,6 +68,7 @@ export function submitClubApplication(
       .insertInto('clubStaff')
       .values({ clubId, userId, role: 'manager', createdAt: now })
       .execute();
-    await notifyAdminsOfClub(transaction, 'clubs.applied', application, userId);
+    const club = { id: clubId, name: application.name, status: 'pending' } as const;
+    await notifyAdminsOfClub(transaction, 'clubs.applied', club, userId);
   });
 }

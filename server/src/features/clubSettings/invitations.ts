@@ -49,10 +49,11 @@ export async function inviteManager(
     .values({ clubId: club.id, phone, inviterId, expiresAt })
     .execute();
   const inviteeId = await findUserIdByPhone(db, phone);
-  if (!inviteeId || (await isClubStaff(db, club.id, inviteeId))) return;
-  await notifyUsers(transaction, [inviteeId], {
+  const isNotified = inviteeId && !(await isClubStaff(db, club.id, inviteeId));
+  await notifyUsers(transaction, [isNotified ? inviteeId : null], {
     type: 'clubs.invited',
-    params: { clubName: club.name },
+    club,
+    subject: club.id,
     path: '/club-invitations',
     actorId: inviterId,
   });
@@ -95,7 +96,7 @@ export function answerInvitation(
     transaction.publishUpdate(`club:${clubId}`);
     await notifyUsers(transaction, managerIds, {
       type: 'clubs.invitationAccepted',
-      params: { clubName: club.name },
+      club,
       path: `/clubs/${clubId}/console?section=team`,
       actorId: user.id,
     });

@@ -52,7 +52,7 @@ export async function deleteManager(
     .execute();
   await notifyUsers(transaction, [userId], {
     type: 'clubs.managerRemoved',
-    params: { clubName: club.name },
+    club,
     path: '/profile',
     actorId,
   });

@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
+import { countRemainingInvitations } from '../notifications/invitationLimit.ts';
 import { selectUserSummary } from '../users/readUsers.ts';
 
 export function listManagedClubs(db: Database, userId: string): Promise<OwnClubs['clubs']> {
@@ -23,6 +24,7 @@ export async function getOwnClubs({ db, clock }: Context, user: SessionUser): Pr
     .innerJoin('clubs', 'clubs.id', 'clubInvitations.clubId')
     .select(['clubId', 'name as clubName', selectUserSummary('inviterId').as('inviter')])
     .where('clubInvitations.phone', '=', user.phone)
+    .where('clubs.status', '=', 'active')
     .where('isDeclined', '=', false)
     .where('expiresAt', '>', clock.getTime())
     .orderBy('expiresAt')
@@ -56,6 +58,7 @@ export async function getClubTeam(
     .orderBy('phone')
     .execute();
   return {
+    remainingInvitationCount: await countRemainingInvitations(db, viewer.id, clock.getTime()),
     managers: managers.map((manager) => ({
       ...manager,
       phone: viewer.isAdmin ? manager.phone : null,

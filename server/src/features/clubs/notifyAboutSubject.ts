@@ -1,24 +1,27 @@
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Transaction } from '../../context.ts';
+import type { NotificationContent } from '../../database/tables/notifications.ts';
 import { notifyUsers, type NotificationRequest } from '../notifications/notifyUsers.ts';
 import { getClub } from './clubSnapshots.ts';
 
 /** The translation of `type` can use `clubName`, `startsAt` and the given `params`. */
 export type SubjectMessage = Pick<NotificationRequest, 'type'> &
-  Partial<Pick<NotificationRequest, 'actorId' | 'params'>>;
+  Partial<Pick<NotificationRequest, 'actorId' | 'subject'> & Pick<NotificationContent, 'params'>>;
 
 /** Notifies `userIds` about an order, a match or a tournament, whose screen is at `path`. */
 export async function notifyAboutSubject(
   transaction: Transaction,
   userIds: readonly (string | null)[],
   { clubId, startsAt, path }: { clubId: string; startsAt: Date; path: string },
-  { type, actorId = null, params }: SubjectMessage,
+  { type, actorId = null, params, subject }: SubjectMessage,
 ): Promise<void> {
-  const { name: clubName, timeZone } = await getClub(transaction.db, clubId);
+  const club = await getClub(transaction.db, clubId);
   await notifyUsers(transaction, userIds, {
     type,
     actorId,
     path,
-    params: { clubName, startsAt: formatTimestamp(startsAt, timeZone), ...params },
+    subject,
+    club,
+    params: { startsAt: formatTimestamp(startsAt, club.timeZone), ...params },
   });
 }

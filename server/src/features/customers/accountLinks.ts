@@ -1,13 +1,14 @@
 import type { LinkRequest } from '@padel/core/contract/customers.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { LIMITS } from '@padel/core/limits.ts';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { notifyAboutSubject } from '../clubs/notifyAboutSubject.ts';
 import { listStaffIds } from '../clubs/staff.ts';
+import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { findUserIdByPhone } from '../users/readUsers.ts';
 
@@ -24,6 +25,7 @@ export async function listLinkRequests(
     .select(['customerId', 'clubs.name as clubName', 'timeZone', 'startsAt'])
     .where('customers.phone', '=', phone)
     .where('userId', 'is', null)
+    .where('clubs.status', '=', 'active')
     .where('bookerId', 'is', null)
     .where('orders.status', '=', 'confirmed')
     .where('endsAt', '>', clock.getTime())
@@ -36,20 +38,27 @@ export async function listLinkRequests(
     .map((row) => ({ ...row, startsAt: formatTimestamp(row.startsAt, row.timeZone) }));
 }
 
-/** Asks the account with the number of an unlinked record, if there is one, whether `order` is theirs. */
+/** `ownerId` is the club or the coach that keeps the record. */
+const buildRequestSubject = (ownerId: string) => `linkRequest:${ownerId}`;
+
+/**
+ * Asks the account with the number of an unlinked record whether `order` is theirs. A number with no
+ * account also counts as an invitation, so that the count does not reveal which numbers have one.
+ */
 export async function sendLinkRequest(
   transaction: Transaction,
   phone: string,
-  order: Pick<OrderRow, 'clubId' | 'startsAt'>,
+  order: Pick<OrderRow, 'clubId' | 'coachId' | 'startsAt'>,
+  actorId: string,
 ): Promise<void> {
-  const userId = await findUserIdByPhone(transaction.db, phone);
-  if (userId)
-    await notifyAboutSubject(
-      transaction,
-      [userId],
-      { ...order, path: '/bookings' },
-      { type: 'bookings.linkRequested' },
-    );
+  const userId = (await findUserIdByPhone(transaction.db, phone)) ?? null;
+  const subject = buildRequestSubject(order.coachId ?? order.clubId);
+  await notifyAboutSubject(
+    transaction,
+    [userId],
+    { ...order, path: '/bookings' },
+    { type: 'bookings.linkRequested', actorId, subject },
+  );
 }
 
 export function answerLinkRequest(
@@ -67,11 +76,15 @@ export function answerLinkRequest(
       .where('id', '=', customerId)
       .where('phone', '=', user.phone)
       .where('userId', 'is', null)
-      .returning(['clubId', 'coachId'])
+      .where(sql<SqlBool>`not exists (select from clubs where id = club_id and status <> 'active')`)
+      .returning(['clubId', 'coachId', 'ownerId'])
       .executeTakeFirst();
     // A repeated answer and another person's record get the same response.
     if (!customer) return;
-    const { clubId, coachId } = customer;
+    const { clubId, coachId, ownerId } = customer;
+    await discardHeldNotifications(transaction, buildRequestSubject(ownerId), {
+      userIds: [user.id],
+    });
     transaction.publishUpdate(`user:${user.id}`);
     transaction.publishUpdate(clubId ? `club:${clubId}` : `user:${coachId}`);
     if (!isMine) await announceWrongNumber(transaction, { id: customerId, clubId, coachId });

@@ -1,53 +1,107 @@
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
-import type { Context } from '../../context.ts';
+import { splitIntoChunks } from '../../chunks.ts';
+import type { Context, Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
-import { deletePushToken } from './pushTokens.ts';
+import { runTransaction } from '../../database/transaction.ts';
+import type { PushNotifier, PushReceipt } from '../../ports.ts';
+import { processRows } from '../../processRows.ts';
+import { fallBackToBot } from './botMessages.ts';
+import { listDeliveries } from './deliveryStatus.ts';
+import { deletePushTokens } from './pushTokens.ts';
 
 /** The provider has a receipt after this delay, and keeps it for a day. */
 const RECEIPT_DELAY_MINUTES = 15;
 const RECEIPT_BATCH_SIZE = 1000;
 
-/** Stores nothing if `token` was removed while its message was being sent. */
-export async function insertPushReceipt(
-  { db, clock }: Context,
-  token: string,
-  receiptId: string,
+/** A token or a notification that was deleted while its message was being sent is stored as null. */
+export async function insertPushReceipts(
+  { db, now }: Transaction,
+  receipts: readonly { receiptId?: string; token: string; notificationId: number }[],
 ): Promise<void> {
   await db
     .insertInto('pushReceipts')
-    .columns(['id', 'token', 'createdAt'])
+    .columns(['id', 'token', 'notificationId', 'createdAt'])
     .expression(
-      sql`select ${receiptId}, token, ${clock.getTime()}
-          from push_tokens where token = ${token} for key share`,
+      sql`select "receiptId",
+            (select token from push_tokens where token = receipt.token for key share),
+            (select id from notifications where id = "notificationId" for key share), ${now}
+          from json_to_recordset(${JSON.stringify(receipts)})
+            as receipt("receiptId" text, token text, "notificationId" bigint)
+          where "receiptId" is not null`,
     )
     .execute();
 }
 
-/** Removes the tokens of devices that no longer have the app, and logs other delivery failures. */
+/** Deletes the receipts, and detaches those of the other devices, whose failure no longer matters. */
+async function settleDeliveredReceipts({ db }: Transaction, receiptIds: readonly string[]) {
+  const rows = await db
+    .deleteFrom('pushReceipts')
+    .where(isAnyOf('id', receiptIds))
+    .returning('notificationId')
+    .execute();
+  const notificationIds = rows.flatMap(({ notificationId }) => notificationId ?? []);
+  await db
+    .updateTable('pushReceipts')
+    .set({ notificationId: null })
+    .where(isAnyOf('notificationId', notificationIds))
+    .execute();
+}
+
+/** The failure of a notification's last receipt sends it by the bot. */
+function settleFailedReceipt(context: Context, { id, status, errorCode }: PushReceipt) {
+  if (status === 'failed')
+    context.logger.warn({ receiptId: id, errorCode }, 'push delivery failed');
+  return runTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    const row = await db
+      .deleteFrom('pushReceipts')
+      .where('id', '=', id)
+      .returning(['token', 'notificationId'])
+      .executeTakeFirst();
+    if (status === 'unreachable' && row?.token) await deletePushTokens(transaction, [row.token]);
+    if (!row?.notificationId) return;
+    const otherReceipt = await db
+      .selectFrom('pushReceipts')
+      .select('id')
+      .where('notificationId', '=', row.notificationId)
+      .executeTakeFirst();
+    if (otherReceipt) return;
+    const deliveries = await listDeliveries(db, [row.notificationId], 'push_accepted');
+    await fallBackToBot(context, transaction, deliveries, 'failed');
+  });
+}
+
+async function checkBatch(context: Context, pushNotifier: PushNotifier, receiptIds: string[]) {
+  const receipts = await pushNotifier.listReceipts(receiptIds);
+  const deliveredIds = receipts.flatMap(({ id, status }) => (status === 'delivered' ? id : []));
+  await runTransaction(context, (transaction) =>
+    settleDeliveredReceipts(transaction, deliveredIds),
+  );
+  const failedReceipts = receipts.filter(({ status }) => status !== 'delivered');
+  await processRows(context, failedReceipts, (receipt) => settleFailedReceipt(context, receipt));
+}
+
+/** Corrects the notifications that no device received, and removes the tokens of uninstalled apps. */
 export async function checkPushReceipts(context: Context, now: Date): Promise<void> {
-  const { db, logger, pushNotifier } = context;
+  const { db, pushNotifier } = context;
   await db
     .deleteFrom('pushReceipts')
     .where('createdAt', '<', addMinutes(now, -MINUTES_PER_DAY))
     .execute();
+  if (!pushNotifier) return;
   const dueRows = await db
     .selectFrom('pushReceipts')
-    .select(['id', 'token'])
+    .select('id')
     .where('createdAt', '<=', addMinutes(now, -RECEIPT_DELAY_MINUTES))
-    // Newest first, so that receipts that never arrive cannot fill every batch.
-    .orderBy('createdAt', 'desc')
-    .limit(RECEIPT_BATCH_SIZE)
     .execute();
-  if (!pushNotifier || dueRows.length === 0) return;
-
-  const tokenById = new Map(dueRows.map(({ id, token }) => [id, token]));
-  const receipts = await pushNotifier.listReceipts([...tokenById.keys()]);
-  for (const { id, status, errorCode } of receipts) {
-    const token = tokenById.get(id);
-    if (status === 'unreachable' && token) await deletePushToken(context, token);
-    if (status === 'failed') logger.warn({ receiptId: id, errorCode }, 'push delivery failed');
-  }
-  const receiptIds = receipts.map(({ id }) => id);
-  await db.deleteFrom('pushReceipts').where(isAnyOf('id', receiptIds)).execute();
+  const batches = splitIntoChunks(
+    dueRows.map(({ id }) => id),
+    RECEIPT_BATCH_SIZE,
+  );
+  await processRows(
+    context,
+    batches.map((receiptIds, index) => ({ id: index, receiptIds })),
+    ({ receiptIds }) => checkBatch(context, pushNotifier, receiptIds),
+  );
 }

@@ -1,6 +1,10 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
-import type { Context } from '../../context.ts';
+import { sql } from 'kysely';
+import type { Context, Transaction } from '../../context.ts';
+import { isAnyOf } from '../../database/expressions.ts';
 import { runTransaction } from '../../database/transaction.ts';
+
+const MAX_DEVICES_PER_USER = 10;
 
 /** A token belongs to one session, so a device stops receiving messages at sign-out. */
 export function registerPushToken(
@@ -18,17 +22,26 @@ export function registerPushToken(
   });
 }
 
-export async function listPushTokens({ db, clock }: Context, userId: string): Promise<string[]> {
+/** Has the newest devices of each user who has any, and is empty without a push service. */
+export async function getPushTokensByUserId(
+  { db, clock, pushNotifier }: Context,
+  userIds: readonly string[],
+): Promise<Map<string, string[]>> {
+  if (!pushNotifier) return new Map();
   const rows = await db
     .selectFrom('pushTokens')
     .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
-    .select('token')
-    .where('userId', '=', userId)
+    .select(['userId', sql<string[]>`array_agg(token order by created_at desc)`.as('tokens')])
+    .where(isAnyOf('userId', userIds))
     .where('expiresAt', '>', clock.getTime())
+    .groupBy('userId')
     .execute();
-  return rows.map(({ token }) => token);
+  return new Map(rows.map(({ userId, tokens }) => [userId, tokens.slice(0, MAX_DEVICES_PER_USER)]));
 }
 
-export async function deletePushToken({ db }: Context, token: string): Promise<void> {
-  await db.deleteFrom('pushTokens').where('token', '=', token).execute();
+export async function deletePushTokens(
+  { db }: Transaction,
+  tokens: readonly string[],
+): Promise<void> {
+  await db.deleteFrom('pushTokens').where(isAnyOf('token', tokens)).execute();
 }

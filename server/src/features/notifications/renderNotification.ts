@@ -1,5 +1,6 @@
 import type { Language } from '@padel/core/enums.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
+import type { NotificationMessage } from '../../ports.ts';
 import { getTranslator } from '../../translator.ts';
 
 type StoredNotification = {
@@ -19,4 +20,11 @@ export function renderNotification(
     title: t(`messages.${type}.title`, { replace }),
     body: t(`messages.${type}.body`, { replace }),
   };
+}
+
+export function renderMessage(
+  notification: StoredNotification & Pick<NotificationMessage, 'path' | 'language'>,
+): NotificationMessage {
+  const { path, language } = notification;
+  return { ...renderNotification(notification, language), path, language };
 }

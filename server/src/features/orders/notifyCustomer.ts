@@ -19,8 +19,8 @@ export async function announceEnteredOrder(
   transaction: Transaction,
   order: OrderRow,
   customerPhone: string | null,
-  message: SubjectMessage,
+  message: SubjectMessage & { actorId: string },
 ): Promise<void> {
   if (order.userId) await notifyCustomer(transaction, order, message);
-  else if (customerPhone) await sendLinkRequest(transaction, customerPhone, order);
+  else if (customerPhone) await sendLinkRequest(transaction, customerPhone, order, message.actorId);
 }

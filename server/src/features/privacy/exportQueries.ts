@@ -7,6 +7,9 @@ import { hasParticipant } from '../matches/listMatches.ts';
 import { belongsToUser, isPayableTo } from '../orders/orderRows.ts';
 import type { Account } from './ownRows.ts';
 
+/** Any club can invite or ban a number, also one whose name no administrator has approved. */
+const LISTED_CLUB_NAME = sql`case when clubs.status = 'active' then clubs.name end`.as('clubName');
+
 export function selectAccountData(db: Database, { id, phone }: Account) {
   return {
     sessions: db
@@ -41,12 +44,12 @@ export function selectAccountData(db: Database, { id, phone }: Account) {
     clubInvitations: db
       .selectFrom('clubInvitations')
       .innerJoin('clubs', 'clubs.id', 'clubId')
-      .select(['name as clubName', 'isDeclined', 'expiresAt'])
+      .select([LISTED_CLUB_NAME, 'isDeclined', 'expiresAt'])
       .where('clubInvitations.phone', '=', phone),
     clubBans: db
       .selectFrom('clubBans')
       .innerJoin('clubs', 'clubs.id', 'clubId')
-      .select(['name as clubName', 'clubBans.createdAt'])
+      .select([LISTED_CLUB_NAME, 'clubBans.createdAt'])
       .where(matchesBannedPhone(sql.val(phone))),
   };
 }

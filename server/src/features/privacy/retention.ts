@@ -14,6 +14,7 @@ type RetentionRule = {
 /** Each `column` has an index. docs/privacy.md and the app's privacy policy state these periods. */
 const RETENTION_RULES: readonly RetentionRule[] = [
   { table: 'phoneCodes', column: 'createdAt', retentionDays: 1 },
+  { table: 'sentInvitations', column: 'createdAt', retentionDays: 1 },
   { table: 'sessions', column: 'expiresAt', retentionDays: 0 },
   { table: 'idempotencyRecords', column: 'createdAt', retentionDays: 7 },
   { table: 'notifications', column: 'createdAt', retentionDays: 90 },

@@ -24,7 +24,7 @@ function buildDeletion(db: Database) {
     .deleteFrom('reservations')
     .using('courts')
     .whereRef('courts.id', '=', 'reservations.courtId')
-    .returning(['clubId', 'startsAt', 'endsAt']);
+    .returning(['clubId', 'courtId', 'startsAt', 'endsAt']);
 }
 
 /** Holds outside the span are left alone: their owners delete them without the court's lock. */
@@ -51,12 +51,10 @@ const insertWithoutOverlap = prepareQuery((db, bind: Bind<{ rowsJson: string }>)
 
 async function emitReleases(
   transaction: Transaction,
-  releases: readonly (TimeSpan & { clubId: string })[],
+  releases: readonly (TimeSpan & { clubId: string; courtId: string })[],
   actorId: string | null,
 ): Promise<void> {
-  // A block or a tournament releases the same span on several courts.
-  const distinctReleases = new Map(releases.map((release) => [JSON.stringify(release), release]));
-  for (const released of distinctReleases.values()) {
+  for (const released of releases) {
     transaction.publishUpdate(`club:${released.clubId}`);
     await transaction.emitEvent('courtTimeReleased', { ...released, actorId });
   }

@@ -46,12 +46,12 @@ export async function listClubsWithReservedTime(
 
 export type ClubWithReservedTime = Awaited<ReturnType<typeof listClubsWithReservedTime>>[number];
 
-/** Returns the earliest free slot of `search` that overlaps `overlapped`, on its cheapest court. */
+/** Returns the earliest free slot of `search` that overlaps any of `overlapped`, on its cheapest court. */
 export function findMatchingSlot(
   { club, getReserved }: ClubWithReservedTime,
   { sport, isIndoorOnly, date, fromMinute, toMinute, durationMinutes }: SlotSearch,
   now: Date,
-  overlapped: Interval = { start: -Infinity, end: Infinity },
+  overlapped: readonly Interval[] = [{ start: -Infinity, end: Infinity }],
 ) {
   if (date > getBookableDates(club, now).lastDate) return undefined;
   const { courts, formatMinute } = getClubDay(club, date);
@@ -66,7 +66,11 @@ export function findMatchingSlot(
       const free = clipIntervals(listFreeIntervals(day, reserved, toEpochMinute(now)), window);
       return listSlots(day, free, durationMinutes).map((candidate) => ({ ...candidate, court }));
     })
-    .filter(({ start }) => doIntervalsOverlap({ start, end: start + durationMinutes }, overlapped))
+    .filter(({ start }) =>
+      overlapped.some((interval) =>
+        doIntervalsOverlap({ start, end: start + durationMinutes }, interval),
+      ),
+    )
     .sort((first, second) => first.start - second.start || first.priceTetri - second.priceTetri);
   return (
     slot && {

@@ -1,5 +1,6 @@
 import type { Feature } from '../../feature.ts';
-import { enqueueAlertMatching, matchSlotAlertsJob } from './matchSlotAlerts.ts';
+import { enqueueAlertMatching } from './enqueueAlertMatching.ts';
+import { matchSlotAlertsJob } from './matchSlotAlerts.ts';
 import { slotAlertRoutes } from './routes.ts';
 import { deleteExpiredAlerts } from './slotAlertStore.ts';
 

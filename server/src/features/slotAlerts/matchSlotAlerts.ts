@@ -1,12 +1,21 @@
 import { toEpochInterval } from '@padel/core/domain/dates.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
 import { sql, type SqlBool } from 'kysely';
+import { splitIntoChunks } from '../../chunks.ts';
 import type { Context, Job, Transaction } from '../../context.ts';
+import { isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
-import type { DomainEvents } from '../../events.ts';
+import { processRows } from '../../processRows.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
 import { isUserBanned } from '../customers/bans.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
-import { findMatchingSlot, listClubsWithReservedTime, SEARCH_COLUMNS } from './findMatchingSlot.ts';
+import {
+  type ClubWithReservedTime,
+  findMatchingSlot,
+  listClubsWithReservedTime,
+  SEARCH_COLUMNS,
+} from './findMatchingSlot.ts';
 
 /** The instants are ISO 8601 strings, because a job's payload is stored as JSON. */
 type Release = {
@@ -15,10 +24,12 @@ type Release = {
   endsAt: string;
   releasedAt: string;
   actorId: string | null;
+  /** The free parts of the span, in epoch minutes. Absent in a job of the first release. */
+  freedIntervals?: Interval[];
 };
 
 /** Selects the alerts whose window overlaps the released time, in the club's time zone. */
-function selectCandidates(db: Database, { clubId, startsAt, endsAt, releasedAt }: Release) {
+export function selectCandidates(db: Database, { clubId, startsAt, endsAt, releasedAt }: Release) {
   return db
     .selectFrom('slotAlerts')
     .innerJoin('clubs', 'clubs.cityId', 'slotAlerts.cityId')
@@ -43,63 +54,63 @@ function listEligibleAlerts(db: Database, release: Release) {
     .execute();
 }
 
-async function sendAlert(
+async function sendAlerts(
   transaction: Transaction,
-  alertId: string,
-  slot: NonNullable<ReturnType<typeof findMatchingSlot>>,
+  alertIds: readonly string[],
+  club: Club,
+  { clubName, ...slot }: NonNullable<ReturnType<typeof findMatchingSlot>>,
 ): Promise<void> {
-  // Of several concurrent jobs, only the one that deletes the row notifies.
-  const alert = await transaction.db
+  // Of several concurrent jobs, only the one that deletes a row notifies.
+  const alerts = await transaction.db
     .deleteFrom('slotAlerts')
-    .where('id', '=', alertId)
+    .where(isAnyOf('id', alertIds))
     .returning('userId')
-    .executeTakeFirst();
-  if (!alert) return;
-  await notifyUsers(transaction, [alert.userId], {
+    .execute();
+  const userIds = alerts.map(({ userId }) => userId);
+  await notifyUsers(transaction, userIds, {
     type: 'slotAlerts.courtFreed',
+    club,
     params: slot,
     path: `/book/${slot.courtId}?startsAt=${encodeURIComponent(slot.startsAt)}&duration=${slot.durationMinutes}`,
     actorId: null,
   });
 }
 
-/** Reads availability again: the releasing transaction, or a later one, may have reserved the time. */
+/** Returns batches of alerts with the same search. A batch has the fields of its first alert. */
+function groupBySearch(alerts: Awaited<ReturnType<typeof listEligibleAlerts>>) {
+  const groups = Map.groupBy(alerts, (alert) =>
+    SEARCH_COLUMNS.map((column) => alert[column]).join(),
+  );
+  return [...groups.values()]
+    .flatMap((group) => splitIntoChunks(group))
+    .flatMap((batch) => (batch[0] ? { ...batch[0], alertIds: batch.map(({ id }) => id) } : []));
+}
+
+/** Reads availability again, because a later transaction may have reserved the time. */
 async function matchSlotAlerts(context: Context, release: Release): Promise<void> {
   const { db, clock } = context;
   const now = clock.getTime();
-  const released = toEpochInterval({
-    startsAt: new Date(release.startsAt),
-    endsAt: new Date(release.endsAt),
+  const span = { startsAt: new Date(release.startsAt), endsAt: new Date(release.endsAt) };
+  const { freedIntervals = [toEpochInterval(span)] } = release;
+  const batches = groupBySearch(await listEligibleAlerts(db, release));
+  const clubsByDate = new Map<string, ClubWithReservedTime[]>();
+  for (const date of new Set(batches.map((batch) => batch.date)))
+    clubsByDate.set(date, await listClubsWithReservedTime(db, release.clubId, date, now));
+
+  await processRows(context, batches, async (batch) => {
+    const clubDay = clubsByDate.get(batch.date)?.[0];
+    const slot = clubDay && findMatchingSlot(clubDay, batch, now, freedIntervals);
+    if (!slot) return;
+    await runTransaction(context, (transaction) =>
+      sendAlerts(transaction, batch.alertIds, clubDay.club, slot),
+    );
   });
-  const alertsByDate = Map.groupBy(await listEligibleAlerts(db, release), (alert) => alert.date);
-  for (const [date, alerts] of alertsByDate) {
-    const [club] = await listClubsWithReservedTime(db, release.clubId, date, now);
-    for (const alert of alerts) {
-      const slot = club && findMatchingSlot(club, alert, now, released);
-      if (slot)
-        await runTransaction(context, (transaction) => sendAlert(transaction, alert.id, slot));
-    }
-  }
 }
 
 export const matchSlotAlertsJob: Job<Release> = {
   name: 'matchSlotAlerts',
   retryLimit: 2,
+  // Leaves half of the jobs' connections to the delivery of messages.
+  concurrency: 2,
   handler: matchSlotAlerts,
 };
-
-export async function enqueueAlertMatching(
-  { db, now, enqueueJob }: Transaction,
-  { clubId, startsAt, endsAt, actorId }: DomainEvents['courtTimeReleased'],
-): Promise<void> {
-  if (endsAt <= now) return;
-  const release = {
-    clubId,
-    startsAt: startsAt.toISOString(),
-    endsAt: endsAt.toISOString(),
-    releasedAt: now.toISOString(),
-    actorId,
-  };
-  if (await selectCandidates(db, release).limit(1).executeTakeFirst())
-    await enqueueJob(matchSlotAlertsJob, release);
-}

@@ -1,6 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
-import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { processRows } from '../../processRows.ts';
 import { isInReminderWindow } from '../notifications/reminderWindow.ts';

@@ -44,6 +44,8 @@ function upgradeObject({ customerId, ...object }) {
     const { index, amountTetri } = IMPORTED_PAYMENT_BY_ID[object.id];
     object.history.splice(index, 0, { action: 'paid', params: { amountTetri } });
   }
+  if (object.type === 'bookings.changedByClub' && object.body)
+    object.body = object.body.replace('Now: ', 'Now: Court 1, ');
   if (object.items) object.items = object.items.filter(({ id }) => !endedCheckoutIds.includes(id));
   for (const entry of object.summary ? object.entries : []) {
     if (entry.isNoShow) object.summary.dueTetri += entry.dueTetri;

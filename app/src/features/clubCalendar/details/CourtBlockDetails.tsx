@@ -57,8 +57,15 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
               hasPhoneLinks
             />
             <CancellationList
+              title={t('calendar.block.sending')}
+              cancellations={cancellations.filter(({ isSending }) => isSending)}
+              hasPhoneLinks
+            />
+            <CancellationList
               title={t('calendar.block.notified')}
-              cancellations={cancellations.filter(({ needsCall }) => !needsCall)}
+              cancellations={cancellations.filter(
+                ({ needsCall, isSending }) => !needsCall && !isSending,
+              )}
             />
             {courts.length > 0 && (
               <Button

@@ -1,4 +1,5 @@
 import type { ClubSettings, ClubTeam } from '@padel/core/contract/clubSettings.ts';
+import { MAX_DAILY_INVITATIONS } from '@padel/core/domain/notificationPolicies.ts';
 import { formatPhone } from '@padel/core/i18n/format.ts';
 import Mail from 'lucide-react-native/icons/mail';
 import X from 'lucide-react-native/icons/x';
@@ -87,12 +88,18 @@ export function TeamSection(props: SectionProps) {
   const { t } = useTranslation();
   const query = useClubTeam(props.clubId);
   const [isInviting, setIsInviting] = useState(false);
+  function findInvitationRefusal({ status }: ClubSettings): string | undefined {
+    if (status !== 'active') return t('errors.club_not_listed');
+    if (query.data?.remainingInvitationCount !== 0) return undefined;
+    return t('errors.daily_invitation_limit_reached', { limit: MAX_DAILY_INVITATIONS });
+  }
   return (
     <ClubSettingsScreen
       {...props}
       title={t('clubSettings.team.title')}
-      renderFooter={() => (
+      renderFooter={(club) => (
         <PrimaryAction
+          disabledReason={findInvitationRefusal(club)}
           label={t('clubSettings.team.inviteColleague')}
           onPress={() => setIsInviting(true)}
         />

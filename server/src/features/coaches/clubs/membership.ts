@@ -36,7 +36,8 @@ export function requestMembership(
       await (isExternal ? listAdminIds(db) : listManagerIds(db, clubId)),
       {
         type: 'clubs.coachRequested',
-        params: { clubName: club.name },
+        club,
+        subject: clubId,
         path: `${isExternal ? '/admin' : `/clubs/${clubId}/console`}?section=coaches`,
         actorId: coachId,
       },
@@ -54,7 +55,7 @@ async function reportDecision(
   const { db } = transaction;
   await notifyUsers(transaction, [coachId], {
     type: `account.${action}`,
-    params: { clubName: (await getClub(db, clubId)).name },
+    club: await getClub(db, clubId),
     path: '/coach?section=availability',
     actorId,
   });

@@ -1,0 +1,126 @@
+import type { NotificationType } from '../i18n/catalog.ts';
+
+export const COALESCING_WINDOW_MINUTES = 10;
+export const MAX_DAILY_INVITATIONS = 100;
+
+/** Each priority has its own queues, so none waits for another. */
+export type NotificationPriority = 'high' | 'normal' | 'low';
+
+type NotificationPolicy = Readonly<{
+  /** About the recipient's own booking, seat, entry or money, so blocking the actor does not stop it. */
+  isEssential: boolean;
+  priority: NotificationPriority;
+  /** A join, leave, edit or invitation, which its actor can repeat at will. */
+  isCoalesced?: true;
+  /** The types about the same subject that this one makes untrue. Held ones are discarded. */
+  supersedes?: readonly NotificationType[] | 'all';
+  /**
+   * Set for an invitation, which needs a listed club and counts towards its actor's daily limit.
+   * When either fails, the whole action is refused, or only the notification is dropped.
+   */
+  invitationLimit?: 'refuse' | 'drop';
+}>;
+
+const NOTICE = { isEssential: false, priority: 'normal' } as const;
+const REPEATABLE_NOTICE = { ...NOTICE, isCoalesced: true } as const;
+const REMINDER = { isEssential: true, priority: 'normal' } as const;
+const ESSENTIAL = { isEssential: true, priority: 'high' } as const;
+const EDIT = { ...ESSENTIAL, isCoalesced: true } as const;
+const FINAL_STATE = { ...ESSENTIAL, supersedes: 'all' } as const;
+const BOOKING_EDIT = {
+  ...EDIT,
+  supersedes: ['bookings.movedByClub', 'bookings.changedByClub'],
+} as const;
+const MATCH_EDIT = { ...EDIT, supersedes: ['matches.moved', 'matches.courtBooked'] } as const;
+
+export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, NotificationPolicy>> = {
+  'account.adminGranted': NOTICE,
+  'account.bioRemoved': NOTICE,
+  'account.coachAcceptedAtClub': NOTICE,
+  'account.coachApplied': REPEATABLE_NOTICE,
+  'account.coachCertified': NOTICE,
+  'account.coachRejected': NOTICE,
+  'account.coachRemovedFromClub': ESSENTIAL,
+  'account.coachRevoked': ESSENTIAL,
+  'account.incidentOpened': NOTICE,
+  'account.incidentResolved': NOTICE,
+  'account.levelVerified': NOTICE,
+  'account.nameRemoved': NOTICE,
+  'account.photoRemoved': NOTICE,
+  'account.playerReported': NOTICE,
+  'account.reportClosed': NOTICE,
+  'account.verificationUndone': NOTICE,
+
+  'bookings.bookedByClub': ESSENTIAL,
+  'bookings.cancelledByClub': FINAL_STATE,
+  'bookings.cancelledOnRequest': FINAL_STATE,
+  'bookings.cancelledOnRequestWithFee': FINAL_STATE,
+  'bookings.cancelledWithRefund': FINAL_STATE,
+  'bookings.changedByClub': BOOKING_EDIT,
+  'bookings.feeWaived': ESSENTIAL,
+  'bookings.latePaymentConfirmed': ESSENTIAL,
+  'bookings.latePaymentRefunded': ESSENTIAL,
+  'bookings.linkRequested': { ...REPEATABLE_NOTICE, invitationLimit: 'drop' },
+  'bookings.markedNoShow': EDIT,
+  'bookings.movedByClub': BOOKING_EDIT,
+  'bookings.overpaymentRefunded': ESSENTIAL,
+  'bookings.paymentNotDue': ESSENTIAL,
+  'bookings.seriesBookedByClub': ESSENTIAL,
+  'bookings.seriesCancelledByClub': FINAL_STATE,
+  'bookings.seriesCancelledOnRequest': FINAL_STATE,
+
+  'clubs.applied': NOTICE,
+  'clubs.approved': NOTICE,
+  'clubs.coachRequested': REPEATABLE_NOTICE,
+  'clubs.hidden': NOTICE,
+  'clubs.invitationAccepted': REPEATABLE_NOTICE,
+  'clubs.invited': { ...REPEATABLE_NOTICE, invitationLimit: 'refuse' },
+  'clubs.lastManagerRemoved': NOTICE,
+  'clubs.managerAssigned': NOTICE,
+  'clubs.managerRemoved': NOTICE,
+  'clubs.readyForApproval': REPEATABLE_NOTICE,
+  'clubs.wrongNumber': NOTICE,
+
+  'lessons.booked': ESSENTIAL,
+  'lessons.cancelled': FINAL_STATE,
+  'lessons.cancelledByStudent': FINAL_STATE,
+  'lessons.cancelledWithRefund': FINAL_STATE,
+  'lessons.confirmed': ESSENTIAL,
+  'lessons.latePaymentReceived': ESSENTIAL,
+  'lessons.markedNoShow': EDIT,
+  'lessons.notAccepted': FINAL_STATE,
+  'lessons.notAcceptedWithRefund': FINAL_STATE,
+  'lessons.requested': ESSENTIAL,
+
+  'matches.cancelled': FINAL_STATE,
+  'matches.courtBooked': MATCH_EDIT,
+  'matches.disputeOpened': NOTICE,
+  'matches.full': { ...REPEATABLE_NOTICE, supersedes: ['matches.seatFreed'] },
+  'matches.guestSeated': REPEATABLE_NOTICE,
+  'matches.moved': MATCH_EDIT,
+  'matches.movedWithConflict': FINAL_STATE,
+  'matches.notFilled': FINAL_STATE,
+  'matches.removed': FINAL_STATE,
+  'matches.resultConfirmed': FINAL_STATE,
+  'matches.resultDisputed': FINAL_STATE,
+  'matches.resultVoided': FINAL_STATE,
+  'matches.scoreToConfirm': EDIT,
+  'matches.seatFreed': { ...REPEATABLE_NOTICE, supersedes: ['matches.full'] },
+  'matches.seatTaken': REPEATABLE_NOTICE,
+
+  'reminders.booking': REMINDER,
+  'reminders.lesson': REMINDER,
+  'reminders.match': REMINDER,
+  'reminders.tournament': REMINDER,
+
+  'slotAlerts.courtFreed': { isEssential: false, priority: 'low' },
+
+  'tournaments.bye': ESSENTIAL,
+  'tournaments.cancelled': FINAL_STATE,
+  'tournaments.cancelledByClub': FINAL_STATE,
+  'tournaments.moved': EDIT,
+  'tournaments.notEligible': FINAL_STATE,
+  'tournaments.promoted': ESSENTIAL,
+  'tournaments.removed': FINAL_STATE,
+  'tournaments.roundStarted': ESSENTIAL,
+};
