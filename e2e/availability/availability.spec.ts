@@ -6,6 +6,7 @@ import {
   expectText,
   getButton,
   getText,
+  openFilters,
   openTab,
   waitForStoredHomeScreen,
 } from '../support/actions.ts';
@@ -63,11 +64,11 @@ test('searches by date, window and duration, sorts the clubs, and keeps the sear
   expect(await listLabels(page.getByRole('group'))).toEqual(['Near', 'Cheap']);
 
   await chooseOption(page, 'Friday, 5 March');
-  await clickButton(page, 'Any time');
+  await openFilters(page);
   await clickButton(page, 'Evening');
-  await clickButton(page, '60 min');
+  await openFilters(page);
   await chooseOption(page, '90 min');
-  await clickButton(page, 'Nearest');
+  await openFilters(page);
   await chooseOption(page, 'Cheapest');
   await expect(page).toHaveURL(/sort=price/);
   await page.reload();
@@ -124,6 +125,40 @@ test('selects a club by its map pin, and lists addresses when the map fails', as
   await page.route(server.context.config.mapStyleUrl, (route) => route.abort());
   await page.reload();
   await expectText(page, '2 Shore Path');
+});
+
+test('draws nothing larger than the screen in the grid of a large club', async ({
+  scenario,
+  openApp,
+}) => {
+  const club = await scenario.createClub({ courtCount: 12 });
+  const page = await openApp(`/clubs/${club.id}`);
+  await expect(getButton(page, /^Court 12, 18:00/)).toBeVisible();
+  const edgeLengths = await page
+    .locator('svg')
+    .evaluateAll((drawings) =>
+      drawings.flatMap(({ clientWidth, clientHeight }) => [clientWidth, clientHeight]),
+    );
+  expect(Math.max(...edgeLengths)).toBeLessThanOrEqual(page.viewportSize().width);
+});
+
+test('shares the sport between the header and the tabs of a club with both sports', async ({
+  scenario,
+  openApp,
+}) => {
+  await scenario.createClub({ courts: [{ sport: 'tennis' }, { sport: 'padel' }] });
+  const page = await openApp('/');
+  const listEveningSlots = () => listLabels(getButton(page, /^Court \d, 18:00/));
+  await clickButton(page, 'Sport and city · Padel · Tbilisi');
+  await chooseOption(page, 'Tennis');
+  await clickButton(page, /^Blue Ridge Padel/);
+  await expect.poll(listEveningSlots).toEqual(['Court 1, 18:00, 70 ₾']);
+  await openTab(page, 'Info and map');
+  await expectText(page, 'Opening hours');
+  await openTab(page, 'Padel');
+  await expect.poll(listEveningSlots).toEqual(['Court 2, 18:00, 70 ₾']);
+  await clickButton(page, 'Back');
+  await expect(getButton(page, 'Switch to tennis')).toBeVisible();
 });
 
 test('removes a slot from the grid when another player books it', async ({ scenario, openApp }) => {

@@ -16,6 +16,7 @@ import {
   getButton,
   getDialog,
   getText,
+  openFilters,
 } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -32,7 +33,12 @@ test('acceptance 4: refuses a seat outside the level range, stating the range, a
   });
   await page.getByRole('checkbox', { name: 'My level' }).click();
   await clickButton(page, 'Show all open matches');
-  await clickButton(page, /^Fri, 5 Mar, 18:00 3 seats left/);
+  await openFilters(page);
+  await chooseOption(page, 'Tuesday, 2 March');
+  await expectText(page, 'No open matches');
+  await openFilters(page);
+  await clickButton(page, 'Any day');
+  await clickButton(page, /^Fri, 5 Mar, 18:00 .* 3 seats left/);
   await expectText(page, 'This is for levels 3.00–4.00. Yours is 2.50.');
   await expect(getButton(page, 'Take seat')).toBeDisabled();
 
@@ -80,8 +86,8 @@ test('acceptance 6: fills a competitive match, confirms its score and explains a
   for (const [seatIndex, { displayName }] of players.entries()) {
     const [teamName, expectedRow] =
       seatIndex < 2
-        ? ['Team 1', '6–3 6–4 5 March · Win +0.18']
-        : ['Team 2', '3–6 4–6 5 March · Loss −0.18'];
+        ? ['Team 1', 'Win 6–3 6–4 5 March +0.18']
+        : ['Team 2', 'Loss 3–6 4–6 5 March −0.18'];
     await clickButton(getGroup(opponentPage, teamName), new RegExp(displayName));
     await expect(getButton(opponentPage, expectedRow)).toBeVisible();
     await clickButton(opponentPage, 'Back');
@@ -100,7 +106,7 @@ test('acceptance 7: scores a friendly match with a tie-break and changes no rati
   const { players, match } = await createPlayedMatch(server, scenario, { matchType: 'friendly' });
   const page = await openApp('/matches', { user: players[0] });
   await clickButton(page, '1 match needs your score');
-  await clickButton(page, /18:00 Report score/);
+  await clickButton(page, /18:00 .* Report score/);
   await clickButton(page, 'Report score');
   await clickButton(page, 'Add a set');
   await chooseOption(getGroup(page, 'Set 2'), new RegExp(players[2].displayName));

@@ -9,6 +9,7 @@ import {
   fillField,
   getButton,
   getText,
+  openFilters,
   openTab,
 } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
@@ -22,19 +23,21 @@ async function pressKeys(page, ...keys) {
 
 test('operates radios, checkboxes, sheets and tabs by keyboard', async ({ scenario, openApp }) => {
   await scenario.createClub();
-  const page = await openApp('/');
+  const page = await openApp('/', { user: await scenario.createPlayer() });
   await page.getByRole('radio', { name: 'Monday, 1 March' }).focus();
   await pressKeys(page, 'ArrowRight', 'ArrowRight', 'ArrowLeft', 'Space', 'Tab');
   await expect(page.getByRole('radio', { name: 'Tuesday, 2 March' })).toBeChecked();
-  await expect(getButton(page, 'Any time')).toBeFocused();
+  await expect(getButton(page, /^Filters/)).toBeFocused();
 
   await pressKeys(page, 'Enter');
   await expect(page.getByRole('dialog')).toBeVisible();
   await pressKeys(page, 'Escape');
-  await expect(getButton(page, 'Any time')).toBeFocused();
+  await expect(getButton(page, /^Filters/)).toBeFocused();
 
-  await pressKeys(page, 'Tab', 'Tab', 'Space');
-  await expect(page.getByRole('checkbox', { name: 'Indoor' })).toBeChecked();
+  await openTab(page, 'Matches');
+  await page.getByRole('tab', { name: 'Open' }).focus();
+  await pressKeys(page, 'Tab', 'Space');
+  await expect(page.getByRole('checkbox', { name: 'My level' })).toBeChecked();
 
   await page.getByRole('tab', { name: 'Courts' }).focus();
   await pressKeys(page, 'ArrowLeft', 'Space');
@@ -63,7 +66,7 @@ test("closes sheets and dialogs with the browser's back button, and asks about t
   await pressBrowserBack(page);
   await expect(dialogs).toHaveCount(0);
 
-  await clickButton(page, 'Any day');
+  await openFilters(page);
   await pressBrowserBack(page);
   await expect(dialogs).toHaveCount(0);
   expect(await match.getDetails(user)).toMatchObject({ status: 'open' });
@@ -145,7 +148,7 @@ test("opens the courts of a match's sport at a club with both sports", async ({
   const user = await scenario.createPlayer();
   await createMatch(club, [user]);
   const page = await openApp('/matches?view=current', { user });
-  await chooseOption(page, 'Tennis');
+  await clickButton(page, 'Switch to tennis');
   await clickButton(page, /Court not booked/);
   await clickButton(page, 'Add a court');
   await expect(getButton(page, /^Court \d · 105/)).toHaveText([/^Court 2/]);

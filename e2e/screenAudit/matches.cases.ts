@@ -49,6 +49,12 @@ export default async function listCases({
   });
   return [
     { name: 'matches', path: '/matches', role },
+    {
+      name: 'match-filters',
+      path: '/matches',
+      role,
+      prepareScreen: (page, t) => clickButton(page, t('common.filters')),
+    },
     { name: 'my-matches', path: '/matches?view=current', role },
     { name: 'create-match', path: '/matches/new', role },
     { name: 'open-match', path: `/matches/${openMatch.id}`, role },

@@ -8,6 +8,7 @@ export const chooseOption = (scope, name) =>
   scope.getByRole('radio', { name, exact: true }).click();
 export const fillField = (scope, name, text) =>
   scope.getByRole('textbox', { name, exact: true }).fill(text);
+export const openFilters = (scope) => clickButton(scope, /^Filters/);
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 /** A new modal gets the `dialog` role one render after it appears, and until then the one under it has it. */
 export const getDialog = (page) => page.locator('[aria-modal="true"]').last();

@@ -10,6 +10,7 @@ import {
   fillField,
   getButton,
   getText,
+  openFilters,
   openTab,
   signInByPhone,
 } from '../support/actions.ts';
@@ -137,7 +138,7 @@ test("opens a startapp link, shares it, and follows Telegram's back button, them
 
   await clickButton(page, 'Back');
   await expect(app.getByRole('navigation')).toHaveCSS('padding-bottom', '20px');
-  await clickButton(app, 'Any time');
+  await openFilters(app);
   await clickButton(page, 'Back');
   await expect(app.getByRole('dialog')).toBeHidden();
   await expect(getButton(page, 'Back')).toBeHidden();

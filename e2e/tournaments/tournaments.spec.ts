@@ -203,3 +203,26 @@ test('fits 6 games and 24 players with long names on a 1920 x 1080 scoreboard', 
     ratio: 1,
   });
 });
+
+test("names the player's court and partner on the card of a running tournament", async ({
+  scenario,
+  openApp,
+}) => {
+  const user = await scenario.createPlayer();
+  const tournament = await createTournament(scenario, { players: [user], guestCount: 7 });
+  await tournament.startRound(1);
+  const { entries, games, courts } = await user.callApi('GET /tournaments/:tournamentId', {
+    params: { tournamentId: tournament.id },
+  });
+  const entryId = entries.find(({ userId }) => userId === user.id).id;
+  const { courtId, team } = games
+    .flatMap((game) => [game.teamA, game.teamB].map((entryIds) => ({ ...game, team: entryIds })))
+    .find((side) => side.team.includes(entryId));
+  const partner = entries.find(({ id }) => id !== entryId && team.includes(id));
+  const court = courts.find(({ id }) => id === courtId);
+
+  const page = await openApp('/tournaments', { user });
+  await expect(getButton(page, /^Live now Round 1 of 7/)).toContainText(
+    `You play on ${court.name} with ${partner.displayName}`,
+  );
+});

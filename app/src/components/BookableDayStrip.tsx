@@ -1,6 +1,6 @@
 import type { BookableDates } from '@padel/core/contract/availability.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useToday } from '../api/account';
 import { DayStrip } from '../ui/fields/DayStrip';
 
@@ -11,10 +11,16 @@ type BookableDayStripProps = {
   /** Undefined means today. */
   value: string | undefined;
   onChange: (date: string | undefined) => void;
+  children?: ReactNode;
 };
 
 /** Keeps the last known `bookableDates` while the next date loads. */
-export function BookableDayStrip({ bookableDates, value, onChange }: BookableDayStripProps) {
+export function BookableDayStrip({
+  bookableDates,
+  value,
+  onChange,
+  children,
+}: BookableDayStripProps) {
   const today = useToday();
   const [knownDates, setKnownDates] = useState(bookableDates);
   if (bookableDates && bookableDates !== knownDates) setKnownDates(bookableDates);
@@ -31,6 +37,8 @@ export function BookableDayStrip({ bookableDates, value, onChange }: BookableDay
       {...dates}
       value={value ?? dates.today}
       onChange={(date) => onChange(date === dates.today ? undefined : date)}
-    />
+    >
+      {children}
+    </DayStrip>
   );
 }

@@ -1,67 +1,56 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LogIn from 'lucide-react-native/icons/log-in';
-import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../screenPaths/useAppNavigation';
+import { useLanguage } from '../state/language';
 import { useUserId } from '../state/session';
-import { Button } from '../ui/Button';
-import { SegmentedControl } from '../ui/fields/SegmentedControl';
-import { SelectSheet } from '../ui/fields/Select';
-import { Icon } from '../ui/Icon';
-import { Row, Stack } from '../ui/layout/Layout';
-import { Heading, Text } from '../ui/Text';
-import { MIN_TOUCH_SIZE } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
-import { useCityChoice, useSportChoice } from './choices';
+import { Button, IconButton } from '../ui/Button';
+import { Row } from '../ui/layout/Layout';
+import { HEADER_HEIGHT } from '../ui/layout/ScreenHeader';
+import { Heading } from '../ui/Text';
+import { useIsCompact } from '../ui/theme';
 import { InboxButton } from './InboxButton';
+import { SportAndCityPicker } from './SportAndCityPicker';
 
-/** The header of a list tab: the city and sport that all lists share, and the inbox. */
-export function CityHeader({ title }: { title: string }) {
+function SignInButton() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const button = { label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') };
+  return useIsCompact() ? (
+    <IconButton {...button} icon={LogIn} color="primary" />
+  ) : (
+    <Button {...button} variant="plain" />
+  );
+}
+
+/** The header of a list tab: the sport and city that all lists share, and the inbox. `children` is the filter row. */
+export function CityHeader({ title, children }: { title: string; children?: ReactNode }) {
   const userId = useUserId();
-  const cityChoice = useCityChoice();
-  const sportChoice = useSportChoice();
-  const [isCityOpen, setIsCityOpen] = useState(false);
-  const cityName = cityChoice.options.find(({ value }) => value === cityChoice.value)?.label ?? '';
+  const isCompact = useIsCompact();
+  // The Georgian titles do not fit beside the controls at the large size.
+  const isTitleSmall = useLanguage() === 'ka' || isCompact;
   return (
-    <Stack gap={0} style={styles.header}>
-      <Row justify="space-between">
-        <Heading level={1} variant="largeTitle">
+    <>
+      <Row gap={0} style={styles.titleRow}>
+        <Heading
+          level={1}
+          variant={isTitleSmall ? 'title' : 'largeTitle'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          isFlexible
+        >
           {title}
         </Heading>
-        {userId ? (
-          <InboxButton />
-        ) : (
-          <Button
-            variant="plain"
-            icon={LogIn}
-            label={t('auth.signIn')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        )}
+        <SportAndCityPicker />
+        {userId ? <InboxButton /> : <SignInButton />}
       </Row>
-      <Row justify="space-between" gap={0} isWrapping style={styles.filterRow}>
-        <Touchable
-          aria-label={`${cityChoice.label}: ${cityName}`}
-          onPress={() => setIsCityOpen(true)}
-          style={styles.city}
-        >
-          <Text variant="bodyStrong" color="textMuted">
-            {cityName}
-          </Text>
-          <Icon icon={ChevronDown} color="textMuted" size={16} />
-        </Touchable>
-        <SegmentedControl {...sportChoice} />
-      </Row>
-      {isCityOpen && <SelectSheet {...cityChoice} onClose={() => setIsCityOpen(false)} />}
-    </Stack>
+      {children ? <View style={styles.filterRow}>{children}</View> : null}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: 16, paddingRight: 8, paddingVertical: 8 },
-  city: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  filterRow: { paddingRight: 8 },
+  titleRow: { minHeight: HEADER_HEIGHT, paddingLeft: 16, paddingRight: 8 },
+  filterRow: { paddingHorizontal: 16, paddingBottom: 8 },
 });

@@ -1,4 +1,3 @@
-// The level limits that matches and tournaments share: their form fields and their effect on joining.
 import {
   findIneligibilityReason,
   LEVEL_STEP_MILLI,
@@ -8,14 +7,16 @@ import {
 } from '@padel/core/domain/ratingScale.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { formatRating } from '@padel/core/i18n/format.ts';
+// The level limits that matches and tournaments share: their form fields and their effect on joining.
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 import { RequestError } from '../api/RequestError';
-import { Badge } from '../ui/Badge';
 import { Stepper } from '../ui/fields/Stepper';
 import { SwitchRow } from '../ui/fields/SwitchRow';
 import { Row, Stack } from '../ui/layout/Layout';
 import { ListCard } from '../ui/layout/List';
+import { StatusText } from '../ui/StatusText';
+import { Text } from '../ui/Text';
 import { useOwnRating } from './useOwnRating';
 
 export function LevelRequirementFields({
@@ -63,19 +64,27 @@ export function LevelRequirementFields({
   );
 }
 
-export function LevelBadges({
+/** One line with `lead` and the level range, and another if only verified players may join. */
+export function LevelTerms({
+  lead,
   requirement: { minRatingMilli, maxRatingMilli, isVerifiedOnly },
 }: {
+  lead: string;
   requirement: LevelRequirement;
 }) {
   const { t } = useTranslation();
   const isAnyLevel = minRatingMilli === MIN_RATING_MILLI && maxRatingMilli === MAX_RATING_MILLI;
   return (
     <>
-      <Badge
-        label={isAnyLevel ? t('level.any') : t('level.range', { minRatingMilli, maxRatingMilli })}
-      />
-      {isVerifiedOnly && <Badge tone="accent" icon={BadgeCheck} label={t('level.verifiedOnly')} />}
+      <Row gap={0} isWrapping>
+        {lead ? <Text variant="captionStrong">{`${lead} · `}</Text> : null}
+        <Text variant="caption">
+          {isAnyLevel ? t('level.any') : t('level.range', { minRatingMilli, maxRatingMilli })}
+        </Text>
+      </Row>
+      {isVerifiedOnly && (
+        <StatusText color="primary" icon={BadgeCheck} label={t('level.verifiedOnly')} />
+      )}
     </>
   );
 }

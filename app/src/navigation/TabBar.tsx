@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_SCREENS } from '../screenPaths/screens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { createStyles } from '../ui/theme';
+import { createStyles, RADIUS } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
 export function TabBar({
@@ -30,7 +30,9 @@ export function TabBar({
               onPress={() => onSelect(name)}
               style={styles.tab}
             >
-              <Icon icon={icon} color={color} size={22} />
+              <View style={[styles.indicator, name === activeName && styles.activeIndicator]}>
+                <Icon icon={icon} color={color} size={22} />
+              </View>
               <Text variant="tabLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {t(labelKey)}
               </Text>
@@ -50,9 +52,16 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: 44,
-    minHeight: 56,
+    minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
   },
+  indicator: {
+    paddingHorizontal: 13,
+    paddingVertical: 4,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.surface,
+  },
+  activeIndicator: { backgroundColor: colors.primarySubtle },
 }));

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 import { Photo } from './Photo';
 import { Text } from './Text';
 import { getTint, RADIUS } from './theme';
@@ -22,20 +24,34 @@ function getInitials({ displayName }: Person): string {
     .join('');
 }
 
-export function Avatar({ user, size = 40 }: { user: Person; size?: number }) {
+type AvatarProps = {
+  user: Person;
+  size?: number;
+  style?: ViewProps['style'];
+  /** A drawing behind the initials. */
+  children?: ReactNode;
+};
+
+export function Avatar({ user, size = 40, style, children }: AvatarProps) {
   const { fill, text } = getPersonTint(user);
   return (
     <Photo
       photoId={user.photoId}
-      style={{ width: size, height: size, borderRadius: RADIUS.round, backgroundColor: fill }}
+      style={[
+        { width: size, height: size, borderRadius: RADIUS.round, backgroundColor: fill },
+        style,
+      ]}
       placeholder={
-        <Text
-          variant="title"
-          allowFontScaling={false}
-          style={{ color: text, fontSize: Math.max(10, size * 0.36), lineHeight: size * 0.6 }}
-        >
-          {getInitials(user)}
-        </Text>
+        <>
+          {children}
+          <Text
+            variant="title"
+            allowFontScaling={false}
+            style={{ color: text, fontSize: Math.max(10, size * 0.36), lineHeight: size * 0.6 }}
+          >
+            {getInitials(user)}
+          </Text>
+        </>
       }
     />
   );

@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {
   primary: 'onPrimary',
+  floating: 'onPrimary',
   destructive: 'onPrimary',
   secondary: 'text',
   secondaryDestructive: 'danger',
@@ -42,6 +43,7 @@ export function Button({
       style={[
         styles.button,
         isFilled ? styles.filled : variant !== 'plain' && styles.outlined,
+        variant === 'floating' && styles.floating,
         variant === 'subtle' && styles.subtle,
         variant === 'destructive' && styles.destructive,
         isFilled && isDisabled && styles.disabled,
@@ -101,6 +103,15 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 8,
   },
   filled: { minHeight: 52, borderRadius: RADIUS.control, backgroundColor: colors.primary },
+  floating: {
+    position: 'absolute',
+    right: 16,
+    bottom: 12,
+    maxWidth: '90%',
+    paddingHorizontal: 20,
+    borderRadius: RADIUS.round,
+    boxShadow: '0 4px 12px rgba(12, 17, 29, 0.25)',
+  },
   subtle: { borderColor: colors.primarySubtle, backgroundColor: colors.primarySubtle },
   destructive: { backgroundColor: colors.danger },
   disabled: { backgroundColor: colors.border },

@@ -12,6 +12,7 @@ const LIGHT_COLORS = {
   textMuted: '#5B6474',
   primary: '#1546D2',
   primarySubtle: '#E9EEFD',
+  primaryBorder: '#B6C6F4',
   onPrimary: '#FFFFFF',
   accent: '#D7F541',
   onAccent: '#101828',
@@ -49,6 +50,7 @@ const DARK_COLORS: Colors = {
   textMuted: '#A0A9BA',
   primary: '#8AA9FF',
   primarySubtle: '#1E2A4D',
+  primaryBorder: '#374A82',
   onPrimary: '#0C111D',
   success: '#5CD69A',
   successSubtle: '#12301F',
@@ -122,6 +124,7 @@ export const RADIUS = { small: 8, control: 12, card: 16, round: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
 export const CONTENT_MAX_WIDTH = 720;
 const WIDE_MIN_WIDTH = 900;
+const COMPACT_MAX_WIDTH = 359;
 
 export function useColors(): Colors {
   const { light, dark } = PALETTES[useContext(PaletteContext)];
@@ -130,6 +133,10 @@ export function useColors(): Colors {
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_MIN_WIDTH;
+}
+
+export function useIsCompact(): boolean {
+  return useWindowDimensions().width <= COMPACT_MAX_WIDTH;
 }
 
 /** Returns a hook that gives the styles for the current palette and color scheme. */

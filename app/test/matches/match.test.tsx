@@ -37,12 +37,12 @@ test("submits a score and shows the opponent's confirmation", async () => {
 test('draws the rating chart with its grid lines at the labels, and opens the city ranking', async () => {
   await renderApp('/profile', await callDevRoute('sessions', { role: 'player' }));
   const chart = await screen.findByLabelText(/^Rating chart, from 3.00/);
-  await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300, height: 104 } } });
+  await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300, height: 64 } } });
 
   const findNodes = (nodeType) => chart.queryAll(({ type }) => type === nodeType);
-  expect(findNodes('skLine').map(({ props }) => props.p1.y)).toEqual([9, 52, 95]);
+  expect(findNodes('skLine').map(({ props }) => props.p1.y)).toEqual([7.5, 32, 56.5]);
   expect(findNodes('skPath').filter(({ props }) => props.color === '#D7F541')).toHaveLength(1);
-  expect(screen.getByText(/^#\d+ · Tbilisi$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^#\d+$/).parent).toHaveTextContent(/^#\d+Tbilisi$/);
 
   await pressControl('button', 'City ranking');
   expect(await screen.findByRole('radio', { name: 'Around me' })).toBeOnTheScreen();

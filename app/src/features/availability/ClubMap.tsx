@@ -8,7 +8,7 @@ import { MapView } from '../../ui/MapView';
 import { ClubCard } from './ClubCard';
 
 /** The height of the header, the filters, one club card and the tab bar. */
-const SURROUNDING_HEIGHT = 470;
+const SURROUNDING_HEIGHT = 350;
 const UNSELECTED_OPACITY = 0.5;
 
 /** The search result as pins, with the card of the selected club under the map. */

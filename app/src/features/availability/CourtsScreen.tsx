@@ -26,14 +26,22 @@ export function CourtsScreen(params: ScreenProps<'Courts'>) {
   const search = parseCourtSearch(params);
   const query = useClubSearch(search);
   return (
-    <Screen title={t('courts.title')} header={<CityHeader title={t('courts.title')} />}>
-      <Stack>
-        <BookableDayStrip
-          bookableDates={query.data?.bookableDates}
-          value={search.date}
-          onChange={(date) => updateParams({ date })}
-        />
-        <SearchFilters search={search} onChange={updateParams} />
+    <Screen
+      title={t('courts.title')}
+      isRefreshable={!search.isMapView}
+      header={
+        <CityHeader title={t('courts.title')}>
+          <BookableDayStrip
+            bookableDates={query.data?.bookableDates}
+            value={search.date}
+            onChange={(date) => updateParams({ date })}
+          >
+            <SearchFilters search={search} onChange={updateParams} />
+          </BookableDayStrip>
+        </CityHeader>
+      }
+    >
+      <Stack gap={8}>
         <HeldBookingNotice />
         <QueryView query={query}>
           {({ items: clubs }) => {

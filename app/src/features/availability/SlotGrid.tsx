@@ -1,19 +1,20 @@
 import type { DayGrid } from '@padel/core/contract/availability.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
-import { Fragment, useId } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Defs, Path, Pattern, Rect, Svg } from 'react-native-svg';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useIsOnline } from '../../state/connection';
-import { Card } from '../../ui/layout/Layout';
+import { Row } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
-import { createStyles, MIN_TOUCH_SIZE, RADIUS, useColors } from '../../ui/theme';
+import { CONTENT_MAX_WIDTH, createStyles, MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
 import { computeColumnWidth, listRowGroups } from './slotGridLayout';
 
 const CELL_MARGIN = 2;
 const ROW_HEIGHT = MIN_TOUCH_SIZE + 2 * CELL_MARGIN;
+const NAME_ROW_HEIGHT = 40;
+const TIME_COLUMN_WIDTH = 44;
 const MAX_FONT_SCALE = 1.25;
 
 type GridCourt = DayGrid['courts'][number];
@@ -21,24 +22,6 @@ type GridCourt = DayGrid['courts'][number];
 type SlotGridProps = Pick<DayGrid, 'startTimes' | 'courts'> & {
   onSelect: (slot: { courtId: string; startsAt: string }) => void;
 };
-
-/** One drawing behind the whole grid. It shows through the cells that have no free slot. */
-function HatchBackground() {
-  const patternId = useId();
-  const colors = useColors();
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <Pattern id={patternId} width={10} height={10} patternUnits="userSpaceOnUse">
-            <Path d="M-1 1 1-1M0 10 10 0M9 11 11 9" stroke={colors.border} strokeWidth={1.5} />
-          </Pattern>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
-      </Svg>
-    </View>
-  );
-}
 
 function CourtHeader({ court }: { court: GridCourt }) {
   const { t } = useTranslation();
@@ -66,25 +49,29 @@ function CourtCells({
   const isOnline = useIsOnline();
   return startTimes.map((startsAt) => {
     const slot = court.slots.find((candidate) => candidate.startsAt === startsAt);
-    if (!slot) return <View key={startsAt} style={styles.cell} />;
+    if (!slot)
+      return (
+        <View key={startsAt} style={styles.cell}>
+          <View style={styles.dash} />
+        </View>
+      );
     const priceText = formatPrice(slot.priceTetri);
     return (
-      <View key={startsAt} style={[styles.cell, styles.freeCell]}>
-        <Touchable
-          aria-label={`${court.name}, ${formatTime(startsAt)}, ${priceText}`}
-          disabled={!isOnline}
-          onPress={() => onSelect({ courtId: court.id, startsAt })}
-          style={styles.slot}
+      <Touchable
+        key={startsAt}
+        aria-label={`${court.name}, ${formatTime(startsAt)}, ${priceText}`}
+        disabled={!isOnline}
+        onPress={() => onSelect({ courtId: court.id, startsAt })}
+        style={[styles.cell, styles.freeCell]}
+      >
+        <Text
+          variant="captionStrong"
+          color={isOnline ? 'primary' : 'textMuted'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          <Text
-            variant="captionStrong"
-            color={isOnline ? 'primary' : 'textMuted'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {priceText}
-          </Text>
-        </Touchable>
-      </View>
+          {priceText}
+        </Text>
+      </Touchable>
     );
   });
 }
@@ -95,7 +82,12 @@ function TimeLabels({ startTimes }: Pick<DayGrid, 'startTimes'>) {
     <View style={styles.times}>
       {startTimes.map((startsAt) => (
         <View key={startsAt} style={styles.time}>
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            {...(formatTime(startsAt).endsWith(':00')
+              ? { variant: 'captionStrong' }
+              : { variant: 'caption', color: 'textMuted' })}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {formatTime(startsAt)}
           </Text>
         </View>
@@ -107,17 +99,29 @@ function TimeLabels({ startTimes }: Pick<DayGrid, 'startTimes'>) {
 /** Courts as columns and start times as rows. The times stay in view while the courts scroll sideways. */
 export function SlotGrid({ onSelect, ...grid }: SlotGridProps) {
   const styles = useStyles();
+  const { t } = useTranslation();
   const rowGroups = listRowGroups(grid);
-  const width = computeColumnWidth(grid.courts);
+  const { formatPrice } = useFormat();
+  const viewportWidth =
+    Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTH) - 2 * 16 - TIME_COLUMN_WIDTH;
+  const pricesTetri = new Set(
+    grid.courts.flatMap(({ slots }) => slots.map(({ priceTetri }) => priceTetri)),
+  );
+  const texts = [
+    t('courts.indoor'),
+    t('courts.outdoor'),
+    ...grid.courts.map(({ name }) => name),
+    ...Array.from(pricesTetri, formatPrice),
+  ];
+  const width = computeColumnWidth(texts, grid.courts.length, viewportWidth);
   return (
-    <Card padding={8} gap={4} style={styles.grid}>
+    <Row gap={0} align="flex-start">
       <View>
         {rowGroups.map((startTimes) => (
           <TimeLabels key={startTimes[0]} startTimes={startTimes} />
         ))}
       </View>
       <ScrollView horizontal contentContainerStyle={styles.columns}>
-        <HatchBackground />
         {grid.courts.map((court) => (
           <View key={court.id} style={[styles.column, { width }]}>
             {rowGroups.map((startTimes) => (
@@ -129,30 +133,25 @@ export function SlotGrid({ onSelect, ...grid }: SlotGridProps) {
           </View>
         ))}
       </ScrollView>
-    </Card>
+    </Row>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  grid: { flexDirection: 'row' },
-  times: { paddingTop: ROW_HEIGHT },
-  time: { height: ROW_HEIGHT, justifyContent: 'center', paddingHorizontal: 2 },
+  times: { minWidth: TIME_COLUMN_WIDTH, paddingTop: NAME_ROW_HEIGHT },
+  time: { height: ROW_HEIGHT, justifyContent: 'center' },
   columns: { flexGrow: 1 },
-  // The overlap hides seams of the background between columns of fractional width.
-  column: { flexGrow: 1, marginLeft: -1 },
-  header: {
-    height: ROW_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.surface,
-  },
-  cell: { height: ROW_HEIGHT, borderWidth: CELL_MARGIN, borderColor: colors.surface },
-  freeCell: { backgroundColor: colors.surface },
-  slot: {
-    flex: 1,
+  column: { flexGrow: 1 },
+  header: { height: NAME_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  cell: {
+    height: MIN_TOUCH_SIZE,
+    margin: CELL_MARGIN,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.small,
-    backgroundColor: colors.primarySubtle,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
+  freeCell: { borderColor: colors.primaryBorder, backgroundColor: colors.primarySubtle },
+  dash: { width: 10, height: 2, backgroundColor: colors.switchOff },
 }));

@@ -1,25 +1,32 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ComponentRef, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Badge } from '../../ui/Badge';
-import { IconButton } from '../../ui/Button';
+import { ScrollView, View } from 'react-native';
+import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout/Layout';
+import { HEADER_HEIGHT } from '../../ui/layout/ScreenHeader';
 import { Photo } from '../../ui/Photo';
-import { RADIUS } from '../../ui/theme';
+import { Text } from '../../ui/Text';
+import { createStyles, RADIUS } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 
 export function ClubGallery({ photoIds }: { photoIds: readonly string[] }) {
   const { t } = useTranslation();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [photoIndex, setPhotoIndex] = useState(0);
-  if (photoIds.length === 0) return null;
+  const styles = useStyles();
 
-  const scrollByPhotos = (step: number) =>
-    scrollRef.current?.scrollTo({
-      x: ((photoIndex + step + photoIds.length) % photoIds.length) * size.width,
-    });
+  const position = `${photoIndex + 1} / ${photoIds.length}`;
+  const showNextPhoto = () =>
+    scrollRef.current?.scrollTo({ x: ((photoIndex + 1) % photoIds.length) * size.width });
+  if (photoIds.length === 0)
+    return (
+      <View style={styles.emptyGallery}>
+        <View style={styles.contentEdge} />
+      </View>
+    );
   return (
     <View
       style={styles.gallery}
@@ -50,33 +57,44 @@ export function ClubGallery({ photoIds }: { photoIds: readonly string[] }) {
         ))}
       </ScrollView>
       {photoIds.length > 1 && (
-        <Row justify="space-between" align="flex-end" style={styles.controls}>
-          <IconButton
-            icon={ChevronLeft}
-            label={t('courts.previousPhoto')}
-            isOutlined
-            onPress={() => scrollByPhotos(-1)}
-          />
-          <Badge label={`${photoIndex + 1} / ${photoIds.length}`} />
-          <IconButton
-            icon={ChevronRight}
-            label={t('courts.nextPhoto')}
-            isOutlined
-            onPress={() => scrollByPhotos(1)}
-          />
-        </Row>
+        <Touchable
+          aria-label={joinDetails(t('courts.nextPhoto'), position)}
+          onPress={showNextPhoto}
+          style={styles.nextButton}
+        >
+          <Row gap={4} style={styles.position}>
+            <Text variant="captionStrong" color="onInk">
+              {position}
+            </Text>
+            <Icon icon={ChevronRight} color="onInk" size={14} />
+          </Row>
+        </Touchable>
       )}
+      <View style={styles.contentEdge} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  gallery: {
-    width: '100%',
-    aspectRatio: 2.2,
-    maxHeight: 220,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
+const useStyles = createStyles((colors) => ({
+  gallery: { width: '100%', aspectRatio: 2.6, maxHeight: 220 },
+  emptyGallery: { height: HEADER_HEIGHT + 16, backgroundColor: colors.court },
+  nextButton: { position: 'absolute', right: 4, bottom: 12, padding: 12 },
+  position: {
+    paddingLeft: 8,
+    paddingRight: 4,
+    paddingVertical: 2,
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.ink,
   },
-  controls: { position: 'absolute', left: 8, right: 8, bottom: 8, pointerEvents: 'box-none' },
-});
+  // The rounded top of the content under the gallery.
+  contentEdge: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -4,
+    height: 16,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    backgroundColor: colors.background,
+  },
+}));

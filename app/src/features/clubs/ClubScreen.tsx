@@ -2,29 +2,28 @@ import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
 import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../api/account';
+import { useSport, useToday } from '../../api/account';
 import { useApiQuery } from '../../api/useApiQuery';
 import { parseDuration } from '../../components/courtSearch';
 import { ShareButton } from '../../components/ShareButton';
 import { openDirections } from '../../platform/links';
 import type { ScreenProps } from '../../screenPaths/screenParams';
-import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
-import { Button } from '../../ui/Button';
-import { Tabs } from '../../ui/fields/Tabs';
-import { Row } from '../../ui/layout/Layout';
+import { Button, IconButton } from '../../ui/Button';
+import { Row, Stack } from '../../ui/layout/Layout';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
-import { Text } from '../../ui/Text';
+import { Heading, Text } from '../../ui/Text';
+import { useIsCompact } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
-import { ClubAvailability } from '../availability/ClubAvailability';
+import { ClubAlertFooter, ClubAvailability } from '../availability/ClubAvailability';
 import { ClubGallery } from './ClubGallery';
 import { ClubInfo } from './ClubInfo';
-
-const SECTIONS = ['book', 'info'] as const;
+import { ClubTabs } from './ClubTabs';
 
 export function ClubScreen({ clubId, date, duration, section = 'book' }: ScreenProps<'Club'>) {
   const { t } = useTranslation();
-  const updateParams = useParamsUpdater<ScreenProps<'Club'>>();
   const { formatDistance } = useFormat();
+  const isCompact = useIsCompact();
+  const selectedSport = useSport();
   const today = useToday();
   const durationMinutes = parseDuration(duration);
   const clubQuery = useApiQuery('GET /clubs/:clubId', { params: { clubId } });
@@ -39,41 +38,52 @@ export function ClubScreen({ clubId, date, duration, section = 'book' }: ScreenP
   const isManaged = club.kind === 'managed';
   const hours =
     formatIntervals(getOpeningIntervals(club, gridQuery.data?.date ?? today)) || t('courts.closed');
+  const isBooking = isManaged && section === 'book';
+  const hasBothSports = new Set(club.courts.map(({ sport }) => sport)).size > 1;
+  const grid = gridQuery.data && {
+    ...gridQuery.data,
+    courts: gridQuery.data.courts.filter(({ sport }) => !hasBothSports || sport === selectedSport),
+  };
+  const availability = { clubId, gridQuery: { ...gridQuery, data: grid }, date, durationMinutes };
+  const directions = {
+    icon: Navigation,
+    label: t('courts.directions'),
+    onPress: () => openDirections(club),
+  };
   return (
-    <Screen title={club.name} actions={<ShareButton text={club.name} path={`/clubs/${clubId}`} />}>
-      <ClubGallery photoIds={club.photoIds} />
-      <Row>
-        <Text variant="caption" color="textMuted" isFlexible>
-          {joinDetails(
-            hours,
-            t('courts.courtCount', { count: club.courts.length }),
-            formatDistance(club),
+    <Screen
+      title={club.name}
+      actions={<ShareButton text={club.name} path={`/clubs/${clubId}`} />}
+      cover={<ClubGallery photoIds={club.photoIds} />}
+      footer={
+        isBooking && Boolean(grid?.startTimes.length) && <ClubAlertFooter {...availability} />
+      }
+    >
+      <Stack gap={4}>
+        <Row>
+          <Stack gap={0} isFlexible>
+            <Heading level={1} variant="title">
+              {club.name}
+            </Heading>
+            <Text variant="caption" color="textMuted">
+              {joinDetails(
+                formatDistance(club),
+                t('courts.courtCount', { count: club.courts.length }),
+                hours,
+              )}
+            </Text>
+          </Stack>
+          {isCompact ? (
+            <IconButton {...directions} color="primary" isOutlined />
+          ) : (
+            <Button {...directions} variant="subtle" />
           )}
-        </Text>
-        <Button
-          icon={Navigation}
-          label={t('courts.directions')}
-          onPress={() => openDirections(club)}
-        />
-      </Row>
-      {isManaged && (
-        <Tabs<string>
-          label={club.name}
-          options={SECTIONS.map((value) => ({ value, label: t(`courts.sections.${value}`) }))}
-          value={section}
-          onChange={(value) => updateParams({ section: value })}
-        />
-      )}
-      {isManaged && section === 'book' ? (
-        <ClubAvailability
-          club={club}
-          gridQuery={gridQuery}
-          date={date}
-          durationMinutes={durationMinutes}
-        />
-      ) : (
-        <ClubInfo club={club} />
-      )}
+        </Row>
+        {isManaged && (
+          <ClubTabs clubName={club.name} hasBothSports={hasBothSports} isBooking={isBooking} />
+        )}
+      </Stack>
+      {isBooking ? <ClubAvailability {...availability} /> : <ClubInfo club={club} />}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../ui/Badge';
+import { StatusText } from '../../ui/StatusText';
 
 export function CertifiedBadge() {
   const { t } = useTranslation();
-  return <Badge tone="success" icon={BadgeCheck} label={t('coaches.certified')} />;
+  return <StatusText color="primary" icon={BadgeCheck} label={t('coaches.certified')} />;
 }

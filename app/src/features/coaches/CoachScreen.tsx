@@ -8,7 +8,6 @@ import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { useLanguage } from '../../state/language';
 import { useUserId } from '../../state/session';
-import { Avatar } from '../../ui/Avatar';
 import { Notice } from '../../ui/feedback/Notice';
 import { Row, Section, Stack } from '../../ui/layout/Layout';
 import { ListCard, ListRow, RadioList } from '../../ui/layout/List';
@@ -18,6 +17,7 @@ import { useFormat } from '../../ui/useFormat';
 import { PlayerSafetyActions } from '../moderation/PlayerSafetyActions';
 import { CertifiedBadge } from './CertifiedBadge';
 import { CoachCalendar } from './CoachCalendar';
+import { CoachPortrait } from './CoachPortrait';
 import { useLessonFormat } from './useLessonFormat';
 
 export function CoachScreen({ coachId, lessonTypeId, date }: ScreenProps<'Coach'>) {
@@ -46,7 +46,7 @@ export function CoachScreen({ coachId, lessonTypeId, date }: ScreenProps<'Coach'
       actions={<ShareButton text={name} path={`/coaches/${coachId}`} />}
     >
       <Row gap={12}>
-        <Avatar user={coach} size={76} />
+        <CoachPortrait coach={coach} />
         <Stack gap={2} isFlexible>
           <Text variant="title">{name}</Text>
           <Text color="textMuted">{formatSports(coach.sports)}</Text>

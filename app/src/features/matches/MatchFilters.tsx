@@ -2,15 +2,21 @@ import { addDays, listDates } from '@padel/core/domain/dates.ts';
 import { MATCH_TYPES } from '@padel/core/domain/match.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import { parseEnum } from '@padel/core/enums.ts';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { formatRating } from '@padel/core/i18n/format.ts';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSport, useToday } from '../../api/account';
 import { useOwnRating } from '../../components/useOwnRating';
 import type { ScreenProps } from '../../screenPaths/screenParams';
-import { Chip } from '../../ui/fields/Chip';
-import { SelectChip } from '../../ui/fields/Select';
-import { ScrollRow } from '../../ui/layout/Layout';
-import { useFormat } from '../../ui/useFormat';
+import { Chip, ChipField } from '../../ui/fields/Chip';
+import { DayStrip } from '../../ui/fields/DayStrip';
+import { Field } from '../../ui/fields/Field';
+import { FilterButton } from '../../ui/fields/FilterButton';
+import { StatusText } from '../../ui/StatusText';
+import { MIN_TOUCH_SIZE, useIsCompact } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 
 const OWN_LEVEL = 'mine';
 const FILTER_DAY_COUNT = 14;
@@ -40,48 +46,27 @@ type MatchFiltersProps = {
   onChange: (change: ScreenProps<'Matches'>) => void;
 };
 
-export function MatchFilters({ params, onChange }: MatchFiltersProps) {
+function MatchFilterFields({ params, onChange }: MatchFiltersProps) {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
-  const dates = useFilterDates();
+  const today = useToday();
   const filter = useMatchFilter(params);
-  const ownRating = useOwnRating(useSport());
-  const isOwnLevel = Boolean(ownRating) && params.level === OWN_LEVEL;
   return (
-    <ScrollRow>
-      {ownRating && (
-        <Chip
-          role="checkbox"
-          label={t('matches.filters.myLevel')}
-          isSelected={isOwnLevel}
-          onPress={() => onChange({ level: isOwnLevel ? undefined : OWN_LEVEL })}
-        />
-      )}
-      <SelectChip
-        icon={CalendarDays}
-        label={t('common.date')}
-        options={[
-          { value: undefined, label: t('matches.filters.anyDay') },
-          ...dates.map((value) => ({ value, label: formatDay(value) })),
-        ]}
-        value={filter.date}
-        onChange={(date) => onChange({ date })}
-      />
-      {!isOwnLevel && (
-        <SelectChip
-          label={t('matches.filters.level')}
-          options={[
-            { value: undefined, label: t('level.any') },
-            ...LEVELS_MILLI.map((value) => ({
-              value,
-              label: t('matches.filters.levelValue', { ratingMilli: value }),
-            })),
-          ]}
-          value={filter.ratingMilli}
-          onChange={(level) => onChange({ level: level?.toString() })}
-        />
-      )}
-      <SelectChip
+    <>
+      <Field label={t('common.date')}>
+        <DayStrip
+          today={today}
+          lastDate={addDays(today, FILTER_DAY_COUNT)}
+          value={filter.date}
+          onChange={(date) => onChange({ date })}
+        >
+          <Chip
+            label={t('matches.filters.anyDay')}
+            isSelected={!filter.date}
+            onPress={() => onChange({ date: undefined })}
+          />
+        </DayStrip>
+      </Field>
+      <ChipField
         label={t('matches.type')}
         options={[
           { value: undefined, label: t('matches.filters.anyType') },
@@ -90,6 +75,53 @@ export function MatchFilters({ params, onChange }: MatchFiltersProps) {
         value={filter.matchType}
         onChange={(type) => onChange({ type })}
       />
-    </ScrollRow>
+      <ChipField
+        label={t('matches.filters.level')}
+        options={[
+          { value: undefined, label: t('level.any') },
+          ...LEVELS_MILLI.map((value) => ({ value, label: formatRating(value) })),
+        ]}
+        value={filter.ratingMilli}
+        onChange={(level) => onChange({ level: level?.toString() })}
+      />
+    </>
   );
 }
+
+/** The controls at the end of the tab row. */
+export function MatchFilters({ params, onChange }: MatchFiltersProps) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const { date, matchType, ratingMilli } = useMatchFilter(params);
+  const ownRating = useOwnRating(useSport());
+  const isOwnLevel = params.level === OWN_LEVEL;
+  return (
+    <>
+      {ownRating && (
+        <Touchable
+          role="checkbox"
+          aria-checked={isOwnLevel}
+          onPress={() => onChange({ level: isOwnLevel ? undefined : OWN_LEVEL })}
+          style={[styles.ownLevel, isCompact && styles.compactOwnLevel]}
+        >
+          <StatusText
+            color="primary"
+            icon={isOwnLevel ? CircleCheck : Circle}
+            label={t('matches.filters.myLevel')}
+          />
+        </Touchable>
+      )}
+      <FilterButton
+        isMarked={[date, matchType, !isOwnLevel && ratingMilli].some(Boolean)}
+        onChange={onChange}
+      >
+        {(applyChange) => <MatchFilterFields params={params} onChange={applyChange} />}
+      </FilterButton>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ownLevel: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  compactOwnLevel: { maxWidth: 72 },
+});

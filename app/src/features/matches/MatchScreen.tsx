@@ -11,12 +11,9 @@ import { ShareButton } from '../../components/ShareButton';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useNow } from '../../state/serverTime';
 import { useUserId } from '../../state/session';
-import { Stack } from '../../ui/layout/Layout';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
-import { Heading, Text } from '../../ui/Text';
-import { useFormat } from '../../ui/useFormat';
 import { JoinFooter } from './JoinFooter';
-import { MatchBadges } from './MatchBadges';
+import { MatchCover } from './MatchCover';
 import { MatchExitActions } from './MatchExitActions';
 import { MatchInfo } from './MatchInfo';
 import { MatchPreview } from './MatchPreview';
@@ -25,12 +22,9 @@ import { MatchStatusNotice } from './MatchStatusNotice';
 import { RatingExplanation } from './RatingExplanation';
 import { ResultFooter } from './ResultFooter';
 import { Scoreboard } from './Scoreboard';
-import { useMatchFormat } from './useMatchFormat';
 
 export function MatchScreen({ matchId }: ScreenProps<'Match'>) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormat();
-  const { formatVenue } = useMatchFormat();
   const userId = useUserId();
   const nowMs = useNow();
   const query = useApiQuery(
@@ -63,22 +57,13 @@ export function MatchScreen({ matchId }: ScreenProps<'Match'>) {
       scrollKey={result?.status ?? status}
       title={t('matches.match')}
       actions={status !== 'cancelled' && <ShareButton {...link} />}
+      cover={<MatchCover match={match}>{isUpcoming && <MatchSeats match={match} />}</MatchCover>}
       footer={renderFooter()}
     >
-      <Stack gap={8}>
-        <Stack gap={0}>
-          <Heading variant="largeTitle">{formatDayAndTime(match.startsAt)}</Heading>
-          <Text variant="caption" color="textMuted">
-            {formatVenue(match)}
-          </Text>
-        </Stack>
-        <MatchBadges match={match} />
-      </Stack>
       <MatchStatusNotice match={match} />
       {result && result.status !== 'voided' && <Scoreboard seats={seats} score={result} />}
       {result?.status === 'confirmed' && <RatingExplanation match={match} score={result} />}
-      <MatchSeats match={match} />
-      {isUpcoming && <MatchPreview match={match} />}
+      {isUpcoming ? <MatchPreview match={match} /> : <MatchSeats match={match} />}
       <MatchInfo match={match} />
       {isUpcoming && <MatchExitActions match={match} />}
     </Screen>

@@ -31,7 +31,11 @@ export function MatchSeats({ match }: { match: Match }) {
   }
   return (
     <>
-      <CourtView seats={match.seats} getPressHandler={getPressHandler} />
+      <CourtView
+        seats={match.seats}
+        isBooked={Boolean(match.bookingId)}
+        getPressHandler={getPressHandler}
+      />
       {selection?.seat && (
         <OccupiedSeatSheet match={match} seat={selection.seat} onClose={closeSheet} />
       )}

@@ -14,10 +14,9 @@ import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { EmptyState } from '../../ui/feedback/StateViews';
-import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { Tabs } from '../../ui/fields/Tabs';
 import { PagedList } from '../../ui/layout/PagedList';
 import { Screen } from '../../ui/layout/Screen';
-import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Touchable } from '../../ui/Touchable';
 import { MatchCard } from './MatchCard';
 import { MatchFilters, useMatchFilter } from './MatchFilters';
@@ -27,24 +26,10 @@ const VIEWS = ['open', 'current', 'past'] as const;
 const PAGE_SIZE = 20;
 const DEFAULT_PARAMS = { view: undefined, date: undefined, level: undefined, type: undefined };
 
-function AwaitedScoresNotice({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
+function useAwaitedScoreCount(): number {
   const userId = useUserId();
   const actions = useCurrentMatches()?.map((match) => getResultAction(match, userId)) ?? [];
-  const pendingScoreCount = actions.filter(
-    (action) => action === 'report' || action === 'answer',
-  ).length;
-  return (
-    pendingScoreCount > 0 && (
-      <Touchable onPress={onPress}>
-        <Notice
-          tone="warning"
-          icon={ClipboardPen}
-          title={t('matches.awaitedScores', { count: pendingScoreCount })}
-        />
-      </Touchable>
-    )
-  );
+  return actions.filter((action) => action === 'report' || action === 'answer').length;
 }
 
 export function MatchesScreen(params: ScreenProps<'Matches'>) {
@@ -61,37 +46,43 @@ export function MatchesScreen(params: ScreenProps<'Matches'>) {
     isOpenView ? { query: { cityId, sport, limit: PAGE_SIZE, ...filter } } : null,
   );
   const ownQuery = useApiList('GET /me/matches', isOpenView ? null : { query: { period: view } });
+  const awaitedScoreCount = useAwaitedScoreCount();
   const isFiltered = !isOpenView || Object.values(filter).some(Boolean);
 
   return (
     <Screen
       title={t('matches.title')}
-      header={<CityHeader title={t('matches.title')} />}
-      isScrollable={false}
-      footer={
-        <PrimaryAction
-          icon={Plus}
-          label={t('matches.create')}
-          onPress={() => navigation.navigate('CreateMatch')}
-        />
+      header={
+        <CityHeader title={t('matches.title')}>
+          <Tabs
+            label={t('matches.title')}
+            options={VIEWS.map((value) => ({ value, label: t(`matches.views.${value}`) }))}
+            value={view}
+            onChange={(value) => updateParams({ view: value })}
+            actions={isOpenView && <MatchFilters params={params} onChange={updateParams} />}
+          />
+        </CityHeader>
       }
+      isScrollable={false}
     >
       <PagedList
         query={isOpenView ? openQuery : ownQuery}
         header={
-          <>
-            <SegmentedControl
-              label={t('matches.title')}
-              options={VIEWS.map((value) => ({ value, label: t(`matches.views.${value}`) }))}
-              value={view}
-              onChange={(value) => updateParams({ view: value })}
-            />
-            {isOpenView && (
-              <AwaitedScoresNotice onPress={() => updateParams({ view: 'current' })} />
-            )}
-            {isOpenView && <MatchFilters params={params} onChange={updateParams} />}
-          </>
+          isOpenView && awaitedScoreCount > 0 ? (
+            <Touchable onPress={() => updateParams({ view: 'current' })}>
+              <Notice
+                tone="warning"
+                icon={ClipboardPen}
+                title={t('matches.awaitedScores', { count: awaitedScoreCount })}
+              />
+            </Touchable>
+          ) : undefined
         }
+        floatingAction={{
+          icon: Plus,
+          label: t('matches.create'),
+          onPress: () => navigation.navigate('CreateMatch'),
+        }}
         renderItem={(match) => <MatchCard match={match} />}
         emptyState={
           <EmptyState

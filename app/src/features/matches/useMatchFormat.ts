@@ -1,5 +1,6 @@
 import type { MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
 import { findPlayerSeat, getTeamIndex, type TeamIndex } from '@padel/core/domain/match.ts';
+import type { Sport } from '@padel/core/enums.ts';
 import { abbreviateName, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/useFormat';
@@ -11,11 +12,12 @@ export function useMatchFormat() {
     seat.displayName ? abbreviateName(seat.displayName) : formatName(seat);
   return {
     formatSeatName,
-    formatVenue: ({ club, sport, durationMinutes }: MatchSummary) =>
+    /** Omits the sport if it is `impliedSport`. */
+    formatVenue: ({ club, sport, durationMinutes }: MatchSummary, impliedSport?: Sport) =>
       joinDetails(
         club.name,
         formatDistance(club),
-        t(`sports.${sport}`),
+        sport !== impliedSport && t(`sports.${sport}`),
         formatDuration(durationMinutes),
       ),
     formatTeam: (seats: readonly MatchSeat[], teamIndex: TeamIndex, separator = ', ') =>

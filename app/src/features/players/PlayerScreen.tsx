@@ -1,13 +1,10 @@
 import { parseEnum, SPORTS } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useSportChoice } from '../../components/choices';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { useUserId } from '../../state/session';
 import { Avatar } from '../../ui/Avatar';
-import { Notice } from '../../ui/feedback/Notice';
-import { SegmentedControl } from '../../ui/fields/SegmentedControl';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { ListRow } from '../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
@@ -24,7 +21,6 @@ export function PlayerScreen({ userId, sport }: ScreenProps<'Player'>) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
   const updateParams = useParamsUpdater<ScreenProps<'Player'>>();
-  const sportChoice = useSportChoice();
   const isOwnProfile = useUserId() === userId;
   const query = useApiQuery('GET /players/:userId', {
     params: { userId },
@@ -42,22 +38,20 @@ export function PlayerScreen({ userId, sport }: ScreenProps<'Player'>) {
           <Text color="textMuted">{cityName}</Text>
         </Stack>
       </Row>
-      <SegmentedControl
-        {...sportChoice}
-        value={profile.sport}
-        onChange={(value) => updateParams({ sport: value })}
+      <RatingOverview
+        sport={profile.sport}
+        onSportChange={(value) => updateParams({ sport: value })}
+        rating={profile.rating}
+        profile={profile}
       />
-      {profile.rating ? (
+      {profile.rating && (
         <>
-          <RatingOverview profile={profile} rating={profile.rating} />
           <RatingLinks profile={profile} />
           <RecentMatchesSection
             matches={profile.recentMatches}
             emptyRow={<ListRow color="textMuted" label={t('players.noMatches')} />}
           />
         </>
-      ) : (
-        <Notice tone="neutral" message={t('profile.noRating')} />
       )}
       <TournamentResultsSection userId={userId} />
       {!isOwnProfile && <PlayerSafetyActions userId={userId} />}

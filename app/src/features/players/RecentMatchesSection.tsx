@@ -3,15 +3,82 @@ import { computeSetDifference, formatScore } from '@padel/core/domain/matchScore
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
-import { Section } from '../../ui/layout/Layout';
-import { ListCard, ListRow } from '../../ui/layout/List';
+import { Row, Section, Stack } from '../../ui/layout/Layout';
+import { ListCard } from '../../ui/layout/List';
+import { Text } from '../../ui/Text';
+import { createStyles, RADIUS, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
 import { RatingDelta } from '../ratings/RatingDelta';
 
-function getOutcome(setDifference: number) {
+const OUTCOME_COLORS = { win: 'success', loss: 'danger', draw: 'textMuted' } as const;
+
+function getOutcome({ score }: RecentMatch) {
+  const setDifference = computeSetDifference(score);
   if (setDifference === 0) return 'draw';
   return setDifference > 0 ? 'win' : 'loss';
+}
+
+/** One bar per match, oldest first. A win is taller, so that color is not the only cue. */
+function OutcomeBars({ matches }: { matches: readonly RecentMatch[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const outcomes = matches.map(getOutcome).reverse();
+  return (
+    <Row>
+      <Text variant="caption" color="textMuted">
+        {t('players.winCount', { count: outcomes.filter((outcome) => outcome === 'win').length })}
+      </Text>
+      <Row aria-hidden gap={2} align="flex-end">
+        {outcomes.map((outcome, index) => (
+          <View
+            key={index}
+            style={[
+              styles.bar,
+              {
+                height: outcome === 'win' ? 18 : 8,
+                backgroundColor: colors[OUTCOME_COLORS[outcome]],
+              },
+            ]}
+          />
+        ))}
+      </Row>
+    </Row>
+  );
+}
+
+function RecentMatchRow({ match, hasDivider }: { match: RecentMatch; hasDivider: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { formatDate } = useFormat();
+  const { id, startsAt, matchType, score, ratingChange } = match;
+  const outcome = getOutcome(match);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Match', { matchId: id })}
+      style={[styles.row, hasDivider && styles.divider]}
+    >
+      <Stack gap={0} isFlexible>
+        <Text variant="heading">
+          <Text variant="heading" color={OUTCOME_COLORS[outcome]}>
+            {t(`players.outcomes.${outcome}`)}
+          </Text>
+          {`  ${formatScore(score)}`}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {joinDetails(
+            formatDate(startsAt, 'dayMonth'),
+            matchType === 'friendly' && t('matches.types.friendly'),
+          )}
+        </Text>
+      </Stack>
+      {ratingChange && <RatingDelta change={ratingChange} />}
+    </Touchable>
+  );
 }
 
 export function RecentMatchesSection({
@@ -22,27 +89,29 @@ export function RecentMatchesSection({
   emptyRow: ReactNode;
 }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { formatDate } = useFormat();
   return (
-    <Section title={t('players.recentMatches')}>
+    <Section
+      title={t('players.recentMatches')}
+      action={matches.length > 0 && <OutcomeBars matches={matches} />}
+    >
       <ListCard>
         {matches.length === 0 && emptyRow}
-        {matches.map(({ id, startsAt, matchType, score, ratingChange }) => (
-          <ListRow
-            key={id}
-            label={formatScore(score)}
-            description={joinDetails(
-              formatDate(startsAt, 'dayMonth'),
-              t(`players.outcomes.${getOutcome(computeSetDifference(score))}`),
-              matchType === 'friendly' && t('matches.types.friendly'),
-            )}
-            trailing={ratingChange && <RatingDelta change={ratingChange} />}
-            isStrong
-            onPress={() => navigation.navigate('Match', { matchId: id })}
-          />
+        {matches.map((match, index) => (
+          <RecentMatchRow key={match.id} match={match} hasDivider={index > 0} />
         ))}
       </ListCard>
     </Section>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  bar: { width: 7, borderRadius: RADIUS.round },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+  },
+  divider: { borderTopWidth: 1, borderColor: colors.border },
+}));

@@ -1,28 +1,20 @@
-import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
 import { useTranslation } from 'react-i18next';
-import { useCity, useMe } from '../../api/account';
+import { useMe } from '../../api/account';
 import { useApiQuery } from '../../api/useApiQuery';
-import { InboxButton } from '../../components/InboxButton';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
-import { useLanguage } from '../../state/language';
-import { Avatar } from '../../ui/Avatar';
-import { IconButton } from '../../ui/Button';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
-import { useFormat } from '../../ui/useFormat';
 import { UpcomingBookingsSection } from '../bookings/UpcomingBookingsSection';
 import { ManagedClubsSection } from '../clubSettings/ManagedClubsSection';
 import { CoachingSection } from '../coaches/CoachingSection';
 import { TournamentResultsSection } from '../tournaments/TournamentResultsSection';
+import { ProfileHeader } from './ProfileHeader';
 import { RatingSection } from './RatingSection';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatName } = useFormat();
-  const language = useLanguage();
-  const city = useCity();
   const query = useMe();
   const isCoach = Boolean(useApiQuery('GET /me/coach', {}).data?.coach);
   const isInvited = Boolean(useApiQuery('GET /me/clubs', {}).data?.invitations.length);
@@ -31,28 +23,7 @@ export function ProfileScreen() {
 
   const hasClubs = isInvited || me.managedClubs.length > 0;
   return (
-    <Screen
-      title={t('profile.title')}
-      actions={
-        <>
-          <InboxButton />
-          <IconButton
-            icon={Settings}
-            label={t('settings.title')}
-            onPress={() => navigation.navigate('Settings')}
-          />
-        </>
-      }
-    >
-      <ListCard>
-        <ListRow
-          leading={<Avatar user={me} size={52} />}
-          label={formatName(me)}
-          description={city?.names[language]}
-          isStrong
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-      </ListCard>
+    <Screen title={t('profile.title')} header={<ProfileHeader me={me} />}>
       {/* A console that is used daily comes first, and the invitation to apply for one last. */}
       {me.isAdmin && (
         <ListCard>

@@ -4,24 +4,19 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { useSportChoice } from '../../components/choices';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/feedback/QueryView';
-import { EmptyState } from '../../ui/feedback/StateViews';
-import { SegmentedControl } from '../../ui/fields/SegmentedControl';
-import { Card, Section, Stack } from '../../ui/layout/Layout';
+import { Section, Stack } from '../../ui/layout/Layout';
 import { ListRow } from '../../ui/layout/List';
 import { RatingLinks } from '../players/RatingLinks';
 import { RatingOverview } from '../players/RatingOverview';
 import { RecentMatchesSection } from '../players/RecentMatchesSection';
-import { RatingCard } from '../ratings/RatingCard';
 
 /** The parts of the own profile that depend on the sport. `children` follows the rating card. */
 export function RatingSection({ me, children }: { me: Me; children: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const sportChoice = useSportChoice();
   const [sport, setSport] = useState(me.mainSport);
   const rating = me.ratings.find((candidate) => candidate.sport === sport);
   const query = useApiQuery(
@@ -40,19 +35,19 @@ export function RatingSection({ me, children }: { me: Me; children: ReactNode })
   return (
     <>
       <Stack gap={8}>
-        <SegmentedControl {...sportChoice} value={sport} onChange={setSport} />
-        {rating &&
-          (query.data ? (
-            <RatingOverview profile={query.data} rating={rating} />
-          ) : (
-            <RatingCard rating={rating} />
-          ))}
+        <RatingOverview
+          sport={sport}
+          onSportChange={setSport}
+          rating={rating}
+          profile={query.data}
+        />
         {!rating && (
-          <Card padding={0}>
-            <EmptyState icon={ClipboardList} title={t('profile.noRating')}>
-              <Button label={t('questionnaire.start')} onPress={openQuestionnaire} />
-            </EmptyState>
-          </Card>
+          <Button
+            variant="subtle"
+            icon={ClipboardList}
+            label={t('questionnaire.start')}
+            onPress={openQuestionnaire}
+          />
         )}
       </Stack>
       {children}
@@ -60,6 +55,7 @@ export function RatingSection({ me, children }: { me: Me; children: ReactNode })
         <QueryView query={query} cardCount={1}>
           {(profile) => (
             <>
+              <RecentMatchesSection matches={profile.recentMatches} emptyRow={findMatchRow} />
               <Section title={t('matches.yourRating')}>
                 <RatingLinks profile={profile}>
                   {rating.ratedMatchCount === 0 && !rating.isVerified && (
@@ -71,7 +67,6 @@ export function RatingSection({ me, children }: { me: Me; children: ReactNode })
                   )}
                 </RatingLinks>
               </Section>
-              <RecentMatchesSection matches={profile.recentMatches} emptyRow={findMatchRow} />
             </>
           )}
         </QueryView>

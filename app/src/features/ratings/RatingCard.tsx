@@ -3,44 +3,80 @@ import { formatRating } from '@padel/core/i18n/format.ts';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../ui/Badge';
+import { View } from 'react-native';
 import { Card, Row, Stack } from '../../ui/layout/Layout';
+import { StatusText } from '../../ui/StatusText';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
+import { createStyles, PaletteContext } from '../../ui/theme';
 
-type RatingCardProps = { rating: Rating; rankText?: string; children?: ReactNode };
+type Figure = { value: string; label: string };
 
-export function RatingCard({ rating, rankText, children }: RatingCardProps) {
+type RatingCardProps = {
+  rating: Rating | null | undefined;
+  /** The first row of the card, usually the sport's `Tabs`. */
+  header?: ReactNode;
+  chart?: ReactNode;
+  rank?: Figure;
+};
+
+function RatingFigures({ rating, chart, rank }: RatingCardProps & { rating: Rating }) {
   const { t } = useTranslation();
-  const colors = useColors();
+  const styles = useStyles();
+  const figures = [
+    { value: String(rating.ratedMatchCount), label: t('profile.ratedMatches') },
+    ...(rank ? [rank] : []),
+    { value: `${rating.reliability}%`, label: t('profile.reliability') },
+  ];
   return (
-    <Card style={{ backgroundColor: colors.ink, borderWidth: 0 }}>
-      <Row>
-        <Stack gap={0}>
-          <Text variant="bodyStrong" color="onInk">
-            {t(`sports.${rating.sport}`)}
-          </Text>
-          <Text variant="display" color="accent">
+    <>
+      <Row gap={16}>
+        <View style={styles.rating}>
+          <Text variant="display" color="accent" maxFontSizeMultiplier={1.25}>
             {formatRating(rating.ratingMilli)}
           </Text>
-        </Stack>
-        <Stack gap={4} align="flex-end" isFlexible>
           {rating.isVerified ? (
-            <Badge tone="accent" icon={BadgeCheck} label={t('profile.verified')} />
+            <StatusText color="text" icon={BadgeCheck} label={t('profile.verified')} />
           ) : (
-            <Badge tone="neutral" label={t('profile.notVerified')} />
+            <StatusText color="textMuted" label={t('profile.notVerified')} />
           )}
-          {rankText ? (
-            <Text variant="captionStrong" color="onInk">
-              {rankText}
-            </Text>
-          ) : null}
-          <Text variant="caption" color="onInk">
-            {t('profile.reliability', { percent: rating.reliability })}
-          </Text>
-        </Stack>
+        </View>
+        <Stack isFlexible>{chart}</Stack>
       </Row>
-      {children}
-    </Card>
+      <Row align="flex-start" isWrapping style={styles.figures}>
+        {figures.map(({ value, label }) => (
+          <View key={label} style={styles.figure}>
+            <Text variant="title">{value}</Text>
+            <Text variant="caption" color="textMuted">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </>
   );
 }
+
+export function RatingCard({ rating, header, ...figures }: RatingCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <PaletteContext value="ink">
+      <Card style={styles.card}>
+        {header ? <View style={styles.header}>{header}</View> : null}
+        {rating ? (
+          <RatingFigures {...figures} rating={rating} />
+        ) : (
+          <Text color="textMuted">{t('profile.noRating')}</Text>
+        )}
+      </Card>
+    </PaletteContext>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { borderWidth: 0 },
+  header: { marginTop: -12 },
+  rating: { minWidth: 104, maxWidth: '60%' },
+  figures: { paddingTop: 12, borderTopWidth: 1, borderColor: colors.border },
+  figure: { flexGrow: 1 },
+}));

@@ -10,14 +10,14 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 
-const CANVAS_HEIGHT = 104;
+const CANVAS_HEIGHT = 64;
 /** Half of a label's line height, which centers the outer labels on their grid lines. */
-const PLOT_PADDING = 9;
+const PLOT_PADDING = 7.5;
 const GRID_ALPHA_HEX = '29';
 
 function AxisLabel({ text }: { text: string }) {
   return (
-    <Text variant="caption" color="onInk" allowFontScaling={false} style={styles.label}>
+    <Text variant="tabLabel" color="textMuted" allowFontScaling={false}>
       {text}
     </Text>
   );
@@ -38,7 +38,7 @@ export function RatingChart({ series }: { series: PlayerProfile['ratingSeries'] 
     toMilli: lastPoint.ratingMilli,
   });
   return (
-    <Row align="flex-start">
+    <Row gap={0} align="flex-start">
       <Stack aria-hidden gap={0} justify="space-between" style={styles.canvas}>
         {chart.ticks.map(({ ratingMilli }) => (
           <AxisLabel key={ratingMilli} text={(ratingMilli / 1000).toFixed(1)} />
@@ -58,7 +58,7 @@ export function RatingChart({ series }: { series: PlayerProfile['ratingSeries'] 
                 chart={chart}
                 size={{ width, height: CANVAS_HEIGHT }}
                 padding={PLOT_PADDING}
-                strokeWidth={3}
+                strokeWidth={2.5}
                 lineColor={colors.accent}
                 gridColor={colors.onInk + GRID_ALPHA_HEX}
               />
@@ -76,5 +76,4 @@ export function RatingChart({ series }: { series: PlayerProfile['ratingSeries'] 
 
 const styles = StyleSheet.create({
   canvas: { height: CANVAS_HEIGHT },
-  label: { opacity: 0.75 },
 });

@@ -9,7 +9,7 @@ import { type RequestError, translateError } from '../../api/RequestError';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
 import { parseCourtSearch } from '../../components/courtSearch';
-import { TimeWindowSheet } from '../../components/TimeWindowSheet';
+import { TimeWindowFields } from '../../components/TimeWindowFields';
 import { useDurationOptions } from '../../components/useDurationOptions';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
@@ -18,6 +18,7 @@ import { Notice } from '../../ui/feedback/Notice';
 import { PickerField } from '../../ui/fields/Field';
 import { SegmentedControl } from '../../ui/fields/SegmentedControl';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
+import { Sheet } from '../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { SlotAlertCard } from './SlotAlertCard';
@@ -106,13 +107,15 @@ export function NewSlotAlertScreen({ clubId, cityId, ...params }: Params) {
       />
       <Notice icon={Bell} message={t('slotAlerts.explanation')} />
       {isWindowOpen && (
-        <TimeWindowSheet
-          value={window}
-          onChange={(newWindow) =>
-            changeSearch({ from: newWindow?.start.toString(), to: newWindow?.end.toString() })
-          }
-          onClose={() => setIsWindowOpen(false)}
-        />
+        <Sheet title={t('courts.whenToPlay')} onClose={() => setIsWindowOpen(false)}>
+          <TimeWindowFields
+            value={window}
+            onChange={(newWindow) => {
+              setIsWindowOpen(false);
+              changeSearch({ from: newWindow?.start.toString(), to: newWindow?.end.toString() });
+            }}
+          />
+        </Sheet>
       )}
     </Screen>
   );

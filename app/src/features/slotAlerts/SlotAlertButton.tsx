@@ -18,6 +18,7 @@ export function SlotAlertButton({ search, clubId, sport }: SlotAlertButtonProps)
   const selectedSport = useSport();
   return (
     <Button
+      variant="subtle"
       icon={Bell}
       label={t(clubId ? 'slotAlerts.notifyMe' : 'slotAlerts.notifyForAnyClub')}
       onPress={() =>

@@ -9,10 +9,9 @@ import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { usePreferences } from '../../state/preferences';
 import { EmptyState } from '../../ui/feedback/StateViews';
-import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { Tabs } from '../../ui/fields/Tabs';
 import { PagedList } from '../../ui/layout/PagedList';
 import { Screen } from '../../ui/layout/Screen';
-import { PrimaryAction } from '../../ui/PrimaryAction';
 import { RejectedScores } from './RejectedScores';
 import { TournamentCard } from './TournamentCard';
 
@@ -31,32 +30,26 @@ export function TournamentsScreen(params: Params) {
   return (
     <Screen
       title={t('tournaments.title')}
-      header={<CityHeader title={t('tournaments.title')} />}
-      isScrollable={false}
-      footer={
-        <PrimaryAction
-          icon={Plus}
-          label={t('tournaments.create')}
-          onPress={() => navigation.navigate('CreateTournament')}
-        />
+      header={
+        <CityHeader title={t('tournaments.title')}>
+          <Tabs
+            label={t('tournaments.title')}
+            options={PERIODS.map((value) => ({ value, label: t(`tournaments.periods.${value}`) }))}
+            value={period}
+            onChange={(value) => updateParams({ period: value })}
+          />
+        </CityHeader>
       }
+      isScrollable={false}
     >
       <PagedList
         query={query}
-        header={
-          <>
-            <RejectedScores />
-            <SegmentedControl
-              label={t('tournaments.title')}
-              options={PERIODS.map((value) => ({
-                value,
-                label: t(`tournaments.periods.${value}`),
-              }))}
-              value={period}
-              onChange={(value) => updateParams({ period: value })}
-            />
-          </>
-        }
+        header={<RejectedScores />}
+        floatingAction={{
+          icon: Plus,
+          label: t('tournaments.create'),
+          onPress: () => navigation.navigate('CreateTournament'),
+        }}
         renderItem={(tournament) => <TournamentCard tournament={tournament} />}
         emptyState={
           <EmptyState

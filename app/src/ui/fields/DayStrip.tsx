@@ -1,12 +1,12 @@
 import { listDates } from '@padel/core/domain/dates.ts';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollRow } from '../layout/Layout';
+import { View } from 'react-native';
+import { Row, ScrollRow } from '../layout/Layout';
 import { Text } from '../Text';
-import { createStyles, RADIUS } from '../theme';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../theme';
 import { Touchable } from '../Touchable';
 import { useFormat } from '../useFormat';
-
-const DAY_WIDTH = 54;
 
 type DayStripProps = {
   today: string;
@@ -14,10 +14,19 @@ type DayStripProps = {
   lastDate: string;
   value: string | undefined;
   onChange: (date: string) => void;
+  /** Controls at the end of the row, which do not scroll. */
+  children?: ReactNode;
 };
 
 /** A `firstDate` before `today` is last night's business date, which is still open. */
-export function DayStrip({ today, firstDate = today, lastDate, value, onChange }: DayStripProps) {
+export function DayStrip({
+  today,
+  firstDate = today,
+  lastDate,
+  value,
+  onChange,
+  children,
+}: DayStripProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormat();
@@ -27,11 +36,12 @@ export function DayStrip({ today, firstDate = today, lastDate, value, onChange }
     if (date > today) return formatDate(date, 'shortWeekday');
     return t(date === today ? 'common.today' : 'common.tonight');
   }
-  return (
+  const days = (
     <ScrollRow
+      gap={0}
       role="radiogroup"
       aria-label={t('common.date')}
-      initialOffset={(dates.indexOf(value ?? '') - 3) * (DAY_WIDTH + 8)}
+      initialOffset={(dates.indexOf(value ?? '') - 1) * MIN_TOUCH_SIZE}
     >
       {dates.map((date) => {
         const isSelected = date === value;
@@ -44,10 +54,10 @@ export function DayStrip({ today, firstDate = today, lastDate, value, onChange }
             onPress={() => onChange(date)}
             style={[styles.day, isSelected && styles.selected]}
           >
-            <Text variant="caption" color={isSelected ? 'onPrimary' : 'textMuted'}>
+            <Text variant="caption" color={isSelected ? 'background' : 'textMuted'}>
               {formatCaption(date)}
             </Text>
-            <Text variant="heading" color={isSelected ? 'onPrimary' : 'text'}>
+            <Text variant="heading" color={isSelected ? 'background' : 'text'}>
               {formatDate(date, 'day')}
             </Text>
           </Touchable>
@@ -55,18 +65,23 @@ export function DayStrip({ today, firstDate = today, lastDate, value, onChange }
       })}
     </ScrollRow>
   );
+  if (!children) return days;
+  return (
+    <Row>
+      <View style={styles.viewport}>{days}</View>
+      {children}
+    </Row>
+  );
 }
 
 const useStyles = createStyles((colors) => ({
   day: {
-    minWidth: DAY_WIDTH,
+    minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
-    paddingHorizontal: 6,
-    paddingVertical: 5,
+    padding: 4,
     borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
   },
-  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+  selected: { backgroundColor: colors.text },
+  // Clips the part of the `ScrollRow` that extends under the controls.
+  viewport: { flex: 1, marginLeft: -16, paddingLeft: 16, overflow: 'hidden' },
 }));

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IconComponent } from '../Icon';
 import { RadioList } from '../layout/List';
 import { Sheet } from '../overlays/Sheet';
-import { Chip, type ChoiceProps } from './Chip';
+import type { ChoiceProps } from './Chip';
 import { PickerField } from './Field';
 
 export function SelectSheet<Value>({
@@ -39,26 +38,6 @@ export function SelectField<Value>({
         error={error}
         hint={hint}
         valueText={valueText}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <SelectSheet {...choice} onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
-
-/** A list filter that picks in a sheet. It is highlighted unless the first option is selected. */
-export function SelectChip<Value>({
-  icon,
-  ...choice
-}: ChoiceProps<Value> & { icon?: IconComponent }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const selectedIndex = choice.options.findIndex(({ value }) => value === choice.value);
-  return (
-    <>
-      <Chip
-        icon={icon}
-        label={choice.options[selectedIndex]?.label ?? choice.label}
-        isSelected={selectedIndex > 0}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <SelectSheet {...choice} onClose={() => setIsOpen(false)} />}

@@ -7,6 +7,8 @@ type Spacing = 0 | 2 | 4 | 8 | 12 | 16 | 24 | 32;
 
 type StackProps = ViewProps & {
   gap?: Spacing;
+  /** Replaces `gap` between the items of one line. */
+  columnGap?: Spacing;
   padding?: Spacing;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
@@ -16,6 +18,7 @@ type StackProps = ViewProps & {
 
 export function Stack({
   gap = 12,
+  columnGap,
   padding,
   align,
   justify,
@@ -27,7 +30,13 @@ export function Stack({
     <View
       {...props}
       style={[
-        { gap, padding, alignItems: align, justifyContent: justify },
+        {
+          gap,
+          columnGap,
+          padding,
+          alignItems: align,
+          justifyContent: justify,
+        },
         isFlexible && { flex: 1 },
         style,
       ]}
@@ -68,7 +77,7 @@ export function Section({
 }) {
   return (
     <Stack gap={8}>
-      <Row justify="space-between">
+      <Row gap={4} justify="space-between" isWrapping>
         <Heading>{title}</Heading>
         {action}
       </Row>
@@ -78,7 +87,10 @@ export function Section({
 }
 
 /** A row that scrolls sideways up to the edges of the screen. */
-export function ScrollRow({ initialOffset = 0, ...props }: ViewProps & { initialOffset?: number }) {
+export function ScrollRow({
+  initialOffset = 0,
+  ...props
+}: StackProps & { initialOffset?: number }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);

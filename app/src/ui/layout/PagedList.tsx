@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { ListQuery, Page } from '../../api/useApiList';
+import { Button, type ButtonProps } from '../Button';
 import { QueryPlaceholder } from '../feedback/QueryView';
 import { usePullToRefresh } from './usePullToRefresh';
 import { VirtualList } from './VirtualList';
+
+const FLOATING_ACTION_CLEARANCE = 68;
 
 type PagedListProps<Item> = {
   query: ListQuery<Page<Item>>;
   /** Must return a component that calls its own hooks: a mounted row renders again only with a new item. */
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
+  footer?: ReactElement;
+  /** The screen's main action, over the list's bottom corner. The last item scrolls clear of it. */
+  floatingAction?: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>;
   emptyState: ReactElement;
 };
 
@@ -18,18 +24,28 @@ export function PagedList<Item extends { id: string | number }>({
   query,
   renderItem,
   header,
+  footer,
+  floatingAction,
   emptyState,
 }: PagedListProps<Item>) {
   const refreshProps = usePullToRefresh();
   return (
-    <VirtualList
-      {...(Platform.OS !== 'web' && refreshProps)}
-      items={query.data?.items ?? []}
-      getKey={({ id }) => id}
-      renderItem={renderItem}
-      onEndReached={query.loadMore}
-      header={header}
-      emptyState={query.data ? emptyState : <QueryPlaceholder query={query} />}
-    />
+    <>
+      <VirtualList
+        {...(Platform.OS !== 'web' && refreshProps)}
+        items={query.data?.items ?? []}
+        getKey={({ id }) => id}
+        renderItem={renderItem}
+        onEndReached={query.loadMore}
+        header={header}
+        footer={
+          <View style={{ paddingBottom: floatingAction ? FLOATING_ACTION_CLEARANCE : 4 }}>
+            {footer}
+          </View>
+        }
+        emptyState={query.data ? emptyState : <QueryPlaceholder query={query} />}
+      />
+      {floatingAction && <Button {...floatingAction} variant="floating" />}
+    </>
   );
 }

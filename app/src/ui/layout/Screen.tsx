@@ -1,19 +1,16 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Query } from '../../api/useApiQuery';
 import { getTelegramClient } from '../../platform/telegram';
 import { useTelegramBackButton } from '../../platform/useTelegramBackButton';
 import { useAppNavigation, useGoBack } from '../../screenPaths/useAppNavigation';
-import { IconButton } from '../Button';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { QueryPlaceholder } from '../feedback/QueryView';
-import { Heading } from '../Text';
 import { CONTENT_MAX_WIDTH, createStyles } from '../theme';
-import { Row, Stack } from './Layout';
+import { Stack } from './Layout';
+import { HEADER_HEIGHT, ScreenHeader } from './ScreenHeader';
 import { usePullToRefresh } from './usePullToRefresh';
 
 export type ScreenFrameProps = {
@@ -22,6 +19,8 @@ export type ScreenFrameProps = {
   actions?: ReactNode;
   /** Replaces the whole header. */
   header?: ReactNode;
+  /** Full-width content with the screen's heading. The header floats over it until it scrolls. */
+  cover?: ReactNode;
   /** Pinned at the bottom, above the keyboard. Usually a `PrimaryAction`. */
   footer?: ReactNode;
   /** Replaces the back button's navigation, for a step inside a screen. Null hides the button. */
@@ -30,6 +29,8 @@ export type ScreenFrameProps = {
   offlineMessage?: string;
   /** False if the content scrolls by itself. It then also sets its own padding and width. */
   isScrollable?: boolean;
+  /** False disables pull-to-refresh, for content that handles drags itself. */
+  isRefreshable?: boolean;
   /** The content returns to its top when this changes. */
   scrollKey?: string;
   isFullWidth?: boolean;
@@ -41,15 +42,16 @@ export function Screen({
   title,
   actions,
   header,
+  cover,
   footer,
   onBack,
   offlineMessage,
   isScrollable = true,
+  isRefreshable = true,
   scrollKey,
   isFullWidth,
   children,
 }: ScreenFrameProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
@@ -66,6 +68,8 @@ export function Screen({
   const handleBack = onBack === undefined && !isTab ? goBack : onBack;
   useTelegramBackButton(isFocused ? handleBack : null);
   const hasBackButton = handleBack && !getTelegramClient();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const hasCover = Boolean(cover);
   const columnStyle = !isFullWidth && styles.column;
   const isWeb = Platform.OS === 'web';
   return (
@@ -79,25 +83,15 @@ export function Screen({
       ]}
     >
       <OfflineBanner message={offlineMessage} />
-      <View style={columnStyle}>
+      <View style={[columnStyle, hasCover && styles.floatingHeader]}>
         {header ?? (
-          <Row gap={4} style={[styles.header, hasBackButton && styles.headerWithBack]}>
-            {hasBackButton && (
-              <IconButton icon={ChevronLeft} label={t('common.back')} onPress={handleBack} />
-            )}
-            <Stack isFlexible>
-              {title ? (
-                <Heading
-                  level={1}
-                  variant={isTab && !handleBack ? 'largeTitle' : 'heading'}
-                  numberOfLines={2}
-                >
-                  {title}
-                </Heading>
-              ) : null}
-            </Stack>
-            {actions}
-          </Row>
+          <ScreenHeader
+            title={title}
+            actions={actions}
+            onBack={hasBackButton ? handleBack : undefined}
+            hasLargeTitle={isTab && !handleBack}
+            isOverCover={hasCover && !isScrolled}
+          />
         )}
       </View>
       {isScrollable ? (
@@ -105,8 +99,17 @@ export function Screen({
           ref={scrollRef}
           tabIndex={isWeb ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
-          refreshControl={isWeb ? undefined : <RefreshControl {...refreshProps} />}
+          refreshControl={
+            isWeb || !isRefreshable ? undefined : <RefreshControl {...refreshProps} />
+          }
+          scrollEventThrottle={50}
+          onScroll={
+            hasCover
+              ? ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > HEADER_HEIGHT / 2)
+              : undefined
+          }
         >
+          {hasCover && <View style={columnStyle}>{cover}</View>}
           <Stack gap={16} style={[styles.content, columnStyle]}>
             {children}
           </Stack>
@@ -143,8 +146,7 @@ const useStyles = createStyles((colors) => ({
   // An inactive tab stays in the web page, where it would receive keyboard focus.
   hidden: { display: 'none' },
   column: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, alignSelf: 'center' },
-  header: { minHeight: 60, paddingLeft: 16, paddingRight: 8, paddingVertical: 8 },
-  headerWithBack: { paddingLeft: 4 },
+  floatingHeader: { zIndex: 1, marginBottom: -HEADER_HEIGHT, pointerEvents: 'box-none' },
   content: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
   footerContent: { paddingHorizontal: 16, paddingVertical: 12 },

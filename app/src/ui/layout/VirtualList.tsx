@@ -13,6 +13,7 @@ type VirtualListProps<Item> = Pick<
   /** Must return a component that calls its own hooks: a mounted row renders again only with a new item. */
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
+  footer?: ReactElement;
   emptyState?: ReactElement;
 };
 
@@ -22,6 +23,7 @@ export function VirtualList<Item>({
   getKey,
   renderItem,
   header,
+  footer,
   emptyState,
   ...list
 }: VirtualListProps<Item>) {
@@ -34,6 +36,7 @@ export function VirtualList<Item>({
       recycleItems={false}
       {...(Platform.OS !== 'web' && { keyboardShouldPersistTaps: 'handled' })}
       ListHeaderComponent={header && <Stack style={styles.item}>{header}</Stack>}
+      ListFooterComponent={footer && <View style={styles.item}>{footer}</View>}
       ListEmptyComponent={emptyState && <View style={styles.item}>{emptyState}</View>}
       style={styles.list}
     />
@@ -47,6 +50,6 @@ const styles = StyleSheet.create({
     maxWidth: CONTENT_MAX_WIDTH,
     marginHorizontal: 'auto',
     paddingHorizontal: 16,
-    paddingBottom: 12,
+    paddingVertical: 4,
   },
 });

@@ -3,6 +3,7 @@ export default {
     title: 'Coaches',
     coach: 'Coach',
     certified: 'Certified',
+    lessons: 'Lessons',
     allClubs: 'All clubs',
     fromPrice: 'From {{priceTetri, price}} + court',
     pricePlusCourt: '{{priceTetri, price}} + court',

@@ -3,6 +3,12 @@ export default {
     back: 'Back',
     goBack: 'Go back',
     manager: 'Manager',
+    filters: 'Filters',
+    sportAndCity: 'Sport and city',
+    switchSport: {
+      padel: 'Switch to padel',
+      tennis: 'Switch to tennis',
+    },
     backToApp: 'Back to the app',
     close: 'Close',
     menu: 'Menu',

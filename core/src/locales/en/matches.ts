@@ -119,7 +119,6 @@ export default {
     filters: {
       myLevel: 'My level',
       level: 'Level',
-      levelValue: 'Level {{ratingMilli, rating}}',
       anyDay: 'Any day',
       anyType: 'Any type',
     },

@@ -19,6 +19,8 @@ export default {
     findMatch: 'Find a match',
     recentMatches: 'Last 10 matches',
     noMatches: 'No scored matches yet',
+    winCount_one: '{{count}} win',
+    winCount_other: '{{count}} wins',
     outcomes: {
       win: 'Win',
       loss: 'Loss',

@@ -7,7 +7,8 @@ export default {
     removePhoto: 'Remove photo',
     verified: 'Verified',
     notVerified: 'Not verified',
-    reliability: 'Reliability {{percent}}%',
+    reliability: 'Reliability',
+    ratedMatches: 'Rated matches',
     noRating: 'No rating in this sport yet',
   },
   level: {

@@ -103,6 +103,7 @@ export default {
       cancelled: 'Cancelled',
     },
     full: 'Full, waitlist open',
+    capacity: '{{entryCount}} of {{maxPlayers}}',
     spotsLeft_one: '{{count}} spot left',
     spotsLeft_other: '{{count}} spots left',
     roles: {
@@ -165,6 +166,8 @@ export default {
     },
     live: {
       details: 'Players and details',
+      now: 'Live now',
+      ownCourt: 'You play on {{courtName}} with {{partnerName}}',
       ownGame: 'your game',
       sittingOut: 'You sit out this round',
       byes: 'Sitting out (+{{points}} each): {{names}}',

@@ -6,6 +6,7 @@ export default {
     title: 'მწვრთნელები',
     coach: 'მწვრთნელი',
     certified: 'სერტიფიცირებული',
+    lessons: 'ვარჯიშები',
     allClubs: 'ყველა კლუბი',
     fromPrice: 'მინიმუმ {{priceTetri, price}} + კორტი',
     pricePlusCourt: '{{priceTetri, price}} + კორტი',

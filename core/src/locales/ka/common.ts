@@ -6,6 +6,12 @@ export default {
     back: 'უკან',
     goBack: 'უკან დაბრუნება',
     manager: 'მენეჯერი',
+    filters: 'ფილტრები',
+    sportAndCity: 'სპორტი და ქალაქი',
+    switchSport: {
+      padel: 'პადელზე გადართვა',
+      tennis: 'ჩოგბურთზე გადართვა',
+    },
     backToApp: 'აპში დაბრუნება',
     close: 'დახურვა',
     menu: 'მენიუ',

@@ -122,7 +122,6 @@ export default {
     filters: {
       myLevel: 'ჩემი დონე',
       level: 'დონე',
-      levelValue: 'დონე {{ratingMilli, rating}}',
       anyDay: 'ყველა დღე',
       anyType: 'ყველა ტიპი',
     },

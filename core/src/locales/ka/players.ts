@@ -22,6 +22,8 @@ export default {
     findMatch: 'მატჩის პოვნა',
     recentMatches: 'ბოლო 10 მატჩი',
     noMatches: 'დასრულებული მატჩები ჯერ არ არის',
+    winCount_one: '{{count}} მოგება',
+    winCount_other: '{{count}} მოგება',
     outcomes: {
       win: 'მოგება',
       loss: 'წაგება',

@@ -10,7 +10,8 @@ export default {
     removePhoto: 'ფოტოს წაშლა',
     verified: 'დადასტურებული',
     notVerified: 'დაუდასტურებელი',
-    reliability: 'სანდოობა {{percent}}%',
+    reliability: 'სანდოობა',
+    ratedMatches: 'მატჩები',
     noRating: 'ამ სპორტში რეიტინგი ჯერ არ არის',
   },
   level: {

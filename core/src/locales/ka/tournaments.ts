@@ -106,6 +106,7 @@ export default {
       cancelled: 'გაუქმებულია',
     },
     full: 'შევსებულია',
+    capacity: '{{entryCount}} / {{maxPlayers}}',
     spotsLeft_one: 'დარჩა {{count}} ადგილი',
     spotsLeft_other: 'დარჩა {{count}} ადგილი',
     roles: {
@@ -166,6 +167,8 @@ export default {
     },
     live: {
       details: 'მოთამაშეები და დეტალები',
+      now: 'მიმდინარეობს',
+      ownCourt: 'თქვენი თამაში: {{courtName}}, პარტნიორი: {{partnerName}}',
       ownGame: 'თქვენი თამაში',
       sittingOut: 'ამ რაუნდში ისვენებთ',
       byes: 'ისვენებენ (თითოეულს +{{points}}): {{names}}',

@@ -6,6 +6,7 @@ export default {
     title: 'Тренеры',
     coach: 'Тренер',
     certified: 'Сертифицирован',
+    lessons: 'Занятия',
     allClubs: 'Все клубы',
     fromPrice: 'От {{priceTetri, price}} + корт',
     pricePlusCourt: '{{priceTetri, price}} + корт',

@@ -6,6 +6,12 @@ export default {
     back: 'Назад',
     goBack: 'Вернуться',
     manager: 'Менеджер',
+    filters: 'Фильтры',
+    sportAndCity: 'Спорт и город',
+    switchSport: {
+      padel: 'Переключить на падел',
+      tennis: 'Переключить на теннис',
+    },
     backToApp: 'В приложение',
     close: 'Закрыть',
     menu: 'Меню',

@@ -124,7 +124,6 @@ export default {
     filters: {
       myLevel: 'Мой уровень',
       level: 'Уровень',
-      levelValue: 'Уровень {{ratingMilli, rating}}',
       anyDay: 'Любой день',
       anyType: 'Любой тип',
     },

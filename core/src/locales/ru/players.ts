@@ -26,6 +26,10 @@ export default {
     findMatch: 'Найти матч',
     recentMatches: 'Последние 10 матчей',
     noMatches: 'Сыгранных матчей пока нет',
+    winCount_one: '{{count}} победа',
+    winCount_few: '{{count}} победы',
+    winCount_many: '{{count}} побед',
+    winCount_other: '{{count}} победы',
     outcomes: {
       win: 'Победа',
       loss: 'Поражение',

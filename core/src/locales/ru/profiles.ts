@@ -10,7 +10,8 @@ export default {
     removePhoto: 'Удалить фото',
     verified: 'Подтверждён',
     notVerified: 'Не подтверждён',
-    reliability: 'Надёжность {{percent}}%',
+    reliability: 'Надёжность',
+    ratedMatches: 'Матчи в зачёте',
     noRating: 'В этом виде спорта рейтинга пока нет',
   },
   level: {

@@ -105,6 +105,7 @@ export default {
       cancelled: 'Отменён',
     },
     full: 'Мест нет',
+    capacity: '{{entryCount}} из {{maxPlayers}}',
     spotsLeft_one: 'Осталось {{count}} место',
     spotsLeft_few: 'Осталось {{count}} места',
     spotsLeft_many: 'Осталось {{count}} мест',
@@ -173,6 +174,8 @@ export default {
     },
     live: {
       details: 'Игроки и подробности',
+      now: 'Идёт сейчас',
+      ownCourt: 'Ваша игра: {{courtName}}, партнёр: {{partnerName}}',
       ownGame: 'ваша игра',
       sittingOut: 'В этом раунде вы отдыхаете',
       byes: 'Отдыхают (каждому +{{points}}): {{names}}',

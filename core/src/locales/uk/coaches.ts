@@ -6,6 +6,7 @@ export default {
     title: 'Тренери',
     coach: 'Тренер',
     certified: 'Сертифіковано',
+    lessons: 'Заняття',
     allClubs: 'Усі клуби',
     fromPrice: 'Від {{priceTetri, price}} + корт',
     pricePlusCourt: '{{priceTetri, price}} + корт',

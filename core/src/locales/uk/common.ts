@@ -6,6 +6,12 @@ export default {
     back: 'Назад',
     goBack: 'Повернутися',
     manager: 'Менеджер',
+    filters: 'Фільтри',
+    sportAndCity: 'Спорт і місто',
+    switchSport: {
+      padel: 'Перемкнути на падел',
+      tennis: 'Перемкнути на теніс',
+    },
     backToApp: 'До застосунку',
     close: 'Закрити',
     menu: 'Меню',

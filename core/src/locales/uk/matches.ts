@@ -124,7 +124,6 @@ export default {
     filters: {
       myLevel: 'Мій рівень',
       level: 'Рівень',
-      levelValue: 'Рівень {{ratingMilli, rating}}',
       anyDay: 'Будь-який день',
       anyType: 'Будь-який тип',
     },

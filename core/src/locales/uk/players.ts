@@ -26,6 +26,10 @@ export default {
     findMatch: 'Знайти матч',
     recentMatches: 'Останні 10 матчів',
     noMatches: 'Зіграних матчів поки немає',
+    winCount_one: '{{count}} перемога',
+    winCount_few: '{{count}} перемоги',
+    winCount_many: '{{count}} перемог',
+    winCount_other: '{{count}} перемоги',
     outcomes: {
       win: 'Перемога',
       loss: 'Поразка',

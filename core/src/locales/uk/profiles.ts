@@ -10,7 +10,8 @@ export default {
     removePhoto: 'Видалити фото',
     verified: 'Підтверджено',
     notVerified: 'Не підтверджено',
-    reliability: 'Надійність {{percent}}%',
+    reliability: 'Надійність',
+    ratedMatches: 'Матчі в заліку',
     noRating: 'У цьому виді спорту рейтингу ще немає',
   },
   level: {

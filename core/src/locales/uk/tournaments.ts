@@ -105,6 +105,7 @@ export default {
       cancelled: 'Скасовано',
     },
     full: 'Місць немає',
+    capacity: '{{entryCount}} із {{maxPlayers}}',
     spotsLeft_one: 'Лишилося {{count}} місце',
     spotsLeft_few: 'Лишилося {{count}} місця',
     spotsLeft_many: 'Лишилося {{count}} місць',
@@ -172,6 +173,8 @@ export default {
     },
     live: {
       details: 'Гравці та подробиці',
+      now: 'Триває зараз',
+      ownCourt: 'Ваша гра: {{courtName}}, партнер: {{partnerName}}',
       ownGame: 'ваша гра',
       sittingOut: 'У цьому раунді ви відпочиваєте',
       byes: 'Відпочивають (кожному +{{points}}): {{names}}',

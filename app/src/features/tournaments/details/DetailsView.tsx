@@ -1,6 +1,7 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
+import { LevelTerms } from '../../../components/LevelRequirement';
 import { ShareButton } from '../../../components/ShareButton';
 import { Stack } from '../../../ui/layout/Layout';
 import { Screen } from '../../../ui/layout/Screen';
@@ -8,7 +9,7 @@ import { Heading, Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import { RejectedScores } from '../RejectedScores';
 import { ScoreboardButton } from '../scoreboard/ScoreboardButton';
-import { TournamentBadges } from '../TournamentBadges';
+import { TournamentCapacity } from '../TournamentCapacity';
 import { useTournamentText } from '../useTournamentText';
 import { useViewer } from '../useViewer';
 import { EntryLists } from './EntryLists';
@@ -21,7 +22,7 @@ import { TournamentFacts } from './TournamentFacts';
 export function DetailsView({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
-  const { title, timeLabel } = useTournamentText(tournament);
+  const { title, formatLabel, timeLabel } = useTournamentText(tournament);
   const { isOrganiser, entryId, waitlistEntryId } = useViewer(tournament);
   const { id, club, sport, status, startsAt, description, entries } = tournament;
   const link = {
@@ -56,8 +57,11 @@ export function DetailsView({ tournament }: { tournament: Tournament }) {
           <Text variant="caption" color="textMuted">
             {joinDetails(club.name, formatDistance(club), t(`sports.${sport}`))}
           </Text>
+          <LevelTerms lead={tournament.title && formatLabel} requirement={tournament} />
         </Stack>
-        <TournamentBadges tournament={{ ...tournament, entryCount: entries.length }} />
+        <TournamentCapacity
+          tournament={{ ...tournament, entryCount: entries.length, ownRole: null }}
+        />
       </Stack>
       <RejectedScores tournamentId={id} />
       <OwnEntryNotice tournament={tournament} />

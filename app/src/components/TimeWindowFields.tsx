@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/fields/Chip';
 import { IntervalField } from '../ui/fields/IntervalField';
-import { Row } from '../ui/layout/Layout';
-import { Sheet } from '../ui/overlays/Sheet';
+import { Row, Stack } from '../ui/layout/Layout';
 
 const PRESETS = [
   { name: 'morning', start: 360, end: 720 },
@@ -15,48 +14,33 @@ const PRESETS = [
   { name: 'night', start: 1320, end: 1560 },
 ] as const;
 
-type TimeWindowSheetProps = {
+type TimeWindowFieldsProps = {
   value: Interval | undefined;
   onChange: (value: Interval | undefined) => void;
-  onClose: () => void;
 };
 
-export function TimeWindowSheet({ value, onChange, onClose }: TimeWindowSheetProps) {
+export function TimeWindowFields({ value, onChange }: TimeWindowFieldsProps) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<Interval>(value ?? PRESETS[2]);
-
-  function applyWindow(window: Interval | undefined) {
-    onClose();
-    onChange(window);
-  }
   return (
-    <Sheet
-      title={t('courts.whenToPlay')}
-      onClose={onClose}
-      footer={
-        <Button
-          variant="primary"
-          label={t('courts.searchWindow', { window: formatIntervals([draft]) })}
-          onPress={() => applyWindow(draft)}
-        />
-      }
-    >
+    <Stack gap={8}>
       <Row isWrapping>
-        <Chip
-          label={t('courts.anyTime')}
-          isSelected={!value}
-          onPress={() => applyWindow(undefined)}
-        />
+        <Chip label={t('courts.anyTime')} isSelected={!value} onPress={() => onChange(undefined)} />
         {PRESETS.map((preset) => (
           <Chip
             key={preset.name}
             label={t(`dayParts.${preset.name}`)}
             isSelected={preset.start === value?.start && preset.end === value.end}
-            onPress={() => applyWindow(preset)}
+            onPress={() => onChange(preset)}
           />
         ))}
       </Row>
       <IntervalField value={draft} onChange={setDraft} bounds={{ start: 360, end: 1620 }} />
-    </Sheet>
+      <Button
+        variant="subtle"
+        label={t('courts.searchWindow', { window: formatIntervals([draft]) })}
+        onPress={() => onChange(draft)}
+      />
+    </Stack>
   );
 }

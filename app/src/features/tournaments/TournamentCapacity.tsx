@@ -1,0 +1,49 @@
+import type { TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CapacityBar } from '../../ui/CapacityBar';
+import { Row, Stack } from '../../ui/layout/Layout';
+import { StatusText } from '../../ui/StatusText';
+import { Text } from '../../ui/Text';
+import { useTournamentText } from './useTournamentText';
+
+const LOW_SPOT_COUNT = 2;
+
+/** The status with the viewer's role and, until the start, how full the tournament is. */
+export function TournamentCapacity({ tournament }: { tournament: TournamentSummary }) {
+  const { t } = useTranslation();
+  const { statusLabel } = useTournamentText(tournament);
+  const { status, maxPlayers, entryCount, ownRole } = tournament;
+  const roleLabel = ownRole && t(`tournaments.roles.${ownRole}`);
+  if (status !== 'open')
+    return (
+      <StatusText
+        color={status === 'cancelled' ? 'danger' : 'textMuted'}
+        label={joinDetails(roleLabel, statusLabel)}
+      />
+    );
+
+  const count = maxPlayers - entryCount;
+  const isFull = count <= 0;
+  const spotsColor = count <= LOW_SPOT_COUNT && !ownRole ? 'warning' : 'success';
+  return (
+    <Stack gap={4}>
+      <Row justify="space-between" align="flex-end">
+        <StatusText
+          color={isFull ? 'textMuted' : spotsColor}
+          label={joinDetails(
+            roleLabel,
+            isFull ? t('tournaments.full') : t('tournaments.spotsLeft', { count }),
+          )}
+        />
+        <View>
+          <Text variant="caption" color="textMuted">
+            {t('tournaments.capacity', { entryCount, maxPlayers })}
+          </Text>
+        </View>
+      </Row>
+      <CapacityBar value={entryCount} max={maxPlayers} color={isFull ? 'textMuted' : 'primary'} />
+    </Stack>
+  );
+}
