@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { runGrantAdmin } from '../../server/test/support/grantAdmin.ts';
+import { runGrantAdmin } from '../../server/test/support/commands.ts';
 import { TODAY } from '../../server/test/support/slots.ts';
 import {
   chooseOption,

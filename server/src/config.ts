@@ -55,10 +55,17 @@ const AndroidAppVariables = type({
   ),
 });
 
+const AppUpdateVariables = type({
+  MIN_APP_VERSION: type(/^\d+\.\d+\.\d+$/).describe('a version such as 1.4.0'),
+  APP_STORE_URL: 'string.url.http',
+  PLAY_STORE_URL: 'string.url.http',
+});
+
 export function readConfig(environment: NodeJS.ProcessEnv) {
   const variables = parseEnvironment(Environment, environment);
   const telegramBot = parseOptionalGroup(TelegramBotVariables, environment);
   const androidApp = parseOptionalGroup(AndroidAppVariables, environment);
+  const appUpdate = parseOptionalGroup(AppUpdateVariables, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
@@ -84,6 +91,11 @@ export function readConfig(environment: NodeJS.ProcessEnv) {
       email: variables.OPERATOR_EMAIL ?? null,
     },
     iosAppId: variables.IOS_APP_ID,
+    appUpdate: appUpdate && {
+      minVersion: appUpdate.MIN_APP_VERSION,
+      appStoreUrl: appUpdate.APP_STORE_URL,
+      playStoreUrl: appUpdate.PLAY_STORE_URL,
+    },
     androidApp: androidApp && {
       packageName: androidApp.ANDROID_PACKAGE_NAME,
       certificateFingerprints: androidApp.ANDROID_CERTIFICATE_FINGERPRINTS,

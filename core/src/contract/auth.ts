@@ -1,9 +1,11 @@
 import { type } from 'arktype';
 import { LanguageSchema, PhoneText } from './primitives.ts';
-import type { ErrorTable, RouteTable } from './route.ts';
+import { API_PREFIX, type ErrorTable, type RouteTable } from './route.ts';
 
 export const Session = type({ token: 'string', user: { id: 'string' } });
 export type Session = typeof Session.infer;
+
+const ApiPath = type.string.matching(new RegExp(`^${API_PREFIX}/[!-~]+$`)).atMostLength(1000);
 
 export const authRoutes = {
   'POST /auth/phone-codes': {
@@ -16,6 +18,17 @@ export const authRoutes = {
     body: type({ phone: PhoneText, code: /^\d{6}$/, 'language?': LanguageSchema }),
     response: Session,
   },
+  'POST /auth/access-key-sessions': {
+    summary: "Exchanges a review account's reusable access key for a session",
+    body: type({ accessKey: '0 < string <= 200' }),
+    response: Session,
+  },
+  'POST /download-links': {
+    summary:
+      "Returns a URL that requests a file route's path and query as the caller for 5 minutes, without headers",
+    body: type({ path: ApiPath }),
+    response: type({ url: 'string' }),
+  },
   'DELETE /auth/session': { summary: 'Ends the current session' },
   'DELETE /auth/sessions/:sessionId': {
     summary: 'Ends the session whose token had this jti, for a device that has discarded the token',
@@ -25,6 +38,7 @@ export const authRoutes = {
 export const authErrors = {
   invalid_phone: 400,
   invalid_code: 400,
+  invalid_access_key: 400,
   code_expired: 400,
   account_suspended: 403,
   phone_required: 403,

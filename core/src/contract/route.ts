@@ -2,6 +2,12 @@ import type { type } from 'arktype';
 
 export const API_PREFIX = '/api/v1';
 
+/** Increment it in a release that changes the shape of a response. The app then discards its stored ones. */
+export const API_VERSION = 2;
+
+/** The phone app sends its version, such as `1.4.0`, in this header. */
+export const APP_VERSION_HEADER = 'app-version';
+
 /** Every response carries the server's clock, in epoch milliseconds, in this header. */
 export const SERVER_TIME_HEADER = 'server-time';
 

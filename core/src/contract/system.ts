@@ -33,6 +33,7 @@ export const systemRoutes = {
 export const systemErrors = {
   malformed_request: 400,
   validation_failed: 400,
+  app_update_required: 400,
   unauthenticated: 401,
   forbidden: 403,
   not_found: 404,

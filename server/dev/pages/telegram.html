@@ -109,6 +109,12 @@
       web_app_open_link: ({ url }) => open(url, '_blank', 'noopener'),
       web_app_open_tg_link: ({ path_full }) =>
         confirmRequest(`Open t.me${decodeURIComponent(path_full)}`),
+      web_app_request_file_download: async ({ url, file_name }) => {
+        const isAccepted = await confirmRequest(`Download ${file_name}?`);
+        if (isAccepted)
+          Object.assign(document.createElement('a'), { href: url, download: file_name }).click();
+        sendEvent('file_download_requested', { status: isAccepted ? 'downloading' : 'cancelled' });
+      },
       web_app_request_phone: async () => {
         permissions.contact = await confirmRequest(`Share ${launch.phone} with the bot?`);
         sendEvent('phone_requested', { status: permissions.contact ? 'sent' : 'cancelled' });

@@ -1,5 +1,5 @@
 import swagger from '@fastify/swagger';
-import { API_PREFIX } from '@padel/core/contract/route.ts';
+import { API_PREFIX, API_VERSION } from '@padel/core/contract/route.ts';
 import type { type } from 'arktype';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import type { Route } from './defineRoute.ts';
@@ -61,7 +61,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Padel Tennis Booking API', version: '1' },
+      info: { title: 'Padel Tennis Booking API', version: String(API_VERSION) },
       servers: [{ url: API_PREFIX }],
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },

@@ -3,6 +3,7 @@ import { toFieldIssues } from '@padel/core/contract/issues.ts';
 import { Id } from '@padel/core/contract/primitives.ts';
 import {
   API_PREFIX,
+  APP_VERSION_HEADER,
   type RouteSchema,
   SERVER_TIME_HEADER,
   splitRouteKey,
@@ -13,11 +14,16 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
 import { ApiError } from './ApiError.ts';
 import { checkAccess, type TokenAuthenticator } from './checkAccess.ts';
+import { checkAppVersion } from './checkAppVersion.ts';
 import type { Route, SessionUser } from './defineRoute.ts';
+import { DOWNLOAD_LINK_HEADERS, readDownloadLink } from './downloadLinks.ts';
 import { createTransferQueue, type TransferQueue } from './transferQueue.ts';
 import { createWriteLimiter, type WriteLimiter } from './writeLimiter.ts';
 
-type RouteTypes = { Params: { clubId?: string }; Headers: { 'idempotency-key'?: string } };
+type RouteTypes = {
+  Params: { clubId?: string };
+  Headers: { 'idempotency-key'?: string; [APP_VERSION_HEADER]?: string };
+};
 type RouteGuards = {
   authenticateToken: TokenAuthenticator;
   transferQueue: TransferQueue;
@@ -114,10 +120,12 @@ function registerRoute(
     url: API_PREFIX + path,
     config: { route },
     // Runs before the body is read, so a refused caller cannot make the server parse it.
-    onRequest: async (request) => {
-      const { authorization } = request.headers;
+    onRequest: async (request, reply) => {
+      checkAppVersion(context.config, request.headers[APP_VERSION_HEADER]);
+      const linkedToken = schema.downloadType && (await readDownloadLink(context, request.url));
+      if (linkedToken) reply.headers(DOWNLOAD_LINK_HEADERS);
       request.user = await checkAccess(authenticateToken, route.access, {
-        authorization,
+        authorization: linkedToken ? `Bearer ${linkedToken}` : request.headers.authorization,
         clubId: request.params.clubId,
       });
       if (request.user && method !== 'GET' && !schema.isSearch)

@@ -7,8 +7,8 @@ import {
 } from '../../dev/databases.ts';
 import { runWithClient } from '../../src/database/connection.ts';
 import { createConsoleClient, createManagedClub } from '../support/clubConsole.ts';
+import { runGrantAdmin } from '../support/commands.ts';
 import { test } from '../support/fixtures.ts';
-import { runGrantAdmin } from '../support/grantAdmin.ts';
 import { buildSlot } from '../support/slots.ts';
 
 const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];

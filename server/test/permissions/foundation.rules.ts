@@ -1,3 +1,4 @@
+import { issueAccessKey } from '../../src/features/auth/accessKeys.ts';
 import { storePhoto } from '../../src/features/photos/photoStore.ts';
 import { createImage } from '../support/images.ts';
 import { buildSlot } from '../support/slots.ts';
@@ -21,6 +22,16 @@ export default {
       await callApi('POST /auth/phone-codes', { body: { phone } });
       return { body: { phone, code: server.dependencies.codeSender.getLatestCode(phone) } };
     },
+  },
+  'POST /auth/access-key-sessions': {
+    allowed: EVERYONE,
+    prepareInput: async ({ owner, server: { context } }) => ({
+      body: { accessKey: await issueAccessKey(context.db, owner.phone, context.clock.getTime()) },
+    }),
+  },
+  'POST /download-links': {
+    allowed: SIGNED_IN,
+    prepareInput: () => ({ body: { path: '/api/v1/me/export' } }),
   },
   'DELETE /auth/session': { allowed: SIGNED_IN },
   'DELETE /auth/sessions/:sessionId': {

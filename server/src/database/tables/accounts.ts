@@ -32,10 +32,11 @@ export type AccountTables = {
   sessions: {
     id: Generated<string>;
     userId: string;
-    source: Generated<'phone' | 'telegram'>;
+    source: Generated<'phone' | 'telegram' | 'access_key'>;
     createdAt: Date;
     expiresAt: Date;
   };
+  accessKeys: { userId: string; keyHash: Buffer; createdAt: Date };
   phoneCodes: {
     id: Generated<number>;
     phone: string;

@@ -3,8 +3,10 @@ import { selectPage, type PageRequest } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
+import { deleteAccessKey } from '../auth/accessKeys.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { assertOtherAdminExists } from '../users/administrators.ts';
+import { lockOrCreateUser } from '../users/locks.ts';
 import { lockUserByPhone } from './accounts.ts';
 
 export function listAdministrators(db: Database, page: PageRequest) {
@@ -32,6 +34,7 @@ async function setAdminRole(
     .where((eb) => eb.and({ id: userId, isAdmin: !isAdmin }))
     .executeTakeFirst();
   if (!numUpdatedRows) return false;
+  if (isAdmin) await deleteAccessKey(transaction.db, userId);
   await logAdminAction(transaction, {
     adminId: transaction.adminId,
     action: isAdmin ? 'adminGranted' : 'adminRevoked',
@@ -61,12 +64,7 @@ export async function revokeAdmin(transaction: AdminTransaction, userId: string)
 /** The server command's grant. It creates the account if the E.164 `phone` has none. */
 export function grantAdminByCommand(database: Database, phone: string, now: Date) {
   return database.transaction().execute(async (db) => {
-    const { id } = await db
-      .insertInto('users')
-      .values({ phone, language: 'en', createdAt: now })
-      .onConflict((conflict) => conflict.column('phone').doUpdateSet({ phone }))
-      .returning('id')
-      .executeTakeFirstOrThrow();
+    const { id } = await lockOrCreateUser(db, phone, now);
     await setAdminRole({ db, now, adminId: null }, id, true);
   });
 }

@@ -1,6 +1,8 @@
 import { defineRoute } from '../../http/defineRoute.ts';
+import { createDownloadLink } from '../../http/downloadLinks.ts';
+import { signInByAccessKey } from './accessKeys.ts';
 import { sendPhoneCode } from './phoneCodes.ts';
-import { deleteSession } from './sessions.ts';
+import { deleteSession, reissueSession } from './sessions.ts';
 import { signInByPhone } from './signInByPhone.ts';
 
 export const authRoutes = [
@@ -11,6 +13,18 @@ export const authRoutes = [
   defineRoute('POST /auth/phone-sessions', {
     access: 'public',
     handler: ({ context, body }) => signInByPhone(context, body),
+  }),
+  defineRoute('POST /auth/access-key-sessions', {
+    access: 'public',
+    handler: ({ context, body }) => signInByAccessKey(context, body.accessKey),
+  }),
+  defineRoute('POST /download-links', {
+    // The linked route checks its own access when the link is used.
+    access: 'user',
+    handler: async ({ context, user, body }) => {
+      const { token } = await reissueSession(context, user.sessionId);
+      return createDownloadLink(context, token, body.path);
+    },
   }),
   defineRoute('DELETE /auth/session', {
     access: 'user',

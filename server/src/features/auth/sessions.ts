@@ -8,7 +8,7 @@ import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 
 /** A Telegram session is short, because every launch of the Mini App starts a new one. */
-const SESSION_LIFETIME_DAYS = { phone: 180, telegram: 7 };
+const SESSION_LIFETIME_DAYS = { phone: 180, telegram: 7, access_key: 30 };
 const TOKEN_COLUMNS = ['id', 'userId', 'expiresAt'] as const;
 const ALGORITHM = 'HS256';
 

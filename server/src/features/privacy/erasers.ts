@@ -33,7 +33,13 @@ export async function erasePhoto(
 
 /** Push tokens and their receipts cascade from `sessions`. */
 async function eraseActivity({ db }: Transaction, { id }: Account) {
-  const tables = ['sessions', 'notifications', 'slotAlerts', 'idempotencyRecords'] as const;
+  const tables = [
+    'accessKeys',
+    'sessions',
+    'notifications',
+    'slotAlerts',
+    'idempotencyRecords',
+  ] as const;
   for (const table of tables) await db.deleteFrom(table).where('userId', '=', id).execute();
 }
 

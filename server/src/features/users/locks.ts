@@ -1,5 +1,6 @@
 import type { Transaction } from '../../context.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 
 const selectUserForUpdate = prepareQuery((db, bind: Bind<{ userId: string }>) =>
@@ -24,4 +25,14 @@ export async function lockActingUser(transaction: Transaction, userId: string): 
   const { suspendedAt, deletedAt } = await lockUser(transaction, userId);
   if (deletedAt) throw new ApiError('unauthenticated', { isAccountDeleted: true });
   if (suspendedAt) throw new ApiError('account_suspended');
+}
+
+/** Locks the account of the E.164 `phone`, and creates it if there is none. */
+export function lockOrCreateUser(db: Database, phone: string, now: Date) {
+  return db
+    .insertInto('users')
+    .values({ phone, language: 'en', createdAt: now })
+    .onConflict((conflict) => conflict.column('phone').doUpdateSet({ phone }))
+    .returning(['id', 'isAdmin'])
+    .executeTakeFirstOrThrow();
 }
