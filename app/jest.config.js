@@ -25,8 +25,6 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/*/*.test.tsx'],
-    // Mounting every screen is slow, and both platforms load the same source files.
-    testPathIgnorePatterns: platform === 'ios' ? ['screens.test'] : [],
     testEnvironment: '<rootDir>/test/support/environment.js',
     transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
     resolver: 'react-native-reanimated/jest/resolver.js',

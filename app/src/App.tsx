@@ -1,6 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
+import { useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { deleteOutdatedResponseCaches } from './api/responseCache';
 import { restoreSession } from './api/session';
 import { useConnectionMonitor } from './api/useConnectionMonitor';
 import { PhoneVerificationHost } from './features/auth/PhoneVerificationHost';
@@ -9,6 +11,8 @@ import { AccountSynchronizer } from './features/profiles/AccountSynchronizer';
 import { signInByTelegram } from './features/telegram/signInByTelegram';
 import { TelegramFrame } from './features/telegram/TelegramFrame';
 import { RootNavigator } from './navigation/RootNavigator';
+import { UpdateRequiredScreen } from './navigation/UpdateRequiredScreen';
+import { requiredUpdateUrlAtom } from './state/appUpdate';
 import { restoreLanguage } from './state/language';
 import { updateLocation } from './state/location';
 import { restorePreferences } from './state/preferences';
@@ -23,7 +27,11 @@ async function restoreAccount(): Promise<void> {
 
 async function restoreState(): Promise<void> {
   // The launch is first, because its init data decides which stored session applies.
-  await Promise.allSettled([restoreTelegramLaunch(), restoreAccount()]);
+  await Promise.allSettled([
+    restoreTelegramLaunch(),
+    restoreAccount(),
+    deleteOutdatedResponseCaches(),
+  ]);
   void updateLocation({ shouldPrompt: false });
 }
 
@@ -31,22 +39,27 @@ function AppShell() {
   useConnectionMonitor();
   usePushRegistration();
   return (
-    <SafeAreaProvider>
-      <StatusBar />
+    <TelegramFrame>
       <AccountSynchronizer />
-      <TelegramFrame>
+      <OverlayHost>
         <RootNavigator />
-        <OverlayHost />
         <PhoneVerificationHost />
-      </TelegramFrame>
-    </SafeAreaProvider>
+      </OverlayHost>
+    </TelegramFrame>
   );
 }
 
 export function App() {
   const [isRestored, setIsRestored] = useState(false);
+  const requiredUpdateUrl = useAtomValue(requiredUpdateUrlAtom);
   useEffect(() => {
     void restoreState().then(() => setIsRestored(true));
   }, []);
-  return isRestored ? <AppShell /> : null;
+  if (!isRestored) return null;
+  return (
+    <SafeAreaProvider>
+      <StatusBar />
+      {requiredUpdateUrl ? <UpdateRequiredScreen storeUrl={requiredUpdateUrl} /> : <AppShell />}
+    </SafeAreaProvider>
+  );
 }

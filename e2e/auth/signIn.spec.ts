@@ -40,7 +40,7 @@ test('returns to the chosen slot after sign-in, and hides distances when locatio
   const page = await openApp(`/clubs/${club.id}`, { permissions: [] });
   await clickButton(page, 'Court 2, 18:00, 70 ₾');
   await signInByPhone(page, server, PHONE);
-  await completeOnboarding(page, 'Nino K.', 'Use my location');
+  await completeOnboarding(page, 'Nino K.');
   await clickButton(page, 'Book for 70 ₾');
   await expectText(page, 'Your court is booked');
   await expectText(page, 'Blue Ridge Padel · Court 2');
@@ -166,5 +166,5 @@ test('asks for the city only once the list of cities has loaded', async ({ scena
 
   await page.unrouteAll();
   await clickButton(page, 'Continue');
-  await expect(getButton(page, 'Not now')).toBeVisible();
+  await expectText(page, 'See the nearest courts first');
 });

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { createMatch } from '../../server/test/support/matches.ts';
 import { buildSlot, buildTbilisiTime, TODAY } from '../../server/test/support/slots.ts';
 import {
+  answerQuestionnaire,
   buildConfirmPath,
   chooseOption,
   clickButton,
@@ -11,11 +12,20 @@ import {
   getText,
   openFilters,
   openTab,
+  signInByPhone,
 } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
-// `page.goBack` would wait for a navigation that the app reverts.
-const pressBrowserBack = (page) => page.evaluate(() => history.back());
+/** Resolves after `popstate`. `page.goBack` would wait for a navigation that the app reverts. */
+function pressBrowserBack(page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        addEventListener('popstate', () => resolve(), { once: true });
+        history.back();
+      }),
+  );
+}
 
 async function pressKeys(page, ...keys) {
   for (const key of keys) await page.keyboard.press(key);
@@ -65,11 +75,52 @@ test("closes sheets and dialogs with the browser's back button, and asks about t
   await clickButton(page, 'Cancel match');
   await pressBrowserBack(page);
   await expect(dialogs).toHaveCount(0);
+  await expect(page).toHaveURL(match.path);
 
+  await pressBrowserBack(page);
   await openFilters(page);
   await pressBrowserBack(page);
   await expect(dialogs).toHaveCount(0);
   expect(await match.getDetails(user)).toMatchObject({ status: 'open' });
+});
+
+test("steps back through onboarding with the browser's back button, and resumes it after a reload", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp('/');
+  const getAnswer = (answerIndex) => page.getByRole('radio').nth(answerIndex);
+  await clickButton(page, 'Sign in');
+  await signInByPhone(page, server, '+995555123456');
+  await fillField(page, 'Your name', 'Nino');
+  await clickButton(page, 'Continue');
+  for (const questionNumber of [1, 2, 3]) {
+    await expectText(page, `Question ${questionNumber} of 8`);
+    await getAnswer(questionNumber - 1).click();
+  }
+
+  for (const questionNumber of [3, 2]) {
+    await pressBrowserBack(page);
+    await expectText(page, `Question ${questionNumber} of 8`);
+    await expect(getAnswer(questionNumber - 1)).toBeChecked();
+    await expect(page).toHaveURL('/sign-in');
+  }
+
+  await page.reload();
+  await expectText(page, 'Question 2 of 8');
+  await expect(getAnswer(1)).toBeChecked();
+});
+
+test('leaves a completed questionnaire instead of stepping back in it', async ({
+  scenario,
+  openApp,
+}) => {
+  const page = await openApp('/questionnaire/tennis', { user: await scenario.createPlayer() });
+  await answerQuestionnaire(page);
+  await expect(page).toHaveURL('/');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain('tennisQuestionnaire');
 });
 
 test('recolors mounted and new components alike when the color scheme changes', async ({

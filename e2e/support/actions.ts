@@ -34,13 +34,14 @@ export async function answerQuestionnaire(page) {
   await clickButton(page, 'Get my rating');
 }
 
-export async function completeOnboarding(page, displayName, locationChoice = 'Not now') {
+export async function completeOnboarding(page, displayName) {
   await fillField(page, 'Your name', displayName);
   await clickButton(page, 'Continue');
   await answerQuestionnaire(page);
   await expectText(page, 'Where do you play?');
   await clickButton(page, 'Continue');
-  await clickButton(page, locationChoice);
+  await expectText(page, 'See the nearest courts first');
+  await clickButton(page, 'Continue');
 }
 
 export function buildConfirmPath({ courtId, startsAt, durationMinutes }) {

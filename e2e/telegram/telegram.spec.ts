@@ -1,4 +1,5 @@
 // `page` is the preview at /dev/telegram, which simulates the Telegram client, and `app` is its frame.
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { signInitData } from '../../server/dev/fakeTelegram.ts';
 import { buildSlot } from '../../server/test/support/slots.ts';
@@ -74,7 +75,7 @@ test('completes a skipped phone number at the first booking, then pays by card a
   const { page, app } = await openMiniApp();
   await clickButton(app, 'Not now');
   await expect(app.getByRole('textbox', { name: 'Your name' })).toHaveValue('Ann');
-  await completeOnboarding(app, 'Ann B.', 'Use my location');
+  await completeOnboarding(app, 'Ann B.');
   await answerTelegramDialog(page, 'see your location');
   await expectText(app, '4.5 km');
 
@@ -236,4 +237,30 @@ test('does not link the Telegram account of a launch URL that opens outside Tele
   await signInByPhone(page, server, PHONE);
   await expectText(page, 'Nino K.');
   expect(await owner.callApi('GET /me')).toMatchObject({ hasTelegram: false });
+});
+
+test('downloads a file through Telegram, and shows no error if the user declines', async ({
+  scenario,
+  openMiniApp,
+}) => {
+  await scenario.createPlayer({ telegramId: '1001', displayName: 'Nino K.' });
+  const { page, app } = await openMiniApp({ path: '/settings' });
+  await clickButton(app, /^Download my data/);
+  await answerTelegramDialog(page, 'Download my-data.json?', 'Cancel');
+
+  const download = page.waitForEvent('download');
+  await clickButton(app, /^Download my data/);
+  await answerTelegramDialog(page, 'Download my-data.json?');
+  expect(await app.getByRole('alert').count()).toBe(0);
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('Nino K.');
+});
+
+test('opens a phone number with window.open', async ({ scenario, openMiniApp }) => {
+  await scenario.createPlayer({ telegramId: '1001' });
+  const club = await scenario.createClub({ kind: 'external', phone: PHONE });
+  const { app } = await openMiniApp({ startParam: `club_${club.id}` });
+  const callControl = getText(app, /555.12.34.56/).first();
+  await callControl.evaluate(() => void (window.open = (url) => void (window.openedUrl = url)));
+  await callControl.click();
+  expect(await callControl.evaluate(() => window.openedUrl)).toBe(`tel:${PHONE}`);
 });

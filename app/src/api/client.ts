@@ -1,6 +1,14 @@
-import { buildRouteUrl, SERVER_TIME_HEADER, splitRouteKey } from '@padel/core/contract/route.ts';
+import {
+  APP_VERSION_HEADER,
+  buildRouteUrl,
+  SERVER_TIME_HEADER,
+  splitRouteKey,
+} from '@padel/core/contract/route.ts';
 import type { Problem, RouteInput, RouteKey, RouteResponse } from '@padel/core/contract/types.ts';
+import { Platform } from 'react-native';
+import { APP_VERSION } from '../platform/appVersion';
 import { SERVER_ORIGIN } from '../platform/serverOrigin';
+import { requiredUpdateUrlAtom } from '../state/appUpdate';
 import { serverStatusAtom } from '../state/connection';
 import { showToast } from '../state/overlays';
 import { recordServerTime } from '../state/serverTime';
@@ -46,6 +54,7 @@ export async function sendRequest(
   const url = SERVER_ORIGIN + buildRouteUrl(routeKey, input);
   const { method } = splitRouteKey(routeKey);
   const headers = {
+    ...(APP_VERSION && { [APP_VERSION_HEADER]: APP_VERSION }),
     ...(session && { authorization: `Bearer ${session.token}` }),
     ...(options.idempotencyKey && { 'idempotency-key': options.idempotencyKey }),
     ...(input.body !== undefined && { 'content-type': 'application/json' }),
@@ -61,6 +70,10 @@ export async function sendRequest(
   if (serverTimeHeader) recordServerTime(Number(serverTimeHeader));
   if (!error) return response;
 
+  if (error.code === 'app_update_required') {
+    const { appStoreUrl, playStoreUrl } = error.details;
+    store.set(requiredUpdateUrlAtom, String(Platform.OS === 'ios' ? appStoreUrl : playStoreUrl));
+  }
   const isSessionRefused = error.code === 'unauthenticated' || error.code === 'account_suspended';
   if (isSessionRefused && session && session === store.get(sessionAtom)) {
     showToast(translateError(error));

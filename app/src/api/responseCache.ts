@@ -1,6 +1,9 @@
 // The latest responses of the current account, kept across restarts for offline use.
+import { API_VERSION } from '@padel/core/contract/route.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+const KEY_PREFIX = 'responses:';
+const VERSIONED_KEY_PREFIX = `${KEY_PREFIX}v${API_VERSION}:`;
 const MAX_ENTRY_COUNT = 200;
 const MAX_STORED_CHARACTERS = 700_000;
 const SAVE_DELAY_MS = 100;
@@ -20,7 +23,7 @@ function saveResponseCache(): void {
 }
 
 export async function loadResponseCache(userId = 'anonymous'): Promise<void> {
-  const key = `responses:${userId}`;
+  const key = VERSIONED_KEY_PREFIX + userId;
   const entries = await AsyncStorage.getItem(key)
     .then((json) => JSON.parse(json ?? '[]') as [string, unknown][])
     .catch(() => []);
@@ -32,6 +35,14 @@ export function deleteResponseCache(): Promise<void> {
   clearTimeout(saveTimer);
   responseByUrl.clear();
   return AsyncStorage.removeItem(storageKey);
+}
+
+/** Deletes every account's responses that were stored with another `API_VERSION`, or with none. */
+export async function deleteOutdatedResponseCaches(): Promise<void> {
+  const outdatedKeys = (await AsyncStorage.getAllKeys()).filter(
+    (key) => key.startsWith(KEY_PREFIX) && !key.startsWith(VERSIONED_KEY_PREFIX),
+  );
+  await Promise.all(outdatedKeys.map((key) => AsyncStorage.removeItem(key)));
 }
 
 /** Also marks the entry as recently used, so that it is evicted last. */

@@ -1,11 +1,20 @@
 import type { Session } from '@padel/core/contract/auth.ts';
 import { readStoredSession, writeStoredSession } from '../platform/storedSession';
+import { deleteDrafts, loadDrafts } from '../state/drafts';
 import { sessionAtom } from '../state/session';
 import { store } from '../state/store';
 import { deleteResponseCache, loadResponseCache } from './responseCache';
 
+function loadAccountData(userId?: string): Promise<unknown> {
+  return Promise.all([loadResponseCache(userId), loadDrafts(userId)]);
+}
+
+function deleteAccountData(): Promise<unknown> {
+  return Promise.all([deleteResponseCache(), deleteDrafts()]);
+}
+
 async function activateSession(session: Session | null): Promise<void> {
-  await loadResponseCache(session?.user.id);
+  await loadAccountData(session?.user.id);
   store.set(sessionAtom, session);
 }
 
@@ -16,14 +25,14 @@ export async function restoreSession(): Promise<void> {
 
 export async function startSession(session: Session): Promise<void> {
   const previousUserId = store.get(sessionAtom)?.user.id;
-  if (previousUserId && previousUserId !== session.user.id) await deleteResponseCache();
+  if (previousUserId && previousUserId !== session.user.id) await deleteAccountData();
   await writeStoredSession(JSON.stringify(session));
   await activateSession(session);
 }
 
 /** Removes the token and the account's cached data from this device. */
 export async function clearSession(): Promise<void> {
-  const deletion = deleteResponseCache();
+  const deletion = deleteAccountData();
   store.set(sessionAtom, null);
-  await Promise.all([deletion, writeStoredSession(null), loadResponseCache()]);
+  await Promise.all([deletion, writeStoredSession(null), loadAccountData()]);
 }

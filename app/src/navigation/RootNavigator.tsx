@@ -11,8 +11,9 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { browserBackListeners, connectBackButton } from '../platform/backButton';
 import { getInitData } from '../platform/telegram';
 import { linking } from '../screenPaths/linking';
 import { findScreen, STACK_SCREENS, TAB_SCREENS } from '../screenPaths/screens';
@@ -93,6 +94,8 @@ function RootLayout({
 
 export function RootNavigator() {
   const { background } = useColors();
+  // Android calls the newest listener first, and this effect runs after that of the container.
+  useEffect(connectBackButton, []);
   return (
     <NavigationContainer
       linking={linking}
@@ -105,6 +108,7 @@ export function RootNavigator() {
     >
       <RootStack.Navigator
         screenOptions={{ headerShown: false }}
+        screenListeners={browserBackListeners}
         UNSTABLE_router={preserveRouteOrder}
         layout={(props) => <RootLayout {...props} />}
       >

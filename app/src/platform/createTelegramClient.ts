@@ -1,6 +1,8 @@
 // The only module that imports the Mini App SDK. It loads only when Telegram launches the page.
 import {
+  AccessDeniedError,
   backButton,
+  downloadFile,
   init,
   initData,
   locationManager,
@@ -33,22 +35,13 @@ function getAppearance(): TelegramAppearance {
   };
 }
 
-function connectBackButton(): TelegramClient['addBackHandler'] {
-  const handlers = new Set<() => void>();
-  backButton.mount();
-  backButton.onClick(() => [...handlers].at(-1)?.());
-  // Deferred, so that the button does not blink while one screen replaces another.
-  const updateButton = () =>
-    queueMicrotask(() => (handlers.size > 0 ? backButton.show() : backButton.hide()));
-  updateButton();
-  return (handler) => {
-    handlers.add(handler);
-    updateButton();
-    return () => {
-      handlers.delete(handler);
-      updateButton();
-    };
-  };
+async function offerDownload(url: string, fileName: string): Promise<void> {
+  try {
+    await downloadFile(url, fileName);
+  } catch (error) {
+    // An `AccessDeniedError` means that the user declined.
+    if (!AccessDeniedError.is(error)) throw error;
+  }
 }
 
 const readLocation: TelegramClient['readLocation'] = async ({ shouldPrompt }) => {
@@ -68,6 +61,9 @@ export function createTelegramClient(): TelegramClient {
   initData.restore();
   themeParams.mount();
   miniApp.mount();
+  backButton.mount();
+  // Mounting restores the visibility from before a reload.
+  backButton.hide();
   // Not awaited: the insets stay 0 until Telegram answers, and some clients never do.
   void viewport.mount();
   viewport.expand();
@@ -94,7 +90,8 @@ export function createTelegramClient(): TelegramClient {
       miniApp.setBgColor.ifAvailable(background);
       miniApp.setBottomBarColor.ifAvailable(surface);
     },
-    addBackHandler: connectBackButton(),
+    setBackButtonVisible: (isVisible) => (isVisible ? backButton.show() : backButton.hide()),
+    subscribeToBackButton: (listener) => backButton.onClick(listener),
     requestContact: async () => (await requestContactComplete({ timeout: CONTACT_TIMEOUT_MS })).raw,
     hasWriteAccess: () => hasWriteAccess,
     requestWriteAccess: async () => {
@@ -104,5 +101,6 @@ export function createTelegramClient(): TelegramClient {
     openUrl: (url) =>
       /^https:\/\/(?:t|telegram)\.me\//.test(url) ? openTelegramLink(url) : openLink(url),
     shareUrl: (url, text) => shareURL(url, text),
+    downloadFile: downloadFile.isAvailable() ? offerDownload : undefined,
   };
 }

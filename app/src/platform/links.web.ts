@@ -4,9 +4,10 @@ import { getTelegramClient } from './telegram';
 
 export const openExternalUrl: typeof Native.openExternalUrl = async (url) => {
   const telegram = getTelegramClient();
-  // Telegram opens only web links, so `tel:` and `mailto:` go to the web view.
-  if (telegram && url.startsWith('http')) telegram.openUrl(url);
-  else await Linking.openURL(url);
+  if (!telegram) await Linking.openURL(url);
+  else if (url.startsWith('http')) telegram.openUrl(url);
+  // `Linking` assigns a `tel:` URL to `location`, which fails in Telegram's web views.
+  else window.open(url, '_blank', 'noopener');
 };
 
 export const openDirections: typeof Native.openDirections = ({ latitude, longitude }) =>

@@ -9,8 +9,9 @@ export type TelegramClient = Readonly<{
   /** Calls `listener` now and on every change. */
   subscribeToAppearance: (listener: (appearance: TelegramAppearance) => void) => void;
   setFrameColors: (colors: { background: string; surface: string }) => void;
-  /** Shows the back button until the returned function is called. The newest handler gets a press. */
-  addBackHandler: (handler: () => void) => () => void;
+  setBackButtonVisible: (isVisible: boolean) => void;
+  /** Returns the function that unsubscribes. */
+  subscribeToBackButton: (listener: () => void) => () => void;
   /** Resolves to the signed contact data. Rejects if the user declines. */
   requestContact: () => Promise<string>;
   hasWriteAccess: () => boolean;
@@ -20,6 +21,8 @@ export type TelegramClient = Readonly<{
   /** Takes effect only in response to a tap. */
   openUrl: (url: string) => void;
   shareUrl: (url: string, text: string) => void;
+  /** Offers to save `url`, which it requests without headers. Absent in a client older than 8.0. */
+  downloadFile?: (url: string, fileName: string) => Promise<void>;
 }>;
 
 /** Returns the signed init data, if Telegram launched this page. */

@@ -34,7 +34,11 @@ export function MapView({ height, center, fallback, ...canvas }: MapViewProps) {
   );
   if (hasFailed) return failure;
   return (
-    <LoadBoundary placeholder={<Card aria-busy style={{ height }} />} renderFailure={() => failure}>
+    <LoadBoundary
+      shouldKeepResponses
+      placeholder={<Card aria-busy style={{ height }} />}
+      renderFailure={() => failure}
+    >
       <Card padding={0} style={{ height }}>
         {styleUrl ? (
           <MapCanvas

@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { requestForegroundPermissionsAsync } from 'expo-location';
 import { Platform } from 'react-native';
 import { callDevRoute, fillField, pressControl, renderApp } from '../support/renderApp';
+
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: async () => ({ granted: false }),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+}));
 
 const { phone, courtName } = Platform.select({
   ios: { phone: '+995555111001', courtName: 'Court 1' },
@@ -24,7 +30,10 @@ test('signs in, completes onboarding and books a court', async () => {
   await pressControl('button', 'Get my rating');
   expect(await screen.findByText('2.33')).toBeOnTheScreen();
   await pressControl('button', 'Continue');
-  await pressControl('button', 'Not now');
+  await screen.findByText('See the nearest courts first');
+  expect(screen.getAllByRole('button')).toHaveLength(1);
+  await pressControl('button', 'Continue');
+  expect(requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 
   await pressControl('button', /Quiet Garden Courts/);
   await pressControl('button', new RegExp(`${courtName}, 18:00`));

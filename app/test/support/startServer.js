@@ -5,4 +5,5 @@ module.exports = async function startServer() {
     require.resolve('../../../server/test/support/demoServerProcess.ts'),
   );
   process.env.EXPO_PUBLIC_SERVER_URL = globalThis.demoServer.origin;
+  process.env.DEMO_DATABASE_URL = await globalThis.demoServer.sendMessage('getDatabaseUrl');
 };

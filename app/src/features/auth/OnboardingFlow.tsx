@@ -1,5 +1,4 @@
 import type { Me, Rating } from '@padel/core/contract/profiles.ts';
-import { atom, useAtom } from 'jotai';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,9 @@ import { useConfig, useSport } from '../../api/account';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useForm } from '../../api/useForm';
 import { useCityChoice, useSportChoice } from '../../components/choices';
+import { updateDrafts, useDrafts } from '../../state/drafts';
 import { updateLocation } from '../../state/location';
 import { updatePreferences } from '../../state/preferences';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { ChipField } from '../../ui/fields/Chip';
 import { TextField } from '../../ui/fields/TextField';
@@ -22,9 +21,6 @@ import { LegalLinks } from '../legal/LegalLinks';
 import { Questionnaire } from '../ratings/Questionnaire';
 import { RatingCard } from '../ratings/RatingCard';
 import { PhoneVerificationFlow } from './PhoneVerificationFlow';
-
-/** Outside the component, because each tab renders its own flow. */
-const isPhoneSkippedAtom = atom(false);
 
 function NameStep({ me, onComplete }: { me: Me; onComplete: () => void }) {
   const { t } = useTranslation();
@@ -91,24 +87,24 @@ function CityStep({
   );
 }
 
-/** Saving the city completes onboarding, so it is saved with the location choice. */
-function LocationStep({ cityId, onBack }: { cityId: string; onBack: () => void }) {
+/**
+ * Saving the city completes onboarding, so it is saved here. Apple's guideline 5.1.1(iv) allows one
+ * neutral button before the system's prompt, and no way to skip the prompt.
+ */
+function LocationStep({ cityId }: { cityId: string }) {
   const { t } = useTranslation();
   const update = useApiMutation('PATCH /me');
   const saveCity = () => update.sendRequest({ body: { cityId } });
   return (
     <Screen
       title={t('onboarding.location')}
-      onBack={onBack}
+      onBack={null}
       footer={
-        <>
-          <PrimaryAction
-            label={t('onboarding.allowLocation')}
-            isPending={update.isPending}
-            onPress={() => Promise.all([updateLocation({ shouldPrompt: true }), saveCity()])}
-          />
-          <Button variant="plain" label={t('common.notNow')} onPress={saveCity} />
-        </>
+        <PrimaryAction
+          label={t('common.continue')}
+          isPending={update.isPending}
+          onPress={() => Promise.all([updateLocation({ shouldPrompt: true }), saveCity()])}
+        />
       }
     >
       <EmptyState
@@ -121,25 +117,24 @@ function LocationStep({ cityId, onBack }: { cityId: string; onBack: () => void }
 }
 
 export default function OnboardingFlow({ me }: { me: Me }) {
-  const [isNameConfirmed, setIsNameConfirmed] = useState(false);
-  const [cityId, setCityId] = useState<string>();
-  const [isPhoneSkipped, setIsPhoneSkipped] = useAtom(isPhoneSkippedAtom);
+  const { isPhoneSkipped, isNameConfirmed, cityId } = useDrafts();
   const config = useConfig();
   const [rating] = me.ratings;
   if (!me.phone && !rating && !isPhoneSkipped)
     return (
-      <PhoneVerificationFlow Frame={Screen} onSkip={() => setIsPhoneSkipped(true)}>
+      <PhoneVerificationFlow Frame={Screen} onSkip={() => updateDrafts({ isPhoneSkipped: true })}>
         <LegalLinks />
       </PhoneVerificationFlow>
     );
   if (!me.displayName || (!rating && !isNameConfirmed))
-    return <NameStep me={me} onComplete={() => setIsNameConfirmed(true)} />;
+    return <NameStep me={me} onComplete={() => updateDrafts({ isNameConfirmed: true })} />;
   if (!rating)
-    return <Questionnaire sport={me.mainSport} onExit={() => setIsNameConfirmed(false)} />;
+    return (
+      <Questionnaire sport={me.mainSport} onExit={() => updateDrafts({ isNameConfirmed: false })} />
+    );
   if (!config.data) return <PlaceholderScreen query={config} />;
-  return cityId ? (
-    <LocationStep cityId={cityId} onBack={() => setCityId(undefined)} />
-  ) : (
-    <CityStep rating={rating} onComplete={setCityId} />
-  );
+  // A stored draft can name a city that has since been deactivated.
+  const city = config.data.cities.find(({ id }) => id === cityId);
+  if (city) return <LocationStep cityId={city.id} />;
+  return <CityStep rating={rating} onComplete={(id) => updateDrafts({ cityId: id })} />;
 }

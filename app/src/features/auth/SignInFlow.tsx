@@ -4,10 +4,12 @@ import { Platform } from 'react-native';
 import { useConfig } from '../../api/account';
 import { useLanguageChoice } from '../../components/choices';
 import { getInitData } from '../../platform/telegram';
+import { Button } from '../../ui/Button';
 import { ChipField } from '../../ui/fields/Chip';
 import { Screen } from '../../ui/layout/Screen';
 import { LegalLinks } from '../legal/LegalLinks';
 import { OpenInTelegramButton } from '../telegram/OpenInTelegramButton';
+import { AccessKeyStep } from './AccessKeyStep';
 import { CodeStep } from './CodeStep';
 import type { SentCode } from './codeSteps';
 import { PhoneStep } from './PhoneStep';
@@ -20,12 +22,19 @@ export default function SignInFlow() {
   const hasPhoneSignIn = useConfig().data?.hasPhoneSignIn ?? true;
   const [phone, setPhone] = useState('');
   const [sentCode, setSentCode] = useState<SentCode>();
+  const [isEnteringKey, setIsEnteringKey] = useState(false);
 
   function handleCodeSent(code: SentCode) {
     setPhone(code.phone);
     setSentCode(code);
   }
-  if (getInitData() || !hasPhoneSignIn) return <TelegramSignInStep />;
+  // Access keys are for the stores' reviewers, who use the phone app.
+  const accessKeyButton = Platform.OS !== 'web' && (
+    <Button variant="plain" label={t('auth.useAccessKey')} onPress={() => setIsEnteringKey(true)} />
+  );
+  if (isEnteringKey) return <AccessKeyStep onBack={() => setIsEnteringKey(false)} />;
+  if (getInitData() || !hasPhoneSignIn)
+    return <TelegramSignInStep>{accessKeyButton}</TelegramSignInStep>;
   if (sentCode)
     return (
       <CodeStep
@@ -48,6 +57,7 @@ export default function SignInFlow() {
       {Platform.OS === 'web' && <OpenInTelegramButton />}
       <ChipField {...languageChoice} />
       <LegalLinks />
+      {accessKeyButton}
     </PhoneStep>
   );
 }

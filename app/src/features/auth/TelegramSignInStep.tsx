@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai';
 import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguageChoice } from '../../components/choices';
 import { getInitData } from '../../platform/telegram';
@@ -13,7 +14,7 @@ import { signInByTelegram, telegramSignInAtom } from '../telegram/signInByTelegr
 import { toSignInError } from './signInError';
 
 /** Sign-in for a Mini App whose session failed or ended, and for a deployment with no phone codes. */
-export function TelegramSignInStep() {
+export function TelegramSignInStep({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const languageChoice = useLanguageChoice();
   const { isPending, error } = useAtomValue(telegramSignInAtom);
@@ -41,6 +42,7 @@ export function TelegramSignInStep() {
       />
       {!getInitData() && <ChipField {...languageChoice} />}
       <LegalLinks />
+      {children}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { ANSWER_INDEXES, QUESTIONS } from '@padel/core/domain/questionnaire.ts';
 import type { Sport } from '@padel/core/enums.ts';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
+import { updateDrafts, useDrafts } from '../../state/drafts';
 import { ProgressBar } from '../../ui/feedback/ProgressBar';
 import { RadioList } from '../../ui/layout/List';
 import { Screen } from '../../ui/layout/Screen';
@@ -16,12 +16,16 @@ export function Questionnaire({
   onComplete,
 }: {
   sport: Sport;
-  onExit: () => void;
+  /** Replaces the navigation of the first question's back button. */
+  onExit?: () => void;
   onComplete?: () => void;
 }) {
   const { t } = useTranslation();
-  const [questionIndex, setQuestionIndex] = useState(0);
-  const [answers, setAnswers] = useState<number[]>([]);
+  const draftName = `${sport}Questionnaire` as const;
+  const draft = useDrafts()[draftName] ?? { questionIndex: 0, answers: [] };
+  const { questionIndex, answers } = draft;
+  const updateDraft = (change: Partial<typeof draft>) =>
+    updateDrafts({ [draftName]: { ...draft, ...change } });
   const submission = useApiMutation('PUT /me/questionnaires/:sport', {
     onSuccess: onComplete,
     isErrorInline: true,
@@ -35,13 +39,20 @@ export function Questionnaire({
   const question = t(`questionnaire.${id}.question`);
 
   function selectAnswer(answer: number) {
-    setAnswers(Object.assign([...answers], { [questionIndex]: answer }));
-    if (!isLast) setQuestionIndex(questionIndex + 1);
+    updateDraft({
+      answers: Object.assign([...answers], { [questionIndex]: answer }),
+      questionIndex: isLast ? questionIndex : questionIndex + 1,
+    });
+  }
+
+  async function submitAnswers() {
+    if (await submission.sendRequest({ params: { sport }, body: { answers } }))
+      updateDrafts({ [draftName]: undefined });
   }
   return (
     <Screen
       title={t(`sports.${sport}`)}
-      onBack={questionIndex > 0 ? () => setQuestionIndex(questionIndex - 1) : onExit}
+      onBack={questionIndex > 0 ? () => updateDraft({ questionIndex: questionIndex - 1 }) : onExit}
       footer={
         isLast && (
           <PrimaryAction
@@ -51,7 +62,7 @@ export function Questionnaire({
             }
             isPending={submission.isPending}
             error={submission.error}
-            onPress={() => submission.sendRequest({ params: { sport }, body: { answers } })}
+            onPress={submitAnswers}
           />
         )
       }

@@ -5,11 +5,5 @@ import { Questionnaire } from './Questionnaire';
 
 export function QuestionnaireScreen({ sport }: ScreenProps<'Questionnaire'>) {
   const goBack = useGoBack();
-  return (
-    <Questionnaire
-      sport={parseEnum(SPORTS, sport) ?? 'padel'}
-      onExit={goBack}
-      onComplete={goBack}
-    />
-  );
+  return <Questionnaire sport={parseEnum(SPORTS, sport) ?? 'padel'} onComplete={goBack} />;
 }

@@ -72,7 +72,7 @@ async function sendNextScore(userId: string): Promise<boolean> {
   } catch (cause) {
     const error = toRequestError(cause);
     const { code, details, isTransient } = error;
-    if (isTransient || code === 'unauthenticated') return false;
+    if (isTransient || code === 'unauthenticated' || code === 'app_update_required') return false;
     await replaceScore(userId, score, [{ ...score, rejection: { code, details } }]);
     showToast(`${i18n.t('tournaments.scores.rejected')}. ${translateError(error)}`);
   }

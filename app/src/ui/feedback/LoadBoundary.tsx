@@ -7,6 +7,7 @@ import {
   useEffect,
   useState,
 } from 'react';
+import { discardResponses } from '../../api/discardResponses';
 import { RequestError, toRequestError } from '../../api/RequestError';
 
 const PlaceholderContext = createContext<ReactNode>(null);
@@ -50,11 +51,20 @@ export function createLazyComponent<Export>(importModule: () => Promise<{ defaul
 
 type LoadBoundaryProps = {
   placeholder?: ReactNode;
+  /** For content whose failures come from the device, such as a map without WebGL. */
+  shouldKeepResponses?: boolean;
   renderFailure: (error: RequestError, retryLoad: () => void) => ReactNode;
   children: ReactNode;
 };
 
-/** Shows `placeholder` while code downloads, and a failure view if that or rendering fails. */
+/** Discarding can remount a boundary, so doing it after every failure could loop. */
+let hasDiscardedResponses = false;
+
+/**
+ * Shows `placeholder` while code downloads, and a failure view if that or rendering fails. A query
+ * whose cached response breaks the render never refetches, so the launch's first render failure and
+ * every retry of one discard the cached responses.
+ */
 export class LoadBoundary extends Component<LoadBoundaryProps, { error?: RequestError }> {
   override state: { error?: RequestError } = {};
 
@@ -62,10 +72,25 @@ export class LoadBoundary extends Component<LoadBoundaryProps, { error?: Request
     return { error: toRequestError(error) };
   }
 
+  override componentDidCatch() {
+    if (hasDiscardedResponses || !this.shouldDiscardResponses()) return;
+    hasDiscardedResponses = true;
+    void discardResponses();
+  }
+
+  /** A failed download means that the device is offline, where the responses are needed. */
+  private shouldDiscardResponses(): boolean {
+    return !this.props.shouldKeepResponses && this.state.error?.code !== 'network_error';
+  }
+
+  private async retryLoad(): Promise<void> {
+    if (this.shouldDiscardResponses()) await discardResponses();
+    this.setState({ error: undefined });
+  }
+
   override render() {
     const { placeholder, renderFailure, children } = this.props;
-    if (this.state.error)
-      return renderFailure(this.state.error, () => this.setState({ error: undefined }));
+    if (this.state.error) return renderFailure(this.state.error, () => void this.retryLoad());
     return <PlaceholderContext value={placeholder}>{children}</PlaceholderContext>;
   }
 }

@@ -3,8 +3,8 @@ import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from '
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Query } from '../../api/useApiQuery';
+import { useBackHandler } from '../../platform/backHandlers';
 import { getTelegramClient } from '../../platform/telegram';
-import { useTelegramBackButton } from '../../platform/useTelegramBackButton';
 import { useAppNavigation, useGoBack } from '../../screenPaths/useAppNavigation';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { QueryPlaceholder } from '../feedback/QueryView';
@@ -23,7 +23,7 @@ export type ScreenFrameProps = {
   cover?: ReactNode;
   /** Pinned at the bottom, above the keyboard. Usually a `PrimaryAction`. */
   footer?: ReactNode;
-  /** Replaces the back button's navigation, for a step inside a screen. Null hides the button. */
+  /** Replaces every back button's navigation, for a step inside a screen. Null hides the header's. */
   onBack?: (() => void) | null;
   /** Replaces the offline banner's text. */
   offlineMessage?: string;
@@ -59,14 +59,19 @@ export function Screen({
   const isTab = useNavigationState(({ type }) => type === 'tab');
   const goBack = useGoBack();
   const refreshProps = usePullToRefresh();
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const isStep = Boolean(onBack);
+  // The swipe gesture of iOS would leave the screen instead of the step.
+  useEffect(
+    () => navigation.setOptions({ title, gestureEnabled: !isStep }),
+    [navigation, title, isStep],
+  );
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollKey]);
 
   const handleBack = onBack === undefined && !isTab ? goBack : onBack;
-  useTelegramBackButton(isFocused ? handleBack : null);
+  useBackHandler(isFocused ? handleBack : null, isStep ? 'step' : 'route');
   const hasBackButton = handleBack && !getTelegramClient();
   const [isScrolled, setIsScrolled] = useState(false);
   const hasCover = Boolean(cover);

@@ -1,58 +1,56 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTelegramBackButton } from '../../platform/useTelegramBackButton';
+import { useBackHandler } from '../../platform/backHandlers';
+import { ModalPortal } from '../../platform/ModalPortal';
 import { createStyles, RADIUS } from '../theme';
-import { createTopmostHook } from './createTopmostHook';
-import { useCloseOnLeave } from './useCloseOnLeave';
 
 type ModalFrameProps = {
   label: string;
+  /** Also called by a back button, and when the screen loses the focus. */
   onClose: () => void;
   isCentered: boolean;
-  overlay?: ReactNode;
   children: ReactNode;
 };
 
-const useIsTopmostModal = createTopmostHook();
-
 /** A panel over a backdrop that closes it: centered, or attached to the bottom edge. */
-export function ModalFrame({ label, onClose, isCentered, overlay, children }: ModalFrameProps) {
+export function ModalFrame({ label, onClose, isCentered, children }: ModalFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTopmost = useIsTopmostModal();
-  useTelegramBackButton(onClose);
-  useCloseOnLeave(isTopmost ? onClose : undefined);
+  const navigation = useContext(NavigationContext);
+  const closeModal = useEffectEvent(onClose);
+  useEffect(() => navigation?.addListener('blur', () => closeModal()), [navigation]);
+  useBackHandler(onClose, 'overlay');
+
+  const sideMargin = isCentered ? 16 : 0;
   return (
-    <Modal
-      aria-label={label}
-      // On a phone a nested modal is a descendant of the one that it covers.
-      aria-hidden={Platform.OS === 'web' && !isTopmost}
-      transparent
-      statusBarTranslucent
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <ModalPortal label={label} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
           styles.backdrop,
           isCentered && styles.centeredBackdrop,
-          { paddingTop: insets.top + 16 },
+          {
+            paddingTop: insets.top + 16,
+            paddingLeft: insets.left + sideMargin,
+            paddingRight: insets.right + sideMargin,
+          },
         ]}
       >
         <View
           style={[
             styles.panel,
-            isCentered ? styles.centeredPanel : { paddingBottom: insets.bottom },
+            isCentered
+              ? [styles.centeredPanel, { marginBottom: insets.bottom + 16 }]
+              : { paddingBottom: insets.bottom },
           ]}
         >
           {children}
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
-      {overlay}
-    </Modal>
+    </ModalPortal>
   );
 }
 
@@ -63,7 +61,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'flex-end',
     backgroundColor: colors.scrim,
   },
-  centeredBackdrop: { justifyContent: 'center', paddingHorizontal: 16 },
+  centeredBackdrop: { justifyContent: 'center' },
   panel: {
     zIndex: 1,
     width: '100%',
@@ -74,10 +72,5 @@ const useStyles = createStyles((colors) => ({
     borderTopRightRadius: RADIUS.card,
     backgroundColor: colors.background,
   },
-  centeredPanel: {
-    borderRadius: RADIUS.card,
-    marginBottom: 16,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
+  centeredPanel: { borderRadius: RADIUS.card, borderWidth: 1, borderColor: colors.border },
 }));

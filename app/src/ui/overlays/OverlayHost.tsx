@@ -1,16 +1,15 @@
 import { useAtom, useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalHost } from '../../platform/ModalPortal';
 import { confirmationAtom, toastAtom } from '../../state/overlays';
 import { Button } from '../Button';
 import { Stack } from '../layout/Layout';
 import { Heading, Text } from '../Text';
 import { createStyles, RADIUS } from '../theme';
-import { createTopmostHook } from './createTopmostHook';
 import { ModalFrame } from './ModalFrame';
-
-const useIsTopmostHost = createTopmostHook();
 
 function Toast() {
   const styles = useStyles();
@@ -60,18 +59,13 @@ function ConfirmationDialog() {
   );
 }
 
-/**
- * Renders the toast and the confirmation dialog. The app and each sheet have a host, and only the
- * newest is active, because iOS presents a modal only from inside the topmost one.
- */
-export function OverlayHost() {
+/** Wraps the app, and shows the sheets, the confirmation dialog and the toast over it. */
+export function OverlayHost({ children }: { children: ReactNode }) {
   return (
-    useIsTopmostHost() && (
-      <>
-        <Toast />
-        <ConfirmationDialog />
-      </>
-    )
+    <ModalHost foreground={<Toast />}>
+      {children}
+      <ConfirmationDialog />
+    </ModalHost>
   );
 }
 

@@ -8,7 +8,6 @@ import { Row, Stack } from '../layout/Layout';
 import { Heading } from '../Text';
 import { createStyles, useIsWide } from '../theme';
 import { ModalFrame } from './ModalFrame';
-import { OverlayHost } from './OverlayHost';
 
 type SheetProps = {
   title: string;
@@ -29,7 +28,7 @@ export function Sheet({ title, onClose, isDirty, footer, children }: SheetProps)
     if (!isDirty || (await confirmDiscard())) onClose();
   }
   return (
-    <ModalFrame label={title} onClose={requestClose} isCentered={isWide} overlay={<OverlayHost />}>
+    <ModalFrame label={title} onClose={requestClose} isCentered={isWide}>
       <Row style={styles.header}>
         <Heading isFlexible style={styles.title}>
           {title}

@@ -11,6 +11,9 @@ export default {
     code: 'Six-digit code',
     resend: 'Send a new code',
     resendIn: 'New code in {{seconds}} s',
+    useAccessKey: 'I have an access key',
+    accessKey: 'Access key',
+    accessKeyHint: 'For app store reviewers. Everyone else signs in with a phone number.',
     codeMessage: "Your Padel Tennis Booking code: {{code}}. Don't share it.",
   },
   onboarding: {
@@ -25,10 +28,16 @@ export default {
     locationTitle: 'See the nearest courts first',
     locationMessage:
       'Your location stays on this device. Without it, distances are hidden and clubs are sorted from the city centre.',
-    allowLocation: 'Use my location',
   },
   device: { calendarDenied: "Allow access to the calendar in your phone's settings." },
+  appUpdate: {
+    title: 'Update the app',
+    message: 'This version is no longer supported. Your bookings and unsent scores are kept.',
+    openStore: 'Update',
+  },
   errors: {
+    app_update_required: 'Update the app to continue.',
+    invalid_access_key: "This access key doesn't work. Check it and try again.",
     invalid_phone: "This phone number doesn't look right.",
     invalid_code: 'Wrong code. Check it and try again.',
     code_expired: 'This code no longer works. Ask for a new one.',

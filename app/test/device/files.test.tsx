@@ -1,0 +1,82 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { FetchUploadRequest } from '../support/FetchUploadRequest';
+import { pressControl, renderApp } from '../support/renderApp';
+import { createAccount } from '../support/serverData';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+globalThis.XMLHttpRequest = FetchUploadRequest;
+
+const CANCELLED_RESULT = { canceled: true, assets: null };
+
+/** Writes `content` to jest-expo's in-memory file system, and returns a picker's result for it. */
+async function createPickerResult(name, content) {
+  const file = new File(Paths.cache, name);
+  await file.write(new Uint8Array(content));
+  return { canceled: false, assets: [{ uri: file.uri, name, fileName: name }] };
+}
+
+test('uploads a photo from the picker, after a cancelled attempt', async () => {
+  const image = readFileSync(join(__dirname, '../../assets/icon.png'));
+  launchImageLibraryAsync
+    .mockResolvedValueOnce(CANCELLED_RESULT)
+    .mockResolvedValueOnce(await createPickerResult('photo.png', image));
+  const account = await createAccount();
+  await renderApp('/settings/profile', account.session);
+  await pressControl('button', 'Choose photo');
+  expect((await account.callApi('GET /me')).photoId).toBeNull();
+
+  await pressControl('button', 'Choose photo');
+  expect(await screen.findByText('Remove photo')).toBeOnTheScreen();
+  expect((await account.callApi('GET /me')).photoId).toEqual(expect.any(String));
+});
+
+test('previews a file from the document picker, after a cancelled attempt', async () => {
+  const rows = 'Date,Start,End,Court,Customer\n2027-04-20,18:00,19:00,Court 1,Dato';
+  getDocumentAsync
+    .mockResolvedValueOnce(CANCELLED_RESULT)
+    .mockResolvedValueOnce(await createPickerResult('bookings.csv', Buffer.from(rows)));
+  const { session } = await createAccount('manager');
+  await renderApp(`/clubs/${session.user.managedClubs[0].id}/console?section=import`, session);
+  await pressControl('button', 'Choose a file');
+  await pressControl('button', 'Choose a file');
+  expect(
+    await screen.findByRole('button', { name: 'Import 1 booking', disabled: false }),
+  ).toBeOnTheScreen();
+});
+
+test('passes a downloaded file to the share sheet', async () => {
+  const { session } = await createAccount();
+  await renderApp('/settings', session);
+  await pressControl('button', /^Download my data/);
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect([uri, options]).toEqual([
+    expect.stringMatching(/my-data\.json$/),
+    { mimeType: 'application/json' },
+  ]);
+  expect(JSON.parse(await new File(uri).text()).profile.phone).toBe(session.user.phone);
+});
+
+test("passes a club's link to the share sheet", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const [club] = (await (await createAccount()).callApi('GET /clubs')).items;
+  await renderApp(`/clubs/${club.id}`);
+  await pressControl('button', 'Share');
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringContaining(`\n${process.env.EXPO_PUBLIC_SERVER_URL}/clubs/${club.id}`),
+  });
+});

@@ -1,0 +1,145 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Modal, Platform, Text } from 'react-native';
+import { showToast } from '../../src/state/overlays';
+import { LoadBoundary } from '../../src/ui/feedback/LoadBoundary';
+import { TextField } from '../../src/ui/fields/TextField';
+import { OverlayHost } from '../../src/ui/overlays/OverlayHost';
+import { Sheet } from '../../src/ui/overlays/Sheet';
+import { device } from '../support/fakeNotifications';
+import { pressBack } from '../support/pressBack';
+import { fillField, pressControl, renderApp } from '../support/renderApp';
+import { createAccount } from '../support/serverData';
+
+// The real `TextInput`, because its commands to the native field are under test.
+jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
+const { Commands: textInputCommands } = jest.requireActual(
+  Platform.select({
+    ios: 'react-native/Libraries/Components/TextInput/RCTSingelineTextInputNativeComponent',
+    android: 'react-native/Libraries/Components/TextInput/AndroidTextInputNativeComponent',
+  }),
+);
+
+const renderNativeModal = jest.spyOn(Modal.prototype, 'render');
+afterEach(() => expect(renderNativeModal).not.toHaveBeenCalled());
+
+/** Asserts the open overlays, lowest first, and that a screen reader reaches only the last. */
+async function expectOverlays(expectedLabels) {
+  const listByRole = (role) => screen.container.queryAll(({ props }) => props.role === role);
+  await waitFor(() =>
+    expect(listByRole('dialog').map(({ props }) => props['aria-label'])).toEqual(expectedLabels),
+  );
+  const layers = [listByRole('main').at(-1), ...listByRole('dialog')];
+  expect(layers.filter((layer) => !hasAriaHidden(layer))).toEqual([layers.at(-1)]);
+}
+
+/** Unlike `isHiddenFromAccessibility`, ignores `accessibilityViewIsModal`, which Android lacks. */
+function hasAriaHidden(element) {
+  return Boolean(element && (element.props['aria-hidden'] || hasAriaHidden(element.parent)));
+}
+
+async function typeInBookingSheet() {
+  const { session } = await createAccount('manager');
+  const [club] = session.user.managedClubs;
+  await renderApp(`/clubs/${club.id}/console?date=2027-04-12`, session);
+  await pressControl('button', 'New booking: Court 1, 18:00');
+  await fillField("Customer's name", 'Dato');
+  await expectOverlays(['New booking']);
+}
+
+async function openUserSheet() {
+  const { user } = (await createAccount('coach')).session;
+  await renderApp('/admin?section=users', (await createAccount('admin')).session);
+  await fillField('Name, phone or account id', user.phone);
+  await pressControl('button', new RegExp(user.displayName));
+  await expectOverlays(['Account']);
+  return user;
+}
+
+test('discards a sheet together with its confirmation', async () => {
+  await typeInBookingSheet();
+  await act(() => showToast('Saved'));
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+
+  await pressControl('button', 'Close');
+  await expectOverlays(['New booking', 'Discard your changes?']);
+  await pressControl('button', 'Discard');
+  await expectOverlays([]);
+});
+
+test('replaces one sheet with another', async () => {
+  await openUserSheet();
+  await pressControl('button', 'Delete account');
+  await expectOverlays(['Delete account']);
+  await pressControl('button', 'Close');
+  await expectOverlays([]);
+});
+
+test('closes a sheet when a tapped push opens another screen', async () => {
+  await openUserSheet();
+  await act(() => device.tapPush({ path: '/settings/notifications' }));
+  expect(await screen.findByText('Changes to my bookings')).toBeOnTheScreen();
+  await expectOverlays([]);
+});
+
+if (Platform.OS === 'android') {
+  test('gives the back button to the topmost overlay, and then to the screen', async () => {
+    await typeInBookingSheet();
+    await pressBack();
+    await expectOverlays(['New booking', 'Discard your changes?']);
+    await pressBack();
+    await expectOverlays(['New booking']);
+    expect(screen.getByLabelText("Customer's name")).toHaveProp('text', 'Dato');
+
+    await pressBack();
+    await pressControl('button', 'Discard');
+    await expectOverlays([]);
+    await pressBack();
+    expect(await screen.findByRole('tab', { name: 'Courts' })).toBeSelected();
+  });
+}
+
+function DigitSheet() {
+  const [digits, setDigits] = useState('');
+  return (
+    <Sheet title="Sheet" onClose={() => {}}>
+      <TextField
+        label="Digits"
+        value={digits}
+        onChange={(text) => setDigits(text.replace(/\D/g, ''))}
+      />
+    </Sheet>
+  );
+}
+
+test("overwrites the native text of a sheet's field only if its owner changes the text", async () => {
+  const setNativeText = jest.spyOn(textInputCommands, 'setTextAndSelection').mockReturnValue();
+  await render(<DigitSheet />, { wrapper: OverlayHost });
+  const typeText = (text) =>
+    fireEvent(screen.getByLabelText('Digits'), 'change', {
+      nativeEvent: { text, eventCount: text.length },
+    });
+
+  await typeText('1');
+  await typeText('12');
+  expect(setNativeText).not.toHaveBeenCalled();
+  await typeText('12a');
+  expect(setNativeText.mock.calls.map(([, , text]) => text)).toEqual(['12']);
+});
+
+function FailingContent() {
+  throw new Error('Rendering failed');
+}
+
+test("passes a sheet's render error to the boundary around its opener", async () => {
+  jest.spyOn(console, 'error').mockReturnValue();
+  await render(
+    <LoadBoundary renderFailure={() => <Text>Failure view</Text>}>
+      <Sheet title="Sheet" onClose={() => {}}>
+        <FailingContent />
+      </Sheet>
+    </LoadBoundary>,
+    { wrapper: OverlayHost },
+  );
+  expect(await screen.findByText('Failure view')).toBeOnTheScreen();
+});
