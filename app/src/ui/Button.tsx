@@ -104,10 +104,6 @@ const useStyles = createStyles((colors) => ({
   },
   filled: { minHeight: 52, borderRadius: RADIUS.control, backgroundColor: colors.primary },
   floating: {
-    position: 'absolute',
-    right: 16,
-    bottom: 12,
-    maxWidth: '90%',
     paddingHorizontal: 20,
     borderRadius: RADIUS.round,
     boxShadow: '0 4px 12px rgba(12, 17, 29, 0.25)',

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { ListQuery, Page } from '../../api/useApiList';
 import { Button, type ButtonProps } from '../Button';
 import { QueryPlaceholder } from '../feedback/QueryView';
+import { CONTENT_MAX_WIDTH } from '../theme';
 import { usePullToRefresh } from './usePullToRefresh';
 import { VirtualList } from './VirtualList';
 
@@ -45,7 +46,24 @@ export function PagedList<Item extends { id: string | number }>({
         }
         emptyState={query.data ? emptyState : <QueryPlaceholder query={query} />}
       />
-      {floatingAction && <Button {...floatingAction} variant="floating" />}
+      {floatingAction && (
+        <View style={styles.floatingRow}>
+          <Button {...floatingAction} variant="floating" />
+        </View>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  floatingRow: {
+    position: 'absolute',
+    bottom: 12,
+    width: '100%',
+    maxWidth: CONTENT_MAX_WIDTH,
+    alignSelf: 'center',
+    alignItems: 'flex-end',
+    paddingHorizontal: 16,
+    pointerEvents: 'box-none',
+  },
+});
