@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { createMatch } from '../../server/test/support/matches.ts';
 import { buildSlot, buildTbilisiTime, TODAY } from '../../server/test/support/slots.ts';
 import {
+  answerQuestionnaire,
   buildConfirmPath,
   chooseOption,
   clickButton,
@@ -9,12 +10,22 @@ import {
   fillField,
   getButton,
   getText,
+  openFilters,
   openTab,
+  signInByPhone,
 } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
-// `page.goBack` would wait for a navigation that the app reverts.
-const pressBrowserBack = (page) => page.evaluate(() => history.back());
+/** Resolves after `popstate`. `page.goBack` would wait for a navigation that the app reverts. */
+function pressBrowserBack(page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        addEventListener('popstate', () => resolve(), { once: true });
+        history.back();
+      }),
+  );
+}
 
 async function pressKeys(page, ...keys) {
   for (const key of keys) await page.keyboard.press(key);
@@ -22,19 +33,21 @@ async function pressKeys(page, ...keys) {
 
 test('operates radios, checkboxes, sheets and tabs by keyboard', async ({ scenario, openApp }) => {
   await scenario.createClub();
-  const page = await openApp('/');
+  const page = await openApp('/', { user: await scenario.createPlayer() });
   await page.getByRole('radio', { name: 'Monday, 1 March' }).focus();
   await pressKeys(page, 'ArrowRight', 'ArrowRight', 'ArrowLeft', 'Space', 'Tab');
   await expect(page.getByRole('radio', { name: 'Tuesday, 2 March' })).toBeChecked();
-  await expect(getButton(page, 'Any time')).toBeFocused();
+  await expect(getButton(page, /^Filters/)).toBeFocused();
 
   await pressKeys(page, 'Enter');
   await expect(page.getByRole('dialog')).toBeVisible();
   await pressKeys(page, 'Escape');
-  await expect(getButton(page, 'Any time')).toBeFocused();
+  await expect(getButton(page, /^Filters/)).toBeFocused();
 
-  await pressKeys(page, 'Tab', 'Tab', 'Space');
-  await expect(page.getByRole('checkbox', { name: 'Indoor' })).toBeChecked();
+  await openTab(page, 'Matches');
+  await page.getByRole('tab', { name: 'Open' }).focus();
+  await pressKeys(page, 'Tab', 'Space');
+  await expect(page.getByRole('checkbox', { name: 'My level' })).toBeChecked();
 
   await page.getByRole('tab', { name: 'Courts' }).focus();
   await pressKeys(page, 'ArrowLeft', 'Space');
@@ -62,11 +75,52 @@ test("closes sheets and dialogs with the browser's back button, and asks about t
   await clickButton(page, 'Cancel match');
   await pressBrowserBack(page);
   await expect(dialogs).toHaveCount(0);
+  await expect(page).toHaveURL(match.path);
 
-  await clickButton(page, 'Any day');
+  await pressBrowserBack(page);
+  await openFilters(page);
   await pressBrowserBack(page);
   await expect(dialogs).toHaveCount(0);
   expect(await match.getDetails(user)).toMatchObject({ status: 'open' });
+});
+
+test("steps back through onboarding with the browser's back button, and resumes it after a reload", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp('/');
+  const getAnswer = (answerIndex) => page.getByRole('radio').nth(answerIndex);
+  await clickButton(page, 'Sign in');
+  await signInByPhone(page, server, '+995555123456');
+  await fillField(page, 'Your name', 'Nino');
+  await clickButton(page, 'Continue');
+  for (const questionNumber of [1, 2, 3]) {
+    await expectText(page, `Question ${questionNumber} of 8`);
+    await getAnswer(questionNumber - 1).click();
+  }
+
+  for (const questionNumber of [3, 2]) {
+    await pressBrowserBack(page);
+    await expectText(page, `Question ${questionNumber} of 8`);
+    await expect(getAnswer(questionNumber - 1)).toBeChecked();
+    await expect(page).toHaveURL('/sign-in');
+  }
+
+  await page.reload();
+  await expectText(page, 'Question 2 of 8');
+  await expect(getAnswer(1)).toBeChecked();
+});
+
+test('leaves a completed questionnaire instead of stepping back in it', async ({
+  scenario,
+  openApp,
+}) => {
+  const page = await openApp('/questionnaire/tennis', { user: await scenario.createPlayer() });
+  await answerQuestionnaire(page);
+  await expect(page).toHaveURL('/');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain('tennisQuestionnaire');
 });
 
 test('recolors mounted and new components alike when the color scheme changes', async ({
@@ -145,7 +199,7 @@ test("opens the courts of a match's sport at a club with both sports", async ({
   const user = await scenario.createPlayer();
   await createMatch(club, [user]);
   const page = await openApp('/matches?view=current', { user });
-  await chooseOption(page, 'Tennis');
+  await clickButton(page, 'Switch to tennis');
   await clickButton(page, /Court not booked/);
   await clickButton(page, 'Add a court');
   await expect(getButton(page, /^Court \d · 105/)).toHaveText([/^Court 2/]);

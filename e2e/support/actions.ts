@@ -8,6 +8,7 @@ export const chooseOption = (scope, name) =>
   scope.getByRole('radio', { name, exact: true }).click();
 export const fillField = (scope, name, text) =>
   scope.getByRole('textbox', { name, exact: true }).fill(text);
+export const openFilters = (scope) => clickButton(scope, /^Filters/);
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 /** A new modal gets the `dialog` role one render after it appears, and until then the one under it has it. */
 export const getDialog = (page) => page.locator('[aria-modal="true"]').last();
@@ -33,13 +34,14 @@ export async function answerQuestionnaire(page) {
   await clickButton(page, 'Get my rating');
 }
 
-export async function completeOnboarding(page, displayName, locationChoice = 'Not now') {
+export async function completeOnboarding(page, displayName) {
   await fillField(page, 'Your name', displayName);
   await clickButton(page, 'Continue');
   await answerQuestionnaire(page);
   await expectText(page, 'Where do you play?');
   await clickButton(page, 'Continue');
-  await clickButton(page, locationChoice);
+  await expectText(page, 'See the nearest courts first');
+  await clickButton(page, 'Continue');
 }
 
 export function buildConfirmPath({ courtId, startsAt, durationMinutes }) {

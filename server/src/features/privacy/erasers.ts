@@ -35,6 +35,7 @@ export async function erasePhoto(
 /** Push tokens and their receipts cascade from `sessions`. */
 async function eraseActivity({ db }: Transaction, { id }: Account) {
   const tables = [
+    'accessKeys',
     'sessions',
     'notifications',
     'notificationWindows',
