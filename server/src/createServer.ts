@@ -72,6 +72,7 @@ export async function createServer(dependencies: Dependencies) {
     ...createPeriodicJobRunner(jobContext, jobQueue, periodicJobs),
     /** Resolves once no job is ready or running in this process. */
     drainJobs: jobQueue.drainJobs,
+    stopWorkers: jobQueue.stopWorkers,
     /** Finishes the requests and jobs in progress, then closes every connection. */
     stopServer: async () => {
       await Promise.all([app.close(), metrics?.metricsApp.close(), stopMonitor()]);

@@ -1,4 +1,4 @@
-import type { Job as StoredJob, PgBoss } from 'pg-boss';
+import type { Job as StoredJob, PgBoss, StopOptions } from 'pg-boss';
 import type { AnyJob, Context } from './context.ts';
 
 const DEFAULT_CONCURRENCY = 8;
@@ -78,9 +78,9 @@ export function createJobWorkers(boss: PgBoss) {
         await boss.drain();
       } while (awaitedRemovals !== workerRemovals);
     },
-    stopWorkers: () => {
+    stopWorkers: (options?: StopOptions) => {
       isStopping = true;
-      return boss.stop();
+      return boss.stop(options);
     },
   };
 }

@@ -1,8 +1,13 @@
+import { Server as TcpServer } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import type { Server } from './createServer.ts';
 import { StartupError } from './StartupError.ts';
 
-const STOP_TIMEOUT_MS = 45_000;
+// All three count from the signal.
+/** Must exceed the upstream `keepalive_timeout` in deploy/nginx.conf. */
+const IDLE_CONNECTION_TIMEOUT_MS = 1000;
+const WORK_TIMEOUT_MS = 3500;
+const STOP_TIMEOUT_MS = 4500;
 
 /** `variablePrefix` precedes `HOST` and `PORT` in the names of the address's variables. */
 async function listenOnAddress(
@@ -27,8 +32,26 @@ export async function startListening({ app, metricsApp, context: { config } }: S
   await listenOnAddress(app, config.host, config.port);
 }
 
-/** On SIGINT or SIGTERM, finishes the requests and jobs in progress, then exits. */
-export function stopOnSignal({ stopServer, context: { logger } }: Server): void {
+/** Refuses new connections, and answers the requests on open ones until `WORK_TIMEOUT_MS`. */
+async function drainConnections(app: FastifyInstance): Promise<void> {
+  const workTimer = setTimeout(() => {
+    app.log.warn({ timeoutMs: WORK_TIMEOUT_MS }, 'closing the remaining connections');
+    app.server.closeAllConnections();
+  }, WORK_TIMEOUT_MS);
+  await new Promise((resolve) => {
+    // `http.Server.close` also closes idle connections, which resets a request in transit on one.
+    TcpServer.prototype.close.call(app.server, resolve);
+    setTimeout(resolve, IDLE_CONNECTION_TIMEOUT_MS);
+  });
+  await app.close();
+  clearTimeout(workTimer);
+}
+
+/**
+ * On SIGINT or SIGTERM, exits within `STOP_TIMEOUT_MS`. A job that outlasts `WORK_TIMEOUT_MS` is
+ * recorded as failed, so that another process repeats it without waiting for its expiry.
+ */
+export function stopOnSignal({ app, stopWorkers, stopServer, context: { logger } }: Server): void {
   let isStopping = false;
   async function handleSignal(signal: NodeJS.Signals) {
     // Ctrl+C under npm delivers the signal twice.
@@ -39,6 +62,11 @@ export function stopOnSignal({ stopServer, context: { logger } }: Server): void 
       logger.error({ timeoutMs: STOP_TIMEOUT_MS }, 'stopping timed out');
       process.exit(1);
     }, STOP_TIMEOUT_MS);
+    // The job queue stays open, because the remaining requests enqueue jobs.
+    await Promise.all([
+      drainConnections(app),
+      stopWorkers({ timeout: WORK_TIMEOUT_MS, close: false }),
+    ]);
     await stopServer();
     logger.info('stopped');
     process.exit(0);

@@ -18,6 +18,42 @@ typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // Three times as fast as the default, which also reads years that no column holds.
 typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text));
 
+/**
+ * Applies the session's settings after connecting, because PgBouncer refuses them as startup
+ * parameters. A pool's `onConnect` would miss pg-boss, which replaces it, and clients with no pool.
+ */
+export class SessionClient extends pg.Client {
+  readonly #timeoutMs: number;
+
+  constructor(options: pg.ClientConfig = {}) {
+    super(options);
+    this.#timeoutMs = options.query_timeout ?? 0;
+    // A connection that fails during a query emits `error` as well as rejecting that query.
+    this.on('error', () => {});
+  }
+
+  async #openSession(): Promise<this> {
+    await super.connect();
+    try {
+      // The idle timeout releases the locks of a transaction whose client is unreachable.
+      // The default `random_page_cost` assumes a spinning disk.
+      await super.query(`set statement_timeout = ${this.#timeoutMs};
+        set idle_in_transaction_session_timeout = ${this.#timeoutMs};
+        set jit = off; set random_page_cost = 1.1; set timezone = 'UTC'`);
+    } catch (error) {
+      void this.end();
+      throw error;
+    }
+    return this;
+  }
+
+  // oxlint-disable-next-line typescript/no-explicit-any -- Must be assignable to every overload.
+  override connect(callback?: (...parameters: any[]) => void): any {
+    const session = this.#openSession();
+    return callback ? void session.then((client) => callback(null, client), callback) : session;
+  }
+}
+
 const statementNameByText = new Map<string, string>();
 
 function getStatementName(text: string, parameterCount: number): string | undefined {
@@ -36,7 +72,7 @@ function getStatementName(text: string, parameterCount: number): string | undefi
  * Names parameterized statements, so that PostgreSQL parses each once per connection. A named
  * `select *` fails after a migration adds a column, so queries list their columns.
  */
-class PreparingClient extends pg.Client {
+class PreparingClient extends SessionClient {
   // oxlint-disable-next-line typescript/no-explicit-any -- Must be assignable to every overload.
   override query(...parameters: any[]): any {
     const [text, values] = parameters;
@@ -51,18 +87,16 @@ class PreparingClient extends pg.Client {
 
 type ClientConfig = Pick<Config, 'databaseUrl' | 'databaseTimeoutMs'>;
 
-/** Bounds every wait on both ends of a connection, which can fail without closing. */
+/** For a pool or a `SessionClient`. Bounds every wait, because a connection can fail without closing. */
 export function buildClientOptions({ databaseUrl, databaseTimeoutMs }: ClientConfig) {
   return {
+    Client: SessionClient,
     connectionString: databaseUrl,
     connectionTimeoutMillis: Math.min(CONNECTION_TIMEOUT_MS, databaseTimeoutMs),
     query_timeout: databaseTimeoutMs,
-    statement_timeout: databaseTimeoutMs,
-    // Releases the locks of a transaction whose client is unreachable.
-    idle_in_transaction_session_timeout: databaseTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: databaseTimeoutMs,
-  } satisfies pg.ClientConfig;
+  } satisfies pg.PoolConfig;
 }
 
 type PoolConfig = ClientConfig & Pick<Config, 'databasePoolSize'>;
@@ -73,15 +107,11 @@ export function createPool(config: PoolConfig, logger: Logger): pg.Pool {
     Client: PreparingClient,
     max: config.databasePoolSize,
     idleTimeoutMillis: 300_000,
-    // The default `random_page_cost` assumes a spinning disk.
-    options: '-c jit=off -c random_page_cost=1.1 -c timezone=UTC',
     types: typeParsers,
   });
   pool.on('error', (error) =>
     logger.warn({ reason: error.message }, 'idle database connection failed'),
   );
-  // A connection that fails while checked out emits `error` as well as rejecting its query.
-  pool.on('connect', (client) => client.on('error', () => {}));
   return pool;
 }
 

@@ -69,6 +69,11 @@ export async function createHttpApp(
     reply.header(REQUEST_ID_HEADER, request.id).headers(SECURITY_HEADERS);
     done();
   });
+  // Makes the client of a stopping server send its next request on a new connection.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!app.server.listening) reply.header('connection', 'close');
+    done();
+  });
   // Logs the route pattern instead of the URL, whose query can hold a name or a phone number.
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;

@@ -15,6 +15,12 @@ const PING_INTERVAL_MS = 30_000;
 const CLOSE_POLICY_VIOLATION = 1008;
 const CLOSE_TRY_AGAIN_LATER = 1013;
 
+const SOCKET_OPTIONS = {
+  maxPayload: LIMITS.webSocketMessageBytes,
+  // Milliseconds to wait for the peer's close frame. The default of 30 s would delay a shutdown.
+  closeTimeout: 1000,
+};
+
 const parseMessage = type('string.json.parse').to({
   type: "'subscribe' | 'unsubscribe'",
   channel: type(/^(?:club|match|tournament|user):[\da-f-]{36}$/).as<Channel>(),
@@ -120,7 +126,7 @@ export async function registerLiveSocket(
   updateBus: UpdateBus,
 ): Promise<void> {
   await app.register(websocket, {
-    options: { maxPayload: LIMITS.webSocketMessageBytes },
+    options: SOCKET_OPTIONS,
     errorHandler: (error, _, request) =>
       request.log.info({ reason: error.message }, 'WebSocket protocol error'),
   });

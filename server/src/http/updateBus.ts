@@ -1,8 +1,7 @@
 import type { Channel } from '@padel/core/contract/live.ts';
 import { sql } from 'kysely';
-import pg from 'pg';
 import type { Dependencies } from '../context.ts';
-import { buildClientOptions } from '../database/connection.ts';
+import { buildClientOptions, SessionClient } from '../database/connection.ts';
 import type { Database } from '../database/schema.ts';
 
 const NOTIFY_CHANNEL = 'live_updates';
@@ -16,7 +15,7 @@ type Listener = (channel: Channel) => void;
 export async function startUpdateBus({ config, logger }: Dependencies, db: Database) {
   const listenersByChannel = new Map<Channel, Set<Listener>>();
   const pendingChannels = new Set<Channel>();
-  let client: pg.Client | undefined;
+  let client: SessionClient | undefined;
   let publishTimer: NodeJS.Timeout | undefined;
   let connectionTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
@@ -26,7 +25,7 @@ export async function startUpdateBus({ config, logger }: Dependencies, db: Datab
   }
 
   async function connectListener() {
-    const connection = new pg.Client(buildClientOptions(config));
+    const connection = new SessionClient(buildClientOptions(config));
     client = connection;
     function scheduleReconnect(error: Error) {
       if (isStopped || client !== connection) return;

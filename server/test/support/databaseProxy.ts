@@ -5,6 +5,12 @@ import { readDevConfig } from '../../dev/environment.ts';
 import { createTestDatabase } from './testDatabase.ts';
 import { createFakes, listenOnLoopback } from './testServer.ts';
 
+/** After its length and protocol version, a startup message has null-terminated names and values. */
+function listParameterNames(startupMessage) {
+  const fields = startupMessage.subarray(8, -2).toString().split('\0');
+  return fields.filter((_, index) => index % 2 === 0);
+}
+
 /**
  * Starts a TCP proxy to the database. An outage is `refusal` (the port is closed), `reset` (every
  * connection is reset) or `packetLoss` (no data and no close is forwarded). A connection that an
@@ -14,6 +20,7 @@ async function startDatabaseProxy(databaseUrl) {
   const { hostname, port: databasePort } = new URL(databaseUrl);
   const sockets = new Set();
   const peerBySocket = new Map();
+  const startupParameterNames = new Set();
   let outage;
 
   function addSocket(socket) {
@@ -32,6 +39,9 @@ async function startDatabaseProxy(databaseUrl) {
     addSocket(socket);
     if (outage === 'reset') socket.resetAndDestroy();
     if (outage) return;
+    socket.once('data', (data) => {
+      for (const name of listParameterNames(data)) startupParameterNames.add(name);
+    });
     const upstream = addSocket(connect(databasePort || 5432, hostname));
     peerBySocket.set(socket, upstream).set(upstream, socket);
   });
@@ -46,6 +56,7 @@ async function startDatabaseProxy(databaseUrl) {
 
   return {
     url: Object.assign(new URL(databaseUrl), { host: `127.0.0.1:${port}` }).href,
+    startupParameterNames,
     closeProxy,
     startOutage: (kind) => {
       outage = kind;

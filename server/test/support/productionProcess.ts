@@ -2,7 +2,14 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { PgBoss } from 'pg-boss';
 import { PROJECT_DIRECTORY } from '../../src/config.ts';
+
+/** Resolves to the job's id. */
+export async function enqueueJob(connectionString, queueName, payload?) {
+  const boss = await new PgBoss({ connectionString, schedule: false, supervise: false }).start();
+  return boss.send(queueName, payload).finally(() => boss.stop());
+}
 
 /** Runs the entry point of `npm start`, with `environment` as its only variables. */
 export function forkProductionProcess(environment) {
@@ -31,6 +38,9 @@ export function forkProductionProcess(environment) {
     getOutput: () => output,
     waitForStart: async () => {
       if (!(await startup.promise)) throw new Error(`The server exited during startup:\n${output}`);
+    },
+    waitForLogMessage: async (message) => {
+      while (!output.includes(`"msg":"${message}"`)) await once(childProcess.stdout, 'data');
     },
     /** Resolves to the exit code, as does `stopProcess`. */
     waitForExit: () => exitCode,
