@@ -16,9 +16,9 @@ const SCREENSHOT_VARIANTS = [
 ];
 const VARIANTS = [AUDITED_VARIANT, ...(SCREENSHOT_DIRECTORY ? SCREENSHOT_VARIANTS : [])];
 
-/** Columns that hold what users typed, which is not translated. */
+/** Columns that hold what users typed or a diagnostic, neither of which is translated. */
 const USER_TEXT_COLUMN =
-  /name|address|title|description|note|bio|comment|time_zone|url|(?<!cancellation_)reason/;
+  /name|address|title|description|note|bio|comment|time_zone|url|frames|(?<!cancellation_)reason/;
 
 const listStrings = (value) =>
   typeof value === 'string' ? [value] : Object.values(value ?? {}).flatMap(listStrings);

@@ -1,6 +1,7 @@
-// Runs server/src/main.ts as its own process, on the system clock, against the mock providers.
 import { join } from 'node:path';
 import { addDays } from '@padel/core/domain/dates.ts';
+// Runs server/src/main.ts as its own process, on the system clock, against the mock providers.
+import getPort from 'get-port';
 import { pino } from 'pino';
 import { expect } from 'vitest';
 import { prepareDemoDatabase } from '../dev/demoDatabase.ts';
@@ -102,6 +103,15 @@ test('signs in by SMS, takes a card payment, refunds it and sends a push', async
   for (const text of [...secrets, token, PUSH_TOKEN, PHONE.slice(1)])
     expect(output).not.toContain(text);
   expect(output).not.toMatch(new RegExp(`(?<!"pid":)\\b(?:${code}|${undeliveredCode})\\b`));
+});
+
+test('serves metrics only on METRICS_PORT', async ({ environment, forkServer }) => {
+  const metricsPort = await getPort({ host: '127.0.0.1' });
+  await forkServer({ METRICS_PORT: String(metricsPort) }).waitForStart();
+  const fetchMetrics = async (origin) => (await fetch(`${origin}/metrics`)).text();
+
+  expect(await fetchMetrics(environment.PUBLIC_URL)).not.toContain('padel_queue_up');
+  expect(await fetchMetrics(`http://127.0.0.1:${metricsPort}`)).toContain('padel_queue_up 1\n');
 });
 
 test('exits with one sentence if the port, the URL, the build or the database is wrong', async ({

@@ -42,7 +42,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'account.coachRejected': NOTICE,
   'account.coachRemovedFromClub': ESSENTIAL,
   'account.coachRevoked': ESSENTIAL,
-  'account.incidentOpened': NOTICE,
+  'account.incidentOpened': { ...NOTICE, priority: 'high' },
   'account.incidentResolved': NOTICE,
   'account.levelVerified': NOTICE,
   'account.nameRemoved': NOTICE,

@@ -184,7 +184,7 @@ test('reports a paid checkout that the database does not have, until it is dismi
     buildAnnouncements('The bank reported an unknown payment'),
   );
   expect((await admin.callApi('GET /admin/actions')).items).toMatchObject([
-    { action: 'unknownPaymentDismissed' },
+    { action: 'unknownPaymentDismissed', targetName: providerPaymentId },
   ]);
 });
 

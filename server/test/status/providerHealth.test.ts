@@ -94,6 +94,30 @@ test.for(
   expect(component.lastFailureReason).not.toMatch(/Nino|995|secret/);
 });
 
+test('opens no second incident for the receipt job that a push outage fails', async ({
+  startDeployment,
+  mocks,
+  clock,
+}) => {
+  const { server, scenario, admin, runMonitor, getStatus } = await startDeployment();
+  const sendPush = await PROVIDERS.push.prepareCall(scenario, admin);
+  await sendPush();
+  await server.drainJobs();
+  mocks.push.setFaultSelector(() => PROVIDERS.push.refusal);
+  clock.advanceMinutes(15);
+  await server.schedulePeriodicJobs();
+
+  for (let runCount = 0; runCount < 3; runCount += 1) {
+    await server.context.jobQueue.insertJobs(scenario.db, 'checkPushReceipts', [{ payload: {} }]);
+    await server.drainJobs();
+  }
+  await runMonitor();
+
+  const { queues, incidents } = await getStatus();
+  expect(queues.find(({ failedCount }) => failedCount >= 3).name).toBe('checkPushReceipts');
+  expect(incidents).toMatchObject([{ kind: 'push' }]);
+});
+
 test('announces one recovery of a provider that fails intermittently', async ({
   startDeployment,
   mocks: { gateway },

@@ -9,9 +9,10 @@ import { useApiQuery } from '../../api/useApiQuery';
 import { buildPresetPeriods, PeriodField } from '../../components/PeriodField';
 import { useLanguage } from '../../state/language';
 import { QueryView } from '../../ui/feedback/QueryView';
+import { FigureCard } from '../../ui/FigureCard';
 import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
 import { Card, Row, Stack } from '../../ui/layout/Layout';
-import { Heading, Text } from '../../ui/Text';
+import { Heading } from '../../ui/Text';
 import { CONTENT_MAX_WIDTH } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 import { StatementCard } from '../payouts/StatementCard';
@@ -36,12 +37,7 @@ function ReportTotals({ report }: { report: ClubReport }) {
   return (
     <Row gap={16} align="stretch" isWrapping>
       {totals.map(({ label, value }) => (
-        <Card key={label} role="group" aria-label={label} gap={2} style={styles.total}>
-          <Text variant="caption" color="textMuted">
-            {label}
-          </Text>
-          <Text variant="title">{value}</Text>
-        </Card>
+        <FigureCard key={label} label={label} value={value} />
       ))}
     </Row>
   );
@@ -100,7 +96,6 @@ export function ReportSection({ clubId }: { clubId: string }) {
 
 const styles = StyleSheet.create({
   period: { maxWidth: CONTENT_MAX_WIDTH },
-  total: { flexGrow: 1, minWidth: 120 },
   chart: { flexGrow: 3, flexShrink: 1, flexBasis: 400 },
   summaries: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 });

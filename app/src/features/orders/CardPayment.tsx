@@ -6,16 +6,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { store } from '../../state/store';
+import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { Stack } from '../../ui/layout/Layout';
 import { PrimaryAction } from '../../ui/PrimaryAction';
-import { checkoutOrderIdAtom, openOrderCheckout, startCheckout } from '../payments/checkout';
+import {
+  checkoutOrderIdAtom,
+  openOrderCheckout,
+  startCheckout,
+  useIsCheckingPayment,
+} from '../payments/checkout';
 
 /** Pays what is due by card, and reports an attempt that is pending or has failed. */
 export function CardPayment({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { id: orderId, dueTetri, payment } = order;
   const hasVisitedCheckout = useAtomValue(checkoutOrderIdAtom) === orderId;
+  const isChecking = useIsCheckingPayment(order);
   const [hasCreatedCheckout, setHasCreatedCheckout] = useState(false);
   const creation = useApiMutation('POST /orders/:orderId/payments', {
     isErrorInline: true,
@@ -34,6 +41,18 @@ export function CardPayment({ order }: { order: Order }) {
     if (isOpen && hasCreatedCheckout) return t('payments.openCheckout');
     return t('payments.payByCard', { priceTetri: dueTetri });
   }
+  if (isChecking) {
+    return (
+      <Stack gap={8}>
+        <Notice title={t('payments.checking')} message={t('payments.checkingHint')} />
+        <Button
+          variant="plain"
+          label={t('payments.notPaid')}
+          onPress={() => store.set(checkoutOrderIdAtom, null)}
+        />
+      </Stack>
+    );
+  }
   return (
     <Stack gap={8}>
       {isDeclined && !creation.error && (
@@ -43,9 +62,6 @@ export function CardPayment({ order }: { order: Order }) {
           title={t('payments.declined')}
           message={t('payments.declinedHint')}
         />
-      )}
-      {isOpen && hasVisitedCheckout && (
-        <Notice title={t('payments.checking')} message={t('payments.checkingHint')} />
       )}
       <PrimaryAction
         variant={isHeld ? 'primary' : 'subtle'}

@@ -5,13 +5,14 @@ import { useIsOnline } from '../../state/connection';
 import { store } from '../../state/store';
 import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/feedback/Notice';
-import { checkoutOrderIdAtom } from '../payments/checkout';
+import { checkoutOrderIdAtom, useIsCheckingPayment } from '../payments/checkout';
 import { CardPayment } from './CardPayment';
 
 /** Ends a card hold by paying now, or by choosing to pay at the club. */
 export function HoldFooter({ order }: { order: Order }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isChecking = useIsCheckingPayment(order);
   const confirmation = useApiMutation('POST /orders/:orderId/confirmation', {
     isErrorInline: true,
     onSuccess: () => store.set(checkoutOrderIdAtom, null),
@@ -20,13 +21,15 @@ export function HoldFooter({ order }: { order: Order }) {
     <>
       <ErrorNotice error={confirmation.error} />
       <CardPayment order={order} />
-      <Button
-        variant="plain"
-        label={t('payments.payAtClub')}
-        isDisabled={!isOnline}
-        isPending={confirmation.isPending}
-        onPress={() => confirmation.sendRequest({ params: { orderId: order.id } })}
-      />
+      {!isChecking && (
+        <Button
+          variant="plain"
+          label={t('payments.payAtClub')}
+          isDisabled={!isOnline}
+          isPending={confirmation.isPending}
+          onPress={() => confirmation.sendRequest({ params: { orderId: order.id } })}
+        />
+      )}
     </>
   );
 }

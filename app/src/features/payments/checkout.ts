@@ -1,5 +1,5 @@
 import type { Payment } from '@padel/core/contract/payments.ts';
-import { atom } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import { openCheckout } from '../../platform/links';
 import { getTelegramClient } from '../../platform/telegram';
 import { store } from '../../state/store';
@@ -8,6 +8,11 @@ import { store } from '../../state/store';
 export const checkoutOrderIdAtom = atom<string | null>(null);
 
 type PayableOrder = Readonly<{ id: string; payment: Payment | null }>;
+
+/** Whether the user has visited the checkout of `order`, and the bank has not yet reported its outcome. */
+export function useIsCheckingPayment({ id, payment }: PayableOrder): boolean {
+  return useAtomValue(checkoutOrderIdAtom) === id && Boolean(payment?.checkoutUrl);
+}
 
 export async function openOrderCheckout({ id, payment }: PayableOrder): Promise<void> {
   if (!payment?.checkoutUrl) return;

@@ -1,3 +1,4 @@
+import Activity from 'lucide-react-native/icons/activity';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Flag from 'lucide-react-native/icons/flag';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -25,6 +26,7 @@ import { DeletionsSection } from '../../features/moderation/DeletionsSection';
 import { UsersSection } from '../../features/moderation/UsersSection';
 import { PayoutsSection } from '../../features/payouts/PayoutsSection';
 import { RefundsSection } from '../../features/payouts/RefundsSection';
+import { StatusSection } from '../../features/status/StatusSection';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { ForbiddenScreen } from '../../ui/feedback/ForbiddenScreen';
 import { ConsoleLayout, type ConsoleSection, groupSections } from './ConsoleLayout';
@@ -80,6 +82,7 @@ export const ADMIN_CONSOLE_SECTIONS: readonly ConsoleSection<object>[] = [
       component: PayoutsSection,
     },
   ]),
+  { name: 'status', icon: Activity, labelKey: 'status.title', component: StatusSection },
   { name: 'log', icon: ScrollText, labelKey: 'moderation.log.title', component: ActionLogSection },
 ];
 

@@ -1,6 +1,8 @@
+import { NavigationRouteContext } from '@react-navigation/native';
 import {
   Component,
   type ComponentType,
+  type ContextType,
   createContext,
   type ReactNode,
   useContext,
@@ -8,6 +10,7 @@ import {
   useState,
 } from 'react';
 import { discardResponses } from '../../api/discardResponses';
+import { reportCrash } from '../../api/reportCrash';
 import { RequestError, toRequestError } from '../../api/RequestError';
 
 const PlaceholderContext = createContext<ReactNode>(null);
@@ -66,13 +69,16 @@ let hasDiscardedResponses = false;
  * every retry of one discard the cached responses.
  */
 export class LoadBoundary extends Component<LoadBoundaryProps, { error?: RequestError }> {
+  static override contextType = NavigationRouteContext;
   override state: { error?: RequestError } = {};
 
   static getDerivedStateFromError(error: unknown) {
     return { error: toRequestError(error) };
   }
 
-  override componentDidCatch() {
+  override componentDidCatch(error: unknown) {
+    const route = this.context as ContextType<typeof NavigationRouteContext>;
+    if (!this.props.shouldKeepResponses) void reportCrash(error, route?.name);
     if (hasDiscardedResponses || !this.shouldDiscardResponses()) return;
     hasDiscardedResponses = true;
     void discardResponses();

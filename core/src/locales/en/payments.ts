@@ -26,6 +26,7 @@ export default {
     declinedHint: 'Nothing was charged.',
     checking: 'Checking your payment',
     checkingHint: 'If you have paid, it appears here as soon as the bank confirms it.',
+    notPaid: "I didn't pay",
     courtCosts: 'Payment for the courts',
     tournamentCourts: 'Courts booked for the tournament',
   },

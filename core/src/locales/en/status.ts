@@ -32,6 +32,8 @@ export default {
       failing: 'Failing',
     },
     failedJobs: 'Failed jobs',
+    jobs: 'Background jobs',
+    job: 'Job',
     lastHour: 'In the last hour',
     queueAge: 'Queue delay',
     waitingJobs: 'Jobs waiting: {{jobCount}}',
@@ -45,6 +47,9 @@ export default {
     crashes: 'Recent app crashes',
     noCrashes: 'No crashes were reported in the last 30 days.',
     reportCount: 'Reports: {{reportCount}}',
+    lastReport: 'Last report',
+    error: 'Error',
+    platform: 'Platform',
     platforms: { ios: 'iOS', android: 'Android', web: 'Browser', telegram: 'Telegram' },
     incidents: {
       bank: 'The bank is failing',

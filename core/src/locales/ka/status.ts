@@ -34,6 +34,8 @@ export default {
       failing: 'შეფერხებაა',
     },
     failedJobs: 'ჩაშლილი ამოცანები',
+    jobs: 'ფონური ამოცანები',
+    job: 'ამოცანა',
     lastHour: 'ბოლო საათში',
     queueAge: 'რიგის დაყოვნება',
     waitingJobs: 'ამოცანა რიგში: {{jobCount}}',
@@ -47,6 +49,9 @@ export default {
     crashes: 'აპის ბოლო შეცდომები',
     noCrashes: 'ბოლო 30 დღეში აპის შეცდომა არ დაფიქსირებულა.',
     reportCount: 'შემთხვევა: {{reportCount}}',
+    lastReport: 'ბოლო შემთხვევა',
+    error: 'შეცდომა',
+    platform: 'პლატფორმა',
     platforms: { ios: 'iOS', android: 'Android', web: 'ბრაუზერი', telegram: 'Telegram' },
     incidents: {
       bank: 'ბანკის მუშაობა შეფერხებულია',

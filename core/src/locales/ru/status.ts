@@ -34,6 +34,8 @@ export default {
       failing: 'Сбой',
     },
     failedJobs: 'Задачи с ошибкой',
+    jobs: 'Фоновые задачи',
+    job: 'Задача',
     lastHour: 'За последний час',
     queueAge: 'Задержка очереди',
     waitingJobs: 'Задач в очереди: {{jobCount}}',
@@ -47,6 +49,9 @@ export default {
     crashes: 'Недавние сбои приложения',
     noCrashes: 'За последние 30 дней сообщений о сбоях не было.',
     reportCount: 'Сообщений: {{reportCount}}',
+    lastReport: 'Последнее сообщение',
+    error: 'Ошибка',
+    platform: 'Платформа',
     platforms: { ios: 'iOS', android: 'Android', web: 'Браузер', telegram: 'Telegram' },
     incidents: {
       bank: 'Сбой в работе банка',

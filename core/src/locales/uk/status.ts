@@ -34,6 +34,8 @@ export default {
       failing: 'Збій',
     },
     failedJobs: 'Завдання з помилкою',
+    jobs: 'Фонові завдання',
+    job: 'Завдання',
     lastHour: 'За останню годину',
     queueAge: 'Затримка черги',
     waitingJobs: 'Завдань у черзі: {{jobCount}}',
@@ -47,6 +49,9 @@ export default {
     crashes: 'Нещодавні збої застосунку',
     noCrashes: 'За останні 30 днів повідомлень про збої не було.',
     reportCount: 'Повідомлень: {{reportCount}}',
+    lastReport: 'Останнє повідомлення',
+    error: 'Помилка',
+    platform: 'Платформа',
     platforms: { ios: 'iOS', android: 'Android', web: 'Браузер', telegram: 'Telegram' },
     incidents: {
       bank: 'Збій у роботі банку',

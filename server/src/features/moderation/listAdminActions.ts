@@ -23,7 +23,8 @@ export async function listAdminActions(
     when 'match' then (
       select name from matches join clubs on clubs.id = club_id where matches.id = target_id)
     when 'payment' then (
-      select display_name from payments join users on users.id = payer_id where payments.id = target_id)
+      select display_name from payments join users on users.id = payer_id where payments.id = target_id
+      union all select subject from incidents where id = target_id)
   end`;
   const actions = db
     .selectFrom('adminActions')

@@ -1,7 +1,7 @@
 import { addMinutes } from '@padel/core/domain/dates.ts';
 import type { IncidentKind } from '@padel/core/domain/status.ts';
 import type { Config } from '../../config.ts';
-import { notificationsFeature } from '../notifications/index.ts';
+import { checkPushReceipts } from '../notifications/pushReceipts.ts';
 import { FAILED_JOB_WINDOW_MINUTES } from './listQueues.ts';
 import type { Measurements } from './readMeasurements.ts';
 
@@ -15,20 +15,14 @@ type Check = (measurements: Measurements, config: Config) => Failure[];
 const checkComponents: Check = ({ components }) =>
   components.filter(({ state }) => state === 'failing').map(({ name }) => ({ kind: name }));
 
-/**
- * Leaves a delivery that failed at its provider to `checkComponents`. Otherwise each announcement
- * during a push outage would fail as a job, and open the next incident.
- */
+/** The job that reads push receipts fails during a push outage, which has its own incident. */
 const checkFailedJobs: Check = ({ queues, components, now }) => {
   const cutoff = addMinutes(now, -2 * FAILED_JOB_WINDOW_MINUTES);
-  const hasProviderFailure = components.some(
-    ({ name, lastFailureAt }) =>
-      (name === 'push' || name === 'telegramBot') && lastFailureAt && lastFailureAt > cutoff,
+  const hasPushFailure = components.some(
+    ({ name, lastFailureAt }) => name === 'push' && lastFailureAt && lastFailureAt > cutoff,
   );
-  const ignoredJobs = hasProviderFailure ? notificationsFeature.jobs : [];
-  const hasFailedJob = queues?.some(
-    ({ name, failedCount }) => failedCount > 0 && !ignoredJobs?.some((job) => job.name === name),
-  );
+  const ignoredName = hasPushFailure && checkPushReceipts.name;
+  const hasFailedJob = queues?.some((queue) => queue.failedCount > 0 && queue.name !== ignoredName);
   return hasFailedJob ? [{ kind: 'failedJobs' }] : [];
 };
 

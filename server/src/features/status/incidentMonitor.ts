@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
@@ -5,6 +6,9 @@ import { sendIncidentMails, sendIncidentNotifications } from './announcements.ts
 import { listFailures } from './checks.ts';
 import { reconcileIncidents } from './incidents.ts';
 import { readMeasurements } from './readMeasurements.ts';
+
+/** A mail that outlasts this is sent by another process once its lease expires. */
+const STOP_TIMEOUT_MS = 500;
 
 async function updateIncidents(context: Context): Promise<void> {
   const failures = listFailures(await readMeasurements(context), context.config);
@@ -35,7 +39,7 @@ export function createIncidentMonitor(context: Context) {
     },
     stopMonitor: async () => {
       clearInterval(timer);
-      await currentRun;
+      await Promise.race([currentRun, setTimeout(STOP_TIMEOUT_MS, undefined, { ref: false })]);
     },
   };
 }

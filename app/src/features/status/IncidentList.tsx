@@ -1,0 +1,66 @@
+import type { Incident } from '@padel/core/contract/status.ts';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/useApiMutation';
+import { confirmAction } from '../../state/overlays';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/feedback/Notice';
+import { Row, Stack } from '../../ui/layout/Layout';
+import { Text } from '../../ui/Text';
+
+function IncidentNotice({ incident }: { incident: Incident }) {
+  const { t } = useTranslation();
+  const { id: incidentId, kind, subject, openedAt, isDismissible } = incident;
+  const dismissal = useApiMutation('PUT /admin/incidents/:incidentId/dismissal');
+
+  async function dismissIncident() {
+    const isConfirmed = await confirmAction({
+      title: t('status.dismissTitle'),
+      message: t('status.dismissMessage', { subject }),
+      confirmLabel: t('status.dismiss'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await dismissal.sendRequest({ params: { incidentId } });
+  }
+  return (
+    <Notice tone="danger" icon={TriangleAlert} title={t(`status.incidents.${kind}`)}>
+      <Row isWrapping>
+        <Text variant="caption" selectable>
+          {t(`status.hints.${kind}`, { subject })}
+        </Text>
+        <Text variant="caption" color="danger">
+          {t('status.since', { timestamp: openedAt })}
+        </Text>
+      </Row>
+      {isDismissible && (
+        <Button
+          label={t('status.dismiss')}
+          isPending={dismissal.isPending}
+          onPress={dismissIncident}
+        />
+      )}
+    </Notice>
+  );
+}
+
+export function IncidentList({ incidents }: { incidents: readonly Incident[] }) {
+  const { t } = useTranslation();
+  if (incidents.length === 0) {
+    return (
+      <Notice
+        tone="success"
+        icon={CircleCheck}
+        title={t('status.noIncidents')}
+        message={t('status.noIncidentsHint')}
+      />
+    );
+  }
+  return (
+    <Stack gap={8}>
+      {incidents.map((incident) => (
+        <IncidentNotice key={incident.id} incident={incident} />
+      ))}
+    </Stack>
+  );
+}
