@@ -19,6 +19,10 @@ const listItems = async (user, path, query?) =>
 const listActions = async (admin) =>
   (await listItems(admin, '/admin/actions')).map(({ action }) => action).toReversed();
 
+async function searchItems(caller, path, body = {}) {
+  return (await caller.callApi(`POST ${path}`, { body })).items;
+}
+
 test("keeps a blocked player out of the blocker's matches, tournaments and lessons", async ({
   server,
   scenario,
@@ -105,9 +109,9 @@ test('finds an account by id or by part of its name or number, with no wildcards
 }) => {
   const admin = await scenario.createPlayer({ isAdmin: true, displayName: 'Otar', phone: null });
   const { id } = await scenario.createPlayer({ displayName: 'Nino K.', phone: '+995555123456' });
-  for (const search of ['nino', '555 12', '0555123456', id])
-    expect(await listItems(admin, '/admin/users', { search })).toMatchObject([{ id }]);
-  expect(await listItems(admin, '/admin/users', { search: '%' })).toEqual([]);
+  for (const text of ['nino', '555 12', '0555123456', id])
+    expect(await searchItems(admin, '/admin/user-searches', { text })).toMatchObject([{ id }]);
+  expect(await searchItems(admin, '/admin/user-searches', { text: '%' })).toEqual([]);
 });
 
 test('removes a name, photo and bio once each, and tells their owner', async ({
@@ -133,7 +137,7 @@ test('removes a name, photo and bio once each, and tells their owner', async ({
   const actions = ['nameRemoved', 'photoRemoved', 'bioRemoved'];
   expect(await listActions(admin)).toEqual(actions);
   expect(await listNotificationTypes(coach)).toEqual(actions.map((name) => `account.${name}`));
-  expect(await listItems(admin, '/admin/coaches')).toMatchObject([{ id: coach.id }]);
+  expect(await searchItems(admin, '/admin/coach-searches')).toMatchObject([{ id: coach.id }]);
 });
 
 test('suspends at once, ends what others depend on, and keeps own bookings', async ({
@@ -155,7 +159,7 @@ test('suspends at once, ends what others depend on, and keeps own bookings', asy
   expect(payments.listRefunds()).toMatchObject([{ paymentId: lesson.payment.id }]);
   expect((await match.getDetails(student)).status).toBe('cancelled');
   expect(await listItems(student, '/coaches')).toEqual([]);
-  expect(await listItems(admin, '/admin/users', { isSuspended: true })).toMatchObject([
+  expect(await searchItems(admin, '/admin/user-searches', { isSuspended: true })).toMatchObject([
     { id: coach.id },
   ]);
 
@@ -193,7 +197,7 @@ test('deletes a suspended account on request once, and lists who deleted each ac
     { id: suspendedPlayer.id, admin: { id: admin.id } },
     { id: player.id, admin: null },
   ]);
-  expect(await listItems(admin, '/admin/users')).toMatchObject([{ id: admin.id }]);
+  expect(await searchItems(admin, '/admin/user-searches')).toMatchObject([{ id: admin.id }]);
   expect(await listActions(admin)).toEqual(['userDeleted']);
   expect(server.dependencies.mailer.listMails()).toHaveLength(2);
 });

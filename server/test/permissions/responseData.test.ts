@@ -125,14 +125,19 @@ test('shows phone numbers, notes and links only to those whom they concern', asy
   scenario,
 }) => {
   const { texts, callers, inputs } = await createResources(server, scenario);
-  const routeKeys = Object.keys(routes).filter((routeKey) => /^GET (?!\/photos)/.test(routeKey));
+  const routeKeys = Object.keys(routes).filter(
+    (routeKey) => /^GET (?!\/photos)/.test(routeKey) || routes[routeKey].isSearch,
+  );
   const answeredKeys = new Set();
   const viewersByName = {};
   for (const [kind, caller] of Object.entries(callers)) {
     let content = '';
     for (const routeKey of routeKeys) {
       for (const input of routeKey.includes(':matchId') ? inputs : [inputs[0]]) {
-        const { body, error } = await caller.sendRequest(routeKey, input);
+        const { body, error } = await caller.sendRequest(
+          routeKey,
+          routes[routeKey].isSearch ? { ...input, body: { sport: 'padel' } } : input,
+        );
         if (!error) answeredKeys.add(routeKey);
         content += Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
       }

@@ -45,7 +45,10 @@ const MIN_CHECKOUT_MINUTES = 3;
 
 /** Applies the clock and a capture to the state of the locked `order`. */
 async function advancePaidOrder(transaction: Transaction, order: OrderRow): Promise<void> {
-  if (order.submittedAt) return void (await cancelIfExpired(transaction, order));
+  if (order.submittedAt) {
+    await cancelIfExpired(transaction, order);
+    return;
+  }
   if (await submitHold(transaction, order)) return;
   if (order.status === 'held')
     await cancelOrder(transaction, order, { reason: 'hold_expired', actorId: null });
