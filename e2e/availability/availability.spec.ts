@@ -81,6 +81,31 @@ test('searches by date, window and duration, sorts the clubs, and keeps the sear
   expect(requests.join()).not.toContain('41.700');
 });
 
+test("selects indoor courts, and a club's duration, with one tap each", async ({
+  scenario,
+  openApp,
+}) => {
+  await scenario.createClub({ name: 'Hall', courts: [{ isIndoor: true }] });
+  await scenario.createClub({ name: 'Garden', courts: [{ isIndoor: false }] });
+  const page = await openApp('/');
+  await expectText(page, 'Garden');
+  await page.getByRole('checkbox', { name: 'Indoor' }).click();
+  await expect.poll(() => listLabels(page.getByRole('group'))).toEqual(['Hall']);
+
+  await clickButton(page, /^Hall/);
+  await chooseOption(page, '90 min');
+  await expect(getButton(page, 'Court 1, 18:00, 105 ₾')).toBeVisible();
+});
+
+test('keeps an edited time window when another filter closes the sheet', async ({ openApp }) => {
+  const page = await openApp('/');
+  await openFilters(page);
+  await clickButton(page, 'From: 18:00');
+  await chooseOption(page, '19:00');
+  await chooseOption(page, '90 min');
+  await expect(getButton(page, 'Filters · 19:00–22:00 · 90 min')).toBeVisible();
+});
+
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
   test(`shows Tbilisi's dates and times on a device in ${timezoneId}`, async ({
     scenario,

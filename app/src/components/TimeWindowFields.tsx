@@ -17,11 +17,18 @@ const PRESETS = [
 type TimeWindowFieldsProps = {
   value: Interval | undefined;
   onChange: (value: Interval | undefined) => void;
+  /** Receives each change of the custom interval before the user confirms it. */
+  onEdit?: (value: Interval) => void;
 };
 
-export function TimeWindowFields({ value, onChange }: TimeWindowFieldsProps) {
+export function TimeWindowFields({ value, onChange, onEdit }: TimeWindowFieldsProps) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<Interval>(value ?? PRESETS[2]);
+
+  function editDraft(interval: Interval) {
+    setDraft(interval);
+    onEdit?.(interval);
+  }
   return (
     <Stack gap={8}>
       <Row isWrapping>
@@ -35,7 +42,7 @@ export function TimeWindowFields({ value, onChange }: TimeWindowFieldsProps) {
           />
         ))}
       </Row>
-      <IntervalField value={draft} onChange={setDraft} bounds={{ start: 360, end: 1620 }} />
+      <IntervalField value={draft} onChange={editDraft} bounds={{ start: 360, end: 1620 }} />
       <Button
         variant="subtle"
         label={t('courts.searchWindow', { window: formatIntervals([draft]) })}

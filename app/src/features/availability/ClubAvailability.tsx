@@ -6,17 +6,16 @@ import { useTranslation } from 'react-i18next';
 import type { Query } from '../../api/useApiQuery';
 import { BookableDayStrip } from '../../components/BookableDayStrip';
 import { HeldBookingNotice } from '../../components/HeldBookingNotice';
+import { useDurationOptions } from '../../components/useDurationOptions';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { EmptyState } from '../../ui/feedback/StateViews';
-import { FilterButton } from '../../ui/fields/FilterButton';
+import { SegmentedControl } from '../../ui/fields/SegmentedControl';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
-import { useFormat } from '../../ui/useFormat';
 import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
-import { DurationField } from './DurationField';
 import { SlotGrid } from './SlotGrid';
 
 type ClubAvailabilityProps = {
@@ -50,7 +49,6 @@ export function ClubAlertFooter({
 export function ClubAvailability({ gridQuery, date, durationMinutes }: ClubAvailabilityProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDuration } = useFormat();
   const updateParams = useParamsUpdater<ScreenProps<'Club'>>();
   return (
     <Stack gap={8}>
@@ -59,9 +57,13 @@ export function ClubAvailability({ gridQuery, date, durationMinutes }: ClubAvail
         value={date}
         onChange={(value) => updateParams({ date: value })}
       >
-        <FilterButton label={formatDuration(durationMinutes)} isOutlined onChange={updateParams}>
-          {(applyChange) => <DurationField value={durationMinutes} onChange={applyChange} />}
-        </FilterButton>
+        <SegmentedControl
+          isNarrow
+          label={t('common.duration')}
+          options={useDurationOptions()}
+          value={durationMinutes}
+          onChange={(value) => updateParams({ duration: String(value) })}
+        />
       </BookableDayStrip>
       <HeldBookingNotice />
       <QueryView query={gridQuery}>

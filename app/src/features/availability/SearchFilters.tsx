@@ -4,47 +4,54 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
 import { type CourtSearch, SORT_ORDERS } from '../../components/courtSearch';
 import { TimeWindowFields } from '../../components/TimeWindowFields';
+import { useDurationOptions } from '../../components/useDurationOptions';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { IconButton } from '../../ui/Button';
 import { ChipField } from '../../ui/fields/Chip';
 import { Field } from '../../ui/fields/Field';
 import { FilterButton } from '../../ui/fields/FilterButton';
-import { SwitchRow } from '../../ui/fields/SwitchRow';
-import { ListCard } from '../../ui/layout/List';
+import { Row } from '../../ui/layout/Layout';
 import { useFormat } from '../../ui/useFormat';
-import { DurationField } from './DurationField';
+import { IndoorToggle } from './IndoorToggle';
 
 type SearchFiltersProps = {
   search: CourtSearch;
   onChange: (change: ScreenProps<'Courts'>) => void;
 };
 
-function SearchFields({ search, onChange }: SearchFiltersProps) {
+const toWindowParams = (window: CourtSearch['window']) => ({
+  from: window?.start.toString(),
+  to: window?.end.toString(),
+});
+
+/** `onChange` closes the sheet, and `onEdit` leaves it open. */
+function SearchFields({
+  search,
+  onChange,
+  onEdit,
+}: SearchFiltersProps & { onEdit: SearchFiltersProps['onChange'] }) {
   const { t } = useTranslation();
   return (
     <>
       <Field label={t('courts.whenToPlay')}>
         <TimeWindowFields
           value={search.window}
-          onChange={(window) =>
-            onChange({ from: window?.start.toString(), to: window?.end.toString() })
-          }
+          onChange={(window) => onChange(toWindowParams(window))}
+          onEdit={(window) => onEdit(toWindowParams(window))}
         />
       </Field>
-      <DurationField value={search.durationMinutes} onChange={onChange} />
+      <ChipField
+        label={t('common.duration')}
+        options={useDurationOptions()}
+        value={search.durationMinutes}
+        onChange={(durationMinutes) => onChange({ duration: String(durationMinutes) })}
+      />
       <ChipField
         label={t('courts.sortBy')}
         options={SORT_ORDERS.map((value) => ({ value, label: t(`courts.sortOrders.${value}`) }))}
         value={search.sortOrder}
         onChange={(sort) => onChange({ sort })}
       />
-      <ListCard>
-        <SwitchRow
-          label={t('courts.indoor')}
-          value={search.isIndoorOnly}
-          onChange={(isIndoorOnly) => onChange({ indoor: isIndoorOnly ? 'true' : undefined })}
-        />
-      </ListCard>
     </>
   );
 }
@@ -55,22 +62,26 @@ export function SearchFilters({ search, onChange }: SearchFiltersProps) {
   const { formatDuration } = useFormat();
   const { window, durationMinutes, isIndoorOnly, sortOrder, isMapView } = search;
   return (
-    <>
+    <Row gap={4}>
       <FilterButton
         label={window ? formatIntervals([window]) : t('courts.anyTime')}
         caption={formatDuration(durationMinutes)}
-        isMarked={isIndoorOnly || sortOrder !== 'distance'}
+        isMarked={sortOrder !== 'distance'}
         isOutlined
         onChange={onChange}
       >
-        {(applyChange) => <SearchFields search={search} onChange={applyChange} />}
+        {(applyChange) => <SearchFields search={search} onChange={applyChange} onEdit={onChange} />}
       </FilterButton>
+      <IndoorToggle
+        value={isIndoorOnly}
+        onChange={(isChecked) => onChange({ indoor: isChecked ? 'true' : undefined })}
+      />
       <IconButton
         icon={isMapView ? List : MapIcon}
         label={t(isMapView ? 'courts.list' : 'courts.map')}
         isOutlined
         onPress={() => onChange({ view: isMapView ? undefined : 'map' })}
       />
-    </>
+    </Row>
   );
 }

@@ -4,8 +4,16 @@ import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../theme';
 import { Touchable } from '../Touchable';
 import type { ChoiceProps } from './Chip';
 
-export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+/** `isNarrow` puts each word of a label on a line of its own, for the end of a filter row. */
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isNarrow,
+}: ChoiceProps<Value> & { isNarrow?: boolean }) {
   const styles = useStyles();
+  const variant = isNarrow ? 'caption' : 'body';
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -18,8 +26,8 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant={isSelected ? 'bodyStrong' : 'body'} isCentered>
-              {option.label}
+            <Text variant={isSelected ? `${variant}Strong` : variant} isCentered>
+              {isNarrow ? option.label.replaceAll(/\s/g, '\n') : option.label}
             </Text>
           </Touchable>
         );
@@ -33,6 +41,7 @@ const useStyles = createStyles((colors) => ({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: 2,
