@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { createMatch } from '../../server/test/support/matches.ts';
 import { buildSlot, buildTbilisiTime, TODAY } from '../../server/test/support/slots.ts';
 import {
@@ -14,17 +15,14 @@ import {
   openTab,
   signInByPhone,
 } from '../support/actions.ts';
+import { buildConsolePath, DESKTOP_VIEWPORT, getPanel } from '../support/deskActions.ts';
 import { test } from '../support/fixtures.ts';
 
-/** Resolves after `popstate`. `page.goBack` would wait for a navigation that the app reverts. */
-function pressBrowserBack(page) {
-  return page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        addEventListener('popstate', () => resolve(), { once: true });
-        history.back();
-      }),
-  );
+/** A user-initiated traversal. `page.goBack` would wait for a navigation that the app reverts. */
+async function pressBrowserBack(page) {
+  const session = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
 }
 
 async function pressKeys(page, ...keys) {
@@ -81,7 +79,61 @@ test("closes sheets and dialogs with the browser's back button, and asks about t
   await openFilters(page);
   await pressBrowserBack(page);
   await expect(dialogs).toHaveCount(0);
+  await expect(page).toHaveURL('/matches');
   expect(await match.getDetails(user)).toMatchObject({ status: 'open' });
+});
+
+test('closes nested sheets on the first page of a visit, and then leaves the site', async ({
+  openApp,
+}) => {
+  const page = await openApp('/');
+  await openFilters(page);
+  await clickButton(page, 'From: 18:00');
+  await expect(page.getByRole('dialog', { name: 'From' })).toBeVisible();
+  await pressBrowserBack(page);
+  await expect(page.getByRole('dialog', { name: 'Filters' })).toBeVisible();
+  await pressBrowserBack(page);
+  await expect(getButton(page, /^Filters/)).toBeFocused();
+  await pressBrowserBack(page);
+  await expect(page).toHaveURL('about:blank');
+});
+
+test("closes a stack screen's dialog in a browser without the Navigation API", async ({
+  scenario,
+  openApp,
+}) => {
+  const user = await scenario.createPlayer();
+  const match = await createMatch(await scenario.createClub(), [user]);
+  const page = await openApp('/matches', { user });
+  await page.addInitScript(() => (window.navigation = undefined));
+  await page.reload();
+  await clickButton(page, /Court not booked/);
+  await clickButton(page, 'Cancel match');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await pressBrowserBack(page);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page).toHaveURL(match.path);
+});
+
+test('focuses a side panel, and closes it with Escape and with the back button', async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager, desk } = await createFrontDesk(scenario);
+  const { startsAt } = await desk.createBooking();
+  const page = await openApp(buildConsolePath(club, { date: startsAt.slice(0, 10) }), {
+    user: manager,
+    viewport: DESKTOP_VIEWPORT,
+  });
+  const entry = getButton(page, /Court 1, 18:00–/);
+  for (const closePanel of [() => pressKeys(page, 'Escape'), () => pressBrowserBack(page)]) {
+    await entry.press('Enter');
+    await expect(getPanel(page)).toContainText('Total');
+    await expect(getPanel(page)).toBeFocused();
+    await closePanel();
+    await expect(getPanel(page)).toHaveCount(0);
+    await expect(entry).toBeFocused();
+  }
 });
 
 test("steps back through onboarding with the browser's back button, and resumes it after a reload", async ({
@@ -109,6 +161,8 @@ test("steps back through onboarding with the browser's back button, and resumes 
   await page.reload();
   await expectText(page, 'Question 2 of 8');
   await expect(getAnswer(1)).toBeChecked();
+  await pressBrowserBack(page);
+  await expectText(page, 'Question 1 of 8');
 });
 
 test('leaves a completed questionnaire instead of stepping back in it', async ({

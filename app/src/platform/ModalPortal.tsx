@@ -15,14 +15,8 @@ import {
   useRef,
   useState,
 } from 'react';
-import {
-  AccessibilityInfo,
-  Animated,
-  Keyboard,
-  StyleSheet,
-  useAnimatedValue,
-  View,
-} from 'react-native';
+import { Animated, Keyboard, StyleSheet, useAnimatedValue, View } from 'react-native';
+import { moveFocusInto } from './keyboard';
 
 const FADE_DURATION_MS = 150;
 
@@ -99,8 +93,7 @@ function ModalLayer({
     Animated.timing(opacity, fade).start();
   }, [opacity]);
   useEffect(() => {
-    if (isTopmost && viewRef.current)
-      AccessibilityInfo.sendAccessibilityEvent(viewRef.current, 'focus');
+    if (isTopmost) moveFocusInto(viewRef.current);
   }, [isTopmost]);
   return (
     <View

@@ -1,25 +1,81 @@
 import type * as Native from './backButton';
-import { runBackHandler } from './backHandlers';
+import { hasBackHandler, observeBackHandlers, runBackHandler } from './backHandlers';
 import { getTelegramClient } from './telegram';
 
-let lastTraversal: PopStateEvent | undefined;
-// Registered on import, so that it runs before the navigator's listener.
-addEventListener('popstate', (event) => (lastTraversal = event));
+/** The layers that receive the browser's back button instead of the navigator. */
+const IN_SCREEN_LAYERS = ['step', 'panel', 'overlay'] as const;
+const navigationApi: Navigation | undefined = window.navigation;
+
+/** The history entry that the browser's back button is leaving, and its distance from the destination. */
+let departure: { entry: NavigationHistoryEntry; state: unknown; entryCount: number } | undefined;
+let duplicateEntryKey: string | undefined;
+let isRestoringEntry = false;
+let navigatorTraversal: PopStateEvent | undefined;
+
+navigationApi?.addEventListener('navigate', ({ navigationType, userInitiated, destination }) => {
+  const entry = navigationApi.currentEntry;
+  departure =
+    entry && userInitiated && navigationType === 'traverse' && destination.index < entry.index
+      ? { entry, state: history.state, entryCount: entry.index - destination.index }
+      : undefined;
+});
+
+// Registered on import, so that it runs before the navigator's listener. It reverts a traversal
+// instead of canceling it, because a browser allows only one cancellation per user activation.
+addEventListener('popstate', (event) => {
+  if (isRestoringEntry) {
+    isRestoringEntry = false;
+    runBackHandler(IN_SCREEN_LAYERS);
+  } else if (departure && hasBackHandler(IN_SCREEN_LAYERS)) {
+    isRestoringEntry = true;
+    history.go(departure.entryCount);
+  } else if (departure && departure.entry.key === duplicateEntryKey) {
+    history.replaceState(departure.state, '', departure.entry.url);
+    history.back();
+  } else {
+    navigatorTraversal = event;
+    return;
+  }
+  event.stopImmediatePropagation();
+});
+
+/** Going back from the document's first entry would unload the app without a `popstate` event. */
+function duplicateFirstEntry(): void {
+  const entryIndex = navigationApi?.currentEntry?.index;
+  if (entryIndex === undefined || navigationApi?.entries()[entryIndex - 1]?.sameDocument) return;
+  history.pushState(history.state, '');
+  duplicateEntryKey = navigationApi?.currentEntry?.key;
+}
+
+export const connectBackButton: typeof Native.connectBackButton = () => {
+  const telegram = getTelegramClient();
+  const unsubscribeFromTelegram = telegram?.subscribeToBackButton(() => runBackHandler());
+  const stopObserving = observeBackHandlers(() => {
+    if (telegram) telegram.setBackButtonVisible(hasBackHandler());
+    else if (hasBackHandler(IN_SCREEN_LAYERS)) duplicateFirstEntry();
+  });
+  // An open `Modal` handles this event on the document and stops its propagation.
+  const closePanelOnEscape = ({ key }: KeyboardEvent) =>
+    key === 'Escape' && runBackHandler(['panel']);
+  addEventListener('keyup', closePanelOnEscape);
+  return () => {
+    unsubscribeFromTelegram?.();
+    stopObserving();
+    removeEventListener('keyup', closePanelOnEscape);
+  };
+};
 
 /** Returns true once per `popstate` event, during its dispatch. The app's own `goBack` gives false. */
 function consumeTraversal(): boolean {
-  const isDispatching = lastTraversal?.eventPhase === Event.AT_TARGET;
-  lastTraversal = undefined;
+  const isDispatching = navigatorTraversal?.eventPhase === Event.AT_TARGET;
+  navigatorTraversal = undefined;
   return isDispatching;
 }
 
-export const connectBackButton: typeof Native.connectBackButton = () =>
-  getTelegramClient()?.subscribeToBackButton(() => runBackHandler());
-
-/** The navigator restores the URL after a prevented removal. A change of tab cannot be prevented. */
+/** Without the Navigation API, only a traversal that removes a stack screen can be intercepted. */
 export const browserBackListeners: typeof Native.browserBackListeners = {
   beforeRemove: (event) => {
     const isBrowserBack = event.data.action.type === 'GO_BACK' && consumeTraversal();
-    if (isBrowserBack && runBackHandler(['step', 'overlay'])) event.preventDefault();
+    if (isBrowserBack && runBackHandler(IN_SCREEN_LAYERS)) event.preventDefault();
   },
 };

@@ -1,12 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
-import { getTelegramClient } from './telegram';
 
-/** In ascending priority. A `route` handler leaves its screen, and a `step` handler stays on it. */
-const BACK_LAYERS = ['route', 'step', 'overlay'] as const;
+/** In ascending priority. A `route` handler leaves its screen, and the others stay on it. */
+const BACK_LAYERS = ['route', 'step', 'panel', 'overlay'] as const;
 
 type BackLayer = (typeof BACK_LAYERS)[number];
 
 const handlers = new Set<{ layer: BackLayer; onBack: () => void }>();
+let observer: (() => void) | undefined;
+
+export function hasBackHandler(layers: readonly BackLayer[] = BACK_LAYERS): boolean {
+  return [...handlers].some(({ layer }) => layers.includes(layer));
+}
 
 /** Calls the newest handler of the highest of `layers` that has one. Returns false if none has. */
 export function runBackHandler(layers: readonly BackLayer[] = BACK_LAYERS): boolean {
@@ -17,10 +21,16 @@ export function runBackHandler(layers: readonly BackLayer[] = BACK_LAYERS): bool
   return handler !== undefined;
 }
 
-/** Deferred, so that the button does not blink while one screen replaces another. */
-function updateTelegramButton(): void {
-  const telegram = getTelegramClient();
-  if (telegram) queueMicrotask(() => telegram.setBackButtonVisible(handlers.size > 0));
+/** Deferred, so that `observer` never sees the empty set while one screen replaces another. */
+function notifyObserver(): void {
+  if (observer) queueMicrotask(observer);
+}
+
+/** Calls `onChange` now and after each change of the handlers, until the result is called. */
+export function observeBackHandlers(onChange: () => void): () => void {
+  observer = onChange;
+  notifyObserver();
+  return () => (observer = undefined);
 }
 
 /**
@@ -37,10 +47,10 @@ export function useBackHandler(
     if (!isEnabled) return undefined;
     const handler = { layer, onBack: () => handleBack() };
     handlers.add(handler);
-    updateTelegramButton();
+    notifyObserver();
     return () => {
       handlers.delete(handler);
-      updateTelegramButton();
+      notifyObserver();
     };
   }, [isEnabled, layer]);
 }

@@ -36,3 +36,12 @@ export const handleChoiceKeyDown: typeof Native.handleChoiceKeyDown = (event) =>
     members.at((members.indexOf(control) + indexStep) % members.length)?.focus();
   }
 };
+
+export const moveFocusInto: typeof Native.moveFocusInto = (view) => {
+  const element = view as unknown as HTMLElement | null;
+  const opener = document.activeElement as HTMLElement | null;
+  if (!element?.contains(opener)) element?.focus({ preventScroll: true });
+  return () => {
+    if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+  };
+};

@@ -1,8 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '../../platform/backHandlers';
+import { moveFocusInto } from '../../platform/keyboard';
 import { confirmDiscard } from '../../state/overlays';
 import { IconButton } from '../Button';
 import { Sheet } from '../overlays/Sheet';
@@ -35,12 +38,17 @@ function DockedPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useCollapsedSidebar();
+  const panelRef = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => moveFocusInto(panelRef.current), []);
 
   async function requestClose() {
     if (!isDirty || (await confirmDiscard())) onClose();
   }
+  useBackHandler(useIsFocused() ? requestClose : null, 'panel');
   return (
     <View
+      ref={panelRef}
+      tabIndex={-1}
       role="complementary"
       aria-label={title}
       style={[styles.panel, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
