@@ -88,7 +88,7 @@ const PALETTES = {
 
 /**
  * Gives its descendants the colors for a near-black (`ink`) or blue (`court`) surface, so that a
- * `Card` and its content need no color props. Render sheets outside it: they would inherit it.
+ * `Card` and its content need no color props. A `Sheet` resets it.
  */
 export const PaletteContext = createContext<keyof typeof PALETTES>('default');
 

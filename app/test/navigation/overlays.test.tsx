@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { Modal, Platform, Text } from 'react-native';
 import { showToast } from '../../src/state/overlays';
 import { LoadBoundary } from '../../src/ui/feedback/LoadBoundary';
+import { SwitchRow } from '../../src/ui/fields/SwitchRow';
 import { TextField } from '../../src/ui/fields/TextField';
 import { OverlayHost } from '../../src/ui/overlays/OverlayHost';
 import { Sheet } from '../../src/ui/overlays/Sheet';
+import { PaletteContext } from '../../src/ui/theme';
 import { device } from '../support/fakeNotifications';
 import { pressBack } from '../support/pressBack';
 import { fillField, pressControl, renderApp } from '../support/renderApp';
@@ -17,6 +19,12 @@ const { Commands: textInputCommands } = jest.requireActual(
   Platform.select({
     ios: 'react-native/Libraries/Components/TextInput/RCTSingelineTextInputNativeComponent',
     android: 'react-native/Libraries/Components/TextInput/AndroidTextInputNativeComponent',
+  }),
+);
+const { Commands: switchCommands } = jest.requireActual(
+  Platform.select({
+    ios: 'react-native/Libraries/Components/Switch/SwitchNativeComponent',
+    android: 'react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent',
   }),
 );
 
@@ -82,6 +90,17 @@ test('closes a sheet when a tapped push opens another screen', async () => {
   await expectOverlays([]);
 });
 
+test('hides a sheet with typed text under the screen of a tapped push, and restores it', async () => {
+  await typeInBookingSheet();
+  await act(() => device.tapPush({ path: '/settings/notifications' }));
+  expect(await screen.findByText('Changes to my bookings')).toBeOnTheScreen();
+  await expectOverlays([]);
+
+  await pressBack();
+  await expectOverlays(['New booking']);
+  expect(screen.getByLabelText("Customer's name")).toHaveProp('text', 'Dato');
+});
+
 if (Platform.OS === 'android') {
   test('gives the back button to the topmost overlay, and then to the screen', async () => {
     await typeInBookingSheet();
@@ -125,6 +144,40 @@ test("overwrites the native text of a sheet's field only if its owner changes th
   expect(setNativeText).not.toHaveBeenCalled();
   await typeText('12a');
   expect(setNativeText.mock.calls.map(([, , text]) => text)).toEqual(['12']);
+});
+
+/** Its owner refuses to turn the switch off again. */
+function SwitchSheet() {
+  const [isOn, setIsOn] = useState(false);
+  return (
+    <Sheet title="Sheet" onClose={() => {}}>
+      <SwitchRow label="Switch" value={isOn} onChange={() => setIsOn(true)} />
+    </Sheet>
+  );
+}
+
+test("reverts a sheet's native switch only if its owner refuses the change", async () => {
+  const commandName = Platform.select({ ios: 'setValue', android: 'setNativeValue' });
+  const setNativeValue = jest.spyOn(switchCommands, commandName).mockReturnValue();
+  await render(<SwitchSheet />, { wrapper: OverlayHost });
+  const toggleSwitch = (value) =>
+    fireEvent(screen.getByLabelText('Switch'), 'change', { nativeEvent: { value } });
+
+  await toggleSwitch(true);
+  expect(setNativeValue).not.toHaveBeenCalled();
+  await toggleSwitch(false);
+  expect(setNativeValue.mock.calls.map(([, value]) => value)).toEqual([true]);
+});
+
+test('draws a sheet on the default background inside another palette', async () => {
+  await render(
+    <PaletteContext value="ink">
+      <DigitSheet />
+    </PaletteContext>,
+    { wrapper: OverlayHost },
+  );
+  const panel = screen.getByText('Sheet').parent.parent;
+  expect(panel).toHaveStyle({ backgroundColor: '#F5F6F8' });
 });
 
 function FailingContent() {

@@ -54,6 +54,7 @@ export function ClubScreen({ clubId, date, duration, section = 'book' }: ScreenP
     <Screen
       title={club.name}
       actions={<ShareButton text={club.name} path={`/clubs/${clubId}`} />}
+      isRefreshable={isBooking}
       cover={<ClubGallery photoIds={club.photoIds} />}
       footer={
         isBooking && Boolean(grid?.startTimes.length) && <ClubAlertFooter {...availability} />

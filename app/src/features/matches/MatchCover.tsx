@@ -10,7 +10,7 @@ import { useFormat } from '../../ui/useFormat';
 import { CourtStatus, MatchTerms } from './MatchTerms';
 import { useMatchFormat } from './useMatchFormat';
 
-/** The blue top of a match's screen. `children` keeps the default palette, since it opens sheets. */
+/** The blue top of a match's screen. `children` keeps the default palette. */
 export function MatchCover({ match, children }: { match: Match; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -1,6 +1,7 @@
 import { Platform, Switch, View } from 'react-native';
 import { ListRow } from '../layout/List';
 import { useColors } from '../theme';
+import { useImmediateValue } from './useImmediateValue';
 
 type SwitchRowProps = {
   label: string;
@@ -15,6 +16,7 @@ const ROW_PROPS = Platform.select<object>({ web: { role: 'label' } });
 
 export function SwitchRow({ label, description, value, onChange, isDisabled }: SwitchRowProps) {
   const colors = useColors();
+  const [isOn, changeValue] = useImmediateValue(value, onChange);
   const webProps = Platform.select({
     web: { activeThumbColor: colors.onCourt, style: { height: 26 } },
   });
@@ -27,9 +29,9 @@ export function SwitchRow({ label, description, value, onChange, isDisabled }: S
           <Switch
             {...webProps}
             aria-label={label}
-            value={value}
+            value={isOn}
             disabled={isDisabled}
-            onValueChange={(isEnabled) => void onChange(isEnabled)}
+            onValueChange={changeValue}
             thumbColor={colors.onCourt}
             trackColor={{ true: colors.primary, false: colors.switchOff }}
           />

@@ -60,10 +60,11 @@ export function Screen({
   const goBack = useGoBack();
   const refreshProps = usePullToRefresh();
   const isStep = Boolean(onBack);
-  // The swipe gesture of iOS would leave the screen instead of the step.
+  // The swipe gesture of iOS always leaves the screen, so it would bypass `onBack`.
+  const gestureEnabled = onBack === undefined;
   useEffect(
-    () => navigation.setOptions({ title, gestureEnabled: !isStep }),
-    [navigation, title, isStep],
+    () => navigation.setOptions({ title, gestureEnabled }),
+    [navigation, title, gestureEnabled],
   );
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => {
@@ -94,7 +95,7 @@ export function Screen({
             title={title}
             actions={actions}
             onBack={hasBackButton ? handleBack : undefined}
-            hasLargeTitle={isTab && !handleBack}
+            hasLargeTitle={!handleBack}
             isOverCover={hasCover && !isScrolled}
           />
         )}

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../platform/backHandlers';
@@ -20,8 +20,19 @@ export function ModalFrame({ label, onClose, isCentered, children }: ModalFrameP
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const closeModal = useEffectEvent(onClose);
-  useEffect(() => navigation?.addListener('blur', () => closeModal()), [navigation]);
-  useBackHandler(onClose, 'overlay');
+  // A modal with unsaved input stays mounted after `onClose`, and must not cover the next screen.
+  const [isScreenBlurred, setIsScreenBlurred] = useState(false);
+  useEffect(() => navigation?.addListener('focus', () => setIsScreenBlurred(false)), [navigation]);
+  useEffect(
+    () =>
+      navigation?.addListener('blur', () => {
+        setIsScreenBlurred(true);
+        closeModal();
+      }),
+    [navigation],
+  );
+  useBackHandler(isScreenBlurred ? null : onClose, 'overlay');
+  if (isScreenBlurred) return null;
 
   const sideMargin = isCentered ? 16 : 0;
   return (

@@ -6,7 +6,7 @@ import { confirmDiscard } from '../../state/overlays';
 import { IconButton } from '../Button';
 import { Row, Stack } from '../layout/Layout';
 import { Heading } from '../Text';
-import { createStyles, useIsWide } from '../theme';
+import { createStyles, PaletteContext, useIsWide } from '../theme';
 import { ModalFrame } from './ModalFrame';
 
 type SheetProps = {
@@ -18,8 +18,7 @@ type SheetProps = {
   children: ReactNode;
 };
 
-/** A bottom sheet on a phone and a dialog on a wide window. It is open while it is mounted. */
-export function Sheet({ title, onClose, isDirty, footer, children }: SheetProps) {
+function SheetPanel({ title, onClose, isDirty, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -46,6 +45,16 @@ export function Sheet({ title, onClose, isDirty, footer, children }: SheetProps)
         </Stack>
       ) : null}
     </ModalFrame>
+  );
+}
+
+/** A bottom sheet on a phone and a dialog on a wide window. It is open while it is mounted. */
+export function Sheet(props: SheetProps) {
+  // On a phone the frame would get the opener's palette, and the hosted content the default one.
+  return (
+    <PaletteContext value="default">
+      <SheetPanel {...props} />
+    </PaletteContext>
   );
 }
 
