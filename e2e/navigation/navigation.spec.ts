@@ -128,7 +128,7 @@ test('focuses a side panel, and closes it with Escape and with the back button',
   const entry = getButton(page, /Court 1, 18:00–/);
   for (const closePanel of [() => pressKeys(page, 'Escape'), () => pressBrowserBack(page)]) {
     await entry.press('Enter');
-    await expect(getPanel(page)).toContainText('Total');
+    await expect(getPanel(page)).toContainText('To pay');
     await expect(getPanel(page)).toBeFocused();
     await closePanel();
     await expect(getPanel(page)).toHaveCount(0);

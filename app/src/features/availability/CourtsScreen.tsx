@@ -11,8 +11,10 @@ import { requestLocation, useDistances } from '../../state/location';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { QueryView } from '../../ui/feedback/QueryView';
-import { Stack } from '../../ui/layout/Layout';
+import { FilterCheckbox } from '../../ui/fields/FilterCheckbox';
+import { Row, Stack } from '../../ui/layout/Layout';
 import { Screen } from '../../ui/layout/Screen';
+import { Heading } from '../../ui/Text';
 import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
 import { ClubCard } from './ClubCard';
 import { ClubMap } from './ClubMap';
@@ -43,6 +45,14 @@ export function CourtsScreen(params: ScreenProps<'Courts'>) {
     >
       <Stack gap={8}>
         <HeldBookingNotice />
+        <Row justify="space-between" style={{ marginVertical: -4 }}>
+          <Heading>{t('coaches.clubs')}</Heading>
+          <FilterCheckbox
+            label={t('courts.indoor')}
+            value={search.isIndoorOnly}
+            onChange={(isChecked) => updateParams({ indoor: isChecked ? 'true' : undefined })}
+          />
+        </Row>
         <QueryView query={query}>
           {({ items: clubs }) => {
             if (clubs.length === 0) return <NoClubsState search={search} onChange={updateParams} />;

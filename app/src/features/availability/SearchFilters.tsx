@@ -10,9 +10,7 @@ import { IconButton } from '../../ui/Button';
 import { ChipField } from '../../ui/fields/Chip';
 import { Field } from '../../ui/fields/Field';
 import { FilterButton } from '../../ui/fields/FilterButton';
-import { Row } from '../../ui/layout/Layout';
 import { useFormat } from '../../ui/useFormat';
-import { IndoorToggle } from './IndoorToggle';
 
 type SearchFiltersProps = {
   search: CourtSearch;
@@ -60,9 +58,9 @@ function SearchFields({
 export function SearchFilters({ search, onChange }: SearchFiltersProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
-  const { window, durationMinutes, isIndoorOnly, sortOrder, isMapView } = search;
+  const { window, durationMinutes, sortOrder, isMapView } = search;
   return (
-    <Row gap={4}>
+    <>
       <FilterButton
         label={window ? formatIntervals([window]) : t('courts.anyTime')}
         caption={formatDuration(durationMinutes)}
@@ -72,16 +70,12 @@ export function SearchFilters({ search, onChange }: SearchFiltersProps) {
       >
         {(applyChange) => <SearchFields search={search} onChange={applyChange} onEdit={onChange} />}
       </FilterButton>
-      <IndoorToggle
-        value={isIndoorOnly}
-        onChange={(isChecked) => onChange({ indoor: isChecked ? 'true' : undefined })}
-      />
       <IconButton
         icon={isMapView ? List : MapIcon}
         label={t(isMapView ? 'courts.list' : 'courts.map')}
         isOutlined
         onPress={() => onChange({ view: isMapView ? undefined : 'map' })}
       />
-    </Row>
+    </>
   );
 }

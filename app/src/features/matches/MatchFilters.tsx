@@ -3,10 +3,7 @@ import { MATCH_TYPES } from '@padel/core/domain/match.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import { formatRating } from '@padel/core/i18n/format.ts';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSport, useToday } from '../../api/account';
 import { useOwnRating } from '../../components/useOwnRating';
 import type { ScreenProps } from '../../screenPaths/screenParams';
@@ -14,9 +11,8 @@ import { Chip, ChipField } from '../../ui/fields/Chip';
 import { DayStrip } from '../../ui/fields/DayStrip';
 import { Field } from '../../ui/fields/Field';
 import { FilterButton } from '../../ui/fields/FilterButton';
-import { StatusText } from '../../ui/StatusText';
-import { MIN_TOUCH_SIZE, useIsCompact } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { FilterCheckbox } from '../../ui/fields/FilterCheckbox';
+import { useIsCompact } from '../../ui/theme';
 
 const OWN_LEVEL = 'mine';
 const FILTER_DAY_COUNT = 14;
@@ -98,18 +94,12 @@ export function MatchFilters({ params, onChange }: MatchFiltersProps) {
   return (
     <>
       {ownRating && (
-        <Touchable
-          role="checkbox"
-          aria-checked={isOwnLevel}
-          onPress={() => onChange({ level: isOwnLevel ? undefined : OWN_LEVEL })}
-          style={[styles.ownLevel, isCompact && styles.compactOwnLevel]}
-        >
-          <StatusText
-            color="primary"
-            icon={isOwnLevel ? CircleCheck : Circle}
-            label={t('matches.filters.myLevel')}
-          />
-        </Touchable>
+        <FilterCheckbox
+          label={t('matches.filters.myLevel')}
+          value={isOwnLevel}
+          onChange={(isChecked) => onChange({ level: isChecked ? OWN_LEVEL : undefined })}
+          maxWidth={isCompact ? 72 : undefined}
+        />
       )}
       <FilterButton
         isMarked={[date, matchType, !isOwnLevel && ratingMilli].some(Boolean)}
@@ -120,8 +110,3 @@ export function MatchFilters({ params, onChange }: MatchFiltersProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  ownLevel: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  compactOwnLevel: { maxWidth: 72 },
-});

@@ -114,6 +114,9 @@ const useStyles = createStyles((colors) => ({
     minWidth: 380,
     maxWidth: 480,
     backgroundColor: colors.surface,
+    // The panel receives the focus but is not a control.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     borderLeftWidth: 1,
     borderColor: colors.border,
   },

@@ -1,0 +1,31 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet } from 'react-native';
+import { StatusText } from '../StatusText';
+import { MIN_TOUCH_SIZE } from '../theme';
+import { Touchable } from '../Touchable';
+
+type FilterCheckboxProps = {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  maxWidth?: number;
+};
+
+/** A list's filter that takes one press. */
+export function FilterCheckbox({ label, value, onChange, maxWidth }: FilterCheckboxProps) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={[styles.checkbox, { maxWidth }]}
+    >
+      <StatusText color="primary" icon={value ? CircleCheck : Circle} label={label} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});
