@@ -13,8 +13,12 @@ export type OrderRow = Readonly<
 /** `actorId` is null for the system. */
 export type OrderCancellation = Readonly<{ reason: CancellationReason; actorId: string | null }>;
 
+/** What a cancellation has refunded to the card, and the order's amount due afterwards. */
+export type CancellationAmounts = Readonly<{ refundTetri: number; balanceTetri: number }>;
+
 /** The state that follows a card hold: `confirmed`, or `requested` until `holdExpiresAt`. */
-export type SubmittedState = Pick<OrderRow, 'status' | 'holdExpiresAt'>;
+export type SubmittedState = Pick<OrderRow, 'status' | 'holdExpiresAt'> &
+  Partial<Pick<OrderRow, 'freeCancellationUntil'>>;
 
 type OrderStep<Result = void, Details = void> = (
   transaction: Transaction,
@@ -33,7 +37,7 @@ export type OrderHandler = Readonly<{
   /** Releases what a cancelled order holds besides its courts. */
   releaseReservation: OrderStep<void, OrderCancellation>;
   announceSubmission: OrderStep<void, { isRestored: boolean }>;
-  announceCancellation: OrderStep<void, OrderCancellation & { refundTetri: number }>;
+  announceCancellation: OrderStep<void, OrderCancellation & CancellationAmounts>;
 }>;
 
 /** A tournament's order has no handler: it is never held, and only its tournament cancels it. */

@@ -113,7 +113,11 @@ export const lessonRoutes = {
   },
   'PUT /me/coach/lessons/:lessonId/cash-payment': {
     summary: 'Records the amount due as cash that the coach has taken, or reverses that',
-    body: type({ isPaidInCash: 'boolean' }),
+    body: type({
+      isPaidInCash: 'boolean',
+      /** The amount that the coach saw. If another amount is due, nothing is recorded. */
+      'expectedAmountTetri?': AmountTetri,
+    }),
     response: TaughtLesson,
   },
   'PUT /me/coach/lessons/:lessonId/no-show': {

@@ -103,6 +103,10 @@ export type Tournament = typeof Tournament.infer;
 export const CourtOffer = CourtSummary.merge({
   /** Null if the court can be booked. */
   refusal: "'slot_taken' | 'slot_not_offered' | null",
+  /** The caller's bookings of this court that the tournament would use. */
+  linkedBookingIds: 'string[]',
+  /** What is still due for them. */
+  linkedDueTetri: 'number',
   /** For the time that the caller has not booked already. */
   priceTetri: 'number',
   hasOwnBooking: 'boolean',

@@ -70,7 +70,11 @@ export const tournamentRoutes = {
       durationMinutes: QueryInteger.to(Duration),
       'tournamentId?': Id,
     }),
-    response: type({ courts: CourtOffer.array() }),
+    response: type({
+      courts: CourtOffer.array(),
+      /** The club's staff and its trusted customers are outside the limits on date, length and courts. */
+      isExempt: 'boolean',
+    }),
   },
   'POST /tournaments': {
     summary: 'Creates a tournament and books all its courts, or none',

@@ -15,16 +15,23 @@ export function computeClubDeadline(
   return addMinutes(startsAt, -freeCancellationHours * 60);
 }
 
+/** Returns `deadline`, or the end of the booking's grace period if that is later, but at most its start. */
+export function applyGracePeriod(
+  deadline: Date,
+  { bookedAt, startsAt }: { bookedAt: Date; startsAt: Date },
+): Date {
+  const graceDeadline = addMinutes(bookedAt, CANCELLATION_GRACE_MINUTES);
+  const laterDeadline = deadline > graceDeadline ? deadline : graceDeadline;
+  return laterDeadline < startsAt ? laterDeadline : startsAt;
+}
+
 /** Returns the last instant at which a player cancels a court booking for free. */
 export function computeFreeCancellationDeadline(booking: {
   bookedAt: Date;
   startsAt: Date;
   freeCancellationHours: number;
 }): Date {
-  const clubDeadline = computeClubDeadline(booking.startsAt, booking);
-  const graceDeadline = addMinutes(booking.bookedAt, CANCELLATION_GRACE_MINUTES);
-  const deadline = clubDeadline > graceDeadline ? clubDeadline : graceDeadline;
-  return deadline < booking.startsAt ? deadline : booking.startsAt;
+  return applyGracePeriod(computeClubDeadline(booking.startsAt, booking), booking);
 }
 
 /** A customer cancels for free until the deadline, and at any time before the order is confirmed. */

@@ -118,6 +118,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'tournaments.bye': ESSENTIAL,
   'tournaments.cancelled': FINAL_STATE,
   'tournaments.cancelledByClub': FINAL_STATE,
+  'tournaments.cancelledByClubWithRefund': FINAL_STATE,
   'tournaments.moved': EDIT,
   'tournaments.notEligible': FINAL_STATE,
   'tournaments.promoted': ESSENTIAL,

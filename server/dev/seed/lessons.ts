@@ -36,7 +36,12 @@ export async function seedLessons(
     });
     if (payment)
       await recordPaymentStatus(pastContext, { ...payment, payerId: student.id }, 'paid');
-    else await setCashPayment(context, { coachId: accounts.coach.id, lessonId }, true);
+    else
+      await setCashPayment(
+        context,
+        { coachId: accounts.coach.id, lessonId },
+        { isPaidInCash: true },
+      );
   }
 
   for (const [index, dayOffset] of PAST_DAY_OFFSETS.entries())

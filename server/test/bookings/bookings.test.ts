@@ -140,6 +140,28 @@ test.for([
   },
 );
 
+test.for([
+  ['during the hold', 9],
+  ['after the hold', 30],
+])(
+  'starts the grace period with a payment that arrives %s',
+  async ([, delayMinutes], { scenario, clock }) => {
+    const slot = buildSlot(await scenario.createClub(), { date: TODAY });
+    const player = await scenario.createPlayer();
+    const { id, payment } = await player.bookCourt(slot, 'card');
+    clock.advanceMinutes(delayMinutes);
+    await scenario.settlePayment(payment.id);
+    expect((await player.getBooking(id)).status).toBe('confirmed');
+
+    clock.advanceMinutes(10);
+    await player.cancelBooking(id);
+    expect(await player.getOrder(id)).toMatchObject({
+      feeTetri: 0,
+      refunds: [{ amountTetri: 7000 }],
+    });
+  },
+);
+
 test('keeps the booking when a refund was expected but the deadline has passed', async ({
   scenario,
   clock,

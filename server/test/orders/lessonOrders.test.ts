@@ -70,6 +70,37 @@ test("covers the club's charge first, so that the coach holds the rest of it", a
   expect(await listEarnings(coach)).toMatchObject([{ cashTetri: 8000, cashCourtTetri: 3000 }]);
 });
 
+test('records no cash for the coach if the desk has since taken a part', async ({
+  server,
+  scenario,
+}) => {
+  const { desk, coach, lesson } = await createCashLesson({ server, scenario });
+  const sendCashPayment = (expectedAmountTetri) =>
+    coach.sendRequest(
+      'PUT /me/coach/lessons/:lessonId/cash-payment',
+      buildLessonInput(lesson, { isPaidInCash: true, expectedAmountTetri }),
+    );
+  await desk.recordPayment(lesson.id, buildAmount(5000));
+  expect((await sendCashPayment(13_000)).error.code).toBe('amount_due_changed');
+  expect((await coach.getOrder(lesson.id)).dueTetri).toBe(8000);
+
+  await sendCashPayment(8000);
+  expect((await sendCashPayment(8000)).body).toMatchObject({ isPaidInCash: true, dueTetri: 0 });
+});
+
+test("omits from the earnings a cancelled lesson whose only fee is the club's", async ({
+  server,
+  scenario,
+  clock,
+}) => {
+  const { desk, player, coach, lesson } = await createCashLesson({ server, scenario });
+  await desk.recordPayment(lesson.id, buildAmount(5000));
+  clock.setTime(LATE_TIME);
+  await cancelLesson(player, lesson);
+  expect((await player.getOrder(lesson.id)).feeTetri).toBe(5000);
+  expect(await listEarnings(coach)).toEqual([]);
+});
+
 test('lists the cash of a lesson cancelled in time for its coach to return, and not the desk', async ({
   server,
   scenario,

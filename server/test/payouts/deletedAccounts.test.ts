@@ -1,6 +1,6 @@
 import { formatReference } from '@padel/core/domain/orders.ts';
 import { expect } from 'vitest';
-import { bookPaidLesson } from '../support/coaches.ts';
+import { bookLesson, bookPaidLesson } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
 import { bookByCard } from '../support/frontDesk.ts';
 import {
@@ -88,4 +88,18 @@ test("previews the debts and returns in person that the club sees after a player
       { kind: 'return', amountTetri: 9000, counterpartyName: club.name, reference },
     ],
   });
+});
+
+test("previews a coach's part of unpaid lessons, except those that the deletion cancels", async ({
+  server,
+  scenario,
+  clock,
+}) => {
+  const { coach, student } = await createSettlementScenario(server, scenario);
+  const { endsAt } = await bookLesson(student, coach.buildLesson({ date: TOMORROW }));
+  await bookLesson(student, coach.buildLesson());
+  clock.setTime(endsAt);
+  expect((await coach.callApi('GET /me/deletion-preview')).openAmounts).toMatchObject([
+    { kind: 'owedByStudents', amountTetri: 8000 },
+  ]);
 });

@@ -216,3 +216,18 @@ test('keeps court time that has begun when the organiser cancels', async ({ scen
   expect((await tournament.callApi('POST /cancellation')).status).toBe('cancelled');
   expect(await listReservations(scenario)).toHaveLength(2);
 });
+
+test('unlinks only the bookings that have not begun when the organiser cancels after the start', async ({
+  scenario,
+  clock,
+}) => {
+  const club = await scenario.createClub();
+  const organiser = await scenario.createPlayer();
+  const startedBooking = await organiser.bookCourt(buildSlot(club));
+  const laterBooking = await organiser.bookCourt(buildSlot(club, { startTime: '19:00' }));
+  const tournament = await createTournament(scenario, { club, organiser });
+  clock.setTime(startedBooking.startsAt);
+  await tournament.callApi('POST /cancellation');
+  expect((await organiser.getBooking(startedBooking.id)).tournamentId).toBe(tournament.id);
+  expect((await organiser.cancelBooking(laterBooking.id)).status).toBe('cancelled');
+});

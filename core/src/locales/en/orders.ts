@@ -53,8 +53,10 @@ export default {
       overpaid: 'To be returned {{amountTetri, price}}',
       paid: 'Paid',
     },
+    returnInPerson: 'To be returned in person: {{amountTetri, price}}',
     payClubHint: 'You can pay at the club.',
     payCoachHint: 'You can pay the coach in cash.',
+    payClubOrCoachHint: 'You can pay at the club, or pay the coach in cash.',
     lateFee: 'Cancelling late or not coming costs {{feeTetri, price}}.',
     freeWhileUnpaid: 'Cancelling costs nothing until you pay.',
   },
@@ -89,7 +91,7 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}} and all the following weeks',
       },
       paymentNotDue: {
-        title: 'Your payment was no longer needed',
+        title: 'The amount changed while you were paying',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} goes back to your card.',
       },
       overpaymentRefunded: {

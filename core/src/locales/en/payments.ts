@@ -5,6 +5,7 @@ export default {
       cash: 'Pay at the club',
       card: 'Card',
     },
+    payCoach: 'Pay the coach',
     dueAtClub: 'To pay at the club',
     payByCard: 'Pay {{priceTetri, price}} by card',
     heldFor: 'Held for you for {{time}}',

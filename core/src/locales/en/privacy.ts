@@ -43,6 +43,7 @@ export default {
         payout: 'Payout balance',
         owedByClub: 'Owed by the club',
         owedToClub: 'Owed to the club',
+        owedByStudents: 'Not yet paid by students',
         owedToStudents: 'Cash to return to students',
       },
       reference: 'Reference {{reference}}',

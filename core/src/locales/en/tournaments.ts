@@ -58,6 +58,10 @@ export default {
         title: 'The club cancelled your tournament',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      cancelledByClubWithRefund: {
+        title: 'The club cancelled your tournament',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} goes back to your card.',
+      },
       notEligible: {
         title: 'You are no longer on the waitlist',
         body: "{{clubName}}, {{startsAt, dateAndTime}}. You no longer meet this tournament's entry conditions.",
@@ -222,6 +226,13 @@ export default {
       chooseCourts: 'Choose at least one court',
       noFreeCourts: 'No court is free for that long. Try another time or day.',
       ownBooking: 'uses your booking',
+      ownBookingStays:
+        "Your own booking doesn't move with the tournament. It stays booked and payable unless you cancel it in My bookings.",
+      costs: {
+        linkedDueTetri: 'Unpaid on your bookings',
+        paidTetri: 'Already paid',
+        overpaidTetri: 'To be returned',
+      },
       byes: 'Not everyone fits on these courts. Sitting out in turn each round: {{byeCount}}.',
       externalClub:
         "This club doesn't take bookings in the app. Book these courts with the club yourself.",

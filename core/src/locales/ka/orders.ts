@@ -56,8 +56,10 @@ export default {
       overpaid: 'დასაბრუნებელია {{amountTetri, price}}',
       paid: 'გადახდილია',
     },
+    returnInPerson: 'პირადად დაგიბრუნებენ: {{amountTetri, price}}',
     payClubHint: 'გადახდა კლუბში შეგიძლიათ.',
     payCoachHint: 'შეგიძლიათ მწვრთნელს ნაღდით გადაუხადოთ.',
+    payClubOrCoachHint: 'შეგიძლიათ გადაიხადოთ კლუბში ან მწვრთნელთან ნაღდით.',
     lateFee: 'გვიანი გაუქმების ან გამოუცხადებლობის საფასურია {{feeTetri, price}}.',
     freeWhileUnpaid: 'სანამ არ გადაგიხდიათ, გაუქმება უფასოა.',
   },
@@ -92,7 +94,7 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}} და ყველა მომდევნო კვირა',
       },
       paymentNotDue: {
-        title: 'თქვენი გადახდა საჭირო აღარ იყო',
+        title: 'გადახდისას გადასახდელი თანხა შეიცვალა',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} ბარათზე დაგიბრუნდებათ.',
       },
       overpaymentRefunded: {

@@ -8,6 +8,7 @@ export default {
       cash: 'გადახდა კლუბში',
       card: 'ბარათით',
     },
+    payCoach: 'გადახდა მწვრთნელთან',
     dueAtClub: 'კლუბში გადასახდელი',
     payByCard: 'ბარათით გადახდა: {{priceTetri, price}}',
     heldFor: 'გადახდისთვის დარჩა {{time}}',

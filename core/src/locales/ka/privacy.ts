@@ -46,6 +46,7 @@ export default {
         payout: 'გადასარიცხი ნაშთი',
         owedByClub: 'კლუბის ვალი',
         owedToClub: 'ვალი კლუბის მიმართ',
+        owedByStudents: 'მოსწავლეების გადაუხდელი თანხა',
         owedToStudents: 'მოსწავლეებისთვის დასაბრუნებელი ნაღდი ფული',
       },
       reference: 'კოდი {{reference}}',

@@ -61,6 +61,10 @@ export default {
         title: 'კლუბმა ტურნირი გააუქმა',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      cancelledByClubWithRefund: {
+        title: 'კლუბმა ტურნირი გააუქმა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} ბარათზე დაგიბრუნდებათ.',
+      },
       notEligible: {
         title: 'მოლოდინის სიაში აღარ ხართ',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. ამ ტურნირში მონაწილეობის პირობებს ვეღარ აკმაყოფილებთ.',
@@ -223,6 +227,13 @@ export default {
       chooseCourts: 'აირჩიეთ ერთი კორტი მაინც',
       noFreeCourts: 'ამ დროისთვის თავისუფალი კორტი არ არის. სცადეთ სხვა დრო ან დღე.',
       ownBooking: 'თქვენი ჯავშნით',
+      ownBookingStays:
+        'თქვენი პირადი ჯავშანი ტურნირთან ერთად არ გადავა. თუ მას „ჩემ ჯავშნებში“ არ გააუქმებთ, ჯავშანიც და მისი საფასურიც ძალაში დარჩება.',
+      costs: {
+        linkedDueTetri: 'თქვენს ჯავშნებზე გადაუხდელია',
+        paidTetri: 'უკვე გადახდილია',
+        overpaidTetri: 'დასაბრუნებელია',
+      },
       byes: 'ამ კორტებზე ყველა ვერ დაეტევა. ყოველ რაუნდში რიგრიგობით ისვენებს: {{byeCount}}.',
       externalClub: 'ეს კლუბი აპში ჯავშნებს არ იღებს. კორტები კლუბში თავად დაჯავშნეთ.',
       rules: 'წესები',

@@ -56,8 +56,10 @@ export default {
       overpaid: 'К возврату {{amountTetri, price}}',
       paid: 'Оплачено',
     },
+    returnInPerson: 'Вам вернут лично: {{amountTetri, price}}',
     payClubHint: 'Оплатить можно в клубе.',
     payCoachHint: 'Можно заплатить тренеру наличными.',
+    payClubOrCoachHint: 'Можно оплатить в клубе или наличными тренеру.',
     lateFee: 'Поздняя отмена или неявка стоит {{feeTetri, price}}.',
     freeWhileUnpaid: 'Пока вы не оплатили, отмена бесплатна.',
   },
@@ -93,7 +95,7 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}} и все следующие недели',
       },
       paymentNotDue: {
-        title: 'Ваш платёж больше не требовался',
+        title: 'Пока вы платили, сумма изменилась',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. Мы вернём {{refundTetri, price}} на карту.',
       },
       overpaymentRefunded: {

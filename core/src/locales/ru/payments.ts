@@ -8,6 +8,7 @@ export default {
       cash: 'Оплата в клубе',
       card: 'Картой',
     },
+    payCoach: 'Заплатить тренеру',
     dueAtClub: 'К оплате в клубе',
     payByCard: 'Оплатить {{priceTetri, price}} картой',
     heldFor: 'На оплату осталось {{time}}',

@@ -46,6 +46,7 @@ export default {
         payout: 'Остаток к выплате',
         owedByClub: 'Долг клуба',
         owedToClub: 'Долг перед клубом',
+        owedByStudents: 'Не оплачено учениками',
         owedToStudents: 'Вернуть ученикам наличными',
       },
       reference: 'Код {{reference}}',

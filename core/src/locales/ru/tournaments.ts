@@ -61,6 +61,10 @@ export default {
         title: 'Клуб отменил турнир',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      cancelledByClubWithRefund: {
+        title: 'Клуб отменил турнир',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Мы вернём {{refundTetri, price}} на карту.',
+      },
       notEligible: {
         title: 'Вы больше не в листе ожидания',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. Вы больше не подходите под условия участия в этом турнире.',
@@ -234,6 +238,13 @@ export default {
       chooseCourts: 'Выберите хотя бы один корт',
       noFreeCourts: 'На это время свободных кортов нет. Попробуйте другое время или день.',
       ownBooking: 'с вашей бронью',
+      ownBookingStays:
+        'Ваша личная бронь не переносится вместе с турниром. Она и плата за неё останутся, если не отменить её в списке броней.',
+      costs: {
+        linkedDueTetri: 'Не оплачено по вашим броням',
+        paidTetri: 'Уже оплачено',
+        overpaidTetri: 'К возврату',
+      },
       byes: 'На этих кортах помещаются не все. По очереди отдыхают в каждом раунде: {{byeCount}}.',
       externalClub: 'Этот клуб не принимает брони в приложении. Забронируйте корты в клубе сами.',
       rules: 'Правила',

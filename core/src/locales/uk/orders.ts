@@ -56,8 +56,10 @@ export default {
       overpaid: 'До повернення {{amountTetri, price}}',
       paid: 'Сплачено',
     },
+    returnInPerson: 'Вам повернуть особисто: {{amountTetri, price}}',
     payClubHint: 'Сплатити можна в клубі.',
     payCoachHint: 'Можна заплатити тренеру готівкою.',
+    payClubOrCoachHint: 'Можна сплатити в клубі або готівкою тренеру.',
     lateFee: 'Пізнє скасування або неявка коштує {{feeTetri, price}}.',
     freeWhileUnpaid: 'Поки ви не сплатили, скасування безкоштовне.',
   },
@@ -94,7 +96,7 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}} і всі наступні тижні',
       },
       paymentNotDue: {
-        title: 'Ваш платіж більше не був потрібен',
+        title: 'Поки ви сплачували, сума змінилася',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. Ми повернемо {{refundTetri, price}} на картку.',
       },
       overpaymentRefunded: {

@@ -8,6 +8,7 @@ export default {
       cash: 'Оплата в клубі',
       card: 'Карткою',
     },
+    payCoach: 'Заплатити тренеру',
     dueAtClub: 'До сплати в клубі',
     payByCard: 'Сплатити {{priceTetri, price}} карткою',
     heldFor: 'На оплату лишилося {{time}}',

@@ -47,6 +47,7 @@ export default {
         payout: 'Залишок до виплати',
         owedByClub: 'Борг клубу',
         owedToClub: 'Борг перед клубом',
+        owedByStudents: 'Не сплачено учнями',
         owedToStudents: 'Повернути учням готівкою',
       },
       reference: 'Код {{reference}}',

@@ -61,6 +61,10 @@ export default {
         title: 'Клуб скасував турнір',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      cancelledByClubWithRefund: {
+        title: 'Клуб скасував турнір',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Ми повернемо {{refundTetri, price}} на картку.',
+      },
       notEligible: {
         title: 'Ви більше не в списку очікування',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. Ви більше не відповідаєте умовам участі в цьому турнірі.',
@@ -234,6 +238,13 @@ export default {
       chooseCourts: 'Виберіть хоча б один корт',
       noFreeCourts: 'На цей час вільних кортів немає. Спробуйте інший час або день.',
       ownBooking: 'з вашим бронюванням',
+      ownBookingStays:
+        'Ваше особисте бронювання не переноситься разом із турніром. Воно і плата за нього залишаться, якщо не скасувати його у списку бронювань.',
+      costs: {
+        linkedDueTetri: 'Не сплачено за ваші бронювання',
+        paidTetri: 'Уже сплачено',
+        overpaidTetri: 'До повернення',
+      },
       byes: 'На цих кортах вміщаються не всі. По черзі відпочивають у кожному раунді: {{byeCount}}.',
       externalClub: 'Цей клуб не приймає бронювань у застосунку. Забронюйте корти в клубі самі.',
       rules: 'Правила',

@@ -1,4 +1,5 @@
-import type { OrderHandler } from '../../orderHandlers.ts';
+import { applyGracePeriod } from '@padel/core/domain/cancellation.ts';
+import type { OrderHandler, OrderRow, SubmittedState } from '../../orderHandlers.ts';
 import { findCourtPrice } from '../availability/quoteCourtTime.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
 import { discardHeldNotifications } from '../notifications/coalescing.ts';
@@ -7,7 +8,17 @@ import { lockCourts } from '../reservations/lockCourts.ts';
 import { reserveFreeCourts, setReservationExpiry } from '../reservations/writeReservations.ts';
 import { getBookingRow } from './bookingRows.ts';
 
-const CONFIRMED_STATE = { status: 'confirmed', holdExpiresAt: null } as const;
+/** A checkout becomes a booking at `bookedAt`, so its grace period starts then. */
+function buildConfirmedState(
+  { startsAt, freeCancellationUntil }: OrderRow,
+  bookedAt: Date,
+): SubmittedState {
+  return {
+    status: 'confirmed',
+    holdExpiresAt: null,
+    freeCancellationUntil: applyGracePeriod(freeCancellationUntil, { bookedAt, startsAt }),
+  };
+}
 
 export const bookingOrderHandler: OrderHandler = {
   // Staff move only confirmed bookings, so a checkout's court is still current after the lock.
@@ -15,8 +26,9 @@ export const bookingOrderHandler: OrderHandler = {
     await lockCourts(transaction, [(await getBookingRow(transaction.db, id)).courtId]);
   },
 
-  async confirmReservation(transaction, { id }) {
-    return (await setReservationExpiry(transaction, id, null)) ? CONFIRMED_STATE : undefined;
+  async confirmReservation(transaction, order) {
+    const isReserved = await setReservationExpiry(transaction, order.id, null);
+    return isReserved ? buildConfirmedState(order, transaction.now) : undefined;
   },
 
   async restoreReservation(transaction, { id, clubId }) {
@@ -27,7 +39,7 @@ export const bookingOrderHandler: OrderHandler = {
     const reservations = await reserveFreeCourts(transaction, clubId, [
       { ...booking, ownerId: id },
     ]);
-    return reservations.length > 0 ? CONFIRMED_STATE : undefined;
+    return reservations.length > 0 ? buildConfirmedState(booking, transaction.now) : undefined;
   },
 
   async releaseReservation(transaction, { id: bookingId, userId }, { reason, actorId }) {
@@ -42,9 +54,10 @@ export const bookingOrderHandler: OrderHandler = {
       await notifyCustomer(transaction, order, { type: 'bookings.latePaymentConfirmed' });
   },
 
-  async announceCancellation(transaction, order, { reason, actorId, refundTetri }) {
+  async announceCancellation(transaction, order, { reason, actorId, ...params }) {
     if (reason !== 'club') return;
-    const type = refundTetri > 0 ? 'bookings.cancelledWithRefund' : 'bookings.cancelledByClub';
-    await notifyCustomer(transaction, order, { type, actorId, params: { refundTetri } });
+    const type =
+      params.refundTetri > 0 ? 'bookings.cancelledWithRefund' : 'bookings.cancelledByClub';
+    await notifyCustomer(transaction, order, { type, actorId, params });
   },
 };

@@ -5,6 +5,7 @@ import type { Staff } from '../../http/defineRoute.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { setNoShow } from '../orders/cancelOrder.ts';
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
+import { getOrderRow } from '../orders/orderRows.ts';
 import { logBookingChange } from './bookingHistory.ts';
 import { getClubBooking } from './readClubBookings.ts';
 import { lockClubBooking } from './staffLocks.ts';
@@ -24,8 +25,9 @@ export async function setBookingNoShow(
     await logBookingChange(transaction, bookingId, actorId, {
       action: isNoShow ? 'noShowMarked' : 'noShowCleared',
     });
-    if (isNoShow)
-      await notifyCustomer(transaction, booking, { type: 'bookings.markedNoShow', actorId });
+    if (!isNoShow) return;
+    const params = { balanceTetri: (await getOrderRow(transaction.db, bookingId)).dueTetri };
+    await notifyCustomer(transaction, booking, { type: 'bookings.markedNoShow', actorId, params });
   });
   return getClubBooking(context, staff.clubId, bookingId);
 }

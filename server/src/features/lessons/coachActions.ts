@@ -1,5 +1,6 @@
 import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
 import type { ProviderCancellation } from '@padel/core/contract/orders.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
 import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
@@ -66,7 +67,7 @@ export function cancelTaughtLesson(
 export function setCashPayment(
   context: Context,
   reference: LessonReference,
-  isPaidInCash: boolean,
+  { isPaidInCash, expectedAmountTetri }: RouteBody<'PUT /me/coach/lessons/:lessonId/cash-payment'>,
 ): Promise<TaughtLesson> {
   const coach = { payee: 'coach', actorId: reference.coachId } as const;
   return changeTaughtLesson(context, reference, async (transaction, order) => {
@@ -80,7 +81,10 @@ export function setCashPayment(
       for (const { transferId } of ownPayments)
         await correctTransfer(transaction, order, coach, { transferId });
     } else if (order.status === 'confirmed' && order.dueTetri > 0) {
-      await takePayment(transaction, order, coach, { amountTetri: order.dueTetri, method: 'cash' });
+      const { dueTetri } = order;
+      if (dueTetri !== (expectedAmountTetri ?? dueTetri))
+        throw new ApiError('amount_due_changed', { dueTetri });
+      await takePayment(transaction, order, coach, { amountTetri: dueTetri, method: 'cash' });
     } else if (ownPayments.length === 0) throw new ApiError('lesson_not_payable');
   });
 }

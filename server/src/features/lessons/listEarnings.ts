@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { fetchPage, type Page, type PageRequest } from '../../database/pagination.ts';
 
+const IS_CANCELLED_OR_MISSED = sql`(orders.status = 'cancelled' or is_no_show)`;
+
 /** The coach's charge for the query's row of `orders`, and how much of it is paid by each means. */
 const LESSON_AMOUNTS = sql`(
   select order_tetri, earned_tetri, cash_court_tetri,
@@ -36,17 +38,18 @@ export function listEarnings(
         (select date_trunc('month', min(starts_at) + '-1 day') from orders where coach_id = ${coachId}),
         '-1 month') with ordinality as months(month, month_number),
       lateral (
-        select count(*) as lesson_count, sum(earned_tetri) as total_tetri,
+        select count(*) filter (where earned_tetri > 0 or not ${IS_CANCELLED_OR_MISSED}) as lesson_count,
+          sum(earned_tetri) as total_tetri,
           sum(card_tetri) as card_tetri, sum(paid_tetri - card_tetri) as cash_tetri,
           sum(earned_tetri - paid_tetri) as unpaid_tetri, sum(cash_court_tetri) as cash_court_tetri
         from orders join clubs on clubs.id = club_id, lateral ${LESSON_AMOUNTS} as amounts
         where coach_id = ${coachId} and starts_at between month + '-1 day' and month + '32 days'
           and month = date_trunc('month', starts_at at time zone time_zone)
           and case
-            when orders.status = 'cancelled' or is_no_show then order_tetri > 0
+            when ${IS_CANCELLED_OR_MISSED} then order_tetri > 0
             when orders.status = 'confirmed' then ends_at <= ${clock.getTime()} end
       ) as totals
-      where lesson_count > 0
+      where lesson_count > 0 or cash_court_tetri > 0
       order by month_number limit ${limit} offset ${offset}`.execute(db);
     return rows;
   });

@@ -1,6 +1,6 @@
 import { isRestorable } from '@padel/core/domain/cancellation.ts';
 import type { Transaction } from '../../context.ts';
-import type { OrderCancellation, OrderRow } from '../../orderHandlers.ts';
+import type { CancellationAmounts, OrderCancellation, OrderRow } from '../../orderHandlers.ts';
 import { notifyAboutSubject, type SubjectMessage } from '../clubs/notifyAboutSubject.ts';
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
 
@@ -23,7 +23,7 @@ export function announceLesson(transaction: Transaction, order: OrderRow): Promi
 export async function announceLessonCancellation(
   transaction: Transaction,
   order: OrderRow,
-  { reason, actorId, refundTetri }: OrderCancellation & { refundTetri: number },
+  { reason, actorId, ...params }: OrderCancellation & CancellationAmounts,
 ): Promise<void> {
   if (reason === 'player')
     return notifyCoach(transaction, order, { type: 'lessons.cancelledByStudent', actorId });
@@ -33,9 +33,9 @@ export async function announceLessonCancellation(
       ? 'lessons.notAccepted'
       : 'lessons.cancelled';
   await notifyCustomer(transaction, order, {
-    type: refundTetri > 0 ? `${type}WithRefund` : type,
+    type: params.refundTetri > 0 ? `${type}WithRefund` : type,
     actorId,
-    params: { refundTetri },
+    params,
   });
   if (reason === 'club') await notifyCoach(transaction, order, { type, actorId });
 }

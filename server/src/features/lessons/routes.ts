@@ -60,7 +60,7 @@ export const lessonRoutes = [
   defineRoute('PUT /me/coach/lessons/:lessonId/cash-payment', {
     access: 'user',
     handler: ({ context, user, params, body }) =>
-      setCashPayment(context, { ...params, coachId: user.id }, body.isPaidInCash),
+      setCashPayment(context, { ...params, coachId: user.id }, body),
   }),
   defineRoute('PUT /me/coach/lessons/:lessonId/no-show', {
     access: 'user',

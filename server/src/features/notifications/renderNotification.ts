@@ -1,3 +1,4 @@
+import { splitAmountDue } from '@padel/core/domain/billing/ledger.ts';
 import type { Language } from '@padel/core/enums.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { NotificationMessage } from '../../ports.ts';
@@ -9,6 +10,7 @@ type StoredNotification = {
   actorName: string | null;
 };
 
+/** A `balanceTetri` in `params` is an order's amount due. Unless it is 0, it adds a line to the body. */
 export function renderNotification(
   { type, params, actorName }: StoredNotification,
   language: Language,
@@ -16,9 +18,15 @@ export function renderNotification(
   const t = getTranslator(language);
   // A nested `$t()` reads its language from `replace`.
   const replace = { ...params, lng: language, actorName: actorName ?? t('common.unnamedPlayer') };
+  const { dueTetri, overpaidTetri } = splitAmountDue(Number(params.balanceTetri ?? 0));
+  const bodyLines = [
+    t(`messages.${type}.body`, { replace }),
+    dueTetri > 0 && t('orders.badges.unpaid', { amountTetri: dueTetri }),
+    overpaidTetri > 0 && t('orders.returnInPerson', { amountTetri: overpaidTetri }),
+  ];
   return {
     title: t(`messages.${type}.title`, { replace }),
-    body: t(`messages.${type}.body`, { replace }),
+    body: bodyLines.filter(Boolean).join('\n'),
   };
 }
 

@@ -5,11 +5,12 @@ import {
   planRestorationCharges,
   previewCancellation,
 } from '@padel/core/domain/billing/fees.ts';
+import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { isCancellationFree, isRestorable } from '@padel/core/domain/cancellation.ts';
 import { type CancellationReason, findExpiryReason } from '@padel/core/domain/orders.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import type { OrderCancellation, OrderRow } from '../../orderHandlers.ts';
+import type { CancellationAmounts, OrderCancellation, OrderRow } from '../../orderHandlers.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { refundOverpayment } from '../ledger/transfers.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
@@ -30,25 +31,25 @@ export type CancellationRequest = OrderCancellation &
 
 /**
  * Cancels the locked `order`: frees what it holds, replaces its price with any fee, refunds card
- * money and notifies.
+ * money and notifies. Returns `undefined` if it was already cancelled.
  */
 export async function cancelOrder(
   transaction: Transaction,
   order: OrderRow,
   request: CancellationRequest,
-): Promise<void> {
+): Promise<CancellationAmounts | undefined> {
   const { db, now } = transaction;
   const { reason, actorId } = request;
   const cancellation = { cancellationReason: reason, cancelledAt: now, cancelledBy: actorId };
   if (order.status === 'cancelled') {
     // The new reason keeps a late payment from restoring an expired hold.
     if (isRestorable(order)) await updateOrder(transaction, order, cancellation);
-    return;
+    return undefined;
   }
 
   const ledger = await getLedger(db, order.id);
   const terms = getFeeTerms(order, reason, now);
-  const { feeTetri } = previewCancellation(ledger, terms);
+  const { feeTetri, dueTetri, returns } = previewCancellation(ledger, terms);
   if (request.isRefundExpected && !terms.isFree) throw new ApiError('free_cancellation_ended');
   if (feeTetri !== (request.expectedFeeTetri ?? feeTetri))
     throw new ApiError('cancellation_fee_changed', { feeTetri });
@@ -67,17 +68,19 @@ export async function cancelOrder(
   );
   const refundTetri =
     ledger.entries.length > 0 ? await refundOverpayment(transaction, order, actorId) : 0;
+  const amounts = { refundTetri, balanceTetri: dueTetri - (sumAmounts(returns) - refundTetri) };
   await releaseReservations(transaction, order.id, actorId);
   await handler?.releaseReservation(transaction, order, request);
 
   if (!request.isSilent)
-    await handler?.announceCancellation(transaction, order, { reason, actorId, refundTetri });
+    await handler?.announceCancellation(transaction, order, { reason, actorId, ...amounts });
   const isOnCustomerBehalf = reason === 'player' && actorId !== order.userId;
   if (isOnCustomerBehalf && (feeTetri > 0 || !request.isSilent)) {
     const type =
       feeTetri > 0 ? 'bookings.cancelledOnRequestWithFee' : 'bookings.cancelledOnRequest';
-    await notifyCustomer(transaction, order, { type, actorId, params: { feeTetri } });
+    await notifyCustomer(transaction, order, { type, actorId, params: { feeTetri, ...amounts } });
   }
+  return amounts;
 }
 
 /** Cancels the locked `order` if its hold or request has expired, and returns whether it had. */

@@ -14,7 +14,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { isFutureLesson } from '../coaches/cancelCoachLessons.ts';
-import { IS_OVERPAID, LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
+import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
 import { getFeeTerms } from '../orders/cancelOrder.ts';
 import { belongsToUser, selectOrders } from '../orders/orderRows.ts';
 import { listCoachBalances } from '../payouts/coachBalances.ts';
@@ -96,7 +96,7 @@ export async function previewCoachAmounts(
   const lessons = await selectOrderLedgers(db)
     .select(isCancelled.as('isCancelled'))
     .where('orders.coachId', '=', coachId)
-    .where((eb) => eb.or([IS_OVERPAID, isCancelled]))
+    .where((eb) => eb('dueTetri', '<>', 0).or(isCancelled))
     .execute();
   const returns = lessons.flatMap(
     (lesson) => previewOrder(lesson, 'coach_unavailable', now).returns,
@@ -104,6 +104,12 @@ export async function previewCoachAmounts(
   const refundedParts = returns
     .filter(({ receivedBy }) => receivedBy === 'operator')
     .flatMap(({ parts }) => parts.filter(({ payee }) => payee === 'coach'));
+  const unpaidTetri = lessons
+    .filter((lesson) => !lesson.isCancelled)
+    .reduce(
+      (totalTetri, lesson) => totalTetri + Math.max(0, computeBalance(lesson, 'coach').dueTetri),
+      0,
+    );
   const buildAmount = (
     kind: OpenAmount['kind'],
     amountTetri: number,
@@ -118,6 +124,7 @@ export async function previewCoachAmounts(
         club.displayName,
       ),
     ),
+    buildAmount('owedByStudents', unpaidTetri),
     buildAmount(
       'owedToStudents',
       sumAmounts(returns.filter(({ receivedBy }) => receivedBy === 'coach')),

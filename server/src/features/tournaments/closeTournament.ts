@@ -5,10 +5,10 @@ import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { processRows } from '../../processRows.ts';
-import { releaseCourts } from './courtBookings.ts';
+import { releaseCourts, unlinkBookings } from './courtBookings.ts';
 import { getTournamentHistory } from './history.ts';
 import { IS_ACTIVE } from './listTournaments.ts';
-import { notifyParticipants } from './notifications.ts';
+import { announceClubCancellation, notifyParticipants } from './notifications.ts';
 import { assertStatus, lockTournament, type TournamentRow } from './tournamentState.ts';
 
 /** Like a booking, court time that has begun stays booked. */
@@ -20,6 +20,7 @@ async function closeTournament(
   await transaction.db.updateTable('tournaments').set(columns).where('id', '=', id).execute();
   if (transaction.now < startsAt)
     await releaseCourts(transaction, id, { reason: 'player', actorId: organiserId });
+  else await unlinkBookings(transaction, id, transaction.now);
 }
 
 async function findLastScoredRound({ db }: Transaction, tournamentId: string) {
@@ -70,13 +71,10 @@ export async function revokeTournamentCourts(
   actorId: string | null,
 ): Promise<void> {
   const tournament = await lockTournament(transaction, tournamentId);
-  await releaseCourts(transaction, tournamentId, { reason: 'club', actorId });
+  const amounts = await releaseCourts(transaction, tournamentId, { reason: 'club', actorId });
   if (!isActive(tournament)) return;
   await closeTournament(transaction, tournament, { status: 'cancelled' });
-  await notifyParticipants(transaction, tournament, {
-    type: 'tournaments.cancelledByClub',
-    actorId,
-  });
+  await announceClubCancellation(transaction, tournament, actorId, amounts);
 }
 
 /** A day after its end, a tournament that was left open is finished, or cancelled if it has no score. */

@@ -6,7 +6,7 @@ import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
-import type { OrderCancellation, OrderRow } from '../../orderHandlers.ts';
+import type { CancellationAmounts, OrderCancellation, OrderRow } from '../../orderHandlers.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { getLedger, selectChargeSum } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
@@ -48,12 +48,21 @@ async function linkBookings(transaction: Transaction, tournamentId: string, book
     .execute();
 }
 
-/** Makes the tournament's linked bookings ordinary bookings again. */
-async function unlinkBookings({ db }: Transaction, tournamentId: string): Promise<void> {
+/** Makes the tournament's linked bookings ordinary bookings again: all, or those that start after `startsAfter`. */
+export async function unlinkBookings(
+  { db }: Transaction,
+  tournamentId: string,
+  startsAfter?: Date,
+): Promise<void> {
   await db
     .updateTable('bookings')
     .set({ tournamentId: null })
     .where('tournamentId', '=', tournamentId)
+    .$if(startsAfter !== undefined, (query) =>
+      query.where(
+        sql<SqlBool>`(select starts_at from orders where id = bookings.id) > ${startsAfter}`,
+      ),
+    )
     .execute();
 }
 
@@ -136,10 +145,12 @@ export async function releaseCourts(
   transaction: Transaction,
   tournamentId: string,
   cancellation: OrderCancellation,
-): Promise<void> {
+): Promise<CancellationAmounts | undefined> {
   const order = await lockCourtOrder(transaction, tournamentId);
-  if (order) await cancelOrder(transaction, order, { ...cancellation, isSilent: true });
+  const amounts =
+    order && (await cancelOrder(transaction, order, { ...cancellation, isSilent: true }));
   await unlinkBookings(transaction, tournamentId);
+  return amounts;
 }
 
 /** Returns the open or running tournament to which `bookingId` is linked, if any. */

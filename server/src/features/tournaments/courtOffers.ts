@@ -1,5 +1,5 @@
 import type { CourtOffer } from '@padel/core/contract/tournamentViews.ts';
-import type { RouteQuery } from '@padel/core/contract/types.ts';
+import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import {
   createTimeSpan,
@@ -32,7 +32,7 @@ export type OfferRequest = Readonly<{
 }>;
 
 /** `unbookedSpans` is what the tournament must reserve beside `linkedBookingIds`. */
-type CourtPlan = CourtOffer & { linkedBookingIds: string[]; unbookedSpans: TimeSpan[] };
+type CourtPlan = CourtOffer & { unbookedSpans: TimeSpan[] };
 
 /** An exempt organiser may plan beyond the booking horizon. */
 function assertStartIsAllowed({ club, span, isExempt }: OfferRequest, now: Date): void {
@@ -85,6 +85,10 @@ export async function listCourtPlans(
     return {
       ...court,
       refusal,
+      linkedDueTetri: linkedBookings.reduce(
+        (totalTetri, { ownBooking }) => totalTetri + Math.max(0, ownBooking?.dueTetri ?? 0),
+        0,
+      ),
       priceTetri: prices.reduce((total, price) => total + price, 0),
       hasOwnBooking: linkedBookings.length > 0,
       linkedBookingIds: linkedBookings.map(({ ownerId }) => ownerId),
@@ -98,10 +102,10 @@ export async function getTournamentQuote(
   organiserId: string,
   clubId: string,
   { startsAt, durationMinutes, tournamentId }: RouteQuery<'GET /clubs/:clubId/tournament-quote'>,
-): Promise<{ courts: CourtOffer[] }> {
+): Promise<RouteResponse<'GET /clubs/:clubId/tournament-quote'>> {
   const club = await getActiveClub(db, clubId);
   const isExempt = await isExemptFromLimits(db, clubId, organiserId);
   const span = createTimeSpan(startsAt, durationMinutes);
   const request = { club, span, organiserId, isExempt, tournamentId };
-  return { courts: await listCourtPlans(db, request, clock.getTime()) };
+  return { courts: await listCourtPlans(db, request, clock.getTime()), isExempt };
 }

@@ -26,7 +26,10 @@ export function CashButton({
       icon={Banknote}
       label={t('coachConsole.money.takeCash', { amountTetri })}
       routeKey="PUT /me/coach/lessons/:lessonId/cash-payment"
-      input={{ params: { lessonId: order.id }, body: { isPaidInCash: true } }}
+      input={{
+        params: { lessonId: order.id },
+        body: { isPaidInCash: true, expectedAmountTetri: amountTetri },
+      }}
     />
   ) : (
     <MutationButton
