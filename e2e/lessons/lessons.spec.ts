@@ -173,3 +173,22 @@ test('shows cached coaches and disables their hours when offline', async ({
   await expectText(page, /^Offline/);
   await expectText(page, 'From 60 ₾ + court');
 });
+
+test('offers to pay the coach, and not the club, for a lesson at an external club', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const { student } = await createLessonScenario(server, scenario, {
+    clubOptions: { kind: 'external' },
+  });
+  const page = await openApp('/coaches', { user: student });
+  await clickButton(page, /^Levan A\./);
+  await clickButton(page, '12:00 80 ₾');
+  await expect(page.getByRole('radio', { name: 'Pay the coach' })).toBeChecked();
+  await chooseOption(page, 'Card');
+  await clickButton(page, 'Book for 80 ₾');
+  await clickButton(page, 'Decline payment');
+  await clickButton(page, 'Pay the coach');
+  await expectText(page, 'You can pay the coach in cash.');
+});

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
+import { bookLesson, createLessonScenario } from '../../server/test/support/coaches.ts';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { buildAmount } from '../../server/test/support/orders.ts';
 import { buildSlot, buildTbilisiTime, TODAY } from '../../server/test/support/slots.ts';
-import { createTournament } from '../../server/test/support/tournaments.ts';
 import {
   buildConfirmPath,
   clickButton,
@@ -36,6 +36,30 @@ test('requests a booking and its order in parallel, and shows them together', as
   await expect(page.getByRole('progressbar')).toBeVisible();
   orderRoute.resolve();
   await expectOrderLine(page, 'To pay', 70);
+});
+
+test('opens a listed booking and lesson offline, and loads the lines on reconnection', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const { club, coach, student } = await createLessonScenario(server, scenario);
+  await student.bookCourt(buildSlot(club, { courtIndex: 1 }));
+  await bookLesson(student, coach.buildLesson());
+  const page = await openApp('/profile', { user: student });
+  await expectText(page, 'To pay 130 ₾');
+  await page.context().setOffline(true);
+
+  await clickButton(page, /To pay 70\s₾$/);
+  for (const text of ['Your court is booked', 'Blue Ridge Padel · Court 2', 'To pay 70 ₾'])
+    await expectText(page, text);
+  await clickButton(page, 'Back');
+  await clickButton(page, /To pay 130\s₾$/);
+  await expectText(page, 'Lesson confirmed');
+
+  await page.context().setOffline(false);
+  await expectOrderLine(page, 'Coach', 80);
+  await expectText(page, 'You can pay at the club, or pay the coach in cash.');
 });
 
 test('follows a desk payment live, and shows that the club returns it after a free cancellation', async ({
@@ -139,30 +163,4 @@ test('follows the payment of an old debt that the bank confirms after the return
   await scenario.settlePayment(payment.id);
   await expectOrderLine(page, 'Paid by card', 70);
   await expect(getText(page, 'Checking your payment')).toBeHidden();
-});
-
-test("shows the organiser what is due for a tournament's courts and their own booking, also after cancelling", async ({
-  scenario,
-  openApp,
-}) => {
-  const { club, player: organiser } = await createFrontDesk(scenario);
-  await organiser.bookCourt(buildSlot(club, { durationMinutes: 120 }));
-  const tournament = await createTournament(scenario, { club, organiser });
-  const page = await openApp(tournament.path, { user: organiser });
-  await clickButton(page, /^Payment for the courts To pay 280\s₾$/);
-  await expectText(getDialog(page), 'Court 1 · 18:00–20:00');
-  await expect(getButton(page, 'Pay 140 ₾ by card')).toHaveCount(2);
-  await getButton(page, 'Pay 140 ₾ by card').first().click();
-  await clickButton(page, 'Approve payment');
-  await expectOrderLine(getDialog(page), 'Paid by card', 140);
-  await clickButton(getDialog(page), 'Close');
-  await expectText(page, 'To pay 140 ₾');
-
-  await tournament.callApi('POST /cancellation');
-  await clickButton(page, 'Payment for the courts');
-  await expectOrderLine(getDialog(page), 'Refund to the card', 140);
-
-  const visitorPage = await openApp(tournament.path, { user: await scenario.createPlayer() });
-  await expectText(visitorPage, 'Blue Ridge Padel');
-  await expect(getText(visitorPage, 'Payment for the courts')).toBeHidden();
 });

@@ -52,6 +52,14 @@ export function getCachedResponse(url: string): unknown {
   return response;
 }
 
+/** Returns the most recently used first. */
+export function listCachedResponses(urlPrefix: string): unknown[] {
+  return [...responseByUrl]
+    .filter(([url]) => url.startsWith(urlPrefix))
+    .map(([, response]) => response)
+    .reverse();
+}
+
 export function cacheResponse(url: string, response: unknown): void {
   responseByUrl.delete(url);
   responseByUrl = new Map([...responseByUrl.set(url, response)].slice(-MAX_ENTRY_COUNT));

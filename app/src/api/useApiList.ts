@@ -2,6 +2,7 @@ import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { RouteInput, RouteResponse, SearchRouteKey } from '@padel/core/contract/types.ts';
 import { useRef } from 'react';
 import { type AnyRouteInput, callApi } from './client';
+import { listCachedResponses } from './responseCache';
 import { type Query, type QueryOptions, type QueryRouteKey, useCachedQuery } from './useApiQuery';
 
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
@@ -13,6 +14,14 @@ type ListRouteKey = {
 
 function buildCacheKey(routeKey: ListRouteKey, input: AnyRouteInput): string {
   return `list ${buildRouteUrl(routeKey, input)}${JSON.stringify(input.body) ?? ''}`;
+}
+
+/** Searches the cached pages of a route without path params, whatever their query. */
+export function findCachedItem<Key extends ListRouteKey>(routeKey: Key, id: string) {
+  const pages = listCachedResponses(buildCacheKey(routeKey, {})) as Page<
+    (RouteResponse<Key> & Page<{ id: string }>)['items'][number]
+  >[];
+  return pages.flatMap(({ items }) => items).find((item) => item.id === id);
 }
 
 /** Rereads from the first page, so that rows added or removed meanwhile are neither repeated nor skipped. */

@@ -1,18 +1,20 @@
 import type { Order } from '@padel/core/contract/orders.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
+import { findCachedItem } from '../../api/useApiList';
 import { useApiQuery } from '../../api/useApiQuery';
 import { ShareButton } from '../../components/ShareButton';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
-import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
+import { Screen } from '../../ui/layout/Screen';
 import { useBookingMatch } from '../matches/useCurrentMatches';
 import { CancelOrderSection } from '../orders/CancelOrderSection';
 import { HoldFooter } from '../orders/HoldFooter';
 import { OrderCard } from '../orders/OrderCard';
 import { OrderHeader } from '../orders/OrderHeader';
+import { OrderPlaceholderScreen } from '../orders/OrderPlaceholderScreen';
 import { useOrderWithSubject } from '../orders/usePolledOrder';
 import { BookingActions } from './BookingActions';
 
@@ -47,7 +49,10 @@ export function BookingScreen({ bookingId }: ScreenProps<'Booking'>) {
   const { t } = useTranslation();
   const bookingQuery = useApiQuery('GET /bookings/:bookingId', { params: { bookingId } });
   const query = useOrderWithSubject(bookingId, bookingQuery);
-  if (!query.data) return <PlaceholderScreen title={t('bookings.title')} query={query} />;
+  if (!query.data) {
+    const listItem = findCachedItem('GET /bookings', bookingId);
+    return <OrderPlaceholderScreen kind="booking" query={query} listItem={listItem} />;
+  }
 
   const { order, subject: booking } = query.data;
   const { status, startsAt, endsAt } = order;

@@ -123,7 +123,11 @@ export function ConfirmLessonScreen({
       <SlotSummary startsAt={startsAt} endsAt={slot.endsAt} venue={club.name} />
       <ParticipantCard person={coach} lesson={lessonType} />
       <PriceBreakdown club={club} priceTetri={priceTetri} coachPriceTetri={lessonType.priceTetri} />
-      <PaymentMethodSection value={paymentMethod} onChange={setPaymentMethod} />
+      <PaymentMethodSection
+        value={paymentMethod}
+        onChange={setPaymentMethod}
+        isPayableAtClub={club.kind === 'managed'}
+      />
       <CancellationTerms deadline={slot.freeCancellationUntil} />
       {!coach.isAutoAccepting && (
         <Notice message={t('lessons.requestHint', { hours: REQUEST_TIMEOUT_HOURS })} />

@@ -3,17 +3,19 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { addToCalendar } from '../../api/addToCalendar';
+import { findCachedItem } from '../../api/useApiList';
 import { useApiQuery } from '../../api/useApiQuery';
 import { ClubInfoRow } from '../../components/ClubInfoRow';
 import { DirectionsRow } from '../../components/DirectionsRow';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { ListCard, ListRow } from '../../ui/layout/List';
-import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
+import { Screen } from '../../ui/layout/Screen';
 import { CancelOrderSection } from '../orders/CancelOrderSection';
 import { HoldFooter } from '../orders/HoldFooter';
 import { OrderCard } from '../orders/OrderCard';
 import { OrderHeader } from '../orders/OrderHeader';
+import { OrderPlaceholderScreen } from '../orders/OrderPlaceholderScreen';
 import { useOrderWithSubject } from '../orders/usePolledOrder';
 import { ParticipantCard } from './ParticipantCard';
 
@@ -22,7 +24,10 @@ export function LessonScreen({ lessonId }: ScreenProps<'Lesson'>) {
   const navigation = useAppNavigation();
   const input = { params: { lessonId } };
   const query = useOrderWithSubject(lessonId, useApiQuery('GET /lessons/:lessonId', input));
-  if (!query.data) return <PlaceholderScreen title={t('lessons.title')} query={query} />;
+  if (!query.data) {
+    const listItem = findCachedItem('GET /lessons', lessonId);
+    return <OrderPlaceholderScreen kind="lesson" query={query} listItem={listItem} />;
+  }
 
   const { order, subject: lesson } = query.data;
   const { status } = order;

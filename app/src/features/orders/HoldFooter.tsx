@@ -7,6 +7,7 @@ import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/feedback/Notice';
 import { checkoutOrderIdAtom, useIsCheckingPayment } from '../payments/checkout';
 import { CardPayment } from './CardPayment';
+import { isPayableAtClub } from './orderStatus';
 
 /** Ends a card hold by paying now, or by choosing to pay at the club. */
 export function HoldFooter({ order }: { order: Order }) {
@@ -24,7 +25,7 @@ export function HoldFooter({ order }: { order: Order }) {
       {!isChecking && (
         <Button
           variant="plain"
-          label={t('payments.payAtClub')}
+          label={t(isPayableAtClub(order) ? 'payments.payAtClub' : 'payments.payCoach')}
           isDisabled={!isOnline}
           isPending={confirmation.isPending}
           onPress={() => confirmation.sendRequest({ params: { orderId: order.id } })}

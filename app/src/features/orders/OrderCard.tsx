@@ -5,13 +5,19 @@ import { OrderLines } from '../../components/OrderLines';
 import { Card, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { CardPayment } from './CardPayment';
+import { isPayableAtClub } from './orderStatus';
+
+function getPaymentHintKey(order: Order) {
+  if (!isPayableAtClub(order)) return 'orders.payCoachHint';
+  return order.kind === 'lesson' ? 'orders.payClubOrCoachHint' : 'orders.payClubHint';
+}
 
 /** An order's lines for its customer, with the ways to pay what is due. `note` follows the lines. */
 export function OrderCard({ order, note }: { order: Order; note?: string }) {
   const { t } = useTranslation();
   const hasCardPayments = useConfig().data?.hasCardPayments;
   const isPayable = order.dueTetri > 0 && order.status !== 'held';
-  const paymentHint = t(order.kind === 'lesson' ? 'orders.payCoachHint' : 'orders.payClubHint');
+  const paymentHint = t(getPaymentHintKey(order));
   const caption = [isPayable && paymentHint, note].filter(Boolean).join(' ');
   return (
     <Card>

@@ -47,7 +47,15 @@ function getReasonKey(kind: OrderKind, reason: CancellationReason, isCoachView?:
     : (`lessons.cancellationReasons.${reason}` as const);
 }
 
-type OrderHeaderProps = { order: Order; venue: string; isCoachView?: boolean };
+type OrderHeaderProps = {
+  order: Pick<
+    Order,
+    'kind' | 'status' | 'isNoShow' | 'startsAt' | 'endsAt' | 'cancellationReason'
+  > &
+    Partial<Pick<Order, 'holdExpiresAt'>>;
+  venue: string;
+  isCoachView?: boolean;
+};
 
 /** The status, time and place of a booking or a lesson. A confirmed one is drawn in court blue. */
 export function OrderHeader({ order, venue, isCoachView }: OrderHeaderProps) {

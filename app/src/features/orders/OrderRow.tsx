@@ -13,7 +13,7 @@ type ListedOrder = Pick<
   'status' | 'isNoShow' | 'startsAt' | 'endsAt' | 'priceTetri' | 'dueTetri' | 'overpaidTetri'
 >;
 
-function BalanceBadge({ order }: { order: ListedOrder }) {
+export function BalanceBadge({ order }: { order: ListedOrder }) {
   const { t } = useTranslation();
   const { status, isNoShow, priceTetri, dueTetri, overpaidTetri } = order;
   if (overpaidTetri > 0)

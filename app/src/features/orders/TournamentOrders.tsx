@@ -1,4 +1,5 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { splitAmountDue } from '@padel/core/domain/billing/ledger.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
@@ -13,6 +14,7 @@ import { Sheet } from '../../ui/overlays/Sheet';
 import { checkoutOrderIdAtom } from '../payments/checkout';
 import { OrderCard } from './OrderCard';
 import { useOrderWithSubject, usePolledOrder } from './usePolledOrder';
+import { useTournamentOrder } from './useTournamentOrder';
 
 function OwnOrder({ orderId }: { orderId: string }) {
   const { t } = useTranslation();
@@ -42,6 +44,7 @@ function LinkedBookingOrder({ bookingId }: { bookingId: string }) {
 export function TournamentOrders({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const { id, courtOrderIds, courtDueTetri } = tournament;
+  const { overpaidTetri } = splitAmountDue(useTournamentOrder(tournament)?.dueTetri ?? 0);
   // On return from the bank, the sheet shows the payment's outcome.
   const [isOpen, setIsOpen] = useState(() => store.get(checkoutOrderIdAtom) === id);
   if (courtDueTetri === null || courtOrderIds.length === 0) return null;
@@ -56,8 +59,15 @@ export function TournamentOrders({ tournament }: { tournament: Tournament }) {
         icon={Wallet}
         label={t('payments.courtCosts')}
         badge={
-          courtDueTetri > 0 && (
+          courtDueTetri > 0 ? (
             <Badge label={t('orders.badges.due', { amountTetri: courtDueTetri })} />
+          ) : (
+            overpaidTetri > 0 && (
+              <Badge
+                tone="warning"
+                label={t('orders.badges.overpaid', { amountTetri: overpaidTetri })}
+              />
+            )
           )
         }
         isStrong

@@ -1,4 +1,4 @@
-import type { OrderState } from '@padel/core/contract/orders.ts';
+import type { Order, OrderState } from '@padel/core/contract/orders.ts';
 
 export const STATUS_TONES = {
   held: 'warning',
@@ -10,4 +10,9 @@ export const STATUS_TONES = {
 
 export function getDisplayedStatus({ status, isNoShow }: Pick<OrderState, 'status' | 'isNoShow'>) {
   return isNoShow && status !== 'cancelled' ? 'no_show' : status;
+}
+
+/** False for a lesson at an external club, which only its coach takes cash for. */
+export function isPayableAtClub({ charges }: Order): boolean {
+  return charges.some(({ payee }) => payee === 'club');
 }

@@ -10,15 +10,16 @@ import { RadioList } from '../../ui/layout/List';
 export function PaymentMethodSection({
   value,
   onChange,
+  isPayableAtClub = true,
 }: {
   value: PaymentMethod;
   onChange: (value: PaymentMethod) => void;
+  isPayableAtClub?: boolean;
 }) {
   const { t } = useTranslation();
   const config = useConfig().data;
-  const options: Option<PaymentMethod>[] = [
-    { value: 'cash', label: t('payments.methods.cash'), icon: Banknote },
-  ];
+  const cashLabel = t(isPayableAtClub ? 'payments.methods.cash' : 'payments.payCoach');
+  const options: Option<PaymentMethod>[] = [{ value: 'cash', label: cashLabel, icon: Banknote }];
   if (config?.hasCardPayments)
     options.push({ value: 'card', label: t('payments.methods.card'), icon: CreditCard });
   return (

@@ -3,13 +3,15 @@ import Phone from 'lucide-react-native/icons/phone';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { findCachedItem } from '../../../api/useApiList';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { openExternalUrl } from '../../../platform/links';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { Button } from '../../../ui/Button';
 import { ListRow } from '../../../ui/layout/List';
-import { PlaceholderScreen, Screen } from '../../../ui/layout/Screen';
+import { Screen } from '../../../ui/layout/Screen';
 import { OrderHeader } from '../../orders/OrderHeader';
+import { OrderPlaceholderScreen } from '../../orders/OrderPlaceholderScreen';
 import { useOrderWithSubject } from '../../orders/usePolledOrder';
 import { ParticipantCard } from '../ParticipantCard';
 import { CancelLessonSheet } from './CancelLessonSheet';
@@ -23,7 +25,10 @@ export function TaughtLessonScreen({ lessonId }: ScreenProps<'TaughtLesson'>) {
   const [isCancelling, setIsCancelling] = useState(false);
   const lessonQuery = useApiQuery('GET /me/coach/lessons/:lessonId', { params: { lessonId } });
   const query = useOrderWithSubject(lessonId, lessonQuery);
-  if (!query.data) return <PlaceholderScreen title={t('lessons.title')} query={query} />;
+  if (!query.data) {
+    const listItem = findCachedItem('GET /me/coach/lessons', lessonId);
+    return <OrderPlaceholderScreen kind="lesson" query={query} listItem={listItem} />;
+  }
 
   const { order, subject: lesson } = query.data;
   const { status } = order;

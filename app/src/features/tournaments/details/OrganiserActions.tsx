@@ -5,10 +5,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
+import { describeReturns } from '../../../components/orderText';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { confirmAction } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
 import { ListCard, ListRow } from '../../../ui/layout/List';
+import { useTournamentOrder } from '../../orders/useTournamentOrder';
 
 export function OrganiserActions({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
@@ -16,13 +18,26 @@ export function OrganiserActions({ tournament }: { tournament: Tournament }) {
   const hasCourtTimeBegun = useNow() >= Date.parse(tournament.startsAt);
   const cancellation = useApiMutation('POST /tournaments/:tournamentId/cancellation');
   const params = { tournamentId: tournament.id };
+  const releasedOrder = useTournamentOrder(hasCourtTimeBegun ? undefined : tournament);
+
+  function describeOutcome(): string {
+    if (tournament.club.kind === 'external') return t('tournaments.cancelOutcomes.external');
+    const dueTetri = (tournament.courtDueTetri ?? 0) - Math.max(0, releasedOrder?.dueTetri ?? 0);
+    const isDueKnown =
+      hasCourtTimeBegun || releasedOrder !== undefined || tournament.courtPriceTetri === 0;
+    return [
+      t(`tournaments.cancelOutcomes.${hasCourtTimeBegun ? 'kept' : 'released'}`),
+      describeReturns(t, releasedOrder?.cancellationOutcomes.free.returns ?? []),
+      isDueKnown && dueTetri > 0 && t('orders.outcome.due', { dueTetri }),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
 
   async function cancelTournament() {
-    const managedOutcome = hasCourtTimeBegun ? 'kept' : 'released';
-    const outcome = tournament.club.kind === 'external' ? 'external' : managedOutcome;
     const isConfirmed = await confirmAction({
       title: t('tournaments.cancelTitle'),
-      message: t(`tournaments.cancelOutcomes.${outcome}`),
+      message: describeOutcome(),
       confirmLabel: t('tournaments.cancel'),
       isDestructive: true,
     });

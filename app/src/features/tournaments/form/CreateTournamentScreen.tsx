@@ -10,6 +10,7 @@ import { useDiscardGuard } from '../../../screenPaths/useDiscardGuard';
 import { PlaceholderScreen, Screen } from '../../../ui/layout/Screen';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { requestNotificationPermission } from '../../notifications/requestNotificationPermission';
+import { CourtCosts } from './CourtCosts';
 import { buildSettings, createDefaultValues, toRepeatValues } from './formValues';
 import { ScheduleFields } from './ScheduleFields';
 import { DescriptionFields, RuleFields } from './SettingsFields';
@@ -66,6 +67,7 @@ function CreationForm({ source }: { source: Tournament | undefined }) {
           <SportAndClubFields {...clubField} />
         )}
         <ScheduleFields form={form} selection={selection} />
+        <CourtCosts selection={selection} />
       </RuleFields>
       <DescriptionFields form={form} />
     </Screen>

@@ -10,6 +10,7 @@ import { useUserId } from '../../../state/session';
 import { ForbiddenScreen } from '../../../ui/feedback/ForbiddenScreen';
 import { PlaceholderScreen, Screen } from '../../../ui/layout/Screen';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { CourtCosts } from './CourtCosts';
 import { buildSettings, type FormValues, toFormValues } from './formValues';
 import { ScheduleFields } from './ScheduleFields';
 import { DescriptionFields, RuleFields } from './SettingsFields';
@@ -48,6 +49,7 @@ function EditForm({ tournament }: { tournament: Tournament }) {
       {tournament.status === 'open' && (
         <RuleFields form={form} entryCount={tournament.entries.length}>
           {canReschedule && <ScheduleFields form={form} selection={selection} />}
+          {canReschedule && <CourtCosts selection={selection} editedTournament={tournament} />}
         </RuleFields>
       )}
       <DescriptionFields form={form} />

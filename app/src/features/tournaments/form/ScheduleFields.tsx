@@ -11,8 +11,7 @@ import { MultiChipField } from '../../../ui/fields/Chip';
 import { DateField } from '../../../ui/fields/DateField';
 import { Stepper } from '../../../ui/fields/Stepper';
 import { TimeField } from '../../../ui/fields/TimeField';
-import { Card, Row, Stack } from '../../../ui/layout/Layout';
-import { DetailRow } from '../../../ui/layout/List';
+import { Row, Stack } from '../../../ui/layout/Layout';
 import { useFormat } from '../../../ui/useFormat';
 import type { TournamentForm } from './formValues';
 import { StartSuggestions } from './StartSuggestions';
@@ -62,14 +61,6 @@ function CourtFields({ form, selection }: ScheduleFieldsProps) {
       {!disabledReason && byeCount > 0 && (
         <Notice message={t('tournaments.form.byes', { byeCount })} />
       )}
-      {isManaged && schedule.courtIds.length > 0 && (
-        <Card>
-          <DetailRow
-            label={t('payments.dueAtClub')}
-            value={formatPrice(schedule.expectedPriceTetri)}
-          />
-        </Card>
-      )}
       {!isManaged && <Notice tone="warning" message={t('tournaments.form.externalClub')} />}
     </>
   );
@@ -80,7 +71,7 @@ export function ScheduleFields({ form, selection }: ScheduleFieldsProps) {
   const { formatDuration } = useFormat();
   const today = useToday();
   const earliestDate = useEarliestDate();
-  const { club, isManager } = selection;
+  const { club, isExempt } = selection;
   const openIntervals = club ? getOpeningIntervals(club, form.values.date) : [];
   const closingMinute = openIntervals.at(-1)?.end;
   return (
@@ -89,7 +80,7 @@ export function ScheduleFields({ form, selection }: ScheduleFieldsProps) {
         {...form.bindField('date')}
         label={t('common.date')}
         minDate={earliestDate}
-        maxDate={club && !isManager ? addDays(today, club.bookingHorizonDays) : undefined}
+        maxDate={club && !isExempt ? addDays(today, club.bookingHorizonDays) : undefined}
       />
       <Row gap={16} align="flex-start">
         <Stack isFlexible>
@@ -105,7 +96,7 @@ export function ScheduleFields({ form, selection }: ScheduleFieldsProps) {
             {...form.bindField('durationMinutes')}
             label={t('common.duration')}
             min={GRID_STEP_MINUTES}
-            max={getMaxDurationMinutes(isManager)}
+            max={getMaxDurationMinutes(isExempt)}
             step={GRID_STEP_MINUTES}
             formatValue={formatDuration}
           />

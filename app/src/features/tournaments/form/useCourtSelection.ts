@@ -3,8 +3,8 @@ import { buildTimestamp } from '@padel/core/domain/dates.ts';
 import { PLAYERS_PER_GAME } from '@padel/core/domain/tournaments/games.ts';
 import { findSetupViolation } from '@padel/core/domain/tournaments/setup.ts';
 import type { Sport } from '@padel/core/enums.ts';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '../../../api/account';
 import { RequestError, translateError } from '../../../api/RequestError';
 import { useApiQuery } from '../../../api/useApiQuery';
 import type { FormValues } from './formValues';
@@ -25,7 +25,6 @@ function selectCourts(offers: CourtOffer[], { chosenCourtIds, maxPlayers }: Form
 export function useCourtSelection(values: FormValues, sport: Sport, tournamentId?: string) {
   const { t } = useTranslation();
   const { clubId, date, startMinute, durationMinutes } = values;
-  const isManager = useMe().data?.managedClubs.some(({ id }) => id === clubId) ?? false;
   const clubQuery = useApiQuery('GET /clubs/:clubId', clubId ? { params: { clubId } } : null);
   const club = clubQuery.data;
   const startsAt = buildTimestamp(date, startMinute, club?.utcOffsetMinutes ?? 0);
@@ -36,6 +35,9 @@ export function useCourtSelection(values: FormValues, sport: Sport, tournamentId
       : null,
     { channel: club && `club:${club.id}` },
   );
+  // Kept in state, because `quote` has no data while another time loads.
+  const [isExempt, setIsExempt] = useState(false);
+  if (quote.data && quote.data.isExempt !== isExempt) setIsExempt(quote.data.isExempt);
   const offers = quote.data?.courts.filter((court) => court.sport === sport);
   const selectedCourts = selectCourts(offers ?? [], values);
   const error = clubQuery.error ?? quote.error;
@@ -47,13 +49,14 @@ export function useCourtSelection(values: FormValues, sport: Sport, tournamentId
     if (selectedCourts.length === 0) return t('tournaments.form.chooseCourts');
     const violation = findSetupViolation(
       { ...values, courtCount: selectedCourts.length },
-      isManager,
+      isExempt,
     );
     return violation && translateError(new RequestError(violation.code, violation.details));
   }
   return {
     club,
-    isManager,
+    isExempt,
+    selectedCourts,
     offers,
     disabledReason: findDisabledReason(),
     /** The request fields of the time and courts. */
