@@ -20,3 +20,41 @@ export const LIMITS = {
   /** A payout or a settlement, which covers many orders. */
   balanceTetri: 1_000_000_000,
 } as const;
+
+/** What one account may hold or repeat. A day is the last 24 hours. docs/limits.md explains each. */
+export const ACCOUNT_LIMITS = {
+  unpaidHours: 12,
+  checkoutsPerHour: 10,
+  ordersPerDay: 50,
+  enteredLessonHours: 60,
+  enteredLessonsPerDay: 100,
+  tournamentsWithCourts: 2,
+  tournamentsPerClub: 2,
+  organisedTournaments: 6,
+  tournamentsPerDay: 10,
+  tournamentEntries: 10,
+  scoreEditsPerGame: 20,
+  substitutionsPerTournament: 48,
+  organisedMatches: 10,
+  matchesPerDay: 30,
+  seats: 20,
+  competitiveMatchesPerDate: 4,
+  questionnairesPerDay: 10,
+  verificationsPerDay: 50,
+  openReports: 10,
+  slotAlerts: 10,
+  pendingClubs: 3,
+  pendingClubRows: 50_000,
+  sessionsPerSource: 50,
+} as const;
+
+export const CODE_LIMITS = {
+  lifetimeMinutes: 5,
+  attempts: 5,
+  resendDelaySeconds: 60,
+  codesPerNumberPerDay: 20,
+  codesPerNumberPerAddressPerDay: 5,
+  codesPerAddressPerHour: 100,
+  /** One address's share of each daily total for numbers with no account. */
+  addressPercentOfTotal: 10,
+} as const;

@@ -168,3 +168,19 @@ test('asks for the city only once the list of cities has loaded', async ({ scena
   await clickButton(page, 'Continue');
   await expectText(page, 'See the nearest courts first');
 });
+
+test('takes a code that arrives although its send failed', async ({ server, openApp }) => {
+  const { codeSender } = server.dependencies;
+  const { sendCode } = codeSender;
+  codeSender.sendCode = (message) =>
+    sendCode(message).then(() => Promise.reject(new Error('timeout')));
+  const page = await openApp('/profile');
+  await fillField(page, 'Phone number', '555123456');
+  await clickButton(page, 'Send code');
+  await expectText(page, 'Sign-in unavailable');
+
+  await clickButton(page, 'I have a code');
+  await expectText(page, 'If a code has reached');
+  await fillField(page, 'Six-digit code', codeSender.getLatestCode('+995555123456'));
+  await expectText(page, 'Your main sport');
+});

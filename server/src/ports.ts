@@ -10,7 +10,11 @@ type SendResult = { status: 'sent' | 'unreachable' };
 
 export interface CodeSender {
   /** `phone` is E.164. `unreachable` means that it cannot receive codes; other failures reject. */
-  sendCode(message: { phone: string; code: string; language: Language }): Promise<SendResult>;
+  sendCode(message: {
+    phone: string;
+    code: string;
+    language: Language;
+  }): Promise<SendResult & { isFallback?: boolean }>;
 }
 
 type PaymentRequest = {

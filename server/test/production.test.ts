@@ -26,7 +26,7 @@ const DEV_ROUTES = [
 ];
 
 test('signs in by SMS, takes a card payment, refunds it and sends a push', async ({
-  mocks: { sms, bank, push, bot },
+  mocks: { sms, gateway, bank, push, bot },
   environment,
   forkServer,
   onTestFinished,
@@ -43,11 +43,13 @@ test('signs in by SMS, takes a card payment, refunds it and sends a push', async
   const slot = buildSlot(club, { date: addDays(new Date().toISOString().slice(0, 10), 5) });
 
   const anonymous = createApiClient(origin);
-  const requestCode = () =>
-    anonymous.sendRequest('POST /auth/phone-codes', { body: { phone: PHONE } });
+  const requestCode = (phone = PHONE) =>
+    anonymous.sendRequest('POST /auth/phone-codes', { body: { phone } });
+  const otherPhone = '+995555654321';
+  gateway.injectFault('resetAfterProcessing');
   sms.injectFault('resetAfterProcessing');
-  expect((await requestCode()).error.code).toBe('sign_in_unavailable');
-  const undeliveredCode = sms.getLatestCode(PHONE);
+  expect((await requestCode(otherPhone)).error.code).toBe('sign_in_unavailable');
+  const undeliveredCode = sms.getLatestCode(otherPhone);
   const requestId = (await requestCode()).headers.get('x-request-id');
   const code = sms.getLatestCode(PHONE);
   const { token } = await anonymous.callApi('POST /auth/phone-sessions', {

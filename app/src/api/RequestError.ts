@@ -1,4 +1,5 @@
 import type { ErrorCode, ErrorDetails } from '@padel/core/contract/types.ts';
+import type { Refusal } from '@padel/core/domain/refusals.ts';
 import { i18n } from '../state/language';
 
 export class RequestError extends Error {
@@ -28,4 +29,8 @@ export function toRequestError(error: unknown): RequestError {
 export function translateError({ code, details }: RequestError): string {
   if (details.isAccountDeleted) return i18n.t('deletion.done');
   return i18n.t([`errors.${code}`, 'errors.internal_error'], { replace: details });
+}
+
+export function translateRefusal(refusal: Refusal | null | undefined): string | undefined {
+  return refusal ? translateError(new RequestError(refusal.code, refusal.details)) : undefined;
 }

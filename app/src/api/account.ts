@@ -1,6 +1,7 @@
 import type { City } from '@padel/core/contract/system.ts';
 import { formatAtOffset, getWallDate } from '@padel/core/domain/dates.ts';
 import { findEveningDate } from '@padel/core/domain/openingHours.ts';
+import { resolveViewedCity } from '@padel/core/domain/viewedCity.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { usePreferences } from '../state/preferences';
 import { useNow } from '../state/serverTime';
@@ -19,11 +20,14 @@ export function useMe() {
   return useApiQuery('GET /me', useUserId() ? {} : null, { isShared: true });
 }
 
-/** Returns the city whose clubs, matches and coaches the lists show. */
+/** Returns the city whose clubs, matches and coaches the lists show, and whether it replaces an inactive one. */
+export function useViewedCity() {
+  const cityIds = { viewedCityId: usePreferences().cityId, homeCityId: useMe().data?.cityId };
+  return resolveViewedCity(useConfig().data?.cities ?? [], cityIds);
+}
+
 export function useCity(): City | undefined {
-  const { cityId } = usePreferences();
-  const cities = useConfig().data?.cities;
-  return cities?.find(({ id }) => id === cityId) ?? cities?.[0];
+  return useViewedCity().city;
 }
 
 /** Returns the sport that the lists show. */

@@ -10,6 +10,7 @@ import { Row } from '../ui/layout/Layout';
 import { HEADER_HEIGHT } from '../ui/layout/ScreenHeader';
 import { Heading } from '../ui/Text';
 import { useIsCompact } from '../ui/theme';
+import { InactiveCityNotice } from './InactiveCityNotice';
 import { InboxButton } from './InboxButton';
 import { SportAndCityPicker } from './SportAndCityPicker';
 
@@ -45,6 +46,7 @@ export function CityHeader({ title, children }: { title: string; children?: Reac
         <SportAndCityPicker />
         {userId ? <InboxButton /> : <SignInButton />}
       </Row>
+      <InactiveCityNotice />
       {children ? <View style={styles.filterRow}>{children}</View> : null}
     </>
   );

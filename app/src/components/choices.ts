@@ -1,7 +1,7 @@
 // The props of the language, city and sport pickers, for any single-choice control.
 import { type Language, LANGUAGES, type Sport, SPORTS } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
-import { useCity, useConfig, useMe, useSport } from '../api/account';
+import { useCity, useConfig, useSport } from '../api/account';
 import { useApiMutation } from '../api/useApiMutation';
 import { selectLanguage, useLanguage } from '../state/language';
 import { showToast } from '../state/overlays';
@@ -27,22 +27,23 @@ export function useLanguageChoice(): ChoiceProps<Language> {
   };
 }
 
+/** Changes only what this device shows. */
 export function useCityChoice(): ChoiceProps<string> {
   const { t } = useTranslation();
   const language = useLanguage();
-  const me = useMe().data;
   const cities = useConfig().data?.cities ?? [];
   const city = useCity();
-  const update = useApiMutation('PATCH /me');
   return {
     label: t('settings.city'),
     options: cities.map(({ id, names }) => ({ value: id, label: names[language] })),
     value: city?.id,
-    onChange: (cityId) => {
-      updatePreferences({ cityId });
-      if (me?.cityId) void update.sendRequest({ body: { cityId } });
-    },
+    onChange: (cityId) => updatePreferences({ cityId }),
   };
+}
+
+/** Saves the account's home city, which the lists then show. */
+export function useHomeCityUpdate() {
+  return useApiMutation('PATCH /me', { onSuccess: () => updatePreferences({ cityId: undefined }) });
 }
 
 export function useSportChoice(): ChoiceProps<Sport> {

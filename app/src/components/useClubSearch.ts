@@ -1,6 +1,6 @@
 import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
 import { LIMITS } from '@padel/core/limits.ts';
-import { useCity, useSport } from '../api/account';
+import { useCity, useConfig, useSport } from '../api/account';
 import { useApiList } from '../api/useApiList';
 import { useDistances } from '../state/location';
 import { usePreferences } from '../state/preferences';
@@ -16,7 +16,10 @@ export function useClubSearch({
 }: Partial<CourtSearch>) {
   const city = useCity();
   const sport = useSport();
-  const { cityId } = usePreferences();
+  const storedCityId = usePreferences().cityId;
+  // The server's default is not named, so that the first search need not wait for the configuration.
+  const isDefaultCity = city === useConfig().data?.cities[0] && !storedCityId;
+  const cityId = isDefaultCity ? undefined : (city?.id ?? storedCityId);
   const { getDistanceMeters } = useDistances();
   const query = useApiList(
     'GET /clubs',

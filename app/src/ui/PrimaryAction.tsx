@@ -1,3 +1,4 @@
+import type { Refusal } from '@padel/core/domain/refusals.ts';
 import { useTranslation } from 'react-i18next';
 import type { RequestError } from '../api/RequestError';
 import { useIsOnline } from '../state/connection';
@@ -7,6 +8,8 @@ import { Stack } from './layout/Layout';
 import { Text } from './Text';
 
 type PrimaryActionProps = Omit<ButtonProps, 'isDisabled'> & {
+  /** Disables the button. A `LimitNotice` says why, so an `error` with the same code is not repeated. */
+  refusal?: Refusal | null;
   /** Disables the button and says why. */
   disabledReason?: string;
   error?: RequestError;
@@ -16,6 +19,7 @@ type PrimaryActionProps = Omit<ButtonProps, 'isDisabled'> & {
 /** A screen's or sheet's one main button, for its `footer`. The label names the outcome. */
 export function PrimaryAction({
   disabledReason,
+  refusal,
   error,
   isAvailableOffline,
   ...button
@@ -25,13 +29,13 @@ export function PrimaryAction({
     useIsOnline() || isAvailableOffline ? disabledReason : t('connection.actionDisabled');
   return (
     <Stack gap={8}>
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error?.code === refusal?.code ? undefined : error} />
       {reason ? (
         <Text variant="caption" color="textMuted" isCentered>
           {reason}
         </Text>
       ) : null}
-      <Button variant="primary" {...button} isDisabled={Boolean(reason)} />
+      <Button variant="primary" {...button} isDisabled={Boolean(reason ?? refusal)} />
     </Stack>
   );
 }

@@ -11,7 +11,12 @@ export const authRoutes = {
   'POST /auth/phone-codes': {
     summary: 'Sends a six-digit sign-in code',
     body: type({ phone: PhoneText, language: LanguageSchema.default('en') }),
-    response: type({ phone: 'string', resendAfterSeconds: 'number' }),
+    response: type({
+      phone: 'string',
+      resendAfterSeconds: 'number',
+      /** True if the SMS failed, and the code went to Telegram instead. */
+      isFallback: 'boolean',
+    }),
   },
   'POST /auth/phone-sessions': {
     summary: 'Exchanges a code for a session, and creates the account on first use',

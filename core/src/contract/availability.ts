@@ -12,6 +12,7 @@ import {
   QueryInteger,
   SportSchema,
 } from './primitives.ts';
+import { PaymentRefusals } from './refusals.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 export const BookingDuration = type.enumerated(...BOOKING_DURATIONS_MINUTES);
@@ -65,6 +66,8 @@ const Quote = type({
     endsAt: 'string',
     /** Null if this duration cannot be booked. */
     priceTetri: 'number | null',
+    /** Why the caller cannot book this duration, by payment method. */
+    refusals: PaymentRefusals,
     /** The club's nearest free slots, if this duration cannot be booked. */
     alternatives: Slot.merge({ courtId: 'string', courtName: 'string' }).array(),
   }).array(),

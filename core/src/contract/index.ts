@@ -21,6 +21,7 @@ import { photoErrors, photoRoutes } from './photos.ts';
 import { playerRoutes } from './players.ts';
 import { privacyRoutes } from './privacy.ts';
 import { profileErrors, profileRoutes } from './profiles.ts';
+import { limitErrors } from './refusals.ts';
 import { slotAlertErrors, slotAlertRoutes } from './slotAlerts.ts';
 import { statusRoutes } from './status.ts';
 import { systemErrors, systemRoutes } from './system.ts';
@@ -79,4 +80,5 @@ export const errorStatuses = {
   ...moderationErrors,
   ...lessonErrors,
   ...profileErrors,
+  ...limitErrors,
 };

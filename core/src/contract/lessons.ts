@@ -15,6 +15,7 @@ import {
   SportSchema,
   UserSummary,
 } from './primitives.ts';
+import { PaymentRefusals } from './refusals.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 const Lesson = OrderState.merge({
@@ -60,6 +61,11 @@ export type MonthlyEarnings = typeof MonthlyEarnings.infer;
 const SlotChoice = type({ lessonTypeId: Id, clubId: Id, startsAt: Instant });
 
 export const lessonRoutes = {
+  'GET /clubs/:clubId/lesson-quote': {
+    summary: 'Why the caller cannot book, or as its coach enter, such a lesson at this club',
+    query: type({ lessonTypeId: Id }),
+    response: type({ refusals: PaymentRefusals }),
+  },
   'POST /lessons': {
     summary: 'Books a lesson and its court: held for a card, then requested or confirmed',
     body: SlotChoice.merge({ paymentMethod: PaymentMethodSchema, expectedPriceTetri: AmountTetri }),

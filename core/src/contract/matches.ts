@@ -51,7 +51,7 @@ const MatchSeat = type({
   userId: 'string | null',
   displayName: 'string | null',
   photoId: 'string | null',
-  /** The player's current rating. */
+  /** The player's rating at the start, which until then is the current one. */
   ratingMilli: 'number | null',
   /** Set once the result is confirmed, unless the match was friendly or drawn. */
   ratingChange: RatingChangeView.or('null'),
@@ -111,7 +111,7 @@ const SeatParams = type({
 
 export const matchRoutes = {
   'GET /matches': {
-    summary: "A city's upcoming matches with a free seat, soonest first",
+    summary: "A city's upcoming matches with a player and a free seat, soonest first",
     query: PageQuery.merge({
       'cityId?': Id,
       'sport?': SportSchema,
@@ -193,14 +193,14 @@ export const matchRoutes = {
     response: Match,
   },
   'POST /matches/:matchId/result/dispute': {
-    summary: "Disputes the other team's report, unless it differs from the given `sets`",
+    summary: "Disputes another player's report, unless it differs from the given `sets`",
     body: OptionalScore.merge({ reason: RequiredFreeText }),
     response: Match,
   },
   'GET /admin/disputes': {
     summary: 'The matches with a disputed result, oldest first',
     query: PageQuery,
-    response: definePage(Match),
+    response: definePage(Match).merge({ adminCount: 'number' }),
   },
   'PUT /admin/disputes/:matchId/resolution': {
     summary: 'Upholds or voids a disputed result, or corrects it to `sets`',
@@ -211,6 +211,7 @@ export const matchRoutes = {
 
 export const matchErrors = {
   opponent_answer_required: 403,
+  own_dispute: 403,
   match_started: 409,
   match_cancelled: 409,
   match_not_played: 409,

@@ -13,6 +13,7 @@ import {
   RequiredFreeText,
   UserSummary,
 } from './primitives.ts';
+import { PaymentRefusals } from './refusals.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 export const OrderStatus = type("'held' | 'requested' | 'confirmed' | 'cancelled' | 'completed'");
@@ -130,6 +131,8 @@ const Order = OrderSummary.merge({
   freeCancellationUntil: 'string',
   /** What the customer's cancellation would do while it is free, and afterwards. */
   cancellationOutcomes: { free: CancellationOutcome, late: CancellationOutcome },
+  /** Why the caller cannot open a new checkout, or end their hold by paying at the club. */
+  refusals: PaymentRefusals,
 });
 export type Order = typeof Order.infer;
 

@@ -44,6 +44,21 @@ const RankingEntry = UserSummary.merge({ rank: 'number', ratingMilli: 'number' }
 export type RankingEntry = typeof RankingEntry.infer;
 
 export const playerRoutes = {
+  'GET /me/commitments': {
+    summary: "What the caller's limits on matches, tournament entries and the questionnaire count",
+    response: type({
+      /** In the matches from two days ago on that are not cancelled. */
+      seats: type({
+        matchId: 'string',
+        startsAt: 'string',
+        endsAt: 'string',
+        matchType: MatchTypeSchema,
+      }).array(),
+      organisedMatches: { upcomingCount: 'number', dailyCount: 'number' },
+      entryCount: 'number',
+      competitiveSports: SportSchema.array(),
+    }),
+  },
   'GET /players/:userId': {
     summary: "A player's public profile in one sport, by default their main sport",
     query: type({ 'sport?': SportSchema }),

@@ -110,6 +110,8 @@ export const CourtOffer = CourtSummary.merge({
   /** For the time that the caller has not booked already. */
   priceTetri: 'number',
   hasOwnBooking: 'boolean',
+  /** Whether the tournament would have to book some of this court's time itself. */
+  needsBooking: 'boolean',
 });
 export type CourtOffer = typeof CourtOffer.infer;
 

@@ -16,6 +16,7 @@ import {
   ShortText,
   SportSchema,
 } from './primitives.ts';
+import { RefusalView } from './refusals.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 import {
   CourtOffer,
@@ -74,6 +75,8 @@ export const tournamentRoutes = {
       courts: CourtOffer.array(),
       /** The club's staff and its trusted customers are outside the limits on date, length and courts. */
       isExempt: 'boolean',
+      /** Why the caller cannot have a tournament that books court time, or one that books none. */
+      refusals: { withCourts: RefusalView, withoutCourts: RefusalView },
     }),
   },
   'POST /tournaments': {

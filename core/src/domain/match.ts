@@ -1,4 +1,5 @@
-import { MINUTES_PER_DAY } from './dates.ts';
+import { addMinutes, MINUTES_PER_DAY } from './dates.ts';
+import type { Refusal } from './refusals.ts';
 
 export const MATCH_TYPES = ['competitive', 'friendly'] as const;
 export type MatchType = (typeof MATCH_TYPES)[number];
@@ -27,6 +28,7 @@ export type TeamIndex = (typeof TEAM_INDEXES)[number];
 
 export const DEFAULT_MATCH_DURATION_MINUTES = 90;
 export const MATCH_HORIZON_DAYS = 90;
+const REPORT_DELAY_MINUTES = 30;
 
 /** A result that nobody confirms or disputes is confirmed this long after its last correction. */
 export const AUTO_CONFIRMATION_MINUTES = 2 * MINUTES_PER_DAY;
@@ -83,19 +85,48 @@ export function isUpcomingStatus(status: MatchStatus): boolean {
   return status === 'open' || status === 'full';
 }
 
+export type ResultAction = 'report' | 'correct' | 'answer' | 'dispute';
+
 type ReportableMatch = Readonly<{
   status: MatchStatus;
   seats: readonly Seat[];
   result?: { reportedBy: string } | null;
 }>;
 
-/** Returns what `userId` can do about the score. To `answer` is to confirm or dispute it. */
+/** Returns what `userId` can do about the score. An opponent's `answer` confirms or disputes it. */
 export function getResultAction(
   { status, seats, result }: ReportableMatch,
   userId: string | undefined,
-): 'report' | 'correct' | 'answer' | undefined {
+): ResultAction | undefined {
   if (status !== 'played' || !userId || !findPlayerSeat(seats, userId)) return undefined;
-  if (!result) return 'report';
-  if (result.reportedBy === userId) return 'correct';
-  return listOpponentIds(seats, result.reportedBy).includes(userId) ? 'answer' : undefined;
+  return result ? getReportedResultAction(seats, result.reportedBy, userId) : 'report';
+}
+
+/** `userId` has a seat. The reporter's partner can dispute the score, but not confirm it. */
+export function getReportedResultAction(
+  seats: readonly Seat[],
+  reportedBy: string,
+  userId: string,
+): ResultAction {
+  if (reportedBy === userId) return 'correct';
+  return listOpponentIds(seats, reportedBy).includes(userId) ? 'answer' : 'dispute';
+}
+
+/** Decides whether a match with the derived `status` takes its first score. */
+export function findReportRefusal(
+  { status, startsAt }: Readonly<{ status: MatchStatus; startsAt: Date | string }>,
+  now: Date,
+): Refusal | null {
+  return status === 'played' && addMinutes(new Date(startsAt), REPORT_DELAY_MINUTES) <= now
+    ? null
+    : { code: 'match_not_played', details: { delayMinutes: REPORT_DELAY_MINUTES } };
+}
+
+/** An administrator decides a match that they played or organised only if there is no other. */
+export function canDecideDispute(
+  { seats, organiserId }: Readonly<{ seats: readonly Seat[]; organiserId: string }>,
+  adminId: string | undefined,
+  adminCount: number,
+): boolean {
+  return adminCount === 1 || (adminId !== organiserId && !findPlayerSeat(seats, adminId));
 }

@@ -80,6 +80,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'clubs.managerRemoved': NOTICE,
   'clubs.readyForApproval': REPEATABLE_NOTICE,
   'clubs.wrongNumber': NOTICE,
+  'clubs.tournamentBooked': REPEATABLE_NOTICE,
 
   'lessons.booked': ESSENTIAL,
   'lessons.cancelled': FINAL_STATE,

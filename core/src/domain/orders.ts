@@ -14,6 +14,7 @@ export const CANCELLATION_REASONS = [
   'hold_expired',
   'hold_replaced',
   'payment_failed',
+  'account_suspended',
 ] as const;
 export type CancellationReason = (typeof CANCELLATION_REASONS)[number];
 

@@ -1,3 +1,4 @@
+import type { Sport } from '../enums.ts';
 import { MAX_UNVERIFIED_RATING_MILLI, MIN_RATING_MILLI, roundRating } from './ratingScale.ts';
 
 /** The weights sum to 100. */
@@ -24,5 +25,15 @@ export function computeInitialRating(answers: readonly number[]): number {
   const fraction = weightedSum / (100 * (ANSWER_INDEXES.length - 1));
   return roundRating(
     MIN_RATING_MILLI + fraction * (MAX_UNVERIFIED_RATING_MILLI - MIN_RATING_MILLI),
+  );
+}
+
+/** `competitiveSports` are those in which the player sits in a competitive match that is not cancelled. */
+export function canRetakeQuestionnaire(
+  rating: Readonly<{ sport: Sport; isVerified: boolean; ratedMatchCount: number }>,
+  competitiveSports: readonly Sport[],
+): boolean {
+  return (
+    !rating.isVerified && rating.ratedMatchCount === 0 && !competitiveSports.includes(rating.sport)
   );
 }

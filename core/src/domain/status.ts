@@ -21,4 +21,4 @@ export const INCIDENT_KINDS = [
 export type IncidentKind = (typeof INCIDENT_KINDS)[number];
 
 /** The daily limits on sign-in codes that all phone numbers share. */
-export const CODE_TOTAL_NAMES = ['newNumbers'] as const;
+export const CODE_TOTAL_NAMES = ['georgianNumbers', 'foreignNumbers'] as const;

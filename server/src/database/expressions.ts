@@ -1,4 +1,4 @@
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from './schema.ts';
 
 /** pg would send an array as a PostgreSQL array, so a `jsonb` value is serialized here. */
@@ -22,4 +22,9 @@ export function containsText(column: string, text: string): RawBuilder<SqlBool> 
 
 export async function selectValue<Value>(db: Database, expression: RawBuilder<Value>) {
   return (await db.selectNoFrom(expression.as('value')).executeTakeFirstOrThrow()).value;
+}
+
+/** An aggregate: the number of rows that match all of `conditions`. */
+export function countWhere(...conditions: Expression<unknown>[]): RawBuilder<number> {
+  return sql`count(*) filter (where ${sql.join(conditions, sql` and `)})`;
 }

@@ -1,4 +1,5 @@
 import type { ErrorCode, ErrorDetails } from '@padel/core/contract/types.ts';
+import type { Refusal } from '@padel/core/domain/refusals.ts';
 
 /** An expected refusal. The client receives `code` and `details` in a problem document. */
 export class ApiError extends Error {
@@ -10,6 +11,10 @@ export class ApiError extends Error {
     this.code = code;
     this.details = details;
   }
+}
+
+export function assertNoRefusal(refusal: Refusal | null): void {
+  if (refusal) throw new ApiError(refusal.code, refusal.details);
 }
 
 /** `field` names the id that matches nothing that the caller may see. */

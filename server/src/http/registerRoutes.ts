@@ -15,6 +15,7 @@ import type { Context } from '../context.ts';
 import { ApiError } from './ApiError.ts';
 import { checkAccess, type TokenAuthenticator } from './checkAccess.ts';
 import { checkAppVersion } from './checkAppVersion.ts';
+import { toClientAddress } from './clientAddress.ts';
 import type { Route, SessionUser } from './defineRoute.ts';
 import { DOWNLOAD_LINK_HEADERS, readDownloadLink } from './downloadLinks.ts';
 import { createTransferQueue, type TransferQueue } from './transferQueue.ts';
@@ -88,7 +89,7 @@ function registerRoute(
   const validateResponse = createValidator(schema.response);
 
   function callHandler(request: FastifyRequest<RouteTypes>, reply: FastifyReply) {
-    const { user, ip: clientAddress } = request;
+    const { user } = request;
     const params = unwrapInput(validateParams(request.params));
     const query = unwrapInput(validateQuery(request.query));
     function handleBody(body?: unknown) {
@@ -106,7 +107,7 @@ function registerRoute(
         query,
         body,
         idempotency,
-        clientAddress,
+        clientAddress: toClientAddress(request.ip),
       } as never);
     }
     if (schema.maxUploadBytes)

@@ -63,7 +63,7 @@ test.for([
   async ([fault, expectedMessage], { mocks, createAdapters }) => {
     mocks.sms.injectFault(fault);
     await expectProviderError(
-      combineCodeSenders(createAdapters()).sendCode(GEORGIAN_MESSAGE),
+      combineCodeSenders(createAdapters(EMPTY_GATEWAY_VARIABLES)).sendCode(GEORGIAN_MESSAGE),
       expectedMessage,
     );
     expect(mocks.sms.requests).toHaveLength(1);
@@ -105,7 +105,7 @@ test('reports wrong credentials without quoting them', async ({ createAdapters }
 test('times out if a provider does not respond', async ({ mocks, createAdapters }) => {
   const codeSender = combineCodeSenders(createAdapters(SHORT_TIMEOUT));
   mocks.sms.injectFault('timeout');
-  mocks.gateway.injectFault('timeoutAfterProcessing');
+  mocks.gateway.setFaultSelector(() => 'timeoutAfterProcessing');
   await expectProviderError(
     codeSender.sendCode(GEORGIAN_MESSAGE),
     'smsoffice.ge timed out after 50 ms',
@@ -121,10 +121,10 @@ test('returns phone_unreachable for a number that cannot receive codes', async (
   scenario,
 }) => {
   mocks.sms.injectFault({ body: { Success: false, ErrorCode: 75 } });
-  mocks.gateway.unregisteredPhones.add(FOREIGN_MESSAGE.phone);
   const landlinePhone = '+995322123456';
 
   for (const phone of [GEORGIAN_MESSAGE.phone, landlinePhone, FOREIGN_MESSAGE.phone]) {
+    mocks.gateway.unregisteredPhones.add(phone);
     const { error } = await scenario.anonymous.sendRequest('POST /auth/phone-codes', {
       body: { phone },
     });

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { hasPhoneHash } from '../../src/features/users/phoneHashes.ts';
 import { CHUNK_PATH, CHUNK_SOURCE } from '../support/webDirectory.ts';
 import { CERTIFICATE_FINGERPRINT, test } from '../support/webFixtures.ts';
 
@@ -83,7 +84,7 @@ test.for([
     const codes = await server.context.db
       .selectFrom('phoneCodes')
       .select('clientAddress')
-      .where('phone', '=', `+995${phone}`)
+      .where(hasPhoneHash(`+995${phone}`))
       .execute();
     expect(codes).toEqual([{ clientAddress: expected }]);
   },

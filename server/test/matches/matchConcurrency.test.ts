@@ -7,7 +7,7 @@ import {
   createPlayedMatch,
   insertPlayedMatch,
   listRatings,
-  MATCH_START,
+  REPORT_TIME,
   STRAIGHT_SETS,
 } from '../support/matches.ts';
 
@@ -139,7 +139,7 @@ test('refuses to free a seat once a result exists, even if the request came befo
   const lock = await scenario.acquireRowLock('users', players[3].id);
   const leaving = match.removePlayer(players[3], players[3]);
   await lock.waitForBlockedTransactions(1);
-  clock.setTime(MATCH_START);
+  clock.setTime(REPORT_TIME);
   await match.reportResult(players[0]);
   await lock.releaseLock();
 

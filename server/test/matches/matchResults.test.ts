@@ -5,7 +5,7 @@ import {
   createPlayedMatch,
   listNotificationTypes,
   listRatings,
-  MATCH_START,
+  REPORT_TIME,
   STRAIGHT_SETS,
 } from '../support/matches.ts';
 
@@ -18,7 +18,7 @@ test('changes all four ratings once when an opponent confirms, and stores the ex
   const players = await scenario.createPlayers(4);
   const match = await createMatch(await scenario.createClub(), players);
   expect((await match.reportResult(players[1])).error.code).toBe('match_not_played');
-  clock.setTime(MATCH_START);
+  clock.setTime(REPORT_TIME);
   expect((await match.confirmResult(players[2])).error.code).toBe('result_not_reported');
   await match.reportResult(players[1]);
   expect((await match.confirmResult(players[0])).error.code).toBe('opponent_answer_required');

@@ -8,6 +8,7 @@ import {
   tryBookLesson,
 } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
+import { bookByCard } from '../support/frontDesk.ts';
 import { createImage } from '../support/images.ts';
 import { createMatch, createPlayedMatch, listNotificationTypes } from '../support/matches.ts';
 import { buildUserInput, createFailingRefund, reportPlayer } from '../support/moderation.ts';
@@ -140,7 +141,7 @@ test('removes a name, photo and bio once each, and tells their owner', async ({
   expect(await searchItems(admin, '/admin/coach-searches')).toMatchObject([{ id: coach.id }]);
 });
 
-test('suspends at once, ends what others depend on, and keeps own bookings', async ({
+test('suspends at once, ends what others depend on, and keeps paid bookings', async ({
   server,
   scenario,
   payments,
@@ -148,7 +149,7 @@ test('suspends at once, ends what others depend on, and keeps own bookings', asy
   const admin = await scenario.createAdmin();
   const { club, coach, student } = await createLessonScenario(server, scenario);
   const lesson = await bookPaidLesson(scenario, student, coach.buildLesson());
-  const booking = await coach.bookCourt(buildSlot(club));
+  const booking = await bookByCard(scenario, coach, buildSlot(club));
   const match = await createMatch(club, [coach, student]);
 
   await admin.callApi('PUT /admin/users/:userId/suspension', buildUserInput(coach));

@@ -88,6 +88,10 @@ export default {
       return { params: { verificationId: id } };
     }),
   },
+  'GET /clubs/:clubId/lesson-quote': {
+    allowed: SIGNED_IN,
+    prepareInput: prepareAsCoach(({ coach }) => ({ query: { lessonTypeId: coach.lessonTypeId } })),
+  },
   'POST /lessons': { allowed: VERIFIED, prepareInput: prepareBooking },
   'GET /lessons': { allowed: SIGNED_IN },
   'GET /lessons/:lessonId': { allowed: OWNER, prepareInput: prepareLesson },

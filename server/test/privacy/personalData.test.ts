@@ -37,7 +37,6 @@ test.for(Object.keys(DELETIONS))(
         'public.lessons',
         'public.match_results',
         'public.matches',
-        'public.phone_codes',
         'public.push_tokens',
         'public.tournaments',
         'public.user_reports',

@@ -136,10 +136,14 @@ test('announces a daily total of sign-in codes that is 80% used', async ({ start
     expect(await listAnnouncements()).toEqual(buildAnnouncements());
     await scenario.anonymous.callApi('POST /auth/phone-codes', {
       body: { phone: `+99555512345${index}` },
+      headers: { 'x-forwarded-for': `192.0.2.${index}` },
     });
     await runMonitor();
   }
-  expect((await getStatus()).codeTotals[0]).toMatchObject({ usedCount: 4, limit: 5 });
+  expect((await getStatus()).codeTotals).toEqual([
+    { name: 'georgianNumbers', usedCount: 4, limit: 5 },
+    { name: 'foreignNumbers', usedCount: 0, limit: 5 },
+  ]);
 
   await runMonitor(MINUTES_PER_DAY);
   expect(await listAnnouncements()).toEqual(

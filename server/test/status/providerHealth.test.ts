@@ -10,8 +10,14 @@ import { buildAnnouncements, test } from '../support/statusFixtures.ts';
 const SECRET_TEXT = 'Nino +995555123456 secret';
 const PUSH_TOKEN = { token: 'ExponentPushToken[status]', platform: 'ios' };
 
-const bindCodeRequest = (phone) => async (scenario) => () =>
-  scenario.anonymous.sendRequest('POST /auth/phone-codes', { body: { phone } });
+/** Each request is for another number, since a number gets one a minute. */
+const bindCodeRequest = (firstPhone) => async (scenario) => {
+  let phoneDigits = Number(firstPhone);
+  return () =>
+    scenario.anonymous.sendRequest('POST /auth/phone-codes', {
+      body: { phone: `+${phoneDigits++}` },
+    });
+};
 
 /** Returns a function that causes one message to `player`. */
 async function prepareMessage(scenario, player) {

@@ -6,20 +6,27 @@ import { useApiMutation } from '../../api/useApiMutation';
 import { useForm } from '../../api/useForm';
 import { useLanguage } from '../../state/language';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/feedback/Notice';
 import { TextField } from '../../ui/fields/TextField';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Text } from '../../ui/Text';
-import type { SentCode, StepFrame } from './codeSteps';
+import { findPendingCode, type SentCode, type StepFrame } from './codeSteps';
 import { toSignInError } from './signInError';
 
 const CODE_LENGTH = 6;
 
-function ResendButton({ sentCode: { phone, resendAfterSeconds } }: { sentCode: SentCode }) {
+function ResendSection({ sentCode }: { sentCode: SentCode }) {
+  const { phone, resendAfterSeconds } = sentCode;
   const { t } = useTranslation();
   const language = useLanguage();
   const [remainingSeconds, setRemainingSeconds] = useState(resendAfterSeconds);
+  const [isFallback, setIsFallback] = useState(sentCode.isFallback);
   const codeRequest = useApiMutation('POST /auth/phone-codes', {
-    onSuccess: (response) => setRemainingSeconds(response.resendAfterSeconds),
+    onSuccess: (response) => {
+      setRemainingSeconds(response.resendAfterSeconds);
+      setIsFallback(response.isFallback);
+    },
+    onError: (error) => setRemainingSeconds(findPendingCode(error)?.resendAfterSeconds ?? 0),
   });
   useEffect(() => {
     const timer = setInterval(
@@ -29,15 +36,20 @@ function ResendButton({ sentCode: { phone, resendAfterSeconds } }: { sentCode: S
     return () => clearInterval(timer);
   }, []);
   return (
-    <Button
-      variant="plain"
-      label={
-        remainingSeconds > 0 ? t('auth.resendIn', { seconds: remainingSeconds }) : t('auth.resend')
-      }
-      isDisabled={remainingSeconds > 0}
-      isPending={codeRequest.isPending}
-      onPress={() => codeRequest.sendRequest({ body: { phone, language } })}
-    />
+    <>
+      {isFallback ? <Notice message={t('auth.sentToTelegram')} /> : null}
+      <Button
+        variant="plain"
+        label={
+          remainingSeconds > 0
+            ? t('auth.resendIn', { seconds: remainingSeconds })
+            : t('auth.resend')
+        }
+        isDisabled={remainingSeconds > 0}
+        isPending={codeRequest.isPending}
+        onPress={() => codeRequest.sendRequest({ body: { phone, language } })}
+      />
+    </>
   );
 }
 
@@ -94,7 +106,11 @@ export function CodeStep({
         />
       }
     >
-      <Text color="textMuted">{t('auth.codeSent', { phone: formatPhone(sentCode.phone) })}</Text>
+      <Text color="textMuted">
+        {t(sentCode.isUnconfirmed ? 'auth.codeUnconfirmed' : 'auth.codeSent', {
+          phone: formatPhone(sentCode.phone),
+        })}
+      </Text>
       <TextField
         {...form.bindField('code')}
         onChange={handleChange}
@@ -103,7 +119,7 @@ export function CodeStep({
         autoComplete="one-time-code"
         autoFocus
       />
-      <ResendButton sentCode={sentCode} />
+      <ResendSection sentCode={sentCode} />
       {children}
     </Frame>
   );

@@ -3,9 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useSport } from '../../api/account';
-import { useApiMutation } from '../../api/useApiMutation';
 import { useForm } from '../../api/useForm';
-import { useCityChoice, useSportChoice } from '../../components/choices';
+import { useCityChoice, useHomeCityUpdate, useSportChoice } from '../../components/choices';
 import { updateDrafts, useDrafts } from '../../state/drafts';
 import { updateLocation } from '../../state/location';
 import { updatePreferences } from '../../state/preferences';
@@ -93,7 +92,7 @@ function CityStep({
  */
 function LocationStep({ cityId }: { cityId: string }) {
   const { t } = useTranslation();
-  const update = useApiMutation('PATCH /me');
+  const update = useHomeCityUpdate();
   const saveCity = () => update.sendRequest({ body: { cityId } });
   return (
     <Screen

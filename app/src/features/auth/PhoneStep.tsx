@@ -2,10 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
 import { useLanguage } from '../../state/language';
+import { Button } from '../../ui/Button';
 import { PhoneField } from '../../ui/fields/PhoneField';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Text } from '../../ui/Text';
-import { buildCodeRequestOptions, type SentCode, type StepFrame } from './codeSteps';
+import {
+  buildCodeRequestOptions,
+  findPendingCode,
+  type SentCode,
+  type StepFrame,
+} from './codeSteps';
 import { toSignInError } from './signInError';
 
 type PhoneStepProps = {
@@ -36,6 +42,7 @@ export function PhoneStep({
     { phone: initialPhone },
     buildCodeRequestOptions(onSent),
   );
+  const pendingCode = findPendingCode(form.error);
   const requestCode = () => form.submitForm({ body: { ...form.values, language } });
 
   return (
@@ -60,6 +67,7 @@ export function PhoneStep({
         autoComplete="tel"
         onSubmitEditing={requestCode}
       />
+      {pendingCode && <Button label={t('auth.haveCode')} onPress={() => onSent(pendingCode)} />}
       {children}
     </Frame>
   );

@@ -19,6 +19,7 @@ import { useFormat } from '../../ui/useFormat';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { LateFeeTerms } from '../orders/LateFeeTerms';
 import { startCheckout } from '../payments/checkout';
+import { getPaymentRefusal, PaymentLimitNotice } from '../payments/PaymentLimitNotice';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';
 import { SlotAlternatives } from './SlotAlternatives';
 
@@ -71,7 +72,8 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
   const option = quote?.options.find((candidate) => candidate.durationMinutes === durationMinutes);
   if (!quote || !option)
     return <PlaceholderScreen title={t('bookings.confirmTitle')} query={query} />;
-  const { priceTetri } = option;
+  const { priceTetri, refusals } = option;
+  const paymentChoice = { refusals, priceTetri, value: paymentMethod };
 
   function changeSlot(change: Partial<Params>) {
     creation.setError(undefined);
@@ -89,7 +91,9 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
               chargesLateCancellations={quote.chargesLateCancellations}
             />
           )}
+          <PaymentLimitNotice {...paymentChoice} onChange={setPaymentMethod} />
           <PrimaryAction
+            refusal={getPaymentRefusal(paymentChoice)}
             label={
               priceTetri === null
                 ? t('courts.sections.book')

@@ -22,6 +22,7 @@ import { useFormat } from '../../ui/useFormat';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { LateFeeTerms } from '../orders/LateFeeTerms';
 import { startCheckout } from '../payments/checkout';
+import { getPaymentRefusal, PaymentLimitNotice } from '../payments/PaymentLimitNotice';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';
 import { ParticipantCard } from './ParticipantCard';
 
@@ -70,6 +71,10 @@ export function ConfirmLessonScreen({
     params,
     query: { lessonTypeId, date },
   });
+  const quote = useApiQuery('GET /clubs/:clubId/lesson-quote', {
+    params: { clubId },
+    query: { lessonTypeId },
+  }).data;
   const creation = useApiMutation('POST /lessons', {
     isErrorInline: true,
     onSuccess: (lesson) => {
@@ -102,6 +107,7 @@ export function ConfirmLessonScreen({
   }
 
   const { priceTetri } = slot;
+  const paymentChoice = { refusals: quote?.refusals, priceTetri, value: paymentMethod };
   const body = { lessonTypeId, clubId, startsAt, paymentMethod, expectedPriceTetri: priceTetri };
   return (
     <Screen
@@ -109,7 +115,9 @@ export function ConfirmLessonScreen({
       footer={
         <>
           <LateFeeTerms priceTetri={priceTetri} paymentMethod={paymentMethod} />
+          <PaymentLimitNotice {...paymentChoice} onChange={setPaymentMethod} />
           <PrimaryAction
+            refusal={getPaymentRefusal(paymentChoice)}
             label={t(coach.isAutoAccepting ? 'bookings.bookFor' : 'lessons.requestFor', {
               priceTetri,
             })}

@@ -1,3 +1,4 @@
+import { findMatchCreationRefusal, type ScheduledMatch } from '@padel/core/domain/commitments.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
 import {
   DEFAULT_MATCH_DURATION_MINUTES,
@@ -15,6 +16,8 @@ import { useTranslation } from 'react-i18next';
 import { useSport, useToday } from '../../api/account';
 import { useForm } from '../../api/useForm';
 import { LevelRequirementFields } from '../../components/LevelRequirement';
+import { LimitNotice } from '../../components/LimitNotice';
+import { useCommitments } from '../../components/useCommitments';
 import { useOwnRating } from '../../components/useOwnRating';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
@@ -28,6 +31,7 @@ import { requestNotificationPermission } from '../notifications/requestNotificat
 import { QuestionnaireAction } from '../ratings/QuestionnaireAction';
 import { MatchNotesFields, type NoteValues, toNotesBody } from './MatchNotes';
 import { useAttachableBookings } from './useCurrentMatches';
+import { useSeatRefusal } from './useSeating';
 import { useVenueDraft, type VenueValues } from './useVenueDraft';
 import { VenueFields } from './VenueFields';
 
@@ -49,6 +53,12 @@ function buildPresetLevels(ratingMilli = MIN_RATING_MILLI): LevelRequirement {
     maxRatingMilli: Math.min(MAX_RATING_MILLI, centerMilli + PRESET_MARGIN_MILLI),
     isVerifiedOnly: false,
   };
+}
+
+function useCreationRefusal(match: ScheduledMatch | undefined) {
+  const commitments = useCommitments();
+  const seatRefusal = useSeatRefusal(match);
+  return commitments && (findMatchCreationRefusal(commitments.organisedMatches) ?? seatRefusal);
 }
 
 export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
@@ -82,9 +92,11 @@ export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
   const rating = useOwnRating(sport);
   const levels = values.levels ?? buildPresetLevels(rating?.ratingMilli);
   const venueDraft = useVenueDraft(values);
+  const span = booking ?? venueDraft?.span;
+  const refusal = useCreationRefusal(span && { ...span, matchType: values.matchType });
 
   function describeMissingVenue(): string | undefined {
-    if (booking || venueDraft?.startsAt) return undefined;
+    if (span) return undefined;
     return t(venueDraft ? 'matches.chooseTime' : 'matches.chooseClub');
   }
 
@@ -92,7 +104,7 @@ export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
     const { clubId, durationMinutes, matchType } = values;
     const venue = booking
       ? { bookingId: booking.id }
-      : { clubId, sport, durationMinutes, startsAt: venueDraft?.startsAt };
+      : { clubId, sport, durationMinutes, startsAt: span?.startsAt };
     return form.submitForm({ body: { ...venue, ...levels, ...toNotesBody(values), matchType } });
   }
   return (
@@ -100,13 +112,17 @@ export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
       title={t('matches.newMatch')}
       footer={
         rating ? (
-          <PrimaryAction
-            label={t('matches.create')}
-            disabledReason={describeMissingVenue()}
-            isPending={form.isPending}
-            error={form.error}
-            onPress={createMatch}
-          />
+          <>
+            <LimitNotice refusal={refusal} />
+            <PrimaryAction
+              refusal={refusal}
+              label={t('matches.create')}
+              disabledReason={describeMissingVenue()}
+              isPending={form.isPending}
+              error={form.error}
+              onPress={createMatch}
+            />
+          </>
         ) : (
           <QuestionnaireAction sport={sport} />
         )

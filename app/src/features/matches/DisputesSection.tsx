@@ -1,4 +1,5 @@
 import type { Match } from '@padel/core/contract/matches.ts';
+import { canDecideDispute } from '@padel/core/domain/match.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
@@ -8,6 +9,7 @@ import { useApiMutation } from '../../api/useApiMutation';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useIsOnline } from '../../state/connection';
 import { confirmAction } from '../../state/overlays';
+import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { EmptyState } from '../../ui/feedback/StateViews';
@@ -76,7 +78,8 @@ function ResolutionButtons({ match }: { match: Match }) {
   );
 }
 
-function DisputeCard({ match }: { match: Match }) {
+function DisputeCard({ match, adminCount }: { match: Match; adminCount: number }) {
+  const canDecide = canDecideDispute(match, useUserId(), adminCount);
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDayAndTime } = useFormat();
@@ -102,7 +105,11 @@ function DisputeCard({ match }: { match: Match }) {
             title={formatPlayer(seats, result.disputedBy)}
             message={result.disputeReason ?? undefined}
           />
-          <ResolutionButtons match={match} />
+          {canDecide ? (
+            <ResolutionButtons match={match} />
+          ) : (
+            <Notice message={t('errors.own_dispute')} />
+          )}
         </Stack>
       )}
     </ListCard>
@@ -116,7 +123,9 @@ export function DisputesSection() {
     <ConsoleScreen title={t('disputes.title')} isScrollable={false}>
       <PagedList
         query={query}
-        renderItem={(match) => <DisputeCard match={match} />}
+        renderItem={(match) => (
+          <DisputeCard match={match} adminCount={query.data?.adminCount ?? 1} />
+        )}
         emptyState={
           <EmptyState icon={Scale} title={t('disputes.empty')} message={t('disputes.emptyHint')} />
         }

@@ -1,14 +1,17 @@
 import type { Match } from '@padel/core/contract/matches.ts';
+import { findReportRefusal, type ResultAction } from '@padel/core/domain/match.ts';
 import { formatScore } from '@padel/core/domain/matchScore.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateRefusal } from '../../api/RequestError';
 import { useApiMutation } from '../../api/useApiMutation';
+import { useNow } from '../../state/serverTime';
 import { Button } from '../../ui/Button';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { DisputeSheet } from './DisputeSheet';
 import { ScoreSheet } from './ScoreSheet';
 
-type ResultFooterProps = { match: Match; action: 'report' | 'correct' | 'answer' };
+type ResultFooterProps = { match: Match; action: ResultAction };
 
 export function ResultFooter({ match, action }: ResultFooterProps) {
   const { t } = useTranslation();
@@ -19,20 +22,23 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
     onSuccess: closeSheet,
   });
   const confirmation = useApiMutation('POST /matches/:matchId/result/confirmation');
+  const now = new Date(useNow());
   const { result } = match;
   const params = { matchId: match.id };
 
-  if (action === 'answer' && result) {
+  if (result && action !== 'correct') {
     const displayedScore = { sets: result.sets, isLastSetUnfinished: result.isLastSetUnfinished };
     return (
       <>
-        <PrimaryAction
-          label={t('results.confirm', { score: formatScore(result) })}
-          isPending={confirmation.isPending}
-          onPress={() => confirmation.sendRequest({ params, body: displayedScore })}
-        />
+        {action === 'answer' && (
+          <PrimaryAction
+            label={t('results.confirm', { score: formatScore(result) })}
+            isPending={confirmation.isPending}
+            onPress={() => confirmation.sendRequest({ params, body: displayedScore })}
+          />
+        )}
         <Button
-          variant="plain"
+          variant={action === 'answer' ? 'plain' : 'secondary'}
           label={t('results.dispute')}
           onPress={() => setOpenSheet('dispute')}
         />
@@ -46,7 +52,8 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
     <>
       <PrimaryAction
         variant={result ? 'secondary' : 'primary'}
-        label={t(`results.actions.${action}`)}
+        label={t(`results.actions.${result ? 'correct' : 'report'}`)}
+        disabledReason={result ? undefined : translateRefusal(findReportRefusal(match, now))}
         onPress={() => setOpenSheet('score')}
       />
       {openSheet === 'score' && (

@@ -1,9 +1,19 @@
 import type { Match } from '@padel/core/contract/matches.ts';
+import { findSeatRefusal, type ScheduledMatch } from '@padel/core/domain/commitments.ts';
 import { findPlayerSeat } from '@padel/core/domain/match.ts';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useIneligibility } from '../../components/LevelRequirement';
+import { useCommitments } from '../../components/useCommitments';
+import { useNow } from '../../state/serverTime';
 import { useUserId } from '../../state/session';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
+
+/** Returns why the player's other matches forbid a seat in `match`. */
+export function useSeatRefusal(match: (ScheduledMatch & { id?: string }) | undefined) {
+  const now = new Date(useNow());
+  const seats = useCommitments()?.seats.filter(({ matchId }) => matchId !== match?.id);
+  return match && seats && findSeatRefusal(seats, match, now);
+}
 
 export function useSeating(match: Match) {
   const userId = useUserId();

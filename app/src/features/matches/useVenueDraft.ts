@@ -13,8 +13,8 @@ export type VenueValues = {
 /** Offered at a club that has published no opening hours. */
 const FALLBACK_HOURS = [{ start: 360, end: 1560 }];
 
-/** Returns the start times that remain at the chosen club and date, and `startsAt` if one is chosen. */
-export function useVenueDraft({ clubId, date, startMinute }: VenueValues) {
+/** Returns the start times that remain at the chosen club and date, and `span` if one is chosen. */
+export function useVenueDraft({ clubId, date, startMinute, durationMinutes }: VenueValues) {
   const nowMs = useNow();
   const club = useApiQuery('GET /clubs/:clubId', clubId ? { params: { clubId } } : null).data;
   if (!club) return undefined;
@@ -25,6 +25,8 @@ export function useVenueDraft({ clubId, date, startMinute }: VenueValues) {
     .filter((minute) => Date.parse(toTimestamp(minute)) > nowMs);
   return {
     startMinutes,
-    startsAt: startMinutes.includes(startMinute) ? toTimestamp(startMinute) : undefined,
+    span: startMinutes.includes(startMinute)
+      ? { startsAt: toTimestamp(startMinute), endsAt: toTimestamp(startMinute + durationMinutes) }
+      : undefined,
   };
 }

@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateRefusal } from '../../api/RequestError';
 import { useApiMutation } from '../../api/useApiMutation';
 import { store } from '../../state/store';
 import { Button } from '../../ui/Button';
@@ -67,6 +68,7 @@ export function CardPayment({ order }: { order: Order }) {
         variant={isHeld ? 'primary' : 'subtle'}
         icon={CreditCard}
         label={getLabel()}
+        disabledReason={isOpen ? undefined : translateRefusal(order.refusals.card)}
         isPending={creation.isPending}
         error={creation.error}
         onPress={() =>

@@ -1,6 +1,7 @@
 import type { Order } from '@padel/core/contract/orders.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
+import { LimitNotice } from '../../components/LimitNotice';
 import { useIsOnline } from '../../state/connection';
 import { store } from '../../state/store';
 import { Button } from '../../ui/Button';
@@ -21,12 +22,13 @@ export function HoldFooter({ order }: { order: Order }) {
   return (
     <>
       <ErrorNotice error={confirmation.error} />
+      {!isChecking && <LimitNotice refusal={order.refusals.cash} />}
       <CardPayment order={order} />
       {!isChecking && (
         <Button
           variant="plain"
           label={t(isPayableAtClub(order) ? 'payments.payAtClub' : 'payments.payCoach')}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || order.refusals.cash !== null}
           isPending={confirmation.isPending}
           onPress={() => confirmation.sendRequest({ params: { orderId: order.id } })}
         />

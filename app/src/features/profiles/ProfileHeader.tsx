@@ -2,10 +2,8 @@ import type { Me } from '@padel/core/contract/profiles.ts';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useCity } from '../../api/account';
 import { InboxButton } from '../../components/InboxButton';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
-import { useLanguage } from '../../state/language';
 import { Avatar } from '../../ui/Avatar';
 import { IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout/Layout';
@@ -14,13 +12,13 @@ import { Heading, Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
+import { useCityName } from '../players/useCityName';
 
 export function ProfileHeader({ me }: { me: Me }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatName } = useFormat();
-  const language = useLanguage();
-  const city = useCity();
+  const cityName = useCityName(me.cityId);
   return (
     <Row gap={0} style={styles.header}>
       <Touchable onPress={() => navigation.navigate('EditProfile')} style={styles.identity}>
@@ -30,7 +28,7 @@ export function ProfileHeader({ me }: { me: Me }) {
             {formatName(me)}
           </Heading>
           <Text variant="caption" color="textMuted">
-            {city?.names[language]}
+            {cityName}
           </Text>
         </Stack>
       </Touchable>

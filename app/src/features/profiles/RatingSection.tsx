@@ -1,9 +1,11 @@
 import type { Me } from '@padel/core/contract/profiles.ts';
+import { canRetakeQuestionnaire } from '@padel/core/domain/questionnaire.ts';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
+import { useCommitments } from '../../components/useCommitments';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/feedback/QueryView';
@@ -23,6 +25,7 @@ export function RatingSection({ me, children }: { me: Me; children: ReactNode })
     'GET /players/:userId',
     rating ? { params: { userId: me.id }, query: { sport } } : null,
   );
+  const commitments = useCommitments();
   const openQuestionnaire = () => navigation.navigate('Questionnaire', { sport });
   const findMatchRow = (
     <ListRow
@@ -58,7 +61,7 @@ export function RatingSection({ me, children }: { me: Me; children: ReactNode })
               <RecentMatchesSection matches={profile.recentMatches} emptyRow={findMatchRow} />
               <Section title={t('matches.yourRating')}>
                 <RatingLinks profile={profile}>
-                  {rating.ratedMatchCount === 0 && !rating.isVerified && (
+                  {commitments && canRetakeQuestionnaire(rating, commitments.competitiveSports) && (
                     <ListRow
                       icon={ClipboardList}
                       label={t('questionnaire.retake')}

@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { signOut } from '../../api/signOut';
-import { useCityChoice, useLanguageChoice } from '../../components/choices';
+import { useCityChoice, useHomeCityUpdate, useLanguageChoice } from '../../components/choices';
 import { getInitData } from '../../platform/telegram';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { requestLocation, useDistances } from '../../state/location';
@@ -25,6 +25,7 @@ export function SettingsScreen() {
   const me = useMe().data;
   const languageChoice = useLanguageChoice();
   const cityChoice = useCityChoice();
+  const homeCityUpdate = useHomeCityUpdate();
   const { hasLocation } = useDistances();
 
   async function confirmSignOut() {
@@ -57,7 +58,13 @@ export function SettingsScreen() {
         )}
       </ListCard>
       <ChipField {...languageChoice} />
-      <SelectField {...cityChoice} />
+      <SelectField
+        options={cityChoice.options}
+        label={t('cities.home')}
+        hint={t('cities.homeHint')}
+        value={me?.cityId ?? undefined}
+        onChange={(cityId) => void homeCityUpdate.sendRequest({ body: { cityId } })}
+      />
       <TelegramSettings />
       <PrivacySettings />
       {/* Telegram signs in again at every launch. */}

@@ -14,7 +14,6 @@ export const TOURNAMENT_LIMITS = {
   waitlistLength: 100,
   durationMinutes: 240,
   managerDurationMinutes: 720,
-  upcomingPerClub: 2,
 } as const;
 
 const MINUTES_PER_POINT = 0.5;

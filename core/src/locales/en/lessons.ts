@@ -17,6 +17,7 @@ export default {
       coach: 'The coach cancelled this lesson.',
       declined: 'The coach declined this request.',
       club: 'The club closed the court for this time.',
+      account_suspended: 'The account was suspended before this was paid.',
       coach_unavailable: 'The coach no longer teaches at this club.',
       request_expired: "The request wasn't answered in time.",
     },

@@ -1,9 +1,10 @@
 export default {
   errors: {
-    opponent_answer_required: 'Only the other team can confirm or dispute this score.',
+    opponent_answer_required:
+      'The other team confirms this score. Any player but its reporter can dispute it.',
     match_started: 'This match has already started.',
     match_cancelled: 'This match was cancelled.',
-    match_not_played: 'You can report the score once the match has started.',
+    match_not_played: 'You can report the score {{delayMinutes}} minutes after the start.',
     match_overlap: 'You already have a match at this time.',
     match_has_court: 'This match already has a court.',
     booking_has_match: 'This booking already has a match.',
@@ -56,7 +57,7 @@ export default {
       },
       movedWithConflict: {
         title: 'Your match moved, and your seat was freed',
-        body: 'Now: {{clubName}}, {{startsAt, dateAndTime}}. You have another match at that time.',
+        body: 'Now: {{clubName}}, {{startsAt, dateAndTime}}. You have another match at that time, or too many competitive ones that day.',
       },
       cancelled: {
         title: 'Your match was cancelled',

@@ -42,7 +42,10 @@ export default {
     gigabytes: '{{size}} GB',
     freeOf: 'Free, of {{size}} GB',
     unwritable: "Photos can't be saved",
-    codeTotals: { newNumbers: 'Codes to new numbers' },
+    codeTotals: {
+      georgianNumbers: 'Codes to new Georgian numbers',
+      foreignNumbers: 'Codes to new foreign numbers',
+    },
     codeLimit: 'Of {{limit}} in 24 hours',
     crashes: 'Recent app crashes',
     noCrashes: 'No crashes were reported in the last 30 days.',

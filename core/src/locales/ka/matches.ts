@@ -3,10 +3,11 @@ import type english from '../en/matches.ts';
 
 export default {
   errors: {
-    opponent_answer_required: 'ამ ანგარიშის დადასტურება ან გასაჩივრება მხოლოდ მეორე გუნდს შეუძლია.',
+    opponent_answer_required:
+      'ამ ანგარიშს მეორე გუნდი ადასტურებს. გასაჩივრება ყველა მოთამაშეს შეუძლია, მისი შემყვანის გარდა.',
     match_started: 'ეს მატჩი უკვე დაიწყო.',
     match_cancelled: 'ეს მატჩი გაუქმდა.',
-    match_not_played: 'ანგარიშის შეყვანა მატჩის დაწყების შემდეგ შეგიძლიათ.',
+    match_not_played: 'ანგარიშის შეყვანა დაწყებიდან {{delayMinutes}} წუთის შემდეგ შეგიძლიათ.',
     match_overlap: 'ამ დროს უკვე გაქვთ მატჩი.',
     match_has_court: 'ამ მატჩს უკვე აქვს კორტი.',
     booking_has_match: 'ამ ჯავშანზე უკვე შექმნილია მატჩი.',
@@ -59,7 +60,7 @@ export default {
       },
       movedWithConflict: {
         title: 'მატჩის დრო შეიცვალა და თქვენი ადგილი გათავისუფლდა',
-        body: 'ახლა: {{clubName}}, {{startsAt, dateAndTime}}. ამ დროს სხვა მატჩი გაქვთ.',
+        body: 'ახლა: {{clubName}}, {{startsAt, dateAndTime}}. ამ დროს სხვა მატჩი გაქვთ, ან იმ დღის სარეიტინგო მატჩების ლიმიტი ამოწურეთ.',
       },
       cancelled: {
         title: 'თქვენი მატჩი გაუქმდა',

@@ -44,7 +44,10 @@ export default {
     gigabytes: '{{size}} გბ',
     freeOf: 'თავისუფალია, სულ {{size}} გბ',
     unwritable: 'ფოტოები არ ინახება',
-    codeTotals: { newNumbers: 'კოდები ახალ ნომრებზე' },
+    codeTotals: {
+      georgianNumbers: 'კოდები ახალ ქართულ ნომრებზე',
+      foreignNumbers: 'კოდები ახალ უცხოურ ნომრებზე',
+    },
     codeLimit: 'ლიმიტი 24 საათში: {{limit}}',
     crashes: 'აპის ბოლო შეცდომები',
     noCrashes: 'ბოლო 30 დღეში აპის შეცდომა არ დაფიქსირებულა.',

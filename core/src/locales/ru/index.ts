@@ -14,6 +14,7 @@ import courts from './courts.ts';
 import customers from './customers.ts';
 import legal from './legal.ts';
 import lessons from './lessons.ts';
+import limits from './limits.ts';
 import matches from './matches.ts';
 import moderation from './moderation.ts';
 import notifications from './notifications.ts';
@@ -48,6 +49,7 @@ export default [
   tournaments,
   coaches,
   lessons,
+  limits,
   coachConsole,
   slotAlerts,
   clubSettings,

@@ -3,10 +3,11 @@ import type english from '../en/matches.ts';
 
 export default {
   errors: {
-    opponent_answer_required: 'Подтвердить или оспорить этот счёт может только другая команда.',
+    opponent_answer_required:
+      'Этот счёт подтверждает другая команда. Оспорить его может любой игрок, кроме того, кто его внёс.',
     match_started: 'Этот матч уже начался.',
     match_cancelled: 'Этот матч отменён.',
-    match_not_played: 'Счёт можно внести после начала матча.',
+    match_not_played: 'Счёт можно внести через {{delayMinutes}} мин после начала матча.',
     match_overlap: 'У вас уже есть матч в это время.',
     match_has_court: 'У этого матча уже есть корт.',
     booking_has_match: 'По этой брони уже создан матч.',
@@ -59,7 +60,7 @@ export default {
       },
       movedWithConflict: {
         title: 'Матч перенесён, ваше место освобождено',
-        body: 'Теперь: {{clubName}}, {{startsAt, dateAndTime}}. В это время у вас другой матч.',
+        body: 'Теперь: {{clubName}}, {{startsAt, dateAndTime}}. В это время у вас другой матч, либо в этот день уже слишком много рейтинговых.',
       },
       cancelled: {
         title: 'Ваш матч отменён',

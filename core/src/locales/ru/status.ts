@@ -44,7 +44,10 @@ export default {
     gigabytes: '{{size}} ГБ',
     freeOf: 'Свободно из {{size}} ГБ',
     unwritable: 'Фото не сохраняются',
-    codeTotals: { newNumbers: 'Коды на новые номера' },
+    codeTotals: {
+      georgianNumbers: 'Коды на новые грузинские номера',
+      foreignNumbers: 'Коды на новые иностранные номера',
+    },
     codeLimit: 'Из {{limit}} за 24 часа',
     crashes: 'Недавние сбои приложения',
     noCrashes: 'За последние 30 дней сообщений о сбоях не было.',

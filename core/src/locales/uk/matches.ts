@@ -3,10 +3,11 @@ import type english from '../en/matches.ts';
 
 export default {
   errors: {
-    opponent_answer_required: 'Підтвердити чи оскаржити цей рахунок може лише інша команда.',
+    opponent_answer_required:
+      'Цей рахунок підтверджує інша команда. Оскаржити його може будь-який гравець, крім того, хто його вніс.',
     match_started: 'Цей матч уже почався.',
     match_cancelled: 'Цей матч скасовано.',
-    match_not_played: 'Рахунок можна внести після початку матчу.',
+    match_not_played: 'Рахунок можна внести через {{delayMinutes}} хв після початку матчу.',
     match_overlap: 'У вас уже є матч у цей час.',
     match_has_court: 'Цей матч уже має корт.',
     booking_has_match: 'На це бронювання вже створено матч.',
@@ -59,7 +60,7 @@ export default {
       },
       movedWithConflict: {
         title: 'Матч перенесено, ваше місце звільнено',
-        body: 'Тепер: {{clubName}}, {{startsAt, dateAndTime}}. У цей час у вас інший матч.',
+        body: 'Тепер: {{clubName}}, {{startsAt, dateAndTime}}. У цей час у вас інший матч, або цього дня вже забагато рейтингових.',
       },
       cancelled: {
         title: 'Ваш матч скасовано',

@@ -44,7 +44,10 @@ export default {
     gigabytes: '{{size}} ГБ',
     freeOf: 'Вільно з {{size}} ГБ',
     unwritable: 'Фото не зберігаються',
-    codeTotals: { newNumbers: 'Коди на нові номери' },
+    codeTotals: {
+      georgianNumbers: 'Коди на нові грузинські номери',
+      foreignNumbers: 'Коди на нові іноземні номери',
+    },
     codeLimit: 'Із {{limit}} за 24 години',
     crashes: 'Нещодавні збої застосунку',
     noCrashes: 'За останні 30 днів повідомлень про збої не було.',

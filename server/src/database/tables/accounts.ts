@@ -39,14 +39,19 @@ export type AccountTables = {
   accessKeys: { userId: string; keyHash: Buffer; createdAt: Date };
   phoneCodes: {
     id: Generated<number>;
-    phone: string;
+    phoneHash: Buffer;
     codeHash: Buffer;
     clientAddress: string;
     isNewNumber: boolean;
-    status: Generated<'sent' | 'used' | 'undelivered'>;
+    isGeorgian: boolean;
+    /** No sender confirmed an `undelivered` code, which may still have arrived. */
+    status: Generated<'sending' | 'sent' | 'undelivered'>;
+    isUsed: Generated<boolean>;
     attemptCount: Generated<number>;
     createdAt: Date;
   };
+  /** The numbers of suspended accounts that were deleted. */
+  suspendedPhones: { phoneHash: Buffer; accountDeletedAt: Date };
   idempotencyRecords: {
     userId: string;
     routeKey: string;

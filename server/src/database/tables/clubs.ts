@@ -36,7 +36,7 @@ export type ClubTables = {
     createdAt: Date;
   };
   clubStaff: { clubId: string; userId: string; role: ClubRole; createdAt: Date };
-  clubBans: { clubId: string; phoneHash: Buffer; createdAt: Date };
+  clubBans: { clubId: string; phoneHash: Buffer; accountDeletedAt: Date | null; createdAt: Date };
   hoursOverrides: { clubId: string; date: string; intervals: Interval[] };
   courts: {
     id: Generated<string>;

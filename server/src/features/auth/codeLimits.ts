@@ -1,53 +1,70 @@
-import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import { addMinutes } from '@padel/core/domain/dates.ts';
+import { CODE_LIMITS } from '@padel/core/limits.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
+import { countWhere } from '../../database/expressions.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { isCreatedInLastDay } from '../users/dailyLimits.ts';
+import { hasPhoneHash } from '../users/phoneHashes.ts';
+import { USES_DAILY_LIMITS, usesDailyTotal } from './codeTotals.ts';
 
-export const RESEND_DELAY_SECONDS = 60;
-const CODES_PER_NUMBER_PER_DAY = 10;
-const CODES_PER_ADDRESS_PER_HOUR = 100;
+type CodeRequest = {
+  phone: string;
+  clientAddress: string;
+  isNewNumber: boolean;
+  isGeorgian: boolean;
+};
 
-type CodeRequest = { phone: string; clientAddress: string; isNewNumber: boolean };
+async function assertResendDelayElapsed({ db, now }: Transaction, phone: string): Promise<void> {
+  const latest = await db
+    .selectFrom('phoneCodes')
+    .select(['createdAt', 'status'])
+    .where(hasPhoneHash(phone))
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!latest) return;
+  const elapsedSeconds = (now.getTime() - latest.createdAt.getTime()) / 1000;
+  const retryAfterSeconds = Math.ceil(CODE_LIMITS.resendDelaySeconds - elapsedSeconds);
+  const isSent = latest.status !== 'undelivered';
+  if (retryAfterSeconds > 0)
+    throw new ApiError('code_resend_too_soon', { phone, retryAfterSeconds, isSent });
+}
 
 /** Throws if one more code would pass a limit. The caller inserts the code in this transaction. */
 export async function assertWithinCodeLimits(
-  { db, now }: Transaction,
-  { phone, clientAddress, isNewNumber }: CodeRequest,
+  transaction: Transaction,
+  { phone, clientAddress, isNewNumber, isGeorgian }: CodeRequest,
   newNumberCodesPerDay: number,
 ): Promise<void> {
+  const { db, now } = transaction;
   // One lock for all code requests makes the counts exact across server processes.
   await sql`select pg_advisory_xact_lock(hashtext('phone_codes'))`.execute(db);
-  const usage = await db
+  await assertResendDelayElapsed(transaction, phone);
+
+  const isForNumber = sql`${hasPhoneHash(phone)} and ${USES_DAILY_LIMITS}`;
+  const isFromAddress = sql`client_address = ${clientAddress}`;
+  const usedCounts = await db
     .selectFrom('phoneCodes')
-    .select(({ fn }) => [
-      fn
-        .max<Date | null>('createdAt')
-        .filterWhere('phone', '=', phone)
-        .filterWhere('status', '<>', 'undelivered')
-        .as('lastSentAt'),
-      fn.countAll<number>().filterWhere('phone', '=', phone).as('numberCount'),
-      fn
-        .countAll<number>()
-        .filterWhere('clientAddress', '=', clientAddress)
-        .filterWhere('createdAt', '>', addMinutes(now, -60))
-        .as('addressCount'),
-      fn.countAll<number>().filterWhere('isNewNumber', '=', true).as('newNumberCount'),
+    .select([
+      countWhere(isForNumber).as('codesPerNumberPerDay'),
+      countWhere(isForNumber, isFromAddress).as('codesPerNumberPerAddressPerDay'),
+      countWhere(isFromAddress, sql`created_at > ${addMinutes(now, -60)}`).as(
+        'codesPerAddressPerHour',
+      ),
+      countWhere(usesDailyTotal(isGeorgian)).as('newNumberCodesPerDay'),
+      countWhere(usesDailyTotal(isGeorgian), isFromAddress).as('newNumberCodesPerAddressPerDay'),
     ])
-    .where('createdAt', '>', addMinutes(now, -MINUTES_PER_DAY))
+    .where(isCreatedInLastDay(now))
     .executeTakeFirstOrThrow();
 
-  const elapsedSeconds = (now.getTime() - (usage.lastSentAt?.getTime() ?? 0)) / 1000;
-  if (elapsedSeconds < RESEND_DELAY_SECONDS) {
-    throw new ApiError('code_resend_too_soon', {
-      phone,
-      retryAfterSeconds: Math.ceil(RESEND_DELAY_SECONDS - elapsedSeconds),
-    });
-  }
-  if (usage.numberCount >= CODES_PER_NUMBER_PER_DAY)
-    throw new ApiError('code_limit_reached', { limitName: 'codesPerNumberPerDay' });
-  if (usage.addressCount >= CODES_PER_ADDRESS_PER_HOUR)
-    throw new ApiError('code_limit_reached', { limitName: 'codesPerAddressPerHour' });
-  if (isNewNumber && usage.newNumberCount >= newNumberCodesPerDay) {
-    throw new ApiError('code_limit_reached', { limitName: 'newNumberCodesPerDay' });
-  }
+  const total = isNewNumber ? newNumberCodesPerDay : Infinity;
+  const limits = {
+    ...CODE_LIMITS,
+    newNumberCodesPerDay: total,
+    newNumberCodesPerAddressPerDay: Math.ceil((total * CODE_LIMITS.addressPercentOfTotal) / 100),
+  };
+  const limitNames = Object.keys(usedCounts) as (keyof typeof usedCounts)[];
+  const limitName = limitNames.find((name) => usedCounts[name] >= limits[name]);
+  if (limitName) throw new ApiError('code_limit_reached', { limitName });
 }

@@ -1,4 +1,5 @@
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import { decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
@@ -30,6 +31,7 @@ export async function signSession(
   return { token, user: { id: userId } };
 }
 
+/** Also ends the oldest sessions of `source` beyond the limit. */
 export async function createSession(
   context: Context,
   userId: string,
@@ -37,6 +39,13 @@ export async function createSession(
 ) {
   const createdAt = context.clock.getTime();
   const expiresAt = addMinutes(createdAt, SESSION_LIFETIME_DAYS[source] * MINUTES_PER_DAY);
+  const excessSessionIds = context.db
+    .selectFrom('sessions')
+    .select('id')
+    .where((eb) => eb.and({ userId, source }))
+    .orderBy('createdAt', 'desc')
+    .offset(ACCOUNT_LIMITS.sessionsPerSource - 1);
+  await context.db.deleteFrom('sessions').where('id', 'in', excessSessionIds).execute();
   const session = await context.db
     .insertInto('sessions')
     .values({ userId, source, createdAt, expiresAt })

@@ -1,7 +1,9 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Context } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
+import { isPhoneSuspended } from '../users/suspendedPhones.ts';
 import { consumePhoneCode } from './phoneCodes.ts';
 import { createSession } from './sessions.ts';
 
@@ -11,16 +13,20 @@ export async function signInByPhone(
 ) {
   const phone = normalizePhone(request.phone);
   await consumePhoneCode(context, phone, request.code);
-  const user = await context.db
-    .insertInto('users')
-    .values({ phone, language: request.language ?? 'en', createdAt: context.clock.getTime() })
-    .onConflict((conflict) =>
-      conflict
-        .column('phone')
-        .doUpdateSet((eb) => ({ language: request.language ?? eb.ref('users.language') })),
-    )
-    .returning(['id', 'suspendedAt'])
-    .executeTakeFirstOrThrow();
-  if (user.suspendedAt) throw new ApiError('account_suspended');
-  return createSession(context, user.id);
+  const userId = await runTransaction(context, async (transaction) => {
+    const user = await transaction.db
+      .insertInto('users')
+      .values({ phone, language: request.language ?? 'en', createdAt: transaction.now })
+      .onConflict((conflict) =>
+        conflict
+          .column('phone')
+          .doUpdateSet((eb) => ({ language: request.language ?? eb.ref('users.language') })),
+      )
+      .returning(['id', 'suspendedAt'])
+      .executeTakeFirstOrThrow();
+    if (user.suspendedAt || (await isPhoneSuspended(transaction, phone)))
+      throw new ApiError('account_suspended');
+    return user.id;
+  });
+  return createSession(context, userId);
 }

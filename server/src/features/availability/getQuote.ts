@@ -10,6 +10,7 @@ import {
   toEpochInterval,
   toEpochMinute,
 } from '@padel/core/domain/dates.ts';
+import { findPaymentRefusals } from '@padel/core/domain/orderLimits.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { BOOKING_DURATIONS_MINUTES } from '@padel/core/enums.ts';
@@ -17,6 +18,7 @@ import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
+import { getBookerStanding } from '../orders/bookerStanding.ts';
 import { listReservations, selectOwnHoldId } from '../reservations/readReservations.ts';
 import { getBookableDates, getClubDay } from './clubDays.ts';
 
@@ -39,7 +41,7 @@ async function getClubAndOwnHold(db: Database, { courtId, userId }: QuoteRequest
 }
 
 export async function getQuote({ db, clock }: Context, request: QuoteRequest): Promise<Quote> {
-  const { courtId, startsAt } = request;
+  const { courtId, startsAt, userId } = request;
   const now = clock.getTime();
   const { club, ownHoldId } = await getClubAndOwnHold(db, request);
   const date = getBusinessDate(club, startsAt);
@@ -69,6 +71,8 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
     };
   });
 
+  const standing =
+    userId && (await getBookerStanding({ db, now }, club, { kind: 'booking', userId }));
   const requestedStart = toEpochMinute(startsAt);
   const options = BOOKING_DURATIONS_MINUTES.map((durationMinutes) => {
     const slots = freeCourts.flatMap(({ court, day, freeIntervals }) =>
@@ -85,6 +89,9 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
       durationMinutes,
       endsAt: formatMinute(requestedStart + durationMinutes),
       priceTetri: requested?.priceTetri ?? null,
+      refusals: standing
+        ? findPaymentRefusals(standing, { kind: 'booking', durationMinutes })
+        : { cash: null, card: null },
       alternatives: requested
         ? []
         : slots

@@ -34,8 +34,9 @@ async function bookCourt(
   const paymentMethod = priceTetri === 0 ? 'cash' : request.paymentMethod;
   const customer = await admitBooker(transaction, club, {
     userId,
-    orderId: id,
-    isUnpaid: paymentMethod === 'cash',
+    kind: 'booking',
+    paymentMethod,
+    durationMinutes: request.durationMinutes,
     isReplaced: createHoldFilter(paymentMethod, [slot]),
   });
   const author = { source: 'app', bookerId: userId, paymentMethod } as const;

@@ -1,9 +1,10 @@
 import type { ClubKind } from '@padel/core/contract/clubs.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
+import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { listAdminIds } from '../users/administrators.ts';
@@ -11,8 +12,6 @@ import { getCity } from '../users/cities.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
 import { listManagedClubs } from './readTeam.ts';
-
-const MAX_PENDING_APPLICATIONS = 3;
 
 /** Inserts a pending club at its city's center, in its city's time zone. */
 export async function insertPendingClub(
@@ -60,8 +59,8 @@ export function submitClubApplication(
     const { db, now } = transaction;
     await lockActingUser(transaction, userId);
     const clubs = await listManagedClubs(db, userId);
-    if (clubs.filter(({ status }) => status === 'pending').length >= MAX_PENDING_APPLICATIONS)
-      throw new ApiError('club_application_limit_reached', { limit: MAX_PENDING_APPLICATIONS });
+    if (clubs.filter(({ status }) => status === 'pending').length >= ACCOUNT_LIMITS.pendingClubs)
+      throw new ApiError('club_application_limit_reached', { limit: ACCOUNT_LIMITS.pendingClubs });
 
     await insertPendingClub(transaction, { ...application, id: clubId, kind: 'managed' });
     await db

@@ -1,6 +1,9 @@
 import type { ClubRole } from '@padel/core/domain/clubRoles.ts';
 import type { AdminAction } from '@padel/core/i18n/catalog.ts';
+import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
+import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
+import { selectValue } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
@@ -49,11 +52,22 @@ export async function confirmStaffAccess(
   });
 }
 
+/** Anyone can apply with a club, so what it stores before its approval is bounded. */
+async function assertBelowPendingRowLimit(db: Database, clubId: string): Promise<void> {
+  const limit = ACCOUNT_LIMITS.pendingClubRows;
+  const rowCount = sql<number>`(select count(*) from orders where club_id = ${clubId})
+    + (select count(*) from customers where owner_id = ${clubId})
+    + (select count(*) from court_blocks where club_id = ${clubId})`;
+  if ((await selectValue(db, rowCount)) >= limit)
+    throw new ApiError('pending_club_limit_reached', { limit });
+}
+
 /** The first step of every write at the front desk. It also schedules the console's live update. */
 export async function beginStaffWrite(transaction: Transaction, staff: Staff): Promise<Club> {
   await lockActingUser(transaction, staff.userId);
   const club = await getClub(transaction.db, staff.clubId);
   await confirmStaffAccess(transaction, staff, 'calendarChanged');
+  if (club.status === 'pending') await assertBelowPendingRowLimit(transaction.db, club.id);
   transaction.publishUpdate(`club:${club.id}`);
   return club;
 }

@@ -1,27 +1,18 @@
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { selectValue } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { hashPhone, hasPhoneHash } from '../users/phoneHashes.ts';
 
 type IdOperand = string | Expression<string | null>;
-
-/** A ban holds no number, so that it can outlast the account and the record. */
-function hashPhone(phone: string | Expression<string | null>): RawBuilder<Buffer> {
-  return sql`sha256((select key from phone_hash_key) || convert_to(${phone}, 'utf8'))`;
-}
-
-/** Matches the rows of `clubBans` for `phone`. */
-export function matchesBannedPhone(phone: string | Expression<string | null>): RawBuilder<SqlBool> {
-  return sql`phone_hash = ${hashPhone(phone)}`;
-}
 
 export function isPhoneBanned(
   clubId: IdOperand,
   phone: Expression<string | null>,
 ): RawBuilder<boolean> {
   return sql`exists (
-    select from club_bans where club_bans.club_id = ${clubId} and ${matchesBannedPhone(phone)})`;
+    select from club_bans where club_bans.club_id = ${clubId} and ${hasPhoneHash(phone)})`;
 }
 
 /** A ban does not bind the club's own staff. */
@@ -45,8 +36,10 @@ export async function setBan(
     ? db
         .insertInto('clubBans')
         .values({ clubId, phoneHash: hashPhone(phone), createdAt: now })
-        .onConflict((conflict) => conflict.doNothing())
-    : db.deleteFrom('clubBans').where('clubId', '=', clubId).where(matchesBannedPhone(phone));
+        .onConflict((conflict) =>
+          conflict.columns(['clubId', 'phoneHash']).doUpdateSet({ accountDeletedAt: null }),
+        )
+    : db.deleteFrom('clubBans').where('clubId', '=', clubId).where(hasPhoneHash(phone));
   await statement.execute();
 }
 

@@ -1,6 +1,7 @@
 import type { Lesson } from '@padel/core/contract/lessons.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { createHoldFilter } from '@padel/core/domain/cancellation.ts';
+import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
@@ -42,9 +43,10 @@ async function bookLesson(
   // This ends the user's own hold first, so that it occupies neither the coach nor a court.
   const customer = await admitBooker(transaction, venue.club, {
     userId,
-    orderId: id,
+    kind: 'lesson',
     owner: venue.club.kind === 'managed' ? { clubId: venue.club.id } : { coachId },
-    isUnpaid: paymentMethod === 'cash',
+    paymentMethod,
+    durationMinutes: getDurationMinutes(draft),
     isReplaced: createHoldFilter(paymentMethod, [draft]),
   });
   const court =

@@ -1,8 +1,11 @@
 import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
+import { getDurationMinutes } from '@padel/core/domain/dates.ts';
+import type { ProposedOrder } from '@padel/core/domain/orderLimits.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
 import { lockActingCoach } from '../coaches/locks.ts';
 import { assertCustomerNotBanned } from '../customers/bans.ts';
 import { findOrCreateCustomer } from '../customers/findOrCreateCustomer.ts';
@@ -13,6 +16,10 @@ import { findFreeCourt } from './lessonCourts.ts';
 import { draftLesson, insertLesson } from './lessonDraft.ts';
 import { getTaughtLesson } from './readLessons.ts';
 import { reclaimCoachTime } from './reclaimCoachTime.ts';
+
+export function proposeEnteredLesson({ kind }: Club, durationMinutes: number): ProposedOrder {
+  return { kind: 'enteredLesson', courtMinutes: kind === 'managed' ? durationMinutes : 0 };
+}
 
 /** Books a confirmed cash lesson for a student who arranged it with the coach directly. */
 export async function enterLesson(
@@ -30,8 +37,7 @@ export async function enterLesson(
     const { venue, courtOffers, draft } = await draftLesson(transaction, coachId, request);
     await assertCanOrder(transaction, venue.club, {
       userId: coachId,
-      orderId: id,
-      isUnpaid: false,
+      ...proposeEnteredLesson(venue.club, getDurationMinutes(draft)),
     });
     const customer = await findOrCreateCustomer(
       transaction,

@@ -37,5 +37,6 @@ export async function announceLessonCancellation(
     actorId,
     params,
   });
-  if (reason === 'club') await notifyCoach(transaction, order, { type, actorId });
+  if (reason === 'club' || reason === 'account_suspended')
+    await notifyCoach(transaction, order, { type, actorId });
 }

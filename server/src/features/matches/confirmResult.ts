@@ -1,8 +1,9 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import {
   findPlayerSeat,
+  getReportedResultAction,
   getTeamIndex,
-  listOpponentIds,
+  type ResultAction,
   TEAM_INDEXES,
 } from '@padel/core/domain/match.ts';
 import {
@@ -42,15 +43,16 @@ export async function finalizeResult(
   await applyResult(transaction, match, score, actorId);
 }
 
-/** Returns the result that `userId` may confirm or dispute, if it still agrees with `seenScore`. */
+/** Returns the result if the action of `userId` is one of `allowedActions`, and it still agrees with `seenScore`. */
 export function getResultToAnswer(
   { seats, result }: LockedMatch,
   userId: string,
   seenScore: Partial<MatchScore>,
+  allowedActions: readonly ResultAction[],
 ): StoredResult {
   if (!findPlayerSeat(seats, userId)) throw new ApiError('forbidden');
   if (!result) throw new ApiError('result_not_reported');
-  if (!listOpponentIds(seats, result.reportedBy).includes(userId))
+  if (!allowedActions.includes(getReportedResultAction(seats, result.reportedBy, userId)))
     throw new ApiError('opponent_answer_required');
   if (result.status === 'voided') throw new ApiError('match_cancelled');
   if (!areScoresEqual(result, { ...result, ...seenScore })) throw new ApiError('result_changed');
@@ -64,7 +66,7 @@ export function confirmResult(
   seenScore: Partial<MatchScore>,
 ): Promise<Match> {
   return changeMatch(context, user, matchId, async (transaction, match) => {
-    const result = getResultToAnswer(match, user.id, seenScore);
+    const result = getResultToAnswer(match, user.id, seenScore, ['answer']);
     if (result.status === 'disputed') throw new ApiError('result_disputed');
     if (result.status === 'pending') await finalizeResult(transaction, match, result, user.id);
   });

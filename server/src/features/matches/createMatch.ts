@@ -1,17 +1,19 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
+import { findMatchCreationRefusal } from '@padel/core/domain/commitments.ts';
 import { addMinutes, createTimeSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { MATCH_HORIZON_DAYS } from '@padel/core/domain/match.ts';
 import type { Context, Transaction } from '../../context.ts';
-import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import { ApiError, assertNoRefusal, createValidationError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
-import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { lockBookedVenue, type Venue } from './matchBookings.ts';
 import { lockMatch, rethrowMatchError } from './matchState.ts';
 import { getMatch } from './readMatches.ts';
+import { countOrganisedMatches } from './schedules.ts';
 import { seatPlayer } from './writeSeats.ts';
 
 type MatchRequest = RouteBody<'POST /matches'>;
@@ -50,6 +52,8 @@ export async function createMatch(
     throw createValidationError('maxRatingMilli', 'must be at least minRatingMilli');
   const matchId = await runIdempotentWrite(context, idempotency, async (transaction, id) => {
     await lockActingUser(transaction, user.id);
+    const organisedMatches = await countOrganisedMatches(transaction.db, user.id, transaction.now);
+    assertNoRefusal(findMatchCreationRefusal(organisedMatches));
     const venue = request.bookingId
       ? await lockBookedVenue(transaction, user.id, request.bookingId)
       : await getUnbookedVenue(transaction, request);

@@ -1,5 +1,6 @@
 import type { DisputeResolution, Match } from '@padel/core/contract/matches.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
+import { canDecideDispute } from '@padel/core/domain/match.ts';
 import { areScoresEqual, type MatchScore } from '@padel/core/domain/matchScore.ts';
 import type { AdminAction } from '@padel/core/i18n/catalog.ts';
 import type { Context } from '../../context.ts';
@@ -30,7 +31,7 @@ export function disputeResult(
   { reason, ...seenScore }: RouteBody<'POST /matches/:matchId/result/dispute'>,
 ): Promise<Match> {
   return changeMatch(context, user, matchId, async (transaction, match) => {
-    const result = getResultToAnswer(match, user.id, seenScore);
+    const result = getResultToAnswer(match, user.id, seenScore, ['answer', 'dispute']);
     if (result.status === 'disputed') return;
     assertPending(result, transaction.now);
     await transaction.db
@@ -72,6 +73,8 @@ export function resolveDispute(
     const score = resolution === 'corrected' ? getCorrectedScore(request) : result;
     if (result.resolution === resolution && areScoresEqual(result, score)) return;
     if (result.status !== 'disputed') throw new ApiError('dispute_not_open');
+    if (!canDecideDispute(match, admin.id, (await listAdminIds(transaction.db)).length))
+      throw new ApiError('own_dispute');
 
     await transaction.db
       .updateTable('matchResults')

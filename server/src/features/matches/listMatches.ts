@@ -1,5 +1,5 @@
 import type { Match, MatchSummary } from '@padel/core/contract/matches.ts';
-import type { RouteQuery } from '@padel/core/contract/types.ts';
+import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import type { MatchType } from '@padel/core/domain/match.ts';
 import { roundRating } from '@padel/core/domain/ratingScale.ts';
@@ -17,6 +17,7 @@ import {
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
+import { listAdminIds } from '../users/administrators.ts';
 import { getCity } from '../users/cities.ts';
 import {
   selectMatches,
@@ -51,6 +52,7 @@ const selectOpenMatches = prepareQuery((db, bind: Bind<OpenMatchParams>) =>
         and (sport = ${bind('sport')}) is not false
         and (match_type = ${bind('matchType')}) is not false
         and (${bind('ratingMilli')} between min_rating_milli and max_rating_milli) is not false
+        and exists (select from match_seats where match_id = matches.id)
         and not exists (select from user_blocks where (blocker_id, blocked_id)
           in ((organiser_id, ${bind('userId')}), (${bind('userId')}, organiser_id)))`,
     )
@@ -117,13 +119,14 @@ export function listOwnMatches(
   return selectMatchPage(context, user, filtered, query);
 }
 
-export function listDisputes(
+export async function listDisputes(
   context: Context,
   admin: Viewer,
   pageRequest: PageRequest,
-): Promise<Page<Match>> {
+): Promise<RouteResponse<'GET /admin/disputes'>> {
   const matches = selectMatches(context.db).where('matches.status', '=', sql.lit('disputed'));
-  return selectMatchPage(context, admin, matches.orderBy('startsAt'), pageRequest);
+  const page = await selectMatchPage(context, admin, matches.orderBy('startsAt'), pageRequest);
+  return { ...page, adminCount: (await listAdminIds(context.db)).length };
 }
 
 /** A condition on `matches`: `userId` has a seat or is the organiser. */

@@ -1,12 +1,12 @@
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { Transaction } from '../../context.ts';
-import { lockSchedules } from './lockSchedules.ts';
-import { listParticipantIds, type LockedMatch, updateMatch } from './matchState.ts';
+import { type LockedMatch, updateMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
+import { lockConflictingSeats } from './schedules.ts';
 import { deleteSeats } from './writeSeats.ts';
 
-/** Applies `change` to the locked `match`. A player with another match at the new time loses their seat. */
+/** Applies `change` to the locked `match`. A player whose schedule refuses the new time loses their seat. */
 export async function moveMatch(
   transaction: Transaction,
   match: LockedMatch,
@@ -15,14 +15,10 @@ export async function moveMatch(
 ): Promise<void> {
   // A change during play, such as an extension, must not unseat a player and so cancel the match.
   if (match.startsAt <= transaction.now && change.startsAt <= transaction.now) return;
-  const { busyUserIds } = await lockSchedules(transaction, listParticipantIds(match), {
-    matchId: match.id,
-    span: change,
-  });
-  const conflictingSeats = match.seats.filter(({ userId }) => busyUserIds.includes(userId));
+  const movedMatch = { ...match, ...change };
+  const conflictingSeats = await lockConflictingSeats(transaction, movedMatch);
   const recipientIds = await deleteSeats(transaction, match, conflictingSeats);
   await updateMatch(transaction, match.id, change);
-  const movedMatch = { ...match, ...change };
   await notifyParticipants(transaction, movedMatch, { type, actorId, recipientIds });
   await notifyParticipants(transaction, movedMatch, {
     type: 'matches.movedWithConflict',

@@ -22,13 +22,20 @@ export const SEAT_RATING_CHANGE = sql<RatingChange | null>`
     'beforeMilli', match_seats.before_milli, 'afterMilli', match_seats.after_milli,
     'kFactorMilli', k_factor_milli, 'expectedScore', expected_score) end`;
 
+const SEAT_RATINGS = sql`select rating_history.after_milli from rating_history
+  where rating_history.user_id = match_seats.user_id and rating_history.sport = matches.sport`;
+
+/** The player's last rating up to the start, or their first one if the history begins later. */
+const RATING_AT_START = sql`coalesce(
+  (${SEAT_RATINGS} and created_at <= matches.starts_at order by rating_history.id desc limit 1),
+  (${SEAT_RATINGS} order by rating_history.id limit 1))`;
+
 const SEATS = sql<MatchSeat[]>`(
   select coalesce(json_agg(seat order by seat_index), '[]') from (
     select seat_index, match_seats.user_id, coalesce(guest_name, display_name) as display_name,
-      photo_id, rating_milli, ${SEAT_RATING_CHANGE} as rating_change
+      photo_id, ${RATING_AT_START} as rating_milli, ${SEAT_RATING_CHANGE} as rating_change
     from match_seats
     left join users on users.id = match_seats.user_id
-    left join ratings on ratings.user_id = match_seats.user_id and ratings.sport = matches.sport
     where match_id = matches.id) as seat)`;
 
 export function selectMatchSummaries(db: Database) {

@@ -4,6 +4,7 @@ import {
   AUTO_CONFIRMATION_MINUTES,
   deriveMatchState,
   findPlayerSeat,
+  findReportRefusal,
   getTeamIndex,
   listOpponentIds,
 } from '@padel/core/domain/match.ts';
@@ -16,7 +17,7 @@ import {
 } from '@padel/core/domain/matchScore.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { toJsonb } from '../../database/expressions.ts';
-import { ApiError } from '../../http/ApiError.ts';
+import { ApiError, assertNoRefusal } from '../../http/ApiError.ts';
 import { changeMatch } from './changeMatch.ts';
 import type { LockedMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
@@ -70,8 +71,8 @@ export function reportResult(
       if (areScoresEqual(result, score)) return;
       assertPending(result, transaction.now);
       if (result.reportedBy !== user.id) throw new ApiError('result_already_reported');
-    } else if (status !== 'played') {
-      throw new ApiError('match_not_played');
+    } else {
+      assertNoRefusal(findReportRefusal({ ...match, status }, transaction.now));
     }
     await writePendingResult(transaction, matchId, score, user.id);
     await notifyParticipants(transaction, match, {

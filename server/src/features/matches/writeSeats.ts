@@ -2,12 +2,11 @@ import { SEAT_INDEXES } from '@padel/core/domain/match.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
-import { ApiError } from '../../http/ApiError.ts';
 import { assertCanJoin } from '../ratings/assertCanJoin.ts';
 import { cancelUnfilledMatchesOf } from './cancelMatch.ts';
-import { lockSchedules } from './lockSchedules.ts';
 import { listParticipantIds, type LockedMatch, updateMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
+import { assertCanTakeSeat } from './schedules.ts';
 
 type Seat = LockedMatch['seats'][number];
 
@@ -48,11 +47,7 @@ export async function seatPlayer(
   const isOrganiser = userId === match.organiserId;
   await assertCanJoin(transaction.db, userId, { ...match, ...(isOrganiser && NO_LEVEL_LIMITS) });
   await cancelUnfilledMatchesOf(transaction, userId);
-  const { busyUserIds } = await lockSchedules(transaction, [userId], {
-    matchId: match.id,
-    span: match,
-  });
-  if (busyUserIds.length > 0) throw new ApiError('match_overlap');
+  await assertCanTakeSeat(transaction, match, userId);
   await insertSeat(transaction, match, { seatIndex, userId, guestName: null }, userId);
 }
 

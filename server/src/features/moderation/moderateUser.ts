@@ -1,4 +1,5 @@
 import { listFilledFields, type ProfileField } from '@padel/core/domain/moderation.ts';
+import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { logUserAction } from '../adminLog/logAdminAction.ts';
@@ -8,6 +9,9 @@ import { lockCoach } from '../coaches/locks.ts';
 import { renameLinkedCustomers } from '../customers/accountLinks.ts';
 import { withdrawFromMatches } from '../matches/withdrawFromMatches.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
+import { IS_NOT_FULLY_PAID } from '../orders/bookerStanding.ts';
+import { cancelOrder } from '../orders/cancelOrder.ts';
+import { isInForce, lockOrders } from '../orders/orderRows.ts';
 import { deleteAccount } from '../privacy/deleteAccount.ts';
 import { eraseCoachBio, erasePhoto } from '../privacy/erasers.ts';
 import { getAccount } from '../privacy/ownRows.ts';
@@ -47,7 +51,19 @@ export async function removeProfileField(
   });
 }
 
-/** Ends what other players depend on. The user's own bookings and lessons stay. */
+/** Cancels, with no fee, the future bookings and lessons that the user placed and has not fully paid. */
+async function cancelUnpaidOrders(transaction: AdminTransaction, userId: string): Promise<void> {
+  const { now, adminId } = transaction;
+  const orders = await lockOrders(
+    transaction,
+    sql`booker_id = ${userId} and kind <> 'tournament' and starts_at > ${now}
+      and ${isInForce(now)} and ${IS_NOT_FULLY_PAID}`,
+  );
+  for (const order of orders)
+    await cancelOrder(transaction, order, { reason: 'account_suspended', actorId: adminId });
+}
+
+/** Ends what other players depend on, and frees unpaid court time. Paid bookings and lessons stay. */
 export async function suspendUser(transaction: AdminTransaction, userId: string): Promise<void> {
   const { db, now, adminId } = transaction;
   const { isSuspended, isAdmin } = await lockUserDetails(transaction, userId);
@@ -59,6 +75,7 @@ export async function suspendUser(transaction: AdminTransaction, userId: string)
     await cancelCoachLessons(transaction, { coachId: userId }, adminId);
   }
   await withdrawFromTournaments(transaction, userId);
+  await cancelUnpaidOrders(transaction, userId);
   await withdrawFromMatches(transaction, userId);
   await logUserAction(transaction, 'userSuspended', userId);
   transaction.publishUpdate(`user:${userId}`);

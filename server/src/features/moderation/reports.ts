@@ -1,11 +1,12 @@
 import type { UserReport } from '@padel/core/contract/moderation.ts';
 import type { RouteBody, RouteQuery } from '@padel/core/contract/types.ts';
+import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { formatCreationTimes, selectPage, type Page } from '../../database/pagination.ts';
+import { formatCreationTimes, type Page, selectPage } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
-import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import { logUserAction } from '../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
@@ -13,8 +14,6 @@ import { listAdminIds } from '../users/administrators.ts';
 import { getAdminTimeZone } from '../users/cities.ts';
 import { selectUserSummary } from '../users/readUsers.ts';
 import { lockPlayers } from './lockPlayers.ts';
-
-const MAX_OPEN_REPORTS = 10;
 
 export function reportPlayer(
   context: Context,
@@ -31,8 +30,8 @@ export function reportPlayer(
       .where('reporterId', '=', reporterId)
       .where('closedAt', 'is', null)
       .execute();
-    if (openReports.length >= MAX_OPEN_REPORTS)
-      throw new ApiError('report_limit_reached', { limit: MAX_OPEN_REPORTS });
+    if (openReports.length >= ACCOUNT_LIMITS.openReports)
+      throw new ApiError('report_limit_reached', { limit: ACCOUNT_LIMITS.openReports });
     await db
       .insertInto('userReports')
       .values({ comment: '', ...report, id, createdAt: now })

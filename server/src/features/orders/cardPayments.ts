@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { CardPayment } from '../../events.ts';
-import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import { ApiError, assertNoRefusal, createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
@@ -26,7 +26,7 @@ import {
   requirePaymentProvider,
 } from '../payments/checkout.ts';
 import { lockActingUser } from '../users/locks.ts';
-import { assertCanOrder } from './admitBooker.ts';
+import { findCashRefusal } from './bookerStanding.ts';
 import { cancelIfExpired, cancelOrder } from './cancelOrder.ts';
 import { lockOrderForPayment, restoreHold, submitHold } from './holds.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
@@ -152,7 +152,7 @@ export async function confirmWithoutCard(
     const order = await lockOwnOrder(transaction, user.id, orderId);
     if (order.submittedAt) return;
     const club = await getActiveClub(transaction.db, order.clubId);
-    await assertCanOrder(transaction, club, { userId: user.id, orderId, isUnpaid: true });
+    assertNoRefusal(await findCashRefusal(transaction, club, order, user.id));
     await updateOrder(transaction, order, { paymentMethod: 'cash' });
     if (!(await submitHold(transaction, order))) throw new ApiError('hold_ended');
   });

@@ -13,6 +13,7 @@ import {
   PAYEES,
 } from '@padel/core/domain/billing/ledger.ts';
 import { planReturns } from '@padel/core/domain/billing/payments.ts';
+import { findCheckoutRefusal } from '@padel/core/domain/orderLimits.ts';
 import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
@@ -27,7 +28,9 @@ import type { OrderRow } from '../../orderHandlers.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 import { HAS_CLUB_CHARGE, IS_OVERPAID, isUnpaid, LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
 import { listTransfers } from '../ledger/transfers.ts';
+import { selectCheckoutWaitMinutes } from '../payments/checkoutLimit.ts';
 import { LATEST_PAYMENT } from '../payments/paymentView.ts';
+import { findCashRefusal } from './bookerStanding.ts';
 import { getFeeTerms } from './cancelOrder.ts';
 import { isPayableTo, selectOrders } from './orderRows.ts';
 import { CUSTOMER_COLUMNS, STUDENT, toOrderCustomer } from './orderState.ts';
@@ -89,16 +92,18 @@ export function toCancellationTerms(
   };
 }
 
-const selectOrderForViewer = prepareQuery((db, bind: Bind<{ orderId: string; viewerId: string }>) =>
-  selectOrdersWithLedger(db)
-    .select(LATEST_PAYMENT.as('payment'))
-    .select(
-      sql<boolean>`${HAS_CLUB_CHARGE} and exists (
+const selectOrderForViewer = prepareQuery(
+  (db, bind: Bind<{ orderId: string; viewerId: string; now: Date }>) =>
+    selectOrdersWithLedger(db)
+      .select(LATEST_PAYMENT.as('payment'))
+      .select(selectCheckoutWaitMinutes(bind('viewerId'), bind('now')).as('checkoutWaitMinutes'))
+      .select(
+        sql<boolean>`${HAS_CLUB_CHARGE} and exists (
         select from club_staff where club_id = orders.club_id and user_id = ${bind('viewerId')})`.as(
-        'isStaff',
-      ),
-    )
-    .where('orders.id', '=', bind('orderId')),
+          'isStaff',
+        ),
+      )
+      .where('orders.id', '=', bind('orderId')),
 );
 
 /** Returns the order to its customer, its payers, its coach, the club's staff and administrators. */
@@ -108,7 +113,7 @@ export async function getOrder(
   orderId: string,
 ): Promise<Order> {
   const now = clock.getTime();
-  const { rows } = await selectOrderForViewer(db, { orderId, viewerId: viewer.id });
+  const { rows } = await selectOrderForViewer(db, { orderId, viewerId: viewer.id, now });
   const [row] = (await attachClubs(db, rows)).map((storedRow) => applyExpiry(storedRow, now));
   if (!row) throw createNotFoundError('orderId');
   const isViewerByPayee = {
@@ -129,8 +134,13 @@ export async function getOrder(
     payment?.payerId === viewer.id &&
     new Date(payment.expiresAt) > now &&
     payment.amountTetri === summary.dueTetri;
+  const isOwnHold = summary.status === 'held' && row.userId === viewer.id;
   return {
     ...summary,
+    refusals: {
+      cash: isOwnHold ? await findCashRefusal({ db, now }, row.club, row, viewer.id) : null,
+      card: findCheckoutRefusal(row.checkoutWaitMinutes),
+    },
     charges: row.charges.map((charge) => ({
       ...charge,
       occurredAt: formatInstant(charge.occurredAt),

@@ -1,8 +1,10 @@
+import { findCheckoutRefusal } from '@padel/core/domain/orderLimits.ts';
 import type { Language } from '@padel/core/enums.ts';
 import type { Context, Transaction } from '../../context.ts';
 import type { CardPayment } from '../../events.ts';
-import { ApiError } from '../../http/ApiError.ts';
+import { ApiError, assertNoRefusal } from '../../http/ApiError.ts';
 import type { PaymentProvider } from '../../ports.ts';
+import { selectCheckoutWaitMinutes } from './checkoutLimit.ts';
 import { PAYMENT_CALLBACK_PATH } from './paymentCallback.ts';
 import { recordPaymentStatus } from './paymentStatus.ts';
 
@@ -13,15 +15,18 @@ export function requirePaymentProvider({ paymentProvider }: Context): PaymentPro
 
 type NewPayment = Omit<CardPayment, 'id'>;
 
-/** The caller has locked the payer, and calls `openCheckout` after the commit. */
+/** Every checkout starts here. The caller has locked the payer, and calls `openCheckout` after the commit. */
 export async function insertPendingPayment(
   { db, now }: Transaction,
   payment: NewPayment & { expiresAt: Date },
 ): Promise<void> {
-  await db
+  const { waitMinutes } = await db
     .insertInto('payments')
     .values({ ...payment, nextCheckAt: now, createdAt: now })
-    .execute();
+    // The subquery does not see the new row, which a refusal rolls back.
+    .returning(selectCheckoutWaitMinutes(payment.payerId, now).as('waitMinutes'))
+    .executeTakeFirstOrThrow();
+  assertNoRefusal(findCheckoutRefusal(waitMinutes));
 }
 
 /** Whether the order's latest payment is this one, and can still be paid. */

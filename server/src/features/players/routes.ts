@@ -1,9 +1,14 @@
 import { defineRoute } from '../../http/defineRoute.ts';
 import { getCityRanking } from './cityRanking.ts';
+import { getCommitments } from './getCommitments.ts';
 import { getPlayerProfile } from './getPlayerProfile.ts';
 import { listRatingHistory } from './listRatingHistory.ts';
 
 export const playerRoutes = [
+  defineRoute('GET /me/commitments', {
+    access: 'user',
+    handler: ({ context, user }) => getCommitments(context, user.id),
+  }),
   defineRoute('GET /players/:userId', {
     access: 'user',
     handler: ({ context, params, query }) => getPlayerProfile(context, params.userId, query.sport),

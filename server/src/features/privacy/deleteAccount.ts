@@ -1,9 +1,11 @@
 import type { Context, Job, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { assertOtherAdminExists } from '../users/administrators.ts';
-import { lockActingUser } from '../users/locks.ts';
+import { lockActingUser, lockUser } from '../users/locks.ts';
+import { hasPhoneHash } from '../users/phoneHashes.ts';
+import { insertSuspendedPhone } from '../users/suspendedPhones.ts';
 import { erasePersonalData } from './erasers.ts';
-import { getAccount } from './ownRows.ts';
+import { type Account, getAccount } from './ownRows.ts';
 import { withdrawAccount } from './withdrawAccount.ts';
 
 export const mailDeletionNoticeJob: Job<{ userId: string }> = {
@@ -23,6 +25,18 @@ export const mailDeletionNoticeJob: Job<{ userId: string }> = {
   },
 };
 
+/** A suspension and clubs' bans stay under the number's hash, and their retention period starts. */
+async function retainSanctions(transaction: Transaction, { id, phone }: Account) {
+  const { db, now } = transaction;
+  if (!phone) return;
+  await db
+    .updateTable('clubBans')
+    .set({ accountDeletedAt: now })
+    .where(hasPhoneHash(phone))
+    .execute();
+  if ((await lockUser(transaction, id)).suspendedAt) await insertSuspendedPhone(transaction, phone);
+}
+
 /** Deletes the account of the locked user. Its row stays, anonymous, for past results and payments. */
 export async function deleteAccount(
   transaction: Transaction,
@@ -33,6 +47,7 @@ export async function deleteAccount(
   const account = await getAccount(db, userId);
   if (account.isAdmin) await assertOtherAdminExists(transaction, userId);
   await withdrawAccount(transaction, account);
+  await retainSanctions(transaction, account);
   await erasePersonalData(transaction, account);
   await db.insertInto('accountDeletions').values({ userId, actorId, createdAt: now }).execute();
   await transaction.enqueueJob(mailDeletionNoticeJob, { userId });

@@ -45,15 +45,6 @@ async function eraseActivity({ db }: Transaction, { id }: Account) {
   for (const table of tables) await db.deleteFrom(table).where('userId', '=', id).execute();
 }
 
-/** The rows stay until they expire, so that they still count towards the address and daily limits. */
-async function erasePhoneCodes({ db }: Transaction, { phone }: Account) {
-  await db
-    .updateTable('phoneCodes')
-    .set({ phone: '', codeHash: Buffer.alloc(0) })
-    .where('phone', '=', phone)
-    .execute();
-}
-
 /** What staff or a coach wrote about an order can name its customer. */
 async function eraseOrderTexts({ db }: Transaction, { id }: Account) {
   const orderIds = db.selectFrom('orders').select('id').where(belongsToUser(id));
@@ -126,7 +117,6 @@ const ERASERS = [
   eraseClubContacts,
   eraseCoachBio,
   eraseCoachRecords,
-  erasePhoneCodes,
   erasePhoto,
   // Clearing a unique column waits for every uncommitted row that references the user, so the
   // erasers after this one see those rows.

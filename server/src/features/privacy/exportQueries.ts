@@ -1,10 +1,10 @@
 // Each query lists its columns, so that nobody else's contact details and no staff note are exported.
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import { matchesBannedPhone } from '../customers/bans.ts';
 import { selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
 import { hasParticipant } from '../matches/listMatches.ts';
 import { belongsToUser, isPayableTo } from '../orders/orderRows.ts';
+import { hasPhoneHash } from '../users/phoneHashes.ts';
 import type { Account } from './ownRows.ts';
 
 /** Any club can invite or ban a number, also one whose name no administrator has approved. */
@@ -50,7 +50,7 @@ export function selectAccountData(db: Database, { id, phone }: Account) {
       .selectFrom('clubBans')
       .innerJoin('clubs', 'clubs.id', 'clubId')
       .select([LISTED_CLUB_NAME, 'clubBans.createdAt'])
-      .where(matchesBannedPhone(sql.val(phone))),
+      .where(hasPhoneHash(sql.val(phone))),
   };
 }
 

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Tables } from '../../database/schema.ts';
 import { processRows } from '../../processRows.ts';
+import { SANCTION_RETENTION_DAYS } from '../users/phoneHashes.ts';
 
 /** Bounds one run's work per table. The next run continues a backlog. */
 export const RETENTION_BATCH_SIZE = 5000;
@@ -15,6 +16,8 @@ type RetentionRule = {
 const RETENTION_RULES: readonly RetentionRule[] = [
   { table: 'phoneCodes', column: 'createdAt', retentionDays: 1 },
   { table: 'sentInvitations', column: 'createdAt', retentionDays: 1 },
+  { table: 'suspendedPhones', column: 'accountDeletedAt', retentionDays: SANCTION_RETENTION_DAYS },
+  { table: 'clubBans', column: 'accountDeletedAt', retentionDays: SANCTION_RETENTION_DAYS },
   { table: 'sessions', column: 'expiresAt', retentionDays: 0 },
   { table: 'idempotencyRecords', column: 'createdAt', retentionDays: 7 },
   { table: 'notifications', column: 'createdAt', retentionDays: 90 },

@@ -1,9 +1,12 @@
-import { computeInitialRating } from '@padel/core/domain/questionnaire.ts';
+import { canRetakeQuestionnaire, computeInitialRating } from '@padel/core/domain/questionnaire.ts';
 import type { Sport } from '@padel/core/enums.ts';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { assertWithinDailyLimit } from '../users/dailyLimits.ts';
 import { lockActingUser } from '../users/locks.ts';
+import { listCompetitiveSports } from './listCompetitiveSports.ts';
 import { lockRatings, writeRating } from './ratingStore.ts';
 
 export function submitQuestionnaire(
@@ -13,12 +16,15 @@ export function submitQuestionnaire(
   answers: readonly number[],
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
+    const { db, now } = transaction;
     await lockActingUser(transaction, userId);
     const [current] = await lockRatings(transaction, [userId], sport);
-    if (current && (current.isVerified || current.ratedMatchCount > 0))
+    if (current && !canRetakeQuestionnaire(current, await listCompetitiveSports(db, userId, now)))
       throw new ApiError('questionnaire_locked');
     const ratingMilli = computeInitialRating(answers);
-    if (ratingMilli !== current?.ratingMilli)
-      await writeRating(transaction, { userId, sport, ratingMilli }, { reason: 'questionnaire' });
+    if (ratingMilli === current?.ratingMilli) return;
+    const isOwnAnswer = sql<boolean>`user_id = ${userId} and sport = ${sport} and reason = 'questionnaire'`;
+    await assertWithinDailyLimit(transaction, 'questionnairesPerDay', 'ratingHistory', isOwnAnswer);
+    await writeRating(transaction, { userId, sport, ratingMilli }, { reason: 'questionnaire' });
   });
 }

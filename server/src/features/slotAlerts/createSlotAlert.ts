@@ -1,5 +1,6 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
+import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { getBookableDates } from '../availability/clubDays.ts';
@@ -12,8 +13,6 @@ import {
   listClubsWithReservedTime,
 } from './findMatchingSlot.ts';
 import { selectActiveAlerts } from './slotAlertStore.ts';
-
-const MAX_ALERTS_PER_USER = 10;
 
 type AlertRequest = RouteBody<'POST /slot-alerts'>;
 
@@ -66,6 +65,6 @@ export async function createSlotAlert(
     .onConflict((conflict) => conflict.constraint('slot_alerts_one_per_search').doUpdateSet({ id }))
     .execute();
   const alerts = await selectActiveAlerts(db, user.id, now).select('id').execute();
-  if (alerts.length > MAX_ALERTS_PER_USER)
-    throw new ApiError('slot_alert_limit_reached', { maxAlerts: MAX_ALERTS_PER_USER });
+  if (alerts.length > ACCOUNT_LIMITS.slotAlerts)
+    throw new ApiError('slot_alert_limit_reached', { maxAlerts: ACCOUNT_LIMITS.slotAlerts });
 }

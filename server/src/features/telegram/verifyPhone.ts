@@ -8,6 +8,7 @@ import type { SessionUser } from '../../http/defineRoute.ts';
 import { consumePhoneCode } from '../auth/phoneCodes.ts';
 import { reissueSession } from '../auth/sessions.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
+import { isPhoneSuspended } from '../users/suspendedPhones.ts';
 import { lockTelegramOnlyAccount, moveTelegramId } from './accountLinks.ts';
 import { ContactData, parseSignedData } from './signedData.ts';
 
@@ -17,6 +18,7 @@ async function assignPhone(context: Context, userId: string, phone: string): Pro
     await runTransaction(context, async (transaction) => {
       await lockTelegramOnlyAccount(transaction, userId);
       await transaction.db.updateTable('users').set({ phone }).where('id', '=', userId).execute();
+      if (await isPhoneSuspended(transaction, phone)) throw new ApiError('phone_account_suspended');
     });
     return true;
   } catch (error) {

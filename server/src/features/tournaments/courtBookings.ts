@@ -8,6 +8,8 @@ import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import type { CancellationAmounts, OrderCancellation, OrderRow } from '../../orderHandlers.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
+import { notifyAboutSubject } from '../clubs/notifyAboutSubject.ts';
+import { listStaffIds } from '../clubs/staff.ts';
 import { getLedger, selectChargeSum } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
 import { admitBooker, assertCanOrder } from '../orders/admitBooker.ts';
@@ -81,14 +83,15 @@ async function writeCourtOrder(
   { slots, priceTetri }: { slots: readonly ReplacingSlot[]; priceTetri: number },
 ): Promise<void> {
   const order = await lockCourtOrder(transaction, id);
-  if (!order && slots.length === 0)
-    return assertCanOrder(transaction, club, { userId, orderId: id, isUnpaid: false });
+  const hasCourts = slots.length > 0;
+  const proposal = { kind: 'tournament', userId, orderId: id, hasCourts } as const;
+  if (!order && !hasCourts)
+    return assertCanOrder(transaction, club, { ...proposal, isUnpaid: false });
 
   const balance = order && computeBalance(await getLedger(transaction.db, id));
   const isPaid = balance !== undefined && balance.paidTetri >= priceTetri;
   const customer = await admitBooker(transaction, club, {
-    userId,
-    orderId: id,
+    ...proposal,
     isUnpaid: !isPaid,
     isReplaced: createHoldFilter('cash', slots),
   });
@@ -106,6 +109,22 @@ async function writeCourtOrder(
   await createOrders(transaction, club, { bookerId: userId, paymentMethod: 'cash' }, [
     { ...times, id, kind: 'tournament', customer, charges },
   ]);
+}
+
+async function notifyStaff(
+  transaction: Transaction,
+  { club, span, organiserId, tournamentId, courtIds }: BookingRequest,
+): Promise<void> {
+  await notifyAboutSubject(
+    transaction,
+    await listStaffIds(transaction.db, club.id),
+    { ...span, clubId: club.id, path: `/tournaments/${tournamentId}` },
+    {
+      type: 'clubs.tournamentBooked',
+      actorId: organiserId,
+      params: { courtCount: courtIds.length },
+    },
+  );
 }
 
 /**
@@ -138,6 +157,7 @@ export async function bookCourts(transaction: Transaction, request: BookingReque
     tournamentId,
     plans.flatMap(({ linkedBookingIds }) => linkedBookingIds),
   );
+  if (slots.length > 0) await notifyStaff(transaction, request);
 }
 
 /** Cancels the tournament's order, which frees its own courts, and unlinks its bookings. */

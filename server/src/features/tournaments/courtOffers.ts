@@ -8,14 +8,15 @@ import {
   toEpochInterval,
 } from '@padel/core/domain/dates.ts';
 import { subtractIntervals } from '@padel/core/domain/intervals.ts';
+import { findOrderRefusal } from '@padel/core/domain/orderLimits.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { isAnyOf } from '../../database/expressions.ts';
+import { isAnyOf, selectValue } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { assertBookableStart, findCourtPrice } from '../availability/quoteCourtTime.ts';
 import { selectBookings } from '../bookings/bookingRows.ts';
 import { type Club, getActiveClub } from '../clubs/clubSnapshots.ts';
-import { isExemptFromLimits } from '../orders/admitBooker.ts';
+import { getBookerStanding, IS_NOT_FULLY_PAID } from '../orders/bookerStanding.ts';
 import { listReservations, selectOwnHoldId } from '../reservations/readReservations.ts';
 
 const HAS_NO_MATCH = sql<SqlBool>`not exists (
@@ -91,10 +92,19 @@ export async function listCourtPlans(
       ),
       priceTetri: prices.reduce((total, price) => total + price, 0),
       hasOwnBooking: linkedBookings.length > 0,
+      needsBooking: unbookedSpans.length > 0,
       linkedBookingIds: linkedBookings.map(({ ownerId }) => ownerId),
       unbookedSpans,
     };
   });
+}
+
+function isOwnOrderPaid(db: Database, orderId: string, userId: string): Promise<boolean> {
+  return selectValue(
+    db,
+    sql<boolean>`exists (
+    select from orders where id = ${orderId} and booker_id = ${userId} and not ${IS_NOT_FULLY_PAID})`,
+  );
 }
 
 export async function getTournamentQuote(
@@ -103,9 +113,24 @@ export async function getTournamentQuote(
   clubId: string,
   { startsAt, durationMinutes, tournamentId }: RouteQuery<'GET /clubs/:clubId/tournament-quote'>,
 ): Promise<RouteResponse<'GET /clubs/:clubId/tournament-quote'>> {
+  const now = clock.getTime();
   const club = await getActiveClub(db, clubId);
-  const isExempt = await isExemptFromLimits(db, clubId, organiserId);
+  const kind = 'tournament';
+  const standing = await getBookerStanding({ db, now }, club, {
+    kind,
+    userId: organiserId,
+    orderId: tournamentId,
+  });
   const span = createTimeSpan(startsAt, durationMinutes);
-  const request = { club, span, organiserId, isExempt, tournamentId };
-  return { courts: await listCourtPlans(db, request, clock.getTime()), isExempt };
+  const request = { club, span, organiserId, isExempt: standing.isExempt, tournamentId };
+  // Whether a change leaves a paid tournament unpaid depends on the chosen courts, so the write decides that.
+  const isUnpaid = !tournamentId || !(await isOwnOrderPaid(db, tournamentId, organiserId));
+  return {
+    courts: await listCourtPlans(db, request, now),
+    isExempt: standing.isExempt,
+    refusals: {
+      withCourts: findOrderRefusal(standing, { kind, hasCourts: true, isUnpaid }),
+      withoutCourts: findOrderRefusal(standing, { kind, hasCourts: false, isUnpaid: false }),
+    },
+  };
 }

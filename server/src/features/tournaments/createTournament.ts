@@ -2,34 +2,18 @@ import { randomInt } from 'node:crypto';
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { createTimeSpan } from '@padel/core/domain/dates.ts';
-import { TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
 import type { Context, Transaction } from '../../context.ts';
-import { ApiError } from '../../http/ApiError.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
-import { isExemptFromLimits } from '../orders/admitBooker.ts';
+import { isExemptFromLimits } from '../orders/bookerStanding.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { assertValidSetup } from './assertValidSetup.ts';
 import { bookCourts, resolveCourts } from './courtBookings.ts';
 import { getTournament } from './getTournament.ts';
-import { IS_ACTIVE } from './listTournaments.ts';
 
 const SEED_RANGE = 2 ** 30;
 
 type TournamentRequest = RouteBody<'POST /tournaments'>;
-
-async function assertBelowLimit({ db, now }: Transaction, clubId: string, organiserId: string) {
-  const upcoming = await db
-    .selectFrom('tournaments')
-    .select('id')
-    .where((eb) => eb.and({ clubId, organiserId }))
-    .where('startsAt', '>', now)
-    .where(IS_ACTIVE)
-    .execute();
-  const maxTournaments = TOURNAMENT_LIMITS.upcomingPerClub;
-  if (upcoming.length >= maxTournaments)
-    throw new ApiError('tournament_limit_reached', { maxTournaments });
-}
 
 async function insertTournament(
   transaction: Transaction,
@@ -44,7 +28,6 @@ async function insertTournament(
   const span = createTimeSpan(settings.startsAt, durationMinutes);
   const setup = { ...settings, ...span, ...resolveCourts(club, settings.courtIds) };
   assertValidSetup(setup, isExempt);
-  if (!isExempt) await assertBelowLimit(transaction, club.id, organiserId);
 
   await db
     .insertInto('tournaments')

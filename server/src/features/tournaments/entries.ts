@@ -1,6 +1,10 @@
+import { findEntryRefusal } from '@padel/core/domain/commitments.ts';
 import { allowsSittingOut, TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
+import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import { selectValue } from '../../database/expressions.ts';
+import type { Database } from '../../database/schema.ts';
+import { ApiError, assertNoRefusal, createValidationError } from '../../http/ApiError.ts';
 import { assertCanJoin, findJoinError } from '../ratings/assertCanJoin.ts';
 import { findUserEntry, getEntry, listEntries } from './entryRows.ts';
 import { notifyPlayers } from './notifications.ts';
@@ -26,14 +30,26 @@ export async function insertEntry(
   transaction.publishUpdate(`club:${tournament.clubId}`);
 }
 
+/** Counts the spots and waitlist positions of `userId` in the tournaments that still take entries. */
+export function countUpcomingEntries(db: Database, userId: string, now: Date): Promise<number> {
+  return selectValue(
+    db,
+    sql<number>`(
+    select count(*) from tournament_entries join tournaments on tournaments.id = tournament_id
+    where user_id = ${userId} and status = 'open' and ends_at > ${now})`,
+  );
+}
+
 /** A player who has an entry keeps it, and its position. */
 export async function joinTournament(
   transaction: Transaction,
   tournament: TournamentRow,
   userId: string,
 ): Promise<void> {
-  if (await findUserEntry(transaction.db, tournament.id, userId)) return;
-  await assertCanJoin(transaction.db, userId, tournament);
+  const { db, now } = transaction;
+  if (await findUserEntry(db, tournament.id, userId)) return;
+  await assertCanJoin(db, userId, tournament);
+  assertNoRefusal(findEntryRefusal(await countUpcomingEntries(db, userId, now)));
   await insertEntry(transaction, tournament, { userId });
 }
 

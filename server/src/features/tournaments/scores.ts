@@ -4,12 +4,15 @@ import {
   findScoreViolation,
   findScoringRestriction,
 } from '@padel/core/domain/tournaments/scoring.ts';
+import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
+import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
+import { selectValue } from '../../database/expressions.ts';
 import {
   formatCreationTimes,
-  selectPage,
   type Page,
   type PageRequest,
+  selectPage,
 } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
@@ -44,6 +47,12 @@ export async function writeScore(
     findScoringRestriction(tournament, game, { isOrganiser, entryId }) ??
     findScoreViolation(write, tournament);
   if (refusal) throw new ApiError(refusal, { pointsPerGame: tournament.pointsPerGame });
+  const limit = ACCOUNT_LIMITS.scoreEditsPerGame;
+  const editCount = sql<number>`(
+    select count(*) from tournament_score_edits where game_id = ${gameId} and author_id = ${authorId})`;
+  // A game's first score, which is the usual write, needs no count.
+  if (game.scoreA !== null && (await selectValue(db, editCount)) > limit)
+    throw new ApiError('score_edit_limit_reached', { limit });
   await db
     .updateTable('tournamentGames')
     .set({ scoreA, scoreB, isScoredByOrganiser: isOrganiser })

@@ -1,5 +1,8 @@
 import { filterByRound, hasScore, listPlayers } from '@padel/core/domain/tournaments/games.ts';
+import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
+import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
+import { selectValue } from '../../database/expressions.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import { findJoinError } from '../ratings/assertCanJoin.ts';
 import { getEntry } from './entryRows.ts';
@@ -37,6 +40,11 @@ export async function substitutePlayer(
   assertStatus(tournament, 'running');
   const { userId, guestName, isWaitlisted } = await getEntry(db, tournamentId, entryId);
   if (isWaitlisted) throw createValidationError('entryId', 'must not be on the waitlist');
+  const limit = ACCOUNT_LIMITS.substitutionsPerTournament;
+  const substitutionCount = sql<number>`(
+    select count(*) from tournament_substitutions where tournament_id = ${tournamentId})`;
+  if ((await selectValue(db, substitutionCount)) >= limit)
+    throw new ApiError('substitution_limit_reached', { limit });
   const substitute = await dequeueSubstitute(transaction, tournamentId, request);
   if (substitute.userId && (await findJoinError(db, substitute.userId, tournament)))
     throw new ApiError('substitute_not_eligible');

@@ -4,7 +4,7 @@ import { createTimeSpan, getDurationMinutes } from '@padel/core/domain/dates.ts'
 import { allowsSittingOut } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
-import { isExemptFromLimits } from '../orders/admitBooker.ts';
+import { isExemptFromLimits } from '../orders/bookerStanding.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { assertValidSetup } from './assertValidSetup.ts';

@@ -1,3 +1,4 @@
+import { addMinutes } from '@padel/core/domain/dates.ts';
 import { isFuture } from '../time.ts';
 import { changeMatch } from './matches.ts';
 
@@ -35,7 +36,7 @@ export const resultOperations = {
           status !== 'cancelled' &&
           seats.length === 4 &&
           (!result || result.status === 'pending') &&
-          !isFuture(simulation, startsAt),
+          !isFuture(simulation, addMinutes(new Date(startsAt), 30)),
       ),
     execute: (simulation, match) => {
       const sets = pickSets(simulation);

@@ -2,6 +2,8 @@ import type { CoachAccount } from '@padel/core/contract/coaches.ts';
 import { addDays, buildTimestamp } from '@padel/core/domain/dates.ts';
 import { useTranslation } from 'react-i18next';
 import { useEarliestDate, useToday } from '../../../api/account';
+import { translateRefusal } from '../../../api/RequestError';
+import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
 import { DateField } from '../../../ui/fields/DateField';
 import { FieldPair } from '../../../ui/fields/FieldPair';
@@ -38,6 +40,10 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
   );
   const { lessonType, clubId, date, startMinute, customerPhone, ...details } = form.values;
   const club = clubs.find(({ id }) => id === clubId);
+  const quote = useApiQuery(
+    'GET /clubs/:clubId/lesson-quote',
+    clubId && lessonType ? { params: { clubId }, query: { lessonTypeId: lessonType.id } } : null,
+  ).data;
   if (!club || !lessonType) return null;
 
   const body = {
@@ -57,6 +63,7 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
       title={t('coachConsole.schedule.add')}
       form={form}
       submitLabel={t('coachConsole.schedule.book')}
+      disabledReason={translateRefusal(quote?.refusals.cash)}
       onSubmit={() => form.submitForm({ body })}
       onClose={onClose}
     >

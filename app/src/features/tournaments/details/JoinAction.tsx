@@ -1,9 +1,12 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { findEntryRefusal } from '@padel/core/domain/commitments.ts';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../../api/RequestError';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { FindCoachButton } from '../../../components/FindCoachButton';
 import { useIneligibility } from '../../../components/LevelRequirement';
+import { LimitNotice } from '../../../components/LimitNotice';
+import { useCommitments } from '../../../components/useCommitments';
 import type { ButtonProps } from '../../../ui/Button';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { requestNotificationPermission } from '../../notifications/requestNotificationPermission';
@@ -14,6 +17,7 @@ type JoinActionProps = Pick<ButtonProps, 'variant'> & { tournament: Tournament }
 export function JoinAction({ tournament, variant = 'primary' }: JoinActionProps) {
   const { t } = useTranslation();
   const ineligibility = useIneligibility(tournament);
+  const refusal = findEntryRefusal(useCommitments()?.entryCount ?? 0);
   const entry = useApiMutation('POST /tournaments/:tournamentId/entries', {
     isErrorInline: true,
     onSuccess: () => void requestNotificationPermission(),
@@ -23,7 +27,9 @@ export function JoinAction({ tournament, variant = 'primary' }: JoinActionProps)
     return <QuestionnaireAction sport={sport} variant={variant} />;
   return (
     <>
+      <LimitNotice refusal={refusal} />
       <PrimaryAction
+        refusal={refusal}
         variant={variant}
         label={t(
           entries.length < maxPlayers

@@ -4,6 +4,7 @@ import { useSport, useToday } from '../../../api/account';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
 import { ClubField, SportAndClubFields } from '../../../components/ClubFields';
+import { LimitNotice } from '../../../components/LimitNotice';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { useDiscardGuard } from '../../../screenPaths/useDiscardGuard';
@@ -33,6 +34,7 @@ function CreationForm({ source }: { source: Tournament | undefined }) {
   useDiscardGuard(form);
   const { clubId } = form.values;
   const priceTetri = selection.schedule.expectedPriceTetri;
+  const refusal = form.isPending ? undefined : selection.refusal;
   const clubField = {
     ...form.bindField('clubId'),
     onChange: (id: string | undefined) =>
@@ -42,22 +44,26 @@ function CreationForm({ source }: { source: Tournament | undefined }) {
     <Screen
       title={t('tournaments.form.newTitle')}
       footer={
-        <PrimaryAction
-          label={
-            priceTetri > 0
-              ? t('tournaments.form.createFor', { priceTetri })
-              : t('tournaments.create')
-          }
-          disabledReason={form.isPending ? undefined : selection.disabledReason}
-          isPending={form.isPending}
-          error={form.error}
-          onPress={() =>
-            clubId &&
-            form.submitForm({
-              body: { ...buildSettings(form.values), ...selection.schedule, clubId },
-            })
-          }
-        />
+        <>
+          <LimitNotice refusal={refusal} />
+          <PrimaryAction
+            refusal={refusal}
+            label={
+              priceTetri > 0
+                ? t('tournaments.form.createFor', { priceTetri })
+                : t('tournaments.create')
+            }
+            disabledReason={form.isPending ? undefined : selection.disabledReason}
+            isPending={form.isPending}
+            error={form.error}
+            onPress={() =>
+              clubId &&
+              form.submitForm({
+                body: { ...buildSettings(form.values), ...selection.schedule, clubId },
+              })
+            }
+          />
+        </>
       }
     >
       <RuleFields form={form}>

@@ -2,6 +2,7 @@ import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
+import { LimitNotice } from '../../../components/LimitNotice';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { useDiscardGuard } from '../../../screenPaths/useDiscardGuard';
@@ -31,19 +32,24 @@ function EditForm({ tournament }: { tournament: Tournament }) {
   const selection = useCourtSelection(form.values, tournament.sport, tournament.id);
   const canReschedule = useNow() < Date.parse(tournament.startsAt);
   const isRescheduled = serializeSchedule(form.values) !== serializeSchedule(initialValues);
+  const refusal = isRescheduled ? selection.refusal : undefined;
   const body = { ...buildSettings(form.values), ...(isRescheduled && selection.schedule) };
   useDiscardGuard(form);
   return (
     <Screen
       title={t('tournaments.edit')}
       footer={
-        <PrimaryAction
-          label={t('common.save')}
-          disabledReason={isRescheduled ? selection.disabledReason : undefined}
-          isPending={form.isPending}
-          error={form.error}
-          onPress={() => form.submitForm({ params, body })}
-        />
+        <>
+          <LimitNotice refusal={refusal} />
+          <PrimaryAction
+            refusal={refusal}
+            label={t('common.save')}
+            disabledReason={isRescheduled ? selection.disabledReason : undefined}
+            isPending={form.isPending}
+            error={form.error}
+            onPress={() => form.submitForm({ params, body })}
+          />
+        </>
       }
     >
       {tournament.status === 'open' && (

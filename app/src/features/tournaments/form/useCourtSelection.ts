@@ -58,6 +58,10 @@ export function useCourtSelection(values: FormValues, sport: Sport, tournamentId
     isExempt,
     selectedCourts,
     offers,
+    refusal:
+      quote.data?.refusals[
+        selectedCourts.some(({ needsBooking }) => needsBooking) ? 'withCourts' : 'withoutCourts'
+      ],
     disabledReason: findDisabledReason(),
     /** The request fields of the time and courts. */
     schedule: {

@@ -10,6 +10,7 @@ import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../../http/idempotency.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { lockRatings, writeRating } from '../../ratings/ratingStore.ts';
+import { assertWithinDailyLimit } from '../../users/dailyLimits.ts';
 import { type Coach, getCoach, lockActingCoach } from '../locks.ts';
 
 /** A coach's students are those of this many latest lessons. */
@@ -66,6 +67,12 @@ export function verifyPlayer(
       .where('id', '=', playerId)
       .executeTakeFirstOrThrow(() => createNotFoundError('playerId'));
     if (!phone) throw new ApiError('player_phone_required', { field: 'playerId' });
+    await assertWithinDailyLimit(
+      transaction,
+      'verificationsPerDay',
+      'verifications',
+      sql`coach_id = ${coachId}`,
+    );
 
     const [previous] = await lockRatings(transaction, [playerId], sport);
     await writeRating(

@@ -1,0 +1,104 @@
+import type { PaymentMethod } from '../enums.ts';
+import { ACCOUNT_LIMITS } from '../limits.ts';
+import { findCountRefusal, findDailyRefusal, type Refusal } from './refusals.ts';
+
+/** An account as one club sees it. The counts omit the proposed order, and clubs where it is exempt. */
+export type BookerStanding = Readonly<{
+  isBanned: boolean;
+  /** True for the club's staff and its trusted customers. */
+  isExempt: boolean;
+  maxUnpaidBookings: number;
+  /** Null if a card checkout may start now. */
+  checkoutWaitMinutes: number | null;
+  orders: { clubUnpaidCount: number; unpaidMinutes: number; dailyCount: number };
+  enteredLessons: { courtMinutes: number; dailyCount: number };
+  tournaments: {
+    upcomingCount: number;
+    clubCount: number;
+    withCourtsCount: number;
+    dailyCount: number;
+  };
+}>;
+
+export type ProposedOrder = Readonly<
+  | { kind: 'booking' | 'lesson'; paymentMethod: PaymentMethod; durationMinutes: number }
+  /** A lesson that its coach enters. It takes no court time at an external club. */
+  | { kind: 'enteredLesson'; courtMinutes: number }
+  | { kind: 'tournament'; hasCourts: boolean; isUnpaid: boolean }
+>;
+
+export function findCheckoutRefusal(waitMinutes: number | null): Refusal | null {
+  if (waitMinutes === null) return null;
+  const limit = ACCOUNT_LIMITS.checkoutsPerHour;
+  return { code: 'checkout_limit_reached', details: { limit, waitMinutes } };
+}
+
+function findClubCountRefusal({ orders, maxUnpaidBookings }: BookerStanding): Refusal | null {
+  return orders.clubUnpaidCount >= maxUnpaidBookings
+    ? { code: 'unpaid_limit_reached', details: { maxUnpaidBookings } }
+    : null;
+}
+
+function findHoursRefusal(totalMinutes: number, limit: number, code: Refusal['code']) {
+  return totalMinutes > limit * 60 ? { code, details: { limit } } : null;
+}
+
+function findTournamentRefusal(
+  { clubCount, withCourtsCount, upcomingCount, dailyCount }: BookerStanding['tournaments'],
+  hasCourts: boolean,
+): Refusal | null {
+  const maxTournaments = ACCOUNT_LIMITS.tournamentsPerClub;
+  if (clubCount >= maxTournaments)
+    return { code: 'tournament_limit_reached', details: { maxTournaments } };
+  const courtRefusal = hasCourts
+    ? findCountRefusal(withCourtsCount, 'tournamentsWithCourts', 'court_tournament_limit_reached')
+    : null;
+  return (
+    courtRefusal ??
+    findCountRefusal(upcomingCount, 'organisedTournaments', 'organised_tournament_limit_reached') ??
+    findDailyRefusal(dailyCount, 'tournamentsPerDay')
+  );
+}
+
+/** Returns the first rule that forbids `order`. */
+export function findOrderRefusal(standing: BookerStanding, order: ProposedOrder): Refusal | null {
+  const { orders, enteredLessons, tournaments } = standing;
+  if (standing.isBanned) return { code: 'banned_from_club', details: {} };
+  if ('paymentMethod' in order && order.paymentMethod === 'card')
+    return findCheckoutRefusal(standing.checkoutWaitMinutes);
+  if (standing.isExempt) return null;
+
+  if (order.kind === 'tournament') {
+    return (
+      (order.isUnpaid ? findClubCountRefusal(standing) : null) ??
+      findTournamentRefusal(tournaments, order.hasCourts)
+    );
+  }
+  if (order.kind === 'enteredLesson') {
+    const totalMinutes = order.courtMinutes && enteredLessons.courtMinutes + order.courtMinutes;
+    return (
+      findHoursRefusal(
+        totalMinutes,
+        ACCOUNT_LIMITS.enteredLessonHours,
+        'entered_lesson_limit_reached',
+      ) ?? findDailyRefusal(enteredLessons.dailyCount, 'enteredLessonsPerDay')
+    );
+  }
+  const totalMinutes = orders.unpaidMinutes + order.durationMinutes;
+  return (
+    findClubCountRefusal(standing) ??
+    findHoursRefusal(totalMinutes, ACCOUNT_LIMITS.unpaidHours, 'unpaid_hours_limit_reached') ??
+    findDailyRefusal(orders.dailyCount, 'ordersPerDay')
+  );
+}
+
+/** Returns the refusal of a booking or a lesson for each way of paying. */
+export function findPaymentRefusals(
+  standing: BookerStanding,
+  order: { kind: 'booking' | 'lesson'; durationMinutes: number },
+): Record<PaymentMethod, Refusal | null> {
+  return {
+    cash: findOrderRefusal(standing, { ...order, paymentMethod: 'cash' }),
+    card: findOrderRefusal(standing, { ...order, paymentMethod: 'card' }),
+  };
+}

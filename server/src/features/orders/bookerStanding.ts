@@ -1,0 +1,149 @@
+import { getDurationMinutes } from '@padel/core/domain/dates.ts';
+import {
+  type BookerStanding,
+  findPaymentRefusals,
+  type ProposedOrder,
+} from '@padel/core/domain/orderLimits.ts';
+import type { Refusal } from '@padel/core/domain/refusals.ts';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { countWhere, selectValue } from '../../database/expressions.ts';
+import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import type { Database } from '../../database/schema.ts';
+import type { OrderRow } from '../../orderHandlers.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
+import { isUserBanned } from '../customers/bans.ts';
+import { type CustomerOwner, getOwnerId } from '../customers/findOrCreateCustomer.ts';
+import { HAS_CLUB_CHARGE, HAS_ENTRIES } from '../ledger/readLedger.ts';
+import { selectCheckoutWaitMinutes } from '../payments/checkoutLimit.ts';
+import { isCreatedInLastDay } from '../users/dailyLimits.ts';
+import { isInForce } from './orderRows.ts';
+
+type IdOperand = string | Expression<string>;
+
+/** An order that costs nothing counts too, or a player could reserve every free court. */
+export const IS_NOT_FULLY_PAID = sql<SqlBool>`(due_tetri > 0 or not ${HAS_ENTRIES})`;
+
+/** The club's staff and its trusted customers are outside the unpaid and tournament limits. */
+function selectIsExempt(clubId: IdOperand, userId: IdOperand): RawBuilder<boolean> {
+  const isUserAtClub = sql`club_id = ${clubId} and user_id = ${userId}`;
+  return sql`(exists (select from club_staff where ${isUserAtClub})
+    or exists (select from customers where ${isUserAtClub} and is_trusted))`;
+}
+
+export function isExemptFromLimits(db: Database, clubId: string, userId: string): Promise<boolean> {
+  return selectValue(db, selectIsExempt(clubId, userId));
+}
+
+type StandingParams = Pick<ProposedOrder, 'kind'> & {
+  clubId: string;
+  ownerId: string | null;
+  userId: string;
+  orderId: string | null;
+  now: Date;
+};
+
+function sumMinutes(condition: Expression<unknown>) {
+  return sql`coalesce(sum(date_part('epoch', ends_at - starts_at) / 60) filter (where ${condition}), 0)`;
+}
+
+/** Matches the rows of `table` that count. An order of the last day cannot start before that day. */
+function isCounted(table: 'orders' | 'tournaments', bind: Bind<StandingParams>) {
+  const dayAgo = sql`${bind('now')}::timestamptz - interval '24 hours'`;
+  // The indexes by booker and by coach each end in one of the two times.
+  return sql`starts_at > ${dayAgo} and ends_at > ${dayAgo} and id is distinct from ${bind('orderId')}
+    and not ${selectIsExempt(sql.ref(`${table}.clubId`), bind('userId'))}`;
+}
+
+function selectOrderUsage(bind: Bind<StandingParams>): RawBuilder<BookerStanding['orders']> {
+  const isUnpaid = sql`starts_at > ${bind('now')} and submitted_at is not null
+    and ${isInForce(bind('now'))} and ${IS_NOT_FULLY_PAID}`;
+  return sql`(select json_build_object(
+      'clubUnpaidCount', ${countWhere(sql`club_id = ${bind('clubId')}`, isUnpaid)},
+      'unpaidMinutes', ${sumMinutes(sql`kind <> 'tournament' and ${isUnpaid}`)},
+      'dailyCount', ${countWhere(isCreatedInLastDay(bind('now')))})
+    from orders where booker_id = ${bind('userId')} and ${isCounted('orders', bind)})`;
+}
+
+/** Paid lessons count too, since the coach can record any as paid in cash. */
+function selectEnteredLessonUsage(
+  bind: Bind<StandingParams>,
+): RawBuilder<BookerStanding['enteredLessons']> {
+  const holdsCourt = sql`starts_at > ${bind('now')} and status = 'confirmed' and ${HAS_CLUB_CHARGE}`;
+  return sql`(select json_build_object(
+      'courtMinutes', ${sumMinutes(holdsCourt)},
+      'dailyCount', ${countWhere(isCreatedInLastDay(bind('now')))})
+    from orders where ${bind('kind')} = 'enteredLesson'
+      and coach_id = ${bind('userId')} and booker_id is null and ${isCounted('orders', bind)})`;
+}
+
+function selectTournamentUsage(
+  bind: Bind<StandingParams>,
+): RawBuilder<BookerStanding['tournaments']> {
+  const isUpcoming = sql`starts_at > ${bind('now')} and status in ('open', 'running')`;
+  const hasCourts = sql`exists (select from reservations where owner_id = tournaments.id)`;
+  return sql`(select json_build_object(
+      'upcomingCount', ${countWhere(isUpcoming)},
+      'clubCount', ${countWhere(isUpcoming, sql`club_id = ${bind('clubId')}`)},
+      'withCourtsCount', ${countWhere(isUpcoming, hasCourts)},
+      'dailyCount', ${countWhere(isCreatedInLastDay(bind('now')))})
+    from tournaments where ${bind('kind')} = 'tournament'
+      and organiser_id = ${bind('userId')} and ${isCounted('tournaments', bind)})`;
+}
+
+/** One statement, since every booking runs it. It skips the counts that `kind` does not need. */
+const selectStanding = prepareQuery((db, bind: Bind<StandingParams>) => {
+  const ownOrders = db.selectFrom('orders').select('id').where('bookerId', '=', bind('userId'));
+  return db.selectNoFrom((eb) => [
+    db
+      .selectFrom('customers')
+      .select('id')
+      .where('userId', '=', bind('userId'))
+      .where('ownerId', '=', bind('ownerId').$notNull())
+      .forKeyShare()
+      .as('customerId'),
+    isUserBanned(bind('clubId'), bind('userId')).as('isBanned'),
+    selectIsExempt(bind('clubId'), bind('userId')).as('isExempt'),
+    selectCheckoutWaitMinutes(bind('userId'), bind('now')).as('checkoutWaitMinutes'),
+    selectOrderUsage(bind).as('orders'),
+    selectEnteredLessonUsage(bind).as('enteredLessons'),
+    selectTournamentUsage(bind).as('tournaments'),
+    eb
+      .exists(ownOrders.where('endsAt', '>', bind('now')).where('submittedAt', 'is', null))
+      // `orders_one_hold_per_user` counts a hold until it is stored as cancelled, even after its end.
+      .or(eb.exists(ownOrders.where('status', '=', sql.lit('held'))))
+      .as('hasCheckout'),
+  ]);
+});
+
+export type StandingRequest = Pick<ProposedOrder, 'kind'> &
+  Readonly<{
+    userId: string;
+    /** An existing order or tournament that is being changed, and so does not count. */
+    orderId?: string;
+    /** If given, the user's customer record of this owner is locked and returned. */
+    owner?: CustomerOwner;
+  }>;
+
+export async function getBookerStanding(
+  { db, now }: { db: Database; now: Date },
+  { id: clubId, maxUnpaidBookings }: Club,
+  { kind, userId, orderId, owner }: StandingRequest,
+) {
+  const ownerId = owner ? getOwnerId(owner) : null;
+  const params = { kind, clubId, ownerId, userId, orderId: orderId ?? null, now };
+  const [standing] = (await selectStanding(db, params)).rows;
+  if (!standing) throw new Error('selectStanding must return one row');
+  return { ...standing, maxUnpaidBookings };
+}
+
+/** Decides whether `userId` may turn their card `hold` into an order that is paid at the club. */
+export async function findCashRefusal(
+  snapshot: { db: Database; now: Date },
+  club: Club,
+  hold: OrderRow,
+  userId: string,
+): Promise<Refusal | null> {
+  const kind = hold.kind === 'lesson' ? 'lesson' : 'booking';
+  const standing = await getBookerStanding(snapshot, club, { kind, userId, orderId: hold.id });
+  return findPaymentRefusals(standing, { kind, durationMinutes: getDurationMinutes(hold) }).cash;
+}

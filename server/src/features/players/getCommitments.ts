@@ -1,0 +1,20 @@
+import type { RouteResponse } from '@padel/core/contract/types.ts';
+import { deriveMatchState } from '@padel/core/domain/match.ts';
+import type { Context } from '../../context.ts';
+import { countOrganisedMatches, listSeats } from '../matches/schedules.ts';
+import { listCompetitiveSports } from '../ratings/listCompetitiveSports.ts';
+import { countUpcomingEntries } from '../tournaments/entries.ts';
+
+export async function getCommitments(
+  { db, clock }: Context,
+  userId: string,
+): Promise<RouteResponse<'GET /me/commitments'>> {
+  const now = clock.getTime();
+  const seats = await listSeats(db, [userId], now);
+  return {
+    seats: seats.filter((seat) => deriveMatchState(seat, now).status !== 'cancelled'),
+    organisedMatches: await countOrganisedMatches(db, userId, now),
+    entryCount: await countUpcomingEntries(db, userId, now),
+    competitiveSports: await listCompetitiveSports(db, userId, now),
+  };
+}
