@@ -23,6 +23,8 @@ export type QueryOptions = Readonly<{
   channel?: Channel;
   /** For data that many components read: it does not refetch each time one mounts or regains focus. */
   isShared?: boolean;
+  /** For data that changes with time alone, which no channel reports. */
+  refreshIntervalMs?: number;
 }>;
 
 export type QueryRouteKey = Extract<RouteKey, `GET ${string}`>;
@@ -42,7 +44,7 @@ export async function setQueryData(url: string, userId: string, response: unknow
 export function useCachedQuery<Data>(
   cacheKey: string | null,
   fetchData: () => Promise<Data>,
-  { channel, isShared }: QueryOptions = {},
+  { channel, isShared, refreshIntervalMs }: QueryOptions = {},
 ): Query<Data> {
   const userId = useUserId();
   const navigation = useContext(NavigationContext);
@@ -63,6 +65,7 @@ export function useCachedQuery<Data>(
       // SWR drops a response once a refetch has started. `fallbackData` shows it in the meantime.
       onDiscarded: forceRender,
       dedupingInterval: isShared ? 300_000 : 500,
+      refreshInterval: refreshIntervalMs,
       // SWR doubles this interval after each failure.
       errorRetryInterval: 1000,
       shouldRetryOnError: ({ isTransient }) => isTransient,

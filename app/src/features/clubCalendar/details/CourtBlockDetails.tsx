@@ -1,4 +1,5 @@
 import type { CourtSummary } from '@padel/core/contract/clubs.ts';
+import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -23,7 +24,8 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
   const query = useApiQuery(
     'GET /clubs/:clubId/court-blocks/:blockId',
     { params },
-    { channel: `club:${clubId}` },
+    // A customer whose message stays queued moves to the call list after a timeout.
+    { channel: `club:${clubId}`, refreshIntervalMs: MINUTE_MS },
   );
   const removal = useApiMutation('DELETE /clubs/:clubId/court-blocks/:blockId', {
     onSuccess: onClose,
