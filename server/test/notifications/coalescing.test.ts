@@ -119,3 +119,14 @@ test.for([
   await runJobsAfter({ scenario, clock }, 10);
   expect(await listNotificationTypes(actors.player)).toEqual(expected);
 });
+
+test('drops a held no-show when the desk removes the mark', async ({ scenario, clock }) => {
+  const { desk, player, moveBooking } = await createMovableBooking(scenario);
+  clock.setTime(buildTbilisiTime(FRIDAY, '16:58'));
+  await moveBooking('17:00');
+  clock.advanceMinutes(5);
+  for (const isNoShow of [true, false])
+    expect(await desk.setNoShow(player.booking.id, { isNoShow })).toMatchObject({ isNoShow });
+  await runJobsAfter({ scenario, clock }, 10);
+  expect(await listNotificationTypes(player)).toEqual(['bookings.movedByClub']);
+});

@@ -69,7 +69,8 @@ export async function coalesceNotification(
 }
 
 type DiscardFilter = {
-  userIds: readonly string[];
+  /** All recipients by default. */
+  userIds?: readonly string[];
   types?: readonly NotificationType[] | 'all';
   exceptActorId?: string | null;
 };
@@ -86,7 +87,7 @@ export async function discardHeldNotifications(
     .updateTable('notificationWindows')
     .set({ sentContent: clearContent('sentContent'), heldContent: clearContent('heldContent') })
     .where('subject', '=', subject)
-    .where(isAnyOf('userId', userIds))
+    .where(userIds ? isAnyOf('userId', userIds) : sql.lit(true))
     .where('actorId', 'is distinct from', exceptActorId)
     .execute();
 }

@@ -14,6 +14,7 @@ import type { CancellationAmounts, OrderCancellation, OrderRow } from '../../ord
 import { getLedger } from '../ledger/readLedger.ts';
 import { refundOverpayment } from '../ledger/transfers.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
+import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { releaseReservations } from '../reservations/writeReservations.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
 import { updateOrder } from './orderRows.ts';
@@ -105,4 +106,9 @@ export async function setNoShow(
     : planRestorationCharges(ledger);
   await updateOrder(transaction, order, { isNoShow });
   await addCharges(transaction, order, charges, actorId);
+  if (!isNoShow) {
+    await discardHeldNotifications(transaction, `/${order.kind}s/${order.id}`, {
+      types: ['bookings.markedNoShow', 'lessons.markedNoShow'],
+    });
+  }
 }
