@@ -72,17 +72,13 @@ export const MAX_PUSH_BATCH_SIZE = 100;
 export type PushMessage = { token: string; message: NotificationMessage };
 
 /** `unreachable` means that the token will never accept a message. */
-export type PushTicket = { status: 'accepted' | 'unreachable' | 'failed'; receiptId?: string };
-
-export type PushReceipt = {
-  id: string;
-  status: 'delivered' | 'unreachable' | 'failed';
-  errorCode?: string;
-};
+export type PushFailure = { status: 'unreachable' | 'failed'; errorCode: string };
+export type PushTicket = { status: 'accepted'; receiptId?: string } | PushFailure;
+export type PushReceipt = { id: string } & ({ status: 'delivered' } | PushFailure);
 
 /** A push service accepts a message at once, and reports its delivery later in a receipt. */
 export interface PushNotifier {
-  /** Takes up to `MAX_PUSH_BATCH_SIZE` messages, and returns their tickets in order. Rejects if all failed. */
+  /** Takes up to `MAX_PUSH_BATCH_SIZE` messages, and returns their tickets in order. */
   sendMessages(messages: readonly PushMessage[]): Promise<PushTicket[]>;
   /** Omits the receipts that are not ready. */
   listReceipts(receiptIds: readonly string[]): Promise<PushReceipt[]>;

@@ -10,6 +10,8 @@ type NotificationPolicy = Readonly<{
   /** About the recipient's own booking, seat, entry or money, so blocking the actor does not stop it. */
   isEssential: boolean;
   priority: NotificationPriority;
+  /** Sent even if the recipient has muted its category. */
+  ignoresMuting?: true;
   /** A join, leave, edit or invitation, which its actor can repeat at will. */
   isCoalesced?: true;
   /** The types about the same subject that this one makes untrue. Held ones are discarded. */
@@ -23,6 +25,7 @@ type NotificationPolicy = Readonly<{
 
 const NOTICE = { isEssential: false, priority: 'normal' } as const;
 const REPEATABLE_NOTICE = { ...NOTICE, isCoalesced: true } as const;
+const INCIDENT = { ...NOTICE, priority: 'high', ignoresMuting: true } as const;
 const REMINDER = { isEssential: true, priority: 'normal' } as const;
 const ESSENTIAL = { isEssential: true, priority: 'high' } as const;
 const EDIT = { ...ESSENTIAL, isCoalesced: true } as const;
@@ -42,8 +45,8 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'account.coachRejected': NOTICE,
   'account.coachRemovedFromClub': ESSENTIAL,
   'account.coachRevoked': ESSENTIAL,
-  'account.incidentOpened': { ...NOTICE, priority: 'high' },
-  'account.incidentResolved': NOTICE,
+  'account.incidentOpened': INCIDENT,
+  'account.incidentResolved': INCIDENT,
   'account.levelVerified': NOTICE,
   'account.nameRemoved': NOTICE,
   'account.photoRemoved': NOTICE,
@@ -126,3 +129,8 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'tournaments.removed': FINAL_STATE,
   'tournaments.roundStarted': ESSENTIAL,
 };
+
+export function isMuted(type: NotificationType, mutedCategories: readonly string[]): boolean {
+  if (NOTIFICATION_POLICIES[type].ignoresMuting) return false;
+  return mutedCategories.some((category) => type.startsWith(`${category}.`));
+}

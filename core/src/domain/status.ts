@@ -12,6 +12,7 @@ export type ComponentName = (typeof COMPONENT_NAMES)[number];
 
 export const INCIDENT_KINDS = [
   ...COMPONENT_NAMES,
+  'refunds',
   'failedJobs',
   'jobQueue',
   'appCrashes',

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import type { PushMessage, PushNotifier, PushReceipt, PushTicket } from '../ports.ts';
+import type { PushFailure, PushMessage, PushNotifier, PushReceipt, PushTicket } from '../ports.ts';
 import { createRequestSender, ProviderError, type ProviderResponse } from './providerHttp.ts';
 
 const PROVIDER_NAME = 'Expo push';
@@ -19,14 +19,14 @@ const ErrorResponse = type({ errors: type({ code: 'string' }).array() });
 /** `details` has the request's tokens by Expo project. */
 const MixedProjectsResponse = type({ errors: [{ details: { '[string]': 'string[]' } }] });
 
-function isDeviceUnregistered({ details }: typeof ErrorResult.infer): boolean {
-  return details?.error === 'DeviceNotRegistered';
+/** Expo's error codes are single words. Other text could quote a token. */
+function toPushFailure({ details }: typeof ErrorResult.infer): PushFailure {
+  const errorCode = details?.error?.match(/^[A-Za-z]{1,40}$/)?.[0] ?? 'UnknownError';
+  return { status: errorCode === 'DeviceNotRegistered' ? 'unreachable' : 'failed', errorCode };
 }
 
 function toPushReceipt([id, receipt]: [string, typeof Receipt.infer]): PushReceipt {
-  if (receipt.status === 'ok') return { id, status: 'delivered' };
-  const status = isDeviceUnregistered(receipt) ? 'unreachable' : 'failed';
-  return { id, status, errorCode: receipt.details?.error };
+  return receipt.status === 'ok' ? { id, status: 'delivered' } : { id, ...toPushFailure(receipt) };
 }
 
 function truncateText(text: string, maxCharacters: number): string {
@@ -59,17 +59,11 @@ function assertSuccess(response: ProviderResponse): void {
 
 function parseTickets(response: ProviderResponse): PushTicket[] {
   assertSuccess(response);
-  const tickets = response.parseBody(SendResponse).data;
-  const failures = tickets
-    .filter((ticket) => ticket.status === 'error')
-    .filter((ticket) => !isDeviceUnregistered(ticket));
-  if (failures.length === tickets.length)
-    throw new ProviderError(PROVIDER_NAME, 'refused the message', failures[0]?.details?.error);
-  return tickets.map((ticket) =>
-    ticket.status === 'ok'
-      ? { status: 'accepted', receiptId: ticket.id }
-      : { status: isDeviceUnregistered(ticket) ? 'unreachable' : 'failed' },
-  );
+  return response
+    .parseBody(SendResponse)
+    .data.map((ticket) =>
+      ticket.status === 'ok' ? { status: 'accepted', receiptId: ticket.id } : toPushFailure(ticket),
+    );
 }
 
 type ExpoPushOptions = { apiUrl: string; accessToken: string; timeoutMs: number };

@@ -61,8 +61,10 @@ test('reports errors without the push token, and never retries by itself', async
     'Expo push refused the request (UNAUTHORIZED)',
   );
   push.ticketErrorByToken.set(TOKEN, 'InvalidCredentials');
-  await expectProviderError(sendMessage(), 'Expo push refused the message (InvalidCredentials)');
-  expect(push.requests).toHaveLength(2);
+  expect(await sendMessage()).toEqual([{ status: 'failed', errorCode: 'InvalidCredentials' }]);
+  push.ticketErrorByToken.set(TOKEN, `Unknown recipient ${TOKEN}`);
+  expect(await sendMessage()).toEqual([{ status: 'failed', errorCode: 'UnknownError' }]);
+  expect(push.requests).toHaveLength(3);
   push.injectFault('timeout');
   await expectProviderError(sendMessage(SHORT_TIMEOUT), 'Expo push timed out after 50 ms');
 });

@@ -6,6 +6,7 @@ import { runTransaction } from '../../src/database/transaction.ts';
 import { processRefundJob } from '../../src/features/payments/refunds.ts';
 import { reportCrashes } from '../support/crashes.ts';
 import { reportUnknownPayment } from '../support/incidents.ts';
+import { registerDevice } from '../support/recipients.ts';
 import { buildSlot } from '../support/slots.ts';
 import { buildAnnouncements, test } from '../support/statusFixtures.ts';
 import { listenOnLoopback } from '../support/testServer.ts';
@@ -242,4 +243,16 @@ test("announces a burst of crashes without any of the reports' text", async ({
   expect(JSON.stringify([mocks.smtp.messages, await admin.listNotifications()])).not.toContain(
     'CallerText',
   );
+});
+
+test("pushes an incident to an administrator who has muted their account's messages", async ({
+  startDeployment,
+  mocks,
+}) => {
+  const { server, admin, runMonitor } = await startDeployment();
+  await registerDevice(admin);
+  await admin.callApi('PATCH /me', { body: { mutedCategories: ['account'] } });
+  await reportUnknownPayment(server.context);
+  await runMonitor();
+  expect(mocks.push.messages).toMatchObject([{ title: 'The bank reported an unknown payment' }]);
 });

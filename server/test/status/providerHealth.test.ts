@@ -100,7 +100,7 @@ test.for(
   expect(component.lastFailureReason).not.toMatch(/Nino|995|secret/);
 });
 
-test('opens no second incident for the receipt job that a push outage fails', async ({
+test('opens one incident, and fails no job, when receipts cannot be read', async ({
   startDeployment,
   mocks,
   clock,
@@ -120,8 +120,75 @@ test('opens no second incident for the receipt job that a push outage fails', as
   await runMonitor();
 
   const { queues, incidents } = await getStatus();
-  expect(queues.find(({ failedCount }) => failedCount >= 3).name).toBe('checkPushReceipts');
+  expect(queues.filter(({ failedCount }) => failedCount > 0)).toEqual([]);
   expect(incidents).toMatchObject([{ kind: 'push' }]);
+});
+
+test.for(['ticketErrorByToken', 'receiptErrorByToken'])(
+  "announces one platform's wrong credentials in %s, but not one account's failing devices",
+  async (errorMapName, { startDeployment, mocks, clock }) => {
+    const { server, scenario, runMonitor, getComponent, listAnnouncements } =
+      await startDeployment();
+    async function pushToNewAccount(platform, tokens, errorCode?) {
+      const player = await scenario.createPlayer();
+      for (const token of tokens) {
+        mocks.push[errorMapName].set(token, errorCode);
+        const device = await scenario.signIn(player);
+        await device.callApi('PUT /me/push-token', { body: { token, platform } });
+      }
+      const sendPush = await prepareMessage(scenario, player);
+      await sendPush();
+      await sendPush();
+      await server.drainJobs();
+      clock.advanceMinutes(15);
+      await scenario.runJobs();
+      await runMonitor();
+    }
+    const { title } = PROVIDERS.push;
+
+    await pushToNewAccount('android', ['a1', 'a2', 'a3'], 'InvalidCredentials');
+    await pushToNewAccount('android', ['b'], 'InvalidCredentials');
+    await pushToNewAccount('ios', ['c']);
+    expect(await listAnnouncements()).toEqual(buildAnnouncements());
+
+    await pushToNewAccount('android', ['d'], 'InvalidCredentials');
+    expect(await listAnnouncements()).toEqual(buildAnnouncements(title));
+    expect(await getComponent('push')).toMatchObject({
+      state: 'failing',
+      lastFailureReason: 'Pushes to android failed (InvalidCredentials)',
+    });
+
+    await pushToNewAccount('android', ['e']);
+    expect(await listAnnouncements()).toEqual(buildAnnouncements(title, `Resolved: ${title}`));
+  },
+);
+
+test('announces a refund that a working bank keeps rejecting, until it is made', async ({
+  startDeployment,
+  mocks: { bank },
+}) => {
+  const { scenario, runMonitor, listAnnouncements } = await startDeployment();
+  const [club, player] = await Promise.all([scenario.createClub(), scenario.createPlayer()]);
+  const { id, payment } = await player.bookCourt(buildSlot(club), 'card');
+  await bank.settleOrder(payment.id);
+  /** An attempt takes two runs: one submits the refund, and the next reads its outcome. */
+  async function runAttempts(attemptCount) {
+    for (let index = 0; index < 2 * attemptCount; index += 1) {
+      await scenario.runJobs();
+      await runMonitor(10);
+    }
+  }
+  const title = 'A card refund is failing';
+
+  bank.settings.refundOutcome = 'rejected';
+  await player.cancelBooking(id);
+  await runAttempts(4);
+  expect(await listAnnouncements()).toEqual(buildAnnouncements(title));
+
+  bank.settings.refundOutcome = 'completed';
+  await runAttempts(2);
+  expect(await listAnnouncements()).toEqual(buildAnnouncements(title, `Resolved: ${title}`));
+  expect(bank.getOrder(payment.id).refundedTetri).toBe(payment.amountTetri);
 });
 
 test('announces one recovery of a provider that fails intermittently', async ({

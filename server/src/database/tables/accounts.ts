@@ -92,5 +92,12 @@ export type AccountTables = {
     targetId: string;
     createdAt: Date;
   };
-  pushTokens: { token: string; sessionId: string; platform: 'ios' | 'android' };
+  pushTokens: {
+    token: string;
+    sessionId: string;
+    platform: 'ios' | 'android';
+    lastResultAt: Date | null;
+    /** Null if the push of `lastResultAt` was delivered. */
+    lastErrorCode: string | null;
+  };
 };

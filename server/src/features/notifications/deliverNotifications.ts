@@ -1,4 +1,4 @@
-import type { NotificationPriority } from '@padel/core/domain/notificationPolicies.ts';
+import { isMuted, type NotificationPriority } from '@padel/core/domain/notificationPolicies.ts';
 import type { BatchJob, Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { MAX_PUSH_BATCH_SIZE } from '../../ports.ts';
@@ -6,7 +6,7 @@ import { processRows } from '../../processRows.ts';
 import { fallBackToBot } from './botMessages.ts';
 import { type Delivery, listDeliveries, recordDeliveryStatus } from './deliveryStatus.ts';
 import { insertPushReceipts } from './pushReceipts.ts';
-import { deletePushTokens, getPushTokensByUserId } from './pushTokens.ts';
+import { getPushTokensByUserId, recordPushFailure } from './pushTokens.ts';
 import { renderMessage } from './renderNotification.ts';
 import { type OutgoingPush, sendPushes } from './sendPushes.ts';
 
@@ -16,16 +16,14 @@ type Payload = { notificationId: number };
 async function deliverByPush(context: Context, pushes: readonly OutgoingPush[]): Promise<void> {
   if (pushes.length === 0) return;
   const results = await sendPushes(context, pushes);
-  const { accepted = [], unreachable = [] } = Object.groupBy(results, ({ status }) => status);
+  const accepted = results.filter((result) => result.status === 'accepted');
   const acceptedDeliveries = new Set(accepted.map(({ delivery }) => delivery));
   const failedDeliveries = new Set(pushes.map(({ delivery }) => delivery)).difference(
     acceptedDeliveries,
   );
   await runTransaction(context, async (transaction) => {
-    await deletePushTokens(
-      transaction,
-      unreachable.map(({ token }) => token),
-    );
+    for (const result of results)
+      if ('errorCode' in result) await recordPushFailure(transaction, result.token, result);
     await insertPushReceipts(
       transaction,
       accepted.map(({ receiptId, token, delivery }) => ({
@@ -48,7 +46,7 @@ async function deliverNotifications(context: Context, payloads: readonly Payload
     deliveries.map(({ userId }) => userId),
   );
   function chooseRoute({ type, userId, mutedCategories }: Delivery) {
-    if (mutedCategories.some((category) => type.startsWith(`${category}.`))) return 'muted';
+    if (isMuted(type, mutedCategories)) return 'muted';
     return tokensByUserId.has(userId) ? 'push' : 'bot';
   }
   const { muted = [], bot = [], push = [] } = Object.groupBy(deliveries, chooseRoute);

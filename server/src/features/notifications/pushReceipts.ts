@@ -4,11 +4,11 @@ import { splitIntoChunks } from '../../chunks.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { runTransaction } from '../../database/transaction.ts';
-import type { PushNotifier, PushReceipt } from '../../ports.ts';
+import type { PushFailure, PushNotifier, PushReceipt } from '../../ports.ts';
 import { processRows } from '../../processRows.ts';
 import { fallBackToBot } from './botMessages.ts';
 import { listDeliveries } from './deliveryStatus.ts';
-import { deletePushTokens } from './pushTokens.ts';
+import { recordDeliveredPushes, recordPushFailure } from './pushTokens.ts';
 
 /** The provider has a receipt after this delay, and keeps it for a day. */
 const RECEIPT_DELAY_MINUTES = 15;
@@ -34,12 +34,15 @@ export async function insertPushReceipts(
 }
 
 /** Deletes the receipts, and detaches those of the other devices, whose failure no longer matters. */
-async function settleDeliveredReceipts({ db }: Transaction, receiptIds: readonly string[]) {
+async function settleDeliveredReceipts(transaction: Transaction, receiptIds: readonly string[]) {
+  const { db } = transaction;
   const rows = await db
     .deleteFrom('pushReceipts')
     .where(isAnyOf('id', receiptIds))
-    .returning('notificationId')
+    .returning(['token', 'notificationId'])
     .execute();
+  const tokens = rows.flatMap(({ token }) => token ?? []);
+  await recordDeliveredPushes(transaction, tokens);
   const notificationIds = rows.flatMap(({ notificationId }) => notificationId ?? []);
   await db
     .updateTable('pushReceipts')
@@ -49,9 +52,9 @@ async function settleDeliveredReceipts({ db }: Transaction, receiptIds: readonly
 }
 
 /** The failure of a notification's last receipt sends it by the bot. */
-function settleFailedReceipt(context: Context, { id, status, errorCode }: PushReceipt) {
-  if (status === 'failed')
-    context.logger.warn({ receiptId: id, errorCode }, 'push delivery failed');
+function settleFailedReceipt(context: Context, { id, ...failure }: PushReceipt & PushFailure) {
+  if (failure.status === 'failed')
+    context.logger.warn({ receiptId: id, errorCode: failure.errorCode }, 'push delivery failed');
   return runTransaction(context, async (transaction) => {
     const { db } = transaction;
     const row = await db
@@ -59,7 +62,7 @@ function settleFailedReceipt(context: Context, { id, status, errorCode }: PushRe
       .where('id', '=', id)
       .returning(['token', 'notificationId'])
       .executeTakeFirst();
-    if (status === 'unreachable' && row?.token) await deletePushTokens(transaction, [row.token]);
+    if (row?.token) await recordPushFailure(transaction, row.token, failure);
     if (!row?.notificationId) return;
     const otherReceipt = await db
       .selectFrom('pushReceipts')
@@ -73,12 +76,16 @@ function settleFailedReceipt(context: Context, { id, status, errorCode }: PushRe
 }
 
 async function checkBatch(context: Context, pushNotifier: PushNotifier, receiptIds: string[]) {
-  const receipts = await pushNotifier.listReceipts(receiptIds);
+  // The failure counts towards the push service's health, and the next run asks again.
+  const receipts = await pushNotifier.listReceipts(receiptIds).catch((error: unknown) => {
+    context.logger.warn({ err: error }, 'reading push receipts failed');
+    return [];
+  });
   const deliveredIds = receipts.flatMap(({ id, status }) => (status === 'delivered' ? id : []));
   await runTransaction(context, (transaction) =>
     settleDeliveredReceipts(transaction, deliveredIds),
   );
-  const failedReceipts = receipts.filter(({ status }) => status !== 'delivered');
+  const failedReceipts = receipts.filter((receipt) => receipt.status !== 'delivered');
   await processRows(context, failedReceipts, (receipt) => settleFailedReceipt(context, receipt));
 }
 

@@ -2,7 +2,9 @@ import type { RouteBody } from '@padel/core/contract/types.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
+import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
+import type { PushFailure } from '../../ports.ts';
 
 const MAX_DEVICES_PER_USER = 10;
 
@@ -13,7 +15,11 @@ export function registerPushToken(
   { token, platform }: RouteBody<'PUT /me/push-token'>,
 ): Promise<void> {
   return runTransaction(context, async ({ db }) => {
-    await db.deleteFrom('pushTokens').where('sessionId', '=', sessionId).execute();
+    await db
+      .deleteFrom('pushTokens')
+      .where('sessionId', '=', sessionId)
+      .where('token', '<>', token)
+      .execute();
     await db
       .insertInto('pushTokens')
       .values({ token, platform, sessionId })
@@ -39,9 +45,51 @@ export async function getPushTokensByUserId(
   return new Map(rows.map(({ userId, tokens }) => [userId, tokens.slice(0, MAX_DEVICES_PER_USER)]));
 }
 
-export async function deletePushTokens(
-  { db }: Transaction,
+export async function recordDeliveredPushes(
+  { db, now }: Transaction,
   tokens: readonly string[],
 ): Promise<void> {
-  await db.deleteFrom('pushTokens').where(isAnyOf('token', tokens)).execute();
+  await db
+    .updateTable('pushTokens')
+    .set({ lastResultAt: now, lastErrorCode: null })
+    .where(isAnyOf('token', tokens))
+    .execute();
+}
+
+export async function recordPushFailure(
+  { db, now }: Transaction,
+  token: string,
+  { status, errorCode }: PushFailure,
+): Promise<void> {
+  const statement =
+    status === 'unreachable'
+      ? db.deleteFrom('pushTokens').where('token', '=', token)
+      : db
+          .updateTable('pushTokens')
+          .set({ lastResultAt: now, lastErrorCode: errorCode })
+          .where('token', '=', token);
+  await statement.execute();
+}
+
+/**
+ * Describes the platform on which pushes to the most accounts have failed since its last delivered
+ * one. Each platform has its own credentials, and any account can register tokens that always fail.
+ */
+export async function findDeviceFailures(db: Database) {
+  const { rows } = await sql<{
+    consecutiveFailureCount: number;
+    lastFailureAt: Date;
+    lastFailureReason: string;
+  }>`
+    select count(distinct user_id) as consecutive_failure_count, max(last_result_at) as last_failure_at,
+      format('Pushes to %s failed (%s)', platform, mode() within group (order by last_error_code))
+        as last_failure_reason
+    from push_tokens
+    join sessions on sessions.id = session_id
+    left join (
+      select platform, max(last_result_at) as delivered_at from push_tokens
+      where last_error_code is null group by platform) as deliveries using (platform)
+    where last_error_code is not null and last_result_at > coalesce(delivered_at, '-infinity')
+    group by platform order by consecutive_failure_count desc limit 1`.execute(db);
+  return rows[0];
 }

@@ -4,7 +4,8 @@ import { MAX_PUSH_BATCH_SIZE, type PushMessage, type PushTicket } from '../../po
 import type { Delivery } from './deliveryStatus.ts';
 
 export type OutgoingPush = PushMessage & { delivery: Delivery };
-type PushResult = OutgoingPush & PushTicket;
+/** A failure without `errorCode` is that of the whole request. */
+type PushResult = OutgoingPush & (PushTicket | { status: 'failed' });
 
 async function attemptBatch(
   { pushNotifier, logger }: Context,

@@ -1,8 +1,5 @@
-import { addMinutes } from '@padel/core/domain/dates.ts';
 import type { IncidentKind } from '@padel/core/domain/status.ts';
 import type { Config } from '../../config.ts';
-import { checkPushReceipts } from '../notifications/pushReceipts.ts';
-import { FAILED_JOB_WINDOW_MINUTES } from './listQueues.ts';
 import type { Measurements } from './readMeasurements.ts';
 
 const MAX_QUEUE_AGE_SECONDS = 300;
@@ -15,16 +12,12 @@ type Check = (measurements: Measurements, config: Config) => Failure[];
 const checkComponents: Check = ({ components }) =>
   components.filter(({ state }) => state === 'failing').map(({ name }) => ({ kind: name }));
 
-/** The job that reads push receipts fails during a push outage, which has its own incident. */
-const checkFailedJobs: Check = ({ queues, components, now }) => {
-  const cutoff = addMinutes(now, -2 * FAILED_JOB_WINDOW_MINUTES);
-  const hasPushFailure = components.some(
-    ({ name, lastFailureAt }) => name === 'push' && lastFailureAt && lastFailureAt > cutoff,
-  );
-  const ignoredName = hasPushFailure && checkPushReceipts.name;
-  const hasFailedJob = queues?.some((queue) => queue.failedCount > 0 && queue.name !== ignoredName);
-  return hasFailedJob ? [{ kind: 'failedJobs' }] : [];
-};
+const checkFailedJobs: Check = ({ queues }) =>
+  queues?.some(({ failedCount }) => failedCount > 0) ? [{ kind: 'failedJobs' }] : [];
+
+/** A bank that rejects a refund has answered, so its own health does not show the failure. */
+const checkRefunds: Check = ({ hasFailingRefund }) =>
+  hasFailingRefund ? [{ kind: 'refunds' }] : [];
 
 const checkQueueAge: Check = ({ queues }) =>
   queues?.every(({ ageSeconds }) => ageSeconds < MAX_QUEUE_AGE_SECONDS)
@@ -45,6 +38,7 @@ const checkCodeTotals: Check = ({ codeTotals }) =>
 const CHECKS = [
   checkComponents,
   checkFailedJobs,
+  checkRefunds,
   checkQueueAge,
   checkPhotoSpace,
   checkCrashes,

@@ -2,7 +2,7 @@ import type { SystemStatus } from '@padel/core/contract/status.ts';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
-export const FAILED_JOB_WINDOW_MINUTES = 60;
+const FAILED_JOB_WINDOW_MINUTES = 60;
 
 type QueueStatus = NonNullable<SystemStatus['queues']>[number];
 

@@ -1,8 +1,11 @@
 import type { ComponentStatus } from '@padel/core/contract/status.ts';
 import { COMPONENT_NAMES } from '@padel/core/domain/status.ts';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import type { Tables } from '../../database/schema.ts';
+import { selectValue } from '../../database/expressions.ts';
+import type { Database } from '../../database/schema.ts';
 import { listCodeTotals } from '../auth/codeTotals.ts';
+import { findDeviceFailures } from '../notifications/pushTokens.ts';
 import { countRecentCrashes } from './appCrashes.ts';
 import { listQueues } from './listQueues.ts';
 
@@ -15,10 +18,9 @@ const EMPTY_HEALTH = {
   consecutiveFailureCount: 0,
 };
 
-function getState(health: Tables['componentHealth'] | undefined): ComponentStatus['state'] {
-  if (!health) return 'unused';
-  if (health.consecutiveFailureCount === 0) return 'working';
-  return health.consecutiveFailureCount < MIN_CONSECUTIVE_FAILURES ? 'unstable' : 'failing';
+function getState({ consecutiveFailureCount }: { consecutiveFailureCount: number }) {
+  if (consecutiveFailureCount === 0) return 'working';
+  return consecutiveFailureCount < MIN_CONSECUTIVE_FAILURES ? 'unstable' : 'failing';
 }
 
 async function listComponents({ db, enabledComponents, flushHealth }: Context) {
@@ -28,11 +30,29 @@ async function listComponents({ db, enabledComponents, flushHealth }: Context) {
     .select(['component', 'lastSuccessAt', 'lastFailureAt'])
     .select(['lastFailureReason', 'consecutiveFailureCount'])
     .execute();
+  // The push service answers normally when it cannot reach a platform's devices.
+  const deviceFailures = await findDeviceFailures(db);
+  const push = rows.find(({ component }) => component === 'push');
+  if (
+    push &&
+    deviceFailures &&
+    deviceFailures.consecutiveFailureCount > push.consecutiveFailureCount
+  )
+    Object.assign(push, deviceFailures);
   return COMPONENT_NAMES.map((name) => {
     const health = rows.find(({ component }) => component === name);
-    const state = enabledComponents.has(name) ? getState(health) : 'disabled';
+    const enabledState = health ? getState(health) : 'unused';
+    const state: ComponentStatus['state'] = enabledComponents.has(name) ? enabledState : 'disabled';
     return { ...(health ?? EMPTY_HEALTH), name, state };
   });
+}
+
+function hasFailingRefund(db: Database): Promise<boolean> {
+  return selectValue(
+    db,
+    sql<boolean>`exists (select from refunds
+      where completed_at is null and failure_count >= ${MIN_CONSECUTIVE_FAILURES})`,
+  );
 }
 
 /** Returns what both the checks and the Status section read. */
@@ -48,6 +68,7 @@ export async function readMeasurements(context: Context) {
     photoSpace: await photoStore.probeStorage().catch(logFailure),
     queues: await listQueues(db).catch(logFailure),
     components: await listComponents(context),
+    hasFailingRefund: await hasFailingRefund(db),
     codeTotals: await listCodeTotals(context, now),
     recentCrashCount: await countRecentCrashes(db, now),
   };
