@@ -98,6 +98,24 @@ test('closes nested sheets on the first page of a visit, and then leaves the sit
   await expect(page).toHaveURL('about:blank');
 });
 
+test('asks each time before the back button leaves an edited form', async ({
+  scenario,
+  openApp,
+}) => {
+  const page = await openApp('/profile', {
+    user: await scenario.createPlayer({ displayName: 'Nino' }),
+  });
+  await clickButton(page, /Nino/);
+  await fillField(page, 'Your name', 'Keti');
+  for (const expectedDialogCount of [1, 0, 1]) {
+    await pressBrowserBack(page);
+    await expect(page.getByRole('dialog')).toHaveCount(expectedDialogCount);
+    await expect(page).toHaveURL('/settings/profile');
+  }
+  await clickButton(page, 'Discard');
+  await expect(page).toHaveURL('/profile');
+});
+
 test("closes a stack screen's dialog in a browser without the Navigation API", async ({
   scenario,
   openApp,

@@ -8,14 +8,17 @@ const navigationApi: Navigation | undefined = window.navigation;
 
 /** The history entry that the browser's back button is leaving, and its distance from the destination. */
 let departure: { entry: NavigationHistoryEntry; state: unknown; entryCount: number } | undefined;
+/** The navigator accepts a traversal by replacing its entry. Until then it may still revert it. */
+let isTraversalPending = false;
 let duplicateEntryKey: string | undefined;
 let isRestoringEntry = false;
 let navigatorTraversal: PopStateEvent | undefined;
 
 navigationApi?.addEventListener('navigate', ({ navigationType, userInitiated, destination }) => {
   const entry = navigationApi.currentEntry;
+  isTraversalPending = navigationType === 'traverse';
   departure =
-    entry && userInitiated && navigationType === 'traverse' && destination.index < entry.index
+    entry && userInitiated && isTraversalPending && destination.index < entry.index
       ? { entry, state: history.state, entryCount: entry.index - destination.index }
       : undefined;
 });
@@ -41,6 +44,7 @@ addEventListener('popstate', (event) => {
 
 /** Going back from the document's first entry would unload the app without a `popstate` event. */
 function duplicateFirstEntry(): void {
+  if (isTraversalPending) return;
   const entryIndex = navigationApi?.currentEntry?.index;
   if (entryIndex === undefined || navigationApi?.entries()[entryIndex - 1]?.sameDocument) return;
   history.pushState(history.state, '');
