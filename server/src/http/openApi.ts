@@ -57,6 +57,21 @@ function describeRoute({ key, access }: Route): FastifySchema {
   };
 }
 
+type RequestBody = {
+  required: boolean;
+  content: Record<string, { schema: { type?: string; required?: string[] } }>;
+};
+type Paths = Record<string, Record<string, { requestBody?: RequestBody }>>;
+
+/** The plugin marks every body as required, but the server reads a missing JSON body as `{}`. */
+function markOptionalBodies(paths: Paths): void {
+  for (const { requestBody } of Object.values(paths).flatMap((path) => Object.values(path))) {
+    const schema = requestBody?.content['application/json']?.schema;
+    if (requestBody && schema?.type === 'object' && !schema.required?.length)
+      requestBody.required = false;
+  }
+}
+
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
@@ -69,6 +84,12 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
       url,
       schema: config?.route ? describeRoute(config.route) : { hide: true },
     }),
+    transformObject: (documents) => {
+      const document =
+        'openapiObject' in documents ? documents.openapiObject : documents.swaggerObject;
+      markOptionalBodies(document.paths as Paths);
+      return document;
+    },
   });
   app.get(`${API_PREFIX}/openapi.json`, () => app.swagger());
 }

@@ -18,6 +18,10 @@ test('describes every route in the OpenAPI document', async ({ scenario }) => {
   expect(paths['/bookings'].post.requestBody.content['application/json'].schema.required).toContain(
     'expectedPriceTetri',
   );
+  const isBodyRequired = (path) => paths[path].post.requestBody.required;
+  expect(isBodyRequired('/bookings')).toBe(true);
+  expect(isBodyRequired('/clubs/{clubId}/reservations/{ownerId}/revocation')).toBe(false);
+  expect(isBodyRequired('/me/coach/lessons/{lessonId}/cancellation')).toBe(false);
 });
 
 test('answers malformed, oversized and unknown requests with problem documents', async ({
