@@ -135,6 +135,33 @@ test('merges a duplicate after saying what is kept, and collects its debt', asyn
   await expectText(page, 'Nobody owes anything');
 });
 
+test("keeps a regular's name and number in a merge that starts from a mistyped record", async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager, desk } = await createFrontDesk(scenario);
+  await desk.createBooking({
+    date: TODAY,
+    startTime: '08:00',
+    customerName: 'Vakho',
+    customerPhone: '555123478',
+  });
+  const { customerId } = await desk.createBooking({
+    customerName: 'Vaxo',
+    customerPhone: '555123487',
+  });
+  const page = await openApp(buildCustomersPath(club, { customerId }), {
+    user: manager,
+    viewport: DESKTOP_VIEWPORT,
+  });
+  await clickButton(page, 'Merge a duplicate');
+  await getEntry(getDialog(page), 'Vakho').click();
+  await expect(page.getByRole('radio', { name: 'Vakho' })).toBeChecked();
+  await clickButton(page, 'Merge');
+  await expect(page.getByRole('complementary', { name: 'Vakho' })).toContainText('555 12 34 78');
+  expect(await desk.searchCustomers()).toMatchObject([{ name: 'Vakho', phone: '+995555123478' }]);
+});
+
 test("names a deleted account's record by its reference, and returns its money", async ({
   scenario,
   openApp,

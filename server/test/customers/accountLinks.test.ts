@@ -97,6 +97,13 @@ test('gives staff the same responses for a number with an account as for one wit
   expect(responses).toBe(await readAsStaff('+995555123456'));
 });
 
+test('sends a corrected number one link request', async ({ scenario }) => {
+  const { desk, customerId } = await createUnlinkedBooking(scenario);
+  const customer = await scenario.createPlayer();
+  await desk.updateCustomer(customerId, { phone: customer.phone });
+  expect(await customer.listNotifications()).toMatchObject([{ type: 'bookings.linkRequested' }]);
+});
+
 test('unlinks a renumbered record, and leaves the player the bookings that they made', async ({
   scenario,
 }) => {

@@ -91,6 +91,7 @@ export default {
       title: 'Merge a duplicate',
       search: 'Find the duplicate',
       question: 'Merge these two customers?',
+      kept: 'Customer to keep',
       outcome:
         '“{{name}}” is kept, with the bookings, payments and notes of both. The duplicate “{{duplicateName}}” is deleted.',
       keptPhone: 'The number {{phone}} is kept.',

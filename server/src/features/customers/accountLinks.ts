@@ -3,6 +3,7 @@ import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
+import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
@@ -12,25 +13,30 @@ import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { findUserIdByPhone } from '../users/readUsers.ts';
 
-/** A request shows only the club and the time, because staff may have mistyped the number. */
-export async function listLinkRequests(
-  { db, clock }: Context,
-  { phone }: SessionUser,
-): Promise<LinkRequest[]> {
-  const rows = await db
+/** Selects the next order that staff or a coach entered for each unlinked record with `phone`. */
+function selectUnclaimedOrders(db: Database, phone: string | null, now: Date) {
+  return db
     .selectFrom('customers')
     .innerJoin('orders', 'orders.customerId', 'customers.id')
     .innerJoin('clubs', 'clubs.id', 'orders.clubId')
     .distinctOn('customerId')
-    .select(['customerId', 'clubs.name as clubName', 'timeZone', 'startsAt'])
     .where('customers.phone', '=', phone)
     .where('userId', 'is', null)
     .where('clubs.status', '=', 'active')
     .where('bookerId', 'is', null)
     .where('orders.status', '=', 'confirmed')
-    .where('endsAt', '>', clock.getTime())
+    .where('endsAt', '>', now)
     .orderBy('customerId')
-    .orderBy('startsAt')
+    .orderBy('startsAt');
+}
+
+/** A request shows only the club and the time, because staff may have mistyped the number. */
+export async function listLinkRequests(
+  { db, clock }: Context,
+  { phone }: SessionUser,
+): Promise<LinkRequest[]> {
+  const rows = await selectUnclaimedOrders(db, phone, clock.getTime())
+    .select(['customerId', 'clubs.name as clubName', 'timeZone', 'startsAt'])
     .limit(LIMITS.pageSize)
     .execute();
   return rows
@@ -59,6 +65,20 @@ export async function sendLinkRequest(
     { ...order, path: '/bookings' },
     { type: 'bookings.linkRequested', actorId, subject },
   );
+}
+
+/** Sends a record's new number the link request that its next order sent to the old one. */
+export async function resendLinkRequest(
+  transaction: Transaction,
+  customerId: string,
+  phone: string,
+  actorId: string,
+): Promise<void> {
+  const order = await selectUnclaimedOrders(transaction.db, phone, transaction.now)
+    .select(['orders.clubId', 'orders.coachId', 'startsAt'])
+    .where('customerId', '=', customerId)
+    .executeTakeFirst();
+  if (order) await sendLinkRequest(transaction, phone, order, actorId);
 }
 
 export function answerLinkRequest(

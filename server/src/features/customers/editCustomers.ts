@@ -14,6 +14,7 @@ import type { Club } from '../clubs/clubSnapshots.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
+import { resendLinkRequest } from './accountLinks.ts';
 import { isPhoneBanned, setBan } from './bans.ts';
 import { findOrCreateCustomer } from './findOrCreateCustomer.ts';
 import { getCustomer } from './readCustomers.ts';
@@ -34,12 +35,13 @@ function lockCustomers({ db }: Transaction, clubId: string, customerIds: readonl
     .execute();
 }
 
+/** Returns the record's number if the change gave it a new one. */
 export async function applyCustomerChange(
   transaction: Transaction,
   staff: Staff,
   customerId: string,
   { isBanned, ...change }: CustomerChange,
-): Promise<void> {
+): Promise<string | null> {
   const { db, now } = transaction;
   const { clubId } = staff;
   const [row] = await lockCustomers(transaction, clubId, [customerId]);
@@ -63,6 +65,7 @@ export async function applyCustomerChange(
 
   if (isBanned && !phone) throw new ApiError('customer_has_no_phone');
   if (isBanned !== undefined && phone) await setBan(transaction, clubId, phone, isBanned);
+  return hasNewPhone ? phone : null;
 }
 
 /** A ban is set and lifted on a record, so a number that has no order needs one too. */
@@ -88,7 +91,8 @@ export function updateCustomer(
 ): Promise<Customer> {
   return runTransaction(context, async (transaction) => {
     await beginStaffWrite(transaction, staff);
-    await applyCustomerChange(transaction, staff, customerId, change);
+    const newPhone = await applyCustomerChange(transaction, staff, customerId, change);
+    if (newPhone) await resendLinkRequest(transaction, customerId, newPhone, staff.userId);
     return getCustomer(transaction.db, { ...staff, customerId }, transaction.now);
   });
 }
