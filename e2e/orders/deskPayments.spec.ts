@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { bookLesson, createCoach } from '../../server/test/support/coaches.ts';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { buildAmount, createUnpaidBooking } from '../../server/test/support/orders.ts';
 import { FRIDAY } from '../../server/test/support/slots.ts';
 import { createTournament } from '../../server/test/support/tournaments.ts';
 import {
@@ -97,4 +98,71 @@ test('shows a payment and its reversal in two staff windows without a reload', a
   );
   await expect(getButton(page, 'Take 70 ₾ in cash')).toBeVisible();
   await expect(getEntry(page, 'Undo the entry')).toHaveCount(0);
+});
+
+test("corrects a payment's method after a late cancellation, and keeps the fee", async ({
+  scenario,
+  clock,
+  openApp,
+}) => {
+  const { club, manager, desk } = await createFrontDesk(scenario);
+  const { id, customerId, startsAt } = await desk.createBooking();
+  await desk.recordPayment(id, buildAmount(7000));
+  clock.setTime(startsAt);
+  await desk.cancelBooking(id, { isCustomerRequest: true });
+  const page = await openApp(buildCustomersPath(club, { customerId }), { user: manager });
+  await getEntry(page, /Court 1 · 70\s₾/).click();
+  await clickButton(page, 'Undo the entry of 70 ₾');
+  await clickButton(page, 'Wrong method');
+  await clickButton(page, 'Correct to 70 ₾ by terminal');
+  await expect(getOrderLines(page)).toContainText(
+    /Total70\s₾Paid in cash.*Wrong method.70\s₾Paid by terminal.*70\s₾$/,
+  );
+});
+
+test('a second click on "Collect" does not take the payment that it opens', async ({
+  scenario,
+  clock,
+  openApp,
+}) => {
+  const { club, manager, desk } = await createFrontDesk(scenario);
+  const { id, customerId, endsAt } = await desk.createBooking();
+  clock.setTime(endsAt);
+  const page = await openApp(buildCustomersPath(club, { customerId }), {
+    user: manager,
+    viewport: DESKTOP_VIEWPORT,
+  });
+  // Clicks whatever is under the new button as soon as it renders, which no load can delay.
+  await page.evaluate(() => {
+    new MutationObserver((_, observer) => {
+      const button = [...document.querySelectorAll('button')].find(({ textContent }) =>
+        textContent.startsWith('Take '),
+      );
+      if (!button) return;
+      observer.disconnect();
+      const { x, y, width, height } = button.getBoundingClientRect();
+      document
+        .elementFromPoint(x + width / 2, y + height / 2)
+        .dispatchEvent(new MouseEvent('click', { bubbles: true }));
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await clickButton(page, /^Collect 70/);
+  await chooseOption(page, 'Terminal');
+  await clickButton(page, 'Take 70 ₾ by terminal');
+  await expect(getOrderLines(page)).toContainText('Paid by terminal');
+  expect((await desk.getOrder(id)).transfers).toHaveLength(1);
+});
+
+test('tells the desk that the customer has opened a card checkout', async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager, player, id, startsAt } = await createUnpaidBooking(scenario);
+  const page = await openApp(buildBookingPath(club, { id, startsAt }), { user: manager });
+  await expect(getButton(page, 'Take 70 ₾ in cash')).toBeVisible();
+  await player.callApi('POST /orders/:orderId/payments', {
+    params: { orderId: id },
+    body: { method: 'card', expectedAmountTetri: 7000 },
+  });
+  await expectText(page, 'The customer is paying for this by card right now.');
 });

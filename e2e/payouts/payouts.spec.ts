@@ -23,7 +23,7 @@ import { test } from '../support/fixtures.ts';
 const viewport = { width: 1280, height: 820 };
 const getGroup = (scope, name) => scope.getByRole('group', { name, exact: true });
 
-test('an administrator records a payout, which the club sees in its report and exports', async ({
+test('an administrator records and reverses a payout, which the club sees in its report and exports', async ({
   scenario,
   openApp,
 }) => {
@@ -56,11 +56,17 @@ test('an administrator records a payout, which the club sees in its report and e
   await clickButton(panel, 'Export XLSX');
   const { totals } = await readStatementFile(await (await download).path());
   expect(totals['Closing balance']).toBe(24.5);
+
+  await clickButton(adminPage, /^Undo the entry/);
+  await clickButton(adminPage, 'Wrong reference');
+  await clickButton(adminPage, 'Undo this entry');
+  await expectText(panel, /^Mistaken payout undone\+45.50\s₾$/);
+  await expectText(panel, 'TRF-18 · Wrong reference');
   await chooseOption(panel, 'Last month');
   await expectText(panel, 'No card payments or payouts in this period.');
 });
 
-test('the desk settles with a coach, after a refusal for a balance that has changed', async ({
+test('the desk settles with a coach after a refusal for a changed balance, and reverses it', async ({
   server,
   scenario,
   openApp,
@@ -92,6 +98,12 @@ test('the desk settles with a coach, after a refusal for a balance that has chan
     /^Coach's part, paid at the desk\+80\s₾/,
     /^Court, paid to the coach−50\s₾/,
   ]);
+
+  await expect(getButton(coachPage, /^Undo the entry/)).toHaveCount(0);
+  await clickButton(page, /^Undo the entry/);
+  await clickButton(page, 'Wrong amount');
+  await clickButton(page, 'Undo this entry');
+  await expect(getGroup(coachPage, 'The club owes the coach')).toContainText(/30\s₾/);
 });
 
 test('a coach sees their balance and reference before deletion, and the administrator sees both after it', async ({

@@ -69,8 +69,10 @@ export default async function listCases({
     {
       name: 'calendar-reversal',
       path: bookingPath,
-      prepareScreen: (page, t) =>
-        clickButton(page, t('desk.reversal.action', { amountTetri: 2500 })),
+      prepareScreen: async (page, t) => {
+        await clickButton(page, t('desk.reversal.action', { amountTetri: 2500 }));
+        await clickButton(page, t('desk.reversal.reasons.wrongAmount'));
+      },
     },
     {
       name: 'calendar-series-cancellation',

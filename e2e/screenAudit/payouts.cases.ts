@@ -49,6 +49,14 @@ export default async function listCases({ demo, scenario, server }) {
     { ...payouts, name: 'admin-payouts' },
     { ...payouts, name: 'admin-statement', prepareScreen: openRow(club.name) },
     { ...payouts, name: 'record-payout', prepareScreen: openRow(club.name, 'payouts.record') },
+    {
+      ...payouts,
+      name: 'reverse-payout',
+      prepareScreen: async (page, t) => {
+        await openRow(club.name)(page, t);
+        await clickButton(page, t('desk.reversal.action', { amountTetri: -4025 }));
+      },
+    },
     { ...refunds, name: 'admin-refunds' },
     { ...refunds, name: 'close-refund', prepareScreen: pressButton('failingRefunds.close') },
     {

@@ -1,7 +1,13 @@
-import type { CancellationTerms, Order } from '@padel/core/contract/orders.ts';
+import type { CancellationTerms, Order, OrderSummary } from '@padel/core/contract/orders.ts';
 import { hasAmount, LEDGER_METHODS, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { isCancellationFree } from '@padel/core/domain/cancellation.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { TFunction } from 'i18next';
+
+/** Names the order's courts, after its kind unless it is a court booking. */
+export function describeOrderSubject(t: TFunction, { kind, courtNames }: OrderSummary): string {
+  return joinDetails(kind !== 'booking' && t(`desk.kinds.${kind}`), courtNames.join(', '));
+}
 
 /** Sums returns by the way that they go back: a method of the app or the desk, or the coach's cash. */
 export function sumReturnsByRoute(returns: Order['pendingReturns']) {

@@ -19,7 +19,7 @@ import type { ErrorTable, RouteTable } from './route.ts';
 export const OrderStatus = type("'held' | 'requested' | 'confirmed' | 'cancelled' | 'completed'");
 export type OrderStatus = typeof OrderStatus.infer;
 
-export const CancellationReasonSchema = type.enumerated(...CANCELLATION_REASONS);
+const CancellationReasonSchema = type.enumerated(...CANCELLATION_REASONS);
 
 /** What a booking and a lesson show of their order, which has the same id. */
 export const OrderState = type({
@@ -103,6 +103,8 @@ const OrderSummary = OrderCustomer.merge({
   cancellationReason: CancellationReasonSchema.or('null'),
   isNoShow: 'boolean',
   clubId: 'string',
+  /** Empty for a lesson at an external club. */
+  courtNames: 'string[]',
   /** The business date whose calendar shows the order. */
   date: 'string',
   startsAt: 'string',
@@ -203,8 +205,8 @@ export const orderRoutes = {
     status: 201,
   },
   'PUT /clubs/:clubId/orders/:orderId/transfers/:transferId/reversal': {
-    summary: 'Reverses a desk payment or return that was recorded by mistake',
-    body: type({ reason: RequiredFreeText }),
+    summary: 'Reverses a mistaken desk payment or return. A replacement is the payment really made',
+    body: type({ reason: RequiredFreeText, 'replacement?': DeskAmount }),
     response: Order,
   },
   'PUT /clubs/:clubId/orders/:orderId/fee-waiver': {
@@ -239,6 +241,7 @@ export const orderErrors = {
   desk_payment_exceeds_due: 409,
   return_exceeds_overpayment: 409,
   transfer_not_reversible: 409,
+  transfer_already_reversed: 409,
   booking_not_confirmed: 409,
   booking_not_started: 409,
 } as const satisfies ErrorTable;

@@ -10,6 +10,7 @@ import {
   PageQuery,
   Period,
   QueryBoolean,
+  RequiredFreeText,
   UserSummary,
 } from './primitives.ts';
 import { type ErrorTable, type RouteTable, XLSX_TYPE } from './route.ts';
@@ -37,11 +38,15 @@ const LedgerLine = type({
   /** The change in the balance. */
   amountTetri: 'number',
   order: type({ kind: type.enumerated(...ORDER_KINDS), startsAt: 'string' }).or('null'),
+  /** Set on a payout or a settlement that can be reversed. */
+  reversibleTransferId: 'string | null',
+  /** Why a payout or a settlement was reversed. */
+  reason: 'string | null',
 });
 export type LedgerLine = typeof LedgerLine.infer;
 
 const StatementLine = LedgerLine.merge({
-  kind: "'payment' | 'return' | 'payout'",
+  kind: "'payment' | 'return' | 'payout' | 'reversal'",
   businessDate: 'string',
   bankReference: 'string | null',
 });
@@ -52,6 +57,7 @@ const Statement = definePage(StatementLine).merge({
   openingTetri: 'number',
   paidTetri: 'number',
   refundedTetri: 'number',
+  /** Payouts minus their reversals. */
   paidOutTetri: 'number',
   /** `openingTetri` plus `paidTetri`, minus `refundedTetri` and `paidOutTetri`. */
   closingTetri: 'number',
@@ -142,6 +148,10 @@ export const payoutRoutes = {
     response: type({ id: 'string', balanceTetri: 'number' }),
     status: 201,
   },
+  'PUT /admin/payees/:payeeId/payouts/:transferId/reversal': {
+    summary: 'Reverses a payout that was recorded by mistake, which frees its bank reference',
+    body: type({ reason: RequiredFreeText }),
+  },
   'GET /admin/payouts': {
     summary:
       "Each payee's share of a period's card payments, less its refunds. Payouts are ignored",
@@ -178,6 +188,10 @@ export const payoutRoutes = {
     }),
     response: CoachBalance,
     status: 201,
+  },
+  'PUT /clubs/:clubId/coach-balances/:coachId/settlements/:transferId/reversal': {
+    summary: 'Reverses a settlement that was recorded by mistake',
+    body: type({ reason: RequiredFreeText }),
   },
 
   'GET /admin/failing-refunds': {

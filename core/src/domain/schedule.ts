@@ -24,7 +24,7 @@ function resolveIntervals<Item extends Interval>(
 }
 
 /** A business date starts at its midnight, or at the previous date's closing if that is later. */
-export function getBusinessDayStart(schedule: Schedule, date: string): number {
+function getBusinessDayStart(schedule: Schedule, date: string): number {
   const previousDate = addDays(date, -1);
   const previousClosing = getOpeningIntervals(schedule, previousDate).at(-1)?.end ?? 0;
   return Math.max(

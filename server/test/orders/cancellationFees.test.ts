@@ -7,6 +7,7 @@ import {
   createUnpaidBooking,
   LATE_TIME,
   listCharges,
+  listTransfers,
   payByCard,
 } from '../support/orders.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
@@ -200,6 +201,38 @@ test.for([
     clock.setTime(LATE_TIME);
     await player.cancelBooking(id);
     expect(await desk.reverseTransfer(id, transfers[0].id)).toMatchObject(expected);
+  },
+);
+
+test.for([
+  ['a late cancellation', (desk, id) => desk.cancelBooking(id, { isCustomerRequest: true })],
+  ['a no-show', (desk, id) => desk.setNoShow(id, { isNoShow: true })],
+])(
+  'the fee of %s is the replacement of a reversed payment',
+  async ([, chargeFee], { scenario, clock }) => {
+    const { desk, id, startsAt } = await createUnpaidBooking(scenario);
+    const [payment] = (await desk.recordPayment(id, buildAmount(7000))).transfers;
+    clock.setTime(startsAt);
+    await chargeFee(desk, id);
+    const replacePayment = (transfer, amountTetri) =>
+      desk.reverseTransfer(id, transfer.id, 'Typo', buildAmount(amountTetri, 'terminal'));
+
+    expect(await replacePayment(payment, 7001)).toMatchObject({
+      code: 'desk_payment_exceeds_due',
+      maxTetri: 7000,
+    });
+    const order = await replacePayment(payment, 7000);
+    expect(order).toMatchObject({ feeTetri: 7000, dueTetri: 0 });
+    expect(listTransfers(order)).toEqual([
+      ['payment', 'cash', 7000],
+      ['reversal', 'cash', -7000],
+      ['payment', 'terminal', 7000],
+    ]);
+    expect((await replacePayment(payment, 7000)).code).toBe('transfer_already_reversed');
+    expect(await replacePayment(order.transfers.at(-1), 5000)).toMatchObject({
+      feeTetri: 5000,
+      dueTetri: 0,
+    });
   },
 );
 

@@ -153,6 +153,60 @@ test('reverses a desk entry once, but neither a card payment nor a payment that 
   expect((await desk.reverseTransfer(id, reversal.id)).code).toBe('transfer_not_reversible');
 });
 
+test("keeps each payee's part of a replaced payment, and replaces no return", async ({
+  server,
+  scenario,
+}) => {
+  const { club, desk, player } = await createFrontDesk(scenario);
+  const coach = await createCoach(server, scenario, { clubs: [club] });
+  const { id } = await bookLesson(player, coach.buildLesson());
+  const replaceLatestTransfer = async (replacement) =>
+    desk.reverseTransfer(id, (await desk.getOrder(id)).transfers.at(-1).id, 'Typo', replacement);
+  await desk.recordPayment(id, buildAmount(1300));
+  expect((await replaceLatestTransfer(buildAmount(13_000))).dueTetri).toBe(0);
+
+  await desk.createBlock({ startTime: '08:00' });
+  const payment = buildAmount(13_000, 'transfer');
+  expect((await replaceLatestTransfer(payment)).pendingReturns).toMatchObject([payment]);
+  expect((await coach.callApi('GET /me/coach/club-balances')).items).toMatchObject([
+    { balanceTetri: 8000 },
+  ]);
+
+  await desk.recordReturn(id, payment);
+  expect((await replaceLatestTransfer(payment)).code).toBe('validation_failed');
+  expect((await desk.getOrder(id)).dueTetri).toBe(0);
+});
+
+test('names the courts of each kind of order, also after its cancellation', async ({
+  server,
+  scenario,
+}) => {
+  const { club, desk, player } = await createFrontDesk(scenario);
+  const coach = await createCoach(server, scenario, { clubs: [club] });
+  await createTournament(scenario, { club });
+  await desk.createBooking({ startTime: '12:00', courtIndex: 1 });
+  await bookLesson(player, coach.buildLesson());
+  await desk.createBlock({ startTime: '08:00' });
+  expect(await desk.listOrders()).toMatchObject([
+    { kind: 'tournament', courtNames: ['Court 1', 'Court 2'] },
+    { kind: 'booking', courtNames: ['Court 2'] },
+    { kind: 'lesson', courtNames: ['Court 1'] },
+  ]);
+});
+
+test('finds a numberless customer by name after a late cancellation kept their payment', async ({
+  scenario,
+  clock,
+}) => {
+  const { desk } = await createFrontDesk(scenario);
+  const { id, customerId, startsAt } = await desk.createBooking();
+  await desk.recordPayment(id, buildAmount(7000));
+  clock.setTime(startsAt);
+  await desk.cancelBooking(id, { isCustomerRequest: true });
+  expect(await desk.searchCustomers()).toEqual([]);
+  expect(await desk.searchCustomers({ text: 'Walk' })).toMatchObject([{ id: customerId }]);
+});
+
 test('records one payment, and then one return, when two colleagues enter them at once', async ({
   scenario,
 }) => {

@@ -56,6 +56,55 @@ test('pays out at most the balance, once per request key and bank reference', as
   ]);
 });
 
+test('reverses a payout once, on the day of the reversal, and frees its bank reference', async ({
+  scenario,
+  clock,
+}) => {
+  const { club, desk, player } = await createFrontDesk(scenario);
+  await bookByCard(scenario, player, buildSlot(club));
+  const admin = await scenario.createAdmin();
+  const transferId = (await recordPayout(admin, club, 7000)).body.id;
+  const getStatement = (date) =>
+    desk.sendClubRequest('GET /clubs/:clubId/statement', {
+      query: { firstDate: date, lastDate: date },
+    });
+  const reversePayout = async ({ id: payeeId }) =>
+    (
+      await admin.sendRequest('PUT /admin/payees/:payeeId/payouts/:transferId/reversal', {
+        params: { payeeId, transferId },
+        body: { reason: 'Typo' },
+      })
+    ).status;
+  expect((await getStatement(TODAY)).items).toMatchObject([
+    { reversibleTransferId: transferId },
+    { reversibleTransferId: null },
+  ]);
+
+  clock.setTime(buildTbilisiTime(TOMORROW, '12:00'));
+  expect(await reversePayout(await scenario.createClub())).toBe(404);
+  expect([await reversePayout(club), await reversePayout(club)]).toEqual([204, 204]);
+  expect(await getStatement(TODAY)).toMatchObject({
+    closingTetri: 0,
+    items: [{ kind: 'payout', reversibleTransferId: null }, { kind: 'payment' }],
+  });
+  expect(await getStatement(TOMORROW)).toMatchObject({
+    openingTetri: 0,
+    paidOutTetri: -7000,
+    closingTetri: 7000,
+    items: [{ kind: 'reversal', amountTetri: 7000, reason: 'Typo', reversibleTransferId: null }],
+  });
+  expect((await admin.callApi('GET /admin/payees')).items).toMatchObject([
+    { balanceTetri: 7000, lastPayoutDate: null },
+  ]);
+  expect((await admin.callApi('GET /admin/actions')).items).toMatchObject([
+    { action: 'payoutReversed' },
+    { action: 'payoutRecorded' },
+  ]);
+
+  expect((await recordPayout(admin, club, 700)).body.balanceTetri).toBe(6300);
+  expect((await recordPayout(admin, club, 700)).error.code).toBe('bank_reference_used');
+});
+
 test('records exactly one of 3 concurrent payouts of the whole balance', async ({ scenario }) => {
   const { club, player } = await createFrontDesk(scenario);
   await bookByCard(scenario, player, buildSlot(club));
@@ -129,6 +178,8 @@ test('gives the payee and the administrator one statement, whose past periods do
   expect(coachStatement.items).toEqual([
     {
       id: expect.any(Number),
+      reason: null,
+      reversibleTransferId: null,
       kind: 'payment',
       businessDate: TODAY,
       occurredAt: START_TIME,

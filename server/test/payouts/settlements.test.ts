@@ -64,6 +64,46 @@ test('offsets opposite debts, settles the rest in parts, and shows both sides th
   expect((await getRevenue(desk)).kindAmountsTetri.lesson).toBe(10_000);
 });
 
+test('reverses a settlement with its offset and revenue once, and erases the reason with the coach', async ({
+  server,
+  scenario,
+}) => {
+  const resources = await createSettlementScenario(server, scenario);
+  const { club, coach, desk } = resources;
+  await bookLessonPaidToCoach(resources);
+  await bookLessonPaidAtDesk(resources);
+  await recordSettlement(desk, coach, { expectedBalanceTetri: 3000 });
+  const getBalance = () =>
+    coach.callApi('GET /me/coach/club-balances/:clubId', { params: { clubId: club.id } });
+  const [{ reversibleTransferId: transferId }] = (await getBalance()).items;
+
+  for (const reason of ['Typo', 'Repeated'])
+    await desk.sendClubRequest(
+      'PUT /clubs/:clubId/coach-balances/:coachId/settlements/:transferId/reversal',
+      {
+        params: { coachId: coach.id, transferId },
+        body: { reason },
+      },
+    );
+  expect(await getBalance()).toMatchObject({
+    heldByClubTetri: 8000,
+    heldByCoachTetri: 5000,
+    items: [
+      { kind: 'reversal', amountTetri: 3000, reason: 'Typo', reversibleTransferId: null },
+      { kind: 'settlement', amountTetri: -3000, reversibleTransferId: null },
+      { kind: 'payment' },
+      { kind: 'payment' },
+    ],
+  });
+  expect((await getRevenue(desk)).kindAmountsTetri.lesson).toBe(5000);
+
+  await coach.callApi('DELETE /me');
+  const { items } = await desk.sendClubRequest('GET /clubs/:clubId/coach-balances/:coachId', {
+    params: { coachId: coach.id },
+  });
+  expect(items[0]).toMatchObject({ kind: 'reversal', reason: null });
+});
+
 test('closes a zero balance of equal amounts once, which makes the court revenue', async ({
   server,
   scenario,

@@ -1,7 +1,7 @@
 import { createCoach } from '../support/coaches.ts';
-import { bookByCard } from '../support/frontDesk.ts';
+import { bookByCard, createDeskClient } from '../support/frontDesk.ts';
 import { createFailingRefund } from '../support/moderation.ts';
-import { bookLessonPaidToCoach } from '../support/payouts.ts';
+import { bookLessonPaidToCoach, recordPayout, recordSettlement } from '../support/payouts.ts';
 import { buildSlot, TODAY } from '../support/slots.ts';
 import { ADMIN, CLUB_STAFF, FRONT_DESK, OWNER, SIGNED_IN } from './callers.ts';
 
@@ -24,6 +24,14 @@ export default {
       return { params: { payeeId: club.id }, body: { amountTetri: 100, bankReference: 'TRF-1' } };
     },
   },
+  'PUT /admin/payees/:payeeId/payouts/:transferId/reversal': {
+    allowed: ADMIN,
+    prepareInput: async ({ scenario, club, owner }) => {
+      await bookByCard(scenario, owner, buildSlot(club));
+      const { body } = await recordPayout(await scenario.createAdmin(), club, 100);
+      return { params: { payeeId: club.id, transferId: body.id }, body: { reason: 'Typo' } };
+    },
+  },
   'GET /admin/payouts': { allowed: ADMIN, prepareInput: () => ({ query }) },
   'GET /admin/payees/:payeeId/statement': { allowed: ADMIN, prepareInput: prepareClub },
   'GET /admin/payees/:payeeId/statement-export': { allowed: ADMIN, prepareInput: prepareClub },
@@ -39,6 +47,21 @@ export default {
       params: (await prepareCoach(resources)).params,
       body: { expectedBalanceTetri: -5000, method: 'cash' },
     }),
+  },
+  'PUT /clubs/:clubId/coach-balances/:coachId/settlements/:transferId/reversal': {
+    allowed: FRONT_DESK,
+    prepareInput: async (resources) => {
+      const { params } = await prepareCoach(resources);
+      const desk = createDeskClient(resources.club, resources.manager);
+      await recordSettlement(desk, resources.owner, { expectedBalanceTetri: -5000 });
+      const { items } = await desk.sendClubRequest('GET /clubs/:clubId/coach-balances/:coachId', {
+        params,
+      });
+      return {
+        params: { ...params, transferId: items[0].reversibleTransferId },
+        body: { reason: 'Typo' },
+      };
+    },
   },
   'GET /me/coach/club-balances': { allowed: SIGNED_IN },
   'GET /me/coach/club-balances/:clubId': { allowed: OWNER, prepareInput: prepareCoach },

@@ -52,10 +52,10 @@ export function createDeskClient(club, staffMember) {
       (await sendClubRequest('GET /clubs/:clubId/orders', { query })).items,
     recordPayment: bindOrderRoute(`POST ${ORDER_PATH}/desk-payments`),
     recordReturn: bindOrderRoute(`POST ${ORDER_PATH}/desk-returns`),
-    reverseTransfer: (orderId, transferId, reason = 'Wrong booking') =>
+    reverseTransfer: (orderId, transferId, reason = 'Wrong booking', replacement?) =>
       sendClubRequest(`PUT ${ORDER_PATH}/transfers/:transferId/reversal`, {
         params: { orderId, transferId },
-        body: { reason },
+        body: { reason, replacement },
       }),
     waiveFee: bindOrderRoute(`PUT ${ORDER_PATH}/fee-waiver`),
     searchCustomers: async (body = {}) =>

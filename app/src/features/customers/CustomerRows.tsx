@@ -10,7 +10,7 @@ import {
   formatCustomerName,
   getCustomerContact,
 } from '../../components/customerText';
-import { describeReturns } from '../../components/orderText';
+import { describeOrderSubject, describeReturns } from '../../components/orderText';
 import { Avatar } from '../../ui/Avatar';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { ListRow } from '../../ui/layout/List';
@@ -148,7 +148,7 @@ export function UnsettledOrderRow({ order, ...row }: RowProps & { order: OrderSu
   const { formatDayAndTimeRange } = useFormat();
   const { status, tone } = describeOrderStatus(t, order);
   const lines = [
-    joinDetails(t(`desk.kinds.${order.kind}`), formatDayAndTimeRange(order)),
+    joinDetails(describeOrderSubject(t, order), formatDayAndTimeRange(order)),
     describeReturns(
       t,
       order.pendingReturns.filter(({ receivedBy }) => receivedBy !== 'club'),

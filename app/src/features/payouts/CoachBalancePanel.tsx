@@ -35,7 +35,7 @@ function getLineName({ kind, amountTetri }: CoachBalanceLine) {
   return amountTetri === 0 ? 'offset' : LINE_NAMES[kind][amountTetri > 0 ? 0 : 1];
 }
 
-function BalanceDetails({ balance }: { balance: CoachBalanceDetails }) {
+function BalanceDetails({ balance, isStaff }: { balance: CoachBalanceDetails; isStaff: boolean }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const describeMethod = ({ kind, amountTetri, method }: CoachBalanceLine) =>
@@ -69,6 +69,9 @@ function BalanceDetails({ balance }: { balance: CoachBalanceDetails }) {
               line={line}
               label={t(`settlements.lines.${getLineName(line)}`)}
               detail={describeMethod(line)}
+              reversalParams={
+                isStaff ? { clubId: balance.club.id, coachId: balance.coach.id } : undefined
+              }
             />
           ))}
         </Stack>
@@ -119,7 +122,7 @@ export function CoachBalancePanel({
     >
       {!isStaff && <Notice message={t('settlements.coachHint')} />}
       <QueryView query={query} cardCount={2}>
-        {(balance) => <BalanceDetails balance={balance} />}
+        {(balance) => <BalanceDetails balance={balance} isStaff={isStaff} />}
       </QueryView>
       <ShowMoreButton query={query} />
     </SidePanel>

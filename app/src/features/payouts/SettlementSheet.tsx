@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
 import { showToast } from '../../state/overlays';
-import { Notice } from '../../ui/feedback/Notice';
 import { MoneyField } from '../../ui/fields/MoneyField';
 import { Stack } from '../../ui/layout/Layout';
 import { DetailRow, RadioList } from '../../ui/layout/List';
@@ -79,7 +78,6 @@ export function SettlementSheet({
           />
         </>
       )}
-      <Notice message={t('settlements.recordHint')} />
     </FormSheet>
   );
 }

@@ -37,7 +37,13 @@ function ExportButton({ source, period }: { source: StatementSource; period: Per
   );
 }
 
-function StatementLines({ lines }: { lines: readonly StatementLine[] }) {
+function StatementLines({
+  source: { viewer, payeeId },
+  lines,
+}: {
+  source: StatementSource;
+  lines: readonly StatementLine[];
+}) {
   const { t } = useTranslation();
   if (lines.length === 0) return <Text color="textMuted">{t('statement.empty')}</Text>;
   return (
@@ -48,6 +54,7 @@ function StatementLines({ lines }: { lines: readonly StatementLine[] }) {
           line={line}
           label={t(`statement.kinds.${line.kind}`)}
           detail={line.bankReference}
+          reversalParams={viewer === 'admin' ? { payeeId } : undefined}
         />
       ))}
     </Stack>
@@ -78,7 +85,7 @@ export function StatementPanel({ source, initialPeriod, title, ...panel }: State
               action={<ExportButton source={source} period={period} />}
             />
             <Section title={t('statement.lines')}>
-              <StatementLines lines={statement.items} />
+              <StatementLines source={source} lines={statement.items} />
               <ShowMoreButton query={query} />
             </Section>
           </>

@@ -21,6 +21,20 @@ export function allocatePayment(ledger: Ledger, amountTetri: number): PayeeAmoun
   return parts.filter(hasAmount);
 }
 
+/** Divides a payment that replaces one of `ledger`, so that each payee keeps their part of it. */
+export function allocateReplacement(
+  ledger: Ledger,
+  replacedParts: readonly PayeeAmount[],
+  amountTetri: number,
+): PayeeAmount[] {
+  const keptParts = takeAmount(replacedParts, amountTetri);
+  const parts = [...keptParts, ...allocatePayment(ledger, amountTetri - sumAmounts(keptParts))];
+  return PAYEES.map((payee) => ({
+    payee,
+    amountTetri: sumAmounts(parts.filter((part) => part.payee === payee)),
+  })).filter(hasAmount);
+}
+
 /** The money of one payment that goes back. `amountTetri` is the sum of `parts`, and positive. */
 export type PlannedReturn = PaymentSource & Readonly<{ amountTetri: number; parts: PayeeAmount[] }>;
 

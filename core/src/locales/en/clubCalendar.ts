@@ -166,7 +166,6 @@ export default {
   },
   desk: {
     kinds: {
-      booking: 'Court',
       lesson: 'Lesson',
       tournament: 'Tournament',
     },
@@ -197,6 +196,16 @@ export default {
         wrongAmount: 'Wrong amount',
         wrongMethod: 'Wrong method',
         wrongOrder: 'Wrong booking',
+        wrongReference: 'Wrong reference',
+        wrongPayee: 'Wrong recipient',
+      },
+      replacement: 'What was really paid',
+      unchanged: 'Change the amount or the method',
+      noReplacement: 'Nothing',
+      replace: {
+        cash: 'Correct to {{amountTetri, price}} in cash',
+        terminal: 'Correct to {{amountTetri, price}} by terminal',
+        transfer: 'Correct to {{amountTetri, price}} by transfer',
       },
     },
     waiver: {

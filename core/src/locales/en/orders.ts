@@ -73,6 +73,8 @@ export default {
     hold_ended: 'The time to pay has run out. Please book again.',
     order_awaits_card_payment: 'The customer is paying for this by card right now.',
     return_exceeds_overpayment: 'Only {{maxTetri, price}} is left to return this way.',
+    transfer_already_reversed:
+      'This entry has just been undone, so nothing was recorded. Check the payments again.',
     transfer_not_reversible:
       "This entry can't be undone. If part of the payment was returned, undo the return first.",
   },

@@ -10,7 +10,7 @@ export default {
     unnamedCoach: 'Coach {{reference}}',
     lastPayout: 'Last payout: {{date, date}}',
     record: 'Record a payout',
-    recordHint: "Make the transfer at your bank first. A recorded payout can't be changed.",
+    recordHint: 'Make the transfer at your bank first.',
     amount: 'Amount',
     enterAmount: 'Enter an amount',
     bankReference: 'Bank reference',
@@ -39,6 +39,7 @@ export default {
       payment: 'Card payment',
       return: 'Card refund',
       payout: 'Payout',
+      reversal: 'Mistaken payout undone',
     },
     orderKinds: {
       booking: 'Booking',
@@ -80,7 +81,6 @@ export default {
       opening: 'Earlier lessons, settled outside the app',
     },
     record: 'Record a settlement',
-    recordHint: "A recorded settlement can't be changed.",
     method: 'Method',
     submit: {
       clubOwes: 'Record {{amountTetri, price}} paid to the coach',
@@ -122,6 +122,7 @@ export default {
     refundRetried: 'Retried a refund',
     refundClosed: 'Closed a refund, to repay it another way',
     payoutRecorded: 'Recorded a payout',
+    payoutReversed: 'Undid a mistaken payout',
   },
   errors: {
     payout_exceeds_balance: 'Only {{maxTetri, price}} is left to pay out.',

@@ -170,7 +170,6 @@ export default {
   },
   desk: {
     kinds: {
-      booking: 'კორტი',
       lesson: 'ვარჯიში',
       tournament: 'ტურნირი',
     },
@@ -201,6 +200,16 @@ export default {
         wrongAmount: 'არასწორი თანხა',
         wrongMethod: 'არასწორი მეთოდი',
         wrongOrder: 'სხვა ჯავშანი',
+        wrongReference: 'არასწორი ნომერი',
+        wrongPayee: 'სხვა მიმღები',
+      },
+      replacement: 'რა გადაიხადეს სინამდვილეში',
+      unchanged: 'შეცვალეთ თანხა ან მეთოდი',
+      noReplacement: 'არაფერი',
+      replace: {
+        cash: 'შესწორება: {{amountTetri, price}} ნაღდით',
+        terminal: 'შესწორება: {{amountTetri, price}} ტერმინალით',
+        transfer: 'შესწორება: {{amountTetri, price}} გადარიცხვით',
       },
     },
     waiver: {

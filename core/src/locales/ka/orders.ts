@@ -76,6 +76,8 @@ export default {
     hold_ended: 'გადახდის დრო ამოიწურა. დაჯავშნეთ თავიდან.',
     order_awaits_card_payment: 'კლიენტი ამას ახლა ბარათით იხდის.',
     return_exceeds_overpayment: 'ამ გზით დასაბრუნებელია მხოლოდ {{maxTetri, price}}.',
+    transfer_already_reversed:
+      'ეს ჩანაწერი ახლახან გაუქმდა, ამიტომ არაფერი ჩაწერილა. გადაამოწმეთ გადახდები.',
     transfer_not_reversible:
       'ამ ჩანაწერს ვერ გააუქმებთ. თუ თანხის ნაწილი დაბრუნებულია, ჯერ დაბრუნება გააუქმეთ.',
   },

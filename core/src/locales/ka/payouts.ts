@@ -13,7 +13,7 @@ export default {
     unnamedCoach: 'მწვრთნელი {{reference}}',
     lastPayout: 'ბოლო გადარიცხვა: {{date, date}}',
     record: 'გადარიცხვის აღრიცხვა',
-    recordHint: 'ჯერ თანხა ბანკიდან გადარიცხეთ. აღრიცხული გადარიცხვა აღარ შეიცვლება.',
+    recordHint: 'ჯერ თანხა ბანკიდან გადარიცხეთ.',
     amount: 'თანხა',
     enterAmount: 'შეიყვანეთ თანხა',
     bankReference: 'გადარიცხვის ნომერი',
@@ -42,6 +42,7 @@ export default {
       payment: 'ბარათით გადახდა',
       return: 'ბარათზე დაბრუნება',
       payout: 'გადარიცხვა',
+      reversal: 'მცდარი გადარიცხვა გაუქმდა',
     },
     orderKinds: {
       booking: 'ჯავშანი',
@@ -83,7 +84,6 @@ export default {
       opening: 'ადრინდელი ვარჯიშები, გასწორებული აპის გარეშე',
     },
     record: 'ანგარიშსწორების აღრიცხვა',
-    recordHint: 'აღრიცხული ანგარიშსწორება აღარ შეიცვლება.',
     method: 'მეთოდი',
     submit: {
       clubOwes: 'მწვრთნელს გადაეცა {{amountTetri, price}}',
@@ -124,6 +124,7 @@ export default {
     refundRetried: 'დაბრუნების ცდა განმეორდა',
     refundClosed: 'დაბრუნება დაიხურა სხვა გზით გადასახდელად',
     payoutRecorded: 'გადარიცხვა აღირიცხა',
+    payoutReversed: 'მცდარი გადარიცხვა გაუქმდა',
   },
   errors: {
     payout_exceeds_balance: 'გადასარიცხია მხოლოდ {{maxTetri, price}}.',

@@ -177,7 +177,6 @@ export default {
   },
   desk: {
     kinds: {
-      booking: 'Корт',
       lesson: 'Занятие',
       tournament: 'Турнир',
     },
@@ -208,6 +207,16 @@ export default {
         wrongAmount: 'Не та сумма',
         wrongMethod: 'Не тот способ',
         wrongOrder: 'Не та бронь',
+        wrongReference: 'Не тот номер',
+        wrongPayee: 'Не тот получатель',
+      },
+      replacement: 'Что оплачено на самом деле',
+      unchanged: 'Измените сумму или способ',
+      noReplacement: 'Ничего',
+      replace: {
+        cash: 'Исправить на {{amountTetri, price}} наличными',
+        terminal: 'Исправить на {{amountTetri, price}} через терминал',
+        transfer: 'Исправить на {{amountTetri, price}} переводом',
       },
     },
     waiver: {

@@ -13,7 +13,7 @@ export default {
     unnamedCoach: 'Тренер {{reference}}',
     lastPayout: 'Последняя выплата: {{date, date}}',
     record: 'Записать выплату',
-    recordHint: 'Сначала сделайте перевод в банке. Записанную выплату нельзя изменить.',
+    recordHint: 'Сначала сделайте перевод в банке.',
     amount: 'Сумма',
     enterAmount: 'Введите сумму',
     bankReference: 'Номер перевода в банке',
@@ -42,6 +42,7 @@ export default {
       payment: 'Оплата картой',
       return: 'Возврат на карту',
       payout: 'Выплата',
+      reversal: 'Ошибочная выплата отменена',
     },
     orderKinds: {
       booking: 'Бронирование',
@@ -83,7 +84,6 @@ export default {
       opening: 'Прежние занятия, расчёт вне приложения',
     },
     record: 'Записать расчёт',
-    recordHint: 'Записанный расчёт нельзя изменить.',
     method: 'Способ',
     submit: {
       clubOwes: 'Записать: тренеру выдано {{amountTetri, price}}',
@@ -125,6 +125,7 @@ export default {
     refundRetried: 'Повторная попытка возврата',
     refundClosed: 'Возврат закрыт для выплаты другим способом',
     payoutRecorded: 'Записана выплата',
+    payoutReversed: 'Отменена ошибочная выплата',
   },
   errors: {
     payout_exceeds_balance: 'К выплате осталось только {{maxTetri, price}}.',

@@ -177,7 +177,6 @@ export default {
   },
   desk: {
     kinds: {
-      booking: 'Корт',
       lesson: 'Заняття',
       tournament: 'Турнір',
     },
@@ -208,6 +207,16 @@ export default {
         wrongAmount: 'Не та сума',
         wrongMethod: 'Не той спосіб',
         wrongOrder: 'Не те бронювання',
+        wrongReference: 'Не той номер',
+        wrongPayee: 'Не той отримувач',
+      },
+      replacement: 'Що сплачено насправді',
+      unchanged: 'Змініть суму або спосіб',
+      noReplacement: 'Нічого',
+      replace: {
+        cash: 'Виправити на {{amountTetri, price}} готівкою',
+        terminal: 'Виправити на {{amountTetri, price}} через термінал',
+        transfer: 'Виправити на {{amountTetri, price}} переказом',
       },
     },
     waiver: {

@@ -12,7 +12,7 @@ export default {
     unnamedCoach: 'Тренер {{reference}}',
     lastPayout: 'Остання виплата: {{date, date}}',
     record: 'Записати виплату',
-    recordHint: 'Спершу зробіть переказ у банку. Записану виплату не можна змінити.',
+    recordHint: 'Спершу зробіть переказ у банку.',
     amount: 'Сума',
     enterAmount: 'Введіть суму',
     bankReference: 'Номер переказу в банку',
@@ -41,6 +41,7 @@ export default {
       payment: 'Оплата карткою',
       return: 'Повернення на картку',
       payout: 'Виплата',
+      reversal: 'Помилкову виплату скасовано',
     },
     orderKinds: {
       booking: 'Бронювання',
@@ -82,7 +83,6 @@ export default {
       opening: 'Попередні заняття, розрахунок поза застосунком',
     },
     record: 'Записати розрахунок',
-    recordHint: 'Записаний розрахунок не можна змінити.',
     method: 'Спосіб',
     submit: {
       clubOwes: 'Записати: тренеру видано {{amountTetri, price}}',
@@ -124,6 +124,7 @@ export default {
     refundRetried: 'Повторна спроба повернення',
     refundClosed: 'Повернення закрито для виплати іншим способом',
     payoutRecorded: 'Записано виплату',
+    payoutReversed: 'Скасовано помилкову виплату',
   },
   errors: {
     payout_exceeds_balance: 'До виплати залишилося лише {{maxTetri, price}}.',

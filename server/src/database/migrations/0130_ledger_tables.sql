@@ -79,7 +79,8 @@ create table ledger_entries (
   amount_tetri bigint not null check (amount_tetri <> 0),
   payment_id uuid check ((payment_id is not null) = (order_id is not null)),
   refund_id uuid check ((refund_id is not null) = (kind = 'return' and method = 'card')),
-  reversed_transfer_id uuid check ((reversed_transfer_id is not null) = (kind = 'reversal')),
+  reversed_transfer_id uuid
+    check ((reversed_transfer_id is not null) = (kind = 'reversal') or kind in ('payout', 'settlement')),
   reason text,
   bank_reference text check ((bank_reference is not null) = (kind = 'payout')),
   is_imported boolean not null default false,
@@ -88,7 +89,7 @@ create table ledger_entries (
   business_date date not null,
   check ((received_by = 'operator') = (method = 'card' or kind = 'payout')),
   check (kind <> 'payment' or amount_tetri > 0),
-  check (kind not in ('return', 'payout') or amount_tetri < 0)
+  check (kind not in ('return', 'payout') or (amount_tetri < 0) = (reversed_transfer_id is null))
 );
 
 alter table clubs add column charges_late_cancellations boolean not null default false;

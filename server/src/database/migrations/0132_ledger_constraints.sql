@@ -73,10 +73,10 @@ alter table ledger_entries
   add foreign key (actor_id) references users;
 create unique index on ledger_entries (order_id, transfer_id, payment_id, payee)
   where order_id is not null;
-create unique index on ledger_entries (reversed_transfer_id, payment_id, payee)
-  where reversed_transfer_id is not null;
-create unique index ledger_entries_unique_bank_reference
-  on ledger_entries (payee_id, lower(bank_reference)) where kind = 'payout';
+create unique index on ledger_entries (reversed_transfer_id, payment_id, payee, received_by)
+  nulls not distinct where reversed_transfer_id is not null;
+create index on ledger_entries (transfer_id) where order_id is null;
+create index ledger_entries_payouts on ledger_entries (payee_id) where kind = 'payout';
 create index ledger_entries_revenue on ledger_entries (club_id, business_date)
   include (method, order_kind, amount_tetri)
   where payee = 'club' and received_by <> 'coach' and order_kind is not null;

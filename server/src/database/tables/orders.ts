@@ -13,7 +13,7 @@ import type { PaymentMethod } from '@padel/core/enums.ts';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { PaymentStatus } from '../../ports.ts';
 
-export type EntryKind = 'payment' | 'return' | 'reversal' | 'payout' | 'settlement' | 'opening';
+type EntryKind = 'payment' | 'return' | 'reversal' | 'payout' | 'settlement' | 'opening';
 
 export type OrderTables = {
   customers: {
@@ -93,6 +93,7 @@ export type OrderTables = {
     /** The `transferId` of the payment that the row makes, returns or reverses. For a card it is `payments.id`. */
     paymentId: string | null;
     refundId: string | null;
+    /** The reversal of a payout or a settlement keeps that kind, so that a sum by kind is net. */
     reversedTransferId: string | null;
     reason: string | null;
     bankReference: string | null;

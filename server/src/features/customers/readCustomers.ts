@@ -64,6 +64,9 @@ function isListed(now: Date): RawBuilder<SqlBool> {
   return sql`(phone is not null or ${aggregateOrders(isRelevant)})`;
 }
 
+/** The calendar omits a cancelled order, so only its record leads to its fee and its payments. */
+const HAS_CANCELLED_PAYMENT = sql<SqlBool>`exists ${aggregateOrders(sql`true`, sql`status = 'cancelled' and ${HAS_ENTRIES}`)}`;
+
 export async function getCustomerTotals({ db, clock }: Context, clubId: string) {
   const now = clock.getTime();
   const counts = await db
@@ -100,7 +103,7 @@ export function searchCustomers(
   const now = clock.getTime();
   const customers = selectCustomers(db, clubId, now)
     .where(matchesSearchText(text))
-    .where(isListed(now))
+    .where((eb) => (text ? eb.or([isListed(now), HAS_CANCELLED_PAYMENT]) : isListed(now)))
     .$if(isBanned !== undefined, (query) =>
       query.where(isPhoneBanned(clubId, sql.ref('customers.phone')), '=', Boolean(isBanned)),
     )

@@ -81,6 +81,11 @@ export function selectReceivedSum(receivedBy: Receiver): RawBuilder<number> {
 
 export const HAS_ENTRIES = sql<boolean>`exists (select from ledger_entries where order_id = orders.id)`;
 
+/** Matches the rows of `ledger_entries` that neither are a reversal nor have one. */
+export const IS_UNREVERSED = sql<boolean>`(ledger_entries.reversed_transfer_id is null and not exists (
+  select from ledger_entries as reversals
+  where reversals.reversed_transfer_id = ledger_entries.transfer_id))`;
+
 /** False for a lesson at an external club, which that club's staff do not see. */
 export const HAS_CLUB_CHARGE = sql<boolean>`(orders.coach_id is null
   or exists (select from charges where order_id = orders.id and payee = 'club'))`;

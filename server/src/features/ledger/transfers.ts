@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { DeskAmount } from '@padel/core/contract/orders.ts';
 import {
+  computeBalance,
   type Ledger,
   negateAmounts,
   type Payee,
@@ -8,17 +10,25 @@ import {
 } from '@padel/core/domain/billing/ledger.ts';
 import {
   allocatePayment,
+  allocateReplacement,
   type PlannedReturn,
   planReturns,
   takeAmount,
 } from '@padel/core/domain/billing/payments.ts';
 import type { Transaction } from '../../context.ts';
-import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import { startRefund } from '../payments/refunds.ts';
 import { getLedger, type StoredEntry } from './readLedger.ts';
-import { addEntries, type LedgerOrder } from './writeLedger.ts';
+import { addEntries, type LedgerOrder, type NewEntry } from './writeLedger.ts';
 
 // The movements of a locked order's money.
+
+/** Refuses a payment in person of more than `dueTetri`. */
+export function assertWithinAmountDue(amountTetri: number, dueTetri: number): void {
+  const maxTetri = Math.max(0, dueTetri);
+  if (amountTetri > maxTetri)
+    throw new ApiError('desk_payment_exceeds_due', { field: 'amountTetri', maxTetri });
+}
 
 /** Records a payment, and returns the return that would undo it. */
 export async function recordPayment(
@@ -101,19 +111,52 @@ export function listTransfers(entries: readonly StoredEntry[]) {
   );
 }
 
+export type TransferCorrection = Readonly<{
+  transferId: string;
+  reason?: string;
+  /** The payment that was really made. */
+  replacement?: DeskAmount;
+}>;
+
+function planReplacement(
+  ledger: Ledger,
+  paymentEntries: readonly StoredEntry[],
+  { amountTetri, method }: DeskAmount,
+): NewEntry[] {
+  const [payment] = paymentEntries;
+  if (payment?.kind !== 'payment')
+    throw createValidationError('replacement', 'must be absent unless transferId is a payment');
+  assertWithinAmountDue(
+    amountTetri,
+    sumAmounts(paymentEntries) + Math.max(0, computeBalance(ledger).dueTetri),
+  );
+  const { kind, payerId, receivedBy } = payment;
+  const paymentId = randomUUID();
+  const transfer = { kind, payerId, receivedBy, method, paymentId, transferId: paymentId };
+  return allocateReplacement(ledger, paymentEntries, amountTetri).map((part) => ({
+    ...transfer,
+    ...part,
+  }));
+}
+
 /** Reverses a transfer that `receivedBy` recorded. One that is already reversed is left unchanged. */
 export async function reverseTransfer(
   transaction: Transaction,
   order: LedgerOrder,
-  { transferId, receivedBy, reason }: { transferId: string; receivedBy: Payee; reason?: string },
+  { transferId, receivedBy, reason, replacement }: TransferCorrection & { receivedBy: Payee },
   actorId: string,
 ): Promise<void> {
-  const { entries } = await getLedger(transaction.db, order.id);
+  const ledger = await getLedger(transaction.db, order.id);
+  const { entries } = ledger;
   const transferEntries = entries.filter(
     (entry) => entry.transferId === transferId && entry.receivedBy === receivedBy,
   );
   if (transferEntries.length === 0) throw createNotFoundError('transferId');
-  if (entries.some(({ reversedTransferId }) => reversedTransferId === transferId)) return;
+  if (entries.some(({ reversedTransferId }) => reversedTransferId === transferId)) {
+    // A success would say that `replacement` is recorded. A retry is recognized by its key instead.
+    if (replacement) throw new ApiError('transfer_already_reversed');
+    return;
+  }
   if (!isReversible(entries, transferId)) throw new ApiError('transfer_not_reversible');
   const reversal = {
     kind: 'reversal',
@@ -122,9 +165,9 @@ export async function reverseTransfer(
     reason,
     occurredAt: transaction.now,
   } as const;
-  const reversalEntries = negateAmounts(transferEntries).map((entry) => ({
-    ...entry,
-    ...reversal,
-  }));
-  await addEntries(transaction, order, reversalEntries, actorId);
+  const newEntries = [
+    ...negateAmounts(transferEntries).map((entry) => ({ ...entry, ...reversal })),
+    ...(replacement ? planReplacement(ledger, transferEntries, replacement) : []),
+  ];
+  await addEntries(transaction, order, newEntries, actorId);
 }

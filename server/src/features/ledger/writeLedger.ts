@@ -1,11 +1,19 @@
-import { type Charge, computeBalance, type Entry } from '@padel/core/domain/billing/ledger.ts';
+import { randomUUID } from 'node:crypto';
+import {
+  type Charge,
+  computeBalance,
+  type Entry,
+  negateAmounts,
+} from '@padel/core/domain/billing/ledger.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Insertable } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { prepareBulkInsert } from '../../database/prepareBulkInsert.ts';
 import type { Tables } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
+import { IS_UNREVERSED } from './readLedger.ts';
 
 // The only module that inserts into `charges` and `ledger_entries`. A caller has locked the order,
 // or the payee of a transfer without one.
@@ -152,4 +160,37 @@ export function addOrderlessTransfer(
     db,
     entries.map((entry) => ({ ...transfer, ...entry, isImported: false, occurredAt: now })),
   );
+}
+
+/**
+ * Appends the opposite of the payout or settlement that matches `criteria`. Returns false, and
+ * writes nothing, if it is already reversed.
+ */
+export async function reverseOrderlessTransfer(
+  { db, now }: Transaction,
+  criteria: Pick<OrderlessTransfer, 'transferId' | 'kind'> & { clubId?: string; coachId?: string },
+  reversal: Pick<EntryRow, 'reason' | 'actorId' | 'businessDate'>,
+): Promise<boolean> {
+  const entries = await db
+    .selectFrom('ledgerEntries')
+    .selectAll()
+    .select(IS_UNREVERSED.as('isUnreversed'))
+    .where((eb) => eb.and(criteria))
+    .where('orderId', 'is', null)
+    .where('reversedTransferId', 'is', null)
+    .orderBy('id')
+    .execute();
+  if (entries.length === 0) throw createNotFoundError('transferId');
+  if (!entries.every(({ isUnreversed }) => isUnreversed)) return false;
+  const transfer = {
+    ...reversal,
+    transferId: randomUUID(),
+    reversedTransferId: criteria.transferId,
+    occurredAt: now,
+  };
+  await insertEntryRows(
+    db,
+    negateAmounts(entries).map((entry) => ({ ...entry, ...transfer })),
+  );
+  return true;
 }

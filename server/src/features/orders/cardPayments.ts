@@ -137,6 +137,7 @@ export async function payByCard(
       : CARD_HOLD_MINUTES;
     const expiresAt = addMinutes(now, Math.max(MIN_CHECKOUT_MINUTES, remainingMinutes));
     await insertPendingPayment(transaction, { ...payment, expiresAt });
+    publishOrderUpdate(transaction, order);
   });
   await openCheckout(context, orderId, user.language);
   return getOrder(context, user, orderId);

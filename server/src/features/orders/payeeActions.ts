@@ -11,10 +11,12 @@ import type { OrderRow } from '../../orderHandlers.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import {
+  assertWithinAmountDue,
   recordPayment,
   recordReturn,
   refundOverpayment,
   reverseTransfer,
+  type TransferCorrection,
 } from '../ledger/transfers.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
 import { lockActingUser } from '../users/locks.ts';
@@ -35,9 +37,7 @@ export async function takePayment(
   { amountTetri, method }: DeskAmount,
 ): Promise<void> {
   if (order.status === 'held') throw new ApiError('order_awaits_card_payment');
-  const maxTetri = Math.max(0, order.dueTetri);
-  if (amountTetri > maxTetri)
-    throw new ApiError('desk_payment_exceeds_due', { field: 'amountTetri', maxTetri });
+  assertWithinAmountDue(amountTetri, order.dueTetri);
   const payment = {
     paymentId: randomUUID(),
     payerId: null,
@@ -69,7 +69,7 @@ export async function correctTransfer(
   transaction: Transaction,
   order: OrderRow,
   { payee, actorId }: PayeeActor,
-  correction: { transferId: string; reason?: string },
+  correction: TransferCorrection,
 ): Promise<void> {
   await reverseTransfer(transaction, order, { ...correction, receivedBy: payee }, actorId);
   if (order.chargesLateCancellations) return;

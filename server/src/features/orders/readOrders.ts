@@ -35,10 +35,16 @@ import { getFeeTerms } from './cancelOrder.ts';
 import { isPayableTo, selectOrders } from './orderRows.ts';
 import { CUSTOMER_COLUMNS, STUDENT, toOrderCustomer } from './orderState.ts';
 
+const COURT_IDS = sql<(string | null)[]>`to_json(case orders.kind
+  when 'booking' then (select array[court_id] from bookings where id = orders.id)
+  when 'lesson' then (select array[court_id] from lessons where id = orders.id)
+  when 'tournament' then (select court_ids from tournaments where id = orders.id) end)`;
+
 function selectOrdersWithLedger(db: Database) {
   return selectOrders(db)
     .innerJoin('clubs', 'clubs.id', 'orders.clubId')
-    .select(['revision', STUDENT.as('student'), ...CUSTOMER_COLUMNS, ...LEDGER_SELECTIONS]);
+    .select(['revision', STUDENT.as('student'), ...CUSTOMER_COLUMNS, ...LEDGER_SELECTIONS])
+    .select(COURT_IDS.as('courtIds'));
 }
 
 type LedgerRow = InferResult<ReturnType<typeof selectOrdersWithLedger>>[number] & { club: Club };
@@ -68,6 +74,7 @@ function toOrderSummary(row: LedgerRow, viewingPayee: Payee | undefined, now: Da
     kind,
     isNoShow,
     clubId,
+    courtNames: club.courts.flatMap((court) => (row.courtIds.includes(court.id) ? court.name : [])),
     date: getBusinessDate(club, row.startsAt),
     ...deriveOrderStatus(row, now),
     ...formatTimeSpan(row, club.timeZone),

@@ -10,7 +10,7 @@ import { fetchPage, type Page, type PageRequest, selectPage } from '../../databa
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
-import { toLedgerLine } from './ledgerLines.ts';
+import { LINE_COLUMNS, REVERSIBLE_TRANSFER_ID, toLedgerLine } from './ledgerLines.ts';
 import { selectPayeeSummary } from './payees.ts';
 
 export type BalanceParties = Readonly<{ clubId: string; coachId: string }>;
@@ -76,10 +76,10 @@ export async function getCoachBalanceDetails(
 ): Promise<CoachBalanceDetails> {
   const balance = await getCoachBalance(db, parties);
   const { timeZone } = await getClub(db, parties.clubId);
-  const columns = ['ledgerEntries.kind', 'method', 'occurredAt', 'orderKind', 'startsAt'] as const;
+  const columns = ['ledgerEntries.kind', 'method', ...LINE_COLUMNS] as const;
   const transfers = selectHeldEntries(db, parties)
     .leftJoin('orders', 'orders.id', 'orderId')
-    .select([...columns, ...HELD_AMOUNTS])
+    .select([...columns, ...HELD_AMOUNTS, REVERSIBLE_TRANSFER_ID])
     .select(({ fn }) => fn.max('ledgerEntries.id').as('id'))
     .$narrowType<{ kind: CoachBalanceLine['kind'] }>()
     .groupBy(['transferId', ...columns])

@@ -62,7 +62,7 @@ function buildLineSheet(lines: readonly StatementLine[], language: Language): Wo
       toDateCell(line.businessDate),
       toTimeCell(line.occurredAt),
       t(`statement.kinds.${line.kind}`),
-      order && t(`statement.orderKinds.${order.kind}`),
+      order ? t(`statement.orderKinds.${order.kind}`) : line.reason,
       order && toTimeCell(order.startsAt),
       line.bankReference,
       toAmountCell(line.amountTetri),

@@ -5,6 +5,7 @@ import { selectValue } from '../../database/expressions.ts';
 import { fetchPage, type PageRequest } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
+import { IS_UNREVERSED } from '../ledger/readLedger.ts';
 
 /** A subquery with one `PayeeSummary` per club and coach. */
 const PAYEE_SUMMARIES = sql<PayeeSummary>`(
@@ -16,6 +17,8 @@ const PAYEE_SUMMARIES = sql<PayeeSummary>`(
 
 /** A literal, so that the planner can use the partial index `ledger_entries_operator`. */
 export const IS_HELD_BY_OPERATOR = sql<SqlBool>`received_by = 'operator'`;
+
+export const IS_UNREVERSED_PAYOUT = sql<SqlBool>`kind = 'payout' and ${IS_UNREVERSED}`;
 
 export function selectPayeeSummary(idColumn: string): RawBuilder<PayeeSummary> {
   return sql`(
@@ -49,11 +52,12 @@ export async function listPayees(db: Database, request: PageRequest) {
   const page = await fetchPage(request, async ({ offset, limit }) => {
     const { rows } = await sql<PayeeBalance & { totalTetri: number }>`
       with balances as (
-        select payee_id as id, sum(amount_tetri) as balance_tetri,
-          max(business_date) filter (where kind = 'payout') as last_payout_date
+        select payee_id as id, sum(amount_tetri) as balance_tetri
         from ledger_entries where ${IS_HELD_BY_OPERATOR} group by payee_id
       )
-      select *, sum(greatest(balance_tetri, 0)) over () as total_tetri
+      select *, sum(greatest(balance_tetri, 0)) over () as total_tetri,
+        (select max(business_date) from ledger_entries
+          where payee_id = balances.id and ${IS_UNREVERSED_PAYOUT}) as last_payout_date
       from balances join ${PAYEE_SUMMARIES} as payees using (id)
       order by balance_tetri = 0, balance_tetri desc, id limit ${limit} offset ${offset}`.execute(
       db,

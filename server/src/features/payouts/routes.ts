@@ -5,8 +5,8 @@ import { exportStatement } from './exportStatement.ts';
 import { closeRefund, listFailingRefunds, retryRefund } from './failingRefunds.ts';
 import { listCardTotals } from './listCardTotals.ts';
 import { listPayees } from './payees.ts';
-import { recordPayout } from './recordPayout.ts';
-import { recordSettlement } from './recordSettlement.ts';
+import { recordPayout, reversePayout } from './payouts.ts';
+import { recordSettlement, reverseSettlement } from './settlements.ts';
 import { getStatement } from './statements.ts';
 
 export const payoutRoutes = [
@@ -18,6 +18,11 @@ export const payoutRoutes = [
     access: 'admin',
     handler: ({ context, user, params, body, idempotency }) =>
       recordPayout(context, user.id, { ...params, ...body }, idempotency),
+  }),
+  defineRoute('PUT /admin/payees/:payeeId/payouts/:transferId/reversal', {
+    access: 'admin',
+    handler: ({ context, user, params, body }) =>
+      reversePayout(context, user.id, { ...params, ...body }),
   }),
   defineRoute('GET /admin/payouts', {
     access: 'admin',
@@ -71,6 +76,11 @@ export const payoutRoutes = [
     access: 'takePayments',
     handler: ({ context, staff, params, body, idempotency }) =>
       recordSettlement(context, staff, { ...params, ...body }, idempotency),
+  }),
+  defineRoute('PUT /clubs/:clubId/coach-balances/:coachId/settlements/:transferId/reversal', {
+    access: 'takePayments',
+    handler: ({ context, staff, params, body }) =>
+      reverseSettlement(context, staff, { ...params, ...body }),
   }),
 
   defineRoute('GET /admin/failing-refunds', {

@@ -5,7 +5,7 @@ import { fetchPage, type PageRequest, type RowRange } from '../../database/pagin
 import type { Database } from '../../database/schema.ts';
 import { assertValidPeriod } from '../clubs/period.ts';
 import { getAdminTimeZone } from '../users/cities.ts';
-import { toLedgerLine } from './ledgerLines.ts';
+import { LINE_COLUMNS, REVERSIBLE_TRANSFER_ID, toLedgerLine } from './ledgerLines.ts';
 import { getPayee, IS_HELD_BY_OPERATOR } from './payees.ts';
 
 export async function sumStatement(db: Database, payeeId: string, period: Period) {
@@ -14,15 +14,15 @@ export async function sumStatement(db: Database, payeeId: string, period: Period
   const sumEntries = (condition: Expression<SqlBool>) =>
     sql<number>`coalesce(sum(amount_tetri) filter (where ${condition}), 0)`;
   const sumKind = (kind: StatementLine['kind']) =>
-    sql<number>`abs(${sumEntries(sql`kind = ${kind} and business_date between ${firstDate} and ${lastDate}`)})`;
+    sumEntries(sql`kind = ${kind} and business_date between ${firstDate} and ${lastDate}`);
   const payee = await getPayee(db, payeeId);
   const totals = await db
     .selectFrom('ledgerEntries')
-    .select([
+    .select((eb) => [
       sumEntries(sql`business_date < ${firstDate}`).as('openingTetri'),
       sumKind('payment').as('paidTetri'),
-      sumKind('return').as('refundedTetri'),
-      sumKind('payout').as('paidOutTetri'),
+      eb.neg(sumKind('return')).as('refundedTetri'),
+      eb.neg(sumKind('payout')).as('paidOutTetri'),
       sumEntries(sql`business_date <= ${lastDate}`).as('closingTetri'),
       sumEntries(sql`true`).as('balanceTetri'),
     ])
@@ -44,7 +44,7 @@ export async function listStatementLines(
     .leftJoin('orders', 'orders.id', 'orderId')
     .leftJoin('clubs', 'clubs.id', 'ledgerEntries.clubId')
     .select(['ledgerEntries.id', 'ledgerEntries.kind', 'amountTetri', 'bankReference'])
-    .select(['businessDate', 'occurredAt', 'orderKind', 'startsAt', 'timeZone'])
+    .select(['businessDate', 'timeZone', ...LINE_COLUMNS, REVERSIBLE_TRANSFER_ID])
     .where('payeeId', '=', payeeId)
     .where(IS_HELD_BY_OPERATOR)
     .where((eb) => eb.between('businessDate', firstDate, lastDate))

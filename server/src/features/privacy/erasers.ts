@@ -45,7 +45,7 @@ async function eraseActivity({ db }: Transaction, { id }: Account) {
   for (const table of tables) await db.deleteFrom(table).where('userId', '=', id).execute();
 }
 
-/** What staff or a coach wrote about an order can name its customer. */
+/** What staff or a coach wrote about an order can name its customer, and a reversal's reason its coach. */
 async function eraseOrderTexts({ db }: Transaction, { id }: Account) {
   const orderIds = db.selectFrom('orders').select('id').where(belongsToUser(id));
   for (const table of ['bookings', 'lessons'] as const)
@@ -58,8 +58,9 @@ async function eraseOrderTexts({ db }: Transaction, { id }: Account) {
   await db
     .updateTable('ledgerEntries')
     .set({ reason: null })
-    .where('orderId', 'in', orderIds)
+    .where('reversedTransferId', 'is not', null)
     .where('reason', 'is not', null)
+    .where((eb) => eb('orderId', 'in', orderIds).or('coachId', '=', id))
     .execute();
 }
 

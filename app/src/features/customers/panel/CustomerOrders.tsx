@@ -3,6 +3,7 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { describeOrderStatus } from '../../../components/calendarEntryText';
+import { describeOrderSubject } from '../../../components/orderText';
 import { QueryView } from '../../../ui/feedback/QueryView';
 import { Row, Section } from '../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../ui/layout/List';
@@ -25,7 +26,7 @@ function CustomerOrderRow({ order, onPress }: { order: OrderSummary; onPress: ()
       badge={
         <Row justify="space-between" isWrapping style={styles.summary}>
           <Text variant="caption" color="textMuted">
-            {joinDetails(t(`desk.kinds.${order.kind}`), formatPrice(order.priceTetri))}
+            {joinDetails(describeOrderSubject(t, order), formatPrice(order.priceTetri))}
           </Text>
           <Text variant="captionStrong" color={TONES[tone].color}>
             {status}

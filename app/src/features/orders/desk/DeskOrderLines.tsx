@@ -1,15 +1,15 @@
 import type { Order, Transfer } from '@padel/core/contract/orders.ts';
 import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { OrderLines } from '../../../components/OrderLines';
 import { confirmAction } from '../../../state/overlays';
-import { Button, IconButton } from '../../../ui/Button';
+import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Section } from '../../../ui/layout/Layout';
-import { ReversalSheet } from './ReversalSheet';
+import { ReversalButton } from './ReversalSheet';
+import { TransferReversalSheet } from './TransferReversalSheet';
 
 function FeeWaiverButton({ order }: { order: Order }) {
   const { t } = useTranslation();
@@ -34,6 +34,9 @@ function FeeWaiverButton({ order }: { order: Order }) {
 export function DeskOrderLines({ order }: { order: Order }) {
   const { t } = useTranslation();
   const [reversedTransfer, setReversedTransfer] = useState<Transfer>();
+  const { status, payment, dueTetri } = order;
+  const isCheckoutOpen =
+    status === 'held' || (payment?.status === 'pending' && payment.amountTetri === dueTetri);
   return (
     <Section title={t('orders.title')}>
       <OrderLines
@@ -41,19 +44,17 @@ export function DeskOrderLines({ order }: { order: Order }) {
         renderTransferAction={(transfer) =>
           transfer.isReversible &&
           transfer.receivedBy === 'club' && (
-            <IconButton
-              icon={Undo2}
-              color="textMuted"
-              label={t('desk.reversal.action', { amountTetri: transfer.amountTetri })}
+            <ReversalButton
+              amountTetri={transfer.amountTetri}
               onPress={() => setReversedTransfer(transfer)}
             />
           )
         }
       />
-      {order.status === 'held' && <Notice message={t('errors.order_awaits_card_payment')} />}
+      {isCheckoutOpen && <Notice message={t('errors.order_awaits_card_payment')} />}
       <FeeWaiverButton order={order} />
       {reversedTransfer && (
-        <ReversalSheet
+        <TransferReversalSheet
           order={order}
           transfer={reversedTransfer}
           onClose={() => setReversedTransfer(undefined)}

@@ -8,6 +8,7 @@ import type { Query } from '../../../api/useApiQuery';
 import { useCustomer } from '../../../api/useCustomer';
 import { describeOrderStatus } from '../../../components/calendarEntryText';
 import { formatCustomerName, getCustomerContact } from '../../../components/customerText';
+import { describeOrderSubject } from '../../../components/orderText';
 import { PhoneLink } from '../../../components/PhoneLink';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
@@ -20,6 +21,7 @@ import { SidePanel } from '../../../ui/layout/SidePanel';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import { DeskOrderLines } from './DeskOrderLines';
+import { DoubleClickGuard } from './DoubleClickGuard';
 import { InlineAction } from './InlineAction';
 import { listSettlements } from './settlement';
 import { SettlementControls } from './SettlementControls';
@@ -36,7 +38,7 @@ function OrderHeading({ order, caption }: { order: Order; caption: string | unde
         <Badge label={status} tone={tone} />
       </Row>
       <Text color="textMuted">
-        {joinDetails(formatDay(order.startsAt), caption ?? t(`desk.kinds.${order.kind}`))}
+        {joinDetails(formatDay(order.startsAt), caption ?? describeOrderSubject(t, order))}
       </Text>
     </Stack>
   );
@@ -76,7 +78,7 @@ type OrderPanelProps = {
   clubId: string;
   /** The result of `useOrder`. */
   query: Query<Order>;
-  /** Follows the date. By default it is the kind of the order. */
+  /** Follows the date. By default it is the order's kind and courts. */
   caption?: string;
   headerActions?: ReactNode;
   /** Above the order's lines, whereas `children` are below them. */
@@ -134,7 +136,7 @@ export function OrderPanel({
       <CustomerFacts order={order} customer={customer} />
       {details}
       <DeskOrderLines order={order} />
-      {children}
+      <DoubleClickGuard dueTetri={order.dueTetri}>{children}</DoubleClickGuard>
     </SidePanel>
   );
 }

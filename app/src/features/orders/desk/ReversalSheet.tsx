@@ -1,41 +1,58 @@
-import type { Order, Transfer } from '@padel/core/contract/orders.ts';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useForm } from '../../../api/useForm';
-import { TransferLine } from '../../../components/OrderLines';
+import { IconButton } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
+import type { BoundField } from '../../../ui/fields/Field';
 import { Card } from '../../../ui/layout/Layout';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { ReasonField } from './ReasonField';
 
-const COMMON_REASONS = ['wrongAmount', 'wrongMethod', 'wrongOrder'] as const;
-
-type ReversalSheetProps = { order: Order; transfer: Transfer; onClose: () => void };
-
-export function ReversalSheet({ order, transfer, onClose }: ReversalSheetProps) {
+export function ReversalButton({
+  amountTetri,
+  onPress,
+}: {
+  amountTetri: number;
+  onPress: () => void;
+}) {
   const { t } = useTranslation();
-  const form = useForm(
-    'PUT /clubs/:clubId/orders/:orderId/transfers/:transferId/reversal',
-    { reason: '' },
-    { onSuccess: onClose },
-  );
-  const params = { clubId: order.clubId, orderId: order.id, transferId: transfer.id };
-  const reverseTransfer = () => form.submitForm({ params, body: form.values });
+  const label = t('desk.reversal.action', { amountTetri });
+  return <IconButton icon={Undo2} color="textMuted" label={label} onPress={onPress} />;
+}
+
+type ReasonName = 'wrongAmount' | 'wrongMethod' | 'wrongOrder' | 'wrongReference' | 'wrongPayee';
+
+type ReversalSheetProps = Omit<ComponentProps<typeof FormSheet>, 'title' | 'children'> & {
+  /** The entry to reverse, as its list shows it. */
+  line: ReactNode;
+  reasonField: BoundField<string>;
+  reasonNames: readonly ReasonName[];
+  children?: ReactNode;
+};
+
+/** Asks why an entry of the ledger is a mistake. */
+export function ReversalSheet({
+  line,
+  reasonField,
+  reasonNames,
+  submitLabel,
+  children,
+  ...sheet
+}: ReversalSheetProps) {
+  const { t } = useTranslation();
   return (
     <FormSheet
-      title={t('desk.reversal.title')}
-      form={form}
-      submitLabel={t('desk.reversal.submit')}
       submitVariant="destructive"
-      onSubmit={reverseTransfer}
-      onClose={onClose}
+      {...sheet}
+      title={t('desk.reversal.title')}
+      submitLabel={submitLabel ?? t('desk.reversal.submit')}
     >
-      <Card>
-        <TransferLine transfer={transfer} />
-      </Card>
+      <Card>{line}</Card>
       <ReasonField
-        {...form.bindField('reason')}
-        commonReasons={COMMON_REASONS.map((name) => t(`desk.reversal.reasons.${name}`))}
+        {...reasonField}
+        commonReasons={reasonNames.map((name) => t(`desk.reversal.reasons.${name}`))}
       />
+      {children}
       <Notice message={t('desk.reversal.hint')} />
     </FormSheet>
   );

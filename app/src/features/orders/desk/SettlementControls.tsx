@@ -9,6 +9,7 @@ import { SegmentedControl } from '../../../ui/fields/SegmentedControl';
 import { Row } from '../../../ui/layout/Layout';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
+import { DoubleClickGuard } from './DoubleClickGuard';
 import { InlineAction } from './InlineAction';
 import { OtherAmountSheet } from './OtherAmountSheet';
 import { type Settlement, SETTLEMENT_ROUTES } from './settlement';
@@ -52,11 +53,13 @@ export function SettlementControls({
         <InlineAction label={t('desk.otherAmount')} onPress={() => setIsSheetOpen(true)} />
       </Row>
       {methodField}
-      <PrimaryAction
-        label={t(`desk.${direction}.${method}`, { amountTetri })}
-        isPending={mutation.isPending}
-        onPress={() => mutation.sendRequest({ params, body: { amountTetri, method } })}
-      />
+      <DoubleClickGuard dueTetri={order.dueTetri}>
+        <PrimaryAction
+          label={t(`desk.${direction}.${method}`, { amountTetri })}
+          isPending={mutation.isPending}
+          onPress={() => mutation.sendRequest({ params, body: { amountTetri, method } })}
+        />
+      </DoubleClickGuard>
       {isSheetOpen && (
         <OtherAmountSheet
           order={order}

@@ -3,11 +3,12 @@ import type { RouteBody } from '@padel/core/contract/types.ts';
 import { planSettlement } from '@padel/core/domain/billing/settlements.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Context } from '../../context.ts';
+import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
-import { addOrderlessTransfer } from '../ledger/writeLedger.ts';
+import { addOrderlessTransfer, reverseOrderlessTransfer } from '../ledger/writeLedger.ts';
 import { getCoachBalance } from './coachBalances.ts';
 import { lockPayee } from './payees.ts';
 
@@ -49,4 +50,21 @@ export async function recordSettlement(
     transaction.publishUpdate(`user:${coachId}`);
   });
   return getCoachBalance(context.db, parties);
+}
+
+export function reverseSettlement(
+  context: Context,
+  staff: Staff,
+  { coachId, transferId, reason }: { coachId: string; transferId: string; reason: string },
+): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const club = await beginStaffWrite(transaction, staff);
+    await lockPayee(transaction, coachId);
+    await reverseOrderlessTransfer(
+      transaction,
+      { clubId: club.id, coachId, transferId, kind: 'settlement' },
+      { reason, actorId: staff.userId, businessDate: getBusinessDate(club, transaction.now) },
+    );
+    transaction.publishUpdate(`user:${coachId}`);
+  });
 }
