@@ -58,7 +58,7 @@ test('asks staff to call a customer whose message is still queued after 5 minute
   await expect(page.getByRole('group', { name: 'Sending a message' })).toBeVisible();
 
   clock.advanceMinutes(5);
-  await page.clock.fastForward('01:00');
+  await page.clock.runFor('01:01');
   await expect(page.getByRole('group', { name: 'Call these customers' })).toBeVisible();
   barrier.resolve({ status: 'sent' });
 });

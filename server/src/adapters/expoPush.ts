@@ -89,7 +89,8 @@ export function createExpoPushNotifier(options: ExpoPushOptions): PushNotifier {
       }),
     );
     return messages.map(
-      (message): PushTicket => ticketByMessage.get(message) ?? { status: 'failed' },
+      (message): PushTicket =>
+        ticketByMessage.get(message) ?? { status: 'failed', errorCode: 'RequestFailed' },
     );
   }
 

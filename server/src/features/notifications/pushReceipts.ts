@@ -77,10 +77,12 @@ function settleFailedReceipt(context: Context, { id, ...failure }: PushReceipt &
 
 async function checkBatch(context: Context, pushNotifier: PushNotifier, receiptIds: string[]) {
   // The failure counts towards the push service's health, and the next run asks again.
-  const receipts = await pushNotifier.listReceipts(receiptIds).catch((error: unknown) => {
-    context.logger.warn({ err: error }, 'reading push receipts failed');
-    return [];
-  });
+  const receipts = await pushNotifier
+    .listReceipts(receiptIds)
+    .catch((error: unknown): PushReceipt[] => {
+      context.logger.warn({ err: error }, 'reading push receipts failed');
+      return [];
+    });
   const deliveredIds = receipts.flatMap(({ id, status }) => (status === 'delivered' ? id : []));
   await runTransaction(context, (transaction) =>
     settleDeliveredReceipts(transaction, deliveredIds),
