@@ -44,6 +44,8 @@ export const customerRoutes = {
     response: type({
       customerCount: 'number',
       bannedCount: 'number',
+      /** Counts the orders that `isCancelledLate` lists. */
+      lateCancellationCount: 'number',
       unpaidTetri: 'number',
       overpaidTetri: 'number',
     }),

@@ -9,6 +9,7 @@ import {
   definePage,
   Id,
   PageQuery,
+  QueryBoolean,
   PaymentMethodSchema,
   RequiredFreeText,
   UserSummary,
@@ -168,6 +169,8 @@ export type DeskAmount = typeof DeskAmount.infer;
 const OrderQuery = PageQuery.merge({
   /** `unpaid` is an amount due on an order that has ended or is cancelled. */
   'balanceStatus?': "'unpaid' | 'overpaid'",
+  /** Only what customers cancelled after the deadline, and would have started in the last 30 days or later. */
+  'isCancelledLate?': QueryBoolean,
   'customerId?': Id,
 });
 export type OrderQuery = typeof OrderQuery.infer;

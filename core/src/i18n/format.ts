@@ -83,13 +83,13 @@ function formatAmount(amountTetri: number, language: Language): string {
 }
 
 export function formatPrice(amountTetri: number, language: Language): string {
-  return `${formatAmount(amountTetri, language)}${NO_BREAK_SPACE}₾`;
+  const sign = amountTetri < 0 ? '−' : '';
+  return `${sign}${formatAmount(Math.abs(amountTetri), language)}${NO_BREAK_SPACE}₾`;
 }
 
 /** Formats a change in a balance, with its sign unless it is 0. */
 export function formatPriceChange(amountTetri: number, language: Language): string {
-  const price = formatPrice(Math.abs(amountTetri), language);
-  return amountTetri === 0 ? price : `${amountTetri > 0 ? '+' : '−'}${price}`;
+  return (amountTetri > 0 ? '+' : '') + formatPrice(amountTetri, language);
 }
 
 /** Returns lari as a user types them, with no digit grouping or currency sign. */

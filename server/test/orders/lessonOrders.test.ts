@@ -300,3 +300,25 @@ test('reports revenue by method and kind of order', async ({ server, scenario })
     kindAmountsTetri: { booking: 0, lesson: 9000, tournament: 28_000 },
   });
 });
+
+test('lists a late cancellation for the club for 30 days, and no free one', async ({
+  server,
+  scenario,
+  clock,
+}) => {
+  const { desk, player, coach, lesson } = await createCashLesson({ server, scenario });
+  await cancelLesson(player, await bookLesson(player, coach.buildLesson({ startTime: '12:00' })));
+  await coach.setCashPayment(lesson);
+  clock.setTime(LATE_TIME);
+  await cancelLesson(player, lesson);
+  const listLateOrders = async () =>
+    (await desk.sendClubRequest('GET /clubs/:clubId/orders', { query: { isCancelledLate: true } }))
+      .items;
+
+  expect(await listLateOrders()).toMatchObject([{ id: lesson.id, feeTetri: 13_000, dueTetri: 0 }]);
+  expect(await desk.sendClubRequest('GET /clubs/:clubId/customer-totals')).toMatchObject({
+    lateCancellationCount: 1,
+  });
+  clock.advanceMinutes(31 * 24 * 60);
+  expect(await listLateOrders()).toEqual([]);
+});

@@ -6,7 +6,7 @@ import { type ColorName, createStyles, RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
 
-const CUSTOMER_FILTERS = ['all', 'unpaid', 'overpaid', 'banned'] as const;
+const CUSTOMER_FILTERS = ['all', 'unpaid', 'overpaid', 'cancelledLate', 'banned'] as const;
 export type CustomerFilter = (typeof CUSTOMER_FILTERS)[number];
 
 type CustomerFiltersProps = {
@@ -36,6 +36,7 @@ export function CustomerFilters({ clubId, value, onChange }: CustomerFiltersProp
         text: formatPrice(totals.overpaidTetri),
         color: totals.overpaidTetri > 0 ? 'warning' : 'text',
       },
+      cancelledLate: { text: String(totals.lateCancellationCount) },
       banned: { text: String(totals.bannedCount) },
     };
   return (

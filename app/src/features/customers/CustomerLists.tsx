@@ -12,7 +12,7 @@ import { EmptyState } from '../../ui/feedback/StateViews';
 import { ListCard } from '../../ui/layout/List';
 import { ShowMoreButton } from '../../ui/layout/ShowMoreButton';
 import { createStyles } from '../../ui/theme';
-import { CustomerRow, CustomerTableHeader, UnsettledOrderRow } from './CustomerRows';
+import { CustomerRow, CustomerTableHeader, ClubOrderRow } from './CustomerRows';
 import { useClubOrders } from './useClubOrders';
 import { useCustomerSearch } from './useCustomerSearch';
 
@@ -97,22 +97,20 @@ export function CustomerList({
   );
 }
 
-type UnsettledOrderListProps = {
+type ClubOrderListProps = {
   clubId: string;
-  balanceStatus: 'unpaid' | 'overpaid';
+  filter: 'unpaid' | 'overpaid' | 'cancelledLate';
   selectedId: string | undefined;
   onSelect: (order: OrderSummary) => void;
 };
 
-export function UnsettledOrderList({
-  clubId,
-  balanceStatus,
-  selectedId,
-  onSelect,
-}: UnsettledOrderListProps) {
+export function ClubOrderList({ clubId, filter, selectedId, onSelect }: ClubOrderListProps) {
   const { t } = useTranslation();
-  const query = useClubOrders(clubId, { balanceStatus });
-  const emptyKey = `customers.empty.${balanceStatus}` as const;
+  const query = useClubOrders(
+    clubId,
+    filter === 'cancelledLate' ? { isCancelledLate: true } : { balanceStatus: filter },
+  );
+  const emptyKey = `customers.empty.${filter}` as const;
   return (
     <ResultList
       query={query}
@@ -124,7 +122,7 @@ export function UnsettledOrderList({
         />
       }
       renderItem={(order) => (
-        <UnsettledOrderRow
+        <ClubOrderRow
           order={order}
           isHighlighted={order.id === selectedId}
           onPress={() => onSelect(order)}

@@ -143,7 +143,7 @@ export function CustomerRow({
 }
 
 /** An order under "Unpaid" or "Money to return". */
-export function UnsettledOrderRow({ order, ...row }: RowProps & { order: OrderSummary }) {
+export function ClubOrderRow({ order, ...row }: RowProps & { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatDayAndTimeRange } = useFormat();
   const { status, tone } = describeOrderStatus(t, order);

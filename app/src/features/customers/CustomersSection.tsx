@@ -15,7 +15,7 @@ import { useIsWide } from '../../ui/theme';
 import { OrderPanel } from '../orders/desk/OrderPanel';
 import { AddCustomerButton } from './AddCustomerButton';
 import { type CustomerFilter, CustomerFilters } from './CustomerFilters';
-import { CustomerList, UnsettledOrderList } from './CustomerLists';
+import { CustomerList, ClubOrderList } from './CustomerLists';
 import { CustomerPanel } from './panel/CustomerPanel';
 
 /** The table's columns fit beside an open panel from this width on. */
@@ -59,7 +59,7 @@ export function CustomersSection({ clubId, customerId, orderId }: Params) {
   const updateParams = useParamsUpdater<Params>();
   const [filter, setFilter] = useState<CustomerFilter>('all');
   const { searchText, searchField } = useSearchField(t('customers.search'));
-  const isOrderList = filter === 'unpaid' || filter === 'overpaid';
+  const isOrderList = filter !== 'all' && filter !== 'banned';
 
   function changeText(text: string) {
     searchField.onChange(text);
@@ -98,9 +98,9 @@ export function CustomersSection({ clubId, customerId, orderId }: Params) {
         />
         <CustomerFilters clubId={clubId} value={filter} onChange={changeFilter} />
         {isOrderList ? (
-          <UnsettledOrderList
+          <ClubOrderList
             clubId={clubId}
-            balanceStatus={filter}
+            filter={filter}
             selectedId={orderId}
             onSelect={({ id }) => updateParams({ orderId: id, customerId: undefined })}
           />

@@ -2,10 +2,7 @@ import type { OrderQuery } from '@padel/core/contract/orders.ts';
 import { useApiList } from '../../api/useApiList';
 
 /** A null `query` disables the request. */
-export function useClubOrders(
-  clubId: string,
-  query: Partial<Pick<OrderQuery, 'balanceStatus' | 'customerId' | 'limit'>> | null,
-) {
+export function useClubOrders(clubId: string, query: Partial<OrderQuery> | null) {
   return useApiList('GET /clubs/:clubId/orders', query && { params: { clubId }, query }, {
     channel: `club:${clubId}`,
   });

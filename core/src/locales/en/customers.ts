@@ -33,9 +33,14 @@ export default {
       all: 'All',
       unpaid: 'Unpaid',
       overpaid: 'Money to return',
+      cancelledLate: 'Late cancellations',
       banned: 'Banned',
     },
     empty: {
+      cancelledLate: {
+        title: 'No late cancellations',
+        hint: 'Those of the last 30 days appear here, with their fees.',
+      },
       all: {
         title: 'No customers yet',
         hint: 'Add a booking in the calendar, and its customer appears here.',

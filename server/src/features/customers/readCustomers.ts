@@ -6,7 +6,13 @@ import { selectValue } from '../../database/expressions.ts';
 import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { HAS_CLUB_CHARGE, HAS_ENTRIES, IS_OVERPAID, isUnpaid } from '../ledger/readLedger.ts';
+import {
+  HAS_CLUB_CHARGE,
+  HAS_ENTRIES,
+  IS_OVERPAID,
+  isRecentLateCancellation,
+  isUnpaid,
+} from '../ledger/readLedger.ts';
 import { matchesNameOrPhone } from '../users/readUsers.ts';
 import { isPhoneBanned } from './bans.ts';
 
@@ -81,16 +87,17 @@ export async function getCustomerTotals({ db, clock }: Context, clubId: string) 
     .where('ownerId', '=', clubId)
     .where(isListed(now))
     .executeTakeFirstOrThrow();
-  const sumAmountsDue = (condition: Expression<SqlBool>) =>
+  const aggregateClubOrders = (aggregate: Expression<number>, condition: Expression<SqlBool>) =>
     selectValue(
       db,
-      sql<number>`(select ${AMOUNT_DUE_SUM} from orders
+      sql<number>`(select ${aggregate} from orders
       where club_id = ${clubId} and ${condition} and ${HAS_CLUB_CHARGE})`,
     );
   return {
     ...counts,
-    unpaidTetri: await sumAmountsDue(isUnpaid(now)),
-    overpaidTetri: await sumAmountsDue(IS_OVERPAID),
+    lateCancellationCount: await aggregateClubOrders(sql`count(*)`, isRecentLateCancellation(now)),
+    unpaidTetri: await aggregateClubOrders(AMOUNT_DUE_SUM, isUnpaid(now)),
+    overpaidTetri: await aggregateClubOrders(AMOUNT_DUE_SUM, IS_OVERPAID),
   };
 }
 

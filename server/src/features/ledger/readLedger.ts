@@ -97,3 +97,9 @@ export function isUnpaid(now: Date): RawBuilder<SqlBool> {
 }
 
 export const IS_OVERPAID = sql<SqlBool>`orders.due_tetri < 0`;
+
+/** A cancelled order has left the calendar, so this is how staff find a fee to waive. */
+export function isRecentLateCancellation(now: Date): RawBuilder<SqlBool> {
+  return sql`(orders.starts_at > ${now}::timestamptz - interval '30 days' and submitted_at is not null
+    and orders.cancellation_reason = 'player' and cancelled_at > free_cancellation_until)`;
+}

@@ -26,7 +26,13 @@ import { createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
-import { HAS_CLUB_CHARGE, IS_OVERPAID, isUnpaid, LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
+import {
+  HAS_CLUB_CHARGE,
+  IS_OVERPAID,
+  isRecentLateCancellation,
+  isUnpaid,
+  LEDGER_SELECTIONS,
+} from '../ledger/readLedger.ts';
 import { listTransfers } from '../ledger/transfers.ts';
 import { selectCheckoutWaitMinutes } from '../payments/checkoutLimit.ts';
 import { LATEST_PAYMENT } from '../payments/paymentView.ts';
@@ -170,7 +176,7 @@ export async function listOrders(
   { db, clock }: Context,
   payee: Payee,
   payeeId: string,
-  { balanceStatus, customerId, ...page }: OrderQuery,
+  { balanceStatus, isCancelledLate, customerId, ...page }: OrderQuery,
 ): Promise<Page<OrderSummary>> {
   const now = clock.getTime();
   const orders = selectOrdersWithLedger(db)
@@ -179,6 +185,7 @@ export async function listOrders(
     .where((eb) => eb.and({ customerId }))
     .$if(balanceStatus === 'unpaid', (query) => query.where(isUnpaid(now)))
     .$if(balanceStatus === 'overpaid', (query) => query.where(IS_OVERPAID))
+    .$if(isCancelledLate === true, (query) => query.where(isRecentLateCancellation(now)))
     .orderBy('startsAt', 'desc')
     .orderBy('orders.id');
   const { items, nextCursor } = await selectPage(orders, page);
