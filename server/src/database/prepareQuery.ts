@@ -5,6 +5,7 @@ import {
   type RawBuilder,
   sql,
 } from 'kysely';
+import { nameStatement } from './connection.ts';
 import type { Database } from './schema.ts';
 
 /** Returns an expression for the value that each execution passes as `name`. */
@@ -28,6 +29,7 @@ export function prepareQuery<Params, Row>(
   let query: CompiledQuery<Row> | undefined;
   return (db, params) => {
     query ??= buildQuery(db, (name) => sql.val(new Placeholder(name)).$castTo()).compile();
+    nameStatement(query.sql);
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Placeholder ? params[parameter.name as keyof Params] : parameter,
     );

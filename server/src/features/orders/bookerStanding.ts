@@ -34,7 +34,7 @@ export function isExemptFromLimits(db: Database, clubId: string, userId: string)
   return selectValue(db, selectIsExempt(clubId, userId));
 }
 
-type StandingParams = Pick<ProposedOrder, 'kind'> & {
+type StandingParams = {
   clubId: string;
   ownerId: string | null;
   userId: string;
@@ -67,17 +67,19 @@ function selectOrderUsage(bind: Bind<StandingParams>): RawBuilder<BookerStanding
 /** Paid lessons count too, since the coach can record any as paid in cash. */
 function selectEnteredLessonUsage(
   bind: Bind<StandingParams>,
+  isNeeded: boolean,
 ): RawBuilder<BookerStanding['enteredLessons']> {
   const holdsCourt = sql`starts_at > ${bind('now')} and status = 'confirmed' and ${HAS_CLUB_CHARGE}`;
   return sql`(select json_build_object(
       'courtMinutes', ${sumMinutes(holdsCourt)},
       'dailyCount', ${countWhere(isCreatedInLastDay(bind('now')))})
-    from orders where ${bind('kind')} = 'enteredLesson'
+    from orders where ${sql.lit(isNeeded)}
       and coach_id = ${bind('userId')} and booker_id is null and ${isCounted('orders', bind)})`;
 }
 
 function selectTournamentUsage(
   bind: Bind<StandingParams>,
+  isNeeded: boolean,
 ): RawBuilder<BookerStanding['tournaments']> {
   const isUpcoming = sql`starts_at > ${bind('now')} and status in ('open', 'running')`;
   const hasCourts = sql`exists (select from reservations where owner_id = tournaments.id)`;
@@ -86,12 +88,12 @@ function selectTournamentUsage(
       'clubCount', ${countWhere(isUpcoming, sql`club_id = ${bind('clubId')}`)},
       'withCourtsCount', ${countWhere(isUpcoming, hasCourts)},
       'dailyCount', ${countWhere(isCreatedInLastDay(bind('now')))})
-    from tournaments where ${bind('kind')} = 'tournament'
+    from tournaments where ${sql.lit(isNeeded)}
       and organiser_id = ${bind('userId')} and ${isCounted('tournaments', bind)})`;
 }
 
 /** One statement, since every booking runs it. It skips the counts that `kind` does not need. */
-const selectStanding = prepareQuery((db, bind: Bind<StandingParams>) => {
+function selectStanding(db: Database, bind: Bind<StandingParams>, kind: ProposedOrder['kind']) {
   const ownOrders = db.selectFrom('orders').select('id').where('bookerId', '=', bind('userId'));
   return db.selectNoFrom((eb) => [
     db
@@ -105,15 +107,27 @@ const selectStanding = prepareQuery((db, bind: Bind<StandingParams>) => {
     selectIsExempt(bind('clubId'), bind('userId')).as('isExempt'),
     selectCheckoutWaitMinutes(bind('userId'), bind('now')).as('checkoutWaitMinutes'),
     selectOrderUsage(bind).as('orders'),
-    selectEnteredLessonUsage(bind).as('enteredLessons'),
-    selectTournamentUsage(bind).as('tournaments'),
+    selectEnteredLessonUsage(bind, kind === 'enteredLesson').as('enteredLessons'),
+    selectTournamentUsage(bind, kind === 'tournament').as('tournaments'),
     eb
       .exists(ownOrders.where('endsAt', '>', bind('now')).where('submittedAt', 'is', null))
       // `orders_one_hold_per_user` counts a hold until it is stored as cancelled, even after its end.
       .or(eb.exists(ownOrders.where('status', '=', sql.lit('held'))))
       .as('hasCheckout'),
   ]);
-});
+}
+
+function prepareStandingQuery(kind: ProposedOrder['kind']) {
+  return prepareQuery((db, bind: Bind<StandingParams>) => selectStanding(db, bind, kind));
+}
+
+/** With the kind as a parameter, PostgreSQL would plan the statement on every call. */
+const STANDING_QUERIES = {
+  booking: prepareStandingQuery('booking'),
+  lesson: prepareStandingQuery('lesson'),
+  enteredLesson: prepareStandingQuery('enteredLesson'),
+  tournament: prepareStandingQuery('tournament'),
+};
 
 export type StandingRequest = Pick<ProposedOrder, 'kind'> &
   Readonly<{
@@ -130,8 +144,8 @@ export async function getBookerStanding(
   { kind, userId, orderId, owner }: StandingRequest,
 ) {
   const ownerId = owner ? getOwnerId(owner) : null;
-  const params = { kind, clubId, ownerId, userId, orderId: orderId ?? null, now };
-  const [standing] = (await selectStanding(db, params)).rows;
+  const params = { clubId, ownerId, userId, orderId: orderId ?? null, now };
+  const [standing] = (await STANDING_QUERIES[kind](db, params)).rows;
   if (!standing) throw new Error('selectStanding must return one row');
   return { ...standing, maxUnpaidBookings };
 }
