@@ -31,6 +31,8 @@ export const bookingRoutes = {
       durationMinutes: BookingDuration,
       paymentMethod: PaymentMethodSchema,
       expectedPriceTetri: AmountTetri,
+      /** If false, nothing is booked at a club that charges for late cancellations. */
+      'isLateFeeExpected?': 'boolean',
     }),
     response: Booking,
     status: 201,
@@ -53,6 +55,7 @@ export const bookingRoutes = {
 } as const satisfies RouteTable;
 
 export const bookingErrors = {
+  cancellation_terms_changed: 409,
   booking_started: 409,
   booking_in_tournament: 409,
 } as const satisfies ErrorTable;

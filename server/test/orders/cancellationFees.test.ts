@@ -275,3 +275,13 @@ test("keeps a no-show's waiver when it is repriced, and charges the price once i
     await desk.updateBooking(id, { startsAt: buildTbilisiTime(FRIDAY, '22:00') }),
   ).toMatchObject({ isNoShow: false, dueTetri: 3500 });
 });
+
+test('books nothing under a late fee that the player was not shown', async ({ scenario }) => {
+  const club = await scenario.createClub({ chargesLateCancellations: true });
+  const player = await scenario.createPlayer();
+  const sendBooking = (isLateFeeExpected) =>
+    player.sendRequest('POST /bookings', { body: { ...buildSlot(club), isLateFeeExpected } });
+
+  expect((await sendBooking(false)).error.code).toBe('cancellation_terms_changed');
+  expect((await sendBooking(true)).status).toBe(201);
+});

@@ -111,6 +111,7 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
                   durationMinutes,
                   paymentMethod,
                   expectedPriceTetri: priceTetri,
+                  isLateFeeExpected: quote.chargesLateCancellations,
                 },
               })
             }

@@ -54,6 +54,8 @@ export default {
     },
   },
   errors: {
+    cancellation_terms_changed:
+      'The club has just changed its cancellation terms. Nothing was booked.',
     booking_started: 'This booking has already started.',
     booking_in_tournament: 'A tournament uses this booking. Cancel the tournament first.',
   },

@@ -57,6 +57,7 @@ export default {
     },
   },
   errors: {
+    cancellation_terms_changed: 'კლუბმა გაუქმების პირობები ახლახან შეცვალა. ჯავშანი არ შექმნილა.',
     booking_started: 'ამ ჯავშნის დრო უკვე დადგა.',
     booking_in_tournament: 'ამ ჯავშანს ტურნირი იყენებს. ჯერ ტურნირი გააუქმეთ.',
   },

@@ -57,6 +57,7 @@ export default {
     },
   },
   errors: {
+    cancellation_terms_changed: 'Клуб только что изменил условия отмены. Бронь не создана.',
     booking_started: 'Время этой брони уже наступило.',
     booking_in_tournament: 'Эта бронь занята турниром. Сначала отмените турнир.',
   },

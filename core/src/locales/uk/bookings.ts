@@ -57,6 +57,7 @@ export default {
     },
   },
   errors: {
+    cancellation_terms_changed: 'Клуб щойно змінив умови скасування. Бронювання не створено.',
     booking_started: 'Час цього бронювання вже настав.',
     booking_in_tournament: 'Це бронювання зайняте турніром. Спочатку скасуйте турнір.',
   },
