@@ -41,7 +41,7 @@ export const ACCOUNT_LIMITS = {
   competitiveMatchesPerDate: 4,
   questionnairesPerDay: 10,
   verificationsPerDay: 50,
-  openReports: 10,
+  openComplaints: 10,
   slotAlerts: 10,
   pendingClubs: 3,
   pendingClubRows: 50_000,

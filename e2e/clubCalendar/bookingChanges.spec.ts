@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { bookByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { buildSlot, FRIDAY } from '../../server/test/support/slots.ts';
 import { clickButton, expectText, fillField, getButton, getDialog } from '../support/actions.ts';
 import {
@@ -12,10 +12,7 @@ import {
 } from '../support/deskActions.ts';
 import { test } from '../support/fixtures.ts';
 
-test('restores the agreed price when an extension is taken off again', async ({
-  scenario,
-  openApp,
-}) => {
+test('restores the agreed price when an extension is reverted', async ({ scenario, openApp }) => {
   const { club, manager, desk } = await createFrontDesk(scenario);
   const booking = await desk.createBooking({ priceTetri: 5000 });
   const page = await openApp(buildBookingPath(club, booking), { user: manager });
@@ -52,7 +49,7 @@ test('shortens a booking that was paid by card, and says what goes back to the c
   openApp,
 }) => {
   const { club, manager, player } = await createFrontDesk(scenario);
-  const booking = await bookByCard(scenario, player, buildSlot(club, { durationMinutes: 90 }));
+  const booking = await bookCourtByCard(scenario, player, buildSlot(club, { durationMinutes: 90 }));
   const page = await openApp(buildBookingPath(club, booking), { user: manager });
   await clickButton(page, 'Shorten');
   await clickButton(page, 'Change to 18:00–19:00 · 70 ₾');
@@ -63,7 +60,10 @@ test('shortens a booking that was paid by card, and says what goes back to the c
   await expect(getButton(page, 'Give to another customer')).toHaveCount(0);
 });
 
-test("keeps a colleague's extension when Edit saves a note", async ({ scenario, openApp }) => {
+test("keeps another staff member's extension when Edit saves a note", async ({
+  scenario,
+  openApp,
+}) => {
   const { club, manager, desk } = await createFrontDesk(scenario);
   const booking = await desk.createBooking();
   const page = await openApp(buildBookingPath(club, booking), {

@@ -5,7 +5,7 @@ import { TODAY } from '../../server/test/support/slots.ts';
 import { DESKTOP_VIEWPORT, getEntry } from '../support/deskActions.ts';
 import { BLANK_PATH, test } from '../support/fixtures.ts';
 
-test("moves a block's customers to their lists as their messages end", async ({
+test("moves a court block's customers to their lists as their messages end", async ({
   server,
   scenario,
   openApp,
@@ -22,7 +22,7 @@ test("moves a block's customers to their lists as their messages end", async ({
     await barrier.promise;
     return { status: telegramId === '100' ? 'sent' : 'unreachable' };
   };
-  await desk.createBlock({ date: TODAY, startTime: '10:00' });
+  await desk.createCourtBlock({ date: TODAY, startTime: '10:00' });
   const page = await openApp(`/clubs/${club.id}/console`, {
     user: manager,
     viewport: DESKTOP_VIEWPORT,
@@ -50,7 +50,7 @@ test('asks staff to call a customer whose message is still queued after 5 minute
   await createBookedPlayer(scenario, club, { telegramId: '100', hasPushToken: false, slot });
   const barrier = Promise.withResolvers();
   server.dependencies.telegramNotifier.sendMessage = () => barrier.promise;
-  await desk.createBlock({ date: TODAY, startTime: '10:00' });
+  await desk.createCourtBlock({ date: TODAY, startTime: '10:00' });
   const page = await openApp(BLANK_PATH, { user: manager, viewport: DESKTOP_VIEWPORT });
   await page.clock.install();
   await page.goto(`/clubs/${club.id}/console`);

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createApiClient } from '../../server/test/support/apiClient.ts';
 import { bookLesson, createCoach } from '../../server/test/support/coaches.ts';
-import { bookByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY, TODAY } from '../../server/test/support/slots.ts';
 import {
   chooseOption,
@@ -99,7 +99,7 @@ test('closes the outdoor courts for rain, lists the affected customers, and remo
     courts: [{}, { isIndoor: true }],
   });
   const player = await scenario.createPlayer({ displayName: 'Olena', telegramId: '1' });
-  await bookByCard(scenario, player, buildSlot(club, { date: TODAY }));
+  await bookCourtByCard(scenario, player, buildSlot(club, { date: TODAY }));
   await desk.createBooking({ date: TODAY, startTime: '12:00', customerPhone: '555123456' });
   await desk.createBooking({
     date: TODAY,
@@ -147,7 +147,7 @@ test('tells due, paid, unpaid and coaching entries apart by words and by color',
   const { club, manager, player, desk } = await createFrontDesk(scenario);
   const coach = await createCoach(server, scenario, { clubs: [club] });
   await bookLesson(player, coach.buildLesson({ date: TODAY, startTime: '16:00' }));
-  await bookByCard(scenario, player, buildSlot(club, { date: TODAY }));
+  await bookCourtByCard(scenario, player, buildSlot(club, { date: TODAY }));
   await desk.createBooking({ date: TODAY, startTime: '08:00', customerName: 'Beka' });
   await desk.createBooking({ date: TODAY, startTime: '11:00', durationMinutes: 30 });
   const page = await openApp(`/clubs/${club.id}/console`, {

@@ -10,7 +10,7 @@ const REASON_BY_CLUB_STATUS = {
 };
 
 for (const [status, reason] of Object.entries(REASON_BY_CLUB_STATUS)) {
-  test(`says why a colleague cannot be invited to a club that is ${status}`, async ({
+  test(`says why a staff member cannot be invited to a club that is ${status}`, async ({
     scenario,
     openApp,
   }) => {

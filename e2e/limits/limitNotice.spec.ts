@@ -16,7 +16,7 @@ import { test } from '../support/fixtures.ts';
 
 const HOURS_TEXT = 'up to 12 hours of unpaid bookings and lessons';
 
-test('shows the limit of unpaid hours before booking, with both ways forward', async ({
+test('shows the limit of unpaid hours before booking, with both alternative actions', async ({
   scenario,
   openApp,
 }) => {
@@ -80,7 +80,7 @@ test('explains the limit of competitive matches before a fifth seat', async ({
   await expect(getButton(page, 'Take seat')).toBeDisabled();
 });
 
-test("says when a score can be reported, and offers the reporter's partner only a dispute", async ({
+test("says when a score can be submitted, and offers the submitter's partner only a dispute", async ({
   scenario,
   clock,
   openApp,
@@ -93,7 +93,7 @@ test("says when a score can be reported, and offers the reporter's partner only 
   await expect(getButton(page, 'Report score')).toBeDisabled();
 
   clock.advanceMinutes(20);
-  await match.reportResult(players[0]);
+  await match.submitResult(players[0]);
   await expect(getButton(page, 'This score is wrong')).toBeEnabled();
   await expect(getButton(page, /^Confirm/)).toHaveCount(0);
 });

@@ -3,7 +3,7 @@ import {
   createMatch,
   createPlayedMatch,
   listRatings,
-  REPORT_TIME,
+  RESULT_SUBMISSION_TIME,
   STRAIGHT_SETS,
 } from '../../server/test/support/matches.ts';
 import { buildSlot, buildTbilisiTime, TOMORROW } from '../../server/test/support/slots.ts';
@@ -72,7 +72,7 @@ test('acceptance 6: fills a competitive match, confirms its score and explains a
   await clickButton(opponentPage, 'Take seat');
   await expectText(getGroup(organiserPage, 'Team 2'), players[3].displayName);
 
-  clock.setTime(REPORT_TIME);
+  clock.setTime(RESULT_SUBMISSION_TIME);
   await organiserPage.reload();
   await clickButton(organiserPage, 'Report score');
   await chooseOption(getGroup(organiserPage, 'Set 1'), '6–3');

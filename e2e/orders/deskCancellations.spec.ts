@@ -18,7 +18,7 @@ import { test } from '../support/fixtures.ts';
 const chooseCustomerRequest = (page) =>
   page.getByRole('radio', { name: 'The customer cancelled' }).click();
 
-test('lists desk money to return after a cancellation by the player, with a series or by a block', async ({
+test('lists desk money to return after a cancellation by the player, with a series or by a court block', async ({
   scenario,
   openApp,
 }) => {

@@ -73,10 +73,10 @@ test('shows a payment and its reversal in two staff windows without a reload', a
   openApp,
 }) => {
   const { club, manager, desk } = await createFrontDesk(scenario);
-  const colleague = await scenario.createManager(club, { displayName: 'Tamar' });
+  const secondManager = await scenario.createManager(club, { displayName: 'Tamar' });
   const path = buildBookingPath(club, await desk.createBooking());
   const page = await openApp(path, { user: manager });
-  const otherPage = await openApp(path, { user: colleague, viewport: DESKTOP_VIEWPORT });
+  const otherPage = await openApp(path, { user: secondManager, viewport: DESKTOP_VIEWPORT });
   await expect(getButton(otherPage, 'Take 70 ₾ in cash')).toBeVisible();
 
   await clickButton(page, 'Other amount');

@@ -160,7 +160,7 @@ test('follows the payment of an old debt that the bank confirms after the return
   const page = await openApp(`/payment-return/booking/${id}`, { user: player });
   await expectText(page, 'Checking your payment');
   await expectOrderLine(page, 'Unpaid', 70);
-  await scenario.settlePayment(payment.id);
+  await scenario.finalizePayment(payment.id);
   await expectOrderLine(page, 'Paid by card', 70);
   await expect(getText(page, 'Checking your payment')).toBeHidden();
 });

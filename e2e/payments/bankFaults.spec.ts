@@ -60,7 +60,7 @@ test('offers no payment while the outcome of one is unknown', async ({
 }) => {
   const { page, payment } = await returnFromCheckout(scenario, openApp);
   bank.injectFault({ status: 502 }, '/receipt');
-  expect(await bank.settleOrder(payment.id)).toEqual([503]);
+  expect(await bank.finalizeOrder(payment.id)).toEqual([503]);
   await expectText(page, 'Checking your payment');
 
   await scenario.runJobs();

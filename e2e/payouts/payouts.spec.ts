@@ -1,7 +1,7 @@
 import { formatReference } from '@padel/core/domain/orders.ts';
 import { expect } from '@playwright/test';
 import { bookPaidLesson } from '../../server/test/support/coaches.ts';
-import { bookByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { createFailingRefund } from '../../server/test/support/moderation.ts';
 import {
   bookLessonPaidAtDesk,
@@ -28,7 +28,7 @@ test('an administrator records and reverses a payout, which the club sees in its
   openApp,
 }) => {
   const { club, manager, player } = await createFrontDesk(scenario);
-  await bookByCard(scenario, player, buildSlot(club));
+  await bookCourtByCard(scenario, player, buildSlot(club));
   const adminPage = await openApp('/admin?section=payouts', { user: await scenario.createAdmin() });
   await adminPage.getByRole('button', { name: club.name }).click();
   await clickButton(adminPage, 'Record a payout');

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { bookByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { buildSlot, TODAY } from '../../server/test/support/slots.ts';
 import { clickButton, expectText, getButton, signInByPhone } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
@@ -17,8 +17,8 @@ test('downloads the data, states the consequences, deletes the account and clear
   openApp,
 }) => {
   const { club, player } = await createFrontDesk(scenario);
-  await bookByCard(scenario, player, buildSlot(club));
-  await bookByCard(scenario, player, buildSlot(club, { date: TODAY, startTime: '15:00' }));
+  await bookCourtByCard(scenario, player, buildSlot(club));
+  await bookCourtByCard(scenario, player, buildSlot(club, { date: TODAY, startTime: '15:00' }));
   clock.advanceMinutes(60);
   const page = await openApp('/settings', { user: player });
 

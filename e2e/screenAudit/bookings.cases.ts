@@ -9,7 +9,7 @@ export default async function listCases({ demo: { referenceClub, accounts }, sce
     'card',
   );
   await player.cancelBooking(replacedHold.id);
-  await scenario.settlePayment(replacedHold.payment.id);
+  await scenario.finalizePayment(replacedHold.payment.id);
   const payer = await scenario.createPlayer();
   const heldSlot = buildSlot(referenceClub, { startTime: '14:00' });
   const hold = await payer.bookCourt(heldSlot, 'card');

@@ -23,7 +23,7 @@ export default async function listCases({
   });
   await deskClient.recordPayment(firstWeek.id, { amountTetri: 5000, method: 'cash' });
   await deskClient.createBooking({ courtIndex: 2, startTime: '11:00', customerPhone: '555123456' });
-  await deskClient.createBlock({
+  await deskClient.createCourtBlock({
     courtIds: club.courts.slice(2).map(({ id }) => id),
     startTime: '09:00',
   });

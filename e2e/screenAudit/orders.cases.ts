@@ -14,13 +14,13 @@ const openRow = (key) => (page, t) => clickButton(page, new RegExp(`^${t(key)} `
 
 async function listCoachCases({ scenario, server }, { club, player }) {
   const user = await createCoach(server, scenario, { clubs: [club] });
-  const bookTomorrow = (startTime) =>
+  const bookCourtTomorrow = (startTime) =>
     bookLesson(player, user.buildLesson({ date: TOMORROW, startTime }));
   async function bookCashPaidLesson(startTime) {
-    const input = buildLessonInput(await bookTomorrow(startTime), { isPaidInCash: true });
+    const input = buildLessonInput(await bookCourtTomorrow(startTime), { isPaidInCash: true });
     return user.callApi('PUT /me/coach/lessons/:lessonId/cash-payment', input);
   }
-  const unpaidLesson = await bookTomorrow('09:00');
+  const unpaidLesson = await bookCourtTomorrow('09:00');
   const returnedLesson = await cancelLesson(player, await bookCashPaidLesson('11:00'));
   const paidLesson = await bookCashPaidLesson('13:00');
   const lateLesson = await bookCashPaidLesson('15:00');
@@ -65,7 +65,7 @@ export default async function listCases({ scenario, server }) {
   await user.bookCourt(buildSlot(club, { durationMinutes: 120 }));
   const tournament = await createTournament(scenario, { club, organiser: user });
   const hold = await user.bookCourt(buildSlot(club, { startTime: '10:00' }), 'card');
-  await scenario.settlePayment(hold.payment.id, 'failed');
+  await scenario.finalizePayment(hold.payment.id, 'failed');
   return [
     {
       name: 'confirm-with-fee',

@@ -1,5 +1,5 @@
 import { bookPaidLesson, createCoach } from '../../server/test/support/coaches.ts';
-import { bookByCard, createDeskClient } from '../../server/test/support/frontDesk.ts';
+import { bookCourtByCard, createDeskClient } from '../../server/test/support/frontDesk.ts';
 import { createFailingRefund } from '../../server/test/support/moderation.ts';
 import {
   bookLessonPaidAtDesk,
@@ -33,7 +33,7 @@ export default async function listCases({ demo, scenario, server }) {
     .set({ providerPaymentId: BANK_PAYMENT_ID })
     .where('id', '=', await createFailingRefund(server, scenario, club, student))
     .execute();
-  await bookByCard(scenario, student, buildSlot(club));
+  await bookCourtByCard(scenario, student, buildSlot(club));
   await bookPaidLesson(scenario, student, coach.buildLesson({ startTime: '12:00' }));
   await bookLessonPaidToCoach({ coach, student });
   await bookLessonPaidAtDesk({ coach, student, desk });

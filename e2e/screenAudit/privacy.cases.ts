@@ -1,4 +1,4 @@
-import { bookByCard } from '../../server/test/support/frontDesk.ts';
+import { bookCourtByCard } from '../../server/test/support/frontDesk.ts';
 import { buildUserInput } from '../../server/test/support/moderation.ts';
 import { buildSlot } from '../../server/test/support/slots.ts';
 import { clickButton, expectText } from '../support/actions.ts';
@@ -9,7 +9,7 @@ const NUMERIC_ID = '10203040-5060-4070-8090-102030405060';
 export default async function listCases({ demo, scenario }) {
   const { accounts, referenceClub } = demo;
   const [admin, player] = await Promise.all([accounts.admin, accounts.player].map(scenario.signIn));
-  await bookByCard(scenario, player, buildSlot(referenceClub));
+  await bookCourtByCard(scenario, player, buildSlot(referenceClub));
   const deletedPlayer = await scenario.createPlayer({ id: NUMERIC_ID });
   await admin.callApi('DELETE /admin/users/:userId', buildUserInput(deletedPlayer));
 

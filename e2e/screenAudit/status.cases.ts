@@ -1,5 +1,5 @@
 import { reportCrashes } from '../../server/test/support/crashes.ts';
-import { reportUnknownPayment } from '../../server/test/support/incidents.ts';
+import { emitUnknownPayment } from '../../server/test/support/incidents.ts';
 import { buildSlot } from '../../server/test/support/slots.ts';
 import { expectText, pressButton } from '../support/actions.ts';
 
@@ -26,7 +26,7 @@ export default async function listCases({ scenario, server }) {
     })
     .where('component', '=', 'bank')
     .execute();
-  await reportUnknownPayment(server.context, BANK_PAYMENT_ID);
+  await emitUnknownPayment(server.context, BANK_PAYMENT_ID);
   await reportCrashes(scenario, 3);
   await server.checkIncidents();
 

@@ -6,7 +6,7 @@ import { reopenApp, test } from '../support/fixtures.ts';
 // These pages log errors on purpose, so they do not come from `openApp`.
 test.use({ serviceWorkers: 'block', baseURL: ({ server }, use) => use(server.origin) });
 
-const waitForReport = async (page) => (await page.waitForResponse('**/app-crashes')).request();
+const waitForCrashReport = async (page) => (await page.waitForResponse('**/app-crashes')).request();
 
 test('reports a screen that fails to render, with no session, id or message', async ({
   page,
@@ -18,7 +18,7 @@ test('reports a screen that fails to render, with no session, id or message', as
   await page.route(`**/api/v1/bookings/${id}`, (route) => route.fulfill({ json: { id } }));
 
   const [request] = await Promise.all([
-    waitForReport(page),
+    waitForCrashReport(page),
     reopenApp(page, `/bookings/${id}`, { user: admin }),
   ]);
 
@@ -44,7 +44,7 @@ test('reports an error that no handler catches', async ({ page, scenario }) => {
   });
   await reopenApp(page, `/bookings/${id}`, { user });
 
-  const [request] = await Promise.all([waitForReport(page), clickButton(page, /Directions/)]);
+  const [request] = await Promise.all([waitForCrashReport(page), clickButton(page, /Directions/)]);
 
   expect(request.postDataJSON()).toMatchObject({ errorName: 'RangeError', screenName: null });
   expect(request.postData()).not.toContain('Nino');

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { sql } from 'kysely';
-import { reportUnknownPayment } from '../../server/test/support/incidents.ts';
+import { emitUnknownPayment } from '../../server/test/support/incidents.ts';
 import { clickButton, expectText, getDialog, getText } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -19,7 +19,7 @@ test('takes an administrator from a notification to the failures, and shows thei
     scenario.anonymous.sendRequest('POST /auth/phone-codes', { body: { phone: '+380501234567' } });
   codeSender.sendCode = () => Promise.reject(Object.assign(new Error(), { code: 'ECONNRESET' }));
   for (let index = 0; index < 3; index += 1) await requestCode();
-  await reportUnknownPayment(server.context, 'bank-42');
+  await emitUnknownPayment(server.context, 'bank-42');
   await server.checkIncidents();
 
   const page = await openApp('/notifications', {

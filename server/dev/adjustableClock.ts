@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 
-/** Returns a `Clock` that can be moved. With a constant `getBaseMs` it stands still in between. */
+/** Returns a `Clock` that can be moved. With a constant `getBaseMs` it advances only when moved. */
 export function createAdjustableClock(getBaseMs: () => number = Date.now) {
   let offsetMs = 0;
   return {

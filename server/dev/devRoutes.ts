@@ -11,7 +11,7 @@ import { getMe } from '../src/features/profiles/getMe.ts';
 import { ApiError, createNotFoundError } from '../src/http/ApiError.ts';
 import type { AdjustableClock } from './adjustableClock.ts';
 import type { FakeCodeSender } from './fakeCodeSender.ts';
-import { type FakePaymentProvider, settlePayment } from './fakePaymentProvider.ts';
+import { type FakePaymentProvider, finalizePayment } from './fakePaymentProvider.ts';
 import { signContact, signInitData } from './fakeTelegram.ts';
 import { insertPlayer } from './fixtures.ts';
 import { DEMO_ROLES, getDemoAccountId } from './seed/accounts.ts';
@@ -140,7 +140,7 @@ function registerCheckoutRoutes(
   app.get('/dev/payments/:paymentId', ({ params }) => getPayment(params));
   app.post('/dev/payments/:paymentId', async ({ params, body }) => {
     const { status } = parseInput(PaymentRequest, body);
-    await settlePayment(app, paymentProvider, (await getPayment(params)).id, status);
+    await finalizePayment(app, paymentProvider, (await getPayment(params)).id, status);
     await drainJobs();
     return { status };
   });

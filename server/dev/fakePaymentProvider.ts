@@ -40,8 +40,8 @@ export function createFakePaymentProvider() {
 
 export type FakePaymentProvider = ReturnType<typeof createFakePaymentProvider>;
 
-/** Settles a payment at the fake provider, then delivers its callback to `app`. */
-export async function settlePayment(
+/** Finalizes a payment at the fake provider, then delivers its callback to `app`. */
+export async function finalizePayment(
   app: FastifyInstance,
   provider: FakePaymentProvider,
   paymentId: string,

@@ -1,6 +1,6 @@
 // Inserts matches directly, at any time and with no notifications, for the demo seed and the tests.
 import { addMinutes, createTimeSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
-import { DEFAULT_MATCH_DURATION_MINUTES, SEAT_INDEXES } from '@padel/core/domain/match.ts';
+import { DEFAULT_MATCH_DURATION_MINUTES, SEAT_INDEXES } from '@padel/core/domain/matches.ts';
 import type { SetScore } from '@padel/core/domain/matchScore.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import type { Insertable } from 'kysely';
@@ -9,14 +9,14 @@ import type { Tables } from '../src/database/schema.ts';
 import { runTransaction } from '../src/database/transaction.ts';
 import { applyResult } from '../src/features/matches/applyResult.ts';
 import { lockMatch } from '../src/features/matches/matchState.ts';
-import { writePendingResult } from '../src/features/matches/reportResult.ts';
+import { writePendingResult } from '../src/features/matches/submitResult.ts';
 
 export type MatchOptions = Partial<Insertable<Tables['matches']>> & {
   clubId: string;
   startsAt: Date;
   /** By seat. The first is the organiser, and `undefined` leaves a seat free. */
   players: readonly ({ id: string } | undefined)[];
-  /** The score that the organiser reports at the end of the match. */
+  /** The score that the organiser submits at the end of the match. */
   sets?: SetScore[];
   isConfirmed?: boolean;
 };

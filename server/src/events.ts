@@ -18,7 +18,7 @@ export type DomainEvents = {
   /** The provider opened no checkout, so nobody could pay. */
   checkoutFailed: CardPayment;
   /** An authentic callback named a payment that the database does not have, as after a restore. */
-  unknownPaymentReported: { providerPaymentId: string };
+  unknownPaymentDetected: { providerPaymentId: string };
   courtTimeReleased: TimeSpan & { clubId: string; courtId: string; actorId: string | null };
   deliveryStatusChanged: { notificationIds: readonly number[] };
   bookingCancelled: { bookingId: string; reason: CancellationReason; actorId: string | null };

@@ -8,8 +8,8 @@ import { getInitData } from '../platform/telegram';
 import { RequestError } from './RequestError';
 
 /** An error in a loop or a timer would otherwise be reported without end. */
-const MAX_REPORTS_PER_LAUNCH = 5;
-let reportCount = 0;
+const MAX_CRASH_REPORTS_PER_LAUNCH = 5;
+let crashReportCount = 0;
 
 function getPlatform(): CrashReport['platform'] {
   if (Platform.OS === 'ios' || Platform.OS === 'android') return Platform.OS;
@@ -18,9 +18,9 @@ function getPlatform(): CrashReport['platform'] {
 
 /** Never rejects. It avoids `callApi`, which would send the session. A failed request is not a crash. */
 export async function reportCrash(error: unknown, screenName: string | null = null): Promise<void> {
-  if (error instanceof RequestError || reportCount >= MAX_REPORTS_PER_LAUNCH) return;
-  reportCount += 1;
-  const report: CrashReport = {
+  if (error instanceof RequestError || crashReportCount >= MAX_CRASH_REPORTS_PER_LAUNCH) return;
+  crashReportCount += 1;
+  const crashReport: CrashReport = {
     ...describeCrash(error),
     platform: getPlatform(),
     appVersion: APP_VERSION ?? null,
@@ -30,7 +30,7 @@ export async function reportCrash(error: unknown, screenName: string | null = nu
     fetch(SERVER_ORIGIN + buildRouteUrl('POST /app-crashes'), {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
-      body: JSON.stringify(report),
+      body: JSON.stringify(crashReport),
       // The page's URL can hold an id.
       referrerPolicy: 'no-referrer',
     }),

@@ -1,5 +1,5 @@
 import type { MatchSeat } from '@padel/core/contract/matches.ts';
-import { getTeamIndex, SEAT_INDEXES, TEAM_INDEXES } from '@padel/core/domain/match.ts';
+import { getTeamIndex, SEAT_INDEXES, TEAM_INDEXES } from '@padel/core/domain/matches.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -34,7 +34,7 @@ function useListButton(code: Refusal['code'] | undefined) {
   return code && buttonByCode[code];
 }
 
-/** Says why the action below it would be refused. `children` are further ways forward. */
+/** Says why the action below it would be refused. `children` are alternative actions. */
 export function LimitNotice({
   refusal,
   children,

@@ -18,12 +18,12 @@ export const openCalendarDialog: CalendarDialogOpener | undefined = async (iCale
   const component = ICAL.Component.fromString(iCalendarText).getFirstSubcomponent('vevent');
   if (!component) throw new Error('iCalendarText must contain a VEVENT');
   if (!(await requestDialogPermission())) return 'denied';
-  const event = new ICAL.Event(component);
+  const calendarItem = new ICAL.Event(component);
   await createEventInCalendarAsync({
-    title: event.summary,
-    location: event.location,
-    startDate: event.startDate.toJSDate(),
-    endDate: event.endDate.toJSDate(),
+    title: calendarItem.summary,
+    location: calendarItem.location,
+    startDate: calendarItem.startDate.toJSDate(),
+    endDate: calendarItem.endDate.toJSDate(),
     // An event's `url` exists only on iOS.
     notes: component.getFirstPropertyValue('url')?.toString(),
   });

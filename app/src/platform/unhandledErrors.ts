@@ -4,7 +4,11 @@ const MAX_FATAL_DELAY_MS = 2000;
 export function observeUnhandledErrors(handleError: (error: unknown) => Promise<void>): void {
   const defaultHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => {
-    const timeout = new Promise((resolve) => setTimeout(resolve, isFatal ? MAX_FATAL_DELAY_MS : 0));
-    void Promise.race([handleError(error), timeout]).finally(() => defaultHandler(error, isFatal));
+    const timeoutPromise = new Promise((resolve) =>
+      setTimeout(resolve, isFatal ? MAX_FATAL_DELAY_MS : 0),
+    );
+    void Promise.race([handleError(error), timeoutPromise]).finally(() =>
+      defaultHandler(error, isFatal),
+    );
   });
 }

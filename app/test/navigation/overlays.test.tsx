@@ -33,11 +33,14 @@ afterEach(() => expect(renderNativeModal).not.toHaveBeenCalled());
 
 /** Asserts the open overlays, lowest first, and that a screen reader reaches only the last. */
 async function expectOverlays(expectedLabels) {
-  const listByRole = (role) => screen.container.queryAll(({ props }) => props.role === role);
+  const listElementsByRole = (role) =>
+    screen.container.queryAll(({ props }) => props.role === role);
   await waitFor(() =>
-    expect(listByRole('dialog').map(({ props }) => props['aria-label'])).toEqual(expectedLabels),
+    expect(listElementsByRole('dialog').map(({ props }) => props['aria-label'])).toEqual(
+      expectedLabels,
+    ),
   );
-  const layers = [listByRole('main').at(-1), ...listByRole('dialog')];
+  const layers = [listElementsByRole('main').at(-1), ...listElementsByRole('dialog')];
   expect(layers.filter((layer) => !hasAriaHidden(layer))).toEqual([layers.at(-1)]);
 }
 

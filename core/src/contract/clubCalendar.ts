@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { LIMITS } from '../limits.ts';
-import { BookingEntry, clubBookingRoutes } from './clubBookings.ts';
+import { BookingEntry, clubBookingRoutes } from './clubCalendarBookings.ts';
 import { ClubKind, CourtSummary } from './clubs.ts';
 import { OrderCustomer, OrderStatus, PendingReturn, ProviderCancellation } from './orders.ts';
 import { FreeText, GridMinute, Id, Instant, LocalDate, QueryInteger } from './primitives.ts';
@@ -33,10 +33,10 @@ const LessonOrTournamentEntry = CourtTime.merge(OrderCustomer).merge({
 });
 export type LessonOrTournamentEntry = typeof LessonOrTournamentEntry.infer;
 
-const BlockEntry = CourtTime.merge({ kind: "'block'", reason: 'string' });
+const CourtBlockEntry = CourtTime.merge({ kind: "'block'", reason: 'string' });
 
-/** One span on one court. The entries of a tournament or a block share its `id`. */
-const CalendarEntry = BookingEntry.or(LessonOrTournamentEntry).or(BlockEntry);
+/** One span on one court. The entries of a tournament or a court block share its `id`. */
+const CalendarEntry = BookingEntry.or(LessonOrTournamentEntry).or(CourtBlockEntry);
 export type CalendarEntry = typeof CalendarEntry.infer;
 
 const CalendarDay = type({
@@ -66,16 +66,16 @@ const Cancellation = type({
 });
 export type Cancellation = typeof Cancellation.infer;
 
-const BlockPreview = type({
+const CourtBlockPreview = type({
   startsAt: 'string',
   endsAt: 'string',
   cancellations: Cancellation.array(),
 });
 
-const CourtBlock = BlockPreview.merge({
+const CourtBlock = CourtBlockPreview.merge({
   id: 'string',
   reason: 'string',
-  /** The courts on which the block has neither ended nor been lifted. */
+  /** The courts on which the court block has neither ended nor been removed. */
   courts: CourtSummary.array(),
   creator: { displayName: 'string | null' },
   createdAt: 'string',
@@ -103,7 +103,7 @@ export const clubCalendarRoutes = {
       endDate: LocalDate,
       endMinute: QueryInteger.to(GridMinute),
     }),
-    response: BlockPreview,
+    response: CourtBlockPreview,
   },
   'POST /clubs/:clubId/court-blocks': {
     summary: 'Blocks courts, and cancels, refunds and notifies whatever has not started there',
@@ -116,7 +116,7 @@ export const clubCalendarRoutes = {
     response: CourtBlock,
   },
   'DELETE /clubs/:clubId/court-blocks/:blockId': {
-    summary: 'Lifts a block from the current half hour on, on one court or on all',
+    summary: 'Removes a court block from the current half hour on, on one court or on all',
     query: type({ 'courtId?': Id }),
   },
 } as const satisfies RouteTable;

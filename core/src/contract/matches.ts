@@ -5,7 +5,7 @@ import {
   MATCH_STATUSES,
   MATCH_TYPES,
   SEAT_INDEXES,
-} from '../domain/match.ts';
+} from '../domain/matches.ts';
 import { MAX_SET_COUNT, MAX_TIE_BREAK_POINTS } from '../domain/matchScore.ts';
 import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
 import { ClubSummary } from './clubs.ts';

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { PROFILE_FIELDS, REPORT_REASONS } from '../domain/moderation.ts';
+import { PROFILE_FIELDS, COMPLAINT_REASONS } from '../domain/moderation.ts';
 import type { AdminAction } from '../i18n/catalog.ts';
 import {
   definePage,
@@ -13,18 +13,18 @@ import {
 import { DeletionPreview } from './privacy.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-const ReportReason = type.enumerated(...REPORT_REASONS);
+const ComplaintReason = type.enumerated(...COMPLAINT_REASONS);
 
-const UserReport = type({
+const Complaint = type({
   id: 'string',
   reporter: UserSummary,
   reportedUser: UserSummary,
-  reason: ReportReason,
+  reason: ComplaintReason,
   comment: 'string',
   isClosed: 'boolean',
   createdAt: 'string',
 });
-export type UserReport = typeof UserReport.infer;
+export type Complaint = typeof Complaint.infer;
 
 const AdminUser = UserSummary.merge({
   phone: 'string | null',
@@ -74,7 +74,7 @@ export const moderationRoutes = {
   'DELETE /me/blocks/:userId': { summary: 'Unblocks a player' },
   'POST /players/:userId/reports': {
     summary: 'Reports a player to the administrators',
-    body: type({ reason: ReportReason, 'comment?': FreeText }),
+    body: type({ reason: ComplaintReason, 'comment?': FreeText }),
     response: type({ id: 'string' }),
     status: 201,
   },
@@ -82,7 +82,7 @@ export const moderationRoutes = {
   'GET /admin/reports': {
     summary: 'Open reports, oldest first, or closed ones, latest first',
     query: PageQuery.merge({ 'isClosed?': QueryBoolean }),
-    response: definePage(UserReport),
+    response: definePage(Complaint),
   },
   'PUT /admin/reports/:reportId/closure': { summary: 'Closes a report and notifies its sender' },
   'POST /admin/user-searches': {
@@ -100,7 +100,7 @@ export const moderationRoutes = {
   'PUT /admin/users/:userId/suspension': {
     summary: 'Suspends an account, and withdraws it from matches, tournaments and teaching',
   },
-  'DELETE /admin/users/:userId/suspension': { summary: 'Lifts a suspension' },
+  'DELETE /admin/users/:userId/suspension': { summary: 'Removes a suspension' },
   'GET /admin/users/:userId/deletion-preview': {
     summary: 'What deleting an account now would cancel, refund and hide',
     response: DeletionPreview,

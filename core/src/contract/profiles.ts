@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { ANSWER_INDEXES, QUESTIONS } from '../domain/questionnaire.ts';
+import { ANSWER_INDEXES, QUESTIONS } from '../domain/ratingQuestionnaire.ts';
 import { NOTIFICATION_CATEGORIES } from '../enums.ts';
 import { LIMITS } from '../limits.ts';
 import { Id, LanguageSchema, Name, SportSchema } from './primitives.ts';

@@ -32,18 +32,18 @@ export function buildCourtDay(
   };
 }
 
-/** Returns the bookable time outside `reserved`. Each interval starts on the grid, after `now`. */
+/** Returns the bookable time outside `reservedIntervals`. Each interval starts on the grid, after `now`. */
 export function listFreeIntervals(
   day: CourtDay,
-  reserved: readonly Interval[],
+  reservedIntervals: readonly Interval[],
   now: number,
 ): Interval[] {
   const freeIntervals: Interval[] = [];
-  for (const bookable of day.bookableIntervals) {
-    for (const { start, end } of subtractIntervals(bookable, reserved)) {
+  for (const bookableInterval of day.bookableIntervals) {
+    for (const { start, end } of subtractIntervals(bookableInterval, reservedIntervals)) {
       const earliestStart = Math.max(start, Math.floor(now) + 1);
-      const stepCount = Math.ceil((earliestStart - bookable.start) / GRID_STEP_MINUTES);
-      const gridStart = bookable.start + stepCount * GRID_STEP_MINUTES;
+      const stepCount = Math.ceil((earliestStart - bookableInterval.start) / GRID_STEP_MINUTES);
+      const gridStart = bookableInterval.start + stepCount * GRID_STEP_MINUTES;
       if (gridStart < Math.min(end, day.dayInterval.end))
         freeIntervals.push({ start: gridStart, end });
     }
@@ -58,9 +58,9 @@ export function listSlots(
   durationMinutes: number,
 ): Slot[] {
   const slots: Slot[] = [];
-  for (const free of freeIntervals) {
-    const latestStart = Math.min(free.end - durationMinutes, day.dayInterval.end - 1);
-    for (let { start } = free; start <= latestStart; start += GRID_STEP_MINUTES) {
+  for (const freeInterval of freeIntervals) {
+    const latestStart = Math.min(freeInterval.end - durationMinutes, day.dayInterval.end - 1);
+    for (let { start } = freeInterval; start <= latestStart; start += GRID_STEP_MINUTES) {
       const priceTetri = computePrice(day.priceRules, { start, end: start + durationMinutes });
       if (priceTetri !== undefined) slots.push({ start, priceTetri });
     }

@@ -3,24 +3,24 @@ import { countDaysBetween, getWallDate, getWallMinute, MINUTES_PER_DAY } from '.
 import { type Interval, subtractIntervals } from './intervals.ts';
 import { GRID_STEP_MINUTES } from './openingHours.ts';
 
-export const MAX_BLOCK_DAYS = 366;
+export const MAX_COURT_BLOCK_DAYS = 366;
 
-type ReservedInterval = Interval & Readonly<{ isBlock: boolean }>;
+type ReservedInterval = Interval & Readonly<{ isCourtBlock: boolean }>;
 
 /**
  * Returns the part of `day` that the calendar draws: the opening hours, widened to every
- * reservation that starts on this day. A block that reaches another day does not widen it.
+ * reservation that starts on this day. A court block that reaches another day does not widen it.
  * A closed day with no reservation is drawn whole.
  */
 export function getVisibleInterval(
   day: Interval,
   openIntervals: readonly Interval[],
-  reserved: readonly ReservedInterval[],
+  reservedIntervals: readonly ReservedInterval[],
 ): Interval {
   const intervals = [
     ...openIntervals,
-    ...reserved.filter(({ start, end, isBlock }) =>
-      isBlock ? start > day.start && end < day.end : start >= day.start,
+    ...reservedIntervals.filter(({ start, end, isCourtBlock }) =>
+      isCourtBlock ? start > day.start && end < day.end : start >= day.start,
     ),
   ];
   if (intervals.length === 0) return day;
@@ -32,9 +32,12 @@ export function getVisibleInterval(
   };
 }
 
-/** Returns the parts of `block` outside `reserved`, split to the 24-hour limit of a reservation. */
-export function listBlockIntervals(block: Interval, reserved: readonly Interval[]): Interval[] {
-  return subtractIntervals(block, reserved).flatMap(({ start, end }) =>
+/** Returns the parts of `courtBlock` outside `reservedIntervals`, split to the 24-hour limit of a reservation. */
+export function listCourtBlockIntervals(
+  courtBlock: Interval,
+  reservedIntervals: readonly Interval[],
+): Interval[] {
+  return subtractIntervals(courtBlock, reservedIntervals).flatMap(({ start, end }) =>
     Array.from({ length: Math.ceil((end - start) / MINUTES_PER_DAY) }, (_, index) => ({
       start: start + index * MINUTES_PER_DAY,
       end: Math.min(end, start + (index + 1) * MINUTES_PER_DAY),

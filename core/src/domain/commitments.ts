@@ -1,5 +1,5 @@
 import { getWallDate } from './dates.ts';
-import type { MatchType } from './match.ts';
+import type { MatchType } from './matches.ts';
 import { findCountRefusal, findDailyRefusal, type Refusal } from './refusals.ts';
 
 /** The instants have the club's offset. */

@@ -27,8 +27,8 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
 
 /** Returns the dates from `firstDate` to `lastDate`, both included. */
 export function listDates(firstDate: string, lastDate: string): string[] {
-  const length = countDaysBetween(firstDate, lastDate) + 1;
-  return Array.from({ length }, (_, index) => addDays(firstDate, index));
+  const dayCount = countDaysBetween(firstDate, lastDate) + 1;
+  return Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
 }
 
 /** Returns 0 for Monday and 6 for Sunday. */

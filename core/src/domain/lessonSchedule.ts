@@ -26,11 +26,12 @@ export function listLessonStarts(
   busyIntervals: readonly Interval[],
   durationMinutes: number,
 ): number[] {
-  return workingIntervals.flatMap((working) =>
-    listGridMinutes(working).filter((start) => {
+  return workingIntervals.flatMap((workingInterval) =>
+    listGridMinutes(workingInterval).filter((start) => {
       const lesson = { start, end: start + durationMinutes };
       return (
-        lesson.end <= working.end && !busyIntervals.some((busy) => doIntervalsOverlap(busy, lesson))
+        lesson.end <= workingInterval.end &&
+        !busyIntervals.some((busyInterval) => doIntervalsOverlap(busyInterval, lesson))
       );
     }),
   );

@@ -1,4 +1,4 @@
-import type { TeamIndex } from './match.ts';
+import type { TeamIndex } from './matches.ts';
 
 /** Games, or tie-break points, of team A and team B. */
 export type SetScore = [number, number];
@@ -28,19 +28,21 @@ export function allowsTieBreak(setIndex: number): boolean {
 }
 
 function isFinalScore(set: SetScore, setIndex: number): boolean {
-  const [high, low] = [Math.max(...set), Math.min(...set)];
+  const [higherScore, lowerScore] = [Math.max(...set), Math.min(...set)];
   return (
-    FINAL_SET_SCORES.some(([won, lost]) => won === high && lost === low) ||
-    (allowsTieBreak(setIndex) && high === Math.max(TIE_BREAK_TARGET_POINTS, low + 2))
+    FINAL_SET_SCORES.some(
+      ([winnerGames, loserGames]) => winnerGames === higherScore && loserGames === lowerScore,
+    ) ||
+    (allowsTieBreak(setIndex) && higherScore === Math.max(TIE_BREAK_TARGET_POINTS, lowerScore + 2))
   );
 }
 
 function isIntermediateScore(set: SetScore, setIndex: number): boolean {
-  const [high, low] = [Math.max(...set), Math.min(...set)];
-  if (high === 0) return false;
+  const [higherScore, lowerScore] = [Math.max(...set), Math.min(...set)];
+  if (higherScore === 0) return false;
   return allowsTieBreak(setIndex)
-    ? high < TIE_BREAK_TARGET_POINTS || high - low < 2
-    : high <= SET_TARGET_GAMES && !isFinalScore(set, setIndex);
+    ? higherScore < TIE_BREAK_TARGET_POINTS || higherScore - lowerScore < 2
+    : higherScore <= SET_TARGET_GAMES && !isFinalScore(set, setIndex);
 }
 
 function listFinishedSets({ sets, isLastSetUnfinished }: MatchScore): SetScore[] {

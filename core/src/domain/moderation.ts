@@ -1,5 +1,5 @@
-export const REPORT_REASONS = ['profile', 'abuse', 'cheating', 'spam', 'other'] as const;
-export type ReportReason = (typeof REPORT_REASONS)[number];
+export const COMPLAINT_REASONS = ['profile', 'abuse', 'cheating', 'spam', 'other'] as const;
+export type ComplaintReason = (typeof COMPLAINT_REASONS)[number];
 
 /** The parts of a profile that an administrator can remove. */
 export const PROFILE_FIELDS = ['name', 'photo', 'bio'] as const;

@@ -25,9 +25,13 @@ function createOverlapCounter(intervals: readonly Interval[]): (range: Interval)
   let index = 0;
   return ({ start, end }) => {
     let minutes = 0;
-    for (let next = intervals[index]; next && next.start < end; next = intervals[++index]) {
-      minutes += Math.max(0, Math.min(next.end, end) - Math.max(next.start, start));
-      if (next.end > end) break;
+    for (
+      let nextInterval = intervals[index];
+      nextInterval && nextInterval.start < end;
+      nextInterval = intervals[++index]
+    ) {
+      minutes += Math.max(0, Math.min(nextInterval.end, end) - Math.max(nextInterval.start, start));
+      if (nextInterval.end > end) break;
     }
     return minutes;
   };
@@ -35,8 +39,8 @@ function createOverlapCounter(intervals: readonly Interval[]): (range: Interval)
 
 function createUsageCounters({ reserved, blocked }: CourtUsage) {
   return {
-    countReserved: createOverlapCounter(reserved),
-    countBlocked: createOverlapCounter(blocked),
+    countReservedMinutes: createOverlapCounter(reserved),
+    countBlockedMinutes: createOverlapCounter(blocked),
   };
 }
 
@@ -56,9 +60,9 @@ function splitBusinessDay(schedule: Schedule, date: string, day: Interval) {
       start = end;
     }
   }
-  for (const open of getOpeningIntervals(schedule, date)) {
-    appendSegments(open.start, false);
-    appendSegments(open.end, true);
+  for (const openInterval of getOpeningIntervals(schedule, date)) {
+    appendSegments(openInterval.start, false);
+    appendSegments(openInterval.end, true);
   }
   appendSegments(MINUTES_PER_DAY, false);
   return segments;
@@ -85,16 +89,17 @@ export function computeOccupancy(
     const day = getBusinessDayInterval(schedule, date);
     const countedCourts = courts.filter(
       ({ court, daily }) =>
-        isCourtInService(court, date) || daily.countReserved(day) > daily.countBlocked(day),
+        isCourtInService(court, date) ||
+        daily.countReservedMinutes(day) > daily.countBlockedMinutes(day),
     );
     for (const segment of splitBusinessDay(schedule, date, day)) {
       const { hour, isOpen, start, end } = segment;
       let unblockedMinutes = 0;
       let bookedMinutes = 0;
       for (const { hourly } of countedCourts) {
-        const blockedMinutes = hourly.countBlocked(segment);
+        const blockedMinutes = hourly.countBlockedMinutes(segment);
         unblockedMinutes += end - start - blockedMinutes;
-        bookedMinutes += hourly.countReserved(segment) - blockedMinutes;
+        bookedMinutes += hourly.countReservedMinutes(segment) - blockedMinutes;
       }
       if (!isOpen && bookedMinutes === 0) continue;
       const key = hour * 7 + weekdayIndex;
@@ -111,14 +116,21 @@ export function computeOccupancy(
 export function computeBookedPercent(
   club: Schedule & Readonly<{ courts: readonly (CourtService & { id: string })[] }>,
   date: string,
-  reservations: readonly (Interval & { courtId: string; isBlock: boolean })[],
+  reservations: readonly (Interval & { courtId: string; isCourtBlock: boolean })[],
 ): number {
   const usages = club.courts.map((court) => {
-    const reserved = reservations.filter(({ courtId }) => courtId === court.id);
-    return { court, reserved, blocked: reserved.filter(({ isBlock }) => isBlock) };
+    const reservedIntervals = reservations.filter(({ courtId }) => courtId === court.id);
+    return {
+      court,
+      reserved: reservedIntervals,
+      blocked: reservedIntervals.filter(({ isCourtBlock }) => isCourtBlock),
+    };
   });
   const cells = computeOccupancy(club, [date], usages);
-  const availableMinutes = cells.reduce((total, cell) => total + cell.availableMinutes, 0);
-  const bookedMinutes = cells.reduce((total, cell) => total + cell.bookedMinutes, 0);
+  const availableMinutes = cells.reduce(
+    (totalMinutes, cell) => totalMinutes + cell.availableMinutes,
+    0,
+  );
+  const bookedMinutes = cells.reduce((totalMinutes, cell) => totalMinutes + cell.bookedMinutes, 0);
   return availableMinutes > 0 ? Math.round((100 * bookedMinutes) / availableMinutes) : 0;
 }

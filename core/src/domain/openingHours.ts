@@ -31,8 +31,8 @@ export function replaceWeekdayHours(
   weekdayIndexes: readonly number[],
   intervals: Interval[],
 ): Interval[][] {
-  return weeklyHours.map((current, weekdayIndex) =>
-    weekdayIndexes.includes(weekdayIndex) ? intervals : current,
+  return weeklyHours.map((currentIntervals, weekdayIndex) =>
+    weekdayIndexes.includes(weekdayIndex) ? intervals : currentIntervals,
   );
 }
 
@@ -62,12 +62,12 @@ export function groupOverrides(
 ): OverrideRange[] {
   const ranges: OverrideRange[] = [];
   for (const { date, intervals } of overrides) {
-    const previous = ranges.at(-1);
+    const previousRange = ranges.at(-1);
     if (
-      previous?.lastDate === addDays(date, -1) &&
-      JSON.stringify(previous.intervals) === JSON.stringify(intervals)
+      previousRange?.lastDate === addDays(date, -1) &&
+      JSON.stringify(previousRange.intervals) === JSON.stringify(intervals)
     )
-      previous.lastDate = date;
+      previousRange.lastDate = date;
     else ranges.push({ firstDate: date, lastDate: date, intervals });
   }
   return ranges;
@@ -75,8 +75,8 @@ export function groupOverrides(
 
 /** Returns `start`, `start + 30` and so on, below `end`. */
 export function listGridMinutes({ start, end }: Interval): number[] {
-  const length = Math.ceil((end - start) / GRID_STEP_MINUTES);
-  return Array.from({ length }, (_, index) => start + index * GRID_STEP_MINUTES);
+  const stepCount = Math.ceil((end - start) / GRID_STEP_MINUTES);
+  return Array.from({ length: stepCount }, (_, index) => start + index * GRID_STEP_MINUTES);
 }
 
 /** Returns the date whose evening a time after midnight continues, or `undefined` for a later time. */

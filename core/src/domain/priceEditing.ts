@@ -25,14 +25,14 @@ export function applyPriceSegment(
   );
   if (hourlyRateTetri !== null) parts.push({ start, end, hourlyRateTetri });
 
-  const joined: PriceRule[] = [];
+  const joinedRules: PriceRule[] = [];
   for (const rule of sortIntervals(parts)) {
-    const previous = joined.at(-1);
-    if (previous?.end === rule.start && previous.hourlyRateTetri === rule.hourlyRateTetri)
-      joined[joined.length - 1] = { ...previous, end: rule.end };
-    else joined.push(rule);
+    const previousRule = joinedRules.at(-1);
+    if (previousRule?.end === rule.start && previousRule.hourlyRateTetri === rule.hourlyRateTetri)
+      joinedRules[joinedRules.length - 1] = { ...previousRule, end: rule.end };
+    else joinedRules.push(rule);
   }
-  return joined;
+  return joinedRules;
 }
 
 /** Returns the open time that has no price, and so cannot be booked. */
@@ -40,7 +40,7 @@ function listPriceGaps(
   openIntervals: readonly Interval[],
   rules: readonly PriceRule[],
 ): Interval[] {
-  return openIntervals.flatMap((open) => subtractIntervals(open, rules));
+  return openIntervals.flatMap((openInterval) => subtractIntervals(openInterval, rules));
 }
 
 /** Splits each weekday's opening hours by the rates that are in force on `date`. */
@@ -52,7 +52,7 @@ export function listWeeklySegments(
   return getWeeklyRules(priceTables, date).map((rules, weekdayIndex) => {
     const openIntervals = weeklyHours[weekdayIndex] ?? [];
     return sortIntervals([
-      ...openIntervals.flatMap((open) => clipIntervals(rules, open)),
+      ...openIntervals.flatMap((openInterval) => clipIntervals(rules, openInterval)),
       ...listPriceGaps(openIntervals, rules).map((gap) => ({ ...gap, hourlyRateTetri: null })),
     ]);
   });

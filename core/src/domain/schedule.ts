@@ -83,6 +83,8 @@ export function resolvePriceRules(
       ruleDate,
       schedule.timeZone,
     );
-    return resolveOpenIntervals(schedule, ruleDate).flatMap((open) => clipIntervals(rules, open));
+    return resolveOpenIntervals(schedule, ruleDate).flatMap((openInterval) =>
+      clipIntervals(rules, openInterval),
+    );
   });
 }

@@ -4,7 +4,7 @@ type CityIds = Readonly<{
   homeCityId: string | null | undefined;
 }>;
 
-/** Returns the city that the lists show. An inactive one gives way to the first, until the user chooses. */
+/** Returns the city that the lists show. An inactive one falls back to the first, until the user chooses. */
 export function resolveViewedCity<City extends { id: string }>(
   activeCities: readonly City[],
   { viewedCityId, homeCityId }: CityIds,

@@ -69,8 +69,10 @@ function getGroupSeparator(language: Language): string {
 
 export function formatDecimal(value: number, fractionDigits: number, language: Language): string {
   const [integerPart = '', fractionPart] = value.toFixed(fractionDigits).split('.');
-  const grouped = integerPart.replace(/\B(?=(\d{3})+$)/g, getGroupSeparator(language));
-  return fractionPart ? `${grouped}${language === 'en' ? '.' : ','}${fractionPart}` : grouped;
+  const groupedDigits = integerPart.replace(/\B(?=(\d{3})+$)/g, getGroupSeparator(language));
+  return fractionPart
+    ? `${groupedDigits}${language === 'en' ? '.' : ','}${fractionPart}`
+    : groupedDigits;
 }
 
 /** Returns `minutes` in hours, with up to two fraction digits and no trailing zero. */

@@ -45,13 +45,13 @@ test('matches a cell-by-cell model for any hours, prices, reservations and time'
           end: 510 + index * 30,
         }));
         const expected = cells.flatMap(({ start }, index) => {
-          const covered = cells
+          const coveredMinutes = cells
             .slice(index, index + durationMinutes / 30)
             .filter(({ isOpen, isPriced, isFree }) => isOpen && isPriced && isFree);
           const priceTetri = Math.round(
-            covered.reduce((sum, { hourlyRateTetri }) => sum + hourlyRateTetri / 2, 0),
+            coveredMinutes.reduce((sum, { hourlyRateTetri }) => sum + hourlyRateTetri / 2, 0),
           );
-          return start > nowMinute && covered.length === durationMinutes / 30
+          return start > nowMinute && coveredMinutes.length === durationMinutes / 30
             ? { start: midnight + start, priceTetri }
             : [];
         });

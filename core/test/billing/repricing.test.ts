@@ -60,9 +60,9 @@ test('a booking at the list price stays at the list price after any changes of d
       anyStart,
       anyDuration,
       fc.array(anyDuration),
-      (start, durationMinutes, durations) => {
-        expect(listPrices({ start, durationMinutes }, durations.map(toChange))).toEqual(
-          durations.map((minutes) => computePrice(RULES, { start, end: start + minutes })),
+      (start, durationMinutes, durationsMinutes) => {
+        expect(listPrices({ start, durationMinutes }, durationsMinutes.map(toChange))).toEqual(
+          durationsMinutes.map((minutes) => computePrice(RULES, { start, end: start + minutes })),
         );
       },
     ),

@@ -78,12 +78,12 @@ test('parseDate reads any date as the app prints it in any language', async () =
 });
 
 test('inferDateOrder decides only where the dates prove an order', () => {
-  const ambiguous = { text: '05/03/2027', dayFirst: '2027-03-05', monthFirst: '2027-05-03' };
+  const ambiguousDate = { text: '05/03/2027', dayFirst: '2027-03-05', monthFirst: '2027-05-03' };
   expect(inferDateOrder(['05/03/2027', '25/03/2027'])).toBe('dayFirst');
   expect(inferDateOrder(['05/03/2027', '03/25/2027'])).toBe('monthFirst');
   expect(inferDateOrder(['05.03.2027'])).toBe('dayFirst');
-  expect(inferDateOrder(['03/03/2027', '05/03/2027'])).toEqual(ambiguous);
-  expect(inferDateOrder(['05/03/2027', '25/03/2027', '03/25/2027'])).toEqual(ambiguous);
+  expect(inferDateOrder(['03/03/2027', '05/03/2027'])).toEqual(ambiguousDate);
+  expect(inferDateOrder(['05/03/2027', '25/03/2027', '03/25/2027'])).toEqual(ambiguousDate);
 });
 
 test('parseAmount reads any price as the app prints it in any language', async () => {
@@ -248,12 +248,12 @@ test('warns that an empty cell of a price column takes the list price', () => {
 });
 
 test('gives every row of arbitrary cells a valid booking or an issue', async () => {
-  const noise = fc.string({
+  const arbitraryText = fc.string({
     unit: fc.constantFrom(...'0123456789:.-/ TZpm'.split('')),
     maxLength: 25,
   });
-  const cells = ['2027-03-05', '18:00', '19:00', '1', '70'].map((valid) =>
-    fc.oneof(fc.constant(valid), noise),
+  const cells = ['2027-03-05', '18:00', '19:00', '1', '70'].map((validCell) =>
+    fc.oneof(fc.constant(validCell), arbitraryText),
   );
   await fc.assert(
     fc.property(fc.array(fc.tuple(...cells)), (records) => {

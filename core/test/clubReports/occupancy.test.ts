@@ -23,20 +23,20 @@ const weeklyHours = fc.array(createIntervals(0, 30, 40), { minLength: 7, maxLeng
 const OPEN_COURT = { isArchived: false, serviceHistory: [] };
 const courtUsage = fc
   .tuple(createIntervals(FIRST_MINUTE, 15, 800), fc.subarray(DATES))
-  .map(([reserved, serviceDates]) => ({
+  .map(([reservedIntervals, serviceDates]) => ({
     court: {
       isArchived: false,
       serviceHistory: DATES.map((date) => ({ lastDate: date, value: serviceDates.includes(date) })),
     },
     serviceDates,
-    reserved,
-    blocked: reserved.filter((_, index) => index % 3 === 0),
-    booked: reserved.filter((_, index) => index % 3 !== 0),
+    reserved: reservedIntervals,
+    blocked: reservedIntervals.filter((_, index) => index % 3 === 0),
+    booked: reservedIntervals.filter((_, index) => index % 3 !== 0),
   }));
 const includesMinute = (intervals, minute) =>
   intervals.some(({ start, end }) => start <= minute && minute < end);
 
-function countByQuarterHour(schedule, courts) {
+function countMinutesByQuarterHour(schedule, courts) {
   const cells = {};
   for (const date of DATES) {
     const day = getBusinessDayInterval(schedule, date);
@@ -54,8 +54,10 @@ function countByQuarterHour(schedule, courts) {
         availableMinutes: 0,
         bookedMinutes: 0,
       });
-      const unblocked = countedCourts.filter(({ blocked }) => !includesMinute(blocked, minute));
-      cell.availableMinutes += 15 * (isOpen ? unblocked : bookedCourts).length;
+      const unblockedCourts = countedCourts.filter(
+        ({ blocked }) => !includesMinute(blocked, minute),
+      );
+      cell.availableMinutes += 15 * (isOpen ? unblockedCourts : bookedCourts).length;
       cell.bookedMinutes += 15 * bookedCourts.length;
     }
   }
@@ -69,7 +71,7 @@ test('computeOccupancy equals a count of every quarter hour', async () => {
       const cells = computeOccupancy(schedule, DATES, courts).map(
         ({ weekdayIndex, hour, ...minutes }) => [`${weekdayIndex} ${hour}`, minutes],
       );
-      expect(Object.fromEntries(cells)).toEqual(countByQuarterHour(schedule, courts));
+      expect(Object.fromEntries(cells)).toEqual(countMinutesByQuarterHour(schedule, courts));
     }),
   );
 });
@@ -77,15 +79,15 @@ test('computeOccupancy equals a count of every quarter hour', async () => {
 test('computeBookedPercent excludes blocked time, and closed time unless it is booked', () => {
   const courts = [{ ...OPEN_COURT, id: 'court' }];
   const club = { timeZone, weeklyHours: [[{ start: 600, end: 840 }]], hoursByDate: {}, courts };
-  const buildReservation = (start, end, isBlock = false) => ({
+  const buildReservation = (start, end, isCourtBlock = false) => ({
     courtId: 'court',
     start: FIRST_MINUTE + start,
     end: FIRST_MINUTE + end,
-    isBlock,
+    isCourtBlock,
   });
-  const block = buildReservation(720, 900, true);
-  expect(computeBookedPercent(club, DATES[0], [buildReservation(600, 660), block])).toBe(50);
-  expect(computeBookedPercent(club, DATES[0], [buildReservation(540, 660), block])).toBe(67);
+  const courtBlock = buildReservation(720, 900, true);
+  expect(computeBookedPercent(club, DATES[0], [buildReservation(600, 660), courtBlock])).toBe(50);
+  expect(computeBookedPercent(club, DATES[0], [buildReservation(540, 660), courtBlock])).toBe(67);
   expect(computeBookedPercent(club, DATES[1], [])).toBe(0);
 });
 
@@ -103,5 +105,7 @@ test.for([
     [date],
     [{ court: OPEN_COURT, reserved: [], blocked: [] }],
   );
-  expect(cells.reduce((total, cell) => total + cell.availableMinutes, 0)).toBe(expectedHours * 60);
+  expect(cells.reduce((totalMinutes, cell) => totalMinutes + cell.availableMinutes, 0)).toBe(
+    expectedHours * 60,
+  );
 });

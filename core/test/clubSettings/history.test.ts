@@ -13,14 +13,14 @@ test('getValueOnDate returns the last value that was set on or before the date',
       const changes = [{ date: FIRST_DATE, value: -1 }];
       let history = [];
       for (const [dayCount, value] of steps) {
-        const previous = changes.at(-1);
-        const date = addDays(previous.date, dayCount);
-        history = appendHistory(history, previous.value, addDays(date, -1));
+        const previousChange = changes.at(-1);
+        const date = addDays(previousChange.date, dayCount);
+        history = appendHistory(history, previousChange.value, addDays(date, -1));
         changes.push({ date, value });
       }
-      const current = changes.at(-1);
-      const dates = listDates(FIRST_DATE, addDays(current.date, 2));
-      expect(dates.map((date) => getValueOnDate(history, current.value, date))).toEqual(
+      const currentChange = changes.at(-1);
+      const dates = listDates(FIRST_DATE, addDays(currentChange.date, 2));
+      expect(dates.map((date) => getValueOnDate(history, currentChange.value, date))).toEqual(
         dates.map((date) => changes.findLast((change) => change.date <= date).value),
       );
     }),
@@ -38,7 +38,7 @@ test('a change of the weekly hours alters neither the hours of a past date nor t
     fc.property(weeklyHoursArbitrary, changesArbitrary, (firstHours, changes) => {
       let schedule = { timeZone: 'Europe/Kyiv', weeklyHours: firstHours, hoursByDate: {} };
       const instants = [new Date(`${FIRST_DATE}T21:15:00Z`)];
-      const readPast = () => {
+      const readPastValues = () => {
         const businessDates = instants.map((instant) => getBusinessDate(schedule, instant));
         const pastDates = listDates(addDays(FIRST_DATE, -7), addDays(businessDates.at(-1), -1));
         return [businessDates, pastDates.map((date) => getOpeningIntervals(schedule, date))];
@@ -46,11 +46,11 @@ test('a change of the weekly hours alters neither the hours of a past date nor t
       for (const [stepCount, weeklyHours] of changes) {
         for (let step = 0; step < stepCount; step += 1)
           instants.push(addMinutes(instants.at(-1), 30));
-        const expected = readPast();
+        const expected = readPastValues();
         const weeklyHoursHistory = recordReplacedHours(schedule, weeklyHours, instants.at(-1));
         schedule = { ...schedule, weeklyHours, weeklyHoursHistory };
 
-        expect(readPast()).toEqual(expected);
+        expect(readPastValues()).toEqual(expected);
         const nextDate = addDays(getBusinessDate(schedule, instants.at(-1)), 1);
         expect(getOpeningIntervals(schedule, nextDate)).toEqual(
           getOpeningIntervals({ weeklyHours, hoursByDate: {} }, nextDate),

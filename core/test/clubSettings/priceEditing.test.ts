@@ -11,7 +11,11 @@ const MONDAY = '2027-03-01';
 const MINUTES = Array.from({ length: 71 }, (_, minute) => minute);
 const segment = fc
   .tuple(fc.nat(50), fc.integer({ min: 1, max: 20 }), fc.constantFrom(null, 0, 5000, 7000))
-  .map(([start, length, hourlyRateTetri]) => ({ start, end: start + length, hourlyRateTetri }));
+  .map(([start, durationMinutes, hourlyRateTetri]) => ({
+    start,
+    end: start + durationMinutes,
+    hourlyRateTetri,
+  }));
 
 const findAtMinute = (items, minute) =>
   items.findLast(({ start, end }) => start <= minute && minute < end);

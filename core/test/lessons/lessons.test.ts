@@ -19,13 +19,18 @@ test('offers exactly the starts whose every half hour is working time and not bu
       cellIndexes,
       cellIndexes,
       fc.integer({ min: 2, max: 4 }),
-      (working, busy, cellCount) => {
-        const isFree = (index) => working.includes(index) && !busy.includes(index);
+      (workingIntervals, busyIntervals, cellCount) => {
+        const isFree = (index) =>
+          workingIntervals.includes(index) && !busyIntervals.includes(index);
         const expectedStarts = [...Array(16).keys()]
           .filter((index) => [...Array(cellCount).keys()].every((offset) => isFree(index + offset)))
           .map((index) => index * 30);
         expect(
-          listLessonStarts(mergeIntervals(toIntervals(working)), toIntervals(busy), cellCount * 30),
+          listLessonStarts(
+            mergeIntervals(toIntervals(workingIntervals)),
+            toIntervals(busyIntervals),
+            cellCount * 30,
+          ),
         ).toEqual(expectedStarts);
       },
     ),

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { computeInitialRating } from '../../src/domain/questionnaire.ts';
+import { computeInitialRating } from '../../src/domain/ratingQuestionnaire.ts';
 import { findIneligibilityReason } from '../../src/domain/ratingScale.ts';
 
 test('spans 1.0 to 5.0 and rises with every answer', async () => {

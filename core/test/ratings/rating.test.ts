@@ -1,14 +1,14 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { getTeamIndex } from '../../src/domain/match.ts';
+import { getTeamIndex } from '../../src/domain/matches.ts';
 import { computeSetDifference, orientScore } from '../../src/domain/matchScore.ts';
+import { buildRatingChart } from '../../src/domain/ratingChart.ts';
 import {
   computeRatingChange,
   computeShownDelta,
   increaseReliability,
   previewRatingDeltas,
-} from '../../src/domain/rating.ts';
-import { buildRatingChart } from '../../src/domain/ratingChart.ts';
+} from '../../src/domain/ratings.ts';
 import vectors from './ratingVectors.json' with { type: 'json' };
 
 function computeChanges(players, sets) {
@@ -76,11 +76,24 @@ test('fits every chart point between three distinct ticks on the rating scale', 
   await fc.assert(
     fc.property(fc.array(fc.integer({ min: 1000, max: 7000 }), { minLength: 2 }), (ratings) => {
       const { points, ticks } = buildRatingChart(ratings);
-      const [top, middle, bottom] = ticks.map(({ ratingMilli }) => ratingMilli);
-      const bounds = [1000, bottom, Math.min(...ratings), Math.max(...ratings), top, 7000];
+      const [topMilli, middleMilli, bottomMilli] = ticks.map(({ ratingMilli }) => ratingMilli);
+      const bounds = [
+        1000,
+        bottomMilli,
+        Math.min(...ratings),
+        Math.max(...ratings),
+        topMilli,
+        7000,
+      ];
       expect(bounds).toEqual(bounds.toSorted((first, second) => first - second));
-      expect([top > bottom, top - middle, middle % 100]).toEqual([true, middle - bottom, 0]);
-      expect(points.map(({ y }) => Math.round(bottom + y * (top - bottom)))).toEqual(ratings);
+      expect([topMilli > bottomMilli, topMilli - middleMilli, middleMilli % 100]).toEqual([
+        true,
+        middleMilli - bottomMilli,
+        0,
+      ]);
+      expect(points.map(({ y }) => Math.round(bottomMilli + y * (topMilli - bottomMilli)))).toEqual(
+        ratings,
+      );
       expect([points[0].x, points.at(-1).x]).toEqual([0, 1]);
     }),
   );

@@ -8,16 +8,16 @@ import {
 
 const interval = fc
   .tuple(fc.nat(50), fc.integer({ min: 1, max: 20 }))
-  .map(([start, length]) => ({ start, end: start + length }));
+  .map(([start, durationMinutes]) => ({ start, end: start + durationMinutes }));
 const MINUTES = Array.from({ length: 71 }, (_, minute) => minute);
 const listCoveredMinutes = (intervals) =>
   MINUTES.filter((minute) => intervals.some(({ start, end }) => start <= minute && minute < end));
 
 test('subtractIntervals keeps exactly the minutes of source that are not excluded', async () => {
   await fc.assert(
-    fc.property(interval, fc.array(interval), (source, excluded) => {
-      const result = subtractIntervals(source, excluded);
-      const excludedMinutes = listCoveredMinutes(excluded);
+    fc.property(interval, fc.array(interval), (source, excludedIntervals) => {
+      const result = subtractIntervals(source, excludedIntervals);
+      const excludedMinutes = listCoveredMinutes(excludedIntervals);
       expect(listCoveredMinutes(result)).toEqual(
         listCoveredMinutes([source]).filter((minute) => !excludedMinutes.includes(minute)),
       );
@@ -29,9 +29,11 @@ test('subtractIntervals keeps exactly the minutes of source that are not exclude
 test('mergeIntervals covers the same minutes with intervals that do not touch', async () => {
   await fc.assert(
     fc.property(fc.array(interval), (intervals) => {
-      const merged = mergeIntervals(intervals);
-      expect(listCoveredMinutes(merged)).toEqual(listCoveredMinutes(intervals));
-      expect(merged.filter(({ start }, index) => start <= merged[index - 1]?.end)).toEqual([]);
+      const mergedIntervals = mergeIntervals(intervals);
+      expect(listCoveredMinutes(mergedIntervals)).toEqual(listCoveredMinutes(intervals));
+      expect(
+        mergedIntervals.filter(({ start }, index) => start <= mergedIntervals[index - 1]?.end),
+      ).toEqual([]);
     }),
   );
 });

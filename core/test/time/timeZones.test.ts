@@ -18,8 +18,12 @@ test('formats the wall time that Intl gives, and resolves it back', async () => 
       const wallTime = date.toLocaleString('sv', { timeZone }).replace(' ', 'T');
       expect(timestamp.slice(0, 19)).toBe(wallTime);
       expect(new Date(timestamp)).toEqual(date);
-      const resolved = resolveInstant(getWallDate(timestamp), getWallMinute(timestamp), timeZone);
-      expect(formatTimestamp(resolved, timeZone).slice(0, 19)).toBe(wallTime);
+      const resolvedInstant = resolveInstant(
+        getWallDate(timestamp),
+        getWallMinute(timestamp),
+        timeZone,
+      );
+      expect(formatTimestamp(resolvedInstant, timeZone).slice(0, 19)).toBe(wallTime);
     }),
   );
 });

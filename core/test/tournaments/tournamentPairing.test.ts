@@ -8,7 +8,7 @@ import { computeStandings } from '../../src/domain/tournaments/standings.ts';
 
 const POINTS_PER_GAME = 21;
 const seeds = fc.nat(2 ** 30);
-const listNumbers = (count) => Array.from({ length: count }, (_, index) => index + 1);
+const listNumbers = (lastNumber) => Array.from({ length: lastNumber }, (_, index) => index + 1);
 /** Every player count with every court count, a spare court included. */
 const FIELDS = PLAYER_COUNTS.flatMap((playerCount) =>
   listNumbers(playerCount / 4 + 1).map((courtCount) => ({ playerCount, courtCount })),
@@ -139,7 +139,7 @@ test.for(
   },
 );
 
-test('12 players on 2 courts sit out exactly 3 of 9 rounds each, never twice in a row', async () => {
+test('12 players on 2 courts have a bye in exactly 3 of 9 rounds each, never twice in a row', async () => {
   await fc.assert(
     fc.property(fc.constantFrom('americano', 'mexicano'), seeds, (format, seed) => {
       const setup = { format, playerCount: 12, courtCount: 2, roundCount: 9, seed };
@@ -182,8 +182,8 @@ test('Mexicano pairs ranks 1 and 4 against 2 and 3 on each court', async () => {
       seeds,
       (field, roundCount, seed) => {
         const setup = { ...field, format: 'mexicano', seed };
-        const previous = playTournament({ ...setup, roundCount: roundCount - 1 });
-        const standings = computeStandings(previous, POINTS_PER_GAME);
+        const previousHistory = playTournament({ ...setup, roundCount: roundCount - 1 });
+        const standings = computeStandings(previousHistory, POINTS_PER_GAME);
         const ranks = filterByRound(playTournament({ ...setup, roundCount }).games, roundCount)
           .flatMap(({ teamA, teamB }) => [teamA[0], ...teamB, teamA[1]])
           .map((playerId) => standings.find(({ entryId }) => entryId === playerId).rank);
@@ -206,13 +206,13 @@ test.for(PLAYER_COUNTS)(
           const findNextCourt = (id) =>
             nextGames.findIndex((game) => listPlayers(game).includes(id));
           for (const [courtIndex, { winners, losers }] of roundGames.map(getOutcome).entries()) {
-            const higher = Math.max(courtIndex - 1, 0);
-            const lower = Math.min(courtIndex + 1, playerCount / 4 - 1);
+            const higherCourtIndex = Math.max(courtIndex - 1, 0);
+            const lowerCourtIndex = Math.min(courtIndex + 1, playerCount / 4 - 1);
             expect([...winners, ...losers].map(findNextCourt)).toEqual([
-              higher,
-              higher,
-              lower,
-              lower,
+              higherCourtIndex,
+              higherCourtIndex,
+              lowerCourtIndex,
+              lowerCourtIndex,
             ]);
           }
           expect(Math.max(...countPartners([...roundGames, ...nextGames]))).toBe(1);
@@ -226,9 +226,9 @@ test.for(PLAYER_COUNTS)(
 test.for(['americano', 'mexicano', 'king_of_hill'])(
   'the seed determines the rounds of %s',
   (format) => {
-    const playWithSeed = (seed) =>
+    const playTournamentWithSeed = (seed) =>
       playTournament({ format, playerCount: 12, roundCount: 3, seed }).games.map(listPlayers);
-    expect(playWithSeed(1)).toEqual(playWithSeed(1));
-    expect(playWithSeed(1)[0]).not.toEqual(playWithSeed(2)[0]);
+    expect(playTournamentWithSeed(1)).toEqual(playTournamentWithSeed(1));
+    expect(playTournamentWithSeed(1)[0]).not.toEqual(playTournamentWithSeed(2)[0]);
   },
 );

@@ -60,9 +60,12 @@ test.for([
 test('scores a bye as half a game rounded down, and an absence or an unscored game as 0', () => {
   const games = [{ ...parseGame('ab 0-0 cd', 0), scoreA: null, scoreB: null }];
   const byes = [{ roundNumber: 1, entryId: 'e' }];
-  const [leader, ...others] = computeStandings({ entryIds: 'abcdef'.split(''), games, byes }, 21);
+  const [leader, ...otherStandings] = computeStandings(
+    { entryIds: 'abcdef'.split(''), games, byes },
+    21,
+  );
   expect(leader).toEqual({ entryId: 'e', rank: 1, points: 10, gamesWon: 0 });
-  expect(others).toMatchObject(Array(5).fill({ rank: 2, points: 0 }));
+  expect(otherStandings).toMatchObject(Array(5).fill({ rank: 2, points: 0 }));
 });
 
 test('names the winners of the last scored game on the top court', () => {

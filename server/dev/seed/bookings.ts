@@ -31,7 +31,7 @@ type DemoBooking = TimeSpan & { courtId: string };
 const REFERENCE_HISTORY_DAYS = 35;
 
 /** Runs `callback` two days before the earlier of now and `instant`, with every court of `club` locked. */
-function runBeforehand(
+function runBackdatedTransaction(
   context: Context,
   club: Club,
   instant: Date,
@@ -62,7 +62,7 @@ function insertStaffBookings(
   createdBy: string,
 ) {
   const daySpan = resolvePeriod(club, { firstDate: date, lastDate: date });
-  return runBeforehand(context, club, daySpan.startsAt, async (transaction) => {
+  return runBackdatedTransaction(context, club, daySpan.startsAt, async (transaction) => {
     const reservations = await listReservations(
       transaction.db,
       club.courts.map(({ id }) => id),
@@ -171,7 +171,7 @@ export async function seedPlayerBookings(
   const userId = accounts.player.id;
   for (const dayOffset of [-3, 2]) {
     const span = createTimeSpan(resolveInstant(addDays(today, dayOffset), 1140, club.timeZone), 90);
-    await runBeforehand(context, club, span.startsAt, async (transaction) => {
+    await runBackdatedTransaction(context, club, span.startsAt, async (transaction) => {
       const customer = {
         userId,
         id: await linkCustomerAccount(transaction, { clubId: club.id }, userId),

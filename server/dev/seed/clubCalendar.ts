@@ -10,7 +10,7 @@ import type { DeskPaymentMethod } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../src/context.ts';
 import { runTransaction } from '../../src/database/transaction.ts';
-import { createBlock } from '../../src/features/clubCalendar/createBlock.ts';
+import { createCourtBlock } from '../../src/features/clubCalendar/createCourtBlock.ts';
 import { createStaffBooking } from '../../src/features/clubCalendar/createStaffBooking.ts';
 import type { CourtSpan } from '../../src/features/clubCalendar/staffQuotes.ts';
 import { isUnpaid } from '../../src/features/ledger/readLedger.ts';
@@ -77,11 +77,15 @@ async function seedSeries(context: Context, demo: DemoData, staff: Staff): Promi
   });
 }
 
-async function seedBlock(context: Context, demo: DemoData, staff: Staff): Promise<void> {
+async function seedCourtBlock(context: Context, demo: DemoData, staff: Staff): Promise<void> {
   const { spans, isFree } = await readSchedule(context, demo, 840);
   const span = spans.find(isFree);
   if (span)
-    await createBlock(context, staff, { ...span, courtIds: [span.courtId], reason: 'Net repair' });
+    await createCourtBlock(context, staff, {
+      ...span,
+      courtIds: [span.courtId],
+      reason: 'Net repair',
+    });
 }
 
 function pickPaymentMethod(random: number): DeskPaymentMethod {
@@ -122,6 +126,6 @@ export async function seedClubCalendar(context: Context, demo: DemoData): Promis
     clubId: demo.referenceClub.id,
   };
   await seedSeries(context, demo, staff);
-  await seedBlock(context, demo, staff);
+  await seedCourtBlock(context, demo, staff);
   await seedDeskPayments(context, demo, staff);
 }

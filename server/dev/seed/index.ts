@@ -23,11 +23,11 @@ export async function seedDemoData(context: Context): Promise<DemoData> {
     ...context,
     clock: { getTime: () => addMinutes(now, -ACCOUNT_AGE_DAYS * MINUTES_PER_DAY) },
   };
-  const people = await seedAccounts(pastContext);
+  const accounts = await seedAccounts(pastContext);
   const clubs = await seedClubs(pastContext);
-  await insertStaffMember(pastContext, clubs.referenceClub.id, people.accounts.manager.id);
+  await insertStaffMember(pastContext, clubs.referenceClub.id, accounts.accounts.manager.id);
   const demo = {
-    ...people,
+    ...accounts,
     ...clubs,
     today: getLocalDate(now, clubs.referenceClub.timeZone),
     getRandom: createRandomGenerator(1),

@@ -102,7 +102,7 @@ function listHistory({ accounts, players }: DemoData): DemoMatch[] {
   });
 }
 
-/** The demo administrator is an opponent, so that one person can both report and confirm. */
+/** The demo administrator is an opponent, so that one person can both submit and confirm a result. */
 function listUnscoredMatches({ accounts, players }: DemoData): DemoMatch[] {
   const lineup = [accounts.player, players[1], accounts.admin, players[8]];
   return [

@@ -78,7 +78,7 @@ export function createExpoPushNotifier(options: ExpoPushOptions): PushNotifier {
     });
 
   /** One token of another Expo project, which any account can register, fails a whole request. */
-  async function sendPerProject(messages: readonly PushMessage[], tokenGroups: string[][]) {
+  async function sendMessagesPerProject(messages: readonly PushMessage[], tokenGroups: string[][]) {
     const ticketByMessage = new Map<PushMessage, PushTicket | undefined>();
     await Promise.allSettled(
       tokenGroups.map(async (tokens) => {
@@ -99,7 +99,7 @@ export function createExpoPushNotifier(options: ExpoPushOptions): PushNotifier {
       const response = await callMethod('send', messages.map(toExpoMessage));
       if (findErrorCode(response) !== 'PUSH_TOO_MANY_EXPERIENCE_IDS') return parseTickets(response);
       const [{ details }] = response.parseBody(MixedProjectsResponse).errors;
-      return sendPerProject(messages, Object.values(details));
+      return sendMessagesPerProject(messages, Object.values(details));
     },
 
     async listReceipts(receiptIds) {

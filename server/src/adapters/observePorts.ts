@@ -36,7 +36,7 @@ function observePort(port: object, component: ComponentName, observeCall: CallOb
       return (...parameters: unknown[]) => {
         const startMs = performance.now();
         const result: unknown = member.apply(target, parameters);
-        function reportCall(failureReason?: string) {
+        function recordOutcome(failureReason?: string) {
           const durationMs = performance.now() - startMs;
           observeCall({ component, methodName: String(key), durationMs, failureReason });
         }
@@ -44,8 +44,8 @@ function observePort(port: object, component: ComponentName, observeCall: CallOb
         if (result instanceof Promise) {
           void Promise.allSettled([
             result.then(
-              () => reportCall(),
-              (error: unknown) => reportCall(getFailureReason(error)),
+              () => recordOutcome(),
+              (error: unknown) => recordOutcome(getFailureReason(error)),
             ),
           ]);
         }

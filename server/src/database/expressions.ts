@@ -25,6 +25,6 @@ export async function selectValue<Value>(db: Database, expression: RawBuilder<Va
 }
 
 /** An aggregate: the number of rows that match all of `conditions`. */
-export function countWhere(...conditions: Expression<unknown>[]): RawBuilder<number> {
+export function countMatchingRows(...conditions: Expression<unknown>[]): RawBuilder<number> {
   return sql`count(*) filter (where ${sql.join(conditions, sql` and `)})`;
 }

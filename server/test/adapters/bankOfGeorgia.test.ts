@@ -21,7 +21,7 @@ async function createPayment(provider, overrides?) {
 
 async function createPaidPayment(provider, bank) {
   const payment = await createPayment(provider);
-  await bank.settleOrder(payment.paymentId, { callbackCount: 0 });
+  await bank.finalizeOrder(payment.paymentId, { callbackCount: 0 });
   return payment;
 }
 
@@ -107,7 +107,7 @@ test('reports wrong credentials and a timeout', async ({ mocks: { bank }, create
   );
 });
 
-test('gives up a checkout 12 s after its start, although the token took 8 s of them', async ({
+test('aborts a checkout 12 s after its start, although the token took 8 s of them', async ({
   mocks: { bank },
   createAdapters,
   clock,
@@ -137,7 +137,7 @@ test.for([
   async ([status, expectedStatus], { mocks: { bank }, createAdapters }) => {
     const provider = createAdapters().paymentProvider;
     const payment = await createPayment(provider);
-    await bank.settleOrder(payment.paymentId, { status, callbackCount: 0 });
+    await bank.finalizeOrder(payment.paymentId, { status, callbackCount: 0 });
     expect(await provider.getPaymentStatus(payment)).toBe(expectedStatus);
   },
 );
@@ -187,7 +187,7 @@ test.for(['completed', 'rejected'])(
     const refund = await requestRefund(provider, payment);
     expect([refund.status, await provider.getRefundStatus(refund)]).toEqual(['pending', 'pending']);
 
-    bank.settleRefund(payment.paymentId, outcome);
+    bank.finalizeRefund(payment.paymentId, outcome);
     expect(await provider.getRefundStatus(refund)).toBe(outcome);
   },
 );
@@ -208,7 +208,7 @@ test('resolves a refused refund request from the receipt', async ({
   expect(await requestFullRefund()).toEqual({ status: 'rejected' });
   await requestFullRefund();
   expect(await requestFullRefund()).toEqual({ status: 'pending' });
-  bank.settleRefund(payment.paymentId);
+  bank.finalizeRefund(payment.paymentId);
   expect(await requestFullRefund()).toEqual({ status: 'completed' });
   expect(bank.getOrder(payment.paymentId).refunds).toMatchObject([{ amountTetri: 10_505 }]);
 });
@@ -226,7 +226,7 @@ test('reads the second of two equal partial refunds as pending, then rejected', 
     Promise.all([firstRefund, secondRefund].map((refund) => provider.getRefundStatus(refund)));
   expect(await getRefundStatuses()).toEqual(['completed', 'pending']);
 
-  bank.settleRefund(payment.paymentId, 'rejected');
+  bank.finalizeRefund(payment.paymentId, 'rejected');
   expect(await getRefundStatuses()).toEqual(['completed', 'rejected']);
   bank.injectFault({ status: 400 }, '/refund/');
   expect(await requestRefund(provider, payment, 2626)).toMatchObject({ status: 'rejected' });
@@ -265,7 +265,7 @@ test('completes a full refund after a restart from its stored id or idempotencyK
   const payment = await createPaidPayment(provider, bank);
   const acceptedRefund = await requestRefund(provider, payment);
   const refusedRefund = await requestRefund(provider, payment);
-  bank.settleRefund(payment.paymentId);
+  bank.finalizeRefund(payment.paymentId);
 
   const restartedProvider = createAdapters().paymentProvider;
   expect(await restartedProvider.requestRefund(acceptedRefund)).toMatchObject({
@@ -283,7 +283,7 @@ test('confirms and refunds once although the callback and a response are lost', 
 }) => {
   const player = await scenario.createPlayer();
   const { id, payment } = await player.bookCourt(buildSlot(await scenario.createClub()), 'card');
-  await bank.settleOrder(payment.id, { callbackCount: 0 });
+  await bank.finalizeOrder(payment.id, { callbackCount: 0 });
   await scenario.runJobs();
   expect(await player.getBooking(id)).toMatchObject({ status: 'confirmed' });
 

@@ -155,25 +155,27 @@ test('refuses a signed-out, suspended, tampered or expired session at once', asy
   server,
   clock,
 }) => {
-  const [signedOut, suspended, valid] = await scenario.createPlayers(3);
-  await Promise.all([signedOut, suspended, valid].map((player) => player.callApi('GET /me')));
-  await signedOut.callApi('DELETE /auth/session');
+  const [signedOutPlayer, suspendedPlayer, activePlayer] = await scenario.createPlayers(3);
+  await Promise.all(
+    [signedOutPlayer, suspendedPlayer, activePlayer].map((player) => player.callApi('GET /me')),
+  );
+  await signedOutPlayer.callApi('DELETE /auth/session');
   await scenario.db
     .updateTable('users')
     .set({ suspendedAt: clock.getTime() })
-    .where('id', '=', suspended.id)
+    .where('id', '=', suspendedPlayer.id)
     .execute();
-  const tampered = createApiClient(
+  const tamperedClient = createApiClient(
     server.origin,
-    valid.token.replace(/[^.]+$/, signedOut.token.split('.')[2]),
+    activePlayer.token.replace(/[^.]+$/, signedOutPlayer.token.split('.')[2]),
   );
 
-  expect((await signedOut.sendRequest('GET /me')).error).toMatchObject({
+  expect((await signedOutPlayer.sendRequest('GET /me')).error).toMatchObject({
     status: 401,
     isAccountDeleted: false,
   });
-  expect((await suspended.sendRequest('GET /me')).error.code).toBe('account_suspended');
-  expect((await tampered.sendRequest('GET /me')).status).toBe(401);
+  expect((await suspendedPlayer.sendRequest('GET /me')).error.code).toBe('account_suspended');
+  expect((await tamperedClient.sendRequest('GET /me')).status).toBe(401);
   clock.advanceMinutes(181 * 24 * 60);
-  expect((await valid.sendRequest('GET /me')).status).toBe(401);
+  expect((await activePlayer.sendRequest('GET /me')).status).toBe(401);
 });

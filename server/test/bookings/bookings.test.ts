@@ -125,7 +125,7 @@ test.for([
     const slot = buildSlot(await scenario.createClub(), { date });
     const [player, otherPlayer] = await scenario.createPlayers(2);
     const { id, payment } = await player.bookCourt(slot, 'card');
-    await scenario.settlePayment(payment.id);
+    await scenario.finalizePayment(payment.id);
 
     clock.setTime(cancelledAt);
     await Promise.all([player.cancelBooking(id), player.cancelBooking(id)]);
@@ -150,7 +150,7 @@ test.for([
     const player = await scenario.createPlayer();
     const { id, payment } = await player.bookCourt(slot, 'card');
     clock.advanceMinutes(delayMinutes);
-    await scenario.settlePayment(payment.id);
+    await scenario.finalizePayment(payment.id);
     expect((await player.getBooking(id)).status).toBe('confirmed');
 
     clock.advanceMinutes(10);
@@ -191,7 +191,7 @@ test('refuses to cancel after the start, and lists the booking as completed afte
   ).toMatchObject([{ id, status: 'completed' }]);
 });
 
-test('exports a calendar event in UTC with escaped text', async ({ scenario }) => {
+test('exports a calendar file in UTC with escaped text', async ({ scenario }) => {
   const player = await scenario.createPlayer();
   const { id } = await player.bookCourt(buildSlot(await scenario.createClub({ name: 'ვაკე; A' })));
   const calendar = String(

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { test } from '../support/fixtures.ts';
-import { bookByCard, createDeskClient, createFrontDesk } from '../support/frontDesk.ts';
+import { bookCourtByCard, createDeskClient, createFrontDesk } from '../support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY, TODAY, TOMORROW } from '../support/slots.ts';
 
 test('moves an 18:00-19:30 booking to 18:30, logs it and notifies the player once', async ({
@@ -53,7 +53,7 @@ test('charges the extension of a card booking at the club, and shortens it below
   scenario,
 }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
-  const { id } = await bookByCard(scenario, player, buildSlot(club, { startTime: '16:00' }));
+  const { id } = await bookCourtByCard(scenario, player, buildSlot(club, { startTime: '16:00' }));
   await desk.updateBooking(id, { durationMinutes: 90 });
   expect(await player.getBooking(id)).toMatchObject({
     priceTetri: 8500,
@@ -116,12 +116,12 @@ test('edits the typed customer without copying the name or number into the histo
 }) => {
   const { desk } = await createFrontDesk(scenario);
   const { id } = await desk.createBooking();
-  const edited = await desk.updateBooking(id, {
+  const editedBooking = await desk.updateBooking(id, {
     customerName: 'Dato',
     customerPhone: '555 12 34 56',
   });
-  expect(edited).toMatchObject({ customerName: 'Dato', customerPhone: '+995555123456' });
-  expect(edited.history.at(-1)).toEqual(
+  expect(editedBooking).toMatchObject({ customerName: 'Dato', customerPhone: '+995555123456' });
+  expect(editedBooking.history.at(-1)).toEqual(
     expect.objectContaining({ action: 'detailsEdited', params: {} }),
   );
   expect(await desk.updateBooking(id, { customerPhone: null })).toMatchObject({
@@ -135,10 +135,12 @@ test('sends no reminder for a cancelled booking, and one for the new time of a m
   clock,
 }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
-  const moved = await player.bookCourt(buildSlot(club, { date: TOMORROW }));
-  const cancelled = await player.bookCourt(buildSlot(club, { date: TOMORROW, courtIndex: 1 }));
-  await desk.updateBooking(moved.id, { startsAt: buildTbilisiTime(TOMORROW, '21:00') });
-  await desk.cancelBooking(cancelled.id);
+  const movedBooking = await player.bookCourt(buildSlot(club, { date: TOMORROW }));
+  const cancelledBooking = await player.bookCourt(
+    buildSlot(club, { date: TOMORROW, courtIndex: 1 }),
+  );
+  await desk.updateBooking(movedBooking.id, { startsAt: buildTbilisiTime(TOMORROW, '21:00') });
+  await desk.cancelBooking(cancelledBooking.id);
 
   async function listRemindersAt(time) {
     clock.setTime(buildTbilisiTime(TOMORROW, time));
@@ -154,7 +156,7 @@ test('sends no reminder for a cancelled booking, and one for the new time of a m
 
 test('gives a slot to exactly one of two concurrent moves and a booking', async ({ scenario }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
-  const colleagueDesk = createDeskClient(club, await scenario.createManager(club));
+  const secondDesk = createDeskClient(club, await scenario.createManager(club));
   const first = await desk.createBooking({ startTime: '10:00' });
   const second = await desk.createBooking({ courtIndex: 1 });
   const slot = buildSlot(club);
@@ -162,7 +164,7 @@ test('gives a slot to exactly one of two concurrent moves and a booking', async 
   const lock = await scenario.acquireRowLock('courts', slot.courtId);
   const requests = [
     desk.updateBooking(first.id, slot),
-    colleagueDesk.updateBooking(second.id, slot),
+    secondDesk.updateBooking(second.id, slot),
     player.sendRequest('POST /bookings', { body: slot }).then(({ body }) => body),
   ];
   await lock.waitForBlockedTransactions(3);

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { test } from '../support/fixtures.ts';
-import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../support/frontDesk.ts';
 import { buildSlot, FRIDAY } from '../support/slots.ts';
 
 const CASH_PAYMENT = { amountTetri: 2000, method: 'cash' };
@@ -22,11 +22,11 @@ test("describes only the confirmed later weeks of a booking's series", async ({ 
   ]);
 });
 
-test('lists what a block would return, and afterwards what the desk has yet to', async ({
+test('lists what a court block would return, and afterwards what the desk has yet to', async ({
   scenario,
 }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
-  await bookByCard(scenario, player, buildSlot(club));
+  await bookCourtByCard(scenario, player, buildSlot(club));
   await desk.recordPayment((await desk.createBooking({ startTime: '19:00' })).id, CASH_PAYMENT);
 
   const preview = await desk.sendClubRequest('GET /clubs/:clubId/court-block-preview', {
@@ -42,7 +42,7 @@ test('lists what a block would return, and afterwards what the desk has yet to',
     { returns: [{ amountTetri: 7000, method: 'card' }] },
     { returns: [CASH_PAYMENT] },
   ]);
-  expect((await desk.createBlock()).cancellations).toMatchObject([
+  expect((await desk.createCourtBlock()).cancellations).toMatchObject([
     { returns: [] },
     { returns: [CASH_PAYMENT] },
   ]);

@@ -1,14 +1,18 @@
 import { expect } from 'vitest';
 import { toJsonb } from '../../src/database/expressions.ts';
 import { test } from '../support/fixtures.ts';
-import { bookByCard, createDeskClient, createFrontDesk } from '../support/frontDesk.ts';
+import { bookCourtByCard, createDeskClient, createFrontDesk } from '../support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY, TODAY, TOMORROW } from '../support/slots.ts';
 
 test('shows a business date with its customers, amounts due and summary', async ({ scenario }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
-  await bookByCard(scenario, player, buildSlot(club));
+  await bookCourtByCard(scenario, player, buildSlot(club));
   await desk.createBooking({ date: '2027-03-06', startTime: '00:00', durationMinutes: 120 });
-  await desk.createBlock({ courtIds: [club.courts[1].id], startTime: '08:00', endTime: '14:00' });
+  await desk.createCourtBlock({
+    courtIds: [club.courts[1].id],
+    startTime: '08:00',
+    endTime: '14:00',
+  });
 
   const { rows, entries, summary } = await desk.getDay(FRIDAY);
   expect([rows[0].startsAt, rows.at(-1).startsAt]).toEqual([
@@ -72,18 +76,28 @@ test("marks a no-show after the start, and counts it on the player's next bookin
   clock,
 }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
-  const missed = await player.bookCourt(buildSlot(club, { date: TODAY, startTime: '11:00' }));
-  const next = await player.bookCourt(buildSlot(club));
-  const typed = await desk.createBooking({ courtIndex: 1, customerPhone: player.phone });
-  expect((await desk.setNoShow(missed.id, { isNoShow: true })).code).toBe('booking_not_started');
+  const missedBooking = await player.bookCourt(
+    buildSlot(club, { date: TODAY, startTime: '11:00' }),
+  );
+  const nextBooking = await player.bookCourt(buildSlot(club));
+  const staffBooking = await desk.createBooking({ courtIndex: 1, customerPhone: player.phone });
+  expect((await desk.setNoShow(missedBooking.id, { isNoShow: true })).code).toBe(
+    'booking_not_started',
+  );
 
   clock.advanceMinutes(75);
-  await desk.setNoShow(missed.id, { isNoShow: true });
-  await desk.setNoShow(missed.id, { isNoShow: true });
-  expect((await desk.getBooking(next.id)).attendance).toEqual({ bookingCount: 1, noShowCount: 1 });
-  expect((await desk.getBooking(typed.id)).attendance).toEqual({ bookingCount: 1, noShowCount: 1 });
+  await desk.setNoShow(missedBooking.id, { isNoShow: true });
+  await desk.setNoShow(missedBooking.id, { isNoShow: true });
+  expect((await desk.getBooking(nextBooking.id)).attendance).toEqual({
+    bookingCount: 1,
+    noShowCount: 1,
+  });
+  expect((await desk.getBooking(staffBooking.id)).attendance).toEqual({
+    bookingCount: 1,
+    noShowCount: 1,
+  });
   expect((await desk.getDay()).summary.dueTetri).toBe(0);
-  const { history } = await desk.setNoShow(missed.id, { isNoShow: false });
+  const { history } = await desk.setNoShow(missedBooking.id, { isNoShow: false });
   expect(history.map(({ action }) => action)).toEqual([
     'bookedInApp',
     'noShowMarked',
@@ -91,40 +105,40 @@ test("marks a no-show after the start, and counts it on the player's next bookin
   ]);
 });
 
-test("refuses another club's bookings, series, courts and blocks under the manager's own clubId", async ({
+test("refuses another club's bookings, series, courts and court blocks under the manager's own clubId", async ({
   scenario,
 }) => {
   const { club, desk } = await createFrontDesk(scenario);
-  const own = await desk.createBooking();
-  const other = await createFrontDesk(scenario);
-  const series = await other.desk.createBooking({
+  const ownBooking = await desk.createBooking();
+  const otherFrontDesk = await createFrontDesk(scenario);
+  const series = await otherFrontDesk.desk.createBooking({
     date: TODAY,
     startTime: '09:30',
     weekCount: 3,
     customerName: 'Dato',
   });
-  const block = await other.desk.createBlock({ date: TODAY });
+  const courtBlock = await otherFrontDesk.desk.createCourtBlock({ date: TODAY });
   const { courtId } = series;
   const quote = { date: FRIDAY, startMinute: 600, durationMinutes: 60 };
-  const expectedDay = await other.desk.getDay();
+  const expectedDay = await otherFrontDesk.desk.getDay();
 
   const responses = await Promise.all([
     desk.getBooking(series.id),
-    desk.updateBooking(series.id, { courtId: own.courtId }),
-    desk.updateBooking(own.id, { courtId }),
+    desk.updateBooking(series.id, { courtId: ownBooking.courtId }),
+    desk.updateBooking(ownBooking.id, { courtId }),
     desk.recordPayment(series.id, { amountTetri: 100, method: 'cash' }),
     desk.setNoShow(series.id, { isNoShow: true }),
     desk.cancelBooking(series.id),
     desk.cancelBooking(series.id, { scope: 'following' }),
     desk.createBooking({ courtId }),
-    desk.createBlock({ courtIds: [club.courts[0].id, courtId] }),
-    desk.liftBlock(block.id),
+    desk.createCourtBlock({ courtIds: [club.courts[0].id, courtId] }),
+    desk.removeCourtBlock(courtBlock.id),
     desk.sendClubRequest('GET /clubs/:clubId/court-blocks/:blockId', {
-      params: { blockId: block.id },
+      params: { blockId: courtBlock.id },
     }),
     desk.sendClubRequest('GET /clubs/:clubId/booking-quote', { query: { ...quote, courtId } }),
     desk.sendClubRequest('GET /clubs/:clubId/booking-quote', {
-      query: { ...quote, courtId: own.courtId, movedBookingId: series.id },
+      query: { ...quote, courtId: ownBooking.courtId, movedBookingId: series.id },
     }),
     desk.sendClubRequest('GET /clubs/:clubId/court-block-preview', {
       query: {
@@ -138,7 +152,7 @@ test("refuses another club's bookings, series, courts and blocks under the manag
   ]);
   expect(responses.map(({ code }) => code)).toEqual(responses.map(() => 'not_found'));
   expect(await desk.searchCustomers({ text: 'Dato' })).toEqual([]);
-  expect(await other.desk.getDay()).toEqual(expectedDay);
+  expect(await otherFrontDesk.desk.getDay()).toEqual(expectedDay);
 });
 
 test("logs an administrator's change, but not a manager's", async ({ scenario }) => {

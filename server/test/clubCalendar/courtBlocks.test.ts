@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { test } from '../support/fixtures.ts';
-import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY, TODAY } from '../support/slots.ts';
 
 async function describeCourt(desk, date, court) {
@@ -15,8 +15,8 @@ async function describeCourt(desk, date, court) {
 
 test('previews a rain closure, then cancels, refunds and notifies once', async ({ scenario }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
-  const { id } = await bookByCard(scenario, player, buildSlot(club, { startTime: '16:30' }));
-  const adjacent = await desk.createBooking({ startTime: '22:00' });
+  const { id } = await bookCourtByCard(scenario, player, buildSlot(club, { startTime: '16:30' }));
+  const adjacentBooking = await desk.createBooking({ startTime: '22:00' });
 
   const preview = await desk.sendClubRequest('GET /clubs/:clubId/court-block-preview', {
     query: {
@@ -31,8 +31,8 @@ test('previews a rain closure, then cancels, refunds and notifies once', async (
     { entry: { id, status: 'confirmed' }, courtName: 'Court 1' },
   ]);
 
-  const block = await desk.createBlock({}, { 'idempotency-key': 'a' });
-  expect((await desk.createBlock({}, { 'idempotency-key': 'a' })).id).toBe(block.id);
+  const courtBlock = await desk.createCourtBlock({}, { 'idempotency-key': 'a' });
+  expect((await desk.createCourtBlock({}, { 'idempotency-key': 'a' })).id).toBe(courtBlock.id);
   await scenario.runJobs();
   expect(await player.getBooking(id)).toMatchObject({
     cancellationReason: 'club',
@@ -41,7 +41,7 @@ test('previews a rain closure, then cancels, refunds and notifies once', async (
   expect(await player.listNotifications()).toMatchObject([
     { body: expect.stringContaining('goes back to your card') },
   ]);
-  expect((await desk.getBooking(adjacent.id)).status).toBe('confirmed');
+  expect((await desk.getBooking(adjacentBooking.id)).status).toBe('confirmed');
   expect((await player.sendRequest('POST /bookings', { body: buildSlot(club) })).error.code).toBe(
     'slot_taken',
   );
@@ -77,9 +77,9 @@ test('lists the customers to call, including every typed number with or without 
     customerPhone: '555123456',
   });
 
-  const block = await desk.createBlock();
+  const courtBlock = await desk.createCourtBlock();
   await scenario.runJobs();
-  const { cancellations } = await desk.getBlock(block.id);
+  const { cancellations } = await desk.getCourtBlock(courtBlock.id);
   expect(
     Object.fromEntries(
       cancellations.map(({ entry, needsCall }) => [entry.customerName, needsCall]),
@@ -97,8 +97,13 @@ test('lists the customers to call, including every typed number with or without 
 test('skips time that is being played or already blocked', async ({ scenario }) => {
   const { club, desk } = await createFrontDesk(scenario);
   await desk.createBooking({ date: TODAY, startTime: '09:30' });
-  await desk.createBlock({ date: TODAY, startTime: '12:00', endTime: '13:00', reason: 'Repair' });
-  const { cancellations } = await desk.createBlock({
+  await desk.createCourtBlock({
+    date: TODAY,
+    startTime: '12:00',
+    endTime: '13:00',
+    reason: 'Repair',
+  });
+  const { cancellations } = await desk.createCourtBlock({
     date: TODAY,
     startTime: '10:00',
     endTime: '15:00',
@@ -112,20 +117,24 @@ test('skips time that is being played or already blocked', async ({ scenario }) 
   ]);
 });
 
-test('refunds a payment that arrives after a block cancelled its hold', async ({ scenario }) => {
+test('refunds a payment that arrives after a court block cancelled its hold', async ({
+  scenario,
+}) => {
   const { club, desk, player } = await createFrontDesk(scenario);
   const hold = await player.bookCourt(buildSlot(club), 'card');
-  await desk.liftBlock((await desk.createBlock()).id);
-  await scenario.settlePayment(hold.payment.id);
+  await desk.removeCourtBlock((await desk.createCourtBlock()).id);
+  await scenario.finalizePayment(hold.payment.id);
   expect(await player.getBooking(hold.id)).toMatchObject({
     status: 'cancelled',
     payment: { status: 'refunded' },
   });
 });
 
-test('shows a block of several weeks as one entry per court and day', async ({ scenario }) => {
+test('shows a court block of several weeks as one entry per court and day', async ({
+  scenario,
+}) => {
   const { club, desk } = await createFrontDesk(scenario);
-  await desk.createBlock({ date: TODAY, endsAt: buildTbilisiTime('2027-04-01', '12:00') });
+  await desk.createCourtBlock({ date: TODAY, endsAt: buildTbilisiTime('2027-04-01', '12:00') });
   const { entries, rows } = await desk.getDay(FRIDAY);
   expect(entries.map(({ kind }) => kind)).toEqual(['block', 'block']);
   expect(rows).toHaveLength(36);
@@ -136,29 +145,29 @@ test('shows a block of several weeks as one entry per court and day', async ({ s
   expect(courts.flatMap(({ slots }) => slots)).toEqual([]);
 });
 
-test('lifts a block on one court or on all, and keeps its elapsed time', async ({
+test('removes a court block on one court or on all, and keeps its elapsed time', async ({
   scenario,
   clock,
 }) => {
   const { club, desk } = await createFrontDesk(scenario);
-  const { id } = await desk.createBlock({ date: TODAY, startTime: '10:00' });
+  const { id } = await desk.createCourtBlock({ date: TODAY, startTime: '10:00' });
   const describeCourts = () =>
     Promise.all(club.courts.map((court) => describeCourt(desk, TODAY, court)));
 
   clock.advanceMinutes(70);
-  await desk.liftBlock(id, { courtId: club.courts[0].id });
+  await desk.removeCourtBlock(id, { courtId: club.courts[0].id });
   expect(await describeCourts()).toEqual([['Rain 10:00-11:00'], ['Rain 10:00-22:00']]);
   clock.advanceMinutes(30);
-  await desk.liftBlock(id);
-  await desk.liftBlock(id);
+  await desk.removeCourtBlock(id);
+  await desk.removeCourtBlock(id);
   expect(await describeCourts()).toEqual([['Rain 10:00-11:00'], ['Rain 10:00-11:30']]);
 });
 
 test.for([{ endTime: '17:00' }, { endTime: '16:00' }, { endsAt: '2099-01-01T00:00:00Z' }])(
-  'refuses the span of a block from 17:00 with %j',
+  'refuses the span of a court block from 17:00 with %j',
   async (options, { scenario }) => {
     const { desk } = await createFrontDesk(scenario);
-    expect(await desk.createBlock(options)).toMatchObject({
+    expect(await desk.createCourtBlock(options)).toMatchObject({
       code: 'block_span_invalid',
       field: 'endsAt',
     });

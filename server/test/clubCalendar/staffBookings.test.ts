@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { toJsonb } from '../../src/database/expressions.ts';
 import { test } from '../support/fixtures.ts';
-import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../support/frontDesk.ts';
 import { buildSlot, FRIDAY, TODAY } from '../support/slots.ts';
 
 const listStarts = async (player) =>
@@ -46,12 +46,12 @@ test.for([
   expect(field ?? issues[0].field).toBe(expectedField);
 });
 
-test('takes no booking or block at an external club', async ({ scenario }) => {
+test('takes no booking or court block at an external club', async ({ scenario }) => {
   const { desk } = await createFrontDesk(scenario, { kind: 'external' });
   expect((await desk.createBooking({ priceTetri: 100 })).code).toBe(
     'external_club_has_no_calendar',
   );
-  expect((await desk.createBlock()).code).toBe('external_club_has_no_calendar');
+  expect((await desk.createCourtBlock()).code).toBe('external_club_has_no_calendar');
 });
 
 test('shows a booking in the account that claims it, and staff only what they typed', async ({
@@ -72,9 +72,12 @@ test('shows a booking in the account that claims it, and staff only what they ty
   expect((await player.bookCourt(buildSlot(club, { courtIndex: 1 }))).status).toBe('confirmed');
 
   await player.cancelBooking(booking.id);
-  const cancelled = await desk.getBooking(booking.id);
-  expect(cancelled.history.at(-1)).toMatchObject({ action: 'cancelledByCustomer', actor: null });
-  expect(JSON.stringify(cancelled)).not.toMatch(new RegExp(`Nino|${player.id}`));
+  const cancelledBooking = await desk.getBooking(booking.id);
+  expect(cancelledBooking.history.at(-1)).toMatchObject({
+    action: 'cancelledByCustomer',
+    actor: null,
+  });
+  expect(JSON.stringify(cancelledBooking)).not.toMatch(new RegExp(`Nino|${player.id}`));
 });
 
 test('names the taken week of a series of 10 first, then creates 9 or none', async ({
@@ -154,7 +157,7 @@ test('cancels one occurrence, or all the following with one message', async ({ s
 
 test('refunds a card payment when staff cancel after the deadline', async ({ scenario, clock }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
-  const { id } = await bookByCard(scenario, player, buildSlot(club, { date: TODAY }));
+  const { id } = await bookCourtByCard(scenario, player, buildSlot(club, { date: TODAY }));
   clock.advanceMinutes(60);
   await desk.cancelBooking(id);
   await scenario.runJobs();

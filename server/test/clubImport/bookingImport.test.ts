@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { selectClubBookings } from '../../src/features/clubCalendar/bookingRows.ts';
 import { test } from '../support/fixtures.ts';
-import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
 
 const HEADER = 'Date,Start,End,Court,Customer,Phone';
@@ -16,7 +16,7 @@ const previewFile = (desk, file, query?) =>
   desk.sendClubRequest('POST /clubs/:clubId/import-previews', { file, query });
 const importFile = (desk, file, query?) =>
   desk.sendClubRequest('POST /clubs/:clubId/imports', { file, query });
-const exportFriday = (desk, language?) =>
+const exportFridayBookings = (desk, language?) =>
   desk.sendClubRequest('GET /clubs/:clubId/booking-export', {
     query: { firstDate: FRIDAY, lastDate: FRIDAY, language },
   });
@@ -233,7 +233,7 @@ test.for(LANGUAGES)(
       });
     }
     await desk.cancelBooking((await desk.createBooking()).id);
-    const file = await exportFriday(desk, language);
+    const file = await exportFridayBookings(desk, language);
     expect([...file.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
     expect(file.toString()).toContain(",'=1+1,");
     expect(await importFile(desk, file)).toEqual({ createdCount: 0, skippedCount: 4 });
@@ -241,7 +241,9 @@ test.for(LANGUAGES)(
     const target = await createFrontDesk(scenario);
     expect(await importFile(target.desk, file)).toEqual({ createdCount: 3, skippedCount: 1 });
     expect(await listBookings(scenario, target.club)).toMatchObject(bookings);
-    expect(file.toString()).toContain((await exportFriday(target.desk, language)).toString());
+    expect(file.toString()).toContain(
+      (await exportFridayBookings(target.desk, language)).toString(),
+    );
   },
 );
 
@@ -249,9 +251,13 @@ test("exports a player's card payment on its business date, and no unpaid hold",
   scenario,
 }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
-  await bookByCard(scenario, player, buildSlot(club, { date: '2027-03-06', startTime: '00:30' }));
+  await bookCourtByCard(
+    scenario,
+    player,
+    buildSlot(club, { date: '2027-03-06', startTime: '00:30' }),
+  );
   await player.bookCourt(buildSlot(club), 'card');
-  expect((await exportFriday(desk)).toString().split('\r\n').slice(1, -1)).toEqual([
+  expect((await exportFridayBookings(desk)).toString().split('\r\n').slice(1, -1)).toEqual([
     `2027-03-06,00:30,01:30,Court 1,Nino,'${player.phone},70,70,Card in the app,Confirmed,`,
   ]);
 });

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { test } from '../support/fixtures.ts';
-import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY, TODAY, TOMORROW } from '../support/slots.ts';
 
 const getReport = (desk, firstDate, lastDate) =>
@@ -12,7 +12,11 @@ test('counts occupancy by business weekday and hour, without blocked time or can
   const { desk, club } = await createFrontDesk(scenario);
   await desk.createBooking({ startTime: '23:30', durationMinutes: 90 });
   await desk.cancelBooking((await desk.createBooking({ startTime: '12:00' })).id);
-  await desk.createBlock({ courtIds: [club.courts[1].id], startTime: '17:00', endTime: '17:30' });
+  await desk.createCourtBlock({
+    courtIds: [club.courts[1].id],
+    startTime: '17:00',
+    endTime: '17:30',
+  });
 
   const { occupancy } = await getReport(desk, TODAY, '2027-03-14');
   expect(occupancy).toHaveLength(7 * 18);
@@ -30,9 +34,13 @@ test("counts one club's payments minus refunds by method, on the business date o
   clock,
 }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
-  await bookByCard(scenario, player, buildSlot(await scenario.createClub()));
-  await bookByCard(scenario, player, buildSlot(club, { startTime: '10:00' }));
-  const refunded = await bookByCard(scenario, player, buildSlot(club, { startTime: '20:00' }));
+  await bookCourtByCard(scenario, player, buildSlot(await scenario.createClub()));
+  await bookCourtByCard(scenario, player, buildSlot(club, { startTime: '10:00' }));
+  const refundedBooking = await bookCourtByCard(
+    scenario,
+    player,
+    buildSlot(club, { startTime: '20:00' }),
+  );
   await player.bookCourt(buildSlot(club, { startTime: '12:00' }), 'card');
   const { id } = await desk.createBooking();
   await desk.recordPayment(id, { amountTetri: 3000, method: 'cash' });
@@ -42,7 +50,7 @@ test("counts one club's payments minus refunds by method, on the business date o
   await desk.recordPayment(id, { amountTetri: 1500, method: 'transfer' });
   await desk.updateBooking(id, { priceTetri: 6500 });
   await desk.recordReturn(id, { amountTetri: 500, method: 'transfer' });
-  await player.cancelBooking(refunded.id);
+  await player.cancelBooking(refundedBooking.id);
 
   expect((await getReport(desk, TODAY, TOMORROW)).revenue).toEqual([
     {

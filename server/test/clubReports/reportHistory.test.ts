@@ -19,7 +19,8 @@ async function createReportClient(scenario, clubOptions?) {
   async function getTotals(date) {
     const query = { firstDate: date, lastDate: date };
     const { occupancy } = await client.callApi('GET /clubs/:clubId/report', { query });
-    const sumMinutes = (key) => occupancy.reduce((total, cell) => total + cell[key], 0);
+    const sumMinutes = (key) =>
+      occupancy.reduce((totalMinutes, cell) => totalMinutes + cell[key], 0);
     return {
       availableMinutes: sumMinutes('availableMinutes'),
       bookedMinutes: sumMinutes('bookedMinutes'),
@@ -143,12 +144,12 @@ test('keeps the minutes of past dates when a court is archived and restored', as
   expect(await client.listCourtCounts(TODAY, SATURDAY)).toEqual([2, 2, 1, 1, 2, 2]);
 });
 
-test('counts an archived court on a date with a remaining booking, and not with only a block', async ({
+test('counts an archived court on a date with a remaining booking, and not with only a court block', async ({
   scenario,
 }) => {
   const client = await createReportClient(scenario);
   await client.createBooking({ durationMinutes: 90 });
-  await client.createBlock({ date: SATURDAY, courtIds: [client.club.courts[0].id] });
+  await client.createCourtBlock({ date: SATURDAY, courtIds: [client.club.courts[0].id] });
   await client.updateFirstCourt({ isArchived: true });
   expect(await Promise.all([FRIDAY, SATURDAY].map(client.getTotals))).toEqual([
     { availableMinutes: 2160, bookedMinutes: 90, bookedPercent: 4 },

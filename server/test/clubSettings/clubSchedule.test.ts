@@ -30,46 +30,49 @@ async function listPrices({ client }, date, startTime) {
 test('sets one rate on the selected courts and weekdays, and keeps booked prices', async ({
   scenario,
 }) => {
-  const managed = await createManagedClub(scenario, { courtCount: 3 });
+  const managedClub = await createManagedClub(scenario, { courtCount: 3 });
   const player = await scenario.createPlayer();
-  const booking = await player.bookCourt(buildSlot(managed.club, { startTime: '21:00' }));
-  const courtIds = managed.club.courts.slice(0, 2).map(({ id }) => id);
-  await sendPriceEdit(managed, { courtIds, weekdayIndexes: [4, 5] });
+  const booking = await player.bookCourt(buildSlot(managedClub.club, { startTime: '21:00' }));
+  const courtIds = managedClub.club.courts.slice(0, 2).map(({ id }) => id);
+  await sendPriceEdit(managedClub, { courtIds, weekdayIndexes: [4, 5] });
 
-  expect(await listPrices(managed, FRIDAY, '17:30')).toEqual([8000, 8000, 7000]);
-  expect(await listPrices(managed, SATURDAY, '18:00')).toEqual([9000, 9000, 7000]);
-  expect(await listPrices(managed, TOMORROW, '18:00')).toEqual([7000, 7000, 7000]);
+  expect(await listPrices(managedClub, FRIDAY, '17:30')).toEqual([8000, 8000, 7000]);
+  expect(await listPrices(managedClub, SATURDAY, '18:00')).toEqual([9000, 9000, 7000]);
+  expect(await listPrices(managedClub, TOMORROW, '18:00')).toEqual([7000, 7000, 7000]);
   expect(await player.getBooking(booking.id)).toEqual(booking);
 
-  await sendPriceEdit(managed, { courtIds, hourlyRateTetri: null });
-  expect(await listPrices(managed, FRIDAY, '17:30')).toEqual([null, null, 7000]);
+  await sendPriceEdit(managedClub, { courtIds, hourlyRateTetri: null });
+  expect(await listPrices(managedClub, FRIDAY, '17:30')).toEqual([null, null, 7000]);
 });
 
 test('applies a scheduled table from its effective date, until it is deleted', async ({
   scenario,
 }) => {
-  const managed = await createManagedClub(scenario);
-  await sendPriceEdit(managed, { effectiveDate: FRIDAY, courtIds: [managed.club.courts[0].id] });
-  await sendPriceEdit(managed, { hourlyRateTetri: 6000 });
-  expect(await listPrices(managed, TOMORROW, '18:00')).toEqual([6000, 6000]);
-  expect(await listPrices(managed, FRIDAY, '18:00')).toEqual([9000, 7000]);
-  expect(await listPrices(managed, FRIDAY, '10:00')).toEqual([5000, 5000]);
+  const managedClub = await createManagedClub(scenario);
+  await sendPriceEdit(managedClub, {
+    effectiveDate: FRIDAY,
+    courtIds: [managedClub.club.courts[0].id],
+  });
+  await sendPriceEdit(managedClub, { hourlyRateTetri: 6000 });
+  expect(await listPrices(managedClub, TOMORROW, '18:00')).toEqual([6000, 6000]);
+  expect(await listPrices(managedClub, FRIDAY, '18:00')).toEqual([9000, 7000]);
+  expect(await listPrices(managedClub, FRIDAY, '10:00')).toEqual([5000, 5000]);
 
   const deleteTable = (date) =>
-    managed.client.sendRequest('DELETE /clubs/:clubId/prices/:date', { params: { date } });
+    managedClub.client.sendRequest('DELETE /clubs/:clubId/prices/:date', { params: { date } });
   expect((await deleteTable(TODAY)).status).toBe(400);
   await deleteTable(FRIDAY);
-  expect(await listPrices(managed, FRIDAY, '18:00')).toEqual([6000, 6000]);
+  expect(await listPrices(managedClub, FRIDAY, '18:00')).toEqual([6000, 6000]);
 });
 
 test('applies an edit made after midnight to the business date in progress', async ({
   scenario,
   clock,
 }) => {
-  const managed = await createManagedClub(scenario);
+  const managedClub = await createManagedClub(scenario);
   clock.setTime(buildTbilisiTime(TOMORROW, '00:15'));
-  await sendPriceEdit(managed, {});
-  expect(await listPrices(managed, TODAY, '01:00')).toEqual([9000, 9000]);
+  await sendPriceEdit(managedClub, {});
+  expect(await listPrices(managedClub, TODAY, '01:00')).toEqual([9000, 9000]);
 });
 
 test.for([
@@ -89,23 +92,28 @@ test('lists the bookings that new hours exclude, and leaves them confirmed', asy
 }) => {
   const { club, client } = await createManagedClub(scenario);
   const player = await scenario.createPlayer({ displayName: 'Nino' });
-  const [early, overlapping, afterMidnight] = [
+  const [earlyBooking, overlappingBooking, afterMidnightBooking] = [
     await player.bookCourt(buildSlot(club, { startTime: '20:00' })),
     await player.bookCourt(buildSlot(club, { startTime: '21:30' })),
     await player.bookCourt(buildSlot(club, { date: SATURDAY, startTime: '00:30' })),
   ];
-  const listExcluded = (query?) =>
+  const listExcludedReservations = (query?) =>
     client.callApi('GET /clubs/:clubId/reservations-outside-hours', { query });
-  expect((await listExcluded()).items).toEqual([]);
+  expect((await listExcludedReservations()).items).toEqual([]);
 
   await client.callApi('PATCH /clubs/:clubId/weekly-hours', {
     body: { weekdayIndexes: [4], intervals: [{ start: 480, end: 1320 }] },
   });
-  expect((await listExcluded()).items).toMatchObject([
-    { ownerId: overlapping.id, customerName: 'Nino', courtName: 'Court 1', businessDate: FRIDAY },
-    { ownerId: afterMidnight.id },
+  expect((await listExcludedReservations()).items).toMatchObject([
+    {
+      ownerId: overlappingBooking.id,
+      customerName: 'Nino',
+      courtName: 'Court 1',
+      businessDate: FRIDAY,
+    },
+    { ownerId: afterMidnightBooking.id },
   ]);
-  expect(await player.getBooking(overlapping.id)).toEqual(overlapping);
+  expect(await player.getBooking(overlappingBooking.id)).toEqual(overlappingBooking);
 
   const params = { date: FRIDAY };
   await client.callApi('PUT /clubs/:clubId/hours-overrides/:date', {
@@ -113,8 +121,8 @@ test('lists the bookings that new hours exclude, and leaves them confirmed', asy
     body: { intervals: [] },
   });
   expect(await listPrices({ client }, FRIDAY, '10:00')).toEqual([null, null]);
-  expect(await listExcluded({ limit: 1 })).toMatchObject({
-    items: [{ ownerId: early.id }],
+  expect(await listExcludedReservations({ limit: 1 })).toMatchObject({
+    items: [{ ownerId: earlyBooking.id }],
     nextCursor: '1',
     totalCount: 3,
   });

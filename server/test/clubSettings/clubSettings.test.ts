@@ -171,18 +171,18 @@ test("changes nothing when another club's ids are sent under the caller's clubId
   scenario,
 }) => {
   const { club, client } = await createManagedClub(scenario);
-  const other = await createManagedClub(scenario);
-  await other.client.callApi('POST /clubs/:clubId/photos', { file: await createImage() });
-  await other.client.invitePhone('555 12 34 56');
+  const otherClub = await createManagedClub(scenario);
+  await otherClub.client.callApi('POST /clubs/:clubId/photos', { file: await createImage() });
+  await otherClub.client.invitePhone('555 12 34 56');
   const readState = () =>
-    Promise.all([other.client.getSettings(), other.client.getTeam(), client.getSettings()]);
+    Promise.all([otherClub.client.getSettings(), otherClub.client.getTeam(), client.getSettings()]);
   const initialState = await readState();
   const [settings, team] = initialState;
   const params = {
     courtId: settings.courts[0].id,
     photoId: settings.photoIds[0],
     invitationId: team.invitations[0].id,
-    userId: other.manager.id,
+    userId: otherClub.manager.id,
   };
   const priceEdit = {
     courtIds: [club.courts[0].id, params.courtId],
@@ -197,7 +197,7 @@ test("changes nothing when another club's ids are sent under the caller's clubId
     ['PATCH /clubs/:clubId/courts/:courtId', { isArchived: true }, 404],
     ['PATCH /clubs/:clubId/prices', priceEdit, 404],
     ['PUT /clubs/:clubId/photos/:photoId/index', { index: 0 }, 404],
-    [SETTINGS_ROUTE, { id: other.club.id, photoIds: [params.photoId] }, 204],
+    [SETTINGS_ROUTE, { id: otherClub.club.id, photoIds: [params.photoId] }, 204],
     ['DELETE /clubs/:clubId/photos/:photoId', undefined, 204],
     ['DELETE /clubs/:clubId/invitations/:invitationId', undefined, 204],
     ['DELETE /clubs/:clubId/managers/:userId', undefined, 204],

@@ -12,21 +12,21 @@ const answerInvitation = (user, club, isAccepted) =>
 const removeManager = (client, { id: userId }) =>
   client.sendRequest('DELETE /clubs/:clubId/managers/:userId', { params: { userId } });
 
-test('grants access only after the invited colleague accepts', async ({ scenario }) => {
+test('grants access only after the invitee accepts', async ({ scenario }) => {
   const { club, client, manager } = await createManagedClub(scenario);
-  const colleague = await scenario.createPlayer({ phone: PHONE, displayName: 'Keti' });
-  const colleagueClient = createConsoleClient(colleague, club.id);
+  const secondManager = await scenario.createPlayer({ phone: PHONE, displayName: 'Keti' });
+  const secondManagerClient = createConsoleClient(secondManager, club.id);
   await client.invitePhone('555 12 34 56');
   await client.invitePhone('0555123456');
 
-  expect(await colleague.listNotifications()).toMatchObject([
+  expect(await secondManager.listNotifications()).toMatchObject([
     { title: 'Invitation to manage a club' },
   ]);
-  expect((await colleagueClient.sendRequest('GET /clubs/:clubId/team')).status).toBe(403);
-  expect((await answerInvitation(colleague, club, true)).status).toBe(204);
-  expect((await answerInvitation(colleague, club, true)).status).toBe(204);
+  expect((await secondManagerClient.sendRequest('GET /clubs/:clubId/team')).status).toBe(403);
+  expect((await answerInvitation(secondManager, club, true)).status).toBe(204);
+  expect((await answerInvitation(secondManager, club, true)).status).toBe(204);
 
-  const { managers, invitations } = await colleagueClient.getTeam();
+  const { managers, invitations } = await secondManagerClient.getTeam();
   expect(managers.map(({ phone }) => phone)).toEqual([null, null]);
   expect(invitations).toEqual([]);
   expect(await manager.listNotifications()).toMatchObject([
@@ -39,8 +39,8 @@ test('shows the same invitation for a number with no account, an account and a d
 }) => {
   const { club, client, manager } = await createManagedClub(scenario);
   const [player, decliningPlayer] = await scenario.createPlayers(2);
-  const colleague = await scenario.createManager(club);
-  const phones = [PHONE, player.phone, decliningPlayer.phone, colleague.phone].sort();
+  const secondManager = await scenario.createManager(club);
+  const phones = [PHONE, player.phone, decliningPlayer.phone, secondManager.phone].sort();
   for (const phone of phones) await client.invitePhone(phone);
   await answerInvitation(decliningPlayer, club, false);
 
@@ -53,7 +53,7 @@ test('shows the same invitation for a number with no account, an account and a d
   );
   expect(await manager.listNotifications()).toEqual([]);
   expect((await decliningPlayer.callApi('GET /me/clubs')).invitations).toEqual([]);
-  expect((await colleague.callApi('GET /me/clubs')).invitations).toEqual([]);
+  expect((await secondManager.callApi('GET /me/clubs')).invitations).toEqual([]);
 });
 
 test('offers an invitation to an account created later, for 14 days', async ({
@@ -62,13 +62,13 @@ test('offers an invitation to an account created later, for 14 days', async ({
 }) => {
   const { club, client, manager } = await createManagedClub(scenario);
   await client.invitePhone(PHONE);
-  const colleague = await scenario.createPlayer({ phone: PHONE });
-  expect((await colleague.callApi('GET /me/clubs')).invitations).toMatchObject([
+  const secondManager = await scenario.createPlayer({ phone: PHONE });
+  expect((await secondManager.callApi('GET /me/clubs')).invitations).toMatchObject([
     { clubId: club.id, inviter: { id: manager.id } },
   ]);
 
   clock.advanceMinutes(14 * 24 * 60);
-  expect((await answerInvitation(colleague, club, true)).status).toBe(404);
+  expect((await answerInvitation(secondManager, club, true)).status).toBe(404);
   await scenario.runJobs();
   expect(await scenario.db.selectFrom('clubInvitations').select('id').execute()).toEqual([]);
 });
@@ -87,26 +87,26 @@ test('closes the invitation of a manager whom an administrator assigns', async (
 
 test('refuses a revoked invitation', async ({ scenario }) => {
   const { club, client } = await createManagedClub(scenario);
-  const colleague = await scenario.createPlayer();
-  await client.invitePhone(colleague.phone);
+  const secondManager = await scenario.createPlayer();
+  await client.invitePhone(secondManager.phone);
   const [{ id: invitationId }] = (await client.getTeam()).invitations;
   await client.callApi('DELETE /clubs/:clubId/invitations/:invitationId', {
     params: { invitationId },
   });
-  expect((await answerInvitation(colleague, club, true)).status).toBe(404);
+  expect((await answerInvitation(secondManager, club, true)).status).toBe(404);
 });
 
 test("revokes a removed manager's access, and the invitations from and to them", async ({
   scenario,
 }) => {
   const { club, client } = await createManagedClub(scenario);
-  const colleague = await scenario.createManager(club);
-  const colleagueClient = createConsoleClient(colleague, club.id);
-  await colleagueClient.invitePhone(PHONE);
-  await client.invitePhone(colleague.phone);
-  await removeManager(client, colleague);
+  const secondManager = await scenario.createManager(club);
+  const secondManagerClient = createConsoleClient(secondManager, club.id);
+  await secondManagerClient.invitePhone(PHONE);
+  await client.invitePhone(secondManager.phone);
+  await removeManager(client, secondManager);
 
-  expect((await colleagueClient.sendRequest('GET /clubs/:clubId/settings')).status).toBe(403);
+  expect((await secondManagerClient.sendRequest('GET /clubs/:clubId/settings')).status).toBe(403);
   expect((await client.getTeam()).invitations).toEqual([]);
 });
 
@@ -124,11 +124,11 @@ test('lets only an administrator remove the last manager, which hides and flags 
 
 test('keeps one manager when two remove each other concurrently', async ({ scenario }) => {
   const { club, client, manager } = await createManagedClub(scenario);
-  const colleague = await scenario.createManager(club);
+  const secondManager = await scenario.createManager(club);
   const lock = await scenario.acquireRowLock('clubs', club.id);
   const requests = [
-    removeManager(client, colleague),
-    removeManager(createConsoleClient(colleague, club.id), manager),
+    removeManager(client, secondManager),
+    removeManager(createConsoleClient(secondManager, club.id), manager),
   ];
   await lock.waitForBlockedTransactions(2);
   await lock.releaseLock();

@@ -49,8 +49,12 @@ test('rejects, certifies and revokes an applicant, and logs each decision once',
   await sendReview(admin, applicant, { status: 'revoked' });
   expect(await getPublicStatus()).toBe(404);
 
-  const log = await scenario.db.selectFrom('adminActions').select('action').orderBy('id').execute();
-  expect(log.map(({ action }) => action)).toEqual([
+  const logEntries = await scenario.db
+    .selectFrom('adminActions')
+    .select('action')
+    .orderBy('id')
+    .execute();
+  expect(logEntries.map(({ action }) => action)).toEqual([
     'coachRejected',
     'coachCertified',
     'coachRevoked',
@@ -160,14 +164,15 @@ test("sums the coach's share of finished lessons and kept payments per month", a
   clock,
 }) => {
   const { coach, student } = await createLessonScenario(server, scenario);
-  const bookByCard = (options) => bookPaidLesson(scenario, student, coach.buildLesson(options));
-  await bookByCard({ startTime: '09:00' });
-  await cancelLesson(student, await bookByCard({ startTime: '10:00' }));
-  await cancelLesson(student, await bookByCard({ date: TODAY, startTime: '12:00' }));
-  const paidInCash = await bookLesson(student, coach.buildLesson({ startTime: '11:00' }));
+  const bookCourtByCard = (options) =>
+    bookPaidLesson(scenario, student, coach.buildLesson(options));
+  await bookCourtByCard({ startTime: '09:00' });
+  await cancelLesson(student, await bookCourtByCard({ startTime: '10:00' }));
+  await cancelLesson(student, await bookCourtByCard({ date: TODAY, startTime: '12:00' }));
+  const cashLesson = await bookLesson(student, coach.buildLesson({ startTime: '11:00' }));
   await coach.callApi(
     'PUT /me/coach/lessons/:lessonId/cash-payment',
-    buildLessonInput(paidInCash, { isPaidInCash: true }),
+    buildLessonInput(cashLesson, { isPaidInCash: true }),
   );
   await bookLesson(student, coach.buildLesson({ startTime: '12:00' }));
   await bookLesson(student, coach.buildLesson({ startTime: '13:00' }));

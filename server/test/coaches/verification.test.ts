@@ -56,7 +56,7 @@ test('undoes verifications from the newest to the oldest, each once', async ({
   const admin = await scenario.createAdmin();
   await sendVerification(coach, player, { ratingMilli: 4000 });
   await sendVerification(coach, player, { ratingMilli: 6000 });
-  const [newer, older] = (
+  const [newerVerification, olderVerification] = (
     await admin.callApi('POST /admin/verification-searches', { body: { text: 'levan' } })
   ).items;
   const sendUndo = ({ id }) =>
@@ -64,11 +64,11 @@ test('undoes verifications from the newest to the oldest, each once', async ({
       params: { verificationId: id },
     });
 
-  expect((await sendUndo(older)).error.code).toBe('verification_superseded');
-  await sendUndo(newer);
-  expect((await sendUndo(newer)).status).toBe(204);
+  expect((await sendUndo(olderVerification)).error.code).toBe('verification_superseded');
+  await sendUndo(newerVerification);
+  expect((await sendUndo(newerVerification)).status).toBe(204);
   expect(await getRating(player)).toMatchObject({ ratingMilli: 4000, isVerified: true });
-  await sendUndo(older);
+  await sendUndo(olderVerification);
   expect(await getRating(player)).toMatchObject({ ratingMilli: 3000, isVerified: false });
 });
 

@@ -53,7 +53,7 @@ test('links the record when its number books in the app', async ({ scenario }) =
   ]);
 });
 
-test('removes a number that its owner disowns, keeps the booking, and tells staff once', async ({
+test('removes a number whose owner rejects the link request, keeps the booking, and tells staff once', async ({
   scenario,
 }) => {
   const { club, desk, manager, player, booking, customerId } =
@@ -77,14 +77,14 @@ test('removes a number that its owner disowns, keeps the booking, and tells staf
 test('gives staff the same responses for a number with an account as for one without', async ({
   scenario,
 }) => {
-  async function readAsStaff(customerPhone) {
+  async function readStaffResponses(customerPhone) {
     const { desk } = await createFrontDesk(scenario);
     const booking = await desk.createBooking({ customerPhone });
     const responses = [
       booking,
       await desk.searchCustomers({ text: customerPhone }),
       await desk.getOrder(booking.id),
-      await desk.createBlock(),
+      await desk.createCourtBlock(),
       await desk.updateCustomer(booking.customerId, { isBanned: true }),
     ];
     return JSON.stringify(responses)
@@ -92,9 +92,9 @@ test('gives staff the same responses for a number with an account as for one wit
       .replaceAll(/[\da-f-]{36}/g, 'ID');
   }
   const { phone } = await scenario.createPlayer({ telegramId: '1' });
-  const responses = await readAsStaff(phone);
+  const responses = await readStaffResponses(phone);
   expect(responses).toContain('"needsCall":true');
-  expect(responses).toBe(await readAsStaff('+995555123456'));
+  expect(responses).toBe(await readStaffResponses('+995555123456'));
 });
 
 test('sends a corrected number one link request', async ({ scenario }) => {

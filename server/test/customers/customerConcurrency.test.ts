@@ -7,11 +7,11 @@ import { buildSlot } from '../support/slots.ts';
 /** The player's record has a staff booking, and is about to be merged into a walk-in's. */
 async function prepareMerge(scenario) {
   const { club, desk, player } = await createFrontDesk(scenario);
-  const colleagueDesk = createDeskClient(club, await scenario.createManager(club));
+  const secondDesk = createDeskClient(club, await scenario.createManager(club));
   const duplicateId = await scenario.linkCustomer(club, player);
   const { id } = await desk.createBooking({ customerId: duplicateId, startTime: '10:00' });
   const { customerId } = await desk.createBooking({ startTime: '11:00' });
-  const mergeRecords = () => colleagueDesk.mergeCustomers(customerId, { duplicateId });
+  const mergeRecords = () => secondDesk.mergeCustomers(customerId, { duplicateId });
   return { club, desk, player, id, customerId, duplicateId, mergeRecords };
 }
 

@@ -27,7 +27,7 @@ test('keeps one record per number and club, and one per typed name without a num
   expect((await otherDesk.createBooking({ customerPhone: PHONE })).customerName).toBe('Walk-in');
 });
 
-test('omits a numberless record whose only order is over and settled', async ({ scenario }) => {
+test('omits a numberless record whose only order has ended and is paid', async ({ scenario }) => {
   const { desk } = await createFrontDesk(scenario);
   const { id, customerId } = await desk.createBooking({ date: TODAY, startTime: '08:00' });
   expect(await desk.searchCustomers()).toMatchObject([{ unpaidTetri: 5000 }]);

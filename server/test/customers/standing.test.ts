@@ -11,7 +11,7 @@ const tryCreateTournament = async (user, club, options?) =>
   (await user.sendRequest('POST /tournaments', { body: buildTournament(club, options) })).error
     ?.code;
 
-test("refuses a banned player's bookings, lessons, matches and tournaments at that club until the ban is lifted", async ({
+test("refuses a banned player's bookings, lessons, matches and tournaments at that club until the ban is removed", async ({
   server,
   scenario,
 }) => {
@@ -64,7 +64,7 @@ test('refuses what staff or a coach enter for a banned number that has no accoun
   expect(refusals.map(({ code }) => code)).toEqual(Array(4).fill('customer_banned'));
 });
 
-test('keeps a ban after its account is deleted, until a manager lifts it on a new record', async ({
+test('keeps a ban after its account is deleted, until a manager removes it on a new record', async ({
   scenario,
 }) => {
   const { club, desk, player } = await createFrontDesk(scenario);

@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from 'vitest';
-import { settlePayment } from '../../dev/fakePaymentProvider.ts';
+import { finalizePayment } from '../../dev/fakePaymentProvider.ts';
 import { startProxiedServer } from '../support/databaseProxy.ts';
 import { subscribeToChannel } from '../support/liveClient.ts';
 import { acquireRowLock } from '../support/rowLock.ts';
@@ -56,7 +56,7 @@ test.for(['refusal', 'reset', 'packetLoss'])(
 
     const paidBooking = await player.bookCourt(buildSlot(club, { courtIndex: 1 }), 'card');
     const payments = server.dependencies.paymentProvider;
-    await settlePayment(server.app, payments, paidBooking.payment.id, 'paid');
+    await finalizePayment(server.app, payments, paidBooking.payment.id, 'paid');
     await player.cancelBooking(paidBooking.id);
     await expect.poll(() => payments.listRefunds(), RECOVERY).toHaveLength(1);
   },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
 import { test } from '../support/fixtures.ts';
-import { buildBlock, createFrontDesk } from '../support/frontDesk.ts';
+import { buildCourtBlock, createFrontDesk } from '../support/frontDesk.ts';
 import { createMatch } from '../support/matches.ts';
 import { raceWithoutDeadlock } from '../support/races.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
@@ -28,14 +28,14 @@ test.for([
   ['POST /clubs/:clubId/bookings/:bookingId/cancellation', 200],
   ['POST /clubs/:clubId/court-blocks', 201],
 ])(
-  'cancels a tournament while %s cancels its adopted booking',
+  'cancels a tournament while %s cancels its linked booking',
   async ([routeKey, expectedStatus], { scenario, server }) => {
     const { club, player, manager } = await createFrontDesk(scenario);
     const { id: bookingId, court } = await player.bookCourt(buildSlot(club));
     const tournament = await createTournament(scenario, { club, organiser: player });
     const input = {
       params: { clubId: club.id, bookingId },
-      body: buildBlock(club, { courtIds: [court.id], endTime: '19:00' }),
+      body: buildCourtBlock(club, { courtIds: [court.id], endTime: '19:00' }),
     };
     const lock = await scenario.acquireRowLock('tournaments', tournament.id);
     const statuses = await listRaceStatuses(server, lock, [

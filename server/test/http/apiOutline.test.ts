@@ -55,8 +55,8 @@ async function signIn(body, route = 'POST /dev/sessions') {
   return { id: user.id, token, callRoute: (key, fields?) => callRoute(key, fields, token) };
 }
 
-function createPlayers(length) {
-  return Promise.all(Array.from({ length }, () => signIn({ ratingMilli: 3000 })));
+function createPlayers(playerCount) {
+  return Promise.all(Array.from({ length: playerCount }, () => signIn({ ratingMilli: 3000 })));
 }
 
 /** Returns the id of Blue Ridge Padel and its courts, with their free hours on `date`. */
@@ -144,7 +144,7 @@ test('signs in twice to one account with Telegram init data', async () => {
 test('books once per idempotency key, refuses a taken slot, then moves and blocks', async () => {
   const date = '2027-03-04';
   const { clubId, courts } = await getReferenceClub(date);
-  const [player, rival] = await createPlayers(2);
+  const [player, otherPlayer] = await createPlayers(2);
   const manager = await signIn({ role: 'manager' });
   const body = buildBookingRequest(courts[0], '18:00');
   const request = { token: player.token, body, headers: { 'idempotency-key': 'booking-1' } };
@@ -152,7 +152,7 @@ test('books once per idempotency key, refuses a taken slot, then moves and block
   const { body: booking } = await sendRequest('POST /bookings', request);
   expect(booking).toMatchObject({ status: 'confirmed', startsAt: body.startsAt, priceTetri: 7000 });
   expect((await sendRequest('POST /bookings', request)).body.id).toBe(booking.id);
-  expect(await sendRequest('POST /bookings', { token: rival.token, body })).toMatchObject({
+  expect(await sendRequest('POST /bookings', { token: otherPlayer.token, body })).toMatchObject({
     status: 409,
     body: { code: 'slot_taken' },
   });
@@ -170,13 +170,13 @@ test('books once per idempotency key, refuses a taken slot, then moves and block
     payment: null,
   });
 
-  const block = await manager.callRoute(`POST /clubs/${clubId}/court-blocks`, {
+  const courtBlock = await manager.callRoute(`POST /clubs/${clubId}/court-blocks`, {
     courtIds: [courts[3].id],
     startsAt,
     endsAt: buildTbilisiTime(date, '22:00'),
     reason: 'Heavy rain',
   });
-  expect(block.id).toEqual(ANY_STRING);
+  expect(courtBlock.id).toEqual(ANY_STRING);
   expect((await player.callRoute(`GET /bookings/${booking.id}`)).status).toBe('cancelled');
   expect(findSlot((await getReferenceClub(date)).courts[3], '21:00')).toBeUndefined();
 });

@@ -27,17 +27,17 @@ test('describes every route in the OpenAPI document', async ({ scenario }) => {
 test('answers malformed, oversized and unknown requests with problem documents', async ({
   scenario: { anonymous },
 }) => {
-  const malformed = await anonymous.sendRequest('POST /auth/phone-codes', {
+  const malformedResponse = await anonymous.sendRequest('POST /auth/phone-codes', {
     file: '{',
     headers: { 'content-type': 'application/json' },
   });
-  expect(malformed.error).toMatchObject({ status: 400, code: 'malformed_request' });
-  expect(malformed.headers.get('content-type')).toContain('application/problem+json');
+  expect(malformedResponse.error).toMatchObject({ status: 400, code: 'malformed_request' });
+  expect(malformedResponse.headers.get('content-type')).toContain('application/problem+json');
 
-  const oversized = await anonymous.sendRequest('POST /auth/phone-codes', {
+  const oversizedResponse = await anonymous.sendRequest('POST /auth/phone-codes', {
     body: { phone: '5'.repeat(256 * 1024) },
   });
-  expect(oversized.error).toMatchObject({
+  expect(oversizedResponse.error).toMatchObject({
     status: 413,
     detail: 'body must be at most 262144 bytes',
   });

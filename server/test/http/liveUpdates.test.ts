@@ -16,12 +16,12 @@ test('notifies a subscriber on another server process of a booking', async ({ sc
 });
 
 test('checks access per channel kind', async ({ scenario, server }) => {
-  const [player, stranger] = await scenario.createPlayers(2);
+  const [player, otherPlayer] = await scenario.createPlayers(2);
   const getAnswer = async (channel, token?) =>
     (await subscribeToChannel(server.origin, channel, token)).messageTypes[0];
   expect(await getAnswer(`user:${player.id}`, player.token)).toBe('subscribed');
-  expect(await getAnswer(`user:${player.id}`, stranger.token)).toBe('denied');
-  expect(await getAnswer(`match:${player.id}`, stranger.token)).toBe('subscribed');
+  expect(await getAnswer(`user:${player.id}`, otherPlayer.token)).toBe('denied');
+  expect(await getAnswer(`match:${player.id}`, otherPlayer.token)).toBe('subscribed');
   expect(await getAnswer(`match:${player.id}`)).toBe('denied');
 });
 

@@ -9,9 +9,9 @@ test.for([
   ['identity', null],
 ])(
   'serves an immutable chunk to a client that accepts %s',
-  async ([accepted, expected], { server }) => {
+  async ([acceptEncoding, expected], { server }) => {
     const response = await fetch(server.origin + CHUNK_PATH, {
-      headers: { 'accept-encoding': accepted },
+      headers: { 'accept-encoding': acceptEncoding },
     });
     expect(response.headers.get('content-encoding')).toBe(expected);
     expect(response.headers.get('cache-control')).toBe('public, max-age=31536000, immutable');

@@ -123,11 +123,11 @@ test('reserves a court, stores both shares, and shows the lesson to the club', a
   expect((await desk.getDay(FRIDAY)).entries).toMatchObject([
     { title: 'Levan A.', customerPhone: student.phone, courtPriceTetri: 5000 },
   ]);
-  const calendarEvent = await student.callApi(
+  const calendarFile = await student.callApi(
     'GET /lessons/:lessonId/calendar-event',
     buildLessonInput(lesson),
   );
-  expect(calendarEvent.toString()).toContain('DTSTART:20270305T060000Z');
+  expect(calendarFile.toString()).toContain('DTSTART:20270305T060000Z');
 });
 
 test.for([

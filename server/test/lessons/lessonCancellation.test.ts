@@ -120,7 +120,7 @@ test('closes a request after 24 hours without waiting for a job', async ({
   expect(payments.listRefunds()).toHaveLength(1);
 });
 
-const cancelAsCoach = ({ coach, lesson }) =>
+const cancelLessonAsCoach = ({ coach, lesson }) =>
   coach.callApi('POST /me/coach/lessons/:lessonId/cancellation', buildLessonInput(lesson));
 
 test.for([
@@ -128,7 +128,7 @@ test.for([
     cause: 'the coach declines',
     reason: 'declined',
     isAutoAccepting: false,
-    applyCause: cancelAsCoach,
+    applyCause: cancelLessonAsCoach,
   },
   {
     cause: 'the request expires',
@@ -136,7 +136,7 @@ test.for([
     isAutoAccepting: false,
     applyCause: ({ clock }) => clock.advanceMinutes(60),
   },
-  { cause: 'the coach cancels', reason: 'coach', applyCause: cancelAsCoach },
+  { cause: 'the coach cancels', reason: 'coach', applyCause: cancelLessonAsCoach },
   {
     cause: 'the club closes the court',
     reason: 'club',

@@ -15,12 +15,12 @@ test.for([
     const { club, coach, student } = await createLessonScenario(server, scenario);
     await registerDevice(student);
     const lesson = await bookLesson(student, coach.buildLesson({ paymentMethod: 'card' }));
-    await bank.settleOrder(lesson.payment.id);
+    await bank.finalizeOrder(lesson.payment.id);
     const getPaymentStatus = async () => (await getLesson(student, lesson)).payment.status;
 
     if (typeof fault === 'string') configureAdapter('paymentProvider', SHORT_TIMEOUT);
     bank.setFaultSelector(({ path }) => (path.includes('/refund/') ? fault : undefined));
-    await createDeskClient(club, await scenario.createManager(club)).createBlock({
+    await createDeskClient(club, await scenario.createManager(club)).createCourtBlock({
       startTime: '09:00',
     });
     await server.drainJobs();

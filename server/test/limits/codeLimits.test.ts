@@ -94,8 +94,8 @@ test('keeps a suspension and a ban for 2 years after the deletion', async ({
 }) => {
   const [club, admin] = [await scenario.createClub(), await scenario.createAdmin()];
   const player = await scenario.createPlayer({ phone: PHONE });
-  for (const banned of [player, await scenario.createPlayer()])
-    await scenario.banPlayer(club, banned);
+  for (const bannedPlayer of [player, await scenario.createPlayer()])
+    await scenario.banPlayer(club, bannedPlayer);
   await admin.callApi('PUT /admin/users/:userId/suspension', buildUserInput(player));
   await admin.callApi('DELETE /admin/users/:userId', buildUserInput(player));
   async function countRetainedRows() {

@@ -76,20 +76,20 @@ test('quotes the limit per duration, and frees hours on a cancellation, a paymen
   clock,
 }) => {
   const [club, player] = [await scenario.createClub(), await scenario.createPlayer()];
-  const [started, cancelled, paid] = await bookUnpaidLimit(scenario, player);
+  const [startedBooking, cancelledBooking, paidBooking] = await bookUnpaidLimit(scenario, player);
   const listCashRefusals = async () =>
     (await listQuotedRefusals(player, club)).map(({ cash }) => cash);
   expect(await listQuotedRefusals(player, club)).toEqual(
     Array(3).fill({ cash: HOURS_REFUSAL, card: null }),
   );
 
-  await player.cancelBooking(cancelled.id);
+  await player.cancelBooking(cancelledBooking.id);
   await player.bookCourt(buildSlot(club, { startTime: '16:00' }));
   expect(await listCashRefusals()).toEqual([null, HOURS_REFUSAL, HOURS_REFUSAL]);
-  await payByCard(scenario, player, paid.id, paid.priceTetri);
+  await payByCard(scenario, player, paidBooking.id, paidBooking.priceTetri);
   await player.bookCourt(buildSlot(club, { startTime: '21:00', durationMinutes: 120 }));
   expect(await listCashRefusals()).toEqual([null, HOURS_REFUSAL, HOURS_REFUSAL]);
-  clock.setTime(new Date(started.startsAt));
+  clock.setTime(new Date(startedBooking.startsAt));
   expect(await listCashRefusals()).toEqual([null, null, null]);
 });
 
@@ -105,7 +105,7 @@ test('allows a card hold at the limit, but not its change to payment at the club
     params: { orderId },
   });
   expect(error.code).toBe(HOURS_REFUSAL.code);
-  await scenario.settlePayment(payment.id);
+  await scenario.finalizePayment(payment.id);
   expect((await player.getBooking(orderId)).status).toBe('confirmed');
 });
 
@@ -237,20 +237,31 @@ test('cancels the unpaid future orders of a suspended account, with no fee', asy
   const { club, coach, student, otherStudent } = await createLessonScenario(server, scenario, {
     clubOptions: { chargesLateCancellations: true, maxUnpaidBookings: 4 },
   });
-  const started = await student.bookCourt(buildSlot(club, { startTime: '08:30' }));
-  const unpaid = await student.bookCourt(buildSlot(club));
-  const paid = await student.bookCourt(buildSlot(club, { courtIndex: 1 }));
-  await payByCard(scenario, student, paid.id, 7000);
+  const startedBooking = await student.bookCourt(buildSlot(club, { startTime: '08:30' }));
+  const unpaidBooking = await student.bookCourt(buildSlot(club));
+  const paidBooking = await student.bookCourt(buildSlot(club, { courtIndex: 1 }));
+  await payByCard(scenario, student, paidBooking.id, 7000);
   const lesson = await bookLesson(student, coach.buildLesson());
   const admin = await scenario.createAdmin();
 
   clock.setTime(new Date(LATE_TIME));
   await admin.callApi('PUT /admin/users/:userId/suspension', buildUserInput(student));
 
-  const cancelled = { status: 'cancelled', cancellationReason: 'account_suspended', dueTetri: 0 };
+  const expectedCancellation = {
+    status: 'cancelled',
+    cancellationReason: 'account_suspended',
+    dueTetri: 0,
+  };
   expect(
-    await Promise.all([started, paid, unpaid, lesson].map(({ id }) => admin.getOrder(id))),
-  ).toMatchObject([{ status: 'confirmed' }, { status: 'confirmed' }, cancelled, cancelled]);
+    await Promise.all(
+      [startedBooking, paidBooking, unpaidBooking, lesson].map(({ id }) => admin.getOrder(id)),
+    ),
+  ).toMatchObject([
+    { status: 'confirmed' },
+    { status: 'confirmed' },
+    expectedCancellation,
+    expectedCancellation,
+  ]);
   expect(await listNotificationTypes(coach)).toContain('lessons.cancelled');
   expect(await tryBookCourt(otherStudent, club)).toBeUndefined();
 });

@@ -16,7 +16,7 @@ test('lists no match of an organiser who creates one and leaves its seat 200 tim
   scenario,
 }) => {
   const [club, player] = [await scenario.createClub(), await scenario.createPlayer()];
-  const other = await createMatch(club, [await scenario.createPlayer()], buildStart(9));
+  const otherMatch = await createMatch(club, [await scenario.createPlayer()], buildStart(9));
 
   const outcomes = await countOutcomes(200, async () => {
     const creation = await player.sendRequest('POST /matches', { body: buildMatch(club) });
@@ -27,7 +27,7 @@ test('lists no match of an organiser who creates one and leaves its seat 200 tim
   });
 
   expect(outcomes).toEqual({ accepted: 10, match_limit_reached: 190 });
-  expect((await player.callApi('GET /matches')).items).toMatchObject([{ id: other.id }]);
+  expect((await player.callApi('GET /matches')).items).toMatchObject([{ id: otherMatch.id }]);
   expect((await player.callApi('GET /me/commitments')).organisedMatches.upcomingCount).toBe(10);
 });
 
@@ -68,7 +68,7 @@ test.for([
   'limits the $path that an account creates and cancels to $limit a day',
   async ({ path, limit, idName, buildBody }, { scenario, clock }) => {
     const [club, player] = [await scenario.createClub(), await scenario.createPlayer()];
-    async function createAndCancel() {
+    async function createAndCancelResource() {
       const creation = await player.sendRequest(`POST /${path}`, { body: buildBody(club) });
       const params = { [idName]: creation.body.id };
       return creation.error
@@ -76,12 +76,12 @@ test.for([
         : player.sendRequest(`POST /${path}/:${idName}/cancellation`, { params });
     }
 
-    expect(await countOutcomes(limit + 1, createAndCancel)).toEqual({
+    expect(await countOutcomes(limit + 1, createAndCancelResource)).toEqual({
       accepted: limit,
       daily_limit_reached: 1,
     });
     clock.advanceMinutes(MINUTES_PER_DAY);
-    expect((await createAndCancel()).error).toBeUndefined();
+    expect((await createAndCancelResource()).error).toBeUndefined();
   },
 );
 
@@ -118,12 +118,12 @@ test("limits a day's questionnaires and a coach's verifications", async ({ serve
 });
 
 test('ends the oldest of 51 sessions', async ({ scenario, clock }) => {
-  const oldest = await scenario.createPlayer();
+  const oldestSession = await scenario.createPlayer();
   clock.advanceMinutes(1);
-  for (let index = 0; index < 49; index += 1) await scenario.signIn(oldest);
-  expect((await oldest.sendRequest('GET /me')).status).toBe(200);
-  await scenario.signIn(oldest);
-  expect((await oldest.sendRequest('GET /me')).status).toBe(401);
+  for (let index = 0; index < 49; index += 1) await scenario.signIn(oldestSession);
+  expect((await oldestSession.sendRequest('GET /me')).status).toBe(200);
+  await scenario.signIn(oldestSession);
+  expect((await oldestSession.sendRequest('GET /me')).status).toBe(401);
 });
 
 test('stops the desk of a club with 50,000 rows until it is approved', async ({ scenario }) => {

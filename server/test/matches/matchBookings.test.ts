@@ -24,23 +24,23 @@ test('takes the time, court and price from the booking, which outlives the match
     durationMinutes: 60,
     court: { name: 'Court 1', priceTetri: 7000 },
   });
-  const createAgain = () =>
+  const createSecondMatch = () =>
     organiser.sendRequest('POST /matches', { body: buildMatch(club, { bookingId: booking.id }) });
-  expect((await createAgain()).error.code).toBe('booking_has_match');
+  expect((await createSecondMatch()).error.code).toBe('booking_has_match');
   await match.sendRequest(organiser, 'POST /matches/:matchId/cancellation');
-  expect((await createAgain()).status).toBe(201);
+  expect((await createSecondMatch()).status).toBe(201);
 });
 
 test("refuses an unpaid hold and another player's booking", async ({ scenario }) => {
   const club = await scenario.createClub();
-  const [customer, stranger] = await scenario.createPlayers(2);
+  const [customer, otherPlayer] = await scenario.createPlayers(2);
   const body = buildMatch(club, {
     bookingId: (await customer.bookCourt(buildSlot(club), 'card')).id,
   });
   expect((await customer.sendRequest('POST /matches', { body })).error.code).toBe(
     'booking_unusable_for_match',
   );
-  expect((await stranger.sendRequest('POST /matches', { body })).error.code).toBe('not_found');
+  expect((await otherPlayer.sendRequest('POST /matches', { body })).error.code).toBe('not_found');
 });
 
 test('cancels the match with its booking', async ({ scenario }) => {

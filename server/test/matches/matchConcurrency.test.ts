@@ -7,7 +7,7 @@ import {
   createPlayedMatch,
   insertPlayedMatch,
   listRatings,
-  REPORT_TIME,
+  RESULT_SUBMISSION_TIME,
   STRAIGHT_SETS,
 } from '../support/matches.ts';
 
@@ -87,7 +87,7 @@ test('refuses the confirmation of a score that was corrected meanwhile', async (
 }) => {
   const { players, match } = await createPlayedMatch(server, scenario, { sets: STRAIGHT_SETS });
   const errorCodes = await raceOnMatch(scenario, match, [
-    () => match.reportResult(players[0], [[6, 0]]),
+    () => match.submitResult(players[0], [[6, 0]]),
     () => match.confirmResult(players[2], STRAIGHT_SETS),
   ]);
   expect(errorCodes).toEqual([undefined, 'result_changed']);
@@ -137,12 +137,12 @@ test('refuses to free a seat once a result exists, even if the request came befo
   const players = await scenario.createPlayers(4);
   const match = await createMatch(await scenario.createClub(), players);
   const lock = await scenario.acquireRowLock('users', players[3].id);
-  const leaving = match.removePlayer(players[3], players[3]);
+  const leaveRequest = match.removePlayer(players[3], players[3]);
   await lock.waitForBlockedTransactions(1);
-  clock.setTime(REPORT_TIME);
-  await match.reportResult(players[0]);
+  clock.setTime(RESULT_SUBMISSION_TIME);
+  await match.submitResult(players[0]);
   await lock.releaseLock();
 
-  expect((await leaving).error?.code).toBe('match_started');
+  expect((await leaveRequest).error?.code).toBe('match_started');
   expect((await match.getDetails(players[0])).seats).toHaveLength(4);
 });

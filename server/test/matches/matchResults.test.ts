@@ -5,7 +5,7 @@ import {
   createPlayedMatch,
   listNotificationTypes,
   listRatings,
-  REPORT_TIME,
+  RESULT_SUBMISSION_TIME,
   STRAIGHT_SETS,
 } from '../support/matches.ts';
 
@@ -17,10 +17,10 @@ test('changes all four ratings once when an opponent confirms, and stores the ex
 }) => {
   const players = await scenario.createPlayers(4);
   const match = await createMatch(await scenario.createClub(), players);
-  expect((await match.reportResult(players[1])).error.code).toBe('match_not_played');
-  clock.setTime(REPORT_TIME);
+  expect((await match.submitResult(players[1])).error.code).toBe('match_not_played');
+  clock.setTime(RESULT_SUBMISSION_TIME);
   expect((await match.confirmResult(players[2])).error.code).toBe('result_not_reported');
-  await match.reportResult(players[1]);
+  await match.submitResult(players[1]);
   expect((await match.confirmResult(players[0])).error.code).toBe('opponent_answer_required');
   expect(await listRatings(players)).toEqual(UNCHANGED_RATINGS);
 
@@ -38,7 +38,7 @@ test('changes all four ratings once when an opponent confirms, and stores the ex
     { title: 'Result confirmed: 3–6 4–6', path: match.path },
     { title: 'Confirm the score' },
   ]);
-  expect((await match.reportResult(players[1], [[6, 0]])).error.code).toBe('result_confirmed');
+  expect((await match.submitResult(players[1], [[6, 0]])).error.code).toBe('result_confirmed');
 });
 
 test.for([
@@ -57,7 +57,7 @@ test.for([
   'records %s without changing a rating',
   async ([, matchType, sets, isLastSetUnfinished], { server, scenario }) => {
     const { players, match } = await createPlayedMatch(server, scenario, { matchType });
-    await match.reportResult(players[0], sets, isLastSetUnfinished);
+    await match.submitResult(players[0], sets, isLastSetUnfinished);
     await match.confirmResult(players[2], sets);
     expect(await listRatings(players)).toEqual(UNCHANGED_RATINGS);
     expect(
@@ -73,14 +73,14 @@ test('refuses an impossible score and names the set', async ({ server, scenario 
   const { players, match } = await createPlayedMatch(server, scenario);
   expect(
     (
-      await match.reportResult(players[0], [
+      await match.submitResult(players[0], [
         [6, 3],
         [6, 5],
       ])
     ).error,
   ).toMatchObject({ code: 'invalid_set', field: 'sets', setNumber: 2 });
   for (const sets of [[], [[6]], [[6, -1]], [[1e12, 0]], Array.from({ length: 4 }, () => [6, 0])])
-    expect((await match.reportResult(players[0], sets)).error.code).toBe('validation_failed');
+    expect((await match.submitResult(players[0], sets)).error.code).toBe('validation_failed');
 });
 
 test('confirms automatically 48 hours after the last correction', async ({
@@ -89,13 +89,13 @@ test('confirms automatically 48 hours after the last correction', async ({
   clock,
 }) => {
   const { players, match } = await createPlayedMatch(server, scenario);
-  await match.reportResult(players[0], [[6, 0]]);
+  await match.submitResult(players[0], [[6, 0]]);
   clock.advanceMinutes(47 * 60);
-  expect((await match.reportResult(players[1])).error.code).toBe('result_already_reported');
-  await match.reportResult(players[0]);
+  expect((await match.submitResult(players[1])).error.code).toBe('result_already_reported');
+  await match.submitResult(players[0]);
 
   clock.advanceMinutes(48 * 60 - 1);
-  await match.reportResult(players[0]);
+  await match.submitResult(players[0]);
   await scenario.runJobs();
   expect(await listRatings(players)).toEqual(UNCHANGED_RATINGS);
   clock.advanceMinutes(1);
@@ -104,7 +104,7 @@ test('confirms automatically 48 hours after the last correction', async ({
   expect(await listRatings(players)).toEqual([3180, 3180, 2820, 2820]);
 });
 
-test('keeps a disputed result unapplied, and its reason from strangers', async ({
+test('keeps a disputed result unapplied, and hides its reason from non-participants', async ({
   server,
   scenario,
   clock,
@@ -113,7 +113,7 @@ test('keeps a disputed result unapplied, and its reason from strangers', async (
   expect((await match.disputeResult(players[2], ' ')).error.code).toBe('validation_failed');
   await match.disputeResult(players[2], 'We won');
   expect((await match.confirmResult(players[3])).error.code).toBe('result_disputed');
-  expect((await match.reportResult(players[0], [[6, 0]])).error.code).toBe('result_disputed');
+  expect((await match.submitResult(players[0], [[6, 0]])).error.code).toBe('result_disputed');
   clock.advanceMinutes(72 * 60);
   await scenario.runJobs();
 

@@ -55,28 +55,28 @@ test('lists open matches by start, filtered by date, level, type and sport', asy
 }) => {
   const club = await scenario.createClub({ courts: [{}, { sport: 'tennis' }] });
   const [viewer, ...players] = await scenario.createPlayers(5);
-  const startTomorrow = (time) => ({ startsAt: buildTbilisiTime(TOMORROW, time) });
-  const advanced = await createMatch(club, [players[0]], { minRatingMilli: 3000 });
-  const friendly = await createMatch(club, [players[0]], {
-    ...startTomorrow('00:30'),
+  const buildTomorrowStart = (time) => ({ startsAt: buildTbilisiTime(TOMORROW, time) });
+  const advancedMatch = await createMatch(club, [players[0]], { minRatingMilli: 3000 });
+  const friendlyMatch = await createMatch(club, [players[0]], {
+    ...buildTomorrowStart('00:30'),
     matchType: 'friendly',
   });
   const tennisPlayer = await scenario.createPlayer({ mainSport: 'tennis' });
   const tennis = await createMatch(club, [tennisPlayer], {
-    ...startTomorrow('23:30'),
+    ...buildTomorrowStart('23:30'),
     sport: 'tennis',
   });
-  await createMatch(club, players, startTomorrow('12:00'));
+  await createMatch(club, players, buildTomorrowStart('12:00'));
 
   const listIds = (query?) => listMatchIds(viewer, 'GET /matches', query);
-  expect(await listIds()).toEqual([friendly.id, tennis.id, advanced.id]);
-  expect(await listIds({ date: TOMORROW })).toEqual([friendly.id, tennis.id]);
-  expect(await listIds({ sport: 'padel', ratingMilli: 2994 })).toEqual([friendly.id]);
-  expect(await listIds({ date: FRIDAY, ratingMilli: 2995 })).toEqual([advanced.id]);
-  expect(await listIds({ matchType: 'friendly' })).toEqual([friendly.id]);
+  expect(await listIds()).toEqual([friendlyMatch.id, tennis.id, advancedMatch.id]);
+  expect(await listIds({ date: TOMORROW })).toEqual([friendlyMatch.id, tennis.id]);
+  expect(await listIds({ sport: 'padel', ratingMilli: 2994 })).toEqual([friendlyMatch.id]);
+  expect(await listIds({ date: FRIDAY, ratingMilli: 2995 })).toEqual([advancedMatch.id]);
+  expect(await listIds({ matchType: 'friendly' })).toEqual([friendlyMatch.id]);
 });
 
-test('refuses a seat for level, verification, a missing rating or a block', async ({
+test('refuses a seat for level, verification, a missing rating or a player block', async ({
   scenario,
 }) => {
   const organiser = await scenario.createPlayer();
@@ -96,16 +96,16 @@ test('refuses a seat for level, verification, a missing rating or a block', asyn
   expect(await getError({ mainSport: 'tennis' })).toMatchObject({ code: 'rating_required' });
   expect(await getError({ isVerified: true })).toBeUndefined();
 
-  const blocked = await scenario.createPlayer({ isVerified: true });
+  const blockedPlayer = await scenario.createPlayer({ isVerified: true });
   await scenario.db
     .insertInto('userBlocks')
-    .values({ blockerId: organiser.id, blockedId: blocked.id, createdAt: START_TIME })
+    .values({ blockerId: organiser.id, blockedId: blockedPlayer.id, createdAt: START_TIME })
     .execute();
-  expect((await match.takeSeat(blocked, 2)).error.code).toBe('blocked_by_organiser');
-  expect(await listMatchIds(blocked, 'GET /matches')).toEqual([]);
+  expect((await match.takeSeat(blockedPlayer, 2)).error.code).toBe('blocked_by_organiser');
+  expect(await listMatchIds(blockedPlayer, 'GET /matches')).toEqual([]);
 });
 
-test('takes, changes and frees seats, with one notification per event', async ({
+test('takes, changes and frees seats, with one notification per change', async ({
   scenario,
   clock,
 }) => {
@@ -153,15 +153,15 @@ test('refuses overlapping matches, unless the other is cancelled or did not fill
 }) => {
   const club = await scenario.createClub();
   const [player, organiser] = await scenario.createPlayers(2);
-  const startAt = (time) => ({ startsAt: buildTbilisiTime(FRIDAY, time) });
+  const buildFridayStart = (time) => ({ startsAt: buildTbilisiTime(FRIDAY, time) });
   await createMatch(club, [player]);
-  const adjacent = await createMatch(club, [player], startAt('19:30'));
-  const overlapping = await createMatch(club, [organiser], startAt('19:00'));
+  const adjacentMatch = await createMatch(club, [player], buildFridayStart('19:30'));
+  const overlappingMatch = await createMatch(club, [organiser], buildFridayStart('19:00'));
 
-  await adjacent.sendRequest(player, 'POST /matches/:matchId/cancellation');
-  expect((await overlapping.takeSeat(player, 1)).error.code).toBe('match_overlap');
+  await adjacentMatch.sendRequest(player, 'POST /matches/:matchId/cancellation');
+  expect((await overlappingMatch.takeSeat(player, 1)).error.code).toBe('match_overlap');
   clock.setTime(MATCH_START);
-  expect((await overlapping.takeSeat(player, 1)).status).toBe(200);
+  expect((await overlappingMatch.takeSeat(player, 1)).status).toBe(200);
 });
 
 test('seats a guest only in a friendly match that is not verified-only', async ({ scenario }) => {
@@ -171,15 +171,17 @@ test('seats a guest only in a friendly match that is not verified-only', async (
   const matches = await Promise.all(
     variants.map((variant, index) => createMatch(club, [organisers[index]], variant)),
   );
-  const [seated, ...refused] = await Promise.all(
+  const [acceptedResponse, ...refusedResponses] = await Promise.all(
     matches.map((match, index) => match.seatGuest(organisers[index], 2, 'დათო')),
   );
-  expect(seated.body.seats[1]).toMatchObject({
+  expect(acceptedResponse.body.seats[1]).toMatchObject({
     userId: null,
     displayName: 'დათო',
     ratingMilli: null,
   });
-  expect(refused.map(({ error }) => error.code)).toEqual(Array(2).fill('match_guests_not_allowed'));
+  expect(refusedResponses.map(({ error }) => error.code)).toEqual(
+    Array(2).fill('match_guests_not_allowed'),
+  );
 
   const removeGuest = (seatIndex) =>
     matches[0].sendRequest(
@@ -193,12 +195,12 @@ test('seats a guest only in a friendly match that is not verified-only', async (
 });
 
 test('shows the chat link only to participants', async ({ scenario }) => {
-  const [organiser, player, stranger] = await scenario.createPlayers(3);
+  const [organiser, player, nonParticipant] = await scenario.createPlayers(3);
   const match = await createMatch(await scenario.createClub(), [organiser, player]);
   const notes = { description: 'Bring balls', chatUrl: 'https://t.me/+abc' };
   await match.sendRequest(organiser, 'PATCH /matches/:matchId', notes);
   expect(await match.getDetails(player)).toMatchObject(notes);
-  expect(await match.getDetails(stranger)).toMatchObject({ ...notes, chatUrl: null });
+  expect(await match.getDetails(nonParticipant)).toMatchObject({ ...notes, chatUrl: null });
 });
 
 test('at the start, freezes a full match as played and cancels an unfilled one', async ({
@@ -207,23 +209,26 @@ test('at the start, freezes a full match as played and cancels an unfilled one',
 }) => {
   const club = await scenario.createClub();
   const [organiser, ...players] = await scenario.createPlayers(5);
-  const [unfilled, full] = [await createMatch(club, [organiser]), await createMatch(club, players)];
+  const [unfilledMatch, fullMatch] = [
+    await createMatch(club, [organiser]),
+    await createMatch(club, players),
+  ];
   clock.setTime(MATCH_START);
 
-  expect(await unfilled.getDetails(organiser)).toMatchObject({
+  expect(await unfilledMatch.getDetails(organiser)).toMatchObject({
     status: 'cancelled',
     cancellationReason: 'not_filled',
   });
   expect(await listMatchIds(organiser, 'GET /matches')).toEqual([]);
   expect(await listMatchIds(organiser, 'GET /me/matches', { period: 'past' })).toEqual([
-    unfilled.id,
+    unfilledMatch.id,
   ]);
-  expect((await full.getDetails(organiser)).status).toBe('played');
-  expect((await full.removePlayer(players[1], players[1])).error.code).toBe('match_started');
+  expect((await fullMatch.getDetails(organiser)).status).toBe('played');
+  expect((await fullMatch.removePlayer(players[1], players[1])).error.code).toBe('match_started');
   expect(
-    (await full.sendRequest(players[0], 'POST /matches/:matchId/cancellation')).error.code,
+    (await fullMatch.sendRequest(players[0], 'POST /matches/:matchId/cancellation')).error.code,
   ).toBe('match_started');
-  expect(await listMatchIds(players[1], 'GET /me/matches')).toEqual([full.id]);
+  expect(await listMatchIds(players[1], 'GET /me/matches')).toEqual([fullMatch.id]);
 
   await scenario.runJobs();
   await scenario.runJobs();
@@ -247,15 +252,15 @@ test('withdraws a user by cancelling their matches and freeing their other seats
   server,
 }) => {
   const club = await scenario.createClub();
-  const [user, other] = await scenario.createPlayers(2);
-  const organised = await createMatch(club, [user, other]);
-  const joined = await createMatch(club, [other, user], {
+  const [user, otherPlayer] = await scenario.createPlayers(2);
+  const organisedMatch = await createMatch(club, [user, otherPlayer]);
+  const joinedMatch = await createMatch(club, [otherPlayer, user], {
     startsAt: buildTbilisiTime(TOMORROW, '18:00'),
   });
   await runTransaction(server.context, (transaction) => withdrawFromMatches(transaction, user.id));
-  expect((await organised.getDetails(other)).status).toBe('cancelled');
-  expect(await joined.getDetails(other)).toMatchObject({
+  expect((await organisedMatch.getDetails(otherPlayer)).status).toBe('cancelled');
+  expect(await joinedMatch.getDetails(otherPlayer)).toMatchObject({
     status: 'open',
-    seats: [{ userId: other.id }],
+    seats: [{ userId: otherPlayer.id }],
   });
 });

@@ -12,7 +12,7 @@ const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 20
 
 /** The methods take the server's `paymentId`. Unlike the bank, the mock calls back over plain HTTP. */
 export async function startBankOfGeorgiaMock() {
-  /** `refundOutcome` is `completed`, `rejected`, or `pending` until `settleRefund` is called. */
+  /** `refundOutcome` is `completed`, `rejected`, or `pending` until `finalizeRefund` is called. */
   const settings = { refundOutcome: 'completed', tokenExpiry: 3600, onRefund: undefined };
   const accessTokens = new Set();
   const orderById = new Map();
@@ -105,12 +105,12 @@ export async function startBankOfGeorgiaMock() {
     buildCallback,
     sendCallbacks,
     /** Ends the checkout as `completed` or `rejected`. With `callbackCount: 0` the callback is lost. */
-    settleOrder: (paymentId, { status = 'completed', ...callbackOptions } = {}) => {
+    finalizeOrder: (paymentId, { status = 'completed', ...callbackOptions } = {}) => {
       const order = getOrder(paymentId);
       order.status = status;
       if (CAPTURED_STATUSES.has(status)) order.capturedTetri = order.requestedTetri;
       return sendCallbacks(paymentId, callbackOptions);
     },
-    settleRefund: (paymentId, status = 'completed') => finishRefund(getOrder(paymentId), status),
+    finalizeRefund: (paymentId, status = 'completed') => finishRefund(getOrder(paymentId), status),
   };
 }

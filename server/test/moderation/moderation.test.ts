@@ -8,10 +8,10 @@ import {
   tryBookLesson,
 } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
-import { bookByCard } from '../support/frontDesk.ts';
+import { bookCourtByCard } from '../support/frontDesk.ts';
 import { createImage } from '../support/images.ts';
 import { createMatch, createPlayedMatch, listNotificationTypes } from '../support/matches.ts';
-import { buildUserInput, createFailingRefund, reportPlayer } from '../support/moderation.ts';
+import { buildUserInput, createFailingRefund, createComplaint } from '../support/moderation.ts';
 import { buildSlot, START_TIME } from '../support/slots.ts';
 import { createTournament } from '../support/tournaments.ts';
 
@@ -49,7 +49,7 @@ test("keeps a blocked player out of the blocker's matches, tournaments and lesso
   expect(await tryBookLesson(student, coach.buildLesson())).toBeUndefined();
 });
 
-test('refuses to report or block oneself, an unknown account or a deleted one', async ({
+test('refuses a complaint or a player block for oneself, an unknown account or a deleted one', async ({
   scenario,
 }) => {
   const [player, deletedPlayer] = await scenario.createPlayers(2);
@@ -59,48 +59,51 @@ test('refuses to report or block oneself, an unknown account or a deleted one', 
     [{ id: randomUUID() }, 'not_found'],
     [deletedPlayer, 'not_found'],
   ]) {
-    const block = await player.sendRequest('PUT /me/blocks/:userId', buildUserInput(target));
-    const report = await reportPlayer(player, target);
-    expect([block.error.code, report.error.code]).toEqual([code, code]);
+    const playerBlockResponse = await player.sendRequest(
+      'PUT /me/blocks/:userId',
+      buildUserInput(target),
+    );
+    const complaintResponse = await createComplaint(player, target);
+    expect([playerBlockResponse.error.code, complaintResponse.error.code]).toEqual([code, code]);
   }
 });
 
-test('takes a report to the administrators, and tells only its sender of the closure', async ({
+test('sends a complaint to the administrators, and notifies only its sender of the closure', async ({
   scenario,
 }) => {
   const admin = await scenario.createAdmin();
-  const [reporter, player] = await scenario.createPlayers(2);
-  const sendReport = () =>
-    reportPlayer(reporter, player, { comment: 'Shouted' }, { 'idempotency-key': 'first' });
-  await sendReport();
-  const params = { reportId: (await sendReport()).body.id };
-  const report = {
-    reporter: { id: reporter.id },
+  const [complainant, player] = await scenario.createPlayers(2);
+  const sendComplaint = () =>
+    createComplaint(complainant, player, { comment: 'Shouted' }, { 'idempotency-key': 'first' });
+  await sendComplaint();
+  const params = { reportId: (await sendComplaint()).body.id };
+  const complaint = {
+    reporter: { id: complainant.id },
     reportedUser: { id: player.id },
     comment: 'Shouted',
     createdAt: START_TIME,
   };
-  expect(await listItems(admin, '/admin/reports')).toMatchObject([report]);
+  expect(await listItems(admin, '/admin/reports')).toMatchObject([complaint]);
 
   await admin.callApi('PUT /admin/reports/:reportId/closure', { params });
   await admin.callApi('PUT /admin/reports/:reportId/closure', { params });
 
   expect(await listItems(admin, '/admin/reports')).toEqual([]);
-  expect(await listItems(admin, '/admin/reports', { isClosed: true })).toMatchObject([report]);
+  expect(await listItems(admin, '/admin/reports', { isClosed: true })).toMatchObject([complaint]);
   expect(await listItems(admin, '/admin/actions')).toMatchObject([
     { action: 'reportClosed', admin: { id: admin.id }, targetName: player.displayName },
   ]);
-  expect(await Promise.all([admin, reporter, player].map(listNotificationTypes))).toEqual([
+  expect(await Promise.all([admin, complainant, player].map(listNotificationTypes))).toEqual([
     ['account.playerReported'],
     ['account.reportClosed'],
     [],
   ]);
 });
 
-test('limits a player to 10 open reports', async ({ scenario }) => {
-  const [reporter, player] = await scenario.createPlayers(2);
+test('limits a player to 10 open complaints', async ({ scenario }) => {
+  const [complainant, player] = await scenario.createPlayers(2);
   const responses = await Promise.all(
-    Array.from({ length: 11 }, () => reportPlayer(reporter, player)),
+    Array.from({ length: 11 }, () => createComplaint(complainant, player)),
   );
   expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['report_limit_reached']);
 });
@@ -149,7 +152,7 @@ test('suspends at once, ends what others depend on, and keeps paid bookings', as
   const admin = await scenario.createAdmin();
   const { club, coach, student } = await createLessonScenario(server, scenario);
   const lesson = await bookPaidLesson(scenario, student, coach.buildLesson());
-  const booking = await bookByCard(scenario, coach, buildSlot(club));
+  const booking = await bookCourtByCard(scenario, coach, buildSlot(club));
   const match = await createMatch(club, [coach, student]);
 
   await admin.callApi('PUT /admin/users/:userId/suspension', buildUserInput(coach));
@@ -206,7 +209,7 @@ test('deletes a suspended account on request once, and lists who deleted each ac
 test('counts only the work that an administrator can act on', async ({ server, scenario }) => {
   const admin = await scenario.createAdmin();
   const { club, players, match } = await createPlayedMatch(server, scenario);
-  await match.reportResult(players[0]);
+  await match.submitResult(players[0]);
   await match.disputeResult(players[2]);
   await createManagedClub(scenario, { status: 'pending' });
   await createManagedClub(scenario, { status: 'pending', courtCount: 0 });
@@ -215,9 +218,11 @@ test('counts only the work that an administrator can act on', async ({ server, s
   for (const { id: clubId } of [club, await scenario.createClub({ kind: 'external' })])
     await coach.callApi('PUT /me/coach/clubs/:clubId', { params: { clubId } });
   await createFailingRefund(server, scenario, club, players[0]);
-  await reportPlayer(players[0], players[1]);
-  const reportId = (await reportPlayer(players[0], players[2])).body.id;
-  await admin.callApi('PUT /admin/reports/:reportId/closure', { params: { reportId } });
+  await createComplaint(players[0], players[1]);
+  const complaintId = (await createComplaint(players[0], players[2])).body.id;
+  await admin.callApi('PUT /admin/reports/:reportId/closure', {
+    params: { reportId: complaintId },
+  });
 
   expect(await admin.callApi('GET /admin/pending-counts')).toEqual({
     clubs: 1,

@@ -99,7 +99,7 @@ test('announces the first and the last of three moves', async ({ scenario, clock
   expect(await listAnnouncedTimes()).toEqual(['19:00', '21:00']);
 });
 
-test("announces a move back over a colleague's move", async ({ scenario, clock }) => {
+test("announces a move back over another staff member's move", async ({ scenario, clock }) => {
   const { club, moveBooking, listAnnouncedTimes } = await createMovableBooking(scenario);
   await moveBooking('19:00');
   await moveBooking('20:00', createDeskClient(club, await scenario.createManager(club)));

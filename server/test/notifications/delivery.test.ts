@@ -22,7 +22,8 @@ const listChatIds = (bot) => bot.requests.map(({ json }) => json.chat_id);
 async function createBookedClub(scenario, playerOptions?) {
   const { club, desk, manager } = await createFrontDesk(scenario);
   const player = await createBookedPlayer(scenario, club, { telegramId: '1001', ...playerOptions });
-  const getContactState = async (block) => (await desk.getBlock(block.id)).cancellations[0];
+  const getContactState = async (courtBlock) =>
+    (await desk.getCourtBlock(courtBlock.id)).cancellations[0];
   return { club, desk, manager, player, getContactState };
 }
 
@@ -33,10 +34,10 @@ test.for([
   ['no_channel', { hasPushToken: false, telegramId: null }, NEEDS_CALL],
 ])('records %s', async ([status, playerOptions, expected], { server, scenario, mocks }) => {
   const { desk, player, getContactState } = await createBookedClub(scenario, playerOptions);
-  const block = await desk.createBlock();
+  const courtBlock = await desk.createCourtBlock();
   await server.drainJobs();
   expect(await listDeliveryStatuses(scenario, player)).toEqual([status]);
-  expect(await getContactState(block)).toMatchObject(expected);
+  expect(await getContactState(courtBlock)).toMatchObject(expected);
   expect(mocks.push.requests.length + mocks.bot.requests.length).toBe(expected.needsCall ? 0 : 1);
 });
 
@@ -50,7 +51,7 @@ test.for([
     const { desk, player } = await createBookedClub(scenario);
     if (fault === 'timeout') configureAdapter('pushNotifier', SHORT_TIMEOUT);
     push.setFaultSelector(() => fault);
-    await desk.createBlock();
+    await desk.createCourtBlock();
     await server.drainJobs();
     expect(logLines.filter(({ msg }) => msg === 'push request failed')).toHaveLength(2);
     expect(listChatIds(bot)).toEqual(['1001']);
@@ -65,7 +66,7 @@ test('sends nothing by the bot when the retry of a push succeeds', async ({
 }) => {
   const { desk, player } = await createBookedClub(scenario);
   push.injectFault({ status: 503 });
-  await desk.createBlock();
+  await desk.createCourtBlock();
   await server.drainJobs();
   expect(push.messages).toMatchObject([{ to: player.pushToken }]);
   expect(bot.requests).toEqual([]);
@@ -83,11 +84,11 @@ test.for([
     });
     if (fault === 'timeout') configureAdapter('telegramNotifier', SHORT_TIMEOUT);
     mocks.bot.setFaultSelector(() => fault);
-    const block = await desk.createBlock();
+    const courtBlock = await desk.createCourtBlock();
     await server.drainJobs();
     expect(logLines.filter(({ msg }) => msg === 'bot message failed')).toHaveLength(failureCount);
     expect(await listDeliveryStatuses(scenario, player)).toEqual(['failed']);
-    expect(await getContactState(block)).toMatchObject(NEEDS_CALL);
+    expect(await getContactState(courtBlock)).toMatchObject(NEEDS_CALL);
   },
 );
 
@@ -99,12 +100,12 @@ test('shows a message as sending for at most 5 minutes, and publishes its outcom
 }) => {
   const { club, desk, manager, getContactState } = await createBookedClub(scenario);
   const { releaseRequests } = push.holdRequests();
-  const block = await desk.createBlock();
-  expect(block.cancellations).toMatchObject([SENDING]);
+  const courtBlock = await desk.createCourtBlock();
+  expect(courtBlock.cancellations).toMatchObject([SENDING]);
   clock.advanceMinutes(4);
-  expect(await getContactState(block)).toMatchObject(SENDING);
+  expect(await getContactState(courtBlock)).toMatchObject(SENDING);
   clock.advanceMinutes(1);
-  expect(await getContactState(block)).toMatchObject(NEEDS_CALL);
+  expect(await getContactState(courtBlock)).toMatchObject(NEEDS_CALL);
 
   const { messageTypes } = await subscribeToChannel(
     server.origin,
@@ -114,7 +115,7 @@ test('shows a message as sending for at most 5 minutes, and publishes its outcom
   releaseRequests();
   await server.drainJobs();
   await expect.poll(() => messageTypes.length).toBeGreaterThan(1);
-  expect(await getContactState(block)).toMatchObject(NOTIFIED);
+  expect(await getContactState(courtBlock)).toMatchObject(NOTIFIED);
 });
 
 test.for([
@@ -132,7 +133,7 @@ test.for([
       await registerDevice(await scenario.signIn(player), token);
     for (const token of failingTokens)
       mocks.push.receiptErrorByToken.set(token, 'DeviceNotRegistered');
-    const block = await desk.createBlock();
+    const courtBlock = await desk.createCourtBlock();
     await server.drainJobs();
     expect(await listDeliveryStatuses(scenario, player)).toEqual(['push_accepted']);
 
@@ -140,7 +141,7 @@ test.for([
     await scenario.runJobs();
     expect(await listDeliveryStatuses(scenario, player)).toEqual([status]);
     expect(listChatIds(mocks.bot)).toEqual(status === 'bot_sent' ? ['1001'] : []);
-    expect(await getContactState(block)).toMatchObject(expected);
+    expect(await getContactState(courtBlock)).toMatchObject(expected);
   },
 );
 
@@ -156,18 +157,19 @@ test('delays only the bot message that was rate-limited, by its retry_after', as
     telegramId: `10${index}`,
   }));
   bot.injectFault(buildBotApiFault(429, 'Too Many Requests', { retry_after: 600 }));
-  const block = await desk.createBlock();
-  const countSending = async () =>
-    (await desk.getBlock(block.id)).cancellations.filter(({ isSending }) => isSending).length;
+  const courtBlock = await desk.createCourtBlock();
+  const countSendingMessages = async () =>
+    (await desk.getCourtBlock(courtBlock.id)).cancellations.filter(({ isSending }) => isSending)
+      .length;
   await server.drainJobs();
-  expect([bot.requests.length, await countSending()]).toEqual([10, 1]);
+  expect([bot.requests.length, await countSendingMessages()]).toEqual([10, 1]);
   const [job] = await boss.findJobs('sendBotMessage', { queued: true });
   expect(job.startAfter - job.createdOn).toBe(600_000);
 
   // pg-boss reads PostgreSQL's clock.
   await sql`update pgboss.job set start_after = now() where id = ${job.id}`.execute(scenario.db);
   await server.drainJobs();
-  expect([bot.requests.length, await countSending()]).toEqual([11, 0]);
+  expect([bot.requests.length, await countSendingMessages()]).toEqual([11, 0]);
   expect(listChatIds(bot).at(-1)).toBe(listChatIds(bot)[0]);
 });
 
@@ -177,17 +179,17 @@ test("delivers the rest of a batch that has an unregistered, a refused and anoth
   mocks: { push, bot },
 }) => {
   const { club, desk } = await createFrontDesk(scenario, { courtCount: 4 });
-  const [unregistered, refused, foreign, player] = await bookEveryCourt(
+  const [unregisteredPlayer, refusedPlayer, otherProjectPlayer, player] = await bookEveryCourt(
     scenario,
     club,
     (index) => ({ telegramId: `10${index}` }),
   );
-  push.projectByToken.set(foreign.pushToken, '@other/app');
+  push.projectByToken.set(otherProjectPlayer.pushToken, '@other/app');
   push.ticketErrorByToken
-    .set(unregistered.pushToken, 'DeviceNotRegistered')
-    .set(refused.pushToken, 'MessageRateExceeded')
-    .set(foreign.pushToken, 'InvalidCredentials');
-  await desk.createBlock();
+    .set(unregisteredPlayer.pushToken, 'DeviceNotRegistered')
+    .set(refusedPlayer.pushToken, 'MessageRateExceeded')
+    .set(otherProjectPlayer.pushToken, 'InvalidCredentials');
+  await desk.createCourtBlock();
   await server.drainJobs();
   expect(push.messages).toMatchObject([{ to: player.pushToken }]);
   expect(new Set(listChatIds(bot))).toEqual(new Set(['100', '101', '102']));

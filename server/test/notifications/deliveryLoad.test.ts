@@ -44,13 +44,13 @@ test('sends a closure of 200 bookings by the bot when push answers 503, and list
   bot.setFaultSelector(({ json }) =>
     json.chat_id === '1000' ? buildBotApiFault(403, 'Forbidden') : undefined,
   );
-  const block = await desk.createBlock();
+  const courtBlock = await desk.createCourtBlock();
   await server.drainJobs();
 
   expect(push.requests.map(({ json }) => json.length)).toEqual([100, 100, 100, 100]);
   expect(new Set(bot.requests.map(({ json }) => json.chat_id)).size).toBe(200);
   expect(bot.requests).toHaveLength(200);
-  const { cancellations } = await desk.getBlock(block.id);
+  const { cancellations } = await desk.getCourtBlock(courtBlock.id);
   expect(cancellations).toHaveLength(200);
   expect(cancellations.filter(({ needsCall, isSending }) => needsCall || isSending)).toMatchObject([
     { needsCall: true, entry: { id: unreachedPlayer.booking.id } },
@@ -89,7 +89,7 @@ test('sends by the bot while the push of the same batch hangs', async ({
     telegramId: `10${index}`,
   }));
   const { releaseRequests } = push.holdRequests();
-  await desk.createBlock();
+  await desk.createCourtBlock();
   await expect.poll(() => bot.requests).toMatchObject([{ json: { chat_id: '101' } }]);
   releaseRequests();
 });
@@ -100,13 +100,13 @@ test('sends a cancellation ahead of 2,000 alerts for a freed hour', async ({
   mocks: { push },
 }) => {
   const { club, desk } = await createFrontDesk(scenario, { courtCount: 1 });
-  const freedBooking = await desk.createBooking();
+  const releasedBooking = await desk.createBooking();
   const player = await createBookedPlayer(scenario, club, { slot: { startTime: '21:00' } });
   await insertAlerts(scenario, club, 2000);
   const { heldRequests, releaseRequests } = push.holdRequests(({ json }) =>
     json.some(({ to }) => to.startsWith('alert-')),
   );
-  await desk.cancelBooking(freedBooking.id);
+  await desk.cancelBooking(releasedBooking.id);
   await expect.poll(() => heldRequests).toHaveLength(1);
 
   await desk.cancelBooking(player.booking.id);
@@ -122,7 +122,7 @@ test('sends a cancellation by the bot ahead of the alerts that fell back to it',
   mocks: { push, bot },
 }) => {
   const { club, desk } = await createFrontDesk(scenario, { courtCount: 1 });
-  const freedBooking = await desk.createBooking();
+  const releasedBooking = await desk.createBooking();
   const player = await createBookedPlayer(scenario, club, {
     slot: { startTime: '21:00' },
     telegramId: '1001',
@@ -130,7 +130,7 @@ test('sends a cancellation by the bot ahead of the alerts that fell back to it',
   await insertAlerts(scenario, club, 20);
   push.setFaultSelector(() => ({ status: 503 }));
   const { heldRequests, releaseRequests } = bot.holdRequests(({ json }) => json.chat_id !== '1001');
-  await desk.cancelBooking(freedBooking.id);
+  await desk.cancelBooking(releasedBooking.id);
   await expect.poll(() => heldRequests).toHaveLength(1);
 
   await desk.cancelBooking(player.booking.id);
@@ -140,7 +140,7 @@ test('sends a cancellation by the bot ahead of the alerts that fell back to it',
   expect(bot.requests).toHaveLength(21);
 });
 
-test('matches none of 2,000 alerts when a block cancels 200 bookings, and all in one job when it is lifted', async ({
+test('matches none of 2,000 alerts when a court block cancels 200 bookings, and all in one job when it is removed', async ({
   server,
   scenario,
   boss,
@@ -152,17 +152,17 @@ test('matches none of 2,000 alerts when a block cancels 200 bookings, and all in
       await desk.createBooking({ courtIndex, startTime });
   await insertAlerts(scenario, club, 2000);
 
-  const block = await desk.createBlock();
-  expect(block.cancellations).toHaveLength(200);
+  const courtBlock = await desk.createCourtBlock();
+  expect(courtBlock.cancellations).toHaveLength(200);
   expect(await boss.findJobs('matchSlotAlerts')).toEqual([]);
 
-  await desk.liftBlock(block.id);
+  await desk.removeCourtBlock(courtBlock.id);
   await server.drainJobs();
   expect(await boss.findJobs('matchSlotAlerts')).toHaveLength(1);
   expect(push.messages).toHaveLength(2000);
 });
 
-test('matches, in one job, the time of cancelled bookings that a block does not take', async ({
+test('matches, in one job, the time of cancelled bookings that a court block does not take', async ({
   server,
   scenario,
   boss,
@@ -172,7 +172,7 @@ test('matches, in one job, the time of cancelled bookings that a block does not 
   await desk.createBooking({ durationMinutes: 120 });
   await desk.createBooking({ courtIndex: 1, durationMinutes: 90 });
   await insertAlerts(scenario, club, 1);
-  await desk.createBlock({ startTime: '19:00' });
+  await desk.createCourtBlock({ startTime: '19:00' });
   await server.drainJobs();
   expect(await boss.findJobs('matchSlotAlerts')).toHaveLength(1);
   expect(push.messages).toMatchObject([{ title: 'A court has freed up' }]);

@@ -11,7 +11,7 @@ const UNAPPROVED_TEXT = 'Your refund failed, confirm your card at example.test';
 const UNREGISTERED_PHONE = '+995555000111';
 
 /** Resolves to the problem document if the invitation is refused. */
-async function inviteAndRevoke(desk, phone) {
+async function createAndRevokeInvitation(desk, phone) {
   const body = await desk.sendClubRequest('POST /clubs/:clubId/invitations', { body: { phone } });
   if (body.code) return body;
   const [{ id: invitationId }] = (await desk.sendClubRequest('GET /clubs/:clubId/team'))
@@ -32,7 +32,7 @@ test("sends a blocked actor's messages only about the recipient's own booking", 
   const match = await createMatch(club, [await scenario.createPlayer(), player]);
   await blockPlayer(player, manager);
   expect((await match.takeSeat(manager, 2)).error).toBeUndefined();
-  expect(await inviteAndRevoke(desk, player.phone)).toBeUndefined();
+  expect(await createAndRevokeInvitation(desk, player.phone)).toBeUndefined();
   await desk.createBooking({ courtIndex: 1, customerPhone: player.phone });
   await desk.cancelBooking((await player.bookCourt(buildSlot(club))).id);
   expect(await listNotificationTypes(player)).toEqual(['bookings.cancelledByClub']);
@@ -46,18 +46,18 @@ test('sends one push for 100 repeated invitations, and refuses the next for 24 h
   const { desk, player } = await createFrontDesk(scenario);
   await registerDevice(player);
   for (let index = 0; index < 100; index += 1)
-    expect(await inviteAndRevoke(desk, player.phone)).toBeUndefined();
+    expect(await createAndRevokeInvitation(desk, player.phone)).toBeUndefined();
   clock.advanceMinutes(MINUTES_PER_DAY - 1);
   await scenario.runJobs();
   expect(pushNotifier.messages).toHaveLength(1);
   for (const phone of [player.phone, UNREGISTERED_PHONE])
-    expect(await inviteAndRevoke(desk, phone)).toMatchObject({
+    expect(await createAndRevokeInvitation(desk, phone)).toMatchObject({
       code: 'daily_invitation_limit_reached',
       limit: 100,
     });
 
   clock.advanceMinutes(1);
-  expect(await inviteAndRevoke(desk, player.phone)).toBeUndefined();
+  expect(await createAndRevokeInvitation(desk, player.phone)).toBeUndefined();
   expect(await listNotificationTypes(player)).toEqual(['clubs.invited', 'clubs.invited']);
 });
 
@@ -94,7 +94,9 @@ test("shows a club application's name only to administrators, and refuses its in
       phone: '555123456',
     },
   });
-  expect(await inviteAndRevoke(createDeskClient(club, applicant), player.phone)).toMatchObject({
+  expect(
+    await createAndRevokeInvitation(createDeskClient(club, applicant), player.phone),
+  ).toMatchObject({
     code: 'club_not_listed',
   });
   expect(await player.listNotifications()).toEqual([]);
@@ -102,7 +104,7 @@ test("shows a club application's name only to administrators, and refuses its in
 });
 
 test.for(['pending', 'hidden'])(
-  "keeps a %s club's name out of a stranger's responses until it is approved",
+  "keeps a %s club's name out of another user's responses until it is approved",
   async (status, { scenario }) => {
     const { club, desk, manager, player } = await createFrontDesk(scenario, {
       status,

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { listNotificationTypes } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
-import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../support/frontDesk.ts';
 import {
   buildAmount,
   createUnpaidBooking,
@@ -17,7 +17,7 @@ const CHARGING_CLUB = { chargesLateCancellations: true };
 test.for([
   ['its player', ({ player, id }) => player.cancelBooking(id)],
   ['staff, with its series', ({ desk, id }) => desk.cancelBooking(id, { scope: 'following' })],
-  ['a block', ({ desk }) => desk.createBlock()],
+  ['a block', ({ desk }) => desk.createCourtBlock()],
 ])(
   'shows both sides the desk payment to return for a booking cancelled by %s',
   async ([, cancelBooking], { scenario }) => {
@@ -46,7 +46,7 @@ test('keeps what was paid by any method after the deadline, and shows both sides
 }) => {
   const { club, desk, player, id: transferOrderId } = await createUnpaidBooking(scenario);
   await desk.recordPayment(transferOrderId, buildAmount(7000, 'transfer'));
-  const { id: cardOrderId } = await bookByCard(
+  const { id: cardOrderId } = await bookCourtByCard(
     scenario,
     player,
     buildSlot(club, { courtIndex: 1 }),

@@ -98,7 +98,7 @@ test('lists what to return for each kind of cancelled order, and returns no more
   for (const { id } of orders) await desk.recordPayment(id, payment);
   expect(await desk.listOrders({ balanceStatus: 'overpaid' })).toEqual([]);
 
-  await desk.createBlock({ startTime: '08:00' });
+  await desk.createCourtBlock({ startTime: '08:00' });
   expect(await desk.listOrders({ balanceStatus: 'overpaid' })).toMatchObject(
     orders.map(({ id }) => ({ id, dueTetri: -3000, pendingReturns: [payment] })),
   );
@@ -165,7 +165,7 @@ test("keeps each payee's part of a replaced payment, and replaces no return", as
   await desk.recordPayment(id, buildAmount(1300));
   expect((await replaceLatestTransfer(buildAmount(13_000))).dueTetri).toBe(0);
 
-  await desk.createBlock({ startTime: '08:00' });
+  await desk.createCourtBlock({ startTime: '08:00' });
   const payment = buildAmount(13_000, 'transfer');
   expect((await replaceLatestTransfer(payment)).pendingReturns).toMatchObject([payment]);
   expect((await coach.callApi('GET /me/coach/club-balances')).items).toMatchObject([
@@ -186,7 +186,7 @@ test('names the courts of each kind of order, also after its cancellation', asyn
   await createTournament(scenario, { club });
   await desk.createBooking({ startTime: '12:00', courtIndex: 1 });
   await bookLesson(player, coach.buildLesson());
-  await desk.createBlock({ startTime: '08:00' });
+  await desk.createCourtBlock({ startTime: '08:00' });
   expect(await desk.listOrders()).toMatchObject([
     { kind: 'tournament', courtNames: ['Court 1', 'Court 2'] },
     { kind: 'booking', courtNames: ['Court 2'] },
@@ -207,7 +207,7 @@ test('finds a numberless customer by name after a late cancellation kept their p
   expect(await desk.searchCustomers({ text: 'Walk' })).toMatchObject([{ id: customerId }]);
 });
 
-test('records one payment, and then one return, when two colleagues enter them at once', async ({
+test('records one payment, and then one return, when two staff members enter them at once', async ({
   scenario,
 }) => {
   const { club, desk, id } = await createUnpaidBooking(scenario);

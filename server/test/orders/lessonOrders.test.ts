@@ -108,7 +108,7 @@ test('lists the cash of a lesson cancelled in time for its coach to return, and 
   const { desk, player, coach, lesson, params } = await createCashLesson({ server, scenario });
   await coach.setCashPayment(lesson);
   await cancelLesson(player, lesson);
-  const listOverpaid = async () =>
+  const listOverpaidOrders = async () =>
     (await coach.callApi('GET /me/coach/orders', { query: { balanceStatus: 'overpaid' } })).items;
 
   const expected = {
@@ -116,7 +116,7 @@ test('lists the cash of a lesson cancelled in time for its coach to return, and 
     pendingReturns: [{ ...buildAmount(13_000), receivedBy: 'coach' }],
   };
   const order = await player.getOrder(lesson.id);
-  expect([order, ...(await listOverpaid())]).toMatchObject([expected, expected]);
+  expect([order, ...(await listOverpaidOrders())]).toMatchObject([expected, expected]);
   expect((await desk.recordReturn(lesson.id, buildAmount(5000))).code).toBe(
     'return_exceeds_overpayment',
   );
@@ -127,7 +127,7 @@ test('lists the cash of a lesson cancelled in time for its coach to return, and 
       params,
       body: { amountTetri },
     });
-  expect(await listOverpaid()).toEqual([]);
+  expect(await listOverpaidOrders()).toEqual([]);
   expect(await listEarnings(coach)).toEqual([]);
 });
 
@@ -192,7 +192,7 @@ test.for([
   },
 );
 
-test('owes back the desk payment for an expired request, before and after the expiry job', async ({
+test('lists the desk payment as a pending return for an expired request, before and after the expiry job', async ({
   server,
   scenario,
   clock,

@@ -16,7 +16,7 @@ test('states the card refund and the cash to return when the club cancels', asyn
   const { desk, player, id } = await createUnpaidBooking(scenario);
   await desk.recordPayment(id, buildAmount(3000));
   await payByCard(scenario, player, id, 4000);
-  await desk.createBlock();
+  await desk.createCourtBlock();
   expect(await getLatestBodyLines(player)).toEqual([
     'Blue Ridge Padel, 5 March, 18:00. 40 ₾ goes back to your card.',
     'To be returned in person: 30 ₾',
@@ -52,7 +52,7 @@ test("states a tournament's refund only to its organiser", async ({ scenario }) 
   const { club, desk, player } = await createFrontDesk(scenario);
   const { id, organiser } = await createTournament(scenario, { club, players: [player] });
   await payByCard(scenario, organiser, id, 28_000);
-  await desk.createBlock();
+  await desk.createCourtBlock();
   expect(await getLatestBodyLines(organiser)).toEqual([
     'Blue Ridge Padel, 5 March, 18:00. 280 ₾ goes back to your card.',
   ]);

@@ -5,7 +5,7 @@ import { createFrontDesk } from '../support/frontDesk.ts';
 import { buildAmount, createUnpaidBooking, listCharges, payByCard } from '../support/orders.ts';
 import { buildTbilisiTime, FRIDAY, TODAY, TOMORROW } from '../support/slots.ts';
 
-test('returns to the agreed price when an extension is taken off again', async ({ scenario }) => {
+test('returns to the agreed price when an extension is reverted', async ({ scenario }) => {
   const { desk } = await createFrontDesk(scenario);
   const { id } = await desk.createBooking({ priceTetri: 5000 });
   expect((await desk.updateBooking(id, { durationMinutes: 90 })).priceTetri).toBe(8500);

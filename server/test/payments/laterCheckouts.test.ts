@@ -27,7 +27,7 @@ test('keeps one hold through four declined cards, and confirms it on the fifth',
 }) => {
   const { desk, player, hold } = await createHold(scenario);
   for (let attemptIndex = 0; attemptIndex < 4; attemptIndex += 1) {
-    await scenario.settlePayment((await player.openCheckout(hold.id, 7000)).id, 'failed');
+    await scenario.finalizePayment((await player.openCheckout(hold.id, 7000)).id, 'failed');
     clock.advanceMinutes(1);
   }
   expect(await player.getBooking(hold.id)).toMatchObject({
@@ -51,7 +51,7 @@ test("leaves an expired checkout out of everyone's history, and takes no payment
   clock,
 }) => {
   const { desk, player, hold } = await createHold(scenario);
-  await scenario.settlePayment(hold.payment.id, 'failed');
+  await scenario.finalizePayment(hold.payment.id, 'failed');
   clock.advanceMinutes(10);
   for (const sendRequest of [sendCheckout, sendConfirmation])
     expect((await sendRequest(player, hold.id)).error.code).toBe('hold_ended');
@@ -76,15 +76,15 @@ test('turns a hold into payment at the club within the unpaid limit, and accepts
   });
   expect((await desk.createBooking()).code).toBe('slot_taken');
 
-  await scenario.settlePayment(hold.payment.id);
+  await scenario.finalizePayment(hold.payment.id);
   expect(await player.getOrder(hold.id)).toMatchObject({ dueTetri: 0, refunds: [] });
 });
 
 test('refunds the second of two captured payments for one hold', async ({ scenario, payments }) => {
   const { player, hold } = await createHold(scenario);
-  await scenario.settlePayment(hold.payment.id, 'failed');
+  await scenario.finalizePayment(hold.payment.id, 'failed');
   await payByCard(scenario, player, hold.id, 7000);
-  await scenario.settlePayment(hold.payment.id);
+  await scenario.finalizePayment(hold.payment.id);
   expect(payments.listRefunds()).toEqual([{ paymentId: hold.payment.id, amountTetri: 7000 }]);
   expect(await player.getOrder(hold.id)).toMatchObject({ status: 'confirmed', paidTetri: 7000 });
 });
@@ -94,7 +94,7 @@ test('keeps the hold when the provider opens no second checkout', async ({
   payments,
 }) => {
   const { player, hold } = await createHold(scenario);
-  await scenario.settlePayment(hold.payment.id, 'failed');
+  await scenario.finalizePayment(hold.payment.id, 'failed');
   vi.spyOn(payments, 'createPayment').mockRejectedValueOnce(new Error('timeout'));
   expect((await sendCheckout(player, hold.id)).error.code).toBe('card_payment_unavailable');
   await payByCard(scenario, player, hold.id, 7000);
@@ -119,7 +119,7 @@ test('opens one checkout for the amount that the player saw, and replaces no hol
   expect((await player.getBooking(hold.id)).status).toBe('held');
 });
 
-const RIVAL_WRITES = {
+const CONCURRENT_WRITES = {
   'desk payment': ({ desk, id }) => desk.recordPayment(id, buildAmount(2000)),
   'cancellation by the club': ({ desk, id }) => desk.cancelBooking(id),
   'late cancellation': ({ desk, id }) => desk.cancelBooking(id, { isCustomerRequest: true }),
@@ -143,8 +143,8 @@ test.for([
     clock.setTime(LATE_TIME);
     const payment = await player.openCheckout(id, 7000);
     const writes = [
-      () => scenario.settlePayment(payment.id),
-      () => RIVAL_WRITES[writeName](booking),
+      () => scenario.finalizePayment(payment.id),
+      () => CONCURRENT_WRITES[writeName](booking),
     ];
     const lock = await scenario.acquireRowLock('orders', id);
     await raceWithoutDeadlock(server, lock, position === 'before' ? writes : writes.toReversed());

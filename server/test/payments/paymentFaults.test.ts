@@ -22,7 +22,7 @@ test("keeps a retry's checkout when the first attempt fails after it", async ({
   const booking = await player.callApi('POST /bookings', request);
   delayedFault.resolve(BAD_GATEWAY);
   await firstAttempt;
-  await bank.settleOrder(booking.payment.id, { callbackCount: 0 });
+  await bank.finalizeOrder(booking.payment.id, { callbackCount: 0 });
   await scenario.runJobs();
 
   expect(await player.getBooking(booking.id)).toMatchObject({
@@ -39,7 +39,7 @@ test('answers a callback with 503 if the bank does not return the receipt', asyn
   const booking = await player.bookCourt(buildSlot(club), 'card');
   bank.injectFault(BAD_GATEWAY, '/receipt');
 
-  expect(await bank.settleOrder(booking.payment.id)).toEqual([503]);
+  expect(await bank.finalizeOrder(booking.payment.id)).toEqual([503]);
   await scenario.runJobs();
   expect((await player.getBooking(booking.id)).status).toBe('confirmed');
 });

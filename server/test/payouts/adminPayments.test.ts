@@ -6,7 +6,7 @@ import {
   createLessonScenario,
 } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
-import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../support/frontDesk.ts';
 import { createFailingRefund } from '../support/moderation.ts';
 import { buildSlot, TODAY, TOMORROW } from '../support/slots.ts';
 
@@ -48,7 +48,7 @@ test('splits card payments between clubs and coaches, and counts a refund on its
     const { items } = (await requestPayouts(firstDate, lastDate)).body;
     return Object.fromEntries(items.map(({ displayName, owedTetri }) => [displayName, owedTetri]));
   }
-  const lateBooking = await bookByCard(scenario, student, buildSlot(club, { date: TODAY }));
+  const lateBooking = await bookCourtByCard(scenario, student, buildSlot(club, { date: TODAY }));
   clock.advanceMinutes(120);
   await student.cancelBooking(lateBooking.id);
   const lesson = await bookPaidLesson(scenario, student, coach.buildLesson());

@@ -2,7 +2,7 @@ import { formatReference } from '@padel/core/domain/orders.ts';
 import { expect } from 'vitest';
 import { bookLesson, bookPaidLesson } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
-import { bookByCard } from '../support/frontDesk.ts';
+import { bookCourtByCard } from '../support/frontDesk.ts';
 import {
   bookLessonPaidToCoach,
   createSettlementScenario,
@@ -64,7 +64,7 @@ test("previews the debts and returns in person that the club sees after a player
   const { club, student, desk } = resources;
   await student.bookCourt(buildSlot(club, { date: TODAY, startTime: '12:00' }));
   await student.bookCourt(buildSlot(club, { date: TODAY, startTime: '20:00' }));
-  await bookByCard(scenario, student, buildSlot(club, { startTime: '08:00' }));
+  await bookCourtByCard(scenario, student, buildSlot(club, { startTime: '08:00' }));
   await bookLessonPaidToCoach(resources);
   const tournament = await createTournament(scenario, { club, organiser: student });
   await desk.sendClubRequest('POST /clubs/:clubId/orders/:orderId/desk-payments', {

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { bookPaidLesson, cancelLesson } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
-import { bookByCard, createFrontDesk } from '../support/frontDesk.ts';
+import { bookCourtByCard, createFrontDesk } from '../support/frontDesk.ts';
 import {
   bookLessonPaidAtDesk,
   createSettlementScenario,
@@ -61,7 +61,7 @@ test('reverses a payout once, on the day of the reversal, and frees its bank ref
   clock,
 }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
-  await bookByCard(scenario, player, buildSlot(club));
+  await bookCourtByCard(scenario, player, buildSlot(club));
   const admin = await scenario.createAdmin();
   const transferId = (await recordPayout(admin, club, 7000)).body.id;
   const getStatement = (date) =>
@@ -107,7 +107,7 @@ test('reverses a payout once, on the day of the reversal, and frees its bank ref
 
 test('records exactly one of 3 concurrent payouts of the whole balance', async ({ scenario }) => {
   const { club, player } = await createFrontDesk(scenario);
-  await bookByCard(scenario, player, buildSlot(club));
+  await bookCourtByCard(scenario, player, buildSlot(club));
   const admins = await scenario.createPlayers(3, { isAdmin: true });
 
   const lock = await scenario.acquireTableLock('ledger_entries');
@@ -125,7 +125,7 @@ test('carries a negative balance forward after a refund of money that was paid o
 }) => {
   const admin = await scenario.createAdmin();
   const { club, player } = await createFrontDesk(scenario);
-  const booking = await bookByCard(scenario, player, buildSlot(club, { startTime: '10:00' }));
+  const booking = await bookCourtByCard(scenario, player, buildSlot(club, { startTime: '10:00' }));
   await recordPayout(admin, club, 5000);
   await player.cancelBooking(booking.id);
   expect(await admin.callApi('GET /admin/payees')).toMatchObject({
@@ -134,7 +134,7 @@ test('carries a negative balance forward after a refund of money that was paid o
   });
   expect((await recordPayout(admin, club, 1, 'TRF-2')).error.maxTetri).toBe(0);
 
-  await bookByCard(scenario, player, buildSlot(club));
+  await bookCourtByCard(scenario, player, buildSlot(club));
   expect((await recordPayout(admin, club, 7000, 'TRF-2')).error.maxTetri).toBe(2000);
 });
 
@@ -149,7 +149,7 @@ test('gives the payee and the administrator one statement, whose past periods do
     admin.callApi('GET /admin/payees/:payeeId/statement', { params: { payeeId }, query });
   const lesson = await bookPaidLesson(scenario, student, coach.buildLesson());
   clock.advanceMinutes(24 * 60);
-  await bookByCard(scenario, student, buildSlot(club));
+  await bookCourtByCard(scenario, student, buildSlot(club));
   await recordPayout(admin, club, 4000);
   await cancelLesson(student, lesson);
 
@@ -195,7 +195,7 @@ test('exports date and number cells, and keeps a reference that looks like a for
 }) => {
   const admin = await scenario.createAdmin();
   const { club, player, desk } = await createFrontDesk(scenario);
-  await bookByCard(scenario, player, buildSlot(club));
+  await bookCourtByCard(scenario, player, buildSlot(club));
   await recordPayout(admin, club, 1234, '=1+1');
   await recordPayout(admin, club, 100, '007');
 

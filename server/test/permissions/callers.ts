@@ -3,7 +3,14 @@
  * `receptionist` work at the rule's club, and `otherManager` at another. `phoneless` has signed in
  * only through Telegram.
  */
-export const VERIFIED = ['owner', 'stranger', 'manager', 'receptionist', 'otherManager', 'admin'];
+export const VERIFIED = [
+  'owner',
+  'otherPlayer',
+  'manager',
+  'receptionist',
+  'otherManager',
+  'admin',
+];
 export const SIGNED_IN = [...VERIFIED, 'phoneless'];
 export const EVERYONE = [...SIGNED_IN, 'anonymous', 'suspended'];
 export const CLUB_STAFF = ['manager', 'admin'];

@@ -1,4 +1,4 @@
-import { buildBlock, buildStaffBooking } from '../support/frontDesk.ts';
+import { buildCourtBlock, buildStaffBooking } from '../support/frontDesk.ts';
 import { buildSlot, FRIDAY, TODAY } from '../support/slots.ts';
 import { createTournament } from '../support/tournaments.ts';
 import { defineDeskRule } from './deskRule.ts';
@@ -6,8 +6,8 @@ import { defineDeskRule } from './deskRule.ts';
 const bookingRule = defineDeskRule(async ({ owner, club }) => ({
   params: { bookingId: (await owner.bookCourt(buildSlot(club))).id },
 }));
-const blockRule = defineDeskRule(async ({ desk }) => ({
-  params: { blockId: (await desk.createBlock()).id },
+const courtBlockRule = defineDeskRule(async ({ desk }) => ({
+  params: { blockId: (await desk.createCourtBlock()).id },
 }));
 
 export default {
@@ -44,7 +44,9 @@ export default {
       endMinute: 720,
     },
   })),
-  'POST /clubs/:clubId/court-blocks': defineDeskRule(({ club }) => ({ body: buildBlock(club) })),
-  'GET /clubs/:clubId/court-blocks/:blockId': blockRule,
-  'DELETE /clubs/:clubId/court-blocks/:blockId': blockRule,
+  'POST /clubs/:clubId/court-blocks': defineDeskRule(({ club }) => ({
+    body: buildCourtBlock(club),
+  })),
+  'GET /clubs/:clubId/court-blocks/:blockId': courtBlockRule,
+  'DELETE /clubs/:clubId/court-blocks/:blockId': courtBlockRule,
 };

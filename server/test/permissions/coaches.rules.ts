@@ -2,7 +2,7 @@ import { bookLesson, buildLessonInput, createCoach, PDF_FILE } from '../support/
 import { ADMIN, CLUB_STAFF, OWNER, SIGNED_IN, VERIFIED } from './callers.ts';
 
 /** Returns a `prepareInput` in which `owner` is a coach at the club. */
-function prepareAsCoach(buildInput = (_resources) => ({})) {
+function prepareCoachInput(buildInput = (_resources) => ({})) {
   return async (resources) => {
     const { server, scenario, club, owner } = resources;
     const coach = await createCoach(server, scenario, { user: owner, clubs: [club] });
@@ -11,9 +11,9 @@ function prepareAsCoach(buildInput = (_resources) => ({})) {
   };
 }
 
-const prepareCoach = prepareAsCoach();
+const prepareCoach = prepareCoachInput();
 const prepareTaughtLesson = (body?) =>
-  prepareAsCoach(async ({ coach, manager }) =>
+  prepareCoachInput(async ({ coach, manager }) =>
     buildLessonInput(await bookLesson(manager, coach.buildLesson()), body),
   );
 const buildVerification = ({ manager }) => ({
@@ -36,7 +36,9 @@ export default {
   'GET /coaches/:coachId': { allowed: SIGNED_IN, prepareInput: prepareCoach },
   'GET /coaches/:coachId/availability': {
     allowed: SIGNED_IN,
-    prepareInput: prepareAsCoach(({ coach }) => ({ query: { lessonTypeId: coach.lessonTypeId } })),
+    prepareInput: prepareCoachInput(({ coach }) => ({
+      query: { lessonTypeId: coach.lessonTypeId },
+    })),
   },
   'GET /coaches/:coachId/certificate': {
     allowed: [...OWNER, ...ADMIN],
@@ -50,7 +52,7 @@ export default {
   'PATCH /me/coach': { allowed: OWNER, prepareInput: prepareCoach },
   'PUT /me/coach/lesson-types': {
     allowed: OWNER,
-    prepareInput: prepareAsCoach(() => ({
+    prepareInput: prepareCoachInput(() => ({
       body: { sport: 'padel', kind: 'play_hour', durationMinutes: 90, priceTetri: 100 },
     })),
   },
@@ -59,28 +61,28 @@ export default {
   'DELETE /me/coach/clubs/:clubId': { allowed: OWNER, prepareInput: prepareCoach },
   'PUT /me/coach/clubs/:clubId/hours': {
     allowed: OWNER,
-    prepareInput: prepareAsCoach(() => ({
+    prepareInput: prepareCoachInput(() => ({
       body: { weeklyHours: [[], [], [], [], [], [], []], overrides: [] },
     })),
   },
   'POST /me/coach/player-searches': {
     allowed: OWNER,
-    prepareInput: prepareAsCoach(() => ({ body: { sport: 'padel' } })),
+    prepareInput: prepareCoachInput(() => ({ body: { sport: 'padel' } })),
   },
-  'POST /verifications': { allowed: OWNER, prepareInput: prepareAsCoach(buildVerification) },
+  'POST /verifications': { allowed: OWNER, prepareInput: prepareCoachInput(buildVerification) },
   'GET /clubs/:clubId/coaches': { allowed: CLUB_STAFF, prepareInput: prepareCoach },
   'PUT /clubs/:clubId/coaches/:coachId': { allowed: CLUB_STAFF, prepareInput: prepareCoach },
   'DELETE /clubs/:clubId/coaches/:coachId': { allowed: CLUB_STAFF, prepareInput: prepareCoach },
   'POST /admin/coach-searches': { allowed: ADMIN, prepareInput: prepareCoach },
   'PUT /admin/coaches/:coachId/certification': {
     allowed: ADMIN,
-    prepareInput: prepareAsCoach(() => ({ body: { status: 'revoked' } })),
+    prepareInput: prepareCoachInput(() => ({ body: { status: 'revoked' } })),
   },
   'GET /admin/coach-requests': { allowed: ADMIN },
   'POST /admin/verification-searches': { allowed: ADMIN },
   'DELETE /admin/verifications/:verificationId': {
     allowed: ADMIN,
-    prepareInput: prepareAsCoach(async (resources) => {
+    prepareInput: prepareCoachInput(async (resources) => {
       const { id } = await resources.coach.callApi(
         'POST /verifications',
         buildVerification(resources),
@@ -90,7 +92,9 @@ export default {
   },
   'GET /clubs/:clubId/lesson-quote': {
     allowed: SIGNED_IN,
-    prepareInput: prepareAsCoach(({ coach }) => ({ query: { lessonTypeId: coach.lessonTypeId } })),
+    prepareInput: prepareCoachInput(({ coach }) => ({
+      query: { lessonTypeId: coach.lessonTypeId },
+    })),
   },
   'POST /lessons': { allowed: VERIFIED, prepareInput: prepareBooking },
   'GET /lessons': { allowed: SIGNED_IN },
@@ -100,7 +104,7 @@ export default {
   'GET /me/coach/lessons': { allowed: SIGNED_IN },
   'POST /me/coach/lessons': {
     allowed: OWNER,
-    prepareInput: prepareAsCoach(({ coach }) => ({
+    prepareInput: prepareCoachInput(({ coach }) => ({
       body: coach.buildLesson({ customerName: 'Nino' }),
     })),
   },

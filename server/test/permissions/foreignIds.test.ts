@@ -27,7 +27,7 @@ async function hashAllRows(db) {
 
 test.for(
   Object.keys(rules).filter(
-    (routeKey) => getCallerKind(routeKey) && !rules[routeKey].allowed.includes('stranger'),
+    (routeKey) => getCallerKind(routeKey) && !rules[routeKey].allowed.includes('otherPlayer'),
   ),
 )('%s neither reads nor changes a foreign resource', async (routeKey, { scenario, server }) => {
   const prepareAllowedRequest = () =>

@@ -7,8 +7,8 @@ async function prepareOwnMatch({ club, owner }) {
   return { params: { matchId: match.id, seatIndex: 1, userId: owner.id } };
 }
 
-/** The owner is an opponent of the reporter. */
-async function insertReportedMatch({ server, scenario, club, owner }) {
+/** The owner is an opponent of the submitter. */
+async function insertMatchWithResult({ server, scenario, club, owner }) {
   const players = [...(await scenario.createPlayers(3)), owner];
   return insertPlayedMatch(server, club, players, { sets: STRAIGHT_SETS });
 }
@@ -16,7 +16,7 @@ async function insertReportedMatch({ server, scenario, club, owner }) {
 const resultRule = {
   allowed: OWNER,
   prepareInput: async (resources) => ({
-    params: { matchId: (await insertReportedMatch(resources)).id },
+    params: { matchId: (await insertMatchWithResult(resources)).id },
     body: { sets: STRAIGHT_SETS, reason: 'Wrong score' },
   }),
 };
@@ -55,7 +55,7 @@ export default {
   'PUT /admin/disputes/:matchId/resolution': {
     allowed: ADMIN,
     prepareInput: async (resources) => {
-      const match = await insertReportedMatch(resources);
+      const match = await insertMatchWithResult(resources);
       await match.disputeResult(resources.owner);
       return { params: { matchId: match.id }, body: { resolution: 'upheld' } };
     },

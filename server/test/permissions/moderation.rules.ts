@@ -1,4 +1,4 @@
-import { buildUserInput, reportPlayer } from '../support/moderation.ts';
+import { buildUserInput, createComplaint } from '../support/moderation.ts';
 import { ADMIN, SIGNED_IN, VERIFIED } from './callers.ts';
 
 const prepareUserInput = async ({ scenario }) => buildUserInput(await scenario.createPlayer());
@@ -19,7 +19,7 @@ export default {
   'PUT /admin/reports/:reportId/closure': {
     allowed: ADMIN,
     prepareInput: async ({ owner, manager }) => ({
-      params: { reportId: (await reportPlayer(owner, manager)).body.id },
+      params: { reportId: (await createComplaint(owner, manager)).body.id },
     }),
   },
   'POST /admin/user-searches': { allowed: ADMIN },

@@ -1,5 +1,5 @@
 import { createCoach } from '../support/coaches.ts';
-import { bookByCard, createDeskClient } from '../support/frontDesk.ts';
+import { bookCourtByCard, createDeskClient } from '../support/frontDesk.ts';
 import { createFailingRefund } from '../support/moderation.ts';
 import { bookLessonPaidToCoach, recordPayout, recordSettlement } from '../support/payouts.ts';
 import { buildSlot, TODAY } from '../support/slots.ts';
@@ -20,14 +20,14 @@ export default {
   'POST /admin/payees/:payeeId/payouts': {
     allowed: ADMIN,
     prepareInput: async ({ scenario, club, owner }) => {
-      await bookByCard(scenario, owner, buildSlot(club));
+      await bookCourtByCard(scenario, owner, buildSlot(club));
       return { params: { payeeId: club.id }, body: { amountTetri: 100, bankReference: 'TRF-1' } };
     },
   },
   'PUT /admin/payees/:payeeId/payouts/:transferId/reversal': {
     allowed: ADMIN,
     prepareInput: async ({ scenario, club, owner }) => {
-      await bookByCard(scenario, owner, buildSlot(club));
+      await bookCourtByCard(scenario, owner, buildSlot(club));
       const { body } = await recordPayout(await scenario.createAdmin(), club, 100);
       return { params: { payeeId: club.id, transferId: body.id }, body: { reason: 'Typo' } };
     },

@@ -32,7 +32,7 @@ async function createResources(server, scenario) {
     isPhoneHidden: true,
   });
   const coach = await createCoach(server, scenario, { clubs: [club] });
-  const [partner, stranger, ...opponents] = await scenario.createPlayers(4);
+  const [partner, otherPlayer, ...opponents] = await scenario.createPlayers(4);
   const updateUser = ({ id }, columns) =>
     scenario.db.updateTable('users').set(columns).where('id', '=', id).execute();
   await updateUser(player, { phone: `+${TEXTS.playerPhone}`, telegramId: TEXTS.playerTelegramId });
@@ -46,7 +46,7 @@ async function createResources(server, scenario) {
   const { transfers } = await desk.recordPayment(booking.id, { amountTetri: 100, method: 'cash' });
   await desk.reverseTransfer(booking.id, transfers[0].id, TEXTS.reversalReason);
   await desk.createBooking({ startTime: '20:00', customerPhone: `+${TEXTS.walkInPhone}` });
-  const block = await desk.createBlock({ startTime: '21:00', reason: TEXTS.blockReason });
+  const courtBlock = await desk.createCourtBlock({ startTime: '21:00', reason: TEXTS.blockReason });
   const lesson = await bookLesson(player, coach.buildLesson());
   await coach.setCashPayment(lesson);
   await coach.callApi('POST /me/coach/lessons', {
@@ -86,7 +86,7 @@ async function createResources(server, scenario) {
       receptionist,
       admin,
       otherManager,
-      stranger,
+      otherPlayer,
       anonymous,
     },
     inputs: [match, playedMatch].map(({ id: matchId }) => ({
@@ -101,7 +101,7 @@ async function createResources(server, scenario) {
         orderId: booking.id,
         customerId,
         payeeId: club.id,
-        blockId: block.id,
+        blockId: courtBlock.id,
         lessonId: lesson.id,
         tournamentId: tournament.id,
       },

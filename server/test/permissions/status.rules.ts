@@ -1,5 +1,5 @@
 import { CRASH_REPORT } from '../support/crashes.ts';
-import { reportUnknownPayment } from '../support/incidents.ts';
+import { emitUnknownPayment } from '../support/incidents.ts';
 import { ADMIN, EVERYONE } from './callers.ts';
 
 export default {
@@ -7,7 +7,7 @@ export default {
   'PUT /admin/incidents/:incidentId/dismissal': {
     allowed: ADMIN,
     prepareInput: async ({ server }) => ({
-      params: { incidentId: await reportUnknownPayment(server.context) },
+      params: { incidentId: await emitUnknownPayment(server.context) },
     }),
   },
   'POST /app-crashes': { allowed: EVERYONE, prepareInput: () => ({ body: CRASH_REPORT }) },

@@ -11,8 +11,8 @@ function prepareTournament(guestCount = 0, buildInput?) {
   };
 }
 
-const createRule = (allowed, guestCount?, buildInput?) => ({
-  allowed,
+const createRule = (allowedCallers, guestCount?, buildInput?) => ({
+  allowed: allowedCallers,
   prepareInput: prepareTournament(guestCount, buildInput),
 });
 

@@ -65,9 +65,9 @@ test('answers not_found for an unknown or deleted player and an unknown city', a
   scenario,
 }) => {
   const viewer = await scenario.createPlayer();
-  const deleted = await scenario.createPlayer({ deletedAt: START_TIME });
+  const deletedPlayer = await scenario.createPlayer({ deletedAt: START_TIME });
   await expect(getProfile(viewer, { id: randomUUID() })).rejects.toThrow('not_found');
-  await expect(getProfile(viewer, deleted)).rejects.toThrow('not_found');
+  await expect(getProfile(viewer, deletedPlayer)).rejects.toThrow('not_found');
   await expect(getRanking({ ...viewer, cityId: randomUUID() })).rejects.toThrow('not_found');
 });
 
@@ -117,14 +117,15 @@ test('agrees with a direct count after rating, city, suspension and expiry chang
   const { db } = scenario;
   const getRandom = createRandomGenerator(4);
   const players = await scenario.createPlayers(24);
-  const [expired, suspended, deleted, relocated, ...ranked] = players;
+  const [expiredPlayer, suspendedPlayer, deletedPlayer, relocatedPlayer, ...rankedPlayers] =
+    players;
   await db
     .insertInto('rankingEntries')
     .values(
       players.map(({ id }) => ({
         userId: id,
         sport: 'padel',
-        rankedUntil: id === expired.id ? START_TIME : '2028-01-01',
+        rankedUntil: id === expiredPlayer.id ? START_TIME : '2028-01-01',
       })),
     )
     .execute();
@@ -134,20 +135,23 @@ test('agrees with a direct count after rating, city, suspension and expiry chang
   );
   const updateUser = ({ id }, change) =>
     db.updateTable('users').set(change).where('id', '=', id).execute();
-  await updateUser(suspended, { suspendedAt: START_TIME });
-  await updateUser(deleted, { deletedAt: START_TIME });
-  await updateUser(relocated, {
+  await updateUser(suspendedPlayer, { suspendedAt: START_TIME });
+  await updateUser(deletedPlayer, { deletedAt: START_TIME });
+  await updateUser(relocatedPlayer, {
     cityId: db.selectFrom('cities').select('id').where('sortIndex', '=', 1),
   });
 
-  const entries = ranked.map(({ id }) => ({ id, ratingMilli: roundRating(ratingById.get(id)) }));
+  const entries = rankedPlayers.map(({ id }) => ({
+    id,
+    ratingMilli: roundRating(ratingById.get(id)),
+  }));
   const expected = entries
     .map((entry) => ({
       ...entry,
       rank: 1 + entries.filter(({ ratingMilli }) => ratingMilli > entry.ratingMilli).length,
     }))
     .toSorted((first, second) => first.rank - second.rank || (first.id < second.id ? -1 : 1));
-  const viewer = ranked.find(({ id }) => id === expected[12].id);
+  const viewer = rankedPlayers.find(({ id }) => id === expected[12].id);
 
   async function assertRanking() {
     for (const offset of [0, 7, 14]) {
@@ -159,7 +163,7 @@ test('agrees with a direct count after rating, city, suspension and expiry chang
     }
     expect((await getRanking(viewer, { origin: 'caller' })).items).toMatchObject(expected.slice(9));
     expect((await getProfile(viewer)).cityRank).toBe(expected[12].rank);
-    expect((await getProfile(viewer, relocated)).cityRank).toBe(1);
+    expect((await getProfile(viewer, relocatedPlayer)).cityRank).toBe(1);
   }
   await assertRanking();
   await scenario.runJobs();

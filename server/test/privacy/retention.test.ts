@@ -19,12 +19,14 @@ test.for([
   const [player, admin] = await Promise.all([scenario.createPlayer(), scenario.createAdmin()]);
   await player.callApi('POST /auth/phone-codes', { body: { phone: player.phone, language: 'en' } });
   await player.callApi('POST /app-crashes', { body: CRASH_REPORT });
-  const { id: reportId } = await player.callApi('POST /players/:userId/reports', {
+  const { id: complaintId } = await player.callApi('POST /players/:userId/reports', {
     params: { userId: admin.id },
     body: { reason: 'other' },
     headers: { 'idempotency-key': 'first' },
   });
-  await admin.callApi('PUT /admin/reports/:reportId/closure', { params: { reportId } });
+  await admin.callApi('PUT /admin/reports/:reportId/closure', {
+    params: { reportId: complaintId },
+  });
 
   clock.advanceMinutes(dayCount * MINUTES_PER_DAY - 1);
   await scenario.runJobs();
@@ -34,7 +36,7 @@ test.for([
   expect(await countRows(scenario, table)).toBe(0);
 });
 
-test('works through a backlog one batch per run', async ({ scenario }) => {
+test('processes a backlog one batch per run', async ({ scenario }) => {
   const { id } = await scenario.createPlayer();
   await sql`
     insert into notifications (user_id, type, params, path, created_at)

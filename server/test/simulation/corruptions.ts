@@ -86,8 +86,8 @@ export const CORRUPTIONS = {
     'reversed_transfer_id = gen_random_uuid()',
     `kind = 'reversal' and received_by = 'club'`,
   ),
-  'a lifted block still occupies a court': `update reservations set owner_id = (
-    select key::uuid from writes where name = 'blockLifted' and is_acknowledged limit 1)`,
+  'a removed court block still occupies a court': `update reservations set owner_id = (
+    select key::uuid from writes where name = 'courtBlockRemoved' and is_acknowledged limit 1)`,
 
   "an order's amount due is not its charges minus its payments": updateRow(
     'orders',

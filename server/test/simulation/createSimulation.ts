@@ -23,14 +23,14 @@ const POOL_NAMES = [
   'coaches',
   'players',
   'orders',
-  'blocks',
+  'courtBlocks',
   'checkouts',
   'matches',
   'tournaments',
 ];
 
 /** Starts the database, mocks and servers of one run, and adds their teardown to `resources`. */
-export async function createSimulation(resources, { seed, signal, report }) {
+export async function createSimulation(resources, { seed, signal, runSummary }) {
   const databaseUrl = resources.adopt(await createTestDatabase(), dropDatabase);
   const photoDirectory = await mkdtemp(join(tmpdir(), 'padel-photos-'));
   resources.defer(() => rm(photoDirectory, { recursive: true }));
@@ -50,7 +50,7 @@ export async function createSimulation(resources, { seed, signal, report }) {
       PROVIDER_TIMEOUT_MS: '500',
     },
     clock,
-    onLogEntry: report.addLogEntry,
+    onLogEntry: runSummary.addLogEntry,
     onFailure: abortRun,
   });
   resources.defer(cluster.killProcesses);
@@ -78,14 +78,14 @@ export async function createSimulation(resources, { seed, signal, report }) {
     cluster,
     mocks,
     random,
-    report,
+    runSummary,
     abortRun,
     signal: AbortSignal.any([signal, abortController.signal]),
     fixtureContext: { config, clock, db, publishUpdate: () => {} },
     /** What the clients sent and what they were told, for the checker. */
     writes: [],
     latestActorId: undefined,
-    /** Returns increasing numbers, which order events and make values unique. */
+    /** Returns increasing numbers, which order writes and make values unique. */
     getNextIndex: () => (index += 1),
   };
 }

@@ -10,14 +10,14 @@ const PROVIDER_FAULTS = [
 ];
 const REFUND_OUTCOMES = ['completed', 'completed', 'pending', 'rejected'];
 
-export async function crashServer({ cluster, report }) {
-  report.countEvent('server process killed');
+export async function crashServer({ cluster, runSummary }) {
+  runSummary.countFault('server process killed');
   await cluster.crashOldestProcess();
 }
 
 /** Ends every connection of the server processes to the simulation's own database. */
-export async function terminateBackends({ client, report }) {
-  report.countEvent('all database connections terminated');
+export async function terminateBackends({ client, runSummary }) {
+  runSummary.countFault('all database connections terminated');
   await client.query(
     `select pg_terminate_backend(pid) from pg_stat_activity
      where datname = current_database() and application_name = $1`,
@@ -25,16 +25,16 @@ export async function terminateBackends({ client, report }) {
   );
 }
 
-export function startProviderFaults({ mocks, random, report }) {
+export function startProviderFaults({ mocks, random, runSummary }) {
   function selectFault(providerName) {
     if (!random.pickBoolean(PROVIDER_FAULT_PROBABILITY)) return undefined;
     const fault = random.pickItem(PROVIDER_FAULTS);
-    report.countEvent(`${providerName} fault: ${fault.status ?? fault}`);
+    runSummary.countFault(`${providerName} fault: ${fault.status ?? fault}`);
     return fault;
   }
   mocks.push.setFaultSelector(() => selectFault('push'));
   mocks.bank.settings.onRefund = ({ amountTetri, status }, { capturedTetri }) =>
-    report.countCase(`${amountTetri < capturedTetri ? 'partial' : 'full'} refund ${status}`);
+    runSummary.countCase(`${amountTetri < capturedTetri ? 'partial' : 'full'} refund ${status}`);
   mocks.bank.setFaultSelector(() => {
     mocks.bank.settings.refundOutcome = random.pickItem(REFUND_OUTCOMES);
     return selectFault('bank');

@@ -14,7 +14,8 @@ export function createRandom(seed) {
     pickAmount: (maxTetri) => (getRandom() < 0.5 ? maxTetri : pickInteger(1, maxTetri)),
     pickItem: (items) => items[pickInteger(0, items.length - 1)],
     pickWeighted: (items) => {
-      let remainder = getRandom() * items.reduce((total, { weight }) => total + weight, 0);
+      let remainder =
+        getRandom() * items.reduce((totalWeight, { weight }) => totalWeight + weight, 0);
       return items.find(({ weight }) => (remainder -= weight) < 0) ?? items.at(-1);
     },
   };
@@ -35,9 +36,9 @@ export function createPool(random) {
     },
     deleteItem: ({ id }) => itemById.delete(id),
     pickItem: (predicate = (_item) => true) => {
-      const previous = itemById.get(previousId);
-      if (previous && predicate(previous) && random.pickBoolean(REPEAT_PROBABILITY))
-        return previous;
+      const previousItem = itemById.get(previousId);
+      if (previousItem && predicate(previousItem) && random.pickBoolean(REPEAT_PROBABILITY))
+        return previousItem;
       const item = random.pickItem(listItems(predicate));
       previousId = item?.id ?? previousId;
       return item;

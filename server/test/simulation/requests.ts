@@ -1,25 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { createApiClient } from '../support/apiClient.ts';
-import { SUCCESS } from './report.ts';
+import { SUCCESS } from './runSummary.ts';
 
 const LOST_RESPONSE_PROBABILITY = 0.03;
 const DUPLICATE_PROBABILITY = 0.03;
 const RETRY_DELAY_MS = 50;
 
 /** Resolves to the response, or to `undefined` if the request's outcome is unknown. */
-async function sendAttempt({ cluster, random, report }, { actor, routeKey, ...input }) {
+async function sendAttempt({ cluster, random, runSummary }, { actor, routeKey, ...input }) {
   const client = createApiClient(random.pickItem(cluster.listOrigins()), actor.token);
   const response = await client.sendRequest(routeKey, input).catch(() => undefined);
-  if (!response) return report.countEvent('retry after a connection failure');
-  if (response.status === 503) return report.countEvent(`retry after ${response.error.code}`);
-  if (response.status >= 500) report.addFailure(`${routeKey} answered ${response.status}`);
+  if (!response) return runSummary.countFault('retry after a connection failure');
+  if (response.status === 503) return runSummary.countFault(`retry after ${response.error.code}`);
+  if (response.status >= 500) runSummary.addFailure(`${routeKey} answered ${response.status}`);
   if (random.pickBoolean(LOST_RESPONSE_PROBABILITY))
-    return report.countEvent('retry after a discarded response');
+    return runSummary.countFault('retry after a discarded response');
   return response;
 }
 
-export async function sendUntilAnswered(simulation, request) {
+export async function sendRequestWithRetries(simulation, request) {
   for (let attemptCount = 1; ; attemptCount += 1) {
     const response = await sendAttempt(simulation, request);
     if (response) return { ...response, attemptCount };
@@ -30,7 +30,7 @@ export async function sendUntilAnswered(simulation, request) {
 
 /** Resolves to the body of a read that must succeed. */
 export async function readBody(simulation, request) {
-  const { body, error } = await sendUntilAnswered(simulation, request);
+  const { body, error } = await sendRequestWithRetries(simulation, request);
   if (error) throw new Error(`${request.routeKey} failed: ${JSON.stringify(error)}`);
   return body;
 }
@@ -45,21 +45,24 @@ export async function readAllPages(simulation, request, cursor?) {
  * `listFacts` maps the response body to the `[name, key, value]` triples that the write stores.
  */
 export async function sendWrite(simulation, { listFacts, onSuccess, ...input }) {
-  const { clock, random, report, writes } = simulation;
+  const { clock, random, runSummary, writes } = simulation;
   const request = { ...input, headers: { 'idempotency-key': randomUUID() } };
   const startIndex = simulation.getNextIndex();
   simulation.latestActorId = input.actor.id;
 
   const isDuplicated = random.pickBoolean(DUPLICATE_PROBABILITY);
-  if (isDuplicated) report.countEvent('concurrent duplicate request');
+  if (isDuplicated) runSummary.countFault('concurrent duplicate request');
   // In order of arrival, because a client acts on the first success.
   const responses = [];
-  const sendCopy = async () => responses.push(await sendUntilAnswered(simulation, request));
+  const sendCopy = async () => responses.push(await sendRequestWithRetries(simulation, request));
   await Promise.all(Array.from({ length: isDuplicated ? 2 : 1 }, sendCopy));
   const { body, error } = responses.find((response) => !response.error) ?? responses[0];
 
   // If a retry is refused, an earlier attempt may still have taken effect.
-  const attemptCount = responses.reduce((total, response) => total + response.attemptCount, 0);
+  const attemptCount = responses.reduce(
+    (totalCount, response) => totalCount + response.attemptCount,
+    0,
+  );
   if (!error || attemptCount > responses.length) {
     const timing = { startIndex, endIndex: simulation.getNextIndex(), endedAt: clock.getTime() };
     const write = { ...timing, actorId: input.actor.id, isAcknowledged: !error, attemptCount };

@@ -19,7 +19,7 @@ import { OPERATIONS } from './operations/index.ts';
 import { readOrder } from './operations/orders.ts';
 import { readCoachBalances, readPayoutBalances } from './operations/payouts.ts';
 import { insertPopulation } from './population.ts';
-import { createReport } from './report.ts';
+import { createRunSummary } from './runSummary.ts';
 import { advanceTime } from './time.ts';
 
 const CLIENT_COUNT = 16;
@@ -31,12 +31,12 @@ const UNCOVERED_WEIGHT = 5;
 const MAX_EXTRA_OPERATIONS = 8000;
 const OPERATIONS_PER_COVERAGE_CHECK = 200;
 const POLL_INTERVAL_MS = 100;
-const MAX_SETTLEMENT_STEPS = 1000;
+const MAX_DRAIN_STEPS = 1000;
 /** These refusals tell a client that another write has ended the target. */
 const ENDED_TARGET_CODES = new Set(['match_cancelled', 'tournament_cancelled', 'match_not_played']);
 
 async function runOperations(simulation, options) {
-  const { client, random, report, signal, matches, tournaments } = simulation;
+  const { client, random, runSummary, signal, matches, tournaments } = simulation;
   const { operationCount } = options;
   let operationLimit = operationCount + MAX_EXTRA_OPERATIONS;
   let weightedOperations = OPERATIONS;
@@ -47,19 +47,20 @@ async function runOperations(simulation, options) {
     while (startedCount < operationLimit && !signal.aborted) {
       if (!operation || !random.pickBoolean(REPEAT_PROBABILITY))
         operation = random.pickWeighted(weightedOperations);
-      const { name, pickTarget, execute } = operation;
+      const { name, pickTarget, executeOperation } = operation;
       const target = pickTarget(simulation);
       if (!target) continue;
       startedCount += 1;
-      const outcome = await execute(simulation, target);
-      report.countOutcome(name, outcome);
+      const outcome = await executeOperation(simulation, target);
+      runSummary.countOutcome(name, outcome);
       if (ENDED_TARGET_CODES.has(outcome))
         for (const pool of [matches, tournaments]) pool.deleteItem(target);
     }
   }
 
-  async function waitForOperations(count) {
-    while (startedCount < count) await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
+  async function waitForOperations(targetOperationCount) {
+    while (startedCount < targetOperationCount)
+      await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
   }
 
   /** Runs `action` at `runCount` evenly spaced points of the run. */
@@ -72,10 +73,14 @@ async function runOperations(simulation, options) {
 
   async function prioritizeUncoveredOperations() {
     const step = OPERATIONS_PER_COVERAGE_CHECK;
-    for (let count = operationCount / 2; count < operationLimit; count = startedCount + step) {
-      await waitForOperations(count);
-      Object.assign(report.caseCounts, await countCases(client));
-      const uncoveredOperations = OPERATIONS.filter((item) => report.listGaps(item).length > 0);
+    for (
+      let targetOperationCount = operationCount / 2;
+      targetOperationCount < operationLimit;
+      targetOperationCount = startedCount + step
+    ) {
+      await waitForOperations(targetOperationCount);
+      Object.assign(runSummary.caseCounts, await countCases(client));
+      const uncoveredOperations = OPERATIONS.filter((item) => runSummary.listGaps(item).length > 0);
       weightedOperations = [
         ...OPERATIONS,
         ...uncoveredOperations.map((item) => ({ ...item, weight: UNCOVERED_WEIGHT })),
@@ -93,7 +98,7 @@ async function runOperations(simulation, options) {
       runIndex % 3 === 1 ? crashServer(simulation) : terminateBackends(simulation),
     ),
     runPeriodically(options.checkCount, async () =>
-      (await listViolations(client, STATE_CHECKS)).forEach(report.addFailure),
+      (await listViolations(client, STATE_CHECKS)).forEach(runSummary.addFailure),
     ),
     prioritizeUncoveredOperations(),
   ];
@@ -102,15 +107,15 @@ async function runOperations(simulation, options) {
 }
 
 /** Expires the bank's unpaid orders, and moves the clock until the periodic jobs have no work. */
-async function settlePendingWork(simulation) {
-  const { client, clock, mocks, report, signal } = simulation;
+async function drainPendingWork(simulation) {
+  const { client, clock, mocks, runSummary, signal } = simulation;
   for (const { status, paymentId } of mocks.bank.listOrders()) {
     if (status === 'created')
-      await mocks.bank.settleOrder(paymentId, { status: 'rejected', callbackCount: 0 });
+      await mocks.bank.finalizeOrder(paymentId, { status: 'rejected', callbackCount: 0 });
   }
   for (let stepCount = 0; await hasPendingWork(client, clock.getTime()); stepCount += 1) {
-    if (stepCount === MAX_SETTLEMENT_STEPS)
-      return report.addFailure('a hold, request, payment, refund or result stays pending');
+    if (stepCount === MAX_DRAIN_STEPS)
+      return runSummary.addFailure('a hold, request, payment, refund or result stays pending');
     advanceTime(simulation, stepCount === 0 ? 2 * MINUTES_PER_DAY : 60);
     await setTimeout(POLL_INTERVAL_MS, undefined, { signal });
   }
@@ -134,25 +139,25 @@ async function readFinalResponses(simulation) {
 
 /**
  * Runs `operationCount` operations, with `outageCount` outages and `checkCount` intermediate
- * checks. Returns the report and the checker's database client, which is open until `resources`
+ * checks. Returns `runSummary` and the checker's database client, which is open until `resources`
  * is disposed. Rejects once `signal` aborts.
  */
 export async function runSimulation(resources, { seed, signal, ...options }) {
-  const report = createReport(OPERATIONS.map(({ name }) => name));
-  const simulation = await createSimulation(resources, { seed, signal, report });
+  const runSummary = createRunSummary(OPERATIONS.map(({ name }) => name));
+  const simulation = await createSimulation(resources, { seed, signal, runSummary });
   const { client, cluster, mocks, writes } = simulation;
   await insertPopulation(simulation);
 
   startProviderFaults(simulation);
   await runOperations(simulation, options);
   stopProviderFaults(simulation);
-  await settlePendingWork(simulation);
+  await drainPendingWork(simulation);
   const responses = await readFinalResponses(simulation);
   await cluster.killProcesses();
 
   await storeObservations(client, { ...responses, writes, bankOrders: mocks.bank.listOrders() });
-  Object.assign(report.caseCounts, await countCases(client));
-  OPERATIONS.flatMap(report.listGaps).forEach(report.addFailure);
-  (await listViolations(client, ALL_CHECKS)).forEach(report.addFailure);
-  return { report, client };
+  Object.assign(runSummary.caseCounts, await countCases(client));
+  OPERATIONS.flatMap(runSummary.listGaps).forEach(runSummary.addFailure);
+  (await listViolations(client, ALL_CHECKS)).forEach(runSummary.addFailure);
+  return { runSummary, client };
 }

@@ -47,8 +47,8 @@ export function createServerCluster({ environment, clock, onLogEntry, onFailure 
       for (const childProcess of originByProcess.keys()) childProcess.send(clock.getTime());
     },
     crashOldestProcess: async () => {
-      const [oldest] = childProcesses;
-      await killProcess(oldest);
+      const [oldestProcess] = childProcesses;
+      await killProcess(oldestProcess);
       await startProcess();
     },
   };

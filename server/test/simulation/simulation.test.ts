@@ -1,8 +1,8 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ALL_CHECKS, listViolations } from './checker/index.ts';
 import { CORRUPTIONS } from './corruptions.ts';
-import { formatReport } from './report.ts';
 import { runSimulation } from './runSimulation.ts';
+import { formatRunSummary } from './runSummary.ts';
 
 const RUN_TIMEOUT_MS = 300_000;
 
@@ -22,7 +22,7 @@ beforeAll(async () => {
 afterAll(() => resources.disposeAsync());
 
 test('keeps courts, writes, money and ratings consistent under random writes and outages', () => {
-  expect(run.report.failureCounts, formatReport(run.report)).toEqual({});
+  expect(run.runSummary.failureCounts, formatRunSummary(run.runSummary)).toEqual({});
 });
 
 test.for(Object.keys(ALL_CHECKS))('reports that %s', async (description, { onTestFinished }) => {

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { parseArgs } from 'node:util';
-import { formatReport } from './report.ts';
 import { runSimulation } from './runSimulation.ts';
+import { formatRunSummary } from './runSummary.ts';
 
 /** In a longer run, retention would delete notifications that the checker reads. */
 const MAX_OPERATION_COUNT = 100_000;
@@ -28,12 +28,12 @@ process.on('SIGINT', () => interruption.abort()).on('SIGTERM', () => interruptio
 
 console.log(`Running ${operationCount} operations with seed ${values.seed}\n`);
 await using resources = new AsyncDisposableStack();
-const { report } = await runSimulation(resources, {
+const { runSummary } = await runSimulation(resources, {
   seed: Number(values.seed),
   operationCount,
   outageCount: Math.ceil(operationCount / OPERATIONS_PER_OUTAGE),
   checkCount: Math.ceil(operationCount / OPERATIONS_PER_CHECK),
   signal: AbortSignal.any([interruption.signal, AbortSignal.timeout(TIMEOUT_MS)]),
 });
-console.log(`${formatReport(report)}\n\nDuration: ${Math.round(process.uptime())} s`);
-if (Object.keys(report.failureCounts).length > 0) process.exitCode = 1;
+console.log(`${formatRunSummary(runSummary)}\n\nDuration: ${Math.round(process.uptime())} s`);
+if (Object.keys(runSummary.failureCounts).length > 0) process.exitCode = 1;

@@ -4,7 +4,7 @@ const GRID_STEP_MS = 30 * MINUTE_MS;
 /** Clients keep acting on a resource for this long after its end. */
 const RETENTION_MINUTES_BY_POOL = {
   orders: 180,
-  blocks: 0,
+  courtBlocks: 0,
   tournaments: 120,
   matches: 360,
 };
@@ -19,13 +19,13 @@ export function pickStart({ clock, random }, minHours, maxHours) {
   return new Date((stepIndex + random.pickInteger(minHours * 2 + 1, maxHours * 2)) * GRID_STEP_MS);
 }
 
-/** Moves every clock, lets the bank finish its pending refunds, and forgets what is long over. */
+/** Moves every clock, lets the bank finish its pending refunds, and evicts ended resources from the pools. */
 export function advanceTime(simulation, minuteCount) {
   const { clock, cluster, mocks } = simulation;
   clock.advanceMinutes(minuteCount);
   cluster.broadcastTime();
   for (const { status, paymentId } of mocks.bank.listOrders())
-    if (status === 'refund_requested') mocks.bank.settleRefund(paymentId);
+    if (status === 'refund_requested') mocks.bank.finalizeRefund(paymentId);
   for (const [poolName, retentionMinutes] of Object.entries(RETENTION_MINUTES_BY_POOL)) {
     const cutoffMs = clock.getTime() - retentionMinutes * MINUTE_MS;
     const pool = simulation[poolName];

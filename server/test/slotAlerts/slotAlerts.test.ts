@@ -60,15 +60,15 @@ test('fires when a move frees the whole duration, and not before', async ({ scen
   }
 });
 
-test('ignores the cancellations of a rain closure, and fires when its block is lifted', async ({
+test('ignores the cancellations of a rain closure, and fires when its court block is removed', async ({
   scenario,
 }) => {
   const { desk, player } = await createSoldOutClub(scenario);
   await createAlert(player);
-  const block = await desk.createBlock();
+  const courtBlock = await desk.createCourtBlock();
   await scenario.runJobs();
   expect(await player.listNotifications()).toEqual([]);
-  await desk.liftBlock(block.id);
+  await desk.removeCourtBlock(courtBlock.id);
   await scenario.runJobs();
   expect(await player.listNotifications()).toHaveLength(1);
 });
@@ -105,9 +105,9 @@ const OWN_RELEASES = {
     const { id } = await desk.createBooking({ startTime: '10:00' });
     return () => desk.updateBooking(id, { startsAt: buildTbilisiTime(FRIDAY, '12:00') });
   },
-  'lifts a block': async ({ desk }) => {
-    const { id } = await desk.createBlock({ startTime: '10:00' });
-    return () => desk.liftBlock(id);
+  'removes a court block': async ({ desk }) => {
+    const { id } = await desk.createCourtBlock({ startTime: '10:00' });
+    return () => desk.removeCourtBlock(id);
   },
 };
 
@@ -142,22 +142,22 @@ test('keeps the alerts for another club, sport, roof or duration, and those of a
   scenario,
 }) => {
   const { club, desk, player, bookings } = await createSoldOutClub(scenario);
-  const indoor = await createSoldOutClub(scenario, { courts: [{ isIndoor: true }] });
+  const indoorClub = await createSoldOutClub(scenario, { courts: [{ isIndoor: true }] });
   await createSoldOutClub(scenario, { courts: [{ sport: 'tennis' }] });
   for (const overrides of [
-    { clubId: indoor.club.id },
+    { clubId: indoorClub.club.id },
     { sport: 'tennis' },
     { isIndoorOnly: true },
     { durationMinutes: 90 },
   ])
     await createAlert(player, overrides);
-  await createAlert(indoor.player);
-  await scenario.banPlayer(club, indoor.player);
+  await createAlert(indoorClub.player);
+  await scenario.banPlayer(club, indoorClub.player);
 
   await desk.cancelBooking(bookings[0].id);
   await scenario.runJobs();
   expect(await listAlerts(player)).toHaveLength(4);
-  expect(await listAlerts(indoor.player)).toHaveLength(1);
+  expect(await listAlerts(indoorClub.player)).toHaveLength(1);
 });
 
 test("enqueues a job only for a release that overlaps an alert's window", async ({
@@ -189,7 +189,7 @@ test.for([
 
 test('keeps one alert per search and at most 10 per player', async ({ scenario }) => {
   const { desk, player } = await createFrontDesk(scenario);
-  await desk.createBlock({ startTime: '08:00' });
+  await desk.createCourtBlock({ startTime: '08:00' });
   for (const index of [0, ...Array(10).keys()])
     await createAlert(player, { fromMinute: 480 + index * 30 });
   expect(await createAlert(player)).toMatchObject({

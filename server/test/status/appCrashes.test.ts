@@ -5,16 +5,16 @@ import { test } from '../support/fixtures.ts';
 
 const listRows = ({ db }) => db.selectFrom('appCrashes').selectAll().execute();
 
-test('stores one report per address in 15 minutes, without the user or the address', async ({
+test('stores one crash report per address in 15 minutes, without the user or the address', async ({
   scenario,
   clock,
 }) => {
   const admin = await scenario.createAdmin();
   const body = { ...CRASH_REPORT, message: 'Nino', userId: admin.id };
-  const sendReport = () => admin.callApi('POST /app-crashes', { body });
-  await Promise.all(Array.from({ length: 20 }, sendReport));
+  const sendCrashReport = () => admin.callApi('POST /app-crashes', { body });
+  await Promise.all(Array.from({ length: 20 }, sendCrashReport));
   clock.advanceMinutes(15);
-  await sendReport();
+  await sendCrashReport();
 
   expect((await admin.callApi('GET /admin/status')).crashes).toMatchObject([
     { ...CRASH_REPORT, reportCount: 2 },
@@ -23,7 +23,7 @@ test('stores one report per address in 15 minutes, without the user or the addre
   for (const text of ['Nino', admin.id, '127.0.0.1']) expect(storedText).not.toContain(text);
 });
 
-test('stores 100 reports in 15 minutes, and keeps the latest 1,000', async ({ scenario }) => {
+test('stores 100 crash reports in 15 minutes, and keeps the latest 1,000', async ({ scenario }) => {
   await sql`
     insert into app_crashes (platform, error_name, frames, window_index, address_bucket, created_at)
     select 'web', 'Error', '{}', 0, generate_series(1, 1000), '2020-01-01'`.execute(scenario.db);
@@ -41,7 +41,7 @@ test.for([
   [{ frames: ['https://padel.example/players/42.js:1:1'] }, 400],
   [{ frames: Array(6).fill('index.js:1:1') }, 400],
   [{ extra: 'x'.repeat(2048) }, 413],
-])('refuses report %#', async ([overrides, expectedStatus], { scenario }) => {
+])('refuses crash report %#', async ([overrides, expectedStatus], { scenario }) => {
   const body = { ...CRASH_REPORT, ...overrides };
   expect((await scenario.anonymous.sendRequest('POST /app-crashes', { body })).status).toBe(
     expectedStatus,

@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 import { runTransaction } from '../../src/database/transaction.ts';
 import { processRefundJob } from '../../src/features/payments/refunds.ts';
 import { reportCrashes } from '../support/crashes.ts';
-import { reportUnknownPayment } from '../support/incidents.ts';
+import { emitUnknownPayment } from '../support/incidents.ts';
 import { registerDevice } from '../support/recipients.ts';
 import { buildSlot } from '../support/slots.ts';
 import { buildAnnouncements, test } from '../support/statusFixtures.ts';
@@ -20,7 +20,7 @@ test('announces once with two servers, whose failures add up', async ({
   const { server, scenario, listAnnouncements } = await startDeployment();
   const servers = [server, await listenOnLoopback(server.dependencies)];
   const message = { phone: '+995555123456', code: '123456', language: 'en' };
-  async function checkConcurrently() {
+  async function checkIncidentsConcurrently() {
     const lock = await scenario.acquireTableLock('incidents');
     const runs = servers.map(({ checkIncidents }) => checkIncidents());
     await lock.waitForBlockedTransactions(2);
@@ -33,11 +33,11 @@ test('announces once with two servers, whose failures add up', async ({
     await context.flushHealth();
   }
 
-  await checkConcurrently();
+  await checkIncidentsConcurrently();
   await servers[1].context.smsCodeSender.sendCode(message);
   await servers[1].context.flushHealth();
   server.dependencies.clock.advanceMinutes(10);
-  await checkConcurrently();
+  await checkIncidentsConcurrently();
   await servers[1].stopServer();
 
   expect(await listAnnouncements()).toEqual(buildRecovery('Codes by SMS are failing'));
@@ -163,7 +163,7 @@ test('reports a paid checkout that the database does not have, until it is dismi
   const providerPaymentId = bank.getOrder(payment.id).id;
   await scenario.db.deleteFrom('payments').execute();
 
-  expect(await bank.settleOrder(payment.id, { callbackCount: 2 })).toEqual([200, 200]);
+  expect(await bank.finalizeOrder(payment.id, { callbackCount: 2 })).toEqual([200, 200]);
   await runMonitor();
   await runMonitor(MINUTES_PER_DAY);
 
@@ -205,7 +205,7 @@ test('reports neither an unsigned callback nor one for a checkout whose response
   );
   const [{ paymentId, request }] = bank.listOrders();
 
-  expect(await bank.settleOrder(paymentId, { status: 'rejected' })).toEqual([200]);
+  expect(await bank.finalizeOrder(paymentId, { status: 'rejected' })).toEqual([200]);
   const unsignedCallback = { method: 'POST', body: '{"body":{"order_id":"unsigned"}}' };
   expect((await fetch(request.callback_url, unsignedCallback)).status).toBe(401);
   expect((await getStatus()).incidents).toEqual([]);
@@ -215,7 +215,7 @@ test('notifies only administrators, each in their language', async ({ startDeplo
   const { server, scenario, runMonitor } = await startDeployment();
   const player = await scenario.createPlayer();
   const admin = await scenario.createPlayer({ isAdmin: true, language: 'uk' });
-  await reportUnknownPayment(server.context, 'bank-42');
+  await emitUnknownPayment(server.context, 'bank-42');
   await runMonitor();
   expect(await player.listNotifications()).toEqual([]);
   expect(await admin.listNotifications()).toMatchObject([
@@ -231,12 +231,12 @@ test("announces a burst of crashes without any of the reports' text", async ({
   mocks,
 }) => {
   const { scenario, admin, runMonitor, listAnnouncements } = await startDeployment();
-  const report = { screenName: 'CallerText', frames: ['CallerText.js:1:1'] };
-  await reportCrashes(scenario, 4, report);
+  const crashReport = { screenName: 'CallerText', frames: ['CallerText.js:1:1'] };
+  await reportCrashes(scenario, 4, crashReport);
   await runMonitor();
   expect(await listAnnouncements()).toEqual(buildAnnouncements());
 
-  await reportCrashes(scenario, 5, report);
+  await reportCrashes(scenario, 5, crashReport);
   await runMonitor();
   await runMonitor(15);
   expect(await listAnnouncements()).toEqual(buildRecovery('The app is crashing'));
@@ -252,7 +252,7 @@ test("pushes an incident to an administrator who has muted their account's messa
   const { server, admin, runMonitor } = await startDeployment();
   await registerDevice(admin);
   await admin.callApi('PATCH /me', { body: { mutedCategories: ['account'] } });
-  await reportUnknownPayment(server.context);
+  await emitUnknownPayment(server.context);
   await runMonitor();
   expect(mocks.push.messages).toMatchObject([{ title: 'The bank reported an unknown payment' }]);
 });

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { buildBotApiFault } from '../mocks/telegramBotMock.ts';
 import { createDeskClient } from '../support/frontDesk.ts';
-import { reportUnknownPayment } from '../support/incidents.ts';
+import { emitUnknownPayment } from '../support/incidents.ts';
 import { SHORT_TIMEOUT } from '../support/providerFixtures.ts';
 import { buildSlot } from '../support/slots.ts';
 import { buildAnnouncements, test } from '../support/statusFixtures.ts';
@@ -129,7 +129,7 @@ test.for(['ticketErrorByToken', 'receiptErrorByToken'])(
   async (errorMapName, { startDeployment, mocks, clock }) => {
     const { server, scenario, runMonitor, getComponent, listAnnouncements } =
       await startDeployment();
-    async function pushToNewAccount(platform, tokens, errorCode?) {
+    async function sendPushToNewAccount(platform, tokens, errorCode?) {
       const player = await scenario.createPlayer();
       for (const token of tokens) {
         mocks.push[errorMapName].set(token, errorCode);
@@ -146,19 +146,19 @@ test.for(['ticketErrorByToken', 'receiptErrorByToken'])(
     }
     const { title } = PROVIDERS.push;
 
-    await pushToNewAccount('android', ['a1', 'a2', 'a3'], 'InvalidCredentials');
-    await pushToNewAccount('android', ['b'], 'InvalidCredentials');
-    await pushToNewAccount('ios', ['c']);
+    await sendPushToNewAccount('android', ['a1', 'a2', 'a3'], 'InvalidCredentials');
+    await sendPushToNewAccount('android', ['b'], 'InvalidCredentials');
+    await sendPushToNewAccount('ios', ['c']);
     expect(await listAnnouncements()).toEqual(buildAnnouncements());
 
-    await pushToNewAccount('android', ['d'], 'InvalidCredentials');
+    await sendPushToNewAccount('android', ['d'], 'InvalidCredentials');
     expect(await listAnnouncements()).toEqual(buildAnnouncements(title));
     expect(await getComponent('push')).toMatchObject({
       state: 'failing',
       lastFailureReason: 'Pushes to android failed (InvalidCredentials)',
     });
 
-    await pushToNewAccount('android', ['e']);
+    await sendPushToNewAccount('android', ['e']);
     expect(await listAnnouncements()).toEqual(buildAnnouncements(title, `Resolved: ${title}`));
   },
 );
@@ -170,7 +170,7 @@ test('announces a refund that a working bank keeps rejecting, until it is made',
   const { scenario, runMonitor, listAnnouncements } = await startDeployment();
   const [club, player] = await Promise.all([scenario.createClub(), scenario.createPlayer()]);
   const { id, payment } = await player.bookCourt(buildSlot(club), 'card');
-  await bank.settleOrder(payment.id);
+  await bank.finalizeOrder(payment.id);
   /** An attempt takes two runs: one submits the refund, and the next reads its outcome. */
   async function runAttempts(attemptCount) {
     for (let index = 0; index < 2 * attemptCount; index += 1) {
@@ -237,7 +237,7 @@ test('notifies of failing mail, and sends each mail once it works again', async 
   const { server, runMonitor, listAnnouncements } = await startDeployment();
   const titles = ['The bank reported an unknown payment', 'Mail is failing'];
   smtp.settings.isRefusing = true;
-  await reportUnknownPayment(server.context);
+  await emitUnknownPayment(server.context);
 
   for (let runCount = 0; runCount < 5; runCount += 1) await runMonitor();
   expect(await listAnnouncements()).toEqual({ notifications: titles, mails: [] });

@@ -39,7 +39,7 @@ export const tryBookLesson = async (student, body) =>
 
 export async function bookPaidLesson(scenario, student, body) {
   const lesson = await bookLesson(student, { ...body, paymentMethod: 'card' });
-  await scenario.settlePayment(lesson.payment.id);
+  await scenario.finalizePayment(lesson.payment.id);
   return getLesson(student, lesson);
 }
 

@@ -10,7 +10,7 @@ export function buildStaffBooking(club, options?) {
 }
 
 /** Returns a `POST /clubs/:clubId/court-blocks` body: by default every court on Friday evening. */
-export function buildBlock(
+export function buildCourtBlock(
   club,
   { date = FRIDAY, startTime = '17:00', endTime = '22:00', ...overrides } = {},
 ) {
@@ -63,15 +63,15 @@ export function createDeskClient(club, staffMember) {
     getCustomer: bindCustomerRoute(`GET ${CUSTOMER_PATH}`),
     updateCustomer: bindCustomerRoute(`PATCH ${CUSTOMER_PATH}`),
     mergeCustomers: bindCustomerRoute(`POST ${CUSTOMER_PATH}/merges`),
-    createBlock: (options?, headers?) =>
+    createCourtBlock: (options?, headers?) =>
       sendClubRequest('POST /clubs/:clubId/court-blocks', {
-        body: buildBlock(club, options),
+        body: buildCourtBlock(club, options),
         headers,
       }),
-    getBlock: bindRoute('blockId')('GET /clubs/:clubId/court-blocks/:blockId'),
-    liftBlock: (blockId, query?) =>
+    getCourtBlock: bindRoute('blockId')('GET /clubs/:clubId/court-blocks/:blockId'),
+    removeCourtBlock: (courtBlockId, query?) =>
       sendClubRequest('DELETE /clubs/:clubId/court-blocks/:blockId', {
-        params: { blockId },
+        params: { blockId: courtBlockId },
         query,
       }),
   };
@@ -85,8 +85,8 @@ export async function createFrontDesk(scenario, clubOptions?) {
   return { club, manager, player, desk: createDeskClient(club, manager) };
 }
 
-export async function bookByCard(scenario, player, slot) {
+export async function bookCourtByCard(scenario, player, slot) {
   const booking = await player.bookCourt(slot, 'card');
-  await scenario.settlePayment(booking.payment.id);
+  await scenario.finalizePayment(booking.payment.id);
   return booking;
 }

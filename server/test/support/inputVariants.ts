@@ -70,7 +70,8 @@ function listValues(schema, value, isJson) {
   if (schema.type === 'object') return { invalid: ['text', 1], extreme: [{}, []] };
   if (schema.type === 'boolean') return { invalid: ['true', 1, null], extreme: [true, false] };
   if (schema.type === 'array') {
-    const repeatItem = (count) => Array(count).fill(value[0] ?? buildSample(getItemSchema(schema)));
+    const repeatItem = (itemCount) =>
+      Array(itemCount).fill(value[0] ?? buildSample(getItemSchema(schema)));
     return {
       invalid: ['text', { length: 1 }, [null], repeatItem(1000)],
       extreme: [[], repeatItem(2), repeatItem(schema.maxItems)],

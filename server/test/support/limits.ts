@@ -11,8 +11,8 @@ export async function countOutcomes(requestCount, sendRequest) {
   return outcomeCounts;
 }
 
-export const createClubs = (scenario, length, options?) =>
-  Promise.all(Array.from({ length }, () => scenario.createClub(options)));
+export const createClubs = (scenario, clubCount, options?) =>
+  Promise.all(Array.from({ length: clubCount }, () => scenario.createClub(options)));
 
 /** Books the account's 12 unpaid hours at two new clubs, and returns the six bookings. */
 export async function bookUnpaidLimit(scenario, player) {

@@ -3,8 +3,8 @@ import { insertMatch } from '../../dev/matchFixtures.ts';
 import { buildTbilisiTime, FRIDAY, TODAY } from './slots.ts';
 
 export const MATCH_START = buildTbilisiTime(FRIDAY, '18:00');
-/** The first instant at which the score of a match at `MATCH_START` can be reported. */
-export const REPORT_TIME = buildTbilisiTime(FRIDAY, '18:30');
+/** The first instant at which the score of a match at `MATCH_START` can be submitted. */
+export const RESULT_SUBMISSION_TIME = buildTbilisiTime(FRIDAY, '18:30');
 export const STRAIGHT_SETS = [
   [6, 3],
   [6, 4],
@@ -44,7 +44,7 @@ function bindMatchRoutes(matchId) {
         { guestName },
         { seatIndex },
       ),
-    reportResult: (caller, sets = STRAIGHT_SETS, isLastSetUnfinished?) =>
+    submitResult: (caller, sets = STRAIGHT_SETS, isLastSetUnfinished?) =>
       sendRequest(caller, 'PUT /matches/:matchId/result', { sets, isLastSetUnfinished }),
     confirmResult: (caller, sets?) =>
       sendRequest(caller, 'POST /matches/:matchId/result/confirmation', sets && { sets }),

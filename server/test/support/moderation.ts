@@ -1,9 +1,9 @@
-import { bookByCard } from './frontDesk.ts';
+import { bookCourtByCard } from './frontDesk.ts';
 import { buildSlot } from './slots.ts';
 
 export const buildUserInput = ({ id: userId }, params?) => ({ params: { userId, ...params } });
 
-export const reportPlayer = (reporter, player, body?, headers?) =>
+export const createComplaint = (reporter, player, body?, headers?) =>
   reporter.sendRequest('POST /players/:userId/reports', {
     ...buildUserInput(player),
     body: { reason: 'abuse', ...body },
@@ -14,7 +14,7 @@ export const reportPlayer = (reporter, player, body?, headers?) =>
 export async function createFailingRefund(server, scenario, club, player) {
   const { paymentProvider } = server.dependencies;
   const { requestRefund } = paymentProvider;
-  const booking = await bookByCard(scenario, player, buildSlot(club));
+  const booking = await bookCourtByCard(scenario, player, buildSlot(club));
   paymentProvider.requestRefund = () => Promise.resolve({ status: 'rejected' });
   await player.cancelBooking(booking.id);
   await server.drainJobs();

@@ -22,7 +22,7 @@ export async function createUnpaidBooking(scenario, clubOptions?) {
 /** Pays the order's amount due by card, and returns the payment's id. */
 export async function payByCard(scenario, payer, orderId, amountTetri) {
   const { id } = await payer.openCheckout(orderId, amountTetri);
-  await scenario.settlePayment(id);
+  await scenario.finalizePayment(id);
   return id;
 }
 

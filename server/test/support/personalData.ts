@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { bookPaidLesson, createCoach, createLessonScenario } from './coaches.ts';
-import { bookByCard, createDeskClient } from './frontDesk.ts';
+import { bookCourtByCard, createDeskClient } from './frontDesk.ts';
 import { createImage } from './images.ts';
 import { createMatch, insertPlayedMatch, STRAIGHT_SETS } from './matches.ts';
 import { buildSlot, FRIDAY, TODAY, TOMORROW } from './slots.ts';
@@ -15,19 +15,22 @@ export const PUSH_TOKEN = 'ExponentPushToken[personal-device]';
 
 const { displayName, phone } = IDENTITY;
 const TEXT = `Ask for ${displayName} on ${phone}`;
-const EVENT_TEXTS = { description: TEXT, chatUrl: `https://wa.me/${phone}` };
+const ORGANISER_TEXTS = { description: TEXT, chatUrl: `https://wa.me/${phone}` };
 const CUSTOMER = { customerName: displayName, customerPhone: phone, note: `Staff note: ${TEXT}` };
 
 /** Returns the tables, in any schema, with a row that contains one of `texts` as text or as bytes. */
 export async function listTablesContaining(db, texts) {
-  const needles = texts.flatMap((text) => [text.toLowerCase(), Buffer.from(text).toString('hex')]);
+  const searchTexts = texts.flatMap((text) => [
+    text.toLowerCase(),
+    Buffer.from(text).toString('hex'),
+  ]);
   const { rows: tables } = await sql`
     select schemaname, tablename from pg_tables
     where schemaname not in ('pg_catalog', 'information_schema') order by 1, 2`.execute(db);
   const tableNames = [];
   for (const { schemaname, tablename } of tables) {
     const { rows } = await sql`
-      select from ${sql.id(schemaname, tablename)} as scanned, unnest(${needles}::text[]) as needle
+      select from ${sql.id(schemaname, tablename)} as scanned, unnest(${searchTexts}::text[]) as needle
       where strpos(lower(scanned::text), needle) > 0`.execute(db);
     if (rows.length > 0) tableNames.push(`${schemaname}.${tablename}`);
   }
@@ -64,11 +67,11 @@ async function useAccountFeatures({ user, other, club }) {
 
 async function useClubFeatures({ scenario, user, club, manager }) {
   const desk = createDeskClient(club, manager);
-  const booking = await bookByCard(scenario, user, buildSlot(club));
+  const booking = await bookCourtByCard(scenario, user, buildSlot(club));
   const { customerId } = await desk.updateBooking(booking.id, { note: CUSTOMER.note });
   await desk.updateCustomer(customerId, { note: CUSTOMER.note });
   await user.cancelBooking(
-    (await bookByCard(scenario, user, buildSlot(club, { startTime: '19:00' }))).id,
+    (await bookCourtByCard(scenario, user, buildSlot(club, { startTime: '19:00' }))).id,
   );
   const { id } = await desk.createBooking({ ...CUSTOMER, date: TODAY, startTime: '10:00' });
   const { transfers } = await desk.recordPayment(id, { amountTetri: 5000, method: 'cash' });
@@ -118,11 +121,11 @@ async function useLessonFeatures({ server, scenario, user, other, club, coach })
 async function useGameFeatures({ server, scenario, user, other, club, coach, manager }) {
   const players = [other, coach, user, manager];
   const sets = STRAIGHT_SETS;
-  await createMatch(club, [user, other], EVENT_TEXTS);
+  await createMatch(club, [user, other], ORGANISER_TEXTS);
   await insertPlayedMatch(server, club, players, { sets, daysAgo: 2, isConfirmed: true });
   await (await insertPlayedMatch(server, club, players, { sets })).disputeResult(user, TEXT);
   const tournament = await createTournament(scenario, {
-    ...EVENT_TEXTS,
+    ...ORGANISER_TEXTS,
     title: `${displayName} Cup`,
     date: TOMORROW,
     club,
@@ -136,10 +139,10 @@ async function useGameFeatures({ server, scenario, user, other, club, coach, man
 
 /** Returns a user who has used every feature, with their name and number in every text they could. */
 export async function createUserOfEveryFeature(server, scenario) {
-  const { club, coach, student: other } = await createLessonScenario(server, scenario);
+  const { club, coach, student: otherPlayer } = await createLessonScenario(server, scenario);
   const manager = await scenario.createManager(club, { isAdmin: true });
   const user = await scenario.createPlayer({ ...IDENTITY, isAdmin: true });
-  const participants = { server, scenario, user, other, club, coach, manager };
+  const participants = { server, scenario, user, other: otherPlayer, club, coach, manager };
   await useClubFeatures(participants);
   await useLessonFeatures(participants);
   await useGameFeatures(participants);

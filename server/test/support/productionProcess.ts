@@ -15,7 +15,7 @@ export async function enqueueJob(connectionString, queueName, payload?) {
 export function forkProductionProcess(environment) {
   const childProcess = fork(join(PROJECT_DIRECTORY, 'server/src/main.ts'), {
     env: environment,
-    execArgv: ['--import', new URL('reportModules.ts', import.meta.url).href],
+    execArgv: ['--import', new URL('sendModuleUrls.ts', import.meta.url).href],
     silent: true,
   });
   const exitCode = once(childProcess, 'close').then(([code]) => code);

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 
-const BLOCK_TIMEOUT_MS = 15_000;
+const LOCK_WAIT_TIMEOUT_MS = 15_000;
 
 /**
  * Takes a lock on its own connection. Requests that need the lock then wait together, which
@@ -23,7 +23,7 @@ async function acquireLock(databaseUrl, statement, values?) {
 
   return {
     waitForBlockedTransactions: async (expectedCount) => {
-      const deadline = performance.now() + BLOCK_TIMEOUT_MS;
+      const deadline = performance.now() + LOCK_WAIT_TIMEOUT_MS;
       while ((await countBlockedTransactions()) < expectedCount) {
         if (performance.now() > deadline) {
           await client.end();

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { settlePayment } from '../../dev/fakePaymentProvider.ts';
+import { finalizePayment } from '../../dev/fakePaymentProvider.ts';
 import { insertClub, insertStaffMember, insertPlayer } from '../../dev/fixtures.ts';
 import { runTransaction } from '../../src/database/transaction.ts';
 import { createSession } from '../../src/features/auth/sessions.ts';
@@ -50,9 +50,9 @@ export function createScenario(server) {
       runTransaction(context, (transaction) => setBan(transaction, club.id, player.phone, true)),
     /** By default: 2 padel courts, open 08:00 to 02:00, at 50 GEL before 17:00 and 70 GEL after. */
     createClub: (options?) => insertClub(context, options),
-    /** Settles a card payment, delivers its callback, and waits for the resulting jobs. */
-    settlePayment: async (paymentId, status = 'paid') => {
-      await settlePayment(server.app, dependencies.paymentProvider, paymentId, status);
+    /** Finalizes a card payment, delivers its callback, and waits for the resulting jobs. */
+    finalizePayment: async (paymentId, status = 'paid') => {
+      await finalizePayment(server.app, dependencies.paymentProvider, paymentId, status);
       await server.drainJobs();
     },
     /** Runs the periodic jobs at the clock's time, and every queued job. */

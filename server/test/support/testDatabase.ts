@@ -9,7 +9,7 @@ import {
 import { DEFAULT_DATABASE_URL } from '../../dev/environment.ts';
 import { migrateDatabase } from '../../src/database/migrate.ts';
 
-/** Creates a throwaway database, from this run's template if there is one, and returns its URL. */
+/** Creates a temporary database, from this run's template if there is one, and returns its URL. */
 export async function createTestDatabase() {
   const databaseName = `padel_test_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = replaceDatabaseName(

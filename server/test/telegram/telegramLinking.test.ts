@@ -5,7 +5,7 @@ import { unlinkTelegram } from '../../src/features/telegram/accountLinks.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { test } from '../support/fixtures.ts';
 import { createImage } from '../support/images.ts';
-import { reportPlayer } from '../support/moderation.ts';
+import { createComplaint } from '../support/moderation.ts';
 import { buildSlot } from '../support/slots.ts';
 
 const PHONE = '+995555123456';
@@ -109,22 +109,22 @@ test('reaches an existing account only with its code, and deletes the Telegram-o
   ).toMatchObject([{ displayName: null, telegramId: null, deletedAt: expect.any(Date) }]);
 });
 
-test('keeps the blocks of the Telegram-only account', async ({ scenario, server }) => {
+test('keeps the player blocks of the Telegram-only account', async ({ scenario, server }) => {
   const owner = await scenario.createPlayer({ phone: PHONE });
-  const other = await scenario.createPlayer();
+  const otherPlayer = await scenario.createPlayer();
   const user = await launchMiniApp(server);
-  const buildBlocks = (pairs) =>
-    pairs.map(([blocker, blocked], index) => ({
+  const buildPlayerBlocks = (pairs) =>
+    pairs.map(([blocker, blockedUser], index) => ({
       blockerId: blocker.id,
-      blockedId: blocked.id,
+      blockedId: blockedUser.id,
       createdAt: new Date(index),
     }));
   await scenario.db
     .insertInto('userBlocks')
     .values(
-      buildBlocks([
-        [user, other],
-        [other, user],
+      buildPlayerBlocks([
+        [user, otherPlayer],
+        [otherPlayer, user],
         [user, owner],
       ]),
     )
@@ -135,21 +135,21 @@ test('keeps the blocks of the Telegram-only account', async ({ scenario, server 
   expect(
     await scenario.db.selectFrom('userBlocks').selectAll().orderBy('createdAt').execute(),
   ).toEqual(
-    buildBlocks([
-      [owner, other],
-      [other, owner],
+    buildPlayerBlocks([
+      [owner, otherPlayer],
+      [otherPlayer, owner],
     ]),
   );
 });
 
-test('keeps the reports about the Telegram-only account, except those by its owner', async ({
+test('keeps the complaints about the Telegram-only account, except those by its owner', async ({
   scenario,
   server,
 }) => {
   const owner = await scenario.createPlayer({ phone: PHONE });
   const admin = await scenario.createAdmin();
   const user = await launchMiniApp(server);
-  for (const reporter of [admin, owner]) await reportPlayer(reporter, user);
+  for (const complainant of [admin, owner]) await createComplaint(complainant, user);
 
   await user.requestCode();
   await user.submitCode();
@@ -193,15 +193,15 @@ test('unlinking ends only the Telegram sessions, and admits another Telegram id'
   server,
 }) => {
   const owner = await scenario.createPlayer({ phone: PHONE, telegramId: '1001' });
-  const previous = await launchMiniApp(server, 1001);
+  const previousAccount = await launchMiniApp(server, 1001);
   await owner.callApi('DELETE /me/telegram');
   expect(await owner.callApi('GET /me')).toMatchObject({ hasTelegram: false });
-  expect((await previous.sendRequest('GET /me')).status).toBe(401);
+  expect((await previousAccount.sendRequest('GET /me')).status).toBe(401);
   expect((await launchMiniApp(server, 1001)).id).not.toBe(owner.id);
 
-  const next = await launchMiniApp(server, 1002);
-  await next.requestCode();
-  expect((await next.submitCode()).body.user).toEqual({ id: owner.id });
+  const nextAccount = await launchMiniApp(server, 1002);
+  await nextAccount.requestCode();
+  expect((await nextAccount.submitCode()).body.user).toEqual({ id: owner.id });
 });
 
 test('refuses to unlink where phone sign-in is not configured', async ({ scenario, server }) => {

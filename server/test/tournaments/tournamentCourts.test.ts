@@ -119,7 +119,7 @@ test('reserves nothing at an external club', async ({ scenario }) => {
   expect(await listReservations(scenario)).toEqual([]);
 });
 
-async function createAdoptingTournament(scenario) {
+async function createTournamentWithLinkedBooking(scenario) {
   const club = await scenario.createClub();
   const [organiser, player] = await scenario.createPlayers(2);
   const booking = await organiser.bookCourt(
@@ -129,8 +129,9 @@ async function createAdoptingTournament(scenario) {
   return { tournament, organiser, player, booking };
 }
 
-test("adopts the organiser's booking, and returns it on cancellation", async ({ scenario }) => {
-  const { tournament, organiser, player, booking } = await createAdoptingTournament(scenario);
+test("links the organiser's booking, and unlinks it on cancellation", async ({ scenario }) => {
+  const { tournament, organiser, player, booking } =
+    await createTournamentWithLinkedBooking(scenario);
   expect((await tournament.getDetails()).courtPriceTetri).toBe(21_000);
   await expect(organiser.cancelBooking(booking.id)).rejects.toThrow('booking_in_tournament');
 
@@ -141,13 +142,13 @@ test("adopts the organiser's booking, and returns it on cancellation", async ({ 
   expect((await organiser.cancelBooking(booking.id)).status).toBe('cancelled');
 });
 
-test("does not adopt the booking of the organiser's match", async ({ scenario }) => {
+test("does not link the booking of the organiser's match", async ({ scenario }) => {
   const club = await scenario.createClub();
   const organiser = await scenario.createPlayer();
   const { id: bookingId } = await organiser.bookCourt(buildSlot(club));
-  const level = { minRatingMilli: 1000, maxRatingMilli: 7000, isVerifiedOnly: false };
+  const levelRequirement = { minRatingMilli: 1000, maxRatingMilli: 7000, isVerifiedOnly: false };
   await organiser.callApi('POST /matches', {
-    body: { ...level, bookingId, matchType: 'friendly' },
+    body: { ...levelRequirement, bookingId, matchType: 'friendly' },
   });
   expect((await sendCreation(organiser, club)).error.code).toBe('slot_taken');
 });
@@ -158,7 +159,8 @@ test.for([
 ])(
   'is cancelled when the club revokes its %s reservation',
   async ([kind, expectedKinds], { scenario }) => {
-    const { tournament, organiser, player, booking } = await createAdoptingTournament(scenario);
+    const { tournament, organiser, player, booking } =
+      await createTournamentWithLinkedBooking(scenario);
     const desk = createDeskClient(tournament.club, await scenario.createManager(tournament.club));
     await (kind === 'booking'
       ? desk.cancelBooking(booking.id)
@@ -174,10 +176,10 @@ test.for([
 
 test("quotes taken courts, and treats the caller's own hold as free", async ({ scenario }) => {
   const club = await scenario.createClub({ courtCount: 3 });
-  const [organiser, stranger] = await scenario.createPlayers(2);
+  const [organiser, otherPlayer] = await scenario.createPlayers(2);
   await organiser.bookCourt(buildSlot(club));
   const hold = await organiser.bookCourt(buildSlot(club, { courtIndex: 1 }), 'card');
-  await stranger.bookCourt(buildSlot(club, { courtIndex: 2 }));
+  await otherPlayer.bookCourt(buildSlot(club, { courtIndex: 2 }));
   const { startsAt, durationMinutes, courtIds } = buildTournament(club);
 
   const { courts } = await organiser.callApi('GET /clubs/:clubId/tournament-quote', {
@@ -205,8 +207,15 @@ test('moves to an overlapping time, and keeps its courts if the new time is take
 
   expect(await sendMove('19:00')).toBeUndefined();
   expect(await sendMove('20:00')).toBe('slot_taken');
-  const moved = { kind: 'tournament', startsAt: new Date(buildTbilisiTime(FRIDAY, '19:00')) };
-  expect(await listReservations(scenario)).toMatchObject([moved, moved, { kind: 'booking' }]);
+  const movedReservation = {
+    kind: 'tournament',
+    startsAt: new Date(buildTbilisiTime(FRIDAY, '19:00')),
+  };
+  expect(await listReservations(scenario)).toMatchObject([
+    movedReservation,
+    movedReservation,
+    { kind: 'booking' },
+  ]);
   expect(await listNotificationTitles(player)).toEqual(['Your tournament has a new time']);
 });
 

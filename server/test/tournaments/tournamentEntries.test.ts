@@ -80,7 +80,7 @@ test('applies the level limits to the waitlist too', async ({ scenario }) => {
   expect(await sendJoin({ isVerified: true })).toBeUndefined();
 });
 
-test('passes over waiting players who could no longer join, and tells them', async ({
+test('skips waitlisted players who could no longer join, and notifies them', async ({
   scenario,
 }) => {
   const tournament = await createTournament(scenario, { guestCount: 8 });
@@ -109,19 +109,19 @@ test('passes over waiting players who could no longer join, and tells them', asy
 });
 
 test('refuses to join, leave or change the rules after the start', async ({ scenario }) => {
-  const [user, latecomer] = await scenario.createPlayers(2);
+  const [user, playerWithoutEntry] = await scenario.createPlayers(2);
   const tournament = await createTournament(scenario, { players: [user], guestCount: 7 });
   await tournament.startRound(1);
   const params = { entryId: (await tournament.getDetails()).entries[0].id };
   expect([
-    await tournament.getErrorCode('POST /entries', { user: latecomer }),
+    await tournament.getErrorCode('POST /entries', { user: playerWithoutEntry }),
     await tournament.getErrorCode('DELETE /entries/:entryId', { user, params }),
     await tournament.getErrorCode('PATCH', { body: { pointsPerGame: 32 } }),
   ]).toEqual(Array(3).fill('tournament_started'));
 });
 
 test('shows the chat link and fee payments only to those concerned', async ({ scenario }) => {
-  const [player, stranger] = await scenario.createPlayers(2);
+  const [player, nonParticipant] = await scenario.createPlayers(2);
   const chatUrl = 'https://t.me/+friday';
   const tournament = await createTournament(scenario, {
     players: [player],
@@ -138,7 +138,7 @@ test('shows the chat link and fee payments only to those concerned', async ({ sc
     courtPriceTetri: null,
     entries: [{ hasPaid: true }, { hasPaid: null }],
   });
-  expect(await tournament.getDetails(stranger)).toMatchObject({
+  expect(await tournament.getDetails(nonParticipant)).toMatchObject({
     chatUrl: null,
     entries: [{ hasPaid: null }, { hasPaid: null }],
   });
@@ -154,8 +154,8 @@ test("lists the next 7 days, later dates, and the caller's own", async ({ scenar
   const sunday = await createTournament(scenario, { date: '2027-03-07', startTime: '23:30' });
   const monday = await createTournament(scenario, { date: '2027-03-08', players: [player] });
   const friday = await createTournament(scenario, { guestCount: 9 });
-  const cancelled = await createTournament(scenario, { organiser: player });
-  await cancelled.callApi('POST /cancellation');
+  const cancelledTournament = await createTournament(scenario, { organiser: player });
+  await cancelledTournament.callApi('POST /cancellation');
   const listItems = async (query?) => (await player.callApi('GET /tournaments', { query })).items;
 
   expect(await listItems()).toMatchObject([
@@ -166,11 +166,14 @@ test("lists the next 7 days, later dates, and the caller's own", async ({ scenar
   expect(await listItems({ sport: 'tennis' })).toEqual([]);
   expect(await listItems({ period: 'mine' })).toMatchObject([
     { id: monday.id, ownRole: 'player' },
-    { id: cancelled.id, ownRole: 'organiser' },
+    { id: cancelledTournament.id, ownRole: 'organiser' },
   ]);
 });
 
-test('reminds those with a spot once, 2 hours before the start', async ({ scenario, clock }) => {
+test('reminds the entries that are not waitlisted once, 2 hours before the start', async ({
+  scenario,
+  clock,
+}) => {
   const [player, waitingPlayer] = await scenario.createPlayers(2);
   const tournament = await createTournament(scenario, { players: [player], guestCount: 7 });
   await tournament.callApi('POST /entries', { user: waitingPlayer });
@@ -186,17 +189,17 @@ test('withdraws a user from what they organise, have entered and are playing', a
   server,
 }) => {
   const user = await scenario.createPlayer();
-  const organised = await createTournament(scenario, { organiser: user });
-  const entered = await createTournament(scenario, { players: [user] });
-  const running = await createTournament(scenario, { players: [user], guestCount: 7 });
-  await running.startRound(1);
+  const organisedTournament = await createTournament(scenario, { organiser: user });
+  const enteredTournament = await createTournament(scenario, { players: [user] });
+  const runningTournament = await createTournament(scenario, { players: [user], guestCount: 7 });
+  await runningTournament.startRound(1);
 
   await runTransaction(server.context, (transaction) =>
     withdrawFromTournaments(transaction, user.id),
   );
-  expect((await organised.getDetails()).status).toBe('cancelled');
-  expect((await entered.getDetails()).entries).toEqual([]);
-  expect((await running.getDetails()).entries[0]).toMatchObject({
+  expect((await organisedTournament.getDetails()).status).toBe('cancelled');
+  expect((await enteredTournament.getDetails()).entries).toEqual([]);
+  expect((await runningTournament.getDetails()).entries[0]).toMatchObject({
     userId: user.id,
     isAbsent: true,
   });

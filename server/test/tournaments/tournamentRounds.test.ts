@@ -23,7 +23,7 @@ async function startTournament(scenario, options?) {
   return { tournament, player, entryId, games, ownGame };
 }
 
-test('acceptance 8: an Americano of 8 on 2 courts has 2 games, and scores update the standings', async ({
+test('an Americano of 8 on 2 courts has 2 games, and scores update the standings', async ({
   scenario,
   server,
 }) => {
@@ -40,7 +40,7 @@ test('acceptance 8: an Americano of 8 on 2 courts has 2 games, and scores update
   await expect.poll(() => messageTypes).toContain('changed');
 });
 
-test('acceptance 9: rejects 15-10 with 21 points per game', async ({ scenario }) => {
+test('rejects 15-10 with 21 points per game', async ({ scenario }) => {
   const { tournament, games } = await startTournament(scenario);
   expect((await tournament.sendScore(games[0], [15, 10])).error).toMatchObject({
     code: 'game_total_mismatch',
@@ -157,7 +157,7 @@ test('keeps played scores when a guest substitutes after round 2, and shows the 
   expect((await tournament.startRound(3)).flatMap(listPlayers)).toContain(entryId);
 });
 
-test('hands an unscored game to a substitute from the waitlist', async ({ scenario }) => {
+test('assigns an unscored game to a substitute from the waitlist', async ({ scenario }) => {
   const tournament = await createTournament(scenario, { guestCount: 8 });
   const user = await scenario.createPlayer();
   const { waitlist } = await tournament.callApi('POST /entries', { user });
@@ -188,9 +188,7 @@ test('refuses a substitute from the waitlist whom the organiser has since blocke
   expect(error?.code).toBe('substitute_not_eligible');
 });
 
-test('gives an absent entry nothing, and half a game to those who sit out', async ({
-  scenario,
-}) => {
+test('scores an absence as 0 and a bye as half a game', async ({ scenario }) => {
   const tournament = await createTournament(scenario, { guestCount: 8 });
   const entryId = (await tournament.getDetails()).entries[0].id;
   await tournament.callApi('PATCH /entries/:entryId', {
@@ -236,13 +234,16 @@ test('finishes early without the unplayed round, and lists the result without ch
 });
 
 test('closes abandoned tournaments a day after their end', async ({ scenario, clock }) => {
-  const unstarted = await createTournament(scenario);
-  const { tournament: scored } = await startTournament(scenario);
-  await scored.scoreRemainingGames();
+  const unstartedTournament = await createTournament(scenario);
+  const { tournament: scoredTournament } = await startTournament(scenario);
+  await scoredTournament.scoreRemainingGames();
   async function listStatusesAt(time) {
     clock.setTime(buildTbilisiTime('2027-03-06', time));
     await scenario.runJobs();
-    return [(await unstarted.getDetails()).status, (await scored.getDetails()).status];
+    return [
+      (await unstartedTournament.getDetails()).status,
+      (await scoredTournament.getDetails()).status,
+    ];
   }
   expect(await listStatusesAt('19:59')).toEqual(['open', 'running']);
   expect(await listStatusesAt('20:00')).toEqual(['cancelled', 'finished']);

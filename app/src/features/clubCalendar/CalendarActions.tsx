@@ -22,7 +22,7 @@ type CalendarActionsProps = {
 export function CalendarActions({ isCompact, onOpenForm }: CalendarActionsProps) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
-  const isCrowded = useWindowDimensions().width < LABELLED_MIN_WINDOW_WIDTH || isCompact;
+  const isIconOnly = useWindowDimensions().width < LABELLED_MIN_WINDOW_WIDTH || isCompact;
   const courtBlockAction = {
     icon: CloudRain,
     label: t('calendar.block.create'),
@@ -30,7 +30,7 @@ export function CalendarActions({ isCompact, onOpenForm }: CalendarActionsProps)
   };
   return useIsWide() ? (
     <Row>
-      {isCrowded ? (
+      {isIconOnly ? (
         <IconButton {...courtBlockAction} isOutlined />
       ) : (
         <Button {...courtBlockAction} />

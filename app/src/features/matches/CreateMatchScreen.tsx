@@ -4,7 +4,7 @@ import {
   DEFAULT_MATCH_DURATION_MINUTES,
   MATCH_TYPES,
   type MatchType,
-} from '@padel/core/domain/match.ts';
+} from '@padel/core/domain/matches.ts';
 import {
   type LevelRequirement,
   MAX_RATING_MILLI,

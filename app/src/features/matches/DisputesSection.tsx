@@ -1,5 +1,5 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { canDecideDispute } from '@padel/core/domain/match.ts';
+import { canDecideDispute } from '@padel/core/domain/matches.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';

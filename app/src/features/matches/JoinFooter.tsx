@@ -1,5 +1,5 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { listFreeSeatIndexes } from '@padel/core/domain/match.ts';
+import { listFreeSeatIndexes } from '@padel/core/domain/matches.ts';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../api/RequestError';
 import { FindCoachButton } from '../../components/FindCoachButton';

@@ -1,5 +1,5 @@
 import type { Match, MatchSummary } from '@padel/core/contract/matches.ts';
-import { findPlayerSeat, getResultAction, SEAT_INDEXES } from '@padel/core/domain/match.ts';
+import { findPlayerSeat, getResultAction, SEAT_INDEXES } from '@padel/core/domain/matches.ts';
 import { formatScore } from '@padel/core/domain/matchScore.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -33,11 +33,11 @@ function MatchStatus({ match }: MatchCardProps) {
   if (status === 'scored') return result && <Text variant="heading">{formatScore(result)}</Text>;
   if (status !== 'open')
     return <StatusText color={STATUS_COLORS[status]} label={t(`matches.statuses.${status}`)} />;
-  const count = SEAT_INDEXES.length - seats.length;
+  const freeSeatCount = SEAT_INDEXES.length - seats.length;
   return (
     <StatusText
-      color={count === 1 ? 'warning' : 'success'}
-      label={t('matches.seatsLeft', { count })}
+      color={freeSeatCount === 1 ? 'warning' : 'success'}
+      label={t('matches.seatsLeft', { count: freeSeatCount })}
     />
   );
 }

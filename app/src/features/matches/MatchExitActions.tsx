@@ -1,5 +1,5 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { findPlayerSeat } from '@padel/core/domain/match.ts';
+import { findPlayerSeat } from '@padel/core/domain/matches.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useIsOnline } from '../../state/connection';

@@ -1,5 +1,5 @@
 import { addDays, listDates } from '@padel/core/domain/dates.ts';
-import { MATCH_TYPES } from '@padel/core/domain/match.ts';
+import { MATCH_TYPES } from '@padel/core/domain/matches.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import { formatRating } from '@padel/core/i18n/format.ts';

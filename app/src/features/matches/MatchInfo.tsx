@@ -1,5 +1,5 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { findPlayerSeat, isUpcomingStatus } from '@padel/core/domain/match.ts';
+import { findPlayerSeat, isUpcomingStatus } from '@padel/core/domain/matches.ts';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';

@@ -1,6 +1,6 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { findPlayerSeat, listFreeSeatIndexes, SEAT_INDEXES } from '@padel/core/domain/match.ts';
-import { previewRatingDeltas } from '@padel/core/domain/rating.ts';
+import { findPlayerSeat, listFreeSeatIndexes, SEAT_INDEXES } from '@padel/core/domain/matches.ts';
+import { previewRatingDeltas } from '@padel/core/domain/ratings.ts';
 import { useTranslation } from 'react-i18next';
 import { useOwnRating } from '../../components/useOwnRating';
 import { useUserId } from '../../state/session';

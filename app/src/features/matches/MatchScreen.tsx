@@ -4,7 +4,7 @@ import {
   findPlayerSeat,
   getResultAction,
   isUpcomingStatus,
-} from '@padel/core/domain/match.ts';
+} from '@padel/core/domain/matches.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
 import { ShareButton } from '../../components/ShareButton';

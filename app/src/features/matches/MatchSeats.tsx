@@ -1,5 +1,5 @@
 import type { Match, MatchSeat } from '@padel/core/contract/matches.ts';
-import { allowsGuests, isUpcomingStatus } from '@padel/core/domain/match.ts';
+import { allowsGuests, isUpcomingStatus } from '@padel/core/domain/matches.ts';
 import { useState } from 'react';
 import { translateError } from '../../api/RequestError';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';

@@ -1,5 +1,5 @@
 import type { MatchSummary } from '@padel/core/contract/matches.ts';
-import { isUpcomingStatus } from '@padel/core/domain/match.ts';
+import { isUpcomingStatus } from '@padel/core/domain/matches.ts';
 import { useTranslation } from 'react-i18next';
 import { LevelTerms } from '../../components/LevelRequirement';
 import { Text } from '../../ui/Text';

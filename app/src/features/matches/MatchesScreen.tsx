@@ -1,4 +1,4 @@
-import { getResultAction } from '@padel/core/domain/match.ts';
+import { getResultAction } from '@padel/core/domain/matches.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Plus from 'lucide-react-native/icons/plus';

@@ -1,4 +1,4 @@
-import { getTeamIndex } from '@padel/core/domain/match.ts';
+import { getTeamIndex } from '@padel/core/domain/matches.ts';
 import {
   computeSetDifference,
   type MatchScore,
@@ -10,7 +10,7 @@ import {
   ESTABLISHED_RELIABILITY,
   PROVISIONAL_K_FACTOR_MILLI,
   type RatingChange,
-} from '@padel/core/domain/rating.ts';
+} from '@padel/core/domain/ratings.ts';
 import { MAX_UNVERIFIED_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import { formatRating } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';

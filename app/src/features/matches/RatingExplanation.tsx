@@ -1,5 +1,5 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { findPlayerSeat } from '@padel/core/domain/match.ts';
+import { findPlayerSeat } from '@padel/core/domain/matches.ts';
 import type { MatchScore } from '@padel/core/domain/matchScore.ts';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';

@@ -1,5 +1,5 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { findReportRefusal, type ResultAction } from '@padel/core/domain/match.ts';
+import { findResultSubmissionRefusal, type ResultAction } from '@padel/core/domain/matches.ts';
 import { formatScore } from '@padel/core/domain/matchScore.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +53,9 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
       <PrimaryAction
         variant={result ? 'secondary' : 'primary'}
         label={t(`results.actions.${result ? 'correct' : 'report'}`)}
-        disabledReason={result ? undefined : translateRefusal(findReportRefusal(match, now))}
+        disabledReason={
+          result ? undefined : translateRefusal(findResultSubmissionRefusal(match, now))
+        }
         onPress={() => setOpenSheet('score')}
       />
       {openSheet === 'score' && (

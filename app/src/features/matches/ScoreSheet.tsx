@@ -1,5 +1,5 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { findPlayerSeat, getTeamIndex } from '@padel/core/domain/match.ts';
+import { findPlayerSeat, getTeamIndex } from '@padel/core/domain/matches.ts';
 import {
   areScoresEqual,
   canAddSet,

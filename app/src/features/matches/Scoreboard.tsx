@@ -1,5 +1,5 @@
 import type { MatchSeat } from '@padel/core/contract/matches.ts';
-import { TEAM_INDEXES } from '@padel/core/domain/match.ts';
+import { TEAM_INDEXES } from '@padel/core/domain/matches.ts';
 import {
   computeSetDifference,
   type MatchScore,

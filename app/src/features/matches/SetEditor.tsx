@@ -1,4 +1,4 @@
-import { TEAM_INDEXES, type TeamIndex } from '@padel/core/domain/match.ts';
+import { TEAM_INDEXES, type TeamIndex } from '@padel/core/domain/matches.ts';
 import {
   allowsTieBreak,
   FINAL_SET_SCORES,

@@ -1,5 +1,5 @@
 import type { MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
-import { findPlayerSeat, getTeamIndex, type TeamIndex } from '@padel/core/domain/match.ts';
+import { findPlayerSeat, getTeamIndex, type TeamIndex } from '@padel/core/domain/matches.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { abbreviateName, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import { findSeatRefusal, type ScheduledMatch } from '@padel/core/domain/commitments.ts';
-import { findPlayerSeat } from '@padel/core/domain/match.ts';
+import { findPlayerSeat } from '@padel/core/domain/matches.ts';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useIneligibility } from '../../components/LevelRequirement';
 import { useCommitments } from '../../components/useCommitments';

@@ -1,4 +1,4 @@
-import { REPORT_REASONS, type ReportReason } from '@padel/core/domain/moderation.ts';
+import { COMPLAINT_REASONS, type ComplaintReason } from '@padel/core/domain/moderation.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
 import { showToast } from '../../state/overlays';
@@ -6,7 +6,7 @@ import { TextField } from '../../ui/fields/TextField';
 import { RadioList } from '../../ui/layout/List';
 import { FormSheet } from '../../ui/overlays/FormSheet';
 
-const INITIAL_VALUES: { reason?: ReportReason; comment: string } = { comment: '' };
+const INITIAL_VALUES: { reason?: ComplaintReason; comment: string } = { comment: '' };
 
 export function ComplaintSheet({ userId, onClose }: { userId: string; onClose: () => void }) {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function ComplaintSheet({ userId, onClose }: { userId: string; onClose: (
       <RadioList
         {...form.bindField('reason')}
         label={t('safety.reason')}
-        options={REPORT_REASONS.map((value) => ({ value, label: t(`safety.reasons.${value}`) }))}
+        options={COMPLAINT_REASONS.map((value) => ({ value, label: t(`safety.reasons.${value}`) }))}
       />
       <TextField
         {...form.bindField('comment')}

@@ -1,4 +1,4 @@
-import type { UserReport } from '@padel/core/contract/moderation.ts';
+import type { Complaint } from '@padel/core/contract/moderation.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
@@ -18,7 +18,7 @@ import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { UserSheet } from './UserSheet';
 
-type ComplaintCardProps = { complaint: UserReport; onOpenUser: (userId: string) => void };
+type ComplaintCardProps = { complaint: Complaint; onOpenUser: (userId: string) => void };
 
 function ComplaintCard({ complaint, onOpenUser }: ComplaintCardProps) {
   const { t } = useTranslation();

@@ -39,7 +39,7 @@ export function UserActions({ user, onDelete }: { user: AdminUserDetails; onDele
       ))}
       {user.isSuspended && (
         <Button
-          label={t('moderation.users.liftSuspension')}
+          label={t('moderation.users.removeSuspension')}
           isPending={reinstatement.isPending}
           onPress={() => reinstatement.sendRequest({ params })}
         />

@@ -18,7 +18,7 @@ export function BalanceRow({ payee, description, amountTetri, onPress }: Balance
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const color = amountTetri === 0 ? 'textMuted' : 'text';
-  const amount = (
+  const amountElement = (
     <Text variant="heading" color={amountTetri < 0 ? 'danger' : color}>
       {formatPrice(amountTetri)}
     </Text>
@@ -28,7 +28,7 @@ export function BalanceRow({ payee, description, amountTetri, onPress }: Balance
       leading={<Avatar user={payee} />}
       label={formatPayeeName(t, payee)}
       description={description}
-      {...(useIsWide() ? { trailing: amount } : { badge: amount })}
+      {...(useIsWide() ? { trailing: amountElement } : { badge: amountElement })}
       isStrong
       onPress={onPress}
     />

@@ -1,5 +1,5 @@
 import type { Me } from '@padel/core/contract/profiles.ts';
-import { canRetakeQuestionnaire } from '@padel/core/domain/questionnaire.ts';
+import { canRetakeQuestionnaire } from '@padel/core/domain/ratingQuestionnaire.ts';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';

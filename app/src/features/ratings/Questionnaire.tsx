@@ -1,4 +1,4 @@
-import { ANSWER_INDEXES, QUESTIONS } from '@padel/core/domain/questionnaire.ts';
+import { ANSWER_INDEXES, QUESTIONS } from '@padel/core/domain/ratingQuestionnaire.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';

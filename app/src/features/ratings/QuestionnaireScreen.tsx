@@ -1,4 +1,4 @@
-import { canRetakeQuestionnaire } from '@padel/core/domain/questionnaire.ts';
+import { canRetakeQuestionnaire } from '@padel/core/domain/ratingQuestionnaire.ts';
 import { parseEnum, SPORTS } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
 import { FindCoachButton } from '../../components/FindCoachButton';

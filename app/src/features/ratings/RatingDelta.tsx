@@ -1,4 +1,4 @@
-import { computeShownDelta } from '@padel/core/domain/rating.ts';
+import { computeShownDelta } from '@padel/core/domain/ratings.ts';
 import { formatRating } from '@padel/core/i18n/format.ts';
 import { Text } from '../../ui/Text';
 

@@ -11,7 +11,7 @@ export function StatusFigures({ status }: { status: SystemStatus }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { incidents, queues, photoSpace, codeTotals } = status;
-  const formatCount = (count: number) => formatDecimal(count, 0, language);
+  const formatCount = (value: number) => formatDecimal(value, 0, language);
   const formatGigabytes = (byteCount: number) => formatDecimal(byteCount / 2 ** 30, 1, language);
   const formatJobCount = (field: 'failedCount' | 'waitingCount') =>
     formatCount((queues ?? []).reduce((sum, queue) => sum + queue[field], 0));

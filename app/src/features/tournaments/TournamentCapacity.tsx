@@ -24,9 +24,9 @@ export function TournamentCapacity({ tournament }: { tournament: TournamentSumma
       />
     );
 
-  const count = maxPlayers - entryCount;
-  const isFull = count <= 0;
-  const spotsColor = count <= LOW_SPOT_COUNT && !ownRole ? 'warning' : 'success';
+  const freeSpotCount = maxPlayers - entryCount;
+  const isFull = freeSpotCount <= 0;
+  const spotsColor = freeSpotCount <= LOW_SPOT_COUNT && !ownRole ? 'warning' : 'success';
   return (
     <Stack gap={4}>
       <Row justify="space-between" align="flex-end">
@@ -34,7 +34,7 @@ export function TournamentCapacity({ tournament }: { tournament: TournamentSumma
           color={isFull ? 'textMuted' : spotsColor}
           label={joinDetails(
             roleLabel,
-            isFull ? t('tournaments.full') : t('tournaments.spotsLeft', { count }),
+            isFull ? t('tournaments.full') : t('tournaments.spotsLeft', { count: freeSpotCount }),
           )}
         />
         <View>

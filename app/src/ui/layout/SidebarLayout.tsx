@@ -79,7 +79,10 @@ export function SidebarLayout<Value extends string>({
   children,
   ...sidebar
 }: SidebarProps<Value> & { isHidden?: boolean; children: ReactNode }) {
-  const [panelCount, addToPanelCount] = useReducer((count, change: number) => count + change, 0);
+  const [panelCount, addToPanelCount] = useReducer(
+    (previousCount, change: number) => previousCount + change,
+    0,
+  );
   const isVisible = useIsWide() && !isHidden;
   return (
     <Row gap={0} align="stretch" isFlexible>

@@ -12,7 +12,7 @@ export type TypedPrices = Readonly<{ priceTetri?: number; extensionPriceTetri?: 
 
 type Segment = { kind: 'extension' | 'shortening'; amountTetri: number; durationMinutes: number };
 
-/** Returns the extensions that have not been taken off again, oldest first. */
+/** Returns the extensions that have not been reverted, oldest first. */
 function listExtensions(charges: readonly Charge[]): Segment[] {
   const extensions: Segment[] = [];
   for (const { kind, amountTetri, durationMinutes } of charges) {

@@ -48,11 +48,11 @@ export function chooseSheetIndex(sheets: readonly Sheet[]): number {
 /** Returns the field of each column. No field is given to two columns. */
 export function mapColumns(titles: readonly string[]): (ImportField | null)[] {
   const matches = titles.map(recognizeHeader);
-  const ranked = matches
+  const rankedMatches = matches
     .filter((match) => match !== undefined)
     .sort((first, second) => first.rank - second.rank);
   return matches.map((match, index) =>
-    match && matches.indexOf(ranked.find(({ field }) => field === match.field)) === index
+    match && matches.indexOf(rankedMatches.find(({ field }) => field === match.field)) === index
       ? match.field
       : null,
   );
@@ -65,9 +65,12 @@ export function locateTable(sheet: Sheet): { titles: string[]; rows: SheetRow[] 
   const rows = sheet.rows.filter(
     ({ rowNumber, cells }) => rowNumber > header.rowNumber && cells.join('') !== headerText,
   );
-  const length = [header, ...rows].reduce(
+  const columnCount = [header, ...rows].reduce(
     (width, { cells }) => Math.max(width, cells.findLastIndex(Boolean) + 1),
     0,
   );
-  return { titles: Array.from({ length }, (_, index) => header.cells[index] ?? ''), rows };
+  return {
+    titles: Array.from({ length: columnCount }, (_, index) => header.cells[index] ?? ''),
+    rows,
+  };
 }

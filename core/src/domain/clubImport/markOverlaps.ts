@@ -8,22 +8,23 @@ export function listNewRows(rows: readonly ParsedRow[]): NewRow[] {
   return rows.filter((row): row is NewRow => row.result === 'new');
 }
 
-/** An `existing` customer who was erased matches anyone, so that no import restores the name. */
-export function isSameCustomer(existing: Customer, imported: Customer): boolean {
+/** An `existingCustomer` customer who was erased matches anyone, so that no import restores the name. */
+export function isSameCustomer(existingCustomer: Customer, importedCustomer: Customer): boolean {
   return (
-    (existing.customerName ?? existing.customerPhone) === null ||
-    existing.customerName?.toLowerCase().replace(/\s+/g, ' ') ===
-      imported.customerName?.toLowerCase() ||
-    (existing.customerPhone !== null && existing.customerPhone === imported.customerPhone)
+    (existingCustomer.customerName ?? existingCustomer.customerPhone) === null ||
+    existingCustomer.customerName?.toLowerCase().replace(/\s+/g, ' ') ===
+      importedCustomer.customerName?.toLowerCase() ||
+    (existingCustomer.customerPhone !== null &&
+      existingCustomer.customerPhone === importedCustomer.customerPhone)
   );
 }
 
-function describeOverlap(earlier: NewRow, row: NewRow): ParsedRow {
+function describeOverlap(earlierRow: NewRow, row: NewRow): ParsedRow {
   const isRepeated =
-    earlier.booking.startsAt.getTime() === row.booking.startsAt.getTime() &&
-    earlier.booking.endsAt.getTime() === row.booking.endsAt.getTime() &&
-    isSameCustomer(earlier.booking, row.booking);
-  const value = String(earlier.rowNumber);
+    earlierRow.booking.startsAt.getTime() === row.booking.startsAt.getTime() &&
+    earlierRow.booking.endsAt.getTime() === row.booking.endsAt.getTime() &&
+    isSameCustomer(earlierRow.booking, row.booking);
+  const value = String(earlierRow.rowNumber);
   return isRepeated
     ? { ...row, result: 'skipped', issue: { code: 'repeatedRow', value } }
     : { ...row, result: 'error', issue: { code: 'overlappingRow', value } };
@@ -37,9 +38,9 @@ export function markOverlaps(rows: readonly ParsedRow[]): ParsedRow[] {
   const latestByCourt = new Map<string, NewRow>();
   const replacements = new Map<ParsedRow, ParsedRow>();
   for (const row of rowsByStart) {
-    const latest = latestByCourt.get(row.booking.courtId);
-    if (latest && latest.booking.endsAt > row.booking.startsAt)
-      replacements.set(row, describeOverlap(latest, row));
+    const latestRow = latestByCourt.get(row.booking.courtId);
+    if (latestRow && latestRow.booking.endsAt > row.booking.startsAt)
+      replacements.set(row, describeOverlap(latestRow, row));
     else latestByCourt.set(row.booking.courtId, row);
   }
   return rows.map((row) => replacements.get(row) ?? row);

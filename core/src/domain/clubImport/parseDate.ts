@@ -17,8 +17,8 @@ function buildDate(year = '', month = '', day = ''): string | undefined {
 export function parseDate(text: string, order: DateOrder): string | undefined {
   if (/^\d{5}$/.test(text)) return buildDate(...addDays(SERIAL_EPOCH, Number(text)).split('-'));
   if (/^\d{8}$/.test(text)) return buildDate(text.slice(0, 4), text.slice(4, 6), text.slice(6));
-  const [first, second, third, ...others] = text.match(/\d+/g) ?? [];
-  if (!first || !second || others.length > 0) return undefined;
+  const [first, second, third, ...extraNumbers] = text.match(/\d+/g) ?? [];
+  if (!first || !second || extraNumbers.length > 0) return undefined;
   if (!third) {
     const month = findMonthNumber(text)?.toString();
     return first.length === 4 ? buildDate(first, month, second) : buildDate(second, month, first);

@@ -54,11 +54,11 @@ function listMissingFields(
   records: readonly ImportRecord[],
   courtCount: number,
 ): ImportField[] {
-  const required: ImportField[] = ['date', 'startTime'];
-  if (!fields.includes('duration')) required.push('endTime');
-  if (courtCount !== 1) required.push('court');
-  required.push('customerName');
-  return required.filter(
+  const requiredFields: ImportField[] = ['date', 'startTime'];
+  if (!fields.includes('duration')) requiredFields.push('endTime');
+  if (courtCount !== 1) requiredFields.push('court');
+  requiredFields.push('customerName');
+  return requiredFields.filter(
     (field) => !fields.includes(field) && !records.some((record) => record[field]),
   );
 }

@@ -20,10 +20,10 @@ export function parseTime(text: string): number | undefined {
 
 /** Returns minutes. A bare number up to 24 counts hours, since no booking is that few minutes. */
 export function parseDuration(text: string): number | undefined {
-  const normalized = text.replace(',', '.').replace(/^(\d+):(\d\d)(?::00)?$/, '$1h$2');
-  if (/^\d{1,4}(?:\.\d+)?$/.test(normalized))
-    return Math.round(Number(normalized) * (Number(normalized) <= 24 ? 60 : 1));
-  const { hours = 0, minutes = 0 } = HOURS_AND_MINUTES.exec(normalized)?.groups ?? {};
+  const normalizedText = text.replace(',', '.').replace(/^(\d+):(\d\d)(?::00)?$/, '$1h$2');
+  if (/^\d{1,4}(?:\.\d+)?$/.test(normalizedText))
+    return Math.round(Number(normalizedText) * (Number(normalizedText) <= 24 ? 60 : 1));
+  const { hours = 0, minutes = 0 } = HOURS_AND_MINUTES.exec(normalizedText)?.groups ?? {};
   return Math.round(Number(hours) * 60 + Number(minutes)) || undefined;
 }
 

@@ -4,19 +4,20 @@ function countPartnerships(lineup: readonly string[], games: readonly Game[]): n
   const teams = splitLineup(lineup).flatMap(({ teamA, teamB }) => [teamA, teamB]);
   return games
     .flatMap(({ teamA, teamB }) => [teamA, teamB])
-    .filter((played) => teams.some((team) => team.every((entryId) => played.includes(entryId))))
-    .length;
+    .filter((previousTeam) =>
+      teams.some((team) => team.every((entryId) => previousTeam.includes(entryId))),
+    ).length;
 }
 
 /** Of the two ways to split both pairs, returns the one with fewer repeated partners. */
 function splitPairs(firstPair: string[], secondPair: string[], games: readonly Game[]): string[] {
   const interleavePairs = (partners: string[]) =>
     firstPair.flatMap((entryId, index) => [entryId, ...partners.slice(index, index + 1)]);
-  const straight = interleavePairs(secondPair);
-  const crossed = interleavePairs([...secondPair].reverse());
-  return countPartnerships(crossed, games) < countPartnerships(straight, games)
-    ? crossed
-    : straight;
+  const straightLineup = interleavePairs(secondPair);
+  const crossedLineup = interleavePairs([...secondPair].reverse());
+  return countPartnerships(crossedLineup, games) < countPartnerships(straightLineup, games)
+    ? crossedLineup
+    : straightLineup;
 }
 
 /** Winners move up a court and losers down. The top court's winners and the last court's losers stay. */

@@ -19,8 +19,8 @@ type RoundRequest = TournamentHistory &
   }>;
 
 /**
- * Returns the entries that play, in random order. Those with the fewest byes sit out. The previous
- * round's byes play, unless half or more sit out: that would make two groups that never meet.
+ * Returns the entries that play, in random order. Those with the fewest byes get a bye. The previous
+ * round's byes play, unless half or more get a bye: that would make two groups that never meet.
  */
 function drawPlayers(request: RoundRequest, getRandom: RandomGenerator): string[] {
   const { entryIds, absentEntryIds, byes, courtCount, roundNumber } = request;
@@ -72,7 +72,7 @@ function buildLineup(request: RoundRequest): string[] {
     : buildKingOfTheHillLineup(games, roundNumber);
 }
 
-/** Returns a round's games, from the top court down, and the present entries that sit out. */
+/** Returns a round's games, from the top court down, and the present entries that have a bye. */
 export function pairRound(request: RoundRequest): { pairings: Pairing[]; byeEntryIds: string[] } {
   const { entryIds, absentEntryIds, seed } = request;
   // One order for all rounds assigns the table indexes and separates shared ranks.

@@ -32,11 +32,11 @@ function createCostFunction({ entryIds, games }: TournamentHistory) {
     });
   }
   return (lineup: readonly number[], position: number): number => {
-    let cost = 0;
+    let gameCost = 0;
     visitGamePairs(position, (first, second, arePartners) => {
-      cost += costs[getCostIndex(lineup[first], lineup[second], arePartners)] ?? 0;
+      gameCost += costs[getCostIndex(lineup[first], lineup[second], arePartners)] ?? 0;
     });
-    return cost;
+    return gameCost;
   };
 }
 
@@ -69,16 +69,20 @@ function improveLineup(
 
 /**
  * Minimises repeated partners, then repeated opponents, by hill climbing from each lineup that
- * `drawLineup` returns. The draws may differ in who sits out, so the search also chooses the byes.
+ * `drawLineup` returns. The draws may differ in the entries that they omit, so the search also chooses the byes.
  */
 export function searchLineup(history: TournamentHistory, drawLineup: () => string[]): string[] {
   const { entryIds } = history;
   const getGameCost = createCostFunction(history);
-  let best = { lineup: [] as number[], cost: Infinity };
-  for (let restartIndex = 0; restartIndex < RESTART_COUNT && best.cost > 0; restartIndex += 1) {
+  let bestResult = { lineup: [] as number[], cost: Infinity };
+  for (
+    let restartIndex = 0;
+    restartIndex < RESTART_COUNT && bestResult.cost > 0;
+    restartIndex += 1
+  ) {
     const lineup = drawLineup().map((entryId) => entryIds.indexOf(entryId));
-    const cost = improveLineup(lineup, getGameCost);
-    if (cost < best.cost) best = { lineup, cost };
+    const lineupCost = improveLineup(lineup, getGameCost);
+    if (lineupCost < bestResult.cost) bestResult = { lineup, cost: lineupCost };
   }
-  return best.lineup.flatMap((index) => entryIds[index] ?? []);
+  return bestResult.lineup.flatMap((index) => entryIds[index] ?? []);
 }

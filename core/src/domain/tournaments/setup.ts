@@ -26,7 +26,7 @@ export function isActive({ status }: { status: TournamentStatus }): boolean {
 }
 
 /** King of the Hill derives each court from the previous round, so everyone plays every round. */
-export function allowsSittingOut(format: TournamentFormat): boolean {
+export function allowsByes(format: TournamentFormat): boolean {
   return format !== 'king_of_hill';
 }
 
@@ -38,7 +38,7 @@ export function getMaxDurationMinutes(isManager: boolean): number {
 export function findSetupViolation(setup: Setup & { courtCount: number }, isManager: boolean) {
   const courtCount = setup.maxPlayers / PLAYERS_PER_GAME;
   const courtDetails = { field: 'courtIds', courtCount };
-  if (setup.courtCount < courtCount && !allowsSittingOut(setup.format))
+  if (setup.courtCount < courtCount && !allowsByes(setup.format))
     return { code: 'tournament_needs_more_courts', details: courtDetails } as const;
   if (setup.courtCount > courtCount && !isManager)
     return { code: 'tournament_too_many_courts', details: courtDetails } as const;
@@ -50,7 +50,9 @@ export function findSetupViolation(setup: Setup & { courtCount: number }, isMana
 
 /** Returns how many more entries a start needs: at least 8, and a multiple of 4. */
 export function countMissingPlayers(entryCount: number): number {
-  return (PLAYER_COUNTS.find((count) => count >= entryCount) ?? entryCount) - entryCount;
+  return (
+    (PLAYER_COUNTS.find((playerCount) => playerCount >= entryCount) ?? entryCount) - entryCount
+  );
 }
 
 /** Returns the rounds that fit the duration. An Americano stops before partners must repeat. */

@@ -37,11 +37,11 @@ function groupDescending(tallies: Tally[], getValue: (tally: Tally) => number): 
     .map((value) => tallies.filter((_, index) => values[index] === value));
 }
 
-function groupByHeadToHead(tied: Tally[]): Tally[][] {
-  if (tied.length === 1) return [tied];
-  const groups = groupDescending(tied, ({ results }) =>
+function groupByHeadToHead(tiedTallies: Tally[]): Tally[][] {
+  if (tiedTallies.length === 1) return [tiedTallies];
+  const groups = groupDescending(tiedTallies, ({ results }) =>
     results
-      .filter(({ opponents }) => tied.some(({ entryId }) => opponents.includes(entryId)))
+      .filter(({ opponents }) => tiedTallies.some(({ entryId }) => opponents.includes(entryId)))
       .reduce((sum, { margin }) => sum + margin, 0),
   );
   return groups.length === 1 ? groups : groups.flatMap(groupByHeadToHead);

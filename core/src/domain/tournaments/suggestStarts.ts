@@ -29,7 +29,7 @@ export function suggestStarts(
   function countFreeCourts(candidate: string): number {
     const { start, end } = toInterval(candidate, durationMinutes);
     return courtIntervals.filter((intervals) =>
-      intervals.some((free) => free.start <= start && end <= free.end),
+      intervals.some((freeInterval) => freeInterval.start <= start && end <= freeInterval.end),
     ).length;
   }
   return [...new Set(courtStarts.flat())]

@@ -130,9 +130,9 @@ export default {
       sending: 'Sending a message',
       notified: 'Notified by message',
       createdBy: 'Blocked by {{name}}, {{createdAt, dateAndTime}}',
-      lift: 'Lift block',
-      liftOneCourt: 'Or lift it on one court only',
-      liftMessage:
+      remove: 'Lift block',
+      removeOneCourt: 'Or lift it on one court only',
+      removeMessage:
         'Players can book the remaining time again. Cancelled bookings are not restored.',
       span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',
     },

@@ -220,7 +220,7 @@ export default {
       removeMessage:
         "Access to this club's console ends at once, and the invitations sent from this account are revoked.",
       removeLastMessage: 'This is the last manager. A club with no manager is hidden from players.',
-      inviteColleague: 'Invite a colleague',
+      inviteStaffMember: 'Invite a colleague',
       invite: 'Invite',
       inviteHint:
         'Your colleague signs in with this number and accepts. They then have the same access as you.',

@@ -52,7 +52,7 @@ export default {
       suspend: 'Suspend',
       suspendMessage:
         'The person can no longer sign in and loses their places in upcoming matches and tournaments. What they organise or teach is cancelled. So are their unpaid future bookings and lessons.',
-      liftSuspension: 'Lift suspension',
+      removeSuspension: 'Lift suspension',
       deleteWarning:
         "Delete an account only when its owner asks, and check that the number is theirs. This can't be undone.",
     },

@@ -173,7 +173,7 @@ export default {
       now: 'Live now',
       ownCourt: 'You play on {{courtName}} with {{partnerName}}',
       ownGame: 'your game',
-      sittingOut: 'You sit out this round',
+      ownBye: 'You sit out this round',
       byes: 'Sitting out (+{{points}} each): {{names}}',
       nextRound: 'Next round',
       unscored_one: 'Waiting for {{count}} score',

@@ -134,9 +134,9 @@ export default {
       sending: 'შეტყობინება იგზავნება',
       notified: 'შეტყობინება გაეგზავნათ',
       createdBy: 'დაბლოკა: {{name}}, {{createdAt, dateAndTime}}',
-      lift: 'განბლოკვა',
-      liftOneCourt: 'ან განბლოკეთ მხოლოდ ერთი კორტი',
-      liftMessage:
+      remove: 'განბლოკვა',
+      removeOneCourt: 'ან განბლოკეთ მხოლოდ ერთი კორტი',
+      removeMessage:
         'დარჩენილი დროის დაჯავშნა ისევ შესაძლებელი იქნება. გაუქმებული ჯავშნები არ აღდგება.',
       span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',
     },

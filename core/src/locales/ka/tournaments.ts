@@ -174,7 +174,7 @@ export default {
       now: 'მიმდინარეობს',
       ownCourt: 'თქვენი თამაში: {{courtName}}, პარტნიორი: {{partnerName}}',
       ownGame: 'თქვენი თამაში',
-      sittingOut: 'ამ რაუნდში ისვენებთ',
+      ownBye: 'ამ რაუნდში ისვენებთ',
       byes: 'ისვენებენ (თითოეულს +{{points}}): {{names}}',
       nextRound: 'შემდეგი რაუნდი',
       unscored_one: 'აკლია {{count}} თამაშის ანგარიში',

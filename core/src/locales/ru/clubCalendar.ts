@@ -141,9 +141,9 @@ export default {
       sending: 'Отправляем уведомление',
       notified: 'Получили уведомление',
       createdBy: 'Закрыто: {{name}}, {{createdAt, dateAndTime}}',
-      lift: 'Снова открыть',
-      liftOneCourt: 'Или открыть только один корт',
-      liftMessage:
+      remove: 'Снова открыть',
+      removeOneCourt: 'Или открыть только один корт',
+      removeMessage:
         'Оставшееся время снова можно будет бронировать. Отменённые брони не восстановятся.',
       span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',
     },

@@ -1,16 +1,15 @@
 import 'dayjs/locale/ru.js';
 import admin from './admin.ts';
 import auth from './auth.ts';
+import availability from './availability.ts';
 import bookings from './bookings.ts';
 import clubCalendar from './clubCalendar.ts';
 import clubExport from './clubExport.ts';
 import clubImport from './clubImport.ts';
 import clubReports from './clubReports.ts';
 import clubSettings from './clubSettings.ts';
-import coachConsole from './coachConsole.ts';
 import coaches from './coaches.ts';
 import common from './common.ts';
-import courts from './courts.ts';
 import customers from './customers.ts';
 import legal from './legal.ts';
 import lessons from './lessons.ts';
@@ -24,7 +23,7 @@ import payouts from './payouts.ts';
 import players from './players.ts';
 import privacy from './privacy.ts';
 import profiles from './profiles.ts';
-import questionnaire from './questionnaire.ts';
+import ratings from './ratings.ts';
 import slotAlerts from './slotAlerts.ts';
 import status from './status.ts';
 import telegram from './telegram.ts';
@@ -33,10 +32,10 @@ import tournaments from './tournaments.ts';
 export default [
   common,
   auth,
-  questionnaire,
+  ratings,
   profiles,
   notifications,
-  courts,
+  availability,
   payments,
   customers,
   orders,
@@ -50,7 +49,6 @@ export default [
   coaches,
   lessons,
   limits,
-  coachConsole,
   slotAlerts,
   clubSettings,
   clubCalendar,

@@ -181,7 +181,7 @@ export default {
       now: 'Идёт сейчас',
       ownCourt: 'Ваша игра: {{courtName}}, партнёр: {{partnerName}}',
       ownGame: 'ваша игра',
-      sittingOut: 'В этом раунде вы отдыхаете',
+      ownBye: 'В этом раунде вы отдыхаете',
       byes: 'Отдыхают (каждому +{{points}}): {{names}}',
       nextRound: 'Следующий раунд',
       unscored_one: 'Ждём счёт {{count}} игры',

@@ -142,9 +142,9 @@ export default {
       sending: 'Надсилаємо сповіщення',
       notified: 'Отримали сповіщення',
       createdBy: 'Закрито: {{name}}, {{createdAt, dateAndTime}}',
-      lift: 'Знову відкрити',
-      liftOneCourt: 'Або відкрити лише один корт',
-      liftMessage: 'Решту часу знову можна буде бронювати. Скасовані бронювання не відновляться.',
+      remove: 'Знову відкрити',
+      removeOneCourt: 'Або відкрити лише один корт',
+      removeMessage: 'Решту часу знову можна буде бронювати. Скасовані бронювання не відновляться.',
       span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',
     },
     history: {

@@ -180,7 +180,7 @@ export default {
       now: 'Триває зараз',
       ownCourt: 'Ваша гра: {{courtName}}, партнер: {{partnerName}}',
       ownGame: 'ваша гра',
-      sittingOut: 'У цьому раунді ви відпочиваєте',
+      ownBye: 'У цьому раунді ви відпочиваєте',
       byes: 'Відпочивають (кожному +{{points}}): {{names}}',
       nextRound: 'Наступний раунд',
       unscored_one: 'Чекаємо на рахунок {{count}} гри',

@@ -1,4 +1,4 @@
-import type { BookingHistoryEntry } from '@padel/core/contract/clubBookings.ts';
+import type { BookingHistoryEntry } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { Generated } from 'kysely';
 import type { ReservationKind } from './bookings.ts';
 
@@ -13,7 +13,7 @@ export type ClubCalendarTables = {
     params: BookingHistoryEntry['params'];
     createdAt: Date;
   };
-  /** The span is the requested one. The block's rows in `reservations` hold the time that it occupies. */
+  /** The span is the requested one. The court block's rows in `reservations` hold the time that it occupies. */
   courtBlocks: {
     id: string;
     clubId: string;
@@ -23,7 +23,7 @@ export type ClubCalendarTables = {
     createdBy: string;
     createdAt: Date;
   };
-  /** The first reservation of each booking, lesson and tournament that a block cancelled. */
+  /** The first reservation of each booking, lesson and tournament that a court block cancelled. */
   revokedReservations: {
     blockId: string;
     kind: ReservationKind;

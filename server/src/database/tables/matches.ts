@@ -1,5 +1,9 @@
 import type { DisputeResolution, ResultStatus } from '@padel/core/contract/matches.ts';
-import type { MatchCancellationReason, MatchStatus, MatchType } from '@padel/core/domain/match.ts';
+import type {
+  MatchCancellationReason,
+  MatchStatus,
+  MatchType,
+} from '@padel/core/domain/matches.ts';
 import type { SetScore } from '@padel/core/domain/matchScore.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import type { Generated, GeneratedAlways } from 'kysely';
@@ -51,7 +55,7 @@ export type MatchTables = {
     status: Generated<ResultStatus>;
     reportedBy: string;
     autoConfirmsAt: Date;
-    /** An opponent of the reporter or an administrator. Null after an automatic confirmation. */
+    /** An opponent of the submitter or an administrator. Null after an automatic confirmation. */
     confirmedBy: string | null;
     disputedBy: string | null;
     disputeReason: string | null;

@@ -1,4 +1,4 @@
-import type { ReportReason } from '@padel/core/domain/moderation.ts';
+import type { ComplaintReason } from '@padel/core/domain/moderation.ts';
 import type { Generated } from 'kysely';
 
 export type ModerationTables = {
@@ -12,7 +12,7 @@ export type ModerationTables = {
     id: Generated<string>;
     reporterId: string;
     reportedId: string;
-    reason: ReportReason;
+    reason: ComplaintReason;
     comment: string;
     createdAt: Date;
     closedAt: Date | null;

@@ -34,7 +34,7 @@ export async function updateCity(
   const city = cities.find(({ id }) => id === cityId);
   if (!city) throw createNotFoundError('cityId');
   if (city.isActive === isActive) return;
-  if (!isActive && !cities.some((other) => other !== city && other.isActive))
+  if (!isActive && !cities.some((otherCity) => otherCity !== city && otherCity.isActive))
     throw new ApiError('last_active_city');
 
   await db.updateTable('cities').set({ isActive }).where('id', '=', cityId).execute();

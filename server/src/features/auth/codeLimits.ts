@@ -2,7 +2,7 @@ import { addMinutes } from '@padel/core/domain/dates.ts';
 import { CODE_LIMITS } from '@padel/core/limits.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { countWhere } from '../../database/expressions.ts';
+import { countMatchingRows } from '../../database/expressions.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { isCreatedInLastDay } from '../users/dailyLimits.ts';
 import { hasPhoneHash } from '../users/phoneHashes.ts';
@@ -16,17 +16,17 @@ type CodeRequest = {
 };
 
 async function assertResendDelayElapsed({ db, now }: Transaction, phone: string): Promise<void> {
-  const latest = await db
+  const latestCode = await db
     .selectFrom('phoneCodes')
     .select(['createdAt', 'status'])
     .where(hasPhoneHash(phone))
     .orderBy('id', 'desc')
     .limit(1)
     .executeTakeFirst();
-  if (!latest) return;
-  const elapsedSeconds = (now.getTime() - latest.createdAt.getTime()) / 1000;
+  if (!latestCode) return;
+  const elapsedSeconds = (now.getTime() - latestCode.createdAt.getTime()) / 1000;
   const retryAfterSeconds = Math.ceil(CODE_LIMITS.resendDelaySeconds - elapsedSeconds);
-  const isSent = latest.status !== 'undelivered';
+  const isSent = latestCode.status !== 'undelivered';
   if (retryAfterSeconds > 0)
     throw new ApiError('code_resend_too_soon', { phone, retryAfterSeconds, isSent });
 }
@@ -47,22 +47,26 @@ export async function assertWithinCodeLimits(
   const usedCounts = await db
     .selectFrom('phoneCodes')
     .select([
-      countWhere(isForNumber).as('codesPerNumberPerDay'),
-      countWhere(isForNumber, isFromAddress).as('codesPerNumberPerAddressPerDay'),
-      countWhere(isFromAddress, sql`created_at > ${addMinutes(now, -60)}`).as(
+      countMatchingRows(isForNumber).as('codesPerNumberPerDay'),
+      countMatchingRows(isForNumber, isFromAddress).as('codesPerNumberPerAddressPerDay'),
+      countMatchingRows(isFromAddress, sql`created_at > ${addMinutes(now, -60)}`).as(
         'codesPerAddressPerHour',
       ),
-      countWhere(usesDailyTotal(isGeorgian)).as('newNumberCodesPerDay'),
-      countWhere(usesDailyTotal(isGeorgian), isFromAddress).as('newNumberCodesPerAddressPerDay'),
+      countMatchingRows(usesDailyTotal(isGeorgian)).as('newNumberCodesPerDay'),
+      countMatchingRows(usesDailyTotal(isGeorgian), isFromAddress).as(
+        'newNumberCodesPerAddressPerDay',
+      ),
     ])
     .where(isCreatedInLastDay(now))
     .executeTakeFirstOrThrow();
 
-  const total = isNewNumber ? newNumberCodesPerDay : Infinity;
+  const dailyTotalLimit = isNewNumber ? newNumberCodesPerDay : Infinity;
   const limits = {
     ...CODE_LIMITS,
-    newNumberCodesPerDay: total,
-    newNumberCodesPerAddressPerDay: Math.ceil((total * CODE_LIMITS.addressPercentOfTotal) / 100),
+    newNumberCodesPerDay: dailyTotalLimit,
+    newNumberCodesPerAddressPerDay: Math.ceil(
+      (dailyTotalLimit * CODE_LIMITS.addressPercentOfTotal) / 100,
+    ),
   };
   const limitNames = Object.keys(usedCounts) as (keyof typeof usedCounts)[];
   const limitName = limitNames.find((name) => usedCounts[name] >= limits[name]);

@@ -2,7 +2,7 @@ import type { CodeTotal } from '@padel/core/contract/status.ts';
 import { CODE_TOTAL_NAMES } from '@padel/core/domain/status.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { countWhere } from '../../database/expressions.ts';
+import { countMatchingRows } from '../../database/expressions.ts';
 import { isCreatedInLastDay } from '../users/dailyLimits.ts';
 
 /** A send in progress counts, so that concurrent requests cannot pass a daily limit. */
@@ -18,8 +18,8 @@ export async function listCodeTotals({ db, config }: Context, now: Date): Promis
   const usedCounts = await db
     .selectFrom('phoneCodes')
     .select([
-      countWhere(usesDailyTotal(true)).as('georgianNumbers'),
-      countWhere(usesDailyTotal(false)).as('foreignNumbers'),
+      countMatchingRows(usesDailyTotal(true)).as('georgianNumbers'),
+      countMatchingRows(usesDailyTotal(false)).as('foreignNumbers'),
     ])
     .where(isCreatedInLastDay(now))
     .executeTakeFirstOrThrow();

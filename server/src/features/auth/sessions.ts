@@ -68,8 +68,8 @@ async function readSessionId(
   { clock, config: { sessionSecret } }: Context,
   token: string,
 ): Promise<string | undefined> {
-  const cached = verifiedTokens.get(token);
-  if (cached?.sessionSecret === sessionSecret) return cached.sessionId;
+  const cachedToken = verifiedTokens.get(token);
+  if (cachedToken?.sessionSecret === sessionSecret) return cachedToken.sessionId;
   try {
     const { payload } = await jwtVerify(token, Buffer.from(sessionSecret), {
       algorithms: [ALGORITHM],

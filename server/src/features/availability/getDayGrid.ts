@@ -23,7 +23,7 @@ export async function getDayGrid(
   const [row] = await attachClubs(db, rows);
   if (!row) throw createNotFoundError('clubId');
 
-  const getReserved = parseReservedTime(row.reservedTime);
+  const getReservedIntervals = parseReservedTime(row.reservedTime);
   const bookableDates = getBookableDates(row.club, now);
   const date = query.date ?? bookableDates.today;
   const { startMinutes, courts, formatMinute } = getClubDay(row.club, date);
@@ -33,7 +33,7 @@ export async function getDayGrid(
     bookableDates,
     startTimes: startMinutes.filter((minute) => minute > cutoffMinute).map(formatMinute),
     courts: courts.map(({ court: { id, name, sport, isIndoor }, day }) => {
-      const freeIntervals = listFreeIntervals(day, getReserved(id), cutoffMinute);
+      const freeIntervals = listFreeIntervals(day, getReservedIntervals(id), cutoffMinute);
       const slots = listSlots(day, freeIntervals, query.durationMinutes);
       return {
         id,

@@ -61,13 +61,17 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
     now,
   );
   const freeCourts = candidates.map(({ court, day }) => {
-    const reserved = reservations.filter(
+    const occupyingReservations = reservations.filter(
       (row) => row.courtId === court.id && row.ownerId !== ownHoldId,
     );
     return {
       court,
       day,
-      freeIntervals: listFreeIntervals(day, reserved.map(toEpochInterval), toEpochMinute(now)),
+      freeIntervals: listFreeIntervals(
+        day,
+        occupyingReservations.map(toEpochInterval),
+        toEpochMinute(now),
+      ),
     };
   });
 
@@ -84,15 +88,17 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
         distanceMinutes: Math.abs(start - requestedStart),
       })),
     );
-    const requested = slots.find((slot) => slot.courtId === courtId && slot.distanceMinutes === 0);
+    const requestedSlot = slots.find(
+      (slot) => slot.courtId === courtId && slot.distanceMinutes === 0,
+    );
     return {
       durationMinutes,
       endsAt: formatMinute(requestedStart + durationMinutes),
-      priceTetri: requested?.priceTetri ?? null,
+      priceTetri: requestedSlot?.priceTetri ?? null,
       refusals: standing
         ? findPaymentRefusals(standing, { kind: 'booking', durationMinutes })
         : { cash: null, card: null },
-      alternatives: requested
+      alternatives: requestedSlot
         ? []
         : slots
             .sort((first, second) => first.distanceMinutes - second.distanceMinutes)

@@ -42,7 +42,7 @@ function resolveWindow({ date, fromMinute, toMinute }: Search, timeZone: string)
 function searchClub(
   club: Club,
   search: Search,
-  getReserved: (courtId: string) => Interval[],
+  getReservedIntervals: (courtId: string) => Interval[],
   cutoffMinute: number,
 ): ClubSearchItem {
   const clubDay = getClubDay(club, search.date);
@@ -55,7 +55,7 @@ function searchClub(
   const cheapestByStart = new Map<number, Slot & { courtId: string }>();
   let freeMinutes = 0;
   for (const { court, day } of courts) {
-    const freeIntervals = listFreeIntervals(day, getReserved(court.id), cutoffMinute);
+    const freeIntervals = listFreeIntervals(day, getReservedIntervals(court.id), cutoffMinute);
     freeMinutes += countFreeMinutes(day, freeIntervals);
     for (const { start, priceTetri } of listSlots(
       day,

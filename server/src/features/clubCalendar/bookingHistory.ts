@@ -1,4 +1,4 @@
-import type { BookingHistoryEntry } from '@padel/core/contract/clubBookings.ts';
+import type { BookingHistoryEntry } from '@padel/core/contract/clubCalendarBookings.ts';
 import { isRestorable } from '@padel/core/domain/cancellation.ts';
 import type { CancellationReason } from '@padel/core/domain/orders.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';

@@ -1,4 +1,4 @@
-import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
+import type { BookingEntry } from '@padel/core/contract/clubCalendarBookings.ts';
 import { type InferResult, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';

@@ -78,7 +78,7 @@ async function listTournamentOwners({ db, ownerIds, now }: OwnerQuery): Promise<
   }));
 }
 
-async function listBlockOwners({ db, ownerIds }: OwnerQuery): Promise<Owner[]> {
+async function listCourtBlockOwners({ db, ownerIds }: OwnerQuery): Promise<Owner[]> {
   const courtBlocks = await db
     .selectFrom('courtBlocks')
     .select(['id', 'reason'])
@@ -91,7 +91,7 @@ const OWNER_READERS = {
   booking: listBookingOwners,
   lesson: listLessonOwners,
   tournament: listTournamentOwners,
-  block: listBlockOwners,
+  block: listCourtBlockOwners,
 };
 
 /** Describes each of `reservations`, in their order, with one query per kind that occurs. */

@@ -1,4 +1,4 @@
-// Which customers of a block a message has reached, so that staff call the others.
+// Which customers of a court block a message has reached, so that staff call the others.
 import type { Cancellation } from '@padel/core/contract/clubCalendar.ts';
 import { addMinutes } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
@@ -7,7 +7,7 @@ import { isAnyOf } from '../../database/expressions.ts';
 import type { DomainEvents } from '../../events.ts';
 import { getPushTokensByUserId } from '../notifications/pushTokens.ts';
 
-/** Staff stop waiting for a message that is still on its way after this long. */
+/** Staff stop waiting for a message that is still pending after this long. */
 const MAX_SENDING_MINUTES = 5;
 
 export type ContactStateByOrderId = ReadonlyMap<
@@ -15,10 +15,10 @@ export type ContactStateByOrderId = ReadonlyMap<
   Pick<Cancellation, 'needsCall' | 'isSending'>
 >;
 
-/** Stores, for each order that the block cancelled in this transaction, the notification to its customer. */
+/** Stores, for each order that the court block cancelled in this transaction, the notification to its customer. */
 export async function attachCancellationMessages(
   { db, now }: Transaction,
-  blockId: string,
+  courtBlockId: string,
   actorId: string,
 ): Promise<void> {
   const notificationId = sql<number | null>`(
@@ -30,19 +30,19 @@ export async function attachCancellationMessages(
   await db
     .updateTable('revokedReservations')
     .set({ notificationId })
-    .where('blockId', '=', blockId)
+    .where('blockId', '=', courtBlockId)
     .execute();
 }
 
 export async function getContactStates(
   { db, clock }: Context,
-  blockId: string,
+  courtBlockId: string,
 ): Promise<ContactStateByOrderId> {
   const rows = await db
     .selectFrom('revokedReservations')
     .innerJoin('notifications', 'notifications.id', 'notificationId')
     .select(['ownerId', 'deliveryStatus', 'createdAt'])
-    .where('blockId', '=', blockId)
+    .where('blockId', '=', courtBlockId)
     .execute();
   return new Map(
     rows.map(({ ownerId, deliveryStatus: status, createdAt }) => {
@@ -55,7 +55,7 @@ export async function getContactStates(
   );
 }
 
-/** For a block's preview: a customer will need a call unless they have a channel that is not muted. */
+/** For a court block's preview: a customer will need a call unless they have a channel that is not muted. */
 export async function predictContactStates(
   context: Context,
   orderIds: readonly string[],
@@ -86,12 +86,12 @@ export async function publishCallListUpdates(
   { db, publishUpdate }: Transaction,
   { notificationIds }: DomainEvents['deliveryStatusChanged'],
 ): Promise<void> {
-  const blocks = await db
+  const courtBlocks = await db
     .selectFrom('revokedReservations')
     .innerJoin('courtBlocks', 'courtBlocks.id', 'blockId')
     .select('clubId')
     .distinct()
     .where(isAnyOf('notificationId', notificationIds))
     .execute();
-  for (const { clubId } of blocks) publishUpdate(`club:${clubId}`);
+  for (const { clubId } of courtBlocks) publishUpdate(`club:${clubId}`);
 }

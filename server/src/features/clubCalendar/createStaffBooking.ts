@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
+import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { createTimeSpan } from '@padel/core/domain/dates.ts';
 import type { Context, Transaction } from '../../context.ts';

@@ -12,18 +12,18 @@ import { getClub } from '../clubs/clubSnapshots.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { type Reservation, toCalendarEntries } from './calendarEntries.ts';
 
-/** Joins the rows into which a long block was split. `reservations` is sorted by start. */
+/** Joins the rows into which a long court block was split. `reservations` is sorted by start. */
 function joinAdjacentRows(reservations: readonly Reservation[]): Reservation[] {
-  const joined: Reservation[] = [];
+  const joinedReservations: Reservation[] = [];
   const lastIndexByCourtId = new Map<string, number>();
   for (const row of reservations) {
     const lastIndex = lastIndexByCourtId.get(row.courtId) ?? -1;
-    const last = joined[lastIndex];
-    if (last?.ownerId === row.ownerId && last.endsAt >= row.startsAt)
-      joined[lastIndex] = { ...last, endsAt: row.endsAt };
-    else lastIndexByCourtId.set(row.courtId, joined.push(row) - 1);
+    const lastReservation = joinedReservations[lastIndex];
+    if (lastReservation?.ownerId === row.ownerId && lastReservation.endsAt >= row.startsAt)
+      joinedReservations[lastIndex] = { ...lastReservation, endsAt: row.endsAt };
+    else lastIndexByCourtId.set(row.courtId, joinedReservations.push(row) - 1);
   }
-  return joined;
+  return joinedReservations;
 }
 
 /** Sums what the desk can expect for the entries that start at or after `dayStart`. */
@@ -33,7 +33,7 @@ function sumAmountsDue(entries: readonly CalendarEntry[], dayStart: Date): numbe
     .filter(({ startsAt }) => Date.parse(startsAt) >= dayStart.getTime());
   // Each entry of a tournament repeats its whole balance.
   const dueById = new Map(expectedEntries.map(({ id, dueTetri }) => [id, dueTetri]));
-  return [...dueById.values()].reduce((total, dueTetri) => total + dueTetri, 0);
+  return [...dueById.values()].reduce((totalTetri, dueTetri) => totalTetri + dueTetri, 0);
 }
 
 export async function getCalendarDay(
@@ -48,13 +48,13 @@ export async function getCalendarDay(
   const { dayInterval, startMinutes, formatMinute } = getClubDay(club, date);
   const daySpan = fromEpochInterval(dayInterval);
   const courtIds = club.courts.map(({ id }) => id);
-  const reserved = joinAdjacentRows(await listReservations(db, courtIds, daySpan, now)).map(
-    (row) => ({ ...row, ...toEpochInterval(row), isBlock: row.kind === 'block' }),
-  );
+  const reservedIntervals = joinAdjacentRows(
+    await listReservations(db, courtIds, daySpan, now),
+  ).map((row) => ({ ...row, ...toEpochInterval(row), isCourtBlock: row.kind === 'block' }));
 
   const openIntervals = resolveOpenIntervals(club, date);
-  const visibleInterval = getVisibleInterval(dayInterval, openIntervals, reserved);
-  const visibleRows = reserved.filter((row) => doIntervalsOverlap(row, visibleInterval));
+  const visibleInterval = getVisibleInterval(dayInterval, openIntervals, reservedIntervals);
+  const visibleRows = reservedIntervals.filter((row) => doIntervalsOverlap(row, visibleInterval));
   const entries = await toCalendarEntries(db, club, visibleRows, now);
   return {
     clubId,
@@ -73,7 +73,7 @@ export async function getCalendarDay(
     ),
     entries,
     summary: {
-      bookedPercent: computeBookedPercent(club, date, reserved),
+      bookedPercent: computeBookedPercent(club, date, reservedIntervals),
       dueTetri: sumAmountsDue(entries, daySpan.startsAt),
     },
   };

@@ -1,4 +1,4 @@
-import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
+import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Context } from '../../context.ts';

@@ -1,10 +1,10 @@
 import { defineRoute } from '../../http/defineRoute.ts';
-import { createBlock } from './createBlock.ts';
+import { createCourtBlock } from './createCourtBlock.ts';
 import { createStaffBooking } from './createStaffBooking.ts';
 import { getCalendarDay } from './getCalendarDay.ts';
-import { liftBlock } from './liftBlock.ts';
-import { getBlock, previewBlock } from './readBlocks.ts';
 import { getClubBooking } from './readClubBookings.ts';
+import { getCourtBlock, previewCourtBlock } from './readCourtBlocks.ts';
+import { removeCourtBlock } from './removeCourtBlock.ts';
 import { setBookingNoShow } from './setNoShow.ts';
 import { cancelClubBooking, revokeReservation } from './staffCancellations.ts';
 import { getStaffQuote } from './staffQuotes.ts';
@@ -50,20 +50,20 @@ export const clubCalendarRoutes = [
   }),
   defineRoute('GET /clubs/:clubId/court-block-preview', {
     access: 'useCalendar',
-    handler: ({ context, params, query }) => previewBlock(context, params.clubId, query),
+    handler: ({ context, params, query }) => previewCourtBlock(context, params.clubId, query),
   }),
   defineRoute('POST /clubs/:clubId/court-blocks', {
     access: 'useCalendar',
     handler: ({ context, staff, body, idempotency }) =>
-      createBlock(context, staff, body, idempotency),
+      createCourtBlock(context, staff, body, idempotency),
   }),
   defineRoute('GET /clubs/:clubId/court-blocks/:blockId', {
     access: 'useCalendar',
-    handler: ({ context, params }) => getBlock(context, params.clubId, params.blockId),
+    handler: ({ context, params }) => getCourtBlock(context, params.clubId, params.blockId),
   }),
   defineRoute('DELETE /clubs/:clubId/court-blocks/:blockId', {
     access: 'useCalendar',
     handler: ({ context, staff, params, query }) =>
-      liftBlock(context, staff, params.blockId, query.courtId),
+      removeCourtBlock(context, staff, params.blockId, query.courtId),
   }),
 ];

@@ -1,4 +1,4 @@
-import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
+import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { ProviderCancellation } from '@padel/core/contract/orders.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Context, Transaction } from '../../context.ts';

@@ -1,4 +1,4 @@
-import type { Occurrence } from '@padel/core/contract/clubBookings.ts';
+import type { Occurrence } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { type Charge, type Ledger, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { planRepricing, type TypedPrices } from '@padel/core/domain/billing/repricing.ts';

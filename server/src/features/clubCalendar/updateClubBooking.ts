@@ -1,4 +1,4 @@
-import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
+import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { Charge } from '@padel/core/domain/billing/ledger.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
@@ -50,9 +50,12 @@ function listChanges({
     };
     changes.push({ action: 'moved', params });
   }
-  const durations = { from: getDurationMinutes(oldBooking), to: getDurationMinutes(newBooking) };
-  if (durations.from !== durations.to)
-    changes.push({ action: 'durationChanged', params: durations });
+  const durationsMinutes = {
+    from: getDurationMinutes(oldBooking),
+    to: getDurationMinutes(newBooking),
+  };
+  if (durationsMinutes.from !== durationsMinutes.to)
+    changes.push({ action: 'durationChanged', params: durationsMinutes });
   const prices = { from: oldBooking.priceTetri, to: newBooking.priceTetri };
   if (prices.from !== prices.to) changes.push({ action: 'priceChanged', params: prices });
   if (hasCustomerChange || oldBooking.note !== newBooking.note)

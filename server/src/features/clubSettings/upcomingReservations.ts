@@ -37,8 +37,8 @@ export async function hasUpcomingReservations(
 
 /** Filters in SQL, because almost every upcoming reservation is within the opening hours. */
 async function findReservationsOutsideHours(db: Database, club: Club, now: Date) {
-  const upcoming = selectUpcomingReservations(db, club.courts, now);
-  const startDates = await upcoming
+  const upcomingReservations = selectUpcomingReservations(db, club.courts, now);
+  const startDates = await upcomingReservations
     .clearSelect()
     .select(sql<string>`(starts_at at time zone ${club.timeZone})::date`.as('date'))
     .distinct()
@@ -53,7 +53,7 @@ async function findReservationsOutsideHours(db: Database, club: Club, now: Date)
   const archivedCourtIds = club.courts.filter(({ isArchived }) => isArchived).map(({ id }) => id);
   const isOutsideHours = sql<boolean>`not (${`{${openRanges.join()}}`}::int4multirange @> int4range(
     (date_part('epoch', starts_at) / 60)::int, (date_part('epoch', ends_at) / 60)::int))`;
-  return upcoming
+  return upcomingReservations
     .where((eb) => eb.or([isOutsideHours, isAnyOf('courtId', archivedCourtIds)]))
     .orderBy('startsAt')
     .orderBy('courtId')

@@ -68,7 +68,7 @@ export async function applyCustomerChange(
   return hasNewPhone ? phone : null;
 }
 
-/** A ban is set and lifted on a record, so a number that has no order needs one too. */
+/** A ban is set and removed on a record, so a number that has no order needs one too. */
 export function createCustomer(
   context: Context,
   staff: Staff,

@@ -63,7 +63,7 @@ function matchesSearchText(text: string): RawBuilder<SqlBool> {
   return sql`(${matchesContact} or id between ${text.padEnd(32, '0')} and ${text.padEnd(32, 'f')})`;
 }
 
-/** A record without a number is listed while an order is open or unsettled, or if it is a regular's. */
+/** A record without a number is listed while an order is open or has a non-zero `dueTetri`, or if it is a regular's. */
 function isListed(now: Date): RawBuilder<SqlBool> {
   const isRelevant = sql<SqlBool>`count(*) > 1 and customers.name is not null
     or bool_or(due_tetri <> 0 or status <> 'cancelled' and ends_at > ${now})`;

@@ -11,7 +11,7 @@ import { isWithinWorkingHours } from '../coaches/venues.ts';
 import { admitBooker } from '../orders/admitBooker.ts';
 import { openCheckout, requirePaymentProvider } from '../payments/checkout.ts';
 import { lockActingUser } from '../users/locks.ts';
-import { hasUserBlock } from '../users/readUsers.ts';
+import { hasPlayerBlock } from '../users/readUsers.ts';
 import { findFreeCourt } from './lessonCourts.ts';
 import { draftLesson, getLessonType, insertLesson } from './lessonDraft.ts';
 import { getSubmittedState } from './lessonState.ts';
@@ -37,7 +37,7 @@ async function bookLesson(
     throw new ApiError('lesson_not_offered', { field: 'startsAt' });
   const paymentMethod = amountTetri === 0 ? 'cash' : request.paymentMethod;
   if (userId === coachId) throw new ApiError('own_lesson');
-  if (await hasUserBlock(transaction.db, { blockerId: coachId, blockedId: userId }))
+  if (await hasPlayerBlock(transaction.db, { blockerId: coachId, blockedId: userId }))
     throw new ApiError('blocked_by_coach');
 
   // This ends the user's own hold first, so that it occupies neither the coach nor a court.

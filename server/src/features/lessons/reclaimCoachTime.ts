@@ -2,7 +2,7 @@ import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { isTaughtDuring } from '../coaches/queries.ts';
-import { cancelIfExpired } from '../orders/cancelOrder.ts';
+import { cancelOrderIfExpired } from '../orders/cancelOrder.ts';
 import { lockOrders } from '../orders/orderRows.ts';
 
 /**
@@ -18,6 +18,6 @@ export async function reclaimCoachTime(
     transaction,
     sql`${isTaughtDuring(coachId, span)} and status <> 'cancelled'`,
   );
-  for (const order of orders) if (!(await cancelIfExpired(transaction, order))) return false;
+  for (const order of orders) if (!(await cancelOrderIfExpired(transaction, order))) return false;
   return true;
 }

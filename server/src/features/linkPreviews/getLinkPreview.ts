@@ -7,7 +7,7 @@ import type { LinkPreview } from '../../http/webApp/linkPreview.ts';
 import { getTranslator } from '../../translator.ts';
 import { readClubPreview } from './clubPreview.ts';
 import { readCoachPreview } from './coachPreview.ts';
-import { readMatchPreview, readTournamentPreview } from './eventPreviews.ts';
+import { readMatchPreview, readTournamentPreview } from './matchAndTournamentPreviews.ts';
 import type { PreviewReader } from './previewReader.ts';
 
 /** Keyed by the first segment of a screen's path, whose second segment is the id. */

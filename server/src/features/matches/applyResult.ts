@@ -1,12 +1,12 @@
 import { addMinutes } from '@padel/core/domain/dates.ts';
-import { getTeamIndex } from '@padel/core/domain/match.ts';
+import { getTeamIndex } from '@padel/core/domain/matches.ts';
 import {
   computeSetDifference,
   type MatchScore,
   orientScore,
 } from '@padel/core/domain/matchScore.ts';
 import { RANKING_MIN_MATCH_COUNT, RANKING_PERIOD_MINUTES } from '@padel/core/domain/ranking.ts';
-import { computeRatingChange, increaseReliability } from '@padel/core/domain/rating.ts';
+import { computeRatingChange, increaseReliability } from '@padel/core/domain/ratings.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';

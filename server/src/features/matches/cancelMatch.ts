@@ -1,5 +1,5 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { deriveMatchState, type MatchCancellationReason } from '@padel/core/domain/match.ts';
+import { deriveMatchState, type MatchCancellationReason } from '@padel/core/domain/matches.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
@@ -53,7 +53,7 @@ function selectUnfilledMatches(db: Database, now: Date) {
     .where('startsAt', '<=', now);
 }
 
-async function cancelIfUnfilled(transaction: Transaction, matchId: string): Promise<void> {
+async function cancelMatchIfUnfilled(transaction: Transaction, matchId: string): Promise<void> {
   const match = await lockMatch(transaction, matchId);
   if (match.status === 'open' && match.startsAt <= transaction.now)
     await markMatchCancelled(transaction, match, 'not_filled', null);
@@ -61,12 +61,12 @@ async function cancelIfUnfilled(transaction: Transaction, matchId: string): Prom
 
 export async function cancelUnfilledMatches(context: Context, now: Date): Promise<void> {
   await processRows(context, await selectUnfilledMatches(context.db, now).execute(), ({ id }) =>
-    runTransaction(context, (transaction) => cancelIfUnfilled(transaction, id)),
+    runTransaction(context, (transaction) => cancelMatchIfUnfilled(transaction, id)),
   );
 }
 
 /** Does the periodic job's work for one user, so that an unfilled match never blocks a new seat. */
-export async function cancelUnfilledMatchesOf(
+export async function cancelUnfilledMatchesOfUser(
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
@@ -74,5 +74,5 @@ export async function cancelUnfilledMatchesOf(
     .where(hasParticipant(userId))
     .orderBy('id')
     .execute();
-  for (const { id } of matches) await cancelIfUnfilled(transaction, id);
+  for (const { id } of matches) await cancelMatchIfUnfilled(transaction, id);
 }

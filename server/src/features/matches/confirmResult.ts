@@ -1,11 +1,11 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import {
   findPlayerSeat,
-  getReportedResultAction,
+  getSubmittedResultAction,
   getTeamIndex,
   type ResultAction,
   TEAM_INDEXES,
-} from '@padel/core/domain/match.ts';
+} from '@padel/core/domain/matches.ts';
 import {
   areScoresEqual,
   formatScore,
@@ -22,7 +22,7 @@ import { changeMatch } from './changeMatch.ts';
 import { type LockedMatch, lockMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
 import type { Viewer } from './readMatches.ts';
-import type { StoredResult } from './reportResult.ts';
+import type { StoredResult } from './submitResult.ts';
 
 /** Applies `score` to the locked `match`, and tells each team the score from its own side. */
 export async function finalizeResult(
@@ -52,7 +52,7 @@ export function getResultToAnswer(
 ): StoredResult {
   if (!findPlayerSeat(seats, userId)) throw new ApiError('forbidden');
   if (!result) throw new ApiError('result_not_reported');
-  if (!allowedActions.includes(getReportedResultAction(seats, result.reportedBy, userId)))
+  if (!allowedActions.includes(getSubmittedResultAction(seats, result.reportedBy, userId)))
     throw new ApiError('opponent_answer_required');
   if (result.status === 'voided') throw new ApiError('match_cancelled');
   if (!areScoresEqual(result, { ...result, ...seenScore })) throw new ApiError('result_changed');

@@ -3,7 +3,7 @@ import type { RouteBody } from '@padel/core/contract/types.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { findMatchCreationRefusal } from '@padel/core/domain/commitments.ts';
 import { addMinutes, createTimeSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
-import { MATCH_HORIZON_DAYS } from '@padel/core/domain/match.ts';
+import { MATCH_HORIZON_DAYS } from '@padel/core/domain/matches.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError, assertNoRefusal, createValidationError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';

@@ -1,6 +1,6 @@
 import type { DisputeResolution, Match } from '@padel/core/contract/matches.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
-import { canDecideDispute } from '@padel/core/domain/match.ts';
+import { canDecideDispute } from '@padel/core/domain/matches.ts';
 import { areScoresEqual, type MatchScore } from '@padel/core/domain/matchScore.ts';
 import type { AdminAction } from '@padel/core/i18n/catalog.ts';
 import type { Context } from '../../context.ts';
@@ -14,7 +14,7 @@ import { finalizeResult, getResultToAnswer } from './confirmResult.ts';
 import { updateMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
 import type { Viewer } from './readMatches.ts';
-import { assertPending, assertValidScore } from './reportResult.ts';
+import { assertPending, assertValidScore } from './submitResult.ts';
 
 type ResolutionRequest = RouteBody<'PUT /admin/disputes/:matchId/resolution'>;
 

@@ -1,7 +1,7 @@
 import type { Match, MatchSummary } from '@padel/core/contract/matches.ts';
 import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
-import type { MatchType } from '@padel/core/domain/match.ts';
+import type { MatchType } from '@padel/core/domain/matches.ts';
 import { roundRating } from '@padel/core/domain/ratingScale.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { Sport } from '@padel/core/enums.ts';
@@ -112,11 +112,11 @@ export function listOwnMatches(
       or exists (select from match_results where match_id = matches.id)
     else matches.status = 'disputed' end`;
   const matches = selectMatches(context.db).where(hasParticipant(user.id));
-  const filtered =
+  const filteredQuery =
     query.period === 'current'
       ? matches.where(isCurrent).orderBy('startsAt')
       : matches.where((eb) => eb.not(isCurrent)).orderBy('startsAt', 'desc');
-  return selectMatchPage(context, user, filtered, query);
+  return selectMatchPage(context, user, filteredQuery, query);
 }
 
 export async function listDisputes(

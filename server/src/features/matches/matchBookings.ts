@@ -1,6 +1,6 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
-import { deriveMatchState } from '@padel/core/domain/match.ts';
+import { deriveMatchState } from '@padel/core/domain/matches.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';

@@ -1,4 +1,4 @@
-import { deriveMatchState, isUpcomingStatus } from '@padel/core/domain/match.ts';
+import { deriveMatchState, isUpcomingStatus } from '@padel/core/domain/matches.ts';
 import type { Updateable } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { mapConstraintErrors } from '../../database/mapConstraintErrors.ts';

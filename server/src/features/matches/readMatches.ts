@@ -1,8 +1,8 @@
 import type { Match, MatchResult, MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
 import { PRICE_CHARGE_KINDS } from '@padel/core/domain/billing/ledger.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
-import { deriveMatchState } from '@padel/core/domain/match.ts';
-import type { RatingChange } from '@padel/core/domain/rating.ts';
+import { deriveMatchState } from '@padel/core/domain/matches.ts';
+import type { RatingChange } from '@padel/core/domain/ratings.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { type InferResult, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';

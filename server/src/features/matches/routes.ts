@@ -7,8 +7,8 @@ import { disputeResult, resolveDispute } from './disputes.ts';
 import { listDisputes, listOpenMatches, listOwnMatches } from './listMatches.ts';
 import { attachBooking } from './matchBookings.ts';
 import { getMatch } from './readMatches.ts';
-import { reportResult } from './reportResult.ts';
 import { removeGuest, removePlayer, seatGuest, takeSeat } from './seats.ts';
+import { submitResult } from './submitResult.ts';
 
 export const matchRoutes = [
   defineRoute('GET /matches', {
@@ -60,7 +60,7 @@ export const matchRoutes = [
   }),
   defineRoute('PUT /matches/:matchId/result', {
     access: 'user',
-    handler: ({ context, user, params, body }) => reportResult(context, user, params.matchId, body),
+    handler: ({ context, user, params, body }) => submitResult(context, user, params.matchId, body),
   }),
   defineRoute('POST /matches/:matchId/result/confirmation', {
     access: 'user',

@@ -7,15 +7,15 @@ import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { countWhere, isAnyOf } from '../../database/expressions.ts';
+import { countMatchingRows, isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { assertNoRefusal } from '../../http/ApiError.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
 import { isCreatedInLastDay } from '../users/dailyLimits.ts';
 import { listParticipantIds, type LockedMatch } from './matchState.ts';
 
-/** Returns the seats of `userIds` in the matches that are not cancelled, and can overlap or share a date with one from `since` on. */
-export async function listSeats(db: Database, userIds: readonly string[], since: Date) {
+/** Returns the seats of `userIds` in the matches that are not cancelled, and can overlap or share a date with one from `earliestStart` on. */
+export async function listSeats(db: Database, userIds: readonly string[], earliestStart: Date) {
   const seats = await db
     .selectFrom('matchSeats')
     .innerJoin('matches', 'matches.id', 'matchId')
@@ -23,7 +23,7 @@ export async function listSeats(db: Database, userIds: readonly string[], since:
     .select(['userId', 'matchId', 'matchType', 'matches.status', 'cancellationReason'])
     .select(['matches.startsAt', 'matches.endsAt', 'timeZone'])
     .where(isAnyOf('userId', userIds))
-    .where('matchSeats.startsAt', '>', addMinutes(since, -2 * MINUTES_PER_DAY))
+    .where('matchSeats.startsAt', '>', addMinutes(earliestStart, -2 * MINUTES_PER_DAY))
     .where('matchStatus', '<>', 'cancelled')
     .execute();
   return seats.map((seat) => ({ ...seat, ...formatTimeSpan(seat, seat.timeZone) }));
@@ -75,8 +75,8 @@ export function countOrganisedMatches(db: Database, userId: string, now: Date) {
   return db
     .selectFrom('matches')
     .select([
-      countWhere(sql`starts_at > ${now} and status <> 'cancelled'`).as('upcomingCount'),
-      countWhere(isCreatedInLastDay(now)).as('dailyCount'),
+      countMatchingRows(sql`starts_at > ${now} and status <> 'cancelled'`).as('upcomingCount'),
+      countMatchingRows(isCreatedInLastDay(now)).as('dailyCount'),
     ])
     .where('organiserId', '=', userId)
     .executeTakeFirstOrThrow();

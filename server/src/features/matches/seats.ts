@@ -1,11 +1,11 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { allowsGuests, findPlayerSeat } from '@padel/core/domain/match.ts';
+import { allowsGuests, findPlayerSeat } from '@padel/core/domain/matches.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { changeMatch } from './changeMatch.ts';
 import { assertOrganiser, assertUpcoming, type LockedMatch } from './matchState.ts';
 import type { Viewer } from './readMatches.ts';
-import { freeSeat, insertSeat, seatPlayer } from './writeSeats.ts';
+import { releaseSeat, insertSeat, seatPlayer } from './writeSeats.ts';
 
 type SeatReference = Readonly<{ matchId: string; seatIndex: number }>;
 
@@ -45,7 +45,7 @@ export function removePlayer(
     const seat = findPlayerSeat(match.seats, userId);
     if (!seat) return;
     assertUpcoming(match, transaction.now);
-    await freeSeat(transaction, match, seat, user.id);
+    await releaseSeat(transaction, match, seat, user.id);
   });
 }
 
@@ -76,6 +76,6 @@ export function removeGuest(
     const occupant = findOccupant(match, seatIndex);
     if (occupant?.userId !== null) return;
     assertUpcoming(match, transaction.now);
-    await freeSeat(transaction, match, occupant, user.id);
+    await releaseSeat(transaction, match, occupant, user.id);
   });
 }

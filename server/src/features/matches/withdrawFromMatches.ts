@@ -1,9 +1,9 @@
-import { deriveMatchState, findPlayerSeat, isUpcomingStatus } from '@padel/core/domain/match.ts';
+import { deriveMatchState, findPlayerSeat, isUpcomingStatus } from '@padel/core/domain/matches.ts';
 import type { Transaction } from '../../context.ts';
 import { markMatchCancelled } from './cancelMatch.ts';
 import { hasParticipant } from './listMatches.ts';
 import { lockMatch } from './matchState.ts';
-import { freeSeat } from './writeSeats.ts';
+import { releaseSeat } from './writeSeats.ts';
 
 /** Cancels the upcoming matches that the locked user organises, and frees their seats in the others. */
 export async function withdrawFromMatches(transaction: Transaction, userId: string): Promise<void> {
@@ -21,6 +21,6 @@ export async function withdrawFromMatches(transaction: Transaction, userId: stri
     const seat = findPlayerSeat(match.seats, userId);
     if (match.organiserId === userId)
       await markMatchCancelled(transaction, match, 'organiser', userId);
-    else if (seat) await freeSeat(transaction, match, seat, userId);
+    else if (seat) await releaseSeat(transaction, match, seat, userId);
   }
 }

@@ -1,9 +1,9 @@
-import { SEAT_INDEXES } from '@padel/core/domain/match.ts';
+import { SEAT_INDEXES } from '@padel/core/domain/matches.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { assertCanJoin } from '../ratings/assertCanJoin.ts';
-import { cancelUnfilledMatchesOf } from './cancelMatch.ts';
+import { cancelUnfilledMatchesOfUser } from './cancelMatch.ts';
 import { listParticipantIds, type LockedMatch, updateMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
 import { assertCanTakeSeat } from './schedules.ts';
@@ -46,7 +46,7 @@ export async function seatPlayer(
 ): Promise<void> {
   const isOrganiser = userId === match.organiserId;
   await assertCanJoin(transaction.db, userId, { ...match, ...(isOrganiser && NO_LEVEL_LIMITS) });
-  await cancelUnfilledMatchesOf(transaction, userId);
+  await cancelUnfilledMatchesOfUser(transaction, userId);
   await assertCanTakeSeat(transaction, match, userId);
   await insertSeat(transaction, match, { seatIndex, userId, guestName: null }, userId);
 }
@@ -70,7 +70,7 @@ export async function deleteSeats(
 }
 
 /** Frees one seat of the locked `match`, and notifies its occupant and the other participants. */
-export async function freeSeat(
+export async function releaseSeat(
   transaction: Transaction,
   match: LockedMatch,
   seat: Seat,

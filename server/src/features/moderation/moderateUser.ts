@@ -81,7 +81,10 @@ export async function suspendUser(transaction: AdminTransaction, userId: string)
   transaction.publishUpdate(`user:${userId}`);
 }
 
-export async function liftSuspension(transaction: AdminTransaction, userId: string): Promise<void> {
+export async function removeSuspension(
+  transaction: AdminTransaction,
+  userId: string,
+): Promise<void> {
   const { db } = transaction;
   if (!(await lockUserDetails(transaction, userId)).isSuspended) return;
   await db.updateTable('users').set({ suspendedAt: null }).where('id', '=', userId).execute();
@@ -90,7 +93,7 @@ export async function liftSuspension(transaction: AdminTransaction, userId: stri
   await logUserAction(transaction, 'suspensionLifted', userId);
 }
 
-export async function deleteOnRequest(
+export async function deleteUserOnRequest(
   transaction: AdminTransaction,
   userId: string,
 ): Promise<void> {

@@ -47,10 +47,10 @@ export function listUsers(
 }
 
 export async function getUserDetails(db: Database, userId: string): Promise<AdminUserDetails> {
-  const reportCount = sql<number>`(select count(*) from user_reports where reported_id = users.id)`;
+  const complaintCount = sql<number>`(select count(*) from user_reports where reported_id = users.id)`;
   const user = await selectUsers(db)
     .leftJoin('coaches', 'userId', 'id')
-    .select(['bios', 'users.createdAt', reportCount.as('reportCount')])
+    .select(['bios', 'users.createdAt', complaintCount.as('reportCount')])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(() => createNotFoundError('userId'));
   return {

@@ -23,7 +23,7 @@ async function sendBotMessage(
   const { db, logger, telegramNotifier } = context;
   const [delivery] = await listDeliveries(db, [notificationId], 'bot_pending');
   if (!delivery) return;
-  const attemptSend = async () => {
+  const attemptDelivery = async () => {
     if (!delivery.telegramId) return undefined;
     try {
       return await telegramNotifier?.sendMessage(delivery.telegramId, renderMessage(delivery));
@@ -32,7 +32,7 @@ async function sendBotMessage(
       return undefined;
     }
   };
-  const result = (await attemptSend()) ?? (await attemptSend());
+  const result = (await attemptDelivery()) ?? (await attemptDelivery());
   await runTransaction(context, (transaction) =>
     result?.status === 'rate_limited' && delayCount < MAX_RATE_LIMIT_DELAYS
       ? transaction.enqueueJob(

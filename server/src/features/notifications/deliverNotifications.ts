@@ -13,11 +13,14 @@ import { type OutgoingPush, sendPushes } from './sendPushes.ts';
 type Payload = { notificationId: number };
 
 /** A notification counts as accepted if the push to any of its recipient's devices is. */
-async function deliverByPush(context: Context, pushes: readonly OutgoingPush[]): Promise<void> {
+async function deliverNotificationsByPush(
+  context: Context,
+  pushes: readonly OutgoingPush[],
+): Promise<void> {
   if (pushes.length === 0) return;
   const results = await sendPushes(context, pushes);
-  const accepted = results.filter((result) => result.status === 'accepted');
-  const acceptedDeliveries = new Set(accepted.map(({ delivery }) => delivery));
+  const acceptedResults = results.filter((result) => result.status === 'accepted');
+  const acceptedDeliveries = new Set(acceptedResults.map(({ delivery }) => delivery));
   const failedDeliveries = new Set(pushes.map(({ delivery }) => delivery)).difference(
     acceptedDeliveries,
   );
@@ -26,7 +29,7 @@ async function deliverByPush(context: Context, pushes: readonly OutgoingPush[]):
       if ('errorCode' in result) await recordPushFailure(transaction, result.token, result);
     await insertPushReceipts(
       transaction,
-      accepted.map(({ receiptId, token, delivery }) => ({
+      acceptedResults.map(({ receiptId, token, delivery }) => ({
         receiptId,
         token,
         notificationId: delivery.id,
@@ -37,7 +40,7 @@ async function deliverByPush(context: Context, pushes: readonly OutgoingPush[]):
   });
 }
 
-/** Settles the muted notifications and those with no push token first, so that they wait for no push. */
+/** Processes the muted notifications and those with no push token first, so that they wait for no push. */
 async function deliverNotifications(context: Context, payloads: readonly Payload[]): Promise<void> {
   const notificationIds = payloads.map(({ notificationId }) => notificationId);
   const deliveries = await listDeliveries(context.db, notificationIds, 'pending');
@@ -63,7 +66,7 @@ async function deliverNotifications(context: Context, payloads: readonly Payload
     const message = renderMessage(delivery);
     for (const token of tokensByUserId.get(delivery.userId) ?? [])
       pushes.push({ delivery, token, message });
-  }).finally(() => deliverByPush(context, pushes));
+  }).finally(() => deliverNotificationsByPush(context, pushes));
 }
 
 /** The job's own retry follows a crash or a database failure. `sendPushes` retries the provider. */

@@ -34,7 +34,7 @@ export async function insertPushReceipts(
 }
 
 /** Deletes the receipts, and detaches those of the other devices, whose failure no longer matters. */
-async function settleDeliveredReceipts(transaction: Transaction, receiptIds: readonly string[]) {
+async function processDeliveredReceipts(transaction: Transaction, receiptIds: readonly string[]) {
   const { db } = transaction;
   const rows = await db
     .deleteFrom('pushReceipts')
@@ -52,7 +52,7 @@ async function settleDeliveredReceipts(transaction: Transaction, receiptIds: rea
 }
 
 /** The failure of a notification's last receipt sends it by the bot. */
-function settleFailedReceipt(context: Context, { id, ...failure }: PushReceipt & PushFailure) {
+function processFailedReceipt(context: Context, { id, ...failure }: PushReceipt & PushFailure) {
   if (failure.status === 'failed')
     context.logger.warn({ receiptId: id, errorCode: failure.errorCode }, 'push delivery failed');
   return runTransaction(context, async (transaction) => {
@@ -85,10 +85,10 @@ async function checkBatch(context: Context, pushNotifier: PushNotifier, receiptI
     });
   const deliveredIds = receipts.flatMap(({ id, status }) => (status === 'delivered' ? id : []));
   await runTransaction(context, (transaction) =>
-    settleDeliveredReceipts(transaction, deliveredIds),
+    processDeliveredReceipts(transaction, deliveredIds),
   );
   const failedReceipts = receipts.filter((receipt) => receipt.status !== 'delivered');
-  await processRows(context, failedReceipts, (receipt) => settleFailedReceipt(context, receipt));
+  await processRows(context, failedReceipts, (receipt) => processFailedReceipt(context, receipt));
 }
 
 /** Corrects the notifications that no device received, and removes the tokens of uninstalled apps. */

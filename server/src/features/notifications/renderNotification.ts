@@ -17,15 +17,19 @@ export function renderNotification(
 ): { title: string; body: string } {
   const t = getTranslator(language);
   // A nested `$t()` reads its language from `replace`.
-  const replace = { ...params, lng: language, actorName: actorName ?? t('common.unnamedPlayer') };
+  const interpolationValues = {
+    ...params,
+    lng: language,
+    actorName: actorName ?? t('common.unnamedPlayer'),
+  };
   const { dueTetri, overpaidTetri } = splitAmountDue(Number(params.balanceTetri ?? 0));
   const bodyLines = [
-    t(`messages.${type}.body`, { replace }),
+    t(`messages.${type}.body`, { replace: interpolationValues }),
     dueTetri > 0 && t('orders.badges.unpaid', { amountTetri: dueTetri }),
     overpaidTetri > 0 && t('orders.returnInPerson', { amountTetri: overpaidTetri }),
   ];
   return {
-    title: t(`messages.${type}.title`, { replace }),
+    title: t(`messages.${type}.title`, { replace: interpolationValues }),
     body: bodyLines.filter(Boolean).join('\n'),
   };
 }

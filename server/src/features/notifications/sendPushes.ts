@@ -26,9 +26,9 @@ export async function sendPushes(
   const results: PushResult[] = [];
   for (const batch of splitIntoChunks(pushes, MAX_PUSH_BATCH_SIZE)) {
     const firstResults = await attemptBatch(context, batch);
-    const failed = firstResults.filter(({ status }) => status === 'failed');
+    const failedResults = firstResults.filter(({ status }) => status === 'failed');
     results.push(...firstResults.filter(({ status }) => status !== 'failed'));
-    if (failed.length > 0) results.push(...(await attemptBatch(context, failed)));
+    if (failedResults.length > 0) results.push(...(await attemptBatch(context, failedResults)));
   }
   return results;
 }

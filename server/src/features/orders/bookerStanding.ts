@@ -6,7 +6,7 @@ import {
 } from '@padel/core/domain/orderLimits.ts';
 import type { Refusal } from '@padel/core/domain/refusals.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import { countWhere, selectValue } from '../../database/expressions.ts';
+import { countMatchingRows, selectValue } from '../../database/expressions.ts';
 import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
@@ -58,9 +58,9 @@ function selectOrderUsage(bind: Bind<StandingParams>): RawBuilder<BookerStanding
   const isUnpaid = sql`starts_at > ${bind('now')} and submitted_at is not null
     and ${isInForce(bind('now'))} and ${IS_NOT_FULLY_PAID}`;
   return sql`(select json_build_object(
-      'clubUnpaidCount', ${countWhere(sql`club_id = ${bind('clubId')}`, isUnpaid)},
+      'clubUnpaidCount', ${countMatchingRows(sql`club_id = ${bind('clubId')}`, isUnpaid)},
       'unpaidMinutes', ${sumMinutes(sql`kind <> 'tournament' and ${isUnpaid}`)},
-      'dailyCount', ${countWhere(isCreatedInLastDay(bind('now')))})
+      'dailyCount', ${countMatchingRows(isCreatedInLastDay(bind('now')))})
     from orders where booker_id = ${bind('userId')} and ${isCounted('orders', bind)})`;
 }
 
@@ -72,7 +72,7 @@ function selectEnteredLessonUsage(
   const holdsCourt = sql`starts_at > ${bind('now')} and status = 'confirmed' and ${HAS_CLUB_CHARGE}`;
   return sql`(select json_build_object(
       'courtMinutes', ${sumMinutes(holdsCourt)},
-      'dailyCount', ${countWhere(isCreatedInLastDay(bind('now')))})
+      'dailyCount', ${countMatchingRows(isCreatedInLastDay(bind('now')))})
     from orders where ${sql.lit(isNeeded)}
       and coach_id = ${bind('userId')} and booker_id is null and ${isCounted('orders', bind)})`;
 }
@@ -84,10 +84,10 @@ function selectTournamentUsage(
   const isUpcoming = sql`starts_at > ${bind('now')} and status in ('open', 'running')`;
   const hasCourts = sql`exists (select from reservations where owner_id = tournaments.id)`;
   return sql`(select json_build_object(
-      'upcomingCount', ${countWhere(isUpcoming)},
-      'clubCount', ${countWhere(isUpcoming, sql`club_id = ${bind('clubId')}`)},
-      'withCourtsCount', ${countWhere(isUpcoming, hasCourts)},
-      'dailyCount', ${countWhere(isCreatedInLastDay(bind('now')))})
+      'upcomingCount', ${countMatchingRows(isUpcoming)},
+      'clubCount', ${countMatchingRows(isUpcoming, sql`club_id = ${bind('clubId')}`)},
+      'withCourtsCount', ${countMatchingRows(isUpcoming, hasCourts)},
+      'dailyCount', ${countMatchingRows(isCreatedInLastDay(bind('now')))})
     from tournaments where ${sql.lit(isNeeded)}
       and organiser_id = ${bind('userId')} and ${isCounted('tournaments', bind)})`;
 }

@@ -85,7 +85,10 @@ export async function cancelOrder(
 }
 
 /** Cancels the locked `order` if its hold or request has expired, and returns whether it had. */
-export async function cancelIfExpired(transaction: Transaction, order: OrderRow): Promise<boolean> {
+export async function cancelOrderIfExpired(
+  transaction: Transaction,
+  order: OrderRow,
+): Promise<boolean> {
   const reason = findExpiryReason(order, transaction.now);
   if (reason) await cancelOrder(transaction, order, { reason, actorId: null });
   return reason !== undefined;

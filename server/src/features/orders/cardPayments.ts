@@ -27,7 +27,7 @@ import {
 } from '../payments/checkout.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { findCashRefusal } from './bookerStanding.ts';
-import { cancelIfExpired, cancelOrder } from './cancelOrder.ts';
+import { cancelOrderIfExpired, cancelOrder } from './cancelOrder.ts';
 import { lockOrderForPayment, restoreHold, submitHold } from './holds.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
 import {
@@ -46,7 +46,7 @@ const MIN_CHECKOUT_MINUTES = 3;
 /** Applies the clock and a capture to the state of the locked `order`. */
 async function advancePaidOrder(transaction: Transaction, order: OrderRow): Promise<void> {
   if (order.submittedAt) {
-    await cancelIfExpired(transaction, order);
+    await cancelOrderIfExpired(transaction, order);
     return;
   }
   if (await submitHold(transaction, order)) return;
@@ -144,7 +144,7 @@ export async function payByCard(
 }
 
 /** Replaces the card hold with payment at the club. An order that is already submitted is left unchanged. */
-export async function confirmWithoutCard(
+export async function confirmOrderWithoutCard(
   context: Context,
   user: SessionUser,
   orderId: string,

@@ -15,7 +15,7 @@ import { isBannedFromClub } from '../customers/bans.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
 import { lockUser } from '../users/locks.ts';
-import { cancelIfExpired, cancelOrder } from './cancelOrder.ts';
+import { cancelOrderIfExpired, cancelOrder } from './cancelOrder.ts';
 import { lockOrder, lockOrders, updateOrder } from './orderRows.ts';
 
 /** Cancels the card holds of the locked user that `isReplaced` selects, including expired ones that a late payment would restore. */
@@ -106,7 +106,7 @@ export async function expireHolds(context: Context, now: Date): Promise<void> {
     .execute();
   await processRows(context, orders, ({ id }) =>
     runTransaction(context, async (transaction) =>
-      cancelIfExpired(transaction, await lockOrder(transaction, id)),
+      cancelOrderIfExpired(transaction, await lockOrder(transaction, id)),
     ),
   );
 }

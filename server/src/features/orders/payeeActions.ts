@@ -20,7 +20,7 @@ import {
 } from '../ledger/transfers.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
 import { lockActingUser } from '../users/locks.ts';
-import { cancelIfExpired } from './cancelOrder.ts';
+import { cancelOrderIfExpired } from './cancelOrder.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
 import { getOrderRow, isPayableTo, lockOrder, publishOrderUpdate } from './orderRows.ts';
 import { getOrder } from './readOrders.ts';
@@ -127,7 +127,7 @@ export async function changeOrder<Input>(
     await (staff ? beginStaffWrite(transaction, staff) : lockActingUser(transaction, user.id));
     const payee = staff ? 'club' : 'coach';
     const isVisible = isPayableTo(payee, staff?.clubId ?? user.id);
-    await cancelIfExpired(transaction, await lockOrder(transaction, orderId, isVisible));
+    await cancelOrderIfExpired(transaction, await lockOrder(transaction, orderId, isVisible));
     const order = await getOrderRow(transaction.db, orderId);
     await applyChange(transaction, order, { payee, actorId: user.id }, input);
     publishOrderUpdate(transaction, order);

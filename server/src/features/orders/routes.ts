@@ -1,5 +1,5 @@
 import { defineRoute } from '../../http/defineRoute.ts';
-import { confirmWithoutCard, payByCard } from './cardPayments.ts';
+import { confirmOrderWithoutCard, payByCard } from './cardPayments.ts';
 import {
   changeOrder,
   correctTransfer,
@@ -21,7 +21,7 @@ export const orderRoutes = [
   }),
   defineRoute('POST /orders/:orderId/confirmation', {
     access: 'user',
-    handler: ({ context, user, params }) => confirmWithoutCard(context, user, params.orderId),
+    handler: ({ context, user, params }) => confirmOrderWithoutCard(context, user, params.orderId),
   }),
 
   defineRoute('GET /clubs/:clubId/orders', {

@@ -36,7 +36,7 @@ export function registerPaymentCallback(app: FastifyInstance, context: Context):
       if (!(await isKnownPayment(context.db, payment))) {
         context.logger.error({ providerPaymentId }, 'callback for an unknown payment');
         await runTransaction(context, ({ emitEvent }) =>
-          emitEvent('unknownPaymentReported', { providerPaymentId }),
+          emitEvent('unknownPaymentDetected', { providerPaymentId }),
         );
         return reply.send();
       }

@@ -12,12 +12,12 @@ export async function storePhoto(
   { db, clock, photoStore }: Context,
   upload: Uint8Array,
 ): Promise<string> {
-  const large = await resizeImage(upload, MAX_EDGE_PIXELS.large);
-  const small = await resizeImage(large, MAX_EDGE_PIXELS.small);
+  const largeImage = await resizeImage(upload, MAX_EDGE_PIXELS.large);
+  const smallImage = await resizeImage(largeImage, MAX_EDGE_PIXELS.small);
   const photoId = randomUUID();
   // Precedes the write, so that the files of an interrupted request can be found and deleted.
   await db.insertInto('photoUploads').values({ photoId, createdAt: clock.getTime() }).execute();
-  await photoStore.writePhoto(photoId, { large, small });
+  await photoStore.writePhoto(photoId, { large: largeImage, small: smallImage });
   return photoId;
 }
 

@@ -1,5 +1,5 @@
 import type { RouteResponse } from '@padel/core/contract/types.ts';
-import { deriveMatchState } from '@padel/core/domain/match.ts';
+import { deriveMatchState } from '@padel/core/domain/matches.ts';
 import type { Context } from '../../context.ts';
 import { countOrganisedMatches, listSeats } from '../matches/schedules.ts';
 import { listCompetitiveSports } from '../ratings/listCompetitiveSports.ts';

@@ -1,6 +1,6 @@
 import type { PlayerProfile } from '@padel/core/contract/players.ts';
 import { addMinutes } from '@padel/core/domain/dates.ts';
-import { getTeamIndex } from '@padel/core/domain/match.ts';
+import { getTeamIndex } from '@padel/core/domain/matches.ts';
 import { type MatchScore, orientScore } from '@padel/core/domain/matchScore.ts';
 import { RANKING_MIN_MATCH_COUNT, RANKING_PERIOD_MINUTES } from '@padel/core/domain/ranking.ts';
 import { formatTimestamp, getLocalDate } from '@padel/core/domain/timeZones.ts';

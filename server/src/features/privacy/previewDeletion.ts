@@ -11,7 +11,7 @@ import { listAdminIds } from '../users/administrators.ts';
 import { getAccount } from './ownRows.ts';
 import { previewCoachAmounts, previewOwnOrders, sumCustomerAmounts } from './previewMoney.ts';
 
-async function countEvents(db: Database, userId: string, now: Date) {
+async function countUpcomingActivities(db: Database, userId: string, now: Date) {
   const counts = [
     sql<number>`count(*) filter (where organiser_id = ${userId})`.as('organisedCount'),
     sql<number>`count(*) filter (where organiser_id <> ${userId})`.as('joinedCount'),
@@ -70,7 +70,7 @@ export async function previewDeletion(
     counts: {
       bookings: countOrders('booking'),
       lessons: countOrders('lesson'),
-      ...(await countEvents(db, userId, now)),
+      ...(await countUpcomingActivities(db, userId, now)),
     },
     refundTetri: sumAmounts(returns.filter(({ method }) => method === 'card')),
     forfeitedTetri: cancellations.reduce(

@@ -33,10 +33,10 @@ export function setProfilePhoto(
 ): Promise<Me> {
   return runTransaction(context, async (transaction) => {
     await lockActingUser(transaction, userId);
-    const previous = await getMe(transaction.db, userId);
+    const previousProfile = await getMe(transaction.db, userId);
     await transaction.db.updateTable('users').set({ photoId }).where('id', '=', userId).execute();
-    if (previous.photoId)
-      await transaction.enqueueJob(deletePhotoJob, { photoId: previous.photoId });
-    return { ...previous, photoId };
+    if (previousProfile.photoId)
+      await transaction.enqueueJob(deletePhotoJob, { photoId: previousProfile.photoId });
+    return { ...previousProfile, photoId };
   });
 }

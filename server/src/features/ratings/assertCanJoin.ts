@@ -3,7 +3,7 @@ import type { Sport } from '@padel/core/enums.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { isBannedFromClub } from '../customers/bans.ts';
-import { hasUserBlock } from '../users/readUsers.ts';
+import { hasPlayerBlock } from '../users/readUsers.ts';
 import { findRating } from './ratingStore.ts';
 
 type JoinTarget = LevelRequirement & { clubId: string; sport: Sport; organiserId: string };
@@ -14,7 +14,7 @@ export async function findJoinError(
   userId: string,
   target: JoinTarget,
 ): Promise<ApiError | undefined> {
-  if (await hasUserBlock(db, { blockerId: target.organiserId, blockedId: userId }))
+  if (await hasPlayerBlock(db, { blockerId: target.organiserId, blockedId: userId }))
     return new ApiError('blocked_by_organiser');
   if (await isBannedFromClub(db, target.clubId, userId)) return new ApiError('banned_from_club');
   const rating = await findRating(db, userId, target.sport);

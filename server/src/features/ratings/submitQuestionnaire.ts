@@ -1,4 +1,7 @@
-import { canRetakeQuestionnaire, computeInitialRating } from '@padel/core/domain/questionnaire.ts';
+import {
+  canRetakeQuestionnaire,
+  computeInitialRating,
+} from '@padel/core/domain/ratingQuestionnaire.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
@@ -18,11 +21,14 @@ export function submitQuestionnaire(
   return runTransaction(context, async (transaction) => {
     const { db, now } = transaction;
     await lockActingUser(transaction, userId);
-    const [current] = await lockRatings(transaction, [userId], sport);
-    if (current && !canRetakeQuestionnaire(current, await listCompetitiveSports(db, userId, now)))
+    const [currentRating] = await lockRatings(transaction, [userId], sport);
+    if (
+      currentRating &&
+      !canRetakeQuestionnaire(currentRating, await listCompetitiveSports(db, userId, now))
+    )
       throw new ApiError('questionnaire_locked');
     const ratingMilli = computeInitialRating(answers);
-    if (ratingMilli === current?.ratingMilli) return;
+    if (ratingMilli === currentRating?.ratingMilli) return;
     const isOwnAnswer = sql<boolean>`user_id = ${userId} and sport = ${sport} and reason = 'questionnaire'`;
     await assertWithinDailyLimit(transaction, 'questionnairesPerDay', 'ratingHistory', isOwnAnswer);
     await writeRating(transaction, { userId, sport, ratingMilli }, { reason: 'questionnaire' });

@@ -54,9 +54,9 @@ async function emitReleases(
   releases: readonly (TimeSpan & { clubId: string; courtId: string })[],
   actorId: string | null,
 ): Promise<void> {
-  for (const released of releases) {
-    transaction.publishUpdate(`club:${released.clubId}`);
-    await transaction.emitEvent('courtTimeReleased', { ...released, actorId });
+  for (const releasedTime of releases) {
+    transaction.publishUpdate(`club:${releasedTime.clubId}`);
+    await transaction.emitEvent('courtTimeReleased', { ...releasedTime, actorId });
   }
 }
 
@@ -69,19 +69,19 @@ export async function reserveFreeCourts(
   if (reservations.length === 0) return [];
   transaction.publishUpdate(`club:${clubId}`);
   const rowsJson = JSON.stringify(reservations, COLUMNS);
-  const { rows: inserted } = await insertWithoutOverlap(transaction.db, { rowsJson });
-  if (inserted.length === reservations.length) return inserted;
+  const { rows: insertedRows } = await insertWithoutOverlap(transaction.db, { rowsJson });
+  if (insertedRows.length === reservations.length) return insertedRows;
 
   const courtIds = [...new Set(reservations.map(({ courtId }) => courtId))];
-  const expired = await deleteExpiredHolds(transaction.db, {
+  const expiredHolds = await deleteExpiredHolds(transaction.db, {
     courtIds,
     startsAt: new Date(Math.min(...reservations.map(({ startsAt }) => startsAt.getTime()))),
     endsAt: new Date(Math.max(...reservations.map(({ endsAt }) => endsAt.getTime()))),
     now: transaction.now,
   });
-  await emitReleases(transaction, expired.rows, null);
+  await emitReleases(transaction, expiredHolds.rows, null);
   // The rows that are already inserted overlap themselves, and are skipped.
-  return [...inserted, ...(await insertWithoutOverlap(transaction.db, { rowsJson })).rows];
+  return [...insertedRows, ...(await insertWithoutOverlap(transaction.db, { rowsJson })).rows];
 }
 
 /** Inserts all of `reservations`, or throws `slot_taken`. */
@@ -90,8 +90,8 @@ export async function reserveCourts(
   clubId: string,
   reservations: readonly NewReservation[],
 ): Promise<void> {
-  const inserted = await reserveFreeCourts(transaction, clubId, reservations);
-  if (inserted.length < reservations.length) throw new ApiError('slot_taken');
+  const insertedReservations = await reserveFreeCourts(transaction, clubId, reservations);
+  if (insertedReservations.length < reservations.length) throw new ApiError('slot_taken');
 }
 
 /** Deletes the reservations of `ownerId`, and emits `courtTimeReleased` for each. */

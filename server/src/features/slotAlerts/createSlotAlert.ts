@@ -24,7 +24,9 @@ function assertFullyReserved(
 ): void {
   const [freeSlot] = clubs.flatMap((row) => findMatchingSlot(row, request, now) ?? []);
   if (freeSlot) throw new ApiError('slot_alert_has_free_slot', freeSlot);
-  if (clubs.some((row) => findMatchingSlot({ ...row, getReserved: () => [] }, request, now)))
+  if (
+    clubs.some((row) => findMatchingSlot({ ...row, getReservedIntervals: () => [] }, request, now))
+  )
     return;
 
   const isBeyondHorizon =

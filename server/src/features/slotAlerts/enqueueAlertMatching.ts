@@ -12,9 +12,9 @@ async function enqueueClubMatching(
   clubId: string,
   releases: readonly ReleasedTime[],
 ): Promise<void> {
-  const released = releases.map(toEpochInterval);
-  const startsAt = fromEpochMinute(Math.min(...released.map(({ start }) => start)));
-  const endsAt = fromEpochMinute(Math.max(...released.map(({ end }) => end)));
+  const candidateIntervals = releases.map(toEpochInterval);
+  const startsAt = fromEpochMinute(Math.min(...candidateIntervals.map(({ start }) => start)));
+  const endsAt = fromEpochMinute(Math.max(...candidateIntervals.map(({ end }) => end)));
   const release = {
     clubId,
     startsAt: startsAt.toISOString(),
@@ -32,11 +32,11 @@ async function enqueueClubMatching(
       toEpochInterval(time),
       (reservedByCourtId.get(time.courtId) ?? []).map(toEpochInterval),
     );
-  const freedIntervals = mergeIntervals(releases.flatMap(listFreeParts)).filter(
+  const releasedIntervals = mergeIntervals(releases.flatMap(listFreeParts)).filter(
     ({ end }) => end > toEpochMinute(now),
   );
-  if (freedIntervals.length > 0)
-    await enqueueJob(matchSlotAlertsJob, { ...release, freedIntervals });
+  if (releasedIntervals.length > 0)
+    await enqueueJob(matchSlotAlertsJob, { ...release, releasedIntervals });
 }
 
 async function enqueueMatchingJobs(transaction: Transaction, releases: ReleasedTime[]) {

@@ -40,18 +40,18 @@ export async function listClubsWithReservedTime(
   const { rows } = await selectManagedClubs(db, { clubOrCityId, date, now });
   return (await attachClubs(db, rows)).map(({ club, reservedTime }) => ({
     club,
-    getReserved: parseReservedTime(reservedTime),
+    getReservedIntervals: parseReservedTime(reservedTime),
   }));
 }
 
 export type ClubWithReservedTime = Awaited<ReturnType<typeof listClubsWithReservedTime>>[number];
 
-/** Returns the earliest free slot of `search` that overlaps any of `overlapped`, on its cheapest court. */
+/** Returns the earliest free slot of `search` that overlaps any of `targetIntervals`, on its cheapest court. */
 export function findMatchingSlot(
-  { club, getReserved }: ClubWithReservedTime,
+  { club, getReservedIntervals }: ClubWithReservedTime,
   { sport, isIndoorOnly, date, fromMinute, toMinute, durationMinutes }: SlotSearch,
   now: Date,
-  overlapped: readonly Interval[] = [{ start: -Infinity, end: Infinity }],
+  targetIntervals: readonly Interval[] = [{ start: -Infinity, end: Infinity }],
 ) {
   if (date > getBookableDates(club, now).lastDate) return undefined;
   const { courts, formatMinute } = getClubDay(club, date);
@@ -62,12 +62,18 @@ export function findMatchingSlot(
   const [slot] = courts
     .filter(({ court }) => court.sport === sport && (court.isIndoor || !isIndoorOnly))
     .flatMap(({ court, day }) => {
-      const reserved = getReserved(court.id);
-      const free = clipIntervals(listFreeIntervals(day, reserved, toEpochMinute(now)), window);
-      return listSlots(day, free, durationMinutes).map((candidate) => ({ ...candidate, court }));
+      const reservedIntervals = getReservedIntervals(court.id);
+      const freeIntervals = clipIntervals(
+        listFreeIntervals(day, reservedIntervals, toEpochMinute(now)),
+        window,
+      );
+      return listSlots(day, freeIntervals, durationMinutes).map((candidate) => ({
+        ...candidate,
+        court,
+      }));
     })
     .filter(({ start }) =>
-      overlapped.some((interval) =>
+      targetIntervals.some((interval) =>
         doIntervalsOverlap({ start, end: start + durationMinutes }, interval),
       ),
     )

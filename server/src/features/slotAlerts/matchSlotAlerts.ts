@@ -25,7 +25,7 @@ type Release = {
   releasedAt: string;
   actorId: string | null;
   /** The free parts of the span, in epoch minutes. Absent in a job of the first release. */
-  freedIntervals?: Interval[];
+  releasedIntervals?: Interval[];
 };
 
 /** Selects the alerts whose window overlaps the released time, in the club's time zone. */
@@ -91,7 +91,7 @@ async function matchSlotAlerts(context: Context, release: Release): Promise<void
   const { db, clock } = context;
   const now = clock.getTime();
   const span = { startsAt: new Date(release.startsAt), endsAt: new Date(release.endsAt) };
-  const { freedIntervals = [toEpochInterval(span)] } = release;
+  const { releasedIntervals = [toEpochInterval(span)] } = release;
   const batches = groupBySearch(await listEligibleAlerts(db, release));
   const clubsByDate = new Map<string, ClubWithReservedTime[]>();
   for (const date of new Set(batches.map((batch) => batch.date)))
@@ -99,7 +99,7 @@ async function matchSlotAlerts(context: Context, release: Release): Promise<void
 
   await processRows(context, batches, async (batch) => {
     const clubDay = clubsByDate.get(batch.date)?.[0];
-    const slot = clubDay && findMatchingSlot(clubDay, batch, now, freedIntervals);
+    const slot = clubDay && findMatchingSlot(clubDay, batch, now, releasedIntervals);
     if (!slot) return;
     await runTransaction(context, (transaction) =>
       sendAlerts(transaction, batch.alertIds, clubDay.club, slot),

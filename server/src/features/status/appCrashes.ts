@@ -5,8 +5,8 @@ import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 
 const WINDOW_MINUTES = 15;
-const MAX_REPORTS_PER_WINDOW = 100;
-const MAX_STORED_REPORTS = 1000;
+const MAX_CRASH_REPORTS_PER_WINDOW = 100;
+const MAX_STORED_CRASH_REPORTS = 1000;
 const MAX_LISTED_GROUPS = 10;
 
 export async function countRecentCrashes(db: Database, now: Date): Promise<number> {
@@ -18,14 +18,14 @@ export async function countRecentCrashes(db: Database, now: Date): Promise<numbe
   return reportCount;
 }
 
-/** Stores one report per `clientAddress` and window, so that one caller cannot cause an incident. */
+/** Stores one crash report per `clientAddress` and window, so that one caller cannot cause an incident. */
 export async function recordCrash(
   { db, clock, config }: Context,
-  report: CrashReport,
+  crashReport: CrashReport,
   clientAddress: string,
 ): Promise<void> {
   const now = clock.getTime();
-  if ((await countRecentCrashes(db, now)) >= MAX_REPORTS_PER_WINDOW) return;
+  if ((await countRecentCrashes(db, now)) >= MAX_CRASH_REPORTS_PER_WINDOW) return;
   const windowIndex = Math.floor(now.getTime() / (WINDOW_MINUTES * MINUTE_MS));
   // 16 bits cannot identify an address, and they differ in each window.
   const addressBucket = createHmac('sha256', config.sessionSecret)
@@ -34,7 +34,7 @@ export async function recordCrash(
     .readUInt16BE();
   const insertedRow = await db
     .insertInto('appCrashes')
-    .values({ ...report, windowIndex, addressBucket, createdAt: now })
+    .values({ ...crashReport, windowIndex, addressBucket, createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -42,7 +42,7 @@ export async function recordCrash(
   const latestIds = db.selectFrom('appCrashes').select('id').orderBy('id', 'desc');
   await db
     .deleteFrom('appCrashes')
-    .where('id', 'in', latestIds.offset(MAX_STORED_REPORTS))
+    .where('id', 'in', latestIds.offset(MAX_STORED_CRASH_REPORTS))
     .execute();
 }
 

@@ -5,7 +5,7 @@ import { statusRoutes } from './routes.ts';
 export const statusFeature: Feature = {
   routes: statusRoutes,
   eventHandlers: {
-    unknownPaymentReported: (transaction, { providerPaymentId }) =>
+    unknownPaymentDetected: (transaction, { providerPaymentId }) =>
       openIncident(transaction, { kind: 'unknownPayment', subject: providerPaymentId }, null),
   },
 };

@@ -33,7 +33,7 @@ export function createMetrics(db: Database, poolByName: Record<string, pg.Pool>)
   const poolWaiters = createGauge('padel_pool_waiting_requests', 'Requests for a connection', [
     'pool',
   ]);
-  const queueUp = createGauge('padel_queue_up', '1 if the job queue is readable');
+  const queueUpGauge = createGauge('padel_queue_up', '1 if the job queue is readable');
   const jobs = createGauge('padel_jobs', 'Jobs due, or failed in the last hour', [
     'queue',
     'state',
@@ -48,7 +48,7 @@ export function createMetrics(db: Database, poolByName: Record<string, pg.Pool>)
     }
     // The other metrics stay available during a database outage.
     const queues = await listQueues(db).catch(() => undefined);
-    queueUp.set(queues ? 1 : 0);
+    queueUpGauge.set(queues ? 1 : 0);
     queueAge.set(Math.max(0, ...(queues ?? []).map(({ ageSeconds }) => ageSeconds)));
     jobs.reset();
     for (const { name, waitingCount, failedCount } of queues ?? []) {

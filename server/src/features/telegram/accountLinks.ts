@@ -17,30 +17,38 @@ export async function lockTelegramOnlyAccount(transaction: Transaction, userId: 
     .executeTakeFirstOrThrow(() => new ApiError('phone_already_verified'));
 }
 
-/** A block, in either direction, outlives the account that it named. */
-async function moveBlocks({ db }: Transaction, sourceId: string, targetId: string): Promise<void> {
+/** A player block, in either direction, outlives the account that it named. */
+async function movePlayerBlocks(
+  { db }: Transaction,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
   const replaceId = (id: string) => (id === sourceId ? targetId : id);
-  const blocks = await db
+  const playerBlocks = await db
     .deleteFrom('userBlocks')
     .where((eb) => eb.or({ blockerId: sourceId, blockedId: sourceId }))
     .returning(['blockerId', 'blockedId', 'createdAt'])
     .execute();
-  const movedBlocks = blocks
-    .map((block) => ({
-      ...block,
-      blockerId: replaceId(block.blockerId),
-      blockedId: replaceId(block.blockedId),
+  const movedPlayerBlocks = playerBlocks
+    .map((playerBlock) => ({
+      ...playerBlock,
+      blockerId: replaceId(playerBlock.blockerId),
+      blockedId: replaceId(playerBlock.blockedId),
     }))
     .filter(({ blockerId, blockedId }) => blockerId !== blockedId);
-  if (movedBlocks.length === 0) return;
+  if (movedPlayerBlocks.length === 0) return;
   await db
     .insertInto('userBlocks')
-    .values(movedBlocks)
+    .values(movedPlayerBlocks)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
-async function moveReports({ db }: Transaction, sourceId: string, targetId: string): Promise<void> {
+async function moveComplaints(
+  { db }: Transaction,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
   await db
     .updateTable('userReports')
     .set({ reportedId: targetId })
@@ -75,8 +83,8 @@ export async function moveTelegramId(
     .set({ userId: target.id })
     .where('id', '=', user.sessionId)
     .execute();
-  await moveBlocks(transaction, source.id, target.id);
-  await moveReports(transaction, source.id, target.id);
+  await movePlayerBlocks(transaction, source.id, target.id);
+  await moveComplaints(transaction, source.id, target.id);
   // Without a phone number the account has no booking, seat or entry, so nothing is cancelled.
   await erasePersonalData(transaction, await getAccount(db, source.id));
   await db

@@ -25,7 +25,7 @@ export async function changeTournament(
   return getTournament(context.db, tournamentId, user.id);
 }
 
-export function changeAsOrganiser(
+export function changeTournamentAsOrganiser(
   request: ChangeRequest,
   applyChange: Change,
 ): Promise<Tournament> {

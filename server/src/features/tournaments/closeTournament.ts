@@ -79,13 +79,13 @@ export async function revokeTournamentCourts(
 
 /** A day after its end, a tournament that was left open is finished, or cancelled if it has no score. */
 export async function closeAbandonedTournaments(context: Context, now: Date): Promise<void> {
-  const abandoned = await context.db
+  const abandonedTournaments = await context.db
     .selectFrom('tournaments')
     .select('id')
     .where(IS_ACTIVE)
     .where('endsAt', '<=', addMinutes(now, -MINUTES_PER_DAY))
     .execute();
-  await processRows(context, abandoned, ({ id }) =>
+  await processRows(context, abandonedTournaments, ({ id }) =>
     runTransaction(context, async (transaction) => {
       const tournament = await lockTournament(transaction, id);
       if (!isActive(tournament)) return;

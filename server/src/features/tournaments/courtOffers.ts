@@ -78,11 +78,11 @@ export async function listCourtPlans(
         ? subtractIntervals(toEpochInterval(span), linkedBookings.map(toEpochInterval))
         : [];
     const unbookedSpans = unbookedIntervals.map(fromEpochInterval);
-    const prices = unbookedSpans.flatMap((part) => findCourtPrice(club, court.id, part) ?? []);
+    const pricesTetri = unbookedSpans.flatMap((part) => findCourtPrice(club, court.id, part) ?? []);
 
     let refusal: CourtOffer['refusal'] = null;
     if (overlaps.some(({ ownBooking }) => !ownBooking)) refusal = 'slot_taken';
-    if (prices.length < unbookedSpans.length) refusal = 'slot_not_offered';
+    if (pricesTetri.length < unbookedSpans.length) refusal = 'slot_not_offered';
     return {
       ...court,
       refusal,
@@ -90,7 +90,7 @@ export async function listCourtPlans(
         (totalTetri, { ownBooking }) => totalTetri + Math.max(0, ownBooking?.dueTetri ?? 0),
         0,
       ),
-      priceTetri: prices.reduce((total, price) => total + price, 0),
+      priceTetri: pricesTetri.reduce((totalTetri, priceTetri) => totalTetri + priceTetri, 0),
       hasOwnBooking: linkedBookings.length > 0,
       needsBooking: unbookedSpans.length > 0,
       linkedBookingIds: linkedBookings.map(({ ownerId }) => ownerId),

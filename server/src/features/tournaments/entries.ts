@@ -1,5 +1,5 @@
 import { findEntryRefusal } from '@padel/core/domain/commitments.ts';
-import { allowsSittingOut, TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
+import { allowsByes, TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { selectValue } from '../../database/expressions.ts';
@@ -104,7 +104,7 @@ export async function updateEntry(
   const entry = await getEntry(db, tournament.id, entryId);
   const { hasPaid, isAbsent } = { ...entry, ...change };
   if (isAbsent !== entry.isAbsent) assertStatus(tournament, 'open', 'running');
-  if (isAbsent && (entry.isWaitlisted || !allowsSittingOut(tournament.format)))
+  if (isAbsent && (entry.isWaitlisted || !allowsByes(tournament.format)))
     throw createValidationError('isAbsent', 'must be false on the waitlist and in king_of_hill');
   await db
     .updateTable('tournamentEntries')

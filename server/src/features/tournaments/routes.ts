@@ -1,6 +1,6 @@
 import { runTransaction } from '../../database/transaction.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
-import { changeAsOrganiser, changeTournament } from './changeTournament.ts';
+import { changeTournamentAsOrganiser, changeTournament } from './changeTournament.ts';
 import { cancelOwnTournament, finishTournament } from './closeTournament.ts';
 import { getTournamentQuote } from './courtOffers.ts';
 import { createTournament } from './createTournament.ts';
@@ -84,37 +84,37 @@ export const organiserRoutes = [
   }),
   defineRoute('POST /tournaments/:tournamentId/cancellation', {
     access: 'user',
-    handler: (request) => changeAsOrganiser(request, cancelOwnTournament),
+    handler: (request) => changeTournamentAsOrganiser(request, cancelOwnTournament),
   }),
   defineRoute('POST /tournaments/:tournamentId/completion', {
     access: 'user',
-    handler: (request) => changeAsOrganiser(request, finishTournament),
+    handler: (request) => changeTournamentAsOrganiser(request, finishTournament),
   }),
   defineRoute('POST /tournaments/:tournamentId/guests', {
     access: 'user',
     handler: (request) =>
-      changeAsOrganiser(request, (transaction, tournament) =>
+      changeTournamentAsOrganiser(request, (transaction, tournament) =>
         insertEntry(transaction, tournament, request.body),
       ),
   }),
   defineRoute('PATCH /tournaments/:tournamentId/entries/:entryId', {
     access: 'user',
     handler: (request) =>
-      changeAsOrganiser(request, (transaction, tournament) =>
+      changeTournamentAsOrganiser(request, (transaction, tournament) =>
         updateEntry(transaction, tournament, request.params.entryId, request.body),
       ),
   }),
   defineRoute('POST /tournaments/:tournamentId/entries/:entryId/substitutions', {
     access: 'user',
     handler: (request) =>
-      changeAsOrganiser(request, (transaction, tournament) =>
+      changeTournamentAsOrganiser(request, (transaction, tournament) =>
         substitutePlayer(transaction, tournament, request.params.entryId, request.body),
       ),
   }),
   defineRoute('PUT /tournaments/:tournamentId/rounds/:roundNumber', {
     access: 'user',
     handler: (request) =>
-      changeAsOrganiser(request, (transaction, tournament) =>
+      changeTournamentAsOrganiser(request, (transaction, tournament) =>
         startRound(transaction, tournament, request.params.roundNumber),
       ),
   }),

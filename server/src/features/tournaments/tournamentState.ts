@@ -55,8 +55,11 @@ export function lockTournament(transaction: Transaction, tournamentId: string) {
 
 export type TournamentRow = Awaited<ReturnType<typeof lockTournament>>;
 
-export function assertStatus({ status }: TournamentRow, ...allowed: TournamentStatus[]): void {
-  if (!allowed.includes(status)) throw new ApiError(ERROR_CODE_BY_STATUS[status]);
+export function assertStatus(
+  { status }: TournamentRow,
+  ...allowedStatuses: TournamentStatus[]
+): void {
+  if (!allowedStatuses.includes(status)) throw new ApiError(ERROR_CODE_BY_STATUS[status]);
 }
 
 export function assertOrganiser({ organiserId }: TournamentRow, userId: string): void {

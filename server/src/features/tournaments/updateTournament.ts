@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { createTimeSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
-import { allowsSittingOut } from '@padel/core/domain/tournaments/setup.ts';
+import { allowsByes } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import { isExemptFromLimits } from '../orders/bookerStanding.ts';
@@ -65,52 +65,52 @@ export async function updateTournament(
   const { db } = transaction;
   // Only the organiser changes the courts, so under their lock the unlocked read stays valid.
   await lockActingUser(transaction, organiserId);
-  const unlocked = await selectTournament(db, tournamentId).executeTakeFirstOrThrow(() =>
+  const unlockedTournament = await selectTournament(db, tournamentId).executeTakeFirstOrThrow(() =>
     createNotFoundError('tournamentId'),
   );
-  assertOrganiser(unlocked, organiserId);
+  assertOrganiser(unlockedTournament, organiserId);
   const club = await lockCourts(
     transaction,
-    settings.courtIds ?? unlocked.courtIds,
-    unlocked.clubId,
+    settings.courtIds ?? unlockedTournament.courtIds,
+    unlockedTournament.clubId,
   );
-  const current = await lockTournament(transaction, tournamentId);
+  const currentTournament = await lockTournament(transaction, tournamentId);
 
   const span = createTimeSpan(
-    settings.startsAt ?? current.startsAt,
-    durationMinutes ?? getDurationMinutes(current),
+    settings.startsAt ?? currentTournament.startsAt,
+    durationMinutes ?? getDurationMinutes(currentTournament),
   );
   const courts = settings.courtIds && resolveCourts(club, settings.courtIds);
   const columns = { ...settings, ...span, ...courts };
-  const next = { ...current, ...columns };
+  const updatedTournament = { ...currentTournament, ...columns };
   const isExempt = await isExemptFromLimits(db, club.id, organiserId);
-  await assertChangeIsAllowed(transaction, { current, next });
-  assertValidSetup(next, isExempt);
+  await assertChangeIsAllowed(transaction, { current: currentTournament, next: updatedTournament });
+  assertValidSetup(updatedTournament, isExempt);
   await db.updateTable('tournaments').set(columns).where('id', '=', tournamentId).execute();
 
-  if (hasChanged({ current, next }, SCHEDULE_COLUMNS)) {
+  if (hasChanged({ current: currentTournament, next: updatedTournament }, SCHEDULE_COLUMNS)) {
     await bookCourts(transaction, {
       club,
       span,
       organiserId,
       isExempt,
       tournamentId,
-      courtIds: next.courtIds,
+      courtIds: updatedTournament.courtIds,
       expectedPriceTetri,
     });
   }
-  if (hasChanged({ current, next }, ['startsAt']))
-    await notifyParticipants(transaction, next, {
+  if (hasChanged({ current: currentTournament, next: updatedTournament }, ['startsAt']))
+    await notifyParticipants(transaction, updatedTournament, {
       type: 'tournaments.moved',
       actorId: organiserId,
     });
-  if (!allowsSittingOut(next.format)) {
+  if (!allowsByes(updatedTournament.format)) {
     await db
       .updateTable('tournamentEntries')
       .set({ isAbsent: false })
       .where('tournamentId', '=', tournamentId)
       .execute();
   }
-  await promoteWaitlist(transaction, next, organiserId);
+  await promoteWaitlist(transaction, updatedTournament, organiserId);
   transaction.publishUpdate(`club:${club.id}`);
 }

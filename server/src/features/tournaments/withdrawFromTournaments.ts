@@ -1,4 +1,4 @@
-import { allowsSittingOut, isActive } from '@padel/core/domain/tournaments/setup.ts';
+import { allowsByes, isActive } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
 import { cancelOwnTournament } from './closeTournament.ts';
 import { removeEntry, updateEntry } from './entries.ts';
@@ -16,7 +16,7 @@ async function withdrawFromTournament(
   if (!entry) return;
   if (tournament.status === 'open' || entry.isWaitlisted)
     await removeEntry(transaction, tournament, entry.id, userId);
-  else if (allowsSittingOut(tournament.format))
+  else if (allowsByes(tournament.format))
     await updateEntry(transaction, tournament, entry.id, { isAbsent: true });
 }
 

@@ -13,14 +13,14 @@ export async function findUserIdByPhone(db: Database, phone: string): Promise<st
   return user?.id;
 }
 
-export async function hasUserBlock(
+export async function hasPlayerBlock(
   db: Database,
-  block: { blockerId: string; blockedId: string },
+  playerBlock: { blockerId: string; blockedId: string },
 ): Promise<boolean> {
   const row = await db
     .selectFrom('userBlocks')
     .select('blockedId')
-    .where((eb) => eb.and(block))
+    .where((eb) => eb.and(playerBlock))
     .executeTakeFirst();
   return row !== undefined;
 }

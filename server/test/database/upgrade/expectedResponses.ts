@@ -1,7 +1,7 @@
 // Applies the changes of meaning that CHANGELOG.md lists to the released version's responses.
-import { released } from './releasedDatabase.ts';
+import { releasedFixture } from './releasedDatabase.ts';
 
-const { ids, endedCheckoutIds } = released;
+const { ids, endedCheckoutIds } = releasedFixture;
 
 /** Each value replaces the released one in the objects that have this id and this field. */
 const CHANGED_FIELDS_BY_ID = {
@@ -21,7 +21,7 @@ const IMPORTED_PAYMENT_BY_ID = {
 };
 
 const STUDENT_DUE_TETRI_BY_LESSON_ID = new Map(
-  Object.values(released.responses)
+  Object.values(releasedFixture.responses)
     .flatMap((bodyByPath) => Object.entries(bodyByPath))
     .filter(([path]) => path.startsWith('/me/coach/lessons'))
     .flatMap(([, { items }]) => items.map(({ id, dueTetri }) => [id, dueTetri])),

@@ -11,14 +11,14 @@ const QUEUE_NAMES = ['deliverNotification', 'matchSlotAlerts', 'processRefund'];
 
 const readFixture = (fileName) => readFile(new URL(fileName, import.meta.url), 'utf8');
 
-export const released = JSON.parse(await readFixture('released.json'));
+export const releasedFixture = JSON.parse(await readFixture('released.json'));
 
 export function executeSql(databaseUrl, text) {
   return runWithClient(databaseUrl, async (client) => (await client.query(text)).rows);
 }
 
 /** Creates a database, by default an empty one, and returns its URL. */
-export async function createThrowawayDatabase(templateName?) {
+export async function createTemporaryDatabase(templateName?) {
   const databaseUrl = replaceDatabaseName(
     readDevConfig(process.env).databaseUrl,
     `padel_test_upgrade_${randomUUID().slice(0, 8)}`,
@@ -29,7 +29,7 @@ export async function createThrowawayDatabase(templateName?) {
 
 /** Gives the empty database at `databaseUrl` the released version's schema, rows and jobs. */
 export async function loadReleasedDatabase(databaseUrl) {
-  await migrateDatabase(databaseUrl, new Date(released.now), LAST_RELEASED_MIGRATION);
+  await migrateDatabase(databaseUrl, new Date(releasedFixture.now), LAST_RELEASED_MIGRATION);
   const boss = await new PgBoss(databaseUrl).start();
   for (const name of QUEUE_NAMES) await boss.createQueue(name);
   await boss.stop();

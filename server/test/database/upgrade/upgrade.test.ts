@@ -8,13 +8,13 @@ import { createScenario } from '../../support/scenario.ts';
 import { createFakes, startTestServer } from '../../support/testServer.ts';
 import { buildExpectedBody, sortCalendarEntries } from './expectedResponses.ts';
 import {
-  createThrowawayDatabase,
+  createTemporaryDatabase,
   executeSql,
   loadReleasedDatabase,
-  released,
+  releasedFixture,
 } from './releasedDatabase.ts';
 
-const { ids, paymentIds, refundKeys, tokens } = released;
+const { ids, paymentIds, refundKeys, tokens } = releasedFixture;
 
 /** Starts today's server, which migrates the database at `databaseUrl`. */
 async function startUpgradedServer(databaseUrl, fakes, environment?) {
@@ -45,20 +45,20 @@ const test = baseTest.extend({
   templateName: [
     async ({}, use) => {
       await using resources = new AsyncDisposableStack();
-      const databaseUrl = resources.adopt(await createThrowawayDatabase(), dropDatabase);
+      const databaseUrl = resources.adopt(await createTemporaryDatabase(), dropDatabase);
       await loadReleasedDatabase(databaseUrl);
       await use(getDatabaseName(databaseUrl));
     },
     { scope: 'file' },
   ],
   databaseUrl: async ({ templateName }, use) => {
-    const databaseUrl = await createThrowawayDatabase(templateName);
+    const databaseUrl = await createTemporaryDatabase(templateName);
     await use(databaseUrl);
     await dropDatabase(databaseUrl);
   },
   fakes: ({}, use) => {
     const fakes = createFakes();
-    fakes.clock.setTime(released.now);
+    fakes.clock.setTime(releasedFixture.now);
     return use(fakes);
   },
   runUpgrade: async ({ databaseUrl, fakes }, use) => {
@@ -86,7 +86,7 @@ test("returns the released version's responses to every session", async ({
   await executeSql(databaseUrl, 'delete from pgboss.job');
   const { server } = await runUpgrade();
   expect.hasAssertions();
-  for (const [accountName, bodyByPath] of Object.entries(released.responses)) {
+  for (const [accountName, bodyByPath] of Object.entries(releasedFixture.responses)) {
     const headers = { authorization: `Bearer ${tokens[accountName]}` };
     for (const [path, releasedBody] of Object.entries(bodyByPath)) {
       const body = await (await fetch(server.origin + API_PREFIX + path, { headers })).json();
@@ -130,7 +130,7 @@ test('charges a cancelled order only the card money that was kept', async ({ run
 test("leaves the coach owing the club's part only of lessons that have not ended", async ({
   databaseUrl,
 }) => {
-  await migrateDatabase(databaseUrl, new Date(released.now));
+  await migrateDatabase(databaseUrl, new Date(releasedFixture.now));
   const rows = await executeSql(
     databaseUrl,
     `select order_id, sum(amount_tetri) as amount_tetri from ledger_entries
@@ -180,10 +180,10 @@ test('creates one record per number, and links those that an account saw', async
   expect(await countOrdersOfCustomer('freeStaffBooking')).toBe(1);
 });
 
-test('keeps a ban, which staff can lift', async ({ runUpgrade }) => {
+test('keeps a ban, which staff can remove', async ({ runUpgrade }) => {
   const { banned, callClubApi } = await runUpgrade();
   const body = {
-    ...released.idempotentWrites[0].input.body,
+    ...releasedFixture.idempotentWrites[0].input.body,
     startsAt: '2027-03-07T18:00:00+04:00',
   };
   expect((await banned.sendRequest('POST /bookings', { body })).error.code).toBe(
@@ -206,7 +206,9 @@ test("keeps an upcoming lesson's coach reserved, and frees a cancelled one's", a
 }) => {
   const { coach } = await runUpgrade();
   const routeKey = 'POST /me/coach/lessons';
-  const { body } = released.idempotentWrites.find((write) => write.routeKey === routeKey).input;
+  const { body } = releasedFixture.idempotentWrites.find(
+    (write) => write.routeKey === routeKey,
+  ).input;
   const enterLesson = (time) =>
     coach.sendRequest(routeKey, { body: { ...body, startsAt: `2027-03-05T${time}:00+04:00` } });
   expect((await enterLesson('09:00')).error.code).toBe('coach_busy');
@@ -277,14 +279,14 @@ test('captures running, expired and declined checkouts, and refunds a replaced o
     expiredLessonHold: 13_000,
   };
   for (const [name, paidTetri] of Object.entries(priceTetriByName)) {
-    await scenario.settlePayment(paymentIds[name]);
+    await scenario.finalizePayment(paymentIds[name]);
     expect(await getOrder(name), name).toMatchObject({
       status: 'confirmed',
       paidTetri,
       dueTetri: 0,
     });
   }
-  await scenario.settlePayment(paymentIds.replacedHold);
+  await scenario.finalizePayment(paymentIds.replacedHold);
   expect(await getOrder('replacedHold')).toMatchObject({ status: 'cancelled', dueTetri: 0 });
   expect(listRefundedAmounts(fakes, 'replacedHold')).toEqual([5000]);
 });
@@ -292,7 +294,7 @@ test('captures running, expired and declined checkouts, and refunds a replaced o
 test("replays the released version's idempotency keys", async ({ runUpgrade }) => {
   const { clients } = await runUpgrade();
   expect.hasAssertions();
-  for (const { account, routeKey, input, id } of released.idempotentWrites)
+  for (const { account, routeKey, input, id } of releasedFixture.idempotentWrites)
     expect((await clients[account].callApi(routeKey, input)).id, routeKey).toBe(id);
 });
 
@@ -316,7 +318,7 @@ test('takes the amount due on migrated orders', async ({ runUpgrade }) => {
     params: { orderId: ids.extendedCard },
     body: { method: 'card', expectedAmountTetri: 2500 },
   });
-  await scenario.settlePayment(payment.id);
+  await scenario.finalizePayment(payment.id);
   expect(await getOrder('extendedCard')).toMatchObject({ paidTetri: 10_500, dueTetri: 0 });
 
   const largeOrder = await largeClubManager.callApi(routeKey, {
@@ -427,8 +429,8 @@ test.for([
   },
 );
 
-/** Runs `migrate` while a table that it needs stays locked until it has waited for `waitMs`. */
-function runWithBlockedMigration(databaseUrl, waitMs, migrate) {
+/** Runs `runMigration` while a table that it needs stays locked until it has waited for `waitMs`. */
+function runWithBlockedMigration(databaseUrl, waitMs, runMigration) {
   return runWithClient(databaseUrl, async (client) => {
     await client.query('begin; lock table bookings');
     async function releaseLock() {
@@ -442,7 +444,7 @@ function runWithBlockedMigration(databaseUrl, waitMs, migrate) {
       await expect.poll(countWaiters, { timeout: 30_000 }).toBeGreaterThan(0);
       await client.query('commit');
     }
-    return (await Promise.all([migrate(), releaseLock()]))[0];
+    return (await Promise.all([runMigration(), releaseLock()]))[0];
   });
 }
 

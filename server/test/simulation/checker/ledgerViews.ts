@@ -3,7 +3,7 @@
 export const FEE_KINDS = `('cancellation_fee', 'no_show_fee', 'waiver')`;
 
 /**
- * The simulated clock stands still between its steps, so `occurred_at` does not order an order's
+ * The simulated clock is constant between its steps, so `occurred_at` does not order an order's
  * charges and entries. `line_index` does, since they are inserted under the order's lock.
  */
 export const CREATE_LEDGER_VIEWS = `

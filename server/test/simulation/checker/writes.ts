@@ -99,7 +99,7 @@ const selectCancellations = (condition) => `
 const REQUESTED_FACT_QUERIES = {
   cancelledByCustomer: selectCancellations(`cancellation_reason = 'player'
     and cancelled_by not in (select id from users where deleted_at is not null)`),
-  // A new block cancels whatever it covers.
+  // A new court block cancels whatever it covers.
   cancelledByProvider: selectCancellations(`cancellation_reason in ('club', 'coach', 'declined')
     and (cancelled_by, cancelled_at) not in (select created_by, created_at from court_blocks)`),
   waiver: `select order_id || ' ' || payee, true from charges where kind = 'waiver'`,
@@ -143,7 +143,7 @@ export const WRITE_CHECKS = {
     select name, key, value from ${selectStoredFacts(REQUESTED_FACT_QUERIES)}
     except select name, key, value from writes
     except select 'seat', id || ' ' || organiser_id, '0' from matches`,
-  'a lifted block still occupies a court': `
+  'a removed court block still occupies a court': `
     select owner_id, ends_at from reservations join writes on key = owner_id::text
-    where name = 'blockLifted' and is_acknowledged and ends_at > ended_at`,
+    where name = 'courtBlockRemoved' and is_acknowledged and ends_at > ended_at`,
 };

@@ -18,7 +18,7 @@ export const accountOperations = {
   verifyPlayer: {
     weight: 1.5,
     pickTarget: (simulation) => pickBusyAccount(simulation, simulation.players),
-    execute: (simulation, { id: playerId }) => {
+    executeOperation: (simulation, { id: playerId }) => {
       const actor = simulation.coaches.pickItem();
       return sendWrite(simulation, {
         actor,
@@ -37,7 +37,7 @@ export const accountOperations = {
   undoVerification: {
     weight: 0.3,
     pickTarget: ({ players }) => players.pickItem(({ verificationId }) => verificationId),
-    execute: (simulation, { verificationId }) =>
+    executeOperation: (simulation, { verificationId }) =>
       sendWrite(simulation, {
         actor: simulation.admins.pickItem(),
         routeKey: 'DELETE /admin/verifications/:verificationId',
@@ -48,7 +48,7 @@ export const accountOperations = {
   registerPushToken: {
     weight: 0.2,
     pickTarget: ({ players }) => players.pickItem(),
-    execute: (simulation, actor) =>
+    executeOperation: (simulation, actor) =>
       sendWrite(simulation, {
         actor,
         routeKey: 'PUT /me/push-token',
@@ -59,7 +59,7 @@ export const accountOperations = {
   deletePlayer: {
     weight: 0.3,
     pickTarget: (simulation) => pickBusyAccount(simulation, simulation.players),
-    execute: async (simulation, player) => {
+    executeOperation: async (simulation, player) => {
       const outcome = await deleteAccount(simulation, player);
       if (simulation.players.deleteItem(player)) await addPlayer(simulation);
       return outcome;
@@ -68,7 +68,7 @@ export const accountOperations = {
   deleteCoach: {
     weight: 0.12,
     pickTarget: (simulation) => pickBusyAccount(simulation, simulation.coaches),
-    execute: async (simulation, coach) => {
+    executeOperation: async (simulation, coach) => {
       const outcome = await deleteAccount(simulation, coach);
       if (simulation.coaches.deleteItem(coach)) await addCoach(simulation, coach.isAutoAccepting);
       return outcome;

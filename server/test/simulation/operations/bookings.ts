@@ -10,7 +10,7 @@ export const isConfirmedBooking = ({ kind, status }) =>
 /** Returns a random slot, or one on which a known booking starts. */
 export function pickSlot(simulation, club = simulation.clubs.pickItem()) {
   const { orders, random } = simulation;
-  const rival =
+  const conflictingBooking =
     random.pickBoolean(0.2) &&
     orders.pickItem(
       ({ kind, clubId, startsAt }) =>
@@ -18,8 +18,10 @@ export function pickSlot(simulation, club = simulation.clubs.pickItem()) {
     );
   return {
     clubId: club.id,
-    courtId: rival ? rival.court.id : random.pickItem(club.courtIds),
-    startsAt: rival ? new Date(rival.startsAt) : pickStart(simulation, 0, 12),
+    courtId: conflictingBooking ? conflictingBooking.court.id : random.pickItem(club.courtIds),
+    startsAt: conflictingBooking
+      ? new Date(conflictingBooking.startsAt)
+      : pickStart(simulation, 0, 12),
     durationMinutes: random.pickItem([60, 60, 90, 120]),
   };
 }
@@ -44,7 +46,7 @@ const defineBooking = (paymentMethod, weight) => ({
   weight,
   cases: ['booking placed in the app'],
   pickTarget: ({ players }) => players.pickItem(),
-  execute: (simulation, actor) => {
+  executeOperation: (simulation, actor) => {
     const { clubId, ...slot } = pickSlot(simulation);
     const expectedPriceTetri = (HOURLY_RATE_TETRI * slot.durationMinutes) / 60;
     return sendWrite(simulation, {
@@ -62,5 +64,5 @@ const defineBooking = (paymentMethod, weight) => ({
 
 export const bookingOperations = {
   bookByCash: defineBooking('cash', 5),
-  bookByCard: defineBooking('card', 9),
+  bookCourtByCard: defineBooking('card', 9),
 };

@@ -41,7 +41,7 @@ const defineCancellation = (kind, party, weight, { isCustomerRequest = false } =
         isFuture(simulation, order.freeCancellationUntil) === isEarly,
     );
   },
-  execute: (simulation, order) =>
+  executeOperation: (simulation, order) =>
     changeOrder(simulation, order, party, {
       routeKey: ROUTE_KEYS[kind][party],
       body: isCustomerRequest ? { isCustomerRequest } : undefined,
@@ -68,7 +68,7 @@ export const cancellationOperations = {
     cases: ['series cancelled'],
     pickTarget: ({ orders }) =>
       orders.pickItem(({ seriesId, status }) => seriesId && status === 'confirmed'),
-    execute: (simulation, order) => {
+    executeOperation: (simulation, order) => {
       const isCustomerRequest = simulation.random.pickBoolean();
       return changeOrder(simulation, order, 'club', {
         routeKey: STAFF_BOOKING_ROUTE,
@@ -85,7 +85,7 @@ export const cancellationOperations = {
     cases: ['tournament cancelled early by the club'],
     pickTarget: (simulation) =>
       pickOrder(simulation, ({ kind, status }) => kind === 'tournament' && status === 'confirmed'),
-    execute: (simulation, order) =>
+    executeOperation: (simulation, order) =>
       changeOrder(simulation, order, 'club', {
         routeKey: REVOCATION_ROUTE,
         listFacts: () => [['orderCancelled', order.id]],

@@ -1,4 +1,4 @@
-import { SUCCESS } from '../report.ts';
+import { SUCCESS } from '../runSummary.ts';
 import { isFuture } from '../time.ts';
 import { changeOrder, pickPayableOrder, refreshOrder } from './orders.ts';
 
@@ -19,18 +19,18 @@ function isHeld(simulation, order) {
   return order.status === 'held' && !hasExpiredHold(simulation, order);
 }
 
-async function settleCheckout(simulation, checkout, status) {
-  const { checkouts, cluster, mocks, random, report } = simulation;
+async function finalizeCheckout(simulation, checkout, status) {
+  const { checkouts, cluster, mocks, random, runSummary } = simulation;
   checkouts.deleteItem(checkout);
   const callbackCount = random.pickItem(CALLBACK_COUNTS);
   if (callbackCount !== 1)
-    report.countEvent(`bank callback ${callbackCount ? 'repeated' : 'lost'}`);
+    runSummary.countFault(`bank callback ${callbackCount ? 'repeated' : 'lost'}`);
   const callbackUrl = `${random.pickItem(cluster.listOrigins())}/api/v1/payment-callbacks`;
   const httpStatuses = await mocks.bank
-    .settleOrder(checkout.id, { status, callbackCount, callbackUrl })
-    .catch(() => report.countEvent('bank callback lost'));
+    .finalizeOrder(checkout.id, { status, callbackCount, callbackUrl })
+    .catch(() => runSummary.countFault('bank callback lost'));
   if (httpStatuses?.some((httpStatus) => httpStatus !== 200 && httpStatus !== 503))
-    report.addFailure(`a payment callback answered ${Math.max(...httpStatuses)}`);
+    runSummary.addFailure(`a payment callback answered ${Math.max(...httpStatuses)}`);
   await refreshOrder(simulation, checkout.orderId);
   return SUCCESS;
 }
@@ -54,20 +54,20 @@ export const cardPaymentOperations = {
     ],
     pickTarget: (simulation) =>
       simulation.checkouts.pickItem((checkout) => !hasExpiredHold(simulation, checkout)),
-    execute: (simulation, checkout) => settleCheckout(simulation, checkout, 'completed'),
+    executeOperation: (simulation, checkout) => finalizeCheckout(simulation, checkout, 'completed'),
   },
   payLate: {
     weight: 2.5,
     cases: ['card payment that was no longer due'],
     pickTarget: (simulation) =>
       simulation.checkouts.pickItem((checkout) => hasExpiredHold(simulation, checkout)),
-    execute: (simulation, checkout) => settleCheckout(simulation, checkout, 'completed'),
+    executeOperation: (simulation, checkout) => finalizeCheckout(simulation, checkout, 'completed'),
   },
   declineCard: {
     weight: 1.5,
     cases: ['card payment after a decline'],
     pickTarget: ({ checkouts }) => checkouts.pickItem(),
-    execute: (simulation, checkout) => settleCheckout(simulation, checkout, 'rejected'),
+    executeOperation: (simulation, checkout) => finalizeCheckout(simulation, checkout, 'rejected'),
   },
   retryCard: {
     weight: 4,
@@ -76,13 +76,13 @@ export const cardPaymentOperations = {
       simulation.orders.pickItem(
         (order) => order.payment?.status === 'failed' && isHeld(simulation, order),
       ),
-    execute: openCheckout,
+    executeOperation: openCheckout,
   },
   switchToPayingAtClub: {
     weight: 0.8,
     cases: ['hold switched to paying at the club'],
     pickTarget: (simulation) => simulation.orders.pickItem((order) => isHeld(simulation, order)),
-    execute: (simulation, order) =>
+    executeOperation: (simulation, order) =>
       changeOrder(simulation, order, 'customer', {
         routeKey: 'POST /orders/:orderId/confirmation',
         listFacts: () => [['orderSubmitted', order.id]],
@@ -92,6 +92,6 @@ export const cardPaymentOperations = {
     weight: 1.5,
     cases: ['card payment after booking', 'card payment for a tournament'],
     pickTarget: (simulation) => pickPayableOrder(simulation, 'customer'),
-    execute: openCheckout,
+    executeOperation: openCheckout,
   },
 };

@@ -1,4 +1,4 @@
-import { SUCCESS } from '../report.ts';
+import { SUCCESS } from '../runSummary.ts';
 import { advanceTime } from '../time.ts';
 
 export const clockOperations = {
@@ -7,7 +7,7 @@ export const clockOperations = {
     // Most steps are shorter than a card hold, so that a payment can arrive on time.
     pickTarget: ({ random }) =>
       random.pickBoolean(0.12) ? random.pickInteger(30, 150) : random.pickInteger(1, 4),
-    execute: (simulation, minuteCount) => {
+    executeOperation: (simulation, minuteCount) => {
       advanceTime(simulation, minuteCount);
       return SUCCESS;
     },

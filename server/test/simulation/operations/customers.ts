@@ -1,6 +1,6 @@
 import { createPhone } from '../population.ts';
-import { NO_TARGET } from '../report.ts';
-import { sendUntilAnswered, sendWrite } from '../requests.ts';
+import { sendRequestWithRetries, sendWrite } from '../requests.ts';
+import { NO_TARGET } from '../runSummary.ts';
 import { changeOrder } from './orders.ts';
 
 const CUSTOMER_PATH = '/clubs/:clubId/customers/:customerId';
@@ -13,8 +13,8 @@ const defineLinkAnswer = (isMine, weight, cases) => ({
   cases,
   pickTarget: ({ orders }) =>
     orders.pickItem(({ mayNeedLink, status }) => mayNeedLink && status === 'confirmed'),
-  execute: async (simulation, { id, customer: actor }) => {
-    const { body } = await sendUntilAnswered(simulation, {
+  executeOperation: async (simulation, { id, customer: actor }) => {
+    const { body } = await sendRequestWithRetries(simulation, {
       actor,
       routeKey: 'GET /me/link-requests',
     });
@@ -35,7 +35,7 @@ const defineEdit = ({ field, factName, pickValue, cases }) => ({
   weight: 0.3,
   cases,
   pickTarget: pickOrderWithRecord,
-  execute: (simulation, order) => {
+  executeOperation: (simulation, order) => {
     const { customerId } = order;
     const value = pickValue(simulation);
     return changeOrder(simulation, order, 'club', {
@@ -81,7 +81,7 @@ export const customerOperations = {
       );
       return otherOrder && { order, duplicateId: otherOrder.customerId };
     },
-    execute: (simulation, { order, duplicateId }) =>
+    executeOperation: (simulation, { order, duplicateId }) =>
       changeOrder(simulation, order, 'club', {
         routeKey: `POST ${CUSTOMER_PATH}/merges`,
         params: { customerId: order.customerId },

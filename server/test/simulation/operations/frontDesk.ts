@@ -29,7 +29,7 @@ const defineBooking = (weekCount, weight, cases) => ({
   weight,
   cases,
   pickTarget: ({ players }) => players.pickItem(),
-  execute: (simulation, customer) => {
+  executeOperation: (simulation, customer) => {
     const { random } = simulation;
     const { clubId, ...slot } = pickSlot(simulation);
     const actor = pickManager(simulation, clubId);
@@ -63,7 +63,7 @@ const defineDurationChange = (addedMinutes, weight, cases) => ({
       simulation,
       (order) => isConfirmedBooking(order) && order.durationMinutes + addedMinutes > 0,
     ),
-  execute: (simulation, booking) => {
+  executeOperation: (simulation, booking) => {
     const durationMinutes = booking.durationMinutes + addedMinutes;
     return editBooking(
       simulation,
@@ -80,7 +80,7 @@ export const frontDeskOperations = {
   moveBooking: {
     weight: 2.5,
     pickTarget: pickUpcomingBooking,
-    execute: (simulation, booking) => {
+    executeOperation: (simulation, booking) => {
       const { courtId, startsAt } = pickSlot(simulation, simulation.clubs.getItem(booking.clubId));
       const facts = { bookingCourt: courtId, bookingStart: startsAt.getTime(), bookingMoved: true };
       return editBooking(simulation, booking, { courtId, startsAt }, facts);
@@ -99,7 +99,7 @@ export const frontDeskOperations = {
         simulation,
         ({ kind, status }) => kind === 'booking' && ['confirmed', 'completed'].includes(status),
       ),
-    execute: (simulation, booking) => {
+    executeOperation: (simulation, booking) => {
       const priceTetri = pickTypedPrice(simulation);
       return editBooking(simulation, booking, { priceTetri }, { typedPrice: priceTetri });
     },
@@ -120,7 +120,7 @@ export const frontDeskOperations = {
           priceTetri > 0 &&
           transfers.some(({ method }) => method === 'card'),
       ),
-    execute: (simulation, booking) => {
+    executeOperation: (simulation, booking) => {
       const priceTetri = Math.floor(booking.priceTetri * 0.8);
       return editBooking(simulation, booking, { priceTetri }, { typedPrice: priceTetri });
     },
@@ -128,7 +128,7 @@ export const frontDeskOperations = {
   blockCourts: {
     weight: 0.6,
     pickTarget: pickSlot,
-    execute: (simulation, { clubId, courtId, startsAt, durationMinutes }) => {
+    executeOperation: (simulation, { clubId, courtId, startsAt, durationMinutes }) => {
       const { courtIds, managers } = simulation.clubs.getItem(clubId);
       const actor = managers.at(-1);
       return sendStaffWrite(simulation, clubId, {
@@ -141,19 +141,19 @@ export const frontDeskOperations = {
           reason: 'Rain',
         },
         listFacts: ({ id }) => [['block', id, actor.id]],
-        onSuccess: (block) => simulation.blocks.storeItem({ ...block, clubId }),
+        onSuccess: (courtBlock) => simulation.courtBlocks.storeItem({ ...courtBlock, clubId }),
       });
     },
   },
-  liftBlock: {
+  removeCourtBlock: {
     weight: 0.6,
-    pickTarget: ({ blocks }) => blocks.pickItem(),
-    execute: (simulation, block) =>
-      sendStaffWrite(simulation, block.clubId, {
+    pickTarget: ({ courtBlocks }) => courtBlocks.pickItem(),
+    executeOperation: (simulation, courtBlock) =>
+      sendStaffWrite(simulation, courtBlock.clubId, {
         routeKey: 'DELETE /clubs/:clubId/court-blocks/:blockId',
-        params: { blockId: block.id },
-        listFacts: () => [['blockLifted', block.id]],
-        onSuccess: () => simulation.blocks.deleteItem(block),
+        params: { blockId: courtBlock.id },
+        listFacts: () => [['courtBlockRemoved', courtBlock.id]],
+        onSuccess: () => simulation.courtBlocks.deleteItem(courtBlock),
       }),
   },
 };

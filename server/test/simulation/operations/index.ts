@@ -15,8 +15,8 @@ import { tournamentOperations } from './tournaments.ts';
 
 /**
  * An operation is chosen in proportion to its `weight`, and skipped if `pickTarget` returns
- * nothing. `execute` receives the target, and resolves to `SUCCESS` or the refusal's code.
- * `cases` names the results, counted in `report.caseCounts`, that a run must reach with it.
+ * nothing. `executeOperation` receives the target, and resolves to `SUCCESS` or the refusal's code.
+ * `cases` names the results, counted in `runSummary.caseCounts`, that a run must reach with it.
  */
 export const OPERATIONS = Object.entries({
   ...bookingOperations,

@@ -30,7 +30,7 @@ const defineBooking = (paymentMethod, weight) => ({
   weight,
   cases: ['lesson placed in the app', 'lesson at an external club'],
   pickTarget: pickLessonDraft,
-  execute: (simulation, { parties, slot, ...prices }) =>
+  executeOperation: (simulation, { parties, slot, ...prices }) =>
     sendWrite(simulation, {
       actor: parties.customer,
       routeKey: 'POST /lessons',
@@ -55,7 +55,7 @@ export const lessonOperations = {
     weight: 1.2,
     cases: ['lesson entered for a customer'],
     pickTarget: pickLessonDraft,
-    execute: (simulation, { parties, slot, ...prices }) => {
+    executeOperation: (simulation, { parties, slot, ...prices }) => {
       const { coach, customer } = parties;
       const coachPriceTetri = simulation.random.pickAmount(prices.coachPriceTetri);
       return sendWrite(simulation, {
@@ -76,7 +76,7 @@ export const lessonOperations = {
   acceptLesson: {
     weight: 2.5,
     pickTarget: ({ orders }) => orders.pickItem(({ status }) => status === 'requested'),
-    execute: (simulation, order) =>
+    executeOperation: (simulation, order) =>
       changeOrder(simulation, order, 'coach', {
         routeKey: 'POST /me/coach/lessons/:lessonId/acceptance',
         listFacts: () => [['lessonAccepted', order.id]],

@@ -36,7 +36,7 @@ export const matchOperations = {
   createMatch: {
     weight: 2,
     pickTarget: ({ players }) => players.pickItem(),
-    execute: (simulation, organiser) =>
+    executeOperation: (simulation, organiser) =>
       createMatch(simulation, organiser, {
         clubId: simulation.clubs.pickItem().id,
         sport: 'padel',
@@ -47,7 +47,8 @@ export const matchOperations = {
   createMatchOnBooking: {
     weight: 1,
     pickTarget: pickUpcomingBooking,
-    execute: (simulation, { id, customer }) => createMatch(simulation, customer, { bookingId: id }),
+    executeOperation: (simulation, { id, customer }) =>
+      createMatch(simulation, customer, { bookingId: id }),
   },
   attachBooking: {
     weight: 0.5,
@@ -59,7 +60,7 @@ export const matchOperations = {
       );
       return booking && { match, bookingId: booking.id };
     },
-    execute: (simulation, { match, bookingId }) =>
+    executeOperation: (simulation, { match, bookingId }) =>
       changeMatch(simulation, match, {
         routeKey: 'PUT /matches/:matchId/booking',
         body: { bookingId },
@@ -69,7 +70,7 @@ export const matchOperations = {
   joinMatch: {
     weight: 15,
     pickTarget: (simulation) => pickUpcomingMatch(simulation, ({ status }) => status === 'open'),
-    execute: (simulation, match) => {
+    executeOperation: (simulation, match) => {
       const actor = simulation.players.pickItem();
       const seatIndex = simulation.random.pickItem(
         [0, 1, 2, 3].filter((index) => !match.seats.some((seat) => seat.seatIndex === index)),
@@ -85,7 +86,7 @@ export const matchOperations = {
   leaveMatch: {
     weight: 1,
     pickTarget: (simulation) => pickUpcomingMatch(simulation, ({ seats }) => seats.length > 0),
-    execute: (simulation, match) => {
+    executeOperation: (simulation, match) => {
       const { userId } = simulation.random.pickItem(match.seats);
       return changeMatch(simulation, match, {
         actor: simulation.random.pickItem([simulation.accounts.getItem(userId), match.organiser]),
@@ -98,7 +99,7 @@ export const matchOperations = {
   cancelMatch: {
     weight: 0.25,
     pickTarget: pickUpcomingMatch,
-    execute: (simulation, match) =>
+    executeOperation: (simulation, match) =>
       changeMatch(simulation, match, {
         routeKey: 'POST /matches/:matchId/cancellation',
         listFacts: () => [['matchCancelled', match.id]],

@@ -17,7 +17,7 @@ const defineReturn = (party, routeKey, methods) => ({
     orders.pickItem(({ pendingReturns }) =>
       pendingReturns.some(({ receivedBy }) => receivedBy === party),
     ),
-  execute: (simulation, order) => {
+  executeOperation: (simulation, order) => {
     const { random } = simulation;
     const { method, amountTetri: maxTetri } = random.pickItem(
       order.pendingReturns.filter(({ receivedBy }) => receivedBy === party),
@@ -37,7 +37,7 @@ const defineReversal = (kind) => {
     weight: 0.4,
     cases: [`${kind} reversed by the club`],
     pickTarget: ({ orders }) => orders.pickItem(({ transfers }) => transfers.some(isCandidate)),
-    execute: (simulation, order) => {
+    executeOperation: (simulation, order) => {
       const transferId = simulation.random.pickItem(order.transfers.filter(isCandidate)).id;
       return changeOrder(simulation, order, 'club', {
         routeKey: `PUT ${CLUB_ORDER_PATH}/transfers/:transferId/reversal`,
@@ -54,7 +54,7 @@ const defineWaiver = (party, path) => ({
   cases: [`waiver for the ${party}`],
   pickTarget: ({ orders }) =>
     orders.pickItem((order) => order.feeTetri > 0 && isVisibleTo(party, order)),
-  execute: (simulation, order) => {
+  executeOperation: (simulation, order) => {
     const key = `${order.id} ${party}`;
     return changeOrder(simulation, order, party, {
       routeKey: `PUT ${path}/fee-waiver`,
@@ -78,7 +78,7 @@ const defineNoShow = (kind, party, routeKey, cases) => ({
         order.status !== 'cancelled' &&
         !isFuture(simulation, order.startsAt),
     ),
-  execute: (simulation, order) =>
+  executeOperation: (simulation, order) =>
     changeOrder(simulation, order, party, {
       routeKey,
       body: { isNoShow: !order.isNoShow },
@@ -102,7 +102,7 @@ export const payeeOperations = {
       ...['booking', 'lesson', 'tournament'].map((kind) => `desk payment for a ${kind}`),
     ],
     pickTarget: (simulation) => pickPayableOrder(simulation, 'club'),
-    execute: (simulation, order) => {
+    executeOperation: (simulation, order) => {
       const amountTetri = simulation.random.pickAmount(order.dueTetri);
       const method = simulation.random.pickItem(DESK_METHODS);
       return changeOrder(simulation, order, 'club', {
@@ -120,14 +120,14 @@ export const payeeOperations = {
         simulation,
         ({ kind, status, dueTetri }) => kind === 'lesson' && status === 'confirmed' && dueTetri > 0,
       ),
-    execute: setCoachCash(true),
+    executeOperation: setCoachCash(true),
   },
   undoCoachCash: {
     weight: 0.3,
     cases: ['payment reversed by the coach'],
     pickTarget: ({ orders }) =>
       orders.pickItem(({ transfers }) => transfers.some(isReversibleBy('coach'))),
-    execute: setCoachCash(false),
+    executeOperation: setCoachCash(false),
   },
   returnAtDesk: defineReturn('club', `POST ${CLUB_ORDER_PATH}/desk-returns`, DESK_METHODS),
   returnCoachCash: defineReturn('coach', `POST ${COACH_ORDER_PATH}/cash-returns`, ['cash']),

@@ -1,5 +1,5 @@
-import { NO_TARGET } from '../report.ts';
 import { readAllPages, sendWrite } from '../requests.ts';
+import { NO_TARGET } from '../runSummary.ts';
 import { sendStaffWrite } from './frontDesk.ts';
 import { pickManager } from './orders.ts';
 import { DESK_METHODS } from './payeeActions.ts';
@@ -21,7 +21,7 @@ const defineRefundAction = ({ isCandidate, routeKey, factName, cases }) => ({
   weight: 0.6,
   cases,
   pickTarget: ({ admins }) => admins.pickItem(),
-  execute: async (simulation, actor) => {
+  executeOperation: async (simulation, actor) => {
     const refunds = await readAllPages(simulation, {
       actor,
       routeKey: 'GET /admin/failing-refunds',
@@ -43,7 +43,7 @@ export const payoutOperations = {
     weight: 0.5,
     cases: ['payout to a club', 'payout to a coach'],
     pickTarget: ({ admins }) => admins.pickItem(),
-    execute: async (simulation, actor) => {
+    executeOperation: async (simulation, actor) => {
       const { random } = simulation;
       const payees = await readPayoutBalances(simulation);
       const payee = random.pickItem(payees.filter(({ balanceTetri }) => balanceTetri > 0));
@@ -62,7 +62,7 @@ export const payoutOperations = {
     weight: 0.6,
     cases: ['settlement paid by a club', 'settlement paid by a coach'],
     pickTarget: ({ clubs }) => clubs.pickItem(),
-    execute: async (simulation, { id: clubId }) => {
+    executeOperation: async (simulation, { id: clubId }) => {
       const { random } = simulation;
       const balances = await readCoachBalances(simulation, clubId);
       const balance = random.pickItem(balances.filter(({ balanceTetri }) => balanceTetri !== 0));

@@ -13,11 +13,11 @@ function pickSets({ random }) {
 const defineAnswer = ({ weight, routeKey, body, factName }) => ({
   weight,
   pickTarget: ({ matches }) => matches.pickItem(({ result }) => result?.status === 'pending'),
-  execute: (simulation, match) => {
+  executeOperation: (simulation, match) => {
     const { seats, result } = match;
     const isTeamA = ({ seatIndex }) => seatIndex < 2;
-    const reporterSeat = seats.find(({ userId }) => userId === result.reportedBy);
-    const opponents = seats.filter((seat) => isTeamA(seat) !== isTeamA(reporterSeat));
+    const submitterSeat = seats.find(({ userId }) => userId === result.reportedBy);
+    const opponents = seats.filter((seat) => isTeamA(seat) !== isTeamA(submitterSeat));
     return changeMatch(simulation, match, {
       actor: simulation.accounts.getItem(simulation.random.pickItem(opponents).userId),
       routeKey,
@@ -28,7 +28,7 @@ const defineAnswer = ({ weight, routeKey, body, factName }) => ({
 });
 
 export const resultOperations = {
-  reportResult: {
+  submitResult: {
     weight: 4,
     pickTarget: (simulation) =>
       simulation.matches.pickItem(
@@ -38,7 +38,7 @@ export const resultOperations = {
           (!result || result.status === 'pending') &&
           !isFuture(simulation, addMinutes(new Date(startsAt), 30)),
       ),
-    execute: (simulation, match) => {
+    executeOperation: (simulation, match) => {
       const sets = pickSets(simulation);
       const userId = match.result?.reportedBy ?? simulation.random.pickItem(match.seats).userId;
       return changeMatch(simulation, match, {
@@ -63,7 +63,7 @@ export const resultOperations = {
   resolveDispute: {
     weight: 1.5,
     pickTarget: ({ matches }) => matches.pickItem(({ status }) => status === 'disputed'),
-    execute: (simulation, match) => {
+    executeOperation: (simulation, match) => {
       const resolution = simulation.random.pickItem(['upheld', 'corrected', 'voided']);
       const sets = resolution === 'corrected' ? pickSets(simulation) : undefined;
       return changeMatch(simulation, match, {

@@ -13,7 +13,7 @@ export const roundOperations = {
   startRound: {
     weight: 2.5,
     pickTarget: ({ tournaments }) => tournaments.pickItem(canStartRound),
-    execute: (simulation, tournament) => {
+    executeOperation: (simulation, tournament) => {
       const roundNumber = tournament.currentRound + 1;
       return changeTournament(simulation, tournament, {
         routeKey: 'PUT /tournaments/:tournamentId/rounds/:roundNumber',
@@ -26,7 +26,7 @@ export const roundOperations = {
     weight: 4,
     pickTarget: ({ tournaments }) =>
       tournaments.pickItem(({ status, games }) => status === 'running' && games.length > 0),
-    execute: (simulation, tournament) => {
+    executeOperation: (simulation, tournament) => {
       const { accounts, random } = simulation;
       const { games, entries, organiser, pointsPerGame } = tournament;
       const game = games.find((candidate) => !hasScore(candidate)) ?? random.pickItem(games);
@@ -49,7 +49,7 @@ export const roundOperations = {
     weight: 0.6,
     pickTarget: ({ tournaments }) =>
       tournaments.pickItem(({ status, currentRound }) => status === 'running' && currentRound > 1),
-    execute: (simulation, tournament) =>
+    executeOperation: (simulation, tournament) =>
       changeTournament(simulation, tournament, {
         routeKey: 'POST /tournaments/:tournamentId/completion',
         listFacts: () => [['tournamentStatus', tournament.id, 'finished']],

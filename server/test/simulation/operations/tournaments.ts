@@ -55,23 +55,23 @@ export const tournamentOperations = {
     weight: 0.8,
     cases: ['tournament placed in the app'],
     pickTarget: ({ clubs }) => clubs.pickItem(),
-    execute: (simulation, { id: clubId, courtIds }) =>
+    executeOperation: (simulation, { id: clubId, courtIds }) =>
       createTournament(simulation, simulation.players.pickItem(), {
         clubId,
         courtIds: courtIds.slice(0, 2),
         startsAt: pickStart(simulation, 8, 16),
       }),
   },
-  adoptBooking: {
+  linkBooking: {
     weight: 0.4,
     pickTarget: pickUpcomingBooking,
-    execute: (simulation, { customer, clubId, court, startsAt }) =>
+    executeOperation: (simulation, { customer, clubId, court, startsAt }) =>
       createTournament(simulation, customer, { clubId, courtIds: [court.id], startsAt }),
   },
   moveTournament: {
     weight: 0.4,
     pickTarget: pickOpenTournament,
-    execute: (simulation, tournament) => {
+    executeOperation: (simulation, tournament) => {
       const startsAt = pickStart(simulation, 8, 16);
       return changeTournament(simulation, tournament, {
         routeKey: 'PATCH /tournaments/:tournamentId',
@@ -84,7 +84,7 @@ export const tournamentOperations = {
     weight: 0.2,
     cases: ['tournament cancelled early by the customer'],
     pickTarget: pickOpenTournament,
-    execute: (simulation, tournament) =>
+    executeOperation: (simulation, tournament) =>
       changeTournament(simulation, tournament, {
         routeKey: 'POST /tournaments/:tournamentId/cancellation',
         listFacts: () => [['tournamentStatus', tournament.id, 'cancelled']],
@@ -93,7 +93,7 @@ export const tournamentOperations = {
   joinTournament: {
     weight: 7,
     pickTarget: pickOpenTournament,
-    execute: (simulation, tournament) => {
+    executeOperation: (simulation, tournament) => {
       const actor = simulation.players.pickItem();
       return changeTournament(simulation, tournament, {
         actor,
@@ -105,7 +105,7 @@ export const tournamentOperations = {
   enterGuest: {
     weight: 1.5,
     pickTarget: pickOpenTournament,
-    execute: (simulation, tournament) => {
+    executeOperation: (simulation, tournament) => {
       const guestName = `Guest ${simulation.getNextIndex()}`;
       return changeTournament(simulation, tournament, {
         routeKey: 'POST /tournaments/:tournamentId/guests',
@@ -122,7 +122,7 @@ export const tournamentOperations = {
         tournament && simulation.random.pickItem([...tournament.entries, ...tournament.waitlist]);
       return entry?.userId && { tournament, entry };
     },
-    execute: (simulation, { tournament, entry }) =>
+    executeOperation: (simulation, { tournament, entry }) =>
       changeTournament(simulation, tournament, {
         actor: simulation.accounts.getItem(entry.userId),
         routeKey: 'DELETE /tournaments/:tournamentId/entries/:entryId',

@@ -1,4 +1,4 @@
-import type { BookingHistoryEntry } from '@padel/core/contract/clubBookings.ts';
+import type { BookingHistoryEntry } from '@padel/core/contract/clubCalendarBookings.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Section, Stack } from '../../../ui/layout/Layout';

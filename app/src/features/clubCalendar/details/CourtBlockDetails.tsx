@@ -34,9 +34,9 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
 
   async function removeCourtBlock(court?: CourtSummary) {
     const isConfirmed = await confirmAction({
-      title: joinDetails(t('calendar.block.lift'), court?.name),
-      message: t('calendar.block.liftMessage'),
-      confirmLabel: t('calendar.block.lift'),
+      title: joinDetails(t('calendar.block.remove'), court?.name),
+      message: t('calendar.block.removeMessage'),
+      confirmLabel: t('calendar.block.remove'),
     });
     if (isConfirmed) await removal.sendRequest({ params, query: { courtId: court?.id } });
   }
@@ -71,13 +71,13 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
             />
             {courts.length > 0 && (
               <Button
-                label={t('calendar.block.lift')}
+                label={t('calendar.block.remove')}
                 isPending={removal.isPending}
                 onPress={removeCourtBlock}
               />
             )}
             {courts.length > 1 && (
-              <Field label={t('calendar.block.liftOneCourt')}>
+              <Field label={t('calendar.block.removeOneCourt')}>
                 <Row isWrapping>
                   {courts.map((court) => (
                     <Chip

@@ -1,5 +1,5 @@
-import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
+import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
 import { getBusinessMinute } from '@padel/core/domain/calendarDay.ts';
 import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { MAX_STAFF_BOOKING_MINUTES } from '@padel/core/domain/staffBookings.ts';

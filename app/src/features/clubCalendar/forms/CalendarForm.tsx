@@ -1,5 +1,5 @@
-import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
+import type { BookingEntry } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { Cell } from '../grid/gridLayout';
 import { CourtBlockSheet } from './CourtBlockSheet';
 import { MoveBookingSheet } from './MoveBookingSheet';

@@ -1,4 +1,4 @@
-import type { ClubBookingDetails } from '@padel/core/contract/clubBookings.ts';
+import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { Order } from '@padel/core/contract/orders.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

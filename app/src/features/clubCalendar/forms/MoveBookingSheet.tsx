@@ -1,5 +1,5 @@
-import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
+import type { BookingEntry } from '@padel/core/contract/clubCalendarBookings.ts';
 import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
@@ -39,7 +39,7 @@ export function MoveBookingSheet({ day, booking, mode, target, onClose }: MoveBo
   const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   const currentMinutes = (Date.parse(booking.endsAt) - Date.parse(booking.startsAt)) / MINUTE_MS;
   const isMove = mode === 'move';
-  // A value that stays undefined follows the booking, which a colleague may change meanwhile.
+  // A value that stays undefined follows the booking, which another staff member may change meanwhile.
   const [initialValues] = useState<Partial<Slot> & { extensionPriceTetri?: number }>({
     courtId: undefined,
     durationMinutes: isMove ? undefined : currentMinutes + INITIAL_ADDED_MINUTES[mode],

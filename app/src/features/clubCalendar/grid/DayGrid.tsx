@@ -1,5 +1,5 @@
-import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
+import type { BookingEntry } from '@padel/core/contract/clubCalendarBookings.ts';
 import { useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { useNow } from '../../../state/serverTime';

@@ -1,5 +1,5 @@
-import type { BookingEntry } from '@padel/core/contract/clubBookings.ts';
 import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
+import type { BookingEntry } from '@padel/core/contract/clubCalendarBookings.ts';
 import { isMovable } from '@padel/core/domain/staffBookings.ts';
 import { useRef, useState } from 'react';
 import { type GestureResponderEvent, Platform, type ViewProps } from 'react-native';

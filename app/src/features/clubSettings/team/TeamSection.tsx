@@ -27,7 +27,7 @@ function InviteSheet({ club, onClose }: SettingsSheetProps) {
   const submitForm = () => form.submitForm({ params: { clubId: club.id }, body: form.values });
   return (
     <FormSheet
-      title={t('clubSettings.team.inviteColleague')}
+      title={t('clubSettings.team.inviteStaffMember')}
       form={form}
       submitLabel={t('clubSettings.team.invite')}
       onSubmit={submitForm}
@@ -100,7 +100,7 @@ export function TeamSection(props: SectionProps) {
       renderFooter={(club) => (
         <PrimaryAction
           disabledReason={findInvitationRefusal(club)}
-          label={t('clubSettings.team.inviteColleague')}
+          label={t('clubSettings.team.inviteStaffMember')}
           onPress={() => setIsInviting(true)}
         />
       )}

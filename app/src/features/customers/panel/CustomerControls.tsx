@@ -16,7 +16,7 @@ import { MergeSheet } from './MergeSheet';
 export function CustomerControls({ clubId, customer }: { clubId: string; customer: Customer }) {
   const { t } = useTranslation();
   const [isMerging, setIsMerging] = useState(false);
-  const trust = useApiMutation('PATCH /clubs/:clubId/customers/:customerId');
+  const trustUpdate = useApiMutation('PATCH /clubs/:clubId/customers/:customerId');
   const ban = useApiMutation('PATCH /clubs/:clubId/customers/:customerId');
   const params = { clubId, customerId: customer.id };
   const { isBanned, isTrusted, phone } = customer;
@@ -38,7 +38,9 @@ export function CustomerControls({ clubId, customer }: { clubId: string; custome
           label={t('customers.trusted')}
           description={t('customers.trustedHint')}
           value={isTrusted}
-          onChange={(isEnabled) => trust.sendRequest({ params, body: { isTrusted: isEnabled } })}
+          onChange={(isEnabled) =>
+            trustUpdate.sendRequest({ params, body: { isTrusted: isEnabled } })
+          }
         />
       </ListCard>
       <ButtonRow>

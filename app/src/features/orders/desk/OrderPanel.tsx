@@ -21,10 +21,10 @@ import { SidePanel } from '../../../ui/layout/SidePanel';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import { DeskOrderLines } from './DeskOrderLines';
+import { DeskTransferControls } from './DeskTransferControls';
+import { listDeskTransfers } from './deskTransfers';
 import { DoubleClickGuard } from './DoubleClickGuard';
 import { InlineAction } from './InlineAction';
-import { listSettlements } from './settlement';
-import { SettlementControls } from './SettlementControls';
 import { StaffNote } from './StaffNote';
 
 function OrderHeading({ order, caption }: { order: Order; caption: string | undefined }) {
@@ -87,7 +87,7 @@ type OrderPanelProps = {
   onClose: () => void;
 };
 
-/** A booking, a lesson or a tournament at the desk: its customer, its lines and what settles it. */
+/** A booking, a lesson or a tournament at the desk: its customer, its lines and its desk transfers. */
 export function OrderPanel({
   clubId,
   query,
@@ -107,7 +107,7 @@ export function OrderPanel({
       </SidePanel>
     );
 
-  const settlements = listSettlements(order);
+  const deskTransfers = listDeskTransfers(order);
   const attendance =
     customer &&
     joinDetails(
@@ -122,11 +122,11 @@ export function OrderPanel({
       leading={<Avatar user={{ id: order.customerId, displayName: order.customerName }} />}
       actions={headerActions}
       footer={
-        settlements.length > 0 && (
-          <SettlementControls
-            key={settlements[0]?.direction}
+        deskTransfers.length > 0 && (
+          <DeskTransferControls
+            key={deskTransfers[0]?.direction}
             order={order}
-            settlements={settlements}
+            deskTransfers={deskTransfers}
           />
         )
       }

@@ -8,29 +8,29 @@ import { MoneyField } from '../../../ui/fields/MoneyField';
 import { Row } from '../../../ui/layout/Layout';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { useFormat } from '../../../ui/useFormat';
-import { type Settlement, SETTLEMENT_ROUTES } from './settlement';
+import { type DeskTransfer, DESK_TRANSFER_ROUTES } from './deskTransfers';
 
 /** Players usually split a court's price four or two ways. */
 const SHARE_COUNTS = [4, 2];
 
 type OtherAmountSheetProps = {
   order: Order;
-  settlement: Settlement;
+  deskTransfer: DeskTransfer;
   methodField: ReactNode;
   onClose: () => void;
 };
 
 export function OtherAmountSheet({
   order,
-  settlement,
+  deskTransfer,
   methodField,
   onClose,
 }: OtherAmountSheetProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
-  const { direction, method, amountTetri: maxTetri } = settlement;
+  const { direction, method, amountTetri: maxTetri } = deskTransfer;
   const form = useForm(
-    SETTLEMENT_ROUTES[direction],
+    DESK_TRANSFER_ROUTES[direction],
     { amountTetri: undefined as number | undefined },
     { onSuccess: onClose },
   );

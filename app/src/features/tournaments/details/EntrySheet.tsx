@@ -1,5 +1,5 @@
 import type { Tournament, TournamentEntry } from '@padel/core/contract/tournamentViews.ts';
-import { allowsSittingOut, isActive } from '@padel/core/domain/tournaments/setup.ts';
+import { allowsByes, isActive } from '@padel/core/domain/tournaments/setup.ts';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -59,7 +59,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
               onChange={(hasPaid) => update.sendRequest({ params, body: { hasPaid } })}
             />
           )}
-          {isEnrolled && isActive(tournament) && allowsSittingOut(format) && (
+          {isEnrolled && isActive(tournament) && allowsByes(format) && (
             <SwitchRow
               label={t('tournaments.entries.absent')}
               description={t('tournaments.entries.absentHint')}

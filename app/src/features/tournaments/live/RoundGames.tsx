@@ -70,7 +70,7 @@ export function RoundGames({ tournament }: { tournament: Tournament }) {
         />
       )}
       {status === 'running' && viewer.entryId && !games.some(isOwnGame) ? (
-        <Notice title={t('tournaments.live.sittingOut')} />
+        <Notice title={t('tournaments.live.ownBye')} />
       ) : null}
       {games.map((storedGame) => {
         const pendingScore = pendingScores.findLast(

@@ -24,14 +24,14 @@ const CSV_OPTIONS: Options = {
 
 /** XLSX stores a date or a time as fractional days since 1899 or 1904, which can fall short of the minute. */
 function formatDateCell(value: Date): string {
-  const rounded = fromEpochMinute(Math.round(toEpochMinute(value)));
-  const year = rounded.getUTCFullYear();
+  const roundedDate = fromEpochMinute(Math.round(toEpochMinute(value)));
+  const year = roundedDate.getUTCFullYear();
   if (Number.isNaN(year)) return '#####';
-  const timestamp = rounded.toISOString();
+  const timestamp = roundedDate.toISOString();
   if (year > 1904) return timestamp.slice(0, 16).replace('T', ' ');
   // The hours pass 23 for a time such as 24:30.
   const epoch = new Date(year === 1904 ? '1904-01-01' : '1899-12-30');
-  const hours = Math.floor(getDurationMinutes({ startsAt: epoch, endsAt: rounded }) / 60);
+  const hours = Math.floor(getDurationMinutes({ startsAt: epoch, endsAt: roundedDate }) / 60);
   return `${hours}${timestamp.slice(13, 16)}`;
 }
 

@@ -33,7 +33,7 @@ export async function submitApplication(
         conflict.column('userId').doUpdateSet({ sports }).where('coaches.isCertified', '=', false),
       )
       .execute();
-    const previous = await selectApplication(db, userId).executeTakeFirst();
+    const previousApplication = await selectApplication(db, userId).executeTakeFirst();
     const application = {
       ...certificate,
       sports,
@@ -52,7 +52,7 @@ export async function submitApplication(
         })),
       )
       .execute();
-    if (previous?.status === 'pending') return;
+    if (previousApplication?.status === 'pending') return;
     await notifyUsers(transaction, await listAdminIds(db), {
       type: 'account.coachApplied',
       params: {},

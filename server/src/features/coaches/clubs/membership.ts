@@ -45,8 +45,8 @@ export function requestMembership(
   });
 }
 
-/** Notifies the coach, and logs the decision if an administrator made it in the club's place. */
-async function reportDecision(
+/** Notifies the coach, and logs the decision if an administrator made it on the club's behalf. */
+async function announceDecision(
   transaction: Transaction,
   { coachId, clubId }: Membership,
   action: 'coachAcceptedAtClub' | 'coachRemovedFromClub',
@@ -88,7 +88,7 @@ export function acceptMembership(
       .set({ isAccepted: true })
       .where((eb) => eb.and(membership))
       .execute();
-    await reportDecision(transaction, membership, 'coachAcceptedAtClub', actorId);
+    await announceDecision(transaction, membership, 'coachAcceptedAtClub', actorId);
   });
 }
 
@@ -107,7 +107,7 @@ export function endMembership(
       .executeTakeFirst();
     if (!numDeletedRows) return;
     await cancelCoachLessons(transaction, membership, actorId);
-    await reportDecision(transaction, membership, 'coachRemovedFromClub', actorId);
+    await announceDecision(transaction, membership, 'coachRemovedFromClub', actorId);
   });
 }
 

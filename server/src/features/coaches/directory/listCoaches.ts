@@ -24,7 +24,7 @@ export async function listCoaches(
           .selectFrom('lessonTypes')
           .select(({ fn }) => fn.min<number>('priceTetri').as('minPriceTetri'))
           .whereRef('coachId', '=', 'coaches.userId')
-          .where((inner) => inner.and({ sport }))
+          .where((subqueryBuilder) => subqueryBuilder.and({ sport }))
           .as('prices'),
       (join) => join.on('minPriceTetri', 'is not', null),
     )

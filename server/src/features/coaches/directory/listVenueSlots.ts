@@ -24,7 +24,7 @@ type ReservedTimeGetter = (courtId: string) => Interval[];
 function mapCourtPrices(
   club: Club,
   { sport, durationMinutes, date, now }: SlotSearch,
-  getReserved: ReservedTimeGetter,
+  getReservedIntervals: ReservedTimeGetter,
 ): Map<number, number> {
   const { courts, dayInterval } = getClubDay(club, date);
   if (club.kind === 'external')
@@ -33,7 +33,11 @@ function mapCourtPrices(
   const priceByStart = new Map<number, number>();
   for (const { court, day } of courts) {
     if (court.sport !== sport) continue;
-    const freeIntervals = listFreeIntervals(day, getReserved(court.id), toEpochMinute(now));
+    const freeIntervals = listFreeIntervals(
+      day,
+      getReservedIntervals(court.id),
+      toEpochMinute(now),
+    );
     for (const { start, priceTetri } of listSlots(day, freeIntervals, durationMinutes))
       priceByStart.set(start, Math.min(priceTetri, priceByStart.get(start) ?? Infinity));
   }
@@ -44,7 +48,7 @@ function mapCourtPrices(
 export function listVenueSlots(
   venue: Venue,
   search: SlotSearch,
-  getReserved: ReservedTimeGetter,
+  getReservedIntervals: ReservedTimeGetter,
 ): LessonSlot[] {
   const { club } = venue;
   const { durationMinutes, busyIntervals, date, now } = search;
@@ -52,7 +56,7 @@ export function listVenueSlots(
   const { courts, formatMinute } = getClubDay(club, date);
   if (!courts.some(({ court }) => court.sport === search.sport)) return [];
 
-  const courtPriceByStart = mapCourtPrices(club, search, getReserved);
+  const courtPriceByStart = mapCourtPrices(club, search, getReservedIntervals);
   const starts = listLessonStarts(getWorkingIntervals(venue, date), busyIntervals, durationMinutes);
   return starts.flatMap((start) => {
     const startsAt = fromEpochMinute(start);

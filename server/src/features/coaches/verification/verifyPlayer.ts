@@ -74,7 +74,7 @@ export function verifyPlayer(
       sql`coach_id = ${coachId}`,
     );
 
-    const [previous] = await lockRatings(transaction, [playerId], sport);
+    const [previousRating] = await lockRatings(transaction, [playerId], sport);
     await writeRating(
       transaction,
       { userId: playerId, sport, ratingMilli, isVerified: true },
@@ -87,9 +87,9 @@ export function verifyPlayer(
         coachId,
         playerId,
         sport,
-        beforeMilli: previous?.ratingMilli,
+        beforeMilli: previousRating?.ratingMilli,
         afterMilli: ratingMilli,
-        wasVerified: previous?.isVerified ?? false,
+        wasVerified: previousRating?.isVerified ?? false,
         createdAt: now,
       })
       .execute();

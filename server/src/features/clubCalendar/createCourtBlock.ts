@@ -1,6 +1,6 @@
 import type { CourtBlock } from '@padel/core/contract/clubCalendar.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
-import { listBlockIntervals } from '@padel/core/domain/calendarDay.ts';
+import { listCourtBlockIntervals } from '@padel/core/domain/calendarDay.ts';
 import {
   fromEpochInterval,
   fromEpochMinute,
@@ -13,34 +13,42 @@ import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempoten
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { reserveCourts } from '../reservations/writeReservations.ts';
-import {
-  assertBlockArea,
-  type BlockArea,
-  listRevocableReservations,
-} from './blockCancellations.ts';
 import { attachCancellationMessages } from './callList.ts';
-import { getBlock } from './readBlocks.ts';
+import {
+  assertCourtBlockArea,
+  type CourtBlockArea,
+  listRevocableReservations,
+} from './courtBlockCancellations.ts';
+import { getCourtBlock } from './readCourtBlocks.ts';
 import { cancelReservationOwner } from './staffCancellations.ts';
 import { lockClubCourts } from './staffLocks.ts';
 
-type BlockRequest = RouteBody<'POST /clubs/:clubId/court-blocks'>;
+type CourtBlockRequest = RouteBody<'POST /clubs/:clubId/court-blocks'>;
 
 /** Reserves the time of `area` that nothing occupies. */
 async function reserveRemainingTime(
   transaction: Transaction,
   clubId: string,
-  blockId: string,
-  area: BlockArea,
+  courtBlockId: string,
+  area: CourtBlockArea,
 ): Promise<void> {
   for (const courtId of area.courtIds) {
-    const reserved = await listReservations(transaction.db, [courtId], area, transaction.now);
-    const intervals = listBlockIntervals(toEpochInterval(area), reserved.map(toEpochInterval));
+    const existingReservations = await listReservations(
+      transaction.db,
+      [courtId],
+      area,
+      transaction.now,
+    );
+    const intervals = listCourtBlockIntervals(
+      toEpochInterval(area),
+      existingReservations.map(toEpochInterval),
+    );
     await reserveCourts(
       transaction,
       clubId,
       intervals.map((interval) => ({
         kind: 'block',
-        ownerId: blockId,
+        ownerId: courtBlockId,
         courtId,
         ...fromEpochInterval(interval),
       })),
@@ -48,16 +56,16 @@ async function reserveRemainingTime(
   }
 }
 
-async function insertBlock(
+async function insertCourtBlock(
   transaction: Transaction,
-  blockId: string,
+  courtBlockId: string,
   staff: Staff,
-  request: BlockRequest,
+  request: CourtBlockRequest,
 ): Promise<void> {
   const { db, now } = transaction;
   const { clubId, userId: actorId } = staff;
   const club = await lockClubCourts(transaction, await beginStaffWrite(transaction, staff));
-  assertBlockArea(club, request);
+  assertCourtBlockArea(club, request);
   // Interval arithmetic is exact only on whole minutes.
   const span = {
     startsAt: fromEpochMinute(Math.floor(toEpochMinute(request.startsAt))),
@@ -66,7 +74,7 @@ async function insertBlock(
   await db
     .insertInto('courtBlocks')
     .values({
-      id: blockId,
+      id: courtBlockId,
       clubId,
       reason: request.reason,
       ...span,
@@ -80,21 +88,21 @@ async function insertBlock(
     await cancelReservationOwner(transaction, reservation, { reason: 'club', actorId });
     await db
       .insertInto('revokedReservations')
-      .values({ ...reservation, blockId })
+      .values({ ...reservation, blockId: courtBlockId })
       .execute();
   }
-  await attachCancellationMessages(transaction, blockId, actorId);
-  await reserveRemainingTime(transaction, clubId, blockId, area);
+  await attachCancellationMessages(transaction, courtBlockId, actorId);
+  await reserveRemainingTime(transaction, clubId, courtBlockId, area);
 }
 
-export async function createBlock(
+export async function createCourtBlock(
   context: Context,
   staff: Staff,
-  request: BlockRequest,
+  request: CourtBlockRequest,
   idempotency?: IdempotentRequest,
 ): Promise<CourtBlock> {
-  const blockId = await runIdempotentWrite(context, idempotency, (transaction, id) =>
-    insertBlock(transaction, id, staff, request),
+  const courtBlockId = await runIdempotentWrite(context, idempotency, (transaction, id) =>
+    insertCourtBlock(transaction, id, staff, request),
   );
-  return getBlock(context, staff.clubId, blockId);
+  return getCourtBlock(context, staff.clubId, courtBlockId);
 }

@@ -12,7 +12,7 @@ import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { buildPhotoUrl } from '../photos/photoStore.ts';
 import type { PreviewReader } from './previewReader.ts';
 
-const EVENT_COLUMNS = [
+const PREVIEW_COLUMNS = [
   'clubId',
   'sport',
   'status',
@@ -23,7 +23,7 @@ const EVENT_COLUMNS = [
   'language',
 ] as const;
 
-type EventRow = TimeSpan & {
+type MatchOrTournamentRow = TimeSpan & {
   clubId: string;
   sport: Sport;
   status: string;
@@ -32,22 +32,22 @@ type EventRow = TimeSpan & {
   language: Language;
 };
 
-async function buildEventPreview(
+async function buildPreview(
   db: Database,
-  event: EventRow,
+  row: MatchOrTournamentRow,
   name: string,
 ): Promise<LinkPreview> {
-  const { language, minRatingMilli, maxRatingMilli } = event;
+  const { language, minRatingMilli, maxRatingMilli } = row;
   const t = getTranslator(language);
-  const club = await getActiveClub(db, event.clubId);
-  const span = formatTimeSpan(event, club.timeZone);
+  const club = await getActiveClub(db, row.clubId);
+  const span = formatTimeSpan(row, club.timeZone);
   const hasLevelLimits = minRatingMilli > MIN_RATING_MILLI || maxRatingMilli < MAX_RATING_MILLI;
   return {
-    title: joinDetails(event.status === 'cancelled' && t('linkPreviews.cancelled'), name),
+    title: joinDetails(row.status === 'cancelled' && t('linkPreviews.cancelled'), name),
     description: joinDetails(
       `${formatDate(span.startsAt, language, 'long')}, ${formatTimeRange(span)}`,
       club.name,
-      t(`sports.${event.sport}`),
+      t(`sports.${row.sport}`),
       hasLevelLimits && t('linkPreviews.levels', { minRatingMilli, maxRatingMilli }),
     ),
     imagePath: buildPhotoUrl(club.photoIds[0]),
@@ -58,22 +58,22 @@ export const readMatchPreview: PreviewReader = async ({ db }, matchId) => {
   const match = await db
     .selectFrom('matches')
     .innerJoin('users', 'users.id', 'organiserId')
-    .select([...EVENT_COLUMNS, 'matchType'])
+    .select([...PREVIEW_COLUMNS, 'matchType'])
     .where('matches.id', '=', matchId)
     .executeTakeFirst();
   if (!match) return undefined;
   const name = getTranslator(match.language)(`linkPreviews.matchNames.${match.matchType}`);
-  return buildEventPreview(db, match, name);
+  return buildPreview(db, match, name);
 };
 
 export const readTournamentPreview: PreviewReader = async ({ db }, tournamentId) => {
   const tournament = await db
     .selectFrom('tournaments')
     .innerJoin('users', 'users.id', 'organiserId')
-    .select([...EVENT_COLUMNS, 'title', 'format'])
+    .select([...PREVIEW_COLUMNS, 'title', 'format'])
     .where('tournaments.id', '=', tournamentId)
     .executeTakeFirst();
   if (!tournament) return undefined;
   const formatName = getTranslator(tournament.language)(`tournaments.formats.${tournament.format}`);
-  return buildEventPreview(db, tournament, tournament.title || formatName);
+  return buildPreview(db, tournament, tournament.title || formatName);
 };

@@ -1,5 +1,5 @@
 // The rating update. docs/rating.md has the formula and a worked example.
-import { getTeamIndex, SEAT_INDEXES } from './match.ts';
+import { getTeamIndex, SEAT_INDEXES } from './matches.ts';
 import { clampRating, roundRating } from './ratingScale.ts';
 
 /** A team that is rated this much higher is expected to win ten times as often as it loses. */

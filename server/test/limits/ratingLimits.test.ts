@@ -31,7 +31,7 @@ test('rates none of 12 matches that start in a second and are scored at once', a
   const match = await createMatch(club, players, buildStart());
   clock.setTime(buildStart().startsAt);
 
-  expect((await match.reportResult(players[0])).error).toMatchObject({
+  expect((await match.submitResult(players[0])).error).toMatchObject({
     code: 'match_not_played',
     delayMinutes: 30,
   });
@@ -58,9 +58,9 @@ test.for(['confirmResult', 'disputeResult'])(
       });
 
     clock.setTime(getTime(29));
-    expect((await match.reportResult(players[0])).error.code).toBe('match_not_played');
+    expect((await match.submitResult(players[0])).error.code).toBe('match_not_played');
     clock.advanceMinutes(1);
-    await match.reportResult(players[0]);
+    await match.submitResult(players[0]);
     expect((await match[answer](players[2])).status).toBe(200);
     expect((await sendCreation(89)).error.code).toBe('match_overlap');
     expect((await sendCreation(90)).status).toBe(201);
@@ -77,7 +77,7 @@ test('allows 4 competitive matches on a date, whether created, joined or moved',
     const startsAt = buildTbilisiTime(TOMORROW, time);
     const match = await createMatch(club, players, { startsAt, durationMinutes: 30 });
     clock.setTime(addMinutes(new Date(startsAt), 30));
-    await match.reportResult(player);
+    await match.submitResult(player);
     expect((await match.confirmResult(players[2])).body.status).toBe('scored');
   }
   const startsAt = buildTbilisiTime(TOMORROW, '15:00');
@@ -90,9 +90,9 @@ test('allows 4 competitive matches on a date, whether created, joined or moved',
   expect((await sendCreation('competitive')).error.code).toBe('competitive_limit_reached');
   expect((await sendCreation('friendly')).status).toBe(201);
 
-  const moved = await createMatch(club, [organiser, player]);
+  const movedMatch = await createMatch(club, [organiser, player]);
   const { id: bookingId } = await organiser.bookCourt(buildSlot(club, { date: TOMORROW }));
-  const { body } = await moved.sendRequest(organiser, 'PUT /matches/:matchId/booking', {
+  const { body } = await movedMatch.sendRequest(organiser, 'PUT /matches/:matchId/booking', {
     bookingId,
   });
   expect(body.seats).toMatchObject([{ userId: organiser.id }]);
@@ -139,37 +139,37 @@ test("shows a past match with the ratings at its start, and an upcoming one with
     matchType: 'friendly',
     startsAt: buildTbilisiTime(FRIDAY, '20:00'),
   });
-  const upcoming = await createMatch(club, players, {
+  const upcomingMatch = await createMatch(club, players, {
     startsAt: buildTbilisiTime(FRIDAY, '23:00'),
   });
   clock.setTime(new Date(buildTbilisiTime(FRIDAY, '22:00')));
-  await first.reportResult(players[0]);
+  await first.submitResult(players[0]);
   await first.confirmResult(players[2]);
 
   const listSeatRatings = async (match) =>
     (await match.getDetails(players[0])).seats.map(({ ratingMilli }) => ratingMilli);
   expect(await listSeatRatings(first)).toEqual(Array(4).fill(3000));
   expect(await listSeatRatings(second)).toEqual(Array(4).fill(3000));
-  expect(await listSeatRatings(upcoming)).toEqual([3180, 3180, 2820, 2820]);
+  expect(await listSeatRatings(upcomingMatch)).toEqual([3180, 3180, 2820, 2820]);
 });
 
 test.for([
   [0, undefined],
   [1, 'own_dispute'],
 ])(
-  "lets the reporter's partner dispute, and with %i other administrators answers their decision with %s",
+  "lets the submitter's partner dispute, and with %i other administrators answers their decision with %s",
   async ([otherAdminCount, expectedCode], { server, scenario }) => {
     const admin = await scenario.createAdmin();
     await scenario.createPlayers(otherAdminCount, { isAdmin: true });
-    const [reporter, ...opponents] = await scenario.createPlayers(3);
+    const [submitter, ...opponents] = await scenario.createPlayers(3);
     const match = await insertPlayedMatch(
       server,
       await scenario.createClub(),
-      [reporter, admin, ...opponents],
+      [submitter, admin, ...opponents],
       { sets: STRAIGHT_SETS },
     );
 
-    expect((await match.disputeResult(reporter)).error.code).toBe('opponent_answer_required');
+    expect((await match.disputeResult(submitter)).error.code).toBe('opponent_answer_required');
     expect((await match.confirmResult(admin)).error.code).toBe('opponent_answer_required');
     expect((await match.disputeResult(admin)).body.status).toBe('disputed');
     expect((await admin.callApi('GET /admin/disputes')).adminCount).toBe(otherAdminCount + 1);

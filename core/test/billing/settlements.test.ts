@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { sumAmounts } from '../src/domain/billing/ledger.ts';
-import { planSettlement } from '../src/domain/billing/settlements.ts';
+import { sumAmounts } from '../../src/domain/billing/ledger.ts';
+import { planSettlement } from '../../src/domain/billing/settlements.ts';
 
 const heldTetri = fc.integer({ min: -20, max: 20 });
 

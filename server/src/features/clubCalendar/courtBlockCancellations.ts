@@ -1,6 +1,6 @@
 import type { Cancellation } from '@padel/core/contract/clubCalendar.ts';
 import { previewCancellation } from '@padel/core/domain/billing/fees.ts';
-import { MAX_BLOCK_DAYS } from '@padel/core/domain/calendarDay.ts';
+import { MAX_COURT_BLOCK_DAYS } from '@padel/core/domain/calendarDay.ts';
 import { getDurationMinutes, MINUTES_PER_DAY, type TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Context } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -13,13 +13,13 @@ import { listReservations } from '../reservations/readReservations.ts';
 import { type Reservation, toCalendarEntries } from './calendarEntries.ts';
 import type { ContactStateByOrderId } from './callList.ts';
 
-export type BlockArea = TimeSpan & Readonly<{ courtIds: readonly string[] }>;
+export type CourtBlockArea = TimeSpan & Readonly<{ courtIds: readonly string[] }>;
 
-export function assertBlockArea(club: Club, area: BlockArea): void {
+export function assertCourtBlockArea(club: Club, area: CourtBlockArea): void {
   assertHasCourts(club, area.courtIds);
   const durationMinutes = getDurationMinutes(area);
-  if (durationMinutes <= 0 || durationMinutes > MAX_BLOCK_DAYS * MINUTES_PER_DAY)
-    throw new ApiError('block_span_invalid', { field: 'endsAt', maxDays: MAX_BLOCK_DAYS });
+  if (durationMinutes <= 0 || durationMinutes > MAX_COURT_BLOCK_DAYS * MINUTES_PER_DAY)
+    throw new ApiError('block_span_invalid', { field: 'endsAt', maxDays: MAX_COURT_BLOCK_DAYS });
 }
 
 /**
@@ -31,12 +31,12 @@ async function listOwnerIdsInPlay(
   ownerIds: readonly string[],
   now: Date,
 ): Promise<Set<string>> {
-  const started = db.selectFrom('tournaments').where('tournaments.startsAt', '<=', now);
-  const rows = await started
+  const startedTournaments = db.selectFrom('tournaments').where('tournaments.startsAt', '<=', now);
+  const rows = await startedTournaments
     .select('tournaments.id')
     .where(isAnyOf('tournaments.id', ownerIds))
     .unionAll(
-      started
+      startedTournaments
         .innerJoin('bookings', 'bookings.tournamentId', 'tournaments.id')
         .select('bookings.id')
         .where(isAnyOf('bookings.id', ownerIds)),
@@ -45,10 +45,10 @@ async function listOwnerIdsInPlay(
   return new Set(rows.map(({ id }) => id));
 }
 
-/** Returns the first reservation of each booking, lesson and tournament that a block would cancel. */
+/** Returns the first reservation of each booking, lesson and tournament that a court block would cancel. */
 export async function listRevocableReservations(
   db: Database,
-  area: BlockArea,
+  area: CourtBlockArea,
   now: Date,
 ): Promise<Reservation[]> {
   const reservations = await listReservations(db, area.courtIds, area, now);

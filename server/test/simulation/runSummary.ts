@@ -19,21 +19,21 @@ function formatCallers(stack) {
   return [...new Set(frames.map(([, functionName]) => functionName))].join(' < ');
 }
 
-export function createReport(operationNames) {
+export function createRunSummary(operationNames) {
   const outcomeCountsByOperation = Object.fromEntries(operationNames.map((name) => [name, {}]));
-  const eventCounts = {};
+  const faultCounts = {};
   const caseCounts = {};
   const deadlockCounts = {};
   const failureCounts = {};
-  const countEvent = (name) => incrementCount(eventCounts, name);
+  const countFault = (name) => incrementCount(faultCounts, name);
   const addFailure = (description) => incrementCount(failureCounts, description);
   return {
     outcomeCountsByOperation,
-    eventCounts,
+    faultCounts,
     caseCounts,
     deadlockCounts,
     failureCounts,
-    countEvent,
+    countFault,
     addFailure,
     countOutcome: (name, outcome) => incrementCount(outcomeCountsByOperation[name], outcome),
     countCase: (name) => incrementCount(caseCounts, name),
@@ -55,12 +55,17 @@ export function createReport(operationNames) {
 }
 
 const sumCounts = (counts) =>
-  Object.values<number>(counts).reduce((total, count) => total + count, 0);
+  Object.values<number>(counts).reduce(
+    (totalCount, occurrenceCount) => totalCount + occurrenceCount,
+    0,
+  );
 const sortCounts = (counts) => Object.entries(counts).sort((first, second) => second[1] - first[1]);
-const formatCount = (count) => String(count).padStart(8);
+const formatCount = (occurrenceCount) => String(occurrenceCount).padStart(8);
 
 function formatSection(title, counts) {
-  const lines = sortCounts(counts).map(([name, count]) => `${formatCount(count)}  ${name}`);
+  const lines = sortCounts(counts).map(
+    ([name, occurrenceCount]) => `${formatCount(occurrenceCount)}  ${name}`,
+  );
   return [title, ...lines].join('\n');
 }
 
@@ -69,16 +74,16 @@ function formatOperation([name, { [SUCCESS]: successCount = 0, ...refusalCounts 
   return `${formatCount(successCount)}${formatCount(sumCounts(refusalCounts))}  ${name.padEnd(24)}${refusals.join(', ')}`;
 }
 
-export function formatReport(report) {
-  const { outcomeCountsByOperation, deadlockCounts, failureCounts } = report;
+export function formatRunSummary(runSummary) {
+  const { outcomeCountsByOperation, deadlockCounts, failureCounts } = runSummary;
   const operationCount = sumCounts(Object.values(outcomeCountsByOperation).map(sumCounts));
   return [
     [
       `Operations: ${operationCount} (succeeded, refused)`,
       ...Object.entries(outcomeCountsByOperation).map(formatOperation),
     ].join('\n'),
-    formatSection('Faults and retries', report.eventCounts),
-    formatSection('Cases', report.caseCounts),
+    formatSection('Faults and retries', runSummary.faultCounts),
+    formatSection('Cases', runSummary.caseCounts),
     formatSection(`Deadlock retries: ${sumCounts(deadlockCounts)}`, deadlockCounts),
     formatSection(`Failures: ${sumCounts(failureCounts)}`, failureCounts),
   ].join('\n\n');

@@ -1,5 +1,5 @@
 import type { Translation } from '../../i18n/catalog.ts';
-import type english from '../en/questionnaire.ts';
+import type english from '../en/ratings.ts';
 
 export default {
   questionnaire: {

@@ -5,50 +5,50 @@ import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
+import { getContactStates, predictContactStates } from './callList.ts';
 import {
-  assertBlockArea,
+  assertCourtBlockArea,
   listRevocableReservations,
   toCancellations,
-} from './blockCancellations.ts';
-import { getContactStates, predictContactStates } from './callList.ts';
+} from './courtBlockCancellations.ts';
 
 const RESERVATION_COLUMNS = ['kind', 'ownerId', 'courtId', 'startsAt', 'endsAt'] as const;
 
-/** Returns a block of the club `clubId` with the reservations that it holds. */
-export async function getBlockRows(db: Database, clubId: string, blockId: string) {
-  const block = await db
+/** Returns a court block of the club `clubId` with the reservations that it holds. */
+export async function getCourtBlockRows(db: Database, clubId: string, courtBlockId: string) {
+  const courtBlock = await db
     .selectFrom('courtBlocks')
     .innerJoin('users', 'users.id', 'courtBlocks.createdBy')
     .select(['reason', 'startsAt', 'endsAt', 'courtBlocks.createdAt', 'displayName'])
-    .where('courtBlocks.id', '=', blockId)
+    .where('courtBlocks.id', '=', courtBlockId)
     .where('clubId', '=', clubId)
     .executeTakeFirstOrThrow(() => createNotFoundError('blockId'));
   const reservations = await db
     .selectFrom('reservations')
     .select(RESERVATION_COLUMNS)
-    .where('ownerId', '=', blockId)
+    .where('ownerId', '=', courtBlockId)
     .execute();
-  return { block, reservations };
+  return { block: courtBlock, reservations };
 }
 
-export async function getBlock(
+export async function getCourtBlock(
   context: Context,
   clubId: string,
-  blockId: string,
+  courtBlockId: string,
 ): Promise<CourtBlock> {
   const { db, clock } = context;
   const now = clock.getTime();
   const club = await getClub(db, clubId);
-  const { block, reservations } = await getBlockRows(db, clubId, blockId);
-  const revoked = await db
+  const { block, reservations } = await getCourtBlockRows(db, clubId, courtBlockId);
+  const revokedReservations = await db
     .selectFrom('revokedReservations')
     .select(RESERVATION_COLUMNS)
-    .where('blockId', '=', blockId)
+    .where('blockId', '=', courtBlockId)
     .orderBy('startsAt')
     .orderBy('ownerId')
     .execute();
   return {
-    id: blockId,
+    id: courtBlockId,
     reason: block.reason,
     ...formatTimeSpan(block, club.timeZone),
     courts: club.courts.filter(({ id }) =>
@@ -59,13 +59,13 @@ export async function getBlock(
     cancellations: await toCancellations(
       context,
       club,
-      revoked,
-      await getContactStates(context, blockId),
+      revokedReservations,
+      await getContactStates(context, courtBlockId),
     ),
   };
 }
 
-export async function previewBlock(
+export async function previewCourtBlock(
   context: Context,
   clubId: string,
   query: RouteQuery<'GET /clubs/:clubId/court-block-preview'>,
@@ -77,14 +77,14 @@ export async function previewBlock(
     startsAt: resolveInstant(query.startDate, query.startMinute, club.timeZone),
     endsAt: resolveInstant(query.endDate, query.endMinute, club.timeZone),
   };
-  assertBlockArea(club, area);
-  const revocable = await listRevocableReservations(db, area, clock.getTime());
+  assertCourtBlockArea(club, area);
+  const revocableReservations = await listRevocableReservations(db, area, clock.getTime());
   const contactStates = await predictContactStates(
     context,
-    revocable.map(({ ownerId }) => ownerId),
+    revocableReservations.map(({ ownerId }) => ownerId),
   );
   return {
     ...formatTimeSpan(area, club.timeZone),
-    cancellations: await toCancellations(context, club, revocable, contactStates),
+    cancellations: await toCancellations(context, club, revocableReservations, contactStates),
   };
 }

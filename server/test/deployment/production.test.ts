@@ -4,14 +4,14 @@ import { addDays } from '@padel/core/domain/dates.ts';
 import getPort from 'get-port';
 import { pino } from 'pino';
 import { expect } from 'vitest';
-import { prepareDemoDatabase } from '../dev/demoDatabase.ts';
-import { insertClub } from '../dev/fixtures.ts';
-import { systemClock } from '../src/adapters/systemClock.ts';
-import { connectDatabase } from '../src/database/connection.ts';
-import { createApiClient } from './support/apiClient.ts';
-import { test } from './support/productionFixtures.ts';
-import { enqueueJob } from './support/productionProcess.ts';
-import { buildSlot } from './support/slots.ts';
+import { prepareDemoDatabase } from '../../dev/demoDatabase.ts';
+import { insertClub } from '../../dev/fixtures.ts';
+import { systemClock } from '../../src/adapters/systemClock.ts';
+import { connectDatabase } from '../../src/database/connection.ts';
+import { createApiClient } from '../support/apiClient.ts';
+import { test } from '../support/productionFixtures.ts';
+import { enqueueJob } from '../support/productionProcess.ts';
+import { buildSlot } from '../support/slots.ts';
 
 const PHONE = '+995555123456';
 const PUSH_TOKEN = 'ExponentPushToken[production]';
@@ -42,9 +42,9 @@ test('signs in by SMS, takes a card payment, refunds it and sends a push', async
   const club = await insertClub({ db, clock: systemClock });
   const slot = buildSlot(club, { date: addDays(new Date().toISOString().slice(0, 10), 5) });
 
-  const anonymous = createApiClient(origin);
+  const anonymousClient = createApiClient(origin);
   const requestCode = (phone = PHONE) =>
-    anonymous.sendRequest('POST /auth/phone-codes', { body: { phone } });
+    anonymousClient.sendRequest('POST /auth/phone-codes', { body: { phone } });
   const otherPhone = '+995555654321';
   gateway.injectFault('resetAfterProcessing');
   sms.injectFault('resetAfterProcessing');
@@ -52,14 +52,14 @@ test('signs in by SMS, takes a card payment, refunds it and sends a push', async
   const undeliveredCode = sms.getLatestCode(otherPhone);
   const requestId = (await requestCode()).headers.get('x-request-id');
   const code = sms.getLatestCode(PHONE);
-  const { token } = await anonymous.callApi('POST /auth/phone-sessions', {
+  const { token } = await anonymousClient.callApi('POST /auth/phone-sessions', {
     body: { phone: PHONE, code },
   });
   const player = createApiClient(origin, token);
   await player.callApi('PUT /me/push-token', { body: { token: PUSH_TOKEN, platform: 'android' } });
 
   const { id, payment } = await player.bookCourt(slot, 'card');
-  expect(await bank.settleOrder(payment.id, { callbackCount: 3 })).toEqual([200, 200, 200]);
+  expect(await bank.finalizeOrder(payment.id, { callbackCount: 3 })).toEqual([200, 200, 200]);
   expect(await player.getBooking(id)).toMatchObject({
     status: 'confirmed',
     payment: { status: 'paid' },
@@ -70,7 +70,7 @@ test('signs in by SMS, takes a card payment, refunds it and sends a push', async
   // Nobody is notified of their own action, so the push is about a payment that arrives too late.
   const cancelledHold = await player.bookCourt(slot, 'card');
   await player.cancelBooking(cancelledHold.id);
-  await bank.settleOrder(cancelledHold.payment.id);
+  await bank.finalizeOrder(cancelledHold.payment.id);
   await expect
     .poll(() => push.messages)
     .toMatchObject([{ to: PUSH_TOKEN, data: { path: `/bookings/${cancelledHold.id}` } }]);

@@ -9,32 +9,33 @@ import { SegmentedControl } from '../../../ui/fields/SegmentedControl';
 import { Row } from '../../../ui/layout/Layout';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
+import { type DeskTransfer, DESK_TRANSFER_ROUTES } from './deskTransfers';
 import { DoubleClickGuard } from './DoubleClickGuard';
 import { InlineAction } from './InlineAction';
 import { OtherAmountSheet } from './OtherAmountSheet';
-import { type Settlement, SETTLEMENT_ROUTES } from './settlement';
 
-/** Takes what is due, or records a return, in one press. `settlements` has one item per method. */
-export function SettlementControls({
+/** Takes what is due, or records a return, in one press. `deskTransfers` has one item per method. */
+export function DeskTransferControls({
   order,
-  settlements,
+  deskTransfers,
 }: {
   order: Order;
-  settlements: readonly Settlement[];
+  deskTransfers: readonly DeskTransfer[];
 }) {
   const { t } = useTranslation();
   const [chosenMethod, setChosenMethod] = useState<DeskPaymentMethod>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const settlement = settlements.find(({ method }) => method === chosenMethod) ?? settlements[0];
-  const mutation = useApiMutation(SETTLEMENT_ROUTES[settlement?.direction ?? 'payment']);
-  if (!settlement) return null;
+  const deskTransfer =
+    deskTransfers.find(({ method }) => method === chosenMethod) ?? deskTransfers[0];
+  const mutation = useApiMutation(DESK_TRANSFER_ROUTES[deskTransfer?.direction ?? 'payment']);
+  if (!deskTransfer) return null;
 
-  const { direction, method, amountTetri } = settlement;
+  const { direction, method, amountTetri } = deskTransfer;
   const params = { clubId: order.clubId, orderId: order.id };
-  const methodField = settlements.length > 1 && (
+  const methodField = deskTransfers.length > 1 && (
     <SegmentedControl
       label={t('desk.method')}
-      options={settlements.map(({ method: value }) => ({
+      options={deskTransfers.map(({ method: value }) => ({
         value,
         label: t(`calendar.methods.${value}`),
       }))}
@@ -48,7 +49,7 @@ export function SettlementControls({
         <Text variant="heading">
           {direction === 'payment'
             ? t('calendar.due', { dueTetri: amountTetri })
-            : t('desk.toReturn', { amountTetri: sumAmounts(settlements) })}
+            : t('desk.toReturn', { amountTetri: sumAmounts(deskTransfers) })}
         </Text>
         <InlineAction label={t('desk.otherAmount')} onPress={() => setIsSheetOpen(true)} />
       </Row>
@@ -63,7 +64,7 @@ export function SettlementControls({
       {isSheetOpen && (
         <OtherAmountSheet
           order={order}
-          settlement={settlement}
+          deskTransfer={deskTransfer}
           methodField={methodField}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -28,7 +28,7 @@ export type TeamIndex = (typeof TEAM_INDEXES)[number];
 
 export const DEFAULT_MATCH_DURATION_MINUTES = 90;
 export const MATCH_HORIZON_DAYS = 90;
-const REPORT_DELAY_MINUTES = 30;
+const RESULT_SUBMISSION_DELAY_MINUTES = 30;
 
 /** A result that nobody confirms or disputes is confirmed this long after its last correction. */
 export const AUTO_CONFIRMATION_MINUTES = 2 * MINUTES_PER_DAY;
@@ -51,7 +51,7 @@ export function listFreeSeatIndexes(seats: readonly Seat[]): number[] {
   return SEAT_INDEXES.filter((index) => !seats.some(({ seatIndex }) => seatIndex === index));
 }
 
-/** Returns the users on the other team than `userId`, who confirm or dispute that user's report. */
+/** Returns the users on the other team than `userId`, who confirm or dispute the result that `userId` submits. */
 export function listOpponentIds(seats: readonly Seat[], userId: string): string[] {
   const ownSeat = findPlayerSeat(seats, userId);
   if (!ownSeat) return [];
@@ -87,7 +87,7 @@ export function isUpcomingStatus(status: MatchStatus): boolean {
 
 export type ResultAction = 'report' | 'correct' | 'answer' | 'dispute';
 
-type ReportableMatch = Readonly<{
+type ScorableMatch = Readonly<{
   status: MatchStatus;
   seats: readonly Seat[];
   result?: { reportedBy: string } | null;
@@ -95,31 +95,32 @@ type ReportableMatch = Readonly<{
 
 /** Returns what `userId` can do about the score. An opponent's `answer` confirms or disputes it. */
 export function getResultAction(
-  { status, seats, result }: ReportableMatch,
+  { status, seats, result }: ScorableMatch,
   userId: string | undefined,
 ): ResultAction | undefined {
   if (status !== 'played' || !userId || !findPlayerSeat(seats, userId)) return undefined;
-  return result ? getReportedResultAction(seats, result.reportedBy, userId) : 'report';
+  return result ? getSubmittedResultAction(seats, result.reportedBy, userId) : 'report';
 }
 
-/** `userId` has a seat. The reporter's partner can dispute the score, but not confirm it. */
-export function getReportedResultAction(
+/** `userId` has a seat. The submitter's partner can dispute the score, but not confirm it. */
+export function getSubmittedResultAction(
   seats: readonly Seat[],
-  reportedBy: string,
+  submitterId: string,
   userId: string,
 ): ResultAction {
-  if (reportedBy === userId) return 'correct';
-  return listOpponentIds(seats, reportedBy).includes(userId) ? 'answer' : 'dispute';
+  if (submitterId === userId) return 'correct';
+  return listOpponentIds(seats, submitterId).includes(userId) ? 'answer' : 'dispute';
 }
 
 /** Decides whether a match with the derived `status` takes its first score. */
-export function findReportRefusal(
+export function findResultSubmissionRefusal(
   { status, startsAt }: Readonly<{ status: MatchStatus; startsAt: Date | string }>,
   now: Date,
 ): Refusal | null {
-  return status === 'played' && addMinutes(new Date(startsAt), REPORT_DELAY_MINUTES) <= now
+  return status === 'played' &&
+    addMinutes(new Date(startsAt), RESULT_SUBMISSION_DELAY_MINUTES) <= now
     ? null
-    : { code: 'match_not_played', details: { delayMinutes: REPORT_DELAY_MINUTES } };
+    : { code: 'match_not_played', details: { delayMinutes: RESULT_SUBMISSION_DELAY_MINUTES } };
 }
 
 /** An administrator decides a match that they played or organised only if there is no other. */

@@ -1,5 +1,5 @@
 import type { Translation } from '../../i18n/catalog.ts';
-import type english from '../en/courts.ts';
+import type english from '../en/availability.ts';
 
 export default {
   courts: {

@@ -4,7 +4,7 @@ import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { lockPlayers } from './lockPlayers.ts';
 
-type Block = { blockerId: string; blockedId: string };
+type PlayerBlock = { blockerId: string; blockedId: string };
 
 export function listBlockedPlayers(db: Database, blockerId: string, page: PageRequest) {
   const players = db
@@ -17,20 +17,20 @@ export function listBlockedPlayers(db: Database, blockerId: string, page: PageRe
   return selectPage(players, page);
 }
 
-export function blockPlayer(context: Context, block: Block): Promise<void> {
+export function blockPlayer(context: Context, playerBlock: PlayerBlock): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    await lockPlayers(transaction, block.blockerId, block.blockedId);
+    await lockPlayers(transaction, playerBlock.blockerId, playerBlock.blockedId);
     await transaction.db
       .insertInto('userBlocks')
-      .values({ ...block, createdAt: transaction.now })
+      .values({ ...playerBlock, createdAt: transaction.now })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   });
 }
 
-export async function unblockPlayer(db: Database, block: Block): Promise<void> {
+export async function unblockPlayer(db: Database, playerBlock: PlayerBlock): Promise<void> {
   await db
     .deleteFrom('userBlocks')
-    .where((eb) => eb.and(block))
+    .where((eb) => eb.and(playerBlock))
     .execute();
 }

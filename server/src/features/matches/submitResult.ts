@@ -4,10 +4,10 @@ import {
   AUTO_CONFIRMATION_MINUTES,
   deriveMatchState,
   findPlayerSeat,
-  findReportRefusal,
+  findResultSubmissionRefusal,
   getTeamIndex,
   listOpponentIds,
-} from '@padel/core/domain/match.ts';
+} from '@padel/core/domain/matches.ts';
 import {
   areScoresEqual,
   findScoreProblem,
@@ -42,19 +42,19 @@ export async function writePendingResult(
   transaction: Transaction,
   matchId: string,
   { sets, isLastSetUnfinished }: MatchScore,
-  reportedBy: string,
+  submitterId: string,
 ): Promise<void> {
   const autoConfirmsAt = addMinutes(transaction.now, AUTO_CONFIRMATION_MINUTES);
   const values = { sets: toJsonb(sets), isLastSetUnfinished, autoConfirmsAt };
   await transaction.db
     .insertInto('matchResults')
-    .values({ ...values, matchId, reportedBy })
+    .values({ ...values, matchId, reportedBy: submitterId })
     .onConflict((conflict) => conflict.column('matchId').doUpdateSet(values))
     .execute();
   transaction.publishUpdate(`match:${matchId}`);
 }
 
-export function reportResult(
+export function submitResult(
   context: Context,
   user: Viewer,
   matchId: string,
@@ -72,7 +72,7 @@ export function reportResult(
       assertPending(result, transaction.now);
       if (result.reportedBy !== user.id) throw new ApiError('result_already_reported');
     } else {
-      assertNoRefusal(findReportRefusal({ ...match, status }, transaction.now));
+      assertNoRefusal(findResultSubmissionRefusal({ ...match, status }, transaction.now));
     }
     await writePendingResult(transaction, matchId, score, user.id);
     await notifyParticipants(transaction, match, {

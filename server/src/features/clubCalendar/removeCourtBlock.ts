@@ -7,7 +7,7 @@ import type { Staff } from '../../http/defineRoute.ts';
 import { getCourt } from '../clubs/clubSnapshots.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { releaseReservations, reserveCourts } from '../reservations/writeReservations.ts';
-import { getBlockRows } from './readBlocks.ts';
+import { getCourtBlockRows } from './readCourtBlocks.ts';
 import { lockClubCourts } from './staffLocks.ts';
 
 function floorToGrid(instant: Date, timeZone: string): Date {
@@ -17,25 +17,29 @@ function floorToGrid(instant: Date, timeZone: string): Date {
 }
 
 /** Frees `courtId`, or else every court. Elapsed time stays blocked, as a record for the reports. */
-export function liftBlock(
+export function removeCourtBlock(
   context: Context,
   staff: Staff,
-  blockId: string,
+  courtBlockId: string,
   courtId: string | undefined,
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const club = await lockClubCourts(transaction, await beginStaffWrite(transaction, staff));
-    const liftedCourts = courtId ? [getCourt(club, courtId)] : club.courts;
-    const liftedFrom = floorToGrid(transaction.now, club.timeZone);
-    const { reservations } = await getBlockRows(transaction.db, club.id, blockId);
+    const releasedCourts = courtId ? [getCourt(club, courtId)] : club.courts;
+    const releaseStart = floorToGrid(transaction.now, club.timeZone);
+    const { reservations } = await getCourtBlockRows(transaction.db, club.id, courtBlockId);
 
-    await releaseReservations(transaction, blockId, staff.userId);
+    await releaseReservations(transaction, courtBlockId, staff.userId);
     for (const court of club.courts) {
       const rows = reservations.filter((row) => row.courtId === court.id);
       const elapsedRows = rows
-        .filter(({ startsAt }) => startsAt < liftedFrom)
-        .map((row) => ({ ...row, endsAt: row.endsAt < liftedFrom ? row.endsAt : liftedFrom }));
-      await reserveCourts(transaction, club.id, liftedCourts.includes(court) ? elapsedRows : rows);
+        .filter(({ startsAt }) => startsAt < releaseStart)
+        .map((row) => ({ ...row, endsAt: row.endsAt < releaseStart ? row.endsAt : releaseStart }));
+      await reserveCourts(
+        transaction,
+        club.id,
+        releasedCourts.includes(court) ? elapsedRows : rows,
+      );
     }
   });
 }
