@@ -24,8 +24,8 @@ export function getVisibleInterval(
     ),
   ];
   if (intervals.length === 0) return day;
-  const snapToGrid = (minute: number, round: (value: number) => number) =>
-    day.start + round((minute - day.start) / GRID_STEP_MINUTES) * GRID_STEP_MINUTES;
+  const snapToGrid = (minute: number, roundValue: (value: number) => number) =>
+    day.start + roundValue((minute - day.start) / GRID_STEP_MINUTES) * GRID_STEP_MINUTES;
   return {
     start: snapToGrid(Math.min(...intervals.map(({ start }) => start)), Math.floor),
     end: Math.min(day.end, snapToGrid(Math.max(...intervals.map(({ end }) => end)), Math.ceil)),

@@ -5,11 +5,11 @@ import { getOpeningIntervals } from './openingHours.ts';
 import { getBusinessDayInterval, type Schedule } from './schedule.ts';
 import { createMinuteResolver } from './timeZones.ts';
 
-/** Intervals are sorted, disjoint and in epoch minutes. `reserved` includes `blocked`. */
+/** Intervals are sorted, disjoint and in epoch minutes. `reservedIntervals` includes `blockedIntervals`. */
 export type CourtUsage = Readonly<{
   court: CourtService;
-  reserved: readonly Interval[];
-  blocked: readonly Interval[];
+  reservedIntervals: readonly Interval[];
+  blockedIntervals: readonly Interval[];
 }>;
 
 /** Minutes are summed over courts and dates. `hour` passes 23 after a business date's midnight. */
@@ -37,10 +37,10 @@ function createOverlapCounter(intervals: readonly Interval[]): (range: Interval)
   };
 }
 
-function createUsageCounters({ reserved, blocked }: CourtUsage) {
+function createUsageCounters({ reservedIntervals, blockedIntervals }: CourtUsage) {
   return {
-    countReservedMinutes: createOverlapCounter(reserved),
-    countBlockedMinutes: createOverlapCounter(blocked),
+    countReservedMinutes: createOverlapCounter(reservedIntervals),
+    countBlockedMinutes: createOverlapCounter(blockedIntervals),
   };
 }
 
@@ -80,26 +80,26 @@ export function computeOccupancy(
 ): OccupancyCell[] {
   const courts = usages.map((usage) => ({
     court: usage.court,
-    daily: createUsageCounters(usage),
-    hourly: createUsageCounters(usage),
+    dailyCounters: createUsageCounters(usage),
+    hourlyCounters: createUsageCounters(usage),
   }));
   const cells = new Map<number, OccupancyCell>();
   for (const date of dates) {
     const weekdayIndex = getWeekdayIndex(date);
     const day = getBusinessDayInterval(schedule, date);
     const countedCourts = courts.filter(
-      ({ court, daily }) =>
+      ({ court, dailyCounters }) =>
         isCourtInService(court, date) ||
-        daily.countReservedMinutes(day) > daily.countBlockedMinutes(day),
+        dailyCounters.countReservedMinutes(day) > dailyCounters.countBlockedMinutes(day),
     );
     for (const segment of splitBusinessDay(schedule, date, day)) {
       const { hour, isOpen, start, end } = segment;
       let unblockedMinutes = 0;
       let bookedMinutes = 0;
-      for (const { hourly } of countedCourts) {
-        const blockedMinutes = hourly.countBlockedMinutes(segment);
+      for (const { hourlyCounters } of countedCourts) {
+        const blockedMinutes = hourlyCounters.countBlockedMinutes(segment);
         unblockedMinutes += end - start - blockedMinutes;
-        bookedMinutes += hourly.countReservedMinutes(segment) - blockedMinutes;
+        bookedMinutes += hourlyCounters.countReservedMinutes(segment) - blockedMinutes;
       }
       if (!isOpen && bookedMinutes === 0) continue;
       const key = hour * 7 + weekdayIndex;
@@ -122,8 +122,8 @@ export function computeBookedPercent(
     const reservedIntervals = reservations.filter(({ courtId }) => courtId === court.id);
     return {
       court,
-      reserved: reservedIntervals,
-      blocked: reservedIntervals.filter(({ isCourtBlock }) => isCourtBlock),
+      reservedIntervals,
+      blockedIntervals: reservedIntervals.filter(({ isCourtBlock }) => isCourtBlock),
     };
   });
   const cells = computeOccupancy(club, [date], usages);

@@ -29,9 +29,9 @@ const courtUsage = fc
       serviceHistory: DATES.map((date) => ({ lastDate: date, value: serviceDates.includes(date) })),
     },
     serviceDates,
-    reserved: reservedIntervals,
-    blocked: reservedIntervals.filter((_, index) => index % 3 === 0),
-    booked: reservedIntervals.filter((_, index) => index % 3 !== 0),
+    reservedIntervals,
+    blockedIntervals: reservedIntervals.filter((_, index) => index % 3 === 0),
+    bookedIntervals: reservedIntervals.filter((_, index) => index % 3 !== 0),
   }));
 const includesMinute = (intervals, minute) =>
   intervals.some(({ start, end }) => start <= minute && minute < end);
@@ -42,12 +42,15 @@ function countMinutesByQuarterHour(schedule, courts) {
     const day = getBusinessDayInterval(schedule, date);
     const openIntervals = resolveOpenIntervals(schedule, date);
     const countedCourts = courts.filter(
-      ({ serviceDates, booked }) =>
-        serviceDates.includes(date) || booked.some((interval) => doIntervalsOverlap(interval, day)),
+      ({ serviceDates, bookedIntervals }) =>
+        serviceDates.includes(date) ||
+        bookedIntervals.some((interval) => doIntervalsOverlap(interval, day)),
     );
     for (let minute = day.start; minute < day.end; minute += 15) {
       const isOpen = includesMinute(openIntervals, minute);
-      const bookedCourts = courts.filter(({ booked }) => includesMinute(booked, minute));
+      const bookedCourts = courts.filter(({ bookedIntervals }) =>
+        includesMinute(bookedIntervals, minute),
+      );
       if (!isOpen && bookedCourts.length === 0) continue;
       const hour = Math.floor((minute - resolveEpochMinute(date, 0, timeZone)) / 60);
       const cell = (cells[`${getWeekdayIndex(date)} ${hour}`] ??= {
@@ -55,7 +58,7 @@ function countMinutesByQuarterHour(schedule, courts) {
         bookedMinutes: 0,
       });
       const unblockedCourts = countedCourts.filter(
-        ({ blocked }) => !includesMinute(blocked, minute),
+        ({ blockedIntervals }) => !includesMinute(blockedIntervals, minute),
       );
       cell.availableMinutes += 15 * (isOpen ? unblockedCourts : bookedCourts).length;
       cell.bookedMinutes += 15 * bookedCourts.length;
@@ -103,7 +106,7 @@ test.for([
   const cells = computeOccupancy(
     schedule,
     [date],
-    [{ court: OPEN_COURT, reserved: [], blocked: [] }],
+    [{ court: OPEN_COURT, reservedIntervals: [], blockedIntervals: [] }],
   );
   expect(cells.reduce((totalMinutes, cell) => totalMinutes + cell.availableMinutes, 0)).toBe(
     expectedHours * 60,

@@ -1,5 +1,5 @@
 import { type AnyColumn, type Insertable, sql } from 'kysely';
-import { type Bind, prepareQuery } from './prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from './prepareQuery.ts';
 import type { Database, Tables } from './schema.ts';
 
 function toSnakeCase(name: string): string {
@@ -15,9 +15,9 @@ export function prepareBulkInsert<Table extends keyof Tables>(
   columns: readonly (AnyColumn<Tables, Table> & keyof Insertable<Tables[Table]>)[],
 ) {
   const columnList = sql.join(columns.map((column) => sql.ref(column)));
-  const insertJson = prepareQuery((db, bind: Bind<{ rowsJson: string }>) =>
+  const insertJson = prepareQuery((db, bindParameter: ParameterBinder<{ rowsJson: string }>) =>
     db.insertInto(table).columns(columns).expression(sql`
-      select ${columnList} from json_populate_recordset(null::${sql.table(table)}, ${bind('rowsJson')})`),
+      select ${columnList} from json_populate_recordset(null::${sql.table(table)}, ${bindParameter('rowsJson')})`),
   );
   const fields = columns.map((column) => ({ column, key: toSnakeCase(column) }));
   return async (db: Database, rows: readonly Insertable<Tables[Table]>[]): Promise<void> => {

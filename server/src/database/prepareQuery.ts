@@ -9,7 +9,9 @@ import { nameStatement } from './connection.ts';
 import type { Database } from './schema.ts';
 
 /** Returns an expression for the value that each execution passes as `name`. */
-export type Bind<Params> = <Name extends keyof Params>(name: Name) => RawBuilder<Params[Name]>;
+export type ParameterBinder<Params> = <Name extends keyof Params>(
+  name: Name,
+) => RawBuilder<Params[Name]>;
 
 class Placeholder {
   readonly name: PropertyKey;
@@ -24,7 +26,7 @@ class Placeholder {
  * round trip. It is meant for the statements that almost every request or booking runs.
  */
 export function prepareQuery<Params, Row>(
-  buildQuery: (db: Database, bind: Bind<Params>) => Compilable<Row>,
+  buildQuery: (db: Database, bindParameter: ParameterBinder<Params>) => Compilable<Row>,
 ): (db: Database, params: Params) => Promise<QueryResult<Row>> {
   let query: CompiledQuery<Row> | undefined;
   return (db, params) => {

@@ -1,6 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { Context, Transaction } from '../context.ts';
-import { type Bind, prepareQuery } from '../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../database/prepareQuery.ts';
 import { runTransaction } from '../database/transaction.ts';
 import { ApiError, createValidationError } from './ApiError.ts';
 
@@ -24,17 +24,21 @@ function hashRequest({ params, body }: IdempotentRequest): string {
 
 type NewRecord = IdempotentRequest & { requestHash: string; resourceId: string; now: Date };
 
-const insertRecord = prepareQuery((db, bind: Bind<NewRecord>) =>
+const insertRecord = prepareQuery((db, bindParameter: ParameterBinder<NewRecord>) =>
   db
     .insertInto('idempotencyRecords')
     .values({
       // The user's lock comes first: the foreign key's weaker lock would deadlock with a deletion.
-      userId: db.selectFrom('users').select('id').where('id', '=', bind('userId')).forNoKeyUpdate(),
-      routeKey: bind('routeKey'),
-      key: bind('key'),
-      requestHash: bind('requestHash'),
-      resourceId: bind('resourceId'),
-      createdAt: bind('now'),
+      userId: db
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', bindParameter('userId'))
+        .forNoKeyUpdate(),
+      routeKey: bindParameter('routeKey'),
+      key: bindParameter('key'),
+      requestHash: bindParameter('requestHash'),
+      resourceId: bindParameter('resourceId'),
+      createdAt: bindParameter('now'),
     })
     .onConflict((conflict) => conflict.doNothing()),
 );

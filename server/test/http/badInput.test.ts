@@ -8,8 +8,8 @@ import { listInputVariants } from '../support/inputVariants.ts';
 
 /** An administrator passes the check of `:clubId`, so an unknown club reaches the use case. */
 const getCallerKind = (routeKey) =>
-  ['owner', 'admin', ...rules[routeKey].allowed].find((kind) =>
-    rules[routeKey].allowed.includes(kind),
+  ['owner', 'admin', ...rules[routeKey].allowedCallers].find((kind) =>
+    rules[routeKey].allowedCallers.includes(kind),
   );
 
 function isAcceptable({ path, isInvalid }, { status, error }) {

@@ -23,7 +23,7 @@ async function fetchStatus(url) {
 test.for(Object.keys(routes).filter((key) => routes[key].downloadType))(
   'serves %s through a link, with the headers that Telegram requires',
   async (routeKey, { scenario, server }) => {
-    const [callerKind] = rules[routeKey].allowed;
+    const [callerKind] = rules[routeKey].allowedCallers;
     const { caller, input } = await prepareRequest({ scenario, server }, routeKey, callerKind);
     const response = await fetch(await createLink(caller, routeKey, input));
 

@@ -1,34 +1,34 @@
 import { ADMIN } from './callers.ts';
 
 export default {
-  'GET /admin/clubs': { allowed: ADMIN },
+  'GET /admin/clubs': { allowedCallers: ADMIN },
   'POST /admin/clubs': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: ({ club: { name, address, cityId } }) => ({ body: { name, address, cityId } }),
   },
   'PATCH /admin/clubs/:clubId': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: ({ club }) => ({ params: { clubId: club.id }, body: { status: 'hidden' } }),
   },
   'POST /admin/clubs/:clubId/managers': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: ({ club, owner: { phone } }) => ({
       params: { clubId: club.id },
       body: { phone },
     }),
   },
-  'GET /admin/cities': { allowed: ADMIN },
+  'GET /admin/cities': { allowedCallers: ADMIN },
   'PATCH /admin/cities/:cityId': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: ({ club: { cityId } }) => ({ params: { cityId }, body: { isActive: true } }),
   },
-  'GET /admin/administrators': { allowed: ADMIN },
+  'GET /admin/administrators': { allowedCallers: ADMIN },
   'POST /admin/administrators': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: ({ owner: { phone } }) => ({ body: { phone } }),
   },
   'DELETE /admin/administrators/:userId': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: async ({ scenario }) => ({
       params: { userId: (await scenario.createAdmin()).id },
     }),

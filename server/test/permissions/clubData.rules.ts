@@ -5,7 +5,7 @@ const file = Buffer.from(`Date,Start,End,Court,Customer\n${FRIDAY},18:00,19:00,C
 const query = { firstDate: TODAY, lastDate: FRIDAY };
 
 const createRule = (input = {}) => ({
-  allowed: CLUB_STAFF,
+  allowedCallers: CLUB_STAFF,
   prepareInput: ({ club }) => ({ params: { clubId: club.id }, ...input }),
 });
 

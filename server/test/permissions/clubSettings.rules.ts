@@ -4,7 +4,7 @@ import { CLUB_STAFF, OWNER, SIGNED_IN, VERIFIED } from './callers.ts';
 
 /** `prepareInput` receives the club's `params`, and may return more of them. */
 const createStaffRule = (prepareInput?) => ({
-  allowed: CLUB_STAFF,
+  allowedCallers: CLUB_STAFF,
   prepareInput: async (resources) => {
     const params = { clubId: resources.club.id };
     const input = await prepareInput?.({ ...resources, params });
@@ -20,14 +20,14 @@ const preparePhoto = async ({ manager, params }) => {
 
 export default {
   'POST /clubs': {
-    allowed: VERIFIED,
+    allowedCallers: VERIFIED,
     prepareInput: ({ club: { name, address, cityId }, owner: { phone } }) => ({
       body: { name, address, cityId, phone },
     }),
   },
   'GET /clubs/:clubId/settings': createStaffRule(),
   'PATCH /clubs/:clubId/settings': createStaffRule(),
-  'GET /time-zones': { allowed: SIGNED_IN },
+  'GET /time-zones': { allowedCallers: SIGNED_IN },
   'POST /clubs/:clubId/photos': createStaffRule(async () => ({ file: await createImage() })),
   'PUT /clubs/:clubId/photos/:photoId/index': createStaffRule(async (resources) => ({
     ...(await preparePhoto(resources)),
@@ -75,10 +75,10 @@ export default {
       return { params: { invitationId: invitations[0].id } };
     },
   ),
-  'GET /me/clubs': { allowed: SIGNED_IN },
+  'GET /me/clubs': { allowedCallers: SIGNED_IN },
   'PUT /me/club-invitations/:clubId': {
     // For a manager this is a repeated acceptance, which changes nothing.
-    allowed: [...OWNER, 'manager'],
+    allowedCallers: [...OWNER, 'manager'],
     prepareInput: async ({ manager, club, owner: { phone } }) => {
       const params = { clubId: club.id };
       await manager.callApi('POST /clubs/:clubId/invitations', { params, body: { phone } });

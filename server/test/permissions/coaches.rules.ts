@@ -32,56 +32,65 @@ async function prepareLesson(resources) {
 }
 
 export default {
-  'GET /coaches': { allowed: SIGNED_IN },
-  'GET /coaches/:coachId': { allowed: SIGNED_IN, prepareInput: prepareCoach },
+  'GET /coaches': { allowedCallers: SIGNED_IN },
+  'GET /coaches/:coachId': { allowedCallers: SIGNED_IN, prepareInput: prepareCoach },
   'GET /coaches/:coachId/availability': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: prepareCoachInput(({ coach }) => ({
       query: { lessonTypeId: coach.lessonTypeId },
     })),
   },
   'GET /coaches/:coachId/certificate': {
-    allowed: [...OWNER, ...ADMIN],
+    allowedCallers: [...OWNER, ...ADMIN],
     prepareInput: prepareCoach,
   },
-  'GET /me/coach': { allowed: SIGNED_IN },
+  'GET /me/coach': { allowedCallers: SIGNED_IN },
   'PUT /me/coach/application': {
-    allowed: VERIFIED,
+    allowedCallers: VERIFIED,
     prepareInput: () => ({ query: { sports: 'padel' }, file: PDF_FILE }),
   },
-  'PATCH /me/coach': { allowed: OWNER, prepareInput: prepareCoach },
+  'PATCH /me/coach': { allowedCallers: OWNER, prepareInput: prepareCoach },
   'PUT /me/coach/lesson-types': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareCoachInput(() => ({
       body: { sport: 'padel', kind: 'play_hour', durationMinutes: 90, priceTetri: 100 },
     })),
   },
-  'DELETE /me/coach/lesson-types/:lessonTypeId': { allowed: OWNER, prepareInput: prepareCoach },
-  'PUT /me/coach/clubs/:clubId': { allowed: OWNER, prepareInput: prepareCoach },
-  'DELETE /me/coach/clubs/:clubId': { allowed: OWNER, prepareInput: prepareCoach },
+  'DELETE /me/coach/lesson-types/:lessonTypeId': {
+    allowedCallers: OWNER,
+    prepareInput: prepareCoach,
+  },
+  'PUT /me/coach/clubs/:clubId': { allowedCallers: OWNER, prepareInput: prepareCoach },
+  'DELETE /me/coach/clubs/:clubId': { allowedCallers: OWNER, prepareInput: prepareCoach },
   'PUT /me/coach/clubs/:clubId/hours': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareCoachInput(() => ({
       body: { weeklyHours: [[], [], [], [], [], [], []], overrides: [] },
     })),
   },
   'POST /me/coach/player-searches': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareCoachInput(() => ({ body: { sport: 'padel' } })),
   },
-  'POST /verifications': { allowed: OWNER, prepareInput: prepareCoachInput(buildVerification) },
-  'GET /clubs/:clubId/coaches': { allowed: CLUB_STAFF, prepareInput: prepareCoach },
-  'PUT /clubs/:clubId/coaches/:coachId': { allowed: CLUB_STAFF, prepareInput: prepareCoach },
-  'DELETE /clubs/:clubId/coaches/:coachId': { allowed: CLUB_STAFF, prepareInput: prepareCoach },
-  'POST /admin/coach-searches': { allowed: ADMIN, prepareInput: prepareCoach },
+  'POST /verifications': {
+    allowedCallers: OWNER,
+    prepareInput: prepareCoachInput(buildVerification),
+  },
+  'GET /clubs/:clubId/coaches': { allowedCallers: CLUB_STAFF, prepareInput: prepareCoach },
+  'PUT /clubs/:clubId/coaches/:coachId': { allowedCallers: CLUB_STAFF, prepareInput: prepareCoach },
+  'DELETE /clubs/:clubId/coaches/:coachId': {
+    allowedCallers: CLUB_STAFF,
+    prepareInput: prepareCoach,
+  },
+  'POST /admin/coach-searches': { allowedCallers: ADMIN, prepareInput: prepareCoach },
   'PUT /admin/coaches/:coachId/certification': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: prepareCoachInput(() => ({ body: { status: 'revoked' } })),
   },
-  'GET /admin/coach-requests': { allowed: ADMIN },
-  'POST /admin/verification-searches': { allowed: ADMIN },
+  'GET /admin/coach-requests': { allowedCallers: ADMIN },
+  'POST /admin/verification-searches': { allowedCallers: ADMIN },
   'DELETE /admin/verifications/:verificationId': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: prepareCoachInput(async (resources) => {
       const { id } = await resources.coach.callApi(
         'POST /verifications',
@@ -91,39 +100,39 @@ export default {
     }),
   },
   'GET /clubs/:clubId/lesson-quote': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: prepareCoachInput(({ coach }) => ({
       query: { lessonTypeId: coach.lessonTypeId },
     })),
   },
-  'POST /lessons': { allowed: VERIFIED, prepareInput: prepareBooking },
-  'GET /lessons': { allowed: SIGNED_IN },
-  'GET /lessons/:lessonId': { allowed: OWNER, prepareInput: prepareLesson },
-  'GET /lessons/:lessonId/calendar-event': { allowed: OWNER, prepareInput: prepareLesson },
-  'POST /lessons/:lessonId/cancellation': { allowed: OWNER, prepareInput: prepareLesson },
-  'GET /me/coach/lessons': { allowed: SIGNED_IN },
+  'POST /lessons': { allowedCallers: VERIFIED, prepareInput: prepareBooking },
+  'GET /lessons': { allowedCallers: SIGNED_IN },
+  'GET /lessons/:lessonId': { allowedCallers: OWNER, prepareInput: prepareLesson },
+  'GET /lessons/:lessonId/calendar-event': { allowedCallers: OWNER, prepareInput: prepareLesson },
+  'POST /lessons/:lessonId/cancellation': { allowedCallers: OWNER, prepareInput: prepareLesson },
+  'GET /me/coach/lessons': { allowedCallers: SIGNED_IN },
   'POST /me/coach/lessons': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareCoachInput(({ coach }) => ({
       body: coach.buildLesson({ customerName: 'Nino' }),
     })),
   },
-  'GET /me/coach/lessons/:lessonId': { allowed: OWNER, prepareInput: prepareTaughtLesson() },
+  'GET /me/coach/lessons/:lessonId': { allowedCallers: OWNER, prepareInput: prepareTaughtLesson() },
   'POST /me/coach/lessons/:lessonId/acceptance': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareTaughtLesson(),
   },
   'POST /me/coach/lessons/:lessonId/cancellation': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareTaughtLesson(),
   },
   'PUT /me/coach/lessons/:lessonId/cash-payment': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareTaughtLesson({ isPaidInCash: true }),
   },
   'PUT /me/coach/lessons/:lessonId/no-show': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareTaughtLesson({ isNoShow: false }),
   },
-  'GET /me/coach/earnings': { allowed: SIGNED_IN },
+  'GET /me/coach/earnings': { allowedCallers: SIGNED_IN },
 };

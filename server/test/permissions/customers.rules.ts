@@ -24,10 +24,10 @@ export default {
     }),
     CLUB_STAFF,
   ),
-  'GET /me/link-requests': { allowed: SIGNED_IN },
+  'GET /me/link-requests': { allowedCallers: SIGNED_IN },
   'PUT /me/link-requests/:customerId': {
     // An answer about a record with another number succeeds, and changes nothing.
-    allowed: VERIFIED,
+    allowedCallers: VERIFIED,
     prepareInput: async ({ club, manager, owner }) => {
       const { customerId } = await createDeskClient(club, manager).createBooking({
         customerPhone: owner.phone,

@@ -16,7 +16,7 @@ const UNRESTRICTED_IDS = {
 const PUBLIC_RESPONSES = ['DELETE /matches/:matchId/players/:userId'];
 
 const getCallerKind = (routeKey) =>
-  ['owner', 'manager'].find((kind) => rules[routeKey].allowed.includes(kind));
+  ['owner', 'manager'].find((kind) => rules[routeKey].allowedCallers.includes(kind));
 
 async function hashAllRows(db) {
   const { rows } = await sql`
@@ -27,7 +27,8 @@ async function hashAllRows(db) {
 
 test.for(
   Object.keys(rules).filter(
-    (routeKey) => getCallerKind(routeKey) && !rules[routeKey].allowed.includes('otherPlayer'),
+    (routeKey) =>
+      getCallerKind(routeKey) && !rules[routeKey].allowedCallers.includes('otherPlayer'),
   ),
 )('%s neither reads nor changes a foreign resource', async (routeKey, { scenario, server }) => {
   const prepareAllowedRequest = () =>

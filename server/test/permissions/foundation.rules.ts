@@ -10,74 +10,80 @@ const prepareBooking = async ({ owner, club }) => ({
 });
 
 export default {
-  'GET /health': { allowed: EVERYONE },
-  'GET /config': { allowed: EVERYONE },
+  'GET /health': { allowedCallers: EVERYONE },
+  'GET /config': { allowedCallers: EVERYONE },
   'POST /auth/phone-codes': {
-    allowed: EVERYONE,
+    allowedCallers: EVERYONE,
     prepareInput: ({ owner }) => ({ body: { phone: owner.phone } }),
   },
   'POST /auth/phone-sessions': {
-    allowed: EVERYONE,
+    allowedCallers: EVERYONE,
     prepareInput: async ({ owner: { phone, callApi }, server }) => {
       await callApi('POST /auth/phone-codes', { body: { phone } });
       return { body: { phone, code: server.dependencies.codeSender.getLatestCode(phone) } };
     },
   },
   'POST /auth/access-key-sessions': {
-    allowed: EVERYONE,
+    allowedCallers: EVERYONE,
     prepareInput: async ({ owner, server: { context } }) => ({
       body: { accessKey: await issueAccessKey(context.db, owner.phone, context.clock.getTime()) },
     }),
   },
   'POST /download-links': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: () => ({ body: { path: '/api/v1/me/export' } }),
   },
-  'DELETE /auth/session': { allowed: SIGNED_IN },
+  'DELETE /auth/session': { allowedCallers: SIGNED_IN },
   'DELETE /auth/sessions/:sessionId': {
-    allowed: EVERYONE,
+    allowedCallers: EVERYONE,
     prepareInput: () => ({ params: { sessionId: crypto.randomUUID() } }),
   },
   'GET /photos/:photoId/:size': {
-    allowed: EVERYONE,
+    allowedCallers: EVERYONE,
     prepareInput: async ({ server }) => ({
       params: { photoId: await storePhoto(server.context, await createImage()), size: 'small' },
     }),
   },
-  'GET /me': { allowed: SIGNED_IN },
-  'PATCH /me': { allowed: SIGNED_IN },
+  'GET /me': { allowedCallers: SIGNED_IN },
+  'PATCH /me': { allowedCallers: SIGNED_IN },
   'PUT /me/photo': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: async () => ({ file: await createImage() }),
   },
-  'DELETE /me/photo': { allowed: SIGNED_IN },
+  'DELETE /me/photo': { allowedCallers: SIGNED_IN },
   'PUT /me/questionnaires/:sport': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: () => ({ params: { sport: 'tennis' }, body: { answers: Array(8).fill(1) } }),
   },
   'PUT /me/push-token': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: () => ({ body: { token: 'ExponentPushToken[a]', platform: 'ios' } }),
   },
-  'GET /notifications': { allowed: SIGNED_IN },
-  'GET /notifications/unread-count': { allowed: SIGNED_IN },
+  'GET /notifications': { allowedCallers: SIGNED_IN },
+  'GET /notifications/unread-count': { allowedCallers: SIGNED_IN },
   'PUT /notifications/read-marker': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: () => ({ body: { lastReadId: 1 } }),
   },
-  'GET /clubs': { allowed: EVERYONE },
-  'GET /clubs/:clubId': { allowed: EVERYONE, prepareInput: prepareClub },
-  'GET /clubs/:clubId/availability': { allowed: EVERYONE, prepareInput: prepareClub },
+  'GET /clubs': { allowedCallers: EVERYONE },
+  'GET /clubs/:clubId': { allowedCallers: EVERYONE, prepareInput: prepareClub },
+  'GET /clubs/:clubId/availability': { allowedCallers: EVERYONE, prepareInput: prepareClub },
   'GET /courts/:courtId/quote': {
-    allowed: [...SIGNED_IN, 'anonymous'],
+    allowedCallers: [...SIGNED_IN, 'anonymous'],
     prepareInput: ({ club }) => ({
       params: { courtId: club.courts[0].id },
       query: { startsAt: buildSlot(club).startsAt },
     }),
   },
-  'POST /bookings': { allowed: VERIFIED, prepareInput: ({ club }) => ({ body: buildSlot(club) }) },
-  'GET /bookings': { allowed: SIGNED_IN },
-  'GET /bookings/:bookingId': { allowed: OWNER, prepareInput: prepareBooking },
-  'GET /bookings/:bookingId/calendar-event': { allowed: OWNER, prepareInput: prepareBooking },
-  'POST /bookings/:bookingId/cancellation': { allowed: OWNER, prepareInput: prepareBooking },
+  'POST /bookings': {
+    allowedCallers: VERIFIED,
+    prepareInput: ({ club }) => ({ body: buildSlot(club) }),
+  },
+  'GET /bookings': { allowedCallers: SIGNED_IN },
+  'GET /bookings/:bookingId': { allowedCallers: OWNER, prepareInput: prepareBooking },
+  'GET /bookings/:bookingId/calendar-event': {
+    allowedCallers: OWNER,
+    prepareInput: prepareBooking,
+  },
+  'POST /bookings/:bookingId/cancellation': { allowedCallers: OWNER, prepareInput: prepareBooking },
 };

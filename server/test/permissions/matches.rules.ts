@@ -14,7 +14,7 @@ async function insertMatchWithResult({ server, scenario, club, owner }) {
 }
 
 const resultRule = {
-  allowed: OWNER,
+  allowedCallers: OWNER,
   prepareInput: async (resources) => ({
     params: { matchId: (await insertMatchWithResult(resources)).id },
     body: { sets: STRAIGHT_SETS, reason: 'Wrong score' },
@@ -22,38 +22,47 @@ const resultRule = {
 };
 
 export default {
-  'GET /matches': { allowed: SIGNED_IN },
-  'GET /me/matches': { allowed: SIGNED_IN },
-  'POST /matches': { allowed: VERIFIED, prepareInput: ({ club }) => ({ body: buildMatch(club) }) },
-  'GET /matches/:matchId': { allowed: SIGNED_IN, prepareInput: prepareOwnMatch },
-  'PATCH /matches/:matchId': { allowed: OWNER, prepareInput: prepareOwnMatch },
-  'POST /matches/:matchId/cancellation': { allowed: OWNER, prepareInput: prepareOwnMatch },
+  'GET /matches': { allowedCallers: SIGNED_IN },
+  'GET /me/matches': { allowedCallers: SIGNED_IN },
+  'POST /matches': {
+    allowedCallers: VERIFIED,
+    prepareInput: ({ club }) => ({ body: buildMatch(club) }),
+  },
+  'GET /matches/:matchId': { allowedCallers: SIGNED_IN, prepareInput: prepareOwnMatch },
+  'PATCH /matches/:matchId': { allowedCallers: OWNER, prepareInput: prepareOwnMatch },
+  'POST /matches/:matchId/cancellation': { allowedCallers: OWNER, prepareInput: prepareOwnMatch },
   'PUT /matches/:matchId/booking': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: async (resources) => ({
       ...(await prepareOwnMatch(resources)),
       body: { bookingId: (await resources.owner.bookCourt(buildSlot(resources.club))).id },
     }),
   },
-  'PUT /matches/:matchId/seats/:seatIndex': { allowed: VERIFIED, prepareInput: prepareOwnMatch },
-  'DELETE /matches/:matchId/players/:userId': { allowed: OWNER, prepareInput: prepareOwnMatch },
+  'PUT /matches/:matchId/seats/:seatIndex': {
+    allowedCallers: VERIFIED,
+    prepareInput: prepareOwnMatch,
+  },
+  'DELETE /matches/:matchId/players/:userId': {
+    allowedCallers: OWNER,
+    prepareInput: prepareOwnMatch,
+  },
   'PUT /matches/:matchId/seats/:seatIndex/guest': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: async (resources) => ({
       ...(await prepareOwnMatch(resources)),
       body: { guestName: 'Dato' },
     }),
   },
   'DELETE /matches/:matchId/seats/:seatIndex/guest': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareOwnMatch,
   },
   'PUT /matches/:matchId/result': resultRule,
   'POST /matches/:matchId/result/confirmation': resultRule,
   'POST /matches/:matchId/result/dispute': resultRule,
-  'GET /admin/disputes': { allowed: ADMIN },
+  'GET /admin/disputes': { allowedCallers: ADMIN },
   'PUT /admin/disputes/:matchId/resolution': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: async (resources) => {
       const match = await insertMatchWithResult(resources);
       await match.disputeResult(resources.owner);

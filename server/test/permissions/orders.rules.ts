@@ -24,13 +24,16 @@ const prepareTaughtOrder =
   };
 
 export default {
-  'GET /orders/:orderId': { allowed: [...OWNER, ...FRONT_DESK], prepareInput: prepareOrder() },
+  'GET /orders/:orderId': {
+    allowedCallers: [...OWNER, ...FRONT_DESK],
+    prepareInput: prepareOrder(),
+  },
   'POST /orders/:orderId/payments': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareOrder({ method: 'card', expectedAmountTetri: 7000 }),
   },
   'POST /orders/:orderId/confirmation': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareOrder(undefined, 'card'),
   },
   'GET /clubs/:clubId/orders': defineDeskRule(),
@@ -54,13 +57,13 @@ export default {
     },
   ),
   'PUT /clubs/:clubId/orders/:orderId/fee-waiver': defineDeskRule(prepareOrder(), CLUB_STAFF),
-  'GET /me/coach/orders': { allowed: SIGNED_IN },
+  'GET /me/coach/orders': { allowedCallers: SIGNED_IN },
   'POST /me/coach/orders/:orderId/cash-returns': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareTaughtOrder({ amountTetri: 1000 }),
   },
   'PUT /me/coach/orders/:orderId/fee-waiver': {
-    allowed: OWNER,
+    allowedCallers: OWNER,
     prepareInput: prepareTaughtOrder(),
   },
 };

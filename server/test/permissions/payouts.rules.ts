@@ -16,40 +16,46 @@ async function prepareCoach({ server, scenario, club, owner, manager }) {
 }
 
 export default {
-  'GET /admin/payees': { allowed: ADMIN },
+  'GET /admin/payees': { allowedCallers: ADMIN },
   'POST /admin/payees/:payeeId/payouts': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: async ({ scenario, club, owner }) => {
       await bookCourtByCard(scenario, owner, buildSlot(club));
       return { params: { payeeId: club.id }, body: { amountTetri: 100, bankReference: 'TRF-1' } };
     },
   },
   'PUT /admin/payees/:payeeId/payouts/:transferId/reversal': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: async ({ scenario, club, owner }) => {
       await bookCourtByCard(scenario, owner, buildSlot(club));
       const { body } = await recordPayout(await scenario.createAdmin(), club, 100);
       return { params: { payeeId: club.id, transferId: body.id }, body: { reason: 'Typo' } };
     },
   },
-  'GET /admin/payouts': { allowed: ADMIN, prepareInput: () => ({ query }) },
-  'GET /admin/payees/:payeeId/statement': { allowed: ADMIN, prepareInput: prepareClub },
-  'GET /admin/payees/:payeeId/statement-export': { allowed: ADMIN, prepareInput: prepareClub },
-  'GET /clubs/:clubId/statement': { allowed: CLUB_STAFF, prepareInput: prepareClub },
-  'GET /clubs/:clubId/statement-export': { allowed: CLUB_STAFF, prepareInput: prepareClub },
-  'GET /me/coach/statement': { allowed: OWNER, prepareInput: prepareCoach },
-  'GET /me/coach/statement-export': { allowed: OWNER, prepareInput: prepareCoach },
-  'GET /clubs/:clubId/coach-balances': { allowed: FRONT_DESK, prepareInput: prepareCoach },
-  'GET /clubs/:clubId/coach-balances/:coachId': { allowed: FRONT_DESK, prepareInput: prepareCoach },
+  'GET /admin/payouts': { allowedCallers: ADMIN, prepareInput: () => ({ query }) },
+  'GET /admin/payees/:payeeId/statement': { allowedCallers: ADMIN, prepareInput: prepareClub },
+  'GET /admin/payees/:payeeId/statement-export': {
+    allowedCallers: ADMIN,
+    prepareInput: prepareClub,
+  },
+  'GET /clubs/:clubId/statement': { allowedCallers: CLUB_STAFF, prepareInput: prepareClub },
+  'GET /clubs/:clubId/statement-export': { allowedCallers: CLUB_STAFF, prepareInput: prepareClub },
+  'GET /me/coach/statement': { allowedCallers: OWNER, prepareInput: prepareCoach },
+  'GET /me/coach/statement-export': { allowedCallers: OWNER, prepareInput: prepareCoach },
+  'GET /clubs/:clubId/coach-balances': { allowedCallers: FRONT_DESK, prepareInput: prepareCoach },
+  'GET /clubs/:clubId/coach-balances/:coachId': {
+    allowedCallers: FRONT_DESK,
+    prepareInput: prepareCoach,
+  },
   'POST /clubs/:clubId/coach-balances/:coachId/settlements': {
-    allowed: FRONT_DESK,
+    allowedCallers: FRONT_DESK,
     prepareInput: async (resources) => ({
       params: (await prepareCoach(resources)).params,
       body: { expectedBalanceTetri: -5000, method: 'cash' },
     }),
   },
   'PUT /clubs/:clubId/coach-balances/:coachId/settlements/:transferId/reversal': {
-    allowed: FRONT_DESK,
+    allowedCallers: FRONT_DESK,
     prepareInput: async (resources) => {
       const { params } = await prepareCoach(resources);
       const desk = createDeskClient(resources.club, resources.manager);
@@ -63,17 +69,17 @@ export default {
       };
     },
   },
-  'GET /me/coach/club-balances': { allowed: SIGNED_IN },
-  'GET /me/coach/club-balances/:clubId': { allowed: OWNER, prepareInput: prepareCoach },
-  'GET /admin/failing-refunds': { allowed: ADMIN },
+  'GET /me/coach/club-balances': { allowedCallers: SIGNED_IN },
+  'GET /me/coach/club-balances/:clubId': { allowedCallers: OWNER, prepareInput: prepareCoach },
+  'GET /admin/failing-refunds': { allowedCallers: ADMIN },
   'POST /admin/failing-refunds/:paymentId/attempts': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: async ({ server, scenario, club, owner }) => ({
       params: { paymentId: await createFailingRefund(server, scenario, club, owner) },
     }),
   },
   'PUT /admin/refunds/:refundId/closure': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: async ({ server, scenario, club, owner }) => ({
       params: await scenario.db
         .selectFrom('refunds')

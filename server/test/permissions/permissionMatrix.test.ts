@@ -1,4 +1,4 @@
-// Each `*.rules.ts` file maps a route to `{ allowed, prepareInput }`. An allowed caller must
+// Each `*.rules.ts` file maps a route to `{ allowedCallers, prepareInput }`. Those callers must
 // succeed with the prepared input, and every other kind of caller must be refused.
 import { routes } from '@padel/core/contract/index.ts';
 import { expect } from 'vitest';
@@ -17,7 +17,7 @@ test('lists exactly the routes that the contract declares and the server registe
 test.for(Object.keys(rules))(
   '%s admits only its allowed callers',
   async (routeKey, { scenario, server }) => {
-    const { allowed } = rules[routeKey];
+    const { allowedCallers } = rules[routeKey];
     const outcomes = {};
     for (const kind of EVERYONE) {
       const { caller, input } = await prepareRequest({ scenario, server }, routeKey, kind);
@@ -26,7 +26,7 @@ test.for(Object.keys(rules))(
     }
     expect(outcomes).toEqual(
       Object.fromEntries(
-        EVERYONE.map((kind) => [kind, allowed.includes(kind) ? 'allowed' : 'refused']),
+        EVERYONE.map((kind) => [kind, allowedCallers.includes(kind) ? 'allowed' : 'refused']),
       ),
     );
   },

@@ -9,11 +9,11 @@ async function prepareSoldOutSearch({ club, manager }) {
 }
 
 export default {
-  'POST /slot-alerts': { allowed: VERIFIED, prepareInput: prepareSoldOutSearch },
-  'GET /slot-alerts': { allowed: SIGNED_IN },
+  'POST /slot-alerts': { allowedCallers: VERIFIED, prepareInput: prepareSoldOutSearch },
+  'GET /slot-alerts': { allowedCallers: SIGNED_IN },
   // Another user's request succeeds and deletes nothing, which slotAlerts.test.ts checks.
   'DELETE /slot-alerts/:alertId': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: async (resources) => {
       const input = await prepareSoldOutSearch(resources);
       return {

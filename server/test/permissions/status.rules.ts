@@ -3,12 +3,12 @@ import { emitUnknownPayment } from '../support/incidents.ts';
 import { ADMIN, EVERYONE } from './callers.ts';
 
 export default {
-  'GET /admin/status': { allowed: ADMIN },
+  'GET /admin/status': { allowedCallers: ADMIN },
   'PUT /admin/incidents/:incidentId/dismissal': {
-    allowed: ADMIN,
+    allowedCallers: ADMIN,
     prepareInput: async ({ server }) => ({
       params: { incidentId: await emitUnknownPayment(server.context) },
     }),
   },
-  'POST /app-crashes': { allowed: EVERYONE, prepareInput: () => ({ body: CRASH_REPORT }) },
+  'POST /app-crashes': { allowedCallers: EVERYONE, prepareInput: () => ({ body: CRASH_REPORT }) },
 };

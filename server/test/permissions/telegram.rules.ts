@@ -6,13 +6,13 @@ const UNUSED_PHONE = '+995555123456';
 
 export default {
   'POST /auth/telegram-sessions': {
-    allowed: EVERYONE,
+    allowedCallers: EVERYONE,
     prepareInput: ({ server }) => ({
       body: { initData: signInitData(server.context, { telegramId: 2002 }) },
     }),
   },
   'PUT /me/telegram-contact': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: async ({ server: { context }, caller: { id = null, phone } }) => {
       const telegramId = randomInt(10_000, 2 ** 40);
       await context.db.updateTable('users').set({ telegramId }).where('id', '=', id).execute();
@@ -22,12 +22,12 @@ export default {
     },
   },
   'PUT /me/phone': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: async ({ server, owner, caller }) => {
       const phone = caller.phone ?? owner.phone;
       await owner.callApi('POST /auth/phone-codes', { body: { phone } });
       return { body: { phone, code: server.dependencies.codeSender.getLatestCode(phone) } };
     },
   },
-  'DELETE /me/telegram': { allowed: VERIFIED },
+  'DELETE /me/telegram': { allowedCallers: VERIFIED },
 };

@@ -12,25 +12,25 @@ function prepareTournament(guestCount = 0, buildInput?) {
 }
 
 const createRule = (allowedCallers, guestCount?, buildInput?) => ({
-  allowed: allowedCallers,
+  allowedCallers,
   prepareInput: prepareTournament(guestCount, buildInput),
 });
 
 export default {
-  'GET /tournaments': { allowed: SIGNED_IN },
+  'GET /tournaments': { allowedCallers: SIGNED_IN },
   'GET /clubs/:clubId/tournament-quote': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: ({ club }) => ({
       params: { clubId: club.id },
       query: { startsAt: buildTournament(club).startsAt, durationMinutes: 120 },
     }),
   },
   'GET /players/:userId/tournament-results': {
-    allowed: SIGNED_IN,
+    allowedCallers: SIGNED_IN,
     prepareInput: ({ owner }) => ({ params: { userId: owner.id } }),
   },
   'POST /tournaments': {
-    allowed: VERIFIED,
+    allowedCallers: VERIFIED,
     prepareInput: ({ club }) => ({ body: buildTournament(club) }),
   },
   'GET /tournaments/:tournamentId': createRule(SIGNED_IN),

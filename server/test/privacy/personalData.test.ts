@@ -59,7 +59,7 @@ test("exports every section of a user's data, without other people's names or nu
   server,
   scenario,
 }) => {
-  const { user, other, coach, manager } = await createUserOfEveryFeature(server, scenario);
+  const { user, otherPlayer, coach, manager } = await createUserOfEveryFeature(server, scenario);
   const { body, headers } = await user.sendRequest('GET /me/export');
 
   expect(headers.get('content-disposition')).toContain('my-data.json');
@@ -77,7 +77,7 @@ test("exports every section of a user's data, without other people's names or nu
   ]);
   expect(body.refunds).toMatchObject([{ amountTetri: 7000 }]);
   expect(Object.keys(body).filter((name) => body[name].length === 0)).toEqual([]);
-  const foreignTexts = [other, coach, manager].flatMap(({ phone, displayName }) => [
+  const foreignTexts = [otherPlayer, coach, manager].flatMap(({ phone, displayName }) => [
     phone,
     displayName,
   ]);

@@ -9,30 +9,30 @@ const EXTREME_DATES = ['2000-01-01', '2028-02-29', '2099-12-31'];
 
 /** A string has the first format whose `sample` matches its pattern. */
 const STRING_FORMATS = [
-  { sample: 'text', invalid: [], extreme: ['a'.repeat(200)] },
-  { sample: UNKNOWN_ID, invalid: ['1'], extreme: [UNKNOWN_ID] },
-  { sample: FRIDAY, invalid: INVALID_DATES, extreme: EXTREME_DATES },
+  { sample: 'text', invalidValues: [], extremeValues: ['a'.repeat(200)] },
+  { sample: UNKNOWN_ID, invalidValues: ['1'], extremeValues: [UNKNOWN_ID] },
+  { sample: FRIDAY, invalidValues: INVALID_DATES, extremeValues: EXTREME_DATES },
   {
     sample: buildTbilisiTime(FRIDAY, '18:00'),
-    invalid: [
+    invalidValues: [
       ...INVALID_DATES.map((date) => buildTbilisiTime(date, '18:00')),
       ...['24:00:00Z', '23:59:60Z', '18:00:00', '18:00:00+99:00'].map(
         (time) => `${FRIDAY}T${time}`,
       ),
     ],
-    extreme: ['2000-01-01T00:00+14:00', '2099-12-31T23:30-14:00', `${FRIDAY}T14:00:00.001Z`],
+    extremeValues: ['2000-01-01T00:00+14:00', '2099-12-31T23:30-14:00', `${FRIDAY}T14:00:00.001Z`],
   },
   {
     sample: '1',
-    invalid: ['-1', '0.5', '1e3', '2147483648', '9'.repeat(30)],
-    extreme: ['0', '9999999'],
+    invalidValues: ['-1', '0.5', '1e3', '2147483648', '9'.repeat(30)],
+    extremeValues: ['0', '9999999'],
   },
 ];
 
 const PLAIN_TEXT = {
   sample: 'text',
-  invalid: [],
-  extreme: [
+  invalidValues: [],
+  extremeValues: [
     ' ',
     '__proto__',
     `<b>=1+1</b> '";-- {{count}} $1 %_\\`,
@@ -65,44 +65,50 @@ function buildSample(nullableSchema) {
     : listBounds(schema)[0];
 }
 
-/** Returns the `invalid` values that no route may accept, and the `extreme` ones that it may. */
+/** Returns `invalidValues`, which no route may accept, and `extremeValues`, which a route may. */
 function listValues(schema, value, isJson) {
-  if (schema.type === 'object') return { invalid: ['text', 1], extreme: [{}, []] };
-  if (schema.type === 'boolean') return { invalid: ['true', 1, null], extreme: [true, false] };
+  if (schema.type === 'object') return { invalidValues: ['text', 1], extremeValues: [{}, []] };
+  if (schema.type === 'boolean')
+    return { invalidValues: ['true', 1, null], extremeValues: [true, false] };
   if (schema.type === 'array') {
     const repeatItem = (itemCount) =>
       Array(itemCount).fill(value[0] ?? buildSample(getItemSchema(schema)));
     return {
-      invalid: ['text', { length: 1 }, [null], repeatItem(1000)],
-      extreme: [[], repeatItem(2), repeatItem(schema.maxItems)],
+      invalidValues: ['text', { length: 1 }, [null], repeatItem(1000)],
+      extremeValues: [[], repeatItem(2), repeatItem(schema.maxItems)],
     };
   }
   if (schema.type === 'string') {
-    const { invalid, extreme } = schema.enum
-      ? { invalid: ['constructor'], extreme: schema.enum }
+    const { invalidValues, extremeValues } = schema.enum
+      ? { invalidValues: ['constructor'], extremeValues: schema.enum }
       : getStringFormat(schema);
     const oversizedText = 'a'.repeat(LIMITS.freeTextLength + 1);
     const jsonValues = isJson ? ['a\ud800', 1, ['text']] : [];
-    return { invalid: [...invalid, 'a\0b', oversizedText, ...jsonValues], extreme };
+    return {
+      invalidValues: [...invalidValues, 'a\0b', oversizedText, ...jsonValues],
+      extremeValues,
+    };
   }
   return {
-    invalid: ['1', -(2 ** 31), 2 ** 53, 1e308],
-    extreme: [...new Set([...listBounds(schema), -1, 0, 0.5, 2 ** 31])],
+    invalidValues: ['1', -(2 ** 31), 2 ** 53, 1e308],
+    extremeValues: [...new Set([...listBounds(schema), -1, 0, 0.5, 2 ** 31])],
   };
 }
 
 function listVariants(nullableSchema, currentValue, isJson) {
   const schema = unwrapNullable(nullableSchema);
   const value = currentValue ?? buildSample(schema);
-  const { invalid, extreme } = listValues(schema, value, isJson);
-  const ownVariants = [...invalid, ...extreme, ...(nullableSchema.anyOf ? [null] : [])].map(
-    (fieldValue, index) => ({
-      path: [],
-      fieldValue,
-      value: fieldValue,
-      isInvalid: index < invalid.length,
-    }),
-  );
+  const { invalidValues, extremeValues } = listValues(schema, value, isJson);
+  const ownVariants = [
+    ...invalidValues,
+    ...extremeValues,
+    ...(nullableSchema.anyOf ? [null] : []),
+  ].map((fieldValue, index) => ({
+    path: [],
+    fieldValue,
+    value: fieldValue,
+    isInvalid: index < invalidValues.length,
+  }));
   const isArray = schema.type === 'array';
   const childSchemas = isArray ? { 0: getItemSchema(schema) } : (schema.properties ?? {});
   const childVariants = Object.entries(childSchemas).flatMap(([key, childSchema]) =>

@@ -37,7 +37,7 @@ export async function listTablesContaining(db, texts) {
   return tableNames;
 }
 
-async function useAccountFeatures({ user, other, club }) {
+async function useAccountFeatures({ user, otherPlayer, club }) {
   await user.callApi('POST /auth/phone-codes', { body: { phone, language: 'en' } });
   await user.callApi('PUT /me/push-token', { body: { token: PUSH_TOKEN, platform: 'ios' } });
   await user.callApi('PUT /me/photo', { file: await createImage() });
@@ -53,8 +53,8 @@ async function useAccountFeatures({ user, other, club }) {
     },
   });
   for (const [actor, { id: userId }] of [
-    [user, other],
-    [other, user],
+    [user, otherPlayer],
+    [otherPlayer, user],
   ]) {
     await actor.callApi('PUT /me/blocks/:userId', { params: { userId } });
     await actor.callApi('POST /players/:userId/reports', {
@@ -92,7 +92,7 @@ async function useClubFeatures({ scenario, user, club, manager }) {
   });
 }
 
-async function useLessonFeatures({ server, scenario, user, other, club, coach }) {
+async function useLessonFeatures({ server, scenario, user, otherPlayer, club, coach }) {
   await bookPaidLesson(scenario, user, coach.buildLesson());
   await coach.callApi('POST /me/coach/lessons', {
     body: coach.buildLesson({ ...CUSTOMER, startTime: '12:00' }),
@@ -108,20 +108,20 @@ async function useLessonFeatures({ server, scenario, user, other, club, coach })
     bios: { en: TEXT },
     certificate: { certificate: Buffer.from(`%PDF-1.7 ${TEXT}`), certificateFormat: 'pdf' },
   });
-  await bookPaidLesson(scenario, other, ownCoach.buildLesson({ startTime: '14:00' }));
+  await bookPaidLesson(scenario, otherPlayer, ownCoach.buildLesson({ startTime: '14:00' }));
   await user.callApi('POST /me/coach/lessons', {
     body: ownCoach.buildLesson({
       startTime: '15:00',
-      customerName: other.displayName,
-      customerPhone: other.phone,
+      customerName: otherPlayer.displayName,
+      customerPhone: otherPlayer.phone,
     }),
   });
 }
 
-async function useGameFeatures({ server, scenario, user, other, club, coach, manager }) {
-  const players = [other, coach, user, manager];
+async function useGameFeatures({ server, scenario, user, otherPlayer, club, coach, manager }) {
+  const players = [otherPlayer, coach, user, manager];
   const sets = STRAIGHT_SETS;
-  await createMatch(club, [user, other], ORGANISER_TEXTS);
+  await createMatch(club, [user, otherPlayer], ORGANISER_TEXTS);
   await insertPlayedMatch(server, club, players, { sets, daysAgo: 2, isConfirmed: true });
   await (await insertPlayedMatch(server, club, players, { sets })).disputeResult(user, TEXT);
   const tournament = await createTournament(scenario, {
@@ -142,7 +142,7 @@ export async function createUserOfEveryFeature(server, scenario) {
   const { club, coach, student: otherPlayer } = await createLessonScenario(server, scenario);
   const manager = await scenario.createManager(club, { isAdmin: true });
   const user = await scenario.createPlayer({ ...IDENTITY, isAdmin: true });
-  const participants = { server, scenario, user, other: otherPlayer, club, coach, manager };
+  const participants = { server, scenario, user, otherPlayer, club, coach, manager };
   await useClubFeatures(participants);
   await useLessonFeatures(participants);
   await useGameFeatures(participants);

@@ -3,7 +3,7 @@ import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import { decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
@@ -85,7 +85,7 @@ async function readSessionId(
 
 type SessionParams = { sessionId: string; clubId: string | null; now: Date };
 
-const selectSessionUser = prepareQuery((db, bind: Bind<SessionParams>) =>
+const selectSessionUser = prepareQuery((db, bindParameter: ParameterBinder<SessionParams>) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -95,12 +95,12 @@ const selectSessionUser = prepareQuery((db, bind: Bind<SessionParams>) =>
       eb
         .selectFrom('clubStaff')
         .select('role')
-        .where('clubId', '=', bind('clubId').$notNull())
+        .where('clubId', '=', bindParameter('clubId').$notNull())
         .whereRef('clubStaff.userId', '=', 'users.id')
         .as('clubRole'),
     )
-    .where('sessions.id', '=', bind('sessionId'))
-    .where('expiresAt', '>', bind('now'))
+    .where('sessions.id', '=', bindParameter('sessionId'))
+    .where('expiresAt', '>', bindParameter('now'))
     .where('deletedAt', 'is', null),
 );
 

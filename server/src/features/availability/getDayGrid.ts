@@ -3,14 +3,15 @@ import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { listFreeIntervals, listSlots } from '@padel/core/domain/availability.ts';
 import { toEpochMinute } from '@padel/core/domain/dates.ts';
 import type { Context } from '../../context.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
 import { getBookableDates, getClubDay } from './clubDays.ts';
 import { type DayParams, parseReservedTime, selectClubsWithReservedTime } from './reservedTime.ts';
 
-const selectClub = prepareQuery((db, bind: Bind<DayParams & { clubId: string }>) =>
-  selectClubsWithReservedTime(db, bind).where('id', '=', bind('clubId')),
+const selectClub = prepareQuery(
+  (db, bindParameter: ParameterBinder<DayParams & { clubId: string }>) =>
+    selectClubsWithReservedTime(db, bindParameter).where('id', '=', bindParameter('clubId')),
 );
 
 export async function getDayGrid(

@@ -2,7 +2,7 @@ import type { Interval } from '@padel/core/domain/intervals.ts';
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
 import { BOOKING_DURATIONS_MINUTES } from '@padel/core/enums.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import type { Bind } from '../../database/prepareQuery.ts';
+import type { ParameterBinder } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { isOccupying } from '../reservations/readReservations.ts';
 
@@ -31,15 +31,18 @@ export function toIntervals(bounds: readonly number[]): Interval[] {
 }
 
 /** Selects active clubs with the time reserved on `date`, for `parseReservedTime`. */
-export function selectClubsWithReservedTime(db: Database, bind: Bind<DayParams>) {
-  const today = sql`(${bind('now')}::timestamptz at time zone clubs.time_zone)::date`;
+export function selectClubsWithReservedTime(
+  db: Database,
+  bindParameter: ParameterBinder<DayParams>,
+) {
+  const today = sql`(${bindParameter('now')}::timestamptz at time zone clubs.time_zone)::date`;
   const startsAt = sql.ref<Date>('midnight');
   const endsAt = sql<Date>`(midnight + make_interval(mins => ${sql.lit(LATEST_SLOT_END_MINUTE)}))`;
-  const bounds = selectReservedBounds(isOccupying(startsAt, endsAt, bind('now')));
+  const bounds = selectReservedBounds(isOccupying(startsAt, endsAt, bindParameter('now')));
   const reservedTime = sql<string | null>`(
     select string_agg('["' || courts.id || '",' || ${bounds} || ']', ',')
     from courts,
-      timezone(clubs.time_zone, coalesce(${bind('date')}::date, ${today})::timestamp) as midnight
+      timezone(clubs.time_zone, coalesce(${bindParameter('date')}::date, ${today})::timestamp) as midnight
     where club_id = clubs.id)`;
   return db
     .selectFrom('clubs')

@@ -12,7 +12,7 @@ import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
 import { getLocalDate, resolveEpochMinute } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
 import { fetchPage, type RowRange } from '../../database/pagination.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 import { getCity } from '../users/cities.ts';
 import { getClubDay } from './clubDays.ts';
@@ -20,14 +20,15 @@ import { type DayParams, parseReservedTime, selectClubsWithReservedTime } from '
 
 const SLOTS_PER_CLUB = 4;
 
-const selectCityClubs = prepareQuery((db, bind: Bind<DayParams & RowRange & { cityId: string }>) =>
-  selectClubsWithReservedTime(db, bind)
-    .where('cityId', '=', bind('cityId'))
-    .orderBy('kind', 'desc')
-    .orderBy('name')
-    .orderBy('id')
-    .limit(bind('limit'))
-    .offset(bind('offset')),
+const selectCityClubs = prepareQuery(
+  (db, bindParameter: ParameterBinder<DayParams & RowRange & { cityId: string }>) =>
+    selectClubsWithReservedTime(db, bindParameter)
+      .where('cityId', '=', bindParameter('cityId'))
+      .orderBy('kind', 'desc')
+      .orderBy('name')
+      .orderBy('id')
+      .limit(bindParameter('limit'))
+      .offset(bindParameter('offset')),
 );
 
 type Search = RouteQuery<'GET /clubs'> & { date: string };

@@ -4,7 +4,7 @@ import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import type { InferResult } from 'kysely';
 import type { Context } from '../../context.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, type Club, getCourt } from '../clubs/clubSnapshots.ts';
@@ -20,8 +20,9 @@ function selectBookingViews(db: Database) {
 
 type BookingViewRow = InferResult<ReturnType<typeof selectBookingViews>>[number];
 
-const selectBookingById = prepareQuery((db, bind: Bind<{ bookingId: string }>) =>
-  selectBookingViews(db).where('orders.id', '=', bind('bookingId')),
+const selectBookingById = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ bookingId: string }>) =>
+    selectBookingViews(db).where('orders.id', '=', bindParameter('bookingId')),
 );
 
 export function toBooking(

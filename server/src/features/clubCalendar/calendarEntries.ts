@@ -4,7 +4,7 @@ import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { isAnyOf } from '../../database/expressions.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { ReservationKind } from '../../database/tables/bookings.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
@@ -24,8 +24,9 @@ type OmitCourtTime<Entry> = Entry extends unknown
 type Owner = OmitCourtTime<CalendarEntry>;
 type OwnerQuery = Readonly<{ db: Database; club: Club; ownerIds: readonly string[]; now: Date }>;
 
-const selectBookingsById = prepareQuery((db, bind: Bind<{ ownerIds: readonly string[] }>) =>
-  selectClubBookings(db).where(isAnyOf('orders.id', bind('ownerIds'))),
+const selectBookingsById = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ ownerIds: readonly string[] }>) =>
+    selectClubBookings(db).where(isAnyOf('orders.id', bindParameter('ownerIds'))),
 );
 
 async function listBookingOwners({ db, club, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
@@ -33,10 +34,11 @@ async function listBookingOwners({ db, club, ownerIds, now }: OwnerQuery): Promi
   return rows.map((row) => toBookingEntry(row, club, now));
 }
 
-const selectLessonsById = prepareQuery((db, bind: Bind<{ ownerIds: readonly string[] }>) =>
-  selectLessons(db)
-    .select(selectReceivedSum('club').as('deskPaidTetri'))
-    .where(isAnyOf('orders.id', bind('ownerIds'))),
+const selectLessonsById = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ ownerIds: readonly string[] }>) =>
+    selectLessons(db)
+      .select(selectReceivedSum('club').as('deskPaidTetri'))
+      .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
 );
 
 async function listLessonOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {

@@ -5,7 +5,7 @@ import type { PriceTable } from '@padel/core/domain/pricing.ts';
 import { type Selectable, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { isAnyOf } from '../../database/expressions.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 
@@ -61,8 +61,11 @@ export async function attachClubs<Row extends ClubReference>(
   });
 }
 
-const selectRevision = prepareQuery((db, bind: Bind<{ clubId: string }>) =>
-  db.selectFrom('clubs').select(['id as clubId', 'revision']).where('id', '=', bind('clubId')),
+const selectRevision = prepareQuery((db, bindParameter: ParameterBinder<{ clubId: string }>) =>
+  db
+    .selectFrom('clubs')
+    .select(['id as clubId', 'revision'])
+    .where('id', '=', bindParameter('clubId')),
 );
 
 /** Returns a club of any status. */

@@ -15,7 +15,7 @@ export function isPhoneBanned(
     select from club_bans where club_bans.club_id = ${clubId} and ${hasPhoneHash(phone)})`;
 }
 
-/** A ban does not bind the club's own staff. */
+/** A ban does not apply to the club's own staff. */
 export function isUserBanned(clubId: IdOperand, userId: IdOperand): RawBuilder<boolean> {
   const phone = sql<string>`(select phone from users where id = ${userId})`;
   return sql`(${isPhoneBanned(clubId, phone)}

@@ -7,7 +7,7 @@ import {
 } from '@padel/core/domain/billing/ledger.ts';
 import { expressionBuilder, type NotNull, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { selectUserSummary } from '../users/readUsers.ts';
@@ -49,8 +49,8 @@ const ENTRIES = jsonArrayFrom(
 
 export const LEDGER_SELECTIONS = [CHARGES.as('charges'), ENTRIES.as('entries')] as const;
 
-const selectLedger = prepareQuery((db, bind: Bind<{ orderId: string }>) =>
-  db.selectFrom('orders').select(LEDGER_SELECTIONS).where('id', '=', bind('orderId')),
+const selectLedger = prepareQuery((db, bindParameter: ParameterBinder<{ orderId: string }>) =>
+  db.selectFrom('orders').select(LEDGER_SELECTIONS).where('id', '=', bindParameter('orderId')),
 );
 
 export async function getLedger(db: Database, orderId: string) {

@@ -14,7 +14,7 @@ import {
   type RowRange,
   selectPage,
 } from '../../database/pagination.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
 import { listAdminIds } from '../users/administrators.ts';
@@ -42,25 +42,25 @@ type OpenMatchParams = RowRange & {
   dayEnd: Date | null;
 };
 
-const selectOpenMatches = prepareQuery((db, bind: Bind<OpenMatchParams>) =>
+const selectOpenMatches = prepareQuery((db, bindParameter: ParameterBinder<OpenMatchParams>) =>
   selectMatchSummaries(db)
     .where(
-      sql<SqlBool>`matches.status = 'open' and starts_at > ${bind('now')}
-        and clubs.status = 'active' and clubs.city_id = ${bind('cityId')}
-        and starts_at >= coalesce(${bind('dayStart')}, timestamptz '-infinity')
-        and starts_at < coalesce(${bind('dayEnd')}, timestamptz 'infinity')
-        and (sport = ${bind('sport')}) is not false
-        and (match_type = ${bind('matchType')}) is not false
-        and (${bind('ratingMilli')} between min_rating_milli and max_rating_milli) is not false
+      sql<SqlBool>`matches.status = 'open' and starts_at > ${bindParameter('now')}
+        and clubs.status = 'active' and clubs.city_id = ${bindParameter('cityId')}
+        and starts_at >= coalesce(${bindParameter('dayStart')}, timestamptz '-infinity')
+        and starts_at < coalesce(${bindParameter('dayEnd')}, timestamptz 'infinity')
+        and (sport = ${bindParameter('sport')}) is not false
+        and (match_type = ${bindParameter('matchType')}) is not false
+        and (${bindParameter('ratingMilli')} between min_rating_milli and max_rating_milli) is not false
         and exists (select from match_seats where match_id = matches.id)
         and not exists (select from user_blocks where (blocker_id, blocked_id)
-          in ((organiser_id, ${bind('userId')}), (${bind('userId')}, organiser_id)))`,
+          in ((organiser_id, ${bindParameter('userId')}), (${bindParameter('userId')}, organiser_id)))`,
     )
     .orderBy('startsAt')
     .orderBy('matches.id')
     // Subselects hide the values from the planner, which then reuses one plan.
-    .limit(sql<number>`(select ${bind('limit')}::integer)`)
-    .offset(sql<number>`(select ${bind('offset')}::integer)`),
+    .limit(sql<number>`(select ${bindParameter('limit')}::integer)`)
+    .offset(sql<number>`(select ${bindParameter('offset')}::integer)`),
 );
 
 /** Omits the matches of organisers who block `user`, or whom `user` blocks. */

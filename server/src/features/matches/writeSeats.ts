@@ -37,7 +37,7 @@ export async function insertSeat(
   });
 }
 
-/** Seats the acting user. The organiser needs a rating, but the level limits bind only the others. */
+/** Seats the acting user. The organiser needs a rating, but the level limits apply only to others. */
 export async function seatPlayer(
   transaction: Transaction,
   match: LockedMatch,

@@ -7,7 +7,7 @@ import {
 import type { Refusal } from '@padel/core/domain/refusals.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { countMatchingRows, selectValue } from '../../database/expressions.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
@@ -47,70 +47,84 @@ function sumMinutes(condition: Expression<unknown>) {
 }
 
 /** Matches the rows of `table` that count. An order of the last day cannot start before that day. */
-function isCounted(table: 'orders' | 'tournaments', bind: Bind<StandingParams>) {
-  const dayAgo = sql`${bind('now')}::timestamptz - interval '24 hours'`;
+function isCounted(
+  table: 'orders' | 'tournaments',
+  bindParameter: ParameterBinder<StandingParams>,
+) {
+  const dayAgo = sql`${bindParameter('now')}::timestamptz - interval '24 hours'`;
   // The indexes by booker and by coach each end in one of the two times.
-  return sql`starts_at > ${dayAgo} and ends_at > ${dayAgo} and id is distinct from ${bind('orderId')}
-    and not ${selectIsExempt(sql.ref(`${table}.clubId`), bind('userId'))}`;
+  return sql`starts_at > ${dayAgo} and ends_at > ${dayAgo} and id is distinct from ${bindParameter('orderId')}
+    and not ${selectIsExempt(sql.ref(`${table}.clubId`), bindParameter('userId'))}`;
 }
 
-function selectOrderUsage(bind: Bind<StandingParams>): RawBuilder<BookerStanding['orders']> {
-  const isUnpaid = sql`starts_at > ${bind('now')} and submitted_at is not null
-    and ${isInForce(bind('now'))} and ${IS_NOT_FULLY_PAID}`;
+function selectOrderUsage(
+  bindParameter: ParameterBinder<StandingParams>,
+): RawBuilder<BookerStanding['orders']> {
+  const isUnpaid = sql`starts_at > ${bindParameter('now')} and submitted_at is not null
+    and ${isInForce(bindParameter('now'))} and ${IS_NOT_FULLY_PAID}`;
   return sql`(select json_build_object(
-      'clubUnpaidCount', ${countMatchingRows(sql`club_id = ${bind('clubId')}`, isUnpaid)},
+      'clubUnpaidCount', ${countMatchingRows(sql`club_id = ${bindParameter('clubId')}`, isUnpaid)},
       'unpaidMinutes', ${sumMinutes(sql`kind <> 'tournament' and ${isUnpaid}`)},
-      'dailyCount', ${countMatchingRows(isCreatedInLastDay(bind('now')))})
-    from orders where booker_id = ${bind('userId')} and ${isCounted('orders', bind)})`;
+      'dailyCount', ${countMatchingRows(isCreatedInLastDay(bindParameter('now')))})
+    from orders where booker_id = ${bindParameter('userId')} and ${isCounted('orders', bindParameter)})`;
 }
 
 /** Paid lessons count too, since the coach can record any as paid in cash. */
 function selectEnteredLessonUsage(
-  bind: Bind<StandingParams>,
+  bindParameter: ParameterBinder<StandingParams>,
   isNeeded: boolean,
 ): RawBuilder<BookerStanding['enteredLessons']> {
-  const holdsCourt = sql`starts_at > ${bind('now')} and status = 'confirmed' and ${HAS_CLUB_CHARGE}`;
+  const holdsCourt = sql`starts_at > ${bindParameter('now')} and status = 'confirmed' and ${HAS_CLUB_CHARGE}`;
   return sql`(select json_build_object(
       'courtMinutes', ${sumMinutes(holdsCourt)},
-      'dailyCount', ${countMatchingRows(isCreatedInLastDay(bind('now')))})
+      'dailyCount', ${countMatchingRows(isCreatedInLastDay(bindParameter('now')))})
     from orders where ${sql.lit(isNeeded)}
-      and coach_id = ${bind('userId')} and booker_id is null and ${isCounted('orders', bind)})`;
+      and coach_id = ${bindParameter('userId')} and booker_id is null and ${isCounted('orders', bindParameter)})`;
 }
 
 function selectTournamentUsage(
-  bind: Bind<StandingParams>,
+  bindParameter: ParameterBinder<StandingParams>,
   isNeeded: boolean,
 ): RawBuilder<BookerStanding['tournaments']> {
-  const isUpcoming = sql`starts_at > ${bind('now')} and status in ('open', 'running')`;
+  const isUpcoming = sql`starts_at > ${bindParameter('now')} and status in ('open', 'running')`;
   const hasCourts = sql`exists (select from reservations where owner_id = tournaments.id)`;
   return sql`(select json_build_object(
       'upcomingCount', ${countMatchingRows(isUpcoming)},
-      'clubCount', ${countMatchingRows(isUpcoming, sql`club_id = ${bind('clubId')}`)},
+      'clubCount', ${countMatchingRows(isUpcoming, sql`club_id = ${bindParameter('clubId')}`)},
       'withCourtsCount', ${countMatchingRows(isUpcoming, hasCourts)},
-      'dailyCount', ${countMatchingRows(isCreatedInLastDay(bind('now')))})
+      'dailyCount', ${countMatchingRows(isCreatedInLastDay(bindParameter('now')))})
     from tournaments where ${sql.lit(isNeeded)}
-      and organiser_id = ${bind('userId')} and ${isCounted('tournaments', bind)})`;
+      and organiser_id = ${bindParameter('userId')} and ${isCounted('tournaments', bindParameter)})`;
 }
 
 /** One statement, since every booking runs it. It skips the counts that `kind` does not need. */
-function selectStanding(db: Database, bind: Bind<StandingParams>, kind: ProposedOrder['kind']) {
-  const ownOrders = db.selectFrom('orders').select('id').where('bookerId', '=', bind('userId'));
+function selectStanding(
+  db: Database,
+  bindParameter: ParameterBinder<StandingParams>,
+  kind: ProposedOrder['kind'],
+) {
+  const ownOrders = db
+    .selectFrom('orders')
+    .select('id')
+    .where('bookerId', '=', bindParameter('userId'));
   return db.selectNoFrom((eb) => [
     db
       .selectFrom('customers')
       .select('id')
-      .where('userId', '=', bind('userId'))
-      .where('ownerId', '=', bind('ownerId').$notNull())
+      .where('userId', '=', bindParameter('userId'))
+      .where('ownerId', '=', bindParameter('ownerId').$notNull())
       .forKeyShare()
       .as('customerId'),
-    isUserBanned(bind('clubId'), bind('userId')).as('isBanned'),
-    selectIsExempt(bind('clubId'), bind('userId')).as('isExempt'),
-    selectCheckoutWaitMinutes(bind('userId'), bind('now')).as('checkoutWaitMinutes'),
-    selectOrderUsage(bind).as('orders'),
-    selectEnteredLessonUsage(bind, kind === 'enteredLesson').as('enteredLessons'),
-    selectTournamentUsage(bind, kind === 'tournament').as('tournaments'),
+    isUserBanned(bindParameter('clubId'), bindParameter('userId')).as('isBanned'),
+    selectIsExempt(bindParameter('clubId'), bindParameter('userId')).as('isExempt'),
+    selectCheckoutWaitMinutes(bindParameter('userId'), bindParameter('now')).as(
+      'checkoutWaitMinutes',
+    ),
+    selectOrderUsage(bindParameter).as('orders'),
+    selectEnteredLessonUsage(bindParameter, kind === 'enteredLesson').as('enteredLessons'),
+    selectTournamentUsage(bindParameter, kind === 'tournament').as('tournaments'),
     eb
-      .exists(ownOrders.where('endsAt', '>', bind('now')).where('submittedAt', 'is', null))
+      .exists(ownOrders.where('endsAt', '>', bindParameter('now')).where('submittedAt', 'is', null))
       // `orders_one_hold_per_user` counts a hold until it is stored as cancelled, even after its end.
       .or(eb.exists(ownOrders.where('status', '=', sql.lit('held'))))
       .as('hasCheckout'),
@@ -118,7 +132,9 @@ function selectStanding(db: Database, bind: Bind<StandingParams>, kind: Proposed
 }
 
 function prepareStandingQuery(kind: ProposedOrder['kind']) {
-  return prepareQuery((db, bind: Bind<StandingParams>) => selectStanding(db, bind, kind));
+  return prepareQuery((db, bindParameter: ParameterBinder<StandingParams>) =>
+    selectStanding(db, bindParameter, kind),
+  );
 }
 
 /** With the kind as a parameter, PostgreSQL would plan the statement on every call. */

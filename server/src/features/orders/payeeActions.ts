@@ -25,7 +25,7 @@ import { notifyCustomer } from './notifyCustomer.ts';
 import { getOrderRow, isPayableTo, lockOrder, publishOrderUpdate } from './orderRows.ts';
 import { getOrder } from './readOrders.ts';
 
-// What the club's staff and the coach do with an order's money. The same rules bind both.
+// What the club's staff and the coach do with an order's money. The same rules apply to both.
 
 /** A staff member who acts for the club, or the coach. */
 type PayeeActor = Readonly<{ payee: Payee; actorId: string }>;

@@ -20,7 +20,7 @@ import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts
 import { type InferResult, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
@@ -106,17 +106,21 @@ export function toCancellationTerms(
 }
 
 const selectOrderForViewer = prepareQuery(
-  (db, bind: Bind<{ orderId: string; viewerId: string; now: Date }>) =>
+  (db, bindParameter: ParameterBinder<{ orderId: string; viewerId: string; now: Date }>) =>
     selectOrdersWithLedger(db)
       .select(LATEST_PAYMENT.as('payment'))
-      .select(selectCheckoutWaitMinutes(bind('viewerId'), bind('now')).as('checkoutWaitMinutes'))
+      .select(
+        selectCheckoutWaitMinutes(bindParameter('viewerId'), bindParameter('now')).as(
+          'checkoutWaitMinutes',
+        ),
+      )
       .select(
         sql<boolean>`${HAS_CLUB_CHARGE} and exists (
-        select from club_staff where club_id = orders.club_id and user_id = ${bind('viewerId')})`.as(
+        select from club_staff where club_id = orders.club_id and user_id = ${bindParameter('viewerId')})`.as(
           'isStaff',
         ),
       )
-      .where('orders.id', '=', bind('orderId')),
+      .where('orders.id', '=', bindParameter('orderId')),
 );
 
 /** Returns the order to its customer, its payers, its coach, the club's staff and administrators. */

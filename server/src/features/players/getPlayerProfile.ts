@@ -8,7 +8,7 @@ import type { Sport } from '@padel/core/enums.ts';
 import { sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { SEAT_RATING_CHANGE } from '../matches/readMatches.ts';
 import { RATING_COLUMNS } from '../ratings/ratingStore.ts';
 import { selectRank } from './cityRanking.ts';
@@ -26,9 +26,13 @@ type StatisticsParams = {
   rankingPeriodStart: Date;
 };
 
-const selectStatistics = prepareQuery((db, bind: Bind<StatisticsParams>) => {
-  const hasUserAndSport = sql<SqlBool>`user_id = ${bind('userId')} and sport = ${bind('sport')}`;
-  const ranking = { cityId: bind('cityId'), sport: bind('sport'), now: bind('now') };
+const selectStatistics = prepareQuery((db, bindParameter: ParameterBinder<StatisticsParams>) => {
+  const hasUserAndSport = sql<SqlBool>`user_id = ${bindParameter('userId')} and sport = ${bindParameter('sport')}`;
+  const ranking = {
+    cityId: bindParameter('cityId'),
+    sport: bindParameter('sport'),
+    now: bindParameter('now'),
+  };
   const rating = db.selectFrom('ratings').select(RATING_COLUMNS).where(hasUserAndSport);
   const history = db
     .selectFrom('ratingHistory')
@@ -45,7 +49,7 @@ const selectStatistics = prepareQuery((db, bind: Bind<StatisticsParams>) => {
     .orderBy('matchSeats.startsAt', 'desc');
   const qualifyingMatches = scoredMatches
     .where('matchType', '=', sql.lit('competitive'))
-    .where('matchSeats.startsAt', '>', bind('rankingPeriodStart'))
+    .where('matchSeats.startsAt', '>', bindParameter('rankingPeriodStart'))
     .limit(sql.lit(RANKING_MIN_MATCH_COUNT));
   const recentMatches = scoredMatches
     .innerJoin('matchResults', 'matchResults.matchId', 'matches.id')
@@ -55,7 +59,7 @@ const selectStatistics = prepareQuery((db, bind: Bind<StatisticsParams>) => {
     .limit(sql.lit(RECENT_MATCH_COUNT));
   return db.selectNoFrom([
     jsonObjectFrom(rating).as('rating'),
-    selectRank(ranking, bind('userId')).as('cityRank'),
+    selectRank(ranking, bindParameter('userId')).as('cityRank'),
     sql<number>`(select count(*) from ${qualifyingMatches} as qualifying)`.as('qualifyingCount'),
     jsonArrayFrom(history).as('history'),
     jsonArrayFrom(recentMatches).as('matches'),

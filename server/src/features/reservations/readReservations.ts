@@ -1,7 +1,7 @@
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../database/expressions.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 
 type InstantOperand = Date | Expression<Date>;
@@ -19,12 +19,12 @@ export function isOccupying(
 }
 
 const selectReservations = prepareQuery(
-  (db, bind: Bind<TimeSpan & { courtIds: readonly string[]; now: Date }>) =>
+  (db, bindParameter: ParameterBinder<TimeSpan & { courtIds: readonly string[]; now: Date }>) =>
     db
       .selectFrom('reservations')
       .select(['courtId', 'kind', 'ownerId', 'startsAt', 'endsAt', 'holdExpiresAt'])
-      .where(isAnyOf('courtId', bind('courtIds')))
-      .where(isOccupying(bind('startsAt'), bind('endsAt'), bind('now')))
+      .where(isAnyOf('courtId', bindParameter('courtIds')))
+      .where(isOccupying(bindParameter('startsAt'), bindParameter('endsAt'), bindParameter('now')))
       .orderBy('startsAt'),
 );
 

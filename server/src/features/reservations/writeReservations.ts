@@ -3,7 +3,7 @@ import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { type Selectable, sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 
@@ -29,24 +29,25 @@ function buildDeletion(db: Database) {
 
 /** Holds outside the span are left alone: their owners delete them without the court's lock. */
 const deleteExpiredHolds = prepareQuery(
-  (db, bind: Bind<TimeSpan & { courtIds: string[]; now: Date }>) =>
+  (db, bindParameter: ParameterBinder<TimeSpan & { courtIds: string[]; now: Date }>) =>
     buildDeletion(db)
-      .where(isAnyOf('courtId', bind('courtIds')))
-      .where('startsAt', '<', bind('endsAt'))
-      .where('endsAt', '>', bind('startsAt'))
-      .where('holdExpiresAt', '<=', bind('now')),
+      .where(isAnyOf('courtId', bindParameter('courtIds')))
+      .where('startsAt', '<', bindParameter('endsAt'))
+      .where('endsAt', '>', bindParameter('startsAt'))
+      .where('holdExpiresAt', '<=', bindParameter('now')),
 );
 
 /** The rows are one JSON parameter, so that any number of them shares a prepared statement. */
-const insertWithoutOverlap = prepareQuery((db, bind: Bind<{ rowsJson: string }>) =>
-  db
-    .insertInto('reservations')
-    .columns(COLUMNS)
-    .expression(sql`select * from json_to_recordset(${bind('rowsJson')}) as reservation(
+const insertWithoutOverlap = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ rowsJson: string }>) =>
+    db
+      .insertInto('reservations')
+      .columns(COLUMNS)
+      .expression(sql`select * from json_to_recordset(${bindParameter('rowsJson')}) as reservation(
       "courtId" uuid, kind text, "ownerId" uuid, "startsAt" timestamptz, "endsAt" timestamptz,
       "holdExpiresAt" timestamptz)`)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning(['ownerId', 'courtId']),
+      .onConflict((conflict) => conflict.doNothing())
+      .returning(['ownerId', 'courtId']),
 );
 
 async function emitReleases(

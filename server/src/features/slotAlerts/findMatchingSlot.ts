@@ -3,7 +3,7 @@ import { toEpochMinute } from '@padel/core/domain/dates.ts';
 import { clipIntervals, doIntervalsOverlap, type Interval } from '@padel/core/domain/intervals.ts';
 import { resolveEpochMinute } from '@padel/core/domain/timeZones.ts';
 import type { Selectable } from 'kysely';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { getBookableDates, getClubDay } from '../availability/clubDays.ts';
 import {
@@ -24,10 +24,17 @@ export const SEARCH_COLUMNS = [
 
 type SlotSearch = Pick<Selectable<Tables['slotAlerts']>, (typeof SEARCH_COLUMNS)[number]>;
 
-const selectManagedClubs = prepareQuery((db, bind: Bind<DayParams & { clubOrCityId: string }>) =>
-  selectClubsWithReservedTime(db, bind)
-    .where('kind', '=', 'managed')
-    .where((eb) => eb('id', '=', bind('clubOrCityId')).or('cityId', '=', bind('clubOrCityId'))),
+const selectManagedClubs = prepareQuery(
+  (db, bindParameter: ParameterBinder<DayParams & { clubOrCityId: string }>) =>
+    selectClubsWithReservedTime(db, bindParameter)
+      .where('kind', '=', 'managed')
+      .where((eb) =>
+        eb('id', '=', bindParameter('clubOrCityId')).or(
+          'cityId',
+          '=',
+          bindParameter('clubOrCityId'),
+        ),
+      ),
 );
 
 /** Returns one club, or a city's clubs, if active and managed, with their reserved time on `date`. */

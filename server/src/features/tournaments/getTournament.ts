@@ -4,7 +4,7 @@ import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { computeStandings } from '@padel/core/domain/tournaments/standings.ts';
 import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
@@ -49,12 +49,12 @@ const PEOPLE_SELECTIONS = [
 ] as const;
 
 /** One statement, so that the entries and games agree. Every subscriber runs it after each score. */
-const selectDetails = prepareQuery((db, bind: Bind<{ tournamentId: string }>) =>
+const selectDetails = prepareQuery((db, bindParameter: ParameterBinder<{ tournamentId: string }>) =>
   db
     .selectFrom('tournaments')
     .innerJoin('clubs', 'clubs.id', 'tournaments.clubId')
     .select([...TOURNAMENT_COLUMNS, 'clubs.revision', ...HISTORY_SELECTIONS, ...PEOPLE_SELECTIONS])
-    .where('tournaments.id', '=', bind('tournamentId')),
+    .where('tournaments.id', '=', bindParameter('tournamentId')),
 );
 
 export async function getTournament(

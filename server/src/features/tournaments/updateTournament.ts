@@ -28,27 +28,32 @@ const COLUMNS_FIXED_AT_START = [
   'pointsPerGame',
 ] as const;
 
-type Change = Readonly<{ current: TournamentRow; next: TournamentRow }>;
+type Change = Readonly<{ currentTournament: TournamentRow; updatedTournament: TournamentRow }>;
 
-function hasChanged({ current, next }: Change, columns: readonly (keyof TournamentRow)[]): boolean {
-  return columns.some((column) => !isDeepStrictEqual(current[column], next[column]));
+function hasChanged(
+  { currentTournament, updatedTournament }: Change,
+  columns: readonly (keyof TournamentRow)[],
+): boolean {
+  return columns.some(
+    (column) => !isDeepStrictEqual(currentTournament[column], updatedTournament[column]),
+  );
 }
 
 async function assertChangeIsAllowed({ db, now }: Transaction, change: Change): Promise<void> {
-  const { current, next } = change;
-  assertStatus(current, 'open', 'running');
-  if (hasChanged(change, COLUMNS_FIXED_AT_START)) assertStatus(current, 'open');
-  if (hasChanged(change, SCHEDULE_COLUMNS) && current.startsAt <= now)
+  const { currentTournament, updatedTournament } = change;
+  assertStatus(currentTournament, 'open', 'running');
+  if (hasChanged(change, COLUMNS_FIXED_AT_START)) assertStatus(currentTournament, 'open');
+  if (hasChanged(change, SCHEDULE_COLUMNS) && currentTournament.startsAt <= now)
     throw new ApiError('booking_started');
-  if (next.sport !== current.sport)
-    throw createValidationError('courtIds', `must be ${current.sport} courts`);
-  if (next.roundCount < current.currentRound)
+  if (updatedTournament.sport !== currentTournament.sport)
+    throw createValidationError('courtIds', `must be ${currentTournament.sport} courts`);
+  if (updatedTournament.roundCount < currentTournament.currentRound)
     throw createValidationError(
       'roundCount',
-      `must be at least currentRound (${current.currentRound})`,
+      `must be at least currentRound (${currentTournament.currentRound})`,
     );
-  const entryCount = (await listEntries(db, current.id)).entries.length;
-  if (next.maxPlayers < entryCount)
+  const entryCount = (await listEntries(db, currentTournament.id)).entries.length;
+  if (updatedTournament.maxPlayers < entryCount)
     throw new ApiError('tournament_capacity_too_low', { field: 'maxPlayers', entryCount });
 }
 
@@ -84,11 +89,11 @@ export async function updateTournament(
   const columns = { ...settings, ...span, ...courts };
   const updatedTournament = { ...currentTournament, ...columns };
   const isExempt = await isExemptFromLimits(db, club.id, organiserId);
-  await assertChangeIsAllowed(transaction, { current: currentTournament, next: updatedTournament });
+  await assertChangeIsAllowed(transaction, { currentTournament, updatedTournament });
   assertValidSetup(updatedTournament, isExempt);
   await db.updateTable('tournaments').set(columns).where('id', '=', tournamentId).execute();
 
-  if (hasChanged({ current: currentTournament, next: updatedTournament }, SCHEDULE_COLUMNS)) {
+  if (hasChanged({ currentTournament, updatedTournament }, SCHEDULE_COLUMNS)) {
     await bookCourts(transaction, {
       club,
       span,
@@ -99,7 +104,7 @@ export async function updateTournament(
       expectedPriceTetri,
     });
   }
-  if (hasChanged({ current: currentTournament, next: updatedTournament }, ['startsAt']))
+  if (hasChanged({ currentTournament, updatedTournament }, ['startsAt']))
     await notifyParticipants(transaction, updatedTournament, {
       type: 'tournaments.moved',
       actorId: organiserId,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 
@@ -14,9 +14,9 @@ export function listActiveCities(db: Database) {
   return selectCities(db).where('isActive', '=', true).execute();
 }
 
-const selectCity = prepareQuery((db, bind: Bind<{ cityId: string | null }>) =>
+const selectCity = prepareQuery((db, bindParameter: ParameterBinder<{ cityId: string | null }>) =>
   selectCities(db)
-    .where(sql<boolean>`coalesce(id = ${bind('cityId')}, is_active)`)
+    .where(sql<boolean>`coalesce(id = ${bindParameter('cityId')}, is_active)`)
     .limit(sql.lit(1)),
 );
 

@@ -1,13 +1,13 @@
 import type { Transaction } from '../../context.ts';
-import { type Bind, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 
-const selectUserForUpdate = prepareQuery((db, bind: Bind<{ userId: string }>) =>
+const selectUserForUpdate = prepareQuery((db, bindParameter: ParameterBinder<{ userId: string }>) =>
   db
     .selectFrom('users')
     .select(['suspendedAt', 'deletedAt'])
-    .where('id', '=', bind('userId'))
+    .where('id', '=', bindParameter('userId'))
     .forNoKeyUpdate(),
 );
 

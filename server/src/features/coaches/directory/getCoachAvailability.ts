@@ -6,7 +6,7 @@ import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
 import { getLocalDate } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../../context.ts';
-import { type Bind, prepareQuery } from '../../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQuery } from '../../../database/prepareQuery.ts';
 import type { Database } from '../../../database/schema.ts';
 import { createNotFoundError } from '../../../http/ApiError.ts';
 import { getBookableDates } from '../../availability/clubDays.ts';
@@ -45,13 +45,14 @@ function getOffer(db: Database, coachId: string, { lessonTypeId, date }: Query, 
     .executeTakeFirstOrThrow(() => createNotFoundError('lessonTypeId'));
 }
 
-const selectVenues = prepareQuery((db, bind: Bind<DayParams & { coachId: string }>) =>
-  selectClubsWithReservedTime(db, bind)
-    .innerJoin('coachClubs', 'coachClubs.clubId', 'clubs.id')
-    .select(['coachClubs.weeklyHours', 'hoursByDate'])
-    .where('coachId', '=', bind('coachId'))
-    .where('isAccepted', '=', true)
-    .orderBy('name'),
+const selectVenues = prepareQuery(
+  (db, bindParameter: ParameterBinder<DayParams & { coachId: string }>) =>
+    selectClubsWithReservedTime(db, bindParameter)
+      .innerJoin('coachClubs', 'coachClubs.clubId', 'clubs.id')
+      .select(['coachClubs.weeklyHours', 'hoursByDate'])
+      .where('coachId', '=', bindParameter('coachId'))
+      .where('isAccepted', '=', true)
+      .orderBy('name'),
 );
 
 /** Returns the dates on which at least one of `clubs` can be booked. */
