@@ -38,7 +38,10 @@ test('takes an administrator from a notification to the failures, and shows thei
   await expect(sidebar).toContainText('Status1');
 
   codeSender.sendCode = sendCode;
+  await expect(getText(page, 'The problem has stopped')).toHaveCount(0);
   await requestCode();
+  await clickButton(page, 'Refresh');
+  await expectText(page, 'The problem has stopped');
   clock.advanceMinutes(10);
   await server.checkIncidents();
   await expectText(page, 'No open incidents');

@@ -21,6 +21,8 @@ const Incident = type({
   subject: 'string',
   openedAt: 'string',
   isDismissible: 'boolean',
+  /** Its check passes now, so it closes unless the failure returns. */
+  isRecovering: 'boolean',
 });
 export type Incident = typeof Incident.infer;
 

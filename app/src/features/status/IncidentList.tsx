@@ -11,7 +11,8 @@ import { Text } from '../../ui/Text';
 
 function IncidentNotice({ incident }: { incident: Incident }) {
   const { t } = useTranslation();
-  const { id: incidentId, kind, subject, openedAt, isDismissible } = incident;
+  const { id: incidentId, kind, subject, openedAt, isDismissible, isRecovering } = incident;
+  const tone = isRecovering ? 'warning' : 'danger';
   const dismissal = useApiMutation('PUT /admin/incidents/:incidentId/dismissal');
 
   async function dismissIncident() {
@@ -24,12 +25,12 @@ function IncidentNotice({ incident }: { incident: Incident }) {
     if (isConfirmed) await dismissal.sendRequest({ params: { incidentId } });
   }
   return (
-    <Notice tone="danger" icon={TriangleAlert} title={t(`status.incidents.${kind}`)}>
+    <Notice tone={tone} icon={TriangleAlert} title={t(`status.incidents.${kind}`)}>
       <Row isWrapping>
         <Text variant="caption" selectable>
-          {t(`status.hints.${kind}`, { subject })}
+          {isRecovering ? t('status.recovering') : t(`status.hints.${kind}`, { subject })}
         </Text>
-        <Text variant="caption" color="danger">
+        <Text variant="caption" color={tone}>
           {t('status.since', { timestamp: openedAt })}
         </Text>
       </Row>

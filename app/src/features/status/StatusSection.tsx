@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { refreshQueries, useApiQuery } from '../../api/useApiQuery';
@@ -12,7 +13,7 @@ import { StatusFigures } from './StatusFigures';
 
 export function StatusSection() {
   const { t } = useTranslation();
-  const query = useApiQuery('GET /admin/status', {});
+  const query = useApiQuery('GET /admin/status', {}, { refreshIntervalMs: MINUTE_MS });
   return (
     <ConsoleScreen
       title={t('status.title')}

@@ -6,6 +6,7 @@ export default {
     noIncidentsHint:
       'Administrators are notified when something starts to fail, and when it recovers.',
     since: 'Since {{timestamp, dateAndTime}}',
+    recovering: 'The problem has stopped. This closes if it stays away for 10 minutes.',
     dismiss: 'Dismiss',
     dismissTitle: 'Dismiss this payment?',
     dismissMessage:

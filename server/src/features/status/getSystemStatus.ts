@@ -3,6 +3,7 @@ import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
 import { getAdminTimeZone } from '../users/cities.ts';
 import { listCrashGroups } from './appCrashes.ts';
+import { listFailures } from './checks.ts';
 import { listOpenIncidents } from './incidents.ts';
 import { readMeasurements } from './readMeasurements.ts';
 
@@ -14,6 +15,7 @@ export async function getSystemStatus(context: Context): Promise<SystemStatus> {
     listCrashGroups(db),
     getAdminTimeZone(db),
   ]);
+  const failures = listFailures(measurements, context.config);
   const formatInstant = (instant: Date) => formatTimestamp(instant, timeZone);
   return {
     ...measurements,
@@ -22,7 +24,13 @@ export async function getSystemStatus(context: Context): Promise<SystemStatus> {
       lastSuccessAt: row.lastSuccessAt && formatInstant(row.lastSuccessAt),
       lastFailureAt: row.lastFailureAt && formatInstant(row.lastFailureAt),
     })),
-    incidents: incidents.map((row) => ({ ...row, openedAt: formatInstant(row.openedAt) })),
+    incidents: incidents.map((row) => ({
+      ...row,
+      openedAt: formatInstant(row.openedAt),
+      isRecovering:
+        !row.isDismissible &&
+        !failures.some(({ kind, subject = '' }) => kind === row.kind && subject === row.subject),
+    })),
     crashes: crashes.map((row) => ({ ...row, lastReportedAt: formatInstant(row.lastReportedAt) })),
   };
 }
