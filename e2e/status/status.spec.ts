@@ -15,8 +15,11 @@ test('takes an administrator from a notification to the failures, and shows thei
   const admin = await scenario.createAdmin();
   const { codeSender } = server.dependencies;
   const { sendCode } = codeSender;
-  const requestCode = () =>
-    scenario.anonymous.sendRequest('POST /auth/phone-codes', { body: { phone: '+380501234567' } });
+  function requestCode() {
+    clock.advanceMinutes(1);
+    const body = { phone: '+380501234567' };
+    return scenario.anonymous.sendRequest('POST /auth/phone-codes', { body });
+  }
   codeSender.sendCode = () => Promise.reject(Object.assign(new Error(), { code: 'ECONNRESET' }));
   for (let index = 0; index < 3; index += 1) await requestCode();
   await emitUnknownPayment(server.context, 'bank-42');
