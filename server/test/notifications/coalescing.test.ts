@@ -4,6 +4,7 @@ import { createDeskClient, createFrontDesk } from '../support/frontDesk.ts';
 import { createMatch, listNotificationTypes } from '../support/matches.ts';
 import { blockPlayer, createBookedPlayer, registerDevice } from '../support/recipients.ts';
 import { buildTbilisiTime, FRIDAY } from '../support/slots.ts';
+import { createTournament } from '../support/tournaments.ts';
 
 async function createOpenMatch(scenario) {
   const [organiser, player] = await scenario.createPlayers(2);
@@ -129,4 +130,16 @@ test('drops a held no-show when the desk removes the mark', async ({ scenario, c
     expect(await desk.setNoShow(player.booking.id, { isNoShow })).toMatchObject({ isNoShow });
   await runJobsAfter({ scenario, clock }, 10);
   expect(await listNotificationTypes(player)).toEqual(['bookings.movedByClub']);
+});
+
+test("drops the staff's held notice of a tournament that is cancelled", async ({
+  scenario,
+  clock,
+}) => {
+  const { club, manager } = await createFrontDesk(scenario);
+  const tournament = await createTournament(scenario, { club });
+  await tournament.callApi('PATCH', { body: { startsAt: buildTbilisiTime(FRIDAY, '19:00') } });
+  await tournament.callApi('POST /cancellation');
+  await runJobsAfter({ scenario, clock }, 10);
+  expect(await listNotificationTypes(manager)).toEqual(['clubs.tournamentBooked']);
 });

@@ -12,6 +12,7 @@ import { notifyAboutSubject } from '../clubs/notifyAboutSubject.ts';
 import { listStaffIds } from '../clubs/staff.ts';
 import { getLedger, selectChargeSum } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
+import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { admitBooker, assertCanOrder } from '../orders/admitBooker.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { createOrders } from '../orders/createOrders.ts';
@@ -170,6 +171,9 @@ export async function releaseCourts(
   const amounts =
     order && (await cancelOrder(transaction, order, { ...cancellation, isSilent: true }));
   await unlinkBookings(transaction, tournamentId);
+  await discardHeldNotifications(transaction, `/tournaments/${tournamentId}`, {
+    types: ['clubs.tournamentBooked'],
+  });
   return amounts;
 }
 
