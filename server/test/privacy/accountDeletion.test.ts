@@ -232,3 +232,18 @@ test('mails the administrators one notice over SMTP, with no name or number', as
   expect(messages[0].source).toContain(`Account id: ${player.id}`);
   expect(messages[0].source).not.toMatch(/Nino|555123456/);
 });
+
+test('mails at most 10 notices an hour for accounts with no number, and every other one', async ({
+  server,
+  scenario,
+}) => {
+  for (let index = 0; index < 12; index += 1)
+    await deleteAccount(await scenario.createPlayer({ phone: null, telegramId: '1001' }));
+  const player = await scenario.createPlayer();
+  await deleteAccount(player);
+  await server.drainJobs();
+
+  const mails = server.dependencies.mailer.listMails();
+  expect(mails).toHaveLength(11);
+  expect(JSON.stringify(mails)).toContain(player.id);
+});

@@ -1,4 +1,7 @@
+import { addMinutes } from '@padel/core/domain/dates.ts';
+import { sql } from 'kysely';
 import type { Context, Job, Transaction } from '../../context.ts';
+import { selectValue } from '../../database/expressions.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { assertOtherAdminExists } from '../users/administrators.ts';
 import { lockActingUser, lockUser } from '../users/locks.ts';
@@ -7,6 +10,8 @@ import { insertSuspendedPhone } from '../users/suspendedPhones.ts';
 import { erasePersonalData } from './erasers.ts';
 import { type Account, getAccount } from './ownRows.ts';
 import { withdrawAccount } from './withdrawAccount.ts';
+
+const MAX_HOURLY_NOTICES = 10;
 
 export const mailDeletionNoticeJob: Job<{ userId: string }> = {
   name: 'mailDeletionNotice',
@@ -24,6 +29,14 @@ export const mailDeletionNoticeJob: Job<{ userId: string }> = {
     });
   },
 };
+
+/** One Telegram user can create and delete accounts without limit, since those need no sign-in code. */
+async function needsDeletionNotice({ db, now }: Transaction, { phone }: Account) {
+  if (phone) return true;
+  const deletionCount = sql<number>`(
+    select count(*) from account_deletions where created_at > ${addMinutes(now, -60)})`;
+  return (await selectValue(db, deletionCount)) <= MAX_HOURLY_NOTICES;
+}
 
 /** A suspension and clubs' bans stay under the number's hash, and their retention period starts. */
 async function retainSanctions(transaction: Transaction, { id, phone }: Account) {
@@ -50,7 +63,8 @@ export async function deleteAccount(
   await retainSanctions(transaction, account);
   await erasePersonalData(transaction, account);
   await db.insertInto('accountDeletions').values({ userId, actorId, createdAt: now }).execute();
-  await transaction.enqueueJob(mailDeletionNoticeJob, { userId });
+  if (await needsDeletionNotice(transaction, account))
+    await transaction.enqueueJob(mailDeletionNoticeJob, { userId });
   transaction.publishUpdate(`user:${userId}`);
 }
 
