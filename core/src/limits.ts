@@ -51,6 +51,8 @@ export const ACCOUNT_LIMITS = {
 export const CODE_LIMITS = {
   lifetimeMinutes: 5,
   attempts: 5,
+  /** The last attempts, which only an address that requested the code may use. */
+  reservedAttempts: 2,
   resendDelaySeconds: 60,
   codesPerNumberPerDay: 20,
   codesPerNumberPerAddressPerDay: 5,

@@ -125,3 +125,19 @@ test('keeps a suspension and a ban for 2 years after the deletion', async ({
   expect((await signInByCode(scenario, codeSender, PHONE)).status).toBe(200);
   expect(await countRetainedRows()).toEqual([0, 1]);
 });
+
+test("keeps two attempts for a code's requester, whatever other addresses guess", async ({
+  scenario,
+  codeSender,
+}) => {
+  await requestCode(scenario, PHONE);
+  const code = codeSender.getLatestCode(PHONE);
+  const wrongCode = code === '000000' ? '000001' : '000000';
+  const outcomes = await countOutcomes(10, (index) =>
+    submitCode(scenario, PHONE, wrongCode, `192.0.2.${index}`),
+  );
+  expect(outcomes).toEqual({ invalid_code: 3, code_attempts_exceeded: 7 });
+
+  expect((await submitCode(scenario, PHONE, wrongCode)).error.code).toBe('invalid_code');
+  expect((await submitCode(scenario, PHONE, code)).status).toBe(200);
+});

@@ -40,5 +40,8 @@ export const requestCode = ({ anonymous }, phone, address?) =>
     headers: address && { 'x-forwarded-for': address },
   });
 
-export const submitCode = ({ anonymous }, phone, code) =>
-  anonymous.sendRequest('POST /auth/phone-sessions', { body: { phone, code } });
+export const submitCode = ({ anonymous }, phone, code, address?) =>
+  anonymous.sendRequest('POST /auth/phone-sessions', {
+    body: { phone, code },
+    headers: address && { 'x-forwarded-for': address },
+  });

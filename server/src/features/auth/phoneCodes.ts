@@ -63,7 +63,7 @@ export async function sendPhoneCode(
 async function lockOpenCodes({ db, now }: Transaction, phone: string) {
   const codes = await db
     .selectFrom('phoneCodes')
-    .select(['id', 'codeHash', 'status', 'isUsed', 'attemptCount', 'createdAt'])
+    .select(['id', 'codeHash', 'status', 'isUsed', 'attemptCount', 'clientAddress', 'createdAt'])
     .where(hasPhoneHash(phone))
     .where(isCreatedInLastDay(now))
     .orderBy('id')
@@ -78,6 +78,7 @@ export async function consumePhoneCode(
   context: Context,
   phone: string,
   code: string,
+  clientAddress: string,
 ): Promise<void> {
   // Returns the error code instead of throwing, so that a failed attempt is committed.
   const errorCode = await runTransaction(
@@ -89,7 +90,10 @@ export async function consumePhoneCode(
         ({ createdAt }) => addMinutes(createdAt, CODE_LIMITS.lifetimeMinutes) > now,
       );
       if (validCodes.length === 0) return 'code_expired';
-      if (openCodes.some(({ attemptCount }) => attemptCount >= CODE_LIMITS.attempts))
+      // Without the reserve, anyone could end each code of a number with wrong guesses.
+      const isRequester = openCodes.some((row) => row.clientAddress === clientAddress);
+      const maxAttempts = CODE_LIMITS.attempts - (isRequester ? 0 : CODE_LIMITS.reservedAttempts);
+      if (openCodes.some(({ attemptCount }) => attemptCount >= maxAttempts))
         return 'code_attempts_exceeded';
 
       const enteredHash = hashCode(context, phone, code);

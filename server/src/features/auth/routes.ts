@@ -12,7 +12,7 @@ export const authRoutes = [
   }),
   defineRoute('POST /auth/phone-sessions', {
     access: 'public',
-    handler: ({ context, body }) => signInByPhone(context, body),
+    handler: ({ context, body, clientAddress }) => signInByPhone(context, body, clientAddress),
   }),
   defineRoute('POST /auth/access-key-sessions', {
     access: 'public',

@@ -10,9 +10,10 @@ import { createSession } from './sessions.ts';
 export async function signInByPhone(
   context: Context,
   request: RouteBody<'POST /auth/phone-sessions'>,
+  clientAddress: string,
 ) {
   const phone = normalizePhone(request.phone);
-  await consumePhoneCode(context, phone, request.code);
+  await consumePhoneCode(context, phone, request.code, clientAddress);
   const userId = await runTransaction(context, async (transaction) => {
     const user = await transaction.db
       .insertInto('users')

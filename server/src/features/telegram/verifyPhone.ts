@@ -52,10 +52,11 @@ export async function verifyPhoneByCode(
   context: Context,
   user: SessionUser,
   request: RouteBody<'PUT /me/phone'>,
+  clientAddress: string,
 ): Promise<Session> {
   const phone = normalizePhone(request.phone);
   if (user.phone === null) {
-    await consumePhoneCode(context, phone, request.code);
+    await consumePhoneCode(context, phone, request.code, clientAddress);
     if (!(await assignPhone(context, user.id, phone)))
       await runTransaction(context, (transaction) => moveTelegramId(transaction, user, phone));
   } else if (user.phone !== phone) {
