@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -8,12 +10,16 @@ import { forkServer } from '../support/forkServer';
 /** Responses of the real server arrive outside `act`. */
 const ACT_WARNING = /act\(\.\.\.\)/;
 
+const AUDIT_SERVER_PATH = require.resolve('../../../e2e/screenAudit/auditServerProcess.ts');
+
 let server;
+let components;
 
 // The screen cases replace the data, so this test has its own server. The app reads that origin when it is imported.
 beforeAll(async () => {
-  server = await forkServer(require.resolve('../../../e2e/screenAudit/auditServerProcess.ts'));
+  server = await forkServer(AUDIT_SERVER_PATH);
   process.env.EXPO_PUBLIC_SERVER_URL = server.origin;
+  components = await spyOnComponents();
 });
 afterAll(() => server.stopServer());
 
@@ -62,32 +68,39 @@ function waitForContent(caseName) {
   });
 }
 
-test('mounts every screen case without an error, and every screen and console section in some case', async () => {
+async function mountCases(fileName) {
   const { renderApp } = await import('../support/renderApp');
-  const components = await spyOnComponents();
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const problems = [];
-
-  for (let cases; (cases = await server.sendMessage('loadNextCases'));) {
-    await clearResponseCaches();
-    for (const { name, path, session } of deduplicateCases(cases)) {
-      await renderApp(path, session);
-      await waitForContent(name);
-      if (screen.queryAllByText(i18n.t('common.loadFailed')).length > 0)
-        problems.push(`${name}: failed to load`);
-      await screen.unmount();
-      const messages = consoleError.mock.calls.map((values) => format(...values));
-      problems.push(
-        ...messages
-          .filter((message) => !ACT_WARNING.test(message))
-          .map((message) => `${name}: ${message}`),
-      );
-      consoleError.mockClear();
-    }
+  const cases = await server.sendMessage(fileName);
+  await clearResponseCaches();
+  for (const { name, path, session } of deduplicateCases(cases)) {
+    await renderApp(path, session);
+    await waitForContent(name);
+    if (screen.queryAllByText(i18n.t('common.loadFailed')).length > 0)
+      problems.push(`${name}: failed to load`);
+    await screen.unmount();
+    const messages = consoleError.mock.calls.map((values) => format(...values));
+    problems.push(
+      ...messages
+        .filter((message) => !ACT_WARNING.test(message))
+        .map((message) => `${name}: ${message}`),
+    );
+    consoleError.mockClear();
   }
+  return problems;
+}
 
-  const namesWithoutCase = components
-    .filter(({ spy }) => spy.mock.calls.length === 0)
-    .map(({ name }) => name);
-  expect({ problems, namesWithoutCase }).toEqual({ problems: [], namesWithoutCase: [] });
+const caseFileNames = readdirSync(dirname(AUDIT_SERVER_PATH)).filter((name) =>
+  name.endsWith('.cases.ts'),
+);
+
+test.each(caseFileNames)('mounts every case of %s without an error', async (fileName) => {
+  expect(await mountCases(fileName)).toEqual([]);
+});
+
+// This reads the spies that the tests above have filled.
+test('has a case for every screen and console section', () => {
+  const unmountedComponents = components.filter(({ spy }) => spy.mock.calls.length === 0);
+  expect(unmountedComponents.map(({ name }) => name)).toEqual([]);
 });
