@@ -191,6 +191,29 @@ test('announces a refund that a working bank keeps rejecting, until it is made',
   expect(bank.getOrder(payment.id).refundedTetri).toBe(payment.amountTetri);
 });
 
+test('announces a refund that stays pending at the bank for 3 days', async ({
+  startDeployment,
+  mocks: { bank },
+}) => {
+  const { scenario, runMonitor, listAnnouncements } = await startDeployment();
+  const [club, player] = await Promise.all([scenario.createClub(), scenario.createPlayer()]);
+  const { id, payment } = await player.bookCourt(buildSlot(club), 'card');
+  await bank.finalizeOrder(payment.id);
+  async function runDays(dayCount) {
+    for (let index = 0; index < dayCount; index += 1) {
+      await scenario.runJobs();
+      await runMonitor(24 * 60);
+    }
+  }
+
+  bank.settings.refundOutcome = 'pending';
+  await player.cancelBooking(id);
+  await runDays(3);
+  expect(await listAnnouncements()).toEqual(buildAnnouncements());
+  await runDays(3);
+  expect(await listAnnouncements()).toEqual(buildAnnouncements('A card refund is failing'));
+});
+
 test('announces one recovery of a provider that fails intermittently', async ({
   startDeployment,
   mocks: { gateway },

@@ -30,7 +30,7 @@ export default {
     entered_lesson_limit_reached:
       'Upcoming lessons that you enter can hold up to {{limit}} hours of court time. Cancel one, or ask the club to mark you as trusted.',
     checkout_limit_reached:
-      "You've reached the hourly limit of card payments ({{limit}}). Try again in {{waitMinutes}} min, or pay at the club.",
+      "You've reached the hourly limit of card payments ({{limit}}). Try again in {{waitMinutes}} min.",
     court_tournament_limit_reached:
       "You've reached the limit of upcoming tournaments with booked courts ({{limit}}). Cancel one, wait until one starts, or ask the club to mark you as trusted.",
     organised_tournament_limit_reached:

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes } from '@padel/core/domain/dates.ts';
+import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { sql, type SqlBool, type Updateable } from 'kysely';
 import type { Context, Job, Transaction } from '../../context.ts';
 import type { Database, Tables } from '../../database/schema.ts';
@@ -7,11 +7,14 @@ import type { PaymentProvider, ProviderRefund } from '../../ports.ts';
 import { processRows, PROVIDER_CONCURRENCY } from '../../processRows.ts';
 
 const MAX_RETRY_DELAY_MINUTES = 360;
+/** From this age on, a pending refund counts as failing, so that an administrator hears of it. */
+const MAX_PENDING_MINUTES = 3 * MINUTES_PER_DAY;
 
 type OpenRefund = ProviderRefund & {
   idempotencyKey: string;
   providerRefundId: string | null;
   failureCount: number;
+  createdAt: Date;
 };
 
 /** Submits the refund, or polls a submitted one, and returns the change to its row. */
@@ -29,7 +32,14 @@ async function advanceRefund(
       }
     : await provider.requestRefund(refund);
   if (status === 'completed') return { completedAt: now };
-  if (status === 'pending') return { providerRefundId, nextAttemptAt: now };
+  if (status === 'pending') {
+    const isOverdue = addMinutes(refund.createdAt, MAX_PENDING_MINUTES) <= now;
+    return {
+      providerRefundId,
+      nextAttemptAt: now,
+      ...(isOverdue && describeFailure(refund, 'provider_error', now)),
+    };
+  }
   // Only a confirmed rejection gets a new key. After an unknown outcome it could refund twice.
   return {
     ...describeFailure(refund, 'rejected', now),
@@ -70,6 +80,7 @@ function claimNextRefund(db: Database, paymentId: string) {
       'idempotencyKey',
       'providerRefundId',
       'failureCount',
+      'refunds.createdAt',
     ])
     .returning(['paymentId', 'payerId', 'providerPaymentId', 'payments.amountTetri'])
     .$narrowType<{ providerPaymentId: string }>()
