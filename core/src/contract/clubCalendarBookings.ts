@@ -23,15 +23,21 @@ const StaffDuration = type.number
   .divisibleBy(GRID_STEP_MINUTES);
 const WeekCount = type('number.integer >= 1').atMost(MAX_SERIES_WEEKS);
 
-export const BookingEntry = OrderState.merge(OrderCustomer).merge({
-  kind: "'booking'",
-  courtId: 'string',
-  /** What the desk has taken and not returned. */
-  deskPaidTetri: 'number',
-  note: 'string',
-  seriesId: 'string | null',
-  tournamentId: 'string | null',
-});
+export const BookingEntry = OrderState.omit(
+  'cancellationReason',
+  'paymentMethod',
+  'freeCancellationUntil',
+)
+  .merge(OrderCustomer)
+  .merge({
+    kind: "'booking'",
+    courtId: 'string',
+    /** What the desk has taken and not returned. */
+    deskPaidTetri: 'number',
+    note: 'string',
+    seriesId: 'string | null',
+    tournamentId: 'string | null',
+  });
 export type BookingEntry = typeof BookingEntry.infer;
 
 const BookingHistoryEntry = type({
@@ -59,7 +65,7 @@ const BookingHistoryEntry = type({
 });
 export type BookingHistoryEntry = typeof BookingHistoryEntry.infer;
 
-const ClubBookingDetails = BookingEntry.merge({
+const ClubBookingDetails = OrderState.merge(BookingEntry).merge({
   /** The business date whose calendar shows the booking. */
   date: 'string',
   court: CourtSummary,

@@ -18,7 +18,7 @@ export const CANCELLATION_REASONS = [
 ] as const;
 export type CancellationReason = (typeof CANCELLATION_REASONS)[number];
 
-type StoredState = Readonly<{
+export type StoredOrderState = Readonly<{
   status: StoredOrderStatus;
   cancellationReason: CancellationReason | null;
   holdExpiresAt: Date | null;
@@ -26,14 +26,14 @@ type StoredState = Readonly<{
 }>;
 
 /** Returns the reason to cancel a hold or a request that has expired, but is not yet stored as cancelled. */
-export function findExpiryReason({ status, holdExpiresAt }: StoredState, now: Date) {
+export function findExpiryReason({ status, holdExpiresAt }: StoredOrderState, now: Date) {
   if (!holdExpiresAt || holdExpiresAt > now) return undefined;
   return status === 'held' ? 'hold_expired' : 'request_expired';
 }
 
 /** Applies the clock to the stored status, so that no reader waits for a periodic job. */
 export function deriveOrderStatus(
-  order: StoredState,
+  order: StoredOrderState,
   now: Date,
 ): { status: StoredOrderStatus | 'completed'; cancellationReason: CancellationReason | null } {
   const expiryReason = findExpiryReason(order, now);

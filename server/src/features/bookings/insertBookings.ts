@@ -1,6 +1,6 @@
 import { computeFreeCancellationDeadline } from '@padel/core/domain/cancellation.ts';
 import type { Transaction } from '../../context.ts';
-import { prepareBulkInsert } from '../../database/prepareBulkInsert.ts';
+import { defineBulkInsert } from '../../database/bulkInsert.ts';
 import type { Tables } from '../../database/schema.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { createOrders, type OrderAuthor, type OrderDraft } from '../orders/createOrders.ts';
@@ -9,7 +9,7 @@ import { reserveCourts } from '../reservations/writeReservations.ts';
 type BookingDraft = Pick<OrderDraft, 'id' | 'customer' | 'entries' | 'startsAt' | 'endsAt'> &
   Readonly<{ courtId: string; priceTetri: number; note?: string; seriesId?: string | null }>;
 
-const insertBookingRows = prepareBulkInsert('bookings', [
+const buildBookingInsert = defineBulkInsert('bookings', [
   'id',
   'clubId',
   'courtId',
@@ -25,12 +25,13 @@ export async function insertBookings<Draft extends BookingDraft>(
   { source, ...author }: OrderAuthor & Pick<Tables['bookings'], 'source'>,
   drafts: readonly Draft[],
 ) {
-  const { db, now } = transaction;
+  const { now } = transaction;
   const { freeCancellationHours } = club;
   const orderDrafts = drafts.map((draft) => ({
     ...draft,
     source,
     kind: 'booking' as const,
+    clubId: club.id,
     ownerId: draft.id,
     note: draft.note ?? '',
     charges: [{ kind: 'court', payee: 'club', amountTetri: draft.priceTetri } as const],
@@ -42,8 +43,9 @@ export async function insertBookings<Draft extends BookingDraft>(
     // An imported booking was agreed under the terms of another system.
     chargesLateCancellations: club.chargesLateCancellations && source !== 'import',
   }));
-  const bookings = await createOrders(transaction, club, author, orderDrafts);
+  const bookings = await createOrders(transaction, club, author, orderDrafts, [
+    buildBookingInsert(orderDrafts),
+  ]);
   await reserveCourts(transaction, club.id, bookings);
-  await insertBookingRows(db, bookings);
   return bookings;
 }

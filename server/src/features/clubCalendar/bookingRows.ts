@@ -3,15 +3,10 @@ import { type InferResult, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { BOOKING_COLUMNS } from '../bookings/bookingRows.ts';
-import type { Club } from '../clubs/clubSnapshots.ts';
 import { selectReceivedSum } from '../ledger/readLedger.ts';
 import { hasOrderId } from '../orders/orderRows.ts';
-import {
-  CUSTOMER_COLUMNS,
-  selectOrderStates,
-  toOrderCustomer,
-  toOrderState,
-} from '../orders/orderState.ts';
+import { CUSTOMER_COLUMNS, selectOrderStates } from '../orders/orderState.ts';
+import { type DeskOrderRow, toDeskOrder } from './deskOrders.ts';
 
 export function selectClubBookings(db: Database) {
   return selectOrderStates(db)
@@ -42,17 +37,19 @@ export function isInRestOfSeries({ seriesId, startsAt }: ClubBookingRow): RawBui
     and orders.starts_at >= ${startsAt} and orders.status = 'confirmed'`;
 }
 
-export function toBookingEntry(row: ClubBookingRow, club: Club, now: Date): BookingEntry {
-  const { courtId, deskPaidTetri, note, seriesId, tournamentId } = row;
+export function toBookingEntry(
+  row: DeskOrderRow & Pick<ClubBookingRow, 'payment' | 'note' | 'seriesId' | 'tournamentId'>,
+  now: Date,
+): Omit<BookingEntry, 'courtId' | 'startsAt' | 'endsAt'> {
+  const { priceTetri, note, seriesId, tournamentId } = row;
+  const payment = row.payment && { ...row.payment, checkoutUrl: null };
   return {
-    ...toOrderState(row, club, now),
-    ...toOrderCustomer(row),
     kind: 'booking',
-    payment: row.payment && { ...row.payment, checkoutUrl: null },
-    courtId,
-    deskPaidTetri,
+    priceTetri,
+    payment,
     note,
     seriesId,
     tournamentId,
+    ...toDeskOrder(row, now),
   };
 }

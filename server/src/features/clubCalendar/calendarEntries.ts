@@ -1,7 +1,6 @@
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
-import { CHARGE_KINDS, splitAmountDue } from '@padel/core/domain/billing/ledger.ts';
+import { CHARGE_KINDS } from '@padel/core/domain/billing/ledger.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
-import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
@@ -9,11 +8,10 @@ import type { Database } from '../../database/schema.ts';
 import type { ReservationKind } from '../../database/tables/bookings.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
-import { selectLessons } from '../lessons/lessonViews.ts';
-import { selectOrders } from '../orders/orderRows.ts';
-import { CUSTOMER_COLUMNS, getDeskAmounts, toOrderCustomer } from '../orders/orderState.ts';
+import { LATEST_PAYMENT } from '../payments/paymentView.ts';
 import { ENTRY_COUNT } from '../tournaments/listTournaments.ts';
-import { selectClubBookings, toBookingEntry } from './bookingRows.ts';
+import { toBookingEntry } from './bookingRows.ts';
+import { selectDeskOrders, toDeskOrder } from './deskOrders.ts';
 
 export type Reservation = TimeSpan &
   Readonly<{ kind: ReservationKind; ownerId: string; courtId: string }>;
@@ -22,39 +20,42 @@ type OmitCourtTime<Entry> = Entry extends unknown
   ? Omit<Entry, 'courtId' | 'startsAt' | 'endsAt'>
   : never;
 type Owner = OmitCourtTime<CalendarEntry>;
-type OwnerQuery = Readonly<{ db: Database; club: Club; ownerIds: readonly string[]; now: Date }>;
+type OwnerQuery = Readonly<{ db: Database; ownerIds: readonly string[]; now: Date }>;
 
 const selectBookingsById = prepareQuery(
   (db, bindParameter: ParameterBinder<{ ownerIds: readonly string[] }>) =>
-    selectClubBookings(db).where(isAnyOf('orders.id', bindParameter('ownerIds'))),
+    selectDeskOrders(db)
+      .innerJoin('bookings', 'bookings.id', 'orders.id')
+      .select(['bookings.note', 'seriesId', 'tournamentId', LATEST_PAYMENT.as('payment')])
+      .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
 );
 
-async function listBookingOwners({ db, club, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
+async function listBookingOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
   const { rows } = await selectBookingsById(db, { ownerIds });
-  return rows.map((row) => toBookingEntry(row, club, now));
+  return rows.map((row) => toBookingEntry(row, now));
 }
 
 const selectLessonsById = prepareQuery(
   (db, bindParameter: ParameterBinder<{ ownerIds: readonly string[] }>) =>
-    selectLessons(db)
-      .select(selectReceivedSum('club').as('deskPaidTetri'))
+    selectDeskOrders(db)
+      .innerJoin('users as coach', 'coach.id', 'orders.coachId')
+      .select([
+        'coach.displayName as title',
+        selectChargeSum(['court']).as('courtPriceTetri'),
+        selectReceivedSum('operator').as('cardPaidTetri'),
+      ])
       .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
 );
 
 async function listLessonOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
   const { rows } = await selectLessonsById(db, { ownerIds });
   return rows.map((row) => {
-    const method = row.payment?.status === 'paid' ? 'card' : 'cash';
+    const method = row.cardPaidTetri > 0 ? 'card' : 'cash';
     return {
-      ...toOrderCustomer(row),
-      ...getDeskAmounts(row, now),
-      ...deriveOrderStatus(row, now),
+      ...toDeskOrder(row, now),
       kind: 'lesson',
-      isNoShow: row.isNoShow,
-      id: row.id,
-      title: row.coach.displayName,
-      courtPriceTetri: row.priceTetri - row.coachPriceTetri,
-      deskPaidTetri: row.deskPaidTetri,
+      title: row.title,
+      courtPriceTetri: row.courtPriceTetri,
       lessonPayment:
         row.dueTetri === 0 && !row.isNoShow && row.status !== 'cancelled' ? method : null,
     };
@@ -62,19 +63,15 @@ async function listLessonOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owne
 }
 
 async function listTournamentOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
-  const rows = await selectOrders(db)
+  const rows = await selectDeskOrders(db)
     .innerJoin('tournaments', 'tournaments.id', 'orders.id')
-    .select([...CUSTOMER_COLUMNS, 'title', 'maxPlayers', ENTRY_COUNT.as('playerCount')])
-    .select([
-      selectChargeSum(CHARGE_KINDS).as('courtPriceTetri'),
-      selectReceivedSum('club').as('deskPaidTetri'),
-    ])
+    .select(['title', 'maxPlayers', ENTRY_COUNT.as('playerCount')])
+    .select(selectChargeSum(CHARGE_KINDS).as('courtPriceTetri'))
     .where(isAnyOf('orders.id', ownerIds))
     .execute();
   return rows.map((row) => ({
     ...row,
-    ...splitAmountDue(row.dueTetri),
-    ...deriveOrderStatus(row, now),
+    ...toDeskOrder(row, now),
     kind: 'tournament',
     title: row.title || null,
   }));
@@ -106,7 +103,7 @@ export async function toCalendarEntries(
   const ownerById = new Map<string, Owner>();
   for (const [kind, group] of Map.groupBy(reservations, (reservation) => reservation.kind)) {
     const ownerIds = group.map(({ ownerId }) => ownerId);
-    for (const owner of await OWNER_READERS[kind]({ db, club, ownerIds, now }))
+    for (const owner of await OWNER_READERS[kind]({ db, ownerIds, now }))
       ownerById.set(owner.id, owner);
   }
   return reservations.flatMap((reservation) => {

@@ -6,6 +6,7 @@ import type { Database } from '../../database/schema.ts';
 import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
 import { selectOrders } from '../orders/orderRows.ts';
+import { toOrderState } from '../orders/orderState.ts';
 import { toCancellationTerms } from '../orders/readOrders.ts';
 import { listBookingHistory } from './bookingHistory.ts';
 import {
@@ -54,7 +55,9 @@ export async function getClubBooking(
   const club = await getClub(db, clubId);
   const row = await getClubBookingRow(db, clubId, bookingId);
   return {
-    ...toBookingEntry(row, club, now),
+    ...toOrderState(row, club, now),
+    ...toBookingEntry(row, now),
+    courtId: row.courtId,
     date: getBusinessDate(club, row.startsAt),
     court: getCourt(club, row.courtId),
     durationMinutes: getDurationMinutes(row),

@@ -8,7 +8,7 @@ import {
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Insertable } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { prepareBulkInsert } from '../../database/prepareBulkInsert.ts';
+import { type BulkInsert, defineBulkInsert, executeInserts } from '../../database/bulkInsert.ts';
 import type { Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
@@ -30,7 +30,7 @@ export type NewEntry = Entry &
 
 type NewLines = Readonly<{ charges: readonly Charge[]; entries: readonly NewEntry[] }>;
 
-const insertChargeRows = prepareBulkInsert('charges', [
+const buildChargeInsert = defineBulkInsert('charges', [
   'orderId',
   'kind',
   'payee',
@@ -41,7 +41,7 @@ const insertChargeRows = prepareBulkInsert('charges', [
   'businessDate',
 ]);
 
-const insertEntryRows = prepareBulkInsert('ledgerEntries', [
+const buildEntryInsert = defineBulkInsert('ledgerEntries', [
   'transferId',
   'kind',
   'orderId',
@@ -64,38 +64,33 @@ const insertEntryRows = prepareBulkInsert('ledgerEntries', [
   'businessDate',
 ]);
 
-/** Inserts lines of orders of `club` whose `dueTetri` includes them. */
-export async function insertLines(
-  { db, now }: Transaction,
+/** Returns the inserts for new lines of orders of `club` whose `dueTetri` includes them. */
+export function buildLineInserts(
+  { now }: Transaction,
   club: Club,
   orders: readonly (LedgerOrder & NewLines)[],
   actorId: string | null,
-): Promise<void> {
+): BulkInsert[] {
   const describeOrigin = (orderId: string, occurredAt = now) => ({
     orderId,
     actorId,
     occurredAt,
     businessDate: getBusinessDate(club, occurredAt),
   });
-  await insertChargeRows(
-    db,
-    orders.flatMap(({ id, charges }) =>
-      charges.map((charge) => ({ ...charge, ...describeOrigin(id) })),
-    ),
+  const chargeRows = orders.flatMap(({ id, charges }) =>
+    charges.map((charge) => ({ ...charge, ...describeOrigin(id) })),
   );
-  await insertEntryRows(
-    db,
-    orders.flatMap(({ id, kind: orderKind, clubId, coachId, entries }) =>
-      entries.map(({ isImported = false, ...entry }) => ({
-        ...entry,
-        ...describeOrigin(id, entry.occurredAt),
-        isImported,
-        orderKind,
-        clubId,
-        coachId,
-      })),
-    ),
+  const entryRows = orders.flatMap(({ id, kind: orderKind, clubId, coachId, entries }) =>
+    entries.map(({ isImported = false, ...entry }) => ({
+      ...entry,
+      ...describeOrigin(id, entry.occurredAt),
+      isImported,
+      orderKind,
+      clubId,
+      coachId,
+    })),
   );
+  return [buildChargeInsert(chargeRows), buildEntryInsert(entryRows)];
 }
 
 async function appendLines(
@@ -106,12 +101,8 @@ async function appendLines(
 ): Promise<void> {
   const { db } = transaction;
   if (lines.charges.length + lines.entries.length === 0) return;
-  await insertLines(
-    transaction,
-    await getClub(db, order.clubId),
-    [{ ...order, ...lines }],
-    actorId,
-  );
+  const club = await getClub(db, order.clubId);
+  await executeInserts(db, buildLineInserts(transaction, club, [{ ...order, ...lines }], actorId));
   await db
     .updateTable('orders')
     .set((eb) => ({ dueTetri: eb('dueTetri', '+', computeBalance(lines).dueTetri) }))
@@ -156,10 +147,11 @@ export function addOrderlessTransfer(
   { db, now }: Transaction,
   { entries, ...transfer }: OrderlessTransfer,
 ): Promise<void> {
-  return insertEntryRows(
-    db,
-    entries.map((entry) => ({ ...transfer, ...entry, isImported: false, occurredAt: now })),
-  );
+  return executeInserts(db, [
+    buildEntryInsert(
+      entries.map((entry) => ({ ...transfer, ...entry, isImported: false, occurredAt: now })),
+    ),
+  ]);
 }
 
 /**
@@ -188,9 +180,8 @@ export async function reverseOrderlessTransfer(
     reversedTransferId: criteria.transferId,
     occurredAt: now,
   };
-  await insertEntryRows(
-    db,
-    negateAmounts(entries).map((entry) => ({ ...entry, ...transfer })),
-  );
+  await executeInserts(db, [
+    buildEntryInsert(negateAmounts(entries).map((entry) => ({ ...entry, ...transfer }))),
+  ]);
   return true;
 }

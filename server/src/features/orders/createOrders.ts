@@ -3,11 +3,11 @@ import { CARD_HOLD_MINUTES } from '@padel/core/domain/cancellation.ts';
 import { addMinutes } from '@padel/core/domain/dates.ts';
 import type { PaymentMethod } from '@padel/core/enums.ts';
 import type { Transaction } from '../../context.ts';
-import { prepareBulkInsert } from '../../database/prepareBulkInsert.ts';
+import { type BulkInsert, defineBulkInsert, executeInserts } from '../../database/bulkInsert.ts';
 import type { OrderRow, SubmittedState } from '../../orderHandlers.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import type { CustomerRow } from '../customers/findOrCreateCustomer.ts';
-import { insertLines, type NewEntry } from '../ledger/writeLedger.ts';
+import { buildLineInserts, type NewEntry } from '../ledger/writeLedger.ts';
 import { insertPendingPayment } from '../payments/checkout.ts';
 
 export type OrderDraft = Pick<
@@ -27,7 +27,7 @@ export type OrderAuthor = Readonly<
   { bookerId: string; paymentMethod: PaymentMethod } | { createdBy: string }
 >;
 
-const insertOrderRows = prepareBulkInsert('orders', [
+const buildOrderInsert = defineBulkInsert('orders', [
   'id',
   'kind',
   'clubId',
@@ -48,14 +48,16 @@ const insertOrderRows = prepareBulkInsert('orders', [
 ]);
 
 /**
- * Inserts orders with their charges. A card order starts as a hold with a pending payment, for
- * which the caller calls `openCheckout` after the commit. The caller reserves the courts.
+ * Inserts orders with their charges and `subjectInserts`, the rows that their kind adds. A card order
+ * starts as a hold with a pending payment, for which the caller calls `openCheckout` after the commit.
+ * The caller reserves the courts.
  */
 export async function createOrders<Draft extends OrderDraft>(
   transaction: Transaction,
   club: Club,
   author: OrderAuthor,
   drafts: readonly Draft[],
+  subjectInserts: readonly BulkInsert[] = [],
 ): Promise<(Draft & OrderRow)[]> {
   const { db, now } = transaction;
   const origin = { bookerId: null, createdBy: null, paymentMethod: 'cash' as const, ...author };
@@ -85,8 +87,13 @@ export async function createOrders<Draft extends OrderDraft>(
       createdAt: now,
     };
   });
-  await insertOrderRows(db, orders);
-  await insertLines(transaction, club, orders, origin.bookerId ?? origin.createdBy);
+  const lineInserts = buildLineInserts(
+    transaction,
+    club,
+    orders,
+    origin.bookerId ?? origin.createdBy,
+  );
+  await executeInserts(db, [buildOrderInsert(orders), ...lineInserts, ...subjectInserts]);
   if (cardHold && origin.bookerId) {
     const payment = { payerId: origin.bookerId, expiresAt: cardHold.holdExpiresAt };
     for (const { id: orderId, dueTetri: amountTetri } of orders)

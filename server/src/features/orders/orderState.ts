@@ -2,7 +2,11 @@ import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
 import type { OrderCustomer, OrderState } from '@padel/core/contract/orders.ts';
 import type { Payment } from '@padel/core/contract/payments.ts';
 import { splitAmountDue } from '@padel/core/domain/billing/ledger.ts';
-import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
+import {
+  deriveOrderStatus,
+  findExpiryReason,
+  type StoredOrderState,
+} from '@padel/core/domain/orders.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
@@ -21,7 +25,10 @@ export function selectOrderStates(db: Database) {
 }
 
 /** Returns the amounts for the desk, without the price of a card hold or of an expired request. */
-export function getDeskAmounts(order: OrderRow & { priceTetri: number }, now: Date) {
+export function getDeskAmounts(
+  order: StoredOrderState & { priceTetri: number; dueTetri: number },
+  now: Date,
+) {
   const isCharged = order.status !== 'held' && !findExpiryReason(order, now);
   return splitAmountDue(order.dueTetri - (isCharged ? 0 : order.priceTetri));
 }

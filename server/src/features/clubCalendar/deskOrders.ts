@@ -1,0 +1,36 @@
+import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
+import type { InferResult } from 'kysely';
+import type { Database } from '../../database/schema.ts';
+import { selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
+import { CUSTOMER_COLUMNS, getDeskAmounts, toOrderCustomer } from '../orders/orderState.ts';
+
+/** Selects what the calendar shows of an order of any kind, and no more: a day has hundreds. */
+export function selectDeskOrders(db: Database) {
+  return db
+    .selectFrom('orders')
+    .innerJoin('customers', 'customers.id', 'orders.customerId')
+    .select([
+      'orders.id',
+      'orders.status',
+      'orders.cancellationReason',
+      'holdExpiresAt',
+      'orders.endsAt',
+    ])
+    .select(['isNoShow', 'dueTetri', 'customerId', ...CUSTOMER_COLUMNS])
+    .select([selectChargeSum().as('priceTetri'), selectReceivedSum('club').as('deskPaidTetri')]);
+}
+
+export type DeskOrderRow = InferResult<ReturnType<typeof selectDeskOrders>>[number];
+
+export function toDeskOrder(row: DeskOrderRow, now: Date) {
+  const { id, isNoShow, deskPaidTetri } = row;
+  const { status } = deriveOrderStatus(row, now);
+  return {
+    id,
+    status,
+    isNoShow,
+    deskPaidTetri,
+    ...toOrderCustomer(row),
+    ...getDeskAmounts(row, now),
+  };
+}
