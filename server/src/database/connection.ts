@@ -56,16 +56,15 @@ export class SessionClient extends pg.Client {
 
 const statementNameByText = new Map<string, string>();
 
-/** Makes every connection prepare `text` once, whatever its number of parameters. */
-export function nameStatement(text: string): void {
-  if (!statementNameByText.has(text))
-    statementNameByText.set(text, `statement_${statementNameByText.size}`);
-}
-
-/** A text with many parameters usually varies with its number of rows, and would fill the map. */
 function getStatementName(text: string, parameterCount: number): string | undefined {
   const isEligible = parameterCount > 0 && parameterCount <= MAX_NAMED_STATEMENT_PARAMETERS;
-  if (isEligible && statementNameByText.size < MAX_NAMED_STATEMENTS) nameStatement(text);
+  if (
+    isEligible &&
+    !statementNameByText.has(text) &&
+    statementNameByText.size < MAX_NAMED_STATEMENTS
+  ) {
+    statementNameByText.set(text, `statement_${statementNameByText.size}`);
+  }
   return statementNameByText.get(text);
 }
 

@@ -5,7 +5,6 @@ import {
   type RawBuilder,
   sql,
 } from 'kysely';
-import { nameStatement } from './connection.ts';
 import type { Database } from './schema.ts';
 
 /** Returns an expression for the value that each execution passes as `name`. */
@@ -21,6 +20,22 @@ class Placeholder {
   }
 }
 
+/** Gives all uses of a placeholder one parameter number, so that its value is sent and parsed once. */
+function mergePlaceholders<Row>(query: CompiledQuery<Row>): CompiledQuery<Row> {
+  const parameters: unknown[] = [];
+  const text = query.sql.replace(/\$(\d+)/g, (_, parameterNumber: string) => {
+    const parameter = query.parameters[Number(parameterNumber) - 1];
+    const index = parameters.findIndex(
+      (other) =>
+        other instanceof Placeholder &&
+        parameter instanceof Placeholder &&
+        other.name === parameter.name,
+    );
+    return `$${index < 0 ? parameters.push(parameter) : index + 1}`;
+  });
+  return { ...query, sql: text, parameters };
+}
+
 /**
  * Builds and compiles a query once instead of on every call, which costs about as much CPU as its
  * round trip. It is meant for the statements that almost every request or booking runs.
@@ -30,8 +45,9 @@ export function prepareQuery<Params, Row>(
 ): (db: Database, params: Params) => Promise<QueryResult<Row>> {
   let query: CompiledQuery<Row> | undefined;
   return (db, params) => {
-    query ??= buildQuery(db, (name) => sql.val(new Placeholder(name)).$castTo()).compile();
-    nameStatement(query.sql);
+    query ??= mergePlaceholders(
+      buildQuery(db, (name) => sql.val(new Placeholder(name)).$castTo()).compile(),
+    );
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Placeholder ? params[parameter.name as keyof Params] : parameter,
     );

@@ -72,19 +72,16 @@ function selectOrderUsage(
 /** Paid lessons count too, since the coach can record any as paid in cash. */
 function selectEnteredLessonUsage(
   bindParameter: ParameterBinder<StandingParams>,
-  isNeeded: boolean,
 ): RawBuilder<BookerStanding['enteredLessons']> {
   const holdsCourt = sql`starts_at > ${bindParameter('now')} and status = 'confirmed' and ${HAS_CLUB_CHARGE}`;
   return sql`(select json_build_object(
       'courtMinutes', ${sumMinutes(holdsCourt)},
       'dailyCount', ${countMatchingRows(isCreatedInLastDay(bindParameter('now')))})
-    from orders where ${sql.lit(isNeeded)}
-      and coach_id = ${bindParameter('userId')} and booker_id is null and ${isCounted('orders', bindParameter)})`;
+    from orders where coach_id = ${bindParameter('userId')} and booker_id is null and ${isCounted('orders', bindParameter)})`;
 }
 
 function selectTournamentUsage(
   bindParameter: ParameterBinder<StandingParams>,
-  isNeeded: boolean,
 ): RawBuilder<BookerStanding['tournaments']> {
   const isUpcoming = sql`starts_at > ${bindParameter('now')} and status in ('open', 'running')`;
   const hasCourts = sql`exists (select from reservations where owner_id = tournaments.id)`;
@@ -93,8 +90,14 @@ function selectTournamentUsage(
       'clubCount', ${countMatchingRows(isUpcoming, sql`club_id = ${bindParameter('clubId')}`)},
       'withCourtsCount', ${countMatchingRows(isUpcoming, hasCourts)},
       'dailyCount', ${countMatchingRows(isCreatedInLastDay(bindParameter('now')))})
-    from tournaments where ${sql.lit(isNeeded)}
-      and organiser_id = ${bindParameter('userId')} and ${isCounted('tournaments', bindParameter)})`;
+    from tournaments where organiser_id = ${bindParameter('userId')} and ${isCounted('tournaments', bindParameter)})`;
+}
+
+function selectIf<Value>(
+  isNeeded: boolean,
+  selection: RawBuilder<Value>,
+): RawBuilder<Value | null> {
+  return sql`${isNeeded ? selection : sql.lit(null)}`;
 }
 
 /** One statement, since every booking runs it. It skips the counts that `kind` does not need. */
@@ -121,8 +124,10 @@ function selectStanding(
       'checkoutWaitMinutes',
     ),
     selectOrderUsage(bindParameter).as('orders'),
-    selectEnteredLessonUsage(bindParameter, kind === 'enteredLesson').as('enteredLessons'),
-    selectTournamentUsage(bindParameter, kind === 'tournament').as('tournaments'),
+    selectIf(kind === 'enteredLesson', selectEnteredLessonUsage(bindParameter)).as(
+      'enteredLessons',
+    ),
+    selectIf(kind === 'tournament', selectTournamentUsage(bindParameter)).as('tournaments'),
     eb
       .exists(ownOrders.where('endsAt', '>', bindParameter('now')).where('submittedAt', 'is', null))
       // `orders_one_hold_per_user` counts a hold until it is stored as cancelled, even after its end.
@@ -163,7 +168,17 @@ export async function getBookerStanding(
   const params = { clubId, ownerId, userId, orderId: orderId ?? null, now };
   const [standing] = (await STANDING_QUERIES[kind](db, params)).rows;
   if (!standing) throw new Error('selectStanding must return one row');
-  return { ...standing, maxUnpaidBookings };
+  return {
+    ...standing,
+    maxUnpaidBookings,
+    enteredLessons: standing.enteredLessons ?? { courtMinutes: 0, dailyCount: 0 },
+    tournaments: standing.tournaments ?? {
+      upcomingCount: 0,
+      clubCount: 0,
+      withCourtsCount: 0,
+      dailyCount: 0,
+    },
+  };
 }
 
 /** Decides whether `userId` may turn their card `hold` into an order that is paid at the club. */
