@@ -1,0 +1,67 @@
+import { test as baseTest } from 'vitest';
+import { dropDatabase, getDatabaseName } from '../../../dev/databases.ts';
+import { createApiClient } from '../../support/apiClient.ts';
+import { createScenario } from '../../support/scenario.ts';
+import { createFakes, startTestServer } from '../../support/testServer.ts';
+import {
+  createTemporaryDatabase,
+  loadReleasedDatabase,
+  releasedFixture,
+} from './releasedDatabase.ts';
+
+const { ids, tokens } = releasedFixture;
+
+/** Starts today's server, which migrates the database at `databaseUrl`. */
+async function startUpgradedServer(databaseUrl, fakes, environment?) {
+  const server = await startTestServer({
+    ...fakes,
+    environment: { DATABASE_URL: databaseUrl, ...environment },
+  });
+  const clients = Object.fromEntries(
+    Object.entries(tokens).map(([name, token]) => [name, createApiClient(server.origin, token)]),
+  );
+  return {
+    ...clients,
+    server,
+    clients,
+    scenario: createScenario(server),
+    getOrder: (name) =>
+      clients.admin.callApi('GET /orders/:orderId', { params: { orderId: ids[name] } }),
+    /** Calls a route of the main club as its manager, for the order `name` if the route takes one. */
+    callClubApi: (routeKey, { name, ...input } = {}) =>
+      clients.manager.callApi(routeKey, {
+        ...input,
+        params: { clubId: ids.club, orderId: ids[name], bookingId: ids[name], ...input.params },
+      }),
+  };
+}
+
+export const test = baseTest.extend({
+  templateName: [
+    async ({}, use) => {
+      await using resources = new AsyncDisposableStack();
+      const databaseUrl = resources.adopt(await createTemporaryDatabase(), dropDatabase);
+      await loadReleasedDatabase(databaseUrl);
+      await use(getDatabaseName(databaseUrl));
+    },
+    { scope: 'file' },
+  ],
+  databaseUrl: async ({ templateName }, use) => {
+    const databaseUrl = await createTemporaryDatabase(templateName);
+    await use(databaseUrl);
+    await dropDatabase(databaseUrl);
+  },
+  fakes: ({}, use) => {
+    const fakes = createFakes();
+    fakes.clock.setTime(releasedFixture.now);
+    return use(fakes);
+  },
+  runUpgrade: async ({ databaseUrl, fakes }, use) => {
+    await using resources = new AsyncDisposableStack();
+    await use(async (environment?) =>
+      resources.adopt(await startUpgradedServer(databaseUrl, fakes, environment), ({ server }) =>
+        server.stopServer(),
+      ),
+    );
+  },
+});
