@@ -30,8 +30,8 @@ export async function listTablesContaining(db, texts) {
   const tableNames = [];
   for (const { schemaname, tablename } of tables) {
     const { rows } = await sql`
-      select from ${sql.id(schemaname, tablename)} as scanned, unnest(${searchTexts}::text[]) as needle
-      where strpos(lower(scanned::text), needle) > 0`.execute(db);
+      select from ${sql.id(schemaname, tablename)} as scanned, unnest(${searchTexts}::text[]) as search_text
+      where strpos(lower(scanned::text), search_text) > 0`.execute(db);
     if (rows.length > 0) tableNames.push(`${schemaname}.${tablename}`);
   }
   return tableNames;
