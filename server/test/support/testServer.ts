@@ -15,6 +15,8 @@ import { createRecordingNotifier } from './recordingNotifier.ts';
 import { START_TIME } from './slots.ts';
 import { createTestDatabase } from './testDatabase.ts';
 
+const MAX_DELETED_TABLE_BYTES = 128 * 1024;
+
 export function createFakes() {
   return {
     clock: createAdjustableClock(() => Date.parse(START_TIME)),
@@ -43,11 +45,11 @@ export async function listenOnLoopback(dependencies) {
 
 async function deleteAllRows(db) {
   const { rows } = await sql`
-    select tablename from pg_tables
+    select tablename, pg_relation_size(format('public.%I', tablename)) as size_bytes from pg_tables
     where schemaname = 'public' and tablename not in ('cities', 'phone_hash_key')
       and tablename not like 'kysely%'`.execute(db);
-  // Deleting checks foreign keys row by row, which times out after a large import.
-  if (await db.selectFrom('bookings').select('id').offset(1000).limit(1).executeTakeFirst())
+  // Each deleted row scans the tables that refer to it, so the time grows with the square of the size.
+  if (rows.some(({ sizeBytes }) => sizeBytes > MAX_DELETED_TABLE_BYTES))
     await sql.raw(`truncate ${rows.map(({ tablename }) => tablename).join(', ')}`).execute(db);
   // These two refuse a `delete`.
   if (await db.selectFrom('charges').select('id').limit(1).executeTakeFirst())
