@@ -35,7 +35,9 @@ test('lists desk money to return after a cancellation by the player, with a seri
   });
 
   await clickButton(page, 'Cancel this and later weeks');
-  await expect(getDialog(page)).toContainText(/2 weeks.*The club returns in cash: 140\s₾/);
+  await expect(getDialog(page)).toContainText(
+    /5 March.*12 March.*The club returns in cash: 140\s₾/,
+  );
   await clickButton(getDialog(page), 'Cancel this and later weeks');
   await expectText(page, 'Cancelled by the club');
 

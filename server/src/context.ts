@@ -1,3 +1,4 @@
+import type { Effect } from '@padel/core/contract/effects.ts';
 import type { Channel } from '@padel/core/contract/live.ts';
 import type { ComponentName } from '@padel/core/domain/status.ts';
 import type { Logger } from 'pino';
@@ -49,6 +50,8 @@ export type Context = Dependencies &
     jobQueue: JobQueue;
     /** Tells the subscribers of `channel`, on every server process, to refetch. */
     publishUpdate: (channel: Channel) => void;
+    /** The request's `CONFIRMED_EFFECTS_HEADER`. */
+    confirmedEffects?: string;
   }>;
 
 /** What a use case receives inside `runTransaction`. It has no providers, so it cannot call one. */
@@ -70,6 +73,8 @@ export type Transaction = Readonly<{
   ) => Promise<void>;
   /** Before the commit, `handler` runs once with all the items that were deferred to it. */
   deferItem: <Item>(handler: DeferredHandler<Item>, item: Item) => void;
+  /** Adds a line to the confirmation that the caller sees before this transaction may commit. */
+  recordEffect: (effect: Effect) => void;
   /** Takes effect after the commit. */
   publishUpdate: (channel: Channel) => void;
 }>;

@@ -1,6 +1,7 @@
 import {
   APP_VERSION_HEADER,
   buildRouteUrl,
+  CONFIRMED_EFFECTS_HEADER,
   SERVER_TIME_HEADER,
   splitRouteKey,
 } from '@padel/core/contract/route.ts';
@@ -25,7 +26,11 @@ export type AnyRouteInput = NonNullable<Parameters<typeof buildRouteUrl>[1]> & {
   body?: unknown;
   file?: Uint8Array;
 };
-type RequestOptions = { idempotencyKey?: string; onUploadProgress?: (fraction: number) => void };
+type RequestOptions = {
+  idempotencyKey?: string;
+  confirmedEffects?: string;
+  onUploadProgress?: (fraction: number) => void;
+};
 
 function fetchWithTimeout(url: string, init: RequestInit): Promise<Response> {
   const controller = new AbortController();
@@ -57,6 +62,7 @@ export async function sendRequest(
     ...(APP_VERSION && { [APP_VERSION_HEADER]: APP_VERSION }),
     ...(session && { authorization: `Bearer ${session.token}` }),
     ...(options.idempotencyKey && { 'idempotency-key': options.idempotencyKey }),
+    ...(options.confirmedEffects && { [CONFIRMED_EFFECTS_HEADER]: options.confirmedEffects }),
     ...(input.body !== undefined && { 'content-type': 'application/json' }),
   };
   const pendingResponse = input.file

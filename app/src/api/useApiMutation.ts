@@ -4,6 +4,7 @@ import { createRandomId } from '../platform/randomId';
 import { showToast } from '../state/overlays';
 import { requestPhoneVerification } from '../state/phoneVerification';
 import { type AnyRouteInput, callApi } from './client';
+import { type Consent, sendWithConsent } from './effects';
 import { type RequestError, toRequestError, translateError } from './RequestError';
 import { refreshQueries } from './useApiQuery';
 
@@ -52,44 +53,49 @@ export function useApiMutation<Key extends RouteKey>(
     return attemptRef.current.idempotencyKey;
   }
 
-  async function attemptRequest(input: RouteInput<Key>): Promise<RequestError | undefined> {
-    try {
-      const idempotencyKey = getIdempotencyKey(input as AnyRouteInput);
-      const sendOnce = () =>
-        callApi(routeKey, input, { idempotencyKey, onUploadProgress: setUploadFraction });
-      // A lost response is requested again at once. Every write is idempotent or carries the key.
-      const response = await sendWithVerifiedPhone(() =>
-        sendOnce().catch((cause: unknown) =>
-          toRequestError(cause).code === 'network_error' ? sendOnce() : Promise.reject(cause),
-        ),
-      );
-      await onSuccess?.(response);
-      return undefined;
-    } catch (cause) {
-      return toRequestError(cause);
-    }
+  function sendWrite(input: RouteInput<Key>, confirmedEffects: string) {
+    const idempotencyKey = getIdempotencyKey(input as AnyRouteInput);
+    const options = { idempotencyKey, confirmedEffects, onUploadProgress: setUploadFraction };
+    const sendOnce = () => callApi(routeKey, input, options);
+    // A lost response is requested again at once. Every write is idempotent or carries the key.
+    return sendWithVerifiedPhone(() =>
+      sendOnce().catch((cause: unknown) =>
+        toRequestError(cause).code === 'network_error' ? sendOnce() : Promise.reject(cause),
+      ),
+    );
+  }
+
+  function reportFailure(failure: RequestError): void {
+    setError(failure);
+    onError?.(failure);
+    if (!(isErrorInline && isMountedRef.current)) showToast(translateError(failure));
+    if (failure.isTransient) return;
+    attemptRef.current = undefined;
+    // A refusal often means that the screen's data is outdated.
+    void refreshQueries();
   }
 
   /** Resolves to whether the write succeeded, and never rejects. */
-  async function sendRequest(input: RouteInput<Key>): Promise<boolean> {
+  async function sendRequest(input: RouteInput<Key>, consent?: Consent): Promise<boolean> {
     if (isSendingRef.current) return false;
     isSendingRef.current = true;
     setIsPending(true);
     setError(undefined);
     setUploadFraction(0);
-    const failure = await attemptRequest(input);
-    setError(failure);
-    if (failure) onError?.(failure);
-    if (failure && !(isErrorInline && isMountedRef.current)) showToast(translateError(failure));
-    // A refusal also refetches, since it often means that the screen's data is outdated.
-    if (!failure?.isTransient) {
+    try {
+      const result = await sendWithConsent((digest) => sendWrite(input, digest), consent);
+      if (!result) return false;
+      await onSuccess?.(result.response);
       attemptRef.current = undefined;
-      const pendingRefetch = refreshQueries();
-      if (!failure) await pendingRefetch;
+      await refreshQueries();
+      return true;
+    } catch (cause) {
+      reportFailure(toRequestError(cause));
+      return false;
+    } finally {
+      isSendingRef.current = false;
+      setIsPending(false);
     }
-    isSendingRef.current = false;
-    setIsPending(false);
-    return !failure;
   }
 
   return { sendRequest, isPending, error, uploadFraction, setError };

@@ -1,7 +1,9 @@
 import type { FieldIssue, RouteInput, RouteKey } from '@padel/core/contract/types.ts';
+import { isSameJson } from '@padel/core/domain/edits.ts';
 import { useEffect, useState } from 'react';
 import { i18n } from '../state/language';
 import type { AnyRouteInput } from './client';
+import type { Consent } from './effects';
 import { RequestError, translateError } from './RequestError';
 import { type MutationOptions, useApiMutation } from './useApiMutation';
 import type * as Validator from './validateBody';
@@ -31,15 +33,15 @@ function translateFieldError(error: RequestError | undefined, name: string): str
 }
 
 /**
- * Holds a form's values and submits them to `routeKey`, whose body schema is the only declaration
+ * Connects `values` to field components and to `routeKey`, whose body schema is the only declaration
  * of the form's rules. A value that is named like a body field receives that field's errors.
  */
-export function useForm<Key extends RouteKey, Values extends object>(
+export function useFormBinding<Key extends RouteKey, Values extends object>(
   routeKey: Key,
-  initialValues: Values,
+  values: Values,
+  onChange: (change: Partial<Values>) => void,
   options?: MutationOptions<Key>,
 ) {
-  const [values, setValues] = useState(initialValues);
   const { sendRequest, isPending, error, setError } = useApiMutation(routeKey, {
     ...options,
     isErrorInline: true,
@@ -47,13 +49,13 @@ export function useForm<Key extends RouteKey, Values extends object>(
   useEffect(loadValidator, []);
 
   function updateValues(change: Partial<Values>) {
-    setValues((currentValues) => ({ ...currentValues, ...change }));
+    onChange(change);
     setError(undefined);
   }
 
-  async function submitForm(input: RouteInput<Key>): Promise<boolean> {
+  async function submitForm(input: RouteInput<Key>, consent?: Consent): Promise<boolean> {
     const issues = validator?.findBodyIssues(routeKey, (input as AnyRouteInput).body);
-    if (!issues) return sendRequest(input);
+    if (!issues) return sendRequest(input, consent);
     setError(new RequestError('validation_failed', { issues }));
     return false;
   }
@@ -64,7 +66,6 @@ export function useForm<Key extends RouteKey, Values extends object>(
     updateValues,
     submitForm,
     isPending,
-    isDirty: JSON.stringify(values) !== JSON.stringify(initialValues),
     /** The error to show beside the submit button. */
     error: isFieldError ? undefined : error,
     /** Returns the `value`, `onChange` and `error` props of a field component. */
@@ -74,5 +75,20 @@ export function useForm<Key extends RouteKey, Values extends object>(
         updateValues({ [name]: value } as Pick<Values, Name> & Partial<Values>),
       error: translateFieldError(error, name),
     }),
+  };
+}
+
+/** A form that creates something. One that changes saved values is a `useEditForm`. */
+export function useForm<Key extends RouteKey, Values extends object>(
+  routeKey: Key,
+  initialValues: Values,
+  options?: MutationOptions<Key>,
+) {
+  const [values, setValues] = useState(initialValues);
+  const applyChange = (change: Partial<Values>) =>
+    setValues((currentValues) => ({ ...currentValues, ...change }));
+  return {
+    ...useFormBinding(routeKey, values, applyChange, options),
+    isDirty: !isSameJson(values, initialValues),
   };
 }

@@ -1,5 +1,6 @@
 import type { Order, Transfer } from '@padel/core/contract/orders.ts';
 import { CHARGE_KINDS, hasAmount, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { sumReturnsByRoute } from '@padel/core/i18n/cancellations.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Row, Stack } from '../ui/layout/Layout';
 import { Text } from '../ui/Text';
 import type { ColorName } from '../ui/theme';
 import { useFormat } from '../ui/useFormat';
-import { sumReturnsByRoute } from './orderText';
 
 type AmountLineProps = {
   label: string;

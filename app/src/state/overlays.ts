@@ -1,3 +1,4 @@
+import type { Effect } from '@padel/core/contract/effects.ts';
 import { atom } from 'jotai';
 import { AccessibilityInfo } from 'react-native';
 import { i18n } from './language';
@@ -5,9 +6,10 @@ import { store } from './store';
 
 const TOAST_DURATION_MS = 4500;
 
-type Confirmation = {
+export type Confirmation = {
   title: string;
-  message: string;
+  message?: string;
+  effects?: readonly Effect[];
   confirmLabel: string;
   dismissLabel?: string;
   isDestructive?: boolean;

@@ -13,6 +13,8 @@ type PrimaryActionProps = Omit<ButtonProps, 'isDisabled'> & {
   /** Disables the button and says why. */
   disabledReason?: string;
   error?: RequestError;
+  /** The `restoreEdits` of a `useEditForm`. */
+  onRestoreEdits?: () => void;
   isAvailableOffline?: boolean;
 };
 
@@ -21,6 +23,7 @@ export function PrimaryAction({
   disabledReason,
   refusal,
   error,
+  onRestoreEdits,
   isAvailableOffline,
   ...button
 }: PrimaryActionProps) {
@@ -30,6 +33,7 @@ export function PrimaryAction({
   return (
     <Stack gap={8}>
       <ErrorNotice error={error?.code === refusal?.code ? undefined : error} />
+      {onRestoreEdits && <Button label={t('editConflict.restore')} onPress={onRestoreEdits} />}
       {reason ? (
         <Text variant="caption" color="textMuted" isCentered>
           {reason}

@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
 import { MAX_SERIES_WEEKS, MAX_STAFF_BOOKING_MINUTES } from '../domain/staffBookings.ts';
 import { CourtSummary } from './clubs.ts';
-import { CancellationTerms, OrderCustomer, OrderState, ProviderCancellation } from './orders.ts';
+import { OrderCustomer, OrderState, ProviderCancellation } from './orders.ts';
 import {
   AmountTetri,
   FreeText,
@@ -73,8 +73,6 @@ const ClubBookingDetails = OrderState.merge(BookingEntry).merge({
   /** The customer's other past bookings at this club. Null if nothing identifies the customer. */
   attendance: type({ bookingCount: 'number', noShowCount: 'number' }).or('null'),
   history: BookingHistoryEntry.array(),
-  /** The other bookings that a cancellation with the scope `following` would cancel. */
-  laterWeeks: CancellationTerms.array(),
 });
 export type ClubBookingDetails = typeof ClubBookingDetails.infer;
 

@@ -14,6 +14,7 @@ import {
   Name,
   PageQuery,
   PhoneText,
+  Precondition,
   SportSchema,
   UserSummary,
 } from './primitives.ts';
@@ -130,7 +131,9 @@ export const clubSettingsRoutes = {
       freeCancellationHours: defineInteger(BOOKING_POLICY_RANGES.freeCancellationHours),
       chargesLateCancellations: 'boolean',
       maxUnpaidBookings: defineInteger(BOOKING_POLICY_RANGES.maxUnpaidBookings),
-    }).partial(),
+    })
+      .partial()
+      .merge(Precondition),
   },
   'GET /time-zones': {
     summary: 'The IANA time zones that a club can use',

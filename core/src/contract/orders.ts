@@ -68,6 +68,7 @@ const CancellationOutcome = type({
   dueTetri: 'number',
   returns: PendingReturn.array(),
 });
+export type CancellationOutcome = typeof CancellationOutcome.infer;
 
 const ChargeLine = type({
   kind: type.enumerated(...CHARGE_KINDS),

@@ -90,6 +90,13 @@ export const DayIntervals = type({ start: GridMinute, end: GridMinute })
       context.reject({ message: 'must be non-empty, sorted intervals that do not overlap' }),
   );
 
+/** Part of the body of every edit and approval. */
+export const Precondition = type({
+  /** The values that the caller saw, by field. If one has changed, the answer is `value_changed`. */
+  'expected?': { '[string]': 'unknown' },
+});
+export type Precondition = typeof Precondition.infer;
+
 export const QueryInteger = type('string.integer.parse');
 export const QueryBoolean = type("'true' | 'false'").pipe((text) => text === 'true');
 

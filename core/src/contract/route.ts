@@ -11,6 +11,13 @@ export const APP_VERSION_HEADER = 'app-version';
 /** Every response carries the server's clock, in epoch milliseconds, in this header. */
 export const SERVER_TIME_HEADER = 'server-time';
 
+/**
+ * A write with this header commits only if it has no effects, or if the value is their digest.
+ * Otherwise it answers `effects_unconfirmed` with an `EffectPreview`. `DRY_RUN` never commits.
+ */
+export const CONFIRMED_EFFECTS_HEADER = 'confirmed-effects';
+export const DRY_RUN = 'dry-run';
+
 export const CSV_TYPE = 'text/csv; charset=utf-8';
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 

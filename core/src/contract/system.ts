@@ -37,6 +37,8 @@ export const systemErrors = {
   unauthenticated: 401,
   forbidden: 403,
   not_found: 404,
+  value_changed: 409,
+  effects_unconfirmed: 409,
   payload_too_large: 413,
   idempotency_key_reused: 422,
   internal_error: 500,

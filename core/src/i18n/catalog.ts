@@ -25,5 +25,8 @@ export type NotificationType = {
   [Category in keyof Messages]: `${Category}.${keyof Messages[Category] & string}`;
 }[keyof Messages];
 
+/** The key of an effect's description under `effects` in the catalog. */
+export type EffectType = keyof EnglishResources['effects'];
+
 /** The key of an action's description under `adminActions` in the catalog. */
 export type AdminAction = keyof EnglishResources['adminActions'];

@@ -1,5 +1,7 @@
+import type { Effect } from '@padel/core/contract/effects.ts';
 import type { Channel } from '@padel/core/contract/live.ts';
 import type { Context, DeferredHandler, QueuedJob, Transaction } from '../context.ts';
+import { assertEffectsConfirmed } from '../http/assertEffectsConfirmed.ts';
 import { isDeadlock } from './errors.ts';
 
 const MAX_DEADLOCK_RETRIES = 3;
@@ -10,6 +12,7 @@ async function attemptTransaction<Result>(
 ): Promise<Result> {
   const channels = new Set<Channel>();
   const jobs: QueuedJob[] = [];
+  const effects: Effect[] = [];
   const itemsByHandler = new Map<DeferredHandler<never>, unknown[]>();
   const result = await context.db.transaction().execute(async (db) => {
     const transaction: Transaction = {
@@ -28,10 +31,12 @@ async function attemptTransaction<Result>(
         items.push(item);
         itemsByHandler.set(handler, items);
       },
+      recordEffect: (effect) => void effects.push(effect),
       publishUpdate: (channel) => void channels.add(channel),
     };
     const callbackResult = await callback(transaction);
     for (const [handler, items] of itemsByHandler) await handler(transaction, items as never[]);
+    assertEffectsConfirmed(effects, context.confirmedEffects);
     for (const [name, queueJobs] of Map.groupBy(jobs, (job) => job.name))
       await context.jobQueue.insertJobs(db, name, queueJobs);
     return callbackResult;

@@ -4,6 +4,7 @@ import { Id } from '@padel/core/contract/primitives.ts';
 import {
   API_PREFIX,
   APP_VERSION_HEADER,
+  CONFIRMED_EFFECTS_HEADER,
   type RouteSchema,
   SERVER_TIME_HEADER,
   splitRouteKey,
@@ -23,7 +24,11 @@ import { createWriteLimiter, type WriteLimiter } from './writeLimiter.ts';
 
 type RouteTypes = {
   Params: { clubId?: string };
-  Headers: { 'idempotency-key'?: string; [APP_VERSION_HEADER]?: string };
+  Headers: {
+    'idempotency-key'?: string;
+    [APP_VERSION_HEADER]?: string;
+    [CONFIRMED_EFFECTS_HEADER]?: string;
+  };
 };
 type RouteGuards = {
   authenticateToken: TokenAuthenticator;
@@ -93,14 +98,15 @@ function registerRoute(
     const params = unwrapInput(validateParams(request.params));
     const query = unwrapInput(validateQuery(request.query));
     function handleBody(body?: unknown) {
-      const key = request.headers['idempotency-key'];
+      const { 'idempotency-key': key, [CONFIRMED_EFFECTS_HEADER]: confirmedEffects } =
+        request.headers;
       const idempotency =
         user && key
           ? { userId: user.id, routeKey: route.key, key, params: [params, query], body }
           : undefined;
       // `defineRoute` has checked the handler against the schemas that validated these values.
       return route.handler({
-        context,
+        context: confirmedEffects ? { ...context, confirmedEffects } : context,
         user,
         staff: user && { ...user, userId: user.id, clubId: request.params.clubId },
         params,

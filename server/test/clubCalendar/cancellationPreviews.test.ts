@@ -6,19 +6,23 @@ import { buildSlot, FRIDAY } from '../support/slots.ts';
 const CASH_PAYMENT = { amountTetri: 2000, method: 'cash' };
 
 test("describes only the confirmed later weeks of a booking's series", async ({ scenario }) => {
-  const { desk } = await createFrontDesk(scenario);
+  const { club, desk, manager } = await createFrontDesk(scenario);
   await desk.createBooking({ weekCount: 4 });
   const [fourthWeek, thirdWeek, secondWeek] = await desk.listOrders();
   await desk.recordPayment(fourthWeek.id, CASH_PAYMENT);
   await desk.cancelBooking(thirdWeek.id, {});
 
-  expect((await desk.getBooking(secondWeek.id)).laterWeeks).toMatchObject([
+  const { error } = await manager.sendRequest(
+    'POST /clubs/:clubId/bookings/:bookingId/cancellation',
     {
-      cancellationOutcomes: {
-        free: { returns: [CASH_PAYMENT] },
-        late: { feeTetri: 2000, returns: [] },
-      },
+      params: { clubId: club.id, bookingId: secondWeek.id },
+      body: { scope: 'following' },
+      headers: { 'confirmed-effects': 'dry-run' },
     },
+  );
+  expect(error.effects).toMatchObject([
+    { params: { startsAt: secondWeek.startsAt }, outcome: { returns: [] } },
+    { params: { startsAt: fourthWeek.startsAt }, outcome: { returns: [CASH_PAYMENT] } },
   ]);
 });
 

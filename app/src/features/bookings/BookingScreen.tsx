@@ -9,7 +9,6 @@ import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { Screen } from '../../ui/layout/Screen';
-import { useBookingMatch } from '../matches/useCurrentMatches';
 import { CancelOrderSection } from '../orders/CancelOrderSection';
 import { HoldFooter } from '../orders/HoldFooter';
 import { OrderCard } from '../orders/OrderCard';
@@ -27,11 +26,7 @@ function CancelBookingSection({
 }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const match = useBookingMatch(order.id);
-  if (!tournamentId)
-    return (
-      <CancelOrderSection order={order} sideEffect={match && t('matches.cancelledWithBooking')} />
-    );
+  if (!tournamentId) return <CancelOrderSection order={order} />;
 
   const { feeTetri } = order.cancellationOutcomes.late;
   const feeText = feeTetri > 0 ? ` ${t('orders.lateFee', { feeTetri })}` : '';

@@ -1,5 +1,6 @@
 import type { CustomerSummary } from '@padel/core/contract/customers.ts';
 import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import { describeReturns } from '@padel/core/i18n/cancellations.ts';
 import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import {
   formatCustomerName,
   getCustomerContact,
 } from '../../components/customerText';
-import { describeOrderSubject, describeReturns } from '../../components/orderText';
+import { describeOrderSubject } from '../../components/orderText';
 import { Avatar } from '../../ui/Avatar';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { ListRow } from '../../ui/layout/List';

@@ -8,7 +8,6 @@ import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
 import { parseDuration } from '../../components/courtSearch';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
-import { confirmAction } from '../../state/overlays';
 import { updatePreferences } from '../../state/preferences';
 import { Notice } from '../../ui/feedback/Notice';
 import { QueryPlaceholder } from '../../ui/feedback/QueryView';
@@ -76,15 +75,15 @@ export function AttachCourtSheet({ match, onClose }: SheetProps) {
 
   async function attachBooking({ id: bookingId, club, startsAt }: Booking) {
     const isSameSlot = club.id === match.club.id && startsAt === match.startsAt;
-    const isConfirmed =
-      isSameSlot ||
-      (await confirmAction({
-        title: t('matches.moveTitle'),
-        message: t('matches.moveMessage', { clubName: club.name, startsAt }),
-        confirmLabel: t('matches.move'),
-      }));
-    if (isConfirmed)
-      await attachment.sendRequest({ params: { matchId: match.id }, body: { bookingId } });
+    const confirmation = {
+      title: t('matches.moveTitle'),
+      message: t('matches.moveMessage', { clubName: club.name, startsAt }),
+      confirmLabel: t('matches.move'),
+    };
+    await attachment.sendRequest(
+      { params: { matchId: match.id }, body: { bookingId } },
+      isSameSlot ? undefined : confirmation,
+    );
   }
 
   function openClub() {

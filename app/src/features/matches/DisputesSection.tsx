@@ -8,7 +8,6 @@ import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useIsOnline } from '../../state/connection';
-import { confirmAction } from '../../state/overlays';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
@@ -35,14 +34,16 @@ function ResolutionButtons({ match }: { match: Match }) {
   const isDisabled = !useIsOnline() || submission.isPending;
   const params = { matchId: match.id };
 
-  async function resolveDispute(resolution: 'upheld' | 'voided') {
-    const isConfirmed = await confirmAction({
-      title: t(`disputes.${resolution}.title`),
-      message: t(`disputes.${resolution}.message`),
-      confirmLabel: t(`disputes.${resolution}.action`),
-      isDestructive: resolution === 'voided',
-    });
-    if (isConfirmed) await submission.sendRequest({ params, body: { resolution } });
+  function resolveDispute(resolution: 'upheld' | 'voided') {
+    return submission.sendRequest(
+      { params, body: { resolution } },
+      {
+        title: t(`disputes.${resolution}.title`),
+        message: t(`disputes.${resolution}.message`),
+        confirmLabel: t(`disputes.${resolution}.action`),
+        isDestructive: resolution === 'voided',
+      },
+    );
   }
   return (
     <>

@@ -26,14 +26,16 @@ export function MatchExitActions({ match }: { match: Match }) {
     if (isConfirmed && userId) await removal.sendRequest({ params: { matchId, userId } });
   }
 
-  async function cancelMatch() {
-    const isConfirmed = await confirmAction({
-      title: t('matches.cancelTitle'),
-      message: t(bookingId ? 'matches.cancelBookedMessage' : 'matches.cancelMessage'),
-      confirmLabel: t('matches.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await cancellation.sendRequest({ params: { matchId } });
+  function cancelMatch() {
+    return cancellation.sendRequest(
+      { params: { matchId } },
+      {
+        title: t('matches.cancelTitle'),
+        message: t(bookingId ? 'matches.cancelBookedMessage' : 'matches.cancelMessage'),
+        confirmLabel: t('matches.cancel'),
+        isDestructive: true,
+      },
+    );
   }
   return (
     <>

@@ -2,7 +2,7 @@ import type { AdminUser } from '@padel/core/contract/moderation.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
-import { confirmAction, showToast } from '../../state/overlays';
+import { showToast } from '../../state/overlays';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
@@ -23,14 +23,13 @@ export function DeleteUserSheet({ user, onClose }: { user: AdminUser; onClose: (
     },
   });
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
+  function confirmDeletion() {
+    return deletion.sendRequest(input, {
       title: formatName(user),
       message: t('moderation.users.deleteWarning'),
       confirmLabel: t('deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await deletion.sendRequest(input);
   }
   const footer = query.data && (
     <PrimaryAction

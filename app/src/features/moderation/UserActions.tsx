@@ -2,7 +2,6 @@ import type { AdminUserDetails } from '@padel/core/contract/moderation.ts';
 import { listFilledFields, type ProfileField } from '@padel/core/domain/moderation.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
-import { confirmAction } from '../../state/overlays';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout/Layout';
 import { useFormat } from '../../ui/useFormat';
@@ -14,19 +13,27 @@ export function UserActions({ user, onDelete }: { user: AdminUserDetails; onDele
   const suspension = useApiMutation('PUT /admin/users/:userId/suspension');
   const reinstatement = useApiMutation('DELETE /admin/users/:userId/suspension');
   const params = { userId: user.id };
-  const confirmChange = (confirmLabel: string, message: string) =>
-    confirmAction({ title, message, confirmLabel, isDestructive: true });
 
-  async function removeField(field: ProfileField) {
-    const label = t(`moderation.users.remove.${field}`);
-    if (await confirmChange(label, t('moderation.users.removeMessage')))
-      await removal.sendRequest({ params: { ...params, field } });
-  }
-
-  async function suspendUser() {
-    if (await confirmChange(t('moderation.users.suspend'), t('moderation.users.suspendMessage')))
-      await suspension.sendRequest({ params });
-  }
+  const removeField = (field: ProfileField) =>
+    removal.sendRequest(
+      { params: { ...params, field } },
+      {
+        title,
+        message: t('moderation.users.removeMessage'),
+        confirmLabel: t(`moderation.users.remove.${field}`),
+        isDestructive: true,
+      },
+    );
+  const suspendUser = () =>
+    suspension.sendRequest(
+      { params },
+      {
+        title,
+        message: t('moderation.users.suspendMessage'),
+        confirmLabel: t('moderation.users.suspend'),
+        isDestructive: true,
+      },
+    );
   return (
     <Stack gap={8}>
       {listFilledFields(user).map((field) => (

@@ -2,9 +2,8 @@ import type { Order } from '@padel/core/contract/orders.ts';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
-import { describeCancellation, getCustomerCancellation } from '../../components/orderText';
+import { getCustomerCancellation } from '../../components/orderText';
 import { useIsOnline } from '../../state/connection';
-import { confirmAction } from '../../state/overlays';
 import { useNow } from '../../state/serverTime';
 import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/feedback/Notice';
@@ -26,8 +25,8 @@ function describeTerms(t: TFunction, order: Order, now: Date): string {
   return t(hasFee ? 'bookings.freeCancellationEnded' : 'orders.freeWhileUnpaid') + feeText;
 }
 
-/** The customer's cancellation terms and button. Its dialog states the outcome, then `sideEffect`. */
-export function CancelOrderSection({ order, sideEffect }: { order: Order; sideEffect?: string }) {
+/** The customer's cancellation terms and button. */
+export function CancelOrderSection({ order }: { order: Order }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const now = new Date(useNow(1000));
@@ -35,21 +34,16 @@ export function CancelOrderSection({ order, sideEffect }: { order: Order; sideEf
   const cancellation = useApiMutation(CANCELLATION_ROUTES[scope], { isErrorInline: true });
   if (order.status === 'cancelled' || now >= new Date(order.startsAt)) return null;
 
-  async function requestCancellation() {
-    const outcome = getCustomerCancellation(order, now);
-    const isConfirmed = await confirmAction({
-      title: t(`${scope}.cancelTitle`),
-      message: [describeCancellation(t, outcome), sideEffect].filter(Boolean).join(' '),
-      confirmLabel: t(`${scope}.cancel`),
-      dismissLabel: t(`${scope}.keep`),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await cancellation.sendRequest({
-      params: { bookingId: order.id, lessonId: order.id },
-      body: { expectedFeeTetri: outcome.feeTetri },
-    });
-  }
+  const requestCancellation = () =>
+    cancellation.sendRequest(
+      { params: { bookingId: order.id, lessonId: order.id } },
+      {
+        title: t(`${scope}.cancelTitle`),
+        confirmLabel: t(`${scope}.cancel`),
+        dismissLabel: t(`${scope}.keep`),
+        isDestructive: true,
+      },
+    );
   return (
     <Stack gap={8}>
       <ErrorNotice error={cancellation.error} />

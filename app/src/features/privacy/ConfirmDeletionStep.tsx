@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
-import { confirmAction } from '../../state/overlays';
 import { Avatar } from '../../ui/Avatar';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
@@ -29,14 +28,16 @@ export function ConfirmDeletionStep({ onDeleted }: { onDeleted: () => Promise<vo
   const preview = query.data;
   if (!preview || !me) return <PlaceholderScreen title={t('deletion.title')} query={query} />;
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
-      title: t('deletion.confirmTitle'),
-      message: t('deletion.confirmMessage'),
-      confirmLabel: t('deletion.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deletion.sendRequest({});
+  function confirmDeletion() {
+    return deletion.sendRequest(
+      {},
+      {
+        title: t('deletion.confirmTitle'),
+        message: t('deletion.confirmMessage'),
+        confirmLabel: t('deletion.confirm'),
+        isDestructive: true,
+      },
+    );
   }
   return (
     <Screen

@@ -7,7 +7,12 @@ import { Sheet } from './Sheet';
 
 type FormSheetProps = {
   title: string;
-  form: { isDirty: boolean; isPending: boolean; error: RequestError | undefined };
+  form: {
+    isDirty: boolean;
+    isPending: boolean;
+    error: RequestError | undefined;
+    restoreEdits?: () => void;
+  };
   submitLabel?: string;
   submitVariant?: ButtonProps['variant'];
   disabledReason?: string;
@@ -16,7 +21,7 @@ type FormSheetProps = {
   children: ReactNode;
 };
 
-/** A sheet whose footer submits the result of `useForm`. */
+/** A sheet whose footer submits the result of `useForm` or `useEditForm`. */
 export function FormSheet({
   form,
   submitLabel,
@@ -37,6 +42,7 @@ export function FormSheet({
           disabledReason={disabledReason}
           isPending={form.isPending}
           error={form.error}
+          onRestoreEdits={form.restoreEdits}
           onPress={onSubmit}
         />
       }

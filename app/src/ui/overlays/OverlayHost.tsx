@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalHost } from '../../platform/ModalPortal';
 import { confirmationAtom, toastAtom } from '../../state/overlays';
 import { Button } from '../Button';
+import { EffectList } from '../feedback/EffectList';
 import { Stack } from '../layout/Layout';
 import { Heading, Text } from '../Text';
 import { createStyles, RADIUS } from '../theme';
@@ -31,6 +32,7 @@ function ConfirmationDialog() {
   const {
     title,
     message,
+    effects,
     confirmLabel,
     dismissLabel = t('common.goBack'),
     isDestructive,
@@ -46,7 +48,8 @@ function ConfirmationDialog() {
       <ScrollView>
         <Stack padding={24}>
           <Heading variant="title">{title}</Heading>
-          <Text>{message}</Text>
+          {message ? <Text>{message}</Text> : null}
+          <EffectList effects={effects} />
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}

@@ -70,6 +70,10 @@ export default {
     confirm: 'Discard',
     dismiss: 'Keep editing',
   },
+  editConflict: {
+    field: 'Someone has just changed this. This is the current value.',
+    restore: 'Use my version',
+  },
   validation: {
     required: 'Fill in this field',
     tooLong: 'Too long: the limit is {{limit}}',
@@ -82,6 +86,9 @@ export default {
     unauthenticated: 'Please sign in again.',
     forbidden: "You don't have access to this.",
     not_found: "This doesn't exist or is no longer available.",
+    value_changed:
+      'Someone changed this in the meantime, so nothing was saved. Check the current details and try again.',
+    effects_unconfirmed: 'This has consequences that need your confirmation.',
     payload_too_large: 'Too large: the limit is {{maxMegabytes}} MB.',
     idempotency_key_reused: 'This was already sent with other details. Please retry.',
     internal_error: 'Something went wrong. Please retry.',

@@ -10,6 +10,7 @@ import clubSettings from './clubSettings.ts';
 import coaches from './coaches.ts';
 import common from './common.ts';
 import customers from './customers.ts';
+import effects from './effects.ts';
 import legal from './legal.ts';
 import lessons from './lessons.ts';
 import limits from './limits.ts';
@@ -30,6 +31,7 @@ import tournaments from './tournaments.ts';
 
 export default [
   common,
+  effects,
   auth,
   ratings,
   profiles,

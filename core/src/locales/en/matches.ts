@@ -171,7 +171,6 @@ export default {
     cancelMessage: 'The other players are told.',
     cancelBookedMessage:
       'The other players are told. Your court stays booked until you cancel the booking too.',
-    cancelledWithBooking: 'Your match on this court is cancelled too, and its players are told.',
     invite: 'Invite players',
     shareText: '{{sport}} match: {{clubName}}, {{startsAt, dateAndTime}}',
     courtShare: 'Your share of the court',

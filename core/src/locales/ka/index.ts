@@ -11,6 +11,7 @@ import clubSettings from './clubSettings.ts';
 import coaches from './coaches.ts';
 import common from './common.ts';
 import customers from './customers.ts';
+import effects from './effects.ts';
 import legal from './legal.ts';
 import lessons from './lessons.ts';
 import limits from './limits.ts';
@@ -31,6 +32,7 @@ import tournaments from './tournaments.ts';
 
 export default [
   common,
+  effects,
   auth,
   ratings,
   profiles,

@@ -175,7 +175,6 @@ export default {
     cancelMessage: 'სხვა მოთამაშეებს ეცნობებათ.',
     cancelBookedMessage:
       'სხვა მოთამაშეებს ეცნობებათ. კორტი დაჯავშნილი დარჩება, სანამ ჯავშანსაც არ გააუქმებთ.',
-    cancelledWithBooking: 'ამ კორტზე დაგეგმილი მატჩიც გაუქმდება და მოთამაშეებს ეცნობებათ.',
     invite: 'მოთამაშეების მოწვევა',
     shareText: '{{sport}}, მატჩი: {{clubName}}, {{startsAt, dateAndTime}}',
     courtShare: 'თქვენი წილი კორტის ფასში',

@@ -178,7 +178,6 @@ export default {
     cancelMessage: 'Остальные игроки получат уведомление.',
     cancelBookedMessage:
       'Остальные игроки получат уведомление. Корт останется за вами, пока вы не отмените и бронь.',
-    cancelledWithBooking: 'Ваш матч на этом корте тоже отменится, игроки получат уведомление.',
     invite: 'Пригласить игроков',
     shareText: '{{sport}}, матч: {{clubName}}, {{startsAt, dateAndTime}}',
     courtShare: 'Ваша доля за корт',

@@ -179,8 +179,6 @@ export default {
     cancelMessage: 'Інші гравці отримають сповіщення.',
     cancelBookedMessage:
       'Інші гравці отримають сповіщення. Корт залишиться за вами, доки ви не скасуєте й бронювання.',
-    cancelledWithBooking:
-      'Ваш матч на цьому корті теж буде скасовано, гравці отримають сповіщення.',
     invite: 'Запросити гравців',
     shareText: '{{sport}}, матч: {{clubName}}, {{startsAt, dateAndTime}}',
     courtShare: 'Ваша частка за корт',

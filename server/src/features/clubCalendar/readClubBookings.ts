@@ -3,18 +3,10 @@ import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
-import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
-import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
-import { selectOrders } from '../orders/orderRows.ts';
+import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { toOrderState } from '../orders/orderState.ts';
-import { toCancellationTerms } from '../orders/readOrders.ts';
 import { listBookingHistory } from './bookingHistory.ts';
-import {
-  type ClubBookingRow,
-  getClubBookingRow,
-  isInRestOfSeries,
-  toBookingEntry,
-} from './bookingRows.ts';
+import { type ClubBookingRow, getClubBookingRow, toBookingEntry } from './bookingRows.ts';
 
 /** Counts the customer's other bookings that have started. A record that has no number may be a one-time visitor's. */
 async function countAttendance(
@@ -35,17 +27,6 @@ async function countAttendance(
   return customerPhone || attendance.bookingCount > 0 ? attendance : null;
 }
 
-async function listLaterWeeks(db: Database, club: Club, booking: ClubBookingRow, now: Date) {
-  if (!booking.seriesId) return [];
-  const rows = await selectOrders(db)
-    .select(LEDGER_SELECTIONS)
-    .where(isInRestOfSeries(booking))
-    .where('orders.id', '<>', booking.id)
-    .orderBy('startsAt')
-    .execute();
-  return rows.map((row) => toCancellationTerms(row, club, now));
-}
-
 export async function getClubBooking(
   { db, clock }: Context,
   clubId: string,
@@ -63,6 +44,5 @@ export async function getClubBooking(
     durationMinutes: getDurationMinutes(row),
     attendance: await countAttendance(db, row, now),
     history: await listBookingHistory(db, club, bookingId),
-    laterWeeks: await listLaterWeeks(db, club, row, now),
   };
 }

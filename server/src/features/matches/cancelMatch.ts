@@ -6,6 +6,7 @@ import type { Context, Transaction } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { processRows } from '../../processRows.ts';
+import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { changeMatch } from './changeMatch.ts';
 import { hasParticipant } from './listMatches.ts';
 import {
@@ -33,6 +34,7 @@ export async function markMatchCancelled(
   actorId: string | null,
 ): Promise<void> {
   await updateMatch(transaction, match.id, { status: 'cancelled', cancellationReason: reason });
+  if (actorId) await recordSubjectEffect(transaction, match, 'matchCancelled');
   await notifyParticipants(transaction, match, { type: NOTIFICATION_TYPES[reason], actorId });
 }
 

@@ -1,6 +1,7 @@
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { Transaction } from '../../context.ts';
+import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { type LockedMatch, updateMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
 import { lockConflictingSeats } from './schedules.ts';
@@ -19,6 +20,10 @@ export async function moveMatch(
   const conflictingSeats = await lockConflictingSeats(transaction, movedMatch);
   const recipientIds = await deleteSeats(transaction, match, conflictingSeats);
   await updateMatch(transaction, match.id, change);
+  if (change.startsAt.getTime() !== match.startsAt.getTime())
+    await recordSubjectEffect(transaction, movedMatch, 'matchMoved');
+  for (const { seatIndex } of conflictingSeats)
+    transaction.recordEffect({ type: 'seatLost', params: { seatIndex } });
   await notifyParticipants(transaction, movedMatch, { type, actorId, recipientIds });
   await notifyParticipants(transaction, movedMatch, {
     type: 'matches.movedWithConflict',

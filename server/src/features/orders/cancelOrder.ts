@@ -18,6 +18,7 @@ import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { releaseReservations } from '../reservations/writeReservations.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
 import { updateOrder } from './orderRows.ts';
+import { recordCancellation } from './recordCancellation.ts';
 
 export function getFeeTerms(order: OrderRow, reason: CancellationReason, now: Date): FeeTerms {
   return { ...order, isFree: reason !== 'player' || isCancellationFree(order, now) };
@@ -55,6 +56,9 @@ export async function cancelOrder(
   if (feeTetri !== (request.expectedFeeTetri ?? feeTetri))
     throw new ApiError('cancellation_fee_changed', { feeTetri });
 
+  // A checkout that its own customer abandons was never a booking.
+  if (actorId && (order.status !== 'held' || actorId !== order.userId))
+    await recordCancellation(transaction, order, { feeTetri, dueTetri, returns }, actorId);
   const handler = transaction.orderHandlers[order.kind];
   await updateOrder(transaction, order, {
     ...cancellation,

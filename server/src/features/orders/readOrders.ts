@@ -90,7 +90,7 @@ function toOrderSummary(row: LedgerRow, viewingPayee: Payee | undefined, now: Da
   };
 }
 
-export function toCancellationTerms(
+function toCancellationTerms(
   row: OrderRow & Ledger,
   { timeZone }: Club,
   now: Date,

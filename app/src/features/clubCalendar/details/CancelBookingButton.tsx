@@ -1,7 +1,6 @@
 import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { Order } from '@padel/core/contract/orders.ts';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../../api/useApiMutation';
 import { useCustomer } from '../../../api/useCustomer';
 import { DeskCancellation } from '../../orders/desk/DeskCancellation';
 
@@ -13,11 +12,7 @@ type CancelBookingButtonProps = {
 
 export function CancelBookingButton({ booking, order, scope }: CancelBookingButtonProps) {
   const { t } = useTranslation();
-  const cancellation = useApiMutation('POST /clubs/:clubId/bookings/:bookingId/cancellation', {
-    isErrorInline: true,
-  });
   const isLinked = useCustomer(order.clubId, order.customerId).data?.isLinked;
-  const params = { clubId: order.clubId, bookingId: booking.id };
   const consequences = [
     booking.tournamentId && t('calendar.cancellation.withTournament'),
     t(isLinked ? 'calendar.cancellation.notifiesPlayer' : 'calendar.cancellation.tellCustomer'),
@@ -27,9 +22,7 @@ export function CancelBookingButton({ booking, order, scope }: CancelBookingButt
       label={t(scope === 'single' ? 'bookings.cancel' : 'calendar.series.cancel')}
       message={consequences.filter(Boolean).join(' ')}
       order={order}
-      laterOrders={scope === 'following' ? booking.laterWeeks : undefined}
-      mutation={cancellation}
-      onConfirm={(body) => cancellation.sendRequest({ params, body: { ...body, scope } })}
+      scope={scope}
     />
   );
 }

@@ -1,8 +1,8 @@
 import type { Cancellation } from '@padel/core/contract/clubCalendar.ts';
+import { describeReturns } from '@padel/core/i18n/cancellations.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { formatEntryTitle } from '../../../components/calendarEntryText';
-import { describeReturns } from '../../../components/orderText';
 import { PhoneLink } from '../../../components/PhoneLink';
 import { Section } from '../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../ui/layout/List';

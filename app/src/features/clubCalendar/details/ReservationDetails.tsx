@@ -1,7 +1,6 @@
 import type { LessonOrTournamentEntry } from '@padel/core/contract/clubCalendar.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../../api/useApiMutation';
 import { useOrder } from '../../../api/useOrder';
 import { formatEntryNote, formatEntryTitle } from '../../../components/calendarEntryText';
 import { useNow } from '../../../state/serverTime';
@@ -15,10 +14,6 @@ export function ReservationDetails({ day, id, onClose }: DetailsProps) {
   const nowMs = useNow();
   const { clubId } = day;
   const query = useOrder(id, clubId);
-  const revocation = useApiMutation('POST /clubs/:clubId/reservations/:ownerId/revocation', {
-    onSuccess: onClose,
-    isErrorInline: true,
-  });
   const entries = day.entries.filter((entry): entry is LessonOrTournamentEntry => entry.id === id);
   const [entry] = entries;
   if (!entry) return null;
@@ -43,8 +38,7 @@ export function ReservationDetails({ day, id, onClose }: DetailsProps) {
           label={t(`calendar.${kind}.cancel`)}
           message={t(`calendar.${kind}.cancelMessage`)}
           order={query.data}
-          mutation={revocation}
-          onConfirm={(body) => revocation.sendRequest({ params: { clubId, ownerId: id }, body })}
+          onCancelled={onClose}
         />
       )}
     </OrderPanel>

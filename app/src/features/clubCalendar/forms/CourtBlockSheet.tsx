@@ -5,8 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { translateError } from '../../../api/RequestError';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
-import { describeReturns } from '../../../components/orderText';
-import { confirmAction } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
 import { Notice } from '../../../ui/feedback/Notice';
 import { SelectAllField } from '../../../ui/fields/SelectAllField';
@@ -66,21 +64,20 @@ export function CourtBlockSheet({ day, onClose, onCreated }: CourtBlockSheetProp
     courtIds.length > 0 ? error && translateError(error) : t('calendar.block.chooseCourts');
 
   async function createCourtBlock() {
-    const returnsText = describeReturns(
-      t,
-      cancellations.flatMap(({ returns }) => returns),
-    );
     const confirmation = {
       title: t('calendar.block.confirmTitle', { count: cancellationCount }),
-      message: [returnsText, t('calendar.block.confirmMessage')].filter(Boolean).join(' '),
+      message: t('calendar.block.confirmMessage'),
       confirmLabel: label,
       isDestructive: true,
     };
-    if (!preview || (cancellationCount > 0 && !(await confirmAction(confirmation)))) return;
-    await form.submitForm({
-      params,
-      body: { courtIds, reason, startsAt: preview.startsAt, endsAt: preview.endsAt },
-    });
+    if (!preview) return;
+    await form.submitForm(
+      {
+        params,
+        body: { courtIds, reason, startsAt: preview.startsAt, endsAt: preview.endsAt },
+      },
+      cancellationCount > 0 ? confirmation : undefined,
+    );
   }
   const changeStartDate = (startDate: string) =>
     form.updateValues({

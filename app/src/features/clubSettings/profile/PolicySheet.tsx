@@ -1,8 +1,6 @@
 import { BOOKING_POLICY_RANGES } from '@padel/core/domain/clubSetup.ts';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { pickChangedValues } from '../../../api/pickChangedValues';
-import { useForm } from '../../../api/useForm';
+import { useEditForm } from '../../../api/useEditForm';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Chip } from '../../../ui/fields/Chip';
 import { Stepper } from '../../../ui/fields/Stepper';
@@ -26,25 +24,12 @@ const PRESETS = {
 
 export function PolicySheet({ club, onClose }: SettingsSheetProps) {
   const { t } = useTranslation();
-  const { bookingHorizonDays, freeCancellationHours, maxUnpaidBookings, chargesLateCancellations } =
-    club;
-  const [initialValues] = useState({
-    bookingHorizonDays,
-    freeCancellationHours,
-    maxUnpaidBookings,
-    chargesLateCancellations,
-  });
-  const form = useForm('PATCH /clubs/:clubId/settings', initialValues, { onSuccess: onClose });
+  const form = useEditForm('PATCH /clubs/:clubId/settings', club, { onSuccess: onClose });
   return (
     <FormSheet
       title={t('clubSettings.policy.title')}
       form={form}
-      onSubmit={() =>
-        form.submitForm({
-          params: { clubId: club.id },
-          body: pickChangedValues(form.values, initialValues),
-        })
-      }
+      onSubmit={() => form.saveChanges({ params: { clubId: club.id } })}
       onClose={onClose}
     >
       {POLICY_FIELDS.map((name) => {

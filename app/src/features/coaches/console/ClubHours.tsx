@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { HoursRow } from '../../../components/HoursRow';
-import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Section } from '../../../ui/layout/Layout';
@@ -20,10 +19,10 @@ function LeaveClubButton({ club }: { club: CoachClub }) {
 
   async function leaveClub() {
     const message = t('coachConsole.availability.leaveOutcome');
-    if (
-      await confirmAction({ title: club.name, message, confirmLabel: label, isDestructive: true })
-    )
-      await sendRequest({ params: { clubId: club.id } });
+    await sendRequest(
+      { params: { clubId: club.id } },
+      { title: club.name, message, confirmLabel: label, isDestructive: true },
+    );
   }
   return (
     <Button

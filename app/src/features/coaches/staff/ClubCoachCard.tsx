@@ -4,7 +4,6 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
-import { confirmAction } from '../../../state/overlays';
 import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
@@ -37,8 +36,10 @@ export function ClubCoachCard({ membership }: { membership: ClubCoach }) {
           message: t('coaches.lessonsWillBeCancelled', { lessonCount }),
         }
       : { title: t('clubCoaches.declineTitle'), message: t('clubCoaches.declineMessage') };
-    if (await confirmAction({ ...texts, confirmLabel: removalLabel, isDestructive: true }))
-      await removal.sendRequest({ params });
+    await removal.sendRequest(
+      { params },
+      { ...texts, confirmLabel: removalLabel, isDestructive: true },
+    );
   }
   return (
     <ListCard role="group" aria-label={name}>

@@ -1,38 +1,32 @@
 import type { ReviewedCoach } from '@padel/core/contract/coaches.ts';
 import { useTranslation } from 'react-i18next';
+import { useEffectPreview } from '../../../api/effects';
 import { useForm } from '../../../api/useForm';
-import { Notice } from '../../../ui/feedback/Notice';
+import { EffectList } from '../../../ui/feedback/EffectList';
 import { TextField } from '../../../ui/fields/TextField';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { useFormat } from '../../../ui/useFormat';
+
+const ROUTE_KEY = 'PUT /admin/coaches/:coachId/certification';
 
 export type Refusal = { coach: ReviewedCoach; status: 'rejected' | 'revoked' };
 
 export function RefusalSheet({ coach, status, onClose }: Refusal & { onClose: () => void }) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
-  const form = useForm(
-    'PUT /admin/coaches/:coachId/certification',
-    { reviewNote: '' },
-    { onSuccess: onClose },
-  );
+  const form = useForm(ROUTE_KEY, { reviewNote: '' }, { onSuccess: onClose });
+  const params = { coachId: coach.id };
+  const { preview } = useEffectPreview(ROUTE_KEY, { params, body: { status } });
   return (
     <FormSheet
       title={formatName(coach)}
       form={form}
       submitVariant="destructive"
       submitLabel={t(`coachAdmin.decisions.${status}`)}
-      onSubmit={() =>
-        form.submitForm({ params: { coachId: coach.id }, body: { ...form.values, status } })
-      }
+      onSubmit={() => form.submitForm({ params, body: { ...form.values, status } }, preview)}
       onClose={onClose}
     >
-      {status === 'revoked' && (
-        <Notice
-          tone="warning"
-          message={t('coaches.lessonsWillBeCancelled', { lessonCount: coach.upcomingLessonCount })}
-        />
-      )}
+      <EffectList effects={preview?.effects} />
       <TextField {...form.bindField('reviewNote')} label={t('coachAdmin.reviewNote')} multiline />
     </FormSheet>
   );

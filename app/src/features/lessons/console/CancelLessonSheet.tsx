@@ -1,31 +1,28 @@
 import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
-import type { Order } from '@padel/core/contract/orders.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEffectPreview } from '../../../api/effects';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { describeCancellation, getCustomerCancellation } from '../../../components/orderText';
-import { useNow } from '../../../state/serverTime';
-import { Notice } from '../../../ui/feedback/Notice';
+import { EffectList } from '../../../ui/feedback/EffectList';
 import { RadioList } from '../../../ui/layout/List';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
 
-type CancelLessonSheetProps = { lesson: TaughtLesson; order: Order; onClose: () => void };
+const ROUTE_KEY = 'POST /me/coach/lessons/:lessonId/cancellation';
+
+type CancelLessonSheetProps = { lesson: TaughtLesson; onClose: () => void };
 
 /** The coach's own cancellation is free. One that the student asked for follows the student's terms. */
-export function CancelLessonSheet({ lesson, order, onClose }: CancelLessonSheetProps) {
+export function CancelLessonSheet({ lesson, onClose }: CancelLessonSheetProps) {
   const { t } = useTranslation();
-  const now = new Date(useNow(1000));
   const [isCustomerRequest, setIsCustomerRequest] = useState(false);
-  const cancellation = useApiMutation('POST /me/coach/lessons/:lessonId/cancellation', {
+  const cancellation = useApiMutation(ROUTE_KEY, {
     isErrorInline: true,
     onSuccess: onClose,
   });
-  const outcome = isCustomerRequest
-    ? getCustomerCancellation(order, now)
-    : order.cancellationOutcomes.free;
-  const body = { isCustomerRequest, expectedFeeTetri: outcome.feeTetri };
+  const input = { params: { lessonId: lesson.id }, body: { isCustomerRequest } };
+  const { preview, error } = useEffectPreview(ROUTE_KEY, input);
   return (
     <Sheet
       title={t('lessons.cancelTitle')}
@@ -34,9 +31,9 @@ export function CancelLessonSheet({ lesson, order, onClose }: CancelLessonSheetP
         <PrimaryAction
           variant="destructive"
           label={t('lessons.cancel')}
-          isPending={cancellation.isPending}
-          error={cancellation.error}
-          onPress={() => cancellation.sendRequest({ params: { lessonId: order.id }, body })}
+          isPending={cancellation.isPending || !(preview ?? error)}
+          error={cancellation.error ?? error}
+          onPress={() => cancellation.sendRequest(input, preview)}
         />
       }
     >
@@ -49,10 +46,7 @@ export function CancelLessonSheet({ lesson, order, onClose }: CancelLessonSheetP
         value={isCustomerRequest}
         onChange={setIsCustomerRequest}
       />
-      <Notice
-        tone={outcome.feeTetri > 0 ? 'warning' : 'primary'}
-        message={describeCancellation(t, outcome)}
-      />
+      <EffectList effects={preview?.effects} />
       <Text variant="caption" color="textMuted">
         {t(
           lesson.student.id

@@ -1,7 +1,6 @@
 import type { RouteInput, RouteKey } from '@padel/core/contract/types.ts';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useIsOnline } from '../../../state/connection';
-import { confirmAction } from '../../../state/overlays';
 import { Button, type ButtonProps } from '../../../ui/Button';
 
 type MutationButtonProps<Key extends RouteKey> = Pick<ButtonProps, 'label' | 'variant' | 'icon'> & {
@@ -19,10 +18,7 @@ export function MutationButton<Key extends RouteKey>({
 }: MutationButtonProps<Key>) {
   const isOnline = useIsOnline();
   const { sendRequest, isPending } = useApiMutation(routeKey);
-
-  async function handlePress() {
-    if (!confirmation || (await confirmAction({ ...confirmation, confirmLabel: button.label })))
-      await sendRequest(input);
-  }
+  const handlePress = () =>
+    sendRequest(input, confirmation && { ...confirmation, confirmLabel: button.label });
   return <Button {...button} isDisabled={!isOnline} isPending={isPending} onPress={handlePress} />;
 }

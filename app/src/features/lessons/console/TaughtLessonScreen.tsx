@@ -67,7 +67,7 @@ export function TaughtLessonScreen({ lessonId }: ScreenProps<'TaughtLesson'>) {
         />
       )}
       {status === 'confirmed' && isCancelling && (
-        <CancelLessonSheet lesson={lesson} order={order} onClose={() => setIsCancelling(false)} />
+        <CancelLessonSheet lesson={lesson} onClose={() => setIsCancelling(false)} />
       )}
     </Screen>
   );

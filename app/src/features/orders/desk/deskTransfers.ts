@@ -1,6 +1,6 @@
 import type { DeskAmount, Order } from '@padel/core/contract/orders.ts';
 import { DESK_PAYMENT_METHODS } from '@padel/core/enums.ts';
-import { sumReturnsByRoute } from '../../../components/orderText';
+import { sumReturnsByRoute } from '@padel/core/i18n/cancellations.ts';
 
 export const DESK_TRANSFER_ROUTES = {
   payment: 'POST /clubs/:clubId/orders/:orderId/desk-payments',

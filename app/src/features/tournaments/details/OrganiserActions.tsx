@@ -5,9 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { describeReturns } from '../../../components/orderText';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
-import { confirmAction } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
 import { ListCard, ListRow } from '../../../ui/layout/List';
 import { useTournamentOrder } from '../../orders/useTournamentOrder';
@@ -27,21 +25,22 @@ export function OrganiserActions({ tournament }: { tournament: Tournament }) {
       hasCourtTimeBegun || releasedOrder !== undefined || tournament.courtPriceTetri === 0;
     return [
       t(`tournaments.cancelOutcomes.${hasCourtTimeBegun ? 'kept' : 'released'}`),
-      describeReturns(t, releasedOrder?.cancellationOutcomes.free.returns ?? []),
       isDueKnown && dueTetri > 0 && t('orders.outcome.due', { dueTetri }),
     ]
       .filter(Boolean)
       .join(' ');
   }
 
-  async function cancelTournament() {
-    const isConfirmed = await confirmAction({
-      title: t('tournaments.cancelTitle'),
-      message: describeOutcome(),
-      confirmLabel: t('tournaments.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await cancellation.sendRequest({ params });
+  function cancelTournament() {
+    return cancellation.sendRequest(
+      { params },
+      {
+        title: t('tournaments.cancelTitle'),
+        message: describeOutcome(),
+        confirmLabel: t('tournaments.cancel'),
+        isDestructive: true,
+      },
+    );
   }
   return (
     <ListCard>

@@ -1,0 +1,86 @@
+import type { RouteBodyInput, RouteInput, RouteKey } from '@padel/core/contract/types.ts';
+import { buildEditBody, isSameJson } from '@padel/core/domain/edits.ts';
+import { useState } from 'react';
+import { i18n } from '../state/language';
+import type { Consent } from './effects';
+import type { MutationOptions } from './useApiMutation';
+import { useFormBinding } from './useForm';
+
+type FieldEdit = Readonly<{ name: string; value: unknown; seenValue: unknown }>;
+
+type EditFormOptions<Key extends RouteKey, Values> = MutationOptions<Key> & {
+  /** Needed if the values are not the body's fields. */
+  toBody?: (values: Values) => Partial<RouteBodyInput<Key>>;
+};
+
+/**
+ * A form over `savedValues`, which must come from a mounted query. A field follows its saved value
+ * until the user edits it. A save sends only the edited fields, each with the value that it replaces.
+ * If the server refuses one as changed, the field shows the current value, and `restoreEdits` is set.
+ */
+export function useEditForm<Key extends RouteKey, Values extends object>(
+  routeKey: Key,
+  savedValues: Values,
+  { toBody, onError, ...options }: EditFormOptions<Key, Values> = {},
+) {
+  const [edits, setEdits] = useState<readonly FieldEdit[]>([]);
+  const [wasRefused, setWasRefused] = useState(false);
+  const getSavedValue = (name: string) => savedValues[name as keyof Values];
+  const isConflicting = ({ name, value, seenValue }: FieldEdit) =>
+    wasRefused && ![seenValue, value].some((known) => isSameJson(known, getSavedValue(name)));
+  const conflictingEdits = edits.filter(isConflicting);
+  const activeEdits = edits.filter((edit) => !isConflicting(edit));
+  const collectValues = (source: readonly FieldEdit[], key: 'value' | 'seenValue') =>
+    Object.fromEntries(source.map((edit) => [edit.name, edit[key]])) as Partial<Values>;
+  const values = { ...savedValues, ...collectValues(activeEdits, 'value') };
+  const seenValues = { ...savedValues, ...collectValues(activeEdits, 'seenValue') };
+
+  function applyChange(change: Partial<Values>) {
+    setEdits((currentEdits) => [
+      ...currentEdits.filter(({ name }) => !(name in change)),
+      ...Object.entries(change).map(([name, value]) => ({
+        name,
+        value,
+        seenValue: seenValues[name as keyof Values],
+      })),
+    ]);
+  }
+  const { submitForm, bindField, ...form } = useFormBinding(routeKey, values, applyChange, {
+    ...options,
+    onError: (error) => {
+      if (error.code === 'value_changed') setWasRefused(true);
+      onError?.(error);
+    },
+  });
+
+  /** The `body` of `input` holds any fields that are not edits, such as an expected price. */
+  async function saveChanges(input: RouteInput<Key>, consent?: Consent): Promise<boolean> {
+    const body = {
+      ...buildEditBody<object>(toBody?.(seenValues) ?? seenValues, toBody?.(values) ?? values),
+      ...(input as { body?: object }).body,
+    };
+    const isSaved = await submitForm(Object.assign({}, input, { body }), consent);
+    if (isSaved) {
+      // An edit that was made during the request is not saved yet.
+      setEdits((currentEdits) => currentEdits.filter((edit) => !edits.includes(edit)));
+      setWasRefused(false);
+    }
+    return isSaved;
+  }
+
+  return {
+    ...form,
+    saveChanges,
+    isDirty: !isSameJson(values, savedValues) || conflictingEdits.length > 0,
+    restoreEdits:
+      conflictingEdits.length > 0
+        ? () => form.updateValues(collectValues(conflictingEdits, 'value'))
+        : undefined,
+    bindField: <Name extends keyof Values & string>(name: Name) => ({
+      ...bindField(name),
+      ...(conflictingEdits.some((edit) => edit.name === name) && {
+        error: i18n.t('editConflict.field') as string | undefined,
+      }),
+    }),
+  };
+}

@@ -1,0 +1,18 @@
+export default {
+  effectList: {
+    title: 'This changes something else too',
+    confirm: 'Confirm',
+    showAll: 'Show all {{effectCount}}',
+  },
+  effects: {
+    bookingOrderCancelled:
+      'Cancels the booking: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    lessonOrderCancelled:
+      'Cancels the lesson: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    tournamentOrderCancelled:
+      "Releases the tournament's courts: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}",
+    matchCancelled: 'Cancels the match: {{startsAt, dateAndTime}}',
+    matchMoved: 'Moves the match and tells its players: {{startsAt, dateAndTime}}',
+    seatLost: 'Unseats a player who has another match then',
+  },
+};

@@ -1,0 +1,19 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/effects.ts';
+
+export default {
+  effectList: {
+    title: 'ესეც შეიცვლება',
+    confirm: 'დადასტურება',
+    showAll: 'ყველას ჩვენება ({{effectCount}})',
+  },
+  effects: {
+    bookingOrderCancelled: 'ჯავშანი უქმდება: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    lessonOrderCancelled: 'გაკვეთილი უქმდება: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    tournamentOrderCancelled:
+      'ტურნირის კორტები თავისუფლდება: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    matchCancelled: 'მატჩი უქმდება: {{startsAt, dateAndTime}}',
+    matchMoved: 'მატჩიც გადაიწევს და მოთამაშეებს ეცნობებათ: {{startsAt, dateAndTime}}',
+    seatLost: 'ერთი მოთამაშე კარგავს ადგილს, რადგან ამ დროს სხვა მატჩი აქვს',
+  },
+} satisfies Translation<typeof english>;

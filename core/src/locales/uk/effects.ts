@@ -1,0 +1,21 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/effects.ts';
+
+export default {
+  effectList: {
+    title: 'Що ще зміниться',
+    confirm: 'Підтвердити',
+    showAll: 'Показати всі ({{effectCount}})',
+  },
+  effects: {
+    bookingOrderCancelled:
+      'Бронювання скасовується: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    lessonOrderCancelled:
+      'Заняття скасовується: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    tournamentOrderCancelled:
+      'Корти турніру звільняються: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    matchCancelled: 'Матч скасовується: {{startsAt, dateAndTime}}',
+    matchMoved: 'Матч теж переноситься, гравці отримають сповіщення: {{startsAt, dateAndTime}}',
+    seatLost: 'Один гравець втрачає місце: у цей час у нього інший матч',
+  },
+} satisfies Translation<typeof english>;
