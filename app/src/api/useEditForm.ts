@@ -11,6 +11,13 @@ type FieldEdit = Readonly<{ name: string; value: unknown; seenValue: unknown }>;
 type EditFormOptions<Key extends RouteKey, Values> = MutationOptions<Key> & {
   /** Needed if the values are not the body's fields. */
   toBody?: (values: Values) => Partial<RouteBodyInput<Key>>;
+  /** Replaces `toBody` and `buildEditBody`, for a body that is not a set of optional fields. */
+  toEditBody?: (seenValues: Values, values: Values) => Partial<RouteBodyInput<Key>>;
+};
+
+/** Its `body` holds any fields that are not edits, such as an expected price. */
+type EditInput<Key extends RouteKey> = Omit<RouteInput<Key>, 'body'> & {
+  body?: Partial<RouteBodyInput<Key>>;
 };
 
 /**
@@ -21,7 +28,7 @@ type EditFormOptions<Key extends RouteKey, Values> = MutationOptions<Key> & {
 export function useEditForm<Key extends RouteKey, Values extends object>(
   routeKey: Key,
   savedValues: Values,
-  { toBody, onError, ...options }: EditFormOptions<Key, Values> = {},
+  { toBody, toEditBody, onError, ...options }: EditFormOptions<Key, Values> = {},
 ) {
   const [edits, setEdits] = useState<readonly FieldEdit[]>([]);
   const [wasRefused, setWasRefused] = useState(false);
@@ -53,13 +60,13 @@ export function useEditForm<Key extends RouteKey, Values extends object>(
     },
   });
 
-  /** The `body` of `input` holds any fields that are not edits, such as an expected price. */
-  async function saveChanges(input: RouteInput<Key>, consent?: Consent): Promise<boolean> {
+  async function saveChanges(input: EditInput<Key>, consent?: Consent): Promise<boolean> {
     const body = {
-      ...buildEditBody<object>(toBody?.(seenValues) ?? seenValues, toBody?.(values) ?? values),
-      ...(input as { body?: object }).body,
+      ...(toEditBody?.(seenValues, values) ??
+        buildEditBody<object>(toBody?.(seenValues) ?? seenValues, toBody?.(values) ?? values)),
+      ...input.body,
     };
-    const isSaved = await submitForm(Object.assign({}, input, { body }), consent);
+    const isSaved = await submitForm({ ...input, body } as unknown as RouteInput<Key>, consent);
     if (isSaved) {
       // An edit that was made during the request is not saved yet.
       setEdits((currentEdits) => currentEdits.filter((edit) => !edits.includes(edit)));
@@ -71,7 +78,7 @@ export function useEditForm<Key extends RouteKey, Values extends object>(
   return {
     ...form,
     saveChanges,
-    isDirty: !isSameJson(values, savedValues) || conflictingEdits.length > 0,
+    isDirty: edits.some(({ name, value }) => !isSameJson(value, getSavedValue(name))),
     restoreEdits:
       conflictingEdits.length > 0
         ? () => form.updateValues(collectValues(conflictingEdits, 'value'))

@@ -10,6 +10,7 @@ const ApiPath = type.string.matching(new RegExp(`^${API_PREFIX}/[!-~]+$`)).atMos
 export const authRoutes = {
   'POST /auth/phone-codes': {
     summary: 'Sends a six-digit sign-in code',
+    refusesDryRun: true,
     body: type({ phone: PhoneText, language: LanguageSchema.default('en') }),
     response: type({
       phone: 'string',
@@ -20,6 +21,7 @@ export const authRoutes = {
   },
   'POST /auth/phone-sessions': {
     summary: 'Exchanges a code for a session, and creates the account on first use',
+    refusesDryRun: true,
     body: type({ phone: PhoneText, code: /^\d{6}$/, 'language?': LanguageSchema }),
     response: Session,
   },
@@ -31,12 +33,14 @@ export const authRoutes = {
   'POST /download-links': {
     summary:
       "Returns a URL that requests a file route's path and query as the caller for 5 minutes, without headers",
+    refusesDryRun: true,
     body: type({ path: ApiPath }),
     response: type({ url: 'string' }),
   },
-  'DELETE /auth/session': { summary: 'Ends the current session' },
+  'DELETE /auth/session': { summary: 'Ends the current session', refusesDryRun: true },
   'DELETE /auth/sessions/:sessionId': {
     summary: 'Ends the session whose token had this jti, for a device that has discarded the token',
+    refusesDryRun: true,
   },
 } as const satisfies RouteTable;
 

@@ -86,6 +86,7 @@ export type ImportPreview = typeof ImportPreview.infer;
 export const clubImportRoutes = {
   'POST /clubs/:clubId/import-previews': {
     summary: "Reads a CSV or XLSX file of bookings and returns each row's result; stores nothing",
+    refusesDryRun: true,
     query: ImportOptions,
     maxUploadBytes: LIMITS.importBytes,
     response: ImportPreview,

@@ -50,6 +50,7 @@ export const profileRoutes = {
   },
   'PUT /me/photo': {
     summary: 'Replaces the profile photo',
+    refusesDryRun: true,
     maxUploadBytes: LIMITS.photoBytes,
     response: Me,
   },

@@ -33,6 +33,8 @@ export type RouteSchema = Readonly<{
   maxBodyBytes?: number;
   /** A POST that only reads. Its search text is in the body, which no access log records. */
   isSearch?: true;
+  /** The write reaches a provider, a file or a row outside `runTransaction`, so it refuses `DRY_RUN`. */
+  refusesDryRun?: true;
   /** The body is a file of at most this size, sent as `application/octet-stream`. */
   maxUploadBytes?: number;
   /** A route with neither `response` nor `downloadType` answers 204. */

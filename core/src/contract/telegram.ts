@@ -15,12 +15,14 @@ export const telegramRoutes = {
   },
   'PUT /me/telegram-contact': {
     summary: 'Verifies the number of a Telegram-only account, unless that number has an account',
+    refusesDryRun: true,
     body: type({ contactData: SignedData }),
     response: type({ phone: 'string', isCodeRequired: 'boolean' }),
   },
   'PUT /me/phone': {
     summary:
       'Verifies the number of a Telegram-only account by code. If that number has an account, the Telegram id and the session move there',
+    refusesDryRun: true,
     body: authRoutes['POST /auth/phone-sessions'].body.pick('phone', 'code'),
     response: Session,
   },

@@ -1,4 +1,4 @@
-import { buildEditBody } from '@padel/core/domain/edits.ts';
+import { buildEditBody, isSameJson } from '@padel/core/domain/edits.ts';
 import { expect, test } from 'vitest';
 
 test('keeps only the changed fields, and expects their seen values', () => {
@@ -10,4 +10,9 @@ test('keeps only the changed fields, and expects their seen values', () => {
     phone: '555',
     expected: { note: 'a', phone: null },
   });
+});
+
+test('isSameJson ignores the order of keys, but not of items', () => {
+  expect(isSameJson([{ start: 540, end: 600 }], [{ end: 600, start: 540 }])).toBe(true);
+  expect(isSameJson([1, 2], [2, 1])).toBe(false);
 });

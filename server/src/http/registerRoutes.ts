@@ -5,6 +5,7 @@ import {
   API_PREFIX,
   APP_VERSION_HEADER,
   CONFIRMED_EFFECTS_HEADER,
+  DRY_RUN,
   type RouteSchema,
   SERVER_TIME_HEADER,
   splitRouteKey,
@@ -13,7 +14,7 @@ import type { Download, RouteKey } from '@padel/core/contract/types.ts';
 import { type } from 'arktype';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
-import { ApiError } from './ApiError.ts';
+import { ApiError, createValidationError } from './ApiError.ts';
 import { checkAccess, type TokenAuthenticator } from './checkAccess.ts';
 import { checkAppVersion } from './checkAppVersion.ts';
 import { toClientAddress } from './clientAddress.ts';
@@ -95,11 +96,13 @@ function registerRoute(
 
   function callHandler(request: FastifyRequest<RouteTypes>, reply: FastifyReply) {
     const { user } = request;
+    const { 'idempotency-key': key, [CONFIRMED_EFFECTS_HEADER]: confirmedEffects } =
+      request.headers;
+    if (confirmedEffects === DRY_RUN && schema.refusesDryRun)
+      throw createValidationError('Confirmed-Effects', `must not be ${DRY_RUN} on this route`);
     const params = unwrapInput(validateParams(request.params));
     const query = unwrapInput(validateQuery(request.query));
     function handleBody(body?: unknown) {
-      const { 'idempotency-key': key, [CONFIRMED_EFFECTS_HEADER]: confirmedEffects } =
-        request.headers;
       const idempotency =
         user && key
           ? { userId: user.id, routeKey: route.key, key, params: [params, query], body }

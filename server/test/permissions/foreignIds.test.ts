@@ -1,9 +1,9 @@
 // The matrix varies the caller. This test keeps an allowed caller and replaces one id of their
 // request with that of another player's or club's resource.
 import { Id } from '@padel/core/contract/primitives.ts';
-import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { test } from '../support/fixtures.ts';
+import { hashAllRows } from './hashAllRows.ts';
 import { prepareRequest, rules } from './prepareRequest.ts';
 
 /** The ids that may name any player or club. */
@@ -17,13 +17,6 @@ const PUBLIC_RESPONSES = ['DELETE /matches/:matchId/players/:userId'];
 
 const getCallerKind = (routeKey) =>
   ['owner', 'manager'].find((kind) => rules[routeKey].allowedCallers.includes(kind));
-
-async function hashAllRows(db) {
-  const { rows } = await sql`
-    select md5(query_to_xml(format('select * from %I t order by t::text', tablename), true, false, '')::text)
-    from pg_tables where schemaname = 'public' order by tablename`.execute(db);
-  return rows.map(({ md5 }) => md5).join();
-}
 
 test.for(
   Object.keys(rules).filter(

@@ -28,9 +28,11 @@ export function blockPlayer(context: Context, playerBlock: PlayerBlock): Promise
   });
 }
 
-export async function unblockPlayer(db: Database, playerBlock: PlayerBlock): Promise<void> {
-  await db
-    .deleteFrom('userBlocks')
-    .where((eb) => eb.and(playerBlock))
-    .execute();
+export async function unblockPlayer(context: Context, playerBlock: PlayerBlock): Promise<void> {
+  await runTransaction(context, ({ db }) =>
+    db
+      .deleteFrom('userBlocks')
+      .where((eb) => eb.and(playerBlock))
+      .execute(),
+  );
 }

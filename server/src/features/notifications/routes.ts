@@ -1,3 +1,4 @@
+import { runTransaction } from '../../database/transaction.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { countUnreadNotifications, listNotifications, markNotificationsRead } from './inbox.ts';
 import { registerPushToken } from './pushTokens.ts';
@@ -14,7 +15,7 @@ export const notificationRoutes = [
   defineRoute('PUT /notifications/read-marker', {
     access: 'user',
     handler: ({ context, user, body }) =>
-      markNotificationsRead(context.db, user.id, body.lastReadId),
+      runTransaction(context, ({ db }) => markNotificationsRead(db, user.id, body.lastReadId)),
   }),
   defineRoute('PUT /me/push-token', {
     access: 'user',

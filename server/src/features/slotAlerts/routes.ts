@@ -1,3 +1,4 @@
+import { runTransaction } from '../../database/transaction.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { runIdempotentWrite } from '../../http/idempotency.ts';
 import { createSlotAlert } from './createSlotAlert.ts';
@@ -18,6 +19,7 @@ export const slotAlertRoutes = [
   }),
   defineRoute('DELETE /slot-alerts/:alertId', {
     access: 'user',
-    handler: ({ context, user, params }) => deleteSlotAlert(context.db, user.id, params.alertId),
+    handler: ({ context, user, params }) =>
+      runTransaction(context, ({ db }) => deleteSlotAlert(db, user.id, params.alertId)),
   }),
 ];

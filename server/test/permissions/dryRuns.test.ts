@@ -1,0 +1,48 @@
+// The app sends a dry run before the user has agreed, so no route may act on one.
+import { routes } from '@padel/core/contract/index.ts';
+import { CONFIRMED_EFFECTS_HEADER, DRY_RUN } from '@padel/core/contract/route.ts';
+import { expect } from 'vitest';
+import { test } from '../support/fixtures.ts';
+import { hashAllRows } from './hashAllRows.ts';
+import { prepareRequest, rules } from './prepareRequest.ts';
+
+const UNSUPPORTED_ROUTES = [
+  'POST /auth/phone-codes',
+  'POST /auth/phone-sessions',
+  'PUT /me/phone',
+  'PUT /me/telegram-contact',
+  'POST /download-links',
+  'DELETE /auth/session',
+  'DELETE /auth/sessions/:sessionId',
+  'POST /app-crashes',
+  'PUT /me/photo',
+  'POST /clubs/:clubId/photos',
+  'POST /clubs/:clubId/import-previews',
+  'POST /admin/failing-refunds/:paymentId/attempts',
+];
+
+test.for(
+  Object.keys(rules).filter(
+    (routeKey) => !routeKey.startsWith('GET') && !routes[routeKey].isSearch,
+  ),
+)('a dry run of %s writes nothing', async (routeKey, { scenario, server }) => {
+  const [callerKind] = rules[routeKey].allowedCallers;
+  const { caller, input } = await prepareRequest({ scenario, server }, routeKey, callerKind);
+  // Each call to a provider or the photo store changes a row at `flushHealth`.
+  async function hashState() {
+    await server.drainJobs();
+    await server.context.flushHealth();
+    return hashAllRows(scenario.db);
+  }
+  const initialHash = await hashState();
+
+  const headers = { [CONFIRMED_EFFECTS_HEADER]: DRY_RUN, 'idempotency-key': 'key' };
+  const { error } = await caller.sendRequest(routeKey, { ...input, headers });
+
+  expect(error).toMatchObject(
+    UNSUPPORTED_ROUTES.includes(routeKey)
+      ? { code: 'validation_failed', issues: [{ field: 'Confirmed-Effects' }] }
+      : { code: 'effects_unconfirmed' },
+  );
+  expect(await hashState()).toBe(initialHash);
+});
