@@ -84,8 +84,8 @@ export default async function listCases({
       path,
       prepareScreen: async (page, t) => {
         await clickButton(page, t('calendar.newBooking'));
-        await fillField(page, t('calendar.customerName'), 'gi');
-        await expectText(getDialog(page), 'Giorgi B.');
+        await fillField(page, t('calendar.customerName'), 'გიორ');
+        await expectText(getDialog(page), 'გიორგი');
       },
     },
   ].map((screenCase) => ({ ...screenCase, role: 'manager' }));

@@ -61,7 +61,9 @@ export default async function listCases({
       pressButton('coachConsole.availability.addOverride'),
     ),
     createConsoleCase('coach-prices', 'prices', pressButton('coachConsole.prices.add')),
-    createConsoleCase('verify-player', 'verify', (page) => clickButton(page, /Nino K\./)),
+    createConsoleCase('verify-player', 'verify', (page) =>
+      clickButton(page, new RegExp(accounts.player.displayName)),
+    ),
     createConsoleCase('coach-earnings', 'earnings'),
     createConsoleCase('coach-profile', 'profile'),
     { name: 'club-coaches', path: `/clubs/${clubId}/console?section=coaches`, role: 'manager' },

@@ -60,7 +60,7 @@ export default async function listCases({
     { name: 'open-match', path: `/matches/${openMatch.id}`, role },
     { name: 'own-match', path: ownMatch.path, role },
     openSheet('free-seat', (t) => t('matches.freeSeat')),
-    openSheet('occupied-seat', () => new RegExp(partner.displayName)),
+    openSheet('occupied-seat', () => new RegExp(partner.displayName.match(/^\S+ \S/u)[0])),
     openSheet('attach-court', (t) => t('matches.addCourt')),
     {
       name: 'submit-score',

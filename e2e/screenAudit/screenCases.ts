@@ -1,14 +1,17 @@
 // Each `*.cases.ts` file returns one feature's cases: `{ name, path, role?, user?, prepareScreen? }`, where
 // `role` or `user` signs in and `prepareScreen` opens a state that has no URL. `screenAudit.spec.ts` visits them
 // in a browser, and `app/test/navigation/screens.test.tsx` mounts them under jest-expo.
+// The audit lengthens the seeded names, so a case reads them from `demo` or the database.
 import { globSync } from 'node:fs';
 import { seedDemoData } from '../../server/dev/seed/index.ts';
+import { assignLongNames } from './longNames.ts';
 
 export const CASE_FILE_NAMES = globSync('*.cases.ts', { cwd: import.meta.dirname }).toSorted();
 
 /** Seeds the empty database of `server`, and returns the cases of `fileName` with `role` resolved to `user`. */
-export async function createCases(fileName, { server, scenario }) {
+export async function createCases(fileName, { server, scenario, hasLongNames = false }) {
   const demo = await seedDemoData(server.context);
+  if (hasLongNames) await assignLongNames(server.context.db, demo);
   const { default: listCases } = await import(`./${fileName}`);
   const cases = await listCases({ demo, scenario, server });
   return Promise.all(

@@ -7,9 +7,9 @@ type DemoRole = (typeof DEMO_ROLES)[number];
 
 /** Fictional people. */
 export const PLAYER_NAMES = (
-  'Giorgi B., Mariam T., Olena L., Ivan P., Dato M., Anna S., Luka G., Salome D., Nika J., Tamar A., ' +
-  'Andriy K., Keti V., Irakli C., Daria R., Sandro E., Eka N., Maksym H., Tekla Z., Beka O., Sofia F., ' +
-  'Zura I., Natia U., Pavel Y., Lika W.'
+  'Giorgi B., Mariam T., Олександра Коваленко, Ivan P., Dato M., Anna S., ლუკა გოგიბერიძე, Salome D., ' +
+  'Nika J., თამარ ალექსიშვილი, Andriy K., Keti V., Irakli C., Дарья Рождественская, Sandro E., Eka N., ' +
+  'Maksym H., თეკლა ზურაბიანი, Beka O., Sofia F., Zura I., Natia U., Константин Ярославцев, Lika W.'
 ).split(', ');
 
 /** The ids are fixed, so `/dev/sessions` finds an account whose name or phone was changed. */
