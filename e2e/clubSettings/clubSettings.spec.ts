@@ -105,7 +105,7 @@ test('edits the profile, the pin and the photos', async ({ scenario, openApp }) 
   expect((await client.getSettings()).photoIds).toEqual([settings.photoIds[0]]);
 });
 
-test('invites a second manager, who accepts and is later removed', async ({
+test('invites a receptionist by default, who accepts and is later removed', async ({
   scenario,
   openApp,
 }) => {
@@ -115,7 +115,7 @@ test('invites a second manager, who accepts and is later removed', async ({
   await clickButton(page, 'Invite a colleague');
   await fillField(page, 'Phone number', invitee.phone);
   await saveSheet(page, 'Invite');
-  await expectText(page, 'Valid until 15 March');
+  await expectText(page, 'Receptionist · Valid until 15 March');
 
   const inviteePage = await openApp('/profile', { user: invitee });
   await clickButton(inviteePage, 'Accept invitation');

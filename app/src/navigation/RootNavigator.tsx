@@ -11,6 +11,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
+import Store from 'lucide-react-native/icons/store';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { browserBackListeners, connectBackButton } from '../platform/backButton';
@@ -19,11 +20,13 @@ import { linking } from '../screenPaths/linking';
 import { findScreen, STACK_SCREENS, TAB_SCREENS } from '../screenPaths/screens';
 import { useAppNavigation } from '../screenPaths/useAppNavigation';
 import { dismissConfirmation } from '../state/overlays';
+import { NavigationItem } from '../ui/layout/NavigationItems';
 import { SidebarLayout } from '../ui/layout/SidebarLayout';
 import { useColors, useIsWide } from '../ui/theme';
 import { DeferUntilFocus } from './DeferUntilFocus';
 import { getSubjectId, preserveRouteOrder } from './routeIdentity';
 import { ScreenHost } from './ScreenHost';
+import { useConsoleRestoration, useStaffClub } from './staffConsole';
 import { TabBar } from './TabBar';
 
 const RootStack = createNativeStackNavigator();
@@ -38,6 +41,7 @@ function findInitialTab({ routes }: NavigationState): string {
 function TabNavigator() {
   const [initialTab] = useState(findInitialTab(useAppNavigation().getState()));
   const isWide = useIsWide();
+  useConsoleRestoration();
   // The Mini App has no anonymous visitors, so its home screen starts with onboarding.
   const accessOverride = getInitData() ? ({ access: 'user' } as const) : undefined;
   return (
@@ -74,6 +78,7 @@ function RootLayout({
   children,
 }: Parameters<NonNullable<NativeStackNavigatorProps['layout']>>[0]) {
   const { t } = useTranslation();
+  const club = useStaffClub();
   const tabsRoute = state.routes.findLast(({ name }) => name === 'Tabs');
   return (
     <SidebarLayout
@@ -86,6 +91,16 @@ function RootLayout({
       }))}
       value={(tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? findInitialTab(state)}
       onChange={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
+      renderFooter={(isCollapsed) =>
+        club && (
+          <NavigationItem
+            icon={Store}
+            label={t('common.clubConsole')}
+            isCollapsed={isCollapsed}
+            onPress={() => navigation.navigate('ClubConsole', { clubId: club.id })}
+          />
+        )
+      }
     >
       {children}
     </SidebarLayout>

@@ -6,6 +6,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStyles, RADIUS } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { ConsoleBar } from './ConsoleBar';
 
 export function TabBar({
   activeName,
@@ -19,6 +20,7 @@ export function TabBar({
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+      <ConsoleBar />
       <View role="tablist" style={styles.tabList}>
         {TAB_SCREENS.map(({ name, icon, labelKey }) => {
           const color = name === activeName ? 'primary' : 'textMuted';

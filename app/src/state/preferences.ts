@@ -5,8 +5,15 @@ import { store } from './store';
 
 const STORAGE_KEY = 'preferences';
 
-/** The list filters stored on this device, which need no account. */
-type Preferences = Readonly<{ cityId?: string; sport?: Sport }>;
+/** The choices stored on this device, which need no account. */
+type Preferences = Readonly<{
+  cityId?: string;
+  sport?: Sport;
+  /** The club whose console was opened last. */
+  consoleClubId?: string;
+  /** Stays true if the app is closed on that console. */
+  isConsoleOpen?: boolean;
+}>;
 
 const preferencesAtom = atom<Preferences>({});
 

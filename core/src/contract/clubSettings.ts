@@ -4,6 +4,7 @@ import { LIMITS } from '../limits.ts';
 import { ClubKind, ClubStatus, ClubSummary, CourtSummary } from './clubs.ts';
 import {
   AmountTetri,
+  ClubRoleSchema,
   DayIntervals,
   definePage,
   FreeText,
@@ -92,18 +93,37 @@ const ReservationOutsideHours = type({
 });
 export type ReservationOutsideHours = typeof ReservationOutsideHours.infer;
 
+/** `phone` is null unless the caller is an administrator. */
+const StaffMember = UserSummary.merge({ phone: 'string | null' });
+
 const ClubTeam = type({
   /** How many more invitations the caller's account may send now, at any club. */
   remainingInvitationCount: 'number',
-  /** `phone` is null unless the caller is an administrator. */
-  managers: UserSummary.merge({ phone: 'string | null' }).array(),
-  invitations: type({ id: 'string', phone: 'string', expiresAt: 'string' }).array(),
+  managers: StaffMember.array(),
+  receptionists: StaffMember.array(),
+  invitations: type({
+    id: 'string',
+    phone: 'string',
+    role: ClubRoleSchema,
+    expiresAt: 'string',
+  }).array(),
 });
 export type ClubTeam = typeof ClubTeam.infer;
 
 const OwnClubs = type({
-  clubs: type({ id: 'string', name: 'string', kind: ClubKind, status: ClubStatus }).array(),
-  invitations: type({ clubId: 'string', clubName: 'string', inviter: UserSummary }).array(),
+  clubs: type({
+    id: 'string',
+    name: 'string',
+    kind: ClubKind,
+    status: ClubStatus,
+    role: ClubRoleSchema,
+  }).array(),
+  invitations: type({
+    clubId: 'string',
+    clubName: 'string',
+    role: ClubRoleSchema,
+    inviter: UserSummary,
+  }).array(),
 });
 export type OwnClubs = typeof OwnClubs.infer;
 
@@ -197,17 +217,22 @@ export const clubSettingsRoutes = {
     summary: 'Deletes a price table that is not yet in force',
     params: DateParams,
   },
-  'GET /clubs/:clubId/team': { summary: 'Managers and open invitations', response: ClubTeam },
+  'GET /clubs/:clubId/team': { summary: 'Staff and open invitations', response: ClubTeam },
+  'PATCH /clubs/:clubId/staff/:userId': {
+    summary: "Changes a staff member's role; the last manager keeps theirs",
+    body: Precondition.merge({ role: ClubRoleSchema }),
+  },
   'DELETE /clubs/:clubId/managers/:userId': {
-    summary: 'Removes a manager; only an administrator removes the last one of an active club',
+    summary:
+      'Removes a staff member; only an administrator removes the last manager of an active club',
   },
   'POST /clubs/:clubId/invitations': {
-    summary: 'Invites a phone number to manage the club, whether or not it has an account',
-    body: type({ phone: PhoneText }),
+    summary: 'Invites a phone number to the staff, whether or not it has an account',
+    body: type({ phone: PhoneText, role: ClubRoleSchema.default('manager') }),
   },
   'DELETE /clubs/:clubId/invitations/:invitationId': { summary: 'Revokes an invitation' },
   'GET /me/clubs': {
-    summary: 'The clubs that the caller manages or is invited to manage',
+    summary: 'The clubs where the caller is on the staff, or is invited to it',
     response: OwnClubs,
   },
   'PUT /me/club-invitations/:clubId': {

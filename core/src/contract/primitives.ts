@@ -1,6 +1,7 @@
 // Request schemas check formats and limits. Response schemas only declare the fields that leave
 // the server, so they use plain `string` and `number`.
 import { type } from 'arktype';
+import { CLUB_ROLES } from '../domain/clubRoles.ts';
 import { areIntervalsOrdered } from '../domain/intervals.ts';
 import { GRID_STEP_MINUTES, LATEST_CLOSING_MINUTE } from '../domain/openingHours.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '../domain/ratingScale.ts';
@@ -12,6 +13,7 @@ export const Id = type.string
   .describe('a lowercase UUID');
 
 export const LanguageSchema = type.enumerated(...LANGUAGES);
+export const ClubRoleSchema = type.enumerated(...CLUB_ROLES);
 export const SportSchema = type.enumerated(...SPORTS);
 export const PaymentMethodSchema = type.enumerated(...PAYMENT_METHODS);
 

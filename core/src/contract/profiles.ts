@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import { ANSWER_INDEXES, QUESTIONS } from '../domain/ratingQuestionnaire.ts';
 import { NOTIFICATION_CATEGORIES } from '../enums.ts';
 import { LIMITS } from '../limits.ts';
-import { Id, LanguageSchema, Name, SportSchema } from './primitives.ts';
+import { ClubRoleSchema, Id, LanguageSchema, Name, SportSchema } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 const NotificationCategories = type
@@ -30,7 +30,13 @@ const Me = type({
   ratings: Rating.array(),
   isAdmin: 'boolean',
   hasTelegram: 'boolean',
-  managedClubs: type({ id: 'string', name: 'string' }).array(),
+  /** The clubs where the account is on the staff, in either role. */
+  managedClubs: type({
+    id: 'string',
+    name: 'string',
+    address: 'string',
+    role: ClubRoleSchema,
+  }).array(),
   mutedCategories: NotificationCategories,
 });
 export type Me = typeof Me.infer;

@@ -6,6 +6,7 @@ const CLUB_PERMISSIONS = [
   'takePayments',
   /** Bans, trust, merges, and the number of a record that has payments. */
   'manageCustomers',
+  /** Waivers and write-offs. */
   'waiveCharges',
   'viewReports',
   /** Import and export. */
@@ -16,7 +17,8 @@ const CLUB_PERMISSIONS = [
 ] as const;
 export type ClubPermission = (typeof CLUB_PERMISSIONS)[number];
 
-export type ClubRole = 'manager' | 'receptionist';
+export const CLUB_ROLES = ['receptionist', 'manager'] as const;
+export type ClubRole = (typeof CLUB_ROLES)[number];
 
 const PERMISSIONS_BY_ROLE: Record<ClubRole, readonly ClubPermission[]> = {
   manager: CLUB_PERMISSIONS,

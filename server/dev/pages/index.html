@@ -66,6 +66,7 @@
       <button data-role="player">Player</button>
       <button data-role="coach">Coach</button>
       <button data-role="manager">Club manager</button>
+      <button data-role="receptionist">Receptionist</button>
       <button data-role="admin">Administrator</button>
     </section>
     <section>

@@ -2,7 +2,7 @@ import type { Context } from '../../src/context.ts';
 import type { SessionUser } from '../../src/http/defineRoute.ts';
 import { insertPlayer, type PlayerOptions } from '../fixtures.ts';
 
-export const DEMO_ROLES = ['player', 'coach', 'manager', 'admin'] as const;
+export const DEMO_ROLES = ['player', 'coach', 'manager', 'admin', 'receptionist'] as const;
 type DemoRole = (typeof DEMO_ROLES)[number];
 
 /** Fictional people. */
@@ -36,6 +36,10 @@ export async function seedAccounts(context: Context) {
       displayName: 'Otar S.',
       ratingMilli: 3400,
       isAdmin: true,
+    }),
+    receptionist: await insertAccount('receptionist', {
+      displayName: 'Elene T.',
+      ratingMilli: 2200,
     }),
   };
   const players: SessionUser[] = [];

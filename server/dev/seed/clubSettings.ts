@@ -1,6 +1,6 @@
 import type { Context } from '../../src/context.ts';
 import { editClub } from '../../src/features/clubSettings/editClub.ts';
-import { inviteManager } from '../../src/features/clubSettings/invitations.ts';
+import { inviteStaffMember } from '../../src/features/clubSettings/invitations.ts';
 import { insertClub, insertStaffMember, insertPlayer } from '../fixtures.ts';
 import type { DemoData } from './demoData.ts';
 
@@ -48,6 +48,12 @@ export async function seedClubSettings(context: Context, demo: DemoData): Promis
   const user = demo.accounts.manager;
   await editClub(
     { context, user, params: { clubId: demo.referenceClub.id } },
-    (transaction, club) => inviteManager(transaction, club, '+995555000253', user.id),
+    (transaction, club) =>
+      inviteStaffMember(
+        transaction,
+        club,
+        { phone: '+995555000253', role: 'receptionist' },
+        user.id,
+      ),
   );
 }

@@ -1,3 +1,4 @@
+import { CLUB_ROLES } from '@padel/core/domain/clubRoles.ts';
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { createRandomGenerator } from '@padel/core/domain/random.ts';
 import { getLocalDate } from '@padel/core/domain/timeZones.ts';
@@ -25,7 +26,8 @@ export async function seedDemoData(context: Context): Promise<DemoData> {
   };
   const accounts = await seedAccounts(pastContext);
   const clubs = await seedClubs(pastContext);
-  await insertStaffMember(pastContext, clubs.referenceClub.id, accounts.accounts.manager.id);
+  for (const role of CLUB_ROLES)
+    await insertStaffMember(pastContext, clubs.referenceClub.id, accounts.accounts[role].id, role);
   const demo = {
     ...accounts,
     ...clubs,

@@ -20,7 +20,7 @@ test('grants access only after the invitee accepts', async ({ scenario }) => {
   await client.invitePhone('0555123456');
 
   expect(await secondManager.listNotifications()).toMatchObject([
-    { title: 'Invitation to manage a club' },
+    { title: "Invitation to a club's team" },
   ]);
   expect((await secondManagerClient.sendRequest('GET /clubs/:clubId/team')).status).toBe(403);
   expect((await answerInvitation(secondManager, club, true)).status).toBe(204);
@@ -30,7 +30,7 @@ test('grants access only after the invitee accepts', async ({ scenario }) => {
   expect(managers.map(({ phone }) => phone)).toEqual([null, null]);
   expect(invitations).toEqual([]);
   expect(await manager.listNotifications()).toMatchObject([
-    { body: 'Keti now manages Blue Ridge Padel.' },
+    { body: 'Keti joined the team of Blue Ridge Padel.' },
   ]);
 });
 
@@ -48,6 +48,7 @@ test('shows the same invitation for a number with no account, an account and a d
     phones.map((phone) => ({
       id: expect.any(String),
       phone,
+      role: 'manager',
       expiresAt: '2027-03-15T10:00:00+04:00',
     })),
   );

@@ -62,6 +62,10 @@ export default {
   })),
   'DELETE /clubs/:clubId/prices/:date': createStaffRule(() => ({ params: { date: FRIDAY } })),
   'GET /clubs/:clubId/team': createStaffRule(),
+  'PATCH /clubs/:clubId/staff/:userId': createStaffRule(async ({ scenario, club }) => ({
+    params: { userId: (await scenario.createReceptionist(club)).id },
+    body: { role: 'manager' },
+  })),
   'DELETE /clubs/:clubId/managers/:userId': createStaffRule(async ({ scenario, club }) => ({
     params: { userId: (await scenario.createManager(club)).id },
   })),
@@ -77,8 +81,8 @@ export default {
   ),
   'GET /me/clubs': { allowedCallers: SIGNED_IN },
   'PUT /me/club-invitations/:clubId': {
-    // For a manager this is a repeated acceptance, which changes nothing.
-    allowedCallers: [...OWNER, 'manager'],
+    // For staff this is a repeated acceptance, which changes nothing.
+    allowedCallers: [...OWNER, 'manager', 'receptionist'],
     prepareInput: async ({ manager, club, owner: { phone } }) => {
       const params = { clubId: club.id };
       await manager.callApi('POST /clubs/:clubId/invitations', { params, body: { phone } });

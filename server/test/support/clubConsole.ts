@@ -7,7 +7,8 @@ export function createConsoleClient(user, clubId) {
     sendRequest: (routeKey, input?) => user.sendRequest(routeKey, addClubId(input)),
     getSettings: () => callApi('GET /clubs/:clubId/settings'),
     getTeam: () => callApi('GET /clubs/:clubId/team'),
-    invitePhone: (phone) => callApi('POST /clubs/:clubId/invitations', { body: { phone } }),
+    invitePhone: (phone, role?) =>
+      callApi('POST /clubs/:clubId/invitations', { body: { phone, role } }),
   };
 }
 

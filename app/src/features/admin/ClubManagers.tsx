@@ -8,7 +8,7 @@ import { PhoneField } from '../../ui/fields/PhoneField';
 import { Section } from '../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { FormSheet } from '../../ui/overlays/FormSheet';
-import { ManagerRows } from '../clubSettings/team/ManagerRows';
+import { StaffRows } from '../clubSettings/team/StaffRows';
 import { useClubTeam } from '../clubSettings/team/useClubTeam';
 import type { SettingsSheetProps } from '../clubSettings/useClubSettings';
 
@@ -40,9 +40,9 @@ export function ClubManagers({ club }: { club: ClubSettings }) {
   return (
     <Section title={t('clubSettings.team.managers')}>
       <QueryView query={query} cardCount={1}>
-        {({ managers }) => (
+        {(team) => (
           <ListCard>
-            <ManagerRows club={club} managers={managers} />
+            <StaffRows club={club} team={team} clubRole="manager" />
             <ListRow
               icon={UserPlus}
               color="primary"

@@ -74,7 +74,7 @@ export function CalendarSection({ clubId, date, bookingId }: Params) {
         ) : (
           <Stack padding={16}>
             <QueryView query={query}>
-              {({ clubKind }) => <NoCalendarState clubKind={clubKind} />}
+              {({ clubKind }) => <NoCalendarState clubId={clubId} clubKind={clubKind} />}
             </QueryView>
           </Stack>
         )}

@@ -1,3 +1,4 @@
+import type { ClubPermission } from '@padel/core/domain/clubRoles.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
@@ -10,9 +11,11 @@ import Tag from 'lucide-react-native/icons/tag';
 import Upload from 'lucide-react-native/icons/upload';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { useApiQuery } from '../../api/useApiQuery';
+import { useClubPermissions } from '../../api/useClubPermissions';
 import { CalendarSection } from '../../features/clubCalendar/CalendarSection';
 import { ImportExportSection } from '../../features/clubImport/ImportExportSection';
 import { ReportSection } from '../../features/clubReports/ReportSection';
@@ -28,6 +31,7 @@ import { ClubCoachesSection } from '../../features/coaches/staff/ClubCoachesSect
 import { useClubCoaches } from '../../features/coaches/staff/useClubCoaches';
 import { CustomersSection } from '../../features/customers/CustomersSection';
 import type { ScreenProps } from '../../screenPaths/screenParams';
+import { updatePreferences } from '../../state/preferences';
 import { ForbiddenScreen } from '../../ui/feedback/ForbiddenScreen';
 import { ConsoleLayout, type ConsoleSection, groupSections } from './ConsoleLayout';
 
@@ -85,23 +89,41 @@ export const CLUB_CONSOLE_SECTIONS: readonly ConsoleSection<SectionProps>[] = [
 /** An external club has no bookings here. Its prices can be entered before it becomes managed. */
 const EXTERNAL_CLUB_SECTIONS = [...PROFILE_SECTIONS, ...SCHEDULE_SECTIONS];
 
+/** Any other section needs `editSettings`. */
+const PERMISSION_BY_SECTION: Partial<Record<string, ClubPermission>> = {
+  calendar: 'useCalendar',
+  customers: 'serveCustomers',
+  reports: 'viewReports',
+  coaches: 'manageTeam',
+  team: 'manageTeam',
+  import: 'transferData',
+};
+
 export default function ClubConsoleScreen(params: ScreenProps<'ClubConsole'>) {
   const { t } = useTranslation();
-  const me = useMe().data;
   const { clubId } = params;
-  const hasAccess = me?.isAdmin || me?.managedClubs.some(({ id }) => id === clubId);
+  const hasPermission = useClubPermissions(clubId);
+  const ownClub = useMe().data?.managedClubs.find(({ id }) => id === clubId);
   const club = useApiQuery(
     'GET /clubs/:clubId/settings',
-    hasAccess ? { params: { clubId } } : null,
+    hasPermission('editSettings') ? { params: { clubId } } : null,
   ).data;
-  const coaches = useClubCoaches(hasAccess ? clubId : undefined).data?.items;
-  if (!hasAccess) return <ForbiddenScreen />;
+  const coaches = useClubCoaches(hasPermission('manageTeam') ? clubId : undefined).data?.items;
+  const consoleClubId = ownClub?.id;
+  useEffect(() => {
+    if (consoleClubId) updatePreferences({ consoleClubId, isConsoleOpen: true });
+    return () => updatePreferences({ isConsoleOpen: false });
+  }, [consoleClubId]);
+  const sections = (
+    club?.kind === 'external' ? EXTERNAL_CLUB_SECTIONS : CLUB_CONSOLE_SECTIONS
+  ).filter(({ name }) => hasPermission(PERMISSION_BY_SECTION[name] ?? 'editSettings'));
+  if (sections.length === 0) return <ForbiddenScreen />;
   return (
     <ConsoleLayout
-      title={club?.name ?? t('common.club')}
-      subtitle={club?.address}
-      roleName={t(me?.isAdmin ? 'moderation.users.administrator' : 'common.manager')}
-      sections={club?.kind === 'external' ? EXTERNAL_CLUB_SECTIONS : CLUB_CONSOLE_SECTIONS}
+      title={(club ?? ownClub)?.name ?? t('common.club')}
+      subtitle={(club ?? ownClub)?.address}
+      roleName={t(ownClub ? `common.${ownClub.role}` : 'moderation.users.administrator')}
+      sections={sections}
       sectionName={params.section ?? (club && getInitialSection(club))}
       sectionProps={params}
       pendingCounts={{ coaches: coaches?.filter(({ isAccepted }) => !isAccepted).length }}

@@ -10,7 +10,10 @@ export default {
     price_table_limit_reached: 'The limit of scheduled price changes is {{limit}}.',
     court_name_taken: 'Another court, possibly an archived one, has this name.',
     court_sport_locked: "The sport can't change while the court has upcoming bookings.",
-    last_club_manager: 'A listed club needs a manager. Invite a colleague first.',
+    last_club_manager: 'The club needs a manager. Make a colleague a manager first.',
+  },
+  effects: {
+    staffInvitationRevoked: 'Revokes their invitation to {{phone}}',
   },
   messages: {
     clubs: {
@@ -31,20 +34,24 @@ export default {
         body: 'An administrator hid {{clubName}} from players.',
       },
       invited: {
-        title: 'Invitation to manage a club',
+        title: "Invitation to a club's team",
         body: '{{actorName}} invites you to {{clubName}}.',
       },
       invitationAccepted: {
         title: 'Invitation accepted',
-        body: '{{actorName}} now manages {{clubName}}.',
+        body: '{{actorName}} joined the team of {{clubName}}.',
       },
       managerAssigned: {
         title: 'You now manage a club',
         body: '{{clubName}} is in your profile.',
       },
+      receptionistAssigned: {
+        title: 'You are now a receptionist',
+        body: '{{clubName}}: you have the calendar, customers and payments.',
+      },
       managerRemoved: {
         title: 'Your access to a club has ended',
-        body: 'You no longer manage {{clubName}}.',
+        body: 'You are no longer on the team of {{clubName}}.',
       },
       lastManagerRemoved: {
         title: 'A club has no manager',
@@ -215,6 +222,9 @@ export default {
     team: {
       title: 'Team',
       managers: 'Managers',
+      receptionists: 'Receptionists',
+      role: 'Role',
+      changeRole: 'Change role: {{name}}',
       you: 'you',
       removeAccess: 'Remove access: {{name}}',
       removeMessage:
@@ -222,17 +232,27 @@ export default {
       removeLastMessage: 'This is the last manager. A club with no manager is hidden from players.',
       inviteStaffMember: 'Invite a colleague',
       invite: 'Invite',
-      inviteHint:
-        'Your colleague signs in with this number and accepts. They then have the same access as you.',
+      inviteHint: 'Your colleague signs in with this number and accepts.',
       validUntil: 'Valid until {{expiresAt, date}}',
       revoke: 'Revoke the invitation to {{phone}}',
       shareText: 'Sign in with your phone number to join the team of {{clubName}}',
       shareHint: "No SMS is sent. Share the link with a colleague who doesn't use the app yet.",
     },
+    roles: {
+      receptionist: {
+        access:
+          'The calendar, customers, payments and the shift. No settings, prices, reports or team.',
+        assign: 'Make receptionist',
+      },
+      manager: {
+        access: 'Everything, including settings, prices, reports and the team.',
+        assign: 'Make manager',
+      },
+    },
     invitations: {
       title: 'Invitations',
       message:
-        '{{name}} invites you to manage this club. If you accept, its team sees your name and photo.',
+        '{{name}} invites you to work at this club. If you accept, its team sees your name and photo.',
       accept: 'Accept invitation',
       decline: 'Decline',
       empty: 'No open invitations',

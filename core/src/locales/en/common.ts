@@ -2,6 +2,8 @@ export default {
   common: {
     back: 'Back',
     goBack: 'Go back',
+    clubConsole: 'Club console',
+    receptionist: 'Receptionist',
     manager: 'Manager',
     filters: 'Filters',
     sportAndCity: 'Sport and city',

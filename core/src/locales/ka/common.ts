@@ -5,6 +5,8 @@ export default {
   common: {
     back: 'უკან',
     goBack: 'უკან დაბრუნება',
+    clubConsole: 'კლუბის მართვა',
+    receptionist: 'რეცეფციონისტი',
     manager: 'მენეჯერი',
     filters: 'ფილტრები',
     sportAndCity: 'სპორტი და ქალაქი',

@@ -5,6 +5,8 @@ export default {
   common: {
     back: 'Назад',
     goBack: 'Вернуться',
+    clubConsole: 'Управление клубом',
+    receptionist: 'Сотрудник ресепшена',
     manager: 'Менеджер',
     filters: 'Фильтры',
     sportAndCity: 'Спорт и город',

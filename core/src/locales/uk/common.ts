@@ -5,6 +5,8 @@ export default {
   common: {
     back: 'Назад',
     goBack: 'Повернутися',
+    clubConsole: 'Керування клубом',
+    receptionist: 'Працівник рецепції',
     manager: 'Менеджер',
     filters: 'Фільтри',
     sportAndCity: 'Спорт і місто',

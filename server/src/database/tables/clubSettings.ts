@@ -1,3 +1,4 @@
+import type { ClubRole } from '@padel/core/domain/clubRoles.ts';
 import type { Generated } from 'kysely';
 
 export type ClubSettingsTables = {
@@ -6,6 +7,7 @@ export type ClubSettingsTables = {
     clubId: string;
     /** The number that the inviter typed, in E.164. It may have no account. */
     phone: string;
+    role: ClubRole;
     inviterId: string;
     /** The club still sees a declined invitation as open, since an answer reveals an account. */
     isDeclined: Generated<boolean>;

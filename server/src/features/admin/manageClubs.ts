@@ -9,7 +9,7 @@ import { listManagerIds } from '../clubs/staff.ts';
 import { insertPendingClub } from '../clubSettings/applications.ts';
 import { lockClub } from '../clubSettings/editClub.ts';
 import { findMissingSteps } from '../clubSettings/getClubSettings.ts';
-import { addManager } from '../clubSettings/managers.ts';
+import { assignRole } from '../clubSettings/staffMembers.ts';
 import { hasUpcomingReservations } from '../clubSettings/upcomingReservations.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { lockActingUser } from '../users/locks.ts';
@@ -74,7 +74,7 @@ export async function assignManager(
 ): Promise<void> {
   const userId = await lockUserByPhone(transaction, phoneText);
   const club = await lockClub(transaction, clubId);
-  if (!(await addManager(transaction, club, userId))) return;
+  if (!(await assignRole(transaction, club, userId, 'manager'))) return;
   await recordClubAction(transaction, 'clubManagerAssigned', clubId);
   await notifyUsers(transaction, [userId], {
     type: 'clubs.managerAssigned',

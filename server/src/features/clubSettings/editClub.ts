@@ -33,7 +33,7 @@ async function applyEdit(
   { user, params: { clubId }, adminAction = 'clubEdited' }: ClubRequest,
   writeChange: (club: Club) => Promise<void>,
 ): Promise<void> {
-  const staff = { ...user, userId: user.id, clubId };
+  const staff = { ...user, userId: user.id, clubId, clubRole: 'manager' } as const;
   await lockActingUser(transaction, user.id);
   const club = await lockClub(transaction, clubId);
   await confirmStaffAccess(transaction, staff, adminAction);

@@ -1,18 +1,19 @@
 // An invitation is addressed to a phone number. Nothing that the club can read depends on whether
 // that number has an account, until its owner accepts.
+import type { RouteBody } from '@padel/core/contract/types.ts';
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
-import { isClubStaff, listManagerIds } from '../clubs/staff.ts';
+import { findClubRole, listManagerIds } from '../clubs/staff.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
 import { findUserIdByPhone } from '../users/readUsers.ts';
 import { lockClub } from './editClub.ts';
-import { addManager } from './managers.ts';
+import { assignRole } from './staffMembers.ts';
 
 const INVITATION_LIFETIME_MINUTES = 14 * MINUTES_PER_DAY;
 const MAX_OPEN_INVITATIONS = 20;
@@ -24,11 +25,11 @@ export async function deleteExpiredInvitations(
   await db.deleteFrom('clubInvitations').where('expiresAt', '<=', now).execute();
 }
 
-/** Does nothing if the number already has an open invitation from `club`. */
-export async function inviteManager(
+/** If the number already has an open invitation from `club`, only its role and inviter change. */
+export async function inviteStaffMember(
   transaction: Transaction,
   club: Club,
-  phoneText: string,
+  { phone: phoneText, role }: RouteBody<'POST /clubs/:clubId/invitations'>,
   inviterId: string,
 ): Promise<void> {
   const { db, now } = transaction;
@@ -39,17 +40,24 @@ export async function inviteManager(
     .select('phone')
     .where('clubId', '=', club.id)
     .execute();
-  if (invitations.some((invitation) => invitation.phone === phone)) return;
+  if (invitations.some((invitation) => invitation.phone === phone)) {
+    await db
+      .updateTable('clubInvitations')
+      .set({ role, inviterId })
+      .where((eb) => eb.and({ clubId: club.id, phone }))
+      .execute();
+    return;
+  }
   if (invitations.length >= MAX_OPEN_INVITATIONS)
     throw new ApiError('club_invitation_limit_reached', { limit: MAX_OPEN_INVITATIONS });
 
   const expiresAt = addMinutes(now, INVITATION_LIFETIME_MINUTES);
   await db
     .insertInto('clubInvitations')
-    .values({ clubId: club.id, phone, inviterId, expiresAt })
+    .values({ clubId: club.id, phone, role, inviterId, expiresAt })
     .execute();
   const inviteeId = await findUserIdByPhone(db, phone);
-  const isNotified = inviteeId && !(await isClubStaff(db, club.id, inviteeId));
+  const isNotified = inviteeId && !(await findClubRole(db, club.id, inviteeId));
   await notifyUsers(transaction, [isNotified ? inviteeId : null], {
     type: 'clubs.invited',
     club,
@@ -80,21 +88,20 @@ export function answerInvitation(
     const { db, now } = transaction;
     await lockActingUser(transaction, user.id);
     const club = await lockClub(transaction, clubId);
-    const managerIds = await listManagerIds(db, clubId);
-    if (managerIds.includes(user.id)) return;
-    await db
+    if (await findClubRole(db, clubId, user.id)) return;
+    const { role } = await db
       .updateTable('clubInvitations')
       .set({ isDeclined: !isAccepted })
       .where('clubId', '=', clubId)
       .where('phone', '=', user.phone)
       .where('expiresAt', '>', now)
-      .returning('id')
+      .returning('role')
       .executeTakeFirstOrThrow(() => createNotFoundError('clubId'));
     if (!isAccepted) return;
 
-    await addManager(transaction, club, user.id);
+    await assignRole(transaction, club, user.id, role);
     transaction.publishUpdate(`club:${clubId}`);
-    await notifyUsers(transaction, managerIds, {
+    await notifyUsers(transaction, await listManagerIds(db, clubId), {
       type: 'clubs.invitationAccepted',
       club,
       path: `/clubs/${clubId}/console?section=team`,

@@ -1,4 +1,5 @@
 import type { ClubTeam, OwnClubs } from '@padel/core/contract/clubSettings.ts';
+import type { ClubRole } from '@padel/core/domain/clubRoles.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
@@ -11,7 +12,7 @@ export function listManagedClubs(db: Database, userId: string): Promise<OwnClubs
   return db
     .selectFrom('clubStaff')
     .innerJoin('clubs', 'clubs.id', 'clubStaff.clubId')
-    .select(['clubs.id', 'name', 'kind', 'status'])
+    .select(['clubs.id', 'name', 'kind', 'status', 'role'])
     .where('userId', '=', userId)
     .orderBy('name')
     .execute();
@@ -22,7 +23,7 @@ export async function getOwnClubs({ db, clock }: Context, user: SessionUser): Pr
   const invitations = await db
     .selectFrom('clubInvitations')
     .innerJoin('clubs', 'clubs.id', 'clubInvitations.clubId')
-    .select(['clubId', 'name as clubName', selectUserSummary('inviterId').as('inviter')])
+    .select(['clubId', 'name as clubName', 'role', selectUserSummary('inviterId').as('inviter')])
     .where('clubInvitations.phone', '=', user.phone)
     .where('clubs.status', '=', 'active')
     .where('isDeclined', '=', false)
@@ -41,28 +42,30 @@ export async function getClubTeam(
   clubId: string,
 ): Promise<ClubTeam> {
   const { timeZone } = await getClub(db, clubId);
-  const managers = await db
+  const members = await db
     .selectFrom('clubStaff')
     .innerJoin('users', 'users.id', 'clubStaff.userId')
-    .select(['users.id', 'displayName', 'photoId', 'phone'])
+    .select(['users.id', 'displayName', 'photoId', 'phone', 'role'])
     .where('clubId', '=', clubId)
     .orderBy('clubStaff.createdAt')
     .orderBy('users.id')
     .execute();
   const invitations = await db
     .selectFrom('clubInvitations')
-    .select(['id', 'phone', 'expiresAt'])
+    .select(['id', 'phone', 'role', 'expiresAt'])
     .where('clubId', '=', clubId)
     .where('expiresAt', '>', clock.getTime())
     .orderBy('expiresAt')
     .orderBy('phone')
     .execute();
+  const listMembers = (role: ClubRole) =>
+    members
+      .filter((member) => member.role === role)
+      .map((member) => ({ ...member, phone: viewer.isAdmin ? member.phone : null }));
   return {
     remainingInvitationCount: await countRemainingInvitations(db, viewer.id, clock.getTime()),
-    managers: managers.map((manager) => ({
-      ...manager,
-      phone: viewer.isAdmin ? manager.phone : null,
-    })),
+    managers: listMembers('manager'),
+    receptionists: listMembers('receptionist'),
     invitations: invitations.map((invitation) => ({
       ...invitation,
       expiresAt: formatTimestamp(invitation.expiresAt, timeZone),

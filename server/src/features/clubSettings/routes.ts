@@ -7,12 +7,12 @@ import { submitClubApplication } from './applications.ts';
 import { insertCourt, updateCourt } from './courts.ts';
 import { type ClubRequest, editClub, editClubIdempotently } from './editClub.ts';
 import { getClubSettings } from './getClubSettings.ts';
-import { answerInvitation, deleteInvitation, inviteManager } from './invitations.ts';
-import { removeManager } from './managers.ts';
+import { answerInvitation, deleteInvitation, inviteStaffMember } from './invitations.ts';
 import { deleteHoursOverride, setHoursOverride, setWeeklyHours } from './openingHours.ts';
 import { addPhoto, deletePhoto, movePhoto } from './photos.ts';
 import { deleteScheduledPrices, setPrices } from './prices.ts';
 import { getClubTeam, getOwnClubs } from './readTeam.ts';
+import { changeRole, removeStaffMember } from './staffMembers.ts';
 import { listTimeZoneNames } from './timeZoneNames.ts';
 import { listReservationsOutsideHours } from './upcomingReservations.ts';
 import { updateSettings } from './updateSettings.ts';
@@ -121,17 +121,23 @@ export const clubSettingsRoutes = [
     access: 'manageTeam',
     handler: ({ context, user, params }) => getClubTeam(context, user, params.clubId),
   }),
+  defineEditRoute(
+    'PATCH /clubs/:clubId/staff/:userId',
+    'manageTeam',
+    (transaction, club, { user, params, body }) =>
+      changeRole(transaction, club, params.userId, body, user.id),
+  ),
   defineRoute('DELETE /clubs/:clubId/managers/:userId', {
     access: 'manageTeam',
     handler: (request) =>
       editClub({ ...request, adminAction: 'clubManagerRemoved' }, (transaction, club) =>
-        removeManager(transaction, club, request.params.userId, request.user),
+        removeStaffMember(transaction, club, request.params.userId, request.user),
       ),
   }),
   defineEditRoute(
     'POST /clubs/:clubId/invitations',
     'manageTeam',
-    (transaction, club, { user, body }) => inviteManager(transaction, club, body.phone, user.id),
+    (transaction, club, { user, body }) => inviteStaffMember(transaction, club, body, user.id),
   ),
   defineEditRoute(
     'DELETE /clubs/:clubId/invitations/:invitationId',

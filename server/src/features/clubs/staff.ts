@@ -29,20 +29,30 @@ export function listManagerIds(db: Database, clubId: string): Promise<string[]> 
   return listStaffIds(db, clubId, 'manager');
 }
 
-export async function isClubStaff(db: Database, clubId: string, userId: string): Promise<boolean> {
-  return (await listStaffIds(db, clubId)).includes(userId);
+export async function findClubRole(
+  db: Database,
+  clubId: string,
+  userId: string,
+): Promise<ClubRole | undefined> {
+  const member = await db
+    .selectFrom('clubStaff')
+    .select('role')
+    .where((eb) => eb.and({ clubId, userId }))
+    .executeTakeFirst();
+  return member?.role;
 }
 
 /**
- * Refuses a caller who has left the team since the route's access check, and logs `adminAction` for
+ * Refuses a caller who has lost `clubRole` since the route's access check, and logs `adminAction` for
  * one who acts as an administrator.
  */
 export async function confirmStaffAccess(
   transaction: Transaction,
-  { userId, isAdmin, clubId }: Staff,
+  { userId, isAdmin, clubId, clubRole }: Staff,
   adminAction: AdminAction,
 ): Promise<void> {
-  if (await isClubStaff(transaction.db, clubId, userId)) return;
+  const currentRole = await findClubRole(transaction.db, clubId, userId);
+  if (currentRole === 'manager' || currentRole === clubRole) return;
   if (!isAdmin) throw new ApiError('forbidden');
   await logAdminAction(transaction, {
     adminId: userId,

@@ -39,12 +39,12 @@ export function selectAccountData(db: Database, { id, phone }: Account) {
     managedClubs: db
       .selectFrom('clubStaff')
       .innerJoin('clubs', 'clubs.id', 'clubId')
-      .select(['name as clubName', 'clubStaff.createdAt'])
+      .select(['name as clubName', 'role', 'clubStaff.createdAt'])
       .where('userId', '=', id),
     clubInvitations: db
       .selectFrom('clubInvitations')
       .innerJoin('clubs', 'clubs.id', 'clubId')
-      .select([LISTED_CLUB_NAME, 'isDeclined', 'expiresAt'])
+      .select([LISTED_CLUB_NAME, 'role', 'isDeclined', 'expiresAt'])
       .where('clubInvitations.phone', '=', phone),
     clubBans: db
       .selectFrom('clubBans')

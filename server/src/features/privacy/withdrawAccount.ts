@@ -1,6 +1,6 @@
 import type { Transaction } from '../../context.ts';
 import { lockClub } from '../clubSettings/editClub.ts';
-import { deleteManager } from '../clubSettings/managers.ts';
+import { deleteStaffMember } from '../clubSettings/staffMembers.ts';
 import { revokeCoach } from '../coaches/certification/reviewCoach.ts';
 import { lockCoach } from '../coaches/locks.ts';
 import { withdrawFromMatches } from '../matches/withdrawFromMatches.ts';
@@ -17,7 +17,7 @@ async function leaveManagedClubs(transaction: Transaction, userId: string): Prom
     .orderBy('clubId')
     .execute();
   for (const { clubId } of memberships)
-    await deleteManager(transaction, await lockClub(transaction, clubId), userId, userId);
+    await deleteStaffMember(transaction, await lockClub(transaction, clubId), userId, userId);
 }
 
 /** Ends the roles and everything upcoming of the locked `account`. The steps follow the lock order. */

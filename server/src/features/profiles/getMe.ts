@@ -30,7 +30,7 @@ export function getMe(db: Database, userId: string): Promise<Me> {
         eb
           .selectFrom('clubStaff')
           .innerJoin('clubs', 'clubs.id', 'clubId')
-          .select(['clubs.id', 'name'])
+          .select(['clubs.id', 'name', 'address', 'role'])
           .whereRef('userId', '=', 'users.id')
           .orderBy('name'),
       ).as('managedClubs'),

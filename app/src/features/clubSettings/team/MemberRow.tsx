@@ -1,11 +1,13 @@
 import type { UserSummary } from '@padel/core/contract/primitives.ts';
 import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../../state/overlays';
 import { useUserId } from '../../../state/session';
 import { Avatar } from '../../../ui/Avatar';
 import { IconButton } from '../../../ui/Button';
+import { Row } from '../../../ui/layout/Layout';
 import { ListRow } from '../../../ui/layout/List';
 import { useFormat } from '../../../ui/useFormat';
 
@@ -13,11 +15,13 @@ type MemberRowProps = {
   member: UserSummary & { phone: string | null };
   /** The consequence that the confirmation dialog states. */
   removalMessage: string;
-  onRemove: () => unknown;
+  /** Precedes the removal button. */
+  action?: ReactNode;
+  onRemove?: () => unknown;
 };
 
-/** A manager or an administrator, with a button that removes their role. */
-export function MemberRow({ member, removalMessage, onRemove }: MemberRowProps) {
+/** A staff member or an administrator, with a button that removes their role. */
+export function MemberRow({ member, removalMessage, action, onRemove }: MemberRowProps) {
   const { t } = useTranslation();
   const name = useFormat().formatName(member);
   const isSelf = useUserId() === member.id;
@@ -30,7 +34,7 @@ export function MemberRow({ member, removalMessage, onRemove }: MemberRowProps) 
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) onRemove();
+    if (isConfirmed) onRemove?.();
   }
   return (
     <ListRow
@@ -38,7 +42,12 @@ export function MemberRow({ member, removalMessage, onRemove }: MemberRowProps) 
       label={joinDetails(name, isSelf && t('clubSettings.team.you'))}
       description={member.phone ? formatPhone(member.phone) : undefined}
       trailing={
-        <IconButton icon={X} color="textMuted" label={removalLabel} onPress={confirmRemoval} />
+        <Row gap={0}>
+          {action}
+          {onRemove && (
+            <IconButton icon={X} color="textMuted" label={removalLabel} onPress={confirmRemoval} />
+          )}
+        </Row>
       }
     />
   );

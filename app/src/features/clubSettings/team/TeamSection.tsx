@@ -1,6 +1,7 @@
 import type { ClubSettings, ClubTeam } from '@padel/core/contract/clubSettings.ts';
+import { CLUB_ROLES, type ClubRole } from '@padel/core/domain/clubRoles.ts';
 import { MAX_DAILY_INVITATIONS } from '@padel/core/domain/notificationPolicies.ts';
-import { formatPhone } from '@padel/core/i18n/format.ts';
+import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import Mail from 'lucide-react-native/icons/mail';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -10,20 +11,25 @@ import { useForm } from '../../../api/useForm';
 import { ShareButton } from '../../../components/ShareButton';
 import { IconButton } from '../../../ui/Button';
 import { QueryView } from '../../../ui/feedback/QueryView';
+import { Field } from '../../../ui/fields/Field';
 import { PhoneField } from '../../../ui/fields/PhoneField';
 import { Section } from '../../../ui/layout/Layout';
-import { ListCard, ListRow } from '../../../ui/layout/List';
+import { ListCard, ListRow, RadioList } from '../../../ui/layout/List';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
 import { ClubSettingsScreen } from '../ClubSettingsScreen';
 import type { SectionProps, SettingsSheetProps } from '../useClubSettings';
-import { ManagerRows } from './ManagerRows';
+import { StaffRows } from './StaffRows';
 import { useClubTeam } from './useClubTeam';
 
 function InviteSheet({ club, onClose }: SettingsSheetProps) {
   const { t } = useTranslation();
-  const form = useForm('POST /clubs/:clubId/invitations', { phone: '' }, { onSuccess: onClose });
+  const form = useForm(
+    'POST /clubs/:clubId/invitations',
+    { phone: '', role: 'receptionist' as ClubRole },
+    { onSuccess: onClose },
+  );
   const submitForm = () => form.submitForm({ params: { clubId: club.id }, body: form.values });
   return (
     <FormSheet
@@ -38,6 +44,17 @@ function InviteSheet({ club, onClose }: SettingsSheetProps) {
         hint={t('clubSettings.team.inviteHint')}
         onSubmitEditing={submitForm}
       />
+      <Field label={t('clubSettings.team.role')}>
+        <RadioList
+          {...form.bindField('role')}
+          label={t('clubSettings.team.role')}
+          options={CLUB_ROLES.map((role) => ({
+            value: role,
+            label: t(`common.${role}`),
+            description: t(`clubSettings.roles.${role}.access`),
+          }))}
+        />
+      </Field>
     </FormSheet>
   );
 }
@@ -58,12 +75,15 @@ function OpenInvitations({
       action={<ShareButton text={shareText} path="/club-invitations" />}
     >
       <ListCard>
-        {invitations.map(({ id: invitationId, phone, expiresAt }) => (
+        {invitations.map(({ id: invitationId, phone, role, expiresAt }) => (
           <ListRow
             key={invitationId}
             icon={Mail}
             label={formatPhone(phone)}
-            description={t('clubSettings.team.validUntil', { expiresAt })}
+            description={joinDetails(
+              t(`common.${role}`),
+              t('clubSettings.team.validUntil', { expiresAt }),
+            )}
             trailing={
               <IconButton
                 icon={X}
@@ -107,14 +127,23 @@ export function TeamSection(props: SectionProps) {
     >
       {(club) => (
         <QueryView query={query}>
-          {({ managers, invitations }) => (
+          {(team) => (
             <>
               <Section title={t('clubSettings.team.managers')}>
                 <ListCard>
-                  <ManagerRows club={club} managers={managers} />
+                  <StaffRows club={club} team={team} clubRole="manager" />
                 </ListCard>
               </Section>
-              {invitations.length > 0 && <OpenInvitations club={club} invitations={invitations} />}
+              {team.receptionists.length > 0 && (
+                <Section title={t('clubSettings.team.receptionists')}>
+                  <ListCard>
+                    <StaffRows club={club} team={team} clubRole="receptionist" />
+                  </ListCard>
+                </Section>
+              )}
+              {team.invitations.length > 0 && (
+                <OpenInvitations club={club} invitations={team.invitations} />
+              )}
               {isInviting && <InviteSheet club={club} onClose={() => setIsInviting(false)} />}
             </>
           )}

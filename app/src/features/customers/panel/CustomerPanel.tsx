@@ -4,6 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClubPermissions } from '../../../api/useClubPermissions';
 import { useCustomer } from '../../../api/useCustomer';
 import { formatCustomerName } from '../../../components/customerText';
 import { PhoneLink } from '../../../components/PhoneLink';
@@ -80,6 +81,7 @@ type CustomerPanelProps = {
 
 export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: CustomerPanelProps) {
   const { t } = useTranslation();
+  const hasPermission = useClubPermissions(clubId);
   const [isEditing, setIsEditing] = useState(false);
   const query = useCustomer(clubId, customerId);
   const customer = query.data;
@@ -129,7 +131,9 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
       <CustomerFigures customer={customer} />
       <StaffNote note={note} />
       <CustomerOrders clubId={clubId} customerId={customerId} onOpenOrder={onOpenOrder} />
-      {!isErased && <CustomerControls clubId={clubId} customer={customer} />}
+      {!isErased && hasPermission('manageCustomers') && (
+        <CustomerControls clubId={clubId} customer={customer} />
+      )}
       {isEditing && (
         <EditCustomerSheet
           clubId={clubId}

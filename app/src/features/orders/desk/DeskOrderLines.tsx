@@ -3,6 +3,7 @@ import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
+import { useClubPermissions } from '../../../api/useClubPermissions';
 import { OrderLines } from '../../../components/OrderLines';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
@@ -33,6 +34,7 @@ function FeeWaiverButton({ order }: { order: Order }) {
 /** The order's lines, with the corrections that the club can make. */
 export function DeskOrderLines({ order }: { order: Order }) {
   const { t } = useTranslation();
+  const hasPermission = useClubPermissions(order.clubId);
   const [reversedTransfer, setReversedTransfer] = useState<Transfer>();
   const { status, payment, dueTetri } = order;
   const isCheckoutOpen =
@@ -52,7 +54,7 @@ export function DeskOrderLines({ order }: { order: Order }) {
         }
       />
       {isCheckoutOpen && <Notice message={t('errors.order_awaits_card_payment')} />}
-      <FeeWaiverButton order={order} />
+      {hasPermission('waiveCharges') && <FeeWaiverButton order={order} />}
       {reversedTransfer && (
         <TransferReversalSheet
           order={order}

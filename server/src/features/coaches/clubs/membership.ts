@@ -5,7 +5,7 @@ import { runTransaction } from '../../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
 import { logAdminAction } from '../../adminLog/logAdminAction.ts';
 import { getActiveClub, getClub } from '../../clubs/clubSnapshots.ts';
-import { isClubStaff, listManagerIds } from '../../clubs/staff.ts';
+import { findClubRole, listManagerIds } from '../../clubs/staff.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { listAdminIds } from '../../users/administrators.ts';
 import { lockActingUser } from '../../users/locks.ts';
@@ -59,7 +59,7 @@ async function announceDecision(
     path: '/coach?section=availability',
     actorId,
   });
-  if (actorId !== coachId && !(await isClubStaff(db, clubId, actorId)))
+  if (actorId !== coachId && (await findClubRole(db, clubId, actorId)) !== 'manager')
     await logAdminAction(transaction, {
       adminId: actorId,
       action,
