@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { deleteOutdatedResponseCaches } from './api/responseCache';
 import { restoreSession } from './api/session';
+import { useClockRefetch } from './api/useClockRefetch';
 import { useConnectionMonitor } from './api/useConnectionMonitor';
 import { PhoneVerificationHost } from './features/auth/PhoneVerificationHost';
 import { usePushRegistration } from './features/notifications/pushRegistration';
@@ -37,6 +38,7 @@ async function restoreState(): Promise<void> {
 
 function AppShell() {
   useConnectionMonitor();
+  useClockRefetch();
   usePushRegistration();
   return (
     <TelegramFrame>

@@ -2,11 +2,12 @@ import type { Channel } from '@padel/core/contract/live.ts';
 import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { RouteInput, RouteKey, RouteResponse } from '@padel/core/contract/types.ts';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useReducer } from 'react';
+import { useContext, useEffect, useEffectEvent, useReducer } from 'react';
 import useSWR, { mutate as mutateAll } from 'swr';
 import { sessionAtom, useUserId } from '../state/session';
 import { store } from '../state/store';
 import { type AnyRouteInput, callApi } from './client';
+import { findRouteChannel, refetchThrottled } from './liveQueries';
 import { subscribeToChannel } from './liveSocket';
 import type { RequestError } from './RequestError';
 import { cacheResponse, getCachedResponse } from './responseCache';
@@ -19,8 +20,8 @@ export type Query<Data> = Readonly<{
 }>;
 
 export type QueryOptions = Readonly<{
-  /** Refetches when the server reports a change on this channel. */
-  channel?: Channel;
+  /** Replaces the channel that `findRouteChannel` derives. Null follows only the account's own. */
+  channel?: Channel | null;
   /** For data that many components read: it does not refetch each time one mounts or regains focus. */
   isShared?: boolean;
   /** For data that changes with time alone, which no channel reports. */
@@ -75,7 +76,10 @@ export function useCachedQuery<Data>(
     },
   );
 
-  useEffect(() => channel && subscribeToChannel(channel, () => void mutate()), [channel, mutate]);
+  const handleChange = useEffectEvent(() => {
+    if (isShared || (navigation?.isFocused() ?? true)) refetchThrottled([cacheKey, userId]);
+  });
+  useEffect(() => (channel ? subscribeToChannel(channel, () => handleChange()) : undefined), [channel]);
 
   // A screen stays mounted under the next one, so it refetches when the user returns to it.
   useEffect(() => {
@@ -104,6 +108,6 @@ export function useApiQuery<Key extends QueryRouteKey>(
   return useCachedQuery(
     input ? buildRouteUrl(routeKey, input as AnyRouteInput) : null,
     () => callApi(routeKey, input as RouteInput<Key>),
-    options,
+    { channel: findRouteChannel(routeKey, input as AnyRouteInput | null), ...options },
   );
 }

@@ -1,4 +1,5 @@
 import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
+import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { useCity, useConfig, useSport } from '../api/account';
 import { useApiList } from '../api/useApiList';
@@ -36,7 +37,7 @@ export function useClubSearch({
         limit: LIMITS.pageSize,
       },
     },
-    { shouldLoadAll: true },
+    { shouldLoadAll: true, refreshIntervalMs: MINUTE_MS },
   );
 
   function getSlotRank({ slots: [slot] }: ClubSearchItem): number {

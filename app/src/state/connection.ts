@@ -5,6 +5,9 @@ export const isDeviceOnlineAtom = atom(true);
 /** The outcome of the last request: no response, a service-unavailable response, or any other. */
 export const serverStatusAtom = atom<'unreachable' | 'unavailable' | 'available'>('available');
 
+/** The live socket has failed, so the screens may be outdated. */
+export const isReconnectingAtom = atom(false);
+
 const isOnlineAtom = atom(
   (get) => get(isDeviceOnlineAtom) && get(serverStatusAtom) === 'available',
 );

@@ -1,12 +1,22 @@
 /** The WebSocket endpoint, under the API prefix. */
 export const LIVE_PATH = '/live';
 
-type ChannelKind = 'club' | 'match' | 'tournament' | 'user';
+type ChannelKind = 'admin' | 'club' | 'coach' | 'match' | 'tournament' | 'user';
+
+/** A kind and a subject's id. With `all` as the id, it reports every change of that kind. */
 export type Channel = `${ChannelKind}:${string}`;
 
+/** The server closes a socket that names any other channel. */
+export const CHANNEL_PATTERN =
+  /^(?:(?:club|coach|match|tournament|user):[\da-f-]{36}|(?:admin|coach|match|tournament):all)$/;
+
+/** `ping` is a message because a browser's script can neither send nor observe a ping frame. */
 export type ClientMessage =
   | { type: 'subscribe'; channel: Channel; token?: string }
-  | { type: 'unsubscribe'; channel: Channel };
+  | { type: 'unsubscribe'; channel: Channel }
+  | { type: 'ping' };
 
 /** `changed` carries no data: the client refetches through the routes, which check access. */
-export type ServerMessage = { type: 'subscribed' | 'denied' | 'changed'; channel: Channel };
+export type ServerMessage =
+  | { type: 'subscribed' | 'denied' | 'changed'; channel: Channel }
+  | { type: 'pong' };

@@ -1,5 +1,5 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
-import { type Channel, LIVE_PATH, type ServerMessage } from '@padel/core/contract/live.ts';
+import { type Channel, CHANNEL_PATTERN, LIVE_PATH, type ServerMessage } from '@padel/core/contract/live.ts';
 import { API_PREFIX } from '@padel/core/contract/route.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { type } from 'arktype';
@@ -21,17 +21,21 @@ const SOCKET_OPTIONS = {
   closeTimeout: 1000,
 };
 
-const parseMessage = type('string.json.parse').to({
+const SubscriptionMessage = type({
   type: "'subscribe' | 'unsubscribe'",
-  channel: type(/^(?:club|match|tournament|user):[\da-f-]{36}$/).as<Channel>(),
+  channel: type(CHANNEL_PATTERN).as<Channel>(),
   'token?': 'string',
 });
+const parseMessage = type('string.json.parse').to(SubscriptionMessage.or({ type: "'ping'" }));
 
 function isPublicChannel(channel: Channel): boolean {
-  return channel.startsWith('club:') || channel.startsWith('tournament:');
+  return /^(?:club:|tournament:|(?:coach|match):all)/.test(channel);
 }
 
-/** Free slots and scoreboards are public, a match needs a session, and `user` is private. */
+/**
+ * Free slots, scoreboards and changes of a list are public. A match or a coach needs a session, and
+ * `user` and `admin` are private.
+ */
 async function canSubscribe(
   authenticateToken: TokenAuthenticator,
   channel: Channel,
@@ -40,7 +44,8 @@ async function canSubscribe(
   if (isPublicChannel(channel)) return true;
   try {
     const user = await authenticateToken(token);
-    return channel.startsWith('match:') || channel === `user:${user.id}`;
+    if (channel === 'admin:all') return user.isAdmin;
+    return /^(?:coach|match):/.test(channel) || channel === `user:${user.id}`;
   } catch (error) {
     if (error instanceof ApiError) return false;
     throw error;
@@ -87,7 +92,7 @@ function serveSocket(
     });
   }
 
-  async function handleMessage({ type: messageType, channel, token }: typeof parseMessage.infer) {
+  async function handleMessage({ type: messageType, channel, token }: typeof SubscriptionMessage.infer) {
     removeChannel(channel);
     if (messageType === 'unsubscribe') return;
     const isAllowed =
@@ -104,6 +109,7 @@ function serveSocket(
   socket.on('message', (data: Buffer) => {
     const message = parseMessage(data.toString());
     if (message instanceof type.errors) socket.close(CLOSE_POLICY_VIOLATION);
+    else if (message.type === 'ping') sendMessage({ type: 'pong' });
     else enqueueTask(() => handleMessage(message));
   });
 

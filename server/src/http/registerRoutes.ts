@@ -89,6 +89,7 @@ function registerRoute(
 ): void {
   const { method, path } = splitRouteKey(route.key);
   const schema = getRouteSchema(route.key);
+  const isWrite = method !== 'GET' && !schema.isSearch;
   const validateParams = createValidator(schema.params);
   const validateQuery = createValidator(schema.query);
   const validateBody = createValidator(schema.body);
@@ -139,11 +140,13 @@ function registerRoute(
         authorization: linkedToken ? `Bearer ${linkedToken}` : request.headers.authorization,
         clubId: request.params.clubId,
       });
-      if (request.user && method !== 'GET' && !schema.isSearch)
-        writeLimiter.countWrite(request.user.id);
+      if (request.user && isWrite) writeLimiter.countWrite(request.user.id);
     },
     handler: async (request, reply) => {
       const result = await callHandler(request, reply);
+      // The caller's other devices and the other administrators' consoles follow every write.
+      if (isWrite && request.user) context.publishUpdate(`user:${request.user.id}`);
+      if (isWrite && route.access === 'admin') context.publishUpdate('admin:all');
       reply.header(SERVER_TIME_HEADER, context.clock.getTime().getTime());
       reply.header(
         'cache-control',

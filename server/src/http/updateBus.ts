@@ -45,7 +45,10 @@ export async function startUpdateBus({ config, logger }: Dependencies, db: Datab
       );
     }
     connection.on('error', scheduleReconnect);
-    connection.on('notification', ({ payload }) => dispatchUpdate(payload as Channel));
+    connection.on('notification', ({ payload = '' }) => {
+      for (const channel of new Set([payload, payload.replace(/:.*/, ':all')]))
+        dispatchUpdate(channel as Channel);
+    });
     await connection
       .connect()
       .then(renewListener)

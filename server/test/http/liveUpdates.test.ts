@@ -1,9 +1,12 @@
 import { once } from 'node:events';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { createLessonScenario } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
 import { subscribeToChannel } from '../support/liveClient.ts';
+import { createMatch } from '../support/matches.ts';
 import { buildSlot } from '../support/slots.ts';
+import { createTournament } from '../support/tournaments.ts';
 
 test('notifies a subscriber on another server process of a booking', async ({ scenario }) => {
   const club = await scenario.createClub();
@@ -23,6 +26,34 @@ test('checks access per channel kind', async ({ scenario, server }) => {
   expect(await getAnswer(`user:${player.id}`, otherPlayer.token)).toBe('denied');
   expect(await getAnswer(`match:${player.id}`, otherPlayer.token)).toBe('subscribed');
   expect(await getAnswer(`match:${player.id}`)).toBe('denied');
+  expect(await getAnswer(`coach:${player.id}`, otherPlayer.token)).toBe('subscribed');
+  expect(await getAnswer(`coach:${player.id}`)).toBe('denied');
+  expect(await getAnswer('admin:all', (await scenario.createAdmin()).token)).toBe('subscribed');
+  expect(await getAnswer('admin:all', player.token)).toBe('denied');
+});
+
+test('answers a ping', async ({ server }) => {
+  const { socket, messageTypes } = await subscribeToChannel(server.origin, 'match:all');
+  socket.send(JSON.stringify({ type: 'ping' }));
+  await expect.poll(() => messageTypes).toEqual(['subscribed', 'pong']);
+});
+
+test('publishes each write to the screens that show its subject', async ({ scenario, server }) => {
+  const { club, coach, student, otherStudent } = await createLessonScenario(server, scenario);
+  const admin = await scenario.createAdmin();
+  const params = { userId: otherStudent.id, clubId: club.id };
+  for (const [channel, subscriber, sendWrite] of [
+    ['match:all', admin, () => createMatch(club, [student])],
+    ['tournament:all', admin, () => createTournament(scenario)],
+    [`coach:${coach.id}`, admin, () => student.callApi('POST /lessons', { body: coach.buildLesson() })],
+    ['coach:all', admin, () => coach.callApi('PATCH /me/coach', { body: { isAutoAccepting: false } })],
+    [`user:${otherStudent.id}`, otherStudent, () => otherStudent.callApi('PATCH /me', { body: { displayName: 'Keti' } })],
+    ['admin:all', admin, () => admin.callApi('DELETE /admin/users/:userId/photo', { params })],
+  ]) {
+    const { messageTypes } = await subscribeToChannel(server.origin, channel, subscriber.token);
+    await sendWrite();
+    await expect.poll(() => messageTypes, { message: channel }).toContain('changed');
+  }
 });
 
 test.for([

@@ -15,6 +15,7 @@ import { EntryDetails } from './details/EntryDetails';
 import { CalendarForm, type FormRequest } from './forms/CalendarForm';
 import { DayGrid } from './grid/DayGrid';
 import { NoCalendarState } from './NoCalendarState';
+import { useDateRollover } from './useDateRollover';
 import { useSelection } from './useSelection';
 
 type Params = ScreenProps<'ClubConsole'>;
@@ -30,6 +31,7 @@ export function CalendarSection({ clubId, date, bookingId }: Params) {
     { params: { clubId }, query: { date } },
     { channel: `club:${clubId}` },
   );
+  useDateRollover(date, query.data?.currentDate);
   const day =
     query.data?.clubKind === 'managed' && query.data.courts.length > 0 ? query.data : undefined;
 

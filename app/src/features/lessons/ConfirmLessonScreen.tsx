@@ -67,10 +67,12 @@ export function ConfirmLessonScreen({
   const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cash');
   const params = { coachId };
   const coachQuery = useApiQuery('GET /coaches/:coachId', { params });
-  const dayQuery = useApiQuery('GET /coaches/:coachId/availability', {
-    params,
-    query: { lessonTypeId, date },
-  });
+  // A live update could change the price just before the press. The server refuses an outdated one.
+  const dayQuery = useApiQuery(
+    'GET /coaches/:coachId/availability',
+    { params, query: { lessonTypeId, date } },
+    { channel: null },
+  );
   const quote = useApiQuery('GET /clubs/:clubId/lesson-quote', {
     params: { clubId },
     query: { lessonTypeId },

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useMe } from '../../api/account';
 import { callApi } from '../../api/client';
+import { refetchThrottled } from '../../api/liveQueries';
 import { subscribeToChannel } from '../../api/liveSocket';
 import { refreshQueries } from '../../api/useApiQuery';
 import { useLanguage } from '../../state/language';
@@ -13,7 +14,7 @@ export function AccountSynchronizer() {
   useScoreSender();
 
   useEffect(
-    () => (userId ? subscribeToChannel(`user:${userId}`, () => void refreshQueries()) : undefined),
+    () => (userId ? subscribeToChannel(`user:${userId}`, refetchThrottled) : undefined),
     [userId],
   );
 

@@ -62,6 +62,7 @@ export default {
     afterMidnight: 'After midnight',
   },
   connection: {
+    reconnecting: 'Reconnecting… What you see may be out of date.',
     offline: 'Offline. Showing saved data; booking is paused.',
     unavailable: 'The service is unavailable. Showing saved data.',
     actionDisabled: 'This needs a connection',

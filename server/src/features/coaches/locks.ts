@@ -16,8 +16,9 @@ export function getCoach(db: Database, coachId: string) {
 
 export type Coach = Awaited<ReturnType<typeof getCoach>>;
 
-/** Serializes the writes to a coach's time, clubs and certification. */
-export function lockCoach({ db }: Transaction, coachId: string): Promise<Coach> {
+/** Serializes the writes to a coach's time, clubs and certification. Subscribers refetch on commit. */
+export function lockCoach({ db, publishUpdate }: Transaction, coachId: string): Promise<Coach> {
+  publishUpdate(`coach:${coachId}`);
   return selectCoach(db, coachId)
     .forNoKeyUpdate('coaches')
     .executeTakeFirstOrThrow(() => createNotFoundError('coachId'));

@@ -22,7 +22,7 @@ export const MATCH_COLUMNS = [
 ] as const;
 
 /** Locks a match, which also guards its seats and its result, and returns all three. */
-export async function lockMatch({ db }: Transaction, matchId: string) {
+export async function lockMatch({ db, publishUpdate }: Transaction, matchId: string) {
   const match = await db
     .selectFrom('matches')
     .select(MATCH_COLUMNS)
@@ -41,6 +41,8 @@ export async function lockMatch({ db }: Transaction, matchId: string) {
     .select(['sets', 'isLastSetUnfinished', 'status', 'reportedBy', 'autoConfirmsAt', 'resolution'])
     .where('matchId', '=', matchId)
     .executeTakeFirst();
+  // The participants' lists of their own matches refetch on commit, even without a notification.
+  for (const userId of listParticipantIds({ ...match, seats })) publishUpdate(`user:${userId}`);
   return { ...match, seats, result };
 }
 

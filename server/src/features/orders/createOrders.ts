@@ -9,6 +9,7 @@ import type { Club } from '../clubs/clubSnapshots.ts';
 import type { CustomerRow } from '../customers/findOrCreateCustomer.ts';
 import { buildLineInserts, type NewEntry } from '../ledger/writeLedger.ts';
 import { insertPendingPayment } from '../payments/checkout.ts';
+import { publishOrderUpdate } from './orderRows.ts';
 
 export type OrderDraft = Pick<
   OrderRow,
@@ -99,5 +100,6 @@ export async function createOrders<Draft extends OrderDraft>(
     for (const { id: orderId, dueTetri: amountTetri } of orders)
       await insertPendingPayment(transaction, { ...payment, orderId, amountTetri });
   }
+  for (const order of orders) publishOrderUpdate(transaction, order);
   return orders;
 }

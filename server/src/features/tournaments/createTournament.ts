@@ -59,5 +59,6 @@ export async function createTournament(
   const tournamentId = await runIdempotentWrite(context, idempotency, (transaction, id) =>
     insertTournament(transaction, id, organiserId, request),
   );
+  context.publishUpdate(`tournament:${tournamentId}`);
   return getTournament(context.db, tournamentId, organiserId);
 }

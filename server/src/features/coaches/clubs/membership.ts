@@ -30,6 +30,7 @@ export function requestMembership(
       .executeTakeFirst();
     if (!numInsertedOrUpdatedRows) return;
 
+    transaction.publishUpdate(`club:${clubId}`);
     const isExternal = club.kind === 'external';
     await notifyUsers(
       transaction,
@@ -53,6 +54,7 @@ async function announceDecision(
   actorId: string,
 ): Promise<void> {
   const { db } = transaction;
+  transaction.publishUpdate(`club:${clubId}`);
   await notifyUsers(transaction, [coachId], {
     type: `account.${action}`,
     club: await getClub(db, clubId),
