@@ -3,7 +3,7 @@ import type { Refusal } from '@padel/core/domain/refusals.ts';
 import { i18n } from '../state/language';
 
 export class RequestError extends Error {
-  readonly code: ErrorCode | 'network_error';
+  readonly code: ErrorCode | 'network_error' | 'outcome_unknown';
   readonly details: ErrorDetails;
 
   constructor(code: RequestError['code'], details: ErrorDetails = {}) {

@@ -6,6 +6,7 @@ import useSWR from 'swr';
 import { i18n } from '../state/language';
 import { confirmAction, type Confirmation } from '../state/overlays';
 import { callApi } from './client';
+import { waitForPendingWrites } from './pendingWrites';
 import { RequestError, toRequestError } from './RequestError';
 
 /**
@@ -52,7 +53,7 @@ export function useEffectPreview<Key extends RouteKey>(
   const { data: preview, error } = useSWR<EffectPreview, RequestError>(
     input && [routeKey, input, instanceId],
     () =>
-      callApi(routeKey, input as RouteInput<Key>, { confirmedEffects: DRY_RUN }).then(() => {
+      callApi(routeKey, input as RouteInput<Key>, { confirmedEffects: DRY_RUN }).finally(waitForPendingWrites).then(() => {
         throw new RequestError('internal_error');
       }, extractPreview),
     { revalidateOnFocus: false, shouldRetryOnError: ({ isTransient }) => isTransient },

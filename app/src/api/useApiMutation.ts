@@ -1,10 +1,14 @@
+import { DRY_RUN } from '@padel/core/contract/route.ts';
 import type { RouteInput, RouteKey, RouteResponse } from '@padel/core/contract/types.ts';
 import { useEffect, useRef, useState } from 'react';
 import { createRandomId } from '../platform/randomId';
 import { showToast } from '../state/overlays';
 import { requestPhoneVerification } from '../state/phoneVerification';
+import { sessionAtom } from '../state/session';
+import { store } from '../state/store';
 import { type AnyRouteInput, callApi } from './client';
 import { type Consent, sendWithConsent } from './effects';
+import { sendUntilAnswered } from './pendingWrites';
 import { type RequestError, toRequestError, translateError } from './RequestError';
 import { refreshQueries } from './useApiQuery';
 
@@ -29,7 +33,10 @@ async function sendWithVerifiedPhone<Response>(
   }
 }
 
-/** Sends a write, then refetches the mounted queries. A second `sendRequest` during the first is ignored. */
+/**
+ * Sends a write, then refetches the mounted queries. It stays pending until the server answers or the
+ * caller unmounts. A second `sendRequest` during the first is ignored.
+ */
 export function useApiMutation<Key extends RouteKey>(
   routeKey: Key,
   { onSuccess, onError, isErrorInline }: MutationOptions<Key> = {},
@@ -40,10 +47,11 @@ export function useApiMutation<Key extends RouteKey>(
   const isSendingRef = useRef(false);
   // Kept while the outcome is unknown, so that retrying the same input takes effect once.
   const attemptRef = useRef<{ inputJson: string; idempotencyKey: string }>(undefined);
-  const isMountedRef = useRef(false);
+  const unmountRef = useRef(new AbortController());
   useEffect(() => {
-    isMountedRef.current = true;
-    return () => void (isMountedRef.current = false);
+    const controller = new AbortController();
+    unmountRef.current = controller;
+    return () => controller.abort();
   }, []);
 
   function getIdempotencyKey({ file, ...input }: AnyRouteInput): string {
@@ -57,18 +65,22 @@ export function useApiMutation<Key extends RouteKey>(
     const idempotencyKey = getIdempotencyKey(input as AnyRouteInput);
     const options = { idempotencyKey, confirmedEffects, onUploadProgress: setUploadFraction };
     const sendOnce = () => callApi(routeKey, input, options);
-    // A lost response is requested again at once. Every write is idempotent or carries the key.
+    // A dry run, a request without a session and a file are resent only once.
+    const shouldResend =
+      confirmedEffects !== DRY_RUN && store.get(sessionAtom) && !(input as AnyRouteInput).file;
     return sendWithVerifiedPhone(() =>
-      sendOnce().catch((cause: unknown) =>
-        toRequestError(cause).code === 'network_error' ? sendOnce() : Promise.reject(cause),
-      ),
+      shouldResend
+        ? sendUntilAnswered(sendOnce, unmountRef.current.signal)
+        : sendOnce().catch((cause: unknown) =>
+            toRequestError(cause).code === 'network_error' ? sendOnce() : Promise.reject(cause),
+          ),
     );
   }
 
   function reportFailure(failure: RequestError): void {
     setError(failure);
     onError?.(failure);
-    if (!(isErrorInline && isMountedRef.current)) showToast(translateError(failure));
+    if (!isErrorInline || unmountRef.current.signal.aborted) showToast(translateError(failure));
     if (failure.isTransient) return;
     attemptRef.current = undefined;
     // A refusal often means that the screen's data is outdated.

@@ -9,6 +9,7 @@ import { store } from '../state/store';
 import { type AnyRouteInput, callApi } from './client';
 import { findRouteChannel, refetchThrottled } from './liveQueries';
 import { subscribeToChannel } from './liveSocket';
+import { waitForPendingWrites } from './pendingWrites';
 import type { RequestError } from './RequestError';
 import { cacheResponse, getCachedResponse } from './responseCache';
 
@@ -57,7 +58,8 @@ export function useCachedQuery<Data>(
   >(
     cacheKey === null ? null : [cacheKey, userId],
     async ([key]) => {
-      const response = await fetchData();
+      const isRefetch = getCachedResponse(key) !== undefined;
+      const response = await fetchData().finally(() => isRefetch && waitForPendingWrites());
       if (store.get(sessionAtom)?.user.id === userId) cacheResponse(key, response);
       return response;
     },

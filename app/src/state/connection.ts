@@ -8,9 +8,16 @@ export const serverStatusAtom = atom<'unreachable' | 'unavailable' | 'available'
 /** The live socket has failed, so the screens may be outdated. */
 export const isReconnectingAtom = atom(false);
 
-const isOnlineAtom = atom(
+export const isOnlineAtom = atom(
   (get) => get(isDeviceOnlineAtom) && get(serverStatusAtom) === 'available',
 );
+
+/** The number of writes that are being resent because their outcome is unknown. */
+export const unansweredWriteCountAtom = atom(0);
+
+export function useHasUnansweredWrite(): boolean {
+  return useAtomValue(unansweredWriteCountAtom) > 0;
+}
 
 export function useIsOnline(): boolean {
   return useAtomValue(isOnlineAtom);

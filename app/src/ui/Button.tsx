@@ -1,4 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { useHasUnansweredWrite } from '../state/connection';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { type ColorName, createStyles, MIN_TOUCH_SIZE, RADIUS, useColors } from './theme';
@@ -31,8 +33,10 @@ export function Button({
   isDisabled = false,
   isPending = false,
 }: ButtonProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const isChecking = useHasUnansweredWrite() && isPending;
   const isFilled = LABEL_COLORS[variant] === 'onPrimary';
   const color = isDisabled ? 'textMuted' : LABEL_COLORS[variant];
   return (
@@ -55,7 +59,7 @@ export function Button({
         icon && <Icon icon={icon} color={color} size={18} />
       )}
       <Text variant={isFilled ? 'heading' : 'bodyStrong'} color={color} isCentered>
-        {label}
+        {isChecking ? t('connection.checking') : label}
       </Text>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import type { Refusal } from '@padel/core/domain/refusals.ts';
 import { useTranslation } from 'react-i18next';
 import type { RequestError } from '../api/RequestError';
-import { useIsOnline } from '../state/connection';
+import { useHasUnansweredWrite, useIsOnline } from '../state/connection';
 import { Button, type ButtonProps } from './Button';
 import { ErrorNotice } from './feedback/Notice';
 import { Stack } from './layout/Layout';
@@ -30,16 +30,18 @@ export function PrimaryAction({
   const { t } = useTranslation();
   const reason =
     useIsOnline() || isAvailableOffline ? disabledReason : t('connection.actionDisabled');
+  const isChecking = useHasUnansweredWrite() && button.isPending;
+  const caption = isChecking ? t('connection.checkingHint') : reason;
   return (
     <Stack gap={8}>
       <ErrorNotice error={error?.code === refusal?.code ? undefined : error} />
       {onRestoreEdits && <Button label={t('editConflict.restore')} onPress={onRestoreEdits} />}
-      {reason ? (
+      {caption ? (
         <Text variant="caption" color="textMuted" isCentered>
-          {reason}
+          {caption}
         </Text>
       ) : null}
-      <Button variant="primary" {...button} isDisabled={Boolean(reason ?? refusal)} />
+      <Button variant="primary" {...button} isDisabled={!isChecking && Boolean(reason ?? refusal)} />
     </Stack>
   );
 }

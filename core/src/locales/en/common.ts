@@ -62,6 +62,8 @@ export default {
     afterMidnight: 'After midnight',
   },
   connection: {
+    checking: 'Checking…',
+    checkingHint: 'No answer yet. Stay here: this finishes when the connection is back.',
     reconnecting: 'Reconnecting… What you see may be out of date.',
     offline: 'Offline. Showing saved data; booking is paused.',
     unavailable: 'The service is unavailable. Showing saved data.',
@@ -83,6 +85,7 @@ export default {
     invalid: 'Check this value',
   },
   errors: {
+    outcome_unknown: 'No answer arrived. Check whether it went through before you try again.',
     network_error: 'No connection. Check your internet and retry.',
     malformed_request: "The request couldn't be read. Update the app and retry.",
     validation_failed: 'Some details are missing or wrong.',
