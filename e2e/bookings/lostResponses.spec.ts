@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { buildSlot } from '../../server/test/support/slots.ts';
-import { buildConfirmPath, clickButton, expectText, getButton, getText } from '../support/actions.ts';
+import {
+  buildConfirmPath,
+  clickButton,
+  expectText,
+  getButton,
+  getText,
+} from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
 /** Presses Book. Each request reaches the server, and its response is lost. */

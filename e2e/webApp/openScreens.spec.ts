@@ -49,7 +49,10 @@ test('follows the match list, with at most one refetch a second', async ({
   page.on('request', (request) => (refetchCount += Number(request.url().includes('/v1/matches?'))));
   const startMs = performance.now();
   const timer = setInterval(() => server.context.publishUpdate(`match:${match.id}`), 20);
-  await expect.poll(() => refetchCount).toBeGreaterThan(2).finally(() => clearInterval(timer));
+  await expect
+    .poll(() => refetchCount)
+    .toBeGreaterThan(2)
+    .finally(() => clearInterval(timer));
   expect(refetchCount).toBeLessThanOrEqual((performance.now() - startMs) / 1000 + 2);
 
   await match.takeSeat(partner, 1);
@@ -74,7 +77,7 @@ for (const [name, query] of Object.entries({ default: {}, chosen: { date: TODAY 
     await page.clock.fastForward('23:00:00');
     await expectText(page, 'Tuesday, 2 March');
     await clickButton(page, 'New booking: Court 1, 19:00');
-    await fillField(page, /name/i, 'Gio');
+    await fillField(page, "Customer's name", 'Gio');
     await clickButton(page, 'Book for 70 ₾');
     await expect.poll(async () => (await desk.getDay(TOMORROW)).entries).toHaveLength(1);
   });

@@ -53,9 +53,11 @@ export function useEffectPreview<Key extends RouteKey>(
   const { data: preview, error } = useSWR<EffectPreview, RequestError>(
     input && [routeKey, input, instanceId],
     () =>
-      callApi(routeKey, input as RouteInput<Key>, { confirmedEffects: DRY_RUN }).finally(waitForPendingWrites).then(() => {
-        throw new RequestError('internal_error');
-      }, extractPreview),
+      callApi(routeKey, input as RouteInput<Key>, { confirmedEffects: DRY_RUN })
+        .finally(waitForPendingWrites)
+        .then(() => {
+          throw new RequestError('internal_error');
+        }, extractPreview),
     { revalidateOnFocus: false, shouldRetryOnError: ({ isTransient }) => isTransient },
   );
   return { preview: error ? undefined : preview, error };

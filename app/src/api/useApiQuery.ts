@@ -81,7 +81,10 @@ export function useCachedQuery<Data>(
   const handleChange = useEffectEvent(() => {
     if (isShared || (navigation?.isFocused() ?? true)) refetchThrottled([cacheKey, userId]);
   });
-  useEffect(() => (channel ? subscribeToChannel(channel, () => handleChange()) : undefined), [channel]);
+  useEffect(
+    () => (channel ? subscribeToChannel(channel, () => handleChange()) : undefined),
+    [channel],
+  );
 
   // A screen stays mounted under the next one, so it refetches when the user returns to it.
   useEffect(() => {

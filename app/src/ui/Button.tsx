@@ -1,7 +1,9 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useHasUnansweredWrite } from '../state/connection';
 import { Icon, type IconComponent } from './Icon';
+import { showPressShield } from './overlays/PressShield';
 import { Text } from './Text';
 import { type ColorName, createStyles, MIN_TOUCH_SIZE, RADIUS, useColors } from './theme';
 import { Touchable } from './Touchable';
@@ -37,6 +39,8 @@ export function Button({
   const styles = useStyles();
   const colors = useColors();
   const isChecking = useHasUnansweredWrite() && isPending;
+  // A screen or a dialog that waits for a response appears after the press's own shield has gone.
+  useLayoutEffect(showPressShield, []);
   const isFilled = LABEL_COLORS[variant] === 'onPrimary';
   const color = isDisabled ? 'textMuted' : LABEL_COLORS[variant];
   return (
@@ -72,6 +76,7 @@ type IconButtonProps = {
   color?: ColorName;
   isOutlined?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 };
 
 export function IconButton({
@@ -81,6 +86,7 @@ export function IconButton({
   color,
   isOutlined,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps) {
   const styles = useStyles();
   return (
@@ -88,6 +94,7 @@ export function IconButton({
       aria-label={label}
       onPress={onPress}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       style={[styles.iconButton, isOutlined && styles.outlined, isDisabled && styles.dimmed]}
     >
       <Icon icon={icon} color={color} size={22} />

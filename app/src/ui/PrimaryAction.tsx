@@ -41,7 +41,11 @@ export function PrimaryAction({
           {caption}
         </Text>
       ) : null}
-      <Button variant="primary" {...button} isDisabled={!isChecking && Boolean(reason ?? refusal)} />
+      <Button
+        variant="primary"
+        {...button}
+        isDisabled={!isChecking && Boolean(reason ?? refusal)}
+      />
     </Stack>
   );
 }

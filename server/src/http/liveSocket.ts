@@ -1,5 +1,10 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
-import { type Channel, CHANNEL_PATTERN, LIVE_PATH, type ServerMessage } from '@padel/core/contract/live.ts';
+import {
+  type Channel,
+  CHANNEL_PATTERN,
+  LIVE_PATH,
+  type ServerMessage,
+} from '@padel/core/contract/live.ts';
 import { API_PREFIX } from '@padel/core/contract/route.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { type } from 'arktype';
@@ -92,7 +97,11 @@ function serveSocket(
     });
   }
 
-  async function handleMessage({ type: messageType, channel, token }: typeof SubscriptionMessage.infer) {
+  async function handleMessage({
+    type: messageType,
+    channel,
+    token,
+  }: typeof SubscriptionMessage.infer) {
     removeChannel(channel);
     if (messageType === 'unsubscribe') return;
     const isAllowed =

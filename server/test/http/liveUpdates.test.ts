@@ -41,14 +41,26 @@ test('answers a ping', async ({ server }) => {
 test('publishes each write to the screens that show its subject', async ({ scenario, server }) => {
   const { club, coach, student, otherStudent } = await createLessonScenario(server, scenario);
   const admin = await scenario.createAdmin();
-  const params = { userId: otherStudent.id, clubId: club.id };
+  const params = { userId: otherStudent.id };
   for (const [channel, subscriber, sendWrite] of [
     ['match:all', admin, () => createMatch(club, [student])],
     ['tournament:all', admin, () => createTournament(scenario)],
-    [`coach:${coach.id}`, admin, () => student.callApi('POST /lessons', { body: coach.buildLesson() })],
-    ['coach:all', admin, () => coach.callApi('PATCH /me/coach', { body: { isAutoAccepting: false } })],
-    [`user:${otherStudent.id}`, otherStudent, () => otherStudent.callApi('PATCH /me', { body: { displayName: 'Keti' } })],
-    ['admin:all', admin, () => admin.callApi('DELETE /admin/users/:userId/photo', { params })],
+    [
+      `coach:${coach.id}`,
+      admin,
+      () => student.callApi('POST /lessons', { body: coach.buildLesson() }),
+    ],
+    [
+      'coach:all',
+      admin,
+      () => coach.callApi('PATCH /me/coach', { body: { isAutoAccepting: false } }),
+    ],
+    [
+      `user:${otherStudent.id}`,
+      otherStudent,
+      () => otherStudent.callApi('PATCH /me', { body: { displayName: 'Keti' } }),
+    ],
+    ['admin:all', admin, () => admin.callApi('DELETE /admin/users/:userId/suspension', { params })],
   ]) {
     const { messageTypes } = await subscribeToChannel(server.origin, channel, subscriber.token);
     await sendWrite();

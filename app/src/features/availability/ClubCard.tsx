@@ -2,7 +2,7 @@ import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
 import { formatMinuteOfDay } from '@padel/core/domain/dates.ts';
 import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CourtSearch } from '../../components/courtSearch';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useIsOnline } from '../../state/connection';
@@ -86,9 +86,9 @@ export function ClubCard({ club, search }: ClubCardProps) {
   );
   return (
     <Card role="group" aria-label={club.name} padding={0} gap={0} style={styles.card}>
-      <Pressable aria-hidden tabIndex={-1} onPress={openClub}>
+      <Touchable aria-hidden tabIndex={-1} onPress={openClub}>
         <Photo photoId={club.photoId} style={{ flex: 1, width: photoWidth }} />
-      </Pressable>
+      </Touchable>
       <View style={styles.details}>
         <Touchable onPress={openClub} style={styles.summary}>
           <Text variant="heading" numberOfLines={2}>

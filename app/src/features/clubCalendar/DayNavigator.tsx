@@ -53,6 +53,7 @@ export function DayNavigator({
   const nextButton = (
     <IconButton
       icon={ChevronRight}
+      isRepeatable
       label={t('calendar.nextDay')}
       isOutlined={isWide}
       onPress={() => onChange(addDays(date, 1))}
@@ -64,6 +65,7 @@ export function DayNavigator({
         <Row gap={isWide ? 8 : 0} isFlexible>
           <IconButton
             icon={ChevronLeft}
+            isRepeatable
             label={t('calendar.previousDay')}
             isOutlined={isWide}
             onPress={() => onChange(addDays(date, -1))}

@@ -54,12 +54,14 @@ export function RevenueBreakdown({ days }: { days: readonly DailyRevenue[] }) {
           </Text>
           <IconButton
             icon={ChevronLeft}
+            isRepeatable
             label={t('clubReport.previousDay')}
             isDisabled={selectedIndex === 0}
             onPress={() => selectDay(selectedIndex - 1)}
           />
           <IconButton
             icon={ChevronRight}
+            isRepeatable
             label={t('clubReport.nextDay')}
             isDisabled={selectedIndex === days.length - 1}
             onPress={() => selectDay(selectedIndex + 1)}

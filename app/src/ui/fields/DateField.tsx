@@ -39,6 +39,7 @@ export function DateSheet({
       <Row>
         <IconButton
           icon={ChevronLeft}
+          isRepeatable
           label={t('common.previousMonth')}
           isDisabled={monthStart <= minDate}
           onPress={() => setMonthStart(getMonthStart(addDays(monthStart, -1)))}
@@ -48,6 +49,7 @@ export function DateSheet({
         </Text>
         <IconButton
           icon={ChevronRight}
+          isRepeatable
           label={t('common.nextMonth')}
           isDisabled={nextMonthStart > maxDate}
           onPress={() => setMonthStart(nextMonthStart)}

@@ -29,6 +29,7 @@ export function Stepper({
       <Row gap={0} style={{ maxWidth: 220 }}>
         <IconButton
           icon={Minus}
+          isRepeatable
           label={t('common.decrease', { label })}
           isOutlined
           isDisabled={value <= min}
@@ -39,6 +40,7 @@ export function Stepper({
         </Text>
         <IconButton
           icon={Plus}
+          isRepeatable
           label={t('common.increase', { label })}
           isOutlined
           isDisabled={value >= max}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../platform/backHandlers';
 import { ModalPortal } from '../../platform/ModalPortal';
 import { createStyles, RADIUS } from '../theme';
+import { createPressHandler } from './PressShield';
 
 type ModalFrameProps = {
   label: string;
@@ -59,7 +60,12 @@ export function ModalFrame({ label, onClose, isCentered, children }: ModalFrameP
         >
           {children}
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={createPressHandler(onClose)}
+          style={StyleSheet.absoluteFill}
+        />
       </KeyboardAvoidingView>
     </ModalPortal>
   );

@@ -11,6 +11,7 @@ import { Stack } from '../layout/Layout';
 import { Heading, Text } from '../Text';
 import { createStyles, RADIUS } from '../theme';
 import { ModalFrame } from './ModalFrame';
+import { PressShield } from './PressShield';
 
 function Toast() {
   const styles = useStyles();
@@ -65,7 +66,14 @@ function ConfirmationDialog() {
 /** Wraps the app, and shows the sheets, the confirmation dialog and the toast over it. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   return (
-    <ModalHost foreground={<Toast />}>
+    <ModalHost
+      foreground={
+        <>
+          <Toast />
+          <PressShield />
+        </>
+      }
+    >
       {children}
       <ConfirmationDialog />
     </ModalHost>

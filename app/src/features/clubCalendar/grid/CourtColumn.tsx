@@ -2,6 +2,7 @@ import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
+import { createPressHandler } from '../../../ui/overlays/PressShield';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
 import { areRowsFree, type Cell, getRowMinute, type Grid } from './gridLayout';
@@ -34,7 +35,9 @@ export function CourtColumn({ day, cellSize, court, onSelectCell }: CourtColumnP
             role="button"
             aria-label={`${actionLabel}: ${court.name}, ${formatTime(startsAt)}`}
             tabIndex={Platform.OS === 'web' ? -1 : undefined}
-            onPress={() => onSelectCell({ courtId: court.id, date: day.date, startMinute })}
+            onPress={createPressHandler(() =>
+              onSelectCell({ courtId: court.id, date: day.date, startMinute }),
+            )}
             style={({ pressed, hovered }) => [style, (pressed || hovered) && styles.highlighted]}
           >
             {({ hovered }) =>

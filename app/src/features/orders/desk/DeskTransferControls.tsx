@@ -10,7 +10,6 @@ import { Row } from '../../../ui/layout/Layout';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
 import { type DeskTransfer, DESK_TRANSFER_ROUTES } from './deskTransfers';
-import { DoubleClickGuard } from './DoubleClickGuard';
 import { InlineAction } from './InlineAction';
 import { OtherAmountSheet } from './OtherAmountSheet';
 
@@ -54,13 +53,11 @@ export function DeskTransferControls({
         <InlineAction label={t('desk.otherAmount')} onPress={() => setIsSheetOpen(true)} />
       </Row>
       {methodField}
-      <DoubleClickGuard dueTetri={order.dueTetri}>
-        <PrimaryAction
-          label={t(`desk.${direction}.${method}`, { amountTetri })}
-          isPending={mutation.isPending}
-          onPress={() => mutation.sendRequest({ params, body: { amountTetri, method } })}
-        />
-      </DoubleClickGuard>
+      <PrimaryAction
+        label={t(`desk.${direction}.${method}`, { amountTetri })}
+        isPending={mutation.isPending}
+        onPress={() => mutation.sendRequest({ params, body: { amountTetri, method } })}
+      />
       {isSheetOpen && (
         <OtherAmountSheet
           order={order}

@@ -23,7 +23,6 @@ import { useFormat } from '../../../ui/useFormat';
 import { DeskOrderLines } from './DeskOrderLines';
 import { DeskTransferControls } from './DeskTransferControls';
 import { listDeskTransfers } from './deskTransfers';
-import { DoubleClickGuard } from './DoubleClickGuard';
 import { InlineAction } from './InlineAction';
 import { StaffNote } from './StaffNote';
 
@@ -136,7 +135,7 @@ export function OrderPanel({
       <CustomerFacts order={order} customer={customer} />
       {details}
       <DeskOrderLines order={order} />
-      <DoubleClickGuard dueTetri={order.dueTetri}>{children}</DoubleClickGuard>
+      {children}
     </SidePanel>
   );
 }
