@@ -24,9 +24,12 @@ test('lists a booking on a closed date, fills a price gap and schedules a price 
   const page = await openApp(`/clubs/${club.id}/console?section=hours`, { user: manager });
 
   await clickButton(page, /^Add a special date/);
-  await clickButton(page, /^Date: /);
-  await clickButton(page, '5 March 2027');
+  await clickButton(page, /^First day: /);
+  await clickButton(page, '4 March 2027');
+  await clickButton(page, /^Last day: /);
+  await clickButton(page, '6 March 2027');
   await saveSheet(page);
+  await expect(getButton(page, '4 Mar – 6 Mar Closed')).toBeVisible();
   await clickButton(page, 'Fri, 5 Mar, 18:00–19:00 Nino · Court 1');
   await expect(getButton(page, 'Move')).toBeVisible();
   await clickButton(page, 'Close');
@@ -45,13 +48,45 @@ test('lists a booking on a closed date, fills a price gap and schedules a price 
   await getButton(page, '70 ₾/h 17:00–02:00').first().click();
   await fillField(page, 'Price per hour, ₾', '82,5');
   await page.getByRole('checkbox', { name: 'Court 2' }).click();
-  await clickButton(page, /^Applies from: /);
+  await clickButton(page, /^First day: /);
   await clickButton(page, '10 March 2027');
   await saveSheet(page);
   await expect(page.getByRole('radio', { name: 'From 10 March' })).toBeChecked();
   await expect(getButton(page, '82.50 ₾/h 17:00–02:00')).toHaveCount(1);
   await chooseOption(page, 'Current');
   await expect(getButton(page, '82.50 ₾/h 17:00–02:00')).toHaveCount(0);
+});
+
+test("shows a colleague's price before replacing it with a temporary one, which is then deleted", async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager, client } = await createManagedClub(scenario, { courtCount: 1 });
+  const page = await openApp(`/clubs/${club.id}/console?section=prices`, { user: manager });
+  await clickButton(page, '50 ₾/h 08:00–17:00');
+  await fillField(page, 'Price per hour, ₾', '40');
+  await toggleSwitch(page, 'For a limited time');
+  await clickButton(page, /^Last day: /);
+  await clickButton(page, '14 March 2027');
+  await client.callApi('PATCH /clubs/:clubId/prices', {
+    body: {
+      courtIds: [club.courts[0].id],
+      weekdayIndexes: [6],
+      start: 480,
+      end: 1020,
+      hourlyRateTetri: 6000,
+    },
+  });
+  await clickButton(page, 'Save');
+  await expectText(page, 'Someone changed this in the meantime');
+  await expectText(page, 'Replaces: 50 ₾ / 60 ₾');
+  await saveSheet(page);
+  await expect(page.getByRole('radio', { name: '1 Mar – 14 Mar' })).toBeChecked();
+  await expect(getButton(page, /\/h /)).toHaveText([/^40/]);
+
+  await clickButton(page, 'Delete this price change');
+  await saveSheet(page, 'Delete');
+  await expect(getButton(page, '60 ₾/h 08:00–17:00')).toBeVisible();
 });
 
 test('edits the profile, the pin and the photos', async ({ scenario, openApp }) => {

@@ -71,12 +71,12 @@ export async function insertClub({ db, clock }: Context, options: ClubOptions = 
       .returning('id')
       .executeTakeFirstOrThrow();
     await db
-      .insertInto('priceTables')
+      .insertInto('priceLayers')
       .values({
         clubId,
         courtId,
-        effectiveDate: '2024-01-01',
-        weeklyRules: repeatDaily(courtRules),
+        firstDate: '2024-01-01',
+        weeklySegments: repeatDaily(courtRules),
       })
       .execute();
   }

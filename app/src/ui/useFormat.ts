@@ -49,6 +49,15 @@ export function useFormat() {
     formatWeekday: (weekdayIndex: number, style: 'weekday' | 'shortWeekday' = 'weekday') =>
       formatDateLabel(addDays(REFERENCE_MONDAY, weekdayIndex), style),
     formatDay,
+    /** "Fri, 5 Mar", or "5 Mar – 9 Mar". The last date has its year unless that is the current one. */
+    formatDateRange: ({ firstDate, lastDate }: { firstDate: string; lastDate: string }) => {
+      const year = lastDate.slice(0, 4);
+      const text =
+        firstDate === lastDate
+          ? formatDateLabel(firstDate, 'short')
+          : [firstDate, lastDate].map((date) => formatDateLabel(date, 'shortDayMonth')).join(' – ');
+      return today.startsWith(year) ? text : `${text} ${year}`;
+    },
     formatDayAndTime: (timestamp: string) => `${formatDay(timestamp)}, ${formatTime(timestamp)}`,
     formatDayAndTimeRange: (timeRange: { startsAt: string; endsAt: string }) =>
       `${formatDay(timeRange.startsAt)}, ${formatTimeRange(timeRange)}`,

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { SLOT_REFUSAL_REASONS } from '../domain/slotRefusals.ts';
 import { BOOKING_DURATIONS_MINUTES } from '../enums.ts';
 import { ClubSummary, CourtSummary } from './clubs.ts';
 import {
@@ -27,6 +28,14 @@ const DayQuery = type({
 const BookableDates = type({ today: 'string', firstDate: 'string', lastDate: 'string' });
 export type BookableDates = typeof BookableDates.infer;
 
+/** Why no slot is offered, or null if one is. */
+const SlotRefusalView = type({
+  reason: type.enumerated(...SLOT_REFUSAL_REASONS),
+  /** With `beyond_horizon`: the date at whose midnight booking opens. */
+  'bookingOpenDate?': 'string',
+}).or('null');
+
+/** `priceTetri` includes the caller's discount. */
 const Slot = type({ startsAt: 'string', priceTetri: 'number' });
 
 const ClubSearchItem = ClubSummary.merge({
@@ -37,17 +46,23 @@ const ClubSearchItem = ClubSummary.merge({
   closingMinute: 'number | null',
   /** Free court time on the whole date, summed over the matching courts. */
   freeHourCount: 'number',
-  /** The first few start times in `slotOrder`, each on its cheapest free court. */
+  /**
+   * The first few start times in `slotOrder`, each on its cheapest free court. In the order of time
+   * and with no window, they are spread over the rest of the date.
+   */
   slots: Slot.merge({ courtId: 'string' }).array(),
+  slotRefusal: SlotRefusalView,
+  discountPercent: 'number',
 });
 export type ClubSearchItem = typeof ClubSearchItem.infer;
 
 const DayGrid = type({
   date: 'string',
   bookableDates: BookableDates,
-  /** The grid's rows: every remaining start within opening hours, free or not. */
+  /** The grid's rows: every remaining start of an open and priced slot, free or not. */
   startTimes: 'string[]',
-  courts: CourtSummary.merge({ slots: Slot.array() }).array(),
+  courts: CourtSummary.merge({ slots: Slot.array(), slotRefusal: SlotRefusalView }).array(),
+  discountPercent: 'number',
 });
 export type DayGrid = typeof DayGrid.infer;
 
@@ -61,11 +76,13 @@ const Quote = type({
   chargesLateCancellations: 'boolean',
   /** Null if the club's deadline has passed, so that only the grace period applies. */
   freeCancellationUntil: 'string | null',
+  discountPercent: 'number',
   options: type({
     durationMinutes: BookingDuration,
     endsAt: 'string',
     /** Null if this duration cannot be booked. */
     priceTetri: 'number | null',
+    slotRefusal: SlotRefusalView,
     /** Why the caller cannot book this duration, by payment method. */
     refusals: PaymentRefusals,
     /** The club's nearest free slots, if this duration cannot be booked. */
@@ -99,13 +116,19 @@ export const availabilityRoutes = {
   },
   'GET /courts/:courtId/quote': {
     summary: "The price of each duration at one start; the caller's own hold counts as free",
-    query: type({ startsAt: Instant }),
+    query: type({
+      startsAt: Instant,
+      /** Limits the alternatives of an indoor court to indoor courts. */
+      'isIndoorOnly?': QueryBoolean,
+    }),
     response: Quote,
   },
 } as const satisfies RouteTable;
 
 export const availabilityErrors = {
   slot_taken: 409,
+  slot_leaves_gap: 409,
+  club_closed: 422,
   slot_started: 422,
   slot_not_offered: 422,
   beyond_booking_horizon: 422,

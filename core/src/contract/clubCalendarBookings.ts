@@ -110,6 +110,8 @@ export const clubBookingRoutes = {
       durationMinutes: QueryInteger.to(StaffDuration),
       weekCount: QueryInteger.to(WeekCount).default('1'),
       'movedBookingId?': Id,
+      /** The record whose discount applies to a new booking. */
+      'customerId?': Id,
     }),
     response: type({ occurrences: Occurrence.array() }),
   },

@@ -14,6 +14,7 @@ import {
   LocalDate,
   Name,
   PageQuery,
+  Period,
   PhoneText,
   Precondition,
   SportSchema,
@@ -47,7 +48,13 @@ const CourtInput = type({ name: Name, sport: SportSchema, isIndoor: 'boolean' })
 
 const CourtSettings = CourtSummary.merge({
   isArchived: 'boolean',
-  /** The table in force, dated `businessDate`, then the scheduled ones. */
+  /** The price changes that have not ended. Each overrides those before it in the hours that it sets. */
+  priceLayers: type({
+    firstDate: 'string',
+    lastDate: 'string | null',
+    weeklySegments: IntervalView.merge({ hourlyRateTetri: 'number | null' }).array().array(),
+  }).array(),
+  /** The result of `priceLayers` on `businessDate`, and on each later date on which it changes. */
   priceTables: type({
     effectiveDate: 'string',
     weeklyRules: IntervalView.merge({ hourlyRateTetri: 'number' }).array().array(),
@@ -76,6 +83,8 @@ const ClubSettings = ClubSummary.merge({
   /** Whether a late cancellation or a no-show of a court booking costs its whole price. */
   chargesLateCancellations: 'boolean',
   maxUnpaidBookings: 'number',
+  /** Whether players are refused a start that would leave an unsellable half hour. */
+  avoidsGaps: 'boolean',
   courts: CourtSettings.array(),
 });
 export type ClubSettings = typeof ClubSettings.infer;
@@ -150,6 +159,7 @@ export const clubSettingsRoutes = {
       bookingHorizonDays: defineInteger(BOOKING_POLICY_RANGES.bookingHorizonDays),
       freeCancellationHours: defineInteger(BOOKING_POLICY_RANGES.freeCancellationHours),
       chargesLateCancellations: 'boolean',
+      avoidsGaps: 'boolean',
       maxUnpaidBookings: defineInteger(BOOKING_POLICY_RANGES.maxUnpaidBookings),
     })
       .partial()
@@ -181,15 +191,21 @@ export const clubSettingsRoutes = {
   },
   'PATCH /clubs/:clubId/weekly-hours': {
     summary: 'Replaces the opening hours of some weekdays; index 0 is Monday',
-    body: type({
-      weekdayIndexes: WeekdayIndexes,
-      intervals: DayIntervals,
-    }),
+    /** `expected.weekdayHours` lists the hours of each of `weekdayIndexes`. */
+    body: Precondition.merge({ weekdayIndexes: WeekdayIndexes, intervals: DayIntervals }),
   },
   'PUT /clubs/:clubId/hours-overrides/:date': {
-    summary: 'Replaces the weekly hours on one date; no intervals is a closure',
+    summary: 'Replaces the weekly hours on a range of dates; no intervals is a closure',
     params: DateParams,
-    body: type({ intervals: DayIntervals }),
+    /** `expected.hoursByDate` holds the overrides on the dates that the request changes. */
+    body: Precondition.merge({
+      /** Null restores the weekly hours. */
+      intervals: DayIntervals.or('null'),
+      /** The default is `date`. */
+      'lastDate?': LocalDate,
+      /** The range that is being edited. Its dates outside the new range get the weekly hours again. */
+      'replacedPeriod?': Period,
+    }),
   },
   'DELETE /clubs/:clubId/hours-overrides/:date': {
     summary: 'Restores the weekly hours on one date that has not passed',
@@ -201,21 +217,25 @@ export const clubSettingsRoutes = {
     response: definePage(ReservationOutsideHours).merge({ totalCount: 'number' }),
   },
   'PATCH /clubs/:clubId/prices': {
-    summary: 'Sets one hourly rate on many courts and weekdays',
-    body: type({
+    summary: 'Sets one hourly rate on many courts and weekdays, from a date on or for a period',
+    /** `expected.hourlyRatesTetri` is the result of `listReplacedRates`. */
+    body: Precondition.merge({
       courtIds: Id.array().atLeastLength(1).atMostLength(LIMITS.courtsPerClub),
       weekdayIndexes: WeekdayIndexes,
       start: GridMinute,
       end: GridMinute,
       /** Null removes the price. */
       hourlyRateTetri: AmountTetri.atMost(MAX_HOURLY_RATE_TETRI).or('null'),
-      /** The default is the current business date. A new date starts as a copy of the table before it. */
+      /** The default is the current business date. */
       'effectiveDate?': LocalDate,
+      /** The earlier price returns after this date. */
+      'lastDate?': LocalDate.or('null'),
     }),
   },
   'DELETE /clubs/:clubId/prices/:date': {
-    summary: 'Deletes a price table that is not yet in force',
+    summary: 'Deletes a price change that has not begun, or ends one that has a last date',
     params: DateParams,
+    query: type({ 'lastDate?': LocalDate }),
   },
   'GET /clubs/:clubId/team': { summary: 'Staff and open invitations', response: ClubTeam },
   'PATCH /clubs/:clubId/staff/:userId': {
@@ -249,6 +269,7 @@ export const clubSettingsErrors = {
   daily_invitation_limit_reached: 409,
   club_not_listed: 409,
   price_table_limit_reached: 409,
+  time_zone_locked: 409,
   court_name_taken: 409,
   court_sport_locked: 409,
   last_club_manager: 409,

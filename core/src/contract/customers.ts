@@ -11,6 +11,8 @@ const CustomerSummary = type({
   isLinked: 'boolean',
   isTrusted: 'boolean',
   isBanned: 'boolean',
+  /** Off the list price of the courts that the customer books. */
+  discountPercent: 'number',
   visitCount: 'number',
   noShowCount: 'number',
   /** What is due on orders that have ended or are cancelled. */
@@ -65,6 +67,7 @@ export const customerRoutes = {
       'name?': Name,
       'phone?': PhoneText.or('null'),
       'note?': FreeText,
+      'discountPercent?': '0 <= number.integer <= 100',
       'isTrusted?': 'boolean',
       'isBanned?': 'boolean',
     }),

@@ -1,9 +1,15 @@
 // All minutes in this module are epoch minutes.
 import { BOOKING_DURATIONS_MINUTES } from '../enums.ts';
+import { addDays } from './dates.ts';
 import { clipIntervals, type Interval, mergeIntervals, subtractIntervals } from './intervals.ts';
 import { GRID_STEP_MINUTES } from './openingHours.ts';
-import { computePrice, type PriceRule, type PriceTable } from './pricing.ts';
-import { getBusinessDayInterval, resolvePriceRules, type Schedule } from './schedule.ts';
+import { computePrice, type PriceLayer, type PriceRule } from './pricing.ts';
+import {
+  getBusinessDayInterval,
+  resolveDayRules,
+  resolvePriceRules,
+  type Schedule,
+} from './schedule.ts';
 
 /** One court's offer on one business date, before reservations and the current time apply. */
 export type CourtDay = Readonly<{
@@ -11,17 +17,20 @@ export type CourtDay = Readonly<{
   priceRules: readonly PriceRule[];
   /** Open and priced runs that begin on this date. The last may continue into the next date. */
   bookableIntervals: readonly Interval[];
+  /** The open and priced time of this date and both adjacent ones. */
+  pricedIntervals: readonly Interval[];
 }>;
 
 export type Slot = Readonly<{ start: number; priceTetri: number }>;
 
 export function buildCourtDay(
   schedule: Schedule,
-  priceTables: readonly PriceTable[],
+  priceLayers: readonly PriceLayer[],
   date: string,
 ): CourtDay {
   const dayInterval = getBusinessDayInterval(schedule, date);
-  const priceRules = resolvePriceRules(schedule, priceTables, date);
+  const priceRules = resolvePriceRules(schedule, priceLayers, date);
+  const previousRules = resolveDayRules(schedule, priceLayers, addDays(date, -1));
   const bookableIntervals = mergeIntervals(priceRules).filter(
     ({ start }) => start < dayInterval.end,
   );
@@ -29,6 +38,7 @@ export function buildCourtDay(
     dayInterval,
     priceRules: bookableIntervals.flatMap((interval) => clipIntervals(priceRules, interval)),
     bookableIntervals,
+    pricedIntervals: mergeIntervals([...previousRules, ...priceRules]),
   };
 }
 

@@ -1,9 +1,9 @@
 import type { ClubKind } from '../contract/clubs.ts';
 import type { OpeningHours } from './openingHours.ts';
 import { listUpcomingSegments } from './priceEditing.ts';
-import type { PriceTable } from './pricing.ts';
+import type { PriceLayer } from './pricing.ts';
 
-/** How far ahead a price table or an hours override can be dated. */
+/** How far ahead a price change or an hours override can be dated. */
 export const MAX_SCHEDULE_DAYS = 730;
 
 export const BOOKING_POLICY_RANGES = {
@@ -29,7 +29,7 @@ type SetupState = Pick<OpeningHours, 'weeklyHours'> &
     phone: string | null;
     isPhoneHidden: boolean;
     websiteUrl: string | null;
-    courts: readonly { isArchived: boolean; priceTables: readonly PriceTable[] }[];
+    courts: readonly { isArchived: boolean; priceLayers: readonly PriceLayer[] }[];
     hasManager: boolean;
   }>;
 

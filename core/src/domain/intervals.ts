@@ -5,6 +5,10 @@ export function doIntervalsOverlap(first: Interval, second: Interval): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
+export function containsInterval(outer: Interval, inner: Interval): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}
+
 export function sortIntervals<Item extends Interval>(intervals: readonly Item[]): Item[] {
   return [...intervals].sort((first, second) => first.start - second.start);
 }

@@ -1,6 +1,6 @@
 import { addDays, getWallDate, getWallMinute, getWeekdayIndex, MINUTES_PER_DAY } from './dates.ts';
 import { getValueOnDate, type History } from './history.ts';
-import type { Interval } from './intervals.ts';
+import { type Interval, mergeIntervals } from './intervals.ts';
 
 /** Slot starts, opening hours and price rules are multiples of this. */
 export const GRID_STEP_MINUTES = 30;
@@ -53,6 +53,18 @@ export function omitPastOverrides(
   return Object.fromEntries(Object.entries(hoursByDate).filter(([date]) => date >= businessDate));
 }
 
+/** Returns the overrides on the dates of `periods`. */
+export function pickOverrides(
+  hoursByDate: Readonly<Record<string, Interval[]>>,
+  periods: readonly { firstDate: string; lastDate: string }[],
+): Record<string, Interval[]> {
+  return Object.fromEntries(
+    Object.entries(hoursByDate).filter(([date]) =>
+      periods.some(({ firstDate, lastDate }) => firstDate <= date && date <= lastDate),
+    ),
+  );
+}
+
 /** The same hours on every date from `firstDate` to `lastDate`, both included. */
 export type OverrideRange = { firstDate: string; lastDate: string; intervals: Interval[] };
 
@@ -73,10 +85,32 @@ export function groupOverrides(
   return ranges;
 }
 
+export function listOverrideRanges(
+  hoursByDate: Readonly<Record<string, Interval[]>>,
+): OverrideRange[] {
+  const overrides = Object.entries(hoursByDate).map(([date, intervals]) => ({ date, intervals }));
+  return groupOverrides(overrides.sort((first, second) => first.date.localeCompare(second.date)));
+}
+
 /** Returns `start`, `start + 30` and so on, below `end`. */
 export function listGridMinutes({ start, end }: Interval): number[] {
   const stepCount = Math.ceil((end - start) / GRID_STEP_MINUTES);
   return Array.from({ length: stepCount }, (_, index) => start + index * GRID_STEP_MINUTES);
+}
+
+/** Returns, for a time picker, the starts on `date` of a game that ends by closing time. */
+export function listOpenStarts(hours: OpeningHours, date: string, durationMinutes: number) {
+  const ownIntervals = getOpeningIntervals(hours, date);
+  const nextIntervals = getOpeningIntervals(hours, addDays(date, 1)).map(({ start, end }) => ({
+    start: start + MINUTES_PER_DAY,
+    end: end + MINUTES_PER_DAY,
+  }));
+  const openIntervals = mergeIntervals([...ownIntervals, ...nextIntervals]);
+  return ownIntervals
+    .flatMap(listGridMinutes)
+    .filter((minute) =>
+      openIntervals.some(({ start, end }) => start <= minute && minute + durationMinutes <= end),
+    );
 }
 
 /** Returns the date whose evening a time after midnight continues, or `undefined` for a later time. */

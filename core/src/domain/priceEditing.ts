@@ -1,61 +1,77 @@
-import { clipIntervals, sortIntervals, subtractIntervals, type Interval } from './intervals.ts';
+import { addDays } from './dates.ts';
+import { clipIntervals, type Interval } from './intervals.ts';
 import type { OpeningHours } from './openingHours.ts';
-import { findPriceTable, getPriceRules, type PriceRule, type PriceTable } from './pricing.ts';
+import {
+  comparePeriods,
+  flattenSegments,
+  getPriceRules,
+  type PriceLayer,
+  type PricePeriod,
+  type PriceRule,
+  type PriceSegment,
+} from './pricing.ts';
 
-/** A null rate is time with no price. */
-export type PriceSegment = Interval & Readonly<{ hourlyRateTetri: number | null }>;
+type PricedCourt = Readonly<{ priceLayers: readonly PriceLayer[] }>;
 
-type PricedCourt = Readonly<{ priceTables: readonly PriceTable[] }>;
+/** The time to which a price change gives one rate. */
+export type PriceScope = Interval &
+  PricePeriod &
+  Readonly<{ courtIds: string[]; weekdayIndexes: number[] }>;
 
-/** Returns the rules of each weekday in the table that is in force on `date`. */
-export function getWeeklyRules(priceTables: readonly PriceTable[], date: string): PriceRule[][] {
-  const table = findPriceTable(priceTables, date);
-  return Array.from({ length: 7 }, (_, weekdayIndex) => [
-    ...(table?.weeklyRules[weekdayIndex] ?? []),
-  ]);
+/** Returns the rules of each weekday that are in force on `date`. */
+export function getWeeklyRules({ priceLayers }: PricedCourt, date: string): PriceRule[][] {
+  return Array.from({ length: 7 }, (_, index) => getPriceRules(priceLayers, date, index));
 }
 
-/** Returns `rules` overwritten by `segment`. Adjacent rules with one rate are joined. */
-export function applyPriceSegment(
-  rules: readonly PriceRule[],
-  { start, end, hourlyRateTetri }: PriceSegment,
-): PriceRule[] {
-  const parts = rules.flatMap((rule) =>
-    subtractIntervals(rule, [{ start, end }]).map((interval) => ({ ...rule, ...interval })),
+/** Returns what the court's layer for exactly `period` sets on a weekday. */
+export function getLayerSegments(
+  { priceLayers }: PricedCourt,
+  period: PricePeriod,
+  weekdayIndex: number,
+): PriceSegment[] {
+  const layer = priceLayers.find((candidate) => comparePeriods(candidate, period) === 0);
+  return layer?.weeklySegments[weekdayIndex] ?? [];
+}
+
+/** Returns the court without the layers that override the one for `period`. */
+export function omitOverridingLayers({ priceLayers }: PricedCourt, period: PricePeriod) {
+  return { priceLayers: priceLayers.filter((layer) => comparePeriods(layer, period) <= 0) };
+}
+
+/** Splits `intervals` by rate. */
+function listSegments(intervals: readonly Interval[], rules: readonly PriceRule[]): PriceSegment[] {
+  return intervals.flatMap(({ start, end }) =>
+    flattenSegments([
+      { start, end, hourlyRateTetri: null },
+      ...clipIntervals(rules, { start, end }),
+    ]),
   );
-  if (hourlyRateTetri !== null) parts.push({ start, end, hourlyRateTetri });
-
-  const joinedRules: PriceRule[] = [];
-  for (const rule of sortIntervals(parts)) {
-    const previousRule = joinedRules.at(-1);
-    if (previousRule?.end === rule.start && previousRule.hourlyRateTetri === rule.hourlyRateTetri)
-      joinedRules[joinedRules.length - 1] = { ...previousRule, end: rule.end };
-    else joinedRules.push(rule);
-  }
-  return joinedRules;
 }
 
-/** Returns the open time that has no price, and so cannot be booked. */
-function listPriceGaps(
-  openIntervals: readonly Interval[],
-  rules: readonly PriceRule[],
-): Interval[] {
-  return openIntervals.flatMap((openInterval) => subtractIntervals(openInterval, rules));
+/** Returns the distinct rates that a change of `scope` replaces on its first date. */
+export function listReplacedRates(
+  courts: readonly (PricedCourt & { id: string })[],
+  scope: PriceScope,
+): (number | null)[] {
+  const segments = courts
+    .filter(({ id }) => scope.courtIds.includes(id))
+    .map((court) => getWeeklyRules(omitOverridingLayers(court, scope), scope.firstDate))
+    .flatMap((weeklyRules) =>
+      weeklyRules.filter((_, index) => scope.weekdayIndexes.includes(index)),
+    )
+    .flatMap((rules) => listSegments([scope], rules));
+  return [...new Set(segments.map(({ hourlyRateTetri }) => hourlyRateTetri))];
 }
 
 /** Splits each weekday's opening hours by the rates that are in force on `date`. */
 export function listWeeklySegments(
   { weeklyHours }: Pick<OpeningHours, 'weeklyHours'>,
-  { priceTables }: PricedCourt,
+  court: PricedCourt,
   date: string,
 ): PriceSegment[][] {
-  return getWeeklyRules(priceTables, date).map((rules, weekdayIndex) => {
-    const openIntervals = weeklyHours[weekdayIndex] ?? [];
-    return sortIntervals([
-      ...openIntervals.flatMap((openInterval) => clipIntervals(rules, openInterval)),
-      ...listPriceGaps(openIntervals, rules).map((gap) => ({ ...gap, hourlyRateTetri: null })),
-    ]);
-  });
+  return getWeeklyRules(court, date).map((rules, weekdayIndex) =>
+    listSegments(weeklyHours[weekdayIndex] ?? [], rules),
+  );
 }
 
 /** Returns the override dates on which one of `courts` is open with no price. */
@@ -65,29 +81,44 @@ export function listUnpricedOverrideDates(
 ): string[] {
   return Object.entries(hoursByDate)
     .filter(([date, intervals]) =>
-      courts.some(
-        ({ priceTables }) => listPriceGaps(intervals, getPriceRules(priceTables, date)).length > 0,
-      ),
+      courts
+        .flatMap(({ priceLayers }) => listSegments(intervals, getPriceRules(priceLayers, date)))
+        .some(({ hourlyRateTetri }) => hourlyRateTetri === null),
     )
     .map(([date]) => date)
     .sort();
 }
 
-/** Returns the effective dates after `date`, in ascending order. */
-export function listScheduledPriceDates(courts: readonly PricedCourt[], date: string): string[] {
-  const dates = courts.flatMap(({ priceTables }) =>
-    priceTables.map((table) => table.effectiveDate),
-  );
-  return [...new Set(dates)].filter((effectiveDate) => effectiveDate > date).sort();
+/** Whether `period` begins after `date`, or has a last date that has not passed. */
+export function isScheduled({ firstDate, lastDate }: PricePeriod, date: string): boolean {
+  return lastDate === null ? firstDate > date : lastDate >= date;
 }
 
-/** Returns every segment of `courts` in the table in force on `date` and in the later tables. */
+/** Returns the distinct periods that are scheduled on `date`, by precedence. */
+export function listScheduledPeriods(courts: readonly PricedCourt[], date: string): PricePeriod[] {
+  const periods = courts
+    .flatMap(({ priceLayers }) => priceLayers.filter((layer) => isScheduled(layer, date)))
+    .map(
+      ({ firstDate, lastDate }) => [`${firstDate} ${lastDate}`, { firstDate, lastDate }] as const,
+    );
+  return [...new Map(periods).values()].sort(comparePeriods);
+}
+
+/** Returns `date` and each later date on which a layer begins or has just ended, in ascending order. */
+export function listPriceDates(courts: readonly PricedCourt[], date: string): string[] {
+  const changeDates = listScheduledPeriods(courts, date).flatMap(({ firstDate, lastDate }) =>
+    lastDate ? [firstDate, addDays(lastDate, 1)] : firstDate,
+  );
+  return [date, ...new Set(changeDates.filter((changeDate) => changeDate > date).sort())];
+}
+
+/** Returns every segment that `courts` have on `date` or later. */
 export function listUpcomingSegments(
   hours: Pick<OpeningHours, 'weeklyHours'>,
   courts: readonly PricedCourt[],
   date: string,
 ): PriceSegment[] {
-  return [date, ...listScheduledPriceDates(courts, date)].flatMap((tableDate) =>
-    courts.flatMap((court) => listWeeklySegments(hours, court, tableDate).flat()),
+  return listPriceDates(courts, date).flatMap((priceDate) =>
+    courts.flatMap((court) => listWeeklySegments(hours, court, priceDate).flat()),
   );
 }

@@ -1,27 +1,58 @@
 import { getWeekdayIndex } from './dates.ts';
-import type { Interval } from './intervals.ts';
+import { type Interval, sortIntervals, subtractIntervals } from './intervals.ts';
 
 export type PriceRule = Interval & Readonly<{ hourlyRateTetri: number }>;
 
-/** One court's prices from `effectiveDate` on. Index 0 of `weeklyRules` is Monday. */
-export type PriceTable = Readonly<{
-  effectiveDate: string;
-  weeklyRules: readonly (readonly PriceRule[])[];
-}>;
+/** A null rate is time with no price. */
+export type PriceSegment = Interval & Readonly<{ hourlyRateTetri: number | null }>;
 
-/** Returns the table in force on `date`. `priceTables` is sorted by `effectiveDate`. */
-export function findPriceTable(
-  priceTables: readonly PriceTable[],
-  date: string,
-): PriceTable | undefined {
-  return priceTables.findLast(({ effectiveDate }) => effectiveDate <= date);
+/** Business dates, both included. A null `lastDate` is no end. */
+export type PricePeriod = Readonly<{ firstDate: string; lastDate: string | null }>;
+
+/** The hours that a price change sets on one court. Index 0 of `weeklySegments` is Monday. */
+export type PriceLayer = PricePeriod & Readonly<{ weeklySegments: PriceSegment[][] }>;
+
+/** Orders layers by precedence: one that begins later overrides, and then one that ends sooner. */
+export function comparePeriods(first: PricePeriod, second: PricePeriod): number {
+  const getEnd = ({ lastDate }: PricePeriod) => lastDate ?? '9999-12-31';
+  return (
+    first.firstDate.localeCompare(second.firstDate) || getEnd(second).localeCompare(getEnd(first))
+  );
 }
 
+/** Returns sorted, disjoint segments in which each minute has its last rate in `segments`. */
+export function flattenSegments(segments: readonly PriceSegment[]): PriceSegment[] {
+  const parts: PriceSegment[] = [];
+  for (const { hourlyRateTetri, ...interval } of [...segments].reverse())
+    parts.push(...subtractIntervals(interval, parts).map((part) => ({ ...part, hourlyRateTetri })));
+
+  const joinedParts: PriceSegment[] = [];
+  for (const part of sortIntervals(parts)) {
+    const previousPart = joinedParts.at(-1);
+    if (previousPart?.end === part.start && previousPart.hourlyRateTetri === part.hourlyRateTetri)
+      joinedParts[joinedParts.length - 1] = { ...previousPart, end: part.end };
+    else joinedParts.push(part);
+  }
+  return joinedParts;
+}
+
+/** Returns a weekday's rules under the layers in force on `date`. `layers` is sorted by `comparePeriods`. */
 export function getPriceRules(
-  priceTables: readonly PriceTable[],
+  layers: readonly PriceLayer[],
   date: string,
-): readonly PriceRule[] {
-  return findPriceTable(priceTables, date)?.weeklyRules[getWeekdayIndex(date)] ?? [];
+  weekdayIndex = getWeekdayIndex(date),
+): PriceRule[] {
+  const segments = layers
+    .filter(({ firstDate, lastDate }) => firstDate <= date && date <= (lastDate ?? date))
+    .flatMap(({ weeklySegments }) => weeklySegments[weekdayIndex] ?? []);
+  return flattenSegments(segments).filter(
+    (segment): segment is PriceRule => segment.hourlyRateTetri !== null,
+  );
+}
+
+/** Returns what a customer pays for court time with the list price `listPriceTetri`. */
+export function applyDiscount(listPriceTetri: number, discountPercent: number): number {
+  return Math.round((listPriceTetri * (100 - discountPercent)) / 100);
 }
 
 /**

@@ -4,7 +4,7 @@ import { addDays, toEpochMinute } from './dates.ts';
 import { appendHistory, type History } from './history.ts';
 import { clipIntervals, type Interval } from './intervals.ts';
 import { getOpeningIntervals, type OpeningHours, type WeeklyHours } from './openingHours.ts';
-import { getPriceRules, type PriceRule, type PriceTable } from './pricing.ts';
+import { getPriceRules, type PriceRule, type PriceLayer } from './pricing.ts';
 import { getLocalDate, resolveEpochMinute } from './timeZones.ts';
 
 export type Schedule = OpeningHours & Readonly<{ timeZone: string }>;
@@ -68,23 +68,28 @@ export function resolveOpenIntervals(schedule: Schedule, date: string): Interval
   return clipIntervals(intervals, getBusinessDayInterval(schedule, date));
 }
 
+/** Returns the open and priced time of the business date `date`, in epoch minutes. */
+export function resolveDayRules(
+  schedule: Schedule,
+  priceLayers: readonly PriceLayer[],
+  date: string,
+): PriceRule[] {
+  const rules = resolveIntervals(getPriceRules(priceLayers, date), date, schedule.timeZone);
+  return resolveOpenIntervals(schedule, date).flatMap((openInterval) =>
+    clipIntervals(rules, openInterval),
+  );
+}
+
 /**
- * Returns, in epoch minutes, the open and priced time that a booking starting on `date` can use.
- * It includes the next date, into which a booking runs at a club that never closes.
+ * Returns the rules that a booking starting on `date` can use. They include the next date's, into
+ * which a booking runs at a club that never closes.
  */
 export function resolvePriceRules(
   schedule: Schedule,
-  priceTables: readonly PriceTable[],
+  priceLayers: readonly PriceLayer[],
   date: string,
 ): PriceRule[] {
-  return [date, addDays(date, 1)].flatMap((ruleDate) => {
-    const rules = resolveIntervals(
-      getPriceRules(priceTables, ruleDate),
-      ruleDate,
-      schedule.timeZone,
-    );
-    return resolveOpenIntervals(schedule, ruleDate).flatMap((openInterval) =>
-      clipIntervals(rules, openInterval),
-    );
-  });
+  return [date, addDays(date, 1)].flatMap((ruleDate) =>
+    resolveDayRules(schedule, priceLayers, ruleDate),
+  );
 }

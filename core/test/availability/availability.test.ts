@@ -18,7 +18,7 @@ function listDaySlots({
   const schedule = { timeZone, weeklyHours: repeatDaily(hours), hoursByDate: {} };
   const day = buildCourtDay(
     schedule,
-    [{ effectiveDate: '2020-01-01', weeklyRules: repeatDaily(rules) }],
+    [{ firstDate: '2020-01-01', weeklySegments: repeatDaily(rules) }],
     date,
   );
   return listSlots(day, listFreeIntervals(day, reserved, now), durationMinutes);

@@ -13,17 +13,17 @@ import '../../src/locales/ka/index.ts';
 import '../../src/locales/ru/index.ts';
 import '../../src/locales/uk/index.ts';
 
-const priceTables = [
+const priceLayers = [
   {
-    effectiveDate: '2027-01-01',
-    weeklyRules: Array(7).fill([{ start: 480, end: 1560, hourlyRateTetri: 6000 }]),
+    firstDate: '2027-01-01',
+    weeklySegments: Array(7).fill([{ start: 480, end: 1560, hourlyRateTetri: 6000 }]),
   },
 ];
 const CLUB = {
   timeZone: 'Asia/Tbilisi',
   weeklyHours: Array(7).fill([{ start: 480, end: 1560 }]),
   hoursByDate: {},
-  courts: ['Court 1', 'Court 2'].map((name) => ({ id: name, name, priceTables })),
+  courts: ['Court 1', 'Court 2'].map((name) => ({ id: name, name, priceLayers })),
 };
 const language = fc.constantFrom(...LANGUAGES);
 

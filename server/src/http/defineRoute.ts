@@ -11,11 +11,13 @@ import type { Context } from '../context.ts';
 import type { IdempotentRequest } from './idempotency.ts';
 
 /**
- * Who may call a route. `optionalUser` also admits anonymous callers. A `ClubPermission` admits the
- * staff of `:clubId` whose role has it, and administrators. Ownership of a row is the use case's check.
+ * Who may call a route. `personalized` is public, and identifies a caller whose session is valid.
+ * `optionalUser` admits anonymous callers, but no invalid session. A `ClubPermission` admits the staff
+ * of `:clubId` whose role has it, and administrators. Ownership of a row is the use case's check.
  */
 export type Access =
   | 'public'
+  | 'personalized'
   | 'optionalUser'
   | 'user'
   | 'verifiedPhone'
@@ -39,7 +41,7 @@ export type Staff = Pick<SessionUser, 'isAdmin' | 'clubRole'> &
 
 type Caller<Level extends Access> = Level extends 'public'
   ? undefined
-  : Level extends 'optionalUser'
+  : Level extends 'personalized' | 'optionalUser'
     ? SessionUser | undefined
     : SessionUser;
 

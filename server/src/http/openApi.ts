@@ -44,7 +44,7 @@ function describeRoute({ key, access }: Route): FastifySchema {
   return {
     summary,
     description: `Access: ${access}`,
-    security: access === 'public' ? [] : [{ bearer: [] }],
+    security: access === 'public' || access === 'personalized' ? [] : [{ bearer: [] }],
     params: toJsonSchema(params),
     querystring: toJsonSchema(query),
     ...(maxUploadBytes

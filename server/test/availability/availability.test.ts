@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { toJsonb } from '../../src/database/expressions.ts';
 import { test } from '../support/fixtures.ts';
+import { createFrontDesk } from '../support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY, TODAY, TOMORROW } from '../support/slots.ts';
 
 const getGrid = ({ anonymous }, club, query?) =>
@@ -44,10 +45,10 @@ test('offers nothing beyond the horizon or in the past', async ({ scenario }) =>
   }
 });
 
-test('applies a date override and a future price table in the next read', async ({ scenario }) => {
+test('applies a date override and a future price layer in the next read', async ({ scenario }) => {
   const club = await scenario.createClub();
   await getGrid(scenario, club, { date: FRIDAY });
-  const weeklyRules = toJsonb(
+  const weeklySegments = toJsonb(
     Array.from({ length: 7 }, () => [{ start: 0, end: 1800, hourlyRateTetri: 9000 }]),
   );
   await scenario.db
@@ -55,8 +56,8 @@ test('applies a date override and a future price table in the next read', async 
     .values({ clubId: club.id, date: FRIDAY, intervals: toJsonb([{ start: 600, end: 660 }]) })
     .execute();
   await scenario.db
-    .insertInto('priceTables')
-    .values({ clubId: club.id, courtId: club.courts[0].id, effectiveDate: FRIDAY, weeklyRules })
+    .insertInto('priceLayers')
+    .values({ clubId: club.id, courtId: club.courts[0].id, firstDate: FRIDAY, weeklySegments })
     .execute();
 
   expect((await getGrid(scenario, club, { date: FRIDAY })).courts[0].slots).toEqual([
@@ -103,6 +104,34 @@ test('searches the city by sport, window, duration and indoor, on the cheapest f
   ]);
 });
 
+test('spreads the suggested times over the rest of the day unless there is a window', async ({
+  scenario,
+}) => {
+  await scenario.createClub();
+  const listSuggestions = async (query?) =>
+    listTimes((await searchClubs(scenario, query)).items[0].slots);
+  expect(await listSuggestions()).toEqual(['10:30', '14:30', '18:00', '21:30']);
+  expect(await listSuggestions({ fromMinute: 1080 })).toEqual(['18:00', '18:30', '19:00', '19:30']);
+});
+
+test('keeps the rows of a full evening, up to the last start that ends by closing time', async ({
+  scenario,
+}) => {
+  const { club, desk } = await createFrontDesk(scenario, {
+    dailyHours: [{ start: 960, end: 1200 }],
+  });
+  await desk.createCourtBlock({ startTime: '18:00' });
+  const { startTimes } = await getGrid(scenario, club, { date: FRIDAY, durationMinutes: 90 });
+  expect(startTimes.map((startsAt) => startsAt.slice(11, 16))).toEqual([
+    '16:00',
+    '16:30',
+    '17:00',
+    '17:30',
+    '18:00',
+    '18:30',
+  ]);
+});
+
 test('pages through the clubs of a city', async ({ scenario }) => {
   for (const name of ['A', 'B', 'C']) await scenario.createClub({ name });
   const firstPage = await searchClubs(scenario, { limit: 2 });
@@ -121,7 +150,7 @@ test('omits a hidden phone number and undeclared fields from the club profile', 
     params: { clubId: club.id },
   });
   const booking = await (await scenario.createPlayer()).bookCourt(buildSlot(club));
-  expect(JSON.stringify([details, booking])).not.toMatch(/555000111|revision|priceTables/);
+  expect(JSON.stringify([details, booking])).not.toMatch(/555000111|revision|priceLayers/);
 });
 
 test("quotes the nearest alternatives for a taken slot, and ignores the caller's own hold", async ({

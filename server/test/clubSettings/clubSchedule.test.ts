@@ -1,3 +1,4 @@
+import { addDays } from '@padel/core/domain/dates.ts';
 import { expect } from 'vitest';
 import { createManagedClub } from '../support/clubConsole.ts';
 import { test } from '../support/fixtures.ts';
@@ -45,7 +46,7 @@ test('sets one rate on the selected courts and weekdays, and keeps booked prices
   expect(await listPrices(managedClub, FRIDAY, '17:30')).toEqual([null, null, 7000]);
 });
 
-test('applies a scheduled table from its effective date, until it is deleted', async ({
+test('applies a scheduled change only to the hours that it sets, until it is deleted', async ({
   scenario,
 }) => {
   const managedClub = await createManagedClub(scenario);
@@ -55,7 +56,7 @@ test('applies a scheduled table from its effective date, until it is deleted', a
   });
   await sendPriceEdit(managedClub, { hourlyRateTetri: 6000 });
   expect(await listPrices(managedClub, TOMORROW, '18:00')).toEqual([6000, 6000]);
-  expect(await listPrices(managedClub, FRIDAY, '18:00')).toEqual([9000, 7000]);
+  expect(await listPrices(managedClub, FRIDAY, '18:00')).toEqual([9000, 6000]);
   expect(await listPrices(managedClub, FRIDAY, '10:00')).toEqual([5000, 5000]);
 
   const deleteTable = (date) =>
@@ -64,6 +65,132 @@ test('applies a scheduled table from its effective date, until it is deleted', a
   await deleteTable(FRIDAY);
   expect(await listPrices(managedClub, FRIDAY, '18:00')).toEqual([6000, 6000]);
 });
+
+test('keeps a temporary price under a later change, and restores the earlier price after it', async ({
+  scenario,
+}) => {
+  const managedClub = await createManagedClub(scenario, { courtCount: 1 });
+  await sendPriceEdit(managedClub, { effectiveDate: FRIDAY, start: 1200 });
+  await sendPriceEdit(managedClub, {
+    effectiveDate: TOMORROW,
+    lastDate: FRIDAY,
+    hourlyRateTetri: 4000,
+  });
+  await sendPriceEdit(managedClub, { effectiveDate: TOMORROW, end: 1140, hourlyRateTetri: 8000 });
+  const listEveningPrices = async (date) =>
+    (
+      await Promise.all(
+        ['18:00', '19:00', '20:00'].map((time) => listPrices(managedClub, date, time)),
+      )
+    ).flat();
+  expect(await listEveningPrices(TODAY)).toEqual([7000, 7000, 7000]);
+  expect(await listEveningPrices(TOMORROW)).toEqual([4000, 4000, 4000]);
+  expect(await listEveningPrices(FRIDAY)).toEqual([4000, 4000, 9000]);
+  expect(await listEveningPrices(SATURDAY)).toEqual([8000, 7000, 9000]);
+
+  const { courts } = await managedClub.client.getSettings();
+  expect(courts[0].priceTables.map(({ effectiveDate }) => effectiveDate)).toEqual([
+    TODAY,
+    TOMORROW,
+    FRIDAY,
+    SATURDAY,
+  ]);
+});
+
+test('ends a temporary price early, and keeps it on its past dates', async ({
+  scenario,
+  clock,
+}) => {
+  const managedClub = await createManagedClub(scenario, { courtCount: 1 });
+  const { club, client } = managedClub;
+  await sendPriceEdit(managedClub, { lastDate: SATURDAY });
+  clock.setTime(buildTbilisiTime(FRIDAY, '10:00'));
+  await client.callApi('DELETE /clubs/:clubId/prices/:date', {
+    params: { date: TODAY },
+    query: { lastDate: SATURDAY },
+  });
+  expect(await listPrices(managedClub, FRIDAY, '18:00')).toEqual([7000]);
+  const { occurrences } = await client.callApi('GET /clubs/:clubId/booking-quote', {
+    query: { courtId: club.courts[0].id, date: TOMORROW, startMinute: 1080, durationMinutes: 60 },
+  });
+  expect(occurrences).toMatchObject([{ priceTetri: 9000 }]);
+});
+
+test('limits the scheduled periods to 24, and still edits them and the current price', async ({
+  scenario,
+}) => {
+  const managedClub = await createManagedClub(scenario, { courtCount: 1 });
+  const sendEdit = (dayOffset) =>
+    sendPriceEdit(managedClub, { effectiveDate: addDays(TODAY, dayOffset) });
+  for (let dayOffset = 1; dayOffset <= 24; dayOffset += 1) await sendEdit(dayOffset);
+  expect((await sendEdit(25)).error).toMatchObject({
+    code: 'price_table_limit_reached',
+    limit: 24,
+  });
+  for (const dayOffset of [0, 24]) expect((await sendEdit(dayOffset)).status).toBe(204);
+});
+
+test('sets special hours on a range of dates, shortens the range and removes it', async ({
+  scenario,
+}) => {
+  const { client } = await createManagedClub(scenario);
+  const setOverride = async (date, body) => {
+    await client.callApi('PUT /clubs/:clubId/hours-overrides/:date', { params: { date }, body });
+    return (await client.getSettings()).hoursByDate;
+  };
+  expect(
+    Object.keys(await setOverride(TOMORROW, { lastDate: FRIDAY, intervals: [] })),
+  ).toHaveLength(4);
+  const replacedPeriod = { firstDate: TOMORROW, lastDate: FRIDAY };
+  expect(await setOverride(FRIDAY, { lastDate: SATURDAY, intervals: [], replacedPeriod })).toEqual({
+    [FRIDAY]: [],
+    [SATURDAY]: [],
+  });
+  expect(await setOverride(FRIDAY, { lastDate: SATURDAY, intervals: null })).toEqual({});
+});
+
+const MORNING_HOURS = [{ start: 480, end: 720 }];
+
+test.for([
+  {
+    routeKey: 'PATCH /clubs/:clubId/prices',
+    edits: [{ hourlyRateTetri: 8000 }, { hourlyRateTetri: 9000 }],
+    expected: { hourlyRatesTetri: [5000, 7000] },
+    currentValues: { hourlyRatesTetri: [8000] },
+  },
+  {
+    routeKey: 'PATCH /clubs/:clubId/weekly-hours',
+    edits: [{ intervals: MORNING_HOURS }, { intervals: [] }],
+    expected: { weekdayHours: [[{ start: 480, end: 1560 }]] },
+    currentValues: { weekdayHours: [MORNING_HOURS] },
+  },
+  {
+    routeKey: 'PUT /clubs/:clubId/hours-overrides/:date',
+    edits: [{ intervals: MORNING_HOURS }, { intervals: [], lastDate: SATURDAY }],
+    expected: { hoursByDate: {} },
+    currentValues: { hoursByDate: { [FRIDAY]: MORNING_HOURS } },
+  },
+])(
+  '$routeKey accepts a repeated save and refuses a stale one',
+  async ({ routeKey, edits, expected, currentValues }, { scenario }) => {
+    const { club, client } = await createManagedClub(scenario);
+    const scope = { courtIds: [club.courts[0].id], weekdayIndexes: [4], start: 960, end: 1080 };
+    const sendEdit = (edit) =>
+      client.sendRequest(routeKey, {
+        params: { date: FRIDAY },
+        body: { ...scope, ...edit, expected },
+      });
+    expect([
+      await sendEdit(edits[0]),
+      await sendEdit(edits[0]),
+      await sendEdit(edits[1]),
+    ]).toMatchObject([
+      { status: 204 },
+      { status: 204 },
+      { error: { code: 'value_changed', currentValues } },
+    ]);
+  },
+);
 
 test('applies an edit made after midnight to the business date in progress', async ({
   scenario,
@@ -78,6 +205,7 @@ test('applies an edit made after midnight to the business date in progress', asy
 test.for([
   ['effectiveDate', '2027-02-28'],
   ['effectiveDate', '2099-01-01'],
+  ['lastDate', '2027-02-28'],
   ['end', 1080],
   ['start', 1085],
   ['hourlyRateTetri', 1e7],

@@ -1,5 +1,6 @@
 import type { ClubDetails } from '@padel/core/contract/clubs.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
+import { listOverrideRanges } from '@padel/core/domain/openingHours.ts';
 import { formatIntervals, formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,7 +16,7 @@ import { useFormat } from '../../ui/useFormat';
 
 export function ClubInfo({ club }: { club: ClubDetails }) {
   const { t } = useTranslation();
-  const { formatDate, formatWeekday } = useFormat();
+  const { formatDateRange, formatWeekday } = useFormat();
   const { id, name, latitude, longitude, phone, websiteUrl } = club;
   const formatHours = (intervals: Interval[]) => formatIntervals(intervals) || t('courts.closed');
   return (
@@ -56,11 +57,11 @@ export function ClubInfo({ club }: { club: ClubDetails }) {
               value={formatHours(intervals)}
             />
           ))}
-          {Object.entries(club.hoursByDate).map(([date, intervals]) => (
+          {listOverrideRanges(club.hoursByDate).map((override) => (
             <DetailRow
-              key={date}
-              label={formatDate(date, 'dayMonth')}
-              value={formatHours(intervals)}
+              key={override.firstDate}
+              label={formatDateRange(override)}
+              value={formatHours(override.intervals)}
               color="warning"
             />
           ))}

@@ -2,7 +2,7 @@ import type { ImportRow, RowIssue } from '../../contract/clubImport.ts';
 import type { DeskPaymentMethod } from '../../enums.ts';
 import { LIMITS } from '../../limits.ts';
 import { addDays, toEpochInterval, type TimeSpan } from '../dates.ts';
-import { computePrice, type PriceTable } from '../pricing.ts';
+import { computePrice, type PriceLayer } from '../pricing.ts';
 import { getBusinessDate, resolvePriceRules, type Schedule } from '../schedule.ts';
 import type { DateOrder } from './fields.ts';
 import { parseAmount } from './parseAmount.ts';
@@ -19,7 +19,7 @@ import {
   YES_PATTERN,
 } from './vocabulary.ts';
 
-export type ImportCourt = Readonly<{ id: string; name: string; priceTables: PriceTable[] }>;
+export type ImportCourt = Readonly<{ id: string; name: string; priceLayers: PriceLayer[] }>;
 export type ImportClub = Schedule & Readonly<{ courts: readonly ImportCourt[] }>;
 export type PhoneParser = (text: string) => string | undefined;
 
@@ -102,7 +102,7 @@ export function readBooking(
   const businessDate = getBusinessDate(club, span.startsAt);
   const defaultPriceTetri = record.price
     ? 0
-    : computePrice(resolvePriceRules(club, court.priceTables, businessDate), toEpochInterval(span));
+    : computePrice(resolvePriceRules(club, court.priceLayers, businessDate), toEpochInterval(span));
   const payment = readPayment(record, defaultPriceTetri ?? 0);
   if ('code' in payment) return rejectRow(payment);
 

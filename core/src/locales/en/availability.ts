@@ -51,8 +51,12 @@ export default {
   },
   errors: {
     slot_taken: 'Slot just taken',
+    slot_leaves_gap:
+      'This start would leave 30 minutes that nobody can book. Choose a neighbouring time.',
+    club_closed: 'The club is closed for all or part of this time.',
     slot_started: 'This time has already started.',
     slot_not_offered: "The club doesn't offer this time.",
-    beyond_booking_horizon: 'This club takes bookings up to {{horizonDays}} days ahead.',
+    beyond_booking_horizon:
+      'This club takes bookings up to {{horizonDays}} days ahead. Booking for this day opens on {{bookingOpenDate, date}}.',
   },
 };

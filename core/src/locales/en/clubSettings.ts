@@ -8,6 +8,8 @@ export default {
     club_not_listed: 'You can invite colleagues once an administrator lists the club.',
     club_invitation_limit_reached: 'The limit of open invitations is {{limit}}. Revoke one first.',
     price_table_limit_reached: 'The limit of scheduled price changes is {{limit}}.',
+    time_zone_locked:
+      "The time zone can't change after the first booking, block, match or tournament.",
     court_name_taken: 'Another court, possibly an archived one, has this name.',
     court_sport_locked: "The sport can't change while the court has upcoming bookings.",
     last_club_manager: 'The club needs a manager. Make a colleague a manager first.',
@@ -134,11 +136,14 @@ export default {
       missing: 'Tap the map or paste coordinates',
       farFromCity: "This point is far from the club's city. Check that the latitude comes first.",
     },
+    firstDate: 'First day',
+    lastDate: 'Last day',
+    replaces: 'Replaces: {{value}}',
     timeZone: {
       title: 'Time zone',
       search: 'Search by city, in English',
       warning:
-        "Hours and prices will follow the new zone. Existing bookings don't move, so their clock times may change.",
+        "Hours and prices will follow the new zone. It can change only until the club's first booking, block, match or tournament.",
     },
     policy: {
       title: 'Booking policy',
@@ -146,6 +151,9 @@ export default {
       freeCancellationHours: 'Free cancellation, hours before the start',
       maxUnpaidBookings: 'Unpaid bookings per player',
       chargesLateCancellations: 'Charge late cancellations and no-shows',
+      avoidsGaps: 'Avoid gaps',
+      avoidsGapsHint:
+        "Players can't start at a time that leaves 30 unbookable minutes when a better start exists. The next 3 hours and the front desk are exempt.",
       lateFee: {
         price: 'The customer owes the whole price of the court, even if they have not paid yet.',
         paid: 'The club keeps only what the customer has already paid.',
@@ -210,14 +218,16 @@ export default {
       table: 'Price table',
       current: 'Current',
       scheduled: 'From {{date, date}}',
-      effectiveDate: 'Applies from',
+      isTemporary: 'For a limited time',
+      temporaryHint: 'The earlier price returns after the last day.',
       effectiveDateHint:
         'Choose a later date to schedule a change. Existing bookings keep their price.',
-      nextTable: 'This price ends on {{date, date}}, when the next price table starts.',
+      changeHint: 'This change sets only these hours. All others keep their price.',
       remove: 'Remove the price',
       removeMessage: "Players won't be able to book these hours on the selected courts and days.",
-      deleteTable: 'Delete this price table',
-      deleteTableMessage: 'The prices before it stay in force. Existing bookings keep their price.',
+      deleteChange: 'Delete this price change',
+      deleteChangeMessage:
+        'The prices before it stay in force. Existing bookings keep their price.',
     },
     team: {
       title: 'Team',

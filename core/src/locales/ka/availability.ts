@@ -54,8 +54,12 @@ export default {
   },
   errors: {
     slot_taken: 'ეს დრო ახლახან დაიკავეს',
+    slot_leaves_gap:
+      'ამ დროს დაწყება დატოვებს 30 წუთს, რომელსაც ვერავინ დაჯავშნის. აირჩიეთ მომიჯნავე დრო.',
+    club_closed: 'კლუბი ამ დროს, მთლიანად ან ნაწილობრივ, დაკეტილია.',
     slot_started: 'ეს დრო უკვე დაიწყო.',
     slot_not_offered: 'კლუბში ეს დრო ხელმისაწვდომი არ არის.',
-    beyond_booking_horizon: 'ეს კლუბი ჯავშნებს მაქსიმუმ {{horizonDays}} დღით ადრე იღებს.',
+    beyond_booking_horizon:
+      'ეს კლუბი ჯავშნებს მაქსიმუმ {{horizonDays}} დღით ადრე იღებს. ამ დღის დაჯავშნა გაიხსნება: {{bookingOpenDate, date}}.',
   },
 } satisfies Translation<typeof english>;

@@ -58,8 +58,12 @@ export default {
   },
   errors: {
     slot_taken: 'Это время только что заняли',
+    slot_leaves_gap:
+      'При таком начале останутся 30 минут, которые никто не сможет забронировать. Выберите соседнее время.',
+    club_closed: 'Клуб закрыт всё это время или его часть.',
     slot_started: 'Это время уже наступило.',
     slot_not_offered: 'Клуб не предлагает это время.',
-    beyond_booking_horizon: 'Клуб принимает брони максимум на {{horizonDays}} дн. вперёд.',
+    beyond_booking_horizon:
+      'Клуб принимает брони максимум на {{horizonDays}} дн. вперёд. Запись на этот день откроется {{bookingOpenDate, date}}.',
   },
 } satisfies Translation<typeof english>;

@@ -58,8 +58,12 @@ export default {
   },
   errors: {
     slot_taken: 'Цей час щойно зайняли',
+    slot_leaves_gap:
+      'За такого початку залишаться 30 хвилин, які ніхто не зможе забронювати. Виберіть сусідній час.',
+    club_closed: 'Клуб зачинений увесь цей час або його частину.',
     slot_started: 'Цей час уже настав.',
     slot_not_offered: 'Клуб не пропонує цей час.',
-    beyond_booking_horizon: 'Клуб приймає бронювання максимум на {{horizonDays}} дн. наперед.',
+    beyond_booking_horizon:
+      'Клуб приймає бронювання максимум на {{horizonDays}} дн. наперед. Запис на цей день відкриється {{bookingOpenDate, date}}.',
   },
 } satisfies Translation<typeof english>;

@@ -3,7 +3,7 @@ import type { ClubRole } from '@padel/core/domain/clubRoles.ts';
 import type { History } from '@padel/core/domain/history.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import type { WeeklyHours } from '@padel/core/domain/openingHours.ts';
-import type { PriceRule } from '@padel/core/domain/pricing.ts';
+import type { PriceLayer } from '@padel/core/domain/pricing.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import type { Generated, GeneratedAlways } from 'kysely';
 
@@ -32,6 +32,7 @@ export type ClubTables = {
     bookingHorizonDays: Generated<number>;
     freeCancellationHours: Generated<number>;
     chargesLateCancellations: Generated<boolean>;
+    avoidsGaps: Generated<boolean>;
     maxUnpaidBookings: Generated<number>;
     createdAt: Date;
   };
@@ -49,10 +50,5 @@ export type ClubTables = {
     isArchived: Generated<boolean>;
     serviceHistory: Generated<History<boolean>>;
   };
-  priceTables: {
-    clubId: string;
-    courtId: string;
-    effectiveDate: string;
-    weeklyRules: PriceRule[][];
-  };
+  priceLayers: PriceLayer & { clubId: string; courtId: string };
 };

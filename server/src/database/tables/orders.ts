@@ -28,6 +28,7 @@ export type OrderTables = {
     phone: string | null;
     note: Generated<string>;
     isTrusted: Generated<boolean>;
+    discountPercent: Generated<number>;
     createdAt: Date;
   };
   /** An order has the id of its booking, lesson or tournament. */

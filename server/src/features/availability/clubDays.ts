@@ -1,26 +1,24 @@
 import type { BookableDates } from '@padel/core/contract/availability.ts';
-import { buildCourtDay, type CourtDay } from '@padel/core/domain/availability.ts';
-import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
-import { addDays } from '@padel/core/domain/dates.ts';
-import type { Interval } from '@padel/core/domain/intervals.ts';
-import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
 import {
-  getBusinessDate,
-  getBusinessDayInterval,
-  resolveOpenIntervals,
-} from '@padel/core/domain/schedule.ts';
+  buildCourtDay,
+  type CourtDay,
+  listFreeIntervals,
+} from '@padel/core/domain/availability.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
+import { addDays, toEpochMinute } from '@padel/core/domain/dates.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import { buildOpenDay, type CourtState, type OpenDay } from '@padel/core/domain/slotOffers.ts';
 import { formatEpochMinute, getLocalDate } from '@padel/core/domain/timeZones.ts';
 import { LRUCache } from 'lru-cache';
 import type { Club, Court } from '../clubs/clubSnapshots.ts';
 
 /** What a club offers on a business date, before reservations apply. Minutes are epoch minutes. */
-export type ClubDay = Readonly<{
-  dayInterval: Interval;
-  /** Every grid start within opening hours. */
-  startMinutes: readonly number[];
-  courts: readonly { court: Court; day: CourtDay }[];
-  formatMinute: (epochMinute: number) => string;
-}>;
+export type ClubDay = OpenDay &
+  Readonly<{
+    courts: readonly { court: Court; day: CourtDay }[];
+    formatMinute: (epochMinute: number) => string;
+  }>;
 
 const clubDayCache = new LRUCache<string, ClubDay, { club: Club; date: string }>({
   maxSize: 12_000,
@@ -30,12 +28,11 @@ const clubDayCache = new LRUCache<string, ClubDay, { club: Club; date: string }>
 
 function buildClubDay(club: Club, date: string): ClubDay {
   return {
-    dayInterval: getBusinessDayInterval(club, date),
-    startMinutes: resolveOpenIntervals(club, date).flatMap(listGridMinutes),
+    ...buildOpenDay(club, date),
     // An external club takes no reservations, so its courts have no priced time.
     courts: listOpenCourts(club).map((court) => ({
       court,
-      day: buildCourtDay(club, club.kind === 'managed' ? court.priceTables : [], date),
+      day: buildCourtDay(club, club.kind === 'managed' ? court.priceLayers : [], date),
     })),
     formatMinute: (epochMinute) => formatEpochMinute(epochMinute, club.timeZone),
   };
@@ -43,6 +40,19 @@ function buildClubDay(club: Club, date: string): ClubDay {
 
 export function getClubDay(club: Club, date: string): ClubDay {
   return clubDayCache.memo(`${club.revision} ${date}`, { context: { club, date } });
+}
+
+/** Adds to each of `courts` its reserved time, and its free time after `now`. */
+export function listCourtStates(
+  courts: ClubDay['courts'],
+  getReservedIntervals: (courtId: string) => readonly Interval[],
+  now: Date,
+): (CourtState & { court: Court })[] {
+  return courts.map(({ court, day }) => {
+    const reservedIntervals = getReservedIntervals(court.id);
+    const freeIntervals = listFreeIntervals(day, reservedIntervals, toEpochMinute(now));
+    return { court, day, reservedIntervals, freeIntervals };
+  });
 }
 
 /** Returns the business dates on which players can book at the time `now`. */

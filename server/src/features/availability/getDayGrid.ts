@@ -1,12 +1,21 @@
 import type { DayGrid } from '@padel/core/contract/availability.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
-import { listFreeIntervals, listSlots } from '@padel/core/domain/availability.ts';
 import { toEpochMinute } from '@padel/core/domain/dates.ts';
+import { containsInterval } from '@padel/core/domain/intervals.ts';
+import { applyDiscount } from '@padel/core/domain/pricing.ts';
+import {
+  findSlotRefusal,
+  findStartRefusal,
+  listOfferedSlots,
+  type SlotSearch,
+  UNBOUNDED_WINDOW,
+} from '@padel/core/domain/slotOffers.ts';
 import type { Context } from '../../context.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
-import { getBookableDates, getClubDay } from './clubDays.ts';
+import { getDiscountsByClubId } from '../customers/discounts.ts';
+import { type ClubDay, getBookableDates, getClubDay, listCourtStates } from './clubDays.ts';
 import { type DayParams, parseReservedTime, selectClubsWithReservedTime } from './reservedTime.ts';
 
 const selectClub = prepareQuery(
@@ -14,37 +23,54 @@ const selectClub = prepareQuery(
     selectClubsWithReservedTime(db, bindParameter).where('id', '=', bindParameter('clubId')),
 );
 
+/** Returns the starts that some court would offer if it had no reservation. */
+function listRowStarts(clubDay: ClubDay, { durationMinutes, now }: SlotSearch): number[] {
+  return clubDay.startMinutes.filter((start) => {
+    const slot = { start, end: start + durationMinutes };
+    return (
+      !findStartRefusal(clubDay, start, now) &&
+      clubDay.courts.some(({ day }) =>
+        day.bookableIntervals.some((interval) => containsInterval(interval, slot)),
+      )
+    );
+  });
+}
+
 export async function getDayGrid(
   { db, clock }: Context,
   clubId: string,
   query: RouteQuery<'GET /clubs/:clubId/availability'>,
+  userId?: string,
 ): Promise<DayGrid> {
   const now = clock.getTime();
   const { rows } = await selectClub(db, { clubId, date: query.date ?? null, now });
   const [row] = await attachClubs(db, rows);
   if (!row) throw createNotFoundError('clubId');
 
-  const getReservedIntervals = parseReservedTime(row.reservedTime);
+  const discountPercent = (await getDiscountsByClubId(db, userId)).get(clubId) ?? 0;
   const bookableDates = getBookableDates(row.club, now);
-  const date = query.date ?? bookableDates.today;
-  const { startMinutes, courts, formatMinute } = getClubDay(row.club, date);
-  const cutoffMinute = date <= bookableDates.lastDate ? toEpochMinute(now) : Infinity;
+  const { date = bookableDates.today, durationMinutes } = query;
+  const clubDay = getClubDay(row.club, date);
+  const search = { window: UNBOUNDED_WINDOW, durationMinutes, now: toEpochMinute(now) };
+  const courtStates = listCourtStates(clubDay.courts, parseReservedTime(row.reservedTime), now);
   return {
     date,
     bookableDates,
-    startTimes: startMinutes.filter((minute) => minute > cutoffMinute).map(formatMinute),
-    courts: courts.map(({ court: { id, name, sport, isIndoor }, day }) => {
-      const freeIntervals = listFreeIntervals(day, getReservedIntervals(id), cutoffMinute);
-      const slots = listSlots(day, freeIntervals, query.durationMinutes);
+    discountPercent,
+    startTimes: listRowStarts(clubDay, search).map(clubDay.formatMinute),
+    courts: courtStates.map((courtState) => {
+      const { id, name, sport, isIndoor } = courtState.court;
+      const slots = listOfferedSlots(clubDay, courtState, search);
       return {
         id,
         name,
         sport,
         isIndoor,
         slots: slots.map(({ start, priceTetri }) => ({
-          startsAt: formatMinute(start),
-          priceTetri,
+          startsAt: clubDay.formatMinute(start),
+          priceTetri: applyDiscount(priceTetri, discountPercent),
         })),
+        slotRefusal: slots.length > 0 ? null : findSlotRefusal(clubDay, [courtState], search),
       };
     }),
   };

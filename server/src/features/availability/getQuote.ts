@@ -1,17 +1,24 @@
 import type { Quote } from '@padel/core/contract/availability.ts';
-import { listFreeIntervals, listSlots } from '@padel/core/domain/availability.ts';
+import type { RouteQuery } from '@padel/core/contract/types.ts';
 import {
   CANCELLATION_GRACE_MINUTES,
   computeClubDeadline,
 } from '@padel/core/domain/cancellation.ts';
 import {
   addMinutes,
-  fromEpochMinute,
+  fromEpochInterval,
   toEpochInterval,
   toEpochMinute,
 } from '@padel/core/domain/dates.ts';
 import { findPaymentRefusals } from '@padel/core/domain/orderLimits.ts';
+import { applyDiscount } from '@padel/core/domain/pricing.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
+import {
+  findSlotRefusal,
+  GAP_MARGIN_MINUTES,
+  listOfferedSlots,
+  UNBOUNDED_WINDOW,
+} from '@padel/core/domain/slotOffers.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { BOOKING_DURATIONS_MINUTES } from '@padel/core/enums.ts';
 import type { Context } from '../../context.ts';
@@ -20,11 +27,14 @@ import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
 import { getBookerStanding } from '../orders/bookerStanding.ts';
 import { listReservations, selectOwnHoldId } from '../reservations/readReservations.ts';
-import { getBookableDates, getClubDay } from './clubDays.ts';
+import { getClubDay, listCourtStates } from './clubDays.ts';
 
 const ALTERNATIVE_COUNT = 4;
 
-type QuoteRequest = { courtId: string; startsAt: Date; userId: string | undefined };
+type QuoteRequest = RouteQuery<'GET /courts/:courtId/quote'> & {
+  courtId: string;
+  userId: string | undefined;
+};
 
 async function getClubAndOwnHold(db: Database, { courtId, userId }: QuoteRequest) {
   const rows = await db
@@ -45,46 +55,43 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
   const now = clock.getTime();
   const { club, ownHoldId } = await getClubAndOwnHold(db, request);
   const date = getBusinessDate(club, startsAt);
-  const { courts, dayInterval, formatMinute } = getClubDay(club, date);
+  const clubDay = getClubDay(club, date);
+  const { dayInterval, formatMinute } = clubDay;
   const requestedCourt = getCourt(club, courtId);
-  const candidates = courts.filter(
-    ({ court }) =>
-      court.sport === requestedCourt.sport && date <= getBookableDates(club, now).lastDate,
+  const needsRoof = request.isIndoorOnly && requestedCourt.isIndoor;
+  const candidates = clubDay.courts.filter(
+    ({ court }) => court.sport === requestedCourt.sport && (court.isIndoor || !needsRoof),
   );
   const reservations = await listReservations(
     db,
     candidates.map(({ court }) => court.id),
-    {
-      startsAt: fromEpochMinute(dayInterval.start),
-      endsAt: fromEpochMinute(dayInterval.end + Math.max(...BOOKING_DURATIONS_MINUTES)),
-    },
+    fromEpochInterval({
+      start: dayInterval.start - GAP_MARGIN_MINUTES,
+      end: dayInterval.end + Math.max(...BOOKING_DURATIONS_MINUTES) + GAP_MARGIN_MINUTES,
+    }),
     now,
   );
-  const freeCourts = candidates.map(({ court, day }) => {
-    const occupyingReservations = reservations.filter(
-      (row) => row.courtId === court.id && row.ownerId !== ownHoldId,
-    );
-    return {
-      court,
-      day,
-      freeIntervals: listFreeIntervals(
-        day,
-        occupyingReservations.map(toEpochInterval),
-        toEpochMinute(now),
-      ),
-    };
-  });
+  const getReservedIntervals = (id: string) =>
+    reservations
+      .filter((row) => row.courtId === id && row.ownerId !== ownHoldId)
+      .map(toEpochInterval);
+  const courtStates = listCourtStates(candidates, getReservedIntervals, now);
+  const requestedCourtStates = courtStates.filter(({ court }) => court.id === courtId);
 
-  const standing =
-    userId && (await getBookerStanding({ db, now }, club, { kind: 'booking', userId }));
+  const standing = userId
+    ? await getBookerStanding({ db, now }, club, { kind: 'booking', userId })
+    : undefined;
+  const discountPercent = standing?.discountPercent ?? 0;
   const requestedStart = toEpochMinute(startsAt);
   const options = BOOKING_DURATIONS_MINUTES.map((durationMinutes) => {
-    const slots = freeCourts.flatMap(({ court, day, freeIntervals }) =>
-      listSlots(day, freeIntervals, durationMinutes).map(({ start, priceTetri }) => ({
-        courtId: court.id,
-        courtName: court.name,
+    const window = { start: requestedStart, end: requestedStart + durationMinutes };
+    const search = { window: UNBOUNDED_WINDOW, durationMinutes, now: toEpochMinute(now) };
+    const slots = courtStates.flatMap((courtState) =>
+      listOfferedSlots(clubDay, courtState, search).map(({ start, priceTetri }) => ({
+        courtId: courtState.court.id,
+        courtName: courtState.court.name,
         startsAt: formatMinute(start),
-        priceTetri,
+        priceTetri: applyDiscount(priceTetri, discountPercent),
         distanceMinutes: Math.abs(start - requestedStart),
       })),
     );
@@ -93,8 +100,9 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
     );
     return {
       durationMinutes,
-      endsAt: formatMinute(requestedStart + durationMinutes),
+      endsAt: formatMinute(window.end),
       priceTetri: requestedSlot?.priceTetri ?? null,
+      slotRefusal: findSlotRefusal(clubDay, requestedCourtStates, { ...search, window }),
       refusals: standing
         ? findPaymentRefusals(standing, { kind: 'booking', durationMinutes })
         : { cash: null, card: null },
@@ -114,6 +122,7 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
     date,
     startsAt: formatMinute(requestedStart),
     options,
+    discountPercent,
     freeCancellationHours,
     chargesLateCancellations,
     freeCancellationUntil:

@@ -1,5 +1,6 @@
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
+import { GAP_MARGIN_MINUTES } from '@padel/core/domain/slotOffers.ts';
 import { BOOKING_DURATIONS_MINUTES } from '@padel/core/enums.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { ParameterBinder } from '../../database/prepareQuery.ts';
@@ -36,8 +37,10 @@ export function selectClubsWithReservedTime(
   bindParameter: ParameterBinder<DayParams>,
 ) {
   const today = sql`(${bindParameter('now')}::timestamptz at time zone clubs.time_zone)::date`;
-  const startsAt = sql.ref<Date>('midnight');
-  const endsAt = sql<Date>`(midnight + make_interval(mins => ${sql.lit(LATEST_SLOT_END_MINUTE)}))`;
+  const resolveMinute = (minute: number) =>
+    sql<Date>`(midnight + make_interval(mins => ${sql.lit(minute)}))`;
+  const startsAt = resolveMinute(-GAP_MARGIN_MINUTES);
+  const endsAt = resolveMinute(LATEST_SLOT_END_MINUTE + GAP_MARGIN_MINUTES);
   const bounds = selectReservedBounds(isOccupying(startsAt, endsAt, bindParameter('now')));
   const reservedTime = sql<string | null>`(
     select string_agg('["' || courts.id || '",' || ${bounds} || ']', ',')

@@ -5,12 +5,13 @@ import { searchClubs } from './searchClubs.ts';
 
 export const availabilityRoutes = [
   defineRoute('GET /clubs', {
-    access: 'public',
-    handler: ({ context, query }) => searchClubs(context, query),
+    access: 'personalized',
+    handler: ({ context, user, query }) => searchClubs(context, query, user?.id),
   }),
   defineRoute('GET /clubs/:clubId/availability', {
-    access: 'public',
-    handler: ({ context, params, query }) => getDayGrid(context, params.clubId, query),
+    access: 'personalized',
+    handler: ({ context, user, params, query }) =>
+      getDayGrid(context, params.clubId, query, user?.id),
   }),
   defineRoute('GET /courts/:courtId/quote', {
     access: 'optionalUser',

@@ -1,21 +1,24 @@
 import type { BookableDates, ClubSearchItem } from '@padel/core/contract/availability.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
-import {
-  countFreeMinutes,
-  listFreeIntervals,
-  listSlots,
-  type Slot,
-} from '@padel/core/domain/availability.ts';
-import { addDays, countDaysBetween, toEpochMinute } from '@padel/core/domain/dates.ts';
-import { clipIntervals, type Interval } from '@padel/core/domain/intervals.ts';
+import { countFreeMinutes, type Slot } from '@padel/core/domain/availability.ts';
+import { addDays, toEpochMinute } from '@padel/core/domain/dates.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
 import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
+import { applyDiscount } from '@padel/core/domain/pricing.ts';
+import {
+  findSlotRefusal,
+  listOfferedSlots,
+  spreadSlots,
+  UNBOUNDED_WINDOW,
+} from '@padel/core/domain/slotOffers.ts';
 import { getLocalDate, resolveEpochMinute } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
 import { fetchPage, type RowRange } from '../../database/pagination.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
+import { getDiscountsByClubId } from '../customers/discounts.ts';
 import { getCity } from '../users/cities.ts';
-import { getClubDay } from './clubDays.ts';
+import { getClubDay, listCourtStates } from './clubDays.ts';
 import { type DayParams, parseReservedTime, selectClubsWithReservedTime } from './reservedTime.ts';
 
 const SLOTS_PER_CLUB = 4;
@@ -32,48 +35,51 @@ const selectCityClubs = prepareQuery(
 );
 
 type Search = RouteQuery<'GET /clubs'> & { date: string };
+type CourtSlot = Slot & { courtId: string };
 
 function resolveWindow({ date, fromMinute, toMinute }: Search, timeZone: string): Interval {
+  if (fromMinute === undefined && toMinute === undefined) return UNBOUNDED_WINDOW;
   return {
     start: fromMinute === undefined ? -Infinity : resolveEpochMinute(date, fromMinute, timeZone),
     end: toMinute === undefined ? Infinity : resolveEpochMinute(date, toMinute, timeZone),
   };
 }
 
+function pickSuggestions(slots: CourtSlot[], { slotOrder }: Search, window: Interval): CourtSlot[] {
+  slots.sort(
+    (first, second) =>
+      (slotOrder === 'price' && first.priceTetri - second.priceTetri) || first.start - second.start,
+  );
+  return slotOrder === 'time' && window === UNBOUNDED_WINDOW
+    ? spreadSlots(slots, SLOTS_PER_CLUB)
+    : slots.slice(0, SLOTS_PER_CLUB);
+}
+
 function searchClub(
-  club: Club,
+  { club, reservedTime }: { club: Club; reservedTime: string | null },
   search: Search,
-  getReservedIntervals: (courtId: string) => Interval[],
-  cutoffMinute: number,
+  discountPercent: number,
+  now: Date,
 ): ClubSearchItem {
   const clubDay = getClubDay(club, search.date);
-  const courts = clubDay.courts.filter(
+  const matchingCourts = clubDay.courts.filter(
     ({ court }) =>
       court.sport === (search.sport ?? court.sport) &&
       court.isIndoor === (search.isIndoor ?? court.isIndoor),
   );
+  const courts = listCourtStates(matchingCourts, parseReservedTime(reservedTime), now);
   const window = resolveWindow(search, club.timeZone);
-  const cheapestByStart = new Map<number, Slot & { courtId: string }>();
+  const slotSearch = { window, durationMinutes: search.durationMinutes, now: toEpochMinute(now) };
+  const cheapestByStart = new Map<number, CourtSlot>();
   let freeMinutes = 0;
-  for (const { court, day } of courts) {
-    const freeIntervals = listFreeIntervals(day, getReservedIntervals(court.id), cutoffMinute);
-    freeMinutes += countFreeMinutes(day, freeIntervals);
-    for (const { start, priceTetri } of listSlots(
-      day,
-      clipIntervals(freeIntervals, window),
-      search.durationMinutes,
-    )) {
+  for (const courtState of slotSearch.now < clubDay.bookingOpenMinute ? [] : courts) {
+    freeMinutes += countFreeMinutes(courtState.day, courtState.freeIntervals);
+    for (const { start, priceTetri } of listOfferedSlots(clubDay, courtState, slotSearch)) {
       if (priceTetri < (cheapestByStart.get(start)?.priceTetri ?? Infinity))
-        cheapestByStart.set(start, { start, priceTetri, courtId: court.id });
+        cheapestByStart.set(start, { start, priceTetri, courtId: courtState.court.id });
     }
   }
-  const slots = [...cheapestByStart.values()]
-    .sort(
-      (first, second) =>
-        (search.slotOrder === 'price' && first.priceTetri - second.priceTetri) ||
-        first.start - second.start,
-    )
-    .slice(0, SLOTS_PER_CLUB);
+  const slots = pickSuggestions([...cheapestByStart.values()], search, window);
 
   const { id, name, kind, address, latitude, longitude } = club;
   return {
@@ -90,9 +96,11 @@ function searchClub(
     freeHourCount: Math.floor(freeMinutes / 60),
     slots: slots.map(({ start, priceTetri, courtId }) => ({
       startsAt: clubDay.formatMinute(start),
-      priceTetri,
+      priceTetri: applyDiscount(priceTetri, discountPercent),
       courtId,
     })),
+    slotRefusal: slots.length > 0 ? null : findSlotRefusal(clubDay, courts, slotSearch),
+    discountPercent,
   };
 }
 
@@ -109,7 +117,11 @@ function combineBookableDates(clubs: readonly Club[], today: string, now: Date):
   };
 }
 
-export async function searchClubs({ db, clock }: Context, query: RouteQuery<'GET /clubs'>) {
+export async function searchClubs(
+  { db, clock }: Context,
+  query: RouteQuery<'GET /clubs'>,
+  userId?: string,
+) {
   const now = clock.getTime();
   const city = await getCity(db, query.cityId);
   const today = getLocalDate(now, city.timeZone);
@@ -119,11 +131,10 @@ export async function searchClubs({ db, clock }: Context, query: RouteQuery<'GET
     return (await selectCityClubs(db, params)).rows;
   });
   const rows = await attachClubs(db, page.items);
-  const dayOffset = countDaysBetween(today, search.date);
-  const items = rows.map(({ club, reservedTime }) => {
-    const cutoffMinute = dayOffset <= club.bookingHorizonDays ? toEpochMinute(now) : Infinity;
-    return searchClub(club, search, parseReservedTime(reservedTime), cutoffMinute);
-  });
+  const discountsByClubId = await getDiscountsByClubId(db, userId);
+  const items = rows.map((row) =>
+    searchClub(row, search, discountsByClubId.get(row.clubId) ?? 0, now),
+  );
   return {
     cityId: city.id,
     date: search.date,

@@ -14,6 +14,7 @@ export function selectClubBookings(db: Database) {
     .select([
       ...BOOKING_COLUMNS,
       ...CUSTOMER_COLUMNS,
+      'customers.discountPercent',
       selectReceivedSum('club').as('deskPaidTetri'),
     ]);
 }

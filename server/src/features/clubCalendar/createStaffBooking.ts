@@ -18,11 +18,16 @@ import { assertStaffCanBook, listOccurrences } from './staffQuotes.ts';
 type StaffBookingRequest = RouteBody<'POST /clubs/:clubId/bookings'>;
 
 /** Returns the span and price of each week that is not skipped, or throws their conflicts. */
-async function planWeeks({ db, now }: Transaction, club: Club, request: StaffBookingRequest) {
+async function planWeeks(
+  { db, now }: Transaction,
+  club: Club,
+  request: StaffBookingRequest,
+  discountPercent: number,
+) {
   const { courtId, startsAt, durationMinutes, weekCount, skippedDates = [] } = request;
   const first = { courtId, ...createTimeSpan(startsAt, durationMinutes) };
   assertStaffCanBook(club, first);
-  const occurrences = await listOccurrences(db, club, { first, weekCount }, now);
+  const occurrences = await listOccurrences(db, club, { first, weekCount, discountPercent }, now);
   const weeks = occurrences.filter(({ date }) => !skippedDates.includes(date));
   const conflictDates = weeks.flatMap(({ date, conflict }) => (conflict ? date : []));
   if (conflictDates.length > 0)
@@ -44,7 +49,8 @@ async function insertStaffBookings(
 ): Promise<void> {
   const club = await lockClubCourts(transaction, await beginStaffWrite(transaction, staff));
   const customer = await resolveCustomer(transaction, club.id, request);
-  const drafts = (await planWeeks(transaction, club, request)).map((week, index) => ({
+  const weeks = await planWeeks(transaction, club, request, customer.discountPercent);
+  const drafts = weeks.map((week, index) => ({
     ...week,
     id: index === 0 ? firstId : randomUUID(),
     seriesId: request.weekCount > 1 ? firstId : null,

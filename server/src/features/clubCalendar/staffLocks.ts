@@ -7,12 +7,11 @@ import { lockCourts } from '../reservations/lockCourts.ts';
 import { type ClubBookingRow, getClubBookingRow } from './bookingRows.ts';
 
 /** Locks every court of `club`, so that no booking moves between them, and returns the club anew. */
-export function lockClubCourts(transaction: Transaction, club: Club): Promise<Club> {
+export async function lockClubCourts(transaction: Transaction, { courts }: Club): Promise<Club> {
+  const courtIds = courts.map(({ id }) => id);
+  const club = await lockCourts(transaction, courtIds);
   if (club.kind === 'external') throw new ApiError('external_club_has_no_calendar');
-  return lockCourts(
-    transaction,
-    club.courts.map(({ id }) => id),
-  );
+  return club;
 }
 
 /** Precedes the lock of a booking that will be cancelled, which also cancels its tournament. */

@@ -23,8 +23,9 @@ import {
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
-import { findCourtPrice } from '../availability/quoteCourtTime.ts';
+import { findCustomerPrice } from '../availability/quoteCourtTime.ts';
 import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
+import { getCustomerDiscount } from '../customers/discounts.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { getClubBookingRow } from './bookingRows.ts';
@@ -43,20 +44,22 @@ export function assertStaffCanBook(club: Club, { courtId, startsAt }: CourtSpan)
 /** Returns the charges for giving `booking` the span `target`, or `undefined` if its added time has no price. */
 export function planBookingCharges(
   club: Club,
-  booking: CourtSpan & Ledger,
+  booking: CourtSpan & Ledger & { discountPercent: number },
   target: CourtSpan,
   typedPrices?: TypedPrices,
 ): Charge[] | undefined {
-  const describeSpan = (span: CourtSpan) => ({
+  const describeSpan = (span: CourtSpan, discountPercent = 0) => ({
     durationMinutes: getDurationMinutes(span),
     findListPrice: (start: number, end: number) =>
-      findCourtPrice(
+      findCustomerPrice(
         club,
         span.courtId,
         createTimeSpan(addMinutes(span.startsAt, start), end - start),
+        discountPercent,
       ),
   });
-  return planRepricing(booking, describeSpan(booking), describeSpan(target), typedPrices);
+  const targetSpan = describeSpan(target, booking.discountPercent);
+  return planRepricing(booking, describeSpan(booking), targetSpan, typedPrices);
 }
 
 async function findMovedPrice(
@@ -74,15 +77,16 @@ async function findMovedPrice(
   return charges && booking.priceTetri + sumAmounts(charges);
 }
 
-/** Repeats `first` weekly at the same wall time, with each week's list price and conflict. */
+/** Repeats `first` weekly at the same wall time, with each week's price and conflict. */
 export async function listOccurrences(
   db: Database,
   club: Club,
   {
     first,
     weekCount,
+    discountPercent,
     movedBookingId,
-  }: { first: CourtSpan; weekCount: number; movedBookingId?: string },
+  }: { first: CourtSpan; weekCount: number; discountPercent: number; movedBookingId?: string },
   now: Date,
 ) {
   const { courtId } = first;
@@ -93,7 +97,7 @@ export async function listOccurrences(
     const startsAt =
       weekIndex === 0 ? first.startsAt : resolveInstant(date, startMinute, club.timeZone);
     const span = { courtId, ...createTimeSpan(startsAt, getDurationMinutes(first)) };
-    return { date, span, priceTetri: findCourtPrice(club, courtId, span) };
+    return { date, span, priceTetri: findCustomerPrice(club, courtId, span, discountPercent) };
   });
   const seriesSpan = { startsAt: first.startsAt, endsAt: (weeks.at(-1)?.span ?? first).endsAt };
   const reservations = await listReservations(db, [courtId], seriesSpan, now);
@@ -120,11 +124,17 @@ export async function getStaffQuote(
     courtId: getCourt(club, query.courtId).id,
     ...createTimeSpan(startsAt, query.durationMinutes),
   };
-  const { movedBookingId } = query;
+  const { movedBookingId, customerId } = query;
+  const discountPercent = customerId ? await getCustomerDiscount(db, clubId, customerId) : 0;
   const movedPriceTetri = movedBookingId
     ? await findMovedPrice(db, club, movedBookingId, first)
     : undefined;
-  const occurrences = await listOccurrences(db, club, { ...query, first }, clock.getTime());
+  const occurrences = await listOccurrences(
+    db,
+    club,
+    { ...query, first, discountPercent },
+    clock.getTime(),
+  );
   return {
     occurrences: occurrences.map(({ date, span, priceTetri, conflict }) => ({
       date,

@@ -1,7 +1,7 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
 import { listMissingSetupSteps, type SetupStep } from '@padel/core/domain/clubSetup.ts';
 import { omitPastOverrides } from '@padel/core/domain/openingHours.ts';
-import { getWeeklyRules, listScheduledPriceDates } from '@padel/core/domain/priceEditing.ts';
+import { getWeeklyRules, listPriceDates } from '@padel/core/domain/priceEditing.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
@@ -27,9 +27,13 @@ export async function getClubSettings(
     hoursByDate: omitPastOverrides(club.hoursByDate, businessDate),
     courts: club.courts.map((court) => ({
       ...court,
-      priceTables: [businessDate, ...listScheduledPriceDates([court], businessDate)].map(
-        (date) => ({ effectiveDate: date, weeklyRules: getWeeklyRules(court.priceTables, date) }),
+      priceLayers: court.priceLayers.filter(
+        ({ lastDate }) => !lastDate || lastDate >= businessDate,
       ),
+      priceTables: listPriceDates([court], businessDate).map((date) => ({
+        effectiveDate: date,
+        weeklyRules: getWeeklyRules(court, date),
+      })),
     })),
   };
 }

@@ -1,4 +1,4 @@
-import type { RouteBody, RouteKey, RouteParams } from '@padel/core/contract/types.ts';
+import type { RouteBody, RouteKey, RouteParams, RouteQuery } from '@padel/core/contract/types.ts';
 import type { ClubPermission } from '@padel/core/domain/clubRoles.ts';
 import type { Transaction } from '../../context.ts';
 import { defineRoute, type Route, type SessionUser } from '../../http/defineRoute.ts';
@@ -8,7 +8,7 @@ import { insertCourt, updateCourt } from './courts.ts';
 import { type ClubRequest, editClub, editClubIdempotently } from './editClub.ts';
 import { getClubSettings } from './getClubSettings.ts';
 import { answerInvitation, deleteInvitation, inviteStaffMember } from './invitations.ts';
-import { deleteHoursOverride, setHoursOverride, setWeeklyHours } from './openingHours.ts';
+import { setHoursOverride, setWeeklyHours } from './openingHours.ts';
 import { addPhoto, deletePhoto, movePhoto } from './photos.ts';
 import { deleteScheduledPrices, setPrices } from './prices.ts';
 import { getClubTeam, getOwnClubs } from './readTeam.ts';
@@ -20,6 +20,7 @@ import { updateSettings } from './updateSettings.ts';
 type EditRequest<Key extends RouteKey> = {
   user: SessionUser;
   params: RouteParams<Key>;
+  query: RouteQuery<Key>;
   body: RouteBody<Key>;
 };
 
@@ -95,12 +96,13 @@ export const clubSettingsRoutes = [
     'PUT /clubs/:clubId/hours-overrides/:date',
     'editSettings',
     (transaction, club, request) =>
-      setHoursOverride(transaction, club, request.params.date, request.body.intervals),
+      setHoursOverride(transaction, club, request.params.date, request.body),
   ),
   defineEditRoute(
     'DELETE /clubs/:clubId/hours-overrides/:date',
     'editSettings',
-    (transaction, club, request) => deleteHoursOverride(transaction, club, request.params.date),
+    (transaction, club, request) =>
+      setHoursOverride(transaction, club, request.params.date, { intervals: null }),
   ),
   defineRoute('GET /clubs/:clubId/reservations-outside-hours', {
     access: 'editSettings',
@@ -114,7 +116,11 @@ export const clubSettingsRoutes = [
   defineEditRoute(
     'DELETE /clubs/:clubId/prices/:date',
     'editSettings',
-    (transaction, club, { params }) => deleteScheduledPrices(transaction, club, params.date),
+    (transaction, club, { params, query }) =>
+      deleteScheduledPrices(transaction, club, {
+        firstDate: params.date,
+        lastDate: query.lastDate ?? null,
+      }),
   ),
 
   defineRoute('GET /clubs/:clubId/team', {

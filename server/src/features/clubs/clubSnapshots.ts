@@ -1,7 +1,7 @@
 // A club's configuration changes rarely and is read by almost every request. A query selects
 // `clubs.revision`, and this module returns the immutable snapshot of that revision.
 import type { Interval } from '@padel/core/domain/intervals.ts';
-import type { PriceTable } from '@padel/core/domain/pricing.ts';
+import type { PriceLayer } from '@padel/core/domain/pricing.ts';
 import { type Selectable, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -9,7 +9,7 @@ import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.
 import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 
-export type Court = Readonly<Selectable<Tables['courts']> & { priceTables: PriceTable[] }>;
+export type Court = Readonly<Selectable<Tables['courts']> & { priceLayers: PriceLayer[] }>;
 
 export type Club = Readonly<
   Omit<Selectable<Tables['clubs']>, 'createdAt'> & {
@@ -32,9 +32,9 @@ async function readSnapshots(db: Database, clubIds: readonly string[]): Promise<
           select coalesce(jsonb_object_agg(date, intervals), '{}')
           from hours_overrides where club_id = clubs.id),
         'courts', array(
-          select to_jsonb(courts) || jsonb_build_object('priceTables', array(
-            select jsonb_build_object('effectiveDate', effective_date, 'weeklyRules', weekly_rules)
-            from price_tables where court_id = courts.id order by effective_date))
+          select to_jsonb(courts) || jsonb_build_object('priceLayers', array(
+            select to_jsonb(price_layers) - 'club_id' - 'court_id' from price_layers
+            where court_id = courts.id order by first_date, last_date desc nulls first))
           from courts where club_id = clubs.id order by sort_index, id))`.as('club'),
     )
     .where(isAnyOf('id', clubIds))

@@ -163,7 +163,7 @@ export async function eraseCustomers(
 ): Promise<void> {
   await db
     .updateTable('customers')
-    .set({ userId: null, name: null, phone: null, note: '', isTrusted: false })
+    .set({ userId: null, name: null, phone: null, note: '', isTrusted: false, discountPercent: 0 })
     .where('userId', '=', id)
     .execute();
   await db.updateTable('customers').set({ phone: null }).where('phone', '=', phone).execute();

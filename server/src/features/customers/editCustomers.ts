@@ -25,7 +25,7 @@ type CustomerChange = RouteBody<'PATCH /clubs/:clubId/customers/:customerId'>;
 function lockCustomers({ db }: Transaction, clubId: string, customerIds: readonly string[]) {
   return db
     .selectFrom('customers')
-    .select(['id', 'userId', 'name', 'phone', 'note', 'isTrusted'])
+    .select(['id', 'userId', 'name', 'phone', 'note', 'isTrusted', 'discountPercent'])
     .select(sql<boolean>`user_id is not null`.as('isLinked'))
     .select(isPhoneBanned(clubId, sql.ref('customers.phone')).as('isBanned'))
     .where('ownerId', '=', clubId)
@@ -47,7 +47,8 @@ export async function applyCustomerChange(
   const [row] = await lockCustomers(transaction, clubId, [customerId]);
   if (!row) throw createNotFoundError('customerId');
   const canManage = hasClubPermission(staff, 'manageCustomers');
-  if (!canManage && (isBanned ?? change.isTrusted) !== undefined) throw new ApiError('forbidden');
+  if (!canManage && (isBanned ?? change.isTrusted ?? change.discountPercent) !== undefined)
+    throw new ApiError('forbidden');
 
   const { phone = row.phone } = { phone: change.phone && normalizePhone(change.phone) };
   const hasNewPhone = phone !== row.phone;
@@ -151,6 +152,7 @@ export async function mergeCustomers(
         name: customer.name ?? duplicate.name,
         note: [...new Set([customer.note, duplicate.note])].filter(Boolean).join('\n'),
         isTrusted: customer.isTrusted || duplicate.isTrusted,
+        discountPercent: Math.max(customer.discountPercent, duplicate.discountPercent),
       })
       .where('id', '=', customerId)
       .execute();

@@ -9,7 +9,10 @@ export type CustomerOwner = Readonly<{ clubId: string } | { coachId: string }>;
 /** `customerPhone` is E.164. */
 export type Contact = Readonly<{ customerName: string | null; customerPhone: string | null }>;
 
-export type CustomerRow = Pick<Selectable<Tables['customers']>, 'id' | 'userId' | 'phone'>;
+export type CustomerRow = Pick<
+  Selectable<Tables['customers']>,
+  'id' | 'userId' | 'phone' | 'discountPercent'
+>;
 
 export function getOwnerId(owner: CustomerOwner): string {
   return 'clubId' in owner ? owner.clubId : owner.coachId;
@@ -19,7 +22,7 @@ export function getOwnerId(owner: CustomerOwner): string {
 function selectCustomersForOrder({ db }: Transaction, owner: CustomerOwner) {
   return db
     .selectFrom('customers')
-    .select(['id', 'userId', 'phone'])
+    .select(['id', 'userId', 'phone', 'discountPercent'])
     .where('ownerId', '=', getOwnerId(owner))
     .forKeyShare();
 }
@@ -63,7 +66,7 @@ export async function attachCustomers<Item extends Contact>(
     .onConflict((conflict) =>
       targetPhoneConflict(conflict).doUpdateSet((eb) => ({ phone: eb.ref('excluded.phone') })),
     )
-    .returning(['id', 'userId', 'phone'])
+    .returning(['id', 'userId', 'phone', 'discountPercent'])
     .execute();
   const customerByKey = new Map(
     customers.map((customer) => [customer.phone ?? customer.id, customer]),

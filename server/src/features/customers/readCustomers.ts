@@ -30,7 +30,7 @@ function selectCustomers(db: Database, clubId: string, now: Date) {
   const orderCount = sql<number>`count(*)`;
   return db
     .selectFrom('customers')
-    .select(['id', 'name', 'phone', 'isTrusted'])
+    .select(['id', 'name', 'phone', 'isTrusted', 'discountPercent'])
     .select([
       sql<boolean>`user_id is not null`.as('isLinked'),
       isPhoneBanned(clubId, sql.ref('customers.phone')).as('isBanned'),

@@ -5,7 +5,7 @@ import { getBusinessDate, getBusinessDayInterval } from '@padel/core/domain/sche
 import type { Sport } from '@padel/core/enums.ts';
 import type { Transaction } from '../../context.ts';
 import type { SubmittedState } from '../../orderHandlers.ts';
-import { findCourtPrice } from '../availability/quoteCourtTime.ts';
+import { findCourtPrice, isSpanOpen } from '../availability/quoteCourtTime.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { listCourtIds } from '../coaches/venues.ts';
 import { listReservations } from '../reservations/readReservations.ts';
@@ -16,6 +16,7 @@ export type CourtOffer = Pick<LessonRow, 'courtId' | 'courtPriceTetri'>;
 
 /** Returns the courts that are open and priced throughout `span`, free or not, cheapest first. */
 export function listCourtOffers(club: Club, sport: Sport, span: TimeSpan): CourtOffer[] {
+  if (!isSpanOpen(club, span)) return [];
   if (club.kind === 'external') {
     const day = getBusinessDayInterval(club, getBusinessDate(club, span.startsAt));
     const isOnGrid = listGridMinutes(day).includes(toEpochMinute(span.startsAt));

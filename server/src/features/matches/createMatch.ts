@@ -8,6 +8,7 @@ import type { Context, Transaction } from '../../context.ts';
 import { ApiError, assertNoRefusal, createValidationError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import { isSpanOpen } from '../availability/quoteCourtTime.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { lockBookedVenue, type Venue } from './matchBookings.ts';
@@ -37,7 +38,9 @@ async function getUnbookedVenue(
       horizonDays: MATCH_HORIZON_DAYS,
     });
   }
-  return { clubId, sport, bookingId: null, ...createTimeSpan(startsAt, durationMinutes) };
+  const span = createTimeSpan(startsAt, durationMinutes);
+  if (!isSpanOpen(club, span)) throw new ApiError('club_closed', { field: 'startsAt' });
+  return { clubId, sport, bookingId: null, ...span };
 }
 
 export async function createMatch(

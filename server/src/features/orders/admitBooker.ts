@@ -24,11 +24,11 @@ export async function admitBooker(
   transaction: Transaction,
   club: Club,
   request: OrderRequest & { isReplaced: HoldFilter },
-): Promise<OrderDraft['customer']> {
+): Promise<OrderDraft['customer'] & { discountPercent: number }> {
   const { userId, owner = { clubId: club.id } } = request;
   const standing = await getBookerStanding(transaction, club, { ...request, owner });
   assertNoRefusal(findOrderRefusal(standing, request));
   const id = standing.customerId ?? (await linkCustomerAccount(transaction, owner, userId));
   if (standing.hasCheckout) await replaceHolds(transaction, userId, request.isReplaced);
-  return { id, userId };
+  return { id, userId, discountPercent: standing.discountPercent };
 }

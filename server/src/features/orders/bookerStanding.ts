@@ -12,6 +12,7 @@ import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { isUserBanned } from '../customers/bans.ts';
+import { selectPlayerDiscount } from '../customers/discounts.ts';
 import { type CustomerOwner, getOwnerId } from '../customers/findOrCreateCustomer.ts';
 import { HAS_CLUB_CHARGE, HAS_ENTRIES } from '../ledger/readLedger.ts';
 import { selectCheckoutWaitMinutes } from '../payments/checkoutLimit.ts';
@@ -119,6 +120,7 @@ function selectStanding(
       .forKeyShare()
       .as('customerId'),
     isUserBanned(bindParameter('clubId'), bindParameter('userId')).as('isBanned'),
+    selectPlayerDiscount(bindParameter('clubId'), bindParameter('userId')).as('discountPercent'),
     selectIsExempt(bindParameter('clubId'), bindParameter('userId')).as('isExempt'),
     selectCheckoutWaitMinutes(bindParameter('userId'), bindParameter('now')).as(
       'checkoutWaitMinutes',

@@ -89,6 +89,7 @@ export function selectOrderData(db: Database, { id }: Account) {
         'customers.name',
         'customers.phone',
         'isTrusted',
+        'discountPercent',
       ])
       .where('userId', '=', id),
     bookings: orders

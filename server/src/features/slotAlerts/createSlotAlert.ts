@@ -1,14 +1,16 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
+import { combineRefusals, isCausedByReservations } from '@padel/core/domain/slotRefusals.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
 import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import { getBookableDates } from '../availability/clubDays.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
+import { getDiscountsByClubId } from '../customers/discounts.ts';
 import { getCity } from '../users/cities.ts';
 import { lockActingUser } from '../users/locks.ts';
 import {
   type ClubWithReservedTime,
+  findAlertRefusal,
   findMatchingSlot,
   listClubsWithReservedTime,
 } from './findMatchingSlot.ts';
@@ -17,24 +19,27 @@ import { selectActiveAlerts } from './slotAlertStore.ts';
 type AlertRequest = RouteBody<'POST /slot-alerts'>;
 
 /** Throws unless a reservation is all that keeps `request` from having a slot at one of `clubs`. */
-function assertFullyReserved(
+async function assertFullyReserved(
+  { db, now }: Transaction,
+  userId: string,
   clubs: readonly ClubWithReservedTime[],
   request: AlertRequest,
-  now: Date,
-): void {
-  const [freeSlot] = clubs.flatMap((row) => findMatchingSlot(row, request, now) ?? []);
-  if (freeSlot) throw new ApiError('slot_alert_has_free_slot', freeSlot);
-  if (
-    clubs.some((row) => findMatchingSlot({ ...row, getReservedIntervals: () => [] }, request, now))
-  )
-    return;
+): Promise<void> {
+  const refusal = combineRefusals(clubs.map((row) => findAlertRefusal(row, request, now)));
+  if (!refusal) {
+    const discountsByClubId = await getDiscountsByClubId(db, userId);
+    const [freeSlot] = clubs.flatMap((row) => {
+      const discountPercent = discountsByClubId.get(row.club.id) ?? 0;
+      return findMatchingSlot(row, { ...request, discountPercent }, now) ?? [];
+    });
+    throw new ApiError('slot_alert_has_free_slot', freeSlot);
+  }
+  if (isCausedByReservations(refusal)) return;
 
-  const isBeyondHorizon =
-    clubs.length > 0 &&
-    clubs.every(({ club }) => request.date > getBookableDates(club, now).lastDate);
-  if (!isBeyondHorizon) throw new ApiError('slot_alert_not_offered', { field: 'date' });
+  const details = { ...refusal, field: 'date' };
+  if (refusal.reason !== 'beyond_horizon') throw new ApiError('slot_alert_not_offered', details);
   const horizonDays = Math.max(...clubs.map(({ club }) => club.bookingHorizonDays));
-  throw new ApiError('beyond_booking_horizon', { field: 'date', horizonDays });
+  throw new ApiError('beyond_booking_horizon', { ...details, horizonDays });
 }
 
 export async function createSlotAlert(
@@ -52,7 +57,7 @@ export async function createSlotAlert(
   const club = request.clubId ? await getActiveClub(db, request.clubId) : undefined;
   const city = await getCity(db, club?.cityId ?? request.cityId ?? user.cityId);
   const clubs = await listClubsWithReservedTime(db, (club ?? city).id, request.date, now);
-  assertFullyReserved(clubs, request, now);
+  await assertFullyReserved(transaction, user.id, clubs, request);
 
   await db
     .insertInto('slotAlerts')

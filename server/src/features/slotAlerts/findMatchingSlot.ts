@@ -1,11 +1,16 @@
-import { listFreeIntervals, listSlots } from '@padel/core/domain/availability.ts';
 import { toEpochMinute } from '@padel/core/domain/dates.ts';
-import { clipIntervals, doIntervalsOverlap, type Interval } from '@padel/core/domain/intervals.ts';
+import { doIntervalsOverlap, type Interval } from '@padel/core/domain/intervals.ts';
+import { applyDiscount } from '@padel/core/domain/pricing.ts';
+import {
+  findSlotRefusal,
+  listOfferedSlots,
+  UNBOUNDED_WINDOW,
+} from '@padel/core/domain/slotOffers.ts';
 import { resolveEpochMinute } from '@padel/core/domain/timeZones.ts';
 import type { Selectable } from 'kysely';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
-import { getBookableDates, getClubDay } from '../availability/clubDays.ts';
+import { getClubDay, listCourtStates } from '../availability/clubDays.ts';
 import {
   type DayParams,
   parseReservedTime,
@@ -22,7 +27,7 @@ export const SEARCH_COLUMNS = [
   'durationMinutes',
 ] as const;
 
-type SlotSearch = Pick<Selectable<Tables['slotAlerts']>, (typeof SEARCH_COLUMNS)[number]>;
+type AlertSearch = Pick<Selectable<Tables['slotAlerts']>, (typeof SEARCH_COLUMNS)[number]>;
 
 const selectManagedClubs = prepareQuery(
   (db, bindParameter: ParameterBinder<DayParams & { clubOrCityId: string }>) =>
@@ -53,32 +58,47 @@ export async function listClubsWithReservedTime(
 
 export type ClubWithReservedTime = Awaited<ReturnType<typeof listClubsWithReservedTime>>[number];
 
-/** Returns the earliest free slot of `search` that overlaps any of `targetIntervals`, on its cheapest court. */
-export function findMatchingSlot(
+function resolveSearch(
   { club, getReservedIntervals }: ClubWithReservedTime,
-  { sport, isIndoorOnly, date, fromMinute, toMinute, durationMinutes }: SlotSearch,
+  { sport, isIndoorOnly, date, fromMinute, toMinute, durationMinutes }: AlertSearch,
   now: Date,
-  targetIntervals: readonly Interval[] = [{ start: -Infinity, end: Infinity }],
 ) {
-  if (date > getBookableDates(club, now).lastDate) return undefined;
-  const { courts, formatMinute } = getClubDay(club, date);
+  const clubDay = getClubDay(club, date);
+  const courts = clubDay.courts.filter(
+    ({ court }) => court.sport === sport && (court.isIndoor || !isIndoorOnly),
+  );
   const window = {
     start: resolveEpochMinute(date, fromMinute, club.timeZone),
     end: resolveEpochMinute(date, toMinute, club.timeZone),
   };
-  const [slot] = courts
-    .filter(({ court }) => court.sport === sport && (court.isIndoor || !isIndoorOnly))
-    .flatMap(({ court, day }) => {
-      const reservedIntervals = getReservedIntervals(court.id);
-      const freeIntervals = clipIntervals(
-        listFreeIntervals(day, reservedIntervals, toEpochMinute(now)),
-        window,
-      );
-      return listSlots(day, freeIntervals, durationMinutes).map((candidate) => ({
+  return {
+    clubDay,
+    courtStates: listCourtStates(courts, getReservedIntervals, now),
+    search: { window, durationMinutes, now: toEpochMinute(now) },
+  };
+}
+
+export function findAlertRefusal(row: ClubWithReservedTime, alert: AlertSearch, now: Date) {
+  const { clubDay, courtStates, search } = resolveSearch(row, alert, now);
+  return findSlotRefusal(clubDay, courtStates, search);
+}
+
+/** Returns the earliest free slot of `alert` that overlaps any of `targetIntervals`, on its cheapest court. */
+export function findMatchingSlot(
+  row: ClubWithReservedTime,
+  alert: AlertSearch & { discountPercent: number },
+  now: Date,
+  targetIntervals: readonly Interval[] = [UNBOUNDED_WINDOW],
+) {
+  const { durationMinutes, discountPercent } = alert;
+  const { clubDay, courtStates, search } = resolveSearch(row, alert, now);
+  const [slot] = courtStates
+    .flatMap((courtState) =>
+      listOfferedSlots(clubDay, courtState, search).map((candidate) => ({
         ...candidate,
-        court,
-      }));
-    })
+        courtId: courtState.court.id,
+      })),
+    )
     .filter(({ start }) =>
       targetIntervals.some((interval) =>
         doIntervalsOverlap({ start, end: start + durationMinutes }, interval),
@@ -87,11 +107,11 @@ export function findMatchingSlot(
     .sort((first, second) => first.start - second.start || first.priceTetri - second.priceTetri);
   return (
     slot && {
-      clubName: club.name,
-      courtId: slot.court.id,
-      startsAt: formatMinute(slot.start),
+      clubName: row.club.name,
+      courtId: slot.courtId,
+      startsAt: clubDay.formatMinute(slot.start),
       durationMinutes,
-      priceTetri: slot.priceTetri,
+      priceTetri: applyDiscount(slot.priceTetri, discountPercent),
     }
   );
 }

@@ -9,6 +9,7 @@ import { runTransaction } from '../../database/transaction.ts';
 import { processRows } from '../../processRows.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { isUserBanned } from '../customers/bans.ts';
+import { selectPlayerDiscount } from '../customers/discounts.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import {
   type ClubWithReservedTime,
@@ -48,6 +49,9 @@ export function selectCandidates(db: Database, { clubId, startsAt, endsAt, relea
 /** Leaves out the users whom the club has banned, and the one who released the time. */
 function listEligibleAlerts(db: Database, release: Release) {
   return selectCandidates(db, release)
+    .select((eb) =>
+      selectPlayerDiscount(release.clubId, eb.ref('slotAlerts.userId')).as('discountPercent'),
+    )
     .where('userId', 'is distinct from', release.actorId)
     .where((eb) => eb.not(isUserBanned(release.clubId, eb.ref('slotAlerts.userId'))))
     .orderBy('slotAlerts.createdAt')
@@ -76,10 +80,10 @@ async function sendAlerts(
   });
 }
 
-/** Returns batches of alerts with the same search. A batch has the fields of its first alert. */
+/** Returns batches of alerts with the same search and price. A batch has the fields of its first alert. */
 function groupBySearch(alerts: Awaited<ReturnType<typeof listEligibleAlerts>>) {
   const groups = Map.groupBy(alerts, (alert) =>
-    SEARCH_COLUMNS.map((column) => alert[column]).join(),
+    [alert.discountPercent, ...SEARCH_COLUMNS.map((column) => alert[column])].join(),
   );
   return [...groups.values()]
     .flatMap((group) => splitIntoChunks(group))

@@ -13,9 +13,14 @@ import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import { isAnyOf, selectValue } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
-import { assertBookableStart, findCourtPrice } from '../availability/quoteCourtTime.ts';
+import {
+  assertBookableStart,
+  findCustomerPrice,
+  isSpanOpen,
+} from '../availability/quoteCourtTime.ts';
 import { selectBookings } from '../bookings/bookingRows.ts';
 import { type Club, getActiveClub } from '../clubs/clubSnapshots.ts';
+import { getPlayerDiscount } from '../customers/discounts.ts';
 import { getBookerStanding, IS_NOT_FULLY_PAID } from '../orders/bookerStanding.ts';
 import { listReservations, selectOwnHoldId } from '../reservations/readReservations.ts';
 
@@ -69,6 +74,7 @@ export async function listCourtPlans(
   const { club, span } = request;
   assertStartIsAllowed(request, now);
   const clubOverlaps = await listOverlaps(db, request, now);
+  const discountPercent = await getPlayerDiscount(db, club.id, request.organiserId);
   return listOpenCourts(club).map((court) => {
     const overlaps = clubOverlaps.filter(({ courtId }) => courtId === court.id);
     const linkedBookings = overlaps.filter(({ ownBooking }) => ownBooking?.status === 'confirmed');
@@ -78,11 +84,15 @@ export async function listCourtPlans(
         ? subtractIntervals(toEpochInterval(span), linkedBookings.map(toEpochInterval))
         : [];
     const unbookedSpans = unbookedIntervals.map(fromEpochInterval);
-    const pricesTetri = unbookedSpans.flatMap((part) => findCourtPrice(club, court.id, part) ?? []);
+    const pricesTetri = unbookedSpans.flatMap(
+      (part) => findCustomerPrice(club, court.id, part, discountPercent) ?? [],
+    );
+    // Staff may have given the organiser a booking outside the opening hours.
+    const isClosed = linkedBookings.length === 0 && !isSpanOpen(club, span);
 
     let refusal: CourtOffer['refusal'] = null;
     if (overlaps.some(({ ownBooking }) => !ownBooking)) refusal = 'slot_taken';
-    if (pricesTetri.length < unbookedSpans.length) refusal = 'slot_not_offered';
+    if (isClosed || pricesTetri.length < unbookedSpans.length) refusal = 'slot_not_offered';
     return {
       ...court,
       refusal,

@@ -92,9 +92,9 @@ export const LEDGER_HISTORY_CHECKS = {
     where required_count > coalesce(attempt_count, 0)`,
   'a booking without a typed price does not cost its list price': `
     select order_id, price_tetri, starts_at, ends_at
-    from orders join bookings using (id) join price_tables using (court_id)
+    from orders join bookings using (id) join price_layers using (court_id)
       join payee_balances on order_id = orders.id
-    where price_tetri <> (weekly_rules #>> '{0, 0, hourlyRateTetri}')::integer
+    where price_tetri <> (weekly_segments #>> '{0, 0, hourlyRateTetri}')::integer
         * extract(epoch from ends_at - starts_at) / 3600
       and not exists (
         select from writes where name = 'typedPrice' and key = coalesce(series_id, orders.id)::text)`,

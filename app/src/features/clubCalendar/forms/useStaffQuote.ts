@@ -6,17 +6,19 @@ type QuoteRequest = Slot & {
   priceTetri: number | undefined;
   weekCount?: number;
   movedBookingId?: string;
+  customerId?: string;
 };
 
 /** Resolves a form's wall time on the server, and follows its price and conflicts live. */
 export function useStaffQuote(clubId: string, request: QuoteRequest) {
   const { t } = useTranslation();
-  const { courtId, date, startMinute, durationMinutes, weekCount, movedBookingId } = request;
+  const { courtId, date, startMinute, durationMinutes, weekCount, movedBookingId, customerId } =
+    request;
   const { data, error } = useApiQuery(
     'GET /clubs/:clubId/booking-quote',
     {
       params: { clubId },
-      query: { courtId, date, startMinute, durationMinutes, weekCount, movedBookingId },
+      query: { courtId, date, startMinute, durationMinutes, weekCount, movedBookingId, customerId },
     },
     { channel: `club:${clubId}` },
   );

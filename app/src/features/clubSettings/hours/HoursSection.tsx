@@ -1,4 +1,5 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import { listOverrideRanges, type OverrideRange } from '@padel/core/domain/openingHours.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,18 +16,18 @@ import { ReservationsOutsideHours } from './ReservationsOutsideHours';
 
 function Overrides({ club }: { club: ClubSettings }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const [editTarget, setEditTarget] = useState<{ existingDate?: string }>();
+  const { formatDateRange } = useFormat();
+  const [editTarget, setEditTarget] = useState<{ override?: OverrideRange }>();
   return (
     <Section title={t('clubSettings.hours.overrides')}>
       <ListCard>
-        {Object.entries(club.hoursByDate).map(([date, intervals]) => (
+        {listOverrideRanges(club.hoursByDate).map((override) => (
           <HoursRow
-            key={date}
-            label={formatDate(date, 'shortWithYear')}
-            intervals={intervals}
+            key={override.firstDate}
+            label={formatDateRange(override)}
+            intervals={override.intervals}
             closedLabel={t('courts.closed')}
-            onPress={() => setEditTarget({ existingDate: date })}
+            onPress={() => setEditTarget({ override })}
           />
         ))}
         <ListRow

@@ -1,18 +1,21 @@
-import { MAX_SCHEDULE_DAYS } from '@padel/core/domain/clubSetup.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
-import { findWeekdayHours } from '@padel/core/domain/openingHours.ts';
+import {
+  findWeekdayHours,
+  type OverrideRange,
+  pickOverrides,
+} from '@padel/core/domain/openingHours.ts';
+import { formatIntervals } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../../api/useApiMutation';
-import { useForm } from '../../../api/useForm';
 import { DayHoursField } from '../../../components/DayHoursField';
 import { Button } from '../../../ui/Button';
-import { DateField } from '../../../ui/fields/DateField';
+import { Notice } from '../../../ui/feedback/Notice';
 import type { BoundField } from '../../../ui/fields/Field';
 import { WeekdaysField } from '../../../ui/fields/WeekdaysField';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
-import { useFormat } from '../../../ui/useFormat';
+import { DateRangeFields } from '../DateRangeFields';
 import type { SettingsSheetProps } from '../useClubSettings';
+import { useScheduleForm } from '../useScheduleForm';
 
 const DEFAULT_INTERVAL = { start: 480, end: 1380 };
 
@@ -28,6 +31,20 @@ function OpeningHoursField(field: BoundField<Interval[]>) {
   );
 }
 
+function ReplacedHoursNotice({ dailyHours }: { dailyHours: readonly Interval[][] }) {
+  const { t } = useTranslation();
+  const texts = new Set(
+    dailyHours.map((intervals) => formatIntervals(intervals) || t('courts.closed')),
+  );
+  if (texts.size === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={t('clubSettings.replaces', { value: [...texts].join(' / ') })}
+    />
+  );
+}
+
 export function WeeklyHoursSheet({
   club,
   weekdayIndexes,
@@ -35,65 +52,77 @@ export function WeeklyHoursSheet({
 }: SettingsSheetProps & { weekdayIndexes: number[] }) {
   const { t } = useTranslation();
   const intervals = findWeekdayHours(club.weeklyHours, weekdayIndexes) ?? [DEFAULT_INTERVAL];
-  const form = useForm(
+  const form = useScheduleForm(
     'PATCH /clubs/:clubId/weekly-hours',
     { weekdayIndexes, intervals },
-    { onSuccess: onClose },
+    { club, onClose },
   );
+  const weekdayHours = form.values.weekdayIndexes.map(
+    (index) => form.seenClub.weeklyHours[index] ?? [],
+  );
+  const body = { ...form.values, expected: { weekdayHours } };
   return (
     <FormSheet
       title={t('courts.openingHours')}
       form={form}
-      onSubmit={() => form.submitForm({ params: { clubId: club.id }, body: form.values })}
+      onSubmit={() => form.submitForm({ params: { clubId: club.id }, body })}
       onClose={onClose}
     >
+      {form.wasRefused && <ReplacedHoursNotice dailyHours={weekdayHours} />}
       <WeekdaysField {...form.bindField('weekdayIndexes')} />
       <OpeningHoursField {...form.bindField('intervals')} />
     </FormSheet>
   );
 }
 
+/** Gives each date of a range the same hours. The range replaces `override`. */
 export function OverrideSheet({
   club,
-  existingDate,
+  override,
   onClose,
-}: SettingsSheetProps & { existingDate?: string }) {
+}: SettingsSheetProps & { override?: OverrideRange }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const initialDate = existingDate ?? addDays(club.businessDate, 1);
-  const form = useForm(
+  const tomorrow = addDays(club.businessDate, 1);
+  const form = useScheduleForm(
     'PUT /clubs/:clubId/hours-overrides/:date',
-    { date: initialDate, intervals: club.hoursByDate[initialDate] ?? [] },
-    { onSuccess: onClose },
+    override ?? { firstDate: tomorrow, lastDate: tomorrow, intervals: [] },
+    { club, onClose },
   );
-  const deletion = useApiMutation('DELETE /clubs/:clubId/hours-overrides/:date', {
-    onSuccess: onClose,
-  });
-  const { date, intervals } = form.values;
-  const params = { clubId: club.id, date };
+  const { values } = form;
+  const pickReplacedOverrides = (range: OverrideRange) =>
+    pickOverrides(form.seenClub.hoursByDate, [range, override ?? range]);
+  const saveRange = (range: OverrideRange, intervals: Interval[] | null) =>
+    form.submitForm({
+      params: { clubId: club.id, date: range.firstDate },
+      body: {
+        intervals,
+        lastDate: range.lastDate,
+        replacedPeriod: override ?? range,
+        expected: { hoursByDate: pickReplacedOverrides(range) },
+      },
+    });
   return (
     <FormSheet
-      title={existingDate ? formatDate(existingDate, 'long') : t('clubSettings.hours.addOverride')}
+      title={t(override ? 'clubSettings.hours.overrides' : 'clubSettings.hours.addOverride')}
       form={form}
-      onSubmit={() => form.submitForm({ params, body: { intervals } })}
+      onSubmit={() => saveRange(values, values.intervals)}
       onClose={onClose}
     >
-      {!existingDate && (
-        <DateField
-          {...form.bindField('date')}
-          label={t('common.date')}
-          minDate={club.businessDate}
-          maxDate={addDays(club.businessDate, MAX_SCHEDULE_DAYS)}
-        />
+      {(!override || form.isDirty || form.wasRefused) && (
+        <ReplacedHoursNotice dailyHours={Object.values(pickReplacedOverrides(values))} />
       )}
+      <DateRangeFields
+        businessDate={club.businessDate}
+        value={values}
+        onChange={form.updateValues}
+      />
       <OpeningHoursField {...form.bindField('intervals')} />
-      {existingDate ? (
+      {override && (
         <Button
           label={t('clubSettings.hours.useWeekly')}
-          isPending={deletion.isPending}
-          onPress={() => deletion.sendRequest({ params })}
+          onPress={() => saveRange(override, null)}
         />
-      ) : null}
+      )}
     </FormSheet>
   );
 }

@@ -1,37 +1,34 @@
-import { listOpenCourts, MAX_SCHEDULE_DAYS } from '@padel/core/domain/clubSetup.ts';
-import { addDays } from '@padel/core/domain/dates.ts';
-import type { Interval } from '@padel/core/domain/intervals.ts';
+import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
-import { listScheduledPriceDates } from '@padel/core/domain/priceEditing.ts';
+import { listReplacedRates, type PriceScope } from '@padel/core/domain/priceEditing.ts';
+import type { PricePeriod } from '@padel/core/domain/pricing.ts';
 import { useTranslation } from 'react-i18next';
-import { useForm } from '../../../api/useForm';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
-import { Notice } from '../../../ui/feedback/Notice';
-import { DateField } from '../../../ui/fields/DateField';
 import { IntervalField } from '../../../ui/fields/IntervalField';
 import { MoneyField } from '../../../ui/fields/MoneyField';
 import { SelectAllField } from '../../../ui/fields/SelectAllField';
+import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { WeekdaysField } from '../../../ui/fields/WeekdaysField';
+import { ListCard } from '../../../ui/layout/List';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
-import { WEEKDAY_INDEXES } from '../../../ui/useFormat';
+import { Text } from '../../../ui/Text';
+import { useFormat, WEEKDAY_INDEXES } from '../../../ui/useFormat';
+import { DateRangeFields } from '../DateRangeFields';
 import type { SettingsSheetProps } from '../useClubSettings';
+import { useScheduleForm } from '../useScheduleForm';
 
-export type PriceSelection = Interval & {
-  courtIds: string[];
-  weekdayIndexes: number[];
-  hourlyRateTetri?: number;
-  effectiveDate: string;
-};
+export type PriceSelection = PriceScope & { hourlyRateTetri?: number };
 
 type PriceSheetProps = SettingsSheetProps & {
-  /** The defaults are every court, every weekday and all open time. */
+  /** The defaults are every court, every weekday and all open time, from today on. */
   selection: Partial<PriceSelection>;
-  onSaved: (effectiveDate: string) => void;
+  onSaved: (period: PricePeriod) => void;
 };
 
 export function PriceSheet({ club, selection, onSaved, onClose }: PriceSheetProps) {
   const { t } = useTranslation();
+  const { formatPrice } = useFormat();
   const courts = listOpenCourts(club);
   const openIntervals = club.weeklyHours.flat();
   const initialValues: PriceSelection = {
@@ -39,16 +36,28 @@ export function PriceSheet({ club, selection, onSaved, onClose }: PriceSheetProp
     weekdayIndexes: WEEKDAY_INDEXES,
     start: Math.min(...openIntervals.map(({ start }) => start)),
     end: Math.max(...openIntervals.map(({ end }) => end)),
-    effectiveDate: club.businessDate,
+    firstDate: club.businessDate,
+    lastDate: null,
     ...selection,
   };
-  const form = useForm('PATCH /clubs/:clubId/prices', initialValues, { onSuccess: onClose });
+  const form = useScheduleForm('PATCH /clubs/:clubId/prices', initialValues, { club, onClose });
   const { values } = form;
-  const [nextTableDate] = listScheduledPriceDates(club.courts, values.effectiveDate);
+  const replacedRates = listReplacedRates(form.seenClub.courts, values);
+  const replacedText = replacedRates
+    .map((rateTetri) =>
+      rateTetri === null ? t('clubSettings.prices.none') : formatPrice(rateTetri),
+    )
+    .join(' / ');
 
   async function saveRate(hourlyRateTetri: number | null) {
-    const body = { ...values, hourlyRateTetri };
-    if (await form.submitForm({ params: { clubId: club.id }, body })) onSaved(values.effectiveDate);
+    const { firstDate: effectiveDate, ...scope } = values;
+    const body = {
+      ...scope,
+      effectiveDate,
+      hourlyRateTetri,
+      expected: { hourlyRatesTetri: replacedRates },
+    };
+    if (await form.submitForm({ params: { clubId: club.id }, body })) onSaved(values);
   }
 
   async function removeRate() {
@@ -70,7 +79,11 @@ export function PriceSheet({ club, selection, onSaved, onClose }: PriceSheetProp
       onSubmit={() => saveRate(values.hourlyRateTetri ?? null)}
       onClose={onClose}
     >
-      <MoneyField {...form.bindField('hourlyRateTetri')} label={t('clubSettings.prices.perHour')} />
+      <MoneyField
+        {...form.bindField('hourlyRateTetri')}
+        label={t('clubSettings.prices.perHour')}
+        hint={replacedText && t('clubSettings.replaces', { value: replacedText })}
+      />
       <IntervalField
         value={values}
         bounds={{ start: 0, end: LATEST_CLOSING_MINUTE }}
@@ -82,16 +95,24 @@ export function PriceSheet({ club, selection, onSaved, onClose }: PriceSheetProp
         label={t('courts.title')}
         options={courts.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <DateField
-        {...form.bindField('effectiveDate')}
-        label={t('clubSettings.prices.effectiveDate')}
-        hint={t('clubSettings.prices.effectiveDateHint')}
-        minDate={club.businessDate}
-        maxDate={addDays(club.businessDate, MAX_SCHEDULE_DAYS)}
+      <ListCard>
+        <SwitchRow
+          label={t('clubSettings.prices.isTemporary')}
+          description={t('clubSettings.prices.temporaryHint')}
+          value={values.lastDate !== null}
+          onChange={(isTemporary) =>
+            form.updateValues({ lastDate: isTemporary ? values.firstDate : null })
+          }
+        />
+      </ListCard>
+      <DateRangeFields
+        businessDate={club.businessDate}
+        value={values}
+        onChange={form.updateValues}
       />
-      {nextTableDate ? (
-        <Notice message={t('clubSettings.prices.nextTable', { date: nextTableDate })} />
-      ) : null}
+      <Text variant="caption" color="textMuted">
+        {t('clubSettings.prices.effectiveDateHint')}
+      </Text>
       {selection.hourlyRateTetri !== undefined && (
         <Button
           variant="secondaryDestructive"

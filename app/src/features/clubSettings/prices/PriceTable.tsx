@@ -1,7 +1,8 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { mergeIntervals } from '@padel/core/domain/intervals.ts';
-import { listWeeklySegments, type PriceSegment } from '@padel/core/domain/priceEditing.ts';
+import { getLayerSegments, listWeeklySegments } from '@padel/core/domain/priceEditing.ts';
+import type { PricePeriod, PriceSegment } from '@padel/core/domain/pricing.ts';
 import { formatIntervals } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Stack } from '../../../ui/layout/Layout';
@@ -63,21 +64,27 @@ function SegmentTile({ segment, onPress }: { segment: PriceSegment; onPress: () 
   );
 }
 
-/** Shows the prices in force on `date`. Courts with equal prices share a card, and weekdays a row. */
+/**
+ * Shows the hours that the change for `period` sets, or else the current prices. Courts with equal
+ * prices share a card, and weekdays a row.
+ */
 export function PriceTable({
   club,
-  date,
+  period,
   onSelect,
 }: {
   club: ClubSettings;
-  date: string;
+  period: PricePeriod | null;
   onSelect: (selection: Partial<PriceSelection>) => void;
 }) {
   const { t } = useTranslation();
   const groups = groupByValue(listOpenCourts(club), (court) =>
-    listWeeklySegments(club, court, date),
+    period
+      ? WEEKDAY_INDEXES.map((index) => getLayerSegments(court, period, index))
+      : listWeeklySegments(club, court, club.businessDate),
   );
-  return groups.map(({ members: courts, value: weeklySegments }) => {
+  const isShown = ({ value }: { value: unknown[] }) => !period || value.flat().length > 0;
+  return groups.filter(isShown).map(({ members: courts, value: weeklySegments }) => {
     const courtIds = courts.map(({ id }) => id);
     const rows = groupByValue(WEEKDAY_INDEXES, (index) => weeklySegments[index] ?? []);
     return (
@@ -87,7 +94,7 @@ export function PriceTable({
             ? t('clubSettings.prices.allCourts')
             : courts.map(({ name }) => name).join(', ')}
         </Heading>
-        {rows.map(({ members: weekdayIndexes, value: segments }) => (
+        {rows.filter(isShown).map(({ members: weekdayIndexes, value: segments }) => (
           <Stack key={weekdayIndexes[0]} gap={4}>
             <WeekdaysLabel weekdayIndexes={weekdayIndexes} />
             <Row gap={4} isWrapping>

@@ -1,5 +1,6 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
-import { listScheduledPriceDates } from '@padel/core/domain/priceEditing.ts';
+import { listScheduledPeriods } from '@padel/core/domain/priceEditing.ts';
+import { comparePeriods, type PricePeriod } from '@padel/core/domain/pricing.ts';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +11,9 @@ import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { ClubSettingsScreen } from '../ClubSettingsScreen';
 import { type SectionProps, useSectionOpener } from '../useClubSettings';
 import { PriceGapNotice } from './PriceGapNotice';
+import { PricePeriodPicker } from './PricePeriodPicker';
 import { type PriceSelection, PriceSheet } from './PriceSheet';
 import { PriceTable } from './PriceTable';
-import { PriceTablePicker } from './PriceTablePicker';
 
 /** Prices are shown per court within opening hours, so both must exist first. */
 function findPrerequisite({ missingSteps }: ClubSettings) {
@@ -22,7 +23,7 @@ function findPrerequisite({ missingSteps }: ClubSettings) {
 export function PricesSection(props: SectionProps) {
   const { t } = useTranslation();
   const openSection = useSectionOpener();
-  const [selectedDate, setSelectedDate] = useState('');
+  const [selectedPeriod, setSelectedPeriod] = useState<PricePeriod | null>(null);
   const [selection, setSelection] = useState<Partial<PriceSelection>>();
 
   function renderPrices(club: ClubSettings) {
@@ -37,28 +38,33 @@ export function PricesSection(props: SectionProps) {
         </EmptyState>
       );
     }
-    const scheduledDates = listScheduledPriceDates(club.courts, club.businessDate);
-    const date = scheduledDates.includes(selectedDate) ? selectedDate : club.businessDate;
+    const { businessDate } = club;
+    const periods = listScheduledPeriods(club.courts, businessDate);
+    const period =
+      periods.find(
+        (candidate) => selectedPeriod && comparePeriods(candidate, selectedPeriod) === 0,
+      ) ?? null;
+    const firstDate = period && period.firstDate > businessDate ? period.firstDate : businessDate;
     return (
       <>
         {club.kind === 'external' && (
           <Notice tone="neutral" message={t('clubSettings.externalHint')} />
         )}
         <PriceGapNotice club={club} />
-        {scheduledDates.length > 0 && (
-          <PriceTablePicker
+        {periods.length > 0 && (
+          <PricePeriodPicker
             club={club}
-            scheduledDates={scheduledDates}
-            value={date}
-            onChange={setSelectedDate}
+            periods={periods}
+            value={period}
+            onChange={setSelectedPeriod}
           />
         )}
-        <PriceTable club={club} date={date} onSelect={setSelection} />
+        <PriceTable club={club} period={period} onSelect={setSelection} />
         {selection && (
           <PriceSheet
             club={club}
-            selection={{ ...selection, effectiveDate: date }}
-            onSaved={setSelectedDate}
+            selection={{ ...selection, firstDate, lastDate: period?.lastDate ?? null }}
+            onSaved={setSelectedPeriod}
             onClose={() => setSelection(undefined)}
           />
         )}

@@ -62,6 +62,11 @@ export function PolicySheet({ club, onClose }: SettingsSheetProps) {
             `clubSettings.policy.lateFee.${form.values.chargesLateCancellations ? 'price' : 'paid'}`,
           )}
         />
+        <SwitchRow
+          {...form.bindField('avoidsGaps')}
+          label={t('clubSettings.policy.avoidsGaps')}
+          description={t('clubSettings.policy.avoidsGapsHint')}
+        />
       </ListCard>
       <Notice message={t('clubSettings.policy.hint')} />
     </FormSheet>

@@ -18,6 +18,8 @@ import { PinSheet } from './PinSheet';
 import { POLICY_FIELDS, PolicySheet } from './PolicySheet';
 import { TimeZoneSheet } from './TimeZoneSheet';
 
+const POLICY_SWITCHES = ['chargesLateCancellations', 'avoidsGaps'] as const;
+
 const SHEETS = {
   details: DetailsSheet,
   pin: PinSheet,
@@ -94,19 +96,18 @@ export function ProfileSection(props: SectionProps) {
                   onPress={() => setSheetName('policy')}
                 />
               ))}
-              <ListRow
-                label={t('clubSettings.policy.chargesLateCancellations')}
-                trailing={
-                  <Text variant="bodyStrong">
-                    {t(
-                      club.chargesLateCancellations
-                        ? 'clubSettings.policy.yes'
-                        : 'clubSettings.policy.no',
-                    )}
-                  </Text>
-                }
-                onPress={() => setSheetName('policy')}
-              />
+              {POLICY_SWITCHES.map((name) => (
+                <ListRow
+                  key={name}
+                  label={t(`clubSettings.policy.${name}`)}
+                  trailing={
+                    <Text variant="bodyStrong">
+                      {t(`clubSettings.policy.${club[name] ? 'yes' : 'no'}`)}
+                    </Text>
+                  }
+                  onPress={() => setSheetName('policy')}
+                />
+              ))}
             </ListCard>
           </Section>
           {OpenSheet && <OpenSheet club={club} onClose={() => setSheetName(undefined)} />}

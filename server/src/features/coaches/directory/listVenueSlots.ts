@@ -6,7 +6,7 @@ import {
   computeLessonCancellationDeadline,
   listLessonStarts,
 } from '@padel/core/domain/lessonSchedule.ts';
-import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
+import { isOpenDuring } from '@padel/core/domain/slotOffers.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { getBookableDates, getClubDay } from '../../availability/clubDays.ts';
 import type { Club } from '../../clubs/clubSnapshots.ts';
@@ -26,12 +26,16 @@ function mapCourtPrices(
   { sport, durationMinutes, date, now }: SlotSearch,
   getReservedIntervals: ReservedTimeGetter,
 ): Map<number, number> {
-  const { courts, dayInterval } = getClubDay(club, date);
-  if (club.kind === 'external')
-    return new Map(listGridMinutes(dayInterval).map((start) => [start, 0]));
+  const clubDay = getClubDay(club, date);
+  if (club.kind === 'external') {
+    const openStarts = clubDay.startMinutes.filter((start) =>
+      isOpenDuring(clubDay, { start, end: start + durationMinutes }),
+    );
+    return new Map(openStarts.map((start) => [start, 0]));
+  }
 
   const priceByStart = new Map<number, number>();
-  for (const { court, day } of courts) {
+  for (const { court, day } of clubDay.courts) {
     if (court.sport !== sport) continue;
     const freeIntervals = listFreeIntervals(
       day,
