@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { createLessonScenario } from '../../server/test/support/coaches.ts';
 import { buildSlot } from '../../server/test/support/slots.ts';
 import {
   buildConfirmPath,
@@ -37,4 +38,45 @@ test('resends a booking until it is answered, and offers no other court meanwhil
   await expectText(page, 'Your court is booked');
   expect(new Set(idempotencyKeys).size).toBe(1);
   expect((await user.callApi('GET /bookings')).items).toHaveLength(1);
+});
+
+test("recognizes the user's own booking after a reload", async ({ scenario, openApp }) => {
+  const { page } = await bookWithoutResponse({ scenario, openApp });
+  const otherPage = await openApp(page.url(), { user: await scenario.createPlayer() });
+  await expectText(otherPage, /^18:00 · Court 2/);
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.route('**/api/v1/bookings', (route) => route.abort());
+  await page.goto(otherPage.url());
+  await expectText(page, 'This time is already yours.');
+  await clickButton(page, 'Show details');
+  await expect(getButton(page, 'Cancel booking')).toBeVisible();
+});
+
+test('says that the outcome is unknown on leaving, and recognizes the lesson on reopening', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const { coach, student } = await createLessonScenario(server, scenario);
+  const { lessonTypeId, clubId, startsAt } = coach.buildLesson();
+  const query = new URLSearchParams({
+    lessonTypeId,
+    clubId,
+    startsAt,
+    date: startsAt.slice(0, 10),
+  });
+  const path = `/coaches/${coach.id}/book?${query}`;
+  const page = await openApp(path, { user: student });
+  await page.route('**/api/v1/lessons', (route) => route.abort());
+  await page.route('**/api/v1/lessons', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await clickButton(page, / for \d+\s₾$/);
+  await expect(getButton(page, 'Checking…')).toBeVisible();
+  await clickButton(page, 'Back');
+  await expectText(page, 'No answer arrived.');
+
+  await page.goto(path);
+  await expectText(page, 'This time is already yours.');
 });

@@ -69,6 +69,8 @@ export type DayGrid = typeof DayGrid.infer;
 const Quote = type({
   club: ClubSummary,
   court: CourtSummary,
+  /** Set if the caller has booked this court at this start. */
+  ownBookingId: 'string | null',
   date: 'string',
   startsAt: 'string',
   freeCancellationHours: 'number',

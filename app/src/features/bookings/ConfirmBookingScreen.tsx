@@ -18,6 +18,7 @@ import { Tile } from '../../ui/Tile';
 import { useFormat } from '../../ui/useFormat';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { LateFeeTerms } from '../orders/LateFeeTerms';
+import { OwnOrderScreen } from '../orders/OwnOrderScreen';
 import { startCheckout } from '../payments/checkout';
 import { getPaymentRefusal, PaymentLimitNotice } from '../payments/PaymentLimitNotice';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';
@@ -72,6 +73,15 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
   const option = quote?.options.find((candidate) => candidate.durationMinutes === durationMinutes);
   if (!quote || !option)
     return <PlaceholderScreen title={t('bookings.confirmTitle')} query={query} />;
+  const bookingId = quote.ownBookingId;
+  if (bookingId)
+    return (
+      <OwnOrderScreen
+        title={t('bookings.title')}
+        status={t('bookings.confirmed')}
+        onOpen={() => navigation.replace('Booking', { bookingId })}
+      />
+    );
   const { priceTetri, refusals } = option;
   const paymentChoice = { refusals, priceTetri, value: paymentMethod };
 

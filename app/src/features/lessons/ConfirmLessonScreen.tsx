@@ -4,6 +4,7 @@ import type { PaymentMethod } from '@padel/core/enums.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
 import { SlotSummary } from '../../components/SlotSummary';
@@ -21,6 +22,7 @@ import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { LateFeeTerms } from '../orders/LateFeeTerms';
+import { OwnOrderScreen } from '../orders/OwnOrderScreen';
 import { startCheckout } from '../payments/checkout';
 import { getPaymentRefusal, PaymentLimitNotice } from '../payments/PaymentLimitNotice';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';
@@ -84,6 +86,9 @@ export function ConfirmLessonScreen({
       void requestNotificationPermission().then(() => startCheckout(lesson));
     },
   });
+  const ownLesson = useApiList('GET /lessons', { query: { period: 'upcoming' } }).data?.items.find(
+    (lesson) => lesson.coach.id === coachId && lesson.startsAt === startsAt,
+  );
   const title = t('lessons.confirmTitle');
   const coach = coachQuery.data;
   if (!coach || !dayQuery.data)
@@ -94,6 +99,16 @@ export function ConfirmLessonScreen({
   );
   const club = coach.clubs.find(({ id }) => id === clubId);
   const lessonType = coach.lessonTypes.find(({ id }) => id === lessonTypeId);
+  if (!slot && ownLesson) {
+    const { id: lessonId, status } = ownLesson;
+    return (
+      <OwnOrderScreen
+        title={t('lessons.title')}
+        status={t(status === 'confirmed' ? 'lessons.confirmed' : `bookings.statuses.${status}`)}
+        onOpen={() => navigation.replace('Lesson', { lessonId })}
+      />
+    );
+  }
   if (!slot || !club || !lessonType) {
     return (
       <Screen title={title}>

@@ -69,6 +69,10 @@ export default {
     unavailable: 'The service is unavailable. Showing saved data.',
     actionDisabled: 'This needs a connection',
   },
+  ownOrder: {
+    message: 'This time is already yours.',
+    open: 'Show details',
+  },
   discard: {
     title: 'Discard your changes?',
     message: "What you entered hasn't been saved.",

@@ -28,6 +28,7 @@ import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
 import { getBookerStanding } from '../orders/bookerStanding.ts';
 import { listReservations, selectOwnHoldId } from '../reservations/readReservations.ts';
 import { getClubDay, listCourtStates } from './clubDays.ts';
+import { findOwnBookingId } from './findOwnBookingId.ts';
 
 const ALTERNATIVE_COUNT = 4;
 
@@ -119,6 +120,7 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
   return {
     club,
     court: requestedCourt,
+    ownBookingId: await findOwnBookingId(db, reservations, request),
     date,
     startsAt: formatMinute(requestedStart),
     options,
