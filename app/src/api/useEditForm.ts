@@ -1,6 +1,7 @@
 import type { RouteBodyInput, RouteInput, RouteKey } from '@padel/core/contract/types.ts';
 import { buildEditBody, isSameJson } from '@padel/core/domain/edits.ts';
 import { useState } from 'react';
+import { useScrollToError } from '../state/formErrors';
 import { i18n } from '../state/language';
 import type { Consent } from './effects';
 import type { MutationOptions } from './useApiMutation';
@@ -36,6 +37,7 @@ export function useEditForm<Key extends RouteKey, Values extends object>(
   const isConflicting = ({ name, value, seenValue }: FieldEdit) =>
     wasRefused && ![seenValue, value].some((known) => isSameJson(known, getSavedValue(name)));
   const conflictingEdits = edits.filter(isConflicting);
+  useScrollToError(conflictingEdits.length > 0);
   const activeEdits = edits.filter((edit) => !isConflicting(edit));
   const collectValues = (source: readonly FieldEdit[], key: 'value' | 'seenValue') =>
     Object.fromEntries(source.map((edit) => [edit.name, edit[key]])) as Partial<Values>;

@@ -1,6 +1,7 @@
 import type { FieldIssue, RouteInput, RouteKey } from '@padel/core/contract/types.ts';
 import { isSameJson } from '@padel/core/domain/edits.ts';
 import { useEffect, useState } from 'react';
+import { useScrollToError } from '../state/formErrors';
 import { i18n } from '../state/language';
 import type { AnyRouteInput } from './client';
 import type { Consent } from './effects';
@@ -47,6 +48,7 @@ export function useFormBinding<Key extends RouteKey, Values extends object>(
     isErrorInline: true,
   });
   useEffect(loadValidator, []);
+  useScrollToError(error);
 
   function updateValues(change: Partial<Values>) {
     onChange(change);

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { BOOKING_POLICY_RANGES, SETUP_STEPS } from '../domain/clubSetup.ts';
+import { normalizeUrl } from '../domain/links.ts';
 import { LIMITS } from '../limits.ts';
 import { ClubKind, ClubStatus, ClubSummary, CourtSummary } from './clubs.ts';
 import {
@@ -29,7 +30,8 @@ function defineInteger({ min, max }: { min: number; max: number }) {
   return type('number.integer').atLeast(min).atMost(max);
 }
 
-export const WebsiteUrl = type('string.trim').to(
+export const WebsiteUrl = type.string.pipe(
+  normalizeUrl,
   type('string.url')
     .atMostLength(200)
     .matching(

@@ -3,6 +3,7 @@
 import { type } from 'arktype';
 import { CLUB_ROLES } from '../domain/clubRoles.ts';
 import { areIntervalsOrdered } from '../domain/intervals.ts';
+import { normalizeChatUrl } from '../domain/links.ts';
 import { GRID_STEP_MINUTES, LATEST_CLOSING_MINUTE } from '../domain/openingHours.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '../domain/ratingScale.ts';
 import { LANGUAGES, PAYMENT_METHODS, SPORTS } from '../enums.ts';
@@ -42,7 +43,8 @@ export const RequiredFreeText = type('string.trim').to(
 /** A phone number as typed. The server normalizes it to E.164. */
 export const PhoneText = type('string.trim').to(SingleLine.atLeastLength(1).atMostLength(40));
 
-export const ChatUrl = type('string.trim').to(
+export const ChatUrl = type.string.pipe(
+  normalizeChatUrl,
   type.string
     .atMostLength(200)
     .matching(

@@ -1,7 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Icon } from '../Icon';
-import { Stack } from '../layout/Layout';
+import { useInvalidFieldRef } from '../layout/FormScrollView';
 import { Text } from '../Text';
 import { createStyles, RADIUS } from '../theme';
 import { Touchable } from '../Touchable';
@@ -21,8 +22,10 @@ export type BoundField<Value> = Omit<FieldProps<Value>, 'label'>;
 type FieldFrame = Pick<FieldProps<unknown>, 'label' | 'hint' | 'error'>;
 
 export function Field({ label, hint, error, children }: FieldFrame & { children: ReactNode }) {
+  const styles = useFieldStyles();
+  const fieldRef = useInvalidFieldRef(Boolean(error));
   return (
-    <Stack gap={4}>
+    <View ref={fieldRef} style={styles.field}>
       <Text variant="captionStrong" color="textMuted">
         {label}
       </Text>
@@ -37,7 +40,7 @@ export function Field({ label, hint, error, children }: FieldFrame & { children:
           {hint}
         </Text>
       ) : null}
-    </Stack>
+    </View>
   );
 }
 
@@ -63,6 +66,7 @@ export function PickerField({
 }
 
 export const useFieldStyles = createStyles((colors) => ({
+  field: { gap: 4 },
   control: {
     minHeight: 48,
     paddingHorizontal: 12,

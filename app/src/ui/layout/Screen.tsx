@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Query } from '../../api/useApiQuery';
 import { useBackHandler } from '../../platform/backHandlers';
@@ -9,6 +9,7 @@ import { useAppNavigation, useGoBack } from '../../screenPaths/useAppNavigation'
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { QueryPlaceholder } from '../feedback/QueryView';
 import { CONTENT_MAX_WIDTH, createStyles } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { Stack } from './Layout';
 import { HEADER_HEIGHT, ScreenHeader } from './ScreenHeader';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -66,10 +67,6 @@ export function Screen({
     () => navigation.setOptions({ title, gestureEnabled }),
     [navigation, title, gestureEnabled],
   );
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollKey]);
 
   const handleBack = onBack === undefined && !isTab ? goBack : onBack;
   useBackHandler(isFocused ? handleBack : null, isStep ? 'step' : 'route');
@@ -101,10 +98,9 @@ export function Screen({
         )}
       </View>
       {isScrollable ? (
-        <ScrollView
-          ref={scrollRef}
+        <FormScrollView
+          scrollKey={scrollKey}
           tabIndex={isWeb ? 0 : undefined}
-          keyboardShouldPersistTaps="handled"
           refreshControl={
             isWeb || !isRefreshable ? undefined : <RefreshControl {...refreshProps} />
           }
@@ -119,7 +115,7 @@ export function Screen({
           <Stack gap={16} style={[styles.content, columnStyle]}>
             {children}
           </Stack>
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <Stack gap={0} isFlexible>
           {children}

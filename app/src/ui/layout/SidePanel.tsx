@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { type ComponentProps, type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../platform/backHandlers';
 import { moveFocusInto } from '../../platform/keyboard';
@@ -11,6 +11,7 @@ import { IconButton } from '../Button';
 import { Sheet } from '../overlays/Sheet';
 import { Heading, Text } from '../Text';
 import { createStyles } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { Row, Stack } from './Layout';
 import { useCollapsedSidebar } from './SidebarLayout';
 
@@ -68,14 +69,11 @@ function DockedPanel({
           <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
         </Row>
       </Row>
-      <ScrollView
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        keyboardShouldPersistTaps="handled"
-      >
+      <FormScrollView tabIndex={Platform.OS === 'web' ? 0 : undefined}>
         <Stack gap={16} style={styles.content}>
           {children}
         </Stack>
-      </ScrollView>
+      </FormScrollView>
       {footer ? (
         <Stack gap={8} padding={16} style={styles.footer}>
           {footer}

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { confirmDiscard } from '../../state/overlays';
 import { IconButton } from '../Button';
+import { FormScrollView } from '../layout/FormScrollView';
 import { Row, Stack } from '../layout/Layout';
 import { Heading } from '../Text';
 import { createStyles, PaletteContext, useIsWide } from '../theme';
@@ -34,11 +34,11 @@ function SheetPanel({ title, onClose, isDirty, footer, children }: SheetProps) {
         </Heading>
         <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <FormScrollView>
         <Stack gap={16} style={styles.content}>
           {children}
         </Stack>
-      </ScrollView>
+      </FormScrollView>
       {footer ? (
         <Stack gap={8} style={[styles.content, styles.footer]}>
           {footer}

@@ -183,7 +183,7 @@ export default {
     description: 'Description (optional)',
     chatUrl: 'Chat link (optional)',
     chatUrlHint: 'Telegram or WhatsApp. Only the players see it.',
-    chatUrlInvalid: 'Paste a Telegram or WhatsApp link that starts with https://',
+    chatUrlInvalid: 'Paste a Telegram or WhatsApp link',
     addCourt: 'Add a court',
     addCourtHint:
       "Book a court and use it for this match. The match moves to the booking's club and time.",

@@ -187,7 +187,7 @@ export default {
     description: 'აღწერა (არასავალდებულო)',
     chatUrl: 'ჩატის ბმული (არასავალდებულო)',
     chatUrlHint: 'Telegram ან WhatsApp. ხედავენ მხოლოდ მოთამაშეები.',
-    chatUrlInvalid: 'ჩასვით Telegram-ის ან WhatsApp-ის ბმული, რომლის დასაწყისია https://',
+    chatUrlInvalid: 'ჩასვით Telegram-ის ან WhatsApp-ის ბმული',
     addCourt: 'კორტის დამატება',
     addCourtHint:
       'დაჯავშნეთ კორტი და ამ მატჩისთვის გამოიყენეთ. მატჩი ჯავშნის კლუბსა და დროზე გადავა.',

@@ -190,7 +190,7 @@ export default {
     description: 'Описание (необязательно)',
     chatUrl: 'Ссылка на чат (необязательно)',
     chatUrlHint: 'Telegram или WhatsApp. Её видят только игроки.',
-    chatUrlInvalid: 'Вставьте ссылку Telegram или WhatsApp, которая начинается с https://',
+    chatUrlInvalid: 'Вставьте ссылку Telegram или WhatsApp',
     addCourt: 'Добавить корт',
     addCourtHint:
       'Забронируйте корт и используйте его для матча. Клуб и время матча станут такими же, как в брони.',

@@ -191,7 +191,7 @@ export default {
     description: 'Опис (необов’язково)',
     chatUrl: 'Посилання на чат (необов’язково)',
     chatUrlHint: 'Telegram або WhatsApp. Його бачать лише гравці.',
-    chatUrlInvalid: 'Вставте посилання Telegram або WhatsApp, що починається з https://',
+    chatUrlInvalid: 'Вставте посилання Telegram або WhatsApp',
     addCourt: 'Додати корт',
     addCourtHint:
       'Забронюйте корт і використайте його для матчу. Клуб і час матчу стануть такими, як у бронюванні.',

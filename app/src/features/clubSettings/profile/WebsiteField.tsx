@@ -2,16 +2,9 @@ import { useTranslation } from 'react-i18next';
 import type { BoundField } from '../../../ui/fields/Field';
 import { TextField } from '../../../ui/fields/TextField';
 
-/** Returns null for empty `text`, and adds `https://` to an address that has no scheme. */
-function toWebsiteUrl(text: string): string | null {
-  const address = text.trim();
-  if (!address) return null;
-  return address.includes('://') ? address : `https://${address}`;
-}
-
 /** Converts the typed contacts to request fields. */
 export function toContactsBody({ phone, websiteUrl }: { phone: string; websiteUrl: string }) {
-  return { phone: phone.trim() || null, websiteUrl: toWebsiteUrl(websiteUrl) };
+  return { phone: phone.trim() || null, websiteUrl: websiteUrl.trim() || null };
 }
 
 export function WebsiteField({ error, ...field }: BoundField<string>) {

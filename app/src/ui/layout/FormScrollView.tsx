@@ -1,0 +1,62 @@
+import { useAtomValue } from 'jotai';
+import { type ComponentRef, createContext, useContext, useEffect, useRef, useState } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { formRefusalCountAtom } from '../../state/formErrors';
+
+const FIELD_MARGIN = 16;
+
+type HostView = ComponentRef<typeof View>;
+
+const InvalidFieldsContext = createContext<Set<HostView> | undefined>(undefined);
+
+/** Returns the ref for a field's view. */
+export function useInvalidFieldRef(isInvalid: boolean) {
+  const invalidFields = useContext(InvalidFieldsContext);
+  const fieldRef = useRef<HostView>(null);
+  useEffect(() => {
+    const field = fieldRef.current;
+    if (!isInvalid || !field) return undefined;
+    invalidFields?.add(field);
+    return () => void invalidFields?.delete(field);
+  }, [invalidFields, isInvalid]);
+  return fieldRef;
+}
+
+function measureTop(view: HostView, ancestor: HostView): Promise<number> {
+  return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
+}
+
+/**
+ * The scrolling part of a screen, a sheet or a panel. It scrolls to its first invalid field when a form
+ * is refused, and to its top when `scrollKey` changes.
+ */
+export function FormScrollView({
+  scrollKey,
+  children,
+  ...props
+}: ScrollViewProps & { scrollKey?: string }) {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentRef = useRef<HostView>(null);
+  const [invalidFields] = useState(() => new Set<HostView>());
+  const refusalCount = useAtomValue(formRefusalCountAtom);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
+
+  useEffect(() => {
+    const content = contentRef.current;
+    if (!content || invalidFields.size === 0) return;
+    void Promise.all([...invalidFields].map((field) => measureTop(field, content))).then((tops) =>
+      scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - FIELD_MARGIN) }),
+    );
+  }, [invalidFields, refusalCount]);
+
+  return (
+    <ScrollView {...props} ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} collapsable={false}>
+        <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+      </View>
+    </ScrollView>
+  );
+}
