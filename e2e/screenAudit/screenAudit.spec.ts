@@ -71,10 +71,13 @@ for (const fileName of CASE_FILE_NAMES) {
         await waitForContent(page);
         await prepareScreen?.(page, t);
         await waitForContent(page);
+        const failureTitles = ['common.loadFailed', 'missing.title', 'missing.linkTitle'].map(
+          (key) => t(key),
+        );
         await expect(
-          page.getByText(t('common.loadFailed')).filter({ visible: true }),
+          page.getByText(new RegExp(`^(${failureTitles.join('|')})$`)).filter({ visible: true }),
           name,
-        ).toHaveCount(0);
+        ).toHaveCount(name.startsWith('missing-') ? 1 : 0);
         if (variant === AUDITED_VARIANT)
           problems.push(
             ...(await auditGeorgianScreen(page, allowedLatinWords)).map(

@@ -17,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { browserBackListeners, connectBackButton } from '../platform/backButton';
 import { getInitData } from '../platform/telegram';
 import { linking } from '../screenPaths/linking';
-import { findScreen, STACK_SCREENS, TAB_SCREENS } from '../screenPaths/screens';
+import { findScreen, getParentTab, STACK_SCREENS, TAB_SCREENS } from '../screenPaths/screens';
 import { useAppNavigation } from '../screenPaths/useAppNavigation';
 import { dismissConfirmation } from '../state/overlays';
 import { NavigationItem } from '../ui/layout/NavigationItems';
@@ -32,10 +32,9 @@ import { TabBar } from './TabBar';
 const RootStack = createNativeStackNavigator();
 const TabStack = createBottomTabNavigator();
 
-/** Returns the tab under a linked screen: the one whose path begins the screen's, or the first. */
+/** Returns the tab under a linked screen. */
 function findInitialTab({ routes }: NavigationState): string {
-  const [pathSegment] = findScreen(routes[1]?.name)?.path.split('/') ?? [];
-  return TAB_SCREENS.find(({ path }) => path === pathSegment)?.name ?? 'Courts';
+  return getParentTab(routes[1]?.name).name;
 }
 
 function TabNavigator() {

@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { ScreenName, ScreenTable } from './screens';
+import type { ScreenName, ScreenTable, TabName } from './screens';
 
 type PathParamName<Path> = Path extends `${infer Segment}/${infer Remainder}`
   ? PathParamName<Segment> | PathParamName<Remainder>
@@ -25,10 +25,6 @@ type ParamList<Names extends ScreenName> = {
     | ScreenProps<Name>
     | ([RequiredParamName<Name>] extends [never] ? undefined : never);
 };
-
-type TabName = {
-  [Name in ScreenName]: ScreenTable[Name] extends { tab: object } ? Name : never;
-}[ScreenName];
 
 export type RootParams = ParamList<Exclude<ScreenName, TabName>> & {
   Tabs: NavigatorScreenParams<ParamList<TabName>> | undefined;

@@ -121,6 +121,9 @@ const SCREEN_TABLE = {
 
 export type ScreenTable = typeof SCREEN_TABLE;
 export type ScreenName = keyof ScreenTable;
+export type TabName = {
+  [Name in ScreenName]: ScreenTable[Name] extends { tab: object } ? Name : never;
+}[ScreenName];
 export type NamedScreen = ScreenDefinition & Readonly<{ name: ScreenName }>;
 
 export const SCREENS: readonly NamedScreen[] = Object.entries(SCREEN_TABLE).map(
@@ -130,6 +133,13 @@ export const TAB_SCREENS = SCREENS.flatMap(({ tab, ...screen }) =>
   tab ? { ...screen, ...tab } : [],
 );
 export const STACK_SCREENS = SCREENS.filter(({ tab }) => !tab);
+
+/** Returns the tab that a screen belongs to: the one whose path begins the screen's, or the first. */
+export function getParentTab(routeName: string | undefined) {
+  const [pathSegment] = findScreen(routeName)?.path.split('/') ?? [];
+  const name = (TAB_SCREENS.find(({ path }) => path === pathSegment)?.name ?? 'Courts') as TabName;
+  return { ...SCREEN_TABLE[name].tab, name };
+}
 
 export function findScreen(routeName: string | undefined): NamedScreen | undefined {
   return SCREENS.find(({ name }) => name === routeName);

@@ -77,8 +77,10 @@ async function mountCases(fileName) {
   for (const { name, path, session } of deduplicateCases(cases)) {
     await renderApp(path, session);
     await waitForContent(name);
-    if (screen.queryAllByText(i18n.t('common.loadFailed')).length > 0)
-      problems.push(`${name}: failed to load`);
+    const hasFailed = ['common.loadFailed', 'missing.title', 'missing.linkTitle'].some(
+      (key) => screen.queryAllByText(i18n.t(key)).length > 0,
+    );
+    if (hasFailed && !name.startsWith('missing-')) problems.push(`${name}: failed to load`);
     await screen.unmount();
     const messages = consoleError.mock.calls.map((values) => format(...values));
     problems.push(

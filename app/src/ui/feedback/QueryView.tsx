@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Query } from '../../api/useApiQuery';
+import { QueryErrorState } from './QueryErrorState';
 import { Skeleton } from './Skeleton';
-import { ErrorState } from './StateViews';
 
 /** The error state of a query that has no data, or else a skeleton. */
 export function QueryPlaceholder({
@@ -12,7 +12,7 @@ export function QueryPlaceholder({
   cardCount?: number;
 }) {
   return query.error ? (
-    <ErrorState error={query.error} onRetry={query.refetchData} />
+    <QueryErrorState error={query.error} onRetry={query.refetchData} />
   ) : (
     <Skeleton cardCount={cardCount} />
   );

@@ -73,6 +73,18 @@ export default {
     message: 'This time is already yours.',
     open: 'Show details',
   },
+  missing: {
+    title: "This page isn't available",
+    reasons: {
+      clubId: "This club isn't listed at the moment.",
+      coachId: "This coach isn't giving lessons here at the moment.",
+      userId: "This player's account no longer exists.",
+      other: 'It was removed, or it belongs to another account.',
+    },
+    linkTitle: 'This link is incomplete',
+    linkMessage: 'A part of it is missing or mistyped. Ask for it again.',
+    openTab: 'Go to {{tabName}}',
+  },
   discard: {
     title: 'Discard your changes?',
     message: "What you entered hasn't been saved.",
