@@ -91,7 +91,7 @@ test('books a weekly series around a conflict on a phone, finds it and cancels i
   expect(orders.map(({ status }) => status)).toEqual(['cancelled', 'cancelled', 'confirmed']);
 });
 
-test('closes the outdoor courts for rain, lists the affected customers, and removes the court block', async ({
+test('closes the outdoor courts for rain, moves a game indoors, lists the affected customers, and removes the court block', async ({
   scenario,
   openApp,
 }) => {
@@ -114,14 +114,17 @@ test('closes the outdoor courts for rain, lists the affected customers, and remo
 
   await clickButton(page, 'Block courts');
   await clickButton(page, 'Rain');
-  await expect(page.getByRole('group', { name: 'Will be cancelled' })).toContainText(
-    /Walk-in.*Olena/,
+  await expect(getButton(page, 'Block and move 2 bookings')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Olena' }).click();
+  await expect(page.getByRole('group', { name: 'Games at this time' })).toContainText(
+    /Walk-in.*Moves to Court 2.*Olena.*Will be cancelled/,
   );
-  await clickButton(page, 'Block and cancel 2 bookings');
+  await clickButton(page, 'Block, move 1 and cancel 1');
   await clickButton(
-    page.getByRole('dialog', { name: 'Cancel 2 bookings?' }),
-    'Block and cancel 2 bookings',
+    page.getByRole('dialog', { name: 'Cancel 1 booking?' }),
+    'Block, move 1 and cancel 1',
   );
+  await expect(getEntry(page, 'Walk-in, 50 ₾ due, Court 2, 12:00–13:00')).toBeVisible();
   await expect(
     page.getByRole('group', { name: 'Call these customers' }).getByRole('link'),
   ).toHaveText('+995 555 12 34 56');

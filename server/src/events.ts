@@ -19,6 +19,7 @@ export type DomainEvents = {
   checkoutFailed: CardPayment;
   /** An authentic callback named a payment that the database does not have, as after a restore. */
   unknownPaymentDetected: { providerPaymentId: string };
+  /** A court block, or another reservation of the same transaction, may have taken the time again. */
   courtTimeReleased: TimeSpan & { clubId: string; courtId: string; actorId: string | null };
   deliveryStatusChanged: { notificationIds: readonly number[] };
   bookingCancelled: { bookingId: string; reason: CancellationReason; actorId: string | null };

@@ -36,6 +36,8 @@ export type OrderHandler = Readonly<{
   restoreReservation: OrderStep<SubmittedState | undefined>;
   /** Releases what a cancelled order holds besides its courts. */
   releaseReservation: OrderStep<void, OrderCancellation>;
+  /** Gives a submitted order another court at the same time, and notifies. Both courts are locked. */
+  moveToCourt: OrderStep<void, { courtId: string; actorId: string }>;
   announceSubmission: OrderStep<void, { isRestored: boolean }>;
   announceCancellation: OrderStep<void, OrderCancellation & CancellationAmounts>;
 }>;

@@ -14,6 +14,8 @@ type EditFormOptions<Key extends RouteKey, Values> = MutationOptions<Key> & {
   toBody?: (values: Values) => Partial<RouteBodyInput<Key>>;
   /** Replaces `toBody` and `buildEditBody`, for a body that is not a set of optional fields. */
   toEditBody?: (seenValues: Values, values: Values) => Partial<RouteBodyInput<Key>>;
+  /** The edits with which the form opens, such as the target of a drag. */
+  initialChange?: Partial<Values>;
 };
 
 /** Its `body` holds any fields that are not edits, such as an expected price. */
@@ -29,11 +31,24 @@ type EditInput<Key extends RouteKey> = Omit<RouteInput<Key>, 'body'> & {
 export function useEditForm<Key extends RouteKey, Values extends object>(
   routeKey: Key,
   savedValues: Values,
-  { toBody, toEditBody, onError, ...options }: EditFormOptions<Key, Values> = {},
+  {
+    toBody,
+    toEditBody,
+    initialChange = {},
+    onError,
+    ...options
+  }: EditFormOptions<Key, Values> = {},
 ) {
-  const [edits, setEdits] = useState<readonly FieldEdit[]>([]);
-  const [wasRefused, setWasRefused] = useState(false);
   const getSavedValue = (name: string) => savedValues[name as keyof Values];
+  const [initialEdits] = useState<readonly FieldEdit[]>(() =>
+    Object.entries(initialChange).map(([name, value]) => ({
+      name,
+      value,
+      seenValue: getSavedValue(name),
+    })),
+  );
+  const [edits, setEdits] = useState(initialEdits);
+  const [wasRefused, setWasRefused] = useState(false);
   const isConflicting = ({ name, value, seenValue }: FieldEdit) =>
     wasRefused && ![seenValue, value].some((known) => isSameJson(known, getSavedValue(name)));
   const conflictingEdits = edits.filter(isConflicting);
@@ -80,7 +95,9 @@ export function useEditForm<Key extends RouteKey, Values extends object>(
   return {
     ...form,
     saveChanges,
-    isDirty: edits.some(({ name, value }) => !isSameJson(value, getSavedValue(name))),
+    isDirty:
+      edits !== initialEdits &&
+      edits.some(({ name, value }) => !isSameJson(value, getSavedValue(name))),
     restoreEdits:
       conflictingEdits.length > 0
         ? () => form.updateValues(collectValues(conflictingEdits, 'value'))

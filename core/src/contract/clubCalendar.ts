@@ -6,6 +6,7 @@ import { OrderCustomer, OrderStatus, PendingReturn, ProviderCancellation } from 
 import { FreeText, GridMinute, Id, Instant, LocalDate, QueryInteger } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
+const CommaSeparatedList = type.string.pipe((text) => text.split(','));
 const CourtIds = Id.array().atLeastLength(1).atMostLength(LIMITS.courtsPerClub);
 
 const CourtTime = type({
@@ -64,15 +65,39 @@ const Cancellation = type({
   /** What has yet to go back once the order is cancelled. */
   returns: PendingReturn.array(),
 });
-export type Cancellation = typeof Cancellation.infer;
 
-const CourtBlockPreview = type({
+/** What a court block does to a booking, a lesson or a tournament. */
+const Displacement = Cancellation.merge({
+  /** A `reduced` tournament goes on with its other courts. */
+  outcome: "'moved' | 'reduced' | 'cancelled'",
+  /** Where a moved booking or lesson goes. */
+  targetCourt: CourtSummary.or('null'),
+});
+export type Displacement = typeof Displacement.infer;
+
+const CourtBlockImpact = type({
   startsAt: 'string',
   endsAt: 'string',
+  displacements: Displacement.array(),
+  /** Those of `displacements` that are cancelled or, in a preview, would be without `moves`. */
   cancellations: Cancellation.array(),
 });
 
-const CourtBlock = CourtBlockPreview.merge({
+const TournamentImpact = type({
+  id: 'string',
+  title: 'string',
+  startsAt: 'string',
+  /** True if it cannot go on with its other courts. */
+  isCancelled: 'boolean',
+  lostCourtNames: 'string[]',
+  /** What a tournament that goes on is no longer charged. */
+  reductionTetri: 'number',
+});
+export type TournamentImpact = typeof TournamentImpact.infer;
+
+const CourtBlockPreview = CourtBlockImpact.merge({ tournaments: TournamentImpact.array() });
+
+const CourtBlock = CourtBlockImpact.merge({
   id: 'string',
   reason: 'string',
   /** The courts on which the court block has neither ended nor been removed. */
@@ -94,25 +119,33 @@ export const clubCalendarRoutes = {
     body: ProviderCancellation,
   },
   'GET /clubs/:clubId/court-block-preview': {
-    summary: 'The instants of a block, and what it would cancel',
+    summary: 'The instants of a block, the moves that it offers, and what it would cancel',
     query: type({
-      /** Separated by commas. */
-      courtIds: type.string.pipe((text) => text.split(',')).to(CourtIds),
+      courtIds: CommaSeparatedList.to(CourtIds),
       startDate: LocalDate,
       startMinute: QueryInteger.to(GridMinute),
       endDate: LocalDate,
       endMinute: QueryInteger.to(GridMinute),
+      /** These get no offer of a move, which leaves the free courts to the others. */
+      'unmovedOrderIds?': CommaSeparatedList.to(Id.array()),
     }),
     response: CourtBlockPreview,
   },
   'POST /clubs/:clubId/court-blocks': {
-    summary: 'Blocks courts, and cancels, refunds and notifies whatever has not started there',
-    body: type({ courtIds: CourtIds, startsAt: Instant, endsAt: Instant, reason: FreeText }),
+    summary: 'Blocks courts. What has not started there is moved, or cancelled and refunded',
+    body: type({
+      courtIds: CourtIds,
+      startsAt: Instant,
+      endsAt: Instant,
+      reason: FreeText,
+      /** The bookings and lessons that go to another court at the same time. */
+      'moves?': type({ orderId: Id, courtId: Id }).array(),
+    }),
     response: CourtBlock,
     status: 201,
   },
   'GET /clubs/:clubId/court-blocks/:blockId': {
-    summary: 'A block and what it cancelled',
+    summary: 'A block and what it moved and cancelled, also after its removal',
     response: CourtBlock,
   },
   'DELETE /clubs/:clubId/court-blocks/:blockId': {
@@ -127,5 +160,8 @@ export const clubCalendarErrors = {
   booking_sport_mismatch: 422,
   booking_price_required: 422,
   series_conflict: 409,
+  series_ended: 409,
+  series_too_long: 409,
+  block_move_unavailable: 409,
   block_span_invalid: 422,
 } as const satisfies ErrorTable;

@@ -1,9 +1,9 @@
 // Bookings as a club's staff see and change them.
 import { type } from 'arktype';
 import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
-import { MAX_SERIES_WEEKS, MAX_STAFF_BOOKING_MINUTES } from '../domain/staffBookings.ts';
+import { MAX_STAFF_BOOKING_MINUTES } from '../domain/staffBookings.ts';
 import { CourtSummary } from './clubs.ts';
-import { OrderCustomer, OrderState, ProviderCancellation } from './orders.ts';
+import { DeskAmount, OrderCustomer, OrderState, ProviderCancellation } from './orders.ts';
 import {
   AmountTetri,
   FreeText,
@@ -13,15 +13,16 @@ import {
   LocalDate,
   Name,
   PhoneText,
+  Precondition,
   QueryInteger,
 } from './primitives.ts';
 import type { RouteTable } from './route.ts';
+import { Occurrence, SeriesScope, SkippedDates, WeekCount } from './series.ts';
 
 const StaffDuration = type.number
   .atLeast(GRID_STEP_MINUTES)
   .atMost(MAX_STAFF_BOOKING_MINUTES)
   .divisibleBy(GRID_STEP_MINUTES);
-const WeekCount = type('number.integer >= 1').atMost(MAX_SERIES_WEEKS);
 
 export const BookingEntry = OrderState.omit(
   'cancellationReason',
@@ -65,6 +66,21 @@ const BookingHistoryEntry = type({
 });
 export type BookingHistoryEntry = typeof BookingHistoryEntry.infer;
 
+const BookingSeries = type({
+  /** The weeks of the scope `following`. */
+  weeks: type({
+    id: 'string',
+    customerId: 'string',
+    date: 'string',
+    startsAt: 'string',
+    endsAt: 'string',
+    dueTetri: 'number',
+  }).array(),
+  /** The business date on which an extension would continue the series. */
+  extensionDate: 'string',
+});
+export type BookingSeries = typeof BookingSeries.infer;
+
 const ClubBookingDetails = OrderState.merge(BookingEntry).merge({
   /** The business date whose calendar shows the booking. */
   date: 'string',
@@ -73,19 +89,9 @@ const ClubBookingDetails = OrderState.merge(BookingEntry).merge({
   /** The customer's other past bookings at this club. Null if nothing identifies the customer. */
   attendance: type({ bookingCount: 'number', noShowCount: 'number' }).or('null'),
   history: BookingHistoryEntry.array(),
+  series: BookingSeries.or('null'),
 });
 export type ClubBookingDetails = typeof ClubBookingDetails.infer;
-
-const Occurrence = type({
-  date: 'string',
-  startsAt: 'string',
-  endsAt: 'string',
-  /** Null if the time is closed or has no list price. */
-  priceTetri: 'number | null',
-  /** `closed` marks a week of a series that lacks the list price that other weeks have. */
-  conflict: "'taken' | 'closed' | null",
-});
-export type Occurrence = typeof Occurrence.infer;
 
 const BookingFields = type({
   courtId: Id,
@@ -109,18 +115,22 @@ export const clubBookingRoutes = {
       startMinute: QueryInteger.to(GridMinute),
       durationMinutes: QueryInteger.to(StaffDuration),
       weekCount: QueryInteger.to(WeekCount).default('1'),
+      /** Quotes the weeks in `scope` of this booking, instead of `weekCount` new ones. */
       'movedBookingId?': Id,
+      'scope?': SeriesScope,
+      'extensionPriceTetri?': QueryInteger.to(AmountTetri),
       /** The record whose discount applies to a new booking. */
       'customerId?': Id,
     }),
-    response: type({ occurrences: Occurrence.array() }),
+    response: type({ startsAt: 'string', endsAt: 'string', occurrences: Occurrence.array() }),
   },
   'POST /clubs/:clubId/bookings': {
     summary: 'Books for a walk-in or phone customer, once or weekly, and returns the first booking',
     body: BookingFields.merge({
       weekCount: WeekCount.default(1),
-      /** Business dates to leave out. Any other conflict refuses the whole series. */
-      'skippedDates?': LocalDate.array().atMostLength(MAX_SERIES_WEEKS),
+      'skippedDates?': SkippedDates,
+      /** The series that the new weeks extend. */
+      'seriesId?': Id,
     }),
     response: ClubBookingDetails,
     status: 201,
@@ -130,14 +140,26 @@ export const clubBookingRoutes = {
     response: ClubBookingDetails,
   },
   'PATCH /clubs/:clubId/bookings/:bookingId': {
-    summary: 'Moves, extends, shortens or edits a confirmed booking, and notifies the player',
-    body: BookingFields.partial().merge({
-      /** Null gives the booking to the typed customer, and leaves its present record as it is. */
-      'customerId?': Id.or('null'),
-      /** The price of the added time, whereas `priceTetri` is the new total. */
-      'extensionPriceTetri?': AmountTetri,
-    }),
+    summary: 'Moves, extends, shortens or edits a confirmed booking or weeks of its series',
+    body: BookingFields.partial()
+      .merge(Precondition)
+      .merge({
+        /** Null gives the booking to the typed customer, and leaves its present record as it is. */
+        'customerId?': Id.or('null'),
+        /** The price of the added time, whereas `priceTetri` is the new total. */
+        'extensionPriceTetri?': AmountTetri,
+        'scope?': SeriesScope,
+        /** A skipped week stays as it is. */
+        'skippedDates?': SkippedDates,
+      }),
     response: ClubBookingDetails,
+  },
+  'POST /clubs/:clubId/bookings/:bookingId/series-payments': {
+    summary: "Records money taken at the desk for the customer's following weeks, earliest first",
+    /** `expectedDueTetri` is what those weeks have due in all. */
+    body: DeskAmount.merge({ 'expectedDueTetri?': 'number.integer' }),
+    response: ClubBookingDetails,
+    status: 201,
   },
   'PUT /clubs/:clubId/bookings/:bookingId/no-show': {
     summary: 'Marks or unmarks a booking that has started as a no-show',
@@ -146,7 +168,7 @@ export const clubBookingRoutes = {
   },
   'POST /clubs/:clubId/bookings/:bookingId/cancellation': {
     summary: 'Cancels a booking, or it and the following ones of its series',
-    body: ProviderCancellation.merge({ scope: "'single' | 'following' = 'single'" }),
+    body: ProviderCancellation.merge({ scope: SeriesScope.default('single') }),
     response: ClubBookingDetails,
   },
 } as const satisfies RouteTable;

@@ -161,7 +161,7 @@ export const ProviderCancellation = CancellationExpectations.merge({
 });
 export type ProviderCancellation = typeof ProviderCancellation.infer;
 
-const DeskAmount = type({
+export const DeskAmount = type({
   amountTetri: type('number.integer >= 1').atMost(LIMITS.amountTetri),
   method: type.enumerated(...DESK_PAYMENT_METHODS),
 });

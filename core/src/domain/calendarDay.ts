@@ -1,9 +1,7 @@
 // The layout and totals of a club's day calendar. Intervals are in epoch minutes.
 import { countDaysBetween, getWallDate, getWallMinute, MINUTES_PER_DAY } from './dates.ts';
-import { type Interval, subtractIntervals } from './intervals.ts';
+import type { Interval } from './intervals.ts';
 import { GRID_STEP_MINUTES } from './openingHours.ts';
-
-export const MAX_COURT_BLOCK_DAYS = 366;
 
 type ReservedInterval = Interval & Readonly<{ isCourtBlock: boolean }>;
 
@@ -30,19 +28,6 @@ export function getVisibleInterval(
     start: snapToGrid(Math.min(...intervals.map(({ start }) => start)), Math.floor),
     end: Math.min(day.end, snapToGrid(Math.max(...intervals.map(({ end }) => end)), Math.ceil)),
   };
-}
-
-/** Returns the parts of `courtBlock` outside `reservedIntervals`, split to the 24-hour limit of a reservation. */
-export function listCourtBlockIntervals(
-  courtBlock: Interval,
-  reservedIntervals: readonly Interval[],
-): Interval[] {
-  return subtractIntervals(courtBlock, reservedIntervals).flatMap(({ start, end }) =>
-    Array.from({ length: Math.ceil((end - start) / MINUTES_PER_DAY) }, (_, index) => ({
-      start: start + index * MINUTES_PER_DAY,
-      end: Math.min(end, start + (index + 1) * MINUTES_PER_DAY),
-    })),
-  );
 }
 
 /** Returns the wall time of `timestamp` in minutes from the midnight of the business date `date`. */

@@ -8,6 +8,8 @@ export const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 
 export type TimeSpan = Readonly<{ startsAt: Date; endsAt: Date }>;
 
+export type CourtSpan = TimeSpan & Readonly<{ courtId: string }>;
+
 function formatTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;
 }
@@ -66,6 +68,14 @@ export function fromEpochInterval({ start, end }: Interval): TimeSpan {
 
 export function doSpansOverlap(first: TimeSpan, second: TimeSpan): boolean {
   return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
+}
+
+/** Returns the shortest span that contains all of `spans`, which must not be empty. */
+export function getEnclosingSpan(spans: readonly TimeSpan[]): TimeSpan {
+  return {
+    startsAt: new Date(Math.min(...spans.map(({ startsAt }) => startsAt.getTime()))),
+    endsAt: new Date(Math.max(...spans.map(({ endsAt }) => endsAt.getTime()))),
+  };
 }
 
 export function getWallDate(timestamp: string): string {

@@ -1,7 +1,6 @@
 import { MINUTES_PER_DAY } from './dates.ts';
 
 export const MAX_STAFF_BOOKING_MINUTES = MINUTES_PER_DAY;
-export const MAX_SERIES_WEEKS = 52;
 
 /** Staff move neither a card hold, whose payment names its slot, nor a tournament's booking. */
 export function isMovable(booking: { status: string; tournamentId: string | null }): boolean {

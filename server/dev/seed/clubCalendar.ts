@@ -1,5 +1,6 @@
 import {
   addMinutes,
+  type CourtSpan,
   createTimeSpan,
   doSpansOverlap,
   MINUTES_PER_DAY,
@@ -12,7 +13,6 @@ import type { Context } from '../../src/context.ts';
 import { runTransaction } from '../../src/database/transaction.ts';
 import { createCourtBlock } from '../../src/features/clubCalendar/createCourtBlock.ts';
 import { createStaffBooking } from '../../src/features/clubCalendar/createStaffBooking.ts';
-import type { CourtSpan } from '../../src/features/clubCalendar/staffQuotes.ts';
 import { isUnpaid } from '../../src/features/ledger/readLedger.ts';
 import { setNoShow } from '../../src/features/orders/cancelOrder.ts';
 import { lockOrders } from '../../src/features/orders/orderRows.ts';

@@ -26,6 +26,27 @@ test('moves an 18:00-19:30 booking to 18:30, logs it and notifies the player onc
   expect((await desk.createBooking({ startTime: '19:30' })).code).toBe('slot_taken');
 });
 
+test("increments the calendar file's SEQUENCE with each move and the cancellation", async ({
+  scenario,
+}) => {
+  const { club, desk, player } = await createFrontDesk(scenario);
+  const { id: bookingId } = await player.bookCourt(buildSlot(club));
+  const sequences = [];
+  for (const changeBooking of [
+    () => desk.updateBooking(bookingId, { note: 'Rackets' }),
+    () => desk.updateBooking(bookingId, { startsAt: buildTbilisiTime(FRIDAY, '20:00') }),
+    () => desk.updateBooking(bookingId, { courtId: club.courts[1].id }),
+    () => desk.cancelBooking(bookingId),
+  ]) {
+    await changeBooking();
+    const file = await player.callApi('GET /bookings/:bookingId/calendar-event', {
+      params: { bookingId },
+    });
+    sequences.push(Number(/SEQUENCE:(\d+)/.exec(file)[1]));
+  }
+  expect(sequences).toEqual([0, 1, 2, 3]);
+});
+
 test('keeps the price and the unpaid count, and never shortens free cancellation', async ({
   scenario,
 }) => {

@@ -3,30 +3,12 @@ import { test } from '../support/fixtures.ts';
 import { bookCourtByCard, createFrontDesk } from '../support/frontDesk.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY, TODAY } from '../support/slots.ts';
 
-async function describeCourt(desk, date, court) {
-  const { entries } = await desk.getDay(date);
-  return entries
-    .filter(({ courtId }) => courtId === court.id)
-    .map(
-      ({ kind, reason, startsAt, endsAt }) =>
-        `${reason ?? kind} ${startsAt.slice(11, 16)}-${endsAt.slice(11, 16)}`,
-    );
-}
-
 test('previews a rain closure, then cancels, refunds and notifies once', async ({ scenario }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
   const { id } = await bookCourtByCard(scenario, player, buildSlot(club, { startTime: '16:30' }));
   const adjacentBooking = await desk.createBooking({ startTime: '22:00' });
 
-  const preview = await desk.sendClubRequest('GET /clubs/:clubId/court-block-preview', {
-    query: {
-      courtIds: club.courts.map((court) => court.id).join(),
-      startDate: FRIDAY,
-      startMinute: 1020,
-      endDate: FRIDAY,
-      endMinute: 1320,
-    },
-  });
+  const preview = await desk.previewCourtBlock(club.courts.map((court) => court.id));
   expect(preview.cancellations).toMatchObject([
     { entry: { id, status: 'confirmed' }, courtName: 'Court 1' },
   ]);
@@ -109,7 +91,7 @@ test('skips time that is being played or already blocked', async ({ scenario }) 
     endTime: '15:00',
   });
   expect(cancellations).toEqual([]);
-  expect(await describeCourt(desk, TODAY, club.courts[0])).toEqual([
+  expect(await desk.describeCourt(TODAY, club.courts[0])).toEqual([
     'booking 09:30-10:30',
     'Rain 10:30-12:00',
     'Repair 12:00-13:00',
@@ -152,7 +134,7 @@ test('removes a court block on one court or on all, and keeps its elapsed time',
   const { club, desk } = await createFrontDesk(scenario);
   const { id } = await desk.createCourtBlock({ date: TODAY, startTime: '10:00' });
   const describeCourts = () =>
-    Promise.all(club.courts.map((court) => describeCourt(desk, TODAY, court)));
+    Promise.all(club.courts.map((court) => desk.describeCourt(TODAY, court)));
 
   clock.advanceMinutes(70);
   await desk.removeCourtBlock(id, { courtId: club.courts[0].id });

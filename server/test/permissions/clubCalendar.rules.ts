@@ -25,6 +25,10 @@ export default {
       body: { durationMinutes: 90, customerId: await scenario.linkCustomer(club, owner) },
     }),
   ),
+  'POST /clubs/:clubId/bookings/:bookingId/series-payments': defineDeskRule(async ({ desk }) => ({
+    params: { bookingId: (await desk.createBooking({ weekCount: 2 })).id },
+    body: { amountTetri: 100, method: 'cash' },
+  })),
   'PUT /clubs/:clubId/bookings/:bookingId/no-show': defineDeskRule(async ({ desk }) => ({
     params: { bookingId: (await desk.createBooking({ date: TODAY, startTime: '09:00' })).id },
     body: { isNoShow: true },

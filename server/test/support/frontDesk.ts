@@ -47,6 +47,18 @@ export function createDeskClient(club, staffMember) {
     updateBooking: bindBookingRoute(`PATCH ${BOOKING_PATH}`),
     setNoShow: bindBookingRoute(`PUT ${BOOKING_PATH}/no-show`),
     cancelBooking: bindBookingRoute(`POST ${BOOKING_PATH}/cancellation`),
+    paySeries: bindBookingRoute(`POST ${BOOKING_PATH}/series-payments`),
+    /** By default: an hour on the first court, on Friday at 18:00. */
+    getQuote: (query?) =>
+      sendClubRequest('GET /clubs/:clubId/booking-quote', {
+        query: {
+          courtId: club.courts[0].id,
+          date: FRIDAY,
+          startMinute: 1080,
+          durationMinutes: 60,
+          ...query,
+        },
+      }),
     getOrder: bindOrderRoute('GET /orders/:orderId'),
     listOrders: async (query?) =>
       (await sendClubRequest('GET /clubs/:clubId/orders', { query })).items,
@@ -68,6 +80,26 @@ export function createDeskClient(club, staffMember) {
         body: buildCourtBlock(club, options),
         headers,
       }),
+    /** By default: Friday from 17:00 to 22:00. */
+    previewCourtBlock: (courtIds, query?) =>
+      sendClubRequest('GET /clubs/:clubId/court-block-preview', {
+        query: {
+          courtIds: courtIds.join(),
+          startDate: FRIDAY,
+          startMinute: 1020,
+          endDate: FRIDAY,
+          endMinute: 1320,
+          ...query,
+        },
+      }),
+    /** Describes each entry of `court` by its reason or kind, and its time. */
+    describeCourt: async (date, court) =>
+      (await sendClubRequest('GET /clubs/:clubId/calendar', { query: { date } })).entries
+        .filter(({ courtId }) => courtId === court.id)
+        .map(
+          ({ kind, reason, startsAt, endsAt }) =>
+            `${reason ?? kind} ${startsAt.slice(11, 16)}-${endsAt.slice(11, 16)}`,
+        ),
     getCourtBlock: bindRoute('blockId')('GET /clubs/:clubId/court-blocks/:blockId'),
     removeCourtBlock: (courtBlockId, query?) =>
       sendClubRequest('DELETE /clubs/:clubId/court-blocks/:blockId', {

@@ -6,7 +6,7 @@ export default {
     booking_sport_mismatch: 'Choose a court for the same sport.',
     booking_price_required:
       'This time is outside opening hours or has no price. Enter a price to book it anyway.',
-    series_conflict: "Some of these weeks aren't free. Nothing was booked.",
+    series_conflict: "Some of these weeks aren't free. Nothing was changed.",
     block_span_invalid: 'A block must end after it starts, and last at most {{maxDays}} days.',
   },
   adminActions: {
@@ -124,7 +124,7 @@ export default {
         rain: 'Rain',
         maintenance: 'Maintenance',
       },
-      hint: 'Games that have already started, and time that is already blocked, stay as they are.',
+      hint: 'Games that have already started stay. If one ends early, the block takes its time too.',
       willCancel: 'Will be cancelled',
       toCall: 'Call these customers',
       sending: 'Sending a message',
@@ -133,7 +133,7 @@ export default {
       remove: 'Lift block',
       removeOneCourt: 'Or lift it on one court only',
       removeMessage:
-        'Players can book the remaining time again. Cancelled bookings are not restored.',
+        'Players can book the remaining time again, unless another block covers it. Moved and cancelled bookings are not restored.',
       span: '{{startsAt, dateAndTime}} – {{endsAt, dateAndTime}}',
     },
     history: {

@@ -10,6 +10,7 @@ import clubReports from './clubReports.ts';
 import clubSettings from './clubSettings.ts';
 import coaches from './coaches.ts';
 import common from './common.ts';
+import courtBlocks from './courtBlocks.ts';
 import customers from './customers.ts';
 import effects from './effects.ts';
 import legal from './legal.ts';
@@ -25,6 +26,7 @@ import players from './players.ts';
 import privacy from './privacy.ts';
 import profiles from './profiles.ts';
 import ratings from './ratings.ts';
+import series from './series.ts';
 import slotAlerts from './slotAlerts.ts';
 import status from './status.ts';
 import telegram from './telegram.ts';
@@ -54,6 +56,8 @@ export default [
   slotAlerts,
   clubSettings,
   clubCalendar,
+  courtBlocks,
+  series,
   clubImport,
   clubExport,
   clubReports,

@@ -1,3 +1,4 @@
+import type { Displacement } from '@padel/core/contract/clubCalendar.ts';
 import type { BookingHistoryEntry } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { Generated } from 'kysely';
 import type { ReservationKind } from './bookings.ts';
@@ -13,17 +14,19 @@ export type ClubCalendarTables = {
     params: BookingHistoryEntry['params'];
     createdAt: Date;
   };
-  /** The span is the requested one. The court block's rows in `reservations` hold the time that it occupies. */
+  /** The rows of a court block in `reservations` are derived from its courts and its span. */
   courtBlocks: {
     id: string;
     clubId: string;
     reason: string;
+    /** The courts from which it has not been removed. */
+    courtIds: string[];
     startsAt: Date;
     endsAt: Date;
     createdBy: string;
     createdAt: Date;
   };
-  /** The first reservation of each booking, lesson and tournament that a court block cancelled. */
+  /** The first reservation of each booking, lesson and tournament that a court block displaced. It outlasts the block's removal. */
   revokedReservations: {
     blockId: string;
     kind: ReservationKind;
@@ -31,6 +34,8 @@ export type ClubCalendarTables = {
     courtId: string;
     startsAt: Date;
     endsAt: Date;
+    outcome: Displacement['outcome'];
+    targetCourtId: string | null;
     /** The message that told the customer, if there was one. */
     notificationId: number | null;
   };

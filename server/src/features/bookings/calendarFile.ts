@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { getTranslator } from '../../translator.ts';
 import { renderCalendarFile } from '../orders/calendarFile.ts';
+import { countSpanChanges } from './moveBooking.ts';
 import { getOwnBooking } from './readBookings.ts';
 
 export async function getBookingCalendarFile(
@@ -16,5 +17,6 @@ export async function getBookingCalendarFile(
     ...booking,
     summary: `${t(`sports.${booking.court.sport}`)}: ${booking.club.name}, ${booking.court.name}`,
     path: `/bookings/${bookingId}`,
+    changeCount: await countSpanChanges(context.db, bookingId),
   });
 }

@@ -1,12 +1,15 @@
+import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
 import { applyGracePeriod } from '@padel/core/domain/cancellation.ts';
 import type { OrderHandler, OrderRow, SubmittedState } from '../../orderHandlers.ts';
 import { findCourtPrice } from '../availability/quoteCourtTime.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
+import { getLedger } from '../ledger/readLedger.ts';
 import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { reserveFreeCourts, setReservationExpiry } from '../reservations/writeReservations.ts';
 import { getBookingRow } from './bookingRows.ts';
+import { buildBookingParams, moveBooking } from './moveBooking.ts';
 
 /** A checkout becomes a booking at `bookedAt`, so its grace period starts then. */
 function buildConfirmedState(
@@ -47,6 +50,16 @@ export const bookingOrderHandler: OrderHandler = {
     if (userId)
       await discardHeldNotifications(transaction, `/bookings/${bookingId}`, { userIds: [userId] });
     await transaction.emitEvent('bookingCancelled', { bookingId, reason, actorId });
+  },
+
+  async moveToCourt(transaction, { id, clubId }, { courtId, actorId }) {
+    const { db } = transaction;
+    const club = await getClub(db, clubId);
+    const booking = await getBookingRow(db, id);
+    await moveBooking(transaction, club, booking, { ...booking, courtId }, actorId);
+    const { priceTetri } = computeBalance(await getLedger(db, id));
+    const params = buildBookingParams(club, { ...booking, courtId, priceTetri });
+    await notifyCustomer(transaction, booking, { type: 'bookings.movedByClub', actorId, params });
   },
 
   async announceSubmission(transaction, order, { isRestored }) {

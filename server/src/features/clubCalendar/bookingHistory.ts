@@ -3,15 +3,11 @@ import { isRestorable } from '@padel/core/domain/cancellation.ts';
 import type { CancellationReason } from '@padel/core/domain/orders.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
-import type { Transaction } from '../../context.ts';
-import { toJsonb } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
+import type { BookingChange } from '../bookings/logBookingChange.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { listTransfers } from '../ledger/transfers.ts';
-
-export type BookingChange = Pick<BookingHistoryEntry, 'action'> &
-  Partial<Pick<BookingHistoryEntry, 'params'>>;
 
 type HistoryRow = BookingChange & Pick<BookingHistoryEntry, 'actor'> & { createdAt: Date };
 
@@ -24,18 +20,6 @@ const CREATION_ACTIONS = {
 function getCancellationAction(cancellationReason: CancellationReason) {
   if (isRestorable({ cancellationReason })) return 'notPaidInTime';
   return cancellationReason === 'club' ? 'cancelledByClub' : 'cancelledByCustomer';
-}
-
-export async function logBookingChange(
-  { db, now }: Transaction,
-  bookingId: string,
-  actorId: string,
-  { action, params = {} }: BookingChange,
-): Promise<void> {
-  await db
-    .insertInto('bookingChanges')
-    .values({ bookingId, actorId, action, params: toJsonb(params), createdAt: now })
-    .execute();
 }
 
 /** Returns the creation, every change by staff, every desk payment and any cancellation, oldest first. */

@@ -1,5 +1,5 @@
 import type { BookingEntry } from '@padel/core/contract/clubCalendarBookings.ts';
-import { type InferResult, type RawBuilder, sql, type SqlBool } from 'kysely';
+import type { InferResult } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { BOOKING_COLUMNS } from '../bookings/bookingRows.ts';
@@ -30,12 +30,6 @@ export function getClubBookingRow(
     .where(hasOrderId(bookingId))
     .where('orders.clubId', '=', clubId)
     .executeTakeFirstOrThrow(() => createNotFoundError('bookingId'));
-}
-
-/** Matches the confirmed orders of the booking's series, from its own week on. */
-export function isInRestOfSeries({ seriesId, startsAt }: ClubBookingRow): RawBuilder<SqlBool> {
-  return sql`orders.id in (select id from bookings where series_id = ${seriesId})
-    and orders.starts_at >= ${startsAt} and orders.status = 'confirmed'`;
 }
 
 export function toBookingEntry(

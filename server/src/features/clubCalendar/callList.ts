@@ -1,26 +1,33 @@
 // Which customers of a court block a message has reached, so that staff call the others.
-import type { Cancellation } from '@padel/core/contract/clubCalendar.ts';
+import type { Displacement } from '@padel/core/contract/clubCalendar.ts';
 import { addMinutes } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
+import { splitIntoChunks } from '../../chunks.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import type { DomainEvents } from '../../events.ts';
 import { getPushTokensByUserId } from '../notifications/pushTokens.ts';
+import type { DisplacedReservation } from './planCourtBlock.ts';
 
 /** Staff stop waiting for a message that is still pending after this long. */
 const MAX_SENDING_MINUTES = 5;
 
 export type ContactStateByOrderId = ReadonlyMap<
   string,
-  Pick<Cancellation, 'needsCall' | 'isSending'>
+  Pick<Displacement, 'needsCall' | 'isSending'>
 >;
 
-/** Stores, for each order that the court block cancelled in this transaction, the notification to its customer. */
-export async function attachCancellationMessages(
+/** Stores what the court block displaced in this transaction, each with the notification to its customer. */
+export async function storeCallList(
   { db, now }: Transaction,
   courtBlockId: string,
+  displacements: readonly DisplacedReservation[],
   actorId: string,
 ): Promise<void> {
+  for (const chunk of splitIntoChunks(displacements)) {
+    const rows = chunk.map((displacement) => ({ ...displacement, blockId: courtBlockId }));
+    await db.insertInto('revokedReservations').values(rows).execute();
+  }
   const notificationId = sql<number | null>`(
     select max(notifications.id) from orders
     join customers on customers.id = orders.customer_id

@@ -1,64 +1,80 @@
 import type { CourtBlock } from '@padel/core/contract/clubCalendar.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
-import { listCourtBlockIntervals } from '@padel/core/domain/calendarDay.ts';
-import {
-  fromEpochInterval,
-  fromEpochMinute,
-  toEpochInterval,
-  toEpochMinute,
-} from '@padel/core/domain/dates.ts';
+import { fromEpochMinute, toEpochMinute } from '@padel/core/domain/dates.ts';
 import type { Context, Transaction } from '../../context.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import { ApiError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
-import { listReservations } from '../reservations/readReservations.ts';
-import { reserveCourts } from '../reservations/writeReservations.ts';
-import { attachCancellationMessages } from './callList.ts';
+import { cancelOrder } from '../orders/cancelOrder.ts';
+import { hasOrderId, lockOrderIds, selectOrders } from '../orders/orderRows.ts';
+import { type CourtArea, reserveBlockedArea } from '../reservations/writeReservations.ts';
+import { applyCourtWithdrawal } from '../tournaments/courtWithdrawal.ts';
+import { lockTournament } from '../tournaments/tournamentState.ts';
+import { storeCallList } from './callList.ts';
 import {
   assertCourtBlockArea,
-  type CourtBlockArea,
-  listRevocableReservations,
-} from './courtBlockCancellations.ts';
+  type DisplacedReservation,
+  listAffectedReservations,
+  planCourtBlock,
+} from './planCourtBlock.ts';
 import { getCourtBlock } from './readCourtBlocks.ts';
-import { cancelReservationOwner } from './staffCancellations.ts';
 import { lockClubCourts } from './staffLocks.ts';
 
 type CourtBlockRequest = RouteBody<'POST /clubs/:clubId/court-blocks'>;
 
-/** Reserves the time of `area` that nothing occupies. */
-async function reserveRemainingTime(
+/** The court locks keep new reservations out of `area`. These keep the present ones unchanged. */
+async function lockAffectedOwners(transaction: Transaction, area: CourtArea): Promise<void> {
+  const rows = await listAffectedReservations(transaction, area);
+  const tournamentIds = [...new Set(rows.flatMap(({ tournamentId }) => tournamentId ?? []))].sort();
+  for (const tournamentId of tournamentIds) await lockTournament(transaction, tournamentId);
+  const orderIds = [...tournamentIds, ...rows.map(({ reservation }) => reservation.ownerId)];
+  await lockOrderIds(transaction, isAnyOf('id', orderIds));
+}
+
+/** A requested move that is no longer possible refuses the block, instead of cancelling that game. */
+async function planRequestedMoves(
   transaction: Transaction,
-  clubId: string,
-  courtBlockId: string,
-  area: CourtBlockArea,
+  club: Club,
+  area: CourtArea,
+  moves: CourtBlockRequest['moves'] = [],
+) {
+  const courtIdByOrderId = new Map(moves.map(({ orderId, courtId }) => [orderId, courtId]));
+  const isRequested = (orderId: string, courtId: string) =>
+    courtIdByOrderId.get(orderId) === courtId;
+  const plan = await planCourtBlock(transaction, club, area, isRequested);
+  const orderIds = plan.displacements.flatMap(({ ownerId, outcome }) =>
+    outcome !== 'moved' && courtIdByOrderId.has(ownerId) ? ownerId : [],
+  );
+  if (orderIds.length > 0) throw new ApiError('block_move_unavailable', { orderIds });
+  return plan;
+}
+
+async function displaceOrder(
+  transaction: Transaction,
+  club: Club,
+  { ownerId, targetCourtId: courtId }: DisplacedReservation,
+  actorId: string,
 ): Promise<void> {
-  for (const courtId of area.courtIds) {
-    const existingReservations = await listReservations(
-      transaction.db,
-      [courtId],
-      area,
-      transaction.now,
-    );
-    const intervals = listCourtBlockIntervals(
-      toEpochInterval(area),
-      existingReservations.map(toEpochInterval),
-    );
-    await reserveCourts(
-      transaction,
-      clubId,
-      intervals.map((interval) => ({
-        kind: 'block',
-        ownerId: courtBlockId,
-        courtId,
-        ...fromEpochInterval(interval),
-      })),
-    );
-  }
+  const { name, ...order } = await selectOrders(transaction.db)
+    .select('customers.name')
+    .where(hasOrderId(ownerId))
+    .executeTakeFirstOrThrow();
+  if (!courtId) return void (await cancelOrder(transaction, order, { reason: 'club', actorId }));
+  const courtName = getCourt(club, courtId).name;
+  await recordSubjectEffect(transaction, order, 'movedToCourt', { name, courtName });
+  await transaction.orderHandlers[order.kind]?.moveToCourt(transaction, order, {
+    courtId,
+    actorId,
+  });
 }
 
 async function insertCourtBlock(
   transaction: Transaction,
-  courtBlockId: string,
+  id: string,
   staff: Staff,
   request: CourtBlockRequest,
 ): Promise<void> {
@@ -66,33 +82,31 @@ async function insertCourtBlock(
   const { clubId, userId: actorId } = staff;
   const club = await lockClubCourts(transaction, await beginStaffWrite(transaction, staff));
   assertCourtBlockArea(club, request);
-  // Interval arithmetic is exact only on whole minutes.
-  const span = {
+  const area = {
+    courtIds: [...new Set(request.courtIds)],
+    // Interval arithmetic is exact only on whole minutes.
     startsAt: fromEpochMinute(Math.floor(toEpochMinute(request.startsAt))),
     endsAt: fromEpochMinute(Math.ceil(toEpochMinute(request.endsAt))),
   };
+  await lockAffectedOwners(transaction, area);
+  const { displacements, withdrawals } = await planRequestedMoves(
+    transaction,
+    club,
+    area,
+    request.moves,
+  );
+  // Tournaments come first, because cancelling a booking that is still linked cancels its tournament.
+  for (const withdrawal of withdrawals)
+    await applyCourtWithdrawal(transaction, withdrawal, actorId);
+  for (const displacement of displacements.filter(({ kind }) => kind !== 'tournament'))
+    await displaceOrder(transaction, club, displacement, actorId);
+
   await db
     .insertInto('courtBlocks')
-    .values({
-      id: courtBlockId,
-      clubId,
-      reason: request.reason,
-      ...span,
-      createdBy: actorId,
-      createdAt: now,
-    })
+    .values({ ...area, id, clubId, reason: request.reason, createdBy: actorId, createdAt: now })
     .execute();
-
-  const area = { ...span, courtIds: request.courtIds };
-  for (const reservation of await listRevocableReservations(db, area, now)) {
-    await cancelReservationOwner(transaction, reservation, { reason: 'club', actorId });
-    await db
-      .insertInto('revokedReservations')
-      .values({ ...reservation, blockId: courtBlockId })
-      .execute();
-  }
-  await attachCancellationMessages(transaction, courtBlockId, actorId);
-  await reserveRemainingTime(transaction, clubId, courtBlockId, area);
+  await storeCallList(transaction, id, displacements, actorId);
+  await reserveBlockedArea(transaction, clubId, area);
 }
 
 export async function createCourtBlock(

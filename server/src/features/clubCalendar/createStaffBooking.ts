@@ -3,40 +3,44 @@ import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookin
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { createTimeSpan } from '@padel/core/domain/dates.ts';
 import type { Context, Transaction } from '../../context.ts';
-import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import { ApiError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import {
+  acceptOccurrences,
+  listCourtOccurrences,
+  repeatWeekly,
+} from '../availability/occurrences.ts';
 import { insertBookings } from '../bookings/insertBookings.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { announceEnteredOrder } from '../orders/notifyCustomer.ts';
+import { assertStaffCanBook } from './applyBookingUpdate.ts';
 import { resolveCustomer } from './bookingCustomers.ts';
 import { getClubBooking } from './readClubBookings.ts';
+import { assertSeriesCanGrow } from './seriesWeeks.ts';
 import { lockClubCourts } from './staffLocks.ts';
-import { assertStaffCanBook, listOccurrences } from './staffQuotes.ts';
 
 type StaffBookingRequest = RouteBody<'POST /clubs/:clubId/bookings'>;
 
 /** Returns the span and price of each week that is not skipped, or throws their conflicts. */
 async function planWeeks(
-  { db, now }: Transaction,
+  transaction: Transaction,
   club: Club,
   request: StaffBookingRequest,
   discountPercent: number,
 ) {
-  const { courtId, startsAt, durationMinutes, weekCount, skippedDates = [] } = request;
+  const { courtId, startsAt, durationMinutes, weekCount, skippedDates, seriesId } = request;
   const first = { courtId, ...createTimeSpan(startsAt, durationMinutes) };
   assertStaffCanBook(club, first);
-  const occurrences = await listOccurrences(db, club, { first, weekCount, discountPercent }, now);
-  const weeks = occurrences.filter(({ date }) => !skippedDates.includes(date));
-  const conflictDates = weeks.flatMap(({ date, conflict }) => (conflict ? date : []));
-  if (conflictDates.length > 0)
-    throw new ApiError(weekCount > 1 ? 'series_conflict' : 'slot_taken', { conflictDates });
-  return weeks.map((week) => {
+  if (seriesId) await assertSeriesCanGrow(transaction, club.id, seriesId, weekCount);
+  const weeks = repeatWeekly(club, first, weekCount);
+  const occurrences = await listCourtOccurrences(transaction, club, weeks, discountPercent);
+  return acceptOccurrences(occurrences, skippedDates).map((week) => {
     const priceTetri = request.priceTetri ?? week.priceTetri;
     if (priceTetri === undefined)
       throw new ApiError('booking_price_required', { field: 'priceTetri' });
-    return { ...week.span, priceTetri };
+    return { ...week, priceTetri };
   });
 }
 
@@ -53,12 +57,10 @@ async function insertStaffBookings(
   const drafts = weeks.map((week, index) => ({
     ...week,
     id: index === 0 ? firstId : randomUUID(),
-    seriesId: request.weekCount > 1 ? firstId : null,
+    seriesId: request.seriesId ?? (request.weekCount > 1 ? firstId : null),
     customer,
     note: request.note,
   }));
-  if (drafts.length === 0)
-    throw createValidationError('skippedDates', 'must leave at least one date');
   const bookings = await insertBookings(
     transaction,
     club,

@@ -7,6 +7,7 @@ import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { toOrderState } from '../orders/orderState.ts';
 import { listBookingHistory } from './bookingHistory.ts';
 import { type ClubBookingRow, getClubBookingRow, toBookingEntry } from './bookingRows.ts';
+import { findBookingSeries } from './seriesWeeks.ts';
 
 /** Counts the customer's other bookings that have started. A record that has no number may be a one-time visitor's. */
 async function countAttendance(
@@ -44,5 +45,6 @@ export async function getClubBooking(
     durationMinutes: getDurationMinutes(row),
     attendance: await countAttendance(db, row, now),
     history: await listBookingHistory(db, club, bookingId),
+    series: await findBookingSeries({ db, now }, club, row),
   };
 }

@@ -1,34 +1,47 @@
-import type { CourtBlock } from '@padel/core/contract/clubCalendar.ts';
+import type { CourtBlock, Displacement } from '@padel/core/contract/clubCalendar.ts';
 import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
+import { previewCancellation } from '@padel/core/domain/billing/fees.ts';
 import { formatTimeSpan, formatTimestamp, resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
-import type { Database } from '../../database/schema.ts';
+import { isAnyOf } from '../../database/expressions.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { getClub } from '../clubs/clubSnapshots.ts';
-import { getContactStates, predictContactStates } from './callList.ts';
+import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
+import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
+import { selectOrders } from '../orders/orderRows.ts';
+import { toCalendarEntries } from './calendarEntries.ts';
+import { type ContactStateByOrderId, getContactStates, predictContactStates } from './callList.ts';
 import {
   assertCourtBlockArea,
-  listRevocableReservations,
-  toCancellations,
-} from './courtBlockCancellations.ts';
+  type DisplacedReservation,
+  planCourtBlock,
+} from './planCourtBlock.ts';
 
-const RESERVATION_COLUMNS = ['kind', 'ownerId', 'courtId', 'startsAt', 'endsAt'] as const;
-
-/** Returns a court block of the club `clubId` with the reservations that it holds. */
-export async function getCourtBlockRows(db: Database, clubId: string, courtBlockId: string) {
-  const courtBlock = await db
-    .selectFrom('courtBlocks')
-    .innerJoin('users', 'users.id', 'courtBlocks.createdBy')
-    .select(['reason', 'startsAt', 'endsAt', 'courtBlocks.createdAt', 'displayName'])
-    .where('courtBlocks.id', '=', courtBlockId)
-    .where('clubId', '=', clubId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('blockId'));
-  const reservations = await db
-    .selectFrom('reservations')
-    .select(RESERVATION_COLUMNS)
-    .where('ownerId', '=', courtBlockId)
+async function toDisplacements(
+  { db, clock }: Context,
+  club: Club,
+  reservations: readonly DisplacedReservation[],
+  contactStateByOrderId: ContactStateByOrderId,
+): Promise<Displacement[]> {
+  const entries = await toCalendarEntries(db, club, reservations, clock.getTime());
+  const entryById = new Map(entries.map((entry) => [entry.id, entry]));
+  const orders = await selectOrders(db)
+    .select(LEDGER_SELECTIONS)
+    .where(isAnyOf('orders.id', [...entryById.keys()]))
     .execute();
-  return { block: courtBlock, reservations };
+  const orderById = new Map(orders.map((order) => [order.id, order]));
+  return reservations.flatMap(({ ownerId, courtId, outcome, targetCourtId }) => {
+    const entry = entryById.get(ownerId);
+    const order = orderById.get(ownerId);
+    if (!entry || !order || entry.kind === 'block') return [];
+    return {
+      entry,
+      outcome,
+      courtName: getCourt(club, courtId).name,
+      targetCourt: targetCourtId ? getCourt(club, targetCourtId) : null,
+      ...(contactStateByOrderId.get(ownerId) ?? { needsCall: true, isSending: false }),
+      returns: previewCancellation(order, { ...order, isFree: true }).returns,
+    };
+  });
 }
 
 export async function getCourtBlock(
@@ -37,31 +50,33 @@ export async function getCourtBlock(
   courtBlockId: string,
 ): Promise<CourtBlock> {
   const { db, clock } = context;
-  const now = clock.getTime();
   const club = await getClub(db, clubId);
-  const { block, reservations } = await getCourtBlockRows(db, clubId, courtBlockId);
-  const revokedReservations = await db
+  const courtBlock = await db
+    .selectFrom('courtBlocks')
+    .innerJoin('users', 'users.id', 'courtBlocks.createdBy')
+    .select(['reason', 'courtIds', 'startsAt', 'endsAt', 'courtBlocks.createdAt', 'displayName'])
+    .where('courtBlocks.id', '=', courtBlockId)
+    .where('clubId', '=', clubId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('blockId'));
+  const reservations = await db
     .selectFrom('revokedReservations')
-    .select(RESERVATION_COLUMNS)
+    .select(['kind', 'ownerId', 'courtId', 'startsAt', 'endsAt', 'outcome', 'targetCourtId'])
     .where('blockId', '=', courtBlockId)
     .orderBy('startsAt')
     .orderBy('ownerId')
     .execute();
+  const contactStates = await getContactStates(context, courtBlockId);
+  const displacements = await toDisplacements(context, club, reservations, contactStates);
+  const courtIds = courtBlock.endsAt > clock.getTime() ? courtBlock.courtIds : [];
   return {
     id: courtBlockId,
-    reason: block.reason,
-    ...formatTimeSpan(block, club.timeZone),
-    courts: club.courts.filter(({ id }) =>
-      reservations.some(({ courtId, endsAt }) => courtId === id && endsAt > now),
-    ),
-    creator: { displayName: block.displayName },
-    createdAt: formatTimestamp(block.createdAt, club.timeZone),
-    cancellations: await toCancellations(
-      context,
-      club,
-      revokedReservations,
-      await getContactStates(context, courtBlockId),
-    ),
+    reason: courtBlock.reason,
+    ...formatTimeSpan(courtBlock, club.timeZone),
+    courts: club.courts.filter(({ id }) => courtIds.includes(id)),
+    creator: { displayName: courtBlock.displayName },
+    createdAt: formatTimestamp(courtBlock.createdAt, club.timeZone),
+    displacements,
+    cancellations: displacements.filter(({ outcome }) => outcome === 'cancelled'),
   };
 }
 
@@ -78,13 +93,20 @@ export async function previewCourtBlock(
     endsAt: resolveInstant(query.endDate, query.endMinute, club.timeZone),
   };
   assertCourtBlockArea(club, area);
-  const revocableReservations = await listRevocableReservations(db, area, clock.getTime());
-  const contactStates = await predictContactStates(
-    context,
-    revocableReservations.map(({ ownerId }) => ownerId),
-  );
+  const isMoveAllowed = (orderId: string) => !query.unmovedOrderIds?.includes(orderId);
+  const plan = await planCourtBlock({ db, now: clock.getTime() }, club, area, isMoveAllowed);
+  const orderIds = plan.displacements.map(({ ownerId }) => ownerId);
+  const contactStates = await predictContactStates(context, orderIds);
+  const displacements = await toDisplacements(context, club, plan.displacements, contactStates);
   return {
     ...formatTimeSpan(area, club.timeZone),
-    cancellations: await toCancellations(context, club, revocableReservations, contactStates),
+    displacements,
+    cancellations: displacements.filter(({ outcome }) => outcome !== 'reduced'),
+    tournaments: plan.withdrawals.map(({ tournament: { id, title, startsAt }, ...withdrawal }) => ({
+      ...withdrawal,
+      id,
+      title,
+      startsAt: formatTimestamp(startsAt, club.timeZone),
+    })),
   };
 }

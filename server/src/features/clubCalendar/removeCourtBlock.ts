@@ -1,13 +1,14 @@
 import { fromEpochMinute, toEpochMinute } from '@padel/core/domain/dates.ts';
 import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { getUtcOffsetMinutes } from '@padel/core/domain/timeZones.ts';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import { getCourt } from '../clubs/clubSnapshots.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
-import { releaseReservations, reserveCourts } from '../reservations/writeReservations.ts';
-import { getCourtBlockRows } from './readCourtBlocks.ts';
+import { replaceReservations } from '../reservations/writeReservations.ts';
 import { lockClubCourts } from './staffLocks.ts';
 
 function floorToGrid(instant: Date, timeZone: string): Date {
@@ -16,7 +17,7 @@ function floorToGrid(instant: Date, timeZone: string): Date {
   return fromEpochMinute(minute - (wallMinute % GRID_STEP_MINUTES));
 }
 
-/** Frees `courtId`, or else every court. Elapsed time stays blocked, as a record for the reports. */
+/** Removes the block from `courtId`, or else from every court. Its call list stays, and its elapsed time for the reports. */
 export function removeCourtBlock(
   context: Context,
   staff: Staff,
@@ -25,21 +26,21 @@ export function removeCourtBlock(
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
     const club = await lockClubCourts(transaction, await beginStaffWrite(transaction, staff));
-    const releasedCourts = courtId ? [getCourt(club, courtId)] : club.courts;
-    const releaseStart = floorToGrid(transaction.now, club.timeZone);
-    const { reservations } = await getCourtBlockRows(transaction.db, club.id, courtBlockId);
+    const releasedIds = (courtId ? [getCourt(club, courtId)] : club.courts).map(({ id }) => id);
+    // This update comes first: it waits for a concurrent release that is adding rows of this block.
+    const { courtIds } = await transaction.db
+      .updateTable('courtBlocks')
+      .set({
+        courtIds: sql`array(select unnest(court_ids) except select unnest(${releasedIds}::uuid[]))`,
+      })
+      .where((eb) => eb.and({ id: courtBlockId, clubId: club.id }))
+      .returning('courtIds')
+      .executeTakeFirstOrThrow(() => createNotFoundError('blockId'));
 
-    await releaseReservations(transaction, courtBlockId, staff.userId);
-    for (const court of club.courts) {
-      const rows = reservations.filter((row) => row.courtId === court.id);
-      const elapsedRows = rows
-        .filter(({ startsAt }) => startsAt < releaseStart)
-        .map((row) => ({ ...row, endsAt: row.endsAt < releaseStart ? row.endsAt : releaseStart }));
-      await reserveCourts(
-        transaction,
-        club.id,
-        releasedCourts.includes(court) ? elapsedRows : rows,
-      );
-    }
+    const releaseStart = floorToGrid(transaction.now, club.timeZone);
+    await replaceReservations(transaction, courtBlockId, staff.userId, (span) => {
+      if (courtIds.includes(span.courtId) || span.endsAt <= releaseStart) return span;
+      return span.startsAt < releaseStart ? { ...span, endsAt: releaseStart } : undefined;
+    });
   });
 }

@@ -2,6 +2,7 @@ import { defineRoute } from '../../http/defineRoute.ts';
 import { createCourtBlock } from './createCourtBlock.ts';
 import { createStaffBooking } from './createStaffBooking.ts';
 import { getCalendarDay } from './getCalendarDay.ts';
+import { paySeries } from './paySeries.ts';
 import { getClubBooking } from './readClubBookings.ts';
 import { getCourtBlock, previewCourtBlock } from './readCourtBlocks.ts';
 import { removeCourtBlock } from './removeCourtBlock.ts';
@@ -30,8 +31,13 @@ export const clubCalendarRoutes = [
   }),
   defineRoute('PATCH /clubs/:clubId/bookings/:bookingId', {
     access: 'useCalendar',
-    handler: ({ context, staff, params, body }) =>
-      updateClubBooking(context, staff, params.bookingId, body),
+    handler: ({ context, staff, params, body, idempotency }) =>
+      updateClubBooking(context, staff, params.bookingId, body, idempotency),
+  }),
+  defineRoute('POST /clubs/:clubId/bookings/:bookingId/series-payments', {
+    access: 'takePayments',
+    handler: ({ context, staff, params, body, idempotency }) =>
+      paySeries(context, staff, params.bookingId, body, idempotency),
   }),
   defineRoute('PUT /clubs/:clubId/bookings/:bookingId/no-show', {
     access: 'useCalendar',

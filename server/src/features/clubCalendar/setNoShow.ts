@@ -2,13 +2,13 @@ import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookin
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { Staff } from '../../http/defineRoute.ts';
+import { logBookingChange } from '../bookings/logBookingChange.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { setNoShow } from '../orders/cancelOrder.ts';
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
 import { getOrderRow } from '../orders/orderRows.ts';
-import { logBookingChange } from './bookingHistory.ts';
 import { getClubBooking } from './readClubBookings.ts';
-import { lockClubBooking } from './staffLocks.ts';
+import { lockWeeksInScope } from './seriesWeeks.ts';
 
 export async function setBookingNoShow(
   context: Context,
@@ -19,7 +19,7 @@ export async function setBookingNoShow(
   const actorId = staff.userId;
   await runTransaction(context, async (transaction) => {
     await beginStaffWrite(transaction, staff);
-    const booking = await lockClubBooking(transaction, staff.clubId, bookingId);
+    const { booking } = await lockWeeksInScope(transaction, staff.clubId, bookingId);
     if (booking.isNoShow === isNoShow) return;
     await setNoShow(transaction, booking, isNoShow, actorId);
     await logBookingChange(transaction, bookingId, actorId, {

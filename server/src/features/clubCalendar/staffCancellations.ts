@@ -1,22 +1,24 @@
 import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { ProviderCancellation } from '@padel/core/contract/orders.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
+import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
 import type { Context, Transaction } from '../../context.ts';
-import { isAnyOf } from '../../database/expressions.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
-import { selectBookings } from '../bookings/bookingRows.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
+import { getLedger } from '../ledger/readLedger.ts';
+import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { type CancellationRequest, cancelOrder } from '../orders/cancelOrder.ts';
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
-import { lockOrder, lockOrderIds } from '../orders/orderRows.ts';
+import { lockOrder } from '../orders/orderRows.ts';
 import { revokeTournamentCourts } from '../tournaments/closeTournament.ts';
-import { type ClubBookingRow, isInRestOfSeries } from './bookingRows.ts';
-import type { Reservation } from './calendarEntries.ts';
+import { getSeriesSubject } from './announceRevisions.ts';
+import type { ClubBookingRow } from './bookingRows.ts';
 import { getClubBooking } from './readClubBookings.ts';
-import { lockClubBooking, lockLinkedTournament } from './staffLocks.ts';
+import { lockWeeksInScope } from './seriesWeeks.ts';
+import { lockLinkedTournament } from './staffLocks.ts';
 
 function toCancellationRequest(
   { userId }: Staff,
@@ -25,43 +27,31 @@ function toCancellationRequest(
   return { ...expectations, reason: isCustomerRequest ? 'player' : 'club', actorId: userId };
 }
 
-/** Cancels the booking, lesson or tournament that owns a reservation. */
-export async function cancelReservationOwner(
+/** Sends one message per customer. The expectations of `request` are about the week `bookingId`. */
+async function cancelWeeks(
   transaction: Transaction,
-  { kind, ownerId }: Pick<Reservation, 'kind' | 'ownerId'>,
-  request: CancellationRequest,
-): Promise<void> {
-  if (kind === 'tournament') return revokeTournamentCourts(transaction, ownerId, request.actorId);
-  if (kind === 'booking') await lockLinkedTournament(transaction, ownerId);
-  await cancelOrder(transaction, await lockOrder(transaction, ownerId), request);
-}
-
-/** Sends one message per customer. The expectations of `request` are about the first week. */
-async function cancelFollowingWeeks(
-  transaction: Transaction,
-  firstWeek: ClubBookingRow,
+  allWeeks: readonly ClubBookingRow[],
+  bookingId: string,
   request: CancellationRequest,
 ): Promise<void> {
   const { reason, actorId } = request;
-  const bookingIds = await lockOrderIds(transaction, isInRestOfSeries(firstWeek));
-  const bookings = await selectBookings(transaction.db)
-    .where(isAnyOf('orders.id', bookingIds))
-    .orderBy('startsAt')
-    .execute();
-  if (bookings.some(({ tournamentId }) => tournamentId))
+  if (allWeeks.some(({ tournamentId }) => tournamentId))
     throw new ApiError('booking_in_tournament');
-  for (const weeks of Map.groupBy(bookings, ({ customerId }) => customerId).values()) {
-    for (const [index, booking] of weeks.entries()) {
-      await cancelOrder(transaction, booking, {
-        ...(booking.id === firstWeek.id && request),
-        reason,
-        actorId,
-        isSilent: true,
-      });
-      const type =
-        reason === 'club' ? 'bookings.seriesCancelledByClub' : 'bookings.seriesCancelledOnRequest';
-      if (index === 0) await notifyCustomer(transaction, booking, { type, actorId });
+  for (const weeks of Map.groupBy(allWeeks, ({ customerId }) => customerId).values()) {
+    const totals = { feeTetri: 0, balanceTetri: 0 };
+    for (const week of weeks) {
+      const cancellation = { ...(week.id === bookingId && request), reason, actorId };
+      await cancelOrder(transaction, week, { ...cancellation, isSilent: true });
+      await discardHeldNotifications(transaction, getSeriesSubject(week));
+      const { feeTetri, dueTetri } = computeBalance(await getLedger(transaction.db, week.id));
+      totals.feeTetri += feeTetri;
+      totals.balanceTetri += dueTetri;
     }
+    const type =
+      reason === 'club'
+        ? 'bookings.seriesCancelledByClub'
+        : (`bookings.seriesCancelledOnRequest${totals.feeTetri > 0 ? 'WithFee' : ''}` as const);
+    if (weeks[0]) await notifyCustomer(transaction, weeks[0], { type, actorId, params: totals });
   }
 }
 
@@ -75,9 +65,9 @@ export async function cancelClubBooking(
   await runTransaction(context, async (transaction) => {
     await beginStaffWrite(transaction, staff);
     await lockLinkedTournament(transaction, bookingId);
-    const booking = await lockClubBooking(transaction, staff.clubId, bookingId);
+    const { booking, weeks } = await lockWeeksInScope(transaction, staff.clubId, bookingId, scope);
     if (scope === 'following' && booking.seriesId)
-      await cancelFollowingWeeks(transaction, booking, request);
+      await cancelWeeks(transaction, weeks, bookingId, request);
     else await cancelOrder(transaction, booking, request);
   });
   return getClubBooking(context, staff.clubId, bookingId);
@@ -92,18 +82,16 @@ export async function revokeReservation(
 ): Promise<void> {
   await runIdempotentWrite(context, idempotency, async (transaction) => {
     await beginStaffWrite(transaction, staff);
-    const reservation = await transaction.db
+    const { kind } = await transaction.db
       .selectFrom('reservations')
       .innerJoin('courts', 'courts.id', 'reservations.courtId')
-      .select(['kind', 'ownerId'])
+      .select('kind')
       .where((eb) => eb.and({ ownerId, clubId: staff.clubId }))
       .where('kind', 'in', ['lesson', 'tournament'])
       .where('endsAt', '>', transaction.now)
       .executeTakeFirstOrThrow(() => createNotFoundError('ownerId'));
-    await cancelReservationOwner(
-      transaction,
-      reservation,
-      toCancellationRequest(staff, cancellation),
-    );
+    const request = toCancellationRequest(staff, cancellation);
+    if (kind === 'tournament') await revokeTournamentCourts(transaction, ownerId, staff.userId);
+    else await cancelOrder(transaction, await lockOrder(transaction, ownerId), request);
   });
 }

@@ -9,6 +9,7 @@ import {
   reserveLessonCourt,
 } from './lessonCourts.ts';
 import { getLessonRow, getSubmittedState } from './lessonState.ts';
+import { moveLessonToCourt } from './moveLessonToCourt.ts';
 import { announceLesson, announceLessonCancellation } from './notifications.ts';
 import { reclaimCoachTime } from './reclaimCoachTime.ts';
 
@@ -51,6 +52,8 @@ export const lessonOrderHandler: OrderHandler = {
   async releaseReservation({ db }, { id }) {
     await db.updateTable('lessons').set({ reservesCoach: false }).where('id', '=', id).execute();
   },
+
+  moveToCourt: moveLessonToCourt,
 
   async announceSubmission(transaction, order, { isRestored }) {
     if (isRestored)

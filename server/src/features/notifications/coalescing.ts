@@ -79,7 +79,7 @@ type DiscardFilter = {
 export async function discardHeldNotifications(
   { db }: Transaction,
   subject: string,
-  { userIds, types = 'all', exceptActorId = null }: DiscardFilter,
+  { userIds, types = 'all', exceptActorId = null }: DiscardFilter = {},
 ): Promise<void> {
   const clearContent = (column: 'sentContent' | 'heldContent') =>
     sql<null>`case when not ${hasType(column, types)} then ${sql.ref(column)} end`;

@@ -9,17 +9,20 @@ type CalendarItem = Pick<OrderState, 'id' | 'status' | 'startsAt' | 'endsAt'> & 
   summary: string;
   club: ClubSummary;
   path: string;
+  /** How often its time or place has changed. A calendar replaces only an older `SEQUENCE`. */
+  changeCount?: number;
 };
 
 /** Returns an ICS file with one item. */
 export function renderCalendarFile({ clock, config }: Context, item: CalendarItem): Download {
-  const { id, summary, club, startsAt, endsAt, path, status } = item;
+  const { id, summary, club, startsAt, endsAt, path, status, changeCount = 0 } = item;
   const calendar = new ICalCalendar({ prodId: '//Padel Tennis Booking//Calendar//EN' });
   calendar.createEvent({
     id,
     summary,
     start: new Date(startsAt),
     end: new Date(endsAt),
+    sequence: changeCount + Number(status === 'cancelled'),
     stamp: clock.getTime(),
     location: `${club.name}, ${club.address}`,
     url: config.publicUrl + path,

@@ -27,7 +27,7 @@ export function getFeeTerms(order: OrderRow, reason: CancellationReason, now: Da
 export type CancellationRequest = OrderCancellation &
   CancellationExpectations &
   Readonly<{
-    /** Set by a caller that sends one message for several orders. A fee is still announced. */
+    /** Set by a caller that sends one message for several orders. */
     isSilent?: boolean;
   }>;
 
@@ -80,7 +80,7 @@ export async function cancelOrder(
   if (!request.isSilent)
     await handler?.announceCancellation(transaction, order, { reason, actorId, ...amounts });
   const isOnCustomerBehalf = reason === 'player' && actorId !== order.userId;
-  if (isOnCustomerBehalf && (feeTetri > 0 || !request.isSilent)) {
+  if (isOnCustomerBehalf && !request.isSilent) {
     const type =
       feeTetri > 0 ? 'bookings.cancelledOnRequestWithFee' : 'bookings.cancelledOnRequest';
     await notifyCustomer(transaction, order, { type, actorId, params: { feeTetri, ...amounts } });

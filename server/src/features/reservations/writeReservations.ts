@@ -1,14 +1,18 @@
 // The only module that writes `reservations`. A caller that inserts has called `lockCourts`.
-import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import { type CourtSpan, getEnclosingSpan, type TimeSpan } from '@padel/core/domain/dates.ts';
 import { type Selectable, sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { planBlockCoverage } from './blockCoverage.ts';
+import { isOccupying } from './readReservations.ts';
 
 type Reservation = Selectable<Tables['reservations']>;
 export type NewReservation = Omit<Reservation, 'holdExpiresAt'> & Partial<Reservation>;
+
+export type CourtArea = TimeSpan & Readonly<{ courtIds: readonly string[] }>;
 
 const COLUMNS: (keyof Reservation)[] = [
   'courtId',
@@ -29,7 +33,7 @@ function buildDeletion(db: Database) {
 
 /** Holds outside the span are left alone: their owners delete them without the court's lock. */
 const deleteExpiredHolds = prepareQuery(
-  (db, bindParameter: ParameterBinder<TimeSpan & { courtIds: string[]; now: Date }>) =>
+  (db, bindParameter: ParameterBinder<CourtArea & { now: Date }>) =>
     buildDeletion(db)
       .where(isAnyOf('courtId', bindParameter('courtIds')))
       .where('startsAt', '<', bindParameter('endsAt'))
@@ -50,15 +54,53 @@ const insertWithoutOverlap = prepareQuery(
       .returning(['ownerId', 'courtId']),
 );
 
-async function emitReleases(
+async function insertBlockCoverage(
   transaction: Transaction,
-  releases: readonly (TimeSpan & { clubId: string; courtId: string })[],
+  clubId: string,
+  spans: readonly CourtSpan[],
+): Promise<void> {
+  const rows = await planBlockCoverage(transaction, clubId, spans);
+  if (rows.length > 0)
+    await insertWithoutOverlap(transaction.db, { rowsJson: JSON.stringify(rows) });
+}
+
+/**
+ * Follows every deletion: court blocks cover their part of `releases`. That needs no court lock,
+ * because the deleted rows exclude every other writer from this time until the commit.
+ */
+async function completeReleases(
+  transaction: Transaction,
+  releases: readonly (CourtSpan & { clubId: string })[],
   actorId: string | null,
 ): Promise<void> {
-  for (const releasedTime of releases) {
-    transaction.publishUpdate(`club:${releasedTime.clubId}`);
-    await transaction.emitEvent('courtTimeReleased', { ...releasedTime, actorId });
+  for (const [clubId, clubReleases] of Map.groupBy(releases, (release) => release.clubId)) {
+    transaction.publishUpdate(`club:${clubId}`);
+    await insertBlockCoverage(transaction, clubId, clubReleases);
   }
+  for (const releasedTime of releases)
+    await transaction.emitEvent('courtTimeReleased', { ...releasedTime, actorId });
+}
+
+/** Reserves the free time of a court block that this transaction has inserted. */
+export async function reserveBlockedArea(
+  transaction: Transaction,
+  clubId: string,
+  area: CourtArea,
+): Promise<void> {
+  const { db, now } = transaction;
+  const { courtIds, startsAt, endsAt } = area;
+  // A concurrent release of a game in progress either ends first, or waits and then sees the block.
+  await db
+    .selectFrom('reservations')
+    .select('ownerId')
+    .where(isAnyOf('courtId', courtIds))
+    .where(isOccupying(startsAt, endsAt, now))
+    .where('kind', '<>', 'block')
+    .forKeyShare()
+    .execute();
+  await completeReleases(transaction, (await deleteExpiredHolds(db, { ...area, now })).rows, null);
+  const spans = courtIds.map((courtId) => ({ courtId, startsAt, endsAt }));
+  await insertBlockCoverage(transaction, clubId, spans);
 }
 
 /** Inserts those of `reservations` whose time is free, and returns them. Expired holds count as free. */
@@ -76,11 +118,10 @@ export async function reserveFreeCourts(
   const courtIds = [...new Set(reservations.map(({ courtId }) => courtId))];
   const expiredHolds = await deleteExpiredHolds(transaction.db, {
     courtIds,
-    startsAt: new Date(Math.min(...reservations.map(({ startsAt }) => startsAt.getTime()))),
-    endsAt: new Date(Math.max(...reservations.map(({ endsAt }) => endsAt.getTime()))),
+    ...getEnclosingSpan(reservations),
     now: transaction.now,
   });
-  await emitReleases(transaction, expiredHolds.rows, null);
+  await completeReleases(transaction, expiredHolds.rows, null);
   // The rows that are already inserted overlap themselves, and are skipped.
   return [...insertedRows, ...(await insertWithoutOverlap(transaction.db, { rowsJson })).rows];
 }
@@ -95,14 +136,34 @@ export async function reserveCourts(
   if (insertedReservations.length < reservations.length) throw new ApiError('slot_taken');
 }
 
-/** Deletes the reservations of `ownerId`, and emits `courtTimeReleased` for each. */
-export async function releaseReservations(
+/**
+ * Replaces the reservations of `ownerId` with what `mapReservation` returns for each: the same time,
+ * another, or none. Throws `slot_taken` unless a new time is free or was the owner's.
+ */
+export async function replaceReservations(
+  transaction: Transaction,
+  ownerId: string,
+  actorId: string | null,
+  mapReservation: (span: CourtSpan) => CourtSpan | undefined,
+): Promise<void> {
+  const oldRows = await buildDeletion(transaction.db)
+    .where('ownerId', '=', ownerId)
+    .returning(['kind', 'holdExpiresAt'])
+    .execute();
+  const newRows = oldRows.flatMap((row) => {
+    const span = mapReservation(row);
+    return span ? { ...span, ownerId, kind: row.kind, holdExpiresAt: row.holdExpiresAt } : [];
+  });
+  if (oldRows[0]) await reserveCourts(transaction, oldRows[0].clubId, newRows);
+  await completeReleases(transaction, oldRows, actorId);
+}
+
+export function releaseReservations(
   transaction: Transaction,
   ownerId: string,
   actorId: string | null,
 ): Promise<void> {
-  const deletion = buildDeletion(transaction.db).where('ownerId', '=', ownerId);
-  await emitReleases(transaction, await deletion.execute(), actorId);
+  return replaceReservations(transaction, ownerId, actorId, () => undefined);
 }
 
 /** Returns whether `ownerId` still had a reservation: another writer may have deleted an expired hold. */

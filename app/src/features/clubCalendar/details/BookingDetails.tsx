@@ -6,7 +6,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { useApiQuery } from '../../../api/useApiQuery';
 import { useOrder } from '../../../api/useOrder';
 import { useNow } from '../../../state/serverTime';
 import { Button, IconButton } from '../../../ui/Button';
@@ -14,6 +13,8 @@ import { ButtonRow } from '../../../ui/layout/ButtonRow';
 import { OrderPanel } from '../../orders/desk/OrderPanel';
 import { StaffNote } from '../../orders/desk/StaffNote';
 import { EditBookingSheet } from '../forms/EditBookingSheet';
+import { SeriesSection } from '../series/SeriesSection';
+import { useClubBooking } from '../useClubBooking';
 import { BookingHistory } from './BookingHistory';
 import { CancelBookingButton } from './CancelBookingButton';
 import type { DetailsProps } from './DetailsProps';
@@ -51,11 +52,7 @@ export function BookingDetails({ day, id, onClose }: DetailsProps) {
   const nowMs = useNow();
   const { clubId } = day;
   const orderQuery = useOrder(id, clubId);
-  const bookingQuery = useApiQuery(
-    'GET /clubs/:clubId/bookings/:bookingId',
-    { params: { clubId, bookingId: id } },
-    { channel: `club:${clubId}` },
-  );
+  const bookingQuery = useClubBooking(clubId, id);
   const order = orderQuery.data;
   const booking = bookingQuery.data;
   const panel = {
@@ -87,9 +84,9 @@ export function BookingDetails({ day, id, onClose }: DetailsProps) {
         <ButtonRow>
           {isConfirmed && Date.parse(booking.startsAt) <= nowMs && <NoShowButton order={order} />}
           <CancelBookingButton booking={booking} order={order} scope="single" />
-          {seriesId && <CancelBookingButton booking={booking} order={order} scope="following" />}
         </ButtonRow>
       )}
+      {booking.series && <SeriesSection booking={booking} series={booking.series} order={order} />}
       <BookingHistory history={booking.history} />
     </OrderPanel>
   );

@@ -17,9 +17,11 @@ export function CancelBookingButton({ booking, order, scope }: CancelBookingButt
     booking.tournamentId && t('calendar.cancellation.withTournament'),
     t(isLinked ? 'calendar.cancellation.notifiesPlayer' : 'calendar.cancellation.tellCustomer'),
   ];
+  const isInScope = booking.series?.weeks.some(({ id }) => id === booking.id);
+  const seriesLabel = t(isInScope ? 'calendar.series.cancel' : 'series.cancelLater');
   return (
     <DeskCancellation
-      label={t(scope === 'single' ? 'bookings.cancel' : 'calendar.series.cancel')}
+      label={scope === 'single' ? t('bookings.cancel') : seriesLabel}
       message={consequences.filter(Boolean).join(' ')}
       order={order}
       scope={scope}

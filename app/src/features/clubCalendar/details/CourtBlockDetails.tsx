@@ -14,8 +14,8 @@ import { DetailRow } from '../../../ui/layout/List';
 import { SidePanel } from '../../../ui/layout/SidePanel';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
-import { CancellationList } from './CancellationList';
 import type { DetailsProps } from './DetailsProps';
+import { DisplacementList } from './DisplacementList';
 
 export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps) {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
   return (
     <SidePanel title={t('calendar.block.title')} onClose={onClose}>
       <QueryView query={query} cardCount={2}>
-        {({ reason, startsAt, endsAt, courts, creator, createdAt, cancellations }) => (
+        {({ reason, startsAt, endsAt, courts, creator, createdAt, displacements }) => (
           <>
             <Stack gap={8}>
               {reason ? <Text variant="bodyStrong">{reason}</Text> : null}
@@ -53,19 +53,19 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
                 {t('calendar.block.createdBy', { name: formatName(creator), createdAt })}
               </Text>
             </Stack>
-            <CancellationList
+            <DisplacementList
               title={t('calendar.block.toCall')}
-              cancellations={cancellations.filter(({ needsCall }) => needsCall)}
+              displacements={displacements.filter(({ needsCall }) => needsCall)}
               hasPhoneLinks
             />
-            <CancellationList
+            <DisplacementList
               title={t('calendar.block.sending')}
-              cancellations={cancellations.filter(({ isSending }) => isSending)}
+              displacements={displacements.filter(({ isSending }) => isSending)}
               hasPhoneLinks
             />
-            <CancellationList
+            <DisplacementList
               title={t('calendar.block.notified')}
-              cancellations={cancellations.filter(
+              displacements={displacements.filter(
                 ({ needsCall, isSending }) => !needsCall && !isSending,
               )}
             />

@@ -1,13 +1,13 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
-import { getBusinessMinute } from '@padel/core/domain/calendarDay.ts';
 import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { MAX_STAFF_BOOKING_MINUTES } from '@padel/core/domain/staffBookings.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/layout/ButtonRow';
-import { MoveBookingSheet, type MoveMode } from '../forms/MoveBookingSheet';
+import { MoveBookingSheet } from '../forms/MoveBookingSheet';
+import type { MoveMode } from '../forms/useMoveForm';
 
 /** Move, Extend and Shorten. */
 export function RescheduleButtons({
@@ -19,7 +19,7 @@ export function RescheduleButtons({
 }) {
   const { t } = useTranslation();
   const [openMode, setOpenMode] = useState<MoveMode>();
-  const { courtId, date, startsAt, durationMinutes } = booking;
+  const { durationMinutes } = booking;
   const renderButton = (mode: MoveMode) => (
     <Button label={t(`calendar.${mode}.title`)} onPress={() => setOpenMode(mode)} />
   );
@@ -35,7 +35,6 @@ export function RescheduleButtons({
           day={day}
           booking={booking}
           mode={openMode}
-          target={{ courtId, date, startMinute: getBusinessMinute(date, startsAt) }}
           onClose={() => setOpenMode(undefined)}
         />
       )}

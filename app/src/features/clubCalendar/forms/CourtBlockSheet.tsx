@@ -1,9 +1,9 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../../api/RequestError';
-import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
 import { useNow } from '../../../state/serverTime';
 import { Notice } from '../../../ui/feedback/Notice';
@@ -11,9 +11,10 @@ import { SelectAllField } from '../../../ui/fields/SelectAllField';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { ReasonField } from '../../orders/desk/ReasonField';
-import { CancellationList } from '../details/CancellationList';
 import { getCurrentRowIndex, getRowMinute } from '../grid/gridLayout';
+import { CourtBlockPlan } from './CourtBlockPlan';
 import { DateTimeFields } from './SlotFields';
+import { useCourtBlockPlan } from './useCourtBlockPlan';
 
 const COMMON_REASONS = ['rain', 'maintenance'] as const;
 
@@ -29,6 +30,15 @@ function getDefaultValues(day: CalendarDay, nowMs: number) {
     endMinute: getRowMinute(day, day.rows.length - 1) + GRID_STEP_MINUTES,
     reason: '',
   };
+}
+
+function describeOutcome(t: TFunction, moveCount: number, cancellationCount: number): string {
+  if (moveCount > 0 && cancellationCount > 0)
+    return t('blockPlan.createMoveAndCancel', { moveCount, cancellationCount });
+  if (moveCount > 0) return t('blockPlan.createAndMove', { count: moveCount });
+  return cancellationCount > 0
+    ? t('calendar.block.createAndCancel', { count: cancellationCount })
+    : t('calendar.block.create');
 }
 
 type CourtBlockSheetProps = {
@@ -48,35 +58,27 @@ export function CourtBlockSheet({ day, onClose, onCreated }: CourtBlockSheetProp
     },
   });
   const { courtIds, reason, ...timeRange } = form.values;
-  const params = { clubId: day.clubId };
-  const { data: preview, error } = useApiQuery(
-    'GET /clubs/:clubId/court-block-preview',
-    courtIds.length > 0 ? { params, query: { ...timeRange, courtIds: courtIds.join() } } : null,
-    { channel: `club:${day.clubId}` },
-  );
-  const cancellations = preview?.cancellations ?? [];
-  const cancellationCount = cancellations.length;
-  const label =
-    cancellationCount > 0
-      ? t('calendar.block.createAndCancel', { count: cancellationCount })
-      : t('calendar.block.create');
-  const refusal =
-    courtIds.length > 0 ? error && translateError(error) : t('calendar.block.chooseCourts');
+  const area = courtIds.length > 0 ? { ...timeRange, courtIds: courtIds.join() } : null;
+  const plan = useCourtBlockPlan(day.clubId, area);
+  const { span, moves, displacements, error } = plan;
+  const cancellationCount = displacements.filter(({ outcome }) => outcome === 'cancelled').length;
+  const label = describeOutcome(t, moves.length, cancellationCount);
+  const refusal = area ? error && translateError(error) : t('calendar.block.chooseCourts');
 
   async function createCourtBlock() {
     const confirmation = {
-      title: t('calendar.block.confirmTitle', { count: cancellationCount }),
+      title:
+        cancellationCount > 0
+          ? t('calendar.block.confirmTitle', { count: cancellationCount })
+          : t('blockPlan.confirmTitle'),
       message: t('calendar.block.confirmMessage'),
       confirmLabel: label,
-      isDestructive: true,
+      isDestructive: cancellationCount > 0,
     };
-    if (!preview) return;
+    if (!span) return;
     await form.submitForm(
-      {
-        params,
-        body: { courtIds, reason, startsAt: preview.startsAt, endsAt: preview.endsAt },
-      },
-      cancellationCount > 0 ? confirmation : undefined,
+      { params: { clubId: day.clubId }, body: { ...span, courtIds, reason, moves } },
+      displacements.length > 0 ? confirmation : undefined,
     );
   }
   const changeStartDate = (startDate: string) =>
@@ -89,7 +91,7 @@ export function CourtBlockSheet({ day, onClose, onCreated }: CourtBlockSheetProp
       variant={cancellationCount > 0 ? 'destructive' : 'primary'}
       label={label}
       disabledReason={refusal}
-      isPending={form.isPending || (!preview && !refusal)}
+      isPending={form.isPending || (!span && !refusal)}
       error={form.error}
       onPress={createCourtBlock}
     />
@@ -122,11 +124,8 @@ export function CourtBlockSheet({ day, onClose, onCreated }: CourtBlockSheetProp
         {...form.bindField('reason')}
         commonReasons={COMMON_REASONS.map((name) => t(`calendar.block.reasons.${name}`))}
       />
-      <Notice
-        title={preview && t('calendar.block.span', preview)}
-        message={t('calendar.block.hint')}
-      />
-      <CancellationList title={t('calendar.block.willCancel')} cancellations={cancellations} />
+      <Notice title={span && t('calendar.block.span', span)} message={t('calendar.block.hint')} />
+      <CourtBlockPlan plan={plan} />
     </Sheet>
   );
 }

@@ -1,27 +1,25 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
-import { addDays } from '@padel/core/domain/dates.ts';
-import { MAX_SERIES_WEEKS } from '@padel/core/domain/staffBookings.ts';
+import { addWeeks, MAX_SERIES_WEEKS } from '@padel/core/domain/weeklySeries.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
+import { OccurrenceList } from '../../../components/OccurrenceList';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
 import { showToast } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
-import { Notice } from '../../../ui/feedback/Notice';
 import { FieldPair } from '../../../ui/fields/FieldPair';
 import { MoneyField } from '../../../ui/fields/MoneyField';
 import { SelectField } from '../../../ui/fields/Select';
 import { TextField } from '../../../ui/fields/TextField';
 import { Sheet } from '../../../ui/overlays/Sheet';
-import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { useFormat } from '../../../ui/useFormat';
 import {
   CustomerFields,
   EMPTY_CUSTOMER_VALUES,
   toCustomerChoice,
 } from '../../customers/CustomerFields';
 import { type Cell, findFreeCell } from '../grid/gridLayout';
+import { QuoteFooter } from './QuoteFooter';
 import { DurationField, SlotFields } from './SlotFields';
 import { useStaffQuote } from './useStaffQuote';
 
@@ -37,7 +35,6 @@ type NewBookingSheetProps = { day: CalendarDay; cell: Cell | undefined; onClose:
 
 export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
   const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   const nowMs = useNow();
   const [initialValues] = useState(() => ({
@@ -72,8 +69,7 @@ export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
 
   function describeOutcome(): string {
     const { priceTetri } = quote;
-    if (isSeries)
-      return t('calendar.series.book', { count: values.weekCount - conflictDates.length });
+    if (isSeries) return t('calendar.series.book', { count: quote.freeWeekCount });
     return priceTetri === undefined
       ? t('courts.sections.book')
       : t('bookings.bookFor', { priceTetri });
@@ -84,23 +80,11 @@ export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
       : {
           value: weekIndex + 1,
           label: t('calendar.series.weeks', { count: weekIndex + 1 }),
-          description: t('calendar.series.lastGame', { date: addDays(values.date, weekIndex * 7) }),
+          description: t('calendar.series.lastGame', { date: addWeeks(values.date, weekIndex) }),
         },
   );
-  const skippedDates = conflictDates.map((date) => formatDate(date, 'shortDayMonth')).join(', ');
   const footer = (
-    <>
-      {skippedDates && !quote.refusal ? (
-        <Notice tone="warning" message={t('calendar.series.conflicts', { skippedDates })} />
-      ) : null}
-      <PrimaryAction
-        label={describeOutcome()}
-        disabledReason={form.isPending ? undefined : quote.refusal}
-        isPending={form.isPending || quote.isLoading}
-        error={form.error ?? quote.error}
-        onPress={createBooking}
-      />
-    </>
+    <QuoteFooter label={describeOutcome()} quote={quote} form={form} onSubmit={createBooking} />
   );
   return (
     <Sheet
@@ -136,6 +120,7 @@ export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
           onSubmitEditing={createBooking}
         />
       </FieldPair>
+      {isSeries && <OccurrenceList occurrences={quote.occurrences} />}
     </Sheet>
   );
 }

@@ -10,10 +10,9 @@ import type { BoundField, FieldProps } from '../../../ui/fields/Field';
 import { Stepper } from '../../../ui/fields/Stepper';
 import { TimeField } from '../../../ui/fields/TimeField';
 import { Row, Stack } from '../../../ui/layout/Layout';
+import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import type { Cell } from '../grid/gridLayout';
-
-export type Slot = Cell & Readonly<{ durationMinutes: number }>;
 
 /** A business date and any of the 48 half hours from 06:00 on it. */
 export function DateTimeFields({
@@ -41,12 +40,13 @@ export function DateTimeFields({
 
 type SlotFieldsProps = {
   courts: CalendarDay['courts'];
-  value: Slot;
-  onChange: (change: Partial<Slot>) => void;
+  value: Cell;
+  onChange: (change: Partial<Cell>) => void;
   courtError: string | undefined;
+  startError?: string;
 };
 
-export function SlotFields({ courts, value, onChange, courtError }: SlotFieldsProps) {
+export function SlotFields({ courts, value, onChange, courtError, startError }: SlotFieldsProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -73,6 +73,11 @@ export function SlotFields({ courts, value, onChange, courtError }: SlotFieldsPr
           onChange: (startMinute) => onChange({ startMinute }),
         }}
       />
+      {startError ? (
+        <Text role="alert" variant="caption" color="danger">
+          {startError}
+        </Text>
+      ) : null}
     </>
   );
 }

@@ -1,44 +1,49 @@
+import type { RouteQueryInput } from '@padel/core/contract/types.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
-import type { Slot } from './SlotFields';
 
-type QuoteRequest = Slot & {
-  priceTetri: number | undefined;
-  weekCount?: number;
-  movedBookingId?: string;
-  customerId?: string;
+type QuoteRequest = RouteQueryInput<'GET /clubs/:clubId/booking-quote'> & {
+  /** A typed price, which replaces each week's quoted one. */
+  priceTetri?: number;
 };
 
-/** Resolves a form's wall time on the server, and follows its price and conflicts live. */
+/** Resolves a form's wall time on the server, and follows its prices and conflicts live. */
 export function useStaffQuote(clubId: string, request: QuoteRequest) {
   const { t } = useTranslation();
-  const { courtId, date, startMinute, durationMinutes, weekCount, movedBookingId, customerId } =
-    request;
-  const { data, error } = useApiQuery(
-    'GET /clubs/:clubId/booking-quote',
-    {
-      params: { clubId },
-      query: { courtId, date, startMinute, durationMinutes, weekCount, movedBookingId, customerId },
-    },
-    { channel: `club:${clubId}` },
-  );
+  const { courtId, date, startMinute, durationMinutes, weekCount, customerId } = request;
+  const { movedBookingId, scope, extensionPriceTetri } = request;
+  const move = { movedBookingId, scope, extensionPriceTetri };
+  const { data, error } = useApiQuery('GET /clubs/:clubId/booking-quote', {
+    params: { clubId },
+    query: { courtId, date, startMinute, durationMinutes, weekCount, customerId, ...move },
+  });
   const occurrences = data?.occurrences ?? [];
-  const firstFreeOccurrence = occurrences.find(({ conflict }) => !conflict);
-  const listPriceTetri = firstFreeOccurrence?.priceTetri ?? undefined;
-  const priceTetri = request.priceTetri ?? listPriceTetri;
+  const pricesTetri = occurrences.flatMap(({ conflict, priceTetri }) =>
+    conflict ? [] : [priceTetri],
+  );
+  const listPriceTetri =
+    new Set(pricesTetri).size === 1 ? (pricesTetri[0] ?? undefined) : undefined;
 
   function findRefusal(): string | undefined {
-    if (!firstFreeOccurrence) return t('bookings.slotUnavailable');
-    if (priceTetri !== undefined) return undefined;
+    if (occurrences.length === 0) return t('errors.series_ended');
+    if (pricesTetri.length === 0) return t('bookings.slotUnavailable');
+    if (request.priceTetri !== undefined || !pricesTetri.includes(null)) return undefined;
     return t(movedBookingId ? 'calendar.extend.priceRequired' : 'errors.booking_price_required');
   }
   return {
-    first: occurrences[0],
+    /** The instants of the requested time. */
+    first: data,
+    occurrences: occurrences.map((occurrence) => ({
+      ...occurrence,
+      priceTetri: request.priceTetri ?? occurrence.priceTetri,
+    })),
+    freeWeekCount: data ? pricesTetri.length : (weekCount ?? 1),
     conflictDates: occurrences.flatMap((occurrence) =>
       occurrence.conflict ? occurrence.date : [],
     ),
-    /** The typed price, or else the quoted one. */
-    priceTetri,
+    /** The typed price, or else `listPriceTetri`. */
+    priceTetri: request.priceTetri ?? listPriceTetri,
+    /** The quoted price, if all free weeks have the same. */
     listPriceTetri,
     /** Why the form cannot be submitted. */
     refusal: data && findRefusal(),

@@ -1,0 +1,93 @@
+import type { Displacement, TournamentImpact } from '@padel/core/contract/clubCalendar.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../ui/feedback/Notice';
+import { SwitchRow } from '../../../ui/fields/SwitchRow';
+import { Icon } from '../../../ui/Icon';
+import { Section } from '../../../ui/layout/Layout';
+import { ListCard } from '../../../ui/layout/List';
+import { Touchable } from '../../../ui/Touchable';
+import { useFormat } from '../../../ui/useFormat';
+import { DisplacementRow } from '../details/DisplacementRow';
+import type { useCourtBlockPlan } from './useCourtBlockPlan';
+
+function TournamentNotice({
+  title,
+  startsAt,
+  isCancelled,
+  lostCourtNames,
+  reductionTetri,
+}: TournamentImpact) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormat();
+  const courtNames = lostCourtNames.join(', ');
+  return (
+    <Notice
+      tone={isCancelled ? 'danger' : 'warning'}
+      icon={TriangleAlert}
+      title={joinDetails(title || t('calendar.tournament.title'), formatDayAndTime(startsAt))}
+      message={
+        isCancelled
+          ? t('blockPlan.tournamentCancelled', { courtNames })
+          : t('blockPlan.tournamentReduced', { courtNames, reductionTetri })
+      }
+    />
+  );
+}
+
+/** With `onToggleMove` the row is a checkbox for the game's move. */
+function PlannedRow({
+  displacement,
+  onToggleMove,
+}: {
+  displacement: Displacement;
+  onToggleMove?: () => void;
+}) {
+  if (!onToggleMove) return <DisplacementRow displacement={displacement} isPlanned />;
+  const isMoved = displacement.outcome === 'moved';
+  return (
+    <Touchable role="checkbox" aria-checked={isMoved} onPress={onToggleMove}>
+      <DisplacementRow
+        displacement={displacement}
+        isPlanned
+        trailing={
+          <Icon
+            icon={isMoved ? SquareCheck : Square}
+            color={isMoved ? 'primary' : 'textMuted'}
+            size={22}
+          />
+        }
+      />
+    </Touchable>
+  );
+}
+
+export function CourtBlockPlan({ plan }: { plan: ReturnType<typeof useCourtBlockPlan> }) {
+  const { t } = useTranslation();
+  const { displacements, tournaments, movableIds, movesField, toggleMove } = plan;
+  if (displacements.length === 0) return null;
+  return (
+    <Section title={t('blockPlan.title')}>
+      {tournaments.map((tournament) => (
+        <TournamentNotice key={tournament.id} {...tournament} />
+      ))}
+      <ListCard role="group" aria-label={t('blockPlan.title')}>
+        {movableIds.length > 0 && <SwitchRow {...movesField} label={t('blockPlan.moveGames')} />}
+        {displacements.map((displacement) => {
+          const { id } = displacement.entry;
+          const isChoice = movesField.value && movableIds.includes(id);
+          return (
+            <PlannedRow
+              key={id}
+              displacement={displacement}
+              onToggleMove={isChoice ? () => toggleMove(id) : undefined}
+            />
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}

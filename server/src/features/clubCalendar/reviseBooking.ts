@@ -1,0 +1,78 @@
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import type { Transaction } from '../../context.ts';
+import type { Staff } from '../../http/defineRoute.ts';
+import { logBookingChange } from '../bookings/logBookingChange.ts';
+import { buildBookingParams, hasSameSpan, moveBooking } from '../bookings/moveBooking.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
+import { getLedger } from '../ledger/readLedger.ts';
+import { addCharges } from '../ledger/writeLedger.ts';
+import { setNoShow } from '../orders/cancelOrder.ts';
+import { publishOrderUpdate } from '../orders/orderRows.ts';
+import type { Revision } from './announceRevisions.ts';
+import { applyBookingUpdate, type BookingUpdate } from './applyBookingUpdate.ts';
+import { changeBookingCustomer } from './bookingCustomers.ts';
+import { type ClubBookingRow, getClubBookingRow } from './bookingRows.ts';
+
+/** Stores and logs `update` for one locked booking. The caller notifies. */
+export async function reviseBooking(
+  transaction: Transaction,
+  staff: Staff,
+  club: Club,
+  oldBooking: ClubBookingRow,
+  update: BookingUpdate,
+): Promise<Revision> {
+  const { db, now } = transaction;
+  const { id } = oldBooking;
+  const actorId = staff.userId;
+  const ledger = await getLedger(db, id);
+  const { charges, newBooking } = applyBookingUpdate(
+    club,
+    { ...oldBooking, ...ledger },
+    update,
+    now,
+  );
+  const { note, isNoShow } = newBooking;
+  const hasCustomerChange = await changeBookingCustomer(transaction, staff, oldBooking, update);
+
+  await addCharges(transaction, oldBooking, charges, actorId);
+  // A no-show's fee follows the new price, and ends with a move into the future.
+  if (oldBooking.isNoShow && (charges.length > 0 || !isNoShow))
+    await setNoShow(transaction, oldBooking, isNoShow, actorId);
+  await moveBooking(transaction, club, oldBooking, newBooking, actorId);
+  if (note !== oldBooking.note)
+    await db.updateTable('bookings').set({ note }).where('id', '=', id).execute();
+
+  const prices = { from: oldBooking.priceTetri, to: newBooking.priceTetri };
+  if (prices.from !== prices.to)
+    await logBookingChange(transaction, id, actorId, { action: 'priceChanged', params: prices });
+  if (hasCustomerChange || note !== oldBooking.note)
+    await logBookingChange(transaction, id, actorId, { action: 'detailsEdited' });
+  publishOrderUpdate(transaction, oldBooking);
+  return { oldBooking, newBooking: await getClubBookingRow(db, club.id, id) };
+}
+
+/** Each effect names the value that it replaces, so that a week that changes meanwhile is confirmed again. */
+export function recordWeekEffects(
+  { recordEffect }: Transaction,
+  club: Club,
+  { oldBooking, newBooking }: Revision,
+): void {
+  const describeBooking = (booking: ClubBookingRow) => ({
+    ...buildBookingParams(club, booking),
+    startsAt: formatTimestamp(booking.startsAt, club.timeZone),
+    name: booking.customerName,
+  });
+  const old = describeBooking(oldBooking);
+  const params = {
+    ...describeBooking(newBooking),
+    oldCourtName: old.courtName,
+    oldStartsAt: old.startsAt,
+    oldEndsAt: old.endsAt,
+    oldPriceTetri: old.priceTetri,
+    oldCustomerId: oldBooking.customerId,
+  };
+  if (!hasSameSpan(oldBooking, newBooking)) recordEffect({ type: 'weekMoved', params });
+  else if (old.priceTetri !== params.priceTetri) recordEffect({ type: 'weekRepriced', params });
+  if (oldBooking.customerId !== newBooking.customerId)
+    recordEffect({ type: 'weekReassigned', params });
+}

@@ -1,0 +1,83 @@
+import { expect } from 'vitest';
+import { test } from '../support/fixtures.ts';
+import { createDeskClient } from '../support/frontDesk.ts';
+import { buildAmount, LATE_TIME } from '../support/orders.ts';
+import { raceWithoutDeadlock } from '../support/races.ts';
+import { createSeries } from '../support/series.ts';
+import { buildTbilisiTime } from '../support/slots.ts';
+
+const scope = 'following';
+const getAmountDue = ({ dueTetri }) => dueTetri;
+
+test("pays the customer's weeks once, earliest first, and at most what they have due", async ({
+  scenario,
+}) => {
+  const { desk, ids, mapWeeks } = await createSeries(scenario);
+  await desk.recordPayment(ids[0], buildAmount(2000));
+  await desk.updateBooking(ids[1], { customerId: null, customerName: 'Dato', customerPhone: null });
+  expect(await desk.paySeries(ids[0], buildAmount(19_001))).toMatchObject({
+    code: 'desk_payment_exceeds_due',
+    maxTetri: 19_000,
+  });
+
+  const request = [ids[0], buildAmount(13_000, 'transfer'), { 'idempotency-key': 'a' }];
+  await desk.paySeries(...request);
+  await desk.paySeries(...request);
+  expect(await mapWeeks(getAmountDue)).toEqual([0, 7000, 0, 6000]);
+});
+
+test('takes one of two concurrent payments for the same weeks', async ({ server, scenario }) => {
+  const { club, desk, ids, mapWeeks } = await createSeries(scenario);
+  const otherDesk = createDeskClient(club, await scenario.createReceptionist(club));
+  const payment = { ...buildAmount(14_000), expectedDueTetri: 28_000 };
+  const lock = await scenario.acquireRowLock('orders', ids[2]);
+  const responses = await raceWithoutDeadlock(server, lock, [
+    () => desk.paySeries(ids[0], payment),
+    () => otherDesk.paySeries(ids[0], payment),
+  ]);
+  expect(responses.flatMap(({ code }) => code ?? [])).toEqual(['amount_due_changed']);
+  expect(await mapWeeks(getAmountDue)).toEqual([0, 0, 7000, 7000]);
+});
+
+test('keeps the played weeks and their money when a past week cancels the series', async ({
+  scenario,
+  clock,
+}) => {
+  const { desk, ids, mapWeeks, listNewNotifications } = await createSeries(scenario);
+  await desk.paySeries(ids[0], buildAmount(21_000));
+  clock.setTime(buildTbilisiTime('2027-03-12', '18:30'));
+  const { effects, digest } = await desk.cancelBooking(
+    ids[0],
+    { scope },
+    { 'confirmed-effects': 'dry-run' },
+  );
+  expect(effects).toMatchObject([
+    { outcome: { returns: [buildAmount(7000)] } },
+    { outcome: { returns: [] } },
+  ]);
+
+  await desk.cancelBooking(ids[0], { scope }, { 'confirmed-effects': digest });
+  expect(await mapWeeks(({ status, overpaidTetri }) => [status, overpaidTetri])).toEqual([
+    ['completed', 0],
+    ['confirmed', 0],
+    ['cancelled', 7000],
+    ['cancelled', 0],
+  ]);
+  expect(await listNewNotifications()).toMatchObject([
+    { body: expect.stringMatching(/19 Mar.*70\s₾/s) },
+  ]);
+});
+
+test("names the late week's fee in the one message about a cancelled series", async ({
+  scenario,
+  clock,
+}) => {
+  const { desk, ids, listNewNotifications } = await createSeries(scenario, {
+    chargesLateCancellations: true,
+  });
+  clock.setTime(LATE_TIME);
+  await desk.cancelBooking(ids[0], { scope, isCustomerRequest: true });
+  expect(await listNewNotifications()).toMatchObject([
+    { body: expect.stringMatching(/following weeks\. Late cancellation fee: 70\s₾/) },
+  ]);
+});
