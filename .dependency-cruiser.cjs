@@ -6,11 +6,11 @@ const FEATURE_LAYERS = [
   ['reservations', 'ledger'],
   ['customers'],
   ['orders', 'ratings', 'payouts'],
-  ['availability'],
+  ['availability', 'credit'],
   ['bookings', 'coaches'],
   ['matches', 'tournaments', 'lessons', 'slotAlerts'],
   ['profiles', 'players', 'clubSettings', 'clubCalendar', 'linkPreviews'],
-  ['clubImport', 'clubExport', 'clubReports', 'privacy'],
+  ['clubImport', 'clubExport', 'clubReports', 'privacy', 'products'],
   ['admin', 'status', 'system', 'telegram'],
   ['moderation'],
 ];

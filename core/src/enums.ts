@@ -7,6 +7,10 @@ export type Sport = (typeof SPORTS)[number];
 export const PAYMENT_METHODS = ['cash', 'card'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
+/** Credit pays only a club's own charges, so only a court can be booked with it. */
+export const BOOKING_PAYMENT_METHODS = [...PAYMENT_METHODS, 'credit'] as const;
+export type BookingPaymentMethod = (typeof BOOKING_PAYMENT_METHODS)[number];
+
 export const DESK_PAYMENT_METHODS = ['cash', 'terminal', 'transfer'] as const;
 export type DeskPaymentMethod = (typeof DESK_PAYMENT_METHODS)[number];
 

@@ -13,8 +13,11 @@ export type OrderRow = Readonly<
 /** `actorId` is null for the system. */
 export type OrderCancellation = Readonly<{ reason: CancellationReason; actorId: string | null }>;
 
-/** What a cancellation has refunded to the card, and the order's amount due afterwards. */
-export type CancellationAmounts = Readonly<{ refundTetri: number; balanceTetri: number }>;
+/** What has gone back to cards, and to credit. */
+export type AutomaticReturns = Readonly<{ refundTetri: number; creditReturnTetri: number }>;
+
+/** `balanceTetri` is the order's amount due after the cancellation. */
+export type CancellationAmounts = AutomaticReturns & Readonly<{ balanceTetri: number }>;
 
 /** The state that follows a card hold: `confirmed`, or `requested` until `holdExpiresAt`. */
 export type SubmittedState = Pick<OrderRow, 'status' | 'holdExpiresAt'> &
@@ -42,5 +45,5 @@ export type OrderHandler = Readonly<{
   announceCancellation: OrderStep<void, OrderCancellation & CancellationAmounts>;
 }>;
 
-/** A tournament's order has no handler: it is never held, and only its tournament cancels it. */
+/** A sale and a tournament's order have no handler: neither is ever held, and each has one way to be cancelled. */
 export type OrderHandlers = Readonly<Partial<Record<OrderKind, OrderHandler>>>;

@@ -1,5 +1,10 @@
 import type { Order, Transfer } from '@padel/core/contract/orders.ts';
-import { CHARGE_KINDS, hasAmount, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import {
+  CHARGE_KINDS,
+  returnsAutomatically,
+  sumAmounts,
+} from '@padel/core/domain/billing/ledger.ts';
+import type { ProductLine } from '@padel/core/domain/billing/products.ts';
 import { sumReturnsByRoute } from '@padel/core/i18n/cancellations.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
@@ -9,6 +14,7 @@ import { Row, Stack } from '../ui/layout/Layout';
 import { Text } from '../ui/Text';
 import type { ColorName } from '../ui/theme';
 import { useFormat } from '../ui/useFormat';
+import { formatProductLine } from './orderText';
 
 type AmountLineProps = {
   label: string;
@@ -41,18 +47,47 @@ function AmountLine({ label, caption, amountTetri, color, isStrong, action }: Am
   );
 }
 
-/** One line per kind of charge, and their total if there are several. */
-function ChargeLines({ order }: { order: Order }) {
+type ProductControlRenderer = (line: ProductLine) => ReactNode;
+
+/** One line per product and per other kind of charge, and their total if there are several. */
+function ChargeLines({
+  order,
+  renderProductControl,
+}: {
+  order: Order;
+  renderProductControl?: ProductControlRenderer;
+}) {
   const { t } = useTranslation();
-  const lines = CHARGE_KINDS.map((kind) => ({
-    kind: kind === 'reversal' && order.status !== 'cancelled' ? ('no_show' as const) : kind,
-    amountTetri: sumAmounts(order.charges.filter((charge) => charge.kind === kind)),
-  })).filter(hasAmount);
+  const { status, charges, products, bonusTetri } = order;
+  const productLines = products.map((line) => (
+    <AmountLine
+      key={line.id}
+      label={renderProductControl ? line.name : formatProductLine(line)}
+      caption={t('products.unitPrice', { priceTetri: line.priceTetri })}
+      amountTetri={line.priceTetri * line.quantity}
+      action={renderProductControl?.(line)}
+    />
+  ));
+  const lines = CHARGE_KINDS.flatMap((kind) => {
+    if (kind === 'product') return productLines;
+    const amountTetri = sumAmounts(charges.filter((charge) => charge.kind === kind));
+    if (amountTetri === 0) return [];
+    return (
+      <AmountLine
+        key={kind}
+        label={t(
+          `orders.charges.${kind === 'reversal' && status !== 'cancelled' ? 'no_show' : kind}`,
+        )}
+        caption={
+          kind === 'credit' && bonusTetri > 0 ? t('credit.bonus', { bonusTetri }) : undefined
+        }
+        amountTetri={amountTetri}
+      />
+    );
+  });
   return (
     <>
-      {lines.map(({ kind, amountTetri }) => (
-        <AmountLine key={kind} label={t(`orders.charges.${kind}`)} amountTetri={amountTetri} />
-      ))}
+      {lines}
       {lines.length !== 1 && (
         <AmountLine isStrong label={t('orders.total')} amountTetri={order.totalTetri} />
       )}
@@ -104,7 +139,7 @@ function BalanceLines({ order }: { order: Order }) {
       key={route}
       isStrong
       label={t(`orders.pendingReturn.${route}`)}
-      caption={route === 'card' && !isOverdue ? t('orders.refundAfterEnd') : undefined}
+      caption={returnsAutomatically(route) && !isOverdue ? t('orders.refundAfterEnd') : undefined}
       amountTetri={amountTetri}
       color="warning"
     />
@@ -114,15 +149,18 @@ function BalanceLines({ order }: { order: Order }) {
 /** What was charged, who paid what and how, and what is due or goes back: the same for every role. */
 export function OrderLines({
   order,
+  renderProductControl,
   renderTransferAction,
 }: {
   order: Order;
+  /** Replaces a product's quantity. */
+  renderProductControl?: ProductControlRenderer;
   renderTransferAction?: (transfer: Transfer) => ReactNode;
 }) {
   const { t } = useTranslation();
   return (
     <Stack gap={8} role="group" aria-label={t('orders.title')}>
-      <ChargeLines order={order} />
+      <ChargeLines order={order} renderProductControl={renderProductControl} />
       {order.transfers.map((transfer) => (
         <TransferLine
           key={transfer.id}

@@ -1,10 +1,19 @@
 import type { CancellationTerms, OrderSummary } from '@padel/core/contract/orders.ts';
+import type { ProductLine } from '@padel/core/domain/billing/products.ts';
 import { isCancellationFree } from '@padel/core/domain/cancellation.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { TFunction } from 'i18next';
 
-/** Names the order's courts, after its kind unless it is a court booking. */
-export function describeOrderSubject(t: TFunction, { kind, courtNames }: OrderSummary): string {
+export function formatProductLine({ name, quantity }: ProductLine): string {
+  return quantity > 1 ? `${name} ×\u00A0${quantity}` : name;
+}
+
+/** Names a sale's products, or else the order's courts, after its kind unless it is a court booking. */
+export function describeOrderSubject(
+  t: TFunction,
+  { kind, courtNames, products }: OrderSummary,
+): string {
+  if (kind === 'sale') return products.map(formatProductLine).join(', ');
   return joinDetails(kind !== 'booking' && t(`desk.kinds.${kind}`), courtNames.join(', '));
 }
 

@@ -76,6 +76,8 @@ const Quote = type({
   freeCancellationHours: 'number',
   /** Whether a late cancellation or a no-show of a court booking costs its whole price. */
   chargesLateCancellations: 'boolean',
+  /** What the caller can spend of their credit at the club. */
+  creditTetri: 'number',
   /** Null if the club's deadline has passed, so that only the grace period applies. */
   freeCancellationUntil: 'string | null',
   discountPercent: 'number',

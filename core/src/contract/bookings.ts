@@ -2,14 +2,7 @@ import { type } from 'arktype';
 import { BookingDuration } from './availability.ts';
 import { ClubSummary, CourtSummary } from './clubs.ts';
 import { CancellationExpectations, OrderState } from './orders.ts';
-import {
-  AmountTetri,
-  definePage,
-  Id,
-  Instant,
-  PageQuery,
-  PaymentMethodSchema,
-} from './primitives.ts';
+import { AmountTetri, definePage, Id, Instant, PageQuery } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 const Booking = OrderState.merge({
@@ -24,12 +17,12 @@ export type Booking = typeof Booking.infer;
 
 export const bookingRoutes = {
   'POST /bookings': {
-    summary: 'Books a court: confirmed at once for cash, held for 10 minutes for a card',
+    summary: 'Books a court: confirmed at once for cash or credit, held for 10 minutes for a card',
     body: type({
       courtId: Id,
       startsAt: Instant,
       durationMinutes: BookingDuration,
-      paymentMethod: PaymentMethodSchema,
+      paymentMethod: OrderState.get('paymentMethod'),
       expectedPriceTetri: AmountTetri,
       /** If false, nothing is booked at a club that charges for late cancellations. */
       'isLateFeeExpected?': 'boolean',

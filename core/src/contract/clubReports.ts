@@ -14,7 +14,13 @@ const ClubReport = type({
     date: 'string',
     amountsTetri: { card: 'number', cash: 'number', terminal: 'number', transfer: 'number' },
     /** The same total, by kind of order. */
-    kindAmountsTetri: { booking: 'number', lesson: 'number', tournament: 'number' },
+    kindAmountsTetri: {
+      booking: 'number',
+      lesson: 'number',
+      tournament: 'number',
+      sale: 'number',
+      credit_purchase: 'number',
+    },
   }).array(),
 });
 export type ClubReport = typeof ClubReport.infer;

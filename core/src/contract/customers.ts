@@ -18,6 +18,7 @@ const CustomerSummary = type({
   /** What is due on orders that have ended or are cancelled. */
   unpaidTetri: 'number',
   overpaidTetri: 'number',
+  creditTetri: 'number',
 });
 export type CustomerSummary = typeof CustomerSummary.infer;
 
@@ -25,6 +26,8 @@ const Customer = CustomerSummary.merge({
   note: 'string',
   /** Changing the number then needs the permission `manageCustomers`. */
   hasPayments: 'boolean',
+  /** True while the linked account cannot spend the record's credit in the app. */
+  needsLinkConfirmation: 'boolean',
 });
 export type Customer = typeof Customer.infer;
 
@@ -74,7 +77,8 @@ export const customerRoutes = {
     response: Customer,
   },
   'POST /clubs/:clubId/customers/:customerId/merges': {
-    summary: 'Moves the orders and note of duplicateId to this record, and deletes that one',
+    summary:
+      'Moves the orders, credit and note of duplicateId to this record, and deletes that one',
     body: type({ duplicateId: Id }),
     response: Customer,
   },

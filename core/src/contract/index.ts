@@ -9,6 +9,7 @@ import { clubReportRoutes } from './clubReports.ts';
 import { clubRoutes } from './clubs.ts';
 import { clubSettingsErrors, clubSettingsRoutes } from './clubSettings.ts';
 import { coachErrors, coachRoutes } from './coaches.ts';
+import { creditErrors, creditRoutes } from './credit.ts';
 import { customerErrors, customerRoutes } from './customers.ts';
 import { lessonErrors, lessonRoutes } from './lessons.ts';
 import { matchErrors, matchRoutes } from './matches.ts';
@@ -20,6 +21,7 @@ import { payoutErrors, payoutRoutes } from './payouts.ts';
 import { photoErrors, photoRoutes } from './photos.ts';
 import { playerRoutes } from './players.ts';
 import { privacyRoutes } from './privacy.ts';
+import { productErrors, productRoutes } from './products.ts';
 import { profileErrors, profileRoutes } from './profiles.ts';
 import { limitErrors } from './refusals.ts';
 import { slotAlertErrors, slotAlertRoutes } from './slotAlerts.ts';
@@ -37,6 +39,8 @@ export const routes = {
   ...availabilityRoutes,
   ...customerRoutes,
   ...orderRoutes,
+  ...creditRoutes,
+  ...productRoutes,
   ...payoutRoutes,
   ...bookingRoutes,
   ...telegramRoutes,
@@ -66,6 +70,8 @@ export const errorStatuses = {
   ...availabilityErrors,
   ...customerErrors,
   ...orderErrors,
+  ...creditErrors,
+  ...productErrors,
   ...payoutErrors,
   ...bookingErrors,
   ...telegramErrors,

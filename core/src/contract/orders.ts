@@ -1,16 +1,15 @@
 import { type } from 'arktype';
 import { CHARGE_KINDS, LEDGER_METHODS, PAYEES, RECEIVERS } from '../domain/billing/ledger.ts';
 import { CANCELLATION_REASONS, ORDER_KINDS } from '../domain/orders.ts';
-import { DESK_PAYMENT_METHODS } from '../enums.ts';
-import { LIMITS } from '../limits.ts';
+import { BOOKING_PAYMENT_METHODS, DESK_PAYMENT_METHODS } from '../enums.ts';
 import { Payment } from './payments.ts';
 import {
   AmountTetri,
   definePage,
   Id,
   PageQuery,
+  PositiveTetri,
   QueryBoolean,
-  PaymentMethodSchema,
   RequiredFreeText,
   UserSummary,
 } from './primitives.ts';
@@ -36,7 +35,7 @@ export const OrderState = type({
   dueTetri: 'number',
   /** What has yet to be returned. */
   overpaidTetri: 'number',
-  paymentMethod: PaymentMethodSchema,
+  paymentMethod: type.enumerated(...BOOKING_PAYMENT_METHODS),
   /** The latest card payment. */
   payment: Payment.or('null'),
   freeCancellationUntil: 'string',
@@ -55,7 +54,7 @@ export type OrderCustomer = typeof OrderCustomer.infer;
 const LedgerMethodSchema = type.enumerated(...LEDGER_METHODS);
 const ReceiverSchema = type.enumerated(...RECEIVERS);
 
-/** Card money returns by itself. The club or the coach records the return of what they received. */
+/** Card money and credit return by themselves. The club or the coach records any other return. */
 export const PendingReturn = type({
   method: LedgerMethodSchema,
   receivedBy: ReceiverSchema,
@@ -105,13 +104,23 @@ const OrderSummary = OrderCustomer.merge({
   cancellationReason: CancellationReasonSchema.or('null'),
   isNoShow: 'boolean',
   clubId: 'string',
-  /** Empty for a lesson at an external club. */
+  /** Empty for a sale, and for a lesson at an external club. */
   courtNames: 'string[]',
   /** The business date whose calendar shows the order. */
   date: 'string',
   startsAt: 'string',
   endsAt: 'string',
+  /** The agreed price, without products. */
   priceTetri: 'number',
+  /** Each `priceTetri` is for one unit. */
+  products: type({
+    id: 'string',
+    name: 'string',
+    priceTetri: 'number',
+    quantity: 'number',
+  }).array(),
+  /** The credit that a purchase added beyond its price. */
+  bonusTetri: 'number',
   /** What a late cancellation or a no-show costs, less any waiver. */
   feeTetri: 'number',
   /** The sum of the charges. */
@@ -124,9 +133,13 @@ const OrderSummary = OrderCustomer.merge({
 });
 export type OrderSummary = typeof OrderSummary.infer;
 
-const Order = OrderSummary.merge({
+export const Order = OrderSummary.merge({
   charges: ChargeLine.array(),
   transfers: Transfer.array(),
+  /** The part of `dueTetri` that credit can pay. */
+  creditPayableTetri: 'number',
+  /** What the caller can spend of their own credit at the club. */
+  ownCreditTetri: 'number',
   /** The returns to cards. */
   refunds: type({ userId: 'string | null', amountTetri: 'number' }).array(),
   /** The latest card payment. Only its payer gets the `checkoutUrl`. */
@@ -162,28 +175,41 @@ export const ProviderCancellation = CancellationExpectations.merge({
 export type ProviderCancellation = typeof ProviderCancellation.infer;
 
 export const DeskAmount = type({
-  amountTetri: type('number.integer >= 1').atMost(LIMITS.amountTetri),
+  amountTetri: PositiveTetri,
   method: type.enumerated(...DESK_PAYMENT_METHODS),
 });
 export type DeskAmount = typeof DeskAmount.infer;
+
+/** `credit` is that of the order's customer. */
+export const DeskPayment = DeskAmount.merge({
+  method: type.enumerated(...DESK_PAYMENT_METHODS, 'credit'),
+});
+export type DeskPayment = typeof DeskPayment.infer;
 
 const OrderQuery = PageQuery.merge({
   /** `unpaid` is an amount due on an order that has ended or is cancelled. */
   'balanceStatus?': "'unpaid' | 'overpaid'",
   /** Only what customers cancelled after the deadline, and would have started in the last 30 days or later. */
   'isCancelledLate?': QueryBoolean,
+  /** Only sales and credit purchases or, if false, none of them. */
+  'isSale?': QueryBoolean,
   'customerId?': Id,
 });
 export type OrderQuery = typeof OrderQuery.infer;
 
 export const orderRoutes = {
   'GET /orders/:orderId': {
-    summary: 'The charges and payments of the booking, lesson or tournament that has this id',
+    summary: 'The charges and payments of the booking, lesson, tournament or sale that has this id',
     response: Order,
   },
   'POST /orders/:orderId/payments': {
-    summary: 'Opens a card checkout for what is due, or returns the one that is open',
-    body: type({ method: "'card'", scope: "'all' = 'all'", expectedAmountTetri: AmountTetri }),
+    summary: "Pays what is due from the caller's credit, or opens or returns its card checkout",
+    body: type({
+      method: "'card' | 'credit'",
+      scope: "'all' = 'all'",
+      /** For credit, the lesser of the order's `creditPayableTetri` and `ownCreditTetri`. */
+      expectedAmountTetri: AmountTetri,
+    }),
     response: Order,
     status: 201,
   },
@@ -197,8 +223,8 @@ export const orderRoutes = {
     response: definePage(OrderSummary),
   },
   'POST /clubs/:clubId/orders/:orderId/desk-payments': {
-    summary: 'Records money taken at the desk, up to the amount due',
-    body: DeskAmount,
+    summary: "Records money taken at the desk or from the customer's credit, up to the amount due",
+    body: DeskPayment,
     response: Order,
     status: 201,
   },
@@ -215,6 +241,10 @@ export const orderRoutes = {
   },
   'PUT /clubs/:clubId/orders/:orderId/fee-waiver': {
     summary: "Waives the club's fee for a late cancellation or a no-show",
+    response: Order,
+  },
+  'POST /clubs/:clubId/sales/:orderId/cancellation': {
+    summary: 'Cancels a sale, or a credit purchase while the balance covers its amount and bonus',
     response: Order,
   },
   'GET /me/coach/orders': {
@@ -246,6 +276,7 @@ export const orderErrors = {
   return_exceeds_overpayment: 409,
   transfer_not_reversible: 409,
   transfer_already_reversed: 409,
+  sale_paid_in_full: 409,
   booking_not_confirmed: 409,
   booking_not_started: 409,
 } as const satisfies ErrorTable;

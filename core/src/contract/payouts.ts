@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { LEDGER_METHODS, PAYEES } from '../domain/billing/ledger.ts';
-import { ORDER_KINDS } from '../domain/orders.ts';
+import { RESERVING_ORDER_KINDS } from '../domain/orders.ts';
 import { DESK_PAYMENT_METHODS } from '../enums.ts';
 import { LIMITS } from '../limits.ts';
 import {
@@ -37,7 +37,7 @@ const LedgerLine = type({
   occurredAt: 'string',
   /** The change in the balance. */
   amountTetri: 'number',
-  order: type({ kind: type.enumerated(...ORDER_KINDS), startsAt: 'string' }).or('null'),
+  order: type({ kind: type.enumerated(...RESERVING_ORDER_KINDS), startsAt: 'string' }).or('null'),
   /** Set on a payout or a settlement that can be reversed. */
   reversibleTransferId: 'string | null',
   /** Why a payout or a settlement was reversed. */

@@ -76,6 +76,7 @@ export const Instant = type.string
   .pipe((text) => new Date(text));
 
 export const AmountTetri = type('number.integer >= 0').atMost(LIMITS.amountTetri);
+export const PositiveTetri = AmountTetri.atLeast(1);
 export const RatingMilli = type('number.integer')
   .atLeast(MIN_RATING_MILLI)
   .atMost(MAX_RATING_MILLI);

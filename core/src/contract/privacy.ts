@@ -3,8 +3,8 @@ import type { RouteTable } from './route.ts';
 
 /** Money that would be open after the deletion, including what its own cancellations cause. */
 const OpenAmount = type({
-  /** A customer has a `debt` or awaits a `return` in person. The other kinds are a coach's. */
-  kind: "'debt' | 'return' | 'payout' | 'owedByClub' | 'owedToClub' | 'owedByStudents' | 'owedToStudents'",
+  /** A customer has a `debt` or `credit`, or awaits a `return` in person. The other kinds are a coach's. */
+  kind: "'debt' | 'credit' | 'return' | 'payout' | 'owedByClub' | 'owedToClub' | 'owedByStudents' | 'owedToStudents'",
   /** The club or the coach on the other side, if there is one. */
   counterpartyName: 'string | null',
   /** Only a `payout` balance can be negative. */

@@ -8,7 +8,12 @@ export const RefusalView = type({
   details: { '[string]': 'number' },
 }).or('null');
 
-export const PaymentRefusals = type({ cash: RefusalView, card: RefusalView });
+export const PaymentRefusals = type({
+  cash: RefusalView,
+  card: RefusalView,
+  /** Present if the caller could choose to pay from credit. */
+  'credit?': RefusalView,
+});
 export type PaymentRefusals = typeof PaymentRefusals.infer;
 
 export const limitErrors = {

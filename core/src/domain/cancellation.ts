@@ -1,4 +1,4 @@
-import type { PaymentMethod } from '../enums.ts';
+import type { BookingPaymentMethod } from '../enums.ts';
 import { addMinutes, doSpansOverlap, type TimeSpan } from './dates.ts';
 
 /** Cancelling this soon after booking is free, whatever the club's deadline. */
@@ -64,7 +64,7 @@ export type HoldFilter = (
 
 /** Selects the player's own card holds that their new order of `slots` ends. A new checkout ends all. */
 export function createHoldFilter(
-  paymentMethod: PaymentMethod,
+  paymentMethod: BookingPaymentMethod,
   slots: readonly ReplacingSlot[],
 ): HoldFilter {
   return (hold) =>

@@ -8,6 +8,8 @@ const CLUB_PERMISSIONS = [
   'manageCustomers',
   /** Waivers and write-offs. */
   'waiveCharges',
+  /** Corrections of a balance, and cancelling a purchase. */
+  'correctCredit',
   'viewReports',
   /** Import and export. */
   'transferData',

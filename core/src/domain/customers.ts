@@ -1,3 +1,6 @@
+/** The name of the record of a sale that names no customer. A deleted customer's name is null. */
+export const WALK_IN_NAME = '';
+
 type Contact = Readonly<{ isLinked: boolean; phone: string | null }>;
 
 /** Returns the record whose number and account a merge keeps: the linked one, or else `customer` if it has a number. */

@@ -34,6 +34,7 @@ const BOOKING_EDIT = {
   ...EDIT,
   supersedes: ['bookings.movedByClub', 'bookings.changedByClub'],
 } as const;
+const CREDIT_CHANGE = { ...EDIT, supersedes: 'all' } as const;
 const MATCH_EDIT = { ...EDIT, supersedes: ['matches.moved', 'matches.courtBooked'] } as const;
 
 export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, NotificationPolicy>> = {
@@ -60,14 +61,20 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'bookings.cancelledOnRequestWithFee': FINAL_STATE,
   'bookings.cancelledWithRefund': FINAL_STATE,
   'bookings.changedByClub': BOOKING_EDIT,
+  'bookings.creditAdded': CREDIT_CHANGE,
+  'bookings.creditConfirmed': CREDIT_CHANGE,
+  'bookings.creditCorrected': CREDIT_CHANGE,
+  'bookings.creditSpent': CREDIT_CHANGE,
   'bookings.feeWaived': ESSENTIAL,
   'bookings.latePaymentConfirmed': ESSENTIAL,
   'bookings.latePaymentRefunded': ESSENTIAL,
   'bookings.linkRequested': { ...REPEATABLE_NOTICE, invitationLimit: 'drop' },
   'bookings.markedNoShow': EDIT,
   'bookings.movedByClub': BOOKING_EDIT,
+  'bookings.overpaymentCredited': ESSENTIAL,
   'bookings.overpaymentRefunded': ESSENTIAL,
   'bookings.paymentNotDue': ESSENTIAL,
+  'bookings.productsChanged': EDIT,
   'bookings.seriesBookedByClub': ESSENTIAL,
   'bookings.seriesCancelledByClub': FINAL_STATE,
   'bookings.seriesCancelledOnRequest': FINAL_STATE,

@@ -1,4 +1,4 @@
-import type { PaymentMethod } from '../enums.ts';
+import type { BookingPaymentMethod, PaymentMethod } from '../enums.ts';
 import { ACCOUNT_LIMITS } from '../limits.ts';
 import { findCountRefusal, findDailyRefusal, type Refusal } from './refusals.ts';
 
@@ -8,6 +8,8 @@ export type BookerStanding = Readonly<{
   /** True for the club's staff and its trusted customers. */
   isExempt: boolean;
   maxUnpaidBookings: number;
+  /** What the account can spend of its credit at the club. */
+  creditTetri: number;
   /** Null if a card checkout may start now. */
   checkoutWaitMinutes: number | null;
   orders: { clubUnpaidCount: number; unpaidMinutes: number; dailyCount: number };
@@ -21,7 +23,7 @@ export type BookerStanding = Readonly<{
 }>;
 
 export type ProposedOrder = Readonly<
-  | { kind: 'booking' | 'lesson'; paymentMethod: PaymentMethod; durationMinutes: number }
+  | { kind: 'booking' | 'lesson'; paymentMethod: BookingPaymentMethod; durationMinutes: number }
   /** A lesson that its coach enters. It takes no court time at an external club. */
   | { kind: 'enteredLesson'; courtMinutes: number }
   | { kind: 'tournament'; hasCourts: boolean; isUnpaid: boolean }
@@ -84,11 +86,13 @@ export function findOrderRefusal(standing: BookerStanding, order: ProposedOrder)
       ) ?? findDailyRefusal(enteredLessons.dailyCount, 'enteredLessonsPerDay')
     );
   }
+  const dailyRefusal = findDailyRefusal(orders.dailyCount, 'ordersPerDay');
+  if (order.paymentMethod === 'credit') return dailyRefusal;
   const totalMinutes = orders.unpaidMinutes + order.durationMinutes;
   return (
     findClubCountRefusal(standing) ??
     findHoursRefusal(totalMinutes, ACCOUNT_LIMITS.unpaidHours, 'unpaid_hours_limit_reached') ??
-    findDailyRefusal(orders.dailyCount, 'ordersPerDay')
+    dailyRefusal
   );
 }
 
@@ -96,9 +100,13 @@ export function findOrderRefusal(standing: BookerStanding, order: ProposedOrder)
 export function findPaymentRefusals(
   standing: BookerStanding,
   order: { kind: 'booking' | 'lesson'; durationMinutes: number },
-): Record<PaymentMethod, Refusal | null> {
+): Record<PaymentMethod, Refusal | null> & { credit?: Refusal | null } {
+  const hasCreditOption = order.kind === 'booking' && standing.creditTetri > 0;
   return {
     cash: findOrderRefusal(standing, { ...order, paymentMethod: 'cash' }),
     card: findOrderRefusal(standing, { ...order, paymentMethod: 'card' }),
+    ...(hasCreditOption && {
+      credit: findOrderRefusal(standing, { ...order, paymentMethod: 'credit' }),
+    }),
   };
 }

@@ -1,5 +1,16 @@
-export const ORDER_KINDS = ['booking', 'lesson', 'tournament'] as const;
+export const RESERVING_ORDER_KINDS = ['booking', 'lesson', 'tournament'] as const;
+export type ReservingOrderKind = (typeof RESERVING_ORDER_KINDS)[number];
+
+/** These reserve nothing. They start, end and are paid in full when they are created. */
+export const SALE_KINDS = ['sale', 'credit_purchase'] as const;
+export type SaleKind = (typeof SALE_KINDS)[number];
+
+export const ORDER_KINDS = [...RESERVING_ORDER_KINDS, ...SALE_KINDS] as const;
 export type OrderKind = (typeof ORDER_KINDS)[number];
+
+export function isSaleKind(kind: OrderKind): kind is SaleKind {
+  return SALE_KINDS.some((saleKind) => saleKind === kind);
+}
 
 /** `held` awaits a card payment, and `requested` a coach's answer. */
 export type StoredOrderStatus = 'held' | 'requested' | 'confirmed' | 'cancelled';
@@ -43,6 +54,16 @@ export function deriveOrderStatus(
     status: status === 'confirmed' && endsAt <= now ? 'completed' : status,
     cancellationReason,
   };
+}
+
+/** A cancelled or missed booking has its products reversed, and a hold has a checkout for its price. */
+export function canEditProducts(order: {
+  kind: OrderKind;
+  status: StoredOrderStatus | 'completed';
+  isNoShow: boolean;
+}): boolean {
+  const isConfirmed = order.status === 'confirmed' || order.status === 'completed';
+  return order.kind === 'booking' && isConfirmed && !order.isNoShow;
 }
 
 /** Returns the short form of a record's or an account's id, which names its money after a deletion. */

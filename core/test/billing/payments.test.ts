@@ -32,6 +32,7 @@ test('a cancelled order keeps its agreed price, and totals its fee', () => {
   );
   expect(computeBalance(ledger)).toEqual({
     priceTetri: 7000,
+    productTetri: 0,
     feeTetri: 2000,
     totalTetri: 2000,
     paidTetri: 3000,

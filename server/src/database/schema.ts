@@ -6,11 +6,13 @@ import type { ClubImportTables } from './tables/clubImport.ts';
 import type { ClubTables } from './tables/clubs.ts';
 import type { ClubSettingsTables } from './tables/clubSettings.ts';
 import type { CoachTables } from './tables/coaches.ts';
+import type { CreditTables } from './tables/credit.ts';
 import type { MatchTables } from './tables/matches.ts';
 import type { ModerationTables } from './tables/moderation.ts';
 import type { NotificationTables } from './tables/notifications.ts';
 import type { OrderTables } from './tables/orders.ts';
 import type { PhotoTables } from './tables/photos.ts';
+import type { ProductTables } from './tables/products.ts';
 import type { SlotAlertTables } from './tables/slotAlerts.ts';
 import type { StatusTables } from './tables/status.ts';
 import type { TournamentTables } from './tables/tournaments.ts';
@@ -28,6 +30,8 @@ export interface Tables
     ClubCalendarTables,
     ClubImportTables,
     OrderTables,
+    CreditTables,
+    ProductTables,
     ModerationTables,
     PhotoTables,
     StatusTables,

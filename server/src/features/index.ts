@@ -10,6 +10,7 @@ import { clubReportsFeature } from './clubReports/index.ts';
 import { clubsFeature } from './clubs/index.ts';
 import { clubSettingsFeature } from './clubSettings/index.ts';
 import { coachesFeature } from './coaches/index.ts';
+import { creditFeature } from './credit/index.ts';
 import { customersFeature } from './customers/index.ts';
 import { lessonsFeature } from './lessons/index.ts';
 import { linkPreviewsFeature } from './linkPreviews/index.ts';
@@ -22,6 +23,7 @@ import { payoutsFeature } from './payouts/index.ts';
 import { photosFeature } from './photos/index.ts';
 import { playersFeature } from './players/index.ts';
 import { privacyFeature } from './privacy/index.ts';
+import { productsFeature } from './products/index.ts';
 import { profilesFeature } from './profiles/index.ts';
 import { slotAlertsFeature } from './slotAlerts/index.ts';
 import { statusFeature } from './status/index.ts';
@@ -39,6 +41,7 @@ export const features: readonly Feature[] = [
   availabilityFeature,
   customersFeature,
   ordersFeature,
+  creditFeature,
   payoutsFeature,
   bookingsFeature,
   profilesFeature,
@@ -53,6 +56,7 @@ export const features: readonly Feature[] = [
   clubImportFeature,
   clubExportFeature,
   clubReportsFeature,
+  productsFeature,
   privacyFeature,
   telegramFeature,
   adminFeature,

@@ -31,6 +31,7 @@ test.for(Object.keys(DELETIONS))(
         'public.clubs',
         'public.coach_applications',
         'public.coaches',
+        'public.credit_entries',
         'public.customers',
         'public.idempotency_records',
         'public.ledger_entries',
@@ -72,6 +73,7 @@ test("exports every section of a user's data, without other people's names or nu
     ['return', -7000],
     ['payment', 5000],
     ['reversal', -5000],
+    ['payment', 2000],
     ['payment', 5000],
     ['payment', 8000],
   ]);

@@ -75,6 +75,22 @@ export function createDeskClient(club, staffMember) {
     getCustomer: bindCustomerRoute(`GET ${CUSTOMER_PATH}`),
     updateCustomer: bindCustomerRoute(`PATCH ${CUSTOMER_PATH}`),
     mergeCustomers: bindCustomerRoute(`POST ${CUSTOMER_PATH}/merges`),
+    sellCredit: bindCustomerRoute(`POST ${CUSTOMER_PATH}/credit-purchases`),
+    correctCredit: bindCustomerRoute(`PUT ${CUSTOMER_PATH}/credit`),
+    confirmLink: bindCustomerRoute(`PUT ${CUSTOMER_PATH}/link-confirmation`),
+    listCreditEntries: bindCustomerRoute(`GET ${CUSTOMER_PATH}/credit-entries`),
+    createProduct: (name = 'Racket rental', priceTetri = 1000) =>
+      sendClubRequest('POST /clubs/:clubId/products', { body: { name, priceTetri } }),
+    createCreditPackage: (amountTetri = 50_000, bonusTetri = 10_000) =>
+      sendClubRequest('POST /clubs/:clubId/credit-packages', { body: { amountTetri, bonusTetri } }),
+    setProductQuantity: (orderId, productId, quantity, expected?) =>
+      sendClubRequest(`PUT ${ORDER_PATH}/products/:productId`, {
+        params: { orderId, productId },
+        body: { quantity, expected },
+      }),
+    sellProducts: (body, headers?) =>
+      sendClubRequest('POST /clubs/:clubId/sales', { body, headers }),
+    cancelSale: bindOrderRoute('POST /clubs/:clubId/sales/:orderId/cancellation'),
     createCourtBlock: (options?, headers?) =>
       sendClubRequest('POST /clubs/:clubId/court-blocks', {
         body: buildCourtBlock(club, options),

@@ -76,6 +76,8 @@ async function useClubFeatures({ scenario, user, club, manager }) {
   const { id } = await desk.createBooking({ ...CUSTOMER, date: TODAY, startTime: '10:00' });
   const { transfers } = await desk.recordPayment(id, { amountTetri: 5000, method: 'cash' });
   await desk.reverseTransfer(id, transfers[0].id, CUSTOMER.note);
+  await desk.sellCredit(customerId, { amountTetri: 2000, method: 'cash' });
+  await desk.correctCredit(customerId, { creditTetri: 3000, reason: CUSTOMER.note });
   await scenario.banPlayer(await scenario.createClub({ courtCount: 0 }), user);
   await manager.callApi('POST /clubs/:clubId/imports', {
     params: { clubId: club.id },

@@ -51,9 +51,12 @@ async function deleteAllRows(db) {
   // Each deleted row scans the tables that refer to it, so the time grows with the square of the size.
   if (rows.some(({ sizeBytes }) => sizeBytes > MAX_DELETED_TABLE_BYTES))
     await sql.raw(`truncate ${rows.map(({ tablename }) => tablename).join(', ')}`).execute(db);
-  // These two refuse a `delete`.
-  if (await db.selectFrom('charges').select('id').limit(1).executeTakeFirst())
-    await sql`truncate charges, ledger_entries`.execute(db);
+  // These refuse a `delete`.
+  const lines = await sql`select from charges union all select from credit_entries limit 1`.execute(
+    db,
+  );
+  if (lines.rows.length > 0)
+    await sql`truncate charges, ledger_entries, credit_entries`.execute(db);
   // One statement, so that foreign keys are checked after every table is empty.
   const deletions = rows.map(
     ({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`,

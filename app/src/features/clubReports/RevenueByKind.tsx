@@ -1,6 +1,6 @@
 import type { DailyRevenue } from '@padel/core/contract/clubReports.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
-import { ORDER_KINDS, type OrderKind } from '@padel/core/domain/orders.ts';
+import { isSaleKind, ORDER_KINDS, type OrderKind } from '@padel/core/domain/orders.ts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Row } from '../../ui/layout/Layout';
@@ -12,6 +12,8 @@ const KIND_COLORS: Record<OrderKind, ColorName> = {
   booking: 'primary',
   lesson: 'lesson',
   tournament: 'success',
+  sale: 'chartProducts',
+  credit_purchase: 'chartCredit',
 };
 
 /** The revenue of `days` by kind of order. A kind with a negative total has no part in the bar. */
@@ -24,7 +26,7 @@ export function RevenueByKind({ days }: { days: readonly DailyRevenue[] }) {
     kind,
     backgroundColor: colors[KIND_COLORS[kind]],
     amountTetri: days.reduce((sumTetri, day) => sumTetri + day.kindAmountsTetri[kind], 0),
-  }));
+  })).filter(({ kind, amountTetri }) => amountTetri !== 0 || !isSaleKind(kind));
   return (
     <Card role="group" aria-label={t('clubReport.revenueByKind')}>
       <Heading>{t('clubReport.revenueByKind')}</Heading>

@@ -1,4 +1,4 @@
-import { ORDER_KINDS, type OrderKind } from '@padel/core/domain/orders.ts';
+import { RESERVING_ORDER_KINDS, type ReservingOrderKind } from '@padel/core/domain/orders.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import { StackActions, type StackActionType } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -15,7 +15,7 @@ import { Screen } from '../../ui/layout/Screen';
 import { OpenInTelegramButton } from '../telegram/OpenInTelegramButton';
 import { checkoutOrderIdAtom } from './checkout';
 
-const SUBJECT_ACTIONS: Record<OrderKind, (id: string) => StackActionType> = {
+const SUBJECT_ACTIONS: Record<ReservingOrderKind, (id: string) => StackActionType> = {
   booking: (bookingId) => StackActions.replace('Booking', { bookingId }),
   lesson: (lessonId) => StackActions.replace('Lesson', { lessonId }),
   tournament: (tournamentId) =>
@@ -30,7 +30,7 @@ export function PaymentReturnScreen({ purpose, subjectId }: ScreenProps<'Payment
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const userId = useUserId();
-  const kind = parseEnum(ORDER_KINDS, purpose) ?? 'booking';
+  const kind = parseEnum(RESERVING_ORDER_KINDS, purpose) ?? 'booking';
   useEffect(() => {
     if (!userId) return;
     store.set(checkoutOrderIdAtom, subjectId);

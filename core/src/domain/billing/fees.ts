@@ -48,7 +48,7 @@ function planChargeSums(
   }).filter(hasAmount);
 }
 
-/** Returns the charges that replace the price with the fee. A payee's earlier waiver covers their new fee. */
+/** Returns the charges that replace the price and the products with the fee. A payee's earlier waiver covers their new fee. */
 export function planCancellationCharges(
   ledger: Ledger,
   feeKind: FeeKind,
@@ -58,7 +58,11 @@ export function planCancellationCharges(
     const balance = computeBalance(ledger, payee);
     const feeTetri = computeCancellationFee(balance, terms);
     const isWaived = sumCharges(ledger, payee, 'waiver') < 0;
-    return { reversal: -balance.priceTetri, [feeKind]: feeTetri, waiver: isWaived ? -feeTetri : 0 };
+    return {
+      reversal: -(balance.priceTetri + balance.productTetri),
+      [feeKind]: feeTetri,
+      waiver: isWaived ? -feeTetri : 0,
+    };
   });
 }
 

@@ -8,20 +8,35 @@ export type Payee = (typeof PAYEES)[number];
 export const RECEIVERS = ['operator', ...PAYEES] as const;
 export type Receiver = (typeof RECEIVERS)[number];
 
-export const LEDGER_METHODS = ['card', ...DESK_PAYMENT_METHODS] as const;
+/** Money that came by these returns by itself. Its receiver records any other return. */
+export const AUTOMATIC_RETURN_METHODS = ['card', 'credit'] as const;
+
+export const LEDGER_METHODS = [...AUTOMATIC_RETURN_METHODS, ...DESK_PAYMENT_METHODS] as const;
 export type LedgerMethod = (typeof LEDGER_METHODS)[number];
+
+export function returnsAutomatically(
+  method: string,
+): method is (typeof AUTOMATIC_RETURN_METHODS)[number] {
+  return AUTOMATIC_RETURN_METHODS.some((automaticMethod) => automaticMethod === method);
+}
 
 /** These sum to the agreed price, also after a cancellation. */
 export const PRICE_CHARGE_KINDS = [
   'court',
   'coaching',
+  'credit',
   'extension',
   'shortening',
   'adjustment',
 ] as const;
 export const FEE_CHARGE_KINDS = ['cancellation_fee', 'no_show_fee', 'waiver'] as const;
-/** A `reversal` takes the price off an order that is cancelled or missed. */
-export const CHARGE_KINDS = [...PRICE_CHARGE_KINDS, 'reversal', ...FEE_CHARGE_KINDS] as const;
+/** A `reversal` takes the price and the products off an order that is cancelled or missed. */
+export const CHARGE_KINDS = [
+  ...PRICE_CHARGE_KINDS,
+  'product',
+  'reversal',
+  ...FEE_CHARGE_KINDS,
+] as const;
 export type ChargeKind = (typeof CHARGE_KINDS)[number];
 
 export type PayeeAmount = Readonly<{ payee: Payee; amountTetri: number }>;
@@ -31,6 +46,10 @@ export type Charge = PayeeAmount &
     kind: ChargeKind;
     /** The time that an `extension` adds or, if negative, takes off the latest one. */
     durationMinutes?: number | null;
+    productId?: string | null;
+    productName?: string | null;
+    /** The units that a `product` charge adds or, if negative, takes off. */
+    quantity?: number | null;
   }>;
 
 /** How a payment arrived, and so how its money returns. */
@@ -69,6 +88,7 @@ export function computeBalance({ charges, entries }: Ledger, payee?: Payee) {
   const paidTetri = sumAmounts(entries.filter(isIncluded));
   return {
     priceTetri: sumCharges(PRICE_CHARGE_KINDS),
+    productTetri: sumCharges(['product']),
     feeTetri: sumCharges(FEE_CHARGE_KINDS),
     totalTetri,
     paidTetri,

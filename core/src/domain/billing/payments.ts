@@ -6,6 +6,7 @@ import {
   type PayeeAmount,
   PAYEES,
   type PaymentSource,
+  returnsAutomatically,
   sumAmounts,
 } from './ledger.ts';
 
@@ -19,6 +20,12 @@ export function allocatePayment(ledger: Ledger, amountTetri: number): PayeeAmoun
     { payee: 'coach', amountTetri: amountTetri - clubTetri },
   ];
   return parts.filter(hasAmount);
+}
+
+/** Returns the most that credit can pay: what is due to the club, and never a coach's part. */
+export function computeCreditPayable(ledger: Ledger): number {
+  const clubDueTetri = computeBalance(ledger, 'club').dueTetri;
+  return Math.max(0, Math.min(clubDueTetri, computeBalance(ledger).dueTetri));
 }
 
 /** Divides a payment that replaces one of `ledger`, so that each payee keeps their part of it. */
@@ -71,6 +78,10 @@ export function planReturns(ledger: Ledger): PlannedReturn[] {
     });
   }
   return plannedReturns.filter(hasAmount);
+}
+
+export function planAutomaticReturns(ledger: Ledger): PlannedReturn[] {
+  return planReturns(ledger).filter(({ method }) => returnsAutomatically(method));
 }
 
 /** Returns the first `amountTetri` of `lines`, whose amounts are positive. */

@@ -168,6 +168,7 @@ export default {
     kinds: {
       lesson: 'Lesson',
       tournament: 'Tournament',
+      credit_purchase: 'Credit purchase',
     },
     method: 'Payment method',
     amount: 'Amount',
@@ -178,6 +179,7 @@ export default {
     toReturn: '{{amountTetri, price}} to return',
     otherDebt: 'Owes {{amountTetri, price}} for other games',
     payment: {
+      credit: 'Take {{amountTetri, price}} from credit',
       cash: 'Take {{amountTetri, price}} in cash',
       terminal: 'Take {{amountTetri, price}} by terminal',
       transfer: 'Take {{amountTetri, price}} by transfer',

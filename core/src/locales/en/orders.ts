@@ -4,6 +4,7 @@ export default {
     charges: {
       court: 'Court',
       coaching: 'Coach',
+      credit: 'Credit',
       extension: 'Added time',
       shortening: 'Shortened',
       adjustment: 'Price change',
@@ -18,6 +19,7 @@ export default {
     unpaid: 'Unpaid',
     payment: {
       card: 'Paid by card',
+      credit: 'Paid from credit',
       cash: 'Paid in cash',
       terminal: 'Paid by terminal',
       transfer: 'Paid by transfer',
@@ -25,6 +27,7 @@ export default {
     },
     return: {
       card: 'Refund to the card',
+      credit: 'Returned to credit',
       cash: 'Returned in cash',
       terminal: 'Returned by terminal',
       transfer: 'Returned by transfer',
@@ -35,6 +38,7 @@ export default {
     refundAfterEnd: 'Automatically, when the game ends',
     pendingReturn: {
       card: 'Goes back to the card',
+      credit: 'Goes back to credit',
       cash: 'The club returns in cash',
       terminal: 'The club returns by terminal',
       transfer: 'The club returns by transfer',

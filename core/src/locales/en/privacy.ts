@@ -39,6 +39,7 @@ export default {
       title: 'Money still to be settled',
       kinds: {
         debt: 'Still to pay',
+        credit: 'Credit at the club',
         return: 'To be returned in person',
         payout: 'Payout balance',
         owedByClub: 'Owed by the club',

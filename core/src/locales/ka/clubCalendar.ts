@@ -172,6 +172,7 @@ export default {
     kinds: {
       lesson: 'ვარჯიში',
       tournament: 'ტურნირი',
+      credit_purchase: 'დეპოზიტის შევსება',
     },
     method: 'გადახდის მეთოდი',
     amount: 'თანხა',
@@ -182,6 +183,7 @@ export default {
     toReturn: '{{amountTetri, price}} დასაბრუნებელი',
     otherDebt: 'სხვა თამაშების ვალი: {{amountTetri, price}}',
     payment: {
+      credit: '{{amountTetri, price}} ჩამოჭრა დეპოზიტიდან',
       cash: '{{amountTetri, price}} მიღება ნაღდით',
       terminal: '{{amountTetri, price}} მიღება ტერმინალით',
       transfer: '{{amountTetri, price}} მიღება გადარიცხვით',

@@ -7,6 +7,7 @@ export default {
     charges: {
       court: 'კორტი',
       coaching: 'მწვრთნელი',
+      credit: 'დეპოზიტი',
       extension: 'დამატებული დრო',
       shortening: 'შემცირებული დრო',
       adjustment: 'ფასის ცვლილება',
@@ -21,6 +22,7 @@ export default {
     unpaid: 'გადაუხდელი',
     payment: {
       card: 'გადახდილია ბარათით',
+      credit: 'გადახდილია დეპოზიტით',
       cash: 'გადახდილია ნაღდით',
       terminal: 'გადახდილია ტერმინალით',
       transfer: 'გადახდილია გადარიცხვით',
@@ -28,6 +30,7 @@ export default {
     },
     return: {
       card: 'დაბრუნება ბარათზე',
+      credit: 'დაბრუნდა დეპოზიტზე',
       cash: 'დაბრუნდა ნაღდით',
       terminal: 'დაბრუნდა ტერმინალით',
       transfer: 'დაბრუნდა გადარიცხვით',
@@ -38,6 +41,7 @@ export default {
     refundAfterEnd: 'ავტომატურად, თამაშის დასრულების შემდეგ',
     pendingReturn: {
       card: 'დაბრუნდება ბარათზე',
+      credit: 'დაბრუნდება დეპოზიტზე',
       cash: 'კლუბი დააბრუნებს ნაღდით',
       terminal: 'კლუბი დააბრუნებს ტერმინალით',
       transfer: 'კლუბი დააბრუნებს გადარიცხვით',

@@ -179,6 +179,7 @@ export default {
     kinds: {
       lesson: 'Занятие',
       tournament: 'Турнир',
+      credit_purchase: 'Пополнение депозита',
     },
     method: 'Способ оплаты',
     amount: 'Сумма',
@@ -189,6 +190,7 @@ export default {
     toReturn: '{{amountTetri, price}} к\u00A0возврату',
     otherDebt: 'Долг за другие игры: {{amountTetri, price}}',
     payment: {
+      credit: 'Списать {{amountTetri, price}} с депозита',
       cash: 'Принять {{amountTetri, price}} наличными',
       terminal: 'Принять {{amountTetri, price}} через терминал',
       transfer: 'Принять {{amountTetri, price}} переводом',

@@ -11,6 +11,7 @@ import clubSettings from './clubSettings.ts';
 import coaches from './coaches.ts';
 import common from './common.ts';
 import courtBlocks from './courtBlocks.ts';
+import credit from './credit.ts';
 import customers from './customers.ts';
 import effects from './effects.ts';
 import legal from './legal.ts';
@@ -24,6 +25,7 @@ import payments from './payments.ts';
 import payouts from './payouts.ts';
 import players from './players.ts';
 import privacy from './privacy.ts';
+import products from './products.ts';
 import profiles from './profiles.ts';
 import ratings from './ratings.ts';
 import series from './series.ts';
@@ -43,6 +45,8 @@ export default [
   payments,
   customers,
   orders,
+  credit,
+  products,
   payouts,
   bookings,
   telegram,

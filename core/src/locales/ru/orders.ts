@@ -7,6 +7,7 @@ export default {
     charges: {
       court: 'Корт',
       coaching: 'Тренер',
+      credit: 'Депозит',
       extension: 'Продление',
       shortening: 'Сокращение',
       adjustment: 'Изменение цены',
@@ -21,6 +22,7 @@ export default {
     unpaid: 'Не оплачено',
     payment: {
       card: 'Оплачено картой',
+      credit: 'Оплачено с депозита',
       cash: 'Оплачено наличными',
       terminal: 'Оплачено через терминал',
       transfer: 'Оплачено переводом',
@@ -28,6 +30,7 @@ export default {
     },
     return: {
       card: 'Возврат на карту',
+      credit: 'Возвращено на депозит',
       cash: 'Возвращено наличными',
       terminal: 'Возвращено через терминал',
       transfer: 'Возвращено переводом',
@@ -38,6 +41,7 @@ export default {
     refundAfterEnd: 'Автоматически после окончания игры',
     pendingReturn: {
       card: 'Вернётся на карту',
+      credit: 'Вернётся на депозит',
       cash: 'Клуб вернёт наличными',
       terminal: 'Клуб вернёт через терминал',
       transfer: 'Клуб вернёт переводом',

@@ -42,6 +42,7 @@ export default {
       title: 'Незавершённые расчёты',
       kinds: {
         debt: 'Осталось оплатить',
+        credit: 'Депозит в клубе',
         return: 'Вернут лично',
         payout: 'Остаток к выплате',
         owedByClub: 'Долг клуба',

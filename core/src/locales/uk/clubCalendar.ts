@@ -180,6 +180,7 @@ export default {
     kinds: {
       lesson: 'Заняття',
       tournament: 'Турнір',
+      credit_purchase: 'Поповнення депозиту',
     },
     method: 'Спосіб оплати',
     amount: 'Сума',
@@ -190,6 +191,7 @@ export default {
     toReturn: '{{amountTetri, price}} до\u00A0повернення',
     otherDebt: 'Борг за інші ігри: {{amountTetri, price}}',
     payment: {
+      credit: 'Списати {{amountTetri, price}} з депозиту',
       cash: 'Прийняти {{amountTetri, price}} готівкою',
       terminal: 'Прийняти {{amountTetri, price}} через термінал',
       transfer: 'Прийняти {{amountTetri, price}} переказом',

@@ -7,6 +7,7 @@ export default {
     charges: {
       court: 'Корт',
       coaching: 'Тренер',
+      credit: 'Депозит',
       extension: 'Продовження',
       shortening: 'Скорочення',
       adjustment: 'Зміна ціни',
@@ -21,6 +22,7 @@ export default {
     unpaid: 'Не сплачено',
     payment: {
       card: 'Сплачено карткою',
+      credit: 'Сплачено з депозиту',
       cash: 'Сплачено готівкою',
       terminal: 'Сплачено через термінал',
       transfer: 'Сплачено переказом',
@@ -28,6 +30,7 @@ export default {
     },
     return: {
       card: 'Повернення на картку',
+      credit: 'Повернуто на депозит',
       cash: 'Повернуто готівкою',
       terminal: 'Повернуто через термінал',
       transfer: 'Повернуто переказом',
@@ -38,6 +41,7 @@ export default {
     refundAfterEnd: 'Автоматично після завершення гри',
     pendingReturn: {
       card: 'Повернеться на картку',
+      credit: 'Повернеться на депозит',
       cash: 'Клуб поверне готівкою',
       terminal: 'Клуб поверне через термінал',
       transfer: 'Клуб поверне переказом',

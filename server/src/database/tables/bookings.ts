@@ -1,6 +1,6 @@
-import type { OrderKind } from '@padel/core/domain/orders.ts';
+import type { ReservingOrderKind } from '@padel/core/domain/orders.ts';
 
-export type ReservationKind = OrderKind | 'block';
+export type ReservationKind = ReservingOrderKind | 'block';
 
 export type BookingTables = {
   reservations: {

@@ -9,7 +9,7 @@ import type {
   OrderKind,
   StoredOrderStatus,
 } from '@padel/core/domain/orders.ts';
-import type { PaymentMethod } from '@padel/core/enums.ts';
+import type { BookingPaymentMethod } from '@padel/core/enums.ts';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { PaymentStatus } from '../../ports.ts';
 
@@ -29,6 +29,10 @@ export type OrderTables = {
     note: Generated<string>;
     isTrusted: Generated<boolean>;
     discountPercent: Generated<number>;
+    /** The ledger's copy of the sum of the record's `creditEntries`. */
+    creditTetri: Generated<number>;
+    /** The account that may spend the credit in the app, while it is also `userId`. */
+    creditUserId: string | null;
     createdAt: Date;
   };
   /** An order has the id of its booking, lesson or tournament. */
@@ -45,7 +49,7 @@ export type OrderTables = {
     /** Readers apply the clock with `deriveOrderStatus`. */
     status: StoredOrderStatus;
     /** What the customer chose at booking. Payments may use any method. */
-    paymentMethod: PaymentMethod;
+    paymentMethod: BookingPaymentMethod;
     /** The ledger's copy of `computeBalance`'s result, so that an index finds unpaid and overpaid orders. */
     dueTetri: number;
     /** The end of a card hold or of a request to a coach. */
@@ -69,6 +73,9 @@ export type OrderTables = {
     payee: Payee;
     amountTetri: number;
     durationMinutes: number | null;
+    productId: string | null;
+    productName: string | null;
+    quantity: number | null;
     actorId: string | null;
     occurredAt: Date;
     businessDate: string;
@@ -94,6 +101,8 @@ export type OrderTables = {
     /** The `transferId` of the payment that the row makes, returns or reverses. For a card it is `payments.id`. */
     paymentId: string | null;
     refundId: string | null;
+    /** The opposite change of credit, if `method` is `credit`. */
+    creditEntryId: string | null;
     /** The reversal of a payout or a settlement keeps that kind, so that a sum by kind is net. */
     reversedTransferId: string | null;
     reason: string | null;

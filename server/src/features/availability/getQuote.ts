@@ -125,6 +125,7 @@ export async function getQuote({ db, clock }: Context, request: QuoteRequest): P
     startsAt: formatMinute(requestedStart),
     options,
     discountPercent,
+    creditTetri: standing ? standing.creditTetri : 0,
     freeCancellationHours,
     chargesLateCancellations,
     freeCancellationUntil:

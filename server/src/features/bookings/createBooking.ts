@@ -8,6 +8,7 @@ import type { SessionUser } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import { quoteCourtTime } from '../availability/quoteCourtTime.ts';
 import { admitBooker } from '../orders/admitBooker.ts';
+import { spendOwnCredit } from '../orders/creditPayments.ts';
 import { openCheckout, requirePaymentProvider } from '../payments/checkout.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { lockActingUser } from '../users/locks.ts';
@@ -45,6 +46,7 @@ async function bookCourt(
   const [row] = await insertBookings(transaction, club, author, [
     { ...slot, id, customer, priceTetri },
   ]);
+  if (row && paymentMethod === 'credit') await spendOwnCredit(transaction, row, userId, priceTetri);
   return row && toBooking({ ...row, club, payment: null, tournamentId: null }, now);
 }
 
@@ -60,8 +62,8 @@ export async function createBooking(
   const bookingId = await runIdempotentWrite(context, idempotency, async (transaction, id) => {
     newBooking = await bookCourt(transaction, id, user.id, request);
   });
-  // A replay and a card booking are read again, for their current state and checkout.
-  if (newBooking && !isCard) return newBooking;
+  // A replay, and a booking with a checkout or a payment, are read again for their current state.
+  if (newBooking && request.paymentMethod === 'cash') return newBooking;
   if (isCard) await openCheckout(context, bookingId, user.language);
   return getOwnBooking(context, user.id, bookingId);
 }

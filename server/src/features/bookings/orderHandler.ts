@@ -40,7 +40,7 @@ export const bookingOrderHandler: OrderHandler = {
     if (club.status !== 'active' || findCourtPrice(club, booking.courtId, booking) === undefined)
       return undefined;
     const reservations = await reserveFreeCourts(transaction, clubId, [
-      { ...booking, ownerId: id },
+      { ...booking, kind: 'booking', ownerId: id },
     ]);
     return reservations.length > 0 ? buildConfirmedState(booking, transaction.now) : undefined;
   },

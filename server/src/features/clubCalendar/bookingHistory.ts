@@ -50,7 +50,7 @@ export async function listBookingHistory(
     .execute();
 
   const deskTransfers = listTransfers((await getLedger(db, bookingId)).entries).filter(
-    ({ receivedBy }) => receivedBy === 'club',
+    ({ receivedBy, payerId }) => receivedBy === 'club' && payerId === null,
   );
 
   const rows: HistoryRow[] = [

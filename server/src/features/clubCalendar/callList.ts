@@ -1,6 +1,7 @@
 // Which customers of a court block a message has reached, so that staff call the others.
 import type { Displacement } from '@padel/core/contract/clubCalendar.ts';
 import { addMinutes } from '@padel/core/domain/dates.ts';
+import type { ReservingOrderKind } from '@padel/core/domain/orders.ts';
 import { sql } from 'kysely';
 import { splitIntoChunks } from '../../chunks.ts';
 import type { Context, Transaction } from '../../context.ts';
@@ -72,6 +73,7 @@ export async function predictContactStates(
     .innerJoin('customers', 'customers.id', 'orders.customerId')
     .innerJoin('users', 'users.id', 'customers.userId')
     .select(['orders.id', 'kind', 'users.id as userId', 'telegramId', 'mutedCategories'])
+    .$narrowType<{ kind: ReservingOrderKind }>()
     .where(isAnyOf('orders.id', orderIds))
     .execute();
   const tokensByUserId = await getPushTokensByUserId(

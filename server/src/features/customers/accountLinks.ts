@@ -9,6 +9,7 @@ import type { SessionUser } from '../../http/defineRoute.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { notifyAboutSubject } from '../clubs/notifyAboutSubject.ts';
 import { listStaffIds } from '../clubs/staff.ts';
+import { IS_SALE } from '../ledger/readLedger.ts';
 import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { findUserIdByPhone } from '../users/readUsers.ts';
@@ -120,6 +121,7 @@ async function announceWrongNumber(
     .selectFrom('orders')
     .select(['id', 'clubId', 'startsAt'])
     .where('customerId', '=', id)
+    .where((eb) => eb.not(IS_SALE))
     .orderBy(sql`status = 'confirmed' and ends_at > ${now}`, 'desc')
     .orderBy('startsAt')
     .limit(1)
@@ -165,6 +167,11 @@ export async function eraseCustomers(
     .updateTable('customers')
     .set({ userId: null, name: null, phone: null, note: '', isTrusted: false, discountPercent: 0 })
     .where('userId', '=', id)
+    .execute();
+  await db
+    .updateTable('customers')
+    .set({ creditUserId: null })
+    .where('creditUserId', '=', id)
     .execute();
   await db.updateTable('customers').set({ phone: null }).where('phone', '=', phone).execute();
 }

@@ -12,6 +12,7 @@ import type { Staff } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
+import { mergeCredit } from '../ledger/writeCredit.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
 import { resendLinkRequest } from './accountLinks.ts';
@@ -25,7 +26,16 @@ type CustomerChange = RouteBody<'PATCH /clubs/:clubId/customers/:customerId'>;
 function lockCustomers({ db }: Transaction, clubId: string, customerIds: readonly string[]) {
   return db
     .selectFrom('customers')
-    .select(['id', 'userId', 'name', 'phone', 'note', 'isTrusted', 'discountPercent'])
+    .select([
+      'id',
+      'userId',
+      'name',
+      'phone',
+      'note',
+      'isTrusted',
+      'discountPercent',
+      'creditTetri',
+    ])
     .select(sql<boolean>`user_id is not null`.as('isLinked'))
     .select(isPhoneBanned(clubId, sql.ref('customers.phone')).as('isBanned'))
     .where('ownerId', '=', clubId)
@@ -63,6 +73,8 @@ export async function applyCustomerChange(
       mapConstraintErrors({ customers_unique_phone: 'customer_phone_taken' }, { field: 'phone' }),
     );
   if (hasNewPhone && row.userId) transaction.publishUpdate(`user:${row.userId}`);
+  if (hasNewPhone && row.userId && row.creditTetri > 0)
+    transaction.recordEffect({ type: 'creditUnlinked', params: { creditTetri: row.creditTetri } });
 
   if (isBanned && !phone) throw new ApiError('customer_has_no_phone');
   if (isBanned !== undefined && phone) await setBan(transaction, clubId, phone, isBanned);
@@ -143,6 +155,7 @@ export async function mergeCustomers(
       .set({ customerId })
       .where('customerId', '=', duplicateId)
       .execute();
+    await mergeCredit(transaction, staff.clubId, { customerId, duplicateId });
     await db.deleteFrom('customers').where('id', '=', duplicateId).execute();
     await db
       .updateTable('customers')

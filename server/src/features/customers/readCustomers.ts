@@ -6,10 +6,12 @@ import { selectValue } from '../../database/expressions.ts';
 import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
+import { HAS_CREDIT_ENTRIES, NEEDS_LINK_CONFIRMATION } from '../ledger/readCredit.ts';
 import {
   HAS_CLUB_CHARGE,
   HAS_ENTRIES,
   IS_OVERPAID,
+  IS_SALE,
   isRecentLateCancellation,
   isUnpaid,
 } from '../ledger/readLedger.ts';
@@ -26,11 +28,11 @@ function aggregateOrders<Value>(
 }
 
 function selectCustomers(db: Database, clubId: string, now: Date) {
-  const hasStarted = sql<SqlBool>`status = 'confirmed' and starts_at <= ${now}`;
+  const hasStarted = sql<SqlBool>`status = 'confirmed' and starts_at <= ${now} and not ${IS_SALE}`;
   const orderCount = sql<number>`count(*)`;
   return db
     .selectFrom('customers')
-    .select(['id', 'name', 'phone', 'isTrusted', 'discountPercent'])
+    .select(['id', 'name', 'phone', 'isTrusted', 'discountPercent', 'creditTetri'])
     .select([
       sql<boolean>`user_id is not null`.as('isLinked'),
       isPhoneBanned(clubId, sql.ref('customers.phone')).as('isBanned'),
@@ -50,7 +52,10 @@ export function getCustomer(
   return selectCustomers(db, clubId, now)
     .select([
       'note',
-      sql<boolean>`exists ${aggregateOrders(sql`true`, HAS_ENTRIES)}`.as('hasPayments'),
+      sql<boolean>`exists ${aggregateOrders(sql`true`, HAS_ENTRIES)} or ${HAS_CREDIT_ENTRIES}`.as(
+        'hasPayments',
+      ),
+      NEEDS_LINK_CONFIRMATION.as('needsLinkConfirmation'),
     ])
     .where('id', '=', customerId)
     .executeTakeFirstOrThrow(() => createNotFoundError('customerId'));
@@ -63,11 +68,11 @@ function matchesSearchText(text: string): RawBuilder<SqlBool> {
   return sql`(${matchesContact} or id between ${text.padEnd(32, '0')} and ${text.padEnd(32, 'f')})`;
 }
 
-/** A record without a number is listed while an order is open or has a non-zero `dueTetri`, or if it is a regular's. */
+/** A record without a number is listed while it has credit, while an order is open or has a non-zero `dueTetri`, or if it is a regular's. */
 function isListed(now: Date): RawBuilder<SqlBool> {
   const isRelevant = sql<SqlBool>`count(*) > 1 and customers.name is not null
     or bool_or(due_tetri <> 0 or status <> 'cancelled' and ends_at > ${now})`;
-  return sql`(phone is not null or ${aggregateOrders(isRelevant)})`;
+  return sql`(phone is not null or credit_tetri > 0 or ${aggregateOrders(isRelevant)})`;
 }
 
 /** The calendar omits a cancelled order, so only its record leads to its fee and its payments. */

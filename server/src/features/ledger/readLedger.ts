@@ -2,9 +2,11 @@ import type { Transfer } from '@padel/core/contract/orders.ts';
 import type { UserSummary } from '@padel/core/contract/primitives.ts';
 import {
   type ChargeKind,
+  type LedgerMethod,
   PRICE_CHARGE_KINDS,
   type Receiver,
 } from '@padel/core/domain/billing/ledger.ts';
+import { SALE_KINDS } from '@padel/core/domain/orders.ts';
 import { expressionBuilder, type NotNull, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
@@ -20,6 +22,7 @@ const CHARGES = jsonArrayFrom(
   eb
     .selectFrom('charges')
     .select(['charges.kind', 'payee', 'amountTetri', 'durationMinutes', 'occurredAt'])
+    .select(['productId', 'productName', 'quantity'])
     .whereRef('orderId', '=', 'orders.id')
     .orderBy('charges.id'),
 );
@@ -61,6 +64,8 @@ export async function getLedger(db: Database, orderId: string) {
 
 export type StoredEntry = Awaited<ReturnType<typeof getLedger>>['entries'][number];
 
+const listLiterals = (values: readonly string[]) => sql.join(values.map((value) => sql.lit(value)));
+
 /** Sums the order's charges of `kinds`: by default, its agreed price. */
 export function selectChargeSum(
   kinds: readonly ChargeKind[] = PRICE_CHARGE_KINDS,
@@ -69,15 +74,25 @@ export function selectChargeSum(
   return sql`(
     select coalesce(sum(amount_tetri), 0) from charges
     where order_id = ${sql.ref(orderIdColumn)}
-      and charges.kind in (${sql.join(kinds.map((kind) => sql.lit(kind)))}))`;
+      and charges.kind in (${listLiterals(kinds)}))`;
 }
 
-/** Sums what `receivedBy` has taken for the order and not returned. */
+/** Sums the money, and so no credit, that `receivedBy` has taken for the order and not returned. */
 export function selectReceivedSum(receivedBy: Receiver): RawBuilder<number> {
   return sql`(
     select coalesce(sum(amount_tetri), 0) from ledger_entries
-    where order_id = orders.id and received_by = ${sql.lit(receivedBy)})`;
+    where order_id = orders.id and received_by = ${sql.lit(receivedBy)} and method <> 'credit')`;
 }
+
+/** Sums what was paid for the order by `methods` and not returned. */
+export function selectPaidSum(methods: readonly LedgerMethod[]): RawBuilder<number> {
+  return sql`(
+    select coalesce(sum(amount_tetri), 0) from ledger_entries
+    where order_id = orders.id and method in (${listLiterals(methods)}))`;
+}
+
+/** Matches sales and credit purchases, which are neither visits nor bookings. */
+export const IS_SALE = sql<boolean>`(orders.kind in (${listLiterals(SALE_KINDS)}))`;
 
 export const HAS_ENTRIES = sql<boolean>`exists (select from ledger_entries where order_id = orders.id)`;
 

@@ -1,9 +1,11 @@
 import type { Period } from '@padel/core/contract/primitives.ts';
+import type { LedgerMethod } from '@padel/core/domain/billing/ledger.ts';
 import { type NotNull, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
-/** Cash that a coach took for the club becomes revenue when they settle it. */
-const IS_REVENUE = sql<SqlBool>`payee = 'club' and received_by <> 'coach' and order_kind is not null`;
+/** Cash that a coach took for the club becomes revenue when they settle it, and credit when it is bought. */
+const IS_REVENUE = sql<SqlBool>`payee = 'club' and received_by <> 'coach' and order_kind is not null
+  and method <> 'credit'`;
 
 /** Returns the club's payments minus returns by business date, method and kind of order. */
 export function sumRevenue(db: Database, clubId: string, { firstDate, lastDate }: Period) {
@@ -15,6 +17,6 @@ export function sumRevenue(db: Database, clubId: string, { firstDate, lastDate }
     .where((eb) => eb.between('businessDate', firstDate, lastDate))
     .where(IS_REVENUE)
     .groupBy(['businessDate', 'method', 'orderKind'])
-    .$narrowType<{ orderKind: NotNull }>()
+    .$narrowType<{ orderKind: NotNull; method: Exclude<LedgerMethod, 'credit'> }>()
     .execute();
 }

@@ -6,17 +6,20 @@ import {
   negateAmounts,
   type Payee,
   type PaymentSource,
+  returnsAutomatically,
   sumAmounts,
 } from '@padel/core/domain/billing/ledger.ts';
 import {
   allocatePayment,
   allocateReplacement,
+  computeCreditPayable,
+  planAutomaticReturns,
   type PlannedReturn,
-  planReturns,
   takeAmount,
 } from '@padel/core/domain/billing/payments.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
+import type { AutomaticReturns } from '../../orderHandlers.ts';
 import { startRefund } from '../payments/refunds.ts';
 import { getLedger, type StoredEntry } from './readLedger.ts';
 import { addEntries, type LedgerOrder, type NewEntry } from './writeLedger.ts';
@@ -34,10 +37,14 @@ export function assertWithinAmountDue(amountTetri: number, dueTetri: number): vo
 export async function recordPayment(
   transaction: Transaction,
   order: LedgerOrder,
-  payment: PaymentSource & { amountTetri: number },
+  payment: PaymentSource & Pick<NewEntry, 'amountTetri' | 'creditCustomerId'>,
   actorId: string,
 ): Promise<PlannedReturn> {
-  const parts = allocatePayment(await getLedger(transaction.db, order.id), payment.amountTetri);
+  const ledger = await getLedger(transaction.db, order.id);
+  const maxTetri = computeCreditPayable(ledger);
+  if (payment.method === 'credit' && payment.amountTetri > maxTetri)
+    throw new ApiError('credit_exceeds_club_charges', { field: 'amountTetri', maxTetri });
+  const parts = allocatePayment(ledger, payment.amountTetri);
   const transfer = { ...payment, kind: 'payment', transferId: payment.paymentId } as const;
   await addEntries(
     transaction,
@@ -72,19 +79,24 @@ export async function recordReturn(
   );
 }
 
-export function planCardReturns(ledger: Ledger): PlannedReturn[] {
-  return planReturns(ledger).filter(({ method }) => method === 'card');
-}
-
-/** Refunds the part of an overpayment that came by card, and returns its amount in tetri. */
+/** Returns the part of an overpayment that came by card or from credit. */
 export async function refundOverpayment(
   transaction: Transaction,
   order: LedgerOrder,
   actorId: string | null,
-): Promise<number> {
-  const cardReturns = planCardReturns(await getLedger(transaction.db, order.id));
-  for (const cardReturn of cardReturns) await recordReturn(transaction, order, cardReturn, actorId);
-  return sumAmounts(cardReturns);
+): Promise<AutomaticReturns> {
+  const returns = planAutomaticReturns(await getLedger(transaction.db, order.id));
+  for (const plannedReturn of returns)
+    await recordReturn(transaction, order, plannedReturn, actorId);
+  return {
+    refundTetri: sumAmounts(returns.filter(({ method }) => method === 'card')),
+    creditReturnTetri: sumAmounts(returns.filter(({ method }) => method === 'credit')),
+  };
+}
+
+function isRecordedInPerson({ kind, method, payerId }: StoredEntry): boolean {
+  if (kind === 'payment') return method !== 'card' && payerId === null;
+  return kind === 'return' && !returnsAutomatically(method);
 }
 
 /** A transfer in person is reversed once, and a payment only while none of it has been returned. */
@@ -92,7 +104,7 @@ export function isReversible(entries: readonly StoredEntry[], transferId: string
   const transferEntries = entries.filter((entry) => entry.transferId === transferId);
   const paymentEntries = entries.filter(({ paymentId }) => paymentId === transferId);
   return (
-    transferEntries.every(({ kind, method }) => kind !== 'reversal' && method !== 'card') &&
+    transferEntries.every(isRecordedInPerson) &&
     entries.every(({ reversedTransferId }) => reversedTransferId !== transferId) &&
     sumAmounts(paymentEntries) >= sumAmounts(transferEntries)
   );

@@ -13,6 +13,7 @@ import type { Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
+import { moveCredit } from './creditMovements.ts';
 import { IS_UNREVERSED } from './readLedger.ts';
 
 // The only module that inserts into `charges` and `ledger_entries`. A caller has locked the order,
@@ -26,7 +27,10 @@ export type NewEntry = Entry &
   Pick<EntryRow, 'transferId' | 'kind'> &
   Partial<
     Pick<EntryRow, 'refundId' | 'reversedTransferId' | 'reason' | 'isImported' | 'occurredAt'>
-  >;
+  > & {
+    /** The record whose credit makes a payment. It need not be the order's customer. */
+    creditCustomerId?: string;
+  };
 
 type NewLines = Readonly<{ charges: readonly Charge[]; entries: readonly NewEntry[] }>;
 
@@ -36,6 +40,9 @@ const buildChargeInsert = defineBulkInsert('charges', [
   'payee',
   'amountTetri',
   'durationMinutes',
+  'productId',
+  'productName',
+  'quantity',
   'actorId',
   'occurredAt',
   'businessDate',
@@ -55,6 +62,7 @@ const buildEntryInsert = defineBulkInsert('ledgerEntries', [
   'amountTetri',
   'paymentId',
   'refundId',
+  'creditEntryId',
   'reversedTransferId',
   'reason',
   'bankReference',
@@ -102,7 +110,18 @@ async function appendLines(
   const { db } = transaction;
   if (lines.charges.length + lines.entries.length === 0) return;
   const club = await getClub(db, order.clubId);
-  await executeInserts(db, buildLineInserts(transaction, club, [{ ...order, ...lines }], actorId));
+  const entries = [];
+  for (const entry of lines.entries) {
+    const creditEntryId =
+      entry.method === 'credit'
+        ? await moveCredit(transaction, club, { ...entry, orderId: order.id }, actorId)
+        : null;
+    entries.push({ ...entry, creditEntryId });
+  }
+  await executeInserts(
+    db,
+    buildLineInserts(transaction, club, [{ ...order, ...lines, entries }], actorId),
+  );
   await db
     .updateTable('orders')
     .set((eb) => ({ dueTetri: eb('dueTetri', '+', computeBalance(lines).dueTetri) }))

@@ -10,7 +10,7 @@ type StoredNotification = {
   actorName: string | null;
 };
 
-/** A `balanceTetri` in `params` is an order's amount due. Unless it is 0, it adds a line to the body. */
+/** In `params`, an order's amount due (`balanceTetri`) and `creditReturnTetri` each add a line to the body, unless 0. */
 export function renderNotification(
   { type, params, actorName }: StoredNotification,
   language: Language,
@@ -25,6 +25,7 @@ export function renderNotification(
   const { dueTetri, overpaidTetri } = splitAmountDue(Number(params.balanceTetri ?? 0));
   const bodyLines = [
     t(`messages.${type}.body`, { replace: interpolationValues }),
+    params.creditReturnTetri && t('credit.returned', { amountTetri: params.creditReturnTetri }),
     dueTetri > 0 && t('orders.badges.unpaid', { amountTetri: dueTetri }),
     overpaidTetri > 0 && t('orders.returnInPerson', { amountTetri: overpaidTetri }),
   ];

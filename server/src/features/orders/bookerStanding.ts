@@ -14,6 +14,7 @@ import type { Club } from '../clubs/clubSnapshots.ts';
 import { isUserBanned } from '../customers/bans.ts';
 import { selectPlayerDiscount } from '../customers/discounts.ts';
 import { type CustomerOwner, getOwnerId } from '../customers/findOrCreateCustomer.ts';
+import { selectSpendableCredit } from '../ledger/readCredit.ts';
 import { HAS_CLUB_CHARGE, HAS_ENTRIES } from '../ledger/readLedger.ts';
 import { selectCheckoutWaitMinutes } from '../payments/checkoutLimit.ts';
 import { isCreatedInLastDay } from '../users/dailyLimits.ts';
@@ -125,6 +126,7 @@ function selectStanding(
     selectCheckoutWaitMinutes(bindParameter('userId'), bindParameter('now')).as(
       'checkoutWaitMinutes',
     ),
+    selectSpendableCredit(bindParameter('clubId'), bindParameter('userId')).as('creditTetri'),
     selectOrderUsage(bindParameter).as('orders'),
     selectIf(kind === 'enteredLesson', selectEnteredLessonUsage(bindParameter)).as(
       'enteredLessons',

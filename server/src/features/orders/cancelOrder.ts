@@ -5,18 +5,19 @@ import {
   planRestorationCharges,
   previewCancellation,
 } from '@padel/core/domain/billing/fees.ts';
-import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { returnsAutomatically, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { isCancellationFree, isRestorable } from '@padel/core/domain/cancellation.ts';
 import { type CancellationReason, findExpiryReason } from '@padel/core/domain/orders.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { CancellationAmounts, OrderCancellation, OrderRow } from '../../orderHandlers.ts';
+import { withdrawPurchasedCredit } from '../ledger/creditMovements.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { refundOverpayment } from '../ledger/transfers.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
 import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { releaseReservations } from '../reservations/writeReservations.ts';
-import { notifyCustomer } from './notifyCustomer.ts';
+import { buildProductsSubject, notifyCustomer } from './notifyCustomer.ts';
 import { updateOrder } from './orderRows.ts';
 import { recordCancellation } from './recordCancellation.ts';
 
@@ -32,8 +33,8 @@ export type CancellationRequest = OrderCancellation &
   }>;
 
 /**
- * Cancels the locked `order`: frees what it holds, replaces its price with any fee, refunds card
- * money and notifies. Returns `undefined` if it was already cancelled.
+ * Cancels the locked `order`: frees what it holds, replaces its price with any fee, returns card
+ * money and credit, and notifies. Returns `undefined` if it was already cancelled.
  */
 export async function cancelOrder(
   transaction: Transaction,
@@ -71,12 +72,19 @@ export async function cancelOrder(
     planCancellationCharges(ledger, 'cancellation_fee', terms),
     actorId,
   );
-  const refundTetri =
-    ledger.entries.length > 0 ? await refundOverpayment(transaction, order, actorId) : 0;
-  const amounts = { refundTetri, balanceTetri: dueTetri - (sumAmounts(returns) - refundTetri) };
+  const returnsInPerson = returns.filter(({ method }) => !returnsAutomatically(method));
+  const amounts = {
+    refundTetri: 0,
+    creditReturnTetri: 0,
+    ...(returns.length > 0 && (await refundOverpayment(transaction, order, actorId))),
+    balanceTetri: dueTetri - sumAmounts(returnsInPerson),
+  };
+  if (order.kind === 'credit_purchase') await withdrawPurchasedCredit(transaction, order, actorId);
   await releaseReservations(transaction, order.id, actorId);
   await handler?.releaseReservation(transaction, order, request);
 
+  if (ledger.charges.some(({ kind }) => kind === 'product'))
+    await discardHeldNotifications(transaction, buildProductsSubject(order.id), {});
   if (!request.isSilent)
     await handler?.announceCancellation(transaction, order, { reason, actorId, ...amounts });
   const isOnCustomerBehalf = reason === 'player' && actorId !== order.userId;

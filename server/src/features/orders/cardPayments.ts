@@ -6,34 +6,25 @@ import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { CardPayment } from '../../events.ts';
-import { ApiError, assertNoRefusal, createNotFoundError } from '../../http/ApiError.ts';
+import { ApiError, assertNoRefusal } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
-import { processRows } from '../../processRows.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
-import { IS_OVERPAID, LEDGER_SELECTIONS, selectReceivedSum } from '../ledger/readLedger.ts';
-import {
-  planCardReturns,
-  recordPayment,
-  recordReturn,
-  refundOverpayment,
-} from '../ledger/transfers.ts';
+import { recordPayment, recordReturn } from '../ledger/transfers.ts';
 import {
   hasOpenCheckout,
   insertPendingPayment,
   openCheckout,
   requirePaymentProvider,
 } from '../payments/checkout.ts';
-import { lockActingUser } from '../users/locks.ts';
 import { findCashRefusal } from './bookerStanding.ts';
 import { cancelOrderIfExpired, cancelOrder } from './cancelOrder.ts';
-import { lockOrderForPayment, restoreHold, submitHold } from './holds.ts';
+import { lockOrderForPayment, lockOwnOrder, restoreHold, submitHold } from './holds.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
 import {
   getOrderRow,
   hasOrderId,
-  lockOrder,
   lockOrders,
   publishOrderUpdate,
   updateOrder,
@@ -101,17 +92,6 @@ export async function releaseUnopenedHold(
   if (hold) await cancelOrder(transaction, hold, { reason: 'payment_failed', actorId: null });
 }
 
-async function lockOwnOrder(
-  transaction: Transaction,
-  userId: string,
-  orderId: string,
-): Promise<OrderRow> {
-  await lockActingUser(transaction, userId);
-  const order = await getOrderRow(transaction.db, orderId);
-  if (order.userId !== userId) throw createNotFoundError('orderId');
-  return lockOrderForPayment(transaction, order);
-}
-
 /** Opens a checkout for the amount due. It neither extends a running hold nor replaces another. */
 export async function payByCard(
   context: Context,
@@ -158,28 +138,4 @@ export async function confirmOrderWithoutCard(
     if (!(await submitHold(transaction, order))) throw new ApiError('hold_ended');
   });
   return getOrder(context, user, orderId);
-}
-
-/** Refunds overpaid card money once an order has ended. Until then its price may rise again. */
-export async function refundEndedOrders(context: Context, now: Date): Promise<void> {
-  const ledgers = await context.db
-    .selectFrom('orders')
-    .select(['id', ...LEDGER_SELECTIONS])
-    .where(IS_OVERPAID)
-    .where((eb) => eb('endsAt', '<=', now).or('status', '=', 'cancelled'))
-    .where(selectReceivedSum('operator'), '>', 0)
-    .execute();
-  const overpaidOrders = ledgers.filter((ledger) => planCardReturns(ledger).length > 0);
-  await processRows(context, overpaidOrders, ({ id }) =>
-    runTransaction(context, async (transaction) => {
-      const order = await lockOrder(transaction, id);
-      const refundTetri = await refundOverpayment(transaction, order, null);
-      if (refundTetri === 0) return;
-      publishOrderUpdate(transaction, order);
-      await notifyCustomer(transaction, order, {
-        type: 'bookings.overpaymentRefunded',
-        params: { refundTetri },
-      });
-    }),
-  );
 }

@@ -1,7 +1,7 @@
 import { type Charge, computeBalance } from '@padel/core/domain/billing/ledger.ts';
 import { CARD_HOLD_MINUTES } from '@padel/core/domain/cancellation.ts';
 import { addMinutes } from '@padel/core/domain/dates.ts';
-import type { PaymentMethod } from '@padel/core/enums.ts';
+import type { BookingPaymentMethod } from '@padel/core/enums.ts';
 import type { Transaction } from '../../context.ts';
 import { type BulkInsert, defineBulkInsert, executeInserts } from '../../database/bulkInsert.ts';
 import type { OrderRow, SubmittedState } from '../../orderHandlers.ts';
@@ -25,7 +25,7 @@ export type OrderDraft = Pick<
 
 /** A player places an order in the app. Staff or a coach enter one for a customer, who pays in person. */
 export type OrderAuthor = Readonly<
-  { bookerId: string; paymentMethod: PaymentMethod } | { createdBy: string }
+  { bookerId: string; paymentMethod: BookingPaymentMethod } | { createdBy: string }
 >;
 
 const buildOrderInsert = defineBulkInsert('orders', [
@@ -51,7 +51,7 @@ const buildOrderInsert = defineBulkInsert('orders', [
 /**
  * Inserts orders with their charges and `subjectInserts`, the rows that their kind adds. A card order
  * starts as a hold with a pending payment, for which the caller calls `openCheckout` after the commit.
- * The caller reserves the courts.
+ * The caller reserves the courts, and pays a credit order with `spendOwnCredit`.
  */
 export async function createOrders<Draft extends OrderDraft>(
   transaction: Transaction,

@@ -9,14 +9,15 @@ import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { runTransaction } from '../../database/transaction.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
 import type { OrderRow, SubmittedState } from '../../orderHandlers.ts';
 import { processRows } from '../../processRows.ts';
 import { isBannedFromClub } from '../customers/bans.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
-import { lockUser } from '../users/locks.ts';
+import { lockActingUser, lockUser } from '../users/locks.ts';
 import { cancelOrderIfExpired, cancelOrder } from './cancelOrder.ts';
-import { lockOrder, lockOrders, updateOrder } from './orderRows.ts';
+import { getOrderRow, lockOrder, lockOrders, updateOrder } from './orderRows.ts';
 
 /** Cancels the card holds of the locked user that `isReplaced` selects, including expired ones that a late payment would restore. */
 export async function replaceHolds(
@@ -50,6 +51,18 @@ export async function lockOrderForPayment(
   if (!order.submittedAt)
     await transaction.orderHandlers[order.kind]?.lockResources(transaction, order);
   return lockOrder(transaction, order.id);
+}
+
+/** Locks the user and then their order, for a payment. */
+export async function lockOwnOrder(
+  transaction: Transaction,
+  userId: string,
+  orderId: string,
+): Promise<OrderRow> {
+  await lockActingUser(transaction, userId);
+  const order = await getOrderRow(transaction.db, orderId);
+  if (order.userId !== userId) throw createNotFoundError('orderId');
+  return lockOrderForPayment(transaction, order);
 }
 
 async function storeSubmission(

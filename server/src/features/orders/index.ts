@@ -1,6 +1,7 @@
 import type { Feature } from '../../feature.ts';
-import { confirmPaidOrder, refundEndedOrders, releaseUnopenedHold } from './cardPayments.ts';
+import { confirmPaidOrder, releaseUnopenedHold } from './cardPayments.ts';
 import { expireHolds } from './holds.ts';
+import { refundEndedOrders } from './refundEndedOrders.ts';
 import { orderRoutes } from './routes.ts';
 
 export const ordersFeature: Feature = {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { DeskAmount, Order } from '@padel/core/contract/orders.ts';
+import type { DeskAmount, DeskPayment, Order } from '@padel/core/contract/orders.ts';
 import { planFeeReductions } from '@padel/core/domain/billing/fees.ts';
 import { computeBalance, type Payee, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { planReturns, takeAmount } from '@padel/core/domain/billing/payments.ts';
@@ -21,31 +21,34 @@ import {
 import { addCharges } from '../ledger/writeLedger.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { cancelOrderIfExpired } from './cancelOrder.ts';
-import { notifyCustomer } from './notifyCustomer.ts';
+import { announceCreditChange, notifyCustomer } from './notifyCustomer.ts';
 import { getOrderRow, isPayableTo, lockOrder, publishOrderUpdate } from './orderRows.ts';
 import { getOrder } from './readOrders.ts';
 
 // What the club's staff and the coach do with an order's money. The same rules apply to both.
 
 /** A staff member who acts for the club, or the coach. */
-type PayeeActor = Readonly<{ payee: Payee; actorId: string }>;
+export type PayeeActor = Readonly<{ payee: Payee; actorId: string }>;
 
 export async function takePayment(
   transaction: Transaction,
   order: OrderRow,
   { payee, actorId }: PayeeActor,
-  { amountTetri, method }: DeskAmount,
+  { amountTetri, method }: DeskPayment,
 ): Promise<void> {
   if (order.status === 'held') throw new ApiError('order_awaits_card_payment');
   assertWithinAmountDue(amountTetri, order.dueTetri);
   const payment = {
     paymentId: randomUUID(),
     payerId: null,
+    creditCustomerId: order.customerId,
     receivedBy: payee,
     amountTetri,
     method,
   };
   await recordPayment(transaction, order, payment, actorId);
+  if (method === 'credit')
+    await announceCreditChange(transaction, order, 'bookings.creditSpent', actorId);
 }
 
 export async function returnOverpayment(

@@ -12,7 +12,8 @@ import {
   type Payee,
   PAYEES,
 } from '@padel/core/domain/billing/ledger.ts';
-import { planReturns } from '@padel/core/domain/billing/payments.ts';
+import { computeCreditPayable, planReturns } from '@padel/core/domain/billing/payments.ts';
+import { listProductLines } from '@padel/core/domain/billing/products.ts';
 import { findCheckoutRefusal } from '@padel/core/domain/orderLimits.ts';
 import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
@@ -26,9 +27,11 @@ import { createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
+import { PURCHASE_BONUS, selectSpendableCredit } from '../ledger/readCredit.ts';
 import {
   HAS_CLUB_CHARGE,
   IS_OVERPAID,
+  IS_SALE,
   isRecentLateCancellation,
   isUnpaid,
   LEDGER_SELECTIONS,
@@ -44,13 +47,14 @@ import { CUSTOMER_COLUMNS, STUDENT, toOrderCustomer } from './orderState.ts';
 const COURT_IDS = sql<(string | null)[]>`to_json(case orders.kind
   when 'booking' then (select array[court_id] from bookings where id = orders.id)
   when 'lesson' then (select array[court_id] from lessons where id = orders.id)
-  when 'tournament' then (select court_ids from tournaments where id = orders.id) end)`;
+  when 'tournament' then (select court_ids from tournaments where id = orders.id)
+  else '{}' end)`;
 
 function selectOrdersWithLedger(db: Database) {
   return selectOrders(db)
     .innerJoin('clubs', 'clubs.id', 'orders.clubId')
     .select(['revision', STUDENT.as('student'), ...CUSTOMER_COLUMNS, ...LEDGER_SELECTIONS])
-    .select(COURT_IDS.as('courtIds'));
+    .select([COURT_IDS.as('courtIds'), PURCHASE_BONUS.as('bonusTetri')]);
 }
 
 type LedgerRow = InferResult<ReturnType<typeof selectOrdersWithLedger>>[number] & { club: Club };
@@ -86,6 +90,8 @@ function toOrderSummary(row: LedgerRow, viewingPayee: Payee | undefined, now: Da
     ...formatTimeSpan(row, club.timeZone),
     ...toVisibleCustomer(row, viewingPayee),
     ...computeBalance(row),
+    products: listProductLines(row.charges),
+    bonusTetri: row.bonusTetri,
     pendingReturns: planReturns(row),
   };
 }
@@ -109,6 +115,11 @@ const selectOrderForViewer = prepareQuery(
   (db, bindParameter: ParameterBinder<{ orderId: string; viewerId: string; now: Date }>) =>
     selectOrdersWithLedger(db)
       .select(LATEST_PAYMENT.as('payment'))
+      .select(
+        selectSpendableCredit(sql.ref('orders.clubId'), bindParameter('viewerId')).as(
+          'ownCreditTetri',
+        ),
+      )
       .select(
         selectCheckoutWaitMinutes(bindParameter('viewerId'), bindParameter('now')).as(
           'checkoutWaitMinutes',
@@ -167,6 +178,8 @@ export async function getOrder(
       ...(!viewingPayee && { actor: null, reason: null }),
       occurredAt: formatInstant(transfer.occurredAt),
     })),
+    creditPayableTetri: summary.status === 'held' ? 0 : computeCreditPayable(row),
+    ownCreditTetri: row.ownCreditTetri,
     refunds: transfers
       .filter(({ kind, method }) => kind === 'return' && method === 'card')
       .map(({ payerId, amountTetri }) => ({ userId: payerId, amountTetri: -amountTetri })),
@@ -180,7 +193,7 @@ export async function listOrders(
   { db, clock }: Context,
   payee: Payee,
   payeeId: string,
-  { balanceStatus, isCancelledLate, customerId, ...page }: OrderQuery,
+  { balanceStatus, isCancelledLate, isSale, customerId, ...page }: OrderQuery,
 ): Promise<Page<OrderSummary>> {
   const now = clock.getTime();
   const orders = selectOrdersWithLedger(db)
@@ -190,6 +203,7 @@ export async function listOrders(
     .$if(balanceStatus === 'unpaid', (query) => query.where(isUnpaid(now)))
     .$if(balanceStatus === 'overpaid', (query) => query.where(IS_OVERPAID))
     .$if(isCancelledLate === true, (query) => query.where(isRecentLateCancellation(now)))
+    .$if(isSale !== undefined, (query) => query.where((eb) => (isSale ? IS_SALE : eb.not(IS_SALE))))
     .orderBy('startsAt', 'desc')
     .orderBy('orders.id');
   const { items, nextCursor } = await selectPage(orders, page);

@@ -1,4 +1,5 @@
 import type { CancellationOutcome } from '@padel/core/contract/orders.ts';
+import { isSaleKind } from '@padel/core/domain/orders.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import type { Transaction } from '../../context.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
@@ -20,7 +21,7 @@ export async function recordCancellation(
     .where('orders.id', '=', order.id)
     .executeTakeFirstOrThrow();
   recordEffect({
-    type: `${order.kind}OrderCancelled`,
+    type: isSaleKind(order.kind) ? 'saleCancelled' : `${order.kind}OrderCancelled`,
     params: {
       name: actorId === order.userId ? club.name : customer.displayName,
       ...formatTimeSpan(order, club.timeZone),

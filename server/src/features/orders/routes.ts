@@ -1,13 +1,9 @@
 import { defineRoute } from '../../http/defineRoute.ts';
 import { confirmOrderWithoutCard, payByCard } from './cardPayments.ts';
-import {
-  changeOrder,
-  correctTransfer,
-  returnOverpayment,
-  takePayment,
-  waiveFee,
-} from './payeeActions.ts';
+import { payFromCredit } from './creditPayments.ts';
+import { changeOrder, returnOverpayment, takePayment, waiveFee } from './payeeActions.ts';
 import { getOrder, listOrders } from './readOrders.ts';
+import { cancelSale, correctDeskTransfer } from './sales.ts';
 
 export const orderRoutes = [
   defineRoute('GET /orders/:orderId', {
@@ -16,8 +12,10 @@ export const orderRoutes = [
   }),
   defineRoute('POST /orders/:orderId/payments', {
     access: 'user',
-    handler: ({ context, user, params, body, idempotency }) =>
-      payByCard(context, user, { ...params, ...body }, idempotency),
+    handler: ({ context, user, params, body, idempotency }) => {
+      const payOrder = body.method === 'card' ? payByCard : payFromCredit;
+      return payOrder(context, user, { ...params, ...body }, idempotency);
+    },
   }),
   defineRoute('POST /orders/:orderId/confirmation', {
     access: 'user',
@@ -38,12 +36,18 @@ export const orderRoutes = [
   }),
   defineRoute('PUT /clubs/:clubId/orders/:orderId/transfers/:transferId/reversal', {
     access: 'takePayments',
-    handler: (request) =>
-      changeOrder(request, request.staff, correctTransfer, { ...request.params, ...request.body }),
+    handler: (request) => {
+      const { staff, params, body } = request;
+      return changeOrder(request, staff, correctDeskTransfer, { ...params, ...body, staff });
+    },
   }),
   defineRoute('PUT /clubs/:clubId/orders/:orderId/fee-waiver', {
     access: 'waiveCharges',
     handler: (request) => changeOrder(request, request.staff, waiveFee, undefined),
+  }),
+  defineRoute('POST /clubs/:clubId/sales/:orderId/cancellation', {
+    access: 'takePayments',
+    handler: (request) => changeOrder(request, request.staff, cancelSale, request.staff),
   }),
 
   defineRoute('GET /me/coach/orders', {

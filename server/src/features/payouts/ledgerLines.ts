@@ -1,4 +1,4 @@
-import type { OrderKind } from '@padel/core/domain/orders.ts';
+import { isSaleKind, type OrderKind } from '@padel/core/domain/orders.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import { IS_UNREVERSED } from '../ledger/readLedger.ts';
@@ -44,8 +44,10 @@ export function toLedgerLine<Kind extends string, Row>(
     ...row,
     kind: reversedTransferId ? ('reversal' as const) : kind,
     occurredAt: formatTimestamp(occurredAt, timeZone),
-    order: orderKind &&
-      startsAt && { kind: orderKind, startsAt: formatTimestamp(startsAt, timeZone) },
+    order:
+      orderKind && startsAt && !isSaleKind(orderKind)
+        ? { kind: orderKind, startsAt: formatTimestamp(startsAt, timeZone) }
+        : null,
     reason: startsAt ? null : reason,
   };
 }

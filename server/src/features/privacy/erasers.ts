@@ -64,6 +64,15 @@ async function eraseOrderTexts({ db }: Transaction, { id }: Account) {
     .execute();
 }
 
+async function eraseCreditReasons({ db }: Transaction, { id }: Account) {
+  await db
+    .updateTable('creditEntries')
+    .set({ reason: null })
+    .where('customerId', 'in', db.selectFrom('customers').select('id').where('userId', '=', id))
+    .where('reason', 'is not', null)
+    .execute();
+}
+
 async function eraseClubContacts({ db }: Transaction, { id, phone }: Account) {
   await db
     .deleteFrom('clubInvitations')
@@ -113,6 +122,7 @@ async function eraseModerationRecords({ db }: Transaction, { id }: Account) {
 /** Each receives the account as it was before the first one ran. */
 const ERASERS = [
   eraseOrderTexts,
+  eraseCreditReasons,
   eraseCustomers,
   eraseAuthoredTexts,
   eraseClubContacts,

@@ -1,7 +1,7 @@
 // Each query lists its columns, so that nobody else's contact details and no staff note are exported.
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import { selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
+import { IS_SALE, selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
 import { hasParticipant } from '../matches/listMatches.ts';
 import { belongsToUser, isPayableTo } from '../orders/orderRows.ts';
 import { hasPhoneHash } from '../users/phoneHashes.ts';
@@ -90,6 +90,7 @@ export function selectOrderData(db: Database, { id }: Account) {
         'customers.phone',
         'isTrusted',
         'discountPercent',
+        'creditTetri',
       ])
       .where('userId', '=', id),
     bookings: orders
@@ -100,9 +101,16 @@ export function selectOrderData(db: Database, { id }: Account) {
     lessons: lessons.select('lessons.coachId').where(belongsToUser(id)),
     taughtLessons: lessons.where(isPayableTo('coach', id)),
     tournamentOrders: orders.where('orders.kind', '=', 'tournament').where(belongsToUser(id)),
+    purchases: orders.select('orders.kind').where(IS_SALE).where(belongsToUser(id)),
+    creditEntries: db
+      .selectFrom('creditEntries')
+      .innerJoin('clubs', 'clubs.id', 'clubId')
+      .select(['name as clubName', 'creditEntries.kind', 'amountTetri', 'orderId', 'occurredAt'])
+      .where('customerId', 'in', db.selectFrom('customers').select('id').where('userId', '=', id))
+      .orderBy('sequenceNumber'),
     charges: db
       .selectFrom('charges')
-      .select(['orderId', 'kind', 'payee', 'amountTetri', 'occurredAt'])
+      .select(['orderId', 'kind', 'payee', 'amountTetri', 'productName', 'quantity', 'occurredAt'])
       .where('orderId', 'in', ownOrderIds)
       .orderBy('id'),
     ledgerEntries: entries.where('orderId', 'in', ownOrderIds),

@@ -2,6 +2,7 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
+import { IS_SALE } from '../ledger/readLedger.ts';
 import { belongsToUser } from '../orders/orderRows.ts';
 
 export function getAccount(db: Database, userId: string) {
@@ -18,6 +19,6 @@ export type Account = Awaited<ReturnType<typeof getAccount>>;
 
 /** Matches the account's holds and requests, and its confirmed bookings and lessons that have not started. */
 export function isCancellable(userId: string, now: Date): RawBuilder<SqlBool> {
-  return sql`${belongsToUser(userId)} and orders.kind <> 'tournament'
+  return sql`${belongsToUser(userId)} and orders.kind <> 'tournament' and not ${IS_SALE}
     and orders.status <> 'cancelled' and (orders.status <> 'confirmed' or starts_at > ${now})`;
 }

@@ -5,6 +5,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { countUpcomingLessons } from '../coaches/queries.ts';
+import { listOwnCredits } from '../ledger/readCredit.ts';
 import { hasParticipant } from '../matches/listMatches.ts';
 import { involvesUser, IS_ACTIVE } from '../tournaments/listTournaments.ts';
 import { listAdminIds } from '../users/administrators.ts';
@@ -78,7 +79,7 @@ export async function previewDeletion(
       0,
     ),
     openAmounts: [
-      ...sumCustomerAmounts(orders),
+      ...sumCustomerAmounts(orders, await listOwnCredits(db, userId)),
       ...(account.isCoach ? await previewCoachAmounts(db, userId, now) : []),
     ],
     hiddenClubNames: await listSolelyManagedClubNames(db, userId),

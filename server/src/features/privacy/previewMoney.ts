@@ -60,28 +60,36 @@ export async function previewOwnOrders(db: Database, userId: string, now: Date) 
 
 type OrderPreview = Awaited<ReturnType<typeof previewOwnOrders>>[number];
 
-/** Sums the debts of each customer record, and what each club or coach must return to it in person. */
-export function sumCustomerAmounts(previews: readonly OrderPreview[]): OpenAmount[] {
+type AmountOwner = Pick<OrderPreview['order'], 'customerId' | 'clubId' | 'clubName'> &
+  Partial<Pick<OrderPreview['order'], 'coachId' | 'coachName'>>;
+
+/** Sums the credit and the debts of each customer record, and what each club or coach must return to it in person. */
+export function sumCustomerAmounts(
+  previews: readonly OrderPreview[],
+  credits: readonly (AmountOwner & { creditTetri: number })[],
+): OpenAmount[] {
   const amountByKey = new Map<string, OpenAmount>();
   function addAmount(
-    { order }: OrderPreview,
+    owner: AmountOwner,
     kind: OpenAmount['kind'],
     payee: Payee,
     amountTetri: number,
   ) {
-    const key = [kind, order.customerId, order[`${payee}Id`]].join();
+    const key = [kind, owner.customerId, owner[`${payee}Id`]].join();
     amountByKey.set(key, {
       kind,
-      counterpartyName: order[`${payee}Name`],
+      counterpartyName: owner[`${payee}Name`] ?? null,
       amountTetri: amountTetri + (amountByKey.get(key)?.amountTetri ?? 0),
-      reference: formatReference(order.customerId),
+      reference: formatReference(owner.customerId),
     });
   }
-  for (const preview of previews) {
-    const { order, dueTetri, returns } = preview;
-    addAmount(preview, 'debt', order.ownerId === order.clubId ? 'club' : 'coach', dueTetri);
-    for (const { receivedBy, amountTetri } of returns)
-      if (receivedBy !== 'operator') addAmount(preview, 'return', receivedBy, amountTetri);
+  for (const credit of credits) addAmount(credit, 'credit', 'club', credit.creditTetri);
+  for (const { order, dueTetri, returns } of previews) {
+    addAmount(order, 'debt', order.ownerId === order.clubId ? 'club' : 'coach', dueTetri);
+    for (const { receivedBy, method, payerId, amountTetri } of returns) {
+      if (receivedBy === 'operator' || (payerId ?? order.userId) !== order.userId) continue;
+      addAmount(order, method === 'credit' ? 'credit' : 'return', receivedBy, amountTetri);
+    }
   }
   return [...amountByKey.values()].filter(hasAmount);
 }

@@ -1,4 +1,5 @@
 import type { Order } from '@padel/core/contract/orders.ts';
+import { returnsAutomatically } from '@padel/core/domain/billing/ledger.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEffectPreview } from '../../../api/effects';
@@ -46,7 +47,9 @@ function CancellationSheet({
     },
   });
   const hasDeskReturn = preview?.effects.some(({ outcome }) =>
-    outcome?.returns.some(({ receivedBy }) => receivedBy === 'club'),
+    outcome?.returns.some(
+      ({ receivedBy, method }) => receivedBy === 'club' && !returnsAutomatically(method),
+    ),
   );
   return (
     <FormSheet

@@ -1,4 +1,5 @@
 import type { DeskAmount, Order } from '@padel/core/contract/orders.ts';
+import { returnsAutomatically } from '@padel/core/domain/billing/ledger.ts';
 import { DESK_PAYMENT_METHODS } from '@padel/core/enums.ts';
 import { sumReturnsByRoute } from '@padel/core/i18n/cancellations.ts';
 
@@ -20,7 +21,7 @@ export function listDeskTransfers({ status, dueTetri, pendingReturns }: Order): 
       amountTetri: dueTetri,
     }));
   return sumReturnsByRoute(pendingReturns).flatMap(({ route, amountTetri }) =>
-    route === 'card' || route === 'coach'
+    returnsAutomatically(route) || route === 'coach'
       ? []
       : { direction: 'return', method: route, amountTetri },
   );
