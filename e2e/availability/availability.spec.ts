@@ -131,7 +131,7 @@ test("offers last night's remaining slots after midnight", async ({ scenario, cl
   clock.setTime(buildTbilisiTime(TOMORROW, '00:30'));
   const page = await openApp('/');
   await getText(page, 'Tonight').click();
-  await expect(getButton(page, '01:00 70 ₾')).toBeVisible();
+  await expect(getButton(page, '01:00 Mon–Tue 70 ₾')).toBeVisible();
 });
 
 test('selects a club by its map pin, and lists addresses when the map fails', async ({

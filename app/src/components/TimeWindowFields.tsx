@@ -2,6 +2,7 @@ import type { Interval } from '@padel/core/domain/intervals.ts';
 import { formatIntervals } from '@padel/core/i18n/format.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../api/account';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/fields/Chip';
 import { IntervalField } from '../ui/fields/IntervalField';
@@ -15,14 +16,17 @@ const PRESETS = [
 ] as const;
 
 type TimeWindowFieldsProps = {
+  /** Undefined means today. */
+  date: string | undefined;
   value: Interval | undefined;
   onChange: (value: Interval | undefined) => void;
   /** Receives each change of the custom interval before the user confirms it. */
   onEdit?: (value: Interval) => void;
 };
 
-export function TimeWindowFields({ value, onChange, onEdit }: TimeWindowFieldsProps) {
+export function TimeWindowFields({ date, value, onChange, onEdit }: TimeWindowFieldsProps) {
   const { t } = useTranslation();
+  const today = useToday();
   const [draft, setDraft] = useState<Interval>(value ?? PRESETS[2]);
 
   function editDraft(interval: Interval) {
@@ -42,7 +46,12 @@ export function TimeWindowFields({ value, onChange, onEdit }: TimeWindowFieldsPr
           />
         ))}
       </Row>
-      <IntervalField value={draft} onChange={editDraft} bounds={{ start: 360, end: 1620 }} />
+      <IntervalField
+        date={date ?? today}
+        value={draft}
+        onChange={editDraft}
+        bounds={{ start: 360, end: 1620 }}
+      />
       <Button
         variant="subtle"
         label={t('courts.searchWindow', { window: formatIntervals([draft]) })}

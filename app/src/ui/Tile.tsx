@@ -1,9 +1,12 @@
+import { NightCaption } from './NightCaption';
 import { Text } from './Text';
 import { type ColorName, createStyles, RADIUS } from './theme';
 import { Touchable } from './Touchable';
 
 type TileProps = {
   title: string;
+  /** The time that `title` shows, so that its night is named. */
+  timestamp?: string;
   caption?: string;
   onPress: () => unknown;
   /** Makes the tile one choice of a radio group, instead of a button. */
@@ -12,7 +15,7 @@ type TileProps = {
 };
 
 /** A two-line choice, such as a time or a duration with its price. Tiles share a row equally. */
-export function Tile({ title, caption, onPress, isSelected, isDisabled }: TileProps) {
+export function Tile({ title, timestamp, caption, onPress, isSelected, isDisabled }: TileProps) {
   const styles = useStyles();
   const isRadio = isSelected !== undefined;
   let color: ColorName = isRadio ? 'text' : 'primary';
@@ -34,6 +37,7 @@ export function Tile({ title, caption, onPress, isSelected, isDisabled }: TilePr
       <Text variant="bodyStrong" color={color} isCentered>
         {title}
       </Text>
+      {timestamp ? <NightCaption timestamp={timestamp} color={color} /> : null}
       {caption ? (
         <Text variant="caption" color={color} isCentered>
           {caption}

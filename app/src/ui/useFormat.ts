@@ -2,9 +2,11 @@ import type { Coordinates } from '@padel/core/domain/coordinates.ts';
 import { addDays, getWallDate } from '@padel/core/domain/dates.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import {
+  appendNight,
   type DateStyle,
   formatDate,
   formatDecimal,
+  formatNight,
   formatPrice,
   formatPriceChange,
   formatTime,
@@ -37,9 +39,10 @@ export function useFormat() {
     return toSentenceCase(formatDate(dateOrTimestamp, language, style), language);
   }
 
-  /** "Today", or "Fri, 5 Mar". */
+  /** "Today", "Fri, 5 Mar", or "Sat, 6 Mar (night from Fri to Sat)". */
   function formatDay(dateOrTimestamp: string): string {
-    return formatRelativeDay(dateOrTimestamp) ?? formatDateLabel(dateOrTimestamp, 'short');
+    const day = formatRelativeDay(dateOrTimestamp) ?? formatDateLabel(dateOrTimestamp, 'short');
+    return appendNight(day, dateOrTimestamp, language);
   }
 
   return {
@@ -68,6 +71,11 @@ export function useFormat() {
         formatDate(dateOrTimestamp, language, 'long'),
       ];
       return toSentenceCase(parts.filter(Boolean).join(', '), language);
+    },
+    /** Returns `undefined` from 06:00 until midnight. */
+    formatNight: (timestamp: string) => {
+      const night = formatNight(timestamp, language);
+      return night && toSentenceCase(night, language);
     },
     formatDuration: (minutes: number) => t('common.minutes', { minutes }),
     /** Returns `undefined` without the device's location. */

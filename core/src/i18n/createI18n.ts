@@ -2,7 +2,7 @@ import { createInstance, type i18n as I18n } from 'i18next';
 import { type Language, LANGUAGES, parseEnum } from '../enums.ts';
 import englishCatalog from '../locales/en/index.ts';
 import type { Catalog, EnglishResources } from './catalog.ts';
-import { formatDate, formatPrice, formatRating, formatTime } from './format.ts';
+import { appendNight, formatDate, formatPrice, formatRating, formatTime } from './format.ts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -44,7 +44,8 @@ export function createI18n(): I18n {
   addFormat('date', (value: string, language) => formatDate(value, language, 'dayMonth'));
   addFormat(
     'dateAndTime',
-    (value: string, language) => `${formatDate(value, language, 'dayMonth')}, ${formatTime(value)}`,
+    (value: string, language) =>
+      `${appendNight(formatDate(value, language, 'dayMonth'), value, language)}, ${formatTime(value)}`,
   );
   return i18n;
 }

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import { formatMinuteOfDay, getWallDate } from '../domain/dates.ts';
 import type { Interval } from '../domain/intervals.ts';
+import { findEveningDate } from '../domain/openingHours.ts';
 import { roundRating } from '../domain/ratingScale.ts';
 import type { Language } from '../enums.ts';
 
@@ -40,6 +41,32 @@ export function toSentenceCase(text: string, language: Language): string {
 /** Returns the wall time of `timestamp`, whatever the host's time zone. */
 export function formatTime(timestamp: string): string {
   return timestamp.slice(11, 16);
+}
+
+const NIGHT_PATTERNS: Record<Language, (from: string, to: string) => string> = {
+  en: (from, to) => `night from ${from} to ${to}`,
+  ka: (from, to) => `ღამე: ${from}–${to}`,
+  ru: (from, to) => `ночь: ${from}–${to}`,
+  uk: (from, to) => `ніч: ${from}–${to}`,
+};
+
+/** Names the night of a timestamp before 06:00: "night from Fri to Sat", or "Fri–Sat" if `short`. */
+export function formatNight(
+  timestamp: string,
+  language: Language,
+  style: 'long' | 'short' = 'long',
+): string | undefined {
+  const eveningDate = findEveningDate(timestamp);
+  if (!eveningDate) return undefined;
+  const from = formatDate(eveningDate, language, 'shortWeekday');
+  const to = formatDate(timestamp, language, 'shortWeekday');
+  return style === 'short' ? `${from}–${to}` : NIGHT_PATTERNS[language](from, to);
+}
+
+/** Adds its night to `dateText`, because people read "Saturday, 01:00" as either of two nights. */
+export function appendNight(dateText: string, dateOrTimestamp: string, language: Language): string {
+  const night = dateOrTimestamp.includes('T') && formatNight(dateOrTimestamp, language);
+  return night ? `${dateText} (${night})` : dateText;
 }
 
 export function formatTimeRange({

@@ -50,6 +50,7 @@ function ClubSlots({ club: { slots }, search }: ClubCardProps) {
           <Tile
             key={index}
             title={formatTime(startsAt)}
+            timestamp={startsAt}
             caption={formatPrice(priceTetri)}
             isDisabled={!isOnline}
             onPress={() =>

@@ -33,6 +33,7 @@ function SearchFields({
     <>
       <Field label={t('courts.whenToPlay')}>
         <TimeWindowFields
+          date={search.date}
           value={search.window}
           onChange={(window) => onChange(toWindowParams(window))}
           onEdit={(window) => onEdit(toWindowParams(window))}

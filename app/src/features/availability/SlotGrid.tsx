@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useIsOnline } from '../../state/connection';
 import { Row } from '../../ui/layout/Layout';
+import { NightCaption } from '../../ui/NightCaption';
 import { Text } from '../../ui/Text';
 import { CONTENT_MAX_WIDTH, createStyles, MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -90,6 +91,7 @@ function TimeLabels({ startTimes }: Pick<DayGrid, 'startTimes'>) {
           >
             {formatTime(startsAt)}
           </Text>
+          <NightCaption timestamp={startsAt} />
         </View>
       ))}
     </View>

@@ -19,7 +19,7 @@ export function SlotAlternatives({
 }: SlotAlternativesProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatPrice } = useFormat();
+  const { formatNight, formatPrice } = useFormat();
   return (
     <Section title={t(alternatives.length > 0 ? 'bookings.alternatives' : 'courts.noFreeCourts')}>
       <ListCard>
@@ -27,6 +27,7 @@ export function SlotAlternatives({
           <ListRow
             key={courtId + startsAt}
             label={joinDetails(formatTime(startsAt), courtName, formatPrice(priceTetri))}
+            description={formatNight(startsAt)}
             isStrong
             onPress={() => onSelect({ courtId, startsAt })}
           />

@@ -33,6 +33,7 @@ export function ClubSlotsCard({ club, slots, onSelect }: ClubSlotsCardProps) {
           <Row key={slot.startsAt} padding={4} style={styles.cell}>
             <Tile
               title={formatTime(slot.startsAt)}
+              timestamp={slot.startsAt}
               caption={formatPrice(slot.priceTetri)}
               isDisabled={!isOnline}
               onPress={() => onSelect(slot)}

@@ -37,6 +37,7 @@ export function VenueFields({ value, onChange }: VenueFieldsProps) {
       />
       <TimeField
         label={t('matches.startTime')}
+        date={value.date}
         min={startMinutes?.[0]}
         max={startMinutes?.at(-1)}
         value={value.startMinute}

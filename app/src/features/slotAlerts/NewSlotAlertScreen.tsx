@@ -109,6 +109,7 @@ export function NewSlotAlertScreen({ clubId, cityId, ...params }: Params) {
       {isWindowOpen && (
         <Sheet title={t('courts.whenToPlay')} onClose={() => setIsWindowOpen(false)}>
           <TimeWindowFields
+            date={date}
             value={window}
             onChange={(newWindow) => {
               setIsWindowOpen(false);

@@ -1,4 +1,5 @@
 import type { SlotAlert } from '@padel/core/contract/slotAlerts.ts';
+import { buildTimestamp } from '@padel/core/domain/dates.ts';
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
 import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
@@ -13,13 +14,14 @@ export function SlotAlertCard({ alert, action }: SlotAlertCardProps) {
   const { t } = useTranslation();
   const { formatDay, formatDuration } = useFormat();
   const { fromMinute: start, toMinute: end } = alert;
-  const window =
-    end - start === LATEST_CLOSING_MINUTE ? t('courts.anyTime') : formatIntervals([{ start, end }]);
+  const isAnyTime = end - start === LATEST_CLOSING_MINUTE;
+  const day = formatDay(isAnyTime ? alert.date : buildTimestamp(alert.date, start, 0));
+  const window = isAnyTime ? t('courts.anyTime') : formatIntervals([{ start, end }]);
   return (
     <Card>
       <Row>
         <Stack gap={2} isFlexible>
-          <Text variant="heading">{joinDetails(formatDay(alert.date), window)}</Text>
+          <Text variant="heading">{joinDetails(day, window)}</Text>
           <Text>{alert.clubName ?? t('slotAlerts.anyClub')}</Text>
           <Text variant="caption" color="textMuted">
             {joinDetails(

@@ -8,10 +8,11 @@ type IntervalFieldProps = {
   value: Interval;
   onChange: (value: Interval) => void;
   bounds: Interval;
+  date?: string;
 };
 
 /** Picks a non-empty interval within `bounds`. */
-export function IntervalField({ value, onChange, bounds }: IntervalFieldProps) {
+export function IntervalField({ value, onChange, bounds, date }: IntervalFieldProps) {
   const { t } = useTranslation();
   const changeStart = (start: number) =>
     onChange({
@@ -19,10 +20,11 @@ export function IntervalField({ value, onChange, bounds }: IntervalFieldProps) {
       end: start < value.end ? value.end : Math.min(start + value.end - value.start, bounds.end),
     });
   return (
-    <Row>
+    <Row align="flex-start">
       <Stack isFlexible>
         <TimeField
           label={t('common.from')}
+          date={date}
           value={value.start}
           min={bounds.start}
           max={bounds.end - GRID_STEP_MINUTES}
@@ -32,6 +34,7 @@ export function IntervalField({ value, onChange, bounds }: IntervalFieldProps) {
       <Stack isFlexible>
         <TimeField
           label={t('common.until')}
+          date={date}
           value={value.end}
           min={value.start + GRID_STEP_MINUTES}
           max={bounds.end}

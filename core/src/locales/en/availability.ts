@@ -46,7 +46,6 @@ export default {
     photos: 'Photos',
     nextPhoto: 'Next photo',
     aboutClub: 'About the club',
-    night: 'Night from {{from}} to {{to}}',
     nextFreeDate: 'Next free day: {{date, date}}',
   },
   errors: {

@@ -49,7 +49,6 @@ export default {
     photos: 'ფოტოები',
     nextPhoto: 'შემდეგი ფოტო',
     aboutClub: 'კლუბის შესახებ',
-    night: 'ღამე: {{from}}–{{to}}',
     nextFreeDate: 'უახლოესი: {{date, date}}',
   },
   errors: {

@@ -53,7 +53,6 @@ export default {
     photos: 'Фотографии',
     nextPhoto: 'Следующее фото',
     aboutClub: 'О клубе',
-    night: 'Ночь: {{from}}–{{to}}',
     nextFreeDate: 'Ближайший день: {{date, date}}',
   },
   errors: {

@@ -53,7 +53,6 @@ export default {
     photos: 'Фотографії',
     nextPhoto: 'Наступне фото',
     aboutClub: 'Про клуб',
-    night: 'Ніч: {{from}}–{{to}}',
     nextFreeDate: 'Найближчий день: {{date, date}}',
   },
   errors: {

@@ -23,13 +23,14 @@ export function DateTimeFields({
   time: FieldProps<number>;
 }) {
   return (
-    <Row align="flex-end">
+    <Row align="flex-start">
       <Stack isFlexible>
         <DateField {...date} />
       </Stack>
       <Stack style={styles.time}>
         <TimeField
           {...time}
+          date={date.value}
           min={LATEST_CLOSING_MINUTE - MINUTES_PER_DAY}
           max={LATEST_CLOSING_MINUTE - GRID_STEP_MINUTES}
         />
@@ -97,4 +98,4 @@ export function DurationField(field: BoundField<number>) {
   );
 }
 
-const styles = StyleSheet.create({ time: { minWidth: 104 } });
+const styles = StyleSheet.create({ time: { width: 112 } });

@@ -1,6 +1,7 @@
 import { getWallMinute } from '@padel/core/domain/dates.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
 import { Animated, View } from 'react-native';
+import { NightCaption } from '../../../ui/NightCaption';
 import { Text } from '../../../ui/Text';
 import { createStyles, RADIUS, TONES, useColors } from '../../../ui/theme';
 import {
@@ -34,14 +35,17 @@ export function TimeAxis({
       {day.rows.map(({ startsAt }, rowIndex) => (
         <View key={startsAt} style={{ height: cellSize.height }}>
           {(rowIndex === 0 || getWallMinute(startsAt) % 60 === 0) && (
-            <Text
-              variant="caption"
-              color="textMuted"
-              isCentered
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {formatTime(startsAt)}
-            </Text>
+            <>
+              <Text
+                variant="caption"
+                color="textMuted"
+                isCentered
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {formatTime(startsAt)}
+              </Text>
+              <NightCaption timestamp={startsAt} />
+            </>
           )}
         </View>
       ))}

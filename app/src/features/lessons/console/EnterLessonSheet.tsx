@@ -83,7 +83,11 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
           minDate={earliestDate}
           maxDate={addDays(today, club.bookingHorizonDays)}
         />
-        <TimeField {...form.bindField('startMinute')} label={t('coachConsole.schedule.start')} />
+        <TimeField
+          {...form.bindField('startMinute')}
+          label={t('coachConsole.schedule.start')}
+          date={form.values.date}
+        />
       </FieldPair>
       {clubs.length > 1 && (
         <SelectField

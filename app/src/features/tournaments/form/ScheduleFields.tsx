@@ -87,6 +87,7 @@ export function ScheduleFields({ form, selection }: ScheduleFieldsProps) {
           <TimeField
             {...form.bindField('startMinute')}
             label={t('tournaments.form.startTime')}
+            date={form.values.date}
             min={openIntervals[0]?.start}
             max={closingMinute && closingMinute - GRID_STEP_MINUTES}
           />
