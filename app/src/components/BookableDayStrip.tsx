@@ -35,6 +35,8 @@ export function BookableDayStrip({
   return (
     <DayStrip
       {...dates}
+      // Stored data may be from an earlier day.
+      today={dates.today < today ? today : dates.today}
       value={value ?? dates.today}
       onChange={(date) => onChange(date === dates.today ? undefined : date)}
     >

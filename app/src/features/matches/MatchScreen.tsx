@@ -6,6 +6,7 @@ import {
   isUpcomingStatus,
 } from '@padel/core/domain/matches.ts';
 import { useTranslation } from 'react-i18next';
+import { findCachedItem } from '../../api/useApiList';
 import { useApiQuery } from '../../api/useApiQuery';
 import { ShareButton } from '../../components/ShareButton';
 import type { ScreenProps } from '../../screenPaths/screenParams';
@@ -32,9 +33,11 @@ export function MatchScreen({ matchId }: ScreenProps<'Match'>) {
     { params: { matchId } },
     { channel: `match:${matchId}` },
   );
-  if (!query.data) return <PlaceholderScreen title={t('matches.match')} query={query} />;
+  const storedMatch =
+    query.data ?? (query.error?.isTransient && findCachedItem('GET /me/matches', matchId));
+  if (!storedMatch) return <PlaceholderScreen title={t('matches.match')} query={query} />;
 
-  const match: Match = { ...query.data, ...deriveMatchState(query.data, new Date(nowMs)) };
+  const match: Match = { ...storedMatch, ...deriveMatchState(storedMatch, new Date(nowMs)) };
   const { status, seats, result, club, startsAt } = match;
   const isUpcoming = isUpcomingStatus(status);
   const link = {

@@ -2,6 +2,7 @@ import { listDates } from '@padel/core/domain/dates.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useEarliestDate } from '../../api/account';
 import { Row, ScrollRow } from '../layout/Layout';
 import { Text } from '../Text';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../theme';
@@ -18,7 +19,7 @@ type DayStripProps = {
   children?: ReactNode;
 };
 
-/** A `firstDate` before `today` is last night's business date, which is still open. */
+/** A `firstDate` before `today` is last night's business date, or the date of stored data. */
 export function DayStrip({
   today,
   firstDate = today,
@@ -30,11 +31,13 @@ export function DayStrip({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormat();
+  const earliestDate = useEarliestDate();
   const dates = listDates(firstDate, lastDate);
 
   function formatCaption(date: string): string {
-    if (date > today) return formatDate(date, 'shortWeekday');
-    return t(date === today ? 'common.today' : 'common.tonight');
+    if (date === today) return t('common.today');
+    const isTonight = date < today && date === earliestDate;
+    return isTonight ? t('common.tonight') : formatDate(date, 'shortWeekday');
   }
   const days = (
     <ScrollRow

@@ -1,8 +1,10 @@
+import { useOrder } from '../../../api/useOrder';
 import type { Selection } from '../useSelection';
 import { BookingDetails } from './BookingDetails';
 import { CourtBlockDetails } from './CourtBlockDetails';
 import type { DetailsProps } from './DetailsProps';
 import { ReservationDetails } from './ReservationDetails';
+import { StoredEntryPanel } from './StoredEntryPanel';
 
 const COMPONENT_BY_KIND = {
   booking: BookingDetails,
@@ -15,6 +17,10 @@ export function EntryDetails({
   selection,
   ...props
 }: Omit<DetailsProps, 'id'> & { selection: Selection }) {
+  const { data: order, error } = useOrder(selection.kind === 'block' ? undefined : selection.id);
+  const entry = props.day.entries.find(({ id }) => id === selection.id);
+  if (entry && !order && error?.isTransient) return <StoredEntryPanel {...props} entry={entry} />;
+
   const Details = COMPONENT_BY_KIND[selection.kind];
   return <Details {...props} id={selection.id} />;
 }

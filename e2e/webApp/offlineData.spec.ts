@@ -1,0 +1,59 @@
+import { expect } from '@playwright/test';
+import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { createMatch } from '../../server/test/support/matches.ts';
+import { buildTbilisiTime, FRIDAY } from '../../server/test/support/slots.ts';
+import { clickButton, expectText, waitForStoredHomeScreen } from '../support/actions.ts';
+import {
+  buildConsolePath,
+  DESKTOP_VIEWPORT,
+  getEntry,
+  getOrderLines,
+  getPanel,
+} from '../support/deskActions.ts';
+import { test } from '../support/fixtures.ts';
+
+test('shows courts that were stored two days ago under their own date', async ({
+  scenario,
+  openApp,
+}) => {
+  await scenario.createClub();
+  const page = await openApp('/', { user: await scenario.createPlayer() });
+  await waitForStoredHomeScreen(page);
+  await page.route('**/api/**', (route) => route.abort());
+  await page.clock.install({ time: buildTbilisiTime('2027-03-03', '10:00') });
+  await page.reload();
+
+  await expectText(page, 'Blue Ridge Padel');
+  await expect(page.getByRole('radio', { checked: true })).toHaveText('Mon1');
+  await expect(page.getByRole('radio', { name: 'Tuesday, 2 March' })).toHaveText('Tue2');
+  await expect(page.getByRole('radio', { name: 'Wednesday, 3 March' })).toHaveText('Today3');
+});
+
+test('opens a calendar entry offline, and loads its lines on reconnection', async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager, desk } = await createFrontDesk(scenario);
+  await desk.createBooking({ customerPhone: '555 12 34 56' });
+  const page = await openApp(buildConsolePath(club, { date: FRIDAY }), {
+    user: manager,
+    viewport: DESKTOP_VIEWPORT,
+  });
+  await expect(getEntry(page, /^Walk-in/)).toBeVisible();
+  await page.context().setOffline(true);
+  await getEntry(page, /^Walk-in/).click();
+  await expect(getPanel(page)).toContainText(/due18:00–19:00Friday, 5 MarchCourt 1\+995\s555/);
+
+  await page.context().setOffline(false);
+  await expect(getOrderLines(page)).toBeVisible();
+});
+
+test("opens one of the player's listed matches offline", async ({ scenario, openApp }) => {
+  const user = await scenario.createPlayer();
+  await createMatch(await scenario.createClub(), [user], { description: 'Bring balls' });
+  const page = await openApp('/matches?view=current', { user });
+  await expectText(page, '3 seats left');
+  await page.context().setOffline(true);
+  await clickButton(page, /^Fri, 5 Mar, 18:00/);
+  await expectText(page, 'Bring balls');
+});
