@@ -6,7 +6,7 @@ const FEATURE_LAYERS = [
   ['reservations', 'ledger'],
   ['customers'],
   ['orders', 'ratings', 'payouts'],
-  ['availability', 'credit'],
+  ['availability', 'commitments', 'credit'],
   ['bookings', 'coaches'],
   ['matches', 'tournaments', 'lessons', 'slotAlerts'],
   ['profiles', 'players', 'clubSettings', 'clubCalendar', 'linkPreviews'],

@@ -38,6 +38,7 @@ export const ACCOUNT_LIMITS = {
   tournamentEntries: 10,
   scoreEditsPerGame: 20,
   substitutionsPerTournament: 48,
+  roundUndosPerTournament: 10,
   organisedMatches: 10,
   matchesPerDay: 30,
   seats: 20,

@@ -1,9 +1,10 @@
-import { chooseOption, clickButton, pressButton } from '../support/actions.ts';
+import { createTournament } from '../../server/test/support/tournaments.ts';
+import { chooseOption, clickButton, expectText, pressButton } from '../support/actions.ts';
 
-export default async function listCases({ demo: { players }, scenario }) {
+export default async function listCases({ demo: { players, referenceClub }, scenario }) {
   const rows = await scenario.db
     .selectFrom('tournaments')
-    .select('id')
+    .select(['id', 'scoreboardCode'])
     .orderBy('startsAt')
     .execute();
   const [finishedPath, runningPath, readyPath, openPath, fullPath] = rows.map(
@@ -14,6 +15,18 @@ export default async function listCases({ demo: { players }, scenario }) {
   const openEntry = (page) => page.getByRole('button', { name: players[1].displayName }).click();
   const scrollToText = (key) => (page, t) =>
     page.getByText(t(key), { exact: true }).evaluate((element) => element.scrollIntoView());
+  const { entries } = await user.callApi('GET /tournaments/:tournamentId', {
+    params: { tournamentId: rows[1].id },
+  });
+  await user.callApi('POST /tournaments/:tournamentId/entries/:entryId/substitutions', {
+    params: { tournamentId: rows[1].id, entryId: entries[3].id },
+    body: { guestName: entries[4].displayName },
+  });
+  const unfilledTournament = await createTournament(scenario, {
+    club: referenceClub,
+    maxPlayers: 16,
+    guestCount: 8,
+  });
   return [
     { name: 'tournaments', path: '/tournaments', role },
     { name: 'tournaments-empty', path: '/tournaments?period=mine', role: 'coach' },
@@ -25,6 +38,16 @@ export default async function listCases({ demo: { players }, scenario }) {
       path: readyPath,
       role,
       prepareScreen: pressButton('tournaments.entries.addGuest'),
+    },
+    {
+      name: 'tournament-start',
+      path: unfilledTournament.path,
+      user: unfilledTournament.organiser,
+      prepareScreen: async (page, t) => {
+        await clickButton(page, t('tournaments.start'));
+        await page.getByRole('switch').click();
+        await expectText(page, t('effects.unusedCourtsReleased', { courtNames: '' }));
+      },
     },
     { name: 'tournament-new', path: '/tournaments/new', role },
     {
@@ -65,6 +88,12 @@ export default async function listCases({ demo: { players }, scenario }) {
       },
     },
     {
+      name: 'tournament-replaced',
+      path: `${runningPath}?section=details`,
+      user,
+      prepareScreen: scrollToText('tournaments.entries.replaced'),
+    },
+    {
       name: 'tournament-qr-code',
       path: runningPath,
       role,
@@ -78,6 +107,6 @@ export default async function listCases({ demo: { players }, scenario }) {
       prepareScreen: scrollToText('tournaments.results'),
     },
     { name: 'scoreboard', path: `${runningPath}/scoreboard` },
-    { name: 'scoreboard-finished', path: `${finishedPath}/scoreboard` },
+    { name: 'scoreboard-finished', path: `/tv/${rows[0].scoreboardCode}` },
   ];
 }

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createTournament } from '../../server/test/support/tournaments.ts';
-import { clickButton, expectText, getButton, getText } from '../support/actions.ts';
+import { clickButton, expectText, getButton, getText, openTab } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 import { enterScore, expectPoints, getGame } from '../support/tournamentActions.ts';
 
@@ -36,7 +36,7 @@ test('stores offline scores exactly once, in order, after a restart and a lost r
   expect(await listStoredScores()).toHaveLength(3);
 });
 
-test('keeps a score through an offline restart, and its rejection until it is dismissed', async ({
+test('reaches a linked tournament and its score after an offline restart, and keeps the rejection until it is dismissed', async ({
   scenario,
   openApp,
 }) => {
@@ -50,7 +50,12 @@ test('keeps a score through an offline restart, and its rejection until it is di
   await page.context().setOffline(true);
   await enterScore(page, page.getByRole('group', { name: 'Court' }).first(), 21);
   await expectText(page, 'Pending');
-  await page.reload();
+  await page.goto('/settings');
+  await clickButton(page, 'Sign out');
+  await expectText(page, 'Tournament scores not sent yet: 1.');
+  await page.goto('/');
+  await openTab(page, 'Tournaments');
+  await clickButton(page, /^Live now/);
   await expectText(page, 'Pending');
   await tournament.scoreRemainingGames();
   await page.context().setOffline(false);

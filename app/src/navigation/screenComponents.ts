@@ -19,6 +19,9 @@ const ownChunkScreens = {
   Scoreboard: createLazyComponent(
     () => import('../features/tournaments/scoreboard/ScoreboardScreen'),
   ),
+  ScoreboardCode: createLazyComponent(
+    () => import('../features/tournaments/scoreboard/ScoreboardCodeScreen'),
+  ),
   Terms: createLazyComponent(() => import('../features/legal/TermsScreen')),
 } satisfies Partial<RemainingScreens<typeof startupScreens>>;
 

@@ -70,6 +70,7 @@ const SCREEN_TABLE = {
     access: 'public',
     isFullWindow: true,
   },
+  ScoreboardCode: { path: 'tv/:code', access: 'public', isFullWindow: true },
 
   Coaches: {
     path: 'coaches',

@@ -55,7 +55,8 @@ export const playerRoutes = {
         matchType: MatchTypeSchema,
       }).array(),
       organisedMatches: { upcomingCount: 'number', dailyCount: 'number' },
-      entryCount: 'number',
+      /** In the tournaments that have not ended, waitlists included. */
+      entries: type({ tournamentId: 'string', startsAt: 'string', endsAt: 'string' }).array(),
       competitiveSports: SportSchema.array(),
     }),
   },

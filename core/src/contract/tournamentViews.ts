@@ -51,16 +51,24 @@ export type TournamentGame = typeof TournamentGame.infer;
 
 const PublicEntry = type({ id: 'string', displayName: 'string | null', isAbsent: 'boolean' });
 
+/** Who held an entry until `lastRoundNumber`, before a substitute continued it. */
+const PublicSubstitution = type({
+  id: 'number',
+  entryId: 'string',
+  lastRoundNumber: 'number',
+  displayName: 'string | null',
+  /** The player has since been put back. */
+  hasReturned: 'boolean',
+});
+
 /** What anyone with the link may see: names, but no account ids, photos or ratings. */
 export const Scoreboard = TournamentHeader.merge({
+  /** The scoreboard's short address is `/tv/<scoreboardCode>`. */
+  scoreboardCode: 'string',
   courts: type({ id: 'string', name: 'string' }).array(),
   entries: PublicEntry.array(),
-  /** Who held an entry until `lastRoundNumber`, before a substitute continued it. Oldest first. */
-  substitutions: type({
-    entryId: 'string',
-    lastRoundNumber: 'number',
-    displayName: 'string | null',
-  }).array(),
+  /** Oldest first. */
+  substitutions: PublicSubstitution.array(),
   /** Ordered by round, then from the top court down. */
   games: TournamentGame.array(),
   byes: type({ roundNumber: 'number', entryId: 'string' }).array(),
@@ -73,14 +81,15 @@ export const Scoreboard = TournamentHeader.merge({
 });
 export type Scoreboard = typeof Scoreboard.infer;
 
-const TournamentEntry = PublicEntry.merge({
+const PlayerDetails = type({
   /** Null for a guest. */
   userId: 'string | null',
   photoId: 'string | null',
-  ratingMilli: 'number | null',
   /** Null unless the caller is the organiser or this player. */
   hasPaid: 'boolean | null',
 });
+
+const TournamentEntry = PublicEntry.merge(PlayerDetails).merge({ ratingMilli: 'number | null' });
 export type TournamentEntry = typeof TournamentEntry.infer;
 
 export const Tournament = Scoreboard.merge(EntryTerms).merge({
@@ -97,6 +106,7 @@ export const Tournament = Scoreboard.merge(EntryTerms).merge({
   courtDueTetri: 'number | null',
   entries: TournamentEntry.array(),
   waitlist: TournamentEntry.array(),
+  substitutions: PublicSubstitution.merge(PlayerDetails).array(),
 });
 export type Tournament = typeof Tournament.infer;
 

@@ -11,6 +11,7 @@ import {
   Instant,
   Name,
   PageQuery,
+  Precondition,
   QueryInteger,
   RatingMilli,
   ShortText,
@@ -33,6 +34,7 @@ const Duration = type('number > 0')
   .divisibleBy(GRID_STEP_MINUTES);
 const RoundNumber = type('number.integer >= 1').atMost(TOURNAMENT_LIMITS.roundCount);
 const Points = type('number.integer >= 0').atMost(TOURNAMENT_LIMITS.points);
+const RoundParams = type({ tournamentId: Id, roundNumber: QueryInteger.to(RoundNumber) });
 
 const TournamentSettings = type({
   courtIds: Id.array().atLeastLength(1).atMostLength(LIMITS.courtsPerClub),
@@ -93,10 +95,18 @@ export const tournamentRoutes = {
     summary: 'The public view of the games and standings',
     response: Scoreboard,
   },
+  'GET /scoreboard-codes/:code': {
+    summary: "The tournament of a scoreboard's short address, in either letter case",
+    params: type({ code: /^[ -~]{1,20}$/ }),
+    response: type({ tournamentId: 'string' }),
+  },
   'PATCH /tournaments/:tournamentId': {
     summary:
       'Changes a tournament; its time, courts, format, size and points are fixed at the start',
-    body: TournamentSettings.partial(),
+    body: TournamentSettings.partial().merge(Precondition).merge({
+      /** Cancels the organiser's own bookings that the tournament no longer uses. */
+      'cancelsUnusedBookings?': 'boolean',
+    }),
     response: Tournament,
   },
   'POST /tournaments/:tournamentId/cancellation': {
@@ -120,7 +130,8 @@ export const tournamentRoutes = {
   },
   'PATCH /tournaments/:tournamentId/entries/:entryId': {
     summary: 'Records the entry fee as paid, or the player as absent from the next rounds',
-    body: type({ 'hasPaid?': 'boolean', 'isAbsent?': 'boolean' }),
+    /** `expected` can also hold the entry's `userId` and `displayName`, as in a substitution. */
+    body: Precondition.merge({ 'hasPaid?': 'boolean', 'isAbsent?': 'boolean' }),
     response: Tournament,
   },
   'DELETE /tournaments/:tournamentId/entries/:entryId': {
@@ -128,14 +139,32 @@ export const tournamentRoutes = {
     response: Tournament,
   },
   'POST /tournaments/:tournamentId/entries/:entryId/substitutions': {
-    summary: 'Lets either a guest or a waitlisted player continue an entry',
-    body: type({ 'guestName?': Name, 'waitlistEntryId?': Id }),
+    summary: 'Lets a guest, a waitlisted player or a replaced player continue an entry',
+    body: Precondition.merge({
+      'guestName?': Name,
+      'waitlistEntryId?': Id,
+      'substitutionId?': 'number.safe % 1',
+    }),
     response: Tournament,
     status: 201,
   },
   'PUT /tournaments/:tournamentId/rounds/:roundNumber': {
     summary: 'Pairs and publishes a round; round 1 starts the tournament',
-    params: type({ tournamentId: Id, roundNumber: QueryInteger.to(RoundNumber) }),
+    params: RoundParams,
+    body: type({
+      /** For round 1, before the booked time: gives up the courts that the entries do not need. */
+      'releasesUnusedCourts?': 'boolean',
+    }),
+    response: Tournament,
+  },
+  'DELETE /tournaments/:tournamentId/rounds/:roundNumber': {
+    summary: 'Undoes a round that has no score; round 1 reopens the tournament',
+    params: RoundParams,
+    response: Tournament,
+  },
+  'PUT /tournaments/:tournamentId/rounds/:roundNumber/draw': {
+    summary: 'Pairs a round that has no score again, if the present entries have changed',
+    params: RoundParams,
     response: Tournament,
   },
   'PUT /tournaments/:tournamentId/games/:gameId/score': {
@@ -159,9 +188,11 @@ export const tournamentErrors = {
   game_not_own: 403,
   game_scored_by_organiser: 403,
   round_closed: 403,
+  round_has_scores: 409,
   round_incomplete: 409,
   round_not_next: 409,
   round_too_few_players: 409,
+  round_undo_limit_reached: 409,
   substitute_not_eligible: 409,
   tournament_cancelled: 409,
   tournament_capacity_too_low: 409,
@@ -169,6 +200,7 @@ export const tournamentErrors = {
   tournament_has_no_scores: 409,
   tournament_limit_reached: 409,
   tournament_not_started: 409,
+  tournament_overlap: 409,
   tournament_players_missing: 409,
   tournament_started: 409,
   tournament_waitlist_full: 409,

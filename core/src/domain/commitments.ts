@@ -1,5 +1,6 @@
 import { getWallDate } from './dates.ts';
 import type { MatchType } from './matches.ts';
+import { findOverlapRefusal, type ScheduledTime } from './overlaps.ts';
 import { findCountRefusal, findDailyRefusal, type Refusal } from './refusals.ts';
 
 /** The instants have the club's offset. */
@@ -10,12 +11,8 @@ export function findScheduleRefusal(
   seats: readonly ScheduledMatch[],
   match: ScheduledMatch,
 ): Refusal | null {
-  const hasOverlap = seats.some(
-    ({ startsAt, endsAt }) =>
-      Date.parse(startsAt) < Date.parse(match.endsAt) &&
-      Date.parse(match.startsAt) < Date.parse(endsAt),
-  );
-  if (hasOverlap) return { code: 'match_overlap', details: {} };
+  const overlapRefusal = findOverlapRefusal('match', seats, match);
+  if (overlapRefusal) return overlapRefusal;
   if (match.matchType !== 'competitive') return null;
   const sameDateSeats = seats.filter(
     ({ matchType, startsAt }) =>
@@ -50,6 +47,13 @@ export function findMatchCreationRefusal(
   );
 }
 
-export function findEntryRefusal(entryCount: number): Refusal | null {
-  return findCountRefusal(entryCount, 'tournamentEntries', 'entry_limit_reached');
+/** `entries` are the player's in the other tournaments that have not ended, waitlists included. */
+export function findEntryRefusal(
+  entries: readonly ScheduledTime[],
+  tournament: ScheduledTime,
+): Refusal | null {
+  return (
+    findOverlapRefusal('tournament', entries, tournament) ??
+    findCountRefusal(entries.length, 'tournamentEntries', 'entry_limit_reached')
+  );
 }

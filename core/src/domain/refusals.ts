@@ -10,6 +10,7 @@ export const REFUSAL_CODES = [
   'court_tournament_limit_reached',
   'organised_tournament_limit_reached',
   'entry_limit_reached',
+  'tournament_overlap',
   'match_limit_reached',
   'seat_limit_reached',
   'competitive_limit_reached',

@@ -57,16 +57,26 @@ test.for([
   );
 });
 
-test('scores a bye as half a game rounded down, and an absence or an unscored game as 0', () => {
-  const games = [{ ...parseGame('ab 0-0 cd', 0), scoreA: null, scoreB: null }];
-  const byes = [{ roundNumber: 1, entryId: 'e' }];
-  const [leader, ...otherStandings] = computeStandings(
-    { entryIds: 'abcdef'.split(''), games, byes },
-    21,
-  );
-  expect(leader).toEqual({ entryId: 'e', rank: 1, points: 10, gamesWon: 0 });
-  expect(otherStandings).toMatchObject(Array(5).fill({ rank: 2, points: 0 }));
-});
+test.for([
+  [
+    { scoreA: 15, scoreB: 6 },
+    { a: 15, b: 15, e: 10, c: 6, d: 6, f: 0 },
+  ],
+  [
+    { scoreA: null, scoreB: null },
+    { a: 0, b: 0, c: 0, d: 0, e: 0, f: 0 },
+  ],
+])(
+  'scores an absence as 0, and a bye as half a game once its round is complete: %j',
+  ([score, expectedPoints]) => {
+    const games = [{ ...parseGame('ab 0-0 cd', 0), ...score }];
+    const byes = [{ roundNumber: 1, entryId: 'e' }];
+    const standings = computeStandings({ entryIds: 'abcdef'.split(''), games, byes }, 21);
+    expect(Object.fromEntries(standings.map(({ entryId, points }) => [entryId, points]))).toEqual(
+      expectedPoints,
+    );
+  },
+);
 
 test('names the winners of the last scored game on the top court', () => {
   const games = [

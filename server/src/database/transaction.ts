@@ -31,6 +31,7 @@ async function attemptTransaction<Result>(
         items.push(item);
         itemsByHandler.set(handler, items);
       },
+      showsEffects: Boolean(context.confirmedEffects),
       recordEffect: (effect) => void effects.push(effect),
       publishUpdate: (channel) => void channels.add(channel),
     };

@@ -48,7 +48,7 @@ test('gives one account 10 entries in upcoming tournaments', async ({ scenario }
     return tournament.sendRequest('POST /entries', { user });
   });
   expect(outcomes).toEqual({ accepted: 10, entry_limit_reached: 1 });
-  expect((await user.callApi('GET /me/commitments')).entryCount).toBe(10);
+  expect((await user.callApi('GET /me/commitments')).entries).toHaveLength(10);
 });
 
 test('gives one account 6 upcoming tournaments across external clubs', async ({ scenario }) => {

@@ -16,6 +16,11 @@ const createRule = (allowedCallers, guestCount?, buildInput?) => ({
   prepareInput: prepareTournament(guestCount, buildInput),
 });
 
+async function startFirstRound(tournament) {
+  await tournament.startRound(1);
+  return { params: { roundNumber: 1 } };
+}
+
 export default {
   'GET /tournaments': { allowedCallers: SIGNED_IN },
   'GET /clubs/:clubId/tournament-quote': {
@@ -46,6 +51,11 @@ export default {
   'DELETE /tournaments/:tournamentId/entries/:entryId': createRule(OWNER, 1),
   'PUT /tournaments/:tournamentId/rounds/:roundNumber': createRule(OWNER, 8, () => ({
     params: { roundNumber: 1 },
+  })),
+  'DELETE /tournaments/:tournamentId/rounds/:roundNumber': createRule(OWNER, 8, startFirstRound),
+  'PUT /tournaments/:tournamentId/rounds/:roundNumber/draw': createRule(OWNER, 8, startFirstRound),
+  'GET /scoreboard-codes/:code': createRule(EVERYONE, 0, async (tournament) => ({
+    params: { code: (await tournament.getDetails()).scoreboardCode },
   })),
   'PUT /tournaments/:tournamentId/games/:gameId/score': createRule(
     OWNER,

@@ -63,6 +63,14 @@ export async function createTournament(scenario, options = {}) {
     getDetails,
     sendScore,
     getErrorCode: async (route, input?) => (await sendRequest(route, input)).error?.code,
+    /** Returns the params of a dry run's effects, by type. */
+    previewEffects: async (route, input?) => {
+      const { error } = await sendRequest(route, {
+        ...input,
+        headers: { 'confirmed-effects': 'dry-run' },
+      });
+      return Object.fromEntries(error.effects.map(({ type, params }) => [type, params]));
+    },
     /** Returns the round's games. */
     startRound: async (roundNumber) => {
       const { games } = await callApi('PUT /rounds/:roundNumber', { params: { roundNumber } });

@@ -190,7 +190,10 @@ test('withdraws a user from what they organise, have entered and are playing', a
 }) => {
   const user = await scenario.createPlayer();
   const organisedTournament = await createTournament(scenario, { organiser: user });
-  const enteredTournament = await createTournament(scenario, { players: [user] });
+  const enteredTournament = await createTournament(scenario, {
+    players: [user],
+    startTime: '10:00',
+  });
   const runningTournament = await createTournament(scenario, { players: [user], guestCount: 7 });
   await runningTournament.startRound(1);
 

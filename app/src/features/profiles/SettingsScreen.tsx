@@ -18,6 +18,7 @@ import { Screen } from '../../ui/layout/Screen';
 import { LegalLinks } from '../legal/LegalLinks';
 import { PrivacySettings } from '../privacy/PrivacySettings';
 import { TelegramSettings } from '../telegram/TelegramSettings';
+import { useQueuedScores } from '../tournaments/scoreQueue';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -27,11 +28,15 @@ export function SettingsScreen() {
   const cityChoice = useCityChoice();
   const homeCityUpdate = useHomeCityUpdate();
   const { hasLocation } = useDistances();
+  const scoreCount = useQueuedScores().pendingScores.length;
 
   async function confirmSignOut() {
     const isConfirmed = await confirmAction({
       title: t('settings.signOutTitle'),
-      message: t('settings.signOutMessage'),
+      message:
+        scoreCount > 0
+          ? t('tournaments.scores.signOutWarning', { scoreCount })
+          : t('settings.signOutMessage'),
       confirmLabel: t('settings.signOut'),
       isDestructive: true,
     });

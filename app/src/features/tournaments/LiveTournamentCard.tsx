@@ -19,10 +19,12 @@ import { getCourtName, useTournamentText } from './useTournamentText';
 import { useViewer } from './useViewer';
 
 const MAX_SEGMENT_COUNT = 12;
+const LEADER_NAME_LENGTH = 10;
 
-function Leaders({ tournament: { standings, entries } }: { tournament: Tournament }) {
+function Leaders({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
-  const { formatName } = useFormat();
+  const { formatPlayer } = useEntryNames(tournament, LEADER_NAME_LENGTH);
+  const { standings, entries } = tournament;
   const leaders = standings.slice(0, useIsCompact() ? 2 : 3).filter(({ points }) => points > 0);
   if (leaders.length === 0) return null;
   return (
@@ -37,7 +39,7 @@ function Leaders({ tournament: { standings, entries } }: { tournament: Tournamen
                 <Text
                   variant="captionStrong"
                   numberOfLines={1}
-                >{`${rank}. ${formatName(entry)}`}</Text>
+                >{`${rank}. ${formatPlayer(entry)}`}</Text>
                 <Text variant="caption" color="textMuted">
                   {t('tournaments.pointCount', { count: points })}
                 </Text>
@@ -85,9 +87,14 @@ function OwnGameBanner({
 export function LiveTournamentCard({ tournament }: { tournament: TournamentSummary }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
-  const { title, formatLabel, statusLabel } = useTournamentText(tournament);
-  const { id: tournamentId, club, currentRound, roundCount, ownRole } = tournament;
-  const details = useApiQuery('GET /tournaments/:tournamentId', { params: { tournamentId } }).data;
+  const { id: tournamentId, club, ownRole } = tournament;
+  const details = useApiQuery(
+    'GET /tournaments/:tournamentId',
+    { params: { tournamentId } },
+    { channel: ownRole ? `tournament:${tournamentId}` : undefined },
+  ).data;
+  const { currentRound, roundCount } = details ?? tournament;
+  const { title, formatLabel, statusLabel } = useTournamentText(details ?? tournament);
   return (
     <PaletteContext value="ink">
       <Card padding={0} gap={0} style={styles.card}>

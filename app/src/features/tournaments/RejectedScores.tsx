@@ -1,11 +1,10 @@
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { RequestError, translateError } from '../../api/RequestError';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
-import { removeScore, useQueuedScores } from './scoreQueue';
+import { removeScore, translateRejection, useQueuedScores } from './scoreQueue';
 
 /** The queued scores that the server refused: those of one tournament, or all. */
 export function RejectedScores({ tournamentId }: { tournamentId?: string }) {
@@ -14,14 +13,13 @@ export function RejectedScores({ tournamentId }: { tournamentId?: string }) {
   return useQueuedScores(tournamentId).rejectedScores.map((score) => {
     const { body, roundNumber, courtName, rejection } = score;
     const game = joinDetails(t('tournaments.round', { roundNumber }), courtName);
-    const reason = translateError(new RequestError(rejection.code, rejection.details));
     return (
       <Notice
         key={body.operationId}
         tone="danger"
         icon={CircleAlert}
         title={`${t('tournaments.scores.rejected')}: ${body.scoreA}–${body.scoreB}`}
-        message={`${game}. ${reason}`}
+        message={`${game}. ${translateRejection(rejection)}`}
       >
         <Button
           label={t('tournaments.scores.dismiss')}

@@ -13,10 +13,10 @@ const LOW_SPOT_COUNT = 2;
 /** The status with the viewer's role and, until the start, how full the tournament is. */
 export function TournamentCapacity({ tournament }: { tournament: TournamentSummary }) {
   const { t } = useTranslation();
-  const { statusLabel } = useTournamentText(tournament);
+  const { statusLabel, isExpired } = useTournamentText(tournament);
   const { status, maxPlayers, entryCount, ownRole } = tournament;
   const roleLabel = ownRole && t(`tournaments.roles.${ownRole}`);
-  if (status !== 'open')
+  if (status !== 'open' || isExpired)
     return (
       <StatusText
         color={status === 'cancelled' ? 'danger' : 'textMuted'}

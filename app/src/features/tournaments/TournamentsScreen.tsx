@@ -7,10 +7,12 @@ import { useApiList } from '../../api/useApiList';
 import { CityHeader } from '../../components/CityHeader';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
+import { useIsOnline } from '../../state/connection';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { Tabs } from '../../ui/fields/Tabs';
 import { PagedList } from '../../ui/layout/PagedList';
 import { Screen } from '../../ui/layout/Screen';
+import { CachedTournaments } from './CachedTournaments';
 import { RejectedScores } from './RejectedScores';
 import { TournamentCard } from './TournamentCard';
 
@@ -26,6 +28,8 @@ export function TournamentsScreen(params: Params) {
   const sport = useSport();
   const period = parseEnum(PERIODS, params.period) ?? 'week';
   const query = useApiList('GET /tournaments', { query: { period, cityId, sport } });
+  const isListOutdated = !useIsOnline() || Boolean(query.error);
+  const listedIds = query.data?.items.map(({ id }) => id) ?? [];
   return (
     <Screen
       title={t('tournaments.title')}
@@ -43,7 +47,12 @@ export function TournamentsScreen(params: Params) {
     >
       <PagedList
         query={query}
-        header={<RejectedScores />}
+        header={
+          <>
+            <RejectedScores />
+            {isListOutdated && <CachedTournaments excludedIds={listedIds} />}
+          </>
+        }
         floatingAction={{
           icon: Plus,
           label: t('tournaments.create'),

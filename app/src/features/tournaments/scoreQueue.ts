@@ -6,7 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { atom, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { callApi } from '../../api/client';
-import { type RequestError, toRequestError, translateError } from '../../api/RequestError';
+import { RequestError, toRequestError, translateError } from '../../api/RequestError';
 import { setQueryData } from '../../api/useApiQuery';
 import { useIsOnline } from '../../state/connection';
 import { i18n } from '../../state/language';
@@ -61,6 +61,15 @@ export async function removeScore(userId: string, score: QueuedScore): Promise<v
   await replaceScore(userId, score, []);
 }
 
+export function translateRejection({
+  code,
+  details,
+}: Pick<RequestError, 'code' | 'details'>): string {
+  return code === 'not_found'
+    ? i18n.t('tournaments.scores.gameRemoved')
+    : translateError(new RequestError(code, details));
+}
+
 /** Sends the oldest pending score, and resolves to whether the server accepted or refused one. */
 async function sendNextScore(userId: string): Promise<boolean> {
   const score = (await updateQueue(userId)).find(({ rejection }) => !rejection);
@@ -74,7 +83,7 @@ async function sendNextScore(userId: string): Promise<boolean> {
     const { code, details, isTransient } = error;
     if (isTransient || code === 'unauthenticated' || code === 'app_update_required') return false;
     await replaceScore(userId, score, [{ ...score, rejection: { code, details } }]);
-    showToast(`${i18n.t('tournaments.scores.rejected')}. ${translateError(error)}`);
+    showToast(`${i18n.t('tournaments.scores.rejected')}. ${translateRejection(error)}`);
   }
   return true;
 }

@@ -1,12 +1,35 @@
 import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
+import { formatDistinctNames } from '@padel/core/domain/names.ts';
 import { filterByRound } from '@padel/core/domain/tournaments/games.ts';
 import { getByePoints } from '@padel/core/domain/tournaments/scoring.ts';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../ui/useFormat';
 
-export function useEntryNames({ entries, substitutions, byes, pointsPerGame }: Scoreboard) {
+/** An entry or a substitution. */
+type Player = { id: string | number; displayName: string | null };
+
+/** Names a tournament's players so that no two read the same, within `maxLength` characters. */
+export function useEntryNames(
+  scoreboard: Scoreboard & { waitlist?: Player[] },
+  maxLength?: number,
+) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
+  const { entries, waitlist = [], substitutions, byes, pointsPerGame } = scoreboard;
+  // A replaced player stays at their entry's position, so that a substitution renumbers nobody.
+  const players: Player[] = [
+    ...entries.flatMap((entry) => [
+      ...substitutions.filter(({ entryId, hasReturned }) => entryId === entry.id && !hasReturned),
+      entry,
+    ]),
+    ...waitlist,
+  ];
+  const labels = formatDistinctNames(players.map(formatName), maxLength);
+
+  function formatPlayer(player: Player): string {
+    const label = labels[players.findIndex(({ id }) => id === player.id)];
+    return label ?? formatDistinctNames([formatName(player)], maxLength).join();
+  }
 
   /** Formats the player names of `entryIds` in `roundNumber`, or the current ones without it. */
   function formatEntries(
@@ -19,7 +42,7 @@ export function useEntryNames({ entries, substitutions, byes, pointsPerGame }: S
       entries.find(({ id }) => id === entryId);
     return entryIds
       .flatMap((entryId) => findPlayer(entryId) ?? [])
-      .map(formatName)
+      .map(formatPlayer)
       .join(separator);
   }
 
@@ -30,5 +53,5 @@ export function useEntryNames({ entries, substitutions, byes, pointsPerGame }: S
     const names = formatEntries(entryIds, roundNumber);
     return t('tournaments.live.byes', { points: getByePoints(pointsPerGame), names });
   }
-  return { formatEntries, formatByes };
+  return { formatPlayer, formatEntries, formatByes };
 }

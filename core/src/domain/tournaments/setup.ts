@@ -25,6 +25,24 @@ export function isActive({ status }: { status: TournamentStatus }): boolean {
   return status === 'open' || status === 'running';
 }
 
+/** Whether its time has ended without a start. It then takes no entries, but its organiser can still start it. */
+export function hasExpired(
+  { status, endsAt }: { status: TournamentStatus; endsAt: Date | string },
+  now: Date,
+): boolean {
+  return status === 'open' && new Date(endsAt) <= now;
+}
+
+/** Returns how many of `playerCount` players do not fit on the courts. */
+export function countByes(playerCount: number, courtCount: number): number {
+  return Math.max(0, playerCount - courtCount * PLAYERS_PER_GAME);
+}
+
+/** Returns the last of `courts`, which `playerCount` players leave empty. */
+export function listUnusedCourts<Court>(courts: readonly Court[], playerCount: number): Court[] {
+  return courts.slice(Math.ceil(playerCount / PLAYERS_PER_GAME));
+}
+
 /** King of the Hill derives each court from the previous round, so everyone plays every round. */
 export function allowsByes(format: TournamentFormat): boolean {
   return format !== 'king_of_hill';

@@ -1,4 +1,4 @@
-import { type Game, getOutcome, hasScore, type TournamentHistory } from './games.ts';
+import { filterByRound, type Game, getOutcome, hasScore, type TournamentHistory } from './games.ts';
 import { getByePoints } from './scoring.ts';
 
 export type Standing = { entryId: string; rank: number; points: number; gamesWon: number };
@@ -25,7 +25,11 @@ function tallyEntries(
     addResult(teamA, teamB, scoreA, scoreA - scoreB);
     addResult(teamB, teamA, scoreB, scoreB - scoreA);
   }
-  for (const { entryId } of byes) addResult([entryId], [], getByePoints(pointsPerGame), 0);
+  // A bye counts once its round is complete, so that it never leads those who are still playing.
+  for (const { entryId, roundNumber } of byes) {
+    if (filterByRound(games, roundNumber).every(hasScore))
+      addResult([entryId], [], getByePoints(pointsPerGame), 0);
+  }
   return [...tallyById.values()];
 }
 

@@ -5,6 +5,14 @@ export default {
     showAll: 'Show all {{effectCount}}',
   },
   effects: {
+    bookingOverlaps:
+      'You already have a court then: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    lessonOverlaps:
+      'You already have a lesson then: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    matchOverlaps:
+      'You already have a match then: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    tournamentOverlaps:
+      'You already have a tournament then: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     bookingOrderCancelled:
       'Cancels the booking: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     lessonOrderCancelled:

@@ -31,6 +31,7 @@ import series from './series.ts';
 import slotAlerts from './slotAlerts.ts';
 import status from './status.ts';
 import telegram from './telegram.ts';
+import tournamentChanges from './tournamentChanges.ts';
 import tournaments from './tournaments.ts';
 
 export default [
@@ -53,6 +54,7 @@ export default [
   matches,
   players,
   tournaments,
+  tournamentChanges,
   coaches,
   lessons,
   limits,

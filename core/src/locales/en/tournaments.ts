@@ -25,8 +25,11 @@ export default {
     tournament_too_long: 'A tournament lasts at most {{maxMinutes}} min.',
     tournament_too_many_courts:
       'One court for every four players is the limit: choose at most {{courtCount}}.',
-    substitute_not_eligible:
-      'You have blocked this player, or their level no longer fits. Choose someone else.',
+    substitute_not_eligible: 'This player can no longer take part. Choose someone else.',
+    round_has_scores: "This round already has a score, so it can't be undone.",
+    round_undo_limit_reached:
+      "You've reached this tournament's limit of undone and redrawn rounds ({{limit}}).",
+    tournament_overlap: "You're already in a tournament, or on its waitlist, at this time.",
   },
   messages: {
     tournaments: {
@@ -44,10 +47,6 @@ export default {
       },
       removed: {
         title: 'The organiser removed you from the tournament',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}',
-      },
-      moved: {
-        title: 'Your tournament has a new time',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       cancelled: {
@@ -102,6 +101,7 @@ export default {
     },
     statuses: {
       open: 'Not started yet',
+      expired: 'Not held',
       running: 'Round {{currentRound}} of {{roundCount}}',
       finished: 'Finished',
       cancelled: 'Cancelled',
@@ -127,7 +127,11 @@ export default {
     start: 'Start tournament',
     startTitle: 'Start round 1 now?',
     startMessage:
-      'The tournament is set for {{startsAt, dateAndTime}}. Starting closes the entries and tells everyone their court.',
+      'Starting closes the entries and tells everyone their court. You can undo it until the first score.',
+    releaseUnusedCourts: 'Release the unused courts',
+    expired: "Its time has passed, and it wasn't started.",
+    findAnother: 'Find another tournament',
+    cached: 'Saved on this device',
     startNow: 'Start now',
     playersMissing_one: '{{count}} more player needed to start',
     playersMissing_other: '{{count}} more players needed to start',
@@ -135,12 +139,6 @@ export default {
     repeat: 'Repeat',
     cancel: 'Cancel tournament',
     cancelTitle: 'Cancel this tournament?',
-    cancelOutcomes: {
-      released:
-        'Every player is told, and the courts that the tournament booked are released. Bookings you made yourself stay.',
-      kept: 'Every player is told, and there are no results. The court time has begun, so it stays booked.',
-      external: 'Every player is told. Cancel the courts with the club yourself.',
-    },
     entries: {
       title: 'Players: {{entryCount}} of {{maxPlayers}}',
       empty: 'Nobody has joined yet. Share the link to invite players.',
@@ -165,8 +163,12 @@ export default {
       substitute: 'Substitute',
       substituteHint: "The substitute takes over this player's points and remaining games.",
       removeTitle: 'Remove {{name}}?',
-      removeMessage:
-        'Their place goes to the next on the waitlist. A player with an account is told.',
+      removeMessage: 'A player with an account is told.',
+      replaced: 'Replaced',
+      putBack: 'Put back',
+      putBackTitle: 'Put {{name}} back?',
+      putBackMessage: 'They take over the points and remaining games of {{name}}.',
+      sameName: 'Someone here has this name already. Add a surname to tell them apart.',
     },
     live: {
       details: 'Players and details',
@@ -183,11 +185,13 @@ export default {
       finish: 'Finish tournament',
       finishEarly: 'Finish early',
       finishTitle: 'Finish the tournament?',
-      finishOutcomes: {
-        complete: "No more rounds can be played. The results go to each player's profile.",
-        partial: 'Some games of this round have no score. Their players get no points for them.',
-        discarded: 'This round has no scores, so it is left out of the results.',
-      },
+      finishMessage: "No more rounds can be played. The results go to each player's profile.",
+      undoStart: 'Undo the start',
+      undoRound: 'Undo this round',
+      undoMessage: "This round's games are removed, and the players are told.",
+      drawOutdated:
+        "Attendance has changed since this round was drawn. If play hasn't begun, draw it again.",
+      redraw: 'Redraw the round',
       firstPlace: 'First place',
       topCourt: 'Last winners on the top court: {{names}}',
     },
@@ -207,6 +211,9 @@ export default {
       offlinePending_one: 'Offline. {{count}} score will be sent when you reconnect.',
       offlinePending_other: 'Offline. {{count}} scores will be sent when you reconnect.',
       rejected: 'Score not saved',
+      gameRemoved: 'This round was undone or redrawn.',
+      signOutWarning:
+        'Tournament scores not sent yet: {{scoreCount}}. If you sign out, nobody gets them until you sign in again on this device.',
       dismiss: 'Dismiss',
       log: 'Score log',
       logEmpty: 'No score has been entered yet.',
@@ -215,6 +222,7 @@ export default {
       title: 'Scoreboard',
       hint: "Anyone with this link follows the games and standings live, without signing in. Open it on the club's TV.",
       open: 'Open scoreboard',
+      address: 'Type this on the TV',
       scan: 'Scan to follow on your phone',
     },
     form: {
@@ -226,8 +234,7 @@ export default {
       chooseCourts: 'Choose at least one court',
       noFreeCourts: 'No court is free for that long. Try another time or day.',
       ownBooking: 'uses your booking',
-      ownBookingStays:
-        "Your own booking doesn't move with the tournament. It stays booked and payable unless you cancel it in My bookings.",
+      cancelUnusedBookings: 'Cancel my bookings that it no longer uses',
       costs: {
         linkedDueTetri: 'Unpaid on your bookings',
         paidTetri: 'Already paid',

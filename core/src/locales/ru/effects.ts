@@ -8,6 +8,14 @@ export default {
     showAll: 'Показать все ({{effectCount}})',
   },
   effects: {
+    bookingOverlaps:
+      'На это время у вас уже есть корт: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    lessonOverlaps:
+      'В это время у вас уже есть занятие: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    matchOverlaps:
+      'В это время у вас уже есть матч: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    tournamentOverlaps:
+      'В это время у вас уже есть турнир: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     bookingOrderCancelled: 'Бронь отменяется: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     lessonOrderCancelled:
       'Занятие отменяется: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',

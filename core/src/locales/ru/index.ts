@@ -32,6 +32,7 @@ import series from './series.ts';
 import slotAlerts from './slotAlerts.ts';
 import status from './status.ts';
 import telegram from './telegram.ts';
+import tournamentChanges from './tournamentChanges.ts';
 import tournaments from './tournaments.ts';
 
 export default [
@@ -54,6 +55,7 @@ export default [
   matches,
   players,
   tournaments,
+  tournamentChanges,
   coaches,
   lessons,
   limits,

@@ -8,6 +8,14 @@ export default {
     showAll: 'Показати всі ({{effectCount}})',
   },
   effects: {
+    bookingOverlaps:
+      'На цей час у вас уже є корт: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    lessonOverlaps:
+      'У цей час у вас уже є заняття: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    matchOverlaps:
+      'У цей час у вас уже є матч: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    tournamentOverlaps:
+      'У цей час у вас уже є турнір: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     bookingOrderCancelled:
       'Бронювання скасовується: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     lessonOrderCancelled:

@@ -30,6 +30,9 @@ export type TournamentTables = {
     seed: number;
     status: Generated<TournamentStatus>;
     currentRound: Generated<number>;
+    /** How many rounds were undone or redrawn. */
+    undoCount: Generated<number>;
+    scoreboardCode: Generated<string>;
     /** The `startsAt` that the last reminder named, so that a moved tournament gets another. */
     remindedStartsAt: Date | null;
     createdAt: Date;
@@ -49,6 +52,9 @@ export type TournamentTables = {
     tournamentId: string;
     entryId: string;
     lastRoundNumber: number;
+    hasPaid: Generated<boolean>;
+    /** The player has since continued an entry again. */
+    hasReturned: Generated<boolean>;
   };
   tournamentGames: {
     id: Generated<string>;

@@ -7,6 +7,7 @@ import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import { quoteCourtTime } from '../availability/quoteCourtTime.ts';
+import { recordOverlaps } from '../commitments/recordOverlaps.ts';
 import { admitBooker } from '../orders/admitBooker.ts';
 import { spendOwnCredit } from '../orders/creditPayments.ts';
 import { openCheckout, requirePaymentProvider } from '../payments/checkout.ts';
@@ -28,6 +29,7 @@ async function bookCourt(
   const slot = { courtId, ...createTimeSpan(request.startsAt, request.durationMinutes) };
   await lockActingUser(transaction, userId);
   const club = await lockCourts(transaction, [courtId]);
+  await recordOverlaps(transaction, userId, { ...slot, kind: 'booking', id, clubId: club.id });
 
   if (club.chargesLateCancellations && request.isLateFeeExpected === false)
     throw new ApiError('cancellation_terms_changed');

@@ -8,6 +8,7 @@ import type { SessionUser } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import { lockCoach } from '../coaches/locks.ts';
 import { isWithinWorkingHours } from '../coaches/venues.ts';
+import { recordOverlaps } from '../commitments/recordOverlaps.ts';
 import { admitBooker } from '../orders/admitBooker.ts';
 import { openCheckout, requirePaymentProvider } from '../payments/checkout.ts';
 import { lockActingUser } from '../users/locks.ts';
@@ -64,6 +65,7 @@ async function bookLesson(
     { bookerId: userId, paymentMethod },
     lesson,
   );
+  await recordOverlaps(transaction, userId, { ...order, kind: 'lesson' });
   await announceLesson(transaction, order);
 }
 

@@ -11,6 +11,7 @@ import { countMatchingRows, isAnyOf } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { assertNoRefusal } from '../../http/ApiError.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
+import { lockPlayerSchedules } from '../commitments/lockPlayerSchedules.ts';
 import { isCreatedInLastDay } from '../users/dailyLimits.ts';
 import { listParticipantIds, type LockedMatch } from './matchState.ts';
 
@@ -32,15 +33,15 @@ export async function listSeats(db: Database, userIds: readonly string[], earlie
 /**
  * Locks the match schedules of `userIds`, and returns their seats outside `match`. A seat gets a
  * time only under this lock, because writers in two matches can deadlock on the exclusion
- * constraint alone. The lock is advisory, since user rows precede the match in the order.
+ * constraint alone.
  */
 async function lockSchedules(
-  { db, now }: Transaction,
+  transaction: Transaction,
   userIds: readonly string[],
   match: LockedMatch,
 ) {
-  await sql`select pg_advisory_xact_lock(hashtextextended(user_id, 0))
-    from unnest(${userIds.toSorted()}::text[]) as user_id`.execute(db);
+  const { db, now } = transaction;
+  await lockPlayerSchedules(transaction, userIds);
   const seats = await listSeats(db, userIds, match.startsAt < now ? match.startsAt : now);
   return seats.filter(({ matchId }) => matchId !== match.id);
 }

@@ -2,6 +2,7 @@ import { SEAT_INDEXES } from '@padel/core/domain/matches.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
+import { recordOverlaps } from '../commitments/recordOverlaps.ts';
 import { assertCanJoin } from '../ratings/assertCanJoin.ts';
 import { cancelUnfilledMatchesOfUser } from './cancelMatch.ts';
 import { listParticipantIds, type LockedMatch, updateMatch } from './matchState.ts';
@@ -48,6 +49,7 @@ export async function seatPlayer(
   await assertCanJoin(transaction.db, userId, { ...match, ...(isOrganiser && NO_LEVEL_LIMITS) });
   await cancelUnfilledMatchesOfUser(transaction, userId);
   await assertCanTakeSeat(transaction, match, userId);
+  await recordOverlaps(transaction, userId, { ...match, kind: 'match' });
   await insertSeat(transaction, match, { seatIndex, userId, guestName: null }, userId);
 }
 

@@ -74,7 +74,10 @@ export async function suspendUser(transaction: AdminTransaction, userId: string)
     await lockCoach(transaction, userId);
     await cancelCoachLessons(transaction, { coachId: userId }, adminId);
   }
-  await withdrawFromTournaments(transaction, userId);
+  await withdrawFromTournaments(transaction, userId, {
+    reason: 'account_suspended',
+    actorId: adminId,
+  });
   await cancelUnpaidOrders(transaction, userId);
   await withdrawFromMatches(transaction, userId);
   await logUserAction(transaction, 'userSuspended', userId);

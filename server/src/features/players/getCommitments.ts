@@ -3,7 +3,7 @@ import { deriveMatchState } from '@padel/core/domain/matches.ts';
 import type { Context } from '../../context.ts';
 import { countOrganisedMatches, listSeats } from '../matches/schedules.ts';
 import { listCompetitiveSports } from '../ratings/listCompetitiveSports.ts';
-import { countUpcomingEntries } from '../tournaments/entries.ts';
+import { listUpcomingEntries } from '../tournaments/schedules.ts';
 
 export async function getCommitments(
   { db, clock }: Context,
@@ -14,7 +14,7 @@ export async function getCommitments(
   return {
     seats: seats.filter((seat) => deriveMatchState(seat, now).status !== 'cancelled'),
     organisedMatches: await countOrganisedMatches(db, userId, now),
-    entryCount: await countUpcomingEntries(db, userId, now),
+    entries: await listUpcomingEntries(db, [userId], now),
     competitiveSports: await listCompetitiveSports(db, userId, now),
   };
 }

@@ -1,67 +1,99 @@
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
-import { hasScore } from '@padel/core/domain/tournaments/games.ts';
+import { filterByRound, hasScore } from '@padel/core/domain/tournaments/games.ts';
 import { isActive } from '@padel/core/domain/tournaments/setup.ts';
+import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import type { OrderCancellation } from '../../orderHandlers.ts';
 import { processRows } from '../../processRows.ts';
-import { releaseCourts, unlinkBookings } from './courtBookings.ts';
+import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
+import { discardHeldNotifications } from '../notifications/coalescing.ts';
+import { getCourtCosts, releaseCourts, unlinkBookings } from './courtBookings.ts';
+import { recordPaidFees } from './effects.ts';
+import { listEntries } from './entryRows.ts';
 import { getTournamentHistory } from './history.ts';
 import { IS_ACTIVE } from './listTournaments.ts';
-import { announceClubCancellation, notifyParticipants } from './notifications.ts';
+import { getAbsenceSubject, notifyParticipants } from './notifications.ts';
+import { deleteLaterRounds } from './rounds.ts';
 import { assertStatus, lockTournament, type TournamentRow } from './tournamentState.ts';
+import { settleUnusedBookings } from './unusedBookings.ts';
 
 /** Like a booking, court time that has begun stays booked. */
 async function closeTournament(
   transaction: Transaction,
-  { id, startsAt, organiserId }: TournamentRow,
+  tournament: TournamentRow,
   columns: { status: 'finished' | 'cancelled'; currentRound?: number },
+  cancellation: OrderCancellation,
 ): Promise<void> {
-  await transaction.db.updateTable('tournaments').set(columns).where('id', '=', id).execute();
-  if (transaction.now < startsAt)
-    await releaseCourts(transaction, id, { reason: 'player', actorId: organiserId });
-  else await unlinkBookings(transaction, id, transaction.now);
+  const { db, now } = transaction;
+  const { id, startsAt } = tournament;
+  await db.updateTable('tournaments').set(columns).where('id', '=', id).execute();
+  if (columns.status === 'cancelled') {
+    const entryCount = (await listEntries(db, id)).entries.length;
+    await recordSubjectEffect(transaction, tournament, 'tournamentCancelled', { entryCount });
+  }
+  if (now < startsAt) await releaseCourts(transaction, id, cancellation);
+  else await unlinkBookings(transaction, id, now);
+  await discardHeldNotifications(transaction, getAbsenceSubject(tournament), {});
 }
 
-async function findLastScoredRound({ db }: Transaction, tournamentId: string) {
-  return (await getTournamentHistory(db, tournamentId)).games.findLast(hasScore)?.roundNumber;
-}
-
-/** A last round without any score is discarded, so that its byes earn nothing. */
+/** A last round without any score is discarded. */
 export async function finishTournament(
   transaction: Transaction,
   tournament: TournamentRow,
+  cancellation: OrderCancellation = { reason: 'player', actorId: tournament.organiserId },
 ): Promise<void> {
-  const { db } = transaction;
+  const { db, recordEffect } = transaction;
   if (tournament.status === 'finished') return;
   assertStatus(tournament, 'running');
-  const currentRound = await findLastScoredRound(transaction, tournament.id);
+  const { games } = await getTournamentHistory(db, tournament.id);
+  const currentRound = games.findLast(hasScore)?.roundNumber;
   if (!currentRound) throw new ApiError('tournament_has_no_scores');
-  for (const table of ['tournamentGames', 'tournamentByes'] as const) {
-    await db
-      .deleteFrom(table)
-      .where('tournamentId', '=', tournament.id)
-      .where('roundNumber', '>', currentRound)
-      .execute();
-  }
+  const gameCount = filterByRound(games, currentRound).filter((game) => !hasScore(game)).length;
+  if (gameCount > 0) recordEffect({ type: 'gamesUnscored', params: { gameCount } });
+  if (currentRound < tournament.currentRound)
+    recordEffect({ type: 'roundDiscarded', params: { roundNumber: tournament.currentRound } });
+
+  await deleteLaterRounds(transaction, tournament.id, currentRound);
+  await closeTournament(
+    transaction,
+    tournament,
+    { status: 'finished', currentRound },
+    cancellation,
+  );
+  await notifyParticipants(transaction, tournament, {
+    type: 'tournaments.finished',
+    actorId: cancellation.actorId,
+  });
   await db
     .deleteFrom('tournamentEntries')
     .where((eb) => eb.and({ tournamentId: tournament.id, isWaitlisted: true }))
     .execute();
-  await closeTournament(transaction, tournament, { status: 'finished', currentRound });
 }
 
 export async function cancelOwnTournament(
   transaction: Transaction,
   tournament: TournamentRow,
 ): Promise<void> {
-  if (tournament.status === 'cancelled') return;
+  const { db, now, recordEffect } = transaction;
+  const { id, status, startsAt, organiserId: actorId } = tournament;
+  if (status === 'cancelled') return;
   assertStatus(tournament, 'open', 'running');
-  await closeTournament(transaction, tournament, { status: 'cancelled' });
-  await notifyParticipants(transaction, tournament, {
-    type: 'tournaments.cancelled',
-    actorId: tournament.organiserId,
-  });
+  await settleUnusedBookings(transaction, tournament, { cancelsUnusedBookings: false }, () =>
+    closeTournament(
+      transaction,
+      tournament,
+      { status: 'cancelled' },
+      { reason: 'player', actorId },
+    ),
+  );
+  const { courtOrderIds, courtDueTetri: dueTetri } = await getCourtCosts(db, id);
+  if (now >= startsAt && courtOrderIds.length > 0)
+    recordEffect({ type: 'startedCourtsKept', params: { dueTetri } });
+  const { entries, waitlist } = await listEntries(db, id);
+  recordPaidFees(transaction, tournament, [...entries, ...waitlist]);
+  await notifyParticipants(transaction, tournament, { type: 'tournaments.cancelled', actorId });
 }
 
 /** Always frees the courts. A finished tournament keeps its results. */
@@ -71,13 +103,31 @@ export async function revokeTournamentCourts(
   actorId: string | null,
 ): Promise<void> {
   const tournament = await lockTournament(transaction, tournamentId);
-  const amounts = await releaseCourts(transaction, tournamentId, { reason: 'club', actorId });
+  const cancellation = { reason: 'club', actorId } as const;
+  const amounts = await releaseCourts(transaction, tournamentId, cancellation);
   if (!isActive(tournament)) return;
-  await closeTournament(transaction, tournament, { status: 'cancelled' });
-  await announceClubCancellation(transaction, tournament, actorId, amounts);
+  await closeTournament(transaction, tournament, { status: 'cancelled' }, cancellation);
+  const type = 'tournaments.cancelledByClub';
+  await notifyParticipants(transaction, tournament, {
+    type,
+    actorId,
+    forOrganiser: { type: amounts?.refundTetri ? `${type}WithRefund` : type, params: amounts },
+  });
 }
 
-/** A day after its end, a tournament that was left open is finished, or cancelled if it has no score. */
+/** Finishes a tournament that its organiser will not close. One without a score is cancelled, with a notification of `type`. */
+export async function closeWithoutOrganiser(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  { type, ...cancellation }: OrderCancellation & { type: NotificationType },
+): Promise<void> {
+  const { games } = await getTournamentHistory(transaction.db, tournament.id);
+  if (games.some(hasScore)) return finishTournament(transaction, tournament, cancellation);
+  await closeTournament(transaction, tournament, { status: 'cancelled' }, cancellation);
+  await notifyParticipants(transaction, tournament, { type, actorId: cancellation.actorId });
+}
+
+/** Closes the tournaments that are still active a day after their end. */
 export async function closeAbandonedTournaments(context: Context, now: Date): Promise<void> {
   const abandonedTournaments = await context.db
     .selectFrom('tournaments')
@@ -85,13 +135,11 @@ export async function closeAbandonedTournaments(context: Context, now: Date): Pr
     .where(IS_ACTIVE)
     .where('endsAt', '<=', addMinutes(now, -MINUTES_PER_DAY))
     .execute();
+  const closure = { type: 'tournaments.notHeld', reason: 'player', actorId: null } as const;
   await processRows(context, abandonedTournaments, ({ id }) =>
     runTransaction(context, async (transaction) => {
       const tournament = await lockTournament(transaction, id);
-      if (!isActive(tournament)) return;
-      if (await findLastScoredRound(transaction, id))
-        await finishTournament(transaction, tournament);
-      else await closeTournament(transaction, tournament, { status: 'cancelled' });
+      if (isActive(tournament)) await closeWithoutOrganiser(transaction, tournament, closure);
     }),
   );
 }

@@ -13,8 +13,7 @@ import { hasOrderId, lockOrders, publishOrderUpdate } from '../orders/orderRows.
 import { listReservations } from '../reservations/readReservations.ts';
 import { replaceReservations } from '../reservations/writeReservations.ts';
 import { revokeTournamentCourts } from './closeTournament.ts';
-import { listEntries } from './entryRows.ts';
-import { notifyPlayers } from './notifications.ts';
+import { notifyParticipants } from './notifications.ts';
 import { selectTournament, type TournamentRow } from './tournamentState.ts';
 
 type Reader = Pick<Transaction, 'db' | 'now'>;
@@ -34,7 +33,7 @@ function canContinue(tournament: TournamentRow, courtCount: number): boolean {
 }
 
 /** Returns the share of the agreed price that falls on `lostCourtIds`: by list price, or else by time. */
-async function computeReduction(
+export async function computeReduction(
   { db, now }: Reader,
   club: Club,
   tournament: TournamentRow,
@@ -76,9 +75,13 @@ export async function planCourtWithdrawal(
 }
 
 /** A booking that was linked on a lost court becomes an ordinary booking again. */
-async function reduceCourts(
+export async function reduceCourts(
   transaction: Transaction,
-  { tournament: { id }, remainingCourtIds: courtIds, reductionTetri }: CourtWithdrawal,
+  {
+    tournament: { id },
+    remainingCourtIds: courtIds,
+    reductionTetri,
+  }: Omit<CourtWithdrawal, 'lostCourtNames' | 'isCancelled'>,
   actorId: string,
 ): Promise<void> {
   const { db } = transaction;
@@ -111,15 +114,14 @@ export async function applyCourtWithdrawal(
 
   const params = { courtNames: lostCourtNames.join(', ') };
   await recordSubjectEffect(transaction, tournament, 'tournamentCourtsWithdrawn', params);
-  const { entries, waitlist } = await listEntries(transaction.db, tournament.id);
-  const players = [...entries, ...waitlist].filter(
-    ({ userId }) => userId !== tournament.organiserId,
-  );
   const type = 'tournaments.courtsWithdrawn';
-  await notifyPlayers(transaction, tournament, players, { type, actorId, params });
-  await notifyPlayers(transaction, tournament, [{ userId: tournament.organiserId }], {
-    type: reductionTetri > 0 ? `${type}WithReduction` : type,
+  await notifyParticipants(transaction, tournament, {
+    type,
     actorId,
-    params: { ...params, reductionTetri },
+    params,
+    forOrganiser: {
+      type: reductionTetri > 0 ? `${type}WithReduction` : type,
+      params: { ...params, reductionTetri },
+    },
   });
 }

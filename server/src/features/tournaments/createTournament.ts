@@ -9,6 +9,7 @@ import { lockCourts } from '../reservations/lockCourts.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { assertValidSetup } from './assertValidSetup.ts';
 import { bookCourts, resolveCourts } from './courtBookings.ts';
+import { recordByes } from './effects.ts';
 import { getTournament } from './getTournament.ts';
 
 const SEED_RANGE = 2 ** 30;
@@ -28,6 +29,7 @@ async function insertTournament(
   const span = createTimeSpan(settings.startsAt, durationMinutes);
   const setup = { ...settings, ...span, ...resolveCourts(club, settings.courtIds) };
   assertValidSetup(setup, isExempt);
+  recordByes(transaction, setup);
 
   await db
     .insertInto('tournaments')

@@ -1,13 +1,16 @@
+import type { RouteBody } from '@padel/core/contract/types.ts';
 import { findEntryRefusal } from '@padel/core/domain/commitments.ts';
-import { allowsByes, TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
-import { sql } from 'kysely';
+import { findOverlapRefusal } from '@padel/core/domain/overlaps.ts';
+import { allowsByes, hasExpired, TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
-import { selectValue } from '../../database/expressions.ts';
-import type { Database } from '../../database/schema.ts';
 import { ApiError, assertNoRefusal, createValidationError } from '../../http/ApiError.ts';
+import { assertUnchanged } from '../../http/assertUnchanged.ts';
+import { recordOverlaps } from '../commitments/recordOverlaps.ts';
 import { assertCanJoin, findJoinError } from '../ratings/assertCanJoin.ts';
-import { findUserEntry, getEntry, listEntries } from './entryRows.ts';
-import { notifyPlayers } from './notifications.ts';
+import { recordPaidFees } from './effects.ts';
+import { type EntryRow, findUserEntry, getEntry, listEntries } from './entryRows.ts';
+import { getAbsenceSubject, notifyParticipants } from './notifications.ts';
+import { lockUpcomingEntries } from './schedules.ts';
 import { assertOrganiser, assertStatus, type TournamentRow } from './tournamentState.ts';
 
 /** Gives `player` a spot, or the next position on the waitlist. */
@@ -18,7 +21,7 @@ export async function insertEntry(
 ): Promise<void> {
   const { db, now } = transaction;
   assertStatus(tournament, 'open');
-  if (tournament.endsAt <= now) throw new ApiError('tournament_ended');
+  if (hasExpired(tournament, now)) throw new ApiError('tournament_ended');
   const { entries, waitlist } = await listEntries(db, tournament.id);
   if (waitlist.length >= TOURNAMENT_LIMITS.waitlistLength)
     throw new ApiError('tournament_waitlist_full', { limit: TOURNAMENT_LIMITS.waitlistLength });
@@ -30,27 +33,35 @@ export async function insertEntry(
   transaction.publishUpdate(`club:${tournament.clubId}`);
 }
 
-/** Counts the spots and waitlist positions of `userId` in the tournaments that still take entries. */
-export function countUpcomingEntries(db: Database, userId: string, now: Date): Promise<number> {
-  return selectValue(
-    db,
-    sql<number>`(
-    select count(*) from tournament_entries join tournaments on tournaments.id = tournament_id
-    where user_id = ${userId} and status = 'open' and ends_at > ${now})`,
-  );
-}
-
 /** A player who has an entry keeps it, and its position. */
 export async function joinTournament(
   transaction: Transaction,
   tournament: TournamentRow,
   userId: string,
 ): Promise<void> {
-  const { db, now } = transaction;
+  const { db } = transaction;
   if (await findUserEntry(db, tournament.id, userId)) return;
   await assertCanJoin(db, userId, tournament);
-  assertNoRefusal(findEntryRefusal(await countUpcomingEntries(db, userId, now)));
+  assertNoRefusal(findEntryRefusal(await lockUpcomingEntries(transaction, [userId]), tournament));
+  await recordOverlaps(transaction, userId, { ...tournament, kind: 'tournament' });
   await insertEntry(transaction, tournament, { userId });
+}
+
+/** Deletes `entry` and notifies its player of `reason`. */
+async function deleteEntry(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  entry: EntryRow,
+  { reason, actorId }: { reason: 'removed' | 'notEligible' | 'movedWithConflict'; actorId: string },
+): Promise<void> {
+  await transaction.db.deleteFrom('tournamentEntries').where('id', '=', entry.id).execute();
+  if ([tournament.organiserId, entry.userId].includes(actorId))
+    recordPaidFees(transaction, tournament, [entry]);
+  await notifyParticipants(transaction, tournament, {
+    type: `tournaments.${reason}`,
+    actorId,
+    players: [entry],
+  });
 }
 
 /** Fills the free spots from the front of the waitlist. A player who could no longer join is removed. */
@@ -59,23 +70,68 @@ export async function promoteWaitlist(
   tournament: TournamentRow,
   actorId: string,
 ): Promise<void> {
-  const { db } = transaction;
+  const { db, recordEffect } = transaction;
   const { entries, waitlist } = await listEntries(db, tournament.id);
   let freeSpotCount = tournament.maxPlayers - entries.length;
-  for (const { id, userId } of waitlist) {
+  for (const entry of waitlist) {
     if (freeSpotCount === 0) return;
-    const isEligible = !userId || !(await findJoinError(db, userId, tournament));
-    if (isEligible) {
-      await db
-        .updateTable('tournamentEntries')
-        .set({ isWaitlisted: false })
-        .where('id', '=', id)
-        .execute();
-      freeSpotCount -= 1;
-    } else await db.deleteFrom('tournamentEntries').where('id', '=', id).execute();
-    const type = isEligible ? 'tournaments.promoted' : 'tournaments.notEligible';
-    await notifyPlayers(transaction, tournament, [{ userId }], { type, actorId });
+    const isEligible = !entry.userId || !(await findJoinError(db, entry.userId, tournament));
+    if (actorId === tournament.organiserId)
+      recordEffect({
+        type: isEligible ? 'entryPromoted' : 'entryNotEligible',
+        params: { name: entry.displayName },
+      });
+    if (!isEligible) {
+      await deleteEntry(transaction, tournament, entry, { reason: 'notEligible', actorId });
+      continue;
+    }
+    await db
+      .updateTable('tournamentEntries')
+      .set({ isWaitlisted: false })
+      .where('id', '=', entry.id)
+      .execute();
+    freeSpotCount -= 1;
+    await notifyParticipants(transaction, tournament, {
+      type: 'tournaments.promoted',
+      actorId,
+      players: [entry],
+    });
   }
+}
+
+/** Removes the players who are in another tournament at the new time of `movedTournament`. */
+export async function removeOverlappingEntries(
+  transaction: Transaction,
+  movedTournament: TournamentRow,
+): Promise<void> {
+  const { id, organiserId: actorId } = movedTournament;
+  const { entries, waitlist } = await listEntries(transaction.db, id);
+  const allEntries = [...entries, ...waitlist];
+  const userIds = allEntries.flatMap(({ userId }) => userId ?? []);
+  const upcomingEntries = await lockUpcomingEntries(transaction, userIds);
+  for (const entry of allEntries) {
+    const otherEntries = upcomingEntries.filter(
+      ({ userId, tournamentId }) => userId === entry.userId && tournamentId !== id,
+    );
+    if (!findOverlapRefusal('tournament', otherEntries, movedTournament)) continue;
+    transaction.recordEffect({ type: 'entryOverlaps', params: { name: entry.displayName } });
+    await deleteEntry(transaction, movedTournament, entry, {
+      reason: 'movedWithConflict',
+      actorId,
+    });
+  }
+}
+
+export function announceDeparture(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  userId: string,
+): Promise<void> {
+  return notifyParticipants(transaction, tournament, {
+    type: 'tournaments.playerLeft',
+    actorId: userId,
+    players: [{ userId: tournament.organiserId }],
+  });
 }
 
 /** The player leaves, or the organiser removes them. After the start only the waitlist can change. */
@@ -89,19 +145,22 @@ export async function removeEntry(
   if (entry.userId !== actorId) assertOrganiser(tournament, actorId);
   assertStatus(tournament, 'open', 'running');
   if (!entry.isWaitlisted) assertStatus(tournament, 'open');
-  await transaction.db.deleteFrom('tournamentEntries').where('id', '=', entryId).execute();
-  await notifyPlayers(transaction, tournament, [entry], { type: 'tournaments.removed', actorId });
+  await deleteEntry(transaction, tournament, entry, { reason: 'removed', actorId });
+  if (entry.userId === actorId && !entry.isWaitlisted)
+    await announceDeparture(transaction, tournament, actorId);
   await promoteWaitlist(transaction, tournament, actorId);
   transaction.publishUpdate(`club:${tournament.clubId}`);
 }
 
 export async function updateEntry(
-  { db }: Transaction,
+  transaction: Transaction,
   tournament: TournamentRow,
-  entryId: string,
-  change: { hasPaid?: boolean; isAbsent?: boolean },
+  { entryId, actorId }: { entryId: string; actorId: string },
+  change: RouteBody<'PATCH /tournaments/:tournamentId/entries/:entryId'>,
 ): Promise<void> {
+  const { db } = transaction;
   const entry = await getEntry(db, tournament.id, entryId);
+  assertUnchanged(entry, change);
   const { hasPaid, isAbsent } = { ...entry, ...change };
   if (isAbsent !== entry.isAbsent) assertStatus(tournament, 'open', 'running');
   if (isAbsent && (entry.isWaitlisted || !allowsByes(tournament.format)))
@@ -111,4 +170,11 @@ export async function updateEntry(
     .set({ hasPaid, isAbsent })
     .where('id', '=', entryId)
     .execute();
+  if (isAbsent === entry.isAbsent) return;
+  await notifyParticipants(transaction, tournament, {
+    type: isAbsent ? 'tournaments.markedAbsent' : 'tournaments.markedPresent',
+    actorId,
+    players: [entry],
+    subject: getAbsenceSubject(tournament),
+  });
 }

@@ -42,7 +42,8 @@ const PEOPLE_SELECTIONS = [
     eb
       .selectFrom('tournamentSubstitutions')
       .leftJoin('users', 'users.id', 'userId')
-      .select(['entryId', 'lastRoundNumber', playerName])
+      .select(['tournamentSubstitutions.id', 'entryId', 'lastRoundNumber', 'hasReturned'])
+      .select(['userId', playerName, 'photoId', 'hasPaid'])
       .whereRef('tournamentId', '=', 'tournaments.id')
       .orderBy('tournamentSubstitutions.id'),
   ).as('substitutions'),
@@ -67,10 +68,13 @@ export async function getTournament(
   if (!row) throw createNotFoundError('tournamentId');
 
   const isOrganiser = row.organiserId === viewerId;
-  const allEntries = row.allEntries.map((entry) => ({
-    ...entry,
-    hasPaid: isOrganiser || entry.userId === viewerId ? entry.hasPaid : null,
-  }));
+  const hidePayment = <Player extends { userId: string | null; hasPaid: boolean }>(
+    player: Player,
+  ) => ({
+    ...player,
+    hasPaid: isOrganiser || player.userId === viewerId ? player.hasPaid : null,
+  });
+  const allEntries = row.allEntries.map(hidePayment);
   const entries = allEntries.filter(({ isWaitlisted }) => !isWaitlisted);
   const isParticipant = isOrganiser || entries.some(({ userId }) => userId === viewerId);
   return {
@@ -84,6 +88,18 @@ export async function getTournament(
     chatUrl: isParticipant ? row.chatUrl : null,
     entries,
     waitlist: allEntries.filter(({ isWaitlisted }) => isWaitlisted),
+    substitutions: row.substitutions.map(hidePayment),
     standings: computeStandings(row, row.pointsPerGame),
   };
+}
+
+export function resolveScoreboardCode(
+  db: Database,
+  code: string,
+): Promise<{ tournamentId: string }> {
+  return db
+    .selectFrom('tournaments')
+    .select('id as tournamentId')
+    .where('scoreboardCode', '=', code.toLowerCase())
+    .executeTakeFirstOrThrow(() => createNotFoundError('code'));
 }

@@ -1,46 +1,77 @@
+import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
+import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { Transaction } from '../../context.ts';
-import type { CancellationAmounts } from '../../orderHandlers.ts';
+import { getClub } from '../clubs/clubSnapshots.ts';
 import { notifyAboutSubject, type SubjectMessage } from '../clubs/notifyAboutSubject.ts';
 import { listEntries } from './entryRows.ts';
-import type { TournamentRow } from './tournamentState.ts';
+import { hasChanged, type TournamentChange, type TournamentRow } from './tournamentState.ts';
 
-export function notifyPlayers(
-  transaction: Transaction,
+type TournamentMessage = SubjectMessage & {
+  /** Set for a change that concerns only these players. */
+  players?: readonly { userId: string | null }[];
+  /** Replaces parts of the organiser's message, which alone may name the courts' money. */
+  forOrganiser?: Partial<SubjectMessage>;
+};
+
+const TYPES_WITHOUT_WAITLIST: readonly NotificationType[] = [
+  'reminders.tournament',
+  'tournaments.roundUndone',
+  'tournaments.startUndone',
+];
+
+/** The settings that a player agreed to by joining. */
+const ANNOUNCED_SETTINGS = [
+  { type: 'tournaments.moved', columns: ['startsAt', 'endsAt'] },
+  { type: 'tournaments.formatChanged', columns: ['format'] },
+  { type: 'tournaments.feeChanged', columns: ['entryFeeTetri'] },
+] as const;
+
+async function listParticipants(
+  { db }: Transaction,
   tournament: TournamentRow,
-  players: readonly { userId: string | null }[],
-  message: SubjectMessage,
-): Promise<void> {
-  const userIds = players.map(({ userId }) => userId);
-  const path = `/tournaments/${tournament.id}`;
-  return notifyAboutSubject(transaction, userIds, { ...tournament, path }, message);
+  type: NotificationType,
+) {
+  const { entries, waitlist } = await listEntries(db, tournament.id);
+  const participants = [{ userId: tournament.organiserId }, ...entries];
+  return TYPES_WITHOUT_WAITLIST.includes(type) ? participants : [...participants, ...waitlist];
 }
 
-/** Notifies the organiser, the entries and the waitlist. */
+/** Sends every notification about a tournament: by default to its organiser, entries and waitlist. */
 export async function notifyParticipants(
   transaction: Transaction,
   tournament: TournamentRow,
-  message: SubjectMessage,
-): Promise<void> {
-  const { entries, waitlist } = await listEntries(transaction.db, tournament.id);
-  const participants = [{ userId: tournament.organiserId }, ...entries, ...waitlist];
-  await notifyPlayers(transaction, tournament, participants, message);
-}
-
-/** Only the organiser's message states `amounts`. */
-export async function announceClubCancellation(
-  transaction: Transaction,
-  tournament: TournamentRow,
-  actorId: string | null,
-  amounts: CancellationAmounts | undefined,
+  { players, forOrganiser, ...message }: TournamentMessage,
 ): Promise<void> {
   const { id, organiserId } = tournament;
-  const { entries, waitlist } = await listEntries(transaction.db, id);
-  const players = [...entries, ...waitlist].filter(({ userId }) => userId !== organiserId);
-  const type = 'tournaments.cancelledByClub';
-  await notifyPlayers(transaction, tournament, players, { type, actorId });
-  await notifyPlayers(transaction, tournament, [{ userId: organiserId }], {
-    type: amounts?.refundTetri ? `${type}WithRefund` : type,
+  const subject = { ...tournament, path: `/tournaments/${id}` };
+  const userIds = (players ?? (await listParticipants(transaction, tournament, message.type)))
+    .map(({ userId }) => userId)
+    .filter((userId) => !forOrganiser || userId !== organiserId);
+  await notifyAboutSubject(transaction, userIds, subject, message);
+  if (forOrganiser)
+    await notifyAboutSubject(transaction, [organiserId], subject, { ...message, ...forOrganiser });
+}
+
+/** Each message states all the announced settings, because it may replace a held one. */
+export async function announceChange(
+  transaction: Transaction,
+  change: TournamentChange,
+): Promise<void> {
+  const { updatedTournament: tournament } = change;
+  const { clubId, organiserId: actorId, format, entryFeeTetri } = tournament;
+  const [setting, ...otherSettings] = ANNOUNCED_SETTINGS.filter(({ columns }) =>
+    hasChanged(change, columns),
+  );
+  if (!setting) return;
+  const { timeZone } = await getClub(transaction.db, clubId);
+  await notifyParticipants(transaction, tournament, {
+    type: otherSettings.length > 0 ? 'tournaments.changed' : setting.type,
     actorId,
-    params: amounts,
+    params: { ...formatTimeSpan(tournament, timeZone), format, entryFeeTetri },
   });
+}
+
+/** Absences are coalesced apart from the settings, so that neither message replaces the other. */
+export function getAbsenceSubject({ id }: TournamentRow): string {
+  return `/tournaments/${id}/absence`;
 }

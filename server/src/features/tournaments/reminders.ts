@@ -3,8 +3,7 @@ import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { processRows } from '../../processRows.ts';
 import { isInReminderWindow } from '../notifications/reminderWindow.ts';
-import { listEntries } from './entryRows.ts';
-import { notifyPlayers } from './notifications.ts';
+import { notifyParticipants } from './notifications.ts';
 import { TOURNAMENT_COLUMNS } from './tournamentState.ts';
 
 function isReminderDue(now: Date) {
@@ -21,10 +20,8 @@ async function sendReminder(transaction: Transaction, tournamentId: string): Pro
     .where(isReminderDue(now))
     .returning(TOURNAMENT_COLUMNS)
     .executeTakeFirst();
-  if (!tournament) return;
-  const { entries } = await listEntries(db, tournamentId);
-  const players = [{ userId: tournament.organiserId }, ...entries];
-  await notifyPlayers(transaction, tournament, players, { type: 'reminders.tournament' });
+  if (tournament)
+    await notifyParticipants(transaction, tournament, { type: 'reminders.tournament' });
 }
 
 /** Sends one reminder per tournament and start time. One created within the lead time gets none. */

@@ -6,8 +6,8 @@ import { ApiError } from '../../http/ApiError.ts';
 import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { listEntries } from './entryRows.ts';
 import { getTournamentHistory } from './history.ts';
-import { notifyPlayers } from './notifications.ts';
-import { assertStatus, type TournamentRow } from './tournamentState.ts';
+import { notifyParticipants } from './notifications.ts';
+import type { TournamentRow } from './tournamentState.ts';
 
 /** Pairs and stores the round after the current one. */
 export async function insertNextRound({ db }: Transaction, tournament: TournamentRow) {
@@ -42,31 +42,49 @@ export async function insertNextRound({ db }: Transaction, tournament: Tournamen
   return { entries, games, byeEntryIds };
 }
 
-/** Publishes `roundNumber` and tells each player their court. A published round is left unchanged. */
-export async function startRound(
+/** Pairs the next round, and tells each player their court. */
+export async function publishNextRound(
   transaction: Transaction,
   tournament: TournamentRow,
-  roundNumber: number,
 ): Promise<void> {
-  const { currentRound, roundCount, organiserId: actorId } = tournament;
-  if (roundNumber <= currentRound) return;
-  assertStatus(tournament, 'open', 'running');
-  if (roundNumber > Math.min(currentRound + 1, roundCount))
-    throw new ApiError('round_not_next', { field: 'roundNumber', currentRound, roundCount });
   const { entries, games, byeEntryIds } = await insertNextRound(transaction, tournament);
-
+  const roundNumber = tournament.currentRound + 1;
+  const actorId = tournament.organiserId;
   const club = await getClub(transaction.db, tournament.clubId);
   const findPlayers = (entryIds: string[]) => entries.filter(({ id }) => entryIds.includes(id));
   for (const game of games) {
-    await notifyPlayers(transaction, tournament, findPlayers(listPlayers(game)), {
+    await notifyParticipants(transaction, tournament, {
       type: 'tournaments.roundStarted',
       actorId,
+      players: findPlayers(listPlayers(game)),
       params: { roundNumber, courtName: getCourt(club, game.courtId).name },
     });
   }
-  await notifyPlayers(transaction, tournament, findPlayers(byeEntryIds), {
+  await notifyParticipants(transaction, tournament, {
     type: 'tournaments.bye',
     actorId,
+    players: findPlayers(byeEntryIds),
     params: { roundNumber },
   });
+}
+
+/** Deletes the rounds after `lastRoundNumber`, none of which may have a score. */
+export async function deleteLaterRounds(
+  { db }: Transaction,
+  tournamentId: string,
+  lastRoundNumber: number,
+): Promise<void> {
+  for (const table of ['tournamentGames', 'tournamentByes'] as const) {
+    await db
+      .deleteFrom(table)
+      .where('tournamentId', '=', tournamentId)
+      .where('roundNumber', '>', lastRoundNumber)
+      .execute();
+  }
+  await db
+    .updateTable('tournamentSubstitutions')
+    .set({ lastRoundNumber })
+    .where('tournamentId', '=', tournamentId)
+    .where('lastRoundNumber', '>', lastRoundNumber)
+    .execute();
 }

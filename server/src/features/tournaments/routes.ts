@@ -1,15 +1,19 @@
-import { runTransaction } from '../../database/transaction.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
-import { changeTournamentAsOrganiser, changeTournament } from './changeTournament.ts';
+import {
+  changeTournament,
+  changeTournamentAsOrganiser,
+  changeTournamentCourts,
+} from './changeTournament.ts';
 import { cancelOwnTournament, finishTournament } from './closeTournament.ts';
 import { getTournamentQuote } from './courtOffers.ts';
 import { createTournament } from './createTournament.ts';
 import { insertEntry, joinTournament, removeEntry, updateEntry } from './entries.ts';
-import { getTournament } from './getTournament.ts';
+import { getTournament, resolveScoreboardCode } from './getTournament.ts';
 import { listTournamentResults, listTournaments } from './listTournaments.ts';
-import { startRound } from './rounds.ts';
 import { listScoreEdits, writeScore } from './scores.ts';
+import { startRound } from './startRound.ts';
 import { substitutePlayer } from './substitutePlayer.ts';
+import { redrawRound, undoRound } from './undoRound.ts';
 import { updateTournament } from './updateTournament.ts';
 
 export const readRoutes = [
@@ -29,6 +33,10 @@ export const readRoutes = [
   defineRoute('GET /tournaments/:tournamentId/scoreboard', {
     access: 'public',
     handler: ({ context, params }) => getTournament(context.db, params.tournamentId),
+  }),
+  defineRoute('GET /scoreboard-codes/:code', {
+    access: 'public',
+    handler: ({ context, params }) => resolveScoreboardCode(context.db, params.code),
   }),
   defineRoute('GET /tournaments/:tournamentId/score-edits', {
     access: 'user',
@@ -75,12 +83,10 @@ export const organiserRoutes = [
   }),
   defineRoute('PATCH /tournaments/:tournamentId', {
     access: 'user',
-    handler: async ({ context, user, params: { tournamentId }, body }) => {
-      await runTransaction(context, (transaction) =>
-        updateTournament(transaction, user.id, tournamentId, body),
-      );
-      return getTournament(context.db, tournamentId, user.id);
-    },
+    handler: (request) =>
+      changeTournamentCourts(request, request.body.courtIds, (transaction, tournament, club) =>
+        updateTournament(transaction, tournament, club, request.body),
+      ),
   }),
   defineRoute('POST /tournaments/:tournamentId/cancellation', {
     access: 'user',
@@ -101,7 +107,12 @@ export const organiserRoutes = [
     access: 'user',
     handler: (request) =>
       changeTournamentAsOrganiser(request, (transaction, tournament) =>
-        updateEntry(transaction, tournament, request.params.entryId, request.body),
+        updateEntry(
+          transaction,
+          tournament,
+          { ...request.params, actorId: request.user.id },
+          request.body,
+        ),
       ),
   }),
   defineRoute('POST /tournaments/:tournamentId/entries/:entryId/substitutions', {
@@ -113,9 +124,20 @@ export const organiserRoutes = [
   }),
   defineRoute('PUT /tournaments/:tournamentId/rounds/:roundNumber', {
     access: 'user',
+    handler: (request) => startRound(request, { ...request.params, ...request.body }),
+  }),
+  defineRoute('DELETE /tournaments/:tournamentId/rounds/:roundNumber', {
+    access: 'user',
     handler: (request) =>
       changeTournamentAsOrganiser(request, (transaction, tournament) =>
-        startRound(transaction, tournament, request.params.roundNumber),
+        undoRound(transaction, tournament, request.params.roundNumber),
+      ),
+  }),
+  defineRoute('PUT /tournaments/:tournamentId/rounds/:roundNumber/draw', {
+    access: 'user',
+    handler: (request) =>
+      changeTournamentAsOrganiser(request, (transaction, tournament) =>
+        redrawRound(transaction, tournament, request.params.roundNumber),
       ),
   }),
 ];

@@ -1,31 +1,87 @@
-import { filterByRound, hasScore, listPlayers } from '@padel/core/domain/tournaments/games.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
+import { findOverlapRefusal } from '@padel/core/domain/overlaps.ts';
+import { filterByRound, hasScore } from '@padel/core/domain/tournaments/games.ts';
 import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { selectValue } from '../../database/expressions.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
+import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import { findJoinError } from '../ratings/assertCanJoin.ts';
-import { getEntry } from './entryRows.ts';
+import { findUserEntry, getEntry, listEntries } from './entryRows.ts';
 import { getTournamentHistory } from './history.ts';
-import { notifyPlayers } from './notifications.ts';
+import { notifyParticipants } from './notifications.ts';
+import { lockUpcomingEntries } from './schedules.ts';
 import { assertStatus, type TournamentRow } from './tournamentState.ts';
 
-type SubstituteRequest = { guestName?: string; waitlistEntryId?: string };
+type SubstituteRequest =
+  RouteBody<'POST /tournaments/:tournamentId/entries/:entryId/substitutions'>;
 
-/** Returns the player that the request names, and takes them off the waitlist if they are on it. */
+/** What belongs to a player, and not to the entry that they hold. */
+const PLAYER_COLUMNS = ['userId', 'guestName', 'hasPaid'] as const;
+
+/** Returns the player that the request names, and takes them off the waitlist or the list of replaced players. */
 async function dequeueSubstitute(
   { db }: Transaction,
   tournamentId: string,
-  { guestName, waitlistEntryId }: SubstituteRequest,
+  { guestName, waitlistEntryId, substitutionId }: SubstituteRequest,
 ) {
-  if (guestName && !waitlistEntryId) return { userId: null, guestName };
-  if (guestName || !waitlistEntryId)
-    throw createValidationError('guestName', 'or waitlistEntryId is required, but not both');
-  return db
-    .deleteFrom('tournamentEntries')
-    .where((eb) => eb.and({ id: waitlistEntryId, tournamentId, isWaitlisted: true }))
-    .returning(['userId', 'guestName'])
-    .executeTakeFirstOrThrow(() => createNotFoundError('waitlistEntryId'));
+  if (
+    [guestName, waitlistEntryId, substitutionId].filter((value) => value !== undefined).length !== 1
+  )
+    throw createValidationError(
+      'guestName',
+      'or waitlistEntryId or substitutionId is required, but only one',
+    );
+  if (waitlistEntryId !== undefined) {
+    return db
+      .deleteFrom('tournamentEntries')
+      .where((eb) => eb.and({ id: waitlistEntryId, tournamentId, isWaitlisted: true }))
+      .returning(PLAYER_COLUMNS)
+      .executeTakeFirstOrThrow(() => createNotFoundError('waitlistEntryId'));
+  }
+  if (substitutionId !== undefined) {
+    return db
+      .updateTable('tournamentSubstitutions')
+      .set({ hasReturned: true })
+      .where((eb) => eb.and({ id: substitutionId, tournamentId, hasReturned: false }))
+      .returning(PLAYER_COLUMNS)
+      .executeTakeFirstOrThrow(() => createNotFoundError('substitutionId'));
+  }
+  return { userId: null, guestName, hasPaid: false };
+}
+
+/** A replaced player may since have lost their account, or entered this or another tournament. */
+async function canSubstitute(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  userId: string,
+): Promise<boolean> {
+  const { db } = transaction;
+  const isActiveAccount = sql<boolean>`exists (
+    select from users where id = ${userId} and deleted_at is null and suspended_at is null)`;
+  return (
+    !findOverlapRefusal(
+      'tournament',
+      await lockUpcomingEntries(transaction, [userId]),
+      tournament,
+    ) &&
+    (await selectValue(db, isActiveAccount)) &&
+    !(await findUserEntry(db, tournament.id, userId)) &&
+    !(await findJoinError(db, userId, tournament))
+  );
+}
+
+/** Returns the team of `entryId` in its game of the current round, unless that has a score. */
+async function findPlayingTeam(
+  { db }: Transaction,
+  { id, currentRound }: TournamentRow,
+  entryId: string,
+) {
+  return filterByRound((await getTournamentHistory(db, id)).games, currentRound)
+    .filter((game): boolean => !hasScore(game))
+    .flatMap(({ teamA, teamB }) => [teamA, teamB])
+    .find((team) => team.includes(entryId));
 }
 
 /** The substitute continues the entry with its points, from its first game without a score. */
@@ -38,33 +94,37 @@ export async function substitutePlayer(
   const { db } = transaction;
   const { id: tournamentId, currentRound, organiserId: actorId } = tournament;
   assertStatus(tournament, 'running');
-  const { userId, guestName, isWaitlisted } = await getEntry(db, tournamentId, entryId);
-  if (isWaitlisted) throw createValidationError('entryId', 'must not be on the waitlist');
+  const entry = await getEntry(db, tournamentId, entryId);
+  assertUnchanged({ userId: entry.userId, displayName: entry.displayName }, request);
+  if (entry.isWaitlisted) throw createValidationError('entryId', 'must not be on the waitlist');
   const limit = ACCOUNT_LIMITS.substitutionsPerTournament;
   const substitutionCount = sql<number>`(
     select count(*) from tournament_substitutions where tournament_id = ${tournamentId})`;
   if ((await selectValue(db, substitutionCount)) >= limit)
     throw new ApiError('substitution_limit_reached', { limit });
   const substitute = await dequeueSubstitute(transaction, tournamentId, request);
-  if (substitute.userId && (await findJoinError(db, substitute.userId, tournament)))
+  if (substitute.userId && !(await canSubstitute(transaction, tournament, substitute.userId)))
     throw new ApiError('substitute_not_eligible');
 
-  const { games } = await getTournamentHistory(db, tournamentId);
-  const hasUnscoredGame = filterByRound(games, currentRound).some(
-    (game) => listPlayers(game).includes(entryId) && !hasScore(game),
-  );
-  const lastRoundNumber = hasUnscoredGame ? currentRound - 1 : currentRound;
+  const team = await findPlayingTeam(transaction, tournament, entryId);
+  const { userId, guestName, hasPaid } = entry;
+  const lastRoundNumber = team ? currentRound - 1 : currentRound;
   await db
     .insertInto('tournamentSubstitutions')
-    .values({ tournamentId, entryId, lastRoundNumber, userId, guestName })
+    .values({ tournamentId, entryId, lastRoundNumber, userId, guestName, hasPaid })
     .execute();
   await db
     .updateTable('tournamentEntries')
     .set({ ...substitute, isAbsent: false })
     .where('id', '=', entryId)
     .execute();
-  await notifyPlayers(transaction, tournament, [substitute], {
-    type: 'tournaments.promoted',
-    actorId,
-  });
+
+  const { entries } = await listEntries(db, tournamentId);
+  const partners = entries.filter(({ id }) => id !== entryId && team?.includes(id));
+  for (const message of [
+    { type: 'tournaments.replaced', players: [entry] },
+    { type: 'tournaments.promoted', players: [substitute] },
+    { type: 'tournaments.partnerChanged', players: partners },
+  ] as const)
+    await notifyParticipants(transaction, tournament, { ...message, actorId });
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { TournamentStatus } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
@@ -29,6 +30,8 @@ export const TOURNAMENT_COLUMNS = [
   'tournaments.description',
   'tournaments.chatUrl',
   'tournaments.seed',
+  'tournaments.undoCount',
+  'tournaments.scoreboardCode',
 ] as const;
 
 const ERROR_CODE_BY_STATUS = {
@@ -54,6 +57,20 @@ export function lockTournament(transaction: Transaction, tournamentId: string) {
 }
 
 export type TournamentRow = Awaited<ReturnType<typeof lockTournament>>;
+
+export type TournamentChange = Readonly<{
+  currentTournament: TournamentRow;
+  updatedTournament: TournamentRow;
+}>;
+
+export function hasChanged(
+  { currentTournament, updatedTournament }: TournamentChange,
+  columns: readonly (keyof TournamentRow)[],
+): boolean {
+  return columns.some(
+    (column) => !isDeepStrictEqual(currentTournament[column], updatedTournament[column]),
+  );
+}
 
 export function assertStatus(
   { status }: TournamentRow,

@@ -1,24 +1,24 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { createTimeSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { allowsByes } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
-import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
+import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import { assertUnchanged } from '../../http/assertUnchanged.ts';
+import type { Club } from '../clubs/clubSnapshots.ts';
 import { isExemptFromLimits } from '../orders/bookerStanding.ts';
-import { lockCourts } from '../reservations/lockCourts.ts';
-import { lockActingUser } from '../users/locks.ts';
 import { assertValidSetup } from './assertValidSetup.ts';
-import { bookCourts, resolveCourts } from './courtBookings.ts';
-import { promoteWaitlist } from './entries.ts';
+import { bookCourts, getCourtCosts, resolveCourts } from './courtBookings.ts';
+import { recordByes } from './effects.ts';
+import { promoteWaitlist, removeOverlappingEntries } from './entries.ts';
 import { listEntries } from './entryRows.ts';
-import { notifyParticipants } from './notifications.ts';
+import { announceChange } from './notifications.ts';
 import {
-  assertOrganiser,
   assertStatus,
-  lockTournament,
-  selectTournament,
+  hasChanged,
+  type TournamentChange,
   type TournamentRow,
 } from './tournamentState.ts';
+import { settleUnusedBookings } from './unusedBookings.ts';
 
 const SCHEDULE_COLUMNS = ['courtIds', 'startsAt', 'endsAt'] as const;
 const COLUMNS_FIXED_AT_START = [
@@ -28,18 +28,10 @@ const COLUMNS_FIXED_AT_START = [
   'pointsPerGame',
 ] as const;
 
-type Change = Readonly<{ currentTournament: TournamentRow; updatedTournament: TournamentRow }>;
-
-function hasChanged(
-  { currentTournament, updatedTournament }: Change,
-  columns: readonly (keyof TournamentRow)[],
-): boolean {
-  return columns.some(
-    (column) => !isDeepStrictEqual(currentTournament[column], updatedTournament[column]),
-  );
-}
-
-async function assertChangeIsAllowed({ db, now }: Transaction, change: Change): Promise<void> {
+async function assertChangeIsAllowed(
+  { db, now }: Transaction,
+  change: TournamentChange,
+): Promise<void> {
   const { currentTournament, updatedTournament } = change;
   assertStatus(currentTournament, 'open', 'running');
   if (hasChanged(change, COLUMNS_FIXED_AT_START)) assertStatus(currentTournament, 'open');
@@ -57,65 +49,87 @@ async function assertChangeIsAllowed({ db, now }: Transaction, change: Change): 
     throw new ApiError('tournament_capacity_too_low', { field: 'maxPlayers', entryCount });
 }
 
-export async function updateTournament(
+async function rebookCourts(
   transaction: Transaction,
-  organiserId: string,
-  tournamentId: string,
-  {
-    durationMinutes,
-    expectedPriceTetri,
-    ...settings
-  }: RouteBody<'PATCH /tournaments/:tournamentId'>,
+  request: Parameters<typeof bookCourts>[1],
 ): Promise<void> {
-  const { db } = transaction;
-  // Only the organiser changes the courts, so under their lock the unlocked read stays valid.
-  await lockActingUser(transaction, organiserId);
-  const unlockedTournament = await selectTournament(db, tournamentId).executeTakeFirstOrThrow(() =>
-    createNotFoundError('tournamentId'),
-  );
-  assertOrganiser(unlockedTournament, organiserId);
-  const club = await lockCourts(
-    transaction,
-    settings.courtIds ?? unlockedTournament.courtIds,
-    unlockedTournament.clubId,
-  );
-  const currentTournament = await lockTournament(transaction, tournamentId);
-
-  const span = createTimeSpan(
-    settings.startsAt ?? currentTournament.startsAt,
-    durationMinutes ?? getDurationMinutes(currentTournament),
-  );
-  const courts = settings.courtIds && resolveCourts(club, settings.courtIds);
-  const columns = { ...settings, ...span, ...courts };
-  const updatedTournament = { ...currentTournament, ...columns };
-  const isExempt = await isExemptFromLimits(db, club.id, organiserId);
-  await assertChangeIsAllowed(transaction, { currentTournament, updatedTournament });
-  assertValidSetup(updatedTournament, isExempt);
-  await db.updateTable('tournaments').set(columns).where('id', '=', tournamentId).execute();
-
-  if (hasChanged({ currentTournament, updatedTournament }, SCHEDULE_COLUMNS)) {
-    await bookCourts(transaction, {
-      club,
-      span,
-      organiserId,
-      isExempt,
-      tournamentId,
-      courtIds: updatedTournament.courtIds,
-      expectedPriceTetri,
+  const getPrice = async () =>
+    (await getCourtCosts(transaction.db, request.tournamentId)).courtPriceTetri;
+  const previousPriceTetri = await getPrice();
+  await bookCourts(transaction, request);
+  const priceTetri = await getPrice();
+  if (priceTetri !== previousPriceTetri)
+    transaction.recordEffect({
+      type: 'tournamentRepriced',
+      params: { previousPriceTetri, priceTetri },
     });
-  }
-  if (hasChanged({ currentTournament, updatedTournament }, ['startsAt']))
-    await notifyParticipants(transaction, updatedTournament, {
-      type: 'tournaments.moved',
-      actorId: organiserId,
-    });
-  if (!allowsByes(updatedTournament.format)) {
+}
+
+/** Applies the new settings to the entries, and notifies their players. */
+async function updateEntries(transaction: Transaction, change: TournamentChange): Promise<void> {
+  const { db, recordEffect } = transaction;
+  const { updatedTournament: tournament } = change;
+  if (hasChanged(change, ['startsAt', 'endsAt']))
+    await removeOverlappingEntries(transaction, tournament);
+  const { entries, waitlist } = await listEntries(db, tournament.id);
+  const paidCount = [...entries, ...waitlist].filter(({ hasPaid }) => hasPaid).length;
+  if (paidCount > 0 && hasChanged(change, ['entryFeeTetri']))
+    recordEffect({ type: 'entryFeeChanged', params: { paidCount } });
+  const absentEntries = allowsByes(tournament.format)
+    ? []
+    : entries.filter(({ isAbsent }) => isAbsent);
+  for (const { id, displayName: name } of absentEntries) {
     await db
       .updateTable('tournamentEntries')
       .set({ isAbsent: false })
-      .where('tournamentId', '=', tournamentId)
+      .where('id', '=', id)
       .execute();
+    recordEffect({ type: 'absenceCleared', params: { name } });
   }
-  await promoteWaitlist(transaction, updatedTournament, organiserId);
+  await announceChange(transaction, change);
+  await promoteWaitlist(transaction, tournament, tournament.organiserId);
+}
+
+/** The caller has locked the courts of `club` that the tournament will have. */
+export async function updateTournament(
+  transaction: Transaction,
+  currentTournament: TournamentRow,
+  club: Club,
+  request: RouteBody<'PATCH /tournaments/:tournamentId'>,
+): Promise<void> {
+  const { db } = transaction;
+  const { id: tournamentId, organiserId, seed, ...currentValues } = currentTournament;
+  const {
+    durationMinutes,
+    expected,
+    expectedPriceTetri,
+    cancelsUnusedBookings = false,
+    ...settings
+  } = request;
+  const currentMinutes = getDurationMinutes(currentTournament);
+  const courts = settings.courtIds && resolveCourts(club, settings.courtIds);
+  assertUnchanged({ ...currentValues, durationMinutes: currentMinutes }, { ...request, ...courts });
+
+  const span = createTimeSpan(
+    settings.startsAt ?? currentTournament.startsAt,
+    durationMinutes ?? currentMinutes,
+  );
+  const columns = { ...settings, ...span, ...courts };
+  const updatedTournament = { ...currentTournament, ...columns };
+  const change = { currentTournament, updatedTournament };
+  const isExempt = await isExemptFromLimits(db, club.id, organiserId);
+  await assertChangeIsAllowed(transaction, change);
+  assertValidSetup(updatedTournament, isExempt);
+  await db.updateTable('tournaments').set(columns).where('id', '=', tournamentId).execute();
+  recordByes(transaction, updatedTournament, currentTournament);
+
+  if (hasChanged(change, SCHEDULE_COLUMNS)) {
+    const { courtIds } = updatedTournament;
+    const booking = { club, span, organiserId, isExempt, tournamentId, courtIds };
+    await settleUnusedBookings(transaction, currentTournament, { cancelsUnusedBookings }, () =>
+      rebookCourts(transaction, { ...booking, expectedPriceTetri }),
+    );
+  }
+  await updateEntries(transaction, change);
   transaction.publishUpdate(`club:${club.id}`);
 }

@@ -81,6 +81,9 @@ const REMOVABLE_FACTS = `
   -- Moving a match unseats, and notifies, a player who has another match at the new time.
   union select 'seat', right(path, 36) || ' ' || user_id from notifications
     where type = 'matches.movedWithConflict'
+  -- Moving a tournament does the same to an entry.
+  union select 'entry', right(path, 36) || ' ' || user_id from notifications
+    where type = 'tournaments.movedWithConflict'
   -- Finishing a tournament discards its waitlist, and a last round without a score.
   union select 'entry', key from writes join tournaments on id::text = left(key, 36)
     where name = 'waitlisted' and status = 'finished'

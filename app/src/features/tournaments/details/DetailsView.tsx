@@ -1,8 +1,12 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { countMissingPlayers } from '@padel/core/domain/tournaments/setup.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { LevelTerms } from '../../../components/LevelRequirement';
 import { ShareButton } from '../../../components/ShareButton';
+import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
+import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/feedback/Notice';
 import { Stack } from '../../../ui/layout/Layout';
 import { Screen } from '../../../ui/layout/Screen';
 import { Heading, Text } from '../../../ui/Text';
@@ -21,8 +25,9 @@ import { TournamentFacts } from './TournamentFacts';
 
 export function DetailsView({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { formatDistance } = useFormat();
-  const { title, formatLabel, timeLabel } = useTournamentText(tournament);
+  const { title, formatLabel, timeLabel, isExpired } = useTournamentText(tournament);
   const { isOrganiser, entryId, waitlistEntryId } = useViewer(tournament);
   const { id, club, sport, status, startsAt, description, entries } = tournament;
   const link = {
@@ -31,6 +36,11 @@ export function DetailsView({ tournament }: { tournament: Tournament }) {
   };
 
   function renderFooter() {
+    const canStart = isOrganiser && countMissingPlayers(entries.length) === 0;
+    if (isExpired && !canStart) {
+      const openList = () => navigation.popTo('Tabs', { screen: 'Tournaments' });
+      return <Button variant="primary" label={t('tournaments.findAnother')} onPress={openList} />;
+    }
     const inviteButton = <ShareButton {...link} label={t('matches.invite')} />;
     if (isOrganiser) return <StartAction tournament={tournament} inviteButton={inviteButton} />;
     if (!entryId && !waitlistEntryId) return <JoinAction tournament={tournament} />;
@@ -64,7 +74,11 @@ export function DetailsView({ tournament }: { tournament: Tournament }) {
         />
       </Stack>
       <RejectedScores tournamentId={id} />
-      <OwnEntryNotice tournament={tournament} />
+      {isExpired ? (
+        <Notice tone="warning" title={t('tournaments.expired')} />
+      ) : (
+        <OwnEntryNotice tournament={tournament} />
+      )}
       {description ? <Text>{description}</Text> : null}
       {!isOrganiser && <TournamentFacts tournament={tournament} />}
       <EntryLists tournament={tournament} />

@@ -1,68 +1,42 @@
 import type { Tournament, TournamentEntry } from '@padel/core/contract/tournamentViews.ts';
-import { formatRating } from '@padel/core/i18n/format.ts';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
-import { Avatar } from '../../../ui/Avatar';
-import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
-import { Row, Section } from '../../../ui/layout/Layout';
-import { ListCard, ListRow } from '../../../ui/layout/List';
+import { Section } from '../../../ui/layout/Layout';
+import { ListCard } from '../../../ui/layout/List';
 import { Text } from '../../../ui/Text';
-import { useFormat } from '../../../ui/useFormat';
+import { useEntryNames } from '../useEntryNames';
+import { useTournamentText } from '../useTournamentText';
 import { useViewer } from '../useViewer';
 import { EntrySheet } from './EntrySheet';
 import { GuestSheet } from './GuestSheet';
 import { JoinAction } from './JoinAction';
-
-function EntryRow({ tournament, entry }: { tournament: Tournament; entry: TournamentEntry }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { formatName } = useFormat();
-  const { isOrganiser } = useViewer(tournament);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { userId, ratingMilli, hasPaid, isAbsent } = entry;
-  const { sport } = tournament;
-  const openProfile = userId ? () => navigation.push('Player', { userId, sport }) : undefined;
-  return (
-    <>
-      <ListRow
-        leading={<Avatar user={entry} size={36} />}
-        label={formatName(entry)}
-        description={userId ? undefined : t('tournaments.entries.guest')}
-        badge={
-          (hasPaid || isAbsent) && (
-            <Row gap={4} isWrapping>
-              {hasPaid && <Badge tone="success" label={t('tournaments.entries.paid')} />}
-              {isAbsent && <Badge tone="warning" label={t('tournaments.entries.absent')} />}
-            </Row>
-          )
-        }
-        trailing={ratingMilli !== null && <Badge tone="accent" label={formatRating(ratingMilli)} />}
-        onPress={isOrganiser ? () => setIsSheetOpen(true) : openProfile}
-      />
-      {isSheetOpen && (
-        <EntrySheet
-          tournament={tournament}
-          entry={entry}
-          onOpenProfile={openProfile}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
-  );
-}
+import { PlayerRow } from './PlayerRow';
+import { ReplacedPlayers } from './ReplacedPlayers';
 
 export function EntryLists({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatPlayer } = useEntryNames(tournament);
   const { isOrganiser, entryId, waitlistEntryId } = useViewer(tournament);
   const [isAddingGuest, setIsAddingGuest] = useState(false);
-  const { entries, waitlist, maxPlayers, status } = tournament;
+  const [openEntryId, setOpenEntryId] = useState<string>();
+  const { entries, waitlist, maxPlayers, status, sport } = tournament;
+  const takesEntries = !useTournamentText(tournament).isExpired && status === 'open';
+  const openEntry = [...entries, ...waitlist].find(({ id }) => id === openEntryId);
+  const bindProfileLink = ({ userId }: TournamentEntry) =>
+    userId ? () => navigation.push('Player', { userId, sport }) : undefined;
   const renderRows = (rows: TournamentEntry[]) => (
     <ListCard>
       {rows.map((entry) => (
-        <EntryRow key={entry.id} tournament={tournament} entry={entry} />
+        <PlayerRow
+          key={entry.id}
+          player={entry}
+          name={formatPlayer(entry)}
+          onPress={isOrganiser ? () => setOpenEntryId(entry.id) : bindProfileLink(entry)}
+        />
       ))}
     </ListCard>
   );
@@ -70,10 +44,10 @@ export function EntryLists({ tournament }: { tournament: Tournament }) {
     <>
       <Section title={t('tournaments.entries.title', { entryCount: entries.length, maxPlayers })}>
         {entries.length > 0 && renderRows(entries)}
-        {entries.length === 0 && status === 'open' && (
+        {entries.length === 0 && takesEntries && (
           <Text color="textMuted">{t('tournaments.entries.empty')}</Text>
         )}
-        {isOrganiser && status === 'open' && (
+        {isOrganiser && takesEntries && (
           <>
             {!entryId && !waitlistEntryId && (
               <JoinAction tournament={tournament} variant="secondary" />
@@ -86,8 +60,17 @@ export function EntryLists({ tournament }: { tournament: Tournament }) {
           </>
         )}
       </Section>
+      <ReplacedPlayers tournament={tournament} />
       {waitlist.length > 0 && (
         <Section title={t('tournaments.entries.waitlist')}>{renderRows(waitlist)}</Section>
+      )}
+      {openEntry && (
+        <EntrySheet
+          tournament={tournament}
+          entry={openEntry}
+          onOpenProfile={bindProfileLink(openEntry)}
+          onClose={() => setOpenEntryId(undefined)}
+        />
       )}
       {isAddingGuest && (
         <GuestSheet tournament={tournament} onClose={() => setIsAddingGuest(false)} />

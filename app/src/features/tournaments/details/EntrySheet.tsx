@@ -6,11 +6,11 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { confirmAction } from '../../../state/overlays';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { ListCard, ListRow } from '../../../ui/layout/List';
 import { Sheet } from '../../../ui/overlays/Sheet';
-import { useFormat } from '../../../ui/useFormat';
+import { RedrawNotice } from '../live/RedrawNotice';
+import { useEntryNames } from '../useEntryNames';
 import { SubstituteForm } from './SubstituteForm';
 
 type EntrySheetProps = {
@@ -23,22 +23,25 @@ type EntrySheetProps = {
 /** The organiser's actions on one entry. */
 export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntrySheetProps) {
   const { t } = useTranslation();
-  const name = useFormat().formatName(entry);
+  const name = useEntryNames(tournament).formatPlayer(entry);
   const [isSubstituting, setIsSubstituting] = useState(false);
   const update = useApiMutation('PATCH /tournaments/:tournamentId/entries/:entryId');
   const removal = useApiMutation('DELETE /tournaments/:tournamentId/entries/:entryId');
   const { status, format, waitlist } = tournament;
   const params = { tournamentId: tournament.id, entryId: entry.id };
+  const expected = { userId: entry.userId, displayName: entry.displayName };
   const isEnrolled = !waitlist.includes(entry);
 
-  async function removeEntry() {
-    const isConfirmed = await confirmAction({
-      title: t('tournaments.entries.removeTitle', { name }),
-      message: t('tournaments.entries.removeMessage'),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await removal.sendRequest({ params });
+  function removeEntry() {
+    return removal.sendRequest(
+      { params },
+      {
+        title: t('tournaments.entries.removeTitle', { name }),
+        message: t('tournaments.entries.removeMessage'),
+        confirmLabel: t('common.remove'),
+        isDestructive: true,
+      },
+    );
   }
 
   function openProfile() {
@@ -48,7 +51,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
   return (
     <Sheet title={name} onClose={onClose}>
       {isSubstituting ? (
-        <SubstituteForm params={params} waitlist={waitlist} onSuccess={onClose} />
+        <SubstituteForm tournament={tournament} entry={entry} onSuccess={onClose} />
       ) : (
         <ListCard>
           {tournament.entryFeeTetri > 0 && (
@@ -56,7 +59,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
               label={t('tournaments.entries.paid')}
               value={entry.hasPaid ?? false}
               isDisabled={update.isPending}
-              onChange={(hasPaid) => update.sendRequest({ params, body: { hasPaid } })}
+              onChange={(hasPaid) => update.sendRequest({ params, body: { hasPaid, expected } })}
             />
           )}
           {isEnrolled && isActive(tournament) && allowsByes(format) && (
@@ -65,7 +68,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
               description={t('tournaments.entries.absentHint')}
               value={entry.isAbsent}
               isDisabled={update.isPending}
-              onChange={(isAbsent) => update.sendRequest({ params, body: { isAbsent } })}
+              onChange={(isAbsent) => update.sendRequest({ params, body: { isAbsent, expected } })}
             />
           )}
           {isEnrolled && status === 'running' && (
@@ -88,6 +91,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
           )}
         </ListCard>
       )}
+      {!isSubstituting && <RedrawNotice tournament={tournament} />}
     </Sheet>
   );
 }

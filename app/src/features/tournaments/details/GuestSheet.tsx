@@ -13,12 +13,16 @@ export function GuestSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const { id: tournamentId, entries, maxPlayers } = tournament;
+  const { id: tournamentId, entries, waitlist, maxPlayers } = tournament;
   const form = useForm(
     'POST /tournaments/:tournamentId/guests',
     { guestName: '' },
     { onSuccess: (updatedTournament) => handleGuestAdded(updatedTournament.entries.length) },
   );
+  const typedName = form.values.guestName.trim().toLowerCase();
+  const isNameTaken =
+    !form.isPending &&
+    [...entries, ...waitlist].some(({ displayName }) => displayName?.toLowerCase() === typedName);
   const addGuest = () => form.submitForm({ params: { tournamentId }, body: form.values });
 
   function handleGuestAdded(entryCount: number): void {
@@ -40,7 +44,11 @@ export function GuestSheet({
       <TextField
         {...form.bindField('guestName')}
         label={t('tournaments.entries.guestName')}
-        hint={t('tournaments.entries.title', { entryCount: entries.length, maxPlayers })}
+        hint={
+          isNameTaken
+            ? t('tournaments.entries.sameName')
+            : t('tournaments.entries.title', { entryCount: entries.length, maxPlayers })
+        }
         autoFocus
         autoCapitalize="words"
         blurOnSubmit={false}

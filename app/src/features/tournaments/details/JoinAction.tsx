@@ -17,7 +17,9 @@ type JoinActionProps = Pick<ButtonProps, 'variant'> & { tournament: Tournament }
 export function JoinAction({ tournament, variant = 'primary' }: JoinActionProps) {
   const { t } = useTranslation();
   const ineligibility = useIneligibility(tournament);
-  const refusal = findEntryRefusal(useCommitments()?.entryCount ?? 0);
+  const otherEntries =
+    useCommitments()?.entries.filter(({ tournamentId }) => tournamentId !== tournament.id) ?? [];
+  const refusal = findEntryRefusal(otherEntries, tournament);
   const entry = useApiMutation('POST /tournaments/:tournamentId/entries', {
     isErrorInline: true,
     onSuccess: () => void requestNotificationPermission(),

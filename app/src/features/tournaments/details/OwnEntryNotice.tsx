@@ -5,7 +5,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useIsOnline } from '../../../state/connection';
-import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { useViewer } from '../useViewer';
@@ -15,14 +14,16 @@ function LeaveButton(params: { tournamentId: string; entryId: string }) {
   const isOnline = useIsOnline();
   const removal = useApiMutation('DELETE /tournaments/:tournamentId/entries/:entryId');
 
-  async function leaveTournament() {
-    const isConfirmed = await confirmAction({
-      title: t('tournaments.entries.leaveTitle'),
-      message: t('tournaments.entries.leaveMessage'),
-      confirmLabel: t('tournaments.entries.leave'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await removal.sendRequest({ params });
+  function leaveTournament() {
+    return removal.sendRequest(
+      { params },
+      {
+        title: t('tournaments.entries.leaveTitle'),
+        message: t('tournaments.entries.leaveMessage'),
+        confirmLabel: t('tournaments.entries.leave'),
+        isDestructive: true,
+      },
+    );
   }
   return (
     <Button

@@ -1,11 +1,59 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
-import { countMissingPlayers } from '@padel/core/domain/tournaments/setup.ts';
-import type { ReactNode } from 'react';
+import { countMissingPlayers, listUnusedCourts } from '@padel/core/domain/tournaments/setup.ts';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEffectPreview } from '../../../api/effects';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { confirmAction } from '../../../state/overlays';
+import { useNow } from '../../../state/serverTime';
+import { EffectList } from '../../../ui/feedback/EffectList';
+import { SwitchRow } from '../../../ui/fields/SwitchRow';
+import { ListCard } from '../../../ui/layout/List';
+import { Sheet } from '../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
+
+const ROUND_ROUTE = 'PUT /tournaments/:tournamentId/rounds/:roundNumber';
+
+function StartSheet({ tournament, onClose }: { tournament: Tournament; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { id: tournamentId, courts, entries, startsAt } = tournament;
+  const [shouldRelease, setShouldRelease] = useState(false);
+  const canRelease =
+    useNow() < Date.parse(startsAt) && listUnusedCourts(courts, entries.length).length > 0;
+  const input = {
+    params: { tournamentId, roundNumber: 1 },
+    body: { releasesUnusedCourts: canRelease && shouldRelease },
+  };
+  const { preview, error } = useEffectPreview(ROUND_ROUTE, input);
+  const start = useApiMutation(ROUND_ROUTE, { isErrorInline: true, onSuccess: onClose });
+  return (
+    <Sheet
+      title={t('tournaments.startTitle')}
+      onClose={onClose}
+      footer={
+        <PrimaryAction
+          label={t('tournaments.startNow')}
+          disabledReason={preview || error ? undefined : t('common.loading')}
+          isPending={start.isPending}
+          error={start.error ?? error}
+          onPress={() => start.sendRequest(input, preview)}
+        />
+      }
+    >
+      <Text color="textMuted">{t('tournaments.startMessage')}</Text>
+      <EffectList effects={preview?.effects} />
+      {canRelease && (
+        <ListCard>
+          <SwitchRow
+            label={t('tournaments.releaseUnusedCourts')}
+            value={shouldRelease}
+            onChange={setShouldRelease}
+          />
+        </ListCard>
+      )}
+    </Sheet>
+  );
+}
 
 type StartActionProps = {
   tournament: Tournament;
@@ -13,40 +61,23 @@ type StartActionProps = {
   inviteButton: ReactNode;
 };
 
-export function StartAction({
-  tournament: { id, entries, startsAt },
-  inviteButton,
-}: StartActionProps) {
+export function StartAction({ tournament, inviteButton }: StartActionProps) {
   const { t } = useTranslation();
-  const firstRoundCreation = useApiMutation('PUT /tournaments/:tournamentId/rounds/:roundNumber', {
-    isErrorInline: true,
-  });
-  const missingCount = countMissingPlayers(entries.length);
-
-  async function startTournament() {
-    const isConfirmed = await confirmAction({
-      title: t('tournaments.startTitle'),
-      message: t('tournaments.startMessage', { startsAt }),
-      confirmLabel: t('tournaments.startNow'),
-    });
-    if (isConfirmed)
-      await firstRoundCreation.sendRequest({ params: { tournamentId: id, roundNumber: 1 } });
-  }
-  if (missingCount > 0)
-    return (
-      <>
-        <Text variant="caption" color="textMuted" isCentered>
-          {t('tournaments.playersMissing', { count: missingCount })}
-        </Text>
-        {inviteButton}
-      </>
-    );
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const missingCount = countMissingPlayers(tournament.entries.length);
   return (
-    <PrimaryAction
-      label={t('tournaments.start')}
-      isPending={firstRoundCreation.isPending}
-      error={firstRoundCreation.error}
-      onPress={startTournament}
-    />
+    <>
+      {missingCount > 0 ? (
+        <>
+          <Text variant="caption" color="textMuted" isCentered>
+            {t('tournaments.playersMissing', { count: missingCount })}
+          </Text>
+          {inviteButton}
+        </>
+      ) : (
+        <PrimaryAction label={t('tournaments.start')} onPress={() => setIsSheetOpen(true)} />
+      )}
+      {isSheetOpen && <StartSheet tournament={tournament} onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
 }

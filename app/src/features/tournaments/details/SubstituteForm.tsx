@@ -1,21 +1,23 @@
-import type { TournamentEntry } from '@padel/core/contract/tournamentViews.ts';
+import type { Tournament, TournamentEntry } from '@padel/core/contract/tournamentViews.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
 import { TextField } from '../../../ui/fields/TextField';
 import { RadioList } from '../../../ui/layout/List';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
-import { useFormat } from '../../../ui/useFormat';
+import { useEntryNames } from '../useEntryNames';
 
 type SubstituteFormProps = {
-  params: { tournamentId: string; entryId: string };
-  waitlist: TournamentEntry[];
+  tournament: Tournament;
+  entry: TournamentEntry;
   onSuccess: () => void;
 };
 
-export function SubstituteForm({ params, waitlist, onSuccess }: SubstituteFormProps) {
+export function SubstituteForm({ tournament, entry, onSuccess }: SubstituteFormProps) {
   const { t } = useTranslation();
-  const { formatName } = useFormat();
+  const { formatPlayer } = useEntryNames(tournament);
+  const { id: tournamentId, waitlist } = tournament;
+  const { id: entryId, userId, displayName } = entry;
   const form = useForm(
     'POST /tournaments/:tournamentId/entries/:entryId/substitutions',
     { guestName: '', waitlistEntryId: waitlist[0]?.id },
@@ -23,10 +25,16 @@ export function SubstituteForm({ params, waitlist, onSuccess }: SubstituteFormPr
   );
   const { guestName, waitlistEntryId } = form.values;
   const substitutePlayer = () =>
-    form.submitForm({ params, body: waitlistEntryId ? { waitlistEntryId } : { guestName } });
-  const waitlistOptions = waitlist.map((entry) => ({
-    value: entry.id,
-    label: formatName(entry),
+    form.submitForm({
+      params: { tournamentId, entryId },
+      body: {
+        ...(waitlistEntryId ? { waitlistEntryId } : { guestName }),
+        expected: { userId, displayName },
+      },
+    });
+  const waitlistOptions = waitlist.map((candidate) => ({
+    value: candidate.id,
+    label: formatPlayer(candidate),
     description: t('tournaments.entries.waitlist'),
   }));
   return (

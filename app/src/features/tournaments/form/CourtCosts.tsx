@@ -1,7 +1,6 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { splitAmountDue } from '@padel/core/domain/billing/ledger.ts';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../ui/feedback/Notice';
 import { Card } from '../../../ui/layout/Layout';
 import { DetailRow } from '../../../ui/layout/List';
 import { useFormat } from '../../../ui/useFormat';
@@ -24,30 +23,18 @@ export function CourtCosts({ selection, editedTournament }: CourtCostsProps) {
   );
   const { dueTetri, overpaidTetri } = splitAmountDue(schedule.expectedPriceTetri - paidTetri);
   const amounts = { linkedDueTetri, paidTetri, overpaidTetri };
-  const keptOrderIds = [
-    editedTournament?.id,
-    ...selectedCourts.flatMap((court) => court.linkedBookingIds),
-  ];
-  const hasUnlinkedBooking = editedTournament?.courtOrderIds.some(
-    (id) => !keptOrderIds.includes(id),
-  );
   return (
-    <>
-      <Card gap={4}>
-        {(['linkedDueTetri', 'paidTetri', 'overpaidTetri'] as const)
-          .filter((name) => amounts[name] > 0)
-          .map((name) => (
-            <DetailRow
-              key={name}
-              label={t(`tournaments.form.costs.${name}`)}
-              value={formatPrice(amounts[name])}
-            />
-          ))}
-        <DetailRow label={t('payments.dueAtClub')} value={formatPrice(dueTetri + linkedDueTetri)} />
-      </Card>
-      {hasUnlinkedBooking && (
-        <Notice tone="warning" message={t('tournaments.form.ownBookingStays')} />
-      )}
-    </>
+    <Card gap={4}>
+      {(['linkedDueTetri', 'paidTetri', 'overpaidTetri'] as const)
+        .filter((name) => amounts[name] > 0)
+        .map((name) => (
+          <DetailRow
+            key={name}
+            label={t(`tournaments.form.costs.${name}`)}
+            value={formatPrice(amounts[name])}
+          />
+        ))}
+      <DetailRow label={t('payments.dueAtClub')} value={formatPrice(dueTetri + linkedDueTetri)} />
+    </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import {
   addDays,
+  addMinutes,
   countDaysBetween,
   getWallDate,
   getWallMinute,
@@ -96,5 +97,17 @@ export function buildSettings(values: FormValues) {
     roundCount: values.roundCount ?? suggestRoundCount(values),
     chatUrl: values.chatUrl.trim() || null,
     entryFeeTetri: values.entryFeeTetri ?? 0,
+  };
+}
+
+/** Returns the request fields of the time and courts, for `values` that edit `tournament`. */
+export function buildSchedule(tournament: Tournament, values: FormValues) {
+  const { date, startMinute } = toFormValues(tournament);
+  const shiftMinutes =
+    countDaysBetween(date, values.date) * MINUTES_PER_DAY + values.startMinute - startMinute;
+  return {
+    startsAt: addMinutes(new Date(tournament.startsAt), shiftMinutes).toISOString(),
+    durationMinutes: values.durationMinutes,
+    courtIds: values.chosenCourtIds,
   };
 }

@@ -3,6 +3,7 @@ import { TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
 import Flag from 'lucide-react-native/icons/flag';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -16,14 +17,23 @@ import { useRoundControl } from './useRoundControl';
 export function LiveActions({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const { isOrganiser } = useViewer(tournament);
-  const { finishTournament } = useRoundControl(tournament);
+  const { canUndo, finishTournament } = useRoundControl(tournament);
   const [isLogOpen, setIsLogOpen] = useState(false);
   const extension = useApiMutation('PATCH /tournaments/:tournamentId', {
     onSuccess: (updatedTournament) =>
       showToast(t('tournaments.live.roundAdded', { roundNumber: updatedTournament.roundCount })),
   });
-  const { id: tournamentId, status, roundCount } = tournament;
+  const undo = useApiMutation('DELETE /tournaments/:tournamentId/rounds/:roundNumber');
+  const { id: tournamentId, status, roundCount, currentRound: roundNumber } = tournament;
   const canControlRounds = isOrganiser && status === 'running';
+  const undoLabel = t(
+    roundNumber === 1 ? 'tournaments.live.undoStart' : 'tournaments.live.undoRound',
+  );
+  const undoRound = () =>
+    undo.sendRequest(
+      { params: { tournamentId, roundNumber } },
+      { title: undoLabel, message: t('tournaments.live.undoMessage'), confirmLabel: undoLabel },
+    );
   return (
     <>
       <ListCard>
@@ -39,11 +49,12 @@ export function LiveActions({ tournament }: { tournament: Tournament }) {
             onPress={() =>
               extension.sendRequest({
                 params: { tournamentId },
-                body: { roundCount: roundCount + 1 },
+                body: { roundCount: roundCount + 1, expected: { roundCount } },
               })
             }
           />
         )}
+        {isOrganiser && canUndo && <ListRow icon={Undo2} label={undoLabel} onPress={undoRound} />}
         {canControlRounds && (
           <ListRow
             icon={Flag}

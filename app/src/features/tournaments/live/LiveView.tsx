@@ -11,6 +11,7 @@ import { useQueuedScores } from '../scoreQueue';
 import { useTournamentText } from '../useTournamentText';
 import { useViewer } from '../useViewer';
 import { LiveActions } from './LiveActions';
+import { RedrawNotice } from './RedrawNotice';
 import { RoundAction } from './RoundAction';
 import { RoundGames } from './RoundGames';
 import { StandingsTable } from './StandingsTable';
@@ -45,6 +46,7 @@ export function LiveView({ tournament }: { tournament: Tournament }) {
       footer={isRunning && isOrganiser && <RoundAction tournament={tournament} />}
     >
       <RejectedScores tournamentId={tournamentId} />
+      {isOrganiser && <RedrawNotice tournament={tournament} />}
       {!isRunning && <WinnersCard scoreboard={tournament} />}
       {!isRunning && standings}
       <RoundGames tournament={tournament} />

@@ -90,7 +90,7 @@ export function RoundGames({ tournament }: { tournament: Tournament }) {
         );
       })}
       {byesText ? <Text color="textMuted">{byesText}</Text> : null}
-      {editTarget && (
+      {editTarget && tournament.games.some(({ id }) => id === editTarget.game.id) && (
         <ScoreSheet
           {...editTarget}
           tournament={tournament}

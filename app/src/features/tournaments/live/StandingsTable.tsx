@@ -40,7 +40,7 @@ export function StandingsTable({ scoreboard, ownEntryId }: StandingsTableProps) 
             <Text {...cell} style={styles.rank}>
               {rank}
             </Text>
-            <Text {...cell} numberOfLines={2} isFlexible>
+            <Text {...cell} isFlexible>
               {joinDetails(formatEntries([entryId]), isAbsent && t('tournaments.entries.absent'))}
             </Text>
             <Text {...cell}>{gamesWon}</Text>

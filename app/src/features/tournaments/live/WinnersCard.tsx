@@ -9,9 +9,9 @@ import { useColors } from '../../../ui/theme';
 import { useEntryNames } from '../useEntryNames';
 
 /** Returns the texts that name the winners of a finished tournament. */
-export function useWinnerText(scoreboard: Scoreboard) {
+export function useWinnerText(scoreboard: Scoreboard, maxNameLength?: number) {
   const { t } = useTranslation();
-  const { formatEntries } = useEntryNames(scoreboard);
+  const { formatEntries } = useEntryNames(scoreboard, maxNameLength);
   const { format, games, standings } = scoreboard;
   const winnerIds = standings.filter(({ rank }) => rank === 1).map(({ entryId }) => entryId);
   const topCourtIds = format === 'king_of_hill' ? findTopCourtWinners(games) : undefined;

@@ -1,13 +1,15 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { filterByRound, hasScore } from '@padel/core/domain/tournaments/games.ts';
+import { canUndoRound } from '@padel/core/domain/tournaments/rounds.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { confirmAction, showToast } from '../../../state/overlays';
+import { showToast } from '../../../state/overlays';
 import { useQueuedScores } from '../scoreQueue';
 
-/** Returns why the current round is not complete yet, if so, and the action that finishes anyway. */
-export function useRoundControl({ id: tournamentId, games, currentRound }: Tournament) {
+/** Returns the current round's state, counting this device's pending scores, and the action that finishes the tournament. */
+export function useRoundControl(tournament: Tournament) {
   const { t } = useTranslation();
+  const { id: tournamentId, games, currentRound } = tournament;
   const completion = useApiMutation('POST /tournaments/:tournamentId/completion');
   const hasPendingScores = useQueuedScores(tournamentId).pendingScores.length > 0;
   const roundGames = filterByRound(games, currentRound);
@@ -18,17 +20,17 @@ export function useRoundControl({ id: tournamentId, games, currentRound }: Tourn
     incompleteReason = t('tournaments.live.unscored', { count: unscoredCount });
   if (hasPendingScores) incompleteReason = t('tournaments.scores.sending');
 
-  async function finishTournament() {
+  function finishTournament() {
     if (hasPendingScores) return showToast(t('tournaments.scores.sending'));
-    const incompleteOutcome = roundGames.some(hasScore) ? 'partial' : 'discarded';
-    const isConfirmed = await confirmAction({
-      title: t('tournaments.live.finishTitle'),
-      message: t(
-        `tournaments.live.finishOutcomes.${unscoredCount > 0 ? incompleteOutcome : 'complete'}`,
-      ),
-      confirmLabel: t('tournaments.live.finish'),
-    });
-    if (isConfirmed) await completion.sendRequest({ params: { tournamentId } });
+    return completion.sendRequest(
+      { params: { tournamentId } },
+      {
+        title: t('tournaments.live.finishTitle'),
+        message: t('tournaments.live.finishMessage'),
+        confirmLabel: t('tournaments.live.finish'),
+      },
+    );
   }
-  return { incompleteReason, finishTournament, isFinishing: completion.isPending };
+  const canUndo = canUndoRound(tournament) && !hasPendingScores;
+  return { incompleteReason, canUndo, finishTournament, isFinishing: completion.isPending };
 }

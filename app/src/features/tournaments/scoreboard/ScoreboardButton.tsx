@@ -1,4 +1,4 @@
-import type { TournamentHeader } from '@padel/core/contract/tournamentViews.ts';
+import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +12,12 @@ import { useTournamentText } from '../useTournamentText';
 import { ScoreboardQrCode, useScoreboardLink } from './ScoreboardQrCode';
 
 /** Opens a sheet with the public scoreboard's QR code and link. */
-export function ScoreboardButton({ tournament }: { tournament: TournamentHeader }) {
+export function ScoreboardButton({ tournament }: { tournament: Scoreboard }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const { title } = useTournamentText(tournament);
-  const { path } = useScoreboardLink(tournament.id);
+  const { path, shortAddress } = useScoreboardLink(tournament);
   const label = t('tournaments.scoreboard.title');
 
   function openScoreboard() {
@@ -40,7 +40,15 @@ export function ScoreboardButton({ tournament }: { tournament: TournamentHeader 
           }
         >
           <Stack align="center">
-            <ScoreboardQrCode tournamentId={tournament.id} size={240} />
+            <ScoreboardQrCode scoreboard={tournament} size={200} />
+            <Stack gap={2} align="center">
+              <Text variant="caption" color="textMuted">
+                {t('tournaments.scoreboard.address')}
+              </Text>
+              <Text variant="title" selectable isCentered>
+                {shortAddress}
+              </Text>
+            </Stack>
           </Stack>
           <Row>
             <Text color="textMuted" isFlexible>

@@ -1,3 +1,4 @@
+import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,16 +10,22 @@ import { useColors } from '../../../ui/theme';
 
 const QUIET_ZONE_MODULES = 3;
 
-export function useScoreboardLink(tournamentId: string) {
-  const path = `/tournaments/${tournamentId}/scoreboard`;
-  return { path, url: (useConfig().data?.publicUrl ?? SERVER_ORIGIN) + path };
+/** `url` opens the phone app if it is installed, and `shortAddress` is for typing. */
+export function useScoreboardLink({ id, scoreboardCode }: Scoreboard) {
+  const origin = useConfig().data?.publicUrl ?? SERVER_ORIGIN;
+  const path = `/tournaments/${id}/scoreboard`;
+  return {
+    path,
+    url: origin + path,
+    shortAddress: `${origin.replace(/^https?:\/\//, '')}/tv/${scoreboardCode}`,
+  };
 }
 
 /** Dark on light in both themes, because many scanners cannot read an inverted code. */
-export function ScoreboardQrCode({ tournamentId, size }: { tournamentId: string; size: number }) {
+export function ScoreboardQrCode({ scoreboard, size }: { scoreboard: Scoreboard; size: number }) {
   const { t } = useTranslation();
   const { onCourt, onAccent } = useColors();
-  const { url } = useScoreboardLink(tournamentId);
+  const { url } = useScoreboardLink(scoreboard);
   const code = useMemo(() => encode(url, { border: QUIET_ZONE_MODULES }), [url]);
   const pathData = code.data
     .flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')))

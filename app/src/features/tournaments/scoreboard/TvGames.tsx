@@ -9,17 +9,25 @@ import { SIDES } from '../live/TeamRow';
 import { useWinnerText } from '../live/WinnersCard';
 import { useEntryNames } from '../useEntryNames';
 import { getCourtName } from '../useTournamentText';
-import { tvText } from './tvStyles';
+import { TvNames } from './TvNames';
+import { TV_NAME_LENGTH, tvText } from './tvStyles';
 
 export function TvGames({ scoreboard }: { scoreboard: Scoreboard }) {
   const styles = useStyles();
-  const { formatEntries, formatByes } = useEntryNames(scoreboard);
+  const { formatEntries, formatByes } = useEntryNames(scoreboard, TV_NAME_LENGTH);
   const { games, currentRound } = scoreboard;
   const byesText = formatByes(currentRound);
   return (
     <Stack style={styles.column}>
       {filterByRound(games, currentRound).map((game) => (
-        <Card key={game.id} gap={0} padding={0} style={styles.game}>
+        <Card
+          key={game.id}
+          role="group"
+          aria-label={getCourtName(scoreboard, game)}
+          gap={0}
+          padding={0}
+          style={styles.game}
+        >
           <Stack justify="center" padding={8} style={styles.court}>
             <Text
               variant="bodyStrong"
@@ -34,9 +42,7 @@ export function TvGames({ scoreboard }: { scoreboard: Scoreboard }) {
           <Stack gap={0} justify="space-evenly" isFlexible>
             {SIDES.map((side) => (
               <Row key={side} gap={16} style={styles.team}>
-                <Text numberOfLines={1} isFlexible style={tvText.body}>
-                  {formatEntries(game[`team${side}`], currentRound)}
-                </Text>
+                <TvNames names={formatEntries(game[`team${side}`], currentRound)} />
                 <Text color="primary" style={tvText.strong}>
                   {game[`score${side}`] ?? '–'}
                 </Text>
@@ -56,7 +62,8 @@ export function TvGames({ scoreboard }: { scoreboard: Scoreboard }) {
 
 export function TvWinners({ scoreboard }: { scoreboard: Scoreboard }) {
   const styles = useStyles();
-  const { winnerNames, pointsText, topCourtText } = useWinnerText(scoreboard);
+  const { winnerNames, pointsText, topCourtText } = useWinnerText(scoreboard, TV_NAME_LENGTH);
+  const namesStyle = winnerNames.length > 4 * TV_NAME_LENGTH ? tvText.body : tvText.title;
   return (
     <Card
       align="center"
@@ -66,7 +73,7 @@ export function TvWinners({ scoreboard }: { scoreboard: Scoreboard }) {
       style={[styles.column, styles.winners]}
     >
       <Icon icon={Trophy} color="accent" size={160} />
-      <Text color="accent" numberOfLines={4} isCentered style={tvText.title}>
+      <Text color="accent" isCentered style={namesStyle}>
         {winnerNames}
       </Text>
       <Text color="onInk" style={tvText.strong}>

@@ -40,7 +40,7 @@ export function TvScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {
             <Text color="textMuted" style={[tvText.caption, styles.qrCaption]}>
               {t('tournaments.scoreboard.scan')}
             </Text>
-            <ScoreboardQrCode tournamentId={scoreboard.id} size={176} />
+            <ScoreboardQrCode scoreboard={scoreboard} size={176} />
           </Row>
           <Row gap={24} align="stretch" isFlexible>
             {scoreboard.status === 'running' && <TvGames scoreboard={scoreboard} />}

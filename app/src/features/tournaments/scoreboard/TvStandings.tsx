@@ -4,14 +4,15 @@ import { Card, Row } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
 import { useEntryNames } from '../useEntryNames';
-import { tvText } from './tvStyles';
+import { TvNames } from './TvNames';
+import { TV_NAME_LENGTH, tvText } from './tvStyles';
 
 const MAX_ROWS_PER_COLUMN = 12;
 
 export function TvStandings({ scoreboard }: { scoreboard: Scoreboard }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatEntries } = useEntryNames(scoreboard);
+  const { formatEntries } = useEntryNames(scoreboard, TV_NAME_LENGTH);
   const { standings } = scoreboard;
   const middleIndex = Math.ceil(standings.length / 2);
   const columns =
@@ -54,9 +55,7 @@ export function TvStandings({ scoreboard }: { scoreboard: Scoreboard }) {
             <Text {...cell} style={[tvText.body, styles.rank]}>
               {rank}
             </Text>
-            <Text {...cell} numberOfLines={1} isFlexible style={tvText.body}>
-              {formatEntries([entryId])}
-            </Text>
+            <TvNames {...cell} names={formatEntries([entryId])} />
             <Text {...cell} style={tvText.body}>
               {gamesWon}
             </Text>
@@ -74,6 +73,6 @@ const useStyles = createStyles((colors) => ({
   row: { paddingHorizontal: 20, paddingVertical: 8 },
   standing: { flex: 1, maxHeight: 96, borderTopWidth: 1, borderColor: colors.border },
   leader: { backgroundColor: colors.accent },
-  rank: { width: 52 },
-  points: { width: 92, textAlign: 'right' },
+  rank: { width: 44 },
+  points: { width: 84, textAlign: 'right' },
 }));

@@ -1,0 +1,62 @@
+import { canUndoRound, isDrawOutdated } from '@padel/core/domain/tournaments/rounds.ts';
+import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
+import type { Transaction } from '../../context.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { listEntries } from './entryRows.ts';
+import { getTournamentHistory } from './history.ts';
+import { notifyParticipants } from './notifications.ts';
+import { deleteLaterRounds, publishNextRound } from './rounds.ts';
+import { assertStatus, type TournamentRow } from './tournamentState.ts';
+
+/** Deletes the published `roundNumber`, and returns the updated row. The limit bounds the players' notifications. */
+async function retractRound(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  roundNumber: number,
+): Promise<TournamentRow> {
+  const { db } = transaction;
+  const { id, currentRound, undoCount } = tournament;
+  assertStatus(tournament, 'running');
+  const history = await getTournamentHistory(db, id);
+  if (roundNumber < currentRound || !canUndoRound({ ...tournament, ...history }))
+    throw new ApiError('round_has_scores');
+  const limit = ACCOUNT_LIMITS.roundUndosPerTournament;
+  if (undoCount >= limit) throw new ApiError('round_undo_limit_reached', { limit });
+
+  const columns = {
+    status: roundNumber === 1 ? 'open' : 'running',
+    currentRound: roundNumber - 1,
+    undoCount: undoCount + 1,
+  } as const;
+  await deleteLaterRounds(transaction, id, columns.currentRound);
+  await db.updateTable('tournaments').set(columns).where('id', '=', id).execute();
+  return { ...tournament, ...columns };
+}
+
+/** A round that is not published is left unchanged. */
+export async function undoRound(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  roundNumber: number,
+): Promise<void> {
+  if (roundNumber > tournament.currentRound) return;
+  await retractRound(transaction, tournament, roundNumber);
+  await notifyParticipants(transaction, tournament, {
+    type: roundNumber === 1 ? 'tournaments.startUndone' : 'tournaments.roundUndone',
+    actorId: tournament.organiserId,
+    params: { roundNumber },
+  });
+}
+
+/** A round that has exactly the present entries is left unchanged. */
+export async function redrawRound(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  roundNumber: number,
+): Promise<void> {
+  if (roundNumber > tournament.currentRound) return;
+  const { entries } = await listEntries(transaction.db, tournament.id);
+  const history = await getTournamentHistory(transaction.db, tournament.id);
+  if (isDrawOutdated({ ...tournament, ...history }, entries))
+    await publishNextRound(transaction, await retractRound(transaction, tournament, roundNumber));
+}
