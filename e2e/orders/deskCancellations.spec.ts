@@ -49,14 +49,17 @@ test('lists desk money to return after a cancellation by the player, with a seri
   await expectText(page, 'Call these customers');
 
   await page.goto(buildCustomersPath(club));
-  await getFilter(page, 'Money to return 280 ₾').click();
-  await expect(getEntry(page, 'Cancelled · 70 ₾ to return')).toHaveCount(4);
+  await getFilter(page, /^Owed.* 280\s₾/).click();
+  expect(await desk.listOrders({ balanceStatus: 'overpaid' })).toMatchObject(
+    Array(4).fill({ dueTetri: -7000 }),
+  );
   await getEntry(page, 'Nino').click();
+  await clickButton(page, 'Money to return: 70 ₾');
   await clickButton(page, 'Other amount');
   await fillField(page, 'Amount, ₾', '30');
   await clickButton(page, 'Return 30 ₾ in cash');
   await clickButton(page, 'Return 40 ₾ in cash');
-  await expect(getFilter(page, 'Money to return 210 ₾')).toBeVisible();
+  await expect(getFilter(page, /^Owed.* 210\s₾/)).toBeVisible();
   await expect(getEntry(page, 'Nino')).toHaveCount(0);
   expect(await player.getOrder(playerBooking.id)).toMatchObject({ paidTetri: 0, dueTetri: 0 });
 });
@@ -120,8 +123,9 @@ test("cancels a lesson for its student, and leaves the return of the coach's cas
   expect(await player.getOrder(lesson.id)).toMatchObject({ cancellationReason: 'player' });
 
   await clickButton(page, 'Find a customer');
-  await getFilter(page, 'Money to return').click();
-  await getEntry(page, 'The coach returns in cash: 130 ₾').click();
+  await getFilter(page, 'Owed').click();
+  await getEntry(page, '130 ₾ to return').click();
+  await clickButton(page, 'Money to return: 130 ₾');
   await expect(getOrderLines(page)).toContainText('The coach returns in cash');
   await expect(getEntry(page, /^(Return|Undo)/)).toHaveCount(0);
 });

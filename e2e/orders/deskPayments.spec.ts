@@ -40,12 +40,14 @@ test("takes a tournament's price at the desk, and returns it after the cancellat
   await clickButton(getDialog(page), 'Cancel tournament');
   await expectText(page, /^0% booked/);
   await page.goto(buildCustomersPath(club));
-  await getFilter(page, 'Money to return 200 ₾').click();
+  await getFilter(page, 'Owed · 1 200 ₾').click();
+  await getEntry(page, '200 ₾ to return').click();
   await getEntry(page, 'Tournament').click();
   await expect(getDialog(page).getByRole('radio')).toHaveCount(0);
   await clickButton(page, 'Return 200 ₾ by terminal');
   await expect(getOrderLines(page)).toContainText('Returned by terminal');
   await clickButton(page, 'Close');
+  await expect(getEntry(page, 'Money to return')).toHaveCount(0);
   await expectText(page, 'Nothing to return');
 });
 

@@ -1,7 +1,13 @@
 import { createDeskClient } from '../../server/test/support/frontDesk.ts';
 import { TODAY } from '../../server/test/support/slots.ts';
 import { clickButton, fillField, getDialog, pressButton } from '../support/actions.ts';
-import { buildCustomersPath, getEntry, getFilter } from '../support/deskActions.ts';
+import {
+  buildBookingPath,
+  buildConsolePath,
+  buildCustomersPath,
+  getEntry,
+  getFilter,
+} from '../support/deskActions.ts';
 
 export default async function listCases({ demo: { referenceClub: club, accounts }, scenario }) {
   const desk = createDeskClient(club, await scenario.signIn(accounts.manager));
@@ -24,19 +30,49 @@ export default async function listCases({ demo: { referenceClub: club, accounts 
   }
   await desk.cancelBooking(overpaidBooking.id, {});
   await desk.setNoShow(missedBooking.id, { isNoShow: true });
+  const laterBooking = await desk.createBooking({
+    customerId,
+    startTime: '08:00',
+    durationMinutes: 90,
+  });
   await desk.updateCustomer(customerId, { note: 'Rents two rackets', isBanned: true });
 
   const path = buildCustomersPath(club);
   const customerPath = buildCustomersPath(club, { customerId });
   return [
     { name: 'customers', path },
-    ...['unpaid', 'overpaid', 'banned'].map((filter) => ({
+    ...['owing', 'absent'].map((filter) => ({
       name: `customers-${filter}`,
       path,
       prepareScreen: (page, t) => getFilter(page, t(`customers.filters.${filter}`)).click(),
     })),
     { name: 'customer-add', path, prepareScreen: pressButton('customers.add') },
     { name: 'customer', path: customerPath },
+    {
+      name: 'customers-write-off',
+      path,
+      prepareScreen: async (page, t) => {
+        await getFilter(page, t('customers.filters.owing')).click();
+        await clickButton(page, t('debts.writeOffOld'));
+      },
+    },
+    { name: 'debt-on-booking', path: buildBookingPath(club, laterBooking) },
+    {
+      name: 'debt-collection',
+      path: buildBookingPath(club, laterBooking),
+      prepareScreen: pressButton('debts.collect'),
+    },
+    { name: 'receptionist-tabs', path: '/', role: 'receptionist' },
+    {
+      name: 'customer-suggestions',
+      path: buildConsolePath(club),
+      role: 'receptionist',
+      prepareScreen: async (page, t) => {
+        await clickButton(page, t('calendar.newBooking'));
+        await fillField(page, t('calendar.customerName'), 'ja');
+        await page.getByRole('group', { name: t('customers.suggestions') }).waitFor();
+      },
+    },
     { name: 'customer-edit', path: customerPath, prepareScreen: pressButton('calendar.edit') },
     {
       name: 'customer-merge',
@@ -49,5 +85,5 @@ export default async function listCases({ demo: { referenceClub: club, accounts 
     },
     { name: 'desk-return', path: buildCustomersPath(club, { orderId: overpaidBooking.id }) },
     { name: 'desk-fee', path: buildCustomersPath(club, { orderId: missedBooking.id }) },
-  ].map((screenCase) => ({ ...screenCase, role: 'manager' }));
+  ].map((screenCase) => ({ role: 'manager', ...screenCase }));
 }

@@ -14,7 +14,7 @@ import { Row, Stack } from '../ui/layout/Layout';
 import { Text } from '../ui/Text';
 import type { ColorName } from '../ui/theme';
 import { useFormat } from '../ui/useFormat';
-import { formatProductLine } from './orderText';
+import { describeTransfer, formatProductLine } from './orderText';
 
 type AmountLineProps = {
   label: string;
@@ -98,14 +98,10 @@ function ChargeLines({
 export function TransferLine({ transfer, action }: { transfer: Transfer; action?: ReactNode }) {
   const { t } = useTranslation();
   const { formatDayAndTime, formatName } = useFormat();
-  const { kind, method, receivedBy, actor, reason, isPending } = transfer;
+  const { kind, actor, reason, isPending } = transfer;
   return (
     <AmountLine
-      label={t(
-        kind === 'reversal'
-          ? 'orders.reversal'
-          : `orders.${kind}.${receivedBy === 'coach' ? receivedBy : method}`,
-      )}
+      label={describeTransfer(t, transfer)}
       caption={joinDetails(
         isPending ? t('orders.refundPending') : undefined,
         formatDayAndTime(transfer.occurredAt),

@@ -1,4 +1,4 @@
-import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
+import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import type { OrderSummary } from '@padel/core/contract/orders.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { TFunction } from 'i18next';
@@ -8,12 +8,14 @@ import { formatCustomerName, getCustomerContact } from './customerText';
 type Status = { status: string; tone: Tone };
 
 /** `dueTetri` is negative if money has to be returned. */
-type OrderBalance = Pick<OrderSummary, 'status' | 'dueTetri'> & { isNoShow?: boolean };
+type OrderBalance = Pick<OrderSummary, 'status' | 'dueTetri' | 'isWrittenOff'> & {
+  isNoShow?: boolean;
+};
 
 /** Returns the words and the color that tell staff what is left to do about an order's money. */
 export function describeOrderStatus(
   t: TFunction,
-  { status, dueTetri, isNoShow }: OrderBalance,
+  { status, dueTetri, isNoShow, isWrittenOff }: OrderBalance,
 ): Status {
   if (status === 'held') return { status: t('bookings.statuses.held'), tone: 'neutral' };
   const isCancelled = status === 'cancelled';
@@ -23,6 +25,8 @@ export function describeOrderStatus(
       status: joinDetails(outcome, t('desk.toReturn', { amountTetri: -dueTetri })),
       tone: 'warning',
     };
+  if (dueTetri === 0 && isWrittenOff)
+    return { status: joinDetails(outcome, t('debts.writtenOff')), tone: 'neutral' };
   if (dueTetri === 0)
     return outcome
       ? { status: outcome, tone: 'neutral' }
@@ -66,15 +70,33 @@ export function formatEntryNote(t: TFunction, entry: CalendarEntry): string {
   }
 }
 
+export function hasEntryEnded(
+  { status, endsAt }: Pick<OrderSummary, 'status' | 'endsAt'>,
+  nowMs: number,
+): boolean {
+  return status === 'completed' || (status === 'confirmed' && Date.parse(endsAt) <= nowMs);
+}
+
+/** Names what the customer of an entry that has yet to end owes for earlier orders, if anything. */
+export function describeEarlierDebt(
+  t: TFunction,
+  day: CalendarDay,
+  entry: CalendarEntry,
+  nowMs: number,
+): string {
+  if (entry.kind === 'block' || !entry.customerId || hasEntryEnded(entry, nowMs)) return '';
+  const amountTetri = day.unpaidTetriByCustomerId[entry.customerId];
+  return amountTetri ? t('customers.owes', { amountTetri }) : '';
+}
+
 /** A lesson keeps its own color unless it has ended unpaid. */
 export function describeEntryStatus(t: TFunction, entry: CalendarEntry, nowMs: number): Status {
   if (entry.kind === 'block') return { status: entry.reason, tone: 'neutral' };
   const dueTetri = entry.dueTetri - entry.overpaidTetri;
-  const hasEnded = entry.status === 'confirmed' && Date.parse(entry.endsAt) <= nowMs;
   const { status, tone } = describeOrderStatus(t, {
     ...entry,
     dueTetri,
-    status: hasEnded ? 'completed' : entry.status,
+    status: hasEntryEnded(entry, nowMs) ? 'completed' : entry.status,
   });
   if (entry.kind === 'tournament' && tone === 'primary')
     return { status: t('calendar.tournament.due', { dueTetri }), tone };

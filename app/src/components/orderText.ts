@@ -1,4 +1,4 @@
-import type { CancellationTerms, OrderSummary } from '@padel/core/contract/orders.ts';
+import type { CancellationTerms, OrderSummary, Transfer } from '@padel/core/contract/orders.ts';
 import type { ProductLine } from '@padel/core/domain/billing/products.ts';
 import { isCancellationFree } from '@padel/core/domain/cancellation.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
@@ -15,6 +15,14 @@ export function describeOrderSubject(
 ): string {
   if (kind === 'sale') return products.map(formatProductLine).join(', ');
   return joinDetails(kind !== 'booking' && t(`desk.kinds.${kind}`), courtNames.join(', '));
+}
+
+export function describeTransfer(
+  t: TFunction,
+  { kind, method, receivedBy }: Pick<Transfer, 'kind' | 'method' | 'receivedBy'>,
+): string {
+  if (kind === 'reversal') return t('orders.reversal');
+  return t(`orders.${kind}.${receivedBy === 'coach' ? receivedBy : method}`);
 }
 
 /** Returns what a cancellation by the customer would do at `now`. */

@@ -113,7 +113,7 @@ const SCREEN_TABLE = {
   ClubConsole: {
     path: 'clubs/:clubId/console',
     access: 'user',
-    query: ['section', 'date', 'bookingId', 'customerId', 'orderId'],
+    query: ['section', 'date', 'bookingId', 'customerId', 'newBookingCustomerId', 'orderId'],
     isFullWindow: true,
   },
   CoachConsole: { path: 'coach', access: 'user', query: ['section'], isFullWindow: true },

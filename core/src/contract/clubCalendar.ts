@@ -24,6 +24,7 @@ const LessonOrTournamentEntry = CourtTime.merge(OrderCustomer).merge({
   dueTetri: 'number',
   overpaidTetri: 'number',
   deskPaidTetri: 'number',
+  isWrittenOff: 'boolean',
   /** The coach's name, or the tournament's title. */
   title: 'string | null',
   courtPriceTetri: 'number',
@@ -51,6 +52,8 @@ const CalendarDay = type({
   /** An archived court is listed only on a day on which it was in service or has an entry. */
   courts: CourtSummary.merge({ isArchived: 'boolean' }).array(),
   entries: CalendarEntry.array(),
+  /** What the entries' customers have left unpaid, on any date. */
+  unpaidTetriByCustomerId: { '[string]': 'number' },
   summary: { bookedPercent: 'number', dueTetri: 'number' },
 });
 export type CalendarDay = typeof CalendarDay.infer;

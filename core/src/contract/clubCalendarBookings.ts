@@ -35,6 +35,7 @@ export const BookingEntry = OrderState.omit(
     courtId: 'string',
     /** What the desk has taken and not returned. */
     deskPaidTetri: 'number',
+    isWrittenOff: 'boolean',
     note: 'string',
     seriesId: 'string | null',
     tournamentId: 'string | null',

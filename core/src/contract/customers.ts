@@ -1,5 +1,16 @@
 import { type } from 'arktype';
-import { definePage, FreeText, Id, Name, PageQuery, PhoneText, TextSearch } from './primitives.ts';
+import { CUSTOMER_FILTERS, MIN_SUGGESTION_LENGTH } from '../domain/customers.ts';
+import {
+  definePage,
+  FreeText,
+  Id,
+  Name,
+  PageQuery,
+  PhoneText,
+  Precondition,
+  ShortText,
+  TextSearch,
+} from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 const CustomerSummary = type({
@@ -13,6 +24,8 @@ const CustomerSummary = type({
   isBanned: 'boolean',
   /** Off the list price of the courts that the customer books. */
   discountPercent: 'number',
+  /** A visit is a confirmed booking, lesson or tournament that has started, unless it was missed. */
+  lastVisitDate: 'string | null',
   visitCount: 'number',
   noShowCount: 'number',
   /** What is due on orders that have ended or are cancelled. */
@@ -22,7 +35,7 @@ const CustomerSummary = type({
 });
 export type CustomerSummary = typeof CustomerSummary.infer;
 
-const Customer = CustomerSummary.merge({
+export const Customer = CustomerSummary.merge({
   note: 'string',
   /** Changing the number then needs the permission `manageCustomers`. */
   hasPayments: 'boolean',
@@ -31,28 +44,52 @@ const Customer = CustomerSummary.merge({
 });
 export type Customer = typeof Customer.infer;
 
+const SuggestionSearch = type({
+  text: ShortText.to(type.string.atLeastLength(MIN_SUGGESTION_LENGTH)),
+});
+
 const LinkRequest = type({ customerId: 'string', clubName: 'string', startsAt: 'string' });
 export type LinkRequest = typeof LinkRequest.infer;
 
 export const customerRoutes = {
   'POST /clubs/:clubId/customer-searches': {
     summary:
-      "The club's customers by name: all, or those with part of a name or number, or a reference",
+      "The club's customers, latest visit first. The text is part of a name in any script or of a number, or a reference",
     isSearch: true,
     query: PageQuery,
-    body: TextSearch.merge({ 'isBanned?': 'boolean' }),
+    body: TextSearch.merge({ filter: type.enumerated(...CUSTOMER_FILTERS).default('all') }),
     response: definePage(CustomerSummary),
   },
-  'GET /clubs/:clubId/customer-totals': {
+  'POST /clubs/:clubId/customer-suggestions': {
     summary:
-      'The numbers of listed and banned customers, and the sums that are unpaid and to return',
+      'The latest visitors whose name has words that begin like the text, or whose number contains it',
+    isSearch: true,
+    body: SuggestionSearch,
+    response: type({ items: CustomerSummary.array(), nextCursor: 'null' }),
+  },
+  'POST /me/coach/customer-suggestions': {
+    summary: "Like a club's suggestions, among the coach's own records",
+    isSearch: true,
+    body: SuggestionSearch,
+    response: type({
+      items: CustomerSummary.pick('id', 'name', 'phone').array(),
+      nextCursor: 'null',
+    }),
+  },
+  'GET /clubs/:clubId/customer-totals': {
+    summary: "The counts and sums of the customer list's filters",
     response: type({
       customerCount: 'number',
-      bannedCount: 'number',
+      absentCount: 'number',
       /** Counts the orders that `isCancelledLate` lists. */
       lateCancellationCount: 'number',
+      /** These four include the students whose lessons a coach entered, who have no record at the club. */
+      owingCount: 'number',
       unpaidTetri: 'number',
+      owedCount: 'number',
       overpaidTetri: 'number',
+      withCreditCount: 'number',
+      creditTetri: 'number',
     }),
   },
   'POST /clubs/:clubId/customers': {
@@ -66,7 +103,7 @@ export const customerRoutes = {
   },
   'PATCH /clubs/:clubId/customers/:customerId': {
     summary: 'Edits a record. Another number unlinks it from its account',
-    body: type({
+    body: Precondition.merge({
       'name?': Name,
       'phone?': PhoneText.or('null'),
       'note?': FreeText,

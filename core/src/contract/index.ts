@@ -11,6 +11,7 @@ import { clubSettingsErrors, clubSettingsRoutes } from './clubSettings.ts';
 import { coachErrors, coachRoutes } from './coaches.ts';
 import { creditErrors, creditRoutes } from './credit.ts';
 import { customerErrors, customerRoutes } from './customers.ts';
+import { debtErrors, debtRoutes } from './debts.ts';
 import { lessonErrors, lessonRoutes } from './lessons.ts';
 import { matchErrors, matchRoutes } from './matches.ts';
 import { moderationErrors, moderationRoutes } from './moderation.ts';
@@ -38,6 +39,7 @@ export const routes = {
   ...clubRoutes,
   ...availabilityRoutes,
   ...customerRoutes,
+  ...debtRoutes,
   ...orderRoutes,
   ...creditRoutes,
   ...productRoutes,
@@ -69,6 +71,7 @@ export const errorStatuses = {
   ...paymentErrors,
   ...availabilityErrors,
   ...customerErrors,
+  ...debtErrors,
   ...orderErrors,
   ...creditErrors,
   ...productErrors,

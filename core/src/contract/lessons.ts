@@ -96,8 +96,10 @@ export const lessonRoutes = {
   'POST /me/coach/lessons': {
     summary: "Enters a student's cash lesson, which may be outside the coach's published hours",
     body: SlotChoice.merge({
-      customerName: Name,
-      'customerPhone?': PhoneText,
+      /** One of the coach's records. Without it, `customerName` is required. */
+      'customerId?': Id,
+      'customerName?': Name,
+      'customerPhone?': PhoneText.or('null'),
       'note?': FreeText,
       'coachPriceTetri?': AmountTetri,
     }),

@@ -130,6 +130,7 @@ const OrderSummary = OrderCustomer.merge({
   /** `totalTetri` minus `paidTetri`. A negative amount is divided into `pendingReturns`. */
   dueTetri: 'number',
   pendingReturns: PendingReturn.array(),
+  isWrittenOff: 'boolean',
 });
 export type OrderSummary = typeof OrderSummary.infer;
 
@@ -194,6 +195,8 @@ const OrderQuery = PageQuery.merge({
   /** Only sales and credit purchases or, if false, none of them. */
   'isSale?': QueryBoolean,
   'customerId?': Id,
+  /** Only the lessons that a coach entered, whose customer is a record of the coach. */
+  'isCoachCustomer?': QueryBoolean,
 });
 export type OrderQuery = typeof OrderQuery.infer;
 
@@ -245,6 +248,10 @@ export const orderRoutes = {
   },
   'POST /clubs/:clubId/sales/:orderId/cancellation': {
     summary: 'Cancels a sale, or a credit purchase while the balance covers its amount and bonus',
+    response: Order,
+  },
+  'DELETE /clubs/:clubId/orders/:orderId/write-off': {
+    summary: 'Makes the amount that was written off due again',
     response: Order,
   },
   'GET /me/coach/orders': {

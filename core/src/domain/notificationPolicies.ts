@@ -65,6 +65,12 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'bookings.creditConfirmed': CREDIT_CHANGE,
   'bookings.creditCorrected': CREDIT_CHANGE,
   'bookings.creditSpent': CREDIT_CHANGE,
+  'bookings.debtWrittenOff': {
+    ...EDIT,
+    priority: 'low',
+    supersedes: ['bookings.writeOffReversed'],
+  },
+  'bookings.writeOffReversed': { ...EDIT, supersedes: ['bookings.debtWrittenOff'] },
   'bookings.feeWaived': ESSENTIAL,
   'bookings.latePaymentConfirmed': ESSENTIAL,
   'bookings.latePaymentRefunded': ESSENTIAL,

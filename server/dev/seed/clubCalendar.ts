@@ -19,6 +19,7 @@ import { lockOrders } from '../../src/features/orders/orderRows.ts';
 import { takePayment } from '../../src/features/orders/payeeActions.ts';
 import { listReservations } from '../../src/features/reservations/readReservations.ts';
 import type { Staff } from '../../src/http/defineRoute.ts';
+import { DEBTOR_PHONE } from './customers.ts';
 import type { DemoData } from './demoData.ts';
 
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
@@ -103,7 +104,8 @@ async function seedDeskPayments(
   await runTransaction(context, async (transaction) => {
     const orders = await lockOrders(
       transaction,
-      sql`kind = 'booking' and ${isUnpaid(transaction.now)}`,
+      sql`kind = 'booking' and ${isUnpaid(transaction.now)}
+        and customer_id not in (select id from customers where phone = ${DEBTOR_PHONE})`,
     );
     for (const order of orders) {
       const pastTransaction = { ...transaction, now: order.endsAt };

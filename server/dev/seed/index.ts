@@ -10,6 +10,7 @@ import { seedClubCalendar } from './clubCalendar.ts';
 import { seedClubs } from './clubs.ts';
 import { seedClubSettings } from './clubSettings.ts';
 import { seedCoaches } from './coaches.ts';
+import { seedCustomers } from './customers.ts';
 import type { DemoData } from './demoData.ts';
 import { seedMatches } from './matches.ts';
 import { seedModeration } from './moderation.ts';
@@ -36,6 +37,7 @@ export async function seedDemoData(context: Context): Promise<DemoData> {
   };
 
   await seedPlayerBookings(context, demo);
+  await seedCustomers(context, demo);
   await seedCoaches(context, demo);
   await seedMatches(context, demo);
   await seedTournaments(context, demo);

@@ -14,10 +14,14 @@ export function isAnyOf(
   return sql`${sql.ref(column)} = any(${values})`;
 }
 
+/** Returns the `like` pattern for `text` at any position. */
+export function buildContainsPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
 /** Ignores case, and treats every character of `text` literally. An empty `text` also matches null. */
 export function containsText(column: string, text: string): RawBuilder<SqlBool> {
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-  return text ? sql`${sql.ref(column)} ilike ${pattern}` : sql`true`;
+  return text ? sql`${sql.ref(column)} ilike ${buildContainsPattern(text)}` : sql`true`;
 }
 
 export async function selectValue<Value>(db: Database, expression: RawBuilder<Value>) {

@@ -23,7 +23,7 @@ test("refuses a banned player's bookings, lessons, matches and tournaments at th
   const { customerId } = await desk.getBooking(hold.id);
   await desk.updateCustomer(customerId, { isBanned: true });
   await desk.updateCustomer(customerId, { isBanned: true });
-  expect(await desk.searchCustomers({ isBanned: true })).toMatchObject([{ name: 'Nino' }]);
+  expect(await desk.searchCustomers({ filter: 'banned' })).toMatchObject([{ name: 'Nino' }]);
 
   expect([
     await tryBookCourt(player, club),

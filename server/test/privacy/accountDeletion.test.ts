@@ -67,7 +67,11 @@ test('keeps debts and money to return on an anonymous record, which staff find b
   expect(await desk.searchCustomers({ text: customerId.slice(0, 8) })).toMatchObject([expected]);
   expect(await desk.sendClubRequest('GET /clubs/:clubId/customer-totals')).toEqual({
     customerCount: 1,
-    bannedCount: 0,
+    absentCount: 0,
+    owingCount: 1,
+    owedCount: 1,
+    withCreditCount: 0,
+    creditTetri: 0,
     lateCancellationCount: 1,
     unpaidTetri: 5000,
     overpaidTetri: 7000,

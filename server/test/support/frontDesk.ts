@@ -72,6 +72,13 @@ export function createDeskClient(club, staffMember) {
     waiveFee: bindOrderRoute(`PUT ${ORDER_PATH}/fee-waiver`),
     searchCustomers: async (body = {}) =>
       (await sendClubRequest('POST /clubs/:clubId/customer-searches', { body })).items,
+    suggestCustomers: async (text) =>
+      (await sendClubRequest('POST /clubs/:clubId/customer-suggestions', { body: { text } })).items,
+    getCustomerTotals: () => sendClubRequest('GET /clubs/:clubId/customer-totals'),
+    collectDebt: bindCustomerRoute(`POST ${CUSTOMER_PATH}/debt-payments`),
+    writeOffDebts: (body, headers?) =>
+      sendClubRequest('POST /clubs/:clubId/write-offs', { body, headers }),
+    reverseWriteOff: bindOrderRoute(`DELETE ${ORDER_PATH}/write-off`),
     getCustomer: bindCustomerRoute(`GET ${CUSTOMER_PATH}`),
     updateCustomer: bindCustomerRoute(`PATCH ${CUSTOMER_PATH}`),
     mergeCustomers: bindCustomerRoute(`POST ${CUSTOMER_PATH}/merges`),

@@ -16,16 +16,20 @@ import { CalendarForm, type FormRequest } from './forms/CalendarForm';
 import { DayGrid } from './grid/DayGrid';
 import { NoCalendarState } from './NoCalendarState';
 import { useDateRollover } from './useDateRollover';
+import { useRequestedBooking } from './useRequestedBooking';
 import { useSelection } from './useSelection';
 
 type Params = ScreenProps<'ClubConsole'>;
 
-export function CalendarSection({ clubId, date, bookingId }: Params) {
+export function CalendarSection({ clubId, date, bookingId, newBookingCustomerId }: Params) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const updateParams = useParamsUpdater<Params>();
   const [selection, selectEntry] = useSelection(bookingId);
   const [formRequest, setFormRequest] = useState<FormRequest>();
+  useRequestedBooking(clubId, newBookingCustomerId, (customer) =>
+    setFormRequest({ name: 'newBooking', customer }),
+  );
   const query = useApiQuery(
     'GET /clubs/:clubId/calendar',
     { params: { clubId }, query: { date } },

@@ -13,6 +13,7 @@ import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
+import { DaySummary } from './DaySummary';
 
 type DayNavigatorProps = {
   date: string | undefined;
@@ -35,7 +36,7 @@ export function DayNavigator({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date = Number.isNaN(Date.parse(requestedDate)) ? today : requestedDate;
   const isClosed = day?.entries.length === 0 && !day.rows.some(({ isOpen }) => isOpen);
-  const summary = day && (isClosed ? t('courts.closed') : t('calendar.summary', day.summary));
+  const summary = day && (isClosed ? t('courts.closed') : <DaySummary day={day} />);
   // Placed so that it moves neither arrow when it appears between two presses.
   const todayButton = date !== (day?.currentDate ?? today) && (
     <Button variant="plain" label={t('common.today')} onPress={() => onChange(undefined)} />

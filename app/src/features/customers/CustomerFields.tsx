@@ -1,20 +1,15 @@
-import type { CustomerSummary } from '@padel/core/contract/customers.ts';
 import { formatPhone } from '@padel/core/i18n/format.ts';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
+import { type TextInputProps, View } from 'react-native';
 import type { BoundField } from '../../ui/fields/Field';
 import { FieldPair } from '../../ui/fields/FieldPair';
 import { TextField } from '../../ui/fields/TextField';
-import { useDebouncedValue } from '../../ui/fields/useDebouncedValue';
 import { Stack } from '../../ui/layout/Layout';
 import { ListCard } from '../../ui/layout/List';
 import { useIsWide } from '../../ui/theme';
-import { CustomerRow } from './CustomerRows';
-import { useCustomerSearch } from './useCustomerSearch';
-
-const MIN_SEARCH_LENGTH = 2;
-const SUGGESTION_COUNT = 4;
+import { CustomerRow, NewCustomerRow } from './CustomerRows';
+import { type Suggestion, useCustomerSuggestions } from './useCustomerSuggestions';
 
 export const EMPTY_CUSTOMER_VALUES = {
   customerId: undefined as string | undefined,
@@ -31,51 +26,66 @@ export function toCustomerChoice({ customerId, customerName, customerPhone }: Cu
     : { customerName, customerPhone: customerPhone.trim() || null };
 }
 
-/** Keeps the previous suggestions while the next ones load, so that the form does not jump. */
-function useSuggestions(clubId: string, typedText: string): readonly CustomerSummary[] {
-  const text = useDebouncedValue(typedText);
-  const search = text.length >= MIN_SEARCH_LENGTH ? { text, limit: SUGGESTION_COUNT } : null;
-  const { data, error } = useCustomerSearch(clubId, search);
-  const [page, setPage] = useState(data);
-  const isLoading = search !== null && !data && !error;
-  if (!isLoading && data !== page) setPage(data);
-  if (!page || typedText.length < MIN_SEARCH_LENGTH) return [];
-  return page.items.filter(({ name }) => name !== null);
+export function toCustomerValues({ id, name, phone }: Suggestion): CustomerValues {
+  return { customerId: id, customerName: name ?? '', customerPhone: formatPhone(phone ?? '') };
 }
 
 type CustomerFieldsProps = {
-  clubId: string;
+  /** Absent in a coach's form, which suggests their own records. */
+  clubId?: string;
+  nameLabel?: string;
+  phoneHint?: string;
   form: {
     values: CustomerValues;
     updateValues: (change: Partial<CustomerValues>) => void;
     bindField: (name: FieldName) => BoundField<string>;
   };
-  onSubmit: () => unknown;
+  /** Delays Enter, while the price for the picked record loads. */
+  isQuoteLoading?: boolean;
+  onSubmit?: () => unknown;
 };
 
-/** A name and a number, which suggest existing records. The arrow keys highlight one, and Enter picks it. */
-export function CustomerFields({ clubId, form, onSubmit }: CustomerFieldsProps) {
+/**
+ * A name and a number, which suggest existing records. Enter picks the highlighted row, which is the
+ * first until an arrow key moves it, and submits the form if there is none.
+ */
+export function CustomerFields({
+  clubId,
+  nameLabel,
+  phoneHint,
+  form,
+  isQuoteLoading,
+  onSubmit,
+}: CustomerFieldsProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { values, updateValues } = form;
   const [searchedField, setSearchedField] = useState<FieldName>();
-  const [highlightedId, setHighlightedId] = useState<string>();
-  const suggestions = useSuggestions(clubId, searchedField ? values[searchedField].trim() : '');
-  const highlightedIndex = suggestions.findIndex(({ id }) => id === highlightedId);
-  const highlightedCustomer = suggestions[highlightedIndex];
+  /** The index after the last suggestion is the row for a new customer. */
+  const [highlightedIndex, setHighlightedIndex] = useState(0);
+  const typedText = searchedField && !values.customerId ? values[searchedField].trim() : '';
+  const { suggestions, isLoading } = useCustomerSuggestions(clubId, typedText);
+  const pickCustomer = (customer: Suggestion) => updateValues(toCustomerValues(customer));
 
-  function pickCustomer({ id, name, phone }: CustomerSummary) {
-    setSearchedField(undefined);
-    updateValues({
-      customerId: id,
-      customerName: name ?? '',
-      customerPhone: formatPhone(phone ?? ''),
-    });
+  // Enter waits for the suggestions, or a fast typist would book a new customer named "gio".
+  const mustWait = isLoading || Boolean(isQuoteLoading);
+  const isEnterPendingRef = useRef(false);
+  function handleEnter() {
+    isEnterPendingRef.current = mustWait;
+    if (mustWait) return;
+    const customer = suggestions[highlightedIndex];
+    if (customer) pickCustomer(customer);
+    else onSubmit?.();
   }
+  const resumeEnter = useEffectEvent(handleEnter);
+  useEffect(() => {
+    if (!mustWait && isEnterPendingRef.current) resumeEnter();
+  }, [mustWait]);
 
   function changeText(name: FieldName, text: string) {
     setSearchedField(name);
-    setHighlightedId(undefined);
+    setHighlightedIndex(0);
+    isEnterPendingRef.current = false;
     // The picked record's number would select that record again, whatever the name.
     updateValues({
       ...(values.customerId && { customerId: undefined, customerPhone: '' }),
@@ -87,27 +97,36 @@ export function CustomerFields({ clubId, form, onSubmit }: CustomerFieldsProps) 
     const { key } = event.nativeEvent;
     if (key !== 'ArrowDown' && key !== 'ArrowUp') return;
     event.preventDefault();
-    const index = highlightedIndex + (key === 'ArrowDown' ? 1 : -1);
-    setHighlightedId(suggestions[Math.min(index, suggestions.length - 1)]?.id);
+    const rowCount = suggestions.length + 1;
+    const step = key === 'ArrowDown' ? 1 : rowCount - 1;
+    setHighlightedIndex((index) => (Math.min(index, suggestions.length) + step) % rowCount);
   };
   const bindInput = (name: FieldName) => ({
     ...form.bindField(name),
     autoComplete: 'off' as const,
+    autoCorrect: false,
     onChange: (text: string) => changeText(name, text),
+    onFocus: () => setHighlightedIndex(name === searchedField ? 0 : Infinity),
     onKeyPress: moveHighlight,
-    blurOnSubmit: !highlightedCustomer,
-    onSubmitEditing: () => (highlightedCustomer ? pickCustomer(highlightedCustomer) : onSubmit()),
+    blurOnSubmit: false,
+    onSubmitEditing: handleEnter,
   });
   const suggestionList = suggestions.length > 0 && (
-    <ListCard role="group" aria-label={t('customers.suggestions')}>
-      {suggestions.map((customer) => (
-        <CustomerRow
-          key={customer.id}
-          customer={customer}
-          isHighlighted={customer === highlightedCustomer}
-          onPress={() => pickCustomer(customer)}
-        />
-      ))}
+    <ListCard>
+      <View role="group" aria-label={t('customers.suggestions')}>
+        {suggestions.map((customer, index) => (
+          <CustomerRow
+            key={customer.id}
+            customer={customer}
+            isHighlighted={index === highlightedIndex}
+            onPress={() => pickCustomer(customer)}
+          />
+        ))}
+      </View>
+      <NewCustomerRow
+        isHighlighted={highlightedIndex >= suggestions.length}
+        onPress={() => setSearchedField(undefined)}
+      />
     </ListCard>
   );
   // On a phone the keyboard would cover a list below both fields.
@@ -118,7 +137,7 @@ export function CustomerFields({ clubId, form, onSubmit }: CustomerFieldsProps) 
         <Stack gap={8}>
           <TextField
             {...bindInput('customerName')}
-            label={t('calendar.customerName')}
+            label={nameLabel ?? t('calendar.customerName')}
             hint={values.customerId && t('customers.existing')}
             autoFocus={isWide}
             autoCapitalize="words"
@@ -128,6 +147,7 @@ export function CustomerFields({ clubId, form, onSubmit }: CustomerFieldsProps) 
         <TextField
           {...bindInput('customerPhone')}
           label={t('calendar.optionalPhone')}
+          hint={phoneHint}
           inputMode="tel"
         />
       </FieldPair>

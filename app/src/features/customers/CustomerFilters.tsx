@@ -1,18 +1,27 @@
+import { ABSENCE_DAYS, type CustomerFilter } from '@padel/core/domain/customers.ts';
+import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { Row } from '../../ui/layout/Layout';
+import { Icon } from '../../ui/Icon';
+import { Row, ScrollRow } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
-import { type ColorName, createStyles, RADIUS } from '../../ui/theme';
+import { type ColorName, createStyles, RADIUS, useIsWide } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
 
-const CUSTOMER_FILTERS = ['all', 'unpaid', 'overpaid', 'cancelledLate', 'banned'] as const;
-export type CustomerFilter = (typeof CUSTOMER_FILTERS)[number];
+export type ListFilter = CustomerFilter | 'cancelledLate';
+
+type Tile = {
+  filter: ListFilter;
+  text?: string | number;
+  color?: ColorName;
+  customerCount?: number;
+};
 
 type CustomerFiltersProps = {
   clubId: string;
-  value: CustomerFilter;
-  onChange: (filter: CustomerFilter) => void;
+  value: ListFilter;
+  onChange: (filter: ListFilter) => void;
 };
 
 /** The club's totals, each of which selects its list. */
@@ -20,28 +29,35 @@ export function CustomerFilters({ clubId, value, onChange }: CustomerFiltersProp
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const styles = useStyles();
-  const totals = useApiQuery(
-    'GET /clubs/:clubId/customer-totals',
-    { params: { clubId } },
-    { channel: `club:${clubId}` },
-  ).data;
-  const figures: Record<CustomerFilter, { text: string; color?: ColorName }> | undefined =
-    totals && {
-      all: { text: String(totals.customerCount) },
-      unpaid: {
-        text: formatPrice(totals.unpaidTetri),
-        color: totals.unpaidTetri > 0 ? 'danger' : 'text',
-      },
-      overpaid: {
-        text: formatPrice(totals.overpaidTetri),
-        color: totals.overpaidTetri > 0 ? 'warning' : 'text',
-      },
-      cancelledLate: { text: String(totals.lateCancellationCount) },
-      banned: { text: String(totals.bannedCount) },
+  const isWide = useIsWide();
+  const totals = useApiQuery('GET /clubs/:clubId/customer-totals', { params: { clubId } }).data;
+  const describeSum = (color: ColorName, amountTetri?: number, customerCount?: number) =>
+    amountTetri !== undefined && {
+      text: formatPrice(amountTetri),
+      color: amountTetri > 0 ? color : undefined,
+      customerCount,
     };
-  return (
-    <Row role="radiogroup" aria-label={t('customers.title')} align="stretch" isWrapping>
-      {CUSTOMER_FILTERS.map((filter) => (
+  const tiles: (Tile | false)[] = [
+    { filter: 'all', text: totals?.customerCount },
+    { filter: 'owing', ...describeSum('danger', totals?.unpaidTetri, totals?.owingCount) },
+    { filter: 'owed', ...describeSum('warning', totals?.overpaidTetri, totals?.owedCount) },
+    (Boolean(totals?.creditTetri) || value === 'withCredit') && {
+      filter: 'withCredit',
+      ...describeSum('success', totals?.creditTetri, totals?.withCreditCount),
+    },
+    { filter: 'absent', text: totals?.absentCount },
+    (Boolean(totals?.lateCancellationCount) || value === 'cancelledLate') && {
+      filter: 'cancelledLate',
+      text: totals?.lateCancellationCount,
+    },
+    { filter: 'banned' },
+  ];
+  const group = {
+    role: 'radiogroup',
+    'aria-label': t('customers.title'),
+    children: tiles
+      .filter((tile) => tile !== false)
+      .map(({ filter, text = '–', color, customerCount }) => (
         <Touchable
           key={filter}
           role="radio"
@@ -50,21 +66,26 @@ export function CustomerFilters({ clubId, value, onChange }: CustomerFiltersProp
           style={[styles.tile, filter === value && styles.selected]}
         >
           <Text variant="caption" color={filter === value ? 'primary' : 'textMuted'}>
-            {t(`customers.filters.${filter}`)}
+            {t(`customers.filters.${filter}`, { dayCount: ABSENCE_DAYS })}
+            {customerCount ? ` · ${customerCount}` : null}
           </Text>
-          <Text variant="title" color={figures?.[filter].color}>
-            {figures?.[filter].text ?? '–'}
-          </Text>
+          {filter === 'banned' ? (
+            <Icon icon={Ban} color="textMuted" size={22} />
+          ) : (
+            <Text variant="title" color={color}>
+              {text}
+            </Text>
+          )}
         </Touchable>
-      ))}
-    </Row>
-  );
+      )),
+  } as const;
+  return isWide ? <Row {...group} align="stretch" isWrapping /> : <ScrollRow {...group} />;
 }
 
 const useStyles = createStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: 128,
+    minWidth: 72,
     justifyContent: 'space-between',
     paddingHorizontal: 11,
     paddingVertical: 8,

@@ -1,25 +1,28 @@
 import type { CustomerSummary } from '@padel/core/contract/customers.ts';
 import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import type { CustomerFilter } from '@padel/core/domain/customers.ts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ListQuery, Page } from '../../api/useApiList';
+import { type ListQuery, type Page, useApiList } from '../../api/useApiList';
+import { useClubOrders } from '../../api/useClubOrders';
 import { QueryPlaceholder } from '../../ui/feedback/QueryView';
 import { EmptyState } from '../../ui/feedback/StateViews';
+import { Section } from '../../ui/layout/Layout';
 import { ListCard } from '../../ui/layout/List';
 import { ShowMoreButton } from '../../ui/layout/ShowMoreButton';
 import { createStyles } from '../../ui/theme';
 import { CustomerRow, CustomerTableHeader, ClubOrderRow } from './CustomerRows';
-import { useClubOrders } from './useClubOrders';
-import { useCustomerSearch } from './useCustomerSearch';
+
+const PAGE_SIZE = 20;
 
 type ResultListProps<Item> = {
   query: ListQuery<Page<Item>>;
   header?: ReactNode;
-  emptyState: ReactElement;
+  emptyState?: ReactNode;
   renderItem: (item: Item) => ReactElement;
 };
 
@@ -50,7 +53,9 @@ function ResultList<Item extends { id: string }>({
 type CustomerListProps = {
   clubId: string;
   text: string | undefined;
-  isBanned?: true;
+  filter?: CustomerFilter;
+  /** Set if another list follows, which the empty state would contradict. */
+  isEmptyStateHidden?: boolean;
   isTable?: boolean;
   selectedId?: string;
   excludedId?: string;
@@ -60,30 +65,36 @@ type CustomerListProps = {
 export function CustomerList({
   clubId,
   text,
-  isBanned,
+  filter = 'all',
+  isEmptyStateHidden,
   isTable,
   selectedId,
   excludedId,
   onSelect,
 }: CustomerListProps) {
   const { t } = useTranslation();
-  const query = useCustomerSearch(clubId, { text, isBanned });
+  const query = useApiList('POST /clubs/:clubId/customer-searches', {
+    params: { clubId },
+    query: { limit: PAGE_SIZE },
+    body: { text, filter },
+  });
   const data = query.data && {
     ...query.data,
     items: query.data.items.filter(({ id }) => id !== excludedId),
   };
-  const filter = isBanned ? 'banned' : 'all';
   const emptyKey = `customers.empty.${text || excludedId ? 'search' : filter}` as const;
   return (
     <ResultList
       query={{ ...query, data }}
       header={isTable && <CustomerTableHeader />}
       emptyState={
-        <EmptyState
-          icon={text ? SearchX : Users}
-          title={t(`${emptyKey}.title`)}
-          message={t(`${emptyKey}.hint`)}
-        />
+        !isEmptyStateHidden && (
+          <EmptyState
+            icon={text ? SearchX : Users}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.hint`)}
+          />
+        )
       }
       renderItem={(customer) => (
         <CustomerRow
@@ -97,30 +108,16 @@ export function CustomerList({
   );
 }
 
-type ClubOrderListProps = {
-  clubId: string;
-  filter: 'unpaid' | 'overpaid' | 'cancelledLate';
-  selectedId: string | undefined;
-  onSelect: (order: OrderSummary) => void;
-};
+type OrderListProps = { selectedId: string | undefined; onSelect: (order: OrderSummary) => void };
 
-export function ClubOrderList({ clubId, filter, selectedId, onSelect }: ClubOrderListProps) {
-  const { t } = useTranslation();
-  const query = useClubOrders(
-    clubId,
-    filter === 'cancelledLate' ? { isCancelledLate: true } : { balanceStatus: filter },
-  );
-  const emptyKey = `customers.empty.${filter}` as const;
+function OrderList({
+  selectedId,
+  onSelect,
+  ...list
+}: OrderListProps & Pick<ResultListProps<OrderSummary>, 'query' | 'emptyState'>) {
   return (
     <ResultList
-      query={query}
-      emptyState={
-        <EmptyState
-          icon={CircleCheck}
-          title={t(`${emptyKey}.title`)}
-          message={t(`${emptyKey}.hint`)}
-        />
-      }
+      {...list}
       renderItem={(order) => (
         <ClubOrderRow
           order={order}
@@ -129,6 +126,52 @@ export function ClubOrderList({ clubId, filter, selectedId, onSelect }: ClubOrde
         />
       )}
     />
+  );
+}
+
+export function LateCancellationList({ clubId, ...list }: OrderListProps & { clubId: string }) {
+  const { t } = useTranslation();
+  return (
+    <OrderList
+      {...list}
+      query={useClubOrders(clubId, { isCancelledLate: true })}
+      emptyState={
+        <EmptyState
+          icon={CircleCheck}
+          title={t('customers.empty.cancelledLate.title')}
+          message={t('customers.empty.cancelledLate.hint')}
+        />
+      }
+    />
+  );
+}
+
+const BALANCE_STATUSES: Partial<Record<CustomerFilter, 'unpaid' | 'overpaid'>> = {
+  owing: 'unpaid',
+  owed: 'overpaid',
+};
+
+/** A student whose lesson a coach entered has no record at the club, so their open orders follow the records. */
+export function FilteredCustomers({
+  orderList,
+  ...list
+}: CustomerListProps & { filter: CustomerFilter; orderList: OrderListProps }) {
+  const { t } = useTranslation();
+  const balanceStatus = BALANCE_STATUSES[list.filter];
+  const lessons = useClubOrders(
+    list.clubId,
+    balanceStatus ? { balanceStatus, isCoachCustomer: true } : null,
+  );
+  const hasLessons = Boolean(lessons.data?.items.length);
+  return (
+    <>
+      <CustomerList {...list} isEmptyStateHidden={hasLessons} />
+      {hasLessons && (
+        <Section title={t('customers.coachStudents')}>
+          <OrderList {...orderList} query={lessons} />
+        </Section>
+      )}
+    </>
   );
 }
 

@@ -1,10 +1,12 @@
-import type { CustomerSummary } from '@padel/core/contract/customers.ts';
 import type { OrderSummary } from '@padel/core/contract/orders.ts';
 import { describeReturns } from '@padel/core/i18n/cancellations.ts';
 import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useToday } from '../../api/account';
 import { describeOrderStatus } from '../../components/calendarEntryText';
 import {
   type CustomerContact,
@@ -15,9 +17,11 @@ import { describeOrderSubject } from '../../components/orderText';
 import { Avatar } from '../../ui/Avatar';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { ListRow } from '../../ui/layout/List';
+import { StatusText } from '../../ui/StatusText';
 import { Text } from '../../ui/Text';
 import { createStyles, RADIUS, TONES, useIsWide } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
+import type { Suggestion } from './useCustomerSuggestions';
 
 type RowProps = { isHighlighted?: boolean; onPress: () => unknown };
 
@@ -81,6 +85,9 @@ export function CustomerTableHeader() {
       <Text {...label} isFlexible>
         {t('customers.customer')}
       </Text>
+      <Text {...label} style={styles.dateColumn}>
+        {t('customers.lastVisit')}
+      </Text>
       <Text {...label} style={styles.countColumn}>
         {t('customers.visits')}
       </Text>
@@ -94,56 +101,119 @@ export function CustomerTableHeader() {
   );
 }
 
+/** With `isZeroShown`, a customer who has no debt, money to return or credit shows a zero. */
+function CustomerBalance({
+  customer,
+  isZeroShown,
+}: {
+  customer: Suggestion;
+  isZeroShown?: boolean;
+}) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const { unpaidTetri = 0, overpaidTetri = 0, creditTetri = 0 } = customer;
+  if (unpaidTetri + overpaidTetri + creditTetri === 0)
+    return isZeroShown && <Text color="textMuted">{formatPrice(0)}</Text>;
+  return (
+    <>
+      {unpaidTetri > 0 && (
+        <StatusText
+          color="danger"
+          icon={TriangleAlert}
+          label={t('customers.owes', { amountTetri: unpaidTetri })}
+        />
+      )}
+      {overpaidTetri > 0 && (
+        <StatusText color="warning" label={t('desk.toReturn', { amountTetri: overpaidTetri })} />
+      )}
+      {creditTetri > 0 && (
+        <StatusText color="success" label={t('credit.balance', { creditTetri })} />
+      )}
+    </>
+  );
+}
+
+function VisitColumns({
+  customer: { lastVisitDate, visitCount, noShowCount },
+}: {
+  customer: Suggestion;
+}) {
+  const styles = useStyles();
+  const { formatDate, formatDay } = useFormat();
+  const today = useToday();
+  function formatVisitDate(date: string): string {
+    if (date === today) return formatDay(date);
+    const year = date.slice(0, 4);
+    return `${formatDate(date, 'shortDayMonth')}${today.startsWith(year) ? '' : ` ${year}`}`;
+  }
+  return (
+    <>
+      <Text style={styles.dateColumn}>{lastVisitDate ? formatVisitDate(lastVisitDate) : '–'}</Text>
+      <Text style={styles.countColumn}>{visitCount}</Text>
+      <Text
+        variant={noShowCount ? 'bodyStrong' : 'body'}
+        color={noShowCount ? 'text' : 'textMuted'}
+        style={styles.countColumn}
+      >
+        {noShowCount}
+      </Text>
+    </>
+  );
+}
+
 export function CustomerRow({
   customer,
   isInTable,
   ...row
-}: RowProps & { customer: CustomerSummary; isInTable?: boolean }) {
+}: RowProps & { customer: Suggestion; isInTable?: boolean }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { phone, isTrusted, isBanned, unpaidTetri, overpaidTetri } = customer;
+  const { formatDate } = useFormat();
+  const {
+    phone,
+    isTrusted,
+    isBanned,
+    lastVisitDate,
+    visitCount = 0,
+    noShowCount = 0,
+    discountPercent = 0,
+  } = customer;
+  const contactLine = joinDetails(
+    phone ? formatPhone(phone) : t('customers.noPhone'),
+    isTrusted && t('customers.trusted'),
+    discountPercent > 0 && `−${discountPercent}%`,
+    isBanned && t('customers.banned'),
+  );
+  const visitLine = joinDetails(
+    lastVisitDate && formatDate(lastVisitDate, 'shortDayMonth'),
+    visitCount > 0 && t('customers.visitCount', { count: visitCount }),
+    noShowCount > 0 && t('customers.noShowCount', { count: noShowCount }),
+  );
   return (
     <ContactRow
       {...row}
       contact={customer}
-      description={joinDetails(
-        phone ? formatPhone(phone) : t('customers.noPhone'),
-        isTrusted && t('customers.trusted'),
-        isBanned && t('customers.banned'),
-      )}
-      counts={
-        isInTable && (
-          <>
-            <Text style={styles.countColumn}>{customer.visitCount}</Text>
-            <Text
-              variant={customer.noShowCount > 0 ? 'bodyStrong' : 'body'}
-              color={customer.noShowCount > 0 ? 'text' : 'textMuted'}
-              style={styles.countColumn}
-            >
-              {customer.noShowCount}
-            </Text>
-          </>
-        )
-      }
-      balance={
-        <>
-          {unpaidTetri > 0 && (
-            <Text variant="bodyStrong" color="danger">
-              {t('customers.owes', { amountTetri: unpaidTetri })}
-            </Text>
-          )}
-          {overpaidTetri > 0 && (
-            <Text variant="bodyStrong" color="warning">
-              {t('desk.toReturn', { amountTetri: overpaidTetri })}
-            </Text>
-          )}
-        </>
-      }
+      description={isInTable || !visitLine ? contactLine : `${contactLine}\n${visitLine}`}
+      counts={isInTable && <VisitColumns customer={customer} />}
+      balance={<CustomerBalance customer={customer} isZeroShown={isInTable} />}
     />
   );
 }
 
-/** An order under "Unpaid" or "Money to return". */
+export function NewCustomerRow({ isHighlighted, onPress }: RowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={isHighlighted && styles.highlighted}>
+      <ListRow
+        icon={UserPlus}
+        color="primary"
+        label={t('customers.newCustomer')}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
 export function ClubOrderRow({ order, ...row }: RowProps & { order: OrderSummary }) {
   const { t } = useTranslation();
   const { formatDayAndTimeRange } = useFormat();
@@ -172,7 +242,8 @@ export function ClubOrderRow({ order, ...row }: RowProps & { order: OrderSummary
 const useStyles = createStyles((colors) => ({
   highlighted: { borderRadius: RADIUS.control, backgroundColor: colors.primarySubtle },
   header: { paddingLeft: 12, paddingRight: 42, paddingVertical: 8 },
-  countColumn: { width: 84, textAlign: 'right' },
-  balanceColumn: { width: 200 },
+  dateColumn: { width: 104 },
+  countColumn: { width: 76, textAlign: 'right' },
+  balanceColumn: { width: 160 },
   balance: { maxWidth: '45%' },
 }));

@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useClubPermissions } from '../../api/useClubPermissions';
 import { useOrder } from '../../api/useOrder';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
@@ -14,9 +15,10 @@ import { Heading } from '../../ui/Text';
 import { useIsWide } from '../../ui/theme';
 import { OrderPanel } from '../orders/desk/OrderPanel';
 import { AddCustomerButton } from './AddCustomerButton';
-import { type CustomerFilter, CustomerFilters } from './CustomerFilters';
-import { CustomerList, ClubOrderList } from './CustomerLists';
+import { CustomerFilters, type ListFilter } from './CustomerFilters';
+import { FilteredCustomers, LateCancellationList } from './CustomerLists';
 import { CustomerPanel } from './panel/CustomerPanel';
+import { WriteOffButton } from './WriteOffButton';
 
 /** The table's columns fit beside an open panel from this width on. */
 const TABLE_MIN_WINDOW_WIDTH = 1240;
@@ -57,21 +59,25 @@ export function CustomersSection({ clubId, customerId, orderId }: Params) {
   const isWide = useIsWide();
   const isTable = useWindowDimensions().width >= TABLE_MIN_WINDOW_WIDTH;
   const updateParams = useParamsUpdater<Params>();
-  const [filter, setFilter] = useState<CustomerFilter>('all');
+  const [filter, setFilter] = useState<ListFilter>('all');
   const { searchText, searchField } = useSearchField(t('customers.search'));
-  const isOrderList = filter !== 'all' && filter !== 'banned';
+  const hasPermission = useClubPermissions(clubId);
 
   function changeText(text: string) {
     searchField.onChange(text);
-    if (isOrderList) setFilter('all');
+    setFilter('all');
   }
 
-  function changeFilter(newFilter: CustomerFilter) {
+  function changeFilter(newFilter: ListFilter) {
     searchField.onChange('');
     setFilter(newFilter);
   }
   const openCustomer = ({ id }: { id: string }) =>
     updateParams({ customerId: id, orderId: undefined });
+  const orderList = {
+    selectedId: orderId,
+    onSelect: ({ id }: { id: string }) => updateParams({ orderId: id, customerId: undefined }),
+  };
   const addButton = <AddCustomerButton clubId={clubId} onAdded={openCustomer} />;
   const wideHeader = (
     <Row style={styles.header}>
@@ -97,20 +103,21 @@ export function CustomersSection({ clubId, customerId, orderId }: Params) {
           autoFocus={isWide && !customerId && !orderId}
         />
         <CustomerFilters clubId={clubId} value={filter} onChange={changeFilter} />
-        {isOrderList ? (
-          <ClubOrderList
-            clubId={clubId}
-            filter={filter}
-            selectedId={orderId}
-            onSelect={({ id }) => updateParams({ orderId: id, customerId: undefined })}
-          />
+        {filter === 'owing' && hasPermission('waiveCharges') && (
+          <Row justify="flex-end">
+            <WriteOffButton clubId={clubId} />
+          </Row>
+        )}
+        {filter === 'cancelledLate' ? (
+          <LateCancellationList {...orderList} clubId={clubId} />
         ) : (
-          <CustomerList
+          <FilteredCustomers
             clubId={clubId}
             text={searchText}
-            isBanned={filter === 'banned' || undefined}
+            filter={filter}
             selectedId={customerId}
             isTable={isTable}
+            orderList={orderList}
             onSelect={openCustomer}
           />
         )}

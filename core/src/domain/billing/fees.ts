@@ -11,6 +11,7 @@ import {
   sumAmounts,
 } from './ledger.ts';
 import { planReturns } from './payments.ts';
+import { planWriteOffReduction } from './writeOffs.ts';
 
 export type FeeTerms = Readonly<{
   isFree: boolean;
@@ -85,6 +86,7 @@ export function previewCancellation(ledger: Ledger, terms: FeeTerms) {
     ...ledger.charges,
     ...planCancellationCharges(ledger, 'cancellation_fee', terms),
   ];
+  charges.push(...planWriteOffReduction({ ...ledger, charges }));
   const cancelledLedger = { charges, entries: ledger.entries };
   const { feeTetri, dueTetri } = computeBalance(cancelledLedger);
   return { feeTetri, dueTetri: Math.max(0, dueTetri), returns: planReturns(cancelledLedger) };

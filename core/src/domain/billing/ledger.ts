@@ -36,6 +36,7 @@ export const CHARGE_KINDS = [
   'product',
   'reversal',
   ...FEE_CHARGE_KINDS,
+  'write_off',
 ] as const;
 export type ChargeKind = (typeof CHARGE_KINDS)[number];
 

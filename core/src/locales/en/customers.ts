@@ -10,9 +10,24 @@ export default {
       "These two customers have separate accounts in the app, so they can't be merged.",
     order_has_payments:
       "This booking has payments, so it can't go to another customer. Edit or merge the customer instead.",
+    nothing_to_write_off:
+      "The club is owed nothing here. A coach's part of a lesson can't be written off.",
+  },
+  effects: {
+    debtsWrittenOff:
+      'Writes off {{amountTetri, price}}. Bookings: {{orderCount}}, customers: {{customerCount}}',
+    coachDebtKept: "The coaches' {{amountTetri, price}} stays unpaid",
   },
   messages: {
     bookings: {
+      debtWrittenOff: {
+        title: "You don't need to pay {{amountTetri, price}}",
+        body: '{{clubName}} no longer asks for it, for games up to {{startsAt, date}}.',
+      },
+      writeOffReversed: {
+        title: '{{amountTetri, price}} is due again',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
       linkRequested: {
         title: 'Is this your booking?',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
@@ -25,13 +40,29 @@ export default {
       },
     },
   },
+  debts: {
+    collect: 'Collect',
+    collectAmount: 'Collect {{amountTetri, price}}',
+    dates: 'No full payment is recorded for {{dates}}',
+    writeOff: 'Write off',
+    writtenOff: 'Written off',
+    writeOffTitle: 'Write off the debt: {{name}}',
+    writeOffHint:
+      "The club stops asking for this money, and it doesn't count as revenue. You can undo it on each booking.",
+    writeOffOld: 'Write off old debts',
+    beforeDate: 'Games before',
+    reverseWriteOff: 'Undo the write-off',
+  },
   customers: {
     title: 'Customers',
     search: 'Find a customer',
     searchPlaceholder: 'Name or phone',
     filters: {
       all: 'All',
-      unpaid: 'Unpaid',
+      owing: 'Owing',
+      owed: 'Owed',
+      withCredit: 'With credit',
+      absent: 'Not seen for {{dayCount}} days',
       overpaid: 'Money to return',
       cancelledLate: 'Late cancellations',
       banned: 'Banned',
@@ -49,11 +80,19 @@ export default {
         title: 'No customers found',
         hint: 'Try part of the name, or the last digits of the number.',
       },
-      unpaid: {
+      withCredit: {
+        title: 'Nobody has credit',
+        hint: "Sell credit on a customer's page.",
+      },
+      absent: {
+        title: 'Everyone has been in lately',
+        hint: 'Customers who have stopped coming appear here.',
+      },
+      owing: {
         title: 'Nobody owes anything',
         hint: 'Games that end unpaid, and unpaid fees, appear here.',
       },
-      overpaid: {
+      owed: {
         title: 'Nothing to return',
         hint: 'A paid game that is cancelled or shortened stays here until its money is returned.',
       },
@@ -74,14 +113,21 @@ export default {
     unlinked: 'Not linked to the app',
     unlinkWarning:
       'Another number unlinks this customer from their account in the app. They will no longer see, or get messages about, the bookings that you make for them.',
+    lastVisit: 'Last visit',
+    coachStudents: 'Lessons that coaches entered',
+    book: 'Book',
+    newCustomer: 'New customer',
+    money: 'Money',
+    charged: 'Charged',
+    paid: 'Paid',
     visits: 'Visits',
     visitCount_one: '{{count}} visit',
     visitCount_other: '{{count}} visits',
+    discountFigure: 'Discount',
     noShows: 'No-shows',
     noShowCount_one: '{{count}} no-show',
     noShowCount_other: '{{count}} no-shows',
     owes: 'Owes {{amountTetri, price}}',
-    collect: 'Collect {{dueTetri, price}} for {{date, date}}',
     orders: 'Bookings',
     noOrders: 'No bookings yet.',
     trusted: 'Trusted',

@@ -12,6 +12,7 @@ export default {
       no_show: 'Missed',
       cancellation_fee: 'Late cancellation fee',
       no_show_fee: 'No-show fee',
+      write_off: 'Written off',
       waiver: 'Fee waived',
     },
     total: 'Total',

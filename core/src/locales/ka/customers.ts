@@ -14,9 +14,23 @@ export default {
       'ამ ორ კლიენტს აპლიკაციაში სხვადასხვა ანგარიში აქვს, ამიტომ მათ ვერ გააერთიანებთ.',
     order_has_payments:
       'ამ ჯავშანზე გადახდებია, ამიტომ სხვა კლიენტს ვერ გადაეცემა. შეცვალეთ ან გააერთიანეთ კლიენტი.',
+    nothing_to_write_off: 'აქ კლუბის მიმართ ვალი არ არის. ვარჯიშში მწვრთნელის წილი არ ჩამოიწერება.',
+  },
+  effects: {
+    debtsWrittenOff:
+      'ჩამოიწერება {{amountTetri, price}}. ჯავშნები: {{orderCount}}, კლიენტები: {{customerCount}}',
+    coachDebtKept: 'მწვრთნელების {{amountTetri, price}} გადაუხდელი რჩება',
   },
   messages: {
     bookings: {
+      debtWrittenOff: {
+        title: '{{amountTetri, price}} აღარ გაქვთ გადასახდელი',
+        body: '{{clubName}} ამ თანხას აღარ ითხოვს. ბოლო თამაში: {{startsAt, date}}.',
+      },
+      writeOffReversed: {
+        title: '{{amountTetri, price}} ისევ გადასახდელია',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
       linkRequested: {
         title: 'ეს თქვენი ჯავშანია?',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
@@ -29,13 +43,29 @@ export default {
       },
     },
   },
+  debts: {
+    collect: 'მიღება',
+    collectAmount: 'ვალის მიღება: {{amountTetri, price}}',
+    dates: 'სრული გადახდა არ არის აღრიცხული: {{dates}}',
+    writeOff: 'ჩამოწერა',
+    writtenOff: 'ჩამოწერილია',
+    writeOffTitle: 'ვალის ჩამოწერა: {{name}}',
+    writeOffHint:
+      'კლუბი ამ თანხას აღარ მოითხოვს და ის შემოსავალში არ ჩაითვლება. გაუქმება თითოეულ ჯავშანზე შეგიძლიათ.',
+    writeOffOld: 'ძველი ვალების ჩამოწერა',
+    beforeDate: 'თამაშები ამ თარიღამდე',
+    reverseWriteOff: 'ჩამოწერის გაუქმება',
+  },
   customers: {
     title: 'კლიენტები',
     search: 'კლიენტის ძებნა',
     searchPlaceholder: 'სახელი ან ტელეფონი',
     filters: {
       all: 'ყველა',
-      unpaid: 'გადაუხდელი',
+      owing: 'მოვალეები',
+      owed: 'დასაბრუნებელი',
+      withCredit: 'დეპოზიტით',
+      absent: 'არ მოსულა {{dayCount}} დღე',
       overpaid: 'დასაბრუნებელი',
       cancelledLate: 'გვიანი გაუქმებები',
       banned: 'შავი სია',
@@ -53,11 +83,19 @@ export default {
         title: 'კლიენტები ვერ მოიძებნა',
         hint: 'სცადეთ სახელის ნაწილი ან ნომრის ბოლო ციფრები.',
       },
-      unpaid: {
+      withCredit: {
+        title: 'დეპოზიტი არავის აქვს',
+        hint: 'დეპოზიტის შევსება კლიენტის გვერდზე შეგიძლიათ.',
+      },
+      absent: {
+        title: 'ბოლო დროს ყველა გესტუმრათ',
+        hint: 'აქ გამოჩნდებიან კლიენტები, რომლებიც აღარ მოდიან.',
+      },
+      owing: {
         title: 'დავალიანება არავის აქვს',
         hint: 'აქ გამოჩნდება დასრულებული გადაუხდელი თამაშები და გაუქმების გადაუხდელი საფასური.',
       },
-      overpaid: {
+      owed: {
         title: 'დასაბრუნებელი არაფერია',
         hint: 'გადახდილი თამაში, რომელიც გაუქმდა ან შემოკლდა, აქ რჩება თანხის დაბრუნებამდე.',
       },
@@ -78,14 +116,21 @@ export default {
     unlinked: 'აპთან არ არის დაკავშირებული',
     unlinkWarning:
       'ნომრის შეცვლა კლიენტს აპის ანგარიშთან კავშირს გაუწყვეტს. ის ვეღარ ნახავს თქვენ მიერ გაკეთებულ ჯავშნებს და მათზე შეტყობინებებს ვერ მიიღებს.',
+    lastVisit: 'ბოლო ვიზიტი',
+    coachStudents: 'მწვრთნელების დამატებული ვარჯიშები',
+    book: 'დაჯავშნა',
+    newCustomer: 'ახალი კლიენტი',
+    money: 'ფინანსები',
+    charged: 'დარიცხული',
+    paid: 'გადახდილი',
     visits: 'ვიზიტები',
     visitCount_one: '{{count}} ვიზიტი',
     visitCount_other: '{{count}} ვიზიტი',
+    discountFigure: 'ფასდაკლება',
     noShows: 'გაცდენები',
     noShowCount_one: '{{count}} გაცდენა',
     noShowCount_other: '{{count}} გაცდენა',
     owes: 'ვალი {{amountTetri, price}}',
-    collect: '{{dueTetri, price}} მიღება: {{date, date}}',
     orders: 'ჯავშნები',
     noOrders: 'ჯავშნები ჯერ არ არის.',
     trusted: 'სანდო',

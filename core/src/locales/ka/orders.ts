@@ -15,6 +15,7 @@ export default {
       no_show: 'გაცდენა',
       cancellation_fee: 'გვიანი გაუქმების საფასური',
       no_show_fee: 'გამოუცხადებლობის საფასური',
+      write_off: 'ჩამოწერილია',
       waiver: 'საფასური მოიხსნა',
     },
     total: 'ჯამი',

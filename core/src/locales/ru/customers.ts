@@ -14,9 +14,23 @@ export default {
       'У этих клиентов разные аккаунты в приложении, поэтому их нельзя объединить.',
     order_has_payments:
       'По этой брони есть платежи, поэтому её нельзя передать другому клиенту. Измените или объедините клиента.',
+    nothing_to_write_off: 'Долгов перед клубом здесь нет. Долю тренера за занятие списать нельзя.',
+  },
+  effects: {
+    debtsWrittenOff:
+      'Списывает {{amountTetri, price}}. Броней: {{orderCount}}, клиентов: {{customerCount}}',
+    coachDebtKept: 'Долг тренерам остаётся: {{amountTetri, price}}',
   },
   messages: {
     bookings: {
+      debtWrittenOff: {
+        title: 'Платить {{amountTetri, price}} не нужно',
+        body: 'Клуб «{{clubName}}» списал эту сумму за игры по {{startsAt, date}}.',
+      },
+      writeOffReversed: {
+        title: 'Снова к оплате: {{amountTetri, price}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
       linkRequested: {
         title: 'Это ваша бронь?',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
@@ -29,13 +43,29 @@ export default {
       },
     },
   },
+  debts: {
+    collect: 'Принять',
+    collectAmount: 'Принять долг {{amountTetri, price}}',
+    dates: 'Не отмечена полная оплата за {{dates}}',
+    writeOff: 'Списать',
+    writtenOff: 'Списано',
+    writeOffTitle: 'Списать долг: {{name}}',
+    writeOffHint:
+      'Клуб больше не ждёт этих денег, и в выручку они не попадут. Списание можно отменить в каждой брони.',
+    writeOffOld: 'Списать старые долги',
+    beforeDate: 'Игры до',
+    reverseWriteOff: 'Отменить списание',
+  },
   customers: {
     title: 'Клиенты',
     search: 'Найти клиента',
     searchPlaceholder: 'Имя или телефон',
     filters: {
       all: 'Все',
-      unpaid: 'Не оплачено',
+      owing: 'Должники',
+      owed: 'К возврату',
+      withCredit: 'С депозитом',
+      absent: 'Не были {{dayCount}} дней',
       overpaid: 'К возврату',
       cancelledLate: 'Поздние отмены',
       banned: 'Чёрный список',
@@ -53,11 +83,19 @@ export default {
         title: 'Клиенты не найдены',
         hint: 'Попробуйте часть имени или последние цифры номера.',
       },
-      unpaid: {
+      withCredit: {
+        title: 'Ни у кого нет депозита',
+        hint: 'Пополнить депозит можно на странице клиента.',
+      },
+      absent: {
+        title: 'Все недавно приходили',
+        hint: 'Здесь появятся клиенты, которые перестали приходить.',
+      },
+      owing: {
         title: 'Долгов нет',
         hint: 'Здесь появятся неоплаченные прошедшие игры и плата за отмены.',
       },
-      overpaid: {
+      owed: {
         title: 'Возвращать нечего',
         hint: 'Оплаченная игра, которую отменили или сократили, остаётся здесь до возврата денег.',
       },
@@ -77,18 +115,25 @@ export default {
     unlinked: 'Не связан с приложением',
     unlinkWarning:
       'Другой номер отвяжет клиента от его аккаунта в приложении. Он перестанет видеть брони, которые вы для него делаете, и получать уведомления о них.',
+    lastVisit: 'Последний визит',
+    coachStudents: 'Занятия, которые внесли тренеры',
+    book: 'Забронировать',
+    newCustomer: 'Новый клиент',
+    money: 'Расчёты',
+    charged: 'Начислено',
+    paid: 'Оплачено',
     visits: 'Визиты',
     visitCount_one: '{{count}} визит',
     visitCount_few: '{{count}} визита',
     visitCount_many: '{{count}} визитов',
     visitCount_other: '{{count}} визита',
+    discountFigure: 'Скидка',
     noShows: 'Неявки',
     noShowCount_one: '{{count}} неявка',
     noShowCount_few: '{{count}} неявки',
     noShowCount_many: '{{count}} неявок',
     noShowCount_other: '{{count}} неявки',
     owes: 'Долг {{amountTetri, price}}',
-    collect: 'Принять {{dueTetri, price}} за {{date, date}}',
     orders: 'Бронирования',
     noOrders: 'Бронирований пока нет.',
     trusted: 'Надёжный',

@@ -15,6 +15,7 @@ export default {
       no_show: 'Пропуск',
       cancellation_fee: 'Плата за позднюю отмену',
       no_show_fee: 'Плата за неявку',
+      write_off: 'Списано',
       waiver: 'Плата отменена',
     },
     total: 'Итого',

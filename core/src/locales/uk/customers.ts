@@ -13,9 +13,24 @@ export default {
       'Ці клієнти мають різні акаунти в застосунку, тому їх не можна об’єднати.',
     order_has_payments:
       'За цим бронюванням є платежі, тому його не можна передати іншому клієнту. Змініть або об’єднайте клієнта.',
+    nothing_to_write_off:
+      'Боргів перед клубом тут немає. Частку тренера за заняття списати не можна.',
+  },
+  effects: {
+    debtsWrittenOff:
+      'Списує {{amountTetri, price}}. Бронювань: {{orderCount}}, клієнтів: {{customerCount}}',
+    coachDebtKept: 'Борг тренерам залишається: {{amountTetri, price}}',
   },
   messages: {
     bookings: {
+      debtWrittenOff: {
+        title: 'Сплачувати {{amountTetri, price}} не потрібно',
+        body: 'Клуб «{{clubName}}» списав цю суму за ігри по {{startsAt, date}}.',
+      },
+      writeOffReversed: {
+        title: 'Знову до сплати: {{amountTetri, price}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
       linkRequested: {
         title: 'Це ваше бронювання?',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
@@ -28,13 +43,29 @@ export default {
       },
     },
   },
+  debts: {
+    collect: 'Прийняти',
+    collectAmount: 'Прийняти борг {{amountTetri, price}}',
+    dates: 'Не позначено повну оплату за {{dates}}',
+    writeOff: 'Списати',
+    writtenOff: 'Списано',
+    writeOffTitle: 'Списати борг: {{name}}',
+    writeOffHint:
+      'Клуб більше не чекає на ці гроші, і у виручку вони не потраплять. Списання можна скасувати в кожному бронюванні.',
+    writeOffOld: 'Списати старі борги',
+    beforeDate: 'Ігри до',
+    reverseWriteOff: 'Скасувати списання',
+  },
   customers: {
     title: 'Клієнти',
     search: 'Знайти клієнта',
     searchPlaceholder: 'Ім’я або телефон',
     filters: {
       all: 'Усі',
-      unpaid: 'Не сплачено',
+      owing: 'Боржники',
+      owed: 'До повернення',
+      withCredit: 'З депозитом',
+      absent: 'Не були {{dayCount}} днів',
       overpaid: 'До повернення',
       cancelledLate: 'Пізні скасування',
       banned: 'Чорний список',
@@ -52,11 +83,19 @@ export default {
         title: 'Клієнтів не знайдено',
         hint: 'Спробуйте частину імені або останні цифри номера.',
       },
-      unpaid: {
+      withCredit: {
+        title: 'Ніхто не має депозиту',
+        hint: 'Поповнити депозит можна на сторінці клієнта.',
+      },
+      absent: {
+        title: 'Усі нещодавно приходили',
+        hint: 'Тут з’являться клієнти, які перестали приходити.',
+      },
+      owing: {
         title: 'Боргів немає',
         hint: 'Тут з’являться несплачені минулі ігри та плата за скасування.',
       },
-      overpaid: {
+      owed: {
         title: 'Повертати нічого',
         hint: 'Сплачена гра, яку скасували або скоротили, залишається тут до повернення коштів.',
       },
@@ -77,18 +116,25 @@ export default {
     unlinked: 'Не пов’язаний із застосунком',
     unlinkWarning:
       'Інший номер відв’яже клієнта від його облікового запису в застосунку. Він більше не бачитиме бронювань, які ви для нього робите, і не отримуватиме сповіщень про них.',
+    lastVisit: 'Останній візит',
+    coachStudents: 'Заняття, які внесли тренери',
+    book: 'Забронювати',
+    newCustomer: 'Новий клієнт',
+    money: 'Розрахунки',
+    charged: 'Нараховано',
+    paid: 'Сплачено',
     visits: 'Візити',
     visitCount_one: '{{count}} візит',
     visitCount_few: '{{count}} візити',
     visitCount_many: '{{count}} візитів',
     visitCount_other: '{{count}} візиту',
+    discountFigure: 'Знижка',
     noShows: 'Неявки',
     noShowCount_one: '{{count}} неявка',
     noShowCount_few: '{{count}} неявки',
     noShowCount_many: '{{count}} неявок',
     noShowCount_other: '{{count}} неявки',
     owes: 'Борг {{amountTetri, price}}',
-    collect: 'Прийняти {{dueTetri, price}} за {{date, date}}',
     orders: 'Бронювання',
     noOrders: 'Бронювань поки немає.',
     trusted: 'Надійний',

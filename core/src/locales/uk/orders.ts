@@ -15,6 +15,7 @@ export default {
       no_show: 'Пропуск',
       cancellation_fee: 'Плата за пізнє скасування',
       no_show_fee: 'Плата за неявку',
+      write_off: 'Списано',
       waiver: 'Плату скасовано',
     },
     total: 'Разом',

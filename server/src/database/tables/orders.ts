@@ -33,8 +33,23 @@ export type OrderTables = {
     creditTetri: Generated<number>;
     /** The account that may spend the credit in the app, while it is also `userId`. */
     creditUserId: string | null;
+    /** The result of `build_search_key` for the name, followed by the number. */
+    searchKey: GeneratedAlways<string>;
+    /** This and the next four are current only after `refreshCustomerFigures`. */
+    orderCount: Generated<number>;
+    visitCount: Generated<number>;
+    noShowCount: Generated<number>;
+    lastVisitAt: Date | null;
+    /** An order has yet to end, or has a non-zero `dueTetri`. */
+    hasOpenOrder: Generated<boolean>;
+    /** False for a numberless record whose only order is over and settled. */
+    isListed: GeneratedAlways<boolean>;
     createdAt: Date;
   };
+  /** The stored figures of `customerId` are outdated from `dueAt` on. */
+  customerRefreshes: { ownerId: string; customerId: string; dueAt: Generated<Date> };
+  /** The signed `customerCount`s sum to the listed records with that `lastVisitAt`. */
+  customerCounts: { ownerId: string; lastVisitAt: Date | null; customerCount: number };
   /** An order has the id of its booking, lesson or tournament. */
   orders: {
     id: string;

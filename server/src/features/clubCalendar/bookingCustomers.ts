@@ -6,40 +6,11 @@ import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import { assertCustomerNotBanned } from '../customers/bans.ts';
 import { applyCustomerChange } from '../customers/editCustomers.ts';
-import {
-  type CustomerRow,
-  findOrCreateCustomer,
-  getCustomerForOrder,
-} from '../customers/findOrCreateCustomer.ts';
+import { type CustomerChoice, resolveCustomer } from '../customers/resolveCustomer.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { publishOrderUpdate, updateOrder } from '../orders/orderRows.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
-import type { BookingUpdate } from './applyBookingUpdate.ts';
 import type { ClubBookingRow } from './bookingRows.ts';
-
-type CustomerChoice = Pick<BookingUpdate, 'customerId' | 'customerName' | 'customerPhone'>;
-
-/** Returns the record that staff picked, or the one for the name and number that they typed. */
-export async function resolveCustomer(
-  transaction: Transaction,
-  clubId: string,
-  { customerId, customerName, customerPhone }: CustomerChoice,
-): Promise<CustomerRow> {
-  if (!customerId && !customerName)
-    throw createValidationError('customerName', 'must be present unless customerId is');
-  const customer = customerId
-    ? await getCustomerForOrder(transaction, { clubId }, customerId)
-    : await findOrCreateCustomer(
-        transaction,
-        { clubId },
-        {
-          customerName: customerName ?? null,
-          customerPhone: customerPhone ? normalizePhone(customerPhone, 'customerPhone') : null,
-        },
-      );
-  await assertCustomerNotBanned(transaction.db, clubId, customer);
-  return customer;
-}
 
 /**
  * Whether a typed contact corrects the booking's record: it has the record's number, or the record

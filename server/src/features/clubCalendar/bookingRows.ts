@@ -3,7 +3,7 @@ import type { InferResult } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { BOOKING_COLUMNS } from '../bookings/bookingRows.ts';
-import { selectReceivedSum } from '../ledger/readLedger.ts';
+import { IS_WRITTEN_OFF, selectReceivedSum } from '../ledger/readLedger.ts';
 import { hasOrderId } from '../orders/orderRows.ts';
 import { CUSTOMER_COLUMNS, selectOrderStates } from '../orders/orderState.ts';
 import { type DeskOrderRow, toDeskOrder } from './deskOrders.ts';
@@ -14,6 +14,7 @@ export function selectClubBookings(db: Database) {
     .select([
       ...BOOKING_COLUMNS,
       ...CUSTOMER_COLUMNS,
+      IS_WRITTEN_OFF.as('isWrittenOff'),
       'customers.discountPercent',
       selectReceivedSum('club').as('deskPaidTetri'),
     ]);

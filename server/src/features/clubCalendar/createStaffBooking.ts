@@ -14,9 +14,9 @@ import {
 import { insertBookings } from '../bookings/insertBookings.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
+import { resolveCustomer } from '../customers/resolveCustomer.ts';
 import { announceEnteredOrder } from '../orders/notifyCustomer.ts';
 import { assertStaffCanBook } from './applyBookingUpdate.ts';
-import { resolveCustomer } from './bookingCustomers.ts';
 import { getClubBooking } from './readClubBookings.ts';
 import { assertSeriesCanGrow } from './seriesWeeks.ts';
 import { lockClubCourts } from './staffLocks.ts';

@@ -1,7 +1,7 @@
 import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
 import type { InferResult } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import { selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
+import { IS_WRITTEN_OFF, selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
 import { CUSTOMER_COLUMNS, getDeskAmounts, toOrderCustomer } from '../orders/orderState.ts';
 
 /** Selects what the calendar shows of an order of any kind, and no more: a day has hundreds. */
@@ -16,19 +16,26 @@ export function selectDeskOrders(db: Database) {
       'holdExpiresAt',
       'orders.endsAt',
     ])
-    .select(['isNoShow', 'dueTetri', 'customerId', ...CUSTOMER_COLUMNS])
+    .select([
+      'isNoShow',
+      'dueTetri',
+      'customerId',
+      IS_WRITTEN_OFF.as('isWrittenOff'),
+      ...CUSTOMER_COLUMNS,
+    ])
     .select([selectChargeSum().as('priceTetri'), selectReceivedSum('club').as('deskPaidTetri')]);
 }
 
 export type DeskOrderRow = InferResult<ReturnType<typeof selectDeskOrders>>[number];
 
 export function toDeskOrder(row: DeskOrderRow, now: Date) {
-  const { id, isNoShow, deskPaidTetri } = row;
+  const { id, isNoShow, isWrittenOff, deskPaidTetri } = row;
   const { status } = deriveOrderStatus(row, now);
   return {
     id,
     status,
     isNoShow,
+    isWrittenOff,
     deskPaidTetri,
     ...toOrderCustomer(row),
     ...getDeskAmounts(row, now),

@@ -9,6 +9,7 @@ import { getBusinessDate, resolveOpenIntervals } from '@padel/core/domain/schedu
 import type { Context } from '../../context.ts';
 import { getClubDay } from '../availability/clubDays.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
+import { sumDebtsByCustomer } from '../customers/readCustomers.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { type Reservation, toCalendarEntries } from './calendarEntries.ts';
 
@@ -56,6 +57,9 @@ export async function getCalendarDay(
   const visibleInterval = getVisibleInterval(dayInterval, openIntervals, reservedIntervals);
   const visibleRows = reservedIntervals.filter((row) => doIntervalsOverlap(row, visibleInterval));
   const entries = await toCalendarEntries(db, club, visibleRows, now);
+  const customerIds = entries.flatMap((entry) =>
+    entry.kind === 'block' ? [] : (entry.customerId ?? []),
+  );
   return {
     clubId,
     clubKind: club.kind,
@@ -72,6 +76,7 @@ export async function getCalendarDay(
         entries.some(({ courtId }) => courtId === court.id),
     ),
     entries,
+    unpaidTetriByCustomerId: await sumDebtsByCustomer(db, customerIds, now),
     summary: {
       bookedPercent: computeBookedPercent(club, date, reservedIntervals),
       dueTetri: sumAmountsDue(entries, daySpan.startsAt),

@@ -8,6 +8,7 @@ import { isAnyOf } from '../../database/expressions.ts';
 import { mapConstraintErrors } from '../../database/mapConstraintErrors.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
+import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
@@ -50,7 +51,7 @@ export async function applyCustomerChange(
   transaction: Transaction,
   staff: Staff,
   customerId: string,
-  { isBanned, ...change }: CustomerChange,
+  { isBanned, expected, ...change }: CustomerChange,
 ): Promise<string | null> {
   const { db, now } = transaction;
   const { clubId } = staff;
@@ -61,6 +62,8 @@ export async function applyCustomerChange(
     throw new ApiError('forbidden');
 
   const { phone = row.phone } = { phone: change.phone && normalizePhone(change.phone) };
+  const { id, userId, ...currentValues } = row;
+  assertUnchanged(currentValues, { ...change, ...(change.phone && { phone }), isBanned, expected });
   const hasNewPhone = phone !== row.phone;
   if (hasNewPhone && !canManage && (await getCustomer(db, { clubId, customerId }, now)).hasPayments)
     throw new ApiError('customer_has_payments', { field: 'phone' });

@@ -1,125 +1,82 @@
-import type { Customer, CustomerSummary } from '@padel/core/contract/customers.ts';
-import type { RouteBody } from '@padel/core/contract/types.ts';
+import type { Customer } from '@padel/core/contract/customers.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import type { Context } from '../../context.ts';
-import { selectValue } from '../../database/expressions.ts';
-import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { HAS_CREDIT_ENTRIES, NEEDS_LINK_CONFIRMATION } from '../ledger/readCredit.ts';
-import {
-  HAS_CLUB_CHARGE,
-  HAS_ENTRIES,
-  IS_OVERPAID,
-  IS_SALE,
-  isRecentLateCancellation,
-  isUnpaid,
-} from '../ledger/readLedger.ts';
-import { matchesNameOrPhone } from '../users/readUsers.ts';
+import { HAS_ENTRIES, IS_OVERPAID, isUnpaid } from '../ledger/readLedger.ts';
 import { isPhoneBanned } from './bans.ts';
+import { selectFigures } from './customerFigures.ts';
 
-const AMOUNT_DUE_SUM = sql<number>`coalesce(abs(sum(due_tetri)), 0)`;
-
-function aggregateOrders<Value>(
-  aggregate: RawBuilder<Value>,
-  condition: Expression<SqlBool> = sql`true`,
-) {
-  return sql<Value>`(select ${aggregate} from orders where customer_id = customers.id and ${condition})`;
+function sumAmountsDue(condition: Expression<SqlBool>): RawBuilder<number> {
+  return sql`(select coalesce(abs(sum(due_tetri)), 0) from orders
+    where customer_id = customers.id and ${condition})`;
 }
 
-function selectCustomers(db: Database, clubId: string, now: Date) {
-  const hasStarted = sql<SqlBool>`status = 'confirmed' and starts_at <= ${now} and not ${IS_SALE}`;
-  const orderCount = sql<number>`count(*)`;
+export function hasOrder(condition: Expression<SqlBool>): RawBuilder<boolean> {
+  return sql`exists (select from orders where customer_id = customers.id and ${condition})`;
+}
+
+/** `figureTable` is `customers` for the stored figures, or the alias of `selectFigures`. */
+export function selectCustomerSummaries(
+  db: Database,
+  now: Expression<Date>,
+  figureTable: 'customers' | 'figures',
+) {
+  const figures = sql.table(figureTable);
   return db
     .selectFrom('customers')
     .select(['id', 'name', 'phone', 'isTrusted', 'discountPercent', 'creditTetri'])
     .select([
       sql<boolean>`user_id is not null`.as('isLinked'),
-      isPhoneBanned(clubId, sql.ref('customers.phone')).as('isBanned'),
-      aggregateOrders(AMOUNT_DUE_SUM, isUnpaid(now)).as('unpaidTetri'),
-      aggregateOrders(AMOUNT_DUE_SUM, IS_OVERPAID).as('overpaidTetri'),
-      aggregateOrders(orderCount, sql`${hasStarted} and not is_no_show`).as('visitCount'),
-      aggregateOrders(orderCount, sql`${hasStarted} and is_no_show`).as('noShowCount'),
-    ])
-    .where('ownerId', '=', clubId);
+      isPhoneBanned(sql.ref('customers.clubId'), sql.ref('customers.phone')).as('isBanned'),
+      sumAmountsDue(isUnpaid(now)).as('unpaidTetri'),
+      sumAmountsDue(IS_OVERPAID).as('overpaidTetri'),
+      sql<number>`${figures}.visit_count`.as('visitCount'),
+      sql<number>`${figures}.no_show_count`.as('noShowCount'),
+      sql<string | null>`(select (${figures}.last_visit_at at time zone time_zone)::date
+        from clubs where clubs.id = customers.club_id)`.as('lastVisitDate'),
+    ]);
 }
 
-export function getCustomer(
+type CustomerKey = { clubId: string; customerId: string };
+
+const selectCustomer = prepareQuery(
+  (db, bindParameter: ParameterBinder<CustomerKey & { now: Date }>) =>
+    selectCustomerSummaries(db, bindParameter('now'), 'figures')
+      .crossJoinLateral(selectFigures(bindParameter('now')).as('figures'))
+      .select([
+        'note',
+        sql<boolean>`${hasOrder(HAS_ENTRIES)} or ${HAS_CREDIT_ENTRIES}`.as('hasPayments'),
+        NEEDS_LINK_CONFIRMATION.as('needsLinkConfirmation'),
+      ])
+      .where('ownerId', '=', bindParameter('clubId'))
+      .where('id', '=', bindParameter('customerId')),
+);
+
+export async function getCustomer(db: Database, key: CustomerKey, now: Date): Promise<Customer> {
+  const [customer] = (await selectCustomer(db, { ...key, now })).rows;
+  if (!customer) throw createNotFoundError('customerId');
+  return customer;
+}
+
+const selectDebts = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ customerIds: readonly string[]; now: Date }>) =>
+    db
+      .selectFrom('orders')
+      .select(({ fn }) => ['customerId', fn.sum<number>('dueTetri').as('unpaidTetri')])
+      .where(isAnyOf('customerId', bindParameter('customerIds')))
+      .where(isUnpaid(bindParameter('now')))
+      .groupBy('customerId'),
+);
+
+/** Returns the unpaid tetri of each of `customerIds` that has any. */
+export async function sumDebtsByCustomer(
   db: Database,
-  { clubId, customerId }: { clubId: string; customerId: string },
+  customerIds: readonly string[],
   now: Date,
-): Promise<Customer> {
-  return selectCustomers(db, clubId, now)
-    .select([
-      'note',
-      sql<boolean>`exists ${aggregateOrders(sql`true`, HAS_ENTRIES)} or ${HAS_CREDIT_ENTRIES}`.as(
-        'hasPayments',
-      ),
-      NEEDS_LINK_CONFIRMATION.as('needsLinkConfirmation'),
-    ])
-    .where('id', '=', customerId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('customerId'));
-}
-
-/** Matches part of a name or number, or a whole reference of `formatReference`. */
-function matchesSearchText(text: string): RawBuilder<SqlBool> {
-  const matchesContact = matchesNameOrPhone('name', 'phone', text);
-  if (!/^[\da-f]{8}$/i.test(text)) return matchesContact;
-  return sql`(${matchesContact} or id between ${text.padEnd(32, '0')} and ${text.padEnd(32, 'f')})`;
-}
-
-/** A record without a number is listed while it has credit, while an order is open or has a non-zero `dueTetri`, or if it is a regular's. */
-function isListed(now: Date): RawBuilder<SqlBool> {
-  const isRelevant = sql<SqlBool>`count(*) > 1 and customers.name is not null
-    or bool_or(due_tetri <> 0 or status <> 'cancelled' and ends_at > ${now})`;
-  return sql`(phone is not null or credit_tetri > 0 or ${aggregateOrders(isRelevant)})`;
-}
-
-/** The calendar omits a cancelled order, so only its record leads to its fee and its payments. */
-const HAS_CANCELLED_PAYMENT = sql<SqlBool>`exists ${aggregateOrders(sql`true`, sql`status = 'cancelled' and ${HAS_ENTRIES}`)}`;
-
-export async function getCustomerTotals({ db, clock }: Context, clubId: string) {
-  const now = clock.getTime();
-  const counts = await db
-    .selectFrom('customers')
-    .select(({ fn }) => [
-      fn.countAll<number>().as('customerCount'),
-      fn
-        .countAll<number>()
-        .filterWhere(isPhoneBanned(clubId, sql.ref('customers.phone')))
-        .as('bannedCount'),
-    ])
-    .where('ownerId', '=', clubId)
-    .where(isListed(now))
-    .executeTakeFirstOrThrow();
-  const aggregateClubOrders = (aggregate: Expression<number>, condition: Expression<SqlBool>) =>
-    selectValue(
-      db,
-      sql<number>`(select ${aggregate} from orders
-      where club_id = ${clubId} and ${condition} and ${HAS_CLUB_CHARGE})`,
-    );
-  return {
-    ...counts,
-    lateCancellationCount: await aggregateClubOrders(sql`count(*)`, isRecentLateCancellation(now)),
-    unpaidTetri: await aggregateClubOrders(AMOUNT_DUE_SUM, isUnpaid(now)),
-    overpaidTetri: await aggregateClubOrders(AMOUNT_DUE_SUM, IS_OVERPAID),
-  };
-}
-
-export function searchCustomers(
-  { db, clock }: Context,
-  clubId: string,
-  { text, isBanned }: RouteBody<'POST /clubs/:clubId/customer-searches'>,
-  page: PageRequest,
-): Promise<Page<CustomerSummary>> {
-  const now = clock.getTime();
-  const customers = selectCustomers(db, clubId, now)
-    .where(matchesSearchText(text))
-    .where((eb) => (text ? eb.or([isListed(now), HAS_CANCELLED_PAYMENT]) : isListed(now)))
-    .$if(isBanned !== undefined, (query) =>
-      query.where(isPhoneBanned(clubId, sql.ref('customers.phone')), '=', Boolean(isBanned)),
-    )
-    .orderBy('name')
-    .orderBy('id');
-  return selectPage(customers, page);
+): Promise<Record<string, number>> {
+  const { rows } = await selectDebts(db, { customerIds, now });
+  return Object.fromEntries(rows.map((row) => [row.customerId, row.unpaidTetri]));
 }

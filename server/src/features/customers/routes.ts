@@ -1,13 +1,23 @@
 import { defineRoute } from '../../http/defineRoute.ts';
 import { answerLinkRequest, listLinkRequests } from './accountLinks.ts';
 import { createCustomer, mergeCustomers, updateCustomer } from './editCustomers.ts';
-import { getCustomer, getCustomerTotals, searchCustomers } from './readCustomers.ts';
+import { getCustomerTotals } from './getCustomerTotals.ts';
+import { getCustomer } from './readCustomers.ts';
+import { searchCustomers, suggestCustomers } from './searchCustomers.ts';
 
 export const customerRoutes = [
   defineRoute('POST /clubs/:clubId/customer-searches', {
     access: 'serveCustomers',
     handler: ({ context, params, body, query }) =>
       searchCustomers(context, params.clubId, body, query),
+  }),
+  defineRoute('POST /clubs/:clubId/customer-suggestions', {
+    access: 'serveCustomers',
+    handler: ({ context, params, body }) => suggestCustomers(context, params.clubId, body.text),
+  }),
+  defineRoute('POST /me/coach/customer-suggestions', {
+    access: 'user',
+    handler: ({ context, user, body }) => suggestCustomers(context, user.id, body.text),
   }),
   defineRoute('GET /clubs/:clubId/customer-totals', {
     access: 'serveCustomers',

@@ -7,7 +7,14 @@ import {
   type Receiver,
 } from '@padel/core/domain/billing/ledger.ts';
 import { SALE_KINDS } from '@padel/core/domain/orders.ts';
-import { expressionBuilder, type NotNull, type RawBuilder, sql, type SqlBool } from 'kysely';
+import {
+  type Expression,
+  expressionBuilder,
+  type NotNull,
+  type RawBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
@@ -106,15 +113,17 @@ export const HAS_CLUB_CHARGE = sql<boolean>`(orders.coach_id is null
   or exists (select from charges where order_id = orders.id and payee = 'club'))`;
 
 /** Matches the orders that have ended or are cancelled, and still have an amount due. */
-export function isUnpaid(now: Date): RawBuilder<SqlBool> {
+export function isUnpaid(now: Date | Expression<Date>): RawBuilder<SqlBool> {
   return sql`(orders.due_tetri > 0 and (orders.status = 'cancelled'
     or orders.status = 'confirmed' and orders.ends_at <= ${now}))`;
 }
 
+export const IS_WRITTEN_OFF = sql<boolean>`${selectChargeSum(['write_off'])} < 0`;
+
 export const IS_OVERPAID = sql<SqlBool>`orders.due_tetri < 0`;
 
 /** A cancelled order has left the calendar, so this is how staff find a fee to waive. */
-export function isRecentLateCancellation(now: Date): RawBuilder<SqlBool> {
+export function isRecentLateCancellation(now: Date | Expression<Date>): RawBuilder<SqlBool> {
   return sql`(orders.starts_at > ${now}::timestamptz - interval '30 days' and submitted_at is not null
     and orders.cancellation_reason = 'player' and cancelled_at > free_cancellation_until)`;
 }

@@ -22,7 +22,7 @@ import { ApiError, createNotFoundError, createValidationError } from '../../http
 import type { AutomaticReturns } from '../../orderHandlers.ts';
 import { startRefund } from '../payments/refunds.ts';
 import { getLedger, type StoredEntry } from './readLedger.ts';
-import { addEntries, type LedgerOrder, type NewEntry } from './writeLedger.ts';
+import { addEntries, type LedgerOrder, type NewEntry, reduceWriteOff } from './writeLedger.ts';
 
 // The movements of a locked order's money.
 
@@ -182,4 +182,5 @@ export async function reverseTransfer(
     ...(replacement ? planReplacement(ledger, transferEntries, replacement) : []),
   ];
   await addEntries(transaction, order, newEntries, actorId);
+  await reduceWriteOff(transaction, order, actorId);
 }

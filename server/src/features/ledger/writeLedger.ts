@@ -4,9 +4,11 @@ import {
   computeBalance,
   type Entry,
   negateAmounts,
+  sumAmounts,
 } from '@padel/core/domain/billing/ledger.ts';
+import { planWriteOffReduction } from '@padel/core/domain/billing/writeOffs.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
-import type { Insertable } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { type BulkInsert, defineBulkInsert, executeInserts } from '../../database/bulkInsert.ts';
 import type { Tables } from '../../database/schema.ts';
@@ -14,7 +16,7 @@ import { createNotFoundError } from '../../http/ApiError.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
 import { moveCredit } from './creditMovements.ts';
-import { IS_UNREVERSED } from './readLedger.ts';
+import { getLedger, IS_UNREVERSED } from './readLedger.ts';
 
 // The only module that inserts into `charges` and `ledger_entries`. A caller has locked the order,
 // or the payee of a transfer without one.
@@ -129,13 +131,41 @@ async function appendLines(
     .execute();
 }
 
-export function addCharges(
+/** Follows new lines that may have lowered the amount due, so that no write-off exceeds it. */
+export async function reduceWriteOff(
+  transaction: Transaction,
+  order: LedgerOrder,
+  actorId: string | null,
+): Promise<void> {
+  const charges = planWriteOffReduction(await getLedger(transaction.db, order.id));
+  await appendLines(transaction, order, { charges, entries: [] }, actorId);
+}
+
+export async function addCharges(
   transaction: Transaction,
   order: LedgerOrder,
   charges: readonly Charge[],
   actorId: string | null,
 ): Promise<void> {
-  return appendLines(transaction, order, { charges, entries: [] }, actorId);
+  await appendLines(transaction, order, { charges, entries: [] }, actorId);
+  if (charges.some(({ amountTetri }) => amountTetri < 0))
+    await reduceWriteOff(transaction, order, actorId);
+}
+
+/** Adds the `charges` of each of `orders`, which are the result of `planWriteOff`, in two statements. */
+export async function addWriteOffs(
+  transaction: Transaction,
+  club: Club,
+  orders: readonly (LedgerOrder & Pick<NewLines, 'charges'>)[],
+  actorId: string,
+): Promise<void> {
+  const { db } = transaction;
+  const newLines = orders.map((order) => ({ ...order, entries: [] }));
+  await executeInserts(db, buildLineInserts(transaction, club, newLines, actorId));
+  await sql`update orders set due_tetri = due_tetri + amount_tetri
+    from unnest(${orders.map(({ id }) => id)}::uuid[], ${orders.map(({ charges }) => sumAmounts(charges))}::bigint[])
+      as changes (order_id, amount_tetri)
+    where id = order_id`.execute(db);
 }
 
 export function addEntries(

@@ -7,11 +7,9 @@ import { ApiError } from '../../http/ApiError.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { lockActingCoach } from '../coaches/locks.ts';
-import { assertCustomerNotBanned } from '../customers/bans.ts';
-import { findOrCreateCustomer } from '../customers/findOrCreateCustomer.ts';
+import { resolveCustomer } from '../customers/resolveCustomer.ts';
 import { assertCanOrder } from '../orders/admitBooker.ts';
 import { announceEnteredOrder } from '../orders/notifyCustomer.ts';
-import { normalizePhone } from '../users/phoneNumbers.ts';
 import { findFreeCourt } from './lessonCourts.ts';
 import { draftLesson, insertLesson } from './lessonDraft.ts';
 import { getTaughtLesson } from './readLessons.ts';
@@ -28,9 +26,6 @@ export async function enterLesson(
   request: RouteBody<'POST /me/coach/lessons'>,
   idempotency?: IdempotentRequest,
 ): Promise<TaughtLesson> {
-  const customerPhone = request.customerPhone
-    ? normalizePhone(request.customerPhone, 'customerPhone')
-    : null;
   const lessonId = await runIdempotentWrite(context, idempotency, async (transaction, id) => {
     const { isCertified } = await lockActingCoach(transaction, coachId);
     if (!isCertified) throw new ApiError('coach_not_certified');
@@ -39,12 +34,7 @@ export async function enterLesson(
       userId: coachId,
       ...proposeEnteredLesson(venue.club, getDurationMinutes(draft)),
     });
-    const customer = await findOrCreateCustomer(
-      transaction,
-      { coachId },
-      { customerName: request.customerName, customerPhone },
-    );
-    await assertCustomerNotBanned(transaction.db, venue.club.id, customer);
+    const customer = await resolveCustomer(transaction, venue.club.id, request, { coachId });
     if (!(await reclaimCoachTime(transaction, coachId, draft))) throw new ApiError('coach_busy');
     const court = await findFreeCourt(transaction, courtOffers, draft);
     if (!court) throw new ApiError('no_court_for_lesson');
@@ -52,7 +42,7 @@ export async function enterLesson(
     const coachPriceTetri = request.coachPriceTetri ?? draft.coachPriceTetri;
     const lesson = { ...draft, ...court, id, customer, coachPriceTetri, note: request.note };
     const order = await insertLesson(transaction, venue.club, { createdBy: coachId }, lesson);
-    await announceEnteredOrder(transaction, order, customerPhone, {
+    await announceEnteredOrder(transaction, order, customer.phone, {
       type: 'lessons.confirmed',
       actorId: coachId,
     });

@@ -14,6 +14,7 @@ import {
 } from '@padel/core/domain/billing/ledger.ts';
 import { computeCreditPayable, planReturns } from '@padel/core/domain/billing/payments.ts';
 import { listProductLines } from '@padel/core/domain/billing/products.ts';
+import { sumWriteOffs } from '@padel/core/domain/billing/writeOffs.ts';
 import { findCheckoutRefusal } from '@padel/core/domain/orderLimits.ts';
 import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
@@ -92,6 +93,7 @@ function toOrderSummary(row: LedgerRow, viewingPayee: Payee | undefined, now: Da
     ...computeBalance(row),
     products: listProductLines(row.charges),
     bonusTetri: row.bonusTetri,
+    isWrittenOff: sumWriteOffs(row) > 0,
     pendingReturns: planReturns(row),
   };
 }
@@ -193,7 +195,7 @@ export async function listOrders(
   { db, clock }: Context,
   payee: Payee,
   payeeId: string,
-  { balanceStatus, isCancelledLate, isSale, customerId, ...page }: OrderQuery,
+  { balanceStatus, isCancelledLate, isSale, isCoachCustomer, customerId, ...page }: OrderQuery,
 ): Promise<Page<OrderSummary>> {
   const now = clock.getTime();
   const orders = selectOrdersWithLedger(db)
@@ -202,6 +204,7 @@ export async function listOrders(
     .where((eb) => eb.and({ customerId }))
     .$if(balanceStatus === 'unpaid', (query) => query.where(isUnpaid(now)))
     .$if(balanceStatus === 'overpaid', (query) => query.where(IS_OVERPAID))
+    .$if(isCoachCustomer === true, (query) => query.where('customers.clubId', 'is', null))
     .$if(isCancelledLate === true, (query) => query.where(isRecentLateCancellation(now)))
     .$if(isSale !== undefined, (query) => query.where((eb) => (isSale ? IS_SALE : eb.not(IS_SALE))))
     .orderBy('startsAt', 'desc')

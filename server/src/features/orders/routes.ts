@@ -1,9 +1,12 @@
 import { defineRoute } from '../../http/defineRoute.ts';
 import { confirmOrderWithoutCard, payByCard } from './cardPayments.ts';
+import { collectDebt } from './collectDebt.ts';
 import { payFromCredit } from './creditPayments.ts';
+import { listMoneyLines } from './listMoneyLines.ts';
 import { changeOrder, returnOverpayment, takePayment, waiveFee } from './payeeActions.ts';
 import { getOrder, listOrders } from './readOrders.ts';
 import { cancelSale, correctDeskTransfer } from './sales.ts';
+import { reverseWriteOff, writeOffDebts } from './writeOffs.ts';
 
 export const orderRoutes = [
   defineRoute('GET /orders/:orderId', {
@@ -48,6 +51,25 @@ export const orderRoutes = [
   defineRoute('POST /clubs/:clubId/sales/:orderId/cancellation', {
     access: 'takePayments',
     handler: (request) => changeOrder(request, request.staff, cancelSale, request.staff),
+  }),
+
+  defineRoute('GET /clubs/:clubId/customers/:customerId/money-lines', {
+    access: 'takePayments',
+    handler: ({ context, params, query }) => listMoneyLines(context, params, query),
+  }),
+  defineRoute('POST /clubs/:clubId/customers/:customerId/debt-payments', {
+    access: 'takePayments',
+    handler: ({ context, staff, params, body, idempotency }) =>
+      collectDebt(context, staff, params.customerId, body, idempotency),
+  }),
+  defineRoute('POST /clubs/:clubId/write-offs', {
+    access: 'waiveCharges',
+    handler: ({ context, staff, body, idempotency }) =>
+      writeOffDebts(context, staff, body, idempotency),
+  }),
+  defineRoute('DELETE /clubs/:clubId/orders/:orderId/write-off', {
+    access: 'waiveCharges',
+    handler: (request) => changeOrder(request, request.staff, reverseWriteOff, undefined),
   }),
 
   defineRoute('GET /me/coach/orders', {

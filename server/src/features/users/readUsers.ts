@@ -25,16 +25,21 @@ export async function hasPlayerBlock(
   return row !== undefined;
 }
 
+/** Returns the part of an E.164 number that a search `text` names, which is empty if it has a letter. */
+export function extractPhoneDigits(text: string): string {
+  // A leading 0 or 00 is a dialling prefix, which E.164 omits.
+  return /\p{L}/u.test(text) ? '' : text.replace(/\D/g, '').replace(/^0{1,2}(?=\d{7})/, '');
+}
+
 /** Matches part of the name or, if `text` has no letter, part of the E.164 number. */
 export function matchesNameOrPhone(
   nameColumn: string,
   phoneColumn: string,
   text: string,
 ): RawBuilder<SqlBool> {
-  // A leading 0 or 00 is a dialling prefix, which E.164 omits.
-  const digits = text.replace(/\D/g, '').replace(/^0{1,2}(?=\d{7})/, '');
+  const digits = extractPhoneDigits(text);
   const matchesName = containsText(nameColumn, text);
-  if (!digits || /\p{L}/u.test(text)) return matchesName;
+  if (!digits) return matchesName;
   return sql`(${matchesName} or ${containsText(phoneColumn, digits)})`;
 }
 

@@ -120,7 +120,7 @@ test('keeps a ban, which staff can remove', async ({ runUpgrade }) => {
   );
 
   const { items } = await callClubApi('POST /clubs/:clubId/customer-searches', {
-    body: { isBanned: true },
+    body: { filter: 'banned' },
   });
   expect(items).toMatchObject([{ name: 'Banned' }]);
   await callClubApi('PATCH /clubs/:clubId/customers/:customerId', {

@@ -1,5 +1,6 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import type { BookingEntry } from '@padel/core/contract/clubCalendarBookings.ts';
+import type { Customer } from '@padel/core/contract/customers.ts';
 import type { Cell } from '../grid/gridLayout';
 import { useClubBooking } from '../useClubBooking';
 import { CourtBlockSheet } from './CourtBlockSheet';
@@ -9,7 +10,7 @@ import { NewBookingSheet } from './NewBookingSheet';
 type Drop = { booking: BookingEntry; target: Cell };
 
 export type FormRequest =
-  | { name: 'newBooking'; cell?: Cell }
+  | { name: 'newBooking'; cell?: Cell; customer?: Customer }
   | ({ name: 'move' } & Drop)
   | { name: 'courtBlock' };
 
@@ -39,7 +40,7 @@ function DroppedBookingSheet({
 export function CalendarForm({ request, onCourtBlockCreated, ...sheet }: CalendarFormProps) {
   switch (request.name) {
     case 'newBooking':
-      return <NewBookingSheet {...sheet} cell={request.cell} />;
+      return <NewBookingSheet {...sheet} cell={request.cell} customer={request.customer} />;
     case 'move':
       return <DroppedBookingSheet {...sheet} booking={request.booking} target={request.target} />;
     case 'courtBlock':

@@ -1,4 +1,5 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
+import type { Customer } from '@padel/core/contract/customers.ts';
 import { addWeeks, MAX_SERIES_WEEKS } from '@padel/core/domain/weeklySeries.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ import {
   CustomerFields,
   EMPTY_CUSTOMER_VALUES,
   toCustomerChoice,
+  toCustomerValues,
 } from '../../customers/CustomerFields';
 import { type Cell, findFreeCell } from '../grid/gridLayout';
 import { QuoteFooter } from './QuoteFooter';
@@ -31,14 +33,20 @@ const DEFAULT_VALUES = {
   priceTetri: undefined as number | undefined,
 };
 
-type NewBookingSheetProps = { day: CalendarDay; cell: Cell | undefined; onClose: () => void };
+type NewBookingSheetProps = {
+  day: CalendarDay;
+  cell: Cell | undefined;
+  customer: Customer | undefined;
+  onClose: () => void;
+};
 
-export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
+export function NewBookingSheet({ day, cell, customer, onClose }: NewBookingSheetProps) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   const nowMs = useNow();
   const [initialValues] = useState(() => ({
     ...DEFAULT_VALUES,
+    ...(customer && toCustomerValues(customer)),
     ...(cell ?? findFreeCell(day, nowMs, DEFAULT_VALUES.durationMinutes)),
   }));
   const form = useForm('POST /clubs/:clubId/bookings', initialValues, {
@@ -93,7 +101,12 @@ export function NewBookingSheet({ day, cell, onClose }: NewBookingSheetProps) {
       onClose={onClose}
       footer={footer}
     >
-      <CustomerFields clubId={day.clubId} form={form} onSubmit={createBooking} />
+      <CustomerFields
+        isQuoteLoading={quote.isLoading}
+        clubId={day.clubId}
+        form={form}
+        onSubmit={createBooking}
+      />
       <SlotFields
         courts={day.courts}
         value={values}

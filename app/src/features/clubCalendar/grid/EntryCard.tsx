@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
 import {
+  describeEarlierDebt,
   describeEntryStatus,
   formatEntryNote,
   formatEntryTitle,
@@ -17,6 +18,7 @@ import { EntryText, LINE_HEIGHT } from './EntryText';
 import { computeFrame, getRowInterval, type Grid } from './gridLayout';
 
 const VERTICAL_INSETS = 7;
+const DEBT_STRIP_HEIGHT = LINE_HEIGHT + 2;
 /** A smaller entry has no room for its time range and icon. */
 const TIME_MIN_SIZE = { width: 104, lineCount: 4 };
 /** The text of an entry of at least this many rows stays in view while its top scrolls away. */
@@ -55,14 +57,18 @@ export function EntryCard({
   const { color, background } = getEntryColors(tone);
   const court = day.courts.find(({ id }) => id === entry.courtId);
   const frame = computeFrame({ day, cellSize }, entry.courtId, getRowInterval(day, entry));
-  const lineCount = Math.max(1, Math.floor((frame.height - VERTICAL_INSETS) / LINE_HEIGHT));
+  const debt = describeEarlierDebt(t, day, entry, nowMs);
+  // In a lower entry the strip is only a red edge.
+  const hasDebtText =
+    debt !== '' && frame.height >= VERTICAL_INSETS + LINE_HEIGHT + DEBT_STRIP_HEIGHT;
+  const textHeight = frame.height - VERTICAL_INSETS - (hasDebtText ? DEBT_STRIP_HEIGHT : 0);
+  const lineCount = Math.max(1, Math.floor(textHeight / LINE_HEIGHT));
   const timeRange = formatTimeRange(entry);
   const hasTime = frame.width >= TIME_MIN_SIZE.width && lineCount >= TIME_MIN_SIZE.lineCount;
   const lines = [title, hasTime ? timeRange : '', status, note].filter(Boolean);
   // The status, and then the title, may take a second line where the entry is tall enough.
   const wrappedLines = [status, title].slice(0, Math.max(0, lineCount - lines.length));
-  const maxTextOffset =
-    frame.height - VERTICAL_INSETS - (lines.length + wrappedLines.length) * LINE_HEIGHT;
+  const maxTextOffset = textHeight - (lines.length + wrappedLines.length) * LINE_HEIGHT;
   const translateY =
     frame.height < MIN_STICKY_ROW_COUNT * cellSize.height
       ? 0
@@ -74,7 +80,7 @@ export function EntryCard({
   return (
     <View {...dragProps} style={[styles.frame, frame, isDragged && styles.dragged]}>
       <Touchable
-        aria-label={[title, status, note, court?.name, timeRange].filter(Boolean).join(', ')}
+        aria-label={[title, status, debt, note, court?.name, timeRange].filter(Boolean).join(', ')}
         onPress={onPress}
         style={[
           styles.card,
@@ -98,6 +104,24 @@ export function EntryCard({
             />
           ))}
         </Animated.View>
+        {debt ? (
+          <View
+            style={[
+              styles.debtStrip,
+              { backgroundColor: colors.danger, borderColor: colors.surface },
+            ]}
+          >
+            {hasDebtText && (
+              <EntryText
+                text={debt}
+                maxLineCount={1}
+                color="onPrimary"
+                isStrong
+                icon={frame.width >= TIME_MIN_SIZE.width ? TriangleAlert : undefined}
+              />
+            )}
+          </View>
+        ) : null}
       </Touchable>
     </View>
   );
@@ -111,6 +135,15 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.small,
     overflow: 'hidden',
+  },
+  debtStrip: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    minHeight: 4,
+    paddingHorizontal: '4%',
+    borderTopWidth: 1,
   },
   selected: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 1 },
   dragged: { opacity: 0.4 },

@@ -2,6 +2,7 @@ import type { OrderSummary } from '@padel/core/contract/orders.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useClubOrders } from '../../../api/useClubOrders';
 import { describeOrderStatus } from '../../../components/calendarEntryText';
 import { describeOrderSubject } from '../../../components/orderText';
 import { QueryView } from '../../../ui/feedback/QueryView';
@@ -11,7 +12,6 @@ import { ShowMoreButton } from '../../../ui/layout/ShowMoreButton';
 import { Text } from '../../../ui/Text';
 import { TONES } from '../../../ui/theme';
 import { useFormat } from '../../../ui/useFormat';
-import { useClubOrders } from '../useClubOrders';
 
 const PAGE_SIZE = 5;
 

@@ -1,6 +1,6 @@
-import type { Customer } from '@padel/core/contract/customers.ts';
 import type { OrderSummary } from '@padel/core/contract/orders.ts';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,69 +8,25 @@ import { useClubPermissions } from '../../../api/useClubPermissions';
 import { useCustomer } from '../../../api/useCustomer';
 import { formatCustomerName } from '../../../components/customerText';
 import { PhoneLink } from '../../../components/PhoneLink';
+import type { ScreenProps } from '../../../screenPaths/screenParams';
+import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
 import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
-import { IconButton } from '../../../ui/Button';
+import { Button, IconButton } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { QueryPlaceholder } from '../../../ui/feedback/QueryView';
-import { Row, Stack } from '../../../ui/layout/Layout';
+import { ButtonRow } from '../../../ui/layout/ButtonRow';
+import { Row } from '../../../ui/layout/Layout';
 import { SidePanel } from '../../../ui/layout/SidePanel';
-import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { Text } from '../../../ui/Text';
-import { type ColorName, createStyles, RADIUS } from '../../../ui/theme';
-import { useFormat } from '../../../ui/useFormat';
+import { CollectDebtButton } from '../../orders/desk/CollectDebtButton';
 import { StaffNote } from '../../orders/desk/StaffNote';
-import { useClubOrders } from '../useClubOrders';
 import { CustomerControls } from './CustomerControls';
+import { CustomerDebt } from './CustomerDebt';
+import { CustomerFigures } from './CustomerFigures';
+import { CustomerMoney } from './CustomerMoney';
 import { CustomerOrders } from './CustomerOrders';
+import { CustomerOverpayment } from './CustomerOverpayment';
 import { EditCustomerSheet } from './EditCustomerSheet';
-
-function Figure({
-  label,
-  value,
-  color,
-}: {
-  label: string;
-  value: string | number;
-  color?: ColorName;
-}) {
-  const styles = useStyles();
-  return (
-    <Stack gap={0} style={styles.figure}>
-      <Text variant="title" color={color}>
-        {value}
-      </Text>
-      <Text variant="caption" color="textMuted">
-        {label}
-      </Text>
-    </Stack>
-  );
-}
-
-function CustomerFigures({ customer }: { customer: Customer }) {
-  const { t } = useTranslation();
-  const { formatPrice } = useFormat();
-  const styles = useStyles();
-  const { visitCount, noShowCount, unpaidTetri, overpaidTetri } = customer;
-  return (
-    <Row gap={12} padding={12} isWrapping style={styles.figures}>
-      <Figure label={t('customers.visits')} value={visitCount} />
-      <Figure label={t('customers.noShows')} value={noShowCount} />
-      <Figure
-        label={t('customers.filters.unpaid')}
-        value={formatPrice(unpaidTetri)}
-        color={unpaidTetri > 0 ? 'danger' : 'text'}
-      />
-      {overpaidTetri > 0 && (
-        <Figure
-          label={t('customers.filters.overpaid')}
-          value={formatPrice(overpaidTetri)}
-          color="warning"
-        />
-      )}
-    </Row>
-  );
-}
 
 type CustomerPanelProps = {
   clubId: string;
@@ -85,10 +41,7 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
   const [isEditing, setIsEditing] = useState(false);
   const query = useCustomer(clubId, customerId);
   const customer = query.data;
-  const unpaidOrder = useClubOrders(
-    clubId,
-    customer?.unpaidTetri ? { customerId, balanceStatus: 'unpaid', limit: 1 } : null,
-  ).data?.items[0];
+  const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   if (!customer)
     return (
       <SidePanel title={t('customers.open')} onClose={onClose}>
@@ -96,8 +49,9 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
       </SidePanel>
     );
 
-  const { name, phone, note, isLinked, isBanned } = customer;
+  const { name, phone, note, isLinked, isBanned, unpaidTetri, overpaidTetri } = customer;
   const isErased = name === null && phone === null;
+  const canBook = Boolean(name) && !isBanned;
   return (
     <SidePanel
       title={formatCustomerName(t, customer)}
@@ -109,14 +63,30 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
         )
       }
       footer={
-        unpaidOrder && (
-          <PrimaryAction
-            label={t('customers.collect', {
-              dueTetri: unpaidOrder.dueTetri,
-              date: unpaidOrder.date,
-            })}
-            onPress={() => onOpenOrder(unpaidOrder)}
-          />
+        (canBook || unpaidTetri > 0) && (
+          <ButtonRow>
+            {canBook && (
+              <Button
+                icon={CalendarPlus}
+                label={t('customers.book')}
+                onPress={() =>
+                  updateParams({
+                    section: 'calendar',
+                    bookingId: undefined,
+                    newBookingCustomerId: customerId,
+                  })
+                }
+              />
+            )}
+            {unpaidTetri > 0 && (
+              <CollectDebtButton
+                clubId={clubId}
+                customer={customer}
+                variant="primary"
+                label={t('debts.collectAmount', { amountTetri: unpaidTetri })}
+              />
+            )}
+          </ButtonRow>
         )
       }
       onClose={onClose}
@@ -130,7 +100,12 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
       {isErased && <Notice message={t('customers.deletedHint')} />}
       <CustomerFigures customer={customer} />
       <StaffNote note={note} />
+      {unpaidTetri > 0 && <CustomerDebt clubId={clubId} customer={customer} />}
+      {overpaidTetri > 0 && (
+        <CustomerOverpayment clubId={clubId} customer={customer} onOpenOrder={onOpenOrder} />
+      )}
       <CustomerOrders clubId={clubId} customerId={customerId} onOpenOrder={onOpenOrder} />
+      <CustomerMoney clubId={clubId} customerId={customerId} />
       {!isErased && hasPermission('manageCustomers') && (
         <CustomerControls clubId={clubId} customer={customer} />
       )}
@@ -144,13 +119,3 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
     </SidePanel>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  figures: {
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.background,
-  },
-  figure: { flexGrow: 1, maxWidth: '100%' },
-}));

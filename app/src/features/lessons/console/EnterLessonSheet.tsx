@@ -8,12 +8,16 @@ import { useForm } from '../../../api/useForm';
 import { DateField } from '../../../ui/fields/DateField';
 import { FieldPair } from '../../../ui/fields/FieldPair';
 import { MoneyField } from '../../../ui/fields/MoneyField';
-import { PhoneField } from '../../../ui/fields/PhoneField';
 import { SelectField } from '../../../ui/fields/Select';
 import { TextField } from '../../../ui/fields/TextField';
 import { TimeField } from '../../../ui/fields/TimeField';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { useLessonFormat } from '../../coaches/useLessonFormat';
+import {
+  CustomerFields,
+  EMPTY_CUSTOMER_VALUES,
+  toCustomerChoice,
+} from '../../customers/CustomerFields';
 
 const DEFAULT_START_MINUTE = 720;
 
@@ -27,8 +31,7 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
   const form = useForm(
     'POST /me/coach/lessons',
     {
-      customerName: '',
-      customerPhone: '',
+      ...EMPTY_CUSTOMER_VALUES,
       lessonType: lessonTypes[0],
       coachPriceTetri: lessonTypes[0]?.priceTetri,
       clubId: clubs[0]?.id,
@@ -38,7 +41,7 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
     },
     { onSuccess: onClose },
   );
-  const { lessonType, clubId, date, startMinute, customerPhone, ...details } = form.values;
+  const { lessonType, clubId, date, startMinute, coachPriceTetri, note } = form.values;
   const club = clubs.find(({ id }) => id === clubId);
   const quote = useApiQuery(
     'GET /clubs/:clubId/lesson-quote',
@@ -47,11 +50,12 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
   if (!club || !lessonType) return null;
 
   const body = {
-    ...details,
+    ...toCustomerChoice(form.values),
+    coachPriceTetri,
+    note,
     lessonTypeId: lessonType.id,
     clubId: club.id,
     startsAt: buildTimestamp(date, startMinute, club.utcOffsetMinutes),
-    customerPhone: customerPhone.trim() || undefined,
   };
 
   function selectLessonType(lessonTypeId: string) {
@@ -67,14 +71,10 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
       onSubmit={() => form.submitForm({ body })}
       onClose={onClose}
     >
-      <TextField
-        {...form.bindField('customerName')}
-        label={t('coachConsole.schedule.studentName')}
-        autoCapitalize="words"
-      />
-      <PhoneField
-        {...form.bindField('customerPhone')}
-        hint={t('coachConsole.schedule.phoneHint')}
+      <CustomerFields
+        form={form}
+        nameLabel={t('coachConsole.schedule.studentName')}
+        phoneHint={t('coachConsole.schedule.phoneHint')}
       />
       <FieldPair>
         <DateField

@@ -31,6 +31,18 @@ function FeeWaiverButton({ order }: { order: Order }) {
   return <Button label={label} isPending={waiver.isPending} onPress={waiveFee} />;
 }
 
+function WriteOffReversalButton({ order: { id: orderId, clubId } }: { order: Order }) {
+  const { t } = useTranslation();
+  const reversal = useApiMutation('DELETE /clubs/:clubId/orders/:orderId/write-off');
+  return (
+    <Button
+      label={t('debts.reverseWriteOff')}
+      isPending={reversal.isPending}
+      onPress={() => reversal.sendRequest({ params: { clubId, orderId } })}
+    />
+  );
+}
+
 /** The order's lines, with the corrections that the club can make. */
 export function DeskOrderLines({ order }: { order: Order }) {
   const { t } = useTranslation();
@@ -55,6 +67,9 @@ export function DeskOrderLines({ order }: { order: Order }) {
       />
       {isCheckoutOpen && <Notice message={t('errors.order_awaits_card_payment')} />}
       {hasPermission('waiveCharges') && <FeeWaiverButton order={order} />}
+      {hasPermission('waiveCharges') && order.isWrittenOff && (
+        <WriteOffReversalButton order={order} />
+      )}
       {reversedTransfer && (
         <TransferReversalSheet
           order={order}

@@ -1,7 +1,6 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
 import type { Order } from '@padel/core/contract/orders.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Query } from '../../../api/useApiQuery';
@@ -14,12 +13,13 @@ import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
 import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
-import { Notice } from '../../../ui/feedback/Notice';
 import { QueryPlaceholder } from '../../../ui/feedback/QueryView';
 import { Row, Stack } from '../../../ui/layout/Layout';
 import { SidePanel } from '../../../ui/layout/SidePanel';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { CollectDebtButton } from './CollectDebtButton';
+import { DebtNotice } from './DebtNotice';
 import { DeskOrderLines } from './DeskOrderLines';
 import { DeskTransferControls } from './DeskTransferControls';
 import { listDeskTransfers } from './deskTransfers';
@@ -62,11 +62,19 @@ function CustomerFacts({ order, customer }: { order: Order; customer: Customer |
         ) : null}
       </Row>
       <StaffNote note={customer?.note} />
-      {otherUnpaidTetri > 0 && (
-        <Notice
-          tone="danger"
-          icon={TriangleAlert}
+      {customer && otherUnpaidTetri > 0 && (
+        <DebtNotice
+          clubId={order.clubId}
+          customerId={customer.id}
           title={t('desk.otherDebt', { amountTetri: otherUnpaidTetri })}
+          excludedOrderId={order.id}
+          action={
+            <CollectDebtButton
+              clubId={order.clubId}
+              customer={customer}
+              label={t('debts.collect')}
+            />
+          }
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import type { OrderQuery } from '@padel/core/contract/orders.ts';
-import { useApiList } from '../../api/useApiList';
+import { useApiList } from './useApiList';
 
 /** A null `query` disables the request. */
 export function useClubOrders(clubId: string, query: Partial<OrderQuery> | null) {

@@ -1,0 +1,62 @@
+import { addDays } from '@padel/core/domain/dates.ts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../api/account';
+import { useEffectPreview } from '../../api/effects';
+import { useApiMutation } from '../../api/useApiMutation';
+import { EffectList } from '../../ui/feedback/EffectList';
+import { DateField } from '../../ui/fields/DateField';
+import { FormSheet } from '../../ui/overlays/FormSheet';
+import { Text } from '../../ui/Text';
+import { InlineAction } from '../orders/desk/InlineAction';
+
+const DEFAULT_DEBT_AGE_DAYS = 30;
+
+function WriteOffSheet({ clubId, onClose }: { clubId: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [beforeDate, setBeforeDate] = useState(addDays(today, -DEFAULT_DEBT_AGE_DAYS));
+  const input = { params: { clubId }, body: { beforeDate } };
+  const { preview, error } = useEffectPreview('POST /clubs/:clubId/write-offs', input);
+  const writeOff = useApiMutation('POST /clubs/:clubId/write-offs', {
+    isErrorInline: true,
+    onSuccess: onClose,
+  });
+  const isEmpty = error?.code === 'nothing_to_write_off';
+  return (
+    <FormSheet
+      title={t('debts.writeOffOld')}
+      form={{
+        isDirty: false,
+        isPending: writeOff.isPending || !(preview ?? error),
+        error: isEmpty ? undefined : (writeOff.error ?? error),
+      }}
+      submitLabel={t('debts.writeOff')}
+      submitVariant="destructive"
+      disabledReason={isEmpty ? t('errors.nothing_to_write_off') : undefined}
+      onSubmit={() => writeOff.sendRequest(input, preview)}
+      onClose={onClose}
+    >
+      <DateField
+        label={t('debts.beforeDate')}
+        value={beforeDate}
+        maxDate={today}
+        onChange={setBeforeDate}
+      />
+      <EffectList effects={preview?.effects} />
+      <Text color="textMuted">{t('debts.writeOffHint')}</Text>
+    </FormSheet>
+  );
+}
+
+/** Writes off everything that is unpaid before a date. */
+export function WriteOffButton({ clubId }: { clubId: string }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <InlineAction label={t('debts.writeOffOld')} onPress={() => setIsOpen(true)} />
+      {isOpen && <WriteOffSheet clubId={clubId} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

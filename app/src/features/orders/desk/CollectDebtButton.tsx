@@ -1,0 +1,89 @@
+import type { Customer } from '@padel/core/contract/customers.ts';
+import { DESK_PAYMENT_METHODS, type DeskPaymentMethod } from '@padel/core/enums.ts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../../api/useApiMutation';
+import { useClubOrders } from '../../../api/useClubOrders';
+import { formatCustomerName } from '../../../components/customerText';
+import { describeOrderSubject } from '../../../components/orderText';
+import { Button, type ButtonProps } from '../../../ui/Button';
+import { QueryView } from '../../../ui/feedback/QueryView';
+import { SegmentedControl } from '../../../ui/fields/SegmentedControl';
+import { ListCard, ListRow } from '../../../ui/layout/List';
+import { ShowMoreButton } from '../../../ui/layout/ShowMoreButton';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { Text } from '../../../ui/Text';
+import { useFormat } from '../../../ui/useFormat';
+
+type DebtProps = { clubId: string; customer: Customer };
+
+function CollectDebtSheet({ clubId, customer, onClose }: DebtProps & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { formatDayAndTimeRange, formatPrice } = useFormat();
+  const { id: customerId, unpaidTetri } = customer;
+  const [method, setMethod] = useState<DeskPaymentMethod>('cash');
+  const orders = useClubOrders(clubId, { customerId, balanceStatus: 'unpaid' });
+  const payment = useApiMutation('POST /clubs/:clubId/customers/:customerId/debt-payments', {
+    isErrorInline: true,
+    onSuccess: onClose,
+  });
+  const footer = (
+    <>
+      <SegmentedControl
+        label={t('desk.method')}
+        options={DESK_PAYMENT_METHODS.map((value) => ({
+          value,
+          label: t(`calendar.methods.${value}`),
+        }))}
+        value={method}
+        onChange={setMethod}
+      />
+      <PrimaryAction
+        label={t(`desk.payment.${method}`, { amountTetri: unpaidTetri })}
+        isPending={payment.isPending}
+        error={payment.error}
+        onPress={() =>
+          payment.sendRequest({
+            params: { clubId, customerId },
+            body: { method, expectedAmountTetri: unpaidTetri },
+          })
+        }
+      />
+    </>
+  );
+  return (
+    <Sheet title={formatCustomerName(t, customer)} footer={footer} onClose={onClose}>
+      <QueryView query={orders} cardCount={1}>
+        {({ items }) => (
+          <ListCard>
+            {items.map((order) => (
+              <ListRow
+                key={order.id}
+                label={formatDayAndTimeRange(order)}
+                description={describeOrderSubject(t, order)}
+                trailing={<Text variant="bodyStrong">{formatPrice(order.dueTetri)}</Text>}
+              />
+            ))}
+            <ShowMoreButton query={orders} />
+          </ListCard>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}
+
+/** Takes everything that the customer has left unpaid, in one payment. */
+export function CollectDebtButton({
+  label,
+  variant,
+  ...debt
+}: DebtProps & Pick<ButtonProps, 'label' | 'variant'>) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label={label} variant={variant} onPress={() => setIsOpen(true)} />
+      {isOpen && <CollectDebtSheet {...debt} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

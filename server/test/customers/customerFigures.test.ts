@@ -1,0 +1,90 @@
+import { expect } from 'vitest';
+import { test } from '../support/fixtures.ts';
+import { createFrontDesk } from '../support/frontDesk.ts';
+import { buildAmount } from '../support/orders.ts';
+import { buildTbilisiTime, FRIDAY, TODAY } from '../support/slots.ts';
+
+const DATO = { customerName: 'Dato', customerPhone: '555123456' };
+const ZURA = { customerName: 'Zura', customerPhone: '555123457' };
+
+const listNames = async (desk, filter) =>
+  (await desk.searchCustomers({ filter })).map(({ name }) => name);
+
+test('counts a visit from its start and an absence from 30 days later, without a job', async ({
+  scenario,
+  clock,
+}) => {
+  const { desk } = await createFrontDesk(scenario);
+  await desk.createBooking({ ...DATO, date: TODAY, startTime: '08:00' });
+  const { startsAt } = await desk.createBooking(ZURA);
+  await desk.createBooking({ courtIndex: 1, priceTetri: 0 });
+  expect(await listNames(desk, 'all')).toEqual(['Dato', 'Walk-in', 'Zura']);
+  expect(await desk.getCustomerTotals()).toMatchObject({ customerCount: 3, owingCount: 1 });
+
+  clock.setTime(startsAt);
+  expect(await desk.searchCustomers()).toMatchObject([
+    { name: 'Walk-in' },
+    { name: 'Zura', lastVisitDate: FRIDAY, visitCount: 1, unpaidTetri: 0 },
+    { name: 'Dato', lastVisitDate: TODAY, visitCount: 1, unpaidTetri: 5000 },
+  ]);
+  clock.setTime(buildTbilisiTime('2027-03-31', '07:59'));
+  expect(await desk.getCustomerTotals()).toMatchObject({ customerCount: 2, absentCount: 0 });
+  clock.advanceMinutes(1);
+  expect(await desk.getCustomerTotals()).toMatchObject({
+    absentCount: 1,
+    owingCount: 2,
+    unpaidTetri: 12_000,
+  });
+  expect(await listNames(desk, 'absent')).toEqual(['Dato']);
+});
+
+test("keeps the list and its totals equal to each customer's page through a no-show, a cancellation and a merge", async ({
+  scenario,
+}) => {
+  const { desk } = await createFrontDesk(scenario);
+  const missed = await desk.createBooking({ ...DATO, date: TODAY, startTime: '08:00' });
+  const cancelled = await desk.createBooking({ ...DATO, date: TODAY, startTime: '09:00' });
+  const { customerId: duplicateId } = await desk.createBooking({ ...ZURA, date: '2027-01-04' });
+  await scenario.runJobs();
+  await desk.setNoShow(missed.id, { isNoShow: true });
+  await desk.recordPayment(cancelled.id, buildAmount(2000));
+  await desk.cancelBooking(cancelled.id);
+  expect(await listNames(desk, 'owed')).toEqual(['Dato']);
+  expect(await listNames(desk, 'owing')).toEqual(['Zura']);
+
+  const customer = await desk.mergeCustomers(missed.customerId, { duplicateId });
+  const expected = { visitCount: 1, noShowCount: 1, lastVisitDate: '2027-01-04' };
+  expect([customer, ...(await desk.searchCustomers())]).toMatchObject([expected, expected]);
+  expect(await desk.getCustomerTotals()).toMatchObject({
+    customerCount: 1,
+    absentCount: 1,
+    owingCount: 1,
+    owedCount: 1,
+  });
+});
+
+test('includes a change that commits while two refreshes wait for the record', async ({
+  scenario,
+}) => {
+  const { desk } = await createFrontDesk(scenario);
+  const { id, customerId } = await desk.createBooking({ date: TODAY, startTime: '09:30' });
+  const lock = await scenario.acquireRowLock('customers', customerId);
+  const reads = Promise.all([desk.searchCustomers(), desk.getCustomerTotals()]);
+  await lock.waitForBlockedTransactions(2);
+  await desk.setNoShow(id, { isNoShow: true });
+  await lock.releaseLock();
+  expect(await reads).toMatchObject([[{ visitCount: 0, noShowCount: 1 }], { customerCount: 1 }]);
+});
+
+test('lists a buyer of credit under withCredit, with no visit', async ({ scenario }) => {
+  const { club, desk, player } = await createFrontDesk(scenario);
+  await desk.createBooking(DATO);
+  await desk.sendClubRequest('POST /clubs/:clubId/customers/:customerId/credit-purchases', {
+    params: { customerId: await scenario.linkCustomer(club, player) },
+    body: buildAmount(30_000),
+  });
+  expect(await desk.searchCustomers({ filter: 'withCredit' })).toMatchObject([
+    { name: 'Nino', creditTetri: 30_000, visitCount: 0, lastVisitDate: null },
+  ]);
+  expect(await desk.getCustomerTotals()).toMatchObject({ withCreditCount: 1, creditTetri: 30_000 });
+});
