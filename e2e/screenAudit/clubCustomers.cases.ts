@@ -41,7 +41,7 @@ export default async function listCases({ demo: { referenceClub: club, accounts 
   const customerPath = buildCustomersPath(club, { customerId });
   return [
     { name: 'customers', path },
-    ...['owing', 'absent'].map((filter) => ({
+    ...['owing', 'owed', 'banned'].map((filter) => ({
       name: `customers-${filter}`,
       path,
       prepareScreen: (page, t) => getFilter(page, t(`customers.filters.${filter}`)).click(),

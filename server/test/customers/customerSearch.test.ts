@@ -66,7 +66,7 @@ test("suggests the club's own customers by the start of any word or by digits, l
   expect(await suggestNames('ცო')).toEqual(['Cotne']);
 });
 
-test('pages through matches on both sides of the latest 500 visitors', async ({ scenario }) => {
+test('pages through matches on both sides of the latest 250 visitors', async ({ scenario }) => {
   const { club, desk } = await createFrontDesk(scenario);
   await sql`insert into customers (club_id, name, phone, created_at)
     select ${club.id}, index || case when index % 100 = 0 then ' ხატია' else ' Nino' end, '+99555500' || index, now()
@@ -74,7 +74,7 @@ test('pages through matches on both sides of the latest 500 visitors', async ({ 
   const names = [];
   for (let cursor = '0'; cursor;) {
     const page = await desk.sendClubRequest('POST /clubs/:clubId/customer-searches', {
-      query: { cursor, limit: 3 },
+      query: { cursor, limit: 2 },
       body: { text: 'xatia' },
     });
     names.push(...listNames(page.items));

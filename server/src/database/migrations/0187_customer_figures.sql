@@ -7,13 +7,13 @@ alter table customers
 alter table customers add column is_listed boolean not null generated always as (
   phone is not null or credit_tetri > 0 or has_open_order or order_count > 1 and name is not null) stored;
 create index customers_by_last_visit
-  on customers (owner_id, is_listed desc, last_visit_at desc nulls last, name, id);
+  on customers (owner_id, is_listed desc, last_visit_at desc nulls last, name, id) include (search_key);
 
 -- It has no foreign key, so that a write to an order takes no lock on its customer.
 create table customer_refreshes (
   owner_id uuid not null,
   customer_id uuid not null,
-  due_at timestamptz not null default '-infinity'
+  due_at timestamptz not null default 'epoch'
 );
 insert into customer_refreshes select owner_id, id from customers;
 create index on customer_refreshes (owner_id, due_at);

@@ -66,7 +66,7 @@ async function storeFigures(
 async function compactCounts({ db, now }: Transaction, ownerId: string): Promise<void> {
   await sql`with counts as (delete from customer_counts where owner_id = ${ownerId} returning *)
     insert into customer_counts
-    select owner_id, case when ${isAbsent(now)} then '-infinity' else last_visit_at end, sum(customer_count)
+    select owner_id, case when ${isAbsent(now)} then 'epoch' else last_visit_at end, sum(customer_count)
     from counts group by 1, 2 having sum(customer_count) <> 0`.execute(db);
 }
 

@@ -18,7 +18,7 @@ import { isAbsent, refreshCustomerFigures } from './customerFigures.ts';
 import { hasOrder, selectCustomerSummaries } from './readCustomers.ts';
 
 const SUGGESTION_COUNT = 4;
-const RECENT_CUSTOMER_COUNT = 500;
+const RECENT_CUSTOMER_COUNT = 250;
 
 /** The order of the index `customers_by_last_visit`. */
 const LIST_ORDER = sql`is_listed desc, last_visit_at desc nulls last, name, id`;
