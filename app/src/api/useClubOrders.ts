@@ -3,7 +3,5 @@ import { useApiList } from './useApiList';
 
 /** A null `query` disables the request. */
 export function useClubOrders(clubId: string, query: Partial<OrderQuery> | null) {
-  return useApiList('GET /clubs/:clubId/orders', query && { params: { clubId }, query }, {
-    channel: `club:${clubId}`,
-  });
+  return useApiList('GET /clubs/:clubId/orders', query && { params: { clubId }, query });
 }

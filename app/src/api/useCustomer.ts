@@ -4,6 +4,5 @@ export function useCustomer(clubId: string, customerId: string | null | undefine
   return useApiQuery(
     'GET /clubs/:clubId/customers/:customerId',
     customerId ? { params: { clubId, customerId } } : null,
-    { channel: `club:${clubId}` },
   );
 }

@@ -118,3 +118,11 @@ export function findEveningDate(timestamp: string): string | undefined {
   const isAfterMidnight = getWallMinute(timestamp) + MINUTES_PER_DAY < LATEST_CLOSING_MINUTE;
   return isAfterMidnight ? addDays(getWallDate(timestamp), -1) : undefined;
 }
+
+/** Returns the business date of `timestamp`, which has the club's offset, without a time zone database. */
+export function getWallBusinessDate(hours: OpeningHours, timestamp: string): string {
+  const date = getWallDate(timestamp);
+  const previousDate = addDays(date, -1);
+  const previousClosing = getOpeningIntervals(hours, previousDate).at(-1)?.end ?? 0;
+  return getWallMinute(timestamp) + MINUTES_PER_DAY < previousClosing ? previousDate : date;
+}

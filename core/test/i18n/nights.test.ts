@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { getWallBusinessDate } from '../../src/domain/openingHours.ts';
 import { createI18n } from '../../src/i18n/createI18n.ts';
 import { appendNight } from '../../src/i18n/format.ts';
 
@@ -14,4 +15,13 @@ test.for([
 
 test('names no night for a date without a time', () => {
   expect(appendNight('Sat, 16 Jan', '2027-01-16', 'en')).toBe('Sat, 16 Jan');
+});
+
+test.for([
+  [1560, '2027-01-15'],
+  [1500, '2027-01-16'],
+  [1440, '2027-01-16'],
+])('assigns 01:00 on 16 January, with closing at minute %i, to %s', ([end, expectedDate]) => {
+  const hours = { weeklyHours: Array(7).fill([{ start: 480, end }]), hoursByDate: {} };
+  expect(getWallBusinessDate(hours, '2027-01-16T01:00:00+04:00')).toBe(expectedDate);
 });

@@ -48,11 +48,7 @@ export function ReportSection({ clubId }: { clubId: string }) {
   const today = useToday();
   const [chosenPeriod, setPeriod] = useState<Period>();
   const period = chosenPeriod ?? buildPresetPeriods(today).last30Days;
-  const query = useApiQuery(
-    'GET /clubs/:clubId/report',
-    { params: { clubId }, query: period },
-    { channel: `club:${clubId}` },
-  );
+  const query = useApiQuery('GET /clubs/:clubId/report', { params: { clubId }, query: period });
   const [isStatementOpen, setIsStatementOpen] = useState(false);
   const source = { viewer: 'club', payeeId: clubId } as const;
   return (

@@ -7,11 +7,7 @@ export type SectionProps = ScreenProps<'ClubConsole'>;
 export type SettingsSheetProps = { club: ClubSettings; onClose: () => void };
 
 export function useClubSettings(clubId: string) {
-  return useApiQuery(
-    'GET /clubs/:clubId/settings',
-    { params: { clubId } },
-    { channel: `club:${clubId}` },
-  );
+  return useApiQuery('GET /clubs/:clubId/settings', { params: { clubId } });
 }
 
 /** Returns a function that switches the surrounding club console to another section. */

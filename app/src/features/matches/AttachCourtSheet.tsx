@@ -1,7 +1,7 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import type { Match } from '@padel/core/contract/matches.ts';
 import { getWallDate } from '@padel/core/domain/dates.ts';
-import { findEveningDate } from '@padel/core/domain/openingHours.ts';
+import { getWallBusinessDate } from '@padel/core/domain/openingHours.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
@@ -21,8 +21,10 @@ import { useAttachableBookings } from './useCurrentMatches';
 
 type SheetProps = { match: Match; onClose: () => void };
 
-function getBusinessDate({ startsAt }: Match): string {
-  return findEveningDate(startsAt) ?? getWallDate(startsAt);
+/** Returns `undefined` until the club's hours have loaded. */
+function useBusinessDate({ club, startsAt }: Match): string | undefined {
+  const { data: hours, error } = useApiQuery('GET /clubs/:clubId', { params: { clubId: club.id } });
+  return hours ? getWallBusinessDate(hours, startsAt) : error && getWallDate(startsAt);
 }
 
 /** The club's courts that are free at the match's time. */
@@ -32,10 +34,13 @@ function FreeCourts({ match, onClose }: SheetProps) {
   const { formatPrice } = useFormat();
   const { club, sport, startsAt } = match;
   const duration = String(match.durationMinutes);
-  const query = useApiQuery('GET /clubs/:clubId/availability', {
-    params: { clubId: club.id },
-    query: { date: getBusinessDate(match), durationMinutes: parseDuration(duration) },
-  });
+  const date = useBusinessDate(match);
+  const query = useApiQuery(
+    'GET /clubs/:clubId/availability',
+    date
+      ? { params: { clubId: club.id }, query: { date, durationMinutes: parseDuration(duration) } }
+      : null,
+  );
   const offers = query.data?.courts.flatMap((court) => {
     const slot = court.slots.find((candidate) => candidate.startsAt === startsAt);
     return slot && court.sport === sport ? { ...court, ...slot } : [];
@@ -69,6 +74,7 @@ export function AttachCourtSheet({ match, onClose }: SheetProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDayAndTime } = useFormat();
+  const date = useBusinessDate(match);
   const bookings =
     useAttachableBookings()?.filter(({ court }) => court.sport === match.sport) ?? [];
   const attachment = useApiMutation('PUT /matches/:matchId/booking', { onSuccess: onClose });
@@ -91,7 +97,7 @@ export function AttachCourtSheet({ match, onClose }: SheetProps) {
     updatePreferences({ sport: match.sport });
     navigation.navigate('Club', {
       clubId: match.club.id,
-      date: getBusinessDate(match),
+      date,
       duration: String(match.durationMinutes),
     });
   }

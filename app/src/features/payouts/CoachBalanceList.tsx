@@ -20,9 +20,6 @@ export function CoachBalanceList({ clubId, onSelect }: CoachBalanceListProps) {
   const clubQuery = useApiList(
     'GET /clubs/:clubId/coach-balances',
     clubId ? { params: { clubId } } : null,
-    {
-      channel: clubId ? `club:${clubId}` : undefined,
-    },
   );
   const coachQuery = useApiList('GET /me/coach/club-balances', clubId ? null : {});
   const query = clubId ? clubQuery : coachQuery;

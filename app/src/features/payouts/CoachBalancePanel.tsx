@@ -112,7 +112,6 @@ export function CoachBalancePanel({
   const query = useApiList(
     isStaff ? 'GET /clubs/:clubId/coach-balances/:coachId' : 'GET /me/coach/club-balances/:clubId',
     { params },
-    { channel: isStaff ? `club:${club.id}` : undefined },
   );
   return (
     <SidePanel

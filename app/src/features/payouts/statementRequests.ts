@@ -15,9 +15,7 @@ export type StatementSource = Readonly<{ viewer: keyof typeof PAYEE_PATHS; payee
 
 export function useStatement({ viewer, payeeId }: StatementSource, period: Period) {
   const input = { params: { payeeId, clubId: payeeId }, query: period };
-  return useApiList(`GET ${PAYEE_PATHS[viewer]}/statement`, input, {
-    channel: viewer === 'club' ? `club:${payeeId}` : undefined,
-  });
+  return useApiList(`GET ${PAYEE_PATHS[viewer]}/statement`, input);
 }
 
 export function downloadStatement(

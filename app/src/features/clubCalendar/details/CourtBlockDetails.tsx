@@ -25,7 +25,7 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
     'GET /clubs/:clubId/court-blocks/:blockId',
     { params },
     // A customer whose message stays queued moves to the call list after a timeout.
-    { channel: `club:${clubId}`, refreshIntervalMs: MINUTE_MS },
+    { refreshIntervalMs: MINUTE_MS },
   );
   const removal = useApiMutation('DELETE /clubs/:clubId/court-blocks/:blockId', {
     onSuccess: onClose,

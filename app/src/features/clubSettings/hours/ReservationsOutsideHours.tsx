@@ -41,11 +41,10 @@ function ReservationRow({ reservation }: { reservation: ReservationOutsideHours 
 /** Lists the reservations that a change of hours or an archived court left for staff to move or cancel. */
 export function ReservationsOutsideHours({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
-  const query = useApiList(
-    'GET /clubs/:clubId/reservations-outside-hours',
-    { params: { clubId }, query: { limit: PAGE_SIZE } },
-    { channel: `club:${clubId}` },
-  );
+  const query = useApiList('GET /clubs/:clubId/reservations-outside-hours', {
+    params: { clubId },
+    query: { limit: PAGE_SIZE },
+  });
   const { data } = query;
   if (!data?.totalCount) return null;
   return (

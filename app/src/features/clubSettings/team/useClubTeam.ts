@@ -1,9 +1,5 @@
 import { useApiQuery } from '../../../api/useApiQuery';
 
 export function useClubTeam(clubId: string) {
-  return useApiQuery(
-    'GET /clubs/:clubId/team',
-    { params: { clubId } },
-    { channel: `club:${clubId}` },
-  );
+  return useApiQuery('GET /clubs/:clubId/team', { params: { clubId } });
 }

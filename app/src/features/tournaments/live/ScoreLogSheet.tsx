@@ -17,11 +17,9 @@ export function ScoreLogSheet({
 }) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
-  const query = useApiList(
-    'GET /tournaments/:tournamentId/score-edits',
-    { params: { tournamentId } },
-    { channel: `tournament:${tournamentId}` },
-  );
+  const query = useApiList('GET /tournaments/:tournamentId/score-edits', {
+    params: { tournamentId },
+  });
   return (
     <Sheet title={t('tournaments.scores.log')} onClose={onClose}>
       <QueryView query={query} cardCount={1}>
