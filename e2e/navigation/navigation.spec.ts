@@ -71,6 +71,7 @@ test("closes sheets and dialogs with the browser's back button, and asks about t
   await expect(page).toHaveURL(match.path);
 
   await clickButton(page, 'Cancel match');
+  await expect(dialogs).toBeVisible();
   await pressBrowserBack(page);
   await expect(dialogs).toHaveCount(0);
   await expect(page).toHaveURL(match.path);

@@ -12,7 +12,7 @@ async function getCenter(locator) {
 
 /** Stops the page's timers, so that the time between two presses does not depend on the machine's load. */
 async function pauseClock(page) {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 8000);
 }
 
 async function openWithClock(openApp, path, options) {
