@@ -190,3 +190,31 @@ test('activates a city and lists an external club there while the map is unavail
   await expectText(page, 'Book with the club');
   await expectText(page, "The map couldn't be loaded.");
 });
+
+test('names the photos beyond the limit, and asks before a club becomes external', async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, client } = await createManagedClub(scenario);
+  const photoIds = Array.from({ length: 18 }, () => crypto.randomUUID());
+  await scenario.db.updateTable('clubs').set({ photoIds }).execute();
+  const page = await openApp(`/clubs/${club.id}/console?section=photos`, {
+    user: await scenario.createAdmin(),
+  });
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Choose photos');
+  const file = { mimeType: 'image/jpeg', buffer: await createImage() };
+  await (
+    await fileChooser
+  ).setFiles(['a.jpg', 'b.jpg', 'c.jpg', 'd.jpg'].map((name) => ({ ...file, name })));
+  await expectText(page, '20 of 20');
+  await expectText(page, 'c.jpg, d.jpg · The photo limit is 20.');
+
+  await page.goto('/admin?section=clubs');
+  await clickButton(page, /^Blue Ridge Padel/);
+  await toggleSwitch(page, 'External club');
+  await expect(getButton(page, 'Stop booking in the app')).toBeVisible();
+  expect((await client.getSettings()).kind).toBe('managed');
+  await clickButton(page, 'Stop booking in the app');
+  await expect(page.getByRole('switch', { name: 'External club' })).toBeChecked();
+});

@@ -59,6 +59,8 @@ test('takes an unpaid lesson off the list while it is marked as a no-show', asyn
   await clickAndConfirm(page, 'Mark as a no-show');
   await expectOrderLine(page, 'Total', 0);
   await clickButton(page, 'Remove the no-show mark');
+  await expectText(page, 'The student owes 130 ₾ again');
+  await clickButton(page, 'Confirm');
   await expectOrderLine(page, 'Unpaid', 130);
 
   await clickAndConfirm(page, 'Mark as a no-show');
@@ -86,7 +88,9 @@ test("applies the student's terms to a cancellation on their behalf, and waives 
   await expectText(page, 'The student cancelled this lesson.');
   await expectOrderLine(page, 'Late cancellation fee', 130);
 
-  await clickAndConfirm(page, 'Waive your fee of 80 ₾');
+  await clickButton(page, 'Waive your fee of 80 ₾');
+  await expectText(page, 'Goes back to the card: 80 ₾');
+  await clickButton(getDialog(page), 'Waive your fee of 80 ₾');
   await expectOrderLine(page, 'Refund to the card', 80);
   await expectOrderLine(page, 'Total', 50);
 });

@@ -6,7 +6,6 @@ import { clickButton, expectText, getButton, signInByPhone } from '../support/ac
 import { test } from '../support/fixtures.ts';
 
 async function confirmDeletion(page) {
-  await clickButton(page, 'Delete my account');
   await clickButton(page, 'Delete for good');
   await expectText(page, 'Thank you for playing with us.');
 }
@@ -29,8 +28,8 @@ test('downloads the data, states the consequences, deletes the account and clear
 
   await page.evaluate((id) => localStorage.setItem(`notificationPrompt:${id}`, 'shown'), player.id);
   await clickButton(page, 'Delete account');
-  await expectText(page, /^70\s₾$/);
-  await expectText(page, /50\s₾ won't be refunded/);
+  await clickButton(page, 'Delete my account');
+  await expectText(page, 'The 50 ₾ already paid is kept. Goes back to the card: 70 ₾.');
   await confirmDeletion(page);
   await clickButton(page, 'Back to the app');
 
@@ -49,7 +48,8 @@ test('deletes from the public page with no onboarding, and confirms it if the re
   await expectText(page, 'What is erased');
   await clickButton(page, 'Sign in to continue');
   await signInByPhone(page, server, player.phone);
-  await expect(getButton(page, 'Delete my account')).toBeVisible();
+  await clickButton(page, 'Delete my account');
+  await expect(getButton(page, 'Delete for good')).toBeVisible();
   await page.route('**/api/v1/me', (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });

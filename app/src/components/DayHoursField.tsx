@@ -15,6 +15,7 @@ export function DayHoursField({
   value,
   onChange,
   hint,
+  error,
   closedLabel,
   defaultInterval,
 }: DayHoursFieldProps) {
@@ -30,8 +31,12 @@ export function DayHoursField({
       {value.length > 0 && (
         <IntervalListField value={value} onChange={onChange} defaultInterval={defaultInterval} />
       )}
-      <Text variant="caption" color="textMuted">
-        {hint}
+      <Text
+        role={error ? 'alert' : undefined}
+        variant="caption"
+        color={error ? 'danger' : 'textMuted'}
+      >
+        {error ?? hint}
       </Text>
     </>
   );

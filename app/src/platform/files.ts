@@ -8,8 +8,11 @@ import { shareAsync } from 'expo-sharing';
 
 export type PickedFile = Readonly<{ name: string; content: Uint8Array }>;
 
+/** `excessNames` names the files beyond `maxCount`, which some pickers do not enforce. */
+export type FileSelection = Readonly<{ files: PickedFile[]; excessNames: string[] }>;
+
 /** Returns no files if the user cancels. */
-export async function pickPhotos(maxCount: number): Promise<PickedFile[]> {
+export async function pickPhotos(maxCount: number): Promise<FileSelection> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsMultipleSelection: maxCount > 1,
@@ -18,12 +21,16 @@ export async function pickPhotos(maxCount: number): Promise<PickedFile[]> {
     // Converts HEIC, which the server does not read, to JPEG.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
-  return Promise.all(
-    (assets ?? []).map(async ({ uri, fileName }) => ({
+  const files = await Promise.all(
+    (assets ?? []).slice(0, maxCount).map(async ({ uri, fileName }) => ({
       name: fileName ?? '',
       content: await new File(uri).bytes(),
     })),
   );
+  return {
+    files,
+    excessNames: (assets ?? []).slice(maxCount).map(({ fileName }) => fileName ?? ''),
+  };
 }
 
 export async function pickDocument(mediaTypes: string[]): Promise<PickedFile | undefined> {

@@ -1,6 +1,6 @@
 import type * as Native from './files';
 
-async function pickFiles(mediaTypes: string[], maxCount: number): Promise<Native.PickedFile[]> {
+async function pickFiles(mediaTypes: string[], maxCount: number): Promise<Native.FileSelection> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     accept: mediaTypes.join(),
@@ -15,20 +15,21 @@ async function pickFiles(mediaTypes: string[], maxCount: number): Promise<Native
     input.click();
   });
   input.remove();
-  const files = Array.from(input.files ?? []).slice(0, maxCount);
-  return Promise.all(
-    files.map(async (file) => ({
+  const chosenFiles = Array.from(input.files ?? []);
+  const files = await Promise.all(
+    chosenFiles.slice(0, maxCount).map(async (file) => ({
       name: file.name,
       content: new Uint8Array(await file.arrayBuffer()),
     })),
   );
+  return { files, excessNames: chosenFiles.slice(maxCount).map(({ name }) => name) };
 }
 
 export const pickPhotos: typeof Native.pickPhotos = (maxCount) =>
   pickFiles(['image/jpeg', 'image/png', 'image/webp'], maxCount);
 
 export const pickDocument: typeof Native.pickDocument = async (mediaTypes) =>
-  (await pickFiles(mediaTypes, 1))[0];
+  (await pickFiles(mediaTypes, 1)).files[0];
 
 export const saveFile: typeof Native.saveFile = async (fileName, content, mediaType) => {
   const href = URL.createObjectURL(new Blob([content], { type: mediaType }));

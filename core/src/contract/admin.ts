@@ -1,7 +1,14 @@
 import { type } from 'arktype';
 import { ClubKind, ClubStatus, ClubSummary } from './clubs.ts';
 import { CreatedResource, NewClub, SetupSteps, WebsiteUrl } from './clubSettings.ts';
-import { definePage, PageQuery, PhoneText, ShortText, UserSummary } from './primitives.ts';
+import {
+  definePage,
+  PageQuery,
+  PhoneText,
+  Precondition,
+  ShortText,
+  UserSummary,
+} from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 const AdminClub = ClubSummary.merge({
@@ -19,6 +26,13 @@ const AdminCity = type({
 });
 export type AdminCity = typeof AdminCity.infer;
 
+/** An item of `conflicts` in the error `courts_not_reservable`. `name` is the coach's or the organiser's. */
+export type CourtConflict = {
+  kind: 'lesson' | 'tournament';
+  name: string | null;
+  startsAt: string;
+};
+
 const AccountPhone = type({ phone: PhoneText });
 
 export const adminRoutes = {
@@ -35,7 +49,7 @@ export const adminRoutes = {
   },
   'PATCH /admin/clubs/:clubId': {
     summary: 'Approves or hides a club, or switches it between managed and external',
-    body: type({ 'status?': "'active' | 'hidden'", 'kind?': ClubKind }),
+    body: Precondition.merge({ 'status?': "'active' | 'hidden'", 'kind?': ClubKind }),
   },
   'POST /admin/clubs/:clubId/managers': {
     summary: 'Makes the account of a phone number a manager, with no invitation',
@@ -68,6 +82,7 @@ export const adminErrors = {
   phone_has_no_account: 422,
   club_setup_incomplete: 409,
   club_has_reservations: 409,
+  courts_not_reservable: 409,
   last_active_city: 409,
   last_administrator: 409,
 } as const satisfies ErrorTable;

@@ -178,7 +178,7 @@ export const clubSettingsRoutes = {
   },
   'PUT /clubs/:clubId/photos/:photoId/index': {
     summary: 'Moves a photo within the gallery; index 0 is the cover',
-    body: type({ index: defineInteger({ min: 0, max: LIMITS.photosPerClub - 1 }) }),
+    body: Precondition.merge({ index: defineInteger({ min: 0, max: LIMITS.photosPerClub - 1 }) }),
   },
   'DELETE /clubs/:clubId/photos/:photoId': { summary: 'Deletes a photo of the gallery' },
   'POST /clubs/:clubId/courts': {
@@ -189,7 +189,7 @@ export const clubSettingsRoutes = {
   },
   'PATCH /clubs/:clubId/courts/:courtId': {
     summary: 'Changes, archives or restores a court',
-    body: CourtInput.merge({ isArchived: 'boolean' }).partial(),
+    body: CourtInput.merge({ isArchived: 'boolean' }).partial().merge(Precondition),
   },
   'PATCH /clubs/:clubId/weekly-hours': {
     summary: 'Replaces the opening hours of some weekdays; index 0 is Monday',

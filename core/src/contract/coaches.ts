@@ -13,6 +13,7 @@ import {
   IntervalView,
   LocalDate,
   PageQuery,
+  Precondition,
   RatingMilli,
   SportSchema,
   TextSearch,
@@ -20,7 +21,8 @@ import {
 } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-const MAX_OVERRIDE_COUNT = 366;
+export const MAX_OVERRIDE_COUNT = 366;
+const MAX_HOURS_CHANGE_COUNT = 2000;
 
 export const LessonKindSchema = type.enumerated(...LESSON_KINDS);
 
@@ -69,8 +71,10 @@ export type LessonSlot = typeof LessonSlot.infer;
 const ApplicationStatus = type("'pending' | 'certified' | 'rejected' | 'revoked'");
 export type ApplicationStatus = typeof ApplicationStatus.infer;
 
-/** A coach's latest application. A certified coach applies again to change their sports. */
+/** A certified coach applies again to change their sports. */
 const CoachApplication = type({
+  /** Each submission has a new one. */
+  id: 'string',
   status: ApplicationStatus,
   sports: SportSchema.array(),
   reviewNote: 'string',
@@ -78,10 +82,30 @@ const CoachApplication = type({
 });
 export type CoachApplication = typeof CoachApplication.infer;
 
+const CoachApplications = type({
+  isCertified: 'boolean',
+  /** The latest one. */
+  application: CoachApplication,
+  /** The one that stays in force while `application` is pending or rejected. */
+  approvedApplication: CoachApplication.or('null'),
+});
+export type CoachApplications = typeof CoachApplications.infer;
+
+const HoursChange = Precondition.merge({
+  clubId: Id,
+  /** A weekday's index, where 0 is Monday, or a date. */
+  day: type('0 <= number.integer <= 6').or(LocalDate),
+  /** Null gives a date its weekly hours again. */
+  intervals: DayIntervals.or('null'),
+});
+export type HoursChange = typeof HoursChange.infer;
+
 const CoachClub = type({
   id: 'string',
   name: 'string',
   isAccepted: 'boolean',
+  /** Why players neither see nor book the coach at this club. */
+  unbookableReason: "'not_accepted' | 'club_hidden' | 'no_court' | 'no_hours' | null",
   utcOffsetMinutes: 'number',
   bookingHorizonDays: 'number',
   weeklyHours: IntervalView.array().array(),
@@ -90,13 +114,11 @@ const CoachClub = type({
 });
 export type CoachClub = typeof CoachClub.infer;
 
-const CoachAccount = type({
+const CoachAccount = CoachApplications.merge({
   id: 'string',
-  isCertified: 'boolean',
   sports: SportSchema.array(),
   bios: Bios,
   isAutoAccepting: 'boolean',
-  application: CoachApplication,
   clubs: CoachClub.array(),
   lessonTypes: LessonType.array(),
 });
@@ -112,10 +134,8 @@ const ClubCoach = type({
 });
 export type ClubCoach = typeof ClubCoach.infer;
 
-const ReviewedCoach = UserSummary.merge({
+const ReviewedCoach = UserSummary.merge(CoachApplications).merge({
   phone: 'string | null',
-  isCertified: 'boolean',
-  application: CoachApplication,
   upcomingLessonCount: 'number',
 });
 export type ReviewedCoach = typeof ReviewedCoach.infer;
@@ -142,7 +162,8 @@ export type Verification = typeof Verification.infer;
 
 export const coachRoutes = {
   'GET /coaches': {
-    summary: 'The certified coaches who have a club and a lesson type',
+    summary:
+      'The certified coaches who have a lesson type, and hours at a listed club with its courts',
     query: PageQuery.merge({ 'cityId?': Id, 'sport?': SportSchema, 'cursor?': Id }),
     response: definePage(CoachListItem),
   },
@@ -163,6 +184,8 @@ export const coachRoutes = {
   },
   'GET /coaches/:coachId/certificate': {
     summary: "A coach's certificate, as PDF or WebP, for its owner and administrators",
+    /** The default is the latest application. */
+    query: type({ 'applicationId?': Id }),
     downloadType: 'application/octet-stream',
     isLargeDownload: true,
   },
@@ -178,14 +201,14 @@ export const coachRoutes = {
   },
   'PATCH /me/coach': {
     summary: "Changes the coach's bios or automatic acceptance",
-    body: type({
-      'bios?': { en: FreeText, ka: FreeText, ru: FreeText, uk: FreeText },
+    body: Precondition.merge({
+      'bios?': { 'en?': FreeText, 'ka?': FreeText, 'ru?': FreeText, 'uk?': FreeText },
       'isAutoAccepting?': 'boolean',
     }),
   },
   'PUT /me/coach/lesson-types': {
     summary: 'Adds a lesson type, or sets the price of the one with this sport, kind and duration',
-    body: LessonType.omit('id').merge({ priceTetri: AmountTetri }),
+    body: LessonType.omit('id').merge({ priceTetri: AmountTetri }).merge(Precondition),
     response: LessonType,
   },
   'DELETE /me/coach/lesson-types/:lessonTypeId': {
@@ -203,6 +226,10 @@ export const coachRoutes = {
         .array()
         .atMostLength(MAX_OVERRIDE_COUNT),
     }),
+  },
+  'PATCH /me/coach/hours': {
+    summary: "Changes single weekdays and dates at the coach's clubs; booked lessons stay",
+    body: type({ changes: HoursChange.array().atMostLength(MAX_HOURS_CHANGE_COUNT) }),
   },
   'POST /me/coach/player-searches': {
     summary: "Searches the players whom a coach can verify; without `text`, the coach's students",
@@ -237,7 +264,10 @@ export const coachRoutes = {
   },
   'PUT /admin/coaches/:coachId/certification': {
     summary: 'Decides an application, or revokes a certificate and cancels the future lessons',
-    body: type({ status: "'certified' | 'rejected' | 'revoked'", 'reviewNote?': FreeText }),
+    body: Precondition.merge({
+      status: "'certified' | 'rejected' | 'revoked'",
+      'reviewNote?': FreeText,
+    }),
   },
   'GET /admin/coach-requests': {
     summary: "Coaches' requests to teach at external clubs",

@@ -58,6 +58,8 @@ const AdminLogEntry = type({
   targetId: 'string',
   /** The current name of the user, club or city, of a match's club, or of a payment's payer. */
   targetName: 'string | null',
+  /** Whom the action concerns: the target, or the manager or coach at a club. */
+  person: UserSummary.merge({ phone: 'string | null' }).or('null'),
   createdAt: 'string',
 });
 export type AdminLogEntry = typeof AdminLogEntry.infer;

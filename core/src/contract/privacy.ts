@@ -14,6 +14,7 @@ const OpenAmount = type({
 });
 export type OpenAmount = typeof OpenAmount.infer;
 
+/** The app reads only `openAmounts` and `isLastAdministrator`. It takes the rest from the deletion's effects. */
 export const DeletionPreview = type({
   counts: {
     bookings: 'number',

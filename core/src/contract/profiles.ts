@@ -2,13 +2,20 @@ import { type } from 'arktype';
 import { ANSWER_INDEXES, QUESTIONS } from '../domain/ratingQuestionnaire.ts';
 import { NOTIFICATION_CATEGORIES } from '../enums.ts';
 import { LIMITS } from '../limits.ts';
-import { ClubRoleSchema, Id, LanguageSchema, Name, SportSchema } from './primitives.ts';
+import {
+  ClubRoleSchema,
+  Id,
+  LanguageSchema,
+  Name,
+  Precondition,
+  SportSchema,
+} from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-const NotificationCategories = type
-  .enumerated(...NOTIFICATION_CATEGORIES)
-  .array()
-  .atMostLength(NOTIFICATION_CATEGORIES.length);
+const NotificationCategory = type.enumerated(...NOTIFICATION_CATEGORIES);
+const NotificationCategories = NotificationCategory.array().atMostLength(
+  NOTIFICATION_CATEGORIES.length,
+);
 
 export const Rating = type({
   sport: SportSchema,
@@ -45,12 +52,14 @@ export const profileRoutes = {
   'GET /me': { summary: 'The signed-in account', response: Me },
   'PATCH /me': {
     summary: 'Changes the signed-in account',
-    body: type({
+    body: Precondition.merge({
       'displayName?': Name,
       'language?': LanguageSchema,
       'cityId?': Id,
       'mainSport?': SportSchema,
       'mutedCategories?': NotificationCategories,
+      /** Changes one item of `mutedCategories`. */
+      'categoryMuting?': { category: NotificationCategory, isMuted: 'boolean' },
     }),
     response: Me,
   },

@@ -2,6 +2,7 @@ import type { NotificationType } from '../i18n/catalog.ts';
 
 export const COALESCING_WINDOW_MINUTES = 10;
 export const MAX_DAILY_INVITATIONS = 100;
+export const MAX_DAILY_MESSAGES_PER_ACTOR = 10;
 
 /** Each priority has its own queues, so none waits for another. */
 export type NotificationPriority = 'high' | 'normal' | 'low';
@@ -14,6 +15,8 @@ type NotificationPolicy = Readonly<{
   ignoresMuting?: true;
   /** A join, leave, edit or invitation, which its actor can repeat at will. */
   isCoalesced?: true;
+  /** Reaches only the inbox once its actor has notified the recipient `MAX_DAILY_MESSAGES_PER_ACTOR` times. */
+  isRateLimited?: true;
   /** The types about the same subject that this one makes untrue. Held ones are discarded. */
   supersedes?: readonly NotificationType[] | 'all';
   /**
@@ -29,6 +32,7 @@ const INCIDENT = { ...NOTICE, priority: 'high', ignoresMuting: true } as const;
 const REMINDER = { isEssential: true, priority: 'normal' } as const;
 const ESSENTIAL = { isEssential: true, priority: 'high' } as const;
 const EDIT = { ...ESSENTIAL, isCoalesced: true } as const;
+const STUDENT_ACTION = { ...EDIT, isRateLimited: true } as const;
 const FINAL_STATE = { ...ESSENTIAL, supersedes: 'all' } as const;
 const BOOKING_EDIT = {
   ...EDIT,
@@ -43,6 +47,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'account.coachAcceptedAtClub': NOTICE,
   'account.coachApplied': REPEATABLE_NOTICE,
   'account.coachCertified': NOTICE,
+  'account.coachChangeRejected': NOTICE,
   'account.coachRejected': NOTICE,
   'account.coachRemovedFromClub': ESSENTIAL,
   'account.coachRevoked': ESSENTIAL,
@@ -52,6 +57,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'account.nameRemoved': NOTICE,
   'account.photoRemoved': NOTICE,
   'account.playerReported': NOTICE,
+  'account.ratingRemoved': NOTICE,
   'account.reportClosed': NOTICE,
   'account.verificationUndone': NOTICE,
 
@@ -71,7 +77,9 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
     supersedes: ['bookings.writeOffReversed'],
   },
   'bookings.writeOffReversed': { ...EDIT, supersedes: ['bookings.debtWrittenOff'] },
+  'bookings.clubAddressChanged': EDIT,
   'bookings.feeWaived': ESSENTIAL,
+  'bookings.feeWaivedWithRefund': ESSENTIAL,
   'bookings.latePaymentConfirmed': ESSENTIAL,
   'bookings.latePaymentRefunded': ESSENTIAL,
   'bookings.linkRequested': { ...REPEATABLE_NOTICE, invitationLimit: 'drop' },
@@ -79,6 +87,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'bookings.movedByClub': BOOKING_EDIT,
   'bookings.overpaymentCredited': ESSENTIAL,
   'bookings.overpaymentRefunded': ESSENTIAL,
+  'bookings.paymentCorrected': EDIT,
   'bookings.paymentNotDue': ESSENTIAL,
   'bookings.productsChanged': EDIT,
   'bookings.seriesBookedByClub': ESSENTIAL,
@@ -98,20 +107,24 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'clubs.managerRemoved': { ...NOTICE, supersedes: 'all' },
   'clubs.receptionistAssigned': { ...REPEATABLE_NOTICE, supersedes: ['clubs.managerAssigned'] },
   'clubs.readyForApproval': REPEATABLE_NOTICE,
+  'clubs.rejected': NOTICE,
   'clubs.wrongNumber': NOTICE,
   'clubs.tournamentBooked': REPEATABLE_NOTICE,
 
-  'lessons.booked': ESSENTIAL,
+  'lessons.booked': STUDENT_ACTION,
   'lessons.cancelled': FINAL_STATE,
-  'lessons.cancelledByStudent': FINAL_STATE,
+  'lessons.cancelledByStudent': STUDENT_ACTION,
   'lessons.cancelledWithRefund': FINAL_STATE,
   'lessons.confirmed': ESSENTIAL,
+  'lessons.courtAssigned': ESSENTIAL,
   'lessons.latePaymentReceived': ESSENTIAL,
   'lessons.markedNoShow': EDIT,
   'lessons.movedByClub': { ...EDIT, supersedes: ['lessons.movedByClub'] },
+  'lessons.noShowRemoved': EDIT,
   'lessons.notAccepted': FINAL_STATE,
   'lessons.notAcceptedWithRefund': FINAL_STATE,
-  'lessons.requested': ESSENTIAL,
+  'lessons.requested': STUDENT_ACTION,
+  'lessons.requestExpired': FINAL_STATE,
 
   'matches.cancelled': FINAL_STATE,
   'matches.courtBooked': MATCH_EDIT,

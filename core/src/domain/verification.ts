@@ -1,7 +1,7 @@
-import { clampRating } from './ratingScale.ts';
+import { clampRating, MIN_RATING_MILLI } from './ratingScale.ts';
 
 type Verification = Readonly<{
-  /** Null if the verification gave the player their first rating in the sport. */
+  /** Null if the verification gave the player their first rating in the sport, which counts from the minimum. */
   beforeMilli: number | null;
   afterMilli: number;
   wasVerified: boolean;
@@ -12,6 +12,6 @@ export function computeRatingAfterUndo(
   currentMilli: number,
   { beforeMilli, afterMilli, wasVerified }: Verification,
 ): number {
-  const changeMilli = afterMilli - (beforeMilli ?? afterMilli);
+  const changeMilli = afterMilli - (beforeMilli ?? MIN_RATING_MILLI);
   return clampRating(currentMilli - changeMilli, wasVerified);
 }

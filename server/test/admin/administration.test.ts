@@ -82,6 +82,29 @@ test('limits a user to 3 pending applications, and does not count a replay', asy
   expect(statuses).toEqual([201, 201, 201, 201, 409]);
 });
 
+test('tells an applicant of a rejection, and logs whom each action on the team concerns', async ({
+  scenario,
+}) => {
+  const { club, manager } = await createManagedClub(scenario, { status: 'pending' });
+  const [admin, successor] = [await scenario.createAdmin(), await scenario.createPlayer()];
+  const client = createConsoleClient(admin, club.id);
+  await updateListing(admin, club.id, { status: 'hidden' });
+  expect(await listTitles(manager)).toEqual(['Your club application was rejected']);
+
+  await client.callApi('POST /admin/clubs/:clubId/managers', { body: { phone: successor.phone } });
+  await client.callApi('DELETE /clubs/:clubId/managers/:userId', {
+    params: { userId: manager.id },
+  });
+  expect((await admin.callApi('GET /admin/actions')).items).toMatchObject([
+    {
+      action: 'clubManagerRemoved',
+      person: { displayName: manager.displayName, phone: manager.phone },
+    },
+    { action: 'clubManagerAssigned', person: { phone: successor.phone } },
+    { action: 'clubRejected', person: null },
+  ]);
+});
+
 test('hides a club and keeps its bookings', async ({ scenario }) => {
   const { club, manager } = await createManagedClub(scenario);
   const admin = await scenario.createAdmin();

@@ -69,6 +69,50 @@ test("changes a certified coach's sports only after a review", async ({ server, 
   expect(await getAccount(coach)).toMatchObject({ sports: ['tennis'], lessonTypes: [] });
 });
 
+test('refuses to certify an application that was replaced after the administrator saw it', async ({
+  scenario,
+}) => {
+  const [applicant, admin] = [await scenario.createPlayer(), await scenario.createAdmin()];
+  await sendApplication(applicant, 'padel');
+  const expected = { applicationId: (await getAccount(applicant)).application.id };
+  await sendApplication(applicant, 'tennis', await createImage());
+
+  const { error } = await sendReview(admin, applicant, { status: 'certified', expected });
+  expect(error.code).toBe('value_changed');
+  expect((await getAccount(applicant)).isCertified).toBe(false);
+  await sendReview(admin, applicant, { status: 'certified', expected: error.currentValues });
+  expect(await getAccount(applicant)).toMatchObject({ isCertified: true, sports: ['tennis'] });
+});
+
+test('keeps the approved certificate when a later application is rejected, and revokes that one', async ({
+  server,
+  scenario,
+}) => {
+  const [coach, admin] = [await createCoach(server, scenario), await scenario.createAdmin()];
+  const { application: approvedApplication } = await getAccount(coach);
+  await sendApplication(coach, 'tennis', await createImage());
+  await sendReview(admin, coach, { status: 'rejected' });
+
+  expect((await admin.callApi('POST /admin/coach-searches')).items).toMatchObject([
+    { isCertified: true, approvedApplication, application: { status: 'rejected' } },
+  ]);
+  expect(await listNotificationTypes(coach)).toEqual(['account.coachChangeRejected']);
+  for (const [applicationId, contentType] of [
+    [approvedApplication.id, 'application/pdf'],
+    [undefined, 'image/webp'],
+  ]) {
+    const input = { params: { coachId: coach.id }, query: { applicationId } };
+    const { headers } = await admin.sendRequest('GET /coaches/:coachId/certificate', input);
+    expect(headers.get('content-type')).toBe(contentType);
+  }
+
+  await sendReview(admin, coach, { status: 'revoked' });
+  expect(await getAccount(coach)).toMatchObject({
+    application: { ...approvedApplication, status: 'revoked' },
+    approvedApplication: null,
+  });
+});
+
 test('stores a PDF or a photo as the certificate, and refuses other input', async ({
   scenario,
 }) => {
@@ -102,6 +146,8 @@ test('sends a request at an external club to the administrators', async ({ serve
   expect((await admin.callApi('GET /coaches/:coachId', { params })).clubs).toEqual([]);
 
   await admin.callApi('PUT /clubs/:clubId/coaches/:coachId', { params });
+  const changes = [{ clubId: club.id, day: 0, intervals: [{ start: 540, end: 1080 }] }];
+  await coach.callApi('PATCH /me/coach/hours', { body: { changes } });
   expect((await admin.callApi('GET /coaches/:coachId', { params })).clubs).toHaveLength(1);
   expect(await scenario.db.selectFrom('adminActions').select('action').execute()).toEqual([
     { action: 'coachAcceptedAtClub' },

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { bookLesson, createCoach, createLessonScenario } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
+import { createMatch } from '../support/matches.ts';
 
 const sendVerification = (coach, player, overrides?) =>
   coach.sendRequest('POST /verifications', {
@@ -71,6 +72,24 @@ test('undoes verifications from the newest to the oldest, each once', async ({
   await sendUndo(olderVerification);
   expect(await getRating(player)).toMatchObject({ ratingMilli: 3000, isVerified: false });
 });
+
+test.for([
+  ['removes the rating', false, []],
+  ['keeps the minimum for a competitive seat', true, [{ ratingMilli: 1000, isVerified: false }]],
+])(
+  'undoing the verification that gave a first rating %s',
+  async ([, isSeated, expected], { server, scenario }) => {
+    const [coach, player] = [await createCoach(server, scenario), await scenario.createPlayer()];
+    const admin = await scenario.createAdmin();
+    await scenario.db.deleteFrom('ratings').where('userId', '=', player.id).execute();
+    const params = { verificationId: (await sendVerification(coach, player)).body.id };
+    if (isSeated) await createMatch(await scenario.createClub(), [player]);
+    await admin.callApi('DELETE /admin/verifications/:verificationId', { params });
+
+    expect((await player.callApi('GET /me')).ratings).toMatchObject(expected);
+    expect((await player.listNotifications())[0].body).toMatch(isSeated ? '1.00' : 'no rating');
+  },
+);
 
 test("searches names literally, and lists the coach's students by default", async ({
   server,

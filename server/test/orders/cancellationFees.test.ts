@@ -184,7 +184,7 @@ test('keeps at most the price of an overpaid booking, and refunds the rest on a 
     payment: { status: 'refunded' },
   });
   expect(await listNotificationTypes(player)).toEqual([
-    'bookings.feeWaived',
+    'bookings.feeWaivedWithRefund',
     'bookings.changedByClub',
   ]);
 });

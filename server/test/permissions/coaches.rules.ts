@@ -68,6 +68,12 @@ export default {
       body: { weeklyHours: [[], [], [], [], [], [], []], overrides: [] },
     })),
   },
+  'PATCH /me/coach/hours': {
+    allowedCallers: OWNER,
+    prepareInput: prepareCoachInput(({ club }) => ({
+      body: { changes: [{ clubId: club.id, day: 0, intervals: [] }] },
+    })),
+  },
   'POST /me/coach/player-searches': {
     allowedCallers: OWNER,
     prepareInput: prepareCoachInput(() => ({ body: { sport: 'padel' } })),

@@ -47,6 +47,10 @@ export function createApiClient(origin, token?) {
     },
     answerLinkRequest: (customerId, isMine = true) =>
       callApi('PUT /me/link-requests/:customerId', { params: { customerId }, body: { isMine } }),
+    /** Resolves to the effects of a dry run. */
+    previewEffects: async (routeKey, input?) =>
+      (await sendRequest(routeKey, { ...input, headers: { 'confirmed-effects': 'dry-run' } })).error
+        .effects,
     listNotifications: async () => (await callApi('GET /notifications')).items,
   };
 }

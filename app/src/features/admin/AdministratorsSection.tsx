@@ -49,7 +49,9 @@ export function AdministratorsSection() {
                 key={admin.id}
                 member={admin}
                 removalMessage={t('admin.administrators.removeMessage')}
-                onRemove={() => revocation.sendRequest({ params: { userId: admin.id } })}
+                onRemove={(confirmation) =>
+                  revocation.sendRequest({ params: { userId: admin.id } }, confirmation)
+                }
               />
             ))}
           </ListCard>

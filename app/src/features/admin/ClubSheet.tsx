@@ -5,10 +5,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
-import { confirmAction } from '../../state/overlays';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/feedback/QueryView';
-import { SwitchRow } from '../../ui/fields/SwitchRow';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { ClubBadges } from '../clubSettings/ClubBadges';
@@ -16,6 +14,7 @@ import { ApproveClubAction } from '../clubSettings/setup/ApproveClubAction';
 import { SECTION_BY_STEP, SetupChecklist } from '../clubSettings/setup/SetupChecklist';
 import { useClubSettings } from '../clubSettings/useClubSettings';
 import { ClubManagers } from './ClubManagers';
+import { ExternalSwitch } from './ExternalSwitch';
 
 export function ClubSheet({
   club: { id: clubId, name },
@@ -28,7 +27,6 @@ export function ClubSheet({
   const navigation = useAppNavigation();
   const query = useClubSettings(clubId);
   const update = useApiMutation('PATCH /admin/clubs/:clubId');
-  const params = { clubId };
   const isApplication = query.data?.status === 'pending' && query.data.kind === 'managed';
   const removal = isApplication ? 'reject' : 'hide';
   const removalLabel = t(`admin.clubs.${removal}`);
@@ -38,15 +36,16 @@ export function ClubSheet({
     navigation.navigate('ClubConsole', { clubId, section });
   }
 
-  async function hideClub() {
-    const isConfirmed = await confirmAction({
-      title: removalLabel,
-      message: t(`admin.clubs.${removal}Message`),
-      confirmLabel: removalLabel,
-      isDestructive: true,
-    });
-    if (isConfirmed) await update.sendRequest({ params, body: { status: 'hidden' } });
-  }
+  const hideClub = () =>
+    update.sendRequest(
+      { params: { clubId }, body: { status: 'hidden', expected: { status: query.data?.status } } },
+      {
+        title: removalLabel,
+        message: t(`admin.clubs.${removal}Message`),
+        confirmLabel: removalLabel,
+        isDestructive: true,
+      },
+    );
   return (
     <Sheet
       title={name}
@@ -66,18 +65,8 @@ export function ClubSheet({
                 description={joinDetails(club.address, club.phone && formatPhone(club.phone))}
                 onPress={() => openConsole('profile')}
               />
-              <SwitchRow
-                label={t('clubSettings.external')}
-                description={t('admin.clubs.externalHint')}
-                value={club.kind === 'external'}
-                onChange={(isExternal) =>
-                  update.sendRequest({
-                    params,
-                    body: { kind: isExternal ? 'external' : 'managed' },
-                  })
-                }
-              />
             </ListCard>
+            <ExternalSwitch club={club} />
             {club.missingSteps.length > 0 && (
               <SetupChecklist
                 club={club}

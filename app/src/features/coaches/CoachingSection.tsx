@@ -17,7 +17,9 @@ export function CoachingSection() {
         label={t(coach ? 'coachConsole.title' : 'coachApplication.title')}
         description={
           coach
-            ? t(`coachApplication.statuses.${coach.application.status}`)
+            ? t(
+                `coachApplication.statuses.${coach.isCertified ? 'certified' : coach.application.status}`,
+              )
             : t('coachApplication.summary')
         }
         onPress={() => navigation.navigate(coach ? 'CoachConsole' : 'CoachApplication')}

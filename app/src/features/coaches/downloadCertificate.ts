@@ -1,10 +1,14 @@
-import type { CoachAccount } from '@padel/core/contract/coaches.ts';
+import type { CoachApplication } from '@padel/core/contract/coaches.ts';
 import { downloadFile } from '../../api/downloadFile';
 
-export function downloadCertificate({
-  id: coachId,
-  application,
-}: Pick<CoachAccount, 'id' | 'application'>): Promise<void> {
-  const fileName = `certificate.${application.certificateFormat}`;
-  return downloadFile('GET /coaches/:coachId/certificate', { params: { coachId } }, fileName);
+export function downloadCertificate(
+  coachId: string,
+  { id: applicationId, certificateFormat }: CoachApplication,
+): Promise<void> {
+  const input = { params: { coachId }, query: { applicationId } };
+  return downloadFile(
+    'GET /coaches/:coachId/certificate',
+    input,
+    `certificate.${certificateFormat}`,
+  );
 }

@@ -1,5 +1,5 @@
 import type { AdminLogEntry } from '@padel/core/contract/moderation.ts';
-import { joinDetails } from '@padel/core/i18n/format.ts';
+import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
@@ -13,10 +13,14 @@ import { useFormat } from '../../ui/useFormat';
 function ActionCard({ entry }: { entry: AdminLogEntry }) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
+  const { targetKind, targetName, person } = entry;
   return (
     <Card gap={2}>
       <Text variant="bodyStrong">{t(`adminActions.${entry.action}`)}</Text>
-      <Text>{formatName({ displayName: entry.targetName })}</Text>
+      {targetKind !== 'user' && <Text>{formatName({ displayName: targetName })}</Text>}
+      {person && (
+        <Text>{joinDetails(formatName(person), person.phone && formatPhone(person.phone))}</Text>
+      )}
       <Text variant="caption" color="textMuted">
         {joinDetails(
           entry.admin ? formatName(entry.admin) : t('moderation.log.serverCommand'),

@@ -7,7 +7,7 @@ import { QueryView } from '../../ui/feedback/QueryView';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { useFormat } from '../../ui/useFormat';
-import { DeletionConsequences } from '../privacy/DeletionConsequences';
+import { OpenAmountsCard } from '../privacy/OpenAmountsCard';
 import { UserRow } from './UserRow';
 
 export function DeleteUserSheet({ user, onClose }: { user: AdminUser; onClose: () => void }) {
@@ -45,7 +45,7 @@ export function DeleteUserSheet({ user, onClose }: { user: AdminUser; onClose: (
     <Sheet title={t('deletion.title')} onClose={onClose} footer={footer}>
       <UserRow user={user} />
       <QueryView query={query} cardCount={1}>
-        {(preview) => <DeletionConsequences preview={preview} />}
+        {({ openAmounts }) => openAmounts.length > 0 && <OpenAmountsCard amounts={openAmounts} />}
       </QueryView>
     </Sheet>
   );

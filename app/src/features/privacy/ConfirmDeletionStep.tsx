@@ -8,9 +8,9 @@ import { ListCard, ListRow } from '../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { useFormat } from '../../ui/useFormat';
-import { DeletionConsequences } from './DeletionConsequences';
 import { DeletionSummary } from './DeletionSummary';
 import { DownloadDataRow } from './DownloadDataRow';
+import { OpenAmountsCard } from './OpenAmountsCard';
 
 export function ConfirmDeletionStep({ onDeleted }: { onDeleted: () => Promise<void> }) {
   const { t } = useTranslation();
@@ -61,7 +61,7 @@ export function ConfirmDeletionStep({ onDeleted }: { onDeleted: () => Promise<vo
           isStrong
         />
       </ListCard>
-      <DeletionConsequences preview={preview} />
+      {preview.openAmounts.length > 0 && <OpenAmountsCard amounts={preview.openAmounts} />}
       <DeletionSummary />
       <ListCard>
         <DownloadDataRow />

@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { useApiMutation } from '../../api/useApiMutation';
-import { useForm } from '../../api/useForm';
+import { useEditForm } from '../../api/useEditForm';
 import { pickPhotos } from '../../platform/files';
 import { useGoBack } from '../../screenPaths/useAppNavigation';
 import { useDiscardGuard } from '../../screenPaths/useDiscardGuard';
@@ -17,14 +17,18 @@ export function EditProfileScreen() {
   const { t } = useTranslation();
   const me = useMe().data;
   const goBack = useGoBack();
-  const form = useForm('PATCH /me', { displayName: me?.displayName ?? '' }, { onSuccess: goBack });
+  const form = useEditForm(
+    'PATCH /me',
+    { displayName: me?.displayName ?? '' },
+    { onSuccess: goBack },
+  );
   const upload = useApiMutation('PUT /me/photo');
   const removal = useApiMutation('DELETE /me/photo');
-  const saveName = () => form.submitForm({ body: form.values });
+  const saveName = () => form.saveChanges({});
   useDiscardGuard(form);
 
   async function replacePhoto() {
-    const [photo] = await pickPhotos(1);
+    const [photo] = (await pickPhotos(1)).files;
     if (photo) await upload.sendRequest({ file: photo.content });
   }
   return (
@@ -36,6 +40,7 @@ export function EditProfileScreen() {
           onPress={saveName}
           isPending={form.isPending}
           error={form.error}
+          onRestoreEdits={form.restoreEdits}
         />
       }
     >

@@ -11,6 +11,7 @@ export default {
     clubManagerRemoved: 'Removed a club manager',
     cityActivated: 'Activated a city',
     cityDeactivated: 'Deactivated a city',
+    clubRejected: 'Rejected a club application',
   },
   errors: {
     phone_has_no_account: 'No active account has this number. Ask the person to sign in first.',
@@ -19,6 +20,8 @@ export default {
     club_has_reservations: 'The club has upcoming bookings. Cancel them first.',
     last_active_city: 'At least one city must stay active.',
     last_administrator: 'Name another administrator first.',
+    courts_not_reservable:
+      "The app can't reserve courts for these, so their time would be sold again. Switch once they have ended or are cancelled.",
   },
   messages: {
     account: {
@@ -55,6 +58,18 @@ export default {
       reject: 'Reject application',
       rejectMessage:
         'The club stays hidden from players, and its managers are notified. You can still approve it later.',
+      kindChanges: {
+        external: {
+          action: 'Stop booking in the app',
+          message:
+            'Players will book this club by phone or on its own site, and it is listed last. Its staff no longer see the calendar, customers and reports.',
+        },
+        managed: {
+          action: 'Start booking in the app',
+          message:
+            "Players can book the club's courts here as soon as it is listed. Its staff must enter or import the bookings that it already has.",
+        },
+      },
     },
     cities: {
       title: 'Cities',

@@ -213,8 +213,7 @@ export default {
     waiver: {
       action: 'Waive the {{feeTetri, price}} fee',
       title: "Waive the club's fee?",
-      message:
-        'The customer no longer owes it. Whatever they have paid of it goes back the way it came.',
+      message: 'The customer no longer owes it.',
     },
     cancellation: {
       initiator: 'Who cancels',

@@ -15,9 +15,17 @@ export default {
     last_club_manager: 'The club needs a manager. Make a colleague a manager first.',
   },
   effects: {
+    clubAddressChanged: 'Players with upcoming games get the new address: {{playerCount}}',
+    clubHidden: '{{clubName}} has no other manager and will be hidden from players.',
     staffInvitationRevoked: 'Revokes their invitation to {{phone}}',
   },
   messages: {
+    bookings: {
+      clubAddressChanged: {
+        title: '{{clubName}} has changed its address',
+        body: '{{address}}',
+      },
+    },
     clubs: {
       applied: {
         title: 'New club application',
@@ -58,6 +66,10 @@ export default {
       lastManagerRemoved: {
         title: 'A club has no manager',
         body: '{{clubName}} is hidden. Assign a manager to list it again.',
+      },
+      rejected: {
+        title: 'Your club application was rejected',
+        body: "An administrator didn't approve {{clubName}}, so players don't see it.",
       },
     },
   },
@@ -239,7 +251,6 @@ export default {
       removeAccess: 'Remove access: {{name}}',
       removeMessage:
         "Access to this club's console ends at once, and the invitations sent from this account are revoked.",
-      removeLastMessage: 'This is the last manager. A club with no manager is hidden from players.',
       inviteStaffMember: 'Invite a colleague',
       invite: 'Invite',
       inviteHint: 'Your colleague signs in with this number and accepts.',

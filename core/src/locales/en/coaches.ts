@@ -18,7 +18,6 @@ export default {
     clubs: 'Clubs',
     upcomingLessons_one: '{{count}} upcoming lesson',
     upcomingLessons_other: '{{count}} upcoming lessons',
-    lessonsWillBeCancelled: 'Upcoming lessons to be cancelled and refunded: {{lessonCount}}.',
     searchByName: 'Search by name',
     accept: 'Accept',
     decline: 'Decline',
@@ -45,6 +44,10 @@ export default {
       revoked: 'Certificate revoked',
     },
     heading: 'For coaches',
+    changeStatuses: {
+      pending: 'New application under review',
+      rejected: 'New application not approved',
+    },
   },
   coachConsole: {
     title: 'Coach console',
@@ -81,7 +84,6 @@ export default {
       chooseClub: 'Choose a club',
       noOtherClubs: 'This city has no other clubs for your sport.',
       sendRequest: 'Ask to teach here',
-      awaitingClub: 'Your request is sent. Players will see these hours once the club accepts you.',
       setWeekly: 'Set weekly hours',
       dayOff: 'Day off',
       overrides: 'Exceptions',
@@ -90,8 +92,8 @@ export default {
       lastDate: 'Last day',
       useWeekly: 'Use the weekly hours',
       leave: 'Leave this club',
-      leaveOutcome:
-        'Your hours here are deleted, and your upcoming lessons here are cancelled and refunded.',
+      leaveOutcome: 'Your hours here are deleted.',
+      chooseDay: 'Choose at least one day',
     },
     prices: {
       title: 'Prices',
@@ -147,14 +149,19 @@ export default {
         "{{amountTetri, price}} is recorded as returned by you. This can't be undone.",
       waive: 'Waive your fee of {{amountTetri, price}}',
       waiveTitle: 'Waive your fee?',
-      waiveOutcome:
-        '{{amountTetri, price}} goes back to the student the way that it was paid. Only the club can waive a fee for its court.',
+      waiveOutcome: 'Only the club can waive a fee for its court.',
     },
     noShow: {
       mark: 'Mark as a no-show',
       unmark: 'Remove the no-show mark',
       title: "The student didn't come?",
       outcome: 'The lesson shows as missed, and nothing is left to pay.',
+    },
+    unbookableReasons: {
+      not_accepted: 'Your request is sent. Players will see these hours once the club accepts you.',
+      club_hidden: 'This club is hidden from players, so nobody can book you here.',
+      no_court: "This club has no court for your lessons' sport, so nobody can book you here.",
+      no_hours: 'You have no hours at this club, so nobody can book you here.',
     },
   },
   clubCoaches: {
@@ -165,6 +172,7 @@ export default {
     declineMessage: 'The coach is notified and can ask again.',
     emptyMessage:
       'Certified coaches ask to teach here from their coach console. Their requests appear on this page.',
+    removeMessage: 'The coach is notified, and players can no longer book them here.',
   },
   coachAdmin: {
     externalRequests: 'Requests at external clubs',
@@ -181,9 +189,8 @@ export default {
     undo: 'Undo verification',
     undone: 'Undone',
     undoTitle: 'Undo the verification of {{name}}?',
-    undoMessage:
-      "The coach's change to the rating is removed. Changes from matches since then stay.",
     certifyMessage: "A certified coach can join clubs, give lessons and confirm players' levels.",
+    approvedCertificate: 'Approved certificate',
   },
   adminActions: {
     coachCertified: 'Certified a coach',
@@ -192,6 +199,12 @@ export default {
     coachAcceptedAtClub: 'Accepted a coach at a club',
     coachRemovedFromClub: 'Removed a coach from a club',
     verificationUndone: 'Undid a verification',
+  },
+  effects: {
+    lessonTypesRemoved:
+      "Removes the coach's prices in the sports that this application leaves out. Booked lessons stay.",
+    verificationUndone: "The player's rating becomes {{ratingMilli, rating}}",
+    ratingRemoved: 'The player is left with no rating in this sport, as before',
   },
   errors: {
     invalid_certificate: 'Choose a PDF, or a JPEG, PNG or WebP photo.',
@@ -235,6 +248,14 @@ export default {
       verificationUndone: {
         title: 'A verification of your level was undone',
         body: 'Your rating is now {{ratingMilli, rating}}.',
+      },
+      ratingRemoved: {
+        title: 'A verification of your level was undone',
+        body: 'You have no rating in this sport now. Answer 8 questions to get one.',
+      },
+      coachChangeRejected: {
+        title: 'Your new application was rejected',
+        body: 'You are still a certified coach, with the same sports and certificate.',
       },
     },
     clubs: {

@@ -34,6 +34,10 @@ export default {
     priceShares: 'Coach {{coachPriceTetri, price}} + court {{courtPriceTetri, price}}',
     confirmed: 'Lesson confirmed',
   },
+  effects: {
+    lessonCourtAssigned:
+      'Reserves {{courtName}} for a lesson, at no charge: {{name}}, {{startsAt, dateAndTime}}',
+  },
   errors: {
     own_lesson: "You can't book your own lesson.",
     blocked_by_coach: "This coach doesn't accept your bookings.",
@@ -82,6 +86,14 @@ export default {
       latePaymentReceived: {
         title: 'Payment received for your lesson',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      courtAssigned: {
+        title: 'A court is reserved for your lesson',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}, {{courtName}}. The price in the app stays the same.',
+      },
+      requestExpired: {
+        title: 'A lesson request expired unanswered',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. The student has been told.',
       },
     },
     reminders: {

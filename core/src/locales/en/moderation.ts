@@ -50,8 +50,7 @@ export default {
       },
       removeMessage: "This can't be undone. The person is told, and can add another.",
       suspend: 'Suspend',
-      suspendMessage:
-        'The person can no longer sign in and loses their places in upcoming matches and tournaments. What they organise or teach is cancelled. So are their unpaid future bookings and lessons.',
+      suspendMessage: 'The person can no longer sign in. Their paid bookings and lessons stay.',
       removeSuspension: 'Lift suspension',
       deleteWarning:
         "Delete an account only when its owner asks, and check that the number is theirs. This can't be undone.",
@@ -77,6 +76,10 @@ export default {
     userSuspended: 'Suspended an account',
     suspensionLifted: 'Lifted a suspension',
     userDeleted: 'Deleted an account on request',
+  },
+  effects: {
+    seatWithdrawn: 'Frees a seat in a match: {{startsAt, dateAndTime}}',
+    entryWithdrawn: 'Withdraws from a tournament: {{startsAt, dateAndTime}}',
   },
   errors: {
     report_limit_reached: 'You have {{limit}} reports awaiting review. Wait for an answer first.',

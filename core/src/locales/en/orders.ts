@@ -65,6 +65,11 @@ export default {
     lateFee: 'Cancelling late or not coming costs {{feeTetri, price}}.',
     freeWhileUnpaid: 'Cancelling costs nothing until you pay.',
   },
+  effects: {
+    moneyReturned: '$t(orders.pendingReturn.{{route}}): {{amountTetri, price}}',
+    paymentKept: 'The {{feeTetri, price}} already paid is kept as the fee',
+    amountDue: 'The student owes {{dueTetri, price}} again',
+  },
   errors: {
     unpaid_limit_reached:
       "You've reached this club's limit of unpaid bookings ({{maxUnpaidBookings}}). Pay by card or cancel one.",
@@ -109,11 +114,23 @@ export default {
         title: 'A fee of {{feeTetri, price}} was waived',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      feeWaivedWithRefund: {
+        title: 'A fee of {{feeTetri, price}} was waived',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} goes back to your card.',
+      },
+      paymentCorrected: {
+        title: 'A payment record was corrected',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Check what is paid and due.',
+      },
     },
     lessons: {
       markedNoShow: {
         title: 'The coach marked your lesson as missed',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. If you were there, tell the coach.',
+      },
+      noShowRemoved: {
+        title: 'Your lesson is no longer marked as missed',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
     },
   },

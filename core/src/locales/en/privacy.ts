@@ -22,19 +22,6 @@ export default {
     },
     signIn: 'Sign in to continue',
     contact: "Can't sign in? Write to {{email}}.",
-    upcoming: 'Will be cancelled',
-    nothingUpcoming: 'There is nothing upcoming to cancel.',
-    counts: {
-      bookings: 'Court bookings',
-      lessons: 'Booked lessons',
-      matchSeats: 'Seats in matches',
-      tournamentEntries: 'Tournament entries',
-      organisedMatches: 'Matches as organiser',
-      organisedTournaments: 'Tournaments as organiser',
-      taughtLessons: "Students' lessons, refunded in full",
-    },
-    refund: 'Refund to the card',
-    forfeited: "{{amountTetri, price}} won't be refunded, because free cancellation has ended.",
     openAmounts: {
       title: 'Money still to be settled',
       kinds: {
@@ -50,7 +37,6 @@ export default {
       reference: 'Reference {{reference}}',
       hint: 'These amounts stay after the account is deleted. Save each reference: the club or the administrator will see it instead of a name.',
     },
-    clubHidden: '{{clubName}} has no other manager and will be hidden from players.',
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirmMessage:

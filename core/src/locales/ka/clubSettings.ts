@@ -18,9 +18,17 @@ export default {
     last_club_manager: 'კლუბს მენეჯერი სჭირდება. ჯერ მენეჯერად კოლეგა დანიშნეთ.',
   },
   effects: {
+    clubAddressChanged: 'ახალი მისამართი ეცნობებათ მომავალი თამაშების მონაწილეებს: {{playerCount}}',
+    clubHidden: 'კლუბს „{{clubName}}“ სხვა მენეჯერი არ ჰყავს და მოთამაშეებს აღარ გამოუჩნდებათ.',
     staffInvitationRevoked: 'გაუქმდება მისი გაგზავნილი მოწვევა: {{phone}}',
   },
   messages: {
+    bookings: {
+      clubAddressChanged: {
+        title: 'კლუბმა „{{clubName}}“ მისამართი შეცვალა',
+        body: '{{address}}',
+      },
+    },
     clubs: {
       applied: {
         title: 'კლუბის ახალი განაცხადი',
@@ -61,6 +69,10 @@ export default {
       lastManagerRemoved: {
         title: 'კლუბს მენეჯერი არ ჰყავს',
         body: '{{clubName}} დამალულია. გამოსაქვეყნებლად დანიშნეთ მენეჯერი.',
+      },
+      rejected: {
+        title: 'თქვენი კლუბის განაცხადი უარყოფილია',
+        body: 'ადმინისტრატორმა კლუბი „{{clubName}}“ არ დაამტკიცა, ამიტომ მოთამაშეები მას ვერ ხედავენ.',
       },
     },
   },
@@ -242,7 +254,6 @@ export default {
       removeAccess: 'წვდომის გაუქმება: {{name}}',
       removeMessage:
         'კლუბის მართვაზე წვდომა მაშინვე შეწყდება, ამ ანგარიშიდან გაგზავნილი მოწვევები კი გაუქმდება.',
-      removeLastMessage: 'ეს ბოლო მენეჯერია. მენეჯერის გარეშე კლუბი დაიმალება.',
       inviteStaffMember: 'კოლეგის მოწვევა',
       invite: 'მოწვევა',
       inviteHint: 'კოლეგა ამ ნომრით შევა და მოწვევას მიიღებს.',

@@ -37,6 +37,10 @@ export default {
     priceShares: 'მწვრთნელი {{coachPriceTetri, price}} + კორტი {{courtPriceTetri, price}}',
     confirmed: 'ვარჯიში დადასტურებულია',
   },
+  effects: {
+    lessonCourtAssigned:
+      'ვარჯიშს უფასოდ გამოეყოფა {{courtName}}: {{name}}, {{startsAt, dateAndTime}}',
+  },
   errors: {
     own_lesson: 'საკუთარ ვარჯიშს ვერ დაჯავშნით.',
     blocked_by_coach: 'ეს მწვრთნელი თქვენს ჯავშნებს არ იღებს.',
@@ -85,6 +89,14 @@ export default {
       latePaymentReceived: {
         title: 'ვარჯიშის საფასური მიღებულია',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      courtAssigned: {
+        title: 'თქვენი ვარჯიშისთვის კორტი დაიჯავშნა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}, {{courtName}}. აპში ფასი არ იცვლება.',
+      },
+      requestExpired: {
+        title: 'ვარჯიშის მოთხოვნას პასუხის გარეშე გაუვიდა ვადა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. მოსწავლეს ეცნობა.',
       },
     },
     reminders: {

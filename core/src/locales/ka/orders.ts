@@ -68,6 +68,11 @@ export default {
     lateFee: 'გვიანი გაუქმების ან გამოუცხადებლობის საფასურია {{feeTetri, price}}.',
     freeWhileUnpaid: 'სანამ არ გადაგიხდიათ, გაუქმება უფასოა.',
   },
+  effects: {
+    moneyReturned: '$t(orders.pendingReturn.{{route}}): {{amountTetri, price}}',
+    paymentKept: 'უკვე გადახდილი {{feeTetri, price}} საფასურად რჩება',
+    amountDue: 'მოსწავლეს ისევ გადასახდელი აქვს {{dueTetri, price}}',
+  },
   errors: {
     unpaid_limit_reached:
       'ამ კლუბში გადაუხდელი ჯავშნების ლიმიტი ({{maxUnpaidBookings}}) ამოწურეთ. გადაიხადეთ ბარათით ან გააუქმეთ ერთ-ერთი.',
@@ -112,11 +117,23 @@ export default {
         title: 'საფასური მოგეხსნათ: {{feeTetri, price}}',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      feeWaivedWithRefund: {
+        title: 'საფასური მოგეხსნათ: {{feeTetri, price}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} ბარათზე დაგიბრუნდებათ.',
+      },
+      paymentCorrected: {
+        title: 'გადახდის ჩანაწერი შესწორდა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. შეამოწმეთ გადახდილი და გადასახდელი თანხა.',
+      },
     },
     lessons: {
       markedNoShow: {
         title: 'მწვრთნელმა ვარჯიში გაცდენილად მონიშნა',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. თუ დაესწარით, შეატყობინეთ მწვრთნელს.',
+      },
+      noShowRemoved: {
+        title: 'ვარჯიში გაცდენილად აღარ ითვლება',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
     },
   },

@@ -18,9 +18,17 @@ export default {
     last_club_manager: 'Клубу нужен менеджер. Сначала назначьте менеджером коллегу.',
   },
   effects: {
+    clubAddressChanged: 'Участники предстоящих игр получат новый адрес: {{playerCount}}',
+    clubHidden: 'У клуба «{{clubName}}» нет другого менеджера, он будет скрыт от игроков.',
     staffInvitationRevoked: 'Отзывает приглашение от этого аккаунта для {{phone}}',
   },
   messages: {
+    bookings: {
+      clubAddressChanged: {
+        title: 'Клуб «{{clubName}}» изменил адрес',
+        body: '{{address}}',
+      },
+    },
     clubs: {
       applied: {
         title: 'Новая заявка клуба',
@@ -61,6 +69,10 @@ export default {
       lastManagerRemoved: {
         title: 'У клуба нет менеджера',
         body: 'Клуб «{{clubName}}» скрыт. Назначьте менеджера, чтобы опубликовать его снова.',
+      },
+      rejected: {
+        title: 'Заявка вашего клуба отклонена',
+        body: 'Администратор не одобрил клуб «{{clubName}}», поэтому игроки его не видят.',
       },
     },
   },
@@ -243,7 +255,6 @@ export default {
       removeAccess: 'Закрыть доступ: {{name}}',
       removeMessage:
         'Доступ к управлению клубом закроется сразу, а приглашения от этого аккаунта будут отозваны.',
-      removeLastMessage: 'Это последний менеджер. Клуб без менеджера скрывается от игроков.',
       inviteStaffMember: 'Пригласить коллегу',
       invite: 'Пригласить',
       inviteHint: 'Коллега войдёт с этим номером и примет приглашение.',

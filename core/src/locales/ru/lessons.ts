@@ -37,6 +37,10 @@ export default {
     priceShares: 'Тренер {{coachPriceTetri, price}} + корт {{courtPriceTetri, price}}',
     confirmed: 'Занятие подтверждено',
   },
+  effects: {
+    lessonCourtAssigned:
+      'За занятием без доплаты закрепляется {{courtName}}: {{name}}, {{startsAt, dateAndTime}}',
+  },
   errors: {
     own_lesson: 'Нельзя записаться к самому себе.',
     blocked_by_coach: 'Вы не можете записаться к этому тренеру.',
@@ -85,6 +89,14 @@ export default {
       latePaymentReceived: {
         title: 'Оплата занятия получена',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      courtAssigned: {
+        title: 'Для вашего занятия забронирован корт',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}, {{courtName}}. Цена в приложении не меняется.',
+      },
+      requestExpired: {
+        title: 'Запрос на занятие истёк без ответа',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Ученик получил уведомление.',
       },
     },
     reminders: {

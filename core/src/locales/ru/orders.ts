@@ -68,6 +68,11 @@ export default {
     lateFee: 'Поздняя отмена или неявка стоит {{feeTetri, price}}.',
     freeWhileUnpaid: 'Пока вы не оплатили, отмена бесплатна.',
   },
+  effects: {
+    moneyReturned: '$t(orders.pendingReturn.{{route}}): {{amountTetri, price}}',
+    paymentKept: 'Уже оплаченные {{feeTetri, price}} удерживаются',
+    amountDue: 'Ученик снова должен {{dueTetri, price}}',
+  },
   errors: {
     unpaid_limit_reached:
       'Достигнут лимит неоплаченных броней в клубе ({{maxUnpaidBookings}}). Оплатите картой или отмените одну.',
@@ -113,11 +118,23 @@ export default {
         title: 'Плата {{feeTetri, price}} отменена',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      feeWaivedWithRefund: {
+        title: 'Плата {{feeTetri, price}} отменена',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} вернётся на вашу карту.',
+      },
+      paymentCorrected: {
+        title: 'Запись об оплате исправлена',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Проверьте, что оплачено и сколько осталось.',
+      },
     },
     lessons: {
       markedNoShow: {
         title: 'Тренер отметил занятие как пропущенное',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. Если вы были на занятии, сообщите тренеру.',
+      },
+      noShowRemoved: {
+        title: 'Отметка о пропуске занятия снята',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
     },
   },

@@ -25,19 +25,6 @@ export default {
     },
     signIn: 'Войти и продолжить',
     contact: 'Не получается войти? Напишите на {{email}}.',
-    upcoming: 'Будет отменено',
-    nothingUpcoming: 'Предстоящих броней и игр нет.',
-    counts: {
-      bookings: 'Бронирования кортов',
-      lessons: 'Записи на занятия',
-      matchSeats: 'Места в матчах',
-      tournamentEntries: 'Участие в турнирах',
-      organisedMatches: 'Организованные матчи',
-      organisedTournaments: 'Организованные турниры',
-      taughtLessons: 'Занятия учеников, с полным возвратом',
-    },
-    refund: 'Возврат на карту',
-    forfeited: 'Оплата {{amountTetri, price}} не возвращается: срок бесплатной отмены истёк.',
     openAmounts: {
       title: 'Незавершённые расчёты',
       kinds: {
@@ -53,7 +40,6 @@ export default {
       reference: 'Код {{reference}}',
       hint: 'Эти суммы останутся и после удаления аккаунта. Сохраните каждый код: клуб или администратор увидит его вместо имени.',
     },
-    clubHidden: 'У клуба «{{clubName}}» нет другого менеджера, он будет скрыт от игроков.',
     submit: 'Удалить мой аккаунт',
     confirmTitle: 'Удалить ваш аккаунт?',
     confirmMessage:

@@ -18,9 +18,17 @@ export default {
     last_club_manager: 'Клубу потрібен менеджер. Спершу призначте менеджером колегу.',
   },
   effects: {
+    clubAddressChanged: 'Учасники майбутніх ігор отримають нову адресу: {{playerCount}}',
+    clubHidden: 'Клуб «{{clubName}}» не має іншого менеджера, його буде приховано від гравців.',
     staffInvitationRevoked: 'Відкликає запрошення від цього акаунта для {{phone}}',
   },
   messages: {
+    bookings: {
+      clubAddressChanged: {
+        title: 'Клуб «{{clubName}}» змінив адресу',
+        body: '{{address}}',
+      },
+    },
     clubs: {
       applied: {
         title: 'Нова заявка клубу',
@@ -61,6 +69,10 @@ export default {
       lastManagerRemoved: {
         title: 'Клуб не має менеджера',
         body: 'Клуб «{{clubName}}» приховано. Призначте менеджера, щоб опублікувати його знову.',
+      },
+      rejected: {
+        title: 'Заявку вашого клубу відхилено',
+        body: 'Адміністратор не схвалив клуб «{{clubName}}», тому гравці його не бачать.',
       },
     },
   },
@@ -241,7 +253,6 @@ export default {
       removeAccess: 'Закрити доступ: {{name}}',
       removeMessage:
         'Доступ до керування клубом закриється одразу, а запрошення від цього акаунта буде відкликано.',
-      removeLastMessage: 'Це останній менеджер. Клуб без менеджера приховується від гравців.',
       inviteStaffMember: 'Запросити колегу',
       invite: 'Запросити',
       inviteHint: 'Колега ввійде з цим номером і прийме запрошення.',

@@ -37,6 +37,10 @@ export default {
     priceShares: 'Тренер {{coachPriceTetri, price}} + корт {{courtPriceTetri, price}}',
     confirmed: 'Заняття підтверджено',
   },
+  effects: {
+    lessonCourtAssigned:
+      'За заняттям без доплати закріплюється {{courtName}}: {{name}}, {{startsAt, dateAndTime}}',
+  },
   errors: {
     own_lesson: 'Не можна записатися до самого себе.',
     blocked_by_coach: 'Ви не можете записатися до цього тренера.',
@@ -85,6 +89,14 @@ export default {
       latePaymentReceived: {
         title: 'Оплату заняття отримано',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      courtAssigned: {
+        title: 'Для вашого заняття заброньовано корт',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}, {{courtName}}. Ціна в застосунку не змінюється.',
+      },
+      requestExpired: {
+        title: 'Термін запиту на заняття минув без відповіді',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Учень отримав сповіщення.',
       },
     },
     reminders: {

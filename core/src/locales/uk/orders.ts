@@ -68,6 +68,11 @@ export default {
     lateFee: 'Пізнє скасування або неявка коштує {{feeTetri, price}}.',
     freeWhileUnpaid: 'Поки ви не сплатили, скасування безкоштовне.',
   },
+  effects: {
+    moneyReturned: '$t(orders.pendingReturn.{{route}}): {{amountTetri, price}}',
+    paymentKept: 'Уже сплачені {{feeTetri, price}} утримуються',
+    amountDue: 'Учень знову винен {{dueTetri, price}}',
+  },
   errors: {
     unpaid_limit_reached:
       'Досягнуто ліміту несплачених бронювань у клубі ({{maxUnpaidBookings}}). Сплатіть карткою або скасуйте одне.',
@@ -114,11 +119,23 @@ export default {
         title: 'Плату {{feeTetri, price}} скасовано',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
+      feeWaivedWithRefund: {
+        title: 'Плату {{feeTetri, price}} скасовано',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. {{refundTetri, price}} повернеться на вашу картку.',
+      },
+      paymentCorrected: {
+        title: 'Запис про оплату виправлено',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Перевірте, що сплачено і скільки залишилося.',
+      },
     },
     lessons: {
       markedNoShow: {
         title: 'Тренер позначив заняття як пропущене',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. Якщо ви були на занятті, повідомте тренера.',
+      },
+      noShowRemoved: {
+        title: 'Позначку про пропуск заняття знято',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
     },
   },

@@ -25,20 +25,6 @@ export default {
     },
     signIn: 'Увійти й продовжити',
     contact: 'Не вдається увійти? Напишіть на {{email}}.',
-    upcoming: 'Буде скасовано',
-    nothingUpcoming: 'Майбутніх бронювань та ігор немає.',
-    counts: {
-      bookings: 'Бронювання кортів',
-      lessons: 'Записи на заняття',
-      matchSeats: 'Місця в матчах',
-      tournamentEntries: 'Участь у турнірах',
-      organisedMatches: 'Організовані матчі',
-      organisedTournaments: 'Організовані турніри',
-      taughtLessons: 'Заняття учнів, з повним поверненням',
-    },
-    refund: 'Повернення на картку',
-    forfeited:
-      'Оплата {{amountTetri, price}} не повертається: термін безкоштовного скасування минув.',
     openAmounts: {
       title: 'Незавершені розрахунки',
       kinds: {
@@ -54,7 +40,6 @@ export default {
       reference: 'Код {{reference}}',
       hint: 'Ці суми залишаться й після видалення акаунта. Збережіть кожен код: клуб або адміністратор побачить його замість імені.',
     },
-    clubHidden: 'Клуб «{{clubName}}» не має іншого менеджера, його буде приховано від гравців.',
     submit: 'Видалити мій акаунт',
     confirmTitle: 'Видалити ваш акаунт?',
     confirmMessage:

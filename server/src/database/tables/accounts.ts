@@ -90,6 +90,8 @@ export type AccountTables = {
     action: AdminAction;
     targetKind: 'user' | 'club' | 'city' | 'match' | 'payment';
     targetId: string;
+    /** The manager or coach whom an action on a club concerns. */
+    personId: string | null;
     createdAt: Date;
   };
   pushTokens: {

@@ -15,7 +15,10 @@ export type CoachTables = {
     createdAt: Date;
   };
   coachApplications: {
+    id: Generated<string>;
     coachId: string;
+    /** False for the approved application of a coach who has applied again. */
+    isLatest: Generated<boolean>;
     status: ApplicationStatus;
     sports: Sport[];
     certificate: Uint8Array;

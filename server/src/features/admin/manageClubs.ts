@@ -2,6 +2,7 @@ import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { AdminAction } from '@padel/core/i18n/catalog.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
@@ -14,14 +15,28 @@ import { hasUpcomingReservations } from '../clubSettings/upcomingReservations.ts
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { lockUserByPhone } from './accounts.ts';
+import { reserveExternalCourts } from './reserveExternalCourts.ts';
+
+const DECISION_ACTIONS = {
+  approved: 'clubApproved',
+  rejected: 'clubRejected',
+  hidden: 'clubHidden',
+} as const;
 
 async function recordClubAction(
   transaction: AdminTransaction,
   action: AdminAction,
   clubId: string,
+  personId?: string,
 ): Promise<void> {
   const { adminId } = transaction;
-  await logAdminAction(transaction, { adminId, action, targetKind: 'club', targetId: clubId });
+  await logAdminAction(transaction, {
+    adminId,
+    action,
+    targetKind: 'club',
+    targetId: clubId,
+    personId,
+  });
   transaction.publishUpdate(`club:${clubId}`);
 }
 
@@ -45,6 +60,7 @@ export async function updateListing(
 ): Promise<void> {
   const { db, now, adminId } = transaction;
   const club = await lockClub(transaction, clubId);
+  assertUnchanged(club, change);
   const { status, kind } = { ...club, ...change };
   if (status === club.status && kind === club.kind) return;
   if (status === 'active') {
@@ -54,13 +70,18 @@ export async function updateListing(
   const isBecomingExternal = kind === 'external' && club.kind === 'managed';
   if (isBecomingExternal && (await hasUpcomingReservations(transaction, club.courts)))
     throw new ApiError('club_has_reservations');
+  if (kind === 'managed' && club.kind === 'external')
+    await reserveExternalCourts(transaction, club);
 
   await db.updateTable('clubs').set({ status, kind }).where('id', '=', clubId).execute();
   if (kind !== club.kind) await recordClubAction(transaction, 'clubKindChanged', clubId);
   if (status === club.status) return;
-  await recordClubAction(transaction, status === 'active' ? 'clubApproved' : 'clubHidden', clubId);
+  const isApplication = club.status === 'pending' && club.kind === 'managed';
+  const refusal = isApplication ? 'rejected' : 'hidden';
+  const decision = status === 'active' ? 'approved' : refusal;
+  await recordClubAction(transaction, DECISION_ACTIONS[decision], clubId);
   await notifyUsers(transaction, await listManagerIds(db, clubId), {
-    type: status === 'active' ? 'clubs.approved' : 'clubs.hidden',
+    type: `clubs.${decision}`,
     club,
     path: `/clubs/${clubId}/console?section=setup`,
     actorId: adminId,
@@ -75,7 +96,7 @@ export async function assignManager(
   const userId = await lockUserByPhone(transaction, phoneText);
   const club = await lockClub(transaction, clubId);
   if (!(await assignRole(transaction, club, userId, 'manager'))) return;
-  await recordClubAction(transaction, 'clubManagerAssigned', clubId);
+  await recordClubAction(transaction, 'clubManagerAssigned', clubId, userId);
   await notifyUsers(transaction, [userId], {
     type: 'clubs.managerAssigned',
     club,

@@ -7,7 +7,7 @@ import type { AdminTransaction } from './runAdminTransaction.ts';
 /** Records an administrator's action in its transaction. The log holds ids and no personal data. */
 export async function logAdminAction(
   { db, now }: Pick<Transaction, 'db' | 'now'>,
-  entry: Required<Omit<Insertable<Tables['adminActions']>, 'id' | 'createdAt'>>,
+  entry: Omit<Insertable<Tables['adminActions']>, 'id' | 'createdAt'> & { adminId: string | null },
 ): Promise<void> {
   await db
     .insertInto('adminActions')

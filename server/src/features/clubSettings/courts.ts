@@ -7,6 +7,7 @@ import type { Transaction } from '../../context.ts';
 import { toJsonb } from '../../database/expressions.ts';
 import { mapConstraintErrors } from '../../database/mapConstraintErrors.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { hasUpcomingReservations } from './upcomingReservations.ts';
 
@@ -40,9 +41,10 @@ export async function updateCourt(
   transaction: Transaction,
   club: Club,
   courtId: string,
-  change: RouteBody<'PATCH /clubs/:clubId/courts/:courtId'>,
+  { expected, ...change }: RouteBody<'PATCH /clubs/:clubId/courts/:courtId'>,
 ): Promise<void> {
   const court = getCourt(club, courtId);
+  assertUnchanged(court, { ...change, expected });
   const { sport = court.sport, isArchived = court.isArchived } = change;
   // A booking takes its sport from its court, so this change would alter it.
   if (sport !== court.sport && (await hasUpcomingReservations(transaction, [court])))

@@ -4,7 +4,7 @@ import { runTransaction } from '../../database/transaction.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
-import { confirmStaffAccess } from '../clubs/staff.ts';
+import { confirmStaffAccess, findClubRole } from '../clubs/staff.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { notifyAdminsOfClub } from './applications.ts';
 import { findMissingSteps } from './getClubSettings.ts';
@@ -12,7 +12,8 @@ import { findMissingSteps } from './getClubSettings.ts';
 export type ClubRequest = Readonly<{
   context: Context;
   user: SessionUser;
-  params: { clubId: string };
+  /** `userId` is the team member whom the edit concerns. */
+  params: { clubId: string; userId?: string };
   idempotency?: IdempotentRequest;
   /** What the log records if the caller acts as an administrator. */
   adminAction?: AdminAction;
@@ -30,13 +31,14 @@ async function isAwaitingApproval({ db, now }: Transaction, club: Club): Promise
 
 async function applyEdit(
   transaction: Transaction,
-  { user, params: { clubId }, adminAction = 'clubEdited' }: ClubRequest,
+  { user, params: { clubId, userId }, adminAction = 'clubEdited' }: ClubRequest,
   writeChange: (club: Club) => Promise<void>,
 ): Promise<void> {
   const staff = { ...user, userId: user.id, clubId, clubRole: 'manager' } as const;
   await lockActingUser(transaction, user.id);
   const club = await lockClub(transaction, clubId);
-  await confirmStaffAccess(transaction, staff, adminAction);
+  const isAboutMember = userId && (await findClubRole(transaction.db, clubId, userId));
+  await confirmStaffAccess(transaction, staff, adminAction, isAboutMember ? userId : undefined);
 
   const wasAwaitingApproval = await isAwaitingApproval(transaction, club);
   await writeChange(club);

@@ -1,6 +1,8 @@
+import type { RouteBody } from '@padel/core/contract/types.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
+import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
 import { deletePhotoJob, storePhoto } from '../photos/photoStore.ts';
 import { type ClubRequest, editClubIdempotently } from './editClub.ts';
@@ -30,11 +32,12 @@ export async function movePhoto(
   transaction: Transaction,
   club: Club,
   photoId: string,
-  index: number,
+  { index, expected }: RouteBody<'PUT /clubs/:clubId/photos/:photoId/index'>,
 ): Promise<void> {
   if (!club.photoIds.includes(photoId)) throw createNotFoundError('photoId');
-  const otherIds = club.photoIds.filter((id) => id !== photoId);
-  await setPhotoIds(transaction, club, otherIds.toSpliced(index, 0, photoId));
+  const photoIds = club.photoIds.filter((id) => id !== photoId).toSpliced(index, 0, photoId);
+  assertUnchanged({ photoIds: club.photoIds }, { photoIds, expected });
+  await setPhotoIds(transaction, club, photoIds);
 }
 
 /** Does nothing unless `photoId` is in the gallery of `club`. */

@@ -49,8 +49,10 @@ export const clubSettingsRoutes = [
     access: 'editSettings',
     handler: ({ context, params }) => getClubSettings(context, params.clubId),
   }),
-  defineEditRoute('PATCH /clubs/:clubId/settings', 'editSettings', (transaction, club, { body }) =>
-    updateSettings(transaction, club, body),
+  defineEditRoute(
+    'PATCH /clubs/:clubId/settings',
+    'editSettings',
+    (transaction, club, { user, body }) => updateSettings(transaction, club, body, user.id),
   ),
   defineRoute('GET /time-zones', {
     access: 'user',
@@ -65,7 +67,7 @@ export const clubSettingsRoutes = [
     'PUT /clubs/:clubId/photos/:photoId/index',
     'editSettings',
     (transaction, club, request) =>
-      movePhoto(transaction, club, request.params.photoId, request.body.index),
+      movePhoto(transaction, club, request.params.photoId, request.body),
   ),
   defineEditRoute(
     'DELETE /clubs/:clubId/photos/:photoId',

@@ -114,6 +114,7 @@ export async function deleteStaffMember(
 
   if (club.kind === 'external' || !wasLastManager) return;
   await db.updateTable('clubs').set({ status: 'hidden' }).where('id', '=', club.id).execute();
+  transaction.recordEffect({ type: 'clubHidden', params: { clubName: club.name } });
   await notifyAdminsOfClub(transaction, 'clubs.lastManagerRemoved', club, actorId);
 }
 

@@ -4,17 +4,24 @@ import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { getCity } from '../users/cities.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
+import { announceAddressChange } from './addressChange.ts';
 import { assertCanSetTimeZone } from './timeZoneChange.ts';
 
 export async function updateSettings(
   transaction: Transaction,
   club: Club,
   body: RouteBody<'PATCH /clubs/:clubId/settings'>,
+  actorId: string,
 ): Promise<void> {
   const { db } = transaction;
-  assertUnchanged({ ...club, pin: { latitude: club.latitude, longitude: club.longitude } }, body);
-  const { expected, pin, phone = club.phone, ...columns } = body;
-  const { cityId, timeZone } = columns;
+  const { expected, pin, phone: phoneText = club.phone, ...columns } = body;
+  const phone = phoneText && normalizePhone(phoneText);
+  const { latitude, longitude, isPinPlaced } = club;
+  assertUnchanged(
+    { ...club, pin: isPinPlaced ? { latitude, longitude } : null },
+    { ...body, phone },
+  );
+  const { address, cityId, timeZone } = columns;
   if (cityId) await getCity(db, cityId);
   if (timeZone !== undefined && timeZone !== club.timeZone)
     await assertCanSetTimeZone(transaction, club, timeZone);
@@ -22,9 +29,11 @@ export async function updateSettings(
     .updateTable('clubs')
     .set({
       ...columns,
-      phone: phone && normalizePhone(phone),
+      phone,
       ...(pin && { ...pin, isPinPlaced: true }),
     })
     .where('id', '=', club.id)
     .execute();
+  if (address && address !== club.address)
+    await announceAddressChange(transaction, { ...club, ...columns }, actorId);
 }

@@ -50,6 +50,7 @@ export async function confirmStaffAccess(
   transaction: Transaction,
   { userId, isAdmin, clubId, clubRole }: Staff,
   adminAction: AdminAction,
+  personId?: string,
 ): Promise<void> {
   const currentRole = await findClubRole(transaction.db, clubId, userId);
   if (currentRole === 'manager' || currentRole === clubRole) return;
@@ -59,6 +60,7 @@ export async function confirmStaffAccess(
     action: adminAction,
     targetKind: 'club',
     targetId: clubId,
+    personId,
   });
 }
 

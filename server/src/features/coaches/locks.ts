@@ -1,5 +1,6 @@
-import type { Transaction } from '../../context.ts';
+import type { Context, Transaction } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
+import { runTransaction } from '../../database/transaction.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { IS_BOOKABLE, selectCoaches } from './queries.ts';
@@ -27,4 +28,16 @@ export function lockCoach({ db, publishUpdate }: Transaction, coachId: string): 
 export async function lockActingCoach(transaction: Transaction, coachId: string): Promise<Coach> {
   await lockActingUser(transaction, coachId);
   return lockCoach(transaction, coachId);
+}
+
+/** Runs a coach's change to their own account under its lock. Their other devices then refetch. */
+export function editCoach<Result>(
+  context: Context,
+  coachId: string,
+  writeChange: (transaction: Transaction, coach: Coach) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(context, async (transaction) => {
+    transaction.publishUpdate(`user:${coachId}`);
+    return writeChange(transaction, await lockActingCoach(transaction, coachId));
+  });
 }

@@ -1,7 +1,8 @@
 // Query fragments that several of this feature's use cases share.
-import type { CoachApplication, LessonType } from '@padel/core/contract/coaches.ts';
+import type { CoachApplication, CoachClub, LessonType } from '@padel/core/contract/coaches.ts';
 import { addMinutes, type TimeSpan } from '@padel/core/domain/dates.ts';
 import { MAX_LESSON_MINUTES } from '@padel/core/domain/lessons.ts';
+import type { Sport } from '@padel/core/enums.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
@@ -17,10 +18,41 @@ export const COACH_LESSON_TYPES = sql<LessonType[]>`(
   select coalesce(json_agg(lesson_types order by sport, kind desc, duration_minutes), '[]')
   from lesson_types where coach_id = coaches.user_id)`;
 
-/** Needs a join of `coachApplications`. It leaves out the certificate's content. */
-export const COACH_APPLICATION = sql<CoachApplication>`json_build_object(
-  'status', coach_applications.status, 'sports', coach_applications.sports,
-  'reviewNote', review_note, 'certificateFormat', certificate_format)`;
+/** Like `selectCoaches`, joined with each one's latest application. */
+export function selectApplicants(db: Database) {
+  // Inside the subquery, the same names refer to the approved application.
+  const application = sql<CoachApplication>`json_build_object(
+    'id', coach_applications.id, 'status', status, 'sports', coach_applications.sports,
+    'reviewNote', review_note, 'certificateFormat', certificate_format)`;
+  const approvedApplication = sql<CoachApplication | null>`(
+    select ${application} from coach_applications where coach_id = coaches.user_id and not is_latest)`;
+  return selectCoaches(db)
+    .innerJoin('coachApplications', 'coachId', 'coaches.userId')
+    .select(['users.id', 'isCertified'])
+    .select([application.as('application'), approvedApplication.as('approvedApplication')])
+    .where('isLatest', '=', true);
+}
+
+/** Needs `coachClubs` and `clubs`. `sport` replaces the sports of the coach's lesson types. */
+export function selectUnbookableReason(
+  now: Date,
+  sport?: Sport,
+): RawBuilder<CoachClub['unbookableReason']> {
+  const taughtSports = sql`coalesce(
+    (select array_agg(sport::text) from lesson_types where coach_id = coach_clubs.coach_id),
+    (select sports from coaches where user_id = coach_clubs.coach_id))`;
+  const courts = sql`select from courts where club_id = clubs.id and not is_archived
+    and sport::text = ${sport ?? sql`any(${taughtSports})`}`;
+  const upcomingOverrides = sql`select from jsonb_each(coach_clubs.hours_by_date)
+    where key::date + make_interval(mins => (value -> -1 ->> 'end')::integer)
+      > ${now}::timestamptz at time zone clubs.time_zone`;
+  return sql`case
+    when clubs.status <> 'active' then 'club_hidden'
+    when not coach_clubs.is_accepted then 'not_accepted'
+    when not exists (${courts}) then 'no_court'
+    when not coach_clubs.weekly_hours @> '[[{}]]' and not exists (${upcomingOverrides}) then 'no_hours'
+  end`;
+}
 
 /** Counts the future lessons whose orders match `condition`. */
 export function countUpcomingLessons(

@@ -1,6 +1,7 @@
 import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
 import type { ProviderCancellation } from '@padel/core/contract/orders.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
+import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
 import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
@@ -98,7 +99,13 @@ export function setLessonNoShow(
   return changeTaughtLesson(context, reference, async (transaction, order) => {
     if (order.isNoShow === isNoShow) return;
     await setNoShow(transaction, order, isNoShow, actorId);
-    if (isNoShow)
-      await notifyCustomer(transaction, order, { type: 'lessons.markedNoShow', actorId });
+    const { feeTetri, dueTetri } = computeBalance(await getLedger(transaction.db, order.id));
+    if (feeTetri > 0) transaction.recordEffect({ type: 'paymentKept', params: { feeTetri } });
+    if (dueTetri > 0) transaction.recordEffect({ type: 'amountDue', params: { dueTetri } });
+    await notifyCustomer(transaction, order, {
+      type: isNoShow ? 'lessons.markedNoShow' : 'lessons.noShowRemoved',
+      actorId,
+      params: { balanceTetri: dueTetri },
+    });
   });
 }

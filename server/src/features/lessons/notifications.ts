@@ -2,7 +2,13 @@ import { isRestorable } from '@padel/core/domain/cancellation.ts';
 import type { Transaction } from '../../context.ts';
 import type { CancellationAmounts, OrderCancellation, OrderRow } from '../../orderHandlers.ts';
 import { notifyAboutSubject, type SubjectMessage } from '../clubs/notifyAboutSubject.ts';
+import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
+
+/** To the coach, a student's lessons with one start are one subject, however often it is booked again. */
+function getCoachSubject({ coachId, customerId, startsAt }: OrderRow): string {
+  return `lesson:${coachId}:${customerId}:${startsAt.toISOString()}`;
+}
 
 /** Sends nothing about a lesson that never reached the coach. */
 export async function notifyCoach(
@@ -12,7 +18,13 @@ export async function notifyCoach(
 ): Promise<void> {
   if (!order.submittedAt) return;
   const path = `/coach/lessons/${order.id}`;
-  await notifyAboutSubject(transaction, [order.coachId], { ...order, path }, message);
+  const subject = getCoachSubject(order);
+  await notifyAboutSubject(
+    transaction,
+    [order.coachId],
+    { ...order, path },
+    { ...message, subject },
+  );
 }
 
 export function announceLesson(transaction: Transaction, order: OrderRow): Promise<void> {
@@ -39,4 +51,8 @@ export async function announceLessonCancellation(
   });
   if (reason === 'club' || reason === 'account_suspended')
     await notifyCoach(transaction, order, { type, actorId });
+  else if (reason === 'request_expired')
+    await notifyCoach(transaction, order, { type: 'lessons.requestExpired' });
+  else if (order.submittedAt)
+    await discardHeldNotifications(transaction, getCoachSubject(order), {});
 }

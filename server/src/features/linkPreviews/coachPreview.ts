@@ -4,9 +4,13 @@ import { getCoachDetails } from '../coaches/directory/getCoachDetails.ts';
 import { buildPhotoUrl } from '../photos/photoStore.ts';
 import type { PreviewReader } from './previewReader.ts';
 
-export const readCoachPreview: PreviewReader = async ({ db }, coachId, language) => {
+export const readCoachPreview: PreviewReader = async ({ db, clock }, coachId, language) => {
   const t = getTranslator(language);
-  const { displayName, photoId, sports, clubs, lessonTypes } = await getCoachDetails(db, coachId);
+  const { displayName, photoId, sports, clubs, lessonTypes } = await getCoachDetails(
+    db,
+    coachId,
+    clock.getTime(),
+  );
   const prices = lessonTypes.map(({ priceTetri }) => priceTetri);
   return {
     title: joinDetails(displayName, t('linkPreviews.coach')),

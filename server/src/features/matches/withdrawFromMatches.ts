@@ -1,5 +1,6 @@
 import { deriveMatchState, findPlayerSeat, isUpcomingStatus } from '@padel/core/domain/matches.ts';
 import type { Transaction } from '../../context.ts';
+import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { markMatchCancelled } from './cancelMatch.ts';
 import { hasParticipant } from './listMatches.ts';
 import { lockMatch } from './matchState.ts';
@@ -21,6 +22,9 @@ export async function withdrawFromMatches(transaction: Transaction, userId: stri
     const seat = findPlayerSeat(match.seats, userId);
     if (match.organiserId === userId)
       await markMatchCancelled(transaction, match, 'organiser', userId);
-    else if (seat) await releaseSeat(transaction, match, seat, userId);
+    else if (seat) {
+      await recordSubjectEffect(transaction, match, 'seatWithdrawn');
+      await releaseSeat(transaction, match, seat, userId);
+    }
   }
 }

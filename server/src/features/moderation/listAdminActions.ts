@@ -26,10 +26,18 @@ export async function listAdminActions(
       select display_name from payments join users on users.id = payer_id where payments.id = target_id
       union all select subject from incidents where id = target_id)
   end`;
+  const person = sql<AdminLogEntry['person']>`(
+    select to_json(person) from (
+      select id, display_name, photo_id, phone from users
+      where id = case when target_kind = 'user' then target_id else person_id end) as person)`;
   const actions = db
     .selectFrom('adminActions')
     .select(['id', 'action', 'targetKind', 'targetId', 'createdAt'])
-    .select([selectUserSummary('adminId').as('admin'), targetName.as('targetName')])
+    .select([
+      selectUserSummary('adminId').as('admin'),
+      targetName.as('targetName'),
+      person.as('person'),
+    ])
     .orderBy('id', 'desc');
   return formatCreationTimes(await selectPage(actions, page), await getAdminTimeZone(db));
 }

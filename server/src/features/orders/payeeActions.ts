@@ -3,6 +3,7 @@ import type { DeskAmount, DeskPayment, Order } from '@padel/core/contract/orders
 import { planFeeReductions } from '@padel/core/domain/billing/fees.ts';
 import { computeBalance, type Payee, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { planReturns, takeAmount } from '@padel/core/domain/billing/payments.ts';
+import { sumReturnsByRoute } from '@padel/core/i18n/cancellations.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser, Staff } from '../../http/defineRoute.ts';
@@ -75,6 +76,11 @@ export async function correctTransfer(
   correction: TransferCorrection,
 ): Promise<void> {
   await reverseTransfer(transaction, order, { ...correction, receivedBy: payee }, actorId);
+  await notifyCustomer(transaction, order, {
+    type: 'bookings.paymentCorrected',
+    subject: `payments:${order.id}`,
+    actorId,
+  });
   if (order.chargesLateCancellations) return;
   const feeKind = order.status === 'cancelled' ? 'cancellation_fee' : 'no_show_fee';
   await addCharges(
@@ -98,11 +104,14 @@ export async function waiveFee(
     [{ kind: 'waiver', payee, amountTetri: -feeTetri }],
     actorId,
   );
-  await refundOverpayment(transaction, order, actorId);
+  const ledger = await getLedger(transaction.db, order.id);
+  for (const params of sumReturnsByRoute(planReturns(ledger)))
+    transaction.recordEffect({ type: 'moneyReturned', params });
+  const refundTetri = await refundOverpayment(transaction, order, actorId);
   await notifyCustomer(transaction, order, {
-    type: 'bookings.feeWaived',
+    type: refundTetri > 0 ? 'bookings.feeWaivedWithRefund' : 'bookings.feeWaived',
     actorId,
-    params: { feeTetri },
+    params: { feeTetri, refundTetri, balanceTetri: computeBalance(ledger).dueTetri + refundTetri },
   });
 }
 

@@ -176,7 +176,8 @@ export function selectCoachData(db: Database, { id }: Account) {
       .selectFrom('coaches')
       .innerJoin('coachApplications', 'coachId', 'userId')
       .select(['coaches.sports', 'bios', 'status', 'reviewNote', 'submittedAt'])
-      .where('userId', '=', id),
+      .where('userId', '=', id)
+      .orderBy('isLatest', 'desc'),
     coachClubs: db
       .selectFrom('coachClubs')
       .innerJoin('clubs', 'clubs.id', 'clubId')

@@ -3,6 +3,7 @@ import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
+import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import { renameLinkedCustomers } from '../customers/accountLinks.ts';
 import { deletePhotoJob } from '../photos/photoStore.ts';
 import { getCity } from '../users/cities.ts';
@@ -12,16 +13,25 @@ import { getMe } from './getMe.ts';
 export function updateProfile(
   context: Context,
   userId: string,
-  change: RouteBody<'PATCH /me'>,
+  { expected, categoryMuting, ...change }: RouteBody<'PATCH /me'>,
 ): Promise<Me> {
   return runTransaction(context, async (transaction) => {
     const { db } = transaction;
     await lockActingUser(transaction, userId);
+    const me = await getMe(db, userId);
+    assertUnchanged(me, { ...change, expected });
     if (change.cityId && !(await getCity(db, change.cityId)).isActive)
       throw createNotFoundError('cityId');
     if (change.displayName) await renameLinkedCustomers(transaction, userId, change.displayName);
-    if (Object.keys(change).length > 0)
-      await db.updateTable('users').set(change).where('id', '=', userId).execute();
+    const mutedCategories = (change.mutedCategories ?? me.mutedCategories)
+      .filter((category) => category !== categoryMuting?.category)
+      .concat(categoryMuting?.isMuted ? categoryMuting.category : []);
+    await db
+      .updateTable('users')
+      .set({ ...change, mutedCategories })
+      .where('id', '=', userId)
+      .execute();
+    transaction.publishUpdate(`user:${userId}`);
     return getMe(db, userId);
   });
 }

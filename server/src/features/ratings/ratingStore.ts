@@ -44,7 +44,7 @@ type NewRating = {
 };
 type RatingCause = { reason: RatingChangeReason; matchId?: string; actorId?: string };
 
-/** The only writer of ratings: stores `rating`, and a history row that starts where the last ended. */
+/** Stores `rating`, and a history row that starts where the last ended. */
 export async function writeRating(
   transaction: Transaction,
   rating: NewRating,
@@ -77,6 +77,18 @@ export async function writeRating(
       afterMilli: rating.ratingMilli,
       createdAt: now,
     })
+    .execute();
+  transaction.publishUpdate(`user:${userId}`);
+}
+
+/** Also deletes the history. The caller has checked that no competitive match needs the rating. */
+export async function deleteRating(
+  transaction: Transaction,
+  { userId, sport }: Pick<NewRating, 'userId' | 'sport'>,
+): Promise<void> {
+  await transaction.db
+    .deleteFrom('ratings')
+    .where((eb) => eb.and({ userId, sport }))
     .execute();
   transaction.publishUpdate(`user:${userId}`);
 }

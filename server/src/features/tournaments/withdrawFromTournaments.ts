@@ -1,6 +1,7 @@
 import { allowsByes, isActive } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
 import type { OrderCancellation } from '../../orderHandlers.ts';
+import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { closeWithoutOrganiser } from './closeTournament.ts';
 import { announceDeparture, removeEntry, updateEntry } from './entries.ts';
 import { findUserEntry } from './entryRows.ts';
@@ -14,6 +15,7 @@ async function withdrawEntry(
 ): Promise<void> {
   const entry = await findUserEntry(transaction.db, tournament.id, userId);
   if (!entry) return;
+  await recordSubjectEffect(transaction, tournament, 'entryWithdrawn');
   if (tournament.status === 'open' || entry.isWaitlisted)
     return removeEntry(transaction, tournament, entry.id, userId);
   if (allowsByes(tournament.format))

@@ -1,11 +1,14 @@
 import { joinDetails } from '@padel/core/i18n/format.ts';
+import { LIMITS } from '@padel/core/limits.ts';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { translateError } from '../../../api/RequestError';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { pickPhotos } from '../../../platform/files';
 
 /** Uploads the picked photos one at a time. A failed photo does not stop the others. */
 export function usePhotoUpload(clubId: string) {
+  const { t } = useTranslation();
   const [batch, setBatch] = useState<{ photoIndex: number; photoCount: number }>();
   const [failures, setFailures] = useState<string[]>([]);
   const fileNameRef = useRef('');
@@ -18,8 +21,9 @@ export function usePhotoUpload(clubId: string) {
   });
 
   async function pickAndUploadPhotos(maxCount: number) {
-    const photos = await pickPhotos(maxCount);
-    setFailures([]);
+    const { files: photos, excessNames } = await pickPhotos(maxCount);
+    const limitText = t('errors.club_photo_limit_reached', { limit: LIMITS.photosPerClub });
+    setFailures(excessNames.length > 0 ? [joinDetails(excessNames.join(', '), limitText)] : []);
     for (const [photoIndex, { name, content }] of photos.entries()) {
       fileNameRef.current = name;
       setBatch({ photoIndex, photoCount: photos.length });

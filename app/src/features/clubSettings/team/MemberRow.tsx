@@ -3,7 +3,7 @@ import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmAction } from '../../../state/overlays';
+import type { Confirmation } from '../../../state/overlays';
 import { useUserId } from '../../../state/session';
 import { Avatar } from '../../../ui/Avatar';
 import { IconButton } from '../../../ui/Button';
@@ -17,7 +17,7 @@ type MemberRowProps = {
   removalMessage: string;
   /** Precedes the removal button. */
   action?: ReactNode;
-  onRemove?: () => unknown;
+  onRemove?: (confirmation: Confirmation) => unknown;
 };
 
 /** A staff member or an administrator, with a button that removes their role. */
@@ -26,16 +26,12 @@ export function MemberRow({ member, removalMessage, action, onRemove }: MemberRo
   const name = useFormat().formatName(member);
   const isSelf = useUserId() === member.id;
   const removalLabel = t('clubSettings.team.removeAccess', { name });
-
-  async function confirmRemoval() {
-    const isConfirmed = await confirmAction({
-      title: removalLabel,
-      message: removalMessage,
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onRemove?.();
-  }
+  const confirmation = {
+    title: removalLabel,
+    message: removalMessage,
+    confirmLabel: t('common.remove'),
+    isDestructive: true,
+  };
   return (
     <ListRow
       leading={<Avatar user={member} />}
@@ -45,7 +41,12 @@ export function MemberRow({ member, removalMessage, action, onRemove }: MemberRo
         <Row gap={0}>
           {action}
           {onRemove && (
-            <IconButton icon={X} color="textMuted" label={removalLabel} onPress={confirmRemoval} />
+            <IconButton
+              icon={X}
+              color="textMuted"
+              label={removalLabel}
+              onPress={() => onRemove(confirmation)}
+            />
           )}
         </Row>
       }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../api/account';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
+import type { Confirmation } from '../../../state/overlays';
 import { IconButton } from '../../../ui/Button';
 import { ListRow } from '../../../ui/layout/List';
 import { useFormat } from '../../../ui/useFormat';
@@ -44,8 +45,11 @@ export function StaffRows({ club, team, clubRole }: StaffRowsProps) {
   const wouldHideClub = isLastManager && club.kind === 'managed';
   const isRemovable = !wouldHideClub || club.status !== 'active' || me?.isAdmin;
 
-  async function removeMember(userId: string) {
-    const isRemoved = await removal.sendRequest({ params: { clubId: club.id, userId } });
+  async function removeMember(userId: string, confirmation: Confirmation) {
+    const isRemoved = await removal.sendRequest(
+      { params: { clubId: club.id, userId } },
+      confirmation,
+    );
     if (isRemoved && userId === me?.id && !me.isAdmin)
       navigation.popTo('Tabs', { screen: 'Profile' });
   }
@@ -56,10 +60,8 @@ export function StaffRows({ club, team, clubRole }: StaffRowsProps) {
       key={member.id}
       member={member}
       action={!isLastManager && <RoleButton clubId={club.id} member={member} clubRole={clubRole} />}
-      removalMessage={t(
-        wouldHideClub ? 'clubSettings.team.removeLastMessage' : 'clubSettings.team.removeMessage',
-      )}
-      onRemove={isRemovable ? () => removeMember(member.id) : undefined}
+      removalMessage={t('clubSettings.team.removeMessage')}
+      onRemove={isRemovable ? (confirmation) => removeMember(member.id, confirmation) : undefined}
     />
   ));
 }

@@ -8,7 +8,6 @@ import { ChipField } from '../../../ui/fields/Chip';
 import { ConsoleScreen } from '../../../ui/layout/ConsoleScreen';
 import { Row, Stack } from '../../../ui/layout/Layout';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { WEEKDAY_INDEXES } from '../../../ui/useFormat';
 import { AddClubSheet } from './AddClubSheet';
 import { ClubHours } from './ClubHours';
 import type { CoachSectionProps } from './CoachSectionProps';
@@ -18,7 +17,7 @@ export function AvailabilitySection({ coach }: CoachSectionProps) {
   const { t } = useTranslation();
   const [clubId, setClubId] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
-  const [editedWeekdays, setEditedWeekdays] = useState<number[]>();
+  const [editTarget, setEditTarget] = useState<{ weekdayIndex?: number }>();
   const club = coach.clubs.find(({ id }) => id === clubId) ?? coach.clubs[0];
   const addClubAction = {
     icon: Plus,
@@ -32,7 +31,7 @@ export function AvailabilitySection({ coach }: CoachSectionProps) {
         club ? (
           <PrimaryAction
             label={t('coachConsole.availability.setWeekly')}
-            onPress={() => setEditedWeekdays(WEEKDAY_INDEXES)}
+            onPress={() => setEditTarget({})}
           />
         ) : (
           <PrimaryAction
@@ -57,14 +56,15 @@ export function AvailabilitySection({ coach }: CoachSectionProps) {
           </Row>
           <ClubHours
             key={club.id}
+            clubs={coach.clubs}
             club={club}
-            onEditWeekday={(weekdayIndex) => setEditedWeekdays([weekdayIndex])}
+            onEditWeekday={(weekdayIndex) => setEditTarget({ weekdayIndex })}
           />
-          {editedWeekdays && (
+          {editTarget && (
             <WeeklyHoursSheet
               club={club}
-              weekdayIndexes={editedWeekdays}
-              onClose={() => setEditedWeekdays(undefined)}
+              {...editTarget}
+              onClose={() => setEditTarget(undefined)}
             />
           )}
         </>

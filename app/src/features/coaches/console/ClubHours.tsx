@@ -34,20 +34,27 @@ function LeaveClubButton({ club }: { club: CoachClub }) {
   );
 }
 
-type ClubHoursProps = { club: CoachClub; onEditWeekday: (weekdayIndex: number) => void };
+type ClubHoursProps = {
+  clubs: CoachClub[];
+  club: CoachClub;
+  onEditWeekday: (weekdayIndex: number) => void;
+};
 
-export function ClubHours({ club, onEditWeekday }: ClubHoursProps) {
+export function ClubHours({ clubs, club, onEditWeekday }: ClubHoursProps) {
   const { t } = useTranslation();
   const { formatWeekday, formatDate } = useFormat();
-  const [editTarget, setEditTarget] = useState<{ override?: OverrideRange }>();
+  const [editTarget, setEditTarget] = useState<{ date?: string }>();
   const formatRange = ({ firstDate, lastDate }: OverrideRange) =>
     firstDate === lastDate
       ? formatDate(firstDate, 'short')
       : [firstDate, lastDate].map((date) => formatDate(date, 'shortDayMonth')).join(' – ');
   return (
     <>
-      {!club.isAccepted && (
-        <Notice tone="warning" message={t('coachConsole.availability.awaitingClub')} />
+      {club.unbookableReason && (
+        <Notice
+          tone="warning"
+          message={t(`coachConsole.unbookableReasons.${club.unbookableReason}`)}
+        />
       )}
       <ListCard>
         {club.weeklyHours.map((intervals, weekdayIndex) => (
@@ -74,14 +81,19 @@ export function ClubHours({ club, onEditWeekday }: ClubHoursProps) {
               label={formatRange(override)}
               intervals={override.intervals}
               closedLabel={t('coachConsole.availability.dayOff')}
-              onPress={() => setEditTarget({ override })}
+              onPress={() => setEditTarget({ date: override.firstDate })}
             />
           ))}
         </ListCard>
       </Section>
       <LeaveClubButton club={club} />
       {editTarget && (
-        <OverrideSheet {...editTarget} club={club} onClose={() => setEditTarget(undefined)} />
+        <OverrideSheet
+          {...editTarget}
+          clubs={clubs}
+          club={club}
+          onClose={() => setEditTarget(undefined)}
+        />
       )}
     </>
   );

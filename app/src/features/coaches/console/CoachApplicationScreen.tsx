@@ -76,7 +76,7 @@ export function CoachApplicationScreen() {
             <Button
               icon={ImageIcon}
               label={t('profile.choosePhoto')}
-              onPress={async () => attachFile((await pickPhotos(1))[0])}
+              onPress={async () => attachFile((await pickPhotos(1)).files[0])}
             />
             <Button
               icon={FileText}

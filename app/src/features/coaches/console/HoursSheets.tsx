@@ -3,18 +3,26 @@ import { addDays, listDates } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import {
   findWeekdayHours,
+  groupOverrides,
   type OverrideRange,
-  replaceWeekdayHours,
 } from '@padel/core/domain/openingHours.ts';
+import {
+  hasSavedIntervals,
+  type HoursSelection,
+  listHoursChanges,
+} from '@padel/core/domain/workingHours.ts';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEarliestDate, useToday } from '../../../api/account';
-import { useForm } from '../../../api/useForm';
+import { useEditForm } from '../../../api/useEditForm';
 import { DayHoursField } from '../../../components/DayHoursField';
 import { Button } from '../../../ui/Button';
 import { DateField } from '../../../ui/fields/DateField';
 import type { BoundField } from '../../../ui/fields/Field';
+import { SelectAllField } from '../../../ui/fields/SelectAllField';
 import { WeekdaysField } from '../../../ui/fields/WeekdaysField';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
+import { WEEKDAY_INDEXES } from '../../../ui/useFormat';
 
 const DEFAULT_INTERVAL = { start: 540, end: 1080 };
 const MAX_OVERRIDE_DAYS_AHEAD = 360;
@@ -33,84 +41,121 @@ function WorkingHoursField(field: BoundField<Interval[]>) {
   );
 }
 
+/** Opens with `weekdayIndex`, or else with the weekdays that share the first working day's hours. */
 export function WeeklyHoursSheet({
   club,
-  weekdayIndexes,
+  weekdayIndex,
   onClose,
-}: HoursSheetProps & { weekdayIndexes: number[] }) {
+}: HoursSheetProps & { weekdayIndex?: number }) {
   const { t } = useTranslation();
-  const intervals = findWeekdayHours(club.weeklyHours, weekdayIndexes) ?? [DEFAULT_INTERVAL];
-  const form = useForm(
-    'PUT /me/coach/clubs/:clubId/hours',
-    { weekdayIndexes, intervals },
-    { onSuccess: onClose },
+  const candidates = weekdayIndex === undefined ? WEEKDAY_INDEXES : [weekdayIndex];
+  const [isNew] = useState(
+    weekdayIndex === undefined && !findWeekdayHours(club.weeklyHours, candidates),
   );
-  const { values } = form;
-  const weeklyHours = replaceWeekdayHours(
-    club.weeklyHours,
-    values.weekdayIndexes,
-    values.intervals,
-  );
-  const input = { params: { clubId: club.id }, body: { weeklyHours, overrides: club.overrides } };
+  const intervals = findWeekdayHours(club.weeklyHours, candidates) ?? [];
+  const savedValues = {
+    clubIds: [club.id],
+    days: candidates.filter((day) => hasSavedIntervals(club, day, intervals)),
+    intervals: isNew && intervals.length === 0 ? [DEFAULT_INTERVAL] : intervals,
+  };
+  const form = useEditForm('PATCH /me/coach/hours', savedValues, {
+    toEditBody: (seen, edited) => ({
+      changes: listHoursChanges([club], isNew ? undefined : seen, edited),
+    }),
+    onSuccess: onClose,
+  });
   return (
     <FormSheet
       title={t('coachConsole.availability.setWeekly')}
       form={form}
-      onSubmit={() => form.submitForm(input)}
+      disabledReason={
+        form.values.days.length > 0 ? undefined : t('coachConsole.availability.chooseDay')
+      }
+      onSubmit={() => form.saveChanges({})}
       onClose={onClose}
     >
-      <WeekdaysField {...form.bindField('weekdayIndexes')} />
+      <WeekdaysField {...form.bindField('days')} />
       <WorkingHoursField {...form.bindField('intervals')} />
     </FormSheet>
   );
 }
 
-/** Gives each date of a range the same hours. The range replaces `override`. */
+type OverrideValues = OverrideRange & { clubIds: string[] };
+
+function toSelection(values: OverrideValues): HoursSelection {
+  return { ...values, days: listDates(values.firstDate, values.lastDate) };
+}
+
+/** Returns the override of `club` that covers `date`, with all of `clubs` that share it. */
+function findOverride(
+  clubs: CoachClub[],
+  club: CoachClub,
+  date: string,
+): OverrideValues | undefined {
+  const range = groupOverrides(club.overrides).find(
+    ({ firstDate, lastDate }) => firstDate <= date && date <= lastDate,
+  );
+  if (!range) return undefined;
+  const dates = listDates(range.firstDate, range.lastDate);
+  const sharingClubs = clubs.filter((other) =>
+    dates.every((day) => hasSavedIntervals(other, day, range.intervals)),
+  );
+  return { ...range, clubIds: sharingClubs.map(({ id }) => id) };
+}
+
+/** Edits the override that covers `date`. Without `date` it adds one, by default at all `clubs`. */
 export function OverrideSheet({
+  clubs,
   club,
-  override,
+  date,
   onClose,
-}: HoursSheetProps & { override?: OverrideRange }) {
+}: HoursSheetProps & { clubs: CoachClub[]; date?: string }) {
   const { t } = useTranslation();
   const today = useToday();
   const earliestDate = useEarliestDate();
-  const tomorrow = addDays(today, 1);
-  const form = useForm(
-    'PUT /me/coach/clubs/:clubId/hours',
-    override ?? { firstDate: tomorrow, lastDate: tomorrow, intervals: [] },
-    { onSuccess: onClose },
-  );
-  const { firstDate, lastDate, intervals } = form.values;
-  const dates = listDates(firstDate, lastDate);
-  const otherOverrides = club.overrides.filter(
-    ({ date }) => !override || date < override.firstDate || date > override.lastDate,
-  );
+  const override = date ? findOverride(clubs, club, date) : undefined;
+  const defaultDate = date ?? addDays(today, 1);
+  const savedValues = override ?? {
+    clubIds: clubs.map(({ id }) => id),
+    firstDate: defaultDate,
+    lastDate: defaultDate,
+    intervals: [],
+  };
+  const form = useEditForm('PATCH /me/coach/hours', savedValues, {
+    toEditBody: (seen, edited) => ({
+      changes: listHoursChanges(clubs, override && toSelection(seen), toSelection(edited)),
+    }),
+    onSuccess: onClose,
+  });
+  const { clubIds, firstDate, lastDate } = form.values;
   const maxDate = addDays(today, MAX_OVERRIDE_DAYS_AHEAD);
-  const saveOverrides = (overrides: CoachClub['overrides']) =>
-    form.submitForm({
-      params: { clubId: club.id },
-      body: { weeklyHours: club.weeklyHours, overrides },
-    });
-  const changeFirstDate = (date: string) =>
+  const changeFirstDate = (newDate: string) =>
     form.updateValues({
-      firstDate: date,
-      lastDate: dates.length > 1 && date < lastDate ? lastDate : date,
+      firstDate: newDate,
+      lastDate: firstDate < lastDate && newDate < lastDate ? lastDate : newDate,
+    });
+  const removeOverride = () =>
+    form.saveChanges({
+      body: { changes: listHoursChanges(clubs, toSelection(savedValues), undefined) },
     });
   return (
     <FormSheet
       title={t(`coachConsole.availability.${override ? 'overrides' : 'addOverride'}`)}
       form={form}
-      onSubmit={() =>
-        saveOverrides([
-          ...otherOverrides.filter(({ date }) => !dates.includes(date)),
-          ...dates.map((date) => ({ date, intervals })),
-        ])
-      }
+      disabledReason={clubIds.length > 0 ? undefined : t('coachConsole.availability.chooseClub')}
+      onSubmit={() => form.saveChanges({})}
       onClose={onClose}
     >
+      {clubs.length > 1 && (
+        <SelectAllField
+          {...form.bindField('clubIds')}
+          label={t('coaches.clubs')}
+          options={clubs.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
       <DateField
+        {...form.bindField('firstDate')}
         label={t('coachConsole.availability.firstDate')}
-        value={firstDate}
         minDate={earliestDate}
         maxDate={maxDate}
         onChange={changeFirstDate}
@@ -121,13 +166,9 @@ export function OverrideSheet({
         minDate={firstDate}
         maxDate={maxDate}
       />
-
       <WorkingHoursField {...form.bindField('intervals')} />
       {override && (
-        <Button
-          label={t('coachConsole.availability.useWeekly')}
-          onPress={() => saveOverrides(otherOverrides)}
-        />
+        <Button label={t('coachConsole.availability.useWeekly')} onPress={removeOverride} />
       )}
     </FormSheet>
   );

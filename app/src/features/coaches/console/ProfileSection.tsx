@@ -6,7 +6,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { useForm } from '../../../api/useForm';
+import { useEditForm } from '../../../api/useEditForm';
 import { LANGUAGE_NAMES } from '../../../components/choices';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';
@@ -24,21 +24,25 @@ type BioSheetProps = CoachSectionProps & { language: Language; onClose: () => vo
 
 function BioSheet({ coach, language, onClose }: BioSheetProps) {
   const { t } = useTranslation();
-  const form = useForm('PATCH /me/coach', { bios: coach.bios }, { onSuccess: onClose });
+  const form = useEditForm(
+    'PATCH /me/coach',
+    { bios: { [language]: coach.bios[language] } },
+    { onSuccess: onClose },
+  );
   const { value: bios, onChange, error } = form.bindField('bios');
   return (
     <FormSheet
       title={t('coachConsole.profile.bio')}
       form={form}
-      onSubmit={() => form.submitForm({ body: { bios } })}
+      onSubmit={() => form.saveChanges({})}
       onClose={onClose}
     >
       <TextField
         label={LANGUAGE_NAMES[language]}
         hint={t('coachConsole.profile.bioHint')}
         error={error}
-        value={bios[language]}
-        onChange={(text) => onChange({ ...bios, [language]: text })}
+        value={bios[language] ?? ''}
+        onChange={(text) => onChange({ [language]: text })}
         multiline
       />
     </FormSheet>
@@ -50,6 +54,7 @@ export function ProfileSection({ coach }: CoachSectionProps) {
   const navigation = useAppNavigation();
   const { formatSports } = useFormat();
   const [editedLanguage, setEditedLanguage] = useState<Language>();
+  const application = coach.approvedApplication ?? coach.application;
   const update = useApiMutation('PATCH /me/coach');
   return (
     <ConsoleScreen title={t('coachConsole.profile.title')}>
@@ -91,8 +96,8 @@ export function ProfileSection({ coach }: CoachSectionProps) {
         <ListRow
           icon={FileText}
           label={t('coachApplication.certificate')}
-          description={formatSports(coach.application.sports)}
-          onPress={() => downloadCertificate(coach)}
+          description={formatSports(application.sports)}
+          onPress={() => downloadCertificate(coach.id, application)}
         />
         <ListRow
           icon={Repeat}

@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useParamsUpdater } from '../../../screenPaths/useAppNavigation';
@@ -7,18 +8,19 @@ import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Section } from '../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../ui/layout/List';
+import { describeApplication } from '../applicationText';
 import type { CoachSectionProps } from './CoachSectionProps';
 
 export function ApplicationNotice({ coach }: CoachSectionProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { status, reviewNote } = coach.application;
-  const title = t(`coachApplication.statuses.${status}`);
+  const title = describeApplication(t, coach);
   if (status === 'certified') return null;
   if (status === 'pending')
     return <Notice title={title} message={t('coachApplication.pendingHint')} />;
   return (
-    <Notice tone="danger" title={title} message={reviewNote}>
+    <Notice tone={coach.isCertified ? 'warning' : 'danger'} title={title} message={reviewNote}>
       <Button
         label={t('coachApplication.applyAgain')}
         onPress={() => navigation.navigate('CoachApplication')}
@@ -32,12 +34,9 @@ export function SetupSteps({ coach: { isCertified, lessonTypes, clubs } }: Coach
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<{ section: string }>();
   const needsPrices = lessonTypes.length === 0;
-  const needsHours =
-    isCertified &&
-    clubs.every(({ weeklyHours, overrides }) => weeklyHours.flat().length + overrides.length === 0);
-  const needsAcceptance =
-    isCertified && clubs.length > 0 && !clubs.some(({ isAccepted }) => isAccepted);
-  if (!needsPrices && !needsHours && !needsAcceptance) return null;
+  const needsClub = isCertified && clubs.every(({ unbookableReason }) => unbookableReason);
+  const openHours = () => updateParams({ section: 'availability' });
+  if (!needsPrices && !needsClub) return null;
   return (
     <Section title={t('coachConsole.setup.title')}>
       <ListCard>
@@ -48,20 +47,28 @@ export function SetupSteps({ coach: { isCertified, lessonTypes, clubs } }: Coach
             onPress={() => updateParams({ section: 'prices' })}
           />
         )}
-        {needsHours && (
-          <ListRow
-            icon={Clock}
-            label={t('coachConsole.setup.hours')}
-            onPress={() => updateParams({ section: 'availability' })}
-          />
+        {needsClub && clubs.length === 0 && (
+          <ListRow icon={Clock} label={t('coachConsole.setup.hours')} onPress={openHours} />
         )}
-        {needsAcceptance && (
-          <ListRow
-            icon={Hourglass}
-            label={t('coachConsole.setup.acceptance')}
-            description={clubs.map(({ name }) => name).join(', ')}
-          />
-        )}
+        {needsClub &&
+          clubs.map(({ id, name, unbookableReason: reason }) =>
+            reason && reason !== 'not_accepted' ? (
+              <ListRow
+                key={id}
+                icon={MapPin}
+                label={name}
+                description={t(`coachConsole.unbookableReasons.${reason}`)}
+                onPress={openHours}
+              />
+            ) : (
+              <ListRow
+                key={id}
+                icon={Hourglass}
+                label={t('coachConsole.setup.acceptance')}
+                description={name}
+              />
+            ),
+          )}
       </ListCard>
     </Section>
   );

@@ -33,7 +33,7 @@ export function ClubCoachCard({ membership }: { membership: ClubCoach }) {
     const texts = isAccepted
       ? {
           title: t('clubCoaches.removeTitle', { name }),
-          message: t('coaches.lessonsWillBeCancelled', { lessonCount }),
+          message: t('clubCoaches.removeMessage'),
         }
       : { title: t('clubCoaches.declineTitle'), message: t('clubCoaches.declineMessage') };
     await removal.sendRequest(

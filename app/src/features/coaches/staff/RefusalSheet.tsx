@@ -16,6 +16,8 @@ export function RefusalSheet({ coach, status, onClose }: Refusal & { onClose: ()
   const { formatName } = useFormat();
   const form = useForm(ROUTE_KEY, { reviewNote: '' }, { onSuccess: onClose });
   const params = { coachId: coach.id };
+  const { id: applicationId, status: seenStatus } = coach.application;
+  const body = { ...form.values, status, expected: { applicationId, status: seenStatus } };
   const { preview } = useEffectPreview(ROUTE_KEY, { params, body: { status } });
   return (
     <FormSheet
@@ -23,7 +25,7 @@ export function RefusalSheet({ coach, status, onClose }: Refusal & { onClose: ()
       form={form}
       submitVariant="destructive"
       submitLabel={t(`coachAdmin.decisions.${status}`)}
-      onSubmit={() => form.submitForm({ params, body: { ...form.values, status } }, preview)}
+      onSubmit={() => form.submitForm({ params, body }, preview)}
       onClose={onClose}
     >
       <EffectList effects={preview?.effects} />

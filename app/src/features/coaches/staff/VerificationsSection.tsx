@@ -4,7 +4,6 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { confirmAction } from '../../../state/overlays';
 import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
@@ -24,15 +23,15 @@ function VerificationCard({ verification }: { verification: Verification }) {
   const { id: verificationId, player, coach, sport, beforeMilli, afterMilli } = verification;
   const ratings = [beforeMilli, afterMilli].filter((ratingMilli) => ratingMilli !== null);
 
-  async function undoVerification() {
-    const isConfirmed = await confirmAction({
-      title: t('coachAdmin.undoTitle', { name: formatName(player) }),
-      message: t('coachAdmin.undoMessage'),
-      confirmLabel: t('coachAdmin.undo'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await sendRequest({ params: { verificationId } });
-  }
+  const undoVerification = () =>
+    sendRequest(
+      { params: { verificationId } },
+      {
+        title: t('coachAdmin.undoTitle', { name: formatName(player) }),
+        confirmLabel: t('coachAdmin.undo'),
+        isDestructive: true,
+      },
+    );
   return (
     <ListCard>
       <ListRow

@@ -12,11 +12,9 @@ export function NoShowButton({ order }: { order: Order }) {
   const isRunning = status === 'confirmed' && nowMs >= Date.parse(order.startsAt);
   if (!isRunning && status !== 'completed') return null;
 
-  const keptTetri = order.cancellationOutcomes.late.feeTetri;
-  const keptText = keptTetri > 0 ? ` ${t('orders.outcome.kept', { keptTetri })}` : '';
   const confirmation = {
     title: t('coachConsole.noShow.title'),
-    message: t('coachConsole.noShow.outcome') + keptText,
+    message: t('coachConsole.noShow.outcome'),
     isDestructive: true,
   };
   return (

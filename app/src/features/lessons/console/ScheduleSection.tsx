@@ -43,7 +43,7 @@ export function ScheduleSection({ coach }: CoachSectionProps) {
         query={query}
         header={
           <>
-            <ApplicationNotice coach={coach} />
+            {!coach.isCertified && <ApplicationNotice coach={coach} />}
             <SetupSteps coach={coach} />
             <LessonRequests />
             <OpenBalance balanceStatus="overpaid" />

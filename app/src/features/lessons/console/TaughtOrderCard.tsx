@@ -27,7 +27,7 @@ export function TaughtOrderCard({ order }: { order: Order }) {
           input={{ params: { orderId: order.id } }}
           confirmation={{
             title: t('coachConsole.money.waiveTitle'),
-            message: t('coachConsole.money.waiveOutcome', { amountTetri: feeTetri }),
+            message: t('coachConsole.money.waiveOutcome'),
           }}
         />
       )}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useClubPermissions } from '../../../api/useClubPermissions';
 import { OrderLines } from '../../../components/OrderLines';
-import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Section } from '../../../ui/layout/Layout';
@@ -19,15 +18,11 @@ function FeeWaiverButton({ order }: { order: Order }) {
   if (feeTetri <= 0) return null;
   const label = t('desk.waiver.action', { feeTetri });
 
-  async function waiveFee() {
-    const isConfirmed = await confirmAction({
-      title: t('desk.waiver.title'),
-      message: t('desk.waiver.message'),
-      confirmLabel: label,
-    });
-    if (isConfirmed)
-      await waiver.sendRequest({ params: { clubId: order.clubId, orderId: order.id } });
-  }
+  const waiveFee = () =>
+    waiver.sendRequest(
+      { params: { clubId: order.clubId, orderId: order.id } },
+      { title: t('desk.waiver.title'), message: t('desk.waiver.message'), confirmLabel: label },
+    );
   return <Button label={label} isPending={waiver.isPending} onPress={waiveFee} />;
 }
 

@@ -2,7 +2,7 @@ import type { CoachAccount, CoachClub } from '@padel/core/contract/coaches.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { getUtcOffsetMinutes } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../../context.ts';
-import { COACH_APPLICATION, COACH_LESSON_TYPES } from '../queries.ts';
+import { COACH_LESSON_TYPES, selectApplicants, selectUnbookableReason } from '../queries.ts';
 
 async function listCoachClubs({ db, clock }: Context, coachId: string): Promise<CoachClub[]> {
   const now = clock.getTime();
@@ -11,6 +11,7 @@ async function listCoachClubs({ db, clock }: Context, coachId: string): Promise<
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select(['id', 'name', 'timeZone', 'bookingHorizonDays'])
     .select(['isAccepted', 'coachClubs.weeklyHours', 'hoursByDate'])
+    .select(selectUnbookableReason(now).as('unbookableReason'))
     .where('coachId', '=', coachId)
     .orderBy('name')
     .execute();
@@ -28,11 +29,8 @@ export async function findCoachAccount(
   context: Context,
   userId: string,
 ): Promise<CoachAccount | null> {
-  const coach = await context.db
-    .selectFrom('coaches')
-    .innerJoin('coachApplications', 'coachApplications.coachId', 'coaches.userId')
-    .select(['userId as id', 'isCertified', 'coaches.sports', 'bios', 'isAutoAccepting'])
-    .select([COACH_APPLICATION.as('application'), COACH_LESSON_TYPES.as('lessonTypes')])
+  const coach = await selectApplicants(context.db)
+    .select(['coaches.sports', 'bios', 'isAutoAccepting', COACH_LESSON_TYPES.as('lessonTypes')])
     .where('userId', '=', userId)
     .executeTakeFirst();
   return coach ? { ...coach, clubs: await listCoachClubs(context, userId) } : null;

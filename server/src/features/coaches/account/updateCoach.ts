@@ -1,51 +1,69 @@
 import type { LessonType } from '@padel/core/contract/coaches.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Context } from '../../../context.ts';
-import { runTransaction } from '../../../database/transaction.ts';
 import { ApiError } from '../../../http/ApiError.ts';
-import { lockActingCoach } from '../locks.ts';
+import { assertUnchanged } from '../../../http/assertUnchanged.ts';
+import { editCoach } from '../locks.ts';
 
 export function updateCoach(
   context: Context,
   coachId: string,
   change: RouteBody<'PATCH /me/coach'>,
 ): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    await lockActingCoach(transaction, coachId);
-    if (Object.keys(change).length === 0) return;
-    await transaction.db.updateTable('coaches').set(change).where('userId', '=', coachId).execute();
+  return editCoach(context, coachId, async ({ db }) => {
+    const coach = await db
+      .selectFrom('coaches')
+      .select(['bios', 'isAutoAccepting'])
+      .where('userId', '=', coachId)
+      .executeTakeFirstOrThrow();
+    const { bios = {}, isAutoAccepting } = change;
+    const replacedBios = Object.entries(coach.bios).filter(([language]) => language in bios);
+    assertUnchanged({ ...coach, bios: Object.fromEntries(replacedBios) }, change);
+    await db
+      .updateTable('coaches')
+      .set({ bios: { ...coach.bios, ...bios }, isAutoAccepting })
+      .where('userId', '=', coachId)
+      .execute();
   });
 }
 
 export function saveLessonType(
   context: Context,
   coachId: string,
-  lessonType: RouteBody<'PUT /me/coach/lesson-types'>,
+  { expected, priceTetri, ...identity }: RouteBody<'PUT /me/coach/lesson-types'>,
 ): Promise<LessonType> {
-  return runTransaction(context, async (transaction) => {
-    const { sports } = await lockActingCoach(transaction, coachId);
-    if (!sports.includes(lessonType.sport))
+  return editCoach(context, coachId, async ({ db }, { sports }) => {
+    if (!sports.includes(identity.sport))
       throw new ApiError('sport_not_taught', { field: 'sport' });
-    const { id } = await transaction.db
+    const savedType = await db
+      .selectFrom('lessonTypes')
+      .select('priceTetri')
+      .where((eb) => eb.and({ ...identity, coachId }))
+      .executeTakeFirst();
+    assertUnchanged({ priceTetri: savedType?.priceTetri ?? null }, { priceTetri, expected });
+    const { id } = await db
       .insertInto('lessonTypes')
-      .values({ ...lessonType, coachId })
+      .values({ ...identity, priceTetri, coachId })
       .onConflict((conflict) =>
         conflict
           .columns(['coachId', 'sport', 'kind', 'durationMinutes'])
-          .doUpdateSet({ priceTetri: lessonType.priceTetri }),
+          .doUpdateSet({ priceTetri }),
       )
       .returning('id')
       .executeTakeFirstOrThrow();
-    return { ...lessonType, id };
+    return { ...identity, priceTetri, id };
   });
 }
 
-export function deleteLessonType(context: Context, coachId: string, id: string): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    await lockActingCoach(transaction, coachId);
-    await transaction.db
+export async function deleteLessonType(
+  context: Context,
+  coachId: string,
+  id: string,
+): Promise<void> {
+  await editCoach(context, coachId, ({ db }) =>
+    db
       .deleteFrom('lessonTypes')
       .where((eb) => eb.and({ id, coachId }))
-      .execute();
-  });
+      .execute(),
+  );
 }

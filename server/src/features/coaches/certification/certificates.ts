@@ -26,7 +26,7 @@ export async function parseCertificate(upload: Uint8Array) {
 export async function getCertificate(
   db: Database,
   user: SessionUser,
-  coachId: string,
+  { coachId, applicationId }: { coachId: string; applicationId?: string },
 ): Promise<Download> {
   if (user.id !== coachId && !user.isAdmin) throw new ApiError('forbidden');
   const offsets = sql<{ start: number }>`(
@@ -39,6 +39,7 @@ export async function getCertificate(
       sql<Buffer>`substr(certificate, start, ${CHUNK_BYTES})`.as('bytes'),
     ])
     .where('coachId', '=', coachId)
+    .where((eb) => eb.and(applicationId ? { id: applicationId } : { isLatest: true }))
     .orderBy('start')
     .execute();
   if (!chunks[0]) throw createNotFoundError('coachId');

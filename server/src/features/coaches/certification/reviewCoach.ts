@@ -5,14 +5,14 @@ import { sql } from 'kysely';
 import type { Context, Transaction } from '../../../context.ts';
 import { containsText } from '../../../database/expressions.ts';
 import { type Page, type PageRequest, selectPage } from '../../../database/pagination.ts';
-import { ApiError } from '../../../http/ApiError.ts';
+import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
+import { assertUnchanged } from '../../../http/assertUnchanged.ts';
 import { logUserAction } from '../../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../../adminLog/runAdminTransaction.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { cancelCoachLessons } from '../cancelCoachLessons.ts';
 import { lockCoach } from '../locks.ts';
-import { COACH_APPLICATION, countUpcomingLessons, selectCoaches } from '../queries.ts';
-import { selectApplication } from './submitApplication.ts';
+import { countUpcomingLessons, selectApplicants } from '../queries.ts';
 
 /** Each name is both an admin log action and a notification of the `account` category. */
 const DECISION_NAMES = {
@@ -27,28 +27,31 @@ export function listReviewedCoaches(
   page: PageRequest,
 ): Promise<Page<ReviewedCoach>> {
   const lessonCount = countUpcomingLessons(sql`orders.coach_id = users.id`, clock.getTime());
-  const coaches = selectCoaches(db)
-    .innerJoin('coachApplications', 'coachApplications.coachId', 'coaches.userId')
-    .select(['id', 'displayName', 'photoId', 'phone', 'isCertified'])
-    .select([COACH_APPLICATION.as('application'), lessonCount.as('upcomingLessonCount')])
+  const coaches = selectApplicants(db)
+    .select(['displayName', 'photoId', 'phone', lessonCount.as('upcomingLessonCount')])
     .where(containsText('displayName', name))
     .orderBy((eb) => eb('status', '=', 'pending'), 'desc')
     .orderBy('submittedAt', 'desc')
-    .orderBy('id');
+    .orderBy('users.id');
   return selectPage(coaches, page);
 }
 
-async function certifyCoach({ db }: Transaction, coachId: string, sports: Sport[]): Promise<void> {
+async function certifyCoach(
+  { db, recordEffect }: Transaction,
+  coachId: string,
+  sports: Sport[],
+): Promise<void> {
   await db
     .updateTable('coaches')
     .set({ isCertified: true, sports })
     .where('userId', '=', coachId)
     .execute();
-  await db
+  const { numDeletedRows } = await db
     .deleteFrom('lessonTypes')
     .where('coachId', '=', coachId)
     .where('sport', 'not in', sports)
-    .execute();
+    .executeTakeFirst();
+  if (numDeletedRows) recordEffect({ type: 'lessonTypesRemoved', params: {} });
 }
 
 /** Hides the locked coach from players, and cancels and refunds their future lessons. */
@@ -68,26 +71,40 @@ export async function revokeCoach(
 export async function reviewCoach(
   transaction: AdminTransaction,
   coachId: string,
-  { status, reviewNote = '' }: RouteBody<'PUT /admin/coaches/:coachId/certification'>,
+  { status, reviewNote = '', expected }: RouteBody<'PUT /admin/coaches/:coachId/certification'>,
 ): Promise<void> {
   const { db, adminId } = transaction;
   await lockCoach(transaction, coachId);
-  const application = await selectApplication(db, coachId).executeTakeFirstOrThrow();
+  const { application, approvedApplication, isCertified } = await selectApplicants(db)
+    .where('userId', '=', coachId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('coachId'));
+  assertUnchanged(
+    { applicationId: application.id, status: application.status },
+    { status, expected },
+  );
   if (application.status === status) return;
   if (status === 'rejected' && application.status !== 'pending')
     throw new ApiError('coach_application_decided');
 
+  const { id } = status === 'revoked' ? (approvedApplication ?? application) : application;
+  if (status !== 'rejected')
+    await db
+      .deleteFrom('coachApplications')
+      .where('coachId', '=', coachId)
+      .where('id', '<>', id)
+      .execute();
   await db
     .updateTable('coachApplications')
-    .set({ status, reviewNote })
-    .where('coachId', '=', coachId)
+    .set({ status, reviewNote, isLatest: true })
+    .where('id', '=', id)
     .execute();
   if (status === 'certified') await certifyCoach(transaction, coachId, application.sports);
   if (status === 'revoked') await revokeCoach(transaction, coachId, adminId);
   const action = DECISION_NAMES[status];
   await logUserAction(transaction, action, coachId);
   await notifyUsers(transaction, [coachId], {
-    type: `account.${action}`,
+    type:
+      isCertified && status === 'rejected' ? 'account.coachChangeRejected' : `account.${action}`,
     params: {},
     path: '/coach',
     actorId: adminId,

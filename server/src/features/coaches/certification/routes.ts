@@ -12,7 +12,8 @@ export const certificationRoutes = [
   }),
   defineRoute('GET /coaches/:coachId/certificate', {
     access: 'user',
-    handler: ({ context, user, params }) => getCertificate(context.db, user, params.coachId),
+    handler: ({ context, user, params, query }) =>
+      getCertificate(context.db, user, { ...params, ...query }),
   }),
   defineRoute('POST /admin/coach-searches', {
     access: 'admin',

@@ -1,20 +1,12 @@
 import type { Sport } from '@padel/core/enums.ts';
 import type { Context } from '../../../context.ts';
-import type { Database } from '../../../database/schema.ts';
 import { runTransaction } from '../../../database/transaction.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { listAdminIds } from '../../users/administrators.ts';
 import { lockActingUser } from '../../users/locks.ts';
 import { parseCertificate } from './certificates.ts';
 
-export function selectApplication(db: Database, coachId: string) {
-  return db
-    .selectFrom('coachApplications')
-    .select(['status', 'sports'])
-    .where('coachId', '=', coachId);
-}
-
-/** Replaces the user's application. A certified coach keeps their sports until it is approved. */
+/** Replaces the user's application. A certified coach keeps their sports and certificate until it is approved. */
 export async function submitApplication(
   context: Context,
   userId: string,
@@ -33,24 +25,19 @@ export async function submitApplication(
         conflict.column('userId').doUpdateSet({ sports }).where('coaches.isCertified', '=', false),
       )
       .execute();
-    const previousApplication = await selectApplication(db, userId).executeTakeFirst();
-    const application = {
-      ...certificate,
-      sports,
-      status: 'pending' as const,
-      reviewNote: '',
-      submittedAt: now,
-    };
+    await db
+      .updateTable('coachApplications')
+      .set({ isLatest: false })
+      .where((eb) => eb.and({ coachId: userId, status: 'certified' }))
+      .execute();
+    const previousApplication = await db
+      .deleteFrom('coachApplications')
+      .where((eb) => eb.and({ coachId: userId, isLatest: true }))
+      .returning('status')
+      .executeTakeFirst();
     await db
       .insertInto('coachApplications')
-      .values({ ...application, coachId: userId })
-      .onConflict((conflict) =>
-        conflict.column('coachId').doUpdateSet((eb) => ({
-          // Refers to the inserted row, so that the statement carries the file once.
-          ...application,
-          certificate: eb.ref('excluded.certificate'),
-        })),
-      )
+      .values({ ...certificate, coachId: userId, sports, status: 'pending', submittedAt: now })
       .execute();
     if (previousApplication?.status === 'pending') return;
     await notifyUsers(transaction, await listAdminIds(db), {

@@ -1,6 +1,4 @@
-import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Context, Transaction } from '../../../context.ts';
-import { toJsonb } from '../../../database/expressions.ts';
 import { runTransaction } from '../../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
 import { logAdminAction } from '../../adminLog/logAdminAction.ts';
@@ -12,7 +10,7 @@ import { lockActingUser } from '../../users/locks.ts';
 import { cancelCoachLessons } from '../cancelCoachLessons.ts';
 import { lockActingCoach, lockCoach } from '../locks.ts';
 
-type Membership = { coachId: string; clubId: string };
+export type Membership = { coachId: string; clubId: string };
 
 export function requestMembership(
   context: Context,
@@ -65,8 +63,9 @@ async function announceDecision(
     await logAdminAction(transaction, {
       adminId: actorId,
       action,
-      targetKind: 'user',
-      targetId: coachId,
+      targetKind: 'club',
+      targetId: clubId,
+      personId: coachId,
     });
 }
 
@@ -110,22 +109,5 @@ export function endMembership(
     if (!numDeletedRows) return;
     await cancelCoachLessons(transaction, membership, actorId);
     await announceDecision(transaction, membership, 'coachRemovedFromClub', actorId);
-  });
-}
-
-export function saveWorkingHours(
-  context: Context,
-  membership: Membership,
-  { weeklyHours, overrides }: RouteBody<'PUT /me/coach/clubs/:clubId/hours'>,
-): Promise<void> {
-  const hoursByDate = Object.fromEntries(overrides.map(({ date, intervals }) => [date, intervals]));
-  return runTransaction(context, async (transaction) => {
-    await lockActingCoach(transaction, membership.coachId);
-    await transaction.db
-      .updateTable('coachClubs')
-      .set({ weeklyHours: toJsonb(weeklyHours), hoursByDate: toJsonb(hoursByDate) })
-      .where((eb) => eb.and(membership))
-      .returning('clubId')
-      .executeTakeFirstOrThrow(() => createNotFoundError('clubId'));
   });
 }

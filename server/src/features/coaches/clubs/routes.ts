@@ -1,11 +1,7 @@
 import { defineRoute } from '../../../http/defineRoute.ts';
 import { listClubCoaches } from './listClubCoaches.ts';
-import {
-  acceptMembership,
-  endMembership,
-  requestMembership,
-  saveWorkingHours,
-} from './membership.ts';
+import { acceptMembership, endMembership, requestMembership } from './membership.ts';
+import { changeWorkingHours, replaceWorkingHours } from './workingHours.ts';
 
 export const membershipRoutes = [
   defineRoute('PUT /me/coach/clubs/:clubId', {
@@ -21,7 +17,11 @@ export const membershipRoutes = [
   defineRoute('PUT /me/coach/clubs/:clubId/hours', {
     access: 'user',
     handler: ({ context, user, params, body }) =>
-      saveWorkingHours(context, { ...params, coachId: user.id }, body),
+      replaceWorkingHours(context, { ...params, coachId: user.id }, body),
+  }),
+  defineRoute('PATCH /me/coach/hours', {
+    access: 'user',
+    handler: ({ context, user, body }) => changeWorkingHours(context, user.id, body.changes),
   }),
   defineRoute('GET /clubs/:clubId/coaches', {
     access: 'manageTeam',

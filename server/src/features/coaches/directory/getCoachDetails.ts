@@ -2,14 +2,20 @@ import type { CoachDetails } from '@padel/core/contract/coaches.ts';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../../database/schema.ts';
 import { createNotFoundError } from '../../../http/ApiError.ts';
-import { COACH_LESSON_TYPES, IS_BOOKABLE, selectCoaches } from '../queries.ts';
+import {
+  COACH_LESSON_TYPES,
+  IS_BOOKABLE,
+  selectCoaches,
+  selectUnbookableReason,
+} from '../queries.ts';
 
-export function getCoachDetails(db: Database, coachId: string): Promise<CoachDetails> {
+export function getCoachDetails(db: Database, coachId: string, now: Date): Promise<CoachDetails> {
   const clubs = db
     .selectFrom('coachClubs')
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select(['id', 'name', 'kind', 'address', 'latitude', 'longitude'])
-    .where((eb) => eb.and({ coachId, isAccepted: true, status: 'active' }))
+    .where('coachId', '=', coachId)
+    .where(selectUnbookableReason(now), 'is', null)
     .orderBy('name');
   return selectCoaches(db)
     .select(['id', 'displayName', 'photoId', 'sports', 'bios', 'isAutoAccepting'])

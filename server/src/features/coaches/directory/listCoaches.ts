@@ -1,22 +1,24 @@
 import type { CoachListItem } from '@padel/core/contract/coaches.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { sql } from 'kysely';
+import type { Context } from '../../../context.ts';
 import type { Page } from '../../../database/pagination.ts';
-import type { Database } from '../../../database/schema.ts';
-import { IS_BOOKABLE, selectCoaches } from '../queries.ts';
+import { IS_BOOKABLE, selectCoaches, selectUnbookableReason } from '../queries.ts';
 
 /**
  * The app loads every page and sorts by distance, which the server does not know. The cursor is the
  * next coach's id, because an offset would make each page compute the pages before it.
  */
 export async function listCoaches(
-  db: Database,
+  { db, clock }: Context,
   { cityId, sport, cursor, limit }: RouteQuery<'GET /coaches'>,
 ): Promise<Page<CoachListItem>> {
   const listedClubs = db
     .selectFrom('clubs')
     .select('id')
     .where((eb) => eb.and({ status: 'active', cityId }));
+  const unbookableReason = sql`(
+    select ${selectUnbookableReason(clock.getTime(), sport)} from clubs where id = coach_clubs.club_id)`;
   const coaches = selectCoaches(db)
     .innerJoinLateral(
       (eb) =>
@@ -34,7 +36,8 @@ export async function listCoaches(
           .selectFrom('coachClubs')
           .select(sql<string[]>`json_agg(club_id)`.as('clubIds'))
           .whereRef('coachId', '=', 'coaches.userId')
-          .where(sql<boolean>`is_accepted and array[club_id] <@ array${listedClubs}`)
+          .where(sql<boolean>`array[club_id] <@ array${listedClubs}`)
+          .where(unbookableReason, 'is', null)
           .as('venues'),
       (join) => join.on('clubIds', 'is not', null),
     )

@@ -6,11 +6,12 @@ import { listCoaches } from './listCoaches.ts';
 export const directoryRoutes = [
   defineRoute('GET /coaches', {
     access: 'user',
-    handler: ({ context, query }) => listCoaches(context.db, query),
+    handler: ({ context, query }) => listCoaches(context, query),
   }),
   defineRoute('GET /coaches/:coachId', {
     access: 'user',
-    handler: ({ context, params }) => getCoachDetails(context.db, params.coachId),
+    handler: ({ context, params }) =>
+      getCoachDetails(context.db, params.coachId, context.clock.getTime()),
   }),
   defineRoute('GET /coaches/:coachId/availability', {
     access: 'user',
