@@ -24,13 +24,7 @@ export function NotificationSettingsScreen() {
             value={!mutedCategories.includes(category)}
             isDisabled={update.isPending}
             onChange={(isEnabled) =>
-              update.sendRequest({
-                body: {
-                  mutedCategories: isEnabled
-                    ? mutedCategories.filter((item) => item !== category)
-                    : [...mutedCategories, category],
-                },
-              })
+              update.sendRequest({ body: { categoryMuting: { category, isMuted: !isEnabled } } })
             }
           />
         ))}

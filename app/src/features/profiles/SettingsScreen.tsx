@@ -68,7 +68,9 @@ export function SettingsScreen() {
         label={t('cities.home')}
         hint={t('cities.homeHint')}
         value={me?.cityId ?? undefined}
-        onChange={(cityId) => void homeCityUpdate.sendRequest({ body: { cityId } })}
+        onChange={(cityId) =>
+          void homeCityUpdate.sendRequest({ body: { cityId, expected: { cityId: me?.cityId } } })
+        }
       />
       <TelegramSettings />
       <PrivacySettings />

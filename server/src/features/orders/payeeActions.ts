@@ -107,11 +107,12 @@ export async function waiveFee(
   const ledger = await getLedger(transaction.db, order.id);
   for (const params of sumReturnsByRoute(planReturns(ledger)))
     transaction.recordEffect({ type: 'moneyReturned', params });
-  const refundTetri = await refundOverpayment(transaction, order, actorId);
+  const { refundTetri, creditReturnTetri } = await refundOverpayment(transaction, order, actorId);
+  const balanceTetri = computeBalance(ledger).dueTetri + refundTetri + creditReturnTetri;
   await notifyCustomer(transaction, order, {
     type: refundTetri > 0 ? 'bookings.feeWaivedWithRefund' : 'bookings.feeWaived',
     actorId,
-    params: { feeTetri, refundTetri, balanceTetri: computeBalance(ledger).dueTetri + refundTetri },
+    params: { feeTetri, refundTetri, creditReturnTetri, balanceTetri },
   });
 }
 

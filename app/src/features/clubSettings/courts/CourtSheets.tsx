@@ -2,8 +2,8 @@ import type { CourtSettings } from '@padel/core/contract/clubSettings.ts';
 import { SPORTS } from '@padel/core/enums.ts';
 import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
+import { useEditForm } from '../../../api/useEditForm';
 import { useForm } from '../../../api/useForm';
-import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { ChipField } from '../../../ui/fields/Chip';
 import type { BoundField } from '../../../ui/fields/Field';
@@ -61,30 +61,28 @@ export function EditCourtSheet({
 }: SettingsSheetProps & { court: CourtSettings }) {
   const { t } = useTranslation();
   const { name, sport, isIndoor, isArchived } = court;
-  const form = useForm(
+  const form = useEditForm(
     'PATCH /clubs/:clubId/courts/:courtId',
     { name, sport, isIndoor },
     { onSuccess: onClose },
   );
   const params = { clubId: club.id, courtId: court.id };
 
-  async function toggleArchived() {
-    const isConfirmed =
-      isArchived ||
-      (await confirmAction({
-        title: t('clubSettings.courts.archiveTitle'),
-        message: t('clubSettings.courts.archiveMessage'),
-        confirmLabel: t('clubSettings.courts.archive'),
-        isDestructive: true,
-      }));
-    if (isConfirmed)
-      await form.submitForm({ params, body: { ...form.values, isArchived: !isArchived } });
+  function toggleArchived() {
+    const confirmation = {
+      title: t('clubSettings.courts.archiveTitle'),
+      message: t('clubSettings.courts.archiveMessage'),
+      confirmLabel: t('clubSettings.courts.archive'),
+      isDestructive: true,
+    };
+    const input = { params, body: { isArchived: !isArchived } };
+    return form.saveChanges(input, isArchived ? undefined : confirmation);
   }
   return (
     <FormSheet
       title={name}
       form={form}
-      onSubmit={() => form.submitForm({ params, body: form.values })}
+      onSubmit={() => form.saveChanges({ params })}
       onClose={onClose}
     >
       <CourtFields bindField={form.bindField} />

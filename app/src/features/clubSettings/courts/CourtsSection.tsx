@@ -1,4 +1,3 @@
-import type { CourtSettings } from '@padel/core/contract/clubSettings.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -17,7 +16,7 @@ import { EditCourtSheet, NewCourtSheet } from './CourtSheets';
 export function CourtsSection(props: SectionProps) {
   const { t } = useTranslation();
   const openSection = useSectionOpener();
-  const [editedCourt, setEditedCourt] = useState<CourtSettings>();
+  const [editedCourtId, setEditedCourtId] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
   const limit = LIMITS.courtsPerClub;
   return (
@@ -59,7 +58,7 @@ export function CourtsSection(props: SectionProps) {
                       <Badge tone="neutral" label={t('clubSettings.courts.archived')} />
                     )
                   }
-                  onPress={() => setEditedCourt(court)}
+                  onPress={() => setEditedCourtId(court.id)}
                 />
               ))}
             </ListCard>
@@ -68,12 +67,16 @@ export function CourtsSection(props: SectionProps) {
             <ReservationsOutsideHours clubId={club.id} />
           )}
           {isAdding && <NewCourtSheet club={club} onClose={() => setIsAdding(false)} />}
-          {editedCourt && (
-            <EditCourtSheet
-              club={club}
-              court={editedCourt}
-              onClose={() => setEditedCourt(undefined)}
-            />
+          {club.courts.map(
+            (court) =>
+              court.id === editedCourtId && (
+                <EditCourtSheet
+                  key={court.id}
+                  club={club}
+                  court={court}
+                  onClose={() => setEditedCourtId(undefined)}
+                />
+              ),
           )}
         </>
       )}

@@ -19,6 +19,9 @@ export function PhotoCard({ club, photoId }: { club: ClubSettings; photoId: stri
   const deletion = useApiMutation('DELETE /clubs/:clubId/photos/:photoId');
   const params = { clubId: club.id, photoId };
   const index = club.photoIds.indexOf(photoId);
+  const expected = { photoIds: club.photoIds };
+  const movePhoto = (newIndex: number) =>
+    indexUpdate.sendRequest({ params, body: { index: newIndex, expected } });
 
   async function deletePhoto() {
     const isConfirmed = await confirmAction({
@@ -48,7 +51,7 @@ export function PhotoCard({ club, photoId }: { club: ClubSettings; photoId: stri
           icon={ArrowLeft}
           label={t('clubSettings.photos.moveEarlier')}
           isDisabled={index === 0}
-          onPress={() => indexUpdate.sendRequest({ params, body: { index: index - 1 } })}
+          onPress={() => movePhoto(index - 1)}
         />
         <IconButton
           icon={Trash2}
@@ -60,7 +63,7 @@ export function PhotoCard({ club, photoId }: { club: ClubSettings; photoId: stri
           icon={ArrowRight}
           label={t('clubSettings.photos.moveLater')}
           isDisabled={index === club.photoIds.length - 1}
-          onPress={() => indexUpdate.sendRequest({ params, body: { index: index + 1 } })}
+          onPress={() => movePhoto(index + 1)}
         />
       </Row>
     </Card>

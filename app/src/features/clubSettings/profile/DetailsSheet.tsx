@@ -1,6 +1,6 @@
 import { formatPhone } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { useForm } from '../../../api/useForm';
+import { useEditForm } from '../../../api/useEditForm';
 import { PhoneField } from '../../../ui/fields/PhoneField';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { TextField } from '../../../ui/fields/TextField';
@@ -18,22 +18,16 @@ export function DetailsSheet({ club, onClose }: SettingsSheetProps) {
     isPhoneHidden,
     websiteUrl: club.websiteUrl ?? '',
   };
-  const form = useForm(
+  const form = useEditForm(
     'PATCH /clubs/:clubId/settings',
     { name, cityId, address, description, ...contacts },
-    { onSuccess: onClose },
+    { toBody: (values) => ({ ...values, ...toContactsBody(values) }), onSuccess: onClose },
   );
-  const { values } = form;
-  const submitForm = () =>
-    form.submitForm({
-      params: { clubId: club.id },
-      body: { ...values, ...toContactsBody(values) },
-    });
   return (
     <FormSheet
       title={t('clubSettings.profile.title')}
       form={form}
-      onSubmit={submitForm}
+      onSubmit={() => form.saveChanges({ params: { clubId: club.id } })}
       onClose={onClose}
     >
       <ClubIdentityFields bindField={form.bindField} />

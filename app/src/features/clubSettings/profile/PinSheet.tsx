@@ -3,11 +3,12 @@ import {
   formatCoordinates,
   parseCoordinates,
 } from '@padel/core/domain/coordinates.ts';
+import { isSameJson } from '@padel/core/domain/edits.ts';
 import { getDistance } from 'geolib';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../../api/account';
-import { useForm } from '../../../api/useForm';
+import { useEditForm } from '../../../api/useEditForm';
 import { Notice } from '../../../ui/feedback/Notice';
 import { TextField } from '../../../ui/fields/TextField';
 import { MapView } from '../../../ui/MapView';
@@ -20,17 +21,21 @@ const CITY_RADIUS_METERS = 50_000;
 export function PinSheet({ club, onClose }: SettingsSheetProps) {
   const { t } = useTranslation();
   const city = useConfig().data?.cities.find(({ id }) => id === club.cityId);
-  const form = useForm(
+  const { latitude, longitude } = club;
+  const form = useEditForm(
     'PATCH /clubs/:clubId/settings',
-    { pin: club.isPinPlaced ? formatCoordinates(club) : '' },
+    { pin: club.isPinPlaced ? { latitude, longitude } : undefined },
     { onSuccess: onClose },
   );
   // Follows typed coordinates only, so that a press does not reset the user's pan and zoom.
   const [center, setCenter] = useState<Coordinates>(club);
-  const pin = parseCoordinates(form.values.pin);
+  const [typedText, setTypedText] = useState('');
+  const { value: pin, onChange: changePin, error } = form.bindField('pin');
+  const isTyped = !pin || isSameJson(pin, parseCoordinates(typedText));
 
   function changeText(text: string) {
-    form.updateValues({ pin: text });
+    setTypedText(text);
+    changePin(parseCoordinates(text));
     setCenter(parseCoordinates(text) ?? center);
   }
   return (
@@ -38,13 +43,14 @@ export function PinSheet({ club, onClose }: SettingsSheetProps) {
       title={t('clubSettings.pin.title')}
       form={form}
       disabledReason={pin ? undefined : t('clubSettings.pin.missing')}
-      onSubmit={() => form.submitForm({ params: { clubId: club.id }, body: { pin } })}
+      onSubmit={() => form.saveChanges({ params: { clubId: club.id } })}
       onClose={onClose}
     >
       <TextField
         label={t('clubSettings.pin.coordinates')}
         hint={t('clubSettings.pin.hint')}
-        value={form.values.pin}
+        error={error}
+        value={isTyped ? typedText : formatCoordinates(pin)}
         onChange={changeText}
         autoCapitalize="none"
         autoCorrect={false}
@@ -58,7 +64,7 @@ export function PinSheet({ club, onClose }: SettingsSheetProps) {
         center={center}
         zoom={club.isPinPlaced ? 15 : 12}
         markers={pin ? [{ ...pin, id: club.id, label: club.name }] : []}
-        onMapPress={(coordinates) => form.updateValues({ pin: formatCoordinates(coordinates) })}
+        onMapPress={(coordinates) => changePin(parseCoordinates(formatCoordinates(coordinates)))}
       />
     </FormSheet>
   );

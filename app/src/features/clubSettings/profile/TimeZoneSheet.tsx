@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { useForm } from '../../../api/useForm';
+import { useEditForm } from '../../../api/useEditForm';
 import { Notice } from '../../../ui/feedback/Notice';
 import { QueryView } from '../../../ui/feedback/QueryView';
 import { TextField } from '../../../ui/fields/TextField';
@@ -25,7 +25,7 @@ export function TimeZoneSheet({ club, onClose }: SettingsSheetProps) {
   const { t } = useTranslation();
   const query = useApiQuery('GET /time-zones', {}, { isShared: true });
   const [searchText, setSearchText] = useState('');
-  const form = useForm(
+  const form = useEditForm(
     'PATCH /clubs/:clubId/settings',
     { timeZone: club.timeZone },
     { onSuccess: onClose },
@@ -38,7 +38,7 @@ export function TimeZoneSheet({ club, onClose }: SettingsSheetProps) {
     <FormSheet
       title={t('clubSettings.timeZone.title')}
       form={form}
-      onSubmit={() => form.submitForm({ params: { clubId: club.id }, body: form.values })}
+      onSubmit={() => form.saveChanges({ params: { clubId: club.id } })}
       onClose={onClose}
     >
       <TextField

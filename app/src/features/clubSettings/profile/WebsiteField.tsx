@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import type { BoundField } from '../../../ui/fields/Field';
 import { TextField } from '../../../ui/fields/TextField';
 
-/** Converts the typed contacts to request fields. */
+/** Converts the typed contacts to request fields. A saved contact converts back to its stored form. */
 export function toContactsBody({ phone, websiteUrl }: { phone: string; websiteUrl: string }) {
-  return { phone: phone.trim() || null, websiteUrl: websiteUrl.trim() || null };
+  return { phone: phone.replace(/\s/g, '') || null, websiteUrl: websiteUrl.trim() || null };
 }
 
 export function WebsiteField({ error, ...field }: BoundField<string>) {
@@ -13,7 +13,7 @@ export function WebsiteField({ error, ...field }: BoundField<string>) {
     <TextField
       {...field}
       label={t('courts.website')}
-      error={error && t('clubSettings.profile.websiteInvalid')}
+      error={error === t('validation.invalid') ? t('clubSettings.profile.websiteInvalid') : error}
       inputMode="url"
       autoCapitalize="none"
       autoCorrect={false}

@@ -4,7 +4,7 @@ import { BOOKING_DURATIONS_MINUTES, SPORTS } from '@padel/core/enums.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { useForm } from '../../../api/useForm';
+import { useEditForm } from '../../../api/useEditForm';
 import { useDurationOptions } from '../../../components/useDurationOptions';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
@@ -14,6 +14,8 @@ import { MoneyField } from '../../../ui/fields/MoneyField';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { useFormat } from '../../../ui/useFormat';
 import type { CoachSectionProps } from './CoachSectionProps';
+
+const IDENTITY_FIELDS = ['sport', 'kind', 'durationMinutes'] as const;
 
 type LessonTypeSheetProps = CoachSectionProps & { lessonType?: LessonType; onClose: () => void };
 
@@ -26,26 +28,31 @@ export function LessonTypeSheet({
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const durationOptions = useDurationOptions();
-  const form = useForm(
+  const findSavedType = (identity: Pick<LessonType, (typeof IDENTITY_FIELDS)[number]>) =>
+    lessonTypes.find((savedType) =>
+      IDENTITY_FIELDS.every((field) => savedType[field] === identity[field]),
+    );
+  const form = useEditForm(
     'PUT /me/coach/lesson-types',
     {
       sport: lessonType?.sport ?? sports[0] ?? SPORTS[0],
       kind: lessonType?.kind ?? LESSON_KINDS[0],
       durationMinutes: lessonType?.durationMinutes ?? BOOKING_DURATIONS_MINUTES[0],
-      priceTetri: lessonType?.priceTetri,
+      priceTetri: lessonType && findSavedType(lessonType)?.priceTetri,
     },
-    { onSuccess: onClose },
+    {
+      toEditBody: (seen, edited) => ({
+        ...edited,
+        expected: { priceTetri: seen.priceTetri ?? findSavedType(edited)?.priceTetri ?? null },
+      }),
+      onSuccess: onClose,
+    },
   );
   const removal = useApiMutation('DELETE /me/coach/lesson-types/:lessonTypeId', {
     onSuccess: onClose,
   });
   const { sport, kind, durationMinutes, priceTetri } = form.values;
-  const replacedType = lessonTypes.find(
-    (existingType) =>
-      existingType.sport === sport &&
-      existingType.kind === kind &&
-      existingType.durationMinutes === durationMinutes,
-  );
+  const replacedType = findSavedType(form.values);
   const title = lessonType
     ? joinDetails(t(`lessons.kinds.${kind}`), t(`sports.${sport}`), formatDuration(durationMinutes))
     : t('coachConsole.prices.add');
@@ -62,9 +69,7 @@ export function LessonTypeSheet({
       title={title}
       form={form}
       disabledReason={priceTetri === undefined ? t('coachConsole.prices.enterPrice') : undefined}
-      onSubmit={() =>
-        priceTetri !== undefined && form.submitForm({ body: { ...form.values, priceTetri } })
-      }
+      onSubmit={() => form.saveChanges({})}
       onClose={onClose}
     >
       {!lessonType && (
