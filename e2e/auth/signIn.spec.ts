@@ -155,6 +155,36 @@ test('acceptance 12: switches text, months, weekdays and prices to Georgian', as
   await expect(page.locator('html')).toHaveAttribute('lang', 'ka');
 });
 
+test("takes the account's language on a new device, unless one is chosen there", async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const [user, otherUser] = await scenario.createPlayers(2, { language: 'ka' });
+  const page = await openApp('/settings');
+  await signInByPhone(page, server, user.phone);
+  await expectText(page, 'პარამეტრები');
+  expect((await user.callApi('GET /me')).language).toBe('ka');
+
+  const otherPage = await openApp('/settings');
+  await chooseOption(otherPage, 'English');
+  await signInByPhone(otherPage, server, otherUser.phone);
+  await expect.poll(async () => (await otherUser.callApi('GET /me')).language).toBe('en');
+});
+
+test("gives a suspended user the operator's contact, at launch and at sign-in", async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const user = await scenario.createPlayer({ suspendedAt: new Date(0) });
+  const page = await openApp('/profile', { user });
+  await expectText(getDialog(page), 'contact support@padel.example');
+  await clickButton(page, 'Close');
+  await signInByPhone(page, server, user.phone);
+  await expectText(page, /^This account is suspended\..* support@padel\.example/);
+});
+
 test('asks for the city only once the list of cities has loaded', async ({ scenario, openApp }) => {
   const page = await openApp('about:blank', {
     user: await scenario.createPlayer({ cityId: null }),

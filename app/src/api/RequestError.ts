@@ -28,7 +28,10 @@ export function toRequestError(error: unknown): RequestError {
 
 export function translateError({ code, details }: RequestError): string {
   if (details.isAccountDeleted) return i18n.t('deletion.done');
-  return i18n.t([`errors.${code}`, 'errors.internal_error'], { replace: details });
+  const text = i18n.t([`errors.${code}`, 'errors.internal_error'], { replace: details });
+  return details.operatorContact
+    ? `${text} ${i18n.t('auth.operatorContact', { replace: details })}`
+    : text;
 }
 
 export function translateRefusal(refusal: Refusal | null | undefined): string | undefined {

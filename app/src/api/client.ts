@@ -11,11 +11,11 @@ import { APP_VERSION } from '../platform/appVersion';
 import { SERVER_ORIGIN } from '../platform/serverOrigin';
 import { requiredUpdateUrlAtom } from '../state/appUpdate';
 import { serverStatusAtom } from '../state/connection';
-import { showToast } from '../state/overlays';
 import { recordServerTime } from '../state/serverTime';
 import { sessionAtom } from '../state/session';
 import { store } from '../state/store';
-import { RequestError, translateError } from './RequestError';
+import { explainSessionEnd } from './explainSessionEnd';
+import { RequestError } from './RequestError';
 import { clearSession } from './session';
 import { uploadFile } from './uploadFile';
 
@@ -82,7 +82,7 @@ export async function sendRequest(
   }
   const isSessionRefused = error.code === 'unauthenticated' || error.code === 'account_suspended';
   if (isSessionRefused && session && session === store.get(sessionAtom)) {
-    showToast(translateError(error));
+    void explainSessionEnd(error);
     await clearSession();
   }
   throw error;

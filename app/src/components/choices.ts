@@ -3,7 +3,7 @@ import { type Language, LANGUAGES, type Sport, SPORTS } from '@padel/core/enums.
 import { useTranslation } from 'react-i18next';
 import { useCity, useConfig, useSport } from '../api/account';
 import { useApiMutation } from '../api/useApiMutation';
-import { selectLanguage, useLanguage } from '../state/language';
+import { chooseLanguage, useLanguage } from '../state/language';
 import { showToast } from '../state/overlays';
 import { updatePreferences } from '../state/preferences';
 import type { ChoiceProps } from '../ui/fields/Chip';
@@ -23,7 +23,7 @@ export function useLanguageChoice(): ChoiceProps<Language> {
     options: LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
     value: language,
     onChange: (value) =>
-      void selectLanguage(value).catch(() => showToast(t('errors.network_error'))),
+      void chooseLanguage(value).catch(() => showToast(t('errors.network_error'))),
   };
 }
 

@@ -7,6 +7,7 @@ import { listDeviceLanguages, setDocumentLanguage } from '../platform/locale';
 import { store } from './store';
 
 const STORAGE_KEY = 'language';
+const UNSENT_STORAGE_KEY = 'unsentLanguage';
 
 const CATALOG_LOADERS = {
   ka: () => import('@padel/core/locales/ka/index.ts'),
@@ -18,6 +19,9 @@ export const i18n = createI18n();
 initReactI18next.init(i18n);
 
 const languageAtom = atom<Language>('en');
+
+/** The language that the user has chosen on this device, until an account has saved it. */
+export const unsentLanguageAtom = atom<Language | undefined>(undefined);
 
 async function loadCatalog(language: Language): Promise<void> {
   if (language !== 'en') addCatalog(i18n, language, (await CATALOG_LOADERS[language]()).default);
@@ -36,6 +40,25 @@ export async function selectLanguage(language: Language): Promise<void> {
   await AsyncStorage.setItem(STORAGE_KEY, language);
 }
 
+/** Like `selectLanguage`, for the user's own choice, which also becomes their account's language. */
+export async function chooseLanguage(language: Language): Promise<void> {
+  await selectLanguage(language);
+  await AsyncStorage.setItem(UNSENT_STORAGE_KEY, language);
+  store.set(unsentLanguageAtom, language);
+}
+
+export async function markLanguageSent(language: Language): Promise<void> {
+  if (store.get(unsentLanguageAtom) !== language) return;
+  store.set(unsentLanguageAtom, undefined);
+  await AsyncStorage.removeItem(UNSENT_STORAGE_KEY);
+}
+
+/** A device that has no stored language takes the account's. */
+export async function adoptAccountLanguage(language: Language): Promise<void> {
+  if (!(await AsyncStorage.getItem(STORAGE_KEY)) && language !== store.get(languageAtom))
+    await selectLanguage(language);
+}
+
 async function readPreferredLanguage(): Promise<Language> {
   return resolveLanguage([await AsyncStorage.getItem(STORAGE_KEY), ...listDeviceLanguages()]);
 }
@@ -46,6 +69,8 @@ export async function preloadCatalog(): Promise<void> {
 }
 
 export async function restoreLanguage(): Promise<void> {
+  const unsentLanguage = await AsyncStorage.getItem(UNSENT_STORAGE_KEY);
+  if (unsentLanguage) store.set(unsentLanguageAtom, resolveLanguage([unsentLanguage]));
   await applyLanguage(await readPreferredLanguage());
 }
 

@@ -47,6 +47,7 @@ export async function createHttpApp(
   { features, updateBus, authenticateToken, getLinkPreview }: HttpAppOptions,
 ): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
+  const sendError = handleError.bind(null, context.config);
   const app = fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
@@ -58,12 +59,10 @@ export async function createHttpApp(
     // A request on an open connection is answered normally while the server stops.
     return503OnClosing: false,
     bodyLimit: LIMITS.jsonBodyBytes,
-    frameworkErrors: handleError,
+    frameworkErrors: sendError,
   });
-  app.setErrorHandler(handleError);
-  app.setNotFoundHandler((request, reply) =>
-    handleError(new ApiError('not_found'), request, reply),
-  );
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));
   app.addHook('preClose', () => closeConnectionsOnceIdle(app));
   app.addHook('onRequest', (request, reply, done) => {
     reply.header(REQUEST_ID_HEADER, request.id).headers(SECURITY_HEADERS);

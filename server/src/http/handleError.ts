@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import { errorStatuses } from '@padel/core/contract/index.ts';
 import type { Problem } from '@padel/core/contract/types.ts';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { Config } from '../config.ts';
 import { isDatabaseUnavailable } from '../database/errors.ts';
 import { ApiError, createPayloadTooLargeError } from './ApiError.ts';
 
@@ -17,6 +18,7 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
 
 /** Answers with an RFC 9457 problem document. */
 export function handleError(
+  { operator }: Config,
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
@@ -24,6 +26,8 @@ export function handleError(
   const { code, details } = toApiError(error, request);
   const status = errorStatuses[code];
   const problem: Problem = { ...details, title: STATUS_CODES[status] ?? code, status, code };
+  if (code === 'account_suspended' || code === 'phone_account_suspended')
+    problem.operatorContact = operator.email ?? operator.name;
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   reply
     .code(status)

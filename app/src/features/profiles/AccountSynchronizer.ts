@@ -1,16 +1,16 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useAtomValue } from 'jotai';
+import { useEffect } from 'react';
 import { useMe } from '../../api/account';
 import { callApi } from '../../api/client';
 import { refetchThrottled } from '../../api/liveQueries';
 import { subscribeToChannel } from '../../api/liveSocket';
-import { refreshQueries } from '../../api/useApiQuery';
-import { useLanguage } from '../../state/language';
+import { adoptAccountLanguage, markLanguageSent, unsentLanguageAtom } from '../../state/language';
 import { useScoreSender } from '../tournaments/scoreQueue';
 
 /** Follows the account's live channel, and sends this device's language and queued scores. */
 export function AccountSynchronizer() {
   const { id: userId, language: accountLanguage } = useMe().data ?? {};
-  const language = useLanguage();
+  const unsentLanguage = useAtomValue(unsentLanguageAtom);
   useScoreSender();
 
   useEffect(
@@ -18,12 +18,15 @@ export function AccountSynchronizer() {
     [userId],
   );
 
-  // A change of `accountLanguage` must not trigger this, or two devices would overwrite each other.
-  const isAccountLanguage = useEffectEvent((candidate: string) => candidate === accountLanguage);
+  // After a failure, the next launch repeats either step.
   useEffect(() => {
-    // A failed update is repeated at the next launch.
-    if (userId && !isAccountLanguage(language))
-      callApi('PATCH /me', { body: { language } }).then(refreshQueries, () => {});
-  }, [userId, language]);
+    if (accountLanguage) adoptAccountLanguage(accountLanguage).catch(() => {});
+  }, [accountLanguage]);
+  useEffect(() => {
+    if (!userId || !unsentLanguage) return;
+    callApi('PATCH /me', { body: { language: unsentLanguage } })
+      .then(() => markLanguageSent(unsentLanguage))
+      .catch(() => {});
+  }, [userId, unsentLanguage]);
   return null;
 }

@@ -15,6 +15,8 @@ export default {
     accessKey: 'Access key',
     accessKeyHint: 'For app store reviewers. Everyone else signs in with a phone number.',
     codeMessage: "Your Padel Tennis Booking code: {{code}}. Don't share it.",
+    operatorContact: 'If you think this is a mistake, contact {{operatorContact}}.',
+    writeToOperator: 'Write an email',
   },
   onboarding: {
     welcome: 'Welcome',

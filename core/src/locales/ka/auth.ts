@@ -17,6 +17,8 @@ export default {
     accessKey: 'წვდომის გასაღები',
     accessKeyHint: 'აპლიკაციების მაღაზიის შემმოწმებლებისთვის. დანარჩენები ტელეფონის ნომრით შედიან.',
     codeMessage: 'Padel Tennis Booking-ის კოდი: {{code}}. არავის გაუზიაროთ.',
+    operatorContact: 'თუ ფიქრობთ, რომ ეს შეცდომაა, დაუკავშირდით: {{operatorContact}}.',
+    writeToOperator: 'წერილის მიწერა',
   },
   onboarding: {
     welcome: 'მოგესალმებით',

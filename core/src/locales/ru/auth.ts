@@ -17,6 +17,8 @@ export default {
     accessKey: 'Ключ доступа',
     accessKeyHint: 'Для проверяющих из магазинов приложений. Остальные входят по номеру телефона.',
     codeMessage: 'Код Padel Tennis Booking: {{code}}. Никому его не сообщайте.',
+    operatorContact: 'Если это ошибка, свяжитесь с нами: {{operatorContact}}.',
+    writeToOperator: 'Написать письмо',
   },
   onboarding: {
     welcome: 'Знакомство',

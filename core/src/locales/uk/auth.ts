@@ -17,6 +17,8 @@ export default {
     accessKey: 'Ключ доступу',
     accessKeyHint: 'Для рецензентів магазинів застосунків. Решта входить за номером телефону.',
     codeMessage: 'Код Padel Tennis Booking: {{code}}. Нікому його не повідомляйте.',
+    operatorContact: 'Якщо це помилка, зверніться до нас: {{operatorContact}}.',
+    writeToOperator: 'Написати листа',
   },
   onboarding: {
     welcome: 'Знайомство',

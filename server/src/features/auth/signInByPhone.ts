@@ -7,6 +7,7 @@ import { isPhoneSuspended } from '../users/suspendedPhones.ts';
 import { consumePhoneCode } from './phoneCodes.ts';
 import { createSession } from './sessions.ts';
 
+/** `language` is only the initial value of a new account. */
 export async function signInByPhone(
   context: Context,
   request: RouteBody<'POST /auth/phone-sessions'>,
@@ -18,11 +19,7 @@ export async function signInByPhone(
     const user = await transaction.db
       .insertInto('users')
       .values({ phone, language: request.language ?? 'en', createdAt: transaction.now })
-      .onConflict((conflict) =>
-        conflict
-          .column('phone')
-          .doUpdateSet((eb) => ({ language: request.language ?? eb.ref('users.language') })),
-      )
+      .onConflict((conflict) => conflict.column('phone').doUpdateSet({ phone }))
       .returning(['id', 'suspendedAt'])
       .executeTakeFirstOrThrow();
     if (user.suspendedAt || (await isPhoneSuspended(transaction, phone)))
