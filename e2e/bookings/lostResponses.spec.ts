@@ -31,7 +31,7 @@ test('resends a booking until it is answered, and offers no other court meanwhil
 }) => {
   const { page, user, idempotencyKeys } = await bookWithoutResponse({ scenario, openApp });
   await expect(getButton(page, 'Checking…')).toBeDisabled();
-  await expect(getText(page, /Court 2|isn't free/)).toHaveCount(0);
+  await expect(getText(page, /Court 2|This time is already booked/)).toHaveCount(0);
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await expect(page).toHaveURL(/\/bookings\//);

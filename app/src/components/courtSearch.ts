@@ -40,3 +40,14 @@ export function parseCourtSearch({
     isMapView: view === 'map',
   };
 }
+
+/** Returns the params that carry `search` to a club or an alert. */
+export function toSearchParams({ date, window, durationMinutes, isIndoorOnly }: CourtSearch) {
+  return {
+    date,
+    from: window?.start.toString(),
+    to: window?.end.toString(),
+    duration: String(durationMinutes),
+    indoor: isIndoorOnly ? 'true' : undefined,
+  };
+}

@@ -29,7 +29,7 @@ const SCREEN_TABLE = {
     query: [...SLOT_FILTER_QUERY, 'sort', 'view'],
     tab: { icon: LayoutGrid, labelKey: 'courts.title' },
   },
-  Club: { path: 'clubs/:clubId', access: 'public', query: ['date', 'duration', 'section'] },
+  Club: { path: 'clubs/:clubId', access: 'public', query: [...SLOT_FILTER_QUERY, 'section'] },
   ConfirmBooking: {
     path: 'book/:courtId',
     access: 'user',

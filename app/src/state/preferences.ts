@@ -9,6 +9,8 @@ const STORAGE_KEY = 'preferences';
 type Preferences = Readonly<{
   cityId?: string;
   sport?: Sport;
+  /** The court search's filters, as screen params. */
+  courtFilters?: { from?: string; to?: string; duration?: string; indoor?: string };
   /** The club whose console was opened last. */
   consoleClubId?: string;
   /** Stays true if the app is closed on that console. */

@@ -14,6 +14,7 @@ import { seedCustomers } from './customers.ts';
 import type { DemoData } from './demoData.ts';
 import { seedMatches } from './matches.ts';
 import { seedModeration } from './moderation.ts';
+import { seedPrices } from './prices.ts';
 import { seedSlotAlerts } from './slotAlerts.ts';
 import { seedTournaments } from './tournaments.ts';
 
@@ -45,6 +46,7 @@ export async function seedDemoData(context: Context): Promise<DemoData> {
   await seedSlotAlerts(context, demo);
   await seedModeration(context, demo);
   await seedLinkRequest(context, demo);
+  await seedPrices(context, demo);
   // Fills the time that the seeds above left free.
   await seedOccupancy(context, demo);
   await seedClubCalendar(context, demo);

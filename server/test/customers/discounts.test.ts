@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { createApiClient } from '../support/apiClient.ts';
 import { bookLesson, createCoach } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
@@ -55,6 +55,19 @@ test('shows the discount only to its customer at its club, and charges the price
     expect(
       await player.bookCourt(buildSlot(club, { startTime, expectedPriceTetri: 5600 })),
     ).toMatchObject({ priceTetri: 5600, dueTetri: 5600 });
+});
+
+test("reads only the city and the clubs for an anonymous caller's search and grid", async ({
+  scenario,
+}) => {
+  const { club } = await createDiscountedDesk(scenario);
+  await listShownPrices(scenario.anonymous, club);
+  const executeQuery = vi.spyOn(scenario.db, 'executeQuery');
+  onTestFinished(() => executeQuery.mockRestore());
+  for (const routeKey of ['GET /clubs', 'GET /clubs/:clubId/availability'])
+    await scenario.anonymous.callApi(routeKey, { params: { clubId: club.id } });
+  const tableNames = executeQuery.mock.calls.map(([query]) => /from "(\w+)"/.exec(query.sql)[1]);
+  expect(tableNames).toEqual(['cities', 'clubs', 'clubs']);
 });
 
 test('answers a search with an invalid session as an anonymous one', async ({

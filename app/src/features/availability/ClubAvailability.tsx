@@ -1,37 +1,59 @@
 import type { DayGrid } from '@padel/core/contract/availability.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
-import type { BookingDurationMinutes } from '@padel/core/enums.ts';
+import { combineRefusals, isCausedByReservations } from '@padel/core/domain/slotRefusals.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Query } from '../../api/useApiQuery';
 import { BookableDayStrip } from '../../components/BookableDayStrip';
+import { type CourtSearch, toSearchParams } from '../../components/courtSearch';
+import { DiscountText } from '../../components/DiscountText';
 import { HeldBookingNotice } from '../../components/HeldBookingNotice';
+import { formatSlotRefusal } from '../../components/slotRefusalText';
 import { useDurationOptions } from '../../components/useDurationOptions';
-import type { ScreenProps } from '../../screenPaths/screenParams';
-import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
+import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { EmptyState } from '../../ui/feedback/StateViews';
+import { FilterCheckbox } from '../../ui/fields/FilterCheckbox';
 import { SegmentedControl } from '../../ui/fields/SegmentedControl';
 import { Row, Stack } from '../../ui/layout/Layout';
+import { StatusText } from '../../ui/StatusText';
 import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
 import { SlotGrid } from './SlotGrid';
+import { findFullWindow, listGridRows } from './slotGridLayout';
+import type { SearchParams } from './useCourtSearch';
 
-type ClubAvailabilityProps = {
+type ClubSearchProps = {
   clubId: string;
-  /** Has only the courts of one sport. */
-  gridQuery: Query<DayGrid>;
-  date: string | undefined;
-  durationMinutes: BookingDurationMinutes;
+  search: CourtSearch;
+  onChange: (change: SearchParams) => void;
 };
 
-export function ClubAlertFooter({
-  clubId,
-  gridQuery: { data: grid },
-  durationMinutes,
-}: ClubAvailabilityProps) {
+/** A `grid` has only the courts of one sport. */
+type ClubGridProps = ClubSearchProps & { grid: DayGrid };
+
+/** A club with no indoor court ignores that filter. `refusal` is set if no slot can become free. */
+function applySearch(grid: DayGrid, search: CourtSearch) {
+  const isIndoorOnly = search.isIndoorOnly && grid.courts.some(({ isIndoor }) => isIndoor);
+  const courts = grid.courts.filter(({ isIndoor }) => isIndoor || !isIndoorOnly);
+  const refusal = combineRefusals(courts.map(({ slotRefusal }) => slotRefusal));
+  return {
+    courts,
+    rows: listGridRows({ ...grid, courts }),
+    refusal: refusal && !isCausedByReservations(refusal) ? refusal : null,
+    alertSearch: { ...search, date: grid.date, isIndoorOnly },
+  };
+}
+
+export function ClubAlertFooter({ clubId, grid, search }: ClubGridProps) {
   const { t } = useTranslation();
+  const { rows, alertSearch } = applySearch(grid, search);
+  const window = search.window ?? findFullWindow(rows, search.durationMinutes);
   return (
     <Row>
       <Text variant="caption" color="textMuted" isFlexible>
@@ -39,62 +61,104 @@ export function ClubAlertFooter({
       </Text>
       <SlotAlertButton
         clubId={clubId}
-        sport={grid?.courts[0]?.sport}
-        search={{ date: grid?.date, durationMinutes }}
+        sport={grid.courts[0]?.sport}
+        search={{ ...alertSearch, window }}
       />
     </Row>
   );
 }
 
-export function ClubAvailability({ gridQuery, date, durationMinutes }: ClubAvailabilityProps) {
+/** Opens at the searched time. */
+function ClubGrid({ clubId, grid, search, onChange }: ClubGridProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const updateParams = useParamsUpdater<ScreenProps<'Club'>>();
+  const [showsEarlierRows, setShowsEarlierRows] = useState(false);
+  const { window, durationMinutes } = search;
+  const { courts, rows, refusal, alertSearch } = applySearch(grid, search);
+  if (refusal) {
+    return (
+      <EmptyState icon={CalendarX} title={formatSlotRefusal(t, refusal)}>
+        {grid.date < grid.bookableDates.lastDate && (
+          <Button
+            label={t('courts.showNextDay')}
+            onPress={() => onChange({ date: addDays(grid.date, 1) })}
+          />
+        )}
+      </EmptyState>
+    );
+  }
+  const hiddenRowCount =
+    window && !showsEarlierRows
+      ? Math.max(
+          0,
+          rows.findIndex(({ minute }) => minute >= window.start),
+        )
+      : 0;
+  const hasHiddenCourts = courts.length < grid.courts.length;
+
+  function openAlert(start: number) {
+    const params = toSearchParams({
+      ...alertSearch,
+      window: { start, end: start + durationMinutes },
+    });
+    navigation.navigate('NewSlotAlert', { ...params, clubId, sport: courts[0]?.sport });
+  }
+  return (
+    <Stack gap={0}>
+      <Row gap={0} columnGap={12} justify="space-between" isWrapping>
+        {hiddenRowCount > 0 && (
+          <Touchable
+            onPress={() => setShowsEarlierRows(true)}
+            style={{ minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' }}
+          >
+            <StatusText color="primary" icon={ChevronUp} label={t('courts.earlierTimes')} />
+          </Touchable>
+        )}
+        {hasHiddenCourts && (
+          <FilterCheckbox
+            label={t('courts.indoor')}
+            value
+            onChange={() => onChange({ indoor: undefined })}
+          />
+        )}
+        <DiscountText discountPercent={grid.discountPercent} />
+      </Row>
+      <SlotGrid
+        rows={rows.slice(hiddenRowCount)}
+        courts={courts}
+        searchedMinute={window?.start}
+        onSelect={(slot) =>
+          navigation.navigate('ConfirmBooking', { ...slot, duration: String(durationMinutes) })
+        }
+        onRequestAlert={openAlert}
+      />
+    </Stack>
+  );
+}
+
+export function ClubAvailability({
+  gridQuery,
+  ...props
+}: ClubSearchProps & { gridQuery: Query<DayGrid> }) {
+  const { t } = useTranslation();
+  const { search, onChange } = props;
   return (
     <Stack gap={8}>
       <BookableDayStrip
         bookableDates={gridQuery.data?.bookableDates}
-        value={date}
-        onChange={(value) => updateParams({ date: value })}
+        value={search.date}
+        onChange={(date) => onChange({ date })}
       >
         <SegmentedControl
           isNarrow
           label={t('common.duration')}
           options={useDurationOptions()}
-          value={durationMinutes}
-          onChange={(value) => updateParams({ duration: String(value) })}
+          value={search.durationMinutes}
+          onChange={(value) => onChange({ duration: String(value) })}
         />
       </BookableDayStrip>
       <HeldBookingNotice />
-      <QueryView query={gridQuery}>
-        {(grid) =>
-          grid.courts.some(({ slots }) => slots.length > 0) ? (
-            <SlotGrid
-              startTimes={grid.startTimes}
-              courts={grid.courts}
-              onSelect={(slot) =>
-                navigation.navigate('ConfirmBooking', {
-                  ...slot,
-                  duration: String(durationMinutes),
-                })
-              }
-            />
-          ) : (
-            <EmptyState
-              icon={CalendarX}
-              title={t('courts.noFreeCourts')}
-              message={t('courts.noFreeCourtsHint')}
-            >
-              {grid.date < grid.bookableDates.lastDate && (
-                <Button
-                  label={t('courts.showNextDay')}
-                  onPress={() => updateParams({ date: addDays(grid.date, 1) })}
-                />
-              )}
-            </EmptyState>
-          )
-        }
-      </QueryView>
+      <QueryView query={gridQuery}>{(grid) => <ClubGrid {...props} grid={grid} />}</QueryView>
     </Stack>
   );
 }

@@ -1,9 +1,12 @@
 import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
 import { formatMinuteOfDay } from '@padel/core/domain/dates.ts';
+import { isCausedByReservations } from '@padel/core/domain/slotRefusals.ts';
 import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { CourtSearch } from '../../components/courtSearch';
+import { type CourtSearch, toSearchParams } from '../../components/courtSearch';
+import { DiscountText } from '../../components/DiscountText';
+import { formatSearchRefusal } from '../../components/slotRefusalText';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useIsOnline } from '../../state/connection';
 import { Card, Row } from '../../ui/layout/Layout';
@@ -19,18 +22,18 @@ import { NoSlotsRow } from './NoSlotsRow';
 type ClubCardProps = { club: ClubSearchItem; search: CourtSearch };
 
 function AvailabilityStatus({
-  club: { kind, closingMinute, freeHourCount },
+  club: { kind, slotRefusal, freeHourCount },
 }: {
   club: ClubSearchItem;
 }) {
   const { t } = useTranslation();
   if (kind === 'external') return <StatusText color="textMuted" label={t('courts.bookDirectly')} />;
-  if (freeHourCount > 0)
-    return <StatusText color="success" label={t('courts.freeHours', { count: freeHourCount })} />;
+  if (slotRefusal && !(isCausedByReservations(slotRefusal) && freeHourCount > 0))
+    return <StatusText color="textMuted" label={formatSearchRefusal(t, slotRefusal)} />;
   return (
     <StatusText
-      color="textMuted"
-      label={t(closingMinute === null ? 'courts.closed' : 'courts.noFreeHours')}
+      color="success"
+      label={t('courts.freeHours', { count: Math.max(1, freeHourCount) })}
     />
   );
 }
@@ -40,10 +43,14 @@ function ClubSlots({ club: { slots }, search }: ClubCardProps) {
   const { formatPrice } = useFormat();
   const isOnline = useIsOnline();
   const tileCount = useIsWide() ? 4 : 3;
+  // Of times that are spread over the day, a phone omits the second, so that the evening remains.
+  const isSpread = !search.window && search.sortOrder !== 'price';
+  const shownSlots =
+    isSpread && slots.length > tileCount ? slots.filter((_, index) => index !== 1) : slots;
   return (
     <Row gap={4} align="stretch">
       {Array.from({ length: tileCount }, (_, index) => {
-        const slot = slots[index];
+        const slot = shownSlots[index];
         if (!slot) return <View key={index} style={styles.emptySlot} />;
         const { courtId, startsAt, priceTetri } = slot;
         return (
@@ -73,11 +80,7 @@ export function ClubCard({ club, search }: ClubCardProps) {
   const { formatDistance } = useFormat();
   const photoWidth = useIsCompact() ? 72 : 104;
   const openClub = () =>
-    navigation.navigate('Club', {
-      clubId: club.id,
-      date: search.date,
-      duration: String(search.durationMinutes),
-    });
+    navigation.navigate('Club', { clubId: club.id, ...toSearchParams(search) });
   const details = joinDetails(
     formatDistance(club),
     t('courts.courtCount', { count: club.courtCount }),
@@ -99,6 +102,7 @@ export function ClubCard({ club, search }: ClubCardProps) {
             {details}
           </Text>
           <AvailabilityStatus club={club} />
+          <DiscountText discountPercent={club.discountPercent} />
         </Touchable>
         {club.slots.length > 0 ? (
           <ClubSlots club={club} search={search} />

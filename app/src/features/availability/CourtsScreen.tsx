@@ -1,12 +1,12 @@
+import { combineRefusals, isCausedByReservations } from '@padel/core/domain/slotRefusals.ts';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { BookableDayStrip } from '../../components/BookableDayStrip';
 import { CityHeader } from '../../components/CityHeader';
-import { parseCourtSearch } from '../../components/courtSearch';
 import { HeldBookingNotice } from '../../components/HeldBookingNotice';
+import { formatSearchRefusal } from '../../components/slotRefusalText';
 import { useClubSearch } from '../../components/useClubSearch';
 import type { ScreenProps } from '../../screenPaths/screenParams';
-import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { requestLocation, useDistances } from '../../state/location';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
@@ -20,12 +20,12 @@ import { ClubCard } from './ClubCard';
 import { ClubMap } from './ClubMap';
 import { NoClubsState } from './NoClubsState';
 import { SearchFilters } from './SearchFilters';
+import { useCourtSearch } from './useCourtSearch';
 
 export function CourtsScreen(params: ScreenProps<'Courts'>) {
   const { t } = useTranslation();
-  const updateParams = useParamsUpdater<ScreenProps<'Courts'>>();
   const { hasLocation } = useDistances();
-  const search = parseCourtSearch(params);
+  const { search, changeSearch } = useCourtSearch(params);
   const query = useClubSearch(search);
   return (
     <Screen
@@ -36,9 +36,9 @@ export function CourtsScreen(params: ScreenProps<'Courts'>) {
           <BookableDayStrip
             bookableDates={query.data?.bookableDates}
             value={search.date}
-            onChange={(date) => updateParams({ date })}
+            onChange={(date) => changeSearch({ date })}
           >
-            <SearchFilters search={search} onChange={updateParams} />
+            <SearchFilters search={search} onChange={changeSearch} />
           </BookableDayStrip>
         </CityHeader>
       }
@@ -50,24 +50,24 @@ export function CourtsScreen(params: ScreenProps<'Courts'>) {
           <FilterCheckbox
             label={t('courts.indoor')}
             value={search.isIndoorOnly}
-            onChange={(isChecked) => updateParams({ indoor: isChecked ? 'true' : undefined })}
+            onChange={(isChecked) => changeSearch({ indoor: isChecked ? 'true' : undefined })}
           />
         </Row>
         <QueryView query={query}>
           {({ items: clubs }) => {
-            if (clubs.length === 0) return <NoClubsState search={search} onChange={updateParams} />;
+            if (clubs.length === 0) return <NoClubsState search={search} onChange={changeSearch} />;
             if (search.isMapView) return <ClubMap clubs={clubs} search={search} />;
+            const managedClubs = clubs.filter(({ kind }) => kind === 'managed');
+            const refusal = combineRefusals(managedClubs.map(({ slotRefusal }) => slotRefusal));
             return (
               <>
-                {clubs.every(({ slots }) => slots.length === 0) && (
+                {refusal && managedClubs.length > 0 && (
                   <Notice
                     tone="warning"
-                    title={t('courts.noFreeCourts')}
+                    title={formatSearchRefusal(t, refusal)}
                     message={t('courts.noFreeCourtsHint')}
                   >
-                    {clubs.some(({ kind }) => kind === 'managed') && (
-                      <SlotAlertButton search={search} />
-                    )}
+                    {isCausedByReservations(refusal) && <SlotAlertButton search={search} />}
                   </Notice>
                 )}
                 {clubs.map((club) => (

@@ -1,12 +1,12 @@
 import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
-import { addDays, buildTimestamp } from '@padel/core/domain/dates.ts';
+import { addDays } from '@padel/core/domain/dates.ts';
+import { isCausedByReservations } from '@padel/core/domain/slotRefusals.ts';
 import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useCity, useToday } from '../../api/account';
-import type { CourtSearch } from '../../components/courtSearch';
+import { useToday } from '../../api/account';
+import { type CourtSearch, toSearchParams } from '../../components/courtSearch';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
-import { useNow } from '../../state/serverTime';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
@@ -18,20 +18,18 @@ export function NoSlotsRow({ club, search }: { club: ClubSearchItem; search: Cou
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDuration } = useFormat();
-  const city = useCity();
   const today = useToday();
-  const nowMs = useNow();
-  const { id: clubId, kind, closingMinute } = club;
-  if (kind === 'external' || closingMinute === null || !city) return null;
+  const { id: clubId, kind, slotRefusal } = club;
+  if (kind === 'external' || !slotRefusal) return null;
 
   const { date = today, window, durationMinutes } = search;
-  const lastStartsAt = buildTimestamp(date, closingMinute - durationMinutes, city.utcOffsetMinutes);
-  if (Date.parse(lastStartsAt) <= nowMs) {
-    const params = { clubId, date: addDays(date, 1), duration: String(durationMinutes) };
+  if (slotRefusal.reason === 'started') {
+    const params = { ...toSearchParams(search), clubId, date: addDays(date, 1) };
     return (
       <Button label={t('courts.showNextDay')} onPress={() => navigation.navigate('Club', params)} />
     );
   }
+  if (!isCausedByReservations(slotRefusal)) return null;
   const criteria = joinDetails(
     window && formatIntervals([window]),
     formatDuration(durationMinutes),

@@ -1,90 +1,61 @@
-import type { DayGrid } from '@padel/core/contract/availability.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
+import Sun from 'lucide-react-native/icons/sun';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useIsOnline } from '../../state/connection';
+import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout/Layout';
 import { NightCaption } from '../../ui/NightCaption';
 import { Text } from '../../ui/Text';
-import { CONTENT_MAX_WIDTH, createStyles, MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { CONTENT_MAX_WIDTH, createStyles } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
-import { computeColumnWidth, listRowGroups } from './slotGridLayout';
+import {
+  computeColumnWidth,
+  type GridCourt,
+  type GridRow,
+  groupAdjacent,
+  listRowGroups,
+  MAX_FONT_SCALE,
+} from './slotGridLayout';
+import { ROW_HEIGHT, SlotRow, type SlotRowProps } from './SlotRow';
 
-const CELL_MARGIN = 2;
-const ROW_HEIGHT = MIN_TOUCH_SIZE + 2 * CELL_MARGIN;
-const NAME_ROW_HEIGHT = 40;
+const HEADER_ROW_HEIGHT = 28;
 const TIME_COLUMN_WIDTH = 44;
-const MAX_FONT_SCALE = 1.25;
+const HEADER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
-type GridCourt = DayGrid['courts'][number];
+const getRoofKey = ({ isIndoor }: GridCourt) => (isIndoor ? 'courts.indoor' : 'courts.outdoor');
 
-type SlotGridProps = Pick<DayGrid, 'startTimes' | 'courts'> & {
-  onSelect: (slot: { courtId: string; startsAt: string }) => void;
-};
-
-function CourtHeader({ court }: { court: GridCourt }) {
+/** One label over adjacent courts that are all indoor or all outdoor. */
+function RoofLabel({ courts }: { courts: [GridCourt, ...GridCourt[]] }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
   return (
-    <View style={styles.header}>
-      <Text {...textProps} variant="captionStrong">
-        {court.name}
-      </Text>
-      <Text {...textProps} variant="tabLabel" color="textMuted">
-        {t(court.isIndoor ? 'courts.indoor' : 'courts.outdoor')}
-      </Text>
+    <View style={{ flex: courts.length }}>
+      <Row gap={4} justify="center" style={styles.roof}>
+        {courts.length > 1 && (
+          <Icon icon={courts[0].isIndoor ? Warehouse : Sun} color="textMuted" size={15} />
+        )}
+        <Text
+          {...HEADER_TEXT_PROPS}
+          variant={courts.length > 1 ? 'caption' : 'tabLabel'}
+          color="textMuted"
+        >
+          {t(getRoofKey(courts[0]))}
+        </Text>
+      </Row>
     </View>
   );
 }
 
-function CourtCells({
-  court,
-  startTimes,
-  onSelect,
-}: Omit<SlotGridProps, 'courts'> & { court: GridCourt }) {
-  const styles = useStyles();
-  const { formatPrice } = useFormat();
-  const isOnline = useIsOnline();
-  return startTimes.map((startsAt) => {
-    const slot = court.slots.find((candidate) => candidate.startsAt === startsAt);
-    if (!slot)
-      return (
-        <View key={startsAt} style={styles.cell}>
-          <View style={styles.dash} />
-        </View>
-      );
-    const priceText = formatPrice(slot.priceTetri);
-    return (
-      <Touchable
-        key={startsAt}
-        aria-label={`${court.name}, ${formatTime(startsAt)}, ${priceText}`}
-        disabled={!isOnline}
-        onPress={() => onSelect({ courtId: court.id, startsAt })}
-        style={[styles.cell, styles.freeCell]}
-      >
-        <Text
-          variant="captionStrong"
-          color={isOnline ? 'primary' : 'textMuted'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {priceText}
-        </Text>
-      </Touchable>
-    );
-  });
-}
-
-function TimeLabels({ startTimes }: Pick<DayGrid, 'startTimes'>) {
+function TimeLabels({ rows }: { rows: readonly GridRow[] }) {
   const styles = useStyles();
   return (
     <View style={styles.times}>
-      {startTimes.map((startsAt) => (
+      {rows.map(({ startsAt, minute }) => (
         <View key={startsAt} style={styles.time}>
           <Text
-            {...(formatTime(startsAt).endsWith(':00')
+            {...(minute % 60 === 0
               ? { variant: 'captionStrong' }
               : { variant: 'caption', color: 'textMuted' })}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -98,62 +69,76 @@ function TimeLabels({ startTimes }: Pick<DayGrid, 'startTimes'>) {
   );
 }
 
+type SlotGridProps = Omit<SlotRowProps, 'row' | 'formatPrice'> & { rows: readonly GridRow[] };
+
 /** Courts as columns and start times as rows. The times stay in view while the courts scroll sideways. */
-export function SlotGrid({ onSelect, ...grid }: SlotGridProps) {
+export function SlotGrid({ rows, ...rowProps }: SlotGridProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const rowGroups = listRowGroups(grid);
   const { formatPrice } = useFormat();
+  const { courts } = rowProps;
+  const rowGroups = listRowGroups(rows);
+  const roofGroups = groupAdjacent(courts, getRoofKey);
   const viewportWidth =
     Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTH) - 2 * 16 - TIME_COLUMN_WIDTH;
   const pricesTetri = new Set(
-    grid.courts.flatMap(({ slots }) => slots.map(({ priceTetri }) => priceTetri)),
+    courts.flatMap(({ slots }) => slots.map(({ priceTetri }) => priceTetri)),
   );
   const texts = [
-    t('courts.indoor'),
-    t('courts.outdoor'),
-    ...grid.courts.map(({ name }) => name),
+    ...roofGroups.flatMap((group) => (group.length === 1 ? t(getRoofKey(group[0])) : [])),
+    ...courts.map(({ name }) => name),
     ...Array.from(pricesTetri, formatPrice),
   ];
-  const width = computeColumnWidth(texts, grid.courts.length, viewportWidth);
+  const width = courts.length * computeColumnWidth(texts, courts.length, viewportWidth);
   return (
     <Row gap={0} align="flex-start">
-      <View>
-        {rowGroups.map((startTimes) => (
-          <TimeLabels key={startTimes[0]} startTimes={startTimes} />
+      <View style={styles.times}>
+        {rowGroups.map((group) => (
+          <TimeLabels key={group[0].startsAt} rows={group} />
         ))}
       </View>
       <ScrollView horizontal contentContainerStyle={styles.columns}>
-        {grid.courts.map((court) => (
-          <View key={court.id} style={[styles.column, { width }]}>
-            {rowGroups.map((startTimes) => (
-              <Fragment key={startTimes[0]}>
-                <CourtHeader court={court} />
-                <CourtCells court={court} startTimes={startTimes} onSelect={onSelect} />
-              </Fragment>
+        <View style={[styles.columns, { width }]}>
+          <Row gap={0}>
+            {roofGroups.map((group) => (
+              <RoofLabel key={group[0].id} courts={group} />
             ))}
-          </View>
-        ))}
+          </Row>
+          {rowGroups.map((group) => (
+            <Fragment key={group[0].startsAt}>
+              <Row gap={0} style={styles.names}>
+                {courts.map(({ id, name }) => (
+                  <Text
+                    key={id}
+                    {...HEADER_TEXT_PROPS}
+                    variant="captionStrong"
+                    isCentered
+                    isFlexible
+                  >
+                    {name}
+                  </Text>
+                ))}
+              </Row>
+              {group.map((row) => (
+                <SlotRow key={row.startsAt} {...rowProps} row={row} formatPrice={formatPrice} />
+              ))}
+            </Fragment>
+          ))}
+        </View>
       </ScrollView>
     </Row>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  times: { minWidth: TIME_COLUMN_WIDTH, paddingTop: NAME_ROW_HEIGHT },
+  times: { minWidth: TIME_COLUMN_WIDTH, paddingTop: HEADER_ROW_HEIGHT },
   time: { height: ROW_HEIGHT, justifyContent: 'center' },
   columns: { flexGrow: 1 },
-  column: { flexGrow: 1 },
-  header: { height: NAME_ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  cell: {
-    height: MIN_TOUCH_SIZE,
-    margin: CELL_MARGIN,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.small,
-    borderWidth: 1,
+  roof: {
+    height: HEADER_ROW_HEIGHT,
+    marginHorizontal: 2,
+    borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  freeCell: { borderColor: colors.primaryBorder, backgroundColor: colors.primarySubtle },
-  dash: { width: 10, height: 2, backgroundColor: colors.switchOff },
+  names: { height: HEADER_ROW_HEIGHT },
 }));

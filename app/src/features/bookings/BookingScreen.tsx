@@ -66,7 +66,7 @@ export function BookingScreen({ bookingId }: ScreenProps<'Booking'>) {
       }
       footer={status === 'held' && <HoldFooter order={order} />}
     >
-      <OrderHeader order={order} venue={venue} />
+      <OrderHeader order={order} venue={joinDetails(venue, t(`sports.${booking.court.sport}`))} />
       <OrderCard order={order} />
       {status !== 'held' && <BookingActions booking={{ ...booking, status }} />}
       {(status === 'held' || status === 'confirmed') && (

@@ -7,9 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
 import { parseDuration } from '../../components/courtSearch';
+import { DiscountText } from '../../components/DiscountText';
+import { formatSlotRefusal } from '../../components/slotRefusalText';
 import { SlotSummary } from '../../components/SlotSummary';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
+import { usePreferences } from '../../state/preferences';
 import { Notice } from '../../ui/feedback/Notice';
 import { Row, Section } from '../../ui/layout/Layout';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
@@ -56,9 +59,10 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
   const updateParams = useParamsUpdater<Params>();
   const { formatPrice, formatDuration } = useFormat();
   const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cash');
+  const isIndoorOnly = usePreferences().courtFilters?.indoor ? true : undefined;
   const query = useApiQuery('GET /courts/:courtId/quote', {
     params: { courtId },
-    query: { startsAt },
+    query: { startsAt, isIndoorOnly },
   });
   const creation = useApiMutation('POST /bookings', {
     isErrorInline: true,
@@ -82,7 +86,7 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
         onOpen={() => navigation.replace('Booking', { bookingId })}
       />
     );
-  const { priceTetri, refusals } = option;
+  const { priceTetri, refusals, slotRefusal } = option;
   const paymentChoice = { refusals, priceTetri, value: paymentMethod };
 
   function changeSlot(change: Partial<Params>) {
@@ -109,7 +113,7 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
                 ? t('courts.sections.book')
                 : t('bookings.bookFor', { priceTetri })
             }
-            disabledReason={priceTetri === null ? t('bookings.slotUnavailable') : undefined}
+            disabledReason={slotRefusal ? formatSlotRefusal(t, slotRefusal) : undefined}
             isPending={creation.isPending}
             error={creation.error}
             onPress={() =>
@@ -135,6 +139,7 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
         venue={joinDetails(
           quote.club.name,
           quote.court.name,
+          t(`sports.${quote.court.sport}`),
           t(quote.court.isIndoor ? 'courts.indoor' : 'courts.outdoor'),
         )}
       />
@@ -155,6 +160,7 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
             />
           ))}
         </Row>
+        {!slotRefusal && <DiscountText discountPercent={quote.discountPercent} />}
       </Section>
       {priceTetri === null ? (
         <SlotAlternatives date={quote.date} option={option} onSelect={changeSlot} />

@@ -1,6 +1,7 @@
 import type { Quote } from '@padel/core/contract/availability.ts';
 import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
+import { formatSearchRefusal } from '../../components/slotRefusalText';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Section } from '../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../ui/layout/List';
@@ -14,14 +15,20 @@ type SlotAlternativesProps = {
 
 export function SlotAlternatives({
   date,
-  option: { alternatives, durationMinutes },
+  option: { alternatives, durationMinutes, slotRefusal },
   onSelect,
 }: SlotAlternativesProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatNight, formatPrice } = useFormat();
   return (
-    <Section title={t(alternatives.length > 0 ? 'bookings.alternatives' : 'courts.noFreeCourts')}>
+    <Section
+      title={
+        slotRefusal && alternatives.length === 0
+          ? formatSearchRefusal(t, slotRefusal)
+          : t('bookings.alternatives')
+      }
+    >
       <ListCard>
         {alternatives.map(({ courtId, courtName, startsAt, priceTetri }) => (
           <ListRow
@@ -39,6 +46,7 @@ export function SlotAlternatives({
             navigation.popTo('Tabs', {
               screen: 'Courts',
               params: { date, duration: String(durationMinutes) },
+              merge: true,
             })
           }
         />

@@ -76,7 +76,7 @@ export function ClubGallery({ photoIds }: { photoIds: readonly string[] }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  gallery: { width: '100%', aspectRatio: 2.6, maxHeight: 220 },
+  gallery: { width: '100%', aspectRatio: 3.2, maxHeight: 220 },
   emptyGallery: { height: HEADER_HEIGHT + 16, backgroundColor: colors.court },
   nextButton: { position: 'absolute', right: 4, bottom: 12, padding: 12 },
   position: {

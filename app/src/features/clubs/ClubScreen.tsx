@@ -4,7 +4,6 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { useSport, useToday } from '../../api/account';
 import { useApiQuery } from '../../api/useApiQuery';
-import { parseDuration } from '../../components/courtSearch';
 import { ShareButton } from '../../components/ShareButton';
 import { openDirections } from '../../platform/links';
 import type { ScreenProps } from '../../screenPaths/screenParams';
@@ -15,17 +14,19 @@ import { Heading, Text } from '../../ui/Text';
 import { useIsCompact } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 import { ClubAlertFooter, ClubAvailability } from '../availability/ClubAvailability';
+import { useCourtSearch } from '../availability/useCourtSearch';
 import { ClubGallery } from './ClubGallery';
 import { ClubInfo } from './ClubInfo';
 import { ClubTabs } from './ClubTabs';
 
-export function ClubScreen({ clubId, date, duration, section = 'book' }: ScreenProps<'Club'>) {
+export function ClubScreen({ clubId, section = 'book', ...params }: ScreenProps<'Club'>) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const isCompact = useIsCompact();
   const selectedSport = useSport();
   const today = useToday();
-  const durationMinutes = parseDuration(duration);
+  const { search, changeSearch } = useCourtSearch(params);
+  const { date, durationMinutes } = search;
   const clubQuery = useApiQuery('GET /clubs/:clubId', { params: { clubId } });
   const gridQuery = useApiQuery(
     'GET /clubs/:clubId/availability',
@@ -44,7 +45,7 @@ export function ClubScreen({ clubId, date, duration, section = 'book' }: ScreenP
     ...gridQuery.data,
     courts: gridQuery.data.courts.filter(({ sport }) => !hasBothSports || sport === selectedSport),
   };
-  const availability = { clubId, gridQuery: { ...gridQuery, data: grid }, date, durationMinutes };
+  const availability = { clubId, search, onChange: changeSearch };
   const directions = {
     icon: Navigation,
     label: t('courts.directions'),
@@ -57,7 +58,9 @@ export function ClubScreen({ clubId, date, duration, section = 'book' }: ScreenP
       isRefreshable={isBooking}
       cover={<ClubGallery photoIds={club.photoIds} />}
       footer={
-        isBooking && Boolean(grid?.startTimes.length) && <ClubAlertFooter {...availability} />
+        isBooking &&
+        grid &&
+        grid.startTimes.length > 0 && <ClubAlertFooter {...availability} grid={grid} />
       }
     >
       <Stack gap={4}>
@@ -84,7 +87,11 @@ export function ClubScreen({ clubId, date, duration, section = 'book' }: ScreenP
           <ClubTabs clubName={club.name} hasBothSports={hasBothSports} isBooking={isBooking} />
         )}
       </Stack>
-      {isBooking ? <ClubAvailability {...availability} /> : <ClubInfo club={club} />}
+      {isBooking ? (
+        <ClubAvailability {...availability} gridQuery={{ ...gridQuery, data: grid }} />
+      ) : (
+        <ClubInfo club={club} />
+      )}
     </Screen>
   );
 }

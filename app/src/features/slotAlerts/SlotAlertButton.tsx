@@ -1,13 +1,13 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { useCity, useSport } from '../../api/account';
-import type { CourtSearch } from '../../components/courtSearch';
+import { type CourtSearch, toSearchParams } from '../../components/courtSearch';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
 
 type SlotAlertButtonProps = Pick<ScreenProps<'NewSlotAlert'>, 'clubId' | 'sport'> & {
-  search: Partial<CourtSearch>;
+  search: CourtSearch;
 };
 
 /** Opens a new alert for `search`: at one club, or at every club of the selected city. */
@@ -25,11 +25,7 @@ export function SlotAlertButton({ search, clubId, sport }: SlotAlertButtonProps)
         navigation.navigate('NewSlotAlert', {
           ...(clubId ? { clubId } : { cityId: city?.id }),
           sport: sport ?? selectedSport,
-          date: search.date,
-          from: search.window?.start.toString(),
-          to: search.window?.end.toString(),
-          duration: search.durationMinutes?.toString(),
-          indoor: search.isIndoorOnly ? 'true' : undefined,
+          ...toSearchParams(search),
         })
       }
     />

@@ -13,6 +13,7 @@ import common from './common.ts';
 import courtBlocks from './courtBlocks.ts';
 import credit from './credit.ts';
 import customers from './customers.ts';
+import discounts from './discounts.ts';
 import effects from './effects.ts';
 import legal from './legal.ts';
 import lessons from './lessons.ts';
@@ -43,6 +44,7 @@ export default [
   profiles,
   notifications,
   availability,
+  discounts,
   payments,
   customers,
   orders,

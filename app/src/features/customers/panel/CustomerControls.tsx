@@ -10,9 +10,10 @@ import { ButtonRow } from '../../../ui/layout/ButtonRow';
 import { Stack } from '../../../ui/layout/Layout';
 import { ListCard } from '../../../ui/layout/List';
 import { Text } from '../../../ui/Text';
+import { DiscountRow } from './DiscountRow';
 import { MergeSheet } from './MergeSheet';
 
-/** Trust, merge and ban. */
+/** Discount, trust, merge and ban. */
 export function CustomerControls({ clubId, customer }: { clubId: string; customer: Customer }) {
   const { t } = useTranslation();
   const [isMerging, setIsMerging] = useState(false);
@@ -34,6 +35,7 @@ export function CustomerControls({ clubId, customer }: { clubId: string; custome
   return (
     <Stack gap={8}>
       <ListCard>
+        <DiscountRow clubId={clubId} customer={customer} />
         <SwitchRow
           label={t('customers.trusted')}
           description={t('customers.trustedHint')}

@@ -1,0 +1,11 @@
+import { isCausedByReservations, type SlotRefusal } from '@padel/core/domain/slotRefusals.ts';
+import type { TFunction } from 'i18next';
+
+export function formatSlotRefusal(t: TFunction, refusal: SlotRefusal): string {
+  return t(`slotRefusals.${refusal.reason}`, { replace: refusal });
+}
+
+/** Says why a whole day or search has no slot. */
+export function formatSearchRefusal(t: TFunction, refusal: SlotRefusal): string {
+  return isCausedByReservations(refusal) ? t('courts.noFreeCourts') : formatSlotRefusal(t, refusal);
+}
