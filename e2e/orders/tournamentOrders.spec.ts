@@ -46,11 +46,11 @@ test("counts the organiser's booking and payment in the form, and warns when a c
   await desk.recordPayment(tournament.id, buildAmount(10_000));
   const page = await openApp(`${tournament.path}/edit`, { user: organiser });
   await expectText(page, /^To pay at the club180\s₾$/);
-  await expect(getText(page, "Your own booking doesn't move")).toBeHidden();
+  await expect(getText(page, 'Cancel my bookings that it no longer uses')).toBeHidden();
 
   await page.getByRole('checkbox', { name: /^Court 1/ }).click();
   await expectText(page, /^To pay at the club40\s₾$/);
-  await expectText(page, "Your own booking doesn't move");
+  await expectText(page, 'Cancel my bookings that it no longer uses');
 });
 
 test("states the money before a tournament's cancellation, and what is to be returned after it", async ({
@@ -65,7 +65,8 @@ test("states the money before a tournament's cancellation, and what is to be ret
   await clickButton(getDialog(page), 'Close');
 
   await clickButton(page, 'Cancel tournament');
-  await expectText(page, 'The club returns in cash: 100 ₾. 140 ₾ will be left to pay.');
+  await expectText(page, 'The club returns in cash: 100 ₾.');
+  await expectText(page, 'Your own booking stays: Court 1, 5 March, 18:00–20:00. To pay: 140 ₾');
   await clickButton(getDialog(page), 'Cancel tournament');
   await expectText(page, 'To be returned 100 ₾');
 });
@@ -81,5 +82,7 @@ test('lets a trusted customer exceed the limit on length', async ({ scenario, op
   await clickButton(page, 'Increase: Duration');
   await expectText(page, /^To pay at the club630\s₾$/);
   await clickButton(page, 'Save');
+  await expectText(page, 'cost 630 ₾ instead of 560 ₾');
+  await clickButton(page, 'Confirm');
   await expectText(page, 'To pay 630 ₾');
 });

@@ -70,6 +70,7 @@ async function createResources(server, scenario) {
     chatUrl: TEXTS.tournamentChatUrl,
   });
   const { payment } = await player.bookCourt(buildSlot(club, { startTime: '15:00' }), 'card');
+  const { scoreboardCode } = await tournament.getDetails();
   await server.drainJobs();
 
   const otherManager = await scenario.createManager(await scenario.createClub());
@@ -104,6 +105,7 @@ async function createResources(server, scenario) {
         blockId: courtBlock.id,
         lessonId: lesson.id,
         tournamentId: tournament.id,
+        code: scoreboardCode,
       },
       query: {
         ...slot,

@@ -19,7 +19,7 @@ import { getCourtName, useTournamentText } from './useTournamentText';
 import { useViewer } from './useViewer';
 
 const MAX_SEGMENT_COUNT = 12;
-const LEADER_NAME_LENGTH = 10;
+const LEADER_NAME_LENGTH = 14;
 
 function Leaders({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();

@@ -29,16 +29,16 @@ export function WinnersCard({ scoreboard }: { scoreboard: Scoreboard }) {
   const { winnerNames, pointsText, topCourtText } = useWinnerText(scoreboard);
   return (
     <Card style={{ backgroundColor: ink, borderColor: ink }}>
-      <Row gap={16}>
-        <Stack gap={2} isFlexible>
+      <Stack gap={2}>
+        <Row justify="space-between">
           <Heading color="onInk">{t('tournaments.live.firstPlace')}</Heading>
-          <Text variant="largeTitle" color="accent">
-            {winnerNames}
-          </Text>
-          <Text color="onInk">{pointsText}</Text>
-        </Stack>
-        <Icon icon={Trophy} color="accent" size={48} />
-      </Row>
+          <Icon icon={Trophy} color="accent" size={28} />
+        </Row>
+        <Text variant="largeTitle" color="accent">
+          {winnerNames}
+        </Text>
+        <Text color="onInk">{pointsText}</Text>
+      </Stack>
       {topCourtText ? <Text color="onInk">{topCourtText}</Text> : null}
     </Card>
   );
