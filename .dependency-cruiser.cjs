@@ -3,7 +3,7 @@ const FEATURE_LAYERS = [
   ['users'],
   ['notifications', 'payments', 'photos', 'adminLog'],
   ['auth', 'clubs'],
-  ['reservations', 'ledger'],
+  ['reservations', 'ledger', 'invitations'],
   ['customers'],
   ['orders', 'ratings', 'payouts'],
   ['availability', 'commitments', 'credit'],

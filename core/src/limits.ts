@@ -15,6 +15,7 @@ export const LIMITS = {
   productsPerClub: 100,
   productQuantity: 99,
   creditPackagesPerClub: 12,
+  inviteesPerSubject: 12,
   nameLength: 80,
   freeTextLength: 2000,
   webSocketMessageBytes: 4 * KILOBYTE,

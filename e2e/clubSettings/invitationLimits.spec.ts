@@ -5,7 +5,7 @@ import { getButton } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
 const REASON_BY_CLUB_STATUS = {
-  pending: 'You can invite colleagues once an administrator lists the club.',
+  pending: 'You can send invitations once an administrator lists the club.',
   active: 'You can send 100 invitations in 24 hours',
 };
 

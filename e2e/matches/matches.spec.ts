@@ -57,7 +57,7 @@ test('acceptance 6: fills a competitive match, confirms its score and explains a
   const players = await scenario.createPlayers(4);
   const booking = await players[0].bookCourt(buildSlot(await scenario.createClub()));
   const organiserPage = await openApp(`/bookings/${booking.id}`, { user: players[0] });
-  await clickButton(organiserPage, /^Turn into a match/);
+  await clickButton(organiserPage, /^Find players in the city/);
   await clickButton(organiserPage, 'Create match');
   await expectText(organiserPage, 'Level 2.50–3.50');
   const [{ id: matchId }] = (await players[1].callApi('GET /matches')).items;
@@ -77,8 +77,8 @@ test('acceptance 6: fills a competitive match, confirms its score and explains a
   await clickButton(organiserPage, 'Report score');
   await chooseOption(getGroup(organiserPage, 'Set 1'), '6–3');
   await clickButton(organiserPage, 'Add a set');
-  await clickButton(organiserPage, 'Save 6–3 6–4');
-  await clickButton(opponentPage, 'Confirm 6–3 6–4');
+  await clickButton(organiserPage, 'Save: Win 6–3 6–4');
+  await clickButton(opponentPage, 'Confirm: Loss 3–6 4–6');
   await expectText(opponentPage, '0.30 × (0 − 0.500) × 1.2 = −0.180');
   await expectText(organiserPage, '0.30 × (1 − 0.500) × 1.2 = +0.180');
   expect(await listRatings(players)).toEqual([3180, 3180, 2820, 2820]);
@@ -88,7 +88,10 @@ test('acceptance 6: fills a competitive match, confirms its score and explains a
       seatIndex < 2
         ? ['Team 1', 'Win 6–3 6–4 5 March +0.18']
         : ['Team 2', 'Loss 3–6 4–6 5 March −0.18'];
-    await clickButton(getGroup(opponentPage, teamName), new RegExp(displayName));
+    await clickButton(
+      getGroup(opponentPage, teamName),
+      new RegExp(seatIndex === 3 ? 'You' : displayName),
+    );
     await expect(getButton(opponentPage, expectedRow)).toBeVisible();
     await clickButton(opponentPage, 'Back');
   }
@@ -115,7 +118,7 @@ test('acceptance 7: scores a friendly match with a tie-break and changes no rati
   await clickButton(page, new RegExp(`^Increase: ${players[2].displayName}`));
   await expectText(page, "Set 3 can't end with this score.");
   await clickButton(page, new RegExp(`^Increase: ${players[0].displayName}`));
-  await clickButton(page, 'Save 6–4 4–6 11–9');
+  await clickButton(page, 'Save: Win 6–4 4–6 11–9');
   await expectText(page, 'automatically on 3 March, 10:00');
 
   await match.confirmResult(players[2]);
@@ -128,7 +131,7 @@ test('disputes a score, which an administrator corrects', async ({ server, scena
   const page = await openApp(match.path, { user: players[2] });
   await clickButton(page, 'This score is wrong');
   await fillField(page, 'What was the real score?', 'The second set was not finished');
-  await clickButton(page, 'Dispute 6–3 6–4');
+  await clickButton(page, 'Dispute: Loss 3–6 4–6');
   await expectText(page, 'Score disputed');
 
   const adminPage = await openApp('/admin?section=disputes', {
@@ -137,7 +140,10 @@ test('disputes a score, which an administrator corrects', async ({ server, scena
   await expectText(adminPage, 'The second set was not finished');
   await clickButton(adminPage, 'Correct score');
   await chooseOption(adminPage, 'Time ran out');
-  await clickButton(adminPage, 'Save 6–3 (3–2)');
+  await clickButton(
+    adminPage,
+    `Save: Win 6–3 (3–2) (${players[0].displayName}, ${players[1].displayName})`,
+  );
   await expectText(adminPage, 'No disputes');
   await expectText(page, 'Lost by 1 set');
 });
@@ -155,9 +161,9 @@ test('organises a match without a court: seats a guest, removes a player, books,
   await clickButton(page, 'Create match');
   await expectText(page, 'Court not booked');
 
-  await clickButton(getGroup(page, 'Team 1'), 'Free seat');
+  await clickButton(page, 'Add a guest');
   await fillField(page, "Guest's name", 'Dato');
-  await clickButton(page, 'Add guest');
+  await clickButton(getDialog(page), 'Add a guest');
   await expectText(getGroup(page, 'Team 1'), 'Dato');
   const [{ id: matchId }] = (await player.callApi('GET /matches')).items;
   await player.callApi('PUT /matches/:matchId/seats/:seatIndex', {
@@ -177,7 +183,7 @@ test('organises a match without a court: seats a guest, removes a player, books,
   await clickButton(page, 'Booking');
   await expectText(page, 'Open the match');
   await clickButton(page, 'Cancel booking');
-  await expectText(page, 'Your match on this court is cancelled too');
+  await expectText(page, 'Cancels the match');
   await clickButton(getDialog(page), 'Cancel booking');
   await clickButton(page, 'Back');
   await expectText(page, 'The court booking was cancelled.');
@@ -190,8 +196,6 @@ test('sets a match for the same night after midnight', async ({ scenario, clock,
   await clickButton(page, 'Club: Choose');
   await chooseOption(page, new RegExp(club.name));
   await chooseOption(page, 'Monday, 1 March');
-  await clickButton(page, /19:00$/);
-  await chooseOption(page, '00:30');
   await clickButton(page, 'Create match');
   await expect
     .poll(async () => (await user.callApi('GET /me/matches')).items)

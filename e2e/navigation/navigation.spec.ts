@@ -63,7 +63,7 @@ test("closes sheets and dialogs with the browser's back button, and asks about t
   await openTab(page, 'Matches');
   await clickButton(page, /Blue Ridge Padel.*Court not booked/);
 
-  await clickButton(page, 'Description and chat');
+  await clickButton(page, 'Edit match');
   await fillField(page, 'Description (optional)', 'Bring balls');
   await pressBrowserBack(page);
   await clickButton(page, 'Discard');

@@ -59,7 +59,8 @@ export default async function listCases({
     { name: 'create-match', path: '/matches/new', role },
     { name: 'open-match', path: `/matches/${openMatch.id}`, role },
     { name: 'own-match', path: ownMatch.path, role },
-    openSheet('free-seat', (t) => t('matches.freeSeat')),
+    openSheet('add-guest', (t) => t('matches.seatGuest')),
+    openSheet('edit-match', (t) => t('matches.edit')),
     openSheet('occupied-seat', () => new RegExp(partner.displayName.match(/^\S+ \S/u)[0])),
     openSheet('attach-court', (t) => t('matches.addCourt')),
     {

@@ -1,6 +1,6 @@
 // Inserts matches directly, at any time and with no notifications, for the demo seed and the tests.
 import { addMinutes, createTimeSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
-import { DEFAULT_MATCH_DURATION_MINUTES, SEAT_INDEXES } from '@padel/core/domain/matches.ts';
+import { DEFAULT_MATCH_DURATION_MINUTES } from '@padel/core/domain/matches.ts';
 import type { SetScore } from '@padel/core/domain/matchScore.ts';
 import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import type { Insertable } from 'kysely';
@@ -23,7 +23,7 @@ export type MatchOptions = Partial<Insertable<Tables['matches']>> & {
 
 /** Returns the id of a new match, by default a competitive padel match for any level. */
 export function insertMatch(context: Context, options: MatchOptions): Promise<string> {
-  const { players, sets, isConfirmed, ...columns } = options;
+  const { players, sets, isConfirmed, seatCount = 4, ...columns } = options;
   const organiserId = players[0]?.id;
   if (!organiserId) throw new Error('players[0] must be the organiser');
   const seats = players.flatMap((player, seatIndex) =>
@@ -39,11 +39,12 @@ export function insertMatch(context: Context, options: MatchOptions): Promise<st
         matchType: 'competitive',
         minRatingMilli: MIN_RATING_MILLI,
         maxRatingMilli: MAX_RATING_MILLI,
-        status: seats.length === SEAT_INDEXES.length ? 'full' : 'open',
+        seatCount,
+        status: seats.length === seatCount ? 'full' : 'open',
         createdAt: addMinutes(columns.startsAt, -7 * MINUTES_PER_DAY),
         ...columns,
       })
-      .returning(['id as matchId', 'startsAt', 'endsAt', 'status as matchStatus'])
+      .returning(['id as matchId', 'startsAt', 'endsAt', 'status as matchStatus', 'seatCount'])
       .executeTakeFirstOrThrow();
     await transaction.db
       .insertInto('matchSeats')

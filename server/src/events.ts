@@ -24,4 +24,6 @@ export type DomainEvents = {
   deliveryStatusChanged: { notificationIds: readonly number[] };
   bookingCancelled: { bookingId: string; reason: CancellationReason; actorId: string | null };
   bookingMoved: TimeSpan & { bookingId: string; courtId: string; actorId: string };
+  /** Emitted once per match and transaction, after its last write to the match, its seats or its result. */
+  matchChanged: { matchId: string };
 };

@@ -1,5 +1,10 @@
-import type { MatchSeat } from '@padel/core/contract/matches.ts';
-import { getTeamIndex, SEAT_INDEXES, TEAM_INDEXES } from '@padel/core/domain/matches.ts';
+import type { MatchSummary } from '@padel/core/contract/matches.ts';
+import {
+  getTeamIndex,
+  listSeatIndexes,
+  type SeatCount,
+  TEAM_INDEXES,
+} from '@padel/core/domain/matches.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,19 +12,18 @@ import { createStyles, PaletteContext, RADIUS, useIsCompact } from '../ui/theme'
 import { CourtSeat } from './CourtSeat';
 
 type CourtProps = {
+  seatCount: SeatCount;
   isBooked: boolean;
   renderSeat: (seatIndex: number) => ReactNode;
 };
 
 /** A court seen from above, with team A left of the net: solid if `isBooked`, and pale otherwise. */
-export function Court({ isBooked, renderSeat }: CourtProps) {
+export function Court({ seatCount, isBooked, renderSeat }: CourtProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={[styles.court, isBooked && styles.bookedCourt]}>
-      <View style={styles.boundary}>
-        <View style={styles.centerLine} />
-      </View>
+      <View style={styles.boundary}>{seatCount === 4 && <View style={styles.centerLine} />}</View>
       <View style={[styles.net, isBooked && styles.bookedNet]} />
       <PaletteContext value={isBooked ? 'court' : 'default'}>
         {TEAM_INDEXES.map((teamIndex) => (
@@ -29,11 +33,13 @@ export function Court({ isBooked, renderSeat }: CourtProps) {
             aria-label={t('matches.team', { number: teamIndex + 1 })}
             style={styles.half}
           >
-            {SEAT_INDEXES.filter((index) => getTeamIndex(index) === teamIndex).map((index) => (
-              <View key={index} style={styles.quarter}>
-                {renderSeat(index)}
-              </View>
-            ))}
+            {listSeatIndexes(seatCount)
+              .filter((index) => getTeamIndex(index) === teamIndex)
+              .map((index) => (
+                <View key={index} style={styles.quarter}>
+                  {renderSeat(index)}
+                </View>
+              ))}
           </View>
         ))}
       </PaletteContext>
@@ -42,18 +48,13 @@ export function Court({ isBooked, renderSeat }: CourtProps) {
 }
 
 /** The court of a card. It is decorative, so the card's text names the players. */
-export function SmallCourt({
-  seats,
-  isBooked,
-}: {
-  seats: readonly MatchSeat[];
-  isBooked: boolean;
-}) {
+export function SmallCourt({ match: { seats, seatCount, bookingId } }: { match: MatchSummary }) {
   const isCompact = useIsCompact();
   return (
     <View aria-hidden style={{ width: isCompact ? 96 : 120, minHeight: 124 }}>
       <Court
-        isBooked={isBooked}
+        seatCount={seatCount}
+        isBooked={Boolean(bookingId)}
         renderSeat={(index) => (
           <CourtSeat
             seat={seats.find(({ seatIndex }) => seatIndex === index)}

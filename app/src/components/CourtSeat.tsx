@@ -13,8 +13,10 @@ import { createStyles, RADIUS } from '../ui/theme';
 const RATING_OVERHANG = 10;
 const LARGE_SEAT_MIN_SIZE = 48;
 
+type CourtSeatProps = { seat: MatchSeat | undefined; size: number; isSelected?: boolean };
+
 /** The occupant with the rating that they play, or played, the match with; or a dashed outline. */
-export function CourtSeat({ seat, size }: { seat: MatchSeat | undefined; size: number }) {
+export function CourtSeat({ seat, size, isSelected }: CourtSeatProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLarge = size >= LARGE_SEAT_MIN_SIZE;
@@ -22,18 +24,22 @@ export function CourtSeat({ seat, size }: { seat: MatchSeat | undefined; size: n
   if (!seat) {
     return (
       <Stack justify="center" style={frameStyle}>
-        <View style={[styles.outline, { width: size, height: size }]}>
+        <View
+          style={[styles.outline, isSelected && styles.selected, { width: size, height: size }]}
+        >
           <Icon icon={Plus} size={size * 0.45} />
         </View>
       </Stack>
     );
   }
   const ratingMilli = seat.ratingChange?.beforeMilli ?? seat.ratingMilli;
-  const isGuest = ratingMilli === null;
+  const isGuest = seat.userId === null;
+  const label =
+    ratingMilli === null ? isGuest && isLarge && t('matches.guest') : formatRating(ratingMilli);
   return (
     <View style={frameStyle}>
       <Avatar user={seat} size={size} />
-      {(isLarge || !isGuest) && (
+      {label && (
         <View style={[styles.rating, isGuest && styles.guest]}>
           <Text
             variant={isLarge ? 'captionStrong' : 'tabLabel'}
@@ -41,7 +47,7 @@ export function CourtSeat({ seat, size }: { seat: MatchSeat | undefined; size: n
             allowFontScaling={false}
             style={styles.ratingText}
           >
-            {isGuest ? t('matches.guest') : formatRating(ratingMilli)}
+            {label}
           </Text>
         </View>
       )}
@@ -59,6 +65,7 @@ const useStyles = createStyles((colors) => ({
     borderStyle: 'dashed',
     borderColor: colors.textMuted,
   },
+  selected: { borderWidth: 2, borderStyle: 'solid', borderColor: colors.text },
   rating: {
     position: 'absolute',
     bottom: 0,

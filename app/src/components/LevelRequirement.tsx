@@ -1,5 +1,6 @@
 import {
   findIneligibilityReason,
+  hasLevelRange,
   LEVEL_STEP_MILLI,
   type LevelRequirement,
   MAX_RATING_MILLI,
@@ -73,7 +74,7 @@ export function LevelTerms({
   requirement: LevelRequirement;
 }) {
   const { t } = useTranslation();
-  const isAnyLevel = minRatingMilli === MIN_RATING_MILLI && maxRatingMilli === MAX_RATING_MILLI;
+  const isAnyLevel = !hasLevelRange({ minRatingMilli, maxRatingMilli });
   return (
     <>
       <Row gap={0} isWrapping>

@@ -6,19 +6,26 @@ import { shareLink } from '../platform/links';
 import { SERVER_ORIGIN } from '../platform/serverOrigin';
 import { getTelegramClient } from '../platform/telegram';
 import { showToast } from '../state/overlays';
-import { Button, IconButton } from '../ui/Button';
+import { Button, type ButtonProps, IconButton } from '../ui/Button';
 
 type ShareButtonProps = {
   text: string;
   path: string;
-  /** Makes it a primary button instead of an icon. */
+  /** Makes it a button instead of an icon. */
   label?: string;
+  variant?: ButtonProps['variant'];
   /** Shares the web address in Telegram too, for a screen that a TV opens. */
   isForBrowser?: boolean;
 };
 
 /** Shares `text` with a link to the screen at `path`. In Telegram the link opens the Mini App. */
-export function ShareButton({ text, path, label, isForBrowser }: ShareButtonProps) {
+export function ShareButton({
+  text,
+  path,
+  label,
+  variant = 'primary',
+  isForBrowser,
+}: ShareButtonProps) {
   const { t } = useTranslation();
   const botUsername = useConfig().data?.telegramBotUsername;
 
@@ -34,6 +41,6 @@ export function ShareButton({ text, path, label, isForBrowser }: ShareButtonProp
       () => showToast(t('errors.internal_error')),
     );
   }
-  if (label) return <Button variant="primary" icon={Share2} label={label} onPress={handlePress} />;
+  if (label) return <Button variant={variant} icon={Share2} label={label} onPress={handlePress} />;
   return <IconButton icon={Share2} label={t('common.share')} onPress={handlePress} />;
 }

@@ -8,17 +8,19 @@ import { Card, Row } from '../ui/layout/Layout';
 import { Text } from '../ui/Text';
 import { useFormat } from '../ui/useFormat';
 
-/** `children` precede the time. */
+/** `children` precede the time, and `footer` follows the venue. */
 export function SlotSummary({
   startsAt,
   endsAt,
   venue,
   children,
+  footer,
 }: {
   startsAt: string;
   endsAt: string;
   venue: string;
   children?: ReactNode;
+  footer?: ReactNode;
 }) {
   const { formatLongDay, formatNight } = useFormat();
   const night = formatNight(startsAt);
@@ -34,6 +36,7 @@ export function SlotSummary({
           {venue}
         </Text>
       </Row>
+      {footer}
     </Card>
   );
 }

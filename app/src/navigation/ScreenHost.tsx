@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useMe } from '../api/account';
+import { getInitData } from '../platform/telegram';
+import type { ScreenProps } from '../screenPaths/screenParams';
 import type { NamedScreen } from '../screenPaths/screens';
 import { useUserId } from '../state/session';
 import { createLazyComponent, LoadBoundary } from '../ui/feedback/LoadBoundary';
@@ -10,24 +12,30 @@ import { screenComponents } from './screenComponents';
 
 const SignInFlow = createLazyComponent(() => import('../features/auth/SignInFlow'));
 const OnboardingFlow = createLazyComponent(() => import('../features/auth/OnboardingFlow'));
+const MatchLinkScreen = createLazyComponent(() => import('../features/matches/MatchLinkScreen'));
+
+type HostProps = { screen: NamedScreen; params: object | undefined };
+
+/** A match's link first shows a preview, except in Telegram, where sign-in takes no step. */
+function SignedOutScreen({ screen, params }: HostProps) {
+  const [isSigningIn, setIsSigningIn] = useState(false);
+  if (screen.name !== 'Match' || isSigningIn || getInitData()) return <SignInFlow />;
+  return (
+    <MatchLinkScreen {...(params as ScreenProps<'Match'>)} onSignIn={() => setIsSigningIn(true)} />
+  );
+}
 
 /** Shows sign-in and onboarding in place of `children`, so that any link resumes after them. */
-function AccountGate({ children }: { children: ReactNode }) {
+function AccountGate({ children, ...host }: HostProps & { children: ReactNode }) {
   const userId = useUserId();
   const me = useMe();
-  if (!userId) return <SignInFlow />;
+  if (!userId) return <SignedOutScreen {...host} />;
   if (!me.data) return <PlaceholderScreen query={me} />;
   const isOnboarded = me.data.displayName && me.data.cityId && me.data.ratings.length > 0;
   return isOnboarded ? children : <OnboardingFlow me={me.data} />;
 }
 
-export function ScreenHost({
-  screen,
-  params,
-}: {
-  screen: NamedScreen;
-  params: object | undefined;
-}) {
+export function ScreenHost({ screen, params }: HostProps) {
   const ScreenComponent = screenComponents[screen.name];
   const content = <ScreenComponent {...params} />;
   return (
@@ -43,7 +51,13 @@ export function ScreenHost({
         </Screen>
       )}
     >
-      {screen.access === 'user' ? <AccountGate>{content}</AccountGate> : content}
+      {screen.access === 'user' ? (
+        <AccountGate screen={screen} params={params}>
+          {content}
+        </AccountGate>
+      ) : (
+        content
+      )}
     </LoadBoundary>
   );
 }

@@ -49,7 +49,7 @@ const SCREEN_TABLE = {
   Matches: {
     path: 'matches',
     access: 'user',
-    query: ['view', 'date', 'level', 'type'],
+    query: ['view', 'date', 'level', 'type', 'seats'],
     tab: { icon: UsersRound, labelKey: 'matches.title' },
   },
   CreateMatch: { path: 'matches/new', access: 'user', query: ['bookingId'] },

@@ -26,7 +26,7 @@ test("submits a score and shows the opponent's confirmation", async () => {
   await pressControl('button', 'Report score');
   await pressControl('radio', '7–5');
   await pressControl('button', 'Add a set');
-  await pressControl('button', 'Save 7–5 6–4');
+  await pressControl('button', 'Save: Win 7–5 6–4');
   await screen.findByText('Reported by Nino K.');
 
   const opponent = createClient(await callDevRoute('sessions', { role: 'admin' }));

@@ -12,6 +12,7 @@ import { coachErrors, coachRoutes } from './coaches.ts';
 import { creditErrors, creditRoutes } from './credit.ts';
 import { customerErrors, customerRoutes } from './customers.ts';
 import { debtErrors, debtRoutes } from './debts.ts';
+import { invitationErrors, invitationRoutes } from './invitations.ts';
 import { lessonErrors, lessonRoutes } from './lessons.ts';
 import { matchErrors, matchRoutes } from './matches.ts';
 import { moderationErrors, moderationRoutes } from './moderation.ts';
@@ -46,6 +47,7 @@ export const routes = {
   ...payoutRoutes,
   ...bookingRoutes,
   ...telegramRoutes,
+  ...invitationRoutes,
   ...matchRoutes,
   ...tournamentRoutes,
   ...coachRoutes,
@@ -78,6 +80,7 @@ export const errorStatuses = {
   ...payoutErrors,
   ...bookingErrors,
   ...telegramErrors,
+  ...invitationErrors,
   ...matchErrors,
   ...tournamentErrors,
   ...coachErrors,

@@ -4,11 +4,13 @@ import {
   MATCH_CANCELLATION_REASONS,
   MATCH_STATUSES,
   MATCH_TYPES,
-  SEAT_INDEXES,
+  MATCH_VISIBILITIES,
+  SEAT_COUNTS,
 } from '../domain/matches.ts';
 import { MAX_SET_COUNT, MAX_TIE_BREAK_POINTS } from '../domain/matchScore.ts';
 import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
 import { ClubSummary } from './clubs.ts';
+import { InviteeIds } from './invitations.ts';
 import {
   ChatUrl,
   definePage,
@@ -18,14 +20,19 @@ import {
   LocalDate,
   Name,
   PageQuery,
+  Precondition,
   QueryInteger,
   RatingMilli,
   RequiredFreeText,
   SportSchema,
+  UserSummary,
 } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 export const MatchTypeSchema = type.enumerated(...MATCH_TYPES);
+
+const Visibility = type.enumerated(...MATCH_VISIBILITIES);
+const SeatCount = type.enumerated(...SEAT_COUNTS);
 
 const ResultStatus = type("'pending' | 'confirmed' | 'disputed' | 'voided'");
 export type ResultStatus = typeof ResultStatus.infer;
@@ -47,11 +54,13 @@ export const RatingChangeView = type({
 
 const MatchSeat = type({
   seatIndex: 'number',
+  /** The player's `userId`, or an id that a guest keeps on any seat of this match. */
+  occupantId: 'string',
   /** Null for a guest. */
   userId: 'string | null',
   displayName: 'string | null',
   photoId: 'string | null',
-  /** The player's rating at the start, which until then is the current one. */
+  /** The player's rating at the start, which until then is the current one. Null if they have none. */
   ratingMilli: 'number | null',
   /** Set once the result is confirmed, unless the match was friendly or drawn. */
   ratingChange: RatingChangeView.or('null'),
@@ -69,7 +78,8 @@ const MatchResult = ScoreView.merge({
 });
 export type MatchResult = typeof MatchResult.infer;
 
-const MatchSummary = type({
+/** What anyone with the match's link sees. */
+const MatchTerms = type({
   id: 'string',
   status: type.enumerated(...MATCH_STATUSES),
   club: ClubSummary,
@@ -81,6 +91,16 @@ const MatchSummary = type({
   minRatingMilli: 'number',
   maxRatingMilli: 'number',
   isVerifiedOnly: 'boolean',
+  visibility: Visibility,
+  seatCount: SeatCount,
+  /** One seat's part of the court's price. Null without a booking. */
+  shareTetri: 'number | null',
+});
+
+const MatchPreview = MatchTerms.merge({ freeSeatIndexes: 'number[]' });
+export type MatchPreview = typeof MatchPreview.infer;
+
+const MatchSummary = MatchTerms.merge({
   organiserId: 'string',
   bookingId: 'string | null',
   /** The occupied seats, by `seatIndex`. */
@@ -95,28 +115,54 @@ const Match = MatchSummary.merge({
   chatUrl: 'string | null',
   court: type({ name: 'string', priceTetri: 'number' }).or('null'),
   result: MatchResult.or('null'),
+  organiser: UserSummary,
+  /** Those who have yet to answer. Visible only to participants. */
+  invitees: UserSummary.array(),
+  /** Those who can return only by invitation. Visible only to the organiser. */
+  removedPlayers: UserSummary.array(),
+  /** This field and the next two describe the caller. */
+  isInvited: 'boolean',
+  wasRemoved: 'boolean',
+  hasSeatSubscription: 'boolean',
 });
 export type Match = typeof Match.infer;
 
+/** The other players of one of the caller's past matches. */
+const Lineup = type({
+  matchId: 'string',
+  startsAt: 'string',
+  seatCount: SeatCount,
+  players: UserSummary.array(),
+});
+export type Lineup = typeof Lineup.infer;
+
 const Games = type('number.integer >= 0').atMost(MAX_TIE_BREAK_POINTS);
 const Sets = type([Games, Games]).array().atLeastLength(1).atMostLength(MAX_SET_COUNT);
-const OptionalScore = type({ 'sets?': Sets, 'isLastSetUnfinished?': 'boolean' });
+/** The `occupantId`s of the team whose games come first in `sets`. By default, seats 0 and 1. */
+const Teams = type({ 'teamA?': Id.array().atLeastLength(1).atMostLength(2) });
+const OptionalScore = Teams.merge({ 'sets?': Sets, 'isLastSetUnfinished?': 'boolean' });
 
-const MatchNotes = type({ 'description?': FreeText, 'chatUrl?': ChatUrl.or('null') });
+const MatchOptions = type({
+  'description?': FreeText,
+  'chatUrl?': ChatUrl.or('null'),
+  'visibility?': Visibility,
+  'seatCount?': SeatCount,
+});
 
 const SeatParams = type({
   matchId: Id,
-  seatIndex: QueryInteger.to(type('number >= 0').lessThan(SEAT_INDEXES.length)),
+  seatIndex: QueryInteger.to(type('number >= 0').lessThan(Math.max(...SEAT_COUNTS))),
 });
 
 export const matchRoutes = {
   'GET /matches': {
-    summary: "A city's upcoming matches with a player and a free seat, soonest first",
+    summary: "A city's listed matches, which have a player and a free seat, soonest first",
     query: PageQuery.merge({
       'cityId?': Id,
       'sport?': SportSchema,
       'date?': LocalDate,
       'matchType?': MatchTypeSchema,
+      'seatCount?': QueryInteger.to(SeatCount),
       /** Keeps the matches whose level range admits this rating. */
       'ratingMilli?': QueryInteger.to(RatingMilli),
     }),
@@ -125,13 +171,21 @@ export const matchRoutes = {
   'GET /me/matches': {
     summary:
       "The caller's matches: those to be played or scored soonest first, or the others newest first",
-    query: PageQuery.merge({ period: "'current' | 'past' = 'current'" }),
+    query: PageQuery.merge({
+      /** `prospective` lists instead those to which the caller is invited, or has subscribed. */
+      period: "'current' | 'past' | 'prospective' = 'current'",
+    }),
     response: definePage(Match),
+  },
+  'GET /me/lineups': {
+    summary: "The distinct groups of the caller's latest matches, newest first",
+    query: type({ sport: SportSchema }),
+    response: definePage(Lineup),
   },
   'POST /matches': {
     summary:
       'Creates a match on `bookingId`, or else at `clubId`, `sport` and `startsAt`; the caller takes seat 0',
-    body: MatchNotes.merge({
+    body: MatchOptions.merge({
       'bookingId?': Id,
       'clubId?': Id,
       'sport?': SportSchema,
@@ -143,14 +197,24 @@ export const matchRoutes = {
       minRatingMilli: RatingMilli,
       maxRatingMilli: RatingMilli,
       isVerifiedOnly: 'boolean = false',
+      'inviteeIds?': InviteeIds,
     }),
     response: Match,
     status: 201,
   },
   'GET /matches/:matchId': { summary: 'A match with its seats and result', response: Match },
+  'GET /matches/:matchId/preview': {
+    summary: "What a match's link shows before sign-in. It names nobody",
+    response: MatchPreview,
+  },
   'PATCH /matches/:matchId': {
-    summary: "Changes a match's description or chat link",
-    body: MatchNotes,
+    summary: 'Edits a match until its start. New limits bind those who join afterwards',
+    body: MatchOptions.merge(Precondition).merge({
+      'matchType?': MatchTypeSchema,
+      'minRatingMilli?': RatingMilli,
+      'maxRatingMilli?': RatingMilli,
+      'isVerifiedOnly?': 'boolean',
+    }),
     response: Match,
   },
   'POST /matches/:matchId/cancellation': {
@@ -163,16 +227,39 @@ export const matchRoutes = {
     response: Match,
   },
   'PUT /matches/:matchId/seats/:seatIndex': {
-    summary: 'Takes a free seat, or moves to it; seats 0 and 1 are team A',
+    summary:
+      "Takes or moves to a free seat, or after the start takes a guest's. Seats 0 and 1 are team A; singles has seats 0 and 2",
     params: SeatParams,
     response: Match,
   },
+  'PUT /matches/:matchId/seats/:seatIndex/occupant': {
+    summary: 'Moves a seated player or guest to this seat, whose occupant takes theirs',
+    params: SeatParams,
+    body: Precondition.merge({ occupantId: Id }),
+    response: Match,
+  },
+  'POST /matches/:matchId/players': {
+    summary: 'Takes whichever seat is free',
+    response: Match,
+  },
+  'POST /matches/:matchId/invitations': {
+    summary: "Invites the organiser's co-players, or players whom they removed",
+    body: type({ inviteeIds: InviteeIds }),
+    response: Match,
+  },
+  'DELETE /matches/:matchId/invitations/:userId': {
+    summary: "Declines the caller's invitation, or withdraws any if the caller is the organiser",
+  },
+  'PUT /matches/:matchId/seat-subscription': {
+    summary: 'Notifies the caller whenever a seat of this full match frees',
+  },
+  'DELETE /matches/:matchId/seat-subscription': { summary: "Ends the caller's subscription" },
   'DELETE /matches/:matchId/players/:userId': {
     summary: "Frees a player's seat: the caller's own, or any if the caller is the organiser",
     response: Match,
   },
   'PUT /matches/:matchId/seats/:seatIndex/guest': {
-    summary: 'Seats a guest in a friendly match that is not verified-only',
+    summary: 'Seats a guest in a match that is not verified-only',
     params: SeatParams,
     body: type({ guestName: Name }),
     response: Match,
@@ -183,17 +270,18 @@ export const matchRoutes = {
     response: Match,
   },
   'PUT /matches/:matchId/result': {
-    summary: "Reports the score, or corrects the caller's pending report and restarts its 48 hours",
-    body: type({ sets: Sets, isLastSetUnfinished: 'boolean = false' }),
+    summary:
+      "Reports the score and the teams, or corrects the caller's pending report and restarts its 48 hours",
+    body: Teams.merge({ sets: Sets, isLastSetUnfinished: 'boolean = false' }),
     response: Match,
   },
   'POST /matches/:matchId/result/confirmation': {
-    summary: "Confirms the other team's report, unless it differs from the given `sets`",
+    summary: "Confirms the other team's report, unless it differs from the given `sets` or `teamA`",
     body: OptionalScore,
     response: Match,
   },
   'POST /matches/:matchId/result/dispute': {
-    summary: "Disputes another player's report, unless it differs from the given `sets`",
+    summary: "Disputes another player's report, unless it differs from the given `sets` or `teamA`",
     body: OptionalScore.merge({ reason: RequiredFreeText }),
     response: Match,
   },
@@ -220,6 +308,11 @@ export const matchErrors = {
   booking_has_match: 409,
   booking_unusable_for_match: 409,
   seat_taken: 409,
+  match_full: 409,
+  match_players_changed: 409,
+  seat_count_fixed: 409,
+  seated_player_unrated: 409,
+  seated_player_at_limit: 409,
   match_guests_not_allowed: 409,
   result_not_reported: 409,
   result_already_reported: 409,

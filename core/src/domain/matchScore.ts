@@ -103,13 +103,29 @@ export function formatSet(set: SetScore): string {
 }
 
 /** Returns text such as `6–3 4–6 (2–1)`, with an unfinished set in parentheses. */
-export function formatScore({ sets, isLastSetUnfinished }: MatchScore): string {
+function formatSets({ sets, isLastSetUnfinished }: MatchScore): string {
   return sets
     .map(formatSet)
     .map((text, index) => (isLastSetUnfinished && index === sets.length - 1 ? `(${text})` : text))
     .join(' ');
 }
 
+export type MatchOutcome = 'win' | 'loss' | 'draw';
+
+/**
+ * The only way to put a score into words: from the side of `teamIndex`, with that team's outcome.
+ * The catalog's `results.summary` joins the two.
+ */
+export function summarizeScore(
+  score: MatchScore,
+  teamIndex: TeamIndex,
+): { outcome: MatchOutcome; score: string } {
+  const ownScore = orientScore(score, teamIndex);
+  const setDifference = computeSetDifference(ownScore);
+  const decidedOutcome = setDifference > 0 ? 'win' : 'loss';
+  return { outcome: setDifference === 0 ? 'draw' : decidedOutcome, score: formatSets(ownScore) };
+}
+
 export function areScoresEqual(first: MatchScore, second: MatchScore): boolean {
-  return formatScore(first) === formatScore(second);
+  return formatSets(first) === formatSets(second);
 }

@@ -1,8 +1,13 @@
+import type { Sport } from '../enums.ts';
 import { addMinutes, MINUTES_PER_DAY } from './dates.ts';
 import type { Refusal } from './refusals.ts';
 
 export const MATCH_TYPES = ['competitive', 'friendly'] as const;
 export type MatchType = (typeof MATCH_TYPES)[number];
+
+/** A private match is in no list. Its id, which cannot be guessed, is its link. */
+export const MATCH_VISIBILITIES = ['open', 'private'] as const;
+export type MatchVisibility = (typeof MATCH_VISIBILITIES)[number];
 
 export const MATCH_STATUSES = [
   'open',
@@ -16,13 +21,16 @@ export type MatchStatus = (typeof MATCH_STATUSES)[number];
 
 export const MATCH_CANCELLATION_REASONS = [
   'organiser',
+  'organiser_unavailable',
   'booking_cancelled',
   'not_filled',
   'result_voided',
 ] as const;
 export type MatchCancellationReason = (typeof MATCH_CANCELLATION_REASONS)[number];
 
-export const SEAT_INDEXES = [0, 1, 2, 3] as const;
+export const SEAT_COUNTS = [4, 2] as const;
+export type SeatCount = (typeof SEAT_COUNTS)[number];
+
 export const TEAM_INDEXES = [0, 1] as const;
 export type TeamIndex = (typeof TEAM_INDEXES)[number];
 
@@ -32,6 +40,22 @@ const RESULT_SUBMISSION_DELAY_MINUTES = 30;
 
 /** A result that nobody confirms or disputes is confirmed this long after its last correction. */
 export const AUTO_CONFIRMATION_MINUTES = 2 * MINUTES_PER_DAY;
+
+/** A match with a booking can be filled until this long after its end. */
+export const LATE_SEATING_MINUTES = MINUTES_PER_DAY;
+
+export function getDefaultSeatCount(sport: Sport): SeatCount {
+  return sport === 'tennis' ? 2 : 4;
+}
+
+export function listSeatIndexes(seatCount: SeatCount): number[] {
+  return seatCount === 2 ? [0, 2] : [0, 1, 2, 3];
+}
+
+/** Rounds down. The booker pays the remainder. */
+export function computeSeatShare(priceTetri: number, seatCount: SeatCount): number {
+  return Math.floor(priceTetri / seatCount);
+}
 
 /** Seats 0 and 1 are team A, which has index 0. */
 export function getTeamIndex(seatIndex: number): TeamIndex {
@@ -47,42 +71,43 @@ export function findPlayerSeat<MatchSeat extends Seat>(
   return seats.find((seat) => seat.userId === userId);
 }
 
-export function listFreeSeatIndexes(seats: readonly Seat[]): number[] {
-  return SEAT_INDEXES.filter((index) => !seats.some(({ seatIndex }) => seatIndex === index));
-}
-
-/** Returns the users on the other team than `userId`, who confirm or dispute the result that `userId` submits. */
-export function listOpponentIds(seats: readonly Seat[], userId: string): string[] {
-  const ownSeat = findPlayerSeat(seats, userId);
-  if (!ownSeat) return [];
-  return seats
-    .filter(({ seatIndex }) => getTeamIndex(seatIndex) !== getTeamIndex(ownSeat.seatIndex))
-    .flatMap((seat) => seat.userId ?? []);
-}
-
-/** A guest has no rating to change or to verify. */
-export function allowsGuests(match: { matchType: MatchType; isVerifiedOnly: boolean }): boolean {
-  return match.matchType === 'friendly' && !match.isVerifiedOnly;
+export function findTeamIndex(
+  seats: readonly Seat[],
+  userId: string | undefined,
+): TeamIndex | undefined {
+  const seat = findPlayerSeat(seats, userId);
+  return seat && getTeamIndex(seat.seatIndex);
 }
 
 type MatchState = { status: MatchStatus; cancellationReason: MatchCancellationReason | null };
 
-/** Applies the clock: at its start a full match becomes `played`, and an open one `cancelled`. */
-export function deriveMatchState(
-  match: MatchState & { startsAt: Date | string; result?: object | null },
-  now: Date,
-): MatchState {
-  const { status, cancellationReason, startsAt, result } = match;
+export type TimedMatch = MatchState & {
+  startsAt: Date | string;
+  endsAt: Date | string;
+  bookingId: string | null;
+  result?: object | null;
+};
+
+export function hasMatchStarted({ startsAt, result }: TimedMatch, now: Date): boolean {
   // A transaction that waited for the match's lock can have a `now` from before the result.
-  const hasStarted = Boolean(result) || new Date(startsAt) <= now;
-  if (hasStarted && status === 'open')
-    return { status: 'cancelled', cancellationReason: 'not_filled' };
-  return { status: hasStarted && status === 'full' ? 'played' : status, cancellationReason };
+  return Boolean(result) || new Date(startsAt) <= now;
 }
 
-/** Whether a match with the derived `status` is still to be played, so that its seats can change. */
-export function isUpcomingStatus(status: MatchStatus): boolean {
-  return status === 'open' || status === 'full';
+/**
+ * Applies the clock. A full match becomes `played` at its start. An open one becomes `cancelled` at
+ * its start, or `LATE_SEATING_MINUTES` after its end if it has a booking.
+ */
+export function deriveMatchState(match: TimedMatch, now: Date): MatchState {
+  const { status, cancellationReason, bookingId, endsAt } = match;
+  if (!hasMatchStarted(match, now)) return { status, cancellationReason };
+  const canBeFilled = bookingId && now < addMinutes(new Date(endsAt), LATE_SEATING_MINUTES);
+  if (status === 'open' && !canBeFilled)
+    return { status: 'cancelled', cancellationReason: 'not_filled' };
+  return { status: status === 'full' ? 'played' : status, cancellationReason };
+}
+
+export function isMatchUpcoming(match: TimedMatch, now: Date): boolean {
+  return match.status !== 'cancelled' && !hasMatchStarted(match, now);
 }
 
 export type ResultAction = 'report' | 'correct' | 'answer' | 'dispute';
@@ -109,7 +134,7 @@ export function getSubmittedResultAction(
   userId: string,
 ): ResultAction {
   if (submitterId === userId) return 'correct';
-  return listOpponentIds(seats, submitterId).includes(userId) ? 'answer' : 'dispute';
+  return findTeamIndex(seats, submitterId) === findTeamIndex(seats, userId) ? 'dispute' : 'answer';
 }
 
 /** Decides whether a match with the derived `status` takes its first score. */

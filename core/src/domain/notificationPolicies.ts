@@ -39,7 +39,8 @@ const BOOKING_EDIT = {
   supersedes: ['bookings.movedByClub', 'bookings.changedByClub'],
 } as const;
 const CREDIT_CHANGE = { ...EDIT, supersedes: 'all' } as const;
-const MATCH_EDIT = { ...EDIT, supersedes: ['matches.moved', 'matches.courtBooked'] } as const;
+const MATCH_MOVES = ['matches.moved', 'matches.courtBooked', 'matches.courtChanged'] as const;
+const MATCH_EDIT = { ...EDIT, supersedes: MATCH_MOVES } as const;
 
 export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, NotificationPolicy>> = {
   'account.adminGranted': NOTICE,
@@ -128,19 +129,31 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
 
   'matches.cancelled': FINAL_STATE,
   'matches.courtBooked': MATCH_EDIT,
+  'matches.courtChanged': MATCH_EDIT,
   'matches.disputeOpened': NOTICE,
   'matches.full': { ...REPEATABLE_NOTICE, supersedes: ['matches.seatFreed'] },
   'matches.guestSeated': REPEATABLE_NOTICE,
+  'matches.invitationDeclined': REPEATABLE_NOTICE,
+  'matches.invited': { ...REPEATABLE_NOTICE, invitationLimit: 'refuse' },
   'matches.moved': MATCH_EDIT,
+  'matches.movedToUnavailableClub': FINAL_STATE,
   'matches.movedWithConflict': FINAL_STATE,
+  'matches.movedWithFreeSeat': { ...ESSENTIAL, supersedes: [...MATCH_MOVES, 'matches.full'] },
   'matches.notFilled': FINAL_STATE,
+  'matches.organiserUnavailable': FINAL_STATE,
   'matches.removed': FINAL_STATE,
   'matches.resultConfirmed': FINAL_STATE,
+  'matches.resultCorrected': FINAL_STATE,
   'matches.resultDisputed': FINAL_STATE,
+  'matches.resultUpheld': FINAL_STATE,
   'matches.resultVoided': FINAL_STATE,
   'matches.scoreToConfirm': EDIT,
+  'matches.scoreWithNewTeams': EDIT,
+  'matches.seatAvailable': REPEATABLE_NOTICE,
   'matches.seatFreed': { ...REPEATABLE_NOTICE, supersedes: ['matches.full'] },
   'matches.seatTaken': REPEATABLE_NOTICE,
+  'matches.teamsChanged': EDIT,
+  'matches.termsChanged': EDIT,
 
   'reminders.booking': REMINDER,
   'reminders.lesson': REMINDER,

@@ -25,6 +25,16 @@ export type LevelRequirement = Readonly<{
   isVerifiedOnly: boolean;
 }>;
 
+export const NO_LEVEL_LIMITS: LevelRequirement = {
+  minRatingMilli: MIN_RATING_MILLI,
+  maxRatingMilli: MAX_RATING_MILLI,
+  isVerifiedOnly: false,
+};
+
+export function hasLevelRange(range: Omit<LevelRequirement, 'isVerifiedOnly'>): boolean {
+  return range.minRatingMilli > MIN_RATING_MILLI || range.maxRatingMilli < MAX_RATING_MILLI;
+}
+
 /** Returns the error code that excludes a player with `rating`, or `undefined` if they may join. */
 export function findIneligibilityReason(
   rating: Readonly<{ ratingMilli: number; isVerified: boolean }> | undefined,

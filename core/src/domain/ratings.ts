@@ -1,5 +1,5 @@
 // The rating update. docs/rating.md has the formula and a worked example.
-import { getTeamIndex, SEAT_INDEXES } from './matches.ts';
+import { getTeamIndex, listSeatIndexes, type SeatCount } from './matches.ts';
 import { clampRating, roundRating } from './ratingScale.ts';
 
 /** A team that is rated this much higher is expected to win ten times as often as it loses. */
@@ -24,9 +24,10 @@ function computeMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-/** `ratingsMilli` has one rating per seat. The result is from the viewpoint of `seatIndex`. */
+/** `ratingsMilli` has the 2 or 4 ratings in seat order. The result is from the viewpoint of `seatIndex`. */
 export function computeTeamRatings(ratingsMilli: readonly number[], seatIndex: number) {
-  const isOwnTeam = (index: number) => getTeamIndex(index) === getTeamIndex(seatIndex);
+  const isOwnTeam = (index: number) =>
+    (index < ratingsMilli.length / 2 ? 0 : 1) === getTeamIndex(seatIndex);
   return {
     teamRatingMilli: computeMean(ratingsMilli.filter((_, index) => isOwnTeam(index))),
     opponentRatingMilli: computeMean(ratingsMilli.filter((_, index) => !isOwnTeam(index))),
@@ -89,10 +90,11 @@ export function previewRatingDeltas(
   player: RatedPlayer,
   seatIndex: number,
   otherSeats: readonly { seatIndex: number; ratingMilli: number | null }[],
+  seatCount: SeatCount,
 ) {
   const seats = [{ seatIndex, ratingMilli: player.ratingMilli }, ...otherSeats];
   const meanRatingMilli = computeMean(seats.flatMap(({ ratingMilli }) => ratingMilli ?? []));
-  const ratingsMilli = SEAT_INDEXES.map(
+  const ratingsMilli = listSeatIndexes(seatCount).map(
     (index) => seats.find((seat) => seat.seatIndex === index)?.ratingMilli ?? meanRatingMilli,
   );
   const computeDelta = (setDifference: number) =>

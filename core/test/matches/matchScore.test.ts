@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import {
   computeSetDifference,
   findScoreProblem,
-  formatScore,
+  summarizeScore,
   orientScore,
 } from '../../src/domain/matchScore.ts';
 
@@ -27,7 +27,10 @@ test.for([
 ])('accepts %s with a set difference of %i', ([text, setDifference]) => {
   const score = parseScore(text);
   expect(findScoreProblem(score)).toBeUndefined();
-  expect([computeSetDifference(score), formatScore(score)]).toEqual([setDifference, text]);
+  expect([computeSetDifference(score), summarizeScore(score, 0).score]).toEqual([
+    setDifference,
+    text,
+  ]);
 });
 
 test.for([
@@ -59,4 +62,27 @@ test('treats both teams alike', async () => {
       expect(computeSetDifference(swappedScore) + computeSetDifference(score)).toBe(0);
     }),
   );
+});
+
+test("summarizes a score from each team's own side, without counting an unfinished set", () => {
+  const score = {
+    sets: [
+      [4, 6],
+      [5, 1],
+    ],
+    isLastSetUnfinished: true,
+  };
+  expect(summarizeScore(score, 0)).toEqual({ outcome: 'loss', score: '4–6 (5–1)' });
+  expect(summarizeScore(score, 1)).toEqual({ outcome: 'win', score: '6–4 (1–5)' });
+  expect(
+    summarizeScore(
+      {
+        sets: [
+          [4, 6],
+          [6, 1],
+        ],
+      },
+      1,
+    ).outcome,
+  ).toBe('draw');
 });

@@ -59,7 +59,7 @@ test('previews exactly the change that a full match then applies', async () => {
       const otherSeats = players
         .map((player, index) => ({ ...player, seatIndex: index }))
         .toSpliced(seatIndex, 1);
-      const { win, loss } = previewRatingDeltas(players[seatIndex], seatIndex, otherSeats);
+      const { win, loss } = previewRatingDeltas(players[seatIndex], seatIndex, otherSeats, 4);
       expect((seatIndex < 2 ? win : loss)[sets.length - 1]).toBe(
         computeShownDelta(computeChanges(players, sets)[seatIndex]),
       );
@@ -67,9 +67,30 @@ test('previews exactly the change that a full match then applies', async () => {
   );
 });
 
+test('rates singles like doubles between teams of two equal players', async () => {
+  await fc.assert(
+    fc.property(arbitraryPlayer, arbitraryPlayer, (first, second) => {
+      const ratingsMilli = [first.ratingMilli, second.ratingMilli];
+      const [winnerChange, , loserChange] = computeChanges(
+        [first, first, second, second],
+        [[6, 4]],
+      );
+      expect(computeRatingChange(first, { seatIndex: 0, ratingsMilli, setDifference: 1 })).toEqual(
+        winnerChange,
+      );
+      expect(
+        computeRatingChange(second, { seatIndex: 2, ratingsMilli, setDifference: -1 }),
+      ).toEqual(loserChange);
+      expect(previewRatingDeltas(second, 2, [{ ...first, seatIndex: 0 }], 2).loss[0]).toBe(
+        computeShownDelta(loserChange),
+      );
+    }),
+  );
+});
+
 test('previews an even match while the other seats are free', () => {
   const player = { ratingMilli: 3000, reliability: 0, isVerified: false };
-  expect(previewRatingDeltas(player, 0, [])).toEqual({ win: [170, 180], loss: [-160, -180] });
+  expect(previewRatingDeltas(player, 0, [], 4)).toEqual({ win: [170, 180], loss: [-160, -180] });
 });
 
 test('fits every chart point between three distinct ticks on the rating scale', async () => {

@@ -5,6 +5,7 @@ import type { Context } from '../../src/context.ts';
 import { getDayGrid } from '../../src/features/availability/getDayGrid.ts';
 import { createBooking } from '../../src/features/bookings/createBooking.ts';
 import { disputeResult } from '../../src/features/matches/disputes.ts';
+import { inviteToMatch } from '../../src/features/matches/matchInvitations.ts';
 import type { SessionUser } from '../../src/http/defineRoute.ts';
 import { insertMatch, type MatchOptions } from '../matchFixtures.ts';
 import type { DemoData } from './demoData.ts';
@@ -140,6 +141,7 @@ function listOpenMatches({ players }: DemoData): DemoMatch[] {
     },
     { dayOffset: 2, hour: 21, levels: [2500, 3750], players: pickPlayers(6, 11) },
     { dayOffset: 3, hour: 19, levels: [3500, 4500], players: pickPlayers(7, 9), isBooked: true },
+    { dayOffset: 4, hour: 10, levels: [2500, 4000], players: pickPlayers(2), seatCount: 2 },
     {
       dayOffset: 5,
       hour: 11,
@@ -151,6 +153,21 @@ function listOpenMatches({ players }: DemoData): DemoMatch[] {
   ];
 }
 
+/** Yesterday's partner invites the demo player to the last seat of a private match. */
+async function seedInvitation(context: Context, demo: DemoData): Promise<void> {
+  const players = [1, 8, 10].map((index) => demo.players[index]);
+  const matchId = await insertDemoMatch(context, demo, {
+    dayOffset: 6,
+    hour: 20,
+    levels: [1000, 7000],
+    players,
+    matchType: 'friendly',
+    visibility: 'private',
+    isBooked: true,
+  });
+  if (players[0]) await inviteToMatch(context, players[0], matchId, [demo.accounts.player.id]);
+}
+
 export async function seedMatches(context: Context, demo: DemoData): Promise<void> {
   for (const match of [
     ...listHistory(demo),
@@ -158,6 +175,7 @@ export async function seedMatches(context: Context, demo: DemoData): Promise<voi
     ...listOpenMatches(demo),
   ])
     await insertDemoMatch(context, demo, match);
+  await seedInvitation(context, demo);
 
   const players = demo.players.slice(3, 7);
   const matchId = await insertDemoMatch(context, demo, {

@@ -7,6 +7,7 @@ import type { ClubTables } from './tables/clubs.ts';
 import type { ClubSettingsTables } from './tables/clubSettings.ts';
 import type { CoachTables } from './tables/coaches.ts';
 import type { CreditTables } from './tables/credit.ts';
+import type { InvitationTables } from './tables/invitations.ts';
 import type { MatchTables } from './tables/matches.ts';
 import type { ModerationTables } from './tables/moderation.ts';
 import type { NotificationTables } from './tables/notifications.ts';
@@ -22,6 +23,7 @@ export interface Tables
     AccountTables,
     ClubTables,
     BookingTables,
+    InvitationTables,
     MatchTables,
     TournamentTables,
     CoachTables,

@@ -12,6 +12,7 @@ import { clubSettingsFeature } from './clubSettings/index.ts';
 import { coachesFeature } from './coaches/index.ts';
 import { creditFeature } from './credit/index.ts';
 import { customersFeature } from './customers/index.ts';
+import { invitationsFeature } from './invitations/index.ts';
 import { lessonsFeature } from './lessons/index.ts';
 import { linkPreviewsFeature } from './linkPreviews/index.ts';
 import { matchesFeature } from './matches/index.ts';
@@ -45,6 +46,7 @@ export const features: readonly Feature[] = [
   payoutsFeature,
   bookingsFeature,
   profilesFeature,
+  invitationsFeature,
   matchesFeature,
   tournamentsFeature,
   coachesFeature,

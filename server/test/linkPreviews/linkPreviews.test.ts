@@ -60,6 +60,21 @@ test("previews a match with the club's time and photo, but no player or chat lin
   expect((await fetchPreview(server, match.path)).title).toBe('Cancelled · Competitive match');
 });
 
+test('previews a private match in a chat, but keeps it out of search engines', async ({
+  server,
+  scenario,
+}) => {
+  const club = await scenario.createClub();
+  for (const visibility of ['open', 'private']) {
+    const match = await createMatch(club, [await scenario.createPlayer()], { visibility });
+    const { title, html } = await fetchPreview(server, match.path);
+    expect([title, html.includes('noindex')]).toEqual([
+      'Competitive match',
+      visibility === 'private',
+    ]);
+  }
+});
+
 test("previews a tournament and its scoreboard in the organiser's language", async ({
   server,
   scenario,

@@ -3,10 +3,13 @@ import { confirmOverdueResults } from '../../src/features/matches/confirmResult.
 import { createApiClient } from '../support/apiClient.ts';
 import { test } from '../support/fixtures.ts';
 import {
+  createCoPlayers,
   createMatch,
   createPlayedMatch,
   insertPlayedMatch,
+  listIds,
   listRatings,
+  PRIVATE_MATCH,
   RESULT_SUBMISSION_TIME,
   STRAIGHT_SETS,
 } from '../support/matches.ts';
@@ -43,6 +46,41 @@ test('gives the last seat to one of 20 players on two server processes', async (
   const { status, seats } = await match.getDetails(players[0]);
   expect([status, seats[3].userId]).toEqual(['full', players[errorCodes.indexOf(undefined)].id]);
 });
+
+test.for([1, 3])(
+  'seats %i of six invitees who accept at once on two server processes',
+  async (freeSeatCount, { scenario, server }) => {
+    const [club, players] = await Promise.all([
+      scenario.createClub(),
+      scenario.createPlayers(4 - freeSeatCount),
+    ]);
+    const invitees = await createCoPlayers({ server, scenario }, club, players[0], 6);
+    const match = await createMatch(club, players, {
+      ...PRIVATE_MATCH,
+      inviteeIds: listIds(invitees),
+    });
+    const origins = [server.origin, await scenario.startServerProcess()];
+    const errorCodes = await raceOnMatch(
+      scenario,
+      match,
+      invitees.map(
+        ({ token }, index) =>
+          () =>
+            match.joinMatch(createApiClient(origins[index % 2], token)),
+      ),
+    );
+
+    expect(errorCodes.filter(Boolean)).toEqual(Array(6 - freeSeatCount).fill('match_full'));
+    const details = await match.getDetails(players[0]);
+    const { seated, refused } = Object.groupBy(listIds(invitees), (_, index) =>
+      errorCodes[index] ? 'refused' : 'seated',
+    );
+    expect(new Set(details.seats.map(({ userId }) => userId))).toEqual(
+      new Set([...listIds(players), ...seated]),
+    );
+    expect(new Set(listIds(details.invitees))).toEqual(new Set(refused));
+  },
+);
 
 test.for([false, true])(
   'applies a result once when confirmations race the automatic one (automatic first: %s)',

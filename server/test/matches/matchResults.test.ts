@@ -3,6 +3,7 @@ import { test } from '../support/fixtures.ts';
 import {
   createMatch,
   createPlayedMatch,
+  listIds,
   listNotificationTypes,
   listRatings,
   RESULT_SUBMISSION_TIME,
@@ -35,8 +36,8 @@ test('changes all four ratings once when an opponent confirms, and stores the ex
     { reliability: 10, ratedMatchCount: 1 },
   ]);
   expect(await players[3].listNotifications()).toMatchObject([
-    { title: 'Result confirmed: 3–6 4–6', path: match.path },
-    { title: 'Confirm the score' },
+    { title: 'Result confirmed: Loss 3–6 4–6', path: match.path },
+    { title: 'Confirm your result: Loss 3–6 4–6' },
   ]);
   expect((await match.submitResult(players[1], [[6, 0]])).error.code).toBe('result_confirmed');
 });
@@ -126,12 +127,26 @@ test('keeps a disputed result unapplied, and hides its reason from non-participa
 });
 
 test.for([
-  ['upheld', undefined, 'scored', [3180, 3180, 2820, 2820], 'resultUpheld'],
-  ['corrected', [[4, 6]], 'scored', [2835, 2835, 3165, 3165], 'resultCorrected'],
-  ['voided', undefined, 'cancelled', UNCHANGED_RATINGS, 'resultVoided'],
+  [
+    'upheld',
+    undefined,
+    'scored',
+    [3180, 3180, 2820, 2820],
+    'resultUpheld',
+    'upheld the score: Win 6–3 6–4',
+  ],
+  [
+    'corrected',
+    [[4, 6]],
+    'scored',
+    [2835, 2835, 3165, 3165],
+    'resultCorrected',
+    'changed the score: Loss 4–6',
+  ],
+  ['voided', undefined, 'cancelled', UNCHANGED_RATINGS, 'resultVoided', 'voided the result'],
 ])(
   'resolves a dispute as %s, once',
-  async ([resolution, sets, status, expectedRatings, action], { server, scenario }) => {
+  async ([resolution, sets, status, expectedRatings, action, decision], { server, scenario }) => {
     const { players, match } = await createPlayedMatch(server, scenario, { sets: STRAIGHT_SETS });
     const admin = await scenario.createAdmin();
     await match.disputeResult(players[2]);
@@ -146,9 +161,72 @@ test.for([
       'dispute_not_open',
     );
     expect(await listRatings(players)).toEqual(expectedRatings);
+    expect((await players[0].listNotifications())[0].title).toBe(`An administrator ${decision}`);
     expect((await admin.callApi('GET /admin/disputes')).items).toEqual([]);
     expect(
       await scenario.db.selectFrom('adminActions').select(['action', 'targetId']).execute(),
     ).toEqual([{ action, targetId: match.id }]);
   },
 );
+
+test('corrects the teams with the score, and lets the new opponents confirm both', async ({
+  server,
+  scenario,
+}) => {
+  const { players, match } = await createPlayedMatch(server, scenario);
+  const [reporter, formerPartner, partner] = players;
+  await scenario.db
+    .updateTable('users')
+    .set({ language: 'ru' })
+    .where('id', '=', partner.id)
+    .execute();
+  const submitTeams = (teamA) =>
+    match.sendRequest(reporter, 'PUT /matches/:matchId/result', {
+      sets: STRAIGHT_SETS,
+      teamA: listIds(teamA),
+    });
+  const confirmTeams = (caller, teamA) =>
+    match.sendRequest(caller, 'POST /matches/:matchId/result/confirmation', {
+      sets: STRAIGHT_SETS,
+      teamA: listIds(teamA),
+    });
+
+  expect((await submitTeams([reporter, await scenario.createPlayer()])).error.code).toBe(
+    'match_players_changed',
+  );
+  await submitTeams([reporter, partner]);
+  await submitTeams([reporter, partner]);
+  expect(await formerPartner.listNotifications()).toMatchObject([
+    { title: 'Teams corrected. Your result: Loss 3–6 4–6' },
+  ]);
+  expect(await partner.listNotifications()).toMatchObject([
+    { title: 'Составы исправлены. Ваш результат: Победа 6–3 6–4' },
+  ]);
+
+  expect((await confirmTeams(partner, [reporter, partner])).error.code).toBe(
+    'opponent_answer_required',
+  );
+  expect((await confirmTeams(players[3], [reporter, formerPartner])).error.code).toBe(
+    'result_changed',
+  );
+  await confirmTeams(formerPartner, [partner, reporter]);
+  expect(await listRatings(players)).toEqual([3180, 2820, 3180, 2820]);
+});
+
+test('scores a competitive match with a guest as a friendly one', async ({ scenario, clock }) => {
+  const players = await scenario.createPlayers(3);
+  const match = await createMatch(await scenario.createClub(), players);
+  await match.seatGuest(players[0], 3, 'Dato');
+  clock.setTime(RESULT_SUBMISSION_TIME);
+  await match.submitResult(players[0]);
+
+  expect((await match.confirmResult(players[2])).body).toMatchObject({
+    status: 'scored',
+    matchType: 'friendly',
+  });
+  expect(await listRatings(players)).toEqual([3000, 3000, 3000]);
+  const profile = await players[0].callApi('GET /players/:userId', {
+    params: { userId: players[0].id },
+  });
+  expect(profile.missingMatchCount).toBe(5);
+});

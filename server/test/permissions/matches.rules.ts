@@ -1,10 +1,22 @@
-import { buildMatch, createMatch, insertPlayedMatch, STRAIGHT_SETS } from '../support/matches.ts';
+import {
+  buildMatch,
+  createCoPlayers,
+  createMatch,
+  insertPlayedMatch,
+  STRAIGHT_SETS,
+} from '../support/matches.ts';
 import { buildSlot } from '../support/slots.ts';
-import { ADMIN, OWNER, SIGNED_IN, VERIFIED } from './callers.ts';
+import { ADMIN, EVERYONE, OWNER, SIGNED_IN, VERIFIED } from './callers.ts';
 
 async function prepareOwnMatch({ club, owner }) {
   const match = await createMatch(club, [owner], { matchType: 'friendly' });
   return { params: { matchId: match.id, seatIndex: 1, userId: owner.id } };
+}
+
+async function createMatchAndCoPlayer(resources) {
+  const { club, owner } = resources;
+  const [coPlayer] = await createCoPlayers(resources, club, owner, 1);
+  return { coPlayer, match: await createMatch(club, [owner]) };
 }
 
 /** The owner is an opponent of the submitter. */
@@ -24,11 +36,17 @@ const resultRule = {
 export default {
   'GET /matches': { allowedCallers: SIGNED_IN },
   'GET /me/matches': { allowedCallers: SIGNED_IN },
+  'GET /me/co-players': { allowedCallers: SIGNED_IN },
+  'GET /me/lineups': {
+    allowedCallers: SIGNED_IN,
+    prepareInput: () => ({ query: { sport: 'padel' } }),
+  },
   'POST /matches': {
     allowedCallers: VERIFIED,
     prepareInput: ({ club }) => ({ body: buildMatch(club) }),
   },
   'GET /matches/:matchId': { allowedCallers: SIGNED_IN, prepareInput: prepareOwnMatch },
+  'GET /matches/:matchId/preview': { allowedCallers: EVERYONE, prepareInput: prepareOwnMatch },
   'PATCH /matches/:matchId': { allowedCallers: OWNER, prepareInput: prepareOwnMatch },
   'POST /matches/:matchId/cancellation': { allowedCallers: OWNER, prepareInput: prepareOwnMatch },
   'PUT /matches/:matchId/booking': {
@@ -40,6 +58,37 @@ export default {
   },
   'PUT /matches/:matchId/seats/:seatIndex': {
     allowedCallers: VERIFIED,
+    prepareInput: prepareOwnMatch,
+  },
+  'PUT /matches/:matchId/seats/:seatIndex/occupant': {
+    allowedCallers: OWNER,
+    prepareInput: async (resources) => ({
+      ...(await prepareOwnMatch(resources)),
+      body: { occupantId: resources.owner.id },
+    }),
+  },
+  'POST /matches/:matchId/players': { allowedCallers: VERIFIED, prepareInput: prepareOwnMatch },
+  'POST /matches/:matchId/invitations': {
+    allowedCallers: OWNER,
+    prepareInput: async (resources) => {
+      const { match, coPlayer } = await createMatchAndCoPlayer(resources);
+      return { params: { matchId: match.id }, body: { inviteeIds: [coPlayer.id] } };
+    },
+  },
+  'DELETE /matches/:matchId/invitations/:userId': {
+    allowedCallers: OWNER,
+    prepareInput: async (resources) => {
+      const { match, coPlayer } = await createMatchAndCoPlayer(resources);
+      await match.invitePlayers(resources.owner, [coPlayer]);
+      return { params: { matchId: match.id, userId: coPlayer.id } };
+    },
+  },
+  'PUT /matches/:matchId/seat-subscription': {
+    allowedCallers: VERIFIED,
+    prepareInput: prepareOwnMatch,
+  },
+  'DELETE /matches/:matchId/seat-subscription': {
+    allowedCallers: SIGNED_IN,
     prepareInput: prepareOwnMatch,
   },
   'DELETE /matches/:matchId/players/:userId': {

@@ -3,7 +3,7 @@ import { bookPaidLesson, createCoach, createLessonScenario } from './coaches.ts'
 import { bookCourtByCard, createDeskClient } from './frontDesk.ts';
 import { createImage } from './images.ts';
 import { createMatch, insertPlayedMatch, STRAIGHT_SETS } from './matches.ts';
-import { buildSlot, FRIDAY, TODAY, TOMORROW } from './slots.ts';
+import { buildSlot, buildTbilisiTime, FRIDAY, TODAY, TOMORROW } from './slots.ts';
 import { createTournament } from './tournaments.ts';
 
 export const IDENTITY = {
@@ -126,6 +126,11 @@ async function useGameFeatures({ server, scenario, user, otherPlayer, club, coac
   await createMatch(club, [user, otherPlayer], ORGANISER_TEXTS);
   await insertPlayedMatch(server, club, players, { sets, daysAgo: 2, isConfirmed: true });
   await (await insertPlayedMatch(server, club, players, { sets })).disputeResult(user, TEXT);
+  const coachMatch = await createMatch(club, [coach], {
+    startsAt: buildTbilisiTime(FRIDAY, '22:00'),
+    inviteeIds: [user.id],
+  });
+  await coachMatch.subscribeToSeats(user);
   const tournament = await createTournament(scenario, {
     ...ORGANISER_TEXTS,
     title: `${displayName} Cup`,

@@ -1,15 +1,11 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import { addDays, DAY_MS, getWallDate } from '@padel/core/domain/dates.ts';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { addToCalendar } from '../../api/addToCalendar';
-import { DirectionsRow } from '../../components/DirectionsRow';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useNow } from '../../state/serverTime';
 import { ListCard, ListRow } from '../../ui/layout/List';
-import { BookingMatchRow } from '../matches/BookingMatchRow';
 
 /** Returns the next future start at the same weekday and time. A cancelled booking's own start counts. */
 function getRepeatStart({ startsAt, status }: Booking, nowMs: number): string {
@@ -22,27 +18,10 @@ export function BookingActions({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const nowMs = useNow();
-  const { id: bookingId, club, court, status } = booking;
+  const { club, court } = booking;
   const startsAt = getRepeatStart(booking, nowMs);
   return (
     <ListCard>
-      {status === 'confirmed' && (
-        <>
-          <BookingMatchRow booking={booking} />
-          <ListRow
-            icon={CalendarPlus}
-            label={t('bookings.addToCalendar')}
-            onPress={() =>
-              addToCalendar(
-                'GET /bookings/:bookingId/calendar-event',
-                { params: { bookingId } },
-                'booking.ics',
-              )
-            }
-          />
-          <DirectionsRow club={club} />
-        </>
-      )}
       <ListRow
         icon={Repeat}
         label={t('bookings.bookAgain')}

@@ -6,7 +6,9 @@ import { useApiQuery } from '../../api/useApiQuery';
 import { ShareButton } from '../../components/ShareButton';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { useNow } from '../../state/serverTime';
 import { Button } from '../../ui/Button';
+import { createLazyChunk, LoadBoundary } from '../../ui/feedback/LoadBoundary';
 import { Notice } from '../../ui/feedback/Notice';
 import { Screen } from '../../ui/layout/Screen';
 import { CancelOrderSection } from '../orders/CancelOrderSection';
@@ -14,8 +16,15 @@ import { HoldFooter } from '../orders/HoldFooter';
 import { OrderCard } from '../orders/OrderCard';
 import { OrderHeader } from '../orders/OrderHeader';
 import { OrderPlaceholderScreen } from '../orders/OrderPlaceholderScreen';
+import { getDisplayedStatus } from '../orders/orderStatus';
 import { useOrderWithSubject } from '../orders/usePolledOrder';
 import { BookingActions } from './BookingActions';
+import { BookingCover } from './BookingCover';
+import { BookingTicket } from './BookingTicket';
+
+const matchChunk = createLazyChunk(() => import('../matches/BookingMatch'));
+const BookingMatchFooter = matchChunk.getComponent('BookingMatchFooter');
+const BookingMatchSection = matchChunk.getComponent('BookingMatchSection');
 
 function CancelBookingSection({
   order,
@@ -42,6 +51,7 @@ function CancelBookingSection({
 
 export function BookingScreen({ bookingId }: ScreenProps<'Booking'>) {
   const { t } = useTranslation();
+  const nowMs = useNow();
   const bookingQuery = useApiQuery('GET /bookings/:bookingId', { params: { bookingId } });
   const query = useOrderWithSubject(bookingId, bookingQuery);
   if (!query.data) {
@@ -52,6 +62,21 @@ export function BookingScreen({ bookingId }: ScreenProps<'Booking'>) {
   const { order, subject: booking } = query.data;
   const { status, startsAt, endsAt } = order;
   const venue = joinDetails(booking.club.name, booking.court.name);
+  const isConfirmed = getDisplayedStatus(order) === 'confirmed';
+  const isUpcoming = Date.parse(startsAt) > nowMs;
+  const canHaveMatch = (isConfirmed || status === 'completed') && !booking.tournamentId;
+
+  function renderFooter() {
+    if (status === 'held') return <HoldFooter order={order} />;
+    if (!canHaveMatch || !isUpcoming) return null;
+    return (
+      <LoadBoundary
+        renderFailure={(_, retryLoad) => <Button label={t('common.retry')} onPress={retryLoad} />}
+      >
+        <BookingMatchFooter booking={booking} />
+      </LoadBoundary>
+    );
+  }
   return (
     <Screen
       scrollKey={status}
@@ -64,10 +89,25 @@ export function BookingScreen({ bookingId }: ScreenProps<'Booking'>) {
           />
         )
       }
-      footer={status === 'held' && <HoldFooter order={order} />}
+      cover={isConfirmed && <BookingCover order={order} />}
+      footer={renderFooter()}
     >
-      <OrderHeader order={order} venue={joinDetails(venue, t(`sports.${booking.court.sport}`))} />
-      <OrderCard order={order} />
+      {isConfirmed ? (
+        <BookingTicket booking={booking} order={order} />
+      ) : (
+        <>
+          <OrderHeader
+            order={order}
+            venue={joinDetails(venue, t(`sports.${booking.court.sport}`))}
+          />
+          <OrderCard order={order} />
+        </>
+      )}
+      {canHaveMatch && (
+        <LoadBoundary renderFailure={() => null}>
+          <BookingMatchSection booking={booking} isUpcoming={isUpcoming} />
+        </LoadBoundary>
+      )}
       {status !== 'held' && <BookingActions booking={{ ...booking, status }} />}
       {(status === 'held' || status === 'confirmed') && (
         <CancelBookingSection order={order} tournamentId={booking.tournamentId} />

@@ -1,45 +1,73 @@
-import type { MatchSeat } from '@padel/core/contract/matches.ts';
+import type { Match, MatchSeat } from '@padel/core/contract/matches.ts';
+import { listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
+import { formatDistinctNames } from '@padel/core/domain/names.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Court } from '../../components/Court';
 import { CourtSeat } from '../../components/CourtSeat';
+import { useUserId } from '../../state/session';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { useMatchFormat } from './useMatchFormat';
+import { useFormat } from '../../ui/useFormat';
+import { SHORT_NAME_LENGTH, useSeatNames } from './useSeatNames';
 
 type CourtViewProps = {
-  seats: readonly MatchSeat[];
-  isBooked: boolean;
+  match: Match;
+  /** The free seat to which the actions under the court apply. */
+  selectedIndex: number | undefined;
   /** A seat for which this returns `undefined` is disabled. */
   getPressHandler: (seatIndex: number, seat: MatchSeat | undefined) => (() => unknown) | undefined;
 };
 
 /** The large court, whose seats are buttons. */
-export function CourtView({ seats, isBooked, getPressHandler }: CourtViewProps) {
+export function CourtView({ match, selectedIndex, getPressHandler }: CourtViewProps) {
   const { t } = useTranslation();
-  const { formatSeatName } = useMatchFormat();
+  const userId = useUserId();
+  const { formatName } = useFormat();
+  const { seats, seatCount, invitees } = match;
+  const { getShortName } = useSeatNames(seats);
+  const freeIndexes = listFreeSeatIndexes(match);
+  const inviteeNames = formatDistinctNames(invitees.map(formatName), SHORT_NAME_LENGTH);
+
+  function getLabel(seatIndex: number, seat: MatchSeat | undefined): string {
+    if (seat) return seat.userId === userId ? t('matches.you') : getShortName(seat);
+    if (invitees.length > freeIndexes.length)
+      return t('invitations.seatInvitees', { inviteeCount: invitees.length });
+    const name = inviteeNames[freeIndexes.indexOf(seatIndex)];
+    return name ? t('invitations.seatInvitee', { name }) : t('matches.freeSeat');
+  }
 
   function renderSeat(index: number) {
     const seat = seats.find(({ seatIndex }) => seatIndex === index);
     const onPress = getPressHandler(index, seat);
+    const isSelected = !seat && index === selectedIndex;
     return (
-      <Touchable onPress={onPress} disabled={!onPress} style={styles.seat}>
-        <CourtSeat seat={seat} size={52} />
-        <Text variant="captionStrong" numberOfLines={1}>
-          {seat ? formatSeatName(seat) : t('matches.freeSeat')}
+      <Touchable
+        onPress={onPress}
+        disabled={!onPress}
+        aria-expanded={isSelected || undefined}
+        style={styles.seat}
+      >
+        <CourtSeat seat={seat} size={52} isSelected={isSelected} />
+        <Text variant="captionStrong" numberOfLines={2} isCentered>
+          {getLabel(index, seat)}
         </Text>
       </Touchable>
     );
   }
-  return <Court isBooked={isBooked} renderSeat={renderSeat} />;
+  return (
+    <Court seatCount={seatCount} isBooked={Boolean(match.bookingId)} renderSeat={renderSeat} />
+  );
 }
 
 const styles = StyleSheet.create({
+  // Has room for a label of two lines, so that all seats are equally high.
   seat: {
+    minHeight: 114,
     alignSelf: 'stretch',
     alignItems: 'center',
-    gap: 4,
+    gap: 2,
     paddingHorizontal: 4,
-    paddingVertical: 12,
+    paddingTop: 12,
   },
 });

@@ -1,47 +1,40 @@
-import { findMatchCreationRefusal, type ScheduledMatch } from '@padel/core/domain/commitments.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
-import {
-  DEFAULT_MATCH_DURATION_MINUTES,
-  MATCH_TYPES,
-  type MatchType,
-} from '@padel/core/domain/matches.ts';
+import { DEFAULT_MATCH_DURATION_MINUTES, getDefaultSeatCount } from '@padel/core/domain/matches.ts';
+import { requiresRating } from '@padel/core/domain/matchSeating.ts';
 import {
   type LevelRequirement,
   MAX_RATING_MILLI,
   MIN_RATING_MILLI,
+  NO_LEVEL_LIMITS,
   roundToLevelStep,
 } from '@padel/core/domain/ratingScale.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useSport, useToday } from '../../api/account';
 import { useForm } from '../../api/useForm';
-import { LevelRequirementFields } from '../../components/LevelRequirement';
 import { LimitNotice } from '../../components/LimitNotice';
-import { useCommitments } from '../../components/useCommitments';
 import { useOwnRating } from '../../components/useOwnRating';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useDiscardGuard } from '../../screenPaths/useDiscardGuard';
-import { Section } from '../../ui/layout/Layout';
 import { RadioList } from '../../ui/layout/List';
 import { Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { useFormat } from '../../ui/useFormat';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { QuestionnaireAction } from '../ratings/QuestionnaireAction';
-import { MatchNotesFields, type NoteValues, toNotesBody } from './MatchNotes';
+import { MatchFields, type MatchValues, toMatchBody } from './MatchFields';
 import { useAttachableBookings } from './useCurrentMatches';
-import { useSeatRefusal } from './useSeating';
+import { useCreationRefusal } from './useSeating';
 import { useVenueDraft, type VenueValues } from './useVenueDraft';
 import { VenueFields } from './VenueFields';
 
-type MatchValues = VenueValues &
-  NoteValues & {
-    selectedBookingId: string | undefined;
-    matchType: MatchType;
-    /** Undefined until the organiser changes the preset, which follows the sport. */
-    levels: LevelRequirement | undefined;
-  };
+/** Until the organiser changes one of these, it follows the sport and the visibility. */
+type PresetName = keyof LevelRequirement | 'seatCount';
+
+type FormValues = VenueValues &
+  Omit<MatchValues, PresetName> &
+  Partial<Pick<MatchValues, PresetName>> & { selectedBookingId: string | undefined };
 
 const DEFAULT_START_MINUTE = 19 * 60;
 const PRESET_MARGIN_MILLI = 500;
@@ -55,25 +48,19 @@ function buildPresetLevels(ratingMilli = MIN_RATING_MILLI): LevelRequirement {
   };
 }
 
-function useCreationRefusal(match: ScheduledMatch | undefined) {
-  const commitments = useCommitments();
-  const seatRefusal = useSeatRefusal(match);
-  return commitments && (findMatchCreationRefusal(commitments.organisedMatches) ?? seatRefusal);
-}
-
 export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDayAndTime } = useFormat();
   const listedSport = useSport();
-  const initialValues: MatchValues = {
+  const initialValues: FormValues = {
     selectedBookingId: bookingId,
     clubId: undefined,
     date: addDays(useToday(), 1),
     startMinute: DEFAULT_START_MINUTE,
     durationMinutes: DEFAULT_MATCH_DURATION_MINUTES,
     matchType: 'competitive',
-    levels: undefined,
+    visibility: 'open',
     description: '',
     chatUrl: '',
   };
@@ -86,11 +73,16 @@ export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
   useDiscardGuard(form);
 
   const { values, updateValues } = form;
+  const { selectedBookingId, clubId, date, startMinute, durationMinutes, ...chosenTerms } = values;
   const bookings = useAttachableBookings() ?? [];
-  const booking = bookings.find(({ id }) => id === values.selectedBookingId);
+  const booking = bookings.find(({ id }) => id === selectedBookingId);
   const sport = booking?.court.sport ?? listedSport;
   const rating = useOwnRating(sport);
-  const levels = values.levels ?? buildPresetLevels(rating?.ratingMilli);
+  const terms: MatchValues = {
+    ...(values.visibility === 'private' ? NO_LEVEL_LIMITS : buildPresetLevels(rating?.ratingMilli)),
+    seatCount: getDefaultSeatCount(sport),
+    ...chosenTerms,
+  };
   const venueDraft = useVenueDraft(values);
   const span = booking ?? venueDraft?.span;
   const refusal = useCreationRefusal(span && { ...span, matchType: values.matchType });
@@ -100,18 +92,24 @@ export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
     return t(venueDraft ? 'matches.chooseTime' : 'matches.chooseClub');
   }
 
+  function updateTerms(change: Partial<MatchValues>) {
+    // Changing one end of the range fixes the other, so that a later preset cannot invert it.
+    const { minRatingMilli, maxRatingMilli } = terms;
+    const isRangeChange = 'minRatingMilli' in change || 'maxRatingMilli' in change;
+    updateValues({ ...(isRangeChange && { minRatingMilli, maxRatingMilli }), ...change });
+  }
+
   function createMatch() {
-    const { clubId, durationMinutes, matchType } = values;
     const venue = booking
       ? { bookingId: booking.id }
       : { clubId, sport, durationMinutes, startsAt: span?.startsAt };
-    return form.submitForm({ body: { ...venue, ...levels, ...toNotesBody(values), matchType } });
+    return form.submitForm({ body: { ...venue, ...toMatchBody(terms) } });
   }
   return (
     <Screen
       title={t('matches.newMatch')}
       footer={
-        rating ? (
+        rating || !requiresRating(terms) ? (
           <>
             <LimitNotice refusal={refusal} />
             <PrimaryAction
@@ -140,28 +138,11 @@ export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
             { value: undefined, label: t('matches.otherVenue') },
           ]}
           value={booking?.id}
-          onChange={(selectedBookingId) => updateValues({ selectedBookingId })}
+          onChange={(id) => updateValues({ selectedBookingId: id })}
         />
       )}
       {!booking && <VenueFields value={values} onChange={updateValues} />}
-      <Section title={t('matches.type')}>
-        <RadioList
-          {...form.bindField('matchType')}
-          label={t('matches.type')}
-          options={MATCH_TYPES.map((value) => ({
-            value,
-            label: t(`matches.types.${value}`),
-            description: t(`matches.typeHints.${value}`),
-          }))}
-        />
-      </Section>
-      <Section title={t('matches.whoCanJoin')}>
-        <LevelRequirementFields
-          value={levels}
-          onChange={(change) => updateValues({ levels: { ...levels, ...change } })}
-        />
-      </Section>
-      <MatchNotesFields bindField={form.bindField} />
+      <MatchFields values={terms} onChange={updateTerms} bindField={form.bindField} />
     </Screen>
   );
 }

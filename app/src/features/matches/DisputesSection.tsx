@@ -21,7 +21,7 @@ import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { Scoreboard } from './Scoreboard';
 import { ScoreSheet } from './ScoreSheet';
-import { useMatchFormat } from './useMatchFormat';
+import { useSeatNames } from './useSeatNames';
 
 function ResolutionButtons({ match }: { match: Match }) {
   const { t } = useTranslation();
@@ -84,7 +84,7 @@ function DisputeCard({ match, adminCount }: { match: Match; adminCount: number }
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDayAndTime } = useFormat();
-  const { formatPlayer } = useMatchFormat();
+  const { getName } = useSeatNames(match.seats);
   const { id: matchId, club, sport, matchType, seats, result } = match;
   return (
     <ListCard>
@@ -97,13 +97,13 @@ function DisputeCard({ match, adminCount }: { match: Match; adminCount: number }
       {result && (
         <Stack gap={8} padding={12}>
           <Text variant="captionStrong" color="textMuted">
-            {t('results.reportedBy', { name: formatPlayer(seats, result.reportedBy) })}
+            {t('results.reportedBy', { name: getName(result.reportedBy) })}
           </Text>
           <Scoreboard seats={seats} score={result} />
           <Notice
             tone="warning"
             icon={Scale}
-            title={formatPlayer(seats, result.disputedBy)}
+            title={getName(result.disputedBy)}
             message={result.disputeReason ?? undefined}
           />
           {canDecide ? (

@@ -1,10 +1,12 @@
 import type { Match, MatchSummary } from '@padel/core/contract/matches.ts';
-import { findPlayerSeat, getResultAction, SEAT_INDEXES } from '@padel/core/domain/matches.ts';
-import { formatScore } from '@padel/core/domain/matchScore.ts';
+import { getResultAction } from '@padel/core/domain/matches.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSport } from '../../api/account';
 import { SmallCourt } from '../../components/Court';
+import { LevelTerms } from '../../components/LevelRequirement';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useUserId } from '../../state/session';
 import { Card, Row, Stack } from '../../ui/layout/Layout';
@@ -12,8 +14,8 @@ import { StatusText } from '../../ui/StatusText';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
-import { CourtStatus, MatchTerms } from './MatchTerms';
-import { useMatchFormat } from './useMatchFormat';
+import { CourtStatus } from './CourtStatus';
+import { useSeatNames } from './useSeatNames';
 
 const STATUS_COLORS = {
   full: 'success',
@@ -22,18 +24,24 @@ const STATUS_COLORS = {
   cancelled: 'danger',
 } as const;
 
-type MatchCardProps = { match: MatchSummary & Partial<Pick<Match, 'result'>> };
+type MatchCardProps = { match: MatchSummary & Partial<Match> };
 
 function MatchStatus({ match }: MatchCardProps) {
   const { t } = useTranslation();
   const action = getResultAction(match, useUserId());
-  const { status, seats, result } = match;
+  const { status, seats, seatCount, result } = match;
+  const { formatResult } = useSeatNames(seats);
   if (action === 'report' || action === 'answer')
     return <StatusText color="warning" label={t(`results.actions.${action}`)} />;
-  if (status === 'scored') return result && <Text variant="heading">{formatScore(result)}</Text>;
+  if (status === 'scored') return result && <Text variant="heading">{formatResult(result)}</Text>;
+  if (status === 'full' && (match.isInvited || match.hasSeatSubscription))
+    return <StatusText color="primary" label={t('invitations.waiting')} />;
+  if (match.isInvited) return <StatusText color="primary" label={t('invitations.received')} />;
+  if (match.cancellationReason === 'not_filled')
+    return <StatusText color="textMuted" label={t('matches.statuses.unfilled')} />;
   if (status !== 'open')
     return <StatusText color={STATUS_COLORS[status]} label={t(`matches.statuses.${status}`)} />;
-  const freeSeatCount = SEAT_INDEXES.length - seats.length;
+  const freeSeatCount = seatCount - seats.length;
   return (
     <StatusText
       color={freeSeatCount === 1 ? 'warning' : 'success'}
@@ -45,29 +53,44 @@ function MatchStatus({ match }: MatchCardProps) {
 export function MatchCard({ match }: MatchCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDayAndTime } = useFormat();
-  const { formatSeatName, formatVenue } = useMatchFormat();
+  const { formatDayAndTime, formatDistance, formatDuration } = useFormat();
+  const { club, sport, status, seats } = match;
+  const { getShortName } = useSeatNames(seats);
   const listedSport = useSport();
-  const ownSeat = findPlayerSeat(match.seats, useUserId());
-  const names = match.seats.map((seat) =>
-    seat === ownSeat ? t('matches.you') : formatSeatName(seat),
+  const userId = useUserId();
+  const names = seats.map((seat) =>
+    seat.userId === userId ? t('matches.you') : getShortName(seat),
   );
   return (
     <Touchable onPress={() => navigation.navigate('Match', { matchId: match.id })}>
       <Card padding={4} gap={4} style={styles.card}>
-        <SmallCourt seats={match.seats} isBooked={Boolean(match.bookingId)} />
+        <SmallCourt match={match} />
         <Stack gap={0} isFlexible style={styles.details}>
           <Text variant="heading">{formatDayAndTime(match.startsAt)}</Text>
           <Text variant="caption" color="textMuted">
-            {formatVenue(match, listedSport)}
+            {joinDetails(
+              club.name,
+              formatDistance(club),
+              sport !== listedSport && t(`sports.${sport}`),
+              formatDuration(match.durationMinutes),
+            )}
           </Text>
-          <MatchTerms match={match} />
+          <LevelTerms
+            lead={joinDetails(
+              t(`matches.types.${match.matchType}`),
+              match.seatCount === 2 && t('matches.formatOf2'),
+            )}
+            requirement={match}
+          />
           <Text variant="caption" color="textMuted" numberOfLines={2}>
             {names.join(', ')}
           </Text>
+          {match.visibility === 'private' && (
+            <StatusText color="textMuted" icon={Lock} label={t('matches.visibilities.private')} />
+          )}
           <Row gap={0} columnGap={8} justify="space-between" isWrapping style={styles.statusRow}>
             <MatchStatus match={match} />
-            <CourtStatus match={match} />
+            {(status === 'open' || status === 'full') && <CourtStatus match={match} />}
           </Row>
         </Stack>
       </Card>

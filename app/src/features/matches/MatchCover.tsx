@@ -1,36 +1,53 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match, MatchPreview } from '@padel/core/contract/matches.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
+import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Stack } from '../../ui/layout/Layout';
+import { LevelTerms } from '../../components/LevelRequirement';
+import { Icon } from '../../ui/Icon';
+import { Row, Stack } from '../../ui/layout/Layout';
 import { HEADER_HEIGHT } from '../../ui/layout/ScreenHeader';
 import { Heading, Text } from '../../ui/Text';
 import { createStyles, MIN_TOUCH_SIZE, PaletteContext } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
-import { CourtStatus, MatchTerms } from './MatchTerms';
-import { useMatchFormat } from './useMatchFormat';
+import { CourtStatus } from './CourtStatus';
 
 /** The blue top of a match's screen. `children` keeps the default palette. */
-export function MatchCover({ match, children }: { match: Match; children: ReactNode }) {
+export function MatchCover({
+  match,
+  children,
+}: {
+  match: Match | MatchPreview;
+  children: ReactNode;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDayAndTime } = useFormat();
-  const { formatVenue } = useMatchFormat();
+  const { formatDayAndTime, formatDistance, formatDuration } = useFormat();
+  const { club, status, visibility } = match;
+  const needsCourt = (status === 'open' || status === 'full') && match.shareTetri === null;
   return (
     <Stack style={styles.cover}>
       <PaletteContext value="court">
         <Stack gap={2}>
-          <View style={styles.header}>
-            <Text variant="bodyStrong">{t('matches.match')}</Text>
-            <CourtStatus match={match} />
-          </View>
+          <Row style={styles.header}>
+            <Icon icon={visibility === 'private' ? Lock : Globe} size={18} />
+            <Text variant="bodyStrong">{t(`matches.visibilities.${visibility}`)}</Text>
+          </Row>
           <Heading level={1} variant="largeTitle">
             {formatDayAndTime(match.startsAt)}
           </Heading>
           <Text variant="caption" color="textMuted">
-            {formatVenue(match)}
+            {joinDetails(
+              club.name,
+              'court' in match && match.court?.name,
+              formatDistance(club),
+              t(`sports.${match.sport}`),
+              formatDuration(match.durationMinutes),
+            )}
           </Text>
-          <MatchTerms match={match} />
+          <LevelTerms lead={t(`matches.types.${match.matchType}`)} requirement={match} />
+          {needsCourt && <CourtStatus match={match} />}
         </Stack>
       </PaletteContext>
       {children}
@@ -43,8 +60,7 @@ const useStyles = createStyles((colors) => ({
   // Between the buttons of the screen's header.
   header: {
     minHeight: HEADER_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: MIN_TOUCH_SIZE,
+    paddingLeft: MIN_TOUCH_SIZE + 4,
+    paddingRight: 2 * MIN_TOUCH_SIZE,
   },
 }));

@@ -3,7 +3,6 @@ import { findPlayerSeat } from '@padel/core/domain/matches.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useIsOnline } from '../../state/connection';
-import { confirmAction } from '../../state/overlays';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 
@@ -16,14 +15,14 @@ export function MatchExitActions({ match }: { match: Match }) {
   const { id: matchId, bookingId, seats } = match;
   const isOrganiser = userId === match.organiserId;
 
-  async function leaveSeat() {
-    const isConfirmed = await confirmAction({
+  function leaveSeat() {
+    const consent = {
       title: t('matches.leaveTitle'),
       message: t(isOrganiser ? 'matches.leaveAsOrganiser' : 'matches.removeMessage'),
       confirmLabel: t('matches.leave'),
       isDestructive: true,
-    });
-    if (isConfirmed && userId) await removal.sendRequest({ params: { matchId, userId } });
+    };
+    return userId && removal.sendRequest({ params: { matchId, userId } }, consent);
   }
 
   function cancelMatch() {

@@ -1,50 +1,57 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { findPlayerSeat, isUpcomingStatus } from '@padel/core/domain/matches.ts';
+import { findPlayerSeat } from '@padel/core/domain/matches.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClubInfoRow } from '../../components/ClubInfoRow';
 import { DirectionsRow } from '../../components/DirectionsRow';
 import { openExternalUrl } from '../../platform/links';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
-import { useUserId } from '../../state/session';
+import { Avatar } from '../../ui/Avatar';
 import { Stack } from '../../ui/layout/Layout';
-import { DetailRow, ListCard, ListRow } from '../../ui/layout/List';
+import { ListCard, ListRow } from '../../ui/layout/List';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { AttachCourtSheet } from './AttachCourtSheet';
-import { MatchNotesSheet } from './MatchNotes';
+import { useMatchRole } from './useSeating';
+import { useSeatNames } from './useSeatNames';
 
 export function MatchInfo({ match }: { match: Match }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatName } = useFormat();
-  const [openSheet, setOpenSheet] = useState<'court' | 'notes'>();
-  const { club, court, bookingId, description, chatUrl, organiserId } = match;
-  const isOrganiser = useUserId() === organiserId;
-  const isEditable = isOrganiser && isUpcomingStatus(match.status);
-  const organiserSeat = findPlayerSeat(match.seats, organiserId);
-  const sheetProps = { match, onClose: () => setOpenSheet(undefined) };
+  const [isAddingCourt, setIsAddingCourt] = useState(false);
+  const { club, court, bookingId, description, chatUrl, organiser, sport } = match;
+  const { isOrganiser, isUpcoming } = useMatchRole(match);
+  const { getName } = useSeatNames(match.seats);
+  const isOrganiserSeated = Boolean(findPlayerSeat(match.seats, organiser.id));
   return (
     <ListCard>
-      {organiserSeat || description ? (
-        <Stack gap={8} padding={12}>
-          {organiserSeat && (
-            <DetailRow label={t('matches.organiser')} value={formatName(organiserSeat)} />
-          )}
-          {description ? <Text>{description}</Text> : null}
+      <ListRow
+        leading={<Avatar user={organiser} />}
+        label={isOrganiserSeated ? getName(organiser.id) : formatName(organiser)}
+        description={joinDetails(
+          t('matches.organiser'),
+          !isOrganiserSeated && t('matches.notPlaying'),
+        )}
+        isStrong
+        onPress={() => navigation.push('Player', { userId: organiser.id, sport })}
+      />
+      {description ? (
+        <Stack padding={12}>
+          <Text>{description}</Text>
         </Stack>
       ) : null}
-      {isEditable && !bookingId && club.kind === 'managed' && (
+      {isOrganiser && isUpcoming && !bookingId && club.kind === 'managed' && (
         <ListRow
           icon={CalendarPlus}
           color="primary"
           label={t('matches.addCourt')}
           isStrong
-          onPress={() => setOpenSheet('court')}
+          onPress={() => setIsAddingCourt(true)}
         />
       )}
       {chatUrl ? (
@@ -63,15 +70,7 @@ export function MatchInfo({ match }: { match: Match }) {
           onPress={() => navigation.navigate('Booking', { bookingId }, { pop: true })}
         />
       ) : null}
-      {isEditable && (
-        <ListRow
-          icon={Pencil}
-          label={t('matches.editNotes')}
-          onPress={() => setOpenSheet('notes')}
-        />
-      )}
-      {openSheet === 'court' && <AttachCourtSheet {...sheetProps} />}
-      {openSheet === 'notes' && <MatchNotesSheet {...sheetProps} />}
+      {isAddingCourt && <AttachCourtSheet match={match} onClose={() => setIsAddingCourt(false)} />}
     </ListCard>
   );
 }

@@ -1,74 +1,82 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import {
-  deriveMatchState,
-  findPlayerSeat,
-  getResultAction,
-  isUpcomingStatus,
-} from '@padel/core/domain/matches.ts';
+import { deriveMatchState, getResultAction } from '@padel/core/domain/matches.ts';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findCachedItem } from '../../api/useApiList';
 import { useApiQuery } from '../../api/useApiQuery';
-import { ShareButton } from '../../components/ShareButton';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useNow } from '../../state/serverTime';
 import { useUserId } from '../../state/session';
+import { IconButton } from '../../ui/Button';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
+import { EditMatchSheet } from './EditMatchSheet';
+import { InviteeList } from './InviteeList';
 import { JoinFooter } from './JoinFooter';
 import { MatchCover } from './MatchCover';
 import { MatchExitActions } from './MatchExitActions';
+import { MatchForecast } from './MatchForecast';
 import { MatchInfo } from './MatchInfo';
-import { MatchPreview } from './MatchPreview';
 import { MatchSeats } from './MatchSeats';
 import { MatchStatusNotice } from './MatchStatusNotice';
 import { RatingExplanation } from './RatingExplanation';
 import { ResultFooter } from './ResultFooter';
 import { Scoreboard } from './Scoreboard';
+import { ShareMatchButton } from './ShareMatchButton';
+import { useMatchRole } from './useSeating';
 
-export function MatchScreen({ matchId }: ScreenProps<'Match'>) {
+function MatchView({ match }: { match: Match }) {
   const { t } = useTranslation();
-  const userId = useUserId();
-  const nowMs = useNow();
-  const query = useApiQuery(
-    'GET /matches/:matchId',
-    { params: { matchId } },
-    { channel: `match:${matchId}` },
-  );
-  const storedMatch =
-    query.data ?? (query.error?.isTransient && findCachedItem('GET /me/matches', matchId));
-  if (!storedMatch) return <PlaceholderScreen title={t('matches.match')} query={query} />;
-
-  const match: Match = { ...storedMatch, ...deriveMatchState(storedMatch, new Date(nowMs)) };
-  const { status, seats, result, club, startsAt } = match;
-  const isUpcoming = isUpcomingStatus(status);
-  const link = {
-    text: t('matches.shareText', {
-      sport: t(`sports.${match.sport}`),
-      clubName: club.name,
-      startsAt,
-    }),
-    path: `/matches/${matchId}`,
-  };
+  const action = getResultAction(match, useUserId());
+  const { isOrganiser, isUpcoming, isCandidate } = useMatchRole(match);
+  const [isEditing, setIsEditing] = useState(false);
+  const { status, seats, result } = match;
+  const isSeatingOpen = !result && status !== 'cancelled';
+  const isEditable = isOrganiser && isUpcoming;
 
   function renderFooter() {
-    const action = getResultAction(match, userId);
     if (action) return <ResultFooter match={match} action={action} />;
-    if (isUpcoming && !findPlayerSeat(seats, userId)) return <JoinFooter match={match} />;
-    return status === 'open' && <ShareButton {...link} label={t('matches.invite')} />;
+    if (isCandidate) return <JoinFooter match={match} />;
+    const doesLinkAdmit = status === 'open' && (isUpcoming || match.visibility === 'private');
+    return doesLinkAdmit && <ShareMatchButton match={match} variant="primary" />;
   }
   return (
     <Screen
       scrollKey={result?.status ?? status}
       title={t('matches.match')}
-      actions={status !== 'cancelled' && <ShareButton {...link} />}
-      cover={<MatchCover match={match}>{isUpcoming && <MatchSeats match={match} />}</MatchCover>}
+      actions={
+        <>
+          {isEditable && (
+            <IconButton
+              icon={Pencil}
+              label={t('matches.edit')}
+              onPress={() => setIsEditing(true)}
+            />
+          )}
+          {status !== 'cancelled' && <ShareMatchButton match={match} />}
+        </>
+      }
+      cover={<MatchCover match={match}>{isSeatingOpen && <MatchSeats match={match} />}</MatchCover>}
       footer={renderFooter()}
     >
-      <MatchStatusNotice match={match} />
+      {isUpcoming ? <MatchForecast match={match} /> : <MatchStatusNotice match={match} />}
       {result && result.status !== 'voided' && <Scoreboard seats={seats} score={result} />}
       {result?.status === 'confirmed' && <RatingExplanation match={match} score={result} />}
-      {isUpcoming ? <MatchPreview match={match} /> : <MatchSeats match={match} />}
+      {!isSeatingOpen && <MatchSeats match={match} />}
+      <InviteeList match={match} />
       <MatchInfo match={match} />
       {isUpcoming && <MatchExitActions match={match} />}
+      {isEditing && <EditMatchSheet match={match} onClose={() => setIsEditing(false)} />}
     </Screen>
   );
+}
+
+export function MatchScreen({ matchId }: ScreenProps<'Match'>) {
+  const { t } = useTranslation();
+  const now = new Date(useNow());
+  const query = useApiQuery('GET /matches/:matchId', { params: { matchId } });
+  const match =
+    query.data ?? (query.error?.isTransient && findCachedItem('GET /me/matches', matchId));
+  if (!match) return <PlaceholderScreen title={t('matches.match')} query={query} />;
+  return <MatchView match={{ ...match, ...deriveMatchState(match, now) }} />;
 }

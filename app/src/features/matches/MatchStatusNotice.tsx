@@ -6,12 +6,21 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/feedback/Notice';
 import { Text } from '../../ui/Text';
-import { useMatchFormat } from './useMatchFormat';
+import { useSeatNames } from './useSeatNames';
 
+/** Describes a match that has started or is cancelled. */
 export function MatchStatusNotice({ match }: { match: Match }) {
   const { t } = useTranslation();
-  const { formatPlayer } = useMatchFormat();
-  const { status, cancellationReason, seats, result } = match;
+  const { getName } = useSeatNames(match.seats);
+  const { status, cancellationReason, result } = match;
+  if (status === 'open')
+    return (
+      <Notice
+        icon={Clock}
+        title={t('matches.lateSeating')}
+        message={t('matches.lateSeatingHint')}
+      />
+    );
   if (cancellationReason) {
     return (
       <Notice
@@ -43,7 +52,7 @@ export function MatchStatusNotice({ match }: { match: Match }) {
         message={t('results.disputeHint')}
       >
         {result.disputeReason ? (
-          <Text color="warning">{`${formatPlayer(seats, result.disputedBy)}: ${result.disputeReason}`}</Text>
+          <Text color="warning">{`${getName(result.disputedBy)}: ${result.disputeReason}`}</Text>
         ) : null}
       </Notice>
     );
@@ -51,7 +60,7 @@ export function MatchStatusNotice({ match }: { match: Match }) {
   return (
     <Notice
       icon={Clock}
-      title={t('results.reportedBy', { name: formatPlayer(seats, result.reportedBy) })}
+      title={t('results.reportedBy', { name: getName(result.reportedBy) })}
       message={t('results.pendingHint', { deadline: result.autoConfirmsAt })}
     />
   );

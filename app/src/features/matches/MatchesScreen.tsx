@@ -1,3 +1,4 @@
+import type { Match } from '@padel/core/contract/matches.ts';
 import { getResultAction } from '@padel/core/domain/matches.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
@@ -14,6 +15,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { Tabs } from '../../ui/fields/Tabs';
+import { Stack } from '../../ui/layout/Layout';
 import { PagedList } from '../../ui/layout/PagedList';
 import { Screen } from '../../ui/layout/Screen';
 import { Touchable } from '../../ui/Touchable';
@@ -23,12 +25,29 @@ import { useCurrentMatches } from './useCurrentMatches';
 
 const VIEWS = ['open', 'current', 'past'] as const;
 const PAGE_SIZE = 20;
-const DEFAULT_PARAMS = { view: undefined, date: undefined, level: undefined, type: undefined };
+const DEFAULT_PARAMS = {
+  view: undefined,
+  date: undefined,
+  level: undefined,
+  type: undefined,
+  seats: undefined,
+};
 
 function useAwaitedScoreCount(): number {
   const userId = useUserId();
   const actions = useCurrentMatches()?.map((match) => getResultAction(match, userId)) ?? [];
   return actions.filter((action) => action === 'report' || action === 'answer').length;
+}
+
+/** The matches to which the player is invited, or in which they wait for a seat. */
+function ProspectiveMatches({ matches }: { matches: readonly Match[] }) {
+  return (
+    <Stack>
+      {matches.map((match) => (
+        <MatchCard key={match.id} match={match} />
+      ))}
+    </Stack>
+  );
 }
 
 export function MatchesScreen(params: ScreenProps<'Matches'>) {
@@ -45,9 +64,26 @@ export function MatchesScreen(params: ScreenProps<'Matches'>) {
     isOpenView ? { query: { cityId, sport, limit: PAGE_SIZE, ...filter } } : null,
   );
   const ownQuery = useApiList('GET /me/matches', isOpenView ? null : { query: { period: view } });
+  const prospectiveMatches = useApiList(
+    'GET /me/matches',
+    view === 'current' ? { query: { period: 'prospective' } } : null,
+  ).data?.items;
   const awaitedScoreCount = useAwaitedScoreCount();
   const isFiltered = !isOpenView || Object.values(filter).some(Boolean);
 
+  function renderListHeader() {
+    if (prospectiveMatches?.length) return <ProspectiveMatches matches={prospectiveMatches} />;
+    if (!isOpenView || awaitedScoreCount === 0) return undefined;
+    return (
+      <Touchable onPress={() => updateParams({ view: 'current' })}>
+        <Notice
+          tone="warning"
+          icon={ClipboardPen}
+          title={t('matches.awaitedScores', { count: awaitedScoreCount })}
+        />
+      </Touchable>
+    );
+  }
   return (
     <Screen
       title={t('matches.title')}
@@ -66,17 +102,7 @@ export function MatchesScreen(params: ScreenProps<'Matches'>) {
     >
       <PagedList
         query={isOpenView ? openQuery : ownQuery}
-        header={
-          isOpenView && awaitedScoreCount > 0 ? (
-            <Touchable onPress={() => updateParams({ view: 'current' })}>
-              <Notice
-                tone="warning"
-                icon={ClipboardPen}
-                title={t('matches.awaitedScores', { count: awaitedScoreCount })}
-              />
-            </Touchable>
-          ) : undefined
-        }
+        header={renderListHeader()}
         floatingAction={{
           icon: Plus,
           label: t('matches.create'),

@@ -11,9 +11,9 @@ import { Icon } from '../../ui/Icon';
 import { Section } from '../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { Touchable } from '../../ui/Touchable';
-import { useFormat } from '../../ui/useFormat';
 import { formatRatingTransition, RatingDelta } from '../ratings/RatingDelta';
 import { RatingCalculation } from './RatingCalculation';
+import { useSeatNames } from './useSeatNames';
 
 /** Every player's rating change. A row expands to its calculation, and the viewer's starts expanded. */
 export function RatingExplanation({
@@ -24,7 +24,7 @@ export function RatingExplanation({
   score: MatchScore;
 }) {
   const { t } = useTranslation();
-  const { formatName } = useFormat();
+  const { getName } = useSeatNames(seats);
   const ownSeat = findPlayerSeat(seats, useUserId());
   const [expandedIndex, setExpandedIndex] = useState(ownSeat?.seatIndex);
   const rows = seats.flatMap(({ ratingChange, ...seat }) =>
@@ -42,7 +42,7 @@ export function RatingExplanation({
   return (
     <Section title={t('explanation.title')}>
       <ListCard>
-        {rows.map(({ seatIndex, change, ...player }) => {
+        {rows.map(({ seatIndex, change, occupantId }) => {
           const isExpanded = seatIndex === expandedIndex;
           return (
             <Fragment key={seatIndex}>
@@ -51,7 +51,7 @@ export function RatingExplanation({
                 onPress={() => setExpandedIndex(isExpanded ? undefined : seatIndex)}
               >
                 <ListRow
-                  label={formatName(player)}
+                  label={getName(occupantId)}
                   description={formatRatingTransition(change)}
                   isStrong
                   trailing={

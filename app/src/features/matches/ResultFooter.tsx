@@ -1,6 +1,6 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import { findResultSubmissionRefusal, type ResultAction } from '@padel/core/domain/matches.ts';
-import { formatScore } from '@padel/core/domain/matchScore.ts';
+import { listTeamAIds } from '@padel/core/domain/matchTeams.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { translateRefusal } from '../../api/RequestError';
@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { DisputeSheet } from './DisputeSheet';
 import { ScoreSheet } from './ScoreSheet';
+import { useSeatNames } from './useSeatNames';
 
 type ResultFooterProps = { match: Match; action: ResultAction };
 
@@ -23,16 +24,21 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
   });
   const confirmation = useApiMutation('POST /matches/:matchId/result/confirmation');
   const now = new Date(useNow());
-  const { result } = match;
+  const { result, seats } = match;
+  const { formatResult } = useSeatNames(seats);
   const params = { matchId: match.id };
 
   if (result && action !== 'correct') {
-    const displayedScore = { sets: result.sets, isLastSetUnfinished: result.isLastSetUnfinished };
+    const displayedScore = {
+      sets: result.sets,
+      isLastSetUnfinished: result.isLastSetUnfinished,
+      teamA: listTeamAIds(seats),
+    };
     return (
       <>
         {action === 'answer' && (
           <PrimaryAction
-            label={t('results.confirm', { score: formatScore(result) })}
+            label={t('results.confirm', { result: formatResult(result) })}
             isPending={confirmation.isPending}
             onPress={() => confirmation.sendRequest({ params, body: displayedScore })}
           />
@@ -43,7 +49,7 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
           onPress={() => setOpenSheet('dispute')}
         />
         {openSheet === 'dispute' && (
-          <DisputeSheet matchId={match.id} score={displayedScore} onClose={closeSheet} />
+          <DisputeSheet match={match} score={displayedScore} onClose={closeSheet} />
         )}
       </>
     );

@@ -4,10 +4,10 @@ import {
   areScoresEqual,
   canAddSet,
   findScoreProblem,
-  formatScore,
   type MatchScore,
   TIE_BREAK_TARGET_POINTS,
 } from '@padel/core/domain/matchScore.ts';
+import { arrangeTeams, hasTeamA, listTeamAIds } from '@padel/core/domain/matchTeams.ts';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +16,10 @@ import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
+import { PartnerField } from './PartnerField';
 import { Scoreboard } from './Scoreboard';
 import { createDraftSet, type DraftSet, SetEditor } from './SetEditor';
-import { useMatchFormat } from './useMatchFormat';
+import { useSeatNames } from './useSeatNames';
 
 function toDraftSets({ sets, isLastSetUnfinished }: MatchScore): DraftSet[] {
   return sets.map((score, index) => {
@@ -37,19 +38,17 @@ function toScore(sets: readonly DraftSet[]): MatchScore {
 type ScoreSheetProps = {
   match: Match;
   submission: { isPending: boolean; error: RequestError | undefined };
-  onSubmit: (score: MatchScore) => unknown;
+  onSubmit: (score: MatchScore & { teamA: string[] }) => unknown;
   onClose: () => void;
 };
 
-/** Enters a score with no keyboard, starting from the match's result if it has one. */
-export function ScoreSheet({
-  match: { seats, result },
-  submission,
-  onSubmit,
-  onClose,
-}: ScoreSheetProps) {
+/** Enters a score and its teams with no keyboard, starting from the match's result if it has one. */
+export function ScoreSheet({ match, submission, onSubmit, onClose }: ScoreSheetProps) {
   const { t } = useTranslation();
-  const { formatTeam } = useMatchFormat();
+  const { result } = match;
+  const [teamA, setTeamA] = useState(listTeamAIds(match.seats));
+  const seats = arrangeTeams(match.seats, teamA) ?? match.seats;
+  const { formatTeam, formatResult } = useSeatNames(seats);
   const ownSeat = findPlayerSeat(seats, useUserId());
   const newSet = createDraftSet('regular', getTeamIndex(ownSeat?.seatIndex ?? 0));
   const initialSets = result ? toDraftSets(result) : [newSet];
@@ -59,23 +58,24 @@ export function ScoreSheet({
   return (
     <Sheet
       title={t(result ? 'results.actions.correct' : 'results.actions.report')}
-      isDirty={!areScoresEqual(score, toScore(initialSets))}
+      isDirty={!areScoresEqual(score, toScore(initialSets)) || !hasTeamA(match.seats, teamA)}
       onClose={onClose}
       footer={
         <PrimaryAction
-          label={t('results.submit', { score: formatScore(score) })}
+          label={t('results.submit', { result: formatResult(score) })}
           disabledReason={problem && t(`errors.${problem.code}`, { replace: problem })}
           isPending={submission.isPending}
           error={submission.error}
-          onPress={() => onSubmit(score)}
+          onPress={() => onSubmit({ ...score, teamA: listTeamAIds(seats) })}
         />
       }
     >
+      <PartnerField seats={seats} onChange={(newSeats) => setTeamA(listTeamAIds(newSeats))} />
       {sets.map((set, setIndex) => (
         <SetEditor
           key={setIndex}
           setIndex={setIndex}
-          teamNames={[formatTeam(seats, 0, '\n'), formatTeam(seats, 1, '\n')]}
+          teamNames={[formatTeam(0, '\n'), formatTeam(1, '\n')]}
           value={set}
           onChange={(changedSet) =>
             setSets(sets.map((otherSet, index) => (index === setIndex ? changedSet : otherSet)))

@@ -1,5 +1,5 @@
 import type { MatchSeat } from '@padel/core/contract/matches.ts';
-import { TEAM_INDEXES } from '@padel/core/domain/matches.ts';
+import { findTeamIndex, TEAM_INDEXES } from '@padel/core/domain/matches.ts';
 import {
   computeSetDifference,
   type MatchScore,
@@ -8,11 +8,12 @@ import {
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useUserId } from '../../state/session';
 import { Icon } from '../../ui/Icon';
 import { Card, Row } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { createStyles, RADIUS } from '../../ui/theme';
-import { useMatchFormat } from './useMatchFormat';
+import { useSeatNames } from './useSeatNames';
 
 /** `score` has this team's games first. */
 function TeamRow({ teamName, score }: { teamName: string; score: MatchScore }) {
@@ -39,15 +40,17 @@ function TeamRow({ teamName, score }: { teamName: string; score: MatchScore }) {
   );
 }
 
+/** One row per team, the viewer's first. */
 export function Scoreboard({ seats, score }: { seats: readonly MatchSeat[]; score: MatchScore }) {
   const { t } = useTranslation();
-  const { formatTeam } = useMatchFormat();
+  const { formatTeam } = useSeatNames(seats);
+  const teamIndexes = findTeamIndex(seats, useUserId()) === 1 ? ([1, 0] as const) : TEAM_INDEXES;
   return (
     <Card padding={12}>
-      {TEAM_INDEXES.map((teamIndex) => (
+      {teamIndexes.map((teamIndex) => (
         <TeamRow
           key={teamIndex}
-          teamName={formatTeam(seats, teamIndex, '\n')}
+          teamName={formatTeam(teamIndex, '\n')}
           score={orientScore(score, teamIndex)}
         />
       ))}

@@ -18,9 +18,13 @@ export function VenueFields({ value, onChange }: VenueFieldsProps) {
   const durationOptions = useDurationOptions();
   const startMinutes = useVenueDraft(value)?.startMinutes;
   const earliestDate = useEarliestDate();
-  const hasEarliestStart = Boolean(
-    useVenueDraft({ ...value, date: earliestDate })?.startMinutes.length,
-  );
+  const [earliestStart] = useVenueDraft({ ...value, date: earliestDate })?.startMinutes ?? [];
+
+  /** A start that has passed on the chosen date becomes that date's next one. */
+  function changeDate(date: string) {
+    const minStart = date === earliestDate ? (earliestStart ?? 0) : 0;
+    onChange({ date, startMinute: Math.max(value.startMinute, minStart) });
+  }
   return (
     <>
       <SportAndClubFields
@@ -30,10 +34,10 @@ export function VenueFields({ value, onChange }: VenueFieldsProps) {
       />
       <DayStrip
         today={today}
-        firstDate={hasEarliestStart ? earliestDate : today}
+        firstDate={earliestStart === undefined ? today : earliestDate}
         lastDate={addDays(today, OFFERED_DAY_COUNT)}
         value={value.date}
-        onChange={(date) => onChange({ date })}
+        onChange={changeDate}
       />
       <TimeField
         label={t('matches.startTime')}

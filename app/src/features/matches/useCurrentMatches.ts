@@ -8,10 +8,6 @@ export function useCurrentMatches(): Match[] | undefined {
   return useApiList('GET /me/matches', {}, { shouldLoadAll: true }).data?.items;
 }
 
-export function useBookingMatch(bookingId: string): Match | undefined {
-  return useCurrentMatches()?.find((match) => match.bookingId === bookingId);
-}
-
 /** Returns the player's bookings that a match can use, or `undefined` while they load. */
 export function useAttachableBookings(): Booking[] | undefined {
   const nowMs = useNow();

@@ -12,15 +12,17 @@ function getPaymentHintKey(order: Order) {
   return order.kind === 'lesson' ? 'orders.payClubOrCoachHint' : 'orders.payClubHint';
 }
 
+type OrderPaymentProps = { order: Order; note?: string };
+
 /** An order's lines for its customer, with the ways to pay what is due. `note` follows the lines. */
-export function OrderCard({ order, note }: { order: Order; note?: string }) {
+export function OrderPayment({ order, note }: OrderPaymentProps) {
   const { t } = useTranslation();
   const hasCardPayments = useConfig().data?.hasCardPayments;
   const isPayable = order.dueTetri > 0 && order.status !== 'held';
   const paymentHint = t(getPaymentHintKey(order));
   const caption = [isPayable && paymentHint, note].filter(Boolean).join(' ');
   return (
-    <Card>
+    <Stack>
       <Stack gap={4}>
         <OrderLines order={order} />
         {caption ? (
@@ -30,6 +32,14 @@ export function OrderCard({ order, note }: { order: Order; note?: string }) {
         ) : null}
       </Stack>
       {isPayable && hasCardPayments && <CardPayment order={order} />}
+    </Stack>
+  );
+}
+
+export function OrderCard(props: OrderPaymentProps) {
+  return (
+    <Card>
+      <OrderPayment {...props} />
     </Card>
   );
 }

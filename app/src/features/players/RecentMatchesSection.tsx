@@ -1,5 +1,5 @@
 import type { RecentMatch } from '@padel/core/contract/players.ts';
-import { computeSetDifference, formatScore } from '@padel/core/domain/matchScore.ts';
+import { summarizeScore } from '@padel/core/domain/matchScore.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +15,9 @@ import { RatingDelta } from '../ratings/RatingDelta';
 
 const OUTCOME_COLORS = { win: 'success', loss: 'danger', draw: 'textMuted' } as const;
 
-function getOutcome({ score }: RecentMatch) {
-  const setDifference = computeSetDifference(score);
-  if (setDifference === 0) return 'draw';
-  return setDifference > 0 ? 'win' : 'loss';
+/** The server sends the score with the player's team first. */
+function summarizeMatch({ score }: RecentMatch) {
+  return summarizeScore(score, 0);
 }
 
 /** One bar per match, oldest first. A win is taller, so that color is not the only cue. */
@@ -26,7 +25,7 @@ function OutcomeBars({ matches }: { matches: readonly RecentMatch[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const outcomes = matches.map(getOutcome).reverse();
+  const outcomes = matches.map((match) => summarizeMatch(match).outcome).reverse();
   return (
     <Row>
       <Text variant="caption" color="textMuted">
@@ -55,8 +54,8 @@ function RecentMatchRow({ match, hasDivider }: { match: RecentMatch; hasDivider:
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { formatDate } = useFormat();
-  const { id, startsAt, matchType, score, ratingChange } = match;
-  const outcome = getOutcome(match);
+  const { id, startsAt, matchType, ratingChange } = match;
+  const { outcome, score } = summarizeMatch(match);
   return (
     <Touchable
       onPress={() => navigation.navigate('Match', { matchId: id })}
@@ -67,7 +66,7 @@ function RecentMatchRow({ match, hasDivider }: { match: RecentMatch; hasDivider:
           <Text variant="heading" color={OUTCOME_COLORS[outcome]}>
             {t(`players.outcomes.${outcome}`)}
           </Text>
-          {`  ${formatScore(score)}`}
+          {`  ${score}`}
         </Text>
         <Text variant="caption" color="textMuted">
           {joinDetails(

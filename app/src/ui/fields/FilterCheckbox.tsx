@@ -9,19 +9,21 @@ type FilterCheckboxProps = {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  maxWidth?: number;
+  /** Shown instead of `label`, where there is no room for it. */
+  shortLabel?: string;
 };
 
 /** A list's filter that takes one press. */
-export function FilterCheckbox({ label, value, onChange, maxWidth }: FilterCheckboxProps) {
+export function FilterCheckbox({ label, value, onChange, shortLabel }: FilterCheckboxProps) {
   return (
     <Touchable
       role="checkbox"
       aria-checked={value}
+      aria-label={shortLabel && `${label}: ${shortLabel}`}
       onPress={() => onChange(!value)}
-      style={[styles.checkbox, { maxWidth }]}
+      style={styles.checkbox}
     >
-      <StatusText color="primary" icon={value ? CircleCheck : Circle} label={label} />
+      <StatusText color="primary" icon={value ? CircleCheck : Circle} label={shortLabel ?? label} />
     </Touchable>
   );
 }

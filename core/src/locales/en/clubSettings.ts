@@ -4,8 +4,8 @@ export default {
     club_photo_limit_reached: 'The photo limit is {{limit}}. Delete one first.',
     club_court_limit_reached: 'The court limit is {{limit}}, archived ones included.',
     daily_invitation_limit_reached:
-      'You can send {{limit}} invitations in 24 hours, including those for bookings by phone number. Try again later, or ask another manager.',
-    club_not_listed: 'You can invite colleagues once an administrator lists the club.',
+      'You can send {{limit}} invitations in 24 hours, including those for bookings by phone number. Try again later.',
+    club_not_listed: 'You can send invitations once an administrator lists the club.',
     club_invitation_limit_reached: 'The limit of open invitations is {{limit}}. Revoke one first.',
     price_table_limit_reached: 'The limit of scheduled price changes is {{limit}}.',
     time_zone_locked:

@@ -10,8 +10,7 @@ export default {
     booking_has_match: 'This booking already has a match.',
     booking_unusable_for_match: 'Choose a confirmed booking that no tournament uses.',
     seat_taken: 'Someone has just taken this seat.',
-    match_guests_not_allowed:
-      "Guests play only in friendly matches that aren't limited to verified players.",
+    match_guests_not_allowed: "Guests can't play in a match for verified players only.",
     result_not_reported: 'Nobody has reported the score yet.',
     result_already_reported: 'Another player has already reported the score.',
     result_changed: 'The score has just been corrected. Check it again.',
@@ -24,6 +23,13 @@ export default {
     set_after_match_won: 'No set follows a 2–0 win. Remove the third set.',
     invalid_set: "Set {{setNumber}} can't end with this score.",
     invalid_unfinished_set: 'Set {{setNumber}} needs a score from the middle of play.',
+    match_full: 'All seats are taken.',
+    match_players_changed: 'The players have just changed. Check the teams again.',
+    seat_count_fixed: "The format can't change once a second player has joined.",
+    seated_player_unrated:
+      "One of the players has no rating in this sport yet, so the match can't be competitive.",
+    seated_player_at_limit:
+      'One of the players has reached the limit of competitive matches on this date ({{limit}}).',
   },
   messages: {
     matches: {
@@ -37,7 +43,7 @@ export default {
       },
       full: {
         title: 'Your match is full',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. All four seats are taken.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. All seats are taken.',
       },
       seatFreed: {
         title: 'A seat in your match is free again',
@@ -68,11 +74,11 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}}. A booked court stays booked.',
       },
       scoreToConfirm: {
-        title: 'Confirm the score',
-        body: '{{actorName}} reported {{score}} for their team. It counts in 48 hours unless you dispute it.',
+        title: 'Confirm your result: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Reported by {{actorName}}. It counts in 48 hours unless you dispute it.',
       },
       resultConfirmed: {
-        title: 'Result confirmed: {{score}}',
+        title: 'Result confirmed: $t(results.summary)',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       resultDisputed: {
@@ -86,6 +92,42 @@ export default {
       disputeOpened: {
         title: 'A result needs your decision',
         body: '{{actorName}} disputes a match score.',
+      },
+      scoreWithNewTeams: {
+        title: 'Teams corrected. Your result: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Reported by {{actorName}}. It counts in 48 hours unless you dispute it.',
+      },
+      resultUpheld: {
+        title: 'An administrator upheld the score: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      resultCorrected: {
+        title: 'An administrator changed the score: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      organiserUnavailable: {
+        title: 'Your match was cancelled',
+        body: "{{clubName}}, {{startsAt, dateAndTime}}. The organiser's account is no longer active.",
+      },
+      courtChanged: {
+        title: 'Your match has a new court or end time',
+        body: 'Now: {{clubName}}, {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+      },
+      movedWithFreeSeat: {
+        title: 'Your match moved, and is short of a player',
+        body: 'Now: {{clubName}}, {{startsAt, dateAndTime}}. Not everyone could move with it. Invite someone else.',
+      },
+      movedToUnavailableClub: {
+        title: 'Your match moved, and your seat was freed',
+        body: "Now: {{clubName}}, {{startsAt, dateAndTime}}. You can't play at this club.",
+      },
+      teamsChanged: {
+        title: 'The seats in your match have changed',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. See who you play with.',
+      },
+      termsChanged: {
+        title: "The organiser changed your match's terms",
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Now: $t(matches.visibilities.{{visibility}}) · $t(matches.types.{{matchType}}) · $t(level.{{levelKind}}) · $t(matches.verification.{{verification}})',
       },
     },
     reminders: {
@@ -113,7 +155,7 @@ export default {
       current: 'You have no upcoming matches',
       past: 'You have no past matches',
     },
-    emptyHint: 'Create a match and let three others join.',
+    emptyHint: 'Create a match and let others join.',
     showAllOpen: 'Show all open matches',
     awaitedScores_one: '{{count}} match needs your score',
     awaitedScores_other: '{{count}} matches need your score',
@@ -122,6 +164,7 @@ export default {
       level: 'Level',
       anyDay: 'Any day',
       anyType: 'Any type',
+      anyFormat: 'Any format',
     },
     type: 'Match type',
     types: {
@@ -129,7 +172,7 @@ export default {
       friendly: 'Friendly',
     },
     typeHints: {
-      competitive: 'The result changes all four ratings',
+      competitive: "The result changes every player's rating",
       friendly: "The result changes nobody's rating",
     },
     statuses: {
@@ -137,16 +180,17 @@ export default {
       played: 'Awaiting result',
       disputed: 'Score disputed',
       cancelled: 'Cancelled',
+      unfilled: 'Not filled',
     },
     cancellationReasons: {
       organiser: 'The organiser cancelled this match.',
       booking_cancelled: 'The court booking was cancelled.',
-      not_filled: 'It had fewer than four players at the start.',
+      not_filled: 'Not every seat was taken in time.',
       result_voided: 'An administrator voided the disputed result.',
+      organiser_unavailable: "The organiser's account is no longer active.",
     },
     seatsLeft_one: '{{count}} seat left',
     seatsLeft_other: '{{count}} seats left',
-    courtBooked: 'Court booked',
     courtNotBooked: 'Court not booked',
     courtByOrganiser: 'Organiser books the court',
     you: 'You',
@@ -154,12 +198,10 @@ export default {
     organiser: 'Organiser',
     freeSeat: 'Free seat',
     takeSeat: 'Take seat',
-    noFreeSeat: 'All four seats are taken.',
-    sitHere: 'Take this seat myself',
     guest: 'Guest',
     guestName: "Guest's name",
     guestHint: "For a friend who doesn't use the app",
-    seatGuest: 'Add guest',
+    seatGuest: 'Add a guest',
     remove: 'Remove from the match',
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'The seat becomes free, and the players are told.',
@@ -177,9 +219,8 @@ export default {
     ifYouWin: 'If you win',
     ifYouLose: 'If you lose',
     deltaRange: '{{from}} to {{to}}',
-    previewEstimate: 'Estimated until all four seats are taken',
+    previewEstimate: 'Estimated until every seat is taken',
     openChat: "Open the players' chat",
-    editNotes: 'Description and chat',
     description: 'Description (optional)',
     chatUrl: 'Chat link (optional)',
     chatUrlHint: 'Telegram or WhatsApp. Only the players see it.',
@@ -189,8 +230,8 @@ export default {
       "Book a court and use it for this match. The match moves to the booking's club and time.",
     openMatch: 'Open the match',
     useForMatch: 'Use this court for my match',
-    turnIntoMatch: 'Turn into a match',
-    turnIntoMatchHint: 'Find players and record the score',
+    findPlayers: 'Find players in the city',
+    findPlayersHint: 'Create an open match on this court',
     newMatch: 'New match',
     create: 'Create match',
     myBooking: 'My booking',
@@ -207,9 +248,46 @@ export default {
     moveTitle: 'Move this match?',
     moveMessage:
       'It will be at {{clubName}}, {{startsAt, dateAndTime}}. The other players are told.',
-    whoSitsHere: 'Who takes this seat?',
     freeAtStart: 'Free at {{startsAt, time}}',
     noCourtAtStart: 'The club has no free court at {{startsAt, time}}.',
+    format: 'Format',
+    formatOf4: 'Doubles',
+    formatOf2: 'Singles',
+    visibilities: {
+      open: 'Open match',
+      private: 'Private match',
+    },
+    visibilityHints: {
+      open: 'Listed for everyone in the city',
+      private: 'Only with your link or invitation',
+    },
+    verification: {
+      required: 'Verified only',
+      optional: 'No verification needed',
+    },
+    openToCity: 'Open to city',
+    openToCityTitle: 'Open the free seats to the city?',
+    openToCityMessage:
+      "The match appears in the city's list, and anyone within its level limits can join. The players are told.",
+    moveHere: 'Move here',
+    guestUnrated: 'With a guest on court, the match changes no ratings.',
+    replaceGuest: 'I played as {{name}}',
+    lateSeatTitle: 'Did you play in this match?',
+    lateSeatMessage: "It has already started, so you can't leave the seat afterwards.",
+    lateSeating: 'Fill every seat to report the score',
+    lateSeatingHint: 'Those who played can still be seated, until 24 hours after the end.',
+    swapWith: 'Swap with {{name}}',
+    moveToOtherTeam: 'Move to the other team',
+    removePlayerMessage:
+      'The seat becomes free, and the players are told. This player can return only if you invite them.',
+    edit: 'Edit match',
+    notPlaying: 'Not playing',
+    each: 'each',
+    takenSeat: 'Taken',
+    signInToJoin: 'Sign in to take a seat',
+    signInHint: 'Sign in to see who is playing.',
+    editHint:
+      'New limits apply to those who join from now on. The players keep their seats, and are told of new terms.',
   },
   results: {
     actions: {
@@ -228,8 +306,8 @@ export default {
     },
     unfinishedHint: "The last set wasn't finished, so it doesn't count.",
     addSet: 'Add a set',
-    submit: 'Save {{score}}',
-    confirm: 'Confirm {{score}}',
+    submit: 'Save: {{result}}',
+    confirm: 'Confirm: {{result}}',
     reportedBy: 'Reported by {{name}}',
     pendingHint:
       'It counts once the other team confirms it, or automatically on {{deadline, dateAndTime}}.',
@@ -238,7 +316,10 @@ export default {
     dispute: 'This score is wrong',
     disputeReason: 'What was the real score?',
     disputeHint: 'No rating changes until an administrator decides.',
-    submitDispute: 'Dispute {{score}}',
+    submitDispute: 'Dispute: {{result}}',
+    summary: '$t(players.outcomes.{{outcome}}) {{score}}',
+    ownPartner: 'Your partner',
+    partnerOf: 'Partner of {{name}}',
   },
   explanation: {
     title: 'Rating changes',
@@ -270,5 +351,8 @@ export default {
       title: 'Void this result?',
       message: 'The match counts as cancelled, and no rating changes.',
     },
+  },
+  effects: {
+    seatLostAtClub: "Unseats a player who can't play at that club",
   },
 };

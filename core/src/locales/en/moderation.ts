@@ -17,7 +17,7 @@ export default {
     block: 'Block',
     blockTitle: 'Block this player?',
     blockMessage:
-      "They won't be able to join your matches and tournaments, or book your lessons. Places that they already have stay.",
+      "They won't be able to join matches and tournaments that you organise, invite you or book your lessons. They keep the places that they have, and can still join other people's games that you are in.",
     unblock: 'Unblock',
     unblockPlayer: 'Unblock {{name}}',
     blockedPlayers: 'Blocked players',

@@ -13,8 +13,7 @@ export default {
     booking_has_match: 'ამ ჯავშანზე უკვე შექმნილია მატჩი.',
     booking_unusable_for_match: 'აირჩიეთ დადასტურებული ჯავშანი, რომელსაც ტურნირი არ იყენებს.',
     seat_taken: 'ეს ადგილი ახლახან დაიკავეს.',
-    match_guests_not_allowed:
-      'სტუმრები მხოლოდ ისეთ ამხანაგურ მატჩებში თამაშობენ, სადაც დონის დადასტურება საჭირო არ არის.',
+    match_guests_not_allowed: 'მხოლოდ დადასტურებული მოთამაშეების მატჩში სტუმარი ვერ ითამაშებს.',
     result_not_reported: 'ანგარიში ჯერ არავის შეუყვანია.',
     result_already_reported: 'ანგარიში უკვე სხვა მოთამაშემ შეიყვანა.',
     result_changed: 'ანგარიში ახლახან შესწორდა. ხელახლა შეამოწმეთ.',
@@ -27,6 +26,13 @@ export default {
     set_after_match_won: '2–0 მოგების შემდეგ სეტი აღარ თამაშდება. წაშალეთ მესამე სეტი.',
     invalid_set: 'სეტი {{setNumber}} ამ ანგარიშით ვერ დასრულდება.',
     invalid_unfinished_set: 'სეტი {{setNumber}}: მიუთითეთ შუალედური ანგარიში.',
+    match_full: 'ყველა ადგილი დაკავებულია.',
+    match_players_changed: 'შემადგენლობა ახლახან შეიცვალა. გუნდები ხელახლა შეამოწმეთ.',
+    seat_count_fixed: 'მეორე მოთამაშის შემოერთების შემდეგ ფორმატი აღარ იცვლება.',
+    seated_player_unrated:
+      'ერთ-ერთ მოთამაშეს ამ სპორტში რეიტინგი ჯერ არ აქვს, ამიტომ მატჩი სარეიტინგო ვერ იქნება.',
+    seated_player_at_limit:
+      'ერთ-ერთმა მოთამაშემ ამ დღის სარეიტინგო მატჩების ლიმიტი ({{limit}}) ამოწურა.',
   },
   messages: {
     matches: {
@@ -40,7 +46,7 @@ export default {
       },
       full: {
         title: 'თქვენი მატჩი შეივსო',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. ოთხივე ადგილი დაკავებულია.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. ყველა ადგილი დაკავებულია.',
       },
       seatFreed: {
         title: 'თქვენს მატჩში ადგილი გათავისუფლდა',
@@ -71,11 +77,11 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}}. კორტის ჯავშანი, თუ გქონდათ, ძალაში რჩება.',
       },
       scoreToConfirm: {
-        title: 'დაადასტურეთ ანგარიში',
-        body: '{{actorName}} თავისი გუნდის ანგარიშად უთითებს: {{score}}. თუ არ გაასაჩივრებთ, 48 საათში ჩაითვლება.',
+        title: 'დაადასტურეთ შედეგი: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. ანგარიში შეიყვანა: {{actorName}}. თუ არ გაასაჩივრებთ, 48 საათში ჩაითვლება.',
       },
       resultConfirmed: {
-        title: 'შედეგი დადასტურდა: {{score}}',
+        title: 'შედეგი დადასტურდა: $t(results.summary)',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       resultDisputed: {
@@ -89,6 +95,42 @@ export default {
       disputeOpened: {
         title: 'შედეგი თქვენს გადაწყვეტილებას ელოდება',
         body: '{{actorName}} მატჩის ანგარიშს ასაჩივრებს.',
+      },
+      scoreWithNewTeams: {
+        title: 'გუნდები შესწორდა. თქვენი შედეგი: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. ანგარიში შეიყვანა: {{actorName}}. თუ არ გაასაჩივრებთ, 48 საათში ჩაითვლება.',
+      },
+      resultUpheld: {
+        title: 'ადმინისტრატორმა ანგარიში ძალაში დატოვა: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      resultCorrected: {
+        title: 'ადმინისტრატორმა ანგარიში შეცვალა: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      organiserUnavailable: {
+        title: 'თქვენი მატჩი გაუქმდა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. ორგანიზატორის ანგარიში აღარ არის აქტიური.',
+      },
+      courtChanged: {
+        title: 'თქვენი მატჩის კორტი ან დასრულების დრო შეიცვალა',
+        body: 'ახლა: {{clubName}}, {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+      },
+      movedWithFreeSeat: {
+        title: 'მატჩი გადატანილია და მოთამაშე აკლია',
+        body: 'ახლა: {{clubName}}, {{startsAt, dateAndTime}}. ყველა ვერ ითამაშებს. მოიწვიეთ სხვა მოთამაშე.',
+      },
+      movedToUnavailableClub: {
+        title: 'მატჩი გადატანილია და თქვენი ადგილი გათავისუფლდა',
+        body: 'ახლა: {{clubName}}, {{startsAt, dateAndTime}}. ამ კლუბში ვერ ითამაშებთ.',
+      },
+      teamsChanged: {
+        title: 'თქვენს მატჩში მოთამაშეებმა ადგილები შეიცვალეს',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. ნახეთ, ვისთან ერთად თამაშობთ.',
+      },
+      termsChanged: {
+        title: 'ორგანიზატორმა მატჩის პირობები შეცვალა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. ახლა: $t(matches.visibilities.{{visibility}}) · $t(matches.types.{{matchType}}) · $t(level.{{levelKind}}) · $t(matches.verification.{{verification}})',
       },
     },
     reminders: {
@@ -116,7 +158,7 @@ export default {
       current: 'დაგეგმილი მატჩები არ გაქვთ',
       past: 'წარსული მატჩები არ გაქვთ',
     },
-    emptyHint: 'შექმენით მატჩი და სამი მოთამაშე შემოგიერთდებათ.',
+    emptyHint: 'შექმენით მატჩი და სხვები შემოგიერთდებიან.',
     showAllOpen: 'ყველა ღია მატჩი',
     awaitedScores_one: '{{count}} მატჩი ანგარიშს ელოდება',
     awaitedScores_other: '{{count}} მატჩი ანგარიშს ელოდება',
@@ -125,6 +167,7 @@ export default {
       level: 'დონე',
       anyDay: 'ყველა დღე',
       anyType: 'ყველა ტიპი',
+      anyFormat: 'ყველა ფორმატი',
     },
     type: 'მატჩის ტიპი',
     types: {
@@ -132,7 +175,7 @@ export default {
       friendly: 'ამხანაგური',
     },
     typeHints: {
-      competitive: 'შედეგი ოთხივე მოთამაშის რეიტინგს ცვლის',
+      competitive: 'შედეგი ყველა მოთამაშის რეიტინგს ცვლის',
       friendly: 'შედეგი რეიტინგს არ ცვლის',
     },
     statuses: {
@@ -140,16 +183,17 @@ export default {
       played: 'შედეგის მოლოდინში',
       disputed: 'გასაჩივრებულია',
       cancelled: 'გაუქმებულია',
+      unfilled: 'ვერ შეივსო',
     },
     cancellationReasons: {
       organiser: 'მატჩი ორგანიზატორმა გააუქმა.',
       booking_cancelled: 'კორტის ჯავშანი გაუქმდა.',
-      not_filled: 'დაწყების დროს ოთხზე ნაკლები მოთამაშე იყო.',
+      not_filled: 'ყველა ადგილი დროულად ვერ შეივსო.',
       result_voided: 'ადმინისტრატორმა გასაჩივრებული შედეგი გააბათილა.',
+      organiser_unavailable: 'ორგანიზატორის ანგარიში აღარ არის აქტიური.',
     },
     seatsLeft_one: 'დარჩა {{count}} ადგილი',
     seatsLeft_other: 'დარჩა {{count}} ადგილი',
-    courtBooked: 'კორტი დაჯავშნილია',
     courtNotBooked: 'კორტი არ არის დაჯავშნილი',
     courtByOrganiser: 'კორტს ორგანიზატორი ჯავშნის',
     you: 'თქვენ',
@@ -157,8 +201,6 @@ export default {
     organiser: 'ორგანიზატორი',
     freeSeat: 'თავისუფალი',
     takeSeat: 'ადგილის დაკავება',
-    noFreeSeat: 'ოთხივე ადგილი დაკავებულია.',
-    sitHere: 'თავად დავიკავებ',
     guest: 'სტუმარი',
     guestName: 'სტუმრის სახელი',
     guestHint: 'მეგობრისთვის, რომელიც აპს არ იყენებს',
@@ -181,9 +223,8 @@ export default {
     ifYouWin: 'მოგებისას',
     ifYouLose: 'წაგებისას',
     deltaRange: '{{from}} … {{to}}',
-    previewEstimate: 'მიახლოებითია, სანამ ოთხივე ადგილი არ შეივსება',
+    previewEstimate: 'მიახლოებითია, სანამ ყველა ადგილი არ შეივსება',
     openChat: 'მოთამაშეების ჩატი',
-    editNotes: 'აღწერა და ჩატი',
     description: 'აღწერა (არასავალდებულო)',
     chatUrl: 'ჩატის ბმული (არასავალდებულო)',
     chatUrlHint: 'Telegram ან WhatsApp. ხედავენ მხოლოდ მოთამაშეები.',
@@ -193,8 +234,8 @@ export default {
       'დაჯავშნეთ კორტი და ამ მატჩისთვის გამოიყენეთ. მატჩი ჯავშნის კლუბსა და დროზე გადავა.',
     openMatch: 'მატჩის ნახვა',
     useForMatch: 'ჩემი მატჩისთვის გამოყენება',
-    turnIntoMatch: 'ამ კორტზე მატჩის შექმნა',
-    turnIntoMatchHint: 'იპოვეთ მოთამაშეები და ჩაწერეთ ანგარიში',
+    findPlayers: 'მოთამაშეების პოვნა ქალაქში',
+    findPlayersHint: 'შექმენით ღია მატჩი ამ კორტზე',
     newMatch: 'ახალი მატჩი',
     create: 'მატჩის შექმნა',
     myBooking: 'ჩემი ჯავშანი',
@@ -211,9 +252,46 @@ export default {
     moveTitle: 'გადავიტანოთ მატჩი?',
     moveMessage:
       'ახალი ადგილი და დრო: {{clubName}}, {{startsAt, dateAndTime}}. სხვა მოთამაშეებს ეცნობებათ.',
-    whoSitsHere: 'ვინ დაიკავებს ამ ადგილს?',
     freeAtStart: 'თავისუფალია {{startsAt, time}}-ზე',
     noCourtAtStart: '{{startsAt, time}}-ზე კლუბში თავისუფალი კორტი არ არის.',
+    format: 'ფორმატი',
+    formatOf4: 'წყვილები',
+    formatOf2: 'ერთეულები',
+    visibilities: {
+      open: 'ღია მატჩი',
+      private: 'დახურული მატჩი',
+    },
+    visibilityHints: {
+      open: 'სიაში მთელი ქალაქი ხედავს',
+      private: 'მხოლოდ თქვენი ბმულით ან მოწვევით',
+    },
+    verification: {
+      required: 'მხოლოდ დადასტურებული',
+      optional: 'დადასტურება საჭირო არ არის',
+    },
+    openToCity: 'ყველასთვის გახსნა',
+    openToCityTitle: 'გავხსნათ თავისუფალი ადგილები ყველასთვის?',
+    openToCityMessage:
+      'მატჩი ქალაქის სიაში გამოჩნდება და შესაბამისი დონის ნებისმიერი მოთამაშე შემოგიერთდებათ. მოთამაშეებს ეცნობებათ.',
+    moveHere: 'აქ გადასვლა',
+    guestUnrated: 'სტუმრის მონაწილეობით მატჩი რეიტინგს არ ცვლის.',
+    replaceGuest: 'ეს მე ვარ: {{name}}',
+    lateSeatTitle: 'ამ მატჩში ითამაშეთ?',
+    lateSeatMessage: 'მატჩი უკვე დაიწყო, ამიტომ ადგილს ვეღარ გაათავისუფლებთ.',
+    lateSeating: 'ანგარიშის შესაყვანად ყველა ადგილი შეავსეთ',
+    lateSeatingHint: 'ვინც ითამაშა, ადგილის დაკავება დასრულებიდან 24 საათის განმავლობაში შეუძლია.',
+    swapWith: 'ადგილის გაცვლა: {{name}}',
+    moveToOtherTeam: 'მეორე გუნდში გადაყვანა',
+    removePlayerMessage:
+      'ადგილი გათავისუფლდება და მოთამაშეებს ეცნობებათ. ეს მოთამაშე მხოლოდ თქვენი მოწვევით დაბრუნდება.',
+    edit: 'მატჩის რედაქტირება',
+    notPlaying: 'არ თამაშობს',
+    each: 'თითოზე',
+    takenSeat: 'დაკავებულია',
+    signInToJoin: 'შედით და დაიკავეთ ადგილი',
+    signInHint: 'მოთამაშეების სანახავად შედით.',
+    editHint:
+      'ახალი შეზღუდვები მათ შეეხება, ვინც ამიერიდან შემოგიერთდებათ. მოთამაშეები ადგილებს ინარჩუნებენ და ახალი პირობები ეცნობებათ.',
   },
   results: {
     actions: {
@@ -232,8 +310,8 @@ export default {
     },
     unfinishedHint: 'ბოლო სეტი არ დასრულებულა და არ ითვლება.',
     addSet: 'სეტის დამატება',
-    submit: 'შენახვა: {{score}}',
-    confirm: 'ვადასტურებ: {{score}}',
+    submit: 'შენახვა: {{result}}',
+    confirm: 'ვადასტურებ: {{result}}',
     reportedBy: 'ანგარიში შეიყვანა: {{name}}',
     pendingHint: 'ჩაითვლება მეორე გუნდის დადასტურებით ან ავტომატურად: {{deadline, dateAndTime}}.',
     confirmed: 'შედეგი დადასტურდა',
@@ -241,7 +319,10 @@ export default {
     dispute: 'ანგარიში არასწორია',
     disputeReason: 'როგორი იყო ნამდვილი ანგარიში?',
     disputeHint: 'ადმინისტრატორის გადაწყვეტილებამდე რეიტინგი არ შეიცვლება.',
-    submitDispute: 'გასაჩივრება: {{score}}',
+    submitDispute: 'გასაჩივრება: {{result}}',
+    summary: '$t(players.outcomes.{{outcome}}) {{score}}',
+    ownPartner: 'თქვენი მეწყვილე',
+    partnerOf: '{{name}}: მეწყვილე',
   },
   explanation: {
     title: 'რეიტინგის ცვლილებები',
@@ -273,5 +354,8 @@ export default {
       title: 'გაბათილდეს ეს შედეგი?',
       message: 'მატჩი გაუქმებულად ჩაითვლება და რეიტინგი არ შეიცვლება.',
     },
+  },
+  effects: {
+    seatLostAtClub: 'ერთი მოთამაშე კარგავს ადგილს, რადგან იმ კლუბში ვერ ითამაშებს',
   },
 } satisfies Translation<typeof english>;

@@ -15,6 +15,7 @@ import credit from './credit.ts';
 import customers from './customers.ts';
 import discounts from './discounts.ts';
 import effects from './effects.ts';
+import invitations from './invitations.ts';
 import legal from './legal.ts';
 import lessons from './lessons.ts';
 import limits from './limits.ts';
@@ -54,6 +55,7 @@ export default [
   bookings,
   telegram,
   legal,
+  invitations,
   matches,
   players,
   tournaments,

@@ -13,8 +13,7 @@ export default {
     booking_has_match: 'По этой брони уже создан матч.',
     booking_unusable_for_match: 'Выберите подтверждённую бронь, не занятую турниром.',
     seat_taken: 'Это место только что заняли.',
-    match_guests_not_allowed:
-      'Гости играют только в товарищеских матчах, где не нужен подтверждённый уровень.',
+    match_guests_not_allowed: 'Гости не играют в матчах, где нужен подтверждённый уровень.',
     result_not_reported: 'Счёт ещё никто не внёс.',
     result_already_reported: 'Другой игрок уже внёс счёт.',
     result_changed: 'Счёт только что исправили. Проверьте его ещё раз.',
@@ -27,6 +26,13 @@ export default {
     set_after_match_won: 'После победы 2–0 сет не играется. Удалите третий сет.',
     invalid_set: 'Сет {{setNumber}} не может закончиться с таким счётом.',
     invalid_unfinished_set: 'Сет {{setNumber}}: укажите промежуточный счёт.',
+    match_full: 'Все места заняты.',
+    match_players_changed: 'Состав только что изменился. Проверьте команды ещё раз.',
+    seat_count_fixed: 'Формат нельзя изменить, когда в матче уже есть второй игрок.',
+    seated_player_unrated:
+      'У одного из игроков ещё нет рейтинга в этом виде спорта, поэтому матч не может быть рейтинговым.',
+    seated_player_at_limit:
+      'Один из игроков исчерпал лимит рейтинговых матчей на эту дату ({{limit}}).',
   },
   messages: {
     matches: {
@@ -40,7 +46,7 @@ export default {
       },
       full: {
         title: 'Ваш матч собран',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. Все четыре места заняты.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Все места заняты.',
       },
       seatFreed: {
         title: 'В вашем матче освободилось место',
@@ -71,11 +77,11 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}}. Если корт был забронирован, бронь сохраняется.',
       },
       scoreToConfirm: {
-        title: 'Подтвердите счёт',
-        body: '{{actorName}} указывает счёт своей команды: {{score}}. Если не оспорить, он будет засчитан через 48 часов.',
+        title: 'Подтвердите результат: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Счёт от игрока {{actorName}}. Если не оспорить, он будет засчитан через 48 часов.',
       },
       resultConfirmed: {
-        title: 'Результат подтверждён: {{score}}',
+        title: 'Результат подтверждён: $t(results.summary)',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       resultDisputed: {
@@ -89,6 +95,42 @@ export default {
       disputeOpened: {
         title: 'Результат ждёт вашего решения',
         body: '{{actorName}} оспаривает счёт матча.',
+      },
+      scoreWithNewTeams: {
+        title: 'Составы исправлены. Ваш результат: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Счёт от игрока {{actorName}}. Если не оспорить, он будет засчитан через 48 часов.',
+      },
+      resultUpheld: {
+        title: 'Администратор оставил счёт в силе: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      resultCorrected: {
+        title: 'Администратор изменил счёт: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      organiserUnavailable: {
+        title: 'Ваш матч отменён',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Аккаунт организатора больше не активен.',
+      },
+      courtChanged: {
+        title: 'У вашего матча новый корт или время окончания',
+        body: 'Теперь: {{clubName}}, {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+      },
+      movedWithFreeSeat: {
+        title: 'Матч перенесён, и в нём не хватает игрока',
+        body: 'Теперь: {{clubName}}, {{startsAt, dateAndTime}}. Сыграть смогут не все. Пригласите замену.',
+      },
+      movedToUnavailableClub: {
+        title: 'Матч перенесён, ваше место освобождено',
+        body: 'Теперь: {{clubName}}, {{startsAt, dateAndTime}}. Вы не можете играть в этом клубе.',
+      },
+      teamsChanged: {
+        title: 'В вашем матче новая расстановка',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Посмотрите, с кем вы играете.',
+      },
+      termsChanged: {
+        title: 'Организатор изменил условия матча',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Теперь: $t(matches.visibilities.{{visibility}}) · $t(matches.types.{{matchType}}) · $t(level.{{levelKind}}) · $t(matches.verification.{{verification}})',
       },
     },
     reminders: {
@@ -116,7 +158,7 @@ export default {
       current: 'У вас нет предстоящих матчей',
       past: 'У вас нет прошедших матчей',
     },
-    emptyHint: 'Создайте матч, и к вам присоединятся ещё трое.',
+    emptyHint: 'Создайте матч, и к вам присоединятся другие.',
     showAllOpen: 'Все открытые матчи',
     awaitedScores_one: '{{count}} матч ждёт счёта',
     awaitedScores_few: '{{count}} матча ждут счёта',
@@ -127,6 +169,7 @@ export default {
       level: 'Уровень',
       anyDay: 'Любой день',
       anyType: 'Любой тип',
+      anyFormat: 'Любой формат',
     },
     type: 'Тип матча',
     types: {
@@ -134,7 +177,7 @@ export default {
       friendly: 'Товарищеский',
     },
     typeHints: {
-      competitive: 'Результат меняет рейтинг всех четверых',
+      competitive: 'Результат меняет рейтинг всех игроков',
       friendly: 'Результат не влияет на рейтинг',
     },
     statuses: {
@@ -142,18 +185,19 @@ export default {
       played: 'Ждёт результата',
       disputed: 'Счёт оспорен',
       cancelled: 'Отменён',
+      unfilled: 'Не собрался',
     },
     cancellationReasons: {
       organiser: 'Организатор отменил этот матч.',
       booking_cancelled: 'Бронь корта отменена.',
-      not_filled: 'К началу не набралось четырёх игроков.',
+      not_filled: 'Не все места были заняты вовремя.',
       result_voided: 'Администратор аннулировал оспоренный результат.',
+      organiser_unavailable: 'Аккаунт организатора больше не активен.',
     },
     seatsLeft_one: 'Осталось {{count}} место',
     seatsLeft_few: 'Осталось {{count}} места',
     seatsLeft_many: 'Осталось {{count}} мест',
     seatsLeft_other: 'Осталось {{count}} места',
-    courtBooked: 'Корт забронирован',
     courtNotBooked: 'Корт не забронирован',
     courtByOrganiser: 'Корт бронирует организатор',
     you: 'Вы',
@@ -161,8 +205,6 @@ export default {
     organiser: 'Организатор',
     freeSeat: 'Свободно',
     takeSeat: 'Занять место',
-    noFreeSeat: 'Все четыре места заняты.',
-    sitHere: 'Занять это место',
     guest: 'Гость',
     guestName: 'Имя гостя',
     guestHint: 'Для друга, у которого нет приложения',
@@ -184,9 +226,8 @@ export default {
     ifYouWin: 'При победе',
     ifYouLose: 'При поражении',
     deltaRange: 'от {{from}} до {{to}}',
-    previewEstimate: 'Расчёт примерный, пока не заняты все четыре места',
+    previewEstimate: 'Расчёт примерный, пока не заняты все места',
     openChat: 'Открыть чат игроков',
-    editNotes: 'Описание и чат',
     description: 'Описание (необязательно)',
     chatUrl: 'Ссылка на чат (необязательно)',
     chatUrlHint: 'Telegram или WhatsApp. Её видят только игроки.',
@@ -196,8 +237,8 @@ export default {
       'Забронируйте корт и используйте его для матча. Клуб и время матча станут такими же, как в брони.',
     openMatch: 'Открыть матч',
     useForMatch: 'Использовать для моего матча',
-    turnIntoMatch: 'Создать матч на этом корте',
-    turnIntoMatchHint: 'Найдите игроков и запишите счёт',
+    findPlayers: 'Найти игроков в городе',
+    findPlayersHint: 'Создайте открытый матч на этом корте',
     newMatch: 'Новый матч',
     create: 'Создать матч',
     myBooking: 'Моя бронь',
@@ -214,9 +255,46 @@ export default {
     moveTitle: 'Перенести этот матч?',
     moveMessage:
       'Новое место и время: {{clubName}}, {{startsAt, dateAndTime}}. Остальные игроки получат уведомление.',
-    whoSitsHere: 'Кто займёт это место?',
     freeAtStart: 'Свободно в {{startsAt, time}}',
     noCourtAtStart: 'В {{startsAt, time}} в клубе нет свободного корта.',
+    format: 'Формат',
+    formatOf4: 'Парный',
+    formatOf2: 'Одиночный',
+    visibilities: {
+      open: 'Открытый матч',
+      private: 'Закрытый матч',
+    },
+    visibilityHints: {
+      open: 'Виден в списке всему городу',
+      private: 'Только по вашей ссылке или приглашению',
+    },
+    verification: {
+      required: 'Только с подтверждённым уровнем',
+      optional: 'Подтверждение не нужно',
+    },
+    openToCity: 'Открыть всем',
+    openToCityTitle: 'Открыть свободные места для всех?',
+    openToCityMessage:
+      'Матч появится в списке города, и присоединиться сможет любой игрок подходящего уровня. Участники получат уведомление.',
+    moveHere: 'Перейти сюда',
+    guestUnrated: 'Если играет гость, матч не меняет рейтинг.',
+    replaceGuest: 'Это я: {{name}}',
+    lateSeatTitle: 'Вы играли в этом матче?',
+    lateSeatMessage: 'Он уже начался, поэтому освободить место потом не получится.',
+    lateSeating: 'Чтобы внести счёт, заполните все места',
+    lateSeatingHint: 'Те, кто играл, могут занять места в течение 24 часов после окончания.',
+    swapWith: 'Поменять местами: {{name}}',
+    moveToOtherTeam: 'Перевести в другую команду',
+    removePlayerMessage:
+      'Место освободится, игроки получат уведомление. Вернуться этот игрок сможет только по вашему приглашению.',
+    edit: 'Изменить матч',
+    notPlaying: 'Не играет',
+    each: 'с игрока',
+    takenSeat: 'Занято',
+    signInToJoin: 'Войти и занять место',
+    signInHint: 'Войдите, чтобы увидеть, кто играет.',
+    editHint:
+      'Новые ограничения действуют для тех, кто присоединится позже. Игроки сохранят места и узнают о новых условиях.',
   },
   results: {
     actions: {
@@ -235,8 +313,8 @@ export default {
     },
     unfinishedHint: 'Последний сет не доигран и не учитывается.',
     addSet: 'Добавить сет',
-    submit: 'Сохранить {{score}}',
-    confirm: 'Подтвердить {{score}}',
+    submit: 'Сохранить: {{result}}',
+    confirm: 'Подтвердить: {{result}}',
     reportedBy: 'Счёт от игрока {{name}}',
     pendingHint:
       'Он будет засчитан после подтверждения другой командой или автоматически {{deadline, dateAndTime}}.',
@@ -245,7 +323,10 @@ export default {
     dispute: 'Счёт неверный',
     disputeReason: 'Каким был счёт на самом деле?',
     disputeHint: 'До решения администратора рейтинг не изменится.',
-    submitDispute: 'Оспорить {{score}}',
+    submitDispute: 'Оспорить: {{result}}',
+    summary: '$t(players.outcomes.{{outcome}}) {{score}}',
+    ownPartner: 'Ваш партнёр',
+    partnerOf: '{{name}}: партнёр',
   },
   explanation: {
     title: 'Изменения рейтинга',
@@ -282,5 +363,8 @@ export default {
       title: 'Аннулировать результат?',
       message: 'Матч будет считаться отменённым, рейтинг не изменится.',
     },
+  },
+  effects: {
+    seatLostAtClub: 'Один игрок теряет место: он не может играть в этом клубе',
   },
 } satisfies Translation<typeof english>;

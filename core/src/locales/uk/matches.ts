@@ -13,8 +13,7 @@ export default {
     booking_has_match: 'На це бронювання вже створено матч.',
     booking_unusable_for_match: 'Виберіть підтверджене бронювання, не зайняте турніром.',
     seat_taken: 'Це місце щойно зайняли.',
-    match_guests_not_allowed:
-      'Гості грають лише в товариських матчах, де не потрібен підтверджений рівень.',
+    match_guests_not_allowed: 'Гості не грають у матчах, де потрібен підтверджений рівень.',
     result_not_reported: 'Рахунок ще ніхто не вніс.',
     result_already_reported: 'Інший гравець уже вніс рахунок.',
     result_changed: 'Рахунок щойно виправили. Перевірте його ще раз.',
@@ -27,6 +26,13 @@ export default {
     set_after_match_won: 'Після перемоги 2–0 сет не грають. Видаліть третій сет.',
     invalid_set: 'Сет {{setNumber}} не може закінчитися з таким рахунком.',
     invalid_unfinished_set: 'Сет {{setNumber}}: вкажіть проміжний рахунок.',
+    match_full: 'Усі місця зайнято.',
+    match_players_changed: 'Склад щойно змінився. Перевірте команди ще раз.',
+    seat_count_fixed: 'Формат не можна змінити, коли в матчі вже є другий гравець.',
+    seated_player_unrated:
+      'Один із гравців ще не має рейтингу в цьому виді спорту, тому матч не може бути рейтинговим.',
+    seated_player_at_limit:
+      'Один із гравців вичерпав ліміт рейтингових матчів на цю дату ({{limit}}).',
   },
   messages: {
     matches: {
@@ -40,7 +46,7 @@ export default {
       },
       full: {
         title: 'Ваш матч зібрано',
-        body: '{{clubName}}, {{startsAt, dateAndTime}}. Усі чотири місця зайнято.',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Усі місця зайнято.',
       },
       seatFreed: {
         title: 'У вашому матчі звільнилося місце',
@@ -71,11 +77,11 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}}. Якщо корт було заброньовано, бронювання зберігається.',
       },
       scoreToConfirm: {
-        title: 'Підтвердьте рахунок',
-        body: '{{actorName}} вказує рахунок своєї команди: {{score}}. Якщо не оскаржити, його буде зараховано через 48 годин.',
+        title: 'Підтвердьте результат: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Рахунок від гравця {{actorName}}. Якщо не оскаржити, його буде зараховано через 48 годин.',
       },
       resultConfirmed: {
-        title: 'Результат підтверджено: {{score}}',
+        title: 'Результат підтверджено: $t(results.summary)',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       resultDisputed: {
@@ -89,6 +95,42 @@ export default {
       disputeOpened: {
         title: 'Результат чекає на ваше рішення',
         body: '{{actorName}} оскаржує рахунок матчу.',
+      },
+      scoreWithNewTeams: {
+        title: 'Склади виправлено. Ваш результат: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Рахунок від гравця {{actorName}}. Якщо не оскаржити, його буде зараховано через 48 годин.',
+      },
+      resultUpheld: {
+        title: 'Адміністратор залишив рахунок у силі: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      resultCorrected: {
+        title: 'Адміністратор змінив рахунок: $t(results.summary)',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      organiserUnavailable: {
+        title: 'Ваш матч скасовано',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Обліковий запис організатора більше не активний.',
+      },
+      courtChanged: {
+        title: 'Ваш матч має новий корт або час завершення',
+        body: 'Тепер: {{clubName}}, {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+      },
+      movedWithFreeSeat: {
+        title: 'Матч перенесено, і в ньому бракує гравця',
+        body: 'Тепер: {{clubName}}, {{startsAt, dateAndTime}}. Зіграти зможуть не всі. Запросіть заміну.',
+      },
+      movedToUnavailableClub: {
+        title: 'Матч перенесено, ваше місце звільнено',
+        body: 'Тепер: {{clubName}}, {{startsAt, dateAndTime}}. Ви не можете грати в цьому клубі.',
+      },
+      teamsChanged: {
+        title: 'У вашому матчі нова розстановка',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Подивіться, з ким ви граєте.',
+      },
+      termsChanged: {
+        title: 'Організатор змінив умови матчу',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}. Тепер: $t(matches.visibilities.{{visibility}}) · $t(matches.types.{{matchType}}) · $t(level.{{levelKind}}) · $t(matches.verification.{{verification}})',
       },
     },
     reminders: {
@@ -116,7 +158,7 @@ export default {
       current: 'У вас немає майбутніх матчів',
       past: 'У вас немає минулих матчів',
     },
-    emptyHint: 'Створіть матч, і до вас приєднаються ще троє.',
+    emptyHint: 'Створіть матч, і до вас приєднаються інші.',
     showAllOpen: 'Усі відкриті матчі',
     awaitedScores_one: '{{count}} матч чекає на рахунок',
     awaitedScores_few: '{{count}} матчі чекають на рахунок',
@@ -127,6 +169,7 @@ export default {
       level: 'Рівень',
       anyDay: 'Будь-який день',
       anyType: 'Будь-який тип',
+      anyFormat: 'Будь-який формат',
     },
     type: 'Тип матчу',
     types: {
@@ -134,7 +177,7 @@ export default {
       friendly: 'Товариський',
     },
     typeHints: {
-      competitive: 'Результат змінює рейтинг усіх чотирьох',
+      competitive: 'Результат змінює рейтинг усіх гравців',
       friendly: 'Результат не впливає на рейтинг',
     },
     statuses: {
@@ -142,18 +185,19 @@ export default {
       played: 'Чекає на результат',
       disputed: 'Рахунок оскаржено',
       cancelled: 'Скасовано',
+      unfilled: 'Не зібрався',
     },
     cancellationReasons: {
       organiser: 'Організатор скасував цей матч.',
       booking_cancelled: 'Бронювання корту скасовано.',
-      not_filled: 'До початку не набралося чотирьох гравців.',
+      not_filled: 'Не всі місця було зайнято вчасно.',
       result_voided: 'Адміністратор анулював оскаржений результат.',
+      organiser_unavailable: 'Обліковий запис організатора більше не активний.',
     },
     seatsLeft_one: 'Лишилося {{count}} місце',
     seatsLeft_few: 'Лишилося {{count}} місця',
     seatsLeft_many: 'Лишилося {{count}} місць',
     seatsLeft_other: 'Лишилося {{count}} місця',
-    courtBooked: 'Корт заброньовано',
     courtNotBooked: 'Корт не заброньовано',
     courtByOrganiser: 'Корт бронює організатор',
     you: 'Ви',
@@ -161,8 +205,6 @@ export default {
     organiser: 'Організатор',
     freeSeat: 'Вільно',
     takeSeat: 'Зайняти місце',
-    noFreeSeat: 'Усі чотири місця зайнято.',
-    sitHere: 'Зайняти це місце',
     guest: 'Гість',
     guestName: 'Ім’я гостя',
     guestHint: 'Для друга, який не має застосунку',
@@ -185,9 +227,8 @@ export default {
     ifYouWin: 'У разі перемоги',
     ifYouLose: 'У разі поразки',
     deltaRange: 'від {{from}} до {{to}}',
-    previewEstimate: 'Розрахунок приблизний, доки не зайнято всі чотири місця',
+    previewEstimate: 'Розрахунок приблизний, доки не зайнято всі місця',
     openChat: 'Відкрити чат гравців',
-    editNotes: 'Опис і чат',
     description: 'Опис (необов’язково)',
     chatUrl: 'Посилання на чат (необов’язково)',
     chatUrlHint: 'Telegram або WhatsApp. Його бачать лише гравці.',
@@ -197,8 +238,8 @@ export default {
       'Забронюйте корт і використайте його для матчу. Клуб і час матчу стануть такими, як у бронюванні.',
     openMatch: 'Відкрити матч',
     useForMatch: 'Використати для мого матчу',
-    turnIntoMatch: 'Створити матч на цьому корті',
-    turnIntoMatchHint: 'Знайдіть гравців і запишіть рахунок',
+    findPlayers: 'Знайти гравців у місті',
+    findPlayersHint: 'Створіть відкритий матч на цьому корті',
     newMatch: 'Новий матч',
     create: 'Створити матч',
     myBooking: 'Моє бронювання',
@@ -215,9 +256,46 @@ export default {
     moveTitle: 'Перенести цей матч?',
     moveMessage:
       'Нове місце й час: {{clubName}}, {{startsAt, dateAndTime}}. Інші гравці отримають сповіщення.',
-    whoSitsHere: 'Хто займе це місце?',
     freeAtStart: 'Вільно о {{startsAt, time}}',
     noCourtAtStart: 'О {{startsAt, time}} у клубі немає вільного корту.',
+    format: 'Формат',
+    formatOf4: 'Парний',
+    formatOf2: 'Одиночний',
+    visibilities: {
+      open: 'Відкритий матч',
+      private: 'Закритий матч',
+    },
+    visibilityHints: {
+      open: 'Видно у списку всьому місту',
+      private: 'Лише за вашим посиланням або запрошенням',
+    },
+    verification: {
+      required: 'Лише з підтвердженим рівнем',
+      optional: 'Підтвердження не потрібне',
+    },
+    openToCity: 'Відкрити всім',
+    openToCityTitle: 'Відкрити вільні місця для всіх?',
+    openToCityMessage:
+      'Матч з’явиться у списку міста, і приєднатися зможе будь-який гравець відповідного рівня. Учасники отримають сповіщення.',
+    moveHere: 'Перейти сюди',
+    guestUnrated: 'Якщо грає гість, матч не змінює рейтинг.',
+    replaceGuest: 'Це я: {{name}}',
+    lateSeatTitle: 'Ви грали в цьому матчі?',
+    lateSeatMessage: 'Він уже почався, тому звільнити місце потім не вдасться.',
+    lateSeating: 'Щоб внести рахунок, заповніть усі місця',
+    lateSeatingHint: 'Ті, хто грав, можуть зайняти місця протягом 24 годин після завершення.',
+    swapWith: 'Поміняти місцями: {{name}}',
+    moveToOtherTeam: 'Перевести в іншу команду',
+    removePlayerMessage:
+      'Місце звільниться, гравці отримають сповіщення. Повернутися цей гравець зможе лише за вашим запрошенням.',
+    edit: 'Змінити матч',
+    notPlaying: 'Не грає',
+    each: 'з гравця',
+    takenSeat: 'Зайнято',
+    signInToJoin: 'Увійти й зайняти місце',
+    signInHint: 'Увійдіть, щоб побачити, хто грає.',
+    editHint:
+      'Нові обмеження діють для тих, хто приєднається пізніше. Гравці збережуть місця й дізнаються про нові умови.',
   },
   results: {
     actions: {
@@ -236,8 +314,8 @@ export default {
     },
     unfinishedHint: 'Останній сет не дограно, тому він не враховується.',
     addSet: 'Додати сет',
-    submit: 'Зберегти {{score}}',
-    confirm: 'Підтвердити {{score}}',
+    submit: 'Зберегти: {{result}}',
+    confirm: 'Підтвердити: {{result}}',
     reportedBy: 'Рахунок від гравця {{name}}',
     pendingHint:
       'Його буде зараховано після підтвердження іншою командою або автоматично {{deadline, dateAndTime}}.',
@@ -246,7 +324,10 @@ export default {
     dispute: 'Рахунок неправильний',
     disputeReason: 'Яким був рахунок насправді?',
     disputeHint: 'До рішення адміністратора рейтинг не зміниться.',
-    submitDispute: 'Оскаржити {{score}}',
+    submitDispute: 'Оскаржити: {{result}}',
+    summary: '$t(players.outcomes.{{outcome}}) {{score}}',
+    ownPartner: 'Ваш партнер',
+    partnerOf: '{{name}}: партнер',
   },
   explanation: {
     title: 'Зміни рейтингу',
@@ -283,5 +364,8 @@ export default {
       title: 'Анулювати результат?',
       message: 'Матч вважатиметься скасованим, рейтинг не зміниться.',
     },
+  },
+  effects: {
+    seatLostAtClub: 'Один гравець втрачає місце: він не може грати в цьому клубі',
   },
 } satisfies Translation<typeof english>;

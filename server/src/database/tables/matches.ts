@@ -3,6 +3,8 @@ import type {
   MatchCancellationReason,
   MatchStatus,
   MatchType,
+  MatchVisibility,
+  SeatCount,
 } from '@padel/core/domain/matches.ts';
 import type { SetScore } from '@padel/core/domain/matchScore.ts';
 import type { Sport } from '@padel/core/enums.ts';
@@ -24,6 +26,10 @@ export type MatchTables = {
     minRatingMilli: number;
     maxRatingMilli: number;
     isVerifiedOnly: Generated<boolean>;
+    visibility: Generated<MatchVisibility>;
+    seatCount: Generated<SeatCount>;
+    /** The players whom the organiser removed, and who have not returned. */
+    removedUserIds: Generated<string[]>;
     description: Generated<string>;
     chatUrl: string | null;
     status: Generated<StoredMatchStatus>;
@@ -34,13 +40,15 @@ export type MatchTables = {
   };
   matchSeats: {
     matchId: string;
-    /** This column and the next two are copies from the match, which a foreign key keeps current. */
+    /** This column and the next three are copies from the match, which a foreign key keeps current. */
     startsAt: Date;
     endsAt: Date;
     matchStatus: StoredMatchStatus;
+    seatCount: SeatCount;
     seatIndex: number;
     /** Null for a guest. */
     userId: string | null;
+    guestId: string | null;
     guestName: string | null;
     /** This column and the next three are the seat's `RatingChange`, or all null. */
     beforeMilli: number | null;

@@ -1,10 +1,11 @@
 // A chat's crawler does not send its users' language, so these previews use the organiser's.
 // Chats keep a preview for days, so it leaves out the number of free seats.
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
-import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
+import { hasLevelRange } from '@padel/core/domain/ratingScale.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import type { Language, Sport } from '@padel/core/enums.ts';
 import { formatDate, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
+import { isMatchListed } from '../../database/matchExpressions.ts';
 import type { Database } from '../../database/schema.ts';
 import type { LinkPreview } from '../../http/webApp/linkPreview.ts';
 import { getTranslator } from '../../translator.ts';
@@ -41,29 +42,28 @@ async function buildPreview(
   const t = getTranslator(language);
   const club = await getActiveClub(db, row.clubId);
   const span = formatTimeSpan(row, club.timeZone);
-  const hasLevelLimits = minRatingMilli > MIN_RATING_MILLI || maxRatingMilli < MAX_RATING_MILLI;
   return {
     title: joinDetails(row.status === 'cancelled' && t('linkPreviews.cancelled'), name),
     description: joinDetails(
       `${formatDate(span.startsAt, language, 'long')}, ${formatTimeRange(span)}`,
       club.name,
       t(`sports.${row.sport}`),
-      hasLevelLimits && t('linkPreviews.levels', { minRatingMilli, maxRatingMilli }),
+      hasLevelRange(row) && t('linkPreviews.levels', { minRatingMilli, maxRatingMilli }),
     ),
     imagePath: buildPhotoUrl(club.photoIds[0]),
   };
 }
 
-export const readMatchPreview: PreviewReader = async ({ db }, matchId) => {
+export const readMatchPreview: PreviewReader = async ({ db, clock }, matchId) => {
   const match = await db
     .selectFrom('matches')
     .innerJoin('users', 'users.id', 'organiserId')
-    .select([...PREVIEW_COLUMNS, 'matchType'])
+    .select([...PREVIEW_COLUMNS, 'matchType', isMatchListed(clock.getTime()).as('isListed')])
     .where('matches.id', '=', matchId)
     .executeTakeFirst();
   if (!match) return undefined;
   const name = getTranslator(match.language)(`linkPreviews.matchNames.${match.matchType}`);
-  return buildPreview(db, match, name);
+  return { ...(await buildPreview(db, match, name)), isUnlisted: !match.isListed };
 };
 
 export const readTournamentPreview: PreviewReader = async ({ db }, tournamentId) => {

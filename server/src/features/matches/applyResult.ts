@@ -5,6 +5,7 @@ import {
   type MatchScore,
   orientScore,
 } from '@padel/core/domain/matchScore.ts';
+import { hasGuest } from '@padel/core/domain/matchSeating.ts';
 import { RANKING_MIN_MATCH_COUNT, RANKING_PERIOD_MINUTES } from '@padel/core/domain/ranking.ts';
 import { computeRatingChange, increaseReliability } from '@padel/core/domain/ratings.ts';
 import type { Sport } from '@padel/core/enums.ts';
@@ -17,17 +18,18 @@ import { type LockedMatch, updateMatch } from './matchState.ts';
 /** `userIds` has one player per seat, each with a rating in the match's sport. */
 async function updateRatings(
   transaction: Transaction,
-  { id: matchId, sport }: LockedMatch,
+  { id: matchId, sport, seats }: LockedMatch,
   userIds: readonly string[],
   score: MatchScore,
 ): Promise<void> {
-  const ratings = (await lockRatings(transaction, userIds, sport)).toSorted(
-    (first, second) => userIds.indexOf(first.userId) - userIds.indexOf(second.userId),
-  );
+  const ratings = await lockRatings(transaction, userIds, sport);
   // A draw also takes the locks, which serialize `extendRankingEntries` per player.
   if (computeSetDifference(score) === 0) return;
-  const ratingsMilli = ratings.map(({ ratingMilli }) => ratingMilli);
-  for (const [seatIndex, rating] of ratings.entries()) {
+  const ratedSeats = seats.flatMap(({ seatIndex, userId }) =>
+    ratings.filter((rating) => rating.userId === userId).map((rating) => ({ seatIndex, rating })),
+  );
+  const ratingsMilli = ratedSeats.map(({ rating }) => rating.ratingMilli);
+  for (const { seatIndex, rating } of ratedSeats) {
     const setDifference = computeSetDifference(orientScore(score, getTeamIndex(seatIndex)));
     const change = computeRatingChange(rating, { seatIndex, ratingsMilli, setDifference });
     await writeRating(
@@ -67,7 +69,10 @@ async function extendRankingEntries(
     on conflict (user_id, sport) do update set ranked_until = excluded.ranked_until`.execute(db);
 }
 
-/** Makes `score` the final result of the locked `match`, and rates a competitive match. */
+/**
+ * Makes `score` the final result of the locked `match`, and rates a competitive match. One with a
+ * guest becomes friendly, so that it counts for no rating and no rank.
+ */
 export async function applyResult(
   transaction: Transaction,
   match: LockedMatch,
@@ -80,8 +85,9 @@ export async function applyResult(
     .set({ status: 'confirmed', sets: toJsonb(sets), isLastSetUnfinished, confirmedBy })
     .where('matchId', '=', match.id)
     .execute();
-  await updateMatch(transaction, match.id, { status: 'scored' });
-  if (match.matchType === 'friendly') return;
+  const matchType = hasGuest(match) ? 'friendly' : match.matchType;
+  await updateMatch(transaction, match.id, { status: 'scored', matchType });
+  if (matchType === 'friendly') return;
   const userIds = match.seats.flatMap(({ userId }) => userId ?? []);
   await updateRatings(transaction, match, userIds, score);
   await extendRankingEntries(transaction, userIds, match.sport);

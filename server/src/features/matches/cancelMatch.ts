@@ -1,12 +1,13 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import { deriveMatchState, type MatchCancellationReason } from '@padel/core/domain/matches.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
-import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
+import { isPastSeatingDeadline } from '../../database/matchExpressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { processRows } from '../../processRows.ts';
 import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
+import { removeCandidates } from '../invitations/candidates.ts';
 import { changeMatch } from './changeMatch.ts';
 import { hasParticipant } from './listMatches.ts';
 import {
@@ -16,11 +17,12 @@ import {
   lockMatch,
   updateMatch,
 } from './matchState.ts';
-import { notifyParticipants } from './notifyParticipants.ts';
+import { notifyParticipants, toSubject } from './notifyParticipants.ts';
 import type { Viewer } from './readMatches.ts';
 
 const NOTIFICATION_TYPES: Record<MatchCancellationReason, NotificationType> = {
   organiser: 'matches.cancelled',
+  organiser_unavailable: 'matches.organiserUnavailable',
   booking_cancelled: 'matches.cancelled',
   not_filled: 'matches.notFilled',
   result_voided: 'matches.resultVoided',
@@ -35,6 +37,9 @@ export async function markMatchCancelled(
 ): Promise<void> {
   await updateMatch(transaction, match.id, { status: 'cancelled', cancellationReason: reason });
   if (actorId) await recordSubjectEffect(transaction, match, 'matchCancelled');
+  await removeCandidates(transaction, toSubject(match));
+  // The court time of such a match is long over, so nobody's plans change.
+  if (reason === 'not_filled' && match.bookingId) return;
   await notifyParticipants(transaction, match, { type: NOTIFICATION_TYPES[reason], actorId });
 }
 
@@ -48,16 +53,12 @@ export function cancelOwnMatch(context: Context, user: Viewer, matchId: string):
 }
 
 function selectUnfilledMatches(db: Database, now: Date) {
-  return db
-    .selectFrom('matches')
-    .select('id')
-    .where('status', '=', sql.lit('open'))
-    .where('startsAt', '<=', now);
+  return db.selectFrom('matches').select('id').where(isPastSeatingDeadline(now));
 }
 
 async function cancelMatchIfUnfilled(transaction: Transaction, matchId: string): Promise<void> {
   const match = await lockMatch(transaction, matchId);
-  if (match.status === 'open' && match.startsAt <= transaction.now)
+  if (match.status === 'open' && deriveMatchState(match, transaction.now).status === 'cancelled')
     await markMatchCancelled(transaction, match, 'not_filled', null);
 }
 

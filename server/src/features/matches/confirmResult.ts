@@ -1,17 +1,13 @@
 import type { Match } from '@padel/core/contract/matches.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
 import {
   findPlayerSeat,
   getSubmittedResultAction,
-  getTeamIndex,
   type ResultAction,
-  TEAM_INDEXES,
 } from '@padel/core/domain/matches.ts';
-import {
-  areScoresEqual,
-  formatScore,
-  type MatchScore,
-  orientScore,
-} from '@padel/core/domain/matchScore.ts';
+import { areScoresEqual, type MatchScore } from '@padel/core/domain/matchScore.ts';
+import { hasTeamA } from '@padel/core/domain/matchTeams.ts';
+import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
@@ -20,9 +16,11 @@ import { processRows } from '../../processRows.ts';
 import { applyResult } from './applyResult.ts';
 import { changeMatch } from './changeMatch.ts';
 import { type LockedMatch, lockMatch } from './matchState.ts';
-import { notifyParticipants } from './notifyParticipants.ts';
+import { notifyTeams } from './notifyParticipants.ts';
 import type { Viewer } from './readMatches.ts';
 import type { StoredResult } from './submitResult.ts';
+
+type SeenResult = RouteBody<'POST /matches/:matchId/result/confirmation'>;
 
 /** Applies `score` to the locked `match`, and tells each team the score from its own side. */
 export async function finalizeResult(
@@ -30,24 +28,17 @@ export async function finalizeResult(
   match: LockedMatch,
   score: MatchScore,
   actorId: string | null,
+  type: NotificationType = 'matches.resultConfirmed',
 ): Promise<void> {
-  for (const teamIndex of TEAM_INDEXES) {
-    const team = match.seats.filter(({ seatIndex }) => getTeamIndex(seatIndex) === teamIndex);
-    await notifyParticipants(transaction, match, {
-      type: 'matches.resultConfirmed',
-      actorId,
-      recipientIds: team.map(({ userId }) => userId),
-      params: { score: formatScore(orientScore(score, teamIndex)) },
-    });
-  }
+  await notifyTeams(transaction, match, { type, actorId, score });
   await applyResult(transaction, match, score, actorId);
 }
 
-/** Returns the result if the action of `userId` is one of `allowedActions`, and it still agrees with `seenScore`. */
+/** Returns the result if the action of `userId` is one of `allowedActions`, and it is still the one that they saw. */
 export function getResultToAnswer(
   { seats, result }: LockedMatch,
   userId: string,
-  seenScore: Partial<MatchScore>,
+  { teamA, ...seenScore }: SeenResult,
   allowedActions: readonly ResultAction[],
 ): StoredResult {
   if (!findPlayerSeat(seats, userId)) throw new ApiError('forbidden');
@@ -55,7 +46,8 @@ export function getResultToAnswer(
   if (!allowedActions.includes(getSubmittedResultAction(seats, result.reportedBy, userId)))
     throw new ApiError('opponent_answer_required');
   if (result.status === 'voided') throw new ApiError('match_cancelled');
-  if (!areScoresEqual(result, { ...result, ...seenScore })) throw new ApiError('result_changed');
+  if (!areScoresEqual(result, { ...result, ...seenScore }) || (teamA && !hasTeamA(seats, teamA)))
+    throw new ApiError('result_changed');
   return result;
 }
 
@@ -63,10 +55,10 @@ export function confirmResult(
   context: Context,
   user: Viewer,
   matchId: string,
-  seenScore: Partial<MatchScore>,
+  seenResult: SeenResult,
 ): Promise<Match> {
   return changeMatch(context, user, matchId, async (transaction, match) => {
-    const result = getResultToAnswer(match, user.id, seenScore, ['answer']);
+    const result = getResultToAnswer(match, user.id, seenResult, ['answer']);
     if (result.status === 'disputed') throw new ApiError('result_disputed');
     if (result.status === 'pending') await finalizeResult(transaction, match, result, user.id);
   });

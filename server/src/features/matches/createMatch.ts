@@ -11,15 +11,16 @@ import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempoten
 import { isSpanOpen } from '../availability/quoteCourtTime.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { lockActingUser } from '../users/locks.ts';
+import { assertAdmitted, seatPlayer } from './admitPlayer.ts';
 import { lockBookedVenue, type Venue } from './matchBookings.ts';
+import { sendInvitations } from './matchInvitations.ts';
 import { lockMatch, rethrowMatchError } from './matchState.ts';
 import { getMatch } from './readMatches.ts';
 import { countOrganisedMatches } from './schedules.ts';
-import { seatPlayer } from './writeSeats.ts';
 
 type MatchRequest = RouteBody<'POST /matches'>;
 
-const ORGANISER_SEAT_INDEX = 0;
+export const ORGANISER_SEAT_INDEX = 0;
 const REQUIRED_WITHOUT_BOOKING = 'is required unless bookingId is given';
 
 async function getUnbookedVenue(
@@ -43,6 +44,13 @@ async function getUnbookedVenue(
   return { clubId, sport, bookingId: null, ...span };
 }
 
+export function assertValidLevelRange(
+  range: Pick<MatchRequest, 'minRatingMilli' | 'maxRatingMilli'>,
+): void {
+  if (range.maxRatingMilli < range.minRatingMilli)
+    throw createValidationError('maxRatingMilli', 'must be at least minRatingMilli');
+}
+
 export async function createMatch(
   context: Context,
   user: SessionUser,
@@ -51,8 +59,7 @@ export async function createMatch(
 ): Promise<Match> {
   const { matchType, minRatingMilli, maxRatingMilli, isVerifiedOnly, description, chatUrl } =
     request;
-  if (maxRatingMilli < minRatingMilli)
-    throw createValidationError('maxRatingMilli', 'must be at least minRatingMilli');
+  assertValidLevelRange(request);
   const matchId = await runIdempotentWrite(context, idempotency, async (transaction, id) => {
     await lockActingUser(transaction, user.id);
     const organisedMatches = await countOrganisedMatches(transaction.db, user.id, transaction.now);
@@ -72,11 +79,16 @@ export async function createMatch(
         isVerifiedOnly,
         description,
         chatUrl,
+        visibility: request.visibility,
+        seatCount: request.seatCount,
         createdAt: transaction.now,
       })
       .execute()
       .catch(rethrowMatchError);
-    await seatPlayer(transaction, await lockMatch(transaction, id), user.id, ORGANISER_SEAT_INDEX);
+    const match = await lockMatch(transaction, id);
+    await assertAdmitted(transaction, match, user.id);
+    await seatPlayer(transaction, match, user.id, ORGANISER_SEAT_INDEX);
+    if (request.inviteeIds) await sendInvitations(transaction, match, request.inviteeIds);
   });
   return getMatch(context, user, matchId);
 }

@@ -14,7 +14,7 @@ import { finalizeResult, getResultToAnswer } from './confirmResult.ts';
 import { updateMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
 import type { Viewer } from './readMatches.ts';
-import { assertPending, assertValidScore } from './submitResult.ts';
+import { assertPending, assertValidScore, correctTeams } from './submitResult.ts';
 
 type ResolutionRequest = RouteBody<'PUT /admin/disputes/:matchId/resolution'>;
 
@@ -28,10 +28,10 @@ export function disputeResult(
   context: Context,
   user: Viewer,
   matchId: string,
-  { reason, ...seenScore }: RouteBody<'POST /matches/:matchId/result/dispute'>,
+  { reason, ...seenResult }: RouteBody<'POST /matches/:matchId/result/dispute'>,
 ): Promise<Match> {
   return changeMatch(context, user, matchId, async (transaction, match) => {
-    const result = getResultToAnswer(match, user.id, seenScore, ['answer', 'dispute']);
+    const result = getResultToAnswer(match, user.id, seenResult, ['answer', 'dispute']);
     if (result.status === 'disputed') return;
     assertPending(result, transaction.now);
     await transaction.db
@@ -88,7 +88,10 @@ export function resolveDispute(
       targetId: matchId,
     });
     if (resolution === 'voided')
-      await markMatchCancelled(transaction, match, 'result_voided', admin.id);
-    else await finalizeResult(transaction, match, score, admin.id);
+      return markMatchCancelled(transaction, match, 'result_voided', admin.id);
+    if (resolution === 'upheld')
+      return finalizeResult(transaction, match, score, admin.id, 'matches.resultUpheld');
+    const correctedMatch = await correctTeams(transaction, match, request.teamA);
+    return finalizeResult(transaction, correctedMatch, score, admin.id, 'matches.resultCorrected');
   });
 }

@@ -1,12 +1,13 @@
 import type { Match, MatchSummary } from '@padel/core/contract/matches.ts';
 import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
-import type { MatchType } from '@padel/core/domain/matches.ts';
+import type { MatchType, SeatCount } from '@padel/core/domain/matches.ts';
 import { roundRating } from '@padel/core/domain/ratingScale.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { Sport } from '@padel/core/enums.ts';
-import { sql, type SqlBool } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
+import { isMatchListed, isPastSeatingDeadline } from '../../database/matchExpressions.ts';
 import {
   fetchPage,
   type Page,
@@ -17,6 +18,8 @@ import {
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
+import { hasCandidate } from '../invitations/candidates.ts';
+import { selectInviteeIds } from '../invitations/invitations.ts';
 import { listAdminIds } from '../users/administrators.ts';
 import { getCity } from '../users/cities.ts';
 import {
@@ -37,24 +40,30 @@ type OpenMatchParams = RowRange & {
   /** This filter and those below are off if null. */
   sport: Sport | null;
   matchType: MatchType | null;
+  seatCount: SeatCount | null;
   ratingMilli: number | null;
   dayStart: Date | null;
   dayEnd: Date | null;
 };
 
+/** A condition on `matches`: neither the organiser nor `userId` has blocked the other. */
+function hasNoOrganiserBlock(userId: string | RawBuilder<string>) {
+  return sql<SqlBool>`not exists (select from user_blocks
+    where (blocker_id, blocked_id) in ((organiser_id, ${userId}), (${userId}, organiser_id)))`;
+}
+
 const selectOpenMatches = prepareQuery((db, bindParameter: ParameterBinder<OpenMatchParams>) =>
   selectMatchSummaries(db)
     .where(
-      sql<SqlBool>`matches.status = 'open' and starts_at > ${bindParameter('now')}
+      sql<SqlBool>`matches.status = 'open' and ${isMatchListed(bindParameter('now'))}
         and clubs.status = 'active' and clubs.city_id = ${bindParameter('cityId')}
-        and starts_at >= coalesce(${bindParameter('dayStart')}, timestamptz '-infinity')
+        and starts_at >= coalesce(${bindParameter('dayStart')}, ${bindParameter('now')}::timestamptz)
         and starts_at < coalesce(${bindParameter('dayEnd')}, timestamptz 'infinity')
         and (sport = ${bindParameter('sport')}) is not false
         and (match_type = ${bindParameter('matchType')}) is not false
+        and (seat_count = ${bindParameter('seatCount')}) is not false
         and (${bindParameter('ratingMilli')} between min_rating_milli and max_rating_milli) is not false
-        and exists (select from match_seats where match_id = matches.id)
-        and not exists (select from user_blocks where (blocker_id, blocked_id)
-          in ((organiser_id, ${bindParameter('userId')}), (${bindParameter('userId')}, organiser_id)))`,
+        and ${hasNoOrganiserBlock(bindParameter('userId'))}`,
     )
     .orderBy('startsAt')
     .orderBy('matches.id')
@@ -69,7 +78,7 @@ export async function listOpenMatches(
   user: SessionUser,
   query: RouteQuery<'GET /matches'>,
 ): Promise<Page<MatchSummary>> {
-  const { sport = null, matchType = null, date, ratingMilli } = query;
+  const { sport = null, matchType = null, seatCount = null, date, ratingMilli } = query;
   const now = clock.getTime();
   const { id: cityId, timeZone } = await getCity(db, query.cityId ?? user.cityId);
   const params = {
@@ -78,6 +87,7 @@ export async function listOpenMatches(
     now,
     sport,
     matchType,
+    seatCount,
     ratingMilli: ratingMilli ? roundRating(ratingMilli) : null,
     dayStart: date ? resolveInstant(date, 0, timeZone) : null,
     dayEnd: date ? resolveInstant(date, MINUTES_PER_DAY, timeZone) : null,
@@ -107,16 +117,18 @@ export function listOwnMatches(
 ): Promise<Page<Match>> {
   const now = context.clock.getTime();
   const isCurrent = sql<SqlBool>`case matches.status
-    when 'open' then starts_at > ${now}
+    when 'open' then not ${isPastSeatingDeadline(now)}
     when 'full' then starts_at > ${addMinutes(now, -UNSCORED_LISTING_MINUTES)}
       or exists (select from match_results where match_id = matches.id)
     else matches.status = 'disputed' end`;
-  const matches = selectMatches(context.db).where(hasParticipant(user.id));
-  const filteredQuery =
-    query.period === 'current'
-      ? matches.where(isCurrent).orderBy('startsAt')
-      : matches.where((eb) => eb.not(isCurrent)).orderBy('startsAt', 'desc');
-  return selectMatchPage(context, user, filteredQuery, query);
+  const matches = selectMatches(context.db, user);
+  const ownMatches = matches.where(hasParticipant(user.id));
+  const queriesByPeriod = {
+    current: ownMatches.where(isCurrent).orderBy('startsAt'),
+    past: ownMatches.where((eb) => eb.not(isCurrent)).orderBy('startsAt', 'desc'),
+    prospective: matches.where(isProspectiveFor(user.id, now)).where(isCurrent).orderBy('startsAt'),
+  };
+  return selectMatchPage(context, user, queriesByPeriod[query.period], query);
 }
 
 export async function listDisputes(
@@ -124,7 +136,11 @@ export async function listDisputes(
   admin: Viewer,
   pageRequest: PageRequest,
 ): Promise<RouteResponse<'GET /admin/disputes'>> {
-  const matches = selectMatches(context.db).where('matches.status', '=', sql.lit('disputed'));
+  const matches = selectMatches(context.db, admin).where(
+    'matches.status',
+    '=',
+    sql.lit('disputed'),
+  );
   const page = await selectMatchPage(context, admin, matches.orderBy('startsAt'), pageRequest);
   return { ...page, adminCount: (await listAdminIds(context.db)).length };
 }
@@ -134,4 +150,10 @@ export function hasParticipant(userId: string) {
   return sql<SqlBool>`matches.id = any(array(
     select match_id from match_seats where user_id = ${userId}
     union all select id from matches where organiser_id = ${userId}))`;
+}
+
+/** A condition on `matches`: `userId` is invited, or waits for a seat of a match that has not started. */
+function isProspectiveFor(userId: string, now: Date) {
+  return sql<SqlBool>`${hasCandidate('matches.id', userId)} and ${hasNoOrganiserBlock(userId)}
+    and (starts_at > ${now} or ${userId} = any(${selectInviteeIds(sql.ref('matches.id'))}))`;
 }

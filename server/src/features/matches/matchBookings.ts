@@ -1,6 +1,7 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
-import { deriveMatchState } from '@padel/core/domain/matches.ts';
+import { deriveMatchState, isMatchUpcoming } from '@padel/core/domain/matches.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
@@ -78,19 +79,30 @@ async function lockDependentMatch(
   return status === 'cancelled' || match.result ? undefined : match;
 }
 
+/** A match that has started stays, so that it can be scored. */
 export async function cancelMatchOfBooking(
   transaction: Transaction,
-  { bookingId, actorId }: DomainEvents['bookingCancelled'],
+  { bookingId, reason, actorId }: DomainEvents['bookingCancelled'],
 ): Promise<void> {
   const match = await lockDependentMatch(transaction, bookingId);
-  if (match) await markMatchCancelled(transaction, match, 'booking_cancelled', actorId);
+  if (!match || !isMatchUpcoming(match, transaction.now)) return;
+  const matchReason =
+    reason === 'account_suspended' ? 'organiser_unavailable' : 'booking_cancelled';
+  await markMatchCancelled(transaction, match, matchReason, actorId);
 }
 
 export async function moveMatchOfBooking(
   transaction: Transaction,
-  { bookingId, startsAt, endsAt, actorId }: DomainEvents['bookingMoved'],
+  { bookingId, courtId, startsAt, endsAt, actorId }: DomainEvents['bookingMoved'],
 ): Promise<void> {
   const match = await lockDependentMatch(transaction, bookingId);
-  if (match)
-    await moveMatch(transaction, match, { startsAt, endsAt }, { type: 'matches.moved', actorId });
+  if (!match) return;
+  const club = await getClub(transaction.db, match.clubId);
+  const type =
+    startsAt.getTime() === match.startsAt.getTime() ? 'matches.courtChanged' : 'matches.moved';
+  const params = {
+    courtName: getCourt(club, courtId).name,
+    endsAt: formatTimestamp(endsAt, club.timeZone),
+  };
+  await moveMatch(transaction, match, { startsAt, endsAt }, { type, actorId, params });
 }

@@ -1,33 +1,55 @@
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
-import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { Transaction } from '../../context.ts';
+import type { SubjectMessage } from '../clubs/notifyAboutSubject.ts';
 import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
-import { type LockedMatch, updateMatch } from './matchState.ts';
+import { isBannedFromClub } from '../customers/bans.ts';
+import { markMatchChanged } from './markMatchChanged.ts';
+import { type LockedMatch, type LockedSeat, updateMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
 import { lockConflictingSeats } from './schedules.ts';
 import { deleteSeats } from './writeSeats.ts';
 
-/** Applies `change` to the locked `match`. A player whose schedule refuses the new time loses their seat. */
+async function listBannedSeats({ db }: Transaction, { clubId, seats }: LockedMatch) {
+  const bannedSeats: LockedSeat[] = [];
+  for (const seat of seats) {
+    if (seat.userId && (await isBannedFromClub(db, clubId, seat.userId))) bannedSeats.push(seat);
+  }
+  return bannedSeats;
+}
+
+/**
+ * Applies `change` to the locked `match`. A player whose schedule refuses the new time, or whom a new
+ * club has banned, loses their seat. The others get `message`, or learn that they are short of a player.
+ */
 export async function moveMatch(
   transaction: Transaction,
   match: LockedMatch,
   change: TimeSpan & Partial<Pick<LockedMatch, 'clubId' | 'bookingId'>>,
-  { type, actorId }: { type: NotificationType; actorId: string },
+  message: SubjectMessage & { actorId: string },
 ): Promise<void> {
+  markMatchChanged(transaction, match.id);
   // A change during play, such as an extension, must not unseat a player and so cancel the match.
   if (match.startsAt <= transaction.now && change.startsAt <= transaction.now) return;
   const movedMatch = { ...match, ...change };
-  const conflictingSeats = await lockConflictingSeats(transaction, movedMatch);
-  const recipientIds = await deleteSeats(transaction, match, conflictingSeats);
+  const bannedSeats =
+    movedMatch.clubId === match.clubId ? [] : await listBannedSeats(transaction, movedMatch);
+  const lostSeats = [
+    ...new Set([...bannedSeats, ...(await lockConflictingSeats(transaction, movedMatch))]),
+  ];
+  const recipientIds = await deleteSeats(transaction, movedMatch, lostSeats, message.actorId);
   await updateMatch(transaction, match.id, change);
+
   if (change.startsAt.getTime() !== match.startsAt.getTime())
     await recordSubjectEffect(transaction, movedMatch, 'matchMoved');
-  for (const { seatIndex } of conflictingSeats)
-    transaction.recordEffect({ type: 'seatLost', params: { seatIndex } });
-  await notifyParticipants(transaction, movedMatch, { type, actorId, recipientIds });
-  await notifyParticipants(transaction, movedMatch, {
-    type: 'matches.movedWithConflict',
-    actorId: null,
-    recipientIds: conflictingSeats.map(({ userId }) => userId),
-  });
+  const type = lostSeats.length > 0 ? 'matches.movedWithFreeSeat' : message.type;
+  await notifyParticipants(transaction, movedMatch, { ...message, type, recipientIds });
+  for (const seat of lostSeats) {
+    const isBanned = bannedSeats.includes(seat);
+    const params = { seatIndex: seat.seatIndex };
+    transaction.recordEffect({ type: isBanned ? 'seatLostAtClub' : 'seatLost', params });
+    await notifyParticipants(transaction, movedMatch, {
+      type: isBanned ? 'matches.movedToUnavailableClub' : 'matches.movedWithConflict',
+      recipientIds: [seat.userId],
+    });
+  }
 }

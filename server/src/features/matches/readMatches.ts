@@ -1,7 +1,8 @@
 import type { Match, MatchResult, MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
 import { PRICE_CHARGE_KINDS } from '@padel/core/domain/billing/ledger.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
-import { deriveMatchState } from '@padel/core/domain/matches.ts';
+import { computeSeatShare, deriveMatchState } from '@padel/core/domain/matches.ts';
+import { findClosedSeatingReason } from '@padel/core/domain/matchSeating.ts';
 import type { RatingChange } from '@padel/core/domain/ratings.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { type InferResult, sql } from 'kysely';
@@ -11,8 +12,11 @@ import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { attachClubs, type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { selectInviteeIds } from '../invitations/invitations.ts';
+import { hasSeatSubscription } from '../invitations/seatSubscriptions.ts';
 import { selectChargeSum } from '../ledger/readLedger.ts';
-import { listParticipantIds, MATCH_COLUMNS } from './matchState.ts';
+import { selectUserSummaries, selectUserSummary } from '../users/readUsers.ts';
+import { listParticipantIds, MATCH_COLUMNS, OCCUPANT_ID } from './matchState.ts';
 
 export type Viewer = Pick<SessionUser, 'id' | 'isAdmin'>;
 
@@ -33,7 +37,8 @@ const RATING_AT_START = sql`coalesce(
 const SEATS = sql<MatchSeat[]>`(
   select coalesce(json_agg(seat order by seat_index), '[]') from (
     select seat_index, match_seats.user_id, coalesce(guest_name, display_name) as display_name,
-      photo_id, ${RATING_AT_START} as rating_milli, ${SEAT_RATING_CHANGE} as rating_change
+      ${OCCUPANT_ID} as occupant_id, photo_id, ${RATING_AT_START} as rating_milli,
+      ${SEAT_RATING_CHANGE} as rating_change
     from match_seats
     left join users on users.id = match_seats.user_id
     where match_id = matches.id) as seat)`;
@@ -42,7 +47,8 @@ export function selectMatchSummaries(db: Database) {
   return db
     .selectFrom('matches')
     .innerJoin('clubs', 'clubs.id', 'matches.clubId')
-    .select([...MATCH_COLUMNS, 'clubs.revision', SEATS.as('seats')]);
+    .select([...MATCH_COLUMNS, 'clubs.revision', SEATS.as('seats')])
+    .select(selectChargeSum(PRICE_CHARGE_KINDS, 'matches.bookingId').as('priceTetri'));
 }
 
 type SummaryRow = InferResult<ReturnType<typeof selectMatchSummaries>>[number];
@@ -56,19 +62,24 @@ export function toMatchSummary(
     ...deriveMatchState(row, now),
     ...formatTimeSpan(row, row.club.timeZone),
     durationMinutes: getDurationMinutes(row),
+    shareTetri: row.bookingId ? computeSeatShare(row.priceTetri, row.seatCount) : null,
   };
 }
 
-export function selectMatches(db: Database) {
+export function selectMatches(db: Database, viewer: Viewer) {
+  const matchId = sql.ref<string>('matches.id');
   return selectMatchSummaries(db).select((eb) => [
     'matches.description',
     'matches.chatUrl',
-    jsonObjectFrom(
-      eb
-        .selectFrom('bookings')
-        .select(['courtId', selectChargeSum(PRICE_CHARGE_KINDS, 'bookings.id').as('priceTetri')])
-        .whereRef('bookings.id', '=', 'matches.bookingId'),
-    ).as('booking'),
+    selectUserSummary('matches.organiserId').as('organiser'),
+    selectUserSummaries(selectInviteeIds(matchId)).as('invitees'),
+    selectUserSummaries(sql.ref('matches.removedUserIds')).as('removedPlayers'),
+    hasSeatSubscription(matchId, viewer.id).as('hasSeatSubscription'),
+    eb
+      .selectFrom('bookings')
+      .select('courtId')
+      .whereRef('bookings.id', '=', 'matches.bookingId')
+      .as('courtId'),
     jsonObjectFrom(
       eb
         .selectFrom('matchResults')
@@ -81,7 +92,7 @@ export function selectMatches(db: Database) {
   ]);
 }
 
-/** Hides the chat link and the dispute's reason from a `viewer` who may not see them. */
+/** Hides what `viewer` may not see: the chat link, the dispute's reason, and who is invited or removed. */
 export async function toMatches(
   { db, clock }: Context,
   viewer: Viewer,
@@ -89,16 +100,20 @@ export async function toMatches(
 ): Promise<Match[]> {
   const now = clock.getTime();
   return (await attachClubs(db, rows)).map((row) => {
-    const { club, booking, result } = row;
+    const { club, courtId, priceTetri, result, organiser, removedPlayers } = row;
+    const invitees = findClosedSeatingReason(row, now) ? [] : row.invitees;
     const isParticipant = listParticipantIds(row).includes(viewer.id);
     return {
       ...toMatchSummary(row, now),
       description: row.description,
       chatUrl: isParticipant ? row.chatUrl : null,
-      court: booking && {
-        name: getCourt(club, booking.courtId).name,
-        priceTetri: booking.priceTetri,
-      },
+      court: courtId ? { name: getCourt(club, courtId).name, priceTetri } : null,
+      organiser,
+      invitees: isParticipant ? invitees : [],
+      removedPlayers: viewer.id === organiser.id ? removedPlayers : [],
+      isInvited: invitees.some(({ id }) => id === viewer.id),
+      wasRemoved: removedPlayers.some(({ id }) => id === viewer.id),
+      hasSeatSubscription: row.hasSeatSubscription,
       result: result && {
         ...result,
         autoConfirmsAt: formatTimestamp(new Date(result.autoConfirmsAt), club.timeZone),
@@ -109,7 +124,7 @@ export async function toMatches(
 }
 
 export async function getMatch(context: Context, viewer: Viewer, matchId: string): Promise<Match> {
-  const rows = await selectMatches(context.db).where('matches.id', '=', matchId).execute();
+  const rows = await selectMatches(context.db, viewer).where('matches.id', '=', matchId).execute();
   const [match] = await toMatches(context, viewer, rows);
   if (!match) throw createNotFoundError('matchId');
   return match;

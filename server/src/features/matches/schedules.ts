@@ -22,7 +22,7 @@ export async function listSeats(db: Database, userIds: readonly string[], earlie
     .innerJoin('matches', 'matches.id', 'matchId')
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select(['userId', 'matchId', 'matchType', 'matches.status', 'cancellationReason'])
-    .select(['matches.startsAt', 'matches.endsAt', 'timeZone'])
+    .select(['matches.startsAt', 'matches.endsAt', 'bookingId', 'timeZone'])
     .where(isAnyOf('userId', userIds))
     .where('matchSeats.startsAt', '>', addMinutes(earliestStart, -2 * MINUTES_PER_DAY))
     .where('matchStatus', '<>', 'cancelled')

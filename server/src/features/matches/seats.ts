@@ -1,17 +1,20 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { allowsGuests, findPlayerSeat } from '@padel/core/domain/matches.ts';
+import { findPlayerSeat } from '@padel/core/domain/matches.ts';
+import { listAvailableSeatIndexes, listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { assertAdmitted, seatPlayer } from './admitPlayer.ts';
 import { changeMatch } from './changeMatch.ts';
-import { assertOrganiser, assertUpcoming, type LockedMatch } from './matchState.ts';
+import {
+  assertOrganiser,
+  assertSeatingOpen,
+  assertUpcoming,
+  findOccupant,
+  type SeatReference,
+} from './matchState.ts';
+import { moveOccupant } from './moveOccupant.ts';
 import type { Viewer } from './readMatches.ts';
-import { releaseSeat, insertSeat, seatPlayer } from './writeSeats.ts';
-
-type SeatReference = Readonly<{ matchId: string; seatIndex: number }>;
-
-function findOccupant({ seats }: LockedMatch, seatIndex: number) {
-  return seats.find((seat) => seat.seatIndex === seatIndex);
-}
+import { insertSeat, releaseSeat } from './writeSeats.ts';
 
 export function takeSeat(
   context: Context,
@@ -21,17 +24,24 @@ export function takeSeat(
   return changeMatch(context, user, matchId, async (transaction, match) => {
     const occupant = findOccupant(match, seatIndex);
     if (occupant?.userId === user.id) return;
-    assertUpcoming(match, transaction.now);
-    if (occupant) throw new ApiError('seat_taken');
-    if (!findPlayerSeat(match.seats, user.id))
-      return seatPlayer(transaction, match, user.id, seatIndex);
-    await transaction.db
-      .updateTable('matchSeats')
-      .set({ seatIndex })
-      .where('matchId', '=', matchId)
-      .where('userId', '=', user.id)
-      .execute();
-    transaction.publishUpdate(`match:${matchId}`);
+    const ownSeat = findPlayerSeat(match.seats, user.id);
+    if (ownSeat) assertUpcoming(match, transaction.now);
+    else await assertAdmitted(transaction, match, user.id);
+    if (!listAvailableSeatIndexes(match, transaction.now).includes(seatIndex))
+      throw new ApiError('seat_taken');
+    if (ownSeat) await moveOccupant(transaction, match, ownSeat, { seatIndex, actorId: user.id });
+    else await seatPlayer(transaction, match, user.id, seatIndex);
+  });
+}
+
+/** Chooses the seat under the match's lock, so that players who accept at once do not collide. */
+export function joinMatch(context: Context, user: Viewer, matchId: string): Promise<Match> {
+  return changeMatch(context, user, matchId, async (transaction, match) => {
+    if (findPlayerSeat(match.seats, user.id)) return;
+    await assertAdmitted(transaction, match, user.id);
+    const [seatIndex] = listFreeSeatIndexes(match);
+    if (seatIndex === undefined) throw new ApiError('match_full');
+    await seatPlayer(transaction, match, user.id, seatIndex);
   });
 }
 
@@ -59,8 +69,8 @@ export function seatGuest(
     assertOrganiser(match, user.id);
     const occupant = findOccupant(match, seatIndex);
     if (occupant?.guestName === guestName) return;
-    assertUpcoming(match, transaction.now);
-    if (!allowsGuests(match)) throw new ApiError('match_guests_not_allowed');
+    assertSeatingOpen(match, transaction.now);
+    if (match.isVerifiedOnly) throw new ApiError('match_guests_not_allowed');
     if (occupant) throw new ApiError('seat_taken');
     await insertSeat(transaction, match, { seatIndex, userId: null, guestName }, user.id);
   });

@@ -1,4 +1,4 @@
-import { deriveMatchState, findPlayerSeat, isUpcomingStatus } from '@padel/core/domain/matches.ts';
+import { findPlayerSeat, isMatchUpcoming } from '@padel/core/domain/matches.ts';
 import type { Transaction } from '../../context.ts';
 import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { markMatchCancelled } from './cancelMatch.ts';
@@ -18,10 +18,10 @@ export async function withdrawFromMatches(transaction: Transaction, userId: stri
     .execute();
   for (const { id } of matches) {
     const match = await lockMatch(transaction, id);
-    if (!isUpcomingStatus(deriveMatchState(match, now).status)) continue;
+    if (!isMatchUpcoming(match, now)) continue;
     const seat = findPlayerSeat(match.seats, userId);
     if (match.organiserId === userId)
-      await markMatchCancelled(transaction, match, 'organiser', userId);
+      await markMatchCancelled(transaction, match, 'organiser_unavailable', userId);
     else if (seat) {
       await recordSubjectEffect(transaction, match, 'seatWithdrawn');
       await releaseSeat(transaction, match, seat, userId);

@@ -1,92 +1,118 @@
-import { SEAT_INDEXES } from '@padel/core/domain/matches.ts';
-import { MAX_RATING_MILLI, MIN_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
+// The only writer of a match's occupants. Every function needs the match's lock.
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
-import { recordOverlaps } from '../commitments/recordOverlaps.ts';
-import { assertCanJoin } from '../ratings/assertCanJoin.ts';
-import { cancelUnfilledMatchesOfUser } from './cancelMatch.ts';
-import { listParticipantIds, type LockedMatch, updateMatch } from './matchState.ts';
-import { notifyParticipants } from './notifyParticipants.ts';
-import { assertCanTakeSeat } from './schedules.ts';
+import { announceFreeSeat, removeCandidates, retractFreeSeat } from '../invitations/candidates.ts';
+import { markMatchChanged } from './markMatchChanged.ts';
+import {
+  listParticipantIds,
+  type LockedMatch,
+  type LockedSeat,
+  OCCUPANT_ID,
+  updateMatch,
+} from './matchState.ts';
+import { notifyParticipants, toSubject } from './notifyParticipants.ts';
 
-type Seat = LockedMatch['seats'][number];
+async function deleteSeatRows({ db }: Transaction, matchId: string, seats: readonly LockedSeat[]) {
+  if (seats.length === 0) return;
+  const seatIndexes = seats.map(({ seatIndex }) => seatIndex);
+  await db
+    .deleteFrom('matchSeats')
+    .where('matchId', '=', matchId)
+    .where(isAnyOf('seatIndex', seatIndexes))
+    .execute();
+}
 
-const NO_LEVEL_LIMITS = {
-  minRatingMilli: MIN_RATING_MILLI,
-  maxRatingMilli: MAX_RATING_MILLI,
-  isVerifiedOnly: false,
-};
-
-/** Fills a free seat of the locked `match`, and notifies the other participants. */
+/** Fills a seat that is free or a guest's, and notifies the other participants. */
 export async function insertSeat(
   transaction: Transaction,
   match: LockedMatch,
-  seat: Seat,
+  seat: Omit<LockedSeat, 'occupantId'>,
   actorId: string,
 ): Promise<void> {
-  const { id: matchId, startsAt, endsAt, status: matchStatus } = match;
+  const { id: matchId, startsAt, endsAt, status: matchStatus, seatCount } = match;
+  const replacedSeats = match.seats.filter(({ seatIndex }) => seatIndex === seat.seatIndex);
+  await deleteSeatRows(transaction, matchId, replacedSeats);
+  const guestId = seat.userId ? null : randomUUID();
   await transaction.db
     .insertInto('matchSeats')
-    .values({ ...seat, matchId, startsAt, endsAt, matchStatus })
+    .values({ ...seat, guestId, matchId, startsAt, endsAt, matchStatus, seatCount })
     .execute();
-  const isFull = match.seats.length + 1 === SEAT_INDEXES.length;
-  await updateMatch(transaction, matchId, { status: isFull ? 'full' : 'open' });
+  const isFull = match.seats.length - replacedSeats.length + 1 === seatCount;
+  await updateMatch(transaction, matchId, {
+    status: isFull ? 'full' : 'open',
+    removedUserIds: match.removedUserIds.filter((userId) => userId !== seat.userId),
+  });
+
+  const hasBecomeFull = isFull && matchStatus === 'open';
+  if (seat.userId) await removeCandidates(transaction, toSubject(match), seat.userId);
+  if (hasBecomeFull) await retractFreeSeat(transaction, toSubject(match), 'matches.seatAvailable');
   const seatType = seat.userId ? 'matches.seatTaken' : 'matches.guestSeated';
   await notifyParticipants(transaction, match, {
-    type: isFull ? 'matches.full' : seatType,
+    type: hasBecomeFull ? 'matches.full' : seatType,
     actorId,
   });
 }
 
-/** Seats the acting user. The organiser needs a rating, but the level limits apply only to others. */
-export async function seatPlayer(
+/** Moves each occupant of `match` to their index in `seats`, and returns the match with those seats. */
+export async function writeSeatIndexes(
   transaction: Transaction,
   match: LockedMatch,
-  userId: string,
-  seatIndex: number,
-): Promise<void> {
-  const isOrganiser = userId === match.organiserId;
-  await assertCanJoin(transaction.db, userId, { ...match, ...(isOrganiser && NO_LEVEL_LIMITS) });
-  await cancelUnfilledMatchesOfUser(transaction, userId);
-  await assertCanTakeSeat(transaction, match, userId);
-  await recordOverlaps(transaction, userId, { ...match, kind: 'match' });
-  await insertSeat(transaction, match, { seatIndex, userId, guestName: null }, userId);
+  seats: readonly LockedSeat[],
+): Promise<LockedMatch> {
+  if (seats === match.seats) return match;
+  const seatIndexes = seats.map(({ seatIndex }) => seatIndex);
+  const occupantIds = seats.map(({ occupantId }) => occupantId);
+  await transaction.db
+    .updateTable('matchSeats')
+    .set({
+      seatIndex: sql`(${seatIndexes}::smallint[])[array_position(${occupantIds}::uuid[], ${OCCUPANT_ID})]`,
+    })
+    .where('matchId', '=', match.id)
+    .execute();
+  markMatchChanged(transaction, match.id);
+  return { ...match, seats: [...seats] };
 }
 
-/** Frees `seats` of the locked `match`, and returns the participants who are not among them. */
+/** Frees `seats`, tells those who wait for one, and returns the participants who are not among them. */
 export async function deleteSeats(
   transaction: Transaction,
   match: LockedMatch,
-  seats: readonly Seat[],
+  seats: readonly LockedSeat[],
+  actorId: string,
 ): Promise<string[]> {
   if (seats.length > 0) {
-    const seatIndexes = seats.map(({ seatIndex }) => seatIndex);
-    await transaction.db
-      .deleteFrom('matchSeats')
-      .where('matchId', '=', match.id)
-      .where(isAnyOf('seatIndex', seatIndexes))
-      .execute();
+    await deleteSeatRows(transaction, match.id, seats);
     await updateMatch(transaction, match.id, { status: 'open' });
+    if (match.status === 'full')
+      await announceFreeSeat(transaction, toSubject(match), {
+        type: 'matches.seatAvailable',
+        actorId,
+      });
   }
   return listParticipantIds(match).filter((id) => !seats.some(({ userId }) => userId === id));
 }
 
-/** Frees one seat of the locked `match`, and notifies its occupant and the other participants. */
+/** Frees one seat and notifies everyone. A player whom someone else removes needs an invitation to return. */
 export async function releaseSeat(
   transaction: Transaction,
   match: LockedMatch,
-  seat: Seat,
+  seat: LockedSeat,
   actorId: string,
 ): Promise<void> {
-  const recipientIds = await deleteSeats(transaction, match, [seat]);
+  const recipientIds = await deleteSeats(transaction, match, [seat], actorId);
   await notifyParticipants(transaction, match, {
     type: 'matches.seatFreed',
     actorId,
     recipientIds,
   });
+  const { userId } = seat;
+  if (userId && userId !== actorId)
+    await updateMatch(transaction, match.id, { removedUserIds: [...match.removedUserIds, userId] });
   await notifyParticipants(transaction, match, {
     type: 'matches.removed',
     actorId,
-    recipientIds: [seat.userId],
+    recipientIds: [userId],
   });
 }

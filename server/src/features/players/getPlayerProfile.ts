@@ -8,6 +8,7 @@ import type { Sport } from '@padel/core/enums.ts';
 import { sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
+import { isMatchListed } from '../../database/matchExpressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { SEAT_RATING_CHANGE } from '../matches/readMatches.ts';
 import { RATING_COLUMNS } from '../ratings/ratingStore.ts';
@@ -56,6 +57,7 @@ const selectStatistics = prepareQuery((db, bindParameter: ParameterBinder<Statis
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select(['matches.startsAt', 'timeZone', 'matchType', 'seatIndex'])
     .select([SCORE.as('score'), SEAT_RATING_CHANGE.as('ratingChange')])
+    .where(isMatchListed(bindParameter('now')))
     .limit(sql.lit(RECENT_MATCH_COUNT));
   return db.selectNoFrom([
     jsonObjectFrom(rating).as('rating'),

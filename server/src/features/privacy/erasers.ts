@@ -39,10 +39,13 @@ async function eraseActivity({ db }: Transaction, { id }: Account) {
     'sessions',
     'notifications',
     'notificationWindows',
+    'invitations',
+    'seatSubscriptions',
     'slotAlerts',
     'idempotencyRecords',
   ] as const;
   for (const table of tables) await db.deleteFrom(table).where('userId', '=', id).execute();
+  await db.deleteFrom('invitations').where('inviterId', '=', id).execute();
 }
 
 /** What staff or a coach wrote about an order can name its customer, and a reversal's reason its coach. */

@@ -156,6 +156,14 @@ export function selectPlayerData(db: Database, { id }: Account) {
       .select(['seatIndex', 'sets'])
       .where(hasParticipant(id)),
     organisedMatches: matches.select(['description', 'chatUrl']).where('organiserId', '=', id),
+    invitations: db
+      .selectFrom('invitations')
+      .select(['subjectKind', 'subjectId', 'userId as inviteeId', 'inviterId', 'createdAt'])
+      .where((eb) => eb.or({ userId: id, inviterId: id })),
+    seatSubscriptions: db
+      .selectFrom('seatSubscriptions')
+      .select(['subjectKind', 'subjectId', 'createdAt'])
+      .where('userId', '=', id),
     disputes: db
       .selectFrom('matchResults')
       .select(['matchId', 'disputeReason', 'resolution'])

@@ -16,6 +16,8 @@ type RetentionRule = {
 const RETENTION_RULES: readonly RetentionRule[] = [
   { table: 'phoneCodes', column: 'createdAt', retentionDays: 1 },
   { table: 'sentInvitations', column: 'createdAt', retentionDays: 1 },
+  { table: 'invitations', column: 'createdAt', retentionDays: 120 },
+  { table: 'seatSubscriptions', column: 'createdAt', retentionDays: 120 },
   { table: 'suspendedPhones', column: 'accountDeletedAt', retentionDays: SANCTION_RETENTION_DAYS },
   { table: 'clubBans', column: 'accountDeletedAt', retentionDays: SANCTION_RETENTION_DAYS },
   { table: 'sessions', column: 'expiresAt', retentionDays: 0 },

@@ -1,5 +1,6 @@
 import type { Sport } from '@padel/core/enums.ts';
 import { sql, type SqlBool } from 'kysely';
+import { isPastSeatingDeadline } from '../../database/matchExpressions.ts';
 import type { Database } from '../../database/schema.ts';
 
 /** Returns the sports in which `userId` sits in a competitive match, past or future, that is not cancelled. */
@@ -15,7 +16,7 @@ export async function listCompetitiveSports(
     .distinct()
     .where('userId', '=', userId)
     .where('matchType', '=', 'competitive')
-    .where(sql<SqlBool>`status <> 'cancelled' and (status <> 'open' or matches.starts_at > ${now})`)
+    .where(sql<SqlBool>`status <> 'cancelled' and not ${isPastSeatingDeadline(now)}`)
     .execute();
   return rows.map(({ sport }) => sport);
 }

@@ -43,8 +43,15 @@ export function matchesNameOrPhone(
   return sql`(${matchesName} or ${containsText(phoneColumn, digits)})`;
 }
 
+const USER_SUMMARY = sql`json_build_object('id', id, 'displayName', display_name, 'photoId', photo_id)`;
+
 export function selectUserSummary(idColumn: string): RawBuilder<UserSummary> {
+  return sql`(select ${USER_SUMMARY} from users where id = ${sql.ref(idColumn)})`;
+}
+
+/** Sorts by name, and omits deleted accounts. */
+export function selectUserSummaries(ids: RawBuilder<string[]>): RawBuilder<UserSummary[]> {
   return sql`(
-    select json_build_object('id', id, 'displayName', display_name, 'photoId', photo_id)
-    from users where id = ${sql.ref(idColumn)})`;
+    select coalesce(json_agg(${USER_SUMMARY} order by display_name, id), '[]')
+    from users where id = any(${ids}) and deleted_at is null)`;
 }

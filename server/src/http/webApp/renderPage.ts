@@ -15,13 +15,14 @@ function renderMetaTags(keyAttribute: string, contentByKey: Record<string, strin
 /** Returns the app's page with the tags from which a chat builds its preview of a link. */
 export function renderPage(
   build: WebBuild,
-  { title, description, imagePath }: LinkPreview,
+  { title, description, imagePath, isUnlisted }: LinkPreview,
   { origin, url }: { origin: string; url: string },
 ): string {
   const tags = [
     `<title>${escapeHtml(title)}</title>`,
     ...renderMetaTags('name', {
       description,
+      ...(isUnlisted && { robots: 'noindex' }),
       'build-id': build.id,
       'twitter:card': imagePath ? 'summary_large_image' : 'summary',
     }),

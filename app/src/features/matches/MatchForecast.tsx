@@ -1,5 +1,6 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { findPlayerSeat, listFreeSeatIndexes, SEAT_INDEXES } from '@padel/core/domain/matches.ts';
+import { findPlayerSeat } from '@padel/core/domain/matches.ts';
+import { hasGuest, listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import { previewRatingDeltas } from '@padel/core/domain/ratings.ts';
 import { useTranslation } from 'react-i18next';
 import { useOwnRating } from '../../components/useOwnRating';
@@ -11,20 +12,22 @@ import { useFormat } from '../../ui/useFormat';
 import { formatRatingDelta } from '../ratings/RatingDelta';
 
 /** The viewer's share of the price, and their possible rating change on their own or the first free seat. */
-export function MatchPreview({ match: { seats, court, sport, matchType } }: { match: Match }) {
+export function MatchForecast({ match }: { match: Match }) {
+  const { seats, seatCount, shareTetri, sport } = match;
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const rating = useOwnRating(sport);
   const ownSeat = findPlayerSeat(seats, useUserId());
-  const seatIndex = ownSeat?.seatIndex ?? listFreeSeatIndexes(seats)[0];
+  const seatIndex = ownSeat?.seatIndex ?? listFreeSeatIndexes(match)[0];
   if (seatIndex === undefined) return null;
 
   const otherSeats = seats.filter((seat) => seat !== ownSeat);
+  const isCompetitive = match.matchType === 'competitive';
   const deltasMilli =
-    rating && matchType === 'competitive'
-      ? previewRatingDeltas(rating, seatIndex, otherSeats)
+    rating && isCompetitive && !hasGuest(match)
+      ? previewRatingDeltas(rating, seatIndex, otherSeats, seatCount)
       : undefined;
-  const isEstimate = otherSeats.length < SEAT_INDEXES.length - 1;
+  const isEstimate = otherSeats.length < seatCount - 1;
 
   function formatRange(range: readonly number[]): string {
     const [from = '', to] = range.map((deltaMilli) => formatRatingDelta(deltaMilli));
@@ -32,11 +35,8 @@ export function MatchPreview({ match: { seats, court, sport, matchType } }: { ma
   }
   return (
     <Card gap={8}>
-      {court && (
-        <DetailRow
-          label={t('matches.courtShare')}
-          value={formatPrice(Math.ceil(court.priceTetri / SEAT_INDEXES.length))}
-        />
+      {shareTetri !== null && (
+        <DetailRow label={t('matches.courtShare')} value={formatPrice(shareTetri)} />
       )}
       {deltasMilli && (
         <>
@@ -61,6 +61,11 @@ export function MatchPreview({ match: { seats, court, sport, matchType } }: { ma
       {deltasMilli && isEstimate && (
         <Text variant="caption" color="textMuted">
           {t('matches.previewEstimate')}
+        </Text>
+      )}
+      {isCompetitive && hasGuest(match) && (
+        <Text variant="caption" color="textMuted">
+          {t('matches.guestUnrated')}
         </Text>
       )}
     </Card>

@@ -1,0 +1,60 @@
+import type { Booking } from '@padel/core/contract/bookings.ts';
+import type { Order } from '@padel/core/contract/orders.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { addToCalendar } from '../../api/addToCalendar';
+import { SlotSummary } from '../../components/SlotSummary';
+import { openDirections } from '../../platform/links';
+import { ActionBar } from '../../ui/layout/ActionBar';
+import { createStyles } from '../../ui/theme';
+import { OrderPayment } from '../orders/OrderCard';
+
+/** One card with a confirmed booking's time, place, money and most frequent actions. */
+export function BookingTicket({ booking, order }: { booking: Booking; order: Order }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { id: bookingId, club, court } = booking;
+  const actions = [
+    { icon: Navigation, label: t('courts.directions'), onPress: () => openDirections(club) },
+    {
+      icon: CalendarPlus,
+      label: t('bookings.addToCalendar'),
+      onPress: () =>
+        addToCalendar(
+          'GET /bookings/:bookingId/calendar-event',
+          { params: { bookingId } },
+          'booking.ics',
+        ),
+    },
+  ];
+  return (
+    <SlotSummary
+      startsAt={order.startsAt}
+      endsAt={order.endsAt}
+      venue={joinDetails(club.name, court.name, t(`sports.${court.sport}`))}
+      footer={
+        <View style={styles.sections}>
+          <View style={styles.payment}>
+            <OrderPayment order={order} />
+          </View>
+          <ActionBar actions={actions} />
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  // Reaches the edges of the card.
+  sections: { margin: -16, marginTop: 8 },
+  payment: {
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+}));

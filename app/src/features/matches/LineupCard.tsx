@@ -1,0 +1,77 @@
+import type { Lineup } from '@padel/core/contract/matches.ts';
+import { getWallDate, getWeekdayIndex } from '@padel/core/domain/dates.ts';
+import { formatDistinctNames } from '@padel/core/domain/names.ts';
+import type { Sport } from '@padel/core/enums.ts';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/useApiQuery';
+import { useIsOnline } from '../../state/connection';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { Card, Row, Stack } from '../../ui/layout/Layout';
+import { Text } from '../../ui/Text';
+import { createStyles } from '../../ui/theme';
+import { useFormat } from '../../ui/useFormat';
+import { SHORT_NAME_LENGTH } from './useSeatNames';
+
+const AVATAR_OVERLAP = 8;
+
+/** Returns the player's latest group on the weekday of `startsAt`, or else their latest one. */
+export function useUsualLineup(sport: Sport, startsAt: string): Lineup | undefined {
+  const lineups = useApiQuery('GET /me/lineups', { query: { sport } }).data?.items ?? [];
+  const getWeekday = (timestamp: string) => getWeekdayIndex(getWallDate(timestamp));
+  const earlierLineups = lineups.filter((lineup) => lineup.startsAt !== startsAt);
+  return (
+    earlierLineups.find((lineup) => getWeekday(lineup.startsAt) === getWeekday(startsAt)) ??
+    earlierLineups[0]
+  );
+}
+
+type LineupCardProps = {
+  lineup: Lineup;
+  isPending: boolean;
+  onInvite: (userIds: string[]) => unknown;
+};
+
+export function LineupCard({
+  lineup: { players, startsAt },
+  isPending,
+  onInvite,
+}: LineupCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const { formatName } = useFormat();
+  return (
+    <Card padding={12}>
+      <Row gap={12}>
+        <Row gap={0} style={styles.avatars}>
+          {players.map((player) => (
+            <Avatar key={player.id} user={player} size={42} style={styles.avatar} />
+          ))}
+        </Row>
+        <Stack gap={0} isFlexible>
+          <Text variant="bodyStrong">
+            {formatDistinctNames(players.map(formatName), SHORT_NAME_LENGTH).join(', ')}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t('invitations.playedOn', { startsAt })}
+          </Text>
+        </Stack>
+      </Row>
+      <Button
+        variant="subtle"
+        icon={Repeat}
+        label={t('invitations.samePlayers')}
+        isDisabled={!isOnline}
+        isPending={isPending}
+        onPress={() => onInvite(players.map(({ id }) => id))}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  avatars: { paddingLeft: AVATAR_OVERLAP },
+  avatar: { marginLeft: -AVATAR_OVERLAP, borderWidth: 2, borderColor: colors.surface },
+}));

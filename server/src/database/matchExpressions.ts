@@ -1,0 +1,20 @@
+import { addMinutes } from '@padel/core/domain/dates.ts';
+import { LATE_SEATING_MINUTES } from '@padel/core/domain/matches.ts';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+
+/** A condition on `matches`: the row is still `open`, but `deriveMatchState` reads it as cancelled. */
+export function isPastSeatingDeadline(now: Date): RawBuilder<SqlBool> {
+  return sql`(matches.status = 'open' and matches.starts_at <= ${now}
+    and (matches.booking_id is null or matches.ends_at <= ${addMinutes(now, -LATE_SEATING_MINUTES)}))`;
+}
+
+/**
+ * A condition on `matches`: someone without the match's link may be shown it. Every list, profile
+ * and search that is not the viewer's own must apply it.
+ */
+export function isMatchListed(now: Date | RawBuilder<Date>): RawBuilder<boolean> {
+  return sql`(case matches.status
+    when 'open' then matches.visibility = 'open' and matches.starts_at > ${now}
+      and exists (select from match_seats where match_id = matches.id)
+    else matches.status = 'scored' end)`;
+}

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import type { Transaction } from '../../context.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import { selectCandidateIds } from '../invitations/candidates.ts';
+
+/** The users whose own lists show the match. */
+const FOLLOWER_IDS = sql<string[]>`organiser_id || ${selectCandidateIds(sql.ref('matches.id'))}
+  || array(select user_id from match_seats where match_id = matches.id and user_id is not null)`;
+
+async function publishMatchChanges(transaction: Transaction, matchIds: string[]): Promise<void> {
+  const matches = await transaction.db
+    .selectFrom('matches')
+    .select(['id', FOLLOWER_IDS.as('followerIds')])
+    .where(isAnyOf('id', matchIds))
+    .execute();
+  for (const { id: matchId, followerIds } of matches) {
+    transaction.publishUpdate(`match:${matchId}`);
+    for (const userId of followerIds) transaction.publishUpdate(`user:${userId}`);
+    await transaction.emitEvent('matchChanged', { matchId });
+  }
+}
+
+/** Every write to a match calls this. Its screens and `matchChanged` follow once, in its final state. */
+export function markMatchChanged(transaction: Transaction, matchId: string): void {
+  transaction.deferItem(publishMatchChanges, matchId);
+}
