@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { bookCourtByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
-import { buildSlot, FRIDAY } from '../../server/test/support/slots.ts';
+import { buildSlot, buildTbilisiTime, FRIDAY } from '../../server/test/support/slots.ts';
 import { clickButton, expectText, fillField, getButton, getDialog } from '../support/actions.ts';
 import {
   buildBookingPath,
@@ -78,6 +78,22 @@ test("keeps another staff member's extension when Edit saves a note", async ({
   await expect(
     getEntry(page, 'Walk-in, 140 ₾ due, Two rackets, Court 1, 18:00–20:00'),
   ).toBeVisible();
+});
+
+test("follows a colleague's move in Extend, and refuses to undo their extension", async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager, desk } = await createFrontDesk(scenario);
+  const booking = await desk.createBooking();
+  const page = await openApp(buildBookingPath(club, booking), { user: manager });
+  await clickButton(page, 'Extend');
+  await expect(getButton(page, 'Change to 18:00–19:30 · 105 ₾')).toBeVisible();
+  const change = { startsAt: buildTbilisiTime(FRIDAY, '20:00'), durationMinutes: 120 };
+  await desk.updateBooking(booking.id, change);
+  await clickButton(page, 'Change to 20:00–21:30 · 105 ₾');
+  await expect(getDialog(page)).toContainText(/120\smin.*Someone has just changed this/);
+  expect(await desk.getBooking(booking.id)).toMatchObject(change);
 });
 
 test('gives one week to a new customer and then to an existing one, and renames nobody', async ({

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { createApiClient } from '../../server/test/support/apiClient.ts';
 import { bookLesson, createCoach } from '../../server/test/support/coaches.ts';
 import { bookCourtByCard, createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { raiseFridayPrice } from '../../server/test/support/series.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY, TODAY } from '../../server/test/support/slots.ts';
 import {
   chooseOption,
@@ -66,6 +67,7 @@ test('books a weekly series around a conflict on a phone, finds it and cancels i
 }) => {
   const { club, manager, desk } = await createFrontDesk(scenario);
   await desk.createBooking({ date: '2027-03-12' });
+  await raiseFridayPrice(club, desk);
   const page = await openApp(`/clubs/${club.id}/console?date=${FRIDAY}`, { user: manager });
   await clickButton(page, 'New booking: Court 1, 18:00');
   await fillField(page, "Customer's name", 'Vakho');
@@ -73,6 +75,9 @@ test('books a weekly series around a conflict on a phone, finds it and cancels i
   await clickButton(page, 'Repeat weekly: No');
   await chooseOption(page, '4 weeks Last game: 26 March');
   await expectText(page, 'will be skipped: 12 Mar');
+  await expect(page.getByRole('group', { name: 'Weeks' })).toContainText(
+    /5 Mar.*70\s₾.*12 Mar.*Taken.*19 Mar.*85\s₾.*26 Mar.*85\s₾Total240\s₾/,
+  );
   await clickButton(page, 'Book 3 weeks');
   await expectText(page, "This phone number doesn't look right.");
   await fillField(page, 'Phone (optional)', '555 12 34 56');

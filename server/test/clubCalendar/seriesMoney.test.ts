@@ -1,13 +1,23 @@
 import { expect } from 'vitest';
 import { test } from '../support/fixtures.ts';
-import { createDeskClient } from '../support/frontDesk.ts';
+import { createDeskClient, createFrontDesk } from '../support/frontDesk.ts';
 import { buildAmount, LATE_TIME } from '../support/orders.ts';
 import { raceWithoutDeadlock } from '../support/races.ts';
-import { createSeries } from '../support/series.ts';
+import { createSeries, raiseFridayPrice } from '../support/series.ts';
 import { buildTbilisiTime } from '../support/slots.ts';
 
 const scope = 'following';
 const getAmountDue = ({ dueTetri }) => dueTetri;
+
+test('quotes and charges each week of a series that crosses a price rise', async ({ scenario }) => {
+  const { club, desk } = await createFrontDesk(scenario);
+  await raiseFridayPrice(club, desk);
+  const listPrices = (weeks) => weeks.map(({ priceTetri }) => priceTetri);
+  const expectedPrices = [7000, 8500, 8500, 8500];
+  expect(listPrices((await desk.getQuote({ weekCount: 4 })).occurrences)).toEqual(expectedPrices);
+  await desk.createBooking({ weekCount: 4 });
+  expect(listPrices(await desk.listOrders()).toReversed()).toEqual(expectedPrices);
+});
 
 test("pays the customer's weeks once, earliest first, and at most what they have due", async ({
   scenario,

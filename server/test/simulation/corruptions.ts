@@ -29,6 +29,8 @@ export const CORRUPTIONS = {
     'owner_id = gen_random_uuid()',
     `kind = 'booking'`,
   ),
+  'a court block leaves some of its time free': `delete from reservations where kind = 'block'`,
+  'a reservation was made inside a court block': `update reservations set kind = 'booking' where kind = 'block'`,
   'a tournament lacks some of its court time': `update tournaments set status = 'open', current_round = 0`,
   "a match's status disagrees with its seat count": updateRow(
     'matches',

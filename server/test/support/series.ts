@@ -17,3 +17,17 @@ export async function createSeries(scenario, clubOptions?) {
     listNewNotifications: async () => (await player.listNotifications()).slice(0, -1),
   };
 }
+
+/** Makes Friday evening cost 85 GEL an hour from 12 March on. */
+export function raiseFridayPrice(club, desk) {
+  return desk.sendClubRequest('PATCH /clubs/:clubId/prices', {
+    body: {
+      courtIds: club.courts.map(({ id }) => id),
+      weekdayIndexes: [4],
+      start: 1020,
+      end: 1440,
+      hourlyRateTetri: 8500,
+      effectiveDate: '2027-03-12',
+    },
+  });
+}

@@ -21,6 +21,11 @@ const CASE_QUERIES = [
   `select 'lesson declined' from orders where cancellation_reason = 'declined'`,
   `select 'series cancelled' from orders join bookings using (id)
     where series_id is not null group by series_id having bool_and(status = 'cancelled')`,
+  `select 'later week ' || action from booking_changes join bookings on bookings.id = booking_id
+    where booking_id <> series_id`,
+  `select 'later week paid' from ledger_entries join bookings on bookings.id = order_id
+    where order_id <> series_id and kind = 'payment'`,
+  `select format('%s %s by a block', kind, outcome) from revoked_reservations`,
   `select concat(kind, ' missed', ${CLUB_SETTING}) from orders where is_no_show`,
   `select concat(kind, ' for the ', payee,
       case when (amount_tetri < 0) <> (kind in ('shortening', 'waiver')) then ', taken off' end)

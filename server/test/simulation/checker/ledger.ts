@@ -65,7 +65,7 @@ export const LEDGER_HISTORY_CHECKS = {
     with stored as (
       select concat_ws(' ',
         case kind when 'payout' then payee_id::text when 'settlement' then club_id || ' ' || coach_id
-          else order_id::text end,
+          else coalesce((select series_id from bookings where bookings.id = order_id), order_id)::text end,
         kind, received_by, method) as key, sum(amount_tetri) as stored_tetri
       from ledger_entries
       where kind = 'payout' or kind = 'return' and method <> 'card'

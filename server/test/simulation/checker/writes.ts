@@ -16,6 +16,7 @@ const selectKeys = (name) => `(select key from writes where name = '${name}' and
 /** A merge, "Not mine" and the deletion of an account overwrite what staff have typed. */
 const INTACT_CUSTOMERS = `customers where phone is not null and name is not null
   and id::text not in ${selectKeys('mergeTarget')}`;
+const IS_UNEXTENDED = `coalesce(series_id, id)::text not in ${selectKeys('seriesExtended')}`;
 const HAS_ORIGINAL_PHONE = `id::text not in ${selectKeys('customerPhone')}`;
 
 /** These omit the keys whose value another kind of write may have changed. */
@@ -23,6 +24,9 @@ const PARTIAL_FACT_QUERIES = {
   typedPrice: `select order_id, price_tetri from payee_balances
     where order_id not in (select order_id from charges where duration_minutes is not null)`,
   noShow: `select id, is_no_show from orders where id::text not in ${selectKeys('bookingMoved')}`,
+  weekCount: `select coalesce(series_id, id), count(*) from bookings where ${IS_UNEXTENDED} group by 1`,
+  seriesCancelled: `select series_id, bool_and(status = 'cancelled')
+    from orders join bookings using (id) where id <> series_id and ${IS_UNEXTENDED} group by 1`,
   coachCash: `select orders.id, coalesce(sum(amount_tetri), 0) > 0
     from orders left join ledger_entries as entries on order_id = orders.id and received_by = 'coach'
     group by orders.id having count(*) filter (where entries.kind = 'return') = 0`,
@@ -41,9 +45,7 @@ const FACT_QUERIES = {
   bookingCourt: 'select id, court_id from bookings',
   bookingStart: 'select id, extract(epoch from starts_at)::bigint * 1000 from orders',
   bookingDuration: 'select id, extract(epoch from ends_at - starts_at)::bigint / 60 from orders',
-  weekCount: 'select coalesce(series_id, id), count(*) from bookings group by 1',
-  seriesCancelled: `select series_id, bool_and(status = 'cancelled')
-    from orders join bookings using (id) group by 1`,
+  weekSeries: 'select id, series_id from bookings',
   orderSubmitted: 'select id, submitted_at is not null from orders',
   orderCancelled: `select id, status = 'cancelled' from orders`,
   deskReversal: `select reversed_transfer_id, count(distinct transfer_id) from ledger_entries

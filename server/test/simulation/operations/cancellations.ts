@@ -73,8 +73,11 @@ export const cancellationOperations = {
       return changeOrder(simulation, order, 'club', {
         routeKey: STAFF_BOOKING_ROUTE,
         body: { scope: 'following', isCustomerRequest },
-        listFacts: () => [
-          ...listCancellationFacts(order, isCustomerRequest),
+        // A first week that has started stays.
+        listFacts: ({ status }) => [
+          ...listCancellationFacts(order, isCustomerRequest).filter(
+            ([name]) => name !== 'orderCancelled' || status === 'cancelled',
+          ),
           ['seriesCancelled', order.id],
         ],
       });

@@ -1,4 +1,3 @@
-import { addMinutes } from '@padel/core/domain/dates.ts';
 import { sendWrite } from '../requests.ts';
 import { isFuture } from '../time.ts';
 import { isConfirmedBooking, listBookingFacts, pickSlot, pickUpcomingBooking } from './bookings.ts';
@@ -21,7 +20,7 @@ function editBooking(simulation, booking, body, facts) {
   });
 }
 
-function pickTypedPrice({ random }) {
+export function pickTypedPrice({ random }) {
   return random.pickBoolean(0.1) ? 0 : random.pickInteger(1, MAX_TYPED_PRICE_TETRI);
 }
 
@@ -124,36 +123,5 @@ export const frontDeskOperations = {
       const priceTetri = Math.floor(booking.priceTetri * 0.8);
       return editBooking(simulation, booking, { priceTetri }, { typedPrice: priceTetri });
     },
-  },
-  blockCourts: {
-    weight: 0.6,
-    pickTarget: pickSlot,
-    executeOperation: (simulation, { clubId, courtId, startsAt, durationMinutes }) => {
-      const { courtIds, managers } = simulation.clubs.getItem(clubId);
-      const actor = managers.at(-1);
-      return sendStaffWrite(simulation, clubId, {
-        actor,
-        routeKey: 'POST /clubs/:clubId/court-blocks',
-        body: {
-          courtIds: simulation.random.pickBoolean(0.3) ? courtIds : [courtId],
-          startsAt,
-          endsAt: addMinutes(startsAt, durationMinutes),
-          reason: 'Rain',
-        },
-        listFacts: ({ id }) => [['block', id, actor.id]],
-        onSuccess: (courtBlock) => simulation.courtBlocks.storeItem({ ...courtBlock, clubId }),
-      });
-    },
-  },
-  removeCourtBlock: {
-    weight: 0.6,
-    pickTarget: ({ courtBlocks }) => courtBlocks.pickItem(),
-    executeOperation: (simulation, courtBlock) =>
-      sendStaffWrite(simulation, courtBlock.clubId, {
-        routeKey: 'DELETE /clubs/:clubId/court-blocks/:blockId',
-        params: { blockId: courtBlock.id },
-        listFacts: () => [['courtBlockRemoved', courtBlock.id]],
-        onSuccess: () => simulation.courtBlocks.deleteItem(courtBlock),
-      }),
   },
 };

@@ -3,6 +3,7 @@ import { bookingOperations } from './bookings.ts';
 import { cancellationOperations } from './cancellations.ts';
 import { cardPaymentOperations } from './cardPayments.ts';
 import { clockOperations } from './clock.ts';
+import { courtBlockOperations } from './courtBlocks.ts';
 import { customerOperations } from './customers.ts';
 import { frontDeskOperations } from './frontDesk.ts';
 import { lessonOperations } from './lessons.ts';
@@ -11,6 +12,7 @@ import { payeeOperations } from './payeeActions.ts';
 import { payoutOperations } from './payouts.ts';
 import { resultOperations } from './results.ts';
 import { roundOperations } from './rounds.ts';
+import { seriesOperations } from './series.ts';
 import { tournamentOperations } from './tournaments.ts';
 
 /**
@@ -26,6 +28,8 @@ export const OPERATIONS = Object.entries({
   ...customerOperations,
   ...payoutOperations,
   ...frontDeskOperations,
+  ...seriesOperations,
+  ...courtBlockOperations,
   ...matchOperations,
   ...resultOperations,
   ...tournamentOperations,
