@@ -37,6 +37,7 @@ export default {
     },
     change_one: 'Change {{count}} week',
     change_other: 'Change {{count}} weeks',
+    confirmChange: 'Change these weeks?',
     unchanged: 'Choose another court, time or duration',
     priceHint: "Leave it empty to keep each week's price.",
     pay: 'Pay for several weeks',

@@ -43,6 +43,7 @@ export default {
     change_few: 'Змінити {{count}} тижні',
     change_many: 'Змінити {{count}} тижнів',
     change_other: 'Змінити {{count}} тижні',
+    confirmChange: 'Змінити ці тижні?',
     unchanged: 'Виберіть інший корт, час або тривалість',
     priceHint: 'Залиште порожнім, щоб зберегти ціну кожного тижня.',
     pay: 'Оплата за кілька тижнів',

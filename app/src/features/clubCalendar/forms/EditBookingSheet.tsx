@@ -14,6 +14,7 @@ import {
   EMPTY_CUSTOMER_VALUES,
   toCustomerChoice,
 } from '../../customers/CustomerFields';
+import { describeConfirmation } from '../series/describeConfirmation';
 
 type EditBookingSheetProps = { booking: ClubBookingDetails; order: Order; onClose: () => void };
 
@@ -44,13 +45,12 @@ export function EditBookingSheet({ booking, order, onClose }: EditBookingSheetPr
     order.paidTetri === 0 && !booking.history.some(({ action }) => action === 'bookedInApp');
 
   function saveBooking() {
-    return form.saveChanges({
-      params: { clubId, bookingId: booking.id },
-      body: {
-        ...(isSeries && { scope, priceTetri: form.values.weeklyPriceTetri }),
-        ...(isChangingCustomer && toCustomerChoice(form.values)),
-      },
-    });
+    const body = {
+      ...(isSeries && { scope, priceTetri: form.values.weeklyPriceTetri }),
+      ...(isChangingCustomer && toCustomerChoice(form.values)),
+    };
+    const params = { clubId, bookingId: booking.id };
+    return form.saveChanges({ params, body }, describeConfirmation(scope));
   }
   return (
     <FormSheet title={t('calendar.edit')} form={form} onSubmit={saveBooking} onClose={onClose}>

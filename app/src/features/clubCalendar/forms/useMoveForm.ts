@@ -9,6 +9,7 @@ import { GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
 import { useState } from 'react';
 import { useEditForm } from '../../../api/useEditForm';
 import type { Cell } from '../grid/gridLayout';
+import { describeConfirmation } from '../series/describeConfirmation';
 import { useStaffQuote } from './useStaffQuote';
 
 const INITIAL_ADDED_MINUTES = { extend: GRID_STEP_MINUTES, shorten: -GRID_STEP_MINUTES };
@@ -76,7 +77,8 @@ export function useMoveForm(
 
   async function saveMove() {
     const body = { scope, extensionPriceTetri, skippedDates: quote.conflictDates };
-    if (quote.first) await form.saveChanges({ params: { clubId, bookingId }, body });
+    if (quote.first)
+      await form.saveChanges({ params: { clubId, bookingId }, body }, describeConfirmation(scope));
   }
   return {
     form,
