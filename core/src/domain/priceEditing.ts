@@ -34,7 +34,7 @@ export function getLayerSegments(
 }
 
 /** Returns the court without the layers that override the one for `period`. */
-export function omitOverridingLayers({ priceLayers }: PricedCourt, period: PricePeriod) {
+function omitOverridingLayers({ priceLayers }: PricedCourt, period: PricePeriod) {
   return { priceLayers: priceLayers.filter((layer) => comparePeriods(layer, period) <= 0) };
 }
 
