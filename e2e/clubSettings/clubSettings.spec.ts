@@ -197,7 +197,10 @@ test('names the photos beyond the limit, and asks before a club becomes external
 }) => {
   const { club, client } = await createManagedClub(scenario);
   const photoIds = Array.from({ length: 18 }, () => crypto.randomUUID());
-  await scenario.db.updateTable('clubs').set({ photoIds }).execute();
+  await scenario.db
+    .updateTable('clubs')
+    .set({ photoIds, websiteUrl: 'https://club.example' })
+    .execute();
   const page = await openApp(`/clubs/${club.id}/console?section=photos`, {
     user: await scenario.createAdmin(),
   });

@@ -100,6 +100,14 @@ const HoursChange = Precondition.merge({
 });
 export type HoursChange = typeof HoursChange.infer;
 
+const HoursChanges = HoursChange.array()
+  .atMostLength(MAX_HOURS_CHANGE_COUNT)
+  .narrow(
+    (changes, context) =>
+      new Set(changes.map(({ clubId, day }) => `${clubId} ${day}`)).size === changes.length ||
+      context.reject({ message: 'must have at most one item per clubId and day' }),
+  );
+
 const CoachClub = type({
   id: 'string',
   name: 'string',
@@ -229,7 +237,7 @@ export const coachRoutes = {
   },
   'PATCH /me/coach/hours': {
     summary: "Changes single weekdays and dates at the coach's clubs; booked lessons stay",
-    body: type({ changes: HoursChange.array().atMostLength(MAX_HOURS_CHANGE_COUNT) }),
+    body: type({ changes: HoursChanges }),
   },
   'POST /me/coach/player-searches': {
     summary: "Searches the players whom a coach can verify; without `text`, the coach's students",

@@ -8,11 +8,13 @@ import { SwitchRow } from '../../ui/fields/SwitchRow';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { useFormat } from '../../ui/useFormat';
 
+type RefusalDetails = { conflicts?: CourtConflict[]; missingSteps?: ClubSettings['missingSteps'] };
+
 export function ExternalSwitch({ club }: { club: ClubSettings }) {
   const { t } = useTranslation();
   const { formatDayAndTime, formatName } = useFormat();
   const update = useApiMutation('PATCH /admin/clubs/:clubId', { isErrorInline: true });
-  const conflicts = update.error?.details.conflicts as CourtConflict[] | undefined;
+  const { conflicts, missingSteps } = (update.error?.details ?? {}) as RefusalDetails;
 
   function changeKind(isExternal: boolean) {
     const kind = isExternal ? 'external' : 'managed';
@@ -37,9 +39,12 @@ export function ExternalSwitch({ club }: { club: ClubSettings }) {
         />
       </ListCard>
       <ErrorNotice error={update.error} />
-      {conflicts && (
+      {(conflicts ?? missingSteps) && (
         <ListCard>
-          {conflicts.map(({ kind, name, startsAt }, index) => (
+          {missingSteps?.map((step) => (
+            <ListRow key={step} label={t(`clubSettings.setup.steps.${step}`)} />
+          ))}
+          {conflicts?.map(({ kind, name, startsAt }, index) => (
             <ListRow
               key={index}
               label={formatDayAndTime(startsAt)}

@@ -15,8 +15,7 @@ export default {
   },
   errors: {
     phone_has_no_account: 'No active account has this number. Ask the person to sign in first.',
-    club_setup_incomplete:
-      "The club's set-up isn't finished. To take bookings here it also needs a manager and prices.",
+    club_setup_incomplete: "The club's set-up isn't finished for this.",
     club_has_reservations: 'The club has upcoming bookings. Cancel them first.',
     last_active_city: 'At least one city must stay active.',
     last_administrator: 'Name another administrator first.',
