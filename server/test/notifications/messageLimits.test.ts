@@ -120,6 +120,7 @@ test.for(['pending', 'hidden'])(
         clubId: club.id,
         phone: player.phone,
         inviterId: manager.id,
+        role: 'manager',
         expiresAt: buildTbilisiTime(FRIDAY, '18:00'),
       })
       .execute();
