@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { CHARGE_KINDS, LEDGER_METHODS, RECEIVERS } from '../domain/billing/ledger.ts';
 import { DESK_PAYMENT_METHODS } from '../enums.ts';
 import { Customer } from './customers.ts';
-import { definePage, Id, LocalDate, PageQuery } from './primitives.ts';
+import { AmountTetri, definePage, Id, LocalDate, PageQuery } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 /** Has either a `charge` or a `transfer`. */
@@ -37,7 +37,7 @@ export const debtRoutes = {
     summary: "Records a desk payment in full for each of the customer's unpaid orders",
     body: type({
       method: type.enumerated(...DESK_PAYMENT_METHODS),
-      expectedAmountTetri: 'number.integer >= 1',
+      expectedAmountTetri: AmountTetri,
     }),
     response: Customer,
     status: 201,

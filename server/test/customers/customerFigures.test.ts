@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { createCoach } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
 import { createFrontDesk } from '../support/frontDesk.ts';
 import { buildAmount } from '../support/orders.ts';
@@ -87,4 +88,20 @@ test('lists a buyer of credit under withCredit, with no visit', async ({ scenari
     { name: 'Nino', creditTetri: 30_000, visitCount: 0, lastVisitDate: null },
   ]);
   expect(await desk.getCustomerTotals()).toMatchObject({ withCreditCount: 1, creditTetri: 30_000 });
+});
+
+test("counts a coach's own student as owing, and lists their lesson instead of a record", async ({
+  scenario,
+  server,
+  clock,
+}) => {
+  const { club, desk } = await createFrontDesk(scenario);
+  const coach = await createCoach(server, scenario, { clubs: [club] });
+  const { id } = await coach.callApi('POST /me/coach/lessons', { body: coach.buildLesson(ZURA) });
+  clock.setTime((await desk.createBooking(DATO)).endsAt);
+  expect(await desk.getCustomerTotals()).toMatchObject({ owingCount: 2, unpaidTetri: 20_000 });
+  expect(await listNames(desk, 'owing')).toEqual(['Dato']);
+  expect(await desk.listOrders({ balanceStatus: 'unpaid', isCoachCustomer: true })).toMatchObject([
+    { id },
+  ]);
 });

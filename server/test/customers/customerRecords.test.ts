@@ -165,3 +165,23 @@ test("follows the account's name until staff choose another", async ({ scenario 
   await player.callApi('PATCH /me', { body: { displayName: 'Nina' } });
   expect(await searchNames(desk)).toEqual(['Nino Beridze']);
 });
+
+test('refuses an edit of a field that a colleague has changed, but not of another field', async ({
+  scenario,
+}) => {
+  const { desk } = await createFrontDesk(scenario);
+  const { customerId } = await desk.createBooking();
+  await desk.updateCustomer(customerId, { note: 'Left-handed' });
+  expect(
+    await desk.updateCustomer(customerId, { note: 'Rents a racket', expected: { note: '' } }),
+  ).toMatchObject({
+    code: 'value_changed',
+    currentValues: { note: 'Left-handed' },
+  });
+  const edit = { phone: '555 12 34 56', expected: { phone: null } };
+  await desk.updateCustomer(customerId, edit);
+  expect(await desk.updateCustomer(customerId, edit)).toMatchObject({
+    phone: PHONE,
+    note: 'Left-handed',
+  });
+});

@@ -118,6 +118,7 @@ export function CustomerFields({
           <CustomerRow
             key={customer.id}
             customer={customer}
+            isCompact
             isHighlighted={index === highlightedIndex}
             onPress={() => pickCustomer(customer)}
           />

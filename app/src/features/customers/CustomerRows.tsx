@@ -161,11 +161,14 @@ function VisitColumns({
   );
 }
 
-export function CustomerRow({
-  customer,
-  isInTable,
-  ...row
-}: RowProps & { customer: Suggestion; isInTable?: boolean }) {
+type CustomerRowProps = RowProps & {
+  customer: Suggestion;
+  isInTable?: boolean;
+  /** Omits the visits, so that several rows fit above a phone's keyboard. */
+  isCompact?: boolean;
+};
+
+export function CustomerRow({ customer, isInTable, isCompact, ...row }: CustomerRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const {
@@ -192,7 +195,9 @@ export function CustomerRow({
     <ContactRow
       {...row}
       contact={customer}
-      description={isInTable || !visitLine ? contactLine : `${contactLine}\n${visitLine}`}
+      description={
+        isInTable || isCompact || !visitLine ? contactLine : `${contactLine}\n${visitLine}`
+      }
       counts={isInTable && <VisitColumns customer={customer} />}
       balance={<CustomerBalance customer={customer} isZeroShown={isInTable} />}
     />
@@ -242,7 +247,7 @@ export function ClubOrderRow({ order, ...row }: RowProps & { order: OrderSummary
 const useStyles = createStyles((colors) => ({
   highlighted: { borderRadius: RADIUS.control, backgroundColor: colors.primarySubtle },
   header: { paddingLeft: 12, paddingRight: 42, paddingVertical: 8 },
-  dateColumn: { width: 104 },
+  dateColumn: { width: 116 },
   countColumn: { width: 76, textAlign: 'right' },
   balanceColumn: { width: 160 },
   balance: { maxWidth: '45%' },

@@ -123,7 +123,6 @@ export default {
     visits: 'Visits',
     visitCount_one: '{{count}} visit',
     visitCount_other: '{{count}} visits',
-    discountFigure: 'Discount',
     noShows: 'No-shows',
     noShowCount_one: '{{count}} no-show',
     noShowCount_other: '{{count}} no-shows',

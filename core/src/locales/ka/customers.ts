@@ -126,7 +126,6 @@ export default {
     visits: 'ვიზიტები',
     visitCount_one: '{{count}} ვიზიტი',
     visitCount_other: '{{count}} ვიზიტი',
-    discountFigure: 'ფასდაკლება',
     noShows: 'გაცდენები',
     noShowCount_one: '{{count}} გაცდენა',
     noShowCount_other: '{{count}} გაცდენა',

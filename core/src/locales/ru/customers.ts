@@ -127,7 +127,6 @@ export default {
     visitCount_few: '{{count}} визита',
     visitCount_many: '{{count}} визитов',
     visitCount_other: '{{count}} визита',
-    discountFigure: 'Скидка',
     noShows: 'Неявки',
     noShowCount_one: '{{count}} неявка',
     noShowCount_few: '{{count}} неявки',

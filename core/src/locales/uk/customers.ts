@@ -128,7 +128,6 @@ export default {
     visitCount_few: '{{count}} візити',
     visitCount_many: '{{count}} візитів',
     visitCount_other: '{{count}} візиту',
-    discountFigure: 'Знижка',
     noShows: 'Неявки',
     noShowCount_one: '{{count}} неявка',
     noShowCount_few: '{{count}} неявки',

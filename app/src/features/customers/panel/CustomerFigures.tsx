@@ -27,9 +27,7 @@ export function CustomerFigures({ customer }: { customer: Customer }) {
       <Figure label={t('customers.visits')} value={visitCount} />
       <Figure label={t('customers.noShows')} value={noShowCount} />
       {creditTetri > 0 && <Figure label={t('credit.title')} value={formatPrice(creditTetri)} />}
-      {discountPercent > 0 && (
-        <Figure label={t('customers.discountFigure')} value={`${discountPercent}%`} />
-      )}
+      {discountPercent > 0 && <Figure label={t('discounts.title')} value={`${discountPercent}%`} />}
     </Row>
   );
 }

@@ -34,7 +34,9 @@ export function DebtNotice({
   const dates = [
     ...new Set(orders.flatMap(({ id, date }) => (id === excludedOrderId ? [] : date))),
   ];
-  const dateTexts = dates.slice(0, MAX_DATE_COUNT).map((date) => formatDate(date, 'shortDayMonth'));
+  const dateTexts = dates
+    .slice(0, MAX_DATE_COUNT)
+    .map((date) => formatDate(date, 'shortDayMonth').replace(' ', '\u00A0'));
   return (
     <Row padding={12} isWrapping style={styles.notice}>
       <Row style={styles.summary}>
