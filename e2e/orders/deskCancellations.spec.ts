@@ -42,10 +42,12 @@ test('lists desk money to return after a cancellation by the player, with a seri
   await expectText(page, 'Cancelled by the club');
 
   await clickButton(page, 'Block courts');
-  await expect(page.getByRole('group', { name: 'Will be cancelled' })).toContainText(
+  await expect(page.getByRole('group', { name: 'Games at this time' })).toContainText(
     /Dato.*The club returns in cash: 70\s₾/,
   );
-  await clickAndConfirm(page, 'Block and cancel 1 booking');
+  await clickButton(page, 'Block and cancel 1 booking');
+  await expectText(page, 'Cancel 1 booking?');
+  await clickButton(getDialog(page), 'Block and cancel 1 booking');
   await expectText(page, 'Call these customers');
 
   await page.goto(buildCustomersPath(club));
