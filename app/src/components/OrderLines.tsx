@@ -28,8 +28,8 @@ type AmountLineProps = {
 function AmountLine({ label, caption, amountTetri, color, isStrong, action }: AmountLineProps) {
   const { formatPrice } = useFormat();
   return (
-    <Row gap={12}>
-      <Stack gap={0} isFlexible>
+    <Row gap={4} columnGap={12} justify="flex-end" isWrapping>
+      <Stack gap={0} isFlexible style={styles.label}>
         <Text variant={isStrong ? 'bodyStrong' : 'body'} color={isStrong ? color : undefined}>
           {label}
         </Text>
@@ -39,10 +39,12 @@ function AmountLine({ label, caption, amountTetri, color, isStrong, action }: Am
           </Text>
         ) : null}
       </Stack>
-      {action}
-      <Text variant="bodyStrong" color={color} style={styles.amount}>
-        {formatPrice(amountTetri)}
-      </Text>
+      <Row gap={12}>
+        {action}
+        <Text variant="bodyStrong" color={color} style={styles.amount}>
+          {formatPrice(amountTetri)}
+        </Text>
+      </Row>
     </Row>
   );
 }
@@ -146,17 +148,20 @@ function BalanceLines({ order }: { order: Order }) {
 export function OrderLines({
   order,
   renderProductControl,
+  transferHeading,
   renderTransferAction,
 }: {
   order: Order;
   /** Replaces a product's quantity. */
   renderProductControl?: ProductControlRenderer;
+  transferHeading?: ReactNode;
   renderTransferAction?: (transfer: Transfer) => ReactNode;
 }) {
   const { t } = useTranslation();
   return (
     <Stack gap={8} role="group" aria-label={t('orders.title')}>
       <ChargeLines order={order} renderProductControl={renderProductControl} />
+      {order.transfers.length > 0 && transferHeading}
       {order.transfers.map((transfer) => (
         <TransferLine
           key={transfer.id}
@@ -169,4 +174,7 @@ export function OrderLines({
   );
 }
 
-const styles = StyleSheet.create({ amount: { flexShrink: 0, minWidth: 68, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  label: { minWidth: 144 },
+  amount: { flexShrink: 0, minWidth: 68, textAlign: 'right' },
+});

@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
 import { MAX_STAFF_BOOKING_MINUTES } from '../domain/staffBookings.ts';
 import { CourtSummary } from './clubs.ts';
-import { DeskAmount, OrderCustomer, OrderState, ProviderCancellation } from './orders.ts';
+import { DeskPayment, OrderCustomer, OrderState, ProviderCancellation } from './orders.ts';
 import {
   AmountTetri,
   FreeText,
@@ -158,7 +158,7 @@ export const clubBookingRoutes = {
   'POST /clubs/:clubId/bookings/:bookingId/series-payments': {
     summary: "Records money taken at the desk for the customer's following weeks, earliest first",
     /** `expectedDueTetri` is what those weeks have due in all. */
-    body: DeskAmount.merge({ 'expectedDueTetri?': 'number.integer' }),
+    body: DeskPayment.merge({ 'expectedDueTetri?': 'number.integer' }),
     response: ClubBookingDetails,
     status: 201,
   },

@@ -1,8 +1,8 @@
 // A customer's money across all their orders at a club.
 import { type } from 'arktype';
 import { CHARGE_KINDS, LEDGER_METHODS, RECEIVERS } from '../domain/billing/ledger.ts';
-import { DESK_PAYMENT_METHODS } from '../enums.ts';
 import { Customer } from './customers.ts';
+import { DeskPayment } from './orders.ts';
 import { AmountTetri, definePage, Id, LocalDate, PageQuery } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
@@ -36,7 +36,7 @@ export const debtRoutes = {
   'POST /clubs/:clubId/customers/:customerId/debt-payments': {
     summary: "Records a desk payment in full for each of the customer's unpaid orders",
     body: type({
-      method: type.enumerated(...DESK_PAYMENT_METHODS),
+      method: DeskPayment.get('method'),
       expectedAmountTetri: AmountTetri,
     }),
     response: Customer,

@@ -91,6 +91,10 @@ function getBookingProbability(minute: number, dayOffset: number): number {
   return (isEvening ? 0.55 : 0.17) / (1 + Math.max(0, dayOffset) * 0.4);
 }
 
+export function getRegularContact(index: number): Contact {
+  return { customerName: PLAYER_NAMES[index] ?? null, customerPhone: `+995555000${700 + index}` };
+}
+
 function generateDay(
   club: Club,
   date: string,
@@ -110,8 +114,7 @@ function generateDay(
         const customerIndex = Math.floor(getRandom() * PLAYER_NAMES.length);
         bookings.push({
           courtId,
-          customerName: PLAYER_NAMES[customerIndex] ?? null,
-          customerPhone: `+995555000${700 + customerIndex}`,
+          ...getRegularContact(customerIndex),
           ...createTimeSpan(resolveInstant(date, minute, club.timeZone), durationMinutes),
         });
         minute += durationMinutes - GRID_STEP_MINUTES;

@@ -15,6 +15,7 @@ import type { DemoData } from './demoData.ts';
 import { seedMatches } from './matches.ts';
 import { seedModeration } from './moderation.ts';
 import { seedPrices } from './prices.ts';
+import { seedSales } from './sales.ts';
 import { seedSlotAlerts } from './slotAlerts.ts';
 import { seedTournaments } from './tournaments.ts';
 
@@ -49,6 +50,7 @@ export async function seedDemoData(context: Context): Promise<DemoData> {
   await seedPrices(context, demo);
   // Fills the time that the seeds above left free.
   await seedOccupancy(context, demo);
+  await seedSales(context, demo);
   await seedClubCalendar(context, demo);
   return demo;
 }

@@ -23,6 +23,16 @@ test('books from credit outside the unpaid limit and the revenue, and books noth
     maxUnpaidBookings: 1,
   });
   await player.bookCourt(buildSlot(club, { startTime: '10:00' }));
+  const { courtId, startsAt } = buildSlot(club);
+  const quote = await player.callApi('GET /courts/:courtId/quote', {
+    params: { courtId },
+    query: { startsAt },
+  });
+  expect(quote.creditTetri).toBe(10_000);
+  expect(quote.options[0].refusals).toMatchObject({
+    cash: { code: 'unpaid_limit_reached' },
+    credit: null,
+  });
   const booking = await player.bookCourt(buildSlot(club), 'credit');
   expect(booking).toMatchObject({
     status: 'confirmed',
@@ -119,6 +129,30 @@ test('gives back the credit of a mistaken desk payment', async ({ scenario }) =>
     ['payment', 'cash', 7000],
   ]);
   expect(await getCredit()).toBe(10_000);
+});
+
+test('pays a series and a debt from credit, each in full or not at all', async ({
+  scenario,
+  clock,
+}) => {
+  const { desk, customerId, getCredit } = await createCreditCustomer(scenario, 15_000);
+  const { id: bookingId } = await desk.createBooking({ customerId, weekCount: 3 });
+  const paySeries = (amountTetri) =>
+    desk.sendClubRequest('POST /clubs/:clubId/bookings/:bookingId/series-payments', {
+      params: { bookingId },
+      body: buildAmount(amountTetri, 'credit'),
+    });
+  expect((await paySeries(21_000)).code).toBe('insufficient_credit');
+  expect(await getCredit()).toBe(15_000);
+  await paySeries(7000);
+
+  clock.setTime((await desk.createBooking({ customerId, startTime: '10:00' })).endsAt);
+  expect(
+    await desk.sendClubRequest('POST /clubs/:clubId/customers/:customerId/debt-payments', {
+      params: { customerId },
+      body: { method: 'credit', expectedAmountTetri: 5000 },
+    }),
+  ).toMatchObject({ unpaidTetri: 0, creditTetri: 3000 });
 });
 
 test("pays a lesson's court from credit, but never its coach", async ({ server, scenario }) => {

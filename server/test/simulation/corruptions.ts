@@ -12,7 +12,7 @@ const updateEntry = (assignment, condition) => updateRow('ledger_entries', assig
 
 const CONFIRMED_BOOKING = `kind = 'booking' and status = 'confirmed'`;
 const CARD_PAYMENT = `kind = 'payment' and method = 'card'`;
-const DESK_PAYMENT = `kind = 'payment' and received_by = 'club'`;
+const DESK_PAYMENT = `kind = 'payment' and received_by = 'club' and method <> 'credit'`;
 const DESK_RETURN = `kind = 'return' and received_by = 'club'`;
 const ADD_ONE_TETRI = 'amount_tetri = amount_tetri + 1';
 const SUBTRACT_LARGE_AMOUNT = 'amount_tetri = amount_tetri - 100000000';
@@ -141,6 +141,28 @@ export const CORRUPTIONS = {
     `kind = 'cancellation_fee'`,
   ),
 
+  "a record's credit is not the sum of its entries": updateRow(
+    'customers',
+    'credit_tetri = credit_tetri + 1',
+  ),
+  "a record's credit has been below zero": `delete from credit_entries where kind = 'purchase'`,
+  'a payment from credit or its return does not move that much credit': updateRow(
+    'credit_entries',
+    ADD_ONE_TETRI,
+    `kind = 'return'`,
+  ),
+  'credit returns to another record than the one that paid': updateRow(
+    'credit_entries',
+    'customer_id = (select id from customers where id <> customer_id limit 1)',
+    `kind = 'return'`,
+  ),
+  'a purchase leaves other credit than was paid for': deleteRow(
+    'credit_entries',
+    `kind = 'cancelled_purchase'`,
+  ),
+  'a booking from credit did not begin with the payment of its price': `update orders set payment_method = 'credit' where kind = 'booking'`,
+  'a sale has an amount due': updateRow('orders', 'due_tetri = 1', `kind = 'sale'`),
+
   'a payment has several refunds in progress':
     'update refunds set is_submitted = true, completed_at = null',
   "the refunds differ from the ledger's returns to cards": updateRow('refunds', ADD_ONE_TETRI),
@@ -155,7 +177,7 @@ export const CORRUPTIONS = {
     'bank_orders',
     'refused_refund_count = 1',
   ),
-  'a card overpayment remains on an order that is cancelled or over': `delete from ledger_entries where refund_id is not null`,
+  'an overpayment by card or credit remains on an order that is cancelled or over': `delete from ledger_entries where refund_id is not null`,
   "the bank's captures minus refunds are not the payout balances plus payouts": updateRow(
     'refunds',
     'closed_by = null',

@@ -1,9 +1,12 @@
 // Accounts and clubs are inserted directly. Every other write goes through the API.
+import { randomUUID } from 'node:crypto';
 import { insertCoach } from '../../dev/coachFixtures.ts';
 import { insertClub, insertStaffMember, insertPlayer } from '../../dev/fixtures.ts';
 import { createSession } from '../../src/features/auth/sessions.ts';
 
 export const HOURLY_RATE_TETRI = 6000;
+export const PRODUCT_PRICE_TETRI = 1000;
+export const CREDIT_PACKAGE = { amountTetri: 12_000, bonusTetri: 2000 };
 
 const CLUB_COUNT = 6;
 const MANAGERS_PER_CLUB = 2;
@@ -55,7 +58,19 @@ async function addClub(simulation, chargesLateCancellations) {
     managers.push(await createAccount(simulation));
     await insertStaffMember(simulation.fixtureContext, id, managers.at(-1).id);
   }
-  simulation.clubs.storeItem({ id, courtIds: courts.map((court) => court.id), managers });
+  const { db } = simulation.fixtureContext;
+  const product = { id: randomUUID(), clubId: id, name: 'Racket', priceTetri: PRODUCT_PRICE_TETRI };
+  await db.insertInto('products').values(product).execute();
+  await db
+    .insertInto('creditPackages')
+    .values({ id: randomUUID(), clubId: id, ...CREDIT_PACKAGE })
+    .execute();
+  simulation.clubs.storeItem({
+    id,
+    productId: product.id,
+    courtIds: courts.map((court) => court.id),
+    managers,
+  });
 }
 
 export async function insertPopulation(simulation) {

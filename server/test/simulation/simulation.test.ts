@@ -33,6 +33,7 @@ test.for(Object.keys(ALL_CHECKS))('reports that %s', async (description, { onTes
   });
   await connection.query(`begin;
     alter table charges disable trigger append_only;
+    alter table credit_entries disable trigger append_only;
     alter table ledger_entries disable trigger append_only;
     ${CORRUPTIONS[description]}`);
 

@@ -1,7 +1,8 @@
 import type { Quote } from '@padel/core/contract/availability.ts';
 import { CANCELLATION_GRACE_MINUTES } from '@padel/core/domain/cancellation.ts';
-import type { PaymentMethod } from '@padel/core/enums.ts';
+import type { BookingPaymentMethod } from '@padel/core/enums.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
+import Coins from 'lucide-react-native/icons/coins';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
@@ -58,8 +59,8 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
   const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<Params>();
   const { formatPrice, formatDuration } = useFormat();
-  const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cash');
   const isIndoorOnly = usePreferences().courtFilters?.indoor ? true : undefined;
+  const [chosenMethod, setPaymentMethod] = useState<BookingPaymentMethod>('cash');
   const query = useApiQuery('GET /courts/:courtId/quote', {
     params: { courtId },
     query: { startsAt, isIndoorOnly },
@@ -87,6 +88,16 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
       />
     );
   const { priceTetri, refusals, slotRefusal } = option;
+  const { creditTetri } = quote;
+  const isCreditTooLow = creditTetri < (priceTetri ?? 0);
+  const creditOption = {
+    value: 'credit' as const,
+    icon: Coins,
+    label: t('credit.title'),
+    description: t(isCreditTooLow ? 'credit.tooLow' : 'credit.available', { creditTetri }),
+    isDisabled: isCreditTooLow,
+  };
+  const paymentMethod = chosenMethod === 'credit' && isCreditTooLow ? 'cash' : chosenMethod;
   const paymentChoice = { refusals, priceTetri, value: paymentMethod };
 
   function changeSlot(change: Partial<Params>) {
@@ -166,7 +177,11 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
         <SlotAlternatives date={quote.date} option={option} onSelect={changeSlot} />
       ) : (
         <>
-          <PaymentMethodSection value={paymentMethod} onChange={setPaymentMethod} />
+          <PaymentMethodSection
+            value={paymentMethod}
+            onChange={setPaymentMethod}
+            otherOptions={creditTetri > 0 ? [creditOption] : []}
+          />
           <CancellationTerms quote={quote} />
         </>
       )}

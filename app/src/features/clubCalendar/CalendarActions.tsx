@@ -8,18 +8,20 @@ import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { Button, IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout/Layout';
 import { useIsWide } from '../../ui/theme';
+import { SellButton } from '../products/sell/SellButton';
 import type { FormRequest } from './forms/CalendarForm';
 
 const LABELLED_MIN_WINDOW_WIDTH = 1200;
 
 type CalendarActionsProps = {
+  clubId: string;
   /** The details panel takes part of the header's width. */
   isCompact: boolean;
   onOpenForm: (request: FormRequest) => void;
 };
 
 /** The header's controls. A wide window has the search in its sidebar, and a phone "New booking" in its footer. */
-export function CalendarActions({ isCompact, onOpenForm }: CalendarActionsProps) {
+export function CalendarActions({ clubId, isCompact, onOpenForm }: CalendarActionsProps) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   const isIconOnly = useWindowDimensions().width < LABELLED_MIN_WINDOW_WIDTH || isCompact;
@@ -30,6 +32,7 @@ export function CalendarActions({ isCompact, onOpenForm }: CalendarActionsProps)
   };
   return useIsWide() ? (
     <Row>
+      <SellButton clubId={clubId} isIconOnly={isIconOnly} />
       {isIconOnly ? (
         <IconButton {...courtBlockAction} isOutlined />
       ) : (

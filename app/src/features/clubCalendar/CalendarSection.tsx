@@ -9,6 +9,7 @@ import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { useIsWide } from '../../ui/theme';
+import { SellButton } from '../products/sell/SellButton';
 import { CalendarActions } from './CalendarActions';
 import { DayNavigator } from './DayNavigator';
 import { EntryDetails } from './details/EntryDetails';
@@ -40,7 +41,7 @@ export function CalendarSection({ clubId, date, bookingId, newBookingCustomerId 
     query.data?.clubKind === 'managed' && query.data.courts.length > 0 ? query.data : undefined;
 
   const actions = day && (
-    <CalendarActions isCompact={Boolean(selection)} onOpenForm={setFormRequest} />
+    <CalendarActions clubId={clubId} isCompact={Boolean(selection)} onOpenForm={setFormRequest} />
   );
   const navigator = (
     <DayNavigator
@@ -51,11 +52,16 @@ export function CalendarSection({ clubId, date, bookingId, newBookingCustomerId 
     />
   );
   const footer = day && !isWide && (
-    <PrimaryAction
-      icon={Plus}
-      label={t('calendar.newBooking')}
-      onPress={() => setFormRequest({ name: 'newBooking' })}
-    />
+    <Row>
+      <SellButton clubId={clubId} isIconOnly />
+      <Stack isFlexible>
+        <PrimaryAction
+          icon={Plus}
+          label={t('calendar.newBooking')}
+          onPress={() => setFormRequest({ name: 'newBooking' })}
+        />
+      </Stack>
+    </Row>
   );
   return (
     <Row gap={0} align="stretch" isFlexible>

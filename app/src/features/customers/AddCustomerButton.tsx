@@ -41,14 +41,18 @@ function AddCustomerSheet({
   );
 }
 
-export function AddCustomerButton(props: AddCustomerProps) {
+/** On a phone it is an icon, unless `isLabelled`. */
+export function AddCustomerButton({
+  isLabelled,
+  ...props
+}: AddCustomerProps & { isLabelled?: boolean }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [isOpen, setIsOpen] = useState(false);
   const button = { icon: Plus, label: t('customers.add'), onPress: () => setIsOpen(true) };
   return (
     <>
-      {isWide ? <Button {...button} variant="subtle" /> : <IconButton {...button} />}
+      {isWide || isLabelled ? <Button {...button} variant="subtle" /> : <IconButton {...button} />}
       {isOpen && <AddCustomerSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );

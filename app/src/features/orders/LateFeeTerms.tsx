@@ -1,4 +1,4 @@
-import type { PaymentMethod } from '@padel/core/enums.ts';
+import type { BookingPaymentMethod } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../ui/Text';
 
@@ -9,11 +9,11 @@ export function LateFeeTerms({
   chargesLateCancellations = false,
 }: {
   priceTetri: number;
-  paymentMethod: PaymentMethod;
+  paymentMethod: BookingPaymentMethod;
   chargesLateCancellations?: boolean;
 }) {
   const { t } = useTranslation();
-  if (priceTetri === 0 || !(chargesLateCancellations || paymentMethod === 'card')) return null;
+  if (priceTetri === 0 || !(chargesLateCancellations || paymentMethod !== 'cash')) return null;
   return (
     <Text variant="captionStrong" color="warning" isCentered>
       {t('orders.lateFee', { feeTetri: priceTetri })}

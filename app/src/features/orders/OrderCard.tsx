@@ -5,6 +5,7 @@ import { OrderLines } from '../../components/OrderLines';
 import { Card, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { CardPayment } from './CardPayment';
+import { CreditPayment } from './CreditPayment';
 import { isPayableAtClub } from './orderStatus';
 
 function getPaymentHintKey(order: Order) {
@@ -31,6 +32,7 @@ export function OrderPayment({ order, note }: OrderPaymentProps) {
           </Text>
         ) : null}
       </Stack>
+      <CreditPayment order={order} />
       {isPayable && hasCardPayments && <CardPayment order={order} />}
     </Stack>
   );

@@ -1,5 +1,5 @@
 import type { PaymentRefusals } from '@padel/core/contract/refusals.ts';
-import type { PaymentMethod } from '@padel/core/enums.ts';
+import type { BookingPaymentMethod, PaymentMethod } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
 import { useConfig } from '../../api/account';
 import { LimitNotice } from '../../components/LimitNotice';
@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 type PaymentChoice = {
   refusals: PaymentRefusals | undefined;
   priceTetri: number | null;
-  value: PaymentMethod;
+  value: BookingPaymentMethod;
 };
 
 /** An order that costs nothing has no checkout, so it counts as unpaid. */

@@ -7,13 +7,15 @@ import type { Option } from '../../ui/fields/Chip';
 import { Section } from '../../ui/layout/Layout';
 import { RadioList } from '../../ui/layout/List';
 
-export function PaymentMethodSection({
+export function PaymentMethodSection<OtherMethod = never>({
   value,
   onChange,
   isPayableAtClub = true,
+  otherOptions = [],
 }: {
-  value: PaymentMethod;
-  onChange: (value: PaymentMethod) => void;
+  value: PaymentMethod | NoInfer<OtherMethod>;
+  onChange: (value: PaymentMethod | NoInfer<OtherMethod>) => void;
+  otherOptions?: readonly Option<OtherMethod>[];
   isPayableAtClub?: boolean;
 }) {
   const { t } = useTranslation();
@@ -24,7 +26,12 @@ export function PaymentMethodSection({
     options.push({ value: 'card', label: t('payments.methods.card'), icon: CreditCard });
   return (
     <Section title={t('payments.title')}>
-      <RadioList label={t('payments.title')} options={options} value={value} onChange={onChange} />
+      <RadioList<PaymentMethod | OtherMethod>
+        label={t('payments.title')}
+        options={[...options, ...otherOptions]}
+        value={value}
+        onChange={onChange}
+      />
     </Section>
   );
 }

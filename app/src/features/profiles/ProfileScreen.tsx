@@ -8,6 +8,7 @@ import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { UpcomingBookingsSection } from '../bookings/UpcomingBookingsSection';
 import { ManagedClubsSection } from '../clubSettings/ManagedClubsSection';
 import { CoachingSection } from '../coaches/CoachingSection';
+import { OwnCreditSection } from '../credit/OwnCreditSection';
 import { TournamentResultsSection } from '../tournaments/TournamentResultsSection';
 import { ProfileHeader } from './ProfileHeader';
 import { RatingSection } from './RatingSection';
@@ -38,6 +39,7 @@ export function ProfileScreen() {
       {hasClubs && <ManagedClubsSection />}
       <RatingSection me={me}>
         <UpcomingBookingsSection />
+        <OwnCreditSection />
       </RatingSection>
       <TournamentResultsSection userId={me.id} />
       {!hasClubs && <ManagedClubsSection />}

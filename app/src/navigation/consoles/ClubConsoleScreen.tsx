@@ -7,6 +7,7 @@ import Images from 'lucide-react-native/icons/images';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Tag from 'lucide-react-native/icons/tag';
 import Upload from 'lucide-react-native/icons/upload';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -30,6 +31,7 @@ import { getInitialSection } from '../../features/clubSettings/useClubSettings';
 import { ClubCoachesSection } from '../../features/coaches/staff/ClubCoachesSection';
 import { useClubCoaches } from '../../features/coaches/staff/useClubCoaches';
 import { CustomersSection } from '../../features/customers/CustomersSection';
+import { ProductsSection } from '../../features/products/ProductsSection';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { updatePreferences } from '../../state/preferences';
 import { ForbiddenScreen } from '../../ui/feedback/ForbiddenScreen';
@@ -39,6 +41,7 @@ type SectionProps = ScreenProps<'ClubConsole'>;
 
 const SCHEDULE_SECTIONS = groupSections<SectionProps>('schedule', [
   { name: 'prices', icon: Tag, labelKey: 'clubSettings.prices.title', component: PricesSection },
+  { name: 'products', icon: ShoppingBag, labelKey: 'products.title', component: ProductsSection },
   { name: 'hours', icon: Clock, labelKey: 'courts.openingHours', component: HoursSection },
   { name: 'courts', icon: LayoutGrid, labelKey: 'courts.title', component: CourtsSection },
   {
@@ -87,7 +90,10 @@ export const CLUB_CONSOLE_SECTIONS: readonly ConsoleSection<SectionProps>[] = [
 ];
 
 /** An external club has no bookings here. Its prices can be entered before it becomes managed. */
-const EXTERNAL_CLUB_SECTIONS = [...PROFILE_SECTIONS, ...SCHEDULE_SECTIONS];
+const EXTERNAL_CLUB_SECTIONS = [
+  ...PROFILE_SECTIONS,
+  ...SCHEDULE_SECTIONS.filter(({ name }) => name !== 'products'),
+];
 
 /** Any other section needs `editSettings`. */
 const PERMISSION_BY_SECTION: Partial<Record<string, ClubPermission>> = {

@@ -4,18 +4,26 @@ import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../theme';
 import { Touchable } from '../Touchable';
 import type { ChoiceProps } from './Chip';
 
-/** `isNarrow` puts each word of a label on a line of its own, for the end of a filter row. */
+/**
+ * `isNarrow` puts each word of a label on a line of its own, for the end of a filter row. `isWrapping`
+ * moves the segments that do not fit to a second line.
+ */
 export function SegmentedControl<Value>({
   label,
   options,
   value,
   onChange,
   isNarrow,
-}: ChoiceProps<Value> & { isNarrow?: boolean }) {
+  isWrapping,
+}: ChoiceProps<Value> & { isNarrow?: boolean; isWrapping?: boolean }) {
   const styles = useStyles();
   const variant = isNarrow ? 'caption' : 'body';
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isWrapping && styles.wrapping]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -38,6 +46,7 @@ export function SegmentedControl<Value>({
 
 const useStyles = createStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.border },
+  wrapping: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

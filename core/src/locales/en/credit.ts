@@ -45,7 +45,7 @@ export default {
       "The customer's {{creditTetri, price}} of credit leaves their account in the app, and stays at the desk",
   },
   errors: {
-    insufficient_credit: 'Only {{creditTetri, price}} of credit is available. Nothing was paid.',
+    insufficient_credit: 'Only {{creditTetri, price}} of credit is available.',
     credit_exceeds_club_charges: "Credit pays only the club's part, which is {{maxTetri, price}}.",
     credit_package_changed: 'This pack has just changed. Choose one again.',
     purchased_credit_spent:

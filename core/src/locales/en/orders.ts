@@ -1,6 +1,8 @@
 export default {
   orders: {
     title: 'Charges and payments',
+    chargesTitle: 'Charges',
+    paymentsTitle: 'Payments',
     charges: {
       court: 'Court',
       coaching: 'Coach',
@@ -16,6 +18,7 @@ export default {
       waiver: 'Fee waived',
     },
     total: 'Total',
+    paidOfTotal: '{{paidTetri, price}} of {{totalTetri, price}} paid',
     due: 'To pay',
     unpaid: 'Unpaid',
     payment: {

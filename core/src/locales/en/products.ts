@@ -1,6 +1,7 @@
 export default {
   products: {
     title: 'Products',
+    listTitle: 'Rentals and goods',
     add: 'Add a product',
     name: 'Name',
     price: 'Price',

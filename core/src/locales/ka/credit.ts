@@ -48,8 +48,7 @@ export default {
       'კლიენტის დეპოზიტი ({{creditTetri, price}}) აპში აღარ გამოჩნდება და კლუბში დარჩება',
   },
   errors: {
-    insufficient_credit:
-      'დეპოზიტზე ხელმისაწვდომია მხოლოდ {{creditTetri, price}}. გადახდა არ შესრულდა.',
+    insufficient_credit: 'დეპოზიტზე ხელმისაწვდომია მხოლოდ {{creditTetri, price}}.',
     credit_exceeds_club_charges: 'დეპოზიტით მხოლოდ კლუბის წილი იფარება: {{maxTetri, price}}.',
     credit_package_changed: 'ეს პაკეტი ახლახან შეიცვალა. აირჩიეთ ხელახლა.',
     purchased_credit_spent:

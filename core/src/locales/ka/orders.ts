@@ -4,6 +4,8 @@ import type english from '../en/orders.ts';
 export default {
   orders: {
     title: 'დარიცხვები და გადახდები',
+    chargesTitle: 'დარიცხვები',
+    paymentsTitle: 'გადახდები',
     charges: {
       court: 'კორტი',
       coaching: 'მწვრთნელი',
@@ -19,6 +21,7 @@ export default {
       waiver: 'საფასური მოიხსნა',
     },
     total: 'ჯამი',
+    paidOfTotal: '{{paidTetri, price}} / {{totalTetri, price}}',
     due: 'გადასახდელი',
     unpaid: 'გადაუხდელი',
     payment: {

@@ -4,6 +4,7 @@ import type english from '../en/products.ts';
 export default {
   products: {
     title: 'პროდუქტები',
+    listTitle: 'ქირა და საქონელი',
     add: 'პროდუქტის დამატება',
     name: 'დასახელება',
     price: 'ფასი',

@@ -48,7 +48,7 @@ export default {
       'Депозит клиента ({{creditTetri, price}}) пропадёт из его приложения и останется в клубе',
   },
   errors: {
-    insufficient_credit: 'На депозите доступно только {{creditTetri, price}}. Оплата не прошла.',
+    insufficient_credit: 'На депозите доступно только {{creditTetri, price}}.',
     credit_exceeds_club_charges:
       'С депозита можно оплатить только часть клуба: {{maxTetri, price}}.',
     credit_package_changed: 'Этот пакет только что изменился. Выберите заново.',

@@ -4,6 +4,8 @@ import type english from '../en/orders.ts';
 export default {
   orders: {
     title: 'Начисления и платежи',
+    chargesTitle: 'Начисления',
+    paymentsTitle: 'Платежи',
     charges: {
       court: 'Корт',
       coaching: 'Тренер',
@@ -19,6 +21,7 @@ export default {
       waiver: 'Плата отменена',
     },
     total: 'Итого',
+    paidOfTotal: '{{paidTetri, price}} из {{totalTetri, price}}',
     due: 'К оплате',
     unpaid: 'Не оплачено',
     payment: {

@@ -4,6 +4,7 @@ import type english from '../en/products.ts';
 export default {
   products: {
     title: 'Товары',
+    listTitle: 'Аренда и продажа',
     add: 'Добавить товар',
     name: 'Название',
     price: 'Цена',

@@ -48,7 +48,7 @@ export default {
       'Депозит клієнта ({{creditTetri, price}}) зникне з його застосунку й залишиться в клубі',
   },
   errors: {
-    insufficient_credit: 'На депозиті доступно лише {{creditTetri, price}}. Оплата не пройшла.',
+    insufficient_credit: 'На депозиті доступно лише {{creditTetri, price}}.',
     credit_exceeds_club_charges:
       'З депозиту можна сплатити лише частину клубу: {{maxTetri, price}}.',
     credit_package_changed: 'Цей пакет щойно змінився. Виберіть знову.',

@@ -4,6 +4,8 @@ import type english from '../en/orders.ts';
 export default {
   orders: {
     title: 'Нарахування та платежі',
+    chargesTitle: 'Нарахування',
+    paymentsTitle: 'Платежі',
     charges: {
       court: 'Корт',
       coaching: 'Тренер',
@@ -19,6 +21,7 @@ export default {
       waiver: 'Плату скасовано',
     },
     total: 'Разом',
+    paidOfTotal: '{{paidTetri, price}} із {{totalTetri, price}}',
     due: 'До сплати',
     unpaid: 'Не сплачено',
     payment: {

@@ -4,6 +4,7 @@ import type english from '../en/products.ts';
 export default {
   products: {
     title: 'Товари',
+    listTitle: 'Оренда та продаж',
     add: 'Додати товар',
     name: 'Назва',
     price: 'Ціна',

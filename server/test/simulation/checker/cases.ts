@@ -52,6 +52,7 @@ const CASE_QUERIES = [
     where transfer_id in (select reversed_transfer_id from ledger_entries)`,
   `select 'card payment with several refunds' from refunds group by payment_id having count(*) > 1`,
   `select 'refund closed by an administrator' from refunds where closed_by is not null`,
+  `select 'credit entry of kind ' || kind from credit_entries`,
   `select 'payout to a ' || payee from ledger_entries where kind = 'payout'`,
   `select 'settlement paid by a ' || received_by from ledger_entries where kind = 'settlement'
     group by transfer_id, received_by having sum(amount_tetri) < 0`,

@@ -26,7 +26,7 @@ export const FEE_CHECKS = {
   'the price is not reversed exactly when an order is cancelled or missed': `
     select order_id, payee, status, is_no_show, price_tetri, reversed_tetri
     from payee_balances join orders on orders.id = order_id
-    where reversed_tetri <> case when status = 'cancelled' or is_no_show then -price_tetri else 0 end`,
+    where reversed_tetri <> case when status = 'cancelled' or is_no_show then -price_tetri - product_tetri else 0 end`,
   "an order's fee differs from the cancellation rules": `
     with acceptances as (
       select key, bool_or(is_acknowledged) as is_accepted from writes

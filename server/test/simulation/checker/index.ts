@@ -1,12 +1,13 @@
 // The checker imports no product code. A check is a query that returns the rows that violate it.
 import { CAPACITY_CHECKS } from './capacity.ts';
+import { CREDIT_CHECKS } from './credit.ts';
 import { CUSTOMER_CHECKS } from './customers.ts';
 import { FEE_CHECKS } from './fees.ts';
 import { LEDGER_HISTORY_CHECKS, LEDGER_STATE_CHECKS } from './ledger.ts';
 import {
   PAYMENT_HISTORY_CHECKS,
   PAYMENT_STATE_CHECKS,
-  SELECT_CARD_OVERPAYMENTS,
+  SELECT_AUTOMATIC_RETURNS,
 } from './payments.ts';
 import { RATING_CHECKS } from './ratings.ts';
 import { WRITE_CHECKS } from './writes.ts';
@@ -17,6 +18,7 @@ export const STATE_CHECKS = {
   ...RATING_CHECKS,
   ...CUSTOMER_CHECKS,
   ...LEDGER_STATE_CHECKS,
+  ...CREDIT_CHECKS,
   ...PAYMENT_STATE_CHECKS,
 };
 
@@ -71,7 +73,7 @@ export async function hasPendingWork(client, now) {
     union all select from payments where status = 'pending'
     union all select from refunds where completed_at is null
     union all select from match_results where status = 'pending'
-    union all select from (${SELECT_CARD_OVERPAYMENTS}) as overpayments
+    union all select from (${SELECT_AUTOMATIC_RETURNS}) as overpayments
     limit 1`);
   return rowCount > 0;
 }

@@ -68,8 +68,11 @@ export const LEDGER_HISTORY_CHECKS = {
           else coalesce((select series_id from bookings where bookings.id = order_id), order_id)::text end,
         kind, received_by, method) as key, sum(amount_tetri) as stored_tetri
       from ledger_entries
-      where kind = 'payout' or kind = 'return' and method <> 'card'
-        or kind in ('payment', 'settlement') and received_by = 'club'
+      where kind = 'payout' or kind = 'return' and method not in ('card', 'credit')
+        or kind in ('payment', 'settlement') and received_by = 'club' and id not in (
+          -- A booking from credit makes its first payment itself.
+          select min(entries.id) from ledger_entries as entries join orders on orders.id = order_id
+          where payment_method = 'credit' group by order_id)
       group by 1
     ), sent as (
       select key, sum(value::bigint) filter (where is_acknowledged) as acknowledged_tetri,

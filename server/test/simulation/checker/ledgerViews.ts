@@ -20,9 +20,10 @@ export const CREATE_LEDGER_VIEWS = `
   create view payee_balances as
   select order_id, payee, sum(charged_tetri) as total_tetri, sum(paid_tetri) as paid_tetri,
     coalesce(sum(charged_tetri) filter (where charge_kind = 'reversal'), 0) as reversed_tetri,
+    coalesce(sum(charged_tetri) filter (where charge_kind = 'product'), 0) as product_tetri,
     coalesce(sum(charged_tetri) filter (where charge_kind in ${FEE_KINDS}), 0) as fee_tetri,
     coalesce(sum(charged_tetri) filter (
-      where charge_kind <> 'reversal' and charge_kind not in ${FEE_KINDS}), 0) as price_tetri
+      where charge_kind not in ('reversal', 'product') and charge_kind not in ${FEE_KINDS}), 0) as price_tetri
   from order_lines group by order_id, payee;
 
   -- One row per movement of money, with the amounts that were due right after it.

@@ -1,7 +1,7 @@
 // The ledger's card money equals the bank's, and none of it stays without a charge.
 
-/** An overpayment returns newest payment first, so a card's part is what newer payments leave. */
-export const SELECT_CARD_OVERPAYMENTS = `
+/** An overpayment returns newest payment first, so each one's part is what newer payments leave. */
+export const SELECT_AUTOMATIC_RETURNS = `
   with remainders as (
     select order_id, payee, payment_id, method, sum(amount_tetri) as remaining_tetri,
       sum(sum(amount_tetri)) over (partition by order_id, payee order by min(id) desc)
@@ -9,7 +9,7 @@ export const SELECT_CARD_OVERPAYMENTS = `
     from ledger_entries where order_id is not null group by order_id, payee, payment_id, method)
   select remainders.*, total_tetri, paid_tetri
   from remainders join payee_balances using (order_id, payee) join orders on orders.id = order_id
-  where method = 'card' and remaining_tetri > 0 and paid_tetri - total_tetri > newer_tetri
+  where method in ('card', 'credit') and remaining_tetri > 0 and paid_tetri - total_tetri > newer_tetri
     and (status = 'cancelled' or ends_at <= current_setting('simulation.now')::timestamptz)`;
 
 export const PAYMENT_STATE_CHECKS = {
@@ -47,7 +47,8 @@ export const PAYMENT_HISTORY_CHECKS = {
       jsonb_path_query_array(refunds, '$[*] ? (@.status != "rejected").amountTetri')`,
   'the bank was asked for a refund during another, or for more than remained': `
     select * from bank_orders where refused_refund_count > 0`,
-  'a card overpayment remains on an order that is cancelled or over': SELECT_CARD_OVERPAYMENTS,
+  'an overpayment by card or credit remains on an order that is cancelled or over':
+    SELECT_AUTOMATIC_RETURNS,
   "the bank's captures minus refunds are not the payout balances plus payouts": `
     select * from (select
       (select sum(captured_tetri - refunded_tetri) from bank_orders) as bank_tetri,

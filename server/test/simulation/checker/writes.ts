@@ -7,6 +7,7 @@ const CREATION_QUERIES = {
   block: 'select id, created_by from court_blocks',
   lesson: `select id, coalesce(booker_id, created_by) from orders where kind = 'lesson'`,
   match: 'select id, organiser_id from matches',
+  sale: `select id, created_by from orders where kind in ('sale', 'credit_purchase')`,
   tournament: 'select id, organiser_id from tournaments',
   verification: 'select id, coach_id from verifications',
 };
@@ -51,6 +52,7 @@ const FACT_QUERIES = {
   deskReversal: `select reversed_transfer_id, count(distinct transfer_id) from ledger_entries
     where kind = 'reversal' and received_by = 'club' group by 1`,
   fee: `select order_id || ' ' || payee, fee_tetri from payee_balances`,
+  productQuantity: 'select order_id, coalesce(sum(quantity), 0) from charges group by 1',
   refundClosed: 'select id, closed_by from refunds where closed_by is not null',
   customer: 'select id, true from customers',
   lessonPrice: `select order_id || ' ' || payee, price_tetri from payee_balances`,
@@ -98,7 +100,7 @@ const quoteNames = (queries) =>
 
 const selectCancellations = (condition) => `
   select coalesce(series_id, id), true from orders left join bookings using (id)
-  where kind <> 'tournament' and ${condition}`;
+  where kind in ('booking', 'lesson') and ${condition}`;
 
 /** Only a request stores these facts. The first three may be acknowledged without an effect. */
 const REQUESTED_FACT_QUERIES = {

@@ -4,6 +4,7 @@ import { cancellationOperations } from './cancellations.ts';
 import { cardPaymentOperations } from './cardPayments.ts';
 import { clockOperations } from './clock.ts';
 import { courtBlockOperations } from './courtBlocks.ts';
+import { creditOperations } from './credit.ts';
 import { customerOperations } from './customers.ts';
 import { frontDeskOperations } from './frontDesk.ts';
 import { lessonOperations } from './lessons.ts';
@@ -12,6 +13,7 @@ import { payeeOperations } from './payeeActions.ts';
 import { payoutOperations } from './payouts.ts';
 import { resultOperations } from './results.ts';
 import { roundOperations } from './rounds.ts';
+import { saleOperations } from './sales.ts';
 import { seriesOperations } from './series.ts';
 import { tournamentOperations } from './tournaments.ts';
 
@@ -26,6 +28,8 @@ export const OPERATIONS = Object.entries({
   ...payeeOperations,
   ...cancellationOperations,
   ...customerOperations,
+  ...saleOperations,
+  ...creditOperations,
   ...payoutOperations,
   ...frontDeskOperations,
   ...seriesOperations,

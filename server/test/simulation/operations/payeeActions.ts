@@ -10,17 +10,20 @@ const COACH_ORDER_PATH = '/me/coach/orders/:orderId';
 const isReversibleBy = (party) => (transfer) =>
   transfer.receivedBy === party && transfer.isReversible;
 
+const isReturnedBy =
+  (party) =>
+  ({ receivedBy, method }) =>
+    receivedBy === party && method !== 'credit';
+
 const defineReturn = (party, routeKey, methods) => ({
   weight: 0.5 * methods.length,
   cases: methods.map((method) => `${method} return by the ${party}`),
   pickTarget: ({ orders }) =>
-    orders.pickItem(({ pendingReturns }) =>
-      pendingReturns.some(({ receivedBy }) => receivedBy === party),
-    ),
+    orders.pickItem(({ pendingReturns }) => pendingReturns.some(isReturnedBy(party))),
   executeOperation: (simulation, order) => {
     const { random } = simulation;
     const { method, amountTetri: maxTetri } = random.pickItem(
-      order.pendingReturns.filter(({ receivedBy }) => receivedBy === party),
+      order.pendingReturns.filter(isReturnedBy(party)),
     );
     const amountTetri = random.pickAmount(maxTetri);
     return changeOrder(simulation, order, party, {

@@ -1,15 +1,17 @@
+import type { DeskPayment } from '@padel/core/contract/orders.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { listPayableWeeks } from '@padel/core/domain/weeklySeries.ts';
-import { DESK_PAYMENT_METHODS, type DeskPaymentMethod } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
+import { useCustomer } from '../../../api/useCustomer';
 import { useForm } from '../../../api/useForm';
 import { OccurrenceList } from '../../../components/OccurrenceList';
-import { SegmentedControl } from '../../../ui/fields/SegmentedControl';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
+import { DeskMethodField } from '../../orders/desk/DeskMethodField';
+import { listPaymentMethods } from '../../orders/desk/deskTransfers';
 import type { SeriesSheetProps } from './SeriesSheetProps';
 import { WeekCountField } from './WeekCountField';
 
-const INITIAL_VALUES = { weekCount: Infinity, method: 'cash' as DeskPaymentMethod };
+const INITIAL_VALUES = { weekCount: Infinity, method: 'cash' as DeskPayment['method'] };
 
 /** Takes what is due for the customer's next weeks: by default, for all of them. */
 export function SeriesPaymentSheet({ clubId, booking, series, onClose }: SeriesSheetProps) {
@@ -18,6 +20,7 @@ export function SeriesPaymentSheet({ clubId, booking, series, onClose }: SeriesS
     onSuccess: onClose,
   });
   const { weekCount, method } = form.values;
+  const creditTetri = useCustomer(clubId, booking.customerId).data?.creditTetri ?? 0;
   const payableWeeks = listPayableWeeks(series.weeks, booking.customerId);
   const weeks = payableWeeks.slice(0, weekCount);
   const amountTetri = sumAmounts(weeks);
@@ -26,12 +29,18 @@ export function SeriesPaymentSheet({ clubId, booking, series, onClose }: SeriesS
       params: { clubId, bookingId: booking.id },
       body: { amountTetri, method, expectedDueTetri: sumAmounts(payableWeeks) },
     });
+
+  function findDisabledReason() {
+    if (amountTetri === 0) return t('errors.nothing_due');
+    const isCreditTooLow = method === 'credit' && creditTetri < amountTetri;
+    return isCreditTooLow ? t('errors.insufficient_credit', { creditTetri }) : undefined;
+  }
   return (
     <FormSheet
       title={t('series.pay')}
       form={form}
       submitLabel={t(`desk.payment.${method}`, { amountTetri })}
-      disabledReason={amountTetri > 0 ? undefined : t('errors.nothing_due')}
+      disabledReason={findDisabledReason()}
       onSubmit={takePayment}
       onClose={onClose}
     >
@@ -40,13 +49,10 @@ export function SeriesPaymentSheet({ clubId, booking, series, onClose }: SeriesS
         value={weeks.length}
         max={payableWeeks.length}
       />
-      <SegmentedControl
+      <DeskMethodField
         {...form.bindField('method')}
-        label={t('desk.method')}
-        options={DESK_PAYMENT_METHODS.map((value) => ({
-          value,
-          label: t(`calendar.methods.${value}`),
-        }))}
+        methods={listPaymentMethods(creditTetri)}
+        creditTetri={creditTetri}
       />
       <OccurrenceList
         occurrences={weeks.map((week) => ({ ...week, priceTetri: week.dueTetri, conflict: null }))}

@@ -46,7 +46,7 @@ type CustomerOrdersProps = {
 
 export function CustomerOrders({ clubId, customerId, onOpenOrder }: CustomerOrdersProps) {
   const { t } = useTranslation();
-  const query = useClubOrders(clubId, { customerId, limit: PAGE_SIZE });
+  const query = useClubOrders(clubId, { customerId, isSale: false, limit: PAGE_SIZE });
   return (
     <Section title={t('customers.orders')}>
       <QueryView query={query} cardCount={1}>

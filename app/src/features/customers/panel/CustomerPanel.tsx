@@ -1,4 +1,3 @@
-import type { OrderSummary } from '@padel/core/contract/orders.ts';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -6,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClubPermissions } from '../../../api/useClubPermissions';
 import { useCustomer } from '../../../api/useCustomer';
+import { useOfferings } from '../../../api/useOfferings';
 import { formatCustomerName } from '../../../components/customerText';
 import { PhoneLink } from '../../../components/PhoneLink';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
@@ -18,6 +18,8 @@ import { QueryPlaceholder } from '../../../ui/feedback/QueryView';
 import { ButtonRow } from '../../../ui/layout/ButtonRow';
 import { Row } from '../../../ui/layout/Layout';
 import { SidePanel } from '../../../ui/layout/SidePanel';
+import { CustomerCredit, LinkConfirmationNotice } from '../../credit/CustomerCredit';
+import { SellCreditButton } from '../../credit/SellCreditButton';
 import { CollectDebtButton } from '../../orders/desk/CollectDebtButton';
 import { StaffNote } from '../../orders/desk/StaffNote';
 import { CustomerControls } from './CustomerControls';
@@ -31,7 +33,7 @@ import { EditCustomerSheet } from './EditCustomerSheet';
 type CustomerPanelProps = {
   clubId: string;
   customerId: string;
-  onOpenOrder: (order: OrderSummary) => void;
+  onOpenOrder: (order: { id: string }) => void;
   onClose: () => void;
 };
 
@@ -41,6 +43,7 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
   const [isEditing, setIsEditing] = useState(false);
   const query = useCustomer(clubId, customerId);
   const customer = query.data;
+  const creditPackages = useOfferings(clubId).data?.creditPackages ?? [];
   const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
   if (!customer)
     return (
@@ -52,6 +55,7 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
   const { name, phone, note, isLinked, isBanned, unpaidTetri, overpaidTetri } = customer;
   const isErased = name === null && phone === null;
   const canBook = Boolean(name) && !isBanned;
+  const canSellCredit = canBook && (creditPackages.length > 0 || customer.creditTetri > 0);
   return (
     <SidePanel
       title={formatCustomerName(t, customer)}
@@ -76,6 +80,13 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
                     newBookingCustomerId: customerId,
                   })
                 }
+              />
+            )}
+            {canSellCredit && (
+              <SellCreditButton
+                clubId={clubId}
+                customer={customer}
+                creditPackages={creditPackages}
               />
             )}
             {unpaidTetri > 0 && (
@@ -104,7 +115,11 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
       {overpaidTetri > 0 && (
         <CustomerOverpayment clubId={clubId} customer={customer} onOpenOrder={onOpenOrder} />
       )}
+      {customer.needsLinkConfirmation && (
+        <LinkConfirmationNotice clubId={clubId} customer={customer} />
+      )}
       <CustomerOrders clubId={clubId} customerId={customerId} onOpenOrder={onOpenOrder} />
+      <CustomerCredit clubId={clubId} customer={customer} onOpenOrder={onOpenOrder} />
       <CustomerMoney clubId={clubId} customerId={customerId} />
       {!isErased && hasPermission('manageCustomers') && (
         <CustomerControls clubId={clubId} customer={customer} />

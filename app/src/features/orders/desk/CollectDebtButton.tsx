@@ -1,5 +1,5 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
-import { DESK_PAYMENT_METHODS, type DeskPaymentMethod } from '@padel/core/enums.ts';
+import type { DeskPayment } from '@padel/core/contract/orders.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -8,21 +8,22 @@ import { formatCustomerName } from '../../../components/customerText';
 import { describeOrderSubject } from '../../../components/orderText';
 import { Button, type ButtonProps } from '../../../ui/Button';
 import { QueryView } from '../../../ui/feedback/QueryView';
-import { SegmentedControl } from '../../../ui/fields/SegmentedControl';
 import { ListCard, ListRow } from '../../../ui/layout/List';
 import { ShowMoreButton } from '../../../ui/layout/ShowMoreButton';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { DeskMethodField } from './DeskMethodField';
+import { listPaymentMethods } from './deskTransfers';
 
 type DebtProps = { clubId: string; customer: Customer };
 
 function CollectDebtSheet({ clubId, customer, onClose }: DebtProps & { onClose: () => void }) {
   const { t } = useTranslation();
   const { formatDayAndTimeRange, formatPrice } = useFormat();
-  const { id: customerId, unpaidTetri } = customer;
-  const [method, setMethod] = useState<DeskPaymentMethod>('cash');
+  const { id: customerId, unpaidTetri, creditTetri } = customer;
+  const [method, setMethod] = useState<DeskPayment['method']>('cash');
   const orders = useClubOrders(clubId, { customerId, balanceStatus: 'unpaid' });
   const payment = useApiMutation('POST /clubs/:clubId/customers/:customerId/debt-payments', {
     isErrorInline: true,
@@ -30,12 +31,9 @@ function CollectDebtSheet({ clubId, customer, onClose }: DebtProps & { onClose: 
   });
   const footer = (
     <>
-      <SegmentedControl
-        label={t('desk.method')}
-        options={DESK_PAYMENT_METHODS.map((value) => ({
-          value,
-          label: t(`calendar.methods.${value}`),
-        }))}
+      <DeskMethodField
+        methods={listPaymentMethods(creditTetri >= unpaidTetri ? creditTetri : 0)}
+        creditTetri={creditTetri}
         value={method}
         onChange={setMethod}
       />

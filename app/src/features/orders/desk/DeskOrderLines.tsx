@@ -1,5 +1,6 @@
 import type { Order, Transfer } from '@padel/core/contract/orders.ts';
 import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
+import { canEditProducts } from '@padel/core/domain/orders.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
@@ -8,6 +9,8 @@ import { OrderLines } from '../../../components/OrderLines';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Section } from '../../../ui/layout/Layout';
+import { AddProductAction, ProductStepper } from './OrderProducts';
+import { PaymentProgress } from './PaymentProgress';
 import { ReversalButton } from './ReversalSheet';
 import { TransferReversalSheet } from './TransferReversalSheet';
 
@@ -46,10 +49,18 @@ export function DeskOrderLines({ order }: { order: Order }) {
   const { status, payment, dueTetri } = order;
   const isCheckoutOpen =
     status === 'held' || (payment?.status === 'pending' && payment.amountTetri === dueTetri);
+  const hasEditableProducts = canEditProducts(order);
   return (
-    <Section title={t('orders.title')}>
+    <Section
+      title={t('orders.chargesTitle')}
+      action={hasEditableProducts && <AddProductAction order={order} />}
+    >
       <OrderLines
         order={order}
+        renderProductControl={
+          hasEditableProducts ? (line) => <ProductStepper order={order} line={line} /> : undefined
+        }
+        transferHeading={<PaymentProgress order={order} />}
         renderTransferAction={(transfer) =>
           transfer.isReversible &&
           transfer.receivedBy === 'club' && (

@@ -1,15 +1,14 @@
 import type { Order } from '@padel/core/contract/orders.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
-import type { DeskPaymentMethod } from '@padel/core/enums.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { SegmentedControl } from '../../../ui/fields/SegmentedControl';
 import { Row } from '../../../ui/layout/Layout';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
-import { type DeskTransfer, DESK_TRANSFER_ROUTES } from './deskTransfers';
+import { DeskMethodField } from './DeskMethodField';
+import { describeDeskTransfer, type DeskTransfer, DESK_TRANSFER_ROUTES } from './deskTransfers';
 import { InlineAction } from './InlineAction';
 import { OtherAmountSheet } from './OtherAmountSheet';
 
@@ -17,12 +16,14 @@ import { OtherAmountSheet } from './OtherAmountSheet';
 export function DeskTransferControls({
   order,
   deskTransfers,
+  creditTetri,
 }: {
   order: Order;
   deskTransfers: readonly DeskTransfer[];
+  creditTetri: number | undefined;
 }) {
   const { t } = useTranslation();
-  const [chosenMethod, setChosenMethod] = useState<DeskPaymentMethod>();
+  const [chosenMethod, setChosenMethod] = useState<DeskTransfer['method']>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const deskTransfer =
     deskTransfers.find(({ method }) => method === chosenMethod) ?? deskTransfers[0];
@@ -32,12 +33,9 @@ export function DeskTransferControls({
   const { direction, method, amountTetri } = deskTransfer;
   const params = { clubId: order.clubId, orderId: order.id };
   const methodField = deskTransfers.length > 1 && (
-    <SegmentedControl
-      label={t('desk.method')}
-      options={deskTransfers.map(({ method: value }) => ({
-        value,
-        label: t(`calendar.methods.${value}`),
-      }))}
+    <DeskMethodField
+      methods={deskTransfers.map((transfer) => transfer.method)}
+      creditTetri={creditTetri}
       value={method}
       onChange={setChosenMethod}
     />
@@ -47,14 +45,14 @@ export function DeskTransferControls({
       <Row justify="space-between" isWrapping style={styles.summary}>
         <Text variant="heading">
           {direction === 'payment'
-            ? t('calendar.due', { dueTetri: amountTetri })
+            ? t('calendar.due', { dueTetri: order.dueTetri })
             : t('desk.toReturn', { amountTetri: sumAmounts(deskTransfers) })}
         </Text>
         <InlineAction label={t('desk.otherAmount')} onPress={() => setIsSheetOpen(true)} />
       </Row>
       {methodField}
       <PrimaryAction
-        label={t(`desk.${direction}.${method}`, { amountTetri })}
+        label={describeDeskTransfer(t, deskTransfer)}
         isPending={mutation.isPending}
         onPress={() => mutation.sendRequest({ params, body: { amountTetri, method } })}
       />

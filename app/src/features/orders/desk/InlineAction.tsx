@@ -1,12 +1,18 @@
 import { StyleSheet } from 'react-native';
 import type { ButtonProps } from '../../../ui/Button';
+import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 
 /** A text button that takes one line of the layout, with a full-size touch target. */
-export function InlineAction({ label, onPress }: Pick<ButtonProps, 'label' | 'onPress'>) {
+export function InlineAction({
+  icon,
+  label,
+  onPress,
+}: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>) {
   return (
     <Touchable onPress={onPress} style={styles.action}>
+      {icon && <Icon icon={icon} color="primary" size={16} />}
       <Text variant="bodyStrong" color="primary">
         {label}
       </Text>
@@ -15,5 +21,12 @@ export function InlineAction({ label, onPress }: Pick<ButtonProps, 'label' | 'on
 }
 
 const styles = StyleSheet.create({
-  action: { paddingVertical: 12, marginVertical: -12, maxWidth: '100%' },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 12,
+    marginVertical: -12,
+    maxWidth: '100%',
+  },
 });

@@ -1,6 +1,8 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
 import type { Order } from '@padel/core/contract/orders.ts';
-import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
+import { WALK_IN_NAME } from '@padel/core/domain/customers.ts';
+import { isSaleKind } from '@padel/core/domain/orders.ts';
+import { formatTime, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Query } from '../../../api/useApiQuery';
@@ -18,6 +20,7 @@ import { Row, Stack } from '../../../ui/layout/Layout';
 import { SidePanel } from '../../../ui/layout/SidePanel';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { CancelSaleButton } from './CancelSaleButton';
 import { CollectDebtButton } from './CollectDebtButton';
 import { DebtNotice } from './DebtNotice';
 import { DeskOrderLines } from './DeskOrderLines';
@@ -33,7 +36,9 @@ function OrderHeading({ order, caption }: { order: Order; caption: string | unde
   return (
     <Stack gap={2}>
       <Row justify="space-between" gap={4} isWrapping>
-        <Text variant="largeTitle">{formatTimeRange(order)}</Text>
+        <Text variant="largeTitle">
+          {isSaleKind(order.kind) ? formatTime(order.startsAt) : formatTimeRange(order)}
+        </Text>
         <Badge label={status} tone={tone} />
       </Row>
       <Text color="textMuted">
@@ -88,13 +93,14 @@ type OrderPanelProps = {
   /** Follows the date. By default it is the order's kind and courts. */
   caption?: string;
   headerActions?: ReactNode;
-  /** Above the order's lines, whereas `children` are below them. */
+  /** Above the order's lines. */
   details?: ReactNode;
+  /** The actions on what the order reserves, below its lines. A sale has none. */
   children?: ReactNode;
   onClose: () => void;
 };
 
-/** A booking, a lesson or a tournament at the desk: its customer, its lines and its desk transfers. */
+/** An order at the desk: its customer, its lines and its desk transfers. */
 export function OrderPanel({
   clubId,
   query,
@@ -106,7 +112,8 @@ export function OrderPanel({
 }: OrderPanelProps) {
   const { t } = useTranslation();
   const order = query.data;
-  const customer = useCustomer(clubId, order?.customerId).data;
+  const isWalkIn = order?.customerName === WALK_IN_NAME;
+  const customer = useCustomer(clubId, isWalkIn ? null : order?.customerId).data;
   if (!order)
     return (
       <SidePanel title={t('orders.title')} onClose={onClose}>
@@ -114,7 +121,7 @@ export function OrderPanel({
       </SidePanel>
     );
 
-  const deskTransfers = listDeskTransfers(order);
+  const deskTransfers = listDeskTransfers(order, customer?.creditTetri);
   const attendance =
     customer &&
     joinDetails(
@@ -126,7 +133,9 @@ export function OrderPanel({
     <SidePanel
       title={formatCustomerName(t, getCustomerContact(order))}
       subtitle={attendance}
-      leading={<Avatar user={{ id: order.customerId, displayName: order.customerName }} />}
+      leading={
+        !isWalkIn && <Avatar user={{ id: order.customerId, displayName: order.customerName }} />
+      }
       actions={headerActions}
       footer={
         deskTransfers.length > 0 && (
@@ -134,16 +143,17 @@ export function OrderPanel({
             key={deskTransfers[0]?.direction}
             order={order}
             deskTransfers={deskTransfers}
+            creditTetri={customer?.creditTetri}
           />
         )
       }
       onClose={onClose}
     >
       <OrderHeading order={order} caption={caption} />
-      <CustomerFacts order={order} customer={customer} />
+      {!isWalkIn && <CustomerFacts order={order} customer={customer} />}
       {details}
       <DeskOrderLines order={order} />
-      {children}
+      {isSaleKind(order.kind) ? <CancelSaleButton order={order} /> : children}
     </SidePanel>
   );
 }

@@ -8,7 +8,7 @@ import { MoneyField } from '../../../ui/fields/MoneyField';
 import { Row } from '../../../ui/layout/Layout';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { useFormat } from '../../../ui/useFormat';
-import { type DeskTransfer, DESK_TRANSFER_ROUTES } from './deskTransfers';
+import { describeDeskTransfer, type DeskTransfer, DESK_TRANSFER_ROUTES } from './deskTransfers';
 
 /** Players usually split a court's price four or two ways. */
 const SHARE_COUNTS = [4, 2];
@@ -46,7 +46,7 @@ export function OtherAmountSheet({
     <FormSheet
       title={t('desk.otherAmount')}
       form={form}
-      submitLabel={t(`desk.${direction}.${method}`, { amountTetri })}
+      submitLabel={describeDeskTransfer(t, { ...deskTransfer, amountTetri })}
       disabledReason={amountTetri > 0 ? undefined : t('desk.enterAmount')}
       onSubmit={recordAmount}
       onClose={onClose}

@@ -1,7 +1,8 @@
-import type { DeskAmount, Order } from '@padel/core/contract/orders.ts';
+import type { DeskAmount, DeskPayment, Order } from '@padel/core/contract/orders.ts';
 import { returnsAutomatically } from '@padel/core/domain/billing/ledger.ts';
 import { DESK_PAYMENT_METHODS } from '@padel/core/enums.ts';
 import { sumReturnsByRoute } from '@padel/core/i18n/cancellations.ts';
+import type { TFunction } from 'i18next';
 
 export const DESK_TRANSFER_ROUTES = {
   payment: 'POST /clubs/:clubId/orders/:orderId/desk-payments',
@@ -9,16 +10,34 @@ export const DESK_TRANSFER_ROUTES = {
 } as const;
 
 /** The largest amount that the desk can take or return by one method. */
-export type DeskTransfer = DeskAmount & { direction: keyof typeof DESK_TRANSFER_ROUTES };
+export type DeskTransfer =
+  | (DeskPayment & { direction: 'payment' })
+  | (DeskAmount & { direction: 'return' });
+
+export function describeDeskTransfer(
+  t: TFunction,
+  { direction, method, amountTetri }: DeskTransfer,
+): string {
+  return direction === 'payment'
+    ? t(`desk.payment.${method}`, { amountTetri })
+    : t(`desk.return.${method}`, { amountTetri });
+}
+
+/** Returns the ways in which a customer with `creditTetri` can pay at the desk. */
+export function listPaymentMethods(creditTetri = 0): readonly DeskPayment['method'][] {
+  return creditTetri > 0 ? [...DESK_PAYMENT_METHODS, 'credit'] : DESK_PAYMENT_METHODS;
+}
 
 /** What is due can be paid by any method. Money returns only by the method that it came by. */
-export function listDeskTransfers({ status, dueTetri, pendingReturns }: Order): DeskTransfer[] {
+export function listDeskTransfers(order: Order, creditTetri = 0): DeskTransfer[] {
+  const { status, dueTetri, pendingReturns } = order;
   if (status === 'held') return [];
+  const usableCreditTetri = Math.min(creditTetri, order.creditPayableTetri);
   if (dueTetri > 0)
-    return DESK_PAYMENT_METHODS.map((method) => ({
+    return listPaymentMethods(usableCreditTetri).map((method) => ({
       direction: 'payment',
       method,
-      amountTetri: dueTetri,
+      amountTetri: method === 'credit' ? usableCreditTetri : dueTetri,
     }));
   return sumReturnsByRoute(pendingReturns).flatMap(({ route, amountTetri }) =>
     returnsAutomatically(route) || route === 'coach'

@@ -1,0 +1,83 @@
+import { HOURLY_RATE_TETRI } from '../population.ts';
+import { sendWrite } from '../requests.ts';
+import { listBookingFacts, pickSlot } from './bookings.ts';
+import { changeOrder, storeOrder } from './orders.ts';
+import { pickCreditPurchase } from './sales.ts';
+
+const buildPaymentFact = (orderId, amountTetri) => [
+  'transfer',
+  `${orderId} payment club credit`,
+  amountTetri,
+];
+
+function pickBuyerOrder(simulation) {
+  const purchase = pickCreditPurchase(simulation);
+  return (
+    purchase &&
+    simulation.orders.pickItem(
+      ({ customerId, customer, creditPayableTetri }) =>
+        customerId === purchase.customerId && customer && creditPayableTetri > 0,
+    )
+  );
+}
+
+export const creditOperations = {
+  bookFromCredit: {
+    weight: 1.5,
+    cases: ['credit return by the club'],
+    pickTarget: pickCreditPurchase,
+    executeOperation: (simulation, { clubId, customer: actor }) => {
+      const slot = pickSlot(simulation, simulation.clubs.getItem(clubId));
+      const paidTetri = (HOURLY_RATE_TETRI * slot.durationMinutes) / 60;
+      return sendWrite(simulation, {
+        actor,
+        routeKey: 'POST /bookings',
+        body: { ...slot, paymentMethod: 'credit', expectedPriceTetri: paidTetri },
+        listFacts: ({ id }) => listBookingFacts(id, actor, slot),
+        onSuccess: (booking) =>
+          storeOrder(simulation, {
+            ...booking,
+            kind: 'booking',
+            clubId,
+            paidTetri,
+            customer: actor,
+          }),
+      });
+    },
+  },
+  payFromCredit: {
+    weight: 1,
+    pickTarget: pickBuyerOrder,
+    executeOperation: (simulation, order) =>
+      changeOrder(simulation, order, 'customer', {
+        routeKey: 'POST /orders/:orderId/payments',
+        body: { method: 'credit', expectedAmountTetri: order.creditPayableTetri },
+        listFacts: () => [buildPaymentFact(order.id, order.creditPayableTetri)],
+      }),
+  },
+  takeCreditAtDesk: {
+    weight: 1.2,
+    cases: ['credit payment to the club, in part'],
+    pickTarget: pickBuyerOrder,
+    executeOperation: (simulation, order) => {
+      const amountTetri = simulation.random.pickAmount(order.creditPayableTetri);
+      return changeOrder(simulation, order, 'club', {
+        routeKey: 'POST /clubs/:clubId/orders/:orderId/desk-payments',
+        body: { amountTetri, method: 'credit' },
+        listFacts: () => [buildPaymentFact(order.id, amountTetri)],
+      });
+    },
+  },
+  correctCredit: {
+    weight: 0.3,
+    cases: ['credit entry of kind correction'],
+    pickTarget: pickCreditPurchase,
+    executeOperation: (simulation, purchase) =>
+      changeOrder(simulation, purchase, 'club', {
+        routeKey: 'PUT /clubs/:clubId/customers/:customerId/credit',
+        params: { customerId: purchase.customerId },
+        body: { creditTetri: simulation.random.pickInteger(0, 15_000), reason: 'Recount' },
+        listFacts: () => [],
+      }),
+  },
+};
