@@ -141,7 +141,7 @@ function listOpenMatches({ players }: DemoData): DemoMatch[] {
     },
     { dayOffset: 2, hour: 21, levels: [2500, 3750], players: pickPlayers(6, 11) },
     { dayOffset: 3, hour: 19, levels: [3500, 4500], players: pickPlayers(7, 9), isBooked: true },
-    { dayOffset: 4, hour: 10, levels: [2500, 4000], players: pickPlayers(2), seatCount: 2 },
+    { dayOffset: 4, hour: 10, levels: [2000, 4000], players: pickPlayers(2), seatCount: 2 },
     {
       dayOffset: 5,
       hour: 11,

@@ -37,6 +37,8 @@ export const CORRUPTIONS = {
     `status = 'open'`,
     `status = 'scored'`,
   ),
+  'an invitation or a subscription outlives a seat, a score or a cancellation': `
+    insert into seat_subscriptions select 'match', match_id, user_id, now() from match_seats limit 1`,
   'a tournament is overfilled, or has both a free spot and a waitlist': updateRow(
     'tournament_entries',
     'is_waitlisted = true',

@@ -63,7 +63,14 @@ export const CAPACITY_CHECKS = {
   "a match's status disagrees with its seat count": `
     select id, status, count(match_id) from matches left join match_seats on match_id = id
     where status <> 'cancelled' group by id
-    having count(match_id) > 4 or (status = 'open') = (count(match_id) = 4)`,
+    having count(match_id) > matches.seat_count
+      or (status = 'open') = (count(match_id) = matches.seat_count)`,
+  'an invitation or a subscription outlives a seat, a score or a cancellation': `
+    select id, candidates.user_id from matches join (
+      select subject_id, user_id from invitations union select subject_id, user_id from seat_subscriptions
+    ) as candidates on subject_id = id
+    where status = 'cancelled' or id in (select match_id from match_results)
+      or (id, candidates.user_id) in (select match_id, user_id from match_seats)`,
   'a tournament is overfilled, or has both a free spot and a waitlist': `
     select * from (
       select tournaments.id, max_players, bool_or(is_waitlisted) as has_waitlist,

@@ -57,6 +57,12 @@ const CASE_QUERIES = [
   `select 'settlement paid by a ' || received_by from ledger_entries where kind = 'settlement'
     group by transfer_id, received_by having sum(amount_tetri) < 0`,
 
+  `select 'singles match filled' from matches where seat_count = 2 and status in ('full', 'scored')`,
+  `select 'private match joined' from matches join match_seats on match_id = id
+    where visibility = 'private' and user_id <> organiser_id`,
+  `select 'invitee seated' from notifications join match_seats using (user_id)
+    where type = 'matches.invited' and path = '/matches/' || match_id`,
+
   `select 'customer linked without an order in the app' from customers where user_id is not null
     and not exists (select from orders where customer_id = customers.id and booker_id is not null)`,
   `select 'customer unlinked by a new number' from customers where user_id is null and phone is not null

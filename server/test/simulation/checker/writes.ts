@@ -59,6 +59,7 @@ const FACT_QUERIES = {
   lessonAccepted: `select id, status = 'confirmed'
     or cancellation_reason in ('player', 'coach', 'club', 'coach_unavailable') from orders`,
   matchBooking: 'select id, booking_id from matches',
+  matchVisibility: 'select id, visibility from matches',
   matchCancelled: `select id, status = 'cancelled' from matches`,
   seat: `select match_id || ' ' || user_id, seat_index from match_seats`,
   result: `select match_id, replace(sets::text, ' ', '') from match_results`,

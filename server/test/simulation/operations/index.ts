@@ -11,6 +11,7 @@ import { lessonOperations } from './lessons.ts';
 import { matchOperations } from './matches.ts';
 import { payeeOperations } from './payeeActions.ts';
 import { payoutOperations } from './payouts.ts';
+import { privateMatchOperations } from './privateMatches.ts';
 import { resultOperations } from './results.ts';
 import { roundOperations } from './rounds.ts';
 import { saleOperations } from './sales.ts';
@@ -35,6 +36,7 @@ export const OPERATIONS = Object.entries({
   ...seriesOperations,
   ...courtBlockOperations,
   ...matchOperations,
+  ...privateMatchOperations,
   ...resultOperations,
   ...tournamentOperations,
   ...roundOperations,

@@ -1,34 +1,47 @@
+import { addMinutes } from '@padel/core/domain/dates.ts';
 import { sendWrite } from '../requests.ts';
 import { isFuture, pickStart } from '../time.ts';
 import { pickUpcomingBooking } from './bookings.ts';
 
 export function changeMatch(simulation, match, { params, ...write }) {
   return sendWrite(simulation, {
-    actor: match.organiser,
+    actor: simulation.accounts.getItem(match.organiserId),
     params: { matchId: match.id, ...params },
     onSuccess: simulation.matches.updateItem,
     ...write,
   });
 }
 
-function pickUpcomingMatch(simulation, predicate = (_match) => true) {
+export const listSeatIndexes = ({ seatCount }) => (seatCount === 2 ? [0, 2] : [0, 1, 2, 3]);
+
+export function pickUpcomingMatch(simulation, predicate = (_match) => true) {
   return simulation.matches.pickItem(
     (match) =>
       match.status !== 'cancelled' && predicate(match) && isFuture(simulation, match.startsAt),
   );
 }
 
+/** A match with a booking can be filled for a day after its end. */
+export function pickFillableMatch(simulation, predicate = (_match) => true) {
+  const getDeadline = ({ bookingId, startsAt, endsAt }) => (bookingId ? addMinutes(new Date(endsAt), 24 * 60) : startsAt);
+  return simulation.matches.pickItem(
+    (match) => match.status === 'open' && predicate(match) && isFuture(simulation, getDeadline(match)),
+  );
+}
+
 function createMatch(simulation, organiser, venue) {
   const matchType = simulation.random.pickBoolean(0.85) ? 'competitive' : 'friendly';
+  const visibility = simulation.random.pickBoolean(0.4) ? 'private' : 'open';
+  const seatCount = simulation.random.pickBoolean(0.3) ? 2 : 4;
   return sendWrite(simulation, {
     actor: organiser,
     routeKey: 'POST /matches',
-    body: { ...venue, matchType, minRatingMilli: 1000, maxRatingMilli: 7000 },
+    body: { ...venue, matchType, visibility, seatCount, minRatingMilli: 1000, maxRatingMilli: 7000 },
     listFacts: ({ id }) => [
       ['match', id, organiser.id],
       ['seat', `${id} ${organiser.id}`, 0],
     ],
-    onSuccess: (match) => simulation.matches.storeItem({ ...match, organiser }),
+    onSuccess: simulation.matches.storeItem,
   });
 }
 
@@ -69,11 +82,12 @@ export const matchOperations = {
   },
   joinMatch: {
     weight: 15,
-    pickTarget: (simulation) => pickUpcomingMatch(simulation, ({ status }) => status === 'open'),
+    cases: ['singles match filled', 'private match joined'],
+    pickTarget: (simulation) => pickFillableMatch(simulation, (match) => match.visibility === 'private' || isFuture(simulation, match.startsAt)),
     executeOperation: (simulation, match) => {
       const actor = simulation.players.pickItem();
       const seatIndex = simulation.random.pickItem(
-        [0, 1, 2, 3].filter((index) => !match.seats.some((seat) => seat.seatIndex === index)),
+        listSeatIndexes(match).filter((index) => !match.seats.some((seat) => seat.seatIndex === index)),
       );
       return changeMatch(simulation, match, {
         actor,
@@ -89,7 +103,7 @@ export const matchOperations = {
     executeOperation: (simulation, match) => {
       const { userId } = simulation.random.pickItem(match.seats);
       return changeMatch(simulation, match, {
-        actor: simulation.random.pickItem([simulation.accounts.getItem(userId), match.organiser]),
+        actor: simulation.accounts.getItem(simulation.random.pickItem([userId, match.organiserId])),
         routeKey: 'DELETE /matches/:matchId/players/:userId',
         params: { userId },
         listFacts: () => [['seat', `${match.id} ${userId}`, null]],

@@ -32,9 +32,9 @@ export const resultOperations = {
     weight: 4,
     pickTarget: (simulation) =>
       simulation.matches.pickItem(
-        ({ status, seats, result, startsAt }) =>
+        ({ status, seats, seatCount, result, startsAt }) =>
           status !== 'cancelled' &&
-          seats.length === 4 &&
+          seats.length === seatCount &&
           (!result || result.status === 'pending') &&
           !isFuture(simulation, addMinutes(new Date(startsAt), 30)),
       ),
