@@ -1,6 +1,6 @@
 import { createMatchOnBooking, listIds, PRIVATE_MATCH } from '../../server/test/support/matches.ts';
 import { buildSlot } from '../../server/test/support/slots.ts';
-import { clickButton } from '../support/actions.ts';
+import { clickButton, getButton } from '../support/actions.ts';
 
 export default async function listCases({ demo: { referenceClub, accounts, players }, scenario }) {
   const [player, ...friends] = await Promise.all(
@@ -18,7 +18,12 @@ export default async function listCases({ demo: { referenceClub, accounts, playe
 
   const role = 'player';
   return [
-    { name: 'just-booked', path: `/bookings/${booking.id}`, role },
+    {
+      name: 'just-booked',
+      path: `/bookings/${booking.id}`,
+      role,
+      prepareScreen: (page, t) => getButton(page, t('invitations.samePlayers')).waitFor(),
+    },
     { name: 'private-match', path, role },
     {
       name: 'invite-players',

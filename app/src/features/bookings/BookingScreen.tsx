@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useNow } from '../../state/serverTime';
 import { Button } from '../../ui/Button';
-import { createLazyChunk, LoadBoundary } from '../../ui/feedback/LoadBoundary';
+import { LoadBoundary } from '../../ui/feedback/LoadBoundary';
 import { Notice } from '../../ui/feedback/Notice';
 import { Screen } from '../../ui/layout/Screen';
 import { CancelOrderSection } from '../orders/CancelOrderSection';
@@ -21,8 +21,8 @@ import { useOrderWithSubject } from '../orders/usePolledOrder';
 import { BookingActions } from './BookingActions';
 import { BookingCover } from './BookingCover';
 import { BookingTicket } from './BookingTicket';
+import { matchChunk } from './matchChunk';
 
-const matchChunk = createLazyChunk(() => import('../matches/BookingMatch'));
 const BookingMatchFooter = matchChunk.getComponent('BookingMatchFooter');
 const BookingMatchSection = matchChunk.getComponent('BookingMatchSection');
 
@@ -71,6 +71,14 @@ export function BookingScreen({ bookingId }: ScreenProps<'Booking'>) {
     if (!canHaveMatch || !isUpcoming) return null;
     return (
       <LoadBoundary
+        placeholder={
+          <Button
+            variant="primary"
+            isPending
+            label={t('common.loading')}
+            onPress={matchChunk.loadModule}
+          />
+        }
         renderFailure={(_, retryLoad) => <Button label={t('common.retry')} onPress={retryLoad} />}
       >
         <BookingMatchFooter booking={booking} />

@@ -3,7 +3,7 @@ import { CANCELLATION_GRACE_MINUTES } from '@padel/core/domain/cancellation.ts';
 import type { BookingPaymentMethod } from '@padel/core/enums.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Coins from 'lucide-react-native/icons/coins';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
@@ -26,6 +26,7 @@ import { OwnOrderScreen } from '../orders/OwnOrderScreen';
 import { startCheckout } from '../payments/checkout';
 import { getPaymentRefusal, PaymentLimitNotice } from '../payments/PaymentLimitNotice';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';
+import { matchChunk } from './matchChunk';
 import { SlotAlternatives } from './SlotAlternatives';
 
 type Params = ScreenProps<'ConfirmBooking'>;
@@ -65,6 +66,7 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
     params: { courtId },
     query: { startsAt, isIndoorOnly },
   });
+  useEffect(() => void matchChunk.loadModule(), []);
   const creation = useApiMutation('POST /bookings', {
     isErrorInline: true,
     onSuccess: (booking) => {

@@ -1,5 +1,5 @@
 import type { Lineup } from '@padel/core/contract/matches.ts';
-import { getWallDate, getWeekdayIndex } from '@padel/core/domain/dates.ts';
+import { countDaysBetween, getWallDate } from '@padel/core/domain/dates.ts';
 import { formatDistinctNames } from '@padel/core/domain/names.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -12,19 +12,20 @@ import { Card, Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
-import { SHORT_NAME_LENGTH } from './useSeatNames';
+import { joinNames, SHORT_NAME_LENGTH } from './useSeatNames';
 
 const AVATAR_OVERLAP = 8;
+const WEEKLY_INTERVALS_DAYS = [7, 14, 21];
 
-/** Returns the player's latest group on the weekday of `startsAt`, or else their latest one. */
+/** Returns the player's recent group on the weekday of `startsAt`, or else their latest one. */
 export function useUsualLineup(sport: Sport, startsAt: string): Lineup | undefined {
   const lineups = useApiQuery('GET /me/lineups', { query: { sport } }).data?.items ?? [];
-  const getWeekday = (timestamp: string) => getWeekdayIndex(getWallDate(timestamp));
   const earlierLineups = lineups.filter((lineup) => lineup.startsAt !== startsAt);
-  return (
-    earlierLineups.find((lineup) => getWeekday(lineup.startsAt) === getWeekday(startsAt)) ??
-    earlierLineups[0]
-  );
+  const isWeekly = (lineup: Lineup) =>
+    WEEKLY_INTERVALS_DAYS.includes(
+      countDaysBetween(getWallDate(lineup.startsAt), getWallDate(startsAt)),
+    );
+  return earlierLineups.find(isWeekly) ?? earlierLineups[0];
 }
 
 type LineupCardProps = {
@@ -52,7 +53,7 @@ export function LineupCard({
         </Row>
         <Stack gap={0} isFlexible>
           <Text variant="bodyStrong">
-            {formatDistinctNames(players.map(formatName), SHORT_NAME_LENGTH).join(', ')}
+            {joinNames(formatDistinctNames(players.map(formatName), SHORT_NAME_LENGTH))}
           </Text>
           <Text variant="caption" color="textMuted">
             {t('invitations.playedOn', { startsAt })}

@@ -15,7 +15,7 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
 import { CourtStatus } from './CourtStatus';
-import { useSeatNames } from './useSeatNames';
+import { joinNames, useSeatNames } from './useSeatNames';
 
 const STATUS_COLORS = {
   full: 'success',
@@ -83,7 +83,7 @@ export function MatchCard({ match }: MatchCardProps) {
             requirement={match}
           />
           <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {names.join(', ')}
+            {joinNames(names)}
           </Text>
           {match.visibility === 'private' && (
             <StatusText color="textMuted" icon={Lock} label={t('matches.visibilities.private')} />

@@ -14,6 +14,11 @@ import { useFormat } from '../../ui/useFormat';
 /** Fits a quarter of the large court. */
 export const SHORT_NAME_LENGTH = 14;
 
+/** A line breaks between two names, and never inside one. */
+export function joinNames(names: readonly string[]): string {
+  return names.map((name) => name.replaceAll(' ', '\u00A0')).join(', ');
+}
+
 /** Names the occupants of `seats`, so that no two read the same. */
 export function useSeatNames(seats: readonly MatchSeat[]) {
   const { t } = useTranslation();
