@@ -118,7 +118,7 @@ test("corrects a payment's method after a late cancellation, and keeps the fee",
   await clickButton(page, 'Wrong method');
   await clickButton(page, 'Correct to 70 ₾ by terminal');
   await expect(getOrderLines(page)).toContainText(
-    /Total70\s₾Paid in cash.*Wrong method.70\s₾Paid by terminal.*70\s₾$/,
+    /Total70\s₾PaymentsPaid in cash.*Wrong method.70\s₾Paid by terminal.*70\s₾$/,
   );
 });
 
@@ -130,29 +130,28 @@ test('a second click on "Collect" does not take the payment that it opens', asyn
   const { club, manager, desk } = await createFrontDesk(scenario);
   const { id, customerId, endsAt } = await desk.createBooking();
   clock.setTime(endsAt);
-  const page = await openApp(buildCustomersPath(club, { customerId }), {
-    user: manager,
-    viewport: DESKTOP_VIEWPORT,
-  });
-  // Clicks whatever is under the new button as soon as it renders, which no load can delay.
-  await page.evaluate(() => {
-    new MutationObserver((_, observer) => {
-      const button = [...document.querySelectorAll('button')].find(({ textContent }) =>
-        textContent.startsWith('Take '),
-      );
-      if (!button) return;
-      observer.disconnect();
-      const { x, y, width, height } = button.getBoundingClientRect();
-      document
-        .elementFromPoint(x + width / 2, y + height / 2)
-        .dispatchEvent(new MouseEvent('click', { bubbles: true }));
-    }).observe(document.body, { childList: true, subtree: true });
-  });
+  const page = await openApp(buildCustomersPath(club, { customerId }), { user: manager });
+  // On a phone, "Take" opens under the pointer. This clicks there as soon as it renders, which no load can delay.
+  await page.evaluate(() =>
+    document.addEventListener(
+      'pointerdown',
+      ({ clientX, clientY }) => {
+        new MutationObserver((_, observer) => {
+          if (!document.body.textContent.includes('Take ')) return;
+          observer.disconnect();
+          document
+            .elementFromPoint(clientX, clientY)
+            .dispatchEvent(new MouseEvent('click', { bubbles: true }));
+        }).observe(document.body, { childList: true, subtree: true });
+      },
+      { once: true },
+    ),
+  );
   await clickButton(page, /^Collect 70/);
   await chooseOption(page, 'Terminal');
   await clickButton(page, 'Take 70 ₾ by terminal');
-  await expect(getOrderLines(page)).toContainText('Paid by terminal');
-  expect((await desk.getOrder(id)).transfers).toHaveLength(1);
+  await expectText(page, 'Paid by terminal');
+  expect((await desk.getOrder(id)).transfers).toMatchObject([{ method: 'terminal' }]);
 });
 
 test('tells the desk that the customer has opened a card checkout', async ({
