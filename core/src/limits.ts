@@ -10,6 +10,7 @@ export const LIMITS = {
   importBytes: 5 * MEGABYTE,
   importRows: 20_000,
   importColumns: 100,
+  importMappedValues: 64,
   reportDays: 366,
   courtsPerClub: 64,
   productsPerClub: 100,

@@ -3,25 +3,18 @@ import { LANGUAGES } from '@padel/core/enums.ts';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { expect } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
-import { selectClubBookings } from '../../src/features/clubCalendar/bookingRows.ts';
 import { test } from '../support/fixtures.ts';
 import { bookCourtByCard, createFrontDesk } from '../support/frontDesk.ts';
+import { buildFile, importFile, listBookings, previewFile } from '../support/imports.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
 
 const HEADER = 'Date,Start,End,Court,Customer,Phone';
 const ROW = `${FRIDAY},18:00,19:30,Court 1,Nino,555 12 34 56`;
 
-const buildFile = (...lines) => Buffer.from(lines.join('\n'));
-const previewFile = (desk, file, query?) =>
-  desk.sendClubRequest('POST /clubs/:clubId/import-previews', { file, query });
-const importFile = (desk, file, query?) =>
-  desk.sendClubRequest('POST /clubs/:clubId/imports', { file, query });
 const exportFridayBookings = (desk, language?) =>
   desk.sendClubRequest('GET /clubs/:clubId/booking-export', {
     query: { firstDate: FRIDAY, lastDate: FRIDAY, language },
   });
-const listBookings = ({ db }, club) =>
-  selectClubBookings(db).where('orders.clubId', '=', club.id).orderBy('startsAt').execute();
 
 test('previews without writing, then reserves the court and shows the booking in the account that claims it', async ({
   scenario,
@@ -62,7 +55,7 @@ test('names each faulty row and imports nothing', async ({ scenario }) => {
     [3, 'skipped', { code: 'repeatedRow', value: '2' }],
     [5, 'error', { code: 'overlappingRow', value: '2' }],
     [6, 'error', { code: 'slotTaken' }],
-    [7, 'error', { code: 'unknownCourt', value: 'Court 9' }],
+    [7, 'error', { code: 'unknownCourt', field: 'court', value: 'Court 9' }],
     [8, 'error', { code: 'invalid', field: 'date', value: '2027-02-30' }],
   ]);
   expect(await importFile(desk, file)).toMatchObject({ code: 'import_has_errors', rowNumber: 5 });
@@ -270,7 +263,12 @@ test('offers a template that the import reads without an issue', async ({ scenar
   const { columns, rows } = await previewFile(desk, template);
   expect(columns.filter(({ field }) => !field)).toEqual([]);
   expect(rows).toEqual([
-    { rowNumber: 2, result: 'new', booking: expect.objectContaining({ paidTetri: 5000 }) },
+    {
+      rowNumber: 2,
+      result: 'new',
+      issues: [],
+      booking: expect.objectContaining({ paidTetri: 5000 }),
+    },
   ]);
 });
 
@@ -281,8 +279,8 @@ async function buildWorkbook(sheetXml) {
 }
 
 test.for([
-  ['Windows-1251 text', 'import_not_utf8', () => Buffer.from([0xc4, 0xe0, 0xf2, 0xe0])],
-  ['UTF-16 text', 'import_not_utf8', () => Buffer.from(HEADER, 'utf16le')],
+  ['text in an unknown code page', 'import_not_utf8', () => Buffer.from([0xc4, 0xe0, 0xf2, 0xe0])],
+  ['UTF-16 text with no BOM', 'import_not_utf8', () => Buffer.from(HEADER, 'utf16le')],
   ['an unclosed quote', 'import_malformed_csv', () => buildFile(HEADER, `"${ROW}`)],
   [
     'a workbook that repeats a long text',

@@ -13,15 +13,15 @@ import { Heading, Text } from '../../ui/Text';
 import { ExportCard } from '../clubExport/ExportCard';
 import { useSectionOpener } from '../clubSettings/useClubSettings';
 import { ImportPreviewStep } from './ImportPreviewStep';
-import { useBookingImport } from './useBookingImport';
+import { useFileImport } from './useFileImport';
 
 export function ImportExportSection({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const openSection = useSectionOpener();
-  const bookingImport = useBookingImport(clubId);
-  const { file, outcome, previewRequest, chooseFile } = bookingImport;
-  if (file) return <ImportPreviewStep {...bookingImport} />;
+  const fileImport = useFileImport(clubId);
+  const { file, outcome, hasCustomers, previewRequest, chooseFile } = fileImport;
+  if (file) return <ImportPreviewStep {...fileImport} />;
 
   const downloadTemplate = () =>
     downloadFile(
@@ -36,9 +36,15 @@ export function ImportExportSection({ clubId }: { clubId: string }) {
           tone="success"
           icon={CircleCheck}
           title={t('bookingImport.done')}
-          message={t('bookingImport.doneCounts', outcome)}
+          message={t(
+            hasCustomers ? 'bookingImport.doneCustomers' : 'bookingImport.doneCounts',
+            outcome,
+          )}
         >
-          <Button label={t('bookingImport.openCalendar')} onPress={() => openSection('calendar')} />
+          <Button
+            label={t(hasCustomers ? 'bookingImport.openCustomers' : 'bookingImport.openCalendar')}
+            onPress={() => openSection(hasCustomers ? 'customers' : 'calendar')}
+          />
         </Notice>
       )}
       <Card>

@@ -13,20 +13,21 @@ import { VirtualList } from '../../ui/layout/VirtualList';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { ImportRowCard } from './ImportRowCard';
 import { ImportSettings } from './ImportSettings';
-import type { BookingImport } from './useBookingImport';
+import type { FileImport } from './useFileImport';
 
 /** In the order of urgency: the first that has rows is selected. */
 const FILTERS = ['error', 'warning', 'new', 'skipped'] as const;
 type Filter = (typeof FILTERS)[number];
 
-function matchesFilter({ result, issue }: ImportRow, filter: Filter): boolean {
-  return filter === 'warning' ? result === 'new' && issue !== undefined : result === filter;
+function matchesFilter({ result, issues }: ImportRow, filter: Filter): boolean {
+  return filter === 'warning' ? result === 'new' && issues.length > 0 : result === filter;
 }
 
 function groupRows(preview: ImportPreview | undefined) {
   const courtNames = new Map(preview?.courts.map(({ id, name }) => [id, name]));
-  const items = (preview?.rows ?? []).map((row) => ({
+  const items = (preview?.rows ?? []).map((row, rowIndex) => ({
     row,
+    rowIndex,
     courtName: row.booking && courtNames.get(row.booking.courtId),
   }));
   return FILTERS.map((filter) => ({
@@ -35,8 +36,8 @@ function groupRows(preview: ImportPreview | undefined) {
   })).filter((group) => group.items.length > 0);
 }
 
-export function ImportPreviewStep(bookingImport: BookingImport) {
-  const { file, preview, previewRequest, importRequest, changeOptions } = bookingImport;
+export function ImportPreviewStep(fileImport: FileImport) {
+  const { file, preview, previewRequest, importRequest, changeOptions } = fileImport;
   const { t } = useTranslation();
   const [chosenFilter, setFilter] = useState<Filter>();
   const groups = useMemo(() => groupRows(preview), [preview]);
@@ -47,17 +48,19 @@ export function ImportPreviewStep(bookingImport: BookingImport) {
   function getDisabledReason(): string | undefined {
     if (findGroup('error')) return t('bookingImport.fixErrors');
     if (newRowCount) return undefined;
+    if (preview?.rowCount === 0) return t('errors.import_empty');
     return t(selectedGroup ? 'bookingImport.nothingNew' : 'bookingImport.answerFirst');
   }
+  const submitKey = fileImport.hasCustomers
+    ? 'bookingImport.submitCustomers'
+    : 'bookingImport.submit';
   const footer = preview && (
     <PrimaryAction
-      label={
-        newRowCount ? t('bookingImport.submit', { count: newRowCount }) : t('bookingImport.title')
-      }
+      label={newRowCount ? t(submitKey, { count: newRowCount }) : t('bookingImport.title')}
       disabledReason={getDisabledReason()}
       isPending={importRequest.isPending}
       error={importRequest.error}
-      onPress={bookingImport.submitImport}
+      onPress={fileImport.submitImport}
     />
   );
   const header = (
@@ -70,7 +73,7 @@ export function ImportPreviewStep(bookingImport: BookingImport) {
             previewRequest.isPending ? 'bookingImport.checking' : 'bookingImport.chooseAnother',
           )}
           isStrong
-          onPress={previewRequest.isPending ? undefined : bookingImport.chooseFile}
+          onPress={previewRequest.isPending ? undefined : fileImport.chooseFile}
         />
       </ListCard>
       <ErrorNotice error={previewRequest.error} />
@@ -87,11 +90,7 @@ export function ImportPreviewStep(bookingImport: BookingImport) {
         </>
       )}
       {preview && (
-        <ImportSettings
-          preview={preview}
-          options={bookingImport.options}
-          onChange={changeOptions}
-        />
+        <ImportSettings preview={preview} options={fileImport.options} onChange={changeOptions} />
       )}
       {selectedGroup && (
         <ChipField
@@ -109,13 +108,13 @@ export function ImportPreviewStep(bookingImport: BookingImport) {
   return (
     <ConsoleScreen
       title={t('bookingImport.title')}
-      onBack={bookingImport.discardFile}
+      onBack={fileImport.discardFile}
       footer={footer}
       isScrollable={false}
     >
       <VirtualList
         items={selectedGroup?.items ?? []}
-        getKey={({ row }) => row.rowNumber}
+        getKey={({ rowIndex }) => rowIndex}
         renderItem={(item) => <ImportRowCard {...item} />}
         header={header}
       />

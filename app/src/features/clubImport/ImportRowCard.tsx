@@ -1,4 +1,5 @@
-import type { ImportRow } from '@padel/core/contract/clubImport.ts';
+import type { ImportRow, RowIssue } from '@padel/core/contract/clubImport.ts';
+import { WARNING_CODES } from '@padel/core/domain/clubImport/issueCodes.ts';
 import { formatPhone, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../ui/Badge';
@@ -6,48 +7,61 @@ import { Card, Row } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 
-const RESULT_STYLES = {
-  new: { tone: 'success', issueColor: 'warning' },
-  skipped: { tone: 'neutral', issueColor: 'textMuted' },
-  error: { tone: 'danger', issueColor: 'danger' },
-} as const;
+const RESULT_TONES = { new: 'success', skipped: 'neutral', error: 'danger' } as const;
+
+function IssueText({ issue, result }: { issue: RowIssue; result: ImportRow['result'] }) {
+  const { t } = useTranslation();
+  const isWarning = WARNING_CODES.some((code) => code === issue.code);
+  const reasonColor = result === 'error' ? 'danger' : 'textMuted';
+  return (
+    <Text variant="captionStrong" color={isWarning ? 'warning' : reasonColor}>
+      {t(`bookingImport.issues.${issue.code}`, {
+        field: issue.field ? t(`bookingImport.fields.${issue.field}`) : '',
+        value: issue.value ?? '',
+      })}
+    </Text>
+  );
+}
 
 type ImportRowCardProps = { row: ImportRow; courtName: string | undefined };
 
 export function ImportRowCard({
-  row: { rowNumber, result, issue, booking },
+  row: { rowNumber, cellName, result, issues, booking, customer },
   courtName,
 }: ImportRowCardProps) {
   const { t } = useTranslation();
   const { formatDate, formatPrice } = useFormat();
-  const { tone, issueColor } = RESULT_STYLES[result];
-  const label = t('bookingImport.row', { rowNumber });
+  const label = cellName
+    ? t('bookingImport.cell', { cellName })
+    : t('bookingImport.row', { rowNumber });
+  const contact = booking ?? customer;
+  const bookingDetails =
+    booking &&
+    joinDetails(
+      formatDate(booking.startsAt, 'shortWithYear'),
+      formatTimeRange(booking),
+      courtName,
+      formatPrice(booking.priceTetri),
+      booking.paidTetri > 0 && t('bookingImport.paid', { paidTetri: booking.paidTetri }),
+    );
   return (
     <Card role="group" aria-label={label} gap={4} padding={12}>
       <Row isWrapping>
-        <Badge tone={tone} label={label} />
-        {booking && <Text variant="bodyStrong">{booking.customerName}</Text>}
+        <Badge tone={RESULT_TONES[result]} label={label} />
+        {contact && <Text variant="bodyStrong">{contact.customerName}</Text>}
       </Row>
-      {booking && (
+      {contact && (
         <Text variant="caption">
           {joinDetails(
-            formatDate(booking.startsAt, 'shortWithYear'),
-            formatTimeRange(booking),
-            courtName,
-            formatPrice(booking.priceTetri),
-            booking.paidTetri > 0 && t('bookingImport.paid', { paidTetri: booking.paidTetri }),
-            booking.customerPhone && formatPhone(booking.customerPhone),
+            bookingDetails,
+            customer && t('bookingImport.credit', { creditTetri: customer.creditTetri }),
+            contact.customerPhone && formatPhone(contact.customerPhone),
           )}
         </Text>
       )}
-      {issue && (
-        <Text variant="captionStrong" color={issueColor}>
-          {t(`bookingImport.issues.${issue.code}`, {
-            field: issue.field ? t(`bookingImport.fields.${issue.field}`) : '',
-            value: issue.value ?? '',
-          })}
-        </Text>
-      )}
+      {issues.map((issue, index) => (
+        <IssueText key={index} issue={issue} result={result} />
+      ))}
     </Card>
   );
 }

@@ -1,110 +1,73 @@
-import type { ImportPreview } from '@padel/core/contract/clubImport.ts';
-import { DATE_ORDERS, IMPORT_FIELDS } from '@padel/core/domain/clubImport/fields.ts';
-import Columns from 'lucide-react-native/icons/columns-3';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { IMPORT_METHODS, TABLE_KINDS } from '@padel/core/domain/clubImport/fields.ts';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/feedback/Notice';
 import { ChipField } from '../../ui/fields/Chip';
 import { SelectField } from '../../ui/fields/Select';
 import { ListCard } from '../../ui/layout/List';
-import { MappingRow } from './MappingRow';
-import type { ImportQuery } from './useBookingImport';
+import { ColumnMapping } from './ColumnMapping';
+import { DateQuestions } from './DateQuestions';
+import type { QuestionProps } from './useFileImport';
+import { ValueMapping } from './ValueMapping';
 
-type ImportSettingsProps = {
-  preview: ImportPreview;
-  options: ImportQuery;
-  onChange: (change: ImportQuery) => void;
-};
-
-function ColumnMapping({ preview: { columns }, onChange }: ImportSettingsProps) {
+function SheetField({ preview, options, onChange }: QuestionProps) {
   const { t } = useTranslation();
-  const entries = columns.map(({ title, sample, field }, index) => ({
-    label: title || t('bookingImport.column', { columnNumber: index + 1 }),
-    hint: sample,
-    value: field ?? '',
-  }));
-  const titles = entries
-    .filter(({ hint, value }) => hint && !value)
-    .map(({ label }) => label)
-    .join(', ');
+  const isGrid = preview.tableKind === 'grid';
+  const titles = preview.omittedSheetNames.join(', ');
   return (
-    <MappingRow
-      icon={Columns}
-      title={t('bookingImport.matchColumns')}
-      description={
-        titles
-          ? t('bookingImport.ignoredColumns', { titles })
-          : t('bookingImport.allColumnsMatched')
-      }
-      entries={entries}
+    <SelectField<number | undefined>
+      label={t('bookingImport.sheet')}
+      hint={titles ? t('bookingImport.ignored', { titles }) : undefined}
       options={[
-        { value: '', label: t('bookingImport.ignoreColumn') },
-        ...IMPORT_FIELDS.map((value) => ({ value, label: t(`bookingImport.fields.${value}`) })),
+        ...(isGrid ? [{ value: undefined, label: t('bookingImport.allSheets') }] : []),
+        ...preview.sheetNames.map((label, value) => ({ value, label })),
       ]}
-      isOneToOne
-      onApply={(fields) => onChange({ fields: fields.join(), courtIds: undefined })}
+      value={isGrid ? options.sheetIndex : preview.sheetIndex}
+      onChange={(sheetIndex) =>
+        onChange({ sheetIndex, tableKind: sheetIndex === undefined ? 'grid' : undefined })
+      }
     />
   );
 }
 
-function CourtMapping({
-  preview: { unknownCourts, courts },
-  options,
-  onChange,
-}: ImportSettingsProps) {
-  const { t } = useTranslation();
-  const chosenIds = options.courtIds?.split(',') ?? [];
-  const matches = unknownCourts.map((name, index) => {
-    const court = courts.find(({ id }) => id === chosenIds[index]);
-    return court ? `${name} → ${court.name}` : name;
-  });
-  return (
-    <MappingRow
-      icon={LayoutGrid}
-      title={t('bookingImport.matchCourts')}
-      description={matches.join(', ')}
-      entries={unknownCourts.map((label, index) => ({ label, value: chosenIds[index] ?? '' }))}
-      options={courts.map(({ id, name }) => ({ value: id, label: name }))}
-      onApply={(courtIds) => onChange({ courtIds: courtIds.join() })}
-    />
-  );
-}
-
-/** The choices that override how the file was read. */
-export function ImportSettings(props: ImportSettingsProps) {
+/** The choices that override how the file was read, and the questions that it leaves open. */
+export function ImportSettings(props: QuestionProps) {
   const { t } = useTranslation();
   const { preview, options, onChange } = props;
-  const { sheetNames, missingFields, ambiguousDate, unknownCourts } = preview;
+  const { sheetNames, missingFields, columns, unknownValues, rows } = preview;
   const fields = missingFields.map((field) => t(`bookingImport.fields.${field}`)).join(', ');
+  const hasUnknownValues = Object.values(unknownValues).flat().length > 0;
+  const lacksMethod = rows.some(({ issues }) => issues.some(({ code }) => code === 'noMethod'));
   return (
     <>
-      {sheetNames.length > 1 && (
-        <SelectField
-          label={t('bookingImport.sheet')}
-          hint={t('bookingImport.sheetHint')}
-          options={sheetNames.map((label, value) => ({ value, label }))}
-          value={preview.sheetIndex}
-          onChange={(sheetIndex) =>
-            onChange({ sheetIndex, fields: undefined, courtIds: undefined, dateOrder: undefined })
-          }
-        />
-      )}
+      {sheetNames.length > 1 && <SheetField {...props} />}
+      <SelectField
+        label={t('bookingImport.tableKind')}
+        options={TABLE_KINDS.map((value) => ({
+          value,
+          label: t(`bookingImport.tableKinds.${value}`),
+        }))}
+        value={preview.tableKind}
+        onChange={(tableKind) => onChange({ tableKind })}
+      />
       {fields ? (
         <Notice tone="warning" message={t('bookingImport.missingFields', { fields })} />
       ) : null}
-      <ListCard>
-        <ColumnMapping {...props} />
-        {unknownCourts.length > 0 && <CourtMapping {...props} />}
-      </ListCard>
-      {ambiguousDate && (
+      {(columns.length > 0 || hasUnknownValues) && (
+        <ListCard>
+          {columns.length > 0 && <ColumnMapping {...props} />}
+          {hasUnknownValues && <ValueMapping {...props} />}
+        </ListCard>
+      )}
+      <DateQuestions {...props} />
+      {(lacksMethod || options.defaultMethod !== undefined) && (
         <ChipField
-          label={t('bookingImport.dateQuestion', { text: ambiguousDate.text })}
-          options={DATE_ORDERS.map((value) => ({
+          label={t('bookingImport.methodQuestion')}
+          options={IMPORT_METHODS.map((value) => ({
             value,
-            label: t(`bookingImport.dateOrders.${value}`, { date: ambiguousDate[value] }),
+            label: t(`bookingImport.meanings.${value}`),
           }))}
-          value={options.dateOrder}
-          onChange={(dateOrder) => onChange({ dateOrder })}
+          value={options.defaultMethod}
+          onChange={(defaultMethod) => onChange({ defaultMethod })}
         />
       )}
     </>

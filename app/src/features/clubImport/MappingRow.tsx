@@ -12,20 +12,23 @@ type MappingRowProps = {
   title: string;
   description: string;
   /** An empty `value` is unmapped. */
-  entries: readonly { label: string; hint?: string; value: string }[];
-  options: readonly Option<string>[];
+  entries: readonly {
+    label: string;
+    hint?: string;
+    value: string;
+    options: readonly Option<string>[];
+  }[];
   /** Choosing an option removes it from the entry that had it. */
   isOneToOne?: boolean;
   onApply: (values: string[]) => void;
 };
 
-/** A row that opens a sheet, in which each of `entries` is given one of `options`. */
+/** A row that opens a sheet, in which each of `entries` is given one of its `options`. */
 export function MappingRow({
   icon,
   title,
   description,
   entries,
-  options,
   isOneToOne,
   onApply,
 }: MappingRowProps) {
@@ -61,7 +64,7 @@ export function MappingRow({
             <PrimaryAction label={t('bookingImport.apply')} onPress={() => applyValues(draft)} />
           }
         >
-          {entries.map(({ label, hint }, index) => (
+          {entries.map(({ label, hint, options }, index) => (
             <SelectField
               key={index}
               label={label}

@@ -1,14 +1,16 @@
-import type { ImportedBooking, ParsedRow } from './readBooking.ts';
+import {
+  type ImportedBooking,
+  listNewRows,
+  type ParsedRow,
+  rejectRow,
+  skipRow,
+} from './parsedRows.ts';
 
 export type NewRow = ParsedRow & { booking: ImportedBooking };
 
 type Customer = Readonly<{ customerName: string | null; customerPhone: string | null }>;
 
-export function listNewRows(rows: readonly ParsedRow[]): NewRow[] {
-  return rows.filter((row): row is NewRow => row.result === 'new');
-}
-
-/** An `existingCustomer` customer who was erased matches anyone, so that no import restores the name. */
+/** An `existingCustomer` who was erased matches anyone, so that no import restores the name. */
 export function isSameCustomer(existingCustomer: Customer, importedCustomer: Customer): boolean {
   return (
     (existingCustomer.customerName ?? existingCustomer.customerPhone) === null ||
@@ -24,15 +26,15 @@ function describeOverlap(earlierRow: NewRow, row: NewRow): ParsedRow {
     earlierRow.booking.startsAt.getTime() === row.booking.startsAt.getTime() &&
     earlierRow.booking.endsAt.getTime() === row.booking.endsAt.getTime() &&
     isSameCustomer(earlierRow.booking, row.booking);
-  const value = String(earlierRow.rowNumber);
+  const value = earlierRow.cellName ?? String(earlierRow.rowNumber);
   return isRepeated
-    ? { ...row, result: 'skipped', issue: { code: 'repeatedRow', value } }
-    : { ...row, result: 'error', issue: { code: 'overlappingRow', value } };
+    ? skipRow(row, { code: 'repeatedRow', value })
+    : rejectRow(row, { code: 'overlappingRow', value });
 }
 
 /** Skips each new row that repeats another, and rejects each that overlaps another. */
 export function markOverlaps(rows: readonly ParsedRow[]): ParsedRow[] {
-  const rowsByStart = listNewRows(rows).sort(
+  const rowsByStart = listNewRows(rows, 'booking').sort(
     (first, second) => first.booking.startsAt.getTime() - second.booking.startsAt.getTime(),
   );
   const latestByCourt = new Map<string, NewRow>();

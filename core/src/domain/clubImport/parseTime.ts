@@ -1,5 +1,6 @@
 import { MINUTES_PER_DAY } from '../dates.ts';
 import { LATEST_CLOSING_MINUTE } from '../openingHours.ts';
+import { isDate } from './parseDate.ts';
 
 const CLOCK_TIME =
   /^(?<hours>\d{1,2})(?:[:.,h-]?(?<minutes>[0-5]\d)(?::00(?:\.0+)?)?|[.,](?<tens>[0-5]))? ?(?:(?<meridiem>[ap])\.? ?m\.?|h|სთ|ч\.?|год\.?)?$/i;
@@ -7,6 +8,8 @@ const CLOCK_TIME =
 const DAY_FRACTION = /^0[.,](?!30?$)\d+$/;
 const HOURS_AND_MINUTES =
   /^(?:(?<hours>\d{1,2}(?:\.\d+)?) ?(?:h|ს|ч|г)\p{L}*\.? ?)?(?:(?<minutes>\d{1,4}) ?(?:(?:m|წ|м|хв)\p{L}*\.?)?)?$/iu;
+const DATE_THEN_TIME = /^(?<date>[^:]{3,40}?)(?:T|,? (?:at |- )?)(?<time>\d{1,2}:\d\d.{0,20})$/;
+const TIME_THEN_DATE = /^(?<time>.{0,15}\d:\d\d(?: ?[ap]m)?)(?:,| [-–—])? (?<date>[^:]{3,40})$/i;
 
 /** Returns minutes from midnight. Hours from 24 to 30 lie in the following night. */
 export function parseTime(text: string): number | undefined {
@@ -27,10 +30,15 @@ export function parseDuration(text: string): number | undefined {
   return Math.round(Number(hours) * 60 + Number(minutes)) || undefined;
 }
 
-/** Splits "5 March 2027, 18:00". Returns `undefined` unless `text` has both parts. */
+/** Splits "5 March 2027, 18:00" and "18:00 - 5 March". Returns `undefined` unless `text` has both parts. */
 export function splitDateAndTime(text: string): { date: string; time: string } | undefined {
-  const [, date, time] = /^([^:]{6,40}?)(?:T|,? (?:at )?)(\d{1,2}:\d\d.{0,20})$/.exec(text) ?? [];
-  return date && time ? { date, time } : undefined;
+  const { date, time } = (DATE_THEN_TIME.exec(text) ?? TIME_THEN_DATE.exec(text))?.groups ?? {};
+  return date && time && isDate(date) ? { date, time } : undefined;
+}
+
+/** Returns the text of the date in `cell`, or an empty string. */
+export function extractDate(cell: string): string {
+  return splitDateAndTime(cell)?.date ?? (isDate(cell) ? cell : '');
 }
 
 /** Splits "18:00–19:30" and "6-7:30 pm". "18-00" and "18-30" are single times. */

@@ -1,31 +1,42 @@
 import type { RowIssue } from '../../contract/clubImport.ts';
 import {
+  addDays,
   countDaysBetween,
   createTimeSpan,
   getDurationMinutes,
   MINUTES_PER_DAY,
   type TimeSpan,
+  toEpochInterval,
 } from '../dates.ts';
+import { doIntervalsOverlap } from '../intervals.ts';
 import { GRID_STEP_MINUTES, LATEST_CLOSING_MINUTE } from '../openingHours.ts';
+import { getBusinessDate, resolveOpenIntervals, type Schedule } from '../schedule.ts';
 import { MAX_STAFF_BOOKING_MINUTES } from '../staffBookings.ts';
 import { resolveInstant } from '../timeZones.ts';
-import type { DateOrder, ImportField } from './fields.ts';
-import { parseDate } from './parseDate.ts';
+import type { ImportField } from './fields.ts';
 import { parseDuration, parseTime, splitDateAndTime } from './parseTime.ts';
-import type { ImportRecord } from './readRecord.ts';
+import { describeField, describeUnreadableField, type ImportRecord } from './records.ts';
 
-export function describeUnreadableField(record: ImportRecord, field: ImportField): RowIssue {
-  return { code: record[field] ? 'invalid' : 'missing', field, value: record[field] };
-}
+/** A longer booking gets a warning, since 12:00 to 1:30 may be on the 12-hour clock. */
+const MAX_USUAL_MINUTES = 360;
+
+export type DateReader = (text: string) => string | undefined;
 
 /** Returns the end in minutes from the midnight of `date`. */
-function parseEndMinute(text: string, date: string, startMinute: number, dateOrder: DateOrder) {
+function parseEndMinute(
+  text: string,
+  date: string | undefined,
+  startMinute: number,
+  readDate: DateReader,
+) {
   const parts = splitDateAndTime(text);
   const minute = parseTime(parts?.time ?? text);
   if (minute === undefined) return undefined;
   if (parts) {
-    const endDate = parseDate(parts.date, dateOrder);
-    return endDate ? countDaysBetween(date, endDate) * MINUTES_PER_DAY + minute : undefined;
+    const endDate = readDate(parts.date);
+    return endDate
+      ? countDaysBetween(date ?? endDate, endDate) * MINUTES_PER_DAY + minute
+      : undefined;
   }
   // 23:00 to 01:00 passes midnight, whereas 18:00 to 17:00 is a typing error.
   const nextDayMinute = minute + MINUTES_PER_DAY;
@@ -33,35 +44,58 @@ function parseEndMinute(text: string, date: string, startMinute: number, dateOrd
   return minute <= startMinute && nextDayMinute <= latestEnd ? nextDayMinute : minute;
 }
 
-/** Reads the date, the start, and the end or else the duration of `record`. */
+function listSpanWarnings(span: TimeSpan, date: string, club: Schedule): RowIssue[] {
+  const businessDate = getBusinessDate(club, span.startsAt);
+  const interval = toEpochInterval(span);
+  const warnings: RowIssue[] = [];
+  // A club may write either date for the night between them.
+  if (addDays(businessDate, 1) === date)
+    warnings.push({ code: 'afterMidnight', value: businessDate });
+  if (getDurationMinutes(span) > MAX_USUAL_MINUTES)
+    warnings.push({ code: 'longDuration', value: String(MAX_USUAL_MINUTES / 60) });
+  if (!resolveOpenIntervals(club, businessDate).some((open) => doIntervalsOverlap(open, interval)))
+    warnings.push({ code: 'clubClosed' });
+  return warnings;
+}
+
+/** Reads the date, the start, and the end or else the duration. Returns `undefined` after adding an error to `issues`. */
 export function readTimeSpan(
   record: ImportRecord,
-  dateOrder: DateOrder,
-  timeZone: string,
-): TimeSpan | RowIssue {
-  const date = parseDate(record.date, dateOrder);
-  if (!date) return describeUnreadableField(record, 'date');
-  const startMinute = parseTime(record.startTime);
-  if (startMinute === undefined) return describeUnreadableField(record, 'startTime');
-  if (startMinute % GRID_STEP_MINUTES !== 0)
-    return { code: 'offGrid', field: 'startTime', value: record.startTime };
+  { club, readDate }: { club: Schedule; readDate: DateReader },
+  issues: RowIssue[],
+): TimeSpan | undefined {
+  function checkMinutes(field: ImportField, minutes: number | undefined): number | undefined {
+    if (minutes === undefined) issues.push(describeUnreadableField(record, field));
+    else if (minutes % GRID_STEP_MINUTES !== 0)
+      issues.push(describeField('offGrid', record, field));
+    else return minutes;
+    return undefined;
+  }
+  const date = readDate(record.date);
+  if (!date)
+    issues.push(
+      record.cellName ? { code: 'undatedGrid' } : describeUnreadableField(record, 'date'),
+    );
+  const startMinute = checkMinutes('startTime', parseTime(record.startTime));
+  const endField = record.duration && !record.endTime ? 'duration' : 'endTime';
+  const minutes = checkMinutes(
+    endField,
+    endField === 'duration'
+      ? parseDuration(record.duration)
+      : parseEndMinute(record.endTime, date, startMinute ?? 0, readDate),
+  );
+  if (!date || startMinute === undefined || minutes === undefined) return undefined;
 
-  const field = record.duration && !record.endTime ? 'duration' : 'endTime';
-  const value = record[field];
-  const minutes =
-    field === 'duration'
-      ? parseDuration(value)
-      : parseEndMinute(value, date, startMinute, dateOrder);
-  if (minutes === undefined) return describeUnreadableField(record, field);
-  if (minutes % GRID_STEP_MINUTES !== 0) return { code: 'offGrid', field, value };
-
-  const startsAt = resolveInstant(date, startMinute, timeZone);
+  const startsAt = resolveInstant(date, startMinute, club.timeZone);
   const span =
-    field === 'duration'
+    endField === 'duration'
       ? createTimeSpan(startsAt, minutes)
-      : { startsAt, endsAt: resolveInstant(date, minutes, timeZone) };
+      : { startsAt, endsAt: resolveInstant(date, minutes, club.timeZone) };
   const durationMinutes = getDurationMinutes(span);
-  return durationMinutes > 0 && durationMinutes <= MAX_STAFF_BOOKING_MINUTES
-    ? span
-    : { code: 'invalidDuration', field, value };
+  if (durationMinutes <= 0 || durationMinutes > MAX_STAFF_BOOKING_MINUTES) {
+    issues.push(describeField('invalidDuration', record, endField));
+    return undefined;
+  }
+  issues.push(...listSpanWarnings(span, date, club));
+  return span;
 }

@@ -1,7 +1,7 @@
 import type { Period } from '@padel/core/contract/primitives.ts';
 import type { Download } from '@padel/core/contract/types.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
-import { IMPORT_FIELDS, type ImportField } from '@padel/core/domain/clubImport/fields.ts';
+import { type ImportField, TEMPLATE_FIELDS } from '@padel/core/domain/clubImport/fields.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { addDays, getWallDate, type TimeSpan } from '@padel/core/domain/dates.ts';
 import { formatTimestamp, getLocalDate } from '@padel/core/domain/timeZones.ts';
@@ -19,7 +19,7 @@ import { listPeriodDates, resolvePeriod } from '../clubs/period.ts';
 import { selectChargeSum } from '../ledger/readLedger.ts';
 import { CUSTOMER_COLUMNS } from '../orders/orderState.ts';
 
-const COLUMNS = IMPORT_FIELDS.filter((field) => field !== 'duration');
+const COLUMNS = [...TEMPLATE_FIELDS];
 
 type CsvRecord = Partial<Record<ImportField, string | number | null>>;
 

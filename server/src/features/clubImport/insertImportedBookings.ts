@@ -1,32 +1,36 @@
 import { randomUUID } from 'node:crypto';
-import type { ImportedBooking } from '@padel/core/domain/clubImport/readBooking.ts';
+import type { ImportedBooking } from '@padel/core/domain/clubImport/parsedRows.ts';
 import type { Transaction } from '../../context.ts';
+import { defineBulkInsert, executeInserts } from '../../database/bulkInsert.ts';
 import { insertBookings } from '../bookings/insertBookings.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { attachCustomers } from '../customers/findOrCreateCustomer.ts';
 import type { NewEntry } from '../ledger/writeLedger.ts';
+import { setNoShow } from '../orders/cancelOrder.ts';
 
-function toPaymentEntries(
-  { paidTetri, deskPaymentMethod, startsAt }: ImportedBooking,
-  now: Date,
-): NewEntry[] {
-  if (paidTetri === 0) return [];
-  const paymentId = randomUUID();
-  return [
-    {
+const buildSlotInsert = defineBulkInsert('importedSlots', [
+  'bookingId',
+  'courtId',
+  'startsAt',
+  'endsAt',
+]);
+
+function toPaymentEntries({ payments, startsAt }: ImportedBooking, now: Date): NewEntry[] {
+  return payments.map((payment) => {
+    const paymentId = randomUUID();
+    return {
+      ...payment,
       kind: 'payment',
       transferId: paymentId,
       paymentId,
       payerId: null,
       payee: 'club',
       receivedBy: 'club',
-      method: deskPaymentMethod,
-      amountTetri: paidTetri,
       isImported: true,
       // The file has no payment date, and past bookings must not count as today's revenue.
       occurredAt: startsAt < now ? startsAt : now,
-    },
-  ];
+    };
+  });
 }
 
 /** Inserts one chunk of bookings, whose courts the caller has locked. */
@@ -37,19 +41,13 @@ export async function insertImportedBookings(
   createdBy: string,
 ): Promise<void> {
   const { db, now } = transaction;
-  const bookings = (await attachCustomers(transaction, { clubId: club.id }, importedBookings)).map(
+  const drafts = (await attachCustomers(transaction, { clubId: club.id }, importedBookings)).map(
     (booking) => ({ ...booking, id: randomUUID(), entries: toPaymentEntries(booking, now) }),
   );
-  await insertBookings(transaction, club, { source: 'import', createdBy }, bookings);
-  await db
-    .insertInto('importedSlots')
-    .values(
-      bookings.map(({ id, courtId, startsAt, endsAt }) => ({
-        bookingId: id,
-        courtId,
-        startsAt,
-        endsAt,
-      })),
-    )
-    .execute();
+  const orders = await insertBookings(transaction, club, { source: 'import', createdBy }, drafts);
+  await executeInserts(db, [
+    buildSlotInsert(drafts.map((draft) => ({ ...draft, bookingId: draft.id }))),
+  ]);
+  for (const order of orders.filter((_, index) => drafts[index]?.isNoShow))
+    await setNoShow(transaction, order, true, createdBy);
 }

@@ -36,9 +36,10 @@ function runParser(request: ParserRequest): Promise<ParserResponse> {
 export async function parseFile(request: ParserRequest): Promise<ParsedImport> {
   const response = await runParser(request);
   if ('code' in response) throw new ApiError(response.code, response.details);
-  const { rowCount } = response.layout;
-  if (rowCount === 0 && request.options.sheetIndex === undefined)
-    throw new ApiError('import_empty');
+  const { sheetIndex, tableKind } = request.options;
+  const rowCount = Math.max(response.layout.rowCount, response.rows.length);
+  // After a choice that finds no rows, the preview must still offer the other choices.
+  if (rowCount === 0 && (sheetIndex ?? tableKind) === undefined) throw new ApiError('import_empty');
   if (rowCount > LIMITS.importRows)
     throw new ApiError('import_too_many_rows', { maxRows: LIMITS.importRows });
   return response;

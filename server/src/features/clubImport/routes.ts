@@ -1,5 +1,5 @@
 import { defineRoute } from '../../http/defineRoute.ts';
-import { importBookings, previewImport } from './importBookings.ts';
+import { importFile, previewImport } from './importFile.ts';
 
 export const clubImportRoutes = [
   defineRoute('POST /clubs/:clubId/import-previews', {
@@ -10,6 +10,6 @@ export const clubImportRoutes = [
   defineRoute('POST /clubs/:clubId/imports', {
     access: 'transferData',
     handler: ({ context, staff, query, body }) =>
-      importBookings(context, { ...staff, file: body, options: query }),
+      importFile(context, { ...staff, file: body, options: query }),
   }),
 ];

@@ -20,6 +20,7 @@ const RETENTION_RULES: readonly RetentionRule[] = [
   { table: 'seatSubscriptions', column: 'createdAt', retentionDays: 120 },
   { table: 'suspendedPhones', column: 'accountDeletedAt', retentionDays: SANCTION_RETENTION_DAYS },
   { table: 'clubBans', column: 'accountDeletedAt', retentionDays: SANCTION_RETENTION_DAYS },
+  { table: 'importedCustomers', column: 'importedAt', retentionDays: 365 },
   { table: 'sessions', column: 'expiresAt', retentionDays: 0 },
   { table: 'idempotencyRecords', column: 'createdAt', retentionDays: 7 },
   { table: 'notifications', column: 'createdAt', retentionDays: 90 },

@@ -1,17 +1,20 @@
 import {
   isSameCustomer,
-  listNewRows,
   markOverlaps,
   type NewRow,
 } from '@padel/core/domain/clubImport/markOverlaps.ts';
-import type { ParsedRow } from '@padel/core/domain/clubImport/readBooking.ts';
+import {
+  listNewRows,
+  type ParsedRow,
+  rejectRow,
+  skipRow,
+} from '@padel/core/domain/clubImport/parsedRows.ts';
 import { sql } from 'kysely';
 import { splitIntoChunks } from '../../chunks.ts';
 import type { Database } from '../../database/schema.ts';
 import { isOccupying } from '../reservations/readReservations.ts';
 
 type SlotState = {
-  rowNumber: number;
   isTaken: boolean;
   /** Of the bookings that have exactly this slot now, or had it when they were imported. */
   customers: { customerName: string | null; customerPhone: string | null }[];
@@ -19,7 +22,7 @@ type SlotState = {
 
 async function readSlotStates(db: Database, rows: readonly NewRow[], now: Date) {
   const result = await sql<SlotState>`
-    select slot.row_number,
+    select
       exists (
         select from reservations where court_id = slot.court_id
           and ${isOccupying(sql.ref<Date>('slot.starts_at'), sql.ref<Date>('slot.ends_at'), now)}
@@ -36,31 +39,31 @@ async function readSlotStates(db: Database, rows: readonly NewRow[], now: Date) 
         where (court_id, starts_at, ends_at) = (slot.court_id, slot.starts_at, slot.ends_at)
       ) as customers
     from unnest(
-      ${rows.map(({ rowNumber }) => rowNumber)}::integer[],
       ${rows.map(({ booking }) => booking.courtId)}::uuid[],
       ${rows.map(({ booking }) => booking.startsAt)}::timestamptz[],
       ${rows.map(({ booking }) => booking.endsAt)}::timestamptz[]
-    ) as slot (row_number, court_id, starts_at, ends_at)`.execute(db);
+    ) with ordinality as slot (court_id, starts_at, ends_at, row_index)
+    order by row_index`.execute(db);
   return result.rows;
 }
 
 function applySlotState(row: ParsedRow, state: SlotState | undefined): ParsedRow {
   const { booking } = row;
   if (booking && state?.customers.some((customer) => isSameCustomer(customer, booking)))
-    return { ...row, result: 'skipped', issue: { code: 'alreadyBooked' } };
-  return state?.isTaken ? { ...row, result: 'error', issue: { code: 'slotTaken' } } : row;
+    return skipRow(row, { code: 'alreadyBooked' });
+  return state?.isTaken ? rejectRow(row, { code: 'slotTaken' }) : row;
 }
 
-/** Compares the new ones of `rows` with the calendar, then with each other. */
-export async function checkRows(
+/** Compares the new bookings of `rows` with the calendar, then with each other. */
+export async function checkBookingRows(
   db: Database,
   rows: readonly ParsedRow[],
   now: Date,
 ): Promise<ParsedRow[]> {
-  const stateByRowNumber = new Map<number, SlotState>();
-  for (const chunk of splitIntoChunks(listNewRows(rows))) {
-    for (const state of await readSlotStates(db, chunk, now))
-      stateByRowNumber.set(state.rowNumber, state);
+  const stateByRow = new Map<ParsedRow, SlotState | undefined>();
+  for (const chunk of splitIntoChunks(listNewRows(rows, 'booking'))) {
+    const states = await readSlotStates(db, chunk, now);
+    for (const [index, row] of chunk.entries()) stateByRow.set(row, states[index]);
   }
-  return markOverlaps(rows.map((row) => applySlotState(row, stateByRowNumber.get(row.rowNumber))));
+  return markOverlaps(rows.map((row) => applySlotState(row, stateByRow.get(row))));
 }

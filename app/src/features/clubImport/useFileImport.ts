@@ -18,8 +18,24 @@ const MEDIA_TYPES = [
 
 export type ImportQuery = RouteQueryInput<'POST /clubs/:clubId/imports'>;
 
+/** The props of a control that answers a question of `preview`. */
+export type QuestionProps = {
+  preview: ImportPreview;
+  options: ImportQuery;
+  onChange: (change: ImportQuery) => void;
+};
+
+/** An answer belongs to a position in `unknownValues`, so other columns or another table void it. */
+function applyChange(options: ImportQuery, change: ImportQuery): ImportQuery {
+  const { sheetIndex, defaultMethod, dateOrder } = options;
+  if (change.fields) return { defaultMethod, dateOrder, ...change };
+  if ('sheetIndex' in change) return change;
+  if (change.tableKind) return { sheetIndex, ...change };
+  return { ...options, ...(change.dateOrder && { firstDate: undefined }), ...change };
+}
+
 /** Holds the chosen file, which the server never stores: each preview and the import send it again. */
-export function useBookingImport(clubId: string) {
+export function useFileImport(clubId: string) {
   const params = { clubId };
   const [file, setFile] = useState<PickedFile>();
   const [options, setOptions] = useState<ImportQuery>({});
@@ -50,7 +66,7 @@ export function useBookingImport(clubId: string) {
   }
 
   function changeOptions(change: ImportQuery) {
-    if (file) requestPreview(file, { ...options, ...change });
+    if (file) requestPreview(file, applyChange(options, change));
   }
 
   async function chooseFile() {
@@ -67,6 +83,7 @@ export function useBookingImport(clubId: string) {
     options,
     preview: previewRequest.isPending ? undefined : preview,
     outcome,
+    hasCustomers: preview?.tableKind === 'customers',
     previewRequest,
     importRequest,
     chooseFile,
@@ -77,4 +94,4 @@ export function useBookingImport(clubId: string) {
   };
 }
 
-export type BookingImport = ReturnType<typeof useBookingImport>;
+export type FileImport = ReturnType<typeof useFileImport>;
