@@ -23,6 +23,8 @@ export type DomainEvents = {
   courtTimeReleased: TimeSpan & { clubId: string; courtId: string; actorId: string | null };
   deliveryStatusChanged: { notificationIds: readonly number[] };
   bookingCancelled: { bookingId: string; reason: CancellationReason; actorId: string | null };
+  /** Staff have renamed or replaced the booking's customer. */
+  bookingCustomerChanged: { bookingId: string; actorId: string };
   bookingMoved: TimeSpan & { bookingId: string; courtId: string; actorId: string };
   /** Emitted once per match and transaction, after its last write to the match, its seats or its result. */
   matchChanged: { matchId: string };

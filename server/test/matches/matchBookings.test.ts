@@ -114,6 +114,24 @@ test("keeps a played match when staff cancel yesterday's booking", async ({ scen
   expect((await match.confirmResult(players[2])).body.status).toBe('scored');
 });
 
+test('cancels the match when staff give its booking to another customer, but not when they rename them', async ({
+  scenario,
+}) => {
+  const [club, [organiser, player]] = await Promise.all([
+    scenario.createClub(),
+    scenario.createPlayers(2),
+  ]);
+  const desk = createDeskClient(club, await scenario.createManager(club));
+  await scenario.linkCustomer(club, organiser);
+  const { id: bookingId } = await desk.createBooking({ customerPhone: organiser.phone });
+  const match = await createMatch(club, [organiser, player], { bookingId });
+
+  await desk.updateBooking(bookingId, { customerName: 'Nino' });
+  expect((await match.getDetails(player)).status).toBe('open');
+  await desk.updateBooking(bookingId, { customerName: 'Dato', customerPhone: '+995555777888' });
+  expect(await listNotificationTypes(player)).toEqual(['matches.cancelled']);
+});
+
 test('names the new court when staff change only the court', async ({ scenario }) => {
   const { club, players, booking } = await createBookedMatch(scenario);
   const desk = createDeskClient(club, await scenario.createManager(club));

@@ -1,12 +1,20 @@
 import type { Feature } from '../../feature.ts';
 import { cancelUnfilledMatches } from './cancelMatch.ts';
 import { confirmOverdueResults } from './confirmResult.ts';
-import { cancelMatchOfBooking, moveMatchOfBooking } from './matchBookings.ts';
+import {
+  cancelMatchOfBooking,
+  cancelMatchOfFormerCustomer,
+  moveMatchOfBooking,
+} from './matchBookings.ts';
 import { sendMatchReminders } from './reminders.ts';
 import { matchRoutes } from './routes.ts';
 
 export const matchesFeature: Feature = {
   routes: matchRoutes,
   periodicJobs: [cancelUnfilledMatches, confirmOverdueResults, sendMatchReminders],
-  eventHandlers: { bookingCancelled: cancelMatchOfBooking, bookingMoved: moveMatchOfBooking },
+  eventHandlers: {
+    bookingCancelled: cancelMatchOfBooking,
+    bookingCustomerChanged: cancelMatchOfFormerCustomer,
+    bookingMoved: moveMatchOfBooking,
+  },
 };

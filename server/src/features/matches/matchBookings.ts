@@ -9,7 +9,7 @@ import { runTransaction } from '../../database/transaction.ts';
 import type { DomainEvents } from '../../events.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
-import { lockBooking } from '../bookings/bookingRows.ts';
+import { getBookingRow, lockBooking } from '../bookings/bookingRows.ts';
 import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { markMatchCancelled } from './cancelMatch.ts';
@@ -89,6 +89,17 @@ export async function cancelMatchOfBooking(
   const matchReason =
     reason === 'account_suspended' ? 'organiser_unavailable' : 'booking_cancelled';
   await markMatchCancelled(transaction, match, matchReason, actorId);
+}
+
+/** For its former customer, a booking that staff give to someone else is cancelled. */
+export async function cancelMatchOfFormerCustomer(
+  transaction: Transaction,
+  { bookingId, actorId }: DomainEvents['bookingCustomerChanged'],
+): Promise<void> {
+  const match = await lockDependentMatch(transaction, bookingId);
+  if (!match || !isMatchUpcoming(match, transaction.now)) return;
+  if ((await getBookingRow(transaction.db, bookingId)).userId !== match.organiserId)
+    await markMatchCancelled(transaction, match, 'booking_cancelled', actorId);
 }
 
 export async function moveMatchOfBooking(
