@@ -19,6 +19,8 @@ export const LIMITS = {
   inviteesPerSubject: 12,
   nameLength: 80,
   freeTextLength: 2000,
+  announcementLength: 200,
+  announcementsPerDay: 3,
   webSocketMessageBytes: 4 * KILOBYTE,
   pageSize: 100,
   amountTetri: 10_000_000,

@@ -1,7 +1,9 @@
+import { activityRoutes } from './activity.ts';
 import { adminErrors, adminRoutes } from './admin.ts';
 import { authErrors, authRoutes } from './auth.ts';
 import { availabilityErrors, availabilityRoutes } from './availability.ts';
 import { bookingErrors, bookingRoutes } from './bookings.ts';
+import { callErrors, callRoutes } from './calls.ts';
 import { clubCalendarErrors, clubCalendarRoutes } from './clubCalendar.ts';
 import { clubExportRoutes } from './clubExport.ts';
 import { clubImportErrors, clubImportRoutes } from './clubImport.ts';
@@ -26,6 +28,7 @@ import { privacyRoutes } from './privacy.ts';
 import { productErrors, productRoutes } from './products.ts';
 import { profileErrors, profileRoutes } from './profiles.ts';
 import { limitErrors } from './refusals.ts';
+import { shiftErrors, shiftRoutes } from './shifts.ts';
 import { slotAlertErrors, slotAlertRoutes } from './slotAlerts.ts';
 import { statusRoutes } from './status.ts';
 import { systemErrors, systemRoutes } from './system.ts';
@@ -55,6 +58,9 @@ export const routes = {
   ...playerRoutes,
   ...clubSettingsRoutes,
   ...clubCalendarRoutes,
+  ...activityRoutes,
+  ...callRoutes,
+  ...shiftRoutes,
   ...clubImportRoutes,
   ...clubExportRoutes,
   ...clubReportRoutes,
@@ -87,6 +93,8 @@ export const errorStatuses = {
   ...slotAlertErrors,
   ...clubSettingsErrors,
   ...clubCalendarErrors,
+  ...callErrors,
+  ...shiftErrors,
   ...clubImportErrors,
   ...adminErrors,
   ...moderationErrors,

@@ -51,6 +51,15 @@ export const OrderCustomer = type({
 });
 export type OrderCustomer = typeof OrderCustomer.infer;
 
+/** Names an order in a list of something else. */
+export const OrderReference = OrderCustomer.merge({
+  id: 'string',
+  kind: type.enumerated(...ORDER_KINDS),
+  startsAt: 'string',
+  courtNames: 'string[]',
+});
+export type OrderReference = typeof OrderReference.infer;
+
 const LedgerMethodSchema = type.enumerated(...LEDGER_METHODS);
 const ReceiverSchema = type.enumerated(...RECEIVERS);
 

@@ -40,6 +40,10 @@ export const RequiredFreeText = type('string.trim').to(
   MultiLine.atLeastLength(1).atMostLength(LIMITS.freeTextLength),
 );
 
+export const AnnouncementText = type('string.trim').to(
+  MultiLine.atLeastLength(1).atMostLength(LIMITS.announcementLength),
+);
+
 /** A phone number as typed. The server normalizes it to E.164. */
 export const PhoneText = type('string.trim').to(SingleLine.atLeastLength(1).atMostLength(40));
 

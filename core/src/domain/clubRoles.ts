@@ -10,6 +10,8 @@ const CLUB_PERMISSIONS = [
   'waiveCharges',
   /** Corrections of a balance, and cancelling a purchase. */
   'correctCredit',
+  /** Reading closed shifts, and reversing their entries. */
+  'reviewShifts',
   'viewReports',
   /** Import and export. */
   'transferData',

@@ -62,6 +62,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'account.reportClosed': NOTICE,
   'account.verificationUndone': NOTICE,
 
+  'bookings.announcement': REMINDER,
   'bookings.bookedByClub': ESSENTIAL,
   'bookings.cancelledByClub': FINAL_STATE,
   'bookings.cancelledOnRequest': FINAL_STATE,

@@ -7,26 +7,16 @@ import {
 } from '@padel/core/domain/dates.ts';
 import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
-import type { DeskPaymentMethod } from '@padel/core/enums.ts';
-import { sql } from 'kysely';
 import type { Context } from '../../src/context.ts';
-import { runTransaction } from '../../src/database/transaction.ts';
 import { createCourtBlock } from '../../src/features/clubCalendar/createCourtBlock.ts';
 import { createStaffBooking } from '../../src/features/clubCalendar/createStaffBooking.ts';
-import { isUnpaid } from '../../src/features/ledger/readLedger.ts';
-import { setNoShow } from '../../src/features/orders/cancelOrder.ts';
-import { lockOrders } from '../../src/features/orders/orderRows.ts';
-import { takePayment } from '../../src/features/orders/payeeActions.ts';
 import { listReservations } from '../../src/features/reservations/readReservations.ts';
 import type { Staff } from '../../src/http/defineRoute.ts';
-import { DEBTOR_PHONE } from './customers.ts';
 import type { DemoData } from './demoData.ts';
 
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 const SERIES_WEEK_COUNT = 4;
 const DURATION_MINUTES = 60;
-const NO_SHOW_PROBABILITY = 0.04;
-const DEBT_PROBABILITY = 0.005;
 
 /** Returns today's spans on every court, nearest to `preferredMinute` first, and a test for free time. */
 async function readSchedule(
@@ -89,37 +79,6 @@ async function seedCourtBlock(context: Context, demo: DemoData, staff: Staff): P
     });
 }
 
-function pickPaymentMethod(random: number): DeskPaymentMethod {
-  if (random < 0.5) return 'terminal';
-  return random < 0.85 ? 'cash' : 'transfer';
-}
-
-/** Records each booking that has ended as paid in full, except a few no-shows and debts at the reference club. */
-async function seedDeskPayments(
-  context: Context,
-  { getRandom }: DemoData,
-  staff: Staff,
-): Promise<void> {
-  const actorId = staff.userId;
-  await runTransaction(context, async (transaction) => {
-    const orders = await lockOrders(
-      transaction,
-      sql`kind = 'booking' and ${isUnpaid(transaction.now)}
-        and customer_id not in (select id from customers where phone = ${DEBTOR_PHONE})`,
-    );
-    for (const order of orders) {
-      const pastTransaction = { ...transaction, now: order.endsAt };
-      const isTypical = order.clubId !== staff.clubId || order.bookerId !== null;
-      if (!isTypical && getRandom() < NO_SHOW_PROBABILITY)
-        await setNoShow(pastTransaction, order, true, actorId);
-      else if (isTypical || getRandom() > DEBT_PROBABILITY) {
-        const payment = { amountTetri: order.dueTetri, method: pickPaymentMethod(getRandom()) };
-        await takePayment(pastTransaction, order, { payee: 'club', actorId }, payment);
-      }
-    }
-  });
-}
-
 export async function seedClubCalendar(context: Context, demo: DemoData): Promise<void> {
   const staff = {
     userId: demo.accounts.manager.id,
@@ -129,5 +88,4 @@ export async function seedClubCalendar(context: Context, demo: DemoData): Promis
   };
   await seedSeries(context, demo, staff);
   await seedCourtBlock(context, demo, staff);
-  await seedDeskPayments(context, demo, staff);
 }

@@ -5,6 +5,7 @@ import { getLocalDate } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../src/context.ts';
 import { insertStaffMember } from '../fixtures.ts';
 import { seedAccounts } from './accounts.ts';
+import { seedActivity } from './activity.ts';
 import { seedLinkRequest, seedOccupancy, seedPlayerBookings } from './bookings.ts';
 import { seedClubCalendar } from './clubCalendar.ts';
 import { seedClubs } from './clubs.ts';
@@ -16,6 +17,7 @@ import { seedMatches } from './matches.ts';
 import { seedModeration } from './moderation.ts';
 import { seedPrices } from './prices.ts';
 import { seedSales } from './sales.ts';
+import { seedShifts } from './shifts.ts';
 import { seedSlotAlerts } from './slotAlerts.ts';
 import { seedTournaments } from './tournaments.ts';
 
@@ -52,5 +54,7 @@ export async function seedDemoData(context: Context): Promise<DemoData> {
   await seedOccupancy(context, demo);
   await seedSales(context, demo);
   await seedClubCalendar(context, demo);
+  await seedShifts(context, demo);
+  await seedActivity(context, demo);
   return demo;
 }

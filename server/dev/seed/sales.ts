@@ -32,6 +32,8 @@ const CREDIT_BUYERS = [
 const CREDIT_PAYMENTS_PER_BUYER = 3;
 const BOOKINGS_PER_RENTAL = 6;
 const SALE_DAY_COUNT = 7;
+/** The day before the first shift of `seedShifts`. */
+const LAST_SALE_DAY_OFFSET = -3;
 
 /** Returns `context` at noon of a past date. */
 function backdateContext(
@@ -78,7 +80,7 @@ async function seedRegularsCredit(context: Context, demo: DemoData, staff: Staff
   }
 }
 
-/** Gives the reference club products and credit. It precedes `seedClubCalendar`, which collects what is still due. */
+/** Gives the reference club products and credit. It precedes `seedShifts`, which collects what is still due. */
 export async function seedSales(context: Context, demo: DemoData): Promise<void> {
   const { db } = context;
   const {
@@ -103,7 +105,7 @@ export async function seedSales(context: Context, demo: DemoData): Promise<void>
 
   await seedRentals(context, demo, staff, racket);
   await seedRegularsCredit(context, demo, staff);
-  for (let dayOffset = -SALE_DAY_COUNT; dayOffset < 0; dayOffset += 1) {
+  for (let dayOffset = -SALE_DAY_COUNT; dayOffset <= LAST_SALE_DAY_OFFSET; dayOffset += 1) {
     const { id: productId, priceTetri } = dayOffset % 3 === 0 ? balls : water;
     const quantity = 1 - (dayOffset % 4);
     await sellProducts(backdateContext(context, demo, dayOffset), staff, {
@@ -115,7 +117,7 @@ export async function seedSales(context: Context, demo: DemoData): Promise<void>
   const customerId = await runTransaction(context, (transaction) =>
     linkCustomerAccount(transaction, { clubId }, accounts.player.id),
   );
-  await sellCredit(backdateContext(context, demo, -2), staff, {
+  await sellCredit(backdateContext(context, demo, LAST_SALE_DAY_OFFSET), staff, {
     ...SMALL_PACKAGE,
     customerId,
     method: 'cash',

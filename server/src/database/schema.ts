@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
 import type { BookingTables } from './tables/bookings.ts';
+import type { CallTables } from './tables/calls.ts';
 import type { ClubCalendarTables } from './tables/clubCalendar.ts';
 import type { ClubImportTables } from './tables/clubImport.ts';
 import type { ClubTables } from './tables/clubs.ts';
@@ -14,6 +15,7 @@ import type { NotificationTables } from './tables/notifications.ts';
 import type { OrderTables } from './tables/orders.ts';
 import type { PhotoTables } from './tables/photos.ts';
 import type { ProductTables } from './tables/products.ts';
+import type { ShiftTables } from './tables/shifts.ts';
 import type { SlotAlertTables } from './tables/slotAlerts.ts';
 import type { StatusTables } from './tables/status.ts';
 import type { TournamentTables } from './tables/tournaments.ts';
@@ -30,6 +32,8 @@ export interface Tables
     SlotAlertTables,
     ClubSettingsTables,
     ClubCalendarTables,
+    CallTables,
+    ShiftTables,
     ClubImportTables,
     OrderTables,
     CreditTables,

@@ -1,8 +1,10 @@
 import type { Feature } from '../feature.ts';
+import { activityFeature } from './activity/index.ts';
 import { adminFeature } from './admin/index.ts';
 import { authFeature } from './auth/index.ts';
 import { availabilityFeature } from './availability/index.ts';
 import { bookingsFeature } from './bookings/index.ts';
+import { callsFeature } from './calls/index.ts';
 import { clubCalendarFeature } from './clubCalendar/index.ts';
 import { clubExportFeature } from './clubExport/index.ts';
 import { clubImportFeature } from './clubImport/index.ts';
@@ -26,6 +28,7 @@ import { playersFeature } from './players/index.ts';
 import { privacyFeature } from './privacy/index.ts';
 import { productsFeature } from './products/index.ts';
 import { profilesFeature } from './profiles/index.ts';
+import { shiftsFeature } from './shifts/index.ts';
 import { slotAlertsFeature } from './slotAlerts/index.ts';
 import { statusFeature } from './status/index.ts';
 import { systemFeature } from './system/index.ts';
@@ -54,6 +57,9 @@ export const features: readonly Feature[] = [
   slotAlertsFeature,
   playersFeature,
   clubSettingsFeature,
+  activityFeature,
+  callsFeature,
+  shiftsFeature,
   clubCalendarFeature,
   clubImportFeature,
   clubExportFeature,

@@ -20,6 +20,7 @@ const TEXTS = {
   customerName: 'Nino the lefty',
   reversalReason: 'Counted twice',
   blockReason: 'Private party',
+  shiftNote: 'Short of change',
   coachNote: 'Weak backhand',
   disputeReason: 'They miscounted',
   matchChatUrl: 'https://t.me/+match',
@@ -47,6 +48,7 @@ async function createResources(server, scenario) {
   await desk.reverseTransfer(booking.id, transfers[0].id, TEXTS.reversalReason);
   await desk.createBooking({ startTime: '20:00', customerPhone: `+${TEXTS.walkInPhone}` });
   const courtBlock = await desk.createCourtBlock({ startTime: '21:00', reason: TEXTS.blockReason });
+  const shift = await desk.closeShift({ note: TEXTS.shiftNote });
   const lesson = await bookLesson(player, coach.buildLesson());
   await coach.setCashPayment(lesson);
   await coach.callApi('POST /me/coach/lessons', {
@@ -103,6 +105,7 @@ async function createResources(server, scenario) {
         customerId,
         payeeId: club.id,
         blockId: courtBlock.id,
+        shiftId: shift.id,
         lessonId: lesson.id,
         tournamentId: tournament.id,
         code: scoreboardCode,
@@ -162,6 +165,7 @@ test('shows phone numbers, notes and links only to those whom they concern', asy
     customerName: ['player', 'manager', 'receptionist', 'admin'],
     reversalReason: ['manager', 'receptionist', 'admin'],
     blockReason: ['manager', 'receptionist', 'admin'],
+    shiftNote: ['manager', 'receptionist', 'admin'],
     coachNote: ['coach'],
     disputeReason: ['player', 'partner', 'admin'],
     matchChatUrl: ['player', 'partner'],

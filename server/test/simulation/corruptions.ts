@@ -165,6 +165,14 @@ export const CORRUPTIONS = {
   'a booking from credit did not begin with the payment of its price': `update orders set payment_method = 'credit' where kind = 'booking'`,
   'a sale has an amount due': updateRow('orders', 'due_tetri = 1', `kind = 'sale'`),
 
+  "a closed shift's expected cash differs from its entries": updateRow(
+    'shifts',
+    'expected_cash_tetri = expected_cash_tetri + 1',
+  ),
+  'a desk entry between two closings is not in exactly one shift': `
+    alter table shifts drop constraint shifts_are_consecutive;
+    update shifts set after_entry_id = 0, last_entry_id = (select max(id) from ledger_entries)`,
+
   'a payment has several refunds in progress':
     'update refunds set is_submitted = true, completed_at = null',
   "the refunds differ from the ledger's returns to cards": updateRow('refunds', ADD_ONE_TETRI),

@@ -35,6 +35,7 @@ test.for(Object.keys(ALL_CHECKS))('reports that %s', async (description, { onTes
     alter table charges disable trigger append_only;
     alter table credit_entries disable trigger append_only;
     alter table ledger_entries disable trigger append_only;
+    alter table shifts disable trigger append_only;
     ${CORRUPTIONS[description]}`);
 
   const violations = await listViolations(connection, { [description]: ALL_CHECKS[description] });

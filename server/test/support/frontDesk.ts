@@ -23,6 +23,14 @@ export function buildCourtBlock(
   };
 }
 
+/** A `POST /clubs/:clubId/announcements` body for all of Friday. */
+export const ANNOUNCEMENT = {
+  date: FRIDAY,
+  startMinute: 480,
+  endMinute: 1560,
+  text: 'The car park is closed',
+};
+
 /** Calls the front desk's routes as `staffMember`. Each method resolves to the response or its problem document. */
 export function createDeskClient(club, staffMember) {
   async function sendClubRequest(routeKey, { params, ...input } = {}) {
@@ -123,6 +131,21 @@ export function createDeskClient(club, staffMember) {
           ({ kind, reason, startsAt, endsAt }) =>
             `${reason ?? kind} ${startsAt.slice(11, 16)}-${endsAt.slice(11, 16)}`,
         ),
+    getShift: (query?) => sendClubRequest('GET /clubs/:clubId/shifts/current', { query }),
+    getClosedShift: (shiftId, query?) =>
+      sendClubRequest('GET /clubs/:clubId/shifts/:shiftId', { params: { shiftId }, query }),
+    closeShift: (body?, headers?) =>
+      sendClubRequest('POST /clubs/:clubId/shifts', {
+        body: { countedCashTetri: 0, remainingCashTetri: 0, ...body },
+        headers,
+      }),
+    getActivity: (query?) => sendClubRequest('GET /clubs/:clubId/activity', { query }),
+    listCalls: () => sendClubRequest('GET /clubs/:clubId/calls'),
+    sendAnnouncement: (body?, headers?) =>
+      sendClubRequest('POST /clubs/:clubId/announcements', {
+        body: { ...ANNOUNCEMENT, ...body },
+        headers,
+      }),
     getCourtBlock: bindRoute('blockId')('GET /clubs/:clubId/court-blocks/:blockId'),
     removeCourtBlock: (courtBlockId, query?) =>
       sendClubRequest('DELETE /clubs/:clubId/court-blocks/:blockId', {

@@ -52,11 +52,10 @@ async function deleteAllRows(db) {
   if (rows.some(({ sizeBytes }) => sizeBytes > MAX_DELETED_TABLE_BYTES))
     await sql.raw(`truncate ${rows.map(({ tablename }) => tablename).join(', ')}`).execute(db);
   // These refuse a `delete`.
-  const lines = await sql`select from charges union all select from credit_entries limit 1`.execute(
-    db,
-  );
+  const lines = await sql`select from charges union all select from credit_entries
+    union all select from shifts limit 1`.execute(db);
   if (lines.rows.length > 0)
-    await sql`truncate charges, ledger_entries, credit_entries`.execute(db);
+    await sql`truncate charges, ledger_entries, credit_entries, order_events, shifts`.execute(db);
   // One statement, so that foreign keys are checked after every table is empty.
   const deletions = rows.map(
     ({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`,

@@ -72,6 +72,11 @@ export function sumAmounts(lines: readonly { amountTetri: number }[]): number {
   return lines.reduce((totalTetri, { amountTetri }) => totalTetri + amountTetri, 0);
 }
 
+/** Returns what `charges` take off an order's total, or 0 if they raise it. */
+export function sumReduction(charges: readonly Charge[]): number {
+  return Math.max(0, -sumAmounts(charges));
+}
+
 export function negateAmounts<Line extends PayeeAmount>(lines: readonly Line[]): Line[] {
   return lines.map((line) => ({ ...line, amountTetri: -line.amountTetri }));
 }

@@ -1,3 +1,4 @@
+import activity from './activity.ts';
 import admin from './admin.ts';
 import auth from './auth.ts';
 import availability from './availability.ts';
@@ -30,6 +31,7 @@ import products from './products.ts';
 import profiles from './profiles.ts';
 import ratings from './ratings.ts';
 import series from './series.ts';
+import shifts from './shifts.ts';
 import slotAlerts from './slotAlerts.ts';
 import status from './status.ts';
 import telegram from './telegram.ts';
@@ -67,6 +69,8 @@ export default [
   clubCalendar,
   courtBlocks,
   series,
+  activity,
+  shifts,
   clubImport,
   clubExport,
   clubReports,

@@ -1,4 +1,5 @@
 import 'dayjs/locale/ru.js';
+import activity from './activity.ts';
 import admin from './admin.ts';
 import auth from './auth.ts';
 import availability from './availability.ts';
@@ -31,6 +32,7 @@ import products from './products.ts';
 import profiles from './profiles.ts';
 import ratings from './ratings.ts';
 import series from './series.ts';
+import shifts from './shifts.ts';
 import slotAlerts from './slotAlerts.ts';
 import status from './status.ts';
 import telegram from './telegram.ts';
@@ -68,6 +70,8 @@ export default [
   clubCalendar,
   courtBlocks,
   series,
+  activity,
+  shifts,
   clubImport,
   clubExport,
   clubReports,

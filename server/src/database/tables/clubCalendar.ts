@@ -1,19 +1,7 @@
 import type { Displacement } from '@padel/core/contract/clubCalendar.ts';
-import type { BookingHistoryEntry } from '@padel/core/contract/clubCalendarBookings.ts';
-import type { Generated } from 'kysely';
 import type { ReservationKind } from './bookings.ts';
 
 export type ClubCalendarTables = {
-  /** Changes by staff. A booking's creation and cancellation are columns of `orders`. */
-  bookingChanges: {
-    id: Generated<number>;
-    bookingId: string;
-    actorId: string;
-    action: BookingHistoryEntry['action'];
-    /** Values for the translation. Never a person's name or phone number. */
-    params: BookingHistoryEntry['params'];
-    createdAt: Date;
-  };
   /** The rows of a court block in `reservations` are derived from its courts and its span. */
   courtBlocks: {
     id: string;
@@ -36,7 +24,5 @@ export type ClubCalendarTables = {
     endsAt: Date;
     outcome: Displacement['outcome'];
     targetCourtId: string | null;
-    /** The message that told the customer, if there was one. */
-    notificationId: number | null;
   };
 };

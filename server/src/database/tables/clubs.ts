@@ -36,7 +36,14 @@ export type ClubTables = {
     maxUnpaidBookings: Generated<number>;
     createdAt: Date;
   };
-  clubStaff: { clubId: string; userId: string; role: ClubRole; createdAt: Date };
+  clubStaff: {
+    clubId: string;
+    userId: string;
+    role: ClubRole;
+    /** The club's activity is read up to this row of `orderEvents`. */
+    lastReadEventId: Generated<number>;
+    createdAt: Date;
+  };
   clubBans: { clubId: string; phoneHash: Buffer; accountDeletedAt: Date | null; createdAt: Date };
   hoursOverrides: { clubId: string; date: string; intervals: Interval[] };
   courts: {

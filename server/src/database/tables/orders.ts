@@ -4,6 +4,7 @@ import type {
   Payee,
   Receiver,
 } from '@padel/core/domain/billing/ledger.ts';
+import type { OrderAction } from '@padel/core/domain/orderEvents.ts';
 import type {
   CancellationReason,
   OrderKind,
@@ -81,6 +82,22 @@ export type OrderTables = {
     createdBy: string | null;
     createdAt: Date;
   };
+  /** The append-only log of what happened to submitted orders. */
+  orderEvents: {
+    id: Generated<number>;
+    orderId: string;
+    clubId: string;
+    action: OrderAction;
+    /** Values for the translation. Never a person's name or phone number. */
+    params: Record<string, string | number>;
+    /** Orders that are created together share the event of the first. */
+    orderCount: number;
+    /** What staff took off the order's charges. Null if the event belongs to no shift. */
+    reductionTetri: number | null;
+    actorId: string | null;
+    transactionId: GeneratedAlways<string>;
+    createdAt: Date;
+  };
   charges: {
     id: GeneratedAlways<number>;
     orderId: string;
@@ -122,7 +139,7 @@ export type OrderTables = {
     reversedTransferId: string | null;
     reason: string | null;
     bankReference: string | null;
-    /** True if the row came from a file or a migration, and not from the desk's daily work. */
+    /** True if the row came from a file or a migration, or corrects one that did. It belongs to no shift. */
     isImported: boolean;
     actorId: string | null;
     occurredAt: Date;

@@ -30,6 +30,7 @@ export async function insertBookings<Draft extends BookingDraft>(
   const orderDrafts = drafts.map((draft) => ({
     ...draft,
     source,
+    isImported: source === 'import',
     kind: 'booking' as const,
     clubId: club.id,
     ownerId: draft.id,

@@ -4,9 +4,9 @@ import type { Transaction } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { buildMoveEvent, logOrderEvent } from '../orders/orderEvents.ts';
 import { updateOrder } from '../orders/orderRows.ts';
 import { replaceReservations } from '../reservations/writeReservations.ts';
-import { type BookingChange, logBookingChange } from './logBookingChange.ts';
 
 export function hasSameStart(first: CourtSpan, second: CourtSpan): boolean {
   return first.courtId === second.courtId && first.startsAt.getTime() === second.startsAt.getTime();
@@ -23,23 +23,6 @@ export function buildBookingParams(club: Club, booking: CourtSpan & { priceTetri
     endsAt: formatTimestamp(booking.endsAt, club.timeZone),
     priceTetri: booking.priceTetri,
   };
-}
-
-function listSpanChanges(club: Club, source: CourtSpan, target: CourtSpan): BookingChange[] {
-  const changes: BookingChange[] = [];
-  if (!hasSameStart(source, target)) {
-    const params = {
-      fromCourtName: getCourt(club, source.courtId).name,
-      toCourtName: getCourt(club, target.courtId).name,
-      from: formatTimestamp(source.startsAt, club.timeZone),
-      to: formatTimestamp(target.startsAt, club.timeZone),
-    };
-    changes.push({ action: 'moved', params });
-  }
-  const durationsMinutes = { from: getDurationMinutes(source), to: getDurationMinutes(target) };
-  if (durationsMinutes.from !== durationsMinutes.to)
-    changes.push({ action: 'durationChanged', params: durationsMinutes });
-  return changes;
 }
 
 /**
@@ -65,17 +48,20 @@ export async function moveBooking(
     .set({ courtId })
     .where('id', '=', bookingId)
     .execute();
-  for (const change of listSpanChanges(club, booking, span))
-    await logBookingChange(transaction, bookingId, actorId, change);
+  if (!hasSameStart(booking, span))
+    logOrderEvent(transaction, booking, actorId, buildMoveEvent(club, booking, span));
+  const params = { from: getDurationMinutes(booking), to: getDurationMinutes(span) };
+  if (params.from !== params.to)
+    logOrderEvent(transaction, booking, actorId, { action: 'durationChanged', params });
   await transaction.emitEvent('bookingMoved', { ...span, bookingId, actorId });
 }
 
 /** Counts the changes that `moveBooking` has logged. */
 export async function countSpanChanges(db: Database, bookingId: string): Promise<number> {
   const { changeCount } = await db
-    .selectFrom('bookingChanges')
+    .selectFrom('orderEvents')
     .select(({ fn }) => fn.countAll<number>().as('changeCount'))
-    .where('bookingId', '=', bookingId)
+    .where('orderId', '=', bookingId)
     .where('action', 'in', ['moved', 'durationChanged'])
     .executeTakeFirstOrThrow();
   return changeCount;

@@ -1,15 +1,16 @@
 import type { BookingHistoryEntry } from '@padel/core/contract/clubCalendarBookings.ts';
 import { isRestorable } from '@padel/core/domain/cancellation.ts';
+import { HISTORY_ACTIONS, type HistoryAction } from '@padel/core/domain/orderEvents.ts';
 import type { CancellationReason } from '@padel/core/domain/orders.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import type { BookingChange } from '../bookings/logBookingChange.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { listTransfers } from '../ledger/transfers.ts';
 
-type HistoryRow = BookingChange & Pick<BookingHistoryEntry, 'actor'> & { createdAt: Date };
+type HistoryRow = Pick<BookingHistoryEntry, 'action' | 'actor'> &
+  Partial<Pick<BookingHistoryEntry, 'params'>> & { createdAt: Date };
 
 const CREATION_ACTIONS = {
   app: 'bookedInApp',
@@ -42,11 +43,13 @@ export async function listBookingHistory(
     .where('bookings.id', '=', bookingId)
     .executeTakeFirstOrThrow();
   const changes = await db
-    .selectFrom('bookingChanges')
-    .innerJoin('users', 'users.id', 'bookingChanges.actorId')
-    .select(['action', 'params', 'bookingChanges.createdAt', 'displayName'])
-    .where('bookingId', '=', bookingId)
-    .orderBy('bookingChanges.id')
+    .selectFrom('orderEvents')
+    .innerJoin('users', 'users.id', 'actorId')
+    .select(['action', 'params', 'orderEvents.createdAt', 'displayName'])
+    .where('orderId', '=', bookingId)
+    .where('action', 'in', HISTORY_ACTIONS)
+    .$narrowType<{ action: HistoryAction }>()
+    .orderBy('orderEvents.id')
     .execute();
 
   const deskTransfers = listTransfers((await getLedger(db, bookingId)).entries).filter(

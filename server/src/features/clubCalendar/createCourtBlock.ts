@@ -1,11 +1,14 @@
 import type { CourtBlock } from '@padel/core/contract/clubCalendar.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { fromEpochMinute, toEpochMinute } from '@padel/core/domain/dates.ts';
+import { splitIntoChunks } from '../../chunks.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import { listParticipants } from '../calls/participants.ts';
+import { storeCalls } from '../calls/writeCalls.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
@@ -14,7 +17,6 @@ import { hasOrderId, lockOrderIds, selectOrders } from '../orders/orderRows.ts';
 import { type CourtArea, reserveBlockedArea } from '../reservations/writeReservations.ts';
 import { applyCourtWithdrawal } from '../tournaments/courtWithdrawal.ts';
 import { lockTournament } from '../tournaments/tournamentState.ts';
-import { storeCallList } from './callList.ts';
 import {
   assertCourtBlockArea,
   type DisplacedReservation,
@@ -95,6 +97,9 @@ async function insertCourtBlock(
     area,
     request.moves,
   );
+  const orderIds = displacements.map(({ ownerId }) => ownerId);
+  // Read before the cancellations, which end the matches.
+  const participants = await listParticipants(db, isAnyOf('orders.id', orderIds));
   // Tournaments come first, because cancelling a booking that is still linked cancels its tournament.
   for (const withdrawal of withdrawals)
     await applyCourtWithdrawal(transaction, withdrawal, actorId);
@@ -105,7 +110,11 @@ async function insertCourtBlock(
     .insertInto('courtBlocks')
     .values({ ...area, id, clubId, reason: request.reason, createdBy: actorId, createdAt: now })
     .execute();
-  await storeCallList(transaction, id, displacements, actorId);
+  for (const chunk of splitIntoChunks(displacements)) {
+    const rows = chunk.map((displacement) => ({ ...displacement, blockId: id }));
+    await db.insertInto('revokedReservations').values(rows).execute();
+  }
+  await storeCalls(transaction, staff, { blockId: id }, participants);
   await reserveBlockedArea(transaction, clubId, area);
 }
 

@@ -16,6 +16,7 @@ import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { resolveCustomer } from '../customers/resolveCustomer.ts';
 import { announceEnteredOrder } from '../orders/notifyCustomer.ts';
+import { logReduction } from '../orders/orderEvents.ts';
 import { assertStaffCanBook } from './applyBookingUpdate.ts';
 import { getClubBooking } from './readClubBookings.ts';
 import { assertSeriesCanGrow } from './seriesWeeks.ts';
@@ -40,7 +41,7 @@ async function planWeeks(
     const priceTetri = request.priceTetri ?? week.priceTetri;
     if (priceTetri === undefined)
       throw new ApiError('booking_price_required', { field: 'priceTetri' });
-    return { ...week, priceTetri };
+    return { ...week, priceTetri, reductionTetri: (week.priceTetri ?? priceTetri) - priceTetri };
   });
 }
 
@@ -67,6 +68,8 @@ async function insertStaffBookings(
     { source: 'staff', createdBy: staff.userId },
     drafts,
   );
+  for (const { reductionTetri, ...booking } of bookings)
+    logReduction(transaction, booking, staff.userId, { action: 'pricedBelowList', reductionTetri });
 
   const [nextBooking, ...laterBookings] = bookings.filter(
     ({ startsAt }) => startsAt > transaction.now,

@@ -9,7 +9,11 @@ import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
 import { selectOrders } from '../orders/orderRows.ts';
 import { toCalendarEntries } from './calendarEntries.ts';
-import { type ContactStateByOrderId, getContactStates, predictContactStates } from './callList.ts';
+import {
+  type ContactStateByOrderId,
+  getContactStates,
+  predictContactStates,
+} from './contactStates.ts';
 import {
   assertCourtBlockArea,
   type DisplacedReservation,

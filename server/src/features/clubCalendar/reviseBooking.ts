@@ -1,15 +1,20 @@
+import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Transaction } from '../../context.ts';
 import type { Staff } from '../../http/defineRoute.ts';
-import { logBookingChange } from '../bookings/logBookingChange.ts';
 import { buildBookingParams, hasSameSpan, moveBooking } from '../bookings/moveBooking.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
 import { setNoShow } from '../orders/cancelOrder.ts';
+import { logOrderEvent, logReduction } from '../orders/orderEvents.ts';
 import { publishOrderUpdate } from '../orders/orderRows.ts';
 import type { Revision } from './announceRevisions.ts';
-import { applyBookingUpdate, type BookingUpdate } from './applyBookingUpdate.ts';
+import {
+  applyBookingUpdate,
+  type BookingUpdate,
+  planBookingCharges,
+} from './applyBookingUpdate.ts';
 import { changeBookingCustomer } from './bookingCustomers.ts';
 import { type ClubBookingRow, getClubBookingRow } from './bookingRows.ts';
 
@@ -46,9 +51,13 @@ export async function reviseBooking(
 
   const prices = { from: oldBooking.priceTetri, to: newBooking.priceTetri };
   if (prices.from !== prices.to)
-    await logBookingChange(transaction, id, actorId, { action: 'priceChanged', params: prices });
+    logOrderEvent(transaction, oldBooking, actorId, { action: 'priceChanged', params: prices });
+  // Added time below its list price is a reduction, even if the total rises.
+  const listCharges = planBookingCharges(club, { ...oldBooking, ...ledger }, newBooking) ?? [];
+  const reductionTetri = prices.from + Math.max(0, sumAmounts(listCharges)) - prices.to;
+  logReduction(transaction, oldBooking, actorId, { action: 'priceReduced', reductionTetri });
   if (hasCustomerChange || note !== oldBooking.note)
-    await logBookingChange(transaction, id, actorId, { action: 'detailsEdited' });
+    logOrderEvent(transaction, oldBooking, actorId, { action: 'detailsEdited' });
   publishOrderUpdate(transaction, oldBooking);
   return { oldBooking, newBooking: await getClubBookingRow(db, club.id, id) };
 }

@@ -2,7 +2,6 @@ import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookin
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { Staff } from '../../http/defineRoute.ts';
-import { logBookingChange } from '../bookings/logBookingChange.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { setNoShow } from '../orders/cancelOrder.ts';
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
@@ -22,9 +21,6 @@ export async function setBookingNoShow(
     const { booking } = await lockWeeksInScope(transaction, staff.clubId, bookingId);
     if (booking.isNoShow === isNoShow) return;
     await setNoShow(transaction, booking, isNoShow, actorId);
-    await logBookingChange(transaction, bookingId, actorId, {
-      action: isNoShow ? 'noShowMarked' : 'noShowCleared',
-    });
     if (!isNoShow) return;
     const params = { balanceTetri: (await getOrderRow(transaction.db, bookingId)).dueTetri };
     await notifyCustomer(transaction, booking, { type: 'bookings.markedNoShow', actorId, params });

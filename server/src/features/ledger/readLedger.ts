@@ -45,6 +45,7 @@ const ENTRIES = jsonArrayFrom(
       'ledgerEntries.amountTetri',
       'reversedTransferId',
       'reason',
+      'isImported',
       'occurredAt',
     ])
     .select([

@@ -142,12 +142,13 @@ function planReplacement(
     amountTetri,
     sumAmounts(paymentEntries) + Math.max(0, computeBalance(ledger).dueTetri),
   );
-  const { kind, payerId, receivedBy } = payment;
+  const { kind, payerId, receivedBy, isImported } = payment;
   const paymentId = randomUUID();
   const transfer = { kind, payerId, receivedBy, method, paymentId, transferId: paymentId };
   return allocateReplacement(ledger, paymentEntries, amountTetri).map((part) => ({
     ...transfer,
     ...part,
+    isImported,
   }));
 }
 

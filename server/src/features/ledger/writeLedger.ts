@@ -17,6 +17,7 @@ import type { OrderRow } from '../../orderHandlers.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
 import { moveCredit } from './creditMovements.ts';
 import { getLedger, IS_UNREVERSED } from './readLedger.ts';
+import { shareLockShift } from './shiftMembership.ts';
 
 // The only module that inserts into `charges` and `ledger_entries`. A caller has locked the order,
 // or the payee of a transfer without one.
@@ -74,7 +75,21 @@ const buildEntryInsert = defineBulkInsert('ledgerEntries', [
   'businessDate',
 ]);
 
-/** Returns the inserts for new lines of orders of `club` whose `dueTetri` includes them. */
+async function lockShiftForEntries(
+  transaction: Transaction,
+  clubId: string | null | undefined,
+  entries: readonly Pick<Entry, 'receivedBy' | 'method'>[],
+): Promise<void> {
+  const hasDeskMoney = entries.some(
+    ({ receivedBy, method }) => receivedBy === 'club' && method !== 'credit',
+  );
+  if (clubId && hasDeskMoney) await shareLockShift(transaction, clubId);
+}
+
+/**
+ * Returns the inserts for new lines of orders of `club` whose `dueTetri` includes them. Outside this
+ * module, the entries must be imported ones, which belong to no shift.
+ */
 export function buildLineInserts(
   { now }: Transaction,
   club: Club,
@@ -120,6 +135,7 @@ async function appendLines(
         : null;
     entries.push({ ...entry, creditEntryId });
   }
+  await lockShiftForEntries(transaction, club.id, entries);
   await executeInserts(
     db,
     buildLineInserts(transaction, club, [{ ...order, ...lines, entries }], actorId),
@@ -192,15 +208,19 @@ type OrderlessTransfer = Pick<
   entries: readonly Pick<Entry, 'payee' | 'receivedBy' | 'amountTetri'>[];
 };
 
-export function addOrderlessTransfer(
-  { db, now }: Transaction,
+export async function addOrderlessTransfer(
+  transaction: Transaction,
   { entries, ...transfer }: OrderlessTransfer,
 ): Promise<void> {
-  return executeInserts(db, [
-    buildEntryInsert(
-      entries.map((entry) => ({ ...transfer, ...entry, isImported: false, occurredAt: now })),
-    ),
-  ]);
+  const { db, now } = transaction;
+  const rows = entries.map((entry) => ({
+    ...transfer,
+    ...entry,
+    isImported: false,
+    occurredAt: now,
+  }));
+  await lockShiftForEntries(transaction, transfer.clubId, rows);
+  await executeInserts(db, [buildEntryInsert(rows)]);
 }
 
 /**
@@ -208,10 +228,11 @@ export function addOrderlessTransfer(
  * writes nothing, if it is already reversed.
  */
 export async function reverseOrderlessTransfer(
-  { db, now }: Transaction,
+  transaction: Transaction,
   criteria: Pick<OrderlessTransfer, 'transferId' | 'kind'> & { clubId?: string; coachId?: string },
   reversal: Pick<EntryRow, 'reason' | 'actorId' | 'businessDate'>,
 ): Promise<boolean> {
+  const { db, now } = transaction;
   const entries = await db
     .selectFrom('ledgerEntries')
     .selectAll()
@@ -229,6 +250,7 @@ export async function reverseOrderlessTransfer(
     reversedTransferId: criteria.transferId,
     occurredAt: now,
   };
+  await lockShiftForEntries(transaction, criteria.clubId, entries);
   await executeInserts(db, [
     buildEntryInsert(negateAmounts(entries).map((entry) => ({ ...entry, ...transfer }))),
   ]);

@@ -5,9 +5,17 @@ import {
   planRestorationCharges,
   previewCancellation,
 } from '@padel/core/domain/billing/fees.ts';
-import { returnsAutomatically, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import {
+  returnsAutomatically,
+  sumAmounts,
+  sumReduction,
+} from '@padel/core/domain/billing/ledger.ts';
 import { isCancellationFree, isRestorable } from '@padel/core/domain/cancellation.ts';
-import { type CancellationReason, findExpiryReason } from '@padel/core/domain/orders.ts';
+import {
+  type CancellationReason,
+  findExpiryReason,
+  isSaleKind,
+} from '@padel/core/domain/orders.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { CancellationAmounts, OrderCancellation, OrderRow } from '../../orderHandlers.ts';
@@ -18,11 +26,17 @@ import { addCharges } from '../ledger/writeLedger.ts';
 import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { releaseReservations } from '../reservations/writeReservations.ts';
 import { buildProductsSubject, notifyCustomer } from './notifyCustomer.ts';
+import { logOrderEvent } from './orderEvents.ts';
 import { updateOrder } from './orderRows.ts';
 import { recordCancellation } from './recordCancellation.ts';
 
 export function getFeeTerms(order: OrderRow, reason: CancellationReason, now: Date): FeeTerms {
   return { ...order, isFree: reason !== 'player' || isCancellationFree(order, now) };
+}
+
+function getCancellationAction({ kind }: OrderRow, { isFree }: FeeTerms) {
+  if (isSaleKind(kind)) return 'saleCancelled';
+  return isFree ? 'cancelled' : 'cancelledLate';
 }
 
 export type CancellationRequest = OrderCancellation &
@@ -66,12 +80,12 @@ export async function cancelOrder(
     status: 'cancelled',
     holdExpiresAt: null,
   });
-  await addCharges(
-    transaction,
-    order,
-    planCancellationCharges(ledger, 'cancellation_fee', terms),
-    actorId,
-  );
+  const charges = planCancellationCharges(ledger, 'cancellation_fee', terms);
+  await addCharges(transaction, order, charges, actorId);
+  if (order.submittedAt) {
+    const action = getCancellationAction(order, terms);
+    logOrderEvent(transaction, order, actorId, { action, reductionTetri: sumReduction(charges) });
+  }
   const returnsInPerson = returns.filter(({ method }) => !returnsAutomatically(method));
   const amounts = {
     refundTetri: 0,
@@ -121,7 +135,12 @@ export async function setNoShow(
     : planRestorationCharges(ledger);
   await updateOrder(transaction, order, { isNoShow });
   await addCharges(transaction, order, charges, actorId);
-  if (!isNoShow) {
+  if (isNoShow && !order.isNoShow) {
+    const reductionTetri = sumReduction(charges);
+    logOrderEvent(transaction, order, actorId, { action: 'noShowMarked', reductionTetri });
+  }
+  if (!isNoShow && order.isNoShow) {
+    logOrderEvent(transaction, order, actorId, { action: 'noShowCleared' });
     await discardHeldNotifications(transaction, `/${order.kind}s/${order.id}`, {
       types: ['bookings.markedNoShow', 'lessons.markedNoShow'],
     });

@@ -9,6 +9,7 @@ import type { Club } from '../clubs/clubSnapshots.ts';
 import type { CustomerRow } from '../customers/findOrCreateCustomer.ts';
 import { buildLineInserts, type NewEntry } from '../ledger/writeLedger.ts';
 import { insertPendingPayment } from '../payments/checkout.ts';
+import { buildCreationEventInsert } from './orderEvents.ts';
 import { publishOrderUpdate } from './orderRows.ts';
 
 export type OrderDraft = Pick<
@@ -19,6 +20,7 @@ export type OrderDraft = Pick<
   Readonly<{
     customer: Pick<CustomerRow, 'id' | 'userId'>;
     charges: readonly Charge[];
+    isImported?: boolean;
     /** Payments that preceded an imported order. */
     entries?: readonly NewEntry[];
   }>;
@@ -88,13 +90,13 @@ export async function createOrders<Draft extends OrderDraft>(
       createdAt: now,
     };
   });
-  const lineInserts = buildLineInserts(
-    transaction,
-    club,
-    orders,
-    origin.bookerId ?? origin.createdBy,
-  );
-  await executeInserts(db, [buildOrderInsert(orders), ...lineInserts, ...subjectInserts]);
+  const actorId = origin.bookerId ?? origin.createdBy;
+  await executeInserts(db, [
+    buildOrderInsert(orders),
+    ...buildLineInserts(transaction, club, orders, actorId),
+    buildCreationEventInsert(transaction, orders, actorId),
+    ...subjectInserts,
+  ]);
   if (cardHold && origin.bookerId) {
     const payment = { payerId: origin.bookerId, expiresAt: cardHold.holdExpiresAt };
     for (const { id: orderId, dueTetri: amountTetri } of orders)

@@ -17,6 +17,7 @@ import { getLedger } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
 import { lockActingUser, lockUser } from '../users/locks.ts';
 import { cancelOrderIfExpired, cancelOrder } from './cancelOrder.ts';
+import { logOrderEvent } from './orderEvents.ts';
 import { getOrderRow, lockOrder, lockOrders, updateOrder } from './orderRows.ts';
 
 /** Cancels the card holds of the locked user that `isReplaced` selects, including expired ones that a late payment would restore. */
@@ -77,6 +78,7 @@ async function storeSubmission(
     cancelledAt: null,
   };
   await updateOrder(transaction, order, change);
+  logOrderEvent(transaction, order, order.bookerId, { action: 'booked' });
   await transaction.orderHandlers[order.kind]?.announceSubmission(
     transaction,
     { ...order, ...change },

@@ -23,6 +23,7 @@ import { addCharges } from '../ledger/writeLedger.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { cancelOrderIfExpired } from './cancelOrder.ts';
 import { announceCreditChange, notifyCustomer } from './notifyCustomer.ts';
+import { logReduction } from './orderEvents.ts';
 import { getOrderRow, isPayableTo, lockOrder, publishOrderUpdate } from './orderRows.ts';
 import { getOrder } from './readOrders.ts';
 
@@ -104,6 +105,7 @@ export async function waiveFee(
     [{ kind: 'waiver', payee, amountTetri: -feeTetri }],
     actorId,
   );
+  logReduction(transaction, order, actorId, { action: 'feeWaived', reductionTetri: feeTetri });
   const ledger = await getLedger(transaction.db, order.id);
   for (const params of sumReturnsByRoute(planReturns(ledger)))
     transaction.recordEffect({ type: 'moneyReturned', params });

@@ -15,6 +15,7 @@ import {
 import { computeCreditPayable, planReturns } from '@padel/core/domain/billing/payments.ts';
 import { listProductLines } from '@padel/core/domain/billing/products.ts';
 import { sumWriteOffs } from '@padel/core/domain/billing/writeOffs.ts';
+import { type ClubRole, hasClubPermission } from '@padel/core/domain/clubRoles.ts';
 import { findCheckoutRefusal } from '@padel/core/domain/orderLimits.ts';
 import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
@@ -37,6 +38,7 @@ import {
   isUnpaid,
   LEDGER_SELECTIONS,
 } from '../ledger/readLedger.ts';
+import { IS_BEFORE_CLOSING } from '../ledger/shiftMembership.ts';
 import { listTransfers } from '../ledger/transfers.ts';
 import { selectCheckoutWaitMinutes } from '../payments/checkoutLimit.ts';
 import { LATEST_PAYMENT } from '../payments/paymentView.ts';
@@ -45,7 +47,7 @@ import { getFeeTerms } from './cancelOrder.ts';
 import { isPayableTo, selectOrders } from './orderRows.ts';
 import { CUSTOMER_COLUMNS, STUDENT, toOrderCustomer } from './orderState.ts';
 
-const COURT_IDS = sql<(string | null)[]>`to_json(case orders.kind
+export const COURT_IDS = sql<(string | null)[]>`to_json(case orders.kind
   when 'booking' then (select array[court_id] from bookings where id = orders.id)
   when 'lesson' then (select array[court_id] from lessons where id = orders.id)
   when 'tournament' then (select court_ids from tournaments where id = orders.id)
@@ -113,6 +115,9 @@ function toCancellationTerms(
   };
 }
 
+const CLOSED_TRANSFER_IDS = sql<string[]>`to_json(array(
+  select transfer_id from ledger_entries where order_id = orders.id and ${IS_BEFORE_CLOSING}))`;
+
 const selectOrderForViewer = prepareQuery(
   (db, bindParameter: ParameterBinder<{ orderId: string; viewerId: string; now: Date }>) =>
     selectOrdersWithLedger(db)
@@ -128,11 +133,12 @@ const selectOrderForViewer = prepareQuery(
         ),
       )
       .select(
-        sql<boolean>`${HAS_CLUB_CHARGE} and exists (
-        select from club_staff where club_id = orders.club_id and user_id = ${bindParameter('viewerId')})`.as(
-          'isStaff',
+        sql<ClubRole | null>`(select role from club_staff
+          where club_id = orders.club_id and user_id = ${bindParameter('viewerId')} and ${HAS_CLUB_CHARGE})`.as(
+          'clubRole',
         ),
       )
+      .select(CLOSED_TRANSFER_IDS.as('closedTransferIds'))
       .where('orders.id', '=', bindParameter('orderId')),
 );
 
@@ -147,7 +153,7 @@ export async function getOrder(
   const [row] = (await attachClubs(db, rows)).map((storedRow) => applyExpiry(storedRow, now));
   if (!row) throw createNotFoundError('orderId');
   const isViewerByPayee = {
-    club: viewer.isAdmin || row.isStaff,
+    club: viewer.isAdmin || row.clubRole !== null,
     coach: row.coachId === viewer.id && row.submittedAt !== null,
   };
   const viewingPayee = PAYEES.find((payee) => isViewerByPayee[payee]);
@@ -164,6 +170,7 @@ export async function getOrder(
     payment?.payerId === viewer.id &&
     new Date(payment.expiresAt) > now &&
     payment.amountTetri === summary.dueTetri;
+  const canReviewShifts = hasClubPermission({ ...viewer, clubRole: row.clubRole }, 'reviewShifts');
   const isOwnHold = summary.status === 'held' && row.userId === viewer.id;
   return {
     ...summary,
@@ -178,6 +185,8 @@ export async function getOrder(
     transfers: transfers.map((transfer) => ({
       ...transfer,
       ...(!viewingPayee && { actor: null, reason: null }),
+      ...(!canReviewShifts &&
+        row.closedTransferIds.includes(transfer.id) && { isReversible: false }),
       occurredAt: formatInstant(transfer.occurredAt),
     })),
     creditPayableTetri: summary.status === 'held' ? 0 : computeCreditPayable(row),

@@ -7,6 +7,7 @@ import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
+import { assertCanReverseTransfer } from '../ledger/shiftMembership.ts';
 import type { TransferCorrection } from '../ledger/transfers.ts';
 import { cancelOrder } from './cancelOrder.ts';
 import { createOrders, type OrderDraft } from './createOrders.ts';
@@ -57,6 +58,7 @@ export async function correctDeskTransfer(
   actor: PayeeActor,
   { staff, ...correction }: TransferCorrection & { staff: Staff },
 ): Promise<void> {
+  await assertCanReverseTransfer(transaction, staff, { ...correction, orderId: order.id });
   await correctTransfer(transaction, order, actor, correction);
   if (!isSaleKind(order.kind)) return;
   const sale = await getOrderRow(transaction.db, order.id);

@@ -1,5 +1,5 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
-import { computeBalance, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { computeBalance, sumAmounts, sumReduction } from '@padel/core/domain/billing/ledger.ts';
 import {
   planWriteOff,
   planWriteOffReversal,
@@ -19,6 +19,7 @@ import { beginStaffWrite } from '../clubs/staff.ts';
 import { getLedger, isUnpaid, LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
 import { addCharges, addWriteOffs } from '../ledger/writeLedger.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
+import { logReduction } from './orderEvents.ts';
 import { isPayableTo, lockOrderIds, publishOrderUpdate, selectOrders } from './orderRows.ts';
 import type { PayeeActor } from './payeeActions.ts';
 
@@ -57,7 +58,11 @@ async function writeOffOrders(
     }))
     .filter(({ charges }) => charges.length > 0);
   await addWriteOffs(transaction, club, orders, actorId);
-  for (const order of orders) publishOrderUpdate(transaction, order);
+  for (const order of orders) {
+    const reductionTetri = sumReduction(order.charges);
+    logReduction(transaction, order, actorId, { action: 'writtenOff', reductionTetri });
+    publishOrderUpdate(transaction, order);
+  }
   return orders;
 }
 

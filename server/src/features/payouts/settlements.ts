@@ -8,6 +8,7 @@ import { ApiError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
+import { assertCanReverseTransfer } from '../ledger/shiftMembership.ts';
 import { addOrderlessTransfer, reverseOrderlessTransfer } from '../ledger/writeLedger.ts';
 import { getCoachBalance } from './coachBalances.ts';
 import { lockPayee } from './payees.ts';
@@ -60,6 +61,7 @@ export function reverseSettlement(
   return runTransaction(context, async (transaction) => {
     const club = await beginStaffWrite(transaction, staff);
     await lockPayee(transaction, coachId);
+    await assertCanReverseTransfer(transaction, staff, { orderId: null, transferId });
     await reverseOrderlessTransfer(
       transaction,
       { clubId: club.id, coachId, transferId, kind: 'settlement' },

@@ -37,6 +37,7 @@ async function eraseActivity({ db }: Transaction, { id }: Account) {
   const tables = [
     'accessKeys',
     'sessions',
+    'callRecipients',
     'notifications',
     'notificationWindows',
     'invitations',

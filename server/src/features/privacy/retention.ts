@@ -23,6 +23,8 @@ const RETENTION_RULES: readonly RetentionRule[] = [
   { table: 'importedCustomers', column: 'importedAt', retentionDays: 365 },
   { table: 'sessions', column: 'expiresAt', retentionDays: 0 },
   { table: 'idempotencyRecords', column: 'createdAt', retentionDays: 7 },
+  { table: 'calls', column: 'createdAt', retentionDays: 90 },
+  { table: 'announcements', column: 'createdAt', retentionDays: 90 },
   { table: 'notifications', column: 'createdAt', retentionDays: 90 },
   { table: 'userReports', column: 'closedAt', retentionDays: 365 },
   { table: 'appCrashes', column: 'createdAt', retentionDays: 30 },

@@ -16,6 +16,7 @@ import { findOrCreateCustomer, getCustomerForOrder } from '../customers/findOrCr
 import { getLedger } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
 import { buildProductsSubject, notifyCustomer } from '../orders/notifyCustomer.ts';
+import { logReduction } from '../orders/orderEvents.ts';
 import type { PayeeActor } from '../orders/payeeActions.ts';
 import { createPaidSale } from '../orders/sales.ts';
 import { getOfferings } from './offerings.ts';
@@ -52,6 +53,8 @@ export async function setProductQuantity(
   if (charge.amountTetri > 0 && totalTetri > LIMITS.amountTetri)
     throw createValidationError('quantity', `must keep totalTetri at most ${LIMITS.amountTetri}`);
   await addCharges(transaction, order, [charge], actorId);
+  const reductionTetri = -charge.amountTetri;
+  logReduction(transaction, order, actorId, { action: 'productRemoved', reductionTetri });
   await notifyCustomer(transaction, order, {
     type: 'bookings.productsChanged',
     actorId,

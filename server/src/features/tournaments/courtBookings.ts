@@ -16,6 +16,7 @@ import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { admitBooker, assertCanOrder } from '../orders/admitBooker.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { createOrders } from '../orders/createOrders.ts';
+import { buildMoveEvent, logOrderEvent } from '../orders/orderEvents.ts';
 import { hasOrderId, lockOrderIds, lockOrders, updateOrder } from '../orders/orderRows.ts';
 import { releaseReservations, reserveCourts } from '../reservations/writeReservations.ts';
 import { listCourtPlans, type OfferRequest } from './courtOffers.ts';
@@ -104,6 +105,7 @@ async function writeCourtOrder(
       amountTetri: priceTetri - balance.priceTetri,
     } as const;
     await updateOrder(transaction, order, times);
+    logOrderEvent(transaction, order, userId, buildMoveEvent(club, order, span));
     return addCharges(transaction, order, [adjustment].filter(hasAmount), userId);
   }
   const charges = [{ kind: 'court', payee: 'club', amountTetri: priceTetri } as const];

@@ -9,6 +9,7 @@ import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
+import { logReduction } from '../orders/orderEvents.ts';
 import { hasOrderId, lockOrders, publishOrderUpdate } from '../orders/orderRows.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { replaceReservations } from '../reservations/writeReservations.ts';
@@ -99,6 +100,7 @@ export async function reduceCourts(
   );
   const adjustment = { kind: 'adjustment', payee: 'club', amountTetri: -reductionTetri } as const;
   await addCharges(transaction, order, [adjustment].filter(hasAmount), actorId);
+  logReduction(transaction, order, actorId, { action: 'priceReduced', reductionTetri });
   publishOrderUpdate(transaction, order);
 }
 

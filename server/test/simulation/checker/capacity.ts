@@ -52,7 +52,7 @@ export const CAPACITY_CHECKS = {
         select from tournaments where court_id = any(tournaments.court_ids)
           and tournaments.starts_at <= blocks.created_at and tournaments.ends_at > reservations.starts_at)
       and not exists (
-        select from booking_changes where booking_id = owner_id
+        select from order_events where order_id = owner_id
           and case action when 'moved' then (params ->> 'from')::timestamptz end <= blocks.created_at)`,
   'a tournament lacks some of its court time': `
     select id, court from tournaments, unnest(court_ids) as court

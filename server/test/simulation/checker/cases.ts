@@ -21,8 +21,8 @@ const CASE_QUERIES = [
   `select 'lesson declined' from orders where cancellation_reason = 'declined'`,
   `select 'series cancelled' from orders join bookings using (id)
     where series_id is not null group by series_id having bool_and(status = 'cancelled')`,
-  `select 'later week ' || action from booking_changes join bookings on bookings.id = booking_id
-    where booking_id <> series_id`,
+  `select 'later week ' || action from order_events join bookings on bookings.id = order_id
+    where order_id <> series_id`,
   `select 'later week paid' from ledger_entries join bookings on bookings.id = order_id
     where order_id <> series_id and kind = 'payment'`,
   `select format('%s %s by a block', kind, outcome) from revoked_reservations`,
@@ -68,6 +68,8 @@ const CASE_QUERIES = [
   `select 'customer unlinked by a new number' from customers where user_id is null and phone is not null
     and exists (select from orders where customer_id = customers.id and booker_id is not null)`,
   `select 'wrong number reported' from notifications where type = 'clubs.wrongNumber' group by path`,
+  `select 'later shift closed with cash' from shifts
+    where shift_number > 1 and expected_cash_tetri <> opening_cash_tetri`,
   `select 'customer banned' from club_bans`,
   `select 'customer trusted' from customers where is_trusted`,
 ];

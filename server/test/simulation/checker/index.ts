@@ -10,6 +10,7 @@ import {
   SELECT_AUTOMATIC_RETURNS,
 } from './payments.ts';
 import { RATING_CHECKS } from './ratings.ts';
+import { SHIFT_CHECKS } from './shifts.ts';
 import { WRITE_CHECKS } from './writes.ts';
 
 /** These hold in every snapshot, even while requests run. */
@@ -19,6 +20,7 @@ export const STATE_CHECKS = {
   ...CUSTOMER_CHECKS,
   ...LEDGER_STATE_CHECKS,
   ...CREDIT_CHECKS,
+  ...SHIFT_CHECKS,
   ...PAYMENT_STATE_CHECKS,
 };
 

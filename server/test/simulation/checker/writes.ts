@@ -53,6 +53,7 @@ const FACT_QUERIES = {
     where kind = 'reversal' and received_by = 'club' group by 1`,
   fee: `select order_id || ' ' || payee, fee_tetri from payee_balances`,
   productQuantity: 'select order_id, coalesce(sum(quantity), 0) from charges group by 1',
+  shiftCash: 'select id, expected_cash_tetri from shifts',
   refundClosed: 'select id, closed_by from refunds where closed_by is not null',
   customer: 'select id, true from customers',
   lessonPrice: `select order_id || ' ' || payee, price_tetri from payee_balances`,

@@ -16,6 +16,7 @@ import { resultOperations } from './results.ts';
 import { roundOperations } from './rounds.ts';
 import { saleOperations } from './sales.ts';
 import { seriesOperations } from './series.ts';
+import { shiftOperations } from './shifts.ts';
 import { tournamentOperations } from './tournaments.ts';
 
 /**
@@ -34,6 +35,7 @@ export const OPERATIONS = Object.entries({
   ...payoutOperations,
   ...frontDeskOperations,
   ...seriesOperations,
+  ...shiftOperations,
   ...courtBlockOperations,
   ...matchOperations,
   ...privateMatchOperations,

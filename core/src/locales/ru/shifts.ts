@@ -1,0 +1,81 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/shifts.ts';
+
+export default {
+  errors: {
+    reversal_needs_manager:
+      'Смена с этой записью закрыта, поэтому отменить её может только менеджер.',
+  },
+  shifts: {
+    title: 'Смена',
+    since: 'Начало: {{timestamp, dateAndTime}}',
+    firstShift:
+      'Пока вы не закроете первую смену, эта страница начинается заново каждый день в 06:00.',
+    previousNote: 'Заметка: {{name}}',
+    total: 'Всего по кассе',
+    transferCount_one: '{{count}} запись',
+    transferCount_few: '{{count}} записи',
+    transferCount_many: '{{count}} записей',
+    transferCount_other: '{{count}} записи',
+    moneyToReturn: 'К возврату: {{amountTetri, price}}',
+    recordReturn: 'Записать возврат',
+    moreReturns: 'Остальные возвраты — в разделе «Клиенты».',
+    lineTypes: {
+      transfers: 'Платежи',
+      reductions: 'Отмены и скидки',
+    },
+    empty: {
+      transfers: 'В этой смене нет платежей',
+      reductions: 'Отмен и скидок нет',
+    },
+    hints: {
+      transfers: 'Здесь видны деньги, которые сотрудники принимают и возвращают на кассе.',
+      reductions: 'Здесь видны отмены, неявки и снижения цены, которые записали сотрудники.',
+    },
+    columns: {
+      time: 'Время',
+      method: 'Способ',
+      actor: 'Кто',
+    },
+    kinds: {
+      return: 'Возврат',
+      reversal: 'Запись отменена',
+      settlement: 'Расчёт с тренером',
+      cancelled: 'Отмена',
+      cancelledLate: 'Поздняя отмена',
+      saleCancelled: 'Продажа отменена',
+      noShowMarked: 'Неявка',
+      priceReduced: 'Цена снижена',
+      pricedBelowList: 'Бронь дешевле прайса',
+      productRemoved: 'Товар убран',
+      feeWaived: 'Плата отменена',
+      writtenOff: 'Списано',
+    },
+    expected: 'Должно быть в кассе',
+    leftByLastShift: 'От прошлой смены',
+    openingCash: 'Наличные на начало',
+    cashTaken: 'Принято наличными',
+    cashReturned: 'Выдано наличными',
+    counted: 'Наличных по факту',
+    differences: {
+      shortage: 'Недостача {{amountTetri, price}}',
+      surplus: 'Излишек {{amountTetri, price}}',
+      none: 'Касса сходится',
+    },
+    leave: 'Оставить в кассе',
+    takeOut: 'Изъять',
+    left: 'Оставлено в кассе',
+    takenOut: 'Изъято',
+    note: 'Заметка для следующей смены',
+    close: 'Закрыть смену',
+    submit: 'Закрыть смену: {{amountTetri, price}}',
+    countFirst: 'Сначала пересчитайте наличные в кассе',
+    exceedsCount: 'Нельзя оставить больше, чем есть в кассе',
+    isFinal: 'Закрытую смену нельзя изменить',
+    closedToast: 'Смена закрыта',
+    closedShift: 'Закрытая смена',
+    closedShifts: 'Закрытые смены',
+    noClosedShifts: 'Закрытых смен пока нет',
+    closedBy: 'Кто закрыл',
+  },
+} satisfies Translation<typeof english>;
