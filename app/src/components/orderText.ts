@@ -11,7 +11,11 @@ export function formatProductLine({ name, quantity }: ProductLine): string {
 /** Names a sale's products, or else the order's courts, after its kind unless it is a court booking. */
 export function describeOrderSubject(
   t: TFunction,
-  { kind, courtNames, products }: OrderSummary,
+  {
+    kind,
+    courtNames,
+    products = [],
+  }: Pick<OrderSummary, 'kind' | 'courtNames'> & { products?: readonly ProductLine[] },
 ): string {
   if (kind === 'sale') return products.map(formatProductLine).join(', ');
   return joinDetails(kind !== 'booking' && t(`desk.kinds.${kind}`), courtNames.join(', '));

@@ -1,6 +1,9 @@
+import type { ActivityItem } from '@padel/core/contract/activity.ts';
+import { isSaleKind } from '@padel/core/domain/orders.ts';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useApiQuery } from '../../api/useApiQuery';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
@@ -9,6 +12,8 @@ import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { useIsWide } from '../../ui/theme';
+import { ActivityButton } from '../activity/ActivityButton';
+import { ActivityColumn } from '../activity/ActivityColumn';
 import { SellButton } from '../products/sell/SellButton';
 import { CalendarActions } from './CalendarActions';
 import { DayNavigator } from './DayNavigator';
@@ -19,6 +24,9 @@ import { NoCalendarState } from './NoCalendarState';
 import { useDateRollover } from './useDateRollover';
 import { useRequestedBooking } from './useRequestedBooking';
 import { useSelection } from './useSelection';
+
+/** From these widths on, the activity fits beside the grid. */
+const ACTIVITY_MIN_WINDOW_WIDTHS = { withoutPanel: 1200, withPanel: 1440 };
 
 type Params = ScreenProps<'ClubConsole'>;
 
@@ -40,6 +48,17 @@ export function CalendarSection({ clubId, date, bookingId, newBookingCustomerId 
   const day =
     query.data?.clubKind === 'managed' && query.data.courts.length > 0 ? query.data : undefined;
 
+  function openOrder({ id, kind, isCancelled, date: orderDate }: ActivityItem['order']) {
+    const hasDetails = !isSaleKind(kind) && (kind === 'booking' || !isCancelled);
+    updateParams({ date: orderDate === day?.currentDate ? undefined : orderDate });
+    selectEntry({ kind: hasDetails ? kind : 'order', id });
+  }
+  const hasActivityColumn =
+    useWindowDimensions().width >=
+    ACTIVITY_MIN_WINDOW_WIDTHS[selection ? 'withPanel' : 'withoutPanel'];
+  const activityButton = day && !hasActivityColumn && (
+    <ActivityButton day={day} onOpenOrder={openOrder} />
+  );
   const actions = day && (
     <CalendarActions clubId={clubId} isCompact={Boolean(selection)} onOpenForm={setFormRequest} />
   );
@@ -47,12 +66,20 @@ export function CalendarSection({ clubId, date, bookingId, newBookingCustomerId 
     <DayNavigator
       date={date ?? query.data?.date}
       day={day}
-      actions={isWide && actions}
+      actions={
+        isWide && (
+          <>
+            {activityButton}
+            {actions}
+          </>
+        )
+      }
       onChange={(newDate) => updateParams({ date: newDate, bookingId: undefined })}
     />
   );
   const footer = day && !isWide && (
     <Row>
+      {activityButton}
       <SellButton clubId={clubId} isIconOnly />
       <Stack isFlexible>
         <PrimaryAction
@@ -75,14 +102,17 @@ export function CalendarSection({ clubId, date, bookingId, newBookingCustomerId 
       >
         {!isWide && navigator}
         {day ? (
-          <DayGrid
-            key={day.date}
-            day={day}
-            selectedId={selection?.id}
-            onSelectEntry={selectEntry}
-            onSelectCell={(cell) => setFormRequest({ name: 'newBooking', cell })}
-            onDropBooking={(booking, target) => setFormRequest({ name: 'move', booking, target })}
-          />
+          <Row gap={0} align="stretch" isFlexible>
+            <DayGrid
+              key={day.date}
+              day={day}
+              selectedId={selection?.id}
+              onSelectEntry={selectEntry}
+              onSelectCell={(cell) => setFormRequest({ name: 'newBooking', cell })}
+              onDropBooking={(booking, target) => setFormRequest({ name: 'move', booking, target })}
+            />
+            {hasActivityColumn && <ActivityColumn day={day} onOpenOrder={openOrder} />}
+          </Row>
         ) : (
           <Stack padding={16}>
             <QueryView query={query}>

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 
-export type Selection = Pick<CalendarEntry, 'kind' | 'id'>;
+/** The kind `order` is for one that has left the calendar, such as a cancelled lesson. */
+export type Selection = { kind: CalendarEntry['kind'] | 'order'; id: string };
 
 /** Returns the entry whose details are open, and its setter. A booking's id is part of the URL. */
 export function useSelection(bookingId: string | undefined) {

@@ -12,6 +12,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Upload from 'lucide-react-native/icons/upload';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
@@ -32,6 +33,7 @@ import { ClubCoachesSection } from '../../features/coaches/staff/ClubCoachesSect
 import { useClubCoaches } from '../../features/coaches/staff/useClubCoaches';
 import { CustomersSection } from '../../features/customers/CustomersSection';
 import { ProductsSection } from '../../features/products/ProductsSection';
+import { ShiftSection } from '../../features/shifts/ShiftSection';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { updatePreferences } from '../../state/preferences';
 import { ForbiddenScreen } from '../../ui/feedback/ForbiddenScreen';
@@ -77,6 +79,7 @@ export const CLUB_CONSOLE_SECTIONS: readonly ConsoleSection<SectionProps>[] = [
     labelKey: 'customers.title',
     component: CustomersSection,
   },
+  { name: 'shift', icon: Wallet, labelKey: 'shifts.title', component: ShiftSection },
   { name: 'reports', icon: ChartColumn, labelKey: 'clubReport.title', component: ReportSection },
   ...SCHEDULE_SECTIONS,
   ...PROFILE_SECTIONS,
@@ -99,6 +102,7 @@ const EXTERNAL_CLUB_SECTIONS = [
 const PERMISSION_BY_SECTION: Partial<Record<string, ClubPermission>> = {
   calendar: 'useCalendar',
   customers: 'serveCustomers',
+  shift: 'takePayments',
   reports: 'viewReports',
   coaches: 'manageTeam',
   team: 'manageTeam',

@@ -1,4 +1,5 @@
 import { useOrder } from '../../../api/useOrder';
+import { OrderPanel } from '../../orders/desk/OrderPanel';
 import type { Selection } from '../useSelection';
 import { BookingDetails } from './BookingDetails';
 import { CourtBlockDetails } from './CourtBlockDetails';
@@ -6,7 +7,12 @@ import type { DetailsProps } from './DetailsProps';
 import { ReservationDetails } from './ReservationDetails';
 import { StoredEntryPanel } from './StoredEntryPanel';
 
+function OrderDetails({ day: { clubId }, id, onClose }: DetailsProps) {
+  return <OrderPanel clubId={clubId} query={useOrder(id, clubId)} onClose={onClose} />;
+}
+
 const COMPONENT_BY_KIND = {
+  order: OrderDetails,
   booking: BookingDetails,
   block: CourtBlockDetails,
   lesson: ReservationDetails,
