@@ -141,7 +141,12 @@ test('shows phone numbers, notes and links only to those whom they concern', asy
       for (const input of routeKey.includes(':matchId') ? inputs : [inputs[0]]) {
         const { body, error } = await caller.sendRequest(
           routeKey,
-          routes[routeKey].isSearch ? { ...input, body: { sport: 'padel' } } : input,
+          routes[routeKey].isSearch
+            ? {
+                ...input,
+                body: { sport: 'padel', text: routeKey.endsWith('suggestions') ? 'Ni' : '' },
+              }
+            : input,
         );
         if (!error) answeredKeys.add(routeKey);
         content += Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
