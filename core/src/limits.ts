@@ -33,6 +33,7 @@ export const ACCOUNT_LIMITS = {
   unpaidHours: 12,
   checkoutsPerHour: 10,
   ordersPerDay: 50,
+  movesPerBooking: 5,
   enteredLessonHours: 60,
   enteredLessonsPerDay: 100,
   tournamentsWithCourts: 2,

@@ -5,7 +5,16 @@ export type CardPayment = Readonly<{
   id: string;
   orderId: string;
   payerId: string;
+  shareId?: string | null;
   amountTetri: number;
+}>;
+
+/** Money that goes back to the holder of a share, whom one notification must tell. */
+export type ShareReturn = Readonly<{
+  userId: string | null;
+  matchId: string;
+  /** Each adds a line to any notification. */
+  params: Readonly<{ cardReturnTetri: number; creditReturnTetri: number; balanceTetri: number }>;
 }>;
 
 /**
@@ -22,7 +31,12 @@ export type DomainEvents = {
   /** A court block, or another reservation of the same transaction, may have taken the time again. */
   courtTimeReleased: TimeSpan & { clubId: string; courtId: string; actorId: string | null };
   deliveryStatusChanged: { notificationIds: readonly number[] };
-  bookingCancelled: { bookingId: string; reason: CancellationReason; actorId: string | null };
+  bookingCancelled: {
+    bookingId: string;
+    reason: CancellationReason;
+    actorId: string | null;
+    shareReturns: readonly ShareReturn[];
+  };
   /** Staff have renamed or replaced the booking's customer. */
   bookingCustomerChanged: { bookingId: string; actorId: string };
   bookingMoved: TimeSpan & { bookingId: string; courtId: string; actorId: string };

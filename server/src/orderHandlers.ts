@@ -2,6 +2,7 @@ import type { CancellationReason, OrderKind } from '@padel/core/domain/orders.ts
 import type { Selectable } from 'kysely';
 import type { Transaction } from './context.ts';
 import type { Tables } from './database/schema.ts';
+import type { ShareReturn } from './events.ts';
 
 export type OrderRow = Readonly<
   Omit<Selectable<Tables['orders']>, 'cancelledAt' | 'cancelledBy' | 'createdBy' | 'createdAt'> & {
@@ -13,10 +14,10 @@ export type OrderRow = Readonly<
 /** `actorId` is null for the system. */
 export type OrderCancellation = Readonly<{ reason: CancellationReason; actorId: string | null }>;
 
-/** What has gone back to cards, and to credit. */
+/** What has gone back to the customer's cards, and to their credit. */
 export type AutomaticReturns = Readonly<{ refundTetri: number; creditReturnTetri: number }>;
 
-/** `balanceTetri` is the order's amount due after the cancellation. */
+/** `balanceTetri` is the customer's amount due after the cancellation. */
 export type CancellationAmounts = AutomaticReturns & Readonly<{ balanceTetri: number }>;
 
 /** The state that follows a card hold: `confirmed`, or `requested` until `holdExpiresAt`. */
@@ -38,7 +39,7 @@ export type OrderHandler = Readonly<{
   /** Reserves again after an expired hold. Returns `undefined` if that is no longer possible. */
   restoreReservation: OrderStep<SubmittedState | undefined>;
   /** Releases what a cancelled order holds besides its courts. */
-  releaseReservation: OrderStep<void, OrderCancellation>;
+  releaseReservation: OrderStep<void, OrderCancellation & { shareReturns: readonly ShareReturn[] }>;
   /** Gives a submitted order another court at the same time, and notifies. Both courts are locked. */
   moveToCourt: OrderStep<void, { courtId: string; actorId: string }>;
   announceSubmission: OrderStep<void, { isRestored: boolean }>;

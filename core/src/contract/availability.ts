@@ -115,7 +115,8 @@ export const availabilityRoutes = {
   },
   'GET /clubs/:clubId/availability': {
     summary: 'The free slots of each court on a business date',
-    query: DayQuery,
+    /** The time of `movedBookingId` counts as free, if the caller booked it. */
+    query: DayQuery.merge({ 'movedBookingId?': Id }),
     response: DayGrid,
   },
   'GET /courts/:courtId/quote': {

@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import { BookingDuration } from './availability.ts';
 import { ClubSummary, CourtSummary } from './clubs.ts';
 import { CancellationExpectations, OrderState } from './orders.ts';
-import { AmountTetri, definePage, Id, Instant, PageQuery } from './primitives.ts';
+import { AmountTetri, definePage, Id, Instant, PageQuery, Precondition } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
 const Booking = OrderState.merge({
@@ -12,18 +12,23 @@ const Booking = OrderState.merge({
   holdExpiresAt: 'string | null',
   /** Set while a tournament uses this booking, which then cannot be cancelled on its own. */
   tournamentId: 'string | null',
+  /** How often its booker can still move it. Null unless it was made in the app. */
+  remainingMoveCount: 'number | null',
 });
 export type Booking = typeof Booking.infer;
+
+const PricedSlot = type({
+  courtId: Id,
+  startsAt: Instant,
+  durationMinutes: BookingDuration,
+  expectedPriceTetri: AmountTetri,
+});
 
 export const bookingRoutes = {
   'POST /bookings': {
     summary: 'Books a court: confirmed at once for cash or credit, held for 10 minutes for a card',
-    body: type({
-      courtId: Id,
-      startsAt: Instant,
-      durationMinutes: BookingDuration,
+    body: PricedSlot.merge({
       paymentMethod: OrderState.get('paymentMethod'),
-      expectedPriceTetri: AmountTetri,
       /** If false, nothing is booked at a club that charges for late cancellations. */
       'isLateFeeExpected?': 'boolean',
     }),
@@ -36,6 +41,12 @@ export const bookingRoutes = {
     response: definePage(Booking),
   },
   'GET /bookings/:bookingId': { summary: "One of the caller's bookings", response: Booking },
+  'PATCH /bookings/:bookingId': {
+    summary:
+      'Moves and reprices a booking that the caller made in the app, until its free cancellation ends',
+    body: PricedSlot.merge(Precondition),
+    response: Booking,
+  },
   'GET /bookings/:bookingId/calendar-event': {
     summary: 'The booking as an ICS file',
     downloadType: 'text/calendar; charset=utf-8',
@@ -51,4 +62,7 @@ export const bookingErrors = {
   cancellation_terms_changed: 409,
   booking_started: 409,
   booking_in_tournament: 409,
+  booking_made_by_club: 409,
+  move_deadline_passed: 409,
+  move_limit_reached: 409,
 } as const satisfies ErrorTable;

@@ -22,6 +22,8 @@ const MoneyLine = type({
     kind: "'payment' | 'return' | 'reversal'",
     method: type.enumerated(...LEDGER_METHODS),
     receivedBy: type.enumerated(...RECEIVERS),
+    /** The account whose share it is. */
+    shareHolderName: 'string | null',
   }).or('null'),
 });
 export type MoneyLine = typeof MoneyLine.infer;

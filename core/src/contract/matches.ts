@@ -120,10 +120,12 @@ const Match = MatchSummary.merge({
   invitees: UserSummary.array(),
   /** Those who can return only by invitation. Visible only to the organiser. */
   removedPlayers: UserSummary.array(),
-  /** This field and the next two describe the caller. */
+  /** This field and the next three describe the caller. */
   isInvited: 'boolean',
   wasRemoved: 'boolean',
   hasSeatSubscription: 'boolean',
+  /** Whether the order of `bookingId` has shares that they can read. */
+  canSeeShares: 'boolean',
 });
 export type Match = typeof Match.infer;
 

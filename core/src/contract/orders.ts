@@ -1,5 +1,12 @@
 import { type } from 'arktype';
-import { CHARGE_KINDS, LEDGER_METHODS, PAYEES, RECEIVERS } from '../domain/billing/ledger.ts';
+import {
+  CHARGE_KINDS,
+  LEDGER_METHODS,
+  PAYEES,
+  RECEIVERS,
+  SHARE_STATUSES,
+} from '../domain/billing/ledger.ts';
+import { SEAT_COUNTS } from '../domain/matches.ts';
 import { CANCELLATION_REASONS, ORDER_KINDS } from '../domain/orders.ts';
 import { BOOKING_PAYMENT_METHODS, DESK_PAYMENT_METHODS } from '../enums.ts';
 import { Payment } from './payments.ts';
@@ -36,7 +43,7 @@ export const OrderState = type({
   /** What has yet to be returned. */
   overpaidTetri: 'number',
   paymentMethod: type.enumerated(...BOOKING_PAYMENT_METHODS),
-  /** The latest card payment. */
+  /** The customer's latest card payment. */
   payment: Payment.or('null'),
   freeCancellationUntil: 'string',
 });
@@ -68,7 +75,35 @@ export const PendingReturn = type({
   method: LedgerMethodSchema,
   receivedBy: ReceiverSchema,
   amountTetri: 'number',
+  /** Set if it goes to the holder of a share, and not to the customer. */
+  'shareId?': 'string | null',
 });
+
+/** One player's part of a booking that has a match. */
+const Share = type({
+  /** Null for the booker's, for one with no payment yet, and for another player's in a player's view. */
+  id: 'string | null',
+  occupantId: 'string',
+  /** Null for a guest. */
+  userId: 'string | null',
+  displayName: 'string | null',
+  photoId: 'string | null',
+  /** Null once the holder has left, or the match is cancelled. */
+  seatIndex: 'number | null',
+  /** A `retained` share goes back when a replacement pays theirs, and a `released` one at once. */
+  status: type.enumerated(...SHARE_STATUSES),
+  isBooker: 'boolean',
+  /** The booker has marked it as paid to them. */
+  isPaidDirectly: 'boolean',
+  amountTetri: 'number',
+  paidTetri: 'number',
+  unpaidTetri: 'number',
+  /** `unpaidTetri` if the club can take it now, and otherwise 0. */
+  payableTetri: 'number',
+  /** Its part of the order's `dueTetri`. What no share has is the customer's. */
+  dueTetri: 'number',
+});
+export type Share = typeof Share.infer;
 
 const CancellationOutcome = type({
   feeTetri: 'number',
@@ -93,8 +128,10 @@ const Transfer = type({
   receivedBy: ReceiverSchema,
   amountTetri: 'number',
   occurredAt: 'string',
-  /** The account that paid in the app. Null for the customer in person. */
+  /** The account that paid in the app. Null for a payment in person. */
   payer: UserSummary.or('null'),
+  /** Null for the customer's money. */
+  shareId: 'string | null',
   /** Who recorded it, and why they made a reversal. Both are null for the customer's own view. */
   actor: type({ displayName: 'string | null' }).or('null'),
   reason: 'string | null',
@@ -143,7 +180,9 @@ const OrderSummary = OrderCustomer.merge({
 });
 export type OrderSummary = typeof OrderSummary.infer;
 
+/** Another player of its match gets the court's price, who has paid, and only their own money. */
 export const Order = OrderSummary.merge({
+  shares: Share.array(),
   charges: ChargeLine.array(),
   transfers: Transfer.array(),
   /** The part of `dueTetri` that credit can pay. */
@@ -152,7 +191,7 @@ export const Order = OrderSummary.merge({
   ownCreditTetri: 'number',
   /** The returns to cards. */
   refunds: type({ userId: 'string | null', amountTetri: 'number' }).array(),
-  /** The latest card payment. Only its payer gets the `checkoutUrl`. */
+  /** The latest card payment of the caller's share, or else of the customer. Only its payer gets the `checkoutUrl`. */
   payment: Payment.or('null'),
   holdExpiresAt: 'string | null',
   freeCancellationUntil: 'string',
@@ -218,12 +257,18 @@ export const orderRoutes = {
     summary: "Pays what is due from the caller's credit, or opens or returns its card checkout",
     body: type({
       method: "'card' | 'credit'",
-      scope: "'all' = 'all'",
-      /** For credit, the lesser of the order's `creditPayableTetri` and `ownCreditTetri`. */
+      /** The customer can pay `all`, and any seated player the `payableTetri` of their `share`. */
+      scope: "'all' | 'share' = 'all'",
+      /** For credit, the lesser of `ownCreditTetri` and what credit can pay. */
       expectedAmountTetri: AmountTetri,
     }),
     response: Order,
     status: 201,
+  },
+  'PUT /orders/:orderId/shares/:occupantId': {
+    summary: "Marks a seat's share as paid to the booker, who is the caller. It moves no money",
+    body: type({ isPaidDirectly: 'boolean' }),
+    response: Order,
   },
   'POST /orders/:orderId/confirmation': {
     summary: 'Ends a running card hold by choosing to pay at the club',
@@ -236,13 +281,16 @@ export const orderRoutes = {
   },
   'POST /clubs/:clubId/orders/:orderId/desk-payments': {
     summary: "Records money taken at the desk or from the customer's credit, up to the amount due",
-    body: DeskPayment,
+    body: DeskPayment.merge({
+      /** The players whose shares the amount pays first, each in full. The rest is the customer's. */
+      'occupantIds?': Id.array().atMostLength(Math.max(...SEAT_COUNTS)),
+    }),
     response: Order,
     status: 201,
   },
   'POST /clubs/:clubId/orders/:orderId/desk-returns': {
     summary: 'Records money returned at the desk, up to the pending returns of that method',
-    body: DeskAmount,
+    body: DeskAmount.merge({ 'shareId?': Id }),
     response: Order,
     status: 201,
   },
@@ -286,6 +334,8 @@ export const orderErrors = {
   cancellation_fee_changed: 409,
   amount_due_changed: 409,
   nothing_due: 409,
+  share_not_payable: 409,
+  share_already_paid: 409,
   hold_ended: 409,
   order_awaits_card_payment: 409,
   desk_payment_exceeds_due: 409,

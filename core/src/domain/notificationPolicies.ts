@@ -153,6 +153,10 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'matches.seatAvailable': REPEATABLE_NOTICE,
   'matches.seatFreed': { ...REPEATABLE_NOTICE, supersedes: ['matches.full'] },
   'matches.seatTaken': REPEATABLE_NOTICE,
+  'matches.shareMarkedPaid': EDIT,
+  'matches.shareMarkedUnpaid': EDIT,
+  'matches.sharePaid': REPEATABLE_NOTICE,
+  'matches.shareReturned': ESSENTIAL,
   'matches.teamsChanged': EDIT,
   'matches.termsChanged': EDIT,
 

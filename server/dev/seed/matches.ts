@@ -9,6 +9,7 @@ import { inviteToMatch } from '../../src/features/matches/matchInvitations.ts';
 import type { SessionUser } from '../../src/http/defineRoute.ts';
 import { insertMatch, type MatchOptions } from '../matchFixtures.ts';
 import type { DemoData } from './demoData.ts';
+import { payDemoShare } from './shares.ts';
 
 type DemoMatch = Partial<Omit<MatchOptions, 'players'>> & {
   dayOffset: number;
@@ -168,6 +169,21 @@ async function seedInvitation(context: Context, demo: DemoData): Promise<void> {
   if (players[0]) await inviteToMatch(context, players[0], matchId, [demo.accounts.player.id]);
 }
 
+/** The demo player has booked a court for two friends, of whom one has yet to pay. */
+async function seedHalfPaidMatch(context: Context, demo: DemoData): Promise<void> {
+  const players = [demo.accounts.player, ...demo.players.slice(-2)];
+  const matchId = await insertDemoMatch(context, demo, {
+    dayOffset: 4,
+    hour: 13,
+    levels: [1000, 7000],
+    players,
+    matchType: 'friendly',
+    visibility: 'private',
+    isBooked: true,
+  });
+  for (const player of players.slice(0, 2)) await payDemoShare(context, player, matchId);
+}
+
 export async function seedMatches(context: Context, demo: DemoData): Promise<void> {
   for (const match of [
     ...listHistory(demo),
@@ -176,6 +192,7 @@ export async function seedMatches(context: Context, demo: DemoData): Promise<voi
   ])
     await insertDemoMatch(context, demo, match);
   await seedInvitation(context, demo);
+  await seedHalfPaidMatch(context, demo);
 
   const players = demo.players.slice(3, 7);
   const matchId = await insertDemoMatch(context, demo, {

@@ -1,9 +1,11 @@
 import { expect } from 'vitest';
+import { createCreditCustomer } from '../support/credit.ts';
 import { test } from '../support/fixtures.ts';
 import { createDeskClient, createFrontDesk } from '../support/frontDesk.ts';
-import { buildAmount, LATE_TIME } from '../support/orders.ts';
+import { buildAmount, LATE_TIME, payByCard } from '../support/orders.ts';
 import { raceWithoutDeadlock } from '../support/races.ts';
 import { createSeries, raiseFridayPrice } from '../support/series.ts';
+import { describeLatestNotification } from '../support/shares.ts';
 import { buildTbilisiTime } from '../support/slots.ts';
 
 const scope = 'following';
@@ -89,5 +91,20 @@ test("names the late week's fee in the one message about a cancelled series", as
   await desk.cancelBooking(ids[0], { scope, isCustomerRequest: true });
   expect(await listNewNotifications()).toMatchObject([
     { body: expect.stringMatching(/following weeks\. Late cancellation fee: 70\s₾/) },
+  ]);
+});
+
+test('names the returns to a card and to credit in the message about a cancelled series', async ({
+  scenario,
+}) => {
+  const { desk, player, customerId } = await createCreditCustomer(scenario, 14_000);
+  const { id } = await desk.createBooking({ customerId, weekCount: 3 });
+  await payByCard(scenario, player, id, 7000);
+  await desk.paySeries(id, buildAmount(14_000, 'credit'));
+  await desk.cancelBooking(id, { scope });
+  expect(await describeLatestNotification(player)).toEqual([
+    'bookings.seriesCancelledByClub',
+    'Goes back to your card: 70 ₾',
+    'Returned to your credit: 140 ₾',
   ]);
 });

@@ -81,6 +81,13 @@ export default {
   },
   'GET /bookings': { allowedCallers: SIGNED_IN },
   'GET /bookings/:bookingId': { allowedCallers: OWNER, prepareInput: prepareBooking },
+  'PATCH /bookings/:bookingId': {
+    allowedCallers: OWNER,
+    prepareInput: async (resources) => ({
+      ...(await prepareBooking(resources)),
+      body: buildSlot(resources.club, { startTime: '20:00' }),
+    }),
+  },
   'GET /bookings/:bookingId/calendar-event': {
     allowedCallers: OWNER,
     prepareInput: prepareBooking,

@@ -1,4 +1,5 @@
 import { bookLesson, cancelLesson, createCoach } from '../support/coaches.ts';
+import { createMatchOnBooking } from '../support/matches.ts';
 import { buildSlot } from '../support/slots.ts';
 import { CLUB_STAFF, FRONT_DESK, OWNER, SIGNED_IN } from './callers.ts';
 import { defineDeskRule } from './deskRule.ts';
@@ -31,6 +32,16 @@ export default {
   'POST /orders/:orderId/payments': {
     allowedCallers: OWNER,
     prepareInput: prepareOrder({ method: 'card', expectedAmountTetri: 7000 }),
+  },
+  'PUT /orders/:orderId/shares/:occupantId': {
+    allowedCallers: OWNER,
+    prepareInput: async ({ owner, manager, club }) => {
+      const { booking } = await createMatchOnBooking(club, [owner, manager]);
+      return {
+        params: { orderId: booking.id, occupantId: manager.id },
+        body: { isPaidDirectly: true },
+      };
+    },
   },
   'POST /orders/:orderId/confirmation': {
     allowedCallers: OWNER,

@@ -131,6 +131,17 @@ async function useGameFeatures({ server, scenario, user, otherPlayer, club, coac
     inviteeIds: [user.id],
   });
   await coachMatch.subscribeToSeats(user);
+  const { id: bookingId } = await otherPlayer.bookCourt(
+    buildSlot(club, { date: TOMORROW, startTime: '08:00' }),
+  );
+  await createMatch(club, [otherPlayer, user], { bookingId });
+  const desk = createDeskClient(club, manager);
+  const { transfers } = await desk.recordPayment(bookingId, {
+    amountTetri: 1250,
+    method: 'cash',
+    occupantIds: [user.id],
+  });
+  await desk.reverseTransfer(bookingId, transfers[0].id, CUSTOMER.note);
   const tournament = await createTournament(scenario, {
     ...ORGANISER_TEXTS,
     title: `${displayName} Cup`,

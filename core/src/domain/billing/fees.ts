@@ -2,7 +2,6 @@ import {
   type Balance,
   type Charge,
   type ChargeKind,
-  computeBalance,
   FEE_CHARGE_KINDS,
   hasAmount,
   type Ledger,
@@ -11,6 +10,7 @@ import {
   sumAmounts,
 } from './ledger.ts';
 import { planReturns } from './payments.ts';
+import { computeKeptBalance } from './shareMoney.ts';
 import { planWriteOffReduction } from './writeOffs.ts';
 
 export type FeeTerms = Readonly<{
@@ -49,14 +49,18 @@ function planChargeSums(
   }).filter(hasAmount);
 }
 
-/** Returns the charges that replace the price and the products with the fee. A payee's earlier waiver covers their new fee. */
+/**
+ * Returns the charges that replace the price and the products with the fee. A payee's earlier waiver
+ * covers their new fee. A cancellation releases every share, and a no-show keeps them.
+ */
 export function planCancellationCharges(
   ledger: Ledger,
   feeKind: FeeKind,
   terms: FeeTerms,
 ): Charge[] {
+  const shares = feeKind === 'no_show_fee' ? ledger.shares : [];
   return planChargeSums(ledger, (payee) => {
-    const balance = computeBalance(ledger, payee);
+    const balance = computeKeptBalance({ ...ledger, shares }, payee);
     const feeTetri = computeCancellationFee(balance, terms);
     const isWaived = sumCharges(ledger, payee, 'waiver') < 0;
     return {
@@ -75,7 +79,7 @@ export function planRestorationCharges(ledger: Ledger): Charge[] {
 /** Returns the charges that take the unpaid part off each payee's fee. */
 export function planFeeReductions(ledger: Ledger, kind: FeeKind): Charge[] {
   return PAYEES.map((payee) => {
-    const { feeTetri, dueTetri } = computeBalance(ledger, payee);
+    const { feeTetri, dueTetri } = computeKeptBalance(ledger, payee);
     return { kind, payee, amountTetri: -Math.min(feeTetri, Math.max(0, dueTetri)) };
   }).filter(hasAmount);
 }
@@ -86,8 +90,8 @@ export function previewCancellation(ledger: Ledger, terms: FeeTerms) {
     ...ledger.charges,
     ...planCancellationCharges(ledger, 'cancellation_fee', terms),
   ];
-  charges.push(...planWriteOffReduction({ ...ledger, charges }));
-  const cancelledLedger = { charges, entries: ledger.entries };
-  const { feeTetri, dueTetri } = computeBalance(cancelledLedger);
+  const cancelledLedger = { charges, entries: ledger.entries, shares: [] };
+  charges.push(...planWriteOffReduction(cancelledLedger));
+  const { feeTetri, dueTetri } = computeKeptBalance(cancelledLedger);
   return { feeTetri, dueTetri: Math.max(0, dueTetri), returns: planReturns(cancelledLedger) };
 }

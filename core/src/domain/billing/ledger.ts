@@ -1,4 +1,5 @@
 import { DESK_PAYMENT_METHODS } from '../../enums.ts';
+import type { SeatCount } from '../matches.ts';
 
 /** In the order in which a payment covers their charges. */
 export const PAYEES = ['club', 'coach'] as const;
@@ -56,8 +57,10 @@ export type Charge = PayeeAmount &
 /** How a payment arrived, and so how its money returns. */
 export type PaymentSource = Readonly<{
   paymentId: string;
-  /** The account that paid in the app. Null for the customer in person. */
+  /** The account that paid in the app. Null for a payment in person. */
   payerId: string | null;
+  /** The other player's share that it pays. Any other payment is the customer's. */
+  shareId?: string | null;
   method: LedgerMethod;
   receivedBy: Receiver;
 }>;
@@ -65,8 +68,29 @@ export type PaymentSource = Readonly<{
 /** One payee's part of a payment or, if negative, of its return or reversal. */
 export type Entry = PayeeAmount & PaymentSource;
 
-/** An order's charges and entries, each oldest first. */
-export type Ledger = Readonly<{ charges: readonly Charge[]; entries: readonly Entry[] }>;
+/**
+ * The holder of an `active` share has a seat. One who left late is `retained` until a replacement
+ * pays. All the money of a `released` share goes back.
+ */
+export const SHARE_STATUSES = ['active', 'retained', 'released'] as const;
+export type ShareStatus = (typeof SHARE_STATUSES)[number];
+
+export type StoredShare = Readonly<{
+  id: string;
+  occupantId: string;
+  seatCount: SeatCount;
+  status: ShareStatus;
+  isPaidDirectly: boolean;
+  /** The occupants who were seated when a `retained` share's holder left, or have replaced another. */
+  nonReplacementIds: readonly string[];
+}>;
+
+/** An order's charges, entries and shares, each oldest first. An absent share counts as released. */
+export type Ledger = Readonly<{
+  charges: readonly Charge[];
+  entries: readonly Entry[];
+  shares?: readonly StoredShare[];
+}>;
 
 export function sumAmounts(lines: readonly { amountTetri: number }[]): number {
   return lines.reduce((totalTetri, { amountTetri }) => totalTetri + amountTetri, 0);

@@ -1,14 +1,15 @@
 import {
   computeBalance,
-  type Entry,
   hasAmount,
   type Ledger,
+  type Payee,
   type PayeeAmount,
   PAYEES,
   type PaymentSource,
   returnsAutomatically,
   sumAmounts,
 } from './ledger.ts';
+import { computeKeptBalance, computeShareExcess, listPaidShareIds } from './shareMoney.ts';
 
 /** Divides a payment so that it covers the club's charges first. Any excess is the last payee's. */
 export function allocatePayment(ledger: Ledger, amountTetri: number): PayeeAmount[] {
@@ -45,39 +46,84 @@ export function allocateReplacement(
 /** The money of one payment that goes back. `amountTetri` is the sum of `parts`, and positive. */
 export type PlannedReturn = PaymentSource & Readonly<{ amountTetri: number; parts: PayeeAmount[] }>;
 
-/** Takes each payee's overpayment from the newest payments that still hold money of theirs. */
-export function planReturns(ledger: Ledger): PlannedReturn[] {
-  const overpaidTetriByPayee = {
-    club: -computeBalance(ledger, 'club').dueTetri,
-    coach: -computeBalance(ledger, 'coach').dueTetri,
-  };
-  const entriesByPaymentId = new Map<string, [Entry, ...Entry[]]>();
-  for (const entry of ledger.entries) {
-    const earlierEntries = entriesByPaymentId.get(entry.paymentId);
-    entriesByPaymentId.set(entry.paymentId, earlierEntries ? [...earlierEntries, entry] : [entry]);
-  }
+type HeldPayment = Readonly<{
+  source: PaymentSource;
+  heldTetriByPayee: Record<Payee, number>;
+  returnedTetriByPayee: Record<Payee, number>;
+}>;
 
-  const plannedReturns: PlannedReturn[] = [];
-  for (const entries of [...entriesByPaymentId.values()].reverse()) {
-    const parts: PayeeAmount[] = [];
-    for (const payee of PAYEES) {
-      const remainingTetri = sumAmounts(entries.filter((entry) => entry.payee === payee));
-      const amountTetri = Math.min(remainingTetri, overpaidTetriByPayee[payee]);
-      if (amountTetri <= 0) continue;
-      overpaidTetriByPayee[payee] -= amountTetri;
-      parts.push({ payee, amountTetri });
-    }
-    const [{ paymentId, payerId, method, receivedBy }] = entries;
-    plannedReturns.push({
-      paymentId,
-      payerId,
-      method,
-      receivedBy,
-      parts,
-      amountTetri: sumAmounts(parts),
-    });
+/** Returns the payments, newest first, with what each still holds. */
+function listHeldPayments({ entries }: Ledger): HeldPayment[] {
+  const paymentById = new Map<string, HeldPayment>();
+  for (const {
+    paymentId,
+    payerId,
+    shareId = null,
+    method,
+    receivedBy,
+    payee,
+    amountTetri,
+  } of entries) {
+    const payment = paymentById.get(paymentId) ?? {
+      source: { paymentId, payerId, shareId, method, receivedBy },
+      heldTetriByPayee: { club: 0, coach: 0 },
+      returnedTetriByPayee: { club: 0, coach: 0 },
+    };
+    payment.heldTetriByPayee[payee] += amountTetri;
+    paymentById.set(paymentId, payment);
   }
-  return plannedReturns.filter(hasAmount);
+  return [...paymentById.values()].reverse();
+}
+
+/** Moves up to `maxTetri` of the money of `payee` from held to returned, in the order of `payments`. */
+function takeReturn(payments: readonly HeldPayment[], payee: Payee, maxTetri: number): void {
+  let remainingTetri = Math.max(0, maxTetri);
+  for (const { heldTetriByPayee, returnedTetriByPayee } of payments) {
+    const amountTetri = Math.min(heldTetriByPayee[payee], remainingTetri);
+    heldTetriByPayee[payee] -= amountTetri;
+    returnedTetriByPayee[payee] += amountTetri;
+    remainingTetri -= amountTetri;
+  }
+}
+
+/**
+ * Returns to each other payer the excess of their share, and to the customer the rest of each payee's
+ * overpayment, from the newest payments first. What exceeds the customer's payments is the others'.
+ */
+export function planReturns(ledger: Ledger): PlannedReturn[] {
+  const payments = listHeldPayments(ledger);
+  const listPayerPayments = (shareId: string | null) =>
+    payments.filter(({ source }) => source.shareId === shareId);
+  for (const shareId of listPaidShareIds(ledger))
+    takeReturn(listPayerPayments(shareId), 'club', computeShareExcess(ledger, shareId));
+  for (const payee of PAYEES)
+    takeReturn(
+      [...listPayerPayments(null), ...payments],
+      payee,
+      -computeKeptBalance(ledger, payee).dueTetri,
+    );
+
+  return payments
+    .map(({ source, returnedTetriByPayee }) => {
+      const parts = PAYEES.map((payee) => ({
+        payee,
+        amountTetri: returnedTetriByPayee[payee],
+      })).filter(hasAmount);
+      return { ...source, parts, amountTetri: sumAmounts(parts) };
+    })
+    .filter(hasAmount);
+}
+
+export function isCustomerMoney({ shareId }: Pick<PaymentSource, 'shareId'>): boolean {
+  return !shareId;
+}
+
+/** Returns the amount due once the other payers have had their returns. A negative one is the customer's. */
+export function computeCustomerDue(ledger: Ledger): number {
+  return (
+    computeBalance(ledger).dueTetri +
+    sumAmounts(planReturns(ledger).filter(({ shareId }) => shareId))
+  );
 }
 
 export function planAutomaticReturns(ledger: Ledger): PlannedReturn[] {

@@ -1,5 +1,6 @@
 // A write-off covers only what would otherwise be unpaid, so it never creates money to return.
 import { type Charge, computeBalance, type Ledger, sumAmounts } from './ledger.ts';
+import { computeKeptBalance } from './shareMoney.ts';
 
 export function sumWriteOffs({ charges }: Pick<Ledger, 'charges'>): number {
   return Math.abs(sumAmounts(charges.filter(({ kind }) => kind === 'write_off')));
@@ -19,5 +20,5 @@ export function planWriteOffReversal(ledger: Ledger, maxTetri = Infinity): Charg
 
 /** Returns the charge that takes back the part of a write-off that later lines have made excessive. */
 export function planWriteOffReduction(ledger: Ledger): Charge[] {
-  return planWriteOffReversal(ledger, -computeBalance(ledger, 'club').dueTetri);
+  return planWriteOffReversal(ledger, -computeKeptBalance(ledger, 'club').dueTetri);
 }

@@ -3,6 +3,7 @@ import activity from './activity.ts';
 import admin from './admin.ts';
 import auth from './auth.ts';
 import availability from './availability.ts';
+import bookingMoves from './bookingMoves.ts';
 import bookings from './bookings.ts';
 import clubCalendar from './clubCalendar.ts';
 import clubExport from './clubExport.ts';
@@ -33,6 +34,7 @@ import profiles from './profiles.ts';
 import ratings from './ratings.ts';
 import series from './series.ts';
 import shifts from './shifts.ts';
+import shares from './shares.ts';
 import slotAlerts from './slotAlerts.ts';
 import status from './status.ts';
 import telegram from './telegram.ts';
@@ -55,10 +57,12 @@ export default [
   products,
   payouts,
   bookings,
+  bookingMoves,
   telegram,
   legal,
   invitations,
   matches,
+  shares,
   players,
   tournaments,
   tournamentChanges,

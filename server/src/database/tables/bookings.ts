@@ -1,4 +1,5 @@
 import type { ReservingOrderKind } from '@padel/core/domain/orders.ts';
+import type { Generated } from 'kysely';
 
 export type ReservationKind = ReservingOrderKind | 'block';
 
@@ -26,5 +27,7 @@ export type BookingTables = {
     remindedStartsAt: Date | null;
     /** Shared by the bookings of a weekly series. */
     seriesId: string | null;
+    /** Counts the moves by its booker. */
+    moveCount: Generated<number>;
   };
 };

@@ -50,6 +50,8 @@ export type MatchTables = {
     userId: string | null;
     guestId: string | null;
     guestName: string | null;
+    /** Set by a move. Until then the occupant can leave with their share, whatever the booking's deadline. */
+    freeLeaveUntil: Date | null;
     /** This column and the next three are the seat's `RatingChange`, or all null. */
     beforeMilli: number | null;
     afterMilli: number | null;

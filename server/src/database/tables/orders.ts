@@ -3,7 +3,9 @@ import type {
   LedgerMethod,
   Payee,
   Receiver,
+  ShareStatus,
 } from '@padel/core/domain/billing/ledger.ts';
+import type { SeatCount } from '@padel/core/domain/matches.ts';
 import type { OrderAction } from '@padel/core/domain/orderEvents.ts';
 import type {
   CancellationReason,
@@ -127,6 +129,8 @@ export type OrderTables = {
     payee: Payee;
     payeeId: GeneratedAlways<string>;
     payerId: string | null;
+    /** Null for the customer's money. */
+    shareId: string | null;
     receivedBy: Receiver;
     method: LedgerMethod;
     amountTetri: number;
@@ -145,12 +149,30 @@ export type OrderTables = {
     occurredAt: Date;
     businessDate: string;
   };
+  /** The part of a booking that a player of its match, other than the booker, pays. See `StoredShare`. */
+  shares: {
+    id: Generated<string>;
+    sequenceNumber: GeneratedAlways<number>;
+    orderId: string;
+    matchId: string;
+    occupantId: string;
+    /** Null for a guest. */
+    userId: string | null;
+    seatCount: SeatCount;
+    status: Generated<ShareStatus>;
+    retainedAt: Date | null;
+    nonReplacementIds: Generated<string[]>;
+    isPaidDirectly: Generated<boolean>;
+    /** The ledger's copy of `computeShareExcess`, so that an index finds the money to return. */
+    excessTetri: Generated<number>;
+  };
   /** A card checkout. */
   payments: {
     id: Generated<string>;
     sequenceNumber: GeneratedAlways<number>;
     orderId: string;
     payerId: string;
+    shareId: string | null;
     amountTetri: number;
     status: Generated<PaymentStatus>;
     providerPaymentId: string | null;

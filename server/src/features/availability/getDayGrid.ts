@@ -1,7 +1,7 @@
 import type { DayGrid } from '@padel/core/contract/availability.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { toEpochMinute } from '@padel/core/domain/dates.ts';
-import { containsInterval } from '@padel/core/domain/intervals.ts';
+import { containsInterval, type Interval } from '@padel/core/domain/intervals.ts';
 import { applyDiscount } from '@padel/core/domain/pricing.ts';
 import {
   findSlotRefusal,
@@ -12,6 +12,7 @@ import {
 } from '@padel/core/domain/slotOffers.ts';
 import type { Context } from '../../context.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
+import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
 import { getDiscountsByClubId } from '../customers/discounts.ts';
@@ -36,6 +37,26 @@ function listRowStarts(clubDay: ClubDay, { durationMinutes, now }: SlotSearch): 
   });
 }
 
+type IntervalReader = (courtId: string) => Interval[];
+
+/** Returns `getIntervals` without the time of `bookingId`, if `bookerId` booked it. */
+async function excludeOwnBooking(
+  db: Database,
+  getIntervals: IntervalReader,
+  { bookingId, bookerId }: { bookingId: string; bookerId: string },
+): Promise<IntervalReader> {
+  const booking = await db
+    .selectFrom('orders')
+    .innerJoin('bookings', 'bookings.id', 'orders.id')
+    .select(['courtId', 'startsAt'])
+    .where((eb) => eb.and({ 'orders.id': bookingId, bookerId, status: 'confirmed' }))
+    .executeTakeFirst();
+  return (courtId) =>
+    getIntervals(courtId).filter(
+      ({ start }) => courtId !== booking?.courtId || start !== toEpochMinute(booking.startsAt),
+    );
+}
+
 export async function getDayGrid(
   { db, clock }: Context,
   clubId: string,
@@ -49,10 +70,18 @@ export async function getDayGrid(
 
   const discountPercent = (await getDiscountsByClubId(db, userId)).get(clubId) ?? 0;
   const bookableDates = getBookableDates(row.club, now);
-  const { date = bookableDates.today, durationMinutes } = query;
+  const { date = bookableDates.today, durationMinutes, movedBookingId } = query;
   const clubDay = getClubDay(row.club, date);
   const search = { window: UNBOUNDED_WINDOW, durationMinutes, now: toEpochMinute(now) };
-  const courtStates = listCourtStates(clubDay.courts, parseReservedTime(row.reservedTime), now);
+  const getAllIntervals = parseReservedTime(row.reservedTime);
+  const getIntervals =
+    movedBookingId && userId
+      ? await excludeOwnBooking(db, getAllIntervals, {
+          bookingId: movedBookingId,
+          bookerId: userId,
+        })
+      : getAllIntervals;
+  const courtStates = listCourtStates(clubDay.courts, getIntervals, now);
   return {
     date,
     bookableDates,

@@ -45,11 +45,15 @@ export const bookingOrderHandler: OrderHandler = {
     return reservations.length > 0 ? buildConfirmedState(booking, transaction.now) : undefined;
   },
 
-  async releaseReservation(transaction, { id: bookingId, userId }, { reason, actorId }) {
+  async releaseReservation(
+    transaction,
+    { id: bookingId, userId },
+    { reason, actorId, shareReturns },
+  ) {
     // A cancellation by the player, or with a series, sends no message that would supersede these.
     if (userId)
       await discardHeldNotifications(transaction, `/bookings/${bookingId}`, { userIds: [userId] });
-    await transaction.emitEvent('bookingCancelled', { bookingId, reason, actorId });
+    await transaction.emitEvent('bookingCancelled', { bookingId, reason, actorId, shareReturns });
   },
 
   async moveToCourt(transaction, { id, clubId }, { courtId, actorId }) {

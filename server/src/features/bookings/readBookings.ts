@@ -10,12 +10,13 @@ import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { belongsToUser, filterByPeriod } from '../orders/orderRows.ts';
 import { selectOrderStates, toOrderState } from '../orders/orderState.ts';
+import { countRemainingMoves } from './bookingRows.ts';
 
 function selectBookingViews(db: Database) {
   return selectOrderStates(db)
     .innerJoin('bookings', 'bookings.id', 'orders.id')
     .innerJoin('clubs', 'clubs.id', 'orders.clubId')
-    .select(['courtId', 'tournamentId', 'revision']);
+    .select(['courtId', 'tournamentId', 'moveCount', 'revision']);
 }
 
 type BookingViewRow = InferResult<ReturnType<typeof selectBookingViews>>[number];
@@ -36,6 +37,7 @@ export function toBooking(
     court: getCourt(club, courtId),
     durationMinutes: getDurationMinutes(row),
     tournamentId,
+    remainingMoveCount: countRemainingMoves(row),
   };
 }
 

@@ -2,6 +2,7 @@ import { defineRoute } from '../../http/defineRoute.ts';
 import { getBookingCalendarFile } from './calendarFile.ts';
 import { cancelOwnBooking } from './cancelBooking.ts';
 import { createBooking } from './createBooking.ts';
+import { moveOwnBooking } from './moveOwnBooking.ts';
 import { getOwnBooking, listOwnBookings } from './readBookings.ts';
 
 export const bookingRoutes = [
@@ -17,6 +18,11 @@ export const bookingRoutes = [
   defineRoute('GET /bookings/:bookingId', {
     access: 'user',
     handler: ({ context, user, params }) => getOwnBooking(context, user.id, params.bookingId),
+  }),
+  defineRoute('PATCH /bookings/:bookingId', {
+    access: 'user',
+    handler: ({ context, user, params, body, idempotency }) =>
+      moveOwnBooking(context, user.id, params.bookingId, body, idempotency),
   }),
   defineRoute('GET /bookings/:bookingId/calendar-event', {
     access: 'user',

@@ -1,11 +1,12 @@
 import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
+import { computeCustomerDue } from '@padel/core/domain/billing/payments.ts';
 import type { Context } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
+import { getLedger } from '../ledger/readLedger.ts';
 import { setNoShow } from '../orders/cancelOrder.ts';
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
-import { getOrderRow } from '../orders/orderRows.ts';
 import { getClubBooking } from './readClubBookings.ts';
 import { lockWeeksInScope } from './seriesWeeks.ts';
 
@@ -22,7 +23,7 @@ export async function setBookingNoShow(
     if (booking.isNoShow === isNoShow) return;
     await setNoShow(transaction, booking, isNoShow, actorId);
     if (!isNoShow) return;
-    const params = { balanceTetri: (await getOrderRow(transaction.db, bookingId)).dueTetri };
+    const params = { balanceTetri: computeCustomerDue(await getLedger(transaction.db, bookingId)) };
     await notifyCustomer(transaction, booking, { type: 'bookings.markedNoShow', actorId, params });
   });
   return getClubBooking(context, staff.clubId, bookingId);

@@ -2,6 +2,7 @@ import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookin
 import type { ProviderCancellation } from '@padel/core/contract/orders.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
+import { computeCustomerDue } from '@padel/core/domain/billing/payments.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
@@ -38,14 +39,16 @@ async function cancelWeeks(
   if (allWeeks.some(({ tournamentId }) => tournamentId))
     throw new ApiError('booking_in_tournament');
   for (const weeks of Map.groupBy(allWeeks, ({ customerId }) => customerId).values()) {
-    const totals = { feeTetri: 0, balanceTetri: 0 };
+    const totals = { feeTetri: 0, balanceTetri: 0, cardReturnTetri: 0, creditReturnTetri: 0 };
     for (const week of weeks) {
       const cancellation = { ...(week.id === bookingId && request), reason, actorId };
-      await cancelOrder(transaction, week, { ...cancellation, isSilent: true });
+      const amounts = await cancelOrder(transaction, week, { ...cancellation, isSilent: true });
       await discardHeldNotifications(transaction, getSeriesSubject(week));
-      const { feeTetri, dueTetri } = computeBalance(await getLedger(transaction.db, week.id));
-      totals.feeTetri += feeTetri;
-      totals.balanceTetri += dueTetri;
+      const ledger = await getLedger(transaction.db, week.id);
+      totals.feeTetri += computeBalance(ledger).feeTetri;
+      totals.balanceTetri += computeCustomerDue(ledger);
+      totals.cardReturnTetri += amounts?.refundTetri ?? 0;
+      totals.creditReturnTetri += amounts?.creditReturnTetri ?? 0;
     }
     const type =
       reason === 'club'

@@ -4,9 +4,10 @@ import type { Context } from '../../context.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import {
   HAS_CLUB_CHARGE,
-  IS_OVERPAID,
+  HAS_PENDING_RETURNS,
   isRecentLateCancellation,
   isUnpaid,
+  PENDING_RETURN_SUM,
 } from '../ledger/readLedger.ts';
 import { isAbsent, refreshCustomerFigures } from './customerFigures.ts';
 
@@ -24,8 +25,8 @@ const selectTotals = prepareQuery(
       from customer_counts where owner_id = ${clubId}) as listed,
     (select count(distinct customer_id) as owing_count, coalesce(sum(due_tetri), 0) as unpaid_tetri
       ${fromOrders(isUnpaid(now))}) as owing,
-    (select count(distinct customer_id) as owed_count, coalesce(-sum(due_tetri), 0) as overpaid_tetri
-      ${fromOrders(IS_OVERPAID)}) as owed,
+    (select count(distinct customer_id) as owed_count, coalesce(sum(${PENDING_RETURN_SUM}), 0) as overpaid_tetri
+      ${fromOrders(HAS_PENDING_RETURNS)}) as owed,
     (select count(*) as with_credit_count, coalesce(sum(credit_tetri), 0) as credit_tetri
       from customers where owner_id = ${clubId} and credit_tetri > 0) as with_credit,
     (select count(*) as late_cancellation_count ${fromOrders(isRecentLateCancellation(now))}) as cancelled_late`;

@@ -5,12 +5,20 @@ import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { HAS_CREDIT_ENTRIES, NEEDS_LINK_CONFIRMATION } from '../ledger/readCredit.ts';
-import { HAS_ENTRIES, IS_OVERPAID, isUnpaid } from '../ledger/readLedger.ts';
+import {
+  HAS_ENTRIES,
+  HAS_PENDING_RETURNS,
+  isUnpaid,
+  PENDING_RETURN_SUM,
+} from '../ledger/readLedger.ts';
 import { isPhoneBanned } from './bans.ts';
 import { selectFigures } from './customerFigures.ts';
 
-function sumAmountsDue(condition: Expression<SqlBool>): RawBuilder<number> {
-  return sql`(select coalesce(abs(sum(due_tetri)), 0) from orders
+function sumOrderAmounts(
+  amount: Expression<number>,
+  condition: Expression<SqlBool>,
+): RawBuilder<number> {
+  return sql`(select coalesce(sum(${amount}), 0) from orders
     where customer_id = customers.id and ${condition})`;
 }
 
@@ -31,8 +39,8 @@ export function selectCustomerSummaries(
     .select([
       sql<boolean>`user_id is not null`.as('isLinked'),
       isPhoneBanned(sql.ref('customers.clubId'), sql.ref('customers.phone')).as('isBanned'),
-      sumAmountsDue(isUnpaid(now)).as('unpaidTetri'),
-      sumAmountsDue(IS_OVERPAID).as('overpaidTetri'),
+      sumOrderAmounts(sql`due_tetri`, isUnpaid(now)).as('unpaidTetri'),
+      sumOrderAmounts(PENDING_RETURN_SUM, HAS_PENDING_RETURNS).as('overpaidTetri'),
       sql<number>`${figures}.visit_count`.as('visitCount'),
       sql<number>`${figures}.no_show_count`.as('noShowCount'),
       sql<string | null>`(select (${figures}.last_visit_at at time zone time_zone)::date

@@ -11,7 +11,7 @@ import {
   type RowRange,
 } from '../../database/pagination.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
-import { HAS_ENTRIES, IS_OVERPAID, isUnpaid } from '../ledger/readLedger.ts';
+import { HAS_ENTRIES, HAS_PENDING_RETURNS, isUnpaid } from '../ledger/readLedger.ts';
 import { extractPhoneDigits } from '../users/readUsers.ts';
 import { isPhoneBanned } from './bans.ts';
 import { isAbsent, refreshCustomerFigures } from './customerFigures.ts';
@@ -108,7 +108,7 @@ const SEARCH_BY_FILTER = {
     hasTerms ? sql`(is_listed or ${HAS_CANCELLED_PAYMENT})` : sql`is_listed`,
   ),
   owing: defineSearch(({ ownerId, now }) => hasClubOrder(ownerId, isUnpaid(now))),
-  owed: defineSearch(({ ownerId }) => hasClubOrder(ownerId, IS_OVERPAID)),
+  owed: defineSearch(({ ownerId }) => hasClubOrder(ownerId, HAS_PENDING_RETURNS)),
   withCredit: defineSearch(() => sql`credit_tetri > 0`),
   absent: defineSearch(({ now }) => sql`is_listed and ${isAbsent(now)}`),
   banned: defineSearch(({ ownerId }) => isPhoneBanned(ownerId, sql.ref('customers.phone'))),

@@ -40,6 +40,7 @@ const ENTRIES = jsonArrayFrom(
     .leftJoin('refunds', 'refunds.id', 'refundId')
     .select(['transferId', 'ledgerEntries.kind', 'ledgerEntries.paymentId', 'payerId', 'payee'])
     .select([
+      'shareId',
       'receivedBy',
       'method',
       'ledgerEntries.amountTetri',
@@ -58,7 +59,22 @@ const ENTRIES = jsonArrayFrom(
     .orderBy('ledgerEntries.id'),
 );
 
-export const LEDGER_SELECTIONS = [CHARGES.as('charges'), ENTRIES.as('entries')] as const;
+const SHARES = jsonArrayFrom(
+  eb
+    .selectFrom('shares')
+    .leftJoin('users', 'users.id', 'shares.userId')
+    .select(['shares.id', 'matchId', 'occupantId', 'shares.userId', 'displayName', 'photoId'])
+    .select(['seatCount', 'shares.status', 'isPaidDirectly', 'nonReplacementIds'])
+    .whereRef('orderId', '=', 'orders.id')
+    .orderBy('retainedAt')
+    .orderBy('sequenceNumber'),
+);
+
+export const LEDGER_SELECTIONS = [
+  CHARGES.as('charges'),
+  ENTRIES.as('entries'),
+  SHARES.as('shares'),
+] as const;
 
 const selectLedger = prepareQuery((db, bindParameter: ParameterBinder<{ orderId: string }>) =>
   db.selectFrom('orders').select(LEDGER_SELECTIONS).where('id', '=', bindParameter('orderId')),
@@ -121,7 +137,13 @@ export function isUnpaid(now: Date | Expression<Date>): RawBuilder<SqlBool> {
 
 export const IS_WRITTEN_OFF = sql<boolean>`${selectChargeSum(['write_off'])} < 0`;
 
-export const IS_OVERPAID = sql<SqlBool>`orders.due_tetri < 0`;
+/** A share can have money to return while its order has an amount due. */
+export const HAS_PENDING_RETURNS = sql<SqlBool>`(orders.due_tetri < 0
+  or orders.id = any(array(select order_id from shares where excess_tetri > 0)))`;
+
+/** The sum of `planReturns`, for an order that matches `HAS_PENDING_RETURNS`. */
+export const PENDING_RETURN_SUM = sql<number>`greatest(-orders.due_tetri,
+  (select sum(excess_tetri) from shares where order_id = orders.id))`;
 
 /** A cancelled order has left the calendar, so this is how staff find a fee to waive. */
 export function isRecentLateCancellation(now: Date | Expression<Date>): RawBuilder<SqlBool> {

@@ -13,14 +13,16 @@ import {
   allocatePayment,
   allocateReplacement,
   computeCreditPayable,
-  planAutomaticReturns,
+  isCustomerMoney,
   type PlannedReturn,
+  planReturns,
   takeAmount,
 } from '@padel/core/domain/billing/payments.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import type { AutomaticReturns } from '../../orderHandlers.ts';
 import { startRefund } from '../payments/refunds.ts';
+import { lockPayingCustomers } from './creditMovements.ts';
 import { getLedger, type StoredEntry } from './readLedger.ts';
 import { addEntries, type LedgerOrder, type NewEntry, reduceWriteOff } from './writeLedger.ts';
 
@@ -42,7 +44,7 @@ export async function recordPayment(
 ): Promise<PlannedReturn> {
   const ledger = await getLedger(transaction.db, order.id);
   const maxTetri = computeCreditPayable(ledger);
-  if (payment.method === 'credit' && payment.amountTetri > maxTetri)
+  if (payment.method === 'credit' && isCustomerMoney(payment) && payment.amountTetri > maxTetri)
     throw new ApiError('credit_exceeds_club_charges', { field: 'amountTetri', maxTetri });
   const parts = allocatePayment(ledger, payment.amountTetri);
   const transfer = { ...payment, kind: 'payment', transferId: payment.paymentId } as const;
@@ -79,19 +81,29 @@ export async function recordReturn(
   );
 }
 
-/** Returns the part of an overpayment that came by card or from credit. */
+/** Records those of `returns` that go to a card or to credit. */
+export async function recordAutomaticReturns(
+  transaction: Transaction,
+  order: LedgerOrder,
+  returns: readonly PlannedReturn[],
+  actorId: string | null,
+): Promise<AutomaticReturns> {
+  const refundTetri = sumAmounts(returns.filter(({ method }) => method === 'card'));
+  const creditReturnTetri = sumAmounts(returns.filter(({ method }) => method === 'credit'));
+  if (creditReturnTetri > 0) await lockPayingCustomers(transaction, order.id);
+  for (const plannedReturn of returns.filter(({ method }) => returnsAutomatically(method)))
+    await recordReturn(transaction, order, plannedReturn, actorId);
+  return { refundTetri, creditReturnTetri };
+}
+
+/** Returns the part of the customer's overpayment that came by card or from credit. */
 export async function refundOverpayment(
   transaction: Transaction,
   order: LedgerOrder,
   actorId: string | null,
 ): Promise<AutomaticReturns> {
-  const returns = planAutomaticReturns(await getLedger(transaction.db, order.id));
-  for (const plannedReturn of returns)
-    await recordReturn(transaction, order, plannedReturn, actorId);
-  return {
-    refundTetri: sumAmounts(returns.filter(({ method }) => method === 'card')),
-    creditReturnTetri: sumAmounts(returns.filter(({ method }) => method === 'credit')),
-  };
+  const returns = planReturns(await getLedger(transaction.db, order.id)).filter(isCustomerMoney);
+  return recordAutomaticReturns(transaction, order, returns, actorId);
 }
 
 function isRecordedInPerson({ kind, method, payerId }: StoredEntry): boolean {
@@ -138,13 +150,11 @@ function planReplacement(
   const [payment] = paymentEntries;
   if (payment?.kind !== 'payment')
     throw createValidationError('replacement', 'must be absent unless transferId is a payment');
-  assertWithinAmountDue(
-    amountTetri,
-    sumAmounts(paymentEntries) + Math.max(0, computeBalance(ledger).dueTetri),
-  );
-  const { kind, payerId, receivedBy, isImported } = payment;
+  const { kind, payerId, shareId, receivedBy, isImported } = payment;
+  const dueTetri = shareId ? 0 : Math.max(0, computeBalance(ledger).dueTetri);
+  assertWithinAmountDue(amountTetri, sumAmounts(paymentEntries) + dueTetri);
   const paymentId = randomUUID();
-  const transfer = { kind, payerId, receivedBy, method, paymentId, transferId: paymentId };
+  const transfer = { kind, payerId, shareId, receivedBy, method, paymentId, transferId: paymentId };
   return allocateReplacement(ledger, paymentEntries, amountTetri).map((part) => ({
     ...transfer,
     ...part,

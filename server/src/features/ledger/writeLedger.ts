@@ -16,6 +16,7 @@ import { createNotFoundError } from '../../http/ApiError.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
 import { moveCredit } from './creditMovements.ts';
+import { markSharesChanged } from './markSharesChanged.ts';
 import { getLedger, IS_UNREVERSED } from './readLedger.ts';
 import { shareLockShift } from './shiftMembership.ts';
 
@@ -60,6 +61,7 @@ const buildEntryInsert = defineBulkInsert('ledgerEntries', [
   'coachId',
   'payee',
   'payerId',
+  'shareId',
   'receivedBy',
   'method',
   'amountTetri',
@@ -126,6 +128,7 @@ async function appendLines(
 ): Promise<void> {
   const { db } = transaction;
   if (lines.charges.length + lines.entries.length === 0) return;
+  if (order.kind === 'booking') markSharesChanged(transaction, order.id);
   const club = await getClub(db, order.clubId);
   const entries = [];
   for (const entry of lines.entries) {

@@ -1,13 +1,20 @@
 import type { Match } from '@padel/core/contract/matches.ts';
-import { deriveMatchState, type MatchCancellationReason } from '@padel/core/domain/matches.ts';
+import {
+  deriveMatchState,
+  isMatchUpcoming,
+  type MatchCancellationReason,
+} from '@padel/core/domain/matches.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { isPastSeatingDeadline } from '../../database/matchExpressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
+import type { ShareReturn } from '../../events.ts';
 import { processRows } from '../../processRows.ts';
 import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { removeCandidates } from '../invitations/candidates.ts';
+import { getSharedOrder } from '../orders/shares/readShares.ts';
+import { releaseShares } from '../orders/shares/writeShares.ts';
 import { changeMatch } from './changeMatch.ts';
 import { hasParticipant } from './listMatches.ts';
 import {
@@ -28,19 +35,32 @@ const NOTIFICATION_TYPES: Record<MatchCancellationReason, NotificationType> = {
   result_voided: 'matches.resultVoided',
 };
 
-/** Cancels the locked `match` and notifies its participants. Its booking is left unchanged. */
+/**
+ * Cancels the locked `match` and notifies its participants. Its booking stays. Before the start, this
+ * needs the order's lock, and returns the shares that are not among `earlierReturns`.
+ */
 export async function markMatchCancelled(
   transaction: Transaction,
   match: LockedMatch,
   reason: MatchCancellationReason,
   actorId: string | null,
+  earlierReturns: readonly ShareReturn[] = [],
 ): Promise<void> {
   await updateMatch(transaction, match.id, { status: 'cancelled', cancellationReason: reason });
   if (actorId) await recordSubjectEffect(transaction, match, 'matchCancelled');
   await removeCandidates(transaction, toSubject(match));
   // The court time of such a match is long over, so nobody's plans change.
   if (reason === 'not_filled' && match.bookingId) return;
-  await notifyParticipants(transaction, match, { type: NOTIFICATION_TYPES[reason], actorId });
+  const shareReturns = [...earlierReturns];
+  if (match.bookingId && isMatchUpcoming(match, transaction.now)) {
+    const order = await getSharedOrder(transaction.db, match.bookingId);
+    shareReturns.push(...(await releaseShares(transaction, order, actorId)));
+  }
+  await notifyParticipants(transaction, match, {
+    type: NOTIFICATION_TYPES[reason],
+    actorId,
+    shareReturns,
+  });
 }
 
 export function cancelOwnMatch(context: Context, user: Viewer, matchId: string): Promise<Match> {

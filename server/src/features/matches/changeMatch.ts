@@ -2,12 +2,12 @@ import type { Match } from '@padel/core/contract/matches.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { lockActingUser } from '../users/locks.ts';
-import { type LockedMatch, lockMatch } from './matchState.ts';
+import { type LockedMatch, lockMatchWithOrder } from './matchState.ts';
 import { getMatch, type Viewer } from './readMatches.ts';
 
 type MatchChange = (transaction: Transaction, match: LockedMatch) => Promise<void>;
 
-/** Runs `applyChange` under the locks of `user` and the match. */
+/** Runs `applyChange` under the locks of `user`, the booking's order and the match. */
 export function runMatchTransaction(
   context: Context,
   user: Viewer,
@@ -16,7 +16,7 @@ export function runMatchTransaction(
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
     await lockActingUser(transaction, user.id);
-    await applyChange(transaction, await lockMatch(transaction, matchId));
+    await applyChange(transaction, await lockMatchWithOrder(transaction, matchId));
   });
 }
 

@@ -10,11 +10,13 @@ const FOLLOWER_IDS = sql<string[]>`organiser_id || ${selectCandidateIds(sql.ref(
 async function publishMatchChanges(transaction: Transaction, matchIds: string[]): Promise<void> {
   const matches = await transaction.db
     .selectFrom('matches')
-    .select(['id', FOLLOWER_IDS.as('followerIds')])
+    .select(['id', 'clubId', 'bookingId', FOLLOWER_IDS.as('followerIds')])
     .where(isAnyOf('id', matchIds))
     .execute();
-  for (const { id: matchId, followerIds } of matches) {
+  for (const { id: matchId, clubId, bookingId, followerIds } of matches) {
     transaction.publishUpdate(`match:${matchId}`);
+    // The desk lists a booking's players.
+    if (bookingId) transaction.publishUpdate(`club:${clubId}`);
     for (const userId of followerIds) transaction.publishUpdate(`user:${userId}`);
     await transaction.emitEvent('matchChanged', { matchId });
   }

@@ -1,6 +1,7 @@
 import type { Match } from '@padel/core/contract/matches.ts';
+import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
-import { deriveMatchState, isMatchUpcoming } from '@padel/core/domain/matches.ts';
+import { computeSeatShare, deriveMatchState, isMatchUpcoming } from '@padel/core/domain/matches.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
@@ -11,11 +12,15 @@ import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { getBookingRow, lockBooking } from '../bookings/bookingRows.ts';
 import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
+import { getLedger } from '../ledger/readLedger.ts';
+import { getOrderRow } from '../orders/orderRows.ts';
+import { announceShareReturns } from '../orders/shares/shareReturns.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { markMatchCancelled } from './cancelMatch.ts';
 import { assertOrganiser, assertUpcoming, type LockedMatch, lockMatch } from './matchState.ts';
 import { moveMatch } from './moveMatch.ts';
 import { getMatch } from './readMatches.ts';
+import { grantFreeLeave } from './writeSeats.ts';
 
 export type Venue = TimeSpan & Readonly<{ clubId: string; sport: Sport; bookingId: string | null }>;
 
@@ -82,13 +87,21 @@ async function lockDependentMatch(
 /** A match that has started stays, so that it can be scored. */
 export async function cancelMatchOfBooking(
   transaction: Transaction,
-  { bookingId, reason, actorId }: DomainEvents['bookingCancelled'],
+  { bookingId, reason, actorId, shareReturns }: DomainEvents['bookingCancelled'],
 ): Promise<void> {
   const match = await lockDependentMatch(transaction, bookingId);
-  if (!match || !isMatchUpcoming(match, transaction.now)) return;
+  if (!match || !isMatchUpcoming(match, transaction.now)) {
+    if (shareReturns.length > 0)
+      await announceShareReturns(
+        transaction,
+        await getOrderRow(transaction.db, bookingId),
+        shareReturns,
+      );
+    return;
+  }
   const matchReason =
     reason === 'account_suspended' ? 'organiser_unavailable' : 'booking_cancelled';
-  await markMatchCancelled(transaction, match, matchReason, actorId);
+  await markMatchCancelled(transaction, match, matchReason, actorId, shareReturns);
 }
 
 /** For its former customer, a booking that staff give to someone else is cancelled. */
@@ -111,9 +124,15 @@ export async function moveMatchOfBooking(
   const club = await getClub(transaction.db, match.clubId);
   const type =
     startsAt.getTime() === match.startsAt.getTime() ? 'matches.courtChanged' : 'matches.moved';
+  const isMovedByBooker = actorId === match.organiserId;
+  const ledger = isMovedByBooker && (await getLedger(transaction.db, bookingId));
   const params = {
+    ...(ledger && {
+      movedShareTetri: computeSeatShare(computeBalance(ledger).priceTetri, match.seatCount),
+    }),
     courtName: getCourt(club, courtId).name,
     endsAt: formatTimestamp(endsAt, club.timeZone),
   };
   await moveMatch(transaction, match, { startsAt, endsAt }, { type, actorId, params });
+  if (isMovedByBooker || type === 'matches.moved') await grantFreeLeave(transaction, match.id);
 }

@@ -5,6 +5,7 @@ import type { Transaction } from '../../context.ts';
 import { mapConstraintErrors } from '../../database/mapConstraintErrors.ts';
 import type { Tables } from '../../database/schema.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
+import { hasOrderId, lockOrderIds } from '../orders/orderRows.ts';
 import { markMatchChanged } from './markMatchChanged.ts';
 
 export const MATCH_COLUMNS = [
@@ -52,6 +53,21 @@ export async function lockMatch({ db }: Transaction, matchId: string) {
 
 export type LockedMatch = Awaited<ReturnType<typeof lockMatch>>;
 export type LockedSeat = LockedMatch['seats'][number];
+
+/** Locks the order of the match's booking and then the match, as every change of its seats must. */
+export async function lockMatchWithOrder(
+  transaction: Transaction,
+  matchId: string,
+): Promise<LockedMatch> {
+  const [orderId] = await lockOrderIds(
+    transaction,
+    sql`orders.id = (select booking_id from matches where id = ${matchId})`,
+  );
+  const match = await lockMatch(transaction, matchId);
+  // The booking was attached during the wait.
+  if (match.bookingId && !orderId) await lockOrderIds(transaction, hasOrderId(match.bookingId));
+  return match;
+}
 
 /** Returns the seated users and the organiser, who may have left their seat. */
 export function listParticipantIds(match: {

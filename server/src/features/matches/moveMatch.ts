@@ -36,7 +36,10 @@ export async function moveMatch(
   const lostSeats = [
     ...new Set([...bannedSeats, ...(await lockConflictingSeats(transaction, movedMatch))]),
   ];
-  const recipientIds = await deleteSeats(transaction, movedMatch, lostSeats, message.actorId);
+  const { recipientIds, shareReturns } = await deleteSeats(transaction, movedMatch, lostSeats, {
+    actorId: message.actorId,
+    isVoluntary: false,
+  });
   await updateMatch(transaction, match.id, change);
 
   if (change.startsAt.getTime() !== match.startsAt.getTime())
@@ -50,6 +53,7 @@ export async function moveMatch(
     await notifyParticipants(transaction, movedMatch, {
       type: isBanned ? 'matches.movedToUnavailableClub' : 'matches.movedWithConflict',
       recipientIds: [seat.userId],
+      shareReturns: shareReturns.filter(({ userId }) => userId === seat.userId),
     });
   }
 }

@@ -75,6 +75,9 @@ export function selectMatches(db: Database, viewer: Viewer) {
     selectUserSummaries(selectInviteeIds(matchId)).as('invitees'),
     selectUserSummaries(sql.ref('matches.removedUserIds')).as('removedPlayers'),
     hasSeatSubscription(matchId, viewer.id).as('hasSeatSubscription'),
+    sql<boolean>`exists (select from shares where user_id = ${viewer.id} and match_id = matches.id)`.as(
+      'hasShare',
+    ),
     eb
       .selectFrom('bookings')
       .select('courtId')
@@ -114,6 +117,7 @@ export async function toMatches(
       isInvited: invitees.some(({ id }) => id === viewer.id),
       wasRemoved: removedPlayers.some(({ id }) => id === viewer.id),
       hasSeatSubscription: row.hasSeatSubscription,
+      canSeeShares: row.hasShare || (isParticipant && priceTetri > 0 && row.status !== 'cancelled'),
       result: result && {
         ...result,
         autoConfirmsAt: formatTimestamp(new Date(result.autoConfirmsAt), club.timeZone),

@@ -1,9 +1,11 @@
+import { computeShares, findSeatShare } from '@padel/core/domain/billing/shares.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { processRows } from '../../processRows.ts';
 import { isInReminderWindow } from '../notifications/reminderWindow.ts';
+import { getSharedOrder } from '../orders/shares/readShares.ts';
 import { lockMatch, updateMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
 
@@ -21,11 +23,26 @@ async function sendReminder(transaction: Transaction, matchId: string): Promise<
   if (!(await dueMatch.forNoKeyUpdate().skipLocked().executeTakeFirst())) return;
   const match = await lockMatch(transaction, matchId);
   await updateMatch(transaction, matchId, { remindedStartsAt: match.startsAt });
+  const { db, now } = transaction;
+  const shares = match.bookingId
+    ? computeShares(await getSharedOrder(db, match.bookingId), now)
+    : [];
   // The organiser of a booked match receives the booking's reminder.
-  const recipientIds = match.seats
-    .map(({ userId }) => userId)
-    .filter((userId) => !match.bookingId || userId !== match.organiserId);
-  await notifyParticipants(transaction, match, { type: 'reminders.match', recipientIds });
+  const seats = match.seats.filter(
+    ({ userId }) => !match.bookingId || userId !== match.organiserId,
+  );
+  const seatsByAmount = Map.groupBy(
+    seats,
+    ({ occupantId }) => findSeatShare(shares, occupantId)?.unpaidTetri ?? 0,
+  );
+  for (const [unpaidShareTetri, group] of seatsByAmount) {
+    const recipientIds = group.map(({ userId }) => userId);
+    await notifyParticipants(transaction, match, {
+      type: 'reminders.match',
+      recipientIds,
+      params: { unpaidShareTetri },
+    });
+  }
 }
 
 /** Sends one reminder per match and start time. A match created within the lead time gets none. */

@@ -1,9 +1,13 @@
-// The only writer of a match's occupants. Every function needs the match's lock.
+// The only writer of a match's occupants. Every function needs the locks of `lockMatchWithOrder`.
 import { randomUUID } from 'node:crypto';
+import { FREE_LEAVE_MINUTES } from '@padel/core/domain/billing/shares.ts';
+import { addMinutes } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
+import type { ShareReturn } from '../../events.ts';
 import { announceFreeSeat, removeCandidates, retractFreeSeat } from '../invitations/candidates.ts';
+import { resumeShare, type SeatLoss, settleVacatedShare } from '../orders/shares/writeShares.ts';
 import { markMatchChanged } from './markMatchChanged.ts';
 import {
   listParticipantIds,
@@ -34,11 +38,21 @@ export async function insertSeat(
   const { id: matchId, startsAt, endsAt, status: matchStatus, seatCount } = match;
   const replacedSeats = match.seats.filter(({ seatIndex }) => seatIndex === seat.seatIndex);
   await deleteSeatRows(transaction, matchId, replacedSeats);
-  const guestId = seat.userId ? null : randomUUID();
+  const occupantId = seat.userId ?? randomUUID();
+  const guestId = seat.userId ? null : occupantId;
   await transaction.db
     .insertInto('matchSeats')
     .values({ ...seat, guestId, matchId, startsAt, endsAt, matchStatus, seatCount })
     .execute();
+  if (match.bookingId) {
+    const holder = { matchId, seatCount, occupantId, userId: seat.userId };
+    await resumeShare(
+      transaction,
+      match.bookingId,
+      holder,
+      replacedSeats.map((guest) => guest.occupantId),
+    );
+  }
   const isFull = match.seats.length - replacedSeats.length + 1 === seatCount;
   await updateMatch(transaction, matchId, {
     status: isFull ? 'full' : 'open',
@@ -75,13 +89,35 @@ export async function writeSeatIndexes(
   return { ...match, seats: [...seats] };
 }
 
-/** Frees `seats`, tells those who wait for one, and returns the participants who are not among them. */
+/** Lets the current occupants leave with their shares for `FREE_LEAVE_MINUTES`. */
+export async function grantFreeLeave({ db, now }: Transaction, matchId: string): Promise<void> {
+  await db
+    .updateTable('matchSeats')
+    .set({ freeLeaveUntil: addMinutes(now, FREE_LEAVE_MINUTES) })
+    .where('matchId', '=', matchId)
+    .execute();
+}
+
+/**
+ * Frees `seats`, settles their shares, and tells those who wait for one. Returns the participants who
+ * are not among them, and the returns that the caller's notifications must name.
+ */
 export async function deleteSeats(
   transaction: Transaction,
   match: LockedMatch,
   seats: readonly LockedSeat[],
-  actorId: string,
-): Promise<string[]> {
+  { actorId, isVoluntary }: SeatLoss,
+) {
+  const shareReturns: ShareReturn[] = [];
+  for (const { occupantId } of seats) {
+    if (match.bookingId)
+      shareReturns.push(
+        ...(await settleVacatedShare(transaction, match.bookingId, occupantId, {
+          actorId,
+          isVoluntary,
+        })),
+      );
+  }
   if (seats.length > 0) {
     await deleteSeatRows(transaction, match.id, seats);
     await updateMatch(transaction, match.id, { status: 'open' });
@@ -91,7 +127,10 @@ export async function deleteSeats(
         actorId,
       });
   }
-  return listParticipantIds(match).filter((id) => !seats.some(({ userId }) => userId === id));
+  const recipientIds = listParticipantIds(match).filter(
+    (id) => !seats.some(({ userId }) => userId === id),
+  );
+  return { recipientIds, shareReturns };
 }
 
 /** Frees one seat and notifies everyone. A player whom someone else removes needs an invitation to return. */
@@ -100,8 +139,12 @@ export async function releaseSeat(
   match: LockedMatch,
   seat: LockedSeat,
   actorId: string,
+  { isVoluntary = seat.userId === actorId } = {},
 ): Promise<void> {
-  const recipientIds = await deleteSeats(transaction, match, [seat], actorId);
+  const { recipientIds, shareReturns } = await deleteSeats(transaction, match, [seat], {
+    actorId,
+    isVoluntary,
+  });
   await notifyParticipants(transaction, match, {
     type: 'matches.seatFreed',
     actorId,
@@ -114,5 +157,6 @@ export async function releaseSeat(
     type: 'matches.removed',
     actorId,
     recipientIds: [userId],
+    shareReturns,
   });
 }

@@ -79,7 +79,7 @@ export async function suspendUser(transaction: AdminTransaction, userId: string)
     actorId: adminId,
   });
   await cancelUnpaidOrders(transaction, userId);
-  await withdrawFromMatches(transaction, userId);
+  await withdrawFromMatches(transaction, userId, { isVoluntary: false });
   await logUserAction(transaction, 'userSuspended', userId);
   transaction.publishUpdate(`user:${userId}`);
 }

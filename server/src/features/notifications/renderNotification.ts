@@ -10,7 +10,14 @@ type StoredNotification = {
   actorName: string | null;
 };
 
-/** In `params`, an order's amount due (`balanceTetri`) and `creditReturnTetri` each add a line to the body, unless 0. */
+const LINE_KEYS_BY_PARAM = {
+  cardReturnTetri: 'orders.returnToCard',
+  creditReturnTetri: 'credit.returned',
+  unpaidShareTetri: 'shares.reminderLine',
+  movedShareTetri: 'shares.moveLine',
+} as const;
+
+/** In `params`, an amount due (`balanceTetri`) and each of `LINE_KEYS_BY_PARAM` add a line to the body, unless 0. */
 export function renderNotification(
   { type, params, actorName }: StoredNotification,
   language: Language,
@@ -25,7 +32,9 @@ export function renderNotification(
   const { dueTetri, overpaidTetri } = splitAmountDue(Number(params.balanceTetri ?? 0));
   const bodyLines = [
     t(`messages.${type}.body`, { replace: interpolationValues }),
-    params.creditReturnTetri && t('credit.returned', { amountTetri: params.creditReturnTetri }),
+    ...Object.entries(LINE_KEYS_BY_PARAM).map(
+      ([name, key]) => params[name] && t(key, { amountTetri: params[name] }),
+    ),
     dueTetri > 0 && t('orders.badges.unpaid', { amountTetri: dueTetri }),
     overpaidTetri > 0 && t('orders.returnInPerson', { amountTetri: overpaidTetri }),
   ];

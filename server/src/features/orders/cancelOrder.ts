@@ -10,6 +10,7 @@ import {
   sumAmounts,
   sumReduction,
 } from '@padel/core/domain/billing/ledger.ts';
+import { isCustomerMoney } from '@padel/core/domain/billing/payments.ts';
 import { isCancellationFree, isRestorable } from '@padel/core/domain/cancellation.ts';
 import {
   type CancellationReason,
@@ -29,6 +30,7 @@ import { buildProductsSubject, notifyCustomer } from './notifyCustomer.ts';
 import { logOrderEvent } from './orderEvents.ts';
 import { updateOrder } from './orderRows.ts';
 import { recordCancellation } from './recordCancellation.ts';
+import { releaseShares } from './shares/writeShares.ts';
 
 export function getFeeTerms(order: OrderRow, reason: CancellationReason, now: Date): FeeTerms {
   return { ...order, isFree: reason !== 'player' || isCancellationFree(order, now) };
@@ -66,7 +68,8 @@ export async function cancelOrder(
 
   const ledger = await getLedger(db, order.id);
   const terms = getFeeTerms(order, reason, now);
-  const { feeTetri, dueTetri, returns } = previewCancellation(ledger, terms);
+  const { feeTetri, dueTetri, returns: allReturns } = previewCancellation(ledger, terms);
+  const returns = allReturns.filter(isCustomerMoney);
   if (request.isRefundExpected && !terms.isFree) throw new ApiError('free_cancellation_ended');
   if (feeTetri !== (request.expectedFeeTetri ?? feeTetri))
     throw new ApiError('cancellation_fee_changed', { feeTetri });
@@ -75,6 +78,7 @@ export async function cancelOrder(
   if (actorId && (order.status !== 'held' || actorId !== order.userId))
     await recordCancellation(transaction, order, { feeTetri, dueTetri, returns }, actorId);
   const handler = transaction.orderHandlers[order.kind];
+  const shareReturns = await releaseShares(transaction, { ...order, ...ledger }, actorId);
   await updateOrder(transaction, order, {
     ...cancellation,
     status: 'cancelled',
@@ -95,7 +99,7 @@ export async function cancelOrder(
   };
   if (order.kind === 'credit_purchase') await withdrawPurchasedCredit(transaction, order, actorId);
   await releaseReservations(transaction, order.id, actorId);
-  await handler?.releaseReservation(transaction, order, request);
+  await handler?.releaseReservation(transaction, order, { ...request, shareReturns });
 
   if (ledger.charges.some(({ kind }) => kind === 'product'))
     await discardHeldNotifications(transaction, buildProductsSubject(order.id), {});

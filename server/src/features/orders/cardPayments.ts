@@ -1,4 +1,5 @@
 import type { Order } from '@padel/core/contract/orders.ts';
+import type { RouteBody } from '@padel/core/contract/types.ts';
 import { CARD_HOLD_MINUTES } from '@padel/core/domain/cancellation.ts';
 import { addMinutes, getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
@@ -30,6 +31,10 @@ import {
   updateOrder,
 } from './orderRows.ts';
 import { getOrder } from './readOrders.ts';
+import { getSharedOrder } from './shares/readShares.ts';
+import { enterCapturedShare, lockOwnShare } from './shares/sharePayments.ts';
+
+export type PaymentRequest = RouteBody<'POST /orders/:orderId/payments'> & { orderId: string };
 
 /** The bank opens no shorter checkout. A payment after the hold's end restores it or is refunded. */
 const MIN_CHECKOUT_MINUTES = 3;
@@ -46,8 +51,8 @@ async function advancePaidOrder(transaction: Transaction, order: OrderRow): Prom
   await restoreHold(transaction, await getOrderRow(transaction.db, order.id));
 }
 
-/** Enters a captured payment in the ledger, and refunds it in full unless that much is still due. */
-export async function confirmPaidOrder(
+/** Enters the customer's captured payment in the ledger, and refunds it in full unless that much is still due. */
+async function confirmPaidOrder(
   transaction: Transaction,
   { id: paymentId, orderId, payerId, amountTetri }: CardPayment,
 ): Promise<void> {
@@ -79,6 +84,13 @@ export async function confirmPaidOrder(
   );
 }
 
+export function enterCapturedPayment(
+  transaction: Transaction,
+  payment: CardPayment,
+): Promise<void> {
+  return (payment.shareId ? enterCapturedShare : confirmPaidOrder)(transaction, payment);
+}
+
 /** Ends a hold whose first checkout never opened: its booker got an error, and does not know of it. */
 export async function releaseUnopenedHold(
   transaction: Transaction,
@@ -92,24 +104,30 @@ export async function releaseUnopenedHold(
   if (hold) await cancelOrder(transaction, hold, { reason: 'payment_failed', actorId: null });
 }
 
-/** Opens a checkout for the amount due. It neither extends a running hold nor replaces another. */
+async function lockAmountDue(transaction: Transaction, userId: string, orderId: string) {
+  const { now } = transaction;
+  const order = await lockOwnOrder(transaction, userId, orderId);
+  if (!order.submittedAt && deriveOrderStatus(order, now).status !== 'held')
+    throw new ApiError('hold_ended');
+  if (order.dueTetri <= 0 || findExpiryReason(order, now)) throw new ApiError('nothing_due');
+  return { order, shareId: null, dueTetri: order.dueTetri };
+}
+
+/** Opens a checkout for the amount due or the caller's share. It neither extends a running hold nor replaces another. */
 export async function payByCard(
   context: Context,
   user: SessionUser,
-  { orderId, expectedAmountTetri }: { orderId: string; expectedAmountTetri: number },
+  { orderId, scope, expectedAmountTetri }: PaymentRequest,
   idempotency?: IdempotentRequest,
 ): Promise<Order> {
   requirePaymentProvider(context);
   await runIdempotentWrite(context, idempotency, async (transaction) => {
     const { now } = transaction;
-    const order = await lockOwnOrder(transaction, user.id, orderId);
-    const { dueTetri } = order;
-    if (!order.submittedAt && deriveOrderStatus(order, now).status !== 'held')
-      throw new ApiError('hold_ended');
-    if (dueTetri <= 0 || findExpiryReason(order, now)) throw new ApiError('nothing_due');
+    const lockScope = scope === 'share' ? lockOwnShare : lockAmountDue;
+    const { order, shareId, dueTetri } = await lockScope(transaction, user.id, orderId);
     if (dueTetri !== expectedAmountTetri) throw new ApiError('amount_due_changed', { dueTetri });
 
-    const payment = { orderId, payerId: user.id, amountTetri: dueTetri };
+    const payment = { orderId, shareId, payerId: user.id, amountTetri: dueTetri };
     if (await hasOpenCheckout(transaction, payment)) return;
     const holdEnd = order.status === 'held' && order.holdExpiresAt;
     const remainingMinutes = holdEnd
@@ -119,7 +137,13 @@ export async function payByCard(
     await insertPendingPayment(transaction, { ...payment, expiresAt });
     publishOrderUpdate(transaction, order);
   });
-  await openCheckout(context, orderId, user.language);
+  const seating = scope === 'share' ? (await getSharedOrder(context.db, orderId)).seating : null;
+  if (scope === 'all') await openCheckout(context, orderId, user.language);
+  if (seating)
+    await openCheckout(context, orderId, user.language, {
+      payerId: user.id,
+      matchId: seating.matchId,
+    });
   return getOrder(context, user, orderId);
 }
 

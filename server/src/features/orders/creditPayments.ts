@@ -11,16 +11,19 @@ import { selectSpendableCredit } from '../ledger/readCredit.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { recordPayment } from '../ledger/transfers.ts';
 import type { LedgerOrder } from '../ledger/writeLedger.ts';
+import type { PaymentRequest } from './cardPayments.ts';
 import { lockOwnOrder } from './holds.ts';
 import { publishOrderUpdate } from './orderRows.ts';
 import { getOrder } from './readOrders.ts';
+import { completeOwnShare, lockOwnShare } from './shares/sharePayments.ts';
 
-/** Pays for the locked `order`, which may be another customer's, from the account's credit. */
+/** Pays for the locked `order`, or for its share `shareId`, from the account's credit. */
 export async function spendOwnCredit(
   transaction: Transaction,
   order: LedgerOrder,
   userId: string,
   amountTetri: number,
+  shareId: string | null = null,
 ): Promise<void> {
   const customer = await transaction.db
     .selectFrom('customers')
@@ -31,6 +34,7 @@ export async function spendOwnCredit(
   const payment = {
     paymentId: randomUUID(),
     payerId: userId,
+    shareId,
     creditCustomerId: customer.id,
     method: 'credit',
     receivedBy: 'club',
@@ -39,26 +43,34 @@ export async function spendOwnCredit(
   await recordPayment(transaction, order, payment, userId);
 }
 
-/** Pays as much of the amount due as the caller's credit covers. */
+async function lockAmountDue(transaction: Transaction, userId: string, orderId: string) {
+  const order = await lockOwnOrder(transaction, userId, orderId);
+  const dueTetri = computeCreditPayable(await getLedger(transaction.db, orderId));
+  if (dueTetri === 0 || findExpiryReason(order, transaction.now)) throw new ApiError('nothing_due');
+  if (order.status === 'held') throw new ApiError('order_awaits_card_payment');
+  return { order, shareId: null, dueTetri };
+}
+
+/** Pays as much of the amount due, or of their share, as the caller's credit covers. */
 export async function payFromCredit(
   context: Context,
   user: SessionUser,
-  { orderId, expectedAmountTetri }: { orderId: string; expectedAmountTetri: number },
+  { orderId, scope, expectedAmountTetri }: PaymentRequest,
   idempotency?: IdempotentRequest,
 ): Promise<Order> {
   await runIdempotentWrite(context, idempotency, async (transaction) => {
-    const { db, now } = transaction;
-    const order = await lockOwnOrder(transaction, user.id, orderId);
-    const dueTetri = computeCreditPayable(await getLedger(db, orderId));
-    if (dueTetri === 0 || findExpiryReason(order, now)) throw new ApiError('nothing_due');
-    if (order.status === 'held') throw new ApiError('order_awaits_card_payment');
-
-    const creditTetri = await selectValue(db, selectSpendableCredit(order.clubId, user.id));
+    const lockScope = scope === 'share' ? lockOwnShare : lockAmountDue;
+    const { order, shareId, dueTetri } = await lockScope(transaction, user.id, orderId);
+    const creditTetri = await selectValue(
+      transaction.db,
+      selectSpendableCredit(order.clubId, user.id),
+    );
     if (creditTetri === 0 || creditTetri < expectedAmountTetri)
       throw new ApiError('insufficient_credit', { creditTetri });
     if (Math.min(dueTetri, creditTetri) !== expectedAmountTetri)
       throw new ApiError('amount_due_changed', { dueTetri });
-    await spendOwnCredit(transaction, order, user.id, expectedAmountTetri);
+    await spendOwnCredit(transaction, order, user.id, expectedAmountTetri, shareId);
+    if (shareId) await completeOwnShare(transaction, order, user.id);
     publishOrderUpdate(transaction, order);
   });
   return getOrder(context, user, orderId);

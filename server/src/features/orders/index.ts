@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature.ts';
-import { confirmPaidOrder, releaseUnopenedHold } from './cardPayments.ts';
+import { enterCapturedPayment, releaseUnopenedHold } from './cardPayments.ts';
 import { expireHolds } from './holds.ts';
 import { refundEndedOrders } from './refundEndedOrders.ts';
 import { orderRoutes } from './routes.ts';
@@ -7,5 +7,5 @@ import { orderRoutes } from './routes.ts';
 export const ordersFeature: Feature = {
   routes: orderRoutes,
   periodicJobs: [expireHolds, refundEndedOrders],
-  eventHandlers: { paymentCaptured: confirmPaidOrder, checkoutFailed: releaseUnopenedHold },
+  eventHandlers: { paymentCaptured: enterCapturedPayment, checkoutFailed: releaseUnopenedHold },
 };

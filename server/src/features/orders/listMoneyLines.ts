@@ -19,8 +19,9 @@ const ORDER_LINES = sql`
   from charges where order_id = orders.id and amount_tetri <> 0
   union all
   select transfer_id::text, min(id), min(occurred_at), sum(amount_tetri),
-    json_build_object('kind', min(ledger_entries.kind), 'method', min(method), 'receivedBy', min(received_by)), null
-  from ledger_entries where order_id = orders.id group by transfer_id`;
+    json_build_object('kind', min(ledger_entries.kind), 'method', min(method), 'receivedBy', min(received_by),
+      'shareHolderName', (select display_name from shares join users on users.id = user_id where shares.id = share_id)), null
+  from ledger_entries where order_id = orders.id group by transfer_id, share_id`;
 
 export async function listMoneyLines(
   { db }: Context,

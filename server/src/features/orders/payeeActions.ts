@@ -2,10 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { DeskAmount, DeskPayment, Order } from '@padel/core/contract/orders.ts';
 import { planFeeReductions } from '@padel/core/domain/billing/fees.ts';
 import { computeBalance, type Payee, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
-import { planReturns, takeAmount } from '@padel/core/domain/billing/payments.ts';
+import {
+  computeCustomerDue,
+  isCustomerMoney,
+  planReturns,
+  takeAmount,
+} from '@padel/core/domain/billing/payments.ts';
 import { sumReturnsByRoute } from '@padel/core/i18n/cancellations.ts';
 import type { Context, Transaction } from '../../context.ts';
-import { ApiError } from '../../http/ApiError.ts';
+import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import type { SessionUser, Staff } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
@@ -26,6 +31,8 @@ import { announceCreditChange, notifyCustomer } from './notifyCustomer.ts';
 import { logReduction } from './orderEvents.ts';
 import { getOrderRow, isPayableTo, lockOrder, publishOrderUpdate } from './orderRows.ts';
 import { getOrder } from './readOrders.ts';
+import { takeShare } from './shares/sharePayments.ts';
+import { announceShareReturns, refundShares } from './shares/shareReturns.ts';
 
 // What the club's staff and the coach do with an order's money. The same rules apply to both.
 
@@ -53,14 +60,41 @@ export async function takePayment(
     await announceCreditChange(transaction, order, 'bookings.creditSpent', actorId);
 }
 
+/** Takes the shares of `occupantIds` from the amount, and the rest as the customer's payment. */
+export async function takeSharedPayment(
+  transaction: Transaction,
+  order: OrderRow,
+  actor: PayeeActor,
+  { occupantIds = [], method, amountTetri }: DeskPayment & { occupantIds?: readonly string[] },
+): Promise<void> {
+  let sharesTetri = 0;
+  for (const occupantId of new Set(occupantIds)) {
+    if (method === 'credit')
+      throw createValidationError('occupantIds', 'must be empty if method is credit');
+    sharesTetri += await takeShare(transaction, order.id, { occupantId, method }, actor.actorId);
+  }
+  if (amountTetri < sharesTetri)
+    throw new ApiError('amount_due_changed', { dueTetri: sharesTetri });
+  if (amountTetri === sharesTetri) return;
+  const currentOrder = sharesTetri > 0 ? await getOrderRow(transaction.db, order.id) : order;
+  await takePayment(transaction, currentOrder, actor, {
+    method,
+    amountTetri: amountTetri - sharesTetri,
+  });
+}
+
+/** Without `shareId`, it takes the returns of every payer. */
 export async function returnOverpayment(
   transaction: Transaction,
   order: OrderRow,
   { payee, actorId }: PayeeActor,
-  { amountTetri, method }: DeskAmount,
+  { amountTetri, method, shareId }: DeskAmount & { shareId?: string },
 ): Promise<void> {
   const ownReturns = planReturns(await getLedger(transaction.db, order.id)).filter(
-    (plannedReturn) => plannedReturn.receivedBy === payee && plannedReturn.method === method,
+    (plannedReturn) =>
+      plannedReturn.receivedBy === payee &&
+      plannedReturn.method === method &&
+      (!shareId || plannedReturn.shareId === shareId),
   );
   const maxTetri = sumAmounts(ownReturns);
   if (amountTetri > maxTetri)
@@ -107,10 +141,12 @@ export async function waiveFee(
   );
   logReduction(transaction, order, actorId, { action: 'feeWaived', reductionTetri: feeTetri });
   const ledger = await getLedger(transaction.db, order.id);
-  for (const params of sumReturnsByRoute(planReturns(ledger)))
+  for (const params of sumReturnsByRoute(planReturns(ledger).filter(isCustomerMoney)))
     transaction.recordEffect({ type: 'moneyReturned', params });
   const { refundTetri, creditReturnTetri } = await refundOverpayment(transaction, order, actorId);
-  const balanceTetri = computeBalance(ledger).dueTetri + refundTetri + creditReturnTetri;
+  if (order.status !== 'cancelled')
+    await announceShareReturns(transaction, order, await refundShares(transaction, order, actorId));
+  const balanceTetri = computeCustomerDue(ledger) + refundTetri + creditReturnTetri;
   await notifyCustomer(transaction, order, {
     type: refundTetri > 0 ? 'bookings.feeWaivedWithRefund' : 'bookings.feeWaived',
     actorId,

@@ -14,6 +14,11 @@ import {
 } from '@padel/core/domain/billing/ledger.ts';
 import { computeCreditPayable, planReturns } from '@padel/core/domain/billing/payments.ts';
 import { listProductLines } from '@padel/core/domain/billing/products.ts';
+import {
+  computeLeaveDeadline,
+  computeShares,
+  findSeatShare,
+} from '@padel/core/domain/billing/shares.ts';
 import { sumWriteOffs } from '@padel/core/domain/billing/writeOffs.ts';
 import { type ClubRole, hasClubPermission } from '@padel/core/domain/clubRoles.ts';
 import { findCheckoutRefusal } from '@padel/core/domain/orderLimits.ts';
@@ -32,7 +37,7 @@ import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 import { PURCHASE_BONUS, selectSpendableCredit } from '../ledger/readCredit.ts';
 import {
   HAS_CLUB_CHARGE,
-  IS_OVERPAID,
+  HAS_PENDING_RETURNS,
   IS_SALE,
   isRecentLateCancellation,
   isUnpaid,
@@ -41,11 +46,13 @@ import {
 import { IS_BEFORE_CLOSING } from '../ledger/shiftMembership.ts';
 import { listTransfers } from '../ledger/transfers.ts';
 import { selectCheckoutWaitMinutes } from '../payments/checkoutLimit.ts';
-import { LATEST_PAYMENT } from '../payments/paymentView.ts';
+import { LATEST_PAYMENT, selectLatestPayment } from '../payments/paymentView.ts';
 import { findCashRefusal } from './bookerStanding.ts';
 import { getFeeTerms } from './cancelOrder.ts';
 import { isPayableTo, selectOrders } from './orderRows.ts';
 import { CUSTOMER_COLUMNS, STUDENT, toOrderCustomer } from './orderState.ts';
+import { isShareHolder, SEATING } from './shares/readShares.ts';
+import { toPlayerView } from './shares/toPlayerView.ts';
 
 export const COURT_IDS = sql<(string | null)[]>`to_json(case orders.kind
   when 'booking' then (select array[court_id] from bookings where id = orders.id)
@@ -121,7 +128,12 @@ const CLOSED_TRANSFER_IDS = sql<string[]>`to_json(array(
 const selectOrderForViewer = prepareQuery(
   (db, bindParameter: ParameterBinder<{ orderId: string; viewerId: string; now: Date }>) =>
     selectOrdersWithLedger(db)
-      .select(LATEST_PAYMENT.as('payment'))
+      .select([SEATING.as('seating'), LATEST_PAYMENT.as('payment')])
+      .select(
+        selectLatestPayment(
+          sql`share_id is not null and payer_id = ${bindParameter('viewerId')}`,
+        ).as('sharePayment'),
+      )
       .select(
         selectSpendableCredit(sql.ref('orders.clubId'), bindParameter('viewerId')).as(
           'ownCreditTetri',
@@ -142,7 +154,7 @@ const selectOrderForViewer = prepareQuery(
       .where('orders.id', '=', bindParameter('orderId')),
 );
 
-/** Returns the order to its customer, its payers, its coach, the club's staff and administrators. */
+/** Returns the order to its customer, its coach, the club's staff and administrators, and a part of it to its match's players. */
 export async function getOrder(
   { db, clock }: Context,
   viewer: SessionUser,
@@ -157,23 +169,32 @@ export async function getOrder(
     coach: row.coachId === viewer.id && row.submittedAt !== null,
   };
   const viewingPayee = PAYEES.find((payee) => isViewerByPayee[payee]);
-  const isPayer =
-    row.userId === viewer.id || row.entries.some(({ payerId }) => payerId === viewer.id);
-  if (!viewingPayee && !isPayer) throw createNotFoundError('orderId');
+  const isCustomer =
+    row.userId === viewer.id ||
+    row.entries.some(({ payerId, shareId }) => payerId === viewer.id && !shareId);
+  const hasFullView = Boolean(viewingPayee) || isCustomer;
+  if (!hasFullView && !isShareHolder(row, viewer.id)) throw createNotFoundError('orderId');
 
-  const { payment, holdExpiresAt } = row;
+  const { holdExpiresAt } = row;
+  const payment = row.sharePayment ?? (hasFullView ? row.payment : null);
+  const shares = computeShares(row, now);
   const summary = toOrderSummary(row, viewingPayee, now);
   const transfers = listTransfers(row.entries);
   const formatInstant = (instant: Date | string) =>
     formatTimestamp(new Date(instant), row.club.timeZone);
+  const payableAmounts = [
+    !row.sharePayment && summary.dueTetri,
+    findSeatShare(shares, viewer.id)?.payableTetri,
+  ];
   const canUseCheckout =
     payment?.payerId === viewer.id &&
     new Date(payment.expiresAt) > now &&
-    payment.amountTetri === summary.dueTetri;
+    payableAmounts.includes(payment.amountTetri);
   const canReviewShifts = hasClubPermission({ ...viewer, clubRole: row.clubRole }, 'reviewShifts');
   const isOwnHold = summary.status === 'held' && row.userId === viewer.id;
-  return {
+  const order: Order = {
     ...summary,
+    shares,
     refusals: {
       cash: isOwnHold ? await findCashRefusal({ db, now }, row.club, row, viewer.id) : null,
       card: findCheckoutRefusal(row.checkoutWaitMinutes),
@@ -198,6 +219,9 @@ export async function getOrder(
     holdExpiresAt: holdExpiresAt && holdExpiresAt > now ? formatInstant(holdExpiresAt) : null,
     ...toCancellationTerms(row, row.club, now),
   };
+  return hasFullView
+    ? order
+    : toPlayerView(order, viewer.id, formatInstant(computeLeaveDeadline(row, viewer.id)));
 }
 
 export async function listOrders(
@@ -212,7 +236,7 @@ export async function listOrders(
     .where('submittedAt', 'is not', null)
     .where((eb) => eb.and({ customerId }))
     .$if(balanceStatus === 'unpaid', (query) => query.where(isUnpaid(now)))
-    .$if(balanceStatus === 'overpaid', (query) => query.where(IS_OVERPAID))
+    .$if(balanceStatus === 'overpaid', (query) => query.where(HAS_PENDING_RETURNS))
     .$if(isCoachCustomer === true, (query) => query.where('customers.clubId', 'is', null))
     .$if(isCancelledLate === true, (query) => query.where(isRecentLateCancellation(now)))
     .$if(isSale !== undefined, (query) => query.where((eb) => (isSale ? IS_SALE : eb.not(IS_SALE))))

@@ -3,9 +3,10 @@ import { confirmOrderWithoutCard, payByCard } from './cardPayments.ts';
 import { collectDebt } from './collectDebt.ts';
 import { payFromCredit } from './creditPayments.ts';
 import { listMoneyLines } from './listMoneyLines.ts';
-import { changeOrder, returnOverpayment, takePayment, waiveFee } from './payeeActions.ts';
+import { changeOrder, returnOverpayment, takeSharedPayment, waiveFee } from './payeeActions.ts';
 import { getOrder, listOrders } from './readOrders.ts';
 import { cancelSale, correctDeskTransfer } from './sales.ts';
+import { setDirectPayment } from './shares/setDirectPayment.ts';
 import { reverseWriteOff, writeOffDebts } from './writeOffs.ts';
 
 export const orderRoutes = [
@@ -20,6 +21,11 @@ export const orderRoutes = [
       return payOrder(context, user, { ...params, ...body }, idempotency);
     },
   }),
+  defineRoute('PUT /orders/:orderId/shares/:occupantId', {
+    access: 'user',
+    handler: ({ context, user, params, body }) =>
+      setDirectPayment(context, user, params, body.isPaidDirectly),
+  }),
   defineRoute('POST /orders/:orderId/confirmation', {
     access: 'user',
     handler: ({ context, user, params }) => confirmOrderWithoutCard(context, user, params.orderId),
@@ -31,7 +37,7 @@ export const orderRoutes = [
   }),
   defineRoute('POST /clubs/:clubId/orders/:orderId/desk-payments', {
     access: 'takePayments',
-    handler: (request) => changeOrder(request, request.staff, takePayment, request.body),
+    handler: (request) => changeOrder(request, request.staff, takeSharedPayment, request.body),
   }),
   defineRoute('POST /clubs/:clubId/orders/:orderId/desk-returns', {
     access: 'takePayments',

@@ -29,10 +29,10 @@ export async function insertPendingPayment(
   assertNoRefusal(findCheckoutRefusal(waitMinutes));
 }
 
-/** Whether the order's latest payment is this one, and can still be paid. */
+/** Whether the latest payment of the share, or else of the customer, is this one, and can still be paid. */
 export async function hasOpenCheckout(
   { db, now }: Transaction,
-  { orderId, payerId, amountTetri }: NewPayment,
+  { orderId, payerId, shareId = null, amountTetri }: NewPayment,
 ): Promise<boolean> {
   const latestPayment = await db
     .selectFrom('payments')
@@ -40,17 +40,22 @@ export async function hasOpenCheckout(
       eb.and({ payerId, amountTetri, status: 'pending' }).and('expiresAt', '>', now).as('isOpen'),
     )
     .where('orderId', '=', orderId)
+    .where('shareId', 'is not distinct from', shareId)
     .orderBy('sequenceNumber', 'desc')
     .limit(1)
     .executeTakeFirst();
   return Boolean(latestPayment?.isOpen);
 }
 
-/** Creates the provider's checkout for the latest pending payment of `orderId`, unless it has one. */
+/**
+ * Creates the provider's checkout for the customer's latest pending payment of `orderId`, unless it
+ * has one. With `share`, the payment is that payer's, and the bank's page returns to the match.
+ */
 export async function openCheckout(
   context: Context,
   orderId: string,
   language: Language,
+  share?: { payerId: string; matchId: string },
 ): Promise<void> {
   const { db, config, logger } = context;
   const payment = await db
@@ -58,12 +63,14 @@ export async function openCheckout(
     .innerJoin('orders', 'orders.id', 'orderId')
     .select(['payments.id', 'payerId', 'providerPaymentId', 'kind', 'amountTetri', 'expiresAt'])
     .where('orderId', '=', orderId)
+    .where((eb) => (share ? eb('payerId', '=', share.payerId) : eb('shareId', 'is', null)))
     .where('payments.status', '=', 'pending')
     .where('providerPaymentId', 'is', null)
     .orderBy('sequenceNumber', 'desc')
     .executeTakeFirst();
   if (!payment) return;
 
+  const subjectPath = share ? `match/${share.matchId}` : `${payment.kind}/${orderId}`;
   const checkout = await requirePaymentProvider(context)
     .createPayment({
       paymentId: payment.id,
@@ -71,7 +78,7 @@ export async function openCheckout(
       expiresAt: payment.expiresAt,
       language,
       callbackUrl: config.publicUrl + PAYMENT_CALLBACK_PATH,
-      returnUrl: `${config.publicUrl}/payment-return/${payment.kind}/${orderId}`,
+      returnUrl: `${config.publicUrl}/payment-return/${subjectPath}`,
     })
     .catch(async (error: unknown) => {
       logger.error({ err: error, paymentId: payment.id }, 'creating a checkout failed');

@@ -24,7 +24,7 @@ export function recordPaymentStatus(
         query.where('providerPaymentId', 'is', null),
       )
       .where('status', 'not in', ['paid', status])
-      .returning(['id', 'orderId', 'payerId', 'amountTetri', 'providerPaymentId'])
+      .returning(['id', 'orderId', 'payerId', 'shareId', 'amountTetri', 'providerPaymentId'])
       .executeTakeFirst();
     if (!row) return;
     if (status === 'paid') await transaction.emitEvent('paymentCaptured', row);

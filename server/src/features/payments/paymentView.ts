@@ -1,5 +1,5 @@
 import type { Payment } from '@padel/core/contract/payments.ts';
-import { sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 
 const PAYMENT_STATUS = sql`coalesce((
   select case
@@ -7,10 +7,19 @@ const PAYMENT_STATUS = sql`coalesce((
     when sum(refunds.amount_tetri) = payments.amount_tetri then 'refunded' end
   from refunds where payment_id = payments.id), payments.status)`;
 
-/** The latest card payment of the query's row of `orders`. */
-export const LATEST_PAYMENT = sql<(Payment & { payerId: string; expiresAt: string }) | null>`(
-  select json_build_object(
-    'id', payments.id, 'amountTetri', payments.amount_tetri, 'status', ${PAYMENT_STATUS},
-    'checkoutUrl', case when payments.status = 'pending' then checkout_url end,
-    'payerId', payer_id, 'expiresAt', expires_at)
-  from payments where order_id = orders.id order by sequence_number desc limit 1)`;
+type LatestPayment = Payment & { payerId: string; expiresAt: string };
+
+/** Selects the latest card payment of the query's row of `orders` that matches `condition`. */
+export function selectLatestPayment(
+  condition: Expression<unknown>,
+): RawBuilder<LatestPayment | null> {
+  return sql`(
+    select json_build_object(
+      'id', payments.id, 'amountTetri', payments.amount_tetri, 'status', ${PAYMENT_STATUS},
+      'checkoutUrl', case when payments.status = 'pending' then checkout_url end,
+      'payerId', payer_id, 'expiresAt', expires_at)
+    from payments where order_id = orders.id and ${condition} order by sequence_number desc limit 1)`;
+}
+
+/** The customer's latest card payment. */
+export const LATEST_PAYMENT = selectLatestPayment(sql`share_id is null`);

@@ -4,7 +4,7 @@ import type { Transaction } from '../../context.ts';
 import { eraseCustomers } from '../customers/accountLinks.ts';
 import { belongsToUser } from '../orders/orderRows.ts';
 import { deletePhotoJob } from '../photos/photoStore.ts';
-import type { Account } from './ownRows.ts';
+import { type Account, isOwnShareEntry } from './ownRows.ts';
 
 async function eraseProfile({ db, now }: Transaction, { id }: Account) {
   await db
@@ -49,7 +49,7 @@ async function eraseActivity({ db }: Transaction, { id }: Account) {
   await db.deleteFrom('invitations').where('inviterId', '=', id).execute();
 }
 
-/** What staff or a coach wrote about an order can name its customer, and a reversal's reason its coach. */
+/** What staff or a coach wrote about an order can name its customer, and a reversal's reason its coach or payer. */
 async function eraseOrderTexts({ db }: Transaction, { id }: Account) {
   const orderIds = db.selectFrom('orders').select('id').where(belongsToUser(id));
   for (const table of ['bookings', 'lessons'] as const)
@@ -64,7 +64,7 @@ async function eraseOrderTexts({ db }: Transaction, { id }: Account) {
     .set({ reason: null })
     .where('reversedTransferId', 'is not', null)
     .where('reason', 'is not', null)
-    .where((eb) => eb('orderId', 'in', orderIds).or('coachId', '=', id))
+    .where((eb) => eb('orderId', 'in', orderIds).or('coachId', '=', id).or(isOwnShareEntry(id)))
     .execute();
 }
 

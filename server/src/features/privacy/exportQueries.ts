@@ -5,7 +5,7 @@ import { IS_SALE, selectChargeSum, selectReceivedSum } from '../ledger/readLedge
 import { hasParticipant } from '../matches/listMatches.ts';
 import { belongsToUser, isPayableTo } from '../orders/orderRows.ts';
 import { hasPhoneHash } from '../users/phoneHashes.ts';
-import type { Account } from './ownRows.ts';
+import { type Account, isOwnShareEntry, selectOwnShares } from './ownRows.ts';
 
 /** Any club can invite or ban a number, also one whose name no administrator has approved. */
 const LISTED_CLUB_NAME = sql`case when clubs.status = 'active' then clubs.name end`.as('clubName');
@@ -114,6 +114,10 @@ export function selectOrderData(db: Database, { id }: Account) {
       .where('orderId', 'in', ownOrderIds)
       .orderBy('id'),
     ledgerEntries: entries.where('orderId', 'in', ownOrderIds),
+    shares: selectOwnShares(db, id)
+      .select(['orderId', 'matchId', 'status', 'isPaidDirectly'])
+      .orderBy('sequenceNumber'),
+    shareEntries: entries.where(isOwnShareEntry(id)),
     coachLedgerEntries: entries.select('bankReference').where('coachId', '=', id),
     payments: db
       .selectFrom('payments')

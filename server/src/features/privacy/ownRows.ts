@@ -17,6 +17,15 @@ export function getAccount(db: Database, userId: string) {
 
 export type Account = Awaited<ReturnType<typeof getAccount>>;
 
+export function selectOwnShares(db: Database, userId: string) {
+  return db.selectFrom('shares').where('shares.userId', '=', userId);
+}
+
+/** Matches the rows of `ledger_entries` that pay or return the account's shares. */
+export function isOwnShareEntry(userId: string): RawBuilder<SqlBool> {
+  return sql`(order_id, share_id) in (select order_id, id from shares where user_id = ${userId})`;
+}
+
 /** Matches the account's holds and requests, and its confirmed bookings and lessons that have not started. */
 export function isCancellable(userId: string, now: Date): RawBuilder<SqlBool> {
   return sql`${belongsToUser(userId)} and orders.kind <> 'tournament' and not ${IS_SALE}

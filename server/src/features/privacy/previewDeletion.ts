@@ -11,6 +11,7 @@ import { involvesUser, IS_ACTIVE } from '../tournaments/listTournaments.ts';
 import { listAdminIds } from '../users/administrators.ts';
 import { getAccount } from './ownRows.ts';
 import { previewCoachAmounts, previewOwnOrders, sumCustomerAmounts } from './previewMoney.ts';
+import { previewOwnShares } from './previewShares.ts';
 
 async function countUpcomingActivities(db: Database, userId: string, now: Date) {
   const counts = [
@@ -63,6 +64,7 @@ export async function previewDeletion(
   const now = clock.getTime();
   const account = await getAccount(db, userId);
   const orders = await previewOwnOrders(db, userId, now);
+  const shares = await previewOwnShares(db, userId, now);
   const cancellations = orders.filter(({ order }) => order.isCancelled);
   const countOrders = (kind: OrderKind) =>
     cancellations.filter(({ order }) => order.kind === kind).length;
@@ -73,13 +75,14 @@ export async function previewDeletion(
       lessons: countOrders('lesson'),
       ...(await countUpcomingActivities(db, userId, now)),
     },
-    refundTetri: sumAmounts(returns.filter(({ method }) => method === 'card')),
+    refundTetri: shares.refundTetri + sumAmounts(returns.filter(({ method }) => method === 'card')),
     forfeitedTetri: cancellations.reduce(
       (totalTetri, { feeTetri, dueTetri }) => totalTetri + feeTetri - dueTetri,
-      0,
+      shares.forfeitedTetri,
     ),
     openAmounts: [
-      ...sumCustomerAmounts(orders, await listOwnCredits(db, userId)),
+      ...sumCustomerAmounts(orders, [...(await listOwnCredits(db, userId)), ...shares.credits]),
+      ...shares.openAmounts,
       ...(account.isCoach ? await previewCoachAmounts(db, userId, now) : []),
     ],
     hiddenClubNames: await listSolelyManagedClubNames(db, userId),

@@ -8,7 +8,7 @@ import {
   splitAmountDue,
   sumAmounts,
 } from '@padel/core/domain/billing/ledger.ts';
-import { planReturns } from '@padel/core/domain/billing/payments.ts';
+import { isCustomerMoney, planReturns } from '@padel/core/domain/billing/payments.ts';
 import { type CancellationReason, formatReference } from '@padel/core/domain/orders.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
@@ -33,7 +33,7 @@ function selectOrderLedgers(db: Database) {
     .orderBy('orders.id');
 }
 
-/** Returns the fee, the debt and the returns of `order`: after its cancellation if `isCancelled`. */
+/** Returns the fee, the debt and the customer's returns of `order`: after its cancellation if `isCancelled`. */
 function previewOrder<Row extends OrderRow & Ledger & { isCancelled: SqlBool }>(
   order: Row,
   reason: CancellationReason,
@@ -42,7 +42,7 @@ function previewOrder<Row extends OrderRow & Ledger & { isCancelled: SqlBool }>(
   const outcome = order.isCancelled
     ? previewCancellation(order, getFeeTerms(order, reason, now))
     : { ...computeBalance(order), ...splitAmountDue(order.dueTetri), returns: planReturns(order) };
-  return { order, ...outcome };
+  return { order, ...outcome, returns: outcome.returns.filter(isCustomerMoney) };
 }
 
 /** Previews the account's orders that its deletion cancels, and any other whose amount due is not 0. */

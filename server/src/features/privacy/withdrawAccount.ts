@@ -33,5 +33,5 @@ export async function withdrawAccount(
   await withdrawFromTournaments(transaction, id);
   for (const order of await lockOrders(transaction, isCancellable(id, transaction.now)))
     await cancelOrder(transaction, order, { reason: 'player', actorId: id });
-  await withdrawFromMatches(transaction, id);
+  await withdrawFromMatches(transaction, id, { isVoluntary: true });
 }

@@ -1,0 +1,65 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/shares.ts';
+
+export default {
+  shares: {
+    title: 'წილები',
+    unpaid: 'გადაუხდელია {{amountTetri, price}}',
+    paidMeDirectly: 'პირადად გადამიხადა',
+    paidDirectly: 'გადახდილია დამჯავშნელთან',
+    ownFreeSeat: 'თუ არავინ შემოვა, თქვენ იხდით',
+    freeSeat: 'თუ არავინ შემოვა, დამჯავშნელი იხდის',
+    retained: 'გვიან გავიდა. დაბრუნდება, როცა ახალი მოთამაშე გადაიხდის',
+    payHint: 'გადახდა კლუბშიც შეგიძლიათ, თამაშის დასრულებამდე.',
+    payBookerHint: 'თქვენი წილი კორტის დამჯავშნელს გადაუხადეთ.',
+    prepaidHint:
+      'კორტი გადახდილი გაქვთ. რასაც სხვები კლუბს გადაუხდიან, თამაშის შემდეგ დაგიბრუნდებათ.',
+    leaveUntil: 'წილის დაბრუნებით გასვლის ბოლო ვადაა {{deadline, dateAndTime}}.',
+    leaveLate:
+      'თუ გახვალთ, გადახდილი წილი მხოლოდ მაშინ დაგიბრუნდებათ, როცა ახალი მოთამაშე თავისას გადაიხდის.',
+    reminderLine: 'თქვენი წილი გადაუხდელია: {{amountTetri, price}}',
+    moveLine:
+      'წილი ახლა არის {{amountTetri, price}}. წილის დაბრუნებით გასვლა შეგიძლიათ 24 საათში, დაწყებამდე.',
+    desk: {
+      title: 'გადამხდელები',
+      dueShare: 'გადასახდელია წილი',
+      dueRest: 'გადასახდელია ჯავშნის დანარჩენი',
+      covered: 'დაფარა დამჯავშნელმა',
+      choosePayers: 'აირჩიეთ, ვინ იხდის',
+    },
+  },
+  orders: {
+    returnToCard: 'ბარათზე დაგიბრუნდებათ: {{amountTetri, price}}',
+  },
+  effects: {
+    shareReturned: 'ბრუნდება მოთამაშის წილი: {{name}}, {{amountTetri, price}}',
+    guestShareReturned: 'კლუბი სტუმრის წილს პირადად დააბრუნებს: {{amountTetri, price}}',
+    ownShareReturned: 'წილი ბრუნდება. $t(orders.pendingReturn.{{route}}): {{amountTetri, price}}',
+    shareRetained:
+      'უფასო გაუქმების ვადა ამოიწურა. წილი ({{amountTetri, price}}) მხოლოდ მაშინ დაბრუნდება, როცა ახალი მოთამაშე თავისას გადაიხდის',
+  },
+  errors: {
+    share_not_payable: 'კლუბი ამ წილს ვეღარ მიიღებს. ის კორტის დამჯავშნელს უნდა გადაუხადონ.',
+    share_already_paid: 'ეს წილი უკვე გადახდილია, ამიტომ არაფერი ჩაწერილა.',
+  },
+  messages: {
+    matches: {
+      sharePaid: {
+        title: 'წილი გადახდილია: {{actorName}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      shareMarkedPaid: {
+        title: 'თქვენი წილი გადახდილად მოინიშნა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      shareMarkedUnpaid: {
+        title: 'თქვენი წილი გადახდილად აღარ ითვლება',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      shareReturned: {
+        title: 'წილიდან თანხა გიბრუნდებათ',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;

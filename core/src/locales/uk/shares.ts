@@ -1,0 +1,65 @@
+import type { Translation } from '../../i18n/catalog.ts';
+import type english from '../en/shares.ts';
+
+export default {
+  shares: {
+    title: 'Частки',
+    unpaid: 'Не сплачено {{amountTetri, price}}',
+    paidMeDirectly: 'Мені віддали особисто',
+    paidDirectly: 'Віддано тому, хто бронював',
+    ownFreeSeat: 'Якщо ніхто не прийде, платите ви',
+    freeSeat: 'Якщо ніхто не прийде, платить той, хто бронював',
+    retained: 'Пізній вихід. Повернеться, коли заплатить новий гравець',
+    payHint: 'Можна заплатити й у клубі, до кінця гри.',
+    payBookerHint: 'Віддайте свою частку тому, хто бронював корт.',
+    prepaidHint: 'Ви сплатили за корт. Те, що інші заплатять клубу, повернеться вам після гри.',
+    leaveUntil: 'Вийти з поверненням частки можна до: {{deadline, dateAndTime}}.',
+    leaveLate:
+      'Якщо ви вийдете, сплачена частка повернеться, лише коли новий гравець заплатить свою.',
+    reminderLine: 'Вашу частку за корт не сплачено: {{amountTetri, price}}',
+    moveLine:
+      'Частка тепер {{amountTetri, price}}. Вийти з поверненням частки можна протягом 24 годин, до початку гри.',
+    desk: {
+      title: 'Хто платить',
+      dueShare: 'До сплати: частка',
+      dueRest: 'До сплати: решта бронювання',
+      covered: 'Покрито тим, хто бронював',
+      choosePayers: 'Оберіть, хто платить',
+    },
+  },
+  orders: {
+    returnToCard: 'Повернеться на вашу картку: {{amountTetri, price}}',
+  },
+  effects: {
+    shareReturned: 'Повертається частка гравця: {{name}}, {{amountTetri, price}}',
+    guestShareReturned: 'Клуб особисто поверне частку гостя: {{amountTetri, price}}',
+    ownShareReturned:
+      'Частка повертається. $t(orders.pendingReturn.{{route}}): {{amountTetri, price}}',
+    shareRetained:
+      'Строк безкоштовного скасування минув. Частка ({{amountTetri, price}}) повернеться, лише коли новий гравець заплатить свою',
+  },
+  errors: {
+    share_not_payable: 'Клуб уже не може прийняти цю частку. Її віддають тому, хто бронював корт.',
+    share_already_paid: 'Цю частку вже сплачено, тому нічого не записано.',
+  },
+  messages: {
+    matches: {
+      sharePaid: {
+        title: 'Частку сплачено: {{actorName}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      shareMarkedPaid: {
+        title: 'Вашу частку позначено як сплачену',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      shareMarkedUnpaid: {
+        title: 'З вашої частки знято позначку про оплату',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      shareReturned: {
+        title: 'Вам повертаються гроші за частку',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+    },
+  },
+} satisfies Translation<typeof english>;
