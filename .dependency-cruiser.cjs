@@ -9,6 +9,7 @@ const FEATURE_LAYERS = [
   ['availability', 'commitments', 'credit'],
   ['activity', 'calls', 'shifts', 'bookings', 'coaches'],
   ['matches', 'tournaments', 'lessons', 'slotAlerts'],
+  ['classes'],
   ['profiles', 'players', 'clubSettings', 'clubCalendar', 'linkPreviews'],
   ['clubImport', 'clubExport', 'clubReports', 'privacy', 'products'],
   ['admin', 'status', 'system', 'telegram'],
@@ -36,6 +37,7 @@ const APP_FEATURE_LAYERS = [
   ['matches', 'tournaments', 'coaches', 'clubSettings', 'clubExport', 'clubReports'],
   ['activity', 'shifts'],
   ['lessons', 'players', 'clubCalendar', 'clubImport', 'admin'],
+  ['classes'],
   ['bookings', 'clubs'],
   ['profiles'],
 ];

@@ -10,5 +10,7 @@ export const APP_LINK_PATH_PREFIXES = [
   '/tournaments/',
   '/coaches/',
   '/lessons/',
+  '/classes/',
+  '/enrollments/',
   '/players/',
 ];

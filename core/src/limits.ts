@@ -23,6 +23,7 @@ export const LIMITS = {
   announcementsPerDay: 3,
   webSocketMessageBytes: 4 * KILOBYTE,
   pageSize: 100,
+  coachesPerFreeTimeQuery: 10,
   amountTetri: 10_000_000,
   /** A payout or a settlement, which covers many orders. */
   balanceTetri: 1_000_000_000,
@@ -36,6 +37,10 @@ export const ACCOUNT_LIMITS = {
   movesPerBooking: 5,
   enteredLessonHours: 60,
   enteredLessonsPerDay: 100,
+  classHours: 150,
+  classesPerDay: 100,
+  unpaidEnrollments: 12,
+  enteredEnrollmentsPerDay: 500,
   tournamentsWithCourts: 2,
   tournamentsPerClub: 2,
   organisedTournaments: 6,

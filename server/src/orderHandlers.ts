@@ -30,21 +30,31 @@ type OrderStep<Result = void, Details = void> = (
   details: Details,
 ) => Promise<Result>;
 
-/** What a kind of order adds to the steps that all orders share. */
-export type OrderHandler = Readonly<{
+/** The steps of a kind that can start as a card hold. */
+type HoldSteps = {
   /** Takes the locks that the next two need, which precede the order's. */
   lockResources: OrderStep;
   /** Keeps what a running hold has reserved. Returns `undefined` if that is gone. */
   confirmReservation: OrderStep<SubmittedState | undefined>;
   /** Reserves again after an expired hold. Returns `undefined` if that is no longer possible. */
   restoreReservation: OrderStep<SubmittedState | undefined>;
-  /** Releases what a cancelled order holds besides its courts. */
-  releaseReservation: OrderStep<void, OrderCancellation & { shareReturns: readonly ShareReturn[] }>;
-  /** Gives a submitted order another court at the same time, and notifies. Both courts are locked. */
-  moveToCourt: OrderStep<void, { courtId: string; actorId: string }>;
   announceSubmission: OrderStep<void, { isRestored: boolean }>;
-  announceCancellation: OrderStep<void, OrderCancellation & CancellationAmounts>;
-}>;
+};
+
+type CourtStep = OrderStep<void, { courtId: string; actorId: string }>;
+
+/** What a kind of order adds to the steps that all orders share. It has all of `HoldSteps` or none. */
+export type OrderHandler = Readonly<
+  (HoldSteps | Partial<Record<keyof HoldSteps, never>>) & {
+    /** Releases what a cancelled order holds besides its courts. */
+    releaseReservation: OrderStep<void, OrderCancellation & { shareReturns: readonly ShareReturn[] }>;
+    announceCancellation: OrderStep<void, OrderCancellation & CancellationAmounts>;
+    /** Gives a submitted order another court at the same time, and notifies. Both courts are locked. */
+    moveToCourt?: CourtStep;
+    /** Stores and announces the court that was reserved for an order when its club became managed. */
+    assignCourt?: CourtStep;
+  }
+>;
 
 /** A sale and a tournament's order have no handler: neither is ever held, and each has one way to be cancelled. */
 export type OrderHandlers = Readonly<Partial<Record<OrderKind, OrderHandler>>>;

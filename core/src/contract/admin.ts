@@ -28,7 +28,7 @@ export type AdminCity = typeof AdminCity.infer;
 
 /** An item of `conflicts` in the error `courts_not_reservable`. `name` is the coach's or the organiser's. */
 export type CourtConflict = {
-  kind: 'lesson' | 'tournament';
+  kind: 'lesson' | 'class' | 'tournament';
   name: string | null;
   startsAt: string;
 };

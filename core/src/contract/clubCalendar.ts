@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { LIMITS } from '../limits.ts';
+import { ClassStudent } from './classes.ts';
 import { BookingEntry, clubBookingRoutes } from './clubCalendarBookings.ts';
 import { ClubKind, CourtSummary } from './clubs.ts';
 import { OrderCustomer, OrderStatus, PendingReturn, ProviderCancellation } from './orders.ts';
@@ -16,22 +17,23 @@ const CourtTime = type({
   endsAt: 'string',
 });
 
-/** The customer is the student or the organiser. The amounts due and overpaid are the whole order's. */
+/** The customer is a lesson's student, a class's coach or the organiser. The amounts due and overpaid are the whole order's. */
 const LessonOrTournamentEntry = CourtTime.merge(OrderCustomer).merge({
-  kind: "'lesson' | 'tournament'",
+  kind: "'lesson' | 'class' | 'tournament'",
   status: OrderStatus,
   isNoShow: 'boolean',
   dueTetri: 'number',
   overpaidTetri: 'number',
   deskPaidTetri: 'number',
   isWrittenOff: 'boolean',
-  /** The coach's name, or the tournament's title. */
+  /** A lesson's coach, or the title of a class or a tournament. */
   title: 'string | null',
   courtPriceTetri: 'number',
   /** How a student has paid the whole lesson, if they have. */
   'lessonPayment?': "'card' | 'cash' | null",
   'playerCount?': 'number',
   'maxPlayers?': 'number',
+  'students?': ClassStudent.array(),
 });
 export type LessonOrTournamentEntry = typeof LessonOrTournamentEntry.infer;
 
@@ -118,7 +120,7 @@ export const clubCalendarRoutes = {
     response: CalendarDay,
   },
   'POST /clubs/:clubId/reservations/:ownerId/revocation': {
-    summary: "Cancels the lesson or tournament ownerId, which uses the club's courts",
+    summary: "Cancels the lesson, class or tournament ownerId, which uses the club's courts",
     body: ProviderCancellation,
   },
   'GET /clubs/:clubId/court-block-preview': {

@@ -17,6 +17,7 @@ const ClubReport = type({
     kindAmountsTetri: {
       booking: 'number',
       lesson: 'number',
+      class: 'number',
       tournament: 'number',
       sale: 'number',
       credit_purchase: 'number',

@@ -92,7 +92,7 @@ const ClubSettings = ClubSummary.merge({
 export type ClubSettings = typeof ClubSettings.infer;
 
 const ReservationOutsideHours = type({
-  kind: "'booking' | 'lesson' | 'tournament'",
+  kind: "'booking' | 'lesson' | 'class' | 'tournament'",
   /** The id of the booking, lesson or tournament. */
   ownerId: 'string',
   courtName: 'string',

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { LESSON_KINDS } from '../domain/lessons.ts';
-import { SPORTS } from '../enums.ts';
+import { LANGUAGES, SPORTS } from '../enums.ts';
 import { LIMITS } from '../limits.ts';
 import { BookingDuration } from './availability.ts';
 import { ClubSummary } from './clubs.ts';
@@ -11,6 +11,7 @@ import {
   FreeText,
   Id,
   IntervalView,
+  LanguageSchema,
   LocalDate,
   PageQuery,
   Precondition,
@@ -39,10 +40,15 @@ const LessonType = type({
   durationMinutes: BookingDuration,
   /** The coach's price, without the court. */
   priceTetri: 'number',
+  /** Null if the lesson takes only one student. */
+  extraStudentPriceTetri: 'number | null',
 });
 export type LessonType = typeof LessonType.infer;
 
 const CoachListItem = UserSummary.merge({
+  languages: LanguageSchema.array(),
+  /** The beginning of the bio, in the caller's language or else in English. */
+  bioExcerpt: 'string',
   clubIds: 'string[]',
   /** The lowest price of a lesson type, without the court. */
   minPriceTetri: 'number',
@@ -52,6 +58,7 @@ export type CoachListItem = typeof CoachListItem.infer;
 const CoachDetails = UserSummary.merge({
   sports: SportSchema.array(),
   bios: Bios,
+  languages: LanguageSchema.array(),
   isAutoAccepting: 'boolean',
   clubs: ClubSummary.array(),
   lessonTypes: LessonType.array(),
@@ -126,6 +133,7 @@ const CoachAccount = CoachApplications.merge({
   id: 'string',
   sports: SportSchema.array(),
   bios: Bios,
+  languages: LanguageSchema.array(),
   isAutoAccepting: 'boolean',
   clubs: CoachClub.array(),
   lessonTypes: LessonType.array(),
@@ -175,6 +183,18 @@ export const coachRoutes = {
     query: PageQuery.merge({ 'cityId?': Id, 'sport?': SportSchema, 'cursor?': Id }),
     response: definePage(CoachListItem),
   },
+  'GET /coaches/free-times': {
+    summary: 'The next free time of a few coaches, by comma-separated ids, at one club or at any',
+    query: type({
+      coachIds: type.string
+        .pipe((text) => text.split(','))
+        .to(Id.array().atMostLength(LIMITS.coachesPerFreeTimeQuery)),
+      sport: SportSchema,
+      'clubId?': Id,
+    }),
+    /** `nextFreeAt` is the first bookable start of the coach's shortest lesson type, within 7 dates. */
+    response: type({ items: type({ id: 'string', nextFreeAt: 'string | null' }).array() }),
+  },
   'GET /coaches/:coachId': {
     summary: 'A certified coach, by user id',
     response: CoachDetails,
@@ -208,15 +228,22 @@ export const coachRoutes = {
     maxUploadBytes: LIMITS.photoBytes,
   },
   'PATCH /me/coach': {
-    summary: "Changes the coach's bios or automatic acceptance",
+    summary: "Changes the coach's bios, languages or automatic acceptance",
     body: Precondition.merge({
       'bios?': { 'en?': FreeText, 'ka?': FreeText, 'ru?': FreeText, 'uk?': FreeText },
+      'languages?': LanguageSchema.array().atLeastLength(1).atMostLength(LANGUAGES.length),
       'isAutoAccepting?': 'boolean',
     }),
   },
   'PUT /me/coach/lesson-types': {
-    summary: 'Adds a lesson type, or sets the price of the one with this sport, kind and duration',
-    body: LessonType.omit('id').merge({ priceTetri: AmountTetri }).merge(Precondition),
+    summary: 'Adds a lesson type, or sets the prices of the one with this sport, kind and duration',
+    body: LessonType.pick('sport', 'kind', 'durationMinutes')
+      .merge(Precondition)
+      .merge({
+        priceTetri: AmountTetri,
+        /** If absent, the saved value stays. */
+        'extraStudentPriceTetri?': AmountTetri.or('null'),
+      }),
     response: LessonType,
   },
   'DELETE /me/coach/lesson-types/:lessonTypeId': {

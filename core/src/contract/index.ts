@@ -4,6 +4,7 @@ import { authErrors, authRoutes } from './auth.ts';
 import { availabilityErrors, availabilityRoutes } from './availability.ts';
 import { bookingErrors, bookingRoutes } from './bookings.ts';
 import { callErrors, callRoutes } from './calls.ts';
+import { classErrors, classRoutes } from './classes.ts';
 import { clubCalendarErrors, clubCalendarRoutes } from './clubCalendar.ts';
 import { clubExportRoutes } from './clubExport.ts';
 import { clubImportErrors, clubImportRoutes } from './clubImport.ts';
@@ -68,6 +69,7 @@ export const routes = {
   ...adminRoutes,
   ...moderationRoutes,
   ...lessonRoutes,
+  ...classRoutes,
   ...profileRoutes,
   ...statusRoutes,
 };
@@ -99,6 +101,7 @@ export const errorStatuses = {
   ...adminErrors,
   ...moderationErrors,
   ...lessonErrors,
+  ...classErrors,
   ...profileErrors,
   ...limitErrors,
 };

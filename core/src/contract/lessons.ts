@@ -1,22 +1,28 @@
 import { type } from 'arktype';
+import { MAX_EXTRA_STUDENTS } from '../domain/lessons.ts';
+import { BookingDuration } from './availability.ts';
 import { ClubSummary, CourtSummary } from './clubs.ts';
 import { LessonKindSchema } from './coaches.ts';
-import { CancellationExpectations, OrderState, ProviderCancellation } from './orders.ts';
+import { CancellationExpectations, Order, OrderState, ProviderCancellation } from './orders.ts';
 import {
   AmountTetri,
   definePage,
   FreeText,
+  GridMinute,
   Id,
   Instant,
+  LocalDate,
   Name,
   PageQuery,
   PaymentMethodSchema,
   PhoneText,
+  QueryInteger,
   SportSchema,
   UserSummary,
 } from './primitives.ts';
-import { PaymentRefusals } from './refusals.ts';
+import { PaymentRefusals, RefusalView } from './refusals.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
+import { Occurrence, SeriesScope, SkippedDates, WeekCount } from './series.ts';
 
 const Lesson = OrderState.merge({
   coach: UserSummary,
@@ -27,6 +33,10 @@ const Lesson = OrderState.merge({
   club: ClubSummary,
   /** Null at an external club. */
   court: CourtSummary.or('null'),
+  extraStudentCount: 'number',
+  /** Shared by the lessons of a weekly series. */
+  seriesId: 'string | null',
+  /** Includes the extra students. */
   coachPriceTetri: 'number',
   courtPriceTetri: 'number',
   /** Whether the coach holds cash for it. */
@@ -36,18 +46,22 @@ const Lesson = OrderState.merge({
 });
 export type Lesson = typeof Lesson.infer;
 
-const TaughtLesson = Lesson.merge({
-  /** For a lesson that the coach entered: a null id, and the name and phone as typed. */
-  student: { id: 'string | null', displayName: 'string | null', phone: 'string | null' },
-  note: 'string',
+/** One whom the coach entered has a null id, and the name and phone as typed. */
+export const Student = type({
+  id: 'string | null',
+  displayName: 'string | null',
+  phone: 'string | null',
 });
+
+const TaughtLesson = Lesson.merge({ student: Student, note: 'string' });
 export type TaughtLesson = typeof TaughtLesson.infer;
 
-/** Covers finished lessons, and the fees of late cancellations and no-shows. */
+/** Covers finished lessons and classes, and the fees of late cancellations and no-shows. */
 const MonthlyEarnings = type({
   /** The first date of the month. */
   month: 'string',
   lessonCount: 'number',
+  enrollmentCount: 'number',
   /** The coach's share, which the next three fields divide. */
   totalTetri: 'number',
   cardTetri: 'number',
@@ -58,11 +72,33 @@ const MonthlyEarnings = type({
 });
 export type MonthlyEarnings = typeof MonthlyEarnings.infer;
 
-const SlotChoice = type({ lessonTypeId: Id, clubId: Id, startsAt: Instant });
+const SlotChoice = type({
+  lessonTypeId: Id,
+  clubId: Id,
+  startsAt: Instant,
+  'extraStudentCount?': type('number.integer >= 0').atMost(MAX_EXTRA_STUDENTS),
+});
+
+export const StudentChoice = type({
+  /** One of the coach's records. Without it, `customerName` is required. */
+  'customerId?': Id,
+  'customerName?': Name,
+  'customerPhone?': PhoneText.or('null'),
+});
+
+export const CoachCancellation = ProviderCancellation.merge({ 'scope?': SeriesScope });
+export type CoachCancellation = typeof CoachCancellation.infer;
+
+const CashPayment = type({
+  isPaidInCash: 'boolean',
+  /** The amount that the coach saw. If another amount is due, nothing is recorded. */
+  'expectedAmountTetri?': AmountTetri,
+});
+export type CashPayment = typeof CashPayment.infer;
 
 export const lessonRoutes = {
   'GET /clubs/:clubId/lesson-quote': {
-    summary: 'Why the caller cannot book, or as its coach enter, such a lesson at this club',
+    summary: 'Why the caller cannot book such a lesson at this club',
     query: type({ lessonTypeId: Id }),
     response: type({ refusals: PaymentRefusals }),
   },
@@ -93,15 +129,28 @@ export const lessonRoutes = {
     query: PageQuery.merge({ period: "'requested' | 'upcoming' | 'past' = 'upcoming'" }),
     response: definePage(TaughtLesson),
   },
+  'GET /me/coach/schedule-quote': {
+    summary:
+      "The court's price and any conflict in each week of a lesson or a class that the coach plans",
+    query: type({
+      kind: "'enteredLesson' | 'class'",
+      clubId: Id,
+      sport: SportSchema,
+      date: LocalDate,
+      startMinute: QueryInteger.to(GridMinute),
+      durationMinutes: QueryInteger.to(BookingDuration),
+      weekCount: QueryInteger.to(WeekCount).default('1'),
+    }),
+    response: type({ occurrences: Occurrence.array(), refusal: RefusalView }),
+  },
   'POST /me/coach/lessons': {
-    summary: "Enters a student's cash lesson, which may be outside the coach's published hours",
-    body: SlotChoice.merge({
-      /** One of the coach's records. Without it, `customerName` is required. */
-      'customerId?': Id,
-      'customerName?': Name,
-      'customerPhone?': PhoneText.or('null'),
+    summary: "Enters a student's cash lesson or weekly series, also outside the published hours",
+    body: SlotChoice.merge(StudentChoice).merge({
       'note?': FreeText,
+      /** For one lesson, with its extra students. */
       'coachPriceTetri?': AmountTetri,
+      'weekCount?': WeekCount,
+      'skippedDates?': SkippedDates,
     }),
     response: TaughtLesson,
     status: 201,
@@ -115,23 +164,29 @@ export const lessonRoutes = {
     response: TaughtLesson,
   },
   'POST /me/coach/lessons/:lessonId/cancellation': {
-    summary: 'Declines a request or cancels a lesson',
-    body: ProviderCancellation,
+    summary: 'Declines a request, or cancels a lesson and any later weeks in `scope`',
+    body: CoachCancellation,
     response: TaughtLesson,
   },
   'PUT /me/coach/lessons/:lessonId/cash-payment': {
     summary: 'Records the amount due as cash that the coach has taken, or reverses that',
-    body: type({
-      isPaidInCash: 'boolean',
-      /** The amount that the coach saw. If another amount is due, nothing is recorded. */
-      'expectedAmountTetri?': AmountTetri,
-    }),
+    body: CashPayment,
     response: TaughtLesson,
   },
   'PUT /me/coach/lessons/:lessonId/no-show': {
     summary: 'Marks or unmarks a lesson that has started as missed',
     body: type({ isNoShow: 'boolean' }),
     response: TaughtLesson,
+  },
+  'PUT /me/coach/orders/:orderId/cash-payment': {
+    summary: 'Records or reverses the cash for a lesson or a spot in a class',
+    body: CashPayment,
+    response: Order,
+  },
+  'PUT /me/coach/orders/:orderId/no-show': {
+    summary: 'Marks or unmarks a lesson or a spot in a class as missed, once it has started',
+    body: type({ isNoShow: 'boolean' }),
+    response: Order,
   },
   'GET /me/coach/earnings': {
     summary: "The coach's earnings per month, newest first",

@@ -1,14 +1,14 @@
 /** The WebSocket endpoint, under the API prefix. */
 export const LIVE_PATH = '/live';
 
-type ChannelKind = 'admin' | 'club' | 'coach' | 'match' | 'tournament' | 'user';
+type ChannelKind = 'admin' | 'class' | 'club' | 'coach' | 'match' | 'tournament' | 'user';
 
 /** A kind and a subject's id. With `all` as the id, it reports every change of that kind. */
 export type Channel = `${ChannelKind}:${string}`;
 
 /** The server closes a socket that names any other channel. */
 export const CHANNEL_PATTERN =
-  /^(?:(?:club|coach|match|tournament|user):[\da-f-]{36}|(?:admin|coach|match|tournament):all)$/;
+  /^(?:(?:class|club|coach|match|tournament|user):[\da-f-]{36}|(?:admin|class|coach|match|tournament):all)$/;
 
 /** `ping` is a message because a browser's script can neither send nor observe a ping frame. */
 export type ClientMessage =

@@ -19,6 +19,8 @@ export type PaymentRefusals = typeof PaymentRefusals.infer;
 export const limitErrors = {
   unpaid_hours_limit_reached: 409,
   entered_lesson_limit_reached: 409,
+  class_limit_reached: 409,
+  enrollment_limit_reached: 409,
   court_tournament_limit_reached: 409,
   organised_tournament_limit_reached: 409,
   entry_limit_reached: 409,

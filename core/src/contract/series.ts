@@ -19,7 +19,7 @@ export const Occurrence = type({
   endsAt: 'string',
   /** Null if the time is closed or has no list price. */
   priceTetri: 'number | null',
-  /** `closed` marks a week of a series that lacks the list price that other weeks have. */
-  conflict: "'taken' | 'closed' | null",
+  /** `closed` marks a week of a series that lacks the list price that other weeks have, and `busy` its coach. */
+  conflict: "'taken' | 'closed' | 'busy' | null",
 });
 export type Occurrence = typeof Occurrence.infer;

@@ -1,4 +1,5 @@
 // All minutes in this module are epoch minutes.
+import { MINIMUM_CHECK_MINUTE } from './classes.ts';
 import { addDays } from './dates.ts';
 import { doIntervalsOverlap, type Interval, mergeIntervals } from './intervals.ts';
 import { listGridMinutes } from './openingHours.ts';
@@ -8,6 +9,13 @@ import { getLocalDate, resolveInstant } from './timeZones.ts';
 /** Returns the last millisecond of the calendar day before the lesson, in the club's `timeZone`. */
 export function computeLessonCancellationDeadline(startsAt: Date, timeZone: string): Date {
   return new Date(resolveInstant(getLocalDate(startsAt, timeZone), 0, timeZone).getTime() - 1);
+}
+
+/** Returns when a class must have its minimum of students, or null if it is created after that. */
+export function computeMinimumCheckTime(startsAt: Date, timeZone: string, now: Date): Date | null {
+  const previousDate = addDays(getLocalDate(startsAt, timeZone), -1);
+  const checkTime = resolveInstant(previousDate, MINIMUM_CHECK_MINUTE, timeZone);
+  return checkTime > now ? checkTime : null;
 }
 
 /**

@@ -13,3 +13,13 @@ export function computeRequestExpiry(requestedAt: Date, startsAt: Date): Date {
   const timeoutAt = addMinutes(requestedAt, REQUEST_TIMEOUT_HOURS * 60);
   return timeoutAt < startsAt ? timeoutAt : startsAt;
 }
+
+export const MAX_EXTRA_STUDENTS = 3;
+
+/** Returns the coach's part of a lesson's price, in tetri. */
+export function computeCoachPrice(
+  lessonType: Readonly<{ priceTetri: number; extraStudentPriceTetri: number | null }>,
+  extraStudentCount: number,
+): number {
+  return lessonType.priceTetri + extraStudentCount * (lessonType.extraStudentPriceTetri ?? 0);
+}

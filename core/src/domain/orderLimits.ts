@@ -12,8 +12,14 @@ export type BookerStanding = Readonly<{
   creditTetri: number;
   /** Null if a card checkout may start now. */
   checkoutWaitMinutes: number | null;
-  orders: { clubUnpaidCount: number; unpaidMinutes: number; dailyCount: number };
-  enteredLessons: { courtMinutes: number; dailyCount: number };
+  orders: {
+    clubUnpaidCount: number;
+    unpaidMinutes: number;
+    unpaidEnrollmentCount: number;
+    dailyCount: number;
+  };
+  /** The lessons that the account has entered as a coach, or its classes. */
+  coaching: { totalMinutes: number; dailyCount: number };
   tournaments: {
     upcomingCount: number;
     clubCount: number;
@@ -22,10 +28,23 @@ export type BookerStanding = Readonly<{
   };
 }>;
 
+/** What a player orders in the app, by card or otherwise. */
+export const CHECKOUT_KINDS = ['booking', 'lesson', 'enrollment'] as const;
+type CheckoutKind = (typeof CHECKOUT_KINDS)[number];
+
+const COACHING_LIMITS = {
+  enteredLesson: {
+    hours: 'enteredLessonHours',
+    perDay: 'enteredLessonsPerDay',
+    code: 'entered_lesson_limit_reached',
+  },
+  class: { hours: 'classHours', perDay: 'classesPerDay', code: 'class_limit_reached' },
+} as const;
+
 export type ProposedOrder = Readonly<
-  | { kind: 'booking' | 'lesson'; paymentMethod: BookingPaymentMethod; durationMinutes: number }
-  /** A lesson that its coach enters. It takes no court time at an external club. */
-  | { kind: 'enteredLesson'; courtMinutes: number }
+  | { kind: CheckoutKind; paymentMethod: BookingPaymentMethod; durationMinutes: number }
+  /** What a coach schedules, with the minutes of all its weeks that count towards the limit. */
+  | { kind: keyof typeof COACHING_LIMITS; totalMinutes: number }
   | { kind: 'tournament'; hasCourts: boolean; isUnpaid: boolean }
 >;
 
@@ -64,7 +83,7 @@ function findTournamentRefusal(
 
 /** Returns the first rule that forbids `order`. */
 export function findOrderRefusal(standing: BookerStanding, order: ProposedOrder): Refusal | null {
-  const { orders, enteredLessons, tournaments } = standing;
+  const { orders, coaching, tournaments } = standing;
   if (standing.isBanned) return { code: 'banned_from_club', details: {} };
   if ('paymentMethod' in order && order.paymentMethod === 'card')
     return findCheckoutRefusal(standing.checkoutWaitMinutes);
@@ -76,18 +95,22 @@ export function findOrderRefusal(standing: BookerStanding, order: ProposedOrder)
       findTournamentRefusal(tournaments, order.hasCourts)
     );
   }
-  if (order.kind === 'enteredLesson') {
-    const totalMinutes = order.courtMinutes && enteredLessons.courtMinutes + order.courtMinutes;
+  if ('totalMinutes' in order) {
+    const { hours, perDay, code } = COACHING_LIMITS[order.kind];
+    const totalMinutes = order.totalMinutes && coaching.totalMinutes + order.totalMinutes;
     return (
-      findHoursRefusal(
-        totalMinutes,
-        ACCOUNT_LIMITS.enteredLessonHours,
-        'entered_lesson_limit_reached',
-      ) ?? findDailyRefusal(enteredLessons.dailyCount, 'enteredLessonsPerDay')
+      findHoursRefusal(totalMinutes, ACCOUNT_LIMITS[hours], code) ??
+      findDailyRefusal(coaching.dailyCount, perDay)
     );
   }
   const dailyRefusal = findDailyRefusal(orders.dailyCount, 'ordersPerDay');
   if (order.paymentMethod === 'credit') return dailyRefusal;
+  if (order.kind === 'enrollment') {
+    const usedCount = orders.unpaidEnrollmentCount;
+    return (
+      findCountRefusal(usedCount, 'unpaidEnrollments', 'enrollment_limit_reached') ?? dailyRefusal
+    );
+  }
   const totalMinutes = orders.unpaidMinutes + order.durationMinutes;
   return (
     findClubCountRefusal(standing) ??
@@ -96,10 +119,10 @@ export function findOrderRefusal(standing: BookerStanding, order: ProposedOrder)
   );
 }
 
-/** Returns the refusal of a booking or a lesson for each way of paying. */
+/** Returns the refusal of `order` for each way of paying. */
 export function findPaymentRefusals(
   standing: BookerStanding,
-  order: { kind: 'booking' | 'lesson'; durationMinutes: number },
+  order: { kind: CheckoutKind; durationMinutes: number },
 ): Record<PaymentMethod, Refusal | null> & { credit?: Refusal | null } {
   const hasCreditOption = order.kind === 'booking' && standing.creditTetri > 0;
   return {

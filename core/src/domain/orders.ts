@@ -1,4 +1,9 @@
-export const RESERVING_ORDER_KINDS = ['booking', 'lesson', 'tournament'] as const;
+/** A `class` is its coach's own order of the court. */
+export const COURT_ORDER_KINDS = ['booking', 'lesson', 'class', 'tournament'] as const;
+export type CourtOrderKind = (typeof COURT_ORDER_KINDS)[number];
+
+/** An `enrollment` reserves a spot in a class. */
+export const RESERVING_ORDER_KINDS = [...COURT_ORDER_KINDS, 'enrollment'] as const;
 export type ReservingOrderKind = (typeof RESERVING_ORDER_KINDS)[number];
 
 /** These reserve nothing. They start, end and are paid in full when they are created. */
@@ -26,6 +31,7 @@ export const CANCELLATION_REASONS = [
   'hold_replaced',
   'payment_failed',
   'account_suspended',
+  'below_minimum',
 ] as const;
 export type CancellationReason = (typeof CANCELLATION_REASONS)[number];
 

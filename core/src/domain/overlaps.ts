@@ -4,7 +4,7 @@ export type ScheduledTime = Readonly<{ startsAt: Date | string; endsAt: Date | s
 
 /** Something that takes a player's time. */
 export type Commitment = Readonly<{
-  kind: 'booking' | 'lesson' | 'match' | 'tournament';
+  kind: 'booking' | 'lesson' | 'class' | 'enrollment' | 'match' | 'tournament';
   id: string;
   clubId: string;
   /** A match's booking. */

@@ -5,6 +5,8 @@ export const REFUSAL_CODES = [
   'unpaid_limit_reached',
   'unpaid_hours_limit_reached',
   'entered_lesson_limit_reached',
+  'class_limit_reached',
+  'enrollment_limit_reached',
   'checkout_limit_reached',
   'tournament_limit_reached',
   'court_tournament_limit_reached',

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
 import type { BookingTables } from './tables/bookings.ts';
 import type { CallTables } from './tables/calls.ts';
+import type { ClassTables } from './tables/classes.ts';
 import type { ClubCalendarTables } from './tables/clubCalendar.ts';
 import type { ClubImportTables } from './tables/clubImport.ts';
 import type { ClubTables } from './tables/clubs.ts';
@@ -29,6 +30,7 @@ export interface Tables
     MatchTables,
     TournamentTables,
     CoachTables,
+    ClassTables,
     SlotAlertTables,
     ClubSettingsTables,
     ClubCalendarTables,

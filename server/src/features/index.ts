@@ -5,6 +5,7 @@ import { authFeature } from './auth/index.ts';
 import { availabilityFeature } from './availability/index.ts';
 import { bookingsFeature } from './bookings/index.ts';
 import { callsFeature } from './calls/index.ts';
+import { classesFeature } from './classes/index.ts';
 import { clubCalendarFeature } from './clubCalendar/index.ts';
 import { clubExportFeature } from './clubExport/index.ts';
 import { clubImportFeature } from './clubImport/index.ts';
@@ -54,6 +55,7 @@ export const features: readonly Feature[] = [
   tournamentsFeature,
   coachesFeature,
   lessonsFeature,
+  classesFeature,
   slotAlertsFeature,
   playersFeature,
   clubSettingsFeature,

@@ -34,7 +34,7 @@ const SubscriptionMessage = type({
 const parseMessage = type('string.json.parse').to(SubscriptionMessage.or({ type: "'ping'" }));
 
 function isPublicChannel(channel: Channel): boolean {
-  return /^(?:club:|tournament:|(?:coach|match):all)/.test(channel);
+  return /^(?:club:|tournament:|(?:class|coach|match):all)/.test(channel);
 }
 
 /**
@@ -50,7 +50,7 @@ async function canSubscribe(
   try {
     const user = await authenticateToken(token);
     if (channel === 'admin:all') return user.isAdmin;
-    return /^(?:coach|match):/.test(channel) || channel === `user:${user.id}`;
+    return /^(?:class|coach|match):/.test(channel) || channel === `user:${user.id}`;
   } catch (error) {
     if (error instanceof ApiError) return false;
     throw error;

@@ -56,12 +56,26 @@ test("counts one club's payments minus refunds by method, on the business date o
     {
       date: TODAY,
       amountsTetri: { card: 12_000, cash: 3000, terminal: 2500, transfer: 0 },
-      kindAmountsTetri: { booking: 17_500, lesson: 0, tournament: 0, sale: 0, credit_purchase: 0 },
+      kindAmountsTetri: {
+        booking: 17_500,
+        lesson: 0,
+        class: 0,
+        tournament: 0,
+        sale: 0,
+        credit_purchase: 0,
+      },
     },
     {
       date: TOMORROW,
       amountsTetri: { card: -7000, cash: 0, terminal: 0, transfer: 1000 },
-      kindAmountsTetri: { booking: -6000, lesson: 0, tournament: 0, sale: 0, credit_purchase: 0 },
+      kindAmountsTetri: {
+        booking: -6000,
+        lesson: 0,
+        class: 0,
+        tournament: 0,
+        sale: 0,
+        credit_purchase: 0,
+      },
     },
   ]);
 });

@@ -297,7 +297,14 @@ test('reports revenue by method and kind of order', async ({ server, scenario })
   expect(await getRevenue(desk)).toEqual({
     date: TODAY,
     amountsTetri: { card: 5000, cash: 4000, terminal: 0, transfer: 28_000 },
-    kindAmountsTetri: { booking: 0, lesson: 9000, tournament: 28_000, sale: 0, credit_purchase: 0 },
+    kindAmountsTetri: {
+      booking: 0,
+      lesson: 9000,
+      class: 0,
+      tournament: 28_000,
+      sale: 0,
+      credit_purchase: 0,
+    },
   });
 });
 

@@ -5,6 +5,7 @@ import auth from './auth.ts';
 import availability from './availability.ts';
 import bookingMoves from './bookingMoves.ts';
 import bookings from './bookings.ts';
+import classes from './classes.ts';
 import clubCalendar from './clubCalendar.ts';
 import clubExport from './clubExport.ts';
 import clubImport from './clubImport.ts';
@@ -68,6 +69,7 @@ export default [
   tournamentChanges,
   coaches,
   lessons,
+  classes,
   limits,
   slotAlerts,
   clubSettings,

@@ -1,7 +1,7 @@
-import type { ReservingOrderKind } from '@padel/core/domain/orders.ts';
+import type { CourtOrderKind } from '@padel/core/domain/orders.ts';
 import type { Generated } from 'kysely';
 
-export type ReservationKind = ReservingOrderKind | 'block';
+export type ReservationKind = CourtOrderKind | 'block';
 
 export type BookingTables = {
   reservations: {

@@ -11,6 +11,8 @@ export type CoachTables = {
     /** The certified sports, or those applied for while the coach is not certified. */
     sports: Sport[];
     bios: Generated<Record<Language, string>>;
+    /** Empty until the coach chooses, which stands for the account's language. */
+    languages: Generated<Language[]>;
     isAutoAccepting: Generated<boolean>;
     createdAt: Date;
   };
@@ -41,7 +43,11 @@ export type CoachTables = {
     kind: LessonKind;
     durationMinutes: BookingDurationMinutes;
     priceTetri: number;
+    /** Null if the lesson takes only one student. */
+    extraStudentPriceTetri: number | null;
   };
+  /** The time of each lesson and class that is not stored as cancelled, under an exclusion constraint. */
+  coachReservations: { orderId: string; coachId: string; startsAt: Date; endsAt: Date };
   /** What a lesson adds to its order, whose lock also covers this row. */
   lessons: {
     id: string;
@@ -56,8 +62,9 @@ export type CoachTables = {
     note: Generated<string>;
     startsAt: Date;
     endsAt: Date;
-    /** False once the lesson is cancelled. */
-    reservesCoach: Generated<boolean>;
+    extraStudentCount: Generated<number>;
+    /** The first lesson of a weekly series. */
+    seriesId: string | null;
     isReminded: Generated<boolean>;
   };
   verifications: {

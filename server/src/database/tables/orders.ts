@@ -53,7 +53,7 @@ export type OrderTables = {
   customerRefreshes: { ownerId: string; customerId: string; dueAt: Generated<Date> };
   /** The signed `customerCount`s sum to the listed records with that `lastVisitAt`. */
   customerCounts: { ownerId: string; lastVisitAt: Date | null; customerCount: number };
-  /** An order has the id of its booking, lesson or tournament. */
+  /** An order has the id of its booking, lesson, tournament, class or enrollment. */
   orders: {
     id: string;
     kind: OrderKind;

@@ -3,13 +3,13 @@ import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
-import { assignLessonCourts } from '../lessons/assignLessonCourts.ts';
+import { assignCoachingCourts } from '../lessons/assignCoachingCourts.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { IS_ACTIVE } from '../tournaments/listTournaments.ts';
 
 /**
- * Prepares an external club for selling its courts, by reserving one for each upcoming lesson.
- * Throws `courts_not_reservable` with the lessons that do not fit and with the upcoming tournaments,
+ * Prepares an external club for selling its courts, by reserving one for each upcoming lesson and class.
+ * Throws `courts_not_reservable` with those that do not fit and with the upcoming tournaments,
  * whose organisers have not agreed to an order for their courts.
  */
 export async function reserveExternalCourts(
@@ -20,7 +20,7 @@ export async function reserveExternalCourts(
   const courtIds = club.courts.map(({ id }) => id);
   if (courtIds.length === 0) return;
   await lockCourts(transaction, courtIds);
-  const lessons = await assignLessonCourts(transaction, club, adminId);
+  const coachingConflicts = await assignCoachingCourts(transaction, club, adminId);
   const tournaments = await db
     .selectFrom('tournaments')
     .innerJoin('users', 'users.id', 'organiserId')
@@ -30,12 +30,12 @@ export async function reserveExternalCourts(
     .where('endsAt', '>', now)
     .orderBy('startsAt')
     .execute();
-  const toConflicts = (kind: CourtConflict['kind'], rows: typeof lessons): CourtConflict[] =>
-    rows.map(({ name, startsAt }) => ({
-      kind,
-      name,
-      startsAt: formatTimestamp(startsAt, club.timeZone),
-    }));
-  const conflicts = [...toConflicts('lesson', lessons), ...toConflicts('tournament', tournaments)];
+  const conflicts = [
+    ...coachingConflicts,
+    ...tournaments.map((tournament) => ({ ...tournament, kind: 'tournament' as const })),
+  ].map((conflict): CourtConflict => ({
+    ...conflict,
+    startsAt: formatTimestamp(conflict.startsAt, club.timeZone),
+  }));
   if (conflicts.length > 0) throw new ApiError('courts_not_reservable', { conflicts });
 }

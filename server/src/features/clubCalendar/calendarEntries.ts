@@ -6,6 +6,7 @@ import { isAnyOf } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { ReservationKind } from '../../database/tables/bookings.ts';
+import { selectStudents } from '../classes/classRows.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
 import { LATEST_PAYMENT } from '../payments/paymentView.ts';
@@ -62,6 +63,23 @@ async function listLessonOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owne
   });
 }
 
+async function listClassOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
+  const rows = await selectDeskOrders(db)
+    .innerJoin('classes', 'classes.id', 'orders.id')
+    .select(['title', 'maxStudents', selectStudents({ hasTypedNames: true }).as('students')])
+    .where(isAnyOf('orders.id', ownerIds))
+    .execute();
+  return rows.map((row) => ({
+    ...toDeskOrder(row, now),
+    kind: 'class',
+    title: row.title || null,
+    courtPriceTetri: row.priceTetri,
+    students: row.students,
+    playerCount: row.students.length,
+    maxPlayers: row.maxStudents,
+  }));
+}
+
 async function listTournamentOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
   const rows = await selectDeskOrders(db)
     .innerJoin('tournaments', 'tournaments.id', 'orders.id')
@@ -89,6 +107,7 @@ async function listCourtBlockOwners({ db, ownerIds }: OwnerQuery): Promise<Owner
 const OWNER_READERS = {
   booking: listBookingOwners,
   lesson: listLessonOwners,
+  class: listClassOwners,
   tournament: listTournamentOwners,
   block: listCourtBlockOwners,
 };

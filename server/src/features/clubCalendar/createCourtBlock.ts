@@ -68,7 +68,7 @@ async function displaceOrder(
   if (!courtId) return void (await cancelOrder(transaction, order, { reason: 'club', actorId }));
   const courtName = getCourt(club, courtId).name;
   await recordSubjectEffect(transaction, order, 'movedToCourt', { name, courtName });
-  await transaction.orderHandlers[order.kind]?.moveToCourt(transaction, order, {
+  await transaction.orderHandlers[order.kind]?.moveToCourt?.(transaction, order, {
     courtId,
     actorId,
   });

@@ -76,7 +76,7 @@ export async function cancelClubBooking(
   return getClubBooking(context, staff.clubId, bookingId);
 }
 
-/** Withdraws the courts of the lesson or tournament `ownerId`, which must not be over. */
+/** Withdraws the courts of the lesson, class or tournament `ownerId`, which must not be over. */
 export async function revokeReservation(
   context: Context,
   staff: Staff,
@@ -90,7 +90,7 @@ export async function revokeReservation(
       .innerJoin('courts', 'courts.id', 'reservations.courtId')
       .select('kind')
       .where((eb) => eb.and({ ownerId, clubId: staff.clubId }))
-      .where('kind', 'in', ['lesson', 'tournament'])
+      .where('kind', 'not in', ['booking', 'block'])
       .where('endsAt', '>', transaction.now)
       .executeTakeFirstOrThrow(() => createNotFoundError('ownerId'));
     const request = toCancellationRequest(staff, cancellation);

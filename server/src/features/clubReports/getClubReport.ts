@@ -41,7 +41,14 @@ async function readRevenue(db: Database, clubId: string, period: Period): Promis
   const rowsByDate = Map.groupBy(await sumRevenue(db, clubId, period), (row) => row.businessDate);
   return listPeriodDates(period).map((date) => {
     const amountsTetri = { card: 0, cash: 0, terminal: 0, transfer: 0 };
-    const kindAmountsTetri = { booking: 0, lesson: 0, tournament: 0, sale: 0, credit_purchase: 0 };
+    const kindAmountsTetri = {
+      booking: 0,
+      lesson: 0,
+      class: 0,
+      tournament: 0,
+      sale: 0,
+      credit_purchase: 0,
+    };
     for (const { method, orderKind, amountTetri } of rowsByDate.get(date) ?? []) {
       amountsTetri[method] += amountTetri;
       kindAmountsTetri[orderKind] += amountTetri;

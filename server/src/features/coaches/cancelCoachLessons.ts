@@ -1,14 +1,14 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
-import { lockOrders } from '../orders/orderRows.ts';
+import { hasTrait, lockOrders } from '../orders/orderRows.ts';
 
-/** Matches the orders of the coach's lessons that have not started and are not cancelled. */
+/** Matches the orders of the coach's lessons, classes and their spots that have not started and are not cancelled. */
 export function isFutureLesson(coachId: string, now: Date): RawBuilder<SqlBool> {
   return sql`(orders.coach_id = ${coachId} and starts_at > ${now} and orders.status <> 'cancelled')`;
 }
 
-/** Cancels and refunds the future lessons of a locked coach: all of them, or those at `clubId`. */
+/** Cancels and refunds the future lessons and classes of a locked coach: all of them, or those at `clubId`. */
 export async function cancelCoachLessons(
   transaction: Transaction,
   { coachId, clubId }: { coachId: string; clubId?: string },
@@ -16,7 +16,7 @@ export async function cancelCoachLessons(
 ): Promise<void> {
   const orders = await lockOrders(
     transaction,
-    sql`${isFutureLesson(coachId, transaction.now)}
+    sql`${isFutureLesson(coachId, transaction.now)} and ${hasTrait('occupiesCoach')}
       and club_id = coalesce(${clubId ?? null}, club_id)`,
   );
   for (const order of orders)

@@ -1,10 +1,12 @@
 // Query fragments that several of this feature's use cases share.
 import type { CoachApplication, CoachClub, LessonType } from '@padel/core/contract/coaches.ts';
 import { addMinutes, type TimeSpan } from '@padel/core/domain/dates.ts';
+import type { Interval } from '@padel/core/domain/intervals.ts';
 import { MAX_LESSON_MINUTES } from '@padel/core/domain/lessons.ts';
-import type { Sport } from '@padel/core/enums.ts';
+import type { Language, Sport } from '@padel/core/enums.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
+import { hasTrait, isInForce } from '../orders/orderRows.ts';
 
 export function selectCoaches(db: Database) {
   return db.selectFrom('coaches').innerJoin('users', 'users.id', 'coaches.userId');
@@ -13,6 +15,10 @@ export function selectCoaches(db: Database) {
 /** Whether players can see and book a row of `selectCoaches`. */
 export const IS_BOOKABLE = sql<boolean>`(coaches.is_certified
   and users.suspended_at is null and users.deleted_at is null)`;
+
+export const COACH_LANGUAGES = sql<
+  Language[]
+>`coalesce(nullif(coaches.languages, '{}'), array[users.language::text])`;
 
 export const COACH_LESSON_TYPES = sql<LessonType[]>`(
   select coalesce(json_agg(lesson_types order by sport, kind desc, duration_minutes), '[]')
@@ -54,21 +60,30 @@ export function selectUnbookableReason(
   end`;
 }
 
-/** Counts the future lessons whose orders match `condition`. */
+/** Counts the future lessons and classes whose orders match `condition`. */
 export function countUpcomingLessons(
   condition: Expression<SqlBool>,
   now: Date,
 ): RawBuilder<number> {
   return sql`(
     select count(*) from orders
-    where ${condition} and starts_at > ${now} and orders.status in ('requested', 'confirmed'))`;
+    where ${condition} and ${hasTrait('occupiesCoach')}
+      and starts_at > ${now} and orders.status in ('requested', 'confirmed'))`;
 }
 
-/** Matches the orders of the coach's lessons, of any status, that overlap the span. */
+/** Matches the orders of the coach's lessons and classes, of any status, that overlap the span. */
 export function isTaughtDuring(
-  coachId: string,
+  coachId: string | Expression<string>,
   { startsAt, endsAt }: TimeSpan,
 ): RawBuilder<SqlBool> {
   return sql`orders.coach_id = ${coachId} and starts_at > ${addMinutes(startsAt, -MAX_LESSON_MINUTES)}
-    and starts_at < ${endsAt} and ends_at > ${startsAt}`;
+    and starts_at < ${endsAt} and ends_at > ${startsAt} and ${hasTrait('occupiesCoach')}`;
+}
+
+/** Selects the lessons and classes of a row of `coaches` that overlap `span`, in epoch minutes. */
+export function selectBusyIntervals(span: TimeSpan, now: Date): RawBuilder<Interval[]> {
+  return sql`to_json(array(
+    select json_build_object(
+      'start', date_part('epoch', starts_at) / 60, 'end', date_part('epoch', ends_at) / 60)
+    from orders where ${isTaughtDuring(sql.ref('coaches.userId'), span)} and ${isInForce(now)}))`;
 }

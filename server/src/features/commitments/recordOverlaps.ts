@@ -4,7 +4,7 @@ import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
-import { belongsToUser, isInForce } from '../orders/orderRows.ts';
+import { belongsToUser, hasTrait, isInForce } from '../orders/orderRows.ts';
 
 async function listCommitments({ db, now }: Transaction, userId: string, span: TimeSpan) {
   // Nothing lasts more than a day, which bounds the index ranges.
@@ -15,8 +15,9 @@ async function listCommitments({ db, now }: Transaction, userId: string, span: T
     select kind::text, id, club_id, starts_at, ends_at, null::uuid as booking_id,
         (select tournament_id from bookings where id = orders.id)
       from orders
-      where (${belongsToUser(userId)} or coach_id = ${userId}) and ${overlapsSpan('orders')}
-        and kind in ('booking', 'lesson') and status <> 'held' and ${isInForce(now)}
+      where (${belongsToUser(userId)} and ${hasTrait('occupiesCustomer')}
+          or coach_id = ${userId} and ${hasTrait('occupiesCoach')})
+        and ${overlapsSpan('orders')} and status <> 'held' and ${isInForce(now)}
     union all select 'match', id, club_id, matches.starts_at, matches.ends_at, booking_id, null
       from match_seats join matches on id = match_id
       where user_id = ${userId} and ${overlapsSpan('match_seats')} and match_status <> 'cancelled'

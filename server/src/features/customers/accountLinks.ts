@@ -1,4 +1,5 @@
 import type { LinkRequest } from '@padel/core/contract/customers.ts';
+import { getOrderPath } from '@padel/core/domain/orderKinds.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { sql, type SqlBool } from 'kysely';
@@ -119,7 +120,7 @@ async function announceWrongNumber(
   const { db, now } = transaction;
   const order = await db
     .selectFrom('orders')
-    .select(['id', 'clubId', 'startsAt'])
+    .select(['id', 'kind', 'clubId', 'startsAt'])
     .where('customerId', '=', id)
     .where((eb) => eb.not(IS_SALE))
     .orderBy(sql`status = 'confirmed' and ends_at > ${now}`, 'desc')
@@ -130,7 +131,7 @@ async function announceWrongNumber(
   const recipientIds = clubId ? await listStaffIds(db, clubId) : [coachId];
   const path = clubId
     ? `/clubs/${clubId}/console?section=customers&customerId=${id}`
-    : `/coach/lessons/${order.id}`;
+    : `/coach${getOrderPath(order)}`;
   // The message has no actor, since staff must not learn whose number it is.
   await notifyAboutSubject(
     transaction,

@@ -7,6 +7,7 @@ import { ApiError } from '../../http/ApiError.ts';
 /** Only this many of a player's latest games count, so that the query does not grow with their history. */
 const RECENT_MATCH_COUNT = 200;
 const RECENT_TOURNAMENT_COUNT = 30;
+const RECENT_CLASS_COUNT = 50;
 
 /** Selects one `user_id` for each participation, their own included, in a game of `userId`. */
 function selectParticipations(userId: string): RawBuilder<{ userId: string }> {
@@ -14,6 +15,14 @@ function selectParticipations(userId: string): RawBuilder<{ userId: string }> {
     select user_id from match_seats where match_id = any(array(
       select match_id from match_seats where user_id = ${userId}
       order by starts_at desc limit ${sql.lit(RECENT_MATCH_COUNT)}))
+    union all
+    select user_id from enrollments join customers on customers.id = student_record_id
+    where seat_index is not null and class_id = any(array(
+      select class_id from enrollments join orders using (id)
+      where student_record_id = any(array(select id from customers where user_id = ${userId}))
+        and seat_index is not null and status = 'confirmed'
+      order by starts_at desc limit ${sql.lit(RECENT_CLASS_COUNT)}))
+      and (select status from orders where id = enrollments.id) = 'confirmed'
     union all
     select user_id from tournament_entries where not is_waitlisted and tournament_id = any(array(
       select tournament_id from tournament_entries where user_id = ${userId} and not is_waitlisted

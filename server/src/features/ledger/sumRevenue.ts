@@ -1,6 +1,7 @@
 import type { Period } from '@padel/core/contract/primitives.ts';
 import type { LedgerMethod } from '@padel/core/domain/billing/ledger.ts';
-import { type NotNull, sql, type SqlBool } from 'kysely';
+import type { CourtOrderKind, SaleKind } from '@padel/core/domain/orders.ts';
+import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
 /** Cash that a coach took for the club becomes revenue when they settle it, and credit when it is bought. */
@@ -17,6 +18,9 @@ export function sumRevenue(db: Database, clubId: string, { firstDate, lastDate }
     .where((eb) => eb.between('businessDate', firstDate, lastDate))
     .where(IS_REVENUE)
     .groupBy(['businessDate', 'method', 'orderKind'])
-    .$narrowType<{ orderKind: NotNull; method: Exclude<LedgerMethod, 'credit'> }>()
+    .$narrowType<{
+      orderKind: CourtOrderKind | SaleKind;
+      method: Exclude<LedgerMethod, 'credit'>;
+    }>()
     .execute();
 }

@@ -13,12 +13,12 @@ import { admitBooker } from '../orders/admitBooker.ts';
 import { openCheckout, requirePaymentProvider } from '../payments/checkout.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { hasPlayerBlock } from '../users/readUsers.ts';
-import { findFreeCourt } from './lessonCourts.ts';
+import { reclaimCoachTime } from './coachTime.ts';
+import { findFreeCourt, listCourtOffers } from './lessonCourts.ts';
 import { draftLesson, getLessonType, insertLesson } from './lessonDraft.ts';
 import { getSubmittedState } from './lessonState.ts';
 import { announceLesson } from './notifications.ts';
 import { getOwnLesson } from './readLessons.ts';
-import { reclaimCoachTime } from './reclaimCoachTime.ts';
 
 type LessonRequest = RouteBody<'POST /lessons'>;
 
@@ -33,7 +33,9 @@ async function bookLesson(
   await lockActingUser(transaction, userId);
   const coach = await lockCoach(transaction, coachId);
   if (!coach.isBookable) throw createNotFoundError('lessonTypeId');
-  const { venue, courtOffers, draft } = await draftLesson(transaction, coachId, request);
+  const { venue, draft } = await draftLesson(transaction, coachId, request);
+  const courtOffers = listCourtOffers(venue.club, draft.sport, draft);
+  if (courtOffers.length === 0) throw new ApiError('slot_not_offered', { field: 'startsAt' });
   if (!isWithinWorkingHours(venue, draft))
     throw new ApiError('lesson_not_offered', { field: 'startsAt' });
   const paymentMethod = amountTetri === 0 ? 'cash' : request.paymentMethod;

@@ -1,51 +1,59 @@
+import { randomUUID } from 'node:crypto';
 import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
-import { getDurationMinutes } from '@padel/core/domain/dates.ts';
-import type { ProposedOrder } from '@padel/core/domain/orderLimits.ts';
-import type { Context } from '../../context.ts';
+import type { Context, Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
-import type { Club } from '../clubs/clubSnapshots.ts';
 import { lockActingCoach } from '../coaches/locks.ts';
 import { resolveCustomer } from '../customers/resolveCustomer.ts';
-import { assertCanOrder } from '../orders/admitBooker.ts';
 import { announceEnteredOrder } from '../orders/notifyCustomer.ts';
-import { findFreeCourt } from './lessonCourts.ts';
+import { acceptCoachingWeeks } from './coachingWeeks.ts';
 import { draftLesson, insertLesson } from './lessonDraft.ts';
 import { getTaughtLesson } from './readLessons.ts';
-import { reclaimCoachTime } from './reclaimCoachTime.ts';
 
-export function proposeEnteredLesson({ kind }: Club, durationMinutes: number): ProposedOrder {
-  return { kind: 'enteredLesson', courtMinutes: kind === 'managed' ? durationMinutes : 0 };
+type EntryRequest = RouteBody<'POST /me/coach/lessons'>;
+
+async function insertWeeks(
+  transaction: Transaction,
+  firstId: string,
+  coachId: string,
+  request: EntryRequest,
+): Promise<void> {
+  const { isCertified } = await lockActingCoach(transaction, coachId);
+  if (!isCertified) throw new ApiError('coach_not_certified');
+  const { venue, draft } = await draftLesson(transaction, coachId, request);
+  const { club } = venue;
+  const customer = await resolveCustomer(transaction, club.id, request, { coachId });
+  const weeks = await acceptCoachingWeeks(transaction, club, {
+    ...request,
+    ...draft,
+    kind: 'enteredLesson',
+  });
+
+  const { note, coachPriceTetri = draft.coachPriceTetri } = request;
+  const seriesId = weeks.length > 1 ? firstId : null;
+  for (const [weekIndex, week] of weeks.entries()) {
+    const id = weekIndex === 0 ? firstId : randomUUID();
+    const lesson = { ...draft, ...week, id, seriesId, customer, coachPriceTetri, note };
+    const order = await insertLesson(transaction, club, { createdBy: coachId }, lesson);
+    if (weekIndex > 0) continue;
+    await announceEnteredOrder(transaction, order, customer.phone, {
+      type: seriesId ? 'lessons.seriesConfirmed' : 'lessons.confirmed',
+      actorId: coachId,
+      params: { weekCount: weeks.length },
+    });
+  }
 }
 
-/** Books a confirmed cash lesson for a student who arranged it with the coach directly. */
+/** Books confirmed cash lessons for a student who arranged them with the coach, and returns the first. */
 export async function enterLesson(
   context: Context,
   coachId: string,
-  request: RouteBody<'POST /me/coach/lessons'>,
+  request: EntryRequest,
   idempotency?: IdempotentRequest,
 ): Promise<TaughtLesson> {
-  const lessonId = await runIdempotentWrite(context, idempotency, async (transaction, id) => {
-    const { isCertified } = await lockActingCoach(transaction, coachId);
-    if (!isCertified) throw new ApiError('coach_not_certified');
-    const { venue, courtOffers, draft } = await draftLesson(transaction, coachId, request);
-    await assertCanOrder(transaction, venue.club, {
-      userId: coachId,
-      ...proposeEnteredLesson(venue.club, getDurationMinutes(draft)),
-    });
-    const customer = await resolveCustomer(transaction, venue.club.id, request, { coachId });
-    if (!(await reclaimCoachTime(transaction, coachId, draft))) throw new ApiError('coach_busy');
-    const court = await findFreeCourt(transaction, courtOffers, draft);
-    if (!court) throw new ApiError('no_court_for_lesson');
-
-    const coachPriceTetri = request.coachPriceTetri ?? draft.coachPriceTetri;
-    const lesson = { ...draft, ...court, id, customer, coachPriceTetri, note: request.note };
-    const order = await insertLesson(transaction, venue.club, { createdBy: coachId }, lesson);
-    await announceEnteredOrder(transaction, order, customer.phone, {
-      type: 'lessons.confirmed',
-      actorId: coachId,
-    });
-  });
+  const lessonId = await runIdempotentWrite(context, idempotency, (transaction, id) =>
+    insertWeeks(transaction, id, coachId, request),
+  );
   return getTaughtLesson(context, coachId, lessonId);
 }

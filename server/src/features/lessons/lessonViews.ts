@@ -16,7 +16,7 @@ export function selectLessons(db: Database) {
     .innerJoin('lessons', 'lessons.id', 'orders.id')
     .innerJoin('clubs', 'clubs.id', 'orders.clubId')
     .select(['revision', 'lessonTypeId', 'lessons.kind as lessonKind', 'sport', 'courtId'])
-    .select(['lessons.note', ...CUSTOMER_COLUMNS])
+    .select(['extraStudentCount', 'seriesId', 'lessons.note', ...CUSTOMER_COLUMNS])
     .select([
       selectChargeSum(['coaching']).as('coachPriceTetri'),
       selectReceivedSum('coach').as('coachReceivedTetri'),
@@ -29,7 +29,7 @@ export type LessonQuery = ReturnType<typeof selectLessons>;
 export type LessonViewRow = InferResult<LessonQuery>[number] & { club: Club };
 
 export function toLesson(row: LessonViewRow, now: Date): Lesson {
-  const { club, coach, lessonTypeId, sport, coachPriceTetri } = row;
+  const { club, coach, lessonTypeId, sport, extraStudentCount, seriesId, coachPriceTetri } = row;
   const { holdExpiresAt, ...state } = toOrderState(row, club, now);
   return {
     ...state,
@@ -37,6 +37,8 @@ export function toLesson(row: LessonViewRow, now: Date): Lesson {
     coach,
     lessonTypeId,
     sport,
+    extraStudentCount,
+    seriesId,
     coachPriceTetri,
     kind: row.lessonKind,
     court: row.courtId ? getCourt(club, row.courtId) : null,

@@ -2,8 +2,10 @@ import type { MonthlyEarnings } from '@padel/core/contract/lessons.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { fetchPage, type Page, type PageRequest } from '../../database/pagination.ts';
+import { hasTrait } from '../orders/orderRows.ts';
 
 const IS_CANCELLED_OR_MISSED = sql`(orders.status = 'cancelled' or is_no_show)`;
+const IS_COUNTED = sql`(earned_tetri > 0 or not ${IS_CANCELLED_OR_MISSED})`;
 
 /** The coach's charge for the query's row of `orders`, and how much of it is paid by each means. */
 const LESSON_AMOUNTS = sql`(
@@ -38,18 +40,19 @@ export function listEarnings(
         (select date_trunc('month', min(starts_at) + '-1 day') from orders where coach_id = ${coachId}),
         '-1 month') with ordinality as months(month, month_number),
       lateral (
-        select count(*) filter (where earned_tetri > 0 or not ${IS_CANCELLED_OR_MISSED}) as lesson_count,
+        select count(*) filter (where orders.kind = 'lesson' and ${IS_COUNTED}) as lesson_count,
+          count(*) filter (where orders.kind = 'enrollment' and ${IS_COUNTED}) as enrollment_count,
           sum(earned_tetri) as total_tetri,
           sum(card_tetri) as card_tetri, sum(paid_tetri - card_tetri) as cash_tetri,
           sum(earned_tetri - paid_tetri) as unpaid_tetri, sum(cash_court_tetri) as cash_court_tetri
         from orders join clubs on clubs.id = club_id, lateral ${LESSON_AMOUNTS} as amounts
         where coach_id = ${coachId} and starts_at between month + '-1 day' and month + '32 days'
-          and month = date_trunc('month', starts_at at time zone time_zone)
+          and ${hasTrait('paysCoach')} and month = date_trunc('month', starts_at at time zone time_zone)
           and case
             when ${IS_CANCELLED_OR_MISSED} then order_tetri > 0
             when orders.status = 'confirmed' then ends_at <= ${clock.getTime()} end
       ) as totals
-      where lesson_count > 0 or cash_court_tetri > 0
+      where lesson_count + enrollment_count > 0 or cash_court_tetri > 0
       order by month_number limit ${limit} offset ${offset}`.execute(db);
     return rows;
   });

@@ -2,6 +2,7 @@ import type { OrderHandler } from '../../orderHandlers.ts';
 import { getCoach, lockCoach } from '../coaches/locks.ts';
 import { isWithinWorkingHours, lockVenue } from '../coaches/venues.ts';
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
+import { reclaimCoachTime, releaseCoachTime, reserveCoachTime } from './coachTime.ts';
 import {
   extendLessonCourt,
   findFreeCourt,
@@ -9,9 +10,8 @@ import {
   reserveLessonCourt,
 } from './lessonCourts.ts';
 import { getLessonRow, getSubmittedState } from './lessonState.ts';
-import { moveLessonToCourt } from './moveLessonToCourt.ts';
+import { assignLessonCourt, moveLessonToCourt } from './moveLessonToCourt.ts';
 import { announceLesson, announceLessonCancellation } from './notifications.ts';
-import { reclaimCoachTime } from './reclaimCoachTime.ts';
 
 export const lessonOrderHandler: OrderHandler = {
   // A lesson's coach, club and sport never change, so they are still current after the locks.
@@ -40,20 +40,15 @@ export const lessonOrderHandler: OrderHandler = {
     if (!offer) return undefined;
 
     const state = getSubmittedState(coach, lesson.startsAt, now);
-    await db
-      .updateTable('lessons')
-      .set({ courtId: offer.courtId, reservesCoach: true })
-      .where('id', '=', id)
-      .execute();
+    await db.updateTable('lessons').set({ courtId: offer.courtId }).where('id', '=', id).execute();
+    await reserveCoachTime(transaction, lesson.coachId, lesson);
     await reserveLessonCourt(transaction, { ...lesson, ...offer, ...state });
     return state;
   },
 
-  async releaseReservation({ db }, { id }) {
-    await db.updateTable('lessons').set({ reservesCoach: false }).where('id', '=', id).execute();
-  },
-
+  releaseReservation: releaseCoachTime,
   moveToCourt: moveLessonToCourt,
+  assignCourt: assignLessonCourt,
 
   async announceSubmission(transaction, order, { isRestored }) {
     if (isRestored)

@@ -1,12 +1,10 @@
 import { defineRoute } from '../../http/defineRoute.ts';
+import { changeOrder } from '../orders/payeeActions.ts';
 import { getLessonCalendarFile } from './calendarFile.ts';
-import { cancelOwnLesson } from './cancelLesson.ts';
-import {
-  acceptLesson,
-  cancelTaughtLesson,
-  setCashPayment,
-  setLessonNoShow,
-} from './coachActions.ts';
+import { cancelOwnLesson, cancelTaughtLesson } from './cancelLesson.ts';
+import { acceptLesson, setCashPayment, setLessonNoShow } from './coachActions.ts';
+import { getScheduleQuote } from './coachingWeeks.ts';
+import { setCoachCash, setStudentNoShow } from './coachOrderChanges.ts';
 import { createLesson } from './createLesson.ts';
 import { enterLesson } from './enterLesson.ts';
 import { getLessonQuote } from './getLessonQuote.ts';
@@ -45,6 +43,10 @@ export const lessonRoutes = [
     access: 'user',
     handler: ({ context, user, query }) => listTaughtLessons(context, user.id, query),
   }),
+  defineRoute('GET /me/coach/schedule-quote', {
+    access: 'user',
+    handler: ({ context, user, query }) => getScheduleQuote(context, user.id, query),
+  }),
   defineRoute('POST /me/coach/lessons', {
     access: 'user',
     handler: ({ context, user, body, idempotency }) =>
@@ -72,6 +74,14 @@ export const lessonRoutes = [
     access: 'user',
     handler: ({ context, user, params, body }) =>
       setLessonNoShow(context, { ...params, coachId: user.id }, body.isNoShow),
+  }),
+  defineRoute('PUT /me/coach/orders/:orderId/cash-payment', {
+    access: 'user',
+    handler: (request) => changeOrder(request, null, setCoachCash, request.body),
+  }),
+  defineRoute('PUT /me/coach/orders/:orderId/no-show', {
+    access: 'user',
+    handler: (request) => changeOrder(request, null, setStudentNoShow, request.body.isNoShow),
   }),
   defineRoute('GET /me/coach/earnings', {
     access: 'user',

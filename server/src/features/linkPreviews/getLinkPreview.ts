@@ -7,7 +7,11 @@ import type { LinkPreview } from '../../http/webApp/linkPreview.ts';
 import { getTranslator } from '../../translator.ts';
 import { readClubPreview } from './clubPreview.ts';
 import { readCoachPreview } from './coachPreview.ts';
-import { readMatchPreview, readTournamentPreview } from './matchAndTournamentPreviews.ts';
+import {
+  readClassPreview,
+  readMatchPreview,
+  readTournamentPreview,
+} from './matchAndTournamentPreviews.ts';
 import type { PreviewReader } from './previewReader.ts';
 
 /** Keyed by the first segment of a screen's path, whose second segment is the id. */
@@ -16,6 +20,7 @@ const PREVIEW_READERS = new Map<string, PreviewReader>([
   ['matches', readMatchPreview],
   ['tournaments', readTournamentPreview],
   ['coaches', readCoachPreview],
+  ['classes', readClassPreview],
 ]);
 
 /** Returns the app's own preview if `path` has none, or if reading it fails. */

@@ -4,7 +4,7 @@ import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { hasLevelRange } from '@padel/core/domain/ratingScale.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import type { Language, Sport } from '@padel/core/enums.ts';
-import { formatDate, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
+import { formatDate, formatPrice, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { isMatchListed } from '../../database/matchExpressions.ts';
 import type { Database } from '../../database/schema.ts';
 import type { LinkPreview } from '../../http/webApp/linkPreview.ts';
@@ -76,4 +76,17 @@ export const readTournamentPreview: PreviewReader = async ({ db }, tournamentId)
   if (!tournament) return undefined;
   const formatName = getTranslator(tournament.language)(`tournaments.formats.${tournament.format}`);
   return buildPreview(db, tournament, tournament.title || formatName);
+};
+
+export const readClassPreview: PreviewReader = async ({ db }, classId) => {
+  const row = await db
+    .selectFrom('classes')
+    .innerJoin('orders', 'orders.id', 'classes.id')
+    .innerJoin('users', 'users.id', 'coachId')
+    .select([...PREVIEW_COLUMNS, 'title', 'priceTetri'])
+    .where('classes.id', '=', classId)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const title = row.title || getTranslator(row.language)('classes.class');
+  return buildPreview(db, row, joinDetails(title, formatPrice(row.priceTetri, row.language)));
 };

@@ -1,10 +1,12 @@
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import {
   type BookerStanding,
+  CHECKOUT_KINDS,
   findPaymentRefusals,
   type ProposedOrder,
 } from '@padel/core/domain/orderLimits.ts';
 import type { Refusal } from '@padel/core/domain/refusals.ts';
+import { parseEnum } from '@padel/core/enums.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { countMatchingRows, selectValue } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
@@ -18,7 +20,7 @@ import { selectSpendableCredit } from '../ledger/readCredit.ts';
 import { HAS_CLUB_CHARGE, HAS_ENTRIES } from '../ledger/readLedger.ts';
 import { selectCheckoutWaitMinutes } from '../payments/checkoutLimit.ts';
 import { isCreatedInLastDay } from '../users/dailyLimits.ts';
-import { isInForce } from './orderRows.ts';
+import { hasTrait, isInForce } from './orderRows.ts';
 
 type IdOperand = string | Expression<string>;
 
@@ -65,21 +67,27 @@ function selectOrderUsage(
   const isUnpaid = sql`starts_at > ${bindParameter('now')} and submitted_at is not null
     and ${isInForce(bindParameter('now'))} and ${IS_NOT_FULLY_PAID}`;
   return sql`(select json_build_object(
-      'clubUnpaidCount', ${countMatchingRows(sql`club_id = ${bindParameter('clubId')}`, isUnpaid)},
-      'unpaidMinutes', ${sumMinutes(sql`kind <> 'tournament' and ${isUnpaid}`)},
+      'clubUnpaidCount', ${countMatchingRows(sql`club_id = ${bindParameter('clubId')}`, hasTrait('countsInClubLimit'), isUnpaid)},
+      'unpaidMinutes', ${sumMinutes(sql`${hasTrait('countsInHoursLimit')} and ${isUnpaid}`)},
+      'unpaidEnrollmentCount', ${countMatchingRows(sql`kind = 'enrollment'`, isUnpaid)},
       'dailyCount', ${countMatchingRows(isCreatedInLastDay(bindParameter('now')))})
     from orders where booker_id = ${bindParameter('userId')} and ${isCounted('orders', bindParameter)})`;
 }
 
-/** Paid lessons count too, since the coach can record any as paid in cash. */
-function selectEnteredLessonUsage(
+/**
+ * Paid lessons count too, since the coach can record any as paid in cash. A class counts even without
+ * a court, since it is listed.
+ */
+function selectCoachingUsage(
   bindParameter: ParameterBinder<StandingParams>,
-): RawBuilder<BookerStanding['enteredLessons']> {
-  const holdsCourt = sql`starts_at > ${bindParameter('now')} and status = 'confirmed' and ${HAS_CLUB_CHARGE}`;
+  kind: 'lesson' | 'class',
+): RawBuilder<BookerStanding['coaching']> {
+  const isUpcoming = sql`starts_at > ${bindParameter('now')} and status = 'confirmed'`;
   return sql`(select json_build_object(
-      'courtMinutes', ${sumMinutes(holdsCourt)},
+      'totalMinutes', ${sumMinutes(sql`${isUpcoming} and (kind = 'class' or ${HAS_CLUB_CHARGE})`)},
       'dailyCount', ${countMatchingRows(isCreatedInLastDay(bindParameter('now')))})
-    from orders where coach_id = ${bindParameter('userId')} and booker_id is null and ${isCounted('orders', bindParameter)})`;
+    from orders where coach_id = ${bindParameter('userId')} and kind = ${sql.lit(kind)} and booker_id is null
+      and ${isCounted('orders', bindParameter)})`;
 }
 
 function selectTournamentUsage(
@@ -128,9 +136,10 @@ function selectStanding(
     ),
     selectSpendableCredit(bindParameter('clubId'), bindParameter('userId')).as('creditTetri'),
     selectOrderUsage(bindParameter).as('orders'),
-    selectIf(kind === 'enteredLesson', selectEnteredLessonUsage(bindParameter)).as(
-      'enteredLessons',
-    ),
+    selectIf(
+      kind === 'enteredLesson' || kind === 'class',
+      selectCoachingUsage(bindParameter, kind === 'class' ? kind : 'lesson'),
+    ).as('coaching'),
     selectIf(kind === 'tournament', selectTournamentUsage(bindParameter)).as('tournaments'),
     eb
       .exists(ownOrders.where('endsAt', '>', bindParameter('now')).where('submittedAt', 'is', null))
@@ -151,6 +160,8 @@ const STANDING_QUERIES = {
   booking: prepareStandingQuery('booking'),
   lesson: prepareStandingQuery('lesson'),
   enteredLesson: prepareStandingQuery('enteredLesson'),
+  class: prepareStandingQuery('class'),
+  enrollment: prepareStandingQuery('enrollment'),
   tournament: prepareStandingQuery('tournament'),
 };
 
@@ -175,7 +186,7 @@ export async function getBookerStanding(
   return {
     ...standing,
     maxUnpaidBookings,
-    enteredLessons: standing.enteredLessons ?? { courtMinutes: 0, dailyCount: 0 },
+    coaching: standing.coaching ?? { totalMinutes: 0, dailyCount: 0 },
     tournaments: standing.tournaments ?? {
       upcomingCount: 0,
       clubCount: 0,
@@ -192,7 +203,7 @@ export async function findCashRefusal(
   hold: OrderRow,
   userId: string,
 ): Promise<Refusal | null> {
-  const kind = hold.kind === 'lesson' ? 'lesson' : 'booking';
+  const kind = parseEnum(CHECKOUT_KINDS, hold.kind) ?? 'booking';
   const standing = await getBookerStanding(snapshot, club, { kind, userId, orderId: hold.id });
   return findPaymentRefusals(standing, { kind, durationMinutes: getDurationMinutes(hold) }).cash;
 }

@@ -12,6 +12,7 @@ import {
 } from '@padel/core/domain/billing/ledger.ts';
 import { isCustomerMoney } from '@padel/core/domain/billing/payments.ts';
 import { isCancellationFree, isRestorable } from '@padel/core/domain/cancellation.ts';
+import { getOrderPath } from '@padel/core/domain/orderKinds.ts';
 import {
   type CancellationReason,
   findExpiryReason,
@@ -145,7 +146,7 @@ export async function setNoShow(
   }
   if (!isNoShow && order.isNoShow) {
     logOrderEvent(transaction, order, actorId, { action: 'noShowCleared' });
-    await discardHeldNotifications(transaction, `/${order.kind}s/${order.id}`, {
+    await discardHeldNotifications(transaction, getOrderPath(order), {
       types: ['bookings.markedNoShow', 'lessons.markedNoShow'],
     });
   }

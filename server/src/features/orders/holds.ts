@@ -50,7 +50,7 @@ export async function lockOrderForPayment(
   order: OrderRow,
 ): Promise<OrderRow> {
   if (!order.submittedAt)
-    await transaction.orderHandlers[order.kind]?.lockResources(transaction, order);
+    await transaction.orderHandlers[order.kind]?.lockResources?.(transaction, order);
   return lockOrder(transaction, order.id);
 }
 
@@ -79,7 +79,7 @@ async function storeSubmission(
   };
   await updateOrder(transaction, order, change);
   logOrderEvent(transaction, order, order.bookerId, { action: 'booked' });
-  await transaction.orderHandlers[order.kind]?.announceSubmission(
+  await transaction.orderHandlers[order.kind]?.announceSubmission?.(
     transaction,
     { ...order, ...change },
     { isRestored: order.status === 'cancelled' },
@@ -89,7 +89,10 @@ async function storeSubmission(
 /** Turns the running hold of the locked `order` into a booking or a request, and returns whether it did. */
 export async function submitHold(transaction: Transaction, order: OrderRow): Promise<boolean> {
   if (deriveOrderStatus(order, transaction.now).status !== 'held') return false;
-  const state = await transaction.orderHandlers[order.kind]?.confirmReservation(transaction, order);
+  const state = await transaction.orderHandlers[order.kind]?.confirmReservation?.(
+    transaction,
+    order,
+  );
   if (state) await storeSubmission(transaction, order, state);
   return state !== undefined;
 }
@@ -101,7 +104,10 @@ export async function restoreHold(transaction: Transaction, order: OrderRow): Pr
   const { deletedAt, suspendedAt } = await lockUser(transaction, order.bookerId);
   if (deletedAt || suspendedAt || (await isBannedFromClub(db, order.clubId, order.bookerId)))
     return;
-  const state = await transaction.orderHandlers[order.kind]?.restoreReservation(transaction, order);
+  const state = await transaction.orderHandlers[order.kind]?.restoreReservation?.(
+    transaction,
+    order,
+  );
   if (!state) return;
   await addCharges(
     transaction,

@@ -1,3 +1,4 @@
+import { getOrderPath } from '@padel/core/domain/orderKinds.ts';
 import type { Transaction } from '../../context.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
@@ -13,7 +14,7 @@ export async function notifyCustomer(
   message: SubjectMessage,
 ): Promise<void> {
   if (!order.userId) return;
-  const path = `/${order.kind}s/${order.id}`;
+  const path = getOrderPath(order);
   await notifyAboutSubject(transaction, [order.userId], { ...order, path }, message);
 }
 

@@ -1,4 +1,5 @@
 import type { Payee } from '@padel/core/domain/billing/ledger.ts';
+import { listOrderKinds, type OrderTrait } from '@padel/core/domain/orderKinds.ts';
 import {
   type Expression,
   type RawBuilder,
@@ -39,11 +40,15 @@ export function belongsToUser(userId: string): RawBuilder<SqlBool> {
     and orders.customer_id = any(array(select id from customers where user_id = ${userId})))`;
 }
 
+export function hasTrait(trait: OrderTrait): RawBuilder<SqlBool> {
+  return sql`orders.kind in (${sql.join(listOrderKinds(trait).map((kind) => sql.lit(kind)))})`;
+}
+
 /** Matches the orders that the club's staff, or the coach, with the id `payeeId` see. */
 export function isPayableTo(payee: Payee, payeeId: string): RawBuilder<SqlBool> {
   return payee === 'club'
     ? sql`orders.club_id = ${payeeId} and ${HAS_CLUB_CHARGE}`
-    : sql`orders.coach_id = ${payeeId} and orders.submitted_at is not null`;
+    : sql`orders.coach_id = ${payeeId} and ${hasTrait('paysCoach')} and orders.submitted_at is not null`;
 }
 
 /** Matches the orders that are confirmed, or whose hold or request is running. */

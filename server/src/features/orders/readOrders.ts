@@ -21,6 +21,7 @@ import {
 } from '@padel/core/domain/billing/shares.ts';
 import { sumWriteOffs } from '@padel/core/domain/billing/writeOffs.ts';
 import { type ClubRole, hasClubPermission } from '@padel/core/domain/clubRoles.ts';
+import { listOrderKinds } from '@padel/core/domain/orderKinds.ts';
 import { findCheckoutRefusal } from '@padel/core/domain/orderLimits.ts';
 import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
@@ -57,6 +58,7 @@ import { toPlayerView } from './shares/toPlayerView.ts';
 export const COURT_IDS = sql<(string | null)[]>`to_json(case orders.kind
   when 'booking' then (select array[court_id] from bookings where id = orders.id)
   when 'lesson' then (select array[court_id] from lessons where id = orders.id)
+  when 'class' then (select array[court_id] from classes where id = orders.id)
   when 'tournament' then (select court_ids from tournaments where id = orders.id)
   else '{}' end)`;
 
@@ -164,15 +166,16 @@ export async function getOrder(
   const { rows } = await selectOrderForViewer(db, { orderId, viewerId: viewer.id, now });
   const [row] = (await attachClubs(db, rows)).map((storedRow) => applyExpiry(storedRow, now));
   if (!row) throw createNotFoundError('orderId');
+  const isCoach = row.coachId === viewer.id && row.submittedAt !== null;
   const isViewerByPayee = {
     club: viewer.isAdmin || row.clubRole !== null,
-    coach: row.coachId === viewer.id && row.submittedAt !== null,
+    coach: isCoach && listOrderKinds('paysCoach').includes(row.kind),
   };
   const viewingPayee = PAYEES.find((payee) => isViewerByPayee[payee]);
   const isCustomer =
     row.userId === viewer.id ||
     row.entries.some(({ payerId, shareId }) => payerId === viewer.id && !shareId);
-  const hasFullView = Boolean(viewingPayee) || isCustomer;
+  const hasFullView = Boolean(viewingPayee) || isCustomer || isCoach;
   if (!hasFullView && !isShareHolder(row, viewer.id)) throw createNotFoundError('orderId');
 
   const { holdExpiresAt } = row;

@@ -1,6 +1,7 @@
-// One eraser per kind of personal data. A migration that stores a new kind adds its eraser here.
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
+// One eraser per kind of personal data. A migration that stores a new kind adds its eraser here.
+import { IS_CLASS } from '../classes/classRows.ts';
 import { eraseCustomers } from '../customers/accountLinks.ts';
 import { belongsToUser } from '../orders/orderRows.ts';
 import { deletePhotoJob } from '../photos/photoStore.ts';
@@ -105,6 +106,15 @@ async function eraseAuthoredTexts({ db }: Transaction, { id }: Account) {
     .updateTable('tournaments')
     .set({ ...texts, title: '' })
     .where('organiserId', '=', id)
+    .execute();
+  await db
+    .updateTable('classes')
+    .set({ title: '' })
+    .where(
+      'id',
+      'in',
+      db.selectFrom('orders').select('id').where('coachId', '=', id).where(IS_CLASS),
+    )
     .execute();
   await db.updateTable('matches').set(texts).where('organiserId', '=', id).execute();
   await db

@@ -69,11 +69,14 @@ export function selectOrderData(db: Database, { id }: Account) {
     .orderBy('orders.startsAt');
   const lessons = orders
     .innerJoin('lessons', 'lessons.id', 'orders.id')
-    .select(['sport', 'lessons.kind'])
+    .select(['sport', 'lessons.kind', 'extraStudentCount'])
     .select([
       selectChargeSum(['coaching']).as('coachPriceTetri'),
       selectChargeSum(['court']).as('courtPriceTetri'),
     ]);
+  const enrollments = orders
+    .innerJoin('enrollments', 'enrollments.id', 'orders.id')
+    .select('classId');
   const ownOrderIds = db.selectFrom('orders').select('id').where(belongsToUser(id));
   const entries = db
     .selectFrom('ledgerEntries')
@@ -100,6 +103,18 @@ export function selectOrderData(db: Database, { id }: Account) {
       .where(belongsToUser(id)),
     lessons: lessons.select('lessons.coachId').where(belongsToUser(id)),
     taughtLessons: lessons.where(isPayableTo('coach', id)),
+    enrollments: enrollments.select('orders.coachId').where(belongsToUser(id)),
+    taughtEnrollments: enrollments.where(isPayableTo('coach', id)),
+    taughtClasses: orders
+      .innerJoin('classes', 'classes.id', 'orders.id')
+      .select([
+        'title',
+        'sport',
+        'minStudents',
+        'maxStudents',
+        'classes.priceTetri as spotPriceTetri',
+      ])
+      .where('orders.coachId', '=', id),
     tournamentOrders: orders.where('orders.kind', '=', 'tournament').where(belongsToUser(id)),
     purchases: orders.select('orders.kind').where(IS_SALE).where(belongsToUser(id)),
     creditEntries: db
@@ -187,7 +202,7 @@ export function selectCoachData(db: Database, { id }: Account) {
     coachProfiles: db
       .selectFrom('coaches')
       .innerJoin('coachApplications', 'coachId', 'userId')
-      .select(['coaches.sports', 'bios', 'status', 'reviewNote', 'submittedAt'])
+      .select(['coaches.sports', 'bios', 'languages', 'status', 'reviewNote', 'submittedAt'])
       .where('userId', '=', id)
       .orderBy('isLatest', 'desc'),
     coachClubs: db
@@ -197,7 +212,7 @@ export function selectCoachData(db: Database, { id }: Account) {
       .where('coachId', '=', id),
     lessonTypes: db
       .selectFrom('lessonTypes')
-      .select(['sport', 'kind', 'durationMinutes', 'priceTetri'])
+      .select(['sport', 'kind', 'durationMinutes', 'priceTetri', 'extraStudentPriceTetri'])
       .where('coachId', '=', id),
   };
 }

@@ -55,7 +55,10 @@ export async function previewOwnOrders(db: Database, userId: string, now: Date) 
     .where(belongsToUser(userId))
     .where(sql<SqlBool>`(due_tetri <> 0 or ${isCancelled})`)
     .execute();
-  return orders.map((order) => previewOrder(order, 'player', now));
+  // The court of the account's own class is released as its coach leaves, at no charge.
+  return orders.map((order) =>
+    previewOrder(order, order.coachId === userId ? 'coach_unavailable' : 'player', now),
+  );
 }
 
 type OrderPreview = Awaited<ReturnType<typeof previewOwnOrders>>[number];

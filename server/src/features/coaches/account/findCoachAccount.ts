@@ -2,7 +2,12 @@ import type { CoachAccount, CoachClub } from '@padel/core/contract/coaches.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { getUtcOffsetMinutes } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../../context.ts';
-import { COACH_LESSON_TYPES, selectApplicants, selectUnbookableReason } from '../queries.ts';
+import {
+  COACH_LANGUAGES,
+  COACH_LESSON_TYPES,
+  selectApplicants,
+  selectUnbookableReason,
+} from '../queries.ts';
 
 async function listCoachClubs({ db, clock }: Context, coachId: string): Promise<CoachClub[]> {
   const now = clock.getTime();
@@ -31,6 +36,7 @@ export async function findCoachAccount(
 ): Promise<CoachAccount | null> {
   const coach = await selectApplicants(context.db)
     .select(['coaches.sports', 'bios', 'isAutoAccepting', COACH_LESSON_TYPES.as('lessonTypes')])
+    .select(COACH_LANGUAGES.as('languages'))
     .where('userId', '=', userId)
     .executeTakeFirst();
   return coach ? { ...coach, clubs: await listCoachClubs(context, userId) } : null;

@@ -1,9 +1,11 @@
 import type { LessonType } from '@padel/core/contract/coaches.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
+import { LANGUAGES } from '@padel/core/enums.ts';
 import type { Context } from '../../../context.ts';
 import { ApiError } from '../../../http/ApiError.ts';
 import { assertUnchanged } from '../../../http/assertUnchanged.ts';
 import { editCoach } from '../locks.ts';
+import { COACH_LANGUAGES, selectCoaches } from '../queries.ts';
 
 export function updateCoach(
   context: Context,
@@ -11,17 +13,18 @@ export function updateCoach(
   change: RouteBody<'PATCH /me/coach'>,
 ): Promise<void> {
   return editCoach(context, coachId, async ({ db }) => {
-    const coach = await db
-      .selectFrom('coaches')
-      .select(['bios', 'isAutoAccepting'])
+    const coach = await selectCoaches(db)
+      .select(['bios', 'isAutoAccepting', COACH_LANGUAGES.as('languages')])
       .where('userId', '=', coachId)
       .executeTakeFirstOrThrow();
     const { bios = {}, isAutoAccepting } = change;
+    const languages =
+      change.languages && LANGUAGES.filter((language) => change.languages?.includes(language));
     const replacedBios = Object.entries(coach.bios).filter(([language]) => language in bios);
-    assertUnchanged({ ...coach, bios: Object.fromEntries(replacedBios) }, change);
+    assertUnchanged({ ...coach, bios: Object.fromEntries(replacedBios) }, { ...change, languages });
     await db
       .updateTable('coaches')
-      .set({ bios: { ...coach.bios, ...bios }, isAutoAccepting })
+      .set({ bios: { ...coach.bios, ...bios }, languages, isAutoAccepting })
       .where('userId', '=', coachId)
       .execute();
   });
@@ -30,28 +33,34 @@ export function updateCoach(
 export function saveLessonType(
   context: Context,
   coachId: string,
-  { expected, priceTetri, ...identity }: RouteBody<'PUT /me/coach/lesson-types'>,
+  {
+    expected,
+    priceTetri,
+    extraStudentPriceTetri,
+    ...identity
+  }: RouteBody<'PUT /me/coach/lesson-types'>,
 ): Promise<LessonType> {
   return editCoach(context, coachId, async ({ db }, { sports }) => {
     if (!sports.includes(identity.sport))
       throw new ApiError('sport_not_taught', { field: 'sport' });
     const savedType = await db
       .selectFrom('lessonTypes')
-      .select('priceTetri')
+      .select(['priceTetri', 'extraStudentPriceTetri'])
       .where((eb) => eb.and({ ...identity, coachId }))
       .executeTakeFirst();
-    assertUnchanged({ priceTetri: savedType?.priceTetri ?? null }, { priceTetri, expected });
-    const { id } = await db
+    const prices = { priceTetri, extraStudentPriceTetri };
+    assertUnchanged(savedType ?? { priceTetri: null, extraStudentPriceTetri: null }, {
+      ...prices,
+      expected,
+    });
+    return db
       .insertInto('lessonTypes')
-      .values({ ...identity, priceTetri, coachId })
+      .values({ ...identity, ...prices, coachId })
       .onConflict((conflict) =>
-        conflict
-          .columns(['coachId', 'sport', 'kind', 'durationMinutes'])
-          .doUpdateSet({ priceTetri }),
+        conflict.columns(['coachId', 'sport', 'kind', 'durationMinutes']).doUpdateSet(prices),
       )
-      .returning('id')
+      .returningAll()
       .executeTakeFirstOrThrow();
-    return { ...identity, priceTetri, id };
   });
 }
 

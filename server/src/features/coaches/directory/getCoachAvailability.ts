@@ -1,10 +1,8 @@
 import type { BookableDates } from '@padel/core/contract/availability.ts';
 import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
 import { addMinutes, listDates, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
-import type { Interval } from '@padel/core/domain/intervals.ts';
 import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
 import { getLocalDate } from '@padel/core/domain/timeZones.ts';
-import { sql } from 'kysely';
 import type { Context } from '../../../context.ts';
 import { type ParameterBinder, prepareQuery } from '../../../database/prepareQuery.ts';
 import type { Database } from '../../../database/schema.ts';
@@ -16,26 +14,22 @@ import {
   selectClubsWithReservedTime,
 } from '../../availability/reservedTime.ts';
 import { attachClubs, type Club } from '../../clubs/clubSnapshots.ts';
-import { isInForce } from '../../orders/orderRows.ts';
 import { getCity } from '../../users/cities.ts';
-import { IS_BOOKABLE, isTaughtDuring, selectCoaches } from '../queries.ts';
+import { IS_BOOKABLE, selectBusyIntervals, selectCoaches } from '../queries.ts';
 import { listVenueSlots } from './listVenueSlots.ts';
 
 type Query = RouteQuery<'GET /coaches/:coachId/availability'>;
 
 const MAX_SEARCHED_DATE_COUNT = 7;
 
-/** Returns the lesson type, and the coach's lessons in a span that covers `date` in any time zone. */
+/** Returns the lesson type, and the coach's busy time in a span that covers `date` in any time zone. */
 function getOffer(db: Database, coachId: string, { lessonTypeId, date }: Query, now: Date) {
   const reference = date ? new Date(date) : now;
   const span = {
     startsAt: addMinutes(reference, -MINUTES_PER_DAY),
     endsAt: addMinutes(reference, 2 * MINUTES_PER_DAY),
   };
-  const busyIntervals = sql<Interval[]>`to_json(array(
-    select json_build_object(
-      'start', date_part('epoch', starts_at) / 60, 'end', date_part('epoch', ends_at) / 60)
-    from orders where ${isTaughtDuring(coachId, span)} and ${isInForce(now)}))`;
+  const busyIntervals = selectBusyIntervals(span, now);
   return selectCoaches(db)
     .innerJoin('lessonTypes', 'lessonTypes.coachId', 'coaches.userId')
     .select(['sport', 'durationMinutes', 'priceTetri', busyIntervals.as('busyIntervals')])

@@ -3,6 +3,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../../database/schema.ts';
 import { createNotFoundError } from '../../../http/ApiError.ts';
 import {
+  COACH_LANGUAGES,
   COACH_LESSON_TYPES,
   IS_BOOKABLE,
   selectCoaches,
@@ -20,6 +21,7 @@ export function getCoachDetails(db: Database, coachId: string, now: Date): Promi
   return selectCoaches(db)
     .select(['id', 'displayName', 'photoId', 'sports', 'bios', 'isAutoAccepting'])
     .select([COACH_LESSON_TYPES.as('lessonTypes'), jsonArrayFrom(clubs).as('clubs')])
+    .select(COACH_LANGUAGES.as('languages'))
     .where('userId', '=', coachId)
     .where(IS_BOOKABLE)
     .executeTakeFirstOrThrow(() => createNotFoundError('coachId'));

@@ -1,9 +1,12 @@
 import type { CoachListItem } from '@padel/core/contract/coaches.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
+import type { Language } from '@padel/core/enums.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../../context.ts';
 import type { Page } from '../../../database/pagination.ts';
-import { IS_BOOKABLE, selectCoaches, selectUnbookableReason } from '../queries.ts';
+import { COACH_LANGUAGES, IS_BOOKABLE, selectCoaches, selectUnbookableReason } from '../queries.ts';
+
+const BIO_EXCERPT_LENGTH = 120;
 
 /**
  * The app loads every page and sorts by distance, which the server does not know. The cursor is the
@@ -12,6 +15,7 @@ import { IS_BOOKABLE, selectCoaches, selectUnbookableReason } from '../queries.t
 export async function listCoaches(
   { db, clock }: Context,
   { cityId, sport, cursor, limit }: RouteQuery<'GET /coaches'>,
+  language: Language,
 ): Promise<Page<CoachListItem>> {
   const listedClubs = db
     .selectFrom('clubs')
@@ -19,6 +23,7 @@ export async function listCoaches(
     .where((eb) => eb.and({ status: 'active', cityId }));
   const unbookableReason = sql`(
     select ${selectUnbookableReason(clock.getTime(), sport)} from clubs where id = coach_clubs.club_id)`;
+  const bioExcerpt = sql<string>`left(coalesce(nullif(bios ->> ${language}, ''), bios ->> 'en'), ${sql.lit(BIO_EXCERPT_LENGTH)})`;
   const coaches = selectCoaches(db)
     .innerJoinLateral(
       (eb) =>
@@ -42,6 +47,7 @@ export async function listCoaches(
       (join) => join.on('clubIds', 'is not', null),
     )
     .select(['users.id', 'displayName', 'photoId', 'clubIds', 'minPriceTetri'])
+    .select([COACH_LANGUAGES.as('languages'), bioExcerpt.as('bioExcerpt')])
     .where(IS_BOOKABLE)
     .orderBy('coaches.userId')
     .limit(limit + 1);

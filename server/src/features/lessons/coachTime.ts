@@ -1,3 +1,4 @@
+// The only module that writes `coach_reservations`.
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
@@ -20,4 +21,17 @@ export async function reclaimCoachTime(
   );
   for (const order of orders) if (!(await cancelOrderIfExpired(transaction, order))) return false;
   return true;
+}
+
+/** Follows `reclaimCoachTime` for the same span. */
+export async function reserveCoachTime(
+  { db }: Transaction,
+  coachId: string,
+  { id: orderId, startsAt, endsAt }: TimeSpan & { id: string },
+): Promise<void> {
+  await db.insertInto('coachReservations').values({ orderId, coachId, startsAt, endsAt }).execute();
+}
+
+export async function releaseCoachTime({ db }: Transaction, { id }: { id: string }): Promise<void> {
+  await db.deleteFrom('coachReservations').where('orderId', '=', id).execute();
 }
