@@ -9,6 +9,7 @@ const MIN_REFETCH_INTERVAL_MS = 1000;
 /** By the first segment of a route's path. */
 const CHANNEL_KINDS = {
   admin: 'admin',
+  classes: 'class',
   clubs: 'club',
   coaches: 'coach',
   matches: 'match',

@@ -4,22 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../screenPaths/useAppNavigation';
 import { Notice } from '../ui/feedback/Notice';
 import { Touchable } from '../ui/Touchable';
-import { isLesson, useMyBookings } from './useMyBookings';
+import { isEnrollment, isLesson, type MyBooking, useMyBookings } from './useMyBookings';
 
 /** Links to the player's unfinished checkout, whose slot the lists show as taken. */
 export function HeldBookingNotice() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const hold = useMyBookings('upcoming').data?.items.find(({ status }) => status === 'held');
+
+  function openOrder(item: MyBooking) {
+    if (isLesson(item)) navigation.navigate('Lesson', { lessonId: item.id });
+    else if (isEnrollment(item)) navigation.navigate('Enrollment', { enrollmentId: item.id });
+    else navigation.navigate('Booking', { bookingId: item.id });
+  }
   return (
     hold && (
-      <Touchable
-        onPress={() =>
-          isLesson(hold)
-            ? navigation.navigate('Lesson', { lessonId: hold.id })
-            : navigation.navigate('Booking', { bookingId: hold.id })
-        }
-      >
+      <Touchable onPress={() => openOrder(hold)}>
         <Notice
           tone="warning"
           icon={Timer}

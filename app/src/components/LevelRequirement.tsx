@@ -20,6 +20,43 @@ import { StatusText } from '../ui/StatusText';
 import { Text } from '../ui/Text';
 import { useOwnRating } from './useOwnRating';
 
+type LevelRange = Omit<LevelRequirement, 'isVerifiedOnly'>;
+
+export function LevelRangeFields({
+  value,
+  onChange,
+}: {
+  value: LevelRange;
+  onChange: (change: Partial<LevelRange>) => void;
+}) {
+  const { t } = useTranslation();
+  const stepper = { step: LEVEL_STEP_MILLI, formatValue: formatRating };
+  return (
+    <Row gap={16} align="flex-end">
+      <Stack isFlexible>
+        <Stepper
+          {...stepper}
+          label={t('level.min')}
+          min={MIN_RATING_MILLI}
+          max={value.maxRatingMilli}
+          value={value.minRatingMilli}
+          onChange={(minRatingMilli) => onChange({ minRatingMilli })}
+        />
+      </Stack>
+      <Stack isFlexible>
+        <Stepper
+          {...stepper}
+          label={t('level.max')}
+          min={value.minRatingMilli}
+          max={MAX_RATING_MILLI}
+          value={value.maxRatingMilli}
+          onChange={(maxRatingMilli) => onChange({ maxRatingMilli })}
+        />
+      </Stack>
+    </Row>
+  );
+}
+
 export function LevelRequirementFields({
   value,
   onChange,
@@ -28,31 +65,9 @@ export function LevelRequirementFields({
   onChange: (change: Partial<LevelRequirement>) => void;
 }) {
   const { t } = useTranslation();
-  const stepper = { step: LEVEL_STEP_MILLI, formatValue: formatRating };
   return (
     <>
-      <Row gap={16} align="flex-end">
-        <Stack isFlexible>
-          <Stepper
-            {...stepper}
-            label={t('level.min')}
-            min={MIN_RATING_MILLI}
-            max={value.maxRatingMilli}
-            value={value.minRatingMilli}
-            onChange={(minRatingMilli) => onChange({ minRatingMilli })}
-          />
-        </Stack>
-        <Stack isFlexible>
-          <Stepper
-            {...stepper}
-            label={t('level.max')}
-            min={value.minRatingMilli}
-            max={MAX_RATING_MILLI}
-            value={value.maxRatingMilli}
-            onChange={(maxRatingMilli) => onChange({ maxRatingMilli })}
-          />
-        </Stack>
-      </Row>
+      <LevelRangeFields value={value} onChange={onChange} />
       <ListCard>
         <SwitchRow
           label={t('level.verifiedOnly')}

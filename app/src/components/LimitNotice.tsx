@@ -24,6 +24,7 @@ function useListButton(code: Refusal['code'] | undefined) {
   const buttonByCode: Partial<Record<Refusal['code'], { label: string; onPress: () => void }>> = {
     unpaid_limit_reached: bookings,
     unpaid_hours_limit_reached: bookings,
+    enrollment_limit_reached: bookings,
     match_limit_reached: matches,
     seat_limit_reached: matches,
     tournament_limit_reached: tournaments,

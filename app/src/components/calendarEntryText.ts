@@ -48,12 +48,14 @@ export function formatEntryTitle(t: TFunction, entry: CalendarEntry): string {
       );
     case 'lesson':
       return joinDetails(t('calendar.lesson.title'), customerName);
+    case 'class':
+      return customerName;
     case 'tournament':
       return entry.title ?? t('calendar.tournament.title');
   }
 }
 
-/** Returns the staff's note on a booking, a lesson's coach, or a tournament's player count. */
+/** Returns the staff's note on a booking, a lesson's coach, or the player count of a class or a tournament. */
 export function formatEntryNote(t: TFunction, entry: CalendarEntry): string {
   switch (entry.kind) {
     case 'block':
@@ -62,8 +64,9 @@ export function formatEntryNote(t: TFunction, entry: CalendarEntry): string {
       return entry.note;
     case 'lesson':
       return entry.title ? t('calendar.lesson.coach', { coachName: entry.title }) : '';
+    case 'class':
     case 'tournament':
-      return t('calendar.tournament.players', {
+      return t(entry.kind === 'class' ? 'calendar.class.students' : 'calendar.tournament.players', {
         playerCount: entry.playerCount,
         maxPlayers: entry.maxPlayers,
       });
@@ -89,7 +92,7 @@ export function describeEarlierDebt(
   return amountTetri ? t('customers.owes', { amountTetri }) : '';
 }
 
-/** A lesson keeps its own color unless it has ended unpaid. */
+/** A lesson or a class keeps its own color unless it has ended unpaid. */
 export function describeEntryStatus(t: TFunction, entry: CalendarEntry, nowMs: number): Status {
   if (entry.kind === 'block') return { status: entry.reason, tone: 'neutral' };
   const dueTetri = entry.dueTetri - entry.overpaidTetri;
@@ -100,5 +103,6 @@ export function describeEntryStatus(t: TFunction, entry: CalendarEntry, nowMs: n
   });
   if (entry.kind === 'tournament' && tone === 'primary')
     return { status: t('calendar.tournament.due', { dueTetri }), tone };
-  return { status, tone: entry.kind === 'lesson' && tone !== 'danger' ? 'lesson' : tone };
+  const isCoaching = entry.kind === 'lesson' || entry.kind === 'class';
+  return { status, tone: isCoaching && tone !== 'danger' ? 'lesson' : tone };
 }

@@ -56,3 +56,7 @@ export function useSportChoice(): ChoiceProps<Sport> {
     onChange: (value) => updatePreferences({ sport: value }),
   };
 }
+
+export function formatLanguages(languages: readonly Language[]): string {
+  return languages.map((language) => LANGUAGE_NAMES[language]).join(', ');
+}

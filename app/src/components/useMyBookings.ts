@@ -1,42 +1,25 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
+import type { Enrollment } from '@padel/core/contract/classes.ts';
 import type { Lesson } from '@padel/core/contract/lessons.ts';
+import { mergeLists } from '../api/mergeLists';
 import { type ListQuery, type Page, useApiList } from '../api/useApiList';
 import { useUserId } from '../state/session';
 
-export type MyBooking = Booking | Lesson;
-type Period = 'upcoming' | 'past';
+export type MyBooking = Booking | Lesson | Enrollment;
 
 export function isLesson(item: MyBooking): item is Lesson {
-  return 'coach' in item;
+  return 'lessonTypeId' in item;
 }
 
-/** Ends at the last item of a page that has a successor, since an unloaded item may come next. */
-function mergePages(pages: readonly Page<MyBooking>[], period: Period): Page<MyBooking> {
-  const direction = period === 'upcoming' ? 1 : -1;
-  const items = pages
-    .flatMap((page) => page.items)
-    .sort(
-      (first, second) => direction * (Date.parse(first.startsAt) - Date.parse(second.startsAt)),
-    );
-  const partialPages = pages.filter(({ nextCursor }) => nextCursor);
-  const lastIndex = Math.min(
-    ...partialPages.map((page) => items.findIndex((item) => item === page.items.at(-1))),
-  );
-  return { items: items.slice(0, lastIndex + 1), nextCursor: partialPages[0]?.nextCursor ?? null };
+export function isEnrollment(item: MyBooking): item is Enrollment {
+  return 'classId' in item;
 }
 
-/** The player's court bookings and lessons as one list. `data` stays undefined without a session. */
-export function useMyBookings(period: Period): ListQuery<Page<MyBooking>> {
+/** The player's court bookings, lessons and spots in classes as one list. `data` stays undefined without a session. */
+export function useMyBookings(period: 'upcoming' | 'past'): ListQuery<Page<MyBooking>> {
   const input = useUserId() ? { query: { period } } : null;
   const bookings = useApiList('GET /bookings', input);
   const lessons = useApiList('GET /lessons', input);
-  return {
-    data: bookings.data && lessons.data && mergePages([bookings.data, lessons.data], period),
-    error: bookings.error ?? lessons.error,
-    refetchData: () => Promise.all([bookings.refetchData(), lessons.refetchData()]),
-    loadMore: () => {
-      bookings.loadMore();
-      lessons.loadMore();
-    },
-  };
+  const enrollments = useApiList('GET /enrollments', input);
+  return mergeLists<MyBooking>([bookings, lessons, enrollments], period);
 }

@@ -1,5 +1,10 @@
 // The screens in `playerScreenChunk`, each exported under its name in `screenPaths/screens.ts`.
 export { MyBookingsScreen as MyBookings } from '../features/bookings/MyBookingsScreen';
+export { ClassesScreen as Classes } from '../features/classes/ClassesScreen';
+export { ClassScreen as Class } from '../features/classes/ClassScreen';
+export { CreateClassScreen as CreateClass } from '../features/classes/console/CreateClassScreen';
+export { TaughtEnrollmentScreen as TaughtEnrollment } from '../features/classes/console/TaughtEnrollmentScreen';
+export { EnrollmentScreen as Enrollment } from '../features/classes/EnrollmentScreen';
 export { ClubApplicationScreen as ClubApplication } from '../features/clubSettings/ClubApplicationScreen';
 export { ClubInvitationsScreen as ClubInvitations } from '../features/clubSettings/team/ClubInvitationsScreen';
 export { CoachesScreen as Coaches } from '../features/coaches/CoachesScreen';

@@ -77,6 +77,13 @@ const COURT_COLORS: Colors = {
   textMuted: '#D5DFFB',
 };
 
+const LESSON_COLORS: Colors = {
+  ...COURT_COLORS,
+  surface: LIGHT_COLORS.lesson,
+  border: '#8457CC',
+  textMuted: '#E2D4FF',
+};
+
 const PALETTES = {
   default: { light: LIGHT_COLORS, dark: DARK_COLORS },
   ink: {
@@ -84,11 +91,12 @@ const PALETTES = {
     dark: { ...INK_COLORS, surface: DARK_COLORS.ink },
   },
   court: { light: COURT_COLORS, dark: COURT_COLORS },
+  lesson: { light: LESSON_COLORS, dark: LESSON_COLORS },
 };
 
 /**
- * Gives its descendants the colors for a near-black (`ink`) or blue (`court`) surface, so that a
- * `Card` and its content need no color props. A `Sheet` resets it.
+ * Gives its descendants the colors for a near-black (`ink`), blue (`court`) or violet (`lesson`)
+ * surface, so that a `Card` and its content need no color props. A `Sheet` resets it.
  */
 export const PaletteContext = createContext<keyof typeof PALETTES>('default');
 

@@ -1,3 +1,5 @@
+import { addDays, DAY_MS, getWallDate } from './dates.ts';
+
 /** A `class` is its coach's own order of the court. */
 export const COURT_ORDER_KINDS = ['booking', 'lesson', 'class', 'tournament'] as const;
 export type CourtOrderKind = (typeof COURT_ORDER_KINDS)[number];
@@ -75,4 +77,14 @@ export function canEditProducts(order: {
 /** Returns the short form of a record's or an account's id, which names its money after a deletion. */
 export function formatReference(id: string): string {
   return id.slice(0, 8);
+}
+
+/** Returns the next future start at the same weekday and time. A cancelled order's own start counts. */
+export function getRepeatStart(
+  { startsAt, status }: { startsAt: string; status: string },
+  nowMs: number,
+): string {
+  const elapsedWeeks = Math.floor((nowMs - Date.parse(startsAt)) / (7 * DAY_MS));
+  const weekCount = Math.max(elapsedWeeks + 1, status === 'cancelled' ? 0 : 1);
+  return addDays(getWallDate(startsAt), 7 * weekCount) + startsAt.slice(10);
 }

@@ -193,9 +193,17 @@ test('limits the lessons that a coach enters to 60 court hours, unless trusted',
   });
   const lesson = await scenario.db.selectFrom('lessons').select('id').executeTakeFirst();
   await coach.setCashPayment(lesson);
-  expect((await getLessonRefusals(coach, club, coach)).cash.code).toBe(
-    'entered_lesson_limit_reached',
-  );
+  const { refusal } = await coach.callApi('GET /me/coach/schedule-quote', {
+    query: {
+      kind: 'enteredLesson',
+      clubId: club.id,
+      sport: 'padel',
+      date: TOMORROW,
+      startMinute: 1200,
+      durationMinutes: 60,
+    },
+  });
+  expect(refusal.code).toBe('entered_lesson_limit_reached');
   expect(await tryBookCourt(coach, club)).toBeUndefined();
   await trustPlayer(scenario, club, coach);
   expect((await enterLesson(60)).status).toBe(201);

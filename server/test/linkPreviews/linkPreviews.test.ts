@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
 import { storePhoto } from '../../src/features/photos/photoStore.ts';
+import { createClassScenario } from '../support/classes.ts';
 import { createCoach } from '../support/coaches.ts';
 import { createImage } from '../support/images.ts';
 import { createMatch } from '../support/matches.ts';
@@ -135,4 +136,12 @@ test('serves the page while the database fails', async ({ server, scenario }) =>
     new Error('Connection terminated'),
   );
   expect(await fetchPreview(server, `/clubs/${club.id}`)).toMatchObject(DEFAULT_PREVIEW);
+});
+
+test('previews a class with its price, time and club', async ({ server, scenario }) => {
+  const { club, groupClass } = await createClassScenario(server, scenario);
+  expect(await fetchPreview(server, `/classes/${groupClass.id}`)).toMatchObject({
+    title: expect.stringMatching(/^Playing off the glass\s· 40\s₾$/),
+    description: expect.stringMatching(new RegExp(`5 March, 11:00.*${club.name}`)),
+  });
 });

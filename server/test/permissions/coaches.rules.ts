@@ -33,6 +33,12 @@ async function prepareLesson(resources) {
 
 export default {
   'GET /coaches': { allowedCallers: SIGNED_IN },
+  'GET /coaches/free-times': {
+    allowedCallers: SIGNED_IN,
+    prepareInput: prepareCoachInput(({ coach }) => ({
+      query: { coachIds: coach.id, sport: 'padel' },
+    })),
+  },
   'GET /coaches/:coachId': { allowedCallers: SIGNED_IN, prepareInput: prepareCoach },
   'GET /coaches/:coachId/availability': {
     allowedCallers: SIGNED_IN,

@@ -1,6 +1,7 @@
 // Stores one of each private value, reads every GET route as each kind of user, and records who saw it.
 import { routes } from '@padel/core/contract/index.ts';
 import { expect } from 'vitest';
+import { createClass } from '../support/classes.ts';
 import { bookLesson, createCoach } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
 import { createFrontDesk } from '../support/frontDesk.ts';
@@ -22,6 +23,7 @@ const TEXTS = {
   blockReason: 'Private party',
   shiftNote: 'Short of change',
   coachNote: 'Weak backhand',
+  typedStudentName: 'Dato the dentist',
   disputeReason: 'They miscounted',
   matchChatUrl: 'https://t.me/+match',
   tournamentChatUrl: 'https://t.me/+tournament',
@@ -59,6 +61,10 @@ async function createResources(server, scenario) {
       note: TEXTS.coachNote,
     }),
   });
+  const groupClass = await createClass(coach, club);
+  const enrollment = await groupClass.enrollStudent(player);
+  await groupClass.addStudent({ customerName: TEXTS.typedStudentName });
+
   const match = await createMatch(club, [player, partner], { chatUrl: TEXTS.matchChatUrl });
   const playedMatch = await insertPlayedMatch(server, club, [...opponents, player, partner], {
     sets: STRAIGHT_SETS,
@@ -107,6 +113,8 @@ async function createResources(server, scenario) {
         blockId: courtBlock.id,
         shiftId: shift.id,
         lessonId: lesson.id,
+        classId: groupClass.id,
+        enrollmentId: enrollment.id,
         tournamentId: tournament.id,
         code: scoreboardCode,
       },
@@ -114,6 +122,9 @@ async function createResources(server, scenario) {
         ...slot,
         courtIds: club.courts.map(({ id }) => id).join(),
         lessonTypeId: coach.lessonTypeId,
+        coachIds: coach.id,
+        clubId: club.id,
+        kind: 'class',
         sport: 'padel',
         startMinute: 480,
         endMinute: 1380,
@@ -172,6 +183,7 @@ test('shows phone numbers, notes and links only to those whom they concern', asy
     blockReason: ['manager', 'receptionist', 'admin'],
     shiftNote: ['manager', 'receptionist', 'admin'],
     coachNote: ['coach'],
+    typedStudentName: ['coach', 'manager', 'receptionist', 'admin'],
     disputeReason: ['player', 'partner', 'admin'],
     matchChatUrl: ['player', 'partner'],
     tournamentChatUrl: ['player', 'partner'],

@@ -1,18 +1,11 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
-import { addDays, DAY_MS, getWallDate } from '@padel/core/domain/dates.ts';
+import { getRepeatStart } from '@padel/core/domain/orders.ts';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useNow } from '../../state/serverTime';
 import { ListCard, ListRow } from '../../ui/layout/List';
-
-/** Returns the next future start at the same weekday and time. A cancelled booking's own start counts. */
-function getRepeatStart({ startsAt, status }: Booking, nowMs: number): string {
-  const elapsedWeeks = Math.floor((nowMs - Date.parse(startsAt)) / (7 * DAY_MS));
-  const weekCount = Math.max(elapsedWeeks + 1, status === 'cancelled' ? 0 : 1);
-  return addDays(getWallDate(startsAt), 7 * weekCount) + startsAt.slice(10);
-}
 
 export function BookingActions({ booking }: { booking: Booking }) {
   const { t } = useTranslation();

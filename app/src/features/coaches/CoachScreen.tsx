@@ -3,6 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useSport } from '../../api/account';
 import { useApiQuery } from '../../api/useApiQuery';
+import { formatLanguages } from '../../components/choices';
+import { ClassStrip } from '../../components/ClassStrip';
 import { ShareButton } from '../../components/ShareButton';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';
@@ -50,10 +52,14 @@ export function CoachScreen({ coachId, lessonTypeId, date }: ScreenProps<'Coach'
         <Stack gap={2} isFlexible>
           <Text variant="title">{name}</Text>
           <Text color="textMuted">{formatSports(coach.sports)}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatLanguages(coach.languages)}
+          </Text>
           <CertifiedBadge />
         </Stack>
       </Row>
       {bio ? <Text>{bio}</Text> : null}
+      <ClassStrip coachId={coachId} />
       {lessonType && clubs.length > 0 ? (
         <>
           <RadioList

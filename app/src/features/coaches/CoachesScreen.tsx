@@ -4,6 +4,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { CityHeader } from '../../components/CityHeader';
+import { ClassStrip } from '../../components/ClassStrip';
 import { HeldBookingNotice } from '../../components/HeldBookingNotice';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
@@ -31,6 +32,7 @@ export function CoachesScreen(params: ScreenProps<'Coaches'>) {
   const sortOrder = parseEnum(SORT_ORDERS, params.sort) ?? 'distance';
   const header = (
     <>
+      <ClassStrip />
       <Row gap={0} justify="space-between" isWrapping>
         <Heading>{t('coaches.lessons')}</Heading>
         <FilterButton

@@ -1,5 +1,6 @@
 import type { ClubSummary } from '@padel/core/contract/clubs.ts';
 import type { CoachListItem } from '@padel/core/contract/coaches.ts';
+import type { RouteQueryInput } from '@padel/core/contract/types.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { useCity, useSport } from '../../api/account';
 import { type ListQuery, type Page, useApiList } from '../../api/useApiList';
@@ -8,7 +9,11 @@ import { useClubSearch } from '../../components/useClubSearch';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 
 /** `clubs` is sorted by distance. */
-export type ListedCoach = CoachListItem & { clubs: ClubSummary[] };
+export type ListedCoach = CoachListItem & {
+  clubs: ClubSummary[];
+  /** Shared by neighbours in the list, so that the cards in view make one request. */
+  freeTimeQuery: RouteQueryInput<'GET /coaches/free-times'>;
+};
 
 /** Lists the coaches of the selected city and sport, by their nearest club or by price. */
 export function useCoachSearch({ clubId, sort }: ScreenProps<'Coaches'>) {
@@ -31,11 +36,22 @@ export function useCoachSearch({ clubId, sort }: ScreenProps<'Coaches'>) {
   const coachesByDistance = new Set(
     shownClubs.flatMap(({ id }) => coaches.filter(({ clubIds }) => clubIds.includes(id))),
   );
-  const items = [...coachesByDistance].map((coach) => ({
-    ...coach,
-    clubs: shownClubs.filter(({ id }) => coach.clubIds.includes(id)),
-  }));
-  if (sort === 'price') items.sort((first, second) => first.minPriceTetri - second.minPriceTetri);
+  const sortedCoaches = [...coachesByDistance];
+  if (sort === 'price')
+    sortedCoaches.sort((first, second) => first.minPriceTetri - second.minPriceTetri);
+  const items = sortedCoaches.map((coach, index) => {
+    const batchStart = index - (index % LIMITS.coachesPerFreeTimeQuery);
+    const batch = sortedCoaches.slice(batchStart, batchStart + LIMITS.coachesPerFreeTimeQuery);
+    return {
+      ...coach,
+      clubs: shownClubs.filter(({ id }) => coach.clubIds.includes(id)),
+      freeTimeQuery: {
+        coachIds: batch.map(({ id }) => id).join(),
+        sport,
+        clubId: selectedClub?.id,
+      },
+    };
+  });
 
   const query: ListQuery<Page<ListedCoach>> = {
     ...coachQuery,

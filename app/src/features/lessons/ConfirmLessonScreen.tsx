@@ -1,6 +1,6 @@
 import type { Lesson } from '@padel/core/contract/lessons.ts';
-import { REQUEST_TIMEOUT_HOURS } from '@padel/core/domain/lessons.ts';
-import type { PaymentMethod } from '@padel/core/enums.ts';
+import { computeCoachPrice, REQUEST_TIMEOUT_HOURS } from '@padel/core/domain/lessons.ts';
+import { parseEnum, type PaymentMethod } from '@padel/core/enums.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { useApiQuery } from '../../api/useApiQuery';
 import { SlotSummary } from '../../components/SlotSummary';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
-import { useNow } from '../../state/serverTime';
 import { Button } from '../../ui/Button';
 import { ErrorNotice, Notice } from '../../ui/feedback/Notice';
 import { EmptyState } from '../../ui/feedback/StateViews';
@@ -20,22 +19,16 @@ import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
+import { useLessonFormat } from '../coaches/useLessonFormat';
 import { requestNotificationPermission } from '../notifications/requestNotificationPermission';
 import { LateFeeTerms } from '../orders/LateFeeTerms';
 import { OwnOrderScreen } from '../orders/OwnOrderScreen';
 import { startCheckout } from '../payments/checkout';
 import { getPaymentRefusal, PaymentLimitNotice } from '../payments/PaymentLimitNotice';
 import { PaymentMethodSection } from '../payments/PaymentMethodSection';
+import { DeadlineNotice } from './DeadlineNotice';
+import { EXTRA_STUDENT_COUNTS, ExtraStudentsField } from './ExtraStudentsField';
 import { ParticipantCard } from './ParticipantCard';
-
-function CancellationTerms({ deadline }: { deadline: string }) {
-  const { t } = useTranslation();
-  return useNow() <= Date.parse(deadline) ? (
-    <Notice tone="success" message={t('bookings.freeCancellationUntil', { deadline })} />
-  ) : (
-    <Notice tone="warning" message={t('lessons.sameDayHint')} />
-  );
-}
 
 function PriceBreakdown({
   club,
@@ -63,10 +56,15 @@ export function ConfirmLessonScreen({
   clubId,
   date,
   startsAt,
+  extraStudents,
 }: ScreenProps<'ConfirmLesson'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { describeLesson } = useLessonFormat();
   const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cash');
+  const [chosenExtraCount, setExtraCount] = useState(
+    parseEnum(EXTRA_STUDENT_COUNTS, extraStudents) ?? 0,
+  );
   const params = { coachId };
   const coachQuery = useApiQuery('GET /coaches/:coachId', { params });
   // A live update could change the price just before the press. The server refuses an outdated one.
@@ -123,9 +121,18 @@ export function ConfirmLessonScreen({
     );
   }
 
-  const { priceTetri } = slot;
+  const extraStudentCount = lessonType.extraStudentPriceTetri === null ? 0 : chosenExtraCount;
+  const coachPriceTetri = computeCoachPrice(lessonType, extraStudentCount);
+  const priceTetri = slot.priceTetri - lessonType.priceTetri + coachPriceTetri;
   const paymentChoice = { refusals: quote?.refusals, priceTetri, value: paymentMethod };
-  const body = { lessonTypeId, clubId, startsAt, paymentMethod, expectedPriceTetri: priceTetri };
+  const body = {
+    lessonTypeId,
+    clubId,
+    startsAt,
+    extraStudentCount,
+    paymentMethod,
+    expectedPriceTetri: priceTetri,
+  };
   return (
     <Screen
       title={title}
@@ -146,14 +153,22 @@ export function ConfirmLessonScreen({
       }
     >
       <SlotSummary startsAt={startsAt} endsAt={slot.endsAt} venue={club.name} />
-      <ParticipantCard person={coach} lesson={lessonType} />
-      <PriceBreakdown club={club} priceTetri={priceTetri} coachPriceTetri={lessonType.priceTetri} />
+      <ParticipantCard
+        person={coach}
+        description={describeLesson({ ...lessonType, extraStudentCount })}
+      />
+      <ExtraStudentsField
+        lessonType={lessonType}
+        value={extraStudentCount}
+        onChange={setExtraCount}
+      />
+      <PriceBreakdown club={club} priceTetri={priceTetri} coachPriceTetri={coachPriceTetri} />
       <PaymentMethodSection
         value={paymentMethod}
         onChange={setPaymentMethod}
         isPayableAtClub={club.kind === 'managed'}
       />
-      <CancellationTerms deadline={slot.freeCancellationUntil} />
+      <DeadlineNotice deadline={slot.freeCancellationUntil} />
       {!coach.isAutoAccepting && (
         <Notice message={t('lessons.requestHint', { hours: REQUEST_TIMEOUT_HOURS })} />
       )}

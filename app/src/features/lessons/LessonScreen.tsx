@@ -1,6 +1,6 @@
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Repeat from 'lucide-react-native/icons/repeat';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
 import { addToCalendar } from '../../api/addToCalendar';
 import { findCachedItem } from '../../api/useApiList';
@@ -11,17 +11,20 @@ import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { Screen } from '../../ui/layout/Screen';
+import { useLessonFormat } from '../coaches/useLessonFormat';
 import { CancelOrderSection } from '../orders/CancelOrderSection';
 import { HoldFooter } from '../orders/HoldFooter';
 import { OrderCard } from '../orders/OrderCard';
 import { OrderHeader } from '../orders/OrderHeader';
 import { OrderPlaceholderScreen } from '../orders/OrderPlaceholderScreen';
 import { useOrderWithSubject } from '../orders/usePolledOrder';
+import { BookAgainRow } from './BookAgainRow';
 import { ParticipantCard } from './ParticipantCard';
 
 export function LessonScreen({ lessonId }: ScreenProps<'Lesson'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { describeLesson } = useLessonFormat();
   const input = { params: { lessonId } };
   const query = useOrderWithSubject(lessonId, useApiQuery('GET /lessons/:lessonId', input));
   if (!query.data) {
@@ -39,7 +42,7 @@ export function LessonScreen({ lessonId }: ScreenProps<'Lesson'>) {
       footer={status === 'held' && <HoldFooter order={order} />}
     >
       <OrderHeader order={order} venue={joinDetails(club.name, court?.name)} />
-      <ParticipantCard person={coach} lesson={lesson} />
+      <ParticipantCard person={coach} description={describeLesson(lesson)} />
       <OrderCard order={order} note={court ? undefined : t('coaches.externalClubHint')} />
       <ListCard>
         {status === 'confirmed' && (
@@ -55,8 +58,9 @@ export function LessonScreen({ lessonId }: ScreenProps<'Lesson'>) {
           </>
         )}
         <ClubInfoRow club={club} />
+        <BookAgainRow lesson={lesson} date={order.date} />
         <ListRow
-          icon={Repeat}
+          icon={GraduationCap}
           label={t('lessons.otherTimes')}
           onPress={() => navigation.navigate('Coach', { coachId: coach.id })}
         />

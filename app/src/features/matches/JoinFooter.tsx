@@ -1,11 +1,11 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import { listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../api/RequestError';
 import { useApiMutation } from '../../api/useApiMutation';
 import { FindCoachButton } from '../../components/FindCoachButton';
 import { LimitNotice } from '../../components/LimitNotice';
+import { SeatSubscriptionButton } from '../../components/SeatSubscriptionButton';
 import { useIsOnline } from '../../state/connection';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
@@ -63,17 +63,12 @@ function FullMatchActions({ match, disabledReason }: ActionProps) {
         {t('errors.match_full')}
         {(isInvited || hasSeatSubscription) && ` ${t('invitations.subscribed')}`}
       </Text>
-      {hasSeatSubscription ? (
-        <PrimaryAction {...toggleProps} variant="secondary" label={t('invitations.unsubscribe')} />
-      ) : (
-        !isInvited && (
-          <PrimaryAction
-            {...toggleProps}
-            icon={BellRing}
-            label={t('invitations.subscribe')}
-            disabledReason={disabledReason}
-          />
-        )
+      {(hasSeatSubscription || !isInvited) && (
+        <SeatSubscriptionButton
+          {...toggleProps}
+          isSubscribed={hasSeatSubscription}
+          disabledReason={disabledReason}
+        />
       )}
     </>
   );

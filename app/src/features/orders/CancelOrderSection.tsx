@@ -9,10 +9,12 @@ import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/feedback/Notice';
 import { Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
+import { getTextSection } from './orderTexts';
 
 const CANCELLATION_ROUTES = {
   bookings: 'POST /bookings/:bookingId/cancellation',
   lessons: 'POST /lessons/:lessonId/cancellation',
+  classes: 'POST /enrollments/:enrollmentId/cancellation',
 } as const;
 
 function describeTerms(t: TFunction, order: Order, now: Date): string {
@@ -30,13 +32,13 @@ export function CancelOrderSection({ order }: { order: Order }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const now = new Date(useNow(1000));
-  const scope = order.kind === 'lesson' ? 'lessons' : 'bookings';
+  const scope = getTextSection(order.kind);
   const cancellation = useApiMutation(CANCELLATION_ROUTES[scope], { isErrorInline: true });
   if (order.status === 'cancelled' || now >= new Date(order.startsAt)) return null;
 
   const requestCancellation = () =>
     cancellation.sendRequest(
-      { params: { bookingId: order.id, lessonId: order.id } },
+      { params: { bookingId: order.id, lessonId: order.id, enrollmentId: order.id } },
       {
         title: t(`${scope}.cancelTitle`),
         confirmLabel: t(`${scope}.cancel`),

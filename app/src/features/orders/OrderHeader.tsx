@@ -13,6 +13,7 @@ import { Row } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { PaletteContext } from '../../ui/theme';
 import { getDisplayedStatus, STATUS_TONES } from './orderStatus';
+import { getTextSection } from './orderTexts';
 
 const TONE_ICONS = { warning: Timer, danger: CircleX, neutral: CircleCheck };
 
@@ -35,11 +36,14 @@ function HoldCountdown({ expiresAt }: { expiresAt: string }) {
 }
 
 function getReasonKey(kind: OrderKind, reason: CancellationReason, isCoachView?: boolean) {
+  const section = getTextSection(kind);
+  if (section === 'classes' && (reason === 'player' || reason === 'coach'))
+    return `classes.cancellationReasons.${reason}` as const;
   if (
     reason === 'hold_expired' ||
     reason === 'hold_replaced' ||
     reason === 'payment_failed' ||
-    (kind !== 'lesson' && (reason === 'player' || reason === 'club'))
+    (section === 'bookings' && (reason === 'player' || reason === 'club'))
   )
     return `bookings.cancellationReasons.${reason}` as const;
   return reason === 'player' && !isCoachView
@@ -57,7 +61,7 @@ type OrderHeaderProps = {
   isCoachView?: boolean;
 };
 
-/** The status, time and place of a booking or a lesson. A confirmed one is drawn in court blue. */
+/** The status, time and place of a booking, a lesson or a spot in a class. A confirmed one is drawn in court blue. */
 export function OrderHeader({ order, venue, isCoachView }: OrderHeaderProps) {
   const { t } = useTranslation();
   const { kind, startsAt, endsAt, cancellationReason, holdExpiresAt: expiresAt } = order;
@@ -70,7 +74,7 @@ export function OrderHeader({ order, venue, isCoachView }: OrderHeaderProps) {
           <Row>
             <Icon icon={CircleCheck} color="primary" />
             <Text variant="bodyStrong" color="primary">
-              {t(kind === 'lesson' ? 'lessons.confirmed' : 'bookings.confirmed')}
+              {t(`${getTextSection(kind)}.confirmed`)}
             </Text>
           </Row>
         </SlotSummary>

@@ -1,4 +1,5 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
+import type { Enrollment } from '@padel/core/contract/classes.ts';
 import type { Lesson } from '@padel/core/contract/lessons.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
@@ -12,16 +13,16 @@ import { OrderHeader } from './OrderHeader';
 import { BalanceBadge } from './OrderRow';
 
 type OrderPlaceholderScreenProps = {
-  kind: 'booking' | 'lesson';
+  kind: 'booking' | 'lesson' | 'enrollment';
   query: Query<unknown>;
-  listItem: Booking | Lesson | undefined;
+  listItem: Booking | Lesson | Enrollment | undefined;
 };
 
 /** The screen to return while `query` has no data. If the server is unreachable, it shows `listItem`. */
 export function OrderPlaceholderScreen({ kind, query, listItem }: OrderPlaceholderScreenProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
-  const title = t(`${kind}s.title`);
+  const title = t(kind === 'enrollment' ? 'classes.spot' : `${kind}s.title`);
   if (!listItem || !query.error?.isTransient)
     return <PlaceholderScreen title={title} query={query} />;
 

@@ -1,3 +1,4 @@
+import { getOrderPath } from '@padel/core/domain/orderKinds.ts';
 import { RESERVING_ORDER_KINDS, type ReservingOrderKind } from '@padel/core/domain/orders.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import { StackActions, type StackActionType } from '@react-navigation/native';
@@ -18,6 +19,8 @@ import { checkoutOrderIdAtom } from './checkout';
 const SUBJECT_ACTIONS: Record<ReservingOrderKind, (id: string) => StackActionType> = {
   booking: (bookingId) => StackActions.replace('Booking', { bookingId }),
   lesson: (lessonId) => StackActions.replace('Lesson', { lessonId }),
+  class: (classId) => StackActions.replace('Class', { classId }),
+  enrollment: (enrollmentId) => StackActions.replace('Enrollment', { enrollmentId }),
   tournament: (tournamentId) =>
     StackActions.replace('Tournament', { tournamentId, section: 'details' }),
 };
@@ -37,7 +40,7 @@ export function PaymentReturnScreen({ purpose, subjectId }: ScreenProps<'Payment
     navigation.dispatch(SUBJECT_ACTIONS[kind](subjectId));
   }, [navigation, userId, kind, subjectId]);
   if (userId) return null;
-  const path = `/${kind}s/${encodeURIComponent(subjectId)}`;
+  const path = getOrderPath({ kind, id: encodeURIComponent(subjectId) });
   return (
     <Screen title={t('payments.title')}>
       <EmptyState

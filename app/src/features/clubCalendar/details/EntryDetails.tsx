@@ -16,6 +16,7 @@ const COMPONENT_BY_KIND = {
   booking: BookingDetails,
   block: CourtBlockDetails,
   lesson: ReservationDetails,
+  class: ReservationDetails,
   tournament: ReservationDetails,
 };
 

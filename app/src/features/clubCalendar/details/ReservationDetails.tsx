@@ -8,7 +8,7 @@ import { DeskCancellation } from '../../orders/desk/DeskCancellation';
 import { OrderPanel } from '../../orders/desk/OrderPanel';
 import type { DetailsProps } from './DetailsProps';
 
-/** A lesson or a tournament. The panel disappears with its calendar entries. */
+/** A lesson, a class or a tournament. The panel disappears with its calendar entries. */
 export function ReservationDetails({ day, id, onClose }: DetailsProps) {
   const { t } = useTranslation();
   const nowMs = useNow();
@@ -28,7 +28,9 @@ export function ReservationDetails({ day, id, onClose }: DetailsProps) {
       query={query}
       caption={joinDetails(
         courtNames.join(', '),
-        kind === 'lesson' ? t('calendar.lesson.title') : formatEntryTitle(t, entry),
+        kind === 'lesson'
+          ? t('calendar.lesson.title')
+          : (entry.title ?? formatEntryTitle(t, entry)),
         formatEntryNote(t, entry),
       )}
       onClose={onClose}

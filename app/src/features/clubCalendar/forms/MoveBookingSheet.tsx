@@ -3,6 +3,7 @@ import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { formatEntryTitle } from '../../../components/calendarEntryText';
 import { OccurrenceList } from '../../../components/OccurrenceList';
+import { QuoteFooter } from '../../../components/QuoteFooter';
 import { SeriesScopeField } from '../../../components/SeriesScopeField';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
@@ -11,7 +12,6 @@ import { DetailRow } from '../../../ui/layout/List';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
-import { QuoteFooter } from './QuoteFooter';
 import { DurationField, SlotFields } from './SlotFields';
 import { type MoveRequest, useMoveForm } from './useMoveForm';
 

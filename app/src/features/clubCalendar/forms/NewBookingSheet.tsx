@@ -1,17 +1,18 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import type { Customer } from '@padel/core/contract/customers.ts';
-import { addWeeks, MAX_SERIES_WEEKS } from '@padel/core/domain/weeklySeries.ts';
+import { MAX_SERIES_WEEKS } from '@padel/core/domain/weeklySeries.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
 import { OccurrenceList } from '../../../components/OccurrenceList';
+import { QuoteFooter } from '../../../components/QuoteFooter';
+import { RepeatField } from '../../../components/RepeatField';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
 import { showToast } from '../../../state/overlays';
 import { useNow } from '../../../state/serverTime';
 import { FieldPair } from '../../../ui/fields/FieldPair';
 import { MoneyField } from '../../../ui/fields/MoneyField';
-import { SelectField } from '../../../ui/fields/Select';
 import { TextField } from '../../../ui/fields/TextField';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import {
@@ -21,7 +22,6 @@ import {
   toCustomerValues,
 } from '../../customers/CustomerFields';
 import { type Cell, findFreeCell } from '../grid/gridLayout';
-import { QuoteFooter } from './QuoteFooter';
 import { DurationField, SlotFields } from './SlotFields';
 import { useStaffQuote } from './useStaffQuote';
 
@@ -82,15 +82,6 @@ export function NewBookingSheet({ day, cell, customer, onClose }: NewBookingShee
       ? t('courts.sections.book')
       : t('bookings.bookFor', { priceTetri });
   }
-  const repeatOptions = Array.from({ length: MAX_SERIES_WEEKS }, (_, weekIndex) =>
-    weekIndex === 0
-      ? { value: 1, label: t('calendar.series.once') }
-      : {
-          value: weekIndex + 1,
-          label: t('calendar.series.weeks', { count: weekIndex + 1 }),
-          description: t('calendar.series.lastGame', { date: addWeeks(values.date, weekIndex) }),
-        },
-  );
   const footer = (
     <QuoteFooter label={describeOutcome()} quote={quote} form={form} onSubmit={createBooking} />
   );
@@ -115,10 +106,10 @@ export function NewBookingSheet({ day, cell, customer, onClose }: NewBookingShee
       />
       <FieldPair>
         <DurationField {...form.bindField('durationMinutes')} />
-        <SelectField
+        <RepeatField
           {...form.bindField('weekCount')}
-          label={t('calendar.series.repeat')}
-          options={repeatOptions}
+          firstDate={values.date}
+          maxWeeks={MAX_SERIES_WEEKS}
         />
       </FieldPair>
       <FieldPair>

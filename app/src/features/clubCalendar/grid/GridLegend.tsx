@@ -10,7 +10,7 @@ const LEGEND_ITEMS = [
   { tone: 'success', labelKey: 'calendar.paid' },
   { tone: 'danger', labelKey: 'calendar.legend.unpaid' },
   { tone: 'warning', labelKey: 'customers.filters.overpaid' },
-  { tone: 'lesson', labelKey: 'calendar.lesson.title' },
+  { tone: 'lesson', labelKey: 'calendar.legend.coaching' },
 ] as const;
 
 export function GridLegend() {

@@ -1,5 +1,5 @@
 import type { LessonType } from '@padel/core/contract/coaches.ts';
-import { LESSON_KINDS } from '@padel/core/domain/lessons.ts';
+import { LESSON_KINDS, MAX_EXTRA_STUDENTS } from '@padel/core/domain/lessons.ts';
 import { BOOKING_DURATIONS_MINUTES, SPORTS } from '@padel/core/enums.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
@@ -39,12 +39,23 @@ export function LessonTypeSheet({
       kind: lessonType?.kind ?? LESSON_KINDS[0],
       durationMinutes: lessonType?.durationMinutes ?? BOOKING_DURATIONS_MINUTES[0],
       priceTetri: lessonType && findSavedType(lessonType)?.priceTetri,
+      extraStudentPriceTetri:
+        (lessonType && findSavedType(lessonType)?.extraStudentPriceTetri) ?? undefined,
     },
     {
-      toEditBody: (seen, edited) => ({
-        ...edited,
-        expected: { priceTetri: seen.priceTetri ?? findSavedType(edited)?.priceTetri ?? null },
-      }),
+      toEditBody: (seen, { extraStudentPriceTetri = null, ...edited }) => {
+        const expected = {
+          priceTetri: seen.priceTetri ?? findSavedType(edited)?.priceTetri ?? null,
+        };
+        const seenExtraPrice = seen.extraStudentPriceTetri ?? null;
+        return extraStudentPriceTetri === seenExtraPrice
+          ? { ...edited, expected }
+          : {
+              ...edited,
+              extraStudentPriceTetri,
+              expected: { ...expected, extraStudentPriceTetri: seenExtraPrice },
+            };
+      },
       onSuccess: onClose,
     },
   );
@@ -97,6 +108,11 @@ export function LessonTypeSheet({
         {...form.bindField('priceTetri')}
         label={t('coachConsole.prices.yourPrice')}
         hint={t('coachConsole.prices.hint')}
+      />
+      <MoneyField
+        {...form.bindField('extraStudentPriceTetri')}
+        label={t('coachConsole.prices.extraStudent')}
+        hint={t('coachConsole.prices.extraStudentHint', { limit: MAX_EXTRA_STUDENTS })}
       />
       {!lessonType && replacedType && form.isDirty && (
         <Notice

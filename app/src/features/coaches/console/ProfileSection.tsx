@@ -9,6 +9,7 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { useEditForm } from '../../../api/useEditForm';
 import { LANGUAGE_NAMES } from '../../../components/choices';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
+import { MultiChipField } from '../../../ui/fields/Chip';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { TextField } from '../../../ui/fields/TextField';
 import { ConsoleScreen } from '../../../ui/layout/ConsoleScreen';
@@ -68,6 +69,17 @@ export function ProfileSection({ coach }: CoachSectionProps) {
           onChange={(isAutoAccepting) => update.sendRequest({ body: { isAutoAccepting } })}
         />
       </ListCard>
+      <MultiChipField
+        label={t('coaches.languages')}
+        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        value={coach.languages}
+        onChange={(languages) => {
+          if (languages.length > 0)
+            void update.sendRequest({
+              body: { languages, expected: { languages: coach.languages } },
+            });
+        }}
+      />
       <Section title={t('coachConsole.profile.bio')}>
         <ListCard>
           {LANGUAGES.map((language) => (

@@ -5,8 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../../../ui/Button';
 import { MutationButton } from './MutationButton';
 
+type CashOrder = Pick<OrderSummary, 'id' | 'status' | 'dueTetri'> &
+  Partial<Pick<OrderSummary, 'pendingReturns'>>;
+
 /** Returns the cash that the coach can take or, if negative, has to return. */
-export function getCoachCashTetri({ status, dueTetri, pendingReturns }: OrderSummary): number {
+export function getCoachCashTetri({ status, dueTetri, pendingReturns = [] }: CashOrder): number {
   if (dueTetri < 0)
     return -sumAmounts(pendingReturns.filter(({ receivedBy }) => receivedBy === 'coach'));
   return status === 'confirmed' || status === 'completed' ? dueTetri : 0;
@@ -16,7 +19,7 @@ export function getCoachCashTetri({ status, dueTetri, pendingReturns }: OrderSum
 export function CashButton({
   order,
   variant,
-}: { order: OrderSummary } & Pick<ButtonProps, 'variant'>) {
+}: { order: CashOrder } & Pick<ButtonProps, 'variant'>) {
   const { t } = useTranslation();
   const cashTetri = getCoachCashTetri(order);
   const amountTetri = Math.abs(cashTetri);
@@ -25,9 +28,9 @@ export function CashButton({
       variant={variant}
       icon={Banknote}
       label={t('coachConsole.money.takeCash', { amountTetri })}
-      routeKey="PUT /me/coach/lessons/:lessonId/cash-payment"
+      routeKey="PUT /me/coach/orders/:orderId/cash-payment"
       input={{
-        params: { lessonId: order.id },
+        params: { orderId: order.id },
         body: { isPaidInCash: true, expectedAmountTetri: amountTetri },
       }}
     />

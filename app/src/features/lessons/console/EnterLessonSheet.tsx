@@ -1,107 +1,109 @@
-import type { CoachAccount } from '@padel/core/contract/coaches.ts';
-import { addDays, buildTimestamp } from '@padel/core/domain/dates.ts';
+import type { CoachAccount, CoachClub, LessonType } from '@padel/core/contract/coaches.ts';
+import { addDays } from '@padel/core/domain/dates.ts';
+import { computeCoachPrice } from '@padel/core/domain/lessons.ts';
+import { MAX_SERIES_WEEKS } from '@padel/core/domain/weeklySeries.ts';
 import { useTranslation } from 'react-i18next';
-import { useEarliestDate, useToday } from '../../../api/account';
-import { translateRefusal } from '../../../api/RequestError';
-import { useApiQuery } from '../../../api/useApiQuery';
+import { useToday } from '../../../api/account';
 import { useForm } from '../../../api/useForm';
-import { DateField } from '../../../ui/fields/DateField';
-import { FieldPair } from '../../../ui/fields/FieldPair';
+import { OccurrenceList } from '../../../components/OccurrenceList';
+import { QuoteFooter } from '../../../components/QuoteFooter';
+import { RepeatField } from '../../../components/RepeatField';
 import { MoneyField } from '../../../ui/fields/MoneyField';
 import { SelectField } from '../../../ui/fields/Select';
 import { TextField } from '../../../ui/fields/TextField';
-import { TimeField } from '../../../ui/fields/TimeField';
-import { FormSheet } from '../../../ui/overlays/FormSheet';
+import { Sheet } from '../../../ui/overlays/Sheet';
 import { useLessonFormat } from '../../coaches/useLessonFormat';
 import {
   CustomerFields,
   EMPTY_CUSTOMER_VALUES,
   toCustomerChoice,
 } from '../../customers/CustomerFields';
+import { ExtraStudentsField } from '../ExtraStudentsField';
+import { StartFields } from './StartFields';
+import { useScheduleQuote } from './useScheduleQuote';
 
 const DEFAULT_START_MINUTE = 720;
 
-type EnterLessonSheetProps = Pick<CoachAccount, 'clubs' | 'lessonTypes'> & { onClose: () => void };
+type EnterLessonSheetProps = Pick<CoachAccount, 'clubs' | 'lessonTypes'> & {
+  defaultClub: CoachClub;
+  defaultLessonType: LessonType;
+  onClose: () => void;
+};
 
-export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonSheetProps) {
+export function EnterLessonSheet({
+  clubs,
+  lessonTypes,
+  defaultClub,
+  defaultLessonType,
+  onClose,
+}: EnterLessonSheetProps) {
   const { t } = useTranslation();
   const { toLessonTypeOption } = useLessonFormat();
-  const today = useToday();
-  const earliestDate = useEarliestDate();
   const form = useForm(
     'POST /me/coach/lessons',
     {
       ...EMPTY_CUSTOMER_VALUES,
-      lessonType: lessonTypes[0],
-      coachPriceTetri: lessonTypes[0]?.priceTetri,
-      clubId: clubs[0]?.id,
-      date: addDays(today, 1),
+      lessonType: defaultLessonType,
+      extraStudentCount: 0,
+      coachPriceTetri: defaultLessonType.priceTetri as number | undefined,
+      clubId: defaultClub.id,
+      date: addDays(useToday(), 1),
       startMinute: DEFAULT_START_MINUTE,
+      weekCount: 1,
       note: '',
     },
     { onSuccess: onClose },
   );
-  const { lessonType, clubId, date, startMinute, coachPriceTetri, note } = form.values;
-  const club = clubs.find(({ id }) => id === clubId);
-  const quote = useApiQuery(
-    'GET /clubs/:clubId/lesson-quote',
-    clubId && lessonType ? { params: { clubId }, query: { lessonTypeId: lessonType.id } } : null,
-  ).data;
-  if (!club || !lessonType) return null;
+  const { values } = form;
+  const { lessonType, extraStudentCount, clubId, note } = values;
+  const { coachPriceTetri = computeCoachPrice(lessonType, extraStudentCount) } = values;
+  const club = clubs.find(({ id }) => id === clubId) ?? defaultClub;
+  const quote = useScheduleQuote({ ...values, ...lessonType, kind: 'enteredLesson' });
+  const isSeries = values.weekCount > 1;
 
-  const body = {
-    ...toCustomerChoice(form.values),
-    coachPriceTetri,
-    note,
-    lessonTypeId: lessonType.id,
-    clubId: club.id,
-    startsAt: buildTimestamp(date, startMinute, club.utcOffsetMinutes),
-  };
-
-  function selectLessonType(lessonTypeId: string) {
-    const selectedType = lessonTypes.find(({ id }) => id === lessonTypeId);
-    form.updateValues({ lessonType: selectedType, coachPriceTetri: selectedType?.priceTetri });
+  async function enterLesson() {
+    if (!quote.schedule) return;
+    const terms = { lessonTypeId: lessonType.id, clubId, extraStudentCount, coachPriceTetri, note };
+    await form.submitForm({ body: { ...terms, ...quote.schedule, ...toCustomerChoice(values) } });
   }
+
+  function changeOffer(selectedType: LessonType, count: number) {
+    const priceTetri = computeCoachPrice(selectedType, count);
+    form.updateValues({
+      lessonType: selectedType,
+      extraStudentCount: count,
+      coachPriceTetri: priceTetri,
+    });
+  }
+  const submitLabel = isSeries
+    ? t('calendar.series.book', { count: quote.freeWeekCount })
+    : t('coachConsole.schedule.book');
   return (
-    <FormSheet
+    <Sheet
       title={t('coachConsole.schedule.add')}
-      form={form}
-      submitLabel={t('coachConsole.schedule.book')}
-      disabledReason={translateRefusal(quote?.refusals.cash)}
-      onSubmit={() => form.submitForm({ body })}
+      isDirty={form.isDirty}
       onClose={onClose}
+      footer={<QuoteFooter label={submitLabel} quote={quote} form={form} onSubmit={enterLesson} />}
     >
       <CustomerFields
         form={form}
         nameLabel={t('coachConsole.schedule.studentName')}
         phoneHint={t('coachConsole.schedule.phoneHint')}
       />
-      <FieldPair>
-        <DateField
-          {...form.bindField('date')}
-          label={t('common.date')}
-          minDate={earliestDate}
-          maxDate={addDays(today, club.bookingHorizonDays)}
-        />
-        <TimeField
-          {...form.bindField('startMinute')}
-          label={t('coachConsole.schedule.start')}
-          date={form.values.date}
-        />
-      </FieldPair>
-      {clubs.length > 1 && (
-        <SelectField
-          {...form.bindField('clubId')}
-          label={t('common.club')}
-          options={clubs.map(({ id, name }) => ({ value: id, label: name }))}
-        />
-      )}
+      <StartFields form={form} clubs={clubs} horizonDays={club.bookingHorizonDays} />
       <SelectField
         label={t('coaches.lessonType')}
         hint={toLessonTypeOption(lessonType).description}
         options={lessonTypes.map(toLessonTypeOption)}
         value={lessonType.id}
-        onChange={selectLessonType}
+        onChange={(typeId) =>
+          changeOffer(lessonTypes.find(({ id }) => id === typeId) ?? lessonType, 0)
+        }
+      />
+      <ExtraStudentsField
+        {...form.bindField('extraStudentCount')}
+        lessonType={lessonType}
+        onChange={(count) => changeOffer(lessonType, count)}
       />
       <MoneyField
         {...form.bindField('coachPriceTetri')}
@@ -109,6 +111,19 @@ export function EnterLessonSheet({ clubs, lessonTypes, onClose }: EnterLessonShe
         hint={t('coachConsole.prices.hint')}
       />
       <TextField {...form.bindField('note')} label={t('coachConsole.schedule.note')} multiline />
-    </FormSheet>
+      <RepeatField
+        {...form.bindField('weekCount')}
+        firstDate={values.date}
+        maxWeeks={MAX_SERIES_WEEKS}
+      />
+      {isSeries && (
+        <OccurrenceList
+          occurrences={quote.occurrences.map((week) => ({
+            ...week,
+            priceTetri: coachPriceTetri + (week.priceTetri ?? 0),
+          }))}
+        />
+      )}
+    </Sheet>
   );
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../state/serverTime';
 import { MutationButton } from './MutationButton';
 
-/** Marks or unmarks a lesson as missed, once it has started. */
+/** Marks or unmarks a lesson or a spot in a class as missed, once it has started. */
 export function NoShowButton({ order }: { order: Order }) {
   const { t } = useTranslation();
   const nowMs = useNow();
-  const { id: lessonId, status, isNoShow } = order;
+  const { id: orderId, status, isNoShow } = order;
   const isRunning = status === 'confirmed' && nowMs >= Date.parse(order.startsAt);
   if (!isRunning && status !== 'completed') return null;
 
@@ -21,8 +21,8 @@ export function NoShowButton({ order }: { order: Order }) {
     <MutationButton
       icon={UserX}
       label={t(isNoShow ? 'coachConsole.noShow.unmark' : 'coachConsole.noShow.mark')}
-      routeKey="PUT /me/coach/lessons/:lessonId/no-show"
-      input={{ params: { lessonId }, body: { isNoShow: !isNoShow } }}
+      routeKey="PUT /me/coach/orders/:orderId/no-show"
+      input={{ params: { orderId }, body: { isNoShow: !isNoShow } }}
       confirmation={isNoShow ? undefined : confirmation}
     />
   );

@@ -21,7 +21,7 @@ const BALANCE_STYLES = {
   unpaid: { icon: Wallet, color: 'danger' },
 } as const;
 
-/** The sum that the coach has to return or to collect, with its lessons in a sheet. Hidden while it is 0. */
+/** The sum that the coach has to return or to collect, with its orders in a sheet. Hidden while it is 0. */
 export function OpenBalance({ balanceStatus }: { balanceStatus: keyof typeof BALANCE_STYLES }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -61,7 +61,11 @@ export function OpenBalance({ balanceStatus }: { balanceStatus: keyof typeof BAL
               key={order.id}
               order={{ ...order, ...splitAmountDue(amountTetri) }}
               description={formatName({ displayName: order.customerName })}
-              onPress={() => navigation.navigate('TaughtLesson', { lessonId: order.id })}
+              onPress={() =>
+                order.kind === 'enrollment'
+                  ? navigation.navigate('TaughtEnrollment', { enrollmentId: order.id })
+                  : navigation.navigate('TaughtLesson', { lessonId: order.id })
+              }
             >
               <ButtonRow padding={8}>
                 <CashButton order={order} variant="subtle" />

@@ -1,10 +1,17 @@
+import type { ClassSummary } from '@padel/core/contract/classes.ts';
+import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { mergeLists } from '../../../api/mergeLists';
 import { useApiList } from '../../../api/useApiList';
+import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
+import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/feedback/StateViews';
 import { Tabs } from '../../../ui/fields/Tabs';
+import { ButtonRow } from '../../../ui/layout/ButtonRow';
 import { ConsoleScreen } from '../../../ui/layout/ConsoleScreen';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
@@ -14,6 +21,7 @@ import { LessonRow } from '../LessonRow';
 import { EnterLessonSheet } from './EnterLessonSheet';
 import { LessonRequests } from './LessonRequests';
 import { OpenBalance } from './OpenBalance';
+import { TaughtClassRow } from './TaughtClassRow';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
@@ -21,21 +29,36 @@ export function ScheduleSection({ coach }: CoachSectionProps) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const [isEnteringLesson, setIsEnteringLesson] = useState(false);
-  const query = useApiList('GET /me/coach/lessons', { query: { period, limit: 20 } });
+  const navigation = useAppNavigation();
+  const input = { query: { period, limit: 20 } };
+  const lessons = useApiList('GET /me/coach/lessons', input);
+  const classes = useApiList('GET /me/coach/classes', input);
+  const query = mergeLists<TaughtLesson | ClassSummary>([lessons, classes], period);
   const { isCertified, lessonTypes } = coach;
   const clubs = coach.clubs.filter(({ isAccepted }) => isAccepted);
-  const canTeach = isCertified && clubs.length > 0 && lessonTypes.length > 0;
+  const [defaultClub] = clubs;
+  const [defaultLessonType] = lessonTypes;
   return (
     <ConsoleScreen
       title={t('coachConsole.schedule.title')}
       isScrollable={false}
       footer={
-        canTeach && (
-          <PrimaryAction
-            icon={Plus}
-            label={t('coachConsole.schedule.add')}
-            onPress={() => setIsEnteringLesson(true)}
-          />
+        isCertified &&
+        defaultClub && (
+          <ButtonRow>
+            <Button
+              icon={UsersRound}
+              label={t('classes.form.title')}
+              onPress={() => navigation.navigate('CreateClass')}
+            />
+            {defaultLessonType && (
+              <PrimaryAction
+                icon={Plus}
+                label={t('coachConsole.schedule.add')}
+                onPress={() => setIsEnteringLesson(true)}
+              />
+            )}
+          </ButtonRow>
         )
       }
     >
@@ -56,7 +79,9 @@ export function ScheduleSection({ coach }: CoachSectionProps) {
             />
           </>
         }
-        renderItem={(lesson) => <LessonRow lesson={lesson} />}
+        renderItem={(item) =>
+          'student' in item ? <LessonRow lesson={item} /> : <TaughtClassRow groupClass={item} />
+        }
         emptyState={
           <EmptyState
             icon={CalendarDays}
@@ -65,10 +90,12 @@ export function ScheduleSection({ coach }: CoachSectionProps) {
           />
         }
       />
-      {isEnteringLesson && (
+      {isEnteringLesson && defaultClub && defaultLessonType && (
         <EnterLessonSheet
           clubs={clubs}
           lessonTypes={lessonTypes}
+          defaultClub={defaultClub}
+          defaultLessonType={defaultLessonType}
           onClose={() => setIsEnteringLesson(false)}
         />
       )}

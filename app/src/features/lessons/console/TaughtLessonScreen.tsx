@@ -1,20 +1,17 @@
-import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
-import Phone from 'lucide-react-native/icons/phone';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findCachedItem } from '../../../api/useApiList';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { openExternalUrl } from '../../../platform/links';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
-import { Button } from '../../../ui/Button';
 import { ListRow } from '../../../ui/layout/List';
 import { Screen } from '../../../ui/layout/Screen';
+import { useLessonFormat } from '../../coaches/useLessonFormat';
 import { OrderHeader } from '../../orders/OrderHeader';
 import { OrderPlaceholderScreen } from '../../orders/OrderPlaceholderScreen';
 import { useOrderWithSubject } from '../../orders/usePolledOrder';
 import { ParticipantCard } from '../ParticipantCard';
-import { CancelLessonSheet } from './CancelLessonSheet';
+import { CancelTaughtOrderButton } from './CancelTaughtOrderButton';
 import { CashButton, getCoachCashTetri } from './CashButton';
 import { NoShowButton } from './NoShowButton';
 import { AcceptLessonButton, DeclineLessonButton } from './RequestActions';
@@ -22,7 +19,7 @@ import { TaughtOrderCard } from './TaughtOrderCard';
 
 export function TaughtLessonScreen({ lessonId }: ScreenProps<'TaughtLesson'>) {
   const { t } = useTranslation();
-  const [isCancelling, setIsCancelling] = useState(false);
+  const { describeLesson } = useLessonFormat();
   const lessonQuery = useApiQuery('GET /me/coach/lessons/:lessonId', { params: { lessonId } });
   const query = useOrderWithSubject(lessonId, lessonQuery);
   if (!query.data) {
@@ -46,29 +43,13 @@ export function TaughtLessonScreen({ lessonId }: ScreenProps<'TaughtLesson'>) {
       }
     >
       <OrderHeader order={order} venue={joinDetails(club.name, court?.name)} isCoachView />
-      <ParticipantCard person={student} lesson={lesson}>
-        {student.phone ? (
-          <ListRow
-            icon={Phone}
-            label={formatPhone(student.phone)}
-            onPress={() => openExternalUrl(`tel:${student.phone}`)}
-          />
-        ) : null}
+      <ParticipantCard person={student} description={describeLesson(lesson)}>
         {note ? <ListRow icon={StickyNote} label={note} /> : null}
       </ParticipantCard>
       <TaughtOrderCard order={order} />
       <NoShowButton order={order} />
       {status === 'requested' && <DeclineLessonButton lessonId={lessonId} />}
-      {status === 'confirmed' && (
-        <Button
-          variant="secondaryDestructive"
-          label={t('lessons.cancel')}
-          onPress={() => setIsCancelling(true)}
-        />
-      )}
-      {status === 'confirmed' && isCancelling && (
-        <CancelLessonSheet lesson={lesson} onClose={() => setIsCancelling(false)} />
-      )}
+      {status === 'confirmed' && <CancelTaughtOrderButton kind="lesson" subject={lesson} />}
     </Screen>
   );
 }

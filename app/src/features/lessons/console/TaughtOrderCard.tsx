@@ -6,7 +6,7 @@ import { OrderLines } from '../../../components/OrderLines';
 import { Card } from '../../../ui/layout/Layout';
 import { MutationButton } from './MutationButton';
 
-/** A lesson's lines for its coach, who can undo their cash payment and waive their fee. */
+/** An order's lines for its coach, who can undo their cash payment and waive their fee. */
 export function TaughtOrderCard({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { feeTetri } = computeBalance({ charges: order.charges, entries: [] }, 'coach');
@@ -35,8 +35,8 @@ export function TaughtOrderCard({ order }: { order: Order }) {
         <MutationButton
           icon={Undo2}
           label={t('coachConsole.money.undoCash')}
-          routeKey="PUT /me/coach/lessons/:lessonId/cash-payment"
-          input={{ params: { lessonId: order.id }, body: { isPaidInCash: false } }}
+          routeKey="PUT /me/coach/orders/:orderId/cash-payment"
+          input={{ params: { orderId: order.id }, body: { isPaidInCash: false } }}
           confirmation={{
             title: t('coachConsole.money.undoCashTitle'),
             message: t('coachConsole.money.undoCashOutcome', { amountTetri: reversibleTetri }),

@@ -1,11 +1,17 @@
-import type { RequestError } from '../../../api/RequestError';
-import { SkippedDatesNotice } from '../../../components/OccurrenceList';
-import { PrimaryAction } from '../../../ui/PrimaryAction';
-import type { useStaffQuote } from './useStaffQuote';
+import type { Occurrence } from '@padel/core/contract/series.ts';
+import { RequestError } from '../api/RequestError';
+import { PrimaryAction } from '../ui/PrimaryAction';
+import { SkippedDatesNotice } from './OccurrenceList';
 
 type QuoteFooterProps = {
   label: string;
-  quote: ReturnType<typeof useStaffQuote>;
+  quote: {
+    occurrences: readonly Occurrence[];
+    /** Why the form cannot be submitted. */
+    refusal: string | undefined;
+    isLoading: boolean;
+    error: RequestError | undefined;
+  };
   form: { isPending: boolean; error: RequestError | undefined; restoreEdits?: () => void };
   disabledReason?: string;
   onSubmit: () => unknown;

@@ -1,0 +1,50 @@
+import type { RouteQueryInput } from '@padel/core/contract/types.ts';
+import { useTranslation } from 'react-i18next';
+import { translateRefusal } from '../../../api/RequestError';
+import { useApiQuery } from '../../../api/useApiQuery';
+
+type QuoteRequest = RouteQueryInput<'GET /me/coach/schedule-quote'>;
+
+const CONFLICT_KEYS = {
+  busy: 'errors.coach_busy',
+  taken: 'errors.no_court_for_lesson',
+  closed: 'errors.slot_not_offered',
+} as const;
+
+/** Resolves a coach's wall time on the server, and follows each week's court price and conflict live. */
+export function useScheduleQuote({
+  kind,
+  clubId,
+  sport,
+  date,
+  startMinute,
+  durationMinutes,
+  weekCount = 1,
+}: QuoteRequest) {
+  const { t } = useTranslation();
+  const { data, error } = useApiQuery(
+    'GET /me/coach/schedule-quote',
+    { query: { kind, clubId, sport, date, startMinute, durationMinutes, weekCount } },
+    { channel: `club:${clubId}` },
+  );
+  const occurrences = data?.occurrences ?? [];
+  const [first] = occurrences;
+  const freeWeeks = occurrences.filter(({ conflict }) => !conflict);
+  const blockingConflict = freeWeeks.length === 0 && first?.conflict;
+  return {
+    occurrences,
+    freeWeekCount: data ? freeWeeks.length : weekCount,
+    courtPriceTetri: freeWeeks.reduce((totalTetri, week) => totalTetri + (week.priceTetri ?? 0), 0),
+    /** The fields of the write that schedule the free weeks. */
+    schedule: first && {
+      startsAt: first.startsAt,
+      weekCount,
+      skippedDates: occurrences.flatMap((week) => (week.conflict ? week.date : [])),
+    },
+    refusal: blockingConflict
+      ? t(CONFLICT_KEYS[blockingConflict])
+      : translateRefusal(data?.refusal),
+    isLoading: !data && !error,
+    error,
+  };
+}
