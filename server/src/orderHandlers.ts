@@ -47,7 +47,10 @@ type CourtStep = OrderStep<void, { courtId: string; actorId: string }>;
 export type OrderHandler = Readonly<
   (HoldSteps | Partial<Record<keyof HoldSteps, never>>) & {
     /** Releases what a cancelled order holds besides its courts. */
-    releaseReservation: OrderStep<void, OrderCancellation & { shareReturns: readonly ShareReturn[] }>;
+    releaseReservation: OrderStep<
+      void,
+      OrderCancellation & { shareReturns: readonly ShareReturn[] }
+    >;
     announceCancellation: OrderStep<void, OrderCancellation & CancellationAmounts>;
     /** Gives a submitted order another court at the same time, and notifies. Both courts are locked. */
     moveToCourt?: CourtStep;

@@ -7,7 +7,7 @@ import {
   SHARE_STATUSES,
 } from '../domain/billing/ledger.ts';
 import { SEAT_COUNTS } from '../domain/matches.ts';
-import { CANCELLATION_REASONS, ORDER_KINDS } from '../domain/orders.ts';
+import { CANCELLATION_REASONS, CLUB_ORDER_KINDS, ORDER_KINDS } from '../domain/orders.ts';
 import { BOOKING_PAYMENT_METHODS, DESK_PAYMENT_METHODS } from '../enums.ts';
 import { Payment } from './payments.ts';
 import {
@@ -61,7 +61,7 @@ export type OrderCustomer = typeof OrderCustomer.infer;
 /** Names an order in a list of something else. */
 export const OrderReference = OrderCustomer.merge({
   id: 'string',
-  kind: type.enumerated(...ORDER_KINDS),
+  kind: type.enumerated(...CLUB_ORDER_KINDS),
   startsAt: 'string',
   courtNames: 'string[]',
 });

@@ -12,6 +12,10 @@ export type ReservingOrderKind = (typeof RESERVING_ORDER_KINDS)[number];
 export const SALE_KINDS = ['sale', 'credit_purchase'] as const;
 export type SaleKind = (typeof SALE_KINDS)[number];
 
+/** The kinds that a club charges for, and that its staff see. */
+export const CLUB_ORDER_KINDS = [...COURT_ORDER_KINDS, ...SALE_KINDS] as const;
+export type ClubOrderKind = (typeof CLUB_ORDER_KINDS)[number];
+
 export const ORDER_KINDS = [...RESERVING_ORDER_KINDS, ...SALE_KINDS] as const;
 export type OrderKind = (typeof ORDER_KINDS)[number];
 

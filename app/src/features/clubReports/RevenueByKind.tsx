@@ -1,12 +1,6 @@
 import type { DailyRevenue } from '@padel/core/contract/clubReports.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
-import {
-  COURT_ORDER_KINDS,
-  type CourtOrderKind,
-  isSaleKind,
-  SALE_KINDS,
-  type SaleKind,
-} from '@padel/core/domain/orders.ts';
+import { CLUB_ORDER_KINDS, type ClubOrderKind, isSaleKind } from '@padel/core/domain/orders.ts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Row } from '../../ui/layout/Layout';
@@ -14,7 +8,7 @@ import { Heading, Text } from '../../ui/Text';
 import { type ColorName, createStyles, RADIUS, useColors } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 
-const KIND_COLORS: Record<CourtOrderKind | SaleKind, ColorName> = {
+const KIND_COLORS: Record<ClubOrderKind, ColorName> = {
   booking: 'primary',
   lesson: 'lesson',
   class: 'courtLine',
@@ -29,13 +23,13 @@ export function RevenueByKind({ days }: { days: readonly DailyRevenue[] }) {
   const colors = useColors();
   const styles = useStyles();
   const { formatPrice } = useFormat();
-  const totals = [...COURT_ORDER_KINDS, ...SALE_KINDS]
-    .map((kind) => ({
-      kind,
-      backgroundColor: colors[KIND_COLORS[kind]],
-      amountTetri: days.reduce((sumTetri, day) => sumTetri + day.kindAmountsTetri[kind], 0),
-    }))
-    .filter(({ kind, amountTetri }) => amountTetri !== 0 || !isSaleKind(kind));
+  const totals = CLUB_ORDER_KINDS.map((kind) => ({
+    kind,
+    backgroundColor: colors[KIND_COLORS[kind]],
+    amountTetri: days.reduce((sumTetri, day) => sumTetri + day.kindAmountsTetri[kind], 0),
+  })).filter(
+    ({ kind, amountTetri }) => amountTetri !== 0 || !(isSaleKind(kind) || kind === 'class'),
+  );
   return (
     <Card role="group" aria-label={t('clubReport.revenueByKind')}>
       <Heading>{t('clubReport.revenueByKind')}</Heading>

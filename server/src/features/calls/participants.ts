@@ -1,3 +1,4 @@
+import { getOrderPath } from '@padel/core/domain/orderKinds.ts';
 import type { ReservingOrderKind } from '@padel/core/domain/orders.ts';
 import type { NotificationCategory } from '@padel/core/enums.ts';
 import { type Expression, sql, type SqlBool } from 'kysely';
@@ -20,7 +21,7 @@ export type Participant = Readonly<{
 }>;
 
 /**
- * Returns the customer, coach, seated players and entries of each order that matches `condition`,
+ * Returns the customer, coach, students, seated players and entries of each order that matches `condition`,
  * earliest order first. A guest has no contact details, and so is omitted.
  */
 export async function listParticipants(
@@ -28,18 +29,21 @@ export async function listParticipants(
   condition: Expression<SqlBool>,
 ): Promise<Participant[]> {
   // A tournament can have several orders, and its entries belong to the first.
-  const { rows } = await sql<Participant>`
+  const { rows } = await sql<Omit<Participant, 'path'> & { path: string | null }>`
     with games as (
       select orders.id as order_id, orders.kind, orders.starts_at, orders.ends_at, orders.coach_id,
         customer_id, coalesce(booker_id, customers.user_id) as account_id,
         coalesce((select tournament_id from bookings where id = orders.id), orders.id) as subject_id
       from orders join customers on customers.id = customer_id where ${condition}
     ), participants as (
-      select games.*, true as is_customer, account_id as user_id, '/' || kind || 's/' || order_id as path
+      select games.*, true as is_customer, account_id as user_id, null as path
       from games
       union all (
         select distinct on (user_id, path) games.*, false, user_id, path from games, lateral (
           select coach_id, '/coach/lessons/' || order_id
+          union all select user_id, '/enrollments/' || enrollments.id
+            from enrollments join orders using (id) join customers on customers.id = student_record_id
+            where class_id = games.order_id and status = 'confirmed'
           union all select user_id, '/matches/' || match_id
             from matches join match_seats on match_id = matches.id
             where booking_id = games.order_id and matches.status <> 'cancelled'
@@ -49,7 +53,10 @@ export async function listParticipants(
         order by user_id, path, starts_at, order_id))
     select order_id, kind, ends_at, is_customer, user_id, path, coalesce(user_id, customer_id) as person_id
     from participants order by starts_at, order_id, is_customer desc, user_id`.execute(db);
-  return rows;
+  return rows.map((row) => ({
+    ...row,
+    path: row.path ?? getOrderPath({ ...row, id: row.orderId }),
+  }));
 }
 
 /** Returns those of `participants` who have no channel, or have muted their message's category. */

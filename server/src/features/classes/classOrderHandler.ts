@@ -6,8 +6,10 @@ import { removeCandidates } from '../invitations/candidates.ts';
 import { releaseCoachTime } from '../lessons/coachTime.ts';
 import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { cancelOrder, cancelOrderIfExpired } from '../orders/cancelOrder.ts';
+import { buildMoveEvent, logOrderEvent } from '../orders/orderEvents.ts';
 import { lockOrders } from '../orders/orderRows.ts';
 import { replaceReservations } from '../reservations/writeReservations.ts';
+import { getClassRow } from './classRows.ts';
 import { announceClassCancellation, buildStudentSubject, notifyClass } from './notifications.ts';
 import { hasSeatIn, toJoinableClass } from './seats.ts';
 
@@ -62,6 +64,14 @@ export const classOrderHandler: OrderHandler = {
 
   async moveToCourt(transaction, order, change) {
     const { courtId, actorId } = change;
+    const club = await getClub(transaction.db, order.clubId);
+    const source = await getClassRow(transaction, order.id);
+    logOrderEvent(
+      transaction,
+      order,
+      actorId,
+      buildMoveEvent(club, source, { ...source, courtId }),
+    );
     await replaceReservations(transaction, order.id, actorId, (span) => ({ ...span, courtId }));
     await assignCourt(transaction, order, change);
   },

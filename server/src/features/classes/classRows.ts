@@ -38,7 +38,7 @@ export function getClassRow({ db, now }: Pick<Transaction, 'db' | 'now'>, classI
   return selectOrders(db)
     .innerJoin('classes', 'classes.id', 'orders.id')
     .select(['sport', 'priceTetri', 'maxStudents', 'minRatingMilli', 'maxRatingMilli'])
-    .select(['title', 'ignoresMinimum', isBelowMinimum(now).as('isBelowMinimum')])
+    .select(['title', 'courtId', 'ignoresMinimum', isBelowMinimum(now).as('isBelowMinimum')])
     .$narrowType<{ coachId: NotNull }>()
     .where(hasOrderId(classId))
     .executeTakeFirstOrThrow(() => createNotFoundError('classId'));

@@ -46,8 +46,9 @@ async function announceCancellations(
   transaction: Transaction,
   orders: CancelledOrder[],
 ): Promise<void> {
-  const groups = Map.groupBy(orders, ({ userId, clubId, coachId }) =>
-    [userId, clubId, coachId].join(),
+  // A court block looks for each order's own message, to learn whom staff must call.
+  const groups = Map.groupBy(orders, ({ id, reason, userId, clubId, coachId }) =>
+    reason === 'club' ? id : [userId, clubId, coachId].join(),
   );
   for (const group of groups.values()) {
     const [first] = group;

@@ -22,7 +22,8 @@ function selectEnrollments(db: Database) {
     .innerJoin('classes', 'classes.id', 'classId')
     .innerJoin('clubs', 'clubs.id', 'orders.clubId')
     .select(['revision', 'classId', 'seriesId', 'title', 'sport', 'courtId'])
-    .select([selectUserSummary('orders.coachId').as('coach'), STUDENT.as('student')]);
+    .select([selectUserSummary('orders.coachId').as('coach'), STUDENT.as('student')])
+    .where('orders.kind', '=', 'enrollment');
 }
 
 /** A route for the student omits `student`, as its schema does not declare it. */

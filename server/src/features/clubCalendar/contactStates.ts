@@ -1,5 +1,6 @@
-// Which customers of a court block a message has reached, so that staff call the others.
 import type { Displacement } from '@padel/core/contract/clubCalendar.ts';
+// Which customers of a court block a message has reached, so that staff call the others.
+import { ORDER_KIND_RULES } from '@padel/core/domain/orderKinds.ts';
 import type { Context } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { filterUnreachable, listParticipants } from '../calls/participants.ts';
@@ -33,7 +34,11 @@ export async function predictContactStates(
   const participants = await listParticipants(context.db, isAnyOf('orders.id', orderIds));
   const customers = participants.filter(({ isCustomer }) => isCustomer);
   const unreachableCustomers = new Set(
-    await filterUnreachable(context, customers, ({ kind }) => `${kind}s`),
+    await filterUnreachable(
+      context,
+      customers,
+      ({ kind }) => ORDER_KIND_RULES[kind].notificationCategory,
+    ),
   );
   return new Map(
     customers.map((customer) => [

@@ -1,6 +1,6 @@
 import type { Period } from '@padel/core/contract/primitives.ts';
 import type { LedgerMethod } from '@padel/core/domain/billing/ledger.ts';
-import type { CourtOrderKind, SaleKind } from '@padel/core/domain/orders.ts';
+import type { ClubOrderKind } from '@padel/core/domain/orders.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/schema.ts';
 
@@ -19,7 +19,7 @@ export function sumRevenue(db: Database, clubId: string, { firstDate, lastDate }
     .where(IS_REVENUE)
     .groupBy(['businessDate', 'method', 'orderKind'])
     .$narrowType<{
-      orderKind: CourtOrderKind | SaleKind;
+      orderKind: ClubOrderKind;
       method: Exclude<LedgerMethod, 'credit'>;
     }>()
     .execute();
