@@ -15,14 +15,11 @@ const listCustomers = ({ db }) =>
     .orderBy('name')
     .execute();
 
-test('adds opening credit to new and existing records, with no payment and no revenue', async ({
+test('adds opening credit to new and existing records, outside the revenue and the shift', async ({
   scenario,
 }) => {
   const { desk, player } = await createCreditCustomer(scenario, 10_000);
-  const readMoney = async () => [
-    await getRevenue(desk),
-    await scenario.db.selectFrom('ledgerEntries').select('id').execute(),
-  ];
+  const readMoney = async () => [await getRevenue(desk), await desk.getShift()];
   const expectedMoney = await readMoney();
   const file = buildFile(
     HEADER,

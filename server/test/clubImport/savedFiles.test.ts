@@ -128,4 +128,9 @@ test('stores a payment per method, and a no-show that the manager has mapped', a
     'terminal 6450',
   ]);
   expect(await desk.getBooking(missedBooking.id)).toMatchObject({ isNoShow: true, dueTetri: 0 });
+  expect(await desk.getShift()).toMatchObject({
+    expectedCashTetri: 0,
+    reductionCount: 0,
+    items: [],
+  });
 });

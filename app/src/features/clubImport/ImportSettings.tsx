@@ -1,7 +1,6 @@
 import { IMPORT_METHODS, TABLE_KINDS } from '@padel/core/domain/clubImport/fields.ts';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/feedback/Notice';
-import { ChipField } from '../../ui/fields/Chip';
 import { SelectField } from '../../ui/fields/Select';
 import { ListCard } from '../../ui/layout/List';
 import { ColumnMapping } from './ColumnMapping';
@@ -60,7 +59,7 @@ export function ImportSettings(props: QuestionProps) {
       )}
       <DateQuestions {...props} />
       {(lacksMethod || options.defaultMethod !== undefined) && (
-        <ChipField
+        <SelectField
           label={t('bookingImport.methodQuestion')}
           options={IMPORT_METHODS.map((value) => ({
             value,

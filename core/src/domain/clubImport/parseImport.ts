@@ -2,6 +2,7 @@ import type { ImportLayout, ImportOptions } from '../../contract/clubImport.ts';
 import { LIMITS } from '../../limits.ts';
 import type { Schedule } from '../schedule.ts';
 import { getLocalDate } from '../timeZones.ts';
+import { createDayResolver } from './businessDays.ts';
 import { createCourtFinder, type ImportCourt } from './courtNames.ts';
 import { inferDateOrder, listPossiblePeriods } from './dateQuestions.ts';
 import type { Sheet } from './fields.ts';
@@ -63,11 +64,12 @@ export function parseImport(
   if (!dateOrder || (needsFirstDate(layout) && !firstDate)) return { layout, rows: [] };
 
   const context = {
-    club,
+    timeZone,
     now,
     mappings,
     defaultMethod,
     parsePhone,
+    resolveDay: createDayResolver(club),
     hasPriceColumn: layout.columns.some(({ field }) => field === 'price'),
     readDate: (text: string) => parseDate(text, dateOrder, firstDate),
   };

@@ -2,30 +2,24 @@ import type { RowIssue } from '../../contract/clubImport.ts';
 import { sumAmounts } from '../billing/ledger.ts';
 import { type TimeSpan, toEpochInterval } from '../dates.ts';
 import { computePrice } from '../pricing.ts';
-import { getBusinessDate, resolvePriceRules, type Schedule } from '../schedule.ts';
 import { allocatePayments } from './allocatePayments.ts';
 import type { ImportCourt } from './courtNames.ts';
 import { IGNORED_COURT } from './fields.ts';
 import { buildRow, type ParsedRow, skipRow } from './parsedRows.ts';
 import { type PhoneParser, readContact } from './readContact.ts';
 import { type PaymentContext, readAmount, readPayments } from './readPayments.ts';
-import { type DateReader, readTimeSpan } from './readTimeSpan.ts';
+import { readTimeSpan, type TimeContext } from './readTimeSpan.ts';
 import { type ImportRecord, isSlotRecord } from './records.ts';
 
 type BookingContext = PaymentContext &
-  Readonly<{
-    club: Schedule;
-    now: Date;
-    hasPriceColumn: boolean;
-    readDate: DateReader;
-    parsePhone: PhoneParser;
-  }>;
+  TimeContext &
+  Readonly<{ now: Date; hasPriceColumn: boolean; parsePhone: PhoneParser }>;
 
 /** Returns the price of each of `courts`: an equal share of the row's price, or else its list price. */
 function readPrices(
   record: ImportRecord,
   { courts, span }: { courts: readonly ImportCourt[]; span: TimeSpan | undefined },
-  { club, hasPriceColumn }: BookingContext,
+  { resolveDay, hasPriceColumn }: BookingContext,
   issues: RowIssue[],
 ): number[] {
   if (record.price || !span) {
@@ -33,9 +27,9 @@ function readPrices(
     if (totalTetri > 0 && courts.length > 1) issues.push({ code: 'sharedPrice' });
     return courts.map((_, index) => Math.floor((totalTetri + index) / courts.length));
   }
-  const businessDate = getBusinessDate(club, span.startsAt);
-  const listPrices = courts.map(({ priceLayers }) =>
-    computePrice(resolvePriceRules(club, priceLayers, businessDate), toEpochInterval(span)),
+  const { getPriceRules } = resolveDay(span.startsAt);
+  const listPrices = courts.map((court) =>
+    computePrice(getPriceRules(court), toEpochInterval(span)),
   );
   if (listPrices.includes(undefined)) issues.push({ code: 'noPrice' });
   // XLSX also gives an empty cell for a formula that failed.

@@ -10,9 +10,9 @@ import {
 } from '../dates.ts';
 import { doIntervalsOverlap } from '../intervals.ts';
 import { GRID_STEP_MINUTES, LATEST_CLOSING_MINUTE } from '../openingHours.ts';
-import { getBusinessDate, resolveOpenIntervals, type Schedule } from '../schedule.ts';
 import { MAX_STAFF_BOOKING_MINUTES } from '../staffBookings.ts';
 import { resolveInstant } from '../timeZones.ts';
+import type { BusinessDay, DayResolver } from './businessDays.ts';
 import type { ImportField } from './fields.ts';
 import { parseDuration, parseTime, splitDateAndTime } from './parseTime.ts';
 import { describeField, describeUnreadableField, type ImportRecord } from './records.ts';
@@ -20,7 +20,12 @@ import { describeField, describeUnreadableField, type ImportRecord } from './rec
 /** A longer booking gets a warning, since 12:00 to 1:30 may be on the 12-hour clock. */
 const MAX_USUAL_MINUTES = 360;
 
-export type DateReader = (text: string) => string | undefined;
+type DateReader = (text: string) => string | undefined;
+export type TimeContext = Readonly<{
+  timeZone: string;
+  readDate: DateReader;
+  resolveDay: DayResolver;
+}>;
 
 /** Returns the end in minutes from the midnight of `date`. */
 function parseEndMinute(
@@ -44,8 +49,11 @@ function parseEndMinute(
   return minute <= startMinute && nextDayMinute <= latestEnd ? nextDayMinute : minute;
 }
 
-function listSpanWarnings(span: TimeSpan, date: string, club: Schedule): RowIssue[] {
-  const businessDate = getBusinessDate(club, span.startsAt);
+function listSpanWarnings(
+  span: TimeSpan,
+  date: string,
+  { businessDate, openIntervals }: BusinessDay,
+): RowIssue[] {
   const interval = toEpochInterval(span);
   const warnings: RowIssue[] = [];
   // A club may write either date for the night between them.
@@ -53,7 +61,7 @@ function listSpanWarnings(span: TimeSpan, date: string, club: Schedule): RowIssu
     warnings.push({ code: 'afterMidnight', value: businessDate });
   if (getDurationMinutes(span) > MAX_USUAL_MINUTES)
     warnings.push({ code: 'longDuration', value: String(MAX_USUAL_MINUTES / 60) });
-  if (!resolveOpenIntervals(club, businessDate).some((open) => doIntervalsOverlap(open, interval)))
+  if (!openIntervals.some((openInterval) => doIntervalsOverlap(openInterval, interval)))
     warnings.push({ code: 'clubClosed' });
   return warnings;
 }
@@ -61,7 +69,7 @@ function listSpanWarnings(span: TimeSpan, date: string, club: Schedule): RowIssu
 /** Reads the date, the start, and the end or else the duration. Returns `undefined` after adding an error to `issues`. */
 export function readTimeSpan(
   record: ImportRecord,
-  { club, readDate }: { club: Schedule; readDate: DateReader },
+  { timeZone, readDate, resolveDay }: TimeContext,
   issues: RowIssue[],
 ): TimeSpan | undefined {
   function checkMinutes(field: ImportField, minutes: number | undefined): number | undefined {
@@ -86,16 +94,16 @@ export function readTimeSpan(
   );
   if (!date || startMinute === undefined || minutes === undefined) return undefined;
 
-  const startsAt = resolveInstant(date, startMinute, club.timeZone);
+  const startsAt = resolveInstant(date, startMinute, timeZone);
   const span =
     endField === 'duration'
       ? createTimeSpan(startsAt, minutes)
-      : { startsAt, endsAt: resolveInstant(date, minutes, club.timeZone) };
+      : { startsAt, endsAt: resolveInstant(date, minutes, timeZone) };
   const durationMinutes = getDurationMinutes(span);
   if (durationMinutes <= 0 || durationMinutes > MAX_STAFF_BOOKING_MINUTES) {
     issues.push(describeField('invalidDuration', record, endField));
     return undefined;
   }
-  issues.push(...listSpanWarnings(span, date, club));
+  issues.push(...listSpanWarnings(span, date, resolveDay(startsAt)));
   return span;
 }

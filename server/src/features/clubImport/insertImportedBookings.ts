@@ -6,7 +6,7 @@ import { insertBookings } from '../bookings/insertBookings.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { attachCustomers } from '../customers/findOrCreateCustomer.ts';
 import type { NewEntry } from '../ledger/writeLedger.ts';
-import { setNoShow } from '../orders/cancelOrder.ts';
+import { applyNoShow } from '../orders/cancelOrder.ts';
 
 const buildSlotInsert = defineBulkInsert('importedSlots', [
   'bookingId',
@@ -49,5 +49,5 @@ export async function insertImportedBookings(
     buildSlotInsert(drafts.map((draft) => ({ ...draft, bookingId: draft.id }))),
   ]);
   for (const order of orders.filter((_, index) => drafts[index]?.isNoShow))
-    await setNoShow(transaction, order, true, createdBy);
+    await applyNoShow(transaction, order, true, createdBy);
 }

@@ -125,13 +125,13 @@ export async function cancelOrderIfExpired(
   return reason !== undefined;
 }
 
-/** A no-show costs what a late cancellation does. Removing the mark makes the price due again. */
-export async function setNoShow(
+/** A no-show costs what a late cancellation does. Removing the mark makes the price due again. Returns the new charges. */
+export async function applyNoShow(
   transaction: Transaction,
   order: OrderRow,
   isNoShow: boolean,
   actorId: string,
-): Promise<void> {
+) {
   if (order.status !== 'confirmed') throw new ApiError('booking_not_confirmed');
   if (order.startsAt > transaction.now) throw new ApiError('booking_not_started');
   const ledger = await getLedger(transaction.db, order.id);
@@ -140,6 +140,17 @@ export async function setNoShow(
     : planRestorationCharges(ledger);
   await updateOrder(transaction, order, { isNoShow });
   await addCharges(transaction, order, charges, actorId);
+  return charges;
+}
+
+/** Like `applyNoShow`, but also logs the change in the order's history and the shift. */
+export async function setNoShow(
+  transaction: Transaction,
+  order: OrderRow,
+  isNoShow: boolean,
+  actorId: string,
+): Promise<void> {
+  const charges = await applyNoShow(transaction, order, isNoShow, actorId);
   if (isNoShow && !order.isNoShow) {
     const reductionTetri = sumReduction(charges);
     logOrderEvent(transaction, order, actorId, { action: 'noShowMarked', reductionTetri });
