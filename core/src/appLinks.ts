@@ -4,6 +4,7 @@
  */
 export const APP_LINK_PATH_PREFIXES = [
   '/clubs/',
+  '/c/',
   '/book/',
   '/bookings/',
   '/matches/',

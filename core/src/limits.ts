@@ -13,6 +13,7 @@ export const LIMITS = {
   importMappedValues: 64,
   reportDays: 366,
   courtsPerClub: 64,
+  slugsPerClub: 10,
   productsPerClub: 100,
   productQuantity: 99,
   creditPackagesPerClub: 12,

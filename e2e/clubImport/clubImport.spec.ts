@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { readRecords } from '../../server/test/support/workbooks.ts';
 import { chooseOption, clickButton, expectText, getButton } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 import { uploadCsv } from '../support/importActions.ts';
@@ -39,19 +39,25 @@ test('imports a file after a column, the date order, a court and a payment word 
   await expectText(page, 'Added to the calendar: 2.');
 
   const download = page.waitForEvent('download');
-  await clickButton(page, 'Download CSV');
-  expect(await readFile(await (await download).path(), 'utf8')).toContain(
-    '2027-03-05,18:00,19:00,Court 2,Ґалина',
-  );
+  await clickButton(page, 'Download XLSX');
+  expect(await readRecords(await (await download).path())).toMatchObject([
+    {
+      Date: new Date('2027-03-05'),
+      Start: new Date('1899-12-30T18:00Z'),
+      End: new Date('1899-12-30T19:00Z'),
+      Court: 'Court 2',
+      Customer: 'Ґалина',
+    },
+  ]);
 
   await clickButton(page, 'Reports');
-  await expect(page.getByRole('group', { name: 'Hours booked' })).toHaveText('Hours booked1.5');
-  await expect(page.getByRole('row', { name: '18:00 0 0 0 0 13 0 0' })).toBeVisible();
+  await expectText(page, /^1.5 of 1,080 hours/);
+  await expect(page.getByRole('cell', { name: 'Friday 18:00 · 13%' })).toBeVisible();
   await expectText(page, 'Fri, 5 Feb · 105 ₾');
   const chart = page.getByRole('img', { name: 'Revenue by day' });
   await chart.click({ position: { x: (await chart.boundingBox()).width - 2, y: 50 } });
   await expectText(page, 'Today · 0 ₾');
-  await chooseOption(page, 'Last 7 days');
+  await chooseOption(page, '7 days');
   await expectText(page, 'No payments in this period');
 });
 

@@ -45,7 +45,7 @@ test('an administrator records and reverses a payout, which the club sees in its
     viewport,
   });
   await expectText(getGroup(page, 'Payout balance'), /^24.50\s₾$/);
-  await expectText(getGroup(page, 'Revenue by source'), /^Bookings70\s₾$/);
+  await expectText(getGroup(page, 'By source'), /^Courts70\s₾$/);
   await clickButton(page, 'Open the statement');
   const panel = page.getByRole('complementary', { name: 'Statement' });
   await expect(panel.getByRole('listitem')).toHaveText([

@@ -1,5 +1,6 @@
 import type { Period } from '@padel/core/contract/primitives.ts';
-import { addDays, getMonthStart } from '@padel/core/domain/dates.ts';
+import { addDays } from '@padel/core/domain/dates.ts';
+import { getMonthPeriod, getPreviousPeriod, isSamePeriod } from '@padel/core/domain/periods.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../api/account';
@@ -10,14 +11,13 @@ import { Row, ScrollRow, Stack } from '../ui/layout/Layout';
 const MAX_DAY_OFFSET = LIMITS.reportDays - 1;
 
 export function buildPresetPeriods(today: string) {
-  const monthStart = getMonthStart(today);
-  const lastMonthEnd = addDays(monthStart, -1);
+  const thisMonth = getMonthPeriod(today);
   return {
     last7Days: { firstDate: addDays(today, -6), lastDate: today },
     last30Days: { firstDate: addDays(today, -29), lastDate: today },
     next30Days: { firstDate: today, lastDate: addDays(today, 29) },
-    thisMonth: { firstDate: monthStart, lastDate: today },
-    lastMonth: { firstDate: getMonthStart(lastMonthEnd), lastDate: lastMonthEnd },
+    thisMonth,
+    lastMonth: getPreviousPeriod(thisMonth),
     lastYear: { firstDate: addDays(today, -364), lastDate: today },
   };
 }
@@ -59,9 +59,7 @@ export function PeriodField({
             key={name}
             role="radio"
             label={t(`clubReport.periods.${name}`)}
-            isSelected={
-              periods[name].firstDate === firstDate && periods[name].lastDate === lastDate
-            }
+            isSelected={isSamePeriod(periods[name], { firstDate, lastDate })}
             onPress={() => onChange(periods[name])}
           />
         ))}

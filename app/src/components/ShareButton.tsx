@@ -11,6 +11,8 @@ import { Button, type ButtonProps, IconButton } from '../ui/Button';
 type ShareButtonProps = {
   text: string;
   path: string;
+  /** Another path of the same screen, which makes a shorter Mini App link. */
+  miniAppPath?: string;
   /** Makes it a button instead of an icon. */
   label?: string;
   variant?: ButtonProps['variant'];
@@ -22,6 +24,7 @@ type ShareButtonProps = {
 export function ShareButton({
   text,
   path,
+  miniAppPath = path,
   label,
   variant = 'primary',
   isForBrowser,
@@ -33,7 +36,9 @@ export function ShareButton({
     const telegram = getTelegramClient();
     if (telegram) {
       const url =
-        botUsername && !isForBrowser ? buildMiniAppUrl(botUsername, path) : SERVER_ORIGIN + path;
+        botUsername && !isForBrowser
+          ? buildMiniAppUrl(botUsername, miniAppPath)
+          : SERVER_ORIGIN + path;
       return telegram.shareUrl(url, text);
     }
     return shareLink(text, path).then(

@@ -4,3 +4,4 @@ export { CourtsScreen as Courts } from '../features/availability/CourtsScreen';
 export { BookingScreen as Booking } from '../features/bookings/BookingScreen';
 export { ConfirmBookingScreen as ConfirmBooking } from '../features/bookings/ConfirmBookingScreen';
 export { ClubScreen as Club } from '../features/clubs/ClubScreen';
+export { ClubSlugScreen as ClubSlug } from '../features/clubs/ClubSlugScreen';

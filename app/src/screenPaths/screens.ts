@@ -30,6 +30,7 @@ const SCREEN_TABLE = {
     tab: { icon: LayoutGrid, labelKey: 'courts.title' },
   },
   Club: { path: 'clubs/:clubId', access: 'public', query: [...SLOT_FILTER_QUERY, 'section'] },
+  ClubSlug: { path: 'c/:slug', access: 'public', query: [...SLOT_FILTER_QUERY, 'section'] },
   ConfirmBooking: {
     path: 'book/:courtId',
     access: 'user',
@@ -119,7 +120,15 @@ const SCREEN_TABLE = {
   ClubConsole: {
     path: 'clubs/:clubId/console',
     access: 'user',
-    query: ['section', 'date', 'bookingId', 'customerId', 'newBookingCustomerId', 'orderId'],
+    query: [
+      'section',
+      'date',
+      'bookingId',
+      'customerId',
+      'customerFilter',
+      'newBookingCustomerId',
+      'orderId',
+    ],
     isFullWindow: true,
   },
   CoachConsole: { path: 'coach', access: 'user', query: ['section'], isFullWindow: true },

@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { FetchUploadRequest } from '../support/FetchUploadRequest';
@@ -11,6 +12,7 @@ import { pressControl, renderApp } from '../support/renderApp';
 import { createAccount } from '../support/serverData';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -73,10 +75,25 @@ test('passes a downloaded file to the share sheet', async () => {
 
 test("passes a club's link to the share sheet", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  const [club] = (await (await createAccount()).callApi('GET /clubs')).items;
-  await renderApp(`/clubs/${club.id}`);
+  await renderApp('/c/blue-ridge');
   await pressControl('button', 'Share');
   expect(share).toHaveBeenCalledWith({
-    message: expect.stringContaining(`\n${process.env.EXPO_PUBLIC_SERVER_URL}/clubs/${club.id}`),
+    message: expect.stringContaining(`\n${process.env.EXPO_PUBLIC_SERVER_URL}/c/blue-ridge`),
   });
+});
+
+test("passes a club's poster to the share sheet as a PDF", async () => {
+  printToFileAsync.mockResolvedValue({ uri: 'file:///poster.pdf' });
+  const { session } = await createAccount('manager');
+  const [club] = session.user.managedClubs;
+  await renderApp(`/clubs/${club.id}/console?section=page`, session);
+  await pressControl('button', 'Share the poster');
+
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenLastCalledWith(
+      'file:///poster.pdf',
+      expect.objectContaining({ mimeType: 'application/pdf' }),
+    ),
+  );
+  expect(printToFileAsync.mock.lastCall[0].html).toContain(`>${club.name}</h1>`);
 });

@@ -22,7 +22,11 @@ const ClubReport = type({
       sale: 'number',
       credit_purchase: 'number',
     },
+    /** The same total, by what the money paid for when it was received. */
+    sourceAmountsTetri: { courts: 'number', credit: 'number', products: 'number', fees: 'number' },
   }).array(),
+  /** What was charged in the period, paid or not, minus what was taken off or waived in it. */
+  chargesTetri: { products: 'number', fees: 'number' },
 });
 export type ClubReport = typeof ClubReport.infer;
 export type DailyRevenue = ClubReport['revenue'][number];
@@ -30,7 +34,8 @@ export type RevenueMethod = keyof DailyRevenue['amountsTetri'];
 
 export const clubReportRoutes = {
   'GET /clubs/:clubId/report': {
-    summary: 'Occupancy by weekday and hour, and revenue by date and method, for up to 366 days',
+    summary:
+      'Occupancy by weekday and hour, and revenue by date, method and source, for up to 366 days',
     query: Period,
     response: ClubReport,
   },

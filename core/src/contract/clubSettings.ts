@@ -1,8 +1,9 @@
 import { type } from 'arktype';
+import { AMENITIES } from '../domain/clubPage.ts';
 import { BOOKING_POLICY_RANGES, SETUP_STEPS } from '../domain/clubSetup.ts';
 import { normalizeUrl } from '../domain/links.ts';
 import { LIMITS } from '../limits.ts';
-import { ClubKind, ClubStatus, ClubSummary, CourtSummary } from './clubs.ts';
+import { Amenities, ClubKind, ClubStatus, ClubSummary, CourtSummary } from './clubs.ts';
 import {
   AmountTetri,
   ClubRoleSchema,
@@ -40,6 +41,15 @@ export const WebsiteUrl = type.string.pipe(
     ),
 );
 
+/** Accepts "Blue Ridge" for `blue-ridge`. */
+const ClubSlug = type.string.pipe(
+  (text) => text.trim().toLowerCase().replace(/\s+/g, '-'),
+  type('3 <= string <= 40').matching(
+    /^[a-z\d]+(?:-[a-z\d]+)*$/,
+    'must be Latin letters and digits, joined by single hyphens',
+  ),
+);
+
 export const SetupSteps = type.enumerated(...SETUP_STEPS).array();
 export const NewClub = type({ name: Name, cityId: Id, address: Name });
 export const CreatedResource = type({ id: 'string' });
@@ -67,6 +77,9 @@ export type CourtSettings = typeof CourtSettings.infer;
 const ClubSettings = ClubSummary.merge({
   status: ClubStatus,
   missingSteps: SetupSteps,
+  /** Null until the club is first listed. */
+  slug: 'string | null',
+  amenities: Amenities,
   cityId: 'string',
   description: 'string',
   phone: 'string | null',
@@ -150,9 +163,11 @@ export const clubSettingsRoutes = {
     response: ClubSettings,
   },
   'PATCH /clubs/:clubId/settings': {
-    summary: 'Changes the profile, pin, time zone or booking policy',
+    summary: 'Changes the profile, short address, pin, time zone or booking policy',
     body: NewClub.merge({
       description: FreeText,
+      slug: ClubSlug,
+      amenities: Amenities.atMostLength(AMENITIES.length),
       phone: PhoneText.or('null'),
       isPhoneHidden: 'boolean',
       websiteUrl: WebsiteUrl.or('null'),
@@ -270,6 +285,9 @@ export const clubSettingsErrors = {
   club_invitation_limit_reached: 409,
   daily_invitation_limit_reached: 409,
   club_not_listed: 409,
+  club_page_unlisted: 409,
+  club_slug_taken: 409,
+  club_slug_limit_reached: 409,
   price_table_limit_reached: 409,
   time_zone_locked: 409,
   court_name_taken: 409,

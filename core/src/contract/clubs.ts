@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { AMENITIES } from '../domain/clubPage.ts';
 import { IntervalView, SportSchema } from './primitives.ts';
 import type { RouteTable } from './route.ts';
 
@@ -7,6 +8,8 @@ export type ClubKind = typeof ClubKind.infer;
 
 export const ClubStatus = type("'pending' | 'active' | 'hidden'");
 export type ClubStatus = typeof ClubStatus.infer;
+
+export const Amenities = type.enumerated(...AMENITIES).array();
 
 export const CourtSummary = type({
   id: 'string',
@@ -27,6 +30,9 @@ export const ClubSummary = type({
 export type ClubSummary = typeof ClubSummary.infer;
 
 const ClubDetails = ClubSummary.merge({
+  /** The page's short address is `/c/<slug>`. */
+  slug: 'string | null',
+  amenities: Amenities,
   cityId: 'string',
   description: 'string',
   /** Null if the club hides it. */

@@ -8,6 +8,7 @@ import { classErrors, classRoutes } from './classes.ts';
 import { clubCalendarErrors, clubCalendarRoutes } from './clubCalendar.ts';
 import { clubExportRoutes } from './clubExport.ts';
 import { clubImportErrors, clubImportRoutes } from './clubImport.ts';
+import { clubPageRoutes } from './clubPage.ts';
 import { clubReportRoutes } from './clubReports.ts';
 import { clubRoutes } from './clubs.ts';
 import { clubSettingsErrors, clubSettingsRoutes } from './clubSettings.ts';
@@ -65,6 +66,7 @@ export const routes = {
   ...clubImportRoutes,
   ...clubExportRoutes,
   ...clubReportRoutes,
+  ...clubPageRoutes,
   ...privacyRoutes,
   ...adminRoutes,
   ...moderationRoutes,

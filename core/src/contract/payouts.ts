@@ -3,9 +3,9 @@ import { LEDGER_METHODS, PAYEES } from '../domain/billing/ledger.ts';
 import { RESERVING_ORDER_KINDS } from '../domain/orders.ts';
 import { DESK_PAYMENT_METHODS } from '../enums.ts';
 import { LIMITS } from '../limits.ts';
+import { ExportOptions } from './clubExport.ts';
 import {
   definePage,
-  LanguageSchema,
   Name,
   PageQuery,
   Period,
@@ -123,8 +123,8 @@ const STATEMENT_ROUTE = {
 } as const;
 
 const STATEMENT_EXPORT_ROUTE = {
-  summary: "A payee's statement as an XLSX file",
-  query: Period.merge({ 'language?': LanguageSchema }),
+  summary: "A payee's statement as an XLSX file, or its lines as CSV",
+  query: Period.merge(ExportOptions),
   downloadType: XLSX_TYPE,
   isLargeDownload: true,
 } as const;

@@ -4,7 +4,13 @@ import { DeskPayment, Order } from './orders.ts';
 import { AmountTetri, Id, Name, PositiveTetri, Precondition } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-const Product = type({ id: 'string', name: 'string', priceTetri: 'number' });
+const Product = type({
+  id: 'string',
+  name: 'string',
+  priceTetri: 'number',
+  /** Whether the club's public page shows it. */
+  isListed: 'boolean',
+});
 export type Product = typeof Product.infer;
 
 /** The customer pays `amountTetri`, and gets that much credit plus `bonusTetri`. */
@@ -14,7 +20,7 @@ export type CreditPackage = typeof CreditPackage.infer;
 const Offerings = type({ products: Product.array(), creditPackages: CreditPackage.array() });
 export type Offerings = typeof Offerings.infer;
 
-const ProductFields = type({ name: Name, priceTetri: PositiveTetri });
+const ProductFields = type({ name: Name, priceTetri: PositiveTetri, isListed: 'boolean' });
 const CreditPackageFields = type({ amountTetri: PositiveTetri, bonusTetri: AmountTetri });
 const Quantity = type('number.integer >= 0').atMost(LIMITS.productQuantity);
 
@@ -25,7 +31,7 @@ export const productRoutes = {
   },
   'POST /clubs/:clubId/products': {
     summary: 'Adds a product',
-    body: ProductFields,
+    body: ProductFields.merge({ isListed: 'boolean = true' }),
     response: type({ id: 'string' }),
     status: 201,
   },

@@ -17,6 +17,7 @@ const DATE_PATTERNS = {
   shortWeekday: 'ddd',
   dayMonth: 'D MMMM',
   shortDayMonth: 'D MMM',
+  shortMonth: 'MMM',
   monthYear: 'MMMM YYYY',
   short: 'ddd, D MMM',
   long: 'dddd, D MMMM',

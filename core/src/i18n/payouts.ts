@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { PayeeSummary } from '../contract/payouts.ts';
 import type { Period } from '../contract/primitives.ts';
 import { formatReference } from '../domain/orders.ts';
+import { formatExportName } from '../domain/periods.ts';
 
 /** A coach has no name once their account is deleted, or an administrator has removed it. */
 export function formatPayeeName(
@@ -14,6 +15,6 @@ export function formatPayeeName(
   );
 }
 
-export function formatStatementFileName(payeeId: string, { firstDate, lastDate }: Period): string {
-  return `statement-${formatReference(payeeId)}-${firstDate}-${lastDate}.xlsx`;
+export function formatStatementName(payeeId: string, period: Period): string {
+  return formatExportName(`statement-${formatReference(payeeId)}`, period);
 }

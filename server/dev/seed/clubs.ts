@@ -1,3 +1,4 @@
+import { AMENITIES } from '@padel/core/domain/clubPage.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import type { Context } from '../../src/context.ts';
 import { storePhoto } from '../../src/features/photos/photoStore.ts';
@@ -148,6 +149,7 @@ async function insertDemoClub(
     longitude: position[1],
     phone: `+9955550002${String(clubIndex).padStart(2, '0')}`,
     photoIds,
+    amenities: AMENITIES.filter((_, index) => (index + clubIndex) % 4 !== 3),
     courts,
     dailyHours: [{ start, end }],
     priceRules: [

@@ -45,7 +45,12 @@ function backdateContext(
   return { ...context, clock: { getTime: () => noon } };
 }
 
-function seedRentals(context: Context, demo: DemoData, staff: Staff, racket: Product) {
+function seedRentals(
+  context: Context,
+  demo: DemoData,
+  staff: Staff,
+  racket: Omit<Product, 'isListed'>,
+) {
   const firstStart = backdateContext(context, demo, -SALE_DAY_COUNT).clock.getTime();
   return runTransaction(context, async (transaction) => {
     const bookings = await lockOrders(

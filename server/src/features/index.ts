@@ -9,6 +9,7 @@ import { classesFeature } from './classes/index.ts';
 import { clubCalendarFeature } from './clubCalendar/index.ts';
 import { clubExportFeature } from './clubExport/index.ts';
 import { clubImportFeature } from './clubImport/index.ts';
+import { clubPageFeature } from './clubPage/index.ts';
 import { clubReportsFeature } from './clubReports/index.ts';
 import { clubsFeature } from './clubs/index.ts';
 import { clubSettingsFeature } from './clubSettings/index.ts';
@@ -66,6 +67,7 @@ export const features: readonly Feature[] = [
   clubImportFeature,
   clubExportFeature,
   clubReportsFeature,
+  clubPageFeature,
   productsFeature,
   privacyFeature,
   telegramFeature,

@@ -64,6 +64,7 @@ test("counts one club's payments minus refunds by method, on the business date o
         sale: 0,
         credit_purchase: 0,
       },
+      sourceAmountsTetri: { courts: 17_500, credit: 0, products: 0, fees: 0 },
     },
     {
       date: TOMORROW,
@@ -76,6 +77,7 @@ test("counts one club's payments minus refunds by method, on the business date o
         sale: 0,
         credit_purchase: 0,
       },
+      sourceAmountsTetri: { courts: -6000, credit: 0, products: 0, fees: 0 },
     },
   ]);
 });

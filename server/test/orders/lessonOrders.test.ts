@@ -297,6 +297,7 @@ test('reports revenue by method and kind of order', async ({ server, scenario })
   expect(await getRevenue(desk)).toEqual({
     date: TODAY,
     amountsTetri: { card: 5000, cash: 4000, terminal: 0, transfer: 28_000 },
+    sourceAmountsTetri: { courts: 37_000, credit: 0, products: 0, fees: 0 },
     kindAmountsTetri: {
       booking: 0,
       lesson: 9000,

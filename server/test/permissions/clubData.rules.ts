@@ -1,5 +1,5 @@
 import { FRIDAY, TODAY } from '../support/slots.ts';
-import { CLUB_STAFF } from './callers.ts';
+import { CLUB_STAFF, EVERYONE } from './callers.ts';
 
 const file = Buffer.from(`Date,Start,End,Court,Customer\n${FRIDAY},18:00,19:00,Court 1,Nino`);
 const query = { firstDate: TODAY, lastDate: FRIDAY };
@@ -14,5 +14,13 @@ export default {
   'POST /clubs/:clubId/imports': createRule({ file }),
   'GET /clubs/:clubId/import-template': createRule(),
   'GET /clubs/:clubId/booking-export': createRule({ query }),
+  'GET /clubs/:clubId/customer-export': createRule(),
+  'GET /clubs/:clubId/payment-export': createRule({ query }),
   'GET /clubs/:clubId/report': createRule({ query }),
+  'GET /clubs/:clubId/events': { ...createRule(), allowedCallers: EVERYONE },
+  'GET /clubs/:clubId/listed-products': { ...createRule(), allowedCallers: EVERYONE },
+  'GET /club-slugs/:slug': {
+    allowedCallers: EVERYONE,
+    prepareInput: ({ club }) => ({ params: { slug: club.slug } }),
+  },
 };

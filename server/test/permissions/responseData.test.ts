@@ -102,6 +102,7 @@ async function createResources(server, scenario) {
       params: {
         matchId,
         clubId: club.id,
+        slug: club.slug,
         cityId: club.cityId,
         courtId: slot.courtId,
         userId: player.id,

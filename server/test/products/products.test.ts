@@ -29,7 +29,7 @@ test('edits offerings, and refuses a duplicate, a stale edit and too many', asyn
   await setPrice(400);
   expect((await setPrice(500)).code).toBe('value_changed');
   expect((await desk.sendClubRequest('GET /clubs/:clubId/offerings')).products).toEqual([
-    { id: productId, name: 'Water', priceTetri: 400 },
+    { id: productId, name: 'Water', priceTetri: 400, isListed: true },
   ]);
 
   await desk.createCreditPackage();

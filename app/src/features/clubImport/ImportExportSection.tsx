@@ -26,8 +26,8 @@ export function ImportExportSection({ clubId }: { clubId: string }) {
   const downloadTemplate = () =>
     downloadFile(
       'GET /clubs/:clubId/import-template',
-      { params: { clubId }, query: { language } },
-      'booking-template.csv',
+      { params: { clubId }, query: { language, format: 'xlsx' } },
+      'booking-template.xlsx',
     );
   return (
     <ConsoleScreen title={t('bookingImport.sectionTitle')}>

@@ -1,83 +1,74 @@
-import type { DailyRevenue, RevenueMethod } from '@padel/core/contract/clubReports.ts';
+import type { DailyRevenue } from '@padel/core/contract/clubReports.ts';
+import { REVENUE_SOURCES } from '@padel/core/domain/billing/sources.ts';
+import { formatDecimal } from '@padel/core/i18n/format.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
+import { useLanguage } from '../../state/language';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
-import { type ColorName, useColors } from '../../ui/theme';
+import { useColors } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
-import { REVENUE_METHODS } from './reportTotals';
+import { AXIS_HEIGHT, type Bar, computeAxis, LABEL_HEIGHT, stackSegments } from './chartLayout';
+import { SOURCE_COLORS } from './ReportCard';
+import { getDayTotal } from './reportTotals';
 
-export const METHOD_COLORS: Record<RevenueMethod, ColorName> = {
-  card: 'primary',
-  cash: 'success',
-  terminal: 'lesson',
-  transfer: 'warning',
-};
+export const PREVIOUS_PERIOD_COLOR = 'primaryBorder';
 
-const CHART_HEIGHT = 180;
-const LABEL_HEIGHT = 18;
-const MAX_SPACED_BAR_COUNT = 62;
-
-/** Stacks each day's receipts above zero and its net refunds below. `from` and `to` are tetri. */
-function stackSegments(days: readonly DailyRevenue[]) {
-  return days.flatMap(({ amountsTetri }, dayIndex) => {
-    const totalsTetri = { positive: 0, negative: 0 };
-    return REVENUE_METHODS.map((method) => {
-      const sign = amountsTetri[method] < 0 ? 'negative' : 'positive';
-      const from = totalsTetri[sign];
-      totalsTetri[sign] += amountsTetri[method];
-      return { method, dayIndex, from, to: totalsTetri[sign] };
-    });
-  });
-}
-
-/** Returns descending round ticks that cover zero and `values`, and the scale from tetri to points. */
-function computeAxis(values: readonly number[]) {
-  const [minTetri, maxTetri] = [Math.min(0, ...values), Math.max(400, ...values)];
-  const minStepTetri = (maxTetri - minTetri) / 4;
-  const magnitude = 10 ** Math.floor(Math.log10(minStepTetri));
-  const stepTetri =
-    magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minStepTetri) ?? 10);
-  const topTickTetri = Math.ceil(maxTetri / stepTetri) * stepTetri;
-  const stepCount = Math.ceil((topTickTetri - minTetri) / stepTetri);
-  return {
-    ticks: Array.from({ length: stepCount + 1 }, (_, index) => topTickTetri - index * stepTetri),
-    getY: (value: number) =>
-      LABEL_HEIGHT / 2 + (CHART_HEIGHT * (topTickTetri - value)) / (stepCount * stepTetri),
-  };
-}
+const LABEL_WIDTH = 64;
+/** The left edge and the width of a day's two bars, as fractions of its column. */
+const PREVIOUS_BAR = { left: 0.1, width: 0.2 };
+const CURRENT_BAR = { left: 0.34, width: 0.54 };
 
 type RevenueChartProps = {
   days: readonly DailyRevenue[];
+  previousDays: readonly DailyRevenue[];
   selectedIndex: number;
   onSelect: (dayIndex: number) => void;
 };
 
-export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProps) {
+export function RevenueChart({ days, previousDays, selectedIndex, onSelect }: RevenueChartProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const language = useLanguage();
   const { formatDate, formatPrice } = useFormat();
   const [width, setWidth] = useState(0);
   const segments = stackSegments(days);
-  const { ticks, getY } = computeAxis(segments.map(({ to }) => to));
+  const previousBars = previousDays
+    .slice(0, days.length)
+    .map((day, dayIndex) => ({ dayIndex, from: 0, to: getDayTotal(day) }));
+  const { ticks, getY } = computeAxis([...segments, ...previousBars]);
   const dayWidth = width / days.length;
-  const isLongPeriod = days.length > MAX_SPACED_BAR_COUNT;
-  const gap = isLongPeriod ? 0 : dayWidth / 4;
+  const daysPerLabel = Math.ceil(LABEL_WIDTH / dayWidth);
+  const labels = days
+    .map((day, dayIndex) => {
+      const center = (dayIndex + CURRENT_BAR.left + CURRENT_BAR.width / 2) * dayWidth;
+      return { day, dayIndex, left: Math.min(center - LABEL_WIDTH / 2, width - LABEL_WIDTH) };
+    })
+    .filter(
+      ({ dayIndex }) => dayIndex % daysPerLabel === 0 && dayIndex + daysPerLabel / 2 < days.length,
+    );
 
-  const buildPath = (method: RevenueMethod) =>
-    segments
-      .filter((segment) => segment.method === method)
+  const getTopY = (index: number) =>
+    getY(Math.max(0, ...segments.filter(({ dayIndex }) => dayIndex === index).map(({ to }) => to)));
+  const buildPath = (bars: readonly Bar[], column: typeof CURRENT_BAR) =>
+    bars
       .map(
         ({ dayIndex, from, to }) =>
-          `M${dayIndex * dayWidth + gap / 2} ${getY(from)}V${getY(to)}h${dayWidth - gap}V${getY(from)}Z`,
+          `M${(dayIndex + column.left) * dayWidth} ${getY(from)}V${getY(to)}h${column.width * dayWidth}V${getY(from)}Z`,
       )
       .join('');
   const selectTouchedDay = ({ nativeEvent }: GestureResponderEvent) =>
     onSelect(Math.floor(nativeEvent.locationX / dayWidth));
   return (
-    <Row accessible role="img" aria-label={t('clubReport.revenueByDay')} align="flex-start">
+    <Row
+      accessible
+      role="img"
+      aria-label={t('clubReport.revenueByDay')}
+      align="flex-start"
+      style={styles.chart}
+    >
       <Stack gap={0} align="flex-end" justify="space-between" style={styles.plot}>
         {ticks.map((tickTetri) => (
           <Text key={tickTetri} variant="caption" color="textMuted">
@@ -98,7 +89,8 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
               x={selectedIndex * dayWidth}
               width={dayWidth}
               height="100%"
-              fill={colors.border}
+              rx={4}
+              fill={colors.primarySubtle}
             />
             {ticks.map((tickTetri) => (
               <Line
@@ -109,25 +101,46 @@ export function RevenueChart({ days, selectedIndex, onSelect }: RevenueChartProp
                 stroke={colors.border}
               />
             ))}
-            {REVENUE_METHODS.map((method) => (
-              <Path key={method} d={buildPath(method)} fill={colors[METHOD_COLORS[method]]} />
-            ))}
+            <Path d={buildPath(previousBars, PREVIOUS_BAR)} fill={colors[PREVIOUS_PERIOD_COLOR]} />
+            {REVENUE_SOURCES.map((source) => {
+              const bars = segments.filter((segment) => segment.source === source);
+              return (
+                <Path
+                  key={source}
+                  d={buildPath(bars, CURRENT_BAR)}
+                  fill={colors[SOURCE_COLORS[source]]}
+                />
+              );
+            })}
           </Svg>
-        </View>
-        <Row justify="space-between">
-          {days
-            .filter((_, index) => index === 0 || index === days.length - 1)
-            .map(({ date }) => (
-              <Text key={date} variant="caption" color="textMuted">
-                {formatDate(date, isLongPeriod ? 'monthYear' : 'shortDayMonth')}
+          {daysPerLabel === 1 &&
+            labels.map(({ day, dayIndex, left }) => (
+              <Text
+                key={day.date}
+                variant="captionStrong"
+                style={[styles.label, { left, top: getTopY(dayIndex) - LABEL_HEIGHT }]}
+              >
+                {formatDecimal(getDayTotal(day) / 100, 0, language)}
               </Text>
             ))}
-        </Row>
+        </View>
+        <View style={styles.dates}>
+          {labels.map(({ day: { date }, left }) => (
+            <Text key={date} variant="caption" color="textMuted" style={[styles.label, { left }]}>
+              {daysPerLabel === 1
+                ? `${formatDate(date, 'shortWeekday')} ${formatDate(date, 'day')}`
+                : formatDate(date, 'shortDayMonth')}
+            </Text>
+          ))}
+        </View>
       </Stack>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  plot: { height: CHART_HEIGHT + LABEL_HEIGHT, pointerEvents: 'box-only' },
+  chart: { paddingTop: 4 },
+  plot: { height: AXIS_HEIGHT + LABEL_HEIGHT, pointerEvents: 'box-only' },
+  dates: { height: LABEL_HEIGHT },
+  label: { position: 'absolute', width: LABEL_WIDTH, textAlign: 'center' },
 });

@@ -7,12 +7,14 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { openDirections, openExternalUrl } from '../../platform/links';
+import { LoadBoundary } from '../../ui/feedback/LoadBoundary';
 import { Notice } from '../../ui/feedback/Notice';
 import { Card, Section } from '../../ui/layout/Layout';
 import { DetailRow, ListCard, ListRow } from '../../ui/layout/List';
 import { MapView } from '../../ui/MapView';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
+import { ClubFacilities } from './lazySections';
 
 export function ClubInfo({ club }: { club: ClubDetails }) {
   const { t } = useTranslation();
@@ -48,6 +50,9 @@ export function ClubInfo({ club }: { club: ClubDetails }) {
         zoom={14}
         markers={[{ id, label: name, latitude, longitude }]}
       />
+      <LoadBoundary renderFailure={() => null}>
+        <ClubFacilities clubId={id} amenities={club.amenities} />
+      </LoadBoundary>
       <Section title={t('courts.openingHours')}>
         <Card gap={8}>
           {club.weeklyHours.map((intervals, weekdayIndex) => (

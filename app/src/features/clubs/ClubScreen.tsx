@@ -1,4 +1,5 @@
 import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
+import { parseEnum } from '@padel/core/enums.ts';
 import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,9 @@ import { ShareButton } from '../../components/ShareButton';
 import { openDirections } from '../../platform/links';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { Button, IconButton } from '../../ui/Button';
+import { LoadBoundary } from '../../ui/feedback/LoadBoundary';
+import { Skeleton } from '../../ui/feedback/Skeleton';
+import { ErrorState } from '../../ui/feedback/StateViews';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { Heading, Text } from '../../ui/Text';
@@ -17,9 +21,10 @@ import { ClubAlertFooter, ClubAvailability } from '../availability/ClubAvailabil
 import { useCourtSearch } from '../availability/useCourtSearch';
 import { ClubGallery } from './ClubGallery';
 import { ClubInfo } from './ClubInfo';
-import { ClubTabs } from './ClubTabs';
+import { ClubTabs, PAGE_SECTIONS } from './ClubTabs';
+import { ClubEvents } from './lazySections';
 
-export function ClubScreen({ clubId, section = 'book', ...params }: ScreenProps<'Club'>) {
+export function ClubScreen({ clubId, section: sectionName, ...params }: ScreenProps<'Club'>) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const isCompact = useIsCompact();
@@ -36,10 +41,11 @@ export function ClubScreen({ clubId, section = 'book', ...params }: ScreenProps<
   const club = clubQuery.data;
   if (!club) return <PlaceholderScreen query={clubQuery} />;
 
-  const isManaged = club.kind === 'managed';
+  const section =
+    parseEnum(PAGE_SECTIONS, sectionName) ?? (club.kind === 'managed' ? 'book' : 'info');
   const hours =
     formatIntervals(getOpeningIntervals(club, gridQuery.data?.date ?? today)) || t('courts.closed');
-  const isBooking = isManaged && section === 'book';
+  const isBooking = section === 'book';
   const hasBothSports = new Set(club.courts.map(({ sport }) => sport)).size > 1;
   const grid = gridQuery.data && {
     ...gridQuery.data,
@@ -54,7 +60,9 @@ export function ClubScreen({ clubId, section = 'book', ...params }: ScreenProps<
   return (
     <Screen
       title={club.name}
-      actions={<ShareButton text={club.name} path={`/clubs/${clubId}`} />}
+      actions={
+        <ShareButton text={club.name} path={`/c/${club.slug}`} miniAppPath={`/clubs/${clubId}`} />
+      }
       isRefreshable={isBooking}
       cover={<ClubGallery photoIds={club.photoIds} />}
       footer={
@@ -83,15 +91,18 @@ export function ClubScreen({ clubId, section = 'book', ...params }: ScreenProps<
             <Button {...directions} variant="subtle" />
           )}
         </Row>
-        {isManaged && (
-          <ClubTabs clubName={club.name} hasBothSports={hasBothSports} isBooking={isBooking} />
-        )}
+        <ClubTabs club={club} hasBothSports={hasBothSports} section={section} />
       </Stack>
-      {isBooking ? (
-        <ClubAvailability {...availability} gridQuery={{ ...gridQuery, data: grid }} />
-      ) : (
-        <ClubInfo club={club} />
+      {isBooking && <ClubAvailability {...availability} gridQuery={{ ...gridQuery, data: grid }} />}
+      {section === 'events' && (
+        <LoadBoundary
+          placeholder={<Skeleton />}
+          renderFailure={(error, retryLoad) => <ErrorState error={error} onRetry={retryLoad} />}
+        >
+          <ClubEvents clubId={clubId} />
+        </LoadBoundary>
       )}
+      {section === 'info' && <ClubInfo club={club} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { ClubDetails } from '@padel/core/contract/clubs.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
 import { useSport } from '../../api/account';
@@ -6,10 +7,14 @@ import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { Tabs } from '../../ui/fields/Tabs';
 
-type ClubTabsProps = { clubName: string; hasBothSports: boolean; isBooking: boolean };
+/** Every club has these. Only a managed one has `book`. */
+export const PAGE_SECTIONS = ['events', 'info'] as const;
+type PageSection = (typeof PAGE_SECTIONS)[number];
+
+type ClubTabsProps = { club: ClubDetails; hasBothSports: boolean; section: PageSection | 'book' };
 
 /** A club with both sports has one booking tab for each. */
-export function ClubTabs({ clubName, hasBothSports, isBooking }: ClubTabsProps) {
+export function ClubTabs({ club, hasBothSports, section }: ClubTabsProps) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<ScreenProps<'Club'>>();
   const sport = useSport();
@@ -18,15 +23,20 @@ export function ClubTabs({ clubName, hasBothSports, isBooking }: ClubTabsProps) 
     ? sportChoice.options
     : [{ value: sport, label: t('courts.sections.book') }];
 
-  function selectTab(tab: Sport | 'info') {
-    if (tab !== 'info' && hasBothSports) sportChoice.onChange(tab);
-    updateParams({ section: tab === 'info' ? 'info' : 'book' });
+  function selectTab(tab: Sport | PageSection) {
+    if (tab === 'events' || tab === 'info') return updateParams({ section: tab });
+    if (hasBothSports) sportChoice.onChange(tab);
+    return updateParams({ section: 'book' });
   }
   return (
-    <Tabs<Sport | 'info'>
-      label={clubName}
-      options={[...bookingTabs, { value: 'info', label: t('courts.sections.info') }]}
-      value={isBooking ? sport : 'info'}
+    <Tabs<Sport | PageSection>
+      label={club.name}
+      options={[
+        ...(club.kind === 'managed' ? bookingTabs : []),
+        { value: 'events', label: t('clubPage.events') },
+        { value: 'info', label: t('courts.sections.info') },
+      ]}
+      value={section === 'book' ? sport : section}
       onChange={selectTab}
     />
   );

@@ -1,5 +1,7 @@
+import { CUSTOMER_FILTERS } from '@padel/core/domain/customers.ts';
+import { parseEnum } from '@padel/core/enums.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useClubPermissions } from '../../api/useClubPermissions';
@@ -54,12 +56,18 @@ function SelectedOrderPanel({ clubId, orderId }: { clubId: string; orderId: stri
   );
 }
 
-export function CustomersSection({ clubId, customerId, orderId }: Params) {
+export function CustomersSection({ clubId, customerId, customerFilter, orderId }: Params) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const isTable = useWindowDimensions().width >= TABLE_MIN_WINDOW_WIDTH;
   const updateParams = useParamsUpdater<Params>();
-  const [filter, setFilter] = useState<ListFilter>('all');
+  const [filter, setFilter] = useState<ListFilter>(
+    parseEnum(CUSTOMER_FILTERS, customerFilter) ?? 'all',
+  );
+  // A link's filter applies to one visit.
+  useEffect(() => {
+    if (customerFilter) updateParams({ customerFilter: undefined });
+  });
   const { searchText, searchField } = useSearchField(t('customers.search'));
   const hasPermission = useClubPermissions(clubId);
 

@@ -11,10 +11,15 @@ import { useFormat } from '../../ui/useFormat';
 import { BalanceBreakdown, BalanceCard } from './BalanceCard';
 import { type StatementSource, useStatement } from './statementRequests';
 
-type StatementTotalsProps = { statement: Statement; period: Period; action: ReactNode };
+type StatementTotalsProps = {
+  statement: Statement;
+  period: Period;
+  action: ReactNode;
+  isStretched?: boolean;
+};
 
 /** The current payout balance, and how `period` changed it. */
-export function StatementTotals({ statement, period, action }: StatementTotalsProps) {
+export function StatementTotals({ statement, period, action, isStretched }: StatementTotalsProps) {
   const { t } = useTranslation();
   const { formatPrice, formatPriceChange } = useFormat();
   const { payee, balanceTetri, closingTetri } = statement;
@@ -22,6 +27,7 @@ export function StatementTotals({ statement, period, action }: StatementTotalsPr
     <BalanceCard
       title={t('statement.balance')}
       amountTetri={balanceTetri}
+      isStretched={isStretched}
       hint={t(`statement.balanceHints.${balanceTetri < 0 ? 'negative' : payee.kind}`)}
     >
       <BalanceBreakdown>
@@ -47,9 +53,14 @@ export function StatementTotals({ statement, period, action }: StatementTotalsPr
   );
 }
 
-type StatementCardProps = { source: StatementSource; period: Period; onOpen: () => void };
+type StatementCardProps = {
+  source: StatementSource;
+  period: Period;
+  isStretched?: boolean;
+  onOpen: () => void;
+};
 
-export function StatementCard({ source, period, onOpen }: StatementCardProps) {
+export function StatementCard({ source, period, isStretched, onOpen }: StatementCardProps) {
   const { t } = useTranslation();
   const query = useStatement(source, period);
   return (
@@ -58,6 +69,7 @@ export function StatementCard({ source, period, onOpen }: StatementCardProps) {
         <StatementTotals
           statement={statement}
           period={period}
+          isStretched={isStretched}
           action={<Button icon={FileText} label={t('statement.open')} onPress={onOpen} />}
         />
       )}

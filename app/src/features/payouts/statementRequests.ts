@@ -1,6 +1,6 @@
 import type { Period } from '@padel/core/contract/primitives.ts';
 import type { Language } from '@padel/core/enums.ts';
-import { formatStatementFileName } from '@padel/core/i18n/payouts.ts';
+import { formatStatementName } from '@padel/core/i18n/payouts.ts';
 import { downloadFile } from '../../api/downloadFile';
 import { useApiList } from '../../api/useApiList';
 
@@ -24,6 +24,6 @@ export function downloadStatement(
   language: Language,
 ) {
   const input = { params: { payeeId, clubId: payeeId }, query: { ...period, language } };
-  const fileName = formatStatementFileName(payeeId, period);
+  const fileName = `${formatStatementName(payeeId, period)}.xlsx`;
   return downloadFile(`GET ${PAYEE_PATHS[viewer]}/statement-export`, input, fileName);
 }

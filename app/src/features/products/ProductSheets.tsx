@@ -4,16 +4,18 @@ import { useEditForm } from '../../api/useEditForm';
 import { useForm } from '../../api/useForm';
 import type { BoundField } from '../../ui/fields/Field';
 import { MoneyField } from '../../ui/fields/MoneyField';
+import { SwitchRow } from '../../ui/fields/SwitchRow';
 import { TextField } from '../../ui/fields/TextField';
+import { ListCard } from '../../ui/layout/List';
 import { FormSheet } from '../../ui/overlays/FormSheet';
 import { DeleteOfferingButton } from './DeleteOfferingButton';
 
-type Values = { name: string; priceTetri: number | undefined };
+type Values = { name: string; priceTetri: number | undefined; isListed: boolean };
 type SheetProps = { clubId: string; onClose: () => void };
 
-const EMPTY_VALUES: Values = { name: '', priceTetri: undefined };
+const EMPTY_VALUES: Values = { name: '', priceTetri: undefined, isListed: true };
 
-const toBody = ({ name, priceTetri = 0 }: Values) => ({ name, priceTetri });
+const toBody = ({ name, priceTetri = 0, isListed }: Values) => ({ name, priceTetri, isListed });
 
 function ProductFields({
   bindField,
@@ -25,6 +27,9 @@ function ProductFields({
     <>
       <TextField {...bindField('name')} label={t('products.name')} />
       <MoneyField {...bindField('priceTetri')} label={t('products.price')} />
+      <ListCard>
+        <SwitchRow {...bindField('isListed')} label={t('clubPage.listProduct')} />
+      </ListCard>
     </>
   );
 }

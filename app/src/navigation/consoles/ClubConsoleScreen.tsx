@@ -8,6 +8,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import Upload from 'lucide-react-native/icons/upload';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -20,6 +21,7 @@ import { useApiQuery } from '../../api/useApiQuery';
 import { useClubPermissions } from '../../api/useClubPermissions';
 import { CalendarSection } from '../../features/clubCalendar/CalendarSection';
 import { ImportExportSection } from '../../features/clubImport/ImportExportSection';
+import { ClubPageSection } from '../../features/clubPage/ClubPageSection';
 import { ReportSection } from '../../features/clubReports/ReportSection';
 import { CourtsSection } from '../../features/clubSettings/courts/CourtsSection';
 import { HoursSection } from '../../features/clubSettings/hours/HoursSection';
@@ -61,6 +63,7 @@ const PROFILE_SECTIONS = groupSections<SectionProps>('profile', [
     labelKey: 'clubSettings.profile.title',
     component: ProfileSection,
   },
+  { name: 'page', icon: Store, labelKey: 'clubPage.title', component: ClubPageSection },
   { name: 'photos', icon: Images, labelKey: 'courts.photos', component: PhotosSection },
   { name: 'team', icon: Users, labelKey: 'clubSettings.team.title', component: TeamSection },
   {

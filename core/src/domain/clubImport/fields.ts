@@ -17,7 +17,7 @@ export const METHOD_COLUMNS = [
   { field: 'paidCredit', method: 'credit' },
 ] as const;
 
-export const TEMPLATE_FIELDS = [
+const TEMPLATE_FIELDS = [
   'date',
   'startTime',
   'endTime',

@@ -8,6 +8,7 @@ import classes from './classes.ts';
 import clubCalendar from './clubCalendar.ts';
 import clubExport from './clubExport.ts';
 import clubImport from './clubImport.ts';
+import clubPage from './clubPage.ts';
 import clubReports from './clubReports.ts';
 import clubSettings from './clubSettings.ts';
 import coaches from './coaches.ts';
@@ -80,6 +81,7 @@ export default [
   clubImport,
   clubExport,
   clubReports,
+  clubPage,
   privacy,
   admin,
   moderation,

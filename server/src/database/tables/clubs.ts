@@ -1,4 +1,5 @@
 import type { ClubKind, ClubStatus } from '@padel/core/contract/clubs.ts';
+import type { Amenity } from '@padel/core/domain/clubPage.ts';
 import type { ClubRole } from '@padel/core/domain/clubRoles.ts';
 import type { History } from '@padel/core/domain/history.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
@@ -16,6 +17,9 @@ export type ClubTables = {
     kind: ClubKind;
     status: ClubStatus;
     name: string;
+    /** One of its `clubSlugs`. A trigger derives it from `name` when the club first becomes active. */
+    slug: string | null;
+    amenities: Generated<Amenity[]>;
     description: Generated<string>;
     address: string;
     latitude: number;
@@ -36,6 +40,7 @@ export type ClubTables = {
     maxUnpaidBookings: Generated<number>;
     createdAt: Date;
   };
+  clubSlugs: { slug: string; clubId: string };
   clubStaff: {
     clubId: string;
     userId: string;

@@ -103,9 +103,14 @@ export type OrderTables = {
   charges: {
     id: GeneratedAlways<number>;
     orderId: string;
+    /** Null in a migrated row that is not a fee. */
+    clubId: string | null;
     kind: ChargeKind;
     payee: Payee;
     amountTetri: number;
+    /** This and `feeTetri` are the parts of `amountTetri` that `divideLines` assigned. */
+    productTetri: number;
+    feeTetri: number;
     durationMinutes: number | null;
     productId: string | null;
     productName: string | null;
@@ -134,6 +139,9 @@ export type OrderTables = {
     receivedBy: Receiver;
     method: LedgerMethod;
     amountTetri: number;
+    /** As in `charges`. */
+    productTetri: number;
+    feeTetri: number;
     /** The `transferId` of the payment that the row makes, returns or reverses. For a card it is `payments.id`. */
     paymentId: string | null;
     refundId: string | null;
@@ -149,6 +157,8 @@ export type OrderTables = {
     occurredAt: Date;
     businessDate: string;
   };
+  /** A trigger keeps the sum of a payee's rows equal to that of their entries received by the operator. */
+  payoutBalances: { payeeId: string; amountTetri: number };
   /** The part of a booking that a player of its match, other than the booker, pays. See `StoredShare`. */
   shares: {
     id: Generated<string>;

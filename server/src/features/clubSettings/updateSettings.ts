@@ -1,7 +1,9 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
+import { AMENITIES } from '@padel/core/domain/clubPage.ts';
 import type { Transaction } from '../../context.ts';
 import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
+import { claimClubSlug } from '../clubs/slugs.ts';
 import { getCity } from '../users/cities.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
 import { announceAddressChange } from './addressChange.ts';
@@ -16,12 +18,14 @@ export async function updateSettings(
   const { db } = transaction;
   const { expected, pin, phone: phoneText = club.phone, ...columns } = body;
   const phone = phoneText && normalizePhone(phoneText);
+  const amenities = AMENITIES.filter((name) => (body.amenities ?? club.amenities).includes(name));
   const { latitude, longitude, isPinPlaced } = club;
   assertUnchanged(
     { ...club, pin: isPinPlaced ? { latitude, longitude } : null },
-    { ...body, phone },
+    { ...body, phone, amenities },
   );
-  const { address, cityId, timeZone } = columns;
+  const { address, cityId, slug, timeZone } = columns;
+  if (slug) await claimClubSlug(transaction, club, slug);
   if (cityId) await getCity(db, cityId);
   if (timeZone !== undefined && timeZone !== club.timeZone)
     await assertCanSetTimeZone(transaction, club, timeZone);
@@ -30,6 +34,7 @@ export async function updateSettings(
     .set({
       ...columns,
       phone,
+      amenities,
       ...(pin && { ...pin, isPinPlaced: true }),
     })
     .where('id', '=', club.id)

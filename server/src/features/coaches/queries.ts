@@ -41,7 +41,7 @@ export function selectApplicants(db: Database) {
 
 /** Needs `coachClubs` and `clubs`. `sport` replaces the sports of the coach's lesson types. */
 export function selectUnbookableReason(
-  now: Date,
+  now: Date | Expression<Date>,
   sport?: Sport,
 ): RawBuilder<CoachClub['unbookableReason']> {
   const taughtSports = sql`coalesce(

@@ -44,6 +44,8 @@ const ENTRIES = jsonArrayFrom(
       'receivedBy',
       'method',
       'ledgerEntries.amountTetri',
+      'productTetri',
+      'feeTetri',
       'reversedTransferId',
       'reason',
       'isImported',

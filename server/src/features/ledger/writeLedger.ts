@@ -6,6 +6,7 @@ import {
   negateAmounts,
   sumAmounts,
 } from '@padel/core/domain/billing/ledger.ts';
+import { type DividedLedger, divideLines } from '@padel/core/domain/billing/sources.ts';
 import { planWriteOffReduction } from '@padel/core/domain/billing/writeOffs.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { type Insertable, sql } from 'kysely';
@@ -40,9 +41,12 @@ type NewLines = Readonly<{ charges: readonly Charge[]; entries: readonly NewEntr
 
 const buildChargeInsert = defineBulkInsert('charges', [
   'orderId',
+  'clubId',
   'kind',
   'payee',
   'amountTetri',
+  'productTetri',
+  'feeTetri',
   'durationMinutes',
   'productId',
   'productName',
@@ -65,6 +69,8 @@ const buildEntryInsert = defineBulkInsert('ledgerEntries', [
   'receivedBy',
   'method',
   'amountTetri',
+  'productTetri',
+  'feeTetri',
   'paymentId',
   'refundId',
   'creditEntryId',
@@ -90,12 +96,13 @@ async function lockShiftForEntries(
 
 /**
  * Returns the inserts for new lines of orders of `club` whose `dueTetri` includes them. Outside this
- * module, the entries must be imported ones, which belong to no shift.
+ * module, the entries must be imported ones, which belong to no shift. `earlierLines` is needed
+ * unless the order is new or the lines are write-offs.
  */
 export function buildLineInserts(
   { now }: Transaction,
   club: Club,
-  orders: readonly (LedgerOrder & NewLines)[],
+  orders: readonly (LedgerOrder & NewLines & { earlierLines?: DividedLedger })[],
   actorId: string | null,
 ): BulkInsert[] {
   const describeOrigin = (orderId: string, occurredAt = now) => ({
@@ -104,10 +111,14 @@ export function buildLineInserts(
     occurredAt,
     businessDate: getBusinessDate(club, occurredAt),
   });
-  const chargeRows = orders.flatMap(({ id, charges }) =>
-    charges.map((charge) => ({ ...charge, ...describeOrigin(id) })),
+  const dividedOrders = orders.map((order) => ({
+    ...order,
+    ...divideLines(order, order.earlierLines),
+  }));
+  const chargeRows = dividedOrders.flatMap(({ id, clubId, charges }) =>
+    charges.map((charge) => ({ ...charge, ...describeOrigin(id), clubId })),
   );
-  const entryRows = orders.flatMap(({ id, kind: orderKind, clubId, coachId, entries }) =>
+  const entryRows = dividedOrders.flatMap(({ id, kind: orderKind, clubId, coachId, entries }) =>
     entries.map(({ isImported = false, ...entry }) => ({
       ...entry,
       ...describeOrigin(id, entry.occurredAt),
@@ -130,6 +141,7 @@ async function appendLines(
   if (lines.charges.length + lines.entries.length === 0) return;
   if (order.kind === 'booking') markSharesChanged(transaction, order.id);
   const club = await getClub(db, order.clubId);
+  const earlierLines = await getLedger(db, order.id);
   const entries = [];
   for (const entry of lines.entries) {
     const creditEntryId =
@@ -141,7 +153,7 @@ async function appendLines(
   await lockShiftForEntries(transaction, club.id, entries);
   await executeInserts(
     db,
-    buildLineInserts(transaction, club, [{ ...order, ...lines, entries }], actorId),
+    buildLineInserts(transaction, club, [{ ...order, ...lines, entries, earlierLines }], actorId),
   );
   await db
     .updateTable('orders')
@@ -219,6 +231,8 @@ export async function addOrderlessTransfer(
   const rows = entries.map((entry) => ({
     ...transfer,
     ...entry,
+    productTetri: 0,
+    feeTetri: 0,
     isImported: false,
     occurredAt: now,
   }));

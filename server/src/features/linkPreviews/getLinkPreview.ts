@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { LinkPreview } from '../../http/webApp/linkPreview.ts';
 import { getTranslator } from '../../translator.ts';
+import { resolveClubSlug } from '../clubs/slugs.ts';
 import { readClubPreview } from './clubPreview.ts';
 import { readCoachPreview } from './coachPreview.ts';
 import {
@@ -14,9 +15,10 @@ import {
 } from './matchAndTournamentPreviews.ts';
 import type { PreviewReader } from './previewReader.ts';
 
-/** Keyed by the first segment of a screen's path, whose second segment is the id. */
+/** Keyed by the first segment of a screen's path, whose second segment is the id or a club's slug. */
 const PREVIEW_READERS = new Map<string, PreviewReader>([
   ['clubs', readClubPreview],
+  ['c', readClubPreview],
   ['matches', readMatchPreview],
   ['tournaments', readTournamentPreview],
   ['coaches', readCoachPreview],
@@ -30,9 +32,10 @@ export async function getLinkPreview(
   acceptLanguage = '',
 ): Promise<LinkPreview> {
   const language = resolveLanguage(acceptLanguage.split(','));
-  const [, collection = '', id] = path.split('/');
+  const [, collection = '', segment = ''] = path.split('/');
   const readPreview = PREVIEW_READERS.get(collection);
   try {
+    const id = collection === 'c' ? (await resolveClubSlug(context.db, segment)).clubId : segment;
     const preview = Id.allows(id) && (await readPreview?.(context, id, language));
     if (preview) return preview;
   } catch (error) {

@@ -47,7 +47,7 @@ type OpenMatchParams = RowRange & {
 };
 
 /** A condition on `matches`: neither the organiser nor `userId` has blocked the other. */
-function hasNoOrganiserBlock(userId: string | RawBuilder<string>) {
+export function hasNoOrganiserBlock(userId: string | RawBuilder<string | null>) {
   return sql<SqlBool>`not exists (select from user_blocks
     where (blocker_id, blocked_id) in ((organiser_id, ${userId}), (${userId}, organiser_id)))`;
 }

@@ -40,12 +40,12 @@ export async function lockPayee({ db }: Transaction, payeeId: string): Promise<v
   await sql`select pg_advisory_xact_lock(hashtextextended(${`payee:${payeeId}`}, 0))`.execute(db);
 }
 
+export function selectPayoutBalance(payeeId: string): RawBuilder<number> {
+  return sql`(select coalesce(sum(amount_tetri), 0) from payout_balances where payee_id = ${payeeId})`;
+}
+
 export function getPayoutBalance(db: Database, payeeId: string): Promise<number> {
-  return selectValue(
-    db,
-    sql<number>`(select coalesce(sum(amount_tetri), 0) from ledger_entries
-      where payee_id = ${payeeId} and ${IS_HELD_BY_OPERATOR})`,
-  );
+  return selectValue(db, selectPayoutBalance(payeeId));
 }
 
 export async function listPayees(db: Database, request: PageRequest) {
@@ -53,7 +53,7 @@ export async function listPayees(db: Database, request: PageRequest) {
     const { rows } = await sql<PayeeBalance & { totalTetri: number }>`
       with balances as (
         select payee_id as id, sum(amount_tetri) as balance_tetri
-        from ledger_entries where ${IS_HELD_BY_OPERATOR} group by payee_id
+        from payout_balances group by payee_id
       )
       select *, sum(greatest(balance_tetri, 0)) over () as total_tetri,
         (select max(business_date) from ledger_entries

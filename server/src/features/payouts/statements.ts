@@ -6,7 +6,7 @@ import type { Database } from '../../database/schema.ts';
 import { assertValidPeriod } from '../clubs/period.ts';
 import { getAdminTimeZone } from '../users/cities.ts';
 import { LINE_COLUMNS, REVERSIBLE_TRANSFER_ID, toLedgerLine } from './ledgerLines.ts';
-import { getPayee, IS_HELD_BY_OPERATOR } from './payees.ts';
+import { getPayee, IS_HELD_BY_OPERATOR, selectPayoutBalance } from './payees.ts';
 
 export async function sumStatement(db: Database, payeeId: string, period: Period) {
   assertValidPeriod(period);
@@ -15,19 +15,24 @@ export async function sumStatement(db: Database, payeeId: string, period: Period
     sql<number>`coalesce(sum(amount_tetri) filter (where ${condition}), 0)`;
   const sumKind = (kind: StatementLine['kind']) =>
     sumEntries(sql`kind = ${kind} and business_date between ${firstDate} and ${lastDate}`);
+  const balance = selectPayoutBalance(payeeId);
+  // Counts back from the current balance, so that no earlier entry is read.
+  const subtractEntries = (condition: Expression<SqlBool>) =>
+    sql<number>`${balance} - ${sumEntries(condition)}`;
   const payee = await getPayee(db, payeeId);
   const totals = await db
     .selectFrom('ledgerEntries')
     .select((eb) => [
-      sumEntries(sql`business_date < ${firstDate}`).as('openingTetri'),
+      subtractEntries(sql`true`).as('openingTetri'),
       sumKind('payment').as('paidTetri'),
       eb.neg(sumKind('return')).as('refundedTetri'),
       eb.neg(sumKind('payout')).as('paidOutTetri'),
-      sumEntries(sql`business_date <= ${lastDate}`).as('closingTetri'),
-      sumEntries(sql`true`).as('balanceTetri'),
+      subtractEntries(sql`business_date > ${lastDate}`).as('closingTetri'),
+      balance.as('balanceTetri'),
     ])
     .where('payeeId', '=', payeeId)
     .where(IS_HELD_BY_OPERATOR)
+    .where('businessDate', '>=', firstDate)
     .executeTakeFirstOrThrow();
   return { payee, ...totals };
 }

@@ -38,7 +38,7 @@ const selectOfferings = prepareQuery((db, bindParameter: ParameterBinder<{ clubI
       jsonArrayFrom(
         eb
           .selectFrom('products')
-          .select(['products.id', 'products.name', 'priceTetri'])
+          .select(['products.id', 'products.name', 'priceTetri', 'isListed'])
           .whereRef('clubId', '=', 'clubs.id')
           .orderBy('products.name'),
       ).as('products'),

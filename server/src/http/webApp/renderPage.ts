@@ -1,14 +1,11 @@
 import { APP_NAME } from '@padel/core/appName.ts';
+import { escapeMarkup } from '@padel/core/i18n/escapeMarkup.ts';
 import type { LinkPreview } from './linkPreview.ts';
 import type { WebBuild } from './webBuild.ts';
 
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
 function renderMetaTags(keyAttribute: string, contentByKey: Record<string, string>): string[] {
   return Object.entries(contentByKey).map(
-    ([key, content]) => `<meta ${keyAttribute}="${key}" content="${escapeHtml(content)}" />`,
+    ([key, content]) => `<meta ${keyAttribute}="${key}" content="${escapeMarkup(content)}" />`,
   );
 }
 
@@ -19,7 +16,7 @@ export function renderPage(
   { origin, url }: { origin: string; url: string },
 ): string {
   const tags = [
-    `<title>${escapeHtml(title)}</title>`,
+    `<title>${escapeMarkup(title)}</title>`,
     ...renderMetaTags('name', {
       description,
       ...(isUnlisted && { robots: 'noindex' }),

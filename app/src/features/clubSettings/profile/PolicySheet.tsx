@@ -24,7 +24,8 @@ const PRESETS = {
 
 export function PolicySheet({ club, onClose }: SettingsSheetProps) {
   const { t } = useTranslation();
-  const form = useEditForm('PATCH /clubs/:clubId/settings', club, { onSuccess: onClose });
+  const { slug, ...settings } = club;
+  const form = useEditForm('PATCH /clubs/:clubId/settings', settings, { onSuccess: onClose });
   return (
     <FormSheet
       title={t('clubSettings.policy.title')}
