@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { createTeamTournament } from '../../server/test/support/teamTournaments.ts';
 import { createTournament } from '../../server/test/support/tournaments.ts';
 import { test } from '../support/fixtures.ts';
 import { getLongName } from './longNames.ts';
@@ -67,3 +68,45 @@ test('shows 24 long names whole and distinct on a 1920 x 1080 scoreboard, at its
   await expect(page.getByRole('img', { name: /./ })).toBeInViewport({ ratio: 1 });
   if (SCREENSHOT_DIRECTORY) await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/ka-tv.png` });
 });
+
+for (const groupCount of [8, 0]) {
+  test(`shows 32 pairs of long names whole and distinct with ${groupCount} groups, and then the bracket`, async ({
+    scenario,
+    openApp,
+  }) => {
+    const club = await scenario.createClub({ courtCount: 6 });
+    const tournament = await createTeamTournament(scenario, {
+      club,
+      maxPlayers: 64,
+      groupCount,
+      hasThirdPlaceGame: true,
+    });
+    for (let index = 0; index < 32; index += 1) {
+      const guestName = SIMILAR_NAMES[index] ?? getLongName(index);
+      await tournament.callApi('POST /guests', {
+        body: { guestName, partnerName: getLongName(32 + index) },
+      });
+    }
+    const [{ stage: firstStage }] = await tournament.startPlay();
+    const page = await openApp(`${tournament.path}/scoreboard`, {
+      language: 'ka',
+      viewport: { width: 1920, height: 1080 },
+    });
+    const teamLines = page.getByRole(groupCount > 0 ? 'table' : 'group').getByText(',');
+
+    async function auditBoard(name) {
+      await expect.poll(() => page.evaluate(listUnreadableTexts, MIN_FONT_PIXELS)).toEqual([]);
+      if (SCREENSHOT_DIRECTORY)
+        await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/ka-tv-${name}.png` });
+    }
+    await expect(teamLines).toHaveCount(32);
+    const names = (await teamLines.allTextContents()).flatMap((line) => line.split(', '));
+    expect(new Set(names).size).toBe(64);
+    await auditBoard(firstStage);
+
+    await tournament.playGames(({ stage }) => stage === firstStage);
+    await expect(page.getByRole('group', { name: 'ფინალი', exact: true })).toBeVisible();
+    await expect(page.getByRole('group').getByText(',')).toHaveCount(16);
+    await auditBoard(`after-${firstStage}`);
+  });
+}

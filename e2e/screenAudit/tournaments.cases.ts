@@ -5,6 +5,7 @@ export default async function listCases({ demo: { players, referenceClub }, scen
   const rows = await scenario.db
     .selectFrom('tournaments')
     .select(['id', 'scoreboardCode'])
+    .where('format', '<>', 'groups_knockout')
     .orderBy('startsAt')
     .execute();
   const [finishedPath, runningPath, readyPath, openPath, fullPath] = rows.map(

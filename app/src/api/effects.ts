@@ -1,6 +1,7 @@
 import type { EffectPreview } from '@padel/core/contract/effects.ts';
 import { DRY_RUN } from '@padel/core/contract/route.ts';
 import type { RouteInput, RouteKey } from '@padel/core/contract/types.ts';
+import { isOverlapWarning } from '@padel/core/domain/overlaps.ts';
 import { useId } from 'react';
 import useSWR from 'swr';
 import { i18n } from '../state/language';
@@ -22,21 +23,27 @@ function extractPreview(cause: unknown): EffectPreview {
   return details as EffectPreview;
 }
 
+function createDefaultDialog(effects: EffectPreview['effects']): Confirmation {
+  const isOverlap = effects.length > 0 && effects.every(isOverlapWarning);
+  return {
+    title: i18n.t(isOverlap ? 'effectList.overlapTitle' : 'effectList.title'),
+    confirmLabel: i18n.t('effectList.confirm'),
+  };
+}
+
 /** Repeats `sendWrite` until the user has seen its effects. Resolves to `undefined` if they decline. */
 export async function sendWithConsent<Response>(
   sendWrite: (confirmedEffects: string) => Promise<Response>,
   consent: Consent = { effects: [], digest: 'none' },
 ): Promise<{ response: Response } | undefined> {
   const isPreview = 'digest' in consent;
-  const dialog = isPreview
-    ? { title: i18n.t('effectList.title'), confirmLabel: i18n.t('effectList.confirm') }
-    : consent;
   let confirmedEffects = isPreview ? consent.digest : DRY_RUN;
   for (;;) {
     try {
       return { response: await sendWrite(confirmedEffects) };
     } catch (cause) {
       const { effects, digest } = extractPreview(cause);
+      const dialog = isPreview ? createDefaultDialog(effects) : consent;
       if (!(await confirmAction({ ...dialog, effects }))) return undefined;
       confirmedEffects = digest;
     }

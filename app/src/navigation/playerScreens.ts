@@ -32,5 +32,7 @@ export { NewSlotAlertScreen as NewSlotAlert } from '../features/slotAlerts/NewSl
 export { SlotAlertsScreen as SlotAlerts } from '../features/slotAlerts/SlotAlertsScreen';
 export { CreateTournamentScreen as CreateTournament } from '../features/tournaments/form/CreateTournamentScreen';
 export { EditTournamentScreen as EditTournament } from '../features/tournaments/form/EditTournamentScreen';
+export { ScoreboardCodeScreen as ScoreboardCode } from '../features/tournaments/scoreboard/ScoreboardCodeScreen';
+export { ScoreboardScreen as Scoreboard } from '../features/tournaments/scoreboard/ScoreboardScreen';
 export { TournamentScreen as Tournament } from '../features/tournaments/TournamentScreen';
 export { TournamentsScreen as Tournaments } from '../features/tournaments/TournamentsScreen';

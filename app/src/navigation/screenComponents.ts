@@ -16,12 +16,6 @@ const ownChunkScreens = {
   ClubConsole: createLazyComponent(() => import('./consoles/ClubConsoleScreen')),
   CoachConsole: createLazyComponent(() => import('./consoles/CoachConsoleScreen')),
   PrivacyPolicy: createLazyComponent(() => import('../features/legal/PrivacyPolicyScreen')),
-  Scoreboard: createLazyComponent(
-    () => import('../features/tournaments/scoreboard/ScoreboardScreen'),
-  ),
-  ScoreboardCode: createLazyComponent(
-    () => import('../features/tournaments/scoreboard/ScoreboardCodeScreen'),
-  ),
   Terms: createLazyComponent(() => import('../features/legal/TermsScreen')),
 } satisfies Partial<RemainingScreens<typeof startupScreens>>;
 

@@ -36,6 +36,7 @@ import { statusRoutes } from './status.ts';
 import { systemErrors, systemRoutes } from './system.ts';
 import { telegramErrors, telegramRoutes } from './telegram.ts';
 import { tournamentErrors, tournamentRoutes } from './tournaments.ts';
+import { tournamentTeamErrors, tournamentTeamRoutes } from './tournamentTeams.ts';
 
 export const routes = {
   ...systemRoutes,
@@ -55,6 +56,7 @@ export const routes = {
   ...invitationRoutes,
   ...matchRoutes,
   ...tournamentRoutes,
+  ...tournamentTeamRoutes,
   ...coachRoutes,
   ...slotAlertRoutes,
   ...playerRoutes,
@@ -93,6 +95,7 @@ export const errorStatuses = {
   ...invitationErrors,
   ...matchErrors,
   ...tournamentErrors,
+  ...tournamentTeamErrors,
   ...coachErrors,
   ...slotAlertErrors,
   ...clubSettingsErrors,

@@ -1,9 +1,13 @@
 import { type } from 'arktype';
 import { TOURNAMENT_FORMATS, TOURNAMENT_STATUSES } from '../domain/tournaments/setup.ts';
+import { STAGES } from '../domain/tournaments/teams/teamGames.ts';
+import { GAME_LENGTHS } from '../domain/tournaments/teams/teamSettings.ts';
 import { ClubSummary, CourtSummary } from './clubs.ts';
 import { SportSchema, UserSummary } from './primitives.ts';
 
 export const TournamentFormatSchema = type.enumerated(...TOURNAMENT_FORMATS);
+export const GameLengthSchema = type.enumerated(...GAME_LENGTHS);
+const StageSchema = type.enumerated(...STAGES);
 
 const TournamentHeader = type({
   id: 'string',
@@ -17,8 +21,10 @@ const TournamentHeader = type({
   endsAt: 'string',
   pointsPerGame: 'number',
   roundCount: 'number',
-  /** 0 before the start. */
+  /** 0 before the start. All the games of `groups_knockout` are round 1. */
   currentRound: 'number',
+  /** Applies to `groups_knockout`, like the other settings of `TeamDraw`. */
+  teamSize: 'number',
 });
 export type TournamentHeader = typeof TournamentHeader.infer;
 
@@ -32,6 +38,13 @@ const EntryTerms = type({
 
 export const TournamentSummary = TournamentHeader.merge(EntryTerms).merge({
   entryCount: 'number',
+  /** The spots that are taken. Two partners share one. */
+  teamCount: 'number',
+  firstPlayers: type({
+    userId: 'string | null',
+    displayName: 'string | null',
+    photoId: 'string | null',
+  }).array(),
   ownRole: "'organiser' | 'player' | 'waitlisted' | null",
 });
 export type TournamentSummary = typeof TournamentSummary.infer;
@@ -49,7 +62,46 @@ const TournamentGame = type({
 });
 export type TournamentGame = typeof TournamentGame.infer;
 
-const PublicEntry = type({ id: 'string', displayName: 'string | null', isAbsent: 'boolean' });
+/** Points, the games of one set, or the sets won in the best of three, which alone has `sets`. */
+const GameResult = type({
+  scoreA: 'number | null',
+  scoreB: 'number | null',
+  sets: type(['number', 'number']).array().or('null'),
+  isWalkover: 'boolean',
+});
+
+/** The settings, teams and games of `groups_knockout`. In another format both lists are empty. */
+const TeamDraw = type({
+  groupCount: 'number',
+  qualifiersPerGroup: 'number',
+  hasThirdPlaceGame: 'boolean',
+  gameLength: GameLengthSchema,
+  /** In seed order, which is provisional until the start. */
+  teams: type({ id: 'string', seed: 'number', withdrawal: "'group' | 'knockout' | null" }).array(),
+  /** In draw order. */
+  teamGames: GameResult.merge({
+    id: 'string',
+    stage: StageSchema,
+    /** Where the team comes from, such as `seed:3`, `first:0` of a group, or `winner:12` of a game. */
+    sourceA: 'string',
+    sourceB: 'string',
+    /** Null until the team is known. */
+    seedA: 'number | null',
+    seedB: 'number | null',
+    courtId: 'string | null',
+    /** Increases with each entered result. Null for a withdrawn team's walkover. */
+    finishOrder: 'number | null',
+    isScoredByOrganiser: 'boolean',
+  }).array(),
+});
+
+const PublicEntry = type({
+  id: 'string',
+  /** Shared by two partners in `groups_knockout`. */
+  teamId: 'string',
+  displayName: 'string | null',
+  isAbsent: 'boolean',
+});
 
 /** Who held an entry until `lastRoundNumber`, before a substitute continued it. */
 const PublicSubstitution = type({
@@ -62,7 +114,7 @@ const PublicSubstitution = type({
 });
 
 /** What anyone with the link may see: names, but no account ids, photos or ratings. */
-export const Scoreboard = TournamentHeader.merge({
+export const Scoreboard = TournamentHeader.merge(TeamDraw).merge({
   /** The scoreboard's short address is `/tv/<scoreboardCode>`. */
   scoreboardCode: 'string',
   courts: type({ id: 'string', name: 'string' }).array(),
@@ -72,6 +124,7 @@ export const Scoreboard = TournamentHeader.merge({
   /** Ordered by round, then from the top court down. */
   games: TournamentGame.array(),
   byes: type({ roundNumber: 'number', entryId: 'string' }).array(),
+  /** In `groups_knockout`, empty until the finish. Partners then share their rank, with no points. */
   standings: type({
     entryId: 'string',
     rank: 'number',
@@ -107,6 +160,12 @@ export const Tournament = Scoreboard.merge(EntryTerms).merge({
   entries: TournamentEntry.array(),
   waitlist: TournamentEntry.array(),
   substitutions: PublicSubstitution.merge(PlayerDetails).array(),
+  /** The seats that are kept for an invitee, whom only they, their inviter and the organiser see. */
+  invitations: type({ teamId: 'string', invitee: UserSummary.or('null') }).array(),
+  /** The guest whom the caller named as their partner, and can remove. */
+  ownGuestEntryId: 'string | null',
+  /** Those who need the organiser's invitation to enter again. Others see only themselves. */
+  removedPlayers: UserSummary.array(),
 });
 export type Tournament = typeof Tournament.infer;
 
@@ -125,13 +184,14 @@ export const CourtOffer = CourtSummary.merge({
 });
 export type CourtOffer = typeof CourtOffer.infer;
 
-export const ScoreEdit = type({
+/** Null scores cleared a result. */
+export const ScoreEdit = GameResult.merge({
   id: 'number',
   gameId: 'string',
   roundNumber: 'number',
+  stage: StageSchema.or('null'),
+  /** Empty if the game has no court. */
   courtName: 'string',
-  scoreA: 'number',
-  scoreB: 'number',
   authorName: 'string | null',
   createdAt: 'string',
 });
@@ -140,6 +200,8 @@ export type ScoreEdit = typeof ScoreEdit.infer;
 export const TournamentResult = TournamentHeader.merge({
   rank: 'number',
   points: 'number',
+  gamesWon: 'number',
+  /** How many players were ranked, or how many teams. */
   entryCount: 'number',
 });
 export type TournamentResult = typeof TournamentResult.infer;

@@ -1,6 +1,8 @@
 import { type } from 'arktype';
+import { MAX_SET_COUNT } from '../domain/matchScore.ts';
 import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
-import { PLAYER_COUNTS, TOURNAMENT_LIMITS } from '../domain/tournaments/setup.ts';
+import { TOURNAMENT_LIMITS } from '../domain/tournaments/setup.ts';
+import { TEAM_LIMITS } from '../domain/tournaments/teams/teamSettings.ts';
 import { LIMITS } from '../limits.ts';
 import {
   AmountTetri,
@@ -21,6 +23,7 @@ import { RefusalView } from './refusals.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 import {
   CourtOffer,
+  GameLengthSchema,
   Scoreboard,
   ScoreEdit,
   Tournament,
@@ -34,6 +37,7 @@ const Duration = type('number > 0')
   .divisibleBy(GRID_STEP_MINUTES);
 const RoundNumber = type('number.integer >= 1').atMost(TOURNAMENT_LIMITS.roundCount);
 const Points = type('number.integer >= 0').atMost(TOURNAMENT_LIMITS.points);
+const Seed = type('number.integer >= 1').atMost(TEAM_LIMITS.maxCount);
 const RoundParams = type({ tournamentId: Id, roundNumber: QueryInteger.to(RoundNumber) });
 
 const TournamentSettings = type({
@@ -43,9 +47,16 @@ const TournamentSettings = type({
   /** If given, nothing is booked at another total. */
   'expectedPriceTetri?': 'number.safe >= 0',
   format: TournamentFormatSchema,
-  maxPlayers: type.enumerated(...PLAYER_COUNTS).as<number>(),
+  /** 8 to 24 in fours, or in `groups_knockout` the players of 4 to 32 teams. */
+  maxPlayers: type('number.integer >= 1').atMost(2 * TEAM_LIMITS.maxCount),
   pointsPerGame: Points.atLeast(1),
+  /** Ignored by `groups_knockout`, which alone uses the next five. */
   roundCount: RoundNumber,
+  'teamSize?': '1 <= number.integer <= 2',
+  'groupCount?': type('number.integer >= 0').atMost(TEAM_LIMITS.maxCount),
+  'qualifiersPerGroup?': '0 <= number.integer <= 2',
+  'hasThirdPlaceGame?': 'boolean',
+  'gameLength?': GameLengthSchema,
   'title?': ShortText,
   'description?': FreeText,
   'chatUrl?': ChatUrl.or('null'),
@@ -119,12 +130,15 @@ export const tournamentRoutes = {
   },
   'POST /tournaments/:tournamentId/entries': {
     summary: 'Gives the caller a spot, or the next position on the waitlist',
+    /** With `teamId`, the caller takes that team's open seat. */
+    body: type({ 'teamId?': Id }),
     response: Tournament,
     status: 201,
   },
   'POST /tournaments/:tournamentId/guests': {
     summary: 'Enters a player who has no account',
-    body: type({ guestName: Name }),
+    /** With `teamId` the guest takes that team's open seat, and with `partnerName` two guests are a new team. */
+    body: type({ guestName: Name, 'teamId?': Id, 'partnerName?': Name }),
     response: Tournament,
     status: 201,
   },
@@ -136,6 +150,10 @@ export const tournamentRoutes = {
   },
   'DELETE /tournaments/:tournamentId/entries/:entryId': {
     summary: 'Removes an entry, and promotes the first on the waitlist',
+    response: Tournament,
+  },
+  'DELETE /tournaments/:tournamentId/removed-players/:userId': {
+    summary: 'Invites back a player whom the organiser removed',
     response: Tournament,
   },
   'POST /tournaments/:tournamentId/entries/:entryId/substitutions': {
@@ -169,7 +187,17 @@ export const tournamentRoutes = {
   },
   'PUT /tournaments/:tournamentId/games/:gameId/score': {
     summary: 'Writes a score; a repeated operationId changes nothing',
-    body: type({ scoreA: Points, scoreB: Points, operationId: /^[ -~]{1,200}$/ }),
+    /** Only `groups_knockout` takes the optional fields, and null scores, which clear a result. */
+    body: type({
+      scoreA: Points.or('null'),
+      scoreB: Points.or('null'),
+      operationId: /^[ -~]{1,200}$/,
+      'sets?': type([Points, Points]).array().atMostLength(MAX_SET_COUNT).or('null'),
+      /** The team with the higher score wins to nil. */
+      'isWalkover?': 'boolean',
+      /** The game's `seedA` and `seedB` as the caller saw them. */
+      'expectedSeeds?': Seed.array().exactlyLength(2),
+    }),
     response: Tournament,
   },
   'GET /tournaments/:tournamentId/score-edits': {

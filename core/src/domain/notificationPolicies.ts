@@ -190,9 +190,15 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'tournaments.courtsWithdrawnWithReduction': ESSENTIAL,
   'tournaments.cancelledWithoutOrganiser': FINAL_STATE,
   'tournaments.changed': EDIT,
+  'tournaments.drawPublished': ESSENTIAL,
   'tournaments.feeChanged': EDIT,
   'tournaments.finished': FINAL_STATE,
   'tournaments.formatChanged': EDIT,
+  'tournaments.gameCalled': ESSENTIAL,
+  'tournaments.gameCalledOff': ESSENTIAL,
+  'tournaments.invitationEnded': REPEATABLE_NOTICE,
+  'tournaments.invited': { ...REPEATABLE_NOTICE, invitationLimit: 'refuse' },
+  'tournaments.invitedBack': { ...REPEATABLE_NOTICE, invitationLimit: 'drop' },
   'tournaments.markedAbsent': EDIT,
   'tournaments.markedPresent': EDIT,
   'tournaments.moved': EDIT,
@@ -200,6 +206,8 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'tournaments.notEligible': FINAL_STATE,
   'tournaments.notHeld': FINAL_STATE,
   'tournaments.partnerChanged': ESSENTIAL,
+  'tournaments.partnerJoined': EDIT,
+  'tournaments.partnerLeft': EDIT,
   'tournaments.playerLeft': REPEATABLE_NOTICE,
   'tournaments.promoted': ESSENTIAL,
   'tournaments.removed': FINAL_STATE,
@@ -207,6 +215,8 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'tournaments.roundStarted': ESSENTIAL,
   'tournaments.roundUndone': ESSENTIAL,
   'tournaments.startUndone': ESSENTIAL,
+  'tournaments.teamReinstated': ESSENTIAL,
+  'tournaments.teamWithdrawn': ESSENTIAL,
 };
 
 export function isMuted(type: NotificationType, mutedCategories: readonly string[]): boolean {

@@ -13,6 +13,11 @@ export type Commitment = Readonly<{
   tournamentId?: string | null;
 }>;
 
+/** Each kind of commitment has a warning, whose effect type is `<kind>Overlaps`. */
+export function isOverlapWarning({ type }: { type: string }): boolean {
+  return type.endsWith('Overlaps');
+}
+
 /** Nobody is in two matches, or in two tournaments, at once. `others` are the player's of that `kind`. */
 export function findOverlapRefusal(
   kind: 'match' | 'tournament',

@@ -15,6 +15,7 @@ import { writeScore } from '../../src/features/tournaments/scores.ts';
 import { lockTournament } from '../../src/features/tournaments/tournamentState.ts';
 import type { SessionUser } from '../../src/http/defineRoute.ts';
 import type { DemoData } from './demoData.ts';
+import { playTeamGames } from './teamTournament.ts';
 
 type Settings = Omit<RouteBody<'POST /tournaments'>, 'clubId' | 'courtIds' | 'startsAt'>;
 
@@ -24,7 +25,9 @@ type DemoTournament = Partial<Settings> & {
   startMinute?: number;
   /** The first is the organiser. */
   entrants: SessionUser[];
+  courtCount?: number;
   scoredGameCount?: number;
+  playGames?: typeof playRounds;
 };
 
 const DEFAULT_SETTINGS: Settings = {
@@ -36,7 +39,7 @@ const DEFAULT_SETTINGS: Settings = {
 };
 
 /** Scores the next `gameCount` games, and finishes the tournament if none remains. */
-async function playGames(
+async function playRounds(
   transaction: Transaction,
   tournamentId: string,
   gameCount: number,
@@ -52,14 +55,14 @@ async function playGames(
     .selectFrom('tournamentGames')
     .select('id')
     .where((eb) => eb.and({ tournamentId, roundNumber: currentRound + 1 }))
-    .orderBy('courtIndex')
+    .orderBy('gameIndex')
     .execute();
   for (const { id: gameId } of games.slice(0, gameCount)) {
     const scoreA = Math.round(pointsPerGame * (0.25 + getRandom() / 2));
     const score = { scoreA, scoreB: pointsPerGame - scoreA };
     await writeScore(transaction, tournament, { ...score, gameId, authorId, operationId: gameId });
   }
-  await playGames(transaction, tournamentId, gameCount - games.length, getRandom);
+  await playRounds(transaction, tournamentId, gameCount - games.length, getRandom);
 }
 
 async function insertDemoTournament(context: Context, demo: DemoData, plan: DemoTournament) {
@@ -68,7 +71,9 @@ async function insertDemoTournament(context: Context, demo: DemoData, plan: Demo
     dayOffset,
     startMinute = 1140,
     entrants,
+    courtCount,
     scoredGameCount = 0,
+    playGames = playRounds,
     ...overrides
   } = plan;
   const club = demo.busyClubs.find(({ name }) => name === clubName);
@@ -85,7 +90,7 @@ async function insertDemoTournament(context: Context, demo: DemoData, plan: Demo
   const { courts } = await getTournamentQuote(pastContext, organiser.id, club.id, settings);
   const courtIds = courts
     .filter(({ refusal }) => !refusal)
-    .slice(0, settings.maxPlayers / PLAYERS_PER_GAME)
+    .slice(0, courtCount ?? settings.maxPlayers / PLAYERS_PER_GAME)
     .map(({ id }) => id);
   const { id } = await createTournament(pastContext, organiser.id, { ...settings, courtIds });
   const playContext = dayOffset < 0 ? { ...context, clock: { getTime: () => startsAt } } : context;
@@ -100,6 +105,8 @@ async function insertDemoTournament(context: Context, demo: DemoData, plan: Demo
 export async function seedTournaments(context: Context, demo: DemoData): Promise<void> {
   const { accounts, players, referenceClub } = demo;
   const minute = getWallMinute(formatTimestamp(context.clock.getTime(), referenceClub.timeZone));
+  // Before the clubs open at 08:00, a running tournament has started ahead of its time.
+  const recentMinute = Math.max(480, minute - (minute % GRID_STEP_MINUTES) - GRID_STEP_MINUTES);
   const plans: DemoTournament[] = [
     {
       title: 'Lakeside Mexicano',
@@ -114,12 +121,26 @@ export async function seedTournaments(context: Context, demo: DemoData): Promise
       title: 'Big Lakeside Americano',
       clubName: 'Lakeside Padel Park',
       dayOffset: 0,
-      // Before the club opens at 08:00, the tournament has started ahead of its time.
-      startMinute: Math.max(480, minute - (minute % GRID_STEP_MINUTES) - GRID_STEP_MINUTES),
+      startMinute: recentMinute,
       maxPlayers: 24,
       pointsPerGame: 24,
       entrants: [...players.slice(0, 23), accounts.player],
       scoredGameCount: 14,
+    },
+    {
+      title: 'Riverside Cup',
+      format: 'groups_knockout',
+      clubName: 'Riverside Rackets',
+      dayOffset: 0,
+      startMinute: recentMinute,
+      maxPlayers: 24,
+      groupCount: 4,
+      gameLength: 'one_set',
+      hasThirdPlaceGame: true,
+      courtCount: 4,
+      entrants: [accounts.admin],
+      scoredGameCount: 15,
+      playGames: playTeamGames,
     },
     {
       title: 'Friends Americano',

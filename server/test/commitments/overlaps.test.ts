@@ -45,7 +45,7 @@ test('removes and notifies a player whose tournament moves onto another of their
   const body = { startsAt: buildTbilisiTime(FRIDAY, '19:00') };
 
   expect(await tournament.previewEffects('PATCH', { body })).toEqual({
-    entryOverlaps: { name: 'Nino' },
+    entryConflicts: { name: 'Nino' },
     entryPromoted: { name: 'Guest 8' },
   });
   const { entries } = await tournament.callApi('PATCH', { body });

@@ -14,6 +14,7 @@ const CONFIRMED_BOOKING = `kind = 'booking' and status = 'confirmed'`;
 const CARD_PAYMENT = `kind = 'payment' and method = 'card'`;
 const DESK_PAYMENT = `kind = 'payment' and received_by = 'club' and method <> 'credit'`;
 const DESK_RETURN = `kind = 'return' and received_by = 'club'`;
+const NO_SCORE = 'score_a = null, score_b = null, finish_order = null';
 const ADD_ONE_TETRI = 'amount_tetri = amount_tetri + 1';
 const SUBTRACT_LARGE_AMOUNT = 'amount_tetri = amount_tetri - 100000000';
 
@@ -42,12 +43,28 @@ export const CORRUPTIONS = {
   'a tournament is overfilled, or has both a free spot and a waitlist': updateRow(
     'tournament_entries',
     'is_waitlisted = true',
-    'not is_waitlisted',
+    `not is_waitlisted and tournament_id in (select id from tournaments where format <> 'groups_knockout')`,
   ),
   'a game names a missing entry, or an entry plays twice in a round': updateRow(
     'tournament_games',
     'team_a[1] = gen_random_uuid()',
+    'stage is null',
   ),
+  'two partners have different positions, or are in a format without pairs': updateRow(
+    'tournament_entries',
+    'join_order = 0',
+    'team_id in (select team_id from tournament_entries group by 1 having count(*) = 2)',
+  ),
+  'a team is on two courts at once': `
+    drop index tournament_games_one_per_court;
+    update tournament_games set ${NO_SCORE}, source_a = 'seed:1', court_id = (select id from courts limit 1)
+    where stage is not null`,
+  'a final has begun before the games that lead to it have results': `
+    update tournament_seeds set withdrawal = null;
+    update tournament_games set ${NO_SCORE}, court_id = null where stage is not null;
+    update tournament_games set court_id = (select id from courts limit 1) where stage = 'final'`,
+  'a game accepted scores for different teams': `insert into writes (name, key, value, is_acknowledged)
+    select name, key, '0 0', true from writes where name = 'gameTeams'`,
 
   'a rating differs from the end of its history': updateRow(
     'ratings',

@@ -127,7 +127,9 @@ test('keeps hasPaid with each player through a substitution and its reversal', a
   expect((await listNotificationTitles(player))[0]).toBe(
     'A substitute took your spot in the tournament',
   );
-  expect((await listNotificationTitles(partner))[0]).toBe('You have a new partner in this round');
+  expect((await listNotificationTitles(partner))[0]).toBe(
+    'You have a new partner in the tournament',
+  );
 
   const reversal = { params, body: { substitutionId: replaced.substitutions[0].id } };
   const restored = await tournament.callApi(SUBSTITUTION_ROUTE, reversal);

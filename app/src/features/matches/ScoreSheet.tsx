@@ -5,26 +5,25 @@ import {
   canAddSet,
   findScoreProblem,
   type MatchScore,
-  TIE_BREAK_TARGET_POINTS,
 } from '@padel/core/domain/matchScore.ts';
 import { arrangeTeams, hasTeamA, listTeamAIds } from '@padel/core/domain/matchTeams.ts';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RequestError } from '../../api/RequestError';
+import { createDraftSet, type DraftSet, SetEditor, toDraftSet } from '../../components/SetEditor';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { PartnerField } from './PartnerField';
 import { Scoreboard } from './Scoreboard';
-import { createDraftSet, type DraftSet, SetEditor } from './SetEditor';
 import { useSeatNames } from './useSeatNames';
 
 function toDraftSets({ sets, isLastSetUnfinished }: MatchScore): DraftSet[] {
   return sets.map((score, index) => {
     if (isLastSetUnfinished && index === sets.length - 1) return { kind: 'unfinished', score };
-    return { kind: Math.max(...score) >= TIE_BREAK_TARGET_POINTS ? 'tieBreak' : 'regular', score };
+    return toDraftSet(score);
   });
 }
 

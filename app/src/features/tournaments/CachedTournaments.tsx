@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { listCachedResponses } from '../../api/responseCache';
 import { useNow } from '../../state/serverTime';
 import { Section } from '../../ui/layout/Layout';
+import { toSummary } from './toSummary';
 import { TournamentCard } from './TournamentCard';
 
 /** The unfinished tournaments that were opened on this device, for reaching them offline. */
@@ -23,10 +24,7 @@ export function CachedTournaments({ excludedIds }: { excludedIds: readonly strin
   return (
     <Section title={t('tournaments.cached')}>
       {tournaments.map((tournament) => (
-        <TournamentCard
-          key={tournament.id}
-          tournament={{ ...tournament, entryCount: tournament.entries.length, ownRole: null }}
-        />
+        <TournamentCard key={tournament.id} tournament={toSummary(tournament)} />
       ))}
     </Section>
   );

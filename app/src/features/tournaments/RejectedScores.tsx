@@ -1,25 +1,25 @@
-import { joinDetails } from '@padel/core/i18n/format.ts';
+import { formatResult } from '@padel/core/domain/tournaments/teams/results.ts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { removeScore, translateRejection, useQueuedScores } from './scoreQueue';
+import { formatScoredGame } from './useTournamentText';
 
 /** The queued scores that the server refused: those of one tournament, or all. */
 export function RejectedScores({ tournamentId }: { tournamentId?: string }) {
   const { t } = useTranslation();
   const userId = useUserId();
   return useQueuedScores(tournamentId).rejectedScores.map((score) => {
-    const { body, roundNumber, courtName, rejection } = score;
-    const game = joinDetails(t('tournaments.round', { roundNumber }), courtName);
+    const { body, rejection } = score;
     return (
       <Notice
         key={body.operationId}
         tone="danger"
         icon={CircleAlert}
-        title={`${t('tournaments.scores.rejected')}: ${body.scoreA}–${body.scoreB}`}
-        message={`${game}. ${translateRejection(rejection)}`}
+        title={`${t('tournaments.scores.rejected')}: ${formatResult(body) || t('teams.scores.clear')}`}
+        message={`${formatScoredGame(t, score)}. ${translateRejection(rejection)}`}
       >
         <Button
           label={t('tournaments.scores.dismiss')}

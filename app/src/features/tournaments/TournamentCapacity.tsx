@@ -1,4 +1,5 @@
 import type { TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
+import { countSpots, getTeamSize } from '@padel/core/domain/tournaments/formats.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +15,7 @@ const LOW_SPOT_COUNT = 2;
 export function TournamentCapacity({ tournament }: { tournament: TournamentSummary }) {
   const { t } = useTranslation();
   const { statusLabel, isExpired } = useTournamentText(tournament);
-  const { status, maxPlayers, entryCount, ownRole } = tournament;
+  const { status, teamCount, ownRole } = tournament;
   const roleLabel = ownRole && t(`tournaments.roles.${ownRole}`);
   if (status !== 'open' || isExpired)
     return (
@@ -24,7 +25,9 @@ export function TournamentCapacity({ tournament }: { tournament: TournamentSumma
       />
     );
 
-  const freeSpotCount = maxPlayers - entryCount;
+  const spotCount = countSpots(tournament);
+  const freeSpotCount = spotCount - teamCount;
+  const spotsKey = getTeamSize(tournament) > 1 ? 'teams.spotsLeft' : 'tournaments.spotsLeft';
   const isFull = freeSpotCount <= 0;
   const spotsColor = freeSpotCount <= LOW_SPOT_COUNT && !ownRole ? 'warning' : 'success';
   return (
@@ -34,16 +37,16 @@ export function TournamentCapacity({ tournament }: { tournament: TournamentSumma
           color={isFull ? 'textMuted' : spotsColor}
           label={joinDetails(
             roleLabel,
-            isFull ? t('tournaments.full') : t('tournaments.spotsLeft', { count: freeSpotCount }),
+            isFull ? t('tournaments.full') : t(spotsKey, { count: freeSpotCount }),
           )}
         />
         <View>
           <Text variant="caption" color="textMuted">
-            {t('tournaments.capacity', { entryCount, maxPlayers })}
+            {t('tournaments.capacity', { entryCount: teamCount, maxPlayers: spotCount })}
           </Text>
         </View>
       </Row>
-      <CapacityBar value={entryCount} max={maxPlayers} color={isFull ? 'textMuted' : 'primary'} />
+      <CapacityBar value={teamCount} max={spotCount} color={isFull ? 'textMuted' : 'primary'} />
     </Stack>
   );
 }

@@ -1,21 +1,36 @@
 import type { TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
+import { useApiQuery } from '../../api/useApiQuery';
 import { DateTile } from '../../components/DateTile';
 import { LevelTerms } from '../../components/LevelRequirement';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Card, Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
+import { useIsCompact } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
-import { LiveTournamentCard } from './LiveTournamentCard';
+import { AvatarStack } from './AvatarStack';
+import { getFormatComponents } from './formatComponents';
 import { TournamentCapacity } from './TournamentCapacity';
 import { useTournamentText } from './useTournamentText';
+
+function LiveTournamentCard({ tournament }: { tournament: TournamentSummary }) {
+  const { id: tournamentId, ownRole } = tournament;
+  const { LiveCard } = getFormatComponents(tournament);
+  const { data } = useApiQuery(
+    'GET /tournaments/:tournamentId',
+    { params: { tournamentId } },
+    { channel: ownRole ? `tournament:${tournamentId}` : undefined },
+  );
+  return <LiveCard tournament={tournament} details={data} />;
+}
 
 export function TournamentCard({ tournament }: { tournament: TournamentSummary }) {
   const navigation = useAppNavigation();
   const { formatDistance, formatPrice } = useFormat();
   const { title, formatLabel, timeLabel } = useTournamentText(tournament);
-  const { id, club, status, startsAt, entryFeeTetri } = tournament;
+  const { id, club, status, startsAt, entryFeeTetri, firstPlayers, entryCount } = tournament;
+  const hasAvatars = !useIsCompact() && firstPlayers.length > 0;
   return (
     <Touchable onPress={() => navigation.navigate('Tournament', { tournamentId: id })}>
       {status === 'running' ? (
@@ -38,7 +53,12 @@ export function TournamentCard({ tournament }: { tournament: TournamentSummary }
               </Text>
             </Stack>
           </Row>
-          <TournamentCapacity tournament={tournament} />
+          <Row gap={12}>
+            {hasAvatars && <AvatarStack people={firstPlayers} size={32} totalCount={entryCount} />}
+            <Stack isFlexible>
+              <TournamentCapacity tournament={tournament} />
+            </Stack>
+          </Row>
         </Card>
       )}
     </Touchable>

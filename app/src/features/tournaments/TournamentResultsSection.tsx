@@ -17,15 +17,12 @@ function ResultRow({ result }: { result: TournamentResult }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDate } = useFormat();
-  const { title } = useTournamentText(result);
-  const { id, startsAt, rank, entryCount, points } = result;
+  const { title, formatTotal } = useTournamentText(result);
+  const { id, startsAt, rank, entryCount } = result;
   return (
     <ListRow
       label={title}
-      description={joinDetails(
-        formatDate(startsAt, 'dayMonth'),
-        t('tournaments.pointCount', { count: points }),
-      )}
+      description={joinDetails(formatDate(startsAt, 'dayMonth'), formatTotal(result))}
       isStrong
       trailing={
         <Badge

@@ -3,7 +3,7 @@ import { useApiQuery } from '../../api/useApiQuery';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { PlaceholderScreen } from '../../ui/layout/Screen';
 import { DetailsView } from './details/DetailsView';
-import { LiveView } from './live/LiveView';
+import { getFormatComponents } from './formatComponents';
 
 /** Both views are in one bundle, so neither needs a download during a tournament. */
 export function TournamentScreen({ tournamentId, section }: ScreenProps<'Tournament'>) {
@@ -15,8 +15,9 @@ export function TournamentScreen({ tournamentId, section }: ScreenProps<'Tournam
   );
   const tournament = query.data;
   if (!tournament) return <PlaceholderScreen title={t('tournaments.tournament')} query={query} />;
-  const hasRounds = tournament.status === 'running' || tournament.status === 'finished';
-  return hasRounds && section !== 'details' ? (
+  const { LiveView } = getFormatComponents(tournament);
+  const hasGames = tournament.status === 'running' || tournament.status === 'finished';
+  return hasGames && section !== 'details' ? (
     <LiveView tournament={tournament} />
   ) : (
     <DetailsView tournament={tournament} />

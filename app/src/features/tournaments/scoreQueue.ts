@@ -2,6 +2,7 @@
 // in the startup bundle, so that the queue is sent whichever screen is open.
 import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { RouteBody, RouteParams } from '@padel/core/contract/types.ts';
+import type { Stage } from '@padel/core/domain/tournaments/teams/teamGames.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { atom, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
@@ -21,6 +22,7 @@ export type QueuedScore = Readonly<{
   params: RouteParams<typeof SCORE_ROUTE>;
   body: RouteBody<typeof SCORE_ROUTE>;
   roundNumber: number;
+  stage?: Stage;
   courtName: string;
   /** Set once the server has refused the score, which then stays until its author dismisses it. */
   rejection?: Pick<RequestError, 'code' | 'details'>;

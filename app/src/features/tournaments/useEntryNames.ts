@@ -10,7 +10,7 @@ type Player = { id: string | number; displayName: string | null };
 
 /** Names a tournament's players so that no two read the same, within `maxLength` characters. */
 export function useEntryNames(
-  scoreboard: Scoreboard & { waitlist?: Player[] },
+  scoreboard: Scoreboard & { waitlist?: Scoreboard['entries'] },
   maxLength?: number,
 ) {
   const { t } = useTranslation();
@@ -46,6 +46,11 @@ export function useEntryNames(
       .join(separator);
   }
 
+  function formatTeam(teamId: string | undefined, separator = ', '): string {
+    const members = [...entries, ...waitlist].filter((entry) => entry.teamId === teamId);
+    return members.map(formatPlayer).join(separator);
+  }
+
   /** Returns `undefined` if the round has no byes. */
   function formatByes(roundNumber: number): string | undefined {
     const entryIds = filterByRound(byes, roundNumber).map(({ entryId }) => entryId);
@@ -53,5 +58,5 @@ export function useEntryNames(
     const names = formatEntries(entryIds, roundNumber);
     return t('tournaments.live.byes', { points: getByePoints(pointsPerGame), names });
   }
-  return { formatPlayer, formatEntries, formatByes };
+  return { formatPlayer, formatEntries, formatTeam, formatByes };
 }

@@ -16,6 +16,7 @@ import { usePullToRefresh } from './usePullToRefresh';
 
 export type ScreenFrameProps = {
   title?: string;
+  subtitle?: string;
   /** Controls at the end of the header. */
   actions?: ReactNode;
   /** Replaces the whole header. */
@@ -41,6 +42,7 @@ export type ScreenFrameProps = {
 /** The frame of every screen: safe areas, offline banner, header, scrolling content and footer. */
 export function Screen({
   title,
+  subtitle,
   actions,
   header,
   cover,
@@ -90,6 +92,7 @@ export function Screen({
         {header ?? (
           <ScreenHeader
             title={title}
+            subtitle={subtitle}
             actions={actions}
             onBack={hasBackButton ? handleBack : undefined}
             hasLargeTitle={!handleBack}

@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../Button';
-import { Heading } from '../Text';
+import { Heading, Text } from '../Text';
 import { createStyles, RADIUS } from '../theme';
-import { Row } from './Layout';
+import { Row, Stack } from './Layout';
 
 export const HEADER_HEIGHT = 60;
 
 type ScreenHeaderProps = {
   title: string | undefined;
+  subtitle: string | undefined;
   actions: ReactNode;
   onBack: (() => void) | undefined;
   hasLargeTitle: boolean;
@@ -20,6 +21,7 @@ type ScreenHeaderProps = {
 
 export function ScreenHeader({
   title,
+  subtitle,
   actions,
   onBack,
   hasLargeTitle,
@@ -40,14 +42,16 @@ export function ScreenHeader({
         </View>
       )}
       {title && !isOverCover ? (
-        <Heading
-          level={1}
-          variant={hasLargeTitle ? 'largeTitle' : 'heading'}
-          numberOfLines={2}
-          isFlexible
-        >
-          {title}
-        </Heading>
+        <Stack gap={0} isFlexible>
+          <Heading level={1} variant={hasLargeTitle ? 'largeTitle' : 'heading'} numberOfLines={2}>
+            {title}
+          </Heading>
+          {subtitle ? (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
       ) : null}
       <Row gap={4} style={discStyle}>
         {actions}

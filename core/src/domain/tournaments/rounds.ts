@@ -1,11 +1,17 @@
 import { filterByRound, hasScore, listPlayers, type TournamentHistory } from './games.ts';
 import type { TournamentStatus } from './setup.ts';
+import { type Draw, hasEnteredResult } from './teams/teamGames.ts';
 
-type Progress = Pick<TournamentHistory, 'games' | 'byes'> &
-  Readonly<{ status: TournamentStatus; currentRound: number }>;
+type Games = Pick<TournamentHistory, 'games' | 'byes'> & Pick<Draw, 'teamGames'>;
+type Progress = Games & Readonly<{ status: TournamentStatus; currentRound: number }>;
 
-export function canUndoRound({ status, games, currentRound }: Progress): boolean {
-  return status === 'running' && !filterByRound(games, currentRound).some(hasScore);
+/** Returns 0 if no score was entered. All the games of fixed teams are round 1. */
+export function findLastScoredRound({ games, teamGames }: Games): number {
+  return games.findLast(hasScore)?.roundNumber ?? Number(teamGames.some(hasEnteredResult));
+}
+
+export function canUndoRound(progress: Progress): boolean {
+  return progress.status === 'running' && findLastScoredRound(progress) < progress.currentRound;
 }
 
 /** Whether the current round has an absent entry, or lacks a present one. */
@@ -17,5 +23,5 @@ export function isDrawOutdated(
     ...filterByRound(games, currentRound).flatMap(listPlayers),
     ...filterByRound(byes, currentRound).map(({ entryId }) => entryId),
   ]);
-  return entries.some(({ id, isAbsent }) => drawnIds.has(id) === isAbsent);
+  return drawnIds.size > 0 && entries.some(({ id, isAbsent }) => drawnIds.has(id) === isAbsent);
 }

@@ -1,12 +1,8 @@
+import { FORMAT_RULES } from './formats.ts';
 import { type Game, listPlayers, type Score } from './games.ts';
 import type { TournamentFormat, TournamentStatus } from './setup.ts';
 
 type ScoreRules = Readonly<{ format: TournamentFormat; pointsPerGame: number }>;
-
-/** Whether the two scores of a game must add up to `pointsPerGame`. */
-export function hasFixedTotal(format: TournamentFormat): boolean {
-  return format !== 'king_of_hill';
-}
 
 export function getByePoints(pointsPerGame: number): number {
   return Math.floor(pointsPerGame / 2);
@@ -16,7 +12,7 @@ export function findScoreViolation(
   { scoreA, scoreB }: Score,
   { format, pointsPerGame }: ScoreRules,
 ) {
-  if (hasFixedTotal(format))
+  if (FORMAT_RULES[format].hasFixedTotal)
     return scoreA + scoreB === pointsPerGame ? undefined : 'game_total_mismatch';
   return scoreA === scoreB ? 'game_drawn' : undefined;
 }

@@ -1,4 +1,5 @@
 import { filterByRound, type Game, getOutcome, hasScore, type TournamentHistory } from './games.ts';
+import { groupDescending } from './groupDescending.ts';
 import { getByePoints } from './scoring.ts';
 
 export type Standing = { entryId: string; rank: number; points: number; gamesWon: number };
@@ -31,14 +32,6 @@ function tallyEntries(
       addResult([entryId], [], getByePoints(pointsPerGame), 0);
   }
   return [...tallyById.values()];
-}
-
-/** Splits `tallies` into groups of equal value, the highest first. */
-function groupDescending(tallies: Tally[], getValue: (tally: Tally) => number): Tally[][] {
-  const values = tallies.map(getValue);
-  return [...new Set(values)]
-    .sort((first, second) => second - first)
-    .map((value) => tallies.filter((_, index) => values[index] === value));
 }
 
 function groupByHeadToHead(tiedTallies: Tally[]): Tally[][] {

@@ -1,6 +1,7 @@
 export default {
   effectList: {
     title: 'This changes something else too',
+    overlapTitle: 'You already have plans at this time',
     confirm: 'Confirm',
     showAll: 'Show all {{effectCount}}',
   },

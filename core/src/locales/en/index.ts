@@ -41,6 +41,7 @@ import status from './status.ts';
 import telegram from './telegram.ts';
 import tournamentChanges from './tournamentChanges.ts';
 import tournaments from './tournaments.ts';
+import tournamentTeams from './tournamentTeams.ts';
 
 export default [
   common,
@@ -67,6 +68,7 @@ export default [
   players,
   tournaments,
   tournamentChanges,
+  tournamentTeams,
   coaches,
   lessons,
   classes,

@@ -49,7 +49,7 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       partnerChanged: {
-        title: 'You have a new partner in this round',
+        title: 'You have a new partner in the tournament',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       markedAbsent: {
@@ -79,7 +79,7 @@ export default {
       '{{byeCount}} of {{maxPlayers}} players sit out each round. Courts: {{courtCount}}',
     entryPromoted: '{{name}} gets a spot from the waitlist',
     entryNotEligible: '{{name}} no longer meets the entry conditions, and leaves the waitlist',
-    entryOverlaps: '{{name}} has another tournament then, and leaves this one',
+    entryConflicts: '{{name}} has another tournament then, and leaves this one',
     entryFeeNotReturned:
       "{{name}} has paid the organiser {{entryFeeTetri, price}}. The app doesn't return it",
     entryFeeChanged:

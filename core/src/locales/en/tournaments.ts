@@ -8,7 +8,7 @@ export default {
     round_too_few_players: 'A round needs at least 4 players present.',
     tournament_cancelled: 'This tournament is cancelled.',
     tournament_capacity_too_low:
-      'More players have joined already ({{entryCount}}). Remove some first.',
+      'More spots are taken already ({{entryCount}}). Remove some entries first.',
     tournament_ended: 'This tournament is over.',
     tournament_has_no_scores: 'No game has a score yet. Enter one, or cancel the tournament.',
     tournament_limit_reached:
@@ -24,11 +24,11 @@ export default {
       'King of the Hill needs a court for every four players: choose {{courtCount}}.',
     tournament_too_long: 'A tournament lasts at most {{maxMinutes}} min.',
     tournament_too_many_courts:
-      'One court for every four players is the limit: choose at most {{courtCount}}.',
+      'One court for each game played at once is the limit: choose at most {{courtCount}}.',
     substitute_not_eligible: 'This player can no longer take part. Choose someone else.',
     round_has_scores: "This round already has a score, so it can't be undone.",
     round_undo_limit_reached:
-      "You've reached this tournament's limit of undone and redrawn rounds ({{limit}}).",
+      "You've reached this tournament's limit of undos and redraws ({{limit}}).",
     tournament_overlap: "You're already in a tournament, or on its waitlist, at this time.",
   },
   messages: {
@@ -125,7 +125,7 @@ export default {
     pointCount_one: '{{count}} point',
     pointCount_other: '{{count}} points',
     start: 'Start tournament',
-    startTitle: 'Start round 1 now?',
+    startTitle: 'Start the tournament now?',
     startMessage:
       'Starting closes the entries and tells everyone their court. You can undo it until the first score.',
     releaseUnusedCourts: 'Release the unused courts',
@@ -163,7 +163,10 @@ export default {
       substitute: 'Substitute',
       substituteHint: "The substitute takes over this player's points and remaining games.",
       removeTitle: 'Remove {{name}}?',
-      removeMessage: 'A player with an account is told.',
+      removeMessage:
+        'A player with an account is told, and can return only if you invite them back.',
+      removed: 'Removed',
+      inviteBack: 'Invite back',
       replaced: 'Replaced',
       putBack: 'Put back',
       putBackTitle: 'Put {{name}} back?',
@@ -185,10 +188,10 @@ export default {
       finish: 'Finish tournament',
       finishEarly: 'Finish early',
       finishTitle: 'Finish the tournament?',
-      finishMessage: "No more rounds can be played. The results go to each player's profile.",
+      finishMessage: "No more games can be played. The results go to each player's profile.",
       undoStart: 'Undo the start',
       undoRound: 'Undo this round',
-      undoMessage: "This round's games are removed, and the players are told.",
+      undoMessage: 'Its games are removed, and the players are told.',
       drawOutdated:
         "Attendance has changed since this round was drawn. If play hasn't begun, draw it again.",
       redraw: 'Redraw the round',
@@ -211,7 +214,7 @@ export default {
       offlinePending_one: 'Offline. {{count}} score will be sent when you reconnect.',
       offlinePending_other: 'Offline. {{count}} scores will be sent when you reconnect.',
       rejected: 'Score not saved',
-      gameRemoved: 'This round was undone or redrawn.',
+      gameRemoved: 'This game was undone or redrawn.',
       signOutWarning:
         'Tournament scores not sent yet: {{scoreCount}}. If you sign out, nobody gets them until you sign in again on this device.',
       dismiss: 'Dismiss',

@@ -4,6 +4,7 @@ import type english from '../en/effects.ts';
 export default {
   effectList: {
     title: 'ესეც შეიცვლება',
+    overlapTitle: 'ამ დროს უკვე დაკავებული ხართ',
     confirm: 'დადასტურება',
     showAll: 'ყველას ჩვენება ({{effectCount}})',
   },

@@ -52,7 +52,7 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       partnerChanged: {
-        title: 'ამ რაუნდში ახალი მეწყვილე გყავთ',
+        title: 'ტურნირში ახალი მეწყვილე გყავთ',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       markedAbsent: {
@@ -83,7 +83,7 @@ export default {
       'ყოველ რაუნდში {{maxPlayers}} მოთამაშიდან {{byeCount}} დაისვენებს. კორტები: {{courtCount}}',
     entryPromoted: '{{name}} მოლოდინის სიიდან ადგილს იღებს',
     entryNotEligible: '{{name}} პირობებს ვეღარ აკმაყოფილებს და მოლოდინის სიას ტოვებს',
-    entryOverlaps: '{{name}} ამ დროს სხვა ტურნირშია და ამ ტურნირს ტოვებს',
+    entryConflicts: '{{name}} ამ დროს სხვა ტურნირშია და ამ ტურნირს ტოვებს',
     entryFeeNotReturned:
       '{{name}}: ორგანიზატორისთვის გადახდილია {{entryFeeTetri, price}}. აპი ამ თანხას არ აბრუნებს',
     entryFeeChanged:

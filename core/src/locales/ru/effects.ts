@@ -4,6 +4,7 @@ import type english from '../en/effects.ts';
 export default {
   effectList: {
     title: 'Что ещё изменится',
+    overlapTitle: 'На это время у вас уже есть планы',
     confirm: 'Подтвердить',
     showAll: 'Показать все ({{effectCount}})',
   },

@@ -42,6 +42,7 @@ import status from './status.ts';
 import telegram from './telegram.ts';
 import tournamentChanges from './tournamentChanges.ts';
 import tournaments from './tournaments.ts';
+import tournamentTeams from './tournamentTeams.ts';
 
 export default [
   common,
@@ -68,6 +69,7 @@ export default [
   players,
   tournaments,
   tournamentChanges,
+  tournamentTeams,
   coaches,
   lessons,
   classes,

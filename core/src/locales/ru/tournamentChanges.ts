@@ -52,7 +52,7 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       partnerChanged: {
-        title: 'В этом раунде у вас новый партнёр',
+        title: 'У вас новый партнёр в турнире',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       markedAbsent: {
@@ -83,7 +83,7 @@ export default {
       'В каждом раунде отдыхают {{byeCount}} из {{maxPlayers}} игроков. Кортов: {{courtCount}}',
     entryPromoted: '{{name}} получает место из листа ожидания',
     entryNotEligible: '{{name}} больше не подходит под условия и выбывает из листа ожидания',
-    entryOverlaps: '{{name}} выбывает: в это время у игрока другой турнир',
+    entryConflicts: '{{name}} выбывает: в это время у игрока другой турнир',
     entryFeeNotReturned:
       '{{name}}: взнос {{entryFeeTetri, price}} уже у организатора. Приложение его не возвращает',
     entryFeeChanged:

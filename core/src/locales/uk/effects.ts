@@ -4,6 +4,7 @@ import type english from '../en/effects.ts';
 export default {
   effectList: {
     title: 'Що ще зміниться',
+    overlapTitle: 'На цей час у вас уже є плани',
     confirm: 'Підтвердити',
     showAll: 'Показати всі ({{effectCount}})',
   },

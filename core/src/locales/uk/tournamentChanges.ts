@@ -52,7 +52,7 @@ export default {
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       partnerChanged: {
-        title: 'У цьому раунді у вас новий партнер',
+        title: 'У вас новий партнер у турнірі',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       markedAbsent: {
@@ -83,7 +83,7 @@ export default {
       'У кожному раунді відпочивають {{byeCount}} з {{maxPlayers}} гравців. Кортів: {{courtCount}}',
     entryPromoted: '{{name}} отримує місце зі списку очікування',
     entryNotEligible: '{{name}} більше не відповідає умовам і вибуває зі списку очікування',
-    entryOverlaps: '{{name}} вибуває: у цей час у гравця інший турнір',
+    entryConflicts: '{{name}} вибуває: у цей час у гравця інший турнір',
     entryFeeNotReturned:
       '{{name}}: внесок {{entryFeeTetri, price}} уже в організатора. Застосунок його не повертає',
     entryFeeChanged:

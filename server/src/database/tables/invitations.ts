@@ -1,5 +1,5 @@
 /** What a player can be invited to, or wait for a seat in. */
-export type JoinableKind = 'match' | 'class';
+export type JoinableKind = 'match' | 'class' | 'tournament';
 
 type CandidateRow = {
   subjectKind: JoinableKind;

@@ -15,6 +15,8 @@ export type JoinableSubject = Readonly<{
   clubId: string;
   startsAt: Date;
   path: string;
+  /** What its invitations are coalesced under, if not `path`. */
+  notificationSubject?: string;
 }>;
 
 const CANDIDATES = sql`(
@@ -52,7 +54,7 @@ export function retractFreeSeat(
 /** Ends the invitation and the subscription of `userId`, or of everyone. */
 export async function removeCandidates(
   transaction: Transaction,
-  { id, path }: JoinableSubject,
+  { id, path, notificationSubject = path }: JoinableSubject,
   userId?: string,
 ): Promise<void> {
   const condition = sql`subject_id = ${id} and (user_id = ${userId ?? null}) is not false`;
@@ -62,6 +64,6 @@ export async function removeCandidates(
     select user_id from invitees union select user_id from subscribers`.execute(transaction.db);
   if (rows.length === 0) return;
   const userIds = rows.map((row) => row.userId);
-  await discardHeldNotifications(transaction, path, { userIds });
+  await discardHeldNotifications(transaction, notificationSubject, { userIds });
   for (const candidateId of userIds) transaction.publishUpdate(`user:${candidateId}`);
 }

@@ -36,7 +36,9 @@ export async function inviteCoPlayers(
   const currentIds = await listInviteeIds(db, subject.id);
   const newIds = [...new Set(inviteeIds)].filter((userId) => !currentIds.includes(userId));
   if (newIds.length === 0) return 0;
-  if (currentIds.length + newIds.length > LIMITS.inviteesPerSubject)
+  const ownCount = sql<number>`(
+    select count(*) from invitations where subject_id = ${subject.id} and inviter_id = ${message.actorId})`;
+  if ((await selectValue(db, ownCount)) + newIds.length > LIMITS.inviteesPerSubject)
     throw new ApiError('invitee_limit_reached', { limit: LIMITS.inviteesPerSubject });
   await assertCoPlayers(db, message.actorId, newIds, formerPlayerIds);
   const row = { subjectKind: subject.kind, subjectId: subject.id, inviterId: message.actorId };
@@ -44,6 +46,9 @@ export async function inviteCoPlayers(
     .insertInto('invitations')
     .values(newIds.map((userId) => ({ ...row, userId, createdAt: now })))
     .execute();
-  await notifyAboutSubject(transaction, newIds, subject, message);
+  await notifyAboutSubject(transaction, newIds, subject, {
+    subject: subject.notificationSubject,
+    ...message,
+  });
   return newIds.length;
 }

@@ -189,7 +189,7 @@ export function selectPlayerData(db: Database, { id }: Account) {
       .where('disputedBy', '=', id),
     tournamentEntries: tournaments
       .innerJoin('tournamentEntries', 'tournamentId', 'tournaments.id')
-      .select(['isWaitlisted', 'isAbsent', 'hasPaid'])
+      .select(['teamId', 'isWaitlisted', 'isAbsent', 'hasPaid'])
       .where('userId', '=', id),
     organisedTournaments: tournaments
       .select(['title', 'tournaments.description', 'chatUrl'])

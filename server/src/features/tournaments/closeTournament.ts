@@ -1,5 +1,5 @@
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
-import { filterByRound, hasScore } from '@padel/core/domain/tournaments/games.ts';
+import { findLastScoredRound } from '@padel/core/domain/tournaments/rounds.ts';
 import { isActive } from '@padel/core/domain/tournaments/setup.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { Context, Transaction } from '../../context.ts';
@@ -12,10 +12,12 @@ import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { getCourtCosts, releaseCourts, unlinkBookings } from './courtBookings.ts';
 import { recordPaidFees } from './effects.ts';
 import { listEntries } from './entryRows.ts';
+import { getFormatHandler } from './formatHandlers.ts';
 import { getTournamentHistory } from './history.ts';
 import { IS_ACTIVE } from './listTournaments.ts';
-import { getAbsenceSubject, notifyParticipants } from './notifications.ts';
+import { getEntrySubject, notifyParticipants } from './notifications.ts';
 import { deleteLaterRounds } from './rounds.ts';
+import { endInvitations } from './teams/invitationRows.ts';
 import { assertStatus, lockTournament, type TournamentRow } from './tournamentState.ts';
 import { settleUnusedBookings } from './unusedBookings.ts';
 
@@ -35,7 +37,8 @@ async function closeTournament(
   }
   if (now < startsAt) await releaseCourts(transaction, id, cancellation);
   else await unlinkBookings(transaction, id, now);
-  await discardHeldNotifications(transaction, getAbsenceSubject(tournament), {});
+  await discardHeldNotifications(transaction, getEntrySubject(tournament), {});
+  await endInvitations(transaction, tournament);
 }
 
 /** A last round without any score is discarded. */
@@ -44,16 +47,13 @@ export async function finishTournament(
   tournament: TournamentRow,
   cancellation: OrderCancellation = { reason: 'player', actorId: tournament.organiserId },
 ): Promise<void> {
-  const { db, recordEffect } = transaction;
+  const { db } = transaction;
   if (tournament.status === 'finished') return;
   assertStatus(tournament, 'running');
-  const { games } = await getTournamentHistory(db, tournament.id);
-  const currentRound = games.findLast(hasScore)?.roundNumber;
-  if (!currentRound) throw new ApiError('tournament_has_no_scores');
-  const gameCount = filterByRound(games, currentRound).filter((game) => !hasScore(game)).length;
-  if (gameCount > 0) recordEffect({ type: 'gamesUnscored', params: { gameCount } });
-  if (currentRound < tournament.currentRound)
-    recordEffect({ type: 'roundDiscarded', params: { roundNumber: tournament.currentRound } });
+  const history = await getTournamentHistory(db, tournament.id);
+  const currentRound = findLastScoredRound(history);
+  if (currentRound === 0) throw new ApiError('tournament_has_no_scores');
+  getFormatHandler(tournament).recordUnscoredGames(transaction, { ...tournament, ...history });
 
   await deleteLaterRounds(transaction, tournament.id, currentRound);
   await closeTournament(
@@ -121,8 +121,9 @@ export async function closeWithoutOrganiser(
   tournament: TournamentRow,
   { type, ...cancellation }: OrderCancellation & { type: NotificationType },
 ): Promise<void> {
-  const { games } = await getTournamentHistory(transaction.db, tournament.id);
-  if (games.some(hasScore)) return finishTournament(transaction, tournament, cancellation);
+  const history = await getTournamentHistory(transaction.db, tournament.id);
+  if (findLastScoredRound(history) > 0)
+    return finishTournament(transaction, tournament, cancellation);
   await closeTournament(transaction, tournament, { status: 'cancelled' }, cancellation);
   await notifyParticipants(transaction, tournament, { type, actorId: cancellation.actorId });
 }

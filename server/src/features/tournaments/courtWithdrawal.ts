@@ -1,7 +1,7 @@
 // What becomes of a tournament when the club takes away some of its courts.
 import { computeBalance, hasAmount } from '@padel/core/domain/billing/ledger.ts';
 import { type CourtSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
-import { findSetupViolation } from '@padel/core/domain/tournaments/setup.ts';
+import { findSetupViolation } from '@padel/core/domain/tournaments/formats.ts';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { findCourtPrice } from '../availability/quoteCourtTime.ts';

@@ -2,6 +2,8 @@ import { randomInt } from 'node:crypto';
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { createTimeSpan } from '@padel/core/domain/dates.ts';
+import { getFixedSettings } from '@padel/core/domain/tournaments/formats.ts';
+import { DEFAULT_TEAM_SETTINGS } from '@padel/core/domain/tournaments/teams/teamSettings.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import { isExemptFromLimits } from '../orders/bookerStanding.ts';
@@ -27,7 +29,13 @@ async function insertTournament(
   const club = await lockCourts(transaction, settings.courtIds, settings.clubId);
   const isExempt = await isExemptFromLimits(db, club.id, organiserId);
   const span = createTimeSpan(settings.startsAt, durationMinutes);
-  const setup = { ...settings, ...span, ...resolveCourts(club, settings.courtIds) };
+  const setup = {
+    ...DEFAULT_TEAM_SETTINGS,
+    ...settings,
+    ...getFixedSettings(settings),
+    ...span,
+    ...resolveCourts(club, settings.courtIds),
+  };
   assertValidSetup(setup, isExempt);
   recordByes(transaction, setup);
 

@@ -1,19 +1,20 @@
-import { countByes } from '@padel/core/domain/tournaments/setup.ts';
+import { countByes } from '@padel/core/domain/tournaments/formats.ts';
 import type { Transaction } from '../../context.ts';
 import type { EntryRow } from './entryRows.ts';
 import type { TournamentRow } from './tournamentState.ts';
 
-type Capacity = Pick<TournamentRow, 'maxPlayers' | 'courtIds'>;
+type Capacity = Pick<TournamentRow, 'format' | 'teamSize' | 'maxPlayers' | 'courtIds'>;
 
 /** Records that players will sit out, unless as many did with `previousCapacity`. */
 export function recordByes(
   { recordEffect }: Transaction,
-  { maxPlayers, courtIds }: Capacity,
-  previousCapacity: Capacity = { maxPlayers: 0, courtIds: [] },
+  capacity: Capacity,
+  previousCapacity: Capacity = { ...capacity, maxPlayers: 0 },
 ): void {
+  const { maxPlayers, courtIds } = capacity;
   const courtCount = courtIds.length;
-  const byeCount = countByes(maxPlayers, courtCount);
-  if (byeCount > countByes(previousCapacity.maxPlayers, previousCapacity.courtIds.length))
+  const byeCount = countByes(capacity, courtCount);
+  if (byeCount > countByes(previousCapacity, previousCapacity.courtIds.length))
     recordEffect({ type: 'playersSitOut', params: { byeCount, maxPlayers, courtCount } });
 }
 

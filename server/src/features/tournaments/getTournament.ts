@@ -1,7 +1,6 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
-import { computeStandings } from '@padel/core/domain/tournaments/standings.ts';
 import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
@@ -9,7 +8,8 @@ import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
 import { getCourtCosts } from './courtBookings.ts';
-import { HISTORY_SELECTIONS } from './history.ts';
+import { getFormatHandler } from './formatHandlers.ts';
+import { GAME_SELECTIONS } from './history.ts';
 import { TOURNAMENT_COLUMNS } from './tournamentState.ts';
 
 const eb = expressionBuilder<Tables, 'tournaments'>();
@@ -34,9 +34,10 @@ const PEOPLE_SELECTIONS = [
           .onRef('ratings.sport', '=', 'tournaments.sport'),
       )
       .select(['entries.id', 'entries.userId', playerName, 'photoId', 'ratingMilli'])
-      .select(['isWaitlisted', 'isAbsent', 'hasPaid'])
+      .select(['teamId', 'isWaitlisted', 'isAbsent', 'hasPaid', 'isPartnerGuest'])
       .whereRef('tournamentId', '=', 'tournaments.id')
-      .orderBy('joinOrder'),
+      .orderBy('joinOrder')
+      .orderBy('seatIndex'),
   ).as('allEntries'),
   jsonArrayFrom(
     eb
@@ -47,6 +48,20 @@ const PEOPLE_SELECTIONS = [
       .whereRef('tournamentId', '=', 'tournaments.id')
       .orderBy('tournamentSubstitutions.id'),
   ).as('substitutions'),
+  jsonArrayFrom(
+    eb
+      .selectFrom('invitations')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['inviterId', 'users.id', 'displayName', 'photoId'])
+      .whereRef('subjectId', '=', 'tournaments.id'),
+  ).as('invitees'),
+  jsonArrayFrom(
+    eb
+      .selectFrom('users')
+      .select(['users.id', 'displayName', 'photoId'])
+      .where(sql<boolean>`users.id = any(removed_user_ids) and deleted_at is null`)
+      .orderBy('displayName'),
+  ).as('removedPlayers'),
 ] as const;
 
 /** One statement, so that the entries and games agree. Every subscriber runs it after each score. */
@@ -54,7 +69,7 @@ const selectDetails = prepareQuery((db, bindParameter: ParameterBinder<{ tournam
   db
     .selectFrom('tournaments')
     .innerJoin('clubs', 'clubs.id', 'tournaments.clubId')
-    .select([...TOURNAMENT_COLUMNS, 'clubs.revision', ...HISTORY_SELECTIONS, ...PEOPLE_SELECTIONS])
+    .select([...TOURNAMENT_COLUMNS, 'clubs.revision', ...GAME_SELECTIONS, ...PEOPLE_SELECTIONS])
     .where('tournaments.id', '=', bindParameter('tournamentId')),
 );
 
@@ -77,6 +92,12 @@ export async function getTournament(
   const allEntries = row.allEntries.map(hidePayment);
   const entries = allEntries.filter(({ isWaitlisted }) => !isWaitlisted);
   const isParticipant = isOrganiser || entries.some(({ userId }) => userId === viewerId);
+  const ownTeamId = allEntries.find(({ userId }) => userId === viewerId)?.teamId;
+  const invitations = row.invitees.flatMap(({ inviterId, ...invitee }) => {
+    const isVisible = isOrganiser || viewerId === inviterId || viewerId === invitee.id;
+    const inviter = allEntries.find(({ userId }) => userId === inviterId);
+    return inviter ? { teamId: inviter.teamId, invitee: isVisible ? invitee : null } : [];
+  });
   return {
     ...row,
     ...formatTimeSpan(row, row.club.timeZone),
@@ -89,7 +110,12 @@ export async function getTournament(
     entries,
     waitlist: allEntries.filter(({ isWaitlisted }) => isWaitlisted),
     substitutions: row.substitutions.map(hidePayment),
-    standings: computeStandings(row, row.pointsPerGame),
+    invitations,
+    ownGuestEntryId:
+      allEntries.find(({ teamId, isPartnerGuest }) => isPartnerGuest && teamId === ownTeamId)?.id ??
+      null,
+    removedPlayers: row.removedPlayers.filter(({ id }) => isOrganiser || id === viewerId),
+    ...getFormatHandler(row).deriveResults({ ...row, entries }),
   };
 }
 

@@ -1,29 +1,24 @@
-import { expressionBuilder } from 'kysely';
+import type { StoredGame } from '@padel/core/domain/tournaments/teams/teamGames.ts';
+import { expressionBuilder, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database, Tables } from '../../database/schema.ts';
 
 const eb = expressionBuilder<Tables, 'tournaments'>();
 
-/** Selects a `TournamentHistory` for each row of `tournaments`. */
-export const HISTORY_SELECTIONS = [
-  eb
-    .fn<string[]>('array', [
-      eb
-        .selectFrom('tournamentEntries')
-        .select('tournamentEntries.id')
-        .whereRef('tournamentId', '=', 'tournaments.id')
-        .where('isWaitlisted', 'is', false)
-        .orderBy('joinOrder'),
-    ])
-    .as('entryIds'),
+const allGames = eb
+  .selectFrom('tournamentGames')
+  .select(['tournamentGames.id', 'courtId', 'scoreA', 'scoreB', 'isScoredByOrganiser'])
+  .whereRef('tournamentId', '=', 'tournaments.id')
+  .orderBy('roundNumber')
+  .orderBy('gameIndex');
+
+/** Selects, for each row of `tournaments`, the rounds or the draw that its format has. */
+export const GAME_SELECTIONS = [
   jsonArrayFrom(
-    eb
-      .selectFrom('tournamentGames')
-      .select(['tournamentGames.id', 'roundNumber', 'courtId', 'teamA', 'teamB'])
-      .select(['scoreA', 'scoreB', 'isScoredByOrganiser'])
-      .whereRef('tournamentId', '=', 'tournaments.id')
-      .orderBy('roundNumber')
-      .orderBy('courtIndex'),
+    allGames
+      .select(['roundNumber', 'teamA', 'teamB'])
+      .where('stage', 'is', null)
+      .$narrowType<{ courtId: NotNull; teamA: NotNull; teamB: NotNull }>(),
   ).as('games'),
   jsonArrayFrom(
     eb
@@ -31,6 +26,33 @@ export const HISTORY_SELECTIONS = [
       .select(['roundNumber', 'entryId'])
       .whereRef('tournamentId', '=', 'tournaments.id'),
   ).as('byes'),
+  jsonArrayFrom(
+    allGames
+      .select(['stage', 'sourceA', 'sourceB', 'sets', 'isWalkover', 'finishOrder'])
+      .where('stage', 'is not', null),
+  )
+    .$castTo<StoredGame[]>()
+    .as('teamGames'),
+  jsonArrayFrom(
+    eb
+      .selectFrom('tournamentSeeds')
+      .select(['teamId as id', 'tournamentSeeds.seed', 'withdrawal'])
+      .whereRef('tournamentId', '=', 'tournaments.id')
+      .orderBy('tournamentSeeds.seed'),
+  ).as('teams'),
+] as const;
+
+export const HISTORY_SELECTIONS = [
+  ...GAME_SELECTIONS,
+  jsonArrayFrom(
+    eb
+      .selectFrom('tournamentEntries')
+      .select(['tournamentEntries.id', 'teamId'])
+      .whereRef('tournamentId', '=', 'tournaments.id')
+      .where('isWaitlisted', 'is', false)
+      .orderBy('joinOrder')
+      .orderBy('seatIndex'),
+  ).as('entries'),
 ] as const;
 
 export function getTournamentHistory(db: Database, tournamentId: string) {
@@ -40,3 +62,5 @@ export function getTournamentHistory(db: Database, tournamentId: string) {
     .where('id', '=', tournamentId)
     .executeTakeFirstOrThrow();
 }
+
+export type StoredHistory = Awaited<ReturnType<typeof getTournamentHistory>>;

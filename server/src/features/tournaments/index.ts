@@ -3,9 +3,10 @@ import { closeAbandonedTournaments, revokeTournamentCourts } from './closeTourna
 import { findLinkedTournamentId } from './courtBookings.ts';
 import { sendTournamentReminders } from './reminders.ts';
 import { organiserRoutes, playerRoutes, readRoutes } from './routes.ts';
+import { teamRoutes } from './teams/routes.ts';
 
 export const tournamentsFeature: Feature = {
-  routes: [...readRoutes, ...playerRoutes, ...organiserRoutes],
+  routes: [...readRoutes, ...playerRoutes, ...organiserRoutes, ...teamRoutes],
   periodicJobs: [sendTournamentReminders, closeAbandonedTournaments],
   eventHandlers: {
     bookingCancelled: async (transaction, { bookingId, actorId }) => {

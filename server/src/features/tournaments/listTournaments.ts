@@ -1,15 +1,14 @@
-import type { TournamentResult, TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
+import type { TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
-import { computeStandings } from '@padel/core/domain/tournaments/standings.ts';
-import { sql, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type SqlBool } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
-import { type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
-import type { Database } from '../../database/schema.ts';
+import { type Page, selectPage } from '../../database/pagination.ts';
+import type { Database, Tables } from '../../database/schema.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { attachClubs } from '../clubs/clubSnapshots.ts';
 import { getCity } from '../users/cities.ts';
-import { HISTORY_SELECTIONS } from './history.ts';
 import { SUMMARY_COLUMNS } from './tournamentState.ts';
 
 /** Literal values let the planner use the partial index. */
@@ -17,6 +16,21 @@ export const IS_ACTIVE = sql<SqlBool>`tournaments.status in ('open', 'running')`
 
 export const ENTRY_COUNT = sql<number>`(
   select count(*) from tournament_entries where tournament_id = tournaments.id and not is_waitlisted)`;
+
+const TEAM_COUNT = sql<number>`(
+  select count(distinct team_id) from tournament_entries where tournament_id = tournaments.id and not is_waitlisted)`;
+
+const FIRST_PLAYERS = jsonArrayFrom(
+  expressionBuilder<Tables, 'tournaments'>()
+    .selectFrom('tournamentEntries')
+    .leftJoin('users', 'users.id', 'userId')
+    .select(['userId', 'photoId'])
+    .select(sql<string | null>`coalesce(guest_name, display_name)`.as('displayName'))
+    .whereRef('tournamentId', '=', 'tournaments.id')
+    .where(sql<SqlBool>`not is_waitlisted`)
+    .orderBy('joinOrder')
+    .limit(sql.lit(3)),
+);
 
 /** Matches the tournaments that `userId` organises or has entered. */
 export function involvesUser(userId: string) {
@@ -72,7 +86,8 @@ export async function listTournaments(
       from tournament_entries where tournament_id = tournaments.id and user_id = ${user.id}) end`;
   const { items, nextCursor } = await selectPage(
     summaries
-      .select([ENTRY_COUNT.as('entryCount'), ownRole.as('ownRole')])
+      .select([ENTRY_COUNT.as('entryCount'), TEAM_COUNT.as('teamCount')])
+      .select([FIRST_PLAYERS.as('firstPlayers'), ownRole.as('ownRole')])
       .orderBy('tournaments.id'),
     query,
   );
@@ -81,33 +96,4 @@ export async function listTournaments(
     items: rows.map((row) => ({ ...row, ...formatTimeSpan(row, row.club.timeZone) })),
     nextCursor,
   };
-}
-
-/** An entry's result belongs to the player who held it last. */
-export async function listTournamentResults(
-  db: Database,
-  userId: string,
-  pageRequest: PageRequest,
-): Promise<Page<TournamentResult>> {
-  const { items, nextCursor } = await selectPage(
-    selectSummaries(db)
-      .innerJoin('tournamentEntries as ownEntry', 'ownEntry.tournamentId', 'tournaments.id')
-      .select(['ownEntry.id as ownEntryId', ...HISTORY_SELECTIONS])
-      .where('ownEntry.userId', '=', userId)
-      .where('tournaments.status', '=', 'finished')
-      .orderBy('startsAt', 'desc')
-      .orderBy('tournaments.id'),
-    pageRequest,
-  );
-  const results = (await attachClubs(db, items)).flatMap((row) =>
-    computeStandings(row, row.pointsPerGame)
-      .filter(({ entryId }) => entryId === row.ownEntryId)
-      .map((standing) => ({
-        ...row,
-        ...formatTimeSpan(row, row.club.timeZone),
-        ...standing,
-        entryCount: row.entryIds.length,
-      })),
-  );
-  return { items: results, nextCursor };
 }

@@ -22,7 +22,7 @@ const TYPES_WITHOUT_WAITLIST: readonly NotificationType[] = [
 /** The settings that a player agreed to by joining. */
 const ANNOUNCED_SETTINGS = [
   { type: 'tournaments.moved', columns: ['startsAt', 'endsAt'] },
-  { type: 'tournaments.formatChanged', columns: ['format'] },
+  { type: 'tournaments.formatChanged', columns: ['format', 'teamSize'] },
   { type: 'tournaments.feeChanged', columns: ['entryFeeTetri'] },
 ] as const;
 
@@ -71,7 +71,18 @@ export async function announceChange(
   });
 }
 
-/** Absences are coalesced apart from the settings, so that neither message replaces the other. */
-export function getAbsenceSubject({ id }: TournamentRow): string {
-  return `/tournaments/${id}/absence`;
+/** An entry's absence and partner are coalesced apart from the settings, so that neither message replaces the other. */
+export function getEntrySubject({ id }: TournamentRow): string {
+  return `/tournaments/${id}/entry`;
+}
+
+export function notifyAboutEntry(
+  transaction: Transaction,
+  tournament: TournamentRow,
+  message: TournamentMessage,
+): Promise<void> {
+  return notifyParticipants(transaction, tournament, {
+    ...message,
+    subject: getEntrySubject(tournament),
+  });
 }

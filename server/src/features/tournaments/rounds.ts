@@ -1,6 +1,5 @@
 import { hasScore, listPlayers } from '@padel/core/domain/tournaments/games.ts';
 import { pairRound } from '@padel/core/domain/tournaments/pairRound.ts';
-import { countMissingPlayers } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { getClub, getCourt } from '../clubs/clubSnapshots.ts';
@@ -15,21 +14,20 @@ export async function insertNextRound({ db }: Transaction, tournament: Tournamen
   const roundNumber = tournament.currentRound + 1;
   const { entries } = await listEntries(db, tournamentId);
   const history = await getTournamentHistory(db, tournamentId);
-  const missingCount = countMissingPlayers(entries.length);
-  if (missingCount > 0) throw new ApiError('tournament_players_missing', { missingCount });
   if (!history.games.every(hasScore)) throw new ApiError('round_incomplete');
 
   const { pairings, byeEntryIds } = pairRound({
     ...tournament,
     ...history,
+    entryIds: entries.map(({ id }) => id),
     roundNumber,
     courtCount: courtIds.length,
     absentEntryIds: entries.filter(({ isAbsent }) => isAbsent).map(({ id }) => id),
   });
   if (pairings.length === 0) throw new ApiError('round_too_few_players');
-  const games = courtIds.flatMap((courtId, courtIndex) => {
-    const pairing = pairings[courtIndex];
-    return pairing ? { ...pairing, tournamentId, roundNumber, courtId, courtIndex } : [];
+  const games = courtIds.flatMap((courtId, gameIndex) => {
+    const pairing = pairings[gameIndex];
+    return pairing ? { ...pairing, tournamentId, roundNumber, courtId, gameIndex } : [];
   });
   const byes = byeEntryIds.map((entryId) => ({ tournamentId, roundNumber, entryId }));
   await db.insertInto('tournamentGames').values(games).execute();

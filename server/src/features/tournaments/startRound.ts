@@ -1,6 +1,6 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { addMinutes } from '@padel/core/domain/dates.ts';
-import { countMissingPlayers, listUnusedCourts } from '@padel/core/domain/tournaments/setup.ts';
+import { findStartRefusal, listUnusedCourts } from '@padel/core/domain/tournaments/formats.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
@@ -12,7 +12,7 @@ import {
 } from './changeTournament.ts';
 import { computeReduction, reduceCourts } from './courtWithdrawal.ts';
 import { listEntries } from './entryRows.ts';
-import { publishNextRound } from './rounds.ts';
+import { getFormatHandler } from './formatHandlers.ts';
 import { assertStatus, type TournamentRow } from './tournamentState.ts';
 import { settleUnusedBookings } from './unusedBookings.ts';
 
@@ -23,12 +23,11 @@ async function releaseUnusedCourts(
   transaction: Transaction,
   tournament: TournamentRow,
   club: Club,
-  entryCount: number,
+  { unusedIds, entryCount }: { unusedIds: readonly string[]; entryCount: number },
 ): Promise<TournamentRow> {
   const { db, now, recordEffect } = transaction;
   const { id, courtIds, organiserId, startsAt } = tournament;
   if (startsAt <= now) throw new ApiError('booking_started');
-  const unusedIds = listUnusedCourts(courtIds, entryCount);
   const remainingCourtIds = courtIds.filter((courtId) => !unusedIds.includes(courtId));
   const reductionTetri = await computeReduction(transaction, club, tournament, unusedIds);
   if (reductionTetri > 0) recordEffect({ type: 'courtPriceReduced', params: { reductionTetri } });
@@ -51,14 +50,16 @@ async function prepareStart(
 ): Promise<TournamentRow> {
   const { db, now, recordEffect } = transaction;
   const { maxPlayers, courtIds } = tournament;
-  const entryCount = (await listEntries(db, tournament.id)).entries.length;
-  if (countMissingPlayers(entryCount) > 0) return tournament;
+  const { entries } = await listEntries(db, tournament.id);
+  const entryCount = entries.length;
+  const refusal = findStartRefusal(tournament, entries);
+  if (refusal) throw new ApiError(refusal.code, refusal.details);
   if (tournament.startsAt > addMinutes(now, EARLY_START_MINUTES))
     await recordSubjectEffect(transaction, tournament, 'tournamentStartsEarly');
   if (entryCount < maxPlayers)
     recordEffect({ type: 'tournamentStartsUnfilled', params: { entryCount, maxPlayers } });
 
-  const unusedIds = listUnusedCourts(courtIds, entryCount);
+  const unusedIds = listUnusedCourts(tournament, courtIds, entries);
   if (unusedIds.length === 0) return tournament;
   const club = await getClub(db, tournament.clubId);
   const courtNames = unusedIds.map((courtId) => getCourt(club, courtId).name).join(', ');
@@ -67,7 +68,7 @@ async function prepareStart(
     params: { courtNames },
   });
   if (!lockedClub) return tournament;
-  return releaseUnusedCourts(transaction, tournament, lockedClub, entryCount);
+  return releaseUnusedCourts(transaction, tournament, lockedClub, { unusedIds, entryCount });
 }
 
 /** Publishes `roundNumber`, unless it is published already. */
@@ -85,7 +86,7 @@ export function startRound(
     assertStatus(tournament, 'open', 'running');
     if (roundNumber > Math.min(currentRound + 1, roundCount))
       throw new ApiError('round_not_next', { field: 'roundNumber', currentRound, roundCount });
-    await publishNextRound(
+    await getFormatHandler(tournament).publishRound(
       transaction,
       roundNumber === 1 ? await prepareStart(transaction, tournament, lockedClub) : tournament,
     );

@@ -1,6 +1,5 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { findOverlapRefusal } from '@padel/core/domain/overlaps.ts';
-import { filterByRound, hasScore } from '@padel/core/domain/tournaments/games.ts';
 import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
@@ -8,7 +7,9 @@ import { selectValue } from '../../database/expressions.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import { findJoinError } from '../ratings/assertCanJoin.ts';
+import { deleteEntries } from './deleteEntries.ts';
 import { findUserEntry, getEntry, listEntries } from './entryRows.ts';
+import { getFormatHandler } from './formatHandlers.ts';
 import { getTournamentHistory } from './history.ts';
 import { notifyParticipants } from './notifications.ts';
 import { lockUpcomingEntries } from './schedules.ts';
@@ -17,15 +18,14 @@ import { assertStatus, type TournamentRow } from './tournamentState.ts';
 type SubstituteRequest =
   RouteBody<'POST /tournaments/:tournamentId/entries/:entryId/substitutions'>;
 
-/** What belongs to a player, and not to the entry that they hold. */
-const PLAYER_COLUMNS = ['userId', 'guestName', 'hasPaid'] as const;
-
 /** Returns the player that the request names, and takes them off the waitlist or the list of replaced players. */
 async function dequeueSubstitute(
-  { db }: Transaction,
-  tournamentId: string,
+  transaction: Transaction,
+  tournament: TournamentRow,
   { guestName, waitlistEntryId, substitutionId }: SubstituteRequest,
 ) {
+  const { db } = transaction;
+  const tournamentId = tournament.id;
   if (
     [guestName, waitlistEntryId, substitutionId].filter((value) => value !== undefined).length !== 1
   )
@@ -34,18 +34,19 @@ async function dequeueSubstitute(
       'or waitlistEntryId or substitutionId is required, but only one',
     );
   if (waitlistEntryId !== undefined) {
-    return db
-      .deleteFrom('tournamentEntries')
-      .where((eb) => eb.and({ id: waitlistEntryId, tournamentId, isWaitlisted: true }))
-      .returning(PLAYER_COLUMNS)
-      .executeTakeFirstOrThrow(() => createNotFoundError('waitlistEntryId'));
+    const entry = (await listEntries(db, tournamentId)).waitlist.find(
+      ({ id }) => id === waitlistEntryId,
+    );
+    if (!entry) throw createNotFoundError('waitlistEntryId');
+    await deleteEntries(transaction, tournament, [entry], tournament.organiserId);
+    return { userId: entry.userId, guestName: entry.guestName, hasPaid: entry.hasPaid };
   }
   if (substitutionId !== undefined) {
     return db
       .updateTable('tournamentSubstitutions')
       .set({ hasReturned: true })
       .where((eb) => eb.and({ id: substitutionId, tournamentId, hasReturned: false }))
-      .returning(PLAYER_COLUMNS)
+      .returning(['userId', 'guestName', 'hasPaid'])
       .executeTakeFirstOrThrow(() => createNotFoundError('substitutionId'));
   }
   return { userId: null, guestName, hasPaid: false };
@@ -72,18 +73,6 @@ async function canSubstitute(
   );
 }
 
-/** Returns the team of `entryId` in its game of the current round, unless that has a score. */
-async function findPlayingTeam(
-  { db }: Transaction,
-  { id, currentRound }: TournamentRow,
-  entryId: string,
-) {
-  return filterByRound((await getTournamentHistory(db, id)).games, currentRound)
-    .filter((game): boolean => !hasScore(game))
-    .flatMap(({ teamA, teamB }) => [teamA, teamB])
-    .find((team) => team.includes(entryId));
-}
-
 /** The substitute continues the entry with its points, from its first game without a score. */
 export async function substitutePlayer(
   transaction: Transaction,
@@ -102,11 +91,12 @@ export async function substitutePlayer(
     select count(*) from tournament_substitutions where tournament_id = ${tournamentId})`;
   if ((await selectValue(db, substitutionCount)) >= limit)
     throw new ApiError('substitution_limit_reached', { limit });
-  const substitute = await dequeueSubstitute(transaction, tournamentId, request);
+  const substitute = await dequeueSubstitute(transaction, tournament, request);
   if (substitute.userId && !(await canSubstitute(transaction, tournament, substitute.userId)))
     throw new ApiError('substitute_not_eligible');
 
-  const team = await findPlayingTeam(transaction, tournament, entryId);
+  const history = await getTournamentHistory(db, tournamentId);
+  const team = getFormatHandler(tournament).findPlayingTeam({ ...tournament, ...history }, entry);
   const { userId, guestName, hasPaid } = entry;
   const lastRoundNumber = team ? currentRound - 1 : currentRound;
   await db
@@ -115,7 +105,7 @@ export async function substitutePlayer(
     .execute();
   await db
     .updateTable('tournamentEntries')
-    .set({ ...substitute, isAbsent: false })
+    .set({ ...substitute, isAbsent: false, isPartnerGuest: false })
     .where('id', '=', entryId)
     .execute();
 

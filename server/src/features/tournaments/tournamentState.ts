@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { TournamentStatus } from '@padel/core/domain/tournaments/setup.ts';
+import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import type { Transaction } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
@@ -17,6 +18,7 @@ export const SUMMARY_COLUMNS = [
   'tournaments.maxPlayers',
   'tournaments.pointsPerGame',
   'tournaments.roundCount',
+  'tournaments.teamSize',
   'tournaments.minRatingMilli',
   'tournaments.maxRatingMilli',
   'tournaments.isVerifiedOnly',
@@ -27,6 +29,11 @@ export const SUMMARY_COLUMNS = [
 export const TOURNAMENT_COLUMNS = [
   ...SUMMARY_COLUMNS,
   'tournaments.courtIds',
+  'tournaments.groupCount',
+  'tournaments.qualifiersPerGroup',
+  'tournaments.hasThirdPlaceGame',
+  'tournaments.gameLength',
+  'tournaments.removedUserIds',
   'tournaments.description',
   'tournaments.chatUrl',
   'tournaments.seed',
@@ -77,6 +84,20 @@ export function assertStatus(
   ...allowedStatuses: TournamentStatus[]
 ): void {
   if (!allowedStatuses.includes(status)) throw new ApiError(ERROR_CODE_BY_STATUS[status]);
+}
+
+/** Precedes each undo. The limit bounds the players' notifications. */
+export async function countUndo(
+  { db }: Transaction,
+  { id, undoCount }: TournamentRow,
+): Promise<void> {
+  const limit = ACCOUNT_LIMITS.roundUndosPerTournament;
+  if (undoCount >= limit) throw new ApiError('round_undo_limit_reached', { limit });
+  await db
+    .updateTable('tournaments')
+    .set({ undoCount: undoCount + 1 })
+    .where('id', '=', id)
+    .execute();
 }
 
 export function assertOrganiser({ organiserId }: TournamentRow, userId: string): void {

@@ -1,32 +1,29 @@
 import { canUndoRound, isDrawOutdated } from '@padel/core/domain/tournaments/rounds.ts';
-import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { listEntries } from './entryRows.ts';
 import { getTournamentHistory } from './history.ts';
 import { notifyParticipants } from './notifications.ts';
 import { deleteLaterRounds, publishNextRound } from './rounds.ts';
-import { assertStatus, type TournamentRow } from './tournamentState.ts';
+import { assertStatus, countUndo, type TournamentRow } from './tournamentState.ts';
 
-/** Deletes the published `roundNumber`, and returns the updated row. The limit bounds the players' notifications. */
+/** Deletes the published `roundNumber`, and returns the updated row. */
 async function retractRound(
   transaction: Transaction,
   tournament: TournamentRow,
   roundNumber: number,
 ): Promise<TournamentRow> {
   const { db } = transaction;
-  const { id, currentRound, undoCount } = tournament;
+  const { id, currentRound } = tournament;
   assertStatus(tournament, 'running');
   const history = await getTournamentHistory(db, id);
   if (roundNumber < currentRound || !canUndoRound({ ...tournament, ...history }))
     throw new ApiError('round_has_scores');
-  const limit = ACCOUNT_LIMITS.roundUndosPerTournament;
-  if (undoCount >= limit) throw new ApiError('round_undo_limit_reached', { limit });
+  await countUndo(transaction, tournament);
 
   const columns = {
     status: roundNumber === 1 ? 'open' : 'running',
     currentRound: roundNumber - 1,
-    undoCount: undoCount + 1,
   } as const;
   await deleteLaterRounds(transaction, id, columns.currentRound);
   await db.updateTable('tournaments').set(columns).where('id', '=', id).execute();

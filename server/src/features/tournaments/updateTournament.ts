@@ -1,6 +1,12 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { createTimeSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
-import { allowsByes } from '@padel/core/domain/tournaments/setup.ts';
+import {
+  countSpots,
+  FORMAT_RULES,
+  getFixedSettings,
+  getTeamSize,
+} from '@padel/core/domain/tournaments/formats.ts';
+import { countTeams } from '@padel/core/domain/tournaments/teams/seeding.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import { assertUnchanged } from '../../http/assertUnchanged.ts';
@@ -9,9 +15,10 @@ import { isExemptFromLimits } from '../orders/bookerStanding.ts';
 import { assertValidSetup } from './assertValidSetup.ts';
 import { bookCourts, getCourtCosts, resolveCourts } from './courtBookings.ts';
 import { recordByes } from './effects.ts';
-import { promoteWaitlist, removeOverlappingEntries } from './entries.ts';
 import { listEntries } from './entryRows.ts';
 import { announceChange } from './notifications.ts';
+import { promoteWaitlist, removeOverlappingEntries } from './removeEntries.ts';
+import { splitPairs } from './teams/partners.ts';
 import {
   assertStatus,
   hasChanged,
@@ -26,12 +33,14 @@ const COLUMNS_FIXED_AT_START = [
   'format',
   'maxPlayers',
   'pointsPerGame',
+  'teamSize',
+  'groupCount',
+  'qualifiersPerGroup',
+  'hasThirdPlaceGame',
+  'gameLength',
 ] as const;
 
-async function assertChangeIsAllowed(
-  { db, now }: Transaction,
-  change: TournamentChange,
-): Promise<void> {
+function assertChangeIsAllowed(change: TournamentChange, now: Date): void {
   const { currentTournament, updatedTournament } = change;
   assertStatus(currentTournament, 'open', 'running');
   if (hasChanged(change, COLUMNS_FIXED_AT_START)) assertStatus(currentTournament, 'open');
@@ -44,8 +53,11 @@ async function assertChangeIsAllowed(
       'roundCount',
       `must be at least currentRound (${currentTournament.currentRound})`,
     );
-  const entryCount = (await listEntries(db, currentTournament.id)).entries.length;
-  if (updatedTournament.maxPlayers < entryCount)
+}
+
+async function assertEntriesFit({ db }: Transaction, tournament: TournamentRow): Promise<void> {
+  const entryCount = countTeams((await listEntries(db, tournament.id)).entries);
+  if (countSpots(tournament) < entryCount)
     throw new ApiError('tournament_capacity_too_low', { field: 'maxPlayers', entryCount });
 }
 
@@ -75,7 +87,7 @@ async function updateEntries(transaction: Transaction, change: TournamentChange)
   const paidCount = [...entries, ...waitlist].filter(({ hasPaid }) => hasPaid).length;
   if (paidCount > 0 && hasChanged(change, ['entryFeeTetri']))
     recordEffect({ type: 'entryFeeChanged', params: { paidCount } });
-  const absentEntries = allowsByes(tournament.format)
+  const absentEntries = FORMAT_RULES[tournament.format].allowsByes
     ? []
     : entries.filter(({ isAbsent }) => isAbsent);
   for (const { id, displayName: name } of absentEntries) {
@@ -114,12 +126,16 @@ export async function updateTournament(
     settings.startsAt ?? currentTournament.startsAt,
     durationMinutes ?? currentMinutes,
   );
-  const columns = { ...settings, ...span, ...courts };
+  const fixedSettings = getFixedSettings({ ...currentTournament, ...settings });
+  const columns = { ...settings, ...fixedSettings, ...span, ...courts };
   const updatedTournament = { ...currentTournament, ...columns };
   const change = { currentTournament, updatedTournament };
   const isExempt = await isExemptFromLimits(db, club.id, organiserId);
-  await assertChangeIsAllowed(transaction, change);
+  assertChangeIsAllowed(change, transaction.now);
   assertValidSetup(updatedTournament, isExempt);
+  if (getTeamSize(updatedTournament) < getTeamSize(currentTournament))
+    await splitPairs(transaction, updatedTournament);
+  await assertEntriesFit(transaction, updatedTournament);
   await db.updateTable('tournaments').set(columns).where('id', '=', tournamentId).execute();
   recordByes(transaction, updatedTournament, currentTournament);
 

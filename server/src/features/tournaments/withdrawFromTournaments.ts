@@ -1,11 +1,12 @@
-import { allowsByes, isActive } from '@padel/core/domain/tournaments/setup.ts';
+import { isActive } from '@padel/core/domain/tournaments/setup.ts';
 import type { Transaction } from '../../context.ts';
 import type { OrderCancellation } from '../../orderHandlers.ts';
 import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { closeWithoutOrganiser } from './closeTournament.ts';
-import { announceDeparture, removeEntry, updateEntry } from './entries.ts';
 import { findUserEntry } from './entryRows.ts';
+import { getFormatHandler } from './formatHandlers.ts';
 import { involvesUser, IS_ACTIVE } from './listTournaments.ts';
+import { announceDeparture, removeEntry } from './removeEntries.ts';
 import { lockTournament, type TournamentRow } from './tournamentState.ts';
 
 async function withdrawEntry(
@@ -18,13 +19,7 @@ async function withdrawEntry(
   await recordSubjectEffect(transaction, tournament, 'entryWithdrawn');
   if (tournament.status === 'open' || entry.isWaitlisted)
     return removeEntry(transaction, tournament, entry.id, userId);
-  if (allowsByes(tournament.format))
-    await updateEntry(
-      transaction,
-      tournament,
-      { entryId: entry.id, actorId: userId },
-      { isAbsent: true },
-    );
+  await getFormatHandler(tournament).excludePlayer(transaction, tournament, { ...entry, userId });
   await announceDeparture(transaction, tournament, userId);
 }
 

@@ -73,11 +73,12 @@ export const CAPACITY_CHECKS = {
       or (id, candidates.user_id) in (select match_id, user_id from match_seats)`,
   'a tournament is overfilled, or has both a free spot and a waitlist': `
     select * from (
-      select tournaments.id, max_players, bool_or(is_waitlisted) as has_waitlist,
-        count(*) filter (where not is_waitlisted) as entry_count
+      select tournaments.id, bool_or(is_waitlisted) as has_waitlist,
+        max_players / case format when 'groups_knockout' then team_size else 1 end as spot_count,
+        count(distinct team_id) filter (where not is_waitlisted) as team_count
       from tournaments join tournament_entries on tournament_id = tournaments.id
       group by tournaments.id) as totals
-    where entry_count > max_players or (has_waitlist and entry_count < max_players)`,
+    where team_count > spot_count or (has_waitlist and team_count < spot_count)`,
   'a game names a missing entry, or an entry plays twice in a round': `
     select entry_id, round_number
     from tournament_games cross join unnest(team_a || team_b) as entry_id

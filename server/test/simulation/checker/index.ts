@@ -11,11 +11,13 @@ import {
 } from './payments.ts';
 import { RATING_CHECKS } from './ratings.ts';
 import { SHIFT_CHECKS } from './shifts.ts';
+import { TEAM_HISTORY_CHECKS, TEAM_STATE_CHECKS } from './teams.ts';
 import { WRITE_CHECKS } from './writes.ts';
 
 /** These hold in every snapshot, even while requests run. */
 export const STATE_CHECKS = {
   ...CAPACITY_CHECKS,
+  ...TEAM_STATE_CHECKS,
   ...RATING_CHECKS,
   ...CUSTOMER_CHECKS,
   ...LEDGER_STATE_CHECKS,
@@ -28,6 +30,7 @@ export const STATE_CHECKS = {
 export const ALL_CHECKS = {
   ...STATE_CHECKS,
   ...WRITE_CHECKS,
+  ...TEAM_HISTORY_CHECKS,
   ...LEDGER_HISTORY_CHECKS,
   ...FEE_CHECKS,
   ...PAYMENT_HISTORY_CHECKS,

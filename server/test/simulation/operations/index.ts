@@ -17,6 +17,7 @@ import { roundOperations } from './rounds.ts';
 import { saleOperations } from './sales.ts';
 import { seriesOperations } from './series.ts';
 import { shiftOperations } from './shifts.ts';
+import { teamOperations } from './teams.ts';
 import { tournamentOperations } from './tournaments.ts';
 
 /**
@@ -42,6 +43,7 @@ export const OPERATIONS = Object.entries({
   ...resultOperations,
   ...tournamentOperations,
   ...roundOperations,
+  ...teamOperations,
   ...lessonOperations,
   ...accountOperations,
   ...clockOperations,

@@ -9,6 +9,27 @@ function canStartRound({ status, entries, maxPlayers, games, currentRound, round
     : status === 'running' && currentRound < roundCount && games.every(hasScore);
 }
 
+function pickUnscoredRound({ tournaments }, predicate = (_tournament) => true) {
+  return tournaments.pickItem((tournament) => {
+    const { status, games, teamGames, currentRound } = tournament;
+    const roundGames = games.filter(({ roundNumber }) => roundNumber === currentRound);
+    return (
+      status === 'running' && ![...roundGames, ...teamGames].some(hasScore) && predicate(tournament)
+    );
+  });
+}
+
+function canFinish({ status, currentRound, teamGames }) {
+  return status === 'running' && (currentRound > 1 || teamGames.slice(-1).some(hasScore));
+}
+
+/** The organiser's entry is left out: their stale request to leave would remove the substitute. */
+function pickReplaceableEntry({ tournaments, random }) {
+  const tournament = tournaments.pickItem(({ status }) => status === 'running');
+  const entry = tournament && random.pickItem(tournament.entries);
+  return entry && entry.userId !== tournament.organiser.id && { ...tournament, entry };
+}
+
 export const roundOperations = {
   startRound: {
     weight: 2.5,
@@ -45,10 +66,54 @@ export const roundOperations = {
       });
     },
   },
+  undoRound: {
+    weight: 0.5,
+    pickTarget: pickUnscoredRound,
+    executeOperation: (simulation, tournament) =>
+      changeTournament(simulation, tournament, {
+        routeKey: 'DELETE /tournaments/:tournamentId/rounds/:roundNumber',
+        params: { roundNumber: tournament.currentRound },
+        listFacts: () => [['round', `${tournament.id} ${tournament.currentRound}`, null]],
+      }),
+  },
+  redrawRound: {
+    weight: 0.5,
+    pickTarget: (simulation) => pickUnscoredRound(simulation, ({ games }) => games.length > 0),
+    executeOperation: async (simulation, tournament) => {
+      const entry = simulation.random.pickItem(tournament.entries);
+      await changeTournament(simulation, tournament, {
+        routeKey: 'PATCH /tournaments/:tournamentId/entries/:entryId',
+        params: { entryId: entry.id },
+        body: { isAbsent: !entry.isAbsent },
+        listFacts: () => [],
+      });
+      return changeTournament(simulation, tournament, {
+        routeKey: 'PUT /tournaments/:tournamentId/rounds/:roundNumber/draw',
+        params: { roundNumber: tournament.currentRound },
+        listFacts: () => [],
+      });
+    },
+  },
+  substitutePlayer: {
+    weight: 0.4,
+    pickTarget: pickReplaceableEntry,
+    executeOperation: (simulation, tournament) => {
+      const { id: entryId, userId, displayName } = tournament.entry;
+      const guestName = `Guest ${simulation.getNextIndex()}`;
+      return changeTournament(simulation, tournament, {
+        routeKey: 'POST /tournaments/:tournamentId/entries/:entryId/substitutions',
+        params: { entryId },
+        body: { guestName, expected: { userId, displayName } },
+        listFacts: () => [
+          ['entry', `${tournament.id} ${userId ?? displayName}`, null],
+          ['entry', `${tournament.id} ${guestName}`, 1],
+        ],
+      });
+    },
+  },
   finishTournament: {
     weight: 0.6,
-    pickTarget: ({ tournaments }) =>
-      tournaments.pickItem(({ status, currentRound }) => status === 'running' && currentRound > 1),
+    pickTarget: ({ tournaments }) => tournaments.pickItem(canFinish),
     executeOperation: (simulation, tournament) =>
       changeTournament(simulation, tournament, {
         routeKey: 'POST /tournaments/:tournamentId/completion',

@@ -16,14 +16,15 @@ function pickOpenTournament({ tournaments }) {
   return tournaments.pickItem(({ status }) => status === 'open');
 }
 
-function createTournament(simulation, actor, venue) {
+/** `settings` has at least the club, the courts and the start. */
+export function createTournament(simulation, actor, settings) {
   const format = simulation.random.pickItem(['americano', 'mexicano']);
   return sendWrite(simulation, {
     actor,
     routeKey: 'POST /tournaments',
     body: {
-      ...venue,
       format,
+      ...settings,
       durationMinutes: 90,
       maxPlayers: 8,
       pointsPerGame: 21,
@@ -33,7 +34,7 @@ function createTournament(simulation, actor, venue) {
     onSuccess: (tournament) => {
       simulation.tournaments.storeItem(tournament);
       const { id, startsAt, endsAt, courtPriceTetri: dueTetri } = tournament;
-      const order = { id, startsAt, endsAt, dueTetri, clubId: venue.clubId, customer: actor };
+      const order = { id, startsAt, endsAt, dueTetri, clubId: settings.clubId, customer: actor };
       // A tournament that fits into its organiser's bookings has no order.
       if (dueTetri > 0)
         storeOrder(simulation, { ...order, kind: 'tournament', status: 'confirmed' });
@@ -42,7 +43,7 @@ function createTournament(simulation, actor, venue) {
 }
 
 /** `playerKey` is a user's id or a guest's name. */
-function listEntryFacts(tournamentId, playerKey, waitlist = []) {
+export function listEntryFacts(tournamentId, playerKey, waitlist = []) {
   const key = `${tournamentId} ${playerKey}`;
   const isWaitlisted = waitlist.some(
     ({ userId, displayName }) => (userId ?? displayName) === playerKey,

@@ -1,5 +1,5 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
-import { countMissingPlayers } from '@padel/core/domain/tournaments/setup.ts';
+import { findStartRefusal, getTeamSize } from '@padel/core/domain/tournaments/formats.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { LevelTerms } from '../../../components/LevelRequirement';
@@ -13,6 +13,8 @@ import { Heading, Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import { RejectedScores } from '../RejectedScores';
 import { ScoreboardButton } from '../scoreboard/ScoreboardButton';
+import { PartnerNotices } from '../teams/entries/PartnerNotices';
+import { toSummary } from '../toSummary';
 import { TournamentCapacity } from '../TournamentCapacity';
 import { useTournamentText } from '../useTournamentText';
 import { useViewer } from '../useViewer';
@@ -27,23 +29,21 @@ export function DetailsView({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDistance } = useFormat();
-  const { title, formatLabel, timeLabel, isExpired } = useTournamentText(tournament);
-  const { isOrganiser, entryId, waitlistEntryId } = useViewer(tournament);
-  const { id, club, sport, status, startsAt, description, entries } = tournament;
-  const link = {
-    text: joinDetails(title, club.name, t('common.dateAndTime', { timestamp: startsAt })),
-    path: `/tournaments/${id}`,
-  };
+  const { title, formatLabel, timeLabel, isExpired, link } = useTournamentText(tournament);
+  const { isOrganiser, teamId, invitingTeamId } = useViewer(tournament);
+  const { id, club, sport, status, description, entries } = tournament;
 
   function renderFooter() {
-    const canStart = isOrganiser && countMissingPlayers(entries.length) === 0;
+    const canStart = isOrganiser && !findStartRefusal(tournament, entries);
     if (isExpired && !canStart) {
       const openList = () => navigation.popTo('Tabs', { screen: 'Tournaments' });
       return <Button variant="primary" label={t('tournaments.findAnother')} onPress={openList} />;
     }
+    if (invitingTeamId && !isExpired)
+      return <JoinAction tournament={tournament} teamId={invitingTeamId} />;
     const inviteButton = <ShareButton {...link} label={t('matches.invite')} />;
     if (isOrganiser) return <StartAction tournament={tournament} inviteButton={inviteButton} />;
-    if (!entryId && !waitlistEntryId) return <JoinAction tournament={tournament} />;
+    if (!teamId) return <JoinAction tournament={tournament} />;
     return entries.length < tournament.maxPlayers && inviteButton;
   }
   return (
@@ -69,15 +69,16 @@ export function DetailsView({ tournament }: { tournament: Tournament }) {
           </Text>
           <LevelTerms lead={tournament.title && formatLabel} requirement={tournament} />
         </Stack>
-        <TournamentCapacity
-          tournament={{ ...tournament, entryCount: entries.length, ownRole: null }}
-        />
+        <TournamentCapacity tournament={toSummary(tournament)} />
       </Stack>
       <RejectedScores tournamentId={id} />
       {isExpired ? (
         <Notice tone="warning" title={t('tournaments.expired')} />
       ) : (
         <OwnEntryNotice tournament={tournament} />
+      )}
+      {status === 'open' && !isExpired && getTeamSize(tournament) > 1 && (
+        <PartnerNotices tournament={tournament} />
       )}
       {description ? <Text>{description}</Text> : null}
       {!isOrganiser && <TournamentFacts tournament={tournament} />}

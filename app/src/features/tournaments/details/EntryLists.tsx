@@ -5,58 +5,46 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { Button } from '../../../ui/Button';
 import { Section } from '../../../ui/layout/Layout';
-import { ListCard } from '../../../ui/layout/List';
 import { Text } from '../../../ui/Text';
-import { useEntryNames } from '../useEntryNames';
+import { getFormatComponents } from '../formatComponents';
 import { useTournamentText } from '../useTournamentText';
 import { useViewer } from '../useViewer';
 import { EntrySheet } from './EntrySheet';
 import { GuestSheet } from './GuestSheet';
 import { JoinAction } from './JoinAction';
-import { PlayerRow } from './PlayerRow';
+import { RemovedPlayers } from './RemovedPlayers';
 import { ReplacedPlayers } from './ReplacedPlayers';
+import { useEntryText } from './useEntryText';
 
 export function EntryLists({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatPlayer } = useEntryNames(tournament);
-  const { isOrganiser, entryId, waitlistEntryId } = useViewer(tournament);
+  const { EntryRows } = getFormatComponents(tournament);
+  const { countLabel, addLabel } = useEntryText(tournament);
+  const { isOrganiser, teamId } = useViewer(tournament);
   const [isAddingGuest, setIsAddingGuest] = useState(false);
   const [openEntryId, setOpenEntryId] = useState<string>();
-  const { entries, waitlist, maxPlayers, status, sport } = tournament;
+  const { entries, waitlist, status, sport } = tournament;
   const takesEntries = !useTournamentText(tournament).isExpired && status === 'open';
   const openEntry = [...entries, ...waitlist].find(({ id }) => id === openEntryId);
   const bindProfileLink = ({ userId }: TournamentEntry) =>
     userId ? () => navigation.push('Player', { userId, sport }) : undefined;
+  const bindEntryPress = (entry: TournamentEntry) =>
+    isOrganiser ? () => setOpenEntryId(entry.id) : bindProfileLink(entry);
   const renderRows = (rows: TournamentEntry[]) => (
-    <ListCard>
-      {rows.map((entry) => (
-        <PlayerRow
-          key={entry.id}
-          player={entry}
-          name={formatPlayer(entry)}
-          onPress={isOrganiser ? () => setOpenEntryId(entry.id) : bindProfileLink(entry)}
-        />
-      ))}
-    </ListCard>
+    <EntryRows tournament={tournament} entries={rows} bindEntryPress={bindEntryPress} />
   );
   return (
     <>
-      <Section title={t('tournaments.entries.title', { entryCount: entries.length, maxPlayers })}>
+      <Section title={countLabel}>
         {entries.length > 0 && renderRows(entries)}
         {entries.length === 0 && takesEntries && (
           <Text color="textMuted">{t('tournaments.entries.empty')}</Text>
         )}
         {isOrganiser && takesEntries && (
           <>
-            {!entryId && !waitlistEntryId && (
-              <JoinAction tournament={tournament} variant="secondary" />
-            )}
-            <Button
-              icon={UserPlus}
-              label={t('tournaments.entries.addGuest')}
-              onPress={() => setIsAddingGuest(true)}
-            />
+            {!teamId && <JoinAction tournament={tournament} variant="secondary" />}
+            <Button icon={UserPlus} label={addLabel} onPress={() => setIsAddingGuest(true)} />
           </>
         )}
       </Section>
@@ -64,6 +52,7 @@ export function EntryLists({ tournament }: { tournament: Tournament }) {
       {waitlist.length > 0 && (
         <Section title={t('tournaments.entries.waitlist')}>{renderRows(waitlist)}</Section>
       )}
+      {isOrganiser && takesEntries && <RemovedPlayers tournament={tournament} />}
       {openEntry && (
         <EntrySheet
           tournament={tournament}

@@ -1,5 +1,6 @@
 import type { Tournament, TournamentEntry } from '@padel/core/contract/tournamentViews.ts';
-import { allowsByes, isActive } from '@padel/core/domain/tournaments/setup.ts';
+import { FORMAT_RULES } from '@padel/core/domain/tournaments/formats.ts';
+import { isActive } from '@padel/core/domain/tournaments/setup.ts';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -62,7 +63,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
               onChange={(hasPaid) => update.sendRequest({ params, body: { hasPaid, expected } })}
             />
           )}
-          {isEnrolled && isActive(tournament) && allowsByes(format) && (
+          {isEnrolled && isActive(tournament) && FORMAT_RULES[format].allowsByes && (
             <SwitchRow
               label={t('tournaments.entries.absent')}
               description={t('tournaments.entries.absentHint')}

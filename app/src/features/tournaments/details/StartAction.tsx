@@ -1,5 +1,5 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
-import { countMissingPlayers, listUnusedCourts } from '@padel/core/domain/tournaments/setup.ts';
+import { findStartRefusal, listUnusedCourts } from '@padel/core/domain/tournaments/formats.ts';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEffectPreview } from '../../../api/effects';
@@ -19,7 +19,7 @@ function StartSheet({ tournament, onClose }: { tournament: Tournament; onClose: 
   const { id: tournamentId, courts, entries, startsAt } = tournament;
   const [shouldRelease, setShouldRelease] = useState(false);
   const canRelease =
-    useNow() < Date.parse(startsAt) && listUnusedCourts(courts, entries.length).length > 0;
+    useNow() < Date.parse(startsAt) && listUnusedCourts(tournament, courts, entries).length > 0;
   const input = {
     params: { tournamentId, roundNumber: 1 },
     body: { releasesUnusedCourts: canRelease && shouldRelease },
@@ -64,13 +64,15 @@ type StartActionProps = {
 export function StartAction({ tournament, inviteButton }: StartActionProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const missingCount = countMissingPlayers(tournament.entries.length);
+  const refusal = findStartRefusal(tournament, tournament.entries);
   return (
     <>
-      {missingCount > 0 ? (
+      {refusal ? (
         <>
           <Text variant="caption" color="textMuted" isCentered>
-            {t('tournaments.playersMissing', { count: missingCount })}
+            {refusal.code === 'tournament_players_missing'
+              ? t('tournaments.playersMissing', { count: refusal.details.missingCount })
+              : t(`errors.${refusal.code}`, refusal.details)}
           </Text>
           {inviteButton}
         </>

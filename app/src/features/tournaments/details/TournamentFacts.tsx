@@ -9,10 +9,12 @@ import { DetailRow, ListCard, ListRow } from '../../../ui/layout/List';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import { TournamentOrders } from '../../orders/TournamentOrders';
+import { getFormatComponents } from '../formatComponents';
 
 export function TournamentFacts({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const { formatName, formatPrice } = useFormat();
+  const { Facts } = getFormatComponents(tournament);
   const { club, courts, chatUrl, entryFeeTetri } = tournament;
   return (
     <>
@@ -24,11 +26,7 @@ export function TournamentFacts({ tournament }: { tournament: Tournament }) {
           label={t('tournaments.roles.organiser')}
           value={formatName(tournament.organiser)}
         />
-        <DetailRow label={t('tournaments.rounds')} value={String(tournament.roundCount)} />
-        <DetailRow
-          label={t('tournaments.pointsPerGame')}
-          value={String(tournament.pointsPerGame)}
-        />
+        <Facts tournament={tournament} />
         <DetailRow label={t('courts.title')} value={courts.map(({ name }) => name).join(', ')} />
         {entryFeeTetri > 0 && (
           <DetailRow label={t('tournaments.feeToOrganiser')} value={formatPrice(entryFeeTetri)} />

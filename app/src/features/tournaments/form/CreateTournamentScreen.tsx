@@ -66,7 +66,7 @@ function CreationForm({ source }: { source: Tournament | undefined }) {
         </>
       }
     >
-      <RuleFields form={form}>
+      <RuleFields form={form} courtCount={selection.selectedCourts.length}>
         {source ? (
           <ClubField {...clubField} pinnedClub={source.club} />
         ) : (

@@ -77,7 +77,11 @@ function EditForm({ tournament }: { tournament: Tournament }) {
       }
     >
       {tournament.status === 'open' && (
-        <RuleFields form={form} entryCount={tournament.entries.length}>
+        <RuleFields
+          form={form}
+          courtCount={(isRescheduled ? courtIds : tournament.courts).length}
+          entries={tournament.entries}
+        >
           {canReschedule && <ScheduleFields form={form} selection={selection} />}
           {canReschedule && <CourtCosts selection={selection} editedTournament={tournament} />}
         </RuleFields>

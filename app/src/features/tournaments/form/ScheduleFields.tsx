@@ -1,8 +1,8 @@
 import type { CourtOffer } from '@padel/core/contract/tournamentViews.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
 import { getOpeningIntervals, GRID_STEP_MINUTES } from '@padel/core/domain/openingHours.ts';
-import { PLAYERS_PER_GAME } from '@padel/core/domain/tournaments/games.ts';
-import { countByes, getMaxDurationMinutes } from '@padel/core/domain/tournaments/setup.ts';
+import { countByes, countUsableCourts } from '@padel/core/domain/tournaments/formats.ts';
+import { getMaxDurationMinutes } from '@padel/core/domain/tournaments/setup.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useEarliestDate, useToday } from '../../../api/account';
@@ -25,9 +25,9 @@ function CourtFields({ form, selection }: ScheduleFieldsProps) {
   const { club, offers, schedule, disabledReason } = selection;
   if (!offers) return null;
   const isManaged = club?.kind === 'managed';
-  const courtCount = Math.min(offers.length, form.values.maxPlayers / PLAYERS_PER_GAME);
+  const courtCount = Math.min(offers.length, countUsableCourts(form.values));
   const hasEnoughCourts = offers.filter(({ refusal }) => !refusal).length >= courtCount;
-  const byeCount = countByes(form.values.maxPlayers, schedule.courtIds.length);
+  const byeCount = countByes(form.values, schedule.courtIds.length);
 
   function formatOffer({ name, refusal, priceTetri, hasOwnBooking }: CourtOffer): string {
     if (refusal) return joinDetails(name, t('bookings.unavailable'));

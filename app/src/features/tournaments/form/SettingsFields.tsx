@@ -1,40 +1,35 @@
-import {
-  PLAYER_COUNTS,
-  suggestRoundCount,
-  TOURNAMENT_FORMATS,
-  TOURNAMENT_LIMITS,
-} from '@padel/core/domain/tournaments/setup.ts';
+import type { TournamentEntry } from '@padel/core/contract/tournamentViews.ts';
+import { TOURNAMENT_FORMATS } from '@padel/core/domain/tournaments/setup.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LevelRequirementFields } from '../../../components/LevelRequirement';
-import { ChipField } from '../../../ui/fields/Chip';
 import { Field } from '../../../ui/fields/Field';
 import { MoneyField } from '../../../ui/fields/MoneyField';
-import { Stepper } from '../../../ui/fields/Stepper';
 import { TextField } from '../../../ui/fields/TextField';
 import { RadioList } from '../../../ui/layout/List';
 import { Heading } from '../../../ui/Text';
-import type { TournamentForm } from './formValues';
+import { getFormatComponents } from '../formatComponents';
+import { buildFormatChange, type TournamentForm } from './formValues';
 
-const POINTS_PER_GAME_OPTIONS = [16, 21, 24, 32, 40];
-
-function toOptions(values: readonly number[]) {
-  return values.map((value) => ({ value, label: String(value) }));
-}
-
-type RuleFieldsProps = { form: TournamentForm; entryCount?: number; children: ReactNode };
+type RuleFieldsProps = {
+  form: TournamentForm;
+  courtCount: number;
+  entries?: readonly TournamentEntry[];
+  children: ReactNode;
+};
 
 /** The settings that are immutable after the start. `children` are the fields for the club, time and courts. */
-export function RuleFields({ form, entryCount = 0, children }: RuleFieldsProps) {
+export function RuleFields({ form, courtCount, entries = [], children }: RuleFieldsProps) {
   const { t } = useTranslation();
   const { values, bindField, updateValues } = form;
-  const suggestedCount = suggestRoundCount(values);
+  const { SizeFields, PlayFields } = getFormatComponents(values);
   return (
     <>
       <Field label={t('tournaments.form.format')}>
         <RadioList
           {...bindField('format')}
+          onChange={(format) => updateValues(buildFormatChange(values, format))}
           label={t('tournaments.form.format')}
           options={TOURNAMENT_FORMATS.map((value) => ({
             value,
@@ -43,26 +38,10 @@ export function RuleFields({ form, entryCount = 0, children }: RuleFieldsProps) 
           }))}
         />
       </Field>
-      <ChipField
-        {...bindField('maxPlayers')}
-        label={t('tournaments.form.maxPlayers')}
-        options={toOptions(PLAYER_COUNTS.filter((playerCount) => playerCount >= entryCount))}
-      />
+      <SizeFields form={form} entries={entries} />
       {children}
       <Heading>{t('tournaments.form.rules')}</Heading>
-      <ChipField
-        {...bindField('pointsPerGame')}
-        label={t('tournaments.pointsPerGame')}
-        options={toOptions([...new Set([...POINTS_PER_GAME_OPTIONS, values.pointsPerGame])])}
-      />
-      <Stepper
-        {...bindField('roundCount')}
-        value={values.roundCount ?? suggestedCount}
-        label={t('tournaments.rounds')}
-        hint={t('tournaments.form.roundsHint', { minutes: values.durationMinutes, suggestedCount })}
-        min={1}
-        max={TOURNAMENT_LIMITS.roundCount}
-      />
+      <PlayFields form={form} courtCount={courtCount} />
       <LevelRequirementFields value={values} onChange={updateValues} />
     </>
   );

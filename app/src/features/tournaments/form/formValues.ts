@@ -13,38 +13,58 @@ import {
   MAX_RATING_MILLI,
   MIN_RATING_MILLI,
 } from '@padel/core/domain/ratingScale.ts';
+import { type FormatKind, getFormatKind } from '@padel/core/domain/tournaments/formats.ts';
 import { suggestRoundCount, type TournamentFormat } from '@padel/core/domain/tournaments/setup.ts';
+import {
+  DEFAULT_TEAM_SETTINGS,
+  type TeamSettings,
+} from '@padel/core/domain/tournaments/teams/teamSettings.ts';
 import type { useForm } from '../../../api/useForm';
 
-export type FormValues = LevelRequirement & {
-  format: TournamentFormat;
-  maxPlayers: number;
-  pointsPerGame: number;
-  /** Undefined follows the suggestion. */
-  roundCount: number | undefined;
-  clubId: string | undefined;
-  date: string;
-  startMinute: number;
-  durationMinutes: number;
-  /** Undefined takes the cheapest free courts. */
-  chosenCourtIds: string[] | undefined;
-  title: string;
-  description: string;
-  chatUrl: string;
-  entryFeeTetri: number | undefined;
-};
+export type FormValues = LevelRequirement &
+  TeamSettings & {
+    format: TournamentFormat;
+    maxPlayers: number;
+    pointsPerGame: number;
+    /** Undefined follows the suggestion. */
+    roundCount: number | undefined;
+    clubId: string | undefined;
+    date: string;
+    startMinute: number;
+    durationMinutes: number;
+    /** Undefined takes the cheapest free courts. */
+    chosenCourtIds: string[] | undefined;
+    title: string;
+    description: string;
+    chatUrl: string;
+    entryFeeTetri: number | undefined;
+  };
 
 export type TournamentForm = Pick<
   ReturnType<typeof useForm<'POST /tournaments', FormValues>>,
   'values' | 'updateValues' | 'bindField'
 >;
 
+const DEFAULTS_BY_KIND = {
+  rounds: { maxPlayers: 8, roundCount: undefined },
+  teams: { ...DEFAULT_TEAM_SETTINGS, maxPlayers: 16, groupCount: 2 },
+} satisfies Record<FormatKind, Partial<FormValues>>;
+
+/** A format of another kind starts from that kind's defaults. */
+export function buildFormatChange(
+  values: FormValues,
+  format: TournamentFormat,
+): Partial<FormValues> {
+  const kind = getFormatKind({ format });
+  return kind === getFormatKind(values) ? { format } : { format, ...DEFAULTS_BY_KIND[kind] };
+}
+
 export function createDefaultValues(today: string): FormValues {
   return {
+    ...DEFAULT_TEAM_SETTINGS,
+    ...DEFAULTS_BY_KIND.rounds,
     format: 'americano',
-    maxPlayers: 8,
     pointsPerGame: 24,
-    roundCount: undefined,
     clubId: undefined,
     date: addDays(today, 1),
     startMinute: 19 * 60,
@@ -67,6 +87,11 @@ export function toFormValues(tournament: Tournament): FormValues {
     maxPlayers: tournament.maxPlayers,
     pointsPerGame: tournament.pointsPerGame,
     roundCount: tournament.roundCount,
+    teamSize: tournament.teamSize,
+    groupCount: tournament.groupCount,
+    qualifiersPerGroup: tournament.qualifiersPerGroup,
+    hasThirdPlaceGame: tournament.hasThirdPlaceGame,
+    gameLength: tournament.gameLength,
     clubId: tournament.club.id,
     date: eveningDate ?? getWallDate(tournament.startsAt),
     startMinute: getWallMinute(tournament.startsAt) + (eveningDate ? MINUTES_PER_DAY : 0),

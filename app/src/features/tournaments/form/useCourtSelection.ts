@@ -1,7 +1,6 @@
 import type { CourtOffer } from '@padel/core/contract/tournamentViews.ts';
 import { buildTimestamp } from '@padel/core/domain/dates.ts';
-import { PLAYERS_PER_GAME } from '@padel/core/domain/tournaments/games.ts';
-import { findSetupViolation } from '@padel/core/domain/tournaments/setup.ts';
+import { countUsableCourts, findSetupViolation } from '@padel/core/domain/tournaments/formats.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,8 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import type { FormValues } from './formValues';
 
 /** The cheapest free courts replace any of `chosenCourtIds` that is unavailable. */
-function selectCourts(offers: CourtOffer[], { chosenCourtIds, maxPlayers }: FormValues) {
+function selectCourts(offers: CourtOffer[], values: FormValues) {
+  const { chosenCourtIds } = values;
   const getPriority = ({ id }: CourtOffer) => (chosenCourtIds?.includes(id) ? 0 : 1);
   return offers
     .filter(({ refusal }) => !refusal)
@@ -18,7 +18,7 @@ function selectCourts(offers: CourtOffer[], { chosenCourtIds, maxPlayers }: Form
       (first, second) =>
         getPriority(first) - getPriority(second) || first.priceTetri - second.priceTetri,
     )
-    .slice(0, chosenCourtIds?.length ?? maxPlayers / PLAYERS_PER_GAME);
+    .slice(0, chosenCourtIds?.length ?? countUsableCourts(values));
 }
 
 /** Quotes the form's club and time, live. The courts of `tournamentId` count as free. */

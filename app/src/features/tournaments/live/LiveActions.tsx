@@ -1,4 +1,5 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
+import { getFixedSettings } from '@padel/core/domain/tournaments/formats.ts';
 import { TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
 import Flag from 'lucide-react-native/icons/flag';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -26,6 +27,7 @@ export function LiveActions({ tournament }: { tournament: Tournament }) {
   const undo = useApiMutation('DELETE /tournaments/:tournamentId/rounds/:roundNumber');
   const { id: tournamentId, status, roundCount, currentRound: roundNumber } = tournament;
   const canControlRounds = isOrganiser && status === 'running';
+  const maxRoundCount = getFixedSettings(tournament).roundCount ?? TOURNAMENT_LIMITS.roundCount;
   const undoLabel = t(
     roundNumber === 1 ? 'tournaments.live.undoStart' : 'tournaments.live.undoRound',
   );
@@ -42,7 +44,7 @@ export function LiveActions({ tournament }: { tournament: Tournament }) {
           label={t('tournaments.scores.log')}
           onPress={() => setIsLogOpen(true)}
         />
-        {canControlRounds && roundCount < TOURNAMENT_LIMITS.roundCount && (
+        {canControlRounds && roundCount < maxRoundCount && (
           <ListRow
             icon={Plus}
             label={t('tournaments.live.addRound')}

@@ -1,3 +1,4 @@
+import { formatResult } from '@padel/core/domain/tournaments/teams/results.ts';
 import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
@@ -7,6 +8,7 @@ import { ShowMoreButton } from '../../../ui/layout/ShowMoreButton';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { formatScoredGame } from '../useTournamentText';
 
 export function ScoreLogSheet({
   tournamentId,
@@ -28,15 +30,16 @@ export function ScoreLogSheet({
             {items.length === 0 && (
               <ListRow color="textMuted" label={t('tournaments.scores.logEmpty')} />
             )}
-            {items.map(({ id, roundNumber, courtName, scoreA, scoreB, authorName, createdAt }) => (
+            {items.map(({ id, authorName, createdAt, ...edit }) => (
               <ListRow
                 key={id}
-                label={joinDetails(t('tournaments.round', { roundNumber }), courtName)}
+                label={formatScoredGame(t, edit)}
                 description={joinDetails(
                   formatTime(createdAt),
                   formatName({ displayName: authorName }),
+                  edit.isWalkover && t('teams.games.walkover'),
                 )}
-                trailing={<Text variant="heading">{`${scoreA}–${scoreB}`}</Text>}
+                trailing={<Text variant="heading">{formatResult(edit) || '–'}</Text>}
               />
             ))}
             <ShowMoreButton query={query} />

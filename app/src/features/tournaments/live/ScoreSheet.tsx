@@ -1,6 +1,7 @@
 import type { Tournament, TournamentGame } from '@padel/core/contract/tournamentViews.ts';
+import { FORMAT_RULES } from '@padel/core/domain/tournaments/formats.ts';
 import { hasScore } from '@padel/core/domain/tournaments/games.ts';
-import { findScoreViolation, hasFixedTotal } from '@padel/core/domain/tournaments/scoring.ts';
+import { findScoreViolation } from '@padel/core/domain/tournaments/scoring.ts';
 import { TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useState } from 'react';
@@ -28,6 +29,7 @@ export function ScoreSheet({ tournament, game, side: initialSide, onClose }: Sco
   const { t } = useTranslation();
   const userId = useUserId();
   const { format, pointsPerGame } = tournament;
+  const { hasFixedTotal } = FORMAT_RULES[format];
   const [operationId] = useState(createRandomId);
   const [draft, setDraft] = useState(game);
   const [activeSide, setActiveSide] = useState(initialSide);
@@ -36,14 +38,14 @@ export function ScoreSheet({ tournament, game, side: initialSide, onClose }: Sco
   const { id: gameId, roundNumber } = game;
   const courtName = getCourtName(tournament, game);
   const violation = hasScore(draft) ? findScoreViolation(draft, tournament) : undefined;
-  const hintKey = hasFixedTotal(format) ? 'oneSideHint' : 'bothSidesHint';
+  const hintKey = hasFixedTotal ? 'oneSideHint' : 'bothSidesHint';
 
   /** Fills in the other side, or moves to it, unless its points were chosen too. */
   function choosePoints(points: number) {
     const otherSide = activeSide === 'A' ? 'B' : 'A';
     const nextDraft = { ...draft, [`score${activeSide}`]: points };
     if (!chosenSides.includes(otherSide)) {
-      if (hasFixedTotal(format)) nextDraft[`score${otherSide}`] = pointsPerGame - points;
+      if (hasFixedTotal) nextDraft[`score${otherSide}`] = pointsPerGame - points;
       else setActiveSide(otherSide);
     }
     setDraft(nextDraft);
@@ -96,7 +98,7 @@ export function ScoreSheet({ tournament, game, side: initialSide, onClose }: Sco
         ))}
       </Card>
       <PointsGrid max={maxPoints} value={draft[`score${activeSide}`]} onChange={choosePoints} />
-      {!hasFixedTotal(format) && maxPoints < TOURNAMENT_LIMITS.points && (
+      {!hasFixedTotal && maxPoints < TOURNAMENT_LIMITS.points && (
         <Button
           variant="plain"
           label={t('common.showMore')}

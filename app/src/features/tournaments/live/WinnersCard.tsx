@@ -7,17 +7,19 @@ import { Card, Row, Stack } from '../../../ui/layout/Layout';
 import { Heading, Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import { useEntryNames } from '../useEntryNames';
+import { useTournamentText } from '../useTournamentText';
 
 /** Returns the texts that name the winners of a finished tournament. */
 export function useWinnerText(scoreboard: Scoreboard, maxNameLength?: number) {
   const { t } = useTranslation();
   const { formatEntries } = useEntryNames(scoreboard, maxNameLength);
+  const { formatTotal } = useTournamentText(scoreboard);
   const { format, games, standings } = scoreboard;
   const winnerIds = standings.filter(({ rank }) => rank === 1).map(({ entryId }) => entryId);
   const topCourtIds = format === 'king_of_hill' ? findTopCourtWinners(games) : undefined;
   return {
     winnerNames: formatEntries(winnerIds),
-    pointsText: t('tournaments.pointCount', { count: standings[0]?.points ?? 0 }),
+    pointsText: standings[0] && formatTotal(standings[0]),
     topCourtText:
       topCourtIds && t('tournaments.live.topCourt', { names: formatEntries(topCourtIds) }),
   };

@@ -1,5 +1,4 @@
 import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
-import { filterByRound } from '@padel/core/domain/tournaments/games.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/useApiQuery';
@@ -10,10 +9,8 @@ import { Stack } from '../../../ui/layout/Layout';
 import { PlaceholderScreen, Screen } from '../../../ui/layout/Screen';
 import { Heading, Text } from '../../../ui/Text';
 import { useIsWide } from '../../../ui/theme';
-import { GameCard } from '../live/GameCard';
-import { StandingsTable } from '../live/StandingsTable';
+import { getFormatComponents } from '../formatComponents';
 import { WinnersCard } from '../live/WinnersCard';
-import { useEntryNames } from '../useEntryNames';
 import { useTournamentText } from '../useTournamentText';
 import { TvScoreboard } from './TvScoreboard';
 
@@ -21,8 +18,8 @@ function PhoneScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { title, statusLabel, timeLabel } = useTournamentText(scoreboard);
-  const { id: tournamentId, club, status, games, currentRound } = scoreboard;
-  const byesText = useEntryNames(scoreboard).formatByes(currentRound);
+  const { id: tournamentId, club, status } = scoreboard;
+  const { PhoneBoard } = getFormatComponents(scoreboard);
   return (
     <Screen title={title}>
       <Stack gap={2}>
@@ -32,15 +29,7 @@ function PhoneScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {
         </Text>
       </Stack>
       {status === 'finished' && <WinnersCard scoreboard={scoreboard} />}
-      {status === 'running' && (
-        <Stack>
-          {filterByRound(games, currentRound).map((game) => (
-            <GameCard key={game.id} scoreboard={scoreboard} game={game} />
-          ))}
-          {byesText ? <Text color="textMuted">{byesText}</Text> : null}
-        </Stack>
-      )}
-      <StandingsTable scoreboard={scoreboard} />
+      <PhoneBoard scoreboard={scoreboard} />
       <Button
         label={t('tournaments.openPage')}
         onPress={() => navigation.popTo('Tournament', { tournamentId })}
@@ -49,7 +38,7 @@ function PhoneScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {
   );
 }
 
-export default function ScoreboardScreen({ tournamentId }: ScreenProps<'Scoreboard'>) {
+export function ScoreboardScreen({ tournamentId }: ScreenProps<'Scoreboard'>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const query = useApiQuery(

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { type Role, StyleSheet, View } from 'react-native';
+import { type Role, StyleSheet, type TextStyle, View } from 'react-native';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme';
 import { TV_SIZE, tvText } from './tvStyles';
 
-type TvNamesProps = { names: string; color?: ColorName; role?: Role };
+type TvNamesProps = { names: string; color?: ColorName; role?: Role; textStyle?: TextStyle };
 
-/** One line that scales down to its width, since a limit on letters does not bound their widths. */
-export function TvNames({ names, color, role }: TvNamesProps) {
+/** Text that scales down to its width, since a limit on letters does not bound their widths. */
+export function TvNames({ names, color, role, textStyle = tvText.body }: TvNamesProps) {
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const [textWidth, setTextWidth] = useState(0);
   const scale = textWidth > availableWidth ? availableWidth / textWidth : 1;
@@ -20,7 +20,7 @@ export function TvNames({ names, color, role }: TvNamesProps) {
       <View style={styles.line}>
         <Text
           color={color}
-          style={[tvText.body, { transformOrigin: 'left', transform: [{ scale }] }]}
+          style={[textStyle, { transformOrigin: 'left', transform: [{ scale }] }]}
           onLayout={({ nativeEvent }) => setTextWidth(nativeEvent.layout.width)}
         >
           {names}

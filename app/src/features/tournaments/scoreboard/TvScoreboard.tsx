@@ -8,10 +8,9 @@ import { IconButton } from '../../../ui/Button';
 import { Row, Stack } from '../../../ui/layout/Layout';
 import { Screen } from '../../../ui/layout/Screen';
 import { Heading, Text } from '../../../ui/Text';
+import { getFormatComponents } from '../formatComponents';
 import { useTournamentText } from '../useTournamentText';
 import { ScoreboardQrCode } from './ScoreboardQrCode';
-import { TvGames, TvWinners } from './TvGames';
-import { TvStandings } from './TvStandings';
 import { TV_SIZE, tvText } from './tvStyles';
 
 export function TvScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {
@@ -19,6 +18,7 @@ export function TvScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {
   const goBack = useGoBack();
   const { width, height } = useWindowDimensions();
   const { title, statusLabel, timeLabel } = useTournamentText(scoreboard);
+  const { TvBoard } = getFormatComponents(scoreboard);
   const scale = Math.min(width / TV_SIZE.width, height / TV_SIZE.height);
   return (
     <Screen title={title} header={<View />} isScrollable={false} isFullWidth>
@@ -43,9 +43,7 @@ export function TvScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {
             <ScoreboardQrCode scoreboard={scoreboard} size={176} />
           </Row>
           <Row gap={24} align="stretch" isFlexible>
-            {scoreboard.status === 'running' && <TvGames scoreboard={scoreboard} />}
-            {scoreboard.status === 'finished' && <TvWinners scoreboard={scoreboard} />}
-            <TvStandings scoreboard={scoreboard} />
+            <TvBoard scoreboard={scoreboard} />
           </Row>
         </Stack>
       </View>

@@ -11,4 +11,6 @@ export const tvText = StyleSheet.create({
   strong: { fontSize: 36, lineHeight: 44, fontWeight: '700' },
   body: { fontSize: 32, lineHeight: 44 },
   caption: { fontSize: 24, lineHeight: 32 },
+  dense: { fontSize: 24, lineHeight: 29 },
+  denseStrong: { fontSize: 24, lineHeight: 29, fontWeight: '700' },
 });

@@ -10,9 +10,10 @@ import { useWinnerText } from '../live/WinnersCard';
 import { useEntryNames } from '../useEntryNames';
 import { getCourtName } from '../useTournamentText';
 import { TvNames } from './TvNames';
+import { TvStandings } from './TvStandings';
 import { TV_NAME_LENGTH, tvText } from './tvStyles';
 
-export function TvGames({ scoreboard }: { scoreboard: Scoreboard }) {
+function TvGames({ scoreboard }: { scoreboard: Scoreboard }) {
   const styles = useStyles();
   const { formatEntries, formatByes } = useEntryNames(scoreboard, TV_NAME_LENGTH);
   const { games, currentRound } = scoreboard;
@@ -60,7 +61,7 @@ export function TvGames({ scoreboard }: { scoreboard: Scoreboard }) {
   );
 }
 
-export function TvWinners({ scoreboard }: { scoreboard: Scoreboard }) {
+function TvWinners({ scoreboard }: { scoreboard: Scoreboard }) {
   const styles = useStyles();
   const { winnerNames, pointsText, topCourtText } = useWinnerText(scoreboard, TV_NAME_LENGTH);
   const namesStyle = winnerNames.length > 4 * TV_NAME_LENGTH ? tvText.body : tvText.title;
@@ -83,6 +84,16 @@ export function TvWinners({ scoreboard }: { scoreboard: Scoreboard }) {
         {topCourtText}
       </Text>
     </Card>
+  );
+}
+
+export function TvRounds({ scoreboard }: { scoreboard: Scoreboard }) {
+  return (
+    <>
+      {scoreboard.status === 'running' && <TvGames scoreboard={scoreboard} />}
+      {scoreboard.status === 'finished' && <TvWinners scoreboard={scoreboard} />}
+      <TvStandings scoreboard={scoreboard} />
+    </>
   );
 }
 

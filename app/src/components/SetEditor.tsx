@@ -7,14 +7,15 @@ import {
   orientSet,
   SET_TARGET_GAMES,
   type SetScore,
+  TIE_BREAK_TARGET_POINTS,
 } from '@padel/core/domain/matchScore.ts';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/Button';
-import { ChipField } from '../../ui/fields/Chip';
-import { Field } from '../../ui/fields/Field';
-import { Stepper } from '../../ui/fields/Stepper';
-import { Row, Section, Stack } from '../../ui/layout/Layout';
-import { Tile } from '../../ui/Tile';
+import { Button } from '../ui/Button';
+import { ChipField } from '../ui/fields/Chip';
+import { Field } from '../ui/fields/Field';
+import { Stepper } from '../ui/fields/Stepper';
+import { Row, Section, Stack } from '../ui/layout/Layout';
+import { Tile } from '../ui/Tile';
 
 type SetKind = 'regular' | 'tieBreak' | 'unfinished';
 export type DraftSet = Readonly<{ kind: SetKind; score: SetScore }>;
@@ -29,7 +30,12 @@ export function createDraftSet(kind: SetKind, winnerIndex: TeamIndex): DraftSet 
   return { kind, score: orientSet(INITIAL_SCORES[kind], winnerIndex) };
 }
 
-function getWinnerIndex([gamesA, gamesB]: SetScore): TeamIndex {
+/** `score` must be that of a finished set. */
+export function toDraftSet(score: SetScore): DraftSet {
+  return { kind: Math.max(...score) >= TIE_BREAK_TARGET_POINTS ? 'tieBreak' : 'regular', score };
+}
+
+export function getWinnerIndex([gamesA, gamesB]: SetScore): TeamIndex {
   return gamesA >= gamesB ? 0 : 1;
 }
 
@@ -39,6 +45,27 @@ type ScoreInputProps = {
   onChange: (score: SetScore) => void;
 };
 
+/** Gives the higher score of `value` to the chosen team. */
+export function WinnerField({ teamNames, value, onChange }: ScoreInputProps) {
+  const { t } = useTranslation();
+  const winnerIndex = getWinnerIndex(value);
+  const winnerScore = orientSet(value, winnerIndex);
+  return (
+    <Field label={t('results.wonBy')}>
+      <Row role="radiogroup" aria-label={t('results.wonBy')} align="stretch">
+        {TEAM_INDEXES.map((teamIndex) => (
+          <Tile
+            key={teamIndex}
+            title={teamNames[teamIndex]}
+            isSelected={teamIndex === winnerIndex}
+            onPress={() => onChange(orientSet(winnerScore, teamIndex))}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
 /** Two taps, the winner and the games, give any score that ends a regular set and no other. */
 function FinalScoreInput({ teamNames, value, onChange }: ScoreInputProps) {
   const { t } = useTranslation();
@@ -46,18 +73,7 @@ function FinalScoreInput({ teamNames, value, onChange }: ScoreInputProps) {
   const winnerScore = orientSet(value, winnerIndex);
   return (
     <>
-      <Field label={t('results.wonBy')}>
-        <Row role="radiogroup" aria-label={t('results.wonBy')} align="stretch">
-          {TEAM_INDEXES.map((teamIndex) => (
-            <Tile
-              key={teamIndex}
-              title={teamNames[teamIndex]}
-              isSelected={teamIndex === winnerIndex}
-              onPress={() => onChange(orientSet(winnerScore, teamIndex))}
-            />
-          ))}
-        </Row>
-      </Field>
+      <WinnerField teamNames={teamNames} value={value} onChange={onChange} />
       <Field label={t('results.games')}>
         <Row role="radiogroup" aria-label={t('results.games')} gap={2}>
           {FINAL_SET_SCORES.map((score) => (
@@ -106,9 +122,8 @@ type SetEditorProps = Pick<ScoreInputProps, 'teamNames'> & {
 export function SetEditor({ setIndex, teamNames, value, onChange, onRemove }: SetEditorProps) {
   const { t } = useTranslation();
   const title = t('results.set', { number: setIndex + 1 });
-  const kinds: SetKind[] = allowsTieBreak(setIndex)
-    ? ['regular', 'tieBreak', 'unfinished']
-    : ['regular', 'unfinished'];
+  const kinds: SetKind[] = allowsTieBreak(setIndex) ? ['regular', 'tieBreak'] : ['regular'];
+  if (onRemove) kinds.push('unfinished');
   const inputProps = {
     teamNames,
     value: value.score,
@@ -130,7 +145,7 @@ export function SetEditor({ setIndex, teamNames, value, onChange, onRemove }: Se
             max={allowsTieBreak(setIndex) ? MAX_TIE_BREAK_POINTS : SET_TARGET_GAMES}
           />
         )}
-        {onRemove && (
+        {kinds.length > 1 && (
           <ChipField
             label={t('results.setKind')}
             options={kinds.map((kind) => ({ value: kind, label: t(`results.setKinds.${kind}`) }))}

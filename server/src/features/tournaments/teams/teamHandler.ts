@@ -1,0 +1,57 @@
+import { applyScore, canWithdraw } from '@padel/core/domain/tournaments/teams/changeDraw.ts';
+import { rankTeams } from '@padel/core/domain/tournaments/teams/rankTeams.ts';
+import { resolveDraw } from '@padel/core/domain/tournaments/teams/resolveDraw.ts';
+import { orderTeams } from '@padel/core/domain/tournaments/teams/seeding.ts';
+import { findTeamSeed, isDecided } from '@padel/core/domain/tournaments/teams/teamGames.ts';
+import { findUserEntry } from '../entryRows.ts';
+import type { FormatHandler, PlayedTournament } from '../FormatHandler.ts';
+import { getDraw, storeDrawChange } from './draw.ts';
+import { publishDraw } from './publishDraw.ts';
+import { withdrawTeam } from './withdrawals.ts';
+
+function listMemberIds({ entries }: PlayedTournament, teamId: string): string[] {
+  return entries.filter((entry) => entry.teamId === teamId).map(({ id }) => id);
+}
+
+function listProvisionalSeeds({ entries, teams }: PlayedTournament) {
+  const arrangedIds = teams.map(({ id }) => id);
+  return orderTeams(entries, arrangedIds).map((id, index) => ({
+    id,
+    seed: index + 1,
+    withdrawal: null,
+  }));
+}
+
+export const teamHandler: FormatHandler = {
+  publishRound: publishDraw,
+  storeScore: async (transaction, tournament, write) => {
+    const draw = await getDraw(transaction.db, tournament);
+    const entry = await findUserEntry(transaction.db, tournament.id, write.authorId);
+    const change = applyScore(draw, write, {
+      isOrganiser: write.authorId === tournament.organiserId,
+      seed: findTeamSeed(draw, entry?.teamId),
+    });
+    await storeDrawChange(transaction, tournament, { draw, change, actorId: write.authorId });
+  },
+  excludePlayer: async (transaction, tournament, { teamId, userId }) => {
+    const draw = await getDraw(transaction.db, tournament);
+    const seed = findTeamSeed(draw, teamId);
+    if (seed && canWithdraw(draw, seed))
+      await withdrawTeam(transaction, tournament, teamId, userId);
+  },
+  recordUnscoredGames: ({ recordEffect }, tournament) => {
+    const gameCount = resolveDraw(tournament).teamGames.filter((game) => !isDecided(game)).length;
+    if (gameCount > 0) recordEffect({ type: 'teamGamesUnplayed', params: { gameCount } });
+  },
+  findPlayingTeam: (tournament, { teamId }) => listMemberIds(tournament, teamId),
+  deriveResults: (tournament) => {
+    if (tournament.currentRound === 0)
+      return { standings: [], teams: listProvisionalSeeds(tournament), teamGames: [] };
+    const draw = resolveDraw(tournament);
+    const ranks = tournament.status === 'finished' ? rankTeams(draw) : [];
+    const standings = ranks.flatMap(({ id, rank, gamesWon }) =>
+      listMemberIds(tournament, id).map((entryId) => ({ entryId, rank, gamesWon, points: 0 })),
+    );
+    return { standings, teams: tournament.teams, teamGames: draw.teamGames };
+  },
+};
