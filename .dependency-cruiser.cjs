@@ -12,7 +12,7 @@ const FEATURE_LAYERS = [
   ['classes'],
   ['profiles', 'players', 'clubSettings', 'clubCalendar', 'linkPreviews'],
   ['clubImport', 'clubExport', 'clubReports', 'clubPage', 'privacy', 'products'],
-  ['admin', 'status', 'system', 'telegram'],
+  ['admin', 'agenda', 'status', 'system', 'telegram'],
   ['moderation'],
 ];
 
@@ -38,7 +38,7 @@ const APP_FEATURE_LAYERS = [
   ['activity', 'shifts', 'clubReports', 'clubPage'],
   ['lessons', 'players', 'clubCalendar', 'clubImport', 'admin'],
   ['classes'],
-  ['bookings', 'clubs'],
+  ['agenda', 'bookings', 'clubs'],
   ['profiles'],
 ];
 

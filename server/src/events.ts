@@ -1,5 +1,7 @@
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import type { MatchScore } from '@padel/core/domain/matchScore.ts';
 import type { CancellationReason } from '@padel/core/domain/orders.ts';
+import type { Sport } from '@padel/core/enums.ts';
 
 export type CardPayment = Readonly<{
   id: string;
@@ -40,6 +42,12 @@ export type DomainEvents = {
   /** Staff have renamed or replaced the booking's customer. */
   bookingCustomerChanged: { bookingId: string; actorId: string };
   bookingMoved: TimeSpan & { bookingId: string; courtId: string; actorId: string };
+  /** A match's result has become final, which happens once. */
+  matchScored: {
+    sport: Sport;
+    seats: readonly { seatIndex: number; userId: string | null }[];
+    score: MatchScore;
+  };
   /** Emitted once per match and transaction, after its last write to the match, its seats or its result. */
   matchChanged: { matchId: string };
 };

@@ -48,7 +48,7 @@ const SuggestionSearch = type({
   text: ShortText.to(type.string.atLeastLength(MIN_SUGGESTION_LENGTH)),
 });
 
-const LinkRequest = type({ customerId: 'string', clubName: 'string', startsAt: 'string' });
+export const LinkRequest = type({ customerId: 'string', clubName: 'string', startsAt: 'string' });
 export type LinkRequest = typeof LinkRequest.infer;
 
 export const customerRoutes = {

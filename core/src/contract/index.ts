@@ -1,5 +1,6 @@
 import { activityRoutes } from './activity.ts';
 import { adminErrors, adminRoutes } from './admin.ts';
+import { agendaRoutes } from './agenda.ts';
 import { authErrors, authRoutes } from './auth.ts';
 import { availabilityErrors, availabilityRoutes } from './availability.ts';
 import { bookingErrors, bookingRoutes } from './bookings.ts';
@@ -60,6 +61,7 @@ export const routes = {
   ...coachRoutes,
   ...slotAlertRoutes,
   ...playerRoutes,
+  ...agendaRoutes,
   ...clubSettingsRoutes,
   ...clubCalendarRoutes,
   ...activityRoutes,

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { MatchTypeSchema, RatingChangeView, ScoreView } from './matches.ts';
-import { definePage, PageQuery, SportSchema, UserSummary } from './primitives.ts';
+import { definePage, PageQuery, Participant, SportSchema, UserSummary } from './primitives.ts';
 import { Rating } from './profiles.ts';
 import type { RouteTable } from './route.ts';
 
@@ -11,8 +11,15 @@ const RecentMatch = type({
   /** The games of the player's team come first. */
   score: ScoreView,
   ratingChange: RatingChangeView.or('null'),
+  /** Null in singles. */
+  partner: Participant.or('null'),
+  opponents: Participant.array(),
 });
 export type RecentMatch = typeof RecentMatch.infer;
+
+/** Counts confirmed results, friendly ones included. The rest of `matchCount` are draws. */
+const MatchRecord = type({ matchCount: 'number', winCount: 'number', lossCount: 'number' });
+export type MatchRecord = typeof MatchRecord.infer;
 
 const PlayerProfile = UserSummary.merge({
   cityId: 'string | null',
@@ -25,6 +32,11 @@ const PlayerProfile = UserSummary.merge({
   ratingSeries: type({ ratingMilli: 'number', date: 'string' }).array(),
   /** The last 10 matches with a confirmed result, newest first. */
   recentMatches: RecentMatch.array(),
+  record: MatchRecord,
+  /** The three with whom the player has won most often, and among equals in the fewest matches. */
+  bestPartners: UserSummary.merge(MatchRecord).array(),
+  /** The caller's results with and against the player. Null on their own profile. */
+  callerRecords: type({ asPartner: MatchRecord, asOpponent: MatchRecord }).or('null'),
 });
 export type PlayerProfile = typeof PlayerProfile.infer;
 

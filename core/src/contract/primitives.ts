@@ -128,3 +128,7 @@ export const UserSummary = type({
   photoId: 'string | null',
 });
 export type UserSummary = typeof UserSummary.infer;
+
+/** An account or, if `userId` is null, a guest. */
+export const Participant = UserSummary.omit('id').merge({ userId: 'string | null' });
+export type Participant = typeof Participant.infer;

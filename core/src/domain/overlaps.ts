@@ -2,9 +2,19 @@ import type { Refusal } from './refusals.ts';
 
 export type ScheduledTime = Readonly<{ startsAt: Date | string; endsAt: Date | string }>;
 
+export const COMMITMENT_KINDS = [
+  'booking',
+  'lesson',
+  'class',
+  'enrollment',
+  'match',
+  'tournament',
+] as const;
+export type CommitmentKind = (typeof COMMITMENT_KINDS)[number];
+
 /** Something that takes a player's time. */
 export type Commitment = Readonly<{
-  kind: 'booking' | 'lesson' | 'class' | 'enrollment' | 'match' | 'tournament';
+  kind: CommitmentKind;
   id: string;
   clubId: string;
   /** A match's booking. */

@@ -1,11 +1,15 @@
-import { addMinutes } from '@padel/core/domain/dates.ts';
 import { LATE_SEATING_MINUTES } from '@padel/core/domain/matches.ts';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 /** A condition on `matches`: the row is still `open`, but `deriveMatchState` reads it as cancelled. */
-export function isPastSeatingDeadline(now: Date): RawBuilder<SqlBool> {
+export function isPastSeatingDeadline(now: Date | RawBuilder<Date>): RawBuilder<SqlBool> {
   return sql`(matches.status = 'open' and matches.starts_at <= ${now}
-    and (matches.booking_id is null or matches.ends_at <= ${addMinutes(now, -LATE_SEATING_MINUTES)}))`;
+    and (matches.booking_id is null
+      or matches.ends_at <= ${now}::timestamptz - make_interval(mins => ${sql.lit(LATE_SEATING_MINUTES)})))`;
+}
+
+export function isMatchCancelled(now: Date | RawBuilder<Date>): RawBuilder<SqlBool> {
+  return sql`(matches.status = 'cancelled' or ${isPastSeatingDeadline(now)})`;
 }
 
 /**

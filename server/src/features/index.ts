@@ -1,6 +1,7 @@
 import type { Feature } from '../feature.ts';
 import { activityFeature } from './activity/index.ts';
 import { adminFeature } from './admin/index.ts';
+import { agendaFeature } from './agenda/index.ts';
 import { authFeature } from './auth/index.ts';
 import { availabilityFeature } from './availability/index.ts';
 import { bookingsFeature } from './bookings/index.ts';
@@ -59,6 +60,7 @@ export const features: readonly Feature[] = [
   classesFeature,
   slotAlertsFeature,
   playersFeature,
+  agendaFeature,
   clubSettingsFeature,
   activityFeature,
   callsFeature,

@@ -1,4 +1,5 @@
 import type { DisputeResolution, ResultStatus } from '@padel/core/contract/matches.ts';
+import type { MatchRecord } from '@padel/core/contract/players.ts';
 import type {
   MatchCancellationReason,
   MatchStatus,
@@ -57,6 +58,8 @@ export type MatchTables = {
     afterMilli: number | null;
     kFactorMilli: number | null;
     expectedScore: number | null;
+    /** Written only by a trigger. */
+    isResultPending: GeneratedAlways<boolean>;
   };
   matchResults: {
     matchId: string;
@@ -70,6 +73,13 @@ export type MatchTables = {
     disputedBy: string | null;
     disputeReason: string | null;
     resolution: DisputeResolution | null;
+  };
+  /** The confirmed results of `userId` with or against `otherUserId`. The row with both equal is the total. */
+  playerRecords: MatchRecord & {
+    userId: string;
+    sport: Sport;
+    otherUserId: string;
+    isSameTeam: boolean;
   };
   rankingEntries: {
     userId: string;

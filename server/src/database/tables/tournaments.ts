@@ -67,6 +67,8 @@ export type TournamentTables = {
     isAbsent: Generated<boolean>;
     hasPaid: Generated<boolean>;
     createdAt: Date;
+    /** Written only by triggers. */
+    tournamentStartsAt: GeneratedAlways<Date>;
   };
   /** The player who held `entryId` until `lastRoundNumber`. */
   tournamentSubstitutions: Player & {

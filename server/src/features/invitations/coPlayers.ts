@@ -30,7 +30,7 @@ function selectParticipations(userId: string): RawBuilder<{ userId: string }> {
 }
 
 /** A condition on `users`: another active account, with no block in either direction. */
-export function isReachableBy(userId: string): RawBuilder<SqlBool> {
+export function isReachableBy(userId: string | RawBuilder<string>): RawBuilder<SqlBool> {
   return sql`(users.id <> ${userId} and users.deleted_at is null and users.suspended_at is null
     and not exists (select from user_blocks where blocker_id = ${userId} and blocked_id = users.id)
     and not exists (select from user_blocks where blocked_id = ${userId} and blocker_id = users.id))`;

@@ -87,6 +87,7 @@ export async function applyResult(
     .execute();
   const matchType = hasGuest(match) ? 'friendly' : match.matchType;
   await updateMatch(transaction, match.id, { status: 'scored', matchType });
+  await transaction.emitEvent('matchScored', { sport: match.sport, seats: match.seats, score });
   if (matchType === 'friendly') return;
   const userIds = match.seats.flatMap(({ userId }) => userId ?? []);
   await updateRatings(transaction, match, userIds, score);

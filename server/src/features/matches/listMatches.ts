@@ -31,7 +31,7 @@ import {
 } from './readMatches.ts';
 
 /** A played match with no score moves from a player's current matches to the past after this long. */
-const UNSCORED_LISTING_MINUTES = 7 * MINUTES_PER_DAY;
+export const UNSCORED_LISTING_MINUTES = 7 * MINUTES_PER_DAY;
 
 type OpenMatchParams = RowRange & {
   userId: string;

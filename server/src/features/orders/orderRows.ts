@@ -34,10 +34,18 @@ export function selectOrders(db: Database) {
     .select(({ fn }) => fn.coalesce('bookerId', 'customers.userId').as('userId'));
 }
 
+/** The two ways in which an order belongs to `userId`. Each has an index that ends with `ends_at`. */
+export function listOwnerConditions(userId: string | RawBuilder<string>): RawBuilder<SqlBool>[] {
+  return [
+    sql`orders.booker_id = ${userId}`,
+    sql`orders.booker_id is null
+      and orders.customer_id = any(array(select id from customers where user_id = ${userId}))`,
+  ];
+}
+
 /** Matches the orders whose `userId` is `userId`, through the indexes of `orders`. */
-export function belongsToUser(userId: string): RawBuilder<SqlBool> {
-  return sql`(orders.booker_id = ${userId} or orders.booker_id is null
-    and orders.customer_id = any(array(select id from customers where user_id = ${userId})))`;
+export function belongsToUser(userId: string | RawBuilder<string>): RawBuilder<SqlBool> {
+  return sql`(${sql.join(listOwnerConditions(userId), sql` or `)})`;
 }
 
 export function hasTrait(trait: OrderTrait): RawBuilder<SqlBool> {

@@ -2,6 +2,7 @@ import type { PlayerProfile } from '@padel/core/contract/players.ts';
 import { addMinutes } from '@padel/core/domain/dates.ts';
 import { getTeamIndex } from '@padel/core/domain/matches.ts';
 import { type MatchScore, orientScore } from '@padel/core/domain/matchScore.ts';
+import { findPartnerSeat } from '@padel/core/domain/matchTeams.ts';
 import { RANKING_MIN_MATCH_COUNT, RANKING_PERIOD_MINUTES } from '@padel/core/domain/ranking.ts';
 import { formatTimestamp, getLocalDate } from '@padel/core/domain/timeZones.ts';
 import type { Sport } from '@padel/core/enums.ts';
@@ -10,10 +11,12 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
 import { isMatchListed } from '../../database/matchExpressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
+import { type Occupant, OCCUPANTS } from '../matches/occupants.ts';
 import { SEAT_RATING_CHANGE } from '../matches/readMatches.ts';
 import { RATING_COLUMNS } from '../ratings/ratingStore.ts';
 import { selectRank } from './cityRanking.ts';
 import { getPlayer } from './getPlayer.ts';
+import { selectBestPartners, selectRecord } from './playerRecords.ts';
 
 const RECENT_MATCH_COUNT = 10;
 const RATING_SERIES_LENGTH = 30;
@@ -21,6 +24,7 @@ const SCORE = sql<MatchScore>`json_build_object('sets', sets, 'isLastSetUnfinish
 
 type StatisticsParams = {
   userId: string;
+  callerId: string;
   cityId: string | null;
   sport: Sport;
   now: Date;
@@ -34,6 +38,8 @@ const selectStatistics = prepareQuery((db, bindParameter: ParameterBinder<Statis
     sport: bindParameter('sport'),
     now: bindParameter('now'),
   };
+  const player = { userId: bindParameter('userId'), sport: bindParameter('sport') };
+  const caller = { ...player, userId: bindParameter('callerId') };
   const rating = db.selectFrom('ratings').select(RATING_COLUMNS).where(hasUserAndSport);
   const history = db
     .selectFrom('ratingHistory')
@@ -56,7 +62,7 @@ const selectStatistics = prepareQuery((db, bindParameter: ParameterBinder<Statis
     .innerJoin('matchResults', 'matchResults.matchId', 'matches.id')
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select(['matches.startsAt', 'timeZone', 'matchType', 'seatIndex'])
-    .select([SCORE.as('score'), SEAT_RATING_CHANGE.as('ratingChange')])
+    .select([SCORE.as('score'), SEAT_RATING_CHANGE.as('ratingChange'), OCCUPANTS.as('seats')])
     .where(isMatchListed(bindParameter('now')))
     .limit(sql.lit(RECENT_MATCH_COUNT));
   return db.selectNoFrom([
@@ -65,11 +71,20 @@ const selectStatistics = prepareQuery((db, bindParameter: ParameterBinder<Statis
     sql<number>`(select count(*) from ${qualifyingMatches} as qualifying)`.as('qualifyingCount'),
     jsonArrayFrom(history).as('history'),
     jsonArrayFrom(recentMatches).as('matches'),
+    jsonArrayFrom(selectBestPartners(db, player)).as('bestPartners'),
+    selectRecord(player).as('record'),
+    selectRecord(caller, { otherUserId: player.userId, isSameTeam: true }).as('asPartner'),
+    selectRecord(caller, { otherUserId: player.userId, isSameTeam: false }).as('asOpponent'),
   ]);
 });
 
+function listOpponents(seats: readonly Occupant[], ownSeatIndex: number): Occupant[] {
+  return seats.filter(({ seatIndex }) => getTeamIndex(seatIndex) !== getTeamIndex(ownSeatIndex));
+}
+
 export async function getPlayerProfile(
   { db, clock }: Context,
+  callerId: string,
   userId: string,
   requestedSport: Sport | undefined,
 ): Promise<PlayerProfile> {
@@ -77,15 +92,19 @@ export async function getPlayerProfile(
   const player = await getPlayer(db, userId);
   const sport = requestedSport ?? player.mainSport;
   const rankingPeriodStart = addMinutes(now, -RANKING_PERIOD_MINUTES);
-  const params = { userId, cityId: player.cityId, sport, now, rankingPeriodStart };
+  const params = { userId, callerId, cityId: player.cityId, sport, now, rankingPeriodStart };
   const [statistics] = (await selectStatistics(db, params)).rows;
   if (!statistics) throw new Error('selectStatistics must return one row');
   const { rating, cityRank, qualifyingCount, history, matches } = statistics;
+  const { record, bestPartners, asPartner, asOpponent } = statistics;
   return {
     ...player,
     sport,
     rating,
     cityRank,
+    record,
+    bestPartners,
+    callerRecords: callerId === userId ? null : { asPartner, asOpponent },
     missingMatchCount: RANKING_MIN_MATCH_COUNT - qualifyingCount,
     ratingSeries: history.toReversed().map(({ afterMilli, createdAt }) => ({
       ratingMilli: afterMilli,
@@ -95,6 +114,8 @@ export async function getPlayerProfile(
       ...match,
       startsAt: formatTimestamp(new Date(match.startsAt), match.timeZone),
       score: orientScore(match.score, getTeamIndex(match.seatIndex)),
+      partner: findPartnerSeat(match.seats, userId) ?? null,
+      opponents: listOpponents(match.seats, match.seatIndex),
     })),
   };
 }

@@ -11,7 +11,8 @@ export const playerRoutes = [
   }),
   defineRoute('GET /players/:userId', {
     access: 'user',
-    handler: ({ context, params, query }) => getPlayerProfile(context, params.userId, query.sport),
+    handler: ({ context, user, params, query }) =>
+      getPlayerProfile(context, user.id, params.userId, query.sport),
   }),
   defineRoute('GET /players/:userId/rating-history', {
     access: 'user',

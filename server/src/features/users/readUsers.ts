@@ -43,7 +43,7 @@ export function matchesNameOrPhone(
   return sql`(${matchesName} or ${containsText(phoneColumn, digits)})`;
 }
 
-const USER_SUMMARY = sql`json_build_object('id', id, 'displayName', display_name, 'photoId', photo_id)`;
+export const USER_SUMMARY = sql`json_build_object('id', id, 'displayName', display_name, 'photoId', photo_id)`;
 
 export function selectUserSummary(idColumn: string): RawBuilder<UserSummary> {
   return sql`(select ${USER_SUMMARY} from users where id = ${sql.ref(idColumn)})`;

@@ -1,4 +1,5 @@
 import { computeShares, findSeatShare, type Seating } from '@padel/core/domain/billing/shares.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { type InferResult, sql } from 'kysely';
 import { type ParameterBinder, prepareQuery } from '../../../database/prepareQuery.ts';
 import type { Database } from '../../../database/schema.ts';
@@ -52,6 +53,8 @@ const selectSeatedOrders = prepareQuery(
       where match_seats.user_id = ${bindParameter('userId')} and match_status <> 'cancelled'
         and match_seats.starts_at > ${bindParameter('now')}::timestamptz - interval '24 hours')`;
     return selectSharedOrders(db)
+      .innerJoin('clubs', 'clubs.id', 'orders.clubId')
+      .select(['clubs.name as clubName', 'clubs.timeZone'])
       .where(sql<boolean>`orders.id = any(${bookingIds})`)
       .where('bookerId', 'is distinct from', bindParameter('userId'))
       .where('orders.endsAt', '>', bindParameter('now'))
@@ -63,9 +66,16 @@ const selectSeatedOrders = prepareQuery(
 export async function listUnpaidShares(db: Database, userId: string, now: Date) {
   const { rows: orders } = await selectSeatedOrders(db, { userId, now });
   return orders.flatMap((order) => {
-    const { id: orderId, clubId, startsAt, seating } = order;
+    const { id: orderId, clubName, seating } = order;
     const share = findSeatShare(computeShares(order, now), userId);
     if (!seating || !share?.payableTetri || share.isBooker) return [];
-    return { orderId, clubId, startsAt, matchId: seating.matchId, amountTetri: share.payableTetri };
+    const startsAt = formatTimestamp(order.startsAt, order.timeZone);
+    return {
+      orderId,
+      clubName,
+      startsAt,
+      matchId: seating.matchId,
+      amountTetri: share.payableTetri,
+    };
   });
 }

@@ -1,0 +1,93 @@
+// What an agenda item shows besides its time. These selections need a `CommitmentRow` as `items` in their query.
+import type { AgendaItem } from '@padel/core/contract/agenda.ts';
+import type { ClassStudent } from '@padel/core/contract/classes.ts';
+import type { MatchScore } from '@padel/core/domain/matchScore.ts';
+import type { CommitmentKind } from '@padel/core/domain/overlaps.ts';
+import { type RawBuilder, sql } from 'kysely';
+import type { OrderRow } from '../../orderHandlers.ts';
+import { selectStudents } from '../classes/classRows.ts';
+import { selectChargeSum } from '../ledger/readLedger.ts';
+import { OCCUPANTS } from '../matches/occupants.ts';
+import { belongsToUser } from '../orders/orderRows.ts';
+import { ENTRY_COUNT } from '../tournaments/listTournaments.ts';
+
+const SHOWN_ENTRY_COUNT = 3;
+
+export type ItemDetails = Pick<AgendaItem, 'sport' | 'capacity' | 'classId' | 'title' | 'format'> &
+  Partial<Pick<AgendaItem, 'people' | 'isNoShow' | 'cancellationReason'>> & {
+    courtId?: string | null;
+    students?: ClassStudent[];
+    /** The games of team A come first. */
+    result?: MatchScore | null;
+  };
+
+function selectClassDetails(classId: RawBuilder<string>, students: RawBuilder<ClassStudent[]>) {
+  return sql`
+    select sport, court_id, title, classes.id as class_id, is_no_show, cancellation_reason, students,
+      json_build_object('playerCount', json_array_length(students), 'maxPlayers', max_students) as capacity
+    from orders, classes, lateral (select ${students} as students offset 0) as roster
+    where orders.id = items.id and classes.id = ${classId}`;
+}
+
+// A lateral subquery with "offset 0" is evaluated once, however often its column is used.
+const DETAILS_BY_KIND: Record<CommitmentKind, RawBuilder<unknown>> = {
+  booking: sql`
+    select sport, court_id, is_no_show, cancellation_reason
+    from bookings join orders using (id) join courts on courts.id = court_id
+    where bookings.id = items.id`,
+  lesson: sql`
+    select sport, court_id, is_no_show, cancellation_reason,
+      json_build_array(json_build_object('userId', users.id, 'photoId', photo_id, 'displayName',
+        case when users.id is null then (select name from customers where id = customer_id)
+          else display_name end)) as people
+    from lessons join orders using (id)
+    left join users on users.id = case items.role when 'coach' then booker_id else lessons.coach_id end
+    where lessons.id = items.id`,
+  class: selectClassDetails(sql`items.id`, selectStudents({ hasTypedNames: true })),
+  enrollment: selectClassDetails(
+    sql`(select class_id from enrollments where id = items.id)`,
+    selectStudents({ hasTypedNames: false }),
+  ),
+  match: sql`
+    select sport, (select court_id from bookings where id = matches.booking_id), people,
+      json_build_object('playerCount', json_array_length(people), 'maxPlayers', seat_count) as capacity,
+      (select json_build_object('sets', sets, 'isLastSetUnfinished', is_last_set_unfinished)
+        from match_results where match_id = matches.id and matches.status = 'scored') as result
+    from matches, lateral (select ${OCCUPANTS} as people offset 0) as occupants
+    where matches.id = items.id`,
+  tournament: sql`
+    select sport, title, format,
+      json_build_object('playerCount', ${ENTRY_COUNT}, 'maxPlayers', max_players) as capacity,
+      array(
+        select json_build_object('userId', user_id, 'photoId', photo_id,
+          'displayName', coalesce(guest_name, display_name))
+        from tournament_entries left join users on users.id = user_id
+        where tournament_id = tournaments.id and not is_waitlisted
+        order by join_order limit ${sql.lit(SHOWN_ENTRY_COUNT)}) as people
+    from tournaments where tournaments.id = items.id`,
+};
+
+export const ITEM_DETAILS = sql<ItemDetails>`case items.kind ${sql.join(
+  Object.entries(DETAILS_BY_KIND).map(
+    ([kind, details]) =>
+      sql`when ${sql.lit(kind)} then (select to_json(details) from (${details}) as details)`,
+  ),
+  sql` `,
+)} end`;
+
+export type OwnOrder = Pick<OrderRow, 'status' | 'dueTetri'> & {
+  priceTetri: number;
+  holdExpiresAt: string | null;
+};
+
+/** Selects the item's order and the bookings that it uses, as far as they belong to `userId`. */
+export function selectOwnOrders(userId: RawBuilder<string>): RawBuilder<OwnOrder[]> {
+  return sql`to_json(array(
+    select json_build_object('status', status, 'dueTetri', due_tetri,
+      'priceTetri', ${selectChargeSum()}, 'holdExpiresAt', hold_expires_at)
+    from orders
+    where id = any(array[items.id, items.booking_id]
+        || array(select id from bookings where items.kind = 'tournament' and tournament_id = items.id))
+      -- "is true" keeps the planner from the owner's indexes, which hold their whole history.
+      and ${belongsToUser(userId)} is true))`;
+}
