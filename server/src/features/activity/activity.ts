@@ -28,6 +28,7 @@ type ActivityRow = Omit<ActivityItem, 'createdAt' | 'order'> & {
 type ActivityParams = RowRange & Pick<Staff, 'clubId' | 'userId'> & { now: Date };
 
 // One transaction's events of one action and customer make one item, as do those of an import.
+// The upper bound on `created_at` only lowers the row estimate, so that the generic plan is used.
 const selectActivity = prepareQuery((db, bindParameter: ParameterBinder<ActivityParams>) => {
   const itemKey = sql`transaction_id, events.created_at, action,
     case when action <> 'imported' then customer_id end`;
@@ -42,6 +43,7 @@ const selectActivity = prepareQuery((db, bindParameter: ParameterBinder<Activity
       from order_events as events join orders on orders.id = order_id
       where events.club_id = ${bindParameter('clubId')}
         and events.created_at > ${bindParameter('now')}::timestamptz - interval '24 hours'
+        and events.created_at < ${bindParameter('now')}::timestamptz + interval '24 hours'
         and ${isAnyOf('action', ACTIVITY_ACTIONS)} and ${HAS_CLUB_CHARGE}
       window item as (partition by ${itemKey})
       order by ${itemKey}, starts_at)
