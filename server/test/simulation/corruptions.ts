@@ -13,7 +13,7 @@ const updateEntry = (assignment, condition) => updateRow('ledger_entries', assig
 const CONFIRMED_BOOKING = `kind = 'booking' and status = 'confirmed'`;
 const CARD_PAYMENT = `kind = 'payment' and method = 'card'`;
 const DESK_PAYMENT = `kind = 'payment' and received_by = 'club' and method <> 'credit'`;
-const DESK_RETURN = `kind = 'return' and received_by = 'club'`;
+const DESK_RETURN = `kind = 'return' and share_id is null and received_by = 'club'`;
 const NO_SCORE = 'score_a = null, score_b = null, finish_order = null';
 const ADD_ONE_TETRI = 'amount_tetri = amount_tetri + 1';
 const SUBTRACT_LARGE_AMOUNT = 'amount_tetri = amount_tetri - 100000000';
@@ -189,6 +189,20 @@ export const CORRUPTIONS = {
   'a desk entry between two closings is not in exactly one shift': `
     alter table shifts drop constraint shifts_are_consecutive;
     update shifts set after_entry_id = 0, last_entry_id = (select max(id) from ledger_entries)`,
+
+  'a player has paid more than their share': `update ledger_entries set amount_tetri = amount_tetri * 5 where share_id is not null`,
+  'a share was taken for what the booker had paid at the desk': `update charges set amount_tetri = 1 where kind = 'court'`,
+  "a share's status disagrees with its seat": updateRow(
+    'shares',
+    `status = 'active', user_id = null, occupant_id = gen_random_uuid(), retained_at = null`,
+  ),
+  'a released share keeps card money or credit': `
+    update shares set status = 'released', retained_at = null;
+    delete from ledger_entries where share_id is not null and kind = 'return'`,
+  "a share's stored excess is not what it holds beyond its part":
+    'update shares set excess_tetri = excess_tetri + 1',
+  'a booking that only its booker moved has another deadline than the club gives, or has left its match behind':
+    'update orders set free_cancellation_until = starts_at',
 
   'a payment has several refunds in progress':
     'update refunds set is_submitted = true, completed_at = null',

@@ -32,6 +32,7 @@ const CASE_QUERIES = [
     from charges where kind not in ('court', 'coaching', 'reversal') and amount_tetri <> 0`,
 
   `select 'card payment ' || case
+      when payments.share_id is not null then 'of a share'
       when transfers.due_tetri < 0 then 'that was no longer due'
       when payments.created_at > submitted_at then 'after booking'
       when payment_method = 'card' and paid_at = submitted_at and exists (
@@ -50,6 +51,11 @@ const CASE_QUERIES = [
   `select method || ' return by the ' || received_by from transfers where kind = 'return'`,
   `select kind || ' reversed by the ' || received_by from transfers
     where transfer_id in (select reversed_transfer_id from ledger_entries)`,
+  `select format('%s of a share %s', kind, case when method in ('card', 'credit') then 'by ' || method else 'in person' end)
+    from transfers where share_id is not null`,
+  `select 'share ' || case when is_paid_directly then 'paid directly' else status end from shares`,
+  `select case when id in (select booking_id from matches) then 'match' else 'booking' end || ' moved by its booker'
+    from bookings where move_count > 0`,
   `select 'card payment with several refunds' from refunds group by payment_id having count(*) > 1`,
   `select 'refund closed by an administrator' from refunds where closed_by is not null`,
   `select 'credit entry of kind ' || kind from credit_entries`,

@@ -2,7 +2,7 @@
 import { FEE_KINDS } from './ledgerViews.ts';
 
 /**
- * Selects each payee's least paid amount since the order's fee was last assessed, because reversing
+ * Selects the least that the customer has paid each payee since the order's fee was last assessed, because reversing
  * a payment also lowers a fee that only kept it, and whether the payee has waived the fee.
  */
 const FEE_HISTORIES = `
@@ -12,7 +12,7 @@ const FEE_HISTORIES = `
   ), lines as (
     select *, line_index > assessment_index as is_later,
       sum(paid_tetri) over (partition by order_id, payee order by line_index) as running_tetri
-    from order_lines join assessments using (order_id))
+    from order_lines join assessments using (order_id) where share_id is null)
   select order_id, payee, sum(charged_tetri) filter (where charge_kind = 'waiver') < 0 as is_waived,
     least(sum(paid_tetri) filter (where not is_later), min(running_tetri) filter (where is_later))
       as kept_tetri
@@ -38,9 +38,10 @@ export const FEE_CHECKS = {
           when cancellation_reason <> 'player' or submitted_at is null then 0
           when cancelled_at <= free_cancellation_until or ${IS_UNACCEPTED_LESSON} then 0
           when orders.kind = 'booking' and clubs.charges_late_cancellations then price_tetri
-          else least(price_tetri, kept_tetri)
+          else least(price_tetri, kept_tetri + coalesce(share_kept_tetri, 0))
         end as expected_tetri
       from payee_balances left join (${FEE_HISTORIES}) as histories using (order_id, payee)
+        left join share_totals using (order_id)
         join orders on orders.id = order_id
         join clubs on clubs.id = orders.club_id
         left join coaches on coaches.user_id = coach_id

@@ -10,6 +10,7 @@ import {
   SELECT_AUTOMATIC_RETURNS,
 } from './payments.ts';
 import { RATING_CHECKS } from './ratings.ts';
+import { MOVE_CHECKS, SHARE_STATE_CHECKS } from './shares.ts';
 import { SHIFT_CHECKS } from './shifts.ts';
 import { TEAM_HISTORY_CHECKS, TEAM_STATE_CHECKS } from './teams.ts';
 import { WRITE_CHECKS } from './writes.ts';
@@ -24,6 +25,7 @@ export const STATE_CHECKS = {
   ...CREDIT_CHECKS,
   ...SHIFT_CHECKS,
   ...PAYMENT_STATE_CHECKS,
+  ...SHARE_STATE_CHECKS,
 };
 
 /** These need a database without pending work, and the tables of `storeObservations`. */
@@ -33,6 +35,7 @@ export const ALL_CHECKS = {
   ...TEAM_HISTORY_CHECKS,
   ...LEDGER_HISTORY_CHECKS,
   ...FEE_CHECKS,
+  ...MOVE_CHECKS,
   ...PAYMENT_HISTORY_CHECKS,
 };
 

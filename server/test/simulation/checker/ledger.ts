@@ -23,12 +23,13 @@ export const LEDGER_STATE_CHECKS = {
     group by 1, 2, 3 having bool_or(kind = 'reversal') and sum(amount_tetri) <> 0`,
   'a payment in person exceeds the amount due, or a return the overpayment': `
     select * from order_transfers
-    where method <> 'card' and (kind = 'payment' and due_tetri < 0 or kind = 'return' and due_tetri > 0)`,
+    where method <> 'card' and share_id is null
+      and (kind = 'payment' and due_tetri < 0 or kind = 'return' and due_tetri > 0)`,
   "a payment covers the coach's charge before the club's": `
     select * from order_transfers where kind = 'payment' and has_coach_part and club_due_tetri > 0`,
   'a card payment that was no longer due is not refunded in full at once': `
     select transfer_id, amount_tetri from order_transfers
-      where kind = 'payment' and method = 'card' and due_tetri < 0
+      where kind = 'payment' and method = 'card' and share_id is null and due_tetri < 0
     except select payment_id, refunds.amount_tetri from refunds
       join payments on payments.id = payment_id and paid_at = refunds.created_at`,
   "a settlement changes the amount of a payee's money": `
@@ -43,12 +44,12 @@ export const LEDGER_HISTORY_CHECKS = {
         'priceTetri', sum(price_tetri), 'feeTetri', sum(fee_tetri), 'totalTetri', sum(total_tetri),
         'paidTetri', sum(paid_tetri), 'dueTetri', sum(total_tetri - paid_tetri),
         'charges', sum(total_tetri), 'transfers', sum(paid_tetri),
-        'pendingReturns', sum(greatest(0, paid_tetri - total_tetri)),
+        'pendingReturns', sum(greatest(0, paid_tetri - total_tetri, share_excess_tetri)),
         'refunds', (
           select coalesce(sum(refunds.amount_tetri), 0) from refunds
             join payments on payments.id = payment_id where payments.order_id = balances.order_id)
       ) as expected_amounts
-      from payee_balances as balances group by order_id
+      from payee_balances as balances left join share_totals using (order_id) group by order_id
     ), actual as (
       -- Each list is replaced by the sum of its amounts.
       select (body ->> 'id')::uuid as order_id, body || (

@@ -1,16 +1,19 @@
 // The ledger's card money equals the bank's, and none of it stays without a charge.
 
-/** An overpayment returns newest payment first, so each one's part is what newer payments leave. */
+/** A payer's overpayment returns newest payment first, so each one's part is what newer payments leave. */
 export const SELECT_AUTOMATIC_RETURNS = `
   with remainders as (
-    select order_id, payee, payment_id, method, sum(amount_tetri) as remaining_tetri,
-      sum(sum(amount_tetri)) over (partition by order_id, payee order by min(id) desc)
+    select order_id, payee, share_id, payment_id, method, sum(amount_tetri) as remaining_tetri,
+      sum(sum(amount_tetri)) over (partition by order_id, payee, share_id order by min(id) desc)
         - sum(amount_tetri) as newer_tetri
-    from ledger_entries where order_id is not null group by order_id, payee, payment_id, method)
-  select remainders.*, total_tetri, paid_tetri
-  from remainders join payee_balances using (order_id, payee) join orders on orders.id = order_id
-  where method in ('card', 'credit') and remaining_tetri > 0 and paid_tetri - total_tetri > newer_tetri
-    and (status = 'cancelled' or ends_at <= current_setting('simulation.now')::timestamptz)`;
+    from ledger_entries where order_id is not null group by order_id, payee, share_id, payment_id, method)
+  select remainders.*, total_tetri
+  from remainders join payee_balances using (order_id, payee) left join share_totals using (order_id)
+    left join share_balances using (order_id, share_id) join orders on orders.id = order_id
+  where method in ('card', 'credit') and remaining_tetri > 0
+    and newer_tetri < coalesce(share_balances.paid_tetri - kept_tetri,
+      payee_balances.paid_tetri - total_tetri - coalesce(share_excess_tetri, 0))
+    and (orders.status = 'cancelled' or ends_at <= current_setting('simulation.now')::timestamptz)`;
 
 export const PAYMENT_STATE_CHECKS = {
   'a payment has several refunds in progress': `

@@ -16,6 +16,7 @@ import { resultOperations } from './results.ts';
 import { roundOperations } from './rounds.ts';
 import { saleOperations } from './sales.ts';
 import { seriesOperations } from './series.ts';
+import { shareOperations } from './shares.ts';
 import { shiftOperations } from './shifts.ts';
 import { teamOperations } from './teams.ts';
 import { tournamentOperations } from './tournaments.ts';
@@ -40,6 +41,7 @@ export const OPERATIONS = Object.entries({
   ...courtBlockOperations,
   ...matchOperations,
   ...privateMatchOperations,
+  ...shareOperations,
   ...resultOperations,
   ...tournamentOperations,
   ...roundOperations,
