@@ -131,9 +131,8 @@ function registerCheckoutRoutes(
   function getPayment(params: unknown) {
     return context.db
       .selectFrom('payments')
-      .innerJoin('orders', 'orders.id', 'orderId')
-      .select(['payments.id', 'amountTetri', 'kind', 'orderId'])
-      .where('payments.id', '=', parseInput(PaymentParams, params).paymentId)
+      .select(['id', 'amountTetri'])
+      .where('id', '=', parseInput(PaymentParams, params).paymentId)
       .executeTakeFirstOrThrow(() => createNotFoundError('paymentId'));
   }
   app.get('/dev/checkout/:paymentId', (_, reply) => sendPage(reply, 'checkout.html'));

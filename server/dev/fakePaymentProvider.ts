@@ -14,7 +14,8 @@ export function createFakePaymentProvider() {
     createPayment: ({ paymentId, returnUrl }) =>
       Promise.resolve({
         providerPaymentId: paymentId,
-        checkoutUrl: new URL(`/dev/checkout/${paymentId}`, returnUrl).href,
+        checkoutUrl: new URL(`/dev/checkout/${paymentId}#${new URL(returnUrl).pathname}`, returnUrl)
+          .href,
       }),
     getPaymentStatus: ({ paymentId }) =>
       Promise.resolve(statusByPaymentId.get(paymentId) ?? 'pending'),

@@ -15,6 +15,7 @@ import { Text } from '../ui/Text';
 import type { ColorName } from '../ui/theme';
 import { useFormat } from '../ui/useFormat';
 import { describeTransfer, formatProductLine } from './orderText';
+import { findHolderName } from './shareText';
 
 type AmountLineProps = {
   label: string;
@@ -97,7 +98,15 @@ function ChargeLines({
   );
 }
 
-export function TransferLine({ transfer, action }: { transfer: Transfer; action?: ReactNode }) {
+export function TransferLine({
+  order,
+  transfer,
+  action,
+}: {
+  order: Order;
+  transfer: Transfer;
+  action?: ReactNode;
+}) {
   const { t } = useTranslation();
   const { formatDayAndTime, formatName } = useFormat();
   const { kind, actor, reason, isPending } = transfer;
@@ -105,6 +114,7 @@ export function TransferLine({ transfer, action }: { transfer: Transfer; action?
     <AmountLine
       label={describeTransfer(t, transfer)}
       caption={joinDetails(
+        findHolderName(t, order, transfer.shareId),
         isPending ? t('orders.refundPending') : undefined,
         formatDayAndTime(transfer.occurredAt),
         actor ? formatName(actor) : undefined,
@@ -121,39 +131,52 @@ function BalanceLines({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { status, dueTetri, pendingReturns } = order;
   const isOverdue = status === 'completed' || status === 'cancelled';
-  if (dueTetri > 0) {
-    const label = t(isOverdue ? 'orders.unpaid' : 'orders.due');
-    return (
-      <AmountLine
-        isStrong
-        label={label}
-        amountTetri={dueTetri}
-        color={isOverdue ? 'danger' : undefined}
-      />
-    );
-  }
-  return sumReturnsByRoute(pendingReturns).map(({ route, amountTetri }) => (
-    <AmountLine
-      key={route}
-      isStrong
-      label={t(`orders.pendingReturn.${route}`)}
-      caption={returnsAutomatically(route) && !isOverdue ? t('orders.refundAfterEnd') : undefined}
-      amountTetri={amountTetri}
-      color="warning"
-    />
-  ));
+  const shareIds = [...new Set(pendingReturns.map(({ shareId = null }) => shareId))];
+  const returns = shareIds.flatMap((id) =>
+    sumReturnsByRoute(pendingReturns.filter(({ shareId = null }) => shareId === id)).map(
+      (line) => ({ ...line, shareId: id }),
+    ),
+  );
+  return (
+    <>
+      {dueTetri > 0 && (
+        <AmountLine
+          isStrong
+          label={t(isOverdue ? 'orders.unpaid' : 'orders.due')}
+          amountTetri={dueTetri}
+          color={isOverdue ? 'danger' : undefined}
+        />
+      )}
+      {returns.map(({ route, shareId, amountTetri }) => (
+        <AmountLine
+          key={`${shareId} ${route}`}
+          isStrong
+          label={t(`orders.pendingReturn.${route}`)}
+          caption={joinDetails(
+            findHolderName(t, order, shareId),
+            returnsAutomatically(route) && !isOverdue && t('orders.refundAfterEnd'),
+          )}
+          amountTetri={amountTetri}
+          color="warning"
+        />
+      ))}
+    </>
+  );
 }
 
 /** What was charged, who paid what and how, and what is due or goes back: the same for every role. */
 export function OrderLines({
   order,
   renderProductControl,
+  payers,
   transferHeading,
   renderTransferAction,
 }: {
   order: Order;
   /** Replaces a product's quantity. */
   renderProductControl?: ProductControlRenderer;
+  /** Follows the charges. */
+  payers?: ReactNode;
   transferHeading?: ReactNode;
   renderTransferAction?: (transfer: Transfer) => ReactNode;
 }) {
@@ -161,10 +184,12 @@ export function OrderLines({
   return (
     <Stack gap={8} role="group" aria-label={t('orders.title')}>
       <ChargeLines order={order} renderProductControl={renderProductControl} />
+      {payers}
       {order.transfers.length > 0 && transferHeading}
       {order.transfers.map((transfer) => (
         <TransferLine
           key={transfer.id}
+          order={order}
           transfer={transfer}
           action={renderTransferAction?.(transfer)}
         />

@@ -1,4 +1,5 @@
 // The screens in `playerScreenChunk`, each exported under its name in `screenPaths/screens.ts`.
+export { MoveBookingScreen as MoveBooking } from '../features/bookings/MoveBookingScreen';
 export { MyBookingsScreen as MyBookings } from '../features/bookings/MyBookingsScreen';
 export { ClassesScreen as Classes } from '../features/classes/ClassesScreen';
 export { ClassScreen as Class } from '../features/classes/ClassScreen';

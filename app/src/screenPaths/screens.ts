@@ -38,6 +38,7 @@ const SCREEN_TABLE = {
     query: ['duration'],
   },
   Booking: { path: 'bookings/:bookingId', access: 'user' },
+  MoveBooking: { path: 'bookings/:bookingId/move', access: 'user' },
   MyBookings: { path: 'bookings', access: 'user', query: ['period'] },
   PaymentReturn: { path: 'payment-return/:purpose/:subjectId', access: 'public' },
   NewSlotAlert: {

@@ -45,7 +45,7 @@
           headers: { 'content-type': 'application/json' },
           body: JSON.stringify({ status: button.value }),
         });
-        location.replace(`/payment-return/${payment.kind}/${payment.orderId}`);
+        location.replace(`${location.origin}/${location.hash.slice('#/'.length)}`);
       });
     }
   </script>

@@ -32,6 +32,8 @@ type ClubSearchProps = {
   clubId: string;
   search: CourtSearch;
   onChange: (change: SearchParams) => void;
+  /** By default, a slot opens the confirmation of a new booking. */
+  onSelectSlot?: (slot: { courtId: string; startsAt: string }) => void;
 };
 
 /** A `grid` has only the courts of one sport. */
@@ -69,7 +71,7 @@ export function ClubAlertFooter({ clubId, grid, search }: ClubGridProps) {
 }
 
 /** Opens at the searched time. */
-function ClubGrid({ clubId, grid, search, onChange }: ClubGridProps) {
+function ClubGrid({ clubId, grid, search, onChange, onSelectSlot }: ClubGridProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [showsEarlierRows, setShowsEarlierRows] = useState(false);
@@ -127,8 +129,10 @@ function ClubGrid({ clubId, grid, search, onChange }: ClubGridProps) {
         rows={rows.slice(hiddenRowCount)}
         courts={courts}
         searchedMinute={window?.start}
-        onSelect={(slot) =>
-          navigation.navigate('ConfirmBooking', { ...slot, duration: String(durationMinutes) })
+        onSelect={
+          onSelectSlot ??
+          ((slot) =>
+            navigation.navigate('ConfirmBooking', { ...slot, duration: String(durationMinutes) }))
         }
         onRequestAlert={openAlert}
       />

@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { formatRatingDelta } from '../ratings/RatingDelta';
 
-/** The viewer's share of the price, and their possible rating change on their own or the first free seat. */
+/** The price of a free seat, and the viewer's possible rating change on their own or the first free seat. */
 export function MatchForecast({ match }: { match: Match }) {
   const { seats, seatCount, shareTetri, sport } = match;
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function MatchForecast({ match }: { match: Match }) {
   }
   return (
     <Card gap={8}>
-      {shareTetri !== null && (
+      {shareTetri !== null && !ownSeat && (
         <DetailRow label={t('matches.courtShare')} value={formatPrice(shareTetri)} />
       )}
       {deltasMilli && (

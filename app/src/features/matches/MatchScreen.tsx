@@ -10,6 +10,7 @@ import { useNow } from '../../state/serverTime';
 import { useUserId } from '../../state/session';
 import { IconButton } from '../../ui/Button';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
+import { SharePayment } from '../orders/shares/SharePayment';
 import { EditMatchSheet } from './EditMatchSheet';
 import { InviteeList } from './InviteeList';
 import { JoinFooter } from './JoinFooter';
@@ -23,12 +24,15 @@ import { RatingExplanation } from './RatingExplanation';
 import { ResultFooter } from './ResultFooter';
 import { Scoreboard } from './Scoreboard';
 import { ShareMatchButton } from './ShareMatchButton';
+import { SharesCard } from './shares/SharesCard';
+import { useMatchShares } from './shares/useMatchShares';
 import { useMatchRole } from './useSeating';
 
 function MatchView({ match }: { match: Match }) {
   const { t } = useTranslation();
   const action = getResultAction(match, useUserId());
   const { isOrganiser, isUpcoming, isCandidate } = useMatchRole(match);
+  const shares = useMatchShares(match);
   const [isEditing, setIsEditing] = useState(false);
   const { status, seats, result } = match;
   const isSeatingOpen = !result && status !== 'cancelled';
@@ -37,6 +41,7 @@ function MatchView({ match }: { match: Match }) {
   function renderFooter() {
     if (action) return <ResultFooter match={match} action={action} />;
     if (isCandidate) return <JoinFooter match={match} />;
+    if (shares.payment?.share.isBooker === false) return <SharePayment {...shares.payment} />;
     const doesLinkAdmit = status === 'open' && (isUpcoming || match.visibility === 'private');
     return doesLinkAdmit && <ShareMatchButton match={match} variant="primary" />;
   }
@@ -59,10 +64,12 @@ function MatchView({ match }: { match: Match }) {
       cover={<MatchCover match={match}>{isSeatingOpen && <MatchSeats match={match} />}</MatchCover>}
       footer={renderFooter()}
     >
-      {isUpcoming ? <MatchForecast match={match} /> : <MatchStatusNotice match={match} />}
+      {!isUpcoming && <MatchStatusNotice match={match} />}
       {result && result.status !== 'voided' && <Scoreboard seats={seats} score={result} />}
       {result?.status === 'confirmed' && <RatingExplanation match={match} score={result} />}
       {!isSeatingOpen && <MatchSeats match={match} />}
+      <SharesCard match={match} {...shares} />
+      {isUpcoming && <MatchForecast match={match} />}
       <InviteeList match={match} />
       <MatchInfo match={match} />
       {isUpcoming && <MatchExitActions match={match} />}

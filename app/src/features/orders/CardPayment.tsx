@@ -1,4 +1,3 @@
-import type { Order } from '@padel/core/contract/orders.ts';
 import { useAtomValue } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -17,24 +16,27 @@ import {
   startCheckout,
   useIsCheckingPayment,
 } from '../payments/checkout';
+import { getPaymentScope, type PaymentProps } from './shares/paymentScope';
 
 /** Pays what is due by card, and reports an attempt that is pending or has failed. */
-export function CardPayment({ order }: { order: Order }) {
+export function CardPayment({ order, share }: PaymentProps) {
   const { t } = useTranslation();
-  const { id: orderId, dueTetri, payment } = order;
-  const hasVisitedCheckout = useAtomValue(checkoutOrderIdAtom) === orderId;
-  const isChecking = useIsCheckingPayment(order);
+  const { id: orderId, payment } = order;
+  const { scope, checkout } = getPaymentScope({ order, share });
+  const dueTetri = share?.payableTetri ?? order.dueTetri;
+  const hasVisitedCheckout = useAtomValue(checkoutOrderIdAtom) === checkout.id;
+  const isChecking = useIsCheckingPayment(checkout);
   const [hasCreatedCheckout, setHasCreatedCheckout] = useState(false);
   const creation = useApiMutation('POST /orders/:orderId/payments', {
     isErrorInline: true,
     onSuccess: (payableOrder) => {
       store.set(checkoutOrderIdAtom, null);
       setHasCreatedCheckout(true);
-      void startCheckout(payableOrder);
+      void startCheckout({ ...checkout, payment: payableOrder.payment });
     },
   });
   const isHeld = order.status === 'held';
-  const isOpen = Boolean(payment?.checkoutUrl);
+  const isOpen = Boolean(payment?.checkoutUrl) && payment?.amountTetri === dueTetri;
   const isDeclined = payment?.status === 'failed' && (isHeld || hasVisitedCheckout);
 
   function getLabel(): string {
@@ -65,7 +67,7 @@ export function CardPayment({ order }: { order: Order }) {
         />
       )}
       <PrimaryAction
-        variant={isHeld ? 'primary' : 'subtle'}
+        variant={isHeld || share?.isBooker === false ? 'primary' : 'subtle'}
         icon={CreditCard}
         label={getLabel()}
         disabledReason={isOpen ? undefined : translateRefusal(order.refusals.card)}
@@ -73,10 +75,10 @@ export function CardPayment({ order }: { order: Order }) {
         error={creation.error}
         onPress={() =>
           isOpen
-            ? openOrderCheckout(order)
+            ? openOrderCheckout(checkout)
             : creation.sendRequest({
                 params: { orderId },
-                body: { method: 'card', expectedAmountTetri: dueTetri },
+                body: { method: 'card', scope, expectedAmountTetri: dueTetri },
               })
         }
       />

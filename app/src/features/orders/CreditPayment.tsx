@@ -1,16 +1,20 @@
-import type { Order } from '@padel/core/contract/orders.ts';
 import Coins from 'lucide-react-native/icons/coins';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { useIsCheckingPayment } from '../payments/checkout';
+import { getPaymentScope, type PaymentProps } from './shares/paymentScope';
 
 /** Pays as much of the amount due as the player's credit covers. Renders nothing without any. */
-export function CreditPayment({ order }: { order: Order }) {
+export function CreditPayment({ order, share }: PaymentProps) {
   const { t } = useTranslation();
-  const isCheckingCard = useIsCheckingPayment(order);
+  const { scope, checkout } = getPaymentScope({ order, share });
+  const isCheckingCard = useIsCheckingPayment(checkout);
   const payment = useApiMutation('POST /orders/:orderId/payments');
-  const amountTetri = Math.min(order.creditPayableTetri, order.ownCreditTetri);
+  const amountTetri = Math.min(
+    share?.payableTetri ?? order.creditPayableTetri,
+    order.ownCreditTetri,
+  );
   if (amountTetri === 0 || isCheckingCard) return null;
   return (
     <PrimaryAction
@@ -21,7 +25,7 @@ export function CreditPayment({ order }: { order: Order }) {
       onPress={() =>
         payment.sendRequest({
           params: { orderId: order.id },
-          body: { method: 'credit', expectedAmountTetri: amountTetri },
+          body: { method: 'credit', scope, expectedAmountTetri: amountTetri },
         })
       }
     />

@@ -7,7 +7,7 @@ import { closeCheckout } from '../../platform/links';
 const POLL_INTERVAL_MS = 4000;
 
 /** Reads an order, and polls it during a hold or an open checkout. It closes a checkout that has ended. */
-export function usePolledOrder(orderId: string): Query<Order> {
+export function usePolledOrder(orderId: string | undefined): Query<Order> {
   const query = useOrder(orderId);
   const hasOpenCheckout = Boolean(query.data?.payment?.checkoutUrl);
   const isAwaitingPayment = hasOpenCheckout || query.data?.status === 'held';

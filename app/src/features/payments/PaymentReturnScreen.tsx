@@ -1,5 +1,5 @@
 import { getOrderPath } from '@padel/core/domain/orderKinds.ts';
-import { RESERVING_ORDER_KINDS, type ReservingOrderKind } from '@padel/core/domain/orders.ts';
+import { RESERVING_ORDER_KINDS } from '@padel/core/domain/orders.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import { StackActions, type StackActionType } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -16,7 +16,10 @@ import { Screen } from '../../ui/layout/Screen';
 import { OpenInTelegramButton } from '../telegram/OpenInTelegramButton';
 import { checkoutOrderIdAtom } from './checkout';
 
-const SUBJECT_ACTIONS: Record<ReservingOrderKind, (id: string) => StackActionType> = {
+const SUBJECT_KINDS = [...RESERVING_ORDER_KINDS, 'match'] as const;
+
+const SUBJECT_ACTIONS: Record<(typeof SUBJECT_KINDS)[number], (id: string) => StackActionType> = {
+  match: (matchId) => StackActions.replace('Match', { matchId }),
   booking: (bookingId) => StackActions.replace('Booking', { bookingId }),
   lesson: (lessonId) => StackActions.replace('Lesson', { lessonId }),
   class: (classId) => StackActions.replace('Class', { classId }),
@@ -33,14 +36,15 @@ export function PaymentReturnScreen({ purpose, subjectId }: ScreenProps<'Payment
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const userId = useUserId();
-  const kind = parseEnum(RESERVING_ORDER_KINDS, purpose) ?? 'booking';
+  const kind = parseEnum(SUBJECT_KINDS, purpose) ?? 'booking';
   useEffect(() => {
     if (!userId) return;
     store.set(checkoutOrderIdAtom, subjectId);
     navigation.dispatch(SUBJECT_ACTIONS[kind](subjectId));
   }, [navigation, userId, kind, subjectId]);
   if (userId) return null;
-  const path = getOrderPath({ kind, id: encodeURIComponent(subjectId) });
+  const id = encodeURIComponent(subjectId);
+  const path = kind === 'match' ? `/matches/${id}` : getOrderPath({ kind, id });
   return (
     <Screen title={t('payments.title')}>
       <EmptyState

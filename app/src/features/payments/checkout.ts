@@ -4,7 +4,7 @@ import { openCheckout } from '../../platform/links';
 import { getTelegramClient } from '../../platform/telegram';
 import { store } from '../../state/store';
 
-/** The order whose checkout the user last visited. Its screen reports a pending or failed payment. */
+/** The order, or the match of the share, whose checkout the user last visited. Its screen reports a pending or failed payment. */
 export const checkoutOrderIdAtom = atom<string | null>(null);
 
 type PayableOrder = Readonly<{ id: string; payment: Payment | null }>;

@@ -7,6 +7,7 @@ export default {
     ownFreeSeat: 'You owe if nobody joins',
     freeSeat: 'The booker owes if nobody joins',
     retained: 'Left late. Goes back when a new player pays',
+    returned: 'Share returned',
     payHint: 'You can also pay at the club, until the game ends.',
     payBookerHint: 'Pay your share to whoever booked the court.',
     prepaidHint:

@@ -1,4 +1,5 @@
 import type { MoneyLine } from '@padel/core/contract/debts.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
 import { describeTransfer } from '../../../components/orderText';
@@ -28,7 +29,7 @@ function MoneyRow({ line }: { line: MoneyLine }) {
       <Text isFlexible>
         {charge &&
           (charge.kind === 'product' ? charge.productName : t(`orders.charges.${charge.kind}`))}
-        {transfer && describeTransfer(t, transfer)}
+        {transfer && joinDetails(describeTransfer(t, transfer), transfer.shareHolderName)}
         {orderDate !== date && <Text color="textMuted">{` · ${orderDate}`}</Text>}
       </Text>
       <Text

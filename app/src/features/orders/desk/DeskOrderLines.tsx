@@ -9,10 +9,13 @@ import { OrderLines } from '../../../components/OrderLines';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Section } from '../../../ui/layout/Layout';
+import { Heading } from '../../../ui/Text';
+import { DeskPayers } from './DeskPayers';
 import { AddProductAction, ProductStepper } from './OrderProducts';
 import { PaymentProgress } from './PaymentProgress';
 import { ReversalButton } from './ReversalSheet';
 import { TransferReversalSheet } from './TransferReversalSheet';
+import type { PayerSelection } from './usePayerSelection';
 
 function FeeWaiverButton({ order }: { order: Order }) {
   const { t } = useTranslation();
@@ -42,7 +45,13 @@ function WriteOffReversalButton({ order: { id: orderId, clubId } }: { order: Ord
 }
 
 /** The order's lines, with the corrections that the club can make. */
-export function DeskOrderLines({ order }: { order: Order }) {
+export function DeskOrderLines({
+  order,
+  selection,
+}: {
+  order: Order;
+  selection: PayerSelection | undefined;
+}) {
   const { t } = useTranslation();
   const hasPermission = useClubPermissions(order.clubId);
   const [reversedTransfer, setReversedTransfer] = useState<Transfer>();
@@ -50,6 +59,7 @@ export function DeskOrderLines({ order }: { order: Order }) {
   const isCheckoutOpen =
     status === 'held' || (payment?.status === 'pending' && payment.amountTetri === dueTetri);
   const hasEditableProducts = canEditProducts(order);
+  const title = t('orders.paymentsTitle');
   return (
     <Section
       title={t('orders.chargesTitle')}
@@ -60,7 +70,10 @@ export function DeskOrderLines({ order }: { order: Order }) {
         renderProductControl={
           hasEditableProducts ? (line) => <ProductStepper order={order} line={line} /> : undefined
         }
-        transferHeading={<PaymentProgress order={order} />}
+        payers={selection && <DeskPayers order={order} selection={selection} />}
+        transferHeading={
+          selection ? <Heading>{title}</Heading> : <PaymentProgress order={order} title={title} />
+        }
         renderTransferAction={(transfer) =>
           transfer.isReversible &&
           transfer.receivedBy === 'club' && (

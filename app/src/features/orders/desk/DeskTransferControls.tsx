@@ -30,7 +30,10 @@ export function DeskTransferControls({
   const mutation = useApiMutation(DESK_TRANSFER_ROUTES[deskTransfer?.direction ?? 'payment']);
   if (!deskTransfer) return null;
 
-  const { direction, method, amountTetri } = deskTransfer;
+  const { direction, ...body } = deskTransfer;
+  const { method, amountTetri } = body;
+  // Another amount is the customer's payment, whoever is selected.
+  const maxTetri = 'occupantIds' in body ? order.dueTetri : amountTetri;
   const params = { clubId: order.clubId, orderId: order.id };
   const methodField = deskTransfers.length > 1 && (
     <DeskMethodField
@@ -45,21 +48,24 @@ export function DeskTransferControls({
       <Row justify="space-between" isWrapping style={styles.summary}>
         <Text variant="heading">
           {direction === 'payment'
-            ? t('calendar.due', { dueTetri: order.dueTetri })
+            ? t('calendar.due', { dueTetri: Math.max(order.dueTetri, amountTetri) })
             : t('desk.toReturn', { amountTetri: sumAmounts(deskTransfers) })}
         </Text>
-        <InlineAction label={t('desk.otherAmount')} onPress={() => setIsSheetOpen(true)} />
+        {maxTetri > 0 && (
+          <InlineAction label={t('desk.otherAmount')} onPress={() => setIsSheetOpen(true)} />
+        )}
       </Row>
       {methodField}
       <PrimaryAction
         label={describeDeskTransfer(t, deskTransfer)}
+        disabledReason={amountTetri > 0 ? undefined : t('shares.desk.choosePayers')}
         isPending={mutation.isPending}
-        onPress={() => mutation.sendRequest({ params, body: { amountTetri, method } })}
+        onPress={() => mutation.sendRequest({ params, body })}
       />
       {isSheetOpen && (
         <OtherAmountSheet
           order={order}
-          deskTransfer={deskTransfer}
+          deskTransfer={{ ...deskTransfer, amountTetri: maxTetri }}
           methodField={methodField}
           onClose={() => setIsSheetOpen(false)}
         />

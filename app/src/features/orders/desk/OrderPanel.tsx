@@ -28,6 +28,7 @@ import { DeskTransferControls } from './DeskTransferControls';
 import { listDeskTransfers } from './deskTransfers';
 import { InlineAction } from './InlineAction';
 import { StaffNote } from './StaffNote';
+import { usePayerSelection } from './usePayerSelection';
 
 function OrderHeading({ order, caption }: { order: Order; caption: string | undefined }) {
   const { t } = useTranslation();
@@ -114,6 +115,7 @@ export function OrderPanel({
   const order = query.data;
   const isWalkIn = order?.customerName === WALK_IN_NAME;
   const customer = useCustomer(clubId, isWalkIn ? null : order?.customerId).data;
+  const selection = usePayerSelection(order);
   if (!order)
     return (
       <SidePanel title={t('orders.title')} onClose={onClose}>
@@ -121,7 +123,7 @@ export function OrderPanel({
       </SidePanel>
     );
 
-  const deskTransfers = listDeskTransfers(order, customer?.creditTetri);
+  const deskTransfers = listDeskTransfers(order, customer?.creditTetri, selection?.payment);
   const attendance =
     customer &&
     joinDetails(
@@ -152,7 +154,7 @@ export function OrderPanel({
       <OrderHeading order={order} caption={caption} />
       {!isWalkIn && <CustomerFacts order={order} customer={customer} />}
       {details}
-      <DeskOrderLines order={order} />
+      <DeskOrderLines order={order} selection={selection} />
       {isSaleKind(order.kind) ? <CancelSaleButton order={order} /> : children}
     </SidePanel>
   );

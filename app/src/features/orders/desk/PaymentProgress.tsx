@@ -5,14 +5,20 @@ import { CapacityBar } from '../../../ui/CapacityBar';
 import { Section } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 
-/** The heading of an order's payments, with a bar while only a part is paid. */
-export function PaymentProgress({ order: { paidTetri, totalTetri } }: { order: Order }) {
+/** The heading of an order's payments or payers, with a bar while only a part is paid. */
+export function PaymentProgress({
+  order: { paidTetri, totalTetri },
+  title,
+}: {
+  order: Order;
+  title: string;
+}) {
   const { t } = useTranslation();
   const isPartlyPaid = paidTetri > 0 && paidTetri < totalTetri;
   return (
     <View style={styles.heading}>
       <Section
-        title={t('orders.paymentsTitle')}
+        title={title}
         action={
           isPartlyPaid && (
             <Text variant="caption" color="textMuted">

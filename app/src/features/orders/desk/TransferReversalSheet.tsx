@@ -56,7 +56,7 @@ export function TransferReversalSheet({ order, transfer, onClose }: TransferReve
   return (
     <ReversalSheet
       form={form}
-      line={<TransferLine transfer={transfer} />}
+      line={<TransferLine order={order} transfer={transfer} />}
       reasonField={{ ...form.bindField('reason'), onChange: changeReason }}
       reasonNames={
         isPayment ? ['wrongAmount', 'wrongMethod', 'wrongOrder'] : ['wrongAmount', 'wrongOrder']
