@@ -72,3 +72,28 @@ test('offers the list instead of joining once an unstarted tournament has ended'
   await clickButton(page, 'Find another tournament');
   await expect(page).toHaveURL('/tournaments');
 });
+
+test('lets a removed player join once invited back, and names an overlap in its warning', async ({
+  scenario,
+  openApp,
+}) => {
+  const user = await scenario.createPlayer({ displayName: 'Nino' });
+  const tournament = await createTournament(scenario, { players: [user] });
+  const [{ id: entryId }] = (await tournament.getDetails()).entries;
+  await tournament.callApi('DELETE /entries/:entryId', { params: { entryId } });
+  await user.bookCourt(
+    buildSlot(await scenario.createClub(), { date: FRIDAY, startTime: '19:00' }),
+  );
+  const page = await openApp(tournament.path, { user });
+  await expect(getButton(page, 'Join tournament')).toBeDisabled();
+
+  const organiserPage = await openApp(tournament.path, { user: tournament.organiser });
+  await clickButton(organiserPage, /Invite back/);
+  await clickButton(getDialog(organiserPage), 'Invite');
+  await clickButton(page, 'Join tournament');
+  await clickButton(
+    page.getByRole('dialog', { name: 'You already have plans at this time' }),
+    'Confirm',
+  );
+  await expectText(page, "You're in");
+});
