@@ -8,26 +8,29 @@ import { DESK_METHODS } from './payeeActions.ts';
 
 const listPlayerIds = ({ seats }) => seats.flatMap(({ userId }) => userId ?? []);
 
-/** Picks a seated player of a booked match, with their share as the clients last saw it. */
+/** Picks a seated player of a booked match who, as the clients last saw it, has not paid. */
 function pickShare(simulation) {
   const { accounts, orders, random } = simulation;
+  const listShares = (match) =>
+    listPlayerIds(match).flatMap(
+      (id) => describeShare(simulation, match, accounts.getItem(id)) ?? [],
+    );
   const match = pickUpcomingMatch(
     simulation,
-    (item) => orders.getItem(item.bookingId) && listPlayerIds(item).length > 1,
+    (item) =>
+      orders.getItem(item.bookingId) &&
+      listShares(item).some(({ player }) => player.id !== item.organiserId),
   );
-  return (
-    match &&
-    describeShare(simulation, match, accounts.getItem(random.pickItem(listPlayerIds(match))))
-  );
+  return match && random.pickItem(listShares(match));
 }
 
 function describeShare({ orders }, match, player) {
   const order = orders.getItem(match.bookingId);
   const share = order.shares?.find(
-    ({ userId, payableTetri }) => userId === player.id && payableTetri > 0,
+    ({ userId, status }) => userId === player?.id && status === 'active',
   );
-  const amountTetri = share?.payableTetri ?? Math.floor(order.priceTetri / match.seatCount);
-  return amountTetri > 0 ? { match, order, player, amountTetri } : undefined;
+  const amountTetri = share?.unpaidTetri ?? Math.floor(order.priceTetri / match.seatCount);
+  return player && amountTetri > 0 ? { match, order, player, amountTetri } : undefined;
 }
 
 function payShare(simulation, { order, player, amountTetri }, method) {
@@ -82,13 +85,13 @@ const defineMove = (weight, subject, hasMatch) => ({
 
 export const shareOperations = {
   payShareByCard: {
-    weight: 2.5,
+    weight: 4,
     cases: ['payment of a share by card', 'return of a share by card'],
     pickTarget: pickShare,
     executeOperation: (simulation, share) => payShare(simulation, share, 'card'),
   },
   joinAndPayFromCredit: {
-    weight: 1.5,
+    weight: 0.8,
     cases: ['payment of a share by credit'],
     pickTarget: (simulation) => {
       const { orders } = simulation;
@@ -96,14 +99,22 @@ export const shareOperations = {
         simulation,
         ({ status, bookingId }) => status === 'open' && orders.getItem(bookingId),
       );
-      const purchase = orders.pickItem(
-        ({ kind, clubId, customer }) =>
-          kind === 'credit_purchase' && customer && clubId === match?.club.id,
+      // A booking in the app has linked its customer's record.
+      const booking = orders.pickItem(
+        ({ remainingMoveCount, customerId, clubId }) =>
+          remainingMoveCount > 0 && customerId && clubId === match?.club.id,
       );
-      return purchase && describeShare(simulation, match, purchase.customer);
+      const share = booking && describeShare(simulation, match, booking.customer);
+      return share && { ...share, customerId: booking.customerId };
     },
     executeOperation: async (simulation, share) => {
-      const { match, player } = share;
+      const { match, order, player, customerId, amountTetri } = share;
+      await changeOrder(simulation, order, 'club', {
+        routeKey: 'PUT /clubs/:clubId/customers/:customerId/credit',
+        params: { customerId },
+        body: { creditTetri: 2 * amountTetri, reason: 'Recount' },
+        listFacts: () => [],
+      });
       const seatIndex = listSeatIndexes(match).find((index) =>
         match.seats.every((seat) => seat.seatIndex !== index),
       );
@@ -130,7 +141,7 @@ export const shareOperations = {
     },
   },
   setDirectPayment: {
-    weight: 0.5,
+    weight: 1,
     cases: ['share paid directly'],
     pickTarget: pickShare,
     executeOperation: (simulation, { order, player }) =>
