@@ -10,9 +10,11 @@ export type CoachOptions = {
   clubs?: readonly { id: string }[];
   sports?: Sport[];
   bios?: Partial<Record<Language, string>>;
+  languages?: Language[];
   dailyHours?: Interval[];
   /** The price of a private lesson. */
   priceTetri?: number;
+  extraStudentPriceTetri?: number;
   isCertified?: boolean;
   isAutoAccepting?: boolean;
   certificate?: Awaited<ReturnType<typeof parseCertificate>>;
@@ -29,6 +31,8 @@ export async function insertCoach(
     sports = ['padel'],
     dailyHours = [{ start: 540, end: 1080 }],
     priceTetri = 8000,
+    languages,
+    extraStudentPriceTetri,
     isCertified = true,
     isAutoAccepting = true,
     certificate = await parseCertificate(Buffer.from('%PDF-1.7')),
@@ -37,7 +41,7 @@ export async function insertCoach(
   const bios = { en: '', ka: '', ru: '', uk: '', ...options.bios };
   await db
     .insertInto('coaches')
-    .values({ userId, sports, bios, isCertified, isAutoAccepting, createdAt })
+    .values({ userId, sports, bios, languages, isCertified, isAutoAccepting, createdAt })
     .execute();
   const status = isCertified ? 'certified' : 'pending';
   await db
@@ -52,7 +56,7 @@ export async function insertCoach(
       .execute();
   }
   const offers = [
-    { kind: 'private_lesson', durationMinutes: 60, priceTetri },
+    { kind: 'private_lesson', durationMinutes: 60, priceTetri, extraStudentPriceTetri },
     { kind: 'play_hour', durationMinutes: 60, priceTetri: priceTetri - PLAY_HOUR_DISCOUNT_TETRI },
   ] as const;
   return db

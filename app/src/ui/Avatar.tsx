@@ -17,9 +17,9 @@ function getPersonTint({ id, userId = id, displayName }: Person) {
   return getTint(userId ?? displayName ?? '');
 }
 
-function getInitials({ displayName }: Person): string {
+function getInitials({ displayName }: Person, initialCount: number): string {
   return (displayName ?? '?')
-    .split(/\s+/, 2)
+    .split(/\s+/, initialCount)
     .map((word) => Array.from(word)[0])
     .join('');
 }
@@ -27,12 +27,13 @@ function getInitials({ displayName }: Person): string {
 type AvatarProps = {
   user: Person;
   size?: number;
+  initialCount?: 1 | 2;
   style?: ViewProps['style'];
   /** A drawing behind the initials. */
   children?: ReactNode;
 };
 
-export function Avatar({ user, size = 40, style, children }: AvatarProps) {
+export function Avatar({ user, size = 40, initialCount = 2, style, children }: AvatarProps) {
   const { fill, text } = getPersonTint(user);
   return (
     <Photo
@@ -49,7 +50,7 @@ export function Avatar({ user, size = 40, style, children }: AvatarProps) {
             allowFontScaling={false}
             style={{ color: text, fontSize: Math.max(10, size * 0.36), lineHeight: size * 0.6 }}
           >
-            {getInitials(user)}
+            {getInitials(user, initialCount)}
           </Text>
         </>
       }

@@ -4,6 +4,7 @@ import { parseCertificate } from '../../src/features/coaches/certification/certi
 import { requestMembership } from '../../src/features/coaches/clubs/membership.ts';
 import { type CoachOptions, insertCoach } from '../coachFixtures.ts';
 import { insertPlayer } from '../fixtures.ts';
+import { type DemoClass, seedClass } from './classes.ts';
 import type { DemoData } from './demoData.ts';
 import { seedLessons } from './lessons.ts';
 
@@ -26,19 +27,62 @@ const BEGINNER_BIOS = {
 };
 const TACTICS_BIOS = { en: 'Match tactics, serve and footwork for players at level 3 and above.' };
 
+/** It ends as the demo coach's published hours begin. */
+const DEMO_COACH_CLASS: DemoClass = {
+  title: 'Playing off the glass',
+  dayOffset: 1,
+  startMinute: 480,
+  maxStudents: 6,
+  priceTetri: 4000,
+  playerCount: 3,
+  studentNames: ['Ana'],
+};
+
+type DemoCoach = CoachOptions & {
+  displayName: string;
+  clubIndexes: number[];
+  weeklyClass?: DemoClass;
+};
+
 /** Fictional people. `clubIndexes` index `busyClubs`. */
-const OTHER_COACHES: (CoachOptions & { displayName: string; clubIndexes: number[] })[] = [
-  { displayName: 'Elene M.', clubIndexes: [0, 3], priceTetri: 7000, bios: BEGINNER_BIOS },
+const OTHER_COACHES: DemoCoach[] = [
+  {
+    displayName: 'Elene M.',
+    clubIndexes: [0, 3],
+    priceTetri: 7000,
+    bios: BEGINNER_BIOS,
+    languages: ['ka', 'ru'],
+    weeklyClass: {
+      title: 'First steps',
+      dayOffset: 2,
+      startMinute: 600,
+      weekCount: 4,
+      maxStudents: 4,
+      priceTetri: 3500,
+      maxRatingMilli: 2500,
+      studentNames: ['Keti', 'Luka'],
+    },
+  },
   {
     displayName: 'Pablo R.',
     clubIndexes: [2],
     priceTetri: 12_000,
+    weeklyClass: {
+      title: 'Match tactics for pairs',
+      dayOffset: 4,
+      startMinute: 1140,
+      weekCount: 4,
+      maxStudents: 4,
+      priceTetri: 5000,
+      playerCount: 4,
+    },
     bios: TACTICS_BIOS,
     isAutoAccepting: false,
   },
   {
     displayName: 'Oksana T.',
     priceTetri: 7500,
+    languages: ['en', 'uk'],
     clubIndexes: [1, 7],
     sports: ['padel', 'tennis'],
     bios: BEGINNER_BIOS,
@@ -46,6 +90,7 @@ const OTHER_COACHES: (CoachOptions & { displayName: string; clubIndexes: number[
   {
     displayName: 'Vakho D.',
     priceTetri: 10_000,
+    languages: ['ka'],
     clubIndexes: [4],
     dailyHours: [{ start: 840, end: 1380 }],
     bios: TECHNIQUE_BIOS,
@@ -67,10 +112,18 @@ export async function seedCoaches(context: Context, demo: DemoData): Promise<voi
   const [lessonType] = await insertCoach(context, demo.accounts.coach.id, {
     clubs: [demo.referenceClub],
     bios: TECHNIQUE_BIOS,
+    languages: ['en', 'ka'],
+    extraStudentPriceTetri: 2000,
     certificate,
   });
   if (!lessonType) throw new Error('insertCoach must return a lesson type');
   await seedLessons(context, demo, lessonType);
+  await seedClass(
+    context,
+    demo,
+    { coachId: demo.accounts.coach.id, club: demo.referenceClub },
+    DEMO_COACH_CLASS,
+  );
 
   for (const [index, { displayName, clubIndexes, ...options }] of OTHER_COACHES.entries()) {
     const { id: coachId } = await insertPlayer(context, {
@@ -81,6 +134,8 @@ export async function seedCoaches(context: Context, demo: DemoData): Promise<voi
     });
     const clubs = demo.busyClubs.filter((_, clubIndex) => clubIndexes.includes(clubIndex));
     await insertCoach(context, coachId, { ...options, clubs, certificate });
+    if (options.weeklyClass && clubs[0])
+      await seedClass(context, demo, { coachId, club: clubs[0] }, options.weeklyClass);
     if (index === 0) await requestMembership(context, { coachId, clubId: demo.referenceClub.id });
   }
 }

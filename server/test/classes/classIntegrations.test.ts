@@ -5,7 +5,7 @@ import { listNotificationTypes } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
 import { createDeskClient } from '../support/frontDesk.ts';
 import { listTablesContaining } from '../support/personalData.ts';
-import { buildSlot } from '../support/slots.ts';
+import { buildSlot, FRIDAY } from '../support/slots.ts';
 
 const CANCELLING_WRITES = [
   ['POST /clubs/:clubId/reservations/:ownerId/revocation', 'club'],
@@ -115,6 +115,24 @@ test("exports classes and spots, and erases a deleted coach's title", async ({
   ]);
   await coach.callApi('DELETE /me');
   expect(await listTablesContaining(scenario.db, [groupClass.title])).toEqual([]);
+});
+
+test("sends a club's announcement to the students, and shows its staff the class but no spot", async ({
+  server,
+  scenario,
+}) => {
+  const { club, student, groupClass } = await createClassScenario(server, scenario);
+  const { id } = await groupClass.enrollStudent(student);
+  const desk = createDeskClient(club, await scenario.createManager(club));
+  const body = { text: 'Use the side gate', date: FRIDAY, startMinute: 600, endMinute: 720 };
+  await desk.sendClubRequest('POST /clubs/:clubId/announcements', { body });
+
+  expect(await student.listNotifications()).toMatchObject([
+    { type: 'bookings.announcement', path: `/enrollments/${id}` },
+  ]);
+  expect((await desk.sendClubRequest('GET /clubs/:clubId/activity')).items).toMatchObject([
+    { order: { kind: 'class', courtNames: ['Court 1'] } },
+  ]);
 });
 
 test('makes confirmed students co-players', async ({ server, scenario }) => {

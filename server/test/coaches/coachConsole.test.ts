@@ -228,6 +228,7 @@ test("sums the coach's share of finished lessons and kept payments per month", a
     {
       month: '2027-03-01',
       lessonCount: 4,
+      enrollmentCount: 0,
       totalTetri: 32_000,
       cardTetri: 16_000,
       cashTetri: 8000,

@@ -307,6 +307,31 @@ test('books a lesson by card, and refunds it on cancellation', async () => {
   await expect.poll(getLesson).toMatchObject({ payment: { status: 'refunded' } });
 });
 
+test('schedules a class, in which a player takes a spot by card', async () => {
+  const [player] = await createPlayers(1);
+  const coach = await signIn({ role: 'coach' });
+  const { id: classId } = await coach.callRoute('POST /classes', {
+    clubId: (await player.callRoute(`GET /coaches/${coach.id}`)).clubs[0].id,
+    sport: 'padel',
+    title: 'Volleys',
+    startsAt: '2027-03-10T15:00:00+04:00',
+    durationMinutes: 90,
+    minStudents: 2,
+    maxStudents: 4,
+    priceTetri: 4000,
+  });
+
+  const { id, payment } = await player.callRoute(`POST /classes/${classId}/enrollments`, {
+    paymentMethod: 'card',
+    expectedPriceTetri: 4000,
+  });
+  await callRoute(`POST /dev/payments/${payment.id}`, { status: 'paid' });
+  expect(await player.callRoute(`GET /orders/${id}`)).toMatchObject({
+    totalTetri: 4000,
+    dueTetri: 0,
+  });
+});
+
 test("takes an order's price at the desk and by card, returns it, and edits its customer", async () => {
   const { clubId, courts } = await getReferenceClub('2027-03-11');
   const [player] = await createPlayers(1);

@@ -37,6 +37,8 @@ test('lists only bookable coaches of the sport, with their clubs and lowest pric
       photoId: null,
       clubIds: [club.id],
       minPriceTetri: 6000,
+      languages: ['en'],
+      bioExcerpt: '',
     },
   ]);
 });

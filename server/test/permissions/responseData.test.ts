@@ -172,7 +172,8 @@ test('shows phone numbers, notes and links only to those whom they concern', asy
   expect(viewersByName).toEqual({
     playerPhone: ['player', 'coach', 'manager', 'receptionist', 'admin'],
     managerPhone: ['manager', 'admin'],
-    coachPhone: ['coach', 'admin'],
+    // The court of a class makes its coach a customer of the club.
+    coachPhone: ['coach', 'manager', 'receptionist', 'admin'],
     walkInPhone: ['manager', 'receptionist', 'admin'],
     hiddenClubPhone: ['manager', 'admin'],
     playerTelegramId: ['player'],

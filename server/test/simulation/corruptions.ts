@@ -21,6 +21,10 @@ const SUBTRACT_LARGE_AMOUNT = 'amount_tetri = amount_tetri - 100000000';
 export const CORRUPTIONS = {
   'a court is booked twice': `update orders set ends_at = 'infinity' where ${CONFIRMED_BOOKING}`,
   'a coach is booked twice': `update orders set ends_at = 'infinity' where kind = 'lesson'`,
+  'a class is overfilled, or is cancelled and has a student': `
+    update orders set status = 'confirmed', cancellation_reason = null
+    where kind = 'enrollment' and submitted_at is not null`,
+  "an enrollment's seat disagrees with its order": 'update enrollments set seat_index = null',
   'a player sits in two matches at once': `
     alter table match_seats drop constraint match_seats_no_overlap;
     update matches set status = 'full', ends_at = 'infinity' where status = 'scored'`,

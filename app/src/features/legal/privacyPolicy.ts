@@ -6,7 +6,7 @@ export const privacyPolicy: LegalDocument = {
     en: [
       [
         'What we keep',
-        'The operator named above ("we") is responsible for your data. We keep your phone number or Telegram id, name, photo, language and city; your ratings, bookings, payments, matches, tournaments and lessons; and your notifications, alerts, reports and blocks. For a coach, we also keep the profile and certificate.',
+        'The operator named above ("we") is responsible for your data. We keep your phone number or Telegram id, name, photo, language and city; your ratings, bookings, payments, matches, tournaments, lessons and classes; and your notifications, alerts, reports and blocks. For a coach, we also keep the profile and certificate.',
         'When you ask for a sign-in code, we record your network address to prevent abuse. If you allow notifications, we keep a delivery address for your device.',
         'If the app fails, it sends us the type of error, the screen, the position in our code, and its platform and version. This report says nothing about you, and we keep it for 30 days.',
       ],
@@ -25,7 +25,7 @@ export const privacyPolicy: LegalDocument = {
       ],
       [
         'Customer records',
-        "Each club, and each coach with whom you have a lesson, can have a record of you with your name, phone number, bookings, charges, payments and missed visits. A club's staff can add a note. Other clubs do not see that record.",
+        "Each club, and each coach with whom you have a lesson or a class, can have a record of you with your name, phone number, bookings, charges, payments and missed visits. A club's staff can add a note. Other clubs do not see that record.",
         'If a club or a coach enters your number, we ask whether the booking is yours. The record joins your account only when you say so, or book there in the app. Until then they cannot tell that you have an account. If you answer "Not mine", the number is removed from the record, and they are told that it was wrong.',
       ],
       [

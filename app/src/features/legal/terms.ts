@@ -19,7 +19,7 @@ export const terms: LegalDocument = {
       ],
       [
         'Cancellations and refunds',
-        "You can cancel a court for free within 10 minutes of booking, or until the club's deadline shown on the booking. You can cancel a lesson for free until the end of the day before it, or while the coach has not accepted it.",
+        "You can cancel a court for free within 10 minutes of booking, or until the club's deadline shown on the booking. You can cancel a lesson or a spot in a class for free until the end of the day before it, or while the coach has not accepted it.",
         "If you cancel later or don't come, the fee is what you have already paid by any method, up to the price. A club may instead charge a court's whole price, even if you have not paid yet: you are then told before you confirm. A club or a coach can waive their own fee.",
         'If the club or the coach cancels, there is no fee. Money goes back the way that it came. A card payment returns to the same card automatically, and your bank may take several days to show it. Any other payment is returned by the club or the coach who received it.',
       ],

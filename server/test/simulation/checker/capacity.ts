@@ -1,8 +1,9 @@
-// No court or coach is booked twice, no blocked time is free or booked, and no match or tournament is overfilled.
+// No court or coach is booked twice, no blocked time is free or booked, and no class, match or tournament is overfilled.
 
 const COURT_USERS = `(
   select id, court_id, starts_at, ends_at, status from orders
-    join (select id, court_id from bookings union all select id, court_id from lessons) as courts using (id)
+    join (select id, court_id from bookings union all select id, court_id from lessons
+      union all select id, court_id from classes) as courts using (id)
   where court_id is not null)`;
 
 /** Selects the rows of `source` that start before an earlier row with the same `column` ends. */
@@ -22,7 +23,7 @@ export const CAPACITY_CHECKS = {
   ),
   'a coach is booked twice': selectOverlaps(
     'coach_id',
-    `select id, coach_id, starts_at, ends_at from orders where kind = 'lesson' and status <> 'cancelled'`,
+    `select id, coach_id, starts_at, ends_at from orders where kind in ('lesson', 'class') and status <> 'cancelled'`,
   ),
   'a player sits in two matches at once': selectOverlaps(
     'user_id',
@@ -33,7 +34,7 @@ export const CAPACITY_CHECKS = {
     select id, court_id, starts_at, ends_at from ${COURT_USERS} as owners where status = 'confirmed'
     except select owner_id, court_id, starts_at, ends_at from reservations`,
   'a reservation has no booking or lesson': `
-    select owner_id, court_id, starts_at, ends_at from reservations where kind in ('booking', 'lesson')
+    select owner_id, court_id, starts_at, ends_at from reservations where kind in ('booking', 'lesson', 'class')
     except select id, court_id, starts_at, ends_at from ${COURT_USERS} as owners
       where status <> 'cancelled'`,
   'a court block leaves some of its time free': `
@@ -60,6 +61,13 @@ export const CAPACITY_CHECKS = {
       select coalesce(range_agg(tstzrange(starts_at, ends_at)), '{}') from reservations
       where court_id = court and owner_id in (
         select tournaments.id union all select id from bookings where tournament_id = tournaments.id))`,
+  'a class is overfilled, or is cancelled and has a student': `
+    select class_id from enrollments join orders using (id)
+      join classes on classes.id = class_id join orders as class_orders on class_orders.id = class_id
+    where orders.status <> 'cancelled' group by class_id
+    having count(*) > min(max_students) or bool_or(class_orders.status = 'cancelled')`,
+  "an enrollment's seat disagrees with its order": `
+    select id from enrollments join orders using (id) where (seat_index is null) <> (status = 'cancelled')`,
   "a match's status disagrees with its seat count": `
     select id, status, count(match_id) from matches left join match_seats on match_id = id
     where status <> 'cancelled' group by id

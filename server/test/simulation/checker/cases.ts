@@ -18,6 +18,12 @@ const CASE_QUERIES = [
         when cancelled_by in (select user_id from club_staff) then 'club on request'
         else 'customer' end, ${CLUB_SETTING})
     from orders where cancellation_reason in ('player', 'club', 'coach') and submitted_at is not null`,
+  `select format('enrollment %s by the %s', case when class_orders.cancelled_at = orders.cancelled_at
+      then 'cancelled with its class' else 'ended' end, orders.cancellation_reason)
+    from enrollments join orders using (id) join orders as class_orders on class_orders.id = class_id
+    where orders.cancellation_reason in ('player', 'coach', 'club')`,
+  `select 'class filled' from enrollments group by class_id having count(seat_index) = min(seat_count)`,
+  `select 'class below its minimum' from orders where kind = 'class' and cancellation_reason = 'below_minimum'`,
   `select 'lesson declined' from orders where cancellation_reason = 'declined'`,
   `select 'series cancelled' from orders join bookings using (id)
     where series_id is not null group by series_id having bool_and(status = 'cancelled')`,

@@ -19,7 +19,7 @@ const FEE_HISTORIES = `
   from lines group by order_id, payee`;
 
 /** A request is free to cancel. If its acceptance has an unknown outcome, either fee is valid. */
-const IS_UNACCEPTED_LESSON = `(booker_id is not null and not is_auto_accepting
+const IS_UNACCEPTED_LESSON = `(orders.kind = 'lesson' and booker_id is not null and not is_auto_accepting
   and (is_accepted is null or not is_accepted and fee_tetri = 0))`;
 
 export const FEE_CHECKS = {

@@ -6,6 +6,8 @@ const CREATION_QUERIES = {
     where id = coalesce(series_id, id)`,
   block: 'select id, created_by from court_blocks',
   lesson: `select id, coalesce(booker_id, created_by) from orders where kind = 'lesson'`,
+  class: `select id, created_by from orders where kind = 'class'`,
+  enrollment: `select id, coalesce(booker_id, created_by) from orders where kind = 'enrollment'`,
   match: 'select id, organiser_id from matches',
   sale: `select id, created_by from orders where kind in ('sale', 'credit_purchase')`,
   tournament: 'select id, organiser_id from tournaments',
@@ -56,9 +58,10 @@ const FACT_QUERIES = {
   shiftCash: 'select id, expected_cash_tetri from shifts',
   refundClosed: 'select id, closed_by from refunds where closed_by is not null',
   customer: 'select id, true from customers',
-  lessonPrice: `select order_id || ' ' || payee, price_tetri from payee_balances`,
+  payeePrice: `select order_id || ' ' || payee, price_tetri from payee_balances`,
   lessonAccepted: `select id, status = 'confirmed'
     or cancellation_reason in ('player', 'coach', 'club', 'coach_unavailable') from orders`,
+  classCapacity: 'select id, max_students from classes',
   matchBooking: 'select id, booking_id from matches',
   matchVisibility: 'select id, visibility from matches',
   matchCancelled: `select id, status = 'cancelled' from matches`,
@@ -108,9 +111,11 @@ const selectCancellations = (condition) => `
 const REQUESTED_FACT_QUERIES = {
   cancelledByCustomer: selectCancellations(`cancellation_reason = 'player'
     and cancelled_by not in (select id from users where deleted_at is not null)`),
-  // A new court block cancels whatever it covers.
+  // A new court block cancels whatever it covers, and a class its enrollments.
   cancelledByProvider: selectCancellations(`cancellation_reason in ('club', 'coach', 'declined')
-    and (cancelled_by, cancelled_at) not in (select created_by, created_at from court_blocks)`),
+    and (cancelled_by, cancelled_at) not in (select created_by, created_at from court_blocks)
+    and id not in (select enrollments.id from enrollments join orders on orders.id = class_id
+      where status = 'cancelled')`),
   waiver: `select order_id || ' ' || payee, true from charges where kind = 'waiver'`,
   ...Object.fromEntries(
     ['deskReversal', 'refundClosed', 'seat', 'result', 'entry', 'round', 'scoreEdit'].map(

@@ -10,6 +10,10 @@ const ROUTE_KEYS = {
     coach: 'POST /me/coach/lessons/:lessonId/cancellation',
     club: REVOCATION_ROUTE,
   },
+  enrollment: {
+    customer: 'POST /enrollments/:enrollmentId/cancellation',
+    coach: 'POST /me/coach/enrollments/:enrollmentId/cancellation',
+  },
 };
 
 const listCancellationFacts = ({ id }, isCustomerChoice) => [
@@ -58,6 +62,14 @@ export const cancellationOperations = {
   cancelLessonOnRequest: defineCancellation('lesson', 'coach', 0.4, { isCustomerRequest: true }),
   revokeLesson: defineCancellation('lesson', 'club', 0.3),
   revokeLessonOnRequest: defineCancellation('lesson', 'club', 0.3, { isCustomerRequest: true }),
+  cancelEnrollment: {
+    ...defineCancellation('enrollment', 'customer', 0.5),
+    cases: ['enrollment ended by the player'],
+  },
+  removeStudent: {
+    ...defineCancellation('enrollment', 'coach', 0.3),
+    cases: ['enrollment ended by the coach'],
+  },
   declineLesson: {
     ...defineCancellation('lesson', 'coach', 0.4),
     cases: ['lesson declined'],

@@ -2,6 +2,7 @@ import { accountOperations } from './accounts.ts';
 import { bookingOperations } from './bookings.ts';
 import { cancellationOperations } from './cancellations.ts';
 import { cardPaymentOperations } from './cardPayments.ts';
+import { classOperations } from './classes.ts';
 import { clockOperations } from './clock.ts';
 import { courtBlockOperations } from './courtBlocks.ts';
 import { creditOperations } from './credit.ts';
@@ -47,6 +48,7 @@ export const OPERATIONS = Object.entries({
   ...roundOperations,
   ...teamOperations,
   ...lessonOperations,
+  ...classOperations,
   ...accountOperations,
   ...clockOperations,
 }).map(([name, operation]) => ({ name, ...operation }));

@@ -22,8 +22,8 @@ function pickLessonDraft(simulation) {
 
 const listLessonFacts = (id, creator, { courtPriceTetri, coachPriceTetri }) => [
   ['lesson', id, creator.id],
-  ['lessonPrice', `${id} club`, courtPriceTetri || null],
-  ['lessonPrice', `${id} coach`, coachPriceTetri],
+  ['payeePrice', `${id} club`, courtPriceTetri || null],
+  ['payeePrice', `${id} coach`, coachPriceTetri],
 ];
 
 const defineBooking = (paymentMethod, weight) => ({

@@ -24,6 +24,7 @@ export function pickOrder({ orders, random }, predicate) {
 
 /** Whether `party`, which is `customer`, `club` or `coach`, can see `order`. */
 export function isVisibleTo(party, { kind, isAtExternalClub }) {
+  if (kind === 'enrollment') return party !== 'club';
   return { customer: true, club: !isAtExternalClub, coach: kind === 'lesson' }[party];
 }
 
@@ -44,7 +45,16 @@ export async function changeOrder(simulation, order, party, { params, ...write }
   const { id, clubId } = order;
   const outcome = await sendWrite(simulation, {
     actor: party === 'club' ? pickManager(simulation, clubId) : order[party],
-    params: { clubId, orderId: id, bookingId: id, lessonId: id, ownerId: id, ...params },
+    params: {
+      clubId,
+      orderId: id,
+      bookingId: id,
+      lessonId: id,
+      classId: id,
+      enrollmentId: id,
+      ownerId: id,
+      ...params,
+    },
     ...write,
   });
   await refreshOrder(simulation, id);

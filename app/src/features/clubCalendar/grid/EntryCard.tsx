@@ -1,6 +1,7 @@
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange } from '@padel/core/i18n/format.ts';
 import Check from 'lucide-react-native/icons/check';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
@@ -13,6 +14,7 @@ import {
 import type { IconComponent } from '../../../ui/Icon';
 import { RADIUS, type Tone, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { AVATAR_ROW_HEIGHT, EntryAvatars } from './EntryAvatars';
 import { getEntryColors } from './entryColors';
 import { EntryText, LINE_HEIGHT } from './EntryText';
 import { computeFrame, getRowInterval, type Grid } from './gridLayout';
@@ -65,9 +67,14 @@ export function EntryCard({
   const lineCount = Math.max(1, Math.floor(textHeight / LINE_HEIGHT));
   const timeRange = formatTimeRange(entry);
   const hasTime = frame.width >= TIME_MIN_SIZE.width && lineCount >= TIME_MIN_SIZE.lineCount;
-  const lines = [title, hasTime ? timeRange : '', status, note].filter(Boolean);
+  const isClass = entry.kind === 'class';
+  const details = isClass ? [note, status] : [status, note];
+  const lines = [title, hasTime ? timeRange : '', ...details].filter(Boolean);
+  const iconByLine = new Map([[status, STATUS_ICONS[tone]]]);
+  if (isClass) iconByLine.set(note, GraduationCap);
   // The status, and then the title, may take a second line where the entry is tall enough.
   const wrappedLines = [status, title].slice(0, Math.max(0, lineCount - lines.length));
+  const hasAvatars = isClass && textHeight >= lines.length * LINE_HEIGHT + AVATAR_ROW_HEIGHT;
   const maxTextOffset = textHeight - (lines.length + wrappedLines.length) * LINE_HEIGHT;
   const translateY =
     frame.height < MIN_STICKY_ROW_COUNT * cellSize.height
@@ -99,10 +106,11 @@ export function EntryCard({
               text={line}
               maxLineCount={wrappedLines.includes(line) ? 2 : 1}
               color={color}
-              isStrong={line === title || (hasTime && line === status)}
-              icon={hasTime && line === status ? STATUS_ICONS[tone] : undefined}
+              isStrong={line === title || (hasTime && iconByLine.has(line))}
+              icon={hasTime ? iconByLine.get(line) : undefined}
             />
           ))}
+          {hasAvatars && <EntryAvatars people={entry.students ?? []} />}
         </Animated.View>
         {debt ? (
           <View
