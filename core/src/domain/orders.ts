@@ -1,7 +1,7 @@
 import { addDays, DAY_MS, getWallDate } from './dates.ts';
 
 /** A `class` is its coach's own order of the court. */
-export const COURT_ORDER_KINDS = ['booking', 'lesson', 'class', 'tournament'] as const;
+const COURT_ORDER_KINDS = ['booking', 'lesson', 'class', 'tournament'] as const;
 export type CourtOrderKind = (typeof COURT_ORDER_KINDS)[number];
 
 /** An `enrollment` reserves a spot in a class. */

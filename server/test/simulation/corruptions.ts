@@ -15,16 +15,16 @@ const CARD_PAYMENT = `kind = 'payment' and method = 'card'`;
 const DESK_PAYMENT = `kind = 'payment' and received_by = 'club' and method <> 'credit'`;
 const DESK_RETURN = `kind = 'return' and share_id is null and received_by = 'club'`;
 const NO_SCORE = 'score_a = null, score_b = null, finish_order = null';
+const RESTORE_ENROLLMENTS = `update orders set status = 'confirmed', cancellation_reason = null
+  where kind = 'enrollment' and submitted_at is not null`;
 const ADD_ONE_TETRI = 'amount_tetri = amount_tetri + 1';
 const SUBTRACT_LARGE_AMOUNT = 'amount_tetri = amount_tetri - 100000000';
 
 export const CORRUPTIONS = {
   'a court is booked twice': `update orders set ends_at = 'infinity' where ${CONFIRMED_BOOKING}`,
   'a coach is booked twice': `update orders set ends_at = 'infinity' where kind = 'lesson'`,
-  'a class is overfilled, or is cancelled and has a student': `
-    update orders set status = 'confirmed', cancellation_reason = null
-    where kind = 'enrollment' and submitted_at is not null`,
-  "an enrollment's seat disagrees with its order": 'update enrollments set seat_index = null',
+  'a class is overfilled, or is cancelled and has a student': RESTORE_ENROLLMENTS,
+  "an enrollment's seat disagrees with its order": RESTORE_ENROLLMENTS,
   'a player sits in two matches at once': `
     alter table match_seats drop constraint match_seats_no_overlap;
     update matches set status = 'full', ends_at = 'infinity' where status = 'scored'`,

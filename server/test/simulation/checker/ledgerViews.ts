@@ -16,7 +16,10 @@ export const CREATE_LEDGER_VIEWS = `
       null::uuid as share_id
     from charges
   union all select order_id, payee, line_index, 'entry', 0, amount_tetri, share_id
-    from ledger_entries where order_id is not null;
+    from ledger_entries where order_id is not null
+  -- A class at an external club is the only order without a charge.
+  union all select orders.id, 'coach', 0, 'coaching', 0, 0, null
+    from orders join clubs on clubs.id = club_id where orders.kind = 'class' and clubs.kind = 'external';
 
   create view payee_balances as
   select order_id, payee, sum(charged_tetri) as total_tetri, sum(paid_tetri) as paid_tetri,
