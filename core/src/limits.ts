@@ -18,6 +18,7 @@ export const LIMITS = {
   productQuantity: 99,
   creditPackagesPerClub: 12,
   inviteesPerSubject: 12,
+  telegramCardsPerMatch: 20,
   nameLength: 80,
   freeTextLength: 2000,
   announcementLength: 200,

@@ -7,6 +7,7 @@ import { registerDevRoutes } from './devRoutes.ts';
 import { createFakeCodeSender } from './fakeCodeSender.ts';
 import { createFakeMailer } from './fakeMailer.ts';
 import { createFakePaymentProvider } from './fakePaymentProvider.ts';
+import { createFakeTelegramBot } from './fakeTelegramBot.ts';
 import { seedDemoData } from './seed/index.ts';
 
 /** Returns a server with fake providers and the `/dev` routes, on a seeded demo database. */
@@ -17,6 +18,7 @@ export async function createDemoServer(config: Config, options: { shouldReset: b
     codeSender: createFakeCodeSender(console.log),
     mailer: createFakeMailer(console.log),
     paymentProvider: createFakePaymentProvider(),
+    telegramNotifier: createFakeTelegramBot(),
   };
   const server = await createServer({
     ...fakes,

@@ -1,8 +1,6 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { Id, Instant, RatingMilli } from '@padel/core/contract/primitives.ts';
 import { type } from 'arktype';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../src/context.ts';
 import type { Server } from '../src/createServer.ts';
 import { createSession } from '../src/features/auth/sessions.ts';
@@ -10,16 +8,20 @@ import { renderNotification } from '../src/features/notifications/renderNotifica
 import { getMe } from '../src/features/profiles/getMe.ts';
 import { ApiError, createNotFoundError } from '../src/http/ApiError.ts';
 import type { AdjustableClock } from './adjustableClock.ts';
+import { parseInput, sendPage } from './devRequests.ts';
 import type { FakeCodeSender } from './fakeCodeSender.ts';
 import { type FakePaymentProvider, finalizePayment } from './fakePaymentProvider.ts';
 import { signContact, signInitData } from './fakeTelegram.ts';
+import type { FakeTelegramBot } from './fakeTelegramBot.ts';
 import { insertPlayer } from './fixtures.ts';
 import { DEMO_ROLES, getDemoAccountId } from './seed/accounts.ts';
+import { registerTelegramChat } from './telegramChat.ts';
 
 type Fakes = {
   clock: AdjustableClock;
   codeSender: FakeCodeSender;
   paymentProvider: FakePaymentProvider;
+  telegramNotifier: FakeTelegramBot;
 };
 
 const SessionRequest = type({
@@ -37,19 +39,6 @@ const TelegramLaunchRequest = type({
   startParam: 'string',
 });
 const RECENT_ITEM_COUNT = 10;
-
-function parseInput<Value>(schema: (data: unknown) => Value | type.errors, data: unknown): Value {
-  const value = schema(data);
-  if (value instanceof type.errors)
-    throw new ApiError('validation_failed', { detail: value.summary });
-  return value;
-}
-
-async function sendPage(reply: FastifyReply, fileName: string) {
-  return reply
-    .type('text/html; charset=utf-8')
-    .send(await readFile(join(import.meta.dirname, 'pages', fileName)));
-}
 
 /** The host name check stops a DNS-rebinding page from using the developer's browser. */
 function isLoopbackRequest({ socket, headers }: FastifyRequest): boolean {
@@ -83,7 +72,7 @@ async function listRecentNotifications({ db }: Context) {
 function registerLoopbackRoutes(
   app: FastifyInstance,
   server: Server,
-  { clock, codeSender }: Fakes,
+  { clock, codeSender, telegramNotifier }: Fakes,
 ): void {
   const { context } = server;
   app.addHook('onRequest', (request, _, done) =>
@@ -115,6 +104,7 @@ function registerLoopbackRoutes(
       contactData: signContact(context, account),
     };
   });
+  registerTelegramChat(app, server, telegramNotifier);
   app.put('/dev/clock', async ({ body }) => {
     clock.setTime(parseInput(ClockRequest, body).now);
     await server.runPeriodicJobs();

@@ -1,5 +1,8 @@
-// Signs what Telegram's servers would sign, for the Mini App preview and the tests.
+// Signs and sends what Telegram's servers would, for the Mini App preview and the tests.
+import type { Update } from 'grammy/types';
+import { BOT_WEBHOOK_PATH, deriveWebhookSecret } from '../src/adapters/telegramBot.ts';
 import type { Context } from '../src/context.ts';
+import type { Server } from '../src/createServer.ts';
 import { computeDataHash } from '../src/features/telegram/signedData.ts';
 
 type TelegramAccount = {
@@ -34,4 +37,20 @@ export function signContact(
 ): string {
   const contact = { user_id: telegramId, phone_number: phone.replace(/\D/g, ''), first_name: name };
   return signFields(context, { contact: JSON.stringify(contact) });
+}
+
+/** Sends `update` to the bot's webhook, and returns the method call in its response, if any. */
+export async function deliverUpdate(
+  { app, context }: Server,
+  update: Omit<Update, 'update_id'>,
+): Promise<Record<string, unknown>> {
+  const secret = deriveWebhookSecret(context.config.telegramBotToken ?? '');
+  const response = await app.inject({
+    method: 'POST',
+    url: BOT_WEBHOOK_PATH,
+    headers: { 'x-telegram-bot-api-secret-token': secret },
+    body: { update_id: 1, ...update },
+  });
+  if (response.statusCode !== 200) throw new Error(`The webhook answered ${response.statusCode}`);
+  return response.body ? response.json() : {};
 }

@@ -50,4 +50,6 @@ export type DomainEvents = {
   };
   /** Emitted once per match and transaction, after its last write to the match, its seats or its result. */
   matchChanged: { matchId: string };
+  /** The account's name was changed or erased. */
+  userRenamed: { userId: string };
 };

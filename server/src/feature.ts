@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { AnyJob, Context, EventHandlers } from './context.ts';
 import type { Route } from './http/defineRoute.ts';
+import type { WriteLimiter } from './http/writeLimiter.ts';
 import type { OrderHandlers } from './orderHandlers.ts';
 import type { PeriodicJob } from './periodicJobs.ts';
 
@@ -12,5 +13,9 @@ export type Feature = Readonly<{
   eventHandlers?: EventHandlers;
   orderHandlers?: OrderHandlers;
   /** Registers routes outside the typed contract, such as a provider's webhook, in their own scope. */
-  registerPlugin?: (app: FastifyInstance, context: Context) => void | Promise<void>;
+  registerPlugin?: (
+    app: FastifyInstance,
+    context: Context,
+    writeLimiter: WriteLimiter,
+  ) => void | Promise<void>;
 }>;

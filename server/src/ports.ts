@@ -59,12 +59,30 @@ export interface PaymentProvider {
 /** `title` and `body` are plain text, and `path` is the app path that a tap opens. */
 export type NotificationMessage = { title: string; body: string; path: string; language: Language };
 
+/** A message that a user posts in a chat through the bot. Every text is plain. */
+export type ChatCard = {
+  /** Returns in the updates that the card causes. */
+  key: string;
+  title: string;
+  /** Follows `title` where the user chooses among cards. */
+  summary: string;
+  body: string;
+  footer: string;
+  /** Without it, the card has only its link. */
+  joinLabel?: string;
+  link: { label: string; url: string };
+};
+
+type BotResult = SendResult | { status: 'rate_limited'; retryAfterSeconds: number };
+
+/** A temporary failure rejects. */
 export interface Notifier {
-  /** `unreachable` means that the user accepts no message from the bot; a temporary failure rejects. */
-  sendMessage(
-    telegramId: string,
-    message: NotificationMessage,
-  ): Promise<SendResult | { status: 'rate_limited'; retryAfterSeconds: number }>;
+  /** `unreachable` means that the user accepts no message from the bot. */
+  sendMessage(telegramId: string, message: NotificationMessage): Promise<BotResult>;
+  /** Returns the id with which that user's Mini App posts `card`, or null after a refusal. */
+  prepareCard(telegramId: string, card: ChatCard): Promise<string | null>;
+  /** `unreachable` means that the message is deleted, or can no longer be edited. */
+  editCard(messageId: string, card: ChatCard): Promise<BotResult>;
 }
 
 export const MAX_PUSH_BATCH_SIZE = 100;

@@ -11,6 +11,8 @@ import {
   openTelegramLink,
   requestContactComplete,
   requestWriteAccess,
+  shareMessage,
+  ShareMessageError,
   shareURL,
   swipeBehavior,
   themeParams,
@@ -41,6 +43,14 @@ async function offerDownload(url: string, fileName: string): Promise<void> {
   } catch (error) {
     // An `AccessDeniedError` means that the user declined.
     if (!AccessDeniedError.is(error)) throw error;
+  }
+}
+
+async function offerMessage(preparedMessageId: string): Promise<void> {
+  try {
+    await shareMessage(preparedMessageId);
+  } catch (error) {
+    if (!ShareMessageError.is(error) || error.message !== 'USER_DECLINED') throw error;
   }
 }
 
@@ -101,6 +111,7 @@ export function createTelegramClient(): TelegramClient {
     openUrl: (url) =>
       /^https:\/\/(?:t|telegram)\.me\//.test(url) ? openTelegramLink(url) : openLink(url),
     shareUrl: (url, text) => shareURL(url, text),
+    shareMessage: shareMessage.isAvailable() ? offerMessage : undefined,
     downloadFile: downloadFile.isAvailable() ? offerDownload : undefined,
   };
 }

@@ -21,6 +21,8 @@ export type TelegramClient = Readonly<{
   /** Takes effect only in response to a tap. */
   openUrl: (url: string) => void;
   shareUrl: (url: string, text: string) => void;
+  /** Posts a message that the bot has prepared in a chat that the user picks. Absent in a client older than 8.0. */
+  shareMessage?: (preparedMessageId: string) => Promise<void>;
   /** Offers to save `url`, which it requests without headers. Absent in a client older than 8.0. */
   downloadFile?: (url: string, fileName: string) => Promise<void>;
 }>;

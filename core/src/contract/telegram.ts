@@ -27,6 +27,12 @@ export const telegramRoutes = {
     response: Session,
   },
   'DELETE /me/telegram': { summary: 'Unlinks Telegram, and ends the sessions that it started' },
+  'POST /matches/:matchId/telegram-cards': {
+    summary: "Prepares the match's card for the Mini App's `shareMessage`",
+    refusesDryRun: true,
+    /** Null if the caller has no Telegram id, or Telegram did not prepare it. */
+    response: type({ preparedMessageId: 'string | null' }),
+  },
 } as const satisfies RouteTable;
 
 export const telegramErrors = {

@@ -45,3 +45,8 @@ export function buildMiniAppUrl(botUsername: string, path: string): string {
   const isEncodable = APP_PATH.test(path) && startParam.length <= MAX_START_PARAM_LENGTH;
   return `https://t.me/${botUsername}?startapp${isEncodable ? `=${startParam}` : ''}`;
 }
+
+/** Returns the link to the bot's chat, where the bot answers with a button to the resource at `path`. */
+export function buildBotChatUrl(botUsername: string, path: string): string {
+  return `https://t.me/${botUsername}?start=${encodeStartParam(path)}`;
+}

@@ -44,6 +44,10 @@
       border: 1px solid #e3e6ec;
       border-radius: 16px;
     }
+    #mini-app form iframe {
+      width: 100%;
+      height: 420px;
+    }
     label {
       display: grid;
       margin-bottom: 8px;
@@ -106,6 +110,7 @@
           <label>startapp <input name="startParam" placeholder="club_&lt;id&gt;" /></label>
           <button>Launch</button>
           <p>The default number is the demo player's, so sharing it asks for the code above.</p>
+          <iframe src="/dev/telegram-chat" title="Group chat"></iframe>
         </form>
         <iframe name="telegram" title="Telegram"></iframe>
       </div>

@@ -115,6 +115,12 @@
           Object.assign(document.createElement('a'), { href: url, download: file_name }).click();
         sendEvent('file_download_requested', { status: isAccepted ? 'downloading' : 'cancelled' });
       },
+      web_app_send_prepared_message: async ({ id }) => {
+        if (!(await confirmRequest('Post the card in the group chat?')))
+          return sendEvent('prepared_message_failed', { error: 'USER_DECLINED' });
+        await fetch(`/dev/telegram-chat/messages/${id}`, { method: 'PUT' });
+        sendEvent('prepared_message_sent');
+      },
       web_app_request_phone: async () => {
         permissions.contact = await confirmRequest(`Share ${launch.phone} with the bot?`);
         sendEvent('phone_requested', { status: permissions.contact ? 'sent' : 'cancelled' });

@@ -12,6 +12,9 @@ export const PLAYER_NAMES = (
   'Maksym H., თეკლა ზურაბიანი, Beka O., Sofia F., Zura I., Natia U., Константин Ярославцев, Lika W.'
 ).split(', ');
 
+/** This many players have linked Telegram, so they can press Join in the preview's group chat. */
+const CHAT_MEMBER_COUNT = 6;
+
 /** The ids are fixed, so `/dev/sessions` finds an account whose name or phone was changed. */
 export function getDemoAccountId(role: DemoRole): string {
   return `00000000-0000-4000-8000-00000000000${DEMO_ROLES.indexOf(role) + 1}`;
@@ -44,9 +47,10 @@ export async function seedAccounts(context: Context) {
   };
   const players: SessionUser[] = [];
   for (const [index, displayName] of PLAYER_NAMES.entries()) {
-    players.push(
-      await insertUser(101 + index, { displayName, ratingMilli: 2400 + ((index * 7) % 17) * 100 }),
-    );
+    const ratingMilli = 2400 + ((index * 7) % 17) * 100;
+    const telegramId =
+      index >= PLAYER_NAMES.length - CHAT_MEMBER_COUNT ? String(5001 + index) : null;
+    players.push(await insertUser(101 + index, { displayName, ratingMilli, telegramId }));
   }
   return { accounts, players };
 }

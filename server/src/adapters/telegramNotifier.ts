@@ -3,10 +3,18 @@ import type { Config } from '../config.ts';
 import type { Notifier } from '../ports.ts';
 import { createTelegramApi, redactTelegramError } from './telegramApi.ts';
 import { buildOpenAppKeyboard } from './telegramBot.ts';
+import { buildCardMessage, buildCardResult, CARD_CHAT_TYPES } from './telegramCards.ts';
 
-/** The user has blocked the bot, or has never allowed it to write. */
-function isUnreachable({ error_code: status, description }: GrammyError): boolean {
-  return status === 403 || (status === 400 && description.includes('chat not found'));
+/** Returns the result for a 429, a 403, or a 400 that contains `permanentReason`. Throws for any other error. */
+function readRefusal(error: unknown, permanentReason = '') {
+  if (error instanceof GrammyError) {
+    const { error_code: status, description, parameters } = error;
+    if (status === 403 || (status === 400 && description.includes(permanentReason)))
+      return { status: 'unreachable' } as const;
+    if (parameters.retry_after !== undefined)
+      return { status: 'rate_limited', retryAfterSeconds: parameters.retry_after } as const;
+  }
+  throw redactTelegramError(error);
 }
 
 /** Returns `undefined` if no bot is configured. */
@@ -23,13 +31,29 @@ export function createTelegramNotifier(config: Config): Notifier | undefined {
         });
         return { status: 'sent' };
       } catch (error) {
-        if (error instanceof GrammyError) {
-          if (isUnreachable(error)) return { status: 'unreachable' };
-          const retryAfterSeconds = error.parameters.retry_after;
-          if (retryAfterSeconds !== undefined) return { status: 'rate_limited', retryAfterSeconds };
-        }
-        throw redactTelegramError(error);
+        return readRefusal(error, 'chat not found');
       }
+    },
+    prepareCard: async (telegramId, card) => {
+      try {
+        const result = buildCardResult(card);
+        return (await api.savePreparedInlineMessage(Number(telegramId), result, CARD_CHAT_TYPES))
+          .id;
+      } catch (error) {
+        readRefusal(error);
+        return null;
+      }
+    },
+    editCard: async (messageId, card) => {
+      const { text, ...options } = buildCardMessage(card);
+      try {
+        await api.editMessageTextInline(messageId, text, options);
+      } catch (error) {
+        const isCurrent =
+          error instanceof GrammyError && error.description.includes('is not modified');
+        if (!isCurrent) return readRefusal(error);
+      }
+      return { status: 'sent' };
     },
   };
 }

@@ -19,6 +19,7 @@ import type { ProductTables } from './tables/products.ts';
 import type { ShiftTables } from './tables/shifts.ts';
 import type { SlotAlertTables } from './tables/slotAlerts.ts';
 import type { StatusTables } from './tables/status.ts';
+import type { TelegramTables } from './tables/telegram.ts';
 import type { TournamentTables } from './tables/tournaments.ts';
 
 export interface Tables
@@ -43,6 +44,7 @@ export interface Tables
     ModerationTables,
     PhotoTables,
     StatusTables,
+    TelegramTables,
     NotificationTables {}
 
 /** The connection pool or a transaction. Code uses camelCase for the snake_case identifiers. */

@@ -10,10 +10,11 @@ import { handleError } from './handleError.ts';
 import { registerLiveSocket } from './liveSocket.ts';
 import { registerOpenApi } from './openApi.ts';
 import { registerRoutes } from './registerRoutes.ts';
-import { TRANSFER_TIMEOUT_MS } from './transferQueue.ts';
+import { createTransferQueue, TRANSFER_TIMEOUT_MS } from './transferQueue.ts';
 import type { UpdateBus } from './updateBus.ts';
 import { registerWebApp } from './webApp/index.ts';
 import type { LinkPreviewResolver } from './webApp/linkPreview.ts';
+import { createWriteLimiter } from './writeLimiter.ts';
 
 type HttpAppOptions = Readonly<{
   features: readonly Feature[];
@@ -91,9 +92,12 @@ export async function createHttpApp(
   await registerOpenApi(app);
   await registerLiveSocket(app, authenticateToken, updateBus);
   const routes = features.flatMap((feature) => feature.routes ?? []);
-  await app.register(async (scope) => registerRoutes(scope, context, routes, authenticateToken));
+  const writeLimiter = createWriteLimiter(context);
+  const guards = { authenticateToken, writeLimiter, transferQueue: createTransferQueue() };
+  await app.register(async (scope) => registerRoutes(scope, context, routes, guards));
   for (const { registerPlugin } of features) {
-    if (registerPlugin) await app.register(async (scope) => registerPlugin(scope, context));
+    if (registerPlugin)
+      await app.register(async (scope) => registerPlugin(scope, context, writeLimiter));
   }
   const { config, webDirectory } = context;
   if (webDirectory) await app.register(registerWebApp, { config, webDirectory, getLinkPreview });

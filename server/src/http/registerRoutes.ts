@@ -20,8 +20,8 @@ import { checkAppVersion } from './checkAppVersion.ts';
 import { toClientAddress } from './clientAddress.ts';
 import type { Route, SessionUser } from './defineRoute.ts';
 import { DOWNLOAD_LINK_HEADERS, readDownloadLink } from './downloadLinks.ts';
-import { createTransferQueue, type TransferQueue } from './transferQueue.ts';
-import { createWriteLimiter, type WriteLimiter } from './writeLimiter.ts';
+import type { TransferQueue } from './transferQueue.ts';
+import type { WriteLimiter } from './writeLimiter.ts';
 
 type RouteTypes = {
   Params: { clubId?: string };
@@ -166,13 +166,8 @@ export function registerRoutes(
   app: FastifyInstance,
   context: Context,
   routes: readonly Route[],
-  authenticateToken: TokenAuthenticator,
+  guards: RouteGuards,
 ): void {
-  const guards = {
-    authenticateToken,
-    transferQueue: createTransferQueue(),
-    writeLimiter: createWriteLimiter(context),
-  };
   const hasUpload = ({ key }: Route) => 'maxUploadBytes' in routeSchemas[key];
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();

@@ -11,6 +11,7 @@ const UNSUPPORTED_ROUTES = [
   'POST /auth/phone-sessions',
   'PUT /me/phone',
   'PUT /me/telegram-contact',
+  'POST /matches/:matchId/telegram-cards',
   'POST /download-links',
   'DELETE /auth/session',
   'DELETE /auth/sessions/:sessionId',

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { signContact, signInitData } from '../../dev/fakeTelegram.ts';
+import { createMatch } from '../support/matches.ts';
 import { EVERYONE, SIGNED_IN, VERIFIED } from './callers.ts';
 
 const UNUSED_PHONE = '+995555123456';
@@ -30,4 +31,10 @@ export default {
     },
   },
   'DELETE /me/telegram': { allowedCallers: VERIFIED },
+  'POST /matches/:matchId/telegram-cards': {
+    allowedCallers: SIGNED_IN,
+    prepareInput: async ({ club, owner }) => ({
+      params: { matchId: (await createMatch(club, [owner])).id },
+    }),
+  },
 };

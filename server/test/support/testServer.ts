@@ -9,6 +9,7 @@ import { readDevConfig } from '../../dev/environment.ts';
 import { createFakeCodeSender } from '../../dev/fakeCodeSender.ts';
 import { createFakeMailer } from '../../dev/fakeMailer.ts';
 import { createFakePaymentProvider } from '../../dev/fakePaymentProvider.ts';
+import { createFakeTelegramBot } from '../../dev/fakeTelegramBot.ts';
 import { createServer } from '../../src/createServer.ts';
 import { createLogger } from '../../src/logger.ts';
 import { createRecordingNotifier } from './recordingNotifier.ts';
@@ -24,7 +25,7 @@ export function createFakes() {
     mailer: createFakeMailer(),
     paymentProvider: createFakePaymentProvider(),
     pushNotifier: createRecordingNotifier(),
-    telegramNotifier: createRecordingNotifier(),
+    telegramNotifier: { ...createFakeTelegramBot(), ...createRecordingNotifier() },
   };
 }
 

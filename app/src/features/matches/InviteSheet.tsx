@@ -9,6 +9,7 @@ import { Sheet } from '../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Text } from '../../ui/Text';
 import { LineupCard, useUsualLineup } from './LineupCard';
+import { ShareCardButton } from './ShareCardButton';
 import { ShareMatchButton } from './ShareMatchButton';
 
 export function InviteSheet({ match, onClose }: { match: Match; onClose: () => void }) {
@@ -49,7 +50,10 @@ export function InviteSheet({ match, onClose }: { match: Match; onClose: () => v
               onPress={() => invitePlayers(selectedIds)}
             />
           ) : (
-            <ShareMatchButton match={match} variant="secondary" />
+            <>
+              <ShareCardButton match={match} variant="subtle" />
+              <ShareMatchButton match={match} variant="secondary" />
+            </>
           )}
         </>
       }

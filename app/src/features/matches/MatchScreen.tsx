@@ -23,6 +23,7 @@ import { MatchStatusNotice } from './MatchStatusNotice';
 import { RatingExplanation } from './RatingExplanation';
 import { ResultFooter } from './ResultFooter';
 import { Scoreboard } from './Scoreboard';
+import { ShareCardButton } from './ShareCardButton';
 import { ShareMatchButton } from './ShareMatchButton';
 import { SharesCard } from './shares/SharesCard';
 import { useMatchShares } from './shares/useMatchShares';
@@ -43,7 +44,12 @@ function MatchView({ match }: { match: Match }) {
     if (isCandidate) return <JoinFooter match={match} />;
     if (shares.payment?.share.isBooker === false) return <SharePayment {...shares.payment} />;
     const doesLinkAdmit = status === 'open' && (isUpcoming || match.visibility === 'private');
-    return doesLinkAdmit && <ShareMatchButton match={match} variant="primary" />;
+    const shareProps = { match, variant: 'primary' } as const;
+    return (
+      doesLinkAdmit && (
+        <ShareCardButton {...shareProps} fallback={<ShareMatchButton {...shareProps} />} />
+      )
+    );
   }
   return (
     <Screen

@@ -3,6 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ShareButton } from '../../components/ShareButton';
 import type { ButtonProps } from '../../ui/Button';
 
+export function useShareText({ sport, club, startsAt }: Match): string {
+  const { t } = useTranslation();
+  return t('matches.shareText', { sport: t(`sports.${sport}`), clubName: club.name, startsAt });
+}
+
 /** Shares the match's link. Without `variant` it is an icon. */
 export function ShareMatchButton({
   match,
@@ -12,11 +17,11 @@ export function ShareMatchButton({
   variant?: ButtonProps['variant'];
 }) {
   const { t } = useTranslation();
-  const { id, sport, club, startsAt } = match;
+  const text = useShareText(match);
   return (
     <ShareButton
-      text={t('matches.shareText', { sport: t(`sports.${sport}`), clubName: club.name, startsAt })}
-      path={`/matches/${id}`}
+      text={text}
+      path={`/matches/${match.id}`}
       label={variant && t('invitations.shareLink')}
       variant={variant}
     />

@@ -18,6 +18,19 @@ export default {
     unlinked: 'Telegram is unlinked',
     downloadHint: "If the file wasn't saved, download it in a browser instead of Telegram.",
   },
+  telegramCard: {
+    share: 'Share to Telegram',
+    join: 'Join',
+    started: 'Started',
+    unconfirmed: 'Awaiting confirmation',
+    updated: 'Updated {{updatedAt, dateAndTime}}',
+    chooseChatHint:
+      'Post this match in a chat. Your friends join with one tap, and the card stays up to date.',
+    chooseChat: 'Choose a chat',
+    openMatchHint: 'To take a seat, open the match in the app.',
+    joined: "You're in! {{clubName}}, {{startsAt, dateAndTime}}",
+    joinAnywayHint: 'To join anyway, open the app.',
+  },
   errors: {
     invalid_init_data: "Telegram couldn't confirm your sign-in. Close the app and open it again.",
     invalid_telegram_contact: "Telegram couldn't confirm this number.",

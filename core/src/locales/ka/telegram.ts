@@ -21,6 +21,19 @@ export default {
     unlinked: 'Telegram-თან კავშირი გაუქმდა',
     downloadHint: 'თუ ფაილი არ შეინახა, ჩამოტვირთეთ ის ბრაუზერით, Telegram-ის გარეთ.',
   },
+  telegramCard: {
+    share: 'Telegram-ში გაზიარება',
+    join: 'შეერთება',
+    started: 'დაიწყო',
+    unconfirmed: 'დადასტურების მოლოდინში',
+    updated: 'განახლდა: {{updatedAt, dateAndTime}}',
+    chooseChatHint:
+      'გაგზავნეთ ეს მატჩი ჩატში. მეგობრები ერთი შეხებით შემოგიერთდებიან, ბარათი კი თავად განახლდება.',
+    chooseChat: 'ჩატის არჩევა',
+    openMatchHint: 'ადგილის დასაკავებლად გახსენით მატჩი აპში.',
+    joined: 'ადგილი თქვენია! {{clubName}}, {{startsAt, dateAndTime}}',
+    joinAnywayHint: 'თუ მაინც გსურთ შეერთება, გახსენით აპი.',
+  },
   errors: {
     invalid_init_data: 'Telegram-მა შესვლა ვერ დაადასტურა. დახურეთ აპი და თავიდან გახსენით.',
     invalid_telegram_contact: 'Telegram-მა ეს ნომერი ვერ დაადასტურა.',

@@ -21,6 +21,19 @@ export default {
     unlinked: 'Telegram отвязан',
     downloadHint: 'Если файл не сохранился, скачайте его в браузере, а не в Telegram.',
   },
+  telegramCard: {
+    share: 'Отправить в Telegram',
+    join: 'Присоединиться',
+    started: 'Начался',
+    unconfirmed: 'Ждёт подтверждения',
+    updated: 'Обновлено {{updatedAt, dateAndTime}}',
+    chooseChatHint:
+      'Отправьте этот матч в чат. Друзья запишутся одним нажатием, а карточка будет обновляться сама.',
+    chooseChat: 'Выбрать чат',
+    openMatchHint: 'Чтобы занять место, откройте матч в приложении.',
+    joined: 'Вы в игре! {{clubName}}, {{startsAt, dateAndTime}}',
+    joinAnywayHint: 'Чтобы всё равно записаться, откройте приложение.',
+  },
   errors: {
     invalid_init_data: 'Telegram не подтвердил вход. Закройте приложение и откройте его снова.',
     invalid_telegram_contact: 'Telegram не подтвердил этот номер.',

@@ -21,6 +21,19 @@ export default {
     unlinked: 'Telegram відв’язано',
     downloadHint: 'Якщо файл не зберігся, завантажте його в браузері, а не в Telegram.',
   },
+  telegramCard: {
+    share: 'Надіслати в Telegram',
+    join: 'Приєднатися',
+    started: 'Почався',
+    unconfirmed: 'Чекає на підтвердження',
+    updated: 'Оновлено {{updatedAt, dateAndTime}}',
+    chooseChatHint:
+      'Надішліть цей матч у чат. Друзі запишуться одним дотиком, а картка оновлюватиметься сама.',
+    chooseChat: 'Вибрати чат',
+    openMatchHint: 'Щоб зайняти місце, відкрийте матч у застосунку.',
+    joined: 'Ви у грі! {{clubName}}, {{startsAt, dateAndTime}}',
+    joinAnywayHint: 'Щоб усе одно записатися, відкрийте застосунок.',
+  },
   errors: {
     invalid_init_data: 'Telegram не підтвердив вхід. Закрийте застосунок і відкрийте його знову.',
     invalid_telegram_contact: 'Telegram не підтвердив цей номер.',

@@ -1,6 +1,6 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import type { Context, Transaction } from '../../context.ts';
-import { runTransaction } from '../../database/transaction.ts';
+import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { type LockedMatch, lockMatchWithOrder } from './matchState.ts';
 import { getMatch, type Viewer } from './readMatches.ts';
@@ -8,13 +8,14 @@ import { getMatch, type Viewer } from './readMatches.ts';
 type MatchChange = (transaction: Transaction, match: LockedMatch) => Promise<void>;
 
 /** Runs `applyChange` under the locks of `user`, the booking's order and the match. */
-export function runMatchTransaction(
+export async function runMatchTransaction(
   context: Context,
   user: Viewer,
   matchId: string,
   applyChange: MatchChange,
+  idempotency?: IdempotentRequest,
 ): Promise<void> {
-  return runTransaction(context, async (transaction) => {
+  await runIdempotentWrite(context, idempotency, async (transaction) => {
     await lockActingUser(transaction, user.id);
     await applyChange(transaction, await lockMatchWithOrder(transaction, matchId));
   });
@@ -26,7 +27,8 @@ export async function changeMatch(
   user: Viewer,
   matchId: string,
   applyChange: MatchChange,
+  idempotency?: IdempotentRequest,
 ): Promise<Match> {
-  await runMatchTransaction(context, user, matchId, applyChange);
+  await runMatchTransaction(context, user, matchId, applyChange, idempotency);
   return getMatch(context, user, matchId);
 }

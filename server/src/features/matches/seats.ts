@@ -1,8 +1,9 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import { findPlayerSeat } from '@padel/core/domain/matches.ts';
 import { listAvailableSeatIndexes, listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
-import type { Context } from '../../context.ts';
+import type { Context, Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import type { IdempotentRequest } from '../../http/idempotency.ts';
 import { assertAdmitted, seatPlayer } from './admitPlayer.ts';
 import { changeMatch } from './changeMatch.ts';
 import {
@@ -10,6 +11,7 @@ import {
   assertSeatingOpen,
   assertUpcoming,
   findOccupant,
+  type LockedMatch,
   type SeatReference,
 } from './matchState.ts';
 import { moveOccupant } from './moveOccupant.ts';
@@ -35,14 +37,20 @@ export function takeSeat(
 }
 
 /** Chooses the seat under the match's lock, so that players who accept at once do not collide. */
-export function joinMatch(context: Context, user: Viewer, matchId: string): Promise<Match> {
-  return changeMatch(context, user, matchId, async (transaction, match) => {
+export function joinMatch(
+  context: Context,
+  user: Viewer,
+  matchId: string,
+  idempotency?: IdempotentRequest,
+): Promise<Match> {
+  async function takeFreeSeat(transaction: Transaction, match: LockedMatch) {
     if (findPlayerSeat(match.seats, user.id)) return;
     await assertAdmitted(transaction, match, user.id);
     const [seatIndex] = listFreeSeatIndexes(match);
     if (seatIndex === undefined) throw new ApiError('match_full');
     await seatPlayer(transaction, match, user.id, seatIndex);
-  });
+  }
+  return changeMatch(context, user, matchId, takeFreeSeat, idempotency);
 }
 
 export function removePlayer(

@@ -31,6 +31,7 @@ async function eraseName(transaction: Transaction, { id }: { id: string }) {
     .set({ displayName: null })
     .where('id', '=', id)
     .execute();
+  await transaction.emitEvent('userRenamed', { userId: id });
 }
 
 const ERASER_BY_FIELD = { name: eraseName, photo: erasePhoto, bio: eraseCoachBio };

@@ -152,4 +152,5 @@ const ERASERS = [
 
 export async function erasePersonalData(transaction: Transaction, account: Account): Promise<void> {
   for (const eraseData of ERASERS) await eraseData(transaction, account);
+  await transaction.emitEvent('userRenamed', { userId: account.id });
 }

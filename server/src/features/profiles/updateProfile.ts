@@ -31,6 +31,7 @@ export function updateProfile(
       .set({ ...change, mutedCategories })
       .where('id', '=', userId)
       .execute();
+    if (change.displayName) await transaction.emitEvent('userRenamed', { userId });
     transaction.publishUpdate(`user:${userId}`);
     return getMe(db, userId);
   });
