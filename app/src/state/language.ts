@@ -53,8 +53,8 @@ export async function markLanguageSent(language: Language): Promise<void> {
   await AsyncStorage.removeItem(UNSENT_STORAGE_KEY);
 }
 
-/** A device that has no stored language takes the account's. */
-export async function adoptAccountLanguage(language: Language): Promise<void> {
+/** Like `selectLanguage`, unless this device already has a stored language. */
+export async function selectDefaultLanguage(language: Language): Promise<void> {
   if (!(await AsyncStorage.getItem(STORAGE_KEY)) && language !== store.get(languageAtom))
     await selectLanguage(language);
 }

@@ -4,7 +4,7 @@ import { useMe } from '../../api/account';
 import { callApi } from '../../api/client';
 import { refetchThrottled } from '../../api/liveQueries';
 import { subscribeToChannel } from '../../api/liveSocket';
-import { adoptAccountLanguage, markLanguageSent, unsentLanguageAtom } from '../../state/language';
+import { selectDefaultLanguage, markLanguageSent, unsentLanguageAtom } from '../../state/language';
 import { useScoreSender } from '../tournaments/scoreQueue';
 
 /** Follows the account's live channel, and sends this device's language and queued scores. */
@@ -20,7 +20,7 @@ export function AccountSynchronizer() {
 
   // After a failure, the next launch repeats either step.
   useEffect(() => {
-    if (accountLanguage) adoptAccountLanguage(accountLanguage).catch(() => {});
+    if (accountLanguage) selectDefaultLanguage(accountLanguage).catch(() => {});
   }, [accountLanguage]);
   useEffect(() => {
     if (!userId || !unsentLanguage) return;
