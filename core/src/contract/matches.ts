@@ -269,6 +269,7 @@ export const matchRoutes = {
   'DELETE /matches/:matchId/seats/:seatIndex/guest': {
     summary: "Frees a guest's seat",
     params: SeatParams,
+    body: Precondition,
     response: Match,
   },
   'PUT /matches/:matchId/result': {

@@ -6,6 +6,7 @@ import {
   FreeText,
   Id,
   PageQuery,
+  Precondition,
   QueryBoolean,
   TextSearch,
   UserSummary,
@@ -98,6 +99,7 @@ export const moderationRoutes = {
   'DELETE /admin/users/:userId/profile/:field': {
     summary: "Removes an account's name, photo or coach bio",
     params: type({ userId: Id, field: type.enumerated(...PROFILE_FIELDS) }),
+    body: Precondition,
   },
   'PUT /admin/users/:userId/suspension': {
     summary: 'Suspends an account, and withdraws it from matches, tournaments and teaching',

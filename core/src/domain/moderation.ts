@@ -5,11 +5,16 @@ export type ComplaintReason = (typeof COMPLAINT_REASONS)[number];
 export const PROFILE_FIELDS = ['name', 'photo', 'bio'] as const;
 export type ProfileField = (typeof PROFILE_FIELDS)[number];
 
-export function listFilledFields(user: {
+type ModeratedProfile = Readonly<{
   displayName: string | null;
   photoId: string | null;
   bios: readonly string[];
-}): ProfileField[] {
-  const values = { name: user.displayName, photo: user.photoId, bio: user.bios[0] };
-  return PROFILE_FIELDS.filter((field) => values[field]);
+}>;
+
+export function getProfileValues({ displayName, photoId, bios }: ModeratedProfile) {
+  return { name: displayName, photo: photoId, bio: bios };
+}
+
+export function listFilledFields(user: ModeratedProfile): ProfileField[] {
+  return PROFILE_FIELDS.filter((field) => getProfileValues(user)[field]?.length);
 }

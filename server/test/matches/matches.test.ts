@@ -197,6 +197,23 @@ test('seats a guest unless the match is verified-only', async ({ scenario }) => 
   expect((await removeGuest(2)).body.seats).toHaveLength(1);
 });
 
+test('keeps a guest who has replaced the one whom the organiser removes', async ({ scenario }) => {
+  const organiser = await scenario.createPlayer();
+  const match = await createMatch(await scenario.createClub(), [organiser]);
+  const { occupantId } = (await match.seatGuest(organiser, 1, 'Dato')).body.seats[1];
+  const removeGuest = () =>
+    match.sendRequest(
+      organiser,
+      'DELETE /matches/:matchId/seats/:seatIndex/guest',
+      { expected: { occupantId } },
+      { seatIndex: 1 },
+    );
+  expect((await removeGuest()).body.seats).toHaveLength(1);
+  await match.seatGuest(organiser, 1, 'Keti');
+
+  expect((await removeGuest()).error.code).toBe('value_changed');
+});
+
 test('shows the chat link only to participants', async ({ scenario }) => {
   const [organiser, player, nonParticipant] = await scenario.createPlayers(3);
   const match = await createMatch(await scenario.createClub(), [organiser, player]);

@@ -144,6 +144,34 @@ test('removes a name, photo and bio once each, and tells their owner', async ({
   expect(await searchItems(admin, '/admin/coach-searches')).toMatchObject([{ id: coach.id }]);
 });
 
+test('keeps a name or a bio that its owner changed after the administrator read it', async ({
+  server,
+  scenario,
+}) => {
+  const admin = await scenario.createAdmin();
+  const { coach } = await createLessonScenario(server, scenario, { bios: { ru: 'Реклама' } });
+  const removeField = (field, seenValue) =>
+    admin.sendRequest('DELETE /admin/users/:userId/profile/:field', {
+      ...buildUserInput(coach, { field }),
+      body: { expected: { [field]: seenValue } },
+    });
+  await coach.callApi('PATCH /me', { body: { displayName: 'Keti' } });
+  await coach.callApi('PATCH /me/coach', { body: { bios: { ru: 'Тренер' } } });
+
+  for (const [field, seenValue, currentValue] of [
+    ['name', coach.displayName, 'Keti'],
+    ['bio', ['Реклама'], ['Тренер']],
+  ]) {
+    expect((await removeField(field, seenValue)).error).toMatchObject({
+      code: 'value_changed',
+      currentValues: { [field]: currentValue },
+    });
+    expect((await removeField(field, currentValue)).status).toBe(204);
+    expect((await removeField(field, currentValue)).status).toBe(204);
+  }
+  expect(await listActions(admin)).toEqual(['nameRemoved', 'bioRemoved']);
+});
+
 test('suspends at once, ends what others depend on, and keeps paid bookings', async ({
   server,
   scenario,

@@ -48,7 +48,7 @@ export function ClubSheet({
     );
   return (
     <Sheet
-      title={name}
+      title={query.data?.name ?? name}
       onClose={onClose}
       footer={
         query.data && query.data.status !== 'active' && <ApproveClubAction club={query.data} />

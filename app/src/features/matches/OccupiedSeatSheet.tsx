@@ -55,7 +55,7 @@ export function OccupiedSeatSheet({ match, seat, onClose }: OccupiedSeatSheetPro
   const playerRemoval = useApiMutation('DELETE /matches/:matchId/players/:userId', options);
   const guestRemoval = useApiMutation('DELETE /matches/:matchId/seats/:seatIndex/guest', options);
   const { id: matchId, sport } = match;
-  const { userId, seatIndex } = seat;
+  const { userId, seatIndex, occupantId } = seat;
   const isOwnSeat = useUserId() === userId;
 
   function removeOccupant() {
@@ -67,7 +67,10 @@ export function OccupiedSeatSheet({ match, seat, onClose }: OccupiedSeatSheetPro
     };
     return userId
       ? playerRemoval.sendRequest({ params: { matchId, userId } }, consent)
-      : guestRemoval.sendRequest({ params: { matchId, seatIndex } }, consent);
+      : guestRemoval.sendRequest(
+          { params: { matchId, seatIndex }, body: { expected: { occupantId } } },
+          consent,
+        );
   }
 
   function openProfile(playerId: string) {

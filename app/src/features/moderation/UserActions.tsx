@@ -1,5 +1,9 @@
 import type { AdminUserDetails } from '@padel/core/contract/moderation.ts';
-import { listFilledFields, type ProfileField } from '@padel/core/domain/moderation.ts';
+import {
+  getProfileValues,
+  listFilledFields,
+  type ProfileField,
+} from '@padel/core/domain/moderation.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { Button } from '../../ui/Button';
@@ -16,7 +20,10 @@ export function UserActions({ user, onDelete }: { user: AdminUserDetails; onDele
 
   const removeField = (field: ProfileField) =>
     removal.sendRequest(
-      { params: { ...params, field } },
+      {
+        params: { ...params, field },
+        body: { expected: { [field]: getProfileValues(user)[field] } },
+      },
       {
         title,
         message: t('moderation.users.removeMessage'),

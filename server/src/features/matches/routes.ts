@@ -97,7 +97,7 @@ export const matchRoutes = [
   }),
   defineRoute('DELETE /matches/:matchId/seats/:seatIndex/guest', {
     access: 'user',
-    handler: ({ context, user, params }) => removeGuest(context, user, params),
+    handler: ({ context, user, params, body }) => removeGuest(context, user, params, body),
   }),
   defineRoute('PUT /matches/:matchId/result', {
     access: 'user',

@@ -1,8 +1,10 @@
 import type { Match } from '@padel/core/contract/matches.ts';
+import type { Precondition } from '@padel/core/contract/primitives.ts';
 import { findPlayerSeat } from '@padel/core/domain/matches.ts';
 import { listAvailableSeatIndexes, listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import type { IdempotentRequest } from '../../http/idempotency.ts';
 import { assertAdmitted, seatPlayer } from './admitPlayer.ts';
 import { changeMatch } from './changeMatch.ts';
@@ -88,11 +90,13 @@ export function removeGuest(
   context: Context,
   user: Viewer,
   { matchId, seatIndex }: SeatReference,
+  precondition: Precondition,
 ): Promise<Match> {
   return changeMatch(context, user, matchId, async (transaction, match) => {
     assertOrganiser(match, user.id);
     const occupant = findOccupant(match, seatIndex);
     if (occupant?.userId !== null) return;
+    assertUnchanged({ occupantId: occupant.occupantId }, precondition);
     assertUpcoming(match, transaction.now);
     await releaseSeat(transaction, match, occupant, user.id);
   });

@@ -1,7 +1,13 @@
-import { listFilledFields, type ProfileField } from '@padel/core/domain/moderation.ts';
+import type { Precondition } from '@padel/core/contract/primitives.ts';
+import {
+  getProfileValues,
+  listFilledFields,
+  type ProfileField,
+} from '@padel/core/domain/moderation.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import { logUserAction } from '../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import { cancelCoachLessons } from '../coaches/cancelCoachLessons.ts';
@@ -39,9 +45,11 @@ const ERASER_BY_FIELD = { name: eraseName, photo: erasePhoto, bio: eraseCoachBio
 export async function removeProfileField(
   transaction: AdminTransaction,
   { userId, field }: { userId: string; field: ProfileField },
+  precondition: Precondition,
 ): Promise<void> {
   const user = await lockUserDetails(transaction, userId);
   if (!listFilledFields(user).includes(field)) return;
+  assertUnchanged(getProfileValues(user), precondition);
   await ERASER_BY_FIELD[field](transaction, user);
   await logUserAction(transaction, `${field}Removed`, userId);
   await notifyUsers(transaction, [userId], {

@@ -54,8 +54,8 @@ export const moderationRoutes = [
   }),
   defineRoute('DELETE /admin/users/:userId/profile/:field', {
     access: 'admin',
-    handler: ({ params, ...request }) =>
-      runAdminTransaction(request, (transaction) => removeProfileField(transaction, params)),
+    handler: ({ params, body, ...request }) =>
+      runAdminTransaction(request, (transaction) => removeProfileField(transaction, params, body)),
   }),
   defineRoute('PUT /admin/users/:userId/suspension', {
     access: 'admin',
