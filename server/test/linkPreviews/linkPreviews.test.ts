@@ -61,6 +61,15 @@ test("previews a match with the club's time and photo, but no player or chat lin
   expect((await fetchPreview(server, match.path)).title).toBe('Cancelled · Competitive match');
 });
 
+test('names the night of a match after midnight', async ({ server, scenario }) => {
+  const match = await createMatch(await scenario.createClub(), [await scenario.createPlayer()], {
+    startsAt: '2027-03-06T00:30:00+04:00',
+  });
+  expect((await fetchPreview(server, match.path)).description).toContain(
+    'Saturday, 6 March (night from Fri to Sat), 00:30–02:00',
+  );
+});
+
 test('previews a private match in a chat, but keeps it out of search engines', async ({
   server,
   scenario,

@@ -4,7 +4,13 @@ import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { hasLevelRange } from '@padel/core/domain/ratingScale.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import type { Language, Sport } from '@padel/core/enums.ts';
-import { formatDate, formatPrice, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
+import {
+  appendNight,
+  formatDate,
+  formatPrice,
+  formatTimeRange,
+  joinDetails,
+} from '@padel/core/i18n/format.ts';
 import { isMatchListed } from '../../database/matchExpressions.ts';
 import type { Database } from '../../database/schema.ts';
 import type { LinkPreview } from '../../http/webApp/linkPreview.ts';
@@ -42,10 +48,11 @@ async function buildPreview(
   const t = getTranslator(language);
   const club = await getActiveClub(db, row.clubId);
   const span = formatTimeSpan(row, club.timeZone);
+  const day = appendNight(formatDate(span.startsAt, language, 'long'), span.startsAt, language);
   return {
     title: joinDetails(row.status === 'cancelled' && t('linkPreviews.cancelled'), name),
     description: joinDetails(
-      `${formatDate(span.startsAt, language, 'long')}, ${formatTimeRange(span)}`,
+      `${day}, ${formatTimeRange(span)}`,
       club.name,
       t(`sports.${row.sport}`),
       hasLevelRange(row) && t('linkPreviews.levels', { minRatingMilli, maxRatingMilli }),
