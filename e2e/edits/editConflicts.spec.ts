@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createManagedClub } from '../../server/test/support/clubConsole.ts';
 import { createCoach } from '../../server/test/support/coaches.ts';
+import { createPlayedMatch, STRAIGHT_SETS } from '../../server/test/support/matches.ts';
 import { TOMORROW } from '../../server/test/support/slots.ts';
 import { clickButton, expectText, fillField, getButton } from '../support/actions.ts';
 import { chooseTime, saveSheet } from '../support/clubSetup.ts';
@@ -60,4 +61,20 @@ test("opens a coach's week with the saved days, and gives a day off at every clu
   await expect(page.getByRole('checkbox', { name: 'All' })).toBeChecked();
   await saveSheet(page);
   expect(await coach.listSlots(TOMORROW)).toEqual([]);
+});
+
+test('keeps a score sheet open when an opponent reports first, and names their score', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const { players, match } = await createPlayedMatch(server, scenario);
+  const page = await openApp(match.path, { user: players[2] });
+  await clickButton(page, 'Report score');
+  await match.sendRequest(players[0], 'PUT /matches/:matchId/result', { sets: STRAIGHT_SETS });
+
+  await expectText(page, 'Another player has already reported the score. Loss 3–6 4–6');
+  await expect(getButton(page, 'Save: Win 6–4')).toBeDisabled();
+  await clickButton(page, 'Close');
+  await expect(getButton(page, 'Confirm: Loss 3–6 4–6')).toBeVisible();
 });

@@ -28,17 +28,19 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
   const { formatResult } = useSeatNames(seats);
   const params = { matchId: match.id };
 
-  if (result && action !== 'correct') {
+  const otherResult = action === 'correct' ? null : result;
+  // An open score sheet stays, or a press that is meant for its Save would confirm `otherResult`.
+  if (otherResult && openSheet !== 'score') {
     const displayedScore = {
-      sets: result.sets,
-      isLastSetUnfinished: result.isLastSetUnfinished,
+      sets: otherResult.sets,
+      isLastSetUnfinished: otherResult.isLastSetUnfinished,
       teamA: listTeamAIds(seats),
     };
     return (
       <>
         {action === 'answer' && (
           <PrimaryAction
-            label={t('results.confirm', { result: formatResult(result) })}
+            label={t('results.confirm', { result: formatResult(otherResult) })}
             isPending={confirmation.isPending}
             onPress={() => confirmation.sendRequest({ params, body: displayedScore })}
           />
@@ -68,6 +70,11 @@ export function ResultFooter({ match, action }: ResultFooterProps) {
         <ScoreSheet
           match={match}
           submission={scoreSubmission}
+          disabledReason={
+            otherResult
+              ? `${t('errors.result_already_reported')} ${formatResult(otherResult)}`
+              : undefined
+          }
           onSubmit={(body) => scoreSubmission.sendRequest({ params, body })}
           onClose={closeSheet}
         />

@@ -37,14 +37,21 @@ function toScore(sets: readonly DraftSet[]): MatchScore {
 type ScoreSheetProps = {
   match: Match;
   submission: { isPending: boolean; error: RequestError | undefined };
+  disabledReason?: string;
   onSubmit: (score: MatchScore & { teamA: string[] }) => unknown;
   onClose: () => void;
 };
 
 /** Enters a score and its teams with no keyboard, starting from the match's result if it has one. */
-export function ScoreSheet({ match, submission, onSubmit, onClose }: ScoreSheetProps) {
+export function ScoreSheet({
+  match,
+  submission,
+  disabledReason,
+  onSubmit,
+  onClose,
+}: ScoreSheetProps) {
   const { t } = useTranslation();
-  const { result } = match;
+  const [result] = useState(match.result);
   const [teamA, setTeamA] = useState(listTeamAIds(match.seats));
   const seats = arrangeTeams(match.seats, teamA) ?? match.seats;
   const { formatTeam, formatResult } = useSeatNames(seats);
@@ -62,7 +69,9 @@ export function ScoreSheet({ match, submission, onSubmit, onClose }: ScoreSheetP
       footer={
         <PrimaryAction
           label={t('results.submit', { result: formatResult(score) })}
-          disabledReason={problem && t(`errors.${problem.code}`, { replace: problem })}
+          disabledReason={
+            disabledReason ?? (problem && t(`errors.${problem.code}`, { replace: problem }))
+          }
           isPending={submission.isPending}
           error={submission.error}
           onPress={() => onSubmit({ ...score, teamA: listTeamAIds(seats) })}
