@@ -57,3 +57,40 @@ test("opens one of the player's listed matches offline", async ({ scenario, open
   await clickButton(page, /^Fri, 5 Mar, 18:00/);
   await expectText(page, 'Bring balls');
 });
+
+test("opens another player's listed match offline, and loads its details on reconnection", async ({
+  scenario,
+  openApp,
+}) => {
+  const [user, organiser] = await scenario.createPlayers(2);
+  await createMatch(await scenario.createClub(), [organiser], { description: 'Bring balls' });
+  const page = await openApp('/matches', { user });
+  await expectText(page, '3 seats left');
+  await page.context().setOffline(true);
+  await clickButton(page, /Fri, 5 Mar, 18:00/);
+  await expectText(page.getByRole('group', { name: 'Team 1' }), organiser.displayName);
+
+  await page.context().setOffline(false);
+  await expectText(page, 'Bring balls');
+});
+
+test('opens a court block offline, with all of its courts', async ({ scenario, openApp }) => {
+  const { club, manager } = await createFrontDesk(scenario);
+  await manager.callApi('POST /clubs/:clubId/court-blocks', {
+    params: { clubId: club.id },
+    body: {
+      courtIds: club.courts.slice(0, 2).map(({ id }) => id),
+      startsAt: buildTbilisiTime(FRIDAY, '10:00'),
+      endsAt: buildTbilisiTime(FRIDAY, '12:00'),
+      reason: 'Rain',
+    },
+  });
+  const page = await openApp(buildConsolePath(club, { date: FRIDAY }), {
+    user: manager,
+    viewport: DESKTOP_VIEWPORT,
+  });
+  await expect(getEntry(page, /Rain/)).toHaveCount(2);
+  await page.context().setOffline(true);
+  await getEntry(page, /Rain/).last().click();
+  await expect(getPanel(page)).toContainText('Rain10:00–12:00Friday, 5 MarchCourt 1, Court 2');
+});

@@ -1,4 +1,4 @@
-import type { Match, MatchSeat } from '@padel/core/contract/matches.ts';
+import type { Match, MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
 import { listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import { formatDistinctNames } from '@padel/core/domain/names.ts';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +12,11 @@ import { useFormat } from '../../ui/useFormat';
 import { SHORT_NAME_LENGTH, useSeatNames } from './useSeatNames';
 
 type CourtViewProps = {
-  match: Match;
+  match: MatchSummary & Partial<Match>;
   /** The free seat to which the actions under the court apply. */
-  selectedIndex: number | undefined;
+  selectedIndex?: number;
   /** A seat for which this returns `undefined` is disabled. */
-  getPressHandler: (seatIndex: number, seat: MatchSeat | undefined) => (() => unknown) | undefined;
+  getPressHandler?: (seatIndex: number, seat: MatchSeat | undefined) => (() => unknown) | undefined;
 };
 
 /** The large court, whose seats are buttons. */
@@ -24,7 +24,7 @@ export function CourtView({ match, selectedIndex, getPressHandler }: CourtViewPr
   const { t } = useTranslation();
   const userId = useUserId();
   const { formatName } = useFormat();
-  const { seats, seatCount, invitees } = match;
+  const { seats, seatCount, invitees = [] } = match;
   const { getShortName } = useSeatNames(seats);
   const freeIndexes = listFreeSeatIndexes(match);
   const inviteeNames = formatDistinctNames(invitees.map(formatName), SHORT_NAME_LENGTH);
@@ -39,7 +39,7 @@ export function CourtView({ match, selectedIndex, getPressHandler }: CourtViewPr
 
   function renderSeat(index: number) {
     const seat = seats.find(({ seatIndex }) => seatIndex === index);
-    const onPress = getPressHandler(index, seat);
+    const onPress = getPressHandler?.(index, seat);
     const isSelected = !seat && index === selectedIndex;
     return (
       <Touchable

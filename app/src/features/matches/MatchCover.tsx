@@ -1,4 +1,4 @@
-import type { Match, MatchPreview } from '@padel/core/contract/matches.ts';
+import type { Match, MatchPreview, MatchSummary } from '@padel/core/contract/matches.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
@@ -18,7 +18,7 @@ export function MatchCover({
   match,
   children,
 }: {
-  match: Match | MatchPreview;
+  match: Match | MatchSummary | MatchPreview;
   children: ReactNode;
 }) {
   const { t } = useTranslation();

@@ -27,6 +27,7 @@ import { ShareCardButton } from './ShareCardButton';
 import { ShareMatchButton } from './ShareMatchButton';
 import { SharesCard } from './shares/SharesCard';
 import { useMatchShares } from './shares/useMatchShares';
+import { StoredMatchScreen } from './StoredMatchScreen';
 import { useMatchRole } from './useSeating';
 
 function MatchView({ match }: { match: Match }) {
@@ -90,6 +91,8 @@ export function MatchScreen({ matchId }: ScreenProps<'Match'>) {
   const query = useApiQuery('GET /matches/:matchId', { params: { matchId } });
   const match =
     query.data ?? (query.error?.isTransient && findCachedItem('GET /me/matches', matchId));
+  const summary = !match && query.error?.isTransient && findCachedItem('GET /matches', matchId);
+  if (summary) return <StoredMatchScreen match={summary} />;
   if (!match) return <PlaceholderScreen title={t('matches.match')} query={query} />;
   return <MatchView match={{ ...match, ...deriveMatchState(match, now) }} />;
 }

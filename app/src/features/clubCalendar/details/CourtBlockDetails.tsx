@@ -16,11 +16,12 @@ import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import type { DetailsProps } from './DetailsProps';
 import { DisplacementList } from './DisplacementList';
+import { StoredEntryPanel } from './StoredEntryPanel';
 
-export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps) {
+export function CourtBlockDetails({ day, id, onClose }: DetailsProps) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
-  const params = { clubId, blockId: id };
+  const params = { clubId: day.clubId, blockId: id };
   const query = useApiQuery(
     'GET /clubs/:clubId/court-blocks/:blockId',
     { params },
@@ -30,6 +31,10 @@ export function CourtBlockDetails({ day: { clubId }, id, onClose }: DetailsProps
   const removal = useApiMutation('DELETE /clubs/:clubId/court-blocks/:blockId', {
     onSuccess: onClose,
   });
+  const entry = day.entries.find((dayEntry) => dayEntry.id === id);
+  if (entry && !query.data && query.error?.isTransient)
+    return <StoredEntryPanel day={day} entry={entry} onClose={onClose} />;
+
   const formatInstant = (timestamp: string) => t('common.dateAndTime', { timestamp });
 
   async function removeCourtBlock(court?: CourtSummary) {

@@ -21,12 +21,21 @@ export function StoredEntryPanel({ day, entry, onClose }: StoredEntryPanelProps)
   const { status, tone } = describeEntryStatus(t, entry, useNow());
   const note = formatEntryNote(t, entry);
   const phone = 'customerPhone' in entry && entry.customerPhone;
-  const court = day.courts.find(({ id }) => id === entry.courtId);
+  // A tournament or a court block has an entry on each of its courts.
+  const courtEntries = day.entries.filter(({ id }) => id === entry.id);
+  const courtNames = day.courts
+    .filter(({ id }) => courtEntries.some(({ courtId }) => courtId === id))
+    .map(({ name }) => name);
+  const timestamps = courtEntries.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]).sort();
   return (
     <SidePanel title={formatEntryTitle(t, entry)} onClose={onClose}>
       <OfflineBanner />
-      <SlotSummary startsAt={entry.startsAt} endsAt={entry.endsAt} venue={court?.name ?? ''}>
-        <Badge label={status} tone={tone} />
+      <SlotSummary
+        startsAt={timestamps[0] ?? entry.startsAt}
+        endsAt={timestamps.at(-1) ?? entry.endsAt}
+        venue={courtNames.join(', ')}
+      >
+        {status ? <Badge label={status} tone={tone} /> : null}
       </SlotSummary>
       {phone ? <PhoneLink phone={phone} /> : null}
       {note ? <Text>{note}</Text> : null}
