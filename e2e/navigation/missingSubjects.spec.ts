@@ -17,6 +17,8 @@ test('explains a deleted player, a revoked coach and a truncated link, and leads
     [`/coaches/${coach.id}`, "This coach isn't giving lessons here at the moment.", 'Coaches'],
     ['/matches/0b0e5c52-3f0c', 'This link is incomplete', 'Matches'],
     [`/book/${club.courts[0].id}`, 'This link is incomplete', 'Courts'],
+    ['/tournam', 'This link is incomplete', 'Courts'],
+    [`/clubs/${club.id}/cons`, 'This link is incomplete', 'Courts'],
     ['/?date=2027-0', 'This link is incomplete', 'Courts'],
   ]) {
     await page.goto(path);

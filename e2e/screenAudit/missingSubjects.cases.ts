@@ -5,5 +5,6 @@ export default function listCases() {
   return [
     { name: 'missing-coach', path: `/coaches/${randomUUID()}`, role: 'player' },
     { name: 'missing-link-part', path: '/tournaments/0b0e5c52-3f0c', role: 'player' },
+    { name: 'missing-path', path: '/tournam' },
   ];
 }

@@ -37,3 +37,4 @@ export { ScoreboardCodeScreen as ScoreboardCode } from '../features/tournaments/
 export { ScoreboardScreen as Scoreboard } from '../features/tournaments/scoreboard/ScoreboardScreen';
 export { TournamentScreen as Tournament } from '../features/tournaments/TournamentScreen';
 export { TournamentsScreen as Tournaments } from '../features/tournaments/TournamentsScreen';
+export { UnknownPathScreen as UnknownPath } from '../ui/feedback/UnknownPathScreen';

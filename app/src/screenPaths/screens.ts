@@ -117,6 +117,7 @@ const SCREEN_TABLE = {
   Terms: { path: 'terms', access: 'public' },
   PrivacyPolicy: { path: 'privacy', access: 'public' },
   DeleteAccount: { path: 'delete-account', access: 'public' },
+  UnknownPath: { path: '*', access: 'public' },
 
   ClubConsole: {
     path: 'clubs/:clubId/console',

@@ -25,6 +25,16 @@ function ParentTabButton({ routeName }: { routeName: string }) {
   );
 }
 
+export function MissingSubjectState(texts: { title: string; message?: string }) {
+  const route = useContext(NavigationRouteContext);
+  return (
+    <EmptyState icon={CircleAlert} {...texts}>
+      {/* A console has its own navigation around the missing part. */}
+      {route && !findScreen(route.name)?.isFullWindow && <ParentTabButton routeName={route.name} />}
+    </EmptyState>
+  );
+}
+
 /** Offers a retry only if one can help. For a missing subject or a malformed link, it leads to a list. */
 export function QueryErrorState({
   error,
@@ -49,11 +59,9 @@ export function QueryErrorState({
     return hasInvalidParam && { title: t('missing.linkTitle'), message: t('missing.linkMessage') };
   }
   const texts = findTexts();
-  if (!texts) return <ErrorState error={error} onRetry={onRetry} />;
-  return (
-    <EmptyState icon={CircleAlert} {...texts}>
-      {/* A console has its own navigation around the missing part. */}
-      {route && !findScreen(route.name)?.isFullWindow && <ParentTabButton routeName={route.name} />}
-    </EmptyState>
+  return texts ? (
+    <MissingSubjectState {...texts} />
+  ) : (
+    <ErrorState error={error} onRetry={onRetry} />
   );
 }
