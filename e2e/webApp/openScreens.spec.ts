@@ -59,6 +59,28 @@ test('follows the match list, with at most one refetch a second', async ({
   await expectText(page, '2 seats left');
 });
 
+test("refetches once after its own write, which the account's other device follows", async ({
+  scenario,
+  openApp,
+}) => {
+  const user = await scenario.createPlayer();
+  const path = '/settings/notifications';
+  const [page, otherPage] = await Promise.all([openApp(path, { user }), openApp(path, { user })]);
+  await page.clock.install();
+  await expect(page.getByRole('switch').first()).toBeChecked();
+  await page.waitForLoadState('networkidle');
+  const methods = [];
+  page.on(
+    'request',
+    (request) => request.url().endsWith('/v1/me') && methods.push(request.method()),
+  );
+
+  await page.getByRole('switch').first().click();
+  await expect(otherPage.getByRole('switch').first()).not.toBeChecked();
+  await page.clock.runFor(2000);
+  expect(methods.slice(methods.indexOf('PATCH'))).toEqual(['PATCH', 'GET']);
+});
+
 for (const [name, query] of Object.entries({ default: {}, chosen: { date: TODAY } })) {
   test(`books the new day in a calendar left open overnight on its ${name} date`, async ({
     scenario,

@@ -49,7 +49,7 @@ export type Context = Dependencies &
     orderHandlers: OrderHandlers;
     jobQueue: JobQueue;
     /** Tells the subscribers of `channel`, on every server process, to refetch. */
-    publishUpdate: (channel: Channel) => void;
+    publishUpdate: (channel: Channel, writeId?: string) => void;
     /** The request's `CONFIRMED_EFFECTS_HEADER`. */
     confirmedEffects?: string;
   }>;

@@ -4,6 +4,7 @@ import {
   CONFIRMED_EFFECTS_HEADER,
   SERVER_TIME_HEADER,
   splitRouteKey,
+  WRITE_ID_HEADER,
 } from '@padel/core/contract/route.ts';
 import type { Problem, RouteInput, RouteKey, RouteResponse } from '@padel/core/contract/types.ts';
 import { Platform } from 'react-native';
@@ -30,6 +31,8 @@ type RequestOptions = {
   idempotencyKey?: string;
   confirmedEffects?: string;
   onUploadProgress?: (fraction: number) => void;
+  /** Receives the `WRITE_ID_HEADER` of a write that has succeeded. */
+  onWriteId?: (writeId: string) => void;
 };
 
 function fetchWithTimeout(url: string, init: RequestInit): Promise<Response> {
@@ -74,7 +77,11 @@ export async function sendRequest(
   store.set(serverStatusAtom, error?.code === 'service_unavailable' ? 'unavailable' : 'available');
   const serverTimeHeader = response.headers.get(SERVER_TIME_HEADER);
   if (serverTimeHeader) recordServerTime(Number(serverTimeHeader));
-  if (!error) return response;
+  if (!error) {
+    const writeId = response.headers.get(WRITE_ID_HEADER);
+    if (writeId) options.onWriteId?.(writeId);
+    return response;
+  }
 
   if (error.code === 'app_update_required') {
     const { appStoreUrl, playStoreUrl } = error.details;

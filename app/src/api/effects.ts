@@ -31,9 +31,13 @@ function createDefaultDialog(effects: EffectPreview['effects']): Confirmation {
   };
 }
 
-/** Repeats `sendWrite` until the user has seen its effects. Resolves to `undefined` if they decline. */
+/**
+ * Repeats `sendWrite` until the user has seen its effects. Resolves to `undefined` if they decline, or
+ * if `signal` aborts during the dry run, whose dialog would then open over another screen.
+ */
 export async function sendWithConsent<Response>(
   sendWrite: (confirmedEffects: string) => Promise<Response>,
+  signal: AbortSignal,
   consent: Consent = { effects: [], digest: 'none' },
 ): Promise<{ response: Response } | undefined> {
   const isPreview = 'digest' in consent;
@@ -42,6 +46,7 @@ export async function sendWithConsent<Response>(
     try {
       return { response: await sendWrite(confirmedEffects) };
     } catch (cause) {
+      if (signal.aborted && confirmedEffects === DRY_RUN) return undefined;
       const { effects, digest } = extractPreview(cause);
       const dialog = isPreview ? createDefaultDialog(effects) : consent;
       if (!(await confirmAction({ ...dialog, effects }))) return undefined;

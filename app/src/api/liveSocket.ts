@@ -21,6 +21,12 @@ let socket: WebSocket | undefined;
 let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 let heartbeatTimer: ReturnType<typeof setInterval> | undefined;
 let failureCount = 0;
+let ignoredWriteId: string | undefined;
+
+/** Discards the messages of the write `writeId`, whose sender refetches every query itself. */
+export function ignoreWriteMessages(writeId: string): void {
+  ignoredWriteId = writeId;
+}
 
 function sendMessage(message: ClientMessage): void {
   if (socket?.readyState === WebSocket.OPEN) socket.send(JSON.stringify(message));
@@ -70,7 +76,7 @@ export function resetLiveSocket(): void {
     isAwaitingMessage = false;
     failureCount = 0;
     store.set(isReconnectingAtom, false);
-    if (message.type === 'pong') return;
+    if (message.type === 'pong' || (message.writeId && message.writeId === ignoredWriteId)) return;
     // Every type refetches: a change may precede `subscribed`, and `denied` follows a session's end.
     listenersByChannel.get(message.channel)?.forEach((listener) => listener());
   });

@@ -8,6 +8,7 @@ import { sessionAtom } from '../state/session';
 import { store } from '../state/store';
 import { type AnyRouteInput, callApi } from './client';
 import { type Consent, sendWithConsent } from './effects';
+import { ignoreWriteMessages } from './liveSocket';
 import { sendUntilAnswered } from './pendingWrites';
 import { type RequestError, toRequestError, translateError } from './RequestError';
 import { refreshQueries } from './useApiQuery';
@@ -63,7 +64,12 @@ export function useApiMutation<Key extends RouteKey>(
 
   function sendWrite(input: RouteInput<Key>, confirmedEffects: string) {
     const idempotencyKey = getIdempotencyKey(input as AnyRouteInput);
-    const options = { idempotencyKey, confirmedEffects, onUploadProgress: setUploadFraction };
+    const options = {
+      idempotencyKey,
+      confirmedEffects,
+      onUploadProgress: setUploadFraction,
+      onWriteId: ignoreWriteMessages,
+    };
     const sendOnce = () => callApi(routeKey, input, options);
     // A dry run, a request without a session and a file are resent only once.
     const shouldResend =
@@ -95,7 +101,11 @@ export function useApiMutation<Key extends RouteKey>(
     setError(undefined);
     setUploadFraction(0);
     try {
-      const result = await sendWithConsent((digest) => sendWrite(input, digest), consent);
+      const result = await sendWithConsent(
+        (digest) => sendWrite(input, digest),
+        unmountRef.current.signal,
+        consent,
+      );
       if (!result) return false;
       await onSuccess?.(result.response);
       attemptRef.current = undefined;

@@ -30,15 +30,17 @@ export function showToast(message: string): void {
   );
 }
 
-/** Shows the app's dialog, whose `message` states the consequence, and resolves to the choice. */
-export function confirmAction(confirmation: Confirmation): Promise<boolean> {
-  return new Promise((resolve) => store.set(confirmationAtom, { ...confirmation, resolve }));
-}
-
 /** Declines the open confirmation, if there is one. */
 export function dismissConfirmation(): void {
   store.get(confirmationAtom)?.resolve(false);
   store.set(confirmationAtom, null);
+}
+
+/** Shows the app's dialog, whose `message` states the consequence, and resolves to the choice. */
+export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  // The caller of a replaced confirmation would otherwise stay pending.
+  dismissConfirmation();
+  return new Promise((resolve) => store.set(confirmationAtom, { ...confirmation, resolve }));
 }
 
 export function confirmDiscard(): Promise<boolean> {

@@ -10,7 +10,7 @@ const ApiPath = type.string.matching(new RegExp(`^${API_PREFIX}/[!-~]+$`)).atMos
 export const authRoutes = {
   'POST /auth/phone-codes': {
     summary: 'Sends a six-digit sign-in code',
-    refusesDryRun: true,
+    skipsDryRun: true,
     body: type({ phone: PhoneText, language: LanguageSchema.default('en') }),
     response: type({
       phone: 'string',
@@ -21,7 +21,7 @@ export const authRoutes = {
   },
   'POST /auth/phone-sessions': {
     summary: 'Exchanges a code for a session, and creates the account on first use',
-    refusesDryRun: true,
+    skipsDryRun: true,
     body: type({ phone: PhoneText, code: /^\d{6}$/, 'language?': LanguageSchema }),
     response: Session,
   },
@@ -33,14 +33,14 @@ export const authRoutes = {
   'POST /download-links': {
     summary:
       "Returns a URL that requests a file route's path and query as the caller for 5 minutes, without headers",
-    refusesDryRun: true,
+    skipsDryRun: true,
     body: type({ path: ApiPath }),
     response: type({ url: 'string' }),
   },
-  'DELETE /auth/session': { summary: 'Ends the current session', refusesDryRun: true },
+  'DELETE /auth/session': { summary: 'Ends the current session', skipsDryRun: true },
   'DELETE /auth/sessions/:sessionId': {
     summary: 'Ends the session whose token had this jti, for a device that has discarded the token',
-    refusesDryRun: true,
+    skipsDryRun: true,
   },
 } as const satisfies RouteTable;
 

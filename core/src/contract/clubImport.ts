@@ -126,7 +126,7 @@ export const clubImportRoutes = {
   'POST /clubs/:clubId/import-previews': {
     summary:
       "Reads a CSV or XLSX file of bookings or customers and returns each row's result; stores nothing",
-    refusesDryRun: true,
+    skipsDryRun: true,
     query: ImportOptions,
     maxUploadBytes: LIMITS.importBytes,
     response: ImportPreview,

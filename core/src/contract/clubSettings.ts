@@ -188,7 +188,7 @@ export const clubSettingsRoutes = {
   },
   'POST /clubs/:clubId/photos': {
     summary: 'Appends a photo to the gallery',
-    refusesDryRun: true,
+    skipsDryRun: true,
     maxUploadBytes: LIMITS.photoBytes,
   },
   'PUT /clubs/:clubId/photos/:photoId/index': {

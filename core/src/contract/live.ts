@@ -16,7 +16,10 @@ export type ClientMessage =
   | { type: 'unsubscribe'; channel: Channel }
   | { type: 'ping' };
 
-/** `changed` carries no data: the client refetches through the routes, which check access. */
+/**
+ * `changed` carries no data: the client refetches through the routes, which check access. It has a
+ * `writeId`, the value of `WRITE_ID_HEADER`, if that write is its only cause.
+ */
 export type ServerMessage =
-  | { type: 'subscribed' | 'denied' | 'changed'; channel: Channel }
+  | { type: 'subscribed' | 'denied' | 'changed'; channel: Channel; writeId?: string }
   | { type: 'pong' };

@@ -201,7 +201,7 @@ export const payoutRoutes = {
   },
   'POST /admin/failing-refunds/:paymentId/attempts': {
     summary: 'Makes the next attempt of a refund now',
-    refusesDryRun: true,
+    skipsDryRun: true,
     response: type({ isCompleted: 'boolean' }),
   },
   'PUT /admin/refunds/:refundId/closure': {

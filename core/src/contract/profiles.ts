@@ -65,7 +65,7 @@ export const profileRoutes = {
   },
   'PUT /me/photo': {
     summary: 'Replaces the profile photo',
-    refusesDryRun: true,
+    skipsDryRun: true,
     maxUploadBytes: LIMITS.photoBytes,
     response: Me,
   },

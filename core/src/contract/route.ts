@@ -18,6 +18,9 @@ export const SERVER_TIME_HEADER = 'server-time';
 export const CONFIRMED_EFFECTS_HEADER = 'confirmed-effects';
 export const DRY_RUN = 'dry-run';
 
+/** A write's response carries a random id in this header. Its live messages repeat the id. */
+export const WRITE_ID_HEADER = 'write-id';
+
 export const CSV_TYPE = 'text/csv; charset=utf-8';
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -33,8 +36,11 @@ export type RouteSchema = Readonly<{
   maxBodyBytes?: number;
   /** A POST that only reads. Its search text is in the body, which no access log records. */
   isSearch?: true;
-  /** The write reaches a provider, a file or a row outside `runTransaction`, so it refuses `DRY_RUN`. */
-  refusesDryRun?: true;
+  /**
+   * The write reaches a provider, a file or a row outside `runTransaction`, so `DRY_RUN` answers with
+   * no effects and does not call its handler.
+   */
+  skipsDryRun?: true;
   /** The body is a file of at most this size, sent as `application/octet-stream`. */
   maxUploadBytes?: number;
   /** A route with neither `response` nor `downloadType` answers 204. */

@@ -82,7 +82,7 @@ export const statusRoutes = {
   },
   'POST /app-crashes': {
     summary: 'Reports a crash of the app. A report over the rate limit is accepted and discarded',
-    refusesDryRun: true,
+    skipsDryRun: true,
     body: CrashReport,
     maxBodyBytes: 2048,
   },

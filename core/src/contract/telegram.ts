@@ -15,21 +15,21 @@ export const telegramRoutes = {
   },
   'PUT /me/telegram-contact': {
     summary: 'Verifies the number of a Telegram-only account, unless that number has an account',
-    refusesDryRun: true,
+    skipsDryRun: true,
     body: type({ contactData: SignedData }),
     response: type({ phone: 'string', isCodeRequired: 'boolean' }),
   },
   'PUT /me/phone': {
     summary:
       'Verifies the number of a Telegram-only account by code. If that number has an account, the Telegram id and the session move there',
-    refusesDryRun: true,
+    skipsDryRun: true,
     body: authRoutes['POST /auth/phone-sessions'].body.pick('phone', 'code'),
     response: Session,
   },
   'DELETE /me/telegram': { summary: 'Unlinks Telegram, and ends the sessions that it started' },
   'POST /matches/:matchId/telegram-cards': {
     summary: "Prepares the match's card for the Mini App's `shareMessage`",
-    refusesDryRun: true,
+    skipsDryRun: true,
     /** Null if the caller has no Telegram id, or Telegram did not prepare it. */
     response: type({ preparedMessageId: 'string | null' }),
   },

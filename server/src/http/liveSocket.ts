@@ -86,14 +86,14 @@ function serveSocket(
     updateBus.removeListener(channel, sendChange);
   }
 
-  function sendChange(channel: Channel) {
-    if (isPublicChannel(channel)) return sendMessage({ type: 'changed', channel });
+  function sendChange(channel: Channel, writeId?: string) {
+    if (isPublicChannel(channel)) return sendMessage({ type: 'changed', channel, writeId });
     // The session may have ended since the subscription.
     enqueueTask(async () => {
       if (!tokenByChannel.has(channel)) return;
       const isAllowed = await canSubscribe(authenticateToken, channel, tokenByChannel.get(channel));
       if (!isAllowed) removeChannel(channel);
-      sendMessage({ type: isAllowed ? 'changed' : 'denied', channel });
+      sendMessage(isAllowed ? { type: 'changed', channel, writeId } : { type: 'denied', channel });
     });
   }
 

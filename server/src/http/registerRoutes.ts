@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { routes as routeSchemas } from '@padel/core/contract/index.ts';
 import { toFieldIssues } from '@padel/core/contract/issues.ts';
 import { Id } from '@padel/core/contract/primitives.ts';
@@ -9,12 +10,14 @@ import {
   type RouteSchema,
   SERVER_TIME_HEADER,
   splitRouteKey,
+  WRITE_ID_HEADER,
 } from '@padel/core/contract/route.ts';
 import type { Download, RouteKey } from '@padel/core/contract/types.ts';
 import { type } from 'arktype';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
-import { ApiError, createValidationError } from './ApiError.ts';
+import { ApiError } from './ApiError.ts';
+import { assertEffectsConfirmed } from './assertEffectsConfirmed.ts';
 import { checkAccess, type TokenAuthenticator } from './checkAccess.ts';
 import { checkAppVersion } from './checkAppVersion.ts';
 import { toClientAddress } from './clientAddress.ts';
@@ -81,6 +84,21 @@ function sendDownload(
   return reply.type(contentType ?? defaultType).send(content);
 }
 
+/** Gives a write its id, in the response and in every update that it publishes. */
+function createWriteContext(
+  context: Context,
+  request: FastifyRequest<RouteTypes>,
+  reply: FastifyReply,
+): Context {
+  const writeId = randomUUID();
+  reply.header(WRITE_ID_HEADER, writeId);
+  return {
+    ...context,
+    confirmedEffects: request.headers[CONFIRMED_EFFECTS_HEADER],
+    publishUpdate: (channel) => context.publishUpdate(channel, writeId),
+  };
+}
+
 function registerRoute(
   app: FastifyInstance,
   context: Context,
@@ -95,12 +113,15 @@ function registerRoute(
   const validateBody = createValidator(schema.body);
   const validateResponse = createValidator(schema.response);
 
-  function callHandler(request: FastifyRequest<RouteTypes>, reply: FastifyReply) {
+  function callHandler(
+    requestContext: Context,
+    request: FastifyRequest<RouteTypes>,
+    reply: FastifyReply,
+  ) {
     const { user } = request;
-    const { 'idempotency-key': key, [CONFIRMED_EFFECTS_HEADER]: confirmedEffects } =
-      request.headers;
-    if (confirmedEffects === DRY_RUN && schema.refusesDryRun)
-      throw createValidationError('Confirmed-Effects', `must not be ${DRY_RUN} on this route`);
+    const key = request.headers['idempotency-key'];
+    if (requestContext.confirmedEffects === DRY_RUN && schema.skipsDryRun)
+      assertEffectsConfirmed([], DRY_RUN);
     const params = unwrapInput(validateParams(request.params));
     const query = unwrapInput(validateQuery(request.query));
     function handleBody(body?: unknown) {
@@ -110,7 +131,7 @@ function registerRoute(
           : undefined;
       // `defineRoute` has checked the handler against the schemas that validated these values.
       return route.handler({
-        context: confirmedEffects ? { ...context, confirmedEffects } : context,
+        context: requestContext,
         user,
         staff: user && { ...user, userId: user.id, clubId: request.params.clubId },
         params,
@@ -143,10 +164,11 @@ function registerRoute(
       if (request.user && isWrite) writeLimiter.countWrite(request.user.id);
     },
     handler: async (request, reply) => {
-      const result = await callHandler(request, reply);
+      const requestContext = isWrite ? createWriteContext(context, request, reply) : context;
+      const result = await callHandler(requestContext, request, reply);
       // The caller's other devices and the other administrators' consoles follow every write.
-      if (isWrite && request.user) context.publishUpdate(`user:${request.user.id}`);
-      if (isWrite && route.access === 'admin') context.publishUpdate('admin:all');
+      if (isWrite && request.user) requestContext.publishUpdate(`user:${request.user.id}`);
+      if (isWrite && route.access === 'admin') requestContext.publishUpdate('admin:all');
       reply.header(SERVER_TIME_HEADER, context.clock.getTime().getTime());
       reply.header(
         'cache-control',

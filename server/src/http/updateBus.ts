@@ -9,19 +9,20 @@ const NOTIFY_CHANNEL = 'live_updates';
 const PUBLISH_DELAY_MS = 50;
 const RECONNECT_DELAY_MS = 1000;
 
-type Listener = (channel: Channel) => void;
+type Listener = (channel: Channel, writeId?: string) => void;
 
 /** Carries "this channel changed" between server processes, through LISTEN and NOTIFY. */
 export async function startUpdateBus({ config, logger }: Dependencies, db: Database) {
   const listenersByChannel = new Map<Channel, Set<Listener>>();
-  const pendingChannels = new Set<Channel>();
+  /** A channel that several writes or a job changed has no write id. */
+  const pendingWriteIdByChannel = new Map<Channel, string | undefined>();
   let client: SessionClient | undefined;
   let publishTimer: NodeJS.Timeout | undefined;
   let connectionTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
 
-  function dispatchUpdate(channel: Channel) {
-    for (const listener of listenersByChannel.get(channel) ?? []) listener(channel);
+  function dispatchUpdate(channel: Channel, writeId?: string) {
+    for (const listener of listenersByChannel.get(channel) ?? []) listener(channel, writeId);
   }
 
   async function connectListener() {
@@ -46,36 +47,45 @@ export async function startUpdateBus({ config, logger }: Dependencies, db: Datab
     }
     connection.on('error', scheduleReconnect);
     connection.on('notification', ({ payload = '' }) => {
-      for (const channel of new Set([payload, payload.replace(/:.*/, ':all')]))
-        dispatchUpdate(channel as Channel);
+      const [subjectChannel = '', writeId] = payload.split(' ');
+      for (const channel of new Set([subjectChannel, subjectChannel.replace(/:.*/, ':all')]))
+        dispatchUpdate(channel as Channel, writeId);
     });
     await connection
       .connect()
       .then(renewListener)
       // Notifications sent during the disconnection are lost, so every subscriber refetches.
-      .then(() => [...listenersByChannel.keys()].forEach(dispatchUpdate), scheduleReconnect);
+      .then(
+        () => [...listenersByChannel.keys()].forEach((channel) => dispatchUpdate(channel)),
+        scheduleReconnect,
+      );
   }
 
-  function scheduleUpdate(channel: Channel, delayMs: number) {
-    pendingChannels.add(channel);
+  function scheduleUpdate(channel: Channel, delayMs: number, writeId?: string) {
+    const hasOtherCause =
+      pendingWriteIdByChannel.has(channel) && pendingWriteIdByChannel.get(channel) !== writeId;
+    pendingWriteIdByChannel.set(channel, hasOtherCause ? undefined : writeId);
     publishTimer ??= setTimeout(() => void flushUpdates(), delayMs);
   }
 
   async function flushUpdates() {
-    const channels = [...pendingChannels];
-    pendingChannels.clear();
+    const updates = [...pendingWriteIdByChannel];
+    const payloads = updates.map((update) => update.filter(Boolean).join(' '));
+    pendingWriteIdByChannel.clear();
     publishTimer = undefined;
-    await sql`select pg_notify(${NOTIFY_CHANNEL}, channel) from unnest(${channels}::text[]) as channel`
+    await sql`select pg_notify(${NOTIFY_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`
       .execute(db)
       .catch((error: unknown) => {
         logger.warn({ err: error }, 'publishing live updates failed');
-        if (!isStopped) for (const channel of channels) scheduleUpdate(channel, RECONNECT_DELAY_MS);
+        if (!isStopped)
+          for (const [channel] of updates) scheduleUpdate(channel, RECONNECT_DELAY_MS);
       });
   }
 
   await connectListener();
   return {
-    publishUpdate: (channel: Channel) => scheduleUpdate(channel, PUBLISH_DELAY_MS),
+    publishUpdate: (channel: Channel, writeId?: string) =>
+      scheduleUpdate(channel, PUBLISH_DELAY_MS, writeId),
     addListener: (channel: Channel, listener: Listener) => {
       listenersByChannel.set(
         channel,
@@ -90,7 +100,7 @@ export async function startUpdateBus({ config, logger }: Dependencies, db: Datab
       isStopped = true;
       clearTimeout(connectionTimer);
       clearTimeout(publishTimer);
-      if (pendingChannels.size > 0) await flushUpdates();
+      if (pendingWriteIdByChannel.size > 0) await flushUpdates();
       await client?.end();
     },
   };

@@ -18,6 +18,23 @@ test('notifies a subscriber on another server process of a booking', async ({ sc
   await expect.poll(() => messageTypes).toEqual(['subscribed', 'changed']);
 });
 
+test('names the write of a change, unless the message also reports another cause', async ({
+  scenario,
+  server,
+}) => {
+  const channel = `club:${(await scenario.createClub()).id}`;
+  const { socket } = await subscribeToChannel(server.origin, channel);
+  for (const [writeIds, expectedWriteId] of [
+    [['first', 'first'], 'first'],
+    [['first', 'second', 'first'], undefined],
+    [[undefined, 'first'], undefined],
+  ]) {
+    for (const writeId of writeIds) server.context.publishUpdate(channel, writeId);
+    const [{ data }] = await once(socket, 'message');
+    expect(JSON.parse(data)).toEqual({ type: 'changed', channel, writeId: expectedWriteId });
+  }
+});
+
 test('checks access per channel kind', async ({ scenario, server }) => {
   const [player, otherPlayer] = await scenario.createPlayers(2);
   const getAnswer = async (channel, token?) =>

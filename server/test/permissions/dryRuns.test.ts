@@ -6,22 +6,6 @@ import { test } from '../support/fixtures.ts';
 import { hashAllRows } from './hashAllRows.ts';
 import { prepareRequest, rules } from './prepareRequest.ts';
 
-const UNSUPPORTED_ROUTES = [
-  'POST /auth/phone-codes',
-  'POST /auth/phone-sessions',
-  'PUT /me/phone',
-  'PUT /me/telegram-contact',
-  'POST /matches/:matchId/telegram-cards',
-  'POST /download-links',
-  'DELETE /auth/session',
-  'DELETE /auth/sessions/:sessionId',
-  'POST /app-crashes',
-  'PUT /me/photo',
-  'POST /clubs/:clubId/photos',
-  'POST /clubs/:clubId/import-previews',
-  'POST /admin/failing-refunds/:paymentId/attempts',
-];
-
 test.for(
   Object.keys(rules).filter(
     (routeKey) => !routeKey.startsWith('GET') && !routes[routeKey].isSearch,
@@ -40,10 +24,6 @@ test.for(
   const headers = { [CONFIRMED_EFFECTS_HEADER]: DRY_RUN, 'idempotency-key': 'key' };
   const { error } = await caller.sendRequest(routeKey, { ...input, headers });
 
-  expect(error).toMatchObject(
-    UNSUPPORTED_ROUTES.includes(routeKey)
-      ? { code: 'validation_failed', issues: [{ field: 'Confirmed-Effects' }] }
-      : { code: 'effects_unconfirmed' },
-  );
+  expect(error).toMatchObject({ code: 'effects_unconfirmed' });
   expect(await hashState()).toBe(initialHash);
 });
