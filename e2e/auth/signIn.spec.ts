@@ -3,6 +3,7 @@ import { createImage } from '../../server/test/support/images.ts';
 import { buildSlot } from '../../server/test/support/slots.ts';
 import {
   chooseOption,
+  clickAndConfirm,
   clickButton,
   completeOnboarding,
   expectText,
@@ -110,8 +111,7 @@ test("ends the session and removes the account's cached data at sign-out", async
   const page = await openApp('/settings', { user });
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(readStorage).toContain('Nino');
-  await clickButton(page, 'Sign out');
-  await clickButton(getDialog(page), 'Sign out');
+  await clickAndConfirm(page, 'Sign out');
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
   expect(await readStorage()).not.toMatch(new RegExp(`Nino|${user.id}`));

@@ -1,8 +1,13 @@
 import { expect } from '@playwright/test';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
-import { clickButton, expectText, getButton, getText } from '../support/actions.ts';
+import {
+  clickAndConfirm,
+  clickButton,
+  expectText,
+  getButton,
+  getText,
+} from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
-import { clickAndConfirm } from '../support/orderActions.ts';
 
 const QUESTION = 'Is this your booking?';
 

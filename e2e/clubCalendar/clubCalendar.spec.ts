@@ -6,13 +6,14 @@ import { raiseFridayPrice } from '../../server/test/support/series.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY, TODAY } from '../../server/test/support/slots.ts';
 import {
   chooseOption,
+  clickAndConfirm,
   clickButton,
   expectText,
   fillField,
   getButton,
   getDialog,
 } from '../support/actions.ts';
-import { clickAndConfirm, DESKTOP_VIEWPORT, getEntry, getPanel } from '../support/deskActions.ts';
+import { DESKTOP_VIEWPORT, getEntry, getPanel } from '../support/deskActions.ts';
 import { test } from '../support/fixtures.ts';
 
 test('shows a booking from another server process live, then drags, extends and settles it', async ({
@@ -142,8 +143,7 @@ test('closes the outdoor courts for rain, moves a game indoors, lists the affect
   await expect(getButton(page, 'Start: 11:00')).toBeVisible();
   await clickButton(getDialog(page), 'Close');
 
-  await clickButton(page, 'Lift block');
-  await clickButton(getDialog(page), 'Lift block');
+  await clickAndConfirm(page, 'Lift block');
   await expect(getButton(page, 'New booking: Court 1, 12:00')).toBeVisible();
 });
 

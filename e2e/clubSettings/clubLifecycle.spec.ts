@@ -3,12 +3,12 @@ import { runGrantAdmin } from '../../server/test/support/commands.ts';
 import { TODAY } from '../../server/test/support/slots.ts';
 import {
   chooseOption,
+  clickAndConfirm,
   clickButton,
   completeOnboarding,
   expectText,
   fillField,
   getButton,
-  getDialog,
   signInByPhone,
 } from '../support/actions.ts';
 import { configureVenue, DESKTOP_VIEWPORT, openSection, saveSheet } from '../support/clubSetup.ts';
@@ -120,8 +120,7 @@ test('takes a club from an empty database through approval, import, a move, a ra
     await expect(getButton(playerPage, 'Delete alert')).toBeVisible();
     await playerPage.goto('/notifications');
 
-    await clickButton(managerPage, 'Lift block');
-    await clickButton(getDialog(managerPage), 'Lift block');
+    await clickAndConfirm(managerPage, 'Lift block');
     await clickButton(playerPage, /^A court has freed up/);
     await clickButton(playerPage, 'Book for 60 ₾');
     await expect(getEntry(managerPage, 'Nino, 60 ₾ due')).toBeVisible();

@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 import { createCoach } from '../../server/test/support/coaches.ts';
 import { createMatch } from '../../server/test/support/matches.ts';
 import {
+  clickAndConfirm,
   clickButton,
   expectText,
   fillField,
   getButton,
-  getDialog,
   openTab,
 } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
@@ -45,7 +45,6 @@ test('acceptance 5: admits a player to a verified-only match after a coach verif
   const adminPage = await openApp('/admin?section=verifications', {
     user: await scenario.createAdmin(),
   });
-  await clickButton(adminPage, 'Undo verification');
-  await clickButton(getDialog(adminPage), 'Undo verification');
+  await clickAndConfirm(adminPage, 'Undo verification');
   await expectText(page, 'Verification undone');
 });

@@ -8,6 +8,7 @@ import {
 import { buildTbilisiTime, FRIDAY } from '../../server/test/support/slots.ts';
 import {
   chooseOption,
+  clickAndConfirm,
   clickButton,
   expectText,
   getButton,
@@ -15,7 +16,7 @@ import {
   getText,
 } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
-import { clickAndConfirm, expectOrderLine } from '../support/orderActions.ts';
+import { expectOrderLine } from '../support/orderActions.ts';
 
 test('takes cash, undoes it, and returns it after the student cancels in time', async ({
   server,

@@ -8,6 +8,7 @@ import {
 import { buildTbilisiTime, TODAY, TOMORROW } from '../../server/test/support/slots.ts';
 import {
   chooseOption,
+  clickAndConfirm,
   clickButton,
   expectText,
   fillField,
@@ -16,7 +17,7 @@ import {
 } from '../support/actions.ts';
 import { openMenuSection } from '../support/clubSetup.ts';
 import { test } from '../support/fixtures.ts';
-import { clickAndConfirm, expectOrderLine } from '../support/orderActions.ts';
+import { expectOrderLine } from '../support/orderActions.ts';
 
 async function chooseTomorrowAtTen(page) {
   await clickButton(page, /^Levan A\./);
@@ -101,8 +102,7 @@ test('takes a coach from the application to an accepted lesson', async ({ scenar
   const download = adminPage.waitForEvent('download');
   await clickButton(adminPage, 'Certificate');
   expect((await download).suggestedFilename()).toBe('certificate.pdf');
-  await clickButton(adminPage, 'Certify');
-  await clickButton(getDialog(adminPage), 'Certify');
+  await clickAndConfirm(adminPage, 'Certify');
 
   await openMenuSection(page, 'Clubs and hours');
   await clickButton(page, 'Add a club');

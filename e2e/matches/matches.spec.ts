@@ -10,6 +10,7 @@ import { buildSlot, buildTbilisiTime, TOMORROW } from '../../server/test/support
 import {
   answerQuestionnaire,
   chooseOption,
+  clickAndConfirm,
   clickButton,
   expectText,
   fillField,
@@ -216,7 +217,6 @@ test('asks the questionnaire of a new sport before the first seat, then changes 
   await expectText(getGroup(page, 'Team 1'), '2.33');
   await getButton(getGroup(page, 'Team 2'), 'Free seat').first().click();
   await expectText(getGroup(page, 'Team 2'), '2.33');
-  await clickButton(page, 'Leave my seat');
-  await clickButton(getDialog(page), 'Leave my seat');
+  await clickAndConfirm(page, 'Leave my seat');
   await expect(getButton(page, 'Take seat')).toBeEnabled();
 });

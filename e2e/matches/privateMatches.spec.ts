@@ -12,6 +12,7 @@ import {
 import { buildSlot } from '../../server/test/support/slots.ts';
 import {
   chooseOption,
+  clickAndConfirm,
   clickButton,
   expectText,
   getButton,
@@ -60,8 +61,7 @@ test('makes private tennis singles in one tap, whose link shows no name before s
   for (const text of ['Fri, 5 Mar, 18:00', 'Blue Ridge Padel', 'Any level', '35 ₾', '1 seat left'])
     await expectText(visitorPage, text);
   await expect(getText(visitorPage, user.displayName)).toHaveCount(0);
-  await clickButton(page, 'Open to city');
-  await clickButton(getDialog(page), 'Open to city');
+  await clickAndConfirm(page, 'Open to city');
   await expectText(visitorPage, 'Open match');
   await clickButton(visitorPage, 'Sign in to take a seat');
   await expect(visitorPage.getByLabel('Phone number')).toBeVisible();

@@ -2,12 +2,18 @@ import { expect } from '@playwright/test';
 import { bookLesson, createCoach } from '../../server/test/support/coaches.ts';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { buildSlot, FRIDAY, TODAY } from '../../server/test/support/slots.ts';
-import { clickButton, expectText, fillField, getButton, getDialog } from '../support/actions.ts';
+import {
+  clickAndConfirm,
+  clickButton,
+  expectText,
+  fillField,
+  getButton,
+  getDialog,
+} from '../support/actions.ts';
 import {
   buildBookingPath,
   buildConsolePath,
   buildCustomersPath,
-  clickAndConfirm,
   DESKTOP_VIEWPORT,
   getEntry,
   getFilter,

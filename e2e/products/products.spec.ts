@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createUnpaidBooking } from '../../server/test/support/orders.ts';
 import {
+  clickAndConfirm,
   clickButton,
   expectText,
   fillField,
@@ -10,7 +11,6 @@ import {
 } from '../support/actions.ts';
 import { buildBookingPath, buildConsolePath, DESKTOP_VIEWPORT } from '../support/deskActions.ts';
 import { test } from '../support/fixtures.ts';
-import { clickAndConfirm } from '../support/orderActions.ts';
 
 test('shows products at the desk once a manager adds one, on a booking and as a sale', async ({
   scenario,

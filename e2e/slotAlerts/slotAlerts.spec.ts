@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { FRIDAY } from '../../server/test/support/slots.ts';
 import {
+  clickAndConfirm,
   clickButton,
   expectText,
   getButton,
-  getDialog,
   signInByPhone,
 } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
@@ -22,8 +22,7 @@ test('signs in from a search with no free slot, manages alerts, and books the sl
   await signInByPhone(page, server, player.phone);
   await expectText(page, 'Fri, 5 Mar · 18:00–20:00');
   await clickButton(page, 'Create alert');
-  await clickButton(page, 'Delete alert');
-  await clickButton(getDialog(page), 'Delete alert');
+  await clickAndConfirm(page, 'Delete alert');
   await expectText(page, 'No court alerts');
 
   await clickButton(page, 'Back');

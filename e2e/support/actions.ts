@@ -13,6 +13,18 @@ export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 /** A new modal gets the `dialog` role one render after it appears, and until then the one under it has it. */
 export const getDialog = (page) => page.locator('[aria-modal="true"]').last();
 
+/** Presses the button `name`, and then the one with the same name in the confirmation that it opens. */
+export async function clickAndConfirm(page, name) {
+  const trigger = await getButton(page, name).elementHandle();
+  await clickButton(page, name);
+  // During a dry run, the topmost modal can still be the sheet that contains `trigger`.
+  const confirmButton = getButton(getDialog(page), name);
+  await expect
+    .poll(() => confirmButton.evaluate((button, other) => button !== other, trigger))
+    .toBe(true);
+  await confirmButton.click();
+}
+
 /** Ignores the screens that stay mounted under the current one. */
 export const getText = (scope, text) => scope.getByText(text).filter({ visible: true });
 export const expectText = (scope, text) => expect(getText(scope, text).first()).toBeVisible();

@@ -1,5 +1,3 @@
-import { clickButton, getDialog } from './actions.ts';
-
 export const DESKTOP_VIEWPORT = { width: 1360, height: 900 };
 
 export const buildConsolePath = (club, query = {}) =>
@@ -14,9 +12,3 @@ export const getEntry = (scope, name) => scope.getByRole('button', { name });
 export const getPanel = (page) => page.getByRole('complementary');
 export const getOrderLines = (page) => page.getByRole('group', { name: 'Charges and payments' });
 export const getFilter = (page, name) => page.getByRole('radio', { name });
-
-/** Presses the button `name`, then the one with the same name in the dialog that it opens. */
-export async function clickAndConfirm(page, name) {
-  await clickButton(page, name);
-  await clickButton(getDialog(page), name);
-}
