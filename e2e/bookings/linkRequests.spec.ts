@@ -29,13 +29,11 @@ test("shows only the club and the time of a staff booking until the number's own
   await expect(getText(page, QUESTION)).toBeHidden();
 });
 
-test('removes the number from a booking that its owner rejects in Profile', async ({
-  scenario,
-  openApp,
-}) => {
+test('removes the number from a booking that its owner rejects', async ({ scenario, openApp }) => {
   const { desk, player, manager } = await createFrontDesk(scenario);
   await desk.createBooking({ customerPhone: player.phone });
   const page = await openApp('/profile', { user: player });
+  await clickButton(page, /^My bookings.*1 needs your answer/);
   await clickAndConfirm(page, 'Not mine');
   await expect(getText(page, QUESTION)).toBeHidden();
   await expectText(page, 'No upcoming bookings');

@@ -27,7 +27,7 @@ test('shows the limit of unpaid hours before booking, with both alternative acti
   await expectText(page, HOURS_TEXT);
   await expect(getButton(page, 'Book for 70 ₾')).toBeDisabled();
   await clickButton(page, 'My bookings');
-  await expect(page).toHaveURL(/\/bookings$/);
+  await expect(page).toHaveURL(/\/agenda$/);
   await page.goBack();
 
   await clickButton(page, 'Pay by card instead');

@@ -10,7 +10,6 @@ import {
   getButton,
   getDialog,
   getText,
-  openTab,
 } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 import { expectOrderLine } from '../support/orderActions.ts';
@@ -46,7 +45,7 @@ test('opens a listed booking and lesson offline, and loads the lines on reconnec
   const { club, coach, student } = await createLessonScenario(server, scenario);
   await student.bookCourt(buildSlot(club, { courtIndex: 1 }));
   await bookLesson(student, coach.buildLesson());
-  const page = await openApp('/profile', { user: student });
+  const page = await openApp('/agenda', { user: student });
   await expectText(page, 'To pay 130 ₾');
   await page.context().setOffline(true);
 
@@ -133,7 +132,7 @@ test("states the club's late fee with the button, and takes it by card after a d
   await expectOrderLine(page, 'Unpaid', 70);
 
   await page.goto('/bookings');
-  await openTab(page, 'History');
+  await clickButton(page, 'History');
   await clickButton(page, /Cancelled Unpaid 70\s₾$/);
   await clickButton(page, 'Pay 70 ₾ by card');
   await clickButton(page, 'Decline payment');

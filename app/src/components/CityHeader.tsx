@@ -25,6 +25,10 @@ function SignInButton() {
   );
 }
 
+export function FilterRow({ children }: { children: ReactNode }) {
+  return <View style={styles.filterRow}>{children}</View>;
+}
+
 /** The header of a list tab: the sport and city that all lists share, and the inbox. `children` is the filter row. */
 export function CityHeader({ title, children }: { title: string; children?: ReactNode }) {
   const userId = useUserId();
@@ -47,7 +51,7 @@ export function CityHeader({ title, children }: { title: string; children?: Reac
         {userId ? <InboxButton /> : <SignInButton />}
       </Row>
       <InactiveCityNotice />
-      {children ? <View style={styles.filterRow}>{children}</View> : null}
+      {children ? <FilterRow>{children}</FilterRow> : null}
     </>
   );
 }

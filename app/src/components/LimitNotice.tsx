@@ -11,7 +11,7 @@ import { Row } from '../ui/layout/Layout';
 function useListButton(code: Refusal['code'] | undefined) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const bookings = { label: t('bookings.mine'), onPress: () => navigation.navigate('MyBookings') };
+  const bookings = { label: t('bookings.mine'), onPress: () => navigation.navigate('Agenda') };
   const matches = {
     label: t('limits.myMatches'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Matches', params: { view: 'current' } }),

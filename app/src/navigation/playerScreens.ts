@@ -1,6 +1,6 @@
 // The screens in `playerScreenChunk`, each exported under its name in `screenPaths/screens.ts`.
 export { MoveBookingScreen as MoveBooking } from '../features/bookings/MoveBookingScreen';
-export { MyBookingsScreen as MyBookings } from '../features/bookings/MyBookingsScreen';
+export { AgendaScreen as Agenda } from '../features/agenda/AgendaScreen';
 export { ClassesScreen as Classes } from '../features/classes/ClassesScreen';
 export { ClassScreen as Class } from '../features/classes/ClassScreen';
 export { CreateClassScreen as CreateClass } from '../features/classes/console/CreateClassScreen';

@@ -4,8 +4,10 @@ import { SERVER_ORIGIN } from '../platform/serverOrigin';
 import type { RootParams } from './screenParams';
 import { type NamedScreen, STACK_SCREENS, TAB_SCREENS } from './screens';
 
-function mapPaths(screens: readonly NamedScreen[]): Record<string, string> {
-  return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+function mapPaths(screens: readonly NamedScreen[]) {
+  return Object.fromEntries(
+    screens.map(({ name, path, pathAliases = [] }) => [name, { path, alias: [...pathAliases] }]),
+  );
 }
 
 export const linking: LinkingOptions<RootParams> = {

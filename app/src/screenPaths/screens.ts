@@ -9,6 +9,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 type ScreenDefinition = Readonly<{
   /** Each `:name` segment is a required param. Together they identify the screen's subject. */
   path: string;
+  /** Other paths that open the screen, for links that are already in use. */
+  pathAliases?: readonly string[];
   /** A `user` screen shows sign-in and onboarding first, under its own URL. */
   access: 'public' | 'user';
   /** The names of the optional params, which are in the URL's query. */
@@ -39,7 +41,7 @@ const SCREEN_TABLE = {
   },
   Booking: { path: 'bookings/:bookingId', access: 'user' },
   MoveBooking: { path: 'bookings/:bookingId/move', access: 'user' },
-  MyBookings: { path: 'bookings', access: 'user', query: ['period'] },
+  Agenda: { path: 'agenda', pathAliases: ['bookings'], access: 'user', query: ['period'] },
   PaymentReturn: { path: 'payment-return/:purpose/:subjectId', access: 'public' },
   NewSlotAlert: {
     path: 'slot-alerts/new',
@@ -54,8 +56,8 @@ const SCREEN_TABLE = {
     query: ['view', 'date', 'level', 'type', 'seats'],
     tab: { icon: UsersRound, labelKey: 'matches.title' },
   },
-  CreateMatch: { path: 'matches/new', access: 'user', query: ['bookingId'] },
-  Match: { path: 'matches/:matchId', access: 'user' },
+  CreateMatch: { path: 'matches/new', access: 'user', query: ['bookingId', 'inviteeId'] },
+  Match: { path: 'matches/:matchId', access: 'user', query: ['sheet'] },
 
   Tournaments: {
     path: 'tournaments',

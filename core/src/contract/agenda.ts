@@ -41,13 +41,24 @@ export type AgendaItem = typeof AgendaItem.infer;
 
 const Game = type({ sport: SportSchema, clubName: 'string', startsAt: 'string' });
 
-const PendingInvitation = Game.merge({ kind: "'match'", id: 'string', inviter: UserSummary });
+const PendingInvitation = Game.merge({
+  kind: "'match' | 'tournament'",
+  id: 'string',
+  inviter: UserSummary,
+  /** The inviter's team in a tournament. */
+  'teamId?': 'string',
+});
 export type PendingInvitation = typeof PendingInvitation.infer;
 
 const PendingScore = Game.merge({
   matchId: 'string',
   /** The other team's report. Null if the score is still to be reported. */
-  result: ScoreView.merge({ teamA: 'string[]', reporter: UserSummary }).or('null'),
+  result: ScoreView.merge({
+    teamA: 'string[]',
+    reporter: UserSummary,
+    /** The caller's, since a report can correct the teams. Null in singles. */
+    partner: Participant.or('null'),
+  }).or('null'),
 });
 export type PendingScore = typeof PendingScore.infer;
 

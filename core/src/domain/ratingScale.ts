@@ -10,6 +10,15 @@ export function roundRating(ratingMilli: number): number {
   return Math.round(ratingMilli / 10) * 10;
 }
 
+const LEVEL_NAMES = ['beginner', 'improver', 'intermediate', 'advanced', 'expert'] as const;
+
+/** Names the whole point of the rating as shown. From 6.00 on there is one name. */
+export function getLevelName(ratingMilli: number) {
+  return (
+    LEVEL_NAMES[Math.floor((roundRating(ratingMilli) - MIN_RATING_MILLI) / 1000)] ?? 'professional'
+  );
+}
+
 export function roundToLevelStep(ratingMilli: number): number {
   return Math.round(ratingMilli / LEVEL_STEP_MILLI) * LEVEL_STEP_MILLI;
 }

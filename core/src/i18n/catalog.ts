@@ -3,9 +3,13 @@ import type englishCatalog from '../locales/en/index.ts';
 /** One language's sections, one per feature. Loading merges them deeply. */
 export type Catalog = readonly object[];
 
-type MergeSections<Sections> = Sections extends readonly [infer First, ...infer Rest]
-  ? First & MergeSections<Rest>
-  : unknown;
+/** The accumulator makes this a tail call, which has no limit of 50 levels. */
+type MergeSections<Sections, Merged = unknown> = Sections extends readonly [
+  infer First,
+  ...infer Rest,
+]
+  ? MergeSections<Rest, Merged & First>
+  : Merged;
 
 export type EnglishResources = MergeSections<typeof englishCatalog>;
 

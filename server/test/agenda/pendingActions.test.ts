@@ -12,6 +12,7 @@ import {
   STRAIGHT_SETS,
 } from '../support/matches.ts';
 import { createSharedBooking, SHARE_TETRI } from '../support/shares.ts';
+import { createTeamTournament } from '../support/teamTournaments.ts';
 
 const getPendingActions = async (user) => (await user.callApi('GET /me/agenda')).pendingActions;
 const countActions = (users, listName) =>
@@ -42,6 +43,20 @@ test('lists an invitation while its match has a free seat and its sender is not 
   await match.removePlayer(friends[0], friends[0]);
   await friends[2].callApi('PUT /me/blocks/:userId', { params: { userId: organiser.id } });
   expect(await countActions(friends, 'invitations')).toEqual([0, 1, 0]);
+});
+
+test("lists a partner's invitation with the team that accepts it", async ({ server, scenario }) => {
+  const [user, partner] = (await createPlayedMatch(server, scenario)).players;
+  const { id, callApi, enterPlayer } = await createTeamTournament(scenario, { teams: [[user]] });
+  await callApi('PUT /invitations/:userId', { user, params: { userId: partner.id } });
+  const { invitations } = await getPendingActions(partner);
+  expect(invitations).toMatchObject([{ kind: 'tournament', id, inviter: { id: user.id } }]);
+
+  await enterPlayer(partner, invitations[0].teamId);
+  expect(await partner.callApi('GET /me/agenda')).toMatchObject({
+    items: [{ id, format: 'groups_knockout', role: 'player' }],
+    pendingActions: { invitations: [] },
+  });
 });
 
 test('asks every player for the score, and then only the opponents to confirm it', async ({

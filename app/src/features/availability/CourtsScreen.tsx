@@ -1,8 +1,11 @@
 import { combineRefusals, isCausedByReservations } from '@padel/core/domain/slotRefusals.ts';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NextItemCard } from '../../components/agenda/NextItemCard';
+import { useAgendaSummary } from '../../components/agenda/useAgenda';
 import { BookableDayStrip } from '../../components/BookableDayStrip';
-import { CityHeader } from '../../components/CityHeader';
+import { CityHeader, FilterRow } from '../../components/CityHeader';
 import { HeldBookingNotice } from '../../components/HeldBookingNotice';
 import { formatSearchRefusal } from '../../components/slotRefusalText';
 import { useClubSearch } from '../../components/useClubSearch';
@@ -14,6 +17,7 @@ import { QueryView } from '../../ui/feedback/QueryView';
 import { FilterCheckbox } from '../../ui/fields/FilterCheckbox';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { Screen } from '../../ui/layout/Screen';
+import { useSettledValue } from '../../ui/layout/useSettledValue';
 import { Heading } from '../../ui/Text';
 import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
 import { ClubCard } from './ClubCard';
@@ -27,65 +31,72 @@ export function CourtsScreen(params: ScreenProps<'Courts'>) {
   const { hasLocation } = useDistances();
   const { search, changeSearch } = useCourtSearch(params);
   const query = useClubSearch(search);
+  const { settledValue: agendaSummary, viewProps } = useSettledValue(useAgendaSummary());
   return (
-    <Screen
-      title={t('courts.title')}
-      isRefreshable={!search.isMapView}
-      header={
-        <CityHeader title={t('courts.title')}>
-          <BookableDayStrip
-            bookableDates={query.data?.bookableDates}
-            value={search.date}
-            onChange={(date) => changeSearch({ date })}
-          >
-            <SearchFilters search={search} onChange={changeSearch} />
-          </BookableDayStrip>
-        </CityHeader>
-      }
-    >
-      <Stack gap={8}>
-        <HeldBookingNotice />
-        <Row justify="space-between" style={{ marginVertical: -4 }}>
-          <Heading>{t('coaches.clubs')}</Heading>
-          <FilterCheckbox
-            label={t('courts.indoor')}
-            value={search.isIndoorOnly}
-            onChange={(isChecked) => changeSearch({ indoor: isChecked ? 'true' : undefined })}
-          />
-        </Row>
-        <QueryView query={query}>
-          {({ items: clubs }) => {
-            if (clubs.length === 0) return <NoClubsState search={search} onChange={changeSearch} />;
-            if (search.isMapView) return <ClubMap clubs={clubs} search={search} />;
-            const managedClubs = clubs.filter(({ kind }) => kind === 'managed');
-            const refusal = combineRefusals(managedClubs.map(({ slotRefusal }) => slotRefusal));
-            return (
-              <>
-                {refusal && managedClubs.length > 0 && (
-                  <Notice
-                    tone="warning"
-                    title={formatSearchRefusal(t, refusal)}
-                    message={t('courts.noFreeCourtsHint')}
-                  >
-                    {isCausedByReservations(refusal) && <SlotAlertButton search={search} />}
-                  </Notice>
-                )}
-                {clubs.map((club) => (
-                  <ClubCard key={club.id} club={club} search={search} />
-                ))}
-                {!hasLocation && (
-                  <Button
-                    variant="plain"
-                    icon={MapPin}
-                    label={t('courts.showDistances')}
-                    onPress={requestLocation}
-                  />
-                )}
-              </>
-            );
-          }}
-        </QueryView>
-      </Stack>
-    </Screen>
+    <View {...viewProps}>
+      <Screen
+        title={t('courts.title')}
+        isRefreshable={!search.isMapView}
+        header={<CityHeader title={t('courts.title')} />}
+        intro={agendaSummary && <NextItemCard {...agendaSummary} />}
+        stickyRow={
+          <FilterRow>
+            <BookableDayStrip
+              bookableDates={query.data?.bookableDates}
+              value={search.date}
+              onChange={(date) => changeSearch({ date })}
+            >
+              <SearchFilters search={search} onChange={changeSearch} />
+            </BookableDayStrip>
+          </FilterRow>
+        }
+      >
+        <Stack gap={8}>
+          <HeldBookingNotice />
+          <Row justify="space-between" style={{ marginVertical: -4 }}>
+            <Heading>{t('coaches.clubs')}</Heading>
+            <FilterCheckbox
+              label={t('courts.indoor')}
+              value={search.isIndoorOnly}
+              onChange={(isChecked) => changeSearch({ indoor: isChecked ? 'true' : undefined })}
+            />
+          </Row>
+          {/* The first agenda on a device decides where the list begins. */}
+          <QueryView query={agendaSummary ? query : { ...query, data: undefined }}>
+            {({ items: clubs }) => {
+              if (clubs.length === 0)
+                return <NoClubsState search={search} onChange={changeSearch} />;
+              if (search.isMapView) return <ClubMap clubs={clubs} search={search} />;
+              const managedClubs = clubs.filter(({ kind }) => kind === 'managed');
+              const refusal = combineRefusals(managedClubs.map(({ slotRefusal }) => slotRefusal));
+              return (
+                <>
+                  {refusal && managedClubs.length > 0 && (
+                    <Notice
+                      tone="warning"
+                      title={formatSearchRefusal(t, refusal)}
+                      message={t('courts.noFreeCourtsHint')}
+                    >
+                      {isCausedByReservations(refusal) && <SlotAlertButton search={search} />}
+                    </Notice>
+                  )}
+                  {clubs.map((club) => (
+                    <ClubCard key={club.id} club={club} search={search} />
+                  ))}
+                  {!hasLocation && (
+                    <Button
+                      variant="plain"
+                      icon={MapPin}
+                      label={t('courts.showDistances')}
+                      onPress={requestLocation}
+                    />
+                  )}
+                </>
+              );
+            }}
+          </QueryView>
+        </Stack>
+      </Screen>
+    </View>
   );
 }

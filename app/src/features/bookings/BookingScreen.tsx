@@ -55,7 +55,7 @@ export function BookingScreen({ bookingId }: ScreenProps<'Booking'>) {
   const bookingQuery = useApiQuery('GET /bookings/:bookingId', { params: { bookingId } });
   const query = useOrderWithSubject(bookingId, bookingQuery);
   if (!query.data) {
-    const listItem = findCachedItem('GET /bookings', bookingId);
+    const listItem = findCachedItem('GET /me/agenda', bookingId);
     return <OrderPlaceholderScreen kind="booking" query={query} listItem={listItem} />;
   }
 

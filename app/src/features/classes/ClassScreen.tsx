@@ -3,6 +3,7 @@ import type { PaymentMethod } from '@padel/core/enums.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
+import { ItemPlaceholderScreen } from '../../components/agenda/ItemPlaceholderScreen';
 import { ClubInfoRow } from '../../components/ClubInfoRow';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
@@ -12,7 +13,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { Card } from '../../ui/layout/Layout';
 import { DetailRow } from '../../ui/layout/List';
-import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
+import { Screen } from '../../ui/layout/Screen';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { DeadlineNotice } from '../lessons/DeadlineNotice';
@@ -91,7 +92,8 @@ export function ClassScreen({ classId }: ScreenProps<'Class'>) {
   const { t } = useTranslation();
   const userId = useUserId();
   const query = useApiQuery('GET /classes/:classId', { params: { classId } });
-  if (!query.data) return <PlaceholderScreen title={t('classes.class')} query={query} />;
+  if (!query.data)
+    return <ItemPlaceholderScreen id={classId} title={t('classes.class')} query={query} />;
   return query.data.coach.id === userId ? (
     <TaughtClassView groupClass={query.data} />
   ) : (

@@ -26,7 +26,7 @@ export function EnrollmentScreen({ enrollmentId }: ScreenProps<'Enrollment'>) {
     useApiQuery('GET /enrollments/:enrollmentId', input),
   );
   if (!query.data) {
-    const listItem = findCachedItem('GET /enrollments', enrollmentId);
+    const listItem = findCachedItem('GET /me/agenda', enrollmentId);
     return <OrderPlaceholderScreen kind="enrollment" query={query} listItem={listItem} />;
   }
 

@@ -28,7 +28,7 @@ export function LessonScreen({ lessonId }: ScreenProps<'Lesson'>) {
   const input = { params: { lessonId } };
   const query = useOrderWithSubject(lessonId, useApiQuery('GET /lessons/:lessonId', input));
   if (!query.data) {
-    const listItem = findCachedItem('GET /lessons', lessonId);
+    const listItem = findCachedItem('GET /me/agenda', lessonId);
     return <OrderPlaceholderScreen kind="lesson" query={query} listItem={listItem} />;
   }
 

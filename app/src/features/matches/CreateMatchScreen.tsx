@@ -48,7 +48,7 @@ function buildPresetLevels(ratingMilli = MIN_RATING_MILLI): LevelRequirement {
   };
 }
 
-export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
+export function CreateMatchScreen({ bookingId, inviteeId }: ScreenProps<'CreateMatch'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDayAndTime } = useFormat();
@@ -59,8 +59,8 @@ export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
     date: addDays(useToday(), 1),
     startMinute: DEFAULT_START_MINUTE,
     durationMinutes: DEFAULT_MATCH_DURATION_MINUTES,
-    matchType: 'competitive',
-    visibility: 'open',
+    matchType: inviteeId ? 'friendly' : 'competitive',
+    visibility: inviteeId ? 'private' : 'open',
     description: '',
     chatUrl: '',
   };
@@ -103,7 +103,8 @@ export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
     const venue = booking
       ? { bookingId: booking.id }
       : { clubId, sport, durationMinutes, startsAt: span?.startsAt };
-    return form.submitForm({ body: { ...venue, ...toMatchBody(terms) } });
+    const invitation = inviteeId ? { inviteeIds: [inviteeId] } : {};
+    return form.submitForm({ body: { ...venue, ...toMatchBody(terms), ...invitation } });
   }
   return (
     <Screen
@@ -114,7 +115,7 @@ export function CreateMatchScreen({ bookingId }: ScreenProps<'CreateMatch'>) {
             <LimitNotice refusal={refusal} />
             <PrimaryAction
               refusal={refusal}
-              label={t('matches.create')}
+              label={t(inviteeId ? 'players.createAndInvite' : 'matches.create')}
               disabledReason={describeMissingVenue()}
               isPending={form.isPending}
               error={form.error}

@@ -5,11 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findCachedItem } from '../../api/useApiList';
 import { useApiQuery } from '../../api/useApiQuery';
+import { ItemPlaceholderScreen } from '../../components/agenda/ItemPlaceholderScreen';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useNow } from '../../state/serverTime';
 import { useUserId } from '../../state/session';
 import { IconButton } from '../../ui/Button';
-import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
+import { Screen } from '../../ui/layout/Screen';
 import { SharePayment } from '../orders/shares/SharePayment';
 import { EditMatchSheet } from './EditMatchSheet';
 import { InviteeList } from './InviteeList';
@@ -30,7 +31,7 @@ import { useMatchShares } from './shares/useMatchShares';
 import { StoredMatchScreen } from './StoredMatchScreen';
 import { useMatchRole } from './useSeating';
 
-function MatchView({ match }: { match: Match }) {
+function MatchView({ match, sheet }: { match: Match; sheet?: string }) {
   const { t } = useTranslation();
   const action = getResultAction(match, useUserId());
   const { isOrganiser, isUpcoming, isCandidate } = useMatchRole(match);
@@ -41,7 +42,8 @@ function MatchView({ match }: { match: Match }) {
   const isEditable = isOrganiser && isUpcoming;
 
   function renderFooter() {
-    if (action) return <ResultFooter match={match} action={action} />;
+    if (action)
+      return <ResultFooter match={match} action={action} opensScoreSheet={sheet === 'score'} />;
     if (isCandidate) return <JoinFooter match={match} />;
     if (shares.payment?.share.isBooker === false) return <SharePayment {...shares.payment} />;
     const doesLinkAdmit = status === 'open' && (isUpcoming || match.visibility === 'private');
@@ -85,7 +87,7 @@ function MatchView({ match }: { match: Match }) {
   );
 }
 
-export function MatchScreen({ matchId }: ScreenProps<'Match'>) {
+export function MatchScreen({ matchId, sheet }: ScreenProps<'Match'>) {
   const { t } = useTranslation();
   const now = new Date(useNow());
   const query = useApiQuery('GET /matches/:matchId', { params: { matchId } });
@@ -93,6 +95,7 @@ export function MatchScreen({ matchId }: ScreenProps<'Match'>) {
     query.data ?? (query.error?.isTransient && findCachedItem('GET /me/matches', matchId));
   const summary = !match && query.error?.isTransient && findCachedItem('GET /matches', matchId);
   if (summary) return <StoredMatchScreen match={summary} />;
-  if (!match) return <PlaceholderScreen title={t('matches.match')} query={query} />;
-  return <MatchView match={{ ...match, ...deriveMatchState(match, now) }} />;
+  if (!match)
+    return <ItemPlaceholderScreen id={matchId} title={t('matches.match')} query={query} />;
+  return <MatchView match={{ ...match, ...deriveMatchState(match, now) }} sheet={sheet} />;
 }

@@ -12,11 +12,13 @@ import { DisputeSheet } from './DisputeSheet';
 import { ScoreSheet } from './ScoreSheet';
 import { useSeatNames } from './useSeatNames';
 
-type ResultFooterProps = { match: Match; action: ResultAction };
+type ResultFooterProps = { match: Match; action: ResultAction; opensScoreSheet: boolean };
 
-export function ResultFooter({ match, action }: ResultFooterProps) {
+export function ResultFooter({ match, action, opensScoreSheet }: ResultFooterProps) {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'score' | 'dispute'>();
+  const [openSheet, setOpenSheet] = useState<'score' | 'dispute' | undefined>(
+    opensScoreSheet && action === 'report' ? 'score' : undefined,
+  );
   const closeSheet = () => setOpenSheet(undefined);
   const scoreSubmission = useApiMutation('PUT /matches/:matchId/result', {
     isErrorInline: true,

@@ -10,7 +10,11 @@ import { useCreationRefusal } from './useSeating';
 
 const PRIVATE_TERMS = { ...NO_LEVEL_LIMITS, matchType: 'friendly', visibility: 'private' } as const;
 
-function needsBooking(match: Match, booking: Booking): boolean {
+type BookedCourt = Pick<Booking, 'id' | 'startsAt' | 'endsAt'> & {
+  court: Pick<Booking['court'], 'sport'>;
+};
+
+function needsBooking(match: Match, booking: BookedCourt): boolean {
   return (
     !match.bookingId &&
     match.sport === booking.court.sport &&
@@ -20,7 +24,7 @@ function needsBooking(match: Match, booking: Booking): boolean {
 }
 
 /** Returns the match of `booking`, and the writes that give it one and then open it. */
-export function useBookingMatch(booking: Booking) {
+export function useBookingMatch(booking: BookedCourt) {
   const navigation = useAppNavigation();
   const userId = useUserId();
   const { id: bookingId, startsAt, endsAt } = booking;

@@ -1,6 +1,5 @@
-import type { Booking } from '@padel/core/contract/bookings.ts';
-import type { Enrollment } from '@padel/core/contract/classes.ts';
-import type { Lesson } from '@padel/core/contract/lessons.ts';
+import type { AgendaItem } from '@padel/core/contract/agenda.ts';
+import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import type { Query } from '../../api/useApiQuery';
@@ -15,11 +14,17 @@ import { BalanceBadge } from './OrderRow';
 type OrderPlaceholderScreenProps = {
   kind: 'booking' | 'lesson' | 'enrollment';
   query: Query<unknown>;
-  listItem: Booking | Lesson | Enrollment | undefined;
+  listItem: AgendaItem | TaughtLesson | undefined;
+  isCoachView?: boolean;
 };
 
 /** The screen to return while `query` has no data. If the server is unreachable, it shows `listItem`. */
-export function OrderPlaceholderScreen({ kind, query, listItem }: OrderPlaceholderScreenProps) {
+export function OrderPlaceholderScreen({
+  kind,
+  query,
+  listItem,
+  isCoachView,
+}: OrderPlaceholderScreenProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const title = t(kind === 'enrollment' ? 'classes.spot' : `${kind}s.title`);
@@ -32,7 +37,7 @@ export function OrderPlaceholderScreen({ kind, query, listItem }: OrderPlacehold
       <OrderHeader
         order={{ ...listItem, kind }}
         venue={joinDetails(club.name, court?.name)}
-        isCoachView={'student' in listItem}
+        isCoachView={isCoachView}
       />
       <Card gap={8}>
         <DetailRow label={t('common.price')} value={formatPrice(priceTetri)} />

@@ -12,9 +12,12 @@ import { Heading, Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { PlayerSafetyActions } from '../moderation/PlayerSafetyActions';
 import { TournamentResultsSection } from '../tournaments/TournamentResultsSection';
+import { BestPartnersSection } from './BestPartnersSection';
+import { InvitePlayerAction } from './InvitePlayerAction';
 import { RatingLinks } from './RatingLinks';
 import { RatingOverview } from './RatingOverview';
 import { RecentMatchesSection } from './RecentMatchesSection';
+import { SharedRecordSection } from './SharedRecordSection';
 import { useCityName } from './useCityName';
 
 export function PlayerScreen({ userId, sport }: ScreenProps<'Player'>) {
@@ -30,7 +33,10 @@ export function PlayerScreen({ userId, sport }: ScreenProps<'Player'>) {
   const cityName = useCityName(profile?.cityId);
   if (!profile) return <PlaceholderScreen title={t('players.player')} query={query} />;
   return (
-    <Screen title={t('players.player')}>
+    <Screen
+      title={t('players.player')}
+      footer={!isOwnProfile && <InvitePlayerAction inviteeId={userId} />}
+    >
       <Row gap={12}>
         <Avatar user={profile} size={64} />
         <Stack gap={0} isFlexible>
@@ -44,15 +50,13 @@ export function PlayerScreen({ userId, sport }: ScreenProps<'Player'>) {
         rating={profile.rating}
         profile={profile}
       />
-      {profile.rating && (
-        <>
-          <RatingLinks profile={profile} />
-          <RecentMatchesSection
-            matches={profile.recentMatches}
-            emptyRow={<ListRow color="textMuted" label={t('players.noMatches')} />}
-          />
-        </>
-      )}
+      <SharedRecordSection records={profile.callerRecords} />
+      <BestPartnersSection profile={profile} />
+      <RecentMatchesSection
+        matches={profile.recentMatches}
+        emptyRow={<ListRow color="textMuted" label={t('players.noMatches')} />}
+      />
+      {profile.rating && <RatingLinks profile={profile} />}
       <TournamentResultsSection userId={userId} />
       {!isOwnProfile && <PlayerSafetyActions userId={userId} />}
     </Screen>

@@ -24,12 +24,20 @@ export function RatingOverview({ sport, onSportChange, rating, profile }: Rating
   const sportChoice = useSportChoice();
   const cityName = useCityName(profile?.cityId);
   const rank = profile?.cityRank;
+  const record = profile?.record;
+  const winRate = record?.matchCount
+    ? {
+        value: `${Math.round((100 * record.winCount) / record.matchCount)}%`,
+        label: t('players.winRate', record),
+      }
+    : undefined;
   return (
     <Stack gap={8}>
       <RatingCard
         rating={rating}
         header={<Tabs {...sportChoice} value={sport} onChange={onSportChange} />}
         chart={profile && <RatingChart series={profile.ratingSeries} />}
+        winRate={winRate}
         rank={
           rank && cityName ? { value: t('players.rank', { rank }), label: cityName } : undefined
         }

@@ -1,16 +1,20 @@
 import type { RecentMatch } from '@padel/core/contract/players.ts';
+import type { Participant } from '@padel/core/contract/primitives.ts';
 import { summarizeScore } from '@padel/core/domain/matchScore.ts';
+import { formatDistinctNames } from '@padel/core/domain/names.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
-import { Row, Section, Stack } from '../../ui/layout/Layout';
+import { AvatarStack } from '../../ui/AvatarStack';
+import { Row, Section } from '../../ui/layout/Layout';
 import { ListCard } from '../../ui/layout/List';
 import { Text } from '../../ui/Text';
 import { createStyles, RADIUS, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
+import { joinNames, SHORT_NAME_LENGTH } from '../matches/useSeatNames';
 import { RatingDelta } from '../ratings/RatingDelta';
 
 const OUTCOME_COLORS = { win: 'success', loss: 'danger', draw: 'textMuted' } as const;
@@ -49,33 +53,60 @@ function OutcomeBars({ matches }: { matches: readonly RecentMatch[] }) {
   );
 }
 
+function Side({ label, people, names }: { label: string; people: Participant[]; names: string[] }) {
+  const styles = useStyles();
+  return (
+    <Row gap={4} style={styles.side}>
+      <Text variant="caption" color="textMuted" style={styles.sideLabel}>
+        {label}
+      </Text>
+      <AvatarStack people={people} size={26} />
+      <Text variant="caption">{joinNames(names)}</Text>
+    </Row>
+  );
+}
+
 function RecentMatchRow({ match, hasDivider }: { match: RecentMatch; hasDivider: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { formatDate } = useFormat();
-  const { id, startsAt, matchType, ratingChange } = match;
+  const { formatDate, formatName } = useFormat();
+  const { id, startsAt, matchType, ratingChange, partner, opponents } = match;
+  const names = formatDistinctNames(
+    opponents.concat(partner ?? []).map(formatName),
+    SHORT_NAME_LENGTH,
+  );
   const { outcome, score } = summarizeMatch(match);
   return (
     <Touchable
       onPress={() => navigation.navigate('Match', { matchId: id })}
       style={[styles.row, hasDivider && styles.divider]}
     >
-      <Stack gap={0} isFlexible>
-        <Text variant="heading">
+      <Row gap={0} columnGap={8} isWrapping>
+        <Text variant="heading" style={styles.result}>
           <Text variant="heading" color={OUTCOME_COLORS[outcome]}>
             {t(`players.outcomes.${outcome}`)}
           </Text>
           {`  ${score}`}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {joinDetails(
-            formatDate(startsAt, 'dayMonth'),
-            matchType === 'friendly' && t('matches.types.friendly'),
-          )}
-        </Text>
-      </Stack>
-      {ratingChange && <RatingDelta change={ratingChange} />}
+        <Row>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(
+              formatDate(startsAt, 'shortDayMonth'),
+              matchType === 'friendly' && t('matches.types.friendly'),
+            )}
+          </Text>
+          {ratingChange && <RatingDelta change={ratingChange} />}
+        </Row>
+      </Row>
+      <Row gap={4} columnGap={8} isWrapping>
+        {partner && <Side label={t('players.with')} people={[partner]} names={names.slice(-1)} />}
+        <Side
+          label={t('players.against')}
+          people={opponents}
+          names={names.slice(0, opponents.length)}
+        />
+      </Row>
     </Touchable>
   );
 }
@@ -105,12 +136,9 @@ export function RecentMatchesSection({
 
 const useStyles = createStyles((colors) => ({
   bar: { width: 7, borderRadius: RADIUS.round },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-  },
+  row: { gap: 4, paddingHorizontal: 12, paddingVertical: 8 },
+  result: { flexGrow: 1 },
+  side: { maxWidth: '100%' },
+  sideLabel: { flexShrink: 0 },
   divider: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -5,7 +5,7 @@ import { useApiQuery } from '../../api/useApiQuery';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
-import { UpcomingBookingsSection } from '../bookings/UpcomingBookingsSection';
+import { AgendaLink } from '../agenda/AgendaLink';
 import { ManagedClubsSection } from '../clubSettings/ManagedClubsSection';
 import { CoachingSection } from '../coaches/CoachingSection';
 import { OwnCreditSection } from '../credit/OwnCreditSection';
@@ -38,7 +38,7 @@ export function ProfileScreen() {
       {isCoach && <CoachingSection />}
       {hasClubs && <ManagedClubsSection />}
       <RatingSection me={me}>
-        <UpcomingBookingsSection />
+        <AgendaLink />
         <OwnCreditSection />
       </RatingSection>
       <TournamentResultsSection userId={me.id} />

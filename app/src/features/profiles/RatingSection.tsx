@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { Section, Stack } from '../../ui/layout/Layout';
 import { ListRow } from '../../ui/layout/List';
+import { BestPartnersSection } from '../players/BestPartnersSection';
 import { RatingLinks } from '../players/RatingLinks';
 import { RatingOverview } from '../players/RatingOverview';
 import { RecentMatchesSection } from '../players/RecentMatchesSection';
@@ -21,10 +22,10 @@ export function RatingSection({ me, children }: { me: Me; children: ReactNode })
   const navigation = useAppNavigation();
   const [sport, setSport] = useState(me.mainSport);
   const rating = me.ratings.find((candidate) => candidate.sport === sport);
-  const query = useApiQuery(
-    'GET /players/:userId',
-    rating ? { params: { userId: me.id }, query: { sport } } : null,
-  );
+  const query = useApiQuery('GET /players/:userId', {
+    params: { userId: me.id },
+    query: { sport },
+  });
   const commitments = useCommitments();
   const openQuestionnaire = () => navigation.navigate('Questionnaire', { sport });
   const findMatchRow = (
@@ -54,11 +55,12 @@ export function RatingSection({ me, children }: { me: Me; children: ReactNode })
         )}
       </Stack>
       {children}
-      {rating && (
-        <QueryView query={query} cardCount={1}>
-          {(profile) => (
-            <>
-              <RecentMatchesSection matches={profile.recentMatches} emptyRow={findMatchRow} />
+      <QueryView query={query} cardCount={1}>
+        {(profile) => (
+          <>
+            <BestPartnersSection profile={profile} />
+            <RecentMatchesSection matches={profile.recentMatches} emptyRow={findMatchRow} />
+            {rating && (
               <Section title={t('matches.yourRating')}>
                 <RatingLinks profile={profile}>
                   {commitments && canRetakeQuestionnaire(rating, commitments.competitiveSports) && (
@@ -70,10 +72,10 @@ export function RatingSection({ me, children }: { me: Me; children: ReactNode })
                   )}
                 </RatingLinks>
               </Section>
-            </>
-          )}
-        </QueryView>
-      )}
+            )}
+          </>
+        )}
+      </QueryView>
     </>
   );
 }

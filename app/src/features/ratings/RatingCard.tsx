@@ -1,4 +1,5 @@
 import type { Rating } from '@padel/core/contract/profiles.ts';
+import { getLevelName } from '@padel/core/domain/ratingScale.ts';
 import { formatRating } from '@padel/core/i18n/format.ts';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
@@ -17,13 +18,15 @@ type RatingCardProps = {
   header?: ReactNode;
   chart?: ReactNode;
   rank?: Figure;
+  /** Replaces the number of rated matches. */
+  winRate?: Figure;
 };
 
-function RatingFigures({ rating, chart, rank }: RatingCardProps & { rating: Rating }) {
+function RatingFigures({ rating, chart, rank, winRate }: RatingCardProps & { rating: Rating }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const figures = [
-    { value: String(rating.ratedMatchCount), label: t('profile.ratedMatches') },
+    winRate ?? { value: String(rating.ratedMatchCount), label: t('profile.ratedMatches') },
     ...(rank ? [rank] : []),
     { value: `${rating.reliability}%`, label: t('profile.reliability') },
   ];
@@ -33,6 +36,9 @@ function RatingFigures({ rating, chart, rank }: RatingCardProps & { rating: Rati
         <View style={styles.rating}>
           <Text variant="display" color="accent" maxFontSizeMultiplier={1.25}>
             {formatRating(rating.ratingMilli)}
+          </Text>
+          <Text variant="bodyStrong">
+            {t(`players.levels.${getLevelName(rating.ratingMilli)}`)}
           </Text>
           {rating.isVerified ? (
             <StatusText color="text" icon={BadgeCheck} label={t('profile.verified')} />

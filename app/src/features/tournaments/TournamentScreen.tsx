@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
+import { ItemPlaceholderScreen } from '../../components/agenda/ItemPlaceholderScreen';
 import type { ScreenProps } from '../../screenPaths/screenParams';
-import { PlaceholderScreen } from '../../ui/layout/Screen';
 import { DetailsView } from './details/DetailsView';
 import { getFormatComponents } from './formatComponents';
 
@@ -14,7 +14,10 @@ export function TournamentScreen({ tournamentId, section }: ScreenProps<'Tournam
     { channel: `tournament:${tournamentId}` },
   );
   const tournament = query.data;
-  if (!tournament) return <PlaceholderScreen title={t('tournaments.tournament')} query={query} />;
+  if (!tournament)
+    return (
+      <ItemPlaceholderScreen id={tournamentId} title={t('tournaments.tournament')} query={query} />
+    );
   const { LiveView } = getFormatComponents(tournament);
   const hasGames = tournament.status === 'running' || tournament.status === 'finished';
   return hasGames && section !== 'details' ? (

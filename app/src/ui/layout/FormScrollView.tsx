@@ -1,11 +1,26 @@
 import { useAtomValue } from 'jotai';
-import { type ComponentRef, createContext, useContext, useEffect, useRef, useState } from 'react';
+import {
+  type ComponentRef,
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { formRefusalCountAtom } from '../../state/formErrors';
 
 const FIELD_MARGIN = 16;
 
 type HostView = ComponentRef<typeof View>;
+
+export type ScrollHeaderProps = {
+  /** Precedes `stickyRow`, and scrolls away. */
+  intro?: ReactNode;
+  /** Precedes the content, and stays at the top once it is there. */
+  stickyRow?: ReactNode;
+};
 
 const InvalidFieldsContext = createContext<Set<HostView> | undefined>(undefined);
 
@@ -32,9 +47,11 @@ function measureTop(view: HostView, ancestor: HostView): Promise<number> {
  */
 export function FormScrollView({
   scrollKey,
+  intro,
+  stickyRow,
   children,
   ...props
-}: ScrollViewProps & { scrollKey?: string }) {
+}: ScrollViewProps & ScrollHeaderProps & { scrollKey?: string }) {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<HostView>(null);
   const [invalidFields] = useState(() => new Set<HostView>());
@@ -53,7 +70,14 @@ export function FormScrollView({
   }, [invalidFields, refusalCount]);
 
   return (
-    <ScrollView {...props} ref={scrollRef} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      {...props}
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      stickyHeaderIndices={stickyRow ? [1] : undefined}
+    >
+      {stickyRow ? <View>{intro}</View> : null}
+      {stickyRow ? <View>{stickyRow}</View> : null}
       <View ref={contentRef} collapsable={false}>
         <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
       </View>

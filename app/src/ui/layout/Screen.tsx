@@ -9,12 +9,12 @@ import { useAppNavigation, useGoBack } from '../../screenPaths/useAppNavigation'
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { QueryPlaceholder } from '../feedback/QueryView';
 import { CONTENT_MAX_WIDTH, createStyles } from '../theme';
-import { FormScrollView } from './FormScrollView';
+import { FormScrollView, type ScrollHeaderProps } from './FormScrollView';
 import { Stack } from './Layout';
 import { HEADER_HEIGHT, ScreenHeader } from './ScreenHeader';
 import { usePullToRefresh } from './usePullToRefresh';
 
-export type ScreenFrameProps = {
+export type ScreenFrameProps = ScrollHeaderProps & {
   title?: string;
   subtitle?: string;
   /** Controls at the end of the header. */
@@ -46,6 +46,8 @@ export function Screen({
   actions,
   header,
   cover,
+  intro,
+  stickyRow,
   footer,
   onBack,
   offlineMessage,
@@ -103,6 +105,10 @@ export function Screen({
       {isScrollable ? (
         <FormScrollView
           scrollKey={scrollKey}
+          intro={<View style={columnStyle}>{intro}</View>}
+          stickyRow={
+            Boolean(stickyRow) && <View style={[columnStyle, styles.stickyRow]}>{stickyRow}</View>
+          }
           tabIndex={isWeb ? 0 : undefined}
           refreshControl={
             isWeb || !isRefreshable ? undefined : <RefreshControl {...refreshProps} />
@@ -152,6 +158,7 @@ const useStyles = createStyles((colors) => ({
   hidden: { display: 'none' },
   column: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, alignSelf: 'center' },
   floatingHeader: { zIndex: 1, marginBottom: -HEADER_HEIGHT, pointerEvents: 'box-none' },
+  stickyRow: { backgroundColor: colors.background },
   content: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 24 },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
   footerContent: { paddingHorizontal: 16, paddingVertical: 12 },

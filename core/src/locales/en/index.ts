@@ -1,5 +1,6 @@
 import activity from './activity.ts';
 import admin from './admin.ts';
+import agenda from './agenda.ts';
 import auth from './auth.ts';
 import availability from './availability.ts';
 import bookingMoves from './bookingMoves.ts';
@@ -66,6 +67,7 @@ export default [
   matches,
   shares,
   players,
+  agenda,
   tournaments,
   tournamentChanges,
   tournamentTeams,

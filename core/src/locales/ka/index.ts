@@ -1,6 +1,7 @@
 import 'dayjs/locale/ka.js';
 import activity from './activity.ts';
 import admin from './admin.ts';
+import agenda from './agenda.ts';
 import auth from './auth.ts';
 import availability from './availability.ts';
 import bookingMoves from './bookingMoves.ts';
@@ -67,6 +68,7 @@ export default [
   matches,
   shares,
   players,
+  agenda,
   tournaments,
   tournamentChanges,
   tournamentTeams,

@@ -6,6 +6,7 @@ import { listLinkRequests } from '../customers/accountLinks.ts';
 import { listUnpaidShares } from '../orders/shares/readShares.ts';
 import { listAgendaItems } from './listAgendaItems.ts';
 import { listMatchActions } from './listMatchActions.ts';
+import { listPartnerInvitations } from './listPartnerInvitations.ts';
 
 async function listPendingActions(
   context: Context,
@@ -14,8 +15,12 @@ async function listPendingActions(
 ): Promise<PendingActions> {
   const { db } = context;
   const params = { userId: user.id, now };
+  const { invitations, scores } = await listMatchActions(db, params);
   return {
-    ...(await listMatchActions(db, params)),
+    scores,
+    invitations: [...invitations, ...(await listPartnerInvitations(db, params))].toSorted(
+      (first, second) => Date.parse(first.startsAt) - Date.parse(second.startsAt),
+    ),
     shares: await listUnpaidShares(db, user.id, now),
     linkRequests: await listLinkRequests(context, user),
   };

@@ -11,7 +11,7 @@ import {
 } from '@padel/core/domain/matches.ts';
 import type { MatchScore } from '@padel/core/domain/matchScore.ts';
 import { listAvailableSeatIndexes } from '@padel/core/domain/matchSeating.ts';
-import { listTeamAIds } from '@padel/core/domain/matchTeams.ts';
+import { findPartnerSeat, listTeamAIds } from '@padel/core/domain/matchTeams.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { sql, type SqlBool } from 'kysely';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
@@ -72,7 +72,11 @@ function findScore(row: CandidateMatch, { userId, now }: ScheduleParams): Pendin
   const isDue =
     action === 'answer' || (action === 'report' && !findResultSubmissionRefusal(match, now));
   if (!isDue) return undefined;
-  const result = match.result && { ...match.result, teamA: listTeamAIds(match.seats) };
+  const result = match.result && {
+    ...match.result,
+    teamA: listTeamAIds(match.seats),
+    partner: findPartnerSeat(match.seats, userId) ?? null,
+  };
   return { ...match, ...formatTimeSpan(match, match.timeZone), result };
 }
 

@@ -23,8 +23,10 @@ export function TaughtLessonScreen({ lessonId }: ScreenProps<'TaughtLesson'>) {
   const lessonQuery = useApiQuery('GET /me/coach/lessons/:lessonId', { params: { lessonId } });
   const query = useOrderWithSubject(lessonId, lessonQuery);
   if (!query.data) {
-    const listItem = findCachedItem('GET /me/coach/lessons', lessonId);
-    return <OrderPlaceholderScreen kind="lesson" query={query} listItem={listItem} />;
+    const listItem =
+      findCachedItem('GET /me/coach/lessons', lessonId) ??
+      findCachedItem('GET /me/agenda', lessonId);
+    return <OrderPlaceholderScreen kind="lesson" query={query} listItem={listItem} isCoachView />;
   }
 
   const { order, subject: lesson } = query.data;

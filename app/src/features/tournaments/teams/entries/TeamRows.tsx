@@ -4,11 +4,11 @@ import { findTeamSeed } from '@padel/core/domain/tournaments/teams/teamGames.ts'
 import { countMissingTeams } from '@padel/core/domain/tournaments/teams/teamSettings.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AvatarStack } from '../../../../ui/AvatarStack';
 import { Badge } from '../../../../ui/Badge';
 import { Row, Stack } from '../../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../../ui/layout/List';
 import { Heading, Text } from '../../../../ui/Text';
-import { AvatarStack } from '../../AvatarStack';
 import type { EntryRowsProps } from '../../details/PlayerRows';
 import { useEntryNames } from '../../useEntryNames';
 import { getGroupLetter } from '../useDrawView';

@@ -11,13 +11,13 @@ import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsDarkScheme } from '../../../../state/colorScheme';
+import { AvatarStack } from '../../../../ui/AvatarStack';
 import { Badge } from '../../../../ui/Badge';
 import { Card, Row } from '../../../../ui/layout/Layout';
 import { StatusText } from '../../../../ui/StatusText';
 import { Text } from '../../../../ui/Text';
 import { createStyles, RADIUS } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/Touchable';
-import { AvatarStack } from '../../AvatarStack';
 import { type Side, SIDES } from '../../live/TeamRow';
 import type { DrawView } from '../useDrawView';
 

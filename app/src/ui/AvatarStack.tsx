@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../ui/Avatar';
-import { Row } from '../../ui/layout/Layout';
-import { Text } from '../../ui/Text';
-import { createStyles, RADIUS } from '../../ui/theme';
+import { Avatar } from './Avatar';
+import { Row } from './layout/Layout';
+import { Text } from './Text';
+import { createStyles, RADIUS } from './theme';
 
 type AvatarStackProps = {
   people: readonly ComponentProps<typeof Avatar>['user'][];

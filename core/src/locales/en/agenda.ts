@@ -1,0 +1,25 @@
+export default {
+  agenda: {
+    title: 'Agenda',
+    upcoming: 'Coming up',
+    next: 'Next',
+    today: 'Today',
+    toAnswer: 'to answer',
+    pendingCount_one: '{{count}} needs your answer',
+    pendingCount_other: '{{count}} need your answer',
+    courts: {
+      padel: 'Padel court',
+      tennis: 'Tennis court',
+    },
+    players: '{{playerCount}} of {{maxPlayers}} players',
+    lessonWith: 'Lesson with {{name}}',
+    teaching: 'You coach',
+    accept: 'Accept',
+    scoreQuestion: 'What was the score?',
+    report: 'Report',
+    confirm: 'Confirm',
+    partner: 'With {{name}}',
+    unpaidShare: 'Your share is {{amountTetri, price}}',
+    pay: 'Pay',
+  },
+};
