@@ -51,6 +51,7 @@ test('imports a file after a column, the date order, a court and a payment word 
   ]);
 
   await clickButton(page, 'Reports');
+  await chooseOption(page, '30 days');
   await expectText(page, /^1.5 of 1,080 hours/);
   await expect(page.getByRole('cell', { name: 'Friday 18:00 · 13%' })).toBeVisible();
   await expectText(page, 'Fri, 5 Feb · 105 ₾');

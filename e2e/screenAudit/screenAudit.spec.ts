@@ -18,7 +18,7 @@ const VARIANTS = [AUDITED_VARIANT, ...(SCREENSHOT_DIRECTORY ? SCREENSHOT_VARIANT
 
 /** Columns that hold what users typed or a diagnostic, neither of which is translated. */
 const USER_TEXT_COLUMN =
-  /name|address|title|description|note|bio|comment|time_zone|url|frames|scoreboard_code|(?<!cancellation_)reason/;
+  /name|address|title|description|note|bio|comment|time_zone|url|frames|scoreboard_code|slug|(?<!cancellation_)reason/;
 
 const listStrings = (value) =>
   typeof value === 'string' ? [value] : Object.values(value ?? {}).flatMap(listStrings);

@@ -17,6 +17,7 @@ type DemoMatch = Partial<Omit<MatchOptions, 'players'>> & {
   players: (SessionUser | undefined)[];
   levels?: [min: number, max: number];
   isBooked?: boolean;
+  club?: DemoData['referenceClub'];
 };
 
 /** The demo player's results, oldest first. */
@@ -66,9 +67,9 @@ async function bookFreeCourt(
 }
 
 async function insertDemoMatch(context: Context, demo: DemoData, match: DemoMatch) {
-  const { dayOffset, hour, isBooked, levels = [2000, 4500], ...options } = match;
+  const { dayOffset, hour, isBooked, club: chosenClub, levels = [2000, 4500], ...options } = match;
   const clubs = demo.busyClubs.filter(({ courts }) => courts[0]?.sport === 'padel');
-  const club = clubs[Math.abs(dayOffset + hour) % clubs.length] ?? demo.referenceClub;
+  const club = chosenClub ?? clubs[Math.abs(dayOffset + hour) % clubs.length] ?? demo.referenceClub;
   const date = addDays(demo.today, dayOffset);
   const startsAt = resolveInstant(date, hour * 60, club.timeZone);
   const [organiser] = options.players;
@@ -113,7 +114,7 @@ function listUnscoredMatches({ accounts, players }: DemoData): DemoMatch[] {
   ];
 }
 
-function listOpenMatches({ players }: DemoData): DemoMatch[] {
+function listOpenMatches({ players, referenceClub }: DemoData): DemoMatch[] {
   const pickPlayers = (...indexes: number[]) => indexes.map((index) => players[index]);
   return [
     {
@@ -151,6 +152,8 @@ function listOpenMatches({ players }: DemoData): DemoMatch[] {
       matchType: 'friendly',
       description: 'Beginners welcome.',
     },
+    { club: referenceClub, dayOffset: 5, hour: 20, players: pickPlayers(6, 11, 3) },
+    { club: referenceClub, dayOffset: 6, hour: 10, players: pickPlayers(2), matchType: 'friendly' },
   ];
 }
 

@@ -17,6 +17,29 @@ import {
   TOMORROW,
 } from '../support/slots.ts';
 
+test('adds a payment to the balance without waiting for a transaction that is changing it', async ({
+  scenario,
+}) => {
+  const { club, desk, player } = await createFrontDesk(scenario);
+  const payForCourt = (startTime) =>
+    bookCourtByCard(scenario, player, buildSlot(club, { startTime }));
+  await payForCourt('18:00');
+  const lock = await scenario.acquireRowLock('payout_balances', club.id, 'payee_id');
+  await payForCourt('19:00').finally(() => lock.release());
+  const query = { firstDate: TOMORROW, lastDate: TOMORROW };
+  expect(await desk.sendClubRequest('GET /clubs/:clubId/statement', { query })).toMatchObject({
+    openingTetri: 14_000,
+    balanceTetri: 14_000,
+  });
+
+  await payForCourt('20:00');
+  const rows = scenario.db
+    .selectFrom('payoutBalances')
+    .select('amountTetri')
+    .where('payeeId', '=', club.id);
+  expect(await rows.execute()).toEqual([{ amountTetri: 21_000 }]);
+});
+
 test('pays out at most the balance, once per request key and bank reference', async ({
   server,
   scenario,

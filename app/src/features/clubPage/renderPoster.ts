@@ -3,18 +3,18 @@ import { buildQrPath } from '../../ui/QrCode';
 
 const LONG_NAME_LENGTH = 26;
 
-/** Sizes are relative to the page's width, so any portrait paper fits. No color is a background, which a browser omits. */
+/** No color is a background, because a browser prints none by default. */
 const STYLE_SHEET = `
   @page { size: A4 portrait; margin: 0 }
   body { margin: 0; font-family: system-ui, sans-serif; color: #101828; text-align: center }
-  main { box-sizing: border-box; height: 120vw; margin: 6vw 6vw 0; padding: 4vw; display: flex;
+  main { box-sizing: border-box; height: 252mm; margin: 20mm 13mm 0; padding: 8mm; display: flex;
     flex-direction: column; align-items: center; justify-content: space-around;
-    border: 1.2vw solid #1546D2; border-radius: 5vw; overflow-wrap: anywhere }
+    border: 3mm solid #1546D2; border-radius: 10mm; overflow-wrap: anywhere }
   h1, h2, p { margin: 0; line-height: 1.25 }
-  h2 { font-size: 4.6vw; color: #1546D2 }
-  p { font-size: 2.8vw }
-  b { font-size: 3.4vw }
-  svg { width: 56vw; min-height: 0 }`;
+  h2 { font-size: 10mm; color: #1546D2 }
+  p { font-size: 6mm }
+  b { font-size: 7mm }
+  svg { width: 118mm; min-height: 0 }`;
 
 type Poster = Record<'name' | 'address' | 'callToAction' | 'hint' | 'url' | 'shortAddress', string>;
 
@@ -35,7 +35,7 @@ export function renderPoster({
     <style>${STYLE_SHEET}</style>
     <main>
       <header>
-        <h1 style="font-size: ${name.length > LONG_NAME_LENGTH ? 5 : 8}vw">${escapeMarkup(name)}</h1>
+        <h1 style="font-size: ${name.length > LONG_NAME_LENGTH ? 10 : 17}mm">${escapeMarkup(name)}</h1>
         <p>${escapeMarkup(address)}</p>
       </header>
       <h2>${escapeMarkup(callToAction)}</h2>

@@ -104,7 +104,7 @@ export function KeyFigures({
             booked: formatHours(bookedMinutes),
             available: formatHours(availableMinutes),
           }),
-          describePrevious(previousMinutes, formatHours),
+          describePrevious(previousMinutes, formatHours)?.replace(' ', '\u00A0'),
         )}
       />
       <KeyFigure

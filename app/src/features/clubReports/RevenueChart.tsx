@@ -20,6 +20,9 @@ const LABEL_WIDTH = 64;
 /** The left edge and the width of a day's two bars, as fractions of its column. */
 const PREVIOUS_BAR = { left: 0.1, width: 0.2 };
 const CURRENT_BAR = { left: 0.34, width: 0.54 };
+/** In a narrower column both bars fill it, the previous one behind. */
+const MIN_SHARED_COLUMN_WIDTH = 5;
+const FULL_BAR = { left: 0, width: 1 };
 
 type RevenueChartProps = {
   days: readonly DailyRevenue[];
@@ -40,6 +43,8 @@ export function RevenueChart({ days, previousDays, selectedIndex, onSelect }: Re
     .map((day, dayIndex) => ({ dayIndex, from: 0, to: getDayTotal(day) }));
   const { ticks, getY } = computeAxis([...segments, ...previousBars]);
   const dayWidth = width / days.length;
+  const [previousBar, currentBar] =
+    dayWidth < MIN_SHARED_COLUMN_WIDTH ? [FULL_BAR, FULL_BAR] : [PREVIOUS_BAR, CURRENT_BAR];
   const daysPerLabel = Math.ceil(LABEL_WIDTH / dayWidth);
   const labels = days
     .map((day, dayIndex) => {
@@ -101,13 +106,13 @@ export function RevenueChart({ days, previousDays, selectedIndex, onSelect }: Re
                 stroke={colors.border}
               />
             ))}
-            <Path d={buildPath(previousBars, PREVIOUS_BAR)} fill={colors[PREVIOUS_PERIOD_COLOR]} />
+            <Path d={buildPath(previousBars, previousBar)} fill={colors[PREVIOUS_PERIOD_COLOR]} />
             {REVENUE_SOURCES.map((source) => {
               const bars = segments.filter((segment) => segment.source === source);
               return (
                 <Path
                   key={source}
-                  d={buildPath(bars, CURRENT_BAR)}
+                  d={buildPath(bars, currentBar)}
                   fill={colors[SOURCE_COLORS[source]]}
                 />
               );

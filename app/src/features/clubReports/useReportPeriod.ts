@@ -9,7 +9,7 @@ export const REPORT_PRESETS = ['last7Days', 'last30Days', 'monthToDate'] as cons
 /** A preset is stored by its name, so that it follows today's date. */
 export function useReportPeriod() {
   const today = useToday();
-  const [choice, choosePeriod] = useState<(typeof REPORT_PRESETS)[number] | Period>('last30Days');
+  const [choice, choosePeriod] = useState<(typeof REPORT_PRESETS)[number] | Period>('last7Days');
   const { last7Days, last30Days, thisMonth } = buildPresetPeriods(today);
   const presets = { last7Days, last30Days, monthToDate: { ...thisMonth, lastDate: today } };
   const period = typeof choice === 'string' ? presets[choice] : choice;
