@@ -25,7 +25,7 @@ test('adds a payment to the balance without waiting for a transaction that is ch
     bookCourtByCard(scenario, player, buildSlot(club, { startTime }));
   await payForCourt('18:00');
   const lock = await scenario.acquireRowLock('payout_balances', club.id, 'payee_id');
-  await payForCourt('19:00').finally(() => lock.release());
+  await payForCourt('19:00').finally(lock.releaseLock);
   const query = { firstDate: TOMORROW, lastDate: TOMORROW };
   expect(await desk.sendClubRequest('GET /clubs/:clubId/statement', { query })).toMatchObject({
     openingTetri: 14_000,
