@@ -15,7 +15,7 @@ import type { SlotRefusal } from './slotRefusals.ts';
 import { resolveEpochMinute } from './timeZones.ts';
 
 /** A slot that starts this soon may leave a gap. */
-const GAP_EXEMPTION_MINUTES = 180;
+export const GAP_EXEMPTION_MINUTES = 180;
 
 /** How far before and after a slot the reservations decide whether it leaves a gap. */
 export const GAP_MARGIN_MINUTES = 2 * GRID_STEP_MINUTES;

@@ -73,6 +73,24 @@ test('ignores the cancellations of a rain closure, and fires when its court bloc
   expect(await player.listNotifications()).toHaveLength(1);
 });
 
+test.for([
+  ['3 hours before it', ({ clock }) => clock.advanceMinutes(1)],
+  ['when the booking beside it is cancelled', ({ desk, id }) => desk.cancelBooking(id)],
+])('fires for a start that would leave a gap %s', async ([, offerSlot], { scenario, clock }) => {
+  const { desk, player } = await createFrontDesk(scenario, { courtCount: 1, avoidsGaps: true });
+  const { id } = await desk.createBooking({ startTime: '16:30' });
+  await createAlert(player, { toMinute: 1140 });
+  clock.setTime(buildTbilisiTime(FRIDAY, '14:59'));
+  await scenario.runJobs();
+  expect(await player.listNotifications()).toEqual([]);
+
+  await offerSlot({ clock, desk, id });
+  await scenario.runJobs();
+  expect(await player.listNotifications()).toMatchObject([
+    { body: expect.stringContaining('5 March, 18:00') },
+  ]);
+});
+
 test('sends one notification when the jobs of two freed courts overlap', async ({ scenario }) => {
   const { desk, player } = await createFrontDesk(scenario);
   const bookings = await Promise.all(

@@ -1,5 +1,6 @@
-import { toEpochInterval } from '@padel/core/domain/dates.ts';
+import { addMinutes, toEpochInterval } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
+import { GAP_EXEMPTION_MINUTES, GAP_MARGIN_MINUTES } from '@padel/core/domain/slotOffers.ts';
 import { sql, type SqlBool } from 'kysely';
 import { splitIntoChunks } from '../../chunks.ts';
 import type { Context, Job, Transaction } from '../../context.ts';
@@ -29,7 +30,18 @@ type Release = {
   releasedIntervals?: Interval[];
 };
 
-/** Selects the alerts whose window overlaps the released time, in the club's time zone. */
+/** Where gaps are avoided, released time can also make a slot beside it bookable. */
+const MARGIN = sql`avoids_gaps::int * ${sql.lit(GAP_MARGIN_MINUTES)}`;
+
+function addMargins({ avoidsGaps }: Club, intervals: readonly Interval[]): Interval[] {
+  const marginMinutes = avoidsGaps ? GAP_MARGIN_MINUTES : 0;
+  return intervals.map(({ start, end }) => ({
+    start: start - marginMinutes,
+    end: end + marginMinutes,
+  }));
+}
+
+/** Selects the alerts whose window overlaps the released time or its margin, in the club's time zone. */
 export function selectCandidates(db: Database, { clubId, startsAt, endsAt, releasedAt }: Release) {
   return db
     .selectFrom('slotAlerts')
@@ -41,8 +53,8 @@ export function selectCandidates(db: Database, { clubId, startsAt, endsAt, relea
     .where(
       // The first condition follows from the other two, and bounds the index scan.
       sql<SqlBool>`date between ${startsAt}::timestamptz::date - 2 and ${endsAt}::timestamptz::date + 1
-        and (date + make_interval(mins => from_minute)) at time zone time_zone < ${endsAt}
-        and (date + make_interval(mins => to_minute)) at time zone time_zone > ${startsAt}`,
+        and (date + make_interval(mins => from_minute - ${MARGIN})) at time zone time_zone < ${endsAt}
+        and (date + make_interval(mins => to_minute + ${MARGIN})) at time zone time_zone > ${startsAt}`,
     );
 }
 
@@ -103,12 +115,27 @@ async function matchSlotAlerts(context: Context, release: Release): Promise<void
 
   await processRows(context, batches, async (batch) => {
     const clubDay = clubsByDate.get(batch.date)?.[0];
-    const slot = clubDay && findMatchingSlot(clubDay, batch, now, releasedIntervals);
+    const slot =
+      clubDay && findMatchingSlot(clubDay, batch, now, addMargins(clubDay.club, releasedIntervals));
     if (!slot) return;
     await runTransaction(context, (transaction) =>
       sendAlerts(transaction, batch.alertIds, clubDay.club, slot),
     );
   });
+}
+
+/** A start that leaves a gap becomes bookable as it approaches, without any release. */
+export async function matchGapExemptSlots(context: Context, now: Date): Promise<void> {
+  const clubs = await context.db
+    .selectFrom('clubs')
+    .select('id')
+    .where('avoidsGaps', '=', true)
+    .execute();
+  const startsAt = now.toISOString();
+  const endsAt = addMinutes(now, GAP_EXEMPTION_MINUTES).toISOString();
+  await processRows(context, clubs, ({ id: clubId }) =>
+    matchSlotAlerts(context, { clubId, startsAt, endsAt, releasedAt: startsAt, actorId: null }),
+  );
 }
 
 export const matchSlotAlertsJob: Job<Release> = {
