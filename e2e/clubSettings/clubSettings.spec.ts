@@ -57,7 +57,7 @@ test('lists a booking on a closed date, fills a price gap and schedules a price 
   await expect(getButton(page, '82.50 ₾/h 17:00–02:00')).toHaveCount(0);
 });
 
-test("shows a colleague's price before replacing it with a temporary one, which is then deleted", async ({
+test("shows a colleague's price before replacing it with a temporary one, which is then extended and deleted", async ({
   scenario,
   openApp,
 }) => {
@@ -83,6 +83,19 @@ test("shows a colleague's price before replacing it with a temporary one, which 
   await saveSheet(page);
   await expect(page.getByRole('radio', { name: '1 Mar – 14 Mar' })).toBeChecked();
   await expect(getButton(page, /\/h /)).toHaveText([/^40/]);
+
+  await clickButton(page, 'Change dates');
+  await clickButton(page, /^Last day: /);
+  await clickButton(page, '21 March 2027');
+  await saveSheet(page);
+  const period = page.getByRole('radio', { name: '1 Mar – 21 Mar' });
+  await expect(period).toBeChecked();
+  await page.getByRole('radio', { name: 'Current' }).click();
+  await clickButton(page, '40 ₾/h 08:00–17:00 · last day: 21 March');
+  await fillField(page, 'Price per hour, ₾', '45');
+  await saveSheet(page);
+  await expect(period).toBeChecked();
+  await expect(getButton(page, /\/h /)).toHaveText([/^45/]);
 
   await clickButton(page, 'Delete this price change');
   await saveSheet(page, 'Delete');

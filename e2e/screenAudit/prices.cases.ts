@@ -41,8 +41,17 @@ export default async function listCases({ demo: { referenceClub: club, accounts 
       role: 'manager',
       prepareScreen: async (page, t) => {
         await selectLastPeriod(page);
-        await clickButton(page, /08:00/);
+        await clickButton(page, t('clubSettings.prices.set'));
         await page.getByText(t('clubSettings.prices.effectiveDateHint')).scrollIntoViewIfNeeded();
+      },
+    },
+    {
+      name: 'price-change-dates',
+      path: pricesPath,
+      role: 'manager',
+      prepareScreen: async (page, t) => {
+        await selectLastPeriod(page);
+        await clickButton(page, t('clubSettings.prices.changeDates'));
       },
     },
     {

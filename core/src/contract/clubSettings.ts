@@ -249,6 +249,12 @@ export const clubSettingsRoutes = {
       'lastDate?': LocalDate.or('null'),
     }),
   },
+  'PATCH /clubs/:clubId/prices/:date': {
+    summary: 'Gives a price change other dates. One that has begun keeps its first date',
+    params: DateParams,
+    query: type({ 'lastDate?': LocalDate }),
+    body: type({ firstDate: LocalDate, lastDate: LocalDate.or('null') }),
+  },
   'DELETE /clubs/:clubId/prices/:date': {
     summary: 'Deletes a price change that has not begun, or ends one that has a last date',
     params: DateParams,

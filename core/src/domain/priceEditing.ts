@@ -1,8 +1,9 @@
 import { addDays } from './dates.ts';
-import { clipIntervals, type Interval } from './intervals.ts';
+import { clipIntervals, containsInterval, type Interval } from './intervals.ts';
 import type { OpeningHours } from './openingHours.ts';
 import {
   comparePeriods,
+  containsDate,
   flattenSegments,
   getPriceRules,
   type PriceLayer,
@@ -72,6 +73,23 @@ export function listWeeklySegments(
   return getWeeklyRules(court, date).map((rules, weekdayIndex) =>
     listSegments(weeklyHours[weekdayIndex] ?? [], rules),
   );
+}
+
+/** Returns the last date of the change that sets all of `interval` on `date`, or null if it has none. */
+export function findRateLastDate(
+  { priceLayers }: PricedCourt,
+  date: string,
+  weekdayIndex: number,
+  interval: Interval,
+): string | null {
+  const layer = priceLayers.findLast(
+    (candidate) =>
+      containsDate(candidate, date) &&
+      candidate.weeklySegments[weekdayIndex]?.some((segment) =>
+        containsInterval(segment, interval),
+      ),
+  );
+  return layer?.lastDate ?? null;
 }
 
 /** Returns the override dates on which one of `courts` is open with no price. */

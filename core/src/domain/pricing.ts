@@ -36,6 +36,10 @@ export function flattenSegments(segments: readonly PriceSegment[]): PriceSegment
   return joinedParts;
 }
 
+export function containsDate({ firstDate, lastDate }: PricePeriod, date: string): boolean {
+  return firstDate <= date && date <= (lastDate ?? date);
+}
+
 /** Returns a weekday's rules under the layers in force on `date`. `layers` is sorted by `comparePeriods`. */
 export function getPriceRules(
   layers: readonly PriceLayer[],
@@ -43,7 +47,7 @@ export function getPriceRules(
   weekdayIndex = getWeekdayIndex(date),
 ): PriceRule[] {
   const segments = layers
-    .filter(({ firstDate, lastDate }) => firstDate <= date && date <= (lastDate ?? date))
+    .filter((layer) => containsDate(layer, date))
     .flatMap(({ weeklySegments }) => weeklySegments[weekdayIndex] ?? []);
   return flattenSegments(segments).filter(
     (segment): segment is PriceRule => segment.hourlyRateTetri !== null,

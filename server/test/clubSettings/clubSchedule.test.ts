@@ -116,6 +116,33 @@ test('ends a temporary price early, and keeps it on its past dates', async ({
   expect(occurrences).toMatchObject([{ priceTetri: 9000 }]);
 });
 
+test('postpones a price change, and extends it after it has begun', async ({ scenario, clock }) => {
+  const managedClub = await createManagedClub(scenario, { courtCount: 1 });
+  const sendDates = async ([date, lastDate], [firstDate, newLastDate]) =>
+    (
+      await managedClub.client.sendRequest('PATCH /clubs/:clubId/prices/:date', {
+        params: { date },
+        query: { lastDate },
+        body: { firstDate, lastDate: newLastDate },
+      })
+    ).status;
+  const listEveningPrices = async (...dates) =>
+    (await Promise.all(dates.map((date) => listPrices(managedClub, date, '18:00')))).flat();
+  const [sunday, monday] = [1, 2].map((dayCount) => addDays(SATURDAY, dayCount));
+  await sendPriceEdit(managedClub, { effectiveDate: TOMORROW });
+
+  expect(await sendDates([TOMORROW], [FRIDAY, SATURDAY])).toBe(204);
+  expect(await sendDates([TOMORROW], [FRIDAY, SATURDAY])).toBe(204);
+  expect(await sendDates([TOMORROW], [sunday, null])).toBe(404);
+  expect(await listEveningPrices(TOMORROW, FRIDAY, sunday)).toEqual([7000, 9000, 7000]);
+
+  clock.setTime(buildTbilisiTime(SATURDAY, '10:00'));
+  expect(await sendDates([FRIDAY, SATURDAY], [SATURDAY, sunday])).toBe(400);
+  expect(await sendDates([FRIDAY, SATURDAY], [FRIDAY, FRIDAY])).toBe(400);
+  expect(await sendDates([FRIDAY, SATURDAY], [FRIDAY, sunday])).toBe(204);
+  expect(await listEveningPrices(sunday, monday)).toEqual([9000, 7000]);
+});
+
 test('limits the scheduled periods to 24, and still edits them and the current price', async ({
   scenario,
 }) => {

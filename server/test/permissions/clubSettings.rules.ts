@@ -18,6 +18,14 @@ const preparePhoto = async ({ manager, params }) => {
   return { params: { photoId: photoIds[0] } };
 };
 
+const buildPriceEdit = (club) => ({
+  courtIds: [club.courts[0].id],
+  weekdayIndexes: [0],
+  start: 480,
+  end: 600,
+  hourlyRateTetri: 4000,
+});
+
 export default {
   'POST /clubs': {
     allowedCallers: VERIFIED,
@@ -51,15 +59,12 @@ export default {
     params: { date: FRIDAY },
   })),
   'GET /clubs/:clubId/reservations-outside-hours': createStaffRule(),
-  'PATCH /clubs/:clubId/prices': createStaffRule(({ club }) => ({
-    body: {
-      courtIds: [club.courts[0].id],
-      weekdayIndexes: [0],
-      start: 480,
-      end: 600,
-      hourlyRateTetri: 4000,
-    },
-  })),
+  'PATCH /clubs/:clubId/prices': createStaffRule(({ club }) => ({ body: buildPriceEdit(club) })),
+  'PATCH /clubs/:clubId/prices/:date': createStaffRule(async ({ club, manager, params }) => {
+    const body = { ...buildPriceEdit(club), effectiveDate: FRIDAY };
+    await manager.callApi('PATCH /clubs/:clubId/prices', { params, body });
+    return { params: { date: FRIDAY }, body: { firstDate: FRIDAY, lastDate: FRIDAY } };
+  }),
   'DELETE /clubs/:clubId/prices/:date': createStaffRule(() => ({ params: { date: FRIDAY } })),
   'GET /clubs/:clubId/team': createStaffRule(),
   'PATCH /clubs/:clubId/staff/:userId': createStaffRule(async ({ scenario, club }) => ({

@@ -7,12 +7,15 @@ type DateRangeFieldsProps = {
   businessDate: string;
   /** A null `lastDate` has no field. */
   value: { firstDate: string; lastDate: string | null };
+  /** A range that has begun has no field for its `firstDate`. */
+  hasBegun?: boolean;
   onChange: (change: { firstDate?: string; lastDate?: string }) => void;
 };
 
 export function DateRangeFields({
   businessDate,
   value: { firstDate, lastDate },
+  hasBegun,
   onChange,
 }: DateRangeFieldsProps) {
   const { t } = useTranslation();
@@ -24,18 +27,20 @@ export function DateRangeFields({
   }
   return (
     <>
-      <DateField
-        label={t('clubSettings.firstDate')}
-        value={firstDate}
-        minDate={businessDate}
-        maxDate={maxDate}
-        onChange={changeFirstDate}
-      />
+      {!hasBegun && (
+        <DateField
+          label={t('clubSettings.firstDate')}
+          value={firstDate}
+          minDate={businessDate}
+          maxDate={maxDate}
+          onChange={changeFirstDate}
+        />
+      )}
       {lastDate !== null && (
         <DateField
           label={t('clubSettings.lastDate')}
           value={lastDate}
-          minDate={firstDate}
+          minDate={hasBegun ? businessDate : firstDate}
           maxDate={maxDate}
           onChange={(date) => onChange({ lastDate: date })}
         />

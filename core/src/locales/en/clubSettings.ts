@@ -230,6 +230,8 @@ export default {
       table: 'Price table',
       current: 'Current',
       scheduled: 'From {{date, date}}',
+      until: 'last day: {{date, date}}',
+      changeDates: 'Change dates',
       isTemporary: 'For a limited time',
       temporaryHint: 'The earlier price returns after the last day.',
       effectiveDateHint:

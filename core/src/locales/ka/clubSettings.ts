@@ -234,6 +234,8 @@ export default {
       table: 'ფასების ცხრილი',
       current: 'მოქმედი',
       scheduled: 'ამოქმედდება: {{date, date}}',
+      until: 'ბოლო დღე: {{date, date}}',
+      changeDates: 'თარიღების შეცვლა',
       isTemporary: 'დროებითი ფასი',
       temporaryHint: 'ბოლო დღის შემდეგ წინა ფასი დაბრუნდება.',
       effectiveDateHint:

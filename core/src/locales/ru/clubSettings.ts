@@ -234,6 +234,8 @@ export default {
       table: 'Таблица цен',
       current: 'Действующая',
       scheduled: 'С {{date, date}}',
+      until: 'по {{date, date}}',
+      changeDates: 'Изменить даты',
       isTemporary: 'На время',
       temporaryHint: 'После последнего дня вернётся прежняя цена.',
       effectiveDateHint:

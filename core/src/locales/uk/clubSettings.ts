@@ -233,6 +233,8 @@ export default {
       table: 'Таблиця цін',
       current: 'Чинна',
       scheduled: 'З {{date, date}}',
+      until: 'до {{date, date}} включно',
+      changeDates: 'Змінити дати',
       isTemporary: 'Тимчасово',
       temporaryHint: 'Після останнього дня повернеться попередня ціна.',
       effectiveDateHint:

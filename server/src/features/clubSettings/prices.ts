@@ -15,7 +15,7 @@ import {
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import type { Transaction } from '../../context.ts';
 import { toJsonb } from '../../database/expressions.ts';
-import { ApiError, createValidationError } from '../../http/ApiError.ts';
+import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
 import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import { assertHasCourts, type Club, type Court } from '../clubs/clubSnapshots.ts';
 import { assertSchedulablePeriod } from './scheduleDates.ts';
@@ -82,26 +82,66 @@ export async function setPrices(
   });
 }
 
+function assertScheduled(period: PricePeriod, businessDate: string): void {
+  if (!isScheduled(period, businessDate))
+    throw createValidationError('date', `must be after ${businessDate}, or lastDate not before it`);
+}
+
+async function deleteLayers(
+  { db }: Transaction,
+  club: Club,
+  { firstDate, lastDate }: PricePeriod,
+): Promise<void> {
+  await db
+    .deleteFrom('priceLayers')
+    .where((eb) => eb.and({ clubId: club.id, firstDate }))
+    .where('lastDate', 'is not distinct from', lastDate)
+    .execute();
+}
+
+/** The hours of `source` override those of a change that already has the dates of `target`. */
+async function moveLayers(
+  transaction: Transaction,
+  club: Club,
+  source: PricePeriod,
+  target: PricePeriod,
+): Promise<void> {
+  await deleteLayers(transaction, club, source);
+  await writeLayers(transaction, club, target, (court, weekdayIndex) =>
+    [target, source].flatMap((period) => getLayerSegments(court, period, weekdayIndex)),
+  );
+}
+
+export async function reschedulePrices(
+  transaction: Transaction,
+  club: Club,
+  source: PricePeriod,
+  target: PricePeriod,
+): Promise<void> {
+  const businessDate = getBusinessDate(club, transaction.now);
+  assertScheduled(source, businessDate);
+  const hasBegun = source.firstDate < businessDate;
+  if (hasBegun && target.firstDate !== source.firstDate)
+    throw createValidationError('firstDate', `must stay ${source.firstDate}, which has passed`);
+  const upcomingPart = hasBegun ? { ...target, firstDate: businessDate } : target;
+  assertSchedulablePeriod('firstDate', upcomingPart, businessDate);
+
+  const layers = club.courts.flatMap(({ priceLayers }) => priceLayers);
+  const hasLayer = (period: PricePeriod) =>
+    layers.some((layer) => comparePeriods(layer, period) === 0);
+  // A repeated request finds only `target`.
+  if (![source, target].some(hasLayer)) throw createNotFoundError('date');
+  await moveLayers(transaction, club, source, target);
+}
+
 /** Removes the change for `period` from the current business date on. Past dates keep it. */
 export async function deleteScheduledPrices(
   transaction: Transaction,
   club: Club,
   period: PricePeriod,
 ): Promise<void> {
-  const { firstDate, lastDate } = period;
   const businessDate = getBusinessDate(club, transaction.now);
-  if (!isScheduled(period, businessDate))
-    throw createValidationError('date', `must be after ${businessDate}, or lastDate not before it`);
-  if (firstDate < businessDate) {
-    const pastPeriod = { firstDate, lastDate: addDays(businessDate, -1) };
-    await writeLayers(transaction, club, pastPeriod, (court, weekdayIndex) => [
-      ...getLayerSegments(court, period, weekdayIndex),
-      ...getLayerSegments(court, pastPeriod, weekdayIndex),
-    ]);
-  }
-  await transaction.db
-    .deleteFrom('priceLayers')
-    .where((eb) => eb.and({ clubId: club.id, firstDate }))
-    .where('lastDate', 'is not distinct from', lastDate)
-    .execute();
+  assertScheduled(period, businessDate);
+  if (period.firstDate >= businessDate) return deleteLayers(transaction, club, period);
+  await moveLayers(transaction, club, period, { ...period, lastDate: addDays(businessDate, -1) });
 }

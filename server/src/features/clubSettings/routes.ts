@@ -10,7 +10,7 @@ import { getClubSettings } from './getClubSettings.ts';
 import { answerInvitation, deleteInvitation, inviteStaffMember } from './invitations.ts';
 import { setHoursOverride, setWeeklyHours } from './openingHours.ts';
 import { addPhoto, deletePhoto, movePhoto } from './photos.ts';
-import { deleteScheduledPrices, setPrices } from './prices.ts';
+import { deleteScheduledPrices, reschedulePrices, setPrices } from './prices.ts';
 import { getClubTeam, getOwnClubs } from './readTeam.ts';
 import { changeRole, removeStaffMember } from './staffMembers.ts';
 import { listTimeZoneNames } from './timeZoneNames.ts';
@@ -36,6 +36,13 @@ function defineEditRoute<Key extends RouteKey & `${string} /clubs/:clubId/${stri
     handler: (request: ClubRequest & EditRequest<Key>) =>
       editClub(request, (transaction, club) => writeChange(transaction, club, request)),
   };
+}
+
+function getPricePeriod({
+  params,
+  query,
+}: Omit<EditRequest<'DELETE /clubs/:clubId/prices/:date'>, 'body'>) {
+  return { firstDate: params.date, lastDate: query.lastDate ?? null };
 }
 
 export const clubSettingsRoutes = [
@@ -116,13 +123,16 @@ export const clubSettingsRoutes = [
     setPrices(transaction, club, body),
   ),
   defineEditRoute(
+    'PATCH /clubs/:clubId/prices/:date',
+    'editSettings',
+    (transaction, club, request) =>
+      reschedulePrices(transaction, club, getPricePeriod(request), request.body),
+  ),
+  defineEditRoute(
     'DELETE /clubs/:clubId/prices/:date',
     'editSettings',
-    (transaction, club, { params, query }) =>
-      deleteScheduledPrices(transaction, club, {
-        firstDate: params.date,
-        lastDate: query.lastDate ?? null,
-      }),
+    (transaction, club, request) =>
+      deleteScheduledPrices(transaction, club, getPricePeriod(request)),
   ),
 
   defineRoute('GET /clubs/:clubId/team', {

@@ -2,33 +2,36 @@ import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
 import { listReplacedRates, type PriceScope } from '@padel/core/domain/priceEditing.ts';
 import type { PricePeriod } from '@padel/core/domain/pricing.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { IntervalField } from '../../../ui/fields/IntervalField';
 import { MoneyField } from '../../../ui/fields/MoneyField';
 import { SelectAllField } from '../../../ui/fields/SelectAllField';
-import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { WeekdaysField } from '../../../ui/fields/WeekdaysField';
-import { ListCard } from '../../../ui/layout/List';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { Text } from '../../../ui/Text';
 import { useFormat, WEEKDAY_INDEXES } from '../../../ui/useFormat';
-import { DateRangeFields } from '../DateRangeFields';
 import type { SettingsSheetProps } from '../useClubSettings';
 import { useScheduleForm } from '../useScheduleForm';
+import { PricePeriodFields } from './PricePeriodFields';
+import { usePeriodFormat } from './usePeriodFormat';
 
 export type PriceSelection = PriceScope & { hourlyRateTetri?: number };
 
 type PriceSheetProps = SettingsSheetProps & {
   /** The defaults are every court, every weekday and all open time, from today on. */
   selection: Partial<PriceSelection>;
+  /** For a part of a scheduled change, where other dates would add a second change. */
+  hasFixedDates: boolean;
   onSaved: (period: PricePeriod) => void;
 };
 
-export function PriceSheet({ club, selection, onSaved, onClose }: PriceSheetProps) {
+export function PriceSheet({ club, selection, hasFixedDates, onSaved, onClose }: PriceSheetProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
+  const formatPeriod = usePeriodFormat();
   const courts = listOpenCourts(club);
   const openIntervals = club.weeklyHours.flat();
   const initialValues: PriceSelection = {
@@ -71,7 +74,7 @@ export function PriceSheet({ club, selection, onSaved, onClose }: PriceSheetProp
   }
   return (
     <FormSheet
-      title={t('clubSettings.prices.set')}
+      title={joinDetails(t('clubSettings.prices.set'), hasFixedDates && formatPeriod(values))}
       form={form}
       disabledReason={
         values.hourlyRateTetri === undefined ? t('clubSettings.prices.rateMissing') : undefined
@@ -95,24 +98,18 @@ export function PriceSheet({ club, selection, onSaved, onClose }: PriceSheetProp
         label={t('courts.title')}
         options={courts.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <ListCard>
-        <SwitchRow
-          label={t('clubSettings.prices.isTemporary')}
-          description={t('clubSettings.prices.temporaryHint')}
-          value={values.lastDate !== null}
-          onChange={(isTemporary) =>
-            form.updateValues({ lastDate: isTemporary ? values.firstDate : null })
-          }
-        />
-      </ListCard>
-      <DateRangeFields
-        businessDate={club.businessDate}
-        value={values}
-        onChange={form.updateValues}
-      />
-      <Text variant="caption" color="textMuted">
-        {t('clubSettings.prices.effectiveDateHint')}
-      </Text>
+      {!hasFixedDates && (
+        <>
+          <PricePeriodFields
+            businessDate={club.businessDate}
+            value={values}
+            onChange={form.updateValues}
+          />
+          <Text variant="caption" color="textMuted">
+            {t('clubSettings.prices.effectiveDateHint')}
+          </Text>
+        </>
+      )}
       {selection.hourlyRateTetri !== undefined && (
         <Button
           variant="secondaryDestructive"

@@ -1,9 +1,13 @@
 import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { mergeIntervals } from '@padel/core/domain/intervals.ts';
-import { getLayerSegments, listWeeklySegments } from '@padel/core/domain/priceEditing.ts';
+import {
+  findRateLastDate,
+  getLayerSegments,
+  listWeeklySegments,
+} from '@padel/core/domain/priceEditing.ts';
 import type { PricePeriod, PriceSegment } from '@padel/core/domain/pricing.ts';
-import { formatIntervals } from '@padel/core/i18n/format.ts';
+import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Stack } from '../../../ui/layout/Layout';
 import { Heading, Text } from '../../../ui/Text';
@@ -36,10 +40,22 @@ function WeekdaysLabel({ weekdayIndexes }: { weekdayIndexes: readonly number[] }
   );
 }
 
-function SegmentTile({ segment, onPress }: { segment: PriceSegment; onPress: () => void }) {
+/** `lastDate` is set on a current price that is temporary. */
+type DatedSegment = PriceSegment & Partial<Pick<PricePeriod, 'lastDate'>>;
+
+function listCurrentSegments(club: ClubSettings, court: ClubSettings['courts'][number]) {
+  return listWeeklySegments(club, court, club.businessDate).map((segments, weekdayIndex) =>
+    segments.map((segment) => ({
+      ...segment,
+      lastDate: findRateLastDate(court, club.businessDate, weekdayIndex, segment),
+    })),
+  );
+}
+
+function SegmentTile({ segment, onPress }: { segment: DatedSegment; onPress: () => void }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { start, end, hourlyRateTetri } = segment;
+  const { start, end, hourlyRateTetri, lastDate } = segment;
   const { color, background } = TONES[hourlyRateTetri === null ? 'warning' : 'primary'];
   return (
     <Touchable
@@ -58,7 +74,10 @@ function SegmentTile({ segment, onPress }: { segment: PriceSegment; onPress: () 
           : t('clubSettings.prices.rate', { hourlyRateTetri })}
       </Text>
       <Text variant="caption" color={color}>
-        {formatIntervals([segment])}
+        {joinDetails(
+          formatIntervals([segment]),
+          lastDate && t('clubSettings.prices.until', { date: lastDate }),
+        )}
       </Text>
     </Touchable>
   );
@@ -78,10 +97,10 @@ export function PriceTable({
   onSelect: (selection: Partial<PriceSelection>) => void;
 }) {
   const { t } = useTranslation();
-  const groups = groupByValue(listOpenCourts(club), (court) =>
+  const groups = groupByValue(listOpenCourts(club), (court): DatedSegment[][] =>
     period
       ? WEEKDAY_INDEXES.map((index) => getLayerSegments(court, period, index))
-      : listWeeklySegments(club, court, club.businessDate),
+      : listCurrentSegments(club, court),
   );
   const isShown = ({ value }: { value: unknown[] }) => !period || value.flat().length > 0;
   return groups.filter(isShown).map(({ members: courts, value: weeklySegments }) => {

@@ -63,7 +63,8 @@ export function PricesSection(props: SectionProps) {
         {selection && (
           <PriceSheet
             club={club}
-            selection={{ ...selection, firstDate, lastDate: period?.lastDate ?? null }}
+            selection={{ ...selection, ...period, firstDate }}
+            hasFixedDates={period !== null && selection.courtIds !== undefined}
             onSaved={setSelectedPeriod}
             onClose={() => setSelection(undefined)}
           />
