@@ -167,6 +167,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'matches.seatAvailable': REPEATABLE_NOTICE,
   'matches.seatFreed': { ...REPEATABLE_NOTICE, supersedes: ['matches.full'] },
   'matches.seatTaken': REPEATABLE_NOTICE,
+  'matches.shareChanged': EDIT,
   'matches.shareMarkedPaid': EDIT,
   'matches.shareMarkedUnpaid': EDIT,
   'matches.sharePaid': REPEATABLE_NOTICE,

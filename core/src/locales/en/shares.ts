@@ -15,6 +15,7 @@ export default {
     leaveUntil: 'You can leave with your share until {{deadline, dateAndTime}}.',
     leaveLate: 'If you leave, a paid share comes back only when a new player pays theirs.',
     reminderLine: 'Your share of the court is unpaid: {{amountTetri, price}}',
+    changeLine: 'A share is now {{amountTetri, price}}.',
     moveLine:
       'A share is now {{amountTetri, price}}. You can leave with yours within 24 hours, before the start.',
     desk: {
@@ -46,6 +47,10 @@ export default {
       sharePaid: {
         title: '{{actorName}} paid their share',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      shareChanged: {
+        title: 'The club changed the price of the court',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}\nA share is now {{amountTetri, price}}.',
       },
       shareMarkedPaid: {
         title: 'Your share is marked as paid',

@@ -19,6 +19,7 @@ export default {
     leaveLate:
       'თუ გახვალთ, გადახდილი წილი მხოლოდ მაშინ დაგიბრუნდებათ, როცა ახალი მოთამაშე თავისას გადაიხდის.',
     reminderLine: 'თქვენი წილი გადაუხდელია: {{amountTetri, price}}',
+    changeLine: 'წილი ახლა არის {{amountTetri, price}}.',
     moveLine:
       'წილი ახლა არის {{amountTetri, price}}. წილის დაბრუნებით გასვლა შეგიძლიათ 24 საათში, დაწყებამდე.',
     desk: {
@@ -48,6 +49,10 @@ export default {
       sharePaid: {
         title: 'წილი გადახდილია: {{actorName}}',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      shareChanged: {
+        title: 'კლუბმა კორტის ფასი შეცვალა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}\nწილი ახლა არის {{amountTetri, price}}.',
       },
       shareMarkedPaid: {
         title: 'თქვენი წილი გადახდილად მოინიშნა',

@@ -17,6 +17,7 @@ export default {
     leaveUntil: 'Выйти с возвратом доли можно до: {{deadline, dateAndTime}}.',
     leaveLate: 'Если вы выйдете, оплаченная доля вернётся, только когда новый игрок заплатит свою.',
     reminderLine: 'Ваша доля за корт не оплачена: {{amountTetri, price}}',
+    changeLine: 'Доля теперь {{amountTetri, price}}.',
     moveLine:
       'Доля теперь {{amountTetri, price}}. Выйти с возвратом доли можно в течение 24 часов, до начала игры.',
     desk: {
@@ -47,6 +48,10 @@ export default {
       sharePaid: {
         title: 'Доля оплачена: {{actorName}}',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      shareChanged: {
+        title: 'Клуб изменил цену корта',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}\nДоля теперь {{amountTetri, price}}.',
       },
       shareMarkedPaid: {
         title: 'Ваша доля отмечена как оплаченная',

@@ -18,6 +18,7 @@ export default {
     leaveLate:
       'Якщо ви вийдете, сплачена частка повернеться, лише коли новий гравець заплатить свою.',
     reminderLine: 'Вашу частку за корт не сплачено: {{amountTetri, price}}',
+    changeLine: 'Частка тепер {{amountTetri, price}}.',
     moveLine:
       'Частка тепер {{amountTetri, price}}. Вийти з поверненням частки можна протягом 24 годин, до початку гри.',
     desk: {
@@ -48,6 +49,10 @@ export default {
       sharePaid: {
         title: 'Частку сплачено: {{actorName}}',
         body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
+      shareChanged: {
+        title: 'Клуб змінив ціну корту',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}\nЧастка тепер {{amountTetri, price}}.',
       },
       shareMarkedPaid: {
         title: 'Вашу частку позначено як сплачену',

@@ -1,4 +1,5 @@
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Transaction } from '../../context.ts';
 import type { Staff } from '../../http/defineRoute.ts';
@@ -50,8 +51,11 @@ export async function reviseBooking(
     await db.updateTable('bookings').set({ note }).where('id', '=', id).execute();
 
   const prices = { from: oldBooking.priceTetri, to: newBooking.priceTetri };
-  if (prices.from !== prices.to)
+  if (prices.from !== prices.to) {
     logOrderEvent(transaction, oldBooking, actorId, { action: 'priceChanged', params: prices });
+    if (getDurationMinutes(oldBooking) === getDurationMinutes(newBooking))
+      await transaction.emitEvent('bookingRepriced', { bookingId: id, actorId });
+  }
   // Added time below its list price is a reduction, even if the total rises.
   const listCharges = planBookingCharges(club, { ...oldBooking, ...ledger }, newBooking) ?? [];
   const reductionTetri = prices.from + Math.max(0, sumAmounts(listCharges)) - prices.to;

@@ -2,6 +2,7 @@ import type { Feature } from '../../feature.ts';
 import { cancelUnfilledMatches } from './cancelMatch.ts';
 import { confirmOverdueResults } from './confirmResult.ts';
 import {
+  announceSeatShare,
   cancelMatchOfBooking,
   cancelMatchOfFormerCustomer,
   moveMatchOfBooking,
@@ -16,5 +17,6 @@ export const matchesFeature: Feature = {
     bookingCancelled: cancelMatchOfBooking,
     bookingCustomerChanged: cancelMatchOfFormerCustomer,
     bookingMoved: moveMatchOfBooking,
+    bookingRepriced: announceSeatShare,
   },
 };

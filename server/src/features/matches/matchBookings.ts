@@ -1,6 +1,6 @@
 import type { Match } from '@padel/core/contract/matches.ts';
 import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
-import type { TimeSpan } from '@padel/core/domain/dates.ts';
+import { getDurationMinutes, type TimeSpan } from '@padel/core/domain/dates.ts';
 import { computeSeatShare, deriveMatchState, isMatchUpcoming } from '@padel/core/domain/matches.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Sport } from '@padel/core/enums.ts';
@@ -19,6 +19,7 @@ import { lockActingUser } from '../users/locks.ts';
 import { markMatchCancelled } from './cancelMatch.ts';
 import { assertOrganiser, assertUpcoming, type LockedMatch, lockMatch } from './matchState.ts';
 import { moveMatch } from './moveMatch.ts';
+import { notifyParticipants } from './notifyParticipants.ts';
 import { getMatch } from './readMatches.ts';
 import { grantFreeLeave } from './writeSeats.ts';
 
@@ -115,6 +116,26 @@ export async function cancelMatchOfFormerCustomer(
     await markMatchCancelled(transaction, match, 'booking_cancelled', actorId);
 }
 
+async function getSeatShare({ db }: Transaction, bookingId: string, { seatCount }: LockedMatch) {
+  return computeSeatShare(computeBalance(await getLedger(db, bookingId)).priceTetri, seatCount);
+}
+
+/** The booker is told through their booking. */
+export async function announceSeatShare(
+  transaction: Transaction,
+  { bookingId, actorId }: DomainEvents['bookingRepriced'],
+): Promise<void> {
+  const match = await lockDependentMatch(transaction, bookingId);
+  if (!match || !isMatchUpcoming(match, transaction.now)) return;
+  await notifyParticipants(transaction, match, {
+    type: 'matches.shareChanged',
+    actorId,
+    subject: `sharePrice:${match.id}`,
+    recipientIds: match.seats.map(({ userId }) => userId).filter((id) => id !== match.organiserId),
+    params: { amountTetri: await getSeatShare(transaction, bookingId, match) },
+  });
+}
+
 export async function moveMatchOfBooking(
   transaction: Transaction,
   { bookingId, courtId, startsAt, endsAt, actorId }: DomainEvents['bookingMoved'],
@@ -125,11 +146,12 @@ export async function moveMatchOfBooking(
   const type =
     startsAt.getTime() === match.startsAt.getTime() ? 'matches.courtChanged' : 'matches.moved';
   const isMovedByBooker = actorId === match.organiserId;
-  const ledger = isMovedByBooker && (await getLedger(transaction.db, bookingId));
+  const hasNewDuration = getDurationMinutes(match) !== getDurationMinutes({ startsAt, endsAt });
+  const shareTetri = await getSeatShare(transaction, bookingId, match);
   const params = {
-    ...(ledger && {
-      movedShareTetri: computeSeatShare(computeBalance(ledger).priceTetri, match.seatCount),
-    }),
+    ...(isMovedByBooker
+      ? { movedShareTetri: shareTetri }
+      : hasNewDuration && { newShareTetri: shareTetri }),
     courtName: getCourt(club, courtId).name,
     endsAt: formatTimestamp(endsAt, club.timeZone),
   };

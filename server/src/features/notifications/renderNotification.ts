@@ -15,6 +15,7 @@ const LINE_KEYS_BY_PARAM = {
   creditReturnTetri: 'credit.returned',
   unpaidShareTetri: 'shares.reminderLine',
   movedShareTetri: 'shares.moveLine',
+  newShareTetri: 'shares.changeLine',
 } as const;
 
 /** In `params`, an amount due (`balanceTetri`) and each of `LINE_KEYS_BY_PARAM` add a line to the body, unless 0. */
