@@ -3,7 +3,7 @@ import { OrderReference } from './orders.ts';
 import { AnnouncementText, GridMinute, LocalDate, PageQuery, QueryInteger } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 
-/** An order with a participant whom no message reached. Staff see only its customer's number. */
+/** An order with a participant whom no message reached. */
 const Call = type({
   id: 'string',
   order: OrderReference,
@@ -12,8 +12,8 @@ const Call = type({
   /** The block's reason, or the announcement. */
   text: 'string',
   isCustomerReached: 'boolean',
-  /** The seated players, entries and coach who were not reached. */
-  otherNames: 'string[]',
+  /** The other participants who were not reached. Only a customer of the club has a `phone`. */
+  others: type({ name: 'string', phone: 'string | null' }).array(),
   isCalled: 'boolean',
 });
 export type Call = typeof Call.infer;

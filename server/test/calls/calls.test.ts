@@ -20,8 +20,11 @@ test("keeps a block's unreached participants after its removal, until their game
   const { club, desk, player } = await createFrontDesk(scenario);
   const reachedPartner = await scenario.createPlayer();
   const unreachedPartner = await scenario.createPlayer({ displayName: 'Dato' });
+  const regular = await scenario.createPlayer({ displayName: 'Keti' });
+  await scenario.linkCustomer(club, regular);
+  await scenario.linkCustomer(await scenario.createClub(), unreachedPartner);
   for (const user of [player, reachedPartner]) await registerDevice(user);
-  await createMatchOnBooking(club, [player, reachedPartner, unreachedPartner]);
+  await createMatchOnBooking(club, [player, reachedPartner, unreachedPartner, regular]);
   await createBookedPlayer(scenario, club, { slot: { courtIndex: 1 } });
   await desk.createBooking({
     startTime: '20:00',
@@ -35,13 +38,20 @@ test("keeps a block's unreached participants after its removal, until their game
   expect(calls).toMatchObject({
     uncalledCount: 2,
     items: [
-      { order: { customerName: 'Nino' }, isCustomerReached: true, otherNames: ['Dato'] },
+      {
+        order: { customerName: 'Nino' },
+        isCustomerReached: true,
+        others: [
+          { name: 'Dato', phone: null },
+          { name: 'Keti', phone: regular.phone },
+        ],
+      },
       {
         order: { customerPhone: '+995555000173' },
         topic: 'cancelled',
         text: 'Rain',
         isCustomerReached: false,
-        otherNames: [],
+        others: [],
       },
     ],
   });
@@ -62,6 +72,20 @@ test("keeps a block's unreached participants after its removal, until their game
   expect(await desk.listCalls()).toEqual(calls);
   clock.advanceMinutes(5 * 24 * 60);
   expect((await desk.listCalls()).items).toEqual([]);
+});
+
+test('drops the calls about a move and a message once their booking is cancelled', async ({
+  scenario,
+}) => {
+  const { club, desk } = await createFrontDesk(scenario);
+  const { id: orderId } = await desk.createBooking();
+  const [sourceId, courtId] = club.courts.map(({ id }) => id);
+  const listTopics = async () => (await desk.listCalls()).items.map(({ topic }) => topic).sort();
+  await desk.createCourtBlock({ courtIds: [sourceId], moves: [{ orderId, courtId }] });
+  await desk.sendAnnouncement();
+  expect(await listTopics()).toEqual(['announcement', 'moved']);
+  await desk.createCourtBlock();
+  expect(await listTopics()).toEqual(['cancelled']);
 });
 
 test('counts the recipients, sends each one message, and lists those whom it did not reach', async ({
@@ -114,7 +138,12 @@ test('counts the recipients, sends each one message, and lists those whom it did
     [],
   ]);
   expect((await desk.listCalls()).items).toMatchObject([
-    { topic: 'announcement', text: query.text, order: { id: lesson.id }, otherNames: ['Levan A.'] },
+    {
+      topic: 'announcement',
+      text: query.text,
+      order: { id: lesson.id },
+      others: [{ name: 'Levan A.' }],
+    },
     { order: { customerName: 'Rezo' }, isCustomerReached: false },
   ]);
 });

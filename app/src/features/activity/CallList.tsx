@@ -15,11 +15,25 @@ import { createStyles, RADIUS } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 import type { Activity } from './useActivity';
 
+function ContactRow({ name, phone }: Call['others'][number]) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!phone) return null;
+  return (
+    <Stack gap={0} align="flex-start" style={styles.contact}>
+      <Text variant="caption">{t('calls.contact', { name })}</Text>
+      <PhoneLink phone={phone} />
+    </Stack>
+  );
+}
+
 function CallRow({ clubId, call }: { clubId: string; call: Call }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
   const update = useApiMutation('PUT /clubs/:clubId/calls/:callId');
-  const { order, otherNames } = call;
+  const { order, others, isCustomerReached } = call;
+  const otherNames = others.flatMap((other) => (other.phone ? [] : other.name));
+  const needsCustomer = !isCustomerReached || otherNames.length > 0;
   const name = formatCustomerName(t, getCustomerContact(order));
   return (
     <Stack role="group" aria-label={name} gap={2}>
@@ -34,7 +48,7 @@ function CallRow({ clubId, call }: { clubId: string; call: Call }) {
           </Text>
           {otherNames.length > 0 && (
             <Text variant="caption" color="warning">
-              {t(call.isCustomerReached ? 'calls.onlyOthers' : 'calls.others', {
+              {t(isCustomerReached ? 'calls.onlyOthers' : 'calls.others', {
                 names: otherNames.join(', '),
               })}
             </Text>
@@ -42,10 +56,10 @@ function CallRow({ clubId, call }: { clubId: string; call: Call }) {
         </>
       )}
       <Row gap={0} columnGap={8} justify="space-between" isWrapping>
-        {order.customerPhone ? (
+        {needsCustomer && order.customerPhone ? (
           <PhoneLink phone={order.customerPhone} />
         ) : (
-          <Text variant="caption">{t('customers.noPhone')}</Text>
+          <Text variant="caption">{t(needsCustomer ? 'customers.noPhone' : 'calls.reached')}</Text>
         )}
         <FilterCheckbox
           label={t('calls.called')}
@@ -55,6 +69,7 @@ function CallRow({ clubId, call }: { clubId: string; call: Call }) {
           }
         />
       </Row>
+      {!call.isCalled && others.map((other, index) => <ContactRow key={index} {...other} />)}
     </Stack>
   );
 }
@@ -80,6 +95,7 @@ export function CallList({ clubId, query }: { clubId: string; query: Activity['c
 }
 
 const useStyles = createStyles((colors) => ({
+  contact: { paddingBottom: 12 },
   list: {
     marginHorizontal: 8,
     marginBottom: 8,

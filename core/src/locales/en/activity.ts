@@ -40,6 +40,8 @@ export default {
       cancelled: 'The game is cancelled',
       announcement: 'Message',
     },
+    reached: 'Already knows',
+    contact: 'Call this player: {{name}}',
     onlyOthers: 'They already know. Ask them to tell: {{names}}',
     others: 'Ask them to tell: {{names}}',
   },

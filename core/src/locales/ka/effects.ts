@@ -12,12 +12,12 @@ export default {
     bookingOverlaps:
       'ამ დროს უკვე გაქვთ კორტი: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     lessonOverlaps:
-      'ამ დროს უკვე გაქვთ გაკვეთილი: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+      'ამ დროს უკვე გაქვთ ვარჯიში: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     matchOverlaps: 'ამ დროს უკვე გაქვთ მატჩი: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     tournamentOverlaps:
       'ამ დროს უკვე გაქვთ ტურნირი: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     bookingOrderCancelled: 'ჯავშანი უქმდება: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
-    lessonOrderCancelled: 'გაკვეთილი უქმდება: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
+    lessonOrderCancelled: 'ვარჯიში უქმდება: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     tournamentOrderCancelled:
       'ტურნირის კორტები თავისუფლდება: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     matchCancelled: 'მატჩი უქმდება: {{startsAt, dateAndTime}}',

@@ -11,6 +11,17 @@ import { selectOrderReference, toOrderReference } from '../orders/orderReference
 /** Staff stop waiting for a message that is still pending after this long. */
 const MAX_SENDING_MINUTES = 5;
 
+const TOPIC = sql<Call['topic']>`coalesce((select outcome from revoked_reservations
+  where block_id = calls.block_id and owner_id = calls.order_id), 'announcement')`;
+
+/** A cancellation supersedes the earlier calls about its order. */
+const IS_CURRENT = sql<boolean>`(${TOPIC} = 'cancelled'
+  or (select status <> 'cancelled' from orders where id = calls.order_id))`;
+
+/** The number comes from the club's own linked record, never from the account. */
+const CONTACT = sql`json_build_object('name', display_name, 'phone', (select phone from customers
+  where owner_id = calls.club_id and user_id = call_recipients.user_id))`;
+
 export function selectCallRecipients(db: Database) {
   return db
     .selectFrom('calls')
@@ -39,21 +50,19 @@ export async function listCalls(
     .select([
       'calls.id',
       selectOrderReference('calls.orderId').as('order'),
-      sql<Call['topic']>`coalesce((select outcome from revoked_reservations
-        where block_id = calls.block_id and owner_id = calls.order_id), 'announcement')`.as(
-        'topic',
-      ),
+      TOPIC.as('topic'),
       sql<string>`coalesce((select reason from court_blocks where id = block_id),
         (select text from announcements where id = announcement_id))`.as('text'),
       sql<boolean>`not bool_or(is_customer)`.as('isCustomerReached'),
-      sql<string[]>`coalesce(json_agg(display_name order by display_name)
-        filter (where not is_customer and display_name is not null), '[]')`.as('otherNames'),
+      sql<Call['others']>`coalesce(json_agg(${CONTACT} order by display_name)
+        filter (where not is_customer and display_name is not null), '[]')`.as('others'),
       sql<boolean>`called_by is not null`.as('isCalled'),
       sql<number>`count(*) filter (where called_by is null) over ()`.as('uncalledCount'),
     ])
     .where('clubId', '=', clubId)
     .where('endsAt', '>', now)
     .where(selectContactState(now), '=', 'unreached')
+    .where(IS_CURRENT)
     .groupBy('calls.id')
     .orderBy('isCalled')
     .orderBy('endsAt')
