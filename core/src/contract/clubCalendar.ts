@@ -100,7 +100,11 @@ const TournamentImpact = type({
 });
 export type TournamentImpact = typeof TournamentImpact.infer;
 
-const CourtBlockPreview = CourtBlockImpact.merge({ tournaments: TournamentImpact.array() });
+const CourtBlockPreview = CourtBlockImpact.merge({
+  tournaments: TournamentImpact.array(),
+  /** The games in progress, which stay. */
+  startedEntries: CalendarEntry.array(),
+});
 
 const CourtBlock = CourtBlockImpact.merge({
   id: 'string',

@@ -37,25 +37,51 @@ export function listCourtBlockIntervals(
 
 type Game = TimeSpan & Readonly<{ id: string; candidateCourtIds: readonly string[] }>;
 
-/** Gives each of `games`, in their order, its first candidate court that is still free at its time. */
+/**
+ * Gives each of `games`, in their order, its first candidate court that is free at its time. If none is,
+ * an earlier game yields its court, provided that it gets another (an augmenting path).
+ */
 export function assignFreeCourts(
   games: readonly Game[],
   reservations: readonly CourtSpan[],
 ): Map<string, string> {
-  const intervalsByCourtId: Record<string, Interval[]> = {};
-  const occupyCourt = (courtId: string, span: TimeSpan) =>
-    (intervalsByCourtId[courtId] ??= []).push(toEpochInterval(span));
-  for (const reservation of reservations) occupyCourt(reservation.courtId, reservation);
+  const reservedByCourtId: Record<string, Interval[]> = {};
+  for (const reservation of reservations)
+    (reservedByCourtId[reservation.courtId] ??= []).push(toEpochInterval(reservation));
+  const requests = games.map(({ id, candidateCourtIds, ...span }) => {
+    const interval = toEpochInterval(span);
+    const courtIds = candidateCourtIds.filter(
+      (courtId) =>
+        !reservedByCourtId[courtId]?.some((other) => doIntervalsOverlap(other, interval)),
+    );
+    return { id, interval, courtIds };
+  });
 
   const courtIdByGameId = new Map<string, string>();
-  for (const game of games) {
-    const interval = toEpochInterval(game);
-    const courtId = game.candidateCourtIds.find(
-      (id) => !intervalsByCourtId[id]?.some((other) => doIntervalsOverlap(other, interval)),
-    );
-    if (!courtId) continue;
-    courtIdByGameId.set(game.id, courtId);
-    occupyCourt(courtId, game);
+  function assignCourt(
+    { id, interval, courtIds }: (typeof requests)[number],
+    visitedIds = new Set<string>(),
+  ): boolean {
+    if (courtIds.length === 0 || visitedIds.has(id)) return false;
+    visitedIds.add(id);
+    const previousCourtId = courtIdByGameId.get(id);
+    const overlapping = requests.filter((other) => doIntervalsOverlap(other.interval, interval));
+    const options = courtIds
+      .filter((courtId) => courtId !== previousCourtId)
+      .map((courtId) => ({
+        courtId,
+        occupants: overlapping.filter((other) => courtIdByGameId.get(other.id) === courtId),
+      }))
+      .filter(({ occupants }) => occupants.length <= 1)
+      .sort((first, second) => first.occupants.length - second.occupants.length);
+    for (const { courtId, occupants } of options) {
+      courtIdByGameId.set(id, courtId);
+      if (occupants.every((occupant) => assignCourt(occupant, visitedIds))) return true;
+    }
+    if (previousCourtId) courtIdByGameId.set(id, previousCourtId);
+    else courtIdByGameId.delete(id);
+    return false;
   }
+  for (const request of requests) assignCourt(request);
   return courtIdByGameId;
 }

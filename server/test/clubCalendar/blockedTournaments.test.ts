@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { listNotificationTypes } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
 import { createFrontDesk } from '../support/frontDesk.ts';
-import { buildSlot, FRIDAY } from '../support/slots.ts';
+import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
 import { createTournament } from '../support/tournaments.ts';
 
 test('takes only the blocked court from a tournament, reduces its charge and notifies', async ({
@@ -43,6 +43,30 @@ test('previews and cancels a whole King of the Hill that lacks a court for four 
   await desk.createCourtBlock({ courtIds });
   expect((await tournament.getDetails()).status).toBe('cancelled');
   expect(await desk.describeCourt(FRIDAY, club.courts[0])).toEqual([]);
+});
+
+test('keeps a tournament that was started early, and lists it with the other games in progress', async ({
+  scenario,
+  clock,
+}) => {
+  const { club, desk } = await createFrontDesk(scenario);
+  const tournament = await createTournament(scenario, { club, guestCount: 8 });
+  const booking = await desk.createBooking({ startTime: '17:00', courtIndex: 1 });
+  clock.setTime(buildTbilisiTime(FRIDAY, '17:50'));
+  await tournament.startRound(1);
+  const courtIds = [club.courts[1].id];
+  expect(await desk.previewCourtBlock(courtIds)).toMatchObject({
+    displacements: [],
+    tournaments: [],
+    startedEntries: [{ id: booking.id }, { id: tournament.id }],
+  });
+  await desk.createCourtBlock({ courtIds });
+  expect((await tournament.getDetails()).status).toBe('running');
+  expect(await desk.describeCourt(FRIDAY, club.courts[1])).toEqual([
+    'booking 17:00-18:00',
+    'tournament 18:00-20:00',
+    'Rain 20:00-22:00',
+  ]);
 });
 
 test.for([

@@ -32,9 +32,11 @@ export default {
     willMove: 'Moves to {{courtName}}',
     moved: 'Moved to {{courtName}}',
     reduced: 'Goes on with fewer courts',
+    started: 'Has started, and stays',
     tournamentCancelled:
       "The whole tournament is cancelled: it can't go on without {{courtNames}}.",
-    tournamentReduced:
+    tournamentReduced: 'It loses {{courtNames}} from start to finish.',
+    tournamentReducedWithReduction:
       'It loses {{courtNames}} from start to finish, and costs {{reductionTetri, price}} less.',
     createAndMove_one: 'Block and move {{count}} booking',
     createAndMove_other: 'Block and move {{count}} bookings',

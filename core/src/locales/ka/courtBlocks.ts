@@ -35,9 +35,11 @@ export default {
     willMove: 'გადავა: {{courtName}}',
     moved: 'გადატანილია: {{courtName}}',
     reduced: 'ჩატარდება ნაკლებ კორტზე',
+    started: 'დაწყებულია და რჩება',
     tournamentCancelled:
       'მთელი ტურნირი უქმდება: ამ კორტების გარეშე ვერ ჩატარდება ({{courtNames}}).',
-    tournamentReduced:
+    tournamentReduced: 'მთელი დროით აკლდება: {{courtNames}}.',
+    tournamentReducedWithReduction:
       'მთელი დროით აკლდება: {{courtNames}}. ფასს აკლდება {{reductionTetri, price}}.',
     createAndMove_one: 'დაბლოკვა და {{count}} ჯავშნის გადატანა',
     createAndMove_other: 'დაბლოკვა და {{count}} ჯავშნის გადატანა',

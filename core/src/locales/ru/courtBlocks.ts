@@ -35,9 +35,11 @@ export default {
     willMove: 'Перенесём: {{courtName}}',
     moved: 'Перенесено: {{courtName}}',
     reduced: 'Пройдёт на меньшем числе кортов',
+    started: 'Игра уже идёт и остаётся',
     tournamentCancelled:
       'Турнир отменяется целиком: без этих кортов его не провести ({{courtNames}}).',
-    tournamentReduced:
+    tournamentReduced: 'Теряет на всё время: {{courtNames}}.',
+    tournamentReducedWithReduction:
       'Теряет на всё время: {{courtNames}}. Цена снижается на {{reductionTetri, price}}.',
     createAndMove_one: 'Закрыть и перенести {{count}} бронь',
     createAndMove_few: 'Закрыть и перенести {{count}} брони',

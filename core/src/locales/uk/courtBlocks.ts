@@ -35,9 +35,11 @@ export default {
     willMove: 'Перенесемо: {{courtName}}',
     moved: 'Перенесено: {{courtName}}',
     reduced: 'Пройде на меншій кількості кортів',
+    started: 'Гра вже триває й залишається',
     tournamentCancelled:
       'Турнір скасовується повністю: без цих кортів його не провести ({{courtNames}}).',
-    tournamentReduced:
+    tournamentReduced: 'Втрачає на весь час: {{courtNames}}.',
+    tournamentReducedWithReduction:
       'Втрачає на весь час: {{courtNames}}. Ціна знижується на {{reductionTetri, price}}.',
     createAndMove_one: 'Закрити й перенести {{count}} бронювання',
     createAndMove_few: 'Закрити й перенести {{count}} бронювання',

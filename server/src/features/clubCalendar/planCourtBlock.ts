@@ -19,6 +19,13 @@ type MoveFilter = (orderId: string, courtId: string) => boolean;
 export type DisplacedReservation = Reservation &
   Readonly<{ outcome: Displacement['outcome']; targetCourtId: string | null }>;
 
+/** Both lists of reservations have the first one of each order, by time and court. */
+type CourtBlockPlan = Readonly<{
+  displacements: DisplacedReservation[];
+  startedReservations: Reservation[];
+  withdrawals: CourtWithdrawal[];
+}>;
+
 export function assertCourtBlockArea(club: Club, area: CourtArea): void {
   assertHasCourts(club, area.courtIds);
   const durationMinutes = getDurationMinutes(area);
@@ -27,8 +34,8 @@ export function assertCourtBlockArea(club: Club, area: CourtArea): void {
 }
 
 /**
- * Returns the reservations that must leave `area`: all but those of games that have started, to which
- * every part of a started tournament belongs. A card hold always leaves, because it expires with no
+ * Returns the reservations of the games in `area`. Those with `hasStarted` stay, as does every part of
+ * a tournament that was started early. A card hold always leaves, because it expires with no
  * transaction in which the block could cover its time.
  */
 export async function listAffectedReservations({ db, now }: Reader, area: CourtArea) {
@@ -40,16 +47,18 @@ export async function listAffectedReservations({ db, now }: Reader, area: CourtA
       join.on('tournaments.id', '=', sql<string>`coalesce(bookings.tournament_id, orders.id)`),
     )
     .select(['orders.id', 'orders.status', 'tournaments.id as tournamentId'])
+    .select('tournaments.status as tournamentStatus')
     .select(({ fn }) => fn.coalesce('tournaments.startsAt', 'orders.startsAt').as('gameStartsAt'))
     .where(isAnyOf('orders.id', [...new Set(reservations.map(({ ownerId }) => ownerId))]))
     .execute();
   const orderById = new Map(orders.map((order) => [order.id, order]));
   return reservations.flatMap(({ holdExpiresAt, ...reservation }) => {
     const order = orderById.get(reservation.ownerId);
-    const isHold = order?.status === 'held';
-    return order && (isHold || order.gameStartsAt > now)
-      ? { reservation, isHold, tournamentId: order.tournamentId }
-      : [];
+    if (!order) return [];
+    const { status, gameStartsAt, tournamentId, tournamentStatus } = order;
+    const isHold = status === 'held';
+    const hasStarted = !isHold && (gameStartsAt <= now || tournamentStatus === 'running');
+    return { reservation, isHold, hasStarted, tournamentId };
   });
 }
 
@@ -78,19 +87,24 @@ async function planMoves(
   );
 }
 
-/** `displacements` has the first reservation of each booking, lesson and tournament, by time and court. */
+function listFirstReservations(rows: readonly { reservation: Reservation }[]): Reservation[] {
+  const groups = Map.groupBy(rows, ({ reservation }) => reservation.ownerId);
+  return [...groups.values()].flatMap(([first]) => first?.reservation ?? []);
+}
+
 export async function planCourtBlock(
   reader: Reader,
   club: Club,
   area: CourtArea,
   isMoveAllowed: MoveFilter,
-): Promise<{ displacements: DisplacedReservation[]; withdrawals: CourtWithdrawal[] }> {
+): Promise<CourtBlockPlan> {
   const getCourtIndex = ({ courtId }: Reservation) => club.courts.indexOf(getCourt(club, courtId));
-  const rows = (await listAffectedReservations(reader, area)).sort(
+  const allRows = (await listAffectedReservations(reader, area)).sort(
     ({ reservation: first }, { reservation: second }) =>
       first.startsAt.getTime() - second.startsAt.getTime() ||
       getCourtIndex(first) - getCourtIndex(second),
   );
+  const rows = allRows.filter(({ hasStarted }) => !hasStarted);
   const withdrawals: CourtWithdrawal[] = [];
   for (const [tournamentId, group] of Map.groupBy(rows, (row) => row.tournamentId)) {
     const courtIds = group.map(({ reservation }) => reservation.courtId);
@@ -102,16 +116,16 @@ export async function planCourtBlock(
   );
   const targetByOrderId = await planMoves(reader, club, area, movableGames, isMoveAllowed);
 
-  const groups = Map.groupBy(rows, ({ reservation }) => reservation.ownerId).values();
-  const displacements = [...groups]
-    .flatMap((group) => group.slice(0, 1))
-    .map(({ reservation }): DisplacedReservation => {
-      const targetCourtId = targetByOrderId.get(reservation.ownerId) ?? null;
-      if (targetCourtId) return { ...reservation, targetCourtId, outcome: 'moved' };
-      const isReduced = withdrawals.some(
-        ({ tournament, isCancelled }) => tournament.id === reservation.ownerId && !isCancelled,
-      );
-      return { ...reservation, targetCourtId, outcome: isReduced ? 'reduced' : 'cancelled' };
-    });
-  return { displacements, withdrawals };
+  const displacements = listFirstReservations(rows).map((reservation): DisplacedReservation => {
+    const targetCourtId = targetByOrderId.get(reservation.ownerId) ?? null;
+    if (targetCourtId) return { ...reservation, targetCourtId, outcome: 'moved' };
+    const isReduced = withdrawals.some(
+      ({ tournament, isCancelled }) => tournament.id === reservation.ownerId && !isCancelled,
+    );
+    return { ...reservation, targetCourtId, outcome: isReduced ? 'reduced' : 'cancelled' };
+  });
+  const startedReservations = listFirstReservations(
+    allRows.filter(({ hasStarted, reservation }) => hasStarted && reservation.endsAt > reader.now),
+  );
+  return { displacements, startedReservations, withdrawals };
 }

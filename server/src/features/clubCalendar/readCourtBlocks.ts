@@ -98,7 +98,8 @@ export async function previewCourtBlock(
   };
   assertCourtBlockArea(club, area);
   const isMoveAllowed = (orderId: string) => !query.unmovedOrderIds?.includes(orderId);
-  const plan = await planCourtBlock({ db, now: clock.getTime() }, club, area, isMoveAllowed);
+  const now = clock.getTime();
+  const plan = await planCourtBlock({ db, now }, club, area, isMoveAllowed);
   const orderIds = plan.displacements.map(({ ownerId }) => ownerId);
   const contactStates = await predictContactStates(context, orderIds);
   const displacements = await toDisplacements(context, club, plan.displacements, contactStates);
@@ -106,6 +107,7 @@ export async function previewCourtBlock(
     ...formatTimeSpan(area, club.timeZone),
     displacements,
     cancellations: displacements.filter(({ outcome }) => outcome !== 'reduced'),
+    startedEntries: await toCalendarEntries(db, club, plan.startedReservations, now),
     tournaments: plan.withdrawals.map(({ tournament: { id, title, startsAt }, ...withdrawal }) => ({
       ...withdrawal,
       id,

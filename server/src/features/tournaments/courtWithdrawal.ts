@@ -27,10 +27,9 @@ export type CourtWithdrawal = Readonly<{
   reductionTetri: number;
 }>;
 
-/** A tournament that was started early has published games on the courts that it would lose. */
 function canContinue(tournament: TournamentRow, courtCount: number): boolean {
   const setup = { ...tournament, courtCount, durationMinutes: getDurationMinutes(tournament) };
-  return tournament.status === 'open' && courtCount > 0 && !findSetupViolation(setup, true);
+  return courtCount > 0 && !findSetupViolation(setup, true);
 }
 
 /** Returns the share of the agreed price that falls on `lostCourtIds`: by list price, or else by time. */

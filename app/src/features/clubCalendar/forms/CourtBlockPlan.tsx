@@ -1,14 +1,21 @@
-import type { Displacement, TournamentImpact } from '@padel/core/contract/clubCalendar.ts';
-import { joinDetails } from '@padel/core/i18n/format.ts';
+import type {
+  CalendarEntry,
+  Displacement,
+  TournamentImpact,
+} from '@padel/core/contract/clubCalendar.ts';
+import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
+import Clock from 'lucide-react-native/icons/clock';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { formatEntryTitle } from '../../../components/calendarEntryText';
 import { Notice } from '../../../ui/feedback/Notice';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { Icon } from '../../../ui/Icon';
 import { Section } from '../../../ui/layout/Layout';
-import { ListCard } from '../../../ui/layout/List';
+import { ListCard, ListRow } from '../../../ui/layout/List';
+import { StatusText } from '../../../ui/StatusText';
 import { Touchable } from '../../../ui/Touchable';
 import { useFormat } from '../../../ui/useFormat';
 import { DisplacementRow } from '../details/DisplacementRow';
@@ -32,7 +39,9 @@ function TournamentNotice({
       message={
         isCancelled
           ? t('blockPlan.tournamentCancelled', { courtNames })
-          : t('blockPlan.tournamentReduced', { courtNames, reductionTetri })
+          : t(`blockPlan.tournamentReduced${reductionTetri > 0 ? 'WithReduction' : ''}`, {
+              replace: { courtNames, reductionTetri },
+            })
       }
     />
   );
@@ -65,10 +74,23 @@ function PlannedRow({
   );
 }
 
+function StartedRow({ entry }: { entry: CalendarEntry }) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormat();
+  return (
+    <ListRow
+      label={formatEntryTitle(t, entry)}
+      isStrong
+      description={joinDetails(formatDay(entry.startsAt), formatTimeRange(entry))}
+      badge={<StatusText icon={Clock} color="textMuted" label={t('blockPlan.started')} />}
+    />
+  );
+}
+
 export function CourtBlockPlan({ plan }: { plan: ReturnType<typeof useCourtBlockPlan> }) {
   const { t } = useTranslation();
-  const { displacements, tournaments, movableIds, movesField, toggleMove } = plan;
-  if (displacements.length === 0) return null;
+  const { displacements, startedEntries, tournaments, movableIds, movesField, toggleMove } = plan;
+  if (displacements.length + startedEntries.length === 0) return null;
   return (
     <Section title={t('blockPlan.title')}>
       {tournaments.map((tournament) => (
@@ -87,6 +109,9 @@ export function CourtBlockPlan({ plan }: { plan: ReturnType<typeof useCourtBlock
             />
           );
         })}
+        {startedEntries.map((entry) => (
+          <StartedRow key={entry.id} entry={entry} />
+        ))}
       </ListCard>
     </Section>
   );

@@ -33,6 +33,7 @@ export function useCourtBlockPlan(clubId: string, area: Area | null) {
     span: preview && { startsAt: preview.startsAt, endsAt: preview.endsAt },
     error,
     displacements,
+    startedEntries: shownPreview?.startedEntries ?? [],
     tournaments: shownPreview?.tournaments ?? [],
     moves: displacements.flatMap(({ entry, targetCourt }) =>
       targetCourt ? { orderId: entry.id, courtId: targetCourt.id } : [],
