@@ -31,7 +31,8 @@ test("keeps a block's unreached participants after its removal, until their game
     customerName: 'Rezo',
     customerPhone: '555000173',
   });
-  await desk.removeCourtBlock((await desk.createCourtBlock()).id);
+  const { id: blockId } = await desk.createCourtBlock();
+  await desk.removeCourtBlock(blockId);
   await server.drainJobs();
 
   const calls = await desk.listCalls();
@@ -56,6 +57,10 @@ test("keeps a block's unreached participants after its removal, until their game
     ],
   });
   expect(JSON.stringify(calls)).not.toContain(unreachedPartner.phone);
+  const { displacements } = await desk.getCourtBlock(blockId);
+  expect(displacements.flatMap(({ needsCall, entry }) => (needsCall ? entry.id : []))).toEqual(
+    calls.items.map(({ order }) => order.id),
+  );
 
   const callId = calls.items[0].id;
   const setCalled = (isCalled) =>

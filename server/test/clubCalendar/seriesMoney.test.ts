@@ -108,3 +108,13 @@ test('names the returns to a card and to credit in the message about a cancelled
     'Returned to your credit: 140 ₾',
   ]);
 });
+
+test('names the money to return before it lowers the price of prepaid weeks', async ({
+  scenario,
+}) => {
+  const { desk, ids } = await createSeries(scenario);
+  await desk.paySeries(ids[0], buildAmount(14_000));
+  const headers = { 'confirmed-effects': 'none' };
+  const { effects } = await desk.updateBooking(ids[0], { scope, priceTetri: 6000 }, headers);
+  expect(effects[0]).toEqual({ type: 'weeksOverpaid', params: { amountTetri: 2000 } });
+});

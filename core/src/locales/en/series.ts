@@ -7,6 +7,7 @@ export default {
     weekMoved:
       '{{oldCourtName}}, {{oldStartsAt, dateAndTime}}–{{oldEndsAt, time}} → {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
     weekRepriced: '{{startsAt, dateAndTime}}: {{oldPriceTetri, price}} → {{priceTetri, price}}',
+    weeksOverpaid: 'Prepaid weeks now cost less. To return: {{amountTetri, price}}',
     weekReassigned: '{{startsAt, dateAndTime}}: goes to {{name}}',
   },
   messages: {

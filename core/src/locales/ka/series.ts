@@ -10,6 +10,7 @@ export default {
     weekMoved:
       '{{oldCourtName}}, {{oldStartsAt, dateAndTime}}–{{oldEndsAt, time}} → {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
     weekRepriced: '{{startsAt, dateAndTime}}: {{oldPriceTetri, price}} → {{priceTetri, price}}',
+    weeksOverpaid: 'წინასწარ გადახდილი კვირები გაიაფდა. დასაბრუნებელია: {{amountTetri, price}}',
     weekReassigned: '{{startsAt, dateAndTime}}: ახალი კლიენტია {{name}}',
   },
   messages: {

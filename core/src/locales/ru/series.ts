@@ -10,6 +10,7 @@ export default {
     weekMoved:
       '{{oldCourtName}}, {{oldStartsAt, dateAndTime}}–{{oldEndsAt, time}} → {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
     weekRepriced: '{{startsAt, dateAndTime}}: {{oldPriceTetri, price}} → {{priceTetri, price}}',
+    weeksOverpaid: 'Оплаченные недели стали дешевле. К возврату: {{amountTetri, price}}',
     weekReassigned: '{{startsAt, dateAndTime}}: новый клиент — {{name}}',
   },
   messages: {

@@ -11,6 +11,7 @@ export default {
     weekMoved:
       '{{oldCourtName}}, {{oldStartsAt, dateAndTime}}–{{oldEndsAt, time}} → {{courtName}}, {{startsAt, dateAndTime}}–{{endsAt, time}}, {{priceTetri, price}}',
     weekRepriced: '{{startsAt, dateAndTime}}: {{oldPriceTetri, price}} → {{priceTetri, price}}',
+    weeksOverpaid: 'Оплачені тижні подешевшали. До повернення: {{amountTetri, price}}',
     weekReassigned: '{{startsAt, dateAndTime}}: новий клієнт — {{name}}',
   },
   messages: {

@@ -1,6 +1,6 @@
 import type { Displacement } from '@padel/core/contract/clubCalendar.ts';
-// Which customers of a court block a message has reached, so that staff call the others.
 import { ORDER_KIND_RULES } from '@padel/core/domain/orderKinds.ts';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
 import { filterUnreachable, listParticipants } from '../calls/participants.ts';
@@ -11,19 +11,24 @@ export type ContactStateByOrderId = ReadonlyMap<
   Pick<Displacement, 'needsCall' | 'isSending'>
 >;
 
+/** As in the call list, an order needs a call if any of its participants was not reached. */
 export async function getContactStates(
   { db, clock }: Context,
   blockId: string,
 ): Promise<ContactStateByOrderId> {
   const rows = await selectCallRecipients(db)
-    .select(['orderId', selectContactState(clock.getTime()).as('state')])
-    .where((eb) => eb.and({ blockId, isCustomer: true }))
+    .select([
+      'orderId',
+      sql<string[]>`array_agg(${selectContactState(clock.getTime())})`.as('states'),
+    ])
+    .where('blockId', '=', blockId)
+    .groupBy('orderId')
     .execute();
   return new Map(
-    rows.map(({ orderId, state }) => [
-      orderId,
-      { isSending: state === 'sending', needsCall: state === 'unreached' },
-    ]),
+    rows.map(({ orderId, states }) => {
+      const needsCall = states.includes('unreached');
+      return [orderId, { needsCall, isSending: !needsCall && states.includes('sending') }];
+    }),
   );
 }
 

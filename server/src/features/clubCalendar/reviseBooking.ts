@@ -1,4 +1,4 @@
-import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { splitAmountDue, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Transaction } from '../../context.ts';
@@ -67,7 +67,7 @@ export async function reviseBooking(
 }
 
 /** Each effect names the value that it replaces, so that a week that changes meanwhile is confirmed again. */
-export function recordWeekEffects(
+function recordWeekEffects(
   { recordEffect }: Transaction,
   club: Club,
   { oldBooking, newBooking }: Revision,
@@ -90,4 +90,16 @@ export function recordWeekEffects(
   else if (old.priceTetri !== params.priceTetri) recordEffect({ type: 'weekRepriced', params });
   if (oldBooking.customerId !== newBooking.customerId)
     recordEffect({ type: 'weekReassigned', params });
+}
+
+export function recordSeriesEffects(
+  transaction: Transaction,
+  club: Club,
+  revisions: readonly Revision[],
+): void {
+  const amountTetri = revisions
+    .filter(({ oldBooking, newBooking }) => newBooking.priceTetri < oldBooking.priceTetri)
+    .reduce((sum, { newBooking }) => sum + splitAmountDue(newBooking.dueTetri).overpaidTetri, 0);
+  if (amountTetri > 0) transaction.recordEffect({ type: 'weeksOverpaid', params: { amountTetri } });
+  for (const revision of revisions) recordWeekEffects(transaction, club, revision);
 }

@@ -13,7 +13,7 @@ import { announceRevisions, type Revision } from './announceRevisions.ts';
 import type { BookingUpdate } from './applyBookingUpdate.ts';
 import type { ClubBookingRow } from './bookingRows.ts';
 import { getClubBooking } from './readClubBookings.ts';
-import { recordWeekEffects, reviseBooking } from './reviseBooking.ts';
+import { recordSeriesEffects, reviseBooking } from './reviseBooking.ts';
 import { lockWeeksInScope } from './seriesWeeks.ts';
 import { lockClubCourts } from './staffLocks.ts';
 import { listWeekTargets } from './weekTargets.ts';
@@ -64,7 +64,7 @@ async function reviseSeries(
   revisions.sort(
     (first, second) => first.newBooking.startsAt.getTime() - second.newBooking.startsAt.getTime(),
   );
-  for (const revision of revisions) recordWeekEffects(transaction, club, revision);
+  recordSeriesEffects(transaction, club, revisions);
   return revisions;
 }
 

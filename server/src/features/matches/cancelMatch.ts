@@ -59,6 +59,7 @@ export async function markMatchCancelled(
   await notifyParticipants(transaction, match, {
     type: NOTIFICATION_TYPES[reason],
     actorId,
+    informedUserId: reason === 'booking_cancelled' ? match.organiserId : undefined,
     shareReturns,
   });
 }

@@ -120,7 +120,6 @@ async function getSeatShare({ db }: Transaction, bookingId: string, { seatCount 
   return computeSeatShare(computeBalance(await getLedger(db, bookingId)).priceTetri, seatCount);
 }
 
-/** The booker is told through their booking. */
 export async function announceSeatShare(
   transaction: Transaction,
   { bookingId, actorId }: DomainEvents['bookingRepriced'],
@@ -131,7 +130,7 @@ export async function announceSeatShare(
     type: 'matches.shareChanged',
     actorId,
     subject: `sharePrice:${match.id}`,
-    recipientIds: match.seats.map(({ userId }) => userId).filter((id) => id !== match.organiserId),
+    informedUserId: match.organiserId,
     params: { amountTetri: await getSeatShare(transaction, bookingId, match) },
   });
 }
@@ -155,6 +154,11 @@ export async function moveMatchOfBooking(
     courtName: getCourt(club, courtId).name,
     endsAt: formatTimestamp(endsAt, club.timeZone),
   };
-  await moveMatch(transaction, match, { startsAt, endsAt }, { type, actorId, params });
+  await moveMatch(
+    transaction,
+    match,
+    { startsAt, endsAt },
+    { type, actorId, params, informedUserId: match.organiserId },
+  );
   if (isMovedByBooker || type === 'matches.moved') await grantFreeLeave(transaction, match.id);
 }

@@ -44,8 +44,11 @@ export async function moveMatch(
 
   if (change.startsAt.getTime() !== match.startsAt.getTime())
     await recordSubjectEffect(transaction, movedMatch, 'matchMoved');
-  const type = lostSeats.length > 0 ? 'matches.movedWithFreeSeat' : message.type;
-  await notifyParticipants(transaction, movedMatch, { ...message, type, recipientIds });
+  await notifyParticipants(transaction, movedMatch, {
+    ...message,
+    ...(lostSeats.length > 0 && { type: 'matches.movedWithFreeSeat', informedUserId: undefined }),
+    recipientIds,
+  });
   for (const seat of lostSeats) {
     const isBanned = bannedSeats.includes(seat);
     const params = { seatIndex: seat.seatIndex };

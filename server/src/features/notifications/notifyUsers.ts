@@ -12,6 +12,8 @@ export type NotificationRequest = Pick<NotificationContent, 'type' | 'path'> & {
   params?: NotificationContent['params'] & { clubName?: never };
   /** The user who caused it, who is not notified. Translations read their name as `actorName`. */
   actorId: string | null;
+  /** Is not notified either, because another notification tells them of the same event. */
+  informedUserId?: string;
   /** Translations read its name as `clubName`. */
   club?: Pick<Selectable<Tables['clubs']>, 'id' | 'name' | 'status'>;
   /** Identifies what the notification is about, where `path` does not. */
@@ -38,7 +40,7 @@ async function listPendingClubReaders(db: Database, clubId: string, userIds: rea
 export async function notifyUsers(
   transaction: Transaction,
   userIds: readonly (string | null)[],
-  { type, params, path, actorId, club, subject = path }: NotificationRequest,
+  { type, params, path, actorId, informedUserId, club, subject = path }: NotificationRequest,
 ): Promise<void> {
   const { isCoalesced, supersedes, invitationLimit } = NOTIFICATION_POLICIES[type];
   if (invitationLimit) {
@@ -55,7 +57,7 @@ export async function notifyUsers(
     await discardHeldNotifications(transaction, subject, filter);
   }
 
-  const otherIds = accountIds.filter((userId) => userId !== actorId);
+  const otherIds = accountIds.filter((userId) => userId !== actorId && userId !== informedUserId);
   const recipientIds =
     club?.status === 'pending'
       ? await listPendingClubReaders(transaction.db, club.id, otherIds)

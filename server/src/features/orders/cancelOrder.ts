@@ -75,9 +75,16 @@ export async function cancelOrder(
   if (feeTetri !== (request.expectedFeeTetri ?? feeTetri))
     throw new ApiError('cancellation_fee_changed', { feeTetri });
 
+  // The booker may not see how the other players paid.
+  const visibleReturns = actorId === order.userId ? returns : allReturns;
   // A checkout that its own customer abandons was never a booking.
   if (actorId && (order.status !== 'held' || actorId !== order.userId))
-    await recordCancellation(transaction, order, { feeTetri, dueTetri, returns }, actorId);
+    await recordCancellation(
+      transaction,
+      order,
+      { feeTetri, dueTetri, returns: visibleReturns },
+      actorId,
+    );
   const handler = transaction.orderHandlers[order.kind];
   const shareReturns = await releaseShares(transaction, { ...order, ...ledger }, actorId);
   await updateOrder(transaction, order, {

@@ -6,7 +6,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatEntryTitle } from '../../../components/calendarEntryText';
+import { formatEntryNote, formatEntryTitle } from '../../../components/calendarEntryText';
 import { PhoneLink } from '../../../components/PhoneLink';
 import { ListRow } from '../../../ui/layout/List';
 import { StatusText } from '../../../ui/StatusText';
@@ -60,6 +60,7 @@ export function DisplacementRow({
         formatDay(entry.startsAt),
         formatTimeRange(entry),
         courtName,
+        entry.kind !== 'booking' && formatEntryNote(t, entry),
         payment &&
           `${t(`payments.statuses.${payment.status}`)}: ${formatPrice(payment.amountTetri)}`,
         hasPhoneLink && !entry.customerPhone && t('customers.noPhone'),

@@ -10,6 +10,7 @@ import { FieldPair } from '../../../ui/fields/FieldPair';
 import { MoneyField } from '../../../ui/fields/MoneyField';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { Text } from '../../../ui/Text';
+import { useFormat } from '../../../ui/useFormat';
 import { useStaffQuote } from '../forms/useStaffQuote';
 import type { SeriesSheetProps } from './SeriesSheetProps';
 import { WeekCountField } from './WeekCountField';
@@ -19,6 +20,7 @@ const INITIAL_VALUES = { weekCount: 4, priceTetri: undefined as number | undefin
 /** Adds weeks after the series' last one, with the customer, court, time and note of `booking`. */
 export function ExtendSeriesSheet({ clubId, booking, series, onClose }: SeriesSheetProps) {
   const { t } = useTranslation();
+  const { formatPrice } = useFormat();
   const form = useForm('POST /clubs/:clubId/bookings', INITIAL_VALUES, { onSuccess: onClose });
   const template = {
     courtId: booking.courtId,
@@ -48,7 +50,12 @@ export function ExtendSeriesSheet({ clubId, booking, series, onClose }: SeriesSh
       footer={<QuoteFooter label={label} quote={quote} form={form} onSubmit={addWeeks} />}
     >
       <Text color="textMuted">
-        {joinDetails(formatEntryTitle(t, booking), booking.court.name, formatTimeRange(booking))}
+        {joinDetails(
+          formatEntryTitle(t, booking),
+          booking.court.name,
+          formatTimeRange(booking),
+          formatPrice(booking.priceTetri),
+        )}
       </Text>
       <FieldPair>
         <WeekCountField {...form.bindField('weekCount')} max={MAX_SERIES_WEEKS} />
