@@ -51,7 +51,8 @@ export const CAPACITY_CHECKS = {
       and reservations.starts_at < blocks.ends_at and reservations.ends_at > blocks.starts_at
       and not exists (
         select from tournaments where court_id = any(tournaments.court_ids)
-          and tournaments.starts_at <= blocks.created_at and tournaments.ends_at > reservations.starts_at)
+          and (tournaments.starts_at <= blocks.created_at or current_round + undo_count > 0)
+          and tournaments.starts_at < reservations.ends_at and tournaments.ends_at > reservations.starts_at)
       and not exists (
         select from order_events where order_id = owner_id
           and case action when 'moved' then (params ->> 'from')::timestamptz end <= blocks.created_at)`,
