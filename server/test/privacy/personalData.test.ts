@@ -27,6 +27,7 @@ test.for(Object.keys(DELETIONS))(
     expect(new Set(await listTablesContaining(scenario.db, texts))).toEqual(
       new Set([
         'public.bookings',
+        'public.classes',
         'public.club_invitations',
         'public.clubs',
         'public.coach_applications',

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { createClass } from './classes.ts';
 import { bookPaidLesson, createCoach, createLessonScenario } from './coaches.ts';
 import { bookCourtByCard, createDeskClient } from './frontDesk.ts';
 import { createImage } from './images.ts';
@@ -111,6 +112,10 @@ async function useLessonFeatures({ server, scenario, user, otherPlayer, club, co
     certificate: { certificate: Buffer.from(`%PDF-1.7 ${TEXT}`), certificateFormat: 'pdf' },
   });
   await bookPaidLesson(scenario, otherPlayer, ownCoach.buildLesson({ startTime: '14:00' }));
+  const date = '2027-03-08';
+  await (await createClass(coach, club, { date })).enrollStudent(user);
+  const ownClass = await createClass(ownCoach, club, { date, startTime: '14:00', title: TEXT });
+  await ownClass.enrollStudent(otherPlayer);
   await user.callApi('POST /me/coach/lessons', {
     body: ownCoach.buildLesson({
       startTime: '15:00',
