@@ -1,6 +1,6 @@
 // Visits every case on the demo data, with long Georgian names. With SCREENSHOT_DIRECTORY set, each is also saved in three variants.
 import { join } from 'node:path';
-import georgianCatalog from '@padel/core/locales/ka/index.ts';
+import { CATALOGS } from '@padel/core/locales/catalogs.ts';
 import { expect } from '@playwright/test';
 import { sql } from 'kysely';
 import { getTranslator } from '../../server/src/translator.ts';
@@ -28,7 +28,7 @@ async function collectAllowedLatinWords({ db, config }) {
     'English',
     `${config.publicUrl}/tv`,
     ...listStrings(config.operator),
-    ...listStrings(georgianCatalog).map((text) => text.replace(/\{\{.+?\}\}/g, '')),
+    ...listStrings(CATALOGS.ka).map((text) => text.replace(/\{\{.+?\}\}/g, '')),
   ];
   const { rows: columns } =
     await sql`select table_name, column_name from information_schema.columns where table_schema = 'public' and table_name not like 'kysely%'`.execute(

@@ -12,6 +12,7 @@ import { APP_VERSION } from '../platform/appVersion';
 import { SERVER_ORIGIN } from '../platform/serverOrigin';
 import { requiredUpdateUrlAtom } from '../state/appUpdate';
 import { serverStatusAtom } from '../state/connection';
+import { loadDeferredCatalog } from '../state/language';
 import { recordServerTime } from '../state/serverTime';
 import { sessionAtom } from '../state/session';
 import { store } from '../state/store';
@@ -49,6 +50,8 @@ function throwNetworkError(): never {
 async function readError(response: Response): Promise<RequestError> {
   // A reverse proxy's error page is not a problem document.
   const problem = (await response.json().catch(() => ({}))) as Partial<Problem>;
+  // The text of the error or of its effects may be in any section. Without it, a general one shows.
+  if (problem.code) await loadDeferredCatalog().catch(() => {});
   return new RequestError(problem.code ?? 'service_unavailable', problem);
 }
 

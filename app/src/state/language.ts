@@ -1,5 +1,6 @@
 import { type Language, resolveLanguage } from '@padel/core/enums.ts';
 import { addCatalog, createI18n } from '@padel/core/i18n/createI18n.ts';
+import englishStartupCatalog from '@padel/core/locales/en/startup.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { atom, useAtomValue } from 'jotai';
 import { initReactI18next } from 'react-i18next';
@@ -9,13 +10,20 @@ import { store } from './store';
 const STORAGE_KEY = 'language';
 const UNSENT_STORAGE_KEY = 'unsentLanguage';
 
-const CATALOG_LOADERS = {
-  ka: () => import('@padel/core/locales/ka/index.ts'),
-  ru: () => import('@padel/core/locales/ru/index.ts'),
-  uk: () => import('@padel/core/locales/uk/index.ts'),
+const STARTUP_CATALOG_LOADERS = {
+  ka: () => import('@padel/core/locales/ka/startup.ts'),
+  ru: () => import('@padel/core/locales/ru/startup.ts'),
+  uk: () => import('@padel/core/locales/uk/startup.ts'),
 };
 
-export const i18n = createI18n();
+const DEFERRED_CATALOG_LOADERS = {
+  en: () => import('@padel/core/locales/en/deferred.ts'),
+  ka: () => import('@padel/core/locales/ka/deferred.ts'),
+  ru: () => import('@padel/core/locales/ru/deferred.ts'),
+  uk: () => import('@padel/core/locales/uk/deferred.ts'),
+};
+
+export const i18n = createI18n(englishStartupCatalog);
 initReactI18next.init(i18n);
 
 const languageAtom = atom<Language>('en');
@@ -23,8 +31,21 @@ const languageAtom = atom<Language>('en');
 /** The language that the user has chosen on this device, until an account has saved it. */
 export const unsentLanguageAtom = atom<Language | undefined>(undefined);
 
+const completeLanguages = new Set<Language>();
+let needsDeferredCatalog = false;
+
+/** Loads the texts that no startup screen shows. From then on, so does every change of language. */
+export async function loadDeferredCatalog(language = store.get(languageAtom)): Promise<void> {
+  needsDeferredCatalog = true;
+  if (completeLanguages.has(language)) return;
+  addCatalog(i18n, language, (await DEFERRED_CATALOG_LOADERS[language]()).default);
+  completeLanguages.add(language);
+}
+
 async function loadCatalog(language: Language): Promise<void> {
-  if (language !== 'en') addCatalog(i18n, language, (await CATALOG_LOADERS[language]()).default);
+  if (language !== 'en')
+    addCatalog(i18n, language, (await STARTUP_CATALOG_LOADERS[language]()).default);
+  if (needsDeferredCatalog) await loadDeferredCatalog(language);
 }
 
 async function applyLanguage(language: Language): Promise<void> {

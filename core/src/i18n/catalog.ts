@@ -1,4 +1,5 @@
-import type englishCatalog from '../locales/en/index.ts';
+import type deferredSections from '../locales/en/deferred.ts';
+import type startupSections from '../locales/en/startup.ts';
 
 /** One language's sections, one per feature. Loading merges them deeply. */
 export type Catalog = readonly object[];
@@ -11,7 +12,9 @@ type MergeSections<Sections, Merged = unknown> = Sections extends readonly [
   ? MergeSections<Rest, Merged & First>
   : Merged;
 
-export type EnglishResources = MergeSections<typeof englishCatalog>;
+export type EnglishResources = MergeSections<
+  [...typeof startupSections, ...typeof deferredSections]
+>;
 
 /** The keys of the English `Section`, plus the plural forms that Russian and Ukrainian add. */
 export type Translation<Section> = {

@@ -1,6 +1,5 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 import { type Language, LANGUAGES, parseEnum } from '../enums.ts';
-import englishCatalog from '../locales/en/index.ts';
 import type { Catalog, EnglishResources } from './catalog.ts';
 import { appendNight, formatDate, formatPrice, formatRating, formatTime } from './format.ts';
 
@@ -18,7 +17,7 @@ export function addCatalog(i18n: I18n, language: Language, catalog: Catalog): vo
  * Returns an instance with English, the fallback language, loaded. Translations can use the
  * formats `price`, `rating`, `time`, `date` and `dateAndTime`, as in `{{priceTetri, price}}`.
  */
-export function createI18n(): I18n {
+export function createI18n(englishCatalog: Catalog): I18n {
   const i18n = createInstance();
   // Values are not HTML-escaped: React and every message channel treat the result as plain text.
   void i18n.init({

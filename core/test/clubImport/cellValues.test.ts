@@ -7,9 +7,7 @@ import { parseDuration } from '../../src/domain/clubImport/parseTime.ts';
 import { addDays } from '../../src/domain/dates.ts';
 import { LANGUAGES } from '../../src/enums.ts';
 import { formatDate, formatPrice } from '../../src/i18n/format.ts';
-import '../../src/locales/ka/index.ts';
-import '../../src/locales/ru/index.ts';
-import '../../src/locales/uk/index.ts';
+import '../../src/locales/catalogs.ts';
 
 const language = fc.constantFrom(...LANGUAGES);
 

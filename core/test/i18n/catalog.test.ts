@@ -10,21 +10,12 @@ import {
   formatPrice,
   toSentenceCase,
 } from '../../src/i18n/format.ts';
-import en from '../../src/locales/en/index.ts';
-import ka from '../../src/locales/ka/index.ts';
-import ru from '../../src/locales/ru/index.ts';
-import uk from '../../src/locales/uk/index.ts';
+import { CATALOGS } from '../../src/locales/catalogs.ts';
+import { flattenCatalog } from './flattenCatalog.ts';
 
-const CATALOGS = { en, ka, ru, uk };
 const PLURAL_SUFFIX = /_(?:one|few|many|other)$/;
 
-function flattenSection(section, prefix = '') {
-  return Object.entries(section).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flattenSection(value, `${prefix}${key}.`),
-  );
-}
-
-const listEntries = (language) => CATALOGS[language].flatMap((section) => flattenSection(section));
+const listEntries = (language) => flattenCatalog(CATALOGS[language]);
 const listPlaceholders = (text) => new Set(text.match(/\{\{(?!count\}).+?\}\}/g));
 const englishTexts = new Map(listEntries('en'));
 
@@ -57,12 +48,12 @@ test('has a text for every error code, and only known notification categories', 
   expect(Object.keys(errorStatuses).filter((code) => !englishTexts.has(`errors.${code}`))).toEqual(
     [],
   );
-  const categories = en.flatMap((section) => Object.keys(section.messages ?? {}));
+  const categories = CATALOGS.en.flatMap((section) => Object.keys(section.messages ?? {}));
   expect(categories.filter((category) => !NOTIFICATION_CATEGORIES.includes(category))).toEqual([]);
 });
 
 test('falls back to English for a missing translation', () => {
-  const i18n = createI18n();
+  const i18n = createI18n(CATALOGS.en);
   addCatalog(i18n, 'ka', [{ sports: { padel: 'პადელი' } }]);
   expect(['sports.padel', 'sports.tennis'].map((key) => i18n.t(key, { lng: 'ka' }))).toEqual([
     'პადელი',
@@ -72,9 +63,9 @@ test('falls back to English for a missing translation', () => {
 
 test('does not expand placeholders inside an interpolated value', () => {
   const clubName = '<b>{{courtName}} $t(sports.padel)';
-  expect(createI18n().t('messages.reminders.booking.body', { clubName, courtName: 'A' })).toBe(
-    `${clubName}, A`,
-  );
+  expect(
+    createI18n(CATALOGS.en).t('messages.reminders.booking.body', { clubName, courtName: 'A' }),
+  ).toBe(`${clubName}, A`);
 });
 
 test.for([

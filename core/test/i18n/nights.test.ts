@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { getWallBusinessDate } from '../../src/domain/openingHours.ts';
 import { createI18n } from '../../src/i18n/createI18n.ts';
 import { appendNight } from '../../src/i18n/format.ts';
+import { CATALOGS } from '../../src/locales/catalogs.ts';
 
 test.for([
   ['2027-01-15T23:30', '15 January, 23:30'],
@@ -10,7 +11,7 @@ test.for([
   ['2027-01-16T06:00', '16 January, 06:00'],
 ])('formats %s in a message', ([wallTime, expectedText]) => {
   const timestamp = `${wallTime}:00+04:00`;
-  expect(createI18n().t('common.dateAndTime', { timestamp })).toBe(expectedText);
+  expect(createI18n(CATALOGS.en).t('common.dateAndTime', { timestamp })).toBe(expectedText);
 });
 
 test('names no night for a date without a time', () => {

@@ -12,6 +12,7 @@ import {
 import { discardResponses } from '../../api/discardResponses';
 import { reportCrash } from '../../api/reportCrash';
 import { RequestError, toRequestError } from '../../api/RequestError';
+import { loadDeferredCatalog } from '../../state/language';
 
 const PlaceholderContext = createContext<ReactNode>(null);
 
@@ -24,7 +25,9 @@ export function createLazyChunk<Module>(importModule: () => Promise<Module>) {
 
   async function loadModule(): Promise<Module | RequestError> {
     try {
-      return (loadedModule ??= await importModule());
+      if (!loadedModule)
+        [loadedModule] = await Promise.all([importModule(), loadDeferredCatalog()]);
+      return loadedModule;
     } catch (cause) {
       return new RequestError('network_error', { cause });
     }

@@ -1,6 +1,5 @@
 export default {
   bookingMoves: {
-    title: 'Change time',
     current:
       'Now: {{startsAt, dateAndTime}}–{{endsAt, time}}, {{courtName}}, {{priceTetri, price}}',
     confirmTitle: 'Move your booking?',

@@ -1,8 +1,6 @@
 export default {
   classes: {
     title: 'Classes',
-    class: 'Class',
-    spot: 'Spot in a class',
     thisWeek: 'Classes this week',
     seeAll: 'See all {{countText}}',
     emptyTitle: 'No classes yet',
@@ -24,10 +22,6 @@ export default {
     cancel: 'Give up my spot',
     cancelTitle: 'Give up your spot?',
     keep: 'Keep my spot',
-    cancellationReasons: {
-      player: 'This spot was given up.',
-      coach: 'Cancelled by the coach.',
-    },
     form: {
       title: 'Schedule a class',
       name: 'Title',
@@ -55,12 +49,6 @@ export default {
       removeStudent: 'Remove from the class',
     },
   },
-  desk: {
-    kinds: {
-      class: 'Class',
-      enrollment: 'Spot in a class',
-    },
-  },
   statement: {
     orderKinds: {
       class: 'Court for a class',
@@ -78,9 +66,6 @@ export default {
     studentCount: 'Students',
     students: 'Students: {{studentCount}}',
     extraStudentPrice: '{{priceTetri, price}} per extra student',
-    cancellationReasons: {
-      below_minimum: 'Too few students signed up.',
-    },
   },
   coaches: {
     languages: 'Languages you teach in',

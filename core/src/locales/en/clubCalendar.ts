@@ -165,11 +165,6 @@ export default {
     },
   },
   desk: {
-    kinds: {
-      lesson: 'Lesson',
-      tournament: 'Tournament',
-      credit_purchase: 'Credit purchase',
-    },
     method: 'Payment method',
     amount: 'Amount',
     enterAmount: 'Enter an amount',

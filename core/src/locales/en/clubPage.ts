@@ -1,7 +1,6 @@
 export default {
   clubPage: {
     title: 'Club page',
-    events: 'Events',
     upcoming: 'Coming up',
     noEvents: 'Nothing is planned yet',
     noEventsHint: "The club's open matches, tournaments and classes appear here.",

@@ -103,7 +103,6 @@ export default {
       },
     },
     application: {
-      title: 'List your club',
       summary: 'Take bookings and run your front desk here',
       intro:
         'Next you add the map pin, courts, opening hours and prices. Players see the club once an administrator approves it.',

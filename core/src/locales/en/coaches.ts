@@ -1,6 +1,5 @@
 export default {
   coaches: {
-    title: 'Coaches',
     coach: 'Coach',
     certified: 'Certified',
     lessons: 'Lessons',
@@ -15,7 +14,6 @@ export default {
     externalClubHint: "The court isn't included: book it with the club yourself.",
     noFreeHoursHint: 'Try another day or lesson type.',
     noLessonTypes: 'This coach offers no lessons yet.',
-    clubs: 'Clubs',
     upcomingLessons_one: '{{count}} upcoming lesson',
     upcomingLessons_other: '{{count}} upcoming lessons',
     searchByName: 'Search by name',

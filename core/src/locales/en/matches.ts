@@ -143,7 +143,6 @@ export default {
     resultVoided: 'Voided a disputed result',
   },
   matches: {
-    title: 'Matches',
     match: 'Match',
     views: {
       open: 'Open',
@@ -194,11 +193,9 @@ export default {
     courtNotBooked: 'Court not booked',
     courtByOrganiser: 'Organiser books the court',
     you: 'You',
-    team: 'Team {{number}}',
     organiser: 'Organiser',
     freeSeat: 'Free seat',
     takeSeat: 'Take seat',
-    guest: 'Guest',
     guestName: "Guest's name",
     guestHint: "For a friend who doesn't use the app",
     seatGuest: 'Add a guest',

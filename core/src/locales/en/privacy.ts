@@ -42,7 +42,6 @@ export default {
     confirmMessage:
       "This can't be undone. If you sign in again, you start with a new account and a new rating.",
     confirm: 'Delete for good',
-    done: 'Account deleted',
     doneMessage: 'Thank you for playing with us.',
   },
 };

@@ -5,7 +5,6 @@ export default {
     add: 'Add a product',
     name: 'Name',
     price: 'Price',
-    unitPrice: '{{priceTetri, price}} each',
     empty: 'No products yet',
     hint: 'Racket rental, balls or water. Staff add them to a booking, or sell them from the calendar.',
     delete: 'Delete',

@@ -26,9 +26,6 @@ export default {
       choosePayers: 'Choose who pays',
     },
   },
-  orders: {
-    returnToCard: 'Goes back to your card: {{amountTetri, price}}',
-  },
   effects: {
     shareReturned: 'Returns the share of {{name}}: {{amountTetri, price}}',
     guestShareReturned: "The club returns a guest's share in person: {{amountTetri, price}}",

@@ -16,7 +16,6 @@ export default {
     unlinkMessage:
       'Telegram will no longer sign you in, and the bot will stop messaging you. Your bookings and rating stay with your phone number.',
     unlinked: 'Telegram is unlinked',
-    downloadHint: "If the file wasn't saved, download it in a browser instead of Telegram.",
   },
   telegramCard: {
     share: 'Share to Telegram',

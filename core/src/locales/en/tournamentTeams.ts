@@ -69,9 +69,6 @@ export default {
     teamGamesUnplayed: 'Games not played: {{gameCount}}. Teams rank by how far they have come',
   },
   tournaments: {
-    formats: {
-      groups_knockout: 'Groups and knockout',
-    },
     formatHints: {
       groups_knockout: 'Fixed pairs or singles play in groups, then a bracket decides the winner.',
     },

@@ -74,7 +74,6 @@ export default {
     },
   },
   tournaments: {
-    title: 'Tournaments',
     tournament: 'Tournament',
     create: 'Create tournament',
     periods: {
@@ -89,11 +88,6 @@ export default {
     },
     emptyHint:
       'Create your own: the app books the courts, draws the pairs and keeps the standings.',
-    formats: {
-      americano: 'Americano',
-      mexicano: 'Mexicano',
-      king_of_hill: 'King of the Hill',
-    },
     formatHints: {
       americano: 'A new partner every round. Every point you win is yours.',
       mexicano: 'Pairs follow the standings, so games get closer each round.',
@@ -213,8 +207,6 @@ export default {
       offline: 'Offline. You can still enter scores.',
       offlinePending_one: 'Offline. {{count}} score will be sent when you reconnect.',
       offlinePending_other: 'Offline. {{count}} scores will be sent when you reconnect.',
-      rejected: 'Score not saved',
-      gameRemoved: 'This game was undone or redrawn.',
       signOutWarning:
         'Tournament scores not sent yet: {{scoreCount}}. If you sign out, nobody gets them until you sign in again on this device.',
       dismiss: 'Dismiss',
@@ -259,6 +251,5 @@ export default {
       suggestedStarts_one: 'Starts with {{count}} court free',
       suggestedStarts_other: 'Starts with {{count}} courts free',
     },
-    openPage: 'Tournament page',
   },
 };

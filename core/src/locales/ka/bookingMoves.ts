@@ -3,7 +3,6 @@ import type english from '../en/bookingMoves.ts';
 
 export default {
   bookingMoves: {
-    title: 'დროის შეცვლა',
     current:
       'ახლა: {{startsAt, dateAndTime}}–{{endsAt, time}}, {{courtName}}, {{priceTetri, price}}',
     confirmTitle: 'გადავიტანოთ ჯავშანი?',

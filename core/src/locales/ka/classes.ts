@@ -4,8 +4,6 @@ import type english from '../en/classes.ts';
 export default {
   classes: {
     title: 'ჯგუფური ვარჯიშები',
-    class: 'ჯგუფური ვარჯიში',
-    spot: 'ადგილი ჯგუფში',
     thisWeek: 'ჯგუფები ამ კვირაში',
     seeAll: 'ყველა ({{countText}})',
     emptyTitle: 'ჯგუფური ვარჯიშები ჯერ არ არის',
@@ -27,10 +25,6 @@ export default {
     cancel: 'ჩაწერის გაუქმება',
     cancelTitle: 'გავაუქმოთ ჩაწერა?',
     keep: 'ადგილის შენარჩუნება',
-    cancellationReasons: {
-      player: 'ჩაწერა გაუქმებულია.',
-      coach: 'გააუქმა მწვრთნელმა.',
-    },
     form: {
       title: 'ჯგუფის დაგეგმვა',
       name: 'სათაური',
@@ -58,12 +52,6 @@ export default {
       removeStudent: 'ჯგუფიდან ამოშლა',
     },
   },
-  desk: {
-    kinds: {
-      class: 'ჯგუფური ვარჯიში',
-      enrollment: 'ადგილი ჯგუფში',
-    },
-  },
   statement: {
     orderKinds: {
       class: 'ჯგუფური ვარჯიშის კორტი',
@@ -81,9 +69,6 @@ export default {
     studentCount: 'მოსწავლეები',
     students: 'მოსწავლეები: {{studentCount}}',
     extraStudentPrice: 'დამატებითი მოსწავლე: {{priceTetri, price}}',
-    cancellationReasons: {
-      below_minimum: 'საკმარისი მოსწავლე არ ჩაეწერა.',
-    },
   },
   coaches: {
     languages: 'ენები, რომლებზეც ავარჯიშებთ',

@@ -169,11 +169,6 @@ export default {
     },
   },
   desk: {
-    kinds: {
-      lesson: 'ვარჯიში',
-      tournament: 'ტურნირი',
-      credit_purchase: 'დეპოზიტის შევსება',
-    },
     method: 'გადახდის მეთოდი',
     amount: 'თანხა',
     enterAmount: 'მიუთითეთ თანხა',

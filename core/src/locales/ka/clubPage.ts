@@ -4,7 +4,6 @@ import type english from '../en/clubPage.ts';
 export default {
   clubPage: {
     title: 'კლუბის გვერდი',
-    events: 'აფიშა',
     upcoming: 'უახლოესი',
     noEvents: 'ჯერ არაფერია დაგეგმილი',
     noEventsHint: 'აქ გამოჩნდება კლუბის ღია მატჩები, ტურნირები და ჯგუფური ვარჯიშები.',

@@ -3,7 +3,6 @@ import type english from '../en/coaches.ts';
 
 export default {
   coaches: {
-    title: 'მწვრთნელები',
     coach: 'მწვრთნელი',
     certified: 'სერტიფიცირებული',
     lessons: 'ვარჯიშები',
@@ -18,7 +17,6 @@ export default {
     externalClubHint: 'კორტი ფასში არ შედის: თავად დაჯავშნეთ კლუბში.',
     noFreeHoursHint: 'სცადეთ სხვა დღე ან ვარჯიშის ტიპი.',
     noLessonTypes: 'ეს მწვრთნელი ვარჯიშებს ჯერ არ სთავაზობს.',
-    clubs: 'კლუბები',
     upcomingLessons_one: '{{count}} მომავალი ვარჯიში',
     upcomingLessons_other: '{{count}} მომავალი ვარჯიში',
     searchByName: 'ძებნა სახელით',

@@ -146,7 +146,6 @@ export default {
     resultVoided: 'გასაჩივრებული შედეგი გაბათილდა',
   },
   matches: {
-    title: 'მატჩები',
     match: 'მატჩი',
     views: {
       open: 'ღია',
@@ -197,11 +196,9 @@ export default {
     courtNotBooked: 'კორტი არ არის დაჯავშნილი',
     courtByOrganiser: 'კორტს ორგანიზატორი ჯავშნის',
     you: 'თქვენ',
-    team: 'გუნდი {{number}}',
     organiser: 'ორგანიზატორი',
     freeSeat: 'თავისუფალი',
     takeSeat: 'ადგილის დაკავება',
-    guest: 'სტუმარი',
     guestName: 'სტუმრის სახელი',
     guestHint: 'მეგობრისთვის, რომელიც აპს არ იყენებს',
     seatGuest: 'სტუმრის დამატება',

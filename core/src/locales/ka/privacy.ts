@@ -44,7 +44,6 @@ export default {
     confirmTitle: 'წავშალოთ თქვენი ანგარიში?',
     confirmMessage: 'აღდგენა შეუძლებელია. თუ ისევ შეხვალთ, ახალი ანგარიშითა და რეიტინგით დაიწყებთ.',
     confirm: 'სამუდამოდ წაშლა',
-    done: 'ანგარიში წაიშალა',
     doneMessage: 'გმადლობთ, რომ ჩვენთან თამაშობდით.',
   },
 } satisfies Translation<typeof english>;

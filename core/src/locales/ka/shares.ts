@@ -30,9 +30,6 @@ export default {
       choosePayers: 'აირჩიეთ, ვინ იხდის',
     },
   },
-  orders: {
-    returnToCard: 'ბარათზე დაგიბრუნდებათ: {{amountTetri, price}}',
-  },
   effects: {
     shareReturned: 'ბრუნდება მოთამაშის წილი: {{name}}, {{amountTetri, price}}',
     guestShareReturned: 'კლუბი სტუმრის წილს პირადად დააბრუნებს: {{amountTetri, price}}',

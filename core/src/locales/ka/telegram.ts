@@ -19,7 +19,6 @@ export default {
     unlinkMessage:
       'Telegram-ით ამ ანგარიშში ვეღარ შეხვალთ და ბოტი აღარ მოგწერთ. ჯავშნები და რეიტინგი თქვენს ნომერზე დარჩება.',
     unlinked: 'Telegram-თან კავშირი გაუქმდა',
-    downloadHint: 'თუ ფაილი არ შეინახა, ჩამოტვირთეთ ის ბრაუზერით, Telegram-ის გარეთ.',
   },
   telegramCard: {
     share: 'Telegram-ში გაზიარება',

@@ -72,9 +72,6 @@ export default {
     teamGamesUnplayed: 'ჩაუტარებელი თამაშები: {{gameCount}}. ადგილები მიღწეული ეტაპით განაწილდება',
   },
   tournaments: {
-    formats: {
-      groups_knockout: 'ჯგუფები და პლეი-ოფი',
-    },
     formatHints: {
       groups_knockout:
         'მუდმივი წყვილები ან ერთეულები ჯგუფებში თამაშობენ, გამარჯვებულს კი ბადე ავლენს.',

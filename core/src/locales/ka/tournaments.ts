@@ -77,7 +77,6 @@ export default {
     },
   },
   tournaments: {
-    title: 'ტურნირები',
     tournament: 'ტურნირი',
     create: 'ტურნირის შექმნა',
     periods: {
@@ -91,11 +90,6 @@ export default {
       mine: 'ტურნირში ჯერ არ ჩაწერილხართ',
     },
     emptyHint: 'შექმენით საკუთარი: აპი დაჯავშნის კორტებს, შეადგენს წყვილებს და აწარმოებს ცხრილს.',
-    formats: {
-      americano: 'ამერიკანო',
-      mexicano: 'მექსიკანო',
-      king_of_hill: 'მთის მეფე',
-    },
     formatHints: {
       americano: 'ყოველ რაუნდში ახალი მეწყვილე. ყველა მოგებული ქულა თქვენია.',
       mexicano: 'წყვილები ცხრილის მიხედვით დგება და თამაშები თანდათან თანაბრდება.',
@@ -214,8 +208,6 @@ export default {
       offline: 'ოფლაინ. ანგარიშის შეყვანა მაინც შეგიძლიათ.',
       offlinePending_one: 'ოფლაინ. {{count}} ანგარიში კავშირის აღდგენისას გაიგზავნება.',
       offlinePending_other: 'ოფლაინ. {{count}} ანგარიში კავშირის აღდგენისას გაიგზავნება.',
-      rejected: 'ანგარიში არ შეინახა',
-      gameRemoved: 'ეს თამაში გაუქმდა ან თავიდან შედგა.',
       signOutWarning:
         'ტურნირის გაუგზავნელი ანგარიშები: {{scoreCount}}. თუ გახვალთ, ისინი მხოლოდ ამ მოწყობილობაზე ხელახლა შესვლის შემდეგ გაიგზავნება.',
       dismiss: 'გასაგებია',
@@ -259,6 +251,5 @@ export default {
       suggestedStarts_one: 'დრო, როცა {{count}} კორტი თავისუფალია',
       suggestedStarts_other: 'დრო, როცა {{count}} კორტი თავისუფალია',
     },
-    openPage: 'ტურნირის გვერდი',
   },
 } satisfies Translation<typeof english>;

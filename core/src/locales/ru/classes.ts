@@ -4,8 +4,6 @@ import type english from '../en/classes.ts';
 export default {
   classes: {
     title: 'Групповые занятия',
-    class: 'Групповое занятие',
-    spot: 'Место в группе',
     thisWeek: 'Группы на этой неделе',
     seeAll: 'Все ({{countText}})',
     emptyTitle: 'Групповых занятий пока нет',
@@ -29,10 +27,6 @@ export default {
     cancel: 'Отменить запись',
     cancelTitle: 'Отменить запись?',
     keep: 'Оставить запись',
-    cancellationReasons: {
-      player: 'Запись отменена.',
-      coach: 'Отменено тренером.',
-    },
     form: {
       title: 'Создать группу',
       name: 'Название',
@@ -63,12 +57,6 @@ export default {
       removeStudent: 'Убрать из группы',
     },
   },
-  desk: {
-    kinds: {
-      class: 'Групповое занятие',
-      enrollment: 'Место в группе',
-    },
-  },
   statement: {
     orderKinds: {
       class: 'Корт для группы',
@@ -86,9 +74,6 @@ export default {
     studentCount: 'Учеников',
     students: 'Учеников: {{studentCount}}',
     extraStudentPrice: '{{priceTetri, price}} за каждого следующего ученика',
-    cancellationReasons: {
-      below_minimum: 'Группа не набралась.',
-    },
   },
   coaches: {
     languages: 'Языки занятий',

@@ -176,11 +176,6 @@ export default {
     },
   },
   desk: {
-    kinds: {
-      lesson: 'Занятие',
-      tournament: 'Турнир',
-      credit_purchase: 'Пополнение депозита',
-    },
     method: 'Способ оплаты',
     amount: 'Сумма',
     enterAmount: 'Введите сумму',

@@ -4,7 +4,6 @@ import type english from '../en/clubPage.ts';
 export default {
   clubPage: {
     title: 'Страница клуба',
-    events: 'События',
     upcoming: 'Ближайшие',
     noEvents: 'Пока ничего не запланировано',
     noEventsHint: 'Здесь появятся открытые матчи, турниры и групповые занятия клуба.',

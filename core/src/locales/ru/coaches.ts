@@ -3,7 +3,6 @@ import type english from '../en/coaches.ts';
 
 export default {
   coaches: {
-    title: 'Тренеры',
     coach: 'Тренер',
     certified: 'Сертифицирован',
     lessons: 'Занятия',
@@ -18,7 +17,6 @@ export default {
     externalClubHint: 'Корт не включён: забронируйте его в клубе самостоятельно.',
     noFreeHoursHint: 'Попробуйте другой день или тип занятия.',
     noLessonTypes: 'Этот тренер пока не предлагает занятий.',
-    clubs: 'Клубы',
     upcomingLessons_one: '{{count}} предстоящее занятие',
     upcomingLessons_few: '{{count}} предстоящих занятия',
     upcomingLessons_many: '{{count}} предстоящих занятий',

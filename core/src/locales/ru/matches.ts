@@ -146,7 +146,6 @@ export default {
     resultVoided: 'Оспоренный результат аннулирован',
   },
   matches: {
-    title: 'Матчи',
     match: 'Матч',
     views: {
       open: 'Открытые',
@@ -201,11 +200,9 @@ export default {
     courtNotBooked: 'Корт не забронирован',
     courtByOrganiser: 'Корт бронирует организатор',
     you: 'Вы',
-    team: 'Команда {{number}}',
     organiser: 'Организатор',
     freeSeat: 'Свободно',
     takeSeat: 'Занять место',
-    guest: 'Гость',
     guestName: 'Имя гостя',
     guestHint: 'Для друга, у которого нет приложения',
     seatGuest: 'Добавить гостя',

@@ -45,7 +45,6 @@ export default {
     confirmMessage:
       'Это нельзя отменить. Если войдёте снова, начнёте с новым аккаунтом и новым рейтингом.',
     confirm: 'Удалить навсегда',
-    done: 'Аккаунт удалён',
     doneMessage: 'Спасибо, что играли с нами.',
   },
 } satisfies Translation<typeof english>;

@@ -28,9 +28,6 @@ export default {
       choosePayers: 'Выберите, кто платит',
     },
   },
-  orders: {
-    returnToCard: 'Вернётся на вашу карту: {{amountTetri, price}}',
-  },
   effects: {
     shareReturned: 'Возвращается доля игрока: {{name}}, {{amountTetri, price}}',
     guestShareReturned: 'Клуб лично вернёт долю гостя: {{amountTetri, price}}',

@@ -19,7 +19,6 @@ export default {
     unlinkMessage:
       'Вход в этот аккаунт через Telegram и сообщения бота отключатся. Брони и рейтинг останутся за вашим номером.',
     unlinked: 'Telegram отвязан',
-    downloadHint: 'Если файл не сохранился, скачайте его в браузере, а не в Telegram.',
   },
   telegramCard: {
     share: 'Отправить в Telegram',

@@ -73,9 +73,6 @@ export default {
     teamGamesUnplayed: 'Не сыграно игр: {{gameCount}}. Места распределятся по достигнутому этапу',
   },
   tournaments: {
-    formats: {
-      groups_knockout: 'Группы и плей-офф',
-    },
     formatHints: {
       groups_knockout:
         'Постоянные пары или одиночки играют в группах, а победителя определяет сетка.',

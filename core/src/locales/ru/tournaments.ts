@@ -75,7 +75,6 @@ export default {
     },
   },
   tournaments: {
-    title: 'Турниры',
     tournament: 'Турнир',
     create: 'Создать турнир',
     periods: {
@@ -89,11 +88,6 @@ export default {
       mine: 'Вы ещё не записывались на турниры',
     },
     emptyHint: 'Создайте свой: приложение забронирует корты, составит пары и посчитает таблицу.',
-    formats: {
-      americano: 'Американо',
-      mexicano: 'Мексикано',
-      king_of_hill: 'Царь горы',
-    },
     formatHints: {
       americano: 'Каждый раунд новый партнёр. Каждое выигранное очко идёт вам.',
       mexicano: 'Пары составляются по таблице, и игры становятся всё ровнее.',
@@ -223,8 +217,6 @@ export default {
       offlinePending_few: 'Нет сети. {{count}} результата отправятся при подключении.',
       offlinePending_many: 'Нет сети. {{count}} результатов отправятся при подключении.',
       offlinePending_other: 'Нет сети. {{count}} результата отправятся при подключении.',
-      rejected: 'Счёт не сохранён',
-      gameRemoved: 'Эта игра отменена или составлена заново.',
       signOutWarning:
         'Не отправлено результатов турнира: {{scoreCount}}. Если выйти, они отправятся только после нового входа на этом устройстве.',
       dismiss: 'Понятно',
@@ -270,6 +262,5 @@ export default {
       suggestedStarts_many: 'Время, когда свободны {{count}} кортов',
       suggestedStarts_other: 'Время, когда свободны {{count}} корта',
     },
-    openPage: 'Страница турнира',
   },
 } satisfies Translation<typeof english>;

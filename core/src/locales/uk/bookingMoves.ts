@@ -3,7 +3,6 @@ import type english from '../en/bookingMoves.ts';
 
 export default {
   bookingMoves: {
-    title: 'Змінити час',
     current:
       'Зараз: {{startsAt, dateAndTime}}–{{endsAt, time}}, {{courtName}}, {{priceTetri, price}}',
     confirmTitle: 'Перенести бронювання?',

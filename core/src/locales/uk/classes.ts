@@ -4,8 +4,6 @@ import type english from '../en/classes.ts';
 export default {
   classes: {
     title: 'Групові заняття',
-    class: 'Групове заняття',
-    spot: 'Місце в групі',
     thisWeek: 'Групи цього тижня',
     seeAll: 'Усі ({{countText}})',
     emptyTitle: 'Групових занять поки немає',
@@ -29,10 +27,6 @@ export default {
     cancel: 'Скасувати запис',
     cancelTitle: 'Скасувати запис?',
     keep: 'Залишити запис',
-    cancellationReasons: {
-      player: 'Запис скасовано.',
-      coach: 'Скасовано тренером.',
-    },
     form: {
       title: 'Створити групу',
       name: 'Назва',
@@ -63,12 +57,6 @@ export default {
       removeStudent: 'Вилучити з групи',
     },
   },
-  desk: {
-    kinds: {
-      class: 'Групове заняття',
-      enrollment: 'Місце в групі',
-    },
-  },
   statement: {
     orderKinds: {
       class: 'Корт для групи',
@@ -86,9 +74,6 @@ export default {
     studentCount: 'Учнів',
     students: 'Учнів: {{studentCount}}',
     extraStudentPrice: '{{priceTetri, price}} за кожного наступного учня',
-    cancellationReasons: {
-      below_minimum: 'Група не набралася.',
-    },
   },
   coaches: {
     languages: 'Мови занять',

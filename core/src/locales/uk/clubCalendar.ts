@@ -177,11 +177,6 @@ export default {
     },
   },
   desk: {
-    kinds: {
-      lesson: 'Заняття',
-      tournament: 'Турнір',
-      credit_purchase: 'Поповнення депозиту',
-    },
     method: 'Спосіб оплати',
     amount: 'Сума',
     enterAmount: 'Введіть суму',

@@ -4,7 +4,6 @@ import type english from '../en/clubPage.ts';
 export default {
   clubPage: {
     title: 'Сторінка клубу',
-    events: 'Події',
     upcoming: 'Найближчі',
     noEvents: 'Поки нічого не заплановано',
     noEventsHint: 'Тут з’являться відкриті матчі, турніри та групові заняття клубу.',

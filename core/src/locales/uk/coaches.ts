@@ -3,7 +3,6 @@ import type english from '../en/coaches.ts';
 
 export default {
   coaches: {
-    title: 'Тренери',
     coach: 'Тренер',
     certified: 'Сертифіковано',
     lessons: 'Заняття',
@@ -18,7 +17,6 @@ export default {
     externalClubHint: 'Корт не включено: забронюйте його в клубі самостійно.',
     noFreeHoursHint: 'Спробуйте інший день або тип заняття.',
     noLessonTypes: 'Цей тренер поки не пропонує занять.',
-    clubs: 'Клуби',
     upcomingLessons_one: '{{count}} майбутнє заняття',
     upcomingLessons_few: '{{count}} майбутні заняття',
     upcomingLessons_many: '{{count}} майбутніх занять',

@@ -146,7 +146,6 @@ export default {
     resultVoided: 'Оскаржений результат анульовано',
   },
   matches: {
-    title: 'Матчі',
     match: 'Матч',
     views: {
       open: 'Відкриті',
@@ -201,11 +200,9 @@ export default {
     courtNotBooked: 'Корт не заброньовано',
     courtByOrganiser: 'Корт бронює організатор',
     you: 'Ви',
-    team: 'Команда {{number}}',
     organiser: 'Організатор',
     freeSeat: 'Вільно',
     takeSeat: 'Зайняти місце',
-    guest: 'Гість',
     guestName: 'Ім’я гостя',
     guestHint: 'Для друга, який не має застосунку',
     seatGuest: 'Додати гостя',

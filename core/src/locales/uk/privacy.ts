@@ -45,7 +45,6 @@ export default {
     confirmMessage:
       'Це не можна скасувати. Якщо ввійдете знову, почнете з новим акаунтом і новим рейтингом.',
     confirm: 'Видалити назавжди',
-    done: 'Акаунт видалено',
     doneMessage: 'Дякуємо, що грали з нами.',
   },
 } satisfies Translation<typeof english>;

@@ -29,9 +29,6 @@ export default {
       choosePayers: 'Оберіть, хто платить',
     },
   },
-  orders: {
-    returnToCard: 'Повернеться на вашу картку: {{amountTetri, price}}',
-  },
   effects: {
     shareReturned: 'Повертається частка гравця: {{name}}, {{amountTetri, price}}',
     guestShareReturned: 'Клуб особисто поверне частку гостя: {{amountTetri, price}}',

@@ -19,7 +19,6 @@ export default {
     unlinkMessage:
       'Вхід у цей акаунт через Telegram і повідомлення бота вимкнуться. Бронювання й рейтинг залишаться за вашим номером.',
     unlinked: 'Telegram відв’язано',
-    downloadHint: 'Якщо файл не зберігся, завантажте його в браузері, а не в Telegram.',
   },
   telegramCard: {
     share: 'Надіслати в Telegram',

@@ -71,9 +71,6 @@ export default {
     teamGamesUnplayed: 'Не зіграно ігор: {{gameCount}}. Місця розподіляться за досягнутим етапом',
   },
   tournaments: {
-    formats: {
-      groups_knockout: 'Групи і плей-оф',
-    },
     formatHints: {
       groups_knockout: 'Постійні пари або одиночки грають у групах, а переможця визначає сітка.',
     },

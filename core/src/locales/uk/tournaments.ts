@@ -78,7 +78,6 @@ export default {
     },
   },
   tournaments: {
-    title: 'Турніри',
     tournament: 'Турнір',
     create: 'Створити турнір',
     periods: {
@@ -92,11 +91,6 @@ export default {
       mine: 'Ви ще не записувалися на турніри',
     },
     emptyHint: 'Створіть свій: застосунок забронює корти, складе пари й порахує таблицю.',
-    formats: {
-      americano: 'Американо',
-      mexicano: 'Мексикано',
-      king_of_hill: 'Цар гори',
-    },
     formatHints: {
       americano: 'Щораунду новий партнер. Кожне вигране очко йде вам.',
       mexicano: 'Пари складаються за таблицею, тож ігри стають дедалі рівнішими.',
@@ -225,8 +219,6 @@ export default {
       offlinePending_few: 'Немає мережі. {{count}} результати надішлються після підключення.',
       offlinePending_many: 'Немає мережі. {{count}} результатів надішлються після підключення.',
       offlinePending_other: 'Немає мережі. {{count}} результати надішлються після підключення.',
-      rejected: 'Рахунок не збережено',
-      gameRemoved: 'Цю гру скасовано або складено заново.',
       signOutWarning:
         'Не надіслано результатів турніру: {{scoreCount}}. Якщо вийти, вони надішлються лише після нового входу на цьому пристрої.',
       dismiss: 'Зрозуміло',
@@ -272,6 +264,5 @@ export default {
       suggestedStarts_many: 'Час, коли вільні {{count}} кортів',
       suggestedStarts_other: 'Час, коли вільні {{count}} корти',
     },
-    openPage: 'Сторінка турніру',
   },
 } satisfies Translation<typeof english>;
