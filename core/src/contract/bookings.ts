@@ -17,21 +17,20 @@ const Booking = OrderState.merge({
 });
 export type Booking = typeof Booking.infer;
 
-const PricedSlot = type({
+const NewBooking = type({
   courtId: Id,
   startsAt: Instant,
   durationMinutes: BookingDuration,
+  paymentMethod: OrderState.get('paymentMethod'),
   expectedPriceTetri: AmountTetri,
+  /** If false, nothing is booked at a club that charges for late cancellations. */
+  'isLateFeeExpected?': 'boolean',
 });
 
 export const bookingRoutes = {
   'POST /bookings': {
     summary: 'Books a court: confirmed at once for cash or credit, held for 10 minutes for a card',
-    body: PricedSlot.merge({
-      paymentMethod: OrderState.get('paymentMethod'),
-      /** If false, nothing is booked at a club that charges for late cancellations. */
-      'isLateFeeExpected?': 'boolean',
-    }),
+    body: NewBooking,
     response: Booking,
     status: 201,
   },
@@ -44,7 +43,7 @@ export const bookingRoutes = {
   'PATCH /bookings/:bookingId': {
     summary:
       'Moves and reprices a booking that the caller made in the app, until its free cancellation ends',
-    body: PricedSlot.merge(Precondition),
+    body: NewBooking.omit('paymentMethod', 'isLateFeeExpected').merge(Precondition),
     response: Booking,
   },
   'GET /bookings/:bookingId/calendar-event': {

@@ -14,6 +14,7 @@ export type IdempotentRequest = Readonly<{
 
 const MAX_KEY_CHARACTERS = 200;
 
+/** A stored hash matches only while the route's schema keeps the order of its fields and its defaults. */
 function hashRequest({ params, body }: IdempotentRequest): string {
   return hash(
     'sha256',
