@@ -100,6 +100,26 @@ test('takes 11 pairs on 4 courts from entry to the final, with the bracket on a 
   await expectText(partnerPage, 'First place');
 });
 
+test("seats a partner through the team's link, and counts the waitlist in teams", async ({
+  scenario,
+  openApp,
+}) => {
+  const player = await scenario.createPlayer({ displayName: 'Nino' });
+  const tournament = await createTeamTournament(scenario, { guestTeamCount: 5 });
+  await tournament.enterPlayer(player);
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const page = await openApp(tournament.path, { user: player, permissions });
+  await clickButton(page, 'Invite a partner');
+  await clickButton(getDialog(page), /^Share/);
+  await expectText(page, 'Link copied');
+
+  const [url] = (await page.evaluate(() => navigator.clipboard.readText())).match(/http\S+/);
+  const partnerPage = await openApp(url, { user: await scenario.createPlayer() });
+  await clickButton(partnerPage, 'Play with Nino');
+  await expectText(partnerPage, 'Your partner: Nino');
+  await expectText(partnerPage, "You're #2 on the waitlist");
+});
+
 test('scores games offline, shows which come next, and refuses a score whose teams have changed', async ({
   scenario,
   openApp,
@@ -126,9 +146,17 @@ test('scores games offline, shows which come next, and refuses a score whose tea
 
   // The organiser's other device gives the quarter-final to the other team.
   await tournament.sendResult(quarterFinal, { scoreA: 0, scoreB: 6 });
+  const firstRequest = page.waitForRequest('**/score');
   await page.context().setOffline(false);
+  expect((await firstRequest).postDataJSON().playedGames).toMatchObject([
+    { seeds: [1, 4] },
+    { seeds: [1, 2] },
+  ]);
   await expect(page.getByRole('button', { name: 'Dismiss' })).toHaveCount(2);
-  await expectText(page, 'Semi-final · Court 1. The teams of this game have changed.');
+  await expectText(
+    page,
+    'Guest 1, Partner 1 – Guest 4, Partner 4 · Semi-final · Court 1. The teams of this game have changed.',
+  );
   await expect(liveGame).toHaveText(/Guest 1.*Guest 5/s);
   const { teamGames } = await tournament.getDetails();
   expect(teamGames.map(({ scoreB }) => scoreB)).toEqual([6, null, 2, null]);

@@ -67,7 +67,8 @@ const SCREEN_TABLE = {
   },
   /** `repeat` is the id of the tournament whose settings prefill the form. */
   CreateTournament: { path: 'tournaments/new', access: 'user', query: ['repeat'] },
-  Tournament: { path: 'tournaments/:tournamentId', access: 'user', query: ['section'] },
+  /** `team` is the id of the team whose open seat a shared link offers. */
+  Tournament: { path: 'tournaments/:tournamentId', access: 'user', query: ['section', 'team'] },
   EditTournament: { path: 'tournaments/:tournamentId/edit', access: 'user' },
   Scoreboard: {
     path: 'tournaments/:tournamentId/scoreboard',

@@ -44,6 +44,7 @@ export const tournamentTeamErrors = {
   partner_unavailable: 409,
   team_has_no_games: 409,
   team_seat_unavailable: 409,
+  tournament_groups_too_small: 409,
   tournament_partners_missing: 409,
   tournament_teams_missing: 409,
   game_score_invalid: 422,

@@ -190,6 +190,8 @@ export const ScoreEdit = GameResult.merge({
   gameId: 'string',
   roundNumber: 'number',
   stage: StageSchema.or('null'),
+  /** The `expectedSeeds` of the write, if it had any. */
+  seeds: 'number[] | null',
   /** Empty if the game has no court. */
   courtName: 'string',
   authorName: 'string | null',

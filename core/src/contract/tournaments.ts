@@ -37,7 +37,7 @@ const Duration = type('number > 0')
   .divisibleBy(GRID_STEP_MINUTES);
 const RoundNumber = type('number.integer >= 1').atMost(TOURNAMENT_LIMITS.roundCount);
 const Points = type('number.integer >= 0').atMost(TOURNAMENT_LIMITS.points);
-const Seed = type('number.integer >= 1').atMost(TEAM_LIMITS.maxCount);
+const Seeds = type('number.integer >= 1').atMost(TEAM_LIMITS.maxCount).array().exactlyLength(2);
 const RoundParams = type({ tournamentId: Id, roundNumber: QueryInteger.to(RoundNumber) });
 
 const TournamentSettings = type({
@@ -196,7 +196,9 @@ export const tournamentRoutes = {
       /** The team with the higher score wins to nil. */
       'isWalkover?': 'boolean',
       /** The game's `seedA` and `seedB` as the caller saw them. */
-      'expectedSeeds?': Seed.array().exactlyLength(2),
+      'expectedSeeds?': Seeds,
+      /** The games whose scores the organiser has yet to send. Their players are not called. */
+      'playedGames?': type({ gameId: Id, seeds: Seeds }).array(),
     }),
     response: Tournament,
   },

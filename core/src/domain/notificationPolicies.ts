@@ -41,6 +41,14 @@ const BOOKING_EDIT = {
 const CREDIT_CHANGE = { ...EDIT, supersedes: 'all' } as const;
 const MATCH_MOVES = ['matches.moved', 'matches.courtBooked', 'matches.courtChanged'] as const;
 const MATCH_EDIT = { ...EDIT, supersedes: MATCH_MOVES } as const;
+const PARTNER_EDIT = {
+  ...EDIT,
+  supersedes: [
+    'tournaments.invitationEnded',
+    'tournaments.partnerJoined',
+    'tournaments.partnerLeft',
+  ],
+} as const;
 
 export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, NotificationPolicy>> = {
   'account.adminGranted': NOTICE,
@@ -183,6 +191,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
 
   'slotAlerts.courtFreed': { isEssential: false, priority: 'low' },
 
+  'tournaments.bracketChanged': ESSENTIAL,
   'tournaments.bye': ESSENTIAL,
   'tournaments.cancelled': FINAL_STATE,
   'tournaments.cancelledByClub': FINAL_STATE,
@@ -207,8 +216,8 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'tournaments.notEligible': FINAL_STATE,
   'tournaments.notHeld': FINAL_STATE,
   'tournaments.partnerChanged': ESSENTIAL,
-  'tournaments.partnerJoined': EDIT,
-  'tournaments.partnerLeft': EDIT,
+  'tournaments.partnerJoined': PARTNER_EDIT,
+  'tournaments.partnerLeft': PARTNER_EDIT,
   'tournaments.playerLeft': REPEATABLE_NOTICE,
   'tournaments.promoted': ESSENTIAL,
   'tournaments.removed': FINAL_STATE,

@@ -5,6 +5,7 @@ import {
   applyWithdrawal,
   undoWithdrawal,
 } from '../../src/domain/tournaments/teams/changeDraw.ts';
+import { listWaitingGames } from '../../src/domain/tournaments/teams/courts.ts';
 import { estimateSchedule } from '../../src/domain/tournaments/teams/estimates.ts';
 import { rankTeams } from '../../src/domain/tournaments/teams/rankTeams.ts';
 import { formatResult, parseResult } from '../../src/domain/tournaments/teams/results.ts';
@@ -163,7 +164,10 @@ describe('correction', () => {
 
   test('changes the winner after that only once the later score is cleared', () => {
     const draw = playResults(finalDraw, '1 v 2 6-0', '1 v 4 7-5');
-    expect(tryResult(draw, '4 v 1 6-2').refusal).toBe('later_game_scored');
+    expect(tryResult(draw, '4 v 1 6-2')).toMatchObject({
+      refusal: 'later_game_scored',
+      laterGame: { id: finalId },
+    });
     const clearedDraw = applyScore(draw, { gameId: finalId, ...NO_RESULT }, ORGANISER).draw;
     expect(listLiveSeeds(playResults(clearedDraw, '4 v 1 6-2'))).toEqual([[4, 2]]);
   });
@@ -175,6 +179,28 @@ test('gives a free court to the teams that have waited longest, then by draw ord
   expect(listLiveSeeds(playResults(draw, '1 v 4 6-0'))).toEqual([[2, 3]]);
   // Seed 2 finished before seed 1, although the game of 5 and 1 is earlier in the draw.
   expect(listLiveSeeds(playResults(draw, '2 v 3 6-0', '1 v 4 6-0'))).toEqual([[6, 2]]);
+});
+
+test('lists the waiting games of free teams before those of teams that are on a court', () => {
+  const draw = playResults(createGroup(5, { courtCount: 1 }), '1 v 2 6-0');
+  const busySeeds = listLiveSeeds(draw).flat();
+  const countBusyTeams = (game) =>
+    listSeeds(game).filter((seed) => busySeeds.includes(seed)).length;
+  const busyCounts = listWaitingGames(draw.teamGames).map(countBusyTeams);
+  expect(busyCounts).toEqual(busyCounts.toSorted());
+  expect(new Set(busyCounts)).toEqual(new Set([0, 1]));
+});
+
+test('ranks by the position in the group while a group is incomplete', () => {
+  const draw = playResults(
+    createTestDraw({ teamCount: 6, groupCount: 2 }),
+    '1 v 4 6-0',
+    '1 v 5 6-0',
+    '4 v 5 6-0',
+    '2 v 3 6-0',
+    '2 v 6 6-1',
+  );
+  expect(listRanks(draw)).toEqual(['1: 1', '1: 2', '3: 4', '3: 6', '5: 3', '5: 5']);
 });
 
 test('lets a player score their own game from its call until a team has finished another', () => {

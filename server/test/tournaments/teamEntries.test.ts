@@ -164,6 +164,36 @@ test("keeps a team's spot for the partner who stays, and frees it when a player 
     expect(await listNotificationTitles(user)).toContain('You have a spot in the tournament');
 });
 
+test('discards the held departure of a partner once another player has taken the seat', async ({
+  scenario,
+  server,
+  clock,
+}) => {
+  const [player, partner, nextPartner] = await scenario.createPlayers(3);
+  const tournament = await createTeamTournament(scenario, { teams: [[player, partner]] });
+  await leaveTournament(tournament, partner);
+  await tournament.enterPlayer(nextPartner, tournament.teamIds[0]);
+  clock.advanceMinutes(10);
+  await server.runPeriodicJobs();
+  expect(await listNotificationTitles(player)).toEqual(
+    Array(2).fill('You have a partner for the tournament'),
+  );
+});
+
+test('starts with too few teams for its groups once it has fewer groups', async ({ scenario }) => {
+  const tournament = await createTeamTournament(scenario, {
+    maxPlayers: 12,
+    groupCount: 2,
+    guestTeamCount: 5,
+  });
+  expect((await tournament.sendRequest(...START)).error).toMatchObject({
+    code: 'tournament_groups_too_small',
+    missingCount: 1,
+  });
+  await tournament.callApi('PATCH', { body: { maxPlayers: 10, groupCount: 1 } });
+  expect(await tournament.startPlay()).toHaveLength(2);
+});
+
 test('starts once the organiser has completed or removed the incomplete teams', async ({
   scenario,
 }) => {

@@ -110,6 +110,55 @@ test('calls the new finalists after a correction, and refuses a score that was m
   expect(listLiveGames(await tournament.getDetails()).map(listSeeds)).toEqual([[1, 2]]);
 });
 
+test('tells the teams that a correction moves into and out of a game that has no court yet', async ({
+  scenario,
+}) => {
+  const players = await scenario.createPlayers(4);
+  const tournament = await createTeamTournament(scenario, { maxPlayers: 4, teamSize: 1, players });
+  const [semiFinal] = await tournament.startPlay();
+  for (const [scoreA, scoreB] of [
+    [6, 3],
+    [6, 4],
+    [4, 6],
+  ])
+    await tournament.sendResult(semiFinal, { scoreA, scoreB, expectedSeeds: [1, 4] });
+
+  const changedTitles = ['The bracket has changed for your team', 'Your game is on Court 1'];
+  expect(await Promise.all(players.map(listNotificationTitles))).toEqual([
+    changedTitles,
+    ['Your game is on Court 2'],
+    ['Your game is on Court 2'],
+    changedTitles,
+  ]);
+  expect((await tournament.callApi('GET /score-edits')).items[0].seeds).toEqual([1, 4]);
+});
+
+test('calls nobody to a game that the organiser has scored offline, unless its teams differ', async ({
+  scenario,
+}) => {
+  const players = await scenario.createPlayers(4);
+  const club = await scenario.createClub({ courtCount: 1 });
+  const tournament = await createTeamTournament(scenario, {
+    club,
+    maxPlayers: 4,
+    teamSize: 1,
+    players,
+  });
+  await tournament.startPlay();
+  const [firstGame, secondGame, final] = (await tournament.getDetails()).teamGames;
+  const playedGames = [
+    { gameId: secondGame.id, seeds: [2, 3] },
+    { gameId: final.id, seeds: [4, 2] },
+  ];
+  for (const game of [firstGame, secondGame])
+    await tournament.sendResult(game, { scoreA: 6, scoreB: 0, playedGames });
+
+  expect(await players[1].listNotifications()).toMatchObject([
+    { body: 'Final. Go to the court now.' },
+    { title: 'Your tournament has started' },
+  ]);
+});
+
 test('accepts either a correction or the simultaneous score of the game that depends on it', async ({
   scenario,
 }) => {
@@ -154,6 +203,9 @@ test('withdraws and reinstates a team, and undoes the start while no score is st
   expect((await listNotificationTitles(partner))[0]).toBe(
     'Your team is withdrawn from the tournament',
   );
+  expect(await listNotificationTitles(tournament.organiser)).toEqual([
+    expect.stringContaining('left your tournament'),
+  ]);
   expect(
     listLiveGames(await tournament.callApi('DELETE /teams/:teamId/withdrawal', { params })),
   ).toHaveLength(2);
@@ -219,6 +271,7 @@ test("exports a partner's entry, and withdraws the team when their account is de
   await partner.callApi('DELETE /me');
   const { teams, teamGames } = await tournament.getDetails();
   expect(teams[0].withdrawal).toBe('knockout');
+  expect(await listNotificationTitles(tournament.organiser)).toHaveLength(1);
   expect(teamGames[0]).toMatchObject({ scoreA: 0, scoreB: 6, isWalkover: true, courtId: null });
   expect((await listNotificationTitles(player))[0]).toBe(
     'Your team is withdrawn from the tournament',

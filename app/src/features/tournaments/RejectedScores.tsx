@@ -1,4 +1,5 @@
 import { formatResult } from '@padel/core/domain/tournaments/teams/results.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { useUserId } from '../../state/session';
@@ -19,7 +20,7 @@ export function RejectedScores({ tournamentId }: { tournamentId?: string }) {
         tone="danger"
         icon={CircleAlert}
         title={`${t('tournaments.scores.rejected')}: ${formatResult(body) || t('teams.scores.clear')}`}
-        message={`${formatScoredGame(t, score)}. ${translateRejection(rejection)}`}
+        message={`${joinDetails(score.teamNames, formatScoredGame(t, score))}. ${translateRejection(rejection)}`}
       >
         <Button
           label={t('tournaments.scores.dismiss')}

@@ -15,7 +15,7 @@ const LOW_SPOT_COUNT = 2;
 export function TournamentCapacity({ tournament }: { tournament: TournamentSummary }) {
   const { t } = useTranslation();
   const { statusLabel, isExpired } = useTournamentText(tournament);
-  const { status, teamCount, ownRole } = tournament;
+  const { status, teamCount, entryCount, maxPlayers, ownRole } = tournament;
   const roleLabel = ownRole && t(`tournaments.roles.${ownRole}`);
   if (status !== 'open' || isExpired)
     return (
@@ -29,16 +29,17 @@ export function TournamentCapacity({ tournament }: { tournament: TournamentSumma
   const freeSpotCount = spotCount - teamCount;
   const spotsKey = getTeamSize(tournament) > 1 ? 'teams.spotsLeft' : 'tournaments.spotsLeft';
   const isFull = freeSpotCount <= 0;
+  const fullLabel =
+    entryCount < maxPlayers
+      ? t('teams.openSeats', { seatCount: maxPlayers - entryCount })
+      : t('tournaments.full');
   const spotsColor = freeSpotCount <= LOW_SPOT_COUNT && !ownRole ? 'warning' : 'success';
   return (
     <Stack gap={4}>
       <Row justify="space-between" align="flex-end">
         <StatusText
           color={isFull ? 'textMuted' : spotsColor}
-          label={joinDetails(
-            roleLabel,
-            isFull ? t('tournaments.full') : t(spotsKey, { count: freeSpotCount }),
-          )}
+          label={joinDetails(roleLabel, isFull ? fullLabel : t(spotsKey, { count: freeSpotCount }))}
         />
         <View>
           <Text variant="caption" color="textMuted">

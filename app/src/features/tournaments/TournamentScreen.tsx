@@ -6,7 +6,7 @@ import { DetailsView } from './details/DetailsView';
 import { getFormatComponents } from './formatComponents';
 
 /** Both views are in one bundle, so neither needs a download during a tournament. */
-export function TournamentScreen({ tournamentId, section }: ScreenProps<'Tournament'>) {
+export function TournamentScreen({ tournamentId, section, team }: ScreenProps<'Tournament'>) {
   const { t } = useTranslation();
   const query = useApiQuery(
     'GET /tournaments/:tournamentId',
@@ -23,6 +23,6 @@ export function TournamentScreen({ tournamentId, section }: ScreenProps<'Tournam
   return hasGames && section !== 'details' ? (
     <LiveView tournament={tournament} />
   ) : (
-    <DetailsView tournament={tournament} />
+    <DetailsView tournament={tournament} linkedTeamId={team} />
   );
 }

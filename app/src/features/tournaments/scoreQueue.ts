@@ -24,6 +24,7 @@ export type QueuedScore = Readonly<{
   roundNumber: number;
   stage?: Stage;
   courtName: string;
+  teamNames?: string;
   /** Set once the server has refused the score, which then stays until its author dismisses it. */
   rejection?: Pick<RequestError, 'code' | 'details'>;
 }>;
@@ -74,10 +75,16 @@ export function translateRejection({
 
 /** Sends the oldest pending score, and resolves to whether the server accepted or refused one. */
 async function sendNextScore(userId: string): Promise<boolean> {
-  const score = (await updateQueue(userId)).find(({ rejection }) => !rejection);
+  const [score, ...laterScores] = (await updateQueue(userId)).filter(({ rejection }) => !rejection);
   if (!score || store.get(sessionAtom)?.user.id !== userId) return false;
+  const playedGames = laterScores.flatMap(({ params: { gameId }, body }) =>
+    body.expectedSeeds && body.scoreA !== null ? { gameId, seeds: body.expectedSeeds } : [],
+  );
   try {
-    const tournament = await callApi(SCORE_ROUTE, score);
+    const tournament = await callApi(SCORE_ROUTE, {
+      ...score,
+      body: { ...score.body, playedGames },
+    });
     await setQueryData(buildRouteUrl('GET /tournaments/:tournamentId', score), userId, tournament);
     await removeScore(userId, score);
   } catch (cause) {

@@ -51,6 +51,11 @@ export function useEntryNames(
     return members.map(formatPlayer).join(separator);
   }
 
+  /** Names the teams of a game. */
+  function formatPairing(seeds: readonly number[]): string {
+    return seeds.map((seed) => formatTeam(scoreboard.teams[seed - 1]?.id)).join(' – ');
+  }
+
   /** Returns `undefined` if the round has no byes. */
   function formatByes(roundNumber: number): string | undefined {
     const entryIds = filterByRound(byes, roundNumber).map(({ entryId }) => entryId);
@@ -58,5 +63,5 @@ export function useEntryNames(
     const names = formatEntries(entryIds, roundNumber);
     return t('tournaments.live.byes', { points: getByePoints(pointsPerGame), names });
   }
-  return { formatPlayer, formatEntries, formatTeam, formatByes };
+  return { formatPlayer, formatEntries, formatTeam, formatPairing, formatByes };
 }

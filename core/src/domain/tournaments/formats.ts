@@ -71,8 +71,11 @@ const KIND_RULES = {
     findStartRefusal: (setup: Setup, entries: Entries) => {
       const teams = groupByTeam(entries);
       const missingCount = countMissingTeams(setup, teams.length);
-      if (missingCount > 0)
-        return { code: 'tournament_teams_missing', details: { missingCount } } as const;
+      const code =
+        teams.length < TEAM_LIMITS.minCount
+          ? 'tournament_teams_missing'
+          : 'tournament_groups_too_small';
+      if (missingCount > 0) return { code, details: { missingCount } } as const;
       const details = { missingCount: teams.length * setup.teamSize - entries.length };
       if (details.missingCount === 0) return undefined;
       return { code: 'tournament_partners_missing', details } as const;

@@ -11,6 +11,8 @@ export default {
       "This player can't be your partner in this tournament. Choose someone else.",
     team_has_no_games: 'This team has no games left.',
     team_seat_unavailable: "This team's second seat isn't available.",
+    tournament_groups_too_small:
+      'Each group needs 3 teams. Add {{missingCount}} more, or edit the tournament to have fewer teams.',
     tournament_partners_missing:
       'Teams without a partner: {{missingCount}}. Complete or remove them to start.',
     tournament_teams_missing:
@@ -19,6 +21,10 @@ export default {
   },
   messages: {
     tournaments: {
+      bracketChanged: {
+        title: 'The bracket has changed for your team',
+        body: '{{clubName}}. A corrected result or a withdrawal has changed who advances.',
+      },
       drawPublished: {
         title: 'Your tournament has started',
         body: "{{clubName}}. We'll tell you when a court is ready for you.",
@@ -79,6 +85,7 @@ export default {
     title: 'Teams: {{teamCount}} of {{maxCount}}',
     spotsLeft_one: '{{count}} team spot left',
     spotsLeft_other: '{{count}} team spots left',
+    openSeats: 'Looking for a partner: {{seatCount}}',
     winCount_one: '{{count}} win',
     winCount_other: '{{count}} wins',
     group: 'Group {{letter}}',
@@ -118,6 +125,8 @@ export default {
       walkover: 'Walkover',
       unplayed: 'Not played',
       onCourt: 'On court',
+      offlineHint:
+        "While you are offline, the app can't call the next teams. Tell them their court.",
       next: 'Next up',
       nextHint: 'A court that frees takes the first of these whose teams are both free.',
       results: 'Results',

@@ -13,6 +13,8 @@ export default {
     partner_unavailable: 'ეს მოთამაშე ამ ტურნირში თქვენი მეწყვილე ვერ იქნება. აირჩიეთ სხვა.',
     team_has_no_games: 'ამ გუნდს თამაშები აღარ დარჩა.',
     team_seat_unavailable: 'ამ გუნდში მეორე ადგილი ხელმისაწვდომი არ არის.',
+    tournament_groups_too_small:
+      'თითო ჯგუფში 3 გუნდია საჭირო. დაამატეთ კიდევ {{missingCount}} ან ტურნირში გუნდების რაოდენობა შეამცირეთ.',
     tournament_partners_missing:
       'გუნდები მეწყვილის გარეშე: {{missingCount}}. დასაწყებად შეავსეთ ან წაშალეთ.',
     tournament_teams_missing:
@@ -21,6 +23,10 @@ export default {
   },
   messages: {
     tournaments: {
+      bracketChanged: {
+        title: 'თქვენი გუნდისთვის ბადე შეიცვალა',
+        body: '{{clubName}}. შედეგის შესწორების ან გუნდის მოხსნის გამო შემდეგი ეტაპის მონაწილეები შეიცვალა.',
+      },
       drawPublished: {
         title: 'თქვენი ტურნირი დაიწყო',
         body: '{{clubName}}. შეგატყობინებთ, როცა თქვენი კორტი გათავისუფლდება.',
@@ -83,6 +89,7 @@ export default {
     title: 'გუნდები: {{teamCount}}/{{maxCount}}',
     spotsLeft_one: 'დარჩა {{count}} გუნდის ადგილი',
     spotsLeft_other: 'დარჩა {{count}} გუნდის ადგილი',
+    openSeats: 'მეწყვილეს ეძებს: {{seatCount}}',
     winCount_one: '{{count}} მოგება',
     winCount_other: '{{count}} მოგება',
     group: 'ჯგუფი {{letter}}',
@@ -122,6 +129,7 @@ export default {
       walkover: 'უთამაშოდ',
       unplayed: 'არ ჩატარდა',
       onCourt: 'კორტებზე',
+      offlineHint: 'ინტერნეტის გარეშე აპი შემდეგ გუნდებს ვერ გამოიძახებს. კორტი თავად უთხარით.',
       next: 'შემდეგი',
       nextHint: 'გათავისუფლებულ კორტზე გადის პირველი თამაში, რომლის ორივე გუნდი თავისუფალია.',
       results: 'შედეგები',

@@ -14,6 +14,8 @@ export default {
       'Этот игрок не может быть вашим партнёром на этом турнире. Выберите другого.',
     team_has_no_games: 'У этой команды не осталось игр.',
     team_seat_unavailable: 'Второе место в этой команде недоступно.',
+    tournament_groups_too_small:
+      'В каждой группе нужно от 3 команд. Добавьте ещё {{missingCount}} или уменьшите число команд в настройках турнира.',
     tournament_partners_missing:
       'Команд без партнёра: {{missingCount}}. Для старта дополните или удалите их.',
     tournament_teams_missing:
@@ -22,6 +24,10 @@ export default {
   },
   messages: {
     tournaments: {
+      bracketChanged: {
+        title: 'Сетка для вашей команды изменилась',
+        body: '{{clubName}}. Из-за исправленного счёта или снятия команды изменились участники следующего этапа.',
+      },
       drawPublished: {
         title: 'Ваш турнир начался',
         body: '{{clubName}}. Мы сообщим, когда для вас освободится корт.',
@@ -86,6 +92,7 @@ export default {
     spotsLeft_few: 'Осталось {{count}} места для пар',
     spotsLeft_many: 'Осталось {{count}} мест для пар',
     spotsLeft_other: 'Осталось {{count}} места для пар',
+    openSeats: 'Ищут партнёра: {{seatCount}}',
     winCount_one: '{{count}} победа',
     winCount_few: '{{count}} победы',
     winCount_many: '{{count}} побед',
@@ -127,6 +134,7 @@ export default {
       walkover: 'Без игры',
       unplayed: 'Не сыграно',
       onCourt: 'На кортах',
+      offlineHint: 'Без сети приложение не позовёт следующие команды. Назовите им корт сами.',
       next: 'Далее',
       nextHint: 'На свободный корт идёт первая из этих игр, где свободны обе команды.',
       results: 'Результаты',

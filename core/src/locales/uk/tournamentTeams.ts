@@ -13,6 +13,8 @@ export default {
       'Цей гравець не може бути вашим партнером на цьому турнірі. Виберіть іншого.',
     team_has_no_games: 'У цієї команди не залишилося ігор.',
     team_seat_unavailable: 'Друге місце в цій команді недоступне.',
+    tournament_groups_too_small:
+      'У кожній групі потрібно від 3 команд. Додайте ще {{missingCount}} або зменште кількість команд у налаштуваннях турніру.',
     tournament_partners_missing:
       'Команд без партнера: {{missingCount}}. Для старту доповніть або вилучіть їх.',
     tournament_teams_missing:
@@ -21,6 +23,10 @@ export default {
   },
   messages: {
     tournaments: {
+      bracketChanged: {
+        title: 'Сітка для вашої команди змінилася',
+        body: '{{clubName}}. Через виправлений рахунок або зняття команди змінилися учасники наступного етапу.',
+      },
       drawPublished: {
         title: 'Ваш турнір почався',
         body: '{{clubName}}. Ми повідомимо, коли для вас звільниться корт.',
@@ -83,6 +89,7 @@ export default {
     spotsLeft_few: 'Залишилося {{count}} місця для пар',
     spotsLeft_many: 'Залишилося {{count}} місць для пар',
     spotsLeft_other: 'Залишилося {{count}} місця для пар',
+    openSeats: 'Шукають партнера: {{seatCount}}',
     winCount_one: '{{count}} перемога',
     winCount_few: '{{count}} перемоги',
     winCount_many: '{{count}} перемог',
@@ -124,6 +131,7 @@ export default {
       walkover: 'Без гри',
       unplayed: 'Не зіграно',
       onCourt: 'На кортах',
+      offlineHint: 'Без мережі застосунок не покличе наступні команди. Назвіть їм корт самі.',
       next: 'Далі',
       nextHint: 'На вільний корт іде перша з цих ігор, де вільні обидві команди.',
       results: 'Результати',

@@ -107,6 +107,7 @@ export type TournamentTables = {
   tournamentScoreEdits: Result & {
     id: GeneratedAlways<number>;
     gameId: string;
+    seeds: number[] | null;
     operationId: string;
     authorId: string;
     createdAt: Date;

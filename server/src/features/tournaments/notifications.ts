@@ -6,7 +6,7 @@ import { notifyAboutSubject, type SubjectMessage } from '../clubs/notifyAboutSub
 import { listEntries } from './entryRows.ts';
 import { hasChanged, type TournamentChange, type TournamentRow } from './tournamentState.ts';
 
-type TournamentMessage = SubjectMessage & {
+export type TournamentMessage = SubjectMessage & {
   /** Set for a change that concerns only these players. */
   players?: readonly { userId: string | null }[];
   /** Replaces parts of the organiser's message, which alone may name the courts' money. */

@@ -21,7 +21,7 @@ export async function writeScore(
   write: ScoreWrite,
 ): Promise<void> {
   const { db, now } = transaction;
-  const { expectedSeeds, sets, ...edit } = write;
+  const { expectedSeeds: seeds, playedGames, sets, ...edit } = write;
   const editCount = sql<number>`(
     select count(*) from tournament_score_edits
     where game_id = ${edit.gameId} and author_id = ${edit.authorId})`;
@@ -34,7 +34,7 @@ export async function writeScore(
   // write. A refusal below rolls it back.
   const { numInsertedOrUpdatedRows } = await db
     .insertInto('tournamentScoreEdits')
-    .values({ ...edit, sets: sets && toJsonb(sets), createdAt: now })
+    .values({ ...edit, seeds, sets: sets && toJsonb(sets), createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirst();
   if (!numInsertedOrUpdatedRows) return;
@@ -61,7 +61,7 @@ export async function listScoreEdits(
       .innerJoin('tournamentGames', 'tournamentGames.id', 'gameId')
       .leftJoin('courts', 'courts.id', 'courtId')
       .innerJoin('users', 'users.id', 'authorId')
-      .select(['edits.id', 'gameId', 'roundNumber', 'stage', 'edits.createdAt'])
+      .select(['edits.id', 'gameId', 'roundNumber', 'stage', 'seeds', 'edits.createdAt'])
       .select(['edits.scoreA', 'edits.scoreB', 'edits.sets', 'edits.isWalkover'])
       .select([sql<string>`coalesce(courts.name, '')`.as('courtName'), 'displayName as authorName'])
       .where('tournamentId', '=', tournamentId)

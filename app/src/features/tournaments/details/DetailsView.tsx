@@ -25,12 +25,14 @@ import { OwnEntryNotice } from './OwnEntryNotice';
 import { StartAction } from './StartAction';
 import { TournamentFacts } from './TournamentFacts';
 
-export function DetailsView({ tournament }: { tournament: Tournament }) {
+type DetailsViewProps = { tournament: Tournament; linkedTeamId?: string };
+
+export function DetailsView({ tournament, linkedTeamId }: DetailsViewProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDistance } = useFormat();
   const { title, formatLabel, timeLabel, isExpired, link } = useTournamentText(tournament);
-  const { isOrganiser, teamId, invitingTeamId } = useViewer(tournament);
+  const { isOrganiser, teamId, invitingTeamId, canJoinTeam } = useViewer(tournament);
   const { id, club, sport, status, description, entries } = tournament;
 
   function renderFooter() {
@@ -39,8 +41,9 @@ export function DetailsView({ tournament }: { tournament: Tournament }) {
       const openList = () => navigation.popTo('Tabs', { screen: 'Tournaments' });
       return <Button variant="primary" label={t('tournaments.findAnother')} onPress={openList} />;
     }
-    if (invitingTeamId && !isExpired)
-      return <JoinAction tournament={tournament} teamId={invitingTeamId} />;
+    const offeredTeamId = linkedTeamId && canJoinTeam(linkedTeamId) ? linkedTeamId : invitingTeamId;
+    if (offeredTeamId && !isExpired)
+      return <JoinAction tournament={tournament} teamId={offeredTeamId} />;
     const inviteButton = <ShareButton {...link} label={t('matches.invite')} />;
     if (isOrganiser) return <StartAction tournament={tournament} inviteButton={inviteButton} />;
     if (!teamId) return <JoinAction tournament={tournament} />;

@@ -12,6 +12,7 @@ import { ListCard, ListRow } from '../../../ui/layout/List';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { RedrawNotice } from '../live/RedrawNotice';
 import { useEntryNames } from '../useEntryNames';
+import { FeeSwitch } from './FeeSwitch';
 import { SubstituteForm } from './SubstituteForm';
 
 type EntrySheetProps = {
@@ -55,14 +56,7 @@ export function EntrySheet({ tournament, entry, onOpenProfile, onClose }: EntryS
         <SubstituteForm tournament={tournament} entry={entry} onSuccess={onClose} />
       ) : (
         <ListCard>
-          {tournament.entryFeeTetri > 0 && (
-            <SwitchRow
-              label={t('tournaments.entries.paid')}
-              value={entry.hasPaid ?? false}
-              isDisabled={update.isPending}
-              onChange={(hasPaid) => update.sendRequest({ params, body: { hasPaid, expected } })}
-            />
-          )}
+          {tournament.entryFeeTetri > 0 && <FeeSwitch tournamentId={tournament.id} entry={entry} />}
           {isEnrolled && isActive(tournament) && FORMAT_RULES[format].allowsByes && (
             <SwitchRow
               label={t('tournaments.entries.absent')}

@@ -66,9 +66,7 @@ export function LiveActions({ tournament }: { tournament: Tournament }) {
         )}
       </ListCard>
       {isOrganiser && status === 'finished' && <OrganiserActions tournament={tournament} />}
-      {isLogOpen && (
-        <ScoreLogSheet tournamentId={tournamentId} onClose={() => setIsLogOpen(false)} />
-      )}
+      {isLogOpen && <ScoreLogSheet tournament={tournament} onClose={() => setIsLogOpen(false)} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { formatResult } from '@padel/core/domain/tournaments/teams/results.ts';
 import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
@@ -8,19 +9,22 @@ import { ShowMoreButton } from '../../../ui/layout/ShowMoreButton';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { PHONE_NAME_LENGTH } from '../teams/useDrawView';
+import { useEntryNames } from '../useEntryNames';
 import { formatScoredGame } from '../useTournamentText';
 
 export function ScoreLogSheet({
-  tournamentId,
+  tournament,
   onClose,
 }: {
-  tournamentId: string;
+  tournament: Tournament;
   onClose: () => void;
 }) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
+  const { formatPairing } = useEntryNames(tournament, PHONE_NAME_LENGTH);
   const query = useApiList('GET /tournaments/:tournamentId/score-edits', {
-    params: { tournamentId },
+    params: { tournamentId: tournament.id },
   });
   return (
     <Sheet title={t('tournaments.scores.log')} onClose={onClose}>
@@ -30,11 +34,12 @@ export function ScoreLogSheet({
             {items.length === 0 && (
               <ListRow color="textMuted" label={t('tournaments.scores.logEmpty')} />
             )}
-            {items.map(({ id, authorName, createdAt, ...edit }) => (
+            {items.map(({ id, authorName, createdAt, seeds, ...edit }) => (
               <ListRow
                 key={id}
-                label={formatScoredGame(t, edit)}
+                label={seeds ? formatPairing(seeds) : formatScoredGame(t, edit)}
                 description={joinDetails(
+                  seeds && formatScoredGame(t, edit),
                   formatTime(createdAt),
                   formatName({ displayName: authorName }),
                   edit.isWalkover && t('teams.games.walkover'),

@@ -6,6 +6,7 @@ import {
   findTeamSeed,
   hasTeam,
   isOnCourt,
+  listSeeds,
   parseSource,
   type TeamGame,
 } from '@padel/core/domain/tournaments/teams/teamGames.ts';
@@ -16,7 +17,7 @@ import { useEntryNames } from '../useEntryNames';
 import { getCourtName } from '../useTournamentText';
 import { useViewer } from '../useViewer';
 
-const PHONE_NAME_LENGTH = 16;
+export const PHONE_NAME_LENGTH = 16;
 const SPECTATOR: ScoreAuthor = { isOrganiser: false, seed: undefined };
 
 export function getGroupLetter(groupIndex: number): string {
@@ -79,6 +80,7 @@ export function useDrawView(
     listPlayers,
     formatGroup,
     formatTeam,
+    formatPairing: (game: TeamGame) => names.formatPairing(listSeeds(game)),
     /** Names the team, or where it will come from. */
     formatSide: (game: TeamGame, side: Side, separator?: string) =>
       formatTeam(game[`seed${side}`], separator) || formatSource(game[`source${side}`]),

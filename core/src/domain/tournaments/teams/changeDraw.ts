@@ -33,9 +33,10 @@ type DrawRefusal =
   | 'later_game_scored'
   | 'team_has_no_games';
 
+/** With `later_game_scored`, `laterGame` is the one whose score must be cleared next. */
 export type DrawChange =
-  | Readonly<{ draw: ResolvedDraw; refusal?: undefined }>
-  | Readonly<{ draw?: undefined; refusal: DrawRefusal }>;
+  | Readonly<{ draw: ResolvedDraw; refusal?: undefined; laterGame?: undefined }>
+  | Readonly<{ draw?: undefined; refusal: DrawRefusal; laterGame?: TeamGame }>;
 
 /** Returns the games of `draw` that lose one of their teams in `changedDraw`. */
 export function listRedrawnGames(draw: ResolvedDraw, changedDraw: ResolvedDraw): TeamGame[] {
@@ -49,8 +50,9 @@ export function listRedrawnGames(draw: ResolvedDraw, changedDraw: ResolvedDraw):
 /** No change may give a result to other teams than those who played. */
 function applyChange(draw: ResolvedDraw, change: Partial<Draw>): DrawChange {
   const changedDraw = resolveDraw({ ...draw, ...change });
-  return listRedrawnGames(draw, changedDraw).some(hasEnteredResult)
-    ? { refusal: 'later_game_scored' }
+  const laterGame = listRedrawnGames(draw, changedDraw).findLast(hasEnteredResult);
+  return laterGame
+    ? { refusal: 'later_game_scored', laterGame }
     : { draw: assignCourts(changedDraw) };
 }
 

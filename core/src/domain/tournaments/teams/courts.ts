@@ -3,7 +3,7 @@ import { hasEnteredResult, isOnCourt, isPlayable, listSeeds, type TeamGame } fro
 
 /**
  * Returns the games that wait for a court. First is the one whose two teams together have waited
- * through the most finished games, then the earliest in the draw.
+ * through the most finished games, then the earliest in the draw. Those of a busy team are last.
  */
 export function listWaitingGames(games: readonly TeamGame[]): TeamGame[] {
   const lastFinishBySeed = new Map<number | null, number>();
@@ -11,6 +11,9 @@ export function listWaitingGames(games: readonly TeamGame[]): TeamGame[] {
   for (const game of games)
     for (const seed of listSeeds(game))
       lastFinishBySeed.set(seed, Math.max(getLastFinish(seed), game.finishOrder ?? 0));
+  const busyOrder = 2 * Math.max(...lastFinishBySeed.values()) + 1;
+  for (const seed of games.filter(isOnCourt).flatMap(listSeeds))
+    lastFinishBySeed.set(seed, busyOrder);
   const sumLastFinishes = ({ seedA, seedB }: TeamGame) =>
     getLastFinish(seedA) + getLastFinish(seedB);
   return games

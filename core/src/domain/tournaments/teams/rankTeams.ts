@@ -16,7 +16,8 @@ const ASSURED_RANKS: Readonly<Record<Exclude<Stage, 'group'>, number>> = {
 function getSortKey(draw: ResolvedDraw, seed: number): number {
   if (hasWithdrawn(draw, seed)) return Infinity;
   const lastGame = draw.teamGames.findLast((game) => hasTeam(game, seed));
-  if (lastGame && lastGame.stage !== 'group')
+  // A group that finishes first must not put its runner-up above the other groups' leaders.
+  if (lastGame && lastGame.stage !== 'group' && draw.tables.every(({ isComplete }) => isComplete))
     return ASSURED_RANKS[lastGame.stage] - Number(findWinnerSeed(lastGame) === seed);
   const rowIndexes = draw.tables.map(({ rows }) => rows.findIndex((row) => row.seed === seed));
   return TEAM_LIMITS.maxCount + 1 + Math.max(...rowIndexes);

@@ -1,16 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { ResolvedDraw } from '@padel/core/domain/tournaments/teams/resolveDraw.ts';
 import { startDraw } from '@padel/core/domain/tournaments/teams/startDraw.ts';
-import {
-  findTeamSeed,
-  hasTeam,
-  isOnCourt,
-} from '@padel/core/domain/tournaments/teams/teamGames.ts';
 import type { Transaction } from '../../../context.ts';
-import { listEntries } from '../entryRows.ts';
-import { notifyParticipants } from '../notifications.ts';
 import type { TournamentRow } from '../tournamentState.ts';
-import { announceCourts } from './draw.ts';
+import { announceDraw } from './announceDraw.ts';
 import { endInvitations } from './invitationRows.ts';
 import { listSeededTeamIds, storeSeeds } from './seeds.ts';
 
@@ -46,18 +39,7 @@ export async function publishDraw(
   transaction: Transaction,
   tournament: TournamentRow,
 ): Promise<void> {
-  const actorId = tournament.organiserId;
   const draw = await insertDraw(transaction, tournament);
   await endInvitations(transaction, tournament);
-  await announceCourts(transaction, tournament, draw, { previousGames: [], actorId });
-  const liveGames = draw.teamGames.filter(isOnCourt);
-  const { entries } = await listEntries(transaction.db, tournament.id);
-  const players = entries.filter(
-    ({ teamId }) => !liveGames.some((game) => hasTeam(game, findTeamSeed(draw, teamId))),
-  );
-  await notifyParticipants(transaction, tournament, {
-    type: 'tournaments.drawPublished',
-    actorId,
-    players,
-  });
+  await announceDraw(transaction, tournament, { draw, actorId: tournament.organiserId });
 }

@@ -27,11 +27,17 @@ export const teamHandler: FormatHandler = {
   storeScore: async (transaction, tournament, write) => {
     const draw = await getDraw(transaction.db, tournament);
     const entry = await findUserEntry(transaction.db, tournament.id, write.authorId);
+    const isOrganiser = write.authorId === tournament.organiserId;
     const change = applyScore(draw, write, {
-      isOrganiser: write.authorId === tournament.organiserId,
+      isOrganiser,
       seed: findTeamSeed(draw, entry?.teamId),
     });
-    await storeDrawChange(transaction, tournament, { draw, change, actorId: write.authorId });
+    await storeDrawChange(transaction, tournament, {
+      draw,
+      change,
+      actorId: write.authorId,
+      playedGames: isOrganiser ? write.playedGames : [],
+    });
   },
   excludePlayer: async (transaction, tournament, { teamId, userId }) => {
     const draw = await getDraw(transaction.db, tournament);

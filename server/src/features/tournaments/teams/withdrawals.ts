@@ -12,6 +12,7 @@ import type { Transaction } from '../../../context.ts';
 import { createNotFoundError } from '../../../http/ApiError.ts';
 import { listTeamMembers } from '../entryRows.ts';
 import { notifyParticipants } from '../notifications.ts';
+import { announceDeparture } from '../removeEntries.ts';
 import {
   assertOrganiser,
   assertStatus,
@@ -38,6 +39,7 @@ async function setWithdrawn(
   if (isWithdrawn) {
     const games = draw.teamGames.filter((game) => hasTeam(game, seed) && !isDecided(game));
     recordEffect({ type: 'teamWithdrawn', params: { gameCount: games.length } });
+    await announceDeparture(transaction, tournament, actorId);
   } else await countUndo(transaction, tournament);
   const type = isWithdrawn ? 'tournaments.teamWithdrawn' : 'tournaments.teamReinstated';
   await notifyParticipants(transaction, tournament, { type, actorId, players });

@@ -9,9 +9,9 @@ import { Sheet } from '../../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../../ui/PrimaryAction';
 import { useTournamentText } from '../../useTournamentText';
 
-type InvitePartnerSheetProps = { tournament: Tournament; onClose: () => void };
+type InvitePartnerSheetProps = { tournament: Tournament; teamId: string; onClose: () => void };
 
-export function InvitePartnerSheet({ tournament, onClose }: InvitePartnerSheetProps) {
+export function InvitePartnerSheet({ tournament, teamId, onClose }: InvitePartnerSheetProps) {
   const { t } = useTranslation();
   const { link } = useTournamentText(tournament);
   const [userId, setUserId] = useState<string>();
@@ -38,7 +38,12 @@ export function InvitePartnerSheet({ tournament, onClose }: InvitePartnerSheetPr
             onPress={() => sendRequest({ params: { tournamentId: tournament.id, userId } })}
           />
         ) : (
-          <ShareButton {...link} label={t('invitations.shareLink')} variant="secondary" />
+          <ShareButton
+            text={link.text}
+            path={`${link.path}?team=${teamId}`}
+            label={t('invitations.shareLink')}
+            variant="secondary"
+          />
         )
       }
     >

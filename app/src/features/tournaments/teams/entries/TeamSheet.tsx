@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../../api/useApiMutation';
 import { ListCard, ListRow } from '../../../../ui/layout/List';
 import { Sheet } from '../../../../ui/overlays/Sheet';
+import { FeeSwitch } from '../../details/FeeSwitch';
 import { GuestSheet } from '../../details/GuestSheet';
 import { JoinAction } from '../../details/JoinAction';
 import { type EntryRowsProps, PlayerRows } from '../../details/PlayerRows';
@@ -32,16 +33,12 @@ export function TeamSheet({ tournament, team, bindEntryPress, onClose }: TeamShe
   const [step, setStep] = useState<'guest' | 'pair' | 'swap'>();
   const removal = useApiMutation('DELETE /tournaments/:tournamentId/teams/:teamId');
   const { id: teamId, seed, members } = team;
-  const { id: tournamentId, status, entries, waitlist, invitations } = tournament;
+  const { id: tournamentId, status, entries, waitlist } = tournament;
   const name = members.map(formatPlayer).join(', ');
   const hasOpenSeat = status === 'open' && members.length < tournament.teamSize;
   const unpairedEntries = groupByTeam([...entries, ...waitlist])
     .filter((other) => other.id !== teamId && other.members.length === 1)
     .flatMap((other) => other.members);
-  const canTakeSeat =
-    hasOpenSeat &&
-    (!viewer.teamId || unpairedEntries.some((entry) => entry.teamId === viewer.teamId)) &&
-    (viewer.invitingTeamId === teamId || invitations.every((other) => other.teamId !== teamId));
   const stepProps = { tournament, teamId, onClose };
 
   function bindMemberPress(entry: TournamentEntry) {
@@ -71,9 +68,21 @@ export function TeamSheet({ tournament, team, bindEntryPress, onClose }: TeamShe
     <Sheet
       title={name}
       onClose={onClose}
-      footer={canTakeSeat && <JoinAction tournament={tournament} teamId={teamId} />}
+      footer={viewer.canJoinTeam(teamId) && <JoinAction tournament={tournament} teamId={teamId} />}
     >
       <PlayerRows tournament={tournament} entries={members} bindEntryPress={bindMemberPress} />
+      {viewer.isOrganiser && tournament.entryFeeTetri > 0 && (
+        <ListCard>
+          {members.map((entry) => (
+            <FeeSwitch
+              key={entry.id}
+              tournamentId={tournamentId}
+              entry={entry}
+              description={formatPlayer(entry)}
+            />
+          ))}
+        </ListCard>
+      )}
       {viewer.isOrganiser && (seed > 0 ? status === 'open' : isActive(tournament)) && (
         <ListCard>
           {hasOpenSeat && (

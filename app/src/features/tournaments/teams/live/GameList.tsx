@@ -2,6 +2,7 @@ import { listWaitingGames } from '@padel/core/domain/tournaments/teams/courts.ts
 import { isDecided, type TeamGame } from '@padel/core/domain/tournaments/teams/teamGames.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../../state/connection';
 import { Button } from '../../../../ui/Button';
 import { Section, Stack } from '../../../../ui/layout/Layout';
 import { Text } from '../../../../ui/Text';
@@ -61,7 +62,8 @@ function GameSection({
 
 export function GameList(props: GameListProps) {
   const { t } = useTranslation();
-  const { draw, liveGames } = props.view;
+  const { draw, liveGames, viewer } = props.view;
+  const mustCallPlayers = !useIsOnline() && viewer.isOrganiser;
   const results = draw.teamGames
     .filter(isDecided)
     .sort((first, second) => (second.finishOrder ?? 0) - (first.finishOrder ?? 0));
@@ -71,6 +73,7 @@ export function GameList(props: GameListProps) {
       <GameSection
         {...props}
         title={t('teams.games.onCourt')}
+        hint={mustCallPlayers ? t('teams.games.offlineHint') : undefined}
         games={liveGames}
         initialCount={Infinity}
       />

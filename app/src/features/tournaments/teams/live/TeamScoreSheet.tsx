@@ -4,7 +4,11 @@ import {
   orientSet,
   type SetScore,
 } from '@padel/core/domain/matchScore.ts';
-import { applyScore, listRedrawnGames } from '@padel/core/domain/tournaments/teams/changeDraw.ts';
+import {
+  applyScore,
+  type DrawChange,
+  listRedrawnGames,
+} from '@padel/core/domain/tournaments/teams/changeDraw.ts';
 import type { ResolvedDraw } from '@padel/core/domain/tournaments/teams/resolveDraw.ts';
 import {
   createResult,
@@ -96,17 +100,30 @@ export function TeamScoreSheet({ tournamentId, view, game, onClose }: TeamScoreS
     setDrafts(drafts.map((draft, index) => (index === setIndex ? changedDraft : draft)));
   const setFirstScore = (score: SetScore) => setDraft(0, { kind: 'regular', score });
 
+  function formatRefusal({ refusal, laterGame }: DrawChange): string | undefined {
+    const reason = refusal && t(`errors.${refusal}`);
+    if (!laterGame) return reason;
+    return `${reason}\n${view.formatStage(laterGame)}: ${view.formatPairing(laterGame)}`;
+  }
+
   async function saveResult(savedResult: GameResult) {
     if (!userId) return;
     const params = { tournamentId, gameId: game.id };
     const body = { ...savedResult, expectedSeeds: target.expectedSeeds, operationId };
-    const score = { params, body, roundNumber: 1, stage: game.stage, courtName };
+    const score = {
+      params,
+      body,
+      roundNumber: 1,
+      stage: game.stage,
+      courtName,
+      teamNames: view.formatPairing(game),
+    };
     await enqueueScore(userId, score).then(onClose, () => showToast(t('errors.internal_error')));
   }
 
   async function clearResult() {
-    const { refusal } = applyScore(draw, { ...target, ...NO_RESULT }, viewer);
-    if (refusal) return showToast(t(`errors.${refusal}`));
+    const reason = formatRefusal(applyScore(draw, { ...target, ...NO_RESULT }, viewer));
+    if (reason) return showToast(reason);
     const title = t('teams.scores.clear');
     const dialog = {
       title,
@@ -134,7 +151,7 @@ export function TeamScoreSheet({ tournamentId, view, game, onClose }: TeamScoreS
             color={change.refusal ? 'danger' : 'textMuted'}
             isCentered
           >
-            {change.refusal ? t(`errors.${change.refusal}`) : summary}
+            {formatRefusal(change) ?? summary}
           </Text>
           <Button
             variant="primary"

@@ -1,4 +1,5 @@
-import type { GroupTable } from '@padel/core/domain/tournaments/teams/resolveDraw.ts';
+import { listWaitingGames } from '@padel/core/domain/tournaments/teams/courts.ts';
+import { type GroupTable, hasWithdrawn } from '@padel/core/domain/tournaments/teams/resolveDraw.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row } from '../../../../ui/layout/Layout';
@@ -15,6 +16,7 @@ const GAP = 12;
 /** A small tournament has room for a line per player, and so for larger text. */
 const SPACIOUS_LAYOUT = { width: 340, separator: '\n' };
 const DENSE_LAYOUT = { width: 600, separator: ', ' };
+const WITHDRAWN_STYLE = { textDecorationLine: 'line-through' } as const;
 
 type TvTableProps = { view: DrawView; table: GroupTable; width: number; separator: string };
 
@@ -42,10 +44,15 @@ function TvTable({ view, table, width, separator }: TvTableProps) {
           style={[
             styles.row,
             styles.team,
+            separator === SPACIOUS_LAYOUT.separator && styles.spaciousTeam,
             index < view.draw.qualifiersPerGroup && styles.qualifier,
           ]}
         >
-          <TvNames role="cell" names={view.formatTeam(seed, separator)} textStyle={tvText.dense} />
+          <TvNames
+            role="cell"
+            names={view.formatTeam(seed, separator)}
+            textStyle={{ ...tvText.dense, ...(hasWithdrawn(view.draw, seed) && WITHDRAWN_STYLE) }}
+          />
           <Text role="cell" style={tvText.denseStrong}>
             {winCount}
           </Text>
@@ -58,13 +65,16 @@ function TvTable({ view, table, width, separator }: TvTableProps) {
   );
 }
 
-/** The games on the courts, above the tables. */
+/** The games on the courts, above the tables. A small tournament also shows its next games. */
 export function TvGroups({ view, header }: { view: DrawView; header: ReactNode }) {
+  const { t } = useTranslation();
   const { draw, liveGames } = view;
   const cardCount = Math.max(draw.tables.length, draw.courtIds.length);
   const isSpacious = cardCount <= 4 && draw.tables.every(({ rows }) => rows.length <= 6);
   const layout = isSpacious ? SPACIOUS_LAYOUT : DENSE_LAYOUT;
   const columnCount = Math.max(2, isSpacious ? cardCount : Math.min(3, cardCount));
+  const hasNextGames = isSpacious && draw.status === 'running';
+  const nextGames = hasNextGames ? listWaitingGames(draw.teamGames).slice(0, columnCount) : [];
   return (
     <TvFit width={columnCount * (layout.width + GAP) - GAP}>
       {header}
@@ -78,6 +88,19 @@ export function TvGroups({ view, header }: { view: DrawView; header: ReactNode }
           <TvTable key={table.groupIndex} {...layout} view={view} table={table} />
         ))}
       </Row>
+      {nextGames.length > 0 && (
+        <Row gap={GAP} align="stretch">
+          {nextGames.map((game) => (
+            <TvTeamGame
+              key={game.id}
+              {...layout}
+              view={view}
+              game={game}
+              label={t('teams.games.next')}
+            />
+          ))}
+        </Row>
+      )}
     </TvFit>
   );
 }
@@ -85,6 +108,7 @@ export function TvGroups({ view, header }: { view: DrawView; header: ReactNode }
 const useStyles = createStyles((colors) => ({
   row: { paddingHorizontal: 16 },
   team: { borderTopWidth: 1, borderColor: colors.border },
+  spaciousTeam: { paddingVertical: 6 },
   qualifier: { backgroundColor: colors.primarySubtle },
   difference: { width: 60, textAlign: 'right' },
 }));

@@ -6,6 +6,7 @@ import {
   type TeamGame,
 } from '@padel/core/domain/tournaments/teams/teamGames.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Row } from '../../../../ui/layout/Layout';
 import { Text } from '../../../../ui/Text';
@@ -21,13 +22,20 @@ type TvTeamGameProps = {
   width: number;
   /** Between the names of two partners. */
   separator: string;
+  /** Precedes the stage. */
+  label?: string;
 };
 
 /** Blue while the game is on a court. */
-export function TvTeamGame({ view, game, width, separator }: TvTeamGameProps) {
+export function TvTeamGame({ view, game, width, separator, label }: TvTeamGameProps) {
+  const { t } = useTranslation();
   const { border, courtLine } = useColors();
   const isLive = isOnCourt(game);
-  const title = joinDetails(isLive && view.formatCourt(game), view.formatStage(game));
+  const title = joinDetails(
+    isLive ? view.formatCourt(game) : label,
+    view.formatStage(game),
+    game.isWalkover && t('teams.games.walkover'),
+  );
   return (
     <PaletteContext value={isLive ? 'court' : 'default'}>
       <Card role="group" aria-label={title} gap={0} style={[styles.card, { width }]}>
