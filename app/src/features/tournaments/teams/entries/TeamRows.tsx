@@ -9,6 +9,7 @@ import { Badge } from '../../../../ui/Badge';
 import { Row, Stack } from '../../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../../ui/layout/List';
 import { Heading, Text } from '../../../../ui/Text';
+import { useIsCompact } from '../../../../ui/theme';
 import type { EntryRowsProps } from '../../details/PlayerRows';
 import { useEntryNames } from '../../useEntryNames';
 import { getGroupLetter } from '../useDrawView';
@@ -18,6 +19,7 @@ import { TeamSheet } from './TeamSheet';
 export function TeamRows({ tournament, entries, bindEntryPress }: EntryRowsProps) {
   const { t } = useTranslation();
   const { formatPlayer } = useEntryNames(tournament);
+  const isCompact = useIsCompact();
   const [openTeamId, setOpenTeamId] = useState<string>();
   const { groupCount, teamSize, invitations, status } = tournament;
   const teams = groupByTeam(entries)
@@ -44,7 +46,7 @@ export function TeamRows({ tournament, entries, bindEntryPress }: EntryRowsProps
     return (
       <ListRow
         key={id}
-        leading={<AvatarStack people={members} size={32} />}
+        leading={!isCompact && <AvatarStack people={members} size={32} />}
         label={members.map(formatPlayer).join('\n')}
         badge={
           <Row gap={4} columnGap={8} isWrapping>
