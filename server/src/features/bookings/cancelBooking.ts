@@ -6,7 +6,7 @@ import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { lockBooking } from './bookingRows.ts';
-import { getOwnBooking } from './readBookings.ts';
+import { getBooking } from './readBookings.ts';
 
 export async function cancelOwnBooking(
   context: Context,
@@ -24,5 +24,6 @@ export async function cancelOwnBooking(
     }
     await cancelOrder(transaction, booking, { ...expectations, reason: 'player', actorId: userId });
   });
-  return getOwnBooking(context, userId, bookingId);
+  // Staff may have unlinked the customer's record since, which must not turn the answer into a refusal.
+  return getBooking(context, bookingId);
 }

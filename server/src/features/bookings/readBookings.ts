@@ -49,18 +49,27 @@ async function toBookings(
   return (await attachClubs(db, rows)).map((row) => toBooking(row, now));
 }
 
-export async function getOwnBooking(
+/** Without `ownerId`, the caller has already checked who may see the booking. */
+export async function getBooking(
   context: Context,
-  userId: string,
   bookingId: string,
+  ownerId?: string,
 ): Promise<Booking> {
   const { rows } = await selectBookingById(context.db, { bookingId });
   const [booking] = await toBookings(
     context,
-    rows.filter((row) => row.userId === userId),
+    rows.filter(({ userId }) => ownerId === undefined || userId === ownerId),
   );
   if (!booking) throw createNotFoundError('bookingId');
   return booking;
+}
+
+export function getOwnBooking(
+  context: Context,
+  userId: string,
+  bookingId: string,
+): Promise<Booking> {
+  return getBooking(context, bookingId, userId);
 }
 
 export async function listOwnBookings(
