@@ -15,6 +15,8 @@ type NotificationPolicy = Readonly<{
   ignoresMuting?: true;
   /** A join, leave, edit or invitation, which its actor can repeat at will. */
   isCoalesced?: true;
+  /** Gives the subject's new time, court or price. While it is held, only another such one replaces it. */
+  statesTerms?: true;
   /** Reaches only the inbox once its actor has notified the recipient `MAX_DAILY_MESSAGES_PER_ACTOR` times. */
   isRateLimited?: true;
   /** The types about the same subject that this one makes untrue. Held ones are discarded. */
@@ -34,13 +36,14 @@ const ESSENTIAL = { isEssential: true, priority: 'high' } as const;
 const EDIT = { ...ESSENTIAL, isCoalesced: true } as const;
 const STUDENT_ACTION = { ...EDIT, isRateLimited: true } as const;
 const FINAL_STATE = { ...ESSENTIAL, supersedes: 'all' } as const;
+const TERMS_EDIT = { ...EDIT, statesTerms: true } as const;
 const BOOKING_EDIT = {
-  ...EDIT,
+  ...TERMS_EDIT,
   supersedes: ['bookings.movedByClub', 'bookings.changedByClub'],
 } as const;
 const CREDIT_CHANGE = { ...EDIT, supersedes: 'all' } as const;
 const MATCH_MOVES = ['matches.moved', 'matches.courtBooked', 'matches.courtChanged'] as const;
-const MATCH_EDIT = { ...EDIT, supersedes: MATCH_MOVES } as const;
+const MATCH_EDIT = { ...TERMS_EDIT, supersedes: MATCH_MOVES } as const;
 const PARTNER_EDIT = {
   ...EDIT,
   supersedes: [
@@ -93,7 +96,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'bookings.latePaymentConfirmed': ESSENTIAL,
   'bookings.latePaymentRefunded': ESSENTIAL,
   'bookings.linkRequested': { ...REPEATABLE_NOTICE, invitationLimit: 'drop' },
-  'bookings.markedNoShow': EDIT,
+  'bookings.markedNoShow': TERMS_EDIT,
   'bookings.movedByClub': BOOKING_EDIT,
   'bookings.overpaymentCredited': ESSENTIAL,
   'bookings.overpaymentRefunded': ESSENTIAL,
@@ -129,7 +132,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'lessons.cancelledWithRefund': FINAL_STATE,
   'lessons.classBelowMinimum': FINAL_STATE,
   'lessons.classCancelled': FINAL_STATE,
-  'lessons.classCourtChanged': { ...EDIT, supersedes: ['lessons.classCourtChanged'] },
+  'lessons.classCourtChanged': { ...TERMS_EDIT, supersedes: ['lessons.classCourtChanged'] },
   'lessons.classesCancelled': FINAL_STATE,
   'lessons.classJoined': STUDENT_ACTION,
   'lessons.classLeft': STUDENT_ACTION,
@@ -138,8 +141,8 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'lessons.confirmed': ESSENTIAL,
   'lessons.courtAssigned': ESSENTIAL,
   'lessons.latePaymentReceived': ESSENTIAL,
-  'lessons.markedNoShow': EDIT,
-  'lessons.movedByClub': { ...EDIT, supersedes: ['lessons.movedByClub'] },
+  'lessons.markedNoShow': TERMS_EDIT,
+  'lessons.movedByClub': { ...TERMS_EDIT, supersedes: ['lessons.movedByClub'] },
   'lessons.noShowRemoved': EDIT,
   'lessons.notAccepted': FINAL_STATE,
   'lessons.notAcceptedWithRefund': FINAL_STATE,
@@ -199,11 +202,11 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'tournaments.courtsWithdrawn': ESSENTIAL,
   'tournaments.courtsWithdrawnWithReduction': ESSENTIAL,
   'tournaments.cancelledWithoutOrganiser': FINAL_STATE,
-  'tournaments.changed': EDIT,
+  'tournaments.changed': TERMS_EDIT,
   'tournaments.drawPublished': ESSENTIAL,
-  'tournaments.feeChanged': EDIT,
+  'tournaments.feeChanged': TERMS_EDIT,
   'tournaments.finished': FINAL_STATE,
-  'tournaments.formatChanged': EDIT,
+  'tournaments.formatChanged': TERMS_EDIT,
   'tournaments.gameCalled': ESSENTIAL,
   'tournaments.gameCalledOff': ESSENTIAL,
   'tournaments.invitationEnded': REPEATABLE_NOTICE,
@@ -211,7 +214,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'tournaments.invitedBack': { ...REPEATABLE_NOTICE, invitationLimit: 'drop' },
   'tournaments.markedAbsent': EDIT,
   'tournaments.markedPresent': EDIT,
-  'tournaments.moved': EDIT,
+  'tournaments.moved': TERMS_EDIT,
   'tournaments.movedWithConflict': FINAL_STATE,
   'tournaments.notEligible': FINAL_STATE,
   'tournaments.notHeld': FINAL_STATE,

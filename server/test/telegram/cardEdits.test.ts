@@ -45,7 +45,7 @@ test('follows a match through filling, its start and its score', async ({
   expect(russianCard.getText()).toContain('Ana · Победа 6–3 6–4');
 });
 
-test('shows a move and then the cancellation', async ({
+test('shows a move, a new price and then the cancellation', async ({
   server,
   scenario,
   clock,
@@ -67,6 +67,8 @@ test('shows a move and then the cancellation', async ({
 
   await updateBooking({ startsAt: buildTbilisiTime(FRIDAY, '20:00') });
   expect(card.getText()).toContain('20:00–21:00');
+  await updateBooking({ priceTetri: 10_000 });
+  expect(card.getText()).toContain('25 ₾ each');
 
   await match.sendRequest(organiser, 'POST /matches/:matchId/cancellation');
   await server.drainJobs();

@@ -16,8 +16,12 @@ function isReassigned({ oldBooking, newBooking }: Revision): boolean {
   return oldBooking.customerPhone !== newBooking.customerPhone;
 }
 
-function hasNewTerms({ oldBooking, newBooking }: Revision): boolean {
-  return !hasSameSpan(oldBooking, newBooking) || oldBooking.priceTetri !== newBooking.priceTetri;
+/** Once a booking is over, only its price still matters to its customer. */
+function needsAnnouncement(revision: Revision, now: Date): boolean {
+  const { oldBooking, newBooking } = revision;
+  const isRepriced = oldBooking.priceTetri !== newBooking.priceTetri;
+  if (newBooking.endsAt <= now) return isRepriced && !isReassigned(revision);
+  return isRepriced || isReassigned(revision) || !hasSameSpan(oldBooking, newBooking);
 }
 
 async function notifyFormerCustomer(
@@ -62,16 +66,14 @@ async function notifyCurrentCustomer(
   }
 }
 
-/** Sends one message per customer, about their first week. A correction of a booking that is over sends none. */
+/** Sends one message per customer, about their first week. */
 export async function announceRevisions(
   transaction: Transaction,
   club: Club,
   allRevisions: readonly Revision[],
   actorId: string,
 ): Promise<void> {
-  const revisions = allRevisions
-    .filter((revision) => isReassigned(revision) || hasNewTerms(revision))
-    .filter(({ newBooking }) => newBooking.endsAt > transaction.now);
+  const revisions = allRevisions.filter((revision) => needsAnnouncement(revision, transaction.now));
   // A message about several weeks supersedes nothing by itself.
   for (const { newBooking } of revisions.length > 1 ? revisions : [])
     await discardHeldNotifications(transaction, `/bookings/${newBooking.id}`);

@@ -13,9 +13,16 @@ import { runTransaction } from '../../database/transaction.ts';
 import { processRows } from '../../processRows.ts';
 import { insertNotifications } from './insertNotifications.ts';
 
-const ESSENTIAL_TYPES = Object.entries(NOTIFICATION_POLICIES).flatMap(([type, { isEssential }]) =>
-  isEssential ? type : [],
-);
+function getRank(type: NotificationType): number {
+  const { statesTerms, isEssential } = NOTIFICATION_POLICIES[type];
+  return statesTerms ? 2 : Number(isEssential);
+}
+
+/** Returns the types that stay held when one of `type` follows. */
+function listOutrankingTypes(type: NotificationType): NotificationType[] {
+  const types = Object.keys(NOTIFICATION_POLICIES) as NotificationType[];
+  return types.filter((otherType) => getRank(otherType) > getRank(type));
+}
 
 function hasType(column: 'sentContent' | 'heldContent', types: readonly string[] | 'all') {
   const content = sql.ref(`notificationWindows.${column}`);
@@ -40,7 +47,7 @@ async function closeWindows(transaction: Transaction, condition: Expression<SqlB
 
 /**
  * Sends `content` at once to those of `userIds` who have no open window for this subject and actor.
- * For the others it replaces the held content, unless only that is essential.
+ * For the others it replaces the held content, unless that has a higher rank.
  */
 export async function coalesceNotification(
   transaction: Transaction,
@@ -52,7 +59,7 @@ export async function coalesceNotification(
   await closeWindows(transaction, sql`subject = ${subject} and actor_id = ${actorId}`);
   const endsAt = addMinutes(transaction.now, COALESCING_WINDOW_MINUTES);
   const sentContent = toJsonb(content);
-  const keptTypes = NOTIFICATION_POLICIES[content.type].isEssential ? [] : ESSENTIAL_TYPES;
+  const keptTypes = listOutrankingTypes(content.type);
   const windows = await transaction.db
     .insertInto('notificationWindows')
     .values(userIds.toSorted().map((userId) => ({ subject, userId, actorId, sentContent, endsAt })))

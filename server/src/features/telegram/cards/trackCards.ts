@@ -34,6 +34,11 @@ async function markCardsOutdated(
 export const cardEventHandlers: EventHandlers = {
   matchChanged: (transaction, { matchId }) =>
     markCardsOutdated(transaction, sql`match_id = ${matchId}`),
+  bookingRepriced: (transaction, { bookingId }) =>
+    markCardsOutdated(
+      transaction,
+      sql`match_id in (select id from matches where booking_id = ${bookingId} and status <> 'cancelled')`,
+    ),
   userRenamed: (transaction, { userId }) =>
     markCardsOutdated(
       transaction,
