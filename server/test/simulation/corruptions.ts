@@ -20,6 +20,16 @@ const RESTORE_ENROLLMENTS = `update orders set status = 'confirmed', cancellatio
 const ADD_ONE_TETRI = 'amount_tetri = amount_tetri + 1';
 const SUBTRACT_LARGE_AMOUNT = 'amount_tetri = amount_tetri - 100000000';
 
+const BEGIN_REQUEST = `select begin_request(gen_random_uuid(), 'corruption');`;
+/** Transaction 3 is a database's first, so these bans precede the request. */
+const BAN_EVERYONE = `
+  insert into club_bans (club_id, phone_hash, created_at, written_by)
+  select clubs.id, sha256(key || convert_to(users.phone, 'utf8')), now(), '3'
+  from clubs, users, phone_hash_key where users.phone is not null on conflict do nothing;
+  ${BEGIN_REQUEST}`;
+const EXTEND_BOOKINGS = `${BEGIN_REQUEST}
+  update orders set ends_at = ends_at + '1 minute' where ${CONFIRMED_BOOKING};`;
+
 export const CORRUPTIONS = {
   'a court is booked twice': `update orders set ends_at = 'infinity' where ${CONFIRMED_BOOKING}`,
   'a coach is booked twice': `update orders set ends_at = 'infinity' where kind = 'lesson'`,
@@ -98,6 +108,32 @@ export const CORRUPTIONS = {
   "an order's customer is a record of another club or coach":
     'update orders set customer_id = (select id from customers limit 1)',
 
+  'a banned customer got an order': `${BAN_EVERYONE}
+    insert into orders select (jsonb_populate_record(orders, jsonb_build_object('id', gen_random_uuid()))).*
+    from orders where ${CONFIRMED_BOOKING}`,
+  'a banned customer got a seat': `${BAN_EVERYONE}
+    with seats as (delete from match_seats returning *) insert into match_seats select * from seats`,
+  'a banned customer got an entry': `${BAN_EVERYONE}
+    update tournament_entries set is_waitlisted = true;
+    update tournament_entries set is_waitlisted = false`,
+
+  'someone else changed an order without a notification': EXTEND_BOOKINGS,
+  'someone else changed a seat without a notification': `${BEGIN_REQUEST} delete from match_seats`,
+  'someone else changed an entry without a notification': `${BEGIN_REQUEST}
+    update tournaments set entry_fee_tetri = entry_fee_tetri + 1`,
+  "the held notification of a subject's last change was never sent": `${EXTEND_BOOKINGS}
+    insert into notification_windows (subject, user_id, actor_id, ends_at)
+    select id, booker_id, booker_id, now() from orders where booker_id is not null;
+    update notification_windows set held_content = jsonb_build_object('path', subject);
+    delete from notification_windows`,
+
+  'a debt payment does not settle its order': `update charges set ${ADD_ONE_TETRI} where kind = 'court'`,
+  'a write-off is negative, or exceeds what is unpaid': updateRow(
+    'charges',
+    SUBTRACT_LARGE_AMOUNT,
+    `kind = 'write_off'`,
+  ),
+
   'an acknowledged write is not stored': updateRow(
     'orders',
     `ends_at = ends_at + '1 minute'`,
@@ -148,7 +184,7 @@ export const CORRUPTIONS = {
     `received_by = 'coach'`,
     `${DESK_PAYMENT} and order_kind = 'booking'`,
   ),
-  'a booking without a typed price does not cost its list price': `delete from charges where kind = 'extension'`,
+  'a booking without a typed price does not cost its list price less its discount': `delete from charges where kind = 'extension'`,
   "the balance between a club and a coach is not what they hold of each other's money": deleteRow(
     'ledger_entries',
     `payee = 'club' and received_by = 'coach'`,

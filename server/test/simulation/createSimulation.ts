@@ -10,7 +10,7 @@ import { connectDatabase } from '../../src/database/connection.ts';
 import { startProviderMocks } from '../mocks/providerMocks.ts';
 import { START_TIME } from '../support/slots.ts';
 import { createTestDatabase } from '../support/testDatabase.ts';
-import { CREATE_LEDGER_VIEWS } from './checker/ledgerViews.ts';
+import { CREATE_CHECKER_SCHEMA } from './checker/index.ts';
 import { SERVER_APPLICATION_NAME } from './faults.ts';
 import { createPool, createRandom } from './random.ts';
 import { createServerCluster } from './serverCluster.ts';
@@ -67,7 +67,7 @@ export async function createSimulation(resources, { seed, signal, runSummary }) 
     options: '-c enable_nestloop=off -c jit=off',
   });
   resources.defer(() => client.end());
-  await client.query(CREATE_LEDGER_VIEWS);
+  await client.query(CREATE_CHECKER_SCHEMA);
 
   const random = createRandom(seed);
   let index = 0;

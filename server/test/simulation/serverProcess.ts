@@ -4,6 +4,7 @@ import { createAdjustableClock } from '../../dev/adjustableClock.ts';
 import { readDevConfig } from '../../dev/environment.ts';
 import { createProviders } from '../../src/adapters/createProviders.ts';
 import { createServer } from '../../src/createServer.ts';
+import { tagTransactions } from './requestTagging.ts';
 
 Error.stackTraceLimit = 30;
 process.once('disconnect', () => process.exit());
@@ -14,6 +15,7 @@ const clock = createAdjustableClock(() => Date.parse(now));
 const logger = pino({ level: 'warn' }, { write: (logLine) => process.send({ logLine }) });
 const providers = createProviders(environment, { config, clock });
 const server = await createServer({ config, clock, logger, ...providers });
+tagTransactions(server.app);
 
 let isRunningJobs = false;
 process.on('message', async (time) => {

@@ -1,4 +1,5 @@
 // Names what the stored rows prove to have happened. A 2xx response does not: it can be a no-op.
+import { IS_DEBT_PAYMENT } from './debts.ts';
 
 const CLUB_SETTING = `case when charges_late_cancellations then ', with chargesLateCancellations' end`;
 
@@ -83,6 +84,10 @@ const CASE_QUERIES = [
   `select 'later shift closed with cash' from shifts
     where shift_number > 1 and expected_cash_tetri <> opening_cash_tetri`,
   `select 'customer banned' from club_bans`,
+  `select 'debt paid' from ledger_entries where ${IS_DEBT_PAYMENT}`,
+  `select 'discount applied ' || case when booker_id is null then 'at the desk' else 'in the app' end
+    from orders join order_discounts on order_id = id where kind = 'booking' and discount_percent > 0`,
+  `select format('%s %s by someone else', kind, change) from changes where actor_id <> user_id`,
   `select 'customer trusted' from customers where is_trusted`,
 ];
 

@@ -1,9 +1,16 @@
 // The checker imports no product code. A check is a query that returns the rows that violate it.
+import { BAN_CHECKS, CREATE_BAN_HISTORY } from './bans.ts';
 import { CAPACITY_CHECKS } from './capacity.ts';
+import { CREATE_CHANGE_HISTORY } from './changes.ts';
 import { CREDIT_CHECKS } from './credit.ts';
 import { CUSTOMER_CHECKS } from './customers.ts';
+import { DEBT_CHECKS } from './debts.ts';
+import { CREATE_DISCOUNT_HISTORY } from './discounts.ts';
 import { FEE_CHECKS } from './fees.ts';
+import { CREATE_HISTORY_FUNCTIONS } from './history.ts';
 import { LEDGER_HISTORY_CHECKS, LEDGER_STATE_CHECKS } from './ledger.ts';
+import { CREATE_LEDGER_VIEWS } from './ledgerViews.ts';
+import { CREATE_NOTIFICATION_HISTORY, NOTIFICATION_CHECKS } from './notifications.ts';
 import {
   PAYMENT_HISTORY_CHECKS,
   PAYMENT_STATE_CHECKS,
@@ -14,6 +21,16 @@ import { MOVE_CHECKS, SHARE_STATE_CHECKS } from './shares.ts';
 import { SHIFT_CHECKS } from './shifts.ts';
 import { TEAM_HISTORY_CHECKS, TEAM_STATE_CHECKS } from './teams.ts';
 import { WRITE_CHECKS } from './writes.ts';
+
+/** The columns, views and history triggers that the checks need in the run's database. */
+export const CREATE_CHECKER_SCHEMA = [
+  CREATE_LEDGER_VIEWS,
+  CREATE_HISTORY_FUNCTIONS,
+  CREATE_BAN_HISTORY,
+  CREATE_CHANGE_HISTORY,
+  CREATE_NOTIFICATION_HISTORY,
+  CREATE_DISCOUNT_HISTORY,
+].join(';');
 
 /** These hold in every snapshot, even while requests run. */
 export const STATE_CHECKS = {
@@ -35,6 +52,9 @@ export const ALL_CHECKS = {
   ...TEAM_HISTORY_CHECKS,
   ...LEDGER_HISTORY_CHECKS,
   ...FEE_CHECKS,
+  ...DEBT_CHECKS,
+  ...BAN_CHECKS,
+  ...NOTIFICATION_CHECKS,
   ...MOVE_CHECKS,
   ...PAYMENT_HISTORY_CHECKS,
 };
@@ -80,6 +100,7 @@ export async function hasPendingWork(client, now) {
     select from orders where status in ('held', 'requested')
     union all select from payments where status = 'pending'
     union all select from refunds where completed_at is null
+    union all select from notification_windows
     union all select from match_results where status = 'pending'
     union all select from (${SELECT_AUTOMATIC_RETURNS}) as overpayments
     limit 1`);

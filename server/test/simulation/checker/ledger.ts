@@ -1,4 +1,5 @@
 // An order's charges, payments, returns and amount due agree with each other and with the API.
+import { IS_DEBT_PAYMENT } from './debts.ts';
 
 export const LEDGER_STATE_CHECKS = {
   "an order's amount due is not its charges minus its payments": `
@@ -66,7 +67,8 @@ export const LEDGER_HISTORY_CHECKS = {
     with stored as (
       select concat_ws(' ',
         case kind when 'payout' then payee_id::text when 'settlement' then club_id || ' ' || coach_id
-          else coalesce((select series_id from bookings where bookings.id = order_id), order_id)::text end,
+          else coalesce(case when ${IS_DEBT_PAYMENT} then club_id end,
+            (select series_id from bookings where bookings.id = order_id), order_id)::text end,
         kind, received_by, method) as key, sum(amount_tetri) as stored_tetri
       from ledger_entries
       where kind = 'payout' or kind = 'return' and method not in ('card', 'credit')
@@ -94,12 +96,12 @@ export const LEDGER_HISTORY_CHECKS = {
       where name = 'coachCash' group by key, value)
     select * from stored left join sent using (key, value)
     where required_count > coalesce(attempt_count, 0)`,
-  'a booking without a typed price does not cost its list price': `
+  'a booking without a typed price does not cost its list price less its discount': `
     select order_id, price_tetri, starts_at, ends_at
     from orders join bookings using (id) join price_layers using (court_id)
-      join payee_balances on order_id = orders.id
+      join payee_balances on order_id = orders.id join order_discounts using (order_id)
     where price_tetri <> (weekly_segments #>> '{0, 0, hourlyRateTetri}')::integer
-        * extract(epoch from ends_at - starts_at) / 3600
+        * extract(epoch from ends_at - starts_at) * (100 - discount_percent) / 100 / 3600
       and not exists (
         select from writes where name = 'typedPrice' and key = coalesce(series_id, orders.id)::text)`,
   "the balance between a club and a coach is not what they hold of each other's money": `

@@ -27,7 +27,7 @@ export const CREATE_LEDGER_VIEWS = `
     coalesce(sum(charged_tetri) filter (where charge_kind = 'product'), 0) as product_tetri,
     coalesce(sum(charged_tetri) filter (where charge_kind in ${FEE_KINDS}), 0) as fee_tetri,
     coalesce(sum(charged_tetri) filter (
-      where charge_kind not in ('reversal', 'product') and charge_kind not in ${FEE_KINDS}), 0) as price_tetri
+      where charge_kind not in ('reversal', 'product', 'write_off') and charge_kind not in ${FEE_KINDS}), 0) as price_tetri
   from order_lines group by order_id, payee;
 
   create view share_balances as

@@ -6,7 +6,7 @@ const KEPT_PAYMENTS = `
     select lines.order_id, line_index, lines.share_id, kind, payment_id, amount_tetri,
       sum(paid_tetri) over (partition by lines.order_id, lines.share_id order by line_index) as share_paid_tetri,
       sum(charged_tetri) over history as total_tetri,
-      sum(charged_tetri) filter (where charge_kind <> 'product') over history as price_tetri,
+      sum(charged_tetri) filter (where charge_kind not in ('product', 'write_off')) over history as price_tetri,
       coalesce(sum(paid_tetri) filter (where lines.share_id is null and method not in ('card', 'credit'))
         over history, 0) as booker_desk_tetri
     from order_lines as lines left join ledger_entries using (line_index)

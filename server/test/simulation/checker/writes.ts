@@ -35,6 +35,7 @@ const PARTIAL_FACT_QUERIES = {
     group by orders.id having count(*) filter (where entries.kind = 'return') = 0`,
   customerPhone: `select id, phone from ${INTACT_CUSTOMERS}`,
   customerTrusted: `select id, is_trusted from ${INTACT_CUSTOMERS}`,
+  customerDiscount: `select id, discount_percent from ${INTACT_CUSTOMERS}`,
   customerBanned: `select id, (club_id, sha256(key || convert_to(phone, 'utf8')))
       in (select club_id, phone_hash from club_bans)
     from phone_hash_key, ${INTACT_CUSTOMERS} and ${HAS_ORIGINAL_PHONE}`,

@@ -7,6 +7,9 @@ import { clockOperations } from './clock.ts';
 import { courtBlockOperations } from './courtBlocks.ts';
 import { creditOperations } from './credit.ts';
 import { customerOperations } from './customers.ts';
+import { customerTermOperations } from './customerTerms.ts';
+import { debtOperations } from './debts.ts';
+import { entryChangeOperations } from './entryChanges.ts';
 import { frontDeskOperations } from './frontDesk.ts';
 import { lessonOperations } from './lessons.ts';
 import { matchOperations } from './matches.ts';
@@ -33,6 +36,8 @@ export const OPERATIONS = Object.entries({
   ...payeeOperations,
   ...cancellationOperations,
   ...customerOperations,
+  ...customerTermOperations,
+  ...debtOperations,
   ...saleOperations,
   ...creditOperations,
   ...payoutOperations,
@@ -45,6 +50,7 @@ export const OPERATIONS = Object.entries({
   ...shareOperations,
   ...resultOperations,
   ...tournamentOperations,
+  ...entryChangeOperations,
   ...roundOperations,
   ...teamOperations,
   ...lessonOperations,
