@@ -104,3 +104,27 @@ test('moves a match while one of its players takes a seat at the new time', asyn
   ]);
   expect(statuses).toEqual([200, 409]);
 });
+
+test("locks the order before the match when a booking is attached during a player's wait", async ({
+  scenario,
+  server,
+}) => {
+  const [club, [organiser, player]] = await Promise.all([
+    scenario.createClub(),
+    scenario.createPlayers(2),
+  ]);
+  const { id: bookingId } = await organiser.bookCourt(buildSlot(club));
+  const match = await createMatch(club, [organiser]);
+  const manager = await scenario.createManager(club);
+  const lock = await scenario.acquireRowLock('matches', match.id);
+  const statuses = await listRaceStatuses(server, lock, [
+    () => match.sendRequest(organiser, 'PUT /matches/:matchId/booking', { bookingId }),
+    () => match.joinMatch(player),
+    () =>
+      manager.sendRequest('PATCH /clubs/:clubId/bookings/:bookingId', {
+        params: { clubId: club.id, bookingId },
+        body: { durationMinutes: 90 },
+      }),
+  ]);
+  expect(statuses).toEqual([200, 200, 200]);
+});

@@ -5,7 +5,7 @@ import type { Transaction } from '../../context.ts';
 import { mapConstraintErrors } from '../../database/mapConstraintErrors.ts';
 import type { Tables } from '../../database/schema.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../http/ApiError.ts';
-import { hasOrderId, lockOrderIds } from '../orders/orderRows.ts';
+import { lockOrderIds } from '../orders/orderRows.ts';
 import { markMatchChanged } from './markMatchChanged.ts';
 
 export const MATCH_COLUMNS = [
@@ -63,10 +63,14 @@ export async function lockMatchWithOrder(
     transaction,
     sql`orders.id = (select booking_id from matches where id = ${matchId})`,
   );
+  if (orderId) return lockMatch(transaction, matchId);
+
+  await sql`savepoint before_match_lock`.execute(transaction.db);
   const match = await lockMatch(transaction, matchId);
-  // The booking was attached during the wait.
-  if (match.bookingId && !orderId) await lockOrderIds(transaction, hasOrderId(match.bookingId));
-  return match;
+  if (!match.bookingId) return match;
+  // A booking was attached during the wait. The rollback releases the match's lock, which must follow the order's.
+  await sql`rollback to savepoint before_match_lock`.execute(transaction.db);
+  return lockMatchWithOrder(transaction, matchId);
 }
 
 /** Returns the seated users and the organiser, who may have left their seat. */
