@@ -172,6 +172,28 @@ test("pays a lesson's court from credit, but never its coach", async ({ server, 
   expect(await getCredit()).toBe(50_000);
 });
 
+test('ends a card hold with credit that covers its price, and refunds a later capture', async ({
+  scenario,
+}) => {
+  const { club, player, getCredit } = await createCreditCustomer(scenario, 10_000);
+  const { id, payment } = await player.bookCourt(buildSlot(club), 'card');
+  expect((await player.getOrder(id)).creditPayableTetri).toBe(7000);
+  expect(await payFromCredit(player, id, 7000)).toMatchObject({
+    status: 'confirmed',
+    payment: { checkoutUrl: null },
+  });
+  await scenario.finalizePayment(payment.id);
+  expect(await player.getOrder(id)).toMatchObject({
+    dueTetri: 0,
+    refunds: [{ amountTetri: 7000 }],
+  });
+
+  const hold = await player.bookCourt(buildSlot(club, { startTime: '20:00' }), 'card');
+  expect((await player.getOrder(hold.id)).creditPayableTetri).toBe(0);
+  expect((await payFromCredit(player, hold.id, 3000)).code).toBe('order_awaits_card_payment');
+  expect(await getCredit()).toBe(3000);
+});
+
 test('accepts only the concurrent payments that the credit covers', async ({
   server,
   scenario,

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/feedback/Notice';
 import { checkoutOrderIdAtom, useIsCheckingPayment } from '../payments/checkout';
 import { CardPayment } from './CardPayment';
+import { CreditPayment } from './CreditPayment';
 import { isPayableAtClub } from './orderStatus';
 
 /** Ends a card hold by paying now, or by choosing to pay at the club. */
@@ -24,6 +25,7 @@ export function HoldFooter({ order }: { order: Order }) {
       <ErrorNotice error={confirmation.error} />
       {!isChecking && <LimitNotice refusal={order.refusals.cash} />}
       <CardPayment order={order} />
+      <CreditPayment order={order} />
       {!isChecking && (
         <Button
           variant="plain"

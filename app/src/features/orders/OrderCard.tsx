@@ -32,7 +32,7 @@ export function OrderPayment({ order, note }: OrderPaymentProps) {
           </Text>
         ) : null}
       </Stack>
-      <CreditPayment order={order} />
+      {isPayable && <CreditPayment order={order} />}
       {isPayable && hasCardPayments && <CardPayment order={order} />}
     </Stack>
   );

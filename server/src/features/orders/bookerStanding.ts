@@ -2,7 +2,7 @@ import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import {
   type BookerStanding,
   CHECKOUT_KINDS,
-  findPaymentRefusals,
+  findOrderRefusal,
   type ProposedOrder,
 } from '@padel/core/domain/orderLimits.ts';
 import type { Refusal } from '@padel/core/domain/refusals.ts';
@@ -196,14 +196,18 @@ export async function getBookerStanding(
   };
 }
 
-/** Decides whether `userId` may turn their card `hold` into an order that is paid at the club. */
-export async function findCashRefusal(
+/** Decides whether `userId` may turn their card `hold` into an order that is paid by `paymentMethod`. */
+export async function findMethodChangeRefusal(
   snapshot: { db: Database; now: Date },
   club: Club,
   hold: OrderRow,
-  userId: string,
+  { userId, paymentMethod }: { userId: string; paymentMethod: 'cash' | 'credit' },
 ): Promise<Refusal | null> {
   const kind = parseEnum(CHECKOUT_KINDS, hold.kind) ?? 'booking';
   const standing = await getBookerStanding(snapshot, club, { kind, userId, orderId: hold.id });
-  return findPaymentRefusals(standing, { kind, durationMinutes: getDurationMinutes(hold) }).cash;
+  return findOrderRefusal(standing, {
+    kind,
+    paymentMethod,
+    durationMinutes: getDurationMinutes(hold),
+  });
 }

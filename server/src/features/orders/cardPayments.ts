@@ -19,7 +19,7 @@ import {
   openCheckout,
   requirePaymentProvider,
 } from '../payments/checkout.ts';
-import { findCashRefusal } from './bookerStanding.ts';
+import { findMethodChangeRefusal } from './bookerStanding.ts';
 import { cancelOrderIfExpired, cancelOrder } from './cancelOrder.ts';
 import { lockOrderForPayment, lockOwnOrder, restoreHold, submitHold } from './holds.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
@@ -147,6 +147,21 @@ export async function payByCard(
   return getOrder(context, user, orderId);
 }
 
+/** Submits the locked card hold of `userId` with another `paymentMethod`. */
+export async function submitHoldWithoutCard(
+  transaction: Transaction,
+  hold: OrderRow,
+  userId: string,
+  paymentMethod: 'cash' | 'credit',
+): Promise<void> {
+  const club = await getActiveClub(transaction.db, hold.clubId);
+  assertNoRefusal(
+    await findMethodChangeRefusal(transaction, club, hold, { userId, paymentMethod }),
+  );
+  await updateOrder(transaction, hold, { paymentMethod });
+  if (!(await submitHold(transaction, hold))) throw new ApiError('hold_ended');
+}
+
 /** Replaces the card hold with payment at the club. An order that is already submitted is left unchanged. */
 export async function confirmOrderWithoutCard(
   context: Context,
@@ -155,11 +170,7 @@ export async function confirmOrderWithoutCard(
 ): Promise<Order> {
   await runTransaction(context, async (transaction) => {
     const order = await lockOwnOrder(transaction, user.id, orderId);
-    if (order.submittedAt) return;
-    const club = await getActiveClub(transaction.db, order.clubId);
-    assertNoRefusal(await findCashRefusal(transaction, club, order, user.id));
-    await updateOrder(transaction, order, { paymentMethod: 'cash' });
-    if (!(await submitHold(transaction, order))) throw new ApiError('hold_ended');
+    if (!order.submittedAt) await submitHoldWithoutCard(transaction, order, user.id, 'cash');
   });
   return getOrder(context, user, orderId);
 }

@@ -11,7 +11,7 @@ import { selectSpendableCredit } from '../ledger/readCredit.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { recordPayment } from '../ledger/transfers.ts';
 import type { LedgerOrder } from '../ledger/writeLedger.ts';
-import type { PaymentRequest } from './cardPayments.ts';
+import { type PaymentRequest, submitHoldWithoutCard } from './cardPayments.ts';
 import { lockOwnOrder } from './holds.ts';
 import { publishOrderUpdate } from './orderRows.ts';
 import { getOrder } from './readOrders.ts';
@@ -47,11 +47,10 @@ async function lockAmountDue(transaction: Transaction, userId: string, orderId: 
   const order = await lockOwnOrder(transaction, userId, orderId);
   const dueTetri = computeCreditPayable(await getLedger(transaction.db, orderId));
   if (dueTetri === 0 || findExpiryReason(order, transaction.now)) throw new ApiError('nothing_due');
-  if (order.status === 'held') throw new ApiError('order_awaits_card_payment');
   return { order, shareId: null, dueTetri };
 }
 
-/** Pays as much of the amount due, or of their share, as the caller's credit covers. */
+/** Pays as much of the amount due, or of their share, as the caller's credit covers. A court's whole price ends its card hold. */
 export async function payFromCredit(
   context: Context,
   user: SessionUser,
@@ -69,6 +68,11 @@ export async function payFromCredit(
       throw new ApiError('insufficient_credit', { creditTetri });
     if (Math.min(dueTetri, creditTetri) !== expectedAmountTetri)
       throw new ApiError('amount_due_changed', { dueTetri });
+    if (order.status === 'held') {
+      if (order.kind !== 'booking' || creditTetri < dueTetri)
+        throw new ApiError('order_awaits_card_payment');
+      await submitHoldWithoutCard(transaction, order, user.id, 'credit');
+    }
     await spendOwnCredit(transaction, order, user.id, expectedAmountTetri, shareId);
     if (shareId) await completeOwnShare(transaction, order, user.id);
     publishOrderUpdate(transaction, order);

@@ -48,7 +48,7 @@ import { IS_BEFORE_CLOSING } from '../ledger/shiftMembership.ts';
 import { listTransfers } from '../ledger/transfers.ts';
 import { selectCheckoutWaitMinutes } from '../payments/checkoutLimit.ts';
 import { LATEST_PAYMENT, selectLatestPayment } from '../payments/paymentView.ts';
-import { findCashRefusal } from './bookerStanding.ts';
+import { findMethodChangeRefusal } from './bookerStanding.ts';
 import { getFeeTerms } from './cancelOrder.ts';
 import { isPayableTo, selectOrders } from './orderRows.ts';
 import { CUSTOMER_COLUMNS, STUDENT, toOrderCustomer } from './orderState.ts';
@@ -195,11 +195,19 @@ export async function getOrder(
     payableAmounts.includes(payment.amountTetri);
   const canReviewShifts = hasClubPermission({ ...viewer, clubRole: row.clubRole }, 'reviewShifts');
   const isOwnHold = summary.status === 'held' && row.userId === viewer.id;
+  const acceptsCredit =
+    summary.status !== 'held' ||
+    (isOwnHold && row.kind === 'booking' && row.ownCreditTetri >= summary.dueTetri);
   const order: Order = {
     ...summary,
     shares,
     refusals: {
-      cash: isOwnHold ? await findCashRefusal({ db, now }, row.club, row, viewer.id) : null,
+      cash: isOwnHold
+        ? await findMethodChangeRefusal({ db, now }, row.club, row, {
+            userId: viewer.id,
+            paymentMethod: 'cash',
+          })
+        : null,
       card: findCheckoutRefusal(row.checkoutWaitMinutes),
     },
     charges: row.charges.map((charge) => ({
@@ -213,7 +221,7 @@ export async function getOrder(
         row.closedTransferIds.includes(transfer.id) && { isReversible: false }),
       occurredAt: formatInstant(transfer.occurredAt),
     })),
-    creditPayableTetri: summary.status === 'held' ? 0 : computeCreditPayable(row),
+    creditPayableTetri: acceptsCredit ? computeCreditPayable(row) : 0,
     ownCreditTetri: row.ownCreditTetri,
     refunds: transfers
       .filter(({ kind, method }) => kind === 'return' && method === 'card')

@@ -28,7 +28,7 @@ export const CREDIT_CHECKS = {
     select order_id, amount_tetri from charges join orders on orders.id = order_id
       where payment_method = 'credit' and charges.kind = 'court'
     except select order_id, -amount_tetri from credit_entries join orders on orders.id = order_id
-      where occurred_at = created_at`,
+      where occurred_at = submitted_at`,
   'a sale has an amount due': `
     select id, due_tetri from orders where kind in ('sale', 'credit_purchase') and due_tetri > 0`,
 };

@@ -15,8 +15,11 @@ function pickBuyerOrder(simulation) {
   return (
     purchase &&
     simulation.orders.pickItem(
-      ({ customerId, customer, creditPayableTetri }) =>
-        customerId === purchase.customerId && customer && creditPayableTetri > 0,
+      ({ customerId, customer, status, creditPayableTetri }) =>
+        customerId === purchase.customerId &&
+        customer &&
+        status !== 'held' &&
+        creditPayableTetri > 0,
     )
   );
 }
