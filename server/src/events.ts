@@ -42,8 +42,8 @@ export type DomainEvents = {
   /** Staff have renamed or replaced the booking's customer. */
   bookingCustomerChanged: { bookingId: string; actorId: string };
   bookingMoved: TimeSpan & { bookingId: string; courtId: string; actorId: string };
-  /** Staff have changed the price, but not the duration. */
-  bookingRepriced: { bookingId: string; actorId: string };
+  /** Staff have changed the price. With `hasNewTime`, a `bookingMoved` has changed the start or the end. */
+  bookingRepriced: { bookingId: string; hasNewTime: boolean; actorId: string };
   /** A match's result has become final, which happens once. */
   matchScored: {
     sport: Sport;

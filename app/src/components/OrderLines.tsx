@@ -109,15 +109,16 @@ export function TransferLine({
 }) {
   const { t } = useTranslation();
   const { formatDayAndTime, formatName } = useFormat();
-  const { kind, actor, reason, isPending } = transfer;
+  const { kind, actor, payer, shareId, reason, isPending } = transfer;
+  const isActorHolder = kind === 'payment' && Boolean(shareId && payer);
   return (
     <AmountLine
       label={describeTransfer(t, transfer)}
       caption={joinDetails(
-        findHolderName(t, order, transfer.shareId),
+        findHolderName(t, order, shareId),
         isPending ? t('orders.refundPending') : undefined,
         formatDayAndTime(transfer.occurredAt),
-        actor ? formatName(actor) : undefined,
+        actor && !isActorHolder ? formatName(actor) : undefined,
         reason ?? undefined,
       )}
       amountTetri={transfer.amountTetri}

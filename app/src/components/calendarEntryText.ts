@@ -1,5 +1,6 @@
 import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import { returnsAutomatically, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { TFunction } from 'i18next';
 import type { Tone } from '../ui/theme';
@@ -10,24 +11,31 @@ type Status = { status: string; tone: Tone };
 /** `dueTetri` is negative if money has to be returned. */
 type OrderBalance = Pick<OrderSummary, 'status' | 'dueTetri' | 'isWrittenOff'> & {
   isNoShow?: boolean;
+  pendingReturns?: OrderSummary['pendingReturns'];
 };
 
+/** Card money and credit return by themselves, so staff must not be told to hand them back. */
+function sumManualReturns({ dueTetri, pendingReturns }: OrderBalance): number {
+  return pendingReturns
+    ? sumAmounts(pendingReturns.filter(({ method }) => !returnsAutomatically(method)))
+    : -dueTetri;
+}
+
 /** Returns the words and the color that tell staff what is left to do about an order's money. */
-export function describeOrderStatus(
-  t: TFunction,
-  { status, dueTetri, isNoShow, isWrittenOff }: OrderBalance,
-): Status {
+export function describeOrderStatus(t: TFunction, order: OrderBalance): Status {
+  const { status, dueTetri, isNoShow, isWrittenOff } = order;
   if (status === 'held') return { status: t('bookings.statuses.held'), tone: 'neutral' };
   const isCancelled = status === 'cancelled';
   const outcome = isCancelled ? t('bookings.statuses.cancelled') : isNoShow && t('calendar.noShow');
-  if (dueTetri < 0)
+  const returnTetri = dueTetri < 0 ? sumManualReturns(order) : 0;
+  if (returnTetri > 0)
     return {
-      status: joinDetails(outcome, t('desk.toReturn', { amountTetri: -dueTetri })),
+      status: joinDetails(outcome, t('desk.toReturn', { amountTetri: returnTetri })),
       tone: 'warning',
     };
-  if (dueTetri === 0 && isWrittenOff)
+  if (dueTetri <= 0 && isWrittenOff)
     return { status: joinDetails(outcome, t('debts.writtenOff')), tone: 'neutral' };
-  if (dueTetri === 0)
+  if (dueTetri <= 0)
     return outcome
       ? { status: outcome, tone: 'neutral' }
       : { status: t('calendar.paid'), tone: 'success' };

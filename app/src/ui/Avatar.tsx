@@ -4,7 +4,7 @@ import { Photo } from './Photo';
 import { Text } from './Text';
 import { getTint, RADIUS } from './theme';
 
-type Person = {
+export type Person = {
   displayName: string | null;
   photoId?: string | null;
   id?: string | null;

@@ -7,6 +7,7 @@ import type { ErrorTable, RouteTable } from './route.ts';
 
 const Booking = OrderState.merge({
   club: ClubSummary,
+  clubPhotoId: 'string | null',
   court: CourtSummary,
   durationMinutes: 'number',
   holdExpiresAt: 'string | null',

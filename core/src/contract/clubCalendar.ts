@@ -3,6 +3,7 @@ import { LIMITS } from '../limits.ts';
 import { ClassStudent } from './classes.ts';
 import { BookingEntry, clubBookingRoutes } from './clubCalendarBookings.ts';
 import { ClubKind, CourtSummary } from './clubs.ts';
+import { MatchSeat } from './matches.ts';
 import { OrderCustomer, OrderStatus, PendingReturn, ProviderCancellation } from './orders.ts';
 import { FreeText, GridMinute, Id, Instant, LocalDate, QueryInteger } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
@@ -39,8 +40,15 @@ export type LessonOrTournamentEntry = typeof LessonOrTournamentEntry.infer;
 
 const CourtBlockEntry = CourtTime.merge({ kind: "'block'", reason: 'string' });
 
+const CalendarBookingEntry = BookingEntry.merge({
+  /** Present if the booking has a match. A guest has no `userId`. */
+  'players?': MatchSeat.pick('userId', 'displayName', 'photoId').array(),
+  /** Present if `overpaidTetri` is positive. */
+  'pendingReturns?': PendingReturn.array(),
+});
+
 /** One span on one court. The entries of a tournament or a court block share its `id`. */
-const CalendarEntry = BookingEntry.or(LessonOrTournamentEntry).or(CourtBlockEntry);
+const CalendarEntry = CalendarBookingEntry.or(LessonOrTournamentEntry).or(CourtBlockEntry);
 export type CalendarEntry = typeof CalendarEntry.infer;
 
 const CalendarDay = type({

@@ -31,6 +31,8 @@ const CustomerSummary = type({
   /** What is due on orders that have ended or are cancelled. */
   unpaidTetri: 'number',
   overpaidTetri: 'number',
+  /** What goes back to the other players of the customer's bookings. It is not in `overpaidTetri`. */
+  shareReturnTetri: 'number',
   creditTetri: 'number',
 });
 export type CustomerSummary = typeof CustomerSummary.infer;
@@ -87,6 +89,7 @@ export const customerRoutes = {
       owingCount: 'number',
       unpaidTetri: 'number',
       owedCount: 'number',
+      /** All the money to return, shares included. */
       overpaidTetri: 'number',
       withCreditCount: 'number',
       creditTetri: 'number',

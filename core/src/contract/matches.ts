@@ -52,7 +52,7 @@ export const RatingChangeView = type({
   expectedScore: 'number',
 });
 
-const MatchSeat = type({
+export const MatchSeat = type({
   seatIndex: 'number',
   /** The player's `userId`, or an id that a guest keeps on any seat of this match. */
   occupantId: 'string',

@@ -40,7 +40,7 @@ export const OrderState = type({
   priceTetri: 'number',
   /** What remains to be paid. It is 0 during a card hold. */
   dueTetri: 'number',
-  /** What has yet to be returned. */
+  /** What has yet to be returned: for staff to anyone, and otherwise to the customer. */
   overpaidTetri: 'number',
   paymentMethod: type.enumerated(...BOOKING_PAYMENT_METHODS),
   /** The customer's latest card payment. */
@@ -88,7 +88,7 @@ const Share = type({
   userId: 'string | null',
   displayName: 'string | null',
   photoId: 'string | null',
-  /** Null once the holder has left, or the match is cancelled. */
+  /** Null once the holder has left, the match is cancelled, or less than the price is charged. */
   seatIndex: 'number | null',
   /** A `retained` share goes back when a replacement pays theirs, and a `released` one at once. */
   status: type.enumerated(...SHARE_STATUSES),
@@ -185,7 +185,7 @@ export const Order = OrderSummary.merge({
   shares: Share.array(),
   charges: ChargeLine.array(),
   transfers: Transfer.array(),
-  /** The part of `dueTetri` that credit can pay. */
+  /** The part of `dueTetri` that credit can pay. During a card hold, it must pay all of a court booking. */
   creditPayableTetri: 'number',
   /** What the caller can spend of their own credit at the club. */
   ownCreditTetri: 'number',

@@ -151,6 +151,32 @@ test("a late cancellation returns all the other payers' money, and takes its fee
   );
 });
 
+test.for([
+  [false, [['a', 0]]],
+  [
+    true,
+    [
+      [BOOKER_ID, 1750],
+      ['a', 0],
+      ['b', 1750],
+      ['c', 1750],
+    ],
+  ],
+])(
+  'a no-show leaves shares unpaid only if it costs the whole price (%s)',
+  ([chargesLateCancellations, expected]) => {
+    const order = STEPS.payShare(buildOrder(7000, 4), { playerId: 'a', method: 'card' });
+    const charges = planCancellationCharges(order, 'no_show_fee', {
+      isFree: false,
+      chargesLateCancellations,
+    });
+    const shares = computeShares({ ...appendCharges(order, charges), isNoShow: true }, NOW);
+    expect(shares.map(({ occupantId, unpaidTetri }) => [occupantId, unpaidTetri])).toEqual(
+      expected,
+    );
+  },
+);
+
 test('a no-show returns what the end of the game would, and its waiver returns the rest', async () => {
   await fc.assert(
     fc.property(anyOrder, (order) => {

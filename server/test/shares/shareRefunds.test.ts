@@ -6,6 +6,7 @@ import {
   describeLatestNotification,
   sendSharePayment,
 } from '../support/shares.ts';
+import { FRIDAY } from '../support/slots.ts';
 
 const CARD_LINE = 'Goes back to your card: 17.50 ₾';
 const CREDIT_LINE = 'Returned to your credit: 17.50 ₾';
@@ -56,7 +57,9 @@ test("lists a leaver's cash under money to return while the booking has an amoun
     { id, dueTetri: 3500 },
   ]);
   expect(await desk.getCustomerTotals()).toMatchObject({ owedCount: 1, overpaidTetri: 3500 });
-  expect(await desk.searchCustomers({ filter: 'owed' })).toMatchObject([{ overpaidTetri: 3500 }]);
+  expect(await desk.searchCustomers({ filter: 'owed' })).toMatchObject([
+    { overpaidTetri: 0, shareReturnTetri: 3500 },
+  ]);
 
   const shareId = (await desk.getOrder(id)).shares.find(
     ({ userId }) => userId === friends[0].id,
@@ -66,6 +69,24 @@ test("lists a leaver's cash under money to return while the booking has an amoun
   expect(await listPaidAmounts()).toEqual([0, 0, 1750, 0]);
   expect(await desk.listOrders({ balanceStatus: 'overpaid' })).toEqual([]);
   expect((await sendSharePayment(friends[1], id)).error.code).toBe('nothing_due');
+});
+
+test("separates the booker's money to return from the other players'", async ({ scenario }) => {
+  const { id, desk, booker, payShare } = await createPaidShares(scenario);
+  await payShare(booker, 'cash');
+  await desk.updateBooking(id, { priceTetri: 6000 });
+
+  const ownAmounts = { dueTetri: 0, overpaidTetri: 250 };
+  expect(await booker.getBooking(id)).toMatchObject(ownAmounts);
+  expect((await booker.callApi('GET /me/agenda')).items).toMatchObject([ownAmounts]);
+  expect(await desk.searchCustomers({ filter: 'owed' })).toMatchObject([
+    { overpaidTetri: 250, shareReturnTetri: 750 },
+  ]);
+  const [{ players, pendingReturns }] = (await desk.getDay(FRIDAY)).entries;
+  expect(players.map(({ displayName }) => displayName)).toEqual(['Nino', 'Mariam', 'Otar', 'Ivan']);
+  expect(pendingReturns).toMatchObject(
+    ['cash', 'cash', 'credit', 'card'].map((method) => buildAmount(250, method)),
+  );
 });
 
 test('refunds one late leaver for each new player who pays, oldest first', async ({
@@ -156,6 +177,53 @@ test.for([
   },
 );
 
+test.for([
+  ['a court block', ({ desk }) => desk.createCourtBlock(), [0, 0, 0, 0]],
+  ["the booker's suspension", ({ suspendUser, booker }) => suspendUser(booker), [0, 0, 0, 0]],
+  [
+    "a player's suspension",
+    ({ suspendUser, friends }) => suspendUser(friends[0]),
+    [1750, 0, 1750, 0],
+  ],
+  [
+    "the deletion of the booker's account",
+    ({ booker }) => booker.callApi('DELETE /me'),
+    [1750, 0, 0, 0],
+  ],
+])(
+  'returns shares after the deadline on %s',
+  async ([, sendWrite, expected], { scenario, clock }) => {
+    const booking = await createSharedBooking(scenario);
+    await booking.payShare(booking.booker);
+    await booking.payShare(booking.friends[0]);
+    await booking.payShare(booking.friends[1], 'credit');
+    const admin = await scenario.createAdmin();
+    const suspendUser = ({ id: userId }) =>
+      admin.callApi('PUT /admin/users/:userId/suspension', { params: { userId } });
+    clock.setTime(LATE_TIME);
+    await sendWrite({ ...booking, suspendUser });
+    expect(await booking.listPaidAmounts()).toEqual(expected);
+  },
+);
+
+test.for([
+  ['leaves', ({ match, friends: [friend] }) => match.removePlayer(friend, friend), 0],
+  ['is ticked as paid', ({ setDirectPayment, friends }) => setDirectPayment(friends[0]), 0],
+  ['pays at the desk', ({ payShare, friends }) => payShare(friends[0], 'cash'), 1750],
+])(
+  'refunds a share that is captured after its player %s',
+  async ([, sendWrite, expectedTetri], { scenario }) => {
+    const booking = await createSharedBooking(scenario, { friendCount: 1 });
+    const { payment } = (await sendSharePayment(booking.friends[0], booking.id)).body;
+    await sendWrite(booking);
+    await scenario.finalizePayment(payment.id);
+    expect(await booking.listPaidAmounts()).toEqual([0, expectedTetri]);
+    expect((await booking.friends[0].getOrder(booking.id)).refunds).toMatchObject([
+      { amountTetri: 1750 },
+    ]);
+  },
+);
+
 test('returns the shares of a booking that the club cancels after its start', async ({
   scenario,
   clock,
@@ -222,7 +290,7 @@ test("keeps the shares as a no-show's fee, and returns them with its waiver", as
   scenario,
   clock,
 }) => {
-  const { id, booking, desk, friends, listPaidAmounts } = await createPaidShares(scenario);
+  const { id, booking, desk, booker, friends, listPaidAmounts } = await createPaidShares(scenario);
   clock.setTime(booking.endsAt);
   await desk.setNoShow(id, { isNoShow: true });
   expect(await desk.getOrder(id)).toMatchObject({
@@ -231,6 +299,7 @@ test("keeps the shares as a no-show's fee, and returns them with its waiver", as
     pendingReturns: [],
   });
   await desk.waiveFee(id);
+  expect((await booker.getBooking(id)).overpaidTetri).toBe(0);
   expect(await listPaidAmounts()).toEqual([0, 0, 0, 1750]);
   expect(await describeLatestNotification(friends[2])).toEqual([
     'matches.shareReturned',

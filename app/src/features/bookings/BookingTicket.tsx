@@ -47,6 +47,7 @@ export function BookingTicket({ booking, order }: { booking: Booking; order: Ord
       startsAt={order.startsAt}
       endsAt={order.endsAt}
       venue={joinDetails(club.name, court.name, t(`sports.${court.sport}`))}
+      photoId={booking.clubPhotoId}
       footer={
         <View style={styles.sections}>
           <View style={styles.payment}>

@@ -111,8 +111,8 @@ function CustomerBalance({
 }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
-  const { unpaidTetri = 0, overpaidTetri = 0, creditTetri = 0 } = customer;
-  if (unpaidTetri + overpaidTetri + creditTetri === 0)
+  const { unpaidTetri = 0, overpaidTetri = 0, shareReturnTetri = 0, creditTetri = 0 } = customer;
+  if (unpaidTetri + overpaidTetri + shareReturnTetri + creditTetri === 0)
     return isZeroShown && <Text color="textMuted">{formatPrice(0)}</Text>;
   return (
     <>
@@ -125,6 +125,12 @@ function CustomerBalance({
       )}
       {overpaidTetri > 0 && (
         <StatusText color="warning" label={t('desk.toReturn', { amountTetri: overpaidTetri })} />
+      )}
+      {shareReturnTetri > 0 && (
+        <StatusText
+          color="warning"
+          label={t('shares.desk.toReturn', { amountTetri: shareReturnTetri })}
+        />
       )}
       {creditTetri > 0 && (
         <StatusText color="success" label={t('credit.balance', { creditTetri })} />

@@ -142,10 +142,14 @@ function assignAmountDue(order: SharedOrder, shares: readonly Share[]): Share[] 
   });
 }
 
-/** Returns the share of each occupied seat, and then those of former occupants who made a payment. */
+/**
+ * Returns the share of each occupied seat, and then any other that has had a payment. No seat has a
+ * share once a no-show, a waiver or a write-off has lowered the total below the price.
+ */
 export function computeShares(order: SharedOrder, now: Date): Share[] {
+  const { totalTetri, priceTetri } = computeBalance(order);
   const seatShares =
-    order.seating && order.status === 'confirmed'
+    order.seating && order.status === 'confirmed' && totalTetri >= priceTetri
       ? computeSeatShares(order, order.seating, now)
       : [];
   const formerShares = order.shares

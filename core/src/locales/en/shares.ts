@@ -9,7 +9,7 @@ export default {
     retained: 'Left late. Goes back when a new player pays',
     returned: 'Share returned',
     payHint: 'You can also pay at the club, until the game ends.',
-    payBookerHint: 'Pay your share to whoever booked the court.',
+    payBookerHint: "If you haven't paid at the club, pay your share to whoever booked the court.",
     prepaidHint:
       'You have paid for the court. What the others pay the club comes back to you when the game ends.',
     leaveUntil: 'You can leave with your share until {{deadline, dateAndTime}}.',
@@ -22,7 +22,9 @@ export default {
       title: 'Payers',
       dueShare: 'Due: share',
       dueRest: 'Due: the rest of the booking',
+      dueFromBooker: "Included in the booker's amount",
       covered: 'Covered by the booker',
+      toReturn: '{{amountTetri, price}} to return to other players',
       choosePayers: 'Choose who pays',
     },
   },

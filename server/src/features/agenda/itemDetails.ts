@@ -6,7 +6,7 @@ import type { CommitmentKind } from '@padel/core/domain/overlaps.ts';
 import { type RawBuilder, sql } from 'kysely';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { selectStudents } from '../classes/classRows.ts';
-import { selectChargeSum } from '../ledger/readLedger.ts';
+import { selectChargeSum, SHARE_RETURN_SUM } from '../ledger/readLedger.ts';
 import { OCCUPANTS } from '../matches/occupants.ts';
 import { belongsToUser } from '../orders/orderRows.ts';
 import { ENTRY_COUNT } from '../tournaments/listTournaments.ts';
@@ -77,13 +77,14 @@ export const ITEM_DETAILS = sql<ItemDetails>`case items.kind ${sql.join(
 
 export type OwnOrder = Pick<OrderRow, 'status' | 'dueTetri'> & {
   priceTetri: number;
+  shareReturnTetri: number;
   holdExpiresAt: string | null;
 };
 
 /** Selects the item's order and the bookings that it uses, as far as they belong to `userId`. */
 export function selectOwnOrders(userId: RawBuilder<string>): RawBuilder<OwnOrder[]> {
   return sql`to_json(array(
-    select json_build_object('status', status, 'dueTetri', due_tetri,
+    select json_build_object('status', status, 'dueTetri', due_tetri, 'shareReturnTetri', ${SHARE_RETURN_SUM},
       'priceTetri', ${selectChargeSum()}, 'holdExpiresAt', hold_expires_at)
     from orders
     where id = any(array[items.id, items.booking_id]

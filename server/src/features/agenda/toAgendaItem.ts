@@ -4,7 +4,7 @@ import { orientScore } from '@padel/core/domain/matchScore.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import type { CommitmentRow, ScheduleParams } from '../commitments/selectCommitments.ts';
-import { getDeskAmounts } from '../orders/orderState.ts';
+import { getCustomerAmounts } from '../orders/orderState.ts';
 import type { ItemDetails, OwnOrder } from './itemDetails.ts';
 
 type ItemRow = CommitmentRow & { club: Club; details: ItemDetails; ownOrders: OwnOrder[] };
@@ -13,7 +13,7 @@ function sumOwnAmounts({ ownOrders, endsAt }: ItemRow, now: Date) {
   const sums = { priceTetri: 0, dueTetri: 0, overpaidTetri: 0 };
   for (const order of ownOrders) {
     const holdExpiresAt = order.holdExpiresAt ? new Date(order.holdExpiresAt) : null;
-    const amounts = getDeskAmounts(
+    const amounts = getCustomerAmounts(
       { ...order, holdExpiresAt, endsAt, cancellationReason: null },
       now,
     );

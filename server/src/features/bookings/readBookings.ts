@@ -8,15 +8,22 @@ import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, type Club, getCourt } from '../clubs/clubSnapshots.ts';
+import { SHARE_RETURN_SUM } from '../ledger/readLedger.ts';
 import { belongsToUser, filterByPeriod } from '../orders/orderRows.ts';
-import { selectOrderStates, toOrderState } from '../orders/orderState.ts';
+import { getCustomerAmounts, selectOrderStates, toOrderState } from '../orders/orderState.ts';
 import { countRemainingMoves } from './bookingRows.ts';
 
 function selectBookingViews(db: Database) {
   return selectOrderStates(db)
     .innerJoin('bookings', 'bookings.id', 'orders.id')
     .innerJoin('clubs', 'clubs.id', 'orders.clubId')
-    .select(['courtId', 'tournamentId', 'moveCount', 'revision']);
+    .select([
+      'courtId',
+      'tournamentId',
+      'moveCount',
+      'revision',
+      SHARE_RETURN_SUM.as('shareReturnTetri'),
+    ]);
 }
 
 type BookingViewRow = InferResult<ReturnType<typeof selectBookingViews>>[number];
@@ -33,7 +40,9 @@ export function toBooking(
   const { club, courtId, tournamentId } = row;
   return {
     ...toOrderState(row, club, now),
+    ...getCustomerAmounts(row, now),
     club,
+    clubPhotoId: club.photoIds[0] ?? null,
     court: getCourt(club, courtId),
     durationMinutes: getDurationMinutes(row),
     tournamentId,

@@ -1,5 +1,6 @@
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { CHARGE_KINDS } from '@padel/core/domain/billing/ledger.ts';
+import { planReturns } from '@padel/core/domain/billing/payments.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -8,7 +9,8 @@ import type { Database } from '../../database/schema.ts';
 import type { ReservationKind } from '../../database/tables/bookings.ts';
 import { selectStudents } from '../classes/classRows.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
-import { selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
+import { OVERPAID_LEDGER, selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
+import { BOOKING_OCCUPANTS } from '../matches/occupants.ts';
 import { LATEST_PAYMENT } from '../payments/paymentView.ts';
 import { ENTRY_COUNT } from '../tournaments/listTournaments.ts';
 import { toBookingEntry } from './bookingRows.ts';
@@ -28,12 +30,17 @@ const selectBookingsById = prepareQuery(
     selectDeskOrders(db)
       .innerJoin('bookings', 'bookings.id', 'orders.id')
       .select(['bookings.note', 'seriesId', 'tournamentId', LATEST_PAYMENT.as('payment')])
+      .select([BOOKING_OCCUPANTS.as('players'), OVERPAID_LEDGER.as('ledger')])
       .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
 );
 
 async function listBookingOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
   const { rows } = await selectBookingsById(db, { ownerIds });
-  return rows.map((row) => toBookingEntry(row, now));
+  return rows.map((row) => ({
+    ...toBookingEntry(row, now),
+    ...(row.players && { players: row.players }),
+    ...(row.ledger && { pendingReturns: planReturns(row.ledger) }),
+  }));
 }
 
 const selectLessonsById = prepareQuery(

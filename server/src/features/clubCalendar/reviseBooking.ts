@@ -1,5 +1,4 @@
 import { splitAmountDue, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
-import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Transaction } from '../../context.ts';
 import type { Staff } from '../../http/defineRoute.ts';
@@ -53,8 +52,8 @@ export async function reviseBooking(
   const prices = { from: oldBooking.priceTetri, to: newBooking.priceTetri };
   if (prices.from !== prices.to) {
     logOrderEvent(transaction, oldBooking, actorId, { action: 'priceChanged', params: prices });
-    if (getDurationMinutes(oldBooking) === getDurationMinutes(newBooking))
-      await transaction.emitEvent('bookingRepriced', { bookingId: id, actorId });
+    const hasNewTime = !hasSameSpan(oldBooking, { ...newBooking, courtId: oldBooking.courtId });
+    await transaction.emitEvent('bookingRepriced', { bookingId: id, hasNewTime, actorId });
   }
   // Added time below its list price is a reduction, even if the total rises.
   const listCharges = planBookingCharges(club, { ...oldBooking, ...ledger }, newBooking) ?? [];

@@ -10,6 +10,7 @@ import {
   HAS_PENDING_RETURNS,
   isUnpaid,
   PENDING_RETURN_SUM,
+  SHARE_RETURN_SUM,
 } from '../ledger/readLedger.ts';
 import { isPhoneBanned } from './bans.ts';
 import { selectFigures } from './customerFigures.ts';
@@ -40,7 +41,10 @@ export function selectCustomerSummaries(
       sql<boolean>`user_id is not null`.as('isLinked'),
       isPhoneBanned(sql.ref('customers.clubId'), sql.ref('customers.phone')).as('isBanned'),
       sumOrderAmounts(sql`due_tetri`, isUnpaid(now)).as('unpaidTetri'),
-      sumOrderAmounts(PENDING_RETURN_SUM, HAS_PENDING_RETURNS).as('overpaidTetri'),
+      sumOrderAmounts(sql`${PENDING_RETURN_SUM} - ${SHARE_RETURN_SUM}`, sql`due_tetri < 0`).as(
+        'overpaidTetri',
+      ),
+      sumOrderAmounts(SHARE_RETURN_SUM, HAS_PENDING_RETURNS).as('shareReturnTetri'),
       sql<number>`${figures}.visit_count`.as('visitCount'),
       sql<number>`${figures}.no_show_count`.as('noShowCount'),
       sql<string | null>`(select (${figures}.last_visit_at at time zone time_zone)::date

@@ -2,6 +2,7 @@ import type { Transfer } from '@padel/core/contract/orders.ts';
 import type { UserSummary } from '@padel/core/contract/primitives.ts';
 import {
   type ChargeKind,
+  type Ledger,
   type LedgerMethod,
   PRICE_CHARGE_KINDS,
   type Receiver,
@@ -78,6 +79,10 @@ export const LEDGER_SELECTIONS = [
   SHARES.as('shares'),
 ] as const;
 
+/** Null unless the order is overpaid. */
+export const OVERPAID_LEDGER = sql<Ledger | null>`case when orders.due_tetri < 0
+  then json_build_object('charges', ${CHARGES}, 'entries', ${ENTRIES}, 'shares', ${SHARES}) end`;
+
 const selectLedger = prepareQuery((db, bindParameter: ParameterBinder<{ orderId: string }>) =>
   db.selectFrom('orders').select(LEDGER_SELECTIONS).where('id', '=', bindParameter('orderId')),
 );
@@ -143,9 +148,15 @@ export const IS_WRITTEN_OFF = sql<boolean>`${selectChargeSum(['write_off'])} < 0
 export const HAS_PENDING_RETURNS = sql<SqlBool>`(orders.due_tetri < 0
   or orders.id = any(array(select order_id from shares where excess_tetri > 0)))`;
 
+const SHARE_EXCESS_SUM = sql`(select sum(excess_tetri) from shares where order_id = orders.id and excess_tetri > 0)`;
+
 /** The sum of `planReturns`, for an order that matches `HAS_PENDING_RETURNS`. */
-export const PENDING_RETURN_SUM = sql<number>`greatest(-orders.due_tetri,
-  (select sum(excess_tetri) from shares where order_id = orders.id))`;
+export const PENDING_RETURN_SUM = sql<number>`greatest(-orders.due_tetri, ${SHARE_EXCESS_SUM})`;
+
+/** The part of `planReturns` that goes to the holders of shares, and not to the customer. */
+export const SHARE_RETURN_SUM = sql<number>`greatest(0, ${SHARE_EXCESS_SUM},
+  case when orders.due_tetri < 0 then -orders.due_tetri - (
+    select coalesce(sum(amount_tetri), 0) from ledger_entries where order_id = orders.id and share_id is null) end)`;
 
 /** A cancelled order has left the calendar, so this is how staff find a fee to waive. */
 export function isRecentLateCancellation(now: Date | Expression<Date>): RawBuilder<SqlBool> {

@@ -120,12 +120,15 @@ async function getSeatShare({ db }: Transaction, bookingId: string, { seatCount 
   return computeSeatShare(computeBalance(await getLedger(db, bookingId)).priceTetri, seatCount);
 }
 
+/** Before the start, the notification of a new time has already named the share. */
 export async function announceSeatShare(
   transaction: Transaction,
-  { bookingId, actorId }: DomainEvents['bookingRepriced'],
+  { bookingId, hasNewTime, actorId }: DomainEvents['bookingRepriced'],
 ): Promise<void> {
+  const { db, now } = transaction;
   const match = await lockDependentMatch(transaction, bookingId);
-  if (!match || !isMatchUpcoming(match, transaction.now)) return;
+  if (!match || (hasNewTime && isMatchUpcoming(match, now))) return;
+  if ((await getOrderRow(db, bookingId)).endsAt <= now) return;
   await notifyParticipants(transaction, match, {
     type: 'matches.shareChanged',
     actorId,
@@ -144,11 +147,11 @@ export async function moveMatchOfBooking(
   const club = await getClub(transaction.db, match.clubId);
   const type =
     startsAt.getTime() === match.startsAt.getTime() ? 'matches.courtChanged' : 'matches.moved';
-  const isMovedByBooker = actorId === match.organiserId;
+  const allowsFreeLeave = actorId === match.organiserId || type === 'matches.moved';
   const hasNewDuration = getDurationMinutes(match) !== getDurationMinutes({ startsAt, endsAt });
   const shareTetri = await getSeatShare(transaction, bookingId, match);
   const params = {
-    ...(isMovedByBooker
+    ...(allowsFreeLeave
       ? { movedShareTetri: shareTetri }
       : hasNewDuration && { newShareTetri: shareTetri }),
     courtName: getCourt(club, courtId).name,
@@ -160,5 +163,5 @@ export async function moveMatchOfBooking(
     { startsAt, endsAt },
     { type, actorId, params, informedUserId: match.organiserId },
   );
-  if (isMovedByBooker || type === 'matches.moved') await grantFreeLeave(transaction, match.id);
+  if (allowsFreeLeave) await grantFreeLeave(transaction, match.id);
 }

@@ -10,3 +10,7 @@ export const OCCUPANTS = sql<Occupant[]>`to_json(array(
     'displayName', coalesce(guest_name, display_name), 'photoId', photo_id)
   from match_seats left join users on users.id = user_id
   where match_id = matches.id order by seat_index))`;
+
+/** `OCCUPANTS` of the match of the `orders` row in scope, or null if it has none. */
+export const BOOKING_OCCUPANTS = sql<Occupant[] | null>`(
+  select ${OCCUPANTS} from matches where booking_id = orders.id and matches.status <> 'cancelled')`;

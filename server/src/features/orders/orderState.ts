@@ -24,13 +24,18 @@ export function selectOrderStates(db: Database) {
   ]);
 }
 
+type PricedOrder = StoredOrderState & { priceTetri: number; dueTetri: number };
+
 /** Returns the amounts for the desk, without the price of a card hold or of an expired request. */
-export function getDeskAmounts(
-  order: StoredOrderState & { priceTetri: number; dueTetri: number },
-  now: Date,
-) {
+export function getDeskAmounts(order: PricedOrder, now: Date) {
   const isCharged = order.status !== 'held' && !findExpiryReason(order, now);
   return splitAmountDue(order.dueTetri - (isCharged ? 0 : order.priceTetri));
+}
+
+/** Like `getDeskAmounts`, but `overpaidTetri` is only what goes back to the customer. */
+export function getCustomerAmounts(order: PricedOrder & { shareReturnTetri: number }, now: Date) {
+  const { dueTetri, overpaidTetri } = getDeskAmounts(order, now);
+  return { dueTetri, overpaidTetri: Math.max(0, overpaidTetri - order.shareReturnTetri) };
 }
 
 export function toOrderState(

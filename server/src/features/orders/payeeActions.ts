@@ -32,7 +32,7 @@ import { logReduction } from './orderEvents.ts';
 import { getOrderRow, isPayableTo, lockOrder, publishOrderUpdate } from './orderRows.ts';
 import { getOrder } from './readOrders.ts';
 import { takeShare } from './shares/sharePayments.ts';
-import { announceShareReturns, refundShares } from './shares/shareReturns.ts';
+import { announceShareReturns, notifyAboutShare, refundShares } from './shares/shareReturns.ts';
 
 // What the club's staff and the coach do with an order's money. The same rules apply to both.
 
@@ -111,19 +111,15 @@ export async function correctTransfer(
   correction: TransferCorrection,
 ): Promise<void> {
   await reverseTransfer(transaction, order, { ...correction, receivedBy: payee }, actorId);
-  await notifyCustomer(transaction, order, {
-    type: 'bookings.paymentCorrected',
-    subject: `payments:${order.id}`,
-    actorId,
-  });
+  const ledger = await getLedger(transaction.db, order.id);
+  const entry = ledger.entries.find(({ transferId }) => transferId === correction.transferId);
+  const holder = ledger.shares.find(({ id }) => id === entry?.shareId);
+  const message = { type: 'bookings.paymentCorrected', actorId } as const;
+  await notifyCustomer(transaction, order, { ...message, subject: `payments:${order.id}` });
+  if (holder) await notifyAboutShare(transaction, order, holder, message);
   if (order.chargesLateCancellations) return;
   const feeKind = order.status === 'cancelled' ? 'cancellation_fee' : 'no_show_fee';
-  await addCharges(
-    transaction,
-    order,
-    planFeeReductions(await getLedger(transaction.db, order.id), feeKind),
-    actorId,
-  );
+  await addCharges(transaction, order, planFeeReductions(ledger, feeKind), actorId);
 }
 
 export async function waiveFee(

@@ -1,6 +1,5 @@
-import type { ClassStudent } from '@padel/core/contract/classes.ts';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../ui/Avatar';
+import { Avatar, type Person } from '../../../ui/Avatar';
 import { Row } from '../../../ui/layout/Layout';
 import { useColors } from '../../../ui/theme';
 
@@ -8,8 +7,8 @@ export const AVATAR_ROW_HEIGHT = 24;
 
 const AVATAR_SIZE = 22;
 
-/** Decorative: the entry's text has the number of people. */
-export function EntryAvatars({ people }: { people: readonly ClassStudent[] }) {
+/** Decorative: the entry's panel names them. */
+export function EntryAvatars({ people }: { people: readonly Person[] }) {
   const { surface: borderColor } = useColors();
   return (
     <Row aria-hidden gap={0} align="flex-end" style={{ height: AVATAR_ROW_HEIGHT }}>

@@ -30,6 +30,11 @@ const STATUS_ICONS: Partial<Record<Tone, IconComponent>> = {
   danger: TriangleAlert,
 };
 
+function listPeople(entry: CalendarEntry) {
+  if (entry.kind === 'block') return [];
+  return (entry.kind === 'booking' ? entry.players : entry.students) ?? [];
+}
+
 type EntryCardProps = Grid & {
   entry: CalendarEntry;
   nowMs: number;
@@ -72,10 +77,13 @@ export function EntryCard({
   const lines = [title, hasTime ? timeRange : '', ...details].filter(Boolean);
   const iconByLine = new Map([[status, STATUS_ICONS[tone]]]);
   if (isClass) iconByLine.set(note, GraduationCap);
+  const people = listPeople(entry);
+  const freeHeight = textHeight - lines.length * LINE_HEIGHT;
+  const hasAvatars = people.length > 0 && (isClass || hasTime) && freeHeight >= AVATAR_ROW_HEIGHT;
+  const spareHeight = freeHeight - (hasAvatars ? AVATAR_ROW_HEIGHT : 0);
   // The status, and then the title, may take a second line where the entry is tall enough.
-  const wrappedLines = [status, title].slice(0, Math.max(0, lineCount - lines.length));
-  const hasAvatars = isClass && textHeight >= lines.length * LINE_HEIGHT + AVATAR_ROW_HEIGHT;
-  const maxTextOffset = textHeight - (lines.length + wrappedLines.length) * LINE_HEIGHT;
+  const wrappedLines = [status, title].slice(0, Math.max(0, Math.floor(spareHeight / LINE_HEIGHT)));
+  const maxTextOffset = spareHeight - wrappedLines.length * LINE_HEIGHT;
   const translateY =
     frame.height < MIN_STICKY_ROW_COUNT * cellSize.height
       ? 0
@@ -110,7 +118,7 @@ export function EntryCard({
               icon={hasTime ? iconByLine.get(line) : undefined}
             />
           ))}
-          {hasAvatars && <EntryAvatars people={entry.students ?? []} />}
+          {hasAvatars && <EntryAvatars people={people} />}
         </Animated.View>
         {debt ? (
           <View

@@ -1,5 +1,6 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
 import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import { joinDetails } from '@padel/core/i18n/format.ts';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useClubOrders } from '../../../api/useClubOrders';
@@ -16,6 +17,7 @@ type CustomerOverpaymentProps = {
 export function CustomerOverpayment({ clubId, customer, onOpenOrder }: CustomerOverpaymentProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
+  const { overpaidTetri, shareReturnTetri } = customer;
   const order = useClubOrders(clubId, {
     customerId: customer.id,
     balanceStatus: 'overpaid',
@@ -27,7 +29,10 @@ export function CustomerOverpayment({ clubId, customer, onOpenOrder }: CustomerO
         icon={Undo2}
         color="warning"
         isStrong
-        label={`${t('customers.filters.overpaid')}: ${formatPrice(customer.overpaidTetri)}`}
+        label={joinDetails(
+          overpaidTetri > 0 && `${t('customers.filters.overpaid')}: ${formatPrice(overpaidTetri)}`,
+          shareReturnTetri > 0 && t('shares.desk.toReturn', { amountTetri: shareReturnTetri }),
+        )}
         onPress={order && (() => onOpenOrder(order))}
       />
     </ListCard>

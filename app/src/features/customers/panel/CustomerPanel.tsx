@@ -112,7 +112,7 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
       <CustomerFigures customer={customer} />
       <StaffNote note={note} />
       {unpaidTetri > 0 && <CustomerDebt clubId={clubId} customer={customer} />}
-      {overpaidTetri > 0 && (
+      {overpaidTetri + customer.shareReturnTetri > 0 && (
         <CustomerOverpayment clubId={clubId} customer={customer} onOpenOrder={onOpenOrder} />
       )}
       {customer.needsLinkConfirmation && (

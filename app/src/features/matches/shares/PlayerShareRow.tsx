@@ -51,7 +51,7 @@ export function PlayerShareRow({
   const styles = useStyles();
   const isCompact = useIsCompact();
   const isOwn = useUserId() === share.userId;
-  const { status, seatIndex, amountTetri, paidTetri, unpaidTetri, isPaidDirectly } = share;
+  const { seatIndex, amountTetri, paidTetri, unpaidTetri, isPaidDirectly } = share;
   const row = {
     ...describeShare(t, order, share),
     leading: <Avatar user={share} size={SHARE_AVATAR_SIZE} />,
@@ -70,7 +70,7 @@ export function PlayerShareRow({
       </>
     );
   }
-  if (status !== 'active') return <ShareRow {...row} amountTetri={paidTetri} />;
+  if (seatIndex === null) return <ShareRow {...row} amountTetri={paidTetri} />;
   if (unpaidTetri > 0) return <ShareRow {...row} />;
   return (
     <ShareRow

@@ -89,6 +89,8 @@ function PlayerRow({ order, selection, share }: DeskPayersProps & { share: Named
       <PayerRow
         {...describeShare(t, order, share)}
         {...(payer && { status: t('shares.desk.dueShare') })}
+        {...(!payer &&
+          share.unpaidTetri > 0 && { status: t('shares.desk.dueFromBooker'), color: 'textMuted' })}
         {...(isCovered && { status: t('shares.desk.covered'), color: 'textMuted' })}
         leading={<Avatar user={share} size={SHARE_AVATAR_SIZE} />}
         name={share.name}

@@ -44,8 +44,9 @@ export function describePaidAmount(
 export function describeShare(t: TFunction, order: Order, share: Share): ShareStatusText {
   const returns = listShareReturns(order, share);
   if (returns.length > 0) return { status: describeReturns(t, returns), color: 'warning' };
+  if (share.seatIndex === null && share.paidTetri === 0)
+    return { status: t('shares.returned'), color: 'textMuted' };
   if (share.status === 'retained') return { status: t('shares.retained'), color: 'textMuted' };
-  if (share.status === 'released') return { status: t('shares.returned'), color: 'textMuted' };
   if (share.isPaidDirectly) return { status: t('shares.paidDirectly'), color: 'success' };
   if (share.unpaidTetri > 0)
     return { status: t('shares.unpaid', { amountTetri: share.unpaidTetri }), color: 'warning' };
