@@ -1,14 +1,9 @@
 import { expect } from '@playwright/test';
 import { createCreditCustomer } from '../../server/test/support/credit.ts';
-import { readRecords, sumColumn } from '../../server/test/support/workbooks.ts';
+import { sumColumn } from '../../server/test/support/workbooks.ts';
 import { chooseOption, clickButton, expectText, getText } from '../support/actions.ts';
+import { downloadRecords } from '../support/deskActions.ts';
 import { test } from '../support/fixtures.ts';
-
-async function downloadRecords(page) {
-  const download = page.waitForEvent('download');
-  await clickButton(page, 'Download XLSX');
-  return readRecords(await (await download).path());
-}
 
 test("compares a month's first days, exports the whole month, and opens the customers with credit", async ({
   scenario,

@@ -1,3 +1,6 @@
+import { readRecords } from '../../server/test/support/workbooks.ts';
+import { clickButton } from './actions.ts';
+
 export const DESKTOP_VIEWPORT = { width: 1360, height: 900 };
 
 export const buildConsolePath = (club, query = {}) =>
@@ -12,3 +15,9 @@ export const getEntry = (scope, name) => scope.getByRole('button', { name });
 export const getPanel = (page) => page.getByRole('complementary');
 export const getOrderLines = (page) => page.getByRole('group', { name: 'Charges and payments' });
 export const getFilter = (page, name) => page.getByRole('radio', { name });
+
+export async function downloadRecords(page, sheetName?) {
+  const download = page.waitForEvent('download');
+  await clickButton(page, 'Download XLSX');
+  return readRecords(await (await download).path(), sheetName);
+}

@@ -1,8 +1,9 @@
 import readXlsxFile from 'read-excel-file/node';
 
-/** Returns the rows of the first sheet as objects by header. `file` is a path or a buffer. */
-export async function readRecords(file) {
-  const [headers, ...rows] = (await readXlsxFile(file))[0].data;
+/** Returns the rows of `sheetName`, by default the first sheet, as objects by header. `file` is a path or a buffer. */
+export async function readRecords(file, sheetName?) {
+  const sheets = await readXlsxFile(file);
+  const [headers, ...rows] = sheets.find(({ sheet }) => !sheetName || sheet === sheetName).data;
   return rows.map((cells) =>
     Object.fromEntries(headers.map((header, index) => [header, cells[index]])),
   );
