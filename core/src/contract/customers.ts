@@ -83,6 +83,8 @@ export const customerRoutes = {
     response: type({
       customerCount: 'number',
       absentCount: 'number',
+      /** Includes the banned numbers that no record has, which the list omits. */
+      banCount: 'number',
       /** Counts the orders that `isCancelledLate` lists. */
       lateCancellationCount: 'number',
       /** These four include the students whose lessons a coach entered, who have no record at the club. */

@@ -64,17 +64,54 @@ test("keeps the list and its totals equal to each customer's page through a no-s
   });
 });
 
-test('includes a change that commits while two refreshes wait for the record', async ({
+test('reads without waiting for a locked record, and refreshes that one afterwards', async ({
   scenario,
 }) => {
   const { desk } = await createFrontDesk(scenario);
-  const { id, customerId } = await desk.createBooking({ date: TODAY, startTime: '09:30' });
+  const { customerId } = await desk.createBooking({ ...DATO, date: TODAY, startTime: '08:00' });
+  await desk.createBooking({ ...ZURA, date: TODAY, startTime: '09:00' });
   const lock = await scenario.acquireRowLock('customers', customerId);
-  const reads = Promise.all([desk.searchCustomers(), desk.getCustomerTotals()]);
+  expect(await desk.searchCustomers()).toMatchObject([{ visitCount: 1 }, { visitCount: 0 }]);
+  await lock.releaseLock();
+  expect(await desk.searchCustomers()).toMatchObject([{ visitCount: 1 }, { visitCount: 1 }]);
+});
+
+test('counts a record once, with a change that commits during two overlapping refreshes', async ({
+  scenario,
+}) => {
+  const { desk } = await createFrontDesk(scenario);
+  const { id } = await desk.createBooking({ date: TODAY, startTime: '09:30' });
+  const lock = await scenario.acquireTableLock('customer_counts');
+  const reads = Promise.all([desk.getCustomerTotals(), desk.getCustomerTotals()]);
   await lock.waitForBlockedTransactions(2);
   await desk.setNoShow(id, { isNoShow: true });
   await lock.releaseLock();
-  expect(await reads).toMatchObject([[{ visitCount: 0, noShowCount: 1 }], { customerCount: 1 }]);
+  expect(await reads).toMatchObject([{ customerCount: 1 }, { customerCount: 1 }]);
+  expect(await desk.searchCustomers()).toMatchObject([{ visitCount: 0, noShowCount: 1 }]);
+});
+
+test('keeps one refresh per record with a coming order, and one count for all absent records', async ({
+  scenario,
+  server,
+}) => {
+  const { club, desk } = await createFrontDesk(scenario);
+  const { customerId } = await desk.createBooking({ ...DATO, date: '2027-01-04', weekCount: 3 });
+  await desk.createBooking({ ...ZURA, date: '2027-01-05' });
+  const { customerId: duplicateId } = await desk.createBooking({ weekCount: 3 });
+  await desk.mergeCustomers(customerId, { duplicateId });
+  await scenario.runJobs();
+  const listRows = (table) => server.context.db.selectFrom(table).selectAll().where('ownerId', '=', club.id).execute();
+  expect(await listRows('customerRefreshes')).toMatchObject([{ customerId }]);
+  expect(await listRows('customerCounts')).toMatchObject([{ customerCount: 2 }]);
+});
+
+test('counts a ban also after its record has got another number', async ({ scenario }) => {
+  const { desk } = await createFrontDesk(scenario);
+  const { customerId } = await desk.createBooking(DATO);
+  await desk.updateCustomer(customerId, { isBanned: true });
+  await desk.updateCustomer(customerId, { phone: ZURA.customerPhone });
+  expect(await listNames(desk, 'banned')).toEqual([]);
+  expect((await desk.getCustomerTotals()).banCount).toBe(1);
 });
 
 test('lists a buyer of credit under withCredit, with no visit', async ({ scenario }) => {

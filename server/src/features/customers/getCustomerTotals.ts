@@ -29,6 +29,7 @@ const selectTotals = prepareQuery(
       ${fromOrders(HAS_PENDING_RETURNS)}) as owed,
     (select count(*) as with_credit_count, coalesce(sum(credit_tetri), 0) as credit_tetri
       from customers where owner_id = ${clubId} and credit_tetri > 0) as with_credit,
+    (select count(*) as ban_count from club_bans where club_id = ${clubId}) as banned,
     (select count(*) as late_cancellation_count ${fromOrders(isRecentLateCancellation(now))}) as cancelled_late`;
     return { compile: () => query.compile(db) };
   },
