@@ -10,7 +10,7 @@ import {
   getButton,
   getDialog,
 } from '../support/actions.ts';
-import { buildBookingPath, DESKTOP_VIEWPORT } from '../support/deskActions.ts';
+import { buildBookingPath, buildCustomersPath, DESKTOP_VIEWPORT } from '../support/deskActions.ts';
 import { test } from '../support/fixtures.ts';
 
 test('sells a pack, spends it at the desk, and in the app once the link is confirmed', async ({
@@ -47,4 +47,19 @@ test('sells a pack, spends it at the desk, and in the app once the link is confi
   await expectText(page, 'Paid from credit');
   await page.goto('/profile');
   await expectText(page, '410 ₾');
+});
+
+test('lets a manager give credit to a customer who has never had any', async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager, desk } = await createFrontDesk(scenario);
+  await desk.createCreditPackage();
+  const { customerId } = await desk.createBooking();
+  const page = await openApp(buildCustomersPath(club, { customerId }), { user: manager });
+  await clickButton(page, 'Correct');
+  await fillField(page, 'Correct balance, ₾', '30');
+  await fillField(page, 'Reason', 'Prize');
+  await clickButton(page, 'Set the credit to 30 ₾');
+  await expect(page.getByRole('group', { name: 'Credit' })).toContainText(/Prize\+30\s₾/);
 });

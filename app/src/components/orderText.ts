@@ -4,7 +4,10 @@ import { isCancellationFree } from '@padel/core/domain/cancellation.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { TFunction } from 'i18next';
 
-export function formatProductLine({ name, quantity }: ProductLine): string {
+export function formatProductLine({
+  name,
+  quantity,
+}: Pick<ProductLine, 'name' | 'quantity'>): string {
   return quantity > 1 ? `${name} ×\u00A0${quantity}` : name;
 }
 

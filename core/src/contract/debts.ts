@@ -17,6 +17,7 @@ const MoneyLine = type({
   charge: type({
     kind: type.enumerated(...CHARGE_KINDS, 'no_show'),
     productName: 'string | null',
+    quantity: 'number | null',
   }).or('null'),
   transfer: type({
     kind: "'payment' | 'return' | 'reversal'",
@@ -31,7 +32,7 @@ export type MoneyLine = typeof MoneyLine.infer;
 export const debtRoutes = {
   'GET /clubs/:clubId/customers/:customerId/money-lines': {
     summary:
-      "The charges and transfers of the customer's orders, newest first, and the sum of each",
+      "The charges and transfers of the customer's orders except credit purchases, newest first, and the sum of each",
     query: PageQuery,
     response: definePage(MoneyLine).merge({ chargedTetri: 'number', paidTetri: 'number' }),
   },

@@ -243,6 +243,8 @@ const OrderQuery = PageQuery.merge({
   /** Only sales and credit purchases or, if false, none of them. */
   'isSale?': QueryBoolean,
   'customerId?': Id,
+  /** If false, the earliest start comes first. */
+  'hasEnded?': QueryBoolean,
   /** Only the lessons that a coach entered, whose customer is a record of the coach. */
   'isCoachCustomer?': QueryBoolean,
 });
@@ -308,7 +310,7 @@ export const orderRoutes = {
     response: Order,
   },
   'DELETE /clubs/:clubId/orders/:orderId/write-off': {
-    summary: 'Makes the amount that was written off due again',
+    summary: 'Makes the amount that the club wrote off due again',
     response: Order,
   },
   'GET /me/coach/orders': {
@@ -324,6 +326,15 @@ export const orderRoutes = {
   },
   'PUT /me/coach/orders/:orderId/fee-waiver': {
     summary: "Waives the coach's fee for a late cancellation or a no-show",
+    response: Order,
+  },
+  'PUT /me/coach/orders/:orderId/write-off': {
+    summary:
+      "Writes off the coach's part of the amount due, if the order has ended or is cancelled",
+    response: Order,
+  },
+  'DELETE /me/coach/orders/:orderId/write-off': {
+    summary: 'Makes the amount that the coach wrote off due again',
     response: Order,
   },
 } as const satisfies RouteTable;

@@ -89,7 +89,11 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
     priority: 'low',
     supersedes: ['bookings.writeOffReversed'],
   },
-  'bookings.writeOffReversed': { ...EDIT, supersedes: ['bookings.debtWrittenOff'] },
+  'bookings.coachDebtWrittenOff': { ...EDIT, supersedes: ['bookings.writeOffReversed'] },
+  'bookings.writeOffReversed': {
+    ...EDIT,
+    supersedes: ['bookings.debtWrittenOff', 'bookings.coachDebtWrittenOff'],
+  },
   'bookings.clubAddressChanged': EDIT,
   'bookings.feeWaived': ESSENTIAL,
   'bookings.feeWaivedWithRefund': ESSENTIAL,

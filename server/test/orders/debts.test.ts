@@ -154,7 +154,7 @@ test('after a write-off, refuses a desk payment and refunds a checkout that was 
   expect(await desk.getOrder(id)).toMatchObject({ dueTetri: 0, refunds: [{ amountTetri: 3000 }] });
 });
 
-test("leaves a coach's part of a lesson unpaid, and says so first", async ({
+test('lets the club and the coach each write off and restore only their part of an ended lesson', async ({
   scenario,
   server,
   clock,
@@ -162,6 +162,9 @@ test("leaves a coach's part of a lesson unpaid, and says so first", async ({
   const { club, desk, player } = await createFrontDesk(scenario);
   const coach = await createCoach(server, scenario, { clubs: [club] });
   const { id, endsAt } = await bookLesson(player, coach.buildLesson());
+  const changeCoachWriteOff = (method) =>
+    coach.callApi(`${method} /me/coach/orders/:orderId/write-off`, { params: { orderId: id } });
+  expect((await changeCoachWriteOff('PUT')).dueTetri).toBe(13_000);
   clock.setTime(endsAt);
   const { customerId } = await desk.getOrder(id);
   expect(
@@ -171,5 +174,11 @@ test("leaves a coach's part of a lesson unpaid, and says so first", async ({
     { type: 'coachDebtKept', params: { amountTetri: 8000 } },
   ]);
   await desk.writeOffDebts({ customerId });
-  expect((await desk.getOrder(id)).dueTetri).toBe(8000);
+  expect((await changeCoachWriteOff('DELETE')).dueTetri).toBe(8000);
+
+  await changeCoachWriteOff('PUT');
+  expect((await desk.getCustomerTotals()).owingCount).toBe(0);
+  expect((await player.listNotifications())[0].title).toBe('Your coach wrote off 80\u00A0₾');
+  expect((await desk.reverseWriteOff(id)).dueTetri).toBe(5000);
+  expect((await changeCoachWriteOff('DELETE')).dueTetri).toBe(13_000);
 });

@@ -73,6 +73,14 @@ export default {
     allowedCallers: OWNER,
     prepareInput: prepareTaughtOrder({ amountTetri: 1000 }),
   },
+  'PUT /me/coach/orders/:orderId/write-off': {
+    allowedCallers: OWNER,
+    prepareInput: prepareTaughtOrder(),
+  },
+  'DELETE /me/coach/orders/:orderId/write-off': {
+    allowedCallers: OWNER,
+    prepareInput: prepareTaughtOrder(),
+  },
   'PUT /me/coach/orders/:orderId/fee-waiver': {
     allowedCallers: OWNER,
     prepareInput: prepareTaughtOrder(),

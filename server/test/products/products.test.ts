@@ -142,3 +142,12 @@ test('sells from credit, and returns it when the sale is cancelled', async ({ sc
   expect(await desk.cancelSale(id)).toMatchObject({ status: 'cancelled', dueTetri: 0 });
   expect(await getCredit()).toBe(10_000);
 });
+
+test("keeps a customer's name in a merge into the record of a nameless sale", async ({
+  scenario,
+}) => {
+  const { desk } = await createFrontDesk(scenario);
+  const { customerId } = await desk.sellProducts(buildSale((await desk.createProduct()).id));
+  const { customerId: duplicateId } = await desk.createBooking({ customerName: 'Dato' });
+  expect((await desk.mergeCustomers(customerId, { duplicateId })).name).toBe('Dato');
+});

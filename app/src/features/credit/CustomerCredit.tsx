@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useClubPermissions } from '../../api/useClubPermissions';
+import { useOfferings } from '../../api/useOfferings';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { QueryView } from '../../ui/feedback/QueryView';
@@ -76,7 +77,9 @@ export function CustomerCredit({ clubId, customer, onOpenOrder }: CustomerProps 
     params: { clubId, customerId: customer.id },
     query: { limit: PAGE_SIZE },
   });
-  if (customer.creditTetri === 0 && !query.data?.items.length) return null;
+  const isCreditSold = Boolean(useOfferings(clubId).data?.creditPackages.length);
+  const hasHistory = customer.creditTetri > 0 || Boolean(query.data?.items.length);
+  if (!hasHistory && !(isCreditSold && hasPermission('correctCredit'))) return null;
   return (
     <Section
       title={t('credit.title')}
@@ -90,14 +93,18 @@ export function CustomerCredit({ clubId, customer, onOpenOrder }: CustomerProps 
       }
     >
       <QueryView query={query} cardCount={1}>
-        {({ items }) => (
-          <ListCard role="group" aria-label={t('credit.title')}>
-            {items.map((entry) => (
-              <CreditEntryRow key={entry.id} entry={entry} onOpenOrder={onOpenOrder} />
-            ))}
-            <ShowMoreButton query={query} />
-          </ListCard>
-        )}
+        {({ items }) =>
+          items.length === 0 ? (
+            <Text color="textMuted">{t('credit.none')}</Text>
+          ) : (
+            <ListCard role="group" aria-label={t('credit.title')}>
+              {items.map((entry) => (
+                <CreditEntryRow key={entry.id} entry={entry} onOpenOrder={onOpenOrder} />
+              ))}
+              <ShowMoreButton query={query} />
+            </ListCard>
+          )
+        }
       </QueryView>
       {isCorrecting && (
         <CorrectCreditSheet

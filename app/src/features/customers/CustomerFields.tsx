@@ -2,6 +2,7 @@ import { formatPhone } from '@padel/core/i18n/format.ts';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInputProps, View } from 'react-native';
+import { formatCustomerName } from '../../components/customerText';
 import type { BoundField } from '../../ui/fields/Field';
 import { FieldPair } from '../../ui/fields/FieldPair';
 import { TextField } from '../../ui/fields/TextField';
@@ -9,7 +10,11 @@ import { Stack } from '../../ui/layout/Layout';
 import { ListCard } from '../../ui/layout/List';
 import { useIsWide } from '../../ui/theme';
 import { CustomerRow, NewCustomerRow } from './CustomerRows';
-import { type Suggestion, useCustomerSuggestions } from './useCustomerSuggestions';
+import {
+  type Suggestion,
+  useCustomerByPhone,
+  useCustomerSuggestions,
+} from './useCustomerSuggestions';
 
 export const EMPTY_CUSTOMER_VALUES = {
   customerId: undefined as string | undefined,
@@ -65,6 +70,7 @@ export function CustomerFields({
   const [highlightedIndex, setHighlightedIndex] = useState(0);
   const typedText = searchedField && !values.customerId ? values[searchedField].trim() : '';
   const { suggestions, isLoading } = useCustomerSuggestions(clubId, typedText);
+  const phoneCustomer = useCustomerByPhone(clubId, values);
   const pickCustomer = (customer: Suggestion) => updateValues(toCustomerValues(customer));
 
   // Enter waits for the suggestions, or a fast typist would book a new customer named "gio".
@@ -124,10 +130,12 @@ export function CustomerFields({
           />
         ))}
       </View>
-      <NewCustomerRow
-        isHighlighted={highlightedIndex >= suggestions.length}
-        onPress={() => setSearchedField(undefined)}
-      />
+      {!phoneCustomer && (
+        <NewCustomerRow
+          isHighlighted={highlightedIndex >= suggestions.length}
+          onPress={() => setSearchedField(undefined)}
+        />
+      )}
     </ListCard>
   );
   // On a phone the keyboard would cover a list below both fields.
@@ -148,7 +156,11 @@ export function CustomerFields({
         <TextField
           {...bindInput('customerPhone')}
           label={t('calendar.optionalPhone')}
-          hint={phoneHint}
+          hint={
+            phoneCustomer
+              ? t('customers.phoneOwner', { name: formatCustomerName(t, phoneCustomer) })
+              : phoneHint
+          }
           inputMode="tel"
         />
       </FieldPair>

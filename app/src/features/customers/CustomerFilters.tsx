@@ -1,8 +1,6 @@
 import { ABSENCE_DAYS, type CustomerFilter } from '@padel/core/domain/customers.ts';
-import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { Icon } from '../../ui/Icon';
 import { Row, ScrollRow } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { type ColorName, createStyles, RADIUS, useIsWide } from '../../ui/theme';
@@ -50,7 +48,10 @@ export function CustomerFilters({ clubId, value, onChange }: CustomerFiltersProp
       filter: 'cancelledLate',
       text: totals?.lateCancellationCount,
     },
-    { filter: 'banned' },
+    (Boolean(totals?.banCount) || value === 'banned') && {
+      filter: 'banned',
+      text: totals?.banCount,
+    },
   ];
   const group = {
     role: 'radiogroup',
@@ -69,13 +70,9 @@ export function CustomerFilters({ clubId, value, onChange }: CustomerFiltersProp
             {t(`customers.filters.${filter}`, { dayCount: ABSENCE_DAYS })}
             {customerCount ? ` · ${customerCount}` : null}
           </Text>
-          {filter === 'banned' ? (
-            <Icon icon={Ban} color="textMuted" size={22} />
-          ) : (
-            <Text variant="title" color={color}>
-              {text}
-            </Text>
-          )}
+          <Text variant="title" color={color}>
+            {text}
+          </Text>
         </Touchable>
       )),
   } as const;

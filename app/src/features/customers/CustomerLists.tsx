@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type ListQuery, type Page, useApiList } from '../../api/useApiList';
 import { useClubOrders } from '../../api/useClubOrders';
+import { Notice } from '../../ui/feedback/Notice';
 import { QueryPlaceholder } from '../../ui/feedback/QueryView';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { Section } from '../../ui/layout/Layout';
@@ -166,6 +167,7 @@ export function FilteredCustomers({
   return (
     <>
       <CustomerList {...list} isEmptyStateHidden={hasLessons} />
+      {list.filter === 'banned' && <Notice message={t('customers.unlistedBans')} />}
       {hasLessons && (
         <Section title={t('customers.coachStudents')}>
           <OrderList {...orderList} query={lessons} />

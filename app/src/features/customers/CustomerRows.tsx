@@ -192,11 +192,12 @@ export function CustomerRow({ customer, isInTable, isCompact, ...row }: Customer
     discountPercent > 0 && `−${discountPercent}%`,
     isBanned && t('customers.banned'),
   );
-  const visitLine = joinDetails(
+  const visitDetails = [
     lastVisitDate && formatDate(lastVisitDate, 'shortDayMonth'),
     visitCount > 0 && t('customers.visitCount', { count: visitCount }),
     noShowCount > 0 && t('customers.noShowCount', { count: noShowCount }),
-  );
+  ];
+  const visitLine = joinDetails(...visitDetails.map((text) => text && text.replace(' ', '\u00A0')));
   return (
     <ContactRow
       {...row}

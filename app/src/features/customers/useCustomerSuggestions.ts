@@ -1,5 +1,6 @@
 import type { CustomerSummary } from '@padel/core/contract/customers.ts';
 import { MIN_SUGGESTION_LENGTH } from '@padel/core/domain/customers.ts';
+import { isSamePhone } from '@padel/core/domain/phones.ts';
 import { useState } from 'react';
 import { useApiList } from '../../api/useApiList';
 import { useDebouncedValue } from '../../ui/fields/useDebouncedValue';
@@ -32,4 +33,13 @@ export function useCustomerSuggestions(clubId: string | undefined, typedText: st
   const isEnabled = typedText.length >= MIN_SUGGESTION_LENGTH;
   const suggestions: readonly Suggestion[] = (isEnabled && page?.items) || [];
   return { suggestions, isLoading: isEnabled && (isFetching || text !== typedText) };
+}
+
+/** Returns the record with the typed number. It gets the order even though it was not picked. */
+export function useCustomerByPhone(
+  clubId: string | undefined,
+  { customerId, customerPhone }: { customerId: string | undefined; customerPhone: string },
+): Suggestion | undefined {
+  const { suggestions } = useCustomerSuggestions(clubId, customerId ? '' : customerPhone.trim());
+  return suggestions.find(({ phone }) => isSamePhone(customerPhone, phone));
 }

@@ -5,6 +5,7 @@ export default {
     ownHint: 'Pays for courts and products here',
     ownUnconfirmed: 'To spend it in the app, ask the club to confirm your account',
     balance: '{{creditTetri, price}} credit',
+    none: 'No credit.',
     available: 'You have {{creditTetri, price}}',
     tooLow: 'You have {{creditTetri, price}}. Book first, then pay that part from it.',
     pay: 'Pay {{amountTetri, price}} from credit',

@@ -11,11 +11,12 @@ export default {
     order_has_payments:
       "This booking has payments, so it can't go to another customer. Edit or merge the customer instead.",
     nothing_to_write_off:
-      "The club is owed nothing here. A coach's part of a lesson can't be written off.",
+      'The club is owed nothing here. Only the coach can write off their part of a lesson.',
   },
   effects: {
     debtsWrittenOff:
       'Writes off {{amountTetri, price}}. Bookings: {{orderCount}}, customers: {{customerCount}}',
+    coachDebtWrittenOff: 'Writes off {{amountTetri, price}}',
     coachDebtKept: "The coaches' {{amountTetri, price}} stays unpaid",
   },
   messages: {
@@ -23,6 +24,10 @@ export default {
       debtWrittenOff: {
         title: "You don't need to pay {{amountTetri, price}}",
         body: '{{clubName}} no longer asks for it, for games up to {{startsAt, date}}.',
+      },
+      coachDebtWrittenOff: {
+        title: 'Your coach wrote off {{amountTetri, price}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       writeOffReversed: {
         title: '{{amountTetri, price}} is due again',
@@ -49,6 +54,9 @@ export default {
     writeOffTitle: 'Write off the debt: {{name}}',
     writeOffHint:
       "The club stops asking for this money, and it doesn't count as revenue. You can undo it on each booking.",
+    writeOffCoachPart: 'Write off your part',
+    coachWriteOffHint:
+      'The student no longer owes it, and you can undo this. Only the club can write off its court.',
     writeOffOld: 'Write off old debts',
     beforeDate: 'Games before',
     reverseWriteOff: 'Undo the write-off',
@@ -104,6 +112,7 @@ export default {
     open: "Customer's page",
     openInCalendar: 'Open in the calendar',
     suggestions: 'Matching customers',
+    phoneOwner: 'This number belongs to {{name}}',
     existing: 'Existing customer',
     deleted: 'Deleted customer {{reference}}',
     deletedHint:
@@ -127,7 +136,9 @@ export default {
     noShowCount_one: '{{count}} no-show',
     noShowCount_other: '{{count}} no-shows',
     owes: 'Owes {{amountTetri, price}}',
-    orders: 'Bookings',
+    comingOrders: 'Upcoming bookings',
+    pastOrders: 'Past bookings',
+    orderDate: 'For {{date}}',
     noOrders: 'No bookings yet.',
     trusted: 'Trusted',
     trustedHint: "Your limits on unpaid bookings and tournaments don't apply.",
@@ -136,6 +147,8 @@ export default {
     unban: 'Lift ban',
     banMessage:
       "This number won't be able to book, take lessons or join games at your club. Their existing bookings stay.",
+    unlistedBans:
+      'A ban stays on its number after the customer deletes their account or gets another number. To lift such a ban, add a customer with that number.',
     banWarning: "The ban stays on the old number, and doesn't move to the new one.",
     merge: {
       title: 'Merge a duplicate',
@@ -148,6 +161,8 @@ export default {
       removedPhone: 'The number {{phone}} is removed.',
       trusted: 'The customer stays trusted.',
       banned: 'The customer stays banned.',
+      discount: 'The larger discount is kept: {{percent}}%.',
+      credit: 'The credit becomes {{creditTetri, price}}.',
       irreversible: "This can't be undone.",
       confirm: 'Merge',
     },

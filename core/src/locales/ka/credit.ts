@@ -8,6 +8,7 @@ export default {
     ownHint: 'ამ კლუბის კორტებისა და პროდუქტებისთვის',
     ownUnconfirmed: 'აპში დასახარჯად სთხოვეთ კლუბს თქვენი ანგარიშის დადასტურება',
     balance: 'დეპოზიტი {{creditTetri, price}}',
+    none: 'დეპოზიტი არ აქვს.',
     available: 'გაქვთ {{creditTetri, price}}',
     tooLow: 'გაქვთ {{creditTetri, price}}. ჯერ დაჯავშნეთ, შემდეგ კი ნაწილი აქედან გადაიხადეთ.',
     pay: 'დეპოზიტით გადახდა: {{amountTetri, price}}',

@@ -4,9 +4,8 @@ import type english from '../en/customers.ts';
 export default {
   errors: {
     banned_from_club: 'ეს კლუბი თქვენს ჯავშნებს არ იღებს. დაუკავშირდით კლუბს.',
-    customer_banned:
-      'ეს ნომერი კლუბში დაბლოკილია. მენეჯერს მისი განბლოკვა კლიენტის გვერდზე შეუძლია.',
-    customer_has_no_phone: 'დაბლოკვისთვის ტელეფონის ნომერია საჭირო. ჯერ ნომერი დაამატეთ.',
+    customer_banned: 'ეს ნომერი კლუბის შავ სიაშია. მენეჯერს მისი ამოღება კლიენტის გვერდზე შეუძლია.',
+    customer_has_no_phone: 'შავ სიაში დასამატებლად ტელეფონის ნომერია საჭირო. ჯერ ნომერი დაამატეთ.',
     customer_phone_taken: 'ეს ნომერი სხვა კლიენტს აქვს. მენეჯერს მათი გაერთიანება შეუძლია.',
     customer_has_payments:
       'ამ კლიენტს გადახდები აქვს, ამიტომ ნომრის შეცვლა მხოლოდ მენეჯერს შეუძლია.',
@@ -14,11 +13,13 @@ export default {
       'ამ ორ კლიენტს აპლიკაციაში სხვადასხვა ანგარიში აქვს, ამიტომ მათ ვერ გააერთიანებთ.',
     order_has_payments:
       'ამ ჯავშანზე გადახდებია, ამიტომ სხვა კლიენტს ვერ გადაეცემა. შეცვალეთ ან გააერთიანეთ კლიენტი.',
-    nothing_to_write_off: 'აქ კლუბის მიმართ ვალი არ არის. ვარჯიშში მწვრთნელის წილი არ ჩამოიწერება.',
+    nothing_to_write_off:
+      'აქ კლუბის მიმართ ვალი არ არის. ვარჯიშში თავის წილს მხოლოდ მწვრთნელი ჩამოწერს.',
   },
   effects: {
     debtsWrittenOff:
       'ჩამოიწერება {{amountTetri, price}}. ჯავშნები: {{orderCount}}, კლიენტები: {{customerCount}}',
+    coachDebtWrittenOff: 'ჩამოიწერება {{amountTetri, price}}',
     coachDebtKept: 'მწვრთნელების {{amountTetri, price}} გადაუხდელი რჩება',
   },
   messages: {
@@ -26,6 +27,10 @@ export default {
       debtWrittenOff: {
         title: '{{amountTetri, price}} აღარ გაქვთ გადასახდელი',
         body: '{{clubName}} ამ თანხას აღარ ითხოვს. ბოლო თამაში: {{startsAt, date}}.',
+      },
+      coachDebtWrittenOff: {
+        title: 'მწვრთნელმა ვალი ჩამოგაწერათ: {{amountTetri, price}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       writeOffReversed: {
         title: '{{amountTetri, price}} ისევ გადასახდელია',
@@ -52,6 +57,9 @@ export default {
     writeOffTitle: 'ვალის ჩამოწერა: {{name}}',
     writeOffHint:
       'კლუბი ამ თანხას აღარ მოითხოვს და ის შემოსავალში არ ჩაითვლება. გაუქმება თითოეულ ჯავშანზე შეგიძლიათ.',
+    writeOffCoachPart: 'თქვენი წილის ჩამოწერა',
+    coachWriteOffHint:
+      'მოსწავლეს ეს თანხა აღარ ექნება გადასახდელი. ჩამოწერის გაუქმება შეგიძლიათ. კორტის თანხას მხოლოდ კლუბი ჩამოწერს.',
     writeOffOld: 'ძველი ვალების ჩამოწერა',
     beforeDate: 'თამაშები ამ თარიღამდე',
     reverseWriteOff: 'ჩამოწერის გაუქმება',
@@ -107,6 +115,7 @@ export default {
     open: 'კლიენტის გვერდი',
     openInCalendar: 'კალენდარში გახსნა',
     suggestions: 'ნაპოვნი კლიენტები',
+    phoneOwner: 'ამ ნომრის მფლობელია {{name}}',
     existing: 'არსებული კლიენტი',
     deleted: 'წაშლილი კლიენტი {{reference}}',
     deletedHint:
@@ -130,7 +139,9 @@ export default {
     noShowCount_one: '{{count}} გაცდენა',
     noShowCount_other: '{{count}} გაცდენა',
     owes: 'ვალი {{amountTetri, price}}',
-    orders: 'ჯავშნები',
+    comingOrders: 'მომავალი ჯავშნები',
+    pastOrders: 'წარსული ჯავშნები',
+    orderDate: 'ჯავშანი: {{date}}',
     noOrders: 'ჯავშნები ჯერ არ არის.',
     trusted: 'სანდო',
     trustedHint: 'გადაუხდელი ჯავშნებისა და ტურნირების ლიმიტები არ ეხება.',
@@ -139,6 +150,8 @@ export default {
     unban: 'შავი სიიდან ამოღება',
     banMessage:
       'ამ ნომრით თქვენს კლუბში ვეღარ დაჯავშნიან, ვერ ივარჯიშებენ და თამაშებს ვერ შეუერთდებიან. არსებული ჯავშნები დარჩება.',
+    unlistedBans:
+      'ნომერი შავ სიაში რჩება მაშინაც, როცა კლიენტი ანგარიშს შლის ან ნომერს იცვლის. მის ამოსაღებად დაამატეთ კლიენტი ამ ნომრით.',
     banWarning: 'შავ სიაში ძველი ნომერი რჩება, ახალი კი მასში არ ემატება.',
     merge: {
       title: 'დუბლიკატთან გაერთიანება',
@@ -151,6 +164,8 @@ export default {
       removedPhone: 'ნომერი {{phone}} წაიშლება.',
       trusted: 'კლიენტი სანდოდ დარჩება.',
       banned: 'კლიენტი შავ სიაში დარჩება.',
+      discount: 'დარჩება უფრო დიდი ფასდაკლება: {{percent}}%.',
+      credit: 'დეპოზიტი იქნება {{creditTetri, price}}.',
       irreversible: 'ამის უკან დაბრუნება შეუძლებელია.',
       confirm: 'გაერთიანება',
     },

@@ -23,7 +23,7 @@ export default {
     },
   },
   sales: {
-    sell: 'გაყიдვა',
+    sell: 'გაყიდვა',
     recent: 'ბოლო',
     empty: 'ჯერ არაფერი გაყიდულა',
     chooseProduct: 'აირჩიეთ პროდუქტი',

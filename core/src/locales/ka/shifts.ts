@@ -11,7 +11,7 @@ export default {
     since: 'დაიწყო: {{timestamp, dateAndTime}}',
     firstShift: 'სანამ პირველ ცვლას არ დახურავთ, ეს გვერდი ყოველდღე 06:00-ზე თავიდან იწყება.',
     previousNote: 'შენიშვნა დატოვა: {{name}}',
-    total: 'სულ სალაროში',
+    total: 'სულ ცვლაში',
     transferCount_one: '{{count}} ჩანაწერი',
     transferCount_other: '{{count}} ჩანაწერი',
     moneyToReturn: 'დასაბრუნებელი: {{amountTetri, price}}',

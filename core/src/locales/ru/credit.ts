@@ -8,6 +8,7 @@ export default {
     ownHint: 'На корты и товары этого клуба',
     ownUnconfirmed: 'Чтобы тратить его в приложении, попросите клуб подтвердить ваш аккаунт',
     balance: 'Депозит {{creditTetri, price}}',
+    none: 'Депозита нет.',
     available: 'У вас {{creditTetri, price}}',
     tooLow: 'У вас {{creditTetri, price}}. Забронируйте, а затем оплатите с него часть.',
     pay: 'Оплатить {{amountTetri, price}} с депозита',

@@ -5,8 +5,8 @@ export default {
   errors: {
     banned_from_club: 'Клуб не принимает ваши брони. Свяжитесь с клубом.',
     customer_banned:
-      'Этот номер заблокирован в клубе. Менеджер может снять блокировку на странице клиента.',
-    customer_has_no_phone: 'Для блокировки нужен номер телефона. Сначала добавьте его.',
+      'Этот номер в чёрном списке клуба. Менеджер может убрать его оттуда на странице клиента.',
+    customer_has_no_phone: 'Для чёрного списка нужен номер телефона. Сначала добавьте его.',
     customer_phone_taken: 'Этот номер есть у другого клиента. Менеджер может их объединить.',
     customer_has_payments:
       'У этого клиента есть платежи, поэтому номер может изменить только менеджер.',
@@ -14,18 +14,24 @@ export default {
       'У этих клиентов разные аккаунты в приложении, поэтому их нельзя объединить.',
     order_has_payments:
       'По этой брони есть платежи, поэтому её нельзя передать другому клиенту. Измените или объедините клиента.',
-    nothing_to_write_off: 'Долгов перед клубом здесь нет. Долю тренера за занятие списать нельзя.',
+    nothing_to_write_off:
+      'Долгов перед клубом здесь нет. Свою долю за занятие может списать только тренер.',
   },
   effects: {
     debtsWrittenOff:
       'Списывает {{amountTetri, price}}. Броней: {{orderCount}}, клиентов: {{customerCount}}',
+    coachDebtWrittenOff: 'Списывает {{amountTetri, price}}',
     coachDebtKept: 'Долг тренерам остаётся: {{amountTetri, price}}',
   },
   messages: {
     bookings: {
       debtWrittenOff: {
         title: 'Платить {{amountTetri, price}} не нужно',
-        body: 'Клуб «{{clubName}}» списал эту сумму за игры по {{startsAt, date}}.',
+        body: 'Клуб «{{clubName}}» списал этот долг за игры по {{startsAt, date}}.',
+      },
+      coachDebtWrittenOff: {
+        title: 'Тренер списал ваш долг {{amountTetri, price}}',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
       },
       writeOffReversed: {
         title: 'Снова к оплате: {{amountTetri, price}}',
@@ -52,6 +58,9 @@ export default {
     writeOffTitle: 'Списать долг: {{name}}',
     writeOffHint:
       'Клуб больше не ждёт этих денег, и в выручку они не попадут. Списание можно отменить в каждой брони.',
+    writeOffCoachPart: 'Списать свою долю',
+    coachWriteOffHint:
+      'Ученик больше не должен эту сумму. Списание можно отменить. Долг за корт может списать только клуб.',
     writeOffOld: 'Списать старые долги',
     beforeDate: 'Игры до',
     reverseWriteOff: 'Отменить списание',
@@ -107,6 +116,7 @@ export default {
     open: 'Страница клиента',
     openInCalendar: 'Открыть в календаре',
     suggestions: 'Подходящие клиенты',
+    phoneOwner: 'Это номер клиента «{{name}}»',
     existing: 'Клиент из вашей базы',
     deleted: 'Удалённый клиент {{reference}}',
     deletedHint: 'Клиент удалил аккаунт. Для оставшихся расчётов ему показали этот же код.',
@@ -133,7 +143,9 @@ export default {
     noShowCount_many: '{{count}} неявок',
     noShowCount_other: '{{count}} неявки',
     owes: 'Долг {{amountTetri, price}}',
-    orders: 'Бронирования',
+    comingOrders: 'Предстоящие брони',
+    pastOrders: 'Прошлые брони',
+    orderDate: 'За {{date}}',
     noOrders: 'Бронирований пока нет.',
     trusted: 'Надёжный',
     trustedHint: 'Лимиты неоплаченных броней и турниров не действуют.',
@@ -142,6 +154,8 @@ export default {
     unban: 'Убрать из чёрного списка',
     banMessage:
       'С этим номером нельзя будет бронировать, заниматься и участвовать в играх в вашем клубе. Текущие брони сохранятся.',
+    unlistedBans:
+      'Номер остаётся в чёрном списке, даже если клиент удалил аккаунт или сменил номер. Чтобы убрать его, добавьте клиента с этим номером.',
     banWarning: 'В чёрном списке останется старый номер, новый туда не попадёт.',
     merge: {
       title: 'Объединить с дублем',
@@ -154,6 +168,8 @@ export default {
       removedPhone: 'Номер {{phone}} будет удалён.',
       trusted: 'Клиент останется надёжным.',
       banned: 'Клиент останется в чёрном списке.',
+      discount: 'Останется наибольшая скидка: {{percent}}%.',
+      credit: 'На депозите будет {{creditTetri, price}}.',
       irreversible: 'Это действие необратимо.',
       confirm: 'Объединить',
     },

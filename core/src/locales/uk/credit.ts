@@ -8,6 +8,7 @@ export default {
     ownHint: 'На корти й товари цього клубу',
     ownUnconfirmed: 'Щоб витрачати його в застосунку, попросіть клуб підтвердити ваш акаунт',
     balance: 'Депозит {{creditTetri, price}}',
+    none: 'Депозиту немає.',
     available: 'У вас {{creditTetri, price}}',
     tooLow: 'У вас {{creditTetri, price}}. Забронюйте, а потім сплатіть із нього частину.',
     pay: 'Сплатити {{amountTetri, price}} з депозиту',

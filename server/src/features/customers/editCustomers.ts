@@ -133,7 +133,7 @@ async function lockCustomerOrders(
     .execute();
 }
 
-/** The merged record keeps its name. */
+/** The merged record keeps its name, if it has one. */
 export async function mergeCustomers(
   context: Context,
   staff: Staff,
@@ -165,7 +165,7 @@ export async function mergeCustomers(
       .set({
         userId,
         phone,
-        name: customer.name ?? duplicate.name,
+        name: [customer.name, duplicate.name].find(Boolean) ?? customer.name,
         note: [...new Set([customer.note, duplicate.note])].filter(Boolean).join('\n'),
         isTrusted: customer.isTrusted || duplicate.isTrusted,
         discountPercent: Math.max(customer.discountPercent, duplicate.discountPercent),

@@ -1,6 +1,7 @@
 import type { CustomerSummary } from '@padel/core/contract/customers.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
-import type { CustomerFilter } from '@padel/core/domain/customers.ts';
+import { type CustomerFilter, WALK_IN_NAME } from '@padel/core/domain/customers.ts';
+import { extractPhoneDigits } from '@padel/core/domain/phones.ts';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { buildContainsPattern } from '../../database/expressions.ts';
@@ -12,7 +13,6 @@ import {
 } from '../../database/pagination.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { HAS_ENTRIES, HAS_PENDING_RETURNS, isUnpaid } from '../ledger/readLedger.ts';
-import { extractPhoneDigits } from '../users/readUsers.ts';
 import { isPhoneBanned } from './bans.ts';
 import { isAbsent, refreshCustomerFigures } from './customerFigures.ts';
 import { hasOrder, selectCustomerSummaries } from './readCustomers.ts';
@@ -114,7 +114,9 @@ const SEARCH_BY_FILTER = {
   banned: defineSearch(({ ownerId }) => isPhoneBanned(ownerId, sql.ref('customers.phone'))),
 } satisfies Record<CustomerFilter, unknown>;
 
-const searchNamedCustomers = defineSearch(() => sql`is_listed and name <> ''`);
+const searchNamedCustomers = defineSearch(
+  () => sql`is_listed and name <> ${sql.lit(WALK_IN_NAME)}`,
+);
 
 /** Returns the digits of a number, or else each word after `wordPrefix`. */
 function splitTerms(text: string, wordPrefix = ''): string[] {

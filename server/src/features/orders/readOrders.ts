@@ -239,7 +239,15 @@ export async function listOrders(
   { db, clock }: Context,
   payee: Payee,
   payeeId: string,
-  { balanceStatus, isCancelledLate, isSale, isCoachCustomer, customerId, ...page }: OrderQuery,
+  {
+    balanceStatus,
+    isCancelledLate,
+    isSale,
+    isCoachCustomer,
+    hasEnded,
+    customerId,
+    ...page
+  }: OrderQuery,
 ): Promise<Page<OrderSummary>> {
   const now = clock.getTime();
   const orders = selectOrdersWithLedger(db)
@@ -251,7 +259,8 @@ export async function listOrders(
     .$if(isCoachCustomer === true, (query) => query.where('customers.clubId', 'is', null))
     .$if(isCancelledLate === true, (query) => query.where(isRecentLateCancellation(now)))
     .$if(isSale !== undefined, (query) => query.where((eb) => (isSale ? IS_SALE : eb.not(IS_SALE))))
-    .orderBy('startsAt', 'desc')
+    .$if(hasEnded !== undefined, (query) => query.where('endsAt', hasEnded ? '<=' : '>', now))
+    .orderBy('startsAt', hasEnded === false ? 'asc' : 'desc')
     .orderBy('orders.id');
   const { items, nextCursor } = await selectPage(orders, page);
   const rows = await attachClubs(db, items);

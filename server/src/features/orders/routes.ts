@@ -7,7 +7,7 @@ import { changeOrder, returnOverpayment, takeSharedPayment, waiveFee } from './p
 import { getOrder, listOrders } from './readOrders.ts';
 import { cancelSale, correctDeskTransfer } from './sales.ts';
 import { setDirectPayment } from './shares/setDirectPayment.ts';
-import { reverseWriteOff, writeOffDebts } from './writeOffs.ts';
+import { reverseWriteOff, writeOffCoachDebt, writeOffDebts } from './writeOffs.ts';
 
 export const orderRoutes = [
   defineRoute('GET /orders/:orderId', {
@@ -90,5 +90,13 @@ export const orderRoutes = [
   defineRoute('PUT /me/coach/orders/:orderId/fee-waiver', {
     access: 'user',
     handler: (request) => changeOrder(request, null, waiveFee, undefined),
+  }),
+  defineRoute('PUT /me/coach/orders/:orderId/write-off', {
+    access: 'user',
+    handler: (request) => changeOrder(request, null, writeOffCoachDebt, undefined),
+  }),
+  defineRoute('DELETE /me/coach/orders/:orderId/write-off', {
+    access: 'user',
+    handler: (request) => changeOrder(request, null, reverseWriteOff, undefined),
   }),
 ];

@@ -53,7 +53,7 @@ async function writeOffOrders(
   const orders = ledgers
     .map((ledger) => ({
       ...ledger,
-      charges: planWriteOff(ledger),
+      charges: planWriteOff(ledger, 'club'),
       coachDueTetri: Math.max(0, computeBalance(ledger, 'coach').dueTetri),
     }))
     .filter(({ charges }) => charges.length > 0);
@@ -115,12 +115,36 @@ export async function writeOffDebts(
   });
 }
 
-export async function reverseWriteOff(
+/** Does nothing unless `order` is unpaid and the coach's part of it is due. */
+export async function writeOffCoachDebt(
   transaction: Transaction,
   order: OrderRow,
   { actorId }: PayeeActor,
 ): Promise<void> {
-  const charges = planWriteOffReversal(await getLedger(transaction.db, order.id));
+  const ledger = await transaction.db
+    .selectFrom('orders')
+    .select(LEDGER_SELECTIONS)
+    .where('id', '=', order.id)
+    .where(isUnpaid(transaction.now))
+    .executeTakeFirst();
+  const charges = ledger ? planWriteOff(ledger, 'coach') : [];
+  if (charges.length === 0) return;
+  await addCharges(transaction, order, charges, actorId);
+  const params = { amountTetri: sumReduction(charges) };
+  transaction.recordEffect({ type: 'coachDebtWrittenOff', params });
+  await notifyCustomer(transaction, order, {
+    type: 'bookings.coachDebtWrittenOff',
+    actorId,
+    params,
+  });
+}
+
+export async function reverseWriteOff(
+  transaction: Transaction,
+  order: OrderRow,
+  { payee, actorId }: PayeeActor,
+): Promise<void> {
+  const charges = planWriteOffReversal(await getLedger(transaction.db, order.id), payee);
   if (charges.length === 0) return;
   await addCharges(transaction, order, charges, actorId);
   await notifyCustomer(transaction, order, {

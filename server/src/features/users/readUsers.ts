@@ -1,4 +1,5 @@
 import { UserSummary } from '@padel/core/contract/primitives.ts';
+import { extractPhoneDigits } from '@padel/core/domain/phones.ts';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { containsText } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
@@ -23,12 +24,6 @@ export async function hasPlayerBlock(
     .where((eb) => eb.and(playerBlock))
     .executeTakeFirst();
   return row !== undefined;
-}
-
-/** Returns the part of an E.164 number that a search `text` names, which is empty if it has a letter. */
-export function extractPhoneDigits(text: string): string {
-  // A leading 0 or 00 is a dialling prefix, which E.164 omits.
-  return /\p{L}/u.test(text) ? '' : text.replace(/\D/g, '').replace(/^0{1,2}(?=\d{7})/, '');
 }
 
 /** Matches part of the name or, if `text` has no letter, part of the E.164 number. */

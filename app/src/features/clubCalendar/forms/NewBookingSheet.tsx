@@ -21,6 +21,7 @@ import {
   toCustomerChoice,
   toCustomerValues,
 } from '../../customers/CustomerFields';
+import { useCustomerByPhone } from '../../customers/useCustomerSuggestions';
 import { type Cell, findFreeCell } from '../grid/gridLayout';
 import { DurationField, SlotFields } from './SlotFields';
 import { useStaffQuote } from './useStaffQuote';
@@ -57,7 +58,11 @@ export function NewBookingSheet({ day, cell, customer, onClose }: NewBookingShee
     },
   });
   const { values } = form;
-  const quote = useStaffQuote(day.clubId, values);
+  const phoneCustomer = useCustomerByPhone(day.clubId, values);
+  const quote = useStaffQuote(day.clubId, {
+    ...values,
+    customerId: values.customerId ?? phoneCustomer?.id,
+  });
   const { first, conflictDates } = quote;
   const isSeries = values.weekCount > 1;
 

@@ -1,19 +1,30 @@
 import type { MoneyLine } from '@padel/core/contract/debts.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
-import { describeTransfer } from '../../../components/orderText';
+import { describeTransfer, formatProductLine } from '../../../components/orderText';
 import { QueryView } from '../../../ui/feedback/QueryView';
-import { Row, Section, Stack } from '../../../ui/layout/Layout';
+import { Section, Stack } from '../../../ui/layout/Layout';
 import { DetailRow } from '../../../ui/layout/List';
 import { ShowMoreButton } from '../../../ui/layout/ShowMoreButton';
 import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
 import { useFormat } from '../../../ui/useFormat';
 
 const PAGE_SIZE = 6;
 
-function MoneyRow({ line }: { line: MoneyLine }) {
+function describeCharge(
+  t: TFunction,
+  { kind, productName, quantity }: NonNullable<MoneyLine['charge']>,
+): string {
+  return kind === 'product'
+    ? formatProductLine({ name: productName ?? '', quantity: Math.abs(quantity ?? 1) })
+    : t(`orders.charges.${kind}`);
+}
+
+function MoneyRow({ line, onPress }: { line: MoneyLine; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatDate, formatPrice } = useFormat();
   const styles = useStyles();
@@ -22,16 +33,21 @@ function MoneyRow({ line }: { line: MoneyLine }) {
     formatDate(timestamp, 'shortDayMonth'),
   );
   return (
-    <Row align="baseline" style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       <Text variant="caption" color="textMuted" style={styles.date}>
         {date}
       </Text>
-      <Text isFlexible>
-        {charge &&
-          (charge.kind === 'product' ? charge.productName : t(`orders.charges.${charge.kind}`))}
-        {transfer && joinDetails(describeTransfer(t, transfer), transfer.shareHolderName)}
-        {orderDate !== date && <Text color="textMuted">{` · ${orderDate}`}</Text>}
-      </Text>
+      <Stack gap={0} isFlexible>
+        <Text>
+          {charge && describeCharge(t, charge)}
+          {transfer && joinDetails(describeTransfer(t, transfer), transfer.shareHolderName)}
+        </Text>
+        {orderDate !== date && (
+          <Text variant="caption" color="textMuted">
+            {t('customers.orderDate', { date: orderDate })}
+          </Text>
+        )}
+      </Stack>
       <Text
         variant="bodyStrong"
         color={transfer?.kind === 'payment' ? 'success' : 'text'}
@@ -39,12 +55,18 @@ function MoneyRow({ line }: { line: MoneyLine }) {
       >
         {formatPrice(line.amountTetri)}
       </Text>
-    </Row>
+    </Touchable>
   );
 }
 
-/** The charges and payments of all the customer's orders. */
-export function CustomerMoney(params: { clubId: string; customerId: string }) {
+type CustomerMoneyProps = {
+  clubId: string;
+  customerId: string;
+  onOpenOrder: (order: { id: string }) => void;
+};
+
+/** The charges and payments of the customer's orders. */
+export function CustomerMoney({ onOpenOrder, ...params }: CustomerMoneyProps) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const query = useApiList('GET /clubs/:clubId/customers/:customerId/money-lines', {
@@ -57,9 +79,15 @@ export function CustomerMoney(params: { clubId: string; customerId: string }) {
       <QueryView query={query} cardCount={1}>
         {({ items, chargedTetri, paidTetri }) => (
           <Stack gap={8} role="group" aria-label={t('customers.money')}>
-            {items.map((line) => (
-              <MoneyRow key={line.id} line={line} />
-            ))}
+            <Stack gap={0}>
+              {items.map((line) => (
+                <MoneyRow
+                  key={line.id}
+                  line={line}
+                  onPress={() => onOpenOrder({ id: line.orderId })}
+                />
+              ))}
+            </Stack>
             <ShowMoreButton query={query} />
             <DetailRow label={t('customers.charged')} value={formatPrice(chargedTetri)} />
             <DetailRow label={t('customers.paid')} value={formatPrice(paidTetri)} color="success" />
@@ -71,7 +99,15 @@ export function CustomerMoney(params: { clubId: string; customerId: string }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { paddingBottom: 8, borderBottomWidth: 1, borderColor: colors.border },
+  row: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 4,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
   date: { width: 56 },
   amount: { flexShrink: 0 },
 }));

@@ -120,7 +120,7 @@ export function CustomerPanel({ clubId, customerId, onOpenOrder, onClose }: Cust
       )}
       <CustomerOrders clubId={clubId} customerId={customerId} onOpenOrder={onOpenOrder} />
       <CustomerCredit clubId={clubId} customer={customer} onOpenOrder={onOpenOrder} />
-      <CustomerMoney clubId={clubId} customerId={customerId} />
+      <CustomerMoney clubId={clubId} customerId={customerId} onOpenOrder={onOpenOrder} />
       {!isErased && hasPermission('manageCustomers') && (
         <CustomerControls clubId={clubId} customer={customer} />
       )}

@@ -34,6 +34,12 @@ function describeMerge(
     }),
     phone && t('customers.merge.keptPhone', { phone: formatPhone(phone) }),
     removedPhone && t('customers.merge.removedPhone', { phone: formatPhone(removedPhone) }),
+    duplicate.creditTetri > 0 &&
+      t('customers.merge.credit', { creditTetri: customer.creditTetri + duplicate.creditTetri }),
+    customer.discountPercent !== duplicate.discountPercent &&
+      t('customers.merge.discount', {
+        percent: Math.max(customer.discountPercent, duplicate.discountPercent),
+      }),
     (customer.isTrusted || duplicate.isTrusted) && t('customers.merge.trusted'),
     (customer.isBanned || duplicate.isBanned) && t('customers.merge.banned'),
     t('customers.merge.irreversible'),

@@ -1,5 +1,6 @@
 import type { Order, Transfer } from '@padel/core/contract/orders.ts';
 import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
+import { sumWriteOffs } from '@padel/core/domain/billing/writeOffs.ts';
 import { canEditProducts } from '@padel/core/domain/orders.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -86,7 +87,7 @@ export function DeskOrderLines({
       />
       {isCheckoutOpen && <Notice message={t('errors.order_awaits_card_payment')} />}
       {hasPermission('waiveCharges') && <FeeWaiverButton order={order} />}
-      {hasPermission('waiveCharges') && order.isWrittenOff && (
+      {hasPermission('waiveCharges') && sumWriteOffs(order, 'club') > 0 && (
         <WriteOffReversalButton order={order} />
       )}
       {reversedTransfer && (
