@@ -44,6 +44,14 @@ test.for(LANGUAGES)(
   },
 );
 
+test.for(LANGUAGES)('%s has no word that mixes scripts', (language) => {
+  const scripts = [/\p{sc=Latin}/u, /\p{sc=Cyrillic}/u, /\p{sc=Georgian}/u];
+  const words = listEntries(language).flatMap(([, text]) => text.match(/\p{L}+/gu) ?? []);
+  expect(words.filter((word) => scripts.filter((script) => script.test(word)).length > 1)).toEqual(
+    [],
+  );
+});
+
 test('has a text for every error code, and only known notification categories', () => {
   expect(Object.keys(errorStatuses).filter((code) => !englishTexts.has(`errors.${code}`))).toEqual(
     [],

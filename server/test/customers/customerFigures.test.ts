@@ -100,7 +100,8 @@ test('keeps one refresh per record with a coming order, and one count for all ab
   const { customerId: duplicateId } = await desk.createBooking({ weekCount: 3 });
   await desk.mergeCustomers(customerId, { duplicateId });
   await scenario.runJobs();
-  const listRows = (table) => server.context.db.selectFrom(table).selectAll().where('ownerId', '=', club.id).execute();
+  const listRows = (table) =>
+    server.context.db.selectFrom(table).selectAll().where('ownerId', '=', club.id).execute();
   expect(await listRows('customerRefreshes')).toMatchObject([{ customerId }]);
   expect(await listRows('customerCounts')).toMatchObject([{ customerCount: 2 }]);
 });

@@ -68,6 +68,7 @@ test('keeps debts and money to return on an anonymous record, which staff find b
   expect(await desk.sendClubRequest('GET /clubs/:clubId/customer-totals')).toEqual({
     customerCount: 1,
     absentCount: 0,
+    banCount: 0,
     owingCount: 1,
     owedCount: 1,
     withCreditCount: 0,

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   date: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   wideDate: { paddingLeft: 8, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
   wideSummary: { minHeight: 18 },
-  summary: { minHeight: 24, pointerEvents: 'none' },
+  summary: { minHeight: 24, paddingHorizontal: 8, pointerEvents: 'none' },
 });
