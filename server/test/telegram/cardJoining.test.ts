@@ -69,7 +69,9 @@ test('gives the last seat to one of three concurrent presses', async ({
   await lock.releaseLock();
 
   const refusals = (await Promise.all(presses)).filter((answer) => answer.show_alert);
-  expect(refusals.map(({ text }) => text)).toEqual(Array(2).fill('All seats are taken.'));
+  expect(refusals.map(({ text }) => text)).toEqual(
+    Array(2).fill('All seats are taken.\nTo be told if a seat frees up, open the app.'),
+  );
   expect(await listSeatedIds(match, organiser)).toHaveLength(4);
 });
 
@@ -89,6 +91,20 @@ test.for([
     expect(await listSeatedIds(match, organiser)).toEqual([organiser.id]);
   },
 );
+
+test('sends a player to the Mini App for a seat of a private match that has started', async ({
+  clock,
+  organiser,
+  createFriend,
+  match,
+  postCard,
+}) => {
+  await createFriend();
+  const card = await postCard();
+  clock.setTime(MATCH_START);
+  expect((await card.pressJoin()).url).toBe(`https://t.me/padel_demo_bot?start=match_${match.id}`);
+  expect(await listSeatedIds(match, organiser)).toEqual([organiser.id]);
+});
 
 const REFUSAL_CAUSES = {
   'This account is suspended.': ({ scenario, friend }) =>
@@ -111,7 +127,10 @@ const REFUSAL_CAUSES = {
   'You already have a court then: Hilltop, 5 March, 18:00–19:00\nTo join anyway, open the app.':
     async ({ scenario, friend }) =>
       friend.bookCourt(buildSlot(await scenario.createClub({ name: 'Hilltop' }))),
-  'This match has already started.': ({ clock }) => clock.setTime(MATCH_START),
+  'This match has already started.': async ({ clock, match, organiser }) => {
+    await match.editMatch(organiser, { visibility: 'open' });
+    clock.setTime(MATCH_START);
+  },
   'This match was cancelled.': ({ match, organiser }) =>
     match.sendRequest(organiser, 'POST /matches/:matchId/cancellation'),
 };

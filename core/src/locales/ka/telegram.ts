@@ -31,6 +31,7 @@ export default {
     chooseChat: 'ჩატის არჩევა',
     openMatchHint: 'ადგილის დასაკავებლად გახსენით მატჩი აპში.',
     joined: 'ადგილი თქვენია! {{clubName}}, {{startsAt, dateAndTime}}',
+    subscribeHint: 'გათავისუფლებული ადგილის შესახებ შეტყობინება აპში ჩართეთ.',
     joinAnywayHint: 'თუ მაინც გსურთ შეერთება, გახსენით აპი.',
   },
   errors: {

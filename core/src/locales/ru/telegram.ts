@@ -31,6 +31,7 @@ export default {
     chooseChat: 'Выбрать чат',
     openMatchHint: 'Чтобы занять место, откройте матч в приложении.',
     joined: 'Вы в игре! {{clubName}}, {{startsAt, dateAndTime}}',
+    subscribeHint: 'Уведомление о свободном месте можно включить в приложении.',
     joinAnywayHint: 'Чтобы всё равно записаться, откройте приложение.',
   },
   errors: {

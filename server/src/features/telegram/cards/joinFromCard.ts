@@ -1,6 +1,7 @@
 import type { EffectPreview } from '@padel/core/contract/effects.ts';
 import type { Match } from '@padel/core/contract/matches.ts';
 import { findPlayerSeat, hasMatchStarted } from '@padel/core/domain/matches.ts';
+import { findAdmissionProblem, listAvailableSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import type { Language } from '@padel/core/enums.ts';
 import type { Context } from '../../../context.ts';
 import { ApiError } from '../../../http/ApiError.ts';
@@ -15,15 +16,27 @@ type JoinRequest = Readonly<{ callbackId: string; telegramId: number; matchId: s
 
 type JoinOutcome = { status: 'done' | 'refused'; text: string } | { status: 'app_required' };
 
-/** A seat after the start, or one with effects, needs a confirmation that only the app can show. */
+/**
+ * Only the app can show a confirmation. So a seat with effects is refused, and for a seat that can
+ * still be taken after the start, the result is `undefined`.
+ */
 async function joinWithoutConfirmation(
   context: Context,
   user: Viewer,
   { callbackId, matchId }: JoinRequest,
-): Promise<Match> {
+): Promise<Match | undefined> {
   const match = await getMatch(context, user, matchId);
   if (match.status === 'cancelled') throw new ApiError('match_cancelled');
-  if (hasMatchStarted(match, context.clock.getTime())) throw new ApiError('match_started');
+  const now = context.clock.getTime();
+  if (hasMatchStarted(match, now)) {
+    const candidate = { ...match, isOrganiser: match.organiserId === user.id };
+    if (
+      findAdmissionProblem(match, candidate, now) ||
+      listAvailableSeatIndexes(match, now).length === 0
+    )
+      throw new ApiError('match_started');
+    return undefined;
+  }
   const idempotency = {
     userId: user.id,
     routeKey: 'callback_query',
@@ -36,6 +49,7 @@ async function joinWithoutConfirmation(
 
 function describeRefusal({ code, details }: ApiError, language: Language): string {
   const t = getTranslator(language);
+  if (code === 'match_full') return `${t('errors.match_full')}\n${t('telegramCard.subscribeHint')}`;
   const [effect] = code === 'effects_unconfirmed' ? (details as EffectPreview).effects : [];
   if (!effect) return t(`errors.${code}`, { replace: details });
   return `${t(`effects.${effect.type}`, { replace: effect.params })}\n${t('telegramCard.joinAnywayHint')}`;
@@ -53,7 +67,9 @@ export async function joinFromCard(
     if (account.suspendedAt) throw new ApiError('account_suspended');
     if (!account.phone) return { status: 'app_required' };
     writeLimiter.countWrite(account.id);
-    const { seats, club, startsAt } = await joinWithoutConfirmation(context, account, request);
+    const match = await joinWithoutConfirmation(context, account, request);
+    if (!match) return { status: 'app_required' };
+    const { seats, club, startsAt } = match;
     const text = getTranslator(account.language)('telegramCard.joined', {
       clubName: club.name,
       startsAt,
