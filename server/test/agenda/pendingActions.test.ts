@@ -4,6 +4,7 @@ import { createFrontDesk } from '../support/frontDesk.ts';
 import {
   createCoPlayers,
   createMatch,
+  createMatchOnBooking,
   createPlayedMatch,
   listIds,
   MATCH_START,
@@ -43,6 +44,28 @@ test('lists an invitation while its match has a free seat and its sender is not 
   await match.removePlayer(friends[0], friends[0]);
   await friends[2].callApi('PUT /me/blocks/:userId', { params: { userId: organiser.id } });
   expect(await countActions(friends, 'invitations')).toEqual([0, 1, 0]);
+});
+
+test('lists an invitation after the game while the match is unfilled, or if it was sent for a guest', async ({
+  server,
+  scenario,
+  clock,
+}) => {
+  const [club, organiser] = [await scenario.createClub(), await scenario.createPlayer()];
+  const friends = await createCoPlayers({ server, scenario }, club, organiser, 2);
+  const match = await createMatchOnBooking(club, [organiser], {
+    ...PRIVATE_MATCH,
+    seatCount: 2,
+    inviteeIds: [friends[0].id],
+  });
+  clock.setTime(match.booking.endsAt);
+  expect(await countActions(friends, 'invitations')).toEqual([1, 0]);
+
+  await match.seatGuest(organiser, 2, 'Gia');
+  await match.invitePlayers(organiser, [friends[1]]);
+  expect(await countActions(friends, 'invitations')).toEqual([0, 1]);
+  clock.advanceMinutes(24 * 60);
+  expect(await countActions(friends, 'invitations')).toEqual([0, 0]);
 });
 
 test("lists a partner's invitation with the team that accepts it", async ({ server, scenario }) => {
@@ -97,6 +120,18 @@ test('stops asking for an old score, but asks to confirm a late report until it 
   await match.disputeResult(players[0]);
   expect(await countActions(players, 'scores')).toEqual([0, 0, 0, 0]);
 });
+
+test.for([
+  { matchType: 'friendly', daysAgo: 2, expected: 1 },
+  { matchType: 'friendly', daysAgo: 3, expected: 0 },
+  { matchType: 'competitive', daysAgo: 7, expected: 1 },
+])(
+  'asks for $expected score $daysAgo days after a $matchType match',
+  async ({ expected, ...options }, { server, scenario }) => {
+    const { players } = await createPlayedMatch(server, scenario, options);
+    expect((await getPendingActions(players[0])).scores).toHaveLength(expected);
+  },
+);
 
 test('lists a staff booking as a link request, and as an item once it is claimed', async ({
   scenario,

@@ -4,13 +4,15 @@ import type {
   PendingScore,
 } from '@padel/core/contract/agenda.ts';
 import type { UserSummary } from '@padel/core/contract/primitives.ts';
+import { MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import {
   deriveMatchState,
   findResultSubmissionRefusal,
   getResultAction,
+  LATE_SEATING_MINUTES,
 } from '@padel/core/domain/matches.ts';
 import type { MatchScore } from '@padel/core/domain/matchScore.ts';
-import { listAvailableSeatIndexes } from '@padel/core/domain/matchSeating.ts';
+import { listAvailableSeatIndexes, listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import { findPartnerSeat, listTeamAIds } from '@padel/core/domain/matchTeams.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { sql, type SqlBool } from 'kysely';
@@ -22,6 +24,9 @@ import { UNSCORED_LISTING_MINUTES } from '../matches/listMatches.ts';
 import { OCCUPANTS } from '../matches/occupants.ts';
 import { selectUserSummary } from '../users/readUsers.ts';
 
+/** Many friendly matches are never scored, and a weekly one must not be pending all week. */
+const FRIENDLY_SCORE_PROMPT_MINUTES = 2 * MINUTES_PER_DAY;
+
 const RESULT = sql<(MatchScore & { reportedBy: string; reporter: UserSummary }) | null>`(
   select json_build_object('sets', sets, 'isLastSetUnfinished', is_last_set_unfinished,
     'reportedBy', reported_by, 'reporter', ${selectUserSummary('reportedBy')})
@@ -30,11 +35,16 @@ const RESULT = sql<(MatchScore & { reportedBy: string; reporter: UserSummary }) 
 const selectCandidateMatches = prepareQuery(
   (db, bindParameter: ParameterBinder<ScheduleParams>) => {
     const { userId, now } = bindScheduleScope(bindParameter);
+    const subtractMinutes = (minutes: number) =>
+      sql`${now} - make_interval(mins => ${sql.lit(minutes)})`;
     const matchIds = sql`array(
-    select id from invitations join matches on id = subject_id where user_id = ${userId} and ends_at > ${now}
+    select id from invitations join matches on id = subject_id
+      where user_id = ${userId} and ends_at > ${subtractMinutes(LATE_SEATING_MINUTES)}
     union all select match_id from match_seats where user_id = ${userId} and is_result_pending
     union all select match_id from match_seats where user_id = ${userId} and match_status = 'full'
-      and starts_at between ${now} - make_interval(mins => ${sql.lit(UNSCORED_LISTING_MINUTES)}) and ${now})`;
+      and starts_at between ${subtractMinutes(UNSCORED_LISTING_MINUTES)} and ${now}
+      and (starts_at > ${subtractMinutes(FRIENDLY_SCORE_PROMPT_MINUTES)}
+        or (select match_type from matches where id = match_id) = 'competitive'))`;
     return db
       .selectFrom('matches')
       .innerJoin('clubs', 'clubs.id', 'clubId')
@@ -43,6 +53,10 @@ const selectCandidateMatches = prepareQuery(
       .select([
         OCCUPANTS.as('seats'),
         selectInviter('matches.id', userId).as('inviter'),
+        sql<boolean>`exists (select from invitations
+          where subject_id = matches.id and user_id = ${userId} and invitations.created_at >= starts_at)`.as(
+          'isInvitedLate',
+        ),
         RESULT.as('result'),
       ])
       .where(sql<SqlBool>`matches.id = any(${matchIds})`)
@@ -53,10 +67,11 @@ const selectCandidateMatches = prepareQuery(
 
 type CandidateMatch = Awaited<ReturnType<typeof selectCandidateMatches>>['rows'][number];
 
-/** An invitation to a full match needs no answer until a seat frees. */
+/** A full match needs no answer, unless the invitation was sent after the start, for a guest's seat. */
 function findInvitation(match: CandidateMatch, now: Date): PendingInvitation | undefined {
-  const { inviter, timeZone } = match;
+  const { inviter, isInvitedLate, timeZone } = match;
   if (!inviter || listAvailableSeatIndexes(match, now).length === 0) return undefined;
+  if (!isInvitedLate && listFreeSeatIndexes(match).length === 0) return undefined;
   return {
     ...match,
     ...formatTimeSpan(match, timeZone),
