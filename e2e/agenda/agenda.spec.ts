@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import {
+  createCoPlayers,
   createMatch,
   createPlayedMatch,
   PRIVATE_MATCH,
@@ -7,7 +8,7 @@ import {
   insertPlayedMatch,
 } from '../../server/test/support/matches.ts';
 import { createSharedBooking } from '../../server/test/support/shares.ts';
-import { buildSlot, TOMORROW } from '../../server/test/support/slots.ts';
+import { buildSlot, buildTbilisiTime, TODAY, TOMORROW } from '../../server/test/support/slots.ts';
 import { createTournament } from '../../server/test/support/tournaments.ts';
 import { clickButton, expectText, getButton, getDialog, getText } from '../support/actions.ts';
 import { BLANK_PATH, test } from '../support/fixtures.ts';
@@ -39,6 +40,65 @@ test('answers an invitation and a score in one tap each, and opens the score for
   await expectText(getDialog(page), 'Set 1');
 });
 
+test('ignores a press just after another player has removed a row', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const { club, players } = await createPlayedMatch(server, scenario, { sets: STRAIGHT_SETS });
+  const [organiser, otherInvitee, user] = players;
+  const match = await createMatch(club, [organiser], {
+    ...PRIVATE_MATCH,
+    seatCount: 2,
+    inviteeIds: [user.id],
+  });
+  const page = await openApp('/', { user });
+  await clickButton(page, 'Agenda 2 to answer');
+  await getButton(page, 'Accept').hover();
+  await getButton(page, 'Confirm').evaluate((button) => {
+    new MutationObserver(() => {
+      const { x, y, width, height } = button.getBoundingClientRect();
+      window.isPressable = button.contains(
+        document.elementFromPoint(x + width / 2, y + height / 2),
+      );
+    }).observe(button.closest('[role=list]'), { childList: true });
+  });
+  await match.joinMatch(otherInvitee);
+  await expectText(page, '1 needs your answer');
+  expect(await page.evaluate(() => window.isPressable)).toBe(false);
+});
+
+test('offers the questionnaire when an invitation needs a rating', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const [club, organiser] = [await scenario.createClub(), await scenario.createPlayer()];
+  const [user] = await createCoPlayers({ server, scenario }, club, organiser, 1, {
+    mainSport: 'tennis',
+  });
+  await createMatch(club, [organiser], { inviteeIds: [user.id] });
+  const page = await openApp('/agenda', { user });
+  await clickButton(page, 'Accept');
+  await expect(getButton(page, 'Answer 8 questions')).toBeVisible();
+});
+
+test('marks a game in progress after midnight, and a match without a court', async ({
+  scenario,
+  clock,
+  openApp,
+}) => {
+  const players = await scenario.createPlayers(4);
+  await createMatch(await scenario.createClub(), players, {
+    startsAt: buildTbilisiTime(TODAY, '23:30'),
+  });
+  clock.setTime(buildTbilisiTime(TOMORROW, '00:15'));
+  const page = await openApp('/', { user: players[1] });
+  await expect(
+    getButton(page, /^Now · Padel.* 23:30 Blue Ridge Padel · Court not booked/),
+  ).toBeVisible();
+});
+
 test('opens the checkout of an unpaid share in one tap', async ({ scenario, openApp }) => {
   const { friends } = await createSharedBooking(scenario, { friendCount: 1 });
   const page = await openApp('/agenda', { user: friends[0] });
@@ -47,6 +107,19 @@ test('opens the checkout of an unpaid share in one tap', async ({ scenario, open
   await clickButton(page, 'Approve payment');
   await expectText(page, 'Paid by card');
   expect((await friends[0].callApi('GET /me/agenda')).pendingActions.shares).toEqual([]);
+});
+
+test('drops an ended match and its share while offline', async ({ scenario, openApp }) => {
+  const { friends } = await createSharedBooking(scenario, { friendCount: 1 });
+  const page = await openApp(BLANK_PATH, { user: friends[0] });
+  await page.clock.install();
+  await page.goto('/agenda');
+  await expectText(page, 'Your share is');
+  await page.context().setOffline(true);
+  await expectText(page, 'Offline');
+  await page.clock.fastForward(5 * 24 * 3_600_000);
+  await expect(getButton(page, 'Find a court')).toBeVisible();
+  await expect(getText(page, 'Your share is')).toHaveCount(0);
 });
 
 test('shows the first club list only in its final position', async ({ scenario, openApp }) => {

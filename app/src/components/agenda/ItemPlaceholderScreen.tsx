@@ -18,7 +18,7 @@ export function ItemPlaceholderScreen({ id, title, query }: ItemPlaceholderScree
     return <PlaceholderScreen title={title} query={query} />;
   return (
     <Screen title={title}>
-      <SlotSummary startsAt={item.startsAt} endsAt={item.endsAt} venue={formatItemVenue(item)}>
+      <SlotSummary startsAt={item.startsAt} endsAt={item.endsAt} venue={formatItemVenue(t, item)}>
         <Text variant="bodyStrong" color="primary">
           {formatItemTitle(t, item)}
         </Text>

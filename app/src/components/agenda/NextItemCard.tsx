@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
+import { useNow } from '../../state/serverTime';
 import { Avatar } from '../../ui/Avatar';
 import { Icon } from '../../ui/Icon';
 import { Card, Row, Stack } from '../../ui/layout/Layout';
@@ -19,22 +20,30 @@ import { type AgendaSummary, useItemUpdates } from './useAgenda';
 
 const SEAT_SIZE = 28;
 
-function ItemCourt({ item: { kind, capacity, people } }: { item: AgendaItem }) {
+function MatchCourt({ item: { capacity, people, bookingId } }: { item: AgendaItem }) {
   const styles = useStyles();
-  const isMatch = kind === 'match';
 
   function renderSeat(seatIndex: number) {
-    const person = people.find((candidate, index) => (candidate.seatIndex ?? index) === seatIndex);
+    const person = people.find((candidate) => candidate.seatIndex === seatIndex);
     return (
       <View style={styles.seat}>
-        {person && <Avatar user={person} size={SEAT_SIZE} />}
-        {!person && isMatch && <CourtSeat seat={undefined} size={SEAT_SIZE} />}
+        {person ? (
+          <Avatar user={person} size={SEAT_SIZE} />
+        ) : (
+          <CourtSeat seat={undefined} size={SEAT_SIZE} />
+        )}
       </View>
     );
   }
   return (
     <View aria-hidden style={styles.court}>
-      <Court seatCount={capacity?.maxPlayers === 2 ? 2 : 4} isBooked renderSeat={renderSeat} />
+      <PaletteContext value="default">
+        <Court
+          seatCount={capacity?.maxPlayers === 2 ? 2 : 4}
+          isBooked={Boolean(bookingId)}
+          renderSeat={renderSeat}
+        />
+      </PaletteContext>
     </View>
   );
 }
@@ -44,26 +53,27 @@ function NextItem({ item }: { item: AgendaItem }) {
   const styles = useStyles();
   const isCompact = useIsCompact();
   const { formatDayAndTime } = useFormat();
+  const hasStarted = Date.parse(item.startsAt) <= useNow();
   useItemUpdates(item);
   return (
     <Row style={styles.item}>
       <Stack gap={0} isFlexible>
         <Text variant="captionStrong" color="textMuted">
-          {joinDetails(t('agenda.next'), formatItemTitle(t, item))}
+          {joinDetails(t(hasStarted ? 'agenda.now' : 'agenda.next'), formatItemTitle(t, item))}
         </Text>
         <Text variant="title" style={styles.time}>
           {formatDayAndTime(item.startsAt)}
         </Text>
         <Text variant="caption" color="textMuted">
-          {formatItemVenue(item)}
+          {formatItemVenue(t, item)}
         </Text>
       </Stack>
-      {!isCompact && <ItemCourt item={item} />}
+      {item.kind === 'match' && !isCompact && <MatchCourt item={item} />}
     </Row>
   );
 }
 
-/** The user's next item and the number of answers that they owe. It opens the agenda. */
+/** The user's next item and the number of pending actions. It opens the agenda. */
 export function NextItemCard({ nextItem, pendingCount }: AgendaSummary) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -18,6 +18,8 @@ export function formatItemTitle(t: TFunction, item: AgendaItem): string {
   );
 }
 
-export function formatItemVenue({ club, court }: Pick<AgendaItem, 'club' | 'court'>): string {
-  return joinDetails(club.name, court?.name);
+/** At an external club, the app cannot know whether a match has a court. */
+export function formatItemVenue(t: TFunction, { kind, club, court }: AgendaItem): string {
+  const needsCourt = kind === 'match' && club.kind === 'managed';
+  return joinDetails(club.name, court?.name ?? (needsCourt && t('matches.courtNotBooked')));
 }

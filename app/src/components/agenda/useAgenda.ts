@@ -1,4 +1,4 @@
-import type { AgendaItem } from '@padel/core/contract/agenda.ts';
+import type { Agenda, AgendaItem, UnpaidShare } from '@padel/core/contract/agenda.ts';
 import type { Channel } from '@padel/core/contract/live.ts';
 import { hasItemEnded } from '@padel/core/domain/agenda.ts';
 import { useApiList } from '../../api/useApiList';
@@ -11,13 +11,25 @@ export type AgendaSummary = Readonly<{
   pendingCount: number;
 }>;
 
-/** Reads everything ahead of the user. `data` stays undefined without a session. */
+/** A share can be paid only until its match ends. */
+function removeEndedItems({ pendingActions, ...agenda }: Agenda, now: Date): Agenda {
+  const items = agenda.items.filter((item) => !hasItemEnded(item, now));
+  const isListed = ({ matchId }: UnpaidShare) => items.some(({ id }) => id === matchId);
+  return {
+    ...agenda,
+    items,
+    pendingActions: pendingActions && {
+      ...pendingActions,
+      shares: pendingActions.shares.filter(isListed),
+    },
+  };
+}
+
+/** Reads every upcoming item. `data` stays undefined without a session. */
 export function useAgenda() {
   const now = new Date(useNow(60_000));
   const query = useApiList('GET /me/agenda', useUserId() ? {} : null, { shouldLoadAll: true });
-  const agenda = query.data;
-  const items = agenda?.items.filter((item) => !hasItemEnded(item, now)) ?? [];
-  return { ...query, data: agenda && { ...agenda, items } };
+  return { ...query, data: query.data && removeEndedItems(query.data, now) };
 }
 
 /** Returns `undefined` until the device has an agenda, or has failed to load one. */
@@ -30,7 +42,7 @@ export function useAgendaSummary(): AgendaSummary | undefined {
   };
 }
 
-/** False for an unfinished checkout, an unanswered request and a place on a waitlist. */
+/** False for an unfinished checkout, an unanswered request and a waitlisted entry. */
 export function isSecured({ status, role }: AgendaItem): boolean {
   return status === 'confirmed' && role !== 'waitlisted';
 }

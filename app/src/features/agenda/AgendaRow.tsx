@@ -15,7 +15,7 @@ const FOLLOWED_ITEM_COUNT = 10;
 
 const getMonth = (dateOrTimestamp: string) => dateOrTimestamp.slice(0, 'YYYY-MM'.length);
 
-/** Adds what each row's neighbors decide. */
+/** Adds the flags that depend on an item's index and on the previous item. */
 export function toAgendaRows(items: readonly AgendaItem[], today: string) {
   const nextItem = items.find(isSecured);
   return items.map((item, index) => {

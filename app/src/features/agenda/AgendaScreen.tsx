@@ -2,6 +2,7 @@ import type { Agenda } from '@padel/core/contract/agenda.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useToday } from '../../api/account';
 import { type ListQuery, useApiList } from '../../api/useApiList';
 import { useAgenda } from '../../components/agenda/useAgenda';
@@ -12,6 +13,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { PagedList } from '../../ui/layout/PagedList';
 import { Screen } from '../../ui/layout/Screen';
+import { useShiftGuard } from '../../ui/layout/useShiftGuard';
 import { Heading } from '../../ui/Text';
 import { AgendaRow, toAgendaRows } from './AgendaRow';
 import { PendingActionList } from './PendingActionList';
@@ -47,6 +49,8 @@ function ItemList({ query, emptyTitle, header }: ItemListProps) {
 function UpcomingView({ onOpenHistory }: { onOpenHistory: () => void }) {
   const { t } = useTranslation();
   const query = useAgenda();
+  // Another player's write can move a different one-tap answer, or a corrected score, to a button's position.
+  const guardStyle = useShiftGuard(query.data?.pendingActions);
   return (
     <Screen
       title={t('agenda.title')}
@@ -55,20 +59,22 @@ function UpcomingView({ onOpenHistory }: { onOpenHistory: () => void }) {
         <Button variant="plain" label={t('bookings.periods.past')} onPress={onOpenHistory} />
       }
     >
-      <ItemList
-        query={query}
-        emptyTitle={t('bookings.empty.upcoming')}
-        header={
-          query.data && (
-            <>
-              {query.data.pendingActions && (
-                <PendingActionList actions={query.data.pendingActions} />
-              )}
-              {query.data.items.length > 0 && <Heading>{t('agenda.upcoming')}</Heading>}
-            </>
-          )
-        }
-      />
+      <View style={guardStyle}>
+        <ItemList
+          query={query}
+          emptyTitle={t('bookings.empty.upcoming')}
+          header={
+            query.data && (
+              <>
+                {query.data.pendingActions && (
+                  <PendingActionList actions={query.data.pendingActions} />
+                )}
+                {query.data.items.length > 0 && <Heading>{t('agenda.upcoming')}</Heading>}
+              </>
+            )
+          }
+        />
+      </View>
     </Screen>
   );
 }

@@ -41,10 +41,12 @@ const KIND_STYLES = {
 } as const;
 const OUTCOME_TONES = { win: 'success', loss: 'danger', draw: 'neutral' } as const;
 
-/** Says only what is out of the ordinary, and what is paid or owed. */
+/** Shows a status or a role that is not the default, the result and the balance. */
 function ItemBadges({ item }: ItemProps) {
   const { t } = useTranslation();
-  const { kind, role, score } = item;
+  const userId = useUserId();
+  const { kind, role, score, people } = item;
+  const isSeated = kind === 'match' && people.some((person) => person.userId === userId);
   const status = getDisplayedStatus(item);
   const result = score && summarizeScore(score, 0);
   return (
@@ -57,7 +59,7 @@ function ItemBadges({ item }: ItemProps) {
         {role === 'waitlisted' && (
           <Badge tone="warning" label={t('tournaments.roles.waitlisted')} />
         )}
-        {role === 'organiser' && kind === 'tournament' && (
+        {role === 'organiser' && !isSeated && (
           <Badge tone="neutral" label={t('tournaments.roles.organiser')} />
         )}
         {result && (
@@ -129,7 +131,7 @@ export function ItemCard({ item, isNext }: ItemProps & { isNext: boolean }) {
             label={formatItemTitle(t, item)}
           />
           <Text variant="caption" color="textMuted">
-            {joinDetails(formatNight(startsAt), formatItemVenue(item))}
+            {joinDetails(formatNight(startsAt), formatItemVenue(t, item))}
           </Text>
           <ItemBadges item={item} />
         </Stack>

@@ -56,7 +56,7 @@ export function AnswerButton(button: ButtonProps) {
   return <Button variant="subtle" {...button} isDisabled={!isOnline || button.isDisabled} />;
 }
 
-/** Takes the place of an avatar in a row that is about no person. */
+/** Replaces the avatar in a row that has no person. */
 export function IconDisc({ icon }: { icon: IconComponent }) {
   const styles = useStyles();
   return (

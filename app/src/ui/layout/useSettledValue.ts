@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ViewProps } from 'react-native';
+import { useShiftGuard } from './useShiftGuard';
 
 const IDLE_DELAY_MS = 2000;
-/** A press that comes this soon after a change was aimed at the previous layout. */
-const REACTION_TIME_MS = 400;
 
 /**
  * For data whose change moves the content under it. The result follows `value`, but not until the
@@ -11,16 +10,13 @@ const REACTION_TIME_MS = 400;
  */
 export function useSettledValue<Value>(value: Value | undefined) {
   const [settledValue, setSettledValue] = useState(value);
-  const [isShifting, setIsShifting] = useState(false);
+  const style = useShiftGuard(settledValue);
   const touchTimeMsRef = useRef(-Infinity);
   if (settledValue === undefined && value !== undefined) setSettledValue(value);
 
   const isOutdated = value !== undefined && JSON.stringify(value) !== JSON.stringify(settledValue);
   const applyValueIfIdle = useEffectEvent(() => {
-    if (performance.now() - touchTimeMsRef.current < IDLE_DELAY_MS) return;
-    setSettledValue(value);
-    setIsShifting(true);
-    setTimeout(() => setIsShifting(false), REACTION_TIME_MS);
+    if (performance.now() - touchTimeMsRef.current >= IDLE_DELAY_MS) setSettledValue(value);
   });
   useEffect(() => {
     if (!isOutdated) return undefined;
@@ -31,10 +27,6 @@ export function useSettledValue<Value>(value: Value | undefined) {
   function recordTouch() {
     touchTimeMsRef.current = performance.now();
   }
-  const viewProps: ViewProps = {
-    onTouchStart: recordTouch,
-    onTouchMove: recordTouch,
-    style: { flex: 1, pointerEvents: isShifting ? 'none' : undefined },
-  };
+  const viewProps: ViewProps = { onTouchStart: recordTouch, onTouchMove: recordTouch, style };
   return { settledValue, viewProps };
 }

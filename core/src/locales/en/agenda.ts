@@ -3,6 +3,7 @@ export default {
     title: 'Agenda',
     upcoming: 'Coming up',
     next: 'Next',
+    now: 'Now',
     today: 'Today',
     toAnswer: 'to answer',
     pendingCount_one: '{{count}} needs your answer',

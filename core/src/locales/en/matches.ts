@@ -190,7 +190,6 @@ export default {
     },
     seatsLeft_one: '{{count}} seat left',
     seatsLeft_other: '{{count}} seats left',
-    courtNotBooked: 'Court not booked',
     courtByOrganiser: 'Organiser books the court',
     you: 'You',
     organiser: 'Organiser',

@@ -48,6 +48,7 @@ export default {
     clubs: 'Clubs',
   },
   matches: {
+    courtNotBooked: 'Court not booked',
     title: 'Matches',
     team: 'Team {{number}}',
     guest: 'Guest',

@@ -6,6 +6,7 @@ export default {
     title: 'განრიგი',
     upcoming: 'მომავალი',
     next: 'შემდეგი',
+    now: 'ახლა',
     today: 'დღეს',
     toAnswer: 'უპასუხო',
     pendingCount_one: 'პასუხს ელოდება: {{count}}',

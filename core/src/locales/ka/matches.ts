@@ -193,7 +193,6 @@ export default {
     },
     seatsLeft_one: 'დარჩა {{count}} ადგილი',
     seatsLeft_other: 'დარჩა {{count}} ადგილი',
-    courtNotBooked: 'კორტი არ არის დაჯავშნილი',
     courtByOrganiser: 'კორტს ორგანიზატორი ჯავშნის',
     you: 'თქვენ',
     organiser: 'ორგანიზატორი',

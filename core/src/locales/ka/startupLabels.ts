@@ -50,6 +50,7 @@ export default {
     clubs: 'კლუბები',
   },
   matches: {
+    courtNotBooked: 'კორტი არ არის დაჯავშნილი',
     title: 'მატჩები',
     team: 'გუნდი {{number}}',
     guest: 'სტუმარი',

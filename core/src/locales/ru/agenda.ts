@@ -6,6 +6,7 @@ export default {
     title: 'Расписание',
     upcoming: 'Впереди',
     next: 'Далее',
+    now: 'Сейчас',
     today: 'Сег.',
     toAnswer: 'без ответа',
     pendingCount_one: '{{count}} ждёт вашего ответа',

@@ -197,7 +197,6 @@ export default {
     seatsLeft_few: 'Осталось {{count}} места',
     seatsLeft_many: 'Осталось {{count}} мест',
     seatsLeft_other: 'Осталось {{count}} места',
-    courtNotBooked: 'Корт не забронирован',
     courtByOrganiser: 'Корт бронирует организатор',
     you: 'Вы',
     organiser: 'Организатор',

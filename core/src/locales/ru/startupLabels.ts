@@ -50,6 +50,7 @@ export default {
     clubs: 'Клубы',
   },
   matches: {
+    courtNotBooked: 'Корт не забронирован',
     title: 'Матчи',
     team: 'Команда {{number}}',
     guest: 'Гость',

@@ -6,6 +6,7 @@ export default {
     title: 'Розклад',
     upcoming: 'Попереду',
     next: 'Далі',
+    now: 'Зараз',
     today: 'Сьог.',
     toAnswer: 'без відповіді',
     pendingCount_one: '{{count}} чекає на вашу відповідь',

@@ -197,7 +197,6 @@ export default {
     seatsLeft_few: 'Лишилося {{count}} місця',
     seatsLeft_many: 'Лишилося {{count}} місць',
     seatsLeft_other: 'Лишилося {{count}} місця',
-    courtNotBooked: 'Корт не заброньовано',
     courtByOrganiser: 'Корт бронює організатор',
     you: 'Ви',
     organiser: 'Організатор',

@@ -50,6 +50,7 @@ export default {
     clubs: 'Клуби',
   },
   matches: {
+    courtNotBooked: 'Корт не заброньовано',
     title: 'Матчі',
     team: 'Команда {{number}}',
     guest: 'Гість',
