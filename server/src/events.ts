@@ -40,7 +40,7 @@ export type DomainEvents = {
     shareReturns: readonly ShareReturn[];
   };
   /** Staff have renamed or replaced the booking's customer. */
-  bookingCustomerChanged: { bookingId: string; actorId: string };
+  bookingCustomerChanged: { bookingId: string; formerUserId: string | null; actorId: string };
   bookingMoved: TimeSpan & { bookingId: string; courtId: string; actorId: string };
   /** Staff have changed the price. With `hasNewTime`, a `bookingMoved` has changed the start or the end. */
   bookingRepriced: { bookingId: string; hasNewTime: boolean; actorId: string };

@@ -7,6 +7,9 @@ export const MAX_DAILY_MESSAGES_PER_ACTOR = 10;
 /** Each priority has its own queues, so none waits for another. */
 export type NotificationPriority = 'high' | 'normal' | 'low';
 
+/** What an edit changes, in order of precedence. `slot` is the time, the court and the price. */
+export const NOTIFICATION_TOPICS = ['slot', 'terms', 'teams', 'noShow', 'writeOff'] as const;
+
 type NotificationPolicy = Readonly<{
   /** About the recipient's own booking, seat, entry or money, so blocking the actor does not stop it. */
   isEssential: boolean;
@@ -15,8 +18,8 @@ type NotificationPolicy = Readonly<{
   ignoresMuting?: true;
   /** A join, leave, edit or invitation, which its actor can repeat at will. */
   isCoalesced?: true;
-  /** Gives the subject's new time, court or price. While it is held, only another such one replaces it. */
-  statesTerms?: true;
+  /** While it is held, only a notification with the same topic replaces it. */
+  topic?: (typeof NOTIFICATION_TOPICS)[number];
   /** Reaches only the inbox once its actor has notified the recipient `MAX_DAILY_MESSAGES_PER_ACTOR` times. */
   isRateLimited?: true;
   /** The types about the same subject that this one makes untrue. Held ones are discarded. */
@@ -36,14 +39,25 @@ const ESSENTIAL = { isEssential: true, priority: 'high' } as const;
 const EDIT = { ...ESSENTIAL, isCoalesced: true } as const;
 const STUDENT_ACTION = { ...EDIT, isRateLimited: true } as const;
 const FINAL_STATE = { ...ESSENTIAL, supersedes: 'all' } as const;
-const TERMS_EDIT = { ...EDIT, statesTerms: true } as const;
+const SLOT_EDIT = { ...EDIT, topic: 'slot' } as const;
 const BOOKING_EDIT = {
-  ...TERMS_EDIT,
+  ...SLOT_EDIT,
   supersedes: ['bookings.movedByClub', 'bookings.changedByClub'],
 } as const;
+const NO_SHOW_EDIT = {
+  ...EDIT,
+  topic: 'noShow',
+  supersedes: [
+    'bookings.markedNoShow',
+    'bookings.noShowRemoved',
+    'lessons.markedNoShow',
+    'lessons.noShowRemoved',
+  ],
+} as const;
+const WRITE_OFF_EDIT = { ...EDIT, topic: 'writeOff' } as const;
 const CREDIT_CHANGE = { ...EDIT, supersedes: 'all' } as const;
 const MATCH_MOVES = ['matches.moved', 'matches.courtBooked', 'matches.courtChanged'] as const;
-const MATCH_EDIT = { ...TERMS_EDIT, supersedes: MATCH_MOVES } as const;
+const MATCH_EDIT = { ...SLOT_EDIT, supersedes: MATCH_MOVES } as const;
 const PARTNER_EDIT = {
   ...EDIT,
   supersedes: [
@@ -85,13 +99,13 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'bookings.creditCorrected': CREDIT_CHANGE,
   'bookings.creditSpent': CREDIT_CHANGE,
   'bookings.debtWrittenOff': {
-    ...EDIT,
+    ...WRITE_OFF_EDIT,
     priority: 'low',
     supersedes: ['bookings.writeOffReversed'],
   },
-  'bookings.coachDebtWrittenOff': { ...EDIT, supersedes: ['bookings.writeOffReversed'] },
+  'bookings.coachDebtWrittenOff': { ...WRITE_OFF_EDIT, supersedes: ['bookings.writeOffReversed'] },
   'bookings.writeOffReversed': {
-    ...EDIT,
+    ...WRITE_OFF_EDIT,
     supersedes: ['bookings.debtWrittenOff', 'bookings.coachDebtWrittenOff'],
   },
   'bookings.clubAddressChanged': EDIT,
@@ -100,8 +114,9 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'bookings.latePaymentConfirmed': ESSENTIAL,
   'bookings.latePaymentRefunded': ESSENTIAL,
   'bookings.linkRequested': { ...REPEATABLE_NOTICE, invitationLimit: 'drop' },
-  'bookings.markedNoShow': TERMS_EDIT,
+  'bookings.markedNoShow': NO_SHOW_EDIT,
   'bookings.movedByClub': BOOKING_EDIT,
+  'bookings.noShowRemoved': NO_SHOW_EDIT,
   'bookings.overpaymentCredited': ESSENTIAL,
   'bookings.overpaymentRefunded': ESSENTIAL,
   'bookings.paymentCorrected': EDIT,
@@ -136,7 +151,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'lessons.cancelledWithRefund': FINAL_STATE,
   'lessons.classBelowMinimum': FINAL_STATE,
   'lessons.classCancelled': FINAL_STATE,
-  'lessons.classCourtChanged': { ...TERMS_EDIT, supersedes: ['lessons.classCourtChanged'] },
+  'lessons.classCourtChanged': { ...SLOT_EDIT, supersedes: ['lessons.classCourtChanged'] },
   'lessons.classesCancelled': FINAL_STATE,
   'lessons.classJoined': STUDENT_ACTION,
   'lessons.classLeft': STUDENT_ACTION,
@@ -145,9 +160,9 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'lessons.confirmed': ESSENTIAL,
   'lessons.courtAssigned': ESSENTIAL,
   'lessons.latePaymentReceived': ESSENTIAL,
-  'lessons.markedNoShow': TERMS_EDIT,
-  'lessons.movedByClub': { ...TERMS_EDIT, supersedes: ['lessons.movedByClub'] },
-  'lessons.noShowRemoved': EDIT,
+  'lessons.markedNoShow': NO_SHOW_EDIT,
+  'lessons.movedByClub': { ...SLOT_EDIT, supersedes: ['lessons.movedByClub'] },
+  'lessons.noShowRemoved': NO_SHOW_EDIT,
   'lessons.notAccepted': FINAL_STATE,
   'lessons.notAcceptedWithRefund': FINAL_STATE,
   'lessons.removedFromClass': FINAL_STATE,
@@ -187,8 +202,8 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'matches.shareMarkedUnpaid': EDIT,
   'matches.sharePaid': REPEATABLE_NOTICE,
   'matches.shareReturned': ESSENTIAL,
-  'matches.teamsChanged': EDIT,
-  'matches.termsChanged': EDIT,
+  'matches.teamsChanged': { ...EDIT, topic: 'teams' },
+  'matches.termsChanged': { ...EDIT, topic: 'terms' },
 
   'reminders.booking': REMINDER,
   'reminders.class': REMINDER,
@@ -206,11 +221,11 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'tournaments.courtsWithdrawn': ESSENTIAL,
   'tournaments.courtsWithdrawnWithReduction': ESSENTIAL,
   'tournaments.cancelledWithoutOrganiser': FINAL_STATE,
-  'tournaments.changed': TERMS_EDIT,
+  'tournaments.changed': SLOT_EDIT,
   'tournaments.drawPublished': ESSENTIAL,
-  'tournaments.feeChanged': TERMS_EDIT,
+  'tournaments.feeChanged': SLOT_EDIT,
   'tournaments.finished': FINAL_STATE,
-  'tournaments.formatChanged': TERMS_EDIT,
+  'tournaments.formatChanged': SLOT_EDIT,
   'tournaments.gameCalled': ESSENTIAL,
   'tournaments.gameCalledOff': ESSENTIAL,
   'tournaments.invitationEnded': REPEATABLE_NOTICE,
@@ -218,7 +233,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'tournaments.invitedBack': { ...REPEATABLE_NOTICE, invitationLimit: 'drop' },
   'tournaments.markedAbsent': EDIT,
   'tournaments.markedPresent': EDIT,
-  'tournaments.moved': TERMS_EDIT,
+  'tournaments.moved': SLOT_EDIT,
   'tournaments.movedWithConflict': FINAL_STATE,
   'tournaments.notEligible': FINAL_STATE,
   'tournaments.notHeld': FINAL_STATE,

@@ -121,7 +121,7 @@ test.for([
   expect(await listNotificationTypes(actors.player)).toEqual(expected);
 });
 
-test('drops a held no-show when the desk removes the mark', async ({ scenario, clock }) => {
+test('replaces a held no-show when the desk removes the mark', async ({ scenario, clock }) => {
   const { desk, player, moveBooking } = await createMovableBooking(scenario);
   clock.setTime(buildTbilisiTime(FRIDAY, '16:58'));
   await moveBooking('17:00');
@@ -129,7 +129,37 @@ test('drops a held no-show when the desk removes the mark', async ({ scenario, c
   for (const isNoShow of [true, false])
     expect(await desk.setNoShow(player.booking.id, { isNoShow })).toMatchObject({ isNoShow });
   await runJobsAfter({ scenario, clock }, 10);
-  expect(await listNotificationTypes(player)).toEqual(['bookings.movedByClub']);
+  expect(await listNotificationTypes(player)).toEqual([
+    'bookings.movedByClub',
+    'bookings.noShowRemoved',
+  ]);
+});
+
+test('drops a held no-show when the booking moves into the future', async ({ scenario, clock }) => {
+  const { desk, player, moveBooking } = await createMovableBooking(scenario);
+  clock.setTime(buildTbilisiTime(FRIDAY, '16:58'));
+  await moveBooking('17:00');
+  clock.advanceMinutes(5);
+  await desk.setNoShow(player.booking.id, { isNoShow: true });
+  await moveBooking('20:00');
+  await runJobsAfter({ scenario, clock }, 10);
+  expect(await player.listNotifications()).toMatchObject([
+    { type: 'bookings.movedByClub', body: expect.not.stringContaining('missed') },
+    { type: 'bookings.movedByClub' },
+  ]);
+});
+
+test('drops the held removal of a no-show that another staff member marks again', async ({
+  scenario,
+  clock,
+}) => {
+  const { club, desk, player } = await createMovableBooking(scenario);
+  const otherDesk = createDeskClient(club, await scenario.createManager(club));
+  clock.setTime(buildTbilisiTime(FRIDAY, '21:00'));
+  for (const isNoShow of [true, false]) await desk.setNoShow(player.booking.id, { isNoShow });
+  await otherDesk.setNoShow(player.booking.id, { isNoShow: true });
+  await runJobsAfter({ scenario, clock }, 10);
+  expect(await listNotificationTypes(player)).toEqual(Array(2).fill('bookings.markedNoShow'));
 });
 
 test("drops the staff's held notice of a tournament that is cancelled", async ({

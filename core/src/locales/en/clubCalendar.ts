@@ -34,6 +34,10 @@ export default {
         title: 'The club marked your booking as missed',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. If you did play, tell the club.',
       },
+      noShowRemoved: {
+        title: 'Your booking is no longer marked as missed',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
       seriesCancelledByClub: {
         title: 'The club cancelled your weekly booking',
         body: '{{clubName}}, {{startsAt, dateAndTime}} and all the following weeks',

@@ -38,6 +38,10 @@ export default {
         title: 'კლუბმა თქვენი ჯავშანი გაცდენილად მონიშნა',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. თუ ითამაშეთ, აცნობეთ კლუბს.',
       },
+      noShowRemoved: {
+        title: 'ჯავშანი გაცდენილად აღარ ითვლება',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
       seriesCancelledByClub: {
         title: 'კლუბმა თქვენი ყოველკვირეული ჯავშანი გააუქმა',
         body: '{{clubName}}, {{startsAt, dateAndTime}} და ყველა მომდევნო კვირა',

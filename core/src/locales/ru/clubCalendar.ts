@@ -37,6 +37,10 @@ export default {
         title: 'Клуб отметил неявку',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. Если вы играли, сообщите клубу.',
       },
+      noShowRemoved: {
+        title: 'Клуб снял отметку о неявке',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
       seriesCancelledByClub: {
         title: 'Клуб отменил ваше еженедельное бронирование',
         body: '{{clubName}}, {{startsAt, dateAndTime}} и все следующие недели',

@@ -38,6 +38,10 @@ export default {
         title: 'Клуб позначив неявку',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. Якщо ви грали, повідомте клуб.',
       },
+      noShowRemoved: {
+        title: 'Клуб зняв позначку про неявку',
+        body: '{{clubName}}, {{startsAt, dateAndTime}}',
+      },
       seriesCancelledByClub: {
         title: 'Клуб скасував ваше щотижневе бронювання',
         body: '{{clubName}}, {{startsAt, dateAndTime}} і всі наступні тижні',

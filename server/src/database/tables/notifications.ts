@@ -37,7 +37,7 @@ export type NotificationTables = {
     notificationId: number | null;
     createdAt: Date;
   };
-  /** The period after a coalesced notification, in which only the actor's latest further one is kept. */
+  /** The period after a coalesced notification, in which the actor's further ones are held. */
   notificationWindows: {
     id: Generated<number>;
     subject: string;
@@ -45,7 +45,8 @@ export type NotificationTables = {
     actorId: string;
     /** Null if another notification has superseded it. */
     sentContent: NotificationContent | null;
-    heldContent: NotificationContent | null;
+    /** Keyed by `getHeldKey`. */
+    heldContents: Generated<Record<string, NotificationContent>>;
     endsAt: Date;
   };
   /** One row per invitation, whether or not its number has an account. */

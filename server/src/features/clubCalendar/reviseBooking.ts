@@ -6,6 +6,7 @@ import { buildBookingParams, hasSameSpan, moveBooking } from '../bookings/moveBo
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { addCharges } from '../ledger/writeLedger.ts';
+import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { setNoShow } from '../orders/cancelOrder.ts';
 import { logOrderEvent, logReduction } from '../orders/orderEvents.ts';
 import { publishOrderUpdate } from '../orders/orderRows.ts';
@@ -39,12 +40,16 @@ export async function reviseBooking(
   const { note, isNoShow } = newBooking;
   const hasCustomerChange = await changeBookingCustomer(transaction, staff, oldBooking, update);
   if (hasCustomerChange)
-    await transaction.emitEvent('bookingCustomerChanged', { bookingId: id, actorId });
+    await transaction.emitEvent('bookingCustomerChanged', { bookingId: id, formerUserId: oldBooking.userId, actorId });
 
   await addCharges(transaction, oldBooking, charges, actorId);
   // A no-show's fee follows the new price, and ends with a move into the future.
   if (oldBooking.isNoShow && (charges.length > 0 || !isNoShow))
     await setNoShow(transaction, oldBooking, isNoShow, actorId);
+  if (oldBooking.isNoShow && !isNoShow)
+    await discardHeldNotifications(transaction, `/bookings/${id}`, {
+      types: ['bookings.markedNoShow'],
+    });
   await moveBooking(transaction, club, oldBooking, newBooking, actorId);
   if (note !== oldBooking.note)
     await db.updateTable('bookings').set({ note }).where('id', '=', id).execute();

@@ -22,9 +22,9 @@ export async function setBookingNoShow(
     const { booking } = await lockWeeksInScope(transaction, staff.clubId, bookingId);
     if (booking.isNoShow === isNoShow) return;
     await setNoShow(transaction, booking, isNoShow, actorId);
-    if (!isNoShow) return;
+    const type = isNoShow ? 'bookings.markedNoShow' : 'bookings.noShowRemoved';
     const params = { balanceTetri: computeCustomerDue(await getLedger(transaction.db, bookingId)) };
-    await notifyCustomer(transaction, booking, { type: 'bookings.markedNoShow', actorId, params });
+    await notifyCustomer(transaction, booking, { type, actorId, params });
   });
   return getClubBooking(context, staff.clubId, bookingId);
 }

@@ -35,6 +35,9 @@ const NOTIFICATION_TYPES: Record<MatchCancellationReason, NotificationType> = {
   result_voided: 'matches.resultVoided',
 };
 
+/** What the cancellation of the match's booking has already done. */
+type BookingOutcome = { earlierReturns?: readonly ShareReturn[]; informedUserId?: string | null };
+
 /**
  * Cancels the locked `match` and notifies its participants. Its booking stays. Before the start, this
  * needs the order's lock, and returns the shares that are not among `earlierReturns`.
@@ -44,7 +47,7 @@ export async function markMatchCancelled(
   match: LockedMatch,
   reason: MatchCancellationReason,
   actorId: string | null,
-  earlierReturns: readonly ShareReturn[] = [],
+  { earlierReturns = [], informedUserId }: BookingOutcome = {},
 ): Promise<void> {
   await updateMatch(transaction, match.id, { status: 'cancelled', cancellationReason: reason });
   if (actorId) await recordSubjectEffect(transaction, match, 'matchCancelled');
@@ -59,7 +62,7 @@ export async function markMatchCancelled(
   await notifyParticipants(transaction, match, {
     type: NOTIFICATION_TYPES[reason],
     actorId,
-    informedUserId: reason === 'booking_cancelled' ? match.organiserId : undefined,
+    informedUserId,
     shareReturns,
   });
 }

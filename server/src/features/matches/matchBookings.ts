@@ -85,6 +85,11 @@ async function lockDependentMatch(
   return status === 'cancelled' || match.result ? undefined : match;
 }
 
+/** Returns the account that the booking's notifications reach. An organiser whose record has been unlinked gets none. */
+async function findBookerId({ db }: Transaction, bookingId: string): Promise<string | null> {
+  return (await getOrderRow(db, bookingId)).userId;
+}
+
 /** A match that has started stays, so that it can be scored. */
 export async function cancelMatchOfBooking(
   transaction: Transaction,
@@ -100,20 +105,23 @@ export async function cancelMatchOfBooking(
       );
     return;
   }
-  const matchReason =
-    reason === 'account_suspended' ? 'organiser_unavailable' : 'booking_cancelled';
-  await markMatchCancelled(transaction, match, matchReason, actorId, shareReturns);
+  const isSuspension = reason === 'account_suspended';
+  const matchReason = isSuspension ? 'organiser_unavailable' : 'booking_cancelled';
+  await markMatchCancelled(transaction, match, matchReason, actorId, {
+    earlierReturns: shareReturns,
+    informedUserId: isSuspension ? null : await findBookerId(transaction, bookingId),
+  });
 }
 
 /** For its former customer, a booking that staff give to someone else is cancelled. */
 export async function cancelMatchOfFormerCustomer(
   transaction: Transaction,
-  { bookingId, actorId }: DomainEvents['bookingCustomerChanged'],
+  { bookingId, formerUserId, actorId }: DomainEvents['bookingCustomerChanged'],
 ): Promise<void> {
   const match = await lockDependentMatch(transaction, bookingId);
   if (!match || !isMatchUpcoming(match, transaction.now)) return;
   if ((await getBookingRow(transaction.db, bookingId)).userId !== match.organiserId)
-    await markMatchCancelled(transaction, match, 'booking_cancelled', actorId);
+    await markMatchCancelled(transaction, match, 'booking_cancelled', actorId, { informedUserId: formerUserId });
 }
 
 async function getSeatShare({ db }: Transaction, bookingId: string, { seatCount }: LockedMatch) {
@@ -133,7 +141,7 @@ export async function announceSeatShare(
     type: 'matches.shareChanged',
     actorId,
     subject: `sharePrice:${match.id}`,
-    informedUserId: match.organiserId,
+    informedUserId: await findBookerId(transaction, bookingId),
     params: { amountTetri: await getSeatShare(transaction, bookingId, match) },
   });
 }
@@ -161,7 +169,7 @@ export async function moveMatchOfBooking(
     transaction,
     match,
     { startsAt, endsAt },
-    { type, actorId, params, informedUserId: match.organiserId },
+    { type, actorId, params, informedUserId: await findBookerId(transaction, bookingId) },
   );
   if (allowsFreeLeave) await grantFreeLeave(transaction, match.id);
 }

@@ -1,9 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
 import { addMinutes } from '@padel/core/domain/dates.ts';
-import {
-  COALESCING_WINDOW_MINUTES,
-  NOTIFICATION_POLICIES,
-} from '@padel/core/domain/notificationPolicies.ts';
+import { COALESCING_WINDOW_MINUTES } from '@padel/core/domain/notificationPolicies.ts';
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
@@ -11,25 +7,8 @@ import { isAnyOf, toJsonb } from '../../database/expressions.ts';
 import type { NotificationContent } from '../../database/tables/notifications.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { processRows } from '../../processRows.ts';
+import { combineHeldContents, getHeldKey } from './heldContents.ts';
 import { insertNotifications } from './insertNotifications.ts';
-
-function getRank(type: NotificationType): number {
-  const { statesTerms, isEssential } = NOTIFICATION_POLICIES[type];
-  return statesTerms ? 2 : Number(isEssential);
-}
-
-/** Returns the types that stay held when one of `type` follows. */
-function listOutrankingTypes(type: NotificationType): NotificationType[] {
-  const types = Object.keys(NOTIFICATION_POLICIES) as NotificationType[];
-  return types.filter((otherType) => getRank(otherType) > getRank(type));
-}
-
-function hasType(column: 'sentContent' | 'heldContent', types: readonly string[] | 'all') {
-  const content = sql.ref(`notificationWindows.${column}`);
-  return types === 'all'
-    ? sql<SqlBool>`true`
-    : sql<SqlBool>`coalesce(${content} ->> 'type' = any(${types}), false)`;
-}
 
 /** Deletes the ended windows that match `condition`, and sends each one's final state if it differs. */
 async function closeWindows(transaction: Transaction, condition: Expression<SqlBool>) {
@@ -37,17 +16,17 @@ async function closeWindows(transaction: Transaction, condition: Expression<SqlB
     .deleteFrom('notificationWindows')
     .where(condition)
     .where('endsAt', '<=', transaction.now)
-    .returning(['userId', 'actorId', 'sentContent', 'heldContent'])
+    .returning(['userId', 'actorId', 'sentContent', 'heldContents'])
     .execute();
-  for (const { userId, actorId, sentContent, heldContent } of windows) {
-    if (heldContent && !isDeepStrictEqual(heldContent, sentContent))
-      await insertNotifications(transaction, [userId], heldContent, actorId);
+  for (const { userId, actorId, sentContent, heldContents } of windows) {
+    const content = combineHeldContents(heldContents, sentContent);
+    if (content) await insertNotifications(transaction, [userId], content, actorId);
   }
 }
 
 /**
  * Sends `content` at once to those of `userIds` who have no open window for this subject and actor.
- * For the others it replaces the held content, unless that has a higher rank.
+ * For the others it is held, in place of the one with its key and of any that is not essential.
  */
 export async function coalesceNotification(
   transaction: Transaction,
@@ -59,19 +38,18 @@ export async function coalesceNotification(
   await closeWindows(transaction, sql`subject = ${subject} and actor_id = ${actorId}`);
   const endsAt = addMinutes(transaction.now, COALESCING_WINDOW_MINUTES);
   const sentContent = toJsonb(content);
-  const keptTypes = listOutrankingTypes(content.type);
+  const newContents = toJsonb({ [getHeldKey(content)]: content });
   const windows = await transaction.db
     .insertInto('notificationWindows')
     .values(userIds.toSorted().map((userId) => ({ subject, userId, actorId, sentContent, endsAt })))
     .onConflict((conflict) =>
-      conflict
-        .columns(['subject', 'userId', 'actorId'])
-        .doUpdateSet({ heldContent: sentContent })
-        .where((eb) => eb.not(hasType('heldContent', keptTypes))),
+      conflict.columns(['subject', 'userId', 'actorId']).doUpdateSet({
+        heldContents: sql`(notification_windows.held_contents - 'notice') || ${newContents}`,
+      }),
     )
-    .returning(['userId', 'heldContent'])
+    .returning(['userId', sql<boolean>`held_contents = '{}'`.as('isNew')])
     .execute();
-  const openedIds = windows.flatMap(({ userId, heldContent }) => (heldContent ? [] : userId));
+  const openedIds = windows.flatMap(({ userId, isNew }) => (isNew ? userId : []));
   await insertNotifications(transaction, openedIds, content, actorId);
 }
 
@@ -88,11 +66,15 @@ export async function discardHeldNotifications(
   subject: string,
   { userIds, types = 'all', exceptActorId = null }: DiscardFilter = {},
 ): Promise<void> {
-  const clearContent = (column: 'sentContent' | 'heldContent') =>
-    sql<null>`case when not ${hasType(column, types)} then ${sql.ref(column)} end`;
+  const isKept = (column: string) =>
+    types === 'all' ? sql`false` : sql`${sql.ref(column)} ->> 'type' <> all(${types})`;
   await db
     .updateTable('notificationWindows')
-    .set({ sentContent: clearContent('sentContent'), heldContent: clearContent('heldContent') })
+    .set({
+      sentContent: sql`case when ${isKept('sentContent')} then sent_content end`,
+      heldContents: sql`(select coalesce(jsonb_object_agg(key, value), '{}')
+        from jsonb_each(held_contents) where ${isKept('value')})`,
+    })
     .where('subject', '=', subject)
     .where(userIds ? isAnyOf('userId', userIds) : sql.lit(true))
     .where('actorId', 'is distinct from', exceptActorId)

@@ -13,7 +13,7 @@ export type NotificationRequest = Pick<NotificationContent, 'type' | 'path'> & {
   /** The user who caused it, who is not notified. Translations read their name as `actorName`. */
   actorId: string | null;
   /** Is not notified either, because another notification tells them of the same event. */
-  informedUserId?: string;
+  informedUserId?: string | null;
   /** Translations read its name as `clubName`. */
   club?: Pick<Selectable<Tables['clubs']>, 'id' | 'name' | 'status'>;
   /** Identifies what the notification is about, where `path` does not. */

@@ -18,7 +18,10 @@ const LINE_KEYS_BY_PARAM = {
   newShareTetri: 'shares.changeLine',
 } as const;
 
-/** In `params`, an amount due (`balanceTetri`) and each of `LINE_KEYS_BY_PARAM` add a line to the body, unless 0. */
+/**
+ * In `params`, an amount due (`balanceTetri`) and each of `LINE_KEYS_BY_PARAM` add a line to the body,
+ * unless 0. Each of the comma-separated `addedTypes` adds its title.
+ */
 export function renderNotification(
   { type, params, actorName }: StoredNotification,
   language: Language,
@@ -31,6 +34,9 @@ export function renderNotification(
     actorName: actorName ?? t('common.unnamedPlayer'),
   };
   const { dueTetri, overpaidTetri } = splitAmountDue(Number(params.balanceTetri ?? 0));
+  const renderTitle = (titleType: NotificationType) =>
+    t(`messages.${titleType}.title`, { replace: interpolationValues });
+  const addedTypes = (params.addedTypes?.toString().split(',') ?? []) as NotificationType[];
   const bodyLines = [
     t(`messages.${type}.body`, { replace: interpolationValues }),
     ...Object.entries(LINE_KEYS_BY_PARAM).map(
@@ -38,9 +44,10 @@ export function renderNotification(
     ),
     dueTetri > 0 && t('orders.badges.unpaid', { amountTetri: dueTetri }),
     overpaidTetri > 0 && t('orders.returnInPerson', { amountTetri: overpaidTetri }),
+    ...addedTypes.map(renderTitle),
   ];
   return {
-    title: t(`messages.${type}.title`, { replace: interpolationValues }),
+    title: renderTitle(type),
     body: bodyLines.filter(Boolean).join('\n'),
   };
 }

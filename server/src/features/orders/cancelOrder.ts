@@ -12,7 +12,6 @@ import {
 } from '@padel/core/domain/billing/ledger.ts';
 import { isCustomerMoney } from '@padel/core/domain/billing/payments.ts';
 import { isCancellationFree, isRestorable } from '@padel/core/domain/cancellation.ts';
-import { getOrderPath } from '@padel/core/domain/orderKinds.ts';
 import {
   type CancellationReason,
   findExpiryReason,
@@ -162,10 +161,6 @@ export async function setNoShow(
     const reductionTetri = sumReduction(charges);
     logOrderEvent(transaction, order, actorId, { action: 'noShowMarked', reductionTetri });
   }
-  if (!isNoShow && order.isNoShow) {
+  if (!isNoShow && order.isNoShow)
     logOrderEvent(transaction, order, actorId, { action: 'noShowCleared' });
-    await discardHeldNotifications(transaction, getOrderPath(order), {
-      types: ['bookings.markedNoShow', 'lessons.markedNoShow'],
-    });
-  }
 }
