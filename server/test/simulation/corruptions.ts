@@ -1,4 +1,6 @@
 // For each check, a change to a finished run's tables that breaks its rule.
+// The rows that it needs are abundant in any run, or one of an operation's `cases`.
+import { IS_DEBT_PAYMENT } from './checker/debts.ts';
 
 /** Changes one row of `table` that matches `condition`. */
 const updateRow = (table, assignment, condition = 'true') =>
@@ -37,7 +39,7 @@ export const CORRUPTIONS = {
   "an enrollment's seat disagrees with its order": RESTORE_ENROLLMENTS,
   'a player sits in two matches at once': `
     alter table match_seats drop constraint match_seats_no_overlap;
-    update matches set status = 'full', ends_at = 'infinity' where status = 'scored'`,
+    update matches set status = 'full', cancellation_reason = null, ends_at = 'infinity' where booking_id is null`,
   'a confirmed booking or lesson has no reservation': deleteRow('reservations', `kind = 'booking'`),
   'a reservation has no booking or lesson': updateRow(
     'reservations',
@@ -47,11 +49,7 @@ export const CORRUPTIONS = {
   'a court block leaves some of its time free': `delete from reservations where kind = 'block'`,
   'a reservation was made inside a court block': `update reservations set kind = 'booking' where kind = 'block'`,
   'a tournament lacks some of its court time': `update tournaments set status = 'open', current_round = 0`,
-  "a match's status disagrees with its seat count": updateRow(
-    'matches',
-    `status = 'open'`,
-    `status = 'scored'`,
-  ),
+  "a match's status disagrees with its seat count": deleteRow('match_seats', `match_status = 'scored'`),
   'an invitation or a subscription outlives a seat, a score or a cancellation': `
     insert into seat_subscriptions select 'match', match_id, user_id, now() from match_seats limit 1`,
   'a tournament is overfilled, or has both a free spot and a waitlist': updateRow(
@@ -127,7 +125,7 @@ export const CORRUPTIONS = {
     update notification_windows set held_content = jsonb_build_object('path', subject);
     delete from notification_windows`,
 
-  'a debt payment does not settle its order': `update charges set ${ADD_ONE_TETRI} where kind = 'court'`,
+  'a debt payment does not settle its order': updateEntry(ADD_ONE_TETRI, IS_DEBT_PAYMENT),
   'a write-off is negative, or exceeds what is unpaid': updateRow(
     'charges',
     SUBTRACT_LARGE_AMOUNT,
@@ -137,7 +135,8 @@ export const CORRUPTIONS = {
   'an acknowledged write is not stored': updateRow(
     'orders',
     `ends_at = ends_at + '1 minute'`,
-    `${CONFIRMED_BOOKING} and id::text in (select key from writes)`,
+    `${CONFIRMED_BOOKING} and id::text in (
+      select key from writes where name = 'bookingDuration' and is_acknowledged)`,
   ),
   'a row was created twice, or by a refused request': updateRow(
     'verifications',
@@ -148,7 +147,8 @@ export const CORRUPTIONS = {
     `kind = 'reversal' and received_by = 'club'`,
   ),
   'a removed court block still occupies a court': `update reservations set owner_id = (
-    select key::uuid from writes where name = 'courtBlockRemoved' and is_acknowledged limit 1)`,
+    select key::uuid from writes where name = 'courtBlockRemoved' and is_acknowledged
+    order by ended_at limit 1)`,
 
   "an order's amount due is not its charges minus its payments": updateRow(
     'orders',
@@ -161,7 +161,7 @@ export const CORRUPTIONS = {
   'a payment has more returned than it brought': updateEntry(SUBTRACT_LARGE_AMOUNT, DESK_RETURN),
   'money returns by another method, receiver or payer than it came by': updateEntry(
     `method = 'cash'`,
-    `${DESK_RETURN} and method = 'terminal'`,
+    `kind = 'return' and method = 'terminal'`,
   ),
   'a reversal is not the opposite of its transfer': updateEntry(
     'amount_tetri = amount_tetri * 2',
@@ -184,7 +184,7 @@ export const CORRUPTIONS = {
     `received_by = 'coach'`,
     `${DESK_PAYMENT} and order_kind = 'booking'`,
   ),
-  'a booking without a typed price does not cost its list price less its discount': `delete from charges where kind = 'extension'`,
+  'a booking without a typed price does not cost its list price less its discount': `update charges set ${ADD_ONE_TETRI} where kind = 'court'`,
   "the balance between a club and a coach is not what they hold of each other's money": deleteRow(
     'ledger_entries',
     `payee = 'club' and received_by = 'coach'`,
@@ -192,7 +192,7 @@ export const CORRUPTIONS = {
 
   'the price is not reversed exactly when an order is cancelled or missed': deleteRow(
     'charges',
-    `kind = 'reversal'`,
+    `kind = 'reversal' and amount_tetri <> 0`,
   ),
   "an order's fee differs from the cancellation rules": updateRow(
     'charges',
@@ -204,7 +204,7 @@ export const CORRUPTIONS = {
     'customers',
     'credit_tetri = credit_tetri + 1',
   ),
-  "a record's credit has been below zero": `delete from credit_entries where kind = 'purchase'`,
+  "a record's credit has been below zero": `delete from credit_entries where amount_tetri > 0`,
   'a payment from credit or its return does not move that much credit': updateRow(
     'credit_entries',
     ADD_ONE_TETRI,
@@ -241,8 +241,9 @@ export const CORRUPTIONS = {
     delete from ledger_entries where share_id is not null and kind = 'return'`,
   "a share's stored excess is not what it holds beyond its part":
     'update shares set excess_tetri = excess_tetri + 1',
-  'a booking that only its booker moved has another deadline than the club gives, or has left its match behind':
-    'update orders set free_cancellation_until = starts_at',
+  'a booking that only its booker moved has another deadline than the club gives, or has left its match behind': `
+    delete from writes where name = 'bookingMoved';
+    update orders set free_cancellation_until = starts_at`,
 
   'a payment has several refunds in progress':
     'update refunds set is_submitted = true, completed_at = null',

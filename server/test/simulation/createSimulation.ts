@@ -12,22 +12,10 @@ import { START_TIME } from '../support/slots.ts';
 import { createTestDatabase } from '../support/testDatabase.ts';
 import { CREATE_CHECKER_SCHEMA } from './checker/index.ts';
 import { SERVER_APPLICATION_NAME } from './faults.ts';
-import { createPool, createRandom } from './random.ts';
+import { createPools, createRandom, RESOURCE_POOL_NAMES } from './random.ts';
 import { createServerCluster } from './serverCluster.ts';
 
-const POOL_NAMES = [
-  'clubs',
-  'externalClubs',
-  'accounts',
-  'admins',
-  'coaches',
-  'players',
-  'orders',
-  'courtBlocks',
-  'checkouts',
-  'matches',
-  'tournaments',
-];
+const POPULATION_POOL_NAMES = ['clubs', 'externalClubs', 'accounts', 'admins', 'coaches', 'players'];
 
 /** Starts the database, mocks and servers of one run, and adds their teardown to `resources`. */
 export async function createSimulation(resources, { seed, signal, runSummary }) {
@@ -48,6 +36,9 @@ export async function createSimulation(resources, { seed, signal, runSummary }) 
       DATABASE_URL: serverDatabaseUrl.href,
       PHOTO_DIRECTORY: photoDirectory,
       PROVIDER_TIMEOUT_MS: '500',
+      // Neither a slow nor a fast machine reaches a limit in elapsed time.
+      DATABASE_TIMEOUT_MS: '600000',
+      WRITES_PER_ACCOUNT_PER_MINUTE: '1000000',
     },
     clock,
     onLogEntry: runSummary.addLogEntry,
@@ -72,7 +63,7 @@ export async function createSimulation(resources, { seed, signal, runSummary }) 
   const random = createRandom(seed);
   let index = 0;
   return {
-    ...Object.fromEntries(POOL_NAMES.map((name) => [name, createPool(random)])),
+    ...createPools(random, [...POPULATION_POOL_NAMES, ...RESOURCE_POOL_NAMES]),
     client,
     clock,
     cluster,

@@ -32,7 +32,9 @@ async function createAccount(simulation, options?) {
 }
 
 export async function addPlayer(simulation) {
-  simulation.players.storeItem(await createAccount(simulation));
+  const player = await createAccount(simulation);
+  simulation.players.storeItem(player);
+  return player;
 }
 
 export async function addCoach(simulation, isAutoAccepting) {

@@ -3,6 +3,9 @@ import { createRandomGenerator } from '@padel/core/domain/random.ts';
 /** How often a pool returns its previous pick again, which makes concurrent requests collide. */
 const REPEAT_PROBABILITY = 0.4;
 
+/** The pools of what the operations create. */
+export const RESOURCE_POOL_NAMES = ['orders', 'courtBlocks', 'checkouts', 'matches', 'tournaments'];
+
 export function createRandom(seed) {
   const getRandom = createRandomGenerator(seed);
   const pickInteger = (min, max) => min + Math.floor(getRandom() * (max - min + 1));
@@ -22,7 +25,7 @@ export function createRandom(seed) {
 }
 
 /** Holds the clients' latest view of one kind of resource, which may be stale. */
-export function createPool(random) {
+function createPool(random) {
   const itemById = new Map();
   let previousId;
   const listItems = (predicate = (_item) => true) => [...itemById.values()].filter(predicate);
@@ -44,4 +47,8 @@ export function createPool(random) {
       return item;
     },
   };
+}
+
+export function createPools(random, names) {
+  return Object.fromEntries(names.map((name) => [name, createPool(random)]));
 }

@@ -6,6 +6,8 @@ const DEADLOCK_MESSAGE = 'retrying a transaction after a deadlock';
 /** Matches the errors that the injected faults cause. */
 const INJECTED_ERROR =
   /terminating connection|Connection terminated|not queryable|ECONNRESET|EPIPE|Bank of Georgia|Expo/;
+/** A busy machine can exceed the fixed timeout for a database connection. The request gets a 503, and is retried. */
+const CONNECTION_TIMEOUT = /timeout exceeded when trying to connect|timeout expired/;
 /** `processRows` logs each row's own error, which is judged separately, before it throws this one. */
 const ROW_FAILURE_SUMMARY = /^\d+ of \d+ rows failed$/;
 
@@ -22,28 +24,35 @@ function formatCallers(stack) {
 export function createRunSummary(operationNames) {
   const outcomeCountsByOperation = Object.fromEntries(operationNames.map((name) => [name, {}]));
   const faultCounts = {};
-  const caseCounts = {};
+  const bankCaseCounts = {};
+  let storedCaseCounts = {};
+  const scenarioCounts = {};
   const deadlockCounts = {};
   const failureCounts = {};
+  const getCaseCounts = () => ({ ...bankCaseCounts, ...storedCaseCounts });
   const countFault = (name) => incrementCount(faultCounts, name);
   const addFailure = (description) => incrementCount(failureCounts, description);
   return {
     outcomeCountsByOperation,
     faultCounts,
-    caseCounts,
+    getCaseCounts,
+    scenarioCounts,
     deadlockCounts,
     failureCounts,
     countFault,
     addFailure,
+    countScenarios: (name) => incrementCount(scenarioCounts, name),
     countOutcome: (name, outcome) => incrementCount(outcomeCountsByOperation[name], outcome),
-    countCase: (name) => incrementCount(caseCounts, name),
+    countBankCase: (name) => incrementCount(bankCaseCounts, name),
+    setStoredCaseCounts: (counts) => void (storedCaseCounts = counts),
     /** Describes what an operation has yet to cover. */
     listGaps: ({ name, cases = [] as string[] }) => [
       ...(outcomeCountsByOperation[name][SUCCESS] ? [] : [`${name} never succeeded`]),
-      ...cases.filter((item) => !caseCounts[item]).map((item) => `"${item}" never occurred`),
+      ...cases.filter((item) => !getCaseCounts()[item]).map((item) => `${name} never reached "${item}"`),
     ],
     addLogEntry: ({ msg: message, err, error = err }) => {
       if (message === DEADLOCK_MESSAGE) incrementCount(deadlockCounts, formatCallers(error.stack));
+      else if (CONNECTION_TIMEOUT.test(error?.stack)) countFault('database connection timed out');
       else if (
         error &&
         !INJECTED_ERROR.test(error.stack) &&
@@ -83,7 +92,8 @@ export function formatRunSummary(runSummary) {
       ...Object.entries(outcomeCountsByOperation).map(formatOperation),
     ].join('\n'),
     formatSection('Faults and retries', runSummary.faultCounts),
-    formatSection('Cases', runSummary.caseCounts),
+    formatSection('Cases', runSummary.getCaseCounts()),
+    formatSection('Rounds of scenarios', runSummary.scenarioCounts),
     formatSection(`Deadlock retries: ${sumCounts(deadlockCounts)}`, deadlockCounts),
     formatSection(`Failures: ${sumCounts(failureCounts)}`, failureCounts),
   ].join('\n\n');

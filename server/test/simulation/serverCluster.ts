@@ -1,8 +1,13 @@
 import { fork } from 'node:child_process';
-import { once } from 'node:events';
+import { on, once } from 'node:events';
 import { join } from 'node:path';
 
 const PROCESS_COUNT = 2;
+
+async function waitForReply(childProcess, signal) {
+  for await (const [{ hasRunJobs }] of on(childProcess, 'message', { signal }))
+    if (hasRunJobs) return;
+}
 
 /** Supervises the server processes. `onFailure` receives the error if one exits by itself. */
 export function createServerCluster({ environment, clock, onLogEntry, onFailure }) {
@@ -18,8 +23,9 @@ export function createServerCluster({ environment, clock, onLogEntry, onFailure 
     return new Promise((resolve, reject) => {
       childProcess.on('message', ({ logLine, origin }) => {
         if (logLine) return onLogEntry(JSON.parse(logLine));
+        if (!origin) return;
         originByProcess.set(childProcess, origin);
-        childProcess.send(clock.getTime(), resolve);
+        childProcess.send({ time: clock.getTime() }, resolve);
       });
       childProcess.on('error', onFailure).once('exit', (exitCode, signal) => {
         childProcesses.delete(childProcess);
@@ -43,9 +49,13 @@ export function createServerCluster({ environment, clock, onLogEntry, onFailure 
     killProcesses: () => Promise.all([...childProcesses].map(killProcess)),
     listOrigins: () => [...originByProcess.values()],
     /** Sets each process's clock, which also starts its periodic jobs. */
-    broadcastTime: () => {
-      for (const childProcess of originByProcess.keys()) childProcess.send(clock.getTime());
+    broadcastTime: ({ expectsReply = false } = {}) => {
+      for (const childProcess of originByProcess.keys())
+        childProcess.send({ time: clock.getTime(), expectsReply });
     },
+    /** Resolves once every process has answered a broadcast with `expectsReply`. */
+    waitForJobs: (signal) =>
+      Promise.all(originByProcess.keys().map((childProcess) => waitForReply(childProcess, signal))),
     crashOldestProcess: async () => {
       const [oldestProcess] = childProcesses;
       await killProcess(oldestProcess);

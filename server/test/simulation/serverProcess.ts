@@ -17,13 +17,13 @@ const providers = createProviders(environment, { config, clock });
 const server = await createServer({ config, clock, logger, ...providers });
 tagTransactions(server.app);
 
-let isRunningJobs = false;
-process.on('message', async (time) => {
+let jobRun;
+process.on('message', async ({ time, expectsReply }) => {
   clock.setTime(time);
-  if (isRunningJobs) return;
-  isRunningJobs = true;
-  await server.runPeriodicJobs();
-  isRunningJobs = false;
+  // A run in progress has begun at an earlier time.
+  if (expectsReply) await jobRun;
+  await (jobRun ??= server.runPeriodicJobs().finally(() => (jobRun = undefined)));
+  if (expectsReply) process.send({ hasRunJobs: true });
 });
 
 config.publicUrl = await server.app.listen({ host: '127.0.0.1', port: 0 });

@@ -4,7 +4,9 @@ import { CORRUPTIONS } from './corruptions.ts';
 import { runSimulation } from './runSimulation.ts';
 import { formatRunSummary } from './runSummary.ts';
 
-const RUN_TIMEOUT_MS = 300_000;
+/** These only end a run that hangs: an idle machine needs about a minute. */
+const RUN_TIMEOUT_MS = 25 * 60_000;
+const TEARDOWN_TIMEOUT_MS = 5 * 60_000;
 
 const resources = new AsyncDisposableStack();
 let run;
@@ -17,9 +19,9 @@ beforeAll(async () => {
     checkCount: 10,
     signal: AbortSignal.timeout(RUN_TIMEOUT_MS),
   });
-}, RUN_TIMEOUT_MS);
+}, RUN_TIMEOUT_MS + TEARDOWN_TIMEOUT_MS);
 
-afterAll(() => resources.disposeAsync());
+afterAll(() => resources.disposeAsync(), TEARDOWN_TIMEOUT_MS);
 
 test('keeps courts, writes, money and ratings consistent under random writes and outages', () => {
   expect(run.runSummary.failureCounts, formatRunSummary(run.runSummary)).toEqual({});

@@ -13,17 +13,18 @@ export function isFuture({ clock }, timestamp) {
   return new Date(timestamp) > clock.getTime();
 }
 
-/** Returns a start on the half-hour grid, between `minHours` and `maxHours` from now. */
-export function pickStart({ clock, random }, minHours, maxHours) {
+/** Returns a start on the half-hour grid within `hourRange` from now, unless a scenario has set `startHourRange`. */
+export function pickStart({ clock, random, startHourRange }, ...hourRange) {
+  const [minHours, maxHours] = startHourRange ?? hourRange;
   const stepIndex = Math.floor(clock.getTime() / GRID_STEP_MS);
   return new Date((stepIndex + random.pickInteger(minHours * 2 + 1, maxHours * 2)) * GRID_STEP_MS);
 }
 
 /** Moves every clock, lets the bank finish its pending refunds, and evicts ended resources from the pools. */
-export function advanceTime(simulation, minuteCount) {
+export function advanceTime(simulation, minuteCount, broadcastOptions?) {
   const { clock, cluster, mocks } = simulation;
   clock.advanceMinutes(minuteCount);
-  cluster.broadcastTime();
+  cluster.broadcastTime(broadcastOptions);
   for (const { status, paymentId } of mocks.bank.listOrders())
     if (status === 'refund_requested') mocks.bank.finalizeRefund(paymentId);
   for (const [poolName, retentionMinutes] of Object.entries(RETENTION_MINUTES_BY_POOL)) {
@@ -31,4 +32,10 @@ export function advanceTime(simulation, minuteCount) {
     const pool = simulation[poolName];
     pool.listItems(({ endsAt }) => Date.parse(endsAt) < cutoffMs).forEach(pool.deleteItem);
   }
+}
+
+/** Like `advanceTime`, and resolves once every server has run its periodic jobs at the new time. */
+export function advanceTimeAndRunJobs(simulation, minuteCount) {
+  advanceTime(simulation, minuteCount, { expectsReply: true });
+  return simulation.cluster.waitForJobs(simulation.signal);
 }

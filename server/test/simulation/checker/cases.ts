@@ -22,7 +22,7 @@ const CASE_QUERIES = [
   `select format('enrollment %s by the %s', case when class_orders.cancelled_at = orders.cancelled_at
       then 'cancelled with its class' else 'ended' end, orders.cancellation_reason)
     from enrollments join orders using (id) join orders as class_orders on class_orders.id = class_id
-    where orders.cancellation_reason in ('player', 'coach', 'club')`,
+    where orders.cancellation_reason in ('player', 'coach', 'club') and orders.submitted_at is not null`,
   `select 'class filled' from enrollments group by class_id having count(seat_index) = min(seat_count)`,
   `select 'class below its minimum' from orders where kind = 'class' and cancellation_reason = 'below_minimum'`,
   `select 'lesson declined' from orders where cancellation_reason = 'declined'`,
@@ -32,6 +32,8 @@ const CASE_QUERIES = [
     where order_id <> series_id`,
   `select 'later week paid' from ledger_entries join bookings on bookings.id = order_id
     where order_id <> series_id and kind = 'payment'`,
+  `select 'court blocked' from reservations join court_blocks on court_blocks.id = owner_id
+    where court_id = any(court_ids)`,
   `select format('%s %s by a block', kind, outcome) from revoked_reservations`,
   `select concat(kind, ' missed', ${CLUB_SETTING}) from orders where is_no_show`,
   `select concat(kind, ' for the ', payee,
@@ -71,16 +73,17 @@ const CASE_QUERIES = [
     group by transfer_id, received_by having sum(amount_tetri) < 0`,
 
   `select 'singles match filled' from matches where seat_count = 2 and status in ('full', 'scored')`,
+  `select 'match rated' from rating_history where reason = 'match' group by match_id`,
   `select 'private match joined' from matches join match_seats on match_id = id
     where visibility = 'private' and user_id <> organiser_id`,
-  `select 'invitee seated' from notifications join match_seats using (user_id)
+  `select 'invitee seated' from sent_messages join match_seats using (user_id)
     where type = 'matches.invited' and path = '/matches/' || match_id`,
 
   `select 'customer linked without an order in the app' from customers where user_id is not null
     and not exists (select from orders where customer_id = customers.id and booker_id is not null)`,
   `select 'customer unlinked by a new number' from customers where user_id is null and phone is not null
     and exists (select from orders where customer_id = customers.id and booker_id is not null)`,
-  `select 'wrong number reported' from notifications where type = 'clubs.wrongNumber' group by path`,
+  `select 'wrong number reported' from sent_messages where type = 'clubs.wrongNumber' group by path`,
   `select 'later shift closed with cash' from shifts
     where shift_number > 1 and expected_cash_tetri <> opening_cash_tetri`,
   `select 'customer banned' from club_bans`,

@@ -16,15 +16,13 @@ const selectOwner = (orderId) => `select id, ${selectOwnerId('orders')}, ends_at
 const OWNER_AND_COACH = `${selectOwner('new.id')} union select id, coach_id, ends_at from orders
   where id = new.id and submitted_at is not null and kind in ('lesson', 'class')`;
 
-/** Here and in `MATCH_PARTICIPANTS`, the organiser is told about the booking instead. */
 const selectSeatsOnBooking = (bookingId) => `select id, user_id, matches.starts_at
   from matches join match_seats on match_id = id
-  where booking_id = ${bookingId} and status in ('open', 'full') and user_id <> organiser_id`;
+  where booking_id = ${bookingId} and status in ('open', 'full')`;
 
 const selectParticipants = (table, idColumn) =>
   `select new.id, new.organiser_id union select new.id, user_id from ${table} where ${idColumn} = new.id`;
-const MATCH_PARTICIPANTS = `${selectParticipants('match_seats', 'match_id')}
-  except select new.organiser_id where new.booking_id is not null`;
+const MATCH_PARTICIPANTS = selectParticipants('match_seats', 'match_id');
 const TOURNAMENT_PARTICIPANTS = selectParticipants('tournament_entries', 'tournament_id');
 
 const IS_CANCELLED = `new.status = 'cancelled' and old.status <> 'cancelled'`;
@@ -59,8 +57,8 @@ const TRIGGERS = [
   ],
   [
     'update on orders',
-    'new.is_no_show and not old.is_no_show',
-    recordChanges('an order', 'missed', selectOwner('new.id')),
+    'new.is_no_show <> old.is_no_show',
+    recordChanges('an order', 'marked or unmarked', selectOwner('new.id')),
   ],
 
   // A request also stores the cancellation of any match that the clock has cancelled.

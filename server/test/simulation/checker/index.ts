@@ -1,5 +1,6 @@
 // The checker imports no product code. A check is a query that returns the rows that violate it.
 import { BAN_CHECKS, CREATE_BAN_HISTORY } from './bans.ts';
+import { BLOCK_CHECKS, CREATE_BLOCK_HISTORY } from './blocks.ts';
 import { CAPACITY_CHECKS } from './capacity.ts';
 import { CREATE_CHANGE_HISTORY } from './changes.ts';
 import { CREDIT_CHECKS } from './credit.ts';
@@ -27,6 +28,7 @@ export const CREATE_CHECKER_SCHEMA = [
   CREATE_LEDGER_VIEWS,
   CREATE_HISTORY_FUNCTIONS,
   CREATE_BAN_HISTORY,
+  CREATE_BLOCK_HISTORY,
   CREATE_CHANGE_HISTORY,
   CREATE_NOTIFICATION_HISTORY,
   CREATE_DISCOUNT_HISTORY,
@@ -35,6 +37,7 @@ export const CREATE_CHECKER_SCHEMA = [
 /** These hold in every snapshot, even while requests run. */
 export const STATE_CHECKS = {
   ...CAPACITY_CHECKS,
+  ...BLOCK_CHECKS,
   ...TEAM_STATE_CHECKS,
   ...RATING_CHECKS,
   ...CUSTOMER_CHECKS,
@@ -94,15 +97,14 @@ export async function storeObservations(client, observations) {
 }
 
 /** Also stores `now` in the session of `client`, for the checks that depend on the time. */
-export async function hasPendingWork(client, now) {
+export async function listPendingWork(client, now) {
   await client.query(`select set_config('simulation.now', $1, false)`, [now.toISOString()]);
-  const { rowCount } = await client.query(`
-    select from orders where status in ('held', 'requested')
-    union all select from payments where status = 'pending'
-    union all select from refunds where completed_at is null
-    union all select from notification_windows
-    union all select from match_results where status = 'pending'
-    union all select from (${SELECT_AUTOMATIC_RETURNS}) as overpayments
-    limit 1`);
-  return rowCount > 0;
+  const { rows } = await client.query(`
+    select status || ' orders' as name from orders where status in ('held', 'requested')
+    union select 'payments' from payments where status = 'pending'
+    union select 'refunds' from refunds where completed_at is null
+    union select 'notifications' from notification_windows
+    union select 'results' from match_results where status = 'pending'
+    union select 'overpayments' from (${SELECT_AUTOMATIC_RETURNS}) as overpayments`);
+  return rows.map(({ name }) => name);
 }

@@ -88,12 +88,12 @@ const REMOVABLE_FACTS = `
   -- Deleting an account frees its seats and entries, and ends its sessions.
   select name, key from writes join users on users.id::text = right(key, 36)
     where name in ('seat', 'entry', 'pushToken') and deleted_at is not null
-  -- Moving a match unseats, and notifies, a player who has another match at the new time.
-  union select 'seat', right(path, 36) || ' ' || user_id from notifications
-    where type = 'matches.movedWithConflict'
-  -- Moving a tournament does the same to an entry.
-  union select 'entry', right(path, 36) || ' ' || user_id from notifications
-    where type = 'tournaments.movedWithConflict'
+  -- Moving a match unseats, and notifies, a player who has another match then, or is banned there.
+  union select 'seat', right(path, 36) || ' ' || user_id from sent_messages
+    where type in ('matches.movedWithConflict', 'matches.movedToUnavailableClub')
+  -- Moving a tournament, or promoting its waitlist, does the same to an entry.
+  union select 'entry', right(path, 36) || ' ' || user_id from sent_messages
+    where type in ('tournaments.movedWithConflict', 'tournaments.notEligible')
   -- Finishing a tournament discards its waitlist, and a last round without a score.
   union select 'entry', key from writes join tournaments on id::text = left(key, 36)
     where name = 'waitlisted' and status = 'finished'

@@ -6,7 +6,7 @@ import {
 } from '@padel/core/domain/dates.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { readBody } from '../requests.ts';
-import { isFuture, pickStart } from '../time.ts';
+import { isFuture } from '../time.ts';
 import { isConfirmedBooking, pickSlot } from './bookings.ts';
 import { sendStaffWrite } from './frontDesk.ts';
 
@@ -57,6 +57,7 @@ async function readOfferedMoves(simulation, clubId, { courtIds, ...span }) {
 export const courtBlockOperations = {
   blockCourts: {
     weight: 0.4,
+    cases: ['court blocked'],
     pickTarget: pickSlot,
     executeOperation: (simulation, { clubId, courtId, startsAt, durationMinutes }) => {
       const { clubs, random } = simulation;
@@ -83,10 +84,10 @@ export const courtBlockOperations = {
       simulation.orders.pickItem(
         (order) => isConfirmedBooking(order) && isInProgress(simulation, order),
       ),
-    executeOperation: (simulation, { clubId, court }) =>
+    executeOperation: (simulation, { clubId, court, startsAt }) =>
       createCourtBlock(simulation, clubId, {
         courtIds: [court.id],
-        ...createTimeSpan(pickStart(simulation, -0.5, 0), 120),
+        ...createTimeSpan(addMinutes(new Date(startsAt), 30), 120),
       }),
   },
   blockAndMoveGames: {

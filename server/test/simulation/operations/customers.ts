@@ -5,8 +5,10 @@ import { changeOrder } from './orders.ts';
 
 const CUSTOMER_PATH = '/clubs/:clubId/customers/:customerId';
 
-/** Staff reach a customer's record through an order that they have read. */
-const pickOrderWithRecord = ({ orders }) => orders.pickItem(({ customerId }) => customerId);
+/** Staff reach a record through an order that they have read. A coach's is left out, so that it gets no discount. */
+function pickOrderWithRecord({ orders }, predicate = (_order) => true) {
+  return orders.pickItem((order) => order.customerId && order.kind !== 'class' && predicate(order));
+}
 
 const defineLinkAnswer = (isMine, weight, cases) => ({
   weight,
@@ -75,9 +77,9 @@ export const customerOperations = {
     weight: 0.6,
     pickTarget: (simulation) => {
       const order = pickOrderWithRecord(simulation);
-      const otherOrder = simulation.orders.pickItem(
-        ({ clubId, customerId }) =>
-          clubId === order?.clubId && customerId && customerId !== order.customerId,
+      const otherOrder = pickOrderWithRecord(
+        simulation,
+        ({ clubId, customerId }) => clubId === order?.clubId && customerId !== order.customerId,
       );
       return otherOrder && { order, duplicateId: otherOrder.customerId };
     },

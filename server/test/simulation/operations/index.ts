@@ -28,7 +28,7 @@ import { tournamentOperations } from './tournaments.ts';
 /**
  * An operation is chosen in proportion to its `weight`, and skipped if `pickTarget` returns
  * nothing. `executeOperation` receives the target, and resolves to `SUCCESS` or the refusal's code.
- * `cases` names the results, counted in `runSummary.caseCounts`, that a run must reach with it.
+ * `cases` names the results, counted by `checker/cases.ts` or the mock bank, that a run must reach with it.
  */
 export const OPERATIONS = Object.entries({
   ...bookingOperations,

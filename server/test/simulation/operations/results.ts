@@ -10,8 +10,9 @@ function pickSets({ random }) {
   });
 }
 
-const defineAnswer = ({ weight, routeKey, body, factName }) => ({
+const defineAnswer = ({ weight, cases, routeKey, body, factName }) => ({
   weight,
+  cases,
   pickTarget: ({ matches }) => matches.pickItem(({ result }) => result?.status === 'pending'),
   executeOperation: (simulation, match) => {
     const { seats, result } = match;
@@ -51,6 +52,7 @@ export const resultOperations = {
   },
   confirmResult: defineAnswer({
     weight: 3,
+    cases: ['match rated'],
     routeKey: 'POST /matches/:matchId/result/confirmation',
     factName: 'resultConfirmed',
   }),

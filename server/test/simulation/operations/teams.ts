@@ -58,12 +58,13 @@ export const teamOperations = {
   },
   scoreTeamGame: {
     weight: 2.5,
-    pickTarget: (simulation) => pickKnockout(simulation, 'running'),
-    executeOperation: (simulation, tournament) => {
+    pickTarget: (simulation) => {
+      const tournament = pickKnockout(simulation, 'running');
+      const games = tournament?.teamGames.filter(({ seedA, seedB }) => seedA && seedB) ?? [];
+      return games.length > 0 && { ...tournament, game: simulation.random.pickItem(games) };
+    },
+    executeOperation: (simulation, { game, ...tournament }) => {
       const { random } = simulation;
-      const game = random.pickItem(
-        tournament.teamGames.filter(({ seedA, seedB }) => seedA && seedB),
-      );
       const scores = [tournament.pointsPerGame, random.pickInteger(0, 20)];
       const [scoreA, scoreB] = random.pickBoolean() ? scores : scores.toReversed();
       const operationId = randomUUID();
