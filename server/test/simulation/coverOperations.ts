@@ -14,7 +14,7 @@ const MAX_ROUND_COUNT = 150;
 /** Many an operation first picks a random kind of target, of which the scenario may have none. */
 const MAX_PICK_COUNT = 50;
 /** Before and after the free cancellation of a booking ends. A lesson's ends at midnight. */
-const EARLY_HOUR_RANGE = [28, 40];
+const EARLY_HOUR_RANGE = [28, 120];
 const LATE_HOUR_RANGE = [2, 3];
 
 const defineClockStep = (field, offsetMinutes) => (scope) => {

@@ -15,7 +15,14 @@ import { SERVER_APPLICATION_NAME } from './faults.ts';
 import { createPools, createRandom, RESOURCE_POOL_NAMES } from './random.ts';
 import { createServerCluster } from './serverCluster.ts';
 
-const POPULATION_POOL_NAMES = ['clubs', 'externalClubs', 'accounts', 'admins', 'coaches', 'players'];
+const POPULATION_POOL_NAMES = [
+  'clubs',
+  'externalClubs',
+  'accounts',
+  'admins',
+  'coaches',
+  'players',
+];
 
 /** Starts the database, mocks and servers of one run, and adds their teardown to `resources`. */
 export async function createSimulation(resources, { seed, signal, runSummary }) {

@@ -34,7 +34,9 @@ export function startProviderFaults({ mocks, random, runSummary }) {
   }
   mocks.push.setFaultSelector(() => selectFault('push'));
   mocks.bank.settings.onRefund = ({ amountTetri, status }, { capturedTetri }) =>
-    runSummary.countBankCase(`${amountTetri < capturedTetri ? 'partial' : 'full'} refund ${status}`);
+    runSummary.countBankCase(
+      `${amountTetri < capturedTetri ? 'partial' : 'full'} refund ${status}`,
+    );
   mocks.bank.setFaultSelector(() => {
     mocks.bank.settings.refundOutcome = random.pickItem(REFUND_OUTCOMES);
     return selectFault('bank');

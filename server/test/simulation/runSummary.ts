@@ -48,7 +48,9 @@ export function createRunSummary(operationNames) {
     /** Describes what an operation has yet to cover. */
     listGaps: ({ name, cases = [] as string[] }) => [
       ...(outcomeCountsByOperation[name][SUCCESS] ? [] : [`${name} never succeeded`]),
-      ...cases.filter((item) => !getCaseCounts()[item]).map((item) => `${name} never reached "${item}"`),
+      ...cases
+        .filter((item) => !getCaseCounts()[item])
+        .map((item) => `${name} never reached "${item}"`),
     ],
     addLogEntry: ({ msg: message, err, error = err }) => {
       if (message === DEADLOCK_MESSAGE) incrementCount(deadlockCounts, formatCallers(error.stack));

@@ -138,7 +138,11 @@ const TOURNAMENT_SCENARIOS = {
   ),
   finishTournament: `${FULL_TOURNAMENT} startRound scoreGame scoreGame startRound *`,
   ...shareScenarios('createKnockout enterGuest *', 'joinTeam', 'completeTeamWithGuest'),
-  ...shareScenarios(`createKnockout ${KNOCKOUT_TEAMS} startRound *`, 'scoreTeamGame', 'withdrawTeam'),
+  ...shareScenarios(
+    `createKnockout ${KNOCKOUT_TEAMS} startRound *`,
+    'scoreTeamGame',
+    'withdrawTeam',
+  ),
 };
 
 /** The scenario, or list of scenarios, of each operation. */

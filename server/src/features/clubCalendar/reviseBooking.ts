@@ -40,7 +40,11 @@ export async function reviseBooking(
   const { note, isNoShow } = newBooking;
   const hasCustomerChange = await changeBookingCustomer(transaction, staff, oldBooking, update);
   if (hasCustomerChange)
-    await transaction.emitEvent('bookingCustomerChanged', { bookingId: id, formerUserId: oldBooking.userId, actorId });
+    await transaction.emitEvent('bookingCustomerChanged', {
+      bookingId: id,
+      formerUserId: oldBooking.userId,
+      actorId,
+    });
 
   await addCharges(transaction, oldBooking, charges, actorId);
   // A no-show's fee follows the new price, and ends with a move into the future.

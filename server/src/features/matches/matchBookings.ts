@@ -121,7 +121,9 @@ export async function cancelMatchOfFormerCustomer(
   const match = await lockDependentMatch(transaction, bookingId);
   if (!match || !isMatchUpcoming(match, transaction.now)) return;
   if ((await getBookingRow(transaction.db, bookingId)).userId !== match.organiserId)
-    await markMatchCancelled(transaction, match, 'booking_cancelled', actorId, { informedUserId: formerUserId });
+    await markMatchCancelled(transaction, match, 'booking_cancelled', actorId, {
+      informedUserId: formerUserId,
+    });
 }
 
 async function getSeatShare({ db }: Transaction, bookingId: string, { seatCount }: LockedMatch) {

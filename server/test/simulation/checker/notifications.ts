@@ -23,7 +23,7 @@ export const CREATE_NOTIFICATION_HISTORY = [
   defineTrigger(
     'record_held_messages',
     'update on notification_windows',
-    `current_query() like 'insert%'`,
+    `current_query() like '%on conflict%'`,
     recordMessages(`select case value when new.sent_content then 'sent' else 'held' end, value
       from jsonb_each(new.held_contents)`),
   ),
