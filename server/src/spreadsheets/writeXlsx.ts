@@ -1,78 +1,61 @@
-// Compresses each batch of rows as it arrives. write-excel-file builds a whole sheet in memory, which
-// for a busy club's year exceeds the server's memory limit and blocks it for seconds.
-import { escapeMarkup } from '@padel/core/i18n/escapeMarkup.ts';
-import { Zip, ZipDeflate } from 'fflate';
-import type { Table } from './table.ts';
-import { renderSheet, renderStyles, SHEET_NAMESPACE } from './xlsxSheet.ts';
+import { buffer } from 'node:stream/consumers';
+import { DAY_MS, getWallDate, getWallMinute, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import type { Cell, Table } from './table.ts';
 
-const PACKAGE_NAMESPACE = 'http://schemas.openxmlformats.org/package/2006';
-const RELATIONSHIP_NAMESPACE =
-  'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+/** A date cell holds the days since this instant. */
+const EPOCH_MS = Date.parse('1899-12-30');
 
-/** `path` is relative to the directory of the part that refers to it. */
-type PartReference = Readonly<{ path: string; type: string }>;
-type XmlChunks = AsyncIterable<string> | readonly string[];
+const STYLES = {
+  header: { numFmt: '@', font: { name: 'Calibri', size: 11, bold: true } },
+  text: { numFmt: '@' },
+  count: { numFmt: '0' },
+  amount: { numFmt: '#,##0.00' },
+  date: { numFmt: 'yyyy\\-mm\\-dd' },
+  time: { numFmt: 'hh:mm' },
+  dateTime: { numFmt: 'yyyy\\-mm\\-dd\\ hh:mm' },
+};
 
-function renderRelationships(parts: readonly PartReference[]): string {
-  const elements = parts.map(
-    ({ path, type }, index) =>
-      `<Relationship Id="rId${index + 1}" Type="${RELATIONSHIP_NAMESPACE}/${type}" Target="${path}"/>`,
-  );
-  return `<Relationships xmlns="${PACKAGE_NAMESPACE}/relationships">${elements.join('')}</Relationships>`;
+/**
+ * hucre passes on the two noncharacters that XML forbids and the `_x0041_` that a reader decodes,
+ * and writes exactly `#N/A` as an error value.
+ */
+function escapeText(text: string): string {
+  return text
+    .replace(/[\uFFFE\uFFFF]/g, '')
+    .replace(/_(?=x[\da-fA-F]{4}_)/g, '_x005F_')
+    .replace(/^#[A-Z]\S+$/, '$& ');
 }
 
-function renderContentTypes(parts: readonly PartReference[]): string {
-  const elements = [{ path: 'workbook.xml', type: 'sheet.main' }, ...parts].map(
-    ({ path, type }) =>
-      `<Override PartName="/xl/${path}" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${type}+xml"/>`,
-  );
-  return `<Types xmlns="${PACKAGE_NAMESPACE}/content-types">
-    <Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>
-    <Default Extension="xml" ContentType="application/xml"/>${elements.join('')}</Types>`;
+function toNumber(cell: Extract<Cell, object>): number {
+  if (typeof cell.value === 'number') return cell.value;
+  const dayCount = (Date.parse(getWallDate(cell.value)) - EPOCH_MS) / DAY_MS;
+  if (cell.type === 'date') return dayCount;
+  // Rounded up, because a reader that truncates would show 09:59 for 10:00.
+  const dayFraction = Math.ceil((1e10 * getWallMinute(cell.value)) / MINUTES_PER_DAY) / 1e10;
+  return cell.type === 'time' ? dayFraction : dayCount + dayFraction;
 }
 
-function renderWorkbook(tables: readonly Table[]): string {
-  const elements = tables.map(
-    ({ name }, index) =>
-      `<sheet name="${escapeMarkup(name)}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
-  );
-  return `<workbook xmlns="${SHEET_NAMESPACE}" xmlns:r="${RELATIONSHIP_NAMESPACE}">
-    <bookViews><workbookView/></bookViews><sheets>${elements.join('')}</sheets></workbook>`;
+function toStyledCell(cell: Cell) {
+  if (!cell) return null;
+  return typeof cell === 'string'
+    ? { value: escapeText(cell), style: STYLES.text }
+    : { value: toNumber(cell), style: STYLES[cell.type] };
 }
 
-async function zipDocuments(chunksByPath: Record<string, XmlChunks>): Promise<Buffer> {
-  const outputChunks: Uint8Array[] = [];
-  const archive = new Zip((error, chunk) => {
-    if (error) throw error;
-    // `chunk` is a view of a buffer with the size of its input.
-    outputChunks.push(Buffer.from(chunk));
-  });
-  for (const [path, chunks] of Object.entries(chunksByPath)) {
-    const file = new ZipDeflate(path);
-    archive.add(file);
-    file.push(Buffer.from('<?xml version="1.0" encoding="UTF-8" standalone="yes"?>'));
-    for await (const chunk of chunks) file.push(Buffer.from(chunk));
-    file.push(new Uint8Array(), true);
-  }
-  archive.end();
-  return Buffer.concat(outputChunks);
+async function* generateRows({ columns, batches }: Table) {
+  yield columns.map(({ header }) => ({ value: escapeText(header), style: STYLES.header }));
+  for await (const rows of batches) yield* rows.map((cells) => cells.map(toStyledCell));
 }
 
-/** Returns a workbook with one sheet per table. */
-export function writeXlsx(tables: readonly Table[]): Promise<Buffer> {
-  const parts = [
-    ...tables.map((table, index) => ({
-      path: `worksheets/sheet${index + 1}.xml`,
-      type: 'worksheet',
-      chunks: renderSheet(table),
-    })),
-    { path: 'styles.xml', type: 'styles', chunks: [renderStyles()] },
-  ];
-  return zipDocuments({
-    '[Content_Types].xml': [renderContentTypes(parts)],
-    '_rels/.rels': [renderRelationships([{ path: 'xl/workbook.xml', type: 'officeDocument' }])],
-    'xl/workbook.xml': [renderWorkbook(tables)],
-    'xl/_rels/workbook.xml.rels': [renderRelationships(parts)],
-    ...Object.fromEntries(parts.map(({ path, chunks }) => [`xl/${path}`, chunks])),
-  });
+/** Returns a workbook with one sheet per table. Only its compressed bytes accumulate in memory. */
+export async function writeXlsx(tables: readonly Table[]): Promise<Buffer> {
+  // The module takes 10 MB, which a process that never exports does not need.
+  const { writeXlsxStreamSheets } = await import('hucre/xlsx');
+  const sheets = tables.map((table) => ({
+    name: table.name,
+    columns: table.columns.map(({ width }) => ({ width })),
+    freezePane: { rows: 1 },
+    rows: generateRows(table),
+  }));
+  return buffer(writeXlsxStreamSheets(sheets));
 }
