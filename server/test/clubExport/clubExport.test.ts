@@ -54,7 +54,17 @@ test('exports a booking with typed cells and the amount of each method', async (
   ]);
 });
 
-test.for(['=1+1', '007', '</t><f>1&amp;1</f> "ნინო"'])(
+test('exports the part of a price that is neither paid nor due', async ({ scenario }) => {
+  const { desk } = await createFrontDesk(scenario);
+  await desk.cancelBooking((await desk.createBooking({ startTime: '10:00', priceTetri: 5000 })).id);
+  await desk.createBooking({ priceTetri: 7000 });
+  expect(await readRecords(await exportFile(desk, 'booking'))).toMatchObject([
+    { Price: 50, Paid: 0, 'Cancelled or written off': 50, 'Amount due': 0 },
+    { Price: 70, Paid: 0, 'Cancelled or written off': 0, 'Amount due': 70 },
+  ]);
+});
+
+test.for(['=1+1', '007', '#N/A', '</t><f>1&amp;1</f> "ნინო"'])(
   'keeps the name and note %s as text',
   async (text, { scenario }) => {
     const { desk } = await createFrontDesk(scenario);

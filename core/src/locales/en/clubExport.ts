@@ -28,6 +28,7 @@ export default {
     },
     columns: {
       includedProducts: 'Products in the price',
+      notCharged: 'Cancelled or written off',
       due: 'Amount due',
       discount: 'Discount, %',
       payer: 'Paid by',

@@ -31,6 +31,7 @@ export default {
     },
     columns: {
       includedProducts: 'მათ შორის პროდუქტები',
+      notCharged: 'გაუქმებული ან ჩამოწერილი',
       due: 'გადასახდელი',
       discount: 'ფასდაკლება, %',
       payer: 'გადამხდელი',

@@ -31,6 +31,7 @@ export default {
     },
     columns: {
       includedProducts: 'В том числе товары',
+      notCharged: 'Отменено или списано',
       due: 'К оплате',
       discount: 'Скидка, %',
       payer: 'Плательщик',

@@ -31,6 +31,7 @@ export default {
     },
     columns: {
       includedProducts: 'У тому числі товари',
+      notCharged: 'Скасовано або списано',
       due: 'До сплати',
       discount: 'Знижка, %',
       payer: 'Платник',

@@ -51,6 +51,13 @@ type BookingRow = Awaited<ReturnType<typeof listBookings>>[number];
 type TemplateRow = Partial<BookingRow> &
   Pick<BookingRow, 'startsAt' | 'endsAt' | 'priceTetri' | 'paidAmountsTetri'>;
 
+function sumPayments({ paidAmountsTetri }: TemplateRow): number {
+  return Object.values(paidAmountsTetri).reduce(
+    (sumTetri, amountTetri) => sumTetri + amountTetri,
+    0,
+  );
+}
+
 function listTemplateColumns({ t }: ExportContext) {
   const { defineColumn, defineAmountColumn } = createColumnBuilders<TemplateRow>();
   const describeMethods = ({ paidAmountsTetri }: TemplateRow) =>
@@ -77,12 +84,7 @@ function listTemplateColumns({ t }: ExportContext) {
       t('bookingImport.fields.price'),
       (row) => row.priceTetri + (row.productTetri ?? 0),
     ),
-    defineAmountColumn(t('bookingImport.fields.paid'), (row) =>
-      Object.values(row.paidAmountsTetri).reduce(
-        (sumTetri, amountTetri) => sumTetri + amountTetri,
-        0,
-      ),
-    ),
+    defineAmountColumn(t('bookingImport.fields.paid'), sumPayments),
     defineColumn(t('bookingImport.fields.paymentMethod'), describeMethods, 22),
     defineColumn(t('bookingImport.fields.status'), describeStatus, 18),
     defineColumn(t('bookingImport.fields.note'), (row) => row.note, 32),
@@ -105,6 +107,10 @@ export function buildBookingTable(context: ExportContext, period: Period): Table
     ),
     defineAmountColumn(t('clubExport.columns.includedProducts'), (row) => row.productTetri),
     defineAmountColumn(t('clubReport.sources.fees'), (row) => row.feeTetri),
+    defineAmountColumn(
+      t('clubExport.columns.notCharged'),
+      (row) => row.priceTetri + row.productTetri + row.feeTetri - sumPayments(row) - row.dueTetri,
+    ),
     defineAmountColumn(t('clubExport.columns.due'), (row) => row.dueTetri),
   ];
   return createTable(t('clubExport.tables.booking'), columns, readBatches());
