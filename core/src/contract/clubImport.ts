@@ -50,6 +50,8 @@ const ImportOptions = type({
   ),
   /** The method of a payment that names none. Without it, that is cash, with a warning. */
   'defaultMethod?': type.enumerated(...IMPORT_METHODS),
+  /** Applies to the ended bookings, except no-shows, of a file with `lacksPayments`. Defaults to `unpaid`. */
+  'pastPaidState?': type.enumerated(...PAID_STATES),
   'dateOrder?': type.enumerated(...DATE_ORDERS),
   /** The date of a grid that has none. A date with no year lies in the twelve months from it. */
   'firstDate?': LocalDate,
@@ -103,6 +105,8 @@ const ImportLayout = type({
   possiblePeriods: type({ firstDate: 'string', lastDate: 'string' }).array(),
   /** The grid has no date, so `firstDate` must give it one. */
   isDateMissing: 'boolean',
+  /** The file has ended bookings, and says of no booking whether it was paid. */
+  lacksPayments: 'boolean',
   /** The texts that the import does not recognize, by field. */
   unknownValues: {
     court: 'string[]',

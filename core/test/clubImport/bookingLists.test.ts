@@ -114,6 +114,8 @@ test.for([
   ['Paid|Payment method', 'yes|Bank card', { booking: { payments: [{ method: 'terminal' }] } }],
   ['Paid|Payment method', 'yes|безнал', { booking: { payments: [{ method: 'transfer' }] } }],
   ['Paid|Payment method', 'yes|Cash + card', { issues: [{ code: 'unknownValue' }] }],
+  ['Способ оплаты', 'нал', { issues: [{ code: 'unpaidMethod' }], booking: { payments: [] } }],
+  ['Paid|Payment method', '50|cash', { issues: [{ code: 'listPrice' }] }],
   ['Paid', 'გადაუხდელი', { issues: [], booking: { payments: [] } }],
   ['Paid', '✅', { booking: { payments: [{ amountTetri: 6000 }] } }],
   ['Paid', '✔\uFE0F', { booking: { payments: [{ amountTetri: 6000 }] } }],
@@ -125,7 +127,11 @@ test.for([
     { issues: [{ code: 'paidFlag' }], booking: { payments: [{ amountTetri: 7000 }] } },
   ],
   ['Price|Paid|Payment method', '70|700|cash', { result: 'new', issues: [{ code: 'overpaid' }] }],
-  ['Paid|Cash|Terminal', '50|20|20', { result: 'error', issues: [{ code: 'paymentMismatch' }] }],
+  [
+    'Price|Paid|Cash|Terminal',
+    '50|50|20|20',
+    { result: 'error', issues: [{ code: 'paymentMismatch' }] },
+  ],
   [
     'Cash|Credit',
     '10|20',
@@ -215,7 +221,10 @@ test('asks for each unknown court, status and payment word, and applies the answ
   expect(answered.layout).toEqual(layout);
   expect(answered.rows).toMatchObject([
     ...Array(3).fill({ result: 'skipped', issues: [{ code: 'cancelled' }] }),
-    { issues: [], booking: { payments: [{ method: 'terminal', amountTetri: 2000 }] } },
+    {
+      issues: [{ code: 'listPrice' }],
+      booking: { payments: [{ method: 'terminal', amountTetri: 2000 }] },
+    },
     {
       issues: [],
       booking: { courtId: 'Court 2', payments: [{ method: 'transfer', amountTetri: 6000 }] },
@@ -328,4 +337,49 @@ test.for([
   expect(rows.map((row) => [row.result, listIssueCodes(row)])).toEqual([
     [expectedResult, expectedCodes],
   ]);
+});
+
+test.for([
+  ['a title', '', ['5 მარტი 2027']],
+  ["the sheet's name", '05.03.2027', []],
+] as const)('dates a list with no date column by %s, and by later headings', ([, name, titles]) => {
+  const lines = [
+    ...titles,
+    'Time|Court|Name|Price',
+    '18-19|1|Nino|70',
+    '|||45000',
+    '19-20|1|Ana|70',
+    'Saturday|06.03.2027',
+    '18-19|1|Luka|70',
+  ];
+  const { rows } = parseSheets([buildSheet(lines, { name })]);
+  expect(rows.filter(({ booking }) => booking).map(describeSpan)).toEqual([
+    '2027-03-05T18:00 60',
+    '2027-03-05T19:00 60',
+    '2027-03-06T18:00 60',
+  ]);
+});
+
+test('applies pastPaidState only to the played bookings of a file that shows no payments', () => {
+  const lines = [
+    `${HEADER}|Status`,
+    '2027-03-05|18|19|1|Nino',
+    '2027-03-05|19|20|1|Luka|No-show',
+    '2027-03-05|20|21|1|',
+    '2027-05-05|18|19|1|Ana',
+  ];
+  const listPayments = ({ rows }) => rows.map(({ booking }) => booking?.payments);
+  const options = { pastPaidState: 'terminal' };
+  const result = parseLines(lines, options);
+  expect(result.layout.lacksPayments).toBe(true);
+  expect(listPayments(result)).toEqual([
+    [{ method: 'terminal', amountTetri: 6000 }],
+    [],
+    undefined,
+    [],
+  ]);
+
+  const resultWithPayment = parseLines([...lines, '2027-03-06|18|19|1|Gia|Paid'], options);
+  expect(resultWithPayment.layout.lacksPayments).toBe(false);
+  expect(listPayments(resultWithPayment)[0]).toEqual([]);
 });

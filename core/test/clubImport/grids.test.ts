@@ -109,9 +109,62 @@ test('asks for the date of one undated sheet, and gives it to no other day', () 
   );
 });
 
-test('warns about a cell that mentions a time of its own', () => {
-  const { rows } = parseLines(['05.03.2027|Court 1', '18-19|Nino from 18:30']);
-  expect(rows.map(listIssueCodes)).toEqual([['timeInCell']]);
+test.for([
+  ['Nino from 18:30', ['detailsInCell']],
+  ['გიო 80₾', ['detailsInCell']],
+  ['Лука (отмена)', ['detailsInCell']],
+  ['ანა ✅', ['detailsInCell']],
+  ['Nino N. 555 12 34 56', []],
+] as const)('gives the cell %s the warnings %j', ([cell, expectedCodes]) => {
+  const { rows } = parseLines(['05.03.2027|Court 1', `18-19|${cell}`]);
+  expect(rows.map(listIssueCodes)).toEqual([expectedCodes]);
+});
+
+test('reads the second row of each hour as its second half, with a warning', () => {
+  const sheet = buildSheet(
+    ['05.03.2027|Court 1|Court 2', '18:00|Nino|', '', '19:00||Luka', '', '20:00||', '|Ana|'],
+    { mergedRanges: ['A2:A3', 'A4:A5', 'A6:A7', 'B2:B4', 'C4:C5'].map(parseRange) },
+  );
+  const result = parseSheets([
+    { ...sheet, rows: sheet.rows.filter(({ cells }) => cells.join('')) },
+  ]);
+  expect(describeRows(result)).toEqual([
+    '2027-03-05T18:00 90 Court 1 Nino',
+    '2027-03-05T20:30 30 Court 1 Ana',
+    '2027-03-05T19:00 60 Court 2 Luka',
+  ]);
+  expect(result.rows.map(listIssueCodes)).toEqual([['inferredTime'], ['inferredTime'], []]);
+});
+
+test('warns about a booking before hours that the grid omits', () => {
+  const { rows } = parseLines(['05.03.2027|Court 1', '11:00|Nino', '17:00|Luka', '18:00|']);
+  expect(rows.map(listIssueCodes)).toEqual([['inferredTime'], []]);
+});
+
+test('omits a column of totals', () => {
+  const lines = ['05.03.2027', 'დრო|კორტი 1|კორტი 2|სულ', '18-19|ნინო||70', 'სულ|70|0|70'];
+  expect(describeRows(parseLines(lines))).toEqual(['2027-03-05T18:00 60 Court 1 ნინო']);
+});
+
+test.for([
+  ['one row', ['Время|Корт 1|Сумма|Оплата|Корт 2|Сумма|Оплата', '']],
+  ['two rows', ['Время|Корт 1|||Корт 2', '|Имя|Сумма|Оплата|Имя|Сумма|Оплата']],
+] as const)("reads each court's price and payment under a header of %s", ([, headerLines]) => {
+  const lines = [
+    ...headerLines,
+    '18:00|Анна|100|нал|Иван|50|',
+    '19:00||||Иван|50|карта',
+    '20:00|Олег|||||',
+  ];
+  const mergedRanges = ['B3:B4', 'C3:C4'].map(parseRange);
+  const { rows } = parseSheets([buildSheet(lines, { name: '05.03.2027', mergedRanges })]);
+  expect(rows).toMatchObject([
+    { booking: { priceTetri: 10_000, payments: [{ method: 'cash', amountTetri: 10_000 }] } },
+    { booking: { priceTetri: 6000, payments: [] }, issues: [{ code: 'listPrice' }] },
+    { booking: { priceTetri: 5000, payments: [] } },
+    { booking: { priceTetri: 5000, payments: [{ method: 'terminal', amountTetri: 5000 }] } },
+  ]);
+  expect(describeSpan(rows[0])).toBe('2027-03-05T18:00 120');
 });
 
 test("warns if a heading contradicts the sheet's name", () => {

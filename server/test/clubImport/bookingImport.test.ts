@@ -36,6 +36,38 @@ test('previews without writing, then reserves the court and shows the booking in
   expect(error.code).toBe('slot_taken');
 });
 
+test("warns about a name that the number's record or first row replaces", async ({ scenario }) => {
+  const { desk } = await createFrontDesk(scenario);
+  await desk.createBooking({
+    startTime: '10:00',
+    customerName: 'Nino',
+    customerPhone: '555123456',
+  });
+  const contacts = ['ნინო,555123456', 'Luka,555123456', 'Ana,555000111', 'Gia,555000111'];
+  const lines = contacts.map(
+    (contact, index) => `${FRIDAY},${14 + index},${15 + index},1,${contact}`,
+  );
+  const { rows } = await previewFile(desk, buildFile(HEADER, ...lines));
+  expect(rows.map(({ issues }) => issues)).toEqual([
+    [],
+    [{ code: 'otherName', value: 'Nino' }],
+    [],
+    [{ code: 'otherName', value: 'Ana' }],
+  ]);
+});
+
+test("keeps a phone cell's second number or remark in the note", async ({ scenario }) => {
+  const { club, desk } = await createFrontDesk(scenario);
+  const cells = ['555123456, 599111222', '555 12 34 56 / 599 11 12 22', '555 12 34 56 (муж)'];
+  const lines = cells.map(
+    (cell, index) => `${FRIDAY},${14 + index},${15 + index},1,Nino,"${cell}"`,
+  );
+  await importFile(desk, buildFile(HEADER, ...lines));
+  expect(await listBookings(scenario, club)).toMatchObject(
+    cells.map((note) => ({ customerPhone: '+995555123456', note })),
+  );
+});
+
 test('names each faulty row and imports nothing', async ({ scenario }) => {
   const { club, desk } = await createFrontDesk(scenario);
   await desk.createBooking({ startTime: '10:00' });

@@ -1,4 +1,9 @@
-import { IMPORT_METHODS, TABLE_KINDS } from '@padel/core/domain/clubImport/fields.ts';
+import {
+  IMPORT_METHODS,
+  PAID_STATES,
+  type PaidState,
+  TABLE_KINDS,
+} from '@padel/core/domain/clubImport/fields.ts';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/feedback/Notice';
 import { SelectField } from '../../ui/fields/Select';
@@ -41,6 +46,7 @@ export function ImportSettings(props: QuestionProps) {
       {sheetNames.length > 1 && <SheetField {...props} />}
       <SelectField
         label={t('bookingImport.tableKind')}
+        hint={t('bookingImport.formattingHint')}
         options={TABLE_KINDS.map((value) => ({
           value,
           label: t(`bookingImport.tableKinds.${value}`),
@@ -58,6 +64,18 @@ export function ImportSettings(props: QuestionProps) {
         </ListCard>
       )}
       <DateQuestions {...props} />
+      {preview.lacksPayments && (
+        <SelectField<PaidState>
+          label={t('bookingImport.pastPaidQuestion')}
+          hint={t('bookingImport.pastPaidHint')}
+          options={PAID_STATES.filter((value) => value !== 'paid').map((value) => ({
+            value,
+            label: t(`bookingImport.meanings.${value}`),
+          }))}
+          value={options.pastPaidState ?? 'unpaid'}
+          onChange={(pastPaidState) => onChange({ pastPaidState })}
+        />
+      )}
       {(lacksMethod || options.defaultMethod !== undefined) && (
         <SelectField
           label={t('bookingImport.methodQuestion')}

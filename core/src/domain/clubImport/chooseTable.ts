@@ -10,7 +10,9 @@ const SLOT_FIELDS = ['startTime', 'endTime', 'duration', 'court'] as const;
 export function detectTableKind(sheet: Sheet, findCourt: CourtFinder): TableKind | undefined {
   const titles = findHeader(sheet)?.cells.filter(Boolean) ?? [];
   const bookingFields = mapColumns(titles, BOOKING_FIELDS);
-  if (!bookingFields.includes('customerName')) {
+  const nameTitle = titles[bookingFields.indexOf('customerName')];
+  // A grid has no column of names, or one for each court.
+  if (titles.filter((title) => title === nameTitle).length !== 1) {
     const [block] = splitIntoBlocks(sheet.rows.slice(0, HEADER_SEARCH_ROWS), findCourt, '');
     return block?.titles.some((title) => isCourtName(title, findCourt)) ? 'grid' : undefined;
   }

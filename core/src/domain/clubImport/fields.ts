@@ -17,6 +17,9 @@ export const METHOD_COLUMNS = [
   { field: 'paidCredit', method: 'credit' },
 ] as const;
 
+export const PAID_FIELDS = ['paid', ...METHOD_COLUMNS.map(({ field }) => field)] as const;
+export const AMOUNT_FIELDS: readonly (ImportField | null)[] = ['price', 'credit', ...PAID_FIELDS];
+
 const TEMPLATE_FIELDS = [
   'date',
   'startTime',

@@ -2,11 +2,10 @@ import { MINUTES_PER_DAY } from '../dates.ts';
 import { LATEST_CLOSING_MINUTE } from '../openingHours.ts';
 import { type CourtFinder, isCourtName } from './courtNames.ts';
 import type { SheetRow } from './fields.ts';
-import { extractDate, parseTime, splitTimeRange } from './parseTime.ts';
+import { findTimeColumnIndex, readStartMinute } from './gridTimes.ts';
+import { recognizeHeader } from './headers.ts';
+import { extractDate } from './parseTime.ts';
 import { TOTAL_PATTERN } from './vocabulary.ts';
-
-/** The times are in one of this many first columns. */
-const TIME_SEARCH_COLUMNS = 3;
 
 /** `startMinute` is absent if the row's time is unreadable or repeats the one above. */
 export type GridRow = SheetRow & { startMinute?: number };
@@ -19,21 +18,12 @@ export type GridBlock = {
   rows: GridRow[];
 };
 
-function readStartMinute(cell = ''): number | undefined {
-  const minute = parseTime(splitTimeRange(cell.replace(/\s+/g, ' ')).start);
-  // The heading 14.06 is not 14:06.
-  return minute === undefined || extractDate(cell) ? undefined : minute;
-}
-
-/** Returns the column with the most times. A bare number counts less, as it may number the rows. */
-function findTimeColumnIndex(rows: readonly SheetRow[]): number {
-  const scores = Array.from({ length: TIME_SEARCH_COLUMNS }, (_, index) => {
-    const times = rows
-      .map(({ cells }) => cells[index] ?? '')
-      .filter((cell) => readStartMinute(cell) !== undefined);
-    return times.length + times.filter((time) => /\D/.test(time)).length;
+/** Under a court's name, "Name" stands for that court, and "Phone" or "Price" is its column's title. */
+function applySubtitles(titles: readonly string[], subtitles: readonly string[]): string[] {
+  return Array.from({ length: Math.max(titles.length, subtitles.length) }, (_, index) => {
+    const field = recognizeHeader(subtitles[index] ?? '');
+    return (field && field !== 'customerName' ? subtitles : titles)[index] ?? '';
   });
-  return scores.indexOf(Math.max(...scores));
 }
 
 /**
@@ -78,7 +68,10 @@ export function splitIntoBlocks(
     const { cells } = row;
     const timeText = cells[timeColumnIndex] ?? '';
     const minute = readStartMinute(timeText);
-    if (minute === undefined && cells.some((cell) => TOTAL_PATTERN.test(cell))) continue;
+    const totalIndex = cells.findIndex((cell) => TOTAL_PATTERN.test(cell));
+    // After the courts, "Total" is a column's title.
+    const isTotal = totalIndex >= 0 && !isHeader(cells.slice(timeColumnIndex + 1, totalIndex));
+    if (minute === undefined && isTotal) continue;
 
     const hasTime = /^\d/.test(timeText) && !extractDate(timeText);
     const dates = cells.slice(0, hasTime ? timeColumnIndex : undefined).map(extractDate);
@@ -90,9 +83,10 @@ export function splitIntoBlocks(
     const titles = cells.map((cell, index) =>
       index > timeColumnIndex && cell !== timeText && !dates[index] ? cell : '',
     );
-    if (!isHeader(titles)) {
-      if (hasTime || latestMinute >= 0) block.rows.push(row);
-    } else if (titles.join() !== block.titles.join()) startBlock('titles', titles);
+    if (isHeader(titles)) {
+      if (titles.join() !== block.titles.join()) startBlock('titles', titles);
+    } else if (hasTime || latestMinute >= 0) block.rows.push(row);
+    else block.titles = applySubtitles(block.titles, titles);
   }
   return blocks.filter((candidate) => candidate.rows.some((row) => row.startMinute !== undefined));
 }

@@ -30,7 +30,8 @@ export const SKIP_CODES = [
 export const WARNING_CODES = [
   'inheritedDate',
   'conflictingDate',
-  'timeInCell',
+  'inferredTime',
+  'detailsInCell',
   'afterMidnight',
   'longDuration',
   'clubClosed',
@@ -42,5 +43,6 @@ export const WARNING_CODES = [
   'paidFlag',
   'overpaid',
   'noMethod',
+  'unpaidMethod',
   'paidByCredit',
 ] as const;

@@ -8,6 +8,9 @@ const SERIAL_EPOCH = '1899-12-30';
 /** "9-10:30" and "9-10.30" also have three numbers. */
 const TIME_RANGE = /\d:\d|\.\d+ ?[-–] ?\d|\d ?[-–] ?\d+\.\d/;
 
+/** The default name of a sheet in Russian, which also abbreviates November in Ukrainian. */
+const DEFAULT_SHEET_NAME = /лист ?\d{1,3}(?!\d)/i;
+
 /** A `firstDate` with which every day and month has a date. */
 export const LEAP_YEAR_START = '2000-01-01';
 
@@ -45,7 +48,7 @@ export function parseDate(text: string, order: DateOrder, firstDate?: string): s
   if (/\d\/\d/.test(text)) return completeDate(firstDate, month, day);
   if (/\d\.\d\d/.test(text)) return completeDate(firstDate, second, first);
   // "14-20 June" is a range, and the number 14.1 may have been typed as 14.10.
-  if (/\d ?[-–.] ?\d/.test(text)) return undefined;
+  if (/\d ?[-–.] ?\d/.test(text) || DEFAULT_SHEET_NAME.test(text)) return undefined;
 
   const namedMonth = findMonthNumber(text)?.toString();
   if (!second) return completeDate(firstDate, namedMonth, first);

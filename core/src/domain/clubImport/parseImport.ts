@@ -5,7 +5,7 @@ import { getLocalDate } from '../timeZones.ts';
 import { createDayResolver } from './businessDays.ts';
 import { createCourtFinder, type ImportCourt } from './courtNames.ts';
 import { inferDateOrder, listPossiblePeriods } from './dateQuestions.ts';
-import type { Sheet } from './fields.ts';
+import { PAID_FIELDS, type Sheet } from './fields.ts';
 import { parseDate } from './parseDate.ts';
 import type { ParsedRow } from './parsedRows.ts';
 import { readBookings } from './readBookings.ts';
@@ -48,6 +48,7 @@ export function parseImport(
   const currentYear = Number.parseInt(getLocalDate(now, timeZone));
   const layout = {
     ...table,
+    lacksPayments: false,
     sheetNames: sheets.map(({ name }) => name),
     ambiguousDate: isOrderKnown ? null : inferredOrder,
     possiblePeriods: dateOrder ? listPossiblePeriods(dateTexts, dateOrder, currentYear) : [],
@@ -63,6 +64,11 @@ export function parseImport(
   if (layout.tableKind === 'customers') return { layout, rows: readCustomers(records, parsePhone) };
   if (!dateOrder || (needsFirstDate(layout) && !firstDate)) return { layout, rows: [] };
 
+  const hasPayments = slotRecords.some(
+    (record) =>
+      PAID_FIELDS.some((field) => record[field]) ||
+      mappings.status.readValue(record.status, []) === 'paid',
+  );
   const context = {
     timeZone,
     now,
@@ -70,8 +76,13 @@ export function parseImport(
     defaultMethod,
     parsePhone,
     resolveDay: createDayResolver(club),
-    hasPriceColumn: layout.columns.some(({ field }) => field === 'price'),
+    hasPriceColumn:
+      layout.columns.some(({ field }) => field === 'price') || records.some(({ price }) => price),
+    pastPaidState: hasPayments ? 'unpaid' : (options.pastPaidState ?? 'unpaid'),
     readDate: (text: string) => parseDate(text, dateOrder, firstDate),
   };
-  return { layout, rows: records.flatMap((record) => readBookings(record, context)) };
+  const rows = records.flatMap((record) => readBookings(record, context));
+  const lacksPayments =
+    !hasPayments && rows.some(({ booking }) => booking && booking.endsAt <= now);
+  return { layout: { ...layout, lacksPayments }, rows };
 }

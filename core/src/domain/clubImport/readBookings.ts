@@ -4,16 +4,22 @@ import { type TimeSpan, toEpochInterval } from '../dates.ts';
 import { computePrice } from '../pricing.ts';
 import { allocatePayments } from './allocatePayments.ts';
 import type { ImportCourt } from './courtNames.ts';
-import { IGNORED_COURT } from './fields.ts';
+import { IGNORED_COURT, type PaidState } from './fields.ts';
 import { buildRow, type ParsedRow, skipRow } from './parsedRows.ts';
 import { type PhoneParser, readContact } from './readContact.ts';
 import { type PaymentContext, readAmount, readPayments } from './readPayments.ts';
 import { readTimeSpan, type TimeContext } from './readTimeSpan.ts';
 import { type ImportRecord, isSlotRecord } from './records.ts';
+import { hasPaidAmount } from './valueMappings.ts';
 
 type BookingContext = PaymentContext &
   TimeContext &
-  Readonly<{ now: Date; hasPriceColumn: boolean; parsePhone: PhoneParser }>;
+  Readonly<{
+    now: Date;
+    hasPriceColumn: boolean;
+    pastPaidState: PaidState;
+    parsePhone: PhoneParser;
+  }>;
 
 /** Returns the price of each of `courts`: an equal share of the row's price, or else its list price. */
 function readPrices(
@@ -32,8 +38,8 @@ function readPrices(
     computePrice(getPriceRules(court), toEpochInterval(span)),
   );
   if (listPrices.includes(undefined)) issues.push({ code: 'noPrice' });
-  // XLSX also gives an empty cell for a formula that failed.
-  else if (hasPriceColumn) issues.push({ code: 'listPrice' });
+  // XLSX also gives an empty cell for a formula that failed. An amount paid may be the whole price.
+  else if (hasPriceColumn || hasPaidAmount(record)) issues.push({ code: 'listPrice' });
   return listPrices.map((priceTetri) => priceTetri ?? 0);
 }
 
@@ -57,13 +63,13 @@ export function readBookings(record: ImportRecord, context: BookingContext): Par
   const span = readTimeSpan(record, context, issues);
   const prices = readPrices(record, { courts, span }, context, issues);
   const priceTetri = prices.reduce((totalTetri, amountTetri) => totalTetri + amountTetri, 0);
-  const payments = readPayments(
-    record,
-    { priceTetri, hasPaidStatus: status === 'paid' },
-    context,
-    issues,
-  );
-  if (!record.customerName && !record.phone && !status && payments.length === 0)
+  const hasCustomer = Boolean(record.customerName || record.phone);
+  const hasEnded = span !== undefined && span.endsAt <= context.now;
+  const assumedState =
+    hasCustomer && hasEnded && status !== 'noShow' ? context.pastPaidState : 'unpaid';
+  const defaultState = status === 'paid' ? status : assumedState;
+  const payments = readPayments(record, { priceTetri, defaultState }, context, issues);
+  if (!hasCustomer && !status && payments.length === 0)
     return [skipRow(record, { code: 'freeSlot' })];
 
   const contact = readContact(record, context.parsePhone, issues);

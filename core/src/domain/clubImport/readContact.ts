@@ -12,6 +12,7 @@ const UNENCODED_NAME = /^\?{3}\P{L}*$/u;
 const SYMBOLS_ONLY = /^[^\p{L}\d]*$/u;
 /** A number cell loses its plus sign. A leading 8 may be a trunk prefix instead of a country code. */
 const UNSIGNED_PHONE = /^[1-79]\d{10,14}$/;
+const PHONE_SEPARATOR = /[,;/]|(?<=\d{9})\s/;
 
 function readPhone(text: string, parsePhone: PhoneParser): string | undefined {
   const digits = text.replace(/[ ()-]/g, '');
@@ -29,10 +30,12 @@ export function readContact(
   if (customerName.length > LIMITS.nameLength)
     issues.push({ code: 'tooLong', field: 'customerName', value: `${LIMITS.nameLength}` });
 
-  const customerPhone = (phone && readPhone(phone, parsePhone)) || null;
-  const invalidPhone = customerPhone ? '' : phone;
-  if (invalidPhone) issues.push(describeField('invalidPhone', record, 'phone'));
-  const note = [record.note, invalidPhone].filter(Boolean).join('\n');
+  const [firstPhone] = phone.split(PHONE_SEPARATOR);
+  const customerPhone = (firstPhone && readPhone(firstPhone, parsePhone)) || null;
+  if (phone && !customerPhone) issues.push(describeField('invalidPhone', record, 'phone'));
+  // The note keeps a cell that has a second number or a remark.
+  const isOnlyPhone = customerPhone && firstPhone === phone && !/\p{L}/u.test(phone);
+  const note = [record.note, isOnlyPhone ? '' : phone].filter(Boolean).join('\n');
   if (note.length > LIMITS.freeTextLength)
     issues.push({ code: 'tooLong', field: 'note', value: `${LIMITS.freeTextLength}` });
   return { customerName, customerPhone, note };

@@ -1,23 +1,33 @@
-import { MINUTES_PER_DAY } from '../dates.ts';
+import type { RowIssue } from '../../contract/clubImport.ts';
 import type { CourtFinder } from './courtNames.ts';
-import type { Sheet } from './fields.ts';
-import { type GridBlock, type GridRow, splitIntoBlocks } from './gridBlocks.ts';
-import { recognizeHeader } from './headers.ts';
+import { type ImportField, PAID_FIELDS, type Sheet, type SheetRow } from './fields.ts';
+import { type GridBlock, splitIntoBlocks } from './gridBlocks.ts';
+import { hasUnparsedDetails, readCell, splitCellText } from './gridCells.ts';
+import { type BookedSlot, joinSlots, listSlots } from './gridSlots.ts';
+import { labelHalfHourRows } from './gridTimes.ts';
+import { mapColumns, recognizeHeader } from './headers.ts';
 import { fillMergedCells } from './mergedCells.ts';
 import { LEAP_YEAR_START, parseDate } from './parseDate.ts';
-import { extractDate, parseTime, splitTimeRange } from './parseTime.ts';
+import { extractDate } from './parseTime.ts';
 import { EMPTY_FIELDS, type ImportRecord } from './records.ts';
-import { NO_CUSTOMER_PATTERN } from './vocabulary.ts';
+import { EMPTY_VALUE_PATTERN, TOTAL_PATTERN } from './vocabulary.ts';
 
-const PHONE_PATTERN = /\+?\d[\d ()-]{7,}\d/;
+/** The fields that a court can have columns for, after its own. */
+const DETAIL_FIELDS = [
+  'phone',
+  'price',
+  ...PAID_FIELDS,
+  'paymentMethod',
+  'status',
+  'note',
+] as const;
 
-type Slot = GridRow & Pick<ImportRecord, 'startTime' | 'endTime'>;
-
-/** The hours pass 23 in the night after the date. */
-function formatMinute(minute: number | undefined): string {
-  if (minute === undefined) return '';
-  return `${Math.floor(minute / 60)}:${String(minute % 60).padStart(2, '0')}`;
-}
+type GridContext = Readonly<{
+  sheetName: string;
+  hasHalfHourRows: boolean;
+  /** Merged cells are not filled, so that a merged amount counts once. */
+  cellsByRowNumber: ReadonlyMap<number, SheetRow['cells']>;
+}>;
 
 /** Returns `A` for 0 and `AA` for 26. */
 function formatColumnName(index: number): string {
@@ -25,81 +35,67 @@ function formatColumnName(index: number): string {
   return index < 26 ? letter : formatColumnName(Math.floor(index / 26) - 1) + letter;
 }
 
-/** A row with no end of its own ends where the next one starts. The last lasts as long as the one before. */
-function listSlots({ rows, titles, timeColumnIndex }: GridBlock): Slot[] {
-  const endColumnIndex = titles.findIndex((title) => recognizeHeader(title) === 'endTime');
-  const [lastMinute = 0, previousMinute] = rows.flatMap((row) => row.startMinute ?? []).reverse();
-  let nextStartTime =
-    previousMinute === undefined ? '' : formatMinute(2 * lastMinute - previousMinute);
-  const slots = rows.toReversed().map((row) => {
-    const range = splitTimeRange(row.cells[timeColumnIndex]?.replace(/\s+/g, ' ') ?? '');
-    const unreadableTime = parseTime(range.start) === undefined ? range.start : '';
-    const startTime = formatMinute(row.startMinute) || unreadableTime;
-    const endTime = range.end || row.cells[endColumnIndex] || nextStartTime;
-    if (/^\d/.test(startTime)) nextStartTime = startTime;
-    return { ...row, startTime, endTime };
+/** A field that the first court lacks is the whole row's, as a last column of notes or sums is. */
+function listCourtColumns(titles: readonly string[]) {
+  const courts = [...titles.entries()].filter(
+    ([, title]) =>
+      title && !TOTAL_PATTERN.test(title) && (recognizeHeader(title) ?? 'court') === 'court',
+  );
+  let fields: readonly ImportField[] = DETAIL_FIELDS;
+  return courts.map(([columnIndex, title], index) => {
+    const detailFields = mapColumns(titles.slice(columnIndex + 1, courts[index + 1]?.[0]), fields);
+    if (index === 0) fields = detailFields.filter((field) => field !== null);
+    return { columnIndex, court: title.replace(/\s+/g, ' '), detailFields };
   });
-  return slots.reverse();
 }
 
-/** Returns the text of a booking, or an empty string for a free slot, a banner across the row or a sum. */
-function readCell(
-  { cells, startMinute }: Slot,
-  columnIndex: number,
-  timeColumnIndex: number,
-): string {
-  const text = cells[columnIndex] ?? '';
-  const isSum = startMinute === undefined && !/\p{L}/u.test(text) && !PHONE_PATTERN.test(text);
-  return isSum || text === cells[timeColumnIndex] || NO_CUSTOMER_PATTERN.test(text) ? '' : text;
-}
-
-function isAdjacent({ endTime }: Slot, { startMinute = Number.NaN }: Slot): boolean {
-  return (startMinute - (parseTime(endTime) ?? Number.NaN)) % MINUTES_PER_DAY === 0;
-}
-
-/** Joins the adjacent slots for which `getText` returns the same text, and omits those with none. */
-function joinSlots(slots: readonly Slot[], getText: (slot: Slot) => string) {
-  const spans: (Slot & { text: string })[] = [];
-  for (const slot of slots) {
-    const text = getText(slot);
-    const lastSpan = spans.at(-1);
-    if (lastSpan?.text.toLowerCase() === text.toLowerCase() && isAdjacent(lastSpan, slot))
-      lastSpan.endTime = slot.endTime;
-    else if (text) spans.push({ ...slot, text });
+function readDetails(fields: readonly (ImportField | null)[], cells: readonly string[] = []) {
+  const details = new Map<ImportField, string>();
+  for (const [index, field] of fields.entries()) {
+    const text = cells[index] ?? '';
+    if (field && !EMPTY_VALUE_PATTERN.test(text)) details.set(field, text);
   }
-  return spans;
+  return details;
 }
 
-/** A cell has a name on its first line, a note on the others, and a phone number anywhere. */
-function splitCellText(text: string) {
-  const phone = PHONE_PATTERN.exec(text)?.[0] ?? '';
-  const [customerName = phone, ...noteLines] = text
-    .replace(phone, '')
-    .replace('()', '')
-    .split('\n')
-    .map((line) => line.replace(/\s+/g, ' ').replace(/^[ ,;]+|[- ,;:]+$/g, ''))
-    .filter(Boolean);
-  return { customerName, phone, note: noteLines.join('\n') };
+function listWarnings(span: BookedSlot, { hasHalfHourRows }: GridContext): RowIssue[] {
+  const warnings: RowIssue[] = [];
+  const isOnHalfHour = [span.startTime, span.endTime].some((time) => time.endsWith(':30'));
+  if (span.precedesGap || (hasHalfHourRows && isOnHalfHour))
+    warnings.push({ code: 'inferredTime' });
+  if (hasUnparsedDetails(span.text)) warnings.push({ code: 'detailsInCell' });
+  return warnings;
 }
 
-function readBlock(block: GridBlock, sheetName: string): ImportRecord[] {
+function readBlock(block: GridBlock, context: GridContext): ImportRecord[] {
   const { dates, titles, timeColumnIndex } = block;
+  const { sheetName, cellsByRowNumber } = context;
   const slots = listSlots(block);
-  return titles.flatMap((title, columnIndex) => {
-    if (!title || (recognizeHeader(title) ?? 'court') !== 'court') return [];
+  return listCourtColumns(titles).flatMap(({ columnIndex, court, detailFields }) => {
     const date = dates.slice(0, columnIndex + 1).findLast(Boolean) ?? dates.find(Boolean) ?? '';
-    const spans = joinSlots(slots, (slot) => readCell(slot, columnIndex, timeColumnIndex));
-    return spans.map(({ rowNumber, startTime, endTime, text }): ImportRecord => ({
-      ...EMPTY_FIELDS,
-      ...splitCellText(text),
-      rowNumber,
-      cellName: `${sheetName && `${sheetName}!`}${formatColumnName(columnIndex)}${rowNumber}`,
-      date,
-      startTime,
-      endTime,
-      court: title.replace(/\s+/g, ' '),
-      warnings: /\d[:.][03]0/.test(text) ? [{ code: 'timeInCell' }] : [],
-    }));
+    const bookedSlots = slots.flatMap((slot) => {
+      const text = readCell(slot, columnIndex, timeColumnIndex);
+      if (!text) return [];
+      const detailCells = cellsByRowNumber.get(slot.rowNumber)?.slice(columnIndex + 1);
+      return { ...slot, text, details: readDetails(detailFields, detailCells) };
+    });
+    return joinSlots(bookedSlots).map((span): ImportRecord => {
+      const { rowNumber, startTime, endTime, details } = span;
+      const contact = splitCellText(span.text);
+      return {
+        ...EMPTY_FIELDS,
+        ...contact,
+        ...Object.fromEntries(details),
+        note: [contact.note, details.get('note')].filter(Boolean).join('\n'),
+        rowNumber,
+        cellName: `${sheetName && `${sheetName}!`}${formatColumnName(columnIndex)}${rowNumber}`,
+        date,
+        startTime,
+        endTime,
+        court,
+        warnings: listWarnings(span, context),
+      };
+    });
   });
 }
 
@@ -113,8 +109,15 @@ export function readGrid(
   findCourt: CourtFinder,
   sheetDate = extractDate(name),
 ): ImportRecord[] {
-  const blocks = splitIntoBlocks(fillMergedCells(rows, mergedRanges), findCourt, sheetDate);
-  const records = blocks.flatMap((block) => readBlock(block, name));
+  const halfHourRows = labelHalfHourRows(rows);
+  const filledRows = fillMergedCells(halfHourRows ?? rows, mergedRanges);
+  const blocks = splitIntoBlocks(filledRows, findCourt, sheetDate);
+  const context = {
+    sheetName: name,
+    hasHalfHourRows: halfHourRows !== undefined,
+    cellsByRowNumber: new Map(rows.map(({ rowNumber, cells }) => [rowNumber, cells])),
+  };
+  const records = blocks.flatMap((block) => readBlock(block, context));
   // A sheet that was copied from another day can keep that day's heading.
   const hasSheetDate = blocks.some(({ dates }) =>
     dates.map(readMonthAndDay).includes(readMonthAndDay(sheetDate)),

@@ -1,21 +1,19 @@
 import { formatTimestamp } from '../timeZones.ts';
-import { type CellRange, type ImportField, METHOD_COLUMNS, type SheetRow } from './fields.ts';
+import { AMOUNT_FIELDS, type ImportField, type Sheet, type SheetRow } from './fields.ts';
+import { HEADER_SEARCH_ROWS } from './locateTable.ts';
 import { fillMergedCells } from './mergedCells.ts';
 import { parseAmount } from './parseAmount.ts';
 import { parseDate } from './parseDate.ts';
-import { splitDateAndTime, splitTimeRange } from './parseTime.ts';
+import { extractDate, splitDateAndTime, splitTimeRange } from './parseTime.ts';
 import { EMPTY_FIELDS, type ImportRecord } from './records.ts';
-import { EMPTY_VALUE_PATTERN, NO_CUSTOMER_PATTERN } from './vocabulary.ts';
+import { EMPTY_VALUE_PATTERN, NO_CUSTOMER_PATTERN, TOTAL_PATTERN } from './vocabulary.ts';
 
 type ColumnFields = readonly (ImportField | null)[];
 
 const NAME_FIELDS: ColumnFields = ['court', 'customerName', 'lastName'];
-const AMOUNT_FIELDS: ColumnFields = [
-  'price',
-  'paid',
-  'credit',
-  ...METHOD_COLUMNS.map(({ field }) => field),
-];
+
+/** A weekday and a date. */
+const MAX_HEADING_CELLS = 2;
 
 const TIMESTAMP_WITH_OFFSET = /^(\d{4}-\d\d-\d\d)(?:T[\d:.]+| \d\d:\d\d:[\d.]+)(?:Z|[+-][\d:]+)$/;
 
@@ -69,27 +67,46 @@ function readRecord(
   };
 }
 
-/** Returns one record per row of a list of bookings or customers. */
+/** A bare number is a sum rather than a serial date. */
+function findDate({ cells }: SheetRow): string | undefined {
+  if (cells.some((cell) => TOTAL_PATTERN.test(cell))) return undefined;
+  return cells.map((cell) => (/\D/.test(cell) ? extractDate(cell) : '')).find(Boolean);
+}
+
+/** Its date is in a column that is not mapped, or in another field's. */
+function isDatedBooking(row: SheetRow): boolean {
+  return row.cells.filter(Boolean).length > MAX_HEADING_CELLS && findDate(row) !== undefined;
+}
+
+/** Returns the date of the last heading above `rowNumber`, or else of the sheet's name. */
+function readInitialDate({ name, rows }: Sheet, rowNumber = 0): string {
+  const headings = rows.filter((row) => row.rowNumber < rowNumber);
+  return headings.map(findDate).findLast(Boolean) ?? extractDate(name);
+}
+
+/** Returns one record for each of `rows` in `sheet`. Without a date column, headings give the dates. */
 export function readList(
+  sheet: Sheet,
   rows: readonly SheetRow[],
-  mergedRanges: readonly CellRange[],
   fields: ColumnFields,
   timeZone: string,
 ): ImportRecord[] {
   // A merged cell has the field of its first column. A merged amount counts once.
   const filledRows = fillMergedCells(
     rows,
-    mergedRanges.map(({ first, last }) => ({
+    (sheet.mergedRanges ?? []).map(({ first, last }) => ({
       first,
       last: { ...first, rowNumber: last.rowNumber },
     })),
     (text, columnIndex) =>
       AMOUNT_FIELDS.includes(fields[columnIndex] ?? null) && parseAmount(text) ? '0' : text,
   );
-  let date = '';
+  const usesHeadings =
+    !fields.includes('date') && !rows.slice(0, HEADER_SEARCH_ROWS).some(isDatedBooking);
+  let date = usesHeadings ? readInitialDate(sheet, rows[0]?.rowNumber) : '';
   return filledRows.map((row) => {
     const record = readRecord(row, fields, timeZone);
-    date = record.date || date;
+    date = record.date || (usesHeadings && !record.customerName && findDate(row)) || date;
     return date === record.date
       ? record
       : { ...record, date, warnings: [{ code: 'inheritedDate' }] };

@@ -1,6 +1,6 @@
 import type { RowIssue } from '../../contract/clubImport.ts';
 import { hasAmount, sumAmounts } from '../billing/ledger.ts';
-import { type ImportField, type ImportMethod, METHOD_COLUMNS } from './fields.ts';
+import { type ImportField, type ImportMethod, METHOD_COLUMNS, type PaidState } from './fields.ts';
 import { parseAmount } from './parseAmount.ts';
 import { describeField, describeUnreadableField, type ImportRecord } from './records.ts';
 import { hasPaidAmount, type ValueMappings } from './valueMappings.ts';
@@ -29,17 +29,17 @@ function readMethod(
   return mappings.paymentMethod.readValue(paymentMethod, issues) ?? defaultMethod ?? 'cash';
 }
 
-/** Reads the columns of each method, or else Paid. `hasPaidStatus` applies if Paid is empty. */
+/** Reads the columns of each method, or else Paid. `defaultState` applies if Paid is empty. */
 export function readPayments(
   record: ImportRecord,
-  { priceTetri, hasPaidStatus }: { priceTetri: number; hasPaidStatus: boolean },
+  { priceTetri, defaultState }: { priceTetri: number; defaultState: PaidState },
   context: PaymentContext,
   issues: RowIssue[],
 ): RowPayment[] {
   const isAmount = hasPaidAmount(record);
-  const state = isAmount ? undefined : context.mappings.paid.readValue(record.paid, issues);
-  const isPaidInFull = state ? state !== 'unpaid' : hasPaidStatus;
-  let paidTetri = isPaidInFull ? priceTetri : 0;
+  const state =
+    context.mappings.paid.readValue(isAmount ? '' : record.paid, issues) ?? defaultState;
+  let paidTetri = state === 'unpaid' ? 0 : priceTetri;
   if (isAmount) paidTetri = readAmount(record, 'paid', issues);
 
   const columnPayments = METHOD_COLUMNS.map(({ field, method }) => ({
@@ -51,12 +51,14 @@ export function readPayments(
       issues.push({ code: 'paymentMismatch' });
     return columnPayments;
   }
+  if (state === 'unpaid' && !record.paid && record.paymentMethod)
+    issues.push({ code: 'unpaidMethod' });
   if (paidTetri === 0) return [];
   if (record.paid === '1' && paidTetri !== priceTetri) {
     issues.push({ code: 'paidFlag' });
     paidTetri = priceTetri;
   }
-  const isMethod = state !== undefined && state !== 'paid' && state !== 'unpaid';
+  const isMethod = state !== 'paid' && state !== 'unpaid';
   const defaultMethod = isMethod ? state : context.defaultMethod;
   const method = readMethod(record, { mappings: context.mappings, defaultMethod }, issues);
   return [{ method, amountTetri: paidTetri }].filter(hasAmount);

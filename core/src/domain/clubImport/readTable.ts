@@ -37,12 +37,7 @@ function readListTable(
   const fields =
     options.fields?.map((field) => field || null) ??
     mapColumns(titles, hasBookings ? BOOKING_FIELDS : CUSTOMER_FIELDS);
-  const records = readList(
-    rows.slice(0, LIMITS.importRows),
-    sheet.mergedRanges ?? [],
-    fields,
-    timeZone,
-  );
+  const records = readList(sheet, rows.slice(0, LIMITS.importRows), fields, timeZone);
   const slotFields = hasBookings ? listSlotFields(fields, findCourt) : [];
   return {
     records,

@@ -10,12 +10,6 @@ import { splitIntoChunks } from '../../chunks.ts';
 import type { Database } from '../../database/schema.ts';
 import { hashPhone } from '../users/phoneHashes.ts';
 
-type CustomerState = {
-  isImported: boolean;
-  /** The name of the record that has the customer's number, if it is another name in every script. */
-  otherName: string | null;
-};
-
 /**
  * A customer who was imported without credit can still be given some. One who was given credit under
  * a name alone is not given it again when the file gains their number.
@@ -25,7 +19,7 @@ async function readCustomerStates(
   clubId: string,
   customers: readonly ImportedCustomer[],
 ) {
-  const result = await sql<CustomerState>`
+  const result = await sql<{ isImported: boolean }>`
     select
       exists (
         select from imported_customers where club_id = ${clubId}
@@ -35,25 +29,16 @@ async function readCustomerStates(
           and key_hash = ${hashPhone(sql.ref('name_key'))} and has_credit
       ) or exists (
         select from credit_entries where customer_id = customers.id and kind = 'import'
-      ) as is_imported,
-      case when build_search_key(customers.name) <> build_search_key(file_row.name)
-        then customers.name end as other_name
+      ) as is_imported
     from unnest(
       ${customers.map(buildCustomerKey)}::text[],
       ${customers.map(buildNameKey)}::text[],
-      ${customers.map(({ customerName }) => customerName)}::text[],
       ${customers.map(({ customerPhone }) => customerPhone)}::text[],
       ${customers.map(({ creditTetri }) => creditTetri > 0)}::boolean[]
-    ) with ordinality as file_row (customer_key, name_key, name, phone, has_credit, row_index)
+    ) with ordinality as file_row (customer_key, name_key, phone, has_credit, row_index)
     left join customers on customers.owner_id = ${clubId} and customers.phone = file_row.phone
     order by row_index`.execute(db);
   return result.rows;
-}
-
-function applyCustomerState(row: ParsedRow, state: CustomerState | undefined): ParsedRow {
-  if (state?.isImported) return skipRow(row, { code: 'alreadyImported' });
-  if (!state?.otherName) return row;
-  return { ...row, issues: [...row.issues, { code: 'otherName', value: state.otherName }] };
 }
 
 /** Compares the new customers of `rows` with the club's records and earlier imports. */
@@ -62,11 +47,14 @@ export async function checkCustomerRows(
   rows: readonly ParsedRow[],
   clubId: string,
 ): Promise<ParsedRow[]> {
-  const stateByRow = new Map<ParsedRow, CustomerState | undefined>();
+  const importedRows = new Set<ParsedRow>();
   for (const chunk of splitIntoChunks(listNewRows(rows, 'customer'))) {
     const customers = chunk.map(({ customer }) => customer);
     const states = await readCustomerStates(db, clubId, customers);
-    for (const [index, row] of chunk.entries()) stateByRow.set(row, states[index]);
+    for (const [index, row] of chunk.entries())
+      if (states[index]?.isImported) importedRows.add(row);
   }
-  return rows.map((row) => applyCustomerState(row, stateByRow.get(row)));
+  return rows.map((row) =>
+    importedRows.has(row) ? skipRow(row, { code: 'alreadyImported' }) : row,
+  );
 }

@@ -25,6 +25,7 @@ import { checkBookingRows } from './checkBookingRows.ts';
 import { checkCustomerRows } from './checkCustomerRows.ts';
 import { insertImportedBookings } from './insertImportedBookings.ts';
 import { insertImportedCustomers } from './insertImportedCustomers.ts';
+import { markOtherNames } from './markOtherNames.ts';
 import { parseFile } from './parseFile.ts';
 
 type Upload = { clubId: string; file: Uint8Array; options: ImportOptions };
@@ -69,7 +70,7 @@ export async function previewImport(context: Context, upload: Upload): Promise<I
   const { club, layout } = parsedUpload;
   const checkedRows = await checkRows(context.db, parsedUpload, context.clock.getTime());
   const rows: ImportRow[] = [];
-  for (const chunk of splitIntoChunks(checkedRows)) {
+  for (const chunk of splitIntoChunks(await markOtherNames(context.db, checkedRows, club.id))) {
     rows.push(...chunk.map((row) => toImportRow(row, club.timeZone)));
     await setImmediate();
   }
