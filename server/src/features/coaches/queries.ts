@@ -1,6 +1,6 @@
 // Query fragments that several of this feature's use cases share.
 import type { CoachApplication, CoachClub, LessonType } from '@padel/core/contract/coaches.ts';
-import { addMinutes, type TimeSpan } from '@padel/core/domain/dates.ts';
+import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import { MAX_LESSON_MINUTES } from '@padel/core/domain/lessons.ts';
 import type { Language, Sport } from '@padel/core/enums.ts';
@@ -71,17 +71,23 @@ export function countUpcomingLessons(
       and starts_at > ${now} and orders.status in ('requested', 'confirmed'))`;
 }
 
+type SpanOperand = Record<keyof TimeSpan, Date | Expression<Date>>;
+
 /** Matches the orders of the coach's lessons and classes, of any status, that overlap the span. */
 export function isTaughtDuring(
   coachId: string | Expression<string>,
-  { startsAt, endsAt }: TimeSpan,
+  { startsAt, endsAt }: SpanOperand,
 ): RawBuilder<SqlBool> {
-  return sql`orders.coach_id = ${coachId} and starts_at > ${addMinutes(startsAt, -MAX_LESSON_MINUTES)}
+  return sql`orders.coach_id = ${coachId}
+    and starts_at > ${startsAt}::timestamptz - make_interval(mins => ${sql.lit(MAX_LESSON_MINUTES)})
     and starts_at < ${endsAt} and ends_at > ${startsAt} and ${hasTrait('occupiesCoach')}`;
 }
 
 /** Selects the lessons and classes of a row of `coaches` that overlap `span`, in epoch minutes. */
-export function selectBusyIntervals(span: TimeSpan, now: Date): RawBuilder<Interval[]> {
+export function selectBusyIntervals(
+  span: SpanOperand,
+  now: Date | Expression<Date>,
+): RawBuilder<Interval[]> {
   return sql`to_json(array(
     select json_build_object(
       'start', date_part('epoch', starts_at) / 60, 'end', date_part('epoch', ends_at) / 60)

@@ -1,11 +1,17 @@
 import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
-import { addDays, createTimeSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
+import {
+  addDays,
+  createTimeSpan,
+  MINUTES_PER_DAY,
+  type TimeSpan,
+} from '@padel/core/domain/dates.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
-import { sql } from 'kysely';
+import { formatEpochMinute } from '@padel/core/domain/timeZones.ts';
+import type { Sport } from '@padel/core/enums.ts';
+import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../../context.ts';
 import { isAnyOf } from '../../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../../database/prepareQuery.ts';
-import type { Database } from '../../../database/schema.ts';
 import {
   type DayParams,
   parseReservedTime,
@@ -13,37 +19,29 @@ import {
 } from '../../availability/reservedTime.ts';
 import { attachClubs } from '../../clubs/clubSnapshots.ts';
 import { IS_BOOKABLE, selectBusyIntervals, selectCoaches } from '../queries.ts';
-import { listVenueSlots } from './listVenueSlots.ts';
-
-type Query = RouteQuery<'GET /coaches/free-times'>;
+import { iterateFreeStarts } from './listVenueSlots.ts';
 
 const SEARCHED_DATE_COUNT = 7;
 
-function listOffers(db: Database, { coachIds, sport }: Query, now: Date) {
-  // The last business date runs past its midnight.
-  const span = createTimeSpan(now, (SEARCHED_DATE_COUNT + 1) * MINUTES_PER_DAY);
+type OfferParams = TimeSpan & { coachIds: readonly string[]; sport: Sport; clubId: string | null };
+
+const selectOffers = prepareQuery((db, bindParameter: ParameterBinder<OfferParams>) => {
   const durationMinutes = db
     .selectFrom('lessonTypes')
     .select(({ fn }) => fn.min('durationMinutes').as('durationMinutes'))
     .where('coachId', '=', sql.ref<string>('coaches.userId'))
-    .where('sport', '=', sport);
+    .where('sport', '=', bindParameter('sport'));
+  const span = { startsAt: bindParameter('startsAt'), endsAt: bindParameter('endsAt') };
   return selectCoaches(db)
-    .select(['users.id', durationMinutes.as('durationMinutes')])
-    .select(selectBusyIntervals(span, now).as('busyIntervals'))
-    .where(isAnyOf('coaches.userId', coachIds))
-    .where(IS_BOOKABLE)
-    .execute();
-}
-
-function listVenues(db: Database, { coachIds, clubId }: Query) {
-  return db
-    .selectFrom('coachClubs')
+    .innerJoin('coachClubs', 'coachClubs.coachId', 'coaches.userId')
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select(['coachId', 'clubId', 'revision', 'coachClubs.weeklyHours', 'hoursByDate'])
-    .where(isAnyOf('coachId', coachIds))
-    .where((eb) => eb.and({ clubId, isAccepted: true, status: 'active' }))
-    .execute();
-}
+    .select(durationMinutes.as('durationMinutes'))
+    .select(selectBusyIntervals(span, span.startsAt).as('busyIntervals'))
+    .where(isAnyOf('coaches.userId', bindParameter('coachIds')))
+    .where(IS_BOOKABLE).where(sql<SqlBool>`is_accepted and clubs.status = 'active'
+      and (club_id = ${bindParameter('clubId')}) is not false`);
+});
 
 const selectReservedTime = prepareQuery(
   (db, bindParameter: ParameterBinder<DayParams & { clubIds: readonly string[] }>) =>
@@ -56,37 +54,37 @@ const selectReservedTime = prepareQuery(
  */
 export async function listFreeTimes(
   { db, clock }: Context,
-  query: Query,
+  { coachIds, sport, ...query }: RouteQuery<'GET /coaches/free-times'>,
 ): Promise<RouteResponse<'GET /coaches/free-times'>> {
   const now = clock.getTime();
-  const offers = await listOffers(db, query, now);
-  let venues = await attachClubs(db, await listVenues(db, query));
-  const [firstDate = ''] = venues.map(({ club }) => getBusinessDate(club, now)).sort();
-  const startByCoachId = new Map<string, string>();
+  // The last business date runs past its midnight.
+  const span = createTimeSpan(now, (SEARCHED_DATE_COUNT + 1) * MINUTES_PER_DAY);
+  const params = { ...span, coachIds, sport, clubId: query.clubId ?? null };
+  let offers = await attachClubs(db, (await selectOffers(db, params)).rows);
+  const [firstDate = ''] = offers.map(({ club }) => getBusinessDate(club, now)).sort();
+  const slotByCoachId = new Map<string, { start: number; startsAt: string }>();
 
-  for (let dayIndex = 0; dayIndex < SEARCHED_DATE_COUNT && venues.length > 0; dayIndex += 1) {
+  for (let dayIndex = 0; dayIndex < SEARCHED_DATE_COUNT && offers.length > 0; dayIndex += 1) {
     const date = addDays(firstDate, dayIndex);
-    const clubIds = venues.map(({ clubId }) => clubId);
+    const clubIds = offers.map(({ clubId }) => clubId);
     const { rows } = await selectReservedTime(db, { clubIds, date, now });
-    for (const venue of venues) {
-      const offer = offers.find(({ id }) => id === venue.coachId);
-      const row = rows.find(({ clubId }) => clubId === venue.clubId);
-      if (!offer?.durationMinutes || !row) continue;
-      const { durationMinutes, busyIntervals } = offer;
-      const search = {
-        sport: query.sport,
-        priceTetri: 0,
-        durationMinutes,
-        busyIntervals,
-        date,
-        now,
-      };
-      const [slot] = listVenueSlots(venue, search, parseReservedTime(row.reservedTime));
-      const otherStart = startByCoachId.get(offer.id);
-      if (slot && (!otherStart || Date.parse(slot.startsAt) < Date.parse(otherStart)))
-        startByCoachId.set(offer.id, slot.startsAt);
+    for (const { clubId, reservedTime } of rows) {
+      const getReservedIntervals = parseReservedTime(reservedTime);
+      for (const offer of offers) {
+        const { coachId, club, durationMinutes, busyIntervals } = offer;
+        if (club.id !== clubId || !durationMinutes) continue;
+        const search = { sport, durationMinutes, busyIntervals, date, now };
+        const [slot] = iterateFreeStarts(offer, search, getReservedIntervals);
+        if (slot && slot.start < (slotByCoachId.get(coachId)?.start ?? Infinity))
+          slotByCoachId.set(coachId, {
+            ...slot,
+            startsAt: formatEpochMinute(slot.start, club.timeZone),
+          });
+      }
     }
-    venues = venues.filter(({ coachId }) => !startByCoachId.has(coachId));
+    offers = offers.filter(({ coachId }) => !slotByCoachId.has(coachId));
   }
-  return { items: offers.map(({ id }) => ({ id, nextFreeAt: startByCoachId.get(id) ?? null })) };
+  return {
+    items: coachIds.map((id) => ({ id, nextFreeAt: slotByCoachId.get(id)?.startsAt ?? null })),
+  };
 }

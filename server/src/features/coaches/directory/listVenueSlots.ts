@@ -1,18 +1,23 @@
 import type { LessonSlot, LessonType } from '@padel/core/contract/coaches.ts';
-import { listFreeIntervals, listSlots } from '@padel/core/domain/availability.ts';
 import { fromEpochMinute, toEpochMinute } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import {
   computeLessonCancellationDeadline,
   listLessonStarts,
 } from '@padel/core/domain/lessonSchedule.ts';
+import { computePrice } from '@padel/core/domain/pricing.ts';
 import { isOpenDuring } from '@padel/core/domain/slotOffers.ts';
-import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
-import { getBookableDates, getClubDay } from '../../availability/clubDays.ts';
+import { formatEpochMinute, formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import {
+  type ClubDay,
+  getBookableDates,
+  getClubDay,
+  listCourtStates,
+} from '../../availability/clubDays.ts';
 import type { Club } from '../../clubs/clubSnapshots.ts';
 import { getWorkingIntervals, type Venue } from '../venues.ts';
 
-type SlotSearch = Pick<LessonType, 'sport' | 'durationMinutes' | 'priceTetri'> & {
+type SlotSearch = Pick<LessonType, 'sport' | 'durationMinutes'> & {
   busyIntervals: readonly Interval[];
   date: string;
   now: Date;
@@ -20,59 +25,63 @@ type SlotSearch = Pick<LessonType, 'sport' | 'durationMinutes' | 'priceTetri'> &
 
 type ReservedTimeGetter = (courtId: string) => Interval[];
 
-/** Maps each start on the date, in epoch minutes, to the price of its cheapest free court. */
-function mapCourtPrices(
+/** Returns the price of the cheapest of `courts` that is free throughout `lesson`. An external club charges 0. */
+function findCourtPrice(
   club: Club,
-  { sport, durationMinutes, date, now }: SlotSearch,
-  getReservedIntervals: ReservedTimeGetter,
-): Map<number, number> {
-  const clubDay = getClubDay(club, date);
-  if (club.kind === 'external') {
-    const openStarts = clubDay.startMinutes.filter((start) =>
-      isOpenDuring(clubDay, { start, end: start + durationMinutes }),
-    );
-    return new Map(openStarts.map((start) => [start, 0]));
-  }
-
-  const priceByStart = new Map<number, number>();
-  for (const { court, day } of clubDay.courts) {
-    if (court.sport !== sport) continue;
-    const freeIntervals = listFreeIntervals(
-      day,
-      getReservedIntervals(court.id),
-      toEpochMinute(now),
-    );
-    for (const { start, priceTetri } of listSlots(day, freeIntervals, durationMinutes))
-      priceByStart.set(start, Math.min(priceTetri, priceByStart.get(start) ?? Infinity));
-  }
-  return priceByStart;
+  clubDay: ClubDay,
+  courts: ReturnType<typeof listCourtStates>,
+  lesson: Interval,
+): number | undefined {
+  if (!clubDay.startMinutes.includes(lesson.start)) return undefined;
+  if (club.kind === 'external') return isOpenDuring(clubDay, lesson) ? 0 : undefined;
+  const prices = courts
+    .filter(({ freeIntervals }) =>
+      freeIntervals.some(({ start, end }) => start <= lesson.start && lesson.end <= end),
+    )
+    .flatMap(({ day }) => computePrice(day.priceRules, lesson) ?? []);
+  return prices.length > 0 ? Math.min(...prices) : undefined;
 }
 
-/** Returns the slots at one club in which the coach works, has no lesson, and a court is free. */
+/** Yields the starts at one club, in epoch minutes, at which the coach works, has no lesson, and a court is free. */
+export function* iterateFreeStarts(
+  venue: Venue,
+  { sport, durationMinutes, busyIntervals, date, now }: SlotSearch,
+  getReservedIntervals: ReservedTimeGetter,
+): Generator<{ start: number; courtPriceTetri: number }> {
+  const { club } = venue;
+  if (date > getBookableDates(club, now).lastDate) return;
+  const starts = listLessonStarts(
+    getWorkingIntervals(venue, date),
+    busyIntervals,
+    durationMinutes,
+  ).filter((start) => start > toEpochMinute(now));
+  const clubDay = getClubDay(club, date);
+  const courts = clubDay.courts.filter(({ court }) => court.sport === sport);
+  if (starts.length === 0 || courts.length === 0) return;
+
+  const courtStates = listCourtStates(courts, getReservedIntervals, now);
+  for (const start of starts) {
+    const lesson = { start, end: start + durationMinutes };
+    const courtPriceTetri = findCourtPrice(club, clubDay, courtStates, lesson);
+    if (courtPriceTetri !== undefined) yield { start, courtPriceTetri };
+  }
+}
+
 export function listVenueSlots(
   venue: Venue,
-  search: SlotSearch,
+  search: SlotSearch & Pick<LessonType, 'priceTetri'>,
   getReservedIntervals: ReservedTimeGetter,
 ): LessonSlot[] {
-  const { club } = venue;
-  const { durationMinutes, busyIntervals, date, now } = search;
-  if (date > getBookableDates(club, now).lastDate) return [];
-  const { courts, formatMinute } = getClubDay(club, date);
-  if (!courts.some(({ court }) => court.sport === search.sport)) return [];
-
-  const courtPriceByStart = mapCourtPrices(club, search, getReservedIntervals);
-  const starts = listLessonStarts(getWorkingIntervals(venue, date), busyIntervals, durationMinutes);
-  return starts.flatMap((start) => {
-    const startsAt = fromEpochMinute(start);
-    const courtPriceTetri = courtPriceByStart.get(start);
-    if (startsAt <= now || courtPriceTetri === undefined) return [];
-    const deadline = computeLessonCancellationDeadline(startsAt, club.timeZone);
+  const { id: clubId, timeZone } = venue.club;
+  const freeStarts = iterateFreeStarts(venue, search, getReservedIntervals);
+  return Array.from(freeStarts, ({ start, courtPriceTetri }) => {
+    const deadline = computeLessonCancellationDeadline(fromEpochMinute(start), timeZone);
     return {
-      clubId: club.id,
-      startsAt: formatMinute(start),
-      endsAt: formatMinute(start + durationMinutes),
+      clubId,
+      startsAt: formatEpochMinute(start, timeZone),
+      endsAt: formatEpochMinute(start + search.durationMinutes, timeZone),
       priceTetri: search.priceTetri + courtPriceTetri,
-      freeCancellationUntil: formatTimestamp(deadline, club.timeZone),
+      freeCancellationUntil: formatTimestamp(deadline, timeZone),
     };
   });
 }
