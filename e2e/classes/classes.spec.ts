@@ -41,7 +41,14 @@ test('a coach schedules a weekly class around a conflict, fills it, and marks at
   await expectText(studentPage, 'Spot confirmed');
   await expectText(coachPage, /^Full$/);
 
-  clock.setTime(buildTbilisiTime('2027-03-04', '18:05'));
+  await clickButton(coachPage, 'Change time');
+  await clickButton(coachPage, /^Start/);
+  await chooseOption(coachPage, '19:00');
+  await expectText(coachPage, /Moves from .*18:00 to .*19:00/);
+  await clickButton(coachPage, 'Save');
+  await expectText(studentPage, '19:00–20:00');
+
+  clock.setTime(buildTbilisiTime('2027-03-04', '19:05'));
   await coachPage.reload();
   await coachPage.getByRole('switch', { name: 'Beka' }).click();
   await expectText(coachPage, 'Missed');

@@ -36,6 +36,7 @@ export default async function listCases({ demo: { players }, scenario, server })
     { name: 'taught-class', path, user: coach },
     createCoachCase('add-student', 'classes.coach.addStudent'),
     createCoachCase('edit-class', 'classes.coach.edit'),
+    createCoachCase('move-class', 'classes.coach.move'),
     createCoachCase('cancel-class', 'classes.coach.cancel'),
     { name: 'taught-enrollment', path: `/coach/enrollments/${enrollment.id}`, user: coach },
     {

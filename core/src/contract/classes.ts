@@ -7,8 +7,10 @@ import { CancellationExpectations, OrderState } from './orders.ts';
 import {
   AmountTetri,
   definePage,
+  GridMinute,
   Id,
   Instant,
+  LocalDate,
   Name,
   PageQuery,
   PaymentMethodSchema,
@@ -50,6 +52,8 @@ export const ClassStudent = UserSummary.merge({ id: 'string | null' });
 export type ClassStudent = typeof ClassStudent.infer;
 
 const ClassDetails = ClassSummary.merge({
+  /** The club's business date. */
+  date: 'string',
   /** Null at an external club. */
   court: CourtSummary.or('null'),
   minStudents: 'number',
@@ -137,6 +141,12 @@ export const classRoutes = {
     }),
     response: ClassDetails,
   },
+  'POST /classes/:classId/moves': {
+    summary:
+      "Moves the caller's class with its students. Later weeks in `scope` move by as many days, unless they conflict",
+    body: Precondition.merge({ date: LocalDate, startMinute: GridMinute, 'scope?': SeriesScope }),
+    response: ClassDetails,
+  },
   'POST /classes/:classId/cancellation': {
     summary:
       "Cancels the caller's class and refunds its students. The court follows the club's deadline",
@@ -201,4 +211,6 @@ export const classErrors = {
   class_started: 409,
   already_enrolled: 409,
   class_has_more_students: 409,
+  class_move_deadline_passed: 409,
+  class_move_limit_reached: 409,
 } as const satisfies ErrorTable;

@@ -141,7 +141,13 @@ export const lessonRoutes = {
       durationMinutes: QueryInteger.to(BookingDuration),
       weekCount: QueryInteger.to(WeekCount).default('1'),
     }),
-    response: type({ occurrences: Occurrence.array(), refusal: RefusalView }),
+    response: type({
+      occurrences: Occurrence.array(),
+      refusal: RefusalView,
+      /** The club's terms, which apply to the court of a class. */
+      freeCancellationHours: 'number',
+      chargesLateCancellations: 'boolean',
+    }),
   },
   'POST /me/coach/lessons': {
     summary: "Enters a student's cash lesson or weekly series, also outside the published hours",

@@ -1,6 +1,6 @@
 // All minutes in this module are epoch minutes.
 import { MINIMUM_CHECK_MINUTE } from './classes.ts';
-import { addDays } from './dates.ts';
+import { addDays, DAY_MS } from './dates.ts';
 import { doIntervalsOverlap, type Interval, mergeIntervals } from './intervals.ts';
 import { listGridMinutes } from './openingHours.ts';
 import { resolveOpenIntervals, type Schedule } from './schedule.ts';
@@ -9,6 +9,13 @@ import { getLocalDate, resolveInstant } from './timeZones.ts';
 /** Returns the last millisecond of the calendar day before the lesson, in the club's `timeZone`. */
 export function computeLessonCancellationDeadline(startsAt: Date, timeZone: string): Date {
   return new Date(resolveInstant(getLocalDate(startsAt, timeZone), 0, timeZone).getTime() - 1);
+}
+
+/** A student whose class was moved at `now` also cancels for free during the next 24 hours, until the start. */
+export function computeDeadlineAfterMove(startsAt: Date, timeZone: string, now: Date): Date {
+  const deadline = computeLessonCancellationDeadline(startsAt, timeZone);
+  const extendedMs = Math.max(deadline.getTime(), now.getTime() + DAY_MS);
+  return new Date(Math.min(extendedMs, startsAt.getTime()));
 }
 
 /** Returns when a class must have its minimum of students, or null if it is created after that. */

@@ -295,6 +295,38 @@ test("refunds the students of a class that its coach cancels late, while the clu
   expect(await coach.getOrder(groupClass.id)).toMatchObject({ feeTetri: 5000, refunds: [] });
 });
 
+test('charges the unpaid court of a class that is cancelled late, if the club charges late cancellations', async ({
+  server,
+  scenario,
+  clock,
+}) => {
+  const { coach, groupClass } = await createClassScenario(server, scenario, {
+    clubOptions: { chargesLateCancellations: true },
+  });
+  await groupClass.updateClass({ ignoresMinimum: true });
+  clock.setTime(LATE_TIME);
+  await groupClass.cancelClass();
+
+  expect(await coach.getOrder(groupClass.id)).toMatchObject({ feeTetri: 5000, dueTetri: 5000 });
+});
+
+test("tells the club's staff of the courts that a coach's class reserves", async ({
+  server,
+  scenario,
+}) => {
+  const { club, coach } = await createLessonScenario(server, scenario);
+  const manager = await scenario.createManager(club);
+  await createClass(coach, club, { weekCount: 12 });
+
+  expect(await manager.listNotifications()).toMatchObject([
+    {
+      type: 'clubs.courtReservedByCoach',
+      body: expect.stringContaining('Weeks: 12. Coach: Levan A.'),
+      path: `/clubs/${club.id}/console?section=calendar&date=${FRIDAY}`,
+    },
+  ]);
+});
+
 test('shrinks a class only to its students, keeps their price, and refuses an outdated edit', async ({
   server,
   scenario,

@@ -46,6 +46,7 @@ export default {
   })),
   'GET /classes/:classId': { allowedCallers: SIGNED_IN, prepareInput: prepareClass() },
   'PATCH /classes/:classId': defineOwnerRule('coach', { maxStudents: 6 }),
+  'POST /classes/:classId/moves': defineOwnerRule('coach', { date: FRIDAY, startMinute: 720 }),
   'POST /classes/:classId/cancellation': defineOwnerRule('coach'),
   'PUT /classes/:classId/seat-subscription': {
     allowedCallers: VERIFIED,

@@ -42,6 +42,11 @@ export function bindClass(coach, details) {
         buildInput({ customerName: 'Dato', ...body }),
       ),
     updateClass: (body) => coach.sendRequest('PATCH /classes/:classId', buildInput(body)),
+    moveClass: (body) =>
+      coach.sendRequest(
+        'POST /classes/:classId/moves',
+        buildInput({ date: FRIDAY, startMinute: 660, ...body }),
+      ),
     cancelClass: (body?) => coach.callApi('POST /classes/:classId/cancellation', buildInput(body)),
   };
 }

@@ -33,6 +33,7 @@ export default {
       priceHint: 'Students pay only this. The court is your own cost.',
       courtCost: 'You pay the club for the court',
       courtTotal: 'The court costs you {{priceTetri, price}} in all.',
+      lateFee: 'Cancelling less than {{hours}} h ahead costs the court’s price.',
       submit_one: 'Schedule {{count}} class',
       submit_other: 'Schedule {{count}} classes',
     },
@@ -43,6 +44,9 @@ export default {
       attendance: 'Who came',
       ignoreMinimum: 'Hold it anyway',
       edit: 'Edit class',
+      move: 'Change time',
+      moveHint:
+        'Students who use the app are notified, and can cancel for free for at least 24 hours or until the start. Tell those whom you added by name.',
       newPriceHint: 'Students who already have a spot keep their price.',
       cancel: 'Cancel class',
       cancelHint: 'Students who use the app are notified. Tell those whom you added by name.',
@@ -109,6 +113,10 @@ export default {
       'Cancels the spot in a class: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     classCourtAssigned:
       'Reserves {{courtName}} for a class, at no charge: {{name}}, {{startsAt, dateAndTime}}',
+    classMoved: 'Moves from {{startsAt, dateAndTime}} to {{newStartsAt, dateAndTime}}',
+    classMovedAndRepriced:
+      'Moves from {{startsAt, dateAndTime}} to {{newStartsAt, dateAndTime}}. The court costs {{priceTetri, price}} instead of {{previousPriceTetri, price}}',
+    classNotMoved: 'Stays, because its new time is not available: {{startsAt, dateAndTime}}',
     fullClassSkipped: 'Skips a week that is full: {{startsAt, dateAndTime}}',
   },
   errors: {
@@ -117,6 +125,10 @@ export default {
     class_started: 'This class has already started.',
     already_enrolled: 'This student already has a spot in the class.',
     class_has_more_students: 'More students than that already have a spot.',
+    class_move_deadline_passed:
+      'Free cancellation of the court has ended, so this class can no longer be moved.',
+    class_move_limit_reached:
+      'This class has reached the limit of moves ({{limit}}). Cancel it and schedule another.',
     class_limit_reached:
       'Your upcoming classes can last up to {{limit}} hours in all. Schedule fewer weeks, or ask the club to mark you as trusted.',
     enrollment_limit_reached:
@@ -147,6 +159,14 @@ export default {
       classCourtChanged: {
         title: 'Your class has a new court',
         body: '{{clubName}}, {{startsAt, dateAndTime}}, {{courtName}}',
+      },
+      classMoved: {
+        title: 'Your class has a new time',
+        body: '{{clubName}}, {{startsAt, dateAndTime}} instead of {{previousStartsAt, dateAndTime}}. You can cancel for free.',
+      },
+      classesMoved: {
+        title: 'Classes with a new time: {{classCount}}',
+        body: '{{clubName}}. The first: {{startsAt, dateAndTime}} instead of {{previousStartsAt, dateAndTime}}. You can cancel for free.',
       },
       classJoined: {
         title: '{{actorName}} joined your class',
@@ -179,6 +199,12 @@ export default {
       seriesCancelled: {
         title: 'Your weekly lessons are cancelled',
         body: '{{clubName}}. Weeks: {{weekCount}}. The first: {{startsAt, dateAndTime}}',
+      },
+    },
+    clubs: {
+      courtReservedByCoach: {
+        title: 'A coach has booked a court at {{clubName}}',
+        body: '{{startsAt, dateAndTime}}. Weeks: {{weekCount}}. Coach: {{actorName}}.',
       },
     },
     reminders: {

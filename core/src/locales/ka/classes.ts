@@ -36,6 +36,7 @@ export default {
       priceHint: 'მოსწავლეები მხოლოდ ამას იხდიან. კორტის საფასურს თქვენ იხდით.',
       courtCost: 'კორტის საფასურს კლუბს უხდით',
       courtTotal: 'კორტი სულ დაგიჯდებათ {{priceTetri, price}}.',
+      lateFee: 'თუ დაწყებამდე {{hours}} სთ-ზე ნაკლებია, გაუქმებისას კორტის ფასს იხდით.',
       submit_one: '{{count}} ვარჯიშის დაგეგმვა',
       submit_other: '{{count}} ვარჯიშის დაგეგმვა',
     },
@@ -46,6 +47,9 @@ export default {
       attendance: 'ვინ მოვიდა',
       ignoreMinimum: 'მაინც ჩატარდეს',
       edit: 'ვარჯიშის რედაქტირება',
+      move: 'დროის შეცვლა',
+      moveHint:
+        'აპის მომხმარებლები შეტყობინებას მიიღებენ და უფასოდ გაუქმებას მინიმუმ 24 საათის განმავლობაში ან დაწყებამდე შეძლებენ. სახელით დამატებულებს თავად აცნობეთ.',
       newPriceHint: 'უკვე ჩაწერილი მოსწავლეებისთვის ფასი არ შეიცვლება.',
       cancel: 'ვარჯიშის გაუქმება',
       cancelHint: 'აპის მომხმარებლები შეტყობინებას მიიღებენ. სახელით დამატებულებს თავად აცნობეთ.',
@@ -112,6 +116,10 @@ export default {
     enrollmentOrderCancelled:
       'უქმდება ადგილი ჯგუფში: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     classCourtAssigned: 'ჯგუფს უფასოდ გამოეყოფა {{courtName}}: {{name}}, {{startsAt, dateAndTime}}',
+    classMoved: 'იყო: {{startsAt, dateAndTime}}. იქნება: {{newStartsAt, dateAndTime}}',
+    classMovedAndRepriced:
+      'იყო: {{startsAt, dateAndTime}}. იქნება: {{newStartsAt, dateAndTime}}. კორტის ფასი: {{priceTetri, price}} (იყო {{previousPriceTetri, price}})',
+    classNotMoved: 'არ გადაიტანება, რადგან ახალი დრო მიუწვდომელია: {{startsAt, dateAndTime}}',
     fullClassSkipped: 'შევსებული კვირა გამოტოვდება: {{startsAt, dateAndTime}}',
   },
   errors: {
@@ -120,6 +128,10 @@ export default {
     class_started: 'ეს ვარჯიში უკვე დაიწყო.',
     already_enrolled: 'ეს მოსწავლე უკვე ჩაწერილია ჯგუფში.',
     class_has_more_students: 'უკვე მეტი მოსწავლეა ჩაწერილი.',
+    class_move_deadline_passed:
+      'კორტის უფასო გაუქმების ვადა გავიდა, ამიტომ ამ ვარჯიშს ვეღარ გადაიტანთ.',
+    class_move_limit_reached:
+      'ამ ვარჯიშის გადატანის ლიმიტი ამოიწურა ({{limit}}). გააუქმეთ და ახალი დაგეგმეთ.',
     class_limit_reached:
       'მომავალი ჯგუფური ვარჯიშები ჯამში მაქსიმუმ {{limit}} საათი შეიძლება იყოს. დაგეგმეთ ნაკლები კვირა ან სთხოვეთ კლუბს, სანდო კლიენტად მოგნიშნოთ.',
     enrollment_limit_reached:
@@ -150,6 +162,14 @@ export default {
       classCourtChanged: {
         title: 'ჯგუფურ ვარჯიშს ახალი კორტი აქვს',
         body: '{{clubName}}, {{startsAt, dateAndTime}}, {{courtName}}',
+      },
+      classMoved: {
+        title: 'ჯგუფური ვარჯიშის დრო შეიცვალა',
+        body: '{{clubName}}, {{startsAt, dateAndTime}} (იყო {{previousStartsAt, dateAndTime}}). შეგიძლიათ უფასოდ გააუქმოთ.',
+      },
+      classesMoved: {
+        title: 'დრო შეეცვალა ჯგუფურ ვარჯიშებს: {{classCount}}',
+        body: '{{clubName}}. პირველი: {{startsAt, dateAndTime}} (იყო {{previousStartsAt, dateAndTime}}). შეგიძლიათ უფასოდ გააუქმოთ.',
       },
       classJoined: {
         title: 'ჯგუფში ჩაეწერა {{actorName}}',
@@ -182,6 +202,12 @@ export default {
       seriesCancelled: {
         title: 'ყოველკვირეული ვარჯიშები გაუქმდა',
         body: '{{clubName}}. კვირები: {{weekCount}}. პირველი: {{startsAt, dateAndTime}}',
+      },
+    },
+    clubs: {
+      courtReservedByCoach: {
+        title: 'მწვრთნელმა კორტი დაჯავშნა: {{clubName}}',
+        body: '{{startsAt, dateAndTime}}. კვირები: {{weekCount}}. მწვრთნელი: {{actorName}}.',
       },
     },
     reminders: {

@@ -38,6 +38,7 @@ export default {
       priceHint: 'Ученики платят только эту сумму. Корт оплачиваете вы.',
       courtCost: 'Вы платите клубу за корт',
       courtTotal: 'Всего за корт вы заплатите {{priceTetri, price}}.',
+      lateFee: 'При отмене позже чем за {{hours}} ч вы платите за корт.',
       submit_one: 'Создать {{count}} занятие',
       submit_few: 'Создать {{count}} занятия',
       submit_many: 'Создать {{count}} занятий',
@@ -50,6 +51,9 @@ export default {
       attendance: 'Кто пришёл',
       ignoreMinimum: 'Провести в любом случае',
       edit: 'Изменить занятие',
+      move: 'Изменить время',
+      moveHint:
+        'Ученики с приложением получат уведомление и смогут бесплатно отменить запись минимум 24 часа или до начала. Тем, кого вы добавили по имени, сообщите сами.',
       newPriceHint: 'Для тех, кто уже записан, цена не изменится.',
       cancel: 'Отменить занятие',
       cancelHint:
@@ -119,6 +123,10 @@ export default {
       'Отменяет запись в группу: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     classCourtAssigned:
       'За группой без доплаты закрепляется {{courtName}}: {{name}}, {{startsAt, dateAndTime}}',
+    classMoved: 'Было: {{startsAt, dateAndTime}}. Будет: {{newStartsAt, dateAndTime}}',
+    classMovedAndRepriced:
+      'Было: {{startsAt, dateAndTime}}. Будет: {{newStartsAt, dateAndTime}}. Корт стоит {{priceTetri, price}} вместо {{previousPriceTetri, price}}',
+    classNotMoved: 'Не переносится, потому что новое время недоступно: {{startsAt, dateAndTime}}',
     fullClassSkipped: 'Пропускает неделю, где нет мест: {{startsAt, dateAndTime}}',
   },
   errors: {
@@ -127,6 +135,10 @@ export default {
     class_started: 'Занятие уже началось.',
     already_enrolled: 'Этот ученик уже записан в группу.',
     class_has_more_students: 'Учеников уже записано больше.',
+    class_move_deadline_passed:
+      'Срок бесплатной отмены корта истёк, поэтому занятие уже нельзя перенести.',
+    class_move_limit_reached:
+      'Достигнут лимит переносов этого занятия ({{limit}}). Отмените его и создайте новое.',
     class_limit_reached:
       'Предстоящие групповые занятия могут занимать до {{limit}} ч. Выберите меньше недель или попросите клуб сделать вас надёжным клиентом.',
     enrollment_limit_reached:
@@ -157,6 +169,14 @@ export default {
       classCourtChanged: {
         title: 'У группового занятия новый корт',
         body: '{{clubName}}, {{startsAt, dateAndTime}}, {{courtName}}',
+      },
+      classMoved: {
+        title: 'Групповое занятие перенесено',
+        body: '{{clubName}}, {{startsAt, dateAndTime}} (было: {{previousStartsAt, dateAndTime}}). Запись можно отменить бесплатно.',
+      },
+      classesMoved: {
+        title: 'Перенесено групповых занятий: {{classCount}}',
+        body: '{{clubName}}. Первое: {{startsAt, dateAndTime}} (было: {{previousStartsAt, dateAndTime}}). Запись можно отменить бесплатно.',
       },
       classJoined: {
         title: 'Новая запись в группу: {{actorName}}',
@@ -189,6 +209,12 @@ export default {
       seriesCancelled: {
         title: 'Еженедельные занятия отменены',
         body: '{{clubName}}. Недель: {{weekCount}}. Первая: {{startsAt, dateAndTime}}',
+      },
+    },
+    clubs: {
+      courtReservedByCoach: {
+        title: 'Тренер забронировал корт: {{clubName}}',
+        body: '{{startsAt, dateAndTime}}. Недель: {{weekCount}}. Тренер: {{actorName}}.',
       },
     },
     reminders: {

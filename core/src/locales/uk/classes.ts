@@ -38,6 +38,7 @@ export default {
       priceHint: 'Учні сплачують лише цю суму. Корт оплачуєте ви.',
       courtCost: 'Ви сплачуєте клубу за корт',
       courtTotal: 'Усього за корт ви сплатите {{priceTetri, price}}.',
+      lateFee: 'У разі скасування пізніше ніж за {{hours}} год ви платите за корт.',
       submit_one: 'Створити {{count}} заняття',
       submit_few: 'Створити {{count}} заняття',
       submit_many: 'Створити {{count}} занять',
@@ -50,6 +51,9 @@ export default {
       attendance: 'Хто прийшов',
       ignoreMinimum: 'Провести в будь-якому разі',
       edit: 'Змінити заняття',
+      move: 'Змінити час',
+      moveHint:
+        'Учні із застосунком отримають сповіщення й зможуть безкоштовно скасувати запис щонайменше 24 години або до початку. Тим, кого ви додали за іменем, повідомте самі.',
       newPriceHint: 'Для тих, хто вже записався, ціна не зміниться.',
       cancel: 'Скасувати заняття',
       cancelHint:
@@ -119,6 +123,10 @@ export default {
       'Скасовує запис до групи: {{name}}, {{startsAt, dateAndTime}}–{{endsAt, time}}',
     classCourtAssigned:
       'За групою без доплати закріплюється {{courtName}}: {{name}}, {{startsAt, dateAndTime}}',
+    classMoved: 'Було: {{startsAt, dateAndTime}}. Буде: {{newStartsAt, dateAndTime}}',
+    classMovedAndRepriced:
+      'Було: {{startsAt, dateAndTime}}. Буде: {{newStartsAt, dateAndTime}}. Корт коштує {{priceTetri, price}} замість {{previousPriceTetri, price}}',
+    classNotMoved: 'Не переноситься, бо новий час недоступний: {{startsAt, dateAndTime}}',
     fullClassSkipped: 'Пропускає тиждень, де немає місць: {{startsAt, dateAndTime}}',
   },
   errors: {
@@ -127,6 +135,10 @@ export default {
     class_started: 'Заняття вже почалося.',
     already_enrolled: 'Цей учень уже записаний до групи.',
     class_has_more_students: 'Учнів уже записано більше.',
+    class_move_deadline_passed:
+      'Строк безкоштовного скасування корту минув, тому заняття вже не можна перенести.',
+    class_move_limit_reached:
+      'Досягнуто ліміту перенесень цього заняття ({{limit}}). Скасуйте його й створіть нове.',
     class_limit_reached:
       'Майбутні групові заняття можуть займати до {{limit}} год. Виберіть менше тижнів або попросіть клуб зробити вас надійним клієнтом.',
     enrollment_limit_reached:
@@ -157,6 +169,14 @@ export default {
       classCourtChanged: {
         title: 'У групового заняття новий корт',
         body: '{{clubName}}, {{startsAt, dateAndTime}}, {{courtName}}',
+      },
+      classMoved: {
+        title: 'Групове заняття перенесено',
+        body: '{{clubName}}, {{startsAt, dateAndTime}} (було: {{previousStartsAt, dateAndTime}}). Запис можна скасувати безкоштовно.',
+      },
+      classesMoved: {
+        title: 'Перенесено групових занять: {{classCount}}',
+        body: '{{clubName}}. Перше: {{startsAt, dateAndTime}} (було: {{previousStartsAt, dateAndTime}}). Запис можна скасувати безкоштовно.',
       },
       classJoined: {
         title: 'Новий запис до групи: {{actorName}}',
@@ -189,6 +209,12 @@ export default {
       seriesCancelled: {
         title: 'Щотижневі заняття скасовано',
         body: '{{clubName}}. Тижнів: {{weekCount}}. Перший: {{startsAt, dateAndTime}}',
+      },
+    },
+    clubs: {
+      courtReservedByCoach: {
+        title: 'Тренер забронював корт: {{clubName}}',
+        body: '{{startsAt, dateAndTime}}. Тижнів: {{weekCount}}. Тренер: {{actorName}}.',
       },
     },
     reminders: {

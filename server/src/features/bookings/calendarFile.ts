@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import { getTranslator } from '../../translator.ts';
 import { renderCalendarFile } from '../orders/calendarFile.ts';
-import { countSpanChanges } from './moveBooking.ts';
+import { countSpanChanges } from '../orders/orderEvents.ts';
 import { getOwnBooking } from './readBookings.ts';
 
 export async function getBookingCalendarFile(

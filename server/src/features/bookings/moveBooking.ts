@@ -1,7 +1,6 @@
 import { type CourtSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Transaction } from '../../context.ts';
-import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { buildMoveEvent, logOrderEvent } from '../orders/orderEvents.ts';
@@ -54,15 +53,4 @@ export async function moveBooking(
   if (params.from !== params.to)
     logOrderEvent(transaction, booking, actorId, { action: 'durationChanged', params });
   await transaction.emitEvent('bookingMoved', { ...span, bookingId, actorId });
-}
-
-/** Counts the changes that `moveBooking` has logged. */
-export async function countSpanChanges(db: Database, bookingId: string): Promise<number> {
-  const { changeCount } = await db
-    .selectFrom('orderEvents')
-    .select(({ fn }) => fn.countAll<number>().as('changeCount'))
-    .where('orderId', '=', bookingId)
-    .where('action', 'in', ['moved', 'durationChanged'])
-    .executeTakeFirstOrThrow();
-  return changeCount;
 }

@@ -15,6 +15,7 @@ import type { Club } from '../clubs/clubSnapshots.ts';
 import { lockActingCoach } from '../coaches/locks.ts';
 import { lockVenue } from '../coaches/venues.ts';
 import { linkCustomerAccount } from '../customers/findOrCreateCustomer.ts';
+import { announceCoachCourts } from '../lessons/announceCoachCourts.ts';
 import { acceptCoachingWeeks } from '../lessons/coachingWeeks.ts';
 import { reserveCoachTime } from '../lessons/coachTime.ts';
 import { createOrders } from '../orders/createOrders.ts';
@@ -34,10 +35,10 @@ function parseTerms(request: ClassRequest) {
 }
 
 /** Locks the coach and the club's courts, and throws unless the coach may schedule the class there. */
-async function lockClassVenue(
+export async function lockClassVenue(
   transaction: Transaction,
   coachId: string,
-  { clubId, sport, startsAt }: ClassRequest,
+  { clubId, sport, startsAt }: Pick<ClassRequest, 'clubId' | 'sport' | 'startsAt'>,
 ): Promise<Club> {
   const { now } = transaction;
   const { isCertified, sports } = await lockActingCoach(transaction, coachId);
@@ -87,6 +88,7 @@ async function insertClasses(
       ? [{ kind: 'court', payee: 'club', amountTetri: week.courtPriceTetri } as const]
       : [],
     freeCancellationUntil: computeFreeCancellationDeadline({ ...club, ...week, bookedAt: now }),
+    chargesLateCancellations: club.chargesLateCancellations,
   }));
   await createOrders(transaction, club, { createdBy: coachId }, drafts);
   const seriesId = drafts.length > 1 ? firstId : null;
@@ -101,6 +103,7 @@ async function insertClasses(
     if (courtId) await reserveCourts(transaction, club.id, [{ ...draft, courtId, ownerId: id }]);
   }
   transaction.publishUpdate(`class:${firstId}`);
+  await announceCoachCourts(transaction, club, coachId, weeks);
 }
 
 export async function createClass(

@@ -39,11 +39,13 @@ export const enrollmentOrderHandler: OrderHandler = {
     return isBelowMinimum ? undefined : CONFIRMED_STATE;
   },
 
-  async restoreReservation(transaction, { id, clubId, customerId }) {
+  async restoreReservation(transaction, { id, clubId, customerId, startsAt }) {
     const { db, now } = transaction;
     const classRow = await getClassRow(transaction, await getClassId(db, id));
     if (findClosedError(classRow, now) || (await getClub(db, clubId)).status !== 'active')
       return undefined;
+    // The class has moved since the hold ended, so the payer has not agreed to its time.
+    if (classRow.startsAt.getTime() !== startsAt.getTime()) return undefined;
     const seatIndex = await claimSeat(transaction, classRow, customerId);
     if (typeof seatIndex !== 'number') return undefined;
     await db.updateTable('enrollments').set({ seatIndex }).where('id', '=', id).execute();

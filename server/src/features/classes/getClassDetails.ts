@@ -2,6 +2,7 @@ import type { ClassDetails } from '@padel/core/contract/classes.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { computeLessonCancellationDeadline } from '@padel/core/domain/lessonSchedule.ts';
 import { findPaymentRefusals } from '@padel/core/domain/orderLimits.ts';
+import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
@@ -43,6 +44,7 @@ export async function getClassDetails(
   return {
     ...row,
     ...toClassSummary(row, now),
+    date: getBusinessDate(club, row.startsAt),
     court: courtId ? getCourt(club, courtId) : null,
     minimumCheckAt: minimumCheckAt && minimumCheckAt > now ? formatInstant(minimumCheckAt) : null,
     freeCancellationUntil: formatInstant(

@@ -74,3 +74,21 @@ async function announceCancellations(
 export function announceClassCancellation(transaction: Transaction, order: CancelledOrder): void {
   transaction.deferItem(announceCancellations, order);
 }
+
+export type MovedEnrollment = OrderRow & { previousStartsAt: string };
+
+/** Tells each student of their moved classes, in one message. */
+export async function announceClassMoves(
+  transaction: Transaction,
+  enrollments: readonly MovedEnrollment[],
+): Promise<void> {
+  for (const group of Map.groupBy(enrollments, ({ userId }) => userId).values()) {
+    const [first] = group.toSorted((a, b) => a.startsAt.getTime() - b.startsAt.getTime());
+    if (!first) continue;
+    await notifyCustomer(transaction, first, {
+      type: group.length > 1 ? 'lessons.classesMoved' : 'lessons.classMoved',
+      actorId: first.coachId,
+      params: { classCount: group.length, previousStartsAt: first.previousStartsAt },
+    });
+  }
+}

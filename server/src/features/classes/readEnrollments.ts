@@ -11,6 +11,7 @@ import { getTranslator } from '../../translator.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
 import { HAS_ENTRIES } from '../ledger/readLedger.ts';
 import { renderCalendarFile } from '../orders/calendarFile.ts';
+import { countSpanChanges } from '../orders/orderEvents.ts';
 import { belongsToUser, filterByPeriod, hasOrderId, isPayableTo } from '../orders/orderRows.ts';
 import { selectOrderStates, STUDENT, toOrderState } from '../orders/orderState.ts';
 import { selectUserSummary } from '../users/readUsers.ts';
@@ -104,5 +105,6 @@ export async function getEnrollmentCalendarFile(
     ...enrollment,
     summary: enrollment.title || getTranslator(user.language)('classes.class'),
     path: getOrderPath({ kind: 'enrollment', id }),
+    changeCount: await countSpanChanges(context.db, enrollment.classId),
   });
 }

@@ -6,6 +6,7 @@ import { createClass } from './createClass.ts';
 import { createEnrollment } from './createEnrollment.ts';
 import { getClassDetails } from './getClassDetails.ts';
 import { listClasses, listTaughtClasses } from './listClasses.ts';
+import { moveClass } from './moveClass.ts';
 import {
   getEnrollmentCalendarFile,
   getOwnEnrollment,
@@ -33,6 +34,11 @@ export const classRoutes = [
     access: 'user',
     handler: ({ context, user, params, body }) =>
       updateClass(context, { ...params, coachId: user.id }, body),
+  }),
+  defineRoute('POST /classes/:classId/moves', {
+    access: 'user',
+    handler: ({ context, user, params, body, idempotency }) =>
+      moveClass(context, { ...params, coachId: user.id }, body, idempotency),
   }),
   defineRoute('POST /classes/:classId/cancellation', {
     access: 'user',

@@ -8,16 +8,18 @@ import { lockOrders } from '../orders/orderRows.ts';
 
 /**
  * Cancels the locked coach's expired lessons in `span`, which the exclusion constraint would
- * still count, and returns whether the span is then free.
+ * still count, and returns whether the span is then free of all but `movedOrderId`.
  */
 export async function reclaimCoachTime(
   transaction: Transaction,
   coachId: string,
   span: TimeSpan,
+  movedOrderId: string | null = null,
 ): Promise<boolean> {
   const orders = await lockOrders(
     transaction,
-    sql`${isTaughtDuring(coachId, span)} and status <> 'cancelled'`,
+    sql`${isTaughtDuring(coachId, span)} and status <> 'cancelled'
+      and id is distinct from ${movedOrderId}`,
   );
   for (const order of orders) if (!(await cancelOrderIfExpired(transaction, order))) return false;
   return true;

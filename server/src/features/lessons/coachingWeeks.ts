@@ -1,4 +1,5 @@
-// The weeks of a lesson or a class that its coach schedules. The quote and both writes share them.
+// The weeks of a lesson or a class that its coach schedules. The quote and the writes share them.
+import type { Occurrence } from '@padel/core/contract/series.ts';
 import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
 import {
   createTimeSpan,
@@ -26,19 +27,38 @@ type QuoteQuery = RouteQuery<'GET /me/coach/schedule-quote'>;
 
 type CoachingPlan = TimeSpan &
   Pick<QuoteQuery, 'kind' | 'sport'> &
-  Readonly<{ coachId: string; weekCount?: number; skippedDates?: readonly string[] }>;
+  Readonly<{
+    coachId: string;
+    weekCount?: number;
+    skippedDates?: readonly string[];
+    /** An order that is being moved, whose present time counts as free. */
+    orderId?: string;
+  }>;
 
 /** Gives each week its cheapest free court, or its conflict. `refusal` is about the weeks that remain. */
-async function quoteWeeks(reader: Pick<Transaction, 'db' | 'now'>, club: Club, plan: CoachingPlan) {
+export async function quoteWeeks(
+  reader: Pick<Transaction, 'db' | 'now'>,
+  club: Club,
+  plan: CoachingPlan,
+) {
   const { db, now } = reader;
-  const { kind, coachId, sport, startsAt, endsAt, weekCount = 1, skippedDates = [] } = plan;
+  const {
+    kind,
+    coachId,
+    orderId,
+    sport,
+    startsAt,
+    endsAt,
+    weekCount = 1,
+    skippedDates = [],
+  } = plan;
   const spans = repeatWeekly(club, { startsAt, endsAt }, weekCount);
   const period = getEnclosingSpan(spans);
-  const standing = await getBookerStanding(reader, club, { kind, userId: coachId });
+  const standing = await getBookerStanding(reader, club, { kind, userId: coachId, orderId });
   const reservations = await listReservations(db, listCourtIds(club, sport), period, now);
   const busySpans = await db
     .selectFrom('orders')
-    .select(['startsAt', 'endsAt'])
+    .select(['id as ownerId', 'startsAt', 'endsAt'])
     .where(isTaughtDuring(coachId, period))
     .where(isInForce(now))
     .execute();
@@ -46,7 +66,8 @@ async function quoteWeeks(reader: Pick<Transaction, 'db' | 'now'>, club: Club, p
   const discountPercent = kind === 'class' ? standing.discountPercent : 0;
 
   const weeks = spans.map((span) => {
-    const isSimultaneous = (other: TimeSpan) => doSpansOverlap(other, span);
+    const isSimultaneous = (other: TimeSpan & { ownerId: string }) =>
+      other.ownerId !== orderId && doSpansOverlap(other, span);
     const takenIds = reservations.filter(isSimultaneous).map(({ courtId }) => courtId);
     const offers = listCourtOffers(club, sport, span);
     const offer = offers.find(({ courtId }) => !courtId || !takenIds.includes(courtId));
@@ -81,7 +102,14 @@ export async function getScheduleQuote(
   const startsAt = resolveInstant(query.date, query.startMinute, club.timeZone);
   const plan = { ...query, ...createTimeSpan(startsAt, query.durationMinutes), coachId };
   const { weeks, refusal } = await quoteWeeks({ db, now: clock.getTime() }, club, plan);
-  return { refusal, occurrences: weeks.map((week) => toOccurrence(club, week)) };
+  const { freeCancellationHours, chargesLateCancellations } = club;
+  const occurrences = weeks.map((week) => toOccurrence(club, week));
+  return { refusal, occurrences, freeCancellationHours, chargesLateCancellations };
+}
+
+export function createConflictError(conflict: NonNullable<Occurrence['conflict']>): ApiError {
+  if (conflict === 'closed') return new ApiError('slot_not_offered', { field: 'startsAt' });
+  return new ApiError(conflict === 'busy' ? 'coach_busy' : 'no_court_for_lesson');
 }
 
 /** Returns the weeks to insert for the locked coach and courts, or throws a conflict, a ban or a limit. */
@@ -92,10 +120,7 @@ export async function acceptCoachingWeeks(
 ) {
   const { weeks, refusal } = await quoteWeeks(transaction, club, plan);
   assertNoRefusal(refusal);
-  const singleConflict = weeks.length === 1 && weeks[0]?.conflict;
-  if (singleConflict === 'closed') throw new ApiError('slot_not_offered', { field: 'startsAt' });
-  if (singleConflict)
-    throw new ApiError(singleConflict === 'busy' ? 'coach_busy' : 'no_court_for_lesson');
+  if (weeks.length === 1 && weeks[0]?.conflict) throw createConflictError(weeks[0].conflict);
 
   const acceptedWeeks = acceptOccurrences(weeks, plan.skippedDates);
   for (const week of acceptedWeeks)

@@ -7,6 +7,7 @@ import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempoten
 import { lockActingCoach } from '../coaches/locks.ts';
 import { resolveCustomer } from '../customers/resolveCustomer.ts';
 import { announceEnteredOrder } from '../orders/notifyCustomer.ts';
+import { announceCoachCourts } from './announceCoachCourts.ts';
 import { acceptCoachingWeeks } from './coachingWeeks.ts';
 import { draftLesson, insertLesson } from './lessonDraft.ts';
 import { getTaughtLesson } from './readLessons.ts';
@@ -32,6 +33,7 @@ async function insertWeeks(
 
   const { note, coachPriceTetri = draft.coachPriceTetri } = request;
   const seriesId = weeks.length > 1 ? firstId : null;
+  if (seriesId) await announceCoachCourts(transaction, club, coachId, weeks);
   for (const [weekIndex, week] of weeks.entries()) {
     const id = weekIndex === 0 ? firstId : randomUUID();
     const lesson = { ...draft, ...week, id, seriesId, customer, coachPriceTetri, note };

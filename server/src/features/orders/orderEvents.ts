@@ -4,7 +4,7 @@ import { isSaleKind } from '@padel/core/domain/orders.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Transaction } from '../../context.ts';
 import { type BulkInsert, defineBulkInsert, executeInserts } from '../../database/bulkInsert.ts';
-import type { Tables } from '../../database/schema.ts';
+import type { Database, Tables } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { listStaffIds } from '../clubs/staff.ts';
@@ -98,4 +98,15 @@ export function buildCreationEventInsert(
   if (!order?.submittedAt || isSaleKind(order.kind)) return buildEventInsert([]);
   const action = order.isImported ? 'imported' : 'booked';
   return buildEventInsert([toEventRow({ order, action, actorId, createdAt: now }, orders.length)]);
+}
+
+/** Counts the logged changes of an order's court or time. */
+export async function countSpanChanges(db: Database, orderId: string): Promise<number> {
+  const { changeCount } = await db
+    .selectFrom('orderEvents')
+    .select(({ fn }) => fn.countAll<number>().as('changeCount'))
+    .where('orderId', '=', orderId)
+    .where('action', 'in', ['moved', 'durationChanged'])
+    .executeTakeFirstOrThrow();
+  return changeCount;
 }

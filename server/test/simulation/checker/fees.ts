@@ -37,7 +37,7 @@ export const FEE_CHECKS = {
           when orders.status <> 'cancelled' and not is_no_show or is_waived then 0
           when cancellation_reason <> 'player' or submitted_at is null then 0
           when cancelled_at <= free_cancellation_until or ${IS_UNACCEPTED_LESSON} then 0
-          when orders.kind = 'booking' and clubs.charges_late_cancellations then price_tetri
+          when orders.kind in ('booking', 'class') and clubs.charges_late_cancellations then price_tetri
           else least(price_tetri, kept_tetri + coalesce(share_kept_tetri, 0))
         end as expected_tetri
       from payee_balances left join (${FEE_HISTORIES}) as histories using (order_id, payee)

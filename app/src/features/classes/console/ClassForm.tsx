@@ -28,6 +28,7 @@ import { TextField } from '../../../ui/fields/TextField';
 import { Row, Section, Stack } from '../../../ui/layout/Layout';
 import { Screen } from '../../../ui/layout/Screen';
 import { Text } from '../../../ui/Text';
+import { CoachClubField } from '../../lessons/console/CoachClubField';
 import { StartFields } from '../../lessons/console/StartFields';
 import { useScheduleQuote } from '../../lessons/console/useScheduleQuote';
 
@@ -75,6 +76,11 @@ export function ClassForm({ sports, clubs, defaultClubId }: ClassFormProps) {
           {t('classes.form.courtTotal', { priceTetri: courtPriceTetri })}
         </Text>
       )}
+      {courtPriceTetri > 0 && quote.lateFeeHours !== undefined && (
+        <Text variant="captionStrong" color="warning" isCentered>
+          {t('classes.form.lateFee', { hours: quote.lateFeeHours })}
+        </Text>
+      )}
       <QuoteFooter
         label={t('classes.form.submit', { count: quote.freeWeekCount || values.weekCount })}
         quote={quote}
@@ -105,7 +111,8 @@ export function ClassForm({ sports, clubs, defaultClubId }: ClassFormProps) {
           options={sports.map((value) => ({ value, label: t(`sports.${value}`) }))}
         />
       )}
-      <StartFields form={form} clubs={clubs} horizonDays={CLASS_HORIZON_DAYS} />
+      <StartFields form={form} horizonDays={CLASS_HORIZON_DAYS} />
+      <CoachClubField {...form.bindField('clubId')} clubs={clubs} />
       <FieldPair>
         <SelectField
           {...form.bindField('durationMinutes')}

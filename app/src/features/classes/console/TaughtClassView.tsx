@@ -1,4 +1,5 @@
 import type { ClassDetails } from '@padel/core/contract/classes.ts';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,7 @@ import { ClassWeeks } from '../ClassWeeks';
 import { ShareClassButton } from '../ShareClassButton';
 import { ClassRoster } from './ClassRoster';
 import { EditClassSheet } from './EditClassSheet';
+import { MoveClassSheet } from './MoveClassSheet';
 
 function CourtOrderSection({ classId }: { classId: string }) {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ function CourtOrderSection({ classId }: { classId: string }) {
 /** A class's screen as its coach sees it. */
 export function TaughtClassView({ groupClass }: { groupClass: ClassDetails }) {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<'edit' | 'cancel'>();
+  const [sheet, setSheet] = useState<'edit' | 'move' | 'cancel'>();
   const closeSheet = () => setSheet(undefined);
   const update = useApiMutation('PATCH /classes/:classId');
   const { id: classId } = groupClass;
@@ -73,11 +75,17 @@ export function TaughtClassView({ groupClass }: { groupClass: ClassDetails }) {
           {!groupClass.court && <Notice message={t('coaches.externalClubHint')} />}
           <Button icon={Pencil} label={t('classes.coach.edit')} onPress={() => setSheet('edit')} />
           <Button
+            icon={CalendarClock}
+            label={t('classes.coach.move')}
+            onPress={() => setSheet('move')}
+          />
+          <Button
             variant="secondaryDestructive"
             label={t('classes.coach.cancel')}
             onPress={() => setSheet('cancel')}
           />
           {sheet === 'edit' && <EditClassSheet groupClass={groupClass} onClose={closeSheet} />}
+          {sheet === 'move' && <MoveClassSheet groupClass={groupClass} onClose={closeSheet} />}
           {sheet === 'cancel' && (
             <CancellationSheet
               title={t('classes.coach.cancel')}

@@ -19,6 +19,7 @@ import {
   toCustomerChoice,
 } from '../../customers/CustomerFields';
 import { ExtraStudentsField } from '../ExtraStudentsField';
+import { CoachClubField } from './CoachClubField';
 import { StartFields } from './StartFields';
 import { useScheduleQuote } from './useScheduleQuote';
 
@@ -90,7 +91,8 @@ export function EnterLessonSheet({
         nameLabel={t('coachConsole.schedule.studentName')}
         phoneHint={t('coachConsole.schedule.phoneHint')}
       />
-      <StartFields form={form} clubs={clubs} horizonDays={club.bookingHorizonDays} />
+      <StartFields form={form} horizonDays={club.bookingHorizonDays} />
+      <CoachClubField {...form.bindField('clubId')} clubs={clubs} />
       <SelectField
         label={t('coaches.lessonType')}
         hint={toLessonTypeOption(lessonType).description}

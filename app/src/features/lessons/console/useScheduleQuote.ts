@@ -35,6 +35,8 @@ export function useScheduleQuote({
     occurrences,
     freeWeekCount: data ? freeWeeks.length : weekCount,
     courtPriceTetri: freeWeeks.reduce((totalTetri, week) => totalTetri + (week.priceTetri ?? 0), 0),
+    /** Set if cancelling a class this close to its start costs the court's whole price. */
+    lateFeeHours: data?.chargesLateCancellations ? data.freeCancellationHours : undefined,
     /** The fields of the write that schedule the free weeks. */
     schedule: first && {
       startsAt: first.startsAt,

@@ -102,11 +102,11 @@ export async function reviewCoach(
   if (status === 'revoked') await revokeCoach(transaction, coachId, adminId);
   const action = DECISION_NAMES[status];
   await logUserAction(transaction, action, coachId);
+  const isChangeRejected = isCertified && status === 'rejected';
   await notifyUsers(transaction, [coachId], {
-    type:
-      isCertified && status === 'rejected' ? 'account.coachChangeRejected' : `account.${action}`,
+    type: isChangeRejected ? 'account.coachChangeRejected' : `account.${action}`,
     params: {},
-    path: '/coach',
+    path: isChangeRejected ? '/coach?section=profile' : '/coach',
     actorId: adminId,
   });
 }
