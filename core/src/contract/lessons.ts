@@ -69,6 +69,9 @@ const MonthlyEarnings = type({
   unpaidTetri: 'number',
   /** The clubs' share of the cash that the coach took. */
   cashCourtTetri: 'number',
+  /** What the courts of the coach's classes cost them, and how much of it they have yet to pay. */
+  classCourtTetri: 'number',
+  classCourtDueTetri: 'number',
 });
 export type MonthlyEarnings = typeof MonthlyEarnings.infer;
 

@@ -218,7 +218,7 @@ test('cancels and refunds a class below its minimum at 20:00, and frees its paid
     {
       type: 'lessons.classBelowMinimum',
       path: `/enrollments/${enrollment.id}`,
-      body: expect.stringMatching(/40\s₾ goes back/),
+      body: expect.stringMatching(/Goes back to your card: 40\s₾/),
     },
   ]);
   expect(await listNotificationTypes(coach)).toEqual([
@@ -271,7 +271,7 @@ test('cancels the following weeks with one message to each student', async ({
   expect(await listClassIds(student)).toEqual([groupClass.id]);
   expect(payments.listRefunds()).toHaveLength(2);
   expect(await student.listNotifications()).toMatchObject([
-    { title: 'Classes cancelled: 2', body: expect.stringMatching(/80\s₾ goes back/) },
+    { title: 'Classes cancelled: 2', body: expect.stringMatching(/Goes back to your card: 80\s₾/) },
   ]);
 });
 

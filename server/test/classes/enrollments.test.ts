@@ -201,7 +201,7 @@ test('tells subscribers when a full class gets a spot, until they take one', asy
   );
 });
 
-test("counts attended spots and late cancellations in the coach's earnings, but no absence and no court", async ({
+test("counts attended spots and late cancellations in the coach's earnings, but no absence, and the court as a cost", async ({
   server,
   scenario,
   clock,
@@ -237,6 +237,8 @@ test("counts attended spots and late cancellations in the coach's earnings, but 
       cardTetri: 4000,
       cashTetri: 4000,
       unpaidTetri: 0,
+      classCourtTetri: 5000,
+      classCourtDueTetri: 5000,
     },
   ]);
 });

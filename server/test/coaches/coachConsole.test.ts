@@ -234,6 +234,8 @@ test("sums the coach's share of finished lessons and kept payments per month", a
       cashTetri: 8000,
       unpaidTetri: 8000,
       cashCourtTetri: 5000,
+      classCourtTetri: 0,
+      classCourtDueTetri: 0,
     },
   ]);
 });

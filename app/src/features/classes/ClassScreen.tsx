@@ -58,6 +58,7 @@ function StudentView({ groupClass }: { groupClass: ClassDetails }) {
       footer={footer}
     >
       <ClassHeader groupClass={groupClass} />
+      <ClassWeeks groupClass={groupClass} />
       <ParticipantCard
         person={coach}
         description={t('coaches.coach')}
@@ -82,7 +83,6 @@ function StudentView({ groupClass }: { groupClass: ClassDetails }) {
         </>
       )}
       {minimumText ? <Notice message={minimumText} /> : null}
-      <ClassWeeks groupClass={groupClass} />
       <StudentList students={groupClass.students} />
     </Screen>
   );

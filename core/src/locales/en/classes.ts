@@ -33,7 +33,7 @@ export default {
       priceHint: 'Students pay only this. The court is your own cost.',
       courtCost: 'You pay the club for the court',
       courtTotal: 'The court costs you {{priceTetri, price}} in all.',
-      lateFee: 'Cancelling less than {{hours}} h ahead costs the court’s price.',
+      lateFee: "Cancelling less than {{hours}} h ahead costs the court's price.",
       submit_one: 'Schedule {{count}} class',
       submit_other: 'Schedule {{count}} classes',
     },
@@ -81,6 +81,8 @@ export default {
         'Optional. With it, a student can bring up to {{limit}} partners and pays one total.',
     },
     earnings: {
+      classCourtTetri: 'Cost of courts for classes',
+      classCourtDueTetri: 'Still to pay for those courts',
       enrollmentCount: 'Spots in classes',
     },
   },

@@ -89,6 +89,8 @@ export default {
         'Необязательно. Ученик сможет привести до {{limit}} партнёров и заплатит за всех.',
     },
     earnings: {
+      classCourtTetri: 'Расходы на корты для групп',
+      classCourtDueTetri: 'Из них не оплачено',
       enrollmentCount: 'Места в группах',
     },
   },

@@ -89,6 +89,8 @@ export default {
         'Необов’язково. Учень зможе привести до {{limit}} партнерів і заплатить за всіх.',
     },
     earnings: {
+      classCourtTetri: 'Витрати на корти для груп',
+      classCourtDueTetri: 'З них не сплачено',
       enrollmentCount: 'Місця в групах',
     },
   },

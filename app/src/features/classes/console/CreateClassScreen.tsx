@@ -3,6 +3,7 @@ import { useApiQuery } from '../../../api/useApiQuery';
 import { Notice } from '../../../ui/feedback/Notice';
 import { PlaceholderScreen, Screen } from '../../../ui/layout/Screen';
 import { CoachingSection } from '../../coaches/CoachingSection';
+import { listTeachingClubs } from '../../lessons/console/listTeachingClubs';
 import { ClassForm } from './ClassForm';
 
 export function CreateClassScreen() {
@@ -12,7 +13,7 @@ export function CreateClassScreen() {
   if (!query.data) return <PlaceholderScreen title={title} query={query} />;
 
   const { coach } = query.data;
-  const clubs = coach?.clubs.filter(({ isAccepted }) => isAccepted) ?? [];
+  const clubs = listTeachingClubs(coach?.clubs ?? []);
   if (coach?.isCertified && clubs[0])
     return <ClassForm sports={coach.sports} clubs={clubs} defaultClubId={clubs[0].id} />;
   return (

@@ -21,17 +21,30 @@ import { StatementCard } from '../../payouts/StatementCard';
 import { StatementPanel } from '../../payouts/StatementPanel';
 
 const MONTHS_PER_PAGE = 3;
-const AMOUNT_NAMES = ['cardTetri', 'cashTetri', 'unpaidTetri'] as const;
+const COUNT_NAMES = ['lessonCount', 'enrollmentCount'] as const;
+const AMOUNT_NAMES = [
+  'cardTetri',
+  'cashTetri',
+  'unpaidTetri',
+  'classCourtTetri',
+  'classCourtDueTetri',
+] as const;
 
 function MonthCard({ earnings }: { earnings: MonthlyEarnings }) {
   const { t } = useTranslation();
   const { formatDate, formatPrice } = useFormat();
-  const { month, totalTetri, lessonCount } = earnings;
+  const { month, totalTetri } = earnings;
   return (
     <Card gap={4}>
       <Heading>{formatDate(month, 'monthYear')}</Heading>
       <Text variant="largeTitle">{formatPrice(totalTetri)}</Text>
-      <DetailRow label={t('coachConsole.earnings.lessonCount')} value={String(lessonCount)} />
+      {COUNT_NAMES.filter((name) => earnings[name] > 0).map((name) => (
+        <DetailRow
+          key={name}
+          label={t(`coachConsole.earnings.${name}`)}
+          value={String(earnings[name])}
+        />
+      ))}
       {AMOUNT_NAMES.filter((name) => earnings[name] > 0).map((name) => (
         <DetailRow
           key={name}

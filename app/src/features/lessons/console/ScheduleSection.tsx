@@ -20,6 +20,7 @@ import { ApplicationNotice, SetupSteps } from '../../coaches/console/SetupNotice
 import { LessonRow } from '../LessonRow';
 import { EnterLessonSheet } from './EnterLessonSheet';
 import { LessonRequests } from './LessonRequests';
+import { listTeachingClubs } from './listTeachingClubs';
 import { OpenBalance } from './OpenBalance';
 import { TaughtClassRow } from './TaughtClassRow';
 
@@ -35,7 +36,7 @@ export function ScheduleSection({ coach }: CoachSectionProps) {
   const classes = useApiList('GET /me/coach/classes', input);
   const query = mergeLists<TaughtLesson | ClassSummary>([lessons, classes], period);
   const { isCertified, lessonTypes } = coach;
-  const clubs = coach.clubs.filter(({ isAccepted }) => isAccepted);
+  const clubs = listTeachingClubs(coach.clubs);
   const [defaultClub] = clubs;
   const [defaultLessonType] = lessonTypes;
   return (

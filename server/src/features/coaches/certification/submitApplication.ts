@@ -40,6 +40,7 @@ export async function submitApplication(
       .values({ ...certificate, coachId: userId, sports, status: 'pending', submittedAt: now })
       .execute();
     if (previousApplication?.status === 'pending') return;
+    transaction.publishUpdate('admin:all');
     await notifyUsers(transaction, await listAdminIds(db), {
       type: 'account.coachApplied',
       params: {},

@@ -30,6 +30,7 @@ export function requestMembership(
 
     transaction.publishUpdate(`club:${clubId}`);
     const isExternal = club.kind === 'external';
+    if (isExternal) transaction.publishUpdate('admin:all');
     await notifyUsers(
       transaction,
       await (isExternal ? listAdminIds(db) : listManagerIds(db, clubId)),
