@@ -46,7 +46,7 @@
     }
     #mini-app form iframe {
       width: 100%;
-      height: 420px;
+      height: 580px;
     }
     label {
       display: grid;
