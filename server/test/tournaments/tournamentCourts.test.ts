@@ -174,6 +174,24 @@ test.for([
   },
 );
 
+test('tells the organiser when the club revokes the courts of a closed tournament', async ({
+  scenario,
+  clock,
+}) => {
+  const { tournament, organiser, player } = await createTournamentWithLinkedBooking(scenario);
+  const desk = createDeskClient(tournament.club, await scenario.createManager(tournament.club));
+  clock.setTime(buildTbilisiTime(FRIDAY, '18:30'));
+  await tournament.callApi('POST /cancellation');
+
+  await desk.sendClubRequest('POST /clubs/:clubId/reservations/:ownerId/revocation', {
+    params: { ownerId: tournament.id },
+  });
+  expect(await organiser.listNotifications()).toMatchObject([
+    { type: 'bookings.cancelledByClub', path: tournament.path },
+  ]);
+  expect(await listNotificationTitles(player)).toEqual(['The organiser cancelled your tournament']);
+});
+
 test("quotes taken courts, and treats the caller's own hold as free", async ({ scenario }) => {
   const club = await scenario.createClub({ courtCount: 3 });
   const [organiser, otherPlayer] = await scenario.createPlayers(2);

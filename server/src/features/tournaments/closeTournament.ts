@@ -96,7 +96,7 @@ export async function cancelOwnTournament(
   await notifyParticipants(transaction, tournament, { type: 'tournaments.cancelled', actorId });
 }
 
-/** Always frees the courts. A finished tournament keeps its results. */
+/** Always frees the courts. A finished tournament keeps its results, and only its organiser is told. */
 export async function revokeTournamentCourts(
   transaction: Transaction,
   tournamentId: string,
@@ -105,7 +105,15 @@ export async function revokeTournamentCourts(
   const tournament = await lockTournament(transaction, tournamentId);
   const cancellation = { reason: 'club', actorId } as const;
   const amounts = await releaseCourts(transaction, tournamentId, cancellation);
-  if (!isActive(tournament)) return;
+  if (!isActive(tournament)) {
+    if (!amounts) return;
+    return notifyParticipants(transaction, tournament, {
+      type: amounts.refundTetri > 0 ? 'bookings.cancelledWithRefund' : 'bookings.cancelledByClub',
+      actorId,
+      params: amounts,
+      players: [{ userId: tournament.organiserId }],
+    });
+  }
   await closeTournament(transaction, tournament, { status: 'cancelled' }, cancellation);
   const type = 'tournaments.cancelledByClub';
   await notifyParticipants(transaction, tournament, {
