@@ -24,7 +24,7 @@ const FULL_TOURNAMENT = `createTournament joinTournament ${repeatSteps('enterGue
 const KNOCKOUT_TEAMS = repeatSteps('enterGuest completeTeamWithGuest', 4);
 
 const PAYMENT_SCENARIOS = {
-  ...shareScenarios('bookCourtByCard *', 'payOnTime', 'declineCard'),
+  ...shareScenarios('bookCourtByCard *', 'payOnTime', 'declineCard', 'payHoldFromCredit'),
   payLate: 'bookCourtByCard cancelBooking passQuarterHour *',
   retryCard: 'bookCourtByCard declineCard * payOnTime',
   switchToPayingAtClub: 'bookCourtByCard passMinute *',

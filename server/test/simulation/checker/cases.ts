@@ -10,6 +10,8 @@ const CASE_QUERIES = [
       when booker_id is null then ' entered for a customer'
       else ' placed in the app' end
     from orders left join bookings using (id) join clubs on clubs.id = orders.club_id`,
+  `select 'hold paid from credit' from orders join payments on order_id = orders.id
+    where payment_method = 'credit' and payments.share_id is null`,
   `select 'hold switched to paying at the club' from orders
     where payment_method = 'cash' and submitted_at > created_at`,
   `select concat(kind, ' cancelled ',

@@ -15,7 +15,7 @@ function hasExpiredHold(simulation, { holdExpiresAt }) {
   return Boolean(holdExpiresAt) && !isFuture(simulation, holdExpiresAt);
 }
 
-function isHeld(simulation, order) {
+export function isHeld(simulation, order) {
   return order.status === 'held' && !hasExpiredHold(simulation, order);
 }
 

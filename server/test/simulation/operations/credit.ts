@@ -1,7 +1,8 @@
 import { HOURLY_RATE_TETRI } from '../population.ts';
 import { sendWrite } from '../requests.ts';
 import { listBookingFacts, pickSlot } from './bookings.ts';
-import { changeOrder, storeOrder } from './orders.ts';
+import { isHeld } from './cardPayments.ts';
+import { changeOrder, readOrder, storeOrder } from './orders.ts';
 import { pickCreditPurchase } from './sales.ts';
 
 const buildPaymentFact = (orderId, amountTetri) => [
@@ -22,6 +23,23 @@ function pickBuyerOrder(simulation) {
         creditPayableTetri > 0,
     )
   );
+}
+
+export function setCredit(simulation, order, { customerId, creditTetri }) {
+  return changeOrder(simulation, order, 'club', {
+    routeKey: 'PUT /clubs/:clubId/customers/:customerId/credit',
+    params: { customerId },
+    body: { creditTetri, reason: 'Recount' },
+    listFacts: () => [],
+  });
+}
+
+function payFromCredit(simulation, order, amountTetri = order.creditPayableTetri) {
+  return changeOrder(simulation, order, 'customer', {
+    routeKey: 'POST /orders/:orderId/payments',
+    body: { method: 'credit', expectedAmountTetri: amountTetri },
+    listFacts: () => [buildPaymentFact(order.id, amountTetri)],
+  });
 }
 
 export const creditOperations = {
@@ -48,15 +66,17 @@ export const creditOperations = {
       });
     },
   },
-  payFromCredit: {
-    weight: 1,
-    pickTarget: pickBuyerOrder,
-    executeOperation: (simulation, order) =>
-      changeOrder(simulation, order, 'customer', {
-        routeKey: 'POST /orders/:orderId/payments',
-        body: { method: 'credit', expectedAmountTetri: order.creditPayableTetri },
-        listFacts: () => [buildPaymentFact(order.id, order.creditPayableTetri)],
-      }),
+  payFromCredit: { weight: 1, pickTarget: pickBuyerOrder, executeOperation: payFromCredit },
+  payHoldFromCredit: {
+    weight: 0.3,
+    cases: ['hold paid from credit'],
+    pickTarget: (simulation) =>
+      simulation.orders.pickItem((order) => order.kind === 'booking' && isHeld(simulation, order)),
+    executeOperation: async (simulation, order) => {
+      const { customerId, priceTetri } = await readOrder(simulation, order.id);
+      await setCredit(simulation, order, { customerId, creditTetri: priceTetri });
+      return payFromCredit(simulation, order, priceTetri);
+    },
   },
   takeCreditAtDesk: {
     weight: 1.2,
@@ -76,11 +96,9 @@ export const creditOperations = {
     cases: ['credit entry of kind correction'],
     pickTarget: pickCreditPurchase,
     executeOperation: (simulation, purchase) =>
-      changeOrder(simulation, purchase, 'club', {
-        routeKey: 'PUT /clubs/:clubId/customers/:customerId/credit',
-        params: { customerId: purchase.customerId },
-        body: { creditTetri: simulation.random.pickInteger(0, 15_000), reason: 'Recount' },
-        listFacts: () => [],
+      setCredit(simulation, purchase, {
+        customerId: purchase.customerId,
+        creditTetri: simulation.random.pickInteger(0, 15_000),
       }),
   },
 };

@@ -2,6 +2,7 @@ import { HOURLY_RATE_TETRI } from '../population.ts';
 import { isFuture } from '../time.ts';
 import { pickSlot, pickUpcomingBooking } from './bookings.ts';
 import { storeCheckout } from './cardPayments.ts';
+import { setCredit } from './credit.ts';
 import { changeMatch, listSeatIndexes, pickUpcomingMatch } from './matches.ts';
 import { changeOrder, refreshOrder } from './orders.ts';
 import { DESK_METHODS } from './payeeActions.ts';
@@ -109,12 +110,7 @@ export const shareOperations = {
     },
     executeOperation: async (simulation, share) => {
       const { match, order, player, customerId, amountTetri } = share;
-      await changeOrder(simulation, order, 'club', {
-        routeKey: 'PUT /clubs/:clubId/customers/:customerId/credit',
-        params: { customerId },
-        body: { creditTetri: 2 * amountTetri, reason: 'Recount' },
-        listFacts: () => [],
-      });
+      await setCredit(simulation, order, { customerId, creditTetri: 2 * amountTetri });
       const seatIndex = listSeatIndexes(match).find((index) =>
         match.seats.every((seat) => seat.seatIndex !== index),
       );
