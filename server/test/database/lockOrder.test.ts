@@ -61,6 +61,27 @@ test('books a court without waiting for its expired hold at another time', async
   expect(booking.status).toBe('confirmed');
 });
 
+// The unfilled match's holder, such as the deletion of an account, may need the other match next.
+test('holds no lock on a match while its new player waits for their unfilled one', async ({
+  scenario,
+  clock,
+}) => {
+  const club = await scenario.createClub();
+  const [organiser, player, otherPlayer] = await scenario.createPlayers(3);
+  const unfilledMatch = await createMatch(club, [player]);
+  const match = await createMatch(club, [organiser], {
+    startsAt: buildTbilisiTime(FRIDAY, '18:30'),
+  });
+  clock.setTime(buildTbilisiTime(FRIDAY, '18:01'));
+  const lock = await scenario.acquireRowLock('matches', unfilledMatch.id);
+  const pendingResponse = match.takeSeat(player, 1);
+  await lock.waitForBlockedTransactions(1);
+
+  const otherResponse = await match.takeSeat(otherPlayer, 2);
+  await lock.releaseLock();
+  expect([otherResponse.status, (await pendingResponse).status]).toEqual([200, 200]);
+});
+
 const MOVED_START = buildTbilisiTime(FRIDAY, '21:00');
 
 /** Books a match of `players` at a new club. Returns the request by which staff move it to `MOVED_START`. */

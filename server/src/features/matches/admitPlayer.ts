@@ -5,7 +5,6 @@ import { ApiError } from '../../http/ApiError.ts';
 import { recordOverlaps } from '../commitments/recordOverlaps.ts';
 import { listInviteeIds } from '../invitations/invitations.ts';
 import { findJoinError } from '../ratings/assertCanJoin.ts';
-import { cancelUnfilledMatchesOfUser } from './cancelMatch.ts';
 import type { LockedMatch } from './matchState.ts';
 import { assertCanTakeSeat } from './schedules.ts';
 import { insertSeat } from './writeSeats.ts';
@@ -32,7 +31,6 @@ export async function seatPlayer(
   userId: string,
   seatIndex: number,
 ): Promise<void> {
-  await cancelUnfilledMatchesOfUser(transaction, userId);
   await assertCanTakeSeat(transaction, match, userId);
   await recordOverlaps(transaction, userId, { ...match, kind: 'match' });
   await insertSeat(transaction, match, { seatIndex, userId, guestName: null }, userId);

@@ -92,14 +92,16 @@ export async function cancelUnfilledMatches(context: Context, now: Date): Promis
   );
 }
 
-/** Does the periodic job's work for one user, so that an unfilled match never blocks a new seat. */
-export async function cancelUnfilledMatchesOfUser(
-  transaction: Transaction,
-  userId: string,
-): Promise<void> {
-  const matches = await selectUnfilledMatches(transaction.db, transaction.now)
+/**
+ * Does the periodic job's work for one user, so that an unfilled match never blocks a new seat. Call it
+ * before the seat's transaction, which must lock no other match.
+ */
+export async function cancelUnfilledMatchesOfUser(context: Context, userId: string): Promise<void> {
+  const matches = await selectUnfilledMatches(context.db, context.clock.getTime())
     .where(hasParticipant(userId))
-    .orderBy('id')
     .execute();
-  for (const { id } of matches) await cancelMatchIfUnfilled(transaction, id);
+  // The clock has already cancelled them, so a dry run stores this too.
+  const jobContext = { ...context, confirmedEffects: undefined };
+  for (const { id } of matches)
+    await runTransaction(jobContext, (transaction) => cancelMatchIfUnfilled(transaction, id));
 }

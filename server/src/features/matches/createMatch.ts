@@ -12,6 +12,7 @@ import { isSpanOpen } from '../availability/quoteCourtTime.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { assertAdmitted, seatPlayer } from './admitPlayer.ts';
+import { cancelUnfilledMatchesOfUser } from './cancelMatch.ts';
 import { lockBookedVenue, type Venue } from './matchBookings.ts';
 import { sendInvitations } from './matchInvitations.ts';
 import { lockMatch, rethrowMatchError } from './matchState.ts';
@@ -60,6 +61,7 @@ export async function createMatch(
   const { matchType, minRatingMilli, maxRatingMilli, isVerifiedOnly, description, chatUrl } =
     request;
   assertValidLevelRange(request);
+  await cancelUnfilledMatchesOfUser(context, user.id);
   const matchId = await runIdempotentWrite(context, idempotency, async (transaction, id) => {
     await lockActingUser(transaction, user.id);
     const organisedMatches = await countOrganisedMatches(transaction.db, user.id, transaction.now);

@@ -7,6 +7,7 @@ import { ApiError } from '../../http/ApiError.ts';
 import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import type { IdempotentRequest } from '../../http/idempotency.ts';
 import { assertAdmitted, seatPlayer } from './admitPlayer.ts';
+import { cancelUnfilledMatchesOfUser } from './cancelMatch.ts';
 import { changeMatch } from './changeMatch.ts';
 import {
   assertOrganiser,
@@ -20,11 +21,12 @@ import { moveOccupant } from './moveOccupant.ts';
 import type { Viewer } from './readMatches.ts';
 import { insertSeat, releaseSeat } from './writeSeats.ts';
 
-export function takeSeat(
+export async function takeSeat(
   context: Context,
   user: Viewer,
   { matchId, seatIndex }: SeatReference,
 ): Promise<Match> {
+  await cancelUnfilledMatchesOfUser(context, user.id);
   return changeMatch(context, user, matchId, async (transaction, match) => {
     const occupant = findOccupant(match, seatIndex);
     if (occupant?.userId === user.id) return;
@@ -39,7 +41,7 @@ export function takeSeat(
 }
 
 /** Chooses the seat under the match's lock, so that players who accept at once do not collide. */
-export function joinMatch(
+export async function joinMatch(
   context: Context,
   user: Viewer,
   matchId: string,
@@ -52,6 +54,7 @@ export function joinMatch(
     if (seatIndex === undefined) throw new ApiError('match_full');
     await seatPlayer(transaction, match, user.id, seatIndex);
   }
+  await cancelUnfilledMatchesOfUser(context, user.id);
   return changeMatch(context, user, matchId, takeFreeSeat, idempotency);
 }
 
