@@ -7,7 +7,9 @@ const CUSTOMER_PATH = '/clubs/:clubId/customers/:customerId';
 
 /** Staff reach a record through an order that they have read. A coach's is left out, so that it gets no discount. */
 function pickOrderWithRecord({ coaches, orders }, predicate = (_order) => true) {
-  return orders.pickItem((order) => order.customerId && !coaches.getItem(order.customer.id) && predicate(order));
+  return orders.pickItem(
+    (order) => order.customerId && !coaches.getItem(order.customer.id) && predicate(order),
+  );
 }
 
 const defineLinkAnswer = (isMine, weight, cases) => ({

@@ -103,7 +103,10 @@ export const shareOperations = {
       // A booking in the app has linked its customer's record.
       const booking = orders.pickItem(
         ({ remainingMoveCount, customerId, clubId, customer }) =>
-          remainingMoveCount > 0 && customerId && clubId === match?.club.id && customer.id !== match.organiserId,
+          remainingMoveCount > 0 &&
+          customerId &&
+          clubId === match?.club.id &&
+          customer.id !== match.organiserId,
       );
       const share = booking && describeShare(simulation, match, booking.customer);
       return share && { ...share, customerId: booking.customerId };
