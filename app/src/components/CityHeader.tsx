@@ -1,3 +1,4 @@
+import { HEADER_HEIGHT } from '@padel/core/design/tokens.ts';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { useLanguage } from '../state/language';
 import { useUserId } from '../state/session';
 import { Button, IconButton } from '../ui/Button';
 import { Row } from '../ui/layout/Layout';
-import { HEADER_HEIGHT } from '../ui/layout/ScreenHeader';
 import { Heading } from '../ui/Text';
 import { useIsCompact } from '../ui/theme';
 import { InactiveCityNotice } from './InactiveCityNotice';

@@ -1,5 +1,6 @@
 import type { ClassSummary } from '@padel/core/contract/classes.ts';
 import { MINUTE_MS } from '@padel/core/domain/dates.ts';
+import { formatLevelRange } from '@padel/core/i18n/eventTexts.ts';
 import { abbreviateName, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,7 @@ import { Text } from '../ui/Text';
 import { PaletteContext } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useFormat } from '../ui/useFormat';
-import { formatClassLevel, formatClassTitle, formatVacancies } from './classText';
+import { formatClassTitle, formatVacancies } from './classText';
 
 /** The faint ball in the corner of a violet card. */
 export function ClassArtwork() {
@@ -43,7 +44,7 @@ export function ClassCard({ groupClass, width }: { groupClass: ClassSummary; wid
           <Text variant="title" numberOfLines={2}>
             {formatClassTitle(t, groupClass)}
           </Text>
-          <Text variant="caption">{joinDetails(club.name, formatClassLevel(t, groupClass))}</Text>
+          <Text variant="caption">{joinDetails(club.name, formatLevelRange(t, groupClass))}</Text>
           <Row style={styles.footer}>
             <Avatar user={coach} size={32} />
             <Text variant="captionStrong" isFlexible numberOfLines={2}>

@@ -1,12 +1,12 @@
 import {
   findIneligibilityReason,
-  hasLevelRange,
   LEVEL_STEP_MILLI,
   type LevelRequirement,
   MAX_RATING_MILLI,
   MIN_RATING_MILLI,
 } from '@padel/core/domain/ratingScale.ts';
 import type { Sport } from '@padel/core/enums.ts';
+import { formatLevelRange } from '@padel/core/i18n/eventTexts.ts';
 import { formatRating } from '@padel/core/i18n/format.ts';
 // The level limits that matches and tournaments share: their form fields and their effect on joining.
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -81,24 +81,15 @@ export function LevelRequirementFields({
 }
 
 /** One line with `lead` and the level range, and another if only verified players may join. */
-export function LevelTerms({
-  lead,
-  requirement: { minRatingMilli, maxRatingMilli, isVerifiedOnly },
-}: {
-  lead: string;
-  requirement: LevelRequirement;
-}) {
+export function LevelTerms({ lead, requirement }: { lead: string; requirement: LevelRequirement }) {
   const { t } = useTranslation();
-  const isAnyLevel = !hasLevelRange({ minRatingMilli, maxRatingMilli });
   return (
     <>
       <Row gap={0} isWrapping>
         {lead ? <Text variant="captionStrong">{`${lead} · `}</Text> : null}
-        <Text variant="caption">
-          {isAnyLevel ? t('level.any') : t('level.range', { minRatingMilli, maxRatingMilli })}
-        </Text>
+        <Text variant="caption">{formatLevelRange(t, requirement)}</Text>
       </Row>
-      {isVerifiedOnly && (
+      {requirement.isVerifiedOnly && (
         <StatusText color="primary" icon={BadgeCheck} label={t('level.verifiedOnly')} />
       )}
     </>

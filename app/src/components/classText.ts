@@ -1,17 +1,8 @@
-import type { ClassDetails, ClassSummary } from '@padel/core/contract/classes.ts';
-import { hasLevelRange } from '@padel/core/domain/ratingScale.ts';
+import type { ClassDetails } from '@padel/core/contract/classes.ts';
 import type { TFunction } from 'i18next';
 
 export function formatClassTitle(t: TFunction, { title }: { title: string }): string {
   return title || t('classes.class');
-}
-
-export function formatClassLevel(
-  t: TFunction,
-  { minRatingMilli, maxRatingMilli }: ClassSummary,
-): string {
-  const range = { minRatingMilli, maxRatingMilli };
-  return hasLevelRange(range) ? t('level.range', range) : t('level.any');
 }
 
 export function formatVacancies(

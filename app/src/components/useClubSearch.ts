@@ -1,11 +1,11 @@
 import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
+import type { CourtSearch } from '@padel/core/domain/courtSearch.ts';
 import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { useCity, useConfig, useSport } from '../api/account';
 import { useApiList } from '../api/useApiList';
 import { useDistances } from '../state/location';
 import { usePreferences } from '../state/preferences';
-import type { CourtSearch } from './courtSearch';
 
 /** Runs `search` in the selected city. The device sorts the result, since only it knows the distances. */
 export function useClubSearch({

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@padel/core/domain/coordinates.ts';
+import { buildDirectionsUrl } from '@padel/core/domain/directions.ts';
 import * as WebBrowser from 'expo-web-browser';
 import { Linking, Platform, Share } from 'react-native';
 import { SERVER_ORIGIN } from './serverOrigin';
@@ -7,12 +8,10 @@ export async function openExternalUrl(url: string): Promise<void> {
   await Linking.openURL(url);
 }
 
-export function openDirections({ latitude, longitude }: Coordinates): Promise<void> {
-  const baseUrl =
-    Platform.OS === 'ios'
-      ? 'https://maps.apple.com/?daddr='
-      : 'https://www.google.com/maps/dir/?api=1&destination=';
-  return openExternalUrl(`${baseUrl}${latitude},${longitude}`);
+export function openDirections(destination: Coordinates): Promise<void> {
+  return openExternalUrl(
+    buildDirectionsUrl(destination, Platform.OS === 'ios' ? 'apple' : 'google'),
+  );
 }
 
 export async function openCheckout(checkoutUrl: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { buildDirectionsUrl } from '@padel/core/domain/directions.ts';
 import { Linking } from 'react-native';
 import type * as Native from './links';
 import { getTelegramClient } from './telegram';
@@ -10,8 +11,8 @@ export const openExternalUrl: typeof Native.openExternalUrl = async (url) => {
   else window.open(url, '_blank', 'noopener');
 };
 
-export const openDirections: typeof Native.openDirections = ({ latitude, longitude }) =>
-  openExternalUrl(`https://www.google.com/maps/dir/?api=1&destination=${latitude},${longitude}`);
+export const openDirections: typeof Native.openDirections = (destination) =>
+  openExternalUrl(buildDirectionsUrl(destination));
 
 export const openCheckout: typeof Native.openCheckout = async (checkoutUrl) => {
   if (getTelegramClient()) await openExternalUrl(checkoutUrl);

@@ -1,6 +1,6 @@
 import { type Language, resolveLanguage } from '@padel/core/enums.ts';
 import { addCatalog, createI18n } from '@padel/core/i18n/createI18n.ts';
-import englishStartupCatalog from '@padel/core/locales/en/startup.ts';
+import englishStartupCatalog from '@padel/core/locales/en/enStartup.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { atom, useAtomValue } from 'jotai';
 import { initReactI18next } from 'react-i18next';
@@ -11,16 +11,16 @@ const STORAGE_KEY = 'language';
 const UNSENT_STORAGE_KEY = 'unsentLanguage';
 
 const STARTUP_CATALOG_LOADERS = {
-  ka: () => import('@padel/core/locales/ka/startup.ts'),
-  ru: () => import('@padel/core/locales/ru/startup.ts'),
-  uk: () => import('@padel/core/locales/uk/startup.ts'),
+  ka: () => import('@padel/core/locales/ka/kaStartup.ts'),
+  ru: () => import('@padel/core/locales/ru/ruStartup.ts'),
+  uk: () => import('@padel/core/locales/uk/ukStartup.ts'),
 };
 
 const DEFERRED_CATALOG_LOADERS = {
-  en: () => import('@padel/core/locales/en/deferred.ts'),
-  ka: () => import('@padel/core/locales/ka/deferred.ts'),
-  ru: () => import('@padel/core/locales/ru/deferred.ts'),
-  uk: () => import('@padel/core/locales/uk/deferred.ts'),
+  en: () => import('@padel/core/locales/en/enDeferred.ts'),
+  ka: () => import('@padel/core/locales/ka/kaDeferred.ts'),
+  ru: () => import('@padel/core/locales/ru/ruDeferred.ts'),
+  uk: () => import('@padel/core/locales/uk/ukDeferred.ts'),
 };
 
 export const i18n = createI18n(englishStartupCatalog);

@@ -1,17 +1,8 @@
+import { TEXT_VARIANTS } from '@padel/core/design/tokens.ts';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorName, useColors } from './theme';
 
-const variants = StyleSheet.create({
-  display: { fontSize: 44, lineHeight: 52, fontWeight: '700' },
-  largeTitle: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
-  title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
-  heading: { fontSize: 17, lineHeight: 23, fontWeight: '600' },
-  body: { fontSize: 15, lineHeight: 21 },
-  bodyStrong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
-  caption: { fontSize: 13, lineHeight: 18 },
-  captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
-  tabLabel: { fontSize: 10.5, lineHeight: 15, fontWeight: '500' },
-});
+const variants = StyleSheet.create(TEXT_VARIANTS);
 
 const styles = StyleSheet.create({
   base: { fontVariant: ['tabular-nums'], flexShrink: 1, maxWidth: '100%' },

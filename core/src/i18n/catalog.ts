@@ -1,5 +1,5 @@
-import type deferredSections from '../locales/en/deferred.ts';
-import type startupSections from '../locales/en/startup.ts';
+import type deferredSections from '../locales/en/enDeferred.ts';
+import type startupSections from '../locales/en/enStartup.ts';
 
 /** One language's sections, one per feature. Loading merges them deeply. */
 export type Catalog = readonly object[];

@@ -1,11 +1,11 @@
-import englishDeferred from './en/deferred.ts';
-import englishStartup from './en/startup.ts';
-import georgianDeferred from './ka/deferred.ts';
-import georgianStartup from './ka/startup.ts';
-import russianDeferred from './ru/deferred.ts';
-import russianStartup from './ru/startup.ts';
-import ukrainianDeferred from './uk/deferred.ts';
-import ukrainianStartup from './uk/startup.ts';
+import englishDeferred from './en/enDeferred.ts';
+import englishStartup from './en/enStartup.ts';
+import georgianDeferred from './ka/kaDeferred.ts';
+import georgianStartup from './ka/kaStartup.ts';
+import russianDeferred from './ru/ruDeferred.ts';
+import russianStartup from './ru/ruStartup.ts';
+import ukrainianDeferred from './uk/ukDeferred.ts';
+import ukrainianStartup from './uk/ukStartup.ts';
 
 /** Every section of every language. The app imports the parts on demand instead. */
 export const CATALOGS = {

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { expect, test } from 'vitest';
-import deferredSections from '../../src/locales/en/deferred.ts';
+import deferredSections from '../../src/locales/en/enDeferred.ts';
 import { flattenCatalog } from './flattenCatalog.ts';
 
 const PROJECT_DIRECTORY = join(import.meta.dirname, '../../..');

@@ -1,16 +1,16 @@
 import type { DayGrid } from '@padel/core/contract/availability.ts';
+import { applySearch, findFullWindow } from '@padel/core/design/slotGridLayout.ts';
+import { type CourtSearch, toSearchParams } from '@padel/core/domain/courtSearch.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
-import { combineRefusals, isCausedByReservations } from '@padel/core/domain/slotRefusals.ts';
+import { formatSlotRefusal } from '@padel/core/i18n/slotRefusals.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Query } from '../../api/useApiQuery';
 import { BookableDayStrip } from '../../components/BookableDayStrip';
-import { type CourtSearch, toSearchParams } from '../../components/courtSearch';
 import { DiscountText } from '../../components/DiscountText';
 import { HeldBookingNotice } from '../../components/HeldBookingNotice';
-import { formatSlotRefusal } from '../../components/slotRefusalText';
 import { useDurationOptions } from '../../components/useDurationOptions';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
@@ -25,7 +25,6 @@ import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
 import { SlotGrid } from './SlotGrid';
-import { findFullWindow, listGridRows } from './slotGridLayout';
 import type { SearchParams } from './useCourtSearch';
 
 type ClubSearchProps = {
@@ -38,19 +37,6 @@ type ClubSearchProps = {
 
 /** A `grid` has only the courts of one sport. */
 type ClubGridProps = ClubSearchProps & { grid: DayGrid };
-
-/** A club with no indoor court ignores that filter. `refusal` is set if no slot can become free. */
-function applySearch(grid: DayGrid, search: CourtSearch) {
-  const isIndoorOnly = search.isIndoorOnly && grid.courts.some(({ isIndoor }) => isIndoor);
-  const courts = grid.courts.filter(({ isIndoor }) => isIndoor || !isIndoorOnly);
-  const refusal = combineRefusals(courts.map(({ slotRefusal }) => slotRefusal));
-  return {
-    courts,
-    rows: listGridRows({ ...grid, courts }),
-    refusal: refusal && !isCausedByReservations(refusal) ? refusal : null,
-    alertSearch: { ...search, date: grid.date, isIndoorOnly },
-  };
-}
 
 export function ClubAlertFooter({ clubId, grid, search }: ClubGridProps) {
   const { t } = useTranslation();
@@ -76,7 +62,7 @@ function ClubGrid({ clubId, grid, search, onChange, onSelectSlot }: ClubGridProp
   const navigation = useAppNavigation();
   const [showsEarlierRows, setShowsEarlierRows] = useState(false);
   const { window, durationMinutes } = search;
-  const { courts, rows, refusal, alertSearch } = applySearch(grid, search);
+  const { courts, rows, earlierRowCount, refusal, alertSearch } = applySearch(grid, search);
   if (refusal) {
     return (
       <EmptyState icon={CalendarX} title={formatSlotRefusal(t, refusal)}>
@@ -89,13 +75,7 @@ function ClubGrid({ clubId, grid, search, onChange, onSelectSlot }: ClubGridProp
       </EmptyState>
     );
   }
-  const hiddenRowCount =
-    window && !showsEarlierRows
-      ? Math.max(
-          0,
-          rows.findIndex(({ minute }) => minute >= window.start),
-        )
-      : 0;
+  const hiddenRowCount = showsEarlierRows ? 0 : earlierRowCount;
   const hasHiddenCourts = courts.length < grid.courts.length;
 
   function openAlert(start: number) {

@@ -1,12 +1,12 @@
 import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
+import { type CourtSearch, toSearchParams } from '@padel/core/domain/courtSearch.ts';
 import { formatMinuteOfDay } from '@padel/core/domain/dates.ts';
 import { isCausedByReservations } from '@padel/core/domain/slotRefusals.ts';
 import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
+import { formatSearchRefusal } from '@padel/core/i18n/slotRefusals.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type CourtSearch, toSearchParams } from '../../components/courtSearch';
 import { DiscountText } from '../../components/DiscountText';
-import { formatSearchRefusal } from '../../components/slotRefusalText';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useIsOnline } from '../../state/connection';
 import { Card, Row } from '../../ui/layout/Layout';

@@ -1,7 +1,7 @@
 import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
+import type { CourtSearch } from '@padel/core/domain/courtSearch.ts';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { CourtSearch } from '../../components/courtSearch';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { MapView } from '../../ui/MapView';

@@ -1,4 +1,5 @@
 import { combineRefusals, isCausedByReservations } from '@padel/core/domain/slotRefusals.ts';
+import { formatSearchRefusal } from '@padel/core/i18n/slotRefusals.ts';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { useAgendaSummary } from '../../components/agenda/useAgenda';
 import { BookableDayStrip } from '../../components/BookableDayStrip';
 import { CityHeader, FilterRow } from '../../components/CityHeader';
 import { HeldBookingNotice } from '../../components/HeldBookingNotice';
-import { formatSearchRefusal } from '../../components/slotRefusalText';
 import { useClubSearch } from '../../components/useClubSearch';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { requestLocation, useDistances } from '../../state/location';

@@ -1,11 +1,11 @@
 import type { ClubSearchItem } from '@padel/core/contract/availability.ts';
+import { type CourtSearch, toSearchParams } from '@padel/core/domain/courtSearch.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
 import { isCausedByReservations } from '@padel/core/domain/slotRefusals.ts';
 import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../api/account';
-import { type CourtSearch, toSearchParams } from '../../components/courtSearch';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout/Layout';

@@ -1,8 +1,8 @@
+import { type CourtSearch, SORT_ORDERS } from '@padel/core/domain/courtSearch.ts';
 import { formatIntervals } from '@padel/core/i18n/format.ts';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
-import { type CourtSearch, SORT_ORDERS } from '../../components/courtSearch';
 import { TimeWindowFields } from '../../components/TimeWindowFields';
 import { useDurationOptions } from '../../components/useDurationOptions';
 import type { ScreenProps } from '../../screenPaths/screenParams';

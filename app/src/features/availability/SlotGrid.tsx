@@ -1,3 +1,17 @@
+import {
+  computeColumnWidth,
+  type GridCourt,
+  type GridRow,
+  computeMinColumnWidth,
+  getRoofKey,
+  GRID_INSET,
+  HEADER_ROW_HEIGHT,
+  listRoofGroups,
+  listRowGroups,
+  MAX_FONT_SCALE,
+  ROW_HEIGHT,
+  TIME_COLUMN_WIDTH,
+} from '@padel/core/design/slotGridLayout.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
 import Sun from 'lucide-react-native/icons/sun';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -10,23 +24,10 @@ import { NightCaption } from '../../ui/NightCaption';
 import { Text } from '../../ui/Text';
 import { CONTENT_MAX_WIDTH, createStyles } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
-import {
-  computeColumnWidth,
-  type GridCourt,
-  type GridRow,
-  groupAdjacent,
-  listRowGroups,
-  MAX_FONT_SCALE,
-} from './slotGridLayout';
-import { ROW_HEIGHT, SlotRow, type SlotRowProps } from './SlotRow';
+import { SlotRow, type SlotRowProps } from './SlotRow';
 
-const HEADER_ROW_HEIGHT = 28;
-const TIME_COLUMN_WIDTH = 44;
 const HEADER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
-const getRoofKey = ({ isIndoor }: GridCourt) => (isIndoor ? 'courts.indoor' : 'courts.outdoor');
-
-/** One label over adjacent courts that are all indoor or all outdoor. */
 function RoofLabel({ courts }: { courts: [GridCourt, ...GridCourt[]] }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -78,18 +79,9 @@ export function SlotGrid({ rows, ...rowProps }: SlotGridProps) {
   const { formatPrice } = useFormat();
   const { courts } = rowProps;
   const rowGroups = listRowGroups(rows);
-  const roofGroups = groupAdjacent(courts, getRoofKey);
-  const viewportWidth =
-    Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTH) - 2 * 16 - TIME_COLUMN_WIDTH;
-  const pricesTetri = new Set(
-    courts.flatMap(({ slots }) => slots.map(({ priceTetri }) => priceTetri)),
-  );
-  const texts = [
-    ...roofGroups.flatMap((group) => (group.length === 1 ? t(getRoofKey(group[0])) : [])),
-    ...courts.map(({ name }) => name),
-    ...Array.from(pricesTetri, formatPrice),
-  ];
-  const width = courts.length * computeColumnWidth(texts, courts.length, viewportWidth);
+  const viewportWidth = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTH) - GRID_INSET;
+  const minColumnWidth = computeMinColumnWidth(courts, { t, formatPrice });
+  const width = courts.length * computeColumnWidth(minColumnWidth, courts.length, viewportWidth);
   return (
     <Row gap={0} align="flex-start">
       <View style={styles.times}>
@@ -100,7 +92,7 @@ export function SlotGrid({ rows, ...rowProps }: SlotGridProps) {
       <ScrollView horizontal contentContainerStyle={styles.columns}>
         <View style={[styles.columns, { width }]}>
           <Row gap={0}>
-            {roofGroups.map((group) => (
+            {listRoofGroups(courts).map((group) => (
               <RoofLabel key={group[0].id} courts={group} />
             ))}
           </Row>

@@ -1,3 +1,9 @@
+import {
+  CELL_MARGIN,
+  type GridCourt,
+  type GridRow,
+  MAX_FONT_SCALE,
+} from '@padel/core/design/slotGridLayout.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +14,6 @@ import { Row } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { type GridCourt, type GridRow, MAX_FONT_SCALE } from './slotGridLayout';
-
-const CELL_MARGIN = 2;
-export const ROW_HEIGHT = MIN_TOUCH_SIZE + 2 * CELL_MARGIN;
 
 export type SlotRowProps = {
   row: GridRow;

@@ -1,4 +1,4 @@
-import { parseCourtSearch } from '../../components/courtSearch';
+import { parseCourtSearch } from '@padel/core/domain/courtSearch.ts';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { updatePreferences, usePreferences } from '../../state/preferences';

@@ -1,15 +1,15 @@
 import type { Quote } from '@padel/core/contract/availability.ts';
 import { CANCELLATION_GRACE_MINUTES } from '@padel/core/domain/cancellation.ts';
+import { parseDuration } from '@padel/core/domain/courtSearch.ts';
 import type { BookingPaymentMethod } from '@padel/core/enums.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
+import { formatSlotRefusal } from '@padel/core/i18n/slotRefusals.ts';
 import Coins from 'lucide-react-native/icons/coins';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
-import { parseDuration } from '../../components/courtSearch';
 import { DiscountText } from '../../components/DiscountText';
-import { formatSlotRefusal } from '../../components/slotRefusalText';
 import { SlotSummary } from '../../components/SlotSummary';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';

@@ -1,13 +1,13 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import { findMoveProblem } from '@padel/core/domain/bookingMoves.ts';
 import { getBusinessMinute } from '@padel/core/domain/calendarDay.ts';
+import { parseCourtSearch } from '@padel/core/domain/courtSearch.ts';
 import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestError, translateError } from '../../api/RequestError';
 import { useApiQuery } from '../../api/useApiQuery';
-import { parseCourtSearch } from '../../components/courtSearch';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { showToast } from '../../state/overlays';

@@ -1,7 +1,7 @@
 import type { Quote } from '@padel/core/contract/availability.ts';
 import { formatTime, joinDetails } from '@padel/core/i18n/format.ts';
+import { formatSearchRefusal } from '@padel/core/i18n/slotRefusals.ts';
 import { useTranslation } from 'react-i18next';
-import { formatSearchRefusal } from '../../components/slotRefusalText';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Section } from '../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../ui/layout/List';

@@ -1,9 +1,10 @@
 import type { ClassDetails } from '@padel/core/contract/classes.ts';
+import { formatLevelRange } from '@padel/core/i18n/eventTexts.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ClassArtwork } from '../../components/ClassCard';
-import { formatClassLevel, formatClassTitle, formatVacancies } from '../../components/classText';
+import { formatClassTitle, formatVacancies } from '../../components/classText';
 import { SlotSummary } from '../../components/SlotSummary';
 import { CapacityBar } from '../../ui/CapacityBar';
 import { Notice } from '../../ui/feedback/Notice';
@@ -60,7 +61,7 @@ export function ClassHeader({ groupClass }: { groupClass: ClassDetails }) {
         >
           {isConfirmed && <ClassArtwork />}
           <Text variant="captionStrong" color="textMuted">
-            {joinDetails(t(`sports.${groupClass.sport}`), formatClassLevel(t, groupClass))}
+            {joinDetails(t(`sports.${groupClass.sport}`), formatLevelRange(t, groupClass))}
           </Text>
           <Heading variant="title">{formatClassTitle(t, groupClass)}</Heading>
         </SlotSummary>

@@ -1,5 +1,5 @@
 import type { ClubEvent } from '@padel/core/contract/clubPage.ts';
-import { hasLevelRange } from '@padel/core/domain/ratingScale.ts';
+import { formatLevelRange } from '@padel/core/i18n/eventTexts.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -23,8 +23,7 @@ export function ClubEventCard({ event }: { event: ClubEvent }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatNight, formatPrice } = useFormat();
-  const { id, kind, matchType, format, playerCount, maxPlayers, minRatingMilli, maxRatingMilli } =
-    event;
+  const { id, kind, matchType, format, playerCount, maxPlayers } = event;
   const name =
     event.title ||
     joinDetails(
@@ -53,9 +52,7 @@ export function ClubEventCard({ event }: { event: ClubEvent }) {
             formatNight(event.startsAt),
             event.coach?.displayName,
             t(`sports.${event.sport}`),
-            hasLevelRange(event)
-              ? t('level.range', { minRatingMilli, maxRatingMilli })
-              : t('level.any'),
+            formatLevelRange(t, event),
           )}
         </Text>
         <Row>

@@ -1,3 +1,4 @@
+import { GALLERY_SIZE, HEADER_HEIGHT } from '@padel/core/design/tokens.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ComponentRef, useRef, useState } from 'react';
@@ -5,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout/Layout';
-import { HEADER_HEIGHT } from '../../ui/layout/ScreenHeader';
 import { Photo } from '../../ui/Photo';
 import { Text } from '../../ui/Text';
 import { createStyles, RADIUS } from '../../ui/theme';
@@ -76,7 +76,7 @@ export function ClubGallery({ photoIds }: { photoIds: readonly string[] }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  gallery: { width: '100%', aspectRatio: 3.2, maxHeight: 220 },
+  gallery: { width: '100%', ...GALLERY_SIZE },
   emptyGallery: { height: HEADER_HEIGHT + 16, backgroundColor: colors.court },
   nextButton: { position: 'absolute', right: 4, bottom: 12, padding: 12 },
   position: {

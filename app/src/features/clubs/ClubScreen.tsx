@@ -1,5 +1,5 @@
+import { filterGridByTab, resolveClubTab } from '@padel/core/domain/clubTabs.ts';
 import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
-import { parseEnum } from '@padel/core/enums.ts';
 import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ import { ClubAlertFooter, ClubAvailability } from '../availability/ClubAvailabil
 import { useCourtSearch } from '../availability/useCourtSearch';
 import { ClubGallery } from './ClubGallery';
 import { ClubInfo } from './ClubInfo';
-import { ClubTabs, PAGE_SECTIONS } from './ClubTabs';
+import { ClubTabs } from './ClubTabs';
 import { ClubEvents } from './lazySections';
 
 export function ClubScreen({ clubId, section: sectionName, ...params }: ScreenProps<'Club'>) {
@@ -41,16 +41,12 @@ export function ClubScreen({ clubId, section: sectionName, ...params }: ScreenPr
   const club = clubQuery.data;
   if (!club) return <PlaceholderScreen query={clubQuery} />;
 
-  const section =
-    parseEnum(PAGE_SECTIONS, sectionName) ?? (club.kind === 'managed' ? 'book' : 'info');
+  const tab = resolveClubTab(club, sectionName, selectedSport);
+  const { section } = tab;
   const hours =
     formatIntervals(getOpeningIntervals(club, gridQuery.data?.date ?? today)) || t('courts.closed');
   const isBooking = section === 'book';
-  const hasBothSports = new Set(club.courts.map(({ sport }) => sport)).size > 1;
-  const grid = gridQuery.data && {
-    ...gridQuery.data,
-    courts: gridQuery.data.courts.filter(({ sport }) => !hasBothSports || sport === selectedSport),
-  };
+  const grid = gridQuery.data && filterGridByTab(gridQuery.data, tab);
   const availability = { clubId, search, onChange: changeSearch };
   const directions = {
     icon: Navigation,
@@ -91,7 +87,7 @@ export function ClubScreen({ clubId, section: sectionName, ...params }: ScreenPr
             <Button {...directions} variant="subtle" />
           )}
         </Row>
-        <ClubTabs club={club} hasBothSports={hasBothSports} section={section} />
+        <ClubTabs {...tab} club={club} />
       </Stack>
       {isBooking && <ClubAvailability {...availability} gridQuery={{ ...gridQuery, data: grid }} />}
       {section === 'events' && (

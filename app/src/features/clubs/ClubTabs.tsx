@@ -1,23 +1,15 @@
 import type { ClubDetails } from '@padel/core/contract/clubs.ts';
+import type { ClubTab, PageSection } from '@padel/core/domain/clubTabs.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
-import { useSport } from '../../api/account';
 import { useSportChoice } from '../../components/choices';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { Tabs } from '../../ui/fields/Tabs';
 
-/** Every club has these. Only a managed one has `book`. */
-export const PAGE_SECTIONS = ['events', 'info'] as const;
-type PageSection = (typeof PAGE_SECTIONS)[number];
-
-type ClubTabsProps = { club: ClubDetails; hasBothSports: boolean; section: PageSection | 'book' };
-
-/** A club with both sports has one booking tab for each. */
-export function ClubTabs({ club, hasBothSports, section }: ClubTabsProps) {
+export function ClubTabs({ club, hasBothSports, section, sport }: ClubTab & { club: ClubDetails }) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<ScreenProps<'Club'>>();
-  const sport = useSport();
   const sportChoice = useSportChoice();
   const bookingTabs = hasBothSports
     ? sportChoice.options

@@ -1,12 +1,12 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import type { Match } from '@padel/core/contract/matches.ts';
+import { parseDuration } from '@padel/core/domain/courtSearch.ts';
 import { getWallDate } from '@padel/core/domain/dates.ts';
 import { getWallBusinessDate } from '@padel/core/domain/openingHours.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
-import { parseDuration } from '../../components/courtSearch';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { updatePreferences } from '../../state/preferences';
 import { Notice } from '../../ui/feedback/Notice';

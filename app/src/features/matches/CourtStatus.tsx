@@ -1,9 +1,10 @@
 import type { MatchPreview, MatchSummary } from '@padel/core/contract/matches.ts';
+import { formatMissingCourt } from '@padel/core/i18n/eventTexts.ts';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 
-/** A seat's share of the court, or that no court is booked. At an external club the app cannot know. */
+/** A seat's share of the court, or that no court is booked. */
 export function CourtStatus({
   match: { shareTetri, club },
 }: {
@@ -11,12 +12,10 @@ export function CourtStatus({
 }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
-  const unbookedKey =
-    club.kind === 'external' ? 'matches.courtByOrganiser' : 'matches.courtNotBooked';
   return (
     <Text variant="caption" color="textMuted">
       {shareTetri !== null && <Text variant="bodyStrong">{`${formatPrice(shareTetri)} `}</Text>}
-      {t(shareTetri === null ? unbookedKey : 'matches.each')}
+      {shareTetri === null ? formatMissingCourt(t, club) : t('matches.each')}
     </Text>
   );
 }

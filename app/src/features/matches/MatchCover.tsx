@@ -1,4 +1,5 @@
 import type { Match, MatchPreview, MatchSummary } from '@padel/core/contract/matches.ts';
+import { HEADER_HEIGHT } from '@padel/core/design/tokens.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
@@ -7,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { LevelTerms } from '../../components/LevelRequirement';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout/Layout';
-import { HEADER_HEIGHT } from '../../ui/layout/ScreenHeader';
 import { Heading, Text } from '../../ui/Text';
 import { createStyles, MIN_TOUCH_SIZE, PaletteContext } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';

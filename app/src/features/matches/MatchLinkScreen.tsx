@@ -1,3 +1,4 @@
+import { formatMatchStatus } from '@padel/core/i18n/eventTexts.ts';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,11 +39,6 @@ export default function MatchLinkScreen({
 
   const { status, seatCount, freeSeatIndexes, shareTetri } = query.data;
 
-  function describeStatus(): string {
-    if (status === 'open') return t('matches.seatsLeft', { count: freeSeatIndexes.length });
-    return t(status === 'scored' ? 'results.confirmed' : `matches.statuses.${status}`);
-  }
-
   function renderSeat(seatIndex: number) {
     const isFree = freeSeatIndexes.includes(seatIndex);
     return (
@@ -74,7 +70,7 @@ export default function MatchLinkScreen({
       }
     >
       <Card gap={8}>
-        <Heading>{describeStatus()}</Heading>
+        <Heading>{formatMatchStatus(t, query.data)}</Heading>
         {shareTetri !== null && status !== 'cancelled' && (
           <DetailRow label={t('matches.courtShare')} value={formatPrice(shareTetri)} />
         )}

@@ -1,4 +1,5 @@
 import type { Me } from '@padel/core/contract/profiles.ts';
+import { HEADER_HEIGHT } from '@padel/core/design/tokens.ts';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,7 +8,6 @@ import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Avatar } from '../../ui/Avatar';
 import { IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout/Layout';
-import { HEADER_HEIGHT } from '../../ui/layout/ScreenHeader';
 import { Heading, Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';

@@ -1,3 +1,4 @@
+import { parseCourtSearch } from '@padel/core/domain/courtSearch.ts';
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
 import { parseEnum, SPORTS } from '@padel/core/enums.ts';
 import { formatIntervals } from '@padel/core/i18n/format.ts';
@@ -8,7 +9,6 @@ import { useSport, useToday } from '../../api/account';
 import { type RequestError, translateError } from '../../api/RequestError';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
-import { parseCourtSearch } from '../../components/courtSearch';
 import { TimeWindowFields } from '../../components/TimeWindowFields';
 import { useDurationOptions } from '../../components/useDurationOptions';
 import type { ScreenProps } from '../../screenPaths/screenParams';

@@ -1,7 +1,7 @@
+import { type CourtSearch, toSearchParams } from '@padel/core/domain/courtSearch.ts';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { useCity, useSport } from '../../api/account';
-import { type CourtSearch, toSearchParams } from '../../components/courtSearch';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';

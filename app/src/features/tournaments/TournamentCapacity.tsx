@@ -1,5 +1,6 @@
 import type { TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
-import { countSpots, getTeamSize } from '@padel/core/domain/tournaments/formats.ts';
+import { countSpots } from '@padel/core/domain/tournaments/formats.ts';
+import { formatFreeSpots } from '@padel/core/i18n/eventTexts.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +16,7 @@ const LOW_SPOT_COUNT = 2;
 export function TournamentCapacity({ tournament }: { tournament: TournamentSummary }) {
   const { t } = useTranslation();
   const { statusLabel, isExpired } = useTournamentText(tournament);
-  const { status, teamCount, entryCount, maxPlayers, ownRole } = tournament;
+  const { status, teamCount, ownRole } = tournament;
   const roleLabel = ownRole && t(`tournaments.roles.${ownRole}`);
   if (status !== 'open' || isExpired)
     return (
@@ -27,19 +28,14 @@ export function TournamentCapacity({ tournament }: { tournament: TournamentSumma
 
   const spotCount = countSpots(tournament);
   const freeSpotCount = spotCount - teamCount;
-  const spotsKey = getTeamSize(tournament) > 1 ? 'teams.spotsLeft' : 'tournaments.spotsLeft';
   const isFull = freeSpotCount <= 0;
-  const fullLabel =
-    entryCount < maxPlayers
-      ? t('teams.openSeats', { seatCount: maxPlayers - entryCount })
-      : t('tournaments.full');
   const spotsColor = freeSpotCount <= LOW_SPOT_COUNT && !ownRole ? 'warning' : 'success';
   return (
     <Stack gap={4}>
       <Row justify="space-between" align="flex-end">
         <StatusText
           color={isFull ? 'textMuted' : spotsColor}
-          label={joinDetails(roleLabel, isFull ? fullLabel : t(spotsKey, { count: freeSpotCount }))}
+          label={joinDetails(roleLabel, formatFreeSpots(t, tournament))}
         />
         <View>
           <Text variant="caption" color="textMuted">

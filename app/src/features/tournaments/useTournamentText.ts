@@ -2,6 +2,7 @@ import type { Scoreboard, TournamentHeader } from '@padel/core/contract/tourname
 import { getFormatKind } from '@padel/core/domain/tournaments/formats.ts';
 import { hasExpired } from '@padel/core/domain/tournaments/setup.ts';
 import type { Stage } from '@padel/core/domain/tournaments/teams/teamGames.ts';
+import { formatTournamentStatus } from '@padel/core/i18n/eventTexts.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
@@ -33,19 +34,17 @@ export function formatScoredGame(
 export function useTournamentText(tournament: TournamentHeader) {
   const { t } = useTranslation();
   const { formatDayAndTimeRange } = useFormat();
-  const { id, club, startsAt, format, status, currentRound, roundCount } = tournament;
+  const { id, club, startsAt, format } = tournament;
   const formatLabel = t(`tournaments.formats.${format}`);
-  const isExpired = hasExpired(tournament, new Date(useNow()));
+  const now = new Date(useNow());
+  const isExpired = hasExpired(tournament, now);
   const title = tournament.title || formatLabel;
   const hasRounds = getFormatKind(tournament) === 'rounds';
   return {
     isExpired,
     title,
     formatLabel,
-    statusLabel:
-      status === 'running' && !hasRounds
-        ? t('teams.running')
-        : t(`tournaments.statuses.${isExpired ? 'expired' : status}`, { currentRound, roundCount }),
+    statusLabel: formatTournamentStatus(t, tournament, now),
     /** What a rank rests on. */
     formatTotal: ({ points, gamesWon }: { points: number; gamesWon: number }) =>
       hasRounds

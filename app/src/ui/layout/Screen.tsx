@@ -1,3 +1,4 @@
+import { HEADER_HEIGHT } from '@padel/core/design/tokens.ts';
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
@@ -11,7 +12,7 @@ import { QueryPlaceholder } from '../feedback/QueryView';
 import { CONTENT_MAX_WIDTH, createStyles } from '../theme';
 import { FormScrollView, type ScrollHeaderProps } from './FormScrollView';
 import { Stack } from './Layout';
-import { HEADER_HEIGHT, ScreenHeader } from './ScreenHeader';
+import { ScreenHeader } from './ScreenHeader';
 import { usePullToRefresh } from './usePullToRefresh';
 
 export type ScreenFrameProps = ScrollHeaderProps & {

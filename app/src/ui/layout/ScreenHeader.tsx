@@ -1,3 +1,4 @@
+import { HEADER_HEIGHT } from '@padel/core/design/tokens.ts';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,6 @@ import { IconButton } from '../Button';
 import { Heading, Text } from '../Text';
 import { createStyles, RADIUS } from '../theme';
 import { Row, Stack } from './Layout';
-
-export const HEADER_HEIGHT = 60;
 
 type ScreenHeaderProps = {
   title: string | undefined;

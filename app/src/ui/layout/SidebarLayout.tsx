@@ -1,3 +1,4 @@
+import { SIDEBAR_WIDTH } from '@padel/core/design/tokens.ts';
 import {
   createContext,
   type Dispatch,
@@ -99,7 +100,7 @@ export function SidebarLayout<Value extends string>({
 }
 
 const useStyles = createStyles((colors) => ({
-  sidebar: { width: 248, paddingHorizontal: 12, backgroundColor: colors.surface },
+  sidebar: { width: SIDEBAR_WIDTH, paddingHorizontal: 12, backgroundColor: colors.surface },
   collapsed: { width: MIN_TOUCH_SIZE + 24 },
   header: { minHeight: 64, padding: 8 },
 }));

@@ -1,5 +1,5 @@
-import { isCausedByReservations, type SlotRefusal } from '@padel/core/domain/slotRefusals.ts';
 import type { TFunction } from 'i18next';
+import { isCausedByReservations, type SlotRefusal } from '../domain/slotRefusals.ts';
 
 export function formatSlotRefusal(t: TFunction, refusal: SlotRefusal): string {
   return t(`slotRefusals.${refusal.reason}`, { replace: refusal });

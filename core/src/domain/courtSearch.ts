@@ -1,10 +1,5 @@
-import type { Interval } from '@padel/core/domain/intervals.ts';
-import {
-  BOOKING_DURATIONS_MINUTES,
-  type BookingDurationMinutes,
-  parseEnum,
-} from '@padel/core/enums.ts';
-import type { ScreenProps } from '../screenPaths/screenParams';
+import { BOOKING_DURATIONS_MINUTES, type BookingDurationMinutes, parseEnum } from '../enums.ts';
+import type { Interval } from './intervals.ts';
 
 export const SORT_ORDERS = ['distance', 'time', 'price'] as const;
 
@@ -22,6 +17,7 @@ export function parseDuration(text: string | undefined): BookingDurationMinutes 
   return parseEnum(BOOKING_DURATIONS_MINUTES, text) ?? BOOKING_DURATIONS_MINUTES[0];
 }
 
+/** Reads the query params of a link to the court search or to a club. */
 export function parseCourtSearch({
   date,
   from,
@@ -30,7 +26,7 @@ export function parseCourtSearch({
   indoor,
   sort,
   view,
-}: ScreenProps<'Courts'>): CourtSearch {
+}: Partial<Record<string, string>>): CourtSearch {
   return {
     date,
     window: Number(from) < Number(to) ? { start: Number(from), end: Number(to) } : undefined,
