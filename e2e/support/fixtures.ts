@@ -10,6 +10,11 @@ export const BLANK_PATH = '/icon.svg';
 /** The browser logs every error status and lost connection, which tests cause on purpose. */
 const NETWORK_LOG = /Failed to load resource|WebSocket connection/;
 
+export const getFirstView = (scope) => scope.locator('#first-view');
+
+/** Waits until the app has replaced the page's first view, if it has one. */
+export const waitForHandOver = (scope) => expect(getFirstView(scope)).toHaveCount(0);
+
 function buildStorageItems({ user, language }) {
   const values = {
     language,
@@ -27,6 +32,7 @@ export async function reopenApp(page, path, options) {
     for (const { name, value } of items) localStorage.setItem(name, value);
   }, buildStorageItems(options));
   await page.goto(path);
+  await waitForHandOver(page);
 }
 
 /** The server also serves the built web app. */
@@ -56,6 +62,7 @@ export const test = baseTest.extend({
       });
       const page = await context.newPage();
       await page.goto(path);
+      await waitForHandOver(page);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -57,7 +57,7 @@ export async function createServer(dependencies: Dependencies) {
     features,
     updateBus,
     authenticateToken: (token, clubId) => authenticateToken(context, token, clubId),
-    getLinkPreview: (path, acceptLanguage) => getLinkPreview(context, path, acceptLanguage),
+    getLinkPreview: (url, language) => getLinkPreview(context, url, language),
   });
   metrics?.observeApp(app);
   const { checkIncidents, startMonitor, stopMonitor } = createIncidentMonitor(context);

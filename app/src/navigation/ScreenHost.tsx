@@ -13,13 +13,19 @@ import { screenComponents } from './screenComponents';
 const SignInFlow = createLazyComponent(() => import('../features/auth/SignInFlow'));
 const OnboardingFlow = createLazyComponent(() => import('../features/auth/OnboardingFlow'));
 const MatchLinkScreen = createLazyComponent(() => import('../features/matches/MatchLinkScreen'));
+const TournamentLinkScreen = createLazyComponent(
+  () => import('../features/tournaments/TournamentLinkScreen'),
+);
 
 type HostProps = { screen: NamedScreen; params: object | undefined };
 
-/** A match's link first shows a preview, except in Telegram, where sign-in takes no step. */
+/** A link to a match or a tournament shows its subject, except in Telegram, where sign-in takes no step. */
 function SignedOutScreen({ screen, params }: HostProps) {
   const [isSigningIn, setIsSigningIn] = useState(false);
-  if (screen.name !== 'Match' || isSigningIn || getInitData()) return <SignInFlow />;
+  if (isSigningIn || getInitData()) return <SignInFlow />;
+  if (screen.name === 'Tournament')
+    return <TournamentLinkScreen {...(params as ScreenProps<'Tournament'>)} />;
+  if (screen.name !== 'Match') return <SignInFlow />;
   return (
     <MatchLinkScreen {...(params as ScreenProps<'Match'>)} onSignIn={() => setIsSigningIn(true)} />
   );

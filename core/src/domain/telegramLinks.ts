@@ -39,6 +39,17 @@ export function decodeStartParam(startParam = ''): string | undefined {
   return APP_PATH.test(path) ? path : undefined;
 }
 
+/**
+ * Returns the path and query of the screen that `launchUrl` opens. A start parameter applies only
+ * at the home screen's path, because a tap on the first view may already have chosen another screen.
+ */
+export function resolveLaunchPath(launchUrl: string, initDataStartParam?: string | null): string {
+  const url = new URL(launchUrl);
+  const startParam = initDataStartParam ?? url.searchParams.get('tgWebAppStartParam') ?? '';
+  url.searchParams.delete('tgWebAppStartParam');
+  return (url.pathname === '/' && decodeStartParam(startParam)) || url.pathname + url.search;
+}
+
 /** Returns the link that opens the Mini App at `path`, or at its home if `path` does not fit. */
 export function buildMiniAppUrl(botUsername: string, path: string): string {
   const startParam = encodeStartParam(path);

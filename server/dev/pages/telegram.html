@@ -169,6 +169,7 @@
     style.colorScheme = launch.colorScheme;
     const appUrl = new URL(location.origin);
     appUrl.pathname = launch.path;
+    if (launch.startParam) appUrl.searchParams.set('tgWebAppStartParam', launch.startParam);
     appUrl.hash = new URLSearchParams({
       tgWebAppData: initData,
       tgWebAppVersion: '8.0',

@@ -48,7 +48,7 @@ test('restricts the page to its own scripts, the map and frames of Telegram', as
   const { headers } = await server.app.inject('/');
   expect(headers['content-security-policy'].split(';')).toEqual(
     expect.arrayContaining([
-      "script-src 'self'",
+      expect.stringMatching(/^script-src 'self' 'sha256-[\w+/]{43}='$/),
       expect.stringMatching(
         /^connect-src 'self' ws:\S+ https:\/\/styles.example https:\/\/tiles.example$/,
       ),

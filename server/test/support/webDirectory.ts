@@ -16,5 +16,7 @@ export async function createWebDirectory() {
   await writeFile(chunkPath, CHUNK_SOURCE);
   await writeFile(`${chunkPath}.br`, brotliCompressSync(CHUNK_SOURCE));
   await writeFile(`${chunkPath}.gz`, gzipSync(CHUNK_SOURCE));
+  for (const moduleName of ['kaStartup', 'kaDeferred', 'enDeferred', 'playerScreens'])
+    await writeFile(chunkPath.replace('index-', `${moduleName}-`), CHUNK_SOURCE);
   return webDirectory;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useConfig } from '../../api/account';
@@ -16,7 +16,7 @@ import { PhoneStep } from './PhoneStep';
 import { TelegramSignInStep } from './TelegramSignInStep';
 import { WelcomeBanner } from './WelcomeBanner';
 
-export default function SignInFlow() {
+export default function SignInFlow({ banner = <WelcomeBanner /> }: { banner?: ReactNode }) {
   const { t } = useTranslation();
   const languageChoice = useLanguageChoice();
   const hasPhoneSignIn = useConfig().data?.hasPhoneSignIn ?? true;
@@ -49,7 +49,7 @@ export default function SignInFlow() {
     <PhoneStep
       Frame={Screen}
       title={t('auth.signIn')}
-      banner={<WelcomeBanner />}
+      banner={banner}
       intro={t('auth.intro')}
       initialPhone={phone}
       onSent={handleCodeSent}

@@ -4,11 +4,13 @@ import { omitPastOverrides } from '@padel/core/domain/openingHours.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { getUtcOffsetMinutes } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
-import { getActiveClub } from './clubSnapshots.ts';
+import { type Club, getActiveClub } from './clubSnapshots.ts';
 
 export async function getClubDetails({ db, clock }: Context, clubId: string): Promise<ClubDetails> {
-  const club = await getActiveClub(db, clubId);
-  const now = clock.getTime();
+  return toClubDetails(await getActiveClub(db, clubId), clock.getTime());
+}
+
+export function toClubDetails(club: Club, now: Date): ClubDetails {
   const businessDate = getBusinessDate(club, now);
   return {
     ...club,

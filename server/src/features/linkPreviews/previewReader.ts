@@ -1,6 +1,6 @@
 import type { Language } from '@padel/core/enums.ts';
 import type { Context } from '../../context.ts';
-import type { LinkPreview } from '../../http/webApp/linkPreview.ts';
+import type { FirstView, LinkPreview } from '../../http/webApp/linkPreview.ts';
 
 /** Returns `undefined` if `id` matches nothing that may be previewed. */
 export type PreviewReader = (
@@ -8,3 +8,16 @@ export type PreviewReader = (
   id: string,
   requestLanguage: Language,
 ) => Promise<LinkPreview | undefined>;
+
+export type OpenedLink = Readonly<{
+  path: string;
+  query: Partial<Record<string, string>>;
+  language: Language;
+}>;
+
+/** Reads as an anonymous visitor. Returns `undefined` if the link's section has no first view. */
+export type FirstViewReader = (
+  context: Context,
+  id: string,
+  link: OpenedLink,
+) => Promise<FirstView | undefined>;

@@ -1,12 +1,14 @@
 import { extname, relative } from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
+import { resolveLanguage } from '@padel/core/enums.ts';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../../config.ts';
 import type { LinkPreviewResolver } from './linkPreview.ts';
 import { renderPage } from './renderPage.ts';
 import { buildHelmetOptions } from './securityHeaders.ts';
-import { readWebBuild, SERVICE_WORKER_FILE } from './webBuild.ts';
+import { sendCompressed } from './sendCompressed.ts';
+import { FIRST_VIEW_SCRIPT_FILE, readWebBuild, SERVICE_WORKER_FILE } from './webBuild.ts';
 
 /** The names of these files contain a hash of their content. */
 const HASHED_FILE_PATH_PATTERN = /^(?:_expo|assets)\b/;
@@ -20,12 +22,18 @@ export async function registerWebApp(
   { config, webDirectory, getLinkPreview }: WebAppOptions,
 ): Promise<void> {
   const build = await readWebBuild(webDirectory);
-  await app.register(helmet, buildHelmetOptions(config));
+  await app.register(helmet, buildHelmetOptions(config, build.firstViewScript));
   await app.register(fastifyStatic, {
     root: webDirectory,
     wildcard: false,
     index: false,
-    globIgnore: ['**/*.{br,gz}', 'index.html', 'metadata.json', SERVICE_WORKER_FILE],
+    globIgnore: [
+      '**/*.{br,gz}',
+      'index.html',
+      'metadata.json',
+      FIRST_VIEW_SCRIPT_FILE,
+      SERVICE_WORKER_FILE,
+    ],
     preCompressed: true,
     setHeaders: (reply, filePath) => {
       const isHashed = HASHED_FILE_PATH_PATTERN.test(relative(webDirectory, filePath));
@@ -41,10 +49,16 @@ export async function registerWebApp(
   app.get<{ Params: { '*': string } }>('/*', async ({ params, headers, url }, reply) => {
     const path = `/${params['*']}`;
     if (SERVER_PATH_PATTERN.test(path) || extname(path)) return reply.callNotFound();
-    const preview = await getLinkPreview(path, headers['accept-language']);
-    return reply
-      .type('text/html; charset=utf-8')
-      .header('cache-control', 'no-cache')
-      .send(renderPage(build, preview, { origin: config.publicUrl, url }));
+    const language = resolveLanguage(headers['accept-language']?.split(',') ?? []);
+    const preview = await getLinkPreview(url, language);
+    reply.type('text/html; charset=utf-8').headers({
+      // The back button and a restored tab show a `no-cache` page without revalidating it.
+      'cache-control': preview.firstView ? 'no-store' : 'no-cache',
+      vary: 'accept-encoding, accept-language',
+    });
+    return sendCompressed(
+      reply,
+      renderPage(build, preview, { origin: config.publicUrl, url, language }),
+    );
   });
 }

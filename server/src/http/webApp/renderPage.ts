@@ -1,29 +1,31 @@
 import { APP_NAME } from '@padel/core/appName.ts';
-import { escapeMarkup } from '@padel/core/i18n/escapeMarkup.ts';
-import type { LinkPreview } from './linkPreview.ts';
+import type { Language } from '@padel/core/enums.ts';
+import { html, Markup } from './html.ts';
+import type { FirstView, LinkPreview } from './linkPreview.ts';
 import type { WebBuild } from './webBuild.ts';
 
-function renderMetaTags(keyAttribute: string, contentByKey: Record<string, string>): string[] {
+type PageRequest = { origin: string; url: string; language: Language };
+
+function renderMetaTags(keyAttribute: string, contentByKey: Record<string, string>): Markup[] {
   return Object.entries(contentByKey).map(
-    ([key, content]) => `<meta ${keyAttribute}="${key}" content="${escapeMarkup(content)}" />`,
+    ([key, content]) => html`<meta ${keyAttribute}="${key}" content="${content}" />`,
   );
 }
 
-/** Returns the app's page with the tags from which a chat builds its preview of a link. */
-export function renderPage(
+/** Returns the tags from which a chat builds its preview of a link. */
+function renderPreviewTags(
   build: WebBuild,
   { title, description, imagePath, isUnlisted }: LinkPreview,
-  { origin, url }: { origin: string; url: string },
-): string {
-  const tags = [
-    `<title>${escapeMarkup(title)}</title>`,
-    ...renderMetaTags('name', {
+  { origin, url }: PageRequest,
+): Markup {
+  const metaTags = [
+    renderMetaTags('name', {
       description,
       ...(isUnlisted && { robots: 'noindex' }),
       'build-id': build.id,
       'twitter:card': imagePath ? 'summary_large_image' : 'summary',
     }),
-    ...renderMetaTags('property', {
+    renderMetaTags('property', {
       'og:type': 'website',
       'og:site_name': APP_NAME,
       'og:title': title,
@@ -32,6 +34,29 @@ export function renderPage(
       'og:image': origin + (imagePath ?? '/icons/icon-512.png'),
     }),
   ];
+  return html`<title>${title}</title>${metaTags}`;
+}
+
+function renderPreloads(build: WebBuild, moduleNames: string[]): Markup[] {
+  return moduleNames
+    .flatMap(build.listChunkPaths)
+    .map((path) => html`<link rel="preload" as="script" fetchpriority="low" href="${path}" />`);
+}
+
+/** The script inserts the template's preloads once they no longer compete with the startup bundle. */
+function renderFirstView(build: WebBuild, { markup, isLazyScreen }: FirstView, language: Language) {
+  const script = new Markup(`<script>${build.firstViewScript}</script>`);
+  const preloads = isLazyScreen && renderPreloads(build, [`${language}Deferred`, 'playerScreens']);
+  return html`<template id="lazy-preloads">${preloads}</template>${script}${markup}`;
+}
+
+export function renderPage(build: WebBuild, preview: LinkPreview, request: PageRequest): string {
+  const catalogPreload = renderPreloads(build, [`${request.language}Startup`]);
+  const firstView =
+    preview.firstView && renderFirstView(build, preview.firstView, request.language);
+  const bodyEnd = html`${catalogPreload}${firstView}`;
   // A replacement function keeps `$&` in users' text literal.
-  return build.pageTemplate.replace(/<title>.*?<\/title>/, () => tags.join('\n'));
+  return build.pageTemplate
+    .replace(/<title>.*?<\/title>/, () => renderPreviewTags(build, preview, request).source)
+    .replace('</body>', (endTag) => bodyEnd.source + endTag);
 }

@@ -1,10 +1,11 @@
+import { hash } from 'node:crypto';
 import type { FastifyHelmetOptions } from '@fastify/helmet';
 import type { Config } from '../../config.ts';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
-export function buildHelmetOptions(config: Config): FastifyHelmetOptions {
+export function buildHelmetOptions(config: Config, inlineScript: string): FastifyHelmetOptions {
   const mapOrigins = [new URL(config.mapStyleUrl).origin, ...config.mapTileOrigins];
   // Older Safari does not count a WebSocket to the page's own host as 'self'.
   const socketOrigin = config.publicUrl.replace(/^http/, 'ws');
@@ -13,7 +14,7 @@ export function buildHelmetOptions(config: Config): FastifyHelmetOptions {
       useDefaults: false,
       directives: {
         defaultSrc: [SELF],
-        scriptSrc: [SELF],
+        scriptSrc: [SELF, `'sha256-${hash('sha256', inlineScript, 'base64')}'`],
         // react-native-web inserts its style sheet at run time.
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, 'data:', 'blob:', ...mapOrigins],

@@ -1,6 +1,5 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { findStartRefusal, getTeamSize } from '@padel/core/domain/tournaments/formats.ts';
-import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { LevelTerms } from '../../../components/LevelRequirement';
 import { ShareButton } from '../../../components/ShareButton';
@@ -9,13 +8,13 @@ import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Stack } from '../../../ui/layout/Layout';
 import { Screen } from '../../../ui/layout/Screen';
-import { Heading, Text } from '../../../ui/Text';
-import { useFormat } from '../../../ui/useFormat';
+import { Text } from '../../../ui/Text';
 import { RejectedScores } from '../RejectedScores';
 import { ScoreboardButton } from '../scoreboard/ScoreboardButton';
 import { PartnerNotices } from '../teams/entries/PartnerNotices';
 import { toSummary } from '../toSummary';
 import { TournamentCapacity } from '../TournamentCapacity';
+import { TournamentHeading } from '../TournamentHeading';
 import { useTournamentText } from '../useTournamentText';
 import { useViewer } from '../useViewer';
 import { EntryLists } from './EntryLists';
@@ -30,10 +29,9 @@ type DetailsViewProps = { tournament: Tournament; linkedTeamId?: string };
 export function DetailsView({ tournament, linkedTeamId }: DetailsViewProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDistance } = useFormat();
-  const { title, formatLabel, timeLabel, isExpired, link } = useTournamentText(tournament);
+  const { formatLabel, isExpired, link } = useTournamentText(tournament);
   const { isOrganiser, teamId, invitingTeamId, canJoinTeam } = useViewer(tournament);
-  const { id, club, sport, status, description, entries } = tournament;
+  const { id, status, description, entries } = tournament;
 
   function renderFooter() {
     const canStart = isOrganiser && !findStartRefusal(tournament, entries);
@@ -64,14 +62,9 @@ export function DetailsView({ tournament, linkedTeamId }: DetailsViewProps) {
       scrollKey={status}
     >
       <Stack gap={8}>
-        <Stack gap={2}>
-          <Heading variant="largeTitle">{title}</Heading>
-          <Text variant="heading">{timeLabel}</Text>
-          <Text variant="caption" color="textMuted">
-            {joinDetails(club.name, formatDistance(club), t(`sports.${sport}`))}
-          </Text>
+        <TournamentHeading tournament={tournament}>
           <LevelTerms lead={tournament.title && formatLabel} requirement={tournament} />
-        </Stack>
+        </TournamentHeading>
         <TournamentCapacity tournament={toSummary(tournament)} />
       </Stack>
       <RejectedScores tournamentId={id} />
