@@ -60,12 +60,12 @@ const OPERATIONS = [
   (ledger) => ({ charges: planRestorationCharges(ledger) }),
 ];
 
-test('keeps the parts of every payment non-negative, and those of the charges equal to the balance', () => {
+test('keeps the parts of every payment non-negative, and those of the charges equal to the balance', async () => {
   const steps = fc.array(
     fc.tuple(fc.constantFrom(...OPERATIONS), fc.integer({ min: 1, max: 9000 })),
     { minLength: 5, maxLength: 30 },
   );
-  fc.assert(
+  await fc.assert(
     fc.property(steps, (operations) => {
       let ledger = BOOKING;
       for (const [planLines, amountTetri] of operations) {

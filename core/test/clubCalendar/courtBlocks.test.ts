@@ -16,8 +16,8 @@ const generateIntervals = (maxStartStep, maxStepCount) =>
       })),
   );
 
-test('listCourtBlockIntervals gives each free minute to its oldest block, in parts of at most a day', () => {
-  fc.assert(
+test('listCourtBlockIntervals gives each free minute to its oldest block, in parts of at most a day', async () => {
+  await fc.assert(
     fc.property(
       generateIntervals(100, 150),
       generateIntervals(100, 150),
@@ -48,8 +48,8 @@ test('listCourtBlockIntervals gives each free minute to its oldest block, in par
   );
 });
 
-test('assignFreeCourts books no court twice, and leaves out only games that fit nowhere', () => {
-  fc.assert(
+test('assignFreeCourts books no court twice, and leaves out only games that fit nowhere', async () => {
+  await fc.assert(
     fc.property(
       generateIntervals(8, 4),
       generateIntervals(8, 4),

@@ -17,10 +17,10 @@ test.for([
   expect(formatDistinctNames(names, maxLength)).toEqual(expectedLabels);
 });
 
-test('returns distinct, well-formed labels within maxLength for any names', () => {
+test('returns distinct, well-formed labels within maxLength for any names', async () => {
   const word = fc.string({ unit: fc.constantFrom('a', 'A', 'ბ', '.', '🎾', '(1)'), minLength: 1 });
   const name = fc.array(word, { minLength: 1, maxLength: 3 }).map((words) => words.join(' '));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(name), fc.integer({ min: 8, max: 30 }), (someNames, maxLength) => {
       const names = [...someNames, ...someNames.slice(0, 3)];
       const labels = formatDistinctNames(names, maxLength);

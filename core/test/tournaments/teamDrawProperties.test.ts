@@ -157,7 +157,7 @@ test('orders a table independently of the order of its teams, games and sides', 
   }
 });
 
-test('never moves a result to other teams under corrections, cleared scores and withdrawals', () => {
+test('never moves a result to other teams under corrections, cleared scores and withdrawals', async () => {
   const property = fc.property(
     fc.constantFrom(...SETUPS),
     fc.integer({ min: 1, max: 8 }),
@@ -188,5 +188,5 @@ test('never moves a result to other teams under corrections, cleared scores and 
       expect(playToEnd(draw, getRandom).teamGames.every(isDecided)).toBe(true);
     },
   );
-  fc.assert(property, { numRuns: 60 });
+  await fc.assert(property, { numRuns: 60 });
 });

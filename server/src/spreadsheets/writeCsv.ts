@@ -21,7 +21,8 @@ function toField(cell: Cell) {
       return formatTime(cell.value);
     case 'dateTime':
       return `${getWallDate(cell.value)} ${formatTime(cell.value)}`;
-    default:
+    case 'amount':
+    case 'count':
       return cell.value;
   }
 }

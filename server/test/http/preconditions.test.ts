@@ -35,7 +35,7 @@ test.for([
   ['PUT /me/coach/lesson-types', 'priceTetri', [8000, 9000, 7000], LESSON_TYPE],
   ['PATCH /clubs/:clubId/courts/:courtId', 'name', ['Court 1', 'North', 'South']],
   ['PATCH /clubs/:clubId/settings', 'phone', [null, '555 12 34 56', '555 65 43 21']],
-])(
+] as const)(
   '%s accepts a repeated edit of %s, and refuses a stale one',
   async ([routeKey, field, values, otherFields], { server, scenario }) => {
     const [seenValue, savedValue, staleValue] = values;

@@ -144,7 +144,7 @@ test.for([
     'changed the score: Loss 4–6',
   ],
   ['voided', undefined, 'cancelled', UNCHANGED_RATINGS, 'resultVoided', 'voided the result'],
-])(
+] as const)(
   'resolves a dispute as %s, once',
   async ([resolution, sets, status, expectedRatings, action, decision], { server, scenario }) => {
     const { players, match } = await createPlayedMatch(server, scenario, { sets: STRAIGHT_SETS });

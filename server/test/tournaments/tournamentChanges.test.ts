@@ -49,7 +49,7 @@ test.for([
     'has changed',
     '21:00–23:00. Americano. Entry fee: 5',
   ],
-])(
+] as const)(
   'sends an entry and the waitlist one notification of %j',
   async ([body, title, terms], { scenario }) => {
     const players = await scenario.createPlayers(2);

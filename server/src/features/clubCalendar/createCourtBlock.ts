@@ -65,7 +65,10 @@ async function displaceOrder(
     .select('customers.name')
     .where(hasOrderId(ownerId))
     .executeTakeFirstOrThrow();
-  if (!courtId) return void (await cancelOrder(transaction, order, { reason: 'club', actorId }));
+  if (!courtId) {
+    await cancelOrder(transaction, order, { reason: 'club', actorId });
+    return;
+  }
   const courtName = getCourt(club, courtId).name;
   await recordSubjectEffect(transaction, order, 'movedToCourt', { name, courtName });
   await transaction.orderHandlers[order.kind]?.moveToCourt?.(transaction, order, {

@@ -48,10 +48,10 @@ async function sendLatestState(context: Context, storedCard: StoredCard, now: Da
     .execute();
   const result = await context.telegramNotifier
     ?.editCard(storedCard.id, card)
-    .catch(
-      (error: unknown) =>
-        void context.logger.warn({ err: error }, 'editing a Telegram card failed'),
-    );
+    .catch((error: unknown) => {
+      context.logger.warn({ err: error }, 'editing a Telegram card failed');
+      return undefined;
+    });
   if (result?.status === 'unreachable') return undefined;
   if (result?.status === 'sent')
     return {
