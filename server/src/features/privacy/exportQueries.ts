@@ -32,7 +32,7 @@ export function selectAccountData(db: Database, { id, phone }: Account) {
       .selectFrom('userBlocks')
       .select(['blockedId', 'createdAt'])
       .where('blockerId', '=', id),
-    sentCrashReports: db
+    sentReports: db
       .selectFrom('userReports')
       .select(['reportedId', 'reason', 'comment', 'createdAt'])
       .where('reporterId', '=', id),
