@@ -41,6 +41,8 @@ export type RouteSchema = Readonly<{
    * no effects and does not call its handler.
    */
   skipsDryRun?: true;
+  /** Limits each network address, for a public route whose parameter is short enough to guess. */
+  lookupsPerMinute?: number;
   /** The body is a file of at most this size, sent as `application/octet-stream`. */
   maxUploadBytes?: number;
   /** A route with neither `response` nor `downloadType` answers 204. */

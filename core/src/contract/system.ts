@@ -41,6 +41,7 @@ export const systemErrors = {
   effects_unconfirmed: 409,
   payload_too_large: 413,
   idempotency_key_reused: 422,
+  lookup_limit_reached: 429,
   internal_error: 500,
   service_unavailable: 503,
 } as const satisfies ErrorTable;

@@ -109,6 +109,7 @@ export const tournamentRoutes = {
   'GET /scoreboard-codes/:code': {
     summary: "The tournament of a scoreboard's short address, in either letter case",
     params: type({ code: /^[ -~]{1,20}$/ }),
+    lookupsPerMinute: 120,
     response: type({ tournamentId: 'string' }),
   },
   'PATCH /tournaments/:tournamentId': {

@@ -24,7 +24,7 @@ import { toClientAddress } from './clientAddress.ts';
 import type { Route, SessionUser } from './defineRoute.ts';
 import { DOWNLOAD_LINK_HEADERS, readDownloadLink } from './downloadLinks.ts';
 import type { TransferQueue } from './transferQueue.ts';
-import type { WriteLimiter } from './writeLimiter.ts';
+import { createRequestCounter, type WriteLimiter } from './writeLimiter.ts';
 
 type RouteTypes = {
   Params: { clubId?: string };
@@ -108,6 +108,9 @@ function registerRoute(
   const { method, path } = splitRouteKey(route.key);
   const schema = getRouteSchema(route.key);
   const isWrite = method !== 'GET' && !schema.isSearch;
+  const countLookup = schema.lookupsPerMinute
+    ? createRequestCounter(schema.lookupsPerMinute, 'lookup_limit_reached')
+    : undefined;
   const validateParams = createValidator(schema.params);
   const validateQuery = createValidator(schema.query);
   const validateBody = createValidator(schema.body);
@@ -124,6 +127,7 @@ function registerRoute(
       assertEffectsConfirmed([], DRY_RUN);
     const params = unwrapInput(validateParams(request.params));
     const query = unwrapInput(validateQuery(request.query));
+    countLookup?.(toClientAddress(request.ip));
     function handleBody(body?: unknown) {
       const idempotency =
         user && key

@@ -1,30 +1,37 @@
+import type { ErrorCode } from '@padel/core/contract/types.ts';
 import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 import type { Context } from '../context.ts';
 import { ApiError } from './ApiError.ts';
 
-/** Counts each account's writes in the current minute. The counts are this process's own. */
-export function createWriteLimiter({ config }: Context) {
-  const limit = config.writesPerAccountPerMinute;
-  const writeCountByUserId = new Map<string, number>();
+/**
+ * Returns a function that counts a caller's requests in the current minute, and throws `errorCode`
+ * past `limit`. The counts are this process's own.
+ */
+export function createRequestCounter(limit: number, errorCode: ErrorCode) {
+  const requestCountByCaller = new Map<string, number>();
   let windowEndMs = 0;
 
-  return {
-    /** Throws if the account has reached its limit. */
-    countWrite: (userId: string) => {
-      // Elapsed time, because the load on the server does not depend on `Clock`.
-      const nowMs = performance.now();
-      if (nowMs >= windowEndMs) {
-        writeCountByUserId.clear();
-        windowEndMs = nowMs + MINUTE_MS;
-      }
+  return (callerKey: string) => {
+    // Elapsed time, because the load on the server does not depend on `Clock`.
+    const nowMs = performance.now();
+    if (nowMs >= windowEndMs) {
+      requestCountByCaller.clear();
+      windowEndMs = nowMs + MINUTE_MS;
+    }
 
-      const writeCount = writeCountByUserId.get(userId) ?? 0;
-      if (writeCount >= limit) {
-        const retryAfterSeconds = Math.ceil((windowEndMs - nowMs) / 1000);
-        throw new ApiError('write_limit_reached', { limit, retryAfterSeconds });
-      }
-      writeCountByUserId.set(userId, writeCount + 1);
-    },
+    const requestCount = requestCountByCaller.get(callerKey) ?? 0;
+    if (requestCount >= limit) {
+      const retryAfterSeconds = Math.ceil((windowEndMs - nowMs) / 1000);
+      throw new ApiError(errorCode, { limit, retryAfterSeconds });
+    }
+    requestCountByCaller.set(callerKey, requestCount + 1);
+  };
+}
+
+/** `countWrite` takes the account's id. */
+export function createWriteLimiter({ config }: Context) {
+  return {
+    countWrite: createRequestCounter(config.writesPerAccountPerMinute, 'write_limit_reached'),
   };
 }
 

@@ -137,3 +137,16 @@ test("limits an account's writes per minute, but not its reads or other accounts
   onTestFinished(() => timeSpy.mockRestore());
   expect((await player.sendRequest('PATCH /me')).status).toBe(200);
 });
+
+test('limits the scoreboard codes that one address can try in a minute', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.stopServer);
+  const { anonymous } = createScenario(server);
+  const statuses = [];
+  for (let attemptIndex = 0; attemptIndex <= 120; attemptIndex += 1) {
+    const params = { code: `code${attemptIndex}` };
+    statuses.push((await anonymous.sendRequest('GET /scoreboard-codes/:code', { params })).status);
+  }
+
+  expect(statuses).toEqual([...Array(120).fill(404), 429]);
+});

@@ -119,6 +119,7 @@ export default {
     photo_resolution_exceeded: 'The photo is too large: the limit is {{maxMegapixels}} megapixels.',
     photo_edge_exceeded:
       'The photo is too wide or too tall: the limit is {{limit}} pixels per side.',
+    lookup_limit_reached: 'Too many attempts. Retry in a minute.',
     write_limit_reached: 'Too many changes at once. Retry in a minute.',
   },
 };

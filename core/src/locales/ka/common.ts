@@ -121,6 +121,7 @@ export default {
     invalid_photo: 'აირჩიეთ JPEG, PNG ან WebP ფოტო.',
     photo_resolution_exceeded: 'ფოტო ძალიან დიდია: ლიმიტია {{maxMegapixels}} მეგაპიქსელი.',
     photo_edge_exceeded: 'ფოტო ძალიან განიერი ან მაღალია: თითო გვერდის ლიმიტია {{limit}} პიქსელი.',
+    lookup_limit_reached: 'ძალიან ბევრი მცდელობაა. სცადეთ ერთ წუთში.',
     write_limit_reached: 'ერთბაშად ძალიან ბევრი ცვლილებაა. სცადეთ ერთ წუთში.',
   },
 } satisfies Translation<typeof english>;

@@ -122,6 +122,7 @@ export default {
     photo_resolution_exceeded: 'Фото слишком большое: максимум {{maxMegapixels}} Мп.',
     photo_edge_exceeded:
       'Фото слишком широкое или высокое: максимум {{limit}} пикс. по каждой стороне.',
+    lookup_limit_reached: 'Слишком много попыток. Повторите через минуту.',
     write_limit_reached: 'Слишком много изменений подряд. Повторите через минуту.',
   },
 } satisfies Translation<typeof english>;

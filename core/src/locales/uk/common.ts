@@ -121,6 +121,7 @@ export default {
     invalid_photo: 'Виберіть фото у форматі JPEG, PNG або WebP.',
     photo_resolution_exceeded: 'Фото завелике: максимум {{maxMegapixels}} Мп.',
     photo_edge_exceeded: 'Фото зашироке або зависоке: максимум {{limit}} пікс. з кожного боку.',
+    lookup_limit_reached: 'Забагато спроб. Повторіть за хвилину.',
     write_limit_reached: 'Забагато змін поспіль. Повторіть за хвилину.',
   },
 } satisfies Translation<typeof english>;
