@@ -24,7 +24,12 @@ function SignedOutScreen({ screen, params }: HostProps) {
   const [isSigningIn, setIsSigningIn] = useState(false);
   if (isSigningIn || getInitData()) return <SignInFlow />;
   if (screen.name === 'Tournament')
-    return <TournamentLinkScreen {...(params as ScreenProps<'Tournament'>)} />;
+    return (
+      <TournamentLinkScreen
+        {...(params as ScreenProps<'Tournament'>)}
+        renderSignIn={(banner) => <SignInFlow banner={banner} />}
+      />
+    );
   if (screen.name !== 'Match') return <SignInFlow />;
   return (
     <MatchLinkScreen {...(params as ScreenProps<'Match'>)} onSignIn={() => setIsSigningIn(true)} />
