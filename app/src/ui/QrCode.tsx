@@ -20,7 +20,7 @@ export function QrCode({ url, label, size }: { url: string; label: string; size:
   const { onCourt, onAccent } = useColors();
   const { moduleCount, pathData } = useMemo(() => buildQrPath(url), [url]);
   return (
-    <View role="img" aria-label={label}>
+    <View accessible role="img" aria-label={label}>
       <Svg width={size} height={size} viewBox={`0 0 ${moduleCount} ${moduleCount}`}>
         <Rect width={moduleCount} height={moduleCount} rx={2} fill={onCourt} />
         <Path d={pathData} fill={onAccent} />

@@ -11,8 +11,13 @@ const KEY_LITERAL = /['`](\w+\.[\w.]*)(\$?)/g;
 /** A refused request loads the deferred sections before its text is read. */
 const REFUSAL_KEY = /^(?:errors|effects)\./;
 
-/** Returns the source of the web app's entry point and of every module that it imports statically. */
-function readStartupSources() {
+const SUFFIXES_BY_PLATFORM = {
+  web: ['.web.tsx', '.web.ts', '.tsx', '.ts', ''],
+  native: ['.tsx', '.ts', ''],
+};
+
+/** Returns the source of the app's entry point and of every module that it imports statically. */
+function readStartupSources(platform) {
   const paths = new Set([join(PROJECT_DIRECTORY, 'app/index.ts')]);
   const sources = [];
   for (const path of paths) {
@@ -24,7 +29,7 @@ function readStartupSources() {
           ? join(dirname(path), `.${rest}`)
           : join(PROJECT_DIRECTORY, 'core/src', rest);
       paths.add(
-        ['.web.tsx', '.web.ts', '.tsx', '.ts', '']
+        SUFFIXES_BY_PLATFORM[platform]
           .map((suffix) => stem + suffix)
           .find((candidate) => existsSync(candidate)),
       );
@@ -33,19 +38,24 @@ function readStartupSources() {
   return sources;
 }
 
-test('has every text that the startup bundle names in the startup sections', () => {
-  const literals = readStartupSources().flatMap((source) => [...source.matchAll(KEY_LITERAL)]);
-  const isNamed = (key) =>
-    literals.some(([, name, placeholder]) =>
-      placeholder
-        ? key.startsWith(name) && !REFUSAL_KEY.test(key)
-        : key.replace(/_(?:one|other)$/, '') === name,
-    );
+test.each(['web', 'native'])(
+  'has every text that the %s startup code names in the startup sections',
+  (platform) => {
+    const literals = readStartupSources(platform).flatMap((source) => [
+      ...source.matchAll(KEY_LITERAL),
+    ]);
+    const isNamed = (key) =>
+      literals.some(([, name, placeholder]) =>
+        placeholder
+          ? key.startsWith(name) && !REFUSAL_KEY.test(key)
+          : key.replace(/_(?:one|other)$/, '') === name,
+      );
 
-  expect(isNamed('courts.title')).toBe(true);
-  expect(
-    flattenCatalog(deferredSections)
-      .map(([key]) => key)
-      .filter(isNamed),
-  ).toEqual([]);
-});
+    expect(isNamed('courts.title')).toBe(true);
+    expect(
+      flattenCatalog(deferredSections)
+        .map(([key]) => key)
+        .filter(isNamed),
+    ).toEqual([]);
+  },
+);
