@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { createApiClient } from '../../../server/test/support/apiClient.ts';
 import { callDevRoute, pressControl, renderApp } from '../support/renderApp';
+import { createAccount, createPrivateMatch } from '../support/serverData';
 
 // Both platforms share one server, so each scores another of the demo player's two played matches.
 const { matchType, expectedOutcome } = Platform.select({
@@ -16,6 +17,26 @@ test('takes a seat in a match from the list', async () => {
   await pressControl('button', /Tomorrow, 14:00/);
   await pressControl('button', 'Take seat');
   expect(await screen.findByRole('button', { name: 'Leave my seat' })).toBeOnTheScreen();
+});
+
+test('offers the match to a Telegram chat, and invites a co-player', async () => {
+  const organiser = await createAccount('admin');
+  const { items: clubs } = await organiser.callApi('GET /clubs');
+  const matchId = await createPrivateMatch(organiser, {
+    clubId: clubs.find(({ name }) => name === 'Blue Ridge Padel').id,
+    startsAt: `${Platform.select({ ios: '2027-03-11', android: '2027-03-12' })}T09:00:00+04:00`,
+  });
+  const { items: coPlayers } = await organiser.callApi('GET /me/co-players');
+  // The next test reads the demo player's matches.
+  const { displayName } = coPlayers.find((player) => !player.displayName.startsWith('Nino'));
+  await renderApp(`/matches/${matchId}`, organiser.session);
+  await pressControl('button', 'Invite');
+  await pressControl('button', 'Share to Telegram');
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringMatching(/^https:\/\/t\.me\//));
+
+  await pressControl('checkbox', new RegExp(displayName));
+  await pressControl('button', 'Invite 1 player');
+  expect(await screen.findByText(`${displayName} is invited`)).toBeOnTheScreen();
 });
 
 test("submits a score and shows the opponent's confirmation", async () => {

@@ -1,7 +1,10 @@
+import nativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal, Platform, Text } from 'react-native';
+import { Modal, Platform, ScrollView, Text } from 'react-native';
+import { useScrollToError } from '../../src/state/formErrors';
 import { showToast } from '../../src/state/overlays';
+import { Button } from '../../src/ui/Button';
 import { LoadBoundary } from '../../src/ui/feedback/LoadBoundary';
 import { SwitchRow } from '../../src/ui/fields/SwitchRow';
 import { TextField } from '../../src/ui/fields/TextField';
@@ -11,7 +14,7 @@ import { PaletteContext } from '../../src/ui/theme';
 import { device } from '../support/fakeNotifications';
 import { pressBack } from '../support/pressBack';
 import { fillField, pressControl, renderApp } from '../support/renderApp';
-import { createAccount } from '../support/serverData';
+import { createAccount, createSharedBooking } from '../support/serverData';
 
 // The real `TextInput`, because its commands to the native field are under test.
 jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
@@ -30,6 +33,7 @@ const { Commands: switchCommands } = jest.requireActual(
 
 const renderNativeModal = jest.spyOn(Modal.prototype, 'render');
 afterEach(() => expect(renderNativeModal).not.toHaveBeenCalled());
+afterEach(() => void jest.useRealTimers());
 
 /** Asserts the open overlays, lowest first, and that a screen reader reaches only the last. */
 async function expectOverlays(expectedLabels) {
@@ -84,6 +88,24 @@ test('replaces one sheet with another', async () => {
   await expectOverlays(['Delete account']);
   await pressControl('button', 'Close');
   await expectOverlays([]);
+});
+
+test('confirms a dry run over the sheet that started it, and then closes both', async () => {
+  const date = Platform.select({ ios: '2027-03-11', android: '2027-03-12' });
+  const { booker, friend, matchId } = await createSharedBooking(date);
+  const { displayName } = friend.session.user;
+  await renderApp(`/matches/${matchId}`, booker.session);
+  await pressControl('button', new RegExp(displayName));
+  await pressControl('button', 'Remove from the match');
+  await expectOverlays([displayName, `Remove ${displayName}?`]);
+  await pressControl('button', 'Go back');
+  await expectOverlays([displayName]);
+
+  await pressControl('button', 'Remove from the match');
+  await pressControl('button', 'Remove');
+  await expectOverlays([]);
+  const { seats } = await booker.callApi('GET /matches/:matchId', { params: { matchId } });
+  expect(seats).toMatchObject([{ userId: booker.session.user.id }]);
 });
 
 test('closes a sheet when a tapped push opens another screen', async () => {
@@ -170,6 +192,43 @@ test("reverts a sheet's native switch only if its owner refuses the change", asy
   expect(setNativeValue).not.toHaveBeenCalled();
   await toggleSwitch(false);
   expect(setNativeValue.mock.calls.map(([, value]) => value)).toEqual([true]);
+});
+
+function RefusedSheet() {
+  const [error, setError] = useState();
+  useScrollToError(error);
+  return (
+    <Sheet title="Sheet" onClose={() => {}}>
+      <TextField label="Name" value="" onChange={() => {}} error={error} />
+      <Button label="Save" onPress={() => setError('Required')} />
+    </Sheet>
+  );
+}
+
+test("scrolls to a sheet's invalid field, which the host renders after its owner", async () => {
+  nativeMethods.measureLayout.mockImplementationOnce((_ancestor, callback) => callback(0, 500));
+  await render(<RefusedSheet />, { wrapper: OverlayHost });
+  await pressControl('button', 'Save');
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 484 }));
+});
+
+function SheetOpener() {
+  const [isOpen, setIsOpen] = useState(false);
+  return isOpen ? <DigitSheet /> : <Button label="Open" onPress={() => setIsOpen(true)} />;
+}
+
+// The last sibling receives a touch, unless the renderer flattens it or it has `pointerEvents`.
+test('shields the position of a press above the sheet that it opened, for 400 ms', async () => {
+  await render(<SheetOpener />, { wrapper: OverlayHost });
+  jest.useFakeTimers();
+  await fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX: 100, pageY: 200 } });
+
+  const shield = screen.getByLabelText('Sheet').children[0].children.at(-1);
+  expect(shield).toHaveStyle({ position: 'absolute', left: 72, top: 172, width: 56, height: 56 });
+  expect(shield).toHaveProp('collapsable', false);
+  expect(shield).not.toHaveStyle({ pointerEvents: 'none' });
+  await act(() => jest.advanceTimersByTime(400));
+  expect(shield).not.toBeOnTheScreen();
 });
 
 test('draws a sheet on the default background inside another palette', async () => {

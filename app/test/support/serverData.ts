@@ -18,3 +18,31 @@ export async function findFreeSlot({ callApi }, date) {
   const [{ startsAt, priceTetri }] = courts[0].slots;
   return { courtId: courts[0].id, startsAt, durationMinutes: 60, expectedPriceTetri: priceTetri };
 }
+
+/** Resolves to the match's id. */
+export async function createPrivateMatch({ callApi }, venue) {
+  const body = {
+    ...venue,
+    sport: 'padel',
+    matchType: 'friendly',
+    visibility: 'private',
+    minRatingMilli: 1000,
+    maxRatingMilli: 7000,
+    isVerifiedOnly: false,
+  };
+  return (await callApi('POST /matches', { body })).id;
+}
+
+/** Creates a new player's unpaid booking on `date`, with a private match in which Otar has a seat. */
+export async function createSharedBooking(date) {
+  const [booker, friend] = [await createAccount(), await createAccount()];
+  friend.session.user = await friend.callApi('PATCH /me', { body: { displayName: 'Otar' } });
+  const {
+    id: bookingId,
+    club,
+    startsAt,
+  } = await booker.bookCourt(await findFreeSlot(booker, date));
+  const matchId = await createPrivateMatch(booker, { clubId: club.id, bookingId, startsAt });
+  await friend.callApi('POST /matches/:matchId/players', { params: { matchId } });
+  return { booker, friend, bookingId, matchId };
+}
