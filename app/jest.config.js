@@ -20,8 +20,6 @@ module.exports = {
   globalTeardown: '<rootDir>/test/support/stopServer.js',
   testTimeout: 300_000,
   maxWorkers: 2,
-  // SWR's deduplication timers outlive the unmounted app.
-  forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/*/*.test.tsx'],

@@ -8,10 +8,15 @@ import { assignLongNames } from './longNames.ts';
 
 export const CASE_FILE_NAMES = globSync('*.cases.ts', { cwd: import.meta.dirname }).toSorted();
 
-/** Seeds the empty database of `server`, and returns the cases of `fileName` with `role` resolved to `user`. */
+/** Seeds the empty database of `server`, and returns the cases of `fileName`. */
 export async function createCases(fileName, { server, scenario, hasLongNames = false }) {
   const demo = await seedDemoData(server.context);
   if (hasLongNames) await assignLongNames(server.context.db, demo);
+  return loadCases(fileName, { demo, scenario, server });
+}
+
+/** Adds the data of `fileName` to a seeded `server`, and returns its cases with `role` resolved to `user`. */
+export async function loadCases(fileName, { demo, scenario, server }) {
   const { default: listCases } = await import(`./${fileName}`);
   const cases = await listCases({ demo, scenario, server });
   return Promise.all(

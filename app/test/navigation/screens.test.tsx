@@ -4,34 +4,40 @@ import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { mutate } from 'swr';
+import { ADMIN_CONSOLE_SECTIONS } from '../../src/navigation/consoles/AdminScreen';
+import { CLUB_CONSOLE_SECTIONS } from '../../src/navigation/consoles/ClubConsoleScreen';
+import { COACH_CONSOLE_SECTIONS } from '../../src/navigation/consoles/CoachConsoleScreen';
+import { screenComponents } from '../../src/navigation/screenComponents';
 import { i18n } from '../../src/state/language';
 import { forkServer } from '../support/forkServer';
+import { renderApp } from '../support/renderApp';
 
 /** Responses of the real server arrive outside `act`. */
 const ACT_WARNING = /act\(\.\.\.\)/;
 
 const AUDIT_SERVER_PATH = require.resolve('../../../e2e/screenAudit/auditServerProcess.ts');
 
-let server;
-let components;
+// Each case file has a server of its own.
+jest.mock('../../src/platform/serverOrigin', () => ({
+  get SERVER_ORIGIN() {
+    return process.env.EXPO_PUBLIC_SERVER_URL;
+  },
+}));
 
-// The screen cases replace the data, so this test has its own server. The app reads that origin when it is imported.
+let server;
+const components = spyOnComponents();
+
 beforeAll(async () => {
   server = await forkServer(AUDIT_SERVER_PATH);
-  process.env.EXPO_PUBLIC_SERVER_URL = server.origin;
-  components = await spyOnComponents();
 });
 afterAll(() => server.stopServer());
 
 /** Returns the name of every registered screen and console section, with a spy on its component. */
-async function spyOnComponents() {
-  const { screenComponents } = await import('../../src/navigation/screenComponents');
+function spyOnComponents() {
   const sectionsByConsole = {
-    Admin: (await import('../../src/navigation/consoles/AdminScreen')).ADMIN_CONSOLE_SECTIONS,
-    ClubConsole: (await import('../../src/navigation/consoles/ClubConsoleScreen'))
-      .CLUB_CONSOLE_SECTIONS,
-    CoachConsole: (await import('../../src/navigation/consoles/CoachConsoleScreen'))
-      .COACH_CONSOLE_SECTIONS,
+    Admin: ADMIN_CONSOLE_SECTIONS,
+    ClubConsole: CLUB_CONSOLE_SECTIONS,
+    CoachConsole: COACH_CONSOLE_SECTIONS,
   };
   const screenSpies = Object.keys(screenComponents).map((name) => ({
     name,
@@ -69,10 +75,10 @@ function waitForContent(caseName) {
 }
 
 async function mountCases(fileName) {
-  const { renderApp } = await import('../support/renderApp');
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const problems = [];
-  const cases = await server.sendMessage(fileName);
+  const { origin, cases } = await server.sendMessage(fileName);
+  process.env.EXPO_PUBLIC_SERVER_URL = origin;
   await clearResponseCaches();
   for (const { name, path, session } of deduplicateCases(cases)) {
     await renderApp(path, session);

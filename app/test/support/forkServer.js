@@ -1,7 +1,7 @@
 const { fork } = require('node:child_process');
 const events = require('node:events');
 
-/** Runs the server entry point `modulePath`, whose first message is its origin. */
+/** Runs the server entry point `modulePath`, which sends `readyMessage` once it has started. */
 exports.forkServer = async function forkServer(modulePath) {
   const serverProcess = fork(modulePath, { execArgv: [] });
   const exit = events.once(serverProcess, 'exit');
@@ -17,7 +17,7 @@ exports.forkServer = async function forkServer(modulePath) {
   }
 
   return {
-    origin: await receiveMessage(),
+    readyMessage: await receiveMessage(),
     /** Resolves to the server's reply. */
     sendMessage: (message) => {
       serverProcess.send(message);

@@ -13,4 +13,4 @@ await seedDemoData(server.context);
 process.once('disconnect', () => void server.stopServer());
 // The only message is `getDatabaseUrl`.
 process.on('message', () => process.send(server.context.config.databaseUrl));
-process.send(server.origin);
+process.send({ origin: server.origin });
