@@ -157,7 +157,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'lessons.classesMoved': EDIT,
   'lessons.classJoined': STUDENT_ACTION,
   'lessons.classLeft': STUDENT_ACTION,
-  'lessons.classMoved': { ...EDIT, supersedes: ['lessons.classCourtChanged'] },
+  'lessons.classMoved': { ...SLOT_EDIT, supersedes: ['lessons.classCourtChanged'] },
   'lessons.classPaymentReceived': ESSENTIAL,
   'lessons.classSpotAvailable': { ...REPEATABLE_NOTICE, isRateLimited: true },
   'lessons.confirmed': ESSENTIAL,
