@@ -1,5 +1,5 @@
 import type { EffectPreview } from '@padel/core/contract/effects.ts';
-import { DRY_RUN } from '@padel/core/contract/route.ts';
+import { DRY_RUN, NO_EFFECTS } from '@padel/core/contract/route.ts';
 import type { RouteInput, RouteKey } from '@padel/core/contract/types.ts';
 import { isOverlapWarning } from '@padel/core/domain/overlaps.ts';
 import { useId } from 'react';
@@ -38,7 +38,7 @@ function createDefaultDialog(effects: EffectPreview['effects']): Confirmation {
 export async function sendWithConsent<Response>(
   sendWrite: (confirmedEffects: string) => Promise<Response>,
   signal: AbortSignal,
-  consent: Consent = { effects: [], digest: 'none' },
+  consent: Consent = { effects: [], digest: NO_EFFECTS },
 ): Promise<{ response: Response } | undefined> {
   const isPreview = 'digest' in consent;
   let confirmedEffects = isPreview ? consent.digest : DRY_RUN;

@@ -17,6 +17,7 @@ export const SERVER_TIME_HEADER = 'server-time';
  */
 export const CONFIRMED_EFFECTS_HEADER = 'confirmed-effects';
 export const DRY_RUN = 'dry-run';
+export const NO_EFFECTS = 'none';
 
 /** A write's response carries a random id in this header. Its live messages repeat the id. */
 export const WRITE_ID_HEADER = 'write-id';
