@@ -10,9 +10,6 @@ alter table customers
   add foreign key (user_id) references users;
 create unique index customers_unique_phone on customers (phone, owner_id) where phone is not null;
 create unique index on customers (user_id, owner_id) where user_id is not null;
-create index on customers (owner_id, name, id);
-create index on customers using gin (name gin_trgm_ops, phone gin_trgm_ops)
-  with (gin_pending_list_limit = 256);
 
 alter table club_bans drop column user_id, add primary key (club_id, phone_hash);
 

@@ -6,8 +6,6 @@ alter table customers
   add column has_open_order boolean not null default false;
 alter table customers add column is_listed boolean not null generated always as (
   phone is not null or credit_tetri > 0 or has_open_order or order_count > 1 and name is not null) stored;
-create index customers_by_last_visit
-  on customers (owner_id, is_listed desc, last_visit_at desc nulls last, name, id) include (search_key);
 
 -- It has no foreign key, so that a write to an order takes no lock on its customer.
 create table customer_refreshes (

@@ -24,8 +24,9 @@ cross join lateral (
 where matches.status = 'scored'
 group by 1, 2, 3, 4;
 
+-- The ids come from a column that references users, so they need no validation.
 alter table player_records
   add primary key (user_id, sport, other_user_id, is_same_team),
-  add foreign key (user_id) references users,
-  add foreign key (other_user_id) references users;
+  add foreign key (user_id) references users not valid,
+  add foreign key (other_user_id) references users not valid;
 create index on player_records (user_id, sport, win_count desc, match_count, other_user_id) where is_same_team;

@@ -17,23 +17,32 @@ begin
   search_key := regexp_replace(regexp_replace(search_key, '(?<=[gpt])h', '', 'g'), '(?<![ksz])h', 'g', 'g');
   -- Yelena and Elena, Georgiy and Giorgi.
   search_key := replace(regexp_replace(search_key, '\mie', 'e', 'g'), 'ge', 'gi');
-  return regexp_replace(search_key, '([a-z ])\1+', '\1', 'g');
+  -- Anna and Ana. A back reference would be ten times as slow as this list of the remaining letters.
+  return regexp_replace(search_key, 'a(?=a)|b(?=b)|d(?=d)|e(?=e)|g(?=g)|h(?=h)|i(?=i)|k(?=k)|l(?=l)|m(?=m)'
+    '|n(?=n)|o(?=o)|p(?=p)|r(?=r)|s(?=s)|t(?=t)|u(?=u)|v(?=v)|z(?=z)| (?= )', '', 'g');
 end $$;
 
 -- Hashes each trigram with the owner, so that a search reads no other owner's index entries, as it
 -- would with pg_trgm. The owner's own token serves a search that has no trigram.
 create function build_search_tokens(owner_id uuid, search_keys text[]) returns integer[]
 language plpgsql immutable strict parallel safe as $$
+declare
+  owner_text text := owner_id::text;
+  tokens integer[] := array[hashtext(owner_text)];
+  search_key text;
 begin
-  return hashtext(owner_id::text) || array(
-    select hashtext(owner_id::text || substr(search_key, start_index, 3))
-    from unnest(search_keys) as search_key, generate_series(1, length(search_key) - 2) as start_index);
+  foreach search_key in array search_keys loop
+    for start_index in 1..length(search_key) - 2 loop
+      tokens := tokens || hashtext(owner_text || substr(search_key, start_index, 3));
+    end loop;
+  end loop;
+  return tokens;
 end $$;
-
-drop index customers_name_phone_idx, customers_owner_id_name_id_idx;
 
 -- An erased record is found by its reference.
 alter table customers add column search_key text not null generated always as (
   build_search_key(' ' || coalesce(name, left(id::text, 8)) || ' ') || coalesce(phone, '')) stored;
 create index customers_search on customers using gin (build_search_tokens(owner_id, array[search_key]))
   with (gin_pending_list_limit = 64);
+create index customers_by_last_visit
+  on customers (owner_id, is_listed desc, last_visit_at desc nulls last, name, id) include (search_key);
