@@ -73,6 +73,8 @@ export type Transaction = Readonly<{
   ) => Promise<void>;
   /** Before the commit, `handler` runs once with all the items that were deferred to it. */
   deferItem: <Item>(handler: DeferredHandler<Item>, item: Item) => void;
+  /** The users whom this transaction has locked, and found neither suspended nor deleted. */
+  lockedActorIds: Set<string>;
   /** False if nobody will see the effects, so that a query that only serves one can be skipped. */
   showsEffects: boolean;
   /** Adds a line to the confirmation that the caller sees before this transaction may commit. */

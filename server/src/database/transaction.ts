@@ -19,6 +19,7 @@ async function attemptTransaction<Result>(
       db,
       now: context.clock.getTime(),
       orderHandlers: context.orderHandlers,
+      lockedActorIds: new Set(),
       emitEvent: async (name, event) => {
         for (const handlers of context.eventHandlers) await handlers[name]?.(transaction, event);
       },

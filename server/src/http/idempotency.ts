@@ -1,4 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Context, Transaction } from '../context.ts';
 import { type ParameterBinder, prepareQuery } from '../database/prepareQuery.ts';
 import { runTransaction } from '../database/transaction.ts';
@@ -27,26 +28,30 @@ type NewRecord = IdempotentRequest & { requestHash: string; resourceId: string; 
 
 const insertRecord = prepareQuery((db, bindParameter: ParameterBinder<NewRecord>) =>
   db
-    .insertInto('idempotencyRecords')
-    .values({
-      // The user's lock comes first: the foreign key's weaker lock would deadlock with a deletion.
-      userId: db
+    // The user's lock comes first: the foreign key's weaker lock would deadlock with a deletion.
+    .with('actor', (builder) =>
+      builder
         .selectFrom('users')
-        .select('id')
+        .select(['id', sql<boolean>`suspended_at is null and deleted_at is null`.as('isActive')])
         .where('id', '=', bindParameter('userId'))
         .forNoKeyUpdate(),
+    )
+    .insertInto('idempotencyRecords')
+    .values({
+      userId: (eb) => eb.selectFrom('actor').select('id'),
       routeKey: bindParameter('routeKey'),
       key: bindParameter('key'),
       requestHash: bindParameter('requestHash'),
       resourceId: bindParameter('resourceId'),
       createdAt: bindParameter('now'),
     })
-    .onConflict((conflict) => conflict.doNothing()),
+    .onConflict((conflict) => conflict.doNothing())
+    .returning((eb) => eb.selectFrom('actor').select('isActive').as('isActive')),
 );
 
 /** Returns the resource id stored under the request's key: `resourceId` if the key is new. */
 async function claimKey(
-  { db, now }: Transaction,
+  { db, now, lockedActorIds }: Transaction,
   request: IdempotentRequest,
   resourceId: string,
 ): Promise<string> {
@@ -58,8 +63,9 @@ async function claimKey(
     );
   const requestHash = hashRequest(request);
   // A concurrent request with the same key blocks here until the first commits or rolls back.
-  const { numAffectedRows } = await insertRecord(db, { ...request, requestHash, resourceId, now });
-  if (numAffectedRows) return resourceId;
+  const [claim] = (await insertRecord(db, { ...request, requestHash, resourceId, now })).rows;
+  if (claim?.isActive) lockedActorIds.add(userId);
+  if (claim) return resourceId;
 
   const record = await db
     .selectFrom('idempotencyRecords')

@@ -22,6 +22,7 @@ export async function lockUser({ db }: Transaction, userId: string) {
  * whose account was suspended or deleted after its session check.
  */
 export async function lockActingUser(transaction: Transaction, userId: string): Promise<void> {
+  if (transaction.lockedActorIds.has(userId)) return;
   const { suspendedAt, deletedAt } = await lockUser(transaction, userId);
   if (deletedAt) throw new ApiError('unauthenticated', { isAccountDeleted: true });
   if (suspendedAt) throw new ApiError('account_suspended');
