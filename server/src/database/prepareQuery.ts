@@ -54,3 +54,22 @@ export function prepareQuery<Params, Row>(
     return db.executeQuery({ ...query, parameters });
   };
 }
+
+/** Like `prepareQuery`, with a statement for each distinct `variant`, which must have few possible values. */
+export function prepareQueryVariants<Params, Variant, Row>(
+  buildQuery: (
+    db: Database,
+    bindParameter: ParameterBinder<Params>,
+    variant: Variant,
+  ) => Compilable<Row>,
+): (db: Database, params: Params, variant: Variant) => Promise<QueryResult<Row>> {
+  const queryByKey = new Map<string, ReturnType<typeof prepareQuery<Params, Row>>>();
+  return (db, params, variant) => {
+    const key = JSON.stringify(variant);
+    const runQuery =
+      queryByKey.get(key) ??
+      prepareQuery<Params, Row>((...operands) => buildQuery(...operands, variant));
+    queryByKey.set(key, runQuery);
+    return runQuery(db, params);
+  };
+}

@@ -26,7 +26,9 @@ create index on orders (customer_id, ends_at);
 create index on orders (booker_id, ends_at) where booker_id is not null;
 create index on orders (coach_id, starts_at) where coach_id is not null;
 create index on orders (hold_expires_at) where hold_expires_at is not null;
-create index orders_due on orders (club_id, starts_at) where due_tetri > 0;
+create index orders_due on orders
+  (club_id, starts_at, (case status when 'cancelled' then '-infinity' when 'confirmed' then ends_at end))
+  where due_tetri > 0;
 create index orders_overpaid on orders (club_id, starts_at) where due_tetri < 0;
 create unique index orders_one_hold_per_user on orders (booker_id) where status = 'held';
 

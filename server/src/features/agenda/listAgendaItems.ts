@@ -1,6 +1,7 @@
 import type { AgendaItem } from '@padel/core/contract/agenda.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { hideFromPlanner } from '../../database/expressions.ts';
 import { isMatchCancelled } from '../../database/matchExpressions.ts';
 import { fetchPage, type Page, type RowRange } from '../../database/pagination.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
@@ -43,19 +44,24 @@ function selectHistoryBound(
     order by match_seats.starts_at desc offset ${rowCount} limit 1), '-infinity')`;
 }
 
-/** `buildClauses` restricts the commitments. No page needs more than the first `rowCount` of a source. */
+/**
+ * `buildClauses` restricts the commitments. No page needs more than the first `rowCount` of a source.
+ * The table `history` is evaluated once for all sources, and only if the clauses read it.
+ */
 function prepareItemQuery(
   order: RawBuilder<unknown>,
   buildClauses: (scope: ScheduleScope, rowCount: RawBuilder<number>) => RawBuilder<unknown>,
 ) {
   return prepareQuery((db, bindParameter: ParameterBinder<ScheduleParams & RowRange>) => {
     const scope = bindScheduleScope(bindParameter);
-    const limit = sql`(select ${bindParameter('limit')}::integer)`;
-    const offset = sql`(select ${bindParameter('offset')}::integer)`;
-    const commitments = selectCommitments(scope, buildClauses(scope, sql`${offset} + ${limit}`));
+    const limit = hideFromPlanner(bindParameter('limit'), 'integer');
+    const offset = hideFromPlanner(bindParameter('offset'), 'integer');
+    const rowCount = sql<number>`${offset} + ${limit}`;
+    const commitments = selectCommitments(scope, buildClauses(scope, rowCount));
     const items = sql<CommitmentRow>`(
       select * from ${commitments} as commitments order by ${order} limit ${limit} offset ${offset})`;
     return db
+      .with('history', () => sql`(select ${selectHistoryBound(scope, rowCount)} as bound)`)
       .selectFrom(items.as('items'))
       .selectAll()
       .select([
@@ -75,7 +81,7 @@ const ITEM_QUERIES = {
   past: prepareItemQuery(
     NEWEST_FIRST,
     (scope, rowCount) =>
-      sql`where indexed_at >= ${selectHistoryBound(scope, rowCount)} and ${IS_OVER} and ${isItem(scope)}
+      sql`where indexed_at >= (select bound from history) and ${IS_OVER} and ${isItem(scope)}
         order by ${NEWEST_FIRST} limit ${rowCount}`,
   ),
 };

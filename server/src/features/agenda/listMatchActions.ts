@@ -16,9 +16,10 @@ import { listAvailableSeatIndexes, listFreeSeatIndexes } from '@padel/core/domai
 import { findPartnerSeat, listTeamAIds } from '@padel/core/domain/matchTeams.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { sql, type SqlBool } from 'kysely';
+import { hideFromPlanner } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
-import { bindScheduleScope, type ScheduleParams } from '../commitments/selectCommitments.ts';
+import type { ScheduleParams } from '../commitments/selectCommitments.ts';
 import { selectInviter } from '../invitations/selectInviter.ts';
 import { UNSCORED_LISTING_MINUTES } from '../matches/listMatches.ts';
 import { OCCUPANTS } from '../matches/occupants.ts';
@@ -34,14 +35,16 @@ const RESULT = sql<(MatchScore & { reportedBy: string; reporter: UserSummary }) 
 
 const selectCandidateMatches = prepareQuery(
   (db, bindParameter: ParameterBinder<ScheduleParams>) => {
-    const { userId, now } = bindScheduleScope(bindParameter);
+    const userId = bindParameter('userId');
+    const now = hideFromPlanner(bindParameter('now'), 'timestamptz');
     const subtractMinutes = (minutes: number) =>
       sql`${now} - make_interval(mins => ${sql.lit(minutes)})`;
+    // "is true" keeps the planner from `match_seats_no_overlap`, which holds every unscored match.
     const matchIds = sql`array(
     select id from invitations join matches on id = subject_id
       where user_id = ${userId} and ends_at > ${subtractMinutes(LATE_SEATING_MINUTES)}
     union all select match_id from match_seats where user_id = ${userId} and is_result_pending
-    union all select match_id from match_seats where user_id = ${userId} and match_status = 'full'
+    union all select match_id from match_seats where user_id = ${userId} and (match_status = 'full') is true
       and starts_at between ${subtractMinutes(UNSCORED_LISTING_MINUTES)} and ${now}
       and (starts_at > ${subtractMinutes(FRIENDLY_SCORE_PROMPT_MINUTES)}
         or (select match_type from matches where id = match_id) = 'competitive'))`;

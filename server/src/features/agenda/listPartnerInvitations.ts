@@ -1,14 +1,16 @@
 import type { PendingInvitation } from '@padel/core/contract/agenda.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql, type SqlBool } from 'kysely';
+import { hideFromPlanner } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
-import { bindScheduleScope, type ScheduleParams } from '../commitments/selectCommitments.ts';
+import type { ScheduleParams } from '../commitments/selectCommitments.ts';
 import { selectInviter } from '../invitations/selectInviter.ts';
 
 const selectPartnerInvitations = prepareQuery(
   (db, bindParameter: ParameterBinder<ScheduleParams>) => {
-    const { userId, now } = bindScheduleScope(bindParameter);
+    const userId = bindParameter('userId');
+    const now = hideFromPlanner(bindParameter('now'), 'timestamptz');
     return db
       .selectFrom('invitations')
       .innerJoin('tournaments', 'tournaments.id', 'subjectId')

@@ -3,7 +3,7 @@ import type { ReservingOrderKind } from '@padel/core/domain/orders.ts';
 import type { NotificationCategory } from '@padel/core/enums.ts';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { isAnyOf } from '../../database/expressions.ts';
+import { isAnyId } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { getPushTokensByUserId } from '../notifications/pushTokens.ts';
 
@@ -70,7 +70,7 @@ export async function filterUnreachable(
   const users = await context.db
     .selectFrom('users')
     .select(['id', 'telegramId', 'mutedCategories'])
-    .where(isAnyOf('id', userIds))
+    .where(isAnyId('id', userIds))
     .execute();
   const userById = new Map(users.map((user) => [user.id, user]));
   return participants.filter((participant) => {

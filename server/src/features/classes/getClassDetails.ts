@@ -6,6 +6,8 @@ import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { hideFromPlanner } from '../../database/expressions.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
 import { hasSeatSubscription } from '../invitations/seatSubscriptions.ts';
@@ -14,31 +16,46 @@ import { hasOrderId } from '../orders/orderRows.ts';
 import { selectStudents } from './classRows.ts';
 import { isScheduledAfter, selectClassSummaries, toClassSummary } from './listClasses.ts';
 
+type ViewerParams = { userId: string; now: Date };
+
+const selectDetails = prepareQuery(
+  (db, bindParameter: ParameterBinder<ViewerParams & { classId: string }>) => {
+    const now = hideFromPlanner(bindParameter('now'), 'timestamptz');
+    return selectClassSummaries(db, bindParameter('userId'), now)
+      .select(['seriesId', 'courtId', 'minStudents', 'minimumCheckAt', 'ignoresMinimum'])
+      .select(selectStudents({ hasTypedNames: false }).as('students'))
+      .select(
+        hasSeatSubscription(sql.ref('classes.id'), bindParameter('userId')).as(
+          'hasSeatSubscription',
+        ),
+      )
+      .where(hasOrderId(bindParameter('classId')));
+  },
+);
+
+const selectWeeks = prepareQuery(
+  (db, bindParameter: ParameterBinder<ViewerParams & { seriesId: string }>) => {
+    const now = hideFromPlanner(bindParameter('now'), 'timestamptz');
+    return selectClassSummaries(db, bindParameter('userId'), now)
+      .where('seriesId', '=', bindParameter('seriesId'))
+      .where(isScheduledAfter(now, now))
+      .orderBy('startsAt');
+  },
+);
+
 export async function getClassDetails(
   { db, clock }: Context,
   userId: string,
   classId: string,
 ): Promise<ClassDetails> {
   const now = clock.getTime();
-  const summaries = selectClassSummaries(db, userId, now);
-  const rows = await summaries
-    .select(['seriesId', 'courtId', 'minStudents', 'minimumCheckAt', 'ignoresMinimum'])
-    .select(selectStudents({ hasTypedNames: false }).as('students'))
-    .select(hasSeatSubscription(sql.ref('classes.id'), userId).as('hasSeatSubscription'))
-    .where(hasOrderId(classId))
-    .execute();
+  const { rows } = await selectDetails(db, { userId, now, classId });
   const [row] = await attachClubs(db, rows);
   if (!row) throw createNotFoundError('classId');
 
   const { club, seriesId, courtId, minimumCheckAt } = row;
   const formatInstant = (instant: Date) => formatTimestamp(instant, club.timeZone);
-  const weeks = seriesId
-    ? await summaries
-        .where('seriesId', '=', seriesId)
-        .where(isScheduledAfter(now, now))
-        .orderBy('startsAt')
-        .execute()
-    : [];
+  const weeks = seriesId ? (await selectWeeks(db, { userId, now, seriesId })).rows : [];
   const kind = 'enrollment';
   const standing = await getBookerStanding({ db, now }, club, { kind, userId });
   return {

@@ -6,6 +6,7 @@ import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { type Expression, type InferResult, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
+import { hideFromPlanner } from '../../database/expressions.ts';
 import { fetchPage, type Page, type RowRange, selectPage } from '../../database/pagination.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
@@ -81,19 +82,25 @@ type ListParams = RowRange &
 /** A coach's classes have their own statement, because they have their own index. */
 function prepareListQuery({ isByCoach }: { isByCoach: boolean }) {
   return prepareQuery((db, bindParameter: ParameterBinder<ListParams>) => {
-    const matchesFilter = (column: string, name: keyof ListParams) =>
-      sql<SqlBool>`(${sql.ref(column)} = ${bindParameter(name)}) is not false`;
-    return selectClassSummaries(db, bindParameter('viewerId'), bindParameter('now'))
-      .where(isScheduledAfter(bindParameter('startsAfter'), bindParameter('now')))
-      .where(sql<SqlBool>`starts_at <= ${bindParameter('startsUntil')} and clubs.status = 'active'`)
+    const matchesFilter = (column: string, name: 'cityId' | 'clubId' | 'sport') =>
+      sql<SqlBool>`(${sql.ref(column)} = ${hideFromPlanner(bindParameter(name), name === 'sport' ? 'text' : 'uuid')}) is not false`;
+    const bindInstant = (name: 'now' | 'startsAfter' | 'startsUntil') =>
+      hideFromPlanner(bindParameter(name), 'timestamptz').$castTo<Date>();
+    return selectClassSummaries(
+      db,
+      hideFromPlanner(bindParameter('viewerId'), 'uuid'),
+      bindInstant('now'),
+    )
+      .where(isScheduledAfter(bindInstant('startsAfter'), bindInstant('now')))
+      .where(sql<SqlBool>`starts_at <= ${bindInstant('startsUntil')} and clubs.status = 'active'`)
       .where(matchesFilter('clubs.cityId', 'cityId'))
       .where(matchesFilter('clubId', 'clubId'))
       .where(matchesFilter('sport', 'sport'))
       .$if(isByCoach, (query) => query.where('coachId', '=', bindParameter('coachId')))
       .orderBy('startsAt')
       .orderBy('orders.id')
-      .limit(bindParameter('limit'))
-      .offset(bindParameter('offset'));
+      .limit(hideFromPlanner(bindParameter('limit'), 'integer'))
+      .offset(hideFromPlanner(bindParameter('offset'), 'integer'));
   });
 }
 

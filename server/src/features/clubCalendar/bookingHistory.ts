@@ -4,7 +4,9 @@ import { HISTORY_ACTIONS, type HistoryAction } from '@padel/core/domain/orderEve
 import type { CancellationReason } from '@padel/core/domain/orders.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
+import { createNotFoundError } from '../../http/ApiError.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { getLedger } from '../ledger/readLedger.ts';
 import { listTransfers } from '../ledger/transfers.ts';
@@ -23,13 +25,8 @@ function getCancellationAction(cancellationReason: CancellationReason) {
   return cancellationReason === 'club' ? 'cancelledByClub' : 'cancelledByCustomer';
 }
 
-/** Returns the creation, every change by staff, every desk payment and any cancellation, oldest first. */
-export async function listBookingHistory(
-  db: Database,
-  club: Club,
-  bookingId: string,
-): Promise<BookingHistoryEntry[]> {
-  const booking = await db
+const selectLifecycle = prepareQuery((db, bindParameter: ParameterBinder<{ bookingId: string }>) =>
+  db
     .selectFrom('bookings')
     .innerJoin('orders', 'orders.id', 'bookings.id')
     .leftJoin('users as creator', 'creator.id', 'createdBy')
@@ -40,17 +37,29 @@ export async function listBookingHistory(
       sql<boolean | null>`cancellation_reason = 'club' or cancelled_by in (
       select user_id from club_staff where club_id = orders.club_id)`.as('isCancelledByStaff'),
     )
-    .where('bookings.id', '=', bookingId)
-    .executeTakeFirstOrThrow();
-  const changes = await db
+    .where('bookings.id', '=', bindParameter('bookingId')),
+);
+
+const selectChanges = prepareQuery((db, bindParameter: ParameterBinder<{ bookingId: string }>) =>
+  db
     .selectFrom('orderEvents')
     .innerJoin('users', 'users.id', 'actorId')
     .select(['action', 'params', 'orderEvents.createdAt', 'displayName'])
-    .where('orderId', '=', bookingId)
+    .where('orderId', '=', bindParameter('bookingId'))
     .where('action', 'in', HISTORY_ACTIONS)
     .$narrowType<{ action: HistoryAction }>()
-    .orderBy('orderEvents.id')
-    .execute();
+    .orderBy('orderEvents.id'),
+);
+
+/** Returns the creation, every change by staff, every desk payment and any cancellation, oldest first. */
+export async function listBookingHistory(
+  db: Database,
+  club: Club,
+  bookingId: string,
+): Promise<BookingHistoryEntry[]> {
+  const [booking] = (await selectLifecycle(db, { bookingId })).rows;
+  if (!booking) throw createNotFoundError('bookingId');
+  const { rows: changes } = await selectChanges(db, { bookingId });
 
   const deskTransfers = listTransfers((await getLedger(db, bookingId)).entries).filter(
     ({ receivedBy, payerId }) => receivedBy === 'club' && payerId === null,

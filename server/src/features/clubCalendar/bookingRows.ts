@@ -1,5 +1,6 @@
 import type { BookingEntry } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { InferResult } from 'kysely';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { BOOKING_COLUMNS } from '../bookings/bookingRows.ts';
@@ -22,15 +23,21 @@ export function selectClubBookings(db: Database) {
 
 export type ClubBookingRow = InferResult<ReturnType<typeof selectClubBookings>>[number];
 
-export function getClubBookingRow(
+const selectClubBooking = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ clubId: string; bookingId: string }>) =>
+    selectClubBookings(db)
+      .where(hasOrderId(bindParameter('bookingId')))
+      .where('orders.clubId', '=', bindParameter('clubId')),
+);
+
+export async function getClubBookingRow(
   db: Database,
   clubId: string,
   bookingId: string,
 ): Promise<ClubBookingRow> {
-  return selectClubBookings(db)
-    .where(hasOrderId(bookingId))
-    .where('orders.clubId', '=', clubId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('bookingId'));
+  const [row] = (await selectClubBooking(db, { clubId, bookingId })).rows;
+  if (!row) throw createNotFoundError('bookingId');
+  return row;
 }
 
 export function toBookingEntry(

@@ -2,7 +2,7 @@ import type { Displacement } from '@padel/core/contract/clubCalendar.ts';
 import { ORDER_KIND_RULES } from '@padel/core/domain/orderKinds.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { isAnyOf } from '../../database/expressions.ts';
+import { isAnyId } from '../../database/expressions.ts';
 import { filterUnreachable, listParticipants } from '../calls/participants.ts';
 import { selectCallRecipients, selectContactState } from '../calls/readCalls.ts';
 
@@ -36,7 +36,7 @@ export async function predictContactStates(
   context: Context,
   orderIds: readonly string[],
 ): Promise<ContactStateByOrderId> {
-  const participants = await listParticipants(context.db, isAnyOf('orders.id', orderIds));
+  const participants = await listParticipants(context.db, isAnyId('orders.id', orderIds));
   const customers = participants.filter(({ isCustomer }) => isCustomer);
   const unreachableCustomers = new Set(
     await filterUnreachable(

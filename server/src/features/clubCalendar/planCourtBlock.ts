@@ -5,7 +5,7 @@ import { assignFreeCourts, MAX_COURT_BLOCK_DAYS } from '@padel/core/domain/court
 import { getDurationMinutes, getEnclosingSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { isAnyOf } from '../../database/expressions.ts';
+import { isAnyId } from '../../database/expressions.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { assertHasCourts, type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { listReservations } from '../reservations/readReservations.ts';
@@ -49,7 +49,7 @@ export async function listAffectedReservations({ db, now }: Reader, area: CourtA
     .select(['orders.id', 'orders.status', 'tournaments.id as tournamentId'])
     .select('tournaments.status as tournamentStatus')
     .select(({ fn }) => fn.coalesce('tournaments.startsAt', 'orders.startsAt').as('gameStartsAt'))
-    .where(isAnyOf('orders.id', [...new Set(reservations.map(({ ownerId }) => ownerId))]))
+    .where(isAnyId('orders.id', [...new Set(reservations.map(({ ownerId }) => ownerId))]))
     .execute();
   const orderById = new Map(orders.map((order) => [order.id, order]));
   return reservations.flatMap(({ holdExpiresAt, ...reservation }) => {

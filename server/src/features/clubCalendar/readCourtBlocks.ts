@@ -3,7 +3,7 @@ import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
 import { previewCancellation } from '@padel/core/domain/billing/fees.ts';
 import { formatTimeSpan, formatTimestamp, resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
-import { isAnyOf } from '../../database/expressions.ts';
+import { isAnyId } from '../../database/expressions.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
@@ -30,7 +30,7 @@ async function toDisplacements(
   const entryById = new Map(entries.map((entry) => [entry.id, entry]));
   const orders = await selectOrders(db)
     .select(LEDGER_SELECTIONS)
-    .where(isAnyOf('orders.id', [...entryById.keys()]))
+    .where(isAnyId('orders.id', [...entryById.keys()]))
     .execute();
   const orderById = new Map(orders.map((order) => [order.id, order]));
   return reservations.flatMap(({ ownerId, courtId, outcome, targetCourtId }) => {

@@ -1,9 +1,10 @@
-// The one definition of what a user takes part in. The agenda and the overlap warnings both read it.
 import type { AgendaItem } from '@padel/core/contract/agenda.ts';
 import { TOURNAMENT_OVERRUN_MINUTES } from '@padel/core/domain/agenda.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Commitment } from '@padel/core/domain/overlaps.ts';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
+// The one definition of what a user takes part in. The agenda and the overlap warnings both read it.
+import { hideFromPlanner } from '../../database/expressions.ts';
 import { isMatchCancelled } from '../../database/matchExpressions.ts';
 import type { ParameterBinder } from '../../database/prepareQuery.ts';
 import { hasTrait, isInForce, listOwnerConditions } from '../orders/orderRows.ts';
@@ -13,10 +14,9 @@ export type ScheduleParams = { userId: string; now: Date };
 export type ScheduleScope = Readonly<{ userId: RawBuilder<string>; now: RawBuilder<Date> }>;
 
 export function bindScheduleScope(bindParameter: ParameterBinder<ScheduleParams>): ScheduleScope {
-  // The subselect hides the value from the planner, which then reuses one plan.
   return {
     userId: bindParameter('userId'),
-    now: sql`(select ${bindParameter('now')}::timestamptz)`,
+    now: sql`${bindParameter('now')}::timestamptz`,
   };
 }
 
@@ -69,7 +69,7 @@ function listTournamentSources({ userId, now }: ScheduleScope) {
 
 /** A condition on `commitments`. Nothing lasts more than a day, which bounds the index ranges. */
 export function canEndAfter(instant: RawBuilder<Date>): RawBuilder<SqlBool> {
-  return sql`commitments.indexed_at > ${instant}::timestamptz - interval '24 hours'`;
+  return sql`commitments.indexed_at > ${hideFromPlanner(instant, 'timestamptz')} - interval '24 hours'`;
 }
 
 /**

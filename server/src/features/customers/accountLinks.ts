@@ -2,8 +2,9 @@ import type { LinkRequest } from '@padel/core/contract/customers.ts';
 import { getOrderPath } from '@padel/core/domain/orderKinds.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { LIMITS } from '@padel/core/limits.ts';
-import { sql, type SqlBool } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
@@ -16,7 +17,11 @@ import { lockActingUser } from '../users/locks.ts';
 import { findUserIdByPhone } from '../users/readUsers.ts';
 
 /** Selects the next order that staff or a coach entered for each unlinked record with `phone`. */
-function selectUnclaimedOrders(db: Database, phone: string | null, now: Date) {
+function selectUnclaimedOrders(
+  db: Database,
+  phone: string | RawBuilder<string | null>,
+  now: Date | RawBuilder<Date>,
+) {
   return db
     .selectFrom('customers')
     .innerJoin('orders', 'orders.customerId', 'customers.id')
@@ -32,15 +37,19 @@ function selectUnclaimedOrders(db: Database, phone: string | null, now: Date) {
     .orderBy('startsAt');
 }
 
+const selectLinkRequests = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ phone: string | null; now: Date }>) =>
+    selectUnclaimedOrders(db, bindParameter('phone'), bindParameter('now'))
+      .select(['customerId', 'clubs.name as clubName', 'timeZone', 'startsAt'])
+      .limit(sql.lit(LIMITS.pageSize)),
+);
+
 /** A request shows only the club and the time, because staff may have mistyped the number. */
 export async function listLinkRequests(
   { db, clock }: Context,
   { phone }: SessionUser,
 ): Promise<LinkRequest[]> {
-  const rows = await selectUnclaimedOrders(db, phone, clock.getTime())
-    .select(['customerId', 'clubs.name as clubName', 'timeZone', 'startsAt'])
-    .limit(LIMITS.pageSize)
-    .execute();
+  const { rows } = await selectLinkRequests(db, { phone, now: clock.getTime() });
   return rows
     .toSorted((first, second) => first.startsAt.getTime() - second.startsAt.getTime())
     .map((row) => ({ ...row, startsAt: formatTimestamp(row.startsAt, row.timeZone) }));

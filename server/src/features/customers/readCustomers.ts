@@ -1,6 +1,6 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import { isAnyOf } from '../../database/expressions.ts';
+import { isAnyId } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
@@ -78,7 +78,7 @@ const selectDebts = prepareQuery(
     db
       .selectFrom('orders')
       .select(({ fn }) => ['customerId', fn.sum<number>('dueTetri').as('unpaidTetri')])
-      .where(isAnyOf('customerId', bindParameter('customerIds')))
+      .where(isAnyId('customerId', bindParameter('customerIds')))
       .where(isUnpaid(bindParameter('now')))
       .groupBy('customerId'),
 );

@@ -4,7 +4,7 @@ import type { JoinableSubject } from './candidates.ts';
 
 export function hasSeatSubscription(
   subjectId: RawBuilder<string>,
-  userId: string,
+  userId: string | RawBuilder<string>,
 ): RawBuilder<boolean> {
   return sql`exists (select from seat_subscriptions where subject_id = ${subjectId} and user_id = ${userId})`;
 }

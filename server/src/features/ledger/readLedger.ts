@@ -138,8 +138,9 @@ export const HAS_CLUB_CHARGE = sql<boolean>`(orders.coach_id is null
 
 /** Matches the orders that have ended or are cancelled, and still have an amount due. */
 export function isUnpaid(now: Date | Expression<Date>): RawBuilder<SqlBool> {
-  return sql`(orders.due_tetri > 0 and (orders.status = 'cancelled'
-    or orders.status = 'confirmed' and orders.ends_at <= ${now}))`;
+  // The `case` is the last key of `orders_due`, so a scan skips upcoming orders without reading them.
+  return sql`(orders.due_tetri > 0
+    and case orders.status when 'cancelled' then '-infinity' when 'confirmed' then orders.ends_at end <= ${now})`;
 }
 
 export const IS_WRITTEN_OFF = sql<boolean>`${selectChargeSum(['write_off'])} < 0`;

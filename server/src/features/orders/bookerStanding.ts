@@ -9,7 +9,7 @@ import type { Refusal } from '@padel/core/domain/refusals.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { countMatchingRows, selectValue } from '../../database/expressions.ts';
-import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQueryVariants } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
@@ -149,21 +149,8 @@ function selectStanding(
   ]);
 }
 
-function prepareStandingQuery(kind: ProposedOrder['kind']) {
-  return prepareQuery((db, bindParameter: ParameterBinder<StandingParams>) =>
-    selectStanding(db, bindParameter, kind),
-  );
-}
-
 /** With the kind as a parameter, PostgreSQL would plan the statement on every call. */
-const STANDING_QUERIES = {
-  booking: prepareStandingQuery('booking'),
-  lesson: prepareStandingQuery('lesson'),
-  enteredLesson: prepareStandingQuery('enteredLesson'),
-  class: prepareStandingQuery('class'),
-  enrollment: prepareStandingQuery('enrollment'),
-  tournament: prepareStandingQuery('tournament'),
-};
+const selectStandingByKind = prepareQueryVariants(selectStanding);
 
 export type StandingRequest = Pick<ProposedOrder, 'kind'> &
   Readonly<{
@@ -181,7 +168,7 @@ export async function getBookerStanding(
 ) {
   const ownerId = owner ? getOwnerId(owner) : null;
   const params = { clubId, ownerId, userId, orderId: orderId ?? null, now };
-  const [standing] = (await STANDING_QUERIES[kind](db, params)).rows;
+  const [standing] = (await selectStandingByKind(db, params, kind)).rows;
   if (!standing) throw new Error('selectStanding must return one row');
   return {
     ...standing,

@@ -53,7 +53,10 @@ export function hasTrait(trait: OrderTrait): RawBuilder<SqlBool> {
 }
 
 /** Matches the orders that the club's staff, or the coach, with the id `payeeId` see. */
-export function isPayableTo(payee: Payee, payeeId: string): RawBuilder<SqlBool> {
+export function isPayableTo(
+  payee: Payee,
+  payeeId: string | RawBuilder<string>,
+): RawBuilder<SqlBool> {
   return payee === 'club'
     ? sql`orders.club_id = ${payeeId} and ${HAS_CLUB_CHARGE}`
     : sql`orders.coach_id = ${payeeId} and ${hasTrait('paysCoach')} and orders.submitted_at is not null`;
@@ -121,7 +124,7 @@ export async function lockOrders(
     .execute();
 }
 
-export function hasOrderId(orderId: string): RawBuilder<SqlBool> {
+export function hasOrderId(orderId: string | RawBuilder<string>): RawBuilder<SqlBool> {
   return sql`orders.id = ${orderId}`;
 }
 

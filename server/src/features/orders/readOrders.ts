@@ -26,10 +26,20 @@ import { findCheckoutRefusal } from '@padel/core/domain/orderLimits.ts';
 import { deriveOrderStatus, findExpiryReason } from '@padel/core/domain/orders.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
-import { type InferResult, sql } from 'kysely';
+import { type InferResult, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { type Page, selectPage } from '../../database/pagination.ts';
-import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
+import { hideFromPlanner, isAnyOf } from '../../database/expressions.ts';
+import {
+  fetchPage,
+  type Page,
+  type PageRequest,
+  type RowRange,
+} from '../../database/pagination.ts';
+import {
+  type ParameterBinder,
+  prepareQuery,
+  prepareQueryVariants,
+} from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
@@ -235,6 +245,55 @@ export async function getOrder(
     : toPlayerView(order, viewer.id, formatInstant(computeLeaveDeadline(row, viewer.id)));
 }
 
+type ListParams = RowRange & { payeeId: string; customerId: string | undefined; now: Date };
+type ListFilters = Omit<OrderQuery, keyof PageRequest | 'customerId'> & {
+  payee: Payee;
+  isByCustomer: boolean;
+};
+
+/** The page is chosen from `orders` alone, so that the joins and the ledger apply only to its rows. */
+const selectListedOrders = prepareQueryVariants(
+  (db, bindParameter: ParameterBinder<ListParams>, filters: ListFilters) => {
+    const {
+      payee,
+      isByCustomer,
+      balanceStatus,
+      isCancelledLate,
+      isSale,
+      isCoachCustomer,
+      hasEnded,
+    } = filters;
+    const now = hideFromPlanner(bindParameter('now'), 'timestamptz');
+    const direction = hasEnded === false ? 'asc' : 'desc';
+    const pageIds = db
+      .selectFrom('orders')
+      .select('id')
+      .where(isPayableTo(payee, hideFromPlanner(bindParameter('payeeId'), 'uuid')))
+      .where('submittedAt', 'is not', null)
+      .$if(isByCustomer, (query) =>
+        query.where(sql<SqlBool>`customer_id = ${bindParameter('customerId')}`),
+      )
+      .$if(balanceStatus === 'unpaid', (query) => query.where(isUnpaid(now)))
+      .$if(balanceStatus === 'overpaid', (query) => query.where(HAS_PENDING_RETURNS))
+      .$if(isCoachCustomer === true, (query) =>
+        query.where(sql<SqlBool>`(select club_id is null from customers where id = customer_id)`),
+      )
+      .$if(isCancelledLate === true, (query) => query.where(isRecentLateCancellation(now)))
+      .$if(isSale !== undefined, (query) =>
+        query.where((eb) => (isSale ? IS_SALE : eb.not(IS_SALE))),
+      )
+      .$if(hasEnded !== undefined, (query) => query.where('endsAt', hasEnded ? '<=' : '>', now))
+      .orderBy('startsAt', direction)
+      .orderBy('id')
+      .limit(hideFromPlanner(bindParameter('limit'), 'integer'))
+      .offset(hideFromPlanner(bindParameter('offset'), 'integer'));
+    return selectOrdersWithLedger(db)
+      .where(isAnyOf('orders.id', sql`array${pageIds}`))
+      .orderBy('startsAt', direction)
+      .orderBy('orders.id');
+  },
+);
+
 export async function listOrders(
   { db, clock }: Context,
   payee: Payee,
@@ -250,19 +309,21 @@ export async function listOrders(
   }: OrderQuery,
 ): Promise<Page<OrderSummary>> {
   const now = clock.getTime();
-  const orders = selectOrdersWithLedger(db)
-    .where(isPayableTo(payee, payeeId))
-    .where('submittedAt', 'is not', null)
-    .where((eb) => eb.and({ customerId }))
-    .$if(balanceStatus === 'unpaid', (query) => query.where(isUnpaid(now)))
-    .$if(balanceStatus === 'overpaid', (query) => query.where(HAS_PENDING_RETURNS))
-    .$if(isCoachCustomer === true, (query) => query.where('customers.clubId', 'is', null))
-    .$if(isCancelledLate === true, (query) => query.where(isRecentLateCancellation(now)))
-    .$if(isSale !== undefined, (query) => query.where((eb) => (isSale ? IS_SALE : eb.not(IS_SALE))))
-    .$if(hasEnded !== undefined, (query) => query.where('endsAt', hasEnded ? '<=' : '>', now))
-    .orderBy('startsAt', hasEnded === false ? 'asc' : 'desc')
-    .orderBy('orders.id');
-  const { items, nextCursor } = await selectPage(orders, page);
+  const isByCustomer = customerId !== undefined;
+  const filters = {
+    payee,
+    isByCustomer,
+    balanceStatus,
+    isCancelledLate,
+    isSale,
+    isCoachCustomer,
+    hasEnded,
+  };
+  const { items, nextCursor } = await fetchPage(
+    page,
+    async (range) =>
+      (await selectListedOrders(db, { ...range, payeeId, customerId, now }, filters)).rows,
+  );
   const rows = await attachClubs(db, items);
   return {
     items: rows.map((row) => toOrderSummary(applyExpiry(row, now), payee, now)),

@@ -1,6 +1,6 @@
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import { isAnyOf } from '../../database/expressions.ts';
+import { hideFromPlanner, isAnyId } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 
@@ -23,8 +23,14 @@ const selectReservations = prepareQuery(
     db
       .selectFrom('reservations')
       .select(['courtId', 'kind', 'ownerId', 'startsAt', 'endsAt', 'holdExpiresAt'])
-      .where(isAnyOf('courtId', bindParameter('courtIds')))
-      .where(isOccupying(bindParameter('startsAt'), bindParameter('endsAt'), bindParameter('now')))
+      .where(isAnyId('courtId', bindParameter('courtIds')))
+      .where(
+        isOccupying(
+          hideFromPlanner(bindParameter('startsAt'), 'timestamptz'),
+          hideFromPlanner(bindParameter('endsAt'), 'timestamptz'),
+          bindParameter('now'),
+        ),
+      )
       .orderBy('startsAt'),
 );
 
