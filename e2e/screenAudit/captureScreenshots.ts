@@ -3,8 +3,10 @@ import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { PROJECT_DIRECTORY } from '../../server/src/config.ts';
-import { test } from '../support/fixtures.ts';
-import { createCases } from './screenCases.ts';
+import { createDemoTest } from './demoFixtures.ts';
+import { loadCases } from './screenCases.ts';
+
+const test = createDemoTest();
 
 const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
@@ -20,8 +22,8 @@ const VARIANTS_BY_CASE_FILE = {
 };
 
 for (const [fileName, variants] of Object.entries(VARIANTS_BY_CASE_FILE)) {
-  test(`captures ${Object.keys(variants).join(', ')}`, async ({ server, scenario, openApp }) => {
-    const cases = await createCases(fileName, { server, scenario });
+  test(`captures ${Object.keys(variants).join(', ')}`, async ({ demo, server, scenario, openApp }) => {
+    const cases = await loadCases(fileName, { demo, server, scenario });
     for (const [name, variant] of Object.entries(variants)) {
       const { path, user } = cases.find((screenCase) => screenCase.name === name);
       const page = await openApp(path, { user, deviceScaleFactor: 1.5, ...variant });

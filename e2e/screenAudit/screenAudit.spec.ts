@@ -5,8 +5,11 @@ import { expect } from '@playwright/test';
 import { sql } from 'kysely';
 import { getTranslator } from '../../server/src/translator.ts';
 import { auditGeorgianScreen } from '../support/auditScreen.ts';
-import { BLANK_PATH, reopenApp, test } from '../support/fixtures.ts';
-import { createCases, CASE_FILE_NAMES } from './screenCases.ts';
+import { BLANK_PATH, reopenApp } from '../support/fixtures.ts';
+import { createDemoTest } from './demoFixtures.ts';
+import { CASE_FILE_NAMES, loadCases } from './screenCases.ts';
+
+const test = createDemoTest({ hasLongNames: true });
 
 const { SCREENSHOT_DIRECTORY } = process.env;
 const AUDITED_VARIANT = { language: 'ka', viewport: { width: 320, height: 700 } };
@@ -53,12 +56,13 @@ async function waitForContent(page) {
 
 for (const fileName of CASE_FILE_NAMES) {
   test(`shows every screen of ${fileName} in Georgian at 320 px without violations`, async ({
+    demo,
     server,
     scenario,
     openApp,
   }) => {
     test.slow();
-    const cases = await createCases(fileName, { server, scenario, hasLongNames: true });
+    const cases = await loadCases(fileName, { demo, server, scenario });
     const allowedLatinWords = await collectAllowedLatinWords(server.context);
     const problems = [];
 

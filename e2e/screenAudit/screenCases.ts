@@ -3,17 +3,8 @@
 // in a browser, and `app/test/navigation/screens.test.tsx` mounts them under jest-expo.
 // The audit lengthens the seeded names, so a case reads them from `demo` or the database.
 import { globSync } from 'node:fs';
-import { seedDemoData } from '../../server/dev/seed/index.ts';
-import { assignLongNames } from './longNames.ts';
 
 export const CASE_FILE_NAMES = globSync('*.cases.ts', { cwd: import.meta.dirname }).toSorted();
-
-/** Seeds the empty database of `server`, and returns the cases of `fileName`. */
-export async function createCases(fileName, { server, scenario, hasLongNames = false }) {
-  const demo = await seedDemoData(server.context);
-  if (hasLongNames) await assignLongNames(server.context.db, demo);
-  return loadCases(fileName, { demo, scenario, server });
-}
 
 /** Adds the data of `fileName` to a seeded `server`, and returns its cases with `role` resolved to `user`. */
 export async function loadCases(fileName, { demo, scenario, server }) {

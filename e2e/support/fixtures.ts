@@ -36,11 +36,13 @@ export async function reopenApp(page, path, options) {
 }
 
 /** The server also serves the built web app. */
+export const SERVER_OPTIONS = {
+  webDirectory: join(PROJECT_DIRECTORY, 'app/dist'),
+  environment: { MAP_STYLE_URL: await serveMapStyle() },
+};
+
 export const test = baseTest.extend({
-  ...buildServerFixtures({
-    webDirectory: join(PROJECT_DIRECTORY, 'app/dist'),
-    environment: { MAP_STYLE_URL: await serveMapStyle() },
-  }),
+  ...buildServerFixtures(SERVER_OPTIONS),
 
   /** Opens `path` on a new device and returns its page. A console error there fails the test. */
   openApp: async ({ browser, server }, use) => {

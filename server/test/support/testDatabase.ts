@@ -9,14 +9,14 @@ import {
 import { DEFAULT_DATABASE_URL } from '../../dev/environment.ts';
 import { migrateDatabase } from '../../src/database/migrate.ts';
 
-/** Creates a temporary database, from this run's template if there is one, and returns its URL. */
-export async function createTestDatabase() {
+/** Creates a temporary database, by default from this run's template, and returns its URL. */
+export async function createTestDatabase(templateName = process.env.TEST_TEMPLATE_DATABASE) {
   const databaseName = `padel_test_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = replaceDatabaseName(
     process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
     databaseName,
   );
-  await createDatabase(databaseUrl, process.env.TEST_TEMPLATE_DATABASE);
+  await createDatabase(databaseUrl, templateName);
   return databaseUrl;
 }
 

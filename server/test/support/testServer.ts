@@ -67,8 +67,8 @@ async function deleteAllRows(db) {
 }
 
 /** Starts the real server with fake providers, on its own database and photo directory. */
-export async function startTestServer({ environment = {}, ...overrides } = {}) {
-  const databaseUrl = await createTestDatabase();
+export async function startTestServer({ environment = {}, templateName, ...overrides } = {}) {
+  const databaseUrl = await createTestDatabase(templateName);
   const photoDirectory = await mkdtemp(join(tmpdir(), 'padel-photos-'));
   const config = readDevConfig({
     DATABASE_URL: databaseUrl,
