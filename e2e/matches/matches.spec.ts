@@ -84,11 +84,14 @@ test('acceptance 6: fills a competitive match, confirms its score and explains a
   await expectText(organiserPage, '0.30 × (1 − 0.500) × 1.2 = +0.180');
   expect(await listRatings(players)).toEqual([3180, 3180, 2820, 2820]);
 
-  for (const [seatIndex, { displayName }] of players.entries()) {
-    const [teamName, expectedRow] =
+  const names = players.map(({ displayName }) => displayName);
+  for (const [seatIndex, displayName] of names.entries()) {
+    const [teamName, outcome, opponentNames] =
       seatIndex < 2
-        ? ['Team 1', 'Win 6–3 6–4 5 March +0.18']
-        : ['Team 2', 'Loss 3–6 4–6 5 March −0.18'];
+        ? ['Team 1', 'Win 6–3 6–4 5 Mar +0.18', names.slice(2)]
+        : ['Team 2', 'Loss 3–6 4–6 5 Mar −0.18', names.slice(0, 2)];
+    const partnerName = names[seatIndex ^ 1];
+    const expectedRow = `${outcome} with ${partnerName} vs ${opponentNames.join(', ')}`;
     await clickButton(
       getGroup(opponentPage, teamName),
       new RegExp(seatIndex === 3 ? 'You' : displayName),

@@ -42,7 +42,8 @@ test('says that a hanging bank is not answering, after one request', async ({
   const page = await openApp(buildConfirmPath(buildSlot(club)), { user });
   await chooseOption(page, 'Card');
   await Promise.all([
-    page.waitForResponse('**/api/v1/bookings'),
+    // The server responds after its checkout timeout of 12 s.
+    page.waitForResponse('**/api/v1/bookings', { timeout: 60_000 }),
     clickButton(page, 'Book for 70 ₾'),
   ]);
 

@@ -66,3 +66,9 @@ export async function waitForStoredHomeScreen(page) {
   for (const urlPart of ['/v1/clubs?', '/v1/config"', '/v1/me"'])
     await expect.poll(readStorage).toContain(urlPart);
 }
+
+/** The worker activates after it has downloaded every chunk, one at a time. */
+export function waitForServiceWorker(page) {
+  const readState = () => page.evaluate(() => navigator.serviceWorker.controller?.state);
+  return expect.poll(readState, { timeout: 60_000 }).toBe('activated');
+}

@@ -15,7 +15,7 @@ import {
   openTab,
   signInByPhone,
 } from '../support/actions.ts';
-import { test as baseTest } from '../support/fixtures.ts';
+import { test as baseTest, waitForHandOver } from '../support/fixtures.ts';
 import { enterScore, getGame } from '../support/tournamentActions.ts';
 
 const PHONE = '+995555123456';
@@ -27,7 +27,9 @@ const test = baseTest.extend({
   openMiniApp: ({ openApp }, use) =>
     use(async (launch?, options?) => {
       const page = await openApp(buildPreviewPath(launch), options);
-      return { page, app: page.frameLocator('iframe') };
+      const app = page.frameLocator('iframe');
+      await waitForHandOver(app);
+      return { page, app };
     }),
 });
 

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createTournament } from '../../server/test/support/tournaments.ts';
-import { clickButton, expectText, getButton, getText, openTab } from '../support/actions.ts';
+import { clickButton, expectText, getButton, getText, openTab, waitForServiceWorker } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 import { enterScore, expectPoints, getGame } from '../support/tournamentActions.ts';
 
@@ -45,7 +45,7 @@ test('reaches a linked tournament and its score after an offline restart, and ke
   await tournament.startRound(1);
   const page = await openApp(tournament.path, { user, serviceWorkers: 'allow' });
   await expectText(page, 'your game');
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await waitForServiceWorker(page);
 
   await page.context().setOffline(true);
   await enterScore(page, page.getByRole('group', { name: 'Court' }).first(), 21);

@@ -77,8 +77,10 @@ test("refetches once after its own write, which the account's other device follo
 
   await page.getByRole('switch').first().click();
   await expect(otherPage.getByRole('switch').first()).not.toBeChecked();
+  const listMethodsFromWrite = () => methods.slice(methods.indexOf('PATCH'));
+  await expect.poll(listMethodsFromWrite).toContain('GET');
   await page.clock.runFor(2000);
-  expect(methods.slice(methods.indexOf('PATCH'))).toEqual(['PATCH', 'GET']);
+  expect(listMethodsFromWrite()).toEqual(['PATCH', 'GET']);
 });
 
 for (const [name, query] of Object.entries({ default: {}, chosen: { date: TODAY } })) {

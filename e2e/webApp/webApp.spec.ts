@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { getTranslator } from '../../server/src/translator.ts';
-import { clickButton, expectText, getButton, openTab } from '../support/actions.ts';
+import { clickButton, expectText, getButton, openTab, waitForServiceWorker } from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
 test('is installable, and opens offline in Georgian with a screen that was never loaded', async ({
@@ -13,9 +13,7 @@ test('is installable, and opens offline in Georgian with a screen that was never
   const user = await scenario.createPlayer({ language: 'ka' });
   const page = await openApp('/', { user, language: 'ka', serviceWorkers: 'allow' });
   await expectText(page, club.name);
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 })
-    .toBe('activated');
+  await waitForServiceWorker(page);
   const devTools = await page.context().newCDPSession(page);
   const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
@@ -51,10 +49,12 @@ test.describe('when a chunk fails to load', () => {
     };
     await page.route(`${server.origin}/`, servePreviousBuild, { times: 1 });
     await page.goto(server.origin);
+    const timeOrigin = await page.evaluate(() => performance.timeOrigin);
 
     await openTab(page, 'Profile');
     await expect(getButton(page, 'Send code')).toBeVisible();
     await expect(page).toHaveURL(`${server.origin}/profile`);
+    expect(await page.evaluate(() => performance.timeOrigin)).toBeGreaterThan(timeOrigin);
   });
 
   test('offers a retry without reloading if the build is current', async ({ page, server }) => {
