@@ -5,6 +5,7 @@ import {
   type ReactNode,
   useContext,
   useEffect,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
@@ -57,7 +58,8 @@ export function FormScrollView({
   const [invalidFields] = useState(() => new Set<HostView>());
   const refusalCount = useAtomValue(formRefusalCountAtom);
 
-  useEffect(() => {
+  // A passive effect would run after a first view's hand-over, and reset the offset that it restores.
+  useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollKey]);
 
