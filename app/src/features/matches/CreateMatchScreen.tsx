@@ -17,6 +17,7 @@ import { useOwnRating } from '../../components/useOwnRating';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useDiscardGuard } from '../../screenPaths/useDiscardGuard';
+import { Skeleton } from '../../ui/feedback/Skeleton';
 import { RadioList } from '../../ui/layout/List';
 import { Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
@@ -74,8 +75,9 @@ export function CreateMatchScreen({ bookingId, inviteeId }: ScreenProps<'CreateM
 
   const { values, updateValues } = form;
   const { selectedBookingId, clubId, date, startMinute, durationMinutes, ...chosenTerms } = values;
-  const bookings = useAttachableBookings() ?? [];
-  const booking = bookings.find(({ id }) => id === selectedBookingId);
+  const bookings = useAttachableBookings();
+  const isBookingLoading = Boolean(bookingId) && !bookings;
+  const booking = bookings?.find(({ id }) => id === selectedBookingId);
   const sport = booking?.court.sport ?? listedSport;
   const rating = useOwnRating(sport);
   const terms: MatchValues = {
@@ -127,7 +129,7 @@ export function CreateMatchScreen({ bookingId, inviteeId }: ScreenProps<'CreateM
         )
       }
     >
-      {bookings.length > 0 && (
+      {bookings && bookings.length > 0 && (
         <RadioList
           label={t('bookings.mine')}
           options={[
@@ -142,7 +144,8 @@ export function CreateMatchScreen({ bookingId, inviteeId }: ScreenProps<'CreateM
           onChange={(id) => updateValues({ selectedBookingId: id })}
         />
       )}
-      {!booking && <VenueFields value={values} onChange={updateValues} />}
+      {isBookingLoading && <Skeleton cardCount={1} />}
+      {!booking && !isBookingLoading && <VenueFields value={values} onChange={updateValues} />}
       <MatchFields values={terms} onChange={updateTerms} bindField={form.bindField} />
     </Screen>
   );
