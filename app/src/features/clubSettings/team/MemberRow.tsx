@@ -9,6 +9,7 @@ import { Avatar } from '../../../ui/Avatar';
 import { IconButton } from '../../../ui/Button';
 import { Row } from '../../../ui/layout/Layout';
 import { ListRow } from '../../../ui/layout/List';
+import { useIsCompact } from '../../../ui/theme';
 import { useFormat } from '../../../ui/useFormat';
 
 type MemberRowProps = {
@@ -25,6 +26,8 @@ export function MemberRow({ member, removalMessage, action, onRemove }: MemberRo
   const { t } = useTranslation();
   const name = useFormat().formatName(member);
   const isSelf = useUserId() === member.id;
+  // Beside an avatar and two buttons, a long surname does not fit on one line.
+  const isCompact = useIsCompact();
   const removalLabel = t('clubSettings.team.removeAccess', { name });
   const confirmation = {
     title: removalLabel,
@@ -34,7 +37,7 @@ export function MemberRow({ member, removalMessage, action, onRemove }: MemberRo
   };
   return (
     <ListRow
-      leading={<Avatar user={member} />}
+      leading={isCompact ? undefined : <Avatar user={member} />}
       label={joinDetails(name, isSelf && t('clubSettings.team.you'))}
       description={member.phone ? formatPhone(member.phone) : undefined}
       trailing={
