@@ -45,6 +45,8 @@ async function prepareDevice({ scenario, openApp }, cacheKeyPrefix) {
   return { page, tournament, releaseRequests: gate.resolve };
 }
 
+/** After a page load, the link's first view hides the app from assistive technology. */
+const getSkeleton = (page) => page.getByRole('progressbar', { includeHidden: true });
 const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function expectSentScore(page, tournament) {
@@ -64,7 +66,7 @@ test("keeps the first release's session and unsent scores, and deletes its unver
   const tournamentRequest = page.waitForRequest(`**/api/v1${tournament.path}`);
   await page.goto(tournament.path, { waitUntil: 'commit' });
   await tournamentRequest;
-  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(getSkeleton(page)).toBeVisible();
   await expect(getText(page, "Couldn't load this")).toHaveCount(0);
   expect(await readStorage(page)).not.toMatch(/Outdated shape|responses:anonymous/);
 
@@ -91,7 +93,7 @@ for (const [recoveryName, recoverScreen] of Object.entries({
     await expect.poll(() => readStorage(page)).not.toContain('Outdated shape');
 
     await recoverScreen(page);
-    await expect(page.getByRole('progressbar')).toBeVisible();
+    await expect(getSkeleton(page)).toBeVisible();
     releaseRequests();
     await expectSentScore(page, tournament);
   });
