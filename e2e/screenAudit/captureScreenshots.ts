@@ -22,7 +22,12 @@ const VARIANTS_BY_CASE_FILE = {
 };
 
 for (const [fileName, variants] of Object.entries(VARIANTS_BY_CASE_FILE)) {
-  test(`captures ${Object.keys(variants).join(', ')}`, async ({ demo, server, scenario, openApp }) => {
+  test(`captures ${Object.keys(variants).join(', ')}`, async ({
+    demo,
+    server,
+    scenario,
+    openApp,
+  }) => {
     const cases = await loadCases(fileName, { demo, server, scenario });
     for (const [name, variant] of Object.entries(variants)) {
       const { path, user } = cases.find((screenCase) => screenCase.name === name);

@@ -1,6 +1,13 @@
 import { expect } from '@playwright/test';
 import { createTournament } from '../../server/test/support/tournaments.ts';
-import { clickButton, expectText, getButton, getText, openTab, waitForServiceWorker } from '../support/actions.ts';
+import {
+  clickButton,
+  expectText,
+  getButton,
+  getText,
+  openTab,
+  waitForServiceWorker,
+} from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 import { enterScore, expectPoints, getGame } from '../support/tournamentActions.ts';
 

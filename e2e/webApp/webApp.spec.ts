@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { getTranslator } from '../../server/src/translator.ts';
-import { clickButton, expectText, getButton, openTab, waitForServiceWorker } from '../support/actions.ts';
+import {
+  clickButton,
+  expectText,
+  getButton,
+  openTab,
+  waitForServiceWorker,
+} from '../support/actions.ts';
 import { test } from '../support/fixtures.ts';
 
 test('is installable, and opens offline in Georgian with a screen that was never loaded', async ({
