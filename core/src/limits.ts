@@ -13,6 +13,8 @@ export const LIMITS = {
   importMappedValues: 64,
   reportDays: 366,
   courtsPerClub: 64,
+  movesPerCourtBlock: 2000,
+  playedGamesPerScore: 500,
   slugsPerClub: 10,
   productsPerClub: 100,
   productQuantity: 99,

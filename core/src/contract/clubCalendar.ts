@@ -156,7 +156,7 @@ export const clubCalendarRoutes = {
       endsAt: Instant,
       reason: FreeText,
       /** The bookings and lessons that go to another court at the same time. */
-      'moves?': type({ orderId: Id, courtId: Id }).array(),
+      'moves?': type({ orderId: Id, courtId: Id }).array().atMostLength(LIMITS.movesPerCourtBlock),
     }),
     response: CourtBlock,
     status: 201,

@@ -2,6 +2,7 @@
 import { type } from 'arktype';
 import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
 import { MAX_STAFF_BOOKING_MINUTES } from '../domain/staffBookings.ts';
+import { LIMITS } from '../limits.ts';
 import { CourtSummary } from './clubs.ts';
 import { DeskPayment, OrderCustomer, OrderState, ProviderCancellation } from './orders.ts';
 import {
@@ -158,7 +159,9 @@ export const clubBookingRoutes = {
   'POST /clubs/:clubId/bookings/:bookingId/series-payments': {
     summary: "Records money taken at the desk for the customer's following weeks, earliest first",
     /** `expectedDueTetri` is what those weeks have due in all. */
-    body: DeskPayment.merge({ 'expectedDueTetri?': 'number.integer' }),
+    body: DeskPayment.merge({
+      'expectedDueTetri?': type('number.integer >= 0').atMost(LIMITS.balanceTetri),
+    }),
     response: ClubBookingDetails,
     status: 201,
   },

@@ -162,7 +162,7 @@ export const tournamentRoutes = {
     body: Precondition.merge({
       'guestName?': Name,
       'waitlistEntryId?': Id,
-      'substitutionId?': 'number.safe % 1',
+      'substitutionId?': type('number.safe % 1').atLeast(1),
     }),
     response: Tournament,
     status: 201,
@@ -199,7 +199,9 @@ export const tournamentRoutes = {
       /** The game's `seedA` and `seedB` as the caller saw them. */
       'expectedSeeds?': Seeds,
       /** The games whose scores the organiser has yet to send. Their players are not called. */
-      'playedGames?': type({ gameId: Id, seeds: Seeds }).array(),
+      'playedGames?': type({ gameId: Id, seeds: Seeds })
+        .array()
+        .atMostLength(LIMITS.playedGamesPerScore),
     }),
     response: Tournament,
   },

@@ -283,7 +283,7 @@ test("exports a player's card payment on its business date, and no unpaid hold",
   );
   await player.bookCourt(buildSlot(club), 'card');
   expect((await exportFridayBookings(desk)).toString().split('\r\n').slice(1, -1)).toEqual([
-    `2027-03-06,00:30,01:30,Court 1,Nino,'${player.phone},70,70,Card in the app,Confirmed,,70,0,0,0,0,0,0,0`,
+    `2027-03-06,00:30,01:30,Court 1,Nino,'${player.phone},70,70,Card in the app,Confirmed,,70,0,0,0,0,0,0,0,0`,
   ]);
 });
 

@@ -3,6 +3,7 @@
 import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { RouteBody, RouteParams } from '@padel/core/contract/types.ts';
 import type { Stage } from '@padel/core/domain/tournaments/teams/teamGames.ts';
+import { LIMITS } from '@padel/core/limits.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { atom, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
@@ -83,7 +84,7 @@ async function sendNextScore(userId: string): Promise<boolean> {
   try {
     const tournament = await callApi(SCORE_ROUTE, {
       ...score,
-      body: { ...score.body, playedGames },
+      body: { ...score.body, playedGames: playedGames.slice(0, LIMITS.playedGamesPerScore) },
     });
     await setQueryData(buildRouteUrl('GET /tournaments/:tournamentId', score), userId, tournament);
     await removeScore(userId, score);
