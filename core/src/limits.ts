@@ -13,7 +13,7 @@ export const LIMITS = {
   importMappedValues: 64,
   reportDays: 366,
   courtsPerClub: 64,
-  movesPerCourtBlock: 1000,
+  movesPerCourtBlock: 900,
   playedGamesPerScore: 500,
   slugsPerClub: 10,
   productsPerClub: 100,
