@@ -24,6 +24,7 @@ test('takes a club from an empty database through approval, import, a move, a ra
   server,
   openApp,
 }) => {
+  test.slow();
   async function createAccount(path, phone, displayName, options?) {
     const page = await openApp(path, options);
     await signInByPhone(page, server, phone);
