@@ -23,9 +23,11 @@ export function pickUpcomingMatch(simulation, predicate = (_match) => true) {
 
 /** A match with a booking can be filled for a day after its end. */
 export function pickFillableMatch(simulation, predicate = (_match) => true) {
-  const getDeadline = ({ bookingId, startsAt, endsAt }) => (bookingId ? addMinutes(new Date(endsAt), 24 * 60) : startsAt);
+  const getDeadline = ({ bookingId, startsAt, endsAt }) =>
+    bookingId ? addMinutes(new Date(endsAt), 24 * 60) : startsAt;
   return simulation.matches.pickItem(
-    (match) => match.status === 'open' && predicate(match) && isFuture(simulation, getDeadline(match)),
+    (match) =>
+      match.status === 'open' && predicate(match) && isFuture(simulation, getDeadline(match)),
   );
 }
 
@@ -36,7 +38,14 @@ function createMatch(simulation, organiser, venue) {
   return sendWrite(simulation, {
     actor: organiser,
     routeKey: 'POST /matches',
-    body: { ...venue, matchType, visibility, seatCount, minRatingMilli: 1000, maxRatingMilli: 7000 },
+    body: {
+      ...venue,
+      matchType,
+      visibility,
+      seatCount,
+      minRatingMilli: 1000,
+      maxRatingMilli: 7000,
+    },
     listFacts: ({ id }) => [
       ['match', id, organiser.id],
       ['seat', `${id} ${organiser.id}`, 0],
@@ -83,11 +92,17 @@ export const matchOperations = {
   joinMatch: {
     weight: 15,
     cases: ['singles match filled', 'private match joined'],
-    pickTarget: (simulation) => pickFillableMatch(simulation, (match) => match.visibility === 'private' || isFuture(simulation, match.startsAt)),
+    pickTarget: (simulation) =>
+      pickFillableMatch(
+        simulation,
+        (match) => match.visibility === 'private' || isFuture(simulation, match.startsAt),
+      ),
     executeOperation: (simulation, match) => {
       const actor = simulation.players.pickItem();
       const seatIndex = simulation.random.pickItem(
-        listSeatIndexes(match).filter((index) => !match.seats.some((seat) => seat.seatIndex === index)),
+        listSeatIndexes(match).filter(
+          (index) => !match.seats.some((seat) => seat.seatIndex === index),
+        ),
       );
       return changeMatch(simulation, match, {
         actor,

@@ -27,7 +27,8 @@ export const privateMatchOperations = {
   acceptInvitation: {
     weight: 2,
     cases: ['invitee seated'],
-    pickTarget: (simulation) => pickFillableMatch(simulation, ({ invitees }) => invitees.length > 0),
+    pickTarget: (simulation) =>
+      pickFillableMatch(simulation, ({ invitees }) => invitees.length > 0),
     executeOperation: (simulation, match) => {
       const { id: userId } = simulation.random.pickItem(match.invitees);
       return changeMatch(simulation, match, {
@@ -67,7 +68,8 @@ export const privateMatchOperations = {
   },
   openMatchToCity: {
     weight: 0.5,
-    pickTarget: (simulation) => pickUpcomingMatch(simulation, ({ visibility }) => visibility === 'private'),
+    pickTarget: (simulation) =>
+      pickUpcomingMatch(simulation, ({ visibility }) => visibility === 'private'),
     executeOperation: (simulation, match) =>
       changeMatch(simulation, match, {
         routeKey: 'PATCH /matches/:matchId',
@@ -79,7 +81,10 @@ export const privateMatchOperations = {
     weight: 0.7,
     pickTarget: ({ players }) => players.pickItem(),
     executeOperation: async (simulation, actor) => {
-      const { body, error } = await sendRequestWithRetries(simulation, { actor, routeKey: 'GET /matches' });
+      const { body, error } = await sendRequestWithRetries(simulation, {
+        actor,
+        routeKey: 'GET /matches',
+      });
       if (error) return error.code;
       if (body.items.some(({ visibility }) => visibility !== 'open'))
         simulation.runSummary.addFailure('GET /matches listed a private match');
