@@ -31,8 +31,9 @@ test('offers the match to a Telegram chat, and invites a co-player', async () =>
   const { displayName } = coPlayers.find((player) => !player.displayName.startsWith('Nino'));
   await renderApp(`/matches/${matchId}`, organiser.session);
   await pressControl('button', 'Invite');
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await pressControl('button', 'Share to Telegram');
-  expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringMatching(/^https:\/\/t\.me\//));
+  expect(openUrl).toHaveBeenLastCalledWith(expect.stringMatching(/^https:\/\/t\.me\//));
 
   await pressControl('checkbox', new RegExp(displayName));
   await pressControl('button', 'Invite 1 player');

@@ -19,7 +19,7 @@ export type Format = ReturnType<typeof createFormat>;
 export function buildHref(path: string, params: Partial<Record<string, string>>): string {
   const query = new URLSearchParams();
   for (const [name, value] of Object.entries(params)) if (value) query.set(name, value);
-  return `${path}?${query}`;
+  return `${path}?${query.toString()}`;
 }
 
 /** Mirrors the app's `SidebarLayout` and `Screen`. `rules` is the CSS of `content`. */
