@@ -2,9 +2,22 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
+const SIMULATION_TESTS = 'server/test/simulation/*.test.ts';
+
+const SERVER_OPTIONS = {
+  globalSetup: ['server/test/support/testDatabase.ts'],
+  setupFiles: ['core/test/setup.ts'],
+  isolate: false,
+  testTimeout: 60_000,
+  // The forked server processes then share their compiled code.
+  env: { NODE_COMPILE_CACHE: join(import.meta.dirname, 'node_modules/.cache/node') },
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 10_000 } },
+};
+
 export default defineConfig({
   test: {
-    // A worker's server opens up to 13 connections, and PostgreSQL allows 100 by default.
+    // A worker's server opens up to 17 connections, and PostgreSQL allows 100 by default.
     maxWorkers: Math.min(3, availableParallelism()),
     projects: [
       {
@@ -18,16 +31,19 @@ export default defineConfig({
       },
       {
         test: {
+          ...SERVER_OPTIONS,
           name: 'server',
           include: ['server/test/**/*.test.ts'],
-          globalSetup: ['server/test/support/testDatabase.ts'],
-          setupFiles: ['core/test/setup.ts'],
-          isolate: false,
-          testTimeout: 60_000,
-          // The forked server processes then share their compiled code.
-          env: { NODE_COMPILE_CACHE: join(import.meta.dirname, 'node_modules/.cache/node') },
-          hookTimeout: 60_000,
-          expect: { poll: { timeout: 10_000 } },
+          exclude: [SIMULATION_TESTS],
+        },
+      },
+      // It runs last and alone, because its server processes need about 50 connections.
+      {
+        test: {
+          ...SERVER_OPTIONS,
+          name: 'simulation',
+          include: [SIMULATION_TESTS],
+          sequence: { groupOrder: 1 },
         },
       },
     ],
