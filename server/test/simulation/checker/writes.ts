@@ -94,6 +94,10 @@ const REMOVABLE_FACTS = `
   -- Moving a tournament, or promoting its waitlist, does the same to an entry.
   union select 'entry', right(path, 36) || ' ' || user_id from sent_messages
     where type in ('tournaments.movedWithConflict', 'tournaments.notEligible')
+  -- Nobody is notified of their own action, so an organiser loses their own entry without a message.
+  union select 'entry', id || ' ' || organiser_id from tournaments
+    where id::text in ${selectKeys('tournamentStart')}
+      or id || ' ' || organiser_id in ${selectKeys('waitlisted')}
   -- Finishing a tournament discards its waitlist, and a last round without a score.
   union select 'entry', key from writes join tournaments on id::text = left(key, 36)
     where name = 'waitlisted' and status = 'finished'
