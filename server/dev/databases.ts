@@ -25,14 +25,24 @@ export async function doesDatabaseExist(databaseUrl: string): Promise<boolean> {
   return rowCount === 1;
 }
 
+/** The strategy `file_copy` is faster for a large template, but forces two checkpoints. */
 export async function createDatabase(
   databaseUrl: string,
   templateName = 'template0',
+  strategy: 'wal_log' | 'file_copy' = 'wal_log',
 ): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await queryServer(
     databaseUrl,
-    `create database ${name} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
+    `create database ${name} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8' strategy ${strategy}`,
+  );
+}
+
+export async function renameDatabase(databaseUrl: string, newName: string): Promise<void> {
+  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await queryServer(
+    databaseUrl,
+    `alter database ${name} rename to ${pg.escapeIdentifier(newName)}`,
   );
 }
 
