@@ -23,6 +23,7 @@ import { checkAppVersion } from './checkAppVersion.ts';
 import { toClientAddress } from './clientAddress.ts';
 import type { Route, SessionUser } from './defineRoute.ts';
 import { DOWNLOAD_LINK_HEADERS, readDownloadLink } from './downloadLinks.ts';
+import { createJsonSerializer } from './responseBody.ts';
 import type { TransferQueue } from './transferQueue.ts';
 import { createRequestCounter, type WriteLimiter } from './writeLimiter.ts';
 
@@ -71,6 +72,11 @@ function unwrapInput(result: unknown): unknown {
   throw new ApiError('validation_failed', { detail, issues });
 }
 
+function unwrapResponse(key: RouteKey, result: unknown): unknown {
+  if (!(result instanceof type.errors)) return result;
+  throw new Error(`Invalid response of ${key}: ${result.summary}`);
+}
+
 function sendDownload(
   reply: FastifyReply,
   { content, fileName, contentType }: Download,
@@ -115,6 +121,9 @@ function registerRoute(
   const validateQuery = createValidator(schema.query);
   const validateBody = createValidator(schema.body);
   const validateResponse = createValidator(schema.response);
+  const serializeResult = createJsonSerializer((result) =>
+    unwrapResponse(route.key, validateResponse(result)),
+  );
 
   function callHandler(
     requestContext: Context,
@@ -180,10 +189,7 @@ function registerRoute(
       );
       if (schema.downloadType) return sendDownload(reply, result as Download, schema.downloadType);
       if (!schema.response) return reply.code(204).send();
-      const response = validateResponse(result);
-      if (response instanceof type.errors)
-        throw new Error(`Invalid response of ${route.key}: ${response.summary}`);
-      return reply.code(schema.status ?? 200).send(response);
+      return serializeResult(result).send(reply.code(schema.status ?? 200));
     },
   });
 }

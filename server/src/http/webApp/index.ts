@@ -4,10 +4,10 @@ import fastifyStatic from '@fastify/static';
 import { resolveLanguage } from '@padel/core/enums.ts';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../../config.ts';
+import { createHtmlBody } from '../responseBody.ts';
 import type { LinkPreviewResolver } from './linkPreview.ts';
 import { renderPage } from './renderPage.ts';
 import { buildHelmetOptions } from './securityHeaders.ts';
-import { sendCompressed } from './sendCompressed.ts';
 import { FIRST_VIEW_SCRIPT_FILE, readWebBuild, SERVICE_WORKER_FILE } from './webBuild.ts';
 
 /** The names of these files contain a hash of their content. */
@@ -51,14 +51,12 @@ export async function registerWebApp(
     if (SERVER_PATH_PATTERN.test(path) || extname(path)) return reply.callNotFound();
     const language = resolveLanguage(headers['accept-language']?.split(',') ?? []);
     const preview = await getLinkPreview(url, language);
-    reply.type('text/html; charset=utf-8').headers({
+    reply.headers({
       // The back button and a restored tab show a `no-cache` page without revalidating it.
       'cache-control': preview.firstView ? 'no-store' : 'no-cache',
-      vary: 'accept-encoding, accept-language',
+      vary: 'accept-language',
     });
-    return sendCompressed(
-      reply,
-      renderPage(build, preview, { origin: config.publicUrl, url, language }),
-    );
+    const page = renderPage(build, preview, { origin: config.publicUrl, url, language });
+    return createHtmlBody(page).send(reply);
   });
 }
