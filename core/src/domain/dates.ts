@@ -58,6 +58,10 @@ export function fromEpochMinute(epochMinute: number): Date {
   return new Date(Math.round(epochMinute * MINUTE_MS));
 }
 
+export function truncateToMinute(instant: Date): Date {
+  return fromEpochMinute(Math.floor(toEpochMinute(instant)));
+}
+
 export function toEpochInterval({ startsAt, endsAt }: TimeSpan): Interval {
   return { start: toEpochMinute(startsAt), end: toEpochMinute(endsAt) };
 }

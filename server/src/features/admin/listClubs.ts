@@ -3,28 +3,19 @@ import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { listMissingSetupSteps } from '@padel/core/domain/clubSetup.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { sql } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
 import { containsText } from '../../database/expressions.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
+import { memoize } from '../../memoize.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 
 const HAS_MANAGER = sql<boolean>`exists (select from club_staff where club_id = clubs.id and role = 'manager')`;
 
-const missingStepsCache = new LRUCache<
-  string,
-  AdminClub['missingSteps'],
-  Parameters<typeof listMissingSetupSteps>
->({
-  max: 2000,
-  memoMethod: (_key, _staleValue, { context }) => listMissingSetupSteps(...context),
-});
-
-function getMissingSteps(club: Club, hasManager: boolean, now: Date) {
-  const date = getBusinessDate(club, now);
-  const key = `${club.revision} ${date} ${hasManager}`;
-  return missingStepsCache.memo(key, { context: [{ ...club, hasManager }, date] });
-}
+const getMissingSteps = memoize(
+  (club: Club, hasManager: boolean, date: string) =>
+    listMissingSetupSteps({ ...club, hasManager }, date),
+  { buildKey: (club, hasManager, date) => [club.revision, hasManager, date], maxSize: 2000 },
+);
 
 export async function listClubs(
   { db, clock }: Context,
@@ -46,7 +37,7 @@ export async function listClubs(
     items: (await attachClubs(db, items)).map(({ club, hasManager }) => ({
       ...club,
       photoId: club.photoIds[0] ?? null,
-      missingSteps: getMissingSteps(club, hasManager, now),
+      missingSteps: getMissingSteps(club, hasManager, getBusinessDate(club, now)),
     })),
     nextCursor,
   };

@@ -10,7 +10,7 @@ import type { Interval } from '@padel/core/domain/intervals.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { buildOpenDay, type CourtState, type OpenDay } from '@padel/core/domain/slotOffers.ts';
 import { formatEpochMinute, getLocalDate } from '@padel/core/domain/timeZones.ts';
-import { LRUCache } from 'lru-cache';
+import { memoize } from '../../memoize.ts';
 import type { Club, Court } from '../clubs/clubSnapshots.ts';
 
 /** What a club offers on a business date, before reservations apply. Minutes are epoch minutes. */
@@ -19,12 +19,6 @@ export type ClubDay = OpenDay &
     courts: readonly { court: Court; day: CourtDay }[];
     formatMinute: (epochMinute: number) => string;
   }>;
-
-const clubDayCache = new LRUCache<string, ClubDay, { club: Club; date: string }>({
-  maxSize: 12_000,
-  sizeCalculation: ({ courts }) => courts.length + 1,
-  memoMethod: (_key, _staleValue, { context }) => buildClubDay(context.club, context.date),
-});
 
 function buildClubDay(club: Club, date: string): ClubDay {
   return {
@@ -38,9 +32,11 @@ function buildClubDay(club: Club, date: string): ClubDay {
   };
 }
 
-export function getClubDay(club: Club, date: string): ClubDay {
-  return clubDayCache.memo(`${club.revision} ${date}`, { context: { club, date } });
-}
+export const getClubDay = memoize(buildClubDay, {
+  buildKey: (club, date) => [club.revision, date],
+  maxSize: 12_000,
+  getSize: ({ courts }) => courts.length + 1,
+});
 
 /** Adds to each of `courts` its reserved time, and its free time after `now`. */
 export function listCourtStates(

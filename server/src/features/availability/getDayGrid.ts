@@ -1,50 +1,40 @@
 import type { DayGrid } from '@padel/core/contract/availability.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
-import { toEpochMinute } from '@padel/core/domain/dates.ts';
-import { containsInterval, type Interval } from '@padel/core/domain/intervals.ts';
-import { applyDiscount } from '@padel/core/domain/pricing.ts';
-import {
-  findSlotRefusal,
-  findStartRefusal,
-  listOfferedSlots,
-  type SlotSearch,
-  UNBOUNDED_WINDOW,
-} from '@padel/core/domain/slotOffers.ts';
+import { toEpochMinute, truncateToMinute } from '@padel/core/domain/dates.ts';
+import { getLocalDate } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
-import { attachClubs } from '../clubs/clubSnapshots.ts';
+import { memoize } from '../../memoize.ts';
+import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 import { getDiscountsByClubId } from '../customers/discounts.ts';
-import { type ClubDay, getBookableDates, getClubDay, listCourtStates } from './clubDays.ts';
-import { type DayParams, parseReservedTime, selectClubsWithReservedTime } from './reservedTime.ts';
+import { buildDayGrid, type GridSearch } from './buildDayGrid.ts';
+import { type DayParams, type ReservedTime, selectClubVersions } from './dayReservations.ts';
+import { getReservedTime } from './reservedTime.ts';
 
 const selectClub = prepareQuery(
   (db, bindParameter: ParameterBinder<DayParams & { clubId: string }>) =>
-    selectClubsWithReservedTime(db, bindParameter).where('id', '=', bindParameter('clubId')),
+    selectClubVersions(db, bindParameter).where('id', '=', bindParameter('clubId')),
 );
 
-/** Returns the starts that some court would offer if it had no reservation. */
-function listRowStarts(clubDay: ClubDay, { durationMinutes, now }: SlotSearch): number[] {
-  return clubDay.startMinutes.filter((start) => {
-    const slot = { start, end: start + durationMinutes };
-    return (
-      !findStartRefusal(clubDay, start, now) &&
-      clubDay.courts.some(({ day }) =>
-        day.bookableIntervals.some((interval) => containsInterval(interval, slot)),
-      )
-    );
-  });
-}
-
-type IntervalReader = (courtId: string) => Interval[];
+const getCachedGrid = memoize(
+  (club: Club, { getIntervals }: ReservedTime, search: GridSearch) =>
+    buildDayGrid(club, getIntervals, search),
+  {
+    buildKey: (club, { fingerprint }, search) => [club.revision, fingerprint, search],
+    // About 12 MB with the response bodies. The unit is a slot.
+    maxSize: 80_000,
+    getSize: ({ courts }) => courts.reduce((size, { slots }) => size + slots.length + 3, 25),
+  },
+);
 
 /** Returns `getIntervals` without the time of `bookingId`, if `bookerId` booked it. */
 async function excludeOwnBooking(
   db: Database,
-  getIntervals: IntervalReader,
+  { getIntervals }: ReservedTime,
   { bookingId, bookerId }: { bookingId: string; bookerId: string },
-): Promise<IntervalReader> {
+): Promise<ReservedTime['getIntervals']> {
   const booking = await db
     .selectFrom('orders')
     .innerJoin('bookings', 'bookings.id', 'orders.id')
@@ -58,49 +48,25 @@ async function excludeOwnBooking(
 }
 
 export async function getDayGrid(
-  { db, clock }: Context,
+  context: Context,
   clubId: string,
   query: RouteQuery<'GET /clubs/:clubId/availability'>,
   userId?: string,
 ): Promise<DayGrid> {
+  const { db, clock } = context;
   const now = clock.getTime();
   const { rows } = await selectClub(db, { clubId, date: query.date ?? null, now });
   const [row] = await attachClubs(db, rows);
   if (!row) throw createNotFoundError('clubId');
 
+  const { club } = row;
+  const { date = getLocalDate(now, club.timeZone), durationMinutes, movedBookingId } = query;
+  const reservedTime = await getReservedTime(context, row, date);
   const discountPercent = (await getDiscountsByClubId(db, userId)).get(clubId) ?? 0;
-  const bookableDates = getBookableDates(row.club, now);
-  const { date = bookableDates.today, durationMinutes, movedBookingId } = query;
-  const clubDay = getClubDay(row.club, date);
-  const search = { window: UNBOUNDED_WINDOW, durationMinutes, now: toEpochMinute(now) };
-  const getAllIntervals = parseReservedTime(row.reservedTime);
-  const getIntervals =
-    movedBookingId && userId
-      ? await excludeOwnBooking(db, getAllIntervals, {
-          bookingId: movedBookingId,
-          bookerId: userId,
-        })
-      : getAllIntervals;
-  const courtStates = listCourtStates(clubDay.courts, getIntervals, now);
-  return {
-    date,
-    bookableDates,
-    discountPercent,
-    startTimes: listRowStarts(clubDay, search).map(clubDay.formatMinute),
-    courts: courtStates.map((courtState) => {
-      const { id, name, sport, isIndoor } = courtState.court;
-      const slots = listOfferedSlots(clubDay, courtState, search);
-      return {
-        id,
-        name,
-        sport,
-        isIndoor,
-        slots: slots.map(({ start, priceTetri }) => ({
-          startsAt: clubDay.formatMinute(start),
-          priceTetri: applyDiscount(priceTetri, discountPercent),
-        })),
-        slotRefusal: slots.length > 0 ? null : findSlotRefusal(clubDay, [courtState], search),
-      };
-    }),
-  };
+  // Slots start and become bookable at whole minutes. Only a hold's expiry needs the exact time.
+  const search = { date, durationMinutes, discountPercent, now: truncateToMinute(now) };
+  if (!movedBookingId || !userId) return getCachedGrid(club, reservedTime, search);
+
+  const ownBooking = { bookingId: movedBookingId, bookerId: userId };
+  return buildDayGrid(club, await excludeOwnBooking(db, reservedTime, ownBooking), search);
 }

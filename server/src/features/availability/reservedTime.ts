@@ -1,17 +1,81 @@
+// A query selects a date's fingerprint, and this module returns the reserved time that has it.
 import type { Interval } from '@padel/core/domain/intervals.ts';
-import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
-import { GAP_MARGIN_MINUTES } from '@padel/core/domain/slotOffers.ts';
-import { BOOKING_DURATIONS_MINUTES } from '@padel/core/enums.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import type { ParameterBinder } from '../../database/prepareQuery.ts';
-import type { Database } from '../../database/schema.ts';
-import { isOccupying } from '../reservations/readReservations.ts';
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../../context.ts';
+import { NO_RESERVED_TIME, readReservedTime, type ReservedTime } from './dayReservations.ts';
 
-/** The latest end of a slot, in minutes from its business date's midnight. */
-const LATEST_SLOT_END_MINUTE = LATEST_CLOSING_MINUTE + Math.max(...BOOKING_DURATIONS_MINUTES);
+type DayVersion = Readonly<{ clubId: string; fingerprint: string | null }>;
 
-/** A null `date` is each club's today. */
-export type DayParams = { date: string | null; now: Date };
+/** About 10 MB. An entry's own size is that of 10 intervals. */
+const reservedTimeByVersion = new LRUCache<string, ReservedTime>({
+  maxSize: 150_000,
+  sizeCalculation: ({ intervalCount }) => intervalCount + 10,
+});
+
+const pendingReadByKey = new Map<string, ReturnType<typeof readReservedTime>>();
+
+function findReservedTime({ clubId, fingerprint }: DayVersion): ReservedTime | undefined {
+  return fingerprint ? reservedTimeByVersion.get(`${clubId} ${fingerprint}`) : NO_RESERVED_TIME;
+}
+
+/** Stores each club's rows under their own fingerprint, which may be newer than the caller's. */
+async function readIntoCache({ db, clock }: Context, clubIds: readonly string[], date: string) {
+  const getClubValue = await readReservedTime(db, { clubIds, date, now: clock.getTime() });
+  for (const clubId of clubIds) {
+    const reservedTime = getClubValue(clubId);
+    reservedTimeByVersion.set(`${clubId} ${reservedTime.fingerprint}`, reservedTime);
+  }
+  return getClubValue;
+}
+
+/** Concurrent calls for the same clubs share one read, or two if a write commits meanwhile. */
+async function loadReservedTime(context: Context, versions: readonly DayVersion[], date: string) {
+  const clubIds = versions.map(({ clubId }) => clubId);
+  const key = [date, ...clubIds].join();
+  // A read that began before this call may be older than `versions`. The next one cannot be.
+  const getEarlierValue = await pendingReadByKey.get(key)?.catch(() => undefined);
+  if (
+    getEarlierValue &&
+    versions.every(({ clubId, fingerprint }) => getEarlierValue(clubId).fingerprint === fingerprint)
+  )
+    return getEarlierValue;
+
+  const read =
+    pendingReadByKey.get(key) ??
+    readIntoCache(context, clubIds, date).finally(() => pendingReadByKey.delete(key));
+  pendingReadByKey.set(key, read);
+  return read;
+}
+
+/** Returns the club's reserved time on `date` that has the fingerprint of `version`, or a newer one. */
+export async function getReservedTime(
+  context: Context,
+  version: DayVersion,
+  date: string,
+): Promise<ReservedTime> {
+  return (
+    findReservedTime(version) ?? (await loadReservedTime(context, [version], date))(version.clubId)
+  );
+}
+
+/** Adds the result of `getReservedTime` to each row, with one read for all that are not cached. */
+export async function attachReservedTime<Row extends DayVersion>(
+  context: Context,
+  rows: readonly Row[],
+  date: string,
+): Promise<(Row & { reservedTime: ReservedTime })[]> {
+  const cachedValues = rows.map(findReservedTime);
+  const missingRows = rows.filter((_, index) => !cachedValues[index]);
+  const getLoadedValue =
+    missingRows.length > 0
+      ? await loadReservedTime(context, missingRows, date)
+      : () => NO_RESERVED_TIME;
+  return rows.map((row, index) => ({
+    ...row,
+    reservedTime: cachedValues[index] ?? getLoadedValue(row.clubId),
+  }));
+}
 
 /**
  * A subquery on `courts`: the JSON text of a flat array with the start and end, in epoch minutes, of
@@ -29,32 +93,4 @@ export function toIntervals(bounds: readonly number[]): Interval[] {
   for (let index = 0; index < bounds.length; index += 2)
     intervals.push({ start: bounds[index], end: bounds[index + 1] } as Interval);
   return intervals;
-}
-
-/** Selects active clubs with the time reserved on `date`, for `parseReservedTime`. */
-export function selectClubsWithReservedTime(
-  db: Database,
-  bindParameter: ParameterBinder<DayParams>,
-) {
-  const today = sql`(${bindParameter('now')}::timestamptz at time zone clubs.time_zone)::date`;
-  const resolveMinute = (minute: number) =>
-    sql<Date>`(midnight + make_interval(mins => ${sql.lit(minute)}))`;
-  const startsAt = resolveMinute(-GAP_MARGIN_MINUTES);
-  const endsAt = resolveMinute(LATEST_SLOT_END_MINUTE + GAP_MARGIN_MINUTES);
-  const bounds = selectReservedBounds(isOccupying(startsAt, endsAt, bindParameter('now')));
-  const reservedTime = sql<string | null>`(
-    select string_agg('["' || courts.id || '",' || ${bounds} || ']', ',')
-    from courts,
-      timezone(clubs.time_zone, coalesce(${bindParameter('date')}::date, ${today})::timestamp) as midnight
-    where club_id = clubs.id)`;
-  return db
-    .selectFrom('clubs')
-    .select(['id as clubId', 'revision', reservedTime.as('reservedTime')])
-    .where('status', '=', sql.lit('active'));
-}
-
-/** Returns a function from a court id to its reserved intervals, in epoch minutes. */
-export function parseReservedTime(entries: string | null): (courtId: string) => Interval[] {
-  const boundsByCourtId = new Map(JSON.parse(`[${entries ?? ''}]`) as [string, number[]][]);
-  return (courtId) => toIntervals(boundsByCourtId.get(courtId) ?? []);
 }

@@ -1,108 +1,53 @@
-import type { BookableDates, ClubSearchItem } from '@padel/core/contract/availability.ts';
-import type { RouteQuery } from '@padel/core/contract/types.ts';
-import { countFreeMinutes, type Slot } from '@padel/core/domain/availability.ts';
-import { addDays, toEpochMinute } from '@padel/core/domain/dates.ts';
-import type { Interval } from '@padel/core/domain/intervals.ts';
-import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
-import { applyDiscount } from '@padel/core/domain/pricing.ts';
-import {
-  findSlotRefusal,
-  listOfferedSlots,
-  spreadSlots,
-  UNBOUNDED_WINDOW,
-} from '@padel/core/domain/slotOffers.ts';
-import { getLocalDate, resolveEpochMinute } from '@padel/core/domain/timeZones.ts';
+import type { BookableDates } from '@padel/core/contract/availability.ts';
+import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
+import { addDays, toEpochMinute, truncateToMinute } from '@padel/core/domain/dates.ts';
+import { getLocalDate } from '@padel/core/domain/timeZones.ts';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { hideFromPlanner } from '../../database/expressions.ts';
 import { fetchPage, type RowRange } from '../../database/pagination.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
+import { memoize } from '../../memoize.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 import { getDiscountsByClubId } from '../customers/discounts.ts';
 import { getCity } from '../users/cities.ts';
-import { getClubDay, listCourtStates } from './clubDays.ts';
-import { type DayParams, parseReservedTime, selectClubsWithReservedTime } from './reservedTime.ts';
+import { buildSearchItem, type Search, type SearchedClub } from './buildSearchItem.ts';
+import { getClubDay } from './clubDays.ts';
+import { type DayParams, selectFingerprint } from './dayReservations.ts';
+import { attachReservedTime } from './reservedTime.ts';
 
-const SLOTS_PER_CLUB = 4;
+type SearchPage = RouteResponse<'GET /clubs'>;
+type PageFields = Pick<SearchPage, 'cityId' | 'nextCursor'> & { today: string };
 
+const CLUB_ORDER = sql`kind desc, name, id`;
+
+/** The page is a subquery, so that no fingerprint is computed for the rows before `offset`. */
 const selectCityClubs = prepareQuery(
-  (db, bindParameter: ParameterBinder<DayParams & RowRange & { cityId: string }>) =>
-    selectClubsWithReservedTime(db, bindParameter)
+  (db, bindParameter: ParameterBinder<DayParams & RowRange & { cityId: string }>) => {
+    const page = db
+      .selectFrom('clubs')
+      .select(['id', 'revision', 'timeZone', 'kind', 'name'])
+      .where('status', '=', sql.lit('active'))
       .where('cityId', '=', bindParameter('cityId'))
-      .orderBy('kind', 'desc')
-      .orderBy('name')
-      .orderBy('id')
-      .limit(bindParameter('limit'))
-      .offset(bindParameter('offset')),
+      .orderBy(CLUB_ORDER)
+      .limit(hideFromPlanner(bindParameter('limit'), 'integer'))
+      .offset(hideFromPlanner(bindParameter('offset'), 'integer'));
+    return db
+      .selectFrom(page.as('clubs'))
+      .select(['id as clubId', 'revision', selectFingerprint(bindParameter)])
+      .orderBy(CLUB_ORDER);
+  },
 );
 
-type Search = RouteQuery<'GET /clubs'> & { date: string };
-type CourtSlot = Slot & { courtId: string };
-
-function resolveWindow({ date, fromMinute, toMinute }: Search, timeZone: string): Interval {
-  if (fromMinute === undefined && toMinute === undefined) return UNBOUNDED_WINDOW;
-  return {
-    start: fromMinute === undefined ? -Infinity : resolveEpochMinute(date, fromMinute, timeZone),
-    end: toMinute === undefined ? Infinity : resolveEpochMinute(date, toMinute, timeZone),
-  };
+function buildClubKey({ club, reservedTime, discountPercent }: SearchedClub) {
+  return [club.revision, reservedTime.fingerprint, discountPercent];
 }
 
-function pickSuggestions(slots: CourtSlot[], { slotOrder }: Search, window: Interval): CourtSlot[] {
-  slots.sort(
-    (first, second) =>
-      (slotOrder === 'price' && first.priceTetri - second.priceTetri) || first.start - second.start,
-  );
-  return slotOrder === 'time' && window === UNBOUNDED_WINDOW
-    ? spreadSlots(slots, SLOTS_PER_CLUB)
-    : slots.slice(0, SLOTS_PER_CLUB);
-}
-
-function searchClub(
-  { club, reservedTime }: { club: Club; reservedTime: string | null },
-  search: Search,
-  discountPercent: number,
-  now: Date,
-): ClubSearchItem {
-  const clubDay = getClubDay(club, search.date);
-  const matchingCourts = clubDay.courts.filter(
-    ({ court }) =>
-      court.sport === (search.sport ?? court.sport) &&
-      court.isIndoor === (search.isIndoor ?? court.isIndoor),
-  );
-  const courts = listCourtStates(matchingCourts, parseReservedTime(reservedTime), now);
-  const window = resolveWindow(search, club.timeZone);
-  const slotSearch = { window, durationMinutes: search.durationMinutes, now: toEpochMinute(now) };
-  const cheapestByStart = new Map<number, CourtSlot>();
-  let freeMinutes = 0;
-  for (const courtState of slotSearch.now < clubDay.bookingOpenMinute ? [] : courts) {
-    freeMinutes += countFreeMinutes(courtState.day, courtState.freeIntervals);
-    for (const { start, priceTetri } of listOfferedSlots(clubDay, courtState, slotSearch)) {
-      if (priceTetri < (cheapestByStart.get(start)?.priceTetri ?? Infinity))
-        cheapestByStart.set(start, { start, priceTetri, courtId: courtState.court.id });
-    }
-  }
-  const slots = pickSuggestions([...cheapestByStart.values()], search, window);
-
-  const { id, name, kind, address, latitude, longitude } = club;
-  return {
-    id,
-    name,
-    kind,
-    address,
-    latitude,
-    longitude,
-    photoId: club.photoIds[0] ?? null,
-    courtCount: courts.length,
-    indoorCourtCount: courts.filter(({ court }) => court.isIndoor).length,
-    closingMinute: getOpeningIntervals(club, search.date).at(-1)?.end ?? null,
-    freeHourCount: Math.floor(freeMinutes / 60),
-    slots: slots.map(({ start, priceTetri, courtId }) => ({
-      startsAt: clubDay.formatMinute(start),
-      priceTetri: applyDiscount(priceTetri, discountPercent),
-      courtId,
-    })),
-    slotRefusal: slots.length > 0 ? null : findSlotRefusal(clubDay, courts, slotSearch),
-    discountPercent,
-  };
-}
+/** About 5 MB. After a change at one club, a page computes only that club's item. */
+const getCachedItem = memoize(buildSearchItem, {
+  buildKey: (row, search) => [buildClubKey(row), search],
+  maxSize: 5000,
+});
 
 /** Returns the dates on which at least one of `clubs` can be booked. */
 function combineBookableDates(clubs: readonly Club[], today: string, now: Date): BookableDates {
@@ -117,33 +62,51 @@ function combineBookableDates(clubs: readonly Club[], today: string, now: Date):
   };
 }
 
-export async function searchClubs(
-  { db, clock }: Context,
-  query: RouteQuery<'GET /clubs'>,
-  userId?: string,
-) {
-  const now = clock.getTime();
-  const city = await getCity(db, query.cityId);
-  const today = getLocalDate(now, city.timeZone);
-  const search = { ...query, date: query.date ?? today };
-  const page = await fetchPage(query, async (range) => {
-    const params = { ...range, cityId: city.id, date: search.date, now };
-    return (await selectCityClubs(db, params)).rows;
-  });
-  const rows = await attachClubs(db, page.items);
-  const discountsByClubId = await getDiscountsByClubId(db, userId);
-  const items = rows.map((row) =>
-    searchClub(row, search, discountsByClubId.get(row.clubId) ?? 0, now),
-  );
+function buildPage(
+  rows: readonly SearchedClub[],
+  search: Search,
+  { cityId, today, nextCursor }: PageFields,
+): SearchPage {
+  const clubs = rows.map(({ club }) => club);
   return {
-    cityId: city.id,
+    cityId,
     date: search.date,
-    bookableDates: combineBookableDates(
-      rows.map(({ club }) => club),
-      today,
-      now,
-    ),
-    items: items.filter(({ courtCount }) => courtCount > 0),
-    nextCursor: page.nextCursor,
+    bookableDates: combineBookableDates(clubs, today, search.now),
+    items: rows.map((row) => getCachedItem(row, search)).filter(({ courtCount }) => courtCount > 0),
+    nextCursor,
   };
+}
+
+/** About 10 MB with the response bodies. The unit is an item. */
+const getCachedPage = memoize(buildPage, {
+  buildKey: (rows, search, fields) => [rows.map(buildClubKey), search, fields],
+  maxSize: 5000,
+  getSize: ({ items }) => items.length + 4,
+});
+
+export async function searchClubs(
+  context: Context,
+  { cityId, cursor, limit, ...filters }: RouteQuery<'GET /clubs'>,
+  userId?: string,
+): Promise<SearchPage> {
+  const { db, clock } = context;
+  const now = clock.getTime();
+  const city = await getCity(db, cityId);
+  const today = getLocalDate(now, city.timeZone);
+  const { date = today } = filters;
+  const { items, nextCursor } = await fetchPage(
+    { cursor, limit },
+    async (range) => (await selectCityClubs(db, { ...range, cityId: city.id, date, now })).rows,
+  );
+  const rows = await attachReservedTime(context, await attachClubs(db, items), date);
+  const discountsByClubId = await getDiscountsByClubId(db, userId);
+  return getCachedPage(
+    rows.map(({ club, reservedTime }) => ({
+      club,
+      reservedTime,
+      discountPercent: discountsByClubId.get(club.id) ?? 0,
+    })),
+    { ...filters, date, now: truncateToMinute(now) },
+    { cityId: city.id, today, nextCursor },
+  );
 }

@@ -8,11 +8,8 @@ import { type ParameterBinder, prepareQuery } from '../../../database/prepareQue
 import type { Database } from '../../../database/schema.ts';
 import { createNotFoundError } from '../../../http/ApiError.ts';
 import { getBookableDates } from '../../availability/clubDays.ts';
-import {
-  type DayParams,
-  parseReservedTime,
-  selectClubsWithReservedTime,
-} from '../../availability/reservedTime.ts';
+import { type DayParams, selectClubVersions } from '../../availability/dayReservations.ts';
+import { attachReservedTime } from '../../availability/reservedTime.ts';
 import { attachClubs, type Club } from '../../clubs/clubSnapshots.ts';
 import { getCity } from '../../users/cities.ts';
 import { IS_BOOKABLE, selectBusyIntervals, selectCoaches } from '../queries.ts';
@@ -41,7 +38,7 @@ function getOffer(db: Database, coachId: string, { lessonTypeId, date }: Query, 
 
 const selectVenues = prepareQuery(
   (db, bindParameter: ParameterBinder<DayParams & { coachId: string }>) =>
-    selectClubsWithReservedTime(db, bindParameter)
+    selectClubVersions(db, bindParameter)
       .innerJoin('coachClubs', 'coachClubs.clubId', 'clubs.id')
       .select(['coachClubs.weeklyHours', 'hoursByDate'])
       .where('coachId', '=', bindParameter('coachId'))
@@ -57,7 +54,8 @@ async function getCoachDates(db: Database, clubs: Club[], now: Date): Promise<Bo
   return { today, firstDate: dates[0] ?? today, lastDate: dates.at(-1) ?? today };
 }
 
-async function getCoachDay(db: Database, coachId: string, query: Query, now: Date) {
+async function getCoachDay(context: Context, coachId: string, query: Query, now: Date) {
+  const { db } = context;
   const offer = await getOffer(db, coachId, query, now);
   const { rows } = await selectVenues(db, { coachId, date: query.date ?? null, now });
   const venues = await attachClubs(db, rows);
@@ -67,19 +65,19 @@ async function getCoachDay(db: Database, coachId: string, query: Query, now: Dat
     now,
   );
   const date = query.date ?? bookableDates.today;
-  const slots = venues.flatMap((venue) =>
-    listVenueSlots(venue, { ...offer, date, now }, parseReservedTime(venue.reservedTime)),
+  const slots = (await attachReservedTime(context, venues, date)).flatMap((venue) =>
+    listVenueSlots(venue, { ...offer, date, now }, venue.reservedTime.getIntervals),
   );
   return { date, bookableDates, slots, venues };
 }
 
 export async function getCoachAvailability(
-  { db, clock }: Context,
+  context: Context,
   coachId: string,
   query: Query,
 ): Promise<RouteResponse<'GET /coaches/:coachId/availability'>> {
-  const now = clock.getTime();
-  const { venues, ...day } = await getCoachDay(db, coachId, query, now);
+  const now = context.clock.getTime();
+  const { venues, ...day } = await getCoachDay(context, coachId, query, now);
 
   async function findNextFreeDate(): Promise<string | null> {
     const workingDates = listDates(day.bookableDates.firstDate, day.bookableDates.lastDate).filter(
@@ -87,7 +85,7 @@ export async function getCoachAvailability(
         date > day.date && venues.some((venue) => getOpeningIntervals(venue, date).length > 0),
     );
     for (const date of workingDates.slice(0, MAX_SEARCHED_DATE_COUNT)) {
-      const { slots } = await getCoachDay(db, coachId, { ...query, date }, now);
+      const { slots } = await getCoachDay(context, coachId, { ...query, date }, now);
       if (slots.length > 0) return date;
     }
     return null;

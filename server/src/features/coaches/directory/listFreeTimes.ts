@@ -12,11 +12,8 @@ import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../../context.ts';
 import { isAnyOf } from '../../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../../database/prepareQuery.ts';
-import {
-  type DayParams,
-  parseReservedTime,
-  selectClubsWithReservedTime,
-} from '../../availability/reservedTime.ts';
+import { type DayParams, selectClubVersions } from '../../availability/dayReservations.ts';
+import { attachReservedTime } from '../../availability/reservedTime.ts';
 import { attachClubs } from '../../clubs/clubSnapshots.ts';
 import { IS_BOOKABLE, selectBusyIntervals, selectCoaches } from '../queries.ts';
 import { iterateFreeStarts } from './listVenueSlots.ts';
@@ -45,7 +42,7 @@ const selectOffers = prepareQuery((db, bindParameter: ParameterBinder<OfferParam
 
 const selectReservedTime = prepareQuery(
   (db, bindParameter: ParameterBinder<DayParams & { clubIds: readonly string[] }>) =>
-    selectClubsWithReservedTime(db, bindParameter).where(isAnyOf('id', bindParameter('clubIds'))),
+    selectClubVersions(db, bindParameter).where(isAnyOf('id', bindParameter('clubIds'))),
 );
 
 /**
@@ -53,9 +50,10 @@ const selectReservedTime = prepareQuery(
  * app loads whole, and is read only for the cards in view. Each date costs one query for all of them.
  */
 export async function listFreeTimes(
-  { db, clock }: Context,
+  context: Context,
   { coachIds, sport, ...query }: RouteQuery<'GET /coaches/free-times'>,
 ): Promise<RouteResponse<'GET /coaches/free-times'>> {
+  const { db, clock } = context;
   const now = clock.getTime();
   // The last business date runs past its midnight.
   const span = createTimeSpan(now, (SEARCHED_DATE_COUNT + 1) * MINUTES_PER_DAY);
@@ -68,13 +66,12 @@ export async function listFreeTimes(
     const date = addDays(firstDate, dayIndex);
     const clubIds = offers.map(({ clubId }) => clubId);
     const { rows } = await selectReservedTime(db, { clubIds, date, now });
-    for (const { clubId, reservedTime } of rows) {
-      const getReservedIntervals = parseReservedTime(reservedTime);
+    for (const { clubId, reservedTime } of await attachReservedTime(context, rows, date)) {
       for (const offer of offers) {
         const { coachId, club, durationMinutes, busyIntervals } = offer;
         if (club.id !== clubId || !durationMinutes) continue;
         const search = { sport, durationMinutes, busyIntervals, date, now };
-        const [slot] = iterateFreeStarts(offer, search, getReservedIntervals);
+        const [slot] = iterateFreeStarts(offer, search, reservedTime.getIntervals);
         if (slot && slot.start < (slotByCoachId.get(coachId)?.start ?? Infinity))
           slotByCoachId.set(coachId, {
             ...slot,

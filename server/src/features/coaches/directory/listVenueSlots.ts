@@ -23,7 +23,7 @@ type SlotSearch = Pick<LessonType, 'sport' | 'durationMinutes'> & {
   now: Date;
 };
 
-type ReservedTimeGetter = (courtId: string) => Interval[];
+type ReservedTimeGetter = (courtId: string) => readonly Interval[];
 
 /** Returns the price of the cheapest of `courts` that is free throughout `lesson`. An external club charges 0. */
 function findCourtPrice(
