@@ -39,6 +39,9 @@
   // Every screen is a `main`, and every skeleton a busy progress bar.
   function handOverIfRendered() {
     if (!root.querySelector('main') || root.querySelector('[role=progressbar][aria-busy]')) return;
+    // A busy grid has rendered only its first rows and columns.
+    const isGridBusy = root.querySelector('[aria-busy=true]');
+    if (isGridBusy && (findScroller('Y')?.scrollTop || findScroller('X')?.scrollLeft)) return;
     observer.disconnect();
     root.ariaHidden = null;
     replaceView();
@@ -68,7 +71,7 @@
   document.documentElement.classList.toggle('dark', isDarkScheme());
   root.replaceChildren();
   root.ariaHidden = 'true';
-  observer.observe(root, { childList: true, subtree: true });
+  observer.observe(root, { childList: true, subtree: true, attributeFilter: ['aria-busy'] });
   addEventListener('click', handleClick);
   addEventListener('popstate', () =>
     getView()?.querySelector('.pending')?.classList.remove('pending'),

@@ -158,7 +158,8 @@ test('draws nothing larger than the screen in the grid of a large club', async (
 }) => {
   const club = await scenario.createClub({ courtCount: 12 });
   const page = await openApp(`/clubs/${club.id}`);
-  await expect(getButton(page, /^Court 12, 18:00/)).toBeVisible();
+  await getButton(page, /^Court 12, 01:00/).scrollIntoViewIfNeeded();
+  await expect(getButton(page, /^Court 11, 23:00/)).toBeVisible();
   const edgeLengths = await page
     .locator('svg')
     .evaluateAll((drawings) =>

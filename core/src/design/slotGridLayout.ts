@@ -8,11 +8,13 @@ import { combineRefusals, isCausedByReservations } from '../domain/slotRefusals.
 import { MIN_TOUCH_SIZE } from './tokens.ts';
 
 /** A group and its court names fit on the smallest phone, so the names are in view at any offset. */
-const ROWS_PER_GROUP = 8;
+export const ROWS_PER_GROUP = 8;
 export const MAX_FONT_SCALE = 1.25;
 export const CELL_MARGIN = 2;
 export const ROW_HEIGHT = MIN_TOUCH_SIZE + 2 * CELL_MARGIN;
 export const HEADER_ROW_HEIGHT = 28;
+/** A row with its share of its group's court names. */
+export const MEAN_ROW_HEIGHT = ROW_HEIGHT + HEADER_ROW_HEIGHT / ROWS_PER_GROUP;
 export const TIME_COLUMN_WIDTH = 44;
 /** The part of the screen's width that the courts do not get: its padding and the times. */
 export const GRID_INSET = 2 * 16 + TIME_COLUMN_WIDTH;
@@ -68,6 +70,11 @@ function groupAdjacent<Item>(
 /** Splits the rows into groups, each of which repeats the court names above it. */
 export function listRowGroups(rows: readonly GridRow[]) {
   return groupAdjacent(rows, (_, index) => Math.floor(index / ROWS_PER_GROUP));
+}
+
+/** The roofs, and the court names of each group up to its own, are above a row. */
+export function computeRowTop(rowIndex: number): number {
+  return (Math.floor(rowIndex / ROWS_PER_GROUP) + 2) * HEADER_ROW_HEIGHT + rowIndex * ROW_HEIGHT;
 }
 
 export const getRoofKey = ({ isIndoor }: GridCourt) =>

@@ -24,7 +24,7 @@ import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { SlotAlertButton } from '../slotAlerts/SlotAlertButton';
-import { SlotGrid } from './SlotGrid';
+import { SlotGrid } from './slotGrid/SlotGrid';
 import type { SearchParams } from './useCourtSearch';
 
 type ClubSearchProps = {
@@ -106,6 +106,7 @@ function ClubGrid({ clubId, grid, search, onChange, onSelectSlot }: ClubGridProp
         <DiscountText discountPercent={grid.discountPercent} />
       </Row>
       <SlotGrid
+        key={grid.date}
         rows={rows.slice(hiddenRowCount)}
         courts={courts}
         searchedMinute={window?.start}

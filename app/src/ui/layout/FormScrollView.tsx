@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { formRefusalCountAtom } from '../../state/formErrors';
+import { createScrollTracker, ScrollTrackerContext } from './scrollTracker';
 
 const FIELD_MARGIN = 16;
 
@@ -50,10 +51,12 @@ export function FormScrollView({
   scrollKey,
   intro,
   stickyRow,
+  onScroll,
   children,
   ...props
 }: ScrollViewProps & ScrollHeaderProps & { scrollKey?: string }) {
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [tracker] = useState(createScrollTracker);
+  const { scrollRef } = tracker;
   const contentRef = useRef<HostView>(null);
   const [invalidFields] = useState(() => new Set<HostView>());
   const refusalCount = useAtomValue(formRefusalCountAtom);
@@ -61,7 +64,7 @@ export function FormScrollView({
   // A passive effect would run after a first view's hand-over, and reset the offset that it restores.
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollKey]);
+  }, [scrollRef, scrollKey]);
 
   useEffect(() => {
     const content = contentRef.current;
@@ -69,7 +72,7 @@ export function FormScrollView({
     void Promise.all([...invalidFields].map((field) => measureTop(field, content))).then((tops) =>
       scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - FIELD_MARGIN) }),
     );
-  }, [invalidFields, refusalCount]);
+  }, [scrollRef, invalidFields, refusalCount]);
 
   return (
     <ScrollView
@@ -77,11 +80,18 @@ export function FormScrollView({
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       stickyHeaderIndices={stickyRow ? [1] : undefined}
+      onScroll={(event) => {
+        tracker.notifyListeners(event.nativeEvent.contentOffset.y);
+        onScroll?.(event);
+      }}
+      onContentSizeChange={() => tracker.notifyListeners()}
     >
       {stickyRow ? <View>{intro}</View> : null}
       {stickyRow ? <View>{stickyRow}</View> : null}
       <View ref={contentRef} collapsable={false}>
-        <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        <ScrollTrackerContext value={tracker}>
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </ScrollTrackerContext>
       </View>
     </ScrollView>
   );
