@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import {
+  CELL_FORMATS,
   COLUMN_FIELDS,
   DATE_ORDERS,
   IGNORED_COURT,
@@ -17,6 +18,12 @@ const ImportField = type.enumerated(...COLUMN_FIELDS);
 const TableKind = type.enumerated(...TABLE_KINDS);
 const QueryList = type('string').pipe((text) => text.split(','));
 const MAX_ANSWERS = LIMITS.importMappedValues;
+const StatusAnswers = QueryList.to(
+  type
+    .enumerated('', ...IMPORT_STATUSES)
+    .array()
+    .atMostLength(MAX_ANSWERS),
+);
 
 /** Each option overrides what the import would detect, or answers a question of the preview. */
 const ImportOptions = type({
@@ -30,12 +37,8 @@ const ImportOptions = type({
   'courtIds?': QueryList.to(
     Id.or(type.enumerated('', IGNORED_COURT)).array().atMostLength(MAX_ANSWERS),
   ),
-  'statuses?': QueryList.to(
-    type
-      .enumerated('', ...IMPORT_STATUSES)
-      .array()
-      .atMostLength(MAX_ANSWERS),
-  ),
+  'statuses?': StatusAnswers,
+  'formatStatuses?': StatusAnswers,
   'paidStates?': QueryList.to(
     type
       .enumerated('', ...PAID_STATES)
@@ -113,6 +116,8 @@ const ImportLayout = type({
     status: 'string[]',
     paid: 'string[]',
     paymentMethod: 'string[]',
+    /** The colors and strikethrough that some rows have. `formatStatuses` answers them. */
+    format: type.enumerated(...CELL_FORMATS).array(),
   },
 });
 export type ImportLayout = typeof ImportLayout.infer;

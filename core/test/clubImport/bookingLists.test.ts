@@ -208,6 +208,7 @@ test('asks for each unknown court, status and payment word, and applies the answ
     status: ['Refunded', 'Отказ', 'Partially paid', 'Cancellation requested'],
     paid: ['TBC'],
     paymentMethod: ['Gift card'],
+    format: [],
   });
   expect(rows.map(({ result }) => result).join()).toBe('error,skipped,error,error,error,error');
   expect(rows[4].issues.map(({ field }) => field)).toEqual(['status', 'court', 'paid']);

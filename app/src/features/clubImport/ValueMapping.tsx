@@ -14,15 +14,22 @@ import type { ImportQuery, QuestionProps } from './useFileImport';
 
 const MEANINGS = { status: IMPORT_STATUSES, paid: PAID_STATES, paymentMethod: IMPORT_METHODS };
 
-/** Asks for the meaning of each court, status and payment word that the import does not recognize. */
+/** Asks for the meaning of each court, status, payment word and format that the import does not recognize. */
 export function ValueMapping({
-  preview: { unknownValues, courts },
+  preview: { unknownValues, courts, tableKind },
   options,
   onChange,
 }: QuestionProps) {
   const { t } = useTranslation();
 
   function listMeanings(field: MappedField): Option<string>[] {
+    if (field === 'format')
+      return [
+        { value: 'confirmed', label: t('bookingImport.noMeaning') },
+        ...(tableKind === 'customers'
+          ? [{ value: 'cancelled', label: t('bookingImport.ignore') }]
+          : listMeanings('status').filter(({ value }) => value !== 'confirmed')),
+      ];
     if (field !== 'court')
       return MEANINGS[field].map((value) => ({
         value,
@@ -33,8 +40,12 @@ export function ValueMapping({
       { value: IGNORED_COURT, label: t('bookingImport.ignore') },
     ];
   }
+  const labels = {
+    ...unknownValues,
+    format: unknownValues.format.map((format) => t(`bookingImport.formats.${format}`)),
+  };
   const entries = MAPPED_FIELDS.flatMap(({ field, option }) =>
-    unknownValues[field].map((label, index) => ({
+    labels[field].map((label, index) => ({
       field,
       label,
       hint: t(`bookingImport.fields.${field}`),

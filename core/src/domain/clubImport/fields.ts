@@ -59,8 +59,22 @@ export const MAPPED_FIELDS = [
   { field: 'status', option: 'statuses' },
   { field: 'paid', option: 'paidStates' },
   { field: 'paymentMethod', option: 'paymentMethods' },
+  { field: 'format', option: 'formatStatuses' },
 ] as const;
 export type MappedField = (typeof MAPPED_FIELDS)[number]['field'];
+
+const COLOR_NAMES = ['red', 'orange', 'yellow', 'green', 'blue', 'purple', 'grey'] as const;
+export type ColorName = (typeof COLOR_NAMES)[number];
+
+/** A part of a cell's formatting that may stand for a status. */
+export type CellFormat = 'strikethrough' | `${'fill' | 'font'}.${ColorName}`;
+export const CELL_FORMATS: readonly CellFormat[] = [
+  'strikethrough',
+  ...COLOR_NAMES.flatMap((name) => [`fill.${name}`, `font.${name}`] as const),
+];
+
+/** By column index. A cell without formats has no entry. */
+export type RowFormats = readonly (readonly CellFormat[] | undefined)[];
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -76,4 +90,6 @@ export type Sheet = Readonly<{
   isHidden?: boolean;
   /** In `rows`, only the first cell of each range has its text. */
   mergedRanges?: readonly CellRange[];
+  /** Every cell of a merged range has the formats of its first. */
+  formatsByRowNumber?: ReadonlyMap<number, RowFormats>;
 }>;

@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from '../dates.ts';
-import { AMOUNT_FIELDS, type ImportField } from './fields.ts';
+import { AMOUNT_FIELDS, type CellFormat, type ImportField } from './fields.ts';
 import type { GridBlock, GridRow } from './gridBlocks.ts';
 import { formatMinute } from './gridTimes.ts';
 import { recognizeHeader } from './headers.ts';
@@ -12,7 +12,11 @@ const MAX_USUAL_STEP_MINUTES = 120;
 export type Slot = GridRow & { startTime: string; endTime: string; precedesGap: boolean };
 
 /** `details` are the non-empty cells of the columns that belong to the court. */
-export type BookedSlot = Slot & { text: string; details: ReadonlyMap<ImportField, string> };
+export type BookedSlot = Slot & {
+  text: string;
+  formats: readonly CellFormat[];
+  details: ReadonlyMap<ImportField, string>;
+};
 
 /** A row with no end of its own ends where the next one starts. The last lasts as long as the one before. */
 export function listSlots({ rows, titles, timeColumnIndex }: GridBlock): Slot[] {
@@ -34,12 +38,13 @@ export function listSlots({ rows, titles, timeColumnIndex }: GridBlock): Slot[] 
   return slots.reverse();
 }
 
-/** A second amount, or another phone number or status, starts another booking. */
+/** A second amount, or another phone number, status or format, starts another booking. */
 function isContinuation(span: BookedSlot, slot: BookedSlot): boolean {
   const gapMinutes = (slot.startMinute ?? Number.NaN) - (parseTime(span.endTime) ?? Number.NaN);
   return (
     gapMinutes % MINUTES_PER_DAY === 0 &&
     span.text.toLowerCase() === slot.text.toLowerCase() &&
+    span.formats.join() === slot.formats.join() &&
     [...slot.details].every(
       ([field, text]) =>
         !span.details.has(field) ||

@@ -8,6 +8,7 @@ export const ERROR_CODES = [
   'tooLong',
   'unknownCourt',
   'unknownValue',
+  'unknownFormat',
   'undatedGrid',
   'paymentMismatch',
   'futureNoShow',

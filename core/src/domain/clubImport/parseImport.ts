@@ -57,17 +57,20 @@ export function parseImport(
       status: mappings.status.unknownTexts,
       paid: mappings.paid.unknownTexts,
       paymentMethod: mappings.paymentMethod.unknownTexts,
+      format: mappings.format.unknownFormats,
     },
   };
   if (layout.missingFields.length > 0 || layout.rowCount > LIMITS.importRows)
     return { layout, rows: [] };
-  if (layout.tableKind === 'customers') return { layout, rows: readCustomers(records, parsePhone) };
+  if (layout.tableKind === 'customers')
+    return { layout, rows: readCustomers(records, mappings.format, parsePhone) };
   if (!dateOrder || (needsFirstDate(layout) && !firstDate)) return { layout, rows: [] };
 
   const hasPayments = slotRecords.some(
     (record) =>
       PAID_FIELDS.some((field) => record[field]) ||
-      mappings.status.readValue(record.status, []) === 'paid',
+      mappings.status.readValue(record.status, []) === 'paid' ||
+      mappings.format.readStatus(record, []) === 'paid',
   );
   const context = {
     timeZone,

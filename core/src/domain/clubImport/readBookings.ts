@@ -9,7 +9,7 @@ import { buildRow, type ParsedRow, skipRow } from './parsedRows.ts';
 import { type PhoneParser, readContact } from './readContact.ts';
 import { type PaymentContext, readAmount, readPayments } from './readPayments.ts';
 import { readTimeSpan, type TimeContext } from './readTimeSpan.ts';
-import { type ImportRecord, isSlotRecord } from './records.ts';
+import { hasCustomer, type ImportRecord, isSlotRecord } from './records.ts';
 import { hasPaidAmount } from './valueMappings.ts';
 
 type BookingContext = PaymentContext &
@@ -49,7 +49,8 @@ export function readBookings(record: ImportRecord, context: BookingContext): Par
   const { mappings } = context;
   const issues = [...(record.warnings ?? [])];
 
-  const status = mappings.status.readValue(record.status, issues);
+  const textStatus = mappings.status.readValue(record.status, issues);
+  const status = mappings.format.readStatus(record, issues, textStatus);
   if (status === 'cancelled') return [skipRow(record, { code: 'cancelled' })];
 
   const courtValues = mappings
@@ -63,13 +64,12 @@ export function readBookings(record: ImportRecord, context: BookingContext): Par
   const span = readTimeSpan(record, context, issues);
   const prices = readPrices(record, { courts, span }, context, issues);
   const priceTetri = prices.reduce((totalTetri, amountTetri) => totalTetri + amountTetri, 0);
-  const hasCustomer = Boolean(record.customerName || record.phone);
   const hasEnded = span !== undefined && span.endsAt <= context.now;
   const assumedState =
-    hasCustomer && hasEnded && status !== 'noShow' ? context.pastPaidState : 'unpaid';
+    hasCustomer(record) && hasEnded && status !== 'noShow' ? context.pastPaidState : 'unpaid';
   const defaultState = status === 'paid' ? status : assumedState;
   const payments = readPayments(record, { priceTetri, defaultState }, context, issues);
-  if (!hasCustomer && !status && payments.length === 0)
+  if (!hasCustomer(record) && !status && payments.length === 0)
     return [skipRow(record, { code: 'freeSlot' })];
 
   const contact = readContact(record, context.parsePhone, issues);

@@ -1,4 +1,5 @@
 import type { RowIssue } from '../../contract/clubImport.ts';
+import type { FormatMapping } from './formatMapping.ts';
 import {
   buildRow,
   type ImportedContact,
@@ -20,7 +21,11 @@ export function buildCustomerKey(contact: ImportedContact): string {
   return contact.customerPhone ?? buildNameKey(contact);
 }
 
-function readCustomer(record: ImportRecord, parsePhone: PhoneParser): ParsedRow {
+function readCustomer(
+  record: ImportRecord,
+  formatMapping: FormatMapping,
+  parsePhone: PhoneParser,
+): ParsedRow {
   const { customerName, phone } = record;
   const issues: RowIssue[] = [];
   const creditTetri = readAmount(record, 'credit', issues);
@@ -28,6 +33,8 @@ function readCustomer(record: ImportRecord, parsePhone: PhoneParser): ParsedRow 
   // The customer list omits a record with neither a number nor credit.
   if (!phone && (!hasCredit || !customerName || TOTAL_PATTERN.test(customerName)))
     return skipRow(record, { code: 'notCustomer' });
+  if (formatMapping.readStatus(record, issues) === 'cancelled')
+    return skipRow(record, { code: 'cancelled' });
   const customer = { ...readContact(record, parsePhone, issues), creditTetri };
   return buildRow(record, issues, { customer });
 }
@@ -35,11 +42,12 @@ function readCustomer(record: ImportRecord, parsePhone: PhoneParser): ParsedRow 
 /** A customer's second row with credit is an error: it may repeat the balance or add to it. */
 export function readCustomers(
   records: readonly ImportRecord[],
+  formatMapping: FormatMapping,
   parsePhone: PhoneParser,
 ): ParsedRow[] {
   const rowNumberByKey = new Map<string, string>();
   return records.map((record) => {
-    const row = readCustomer(record, parsePhone);
+    const row = readCustomer(record, formatMapping, parsePhone);
     if (!row.customer) return row;
     const key = buildCustomerKey(row.customer);
     const value = rowNumberByKey.get(key);

@@ -27,6 +27,7 @@ type GridContext = Readonly<{
   hasHalfHourRows: boolean;
   /** Merged cells are not filled, so that a merged amount counts once. */
   cellsByRowNumber: ReadonlyMap<number, SheetRow['cells']>;
+  formatsByRowNumber: Sheet['formatsByRowNumber'];
 }>;
 
 /** Returns `A` for 0 and `AA` for 26. */
@@ -69,7 +70,7 @@ function listWarnings(span: BookedSlot, { hasHalfHourRows }: GridContext): RowIs
 
 function readBlock(block: GridBlock, context: GridContext): ImportRecord[] {
   const { dates, titles, timeColumnIndex } = block;
-  const { sheetName, cellsByRowNumber } = context;
+  const { sheetName, cellsByRowNumber, formatsByRowNumber } = context;
   const slots = listSlots(block);
   return listCourtColumns(titles).flatMap(({ columnIndex, court, detailFields }) => {
     const date = dates.slice(0, columnIndex + 1).findLast(Boolean) ?? dates.find(Boolean) ?? '';
@@ -77,7 +78,8 @@ function readBlock(block: GridBlock, context: GridContext): ImportRecord[] {
       const text = readCell(slot, columnIndex, timeColumnIndex);
       if (!text) return [];
       const detailCells = cellsByRowNumber.get(slot.rowNumber)?.slice(columnIndex + 1);
-      return { ...slot, text, details: readDetails(detailFields, detailCells) };
+      const formats = formatsByRowNumber?.get(slot.rowNumber)?.[columnIndex] ?? [];
+      return { ...slot, text, formats, details: readDetails(detailFields, detailCells) };
     });
     return joinSlots(bookedSlots).map((span): ImportRecord => {
       const { rowNumber, startTime, endTime, details } = span;
@@ -93,6 +95,7 @@ function readBlock(block: GridBlock, context: GridContext): ImportRecord[] {
         startTime,
         endTime,
         court,
+        formats: [span.formats],
         warnings: listWarnings(span, context),
       };
     });
@@ -105,7 +108,7 @@ function readMonthAndDay(text: string): string | undefined {
 
 /** Returns one record per booking. `sheetDate` applies down to the first heading with a date. */
 export function readGrid(
-  { name, rows, mergedRanges = [] }: Sheet,
+  { name, rows, mergedRanges = [], formatsByRowNumber }: Sheet,
   findCourt: CourtFinder,
   sheetDate = extractDate(name),
 ): ImportRecord[] {
@@ -114,6 +117,7 @@ export function readGrid(
   const blocks = splitIntoBlocks(filledRows, findCourt, sheetDate);
   const context = {
     sheetName: name,
+    formatsByRowNumber,
     hasHalfHourRows: halfHourRows !== undefined,
     cellsByRowNumber: new Map(rows.map(({ rowNumber, cells }) => [rowNumber, cells])),
   };

@@ -106,6 +106,7 @@ export function readList(
   let date = usesHeadings ? readInitialDate(sheet, rows[0]?.rowNumber) : '';
   return filledRows.map((row) => {
     const record = readRecord(row, fields, timeZone);
+    record.formats = sheet.formatsByRowNumber?.get(row.rowNumber);
     date = record.date || (usesHeadings && !record.customerName && findDate(row)) || date;
     return date === record.date
       ? record

@@ -1,6 +1,6 @@
 import type { RowIssue } from '../../contract/clubImport.ts';
 import { LIMITS } from '../../limits.ts';
-import { COLUMN_FIELDS, type ImportField } from './fields.ts';
+import { COLUMN_FIELDS, type ImportField, type RowFormats } from './fields.ts';
 import { parseTime } from './parseTime.ts';
 import { TOTAL_PATTERN } from './vocabulary.ts';
 
@@ -8,7 +8,8 @@ import { TOTAL_PATTERN } from './vocabulary.ts';
 export type RowLocation = Readonly<{ rowNumber: number; cellName?: string }>;
 
 /** A row of a list or a booking of a grid: the text of each field, empty where there is none. */
-export type ImportRecord = Record<ImportField, string> & RowLocation & { warnings?: RowIssue[] };
+export type ImportRecord = Record<ImportField, string> &
+  RowLocation & { warnings?: RowIssue[]; formats?: RowFormats };
 
 export const EMPTY_FIELDS = Object.fromEntries(COLUMN_FIELDS.map((field) => [field, ''])) as Record<
   ImportField,
@@ -20,6 +21,10 @@ export function isSlotRecord({ date, startTime, court, customerName }: ImportRec
   if (parseTime(startTime) !== undefined) return true;
   const isTotal = [date, startTime, court, customerName].some((text) => TOTAL_PATTERN.test(text));
   return customerName !== '' && !isTotal;
+}
+
+export function hasCustomer({ customerName, phone }: ImportRecord): boolean {
+  return Boolean(customerName || phone);
 }
 
 export function describeField(

@@ -1,14 +1,15 @@
 import type { ImportOptions, RowIssue } from '../../contract/clubImport.ts';
 import { LIMITS } from '../../limits.ts';
 import { type CourtFinder, type ImportCourt, splitCourtLabels } from './courtNames.ts';
-import { IGNORED_COURT, type MappedField, METHOD_COLUMNS } from './fields.ts';
+import { IGNORED_COURT, type ImportField, type MappedField, METHOD_COLUMNS } from './fields.ts';
+import { createFormatMapping } from './formatMapping.ts';
 import { parseAmount } from './parseAmount.ts';
 import type { ImportRecord } from './records.ts';
 import { recognizeMethod, recognizePaidState, recognizeStatus } from './vocabulary.ts';
 
 /** `answers[index]` is the manager's choice for `unknownTexts[index]`, which depends on no answer. */
 function createMapping<Value>(
-  field: MappedField,
+  field: MappedField & ImportField,
   texts: readonly string[],
   recognizeValue: (text: string) => Value | undefined,
   answers: readonly (Value | '' | undefined)[] = [],
@@ -63,6 +64,7 @@ export function createValueMappings(
     status: createMapping('status', statuses, recognizeStatus, options.statuses),
     paid: createMapping('paid', paidWords, recognizePaidState, options.paidStates),
     paymentMethod: createMapping('paymentMethod', methods, recognizeMethod, options.paymentMethods),
+    format: createFormatMapping(records, options.formatStatuses),
   };
 }
 

@@ -18,7 +18,7 @@ export default {
       grid: 'A grid of courts and times',
       customers: 'Customers and their credit',
     },
-    formattingHint: "Colours, strikethrough and cell comments aren't read.",
+    formattingHint: "Cell comments aren't read.",
     matchColumns: 'Match columns',
     matchValues: 'Match values',
     allColumnsMatched: 'Every column is matched',
@@ -27,6 +27,28 @@ export default {
     column: 'Column {{columnNumber}}',
     missingFields: 'No column was recognised as: {{fields}}. Choose them under "Match columns".',
     apply: 'Update the preview',
+    formats: {
+      strikethrough: 'Struck-through text',
+      fill: {
+        red: 'Red background',
+        orange: 'Orange background',
+        yellow: 'Yellow background',
+        green: 'Green background',
+        blue: 'Blue background',
+        purple: 'Purple or pink background',
+        grey: 'Grey background',
+      },
+      font: {
+        red: 'Red text',
+        orange: 'Orange text',
+        yellow: 'Yellow text',
+        green: 'Green text',
+        blue: 'Blue text',
+        purple: 'Purple or pink text',
+        grey: 'Grey text',
+      },
+    },
+    noMeaning: 'Nothing special',
     meanings: {
       confirmed: 'Confirmed',
       noShow: 'No-show',
@@ -71,6 +93,7 @@ export default {
     doneCounts: 'Added to the calendar: {{createdCount}}. Skipped: {{skippedCount}}.',
     doneCustomers: 'Customers imported: {{createdCount}}. Skipped: {{skippedCount}}.',
     fields: {
+      format: 'Formatting',
       date: 'Date',
       startTime: 'Start',
       endTime: 'End',
@@ -102,6 +125,7 @@ export default {
       tooLong: '{{field}}: longer than {{value}} characters.',
       unknownCourt: 'The club has no court "{{value}}". Choose one under "Match values".',
       unknownValue: '{{field}}: say what "{{value}}" means under "Match values".',
+      unknownFormat: 'It is coloured or struck through. Say what that means under "Match values".',
       undatedGrid:
         "No date. Write it in the sheet's name or above the day's times, or import this sheet alone.",
       paymentMismatch: "The amounts by method don't add up to the amount paid.",
