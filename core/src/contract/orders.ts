@@ -98,9 +98,9 @@ const Share = type({
   amountTetri: 'number',
   paidTetri: 'number',
   unpaidTetri: 'number',
-  /** `unpaidTetri` if the club can take it now, and otherwise 0. */
+  /** `unpaidTetri` if it can be paid now, in the app or at the desk, and otherwise 0. */
   payableTetri: 'number',
-  /** Its part of the order's `dueTetri`. What no share has is the customer's. */
+  /** Its part of the order's `dueTetri`, which the desk also takes after the end. The rest is the customer's. */
   dueTetri: 'number',
 });
 export type Share = typeof Share.infer;

@@ -77,6 +77,22 @@ test('keeps shares payable after the booker has paid all by card, and refunds th
   expect((await booker.getOrder(id)).refunds).toEqual([{ userId: booker.id, amountTetri: 3500 }]);
 });
 
+test("records a share that the desk takes after the end as its player's, while that much is due", async ({
+  scenario,
+  clock,
+}) => {
+  const { id, booking, desk, friends, payShare, listPaidAmounts } =
+    await createSharedBooking(scenario);
+  clock.setTime(booking.endsAt);
+  expect((await sendSharePayment(friends[0], id)).error.code).toBe('share_not_payable');
+  await payShare(friends[0], 'cash');
+  await desk.recordPayment(id, { ...buildAmount(4000), occupantIds: [friends[1].id] });
+  expect(await listPaidAmounts()).toEqual([2250, 1750, 1750, 0]);
+  expect(
+    (await desk.recordPayment(id, { ...buildAmount(1750), occupantIds: [friends[2].id] })).code,
+  ).toBe('share_not_payable');
+});
+
 test('offers only the direct payment once the desk has taken everything', async ({ scenario }) => {
   const { id, desk, friends, setDirectPayment } = await createSharedBooking(scenario);
   await desk.recordPayment(id, buildAmount(7000));

@@ -107,8 +107,7 @@ function computePlayerAmounts(order: SharedOrder, share: Share) {
   return { unpaidTetri, payableTetri: unpaidTetri <= capacityTetri ? unpaidTetri : 0 };
 }
 
-function computeSeatShares(order: SharedOrder, { seatCount, seats }: Seating, now: Date): Share[] {
-  const isPayable = !order.isNoShow && now < order.endsAt;
+function computeSeatShares(order: SharedOrder, { seatCount, seats }: Seating): Share[] {
   return seats.map((seat) => {
     const storedShare = order.shares.find(
       ({ occupantId, status }) => occupantId === seat.occupantId && status === 'active',
@@ -122,7 +121,7 @@ function computeSeatShares(order: SharedOrder, { seatCount, seats }: Seating, no
       ...share,
       ...amounts,
       seatIndex: seat.seatIndex,
-      payableTetri: isPayable ? amounts.payableTetri : 0,
+      payableTetri: order.isNoShow ? 0 : amounts.payableTetri,
     };
   });
 }
@@ -144,13 +143,14 @@ function assignAmountDue(order: SharedOrder, shares: readonly Share[]): Share[] 
 
 /**
  * Returns the share of each occupied seat, and then any other that has had a payment. No seat has a
- * share once a no-show, a waiver or a write-off has lowered the total below the price.
+ * share once a no-show, a waiver or a write-off has lowered the total below the price. After the end,
+ * no share is payable in the app, but the desk still takes its `dueTetri`.
  */
 export function computeShares(order: SharedOrder, now: Date): Share[] {
   const { totalTetri, priceTetri } = computeBalance(order);
   const seatShares =
     order.seating && order.status === 'confirmed' && totalTetri >= priceTetri
-      ? computeSeatShares(order, order.seating, now)
+      ? assignAmountDue(order, computeSeatShares(order, order.seating))
       : [];
   const formerShares = order.shares
     .filter(
@@ -158,7 +158,13 @@ export function computeShares(order: SharedOrder, now: Date): Share[] {
         seatShares.every((share) => share.id !== id) && listPayerEntries(order, id).length > 0,
     )
     .map((share) => buildShare(order, share, share.seatCount, share));
-  return [...assignAmountDue(order, seatShares), ...formerShares];
+  const shares = [...seatShares, ...formerShares];
+  return now < order.endsAt ? shares : shares.map((share) => ({ ...share, payableTetri: 0 }));
+}
+
+/** Returns what the desk can take for `share`. */
+export function getDeskAmount(share: Pick<Share, 'payableTetri' | 'dueTetri'>): number {
+  return share.payableTetri || share.dueTetri;
 }
 
 /** Returns the share of the seat that `occupantId` has now. */

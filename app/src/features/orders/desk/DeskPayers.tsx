@@ -1,5 +1,6 @@
 import type { Order } from '@padel/core/contract/orders.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { getDeskAmount } from '@padel/core/domain/billing/shares.ts';
 import Check from 'lucide-react-native/icons/check';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -81,7 +82,7 @@ function CustomerRow({ order, selection }: DeskPayersProps) {
 function PlayerRow({ order, selection, share }: DeskPayersProps & { share: NamedShare }) {
   const { t } = useTranslation();
   const { sendRequest, isPending } = useApiMutation(DESK_TRANSFER_ROUTES.return);
-  const payer = share.payableTetri > 0 ? selection.findPayer(share.occupantId) : undefined;
+  const payer = getDeskAmount(share) > 0 ? selection.findPayer(share.occupantId) : undefined;
   const isCovered = share.unpaidTetri > 0 && order.dueTetri <= 0;
   const params = { clubId: order.clubId, orderId: order.id };
   return (

@@ -1,5 +1,6 @@
 import type { Order } from '@padel/core/contract/orders.ts';
 import { hasAmount, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { getDeskAmount } from '@padel/core/domain/billing/shares.ts';
 import { useState } from 'react';
 
 /** A null `occupantId` is the customer, who has whatever of the amount due no share has. */
@@ -12,7 +13,7 @@ function listPayers({ shares, dueTetri }: Order) {
     .filter(({ isBooker }) => !isBooker)
     .map((share) => ({
       occupantId: share.occupantId,
-      amountTetri: share.payableTetri,
+      amountTetri: getDeskAmount(share),
       isDue: share.dueTetri > 0,
     }));
   return [{ occupantId: null, amountTetri: customerTetri, isDue: true }, ...players].filter(

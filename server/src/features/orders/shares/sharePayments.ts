@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { DeskAmount } from '@padel/core/contract/orders.ts';
-import { computeShares, findSeatShare } from '@padel/core/domain/billing/shares.ts';
+import { computeShares, findSeatShare, getDeskAmount } from '@padel/core/domain/billing/shares.ts';
 import type { Transaction } from '../../../context.ts';
 import type { CardPayment } from '../../../events.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
@@ -85,8 +85,8 @@ export async function takeShare(
   const order = await getSharedOrder(transaction.db, orderId);
   const share = findSeatShare(computeShares(order, transaction.now), occupantId);
   if (share?.unpaidTetri === 0) throw new ApiError('share_already_paid');
-  if (!share?.payableTetri) throw new ApiError('share_not_payable');
-  const amountTetri = share.payableTetri;
+  const amountTetri = share && getDeskAmount(share);
+  if (!share || !amountTetri) throw new ApiError('share_not_payable');
   const shareId = share.isBooker ? null : await storeShare(transaction, order, share);
   const payment = {
     paymentId: randomUUID(),
