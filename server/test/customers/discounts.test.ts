@@ -1,5 +1,6 @@
 import { expect, onTestFinished, vi } from 'vitest';
 import { createApiClient } from '../support/apiClient.ts';
+import { createClass } from '../support/classes.ts';
 import { bookLesson, createCoach } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
 import { createDeskClient, createFrontDesk } from '../support/frontDesk.ts';
@@ -8,8 +9,11 @@ import { createTournament } from '../support/tournaments.ts';
 
 const EVENING_HOUR = { date: FRIDAY, fromMinute: 1080, toMinute: 1140, durationMinutes: 60 };
 
-/** Gives the player's number an unlinked record with a discount. */
-async function createDiscountedDesk(scenario, { discountPercent = 20, ...clubOptions } = {}) {
+/** Gives the player's number a record with a discount. */
+async function createDiscountedDesk(
+  scenario,
+  { discountPercent = 20, isLinked = true, ...clubOptions } = {},
+) {
   const frontDesk = await createFrontDesk(scenario, clubOptions);
   const { desk, player } = frontDesk;
   const { id: customerId } = await desk.sendClubRequest('POST /clubs/:clubId/customers', {
@@ -18,6 +22,7 @@ async function createDiscountedDesk(scenario, { discountPercent = 20, ...clubOpt
   expect(await desk.updateCustomer(customerId, { discountPercent })).toMatchObject({
     discountPercent,
   });
+  if (isLinked) await scenario.linkCustomer(frontDesk.club, player);
   return { ...frontDesk, customerId };
 }
 
@@ -57,6 +62,39 @@ test('shows the discount only to its customer at its club, and charges the price
     ).toMatchObject({ priceTetri: 5600, dueTetri: 5600 });
 });
 
+test('hides the discount of an unlinked record, and applies it to the booking that links it', async ({
+  scenario,
+}) => {
+  const { club, player } = await createDiscountedDesk(scenario, { isLinked: false });
+  expect(await listShownPrices(player, club)).toEqual([7000, 7000, 7000]);
+  const body = buildSlot(club, { expectedPriceTetri: 5600 });
+  expect((await player.sendRequest('POST /bookings', { body })).error).toMatchObject({
+    code: 'price_changed',
+    priceTetri: 7000,
+  });
+
+  expect(await player.bookCourt(buildSlot(club))).toMatchObject({ priceTetri: 5600 });
+  expect(
+    await player.bookCourt(buildSlot(club, { startTime: '19:00', expectedPriceTetri: 5600 })),
+  ).toMatchObject({ priceTetri: 5600 });
+});
+
+test('discounts the tournament or the class that links a record', async ({ server, scenario }) => {
+  const { club, desk, player } = await createDiscountedDesk(scenario, { isLinked: false });
+  const options = { club, organiser: player, expectedPriceTetri: 28_000 };
+  const tournament = await createTournament(scenario, options);
+  expect(await player.getOrder(tournament.id)).toMatchObject({ totalTetri: 22_400 });
+
+  const coach = await createCoach(server, scenario, { clubs: [club] });
+  const { customerId } = await desk.createBooking({
+    startTime: '08:00',
+    customerPhone: coach.phone,
+  });
+  await desk.updateCustomer(customerId, { discountPercent: 20 });
+  const { id } = await createClass(coach, club, { expectedCourtPriceTetri: 5000 });
+  expect(await desk.getOrder(id)).toMatchObject({ totalTetri: 4000 });
+});
+
 test("reads only the city and the clubs for an anonymous caller's search and grid", async ({
   scenario,
 }) => {
@@ -80,14 +118,23 @@ test('answers a search with an invalid session as an anonymous one', async ({
   );
 });
 
-test('confirms a card booking with a discount of 100% without a checkout', async ({ scenario }) => {
-  const { club, player } = await createDiscountedDesk(scenario, { discountPercent: 100 });
-  expect(await player.bookCourt(buildSlot(club, { expectedPriceTetri: 0 }), 'card')).toMatchObject({
-    status: 'confirmed',
-    priceTetri: 0,
-    payment: null,
-  });
-});
+test.for([
+  { isLinked: true, expectedPriceTetri: 0 },
+  { isLinked: false, expectedPriceTetri: 7000 },
+])(
+  'confirms a card booking with a discount of 100% without a checkout, if isLinked is $isLinked',
+  async ({ isLinked, expectedPriceTetri }, { scenario }) => {
+    const { club, player } = await createDiscountedDesk(scenario, {
+      discountPercent: 100,
+      isLinked,
+    });
+    expect(await player.bookCourt(buildSlot(club, { expectedPriceTetri }), 'card')).toMatchObject({
+      status: 'confirmed',
+      priceTetri: 0,
+      payment: null,
+    });
+  },
+);
 
 test("discounts a staff booking, each week of a series and a tournament's courts", async ({
   scenario,

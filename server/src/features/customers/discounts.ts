@@ -1,6 +1,6 @@
-// A player's discount is that of the club's record with their verified number. Their first booking
-// links that record, so the price that they see before it is already the one that they pay.
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+// A player's discount is that of their linked record at the club. An unlinked record shows nothing
+// to the account with its number, because staff may have mistyped that number.
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import { selectValue } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
@@ -8,13 +8,9 @@ import { createNotFoundError } from '../../http/ApiError.ts';
 
 type IdOperand = string | Expression<string>;
 
-function hasUserPhone(userId: IdOperand): RawBuilder<SqlBool> {
-  return sql`customers.phone = (select phone from users where id = ${userId})`;
-}
-
 export function selectPlayerDiscount(clubId: IdOperand, userId: IdOperand): RawBuilder<number> {
   return sql`coalesce((
-    select discount_percent from customers where owner_id = ${clubId} and ${hasUserPhone(userId)}), 0)`;
+    select discount_percent from customers where owner_id = ${clubId} and user_id = ${userId}), 0)`;
 }
 
 export function getPlayerDiscount(db: Database, clubId: string, userId: string): Promise<number> {
@@ -25,7 +21,7 @@ const selectDiscounts = prepareQuery((db, bindParameter: ParameterBinder<{ userI
   db
     .selectFrom('customers')
     .select(['ownerId', 'discountPercent'])
-    .where(hasUserPhone(bindParameter('userId'))),
+    .where('userId', '=', bindParameter('userId')),
 );
 
 /** Returns the player's discounts in percent. An anonymous caller costs no query. */

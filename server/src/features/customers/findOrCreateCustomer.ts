@@ -91,6 +91,27 @@ function targetPhoneConflict(conflict: OnConflictBuilder<Tables, 'customers'>) {
   return conflict.columns(['phone', 'ownerId']).where('phone', 'is not', null);
 }
 
+/**
+ * Like `linkCustomerAccount`. The order that links a record was quoted without its discount, so the
+ * caller applies `unquotedDiscountPercent` to the court's quoted price.
+ */
+export async function linkCustomerForOrder(
+  transaction: Transaction,
+  owner: CustomerOwner,
+  userId: string,
+): Promise<{ id: string; unquotedDiscountPercent: number }> {
+  const { db } = transaction;
+  const unlinkedRecord = await db
+    .selectFrom('customers')
+    .select('discountPercent')
+    .where('ownerId', '=', getOwnerId(owner))
+    .where('phone', '=', db.selectFrom('users').select('phone').where('id', '=', userId))
+    .where('userId', 'is', null)
+    .executeTakeFirst();
+  const id = await linkCustomerAccount(transaction, owner, userId);
+  return { id, unquotedDiscountPercent: unlinkedRecord?.discountPercent ?? 0 };
+}
+
 /** Links the owner's record with the number of the locked user, or creates one, and returns its id. */
 export async function linkCustomerAccount(
   { db, now }: Transaction,

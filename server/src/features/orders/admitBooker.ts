@@ -3,7 +3,7 @@ import { findOrderRefusal, type ProposedOrder } from '@padel/core/domain/orderLi
 import type { Transaction } from '../../context.ts';
 import { assertNoRefusal } from '../../http/ApiError.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
-import { linkCustomerAccount } from '../customers/findOrCreateCustomer.ts';
+import { linkCustomerForOrder } from '../customers/findOrCreateCustomer.ts';
 import { getBookerStanding, type StandingRequest } from './bookerStanding.ts';
 import type { OrderDraft } from './createOrders.ts';
 import { replaceHolds } from './holds.ts';
@@ -24,11 +24,13 @@ export async function admitBooker(
   transaction: Transaction,
   club: Club,
   request: OrderRequest & { isReplaced: HoldFilter },
-): Promise<OrderDraft['customer'] & { discountPercent: number }> {
+): Promise<OrderDraft['customer'] & { discountPercent: number; unquotedDiscountPercent: number }> {
   const { userId, owner = { clubId: club.id } } = request;
   const standing = await getBookerStanding(transaction, club, { ...request, owner });
   assertNoRefusal(findOrderRefusal(standing, request));
-  const id = standing.customerId ?? (await linkCustomerAccount(transaction, owner, userId));
+  const record = standing.customerId
+    ? { id: standing.customerId, unquotedDiscountPercent: 0 }
+    : await linkCustomerForOrder(transaction, owner, userId);
   if (standing.hasCheckout) await replaceHolds(transaction, userId, request.isReplaced);
-  return { id, userId, discountPercent: standing.discountPercent };
+  return { ...record, userId, discountPercent: standing.discountPercent };
 }

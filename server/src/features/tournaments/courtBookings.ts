@@ -1,6 +1,7 @@
 import { CHARGE_KINDS, computeBalance, hasAmount } from '@padel/core/domain/billing/ledger.ts';
 import { createHoldFilter, type ReplacingSlot } from '@padel/core/domain/cancellation.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
+import { applyDiscount } from '@padel/core/domain/pricing.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
@@ -97,18 +98,19 @@ async function writeCourtOrder(
     isUnpaid: !isPaid,
     isReplaced: createHoldFilter('cash', slots),
   });
+  const amountTetri = applyDiscount(priceTetri, customer.unquotedDiscountPercent);
   const times = { ...span, freeCancellationUntil: span.startsAt };
   if (order && balance) {
     const adjustment = {
       kind: 'adjustment',
       payee: 'club',
-      amountTetri: priceTetri - balance.priceTetri,
+      amountTetri: amountTetri - balance.priceTetri,
     } as const;
     await updateOrder(transaction, order, times);
     logOrderEvent(transaction, order, userId, buildMoveEvent(club, order, span));
     return addCharges(transaction, order, [adjustment].filter(hasAmount), userId);
   }
-  const charges = [{ kind: 'court', payee: 'club', amountTetri: priceTetri } as const];
+  const charges = [{ kind: 'court', payee: 'club', amountTetri } as const];
   await createOrders(transaction, club, { bookerId: userId, paymentMethod: 'cash' }, [
     { ...times, id, kind: 'tournament', customer, charges },
   ]);
