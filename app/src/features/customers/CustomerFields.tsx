@@ -9,7 +9,8 @@ import { TextField } from '../../ui/fields/TextField';
 import { Stack } from '../../ui/layout/Layout';
 import { ListCard } from '../../ui/layout/List';
 import { useIsWide } from '../../ui/theme';
-import { CustomerRow, NewCustomerRow } from './CustomerRows';
+import { NewCustomerRow } from './rows/ContactRow';
+import { CustomerRow } from './rows/CustomerRow';
 import {
   type Suggestion,
   useCustomerByPhone,

@@ -16,7 +16,9 @@ import { Section } from '../../ui/layout/Layout';
 import { ListCard } from '../../ui/layout/List';
 import { ShowMoreButton } from '../../ui/layout/ShowMoreButton';
 import { createStyles } from '../../ui/theme';
-import { CustomerRow, CustomerTableHeader, ClubOrderRow } from './CustomerRows';
+import { ClubOrderRow } from './rows/ClubOrderRow';
+import { CustomerTableHeader } from './rows/CustomerColumns';
+import { CustomerRow } from './rows/CustomerRow';
 
 const PAGE_SIZE = 20;
 
