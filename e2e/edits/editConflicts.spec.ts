@@ -7,7 +7,7 @@ import { clickButton, expectText, fillField, getButton } from '../support/action
 import { chooseTime, saveSheet } from '../support/clubSetup.ts';
 import { test } from '../support/fixtures.ts';
 
-test("shows a colleague's value in a conflicting field, and saves the user's version on request", async ({
+test("shows a colleague's value in a conflicting field, saves the user's version on request, and keeps an edit made during that save", async ({
   scenario,
   openApp,
 }) => {
@@ -28,9 +28,16 @@ test("shows a colleague's value in a conflicting field, and saves the user's ver
   await expect(getField('Website')).toHaveValue('https://theirs.example');
   await expect(getField('Description')).toHaveValue('Parking');
   await clickButton(page, 'Use my version');
+  await page.route('**/settings', async (route) => {
+    if (route.request().method() === 'PATCH') await fillField(page, 'Website', 'later.example');
+    await route.continue();
+  });
+  await clickButton(page, 'Save');
+  await expectText(page, 'Save again to keep it.');
+  await page.unrouteAll({ behavior: 'wait' });
   await saveSheet(page);
   expect(await client.getSettings()).toMatchObject({
-    websiteUrl: 'https://mine.example',
+    websiteUrl: 'https://later.example',
     phone: '+995555123456',
     description: 'Parking',
   });

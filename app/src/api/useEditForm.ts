@@ -1,8 +1,9 @@
 import type { RouteBodyInput, RouteInput, RouteKey } from '@padel/core/contract/types.ts';
 import { buildEditBody, isSameJson } from '@padel/core/domain/edits.ts';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useScrollToError } from '../state/formErrors';
 import { i18n } from '../state/language';
+import { showToast } from '../state/overlays';
 import type { Consent } from './effects';
 import type { MutationOptions } from './useApiMutation';
 import { useFormBinding } from './useForm';
@@ -23,10 +24,26 @@ type EditInput<Key extends RouteKey> = Omit<RouteInput<Key>, 'body'> & {
   body?: Partial<RouteBodyInput<Key>>;
 };
 
+/** Removes `savedEdits` from `edits`. A later edit of the same field replaces its new saved value. */
+function rebaseEdits(
+  edits: readonly FieldEdit[],
+  savedEdits: readonly FieldEdit[],
+  getSavedValue: (name: string) => unknown,
+): FieldEdit[] {
+  return edits
+    .filter((edit) => !savedEdits.includes(edit))
+    .map((edit) =>
+      savedEdits.some(({ name }) => name === edit.name)
+        ? { ...edit, seenValue: getSavedValue(edit.name) }
+        : edit,
+    );
+}
+
 /**
  * A form over `savedValues`, which must come from a mounted query. A field follows its saved value
  * until the user edits it. A save sends only the edited fields, each with the value that it replaces.
  * If the server refuses one as changed, the field shows the current value, and `restoreEdits` is set.
+ * An edit during the request skips `onSuccess`, so that the form stays open with that edit.
  */
 export function useEditForm<Key extends RouteKey, Values extends object>(
   routeKey: Key,
@@ -35,6 +52,7 @@ export function useEditForm<Key extends RouteKey, Values extends object>(
     toBody,
     toEditBody,
     initialChange = {},
+    onSuccess,
     onError,
     ...options
   }: EditFormOptions<Key, Values> = {},
@@ -49,6 +67,14 @@ export function useEditForm<Key extends RouteKey, Values extends object>(
   );
   const [edits, setEdits] = useState(initialEdits);
   const [wasRefused, setWasRefused] = useState(false);
+  const hasUnsentEditRef = useRef(false);
+  const [savedEdits, setSavedEdits] = useState<readonly FieldEdit[]>();
+  // Only this render has the refetched `savedValues`, which the unsent edits now replace.
+  if (savedEdits) {
+    setSavedEdits(undefined);
+    setWasRefused(false);
+    setEdits(rebaseEdits(edits, savedEdits, getSavedValue));
+  }
   const isConflicting = ({ name, value, seenValue }: FieldEdit) =>
     wasRefused && ![seenValue, value].some((known) => isSameJson(known, getSavedValue(name)));
   const conflictingEdits = edits.filter(isConflicting);
@@ -60,6 +86,7 @@ export function useEditForm<Key extends RouteKey, Values extends object>(
   const seenValues = { ...savedValues, ...collectValues(activeEdits, 'seenValue') };
 
   function applyChange(change: Partial<Values>) {
+    hasUnsentEditRef.current = true;
     setEdits((currentEdits) => [
       ...currentEdits.filter(({ name }) => !(name in change)),
       ...Object.entries(change).map(([name, value]) => ({
@@ -71,6 +98,8 @@ export function useEditForm<Key extends RouteKey, Values extends object>(
   }
   const { submitForm, bindField, ...form } = useFormBinding(routeKey, values, applyChange, {
     ...options,
+    onSuccess: (response) =>
+      hasUnsentEditRef.current ? showToast(i18n.t('editConflict.unsent')) : onSuccess?.(response),
     onError: (error) => {
       if (error.code === 'value_changed') setWasRefused(true);
       onError?.(error);
@@ -78,17 +107,15 @@ export function useEditForm<Key extends RouteKey, Values extends object>(
   });
 
   async function saveChanges(input: EditInput<Key>, consent?: Consent): Promise<boolean> {
+    if (form.isPending) return false;
+    hasUnsentEditRef.current = false;
     const body = {
       ...(toEditBody?.(seenValues, values) ??
         buildEditBody<object>(toBody?.(seenValues) ?? seenValues, toBody?.(values) ?? values)),
       ...input.body,
     };
     const isSaved = await submitForm({ ...input, body } as unknown as RouteInput<Key>, consent);
-    if (isSaved) {
-      // An edit that was made during the request is not saved yet.
-      setEdits((currentEdits) => currentEdits.filter((edit) => !edits.includes(edit)));
-      setWasRefused(false);
-    }
+    if (isSaved) setSavedEdits(edits);
     return isSaved;
   }
 

@@ -92,6 +92,7 @@ export default {
     dismiss: 'Keep editing',
   },
   editConflict: {
+    unsent: 'Saved, except what you changed just now. Save again to keep it.',
     field: 'Someone has just changed this. This is the current value.',
     restore: 'Use my version',
   },
