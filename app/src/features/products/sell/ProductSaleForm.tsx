@@ -3,6 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatCustomerName } from '../../../components/customerText';
 import { IconButton } from '../../../ui/Button';
 import { QuantityStepper } from '../../../ui/fields/QuantityStepper';
@@ -64,8 +65,8 @@ export function ProductSaleFields({ clubId, sale }: SaleProps) {
     <>
       <Card padding={12}>
         {sale.lines.map(({ id, name, priceTetri, quantity }) => (
-          <Row key={id}>
-            <Stack gap={2} isFlexible>
+          <Row key={id} gap={4} columnGap={8} justify="flex-end" isWrapping>
+            <Stack gap={2} style={styles.product}>
               <Text>{name}</Text>
               <Text variant="caption" color="textMuted">
                 {formatPrice(priceTetri)}
@@ -108,3 +109,6 @@ export function ProductSaleFooter({ sale }: { sale: ProductSale }) {
     </>
   );
 }
+
+// A name that does not fit beside its stepper takes the whole row, so that no word is broken.
+const styles = StyleSheet.create({ product: { flexGrow: 1, flexShrink: 1 } });
