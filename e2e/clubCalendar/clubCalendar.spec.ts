@@ -87,9 +87,7 @@ test('books a weekly series around a conflict on a phone, finds it and cancels i
 
   await clickButton(page, 'Find a customer');
   await fillField(page, 'Find a customer', '3456');
-  await getEntry(page, 'Vakho').click();
   await getEntry(page, 'Fri, 19 Mar').click();
-  await clickButton(page, 'Open in the calendar');
   await clickAndConfirm(page, 'Cancel this and later weeks');
   await expectText(page, 'Cancelled by the club');
   const [{ id: customerId }] = await desk.searchCustomers({ text: 'Vakho' });

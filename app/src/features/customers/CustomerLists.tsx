@@ -25,6 +25,7 @@ const PAGE_SIZE = 20;
 type ResultListProps<Item> = {
   query: ListQuery<Page<Item>>;
   header?: ReactNode;
+  footer?: ReactNode;
   emptyState?: ReactNode;
   renderItem: (item: Item) => ReactElement;
 };
@@ -32,6 +33,7 @@ type ResultListProps<Item> = {
 function ResultList<Item extends { id: string }>({
   query,
   header,
+  footer,
   emptyState,
   renderItem,
 }: ResultListProps<Item>) {
@@ -49,6 +51,7 @@ function ResultList<Item extends { id: string }>({
         ))}
       </ListCard>
       <ShowMoreButton query={query} variant="secondary" />
+      {footer}
     </>
   );
 }
@@ -62,6 +65,8 @@ type CustomerListProps = {
   isTable?: boolean;
   selectedId?: string;
   excludedId?: string;
+  /** Follows the list if `text` matches exactly one customer. */
+  renderOnlyMatch?: (customer: CustomerSummary) => ReactNode;
   onSelect: (customer: CustomerSummary) => unknown;
 };
 
@@ -73,6 +78,7 @@ export function CustomerList({
   isTable,
   selectedId,
   excludedId,
+  renderOnlyMatch,
   onSelect,
 }: CustomerListProps) {
   const { t } = useTranslation();
@@ -85,11 +91,13 @@ export function CustomerList({
     ...query.data,
     items: query.data.items.filter(({ id }) => id !== excludedId),
   };
+  const onlyMatch = text && data?.items.length === 1 ? data.items[0] : undefined;
   const emptyKey = `customers.empty.${text || excludedId ? 'search' : filter}` as const;
   return (
     <ResultList
       query={{ ...query, data }}
       header={isTable && <CustomerTableHeader />}
+      footer={onlyMatch && renderOnlyMatch?.(onlyMatch)}
       emptyState={
         !isEmptyStateHidden && (
           <EmptyState

@@ -1,3 +1,4 @@
+import type { OrderSummary } from '@padel/core/contract/orders.ts';
 import { CUSTOMER_FILTERS } from '@padel/core/domain/customers.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -19,6 +20,7 @@ import { OrderPanel } from '../orders/desk/OrderPanel';
 import { AddCustomerButton } from './AddCustomerButton';
 import { CustomerFilters, type ListFilter } from './CustomerFilters';
 import { FilteredCustomers, LateCancellationList } from './CustomerLists';
+import { CustomerOrders } from './panel/CustomerOrders';
 import { CustomerPanel } from './panel/CustomerPanel';
 import { WriteOffButton } from './WriteOffButton';
 
@@ -27,29 +29,25 @@ const TABLE_MIN_WINDOW_WIDTH = 1240;
 
 type Params = ScreenProps<'ClubConsole'>;
 
+function toCalendarParams({ id, kind, date }: OrderSummary) {
+  const bookingId = kind === 'booking' ? id : undefined;
+  return { section: 'calendar', date, bookingId, orderId: undefined, customerId: undefined };
+}
+
 function SelectedOrderPanel({ clubId, orderId }: { clubId: string; orderId: string }) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<Params>();
   const query = useOrder(orderId, clubId);
   const order = query.data;
-  const bookingId = order?.kind === 'booking' ? orderId : undefined;
   // The calendar opens a cancelled booking, but no cancelled lesson or tournament.
-  const isInCalendar = bookingId !== undefined || order?.status !== 'cancelled';
+  const isInCalendar = order?.kind === 'booking' || order?.status !== 'cancelled';
   return (
     <OrderPanel clubId={clubId} query={query} onClose={() => updateParams({ orderId: undefined })}>
-      {isInCalendar && (
+      {order && isInCalendar && (
         <Button
           icon={CalendarDays}
           label={t('customers.openInCalendar')}
-          onPress={() =>
-            updateParams({
-              section: 'calendar',
-              date: order?.date,
-              bookingId,
-              orderId: undefined,
-              customerId: undefined,
-            })
-          }
+          onPress={() => updateParams(toCalendarParams(order))}
         />
       )}
     </OrderPanel>
@@ -86,6 +84,8 @@ export function CustomersSection({ clubId, customerId, customerFilter, orderId }
     selectedId: orderId,
     onSelect: ({ id }: { id: string }) => updateParams({ orderId: id, customerId: undefined }),
   };
+  const openFoundOrder = (order: OrderSummary) =>
+    order.kind === 'booking' ? updateParams(toCalendarParams(order)) : orderList.onSelect(order);
   const addButton = <AddCustomerButton clubId={clubId} onAdded={openCustomer} />;
   const wideHeader = (
     <Row style={styles.header}>
@@ -126,6 +126,9 @@ export function CustomersSection({ clubId, customerId, customerFilter, orderId }
             selectedId={customerId}
             isTable={isTable}
             orderList={orderList}
+            renderOnlyMatch={({ id }) =>
+              !customerId && <CustomerOrders clubId={clubId} customerId={id} onOpenOrder={openFoundOrder} />
+            }
             onSelect={openCustomer}
           />
         )}
