@@ -86,6 +86,7 @@ test('books a weekly series around a conflict on a phone, finds it and cancels i
   await expect(getEntry(page, 'Vakho · weekly, 70 ₾ due')).toBeVisible();
 
   await clickButton(page, 'Find a customer');
+  await expect(page.getByRole('textbox', { name: 'Find a customer' })).toBeFocused();
   await fillField(page, 'Find a customer', '3456');
   await getEntry(page, 'Fri, 19 Mar').click();
   await clickAndConfirm(page, 'Cancel this and later weeks');

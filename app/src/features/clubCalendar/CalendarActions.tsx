@@ -50,7 +50,7 @@ export function CalendarActions({ clubId, isCompact, onOpenForm }: CalendarActio
       <IconButton
         icon={Search}
         label={t('customers.search')}
-        onPress={() => updateParams({ section: 'customers' })}
+        onPress={() => updateParams({ section: 'customers', customerFilter: 'all' })}
       />
       <IconButton {...courtBlockAction} />
     </Row>

@@ -62,6 +62,8 @@ export function CustomersSection({ clubId, customerId, customerFilter, orderId }
   const [filter, setFilter] = useState<ListFilter>(
     parseEnum(CUSTOMER_FILTERS, customerFilter) ?? 'all',
   );
+  // Only the calendar's search button links to all customers.
+  const [isSearchRequested] = useState(customerFilter === 'all');
   // A link's filter applies to one visit.
   useEffect(() => {
     if (customerFilter) updateParams({ customerFilter: undefined });
@@ -108,7 +110,7 @@ export function CustomersSection({ clubId, customerId, customerFilter, orderId }
           {...searchField}
           onChange={changeText}
           placeholder={t('customers.searchPlaceholder')}
-          autoFocus={isWide && !customerId && !orderId}
+          autoFocus={(isWide || isSearchRequested) && !customerId && !orderId}
         />
         <CustomerFilters clubId={clubId} value={filter} onChange={changeFilter} />
         {filter === 'owing' && hasPermission('waiveCharges') && (
@@ -127,7 +129,9 @@ export function CustomersSection({ clubId, customerId, customerFilter, orderId }
             isTable={isTable}
             orderList={orderList}
             renderOnlyMatch={({ id }) =>
-              !customerId && <CustomerOrders clubId={clubId} customerId={id} onOpenOrder={openFoundOrder} />
+              !customerId && (
+                <CustomerOrders clubId={clubId} customerId={id} onOpenOrder={openFoundOrder} />
+              )
             }
             onSelect={openCustomer}
           />
