@@ -67,6 +67,12 @@ const PROFILE_SECTIONS = groupSections<SectionProps>('profile', [
   { name: 'photos', icon: Images, labelKey: 'courts.photos', component: PhotosSection },
   { name: 'team', icon: Users, labelKey: 'clubSettings.team.title', component: TeamSection },
   {
+    name: 'import',
+    icon: Upload,
+    labelKey: 'bookingImport.sectionTitle',
+    component: ImportExportSection,
+  },
+  {
     name: 'setup',
     icon: ListChecks,
     labelKey: 'clubSettings.setup.title',
@@ -86,20 +92,12 @@ export const CLUB_CONSOLE_SECTIONS: readonly ConsoleSection<SectionProps>[] = [
   { name: 'reports', icon: ChartColumn, labelKey: 'clubReport.title', component: ReportSection },
   ...SCHEDULE_SECTIONS,
   ...PROFILE_SECTIONS,
-  {
-    name: 'import',
-    icon: Upload,
-    labelKey: 'bookingImport.sectionTitle',
-    component: ImportExportSection,
-    group: 'profile',
-  },
 ];
 
 /** An external club has no bookings here. Its prices can be entered before it becomes managed. */
-const EXTERNAL_CLUB_SECTIONS = [
-  ...PROFILE_SECTIONS,
-  ...SCHEDULE_SECTIONS.filter(({ name }) => name !== 'products'),
-];
+const EXTERNAL_CLUB_SECTIONS = [...PROFILE_SECTIONS, ...SCHEDULE_SECTIONS].filter(
+  ({ name }) => name !== 'products' && name !== 'import',
+);
 
 /** Any other section needs `editSettings`. */
 const PERMISSION_BY_SECTION: Partial<Record<string, ClubPermission>> = {
