@@ -8,7 +8,7 @@ export default {
     freeSeat: 'The booker owes if nobody joins',
     retained: 'Left late. Goes back when a new player pays',
     returned: 'Share returned',
-    payHint: 'You can also pay at the club, until the game ends.',
+    payHint: 'You can also pay at the club.',
     payBookerHint: "If you haven't paid at the club, pay your share to whoever booked the court.",
     prepaidHint:
       'You have paid for the court. What the others pay the club comes back to you when the game ends.',

@@ -51,7 +51,7 @@ export default {
   },
   debts: {
     collect: 'Принять',
-    collectAmount: 'Принять долг {{amountTetri, price}}',
+    collectAmount: 'Погасить долг {{amountTetri, price}}',
     dates: 'Не отмечена полная оплата за {{dates}}',
     writeOff: 'Списать',
     writtenOff: 'Списано',

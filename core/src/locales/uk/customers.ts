@@ -50,7 +50,7 @@ export default {
   },
   debts: {
     collect: 'Прийняти',
-    collectAmount: 'Прийняти борг {{amountTetri, price}}',
+    collectAmount: 'Погасити борг {{amountTetri, price}}',
     dates: 'Не позначено повну оплату за {{dates}}',
     writeOff: 'Списати',
     writtenOff: 'Списано',
