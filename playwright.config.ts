@@ -1,15 +1,17 @@
+import './scripts/shareCompileCache.ts';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/findChromium.ts';
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './server/test/support/testDatabase.ts',
-
+  // Node loads these itself, which is faster than Playwright's Babel.
+  build: { external: ['**/{core,server}/{src,dev,test}/**'] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // The report lists a test that passes only on its retry as flaky.
-  retries: process.env.CI ? 1 : 0,
-  workers: 2,
+  retries: 0,
+  // A third worker uses the time in which the others wait for the app's timers.
+  workers: 3,
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,16 +1,19 @@
-import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
+import './scripts/shareCompileCache.ts';
 import { defineConfig } from 'vitest/config';
 
 const SIMULATION_TESTS = 'server/test/simulation/*.test.ts';
 
-const SERVER_OPTIONS = {
-  globalSetup: ['server/test/support/testDatabase.ts'],
+const SHARED_OPTIONS = {
   setupFiles: ['core/test/setup.ts'],
   isolate: false,
   testTimeout: 60_000,
-  // The forked server processes then share their compiled code.
-  env: { NODE_COMPILE_CACHE: join(import.meta.dirname, 'node_modules/.cache/node') },
+  // Node loads the source itself, as in production. Vite's transform makes each use of an import slower.
+  server: { deps: { external: [/\/(?:core|server)\/(?:src|dev)\//] } },
+};
+
+const SERVER_OPTIONS = {
+  ...SHARED_OPTIONS,
+  globalSetup: ['server/test/support/testDatabase.ts'],
   hookTimeout: 60_000,
   expect: { poll: { timeout: 10_000 } },
 };
@@ -18,17 +21,9 @@ const SERVER_OPTIONS = {
 export default defineConfig({
   test: {
     // A worker's server opens up to 17 connections, and PostgreSQL allows 100 by default.
-    maxWorkers: Math.min(3, availableParallelism()),
+    maxWorkers: 3,
     projects: [
-      {
-        test: {
-          name: 'core',
-          include: ['core/test/**/*.test.ts'],
-          setupFiles: ['core/test/setup.ts'],
-          isolate: false,
-          testTimeout: 60_000,
-        },
-      },
+      { test: { ...SHARED_OPTIONS, name: 'core', include: ['core/test/**/*.test.ts'] } },
       {
         test: {
           ...SERVER_OPTIONS,

@@ -11,10 +11,10 @@ export async function enqueueJob(connectionString, queueName, payload?) {
   return boss.send(queueName, payload).finally(() => boss.stop());
 }
 
-/** Runs the entry point of `npm start`, with `environment` as its only variables. */
+/** Runs the entry point of `npm start`, with `environment` as its only configuration. */
 export function forkProductionProcess(environment) {
   const childProcess = fork(join(PROJECT_DIRECTORY, 'server/src/main.ts'), {
-    env: environment,
+    env: { ...environment, NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE },
     execArgv: ['--import', new URL('sendModuleUrls.ts', import.meta.url).href],
     silent: true,
   });

@@ -12,7 +12,7 @@ const PARSER_TIMEOUT_MS = 30_000;
 function runParser(request: ParserRequest): Promise<ParserResponse> {
   return new Promise((resolve, reject) => {
     fork(PARSER_PATH, {
-      env: {},
+      env: { NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE },
       execArgv: PARSER_HEAP_OPTIONS,
       serialization: 'advanced',
       stdio: 'ignore',
