@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { prepareRequest, rules } from '../permissions/prepareRequest.ts';
 import { test } from '../support/fixtures.ts';
 import { createImage } from '../support/images.ts';
-import { listInputVariants } from '../support/inputVariants.ts';
+import { listInputVariants, listPartSchemas } from '../support/inputVariants.ts';
 
 /** An administrator passes the check of `:clubId`, so an unknown club reaches the use case. */
 const getCallerKind = (routeKey) =>
@@ -22,9 +22,10 @@ function isAcceptable({ path, isInvalid }, { status, error }) {
 test.for(Object.keys(rules))(
   '%s names an invalid field, and answers no extreme value with a 5xx',
   async (routeKey, { scenario, server }) => {
+    const partSchemas = listPartSchemas(routeKey);
     async function prepareVariants() {
       const request = await prepareRequest({ scenario, server }, routeKey, getCallerKind(routeKey));
-      return { ...request, variants: listInputVariants(routeKey, request.input) };
+      return { ...request, variants: listInputVariants(partSchemas, request.input) };
     }
     const failures = [];
     let request = await prepareVariants();

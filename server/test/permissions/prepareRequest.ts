@@ -16,15 +16,20 @@ const CALLER_FACTORIES = {
   admin: ({ scenario }) => scenario.createAdmin(),
 };
 
-/** Creates a new club, a caller of `callerKind` and the valid input of the route's rule. */
+/**
+ * Creates a new club, a caller of `callerKind` and the valid input of the route's rule.
+ * `createCaller` returns a caller of another kind for the same club.
+ */
 export async function prepareRequest({ scenario, server }, routeKey, callerKind) {
+  const { prepareInput, needsCaller } = rules[routeKey];
   const club = await scenario.createClub();
   const [owner, manager] = await Promise.all([
     scenario.createPlayer(),
     scenario.createManager(club),
   ]);
   const resources = { scenario, server, club, owner, manager };
-  const caller = await CALLER_FACTORIES[callerKind](resources);
-  const input = (await rules[routeKey].prepareInput?.({ ...resources, caller })) ?? {};
-  return { caller, input };
+  const createCaller = (kind) => CALLER_FACTORIES[kind](resources);
+  const caller = await createCaller(callerKind);
+  const input = (await prepareInput?.(needsCaller ? { ...resources, caller } : resources)) ?? {};
+  return { caller, input, createCaller };
 }

@@ -14,6 +14,7 @@ export default {
   },
   'PUT /me/telegram-contact': {
     allowedCallers: SIGNED_IN,
+    needsCaller: true,
     prepareInput: async ({ server: { context }, caller: { id = null, phone } }) => {
       const telegramId = randomInt(10_000, 2 ** 40);
       await context.db.updateTable('users').set({ telegramId }).where('id', '=', id).execute();
@@ -24,6 +25,7 @@ export default {
   },
   'PUT /me/phone': {
     allowedCallers: SIGNED_IN,
+    needsCaller: true,
     prepareInput: async ({ server, owner, caller }) => {
       const phone = caller.phone ?? owner.phone;
       await owner.callApi('POST /auth/phone-codes', { body: { phone } });

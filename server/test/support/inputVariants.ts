@@ -134,19 +134,27 @@ function listParsedBounds({ properties }, value) {
     );
 }
 
-/** Returns `{ part, path, fieldValue, value, isInvalid }` items. `value` replaces `input[part]`. */
-export function listInputVariants(routeKey, input) {
+/** Returns the JSON Schemas of the route's `params`, `query` and `body`. */
+export function listPartSchemas(routeKey) {
   const schemas = getRouteSchema(routeKey);
   return ['params', 'query', 'body'].flatMap((part) => {
     const converter = schemas[part]?.['~standard'].jsonSchema;
     if (!converter) return [];
     const options = { target: 'draft-2020-12' };
     const isJson = part === 'body';
-    return [
-      ...listVariants(converter.input(options), input[part], isJson),
-      ...(isJson ? [] : listParsedBounds(converter.output(options), input[part])),
+    const parsedSchema = isJson ? undefined : converter.output(options);
+    return { part, isJson, schema: converter.input(options), parsedSchema };
+  });
+}
+
+/** Returns `{ part, path, fieldValue, value, isInvalid }` items. `value` replaces `input[part]`. */
+export function listInputVariants(partSchemas, input) {
+  return partSchemas.flatMap(({ part, isJson, schema, parsedSchema }) =>
+    [
+      ...listVariants(schema, input[part], isJson),
+      ...(isJson ? [] : listParsedBounds(parsedSchema, input[part])),
     ]
       .filter(({ path }) => isJson || path.length > 0)
-      .map((variant) => ({ ...variant, part }));
-  });
+      .map((variant) => ({ ...variant, part })),
+  );
 }
