@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { runWithClient } from '../../src/database/connection.ts';
 import { features } from '../../src/features/index.ts';
-import { test } from '../support/jobQueues.ts';
+import { periodicJobTest as test } from '../support/jobQueues.ts';
 import { bookEveryCourt, createBookedPlayer } from '../support/recipients.ts';
 import { buildSlot, buildTbilisiTime, FRIDAY } from '../support/slots.ts';
 

@@ -105,7 +105,9 @@ test('opens one incident, and fails no job, when receipts cannot be read', async
   mocks,
   clock,
 }) => {
-  const { server, scenario, admin, runMonitor, getStatus } = await startDeployment();
+  const { server, scenario, admin, runMonitor, getStatus } = await startDeployment({
+    needsOwnServer: true,
+  });
   const sendPush = await PROVIDERS.push.prepareCall(scenario, admin);
   await sendPush();
   await server.drainJobs();
@@ -278,7 +280,7 @@ test('answers a request while its health record is blocked or cannot be written'
   clock,
   logLines,
 }) => {
-  const { server, scenario } = await startDeployment();
+  const { server, scenario } = await startDeployment({ needsOwnServer: true });
   const requestCode = await PROVIDERS.smsCodes.prepareCall(scenario);
   const lock = await scenario.acquireTableLock('component_health');
   expect((await requestCode()).error).toBeUndefined();
@@ -295,6 +297,7 @@ test('ignores the past failures of a provider that is no longer configured', asy
   startDeployment,
 }) => {
   const { scenario, runMonitor, getComponent, getStatus } = await startDeployment({
+    needsOwnServer: true,
     pushNotifier: undefined,
   });
   const health = { component: 'push', consecutiveFailureCount: 9 };

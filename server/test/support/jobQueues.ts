@@ -10,6 +10,11 @@ export const test = providerTest.extend({
     await use(boss);
     await boss.stop();
   },
+});
+
+/** The workers of periodic jobs run until their server stops. */
+export const periodicJobTest = test.extend({
+  server: async ({ prepareServer }, use) => use(await prepareServer({ needsOwnServer: true })),
   /** Starts the workers of the periodic jobs. The test enqueues each run in place of the schedule. */
   periodicQueues: async ({ server, boss }, use) => {
     await server.schedulePeriodicJobs();

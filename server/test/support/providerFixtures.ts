@@ -1,11 +1,10 @@
 import { inspect } from 'node:util';
-import { test as baseTest, expect } from 'vitest';
+import { expect } from 'vitest';
 import { createAdjustableClock } from '../../dev/adjustableClock.ts';
 import { readDevConfig } from '../../dev/environment.ts';
 import { createProviders } from '../../src/adapters/createProviders.ts';
-import { createLogger } from '../../src/logger.ts';
 import { startProviderMocks } from '../mocks/providerMocks.ts';
-import { createScenario } from './scenario.ts';
+import { test as baseTest } from './fixtures.ts';
 import { START_TIME } from './slots.ts';
 import { startTestServer } from './testServer.ts';
 
@@ -28,21 +27,27 @@ export const test = baseTest.extend({
       return createProviders(environment, { config: readDevConfig(environment), clock });
     }),
   logLines: ({}, use) => use([]),
-  server: async ({ createAdapters, clock, logLines }, use) => {
-    const logger = createLogger(
-      { logLevel: 'warn' },
-      { write: (line) => logLines.push(JSON.parse(line)) },
-    );
-    const server = await startTestServer({ ...createAdapters(LONG_TIMEOUT), clock, logger });
-    await use(server);
-    await server.stopServer();
+  /**
+   * Returns the worker's server with the real adapters. A test that changes the schema, the queues
+   * or `environment` needs a server of its own.
+   */
+  prepareServer: async ({ workerServer, createAdapters, clock, logLines }, use) => {
+    const logDestination = { write: (line) => logLines.push(JSON.parse(line)) };
+    let ownServer;
+    await use(async ({ environment, needsOwnServer = Boolean(environment), ...adapters } = {}) => {
+      const dependencies = { ...createAdapters(LONG_TIMEOUT), clock, logDestination, ...adapters };
+      if (needsOwnServer) ownServer = await startTestServer({ ...dependencies, environment });
+      else await workerServer.resetState(dependencies);
+      return ownServer ?? workerServer;
+    });
+    await ownServer?.stopServer();
   },
+  server: async ({ prepareServer }, use) => use(await prepareServer()),
   /** Replaces one of the running server's adapters with one that has `overrides` in its environment. */
   configureAdapter: ({ server, createAdapters }, use) =>
     use((name, overrides) =>
       Object.assign(server.dependencies[name], createAdapters(overrides)[name]),
     ),
-  scenario: ({ server }, use) => use(createScenario(server)),
 });
 
 /** Asserts that `promise` rejects with `expectedMessage`, and with no other data on the error. */

@@ -1,7 +1,5 @@
-import { createLogger } from '../../src/logger.ts';
 import { test as providerTest } from './providerFixtures.ts';
 import { createScenario } from './scenario.ts';
-import { startTestServer } from './testServer.ts';
 
 async function createDeployment(server, { clock, mocks }) {
   const scenario = createScenario(server);
@@ -30,26 +28,10 @@ async function createDeployment(server, { clock, mocks }) {
   };
 }
 
-/** `startDeployment` starts a server with the real adapters and one administrator. */
+/** `startDeployment` takes the options of `prepareServer`, and adds one administrator. */
 export const test = providerTest.extend({
-  startDeployment: async ({ createAdapters, clock, mocks, logLines }, use) => {
-    const logger = createLogger(
-      { logLevel: 'warn' },
-      { write: (line) => logLines.push(JSON.parse(line)) },
-    );
-    let server;
-    await use(async ({ environment, ...overrides } = {}) => {
-      server = await startTestServer({
-        ...createAdapters(),
-        clock,
-        logger,
-        environment,
-        ...overrides,
-      });
-      return createDeployment(server, { clock, mocks });
-    });
-    await server?.stopServer();
-  },
+  startDeployment: ({ prepareServer, clock, mocks }, use) =>
+    use(async (options) => createDeployment(await prepareServer(options), { clock, mocks })),
 });
 
 /** Returns the expected result of `listAnnouncements`: each of `titles` once in both channels. */

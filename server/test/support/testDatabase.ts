@@ -7,6 +7,7 @@ import {
   replaceDatabaseName,
 } from '../../dev/databases.ts';
 import { DEFAULT_DATABASE_URL } from '../../dev/environment.ts';
+import { runWithClient } from '../../src/database/connection.ts';
 import { migrateDatabase } from '../../src/database/migrate.ts';
 
 /** Creates a temporary database, by default from this run's template, and returns its URL. */
@@ -17,6 +18,10 @@ export async function createTestDatabase(templateName = process.env.TEST_TEMPLAT
     databaseName,
   );
   await createDatabase(databaseUrl, templateName);
+  // A commit then does not wait for the disk, which matters only if PostgreSQL itself crashes.
+  await runWithClient(databaseUrl, (client) =>
+    client.query(`alter database ${databaseName} set synchronous_commit = off`),
+  );
   return databaseUrl;
 }
 

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
+import { flushCompileCache } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { sql } from 'kysely';
 import { createAdjustableClock } from '../../dev/adjustableClock.ts';
 import { dropDatabase } from '../../dev/databases.ts';
 import { registerDevRoutes } from '../../dev/devRoutes.ts';
@@ -12,11 +12,10 @@ import { createFakePaymentProvider } from '../../dev/fakePaymentProvider.ts';
 import { createFakeTelegramBot } from '../../dev/fakeTelegramBot.ts';
 import { createServer } from '../../src/createServer.ts';
 import { createLogger } from '../../src/logger.ts';
+import { deleteAllRows } from './databaseReset.ts';
 import { createRecordingNotifier } from './recordingNotifier.ts';
 import { START_TIME } from './slots.ts';
 import { createTestDatabase } from './testDatabase.ts';
-
-const MAX_DELETED_TABLE_BYTES = 128 * 1024;
 
 export function createFakes() {
   return {
@@ -41,29 +40,26 @@ export async function listenOnLoopback(dependencies) {
   });
   await registerDevRoutes(server, dependencies);
   config.publicUrl = await server.app.listen({ host: '127.0.0.1', port: 0 });
+  // Node would write the cache only at a normal exit, too late for the processes that tests fork.
+  flushCompileCache();
   return { ...server, origin: config.publicUrl };
 }
 
-async function deleteAllRows(db) {
-  const { rows } = await sql`
-    select tablename, pg_relation_size(format('public.%I', tablename)) as size_bytes from pg_tables
-    where schemaname = 'public' and tablename not in ('cities', 'phone_hash_key')
-      and tablename not like 'kysely%'`.execute(db);
-  // Each deleted row scans the tables that refer to it, so the time grows with the square of the size.
-  if (rows.some(({ sizeBytes }) => sizeBytes > MAX_DELETED_TABLE_BYTES))
-    await sql.raw(`truncate ${rows.map(({ tablename }) => tablename).join(', ')}`).execute(db);
-  // These refuse a `delete`.
-  const lines = await sql`select from charges union all select from credit_entries
-    union all select from shifts limit 1`.execute(db);
-  if (lines.rows.length > 0)
-    await sql`truncate charges, ledger_entries, credit_entries, order_events, shifts`.execute(db);
-  // One statement, so that foreign keys are checked after every table is empty.
-  const deletions = rows.map(
-    ({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`,
-  );
-  await sql
-    .raw(`with ${deletions.join(', ')} update cities set is_active = (sort_index = 0)`)
-    .execute(db);
+/** Returns what a reset replaces. Each code channel delegates to `codeSender` until it gets an adapter. */
+function createReplaceableDependencies() {
+  const fakes = createFakes();
+  return {
+    ...fakes,
+    smsCodeSender: Object.create(fakes.codeSender),
+    telegramCodeSender: Object.create(fakes.codeSender),
+    logDestination: { write: (line) => process.env.LOG_LEVEL && process.stdout.write(line) },
+  };
+}
+
+/** The server keeps its references, so a dependency is replaced in place. */
+function replaceMembers(target, source) {
+  for (const key of Object.keys(target)) delete target[key];
+  Object.assign(target, source);
 }
 
 /** Starts the real server with fake providers, on its own database and photo directory. */
@@ -73,21 +69,22 @@ export async function startTestServer({ environment = {}, templateName, ...overr
   const config = readDevConfig({
     DATABASE_URL: databaseUrl,
     PHOTO_DIRECTORY: photoDirectory,
-    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     ...environment,
   });
-  const dependencies = { ...createFakes(), config, ...overrides };
+  const dependencies = { ...createReplaceableDependencies(), config, ...overrides };
+  dependencies.logger ??= createLogger(config, dependencies.logDestination);
   const server = await listenOnLoopback(dependencies);
   return {
     ...server,
     dependencies,
-    /** Restores the state after startup: no rows, fresh fakes and the initial time. */
-    resetState: async () => {
+    /** Restores the state after startup: no rows, the initial time, and fresh fakes or `replacements`. */
+    resetState: async (replacements?) => {
       await server.drainJobs();
       await server.context.flushHealth();
       await deleteAllRows(server.context.db);
-      for (const [name, fake] of Object.entries(createFakes())) {
-        if (!(name in overrides)) Object.assign(dependencies[name], fake);
+      for (const [name, fake] of Object.entries(createReplaceableDependencies())) {
+        if (!(name in overrides)) replaceMembers(dependencies[name], replacements?.[name] ?? fake);
       }
     },
     stopServer: async () => {
