@@ -10,14 +10,22 @@ const SAVE_DELAY_MS = 100;
 
 let storageKey = '';
 let responseByUrl = new Map<string, unknown>();
+/** Spares each save from serializing again the large responses that do not fit. */
+const jsonLengthByUrl = new Map<string, number>();
 let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
+/** Stores the most recently used responses, and skips each that does not fit. */
 function saveResponseCache(): void {
   let remainingCharacters = MAX_STORED_CHARACTERS;
-  const newestEntries = [...responseByUrl]
-    .reverse()
-    .map((entry) => JSON.stringify(entry))
-    .filter((json) => (remainingCharacters -= json.length) >= 0);
+  const newestEntries: string[] = [];
+  for (const [url, response] of [...responseByUrl].reverse()) {
+    if ((jsonLengthByUrl.get(url) ?? 0) > remainingCharacters) continue;
+    const json = JSON.stringify([url, response]);
+    jsonLengthByUrl.set(url, json.length);
+    if (json.length > remainingCharacters) continue;
+    remainingCharacters -= json.length;
+    newestEntries.push(json);
+  }
   // If the storage quota is exceeded, only offline data is lost.
   AsyncStorage.setItem(storageKey, `[${newestEntries.reverse().join()}]`).catch(() => {});
 }
@@ -29,6 +37,7 @@ export async function loadResponseCache(userId = 'anonymous'): Promise<void> {
     .catch(() => []);
   storageKey = key;
   responseByUrl = new Map(entries);
+  jsonLengthByUrl.clear();
 }
 
 export function deleteResponseCache(): Promise<void> {
@@ -60,9 +69,15 @@ export function listCachedResponses(urlPrefix: string): unknown[] {
     .reverse();
 }
 
-export function cacheResponse(url: string, response: unknown): void {
+function deleteResponse(url: string): void {
   responseByUrl.delete(url);
-  responseByUrl = new Map([...responseByUrl.set(url, response)].slice(-MAX_ENTRY_COUNT));
+  jsonLengthByUrl.delete(url);
+}
+
+export function cacheResponse(url: string, response: unknown): void {
+  deleteResponse(url);
+  responseByUrl.set(url, response);
+  [...responseByUrl.keys()].slice(0, -MAX_ENTRY_COUNT).forEach(deleteResponse);
   clearTimeout(saveTimer);
   saveTimer = setTimeout(saveResponseCache, SAVE_DELAY_MS);
 }
