@@ -81,33 +81,28 @@ export function formatEntryNote(t: TFunction, entry: CalendarEntry): string {
   }
 }
 
+/** A court block has no `status`, and never counts as ended. */
 export function hasEntryEnded(
-  { status, endsAt }: Pick<OrderSummary, 'status' | 'endsAt'>,
+  { status, endsAt }: { status?: OrderSummary['status']; endsAt: string },
   nowMs: number,
 ): boolean {
   return status === 'completed' || (status === 'confirmed' && Date.parse(endsAt) <= nowMs);
 }
 
-/** Names what the customer of an entry that has yet to end owes for earlier orders, if anything. */
-export function describeEarlierDebt(
-  t: TFunction,
-  day: CalendarDay,
-  entry: CalendarEntry,
-  nowMs: number,
-): string {
-  if (entry.kind === 'block' || !entry.customerId || hasEntryEnded(entry, nowMs)) return '';
-  const amountTetri = day.unpaidTetriByCustomerId[entry.customerId];
-  return amountTetri ? t('customers.owes', { amountTetri }) : '';
+/** Returns what the customer of an entry that has yet to end owes for earlier orders. */
+export function getEarlierDebtTetri(day: CalendarDay, entry: CalendarEntry, nowMs: number): number {
+  if (entry.kind === 'block' || !entry.customerId || hasEntryEnded(entry, nowMs)) return 0;
+  return day.unpaidTetriByCustomerId[entry.customerId] ?? 0;
 }
 
 /** A lesson or a class keeps its own color unless it has ended unpaid. */
-export function describeEntryStatus(t: TFunction, entry: CalendarEntry, nowMs: number): Status {
+export function describeEntryStatus(t: TFunction, entry: CalendarEntry, hasEnded: boolean): Status {
   if (entry.kind === 'block') return { status: entry.reason, tone: 'neutral' };
   const dueTetri = entry.dueTetri - entry.overpaidTetri;
   const { status, tone } = describeOrderStatus(t, {
     ...entry,
     dueTetri,
-    status: hasEntryEnded(entry, nowMs) ? 'completed' : entry.status,
+    status: hasEnded ? 'completed' : entry.status,
   });
   if (entry.kind === 'tournament' && tone === 'primary')
     return { status: t('calendar.tournament.due', { dueTetri }), tone };

@@ -4,6 +4,7 @@ import {
   describeEntryStatus,
   formatEntryNote,
   formatEntryTitle,
+  hasEntryEnded,
 } from '../../../components/calendarEntryText';
 import { PhoneLink } from '../../../components/PhoneLink';
 import { SlotSummary } from '../../../components/SlotSummary';
@@ -18,7 +19,7 @@ type StoredEntryPanelProps = { day: CalendarDay; entry: CalendarEntry; onClose: 
 /** What the stored calendar knows about an entry whose details cannot be loaded. */
 export function StoredEntryPanel({ day, entry, onClose }: StoredEntryPanelProps) {
   const { t } = useTranslation();
-  const { status, tone } = describeEntryStatus(t, entry, useNow());
+  const { status, tone } = describeEntryStatus(t, entry, hasEntryEnded(entry, useNow()));
   const note = formatEntryNote(t, entry);
   const phone = 'customerPhone' in entry && entry.customerPhone;
   // A tournament or a court block has an entry on each of its courts.

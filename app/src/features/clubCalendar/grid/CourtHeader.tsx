@@ -1,4 +1,5 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
@@ -7,13 +8,9 @@ import { MAX_FONT_SCALE } from './gridLayout';
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
-export function CourtHeader({
-  court,
-  width,
-}: {
-  court: CalendarDay['courts'][number];
-  width: number;
-}) {
+type CourtHeaderProps = CalendarDay['courts'][number] & { width: number };
+
+export const CourtHeader = memo(function CourtHeader({ width, ...court }: CourtHeaderProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const courtType = t(court.isIndoor ? 'courts.indoor' : 'courts.outdoor');
@@ -27,4 +24,4 @@ export function CourtHeader({
       </Text>
     </Stack>
   );
-}
+});

@@ -1,20 +1,21 @@
 import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import type { BookingEntry } from '@padel/core/contract/clubCalendarBookings.ts';
-import { useState } from 'react';
+import { selectRenderedControls } from '@padel/core/design/gridWindow.ts';
+import { useMemo } from 'react';
 import { Animated, Platform, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { getEarlierDebtTetri, hasEntryEnded } from '../../../components/calendarEntryText';
 import { useNow } from '../../../state/serverTime';
 import { Card } from '../../../ui/layout/Layout';
-import { createStyles, MIN_TOUCH_SIZE, useIsWide } from '../../../ui/theme';
+import { createStyles, useIsWide } from '../../../ui/theme';
 import { CourtColumn } from './CourtColumn';
 import { CourtHeader } from './CourtHeader';
 import { EntryCard } from './EntryCard';
-import { type Cell, TIME_AXIS_WIDTH } from './gridLayout';
+import { type Cell, computeFrame, listEntryAreasByCourt, TIME_AXIS_WIDTH } from './gridLayout';
 import { GridLegend } from './GridLegend';
 import { DropPreview, NowLine, TimeAxis } from './GridOverlays';
 import { useBookingDrag } from './useBookingDrag';
 import { useGridScroll } from './useGridScroll';
-
-const MIN_COLUMN_WIDTHS = { phone: 80, wide: 112 };
 
 type DayGridProps = {
   day: CalendarDay;
@@ -35,31 +36,28 @@ export function DayGrid({
   const styles = useStyles();
   const isWide = useIsWide();
   const nowMs = useNow();
-  const [viewportWidth, setViewportWidth] = useState(0);
+  const { cellSize, window, isPartial, scrollX, scrollY, horizontalProps, verticalProps } =
+    useGridScroll(day, selectedId, nowMs);
+  const grid = { day, cellSize };
+  const { drag, gridProps, recordPress } = useBookingDrag(grid, onDropBooking);
+  const selectEntry = useLatestCallback(onSelectEntry);
 
-  const width = Math.max(
-    MIN_COLUMN_WIDTHS[isWide ? 'wide' : 'phone'],
-    Math.floor((viewportWidth - TIME_AXIS_WIDTH) / day.courts.length),
-  );
-  const grid = { day, cellSize: { width, height: MIN_TOUCH_SIZE } };
-  const { drag, gridProps, bindEntry } = useBookingDrag(grid, onDropBooking);
-  const { scrollX, scrollY, horizontalProps, verticalProps } = useGridScroll(
-    grid,
-    selectedId,
-    nowMs,
-  );
+  const areasByCourt = useMemo(() => listEntryAreasByCourt(day), [day]);
+  const entryAreas = useMemo(() => areasByCourt.flatMap(({ areas }) => areas), [areasByCourt]);
+  const columns = areasByCourt.slice(window.columns.start, window.columns.end);
   return (
-    <Card gap={0} padding={0} isFlexible style={isWide ? styles.wideCard : styles.card}>
-      <Animated.ScrollView
-        {...horizontalProps}
-        horizontal
-        bounces={false}
-        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
-      >
-        <View style={{ width: TIME_AXIS_WIDTH + width * day.courts.length }}>
-          <View style={styles.columns}>
-            {day.courts.map((court) => (
-              <CourtHeader key={court.id} court={court} width={width} />
+    <Card
+      gap={0}
+      padding={0}
+      isFlexible
+      aria-busy={isPartial}
+      style={isWide ? styles.wideCard : styles.card}
+    >
+      <Animated.ScrollView {...horizontalProps} horizontal bounces={false}>
+        <View style={{ width: TIME_AXIS_WIDTH + cellSize.width * day.courts.length }}>
+          <View style={[styles.headers, { paddingLeft: cellSize.width * window.columns.start }]}>
+            {columns.map(({ court }) => (
+              <CourtHeader key={court.id} {...court} width={cellSize.width} />
             ))}
           </View>
           <Animated.ScrollView
@@ -68,25 +66,34 @@ export function DayGrid({
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             style={styles.rows}
           >
-            <View {...gridProps} style={styles.columns}>
-              {day.courts.map((court) => (
-                <CourtColumn key={court.id} {...grid} court={court} onSelectCell={onSelectCell} />
+            <View {...gridProps} style={{ height: cellSize.height * day.rows.length }}>
+              {columns.map(({ court, areas }) => (
+                <CourtColumn
+                  key={court.id}
+                  {...grid}
+                  court={court}
+                  renderedRows={window.rows}
+                  entryAreas={areas}
+                  onSelectCell={onSelectCell}
+                />
               ))}
               <NowLine {...grid} nowMs={nowMs} />
-              {day.entries.map((entry) => (
+              {selectRenderedControls(entryAreas, window).map(({ entry, court, rows }) => (
                 <EntryCard
-                  key={`${entry.courtId} ${entry.startsAt}`}
-                  {...grid}
+                  key={`${court.id} ${entry.startsAt}`}
                   entry={entry}
-                  nowMs={nowMs}
+                  courtName={court.name}
+                  frame={computeFrame(grid, court.id, rows)}
+                  hasEnded={hasEntryEnded(entry, nowMs)}
+                  earlierDebtTetri={getEarlierDebtTetri(day, entry, nowMs)}
                   scrollY={scrollY}
                   isSelected={entry.id === selectedId}
                   isDragged={entry.id === drag?.booking.id}
-                  dragProps={bindEntry(entry)}
-                  onPress={() => onSelectEntry(entry)}
+                  onPressStart={recordPress}
+                  onPress={selectEntry}
                 />
               ))}
-              {drag && <DropPreview {...grid} drag={drag} />}
+              {drag && <DropPreview {...grid} drag={drag} entryAreas={entryAreas} />}
               <TimeAxis {...grid} scrollX={scrollX} nowMs={nowMs} />
             </View>
           </Animated.ScrollView>
@@ -100,6 +107,6 @@ export function DayGrid({
 const useStyles = createStyles((colors) => ({
   card: { marginHorizontal: 8, marginBottom: 8, userSelect: 'none' },
   wideCard: { marginHorizontal: 16, marginBottom: 16, userSelect: 'none' },
-  columns: { flexDirection: 'row', paddingLeft: TIME_AXIS_WIDTH },
+  headers: { flexDirection: 'row', marginLeft: TIME_AXIS_WIDTH },
   rows: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -1,12 +1,13 @@
 import type { CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange } from '@padel/core/i18n/format.ts';
+import { dequal } from 'dequal/lite';
 import Check from 'lucide-react-native/icons/check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View, type ViewProps } from 'react-native';
+import { type Animated, type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import {
-  describeEarlierDebt,
   describeEntryStatus,
   formatEntryNote,
   formatEntryTitle,
@@ -17,14 +18,13 @@ import { Touchable } from '../../../ui/Touchable';
 import { AVATAR_ROW_HEIGHT, EntryAvatars } from './EntryAvatars';
 import { getEntryColors } from './entryColors';
 import { EntryText, LINE_HEIGHT } from './EntryText';
-import { computeFrame, getRowInterval, type Grid } from './gridLayout';
+import type { Frame } from './gridLayout';
+import { StickyContent } from './StickyContent';
 
 const VERTICAL_INSETS = 7;
 const DEBT_STRIP_HEIGHT = LINE_HEIGHT + 2;
 /** A smaller entry has no room for its time range and icon. */
 const TIME_MIN_SIZE = { width: 104, lineCount: 4 };
-/** The text of an entry of at least this many rows stays in view while its top scrolls away. */
-const MIN_STICKY_ROW_COUNT = 4;
 const STATUS_ICONS: Partial<Record<Tone, IconComponent>> = {
   success: Check,
   danger: TriangleAlert,
@@ -35,36 +35,39 @@ function listPeople(entry: CalendarEntry) {
   return (entry.kind === 'booking' ? entry.players : entry.students) ?? [];
 }
 
-type EntryCardProps = Grid & {
+type EntryCardProps = {
   entry: CalendarEntry;
-  nowMs: number;
+  courtName: string;
+  frame: Frame;
+  hasEnded: boolean;
+  earlierDebtTetri: number;
   scrollY: Animated.Value;
   isSelected: boolean;
   isDragged: boolean;
-  dragProps: ViewProps;
-  onPress: () => void;
+  onPressStart: (entry: CalendarEntry, event: GestureResponderEvent) => void;
+  onPress: (entry: CalendarEntry) => void;
 };
 
-export function EntryCard({
-  day,
-  cellSize,
+/** Its props are compared deeply, because a refetch replaces every `entry`. */
+export const EntryCard = memo(function EntryCard({
   entry,
-  nowMs,
+  courtName,
+  frame,
+  hasEnded,
+  earlierDebtTetri,
   scrollY,
   isSelected,
   isDragged,
-  dragProps,
+  onPressStart,
   onPress,
 }: EntryCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const title = formatEntryTitle(t, entry);
   const note = formatEntryNote(t, entry);
-  const { status, tone } = describeEntryStatus(t, entry, nowMs);
+  const { status, tone } = describeEntryStatus(t, entry, hasEnded);
   const { color, background } = getEntryColors(tone);
-  const court = day.courts.find(({ id }) => id === entry.courtId);
-  const frame = computeFrame({ day, cellSize }, entry.courtId, getRowInterval(day, entry));
-  const debt = describeEarlierDebt(t, day, entry, nowMs);
+  const debt = earlierDebtTetri ? t('customers.owes', { amountTetri: earlierDebtTetri }) : '';
   // In a lower entry the strip is only a red edge.
   const hasDebtText =
     debt !== '' && frame.height >= VERTICAL_INSETS + LINE_HEIGHT + DEBT_STRIP_HEIGHT;
@@ -84,19 +87,17 @@ export function EntryCard({
   // The status, and then the title, may take a second line where the entry is tall enough.
   const wrappedLines = [status, title].slice(0, Math.max(0, Math.floor(spareHeight / LINE_HEIGHT)));
   const maxTextOffset = spareHeight - wrappedLines.length * LINE_HEIGHT;
-  const translateY =
-    frame.height < MIN_STICKY_ROW_COUNT * cellSize.height
-      ? 0
-      : scrollY.interpolate({
-          inputRange: [frame.top, frame.top + maxTextOffset],
-          outputRange: [0, maxTextOffset],
-          extrapolate: 'clamp',
-        });
   return (
-    <View {...dragProps} style={[styles.frame, frame, isDragged && styles.dragged]}>
+    <View
+      onStartShouldSetResponderCapture={(event) => {
+        onPressStart(entry, event);
+        return false;
+      }}
+      style={[styles.frame, frame, isDragged && styles.dragged]}
+    >
       <Touchable
-        aria-label={[title, status, debt, note, court?.name, timeRange].filter(Boolean).join(', ')}
-        onPress={onPress}
+        aria-label={[title, status, debt, note, courtName, timeRange].filter(Boolean).join(', ')}
+        onPress={() => onPress(entry)}
         style={[
           styles.card,
           {
@@ -107,7 +108,7 @@ export function EntryCard({
           isSelected && [styles.selected, { outlineColor: colors.text }],
         ]}
       >
-        <Animated.View style={{ transform: [{ translateY }] }}>
+        <StickyContent frame={frame} maxOffset={maxTextOffset} scrollY={scrollY}>
           {lines.slice(0, lineCount).map((line, index) => (
             <EntryText
               key={index}
@@ -119,7 +120,7 @@ export function EntryCard({
             />
           ))}
           {hasAvatars && <EntryAvatars people={people} />}
-        </Animated.View>
+        </StickyContent>
         {debt ? (
           <View
             style={[
@@ -141,7 +142,7 @@ export function EntryCard({
       </Touchable>
     </View>
   );
-}
+}, dequal);
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', paddingLeft: 3, paddingRight: 2, paddingTop: 1, paddingBottom: 2 },

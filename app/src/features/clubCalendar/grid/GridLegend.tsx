@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row } from '../../../ui/layout/Layout';
@@ -13,7 +14,7 @@ const LEGEND_ITEMS = [
   { tone: 'lesson', labelKey: 'calendar.legend.coaching' },
 ] as const;
 
-export function GridLegend() {
+export const GridLegend = memo(function GridLegend() {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -37,7 +38,7 @@ export function GridLegend() {
       ))}
     </Row>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   legend: {

@@ -1,5 +1,6 @@
 import { getWallMinute } from '@padel/core/domain/dates.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
+import { memo } from 'react';
 import { Animated, View } from 'react-native';
 import { NightCaption } from '../../../ui/NightCaption';
 import { Text } from '../../../ui/Text';
@@ -7,10 +8,12 @@ import { createStyles, RADIUS, TONES, useColors } from '../../../ui/theme';
 import {
   areRowsFree,
   computeFrame,
+  type EntryArea,
   getRowInterval,
   getRowOffset,
   type Grid,
   MAX_FONT_SCALE,
+  ROW_HEIGHT,
   TIME_AXIS_WIDTH,
 } from './gridLayout';
 import type { Drag } from './useBookingDrag';
@@ -20,6 +23,23 @@ function findTopOffset({ day, cellSize }: Grid, epochMs: number): number | undef
   const rowOffset = getRowOffset(day, epochMs);
   return rowOffset >= 0 && rowOffset < day.rows.length ? rowOffset * cellSize.height : undefined;
 }
+
+const TimeLabel = memo(function TimeLabel({
+  startsAt,
+  rowIndex,
+}: {
+  startsAt: string;
+  rowIndex: number;
+}) {
+  return (
+    <View style={[useStyles().timeLabel, { top: rowIndex * ROW_HEIGHT }]}>
+      <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {formatTime(startsAt)}
+      </Text>
+      <NightCaption timestamp={startsAt} />
+    </View>
+  );
+});
 
 /** Follows `scrollX`, so that it stays at the left edge while the courts scroll under it. */
 export function TimeAxis({
@@ -32,23 +52,12 @@ export function TimeAxis({
   const nowTop = findTopOffset({ day, cellSize }, nowMs);
   return (
     <Animated.View aria-hidden style={[styles.timeAxis, { transform: [{ translateX: scrollX }] }]}>
-      {day.rows.map(({ startsAt }, rowIndex) => (
-        <View key={startsAt} style={{ height: cellSize.height }}>
-          {(rowIndex === 0 || getWallMinute(startsAt) % 60 === 0) && (
-            <>
-              <Text
-                variant="caption"
-                color="textMuted"
-                isCentered
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-              >
-                {formatTime(startsAt)}
-              </Text>
-              <NightCaption timestamp={startsAt} />
-            </>
-          )}
-        </View>
-      ))}
+      {day.rows.map(
+        ({ startsAt }, rowIndex) =>
+          (rowIndex === 0 || getWallMinute(startsAt) % 60 === 0) && (
+            <TimeLabel key={startsAt} startsAt={startsAt} rowIndex={rowIndex} />
+          ),
+      )}
       {nowTop !== undefined && <View style={[styles.nowMarker, { top: nowTop }]} />}
     </Animated.View>
   );
@@ -66,16 +75,19 @@ export function DropPreview({
   day,
   cellSize,
   drag: { booking, court, rowIndex },
-}: Grid & { drag: Drag }) {
+  entryAreas,
+}: Grid & { drag: Drag; entryAreas: readonly EntryArea[] }) {
   const styles = useStyles();
   const colors = useColors();
   const row = day.rows[rowIndex];
   if (!row) return null;
 
   const { start, end } = getRowInterval(day, booking);
-  const entries = day.entries.filter(({ id }) => id !== booking.id);
+  const otherAreas = entryAreas.filter(
+    ({ entry }) => entry.courtId === court.id && entry.id !== booking.id,
+  );
   const targetRows = { start: rowIndex, end: rowIndex + end - start };
-  const isFree = areRowsFree({ ...day, entries }, court.id, targetRows);
+  const isFree = areRowsFree(otherAreas, targetRows);
   const { color, background } = TONES[isFree ? 'primary' : 'danger'];
   const frame = computeFrame({ day, cellSize }, court.id, targetRows);
   return (
@@ -97,10 +109,12 @@ const useStyles = createStyles((colors) => ({
   timeAxis: {
     position: 'absolute',
     top: 0,
+    bottom: 0,
     left: 0,
     width: TIME_AXIS_WIDTH,
     backgroundColor: colors.surface,
   },
+  timeLabel: { position: 'absolute', left: 0, right: 0 },
   nowLine: {
     position: 'absolute',
     left: 0,

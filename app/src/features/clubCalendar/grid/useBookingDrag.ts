@@ -3,6 +3,7 @@ import type { BookingEntry } from '@padel/core/contract/clubCalendarBookings.ts'
 import { isMovable } from '@padel/core/domain/staffBookings.ts';
 import { useRef, useState } from 'react';
 import { type GestureResponderEvent, Platform, type ViewProps } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useIsWide } from '../../../ui/theme';
 import { type Cell, getRowInterval, getRowMinute, type Grid } from './gridLayout';
 
@@ -57,14 +58,11 @@ export function useBookingDrag(
     },
   };
 
-  function bindEntry(entry: CalendarEntry): ViewProps {
-    if (!isEnabled || entry.kind !== 'booking' || !isMovable(entry)) return {};
-    return {
-      onStartShouldSetResponderCapture: ({ nativeEvent: { pageX, pageY } }) => {
+  const recordPress = useLatestCallback(
+    (entry: CalendarEntry, { nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
+      if (isEnabled && entry.kind === 'booking' && isMovable(entry))
         originRef.current = { booking: entry, pageX, pageY };
-        return false;
-      },
-    };
-  }
-  return { drag, gridProps, bindEntry };
+    },
+  );
+  return { drag, gridProps, recordPress };
 }

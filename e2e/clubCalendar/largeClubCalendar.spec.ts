@@ -1,0 +1,63 @@
+import { expect } from '@playwright/test';
+import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
+import { FRIDAY } from '../../server/test/support/slots.ts';
+import { clickButton, getButton } from '../support/actions.ts';
+import {
+  buildBookingPath,
+  buildConsolePath,
+  DESKTOP_VIEWPORT,
+  getEntry,
+} from '../support/deskActions.ts';
+import { test } from '../support/fixtures.ts';
+
+const MAX_RENDERED_CELL_COUNT = 400;
+
+test("opens a 64-court calendar at a link's booking, renders the cells near it, and drags it", async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager, desk } = await createFrontDesk(scenario, { courtCount: 64 });
+  const booking = await desk.createBooking({ courtIndex: 49 });
+  const page = await openApp(buildBookingPath(club, booking), {
+    user: manager,
+    viewport: DESKTOP_VIEWPORT,
+  });
+  const entry = getEntry(page, 'Court 50, 18:00–19:00');
+  await expect(entry).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('main').getByText('Court 50', { exact: true })).toBeInViewport();
+  await expect(page.getByRole('main').getByText('18:00', { exact: true })).toBeInViewport();
+  expect(await getButton(page, /^New booking:/).count()).toBeLessThan(MAX_RENDERED_CELL_COUNT);
+
+  const position = { x: 40, y: 16 };
+  await entry.dragTo(getButton(page, 'New booking: Court 51, 20:00'), {
+    sourcePosition: position,
+    targetPosition: position,
+    steps: 4,
+    force: true,
+  });
+  await clickButton(page, 'Move to 20:00–21:00');
+  await expect(getEntry(page, 'Court 51, 20:00–21:00')).toBeInViewport();
+});
+
+test('moves the keyboard focus through the entries of a 64-court calendar, across empty courts', async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager, desk } = await createFrontDesk(scenario, { courtCount: 64 });
+  const slots = [
+    { courtIndex: 0, startTime: '09:00' },
+    { courtIndex: 20, startTime: '22:00' },
+    { courtIndex: 40, startTime: '09:00' },
+    { courtIndex: 63, startTime: '22:00' },
+  ];
+  for (const slot of slots) await desk.createBooking(slot);
+  const page = await openApp(buildConsolePath(club, { date: FRIDAY }), { user: manager });
+  await getEntry(page, /^Walk-in.*Court 1,/).focus();
+  for (const { courtIndex, startTime } of slots) {
+    const { name } = club.courts[courtIndex];
+    await expect(getEntry(page, `${name}, ${startTime}–`)).toBeFocused();
+    const previousCellTime = startTime === '09:00' ? '08:30' : '21:30';
+    await expect(getButton(page, `New booking: ${name}, ${previousCellTime}`)).toBeInViewport();
+    await page.keyboard.press('Tab');
+  }
+});
