@@ -114,7 +114,7 @@ export const EntryCard = memo(function EntryCard({
               key={index}
               text={line}
               maxLineCount={wrappedLines.includes(line) ? 2 : 1}
-              color={color}
+              colors={colors} color={color}
               isStrong={line === title || (hasTime && iconByLine.has(line))}
               icon={hasTime ? iconByLine.get(line) : undefined}
             />
@@ -132,7 +132,7 @@ export const EntryCard = memo(function EntryCard({
               <EntryText
                 text={debt}
                 maxLineCount={1}
-                color="onPrimary"
+                colors={colors} color="onPrimary"
                 isStrong
                 icon={frame.width >= TIME_MIN_SIZE.width ? TriangleAlert : undefined}
               />
