@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { FRIDAY } from '../../server/test/support/slots.ts';
-import { clickButton, getButton } from '../support/actions.ts';
+import { chooseOption, clickButton, getButton } from '../support/actions.ts';
 import {
   buildBookingPath,
   buildConsolePath,
@@ -12,7 +12,7 @@ import { test } from '../support/fixtures.ts';
 
 const MAX_RENDERED_CELL_COUNT = 400;
 
-test("opens a 64-court calendar at a link's booking, renders the cells near it, and drags it", async ({
+test("opens a 64-court calendar at a link's booking, renders the cells near it, and moves it", async ({
   scenario,
   openApp,
 }) => {
@@ -35,8 +35,10 @@ test("opens a 64-court calendar at a link's booking, renders the cells near it, 
     steps: 4,
     force: true,
   });
+  await clickButton(page, 'Court: Court 51');
+  await chooseOption(page, 'Court 52');
   await clickButton(page, 'Move to 20:00–21:00');
-  await expect(getEntry(page, 'Court 51, 20:00–21:00')).toBeInViewport();
+  await expect(getEntry(page, 'Court 52, 20:00–21:00')).toBeInViewport();
 });
 
 test('moves the keyboard focus through the entries of a 64-court calendar, across empty courts', async ({
@@ -60,4 +62,19 @@ test('moves the keyboard focus through the entries of a 64-court calendar, acros
     await expect(getButton(page, `New booking: ${name}, ${previousCellTime}`)).toBeInViewport();
     await page.keyboard.press('Tab');
   }
+});
+
+test('lists the first 40 games that a court block displaces, and the others on request', async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager, desk } = await createFrontDesk(scenario, { courtCount: 42 });
+  await Promise.all(club.courts.map((_, courtIndex) => desk.createBooking({ courtIndex })));
+  const page = await openApp(buildConsolePath(club, { date: FRIDAY }), { user: manager });
+  await clickButton(page, 'Block courts');
+  await expect(getButton(page, 'Block and cancel 42 bookings')).toBeVisible();
+  const games = page.getByRole('group', { name: 'Games at this time' }).getByText('Walk-in');
+  await expect(games).toHaveCount(40);
+  await clickButton(page, 'Show more');
+  await expect(games).toHaveCount(42);
 });

@@ -1,7 +1,7 @@
 import { API_VERSION } from '@padel/core/contract/route.ts';
 import { expect } from '@playwright/test';
 import { createTournament } from '../../server/test/support/tournaments.ts';
-import { clickButton, getButton, getText } from '../support/actions.ts';
+import { clickButton, getButton, getText, waitForStoredHomeScreen } from '../support/actions.ts';
 import { BLANK_PATH, test } from '../support/fixtures.ts';
 import { expectPoints } from '../support/tournamentActions.ts';
 
@@ -98,3 +98,25 @@ for (const [recoveryName, recoverScreen] of Object.entries({
     await expectSentScore(page, tournament);
   });
 }
+
+test('skips a response that exceeds the remaining storage, and stores an older one that fits', async ({
+  scenario,
+  openApp,
+}) => {
+  const user = await scenario.createPlayer();
+  const page = await openApp(BLANK_PATH, { user });
+  const cacheKey = `responses:v${API_VERSION}:${user.id}`;
+  await page.evaluate((key) => {
+    const largeResponse = 'x'.repeat(400_000);
+    const responses = { small: {}, olderLarge: largeResponse, newerLarge: largeResponse };
+    localStorage.setItem(key, JSON.stringify(Object.entries(responses)));
+  }, cacheKey);
+  await page.goto('/');
+  await waitForStoredHomeScreen(page);
+
+  const urls = await page.evaluate(
+    (key) => JSON.parse(localStorage[key]).map(([url]) => url),
+    cacheKey,
+  );
+  expect(urls.filter((url) => !url.includes('/api'))).toEqual(['small', 'newerLarge']);
+});

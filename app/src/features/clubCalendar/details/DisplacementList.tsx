@@ -1,6 +1,7 @@
 import type { Displacement } from '@padel/core/contract/clubCalendar.ts';
 import { Section } from '../../../ui/layout/Layout';
 import { ListCard } from '../../../ui/layout/List';
+import { useExpandableList } from '../../../ui/layout/useExpandableList';
 import { DisplacementRow } from './DisplacementRow';
 
 type DisplacementListProps = {
@@ -10,11 +11,12 @@ type DisplacementListProps = {
 };
 
 export function DisplacementList({ title, displacements, hasPhoneLinks }: DisplacementListProps) {
+  const { shownItems, showMoreButton } = useExpandableList(displacements);
   if (displacements.length === 0) return null;
   return (
     <Section title={title}>
       <ListCard role="group" aria-label={title}>
-        {displacements.map((displacement) => (
+        {shownItems.map((displacement) => (
           <DisplacementRow
             key={displacement.entry.id}
             displacement={displacement}
@@ -22,6 +24,7 @@ export function DisplacementList({ title, displacements, hasPhoneLinks }: Displa
           />
         ))}
       </ListCard>
+      {showMoreButton}
     </Section>
   );
 }

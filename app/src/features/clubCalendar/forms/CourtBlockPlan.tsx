@@ -15,6 +15,7 @@ import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { Icon } from '../../../ui/Icon';
 import { Section } from '../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../ui/layout/List';
+import { useExpandableList } from '../../../ui/layout/useExpandableList';
 import { StatusText } from '../../../ui/StatusText';
 import { Touchable } from '../../../ui/Touchable';
 import { useFormat } from '../../../ui/useFormat';
@@ -90,6 +91,7 @@ function StartedRow({ entry }: { entry: CalendarEntry }) {
 export function CourtBlockPlan({ plan }: { plan: ReturnType<typeof useCourtBlockPlan> }) {
   const { t } = useTranslation();
   const { displacements, startedEntries, tournaments, movableIds, movesField, toggleMove } = plan;
+  const { shownItems, showMoreButton } = useExpandableList(displacements);
   if (displacements.length + startedEntries.length === 0) return null;
   return (
     <Section title={t('blockPlan.title')}>
@@ -98,7 +100,7 @@ export function CourtBlockPlan({ plan }: { plan: ReturnType<typeof useCourtBlock
       ))}
       <ListCard role="group" aria-label={t('blockPlan.title')}>
         {movableIds.length > 0 && <SwitchRow {...movesField} label={t('blockPlan.moveGames')} />}
-        {displacements.map((displacement) => {
+        {shownItems.map((displacement) => {
           const { id } = displacement.entry;
           const isChoice = movesField.value && movableIds.includes(id);
           return (
@@ -109,6 +111,7 @@ export function CourtBlockPlan({ plan }: { plan: ReturnType<typeof useCourtBlock
             />
           );
         })}
+        {showMoreButton}
         {startedEntries.map((entry) => (
           <StartedRow key={entry.id} entry={entry} />
         ))}

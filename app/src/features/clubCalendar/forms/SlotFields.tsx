@@ -7,12 +7,16 @@ import { StyleSheet } from 'react-native';
 import { ChipField } from '../../../ui/fields/Chip';
 import { DateField } from '../../../ui/fields/DateField';
 import type { BoundField, FieldProps } from '../../../ui/fields/Field';
+import { SelectField } from '../../../ui/fields/Select';
 import { Stepper } from '../../../ui/fields/Stepper';
 import { TimeField } from '../../../ui/fields/TimeField';
 import { Row, Stack } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import type { Cell } from '../grid/gridLayout';
+
+/** More chips would push the date and the time out of view. */
+const MAX_COURT_CHIP_COUNT = 12;
 
 /** A business date and any of the 48 half hours from 06:00 on it. */
 export function DateTimeFields({
@@ -49,9 +53,10 @@ type SlotFieldsProps = {
 
 export function SlotFields({ courts, value, onChange, courtError, startError }: SlotFieldsProps) {
   const { t } = useTranslation();
+  const CourtField = courts.length > MAX_COURT_CHIP_COUNT ? SelectField : ChipField;
   return (
     <>
-      <ChipField
+      <CourtField
         label={t('calendar.court')}
         options={courts.map(({ id, name, isArchived }) => ({
           value: id,

@@ -1,10 +1,9 @@
 import { listWaitingGames } from '@padel/core/domain/tournaments/teams/courts.ts';
 import { isDecided, type TeamGame } from '@padel/core/domain/tournaments/teams/teamGames.ts';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../../state/connection';
-import { Button } from '../../../../ui/Button';
 import { Section, Stack } from '../../../../ui/layout/Layout';
+import { useExpandableList } from '../../../../ui/layout/useExpandableList';
 import { Text } from '../../../../ui/Text';
 import type { DrawView } from '../useDrawView';
 import { type GamePressBinder, TeamGameCard } from './TeamGameCard';
@@ -28,8 +27,7 @@ function GameSection({
   games,
   initialCount = PREVIEW_GAME_COUNT,
 }: GameSectionProps) {
-  const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(initialCount);
+  const { shownItems, showMoreButton } = useExpandableList(games, initialCount);
   if (games.length === 0) return null;
   return (
     <Section title={title}>
@@ -39,7 +37,7 @@ function GameSection({
         </Text>
       ) : null}
       <Stack role="group" aria-label={title} gap={8}>
-        {games.slice(0, visibleCount).map((game) => (
+        {shownItems.map((game) => (
           <TeamGameCard
             key={game.id}
             view={view}
@@ -49,13 +47,7 @@ function GameSection({
           />
         ))}
       </Stack>
-      {games.length > visibleCount && (
-        <Button
-          variant="plain"
-          label={t('common.showMore')}
-          onPress={() => setVisibleCount(Infinity)}
-        />
-      )}
+      {showMoreButton}
     </Section>
   );
 }
