@@ -1,7 +1,8 @@
+import { hash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 
 type MemoizeOptions<Args extends unknown[], Result> = Readonly<{
-  /** Returns values whose JSON text determines the result. */
+  /** Returns values whose JSON text determines the result. Only its digest is stored. */
   buildKey: (...args: Args) => readonly unknown[];
   /** Bounds the sum of `getSize` over the cached results. */
   maxSize: number;
@@ -16,7 +17,7 @@ export function memoize<Args extends unknown[], Result extends object>(
 ): (...args: Args) => Result {
   const resultByKey = new LRUCache<string, Result>({ maxSize, sizeCalculation: getSize });
   return (...args) => {
-    const key = JSON.stringify(buildKey(...args));
+    const key = hash('sha256', JSON.stringify(buildKey(...args)), 'base64');
     let result = resultByKey.get(key);
     if (!result) {
       result = Object.freeze(computeResult(...args));

@@ -11,7 +11,7 @@ import {
 } from '@padel/core/domain/slotOffers.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { type ClubDay, getBookableDates, getClubDay, listCourtStates } from './clubDays.ts';
-import type { ReservedTime } from './dayReservations.ts';
+import type { IntervalReader } from './reservedTime.ts';
 
 export type GridSearch = Readonly<{
   date: string;
@@ -35,7 +35,7 @@ function listRowStarts(clubDay: ClubDay, { durationMinutes, now }: SlotSearch): 
 
 export function buildDayGrid(
   club: Club,
-  getReservedIntervals: ReservedTime['getIntervals'],
+  getReservedIntervals: IntervalReader,
   { date, durationMinutes, discountPercent, now }: GridSearch,
 ): DayGrid {
   const clubDay = getClubDay(club, date);

@@ -3,24 +3,27 @@ import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { toEpochMinute, truncateToMinute } from '@padel/core/domain/dates.ts';
 import { getLocalDate } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
-import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
+import type { ParameterBinder } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { memoize } from '../../memoize.ts';
-import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
+import { attachClubs, type Club, selectActiveClubs } from '../clubs/clubSnapshots.ts';
 import { getDiscountsByClubId } from '../customers/discounts.ts';
 import { buildDayGrid, type GridSearch } from './buildDayGrid.ts';
-import { type DayParams, type ReservedTime, selectClubVersions } from './dayReservations.ts';
-import { getReservedTime } from './reservedTime.ts';
+import {
+  type IntervalReader,
+  parseReservedTime,
+  type ReservedTime,
+  prepareDayQuery,
+} from './reservedTime.ts';
 
-const selectClub = prepareQuery(
-  (db, bindParameter: ParameterBinder<DayParams & { clubId: string }>) =>
-    selectClubVersions(db, bindParameter).where('id', '=', bindParameter('clubId')),
+const selectClub = prepareDayQuery((db, bindParameter: ParameterBinder<{ clubId: string }>) =>
+  selectActiveClubs(db).where('id', '=', bindParameter('clubId')),
 );
 
 const getCachedGrid = memoize(
-  (club: Club, { getIntervals }: ReservedTime, search: GridSearch) =>
-    buildDayGrid(club, getIntervals, search),
+  (club: Club, reservedTime: ReservedTime, search: GridSearch) =>
+    buildDayGrid(club, parseReservedTime(reservedTime), search),
   {
     buildKey: (club, { fingerprint }, search) => [club.revision, fingerprint, search],
     // About 12 MB with the response bodies. The unit is a slot.
@@ -32,9 +35,9 @@ const getCachedGrid = memoize(
 /** Returns `getIntervals` without the time of `bookingId`, if `bookerId` booked it. */
 async function excludeOwnBooking(
   db: Database,
-  { getIntervals }: ReservedTime,
+  getIntervals: IntervalReader,
   { bookingId, bookerId }: { bookingId: string; bookerId: string },
-): Promise<ReservedTime['getIntervals']> {
+): Promise<IntervalReader> {
   const booking = await db
     .selectFrom('orders')
     .innerJoin('bookings', 'bookings.id', 'orders.id')
@@ -48,25 +51,24 @@ async function excludeOwnBooking(
 }
 
 export async function getDayGrid(
-  context: Context,
+  { db, clock }: Context,
   clubId: string,
   query: RouteQuery<'GET /clubs/:clubId/availability'>,
   userId?: string,
 ): Promise<DayGrid> {
-  const { db, clock } = context;
   const now = clock.getTime();
-  const { rows } = await selectClub(db, { clubId, date: query.date ?? null, now });
+  const rows = await selectClub(db, { clubId, date: query.date ?? null, now });
   const [row] = await attachClubs(db, rows);
   if (!row) throw createNotFoundError('clubId');
 
-  const { club } = row;
+  const { club, reservedTime } = row;
   const { date = getLocalDate(now, club.timeZone), durationMinutes, movedBookingId } = query;
-  const reservedTime = await getReservedTime(context, row, date);
   const discountPercent = (await getDiscountsByClubId(db, userId)).get(clubId) ?? 0;
   // Slots start and become bookable at whole minutes. Only a hold's expiry needs the exact time.
   const search = { date, durationMinutes, discountPercent, now: truncateToMinute(now) };
   if (!movedBookingId || !userId) return getCachedGrid(club, reservedTime, search);
 
   const ownBooking = { bookingId: movedBookingId, bookerId: userId };
-  return buildDayGrid(club, await excludeOwnBooking(db, reservedTime, ownBooking), search);
+  const getIntervals = await excludeOwnBooking(db, parseReservedTime(reservedTime), ownBooking);
+  return buildDayGrid(club, getIntervals, search);
 }

@@ -1,81 +1,45 @@
-// A query selects a date's fingerprint, and this module returns the reserved time that has it.
+// A conditional read, like HTTP's with an ETag: the statement hashes a club's reservations of one
+// date into a fingerprint, and returns them only if this process does not have that fingerprint.
 import type { Interval } from '@padel/core/domain/intervals.ts';
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
+import { GAP_MARGIN_MINUTES } from '@padel/core/domain/slotOffers.ts';
+import { BOOKING_DURATIONS_MINUTES } from '@padel/core/enums.ts';
+import {
+  type Expression,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Context } from '../../context.ts';
-import { NO_RESERVED_TIME, readReservedTime, type ReservedTime } from './dayReservations.ts';
+import { hideFromPlanner } from '../../database/expressions.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
+import type { Database, Tables } from '../../database/schema.ts';
+import { isOccupying } from '../reservations/readReservations.ts';
 
-type DayVersion = Readonly<{ clubId: string; fingerprint: string | null }>;
+/** The latest end of a slot, in minutes from its business date's midnight. */
+const LATEST_SLOT_END_MINUTE = LATEST_CLOSING_MINUTE + Math.max(...BOOKING_DURATIONS_MINUTES);
 
-/** About 10 MB. An entry's own size is that of 10 intervals. */
-const reservedTimeByVersion = new LRUCache<string, ReservedTime>({
-  maxSize: 150_000,
-  sizeCalculation: ({ intervalCount }) => intervalCount + 10,
+/** 64 bits. Each hash seeds the next one, so two rows that exchange their courts change the result. */
+const FINGERPRINT = sql`coalesce(bit_xor(interval_hash_extended(ends_at - starts_at,
+  interval_hash_extended(starts_at - 'epoch'::timestamptz, uuid_hash_extended(court_id, 0)))), 0)::text`;
+
+/** A null `date` is each club's today. */
+type DayParams = { date: string | null; now: Date };
+type ConditionalParams = DayParams & { knownFingerprints: readonly string[] };
+
+/** The time that is reserved at a club on one date. `intervalsJson` is parsed only when needed. */
+export type ReservedTime = Readonly<{ fingerprint: string; intervalsJson: string }>;
+
+/** Returns a court's reserved intervals, in epoch minutes. */
+export type IntervalReader = (courtId: string) => Interval[];
+
+/** Each entry has the `intervalsJson` of a query's latest rows, by fingerprint. Sizes are in bytes. */
+const knownIntervalsByParams = new LRUCache<string, Map<string, string>>({
+  maxSize: 6_000_000,
+  sizeCalculation: (jsonByFingerprint) =>
+    jsonByFingerprint.values().reduce((size, json) => size + json.length + 100, 500),
 });
-
-const pendingReadByKey = new Map<string, ReturnType<typeof readReservedTime>>();
-
-function findReservedTime({ clubId, fingerprint }: DayVersion): ReservedTime | undefined {
-  return fingerprint ? reservedTimeByVersion.get(`${clubId} ${fingerprint}`) : NO_RESERVED_TIME;
-}
-
-/** Stores each club's rows under their own fingerprint, which may be newer than the caller's. */
-async function readIntoCache({ db, clock }: Context, clubIds: readonly string[], date: string) {
-  const getClubValue = await readReservedTime(db, { clubIds, date, now: clock.getTime() });
-  for (const clubId of clubIds) {
-    const reservedTime = getClubValue(clubId);
-    reservedTimeByVersion.set(`${clubId} ${reservedTime.fingerprint}`, reservedTime);
-  }
-  return getClubValue;
-}
-
-/** Concurrent calls for the same clubs share one read, or two if a write commits meanwhile. */
-async function loadReservedTime(context: Context, versions: readonly DayVersion[], date: string) {
-  const clubIds = versions.map(({ clubId }) => clubId);
-  const key = [date, ...clubIds].join();
-  // A read that began before this call may be older than `versions`. The next one cannot be.
-  const getEarlierValue = await pendingReadByKey.get(key)?.catch(() => undefined);
-  if (
-    getEarlierValue &&
-    versions.every(({ clubId, fingerprint }) => getEarlierValue(clubId).fingerprint === fingerprint)
-  )
-    return getEarlierValue;
-
-  const read =
-    pendingReadByKey.get(key) ??
-    readIntoCache(context, clubIds, date).finally(() => pendingReadByKey.delete(key));
-  pendingReadByKey.set(key, read);
-  return read;
-}
-
-/** Returns the club's reserved time on `date` that has the fingerprint of `version`, or a newer one. */
-export async function getReservedTime(
-  context: Context,
-  version: DayVersion,
-  date: string,
-): Promise<ReservedTime> {
-  return (
-    findReservedTime(version) ?? (await loadReservedTime(context, [version], date))(version.clubId)
-  );
-}
-
-/** Adds the result of `getReservedTime` to each row, with one read for all that are not cached. */
-export async function attachReservedTime<Row extends DayVersion>(
-  context: Context,
-  rows: readonly Row[],
-  date: string,
-): Promise<(Row & { reservedTime: ReservedTime })[]> {
-  const cachedValues = rows.map(findReservedTime);
-  const missingRows = rows.filter((_, index) => !cachedValues[index]);
-  const getLoadedValue =
-    missingRows.length > 0
-      ? await loadReservedTime(context, missingRows, date)
-      : () => NO_RESERVED_TIME;
-  return rows.map((row, index) => ({
-    ...row,
-    reservedTime: cachedValues[index] ?? getLoadedValue(row.clubId),
-  }));
-}
 
 /**
  * A subquery on `courts`: the JSON text of a flat array with the start and end, in epoch minutes, of
@@ -93,4 +57,65 @@ export function toIntervals(bounds: readonly number[]): Interval[] {
   for (let index = 0; index < bounds.length; index += 2)
     intervals.push({ start: bounds[index], end: bounds[index + 1] } as Interval);
   return intervals;
+}
+
+/** A lateral subquery on a row of `clubs`. `intervalsJson` is empty for a known fingerprint. */
+function selectReservedTime(bindParameter: ParameterBinder<ConditionalParams>) {
+  const now = bindParameter('now');
+  const today = sql`(${now}::timestamptz at time zone clubs.time_zone)::date`;
+  const date = sql`coalesce(${bindParameter('date')}::date, ${today})`;
+  const midnight = sql`timezone(clubs.time_zone, ${date}::timestamp) as midnight`;
+  const resolveMinute = (minute: number) =>
+    sql<Date>`(midnight + make_interval(mins => ${sql.lit(minute)}))`;
+  const isOnDate = isOccupying(
+    resolveMinute(-GAP_MARGIN_MINUTES),
+    resolveMinute(LATEST_SLOT_END_MINUTE + GAP_MARGIN_MINUTES),
+    now,
+  );
+  const knownFingerprints = hideFromPlanner(bindParameter('knownFingerprints'), 'text[]');
+  const intervalsJson = sql`
+    select coalesce(json_object_agg(courts.id, array(
+      select array[date_part('epoch', starts_at) / 60, date_part('epoch', ends_at) / 60]::integer[]
+      from reservations where court_id = courts.id and ${isOnDate} order by starts_at)), '{}')::text
+    from ${midnight}, courts where courts.club_id = clubs.id`;
+  return sql<ReservedTime>`(
+    select ${FINGERPRINT} as fingerprint,
+      case when ${FINGERPRINT} = any(${knownFingerprints}::text[]) then ''
+        else (${intervalsJson}) end as intervals_json
+    from ${midnight}, courts join reservations on court_id = courts.id
+    where courts.club_id = clubs.id and ${isOnDate})`.as('reservedTime');
+}
+
+/** Like `prepareQuery`, for a query on `clubs`. It adds each club's `reservedTime` on `date`. */
+export function prepareDayQuery<Params, Row>(
+  selectClubs: (
+    db: Database,
+    bindParameter: ParameterBinder<Params>,
+  ) => SelectQueryBuilder<Tables, 'clubs', Row>,
+): (db: Database, params: Params & DayParams) => Promise<(Row & { reservedTime: ReservedTime })[]> {
+  const runQuery = prepareQuery((db, bindParameter: ParameterBinder<Params & ConditionalParams>) =>
+    selectClubs(db, bindParameter)
+      .crossJoinLateral(selectReservedTime(bindParameter))
+      .select(['fingerprint', 'intervalsJson']),
+  );
+  return async (db, params) => {
+    const key = JSON.stringify({ ...params, now: undefined });
+    const knownIntervals = knownIntervalsByParams.get(key) ?? new Map<string, string>();
+    const knownFingerprints = [...knownIntervals.keys()];
+    const { rows } = await runQuery(db, { ...params, knownFingerprints });
+    const latestIntervals = new Map<string, string>();
+    const clubRows = rows.map((row) => {
+      const { fingerprint } = row;
+      const intervalsJson = knownIntervals.get(fingerprint) ?? row.intervalsJson;
+      latestIntervals.set(fingerprint, intervalsJson);
+      return { ...row, reservedTime: { fingerprint, intervalsJson } };
+    });
+    if (rows.some((row) => row.intervalsJson)) knownIntervalsByParams.set(key, latestIntervals);
+    return clubRows;
+  };
+}
+
+export function parseReservedTime({ intervalsJson }: ReservedTime): IntervalReader {
+  const boundsByCourtId = JSON.parse(intervalsJson) as Record<string, [number, number][]>;
+  return (courtId) => (boundsByCourtId[courtId] ?? []).map(([start, end]) => ({ start, end }));
 }

@@ -6,41 +6,35 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { hideFromPlanner } from '../../database/expressions.ts';
 import { fetchPage, type RowRange } from '../../database/pagination.ts';
-import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
+import type { ParameterBinder } from '../../database/prepareQuery.ts';
 import { memoize } from '../../memoize.ts';
-import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
+import { attachClubs, type Club, selectActiveClubs } from '../clubs/clubSnapshots.ts';
 import { getDiscountsByClubId } from '../customers/discounts.ts';
 import { getCity } from '../users/cities.ts';
 import { buildSearchItem, type Search, type SearchedClub } from './buildSearchItem.ts';
 import { getClubDay } from './clubDays.ts';
-import { type DayParams, selectFingerprint } from './dayReservations.ts';
-import { attachReservedTime } from './reservedTime.ts';
+import { prepareDayQuery } from './reservedTime.ts';
 
 type SearchPage = RouteResponse<'GET /clubs'>;
 type PageFields = Pick<SearchPage, 'cityId' | 'nextCursor'> & { today: string };
 
 const CLUB_ORDER = sql`kind desc, name, id`;
 
-/** The page is a subquery, so that no fingerprint is computed for the rows before `offset`. */
-const selectCityClubs = prepareQuery(
-  (db, bindParameter: ParameterBinder<DayParams & RowRange & { cityId: string }>) => {
-    const page = db
-      .selectFrom('clubs')
-      .select(['id', 'revision', 'timeZone', 'kind', 'name'])
-      .where('status', '=', sql.lit('active'))
+/** The page is a subquery, so that no reservations are read for the clubs before `offset`. */
+const selectCityClubs = prepareDayQuery(
+  (db, bindParameter: ParameterBinder<RowRange & { cityId: string }>) => {
+    const page = selectActiveClubs(db)
+      .select(['id', 'timeZone', 'kind', 'name'])
       .where('cityId', '=', bindParameter('cityId'))
       .orderBy(CLUB_ORDER)
       .limit(hideFromPlanner(bindParameter('limit'), 'integer'))
       .offset(hideFromPlanner(bindParameter('offset'), 'integer'));
-    return db
-      .selectFrom(page.as('clubs'))
-      .select(['id as clubId', 'revision', selectFingerprint(bindParameter)])
-      .orderBy(CLUB_ORDER);
+    return db.selectFrom(page.as('clubs')).select(['clubId', 'revision']).orderBy(CLUB_ORDER);
   },
 );
 
 function buildClubKey({ club, reservedTime, discountPercent }: SearchedClub) {
-  return [club.revision, reservedTime.fingerprint, discountPercent];
+  return [club.revision, reservedTime, discountPercent];
 }
 
 /** About 5 MB. After a change at one club, a page computes only that club's item. */
@@ -85,20 +79,18 @@ const getCachedPage = memoize(buildPage, {
 });
 
 export async function searchClubs(
-  context: Context,
+  { db, clock }: Context,
   { cityId, cursor, limit, ...filters }: RouteQuery<'GET /clubs'>,
   userId?: string,
 ): Promise<SearchPage> {
-  const { db, clock } = context;
   const now = clock.getTime();
   const city = await getCity(db, cityId);
   const today = getLocalDate(now, city.timeZone);
   const { date = today } = filters;
-  const { items, nextCursor } = await fetchPage(
-    { cursor, limit },
-    async (range) => (await selectCityClubs(db, { ...range, cityId: city.id, date, now })).rows,
+  const { items, nextCursor } = await fetchPage({ cursor, limit }, (range) =>
+    selectCityClubs(db, { ...range, cityId: city.id, date, now }),
   );
-  const rows = await attachReservedTime(context, await attachClubs(db, items), date);
+  const rows = await attachClubs(db, items);
   const discountsByClubId = await getDiscountsByClubId(db, userId);
   return getCachedPage(
     rows.map(({ club, reservedTime }) => ({

@@ -61,6 +61,14 @@ export async function attachClubs<Row extends ClubReference>(
   });
 }
 
+/** Selects the columns that `attachClubs` needs. */
+export function selectActiveClubs(db: Database) {
+  return db
+    .selectFrom('clubs')
+    .select(['id as clubId', 'revision'])
+    .where('status', '=', sql.lit('active'));
+}
+
 const selectRevision = prepareQuery((db, bindParameter: ParameterBinder<{ clubId: string }>) =>
   db
     .selectFrom('clubs')

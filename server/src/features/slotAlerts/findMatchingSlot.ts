@@ -8,10 +8,11 @@ import {
 } from '@padel/core/domain/slotOffers.ts';
 import { resolveEpochMinute } from '@padel/core/domain/timeZones.ts';
 import type { Selectable } from 'kysely';
+import type { ParameterBinder } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { getClubDay, listCourtStates } from '../availability/clubDays.ts';
-import { readReservedTime } from '../availability/dayReservations.ts';
-import { attachClubs } from '../clubs/clubSnapshots.ts';
+import { parseReservedTime, prepareDayQuery } from '../availability/reservedTime.ts';
+import { attachClubs, selectActiveClubs } from '../clubs/clubSnapshots.ts';
 
 export const SEARCH_COLUMNS = [
   'sport',
@@ -24,6 +25,19 @@ export const SEARCH_COLUMNS = [
 
 type AlertSearch = Pick<Selectable<Tables['slotAlerts']>, (typeof SEARCH_COLUMNS)[number]>;
 
+const selectManagedClubs = prepareDayQuery(
+  (db, bindParameter: ParameterBinder<{ clubOrCityId: string }>) =>
+    selectActiveClubs(db)
+      .where('kind', '=', 'managed')
+      .where((eb) =>
+        eb('id', '=', bindParameter('clubOrCityId')).or(
+          'cityId',
+          '=',
+          bindParameter('clubOrCityId'),
+        ),
+      ),
+);
+
 /** Returns one club, or a city's clubs, if active and managed, with their reserved time on `date`. */
 export async function listClubsWithReservedTime(
   db: Database,
@@ -31,17 +45,10 @@ export async function listClubsWithReservedTime(
   date: string,
   now: Date,
 ) {
-  const rows = await db
-    .selectFrom('clubs')
-    .select(['id as clubId', 'revision'])
-    .where((eb) => eb.and({ status: 'active', kind: 'managed' }))
-    .where((eb) => eb.or({ id: clubOrCityId, cityId: clubOrCityId }))
-    .execute();
-  const clubIds = rows.map(({ clubId }) => clubId);
-  const getReservedTime = await readReservedTime(db, { clubIds, date, now });
-  return (await attachClubs(db, rows)).map(({ club }) => ({
+  const rows = await selectManagedClubs(db, { clubOrCityId, date, now });
+  return (await attachClubs(db, rows)).map(({ club, reservedTime }) => ({
     club,
-    getReservedIntervals: getReservedTime(club.id).getIntervals,
+    getReservedIntervals: parseReservedTime(reservedTime),
   }));
 }
 

@@ -4,13 +4,12 @@ import { addMinutes, listDates, MINUTES_PER_DAY } from '@padel/core/domain/dates
 import { getOpeningIntervals } from '@padel/core/domain/openingHours.ts';
 import { getLocalDate } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../../context.ts';
-import { type ParameterBinder, prepareQuery } from '../../../database/prepareQuery.ts';
+import type { ParameterBinder } from '../../../database/prepareQuery.ts';
 import type { Database } from '../../../database/schema.ts';
 import { createNotFoundError } from '../../../http/ApiError.ts';
 import { getBookableDates } from '../../availability/clubDays.ts';
-import { type DayParams, selectClubVersions } from '../../availability/dayReservations.ts';
-import { attachReservedTime } from '../../availability/reservedTime.ts';
-import { attachClubs, type Club } from '../../clubs/clubSnapshots.ts';
+import { parseReservedTime, prepareDayQuery } from '../../availability/reservedTime.ts';
+import { attachClubs, type Club, selectActiveClubs } from '../../clubs/clubSnapshots.ts';
 import { getCity } from '../../users/cities.ts';
 import { IS_BOOKABLE, selectBusyIntervals, selectCoaches } from '../queries.ts';
 import { listVenueSlots } from './listVenueSlots.ts';
@@ -36,14 +35,13 @@ function getOffer(db: Database, coachId: string, { lessonTypeId, date }: Query, 
     .executeTakeFirstOrThrow(() => createNotFoundError('lessonTypeId'));
 }
 
-const selectVenues = prepareQuery(
-  (db, bindParameter: ParameterBinder<DayParams & { coachId: string }>) =>
-    selectClubVersions(db, bindParameter)
-      .innerJoin('coachClubs', 'coachClubs.clubId', 'clubs.id')
-      .select(['coachClubs.weeklyHours', 'hoursByDate'])
-      .where('coachId', '=', bindParameter('coachId'))
-      .where('isAccepted', '=', true)
-      .orderBy('name'),
+const selectVenues = prepareDayQuery((db, bindParameter: ParameterBinder<{ coachId: string }>) =>
+  selectActiveClubs(db)
+    .innerJoin('coachClubs', 'coachClubs.clubId', 'clubs.id')
+    .select(['coachClubs.weeklyHours', 'hoursByDate'])
+    .where('coachId', '=', bindParameter('coachId'))
+    .where('isAccepted', '=', true)
+    .orderBy('name'),
 );
 
 /** Returns the dates on which at least one of `clubs` can be booked. */
@@ -54,10 +52,9 @@ async function getCoachDates(db: Database, clubs: Club[], now: Date): Promise<Bo
   return { today, firstDate: dates[0] ?? today, lastDate: dates.at(-1) ?? today };
 }
 
-async function getCoachDay(context: Context, coachId: string, query: Query, now: Date) {
-  const { db } = context;
+async function getCoachDay(db: Database, coachId: string, query: Query, now: Date) {
   const offer = await getOffer(db, coachId, query, now);
-  const { rows } = await selectVenues(db, { coachId, date: query.date ?? null, now });
+  const rows = await selectVenues(db, { coachId, date: query.date ?? null, now });
   const venues = await attachClubs(db, rows);
   const bookableDates = await getCoachDates(
     db,
@@ -65,19 +62,19 @@ async function getCoachDay(context: Context, coachId: string, query: Query, now:
     now,
   );
   const date = query.date ?? bookableDates.today;
-  const slots = (await attachReservedTime(context, venues, date)).flatMap((venue) =>
-    listVenueSlots(venue, { ...offer, date, now }, venue.reservedTime.getIntervals),
+  const slots = venues.flatMap((venue) =>
+    listVenueSlots(venue, { ...offer, date, now }, parseReservedTime(venue.reservedTime)),
   );
   return { date, bookableDates, slots, venues };
 }
 
 export async function getCoachAvailability(
-  context: Context,
+  { db, clock }: Context,
   coachId: string,
   query: Query,
 ): Promise<RouteResponse<'GET /coaches/:coachId/availability'>> {
-  const now = context.clock.getTime();
-  const { venues, ...day } = await getCoachDay(context, coachId, query, now);
+  const now = clock.getTime();
+  const { venues, ...day } = await getCoachDay(db, coachId, query, now);
 
   async function findNextFreeDate(): Promise<string | null> {
     const workingDates = listDates(day.bookableDates.firstDate, day.bookableDates.lastDate).filter(
@@ -85,7 +82,7 @@ export async function getCoachAvailability(
         date > day.date && venues.some((venue) => getOpeningIntervals(venue, date).length > 0),
     );
     for (const date of workingDates.slice(0, MAX_SEARCHED_DATE_COUNT)) {
-      const { slots } = await getCoachDay(context, coachId, { ...query, date }, now);
+      const { slots } = await getCoachDay(db, coachId, { ...query, date }, now);
       if (slots.length > 0) return date;
     }
     return null;

@@ -14,16 +14,15 @@ import {
   getClubDay,
   listCourtStates,
 } from '../../availability/clubDays.ts';
+import type { IntervalReader } from '../../availability/reservedTime.ts';
 import type { Club } from '../../clubs/clubSnapshots.ts';
 import { getWorkingIntervals, type Venue } from '../venues.ts';
 
-type SlotSearch = Pick<LessonType, 'sport' | 'durationMinutes'> & {
+export type LessonSearch = Pick<LessonType, 'sport' | 'durationMinutes'> & {
   busyIntervals: readonly Interval[];
   date: string;
   now: Date;
 };
-
-type ReservedTimeGetter = (courtId: string) => readonly Interval[];
 
 /** Returns the price of the cheapest of `courts` that is free throughout `lesson`. An external club charges 0. */
 function findCourtPrice(
@@ -45,8 +44,8 @@ function findCourtPrice(
 /** Yields the starts at one club, in epoch minutes, at which the coach works, has no lesson, and a court is free. */
 export function* iterateFreeStarts(
   venue: Venue,
-  { sport, durationMinutes, busyIntervals, date, now }: SlotSearch,
-  getReservedIntervals: ReservedTimeGetter,
+  { sport, durationMinutes, busyIntervals, date, now }: LessonSearch,
+  getReservedIntervals: IntervalReader,
 ): Generator<{ start: number; courtPriceTetri: number }> {
   const { club } = venue;
   if (date > getBookableDates(club, now).lastDate) return;
@@ -69,8 +68,8 @@ export function* iterateFreeStarts(
 
 export function listVenueSlots(
   venue: Venue,
-  search: SlotSearch & Pick<LessonType, 'priceTetri'>,
-  getReservedIntervals: ReservedTimeGetter,
+  search: LessonSearch & Pick<LessonType, 'priceTetri'>,
+  getReservedIntervals: IntervalReader,
 ): LessonSlot[] {
   const { id: clubId, timeZone } = venue.club;
   const freeStarts = iterateFreeStarts(venue, search, getReservedIntervals);
