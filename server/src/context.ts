@@ -3,6 +3,7 @@ import type { Channel } from '@padel/core/contract/live.ts';
 import type { ComponentName } from '@padel/core/domain/status.ts';
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
+import type { AdmissionQueue } from './database/admissionQueue.ts';
 import type { Database } from './database/schema.ts';
 import type { DomainEvents } from './events.ts';
 import type { OrderHandlers } from './orderHandlers.ts';
@@ -40,6 +41,7 @@ export type Context = Dependencies &
   Ports &
   Readonly<{
     db: Database;
+    admissionQueue: AdmissionQueue;
     /** Chooses among the configured code senders. */
     codeSender?: CodeSender;
     enabledComponents: ReadonlySet<ComponentName>;

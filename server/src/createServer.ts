@@ -2,6 +2,7 @@ import { combineCodeSenders } from './adapters/combineCodeSenders.ts';
 import { observePorts } from './adapters/observePorts.ts';
 import { openPhotoDirectory } from './adapters/photoDirectory.ts';
 import type { Context, Dependencies } from './context.ts';
+import { createAdmissionQueue } from './database/admissionQueue.ts';
 import { createPool, createQueryBuilder } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { authenticateToken } from './features/auth/sessions.ts';
@@ -44,6 +45,7 @@ export async function createServer(dependencies: Dependencies) {
     codeSender: combineCodeSenders(ports),
     flushHealth,
     db,
+    admissionQueue: createAdmissionQueue(config),
     jobQueue,
     publishUpdate: updateBus.publishUpdate,
     eventHandlers: features.flatMap((feature) => feature.eventHandlers ?? []),

@@ -3,6 +3,9 @@ import type { FastifyInstance } from 'fastify';
 import type { Server } from './createServer.ts';
 import { StartupError } from './StartupError.ts';
 
+/** The connections that may wait to be accepted. Beyond Node's default of 511, a burst loses some. */
+export const LISTEN_BACKLOG = 4096;
+
 // All three count from the signal.
 /** Must exceed the upstream `keepalive_timeout` in deploy/nginx.conf. */
 const IDLE_CONNECTION_TIMEOUT_MS = 1000;
@@ -16,14 +19,16 @@ async function listenOnAddress(
   port: number,
   variablePrefix = '',
 ) {
-  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
-    if (!error.syscall) throw error;
-    throw new StartupError(
-      error.code === 'EADDRINUSE'
-        ? `Port ${port} on ${host} is in use. Stop the other process, or set ${variablePrefix}PORT.`
-        : `Cannot listen on ${host}:${port} (${error.code}). Check ${variablePrefix}HOST and ${variablePrefix}PORT.`,
-    );
-  });
+  await app
+    .listen({ host, port, backlog: LISTEN_BACKLOG })
+    .catch((error: NodeJS.ErrnoException) => {
+      if (!error.syscall) throw error;
+      throw new StartupError(
+        error.code === 'EADDRINUSE'
+          ? `Port ${port} on ${host} is in use. Stop the other process, or set ${variablePrefix}PORT.`
+          : `Cannot listen on ${host}:${port} (${error.code}). Check ${variablePrefix}HOST and ${variablePrefix}PORT.`,
+      );
+    });
 }
 
 export async function startListening({ app, metricsApp, context: { config } }: Server) {

@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
+import { createAdmissionQueue } from '../../src/database/admissionQueue.ts';
 
 const LOCK_WAIT_TIMEOUT_MS = 15_000;
 
@@ -44,3 +45,12 @@ export const acquireRowLock = (databaseUrl, tableName, id, idColumn = 'id') =>
 /** Blocks writes to the table, but not reads. */
 export const acquireTableLock = (databaseUrl, tableName) =>
   acquireLock(databaseUrl, `lock table ${tableName} in share mode`);
+
+/** Lets a server's requests race for the database's locks, as if each had reached another process. */
+export function bypassAdmission({ admissionQueue }) {
+  admissionQueue.runInTurn = (_kind, _id, task) => task({ hasWaited: false });
+}
+
+export function restoreAdmission({ admissionQueue, config }) {
+  Object.assign(admissionQueue, createAdmissionQueue(config));
+}

@@ -8,7 +8,7 @@ import { createSession } from '../../src/features/auth/sessions.ts';
 import { setBan } from '../../src/features/customers/bans.ts';
 import { linkCustomerAccount } from '../../src/features/customers/findOrCreateCustomer.ts';
 import { createApiClient } from './apiClient.ts';
-import { acquireRowLock, acquireTableLock } from './rowLock.ts';
+import { acquireRowLock, acquireTableLock, bypassAdmission, restoreAdmission } from './rowLock.ts';
 
 /** Returns builders with defaults for a test on `server`. */
 export function createScenario(server) {
@@ -30,6 +30,19 @@ export function createScenario(server) {
     await insertStaffMember(context, club.id, member.id, role);
     return member;
   };
+
+  /** Requests bypass the admission queue until `pendingLock` is released, so that all wait for it. */
+  async function createBarrier(pendingLock) {
+    const lock = await pendingLock;
+    bypassAdmission(context);
+    return {
+      ...lock,
+      releaseLock: () => {
+        restoreAdmission(context);
+        return lock.releaseLock();
+      },
+    };
+  }
 
   return {
     db: context.db,
@@ -62,8 +75,9 @@ export function createScenario(server) {
       await server.drainJobs();
     },
     acquireRowLock: (tableName, id, idColumn?) =>
-      acquireRowLock(context.config.databaseUrl, tableName, id, idColumn),
-    acquireTableLock: (tableName) => acquireTableLock(context.config.databaseUrl, tableName),
+      createBarrier(acquireRowLock(context.config.databaseUrl, tableName, id, idColumn)),
+    acquireTableLock: (tableName) =>
+      createBarrier(acquireTableLock(context.config.databaseUrl, tableName)),
     /** Forks another server process on the same database, and returns its origin. */
     startServerProcess: async () => {
       const options = JSON.stringify({ config: context.config, now: context.clock.getTime() });

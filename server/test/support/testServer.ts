@@ -14,6 +14,7 @@ import { createServer } from '../../src/createServer.ts';
 import { createLogger } from '../../src/logger.ts';
 import { deleteAllRows } from './databaseReset.ts';
 import { createRecordingNotifier } from './recordingNotifier.ts';
+import { restoreAdmission } from './rowLock.ts';
 import { START_TIME } from './slots.ts';
 import { createTestDatabase } from './testDatabase.ts';
 
@@ -80,6 +81,7 @@ export async function startTestServer({ environment = {}, templateName, ...overr
     dependencies,
     /** Restores the state after startup: no rows, the initial time, and fresh fakes or `replacements`. */
     resetState: async (replacements?) => {
+      restoreAdmission(server.context);
       await server.drainJobs();
       await server.context.flushHealth();
       await deleteAllRows(server.context.db);

@@ -1,10 +1,13 @@
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import { decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
+import { hideFromPlanner } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
+import { shareReads } from '../../database/shareReads.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 
@@ -83,25 +86,57 @@ async function readSessionId(
   }
 }
 
-type SessionParams = { sessionId: string; clubId: string | null; now: Date };
+type SessionRequest = Readonly<{ token: string; clubId: string | null }>;
+type SessionParams = Record<'sessionIds' | 'clubIds', (string | null | undefined)[]> & {
+  now: Date;
+};
 
-const selectSessionUser = prepareQuery((db, bindParameter: ParameterBinder<SessionParams>) =>
-  db
-    .selectFrom('sessions')
+const selectSessionUsers = prepareQuery((db, bindParameter: ParameterBinder<SessionParams>) => {
+  const bindIds = (name: 'sessionIds' | 'clubIds') =>
+    hideFromPlanner(bindParameter(name), 'uuid[]');
+  const requests = sql<{ sessionId: string; clubId: string; requestIndex: number }>`(
+    select session_id, club_id, ordinality - 1 as request_index
+    from unnest(${bindIds('sessionIds')}, ${bindIds('clubIds')}) with ordinality as ids (session_id, club_id))`;
+  return db
+    .selectFrom(requests.as('requests'))
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'sessions.id as sessionId'])
+    .select(['requestIndex', 'users.id', 'sessionId'])
     .select(['phone', 'language', 'cityId', 'isAdmin', 'suspendedAt'])
     .select((eb) =>
       eb
         .selectFrom('clubStaff')
         .select('role')
-        .where('clubId', '=', bindParameter('clubId').$notNull())
+        .whereRef('clubStaff.clubId', '=', 'requests.clubId')
         .whereRef('clubStaff.userId', '=', 'users.id')
         .as('clubRole'),
     )
-    .where('sessions.id', '=', bindParameter('sessionId'))
     .where('expiresAt', '>', bindParameter('now'))
-    .where('deletedAt', 'is', null),
+    .where('deletedAt', 'is', null);
+});
+
+/** A burst of requests takes one connection, and continues in the order of its arrival. */
+const readSessions = shareReads(
+  async (context: Context, _key, requests: readonly SessionRequest[]) => {
+    const sessionIds = await Promise.all(
+      requests.map(({ token }) => readSessionId(context, token)),
+    );
+    const params = {
+      sessionIds,
+      clubIds: requests.map(({ clubId }) => clubId),
+      now: context.clock.getTime(),
+    };
+    const users = sessionIds.some(Boolean)
+      ? (await selectSessionUsers(context.db, params)).rows
+      : [];
+    const userByIndex = new Map(users.map(({ requestIndex, ...user }) => [requestIndex, user]));
+    return new Map(
+      requests.map((request, index) => [
+        request,
+        { isTokenValid: sessionIds[index] !== undefined, user: userByIndex.get(index) },
+      ]),
+    );
+  },
 );
 
 /** Lets a client that lost the response to `DELETE /me` learn that it succeeded. */
@@ -120,10 +155,10 @@ export async function authenticateToken(
   token: string,
   clubId: string | null = null,
 ): Promise<SessionUser> {
-  const sessionId = await readSessionId(context, token);
-  if (!sessionId) throw new ApiError('unauthenticated');
-  const now = context.clock.getTime();
-  const [user] = (await selectSessionUser(context.db, { sessionId, clubId, now })).rows;
+  const request = { token, clubId };
+  const { isTokenValid, user } =
+    (await readSessions(context, 'sessions', request)).get(request) ?? {};
+  if (!isTokenValid) throw new ApiError('unauthenticated');
   if (!user) throw await createEndedSessionError(context.db, token);
   if (user.suspendedAt) throw new ApiError('account_suspended');
   return user;

@@ -25,6 +25,7 @@ import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { getBookerStanding } from '../orders/bookerStanding.ts';
 import { logOrderEvent } from '../orders/orderEvents.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
+import { runInCourtTurn } from '../reservations/runInCourtTurn.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { type BookingRow, countRemainingMoves, getBookingRow, lockBooking } from './bookingRows.ts';
 import { hasSameSpan, moveBooking } from './moveBooking.ts';
@@ -151,8 +152,10 @@ export async function moveOwnBooking(
   request: MoveRequest,
   idempotency?: IdempotentRequest,
 ): Promise<Booking> {
-  await runIdempotentWrite(context, idempotency, (transaction) =>
-    applyMove(transaction, userId, bookingId, request),
+  await runInCourtTurn(context, request.courtId, () =>
+    runIdempotentWrite(context, idempotency, (transaction) =>
+      applyMove(transaction, userId, bookingId, request),
+    ),
   );
   return getOwnBooking(context, userId, bookingId);
 }

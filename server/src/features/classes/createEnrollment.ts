@@ -72,7 +72,7 @@ export async function createEnrollment(
 ): Promise<Enrollment> {
   const paymentMethod = request.expectedPriceTetri === 0 ? 'cash' : request.paymentMethod;
   if (paymentMethod === 'card') requirePaymentProvider(context);
-  const enrollmentId = await runIdempotentWrite(context, idempotency, async (transaction, id) => {
+  async function enrollUser(transaction: Transaction, id: string): Promise<void> {
     const { db } = transaction;
     await lockActingUser(transaction, userId);
     const classRow = await lockClass(transaction, request.classId);
@@ -99,7 +99,10 @@ export async function createEnrollment(
       seatIndex,
     });
     await recordOverlaps(transaction, userId, { ...order, kind: 'enrollment' });
-  });
+  }
+  const enrollmentId = await context.admissionQueue.runInTurn('class', request.classId, () =>
+    runIdempotentWrite(context, idempotency, enrollUser),
+  );
   if (paymentMethod === 'card') await openCheckout(context, enrollmentId, language);
   return getOwnEnrollment(context, userId, enrollmentId);
 }

@@ -8,7 +8,7 @@ import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import type { IdempotentRequest } from '../../http/idempotency.ts';
 import { assertAdmitted, seatPlayer } from './admitPlayer.ts';
 import { cancelUnfilledMatchesOfUser } from './cancelMatch.ts';
-import { changeMatch } from './changeMatch.ts';
+import { changeMatch, runMatchTransaction } from './changeMatch.ts';
 import {
   assertOrganiser,
   assertSeatingOpen,
@@ -18,16 +18,24 @@ import {
   type SeatReference,
 } from './matchState.ts';
 import { moveOccupant } from './moveOccupant.ts';
-import type { Viewer } from './readMatches.ts';
+import { getMatch, type Viewer } from './readMatches.ts';
 import { insertSeat, releaseSeat } from './writeSeats.ts';
 
-export async function takeSeat(
+/** Like `changeMatch`, for a write that many players may send at once. */
+const changeMatchInTurn: typeof changeMatch = async (context, user, matchId, ...write) => {
+  await context.admissionQueue.runInTurn('match', matchId, async () => {
+    await cancelUnfilledMatchesOfUser(context, user.id);
+    await runMatchTransaction(context, user, matchId, ...write);
+  });
+  return getMatch(context, user, matchId);
+};
+
+export function takeSeat(
   context: Context,
   user: Viewer,
   { matchId, seatIndex }: SeatReference,
 ): Promise<Match> {
-  await cancelUnfilledMatchesOfUser(context, user.id);
-  return changeMatch(context, user, matchId, async (transaction, match) => {
+  return changeMatchInTurn(context, user, matchId, async (transaction, match) => {
     const occupant = findOccupant(match, seatIndex);
     if (occupant?.userId === user.id) return;
     const ownSeat = findPlayerSeat(match.seats, user.id);
@@ -41,7 +49,7 @@ export async function takeSeat(
 }
 
 /** Chooses the seat under the match's lock, so that players who accept at once do not collide. */
-export async function joinMatch(
+export function joinMatch(
   context: Context,
   user: Viewer,
   matchId: string,
@@ -54,8 +62,7 @@ export async function joinMatch(
     if (seatIndex === undefined) throw new ApiError('match_full');
     await seatPlayer(transaction, match, user.id, seatIndex);
   }
-  await cancelUnfilledMatchesOfUser(context, user.id);
-  return changeMatch(context, user, matchId, takeFreeSeat, idempotency);
+  return changeMatchInTurn(context, user, matchId, takeFreeSeat, idempotency);
 }
 
 export function removePlayer(

@@ -44,6 +44,8 @@ export async function listReservations(
 }
 
 /** Selects the booking or lesson that `userId` holds by card. Its time is free for them. */
-export function selectOwnHoldId(userId: string | null): RawBuilder<string | null> {
+export function selectOwnHoldId(
+  userId: string | null | Expression<string>,
+): RawBuilder<string | null> {
   return sql`(select id from orders where booker_id = ${userId} and status = 'held')`;
 }

@@ -25,10 +25,12 @@ async function runWrite(
   { context, user, params, idempotency }: ChangeRequest,
   applyWrite: (transaction: Transaction) => Promise<unknown>,
 ): Promise<Tournament> {
-  await runIdempotentWrite(context, idempotency, async (transaction) => {
-    await lockActingUser(transaction, user.id);
-    await applyWrite(transaction);
-  });
+  await context.admissionQueue.runInTurn('tournament', params.tournamentId, () =>
+    runIdempotentWrite(context, idempotency, async (transaction) => {
+      await lockActingUser(transaction, user.id);
+      await applyWrite(transaction);
+    }),
+  );
   return getTournament(context.db, params.tournamentId, user.id);
 }
 

@@ -5,6 +5,7 @@ import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
+import { shareReads } from '../../database/shareReads.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
 import { getCourtCosts } from './courtBookings.ts';
@@ -64,7 +65,7 @@ const PEOPLE_SELECTIONS = [
   ).as('removedPlayers'),
 ] as const;
 
-/** One statement, so that the entries and games agree. Every subscriber runs it after each score. */
+/** One statement, so that the entries and games agree. */
 const selectDetails = prepareQuery((db, bindParameter: ParameterBinder<{ tournamentId: string }>) =>
   db
     .selectFrom('tournaments')
@@ -73,15 +74,32 @@ const selectDetails = prepareQuery((db, bindParameter: ParameterBinder<{ tournam
     .where('tournaments.id', '=', bindParameter('tournamentId')),
 );
 
-export async function getTournament(
-  db: Database,
-  tournamentId: string,
-  viewerId?: string,
-): Promise<Tournament> {
+async function readDetails(db: Database, tournamentId: string) {
   const { rows } = await selectDetails(db, { tournamentId });
   const [row] = await attachClubs(db, rows);
   if (!row) throw createNotFoundError('tournamentId');
+  const entries = row.allEntries.filter(({ isWaitlisted }) => !isWaitlisted);
+  return {
+    ...row,
+    ...formatTimeSpan(row, row.club.timeZone),
+    durationMinutes: getDurationMinutes(row),
+    courts: row.courtIds.map((courtId) => getCourt(row.club, courtId)),
+    ...getFormatHandler(row).deriveResults({ ...row, entries }),
+  };
+}
 
+type DetailsRow = Awaited<ReturnType<typeof readDetails>>;
+
+/** Returns the users to whom `toTournament` may show more than to a spectator. */
+function listInvolvedUserIds(row: DetailsRow): (string | null)[] {
+  return [
+    row.organiserId,
+    ...[...row.allEntries, ...row.substitutions].map(({ userId }) => userId),
+    ...[...row.invitees, ...row.removedPlayers].map(({ id }) => id),
+  ];
+}
+
+function toTournament(row: DetailsRow, viewerId?: string): Tournament {
   const isOrganiser = row.organiserId === viewerId;
   const hidePayment = <Player extends { userId: string | null; hasPaid: boolean }>(
     player: Player,
@@ -100,12 +118,9 @@ export async function getTournament(
   });
   return {
     ...row,
-    ...formatTimeSpan(row, row.club.timeZone),
-    durationMinutes: getDurationMinutes(row),
-    courts: row.courtIds.map((courtId) => getCourt(row.club, courtId)),
-    ...(isOrganiser
-      ? await getCourtCosts(db, tournamentId)
-      : { courtOrderIds: [], courtPriceTetri: null, courtDueTetri: null }),
+    courtOrderIds: [],
+    courtPriceTetri: null,
+    courtDueTetri: null,
     chatUrl: isParticipant ? row.chatUrl : null,
     entries,
     waitlist: allEntries.filter(({ isWaitlisted }) => isWaitlisted),
@@ -115,7 +130,26 @@ export async function getTournament(
       allEntries.find(({ teamId, isPartnerGuest }) => isPartnerGuest && teamId === ownTeamId)?.id ??
       null,
     removedPlayers: row.removedPlayers.filter(({ id }) => isOrganiser || id === viewerId),
-    ...getFormatHandler(row).deriveResults({ ...row, entries }),
+  };
+}
+
+/** Every subscriber refetches after each score. Spectators share a frozen object, which is serialized once. */
+const readSharedDetails = shareReads(async (db: Database, tournamentId) => {
+  const row = await readDetails(db, tournamentId);
+  const spectatorView = Object.freeze(toTournament(row));
+  return { row, involvedUserIds: listInvolvedUserIds(row), spectatorView };
+});
+
+export async function getTournament(
+  db: Database,
+  tournamentId: string,
+  viewerId?: string,
+): Promise<Tournament> {
+  const { row, involvedUserIds, spectatorView } = await readSharedDetails(db, tournamentId);
+  if (!viewerId || !involvedUserIds.includes(viewerId)) return spectatorView;
+  return {
+    ...toTournament(row, viewerId),
+    ...(viewerId === row.organiserId && (await getCourtCosts(db, tournamentId))),
   };
 }
 
