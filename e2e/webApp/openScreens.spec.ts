@@ -48,7 +48,7 @@ test('follows the match list, with at most one refetch a second', async ({
   let refetchCount = 0;
   page.on('request', (request) => (refetchCount += Number(request.url().includes('/v1/matches?'))));
   const startMs = performance.now();
-  const timer = setInterval(() => server.context.publishUpdate(`match:${match.id}`), 20);
+  const timer = setInterval(() => server.context.publishUpdate(`match-list:${viewer.cityId}`), 20);
   await expect
     .poll(() => refetchCount)
     .toBeGreaterThan(2)
@@ -57,6 +57,49 @@ test('follows the match list, with at most one refetch a second', async ({
 
   await match.takeSeat(partner, 1);
   await expectText(page, '2 seats left');
+});
+
+test("refetches a club's grid only for its date, and only while the page is visible", async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, desk } = await createFrontDesk(scenario);
+  const page = await openApp(BLANK_PATH);
+  const [messages, paths] = [[], []];
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => messages.push(payload)),
+  );
+  await page.clock.install();
+  await page.goto(`/clubs/${club.id}?date=${TOMORROW}`);
+  const countDayMessages = () =>
+    messages.filter((text) => text.includes(`${club.id}:${TOMORROW}`)).length;
+  const setVisibility = (value) =>
+    page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  /** Returns the club's paths that the page has requested since the last call. */
+  async function takePaths(expectedMessageCount) {
+    await expect.poll(countDayMessages).toBe(expectedMessageCount);
+    await page.clock.runFor(2000);
+    // Requests are reported in order, so this one follows every refetch.
+    await page.evaluate(() => fetch('/api/v1/health'));
+    return paths.splice(0).filter((path) => path.startsWith('/api/v1/clubs/'));
+  }
+  page.on('request', (request) => paths.push(new URL(request.url()).pathname));
+  await takePaths(1);
+  const gridPath = `/api/v1/clubs/${club.id}/availability`;
+
+  await desk.createBooking({ date: TODAY });
+  await desk.createBooking({ date: TOMORROW });
+  expect(await takePaths(2)).toEqual([gridPath]);
+
+  await setVisibility('hidden');
+  await desk.createBooking({ date: TOMORROW, courtIndex: 1 });
+  expect(await takePaths(3)).toEqual([]);
+
+  await setVisibility('visible');
+  expect(await takePaths(4)).toContain(gridPath);
 });
 
 test("refetches once after its own write, which the account's other device follows", async ({

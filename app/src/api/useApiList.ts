@@ -1,8 +1,8 @@
 import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { RouteInput, RouteResponse, SearchRouteKey } from '@padel/core/contract/types.ts';
+import { listRouteChannels } from '@padel/core/live/routeChannels.ts';
 import { useRef } from 'react';
 import { type AnyRouteInput, callApi } from './client';
-import { findRouteChannel } from './liveQueries';
 import { listCachedResponses } from './responseCache';
 import { type Query, type QueryOptions, type QueryRouteKey, useCachedQuery } from './useApiQuery';
 
@@ -57,7 +57,7 @@ export function useApiList<Key extends ListRouteKey>(
   const query = useCachedQuery(
     cacheKey,
     () => fetchPages(routeKey, input as AnyRouteInput, shouldLoadAll ? Infinity : getPageCount()),
-    { channel: findRouteChannel(routeKey, input as AnyRouteInput | null), ...options },
+    { channels: input ? listRouteChannels(routeKey, input as AnyRouteInput) : [], ...options },
   );
 
   function loadMore() {

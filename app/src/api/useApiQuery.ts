@@ -1,13 +1,14 @@
 import type { Channel } from '@padel/core/contract/live.ts';
 import { buildRouteUrl } from '@padel/core/contract/route.ts';
 import type { RouteInput, RouteKey, RouteResponse } from '@padel/core/contract/types.ts';
+import { listRouteChannels } from '@padel/core/live/routeChannels.ts';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useReducer } from 'react';
 import useSWR, { mutate as mutateAll } from 'swr';
 import { sessionAtom, useUserId } from '../state/session';
 import { store } from '../state/store';
 import { type AnyRouteInput, callApi } from './client';
-import { findRouteChannel, refetchThrottled } from './liveQueries';
+import { refetchThrottled } from './liveQueries';
 import { subscribeToChannel } from './liveSocket';
 import { waitForPendingWrites } from './pendingWrites';
 import type { RequestError } from './RequestError';
@@ -21,8 +22,8 @@ export type Query<Data> = Readonly<{
 }>;
 
 export type QueryOptions = Readonly<{
-  /** Replaces the channel that `findRouteChannel` derives. Null follows only the account's own. */
-  channel?: Channel | null;
+  /** Replaces those of `listRouteChannels`. Every query also follows the account's channel. */
+  channels?: readonly Channel[];
   /** For data that many components read: it does not refetch each time one mounts or regains focus. */
   isShared?: boolean;
   /** For data that changes with time alone, which no channel reports. */
@@ -46,7 +47,7 @@ export async function setQueryData(url: string, userId: string, response: unknow
 export function useCachedQuery<Data>(
   cacheKey: string | null,
   fetchData: () => Promise<Data>,
-  { channel, isShared, refreshIntervalMs }: QueryOptions = {},
+  { channels = [], isShared, refreshIntervalMs }: QueryOptions = {},
 ): Query<Data> {
   const userId = useUserId();
   const navigation = useContext(NavigationContext);
@@ -81,10 +82,13 @@ export function useCachedQuery<Data>(
   const handleChange = useEffectEvent(() => {
     if (isShared || (navigation?.isFocused() ?? true)) refetchThrottled([cacheKey, userId]);
   });
-  useEffect(
-    () => (channel ? subscribeToChannel(channel, () => handleChange()) : undefined),
-    [channel],
-  );
+  const channelsJson = JSON.stringify(channels);
+  useEffect(() => {
+    const subscriptions = (JSON.parse(channelsJson) as Channel[]).map((channel) =>
+      subscribeToChannel(channel, () => handleChange()),
+    );
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [channelsJson]);
 
   // A screen stays mounted under the next one, so it refetches when the user returns to it.
   useEffect(() => {
@@ -113,6 +117,6 @@ export function useApiQuery<Key extends QueryRouteKey>(
   return useCachedQuery(
     input ? buildRouteUrl(routeKey, input as AnyRouteInput) : null,
     () => callApi(routeKey, input as RouteInput<Key>),
-    { channel: findRouteChannel(routeKey, input as AnyRouteInput | null), ...options },
+    { channels: input ? listRouteChannels(routeKey, input as AnyRouteInput) : [], ...options },
   );
 }

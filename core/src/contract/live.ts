@@ -1,14 +1,22 @@
 /** The WebSocket endpoint, under the API prefix. */
 export const LIVE_PATH = '/live';
 
-type ChannelKind = 'admin' | 'class' | 'club' | 'coach' | 'match' | 'tournament' | 'user';
+/** What players find in a list. */
+export type ListedKind = 'class' | 'coach' | 'match' | 'tournament';
 
-/** A kind and a subject's id. With `all` as the id, it reports every change of that kind. */
+type ChannelKind =
+  | ListedKind
+  | `${ListedKind}-list`
+  | `club${'' | '-day' | '-events' | '-settings'}`
+  | 'admin'
+  | 'match-preview'
+  | 'user';
+
+/** A kind and its subject. docs/architecture.md says what each one reports. */
 export type Channel = `${ChannelKind}:${string}`;
 
 /** The server closes a socket that names any other channel. */
-export const CHANNEL_PATTERN =
-  /^(?:(?:class|club|coach|match|tournament|user):[\da-f-]{36}|(?:admin|class|coach|match|tournament):all)$/;
+export const CHANNEL_PATTERN = /^[a-z-]{4,15}:(?:all|[\da-f-]{36}(?::(?:all|today|[\d-]{10}))?)$/;
 
 /** `ping` is a message because a browser's script can neither send nor observe a ping frame. */
 export type ClientMessage =

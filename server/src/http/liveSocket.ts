@@ -13,8 +13,8 @@ import { ApiError } from './ApiError.ts';
 import type { TokenAuthenticator } from './checkAccess.ts';
 import type { UpdateBus } from './updateBus.ts';
 
-const MAX_CHANNELS_PER_SOCKET = 32;
-const MAX_QUEUED_TASKS = 100;
+const MAX_CHANNELS_PER_SOCKET = 128;
+const MAX_QUEUED_TASKS = 2 * MAX_CHANNELS_PER_SOCKET;
 const MAX_UNSENT_BYTES = 64 * 1024;
 const PING_INTERVAL_MS = 30_000;
 const CLOSE_POLICY_VIOLATION = 1008;
@@ -34,11 +34,11 @@ const SubscriptionMessage = type({
 const parseMessage = type('string.json.parse').to(SubscriptionMessage.or({ type: "'ping'" }));
 
 function isPublicChannel(channel: Channel): boolean {
-  return /^(?:club:|tournament:|(?:class|coach|match):all)/.test(channel);
+  return /^(?:club(?:-\w+)?|\w+-list|match-preview|tournament):/.test(channel);
 }
 
 /**
- * Free slots, scoreboards and changes of a list are public. A match or a coach needs a session, and
+ * Clubs, scoreboards, previews and lists are public. A class, a coach or a match needs a session, and
  * `user` and `admin` are private.
  */
 async function canSubscribe(

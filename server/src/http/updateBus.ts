@@ -3,27 +3,21 @@ import { sql } from 'kysely';
 import type { Dependencies } from '../context.ts';
 import { buildClientOptions, SessionClient } from '../database/connection.ts';
 import type { Database } from '../database/schema.ts';
+import { addPendingUpdate, type Audience, createAudience, type Listener } from './audience.ts';
 
 const NOTIFY_CHANNEL = 'live_updates';
 /** Updates within this delay share one statement, and repeats of a channel collapse. */
 const PUBLISH_DELAY_MS = 50;
 const RECONNECT_DELAY_MS = 1000;
 
-type Listener = (channel: Channel, writeId?: string) => void;
-
 /** Carries "this channel changed" between server processes, through LISTEN and NOTIFY. */
 export async function startUpdateBus({ config, logger }: Dependencies, db: Database) {
-  const listenersByChannel = new Map<Channel, Set<Listener>>();
-  /** A channel that several writes or a job changed has no write id. */
+  const audienceByChannel = new Map<Channel, Audience>();
   const pendingWriteIdByChannel = new Map<Channel, string | undefined>();
   let client: SessionClient | undefined;
   let publishTimer: NodeJS.Timeout | undefined;
   let connectionTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
-
-  function dispatchUpdate(channel: Channel, writeId?: string) {
-    for (const listener of listenersByChannel.get(channel) ?? []) listener(channel, writeId);
-  }
 
   async function connectListener() {
     const connection = new SessionClient(buildClientOptions(config));
@@ -47,24 +41,21 @@ export async function startUpdateBus({ config, logger }: Dependencies, db: Datab
     }
     connection.on('error', scheduleReconnect);
     connection.on('notification', ({ payload = '' }) => {
-      const [subjectChannel = '', writeId] = payload.split(' ');
-      for (const channel of new Set([subjectChannel, subjectChannel.replace(/:.*/, ':all')]))
-        dispatchUpdate(channel as Channel, writeId);
+      const [channel, writeId] = payload.split(' ');
+      audienceByChannel.get(channel as Channel)?.notifyListeners(writeId);
     });
     await connection
       .connect()
       .then(renewListener)
       // Notifications sent during the disconnection are lost, so every subscriber refetches.
       .then(
-        () => [...listenersByChannel.keys()].forEach((channel) => dispatchUpdate(channel)),
+        () => audienceByChannel.forEach((audience) => audience.notifyListeners()),
         scheduleReconnect,
       );
   }
 
   function scheduleUpdate(channel: Channel, delayMs: number, writeId?: string) {
-    const hasOtherCause =
-      pendingWriteIdByChannel.has(channel) && pendingWriteIdByChannel.get(channel) !== writeId;
-    pendingWriteIdByChannel.set(channel, hasOtherCause ? undefined : writeId);
+    addPendingUpdate(pendingWriteIdByChannel, channel, writeId);
     publishTimer ??= setTimeout(() => void flushUpdates(), delayMs);
   }
 
@@ -87,14 +78,14 @@ export async function startUpdateBus({ config, logger }: Dependencies, db: Datab
     publishUpdate: (channel: Channel, writeId?: string) =>
       scheduleUpdate(channel, PUBLISH_DELAY_MS, writeId),
     addListener: (channel: Channel, listener: Listener) => {
-      listenersByChannel.set(
-        channel,
-        (listenersByChannel.get(channel) ?? new Set<Listener>()).add(listener),
-      );
+      const audience = audienceByChannel.get(channel) ?? createAudience(channel);
+      audienceByChannel.set(channel, audience);
+      audience.addListener(listener);
     },
     removeListener: (channel: Channel, listener: Listener) => {
-      const listeners = listenersByChannel.get(channel);
-      if (listeners?.delete(listener) && listeners.size === 0) listenersByChannel.delete(channel);
+      const audience = audienceByChannel.get(channel);
+      audience?.removeListener(listener);
+      if (audience?.isEmpty()) audienceByChannel.delete(channel);
     },
     stopBus: async () => {
       isStopped = true;

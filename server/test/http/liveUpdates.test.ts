@@ -50,7 +50,7 @@ test('checks access per channel kind', async ({ scenario, server }) => {
 });
 
 test('answers a ping', async ({ server }) => {
-  const { socket, messageTypes } = await subscribeToChannel(server.origin, 'match:all');
+  const { socket, messageTypes } = await subscribeToChannel(server.origin, 'match-list:all');
   socket.send(JSON.stringify({ type: 'ping' }));
   await expect.poll(() => messageTypes).toEqual(['subscribed', 'pong']);
 });
@@ -60,15 +60,15 @@ test('publishes each write to the screens that show its subject', async ({ scena
   const admin = await scenario.createAdmin();
   const params = { userId: otherStudent.id };
   for (const [channel, subscriber, sendWrite] of [
-    ['match:all', admin, () => createMatch(club, [student])],
-    ['tournament:all', admin, () => createTournament(scenario)],
+    ['match-list:all', admin, () => createMatch(club, [student])],
+    ['tournament-list:all', admin, () => createTournament(scenario)],
     [
       `coach:${coach.id}`,
       admin,
       () => student.callApi('POST /lessons', { body: coach.buildLesson() }),
     ],
     [
-      'coach:all',
+      'coach-list:all',
       admin,
       () => coach.callApi('PATCH /me/coach', { body: { isAutoAccepting: false } }),
     ],

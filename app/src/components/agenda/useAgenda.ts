@@ -55,7 +55,10 @@ function findItemChannel({ kind, id, classId }: AgendaItem): Channel | undefined
 /** Refetches the agenda when others join or leave `item`, where the account's channel does not report that. */
 export function useItemUpdates(item: AgendaItem | undefined): void {
   const channel = item && findItemChannel(item);
-  useApiList('GET /me/agenda', channel ? {} : null, { shouldLoadAll: true, channel });
+  useApiList('GET /me/agenda', channel ? {} : null, {
+    shouldLoadAll: true,
+    channels: channel && [channel],
+  });
 }
 
 export function useItemOpener(): (item: AgendaItem) => void {

@@ -39,11 +39,7 @@ export function CalendarSection({ clubId, date, bookingId, newBookingCustomerId 
   useRequestedBooking(clubId, newBookingCustomerId, (customer) =>
     setFormRequest({ name: 'newBooking', customer }),
   );
-  const query = useApiQuery(
-    'GET /clubs/:clubId/calendar',
-    { params: { clubId }, query: { date } },
-    { channel: `club:${clubId}` },
-  );
+  const query = useApiQuery('GET /clubs/:clubId/calendar', { params: { clubId }, query: { date } });
   useDateRollover(date, query.data?.currentDate);
   const day =
     query.data?.clubKind === 'managed' && query.data.courts.length > 0 ? query.data : undefined;

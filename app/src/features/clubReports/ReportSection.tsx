@@ -26,7 +26,7 @@ export function ReportSection({ clubId }: { clubId: string }) {
   const previousQuery = useApiQuery(
     'GET /clubs/:clubId/report',
     { params, query: previousPeriod },
-    { channel: null },
+    { channels: [] },
   );
   const [isStatementOpen, setIsStatementOpen] = useState(false);
   const source = { viewer: 'club', payeeId: clubId } as const;

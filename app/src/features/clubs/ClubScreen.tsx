@@ -33,11 +33,10 @@ export function ClubScreen({ clubId, section: sectionName, ...params }: ScreenPr
   const { search, changeSearch } = useCourtSearch(params);
   const { date, durationMinutes } = search;
   const clubQuery = useApiQuery('GET /clubs/:clubId', { params: { clubId } });
-  const gridQuery = useApiQuery(
-    'GET /clubs/:clubId/availability',
-    { params: { clubId }, query: { date, durationMinutes } },
-    { channel: `club:${clubId}` },
-  );
+  const gridQuery = useApiQuery('GET /clubs/:clubId/availability', {
+    params: { clubId },
+    query: { date, durationMinutes },
+  });
   const club = clubQuery.data;
   if (!club) return <PlaceholderScreen query={clubQuery} />;
 

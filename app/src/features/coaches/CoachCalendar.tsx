@@ -1,4 +1,5 @@
 import type { CoachDetails } from '@padel/core/contract/coaches.ts';
+import { listRouteChannels } from '@padel/core/live/routeChannels.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
@@ -22,10 +23,11 @@ export function CoachCalendar({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateParams = useParamsUpdater<ScreenProps<'Coach'>>();
-  const query = useApiQuery('GET /coaches/:coachId/availability', {
-    params: { coachId },
-    query: { lessonTypeId, date },
-  });
+  const routeKey = 'GET /coaches/:coachId/availability';
+  const params = { coachId };
+  const clubIds = clubs.map(({ id }) => id).join();
+  const channels = listRouteChannels(routeKey, { params, query: { clubIds, date } });
+  const query = useApiQuery(routeKey, { params, query: { lessonTypeId, date } }, { channels });
   const nextFreeDate = query.data?.nextFreeDate;
   return (
     <Section title={t('coaches.freeHours')}>

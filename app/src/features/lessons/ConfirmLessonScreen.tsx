@@ -71,7 +71,7 @@ export function ConfirmLessonScreen({
   const dayQuery = useApiQuery(
     'GET /coaches/:coachId/availability',
     { params, query: { lessonTypeId, date } },
-    { channel: null },
+    { channels: [] },
   );
   const quote = useApiQuery('GET /clubs/:clubId/lesson-quote', {
     params: { clubId },

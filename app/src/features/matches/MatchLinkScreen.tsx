@@ -29,12 +29,7 @@ export default function MatchLinkScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatPrice } = useFormat();
-  // The match's own channel needs a session.
-  const query = useApiQuery(
-    'GET /matches/:matchId/preview',
-    { params: { matchId } },
-    { channel: 'match:all' },
-  );
+  const query = useApiQuery('GET /matches/:matchId/preview', { params: { matchId } });
   if (!query.data) return <PlaceholderScreen title={t('matches.match')} query={query} />;
 
   const { status, seatCount, freeSeatIndexes, shareTetri } = query.data;

@@ -20,7 +20,7 @@ function LiveTournamentCard({ tournament }: { tournament: TournamentSummary }) {
   const { data } = useApiQuery(
     'GET /tournaments/:tournamentId',
     { params: { tournamentId } },
-    { channel: ownRole ? `tournament:${tournamentId}` : undefined },
+    ownRole ? {} : { channels: [] },
   );
   return <LiveCard tournament={tournament} details={data} />;
 }

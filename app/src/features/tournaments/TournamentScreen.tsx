@@ -8,11 +8,7 @@ import { getFormatComponents } from './formatComponents';
 /** Both views are in one bundle, so neither needs a download during a tournament. */
 export function TournamentScreen({ tournamentId, section, team }: ScreenProps<'Tournament'>) {
   const { t } = useTranslation();
-  const query = useApiQuery(
-    'GET /tournaments/:tournamentId',
-    { params: { tournamentId } },
-    { channel: `tournament:${tournamentId}` },
-  );
+  const query = useApiQuery('GET /tournaments/:tournamentId', { params: { tournamentId } });
   const tournament = query.data;
   if (!tournament)
     return (

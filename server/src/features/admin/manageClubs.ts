@@ -37,7 +37,6 @@ async function recordClubAction(
     targetId: clubId,
     personId,
   });
-  transaction.publishUpdate(`club:${clubId}`);
 }
 
 export function addExternalClub(

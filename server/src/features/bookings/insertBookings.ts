@@ -47,6 +47,6 @@ export async function insertBookings<Draft extends BookingDraft>(
   const bookings = await createOrders(transaction, club, author, orderDrafts, [
     buildBookingInsert(orderDrafts),
   ]);
-  await reserveCourts(transaction, club.id, bookings);
+  await reserveCourts(transaction, club, bookings);
   return bookings;
 }

@@ -39,7 +39,7 @@ export const bookingOrderHandler: OrderHandler = {
     const club = await getClub(transaction.db, clubId);
     if (club.status !== 'active' || findCourtPrice(club, booking.courtId, booking) === undefined)
       return undefined;
-    const reservations = await reserveFreeCourts(transaction, clubId, [
+    const reservations = await reserveFreeCourts(transaction, club, [
       { ...booking, kind: 'booking', ownerId: id },
     ]);
     return reservations.length > 0 ? buildConfirmedState(booking, transaction.now) : undefined;

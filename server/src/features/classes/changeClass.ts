@@ -12,6 +12,7 @@ import { cancelOrder } from '../orders/cancelOrder.ts';
 import { lockOrderIds, publishOrderUpdate } from '../orders/orderRows.ts';
 import { assertClassOpen, type ClassRow, getClassRow } from './classRows.ts';
 import { getClassDetails } from './getClassDetails.ts';
+import { markClassChanged } from './markClassChanged.ts';
 import { deferVacancyCheck, hasSeatIn, reclaimSeats } from './seats.ts';
 
 export type ClassReference = Readonly<{ coachId: string; classId: string }>;
@@ -32,11 +33,11 @@ export async function lockOwnClasses(
 /** Moves the students into the first `maxStudents` seats, or throws if they do not fit. */
 async function fitSeats(
   transaction: Transaction,
-  { id, coachId }: ClassRow,
+  { id, clubId, coachId }: ClassRow,
   maxStudents: number,
 ): Promise<void> {
   await lockOrderIds(transaction, hasSeatIn(id));
-  await deferVacancyCheck(transaction, { classId: id, actorId: coachId });
+  await deferVacancyCheck(transaction, { id, clubId, coachId }, coachId);
   const { seats, freeIndexes } = await reclaimSeats(transaction, { id, maxStudents });
   if (seats.length > maxStudents)
     throw new ApiError('class_has_more_students', { field: 'maxStudents' });
@@ -69,7 +70,7 @@ export async function updateClass(
         .set({ ...change, minStudents: sql`least(min_students, ${change.maxStudents ?? null})` })
         .where('id', '=', week.id)
         .execute();
-      transaction.publishUpdate(`class:${week.id}`);
+      markClassChanged(transaction, week);
       publishOrderUpdate(transaction, week);
     }
   });

@@ -10,6 +10,7 @@ import { buildMoveEvent, logOrderEvent } from '../orders/orderEvents.ts';
 import { lockOrders } from '../orders/orderRows.ts';
 import { replaceReservations } from '../reservations/writeReservations.ts';
 import { getClassRow } from './classRows.ts';
+import { markClassChanged } from './markClassChanged.ts';
 import { announceClassCancellation, buildStudentSubject, notifyClass } from './notifications.ts';
 import { hasSeatIn, toJoinableClass } from './seats.ts';
 
@@ -36,7 +37,7 @@ async function assignCourt(
 ): Promise<void> {
   const { db } = transaction;
   await db.updateTable('classes').set({ courtId }).where('id', '=', order.id).execute();
-  transaction.publishUpdate(`class:${order.id}`);
+  markClassChanged(transaction, order);
   const courtName = getCourt(await getClub(db, order.clubId), courtId).name;
   await notifyClass(transaction, order, {
     type: 'lessons.classCourtChanged',
@@ -48,7 +49,7 @@ async function assignCourt(
 /** Whatever cancels a class's order, such as a court block or the coach's removal, cancels the class. */
 export const classOrderHandler: OrderHandler = {
   async releaseReservation(transaction, order, cancellation) {
-    transaction.publishUpdate(`class:${order.id}`);
+    markClassChanged(transaction, order);
     await releaseCoachTime(transaction, order);
     await cancelEnrollments(transaction, order.id, cancellation);
     await removeCandidates(transaction, toJoinableClass(order));

@@ -22,6 +22,7 @@ import { reserveCoachTime } from '../lessons/coachTime.ts';
 import { createOrders } from '../orders/createOrders.ts';
 import { reserveCourts } from '../reservations/writeReservations.ts';
 import { getClassDetails } from './getClassDetails.ts';
+import { markClassChanged } from './markClassChanged.ts';
 
 type ClassRequest = RouteBody<'POST /classes'>;
 
@@ -105,9 +106,9 @@ async function insertClasses(
       .values({ ...terms, id, seriesId, courtId, minimumCheckAt })
       .execute();
     await reserveCoachTime(transaction, coachId, draft);
-    if (courtId) await reserveCourts(transaction, club.id, [{ ...draft, courtId, ownerId: id }]);
+    if (courtId) await reserveCourts(transaction, club, [{ ...draft, courtId, ownerId: id }]);
   }
-  transaction.publishUpdate(`class:${firstId}`);
+  markClassChanged(transaction, { id: firstId, clubId: club.id, coachId });
   await announceCoachCourts(transaction, club, coachId, weeks);
 }
 

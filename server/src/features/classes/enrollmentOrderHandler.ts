@@ -6,6 +6,7 @@ import { removeCandidates } from '../invitations/candidates.ts';
 import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { notifyCustomer } from '../orders/notifyCustomer.ts';
 import { findClosedError, getClassId, getClassRow, lockClass } from './classRows.ts';
+import { markClassChanged } from './markClassChanged.ts';
 import { buildStudentSubject, notifyCoachOfStudent } from './notifications.ts';
 import { claimSeat, deferVacancyCheck, toJoinableClass } from './seats.ts';
 
@@ -17,7 +18,7 @@ export async function announceEnrollment(
   enrollment: OrderRow,
 ): Promise<void> {
   const { userId } = enrollment;
-  transaction.publishUpdate(`class:${classId}`);
+  markClassChanged(transaction, { ...enrollment, id: classId });
   if (userId)
     await removeCandidates(transaction, toJoinableClass({ ...enrollment, id: classId }), userId);
   // The actor is never notified, so a coach is not told of a student whom they have added.
@@ -56,7 +57,7 @@ export const enrollmentOrderHandler: OrderHandler = {
   async releaseReservation(transaction, order, { actorId }) {
     const { db } = transaction;
     const classId = await getClassId(db, order.id);
-    await deferVacancyCheck(transaction, { classId, actorId: actorId ?? order.userId });
+    await deferVacancyCheck(transaction, { ...order, id: classId }, actorId ?? order.userId);
     await db
       .updateTable('enrollments')
       .set({ seatIndex: null })

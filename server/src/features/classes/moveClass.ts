@@ -36,6 +36,7 @@ import { type ClassReference, lockOwnClasses } from './changeClass.ts';
 import { assertClassOpen, type ClassRow, getClassRow } from './classRows.ts';
 import { lockClassVenue } from './createClass.ts';
 import { getClassDetails } from './getClassDetails.ts';
+import { markClassChanged } from './markClassChanged.ts';
 import { announceClassMoves, type MovedEnrollment } from './notifications.ts';
 import { hasSeatIn, reclaimSeats } from './seats.ts';
 
@@ -77,7 +78,7 @@ async function moveClassOrder(
     .set({ courtId, minimumCheckAt, isReminded: false })
     .where('id', '=', id)
     .execute();
-  transaction.publishUpdate(`class:${id}`);
+  markClassChanged(transaction, classRow);
   logOrderEvent(transaction, classRow, coachId, buildMoveEvent(club, classRow, target));
 
   const previousPriceTetri = computeBalance(await getLedger(db, id)).priceTetri;

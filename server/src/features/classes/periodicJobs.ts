@@ -4,6 +4,7 @@ import { processRows } from '../../processRows.ts';
 import { isInReminderWindow } from '../notifications/reminderWindow.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { findClosedError, IS_CLASS, lockClass } from './classRows.ts';
+import { markClassChanged } from './markClassChanged.ts';
 import { notifyClass } from './notifications.ts';
 
 /** Stores the result of each minimum check that is due, which readers already derive. */
@@ -23,7 +24,7 @@ export async function applyMinimumChecks(context: Context, now: Date): Promise<v
         .set({ minimumCheckAt: null })
         .where('id', '=', id)
         .execute();
-      transaction.publishUpdate(`class:${id}`);
+      markClassChanged(transaction, classRow);
     }),
   );
 }

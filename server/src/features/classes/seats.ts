@@ -11,6 +11,7 @@ import {
 import { cancelOrderIfExpired } from '../orders/cancelOrder.ts';
 import { lockOrders } from '../orders/orderRows.ts';
 import { type ClassRow, findClosedError, getClassRow } from './classRows.ts';
+import { type ClassIds, markClassChanged } from './markClassChanged.ts';
 
 const FREE_SEAT_TYPE = 'lessons.classSpotAvailable';
 
@@ -63,7 +64,7 @@ export async function claimSeat(
   const { seats, freeIndexes } = await reclaimSeats(transaction, classRow);
   if (seats.some(({ studentRecordId }) => studentRecordId === customerId))
     return 'already_enrolled';
-  transaction.publishUpdate(`class:${classRow.id}`);
+  markClassChanged(transaction, classRow);
   if (freeIndexes.length === 1)
     await retractFreeSeat(transaction, toJoinableClass(classRow), FREE_SEAT_TYPE);
   return freeIndexes[0] ?? 'class_full';
@@ -96,7 +97,12 @@ async function announceVacancies(transaction: Transaction, vacancies: Vacancy[])
 }
 
 /** Precedes a write that may free a seat. If the class is full now and not at the commit, its subscribers are told. */
-export async function deferVacancyCheck(transaction: Transaction, vacancy: Vacancy): Promise<void> {
-  transaction.publishUpdate(`class:${vacancy.classId}`);
-  if (await isFull(transaction, vacancy.classId)) transaction.deferItem(announceVacancies, vacancy);
+export async function deferVacancyCheck(
+  transaction: Transaction,
+  classIds: ClassIds,
+  actorId: string | null,
+): Promise<void> {
+  markClassChanged(transaction, classIds);
+  if (await isFull(transaction, classIds.id))
+    transaction.deferItem(announceVacancies, { classId: classIds.id, actorId });
 }

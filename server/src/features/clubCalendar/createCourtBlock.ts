@@ -118,7 +118,7 @@ async function insertCourtBlock(
     await db.insertInto('revokedReservations').values(rows).execute();
   }
   await storeCalls(transaction, staff, { blockId: id }, participants);
-  await reserveBlockedArea(transaction, clubId, area);
+  await reserveBlockedArea(transaction, club, area);
 }
 
 export async function createCourtBlock(

@@ -19,8 +19,13 @@ export type ClubRequest = Readonly<{
   adminAction?: AdminAction;
 }>;
 
-/** Serializes changes to a club's configuration and team. It precedes the lock of any court. */
-export async function lockClub({ db }: Transaction, clubId: string): Promise<Club> {
+/**
+ * Serializes changes to a club's configuration and team. It precedes the lock of any court.
+ * Subscribers refetch on commit.
+ */
+export async function lockClub({ db, publishUpdate }: Transaction, clubId: string): Promise<Club> {
+  publishUpdate(`club:${clubId}`);
+  publishUpdate(`club-settings:${clubId}`);
   await db.selectFrom('clubs').select('id').where('id', '=', clubId).forNoKeyUpdate().execute();
   return getClub(db, clubId);
 }
@@ -42,7 +47,6 @@ async function applyEdit(
 
   const wasAwaitingApproval = await isAwaitingApproval(transaction, club);
   await writeChange(club);
-  transaction.publishUpdate(`club:${clubId}`);
   const changedClub = await getClub(transaction.db, clubId);
   if (!wasAwaitingApproval && (await isAwaitingApproval(transaction, changedClub)))
     await notifyAdminsOfClub(transaction, 'clubs.readyForApproval', changedClub, user.id);

@@ -100,7 +100,6 @@ export function answerInvitation(
     if (!isAccepted) return;
 
     await assignRole(transaction, club, user.id, role);
-    transaction.publishUpdate(`club:${clubId}`);
     await notifyUsers(transaction, await listManagerIds(db, clubId), {
       type: 'clubs.invitationAccepted',
       club,

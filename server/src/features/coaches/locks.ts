@@ -2,6 +2,7 @@ import type { Context, Transaction } from '../../context.ts';
 import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
+import { publishListChange } from '../clubs/markListChanged.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { IS_BOOKABLE, selectCoaches } from './queries.ts';
 
@@ -25,6 +26,19 @@ export function lockCoach({ db, publishUpdate }: Transaction, coachId: string): 
     .executeTakeFirstOrThrow(() => createNotFoundError('coachId'));
 }
 
+/** Like `lockCoach`, for a write that can change where or how the coach is listed. */
+export async function lockCoachListing(transaction: Transaction, coachId: string): Promise<Coach> {
+  const coach = await lockCoach(transaction, coachId);
+  const clubs = await transaction.db
+    .selectFrom('coachClubs')
+    .innerJoin('clubs', 'clubs.id', 'clubId')
+    .select(['clubId', 'cityId'])
+    .where('coachId', '=', coachId)
+    .execute();
+  for (const club of clubs) publishListChange(transaction, 'coach', club);
+  return coach;
+}
+
 export async function lockActingCoach(transaction: Transaction, coachId: string): Promise<Coach> {
   await lockActingUser(transaction, coachId);
   return lockCoach(transaction, coachId);
@@ -38,6 +52,7 @@ export function editCoach<Result>(
 ): Promise<Result> {
   return runTransaction(context, async (transaction) => {
     transaction.publishUpdate(`user:${coachId}`);
-    return writeChange(transaction, await lockActingCoach(transaction, coachId));
+    await lockActingUser(transaction, coachId);
+    return writeChange(transaction, await lockCoachListing(transaction, coachId));
   });
 }

@@ -16,6 +16,7 @@ import { beginStaffWrite } from '../clubs/staff.ts';
 import { mergeCredit } from '../ledger/writeCredit.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
+import { findUserIdByPhone } from '../users/readUsers.ts';
 import { resendLinkRequest } from './accountLinks.ts';
 import { isPhoneBanned, setBan } from './bans.ts';
 import { findOrCreateCustomer } from './findOrCreateCustomer.ts';
@@ -46,6 +47,15 @@ function lockCustomers({ db }: Transaction, clubId: string, customerIds: readonl
     .execute();
 }
 
+/** A discount and a ban apply to the account of `phone`, whether or not it is linked to the record. */
+async function publishTermsChange(
+  { db, publishUpdate }: Transaction,
+  phone: string | null,
+): Promise<void> {
+  const userId = phone && (await findUserIdByPhone(db, phone));
+  if (userId) publishUpdate(`user:${userId}`);
+}
+
 /** Returns the record's number if the change gave it a new one. */
 export async function applyCustomerChange(
   transaction: Transaction,
@@ -58,8 +68,8 @@ export async function applyCustomerChange(
   const [row] = await lockCustomers(transaction, clubId, [customerId]);
   if (!row) throw createNotFoundError('customerId');
   const canManage = hasClubPermission(staff, 'manageCustomers');
-  if (!canManage && (isBanned ?? change.isTrusted ?? change.discountPercent) !== undefined)
-    throw new ApiError('forbidden');
+  const hasNewTerms = (isBanned ?? change.isTrusted ?? change.discountPercent) !== undefined;
+  if (!canManage && hasNewTerms) throw new ApiError('forbidden');
 
   const { phone = row.phone } = { phone: change.phone && normalizePhone(change.phone) };
   const { id, userId, ...currentValues } = row;
@@ -76,6 +86,8 @@ export async function applyCustomerChange(
       mapConstraintErrors({ customers_unique_phone: 'customer_phone_taken' }, { field: 'phone' }),
     );
   if (hasNewPhone && row.userId) transaction.publishUpdate(`user:${row.userId}`);
+  if (hasNewPhone) await publishTermsChange(transaction, row.phone);
+  if (hasNewPhone || hasNewTerms) await publishTermsChange(transaction, phone);
   if (hasNewPhone && row.userId && row.creditTetri > 0)
     transaction.recordEffect({ type: 'creditUnlinked', params: { creditTetri: row.creditTetri } });
 
@@ -175,6 +187,7 @@ export async function mergeCustomers(
     if (phone && (customer.isBanned || duplicate.isBanned))
       await setBan(transaction, staff.clubId, phone, true);
     if (userId) transaction.publishUpdate(`user:${userId}`);
+    for (const row of rows) await publishTermsChange(transaction, row.phone);
   });
   return getCustomer(context.db, { ...staff, customerId }, context.clock.getTime());
 }

@@ -34,7 +34,7 @@ export async function assignCoachingCourts(transaction: Transaction, club: Club,
     const offers = listCourtIds(club, sport).map((courtId) => ({ courtId, courtPriceTetri: 0 }));
     const courtId = (await findFreeCourt(transaction, offers, order))?.courtId;
     if (courtId) {
-      await reserveCourts(transaction, club.id, [{ ...order, kind, ownerId: order.id, courtId }]);
+      await reserveCourts(transaction, club, [{ ...order, kind, ownerId: order.id, courtId }]);
       await addCharges(transaction, order, [COURT_CHARGE], actorId);
       await orderHandlers[kind]?.assignCourt?.(transaction, order, { courtId, actorId });
       const params = { name, courtName: getCourt(club, courtId).name };

@@ -34,6 +34,15 @@ export async function reserveCoachTime(
   await db.insertInto('coachReservations').values({ orderId, coachId, startsAt, endsAt }).execute();
 }
 
-export async function releaseCoachTime({ db }: Transaction, { id }: { id: string }): Promise<void> {
-  await db.deleteFrom('coachReservations').where('orderId', '=', id).execute();
+/** Needs no lock on the coach, and so publishes their channel itself. */
+export async function releaseCoachTime(
+  { db, publishUpdate }: Transaction,
+  { id }: { id: string },
+): Promise<void> {
+  const rows = await db
+    .deleteFrom('coachReservations')
+    .where('orderId', '=', id)
+    .returning('coachId')
+    .execute();
+  for (const { coachId } of rows) publishUpdate(`coach:${coachId}`);
 }

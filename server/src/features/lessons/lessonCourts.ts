@@ -6,7 +6,7 @@ import type { Sport } from '@padel/core/enums.ts';
 import type { Transaction } from '../../context.ts';
 import type { SubmittedState } from '../../orderHandlers.ts';
 import { findCourtPrice, isSpanOpen } from '../availability/quoteCourtTime.ts';
-import type { Club } from '../clubs/clubSnapshots.ts';
+import { type Club, getClub } from '../clubs/clubSnapshots.ts';
 import { listCourtIds } from '../coaches/venues.ts';
 import { listReservations } from '../reservations/readReservations.ts';
 import { reserveCourts, setReservationExpiry } from '../reservations/writeReservations.ts';
@@ -51,7 +51,7 @@ export async function reserveLessonCourt(
   { id, clubId, courtId, startsAt, endsAt, holdExpiresAt }: LessonRow & SubmittedState,
 ): Promise<void> {
   if (!courtId) return;
-  await reserveCourts(transaction, clubId, [
+  await reserveCourts(transaction, await getClub(transaction.db, clubId), [
     { kind: 'lesson', ownerId: id, courtId, startsAt, endsAt, holdExpiresAt },
   ]);
 }

@@ -7,6 +7,7 @@ import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { assertUnchanged } from '../../http/assertUnchanged.ts';
+import { markListChanged } from '../clubs/markListChanged.ts';
 import { findRating } from '../ratings/ratingStore.ts';
 import { changeMatch } from './changeMatch.ts';
 import { assertValidLevelRange, ORGANISER_SEAT_INDEX } from './createMatch.ts';
@@ -64,6 +65,8 @@ export function editMatch(
       await writeSeatIndexes(transaction, match, seats);
     }
     await updateMatch(transaction, matchId, change);
+    // The match may leave the lists that show it.
+    if (match.visibility === 'open') markListChanged(transaction, 'match', match.clubId);
     const params = describeTerms(editedMatch);
     if (isSameJson(params, describeTerms(match))) return;
     await notifyParticipants(transaction, match, {

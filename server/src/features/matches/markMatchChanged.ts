@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { isAnyOf } from '../../database/expressions.ts';
+import { publishListChange } from '../clubs/markListChanged.ts';
 import { selectCandidateIds } from '../invitations/candidates.ts';
 
 /** The users whose own lists show the match. */
@@ -10,13 +11,18 @@ const FOLLOWER_IDS = sql<string[]>`organiser_id || ${selectCandidateIds(sql.ref(
 async function publishMatchChanges(transaction: Transaction, matchIds: string[]): Promise<void> {
   const matches = await transaction.db
     .selectFrom('matches')
-    .select(['id', 'clubId', 'bookingId', FOLLOWER_IDS.as('followerIds')])
-    .where(isAnyOf('id', matchIds))
+    .innerJoin('clubs', 'clubs.id', 'clubId')
+    .select(['matches.id', 'clubId', 'cityId', 'bookingId', 'visibility', 'startsAt'])
+    .select(FOLLOWER_IDS.as('followerIds'))
+    .where(isAnyOf('matches.id', matchIds))
     .execute();
-  for (const { id: matchId, clubId, bookingId, followerIds } of matches) {
+  for (const { id: matchId, bookingId, followerIds, ...match } of matches) {
     transaction.publishUpdate(`match:${matchId}`);
+    transaction.publishUpdate(`match-preview:${matchId}`);
+    if (match.visibility === 'open' && match.startsAt > transaction.now)
+      publishListChange(transaction, 'match', match);
     // The desk lists a booking's players.
-    if (bookingId) transaction.publishUpdate(`club:${clubId}`);
+    if (bookingId) transaction.publishUpdate(`club:${match.clubId}`);
     for (const userId of followerIds) transaction.publishUpdate(`user:${userId}`);
     await transaction.emitEvent('matchChanged', { matchId });
   }

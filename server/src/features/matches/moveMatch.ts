@@ -1,5 +1,6 @@
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Transaction } from '../../context.ts';
+import { markListChanged } from '../clubs/markListChanged.ts';
 import type { SubjectMessage } from '../clubs/notifyAboutSubject.ts';
 import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { isBannedFromClub } from '../customers/bans.ts';
@@ -41,6 +42,8 @@ export async function moveMatch(
     isVoluntary: false,
   });
   await updateMatch(transaction, match.id, change);
+  // The match may leave the lists that show it.
+  if (match.visibility === 'open') markListChanged(transaction, 'match', match.clubId);
 
   if (change.startsAt.getTime() !== match.startsAt.getTime())
     await recordSubjectEffect(transaction, movedMatch, 'matchMoved');

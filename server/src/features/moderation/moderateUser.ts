@@ -11,7 +11,7 @@ import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import { logUserAction } from '../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
 import { cancelCoachLessons } from '../coaches/cancelCoachLessons.ts';
-import { lockCoach } from '../coaches/locks.ts';
+import { lockCoachListing } from '../coaches/locks.ts';
 import { renameLinkedCustomers } from '../customers/accountLinks.ts';
 import { withdrawFromMatches } from '../matches/withdrawFromMatches.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
@@ -80,7 +80,7 @@ export async function suspendUser(transaction: AdminTransaction, userId: string)
   if (isAdmin) throw new ApiError('administrator_not_suspendable');
   await db.updateTable('users').set({ suspendedAt: now }).where('id', '=', userId).execute();
   if ((await getAccount(db, userId)).isCoach) {
-    await lockCoach(transaction, userId);
+    await lockCoachListing(transaction, userId);
     await cancelCoachLessons(transaction, { coachId: userId }, adminId);
   }
   await withdrawFromTournaments(transaction, userId, {

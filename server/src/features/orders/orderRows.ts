@@ -143,7 +143,6 @@ export async function lockOrder(
 /** Makes the screens of the order's customer, coach and club refetch. */
 export function publishOrderUpdate({ publishUpdate }: Transaction, order: OrderRow): void {
   for (const userId of [order.userId, order.coachId]) if (userId) publishUpdate(`user:${userId}`);
-  if (order.coachId) publishUpdate(`coach:${order.coachId}`);
   publishUpdate(`club:${order.clubId}`);
 }
 

@@ -2,7 +2,7 @@ import type { Transaction } from '../../context.ts';
 import { lockClub } from '../clubSettings/editClub.ts';
 import { deleteStaffMember } from '../clubSettings/staffMembers.ts';
 import { revokeCoach } from '../coaches/certification/reviewCoach.ts';
-import { lockCoach } from '../coaches/locks.ts';
+import { lockCoachListing } from '../coaches/locks.ts';
 import { withdrawFromMatches } from '../matches/withdrawFromMatches.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { lockOrders } from '../orders/orderRows.ts';
@@ -27,7 +27,7 @@ export async function withdrawAccount(
 ): Promise<void> {
   await leaveManagedClubs(transaction, id);
   if (isCoach) {
-    await lockCoach(transaction, id);
+    await lockCoachListing(transaction, id);
     await revokeCoach(transaction, id, id);
   }
   await withdrawFromTournaments(transaction, id);

@@ -7,6 +7,7 @@ import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.
 import type { Database, Tables } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { planBlockCoverage } from './blockCoverage.ts';
+import { publishReservations, type ZonedClub } from './publishReservations.ts';
 import { isOccupying } from './readReservations.ts';
 
 type Reservation = Selectable<Tables['reservations']>;
@@ -23,12 +24,27 @@ const COLUMNS: (keyof Reservation)[] = [
   'holdExpiresAt',
 ];
 
+/** For a statement that joins `courts`. */
+const CHANGED_ROW_COLUMNS = [
+  'clubId',
+  'courtId',
+  'startsAt',
+  'endsAt',
+  sql<string>`(select time_zone from clubs where id = courts.club_id)`.as('timeZone'),
+] as const;
+
+type ChangedRow = CourtSpan & Readonly<{ clubId: string; timeZone: string }>;
+
+function toZonedClub({ clubId, timeZone }: ChangedRow): ZonedClub {
+  return { id: clubId, timeZone };
+}
+
 function buildDeletion(db: Database) {
   return db
     .deleteFrom('reservations')
     .using('courts')
     .whereRef('courts.id', '=', 'reservations.courtId')
-    .returning(['clubId', 'courtId', 'startsAt', 'endsAt']);
+    .returning(CHANGED_ROW_COLUMNS);
 }
 
 /** Holds outside the span are left alone: their owners delete them without the court's lock. */
@@ -70,21 +86,21 @@ async function insertBlockCoverage(
  */
 async function completeReleases(
   transaction: Transaction,
-  releases: readonly (CourtSpan & { clubId: string })[],
+  releases: readonly ChangedRow[],
   actorId: string | null,
 ): Promise<void> {
-  for (const [clubId, clubReleases] of Map.groupBy(releases, (release) => release.clubId)) {
-    transaction.publishUpdate(`club:${clubId}`);
+  for (const [clubId, clubReleases] of Map.groupBy(releases, (release) => release.clubId))
     await insertBlockCoverage(transaction, clubId, clubReleases);
-  }
-  for (const releasedTime of releases)
+  for (const releasedTime of releases) {
+    publishReservations(transaction, toZonedClub(releasedTime), [releasedTime]);
     await transaction.emitEvent('courtTimeReleased', { ...releasedTime, actorId });
+  }
 }
 
 /** Reserves the free time of a court block that this transaction has inserted. */
 export async function reserveBlockedArea(
   transaction: Transaction,
-  clubId: string,
+  club: ZonedClub,
   area: CourtArea,
 ): Promise<void> {
   const { db, now } = transaction;
@@ -100,17 +116,18 @@ export async function reserveBlockedArea(
     .execute();
   await completeReleases(transaction, (await deleteExpiredHolds(db, { ...area, now })).rows, null);
   const spans = courtIds.map((courtId) => ({ courtId, startsAt, endsAt }));
-  await insertBlockCoverage(transaction, clubId, spans);
+  await insertBlockCoverage(transaction, club.id, spans);
+  publishReservations(transaction, club, [area]);
 }
 
 /** Inserts those of `reservations` whose time is free, and returns them. Expired holds count as free. */
 export async function reserveFreeCourts(
   transaction: Transaction,
-  clubId: string,
+  club: ZonedClub,
   reservations: readonly NewReservation[],
 ) {
   if (reservations.length === 0) return [];
-  transaction.publishUpdate(`club:${clubId}`);
+  publishReservations(transaction, club, reservations);
   const rowsJson = JSON.stringify(reservations, COLUMNS);
   const { rows: insertedRows } = await insertWithoutOverlap(transaction.db, { rowsJson });
   if (insertedRows.length === reservations.length) return insertedRows;
@@ -129,10 +146,10 @@ export async function reserveFreeCourts(
 /** Inserts all of `reservations`, or throws `slot_taken`. */
 export async function reserveCourts(
   transaction: Transaction,
-  clubId: string,
+  club: ZonedClub,
   reservations: readonly NewReservation[],
 ): Promise<void> {
-  const insertedReservations = await reserveFreeCourts(transaction, clubId, reservations);
+  const insertedReservations = await reserveFreeCourts(transaction, club, reservations);
   if (insertedReservations.length < reservations.length) throw new ApiError('slot_taken');
 }
 
@@ -154,7 +171,7 @@ export async function replaceReservations(
     const span = mapReservation(row);
     return span ? { ...span, ownerId, kind: row.kind, holdExpiresAt: row.holdExpiresAt } : [];
   });
-  if (oldRows[0]) await reserveCourts(transaction, oldRows[0].clubId, newRows);
+  if (oldRows[0]) await reserveCourts(transaction, toZonedClub(oldRows[0]), newRows);
   await completeReleases(transaction, oldRows, actorId);
 }
 
@@ -168,14 +185,19 @@ export function releaseReservations(
 
 /** Returns whether `ownerId` still had a reservation: another writer may have deleted an expired hold. */
 export async function setReservationExpiry(
-  { db }: Transaction,
+  transaction: Transaction,
   ownerId: string,
   holdExpiresAt: Date | null,
 ): Promise<boolean> {
-  const { numUpdatedRows } = await db
+  const rows = await transaction.db
     .updateTable('reservations')
     .set({ holdExpiresAt })
+    .from('courts')
+    .whereRef('courts.id', '=', 'reservations.courtId')
     .where('ownerId', '=', ownerId)
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
+    .returning(CHANGED_ROW_COLUMNS)
+    .execute();
+  // The old expiry may pass before the commit, and a grid then shows the time as free.
+  for (const row of rows) publishReservations(transaction, toZonedClub(row), [row]);
+  return rows.length > 0;
 }

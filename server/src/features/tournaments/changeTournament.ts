@@ -9,6 +9,7 @@ import { getTournament } from './getTournament.ts';
 import {
   assertOrganiser,
   lockTournament,
+  lockTournamentScores,
   selectTournament,
   type TournamentRow,
 } from './tournamentState.ts';
@@ -38,6 +39,16 @@ async function runWrite(
 export function changeTournament(request: ChangeRequest, applyChange: Change): Promise<Tournament> {
   return runWrite(request, async (transaction) =>
     applyChange(transaction, await lockTournament(transaction, request.params.tournamentId)),
+  );
+}
+
+/** Like `changeTournament`, but no list refetches. */
+export function changeTournamentScores(
+  request: ChangeRequest,
+  applyChange: Change,
+): Promise<Tournament> {
+  return runWrite(request, async (transaction) =>
+    applyChange(transaction, await lockTournamentScores(transaction, request.params.tournamentId)),
   );
 }
 

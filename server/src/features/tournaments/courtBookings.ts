@@ -156,7 +156,7 @@ export async function bookCourts(transaction: Transaction, request: BookingReque
     })),
   );
   await writeCourtOrder(transaction, request, { slots, priceTetri });
-  await reserveCourts(transaction, club.id, slots);
+  await reserveCourts(transaction, club, slots);
   await linkBookings(
     transaction,
     tournamentId,

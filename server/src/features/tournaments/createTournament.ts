@@ -6,6 +6,7 @@ import { getFixedSettings } from '@padel/core/domain/tournaments/formats.ts';
 import { DEFAULT_TEAM_SETTINGS } from '@padel/core/domain/tournaments/teams/teamSettings.ts';
 import type { Context, Transaction } from '../../context.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
+import { markListChanged } from '../clubs/markListChanged.ts';
 import { isExemptFromLimits } from '../orders/bookerStanding.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { lockActingUser } from '../users/locks.ts';
@@ -49,6 +50,7 @@ async function insertTournament(
       createdAt: now,
     })
     .execute();
+  markListChanged(transaction, 'tournament', club.id);
   await bookCourts(transaction, {
     club,
     span,
@@ -69,6 +71,5 @@ export async function createTournament(
   const tournamentId = await runIdempotentWrite(context, idempotency, (transaction, id) =>
     insertTournament(transaction, id, organiserId, request),
   );
-  context.publishUpdate(`tournament:${tournamentId}`);
   return getTournament(context.db, tournamentId, organiserId);
 }

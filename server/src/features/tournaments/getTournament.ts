@@ -7,6 +7,7 @@ import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.
 import type { Database, Tables } from '../../database/schema.ts';
 import { shareReads } from '../../database/shareReads.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
+import { memoize } from '../../memoize.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
 import { getCourtCosts } from './courtBookings.ts';
 import { getFormatHandler } from './formatHandlers.ts';
@@ -74,10 +75,15 @@ const selectDetails = prepareQuery((db, bindParameter: ParameterBinder<{ tournam
     .where('tournaments.id', '=', bindParameter('tournamentId')),
 );
 
-async function readDetails(db: Database, tournamentId: string) {
-  const { rows } = await selectDetails(db, { tournamentId });
-  const [row] = await attachClubs(db, rows);
+async function readTournamentRow(db: Database, tournamentId: string) {
+  const [row] = await attachClubs(db, (await selectDetails(db, { tournamentId })).rows);
   if (!row) throw createNotFoundError('tournamentId');
+  return row;
+}
+
+type StoredRow = Awaited<ReturnType<typeof readTournamentRow>>;
+
+function deriveDetails(row: StoredRow) {
   const entries = row.allEntries.filter(({ isWaitlisted }) => !isWaitlisted);
   return {
     ...row,
@@ -88,7 +94,7 @@ async function readDetails(db: Database, tournamentId: string) {
   };
 }
 
-type DetailsRow = Awaited<ReturnType<typeof readDetails>>;
+type DetailsRow = ReturnType<typeof deriveDetails>;
 
 /** Returns the users to whom `toTournament` may show more than to a spectator. */
 function listInvolvedUserIds(row: DetailsRow): (string | null)[] {
@@ -133,12 +139,21 @@ function toTournament(row: DetailsRow, viewerId?: string): Tournament {
   };
 }
 
-/** Every subscriber refetches after each score. Spectators share a frozen object, which is serialized once. */
-const readSharedDetails = shareReads(async (db: Database, tournamentId) => {
-  const row = await readDetails(db, tournamentId);
-  const spectatorView = Object.freeze(toTournament(row));
-  return { row, involvedUserIds: listInvolvedUserIds(row), spectatorView };
-});
+/** Spectators share a frozen object, which is serialized once per change. */
+const getCachedDetails = memoize(
+  (storedRow: StoredRow) => {
+    const row = deriveDetails(storedRow);
+    const spectatorView = Object.freeze(toTournament(row));
+    return { row, involvedUserIds: listInvolvedUserIds(row), spectatorView };
+  },
+  // The row has its club's revision. An entry takes up to 100 kB.
+  { buildKey: ({ club, ...row }) => [row], maxSize: 50 },
+);
+
+/** Every subscriber refetches after each score. */
+const readSharedDetails = shareReads(async (db: Database, tournamentId: string) =>
+  getCachedDetails(await readTournamentRow(db, tournamentId)),
+);
 
 export async function getTournament(
   db: Database,

@@ -3,6 +3,7 @@ import {
   changeTournament,
   changeTournamentAsOrganiser,
   changeTournamentCourts,
+  changeTournamentScores,
 } from './changeTournament.ts';
 import { cancelOwnTournament, finishTournament } from './closeTournament.ts';
 import { getTournamentQuote } from './courtOffers.ts';
@@ -81,7 +82,7 @@ export const playerRoutes = [
     access: 'user',
     handler: (request) => {
       const write = { ...request.body, gameId: request.params.gameId, authorId: request.user.id };
-      return changeTournament(request, (transaction, tournament) =>
+      return changeTournamentScores(request, (transaction, tournament) =>
         writeScore(transaction, tournament, write),
       );
     },

@@ -22,11 +22,9 @@ export function useScheduleQuote({
   weekCount = 1,
 }: QuoteRequest) {
   const { t } = useTranslation();
-  const { data, error } = useApiQuery(
-    'GET /me/coach/schedule-quote',
-    { query: { kind, clubId, sport, date, startMinute, durationMinutes, weekCount } },
-    { channel: `club:${clubId}` },
-  );
+  const { data, error } = useApiQuery('GET /me/coach/schedule-quote', {
+    query: { kind, clubId, sport, date, startMinute, durationMinutes, weekCount },
+  });
   const occurrences = data?.occurrences ?? [];
   const [first] = occurrences;
   const freeWeeks = occurrences.filter(({ conflict }) => !conflict);

@@ -94,11 +94,7 @@ function EditForm({ tournament }: { tournament: Tournament }) {
 export function EditTournamentScreen({ tournamentId }: ScreenProps<'EditTournament'>) {
   const { t } = useTranslation();
   const userId = useUserId();
-  const query = useApiQuery(
-    'GET /tournaments/:tournamentId',
-    { params: { tournamentId } },
-    { channel: `tournament:${tournamentId}` },
-  );
+  const query = useApiQuery('GET /tournaments/:tournamentId', { params: { tournamentId } });
   if (!query.data) return <PlaceholderScreen title={t('tournaments.edit')} query={query} />;
   if (query.data.organiser.id !== userId) return <ForbiddenScreen />;
   return <EditForm tournament={query.data} />;

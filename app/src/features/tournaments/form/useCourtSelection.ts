@@ -33,7 +33,6 @@ export function useCourtSelection(values: FormValues, sport: Sport, tournamentId
     club
       ? { params: { clubId: club.id }, query: { startsAt, durationMinutes, tournamentId } }
       : null,
-    { channel: club && `club:${club.id}` },
   );
   // Kept in state, because `quote` has no data while another time loads.
   const [isExempt, setIsExempt] = useState(false);

@@ -41,11 +41,9 @@ function PhoneScoreboard({ scoreboard }: { scoreboard: Scoreboard }) {
 export function ScoreboardScreen({ tournamentId }: ScreenProps<'Scoreboard'>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const query = useApiQuery(
-    'GET /tournaments/:tournamentId/scoreboard',
-    { params: { tournamentId } },
-    { channel: `tournament:${tournamentId}` },
-  );
+  const query = useApiQuery('GET /tournaments/:tournamentId/scoreboard', {
+    params: { tournamentId },
+  });
   if (!query.data)
     return <PlaceholderScreen title={t('tournaments.scoreboard.title')} query={query} />;
   return isWide ? (

@@ -11,7 +11,7 @@ import { logUserAction } from '../../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../../adminLog/runAdminTransaction.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { cancelCoachLessons } from '../cancelCoachLessons.ts';
-import { lockCoach } from '../locks.ts';
+import { lockCoachListing } from '../locks.ts';
 import { countUpcomingLessons, selectApplicants } from '../queries.ts';
 
 /** Each name is both an admin log action and a notification of the `account` category. */
@@ -74,7 +74,7 @@ export async function reviewCoach(
   { status, reviewNote = '', expected }: RouteBody<'PUT /admin/coaches/:coachId/certification'>,
 ): Promise<void> {
   const { db, adminId } = transaction;
-  await lockCoach(transaction, coachId);
+  await lockCoachListing(transaction, coachId);
   const { application, approvedApplication, isCertified } = await selectApplicants(db)
     .where('userId', '=', coachId)
     .executeTakeFirstOrThrow(() => createNotFoundError('coachId'));

@@ -8,7 +8,7 @@ import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { listAdminIds } from '../../users/administrators.ts';
 import { lockActingUser } from '../../users/locks.ts';
 import { cancelCoachLessons } from '../cancelCoachLessons.ts';
-import { lockActingCoach, lockCoach } from '../locks.ts';
+import { lockActingCoach, lockCoachListing } from '../locks.ts';
 
 export type Membership = { coachId: string; clubId: string };
 
@@ -78,7 +78,7 @@ export function acceptMembership(
   return runTransaction(context, async (transaction) => {
     const { db } = transaction;
     await lockActingUser(transaction, actorId);
-    await lockCoach(transaction, membership.coachId);
+    await lockCoachListing(transaction, membership.coachId);
     const { isAccepted } = await db
       .selectFrom('coachClubs')
       .select('isAccepted')
@@ -102,7 +102,7 @@ export function endMembership(
 ): Promise<void> {
   return runTransaction(context, async (transaction) => {
     await lockActingUser(transaction, actorId);
-    await lockCoach(transaction, membership.coachId);
+    await lockCoachListing(transaction, membership.coachId);
     const { numDeletedRows } = await transaction.db
       .deleteFrom('coachClubs')
       .where((eb) => eb.and(membership))
