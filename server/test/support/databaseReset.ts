@@ -12,17 +12,8 @@ const listTables = (db) =>
       and relname not in ('cities', 'phone_hash_key') and relname not like 'kysely%'`,
   );
 
-/**
- * Statistics that are gathered right after a reset describe tables with no rows at any size. The
- * planner then picks arbitrary indexes, and a large import takes quadratic time.
- */
-async function disableAutovacuum(db) {
-  for (const { name } of await listTables(db))
-    await executeSql(db, `alter table ${name} set (autovacuum_enabled = false)`);
-}
-
-/** The triggers still refuse every transaction but that of `deleteAllRows`. */
-async function exemptResetFromAppendOnlyTriggers(db) {
+/** Must run once before `deleteAllRows`. The append-only triggers still refuse every other transaction. */
+export async function prepareForResets(db) {
   const triggers = await executeSql(
     db,
     `select pg_get_triggerdef(oid) as definition from pg_trigger where tgname = 'append_only'`,
@@ -37,12 +28,6 @@ async function exemptResetFromAppendOnlyTriggers(db) {
       ),
     );
   }
-}
-
-/** Must run once on a database before `deleteAllRows`. */
-export async function prepareForResets(db) {
-  await disableAutovacuum(db);
-  await exemptResetFromAppendOnlyTriggers(db);
 }
 
 /** Prefers `delete`, because `truncate` syncs a file for each index and discards the cached plans. */

@@ -10,9 +10,9 @@ import { listNewRows, type ParsedRow } from '@padel/core/domain/clubImport/parse
 import { needsFirstDate } from '@padel/core/domain/clubImport/parseImport.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
-import { sql } from 'kysely';
 import { splitIntoChunks } from '../../chunks.ts';
 import type { Context } from '../../context.ts';
+import { analyzeGrownTables } from '../../database/analyzeGrownTables.ts';
 import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { ApiError } from '../../http/ApiError.ts';
@@ -109,12 +109,14 @@ export async function importFile(context: Context, upload: Upload & Staff) {
 
     const bookings = listNewRows(rows, 'booking').map(({ booking }) => booking);
     const customers = listNewRows(rows, 'customer').map(({ customer }) => customer);
-    for (const chunk of splitIntoChunks(bookings))
+    for (const chunk of splitIntoChunks(bookings)) {
       await insertImportedBookings(transaction, club, chunk, upload.userId);
-    for (const chunk of splitIntoChunks(customers))
+      await analyzeGrownTables(transaction);
+    }
+    for (const chunk of splitIntoChunks(customers)) {
       await insertImportedCustomers(transaction, club, chunk, upload.userId);
-    // Invalidates plans cached while a table was small, which would scan it for every checked row.
-    await sql`analyze (skip_locked) imported_slots, imported_customers`.execute(transaction.db);
+      await analyzeGrownTables(transaction);
+    }
     const createdCount = bookings.length + customers.length;
     return { createdCount, skippedCount: rows.length - createdCount };
   });
