@@ -1,16 +1,13 @@
-import {
-  type Compilable,
-  type CompiledQuery,
-  type QueryResult,
-  type RawBuilder,
-  sql,
-} from 'kysely';
+import { type CompiledQuery, type QueryResult, type RawBuilder, sql } from 'kysely';
 import type { Database } from './schema.ts';
 
 /** Returns an expression for the value that each execution passes as `name`. */
 export type ParameterBinder<Params> = <Name extends keyof Params>(
   name: Name,
 ) => RawBuilder<Params[Name]>;
+
+/** A query builder, or raw SQL. */
+type Query<Row> = { compile: (db: Database) => CompiledQuery<Row> };
 
 class Placeholder {
   readonly name: PropertyKey;
@@ -38,15 +35,15 @@ function mergePlaceholders<Row>(query: CompiledQuery<Row>): CompiledQuery<Row> {
 
 /**
  * Builds and compiles a query once instead of on every call, which costs about as much CPU as its
- * round trip. It is meant for the statements that almost every request or booking runs.
+ * round trip. It is meant for frequent statements, and for large ones behind a screen.
  */
 export function prepareQuery<Params, Row>(
-  buildQuery: (db: Database, bindParameter: ParameterBinder<Params>) => Compilable<Row>,
+  buildQuery: (db: Database, bindParameter: ParameterBinder<Params>) => Query<Row>,
 ): (db: Database, params: Params) => Promise<QueryResult<Row>> {
   let query: CompiledQuery<Row> | undefined;
   return (db, params) => {
     query ??= mergePlaceholders(
-      buildQuery(db, (name) => sql.val(new Placeholder(name)).$castTo()).compile(),
+      buildQuery(db, (name) => sql.val(new Placeholder(name)).$castTo()).compile(db),
     );
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Placeholder ? params[parameter.name as keyof Params] : parameter,
@@ -61,7 +58,7 @@ export function prepareQueryVariants<Params, Variant, Row>(
     db: Database,
     bindParameter: ParameterBinder<Params>,
     variant: Variant,
-  ) => Compilable<Row>,
+  ) => Query<Row>,
 ): (db: Database, params: Params, variant: Variant) => Promise<QueryResult<Row>> {
   const queryByKey = new Map<string, ReturnType<typeof prepareQuery<Params, Row>>>();
   return (db, params, variant) => {

@@ -9,7 +9,8 @@ import { getClub } from '../clubs/clubSnapshots.ts';
 import { beginStaffWrite } from '../clubs/staff.ts';
 import { lockShift } from '../ledger/shiftMembership.ts';
 import { getShiftClosing } from './readShifts.ts';
-import { getOpenShift, getShiftTotals } from './shiftRanges.ts';
+import { getOpenShift } from './shiftRanges.ts';
+import { getShiftTotals } from './shiftTotals.ts';
 
 export async function closeShift(
   context: Context,

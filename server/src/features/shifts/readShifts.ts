@@ -11,12 +11,8 @@ import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { type Club, getClub } from '../clubs/clubSnapshots.ts';
 import { listShiftLines } from './listShiftLines.ts';
-import {
-  type ClosedShiftRow,
-  getOpenShift,
-  getShiftTotals,
-  selectClosedShifts,
-} from './shiftRanges.ts';
+import { type ClosedShiftRow, getOpenShift, selectClosedShifts } from './shiftRanges.ts';
+import { getShiftTotals } from './shiftTotals.ts';
 
 function formatShiftTimes({ timeZone }: Club, row: ClosedShiftRow) {
   return {

@@ -1,4 +1,3 @@
-import type { ShiftTotals } from '@padel/core/contract/shifts.ts';
 import { getWallDate, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { findEveningDate, LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
 import { formatTimestamp, resolveInstant } from '@padel/core/domain/timeZones.ts';
@@ -92,27 +91,4 @@ export async function getOpenShift(db: Database, club: Club, now: Date) {
     ...(await getLastIds(db, clubId, 'infinity')),
   };
   return { shift, previousShift };
-}
-
-// A transfer has an entry per payee, and those of a settlement have opposite signs.
-const selectTotals = prepareQuery((db, bindParameter: ParameterBinder<ShiftRange>) =>
-  db.selectNoFrom([
-    sql<ShiftTotals['methodTotals']>`to_json(array(
-      select json_build_object('method', method, 'transferCount', count(*),
-        'receivedTetri', sum(greatest(net_tetri, 0)), 'returnedTetri', sum(greatest(-net_tetri, 0)))
-      from (select method, sum(amount_tetri) as net_tetri ${buildEntryRange(bindParameter)}
-        group by transfer_id, method) as transfers
-      where net_tetri <> 0 group by method order by method))`.as('methodTotals'),
-    sql<number>`(select count(*) ${buildEventRange(bindParameter)})`.as('reductionCount'),
-  ]),
-);
-
-export async function getShiftTotals(
-  db: Database,
-  shift: ShiftRange & { openingCashTetri: number },
-): Promise<ShiftTotals & { expectedCashTetri: number }> {
-  const [totals = { methodTotals: [], reductionCount: 0 }] = (await selectTotals(db, shift)).rows;
-  const { receivedTetri = 0, returnedTetri = 0 } =
-    totals.methodTotals.find(({ method }) => method === 'cash') ?? {};
-  return { ...totals, expectedCashTetri: shift.openingCashTetri + receivedTetri - returnedTetri };
 }
