@@ -4,13 +4,7 @@ import type { Interval } from '@padel/core/domain/intervals.ts';
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
 import { GAP_MARGIN_MINUTES } from '@padel/core/domain/slotOffers.ts';
 import { BOOKING_DURATIONS_MINUTES } from '@padel/core/enums.ts';
-import {
-  type Expression,
-  type RawBuilder,
-  type SelectQueryBuilder,
-  sql,
-  type SqlBool,
-} from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { hideFromPlanner } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
@@ -40,24 +34,6 @@ const knownIntervalsByParams = new LRUCache<string, Map<string, string>>({
   sizeCalculation: (jsonByFingerprint) =>
     jsonByFingerprint.values().reduce((size, json) => size + json.length + 100, 500),
 });
-
-/**
- * A subquery on `courts`: the JSON text of a flat array with the start and end, in epoch minutes, of
- * each reservation that matches `condition`. Rows or parsed JSON would cost several times as much.
- */
-export function selectReservedBounds(condition: Expression<SqlBool>): RawBuilder<string> {
-  return sql`('[' || array_to_string(array(
-    select array[date_part('epoch', starts_at) / 60, date_part('epoch', ends_at) / 60]::int[]
-    from reservations where court_id = courts.id and ${condition} order by starts_at), ',') || ']')`;
-}
-
-/** Converts the array of `selectReservedBounds`. */
-export function toIntervals(bounds: readonly number[]): Interval[] {
-  const intervals = [];
-  for (let index = 0; index < bounds.length; index += 2)
-    intervals.push({ start: bounds[index], end: bounds[index + 1] } as Interval);
-  return intervals;
-}
 
 /** A lateral subquery on a row of `clubs`. `intervalsJson` is empty for a known fingerprint. */
 function selectReservedTime(bindParameter: ParameterBinder<ConditionalParams>) {

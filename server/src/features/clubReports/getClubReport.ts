@@ -3,11 +3,12 @@ import type { Period } from '@padel/core/contract/primitives.ts';
 import { REVENUE_SOURCES } from '@padel/core/domain/billing/sources.ts';
 import { computeOccupancy } from '@padel/core/domain/occupancy.ts';
 import type { Context } from '../../context.ts';
-import { toIntervals } from '../availability/reservedTime.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
 import { listPeriodDates, resolvePeriod } from '../clubs/period.ts';
 import { toSourceAmounts } from '../ledger/revenue.ts';
-import { readReportSums, type RevenueRow } from './readReportSums.ts';
+import { type EpochMinuteRow, readReportSums, type RevenueRow } from './readReportSums.ts';
+
+const toInterval = ([start, end]: EpochMinuteRow) => ({ start, end });
 
 function toDailyRevenue(date: string, rows: readonly RevenueRow[] = []): DailyRevenue {
   const amountsTetri = { card: 0, cash: 0, terminal: 0, transfer: 0 };
@@ -36,25 +37,24 @@ export async function getClubReport(
 ): Promise<ClubReport> {
   const dates = listPeriodDates(period);
   const club = await getClub(db, clubId);
-  const { courtRows, revenueRows, chargesTetri } = await readReportSums(db, {
+  const { courts, revenueRows, productTetri, feeTetri } = await readReportSums(db, {
     ...period,
     ...resolvePeriod(club, period),
     clubId,
     now: clock.getTime(),
   });
-  const rowsByDateIndex = Map.groupBy(revenueRows, ([dateIndex]) => dateIndex);
+  const rowsByDate = Map.groupBy(revenueRows, ([date]) => date);
   const usages = club.courts.map((court) => {
-    const [, reservedBounds = [], blockedBounds = []] =
-      courtRows.find(([courtId]) => courtId === court.id) ?? [];
+    const { reservedRows = [], blockedRows = [] } = courts.find(({ id }) => id === court.id) ?? {};
     return {
       court,
-      reservedIntervals: toIntervals(reservedBounds),
-      blockedIntervals: toIntervals(blockedBounds),
+      reservedIntervals: reservedRows.map(toInterval),
+      blockedIntervals: blockedRows.map(toInterval),
     };
   });
   return {
-    revenue: dates.map((date, index) => toDailyRevenue(date, rowsByDateIndex.get(index))),
+    revenue: dates.map((date) => toDailyRevenue(date, rowsByDate.get(date))),
     occupancy: computeOccupancy(club, dates, usages),
-    chargesTetri,
+    chargesTetri: { products: productTetri, fees: feeTetri },
   };
 }
