@@ -116,7 +116,7 @@ export const moderationRoutes = {
     response: definePage(AccountDeletion),
   },
   'GET /admin/pending-counts': {
-    summary: 'How many items await an administrator in each section, counting at most one page',
+    summary: 'How many items await an administrator in each section',
     response: type({
       clubs: 'number',
       coaches: 'number',

@@ -1,34 +1,27 @@
 import { LIMITS } from '@padel/core/limits.ts';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import type { SessionUser } from '../../http/defineRoute.ts';
+import { prepareQuery } from '../../database/prepareQuery.ts';
 import { listClubs } from '../admin/listClubs.ts';
-import { listReviewedCoaches } from '../coaches/certification/reviewCoach.ts';
-import { listClubCoaches } from '../coaches/clubs/listClubCoaches.ts';
-import { listDisputes } from '../matches/listMatches.ts';
-import { listFailingRefunds } from '../payouts/failingRefunds.ts';
-import { listOpenIncidents } from '../status/incidents.ts';
-import { listComplaints } from './complaints.ts';
+import { IS_BOOKABLE } from '../coaches/queries.ts';
 
-/** Counts the first page of each section's own list, so that a count never disagrees with its list. */
-export async function countPendingWork(context: Context, admin: SessionUser) {
-  const page = { limit: LIMITS.pageSize };
-  const [clubs, coaches, coachRequests, disputes, complaints, refunds, incidents] =
-    await Promise.all([
-      listClubs(context, { ...page, status: 'pending' }),
-      listReviewedCoaches(context, '', page),
-      listClubCoaches(context, { kind: 'external', isAccepted: false }, page),
-      listDisputes(context, admin, page),
-      listComplaints(context.db, { ...page, isClosed: false }),
-      listFailingRefunds(context.db, page),
-      listOpenIncidents(context.db),
-    ]);
-  const applicants = coaches.items.filter(({ application }) => application.status === 'pending');
-  return {
-    clubs: clubs.items.filter(({ missingSteps }) => missingSteps.length === 0).length,
-    coaches: applicants.length + coachRequests.items.length,
-    disputes: disputes.items.length,
-    reports: complaints.items.length,
-    refunds: refunds.items.length,
-    status: incidents.length,
-  };
+/** Each count has the conditions of its section's list. */
+const selectCounts = prepareQuery(
+  () => sql<Record<'coaches' | 'disputes' | 'reports' | 'refunds' | 'status', number>>`select
+    (select count(*) from coach_applications where is_latest and status = 'pending')
+      + (select count(*) from coach_clubs join clubs on clubs.id = club_id
+        join coaches on user_id = coach_id join users on users.id = user_id
+        where kind = 'external' and not is_accepted and ${IS_BOOKABLE}) as coaches,
+    (select count(*) from matches where status = 'disputed') as disputes,
+    (select count(*) from user_reports where closed_at is null) as reports,
+    (select count(*) from refunds where completed_at is null and last_failure is not null) as refunds,
+    (select count(*) from incidents where closed_at is null) as status`,
+);
+
+export async function countPendingWork(context: Context) {
+  const [counts] = (await selectCounts(context.db, {})).rows;
+  if (!counts) throw new Error('selectCounts must return one row');
+  const clubs = await listClubs(context, { status: 'pending', limit: LIMITS.pageSize });
+  const readyClubs = clubs.items.filter(({ missingSteps }) => missingSteps.length === 0);
+  return { ...counts, clubs: readyClubs.length };
 }

@@ -84,7 +84,7 @@ export const moderationRoutes = [
   }),
   defineRoute('GET /admin/pending-counts', {
     access: 'admin',
-    handler: ({ context, user }) => countPendingWork(context, user),
+    handler: ({ context }) => countPendingWork(context),
   }),
   defineRoute('GET /admin/actions', {
     access: 'admin',

@@ -18,6 +18,9 @@ export async function listCardTotals(
   const timeZone = await getAdminTimeZone(db);
   const startsAt = resolveInstant(query.firstDate, 0, timeZone);
   const endsAt = resolveInstant(query.lastDate, MINUTES_PER_DAY, timeZone);
+  // The index is by payee and business date, which is in the club's own time zone.
+  const isInIndexRange = sql`payee_id = any(array(select payee_id from payout_balances))
+    and business_date between ${query.firstDate}::date - 2 and ${query.lastDate}::date + 2`;
   return fetchPage(query, async ({ offset, limit }) => {
     const { rows } = await sql<CardTotal>`
       with totals as (
@@ -26,7 +29,7 @@ export async function listCardTotals(
           coalesce(-sum(amount_tetri) filter (where kind = 'return'), 0) as refunded_tetri
         from ledger_entries
         where ${IS_HELD_BY_OPERATOR} and kind <> 'payout'
-          and occurred_at >= ${startsAt} and occurred_at < ${endsAt}
+          and occurred_at >= ${startsAt} and occurred_at < ${endsAt} and ${isInIndexRange}
         group by payee_id
       )
       select totals.*, paid_tetri - refunded_tetri as owed_tetri,
