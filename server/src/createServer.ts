@@ -23,7 +23,8 @@ export async function createServer(dependencies: Dependencies) {
   const { config, logger } = dependencies;
   const photoStore = await openPhotoDirectory(config.photoDirectory);
   await migrateDatabase(config.databaseUrl, dependencies.clock.getTime());
-  const pool = createPool(config, logger);
+  // A request finds its rows by id. A job finds them by time, so its plans need the values.
+  const pool = createPool(config, logger, 'force_generic_plan');
   const jobPool = createPool({ ...config, databasePoolSize: JOB_POOL_SIZE }, logger);
   const db = createQueryBuilder(pool);
   const metrics = config.metricsPort

@@ -14,25 +14,6 @@ export function isAnyOf(
   return sql`${sql.ref(column)} = any(${values})`;
 }
 
-/**
- * Wraps a parameter in a subquery. PostgreSQL plans a named statement anew on every call for as long
- * as a value, such as a limit, a time or an array's length, lowers the estimated cost.
- */
-export function hideFromPlanner<Value>(
-  value: Value | Expression<Value>,
-  sqlType: `${'integer' | 'text' | 'timestamptz' | 'uuid'}${'' | '[]'}`,
-): RawBuilder<Value> {
-  return sql`(select ${value}::${sql.raw(sqlType)})`;
-}
-
-/** Like `isAnyOf`, for a frequent statement. It is planned once, for a few UUIDs. */
-export function isAnyId(
-  column: string,
-  ids: readonly string[] | RawBuilder<readonly string[]>,
-): RawBuilder<SqlBool> {
-  return isAnyOf(column, sql`${hideFromPlanner(ids, 'uuid[]')}::uuid[]`);
-}
-
 /** Returns the `like` pattern for `text` at any position. */
 export function buildContainsPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;

@@ -106,13 +106,20 @@ test('keeps one refresh per record with a coming order, and one count for all ab
   expect(await listRows('customerCounts')).toMatchObject([{ customerCount: 2 }]);
 });
 
-test('counts a ban also after its record has got another number', async ({ scenario }) => {
+test("keeps a ban after its record has got another number, and lists the number's next record", async ({
+  scenario,
+}) => {
   const { desk } = await createFrontDesk(scenario);
   const { customerId } = await desk.createBooking(DATO);
   await desk.updateCustomer(customerId, { isBanned: true });
   await desk.updateCustomer(customerId, { phone: ZURA.customerPhone });
   expect(await listNames(desk, 'banned')).toEqual([]);
   expect((await desk.getCustomerTotals()).banCount).toBe(1);
+
+  await desk.sendClubRequest('POST /clubs/:clubId/customers', {
+    body: { name: 'Davit', phone: DATO.customerPhone },
+  });
+  expect(await listNames(desk, 'banned')).toEqual(['Davit']);
 });
 
 test('lists a buyer of credit under withCredit, with no visit', async ({ scenario }) => {

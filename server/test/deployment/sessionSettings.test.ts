@@ -37,13 +37,14 @@ test("applies the session's settings to a pool, the job queue and a single clien
     await client.query(SETTINGS_SQL),
   ];
 
-  for (const { rows } of results) {
-    expect(Object.fromEntries(rows.map(({ name, setting }) => [name, setting]))).toEqual({
-      statement_timeout: '17000',
-      idle_in_transaction_session_timeout: '17000',
-      jit: 'off',
-      random_page_cost: '1.1',
-      TimeZone: 'UTC',
-    });
-  }
+  const settings = {
+    statement_timeout: '17000',
+    idle_in_transaction_session_timeout: '17000',
+    jit: 'off',
+    random_page_cost: '1.1',
+    TimeZone: 'UTC',
+  };
+  expect(
+    results.map(({ rows }) => Object.fromEntries(rows.map(({ name, setting }) => [name, setting]))),
+  ).toEqual([{ ...settings, plan_cache_mode: 'force_generic_plan' }, settings, settings]);
 });

@@ -49,7 +49,14 @@ export type ClubTables = {
     lastReadEventId: Generated<number>;
     createdAt: Date;
   };
-  clubBans: { clubId: string; phoneHash: Buffer; accountDeletedAt: Date | null; createdAt: Date };
+  clubBans: {
+    clubId: string;
+    phoneHash: Buffer;
+    /** The club's record with the number. A trigger follows the records' numbers. */
+    customerId: string | null;
+    accountDeletedAt: Date | null;
+    createdAt: Date;
+  };
   hoursOverrides: { clubId: string; date: string; intervals: Interval[] };
   courts: {
     id: Generated<string>;

@@ -32,7 +32,7 @@ type ActivityParams = RowRange & Pick<Staff, 'clubId' | 'userId'> & { now: Date 
 const selectActivity = prepareQuery((db, bindParameter: ParameterBinder<ActivityParams>) => {
   const itemKey = sql`transaction_id, events.created_at, action,
     case when action <> 'imported' then customer_id end`;
-  const query = sql<ActivityRow>`
+  return sql<ActivityRow>`
     with items as (
       select distinct on (${itemKey}) order_id, action, params, events.created_at,
         max(events.id) over item as id, sum(order_count) over item as order_count,
@@ -53,7 +53,6 @@ const selectActivity = prepareQuery((db, bindParameter: ParameterBinder<Activity
       nullif(params ->> 'fromCourtName', params ->> 'toCourtName') as previous_court_name,
       ${selectOrderReference('orderId')} as order
     from items order by id desc limit ${bindParameter('limit')} offset ${bindParameter('offset')}`;
-  return { compile: () => query.compile(db) };
 });
 
 function toActivityItem(club: Club, { order, isCancelled, ...row }: ActivityRow): ActivityItem {

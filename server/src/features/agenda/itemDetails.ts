@@ -13,23 +13,24 @@ import { ENTRY_COUNT } from '../tournaments/listTournaments.ts';
 
 const SHOWN_ENTRY_COUNT = 3;
 
-export type ItemDetails = Pick<AgendaItem, 'sport' | 'capacity' | 'classId' | 'title' | 'format'> &
+export type ItemDetails = Pick<AgendaItem, 'sport' | 'classId' | 'title' | 'format'> &
   Partial<Pick<AgendaItem, 'people' | 'isNoShow' | 'cancellationReason'>> & {
     courtId?: string | null;
     students?: ClassStudent[];
+    /** By default, the number of `people` or `students`. */
+    playerCount?: number;
+    maxPlayers?: number;
     /** The games of team A come first. */
     result?: MatchScore | null;
   };
 
 function selectClassDetails(classId: RawBuilder<string>, students: RawBuilder<ClassStudent[]>) {
   return sql`
-    select sport, court_id, title, classes.id as class_id, is_no_show, cancellation_reason, students,
-      json_build_object('playerCount', json_array_length(students), 'maxPlayers', max_students) as capacity
-    from orders, classes, lateral (select ${students} as students offset 0) as roster
-    where orders.id = items.id and classes.id = ${classId}`;
+    select sport, court_id, title, classes.id as class_id, is_no_show, cancellation_reason,
+      ${students} as students, max_students as max_players
+    from orders, classes where orders.id = items.id and classes.id = ${classId}`;
 }
 
-// A lateral subquery with "offset 0" is evaluated once, however often its column is used.
 const DETAILS_BY_KIND: Record<CommitmentKind, RawBuilder<unknown>> = {
   booking: sql`
     select sport, court_id, is_no_show, cancellation_reason
@@ -49,15 +50,13 @@ const DETAILS_BY_KIND: Record<CommitmentKind, RawBuilder<unknown>> = {
     selectStudents({ hasTypedNames: false }),
   ),
   match: sql`
-    select sport, (select court_id from bookings where id = matches.booking_id), people,
-      json_build_object('playerCount', json_array_length(people), 'maxPlayers', seat_count) as capacity,
+    select sport, (select court_id from bookings where id = matches.booking_id),
+      ${OCCUPANTS} as people, seat_count as max_players,
       (select json_build_object('sets', sets, 'isLastSetUnfinished', is_last_set_unfinished)
         from match_results where match_id = matches.id and matches.status = 'scored') as result
-    from matches, lateral (select ${OCCUPANTS} as people offset 0) as occupants
-    where matches.id = items.id`,
+    from matches where matches.id = items.id`,
   tournament: sql`
-    select sport, title, format,
-      json_build_object('playerCount', ${ENTRY_COUNT}, 'maxPlayers', max_players) as capacity,
+    select sport, title, format, ${ENTRY_COUNT} as player_count, max_players,
       array(
         select json_build_object('userId', user_id, 'photoId', photo_id,
           'displayName', coalesce(guest_name, display_name))

@@ -1,7 +1,6 @@
 import type { AgendaItem } from '@padel/core/contract/agenda.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
-import { hideFromPlanner } from '../../database/expressions.ts';
 import { isMatchCancelled } from '../../database/matchExpressions.ts';
 import { fetchPage, type Page, type RowRange } from '../../database/pagination.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
@@ -54,9 +53,9 @@ function prepareItemQuery(
 ) {
   return prepareQuery((db, bindParameter: ParameterBinder<ScheduleParams & RowRange>) => {
     const scope = bindScheduleScope(bindParameter);
-    const limit = hideFromPlanner(bindParameter('limit'), 'integer');
-    const offset = hideFromPlanner(bindParameter('offset'), 'integer');
-    const rowCount = sql<number>`${offset} + ${limit}`;
+    const limit = bindParameter('limit');
+    const offset = bindParameter('offset');
+    const rowCount = sql<number>`${offset}::bigint + ${limit}`;
     const commitments = selectCommitments(scope, buildClauses(scope, rowCount));
     const items = sql<CommitmentRow>`(
       select * from ${commitments} as commitments order by ${order} limit ${limit} offset ${offset})`;

@@ -16,7 +16,6 @@ import { listAvailableSeatIndexes, listFreeSeatIndexes } from '@padel/core/domai
 import { findPartnerSeat, listTeamAIds } from '@padel/core/domain/matchTeams.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { sql, type SqlBool } from 'kysely';
-import { hideFromPlanner } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { ScheduleParams } from '../commitments/selectCommitments.ts';
@@ -36,9 +35,9 @@ const RESULT = sql<(MatchScore & { reportedBy: string; reporter: UserSummary }) 
 const selectCandidateMatches = prepareQuery(
   (db, bindParameter: ParameterBinder<ScheduleParams>) => {
     const userId = bindParameter('userId');
-    const now = hideFromPlanner(bindParameter('now'), 'timestamptz');
+    const now = bindParameter('now');
     const subtractMinutes = (minutes: number) =>
-      sql`${now} - make_interval(mins => ${sql.lit(minutes)})`;
+      sql`${now}::timestamptz - make_interval(mins => ${sql.lit(minutes)})`;
     // "is true" keeps the planner from `match_seats_no_overlap`, which holds every unscored match.
     const matchIds = sql`array(
     select id from invitations join matches on id = subject_id

@@ -1,7 +1,6 @@
 import type { PendingInvitation } from '@padel/core/contract/agenda.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql, type SqlBool } from 'kysely';
-import { hideFromPlanner } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { ScheduleParams } from '../commitments/selectCommitments.ts';
@@ -10,7 +9,7 @@ import { selectInviter } from '../invitations/selectInviter.ts';
 const selectPartnerInvitations = prepareQuery(
   (db, bindParameter: ParameterBinder<ScheduleParams>) => {
     const userId = bindParameter('userId');
-    const now = hideFromPlanner(bindParameter('now'), 'timestamptz');
+    const now = bindParameter('now');
     return db
       .selectFrom('invitations')
       .innerJoin('tournaments', 'tournaments.id', 'subjectId')

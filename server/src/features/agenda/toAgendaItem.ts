@@ -26,7 +26,7 @@ function sumOwnAmounts({ ownOrders, endsAt }: ItemRow, now: Date) {
 
 export function toAgendaItem(row: ItemRow, { userId, now }: ScheduleParams): AgendaItem {
   const { kind, id, role, status, bookingId, club } = row;
-  const { courtId, result, students = [], ...details } = row.details;
+  const { courtId, result, students = [], playerCount, maxPlayers, ...details } = row.details;
   const people: AgendaItem['people'] =
     details.people ?? students.map((student) => ({ ...student, userId: student.id }));
   const seatIndex = people.find((person) => person.userId === userId)?.seatIndex;
@@ -42,6 +42,7 @@ export function toAgendaItem(row: ItemRow, { userId, now }: ScheduleParams): Age
     cancellationReason: null,
     court: courtId ? getCourt(club, courtId) : null,
     score: result && seatIndex !== undefined ? orientScore(result, getTeamIndex(seatIndex)) : null,
+    ...(maxPlayers && { capacity: { playerCount: playerCount ?? people.length, maxPlayers } }),
     ...details,
     ...formatTimeSpan(row, club.timeZone),
     ...sumOwnAmounts(row, now),

@@ -4,7 +4,6 @@ import { decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
-import { hideFromPlanner } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { shareReads } from '../../database/shareReads.ts';
@@ -93,7 +92,7 @@ type SessionParams = Record<'sessionIds' | 'clubIds', (string | null | undefined
 
 const selectSessionUsers = prepareQuery((db, bindParameter: ParameterBinder<SessionParams>) => {
   const bindIds = (name: 'sessionIds' | 'clubIds') =>
-    hideFromPlanner(bindParameter(name), 'uuid[]');
+    sql`${bindParameter(name)}::uuid[]`;
   const requests = sql<{ sessionId: string; clubId: string; requestIndex: number }>`(
     select session_id, club_id, ordinality - 1 as request_index
     from unnest(${bindIds('sessionIds')}, ${bindIds('clubIds')}) with ordinality as ids (session_id, club_id))`;

@@ -6,7 +6,6 @@ import { GAP_MARGIN_MINUTES } from '@padel/core/domain/slotOffers.ts';
 import { BOOKING_DURATIONS_MINUTES } from '@padel/core/enums.ts';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { hideFromPlanner } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { isOccupying } from '../reservations/readReservations.ts';
@@ -48,7 +47,7 @@ function selectReservedTime(bindParameter: ParameterBinder<ConditionalParams>) {
     resolveMinute(LATEST_SLOT_END_MINUTE + GAP_MARGIN_MINUTES),
     now,
   );
-  const knownFingerprints = hideFromPlanner(bindParameter('knownFingerprints'), 'text[]');
+  const knownFingerprints = bindParameter('knownFingerprints');
   const intervalsJson = sql`
     select coalesce(json_object_agg(courts.id, array(
       select array[date_part('epoch', starts_at) / 60, date_part('epoch', ends_at) / 60]::integer[]

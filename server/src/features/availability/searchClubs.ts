@@ -4,7 +4,6 @@ import { addDays, toEpochMinute, truncateToMinute } from '@padel/core/domain/dat
 import { getLocalDate } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { hideFromPlanner } from '../../database/expressions.ts';
 import { fetchPage, type RowRange } from '../../database/pagination.ts';
 import type { ParameterBinder } from '../../database/prepareQuery.ts';
 import { memoize } from '../../memoize.ts';
@@ -27,8 +26,8 @@ const selectCityClubs = prepareDayQuery(
       .select(['id', 'timeZone', 'kind', 'name'])
       .where('cityId', '=', bindParameter('cityId'))
       .orderBy(CLUB_ORDER)
-      .limit(hideFromPlanner(bindParameter('limit'), 'integer'))
-      .offset(hideFromPlanner(bindParameter('offset'), 'integer'));
+      .limit(bindParameter('limit'))
+      .offset(bindParameter('offset'));
     return db.selectFrom(page.as('clubs')).select(['clubId', 'revision']).orderBy(CLUB_ORDER);
   },
 );

@@ -1,7 +1,6 @@
 import type { CourtSpan } from '@padel/core/domain/dates.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { hideFromPlanner } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { isOccupying, selectOwnHoldId } from '../reservations/readReservations.ts';
@@ -16,8 +15,8 @@ const selectOverlaps = prepareQuery(
       .where('courtId', '=', bindParameter('courtId'))
       .where(
         isOccupying(
-          hideFromPlanner(bindParameter('startsAt'), 'timestamptz'),
-          hideFromPlanner(bindParameter('endsAt'), 'timestamptz'),
+          bindParameter('startsAt'),
+          bindParameter('endsAt'),
           bindParameter('now'),
         ),
       )

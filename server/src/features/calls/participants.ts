@@ -3,7 +3,8 @@ import type { ReservingOrderKind } from '@padel/core/domain/orders.ts';
 import type { NotificationCategory } from '@padel/core/enums.ts';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { isAnyId } from '../../database/expressions.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { getPushTokensByUserId } from '../notifications/pushTokens.ts';
 
@@ -20,16 +21,15 @@ export type Participant = Readonly<{
   path: string;
 }>;
 
+type ParticipantRow = Omit<Participant, 'path'> & { path: string | null };
+
 /**
- * Returns the customer, coach, students, seated players and entries of each order that matches `condition`,
+ * Selects the customer, coach, students, seated players and entries of each order that matches `condition`,
  * earliest order first. A guest has no contact details, and so is omitted.
  */
-export async function listParticipants(
-  db: Database,
-  condition: Expression<SqlBool>,
-): Promise<Participant[]> {
+function selectParticipants(condition: Expression<SqlBool>) {
   // A tournament can have several orders, and its entries belong to the first.
-  const { rows } = await sql<Omit<Participant, 'path'> & { path: string | null }>`
+  return sql<ParticipantRow>`
     with games as (
       select orders.id as order_id, orders.kind, orders.starts_at, orders.ends_at, orders.coach_id,
         customer_id, coalesce(booker_id, customers.user_id) as account_id,
@@ -52,12 +52,33 @@ export async function listParticipants(
         where user_id is not null and user_id is distinct from account_id
         order by user_id, path, starts_at, order_id))
     select order_id, kind, ends_at, is_customer, user_id, path, coalesce(user_id, customer_id) as person_id
-    from participants order by starts_at, order_id, is_customer desc, user_id`.execute(db);
-  return rows.map((row) => ({
-    ...row,
-    path: row.path ?? getOrderPath({ ...row, id: row.orderId }),
-  }));
+    from participants order by starts_at, order_id, is_customer desc, user_id`;
 }
+
+function toParticipant(row: ParticipantRow): Participant {
+  return { ...row, path: row.path ?? getOrderPath({ ...row, id: row.orderId }) };
+}
+
+export async function listParticipants(db: Database, condition: Expression<SqlBool>) {
+  return (await selectParticipants(condition).execute(db)).rows.map(toParticipant);
+}
+
+type IdParams = { ids: readonly string[] };
+
+const selectOrderParticipants = prepareQuery((_db, bindParameter: ParameterBinder<IdParams>) =>
+  selectParticipants(isAnyOf('orders.id', bindParameter('ids'))),
+);
+
+export async function listOrderParticipants(db: Database, orderIds: readonly string[]) {
+  return (await selectOrderParticipants(db, { ids: orderIds })).rows.map(toParticipant);
+}
+
+const selectChannelSettings = prepareQuery((db, bindParameter: ParameterBinder<IdParams>) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'telegramId', 'mutedCategories'])
+    .where(isAnyOf('id', bindParameter('ids'))),
+);
 
 /** Returns those of `participants` who have no channel, or have muted their message's category. */
 export async function filterUnreachable(
@@ -67,11 +88,7 @@ export async function filterUnreachable(
 ): Promise<Participant[]> {
   const userIds = participants.flatMap(({ userId }) => userId ?? []);
   const tokensByUserId = await getPushTokensByUserId(context, userIds);
-  const users = await context.db
-    .selectFrom('users')
-    .select(['id', 'telegramId', 'mutedCategories'])
-    .where(isAnyId('id', userIds))
-    .execute();
+  const { rows: users } = await selectChannelSettings(context.db, { ids: userIds });
   const userById = new Map(users.map((user) => [user.id, user]));
   return participants.filter((participant) => {
     const user = participant.userId && userById.get(participant.userId);

@@ -6,7 +6,6 @@ import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { hideFromPlanner } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
@@ -20,7 +19,7 @@ type ViewerParams = { userId: string; now: Date };
 
 const selectDetails = prepareQuery(
   (db, bindParameter: ParameterBinder<ViewerParams & { classId: string }>) => {
-    const now = hideFromPlanner(bindParameter('now'), 'timestamptz');
+    const now = bindParameter('now');
     return selectClassSummaries(db, bindParameter('userId'), now)
       .select(['seriesId', 'courtId', 'minStudents', 'minimumCheckAt', 'ignoresMinimum'])
       .select(selectStudents({ hasTypedNames: false }).as('students'))
@@ -35,7 +34,7 @@ const selectDetails = prepareQuery(
 
 const selectWeeks = prepareQuery(
   (db, bindParameter: ParameterBinder<ViewerParams & { seriesId: string }>) => {
-    const now = hideFromPlanner(bindParameter('now'), 'timestamptz');
+    const now = bindParameter('now');
     return selectClassSummaries(db, bindParameter('userId'), now)
       .where('seriesId', '=', bindParameter('seriesId'))
       .where(isScheduledAfter(now, now))

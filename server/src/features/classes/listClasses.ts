@@ -6,9 +6,8 @@ import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { type Expression, type InferResult, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { hideFromPlanner } from '../../database/expressions.ts';
 import { fetchPage, type Page, type RowRange, selectPage } from '../../database/pagination.ts';
-import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
+import { type ParameterBinder, prepareQueryVariants } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 import { filterByPeriod } from '../orders/orderRows.ts';
@@ -72,40 +71,38 @@ export function isScheduledAfter(instant: Date | Expression<Date>, now: Date | E
   return sql<SqlBool>`starts_at > ${instant} and orders.status = 'confirmed' and not ${isBelowMinimum(now)}`;
 }
 
+const COLUMN_BY_FILTER = {
+  cityId: 'clubs.cityId',
+  clubId: 'clubId',
+  coachId: 'coachId',
+  sport: 'sport',
+};
+type FilterName = keyof typeof COLUMN_BY_FILTER;
+const FILTER_NAMES = Object.keys(COLUMN_BY_FILTER) as FilterName[];
+
 type ListParams = RowRange &
-  Record<'viewerId' | 'cityId' | 'sport' | 'clubId' | 'coachId', string | null> & {
+  Partial<Record<FilterName, string>> & {
+    viewerId: string | null;
     now: Date;
     startsAfter: Date;
     startsUntil: Date | 'infinity';
   };
 
-/** A coach's classes have their own statement, because they have their own index. */
-function prepareListQuery({ isByCoach }: { isByCoach: boolean }) {
-  return prepareQuery((db, bindParameter: ParameterBinder<ListParams>) => {
-    const matchesFilter = (column: string, name: 'cityId' | 'clubId' | 'sport') =>
-      sql<SqlBool>`(${sql.ref(column)} = ${hideFromPlanner(bindParameter(name), name === 'sport' ? 'text' : 'uuid')}) is not false`;
-    const bindInstant = (name: 'now' | 'startsAfter' | 'startsUntil') =>
-      hideFromPlanner(bindParameter(name), 'timestamptz').$castTo<Date>();
-    return selectClassSummaries(
-      db,
-      hideFromPlanner(bindParameter('viewerId'), 'uuid'),
-      bindInstant('now'),
-    )
-      .where(isScheduledAfter(bindInstant('startsAfter'), bindInstant('now')))
-      .where(sql<SqlBool>`starts_at <= ${bindInstant('startsUntil')} and clubs.status = 'active'`)
-      .where(matchesFilter('clubs.cityId', 'cityId'))
-      .where(matchesFilter('clubId', 'clubId'))
-      .where(matchesFilter('sport', 'sport'))
-      .$if(isByCoach, (query) => query.where('coachId', '=', bindParameter('coachId')))
+const selectListedClasses = prepareQueryVariants(
+  (db, bindParameter: ParameterBinder<ListParams>, filterNames: FilterName[]) =>
+    selectClassSummaries(db, bindParameter('viewerId'), bindParameter('now'))
+      .where(isScheduledAfter(bindParameter('startsAfter'), bindParameter('now')))
+      .where(sql<SqlBool>`starts_at <= ${bindParameter('startsUntil')} and clubs.status = 'active'`)
+      .where((eb) =>
+        eb.and(
+          filterNames.map((name) => eb(sql.ref(COLUMN_BY_FILTER[name]), '=', bindParameter(name))),
+        ),
+      )
       .orderBy('startsAt')
       .orderBy('orders.id')
-      .limit(hideFromPlanner(bindParameter('limit'), 'integer'))
-      .offset(hideFromPlanner(bindParameter('offset'), 'integer'));
-  });
-}
-
-const selectListedClasses = prepareListQuery({ isByCoach: false });
-const selectCoachClasses = prepareListQuery({ isByCoach: true });
+      .limit(bindParameter('limit'))
+      .offset(bindParameter('offset')),
+);
 
 export async function listClasses(
   { db, clock }: Context,
@@ -113,15 +110,15 @@ export async function listClasses(
   query: RouteQuery<'GET /classes'>,
 ): Promise<Page<ClassSummary>> {
   const now = clock.getTime();
-  const { period, cityId = null, sport = null, clubId = null, coachId = null } = query;
+  const { period } = query;
   const weekEnd = addMinutes(now, WEEK_MINUTES);
   const startsAfter = period === 'later' ? weekEnd : now;
   const startsUntil = period === 'week' ? weekEnd : ('infinity' as const);
-  const params = { viewerId, cityId, sport, clubId, coachId, now, startsAfter, startsUntil };
-  const selectRows = coachId ? selectCoachClasses : selectListedClasses;
+  const params = { ...query, viewerId, now, startsAfter, startsUntil };
+  const filterNames = FILTER_NAMES.filter((name) => query[name]);
   const page = await fetchPage(
     query,
-    async (range) => (await selectRows(db, { ...params, ...range })).rows,
+    async (range) => (await selectListedClasses(db, { ...params, ...range }, filterNames)).rows,
   );
   return toSummaryPage(db, page, now);
 }

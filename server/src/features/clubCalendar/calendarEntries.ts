@@ -3,7 +3,7 @@ import { CHARGE_KINDS } from '@padel/core/domain/billing/ledger.ts';
 import { planReturns } from '@padel/core/domain/billing/payments.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
-import { isAnyId } from '../../database/expressions.ts';
+import { isAnyOf } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { ReservationKind } from '../../database/tables/bookings.ts';
@@ -31,7 +31,7 @@ const selectBookingsById = prepareQuery(
       .innerJoin('bookings', 'bookings.id', 'orders.id')
       .select(['bookings.note', 'seriesId', 'tournamentId', LATEST_PAYMENT.as('payment')])
       .select([BOOKING_OCCUPANTS.as('players'), OVERPAID_LEDGER.as('ledger')])
-      .where(isAnyId('orders.id', bindParameter('ownerIds'))),
+      .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
 );
 
 async function listBookingOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
@@ -52,7 +52,7 @@ const selectLessonsById = prepareQuery(
         selectChargeSum(['court']).as('courtPriceTetri'),
         selectReceivedSum('operator').as('cardPaidTetri'),
       ])
-      .where(isAnyId('orders.id', bindParameter('ownerIds'))),
+      .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
 );
 
 async function listLessonOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
@@ -74,7 +74,7 @@ async function listClassOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner
   const rows = await selectDeskOrders(db)
     .innerJoin('classes', 'classes.id', 'orders.id')
     .select(['title', 'maxStudents', selectStudents({ hasTypedNames: true }).as('students')])
-    .where(isAnyId('orders.id', ownerIds))
+    .where(isAnyOf('orders.id', ownerIds))
     .execute();
   return rows.map((row) => ({
     ...toDeskOrder(row, now),
@@ -92,7 +92,7 @@ async function listTournamentOwners({ db, ownerIds, now }: OwnerQuery): Promise<
     .innerJoin('tournaments', 'tournaments.id', 'orders.id')
     .select(['title', 'maxPlayers', ENTRY_COUNT.as('playerCount')])
     .select(selectChargeSum(CHARGE_KINDS).as('courtPriceTetri'))
-    .where(isAnyId('orders.id', ownerIds))
+    .where(isAnyOf('orders.id', ownerIds))
     .execute();
   return rows.map((row) => ({
     ...row,
@@ -106,7 +106,7 @@ async function listCourtBlockOwners({ db, ownerIds }: OwnerQuery): Promise<Owner
   const courtBlocks = await db
     .selectFrom('courtBlocks')
     .select(['id', 'reason'])
-    .where(isAnyId('id', ownerIds))
+    .where(isAnyOf('id', ownerIds))
     .execute();
   return courtBlocks.map((courtBlock) => ({ ...courtBlock, kind: 'block' }));
 }

@@ -2,8 +2,7 @@ import type { Displacement } from '@padel/core/contract/clubCalendar.ts';
 import { ORDER_KIND_RULES } from '@padel/core/domain/orderKinds.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { isAnyId } from '../../database/expressions.ts';
-import { filterUnreachable, listParticipants } from '../calls/participants.ts';
+import { filterUnreachable, listOrderParticipants } from '../calls/participants.ts';
 import { selectCallRecipients, selectContactState } from '../calls/readCalls.ts';
 
 export type ContactStateByOrderId = ReadonlyMap<
@@ -36,7 +35,7 @@ export async function predictContactStates(
   context: Context,
   orderIds: readonly string[],
 ): Promise<ContactStateByOrderId> {
-  const participants = await listParticipants(context.db, isAnyId('orders.id', orderIds));
+  const participants = await listOrderParticipants(context.db, orderIds);
   const customers = participants.filter(({ isCustomer }) => isCustomer);
   const unreachableCustomers = new Set(
     await filterUnreachable(

@@ -5,7 +5,8 @@ import { assignFreeCourts, MAX_COURT_BLOCK_DAYS } from '@padel/core/domain/court
 import { getDurationMinutes, getEnclosingSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { isAnyId } from '../../database/expressions.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { assertHasCourts, type Club, getCourt } from '../clubs/clubSnapshots.ts';
 import { listReservations } from '../reservations/readReservations.ts';
@@ -33,6 +34,20 @@ export function assertCourtBlockArea(club: Club, area: CourtArea): void {
     throw new ApiError('block_span_invalid', { field: 'endsAt', maxDays: MAX_COURT_BLOCK_DAYS });
 }
 
+const selectGameStates = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ orderIds: string[] }>) =>
+    db
+      .selectFrom('orders')
+      .leftJoin('bookings', 'bookings.id', 'orders.id')
+      .leftJoin('tournaments', (join) =>
+        join.on('tournaments.id', '=', sql<string>`coalesce(bookings.tournament_id, orders.id)`),
+      )
+      .select(['orders.id', 'orders.status', 'tournaments.id as tournamentId'])
+      .select('tournaments.status as tournamentStatus')
+      .select(({ fn }) => fn.coalesce('tournaments.startsAt', 'orders.startsAt').as('gameStartsAt'))
+      .where(isAnyOf('orders.id', bindParameter('orderIds'))),
+);
+
 /**
  * Returns the reservations of the games in `area`. Those with `hasStarted` stay, as does every part of
  * a tournament that was started early. A card hold always leaves, because it expires with no
@@ -40,17 +55,8 @@ export function assertCourtBlockArea(club: Club, area: CourtArea): void {
  */
 export async function listAffectedReservations({ db, now }: Reader, area: CourtArea) {
   const reservations = await listReservations(db, area.courtIds, area, now);
-  const orders = await db
-    .selectFrom('orders')
-    .leftJoin('bookings', 'bookings.id', 'orders.id')
-    .leftJoin('tournaments', (join) =>
-      join.on('tournaments.id', '=', sql<string>`coalesce(bookings.tournament_id, orders.id)`),
-    )
-    .select(['orders.id', 'orders.status', 'tournaments.id as tournamentId'])
-    .select('tournaments.status as tournamentStatus')
-    .select(({ fn }) => fn.coalesce('tournaments.startsAt', 'orders.startsAt').as('gameStartsAt'))
-    .where(isAnyId('orders.id', [...new Set(reservations.map(({ ownerId }) => ownerId))]))
-    .execute();
+  const orderIds = reservations.map(({ ownerId }) => ownerId);
+  const { rows: orders } = await selectGameStates(db, { orderIds });
   const orderById = new Map(orders.map((order) => [order.id, order]));
   return reservations.flatMap(({ holdExpiresAt, ...reservation }) => {
     const order = orderById.get(reservation.ownerId);

@@ -3,7 +3,8 @@ import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
 import { previewCancellation } from '@padel/core/domain/billing/fees.ts';
 import { formatTimeSpan, formatTimestamp, resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
-import { isAnyId } from '../../database/expressions.ts';
+import { isAnyOf } from '../../database/expressions.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
@@ -20,6 +21,12 @@ import {
   planCourtBlock,
 } from './planCourtBlock.ts';
 
+const selectLedgers = prepareQuery((db, bindParameter: ParameterBinder<{ orderIds: string[] }>) =>
+  selectOrders(db)
+    .select(LEDGER_SELECTIONS)
+    .where(isAnyOf('orders.id', bindParameter('orderIds'))),
+);
+
 async function toDisplacements(
   { db, clock }: Context,
   club: Club,
@@ -28,10 +35,7 @@ async function toDisplacements(
 ): Promise<Displacement[]> {
   const entries = await toCalendarEntries(db, club, reservations, clock.getTime());
   const entryById = new Map(entries.map((entry) => [entry.id, entry]));
-  const orders = await selectOrders(db)
-    .select(LEDGER_SELECTIONS)
-    .where(isAnyId('orders.id', [...entryById.keys()]))
-    .execute();
+  const { rows: orders } = await selectLedgers(db, { orderIds: [...entryById.keys()] });
   const orderById = new Map(orders.map((order) => [order.id, order]));
   return reservations.flatMap(({ ownerId, courtId, outcome, targetCourtId }) => {
     const entry = entryById.get(ownerId);

@@ -1,31 +1,27 @@
 import type { ClubEvents } from '@padel/core/contract/clubPage.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { isMatchListed } from '../../database/matchExpressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
-import { listClasses } from '../classes/listClasses.ts';
+import { IS_CLASS } from '../classes/classRows.ts';
+import { isScheduledAfter } from '../classes/listClasses.ts';
+import { isSeatTaken } from '../classes/seats.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { IS_BOOKABLE, selectCoaches, selectUnbookableReason } from '../coaches/queries.ts';
 import { hasNoOrganiserBlock } from '../matches/listMatches.ts';
 import { ENTRY_COUNT } from '../tournaments/listTournaments.ts';
+import { selectUserSummary } from '../users/readUsers.ts';
 
 const MAX_EVENTS_PER_KIND = 30;
-const EVENT_COLUMNS = [
-  'id',
-  'sport',
-  'startsAt',
-  'endsAt',
-  'minRatingMilli',
-  'maxRatingMilli',
-] as const;
+const EVENT_COLUMNS = ['sport', 'startsAt', 'endsAt', 'minRatingMilli', 'maxRatingMilli'] as const;
 
 type PageParams = { clubId: string; viewerId: string | null; now: Date };
 
 const selectMatches = prepareQuery((db, bindParameter: ParameterBinder<PageParams>) =>
   db
     .selectFrom('matches')
-    .select([...EVENT_COLUMNS, 'matchType', 'seatCount as maxPlayers'])
+    .select(['id', ...EVENT_COLUMNS, 'matchType', 'seatCount as maxPlayers'])
     .select(
       sql<number>`(select count(*) from match_seats where match_id = matches.id)`.as('playerCount'),
     )
@@ -41,7 +37,14 @@ const selectMatches = prepareQuery((db, bindParameter: ParameterBinder<PageParam
 const selectTournaments = prepareQuery((db, bindParameter: ParameterBinder<PageParams>) =>
   db
     .selectFrom('tournaments')
-    .select([...EVENT_COLUMNS, 'title', 'format', 'maxPlayers', 'entryFeeTetri as priceTetri'])
+    .select([
+      'id',
+      ...EVENT_COLUMNS,
+      'title',
+      'format',
+      'maxPlayers',
+      'entryFeeTetri as priceTetri',
+    ])
     .select(ENTRY_COUNT.as('playerCount'))
     .where('clubId', '=', bindParameter('clubId'))
     .where('status', '=', sql.lit('open'))
@@ -51,29 +54,45 @@ const selectTournaments = prepareQuery((db, bindParameter: ParameterBinder<PageP
     .limit(sql.lit(MAX_EVENTS_PER_KIND)),
 );
 
-const selectBookableCoaches = prepareQuery((db, bindParameter: ParameterBinder<PageParams>) =>
-  selectCoaches(db)
+const selectClasses = prepareQuery((db, bindParameter: ParameterBinder<PageParams>) => {
+  const now = bindParameter('now');
+  const playerCount = sql<number>`(
+    select count(*) from enrollments where class_id = classes.id and ${isSeatTaken(now)})`;
+  return db
+    .selectFrom('orders')
+    .innerJoin('classes', 'classes.id', 'orders.id')
+    .select(['orders.id', ...EVENT_COLUMNS, 'title', 'maxStudents as maxPlayers', 'priceTetri'])
+    .select([playerCount.as('playerCount'), selectUserSummary('coachId').as('coach')])
+    .where('clubId', '=', bindParameter('clubId'))
+    .where(IS_CLASS)
+    .where(isScheduledAfter(now, now))
+    .orderBy('startsAt')
+    .orderBy('orders.id')
+    .limit(sql.lit(MAX_EVENTS_PER_KIND));
+});
+
+const selectBookableCoaches = prepareQuery((db, bindParameter: ParameterBinder<PageParams>) => {
+  const cheapestLesson = sql<{ priceTetri: number }>`(
+    select price_tetri from lesson_types
+    where coach_id = coaches.user_id and sport::text = any(array(
+      select sport::text from courts where club_id = ${bindParameter('clubId')} and not is_archived))
+    order by price_tetri limit 1)`;
+  return selectCoaches(db)
     .innerJoin('coachClubs', 'coachClubs.coachId', 'coaches.userId')
     .innerJoin('clubs', 'clubs.id', 'coachClubs.clubId')
-    .innerJoin('lessonTypes', 'lessonTypes.coachId', 'coaches.userId')
-    .select(['users.id', 'displayName', 'photoId'])
-    .select(({ fn }) => fn.min<number>('priceTetri').as('minPriceTetri'))
+    .crossJoinLateral(cheapestLesson.as('cheapestLesson'))
+    .select(['users.id', 'displayName', 'photoId', 'priceTetri as minPriceTetri'])
     .where('clubs.id', '=', bindParameter('clubId'))
     .where(IS_BOOKABLE)
     .where(selectUnbookableReason(bindParameter('now')), 'is', null)
-    .where(
-      sql<SqlBool>`lesson_types.sport in (select sport from courts where club_id = clubs.id and not is_archived)`,
-    )
-    .groupBy('users.id')
-    .orderBy('displayName'),
-);
+    .orderBy('displayName');
+});
 
 export async function getClubEvents(
-  context: Context,
+  { db, clock }: Context,
   clubId: string,
   viewerId: string | null,
 ): Promise<ClubEvents> {
-  const { db, clock } = context;
   const { timeZone } = await getActiveClub(db, clubId);
   const params = { clubId, viewerId, now: clock.getTime() };
   const matches = (await selectMatches(db, params)).rows.map((row) => ({
@@ -88,12 +107,10 @@ export async function getClubEvents(
     kind: 'tournament' as const,
     id: viewerId && row.id,
   }));
-  const classQuery = { clubId, period: 'upcoming', limit: MAX_EVENTS_PER_KIND } as const;
-  const classes = (await listClasses(context, viewerId, classQuery)).items.map((item) => ({
-    ...item,
+  const classes = (await selectClasses(db, params)).rows.map((row) => ({
+    ...row,
+    ...formatTimeSpan(row, timeZone),
     kind: 'class' as const,
-    playerCount: item.studentCount,
-    maxPlayers: item.maxStudents,
   }));
   return {
     events: [...matches, ...tournaments, ...classes].sort(

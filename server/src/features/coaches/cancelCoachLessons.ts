@@ -4,7 +4,10 @@ import { cancelOrder } from '../orders/cancelOrder.ts';
 import { hasTrait, lockOrders } from '../orders/orderRows.ts';
 
 /** Matches the orders of the coach's lessons, classes and their spots that have not started and are not cancelled. */
-export function isFutureLesson(coachId: string, now: Date): RawBuilder<SqlBool> {
+export function isFutureLesson(
+  coachId: string | RawBuilder<string>,
+  now: Date | RawBuilder<Date>,
+): RawBuilder<SqlBool> {
   return sql`(orders.coach_id = ${coachId} and starts_at > ${now} and orders.status <> 'cancelled')`;
 }
 

@@ -63,7 +63,7 @@ export function selectUnbookableReason(
 /** Counts the future lessons and classes whose orders match `condition`. */
 export function countUpcomingLessons(
   condition: Expression<SqlBool>,
-  now: Date,
+  now: Date | Expression<Date>,
 ): RawBuilder<number> {
   return sql`(
     select count(*) from orders

@@ -4,7 +4,6 @@ import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Commitment } from '@padel/core/domain/overlaps.ts';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 // The one definition of what a user takes part in. The agenda and the overlap warnings both read it.
-import { hideFromPlanner } from '../../database/expressions.ts';
 import { isMatchCancelled } from '../../database/matchExpressions.ts';
 import type { ParameterBinder } from '../../database/prepareQuery.ts';
 import { hasTrait, isInForce, listOwnerConditions } from '../orders/orderRows.ts';
@@ -69,7 +68,7 @@ function listTournamentSources({ userId, now }: ScheduleScope) {
 
 /** A condition on `commitments`. Nothing lasts more than a day, which bounds the index ranges. */
 export function canEndAfter(instant: RawBuilder<Date>): RawBuilder<SqlBool> {
-  return sql`commitments.indexed_at > ${hideFromPlanner(instant, 'timestamptz')} - interval '24 hours'`;
+  return sql`commitments.indexed_at > ${instant}::timestamptz - interval '24 hours'`;
 }
 
 /**

@@ -32,10 +32,14 @@ export async function setBan(
   phone: string,
   isBanned: boolean,
 ): Promise<void> {
+  const customerId = db
+    .selectFrom('customers')
+    .select('id')
+    .where((eb) => eb.and({ phone, ownerId: clubId }));
   const statement = isBanned
     ? db
         .insertInto('clubBans')
-        .values({ clubId, phoneHash: hashPhone(phone), createdAt: now })
+        .values({ clubId, customerId, phoneHash: hashPhone(phone), createdAt: now })
         .onConflict((conflict) =>
           conflict.columns(['clubId', 'phoneHash']).doUpdateSet({ accountDeletedAt: null }),
         )

@@ -1,7 +1,6 @@
 // A player's discount is that of their linked record at the club. An unlinked record shows nothing
 // to the account with its number, because staff may have mistyped that number.
 import { type Expression, type RawBuilder, sql } from 'kysely';
-import { selectValue } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
@@ -11,10 +10,6 @@ type IdOperand = string | Expression<string>;
 export function selectPlayerDiscount(clubId: IdOperand, userId: IdOperand): RawBuilder<number> {
   return sql`coalesce((
     select discount_percent from customers where owner_id = ${clubId} and user_id = ${userId}), 0)`;
-}
-
-export function getPlayerDiscount(db: Database, clubId: string, userId: string): Promise<number> {
-  return selectValue(db, selectPlayerDiscount(clubId, userId));
 }
 
 const selectDiscounts = prepareQuery((db, bindParameter: ParameterBinder<{ userId: string }>) =>
@@ -28,6 +23,10 @@ const selectDiscounts = prepareQuery((db, bindParameter: ParameterBinder<{ userI
 export async function getDiscountsByClubId(db: Database, userId: string | undefined) {
   const rows = userId ? (await selectDiscounts(db, { userId })).rows : [];
   return new Map(rows.map(({ ownerId, discountPercent }) => [ownerId, discountPercent]));
+}
+
+export async function getPlayerDiscount(db: Database, clubId: string, userId: string) {
+  return (await getDiscountsByClubId(db, userId)).get(clubId) ?? 0;
 }
 
 export async function getCustomerDiscount(db: Database, clubId: string, customerId: string) {

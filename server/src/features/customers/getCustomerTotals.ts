@@ -15,11 +15,11 @@ type CustomerTotals = RouteResponse<'GET /clubs/:clubId/customer-totals'>;
 
 const selectTotals = prepareQuery(
   (db, bindParameter: ParameterBinder<{ clubId: string; now: Date }>) => {
-    const clubId = sql`(select ${bindParameter('clubId')}::uuid)`;
-    const now = sql<Date>`(select ${bindParameter('now')}::timestamptz)`;
+    const clubId = bindParameter('clubId');
+    const now = bindParameter('now');
     const fromOrders = (condition: Expression<unknown>) =>
       sql`from orders where club_id = ${clubId} and ${condition} and ${HAS_CLUB_CHARGE}`;
-    const query = sql<CustomerTotals>`select * from
+    return sql<CustomerTotals>`select * from
     (select coalesce(sum(customer_count), 0) as customer_count,
         coalesce(sum(customer_count) filter (where ${isAbsent(now)}), 0) as absent_count
       from customer_counts where owner_id = ${clubId}) as listed,
@@ -31,7 +31,6 @@ const selectTotals = prepareQuery(
       from customers where owner_id = ${clubId} and credit_tetri > 0) as with_credit,
     (select count(*) as ban_count from club_bans where club_id = ${clubId}) as banned,
     (select count(*) as late_cancellation_count ${fromOrders(isRecentLateCancellation(now))}) as cancelled_late`;
-    return { compile: () => query.compile(db) };
   },
 );
 

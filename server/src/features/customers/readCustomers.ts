@@ -1,13 +1,12 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import { isAnyId } from '../../database/expressions.ts';
+import { isAnyOf } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { HAS_CREDIT_ENTRIES, NEEDS_LINK_CONFIRMATION } from '../ledger/readCredit.ts';
 import {
   HAS_ENTRIES,
-  HAS_PENDING_RETURNS,
   isUnpaid,
   PENDING_RETURN_SUM,
   SHARE_RETURN_SUM,
@@ -22,6 +21,13 @@ function sumOrderAmounts(
   return sql`(select coalesce(sum(${amount}), 0) from orders
     where customer_id = customers.id and ${condition})`;
 }
+
+const IS_OVERPAID = sql<SqlBool>`due_tetri < 0`;
+
+/** Each term has a partial index, whereas one sum would read all of the customer's orders. */
+const SHARE_RETURN_TOTAL = sql<number>`${sumOrderAmounts(SHARE_RETURN_SUM, IS_OVERPAID)} + (
+  select coalesce(sum(excess_tetri), 0) from shares join orders on orders.id = order_id
+  where excess_tetri > 0 and customer_id = customers.id and not ${IS_OVERPAID})`;
 
 export function hasOrder(condition: Expression<SqlBool>): RawBuilder<boolean> {
   return sql`exists (select from orders where customer_id = customers.id and ${condition})`;
@@ -41,10 +47,10 @@ export function selectCustomerSummaries(
       sql<boolean>`user_id is not null`.as('isLinked'),
       isPhoneBanned(sql.ref('customers.clubId'), sql.ref('customers.phone')).as('isBanned'),
       sumOrderAmounts(sql`due_tetri`, isUnpaid(now)).as('unpaidTetri'),
-      sumOrderAmounts(sql`${PENDING_RETURN_SUM} - ${SHARE_RETURN_SUM}`, sql`due_tetri < 0`).as(
+      sumOrderAmounts(sql`${PENDING_RETURN_SUM} - ${SHARE_RETURN_SUM}`, IS_OVERPAID).as(
         'overpaidTetri',
       ),
-      sumOrderAmounts(SHARE_RETURN_SUM, HAS_PENDING_RETURNS).as('shareReturnTetri'),
+      SHARE_RETURN_TOTAL.as('shareReturnTetri'),
       sql<number>`${figures}.visit_count`.as('visitCount'),
       sql<number>`${figures}.no_show_count`.as('noShowCount'),
       sql<string | null>`(select (${figures}.last_visit_at at time zone time_zone)::date
@@ -78,7 +84,7 @@ const selectDebts = prepareQuery(
     db
       .selectFrom('orders')
       .select(({ fn }) => ['customerId', fn.sum<number>('dueTetri').as('unpaidTetri')])
-      .where(isAnyId('customerId', bindParameter('customerIds')))
+      .where(isAnyOf('customerId', bindParameter('customerIds')))
       .where(isUnpaid(bindParameter('now')))
       .groupBy('customerId'),
 );

@@ -13,7 +13,6 @@ import {
 } from '../../database/pagination.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { HAS_ENTRIES, HAS_PENDING_RETURNS, isUnpaid } from '../ledger/readLedger.ts';
-import { isPhoneBanned } from './bans.ts';
 import { isAbsent, refreshCustomerFigures } from './customerFigures.ts';
 import { hasOrder, selectCustomerSummaries } from './readCustomers.ts';
 
@@ -27,15 +26,14 @@ const LIST_ORDER = sql`is_listed desc, last_visit_at desc nulls last, name, id`;
 type Search = RowRange & { ownerId: string; terms: string[] };
 type SearchParams = Search & { now: Date; patterns: string[] };
 
-/** Subqueries hide the values from the planner, which then plans a statement once and not on every call. */
 function bindOperands(bindParameter: ParameterBinder<SearchParams>) {
   const buildKeys = (name: 'terms' | 'patterns') =>
-    sql`array(select build_search_key(unnest((select ${bindParameter(name)}::text[]))))`;
+    sql`array(select build_search_key(unnest(${bindParameter(name)}::text[])))`;
   return {
-    ownerId: sql<string>`(select ${bindParameter('ownerId')}::uuid)`,
-    now: sql<Date>`(select ${bindParameter('now')}::timestamptz)`,
-    offset: sql`(select ${bindParameter('offset')}::integer)`,
-    limit: sql`(select ${bindParameter('limit')}::integer)`,
+    ownerId: bindParameter('ownerId'),
+    now: bindParameter('now'),
+    offset: bindParameter('offset'),
+    limit: bindParameter('limit'),
     termKeys: buildKeys('terms'),
     patternKeys: buildKeys('patterns'),
   };
@@ -111,7 +109,10 @@ const SEARCH_BY_FILTER = {
   owed: defineSearch(({ ownerId }) => hasClubOrder(ownerId, HAS_PENDING_RETURNS)),
   withCredit: defineSearch(() => sql`credit_tetri > 0`),
   absent: defineSearch(({ now }) => sql`is_listed and ${isAbsent(now)}`),
-  banned: defineSearch(({ ownerId }) => isPhoneBanned(ownerId, sql.ref('customers.phone'))),
+  banned: defineSearch(
+    ({ ownerId }) =>
+      sql`id = any(array(select customer_id from club_bans where club_id = ${ownerId}))`,
+  ),
 } satisfies Record<CustomerFilter, unknown>;
 
 const searchNamedCustomers = defineSearch(

@@ -38,6 +38,15 @@ const CHARGES = jsonArrayFrom(
 const ENTRIES = jsonArrayFrom(
   eb
     .selectFrom('ledgerEntries')
+    .select(['paymentId', 'payerId', 'shareId', 'payee', 'receivedBy', 'method', 'amountTetri'])
+    .whereRef('orderId', '=', 'orders.id')
+    .$narrowType<{ paymentId: NotNull }>()
+    .orderBy('ledgerEntries.id'),
+);
+
+const DETAILED_ENTRIES = jsonArrayFrom(
+  eb
+    .selectFrom('ledgerEntries')
     .leftJoin('refunds', 'refunds.id', 'refundId')
     .select(['transferId', 'ledgerEntries.kind', 'ledgerEntries.paymentId', 'payerId', 'payee'])
     .select([
@@ -73,9 +82,17 @@ const SHARES = jsonArrayFrom(
     .orderBy('sequenceNumber'),
 );
 
+/** What the rules of `domain/billing` need. */
 export const LEDGER_SELECTIONS = [
   CHARGES.as('charges'),
   ENTRIES.as('entries'),
+  SHARES.as('shares'),
+] as const;
+
+/** Adds each entry's transfer, people and state. */
+export const DETAILED_LEDGER_SELECTIONS = [
+  CHARGES.as('charges'),
+  DETAILED_ENTRIES.as('entries'),
   SHARES.as('shares'),
 ] as const;
 
@@ -84,7 +101,10 @@ export const OVERPAID_LEDGER = sql<Ledger | null>`case when orders.due_tetri < 0
   then json_build_object('charges', ${CHARGES}, 'entries', ${ENTRIES}, 'shares', ${SHARES}) end`;
 
 const selectLedger = prepareQuery((db, bindParameter: ParameterBinder<{ orderId: string }>) =>
-  db.selectFrom('orders').select(LEDGER_SELECTIONS).where('id', '=', bindParameter('orderId')),
+  db
+    .selectFrom('orders')
+    .select(DETAILED_LEDGER_SELECTIONS)
+    .where('id', '=', bindParameter('orderId')),
 );
 
 export async function getLedger(db: Database, orderId: string) {

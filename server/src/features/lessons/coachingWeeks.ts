@@ -19,7 +19,7 @@ import { isTaughtDuring } from '../coaches/queries.ts';
 import { listCourtIds } from '../coaches/venues.ts';
 import { getBookerStanding } from '../orders/bookerStanding.ts';
 import { isInForce } from '../orders/orderRows.ts';
-import { listReservations } from '../reservations/readReservations.ts';
+import { listReservationsInSpans } from '../reservations/readReservations.ts';
 import { reclaimCoachTime } from './coachTime.ts';
 import { listCourtOffers } from './lessonCourts.ts';
 
@@ -55,7 +55,7 @@ export async function quoteWeeks(
   const spans = repeatWeekly(club, { startsAt, endsAt }, weekCount);
   const period = getEnclosingSpan(spans);
   const standing = await getBookerStanding(reader, club, { kind, userId: coachId, orderId });
-  const reservations = await listReservations(db, listCourtIds(club, sport), period, now);
+  const reservations = await listReservationsInSpans(db, listCourtIds(club, sport), spans, now);
   const busySpans = await db
     .selectFrom('orders')
     .select(['id as ownerId', 'startsAt', 'endsAt'])

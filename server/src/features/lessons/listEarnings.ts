@@ -1,7 +1,6 @@
 import type { MonthlyEarnings } from '@padel/core/contract/lessons.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { hideFromPlanner } from '../../database/expressions.ts';
 import {
   fetchPage,
   type Page,
@@ -26,7 +25,7 @@ const LESSON_AMOUNTS = sql`(
       coalesce(sum(amount_tetri) filter (where payee = 'coach' and method = 'card'), 0) as card_tetri,
       coalesce(sum(amount_tetri)
         filter (where payee = 'club' and received_by = 'coach'), 0) as cash_court_tetri
-    from ledger_entries where order_id = orders.id
+    from ledger_entries where coach_id = orders.coach_id and order_id = orders.id
   ) as entry_sums)`;
 
 /** A lesson belongs to the month of its start in the club's time zone, which is within a day of UTC. */
@@ -37,7 +36,7 @@ type CoachParams = { coachId: string; now: Date };
 
 /** The `from` and `where` for the coach's orders that have ended or have a fee, in the outer query's `month`. */
 function buildOrderSource(bindParameter: ParameterBinder<CoachParams>) {
-  const now = hideFromPlanner(bindParameter('now'), 'timestamptz');
+  const now = bindParameter('now');
   return sql`from orders, lateral ${LESSON_AMOUNTS} as amounts
     where coach_id = ${bindParameter('coachId')}
       and starts_at between month + '-1 day' and month + '32 days' and ${IS_IN_MONTH}
@@ -48,7 +47,7 @@ function buildOrderSource(bindParameter: ParameterBinder<CoachParams>) {
 /** Tests the months one at a time, newest first, and each only until its first counted order. */
 const selectMonths = prepareQuery((db, bindParameter: ParameterBinder<CoachParams & RowRange>) => {
   const fromOrders = sql`from orders where coach_id = ${bindParameter('coachId')}`;
-  const query = sql<Pick<MonthlyEarnings, 'month'>>`
+  return sql<Pick<MonthlyEarnings, 'month'>>`
     select month::date
     from generate_series(
       (select date_trunc('month', max(starts_at) + '1 day') ${fromOrders}),
@@ -59,16 +58,15 @@ const selectMonths = prepareQuery((db, bindParameter: ParameterBinder<CoachParam
         or case orders.kind when 'class' then order_tetri > 0 else ${IS_COUNTED} end)
       limit 1
     ) as first_order
-    order by month_number limit ${hideFromPlanner(bindParameter('limit'), 'integer')}
-    offset ${hideFromPlanner(bindParameter('offset'), 'integer')}`;
-  return { compile: () => query.compile(db) };
+    order by month_number limit ${bindParameter('limit')}
+    offset ${bindParameter('offset')}`;
 });
 
 const selectTotals = prepareQuery(
   (db, bindParameter: ParameterBinder<CoachParams & { months: string[] }>) => {
-    const query = sql<MonthlyEarnings>`
+    return sql<MonthlyEarnings>`
     select month::date, totals.*
-    from unnest(${hideFromPlanner(bindParameter('months'), 'timestamptz[]')}) as month, lateral (
+    from unnest(${bindParameter('months')}::timestamptz[]) as month, lateral (
       select count(*) filter (where orders.kind = 'lesson' and ${IS_COUNTED}) as lesson_count,
         count(*) filter (where orders.kind = 'enrollment' and ${IS_COUNTED}) as enrollment_count,
         coalesce(sum(earned_tetri), 0) as total_tetri, coalesce(sum(card_tetri), 0) as card_tetri,
@@ -81,7 +79,6 @@ const selectTotals = prepareQuery(
       ${buildOrderSource(bindParameter)}
     ) as totals
     order by 1 desc`;
-    return { compile: () => query.compile(db) };
   },
 );
 

@@ -67,9 +67,8 @@ const selectOpenMatches = prepareQuery((db, bindParameter: ParameterBinder<OpenM
     )
     .orderBy('startsAt')
     .orderBy('matches.id')
-    // Subselects hide the values from the planner, which then reuses one plan.
-    .limit(sql<number>`(select ${bindParameter('limit')}::integer)`)
-    .offset(sql<number>`(select ${bindParameter('offset')}::integer)`),
+    .limit(bindParameter('limit'))
+    .offset(bindParameter('offset')),
 );
 
 /** Omits the matches of organisers who block `user`, or whom `user` blocks. */
@@ -146,7 +145,7 @@ export async function listDisputes(
 }
 
 /** A condition on `matches`: `userId` has a seat or is the organiser. */
-export function hasParticipant(userId: string) {
+export function hasParticipant(userId: string | RawBuilder<string>) {
   return sql<SqlBool>`matches.id = any(array(
     select match_id from match_seats where user_id = ${userId}
     union all select id from matches where organiser_id = ${userId}))`;

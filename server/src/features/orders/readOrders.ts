@@ -28,7 +28,7 @@ import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatTimeSpan, formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { type InferResult, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
-import { hideFromPlanner, isAnyOf } from '../../database/expressions.ts';
+import { isAnyOf } from '../../database/expressions.ts';
 import {
   fetchPage,
   type Page,
@@ -47,6 +47,7 @@ import type { OrderRow } from '../../orderHandlers.ts';
 import { attachClubs, type Club } from '../clubs/clubSnapshots.ts';
 import { PURCHASE_BONUS, selectSpendableCredit } from '../ledger/readCredit.ts';
 import {
+  DETAILED_LEDGER_SELECTIONS,
   HAS_CLUB_CHARGE,
   HAS_PENDING_RETURNS,
   IS_SALE,
@@ -72,11 +73,15 @@ export const COURT_IDS = sql<(string | null)[]>`to_json(case orders.kind
   when 'tournament' then (select court_ids from tournaments where id = orders.id)
   else '{}' end)`;
 
-function selectOrdersWithLedger(db: Database) {
+function selectDescribedOrders(db: Database) {
   return selectOrders(db)
     .innerJoin('clubs', 'clubs.id', 'orders.clubId')
-    .select(['revision', STUDENT.as('student'), ...CUSTOMER_COLUMNS, ...LEDGER_SELECTIONS])
+    .select(['revision', STUDENT.as('student'), ...CUSTOMER_COLUMNS])
     .select([COURT_IDS.as('courtIds'), PURCHASE_BONUS.as('bonusTetri')]);
+}
+
+function selectOrdersWithLedger(db: Database) {
+  return selectDescribedOrders(db).select(LEDGER_SELECTIONS);
 }
 
 type LedgerRow = InferResult<ReturnType<typeof selectOrdersWithLedger>>[number] & { club: Club };
@@ -139,7 +144,8 @@ const CLOSED_TRANSFER_IDS = sql<string[]>`to_json(array(
 
 const selectOrderForViewer = prepareQuery(
   (db, bindParameter: ParameterBinder<{ orderId: string; viewerId: string; now: Date }>) =>
-    selectOrdersWithLedger(db)
+    selectDescribedOrders(db)
+      .select(DETAILED_LEDGER_SELECTIONS)
       .select([SEATING.as('seating'), LATEST_PAYMENT.as('payment')])
       .select(
         selectLatestPayment(
@@ -263,12 +269,12 @@ const selectListedOrders = prepareQueryVariants(
       isCoachCustomer,
       hasEnded,
     } = filters;
-    const now = hideFromPlanner(bindParameter('now'), 'timestamptz');
+    const now = bindParameter('now');
     const direction = hasEnded === false ? 'asc' : 'desc';
     const pageIds = db
       .selectFrom('orders')
       .select('id')
-      .where(isPayableTo(payee, hideFromPlanner(bindParameter('payeeId'), 'uuid')))
+      .where(isPayableTo(payee, bindParameter('payeeId')))
       .where('submittedAt', 'is not', null)
       .$if(isByCustomer, (query) =>
         query.where(sql<SqlBool>`customer_id = ${bindParameter('customerId')}`),
@@ -285,8 +291,8 @@ const selectListedOrders = prepareQueryVariants(
       .$if(hasEnded !== undefined, (query) => query.where('endsAt', hasEnded ? '<=' : '>', now))
       .orderBy('startsAt', direction)
       .orderBy('id')
-      .limit(hideFromPlanner(bindParameter('limit'), 'integer'))
-      .offset(hideFromPlanner(bindParameter('offset'), 'integer'));
+      .limit(bindParameter('limit'))
+      .offset(bindParameter('offset'));
     return selectOrdersWithLedger(db)
       .where(isAnyOf('orders.id', sql`array${pageIds}`))
       .orderBy('startsAt', direction)

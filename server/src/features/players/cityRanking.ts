@@ -19,7 +19,7 @@ type Ranking = Readonly<{
 /**
  * A subquery with one row per rating: how many ranked players have it, and how many a higher one.
  * It subtracts the expired entries from the histogram, so that no reader waits for their deletion.
- * The lower bound makes the planner expect few of them, and the subselect lets it reuse its plan.
+ * The lower bound makes the planner expect few of them.
  */
 function selectLevels({ cityId, sport, now }: Ranking) {
   return sql`(
@@ -31,7 +31,7 @@ function selectLevels({ cityId, sport, now }: Ranking) {
       union all
       select rating_milli, -1 from ranking_entries
       where city_id = ${cityId} and sport = ${sport}
-        and ranked_until between '-infinity' and (select ${now}::timestamptz)) as counts
+        and ranked_until between '-infinity' and ${now}) as counts
     group by rating_milli)`;
 }
 

@@ -3,58 +3,56 @@ import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import type { OrderKind } from '@padel/core/domain/orders.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
+import { countMatchingRows } from '../../database/expressions.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { countUpcomingLessons } from '../coaches/queries.ts';
 import { listOwnCredits } from '../ledger/readCredit.ts';
 import { hasParticipant } from '../matches/listMatches.ts';
 import { involvesUser, IS_ACTIVE } from '../tournaments/listTournaments.ts';
 import { listAdminIds } from '../users/administrators.ts';
-import { getAccount } from './ownRows.ts';
+import { getAccount, type PreviewParams } from './ownRows.ts';
 import { previewCoachAmounts, previewOwnOrders, sumCustomerAmounts } from './previewMoney.ts';
 import { previewOwnShares } from './previewShares.ts';
 
+type ActivityCounts = Omit<DeletionPreview['counts'], 'bookings' | 'lessons'>;
+
+const selectActivityCounts = prepareQuery((_db, bindParameter: ParameterBinder<PreviewParams>) => {
+  const [userId, now] = [bindParameter('userId'), bindParameter('now')];
+  const organisedCount = countMatchingRows(sql`organiser_id = ${userId}`);
+  const joinedCount = countMatchingRows(sql`organiser_id <> ${userId}`);
+  return sql<ActivityCounts>`
+    select *, ${countUpcomingLessons(sql`coach_id = ${userId}`, now)} as taught_lessons
+    from (
+      select ${organisedCount} as organised_matches, ${joinedCount} as match_seats from matches
+      where ${hasParticipant(userId)} and status in ('open', 'full') and starts_at > ${now}
+    ) as match_counts, (
+      select ${organisedCount} as organised_tournaments, ${joinedCount} as tournament_entries
+      from tournaments where ${IS_ACTIVE} and ${involvesUser(userId)}
+    ) as tournament_counts`;
+});
+
 async function countUpcomingActivities(db: Database, userId: string, now: Date) {
-  const counts = [
-    sql<number>`count(*) filter (where organiser_id = ${userId})`.as('organisedCount'),
-    sql<number>`count(*) filter (where organiser_id <> ${userId})`.as('joinedCount'),
-  ];
-  const matches = await db
-    .selectFrom('matches')
-    .select(counts)
-    .where(hasParticipant(userId))
-    .where('status', 'in', ['open', 'full'])
-    .where('startsAt', '>', now)
-    .executeTakeFirstOrThrow();
-  const tournaments = await db
-    .selectFrom('tournaments')
-    .select(counts)
-    .where(IS_ACTIVE)
-    .where(involvesUser(userId))
-    .executeTakeFirstOrThrow();
-  const { taughtLessons } = await db
-    .selectNoFrom(countUpcomingLessons(sql`coach_id = ${userId}`, now).as('taughtLessons'))
-    .executeTakeFirstOrThrow();
-  return {
-    matchSeats: matches.joinedCount,
-    organisedMatches: matches.organisedCount,
-    tournamentEntries: tournaments.joinedCount,
-    organisedTournaments: tournaments.organisedCount,
-    taughtLessons,
-  };
+  const [counts] = (await selectActivityCounts(db, { userId, now })).rows;
+  if (!counts) throw new Error('selectActivityCounts must return one row');
+  return counts;
 }
 
+const selectSolelyManagedClubs = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ userId: string }>) =>
+    db
+      .selectFrom('clubStaff')
+      .innerJoin('clubs', 'clubs.id', 'clubId')
+      .select('name')
+      .where((eb) => eb.and({ userId: bindParameter('userId'), kind: 'managed', role: 'manager' }))
+      .where(
+        sql<SqlBool>`(select count(*) from club_staff where club_id = clubs.id and role = 'manager') = 1`,
+      )
+      .orderBy('name'),
+);
+
 async function listSolelyManagedClubNames(db: Database, userId: string): Promise<string[]> {
-  const clubs = await db
-    .selectFrom('clubStaff')
-    .innerJoin('clubs', 'clubs.id', 'clubId')
-    .select('name')
-    .where((eb) => eb.and({ userId, kind: 'managed', role: 'manager' }))
-    .where(
-      sql<SqlBool>`(select count(*) from club_staff where club_id = clubs.id and role = 'manager') = 1`,
-    )
-    .orderBy('name')
-    .execute();
-  return clubs.map(({ name }) => name);
+  return (await selectSolelyManagedClubs(db, { userId })).rows.map(({ name }) => name);
 }
 
 export async function previewDeletion(

@@ -11,6 +11,8 @@ import {
 import { isCustomerMoney, planReturns } from '@padel/core/domain/billing/payments.ts';
 import { type CancellationReason, formatReference } from '@padel/core/domain/orders.ts';
 import { sql, type SqlBool } from 'kysely';
+import { isAnyOf } from '../../database/expressions.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { isFutureLesson } from '../coaches/cancelCoachLessons.ts';
@@ -19,7 +21,7 @@ import { getFeeTerms } from '../orders/cancelOrder.ts';
 import { belongsToUser, selectOrders } from '../orders/orderRows.ts';
 import { listCoachBalances } from '../payouts/coachBalances.ts';
 import { getPayoutBalance } from '../payouts/payees.ts';
-import { isCancellable } from './ownRows.ts';
+import { isCancellable, type PreviewParams } from './ownRows.ts';
 
 // What the deletion of an account would do to its orders, and the money that would then be open.
 
@@ -45,16 +47,20 @@ function previewOrder<Row extends OrderRow & Ledger & { isCancelled: SqlBool }>(
   return { order, ...outcome, returns: outcome.returns.filter(isCustomerMoney) };
 }
 
-/** Previews the account's orders that its deletion cancels, and any other whose amount due is not 0. */
-export async function previewOwnOrders(db: Database, userId: string, now: Date) {
+const selectOwnOrders = prepareQuery((db, bindParameter: ParameterBinder<PreviewParams>) => {
+  const [userId, now] = [bindParameter('userId'), bindParameter('now')];
   // A tournament's order is cancelled with the tournament, unless it has begun.
   const isCancelled = sql<SqlBool>`(${isCancellable(userId, now)}
     or orders.kind = 'tournament' and orders.status = 'confirmed' and starts_at > ${now})`;
-  const orders = await selectOrderLedgers(db)
+  return selectOrderLedgers(db)
     .select(isCancelled.as('isCancelled'))
     .where(belongsToUser(userId))
-    .where(sql<SqlBool>`(due_tetri <> 0 or ${isCancelled})`)
-    .execute();
+    .where(sql<SqlBool>`(due_tetri <> 0 or ${isCancelled})`);
+});
+
+/** Previews the account's orders that its deletion cancels, and any other whose amount due is not 0. */
+export async function previewOwnOrders(db: Database, userId: string, now: Date) {
+  const { rows: orders } = await selectOwnOrders(db, { userId, now });
   // The court of the account's own class is released as its coach leaves, at no charge.
   return orders.map((order) =>
     previewOrder(order, order.coachId === userId ? 'coach_unavailable' : 'player', now),
@@ -97,18 +103,27 @@ export function sumCustomerAmounts(
   return [...amountByKey.values()].filter(hasAmount);
 }
 
+/** A future lesson leaves money open only if something was paid. Each part of the union has its index. */
+const selectOpenLessons = prepareQuery((db, bindParameter: ParameterBinder<PreviewParams>) => {
+  const [coachId, now] = [bindParameter('userId'), bindParameter('now')];
+  const isCancelled = isFutureLesson(coachId, now);
+  const lessonIds = sql<string[]>`array(
+    select id from orders where ${isCancelled}
+      and exists (select from ledger_entries where coach_id = orders.coach_id and order_id = orders.id)
+    union all select id from orders
+      where coach_id = ${coachId} and (due_tetri > 0 or due_tetri < 0) and not ${isCancelled})`;
+  return selectOrderLedgers(db)
+    .select(isCancelled.as('isCancelled'))
+    .where(isAnyOf('orders.id', lessonIds));
+});
+
 /** Returns a coach's open money after the deletion has cancelled and refunded their future lessons. */
 export async function previewCoachAmounts(
   db: Database,
   coachId: string,
   now: Date,
 ): Promise<OpenAmount[]> {
-  const isCancelled = isFutureLesson(coachId, now);
-  const lessons = await selectOrderLedgers(db)
-    .select(isCancelled.as('isCancelled'))
-    .where('orders.coachId', '=', coachId)
-    .where((eb) => eb('dueTetri', '<>', 0).or(isCancelled))
-    .execute();
+  const { rows: lessons } = await selectOpenLessons(db, { userId: coachId, now });
   const returns = lessons.flatMap(
     (lesson) => previewOrder(lesson, 'coach_unavailable', now).returns,
   );

@@ -5,10 +5,11 @@ import { computeKeptAmount } from '@padel/core/domain/billing/shareMoney.ts';
 import { computeLeaveDeadline } from '@padel/core/domain/billing/shares.ts';
 import { formatReference } from '@padel/core/domain/orders.ts';
 import { sql } from 'kysely';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { HAS_PENDING_RETURNS } from '../ledger/readLedger.ts';
 import { selectSharedOrders, type SharedOrder } from '../orders/shares/readShares.ts';
-import { selectOwnShares } from './ownRows.ts';
+import { type PreviewParams, selectOwnShares } from './ownRows.ts';
 
 /** Returns what goes back to `userId` once they have left their seat, and what the club keeps. */
 function previewLeave(order: SharedOrder, userId: string, now: Date) {
@@ -24,22 +25,23 @@ function previewLeave(order: SharedOrder, userId: string, now: Date) {
   };
 }
 
+const selectOrdersWithOwnShare = prepareQuery(
+  (db, bindParameter: ParameterBinder<PreviewParams>) => {
+    const [userId, now] = [bindParameter('userId'), bindParameter('now')];
+    const ownCustomerId = sql<string | null>`(
+    select id from customers where user_id = ${userId} and owner_id = clubs.id)`;
+    return selectSharedOrders(db)
+      .innerJoin('clubs', 'clubs.id', 'orders.clubId')
+      .select(['clubs.name as clubName', ownCustomerId.as('ownCustomerId')])
+      .where('orders.id', 'in', selectOwnShares(db, userId).select('orderId'))
+      .where((eb) => eb('orders.startsAt', '>', now).or(HAS_PENDING_RETURNS))
+      .orderBy('orders.startsAt');
+  },
+);
+
 /** Previews what the deletion of an account does to its shares of other people's bookings. */
 export async function previewOwnShares(db: Database, userId: string, now: Date) {
-  const orders = await selectSharedOrders(db)
-    .innerJoin('clubs', 'clubs.id', 'orders.clubId')
-    .select('clubs.name as clubName')
-    .select(
-      sql<
-        string | null
-      >`(select id from customers where user_id = ${userId} and owner_id = clubs.id)`.as(
-        'ownCustomerId',
-      ),
-    )
-    .where('orders.id', 'in', selectOwnShares(db, userId).select('orderId'))
-    .where((eb) => eb('orders.startsAt', '>', now).or(HAS_PENDING_RETURNS))
-    .orderBy('orders.startsAt')
-    .execute();
+  const { rows: orders } = await selectOrdersWithOwnShare(db, { userId, now });
   const previews = orders.map((order) => ({ ...order, ...previewLeave(order, userId, now) }));
   const returnsInPerson = previews.map(({ clubName, returns }): OpenAmount => ({
     kind: 'return',

@@ -1,6 +1,6 @@
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import { hideFromPlanner, isAnyId } from '../../database/expressions.ts';
+import { isAnyOf } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 
@@ -23,14 +23,8 @@ const selectReservations = prepareQuery(
     db
       .selectFrom('reservations')
       .select(['courtId', 'kind', 'ownerId', 'startsAt', 'endsAt', 'holdExpiresAt'])
-      .where(isAnyId('courtId', bindParameter('courtIds')))
-      .where(
-        isOccupying(
-          hideFromPlanner(bindParameter('startsAt'), 'timestamptz'),
-          hideFromPlanner(bindParameter('endsAt'), 'timestamptz'),
-          bindParameter('now'),
-        ),
-      )
+      .where(isAnyOf('courtId', bindParameter('courtIds')))
+      .where(isOccupying(bindParameter('startsAt'), bindParameter('endsAt'), bindParameter('now')))
       .orderBy('startsAt'),
 );
 
@@ -41,6 +35,38 @@ export async function listReservations(
   now: Date,
 ) {
   return (await selectReservations(db, { courtIds, startsAt, endsAt, now })).rows;
+}
+
+type SpanListParams = { courtIds: readonly string[]; starts: Date[]; ends: Date[]; now: Date };
+
+const selectReservationsInSpans = prepareQuery(
+  (db, bindParameter: ParameterBinder<SpanListParams>) => {
+    const spans = sql<TimeSpan>`(select unnest(${bindParameter('starts')}::timestamptz[]) as starts_at,
+      unnest(${bindParameter('ends')}::timestamptz[]) as ends_at)`;
+    return db
+      .selectFrom(['reservations', spans.as('spans')])
+      .select(['courtId', 'ownerId', 'reservations.startsAt', 'reservations.endsAt'])
+      .where(isAnyOf('courtId', bindParameter('courtIds')))
+      .where(
+        isOccupying(
+          sql.ref<Date>('spans.startsAt'),
+          sql.ref<Date>('spans.endsAt'),
+          bindParameter('now'),
+        ),
+      );
+  },
+);
+
+/** Returns a reservation once for each of `spans` that it overlaps, and none of the time between them. */
+export async function listReservationsInSpans(
+  db: Database,
+  courtIds: readonly string[],
+  spans: readonly TimeSpan[],
+  now: Date,
+) {
+  const starts = spans.map(({ startsAt }) => startsAt);
+  const ends = spans.map(({ endsAt }) => endsAt);
+  return (await selectReservationsInSpans(db, { courtIds, starts, ends, now })).rows;
 }
 
 /** Selects the booking or lesson that `userId` holds by card. Its time is free for them. */

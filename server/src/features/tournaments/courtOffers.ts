@@ -12,20 +12,29 @@ import { findOrderRefusal } from '@padel/core/domain/orderLimits.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import { isAnyOf, selectValue } from '../../database/expressions.ts';
+import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import {
   assertBookableStart,
   findCustomerPrice,
   isSpanOpen,
 } from '../availability/quoteCourtTime.ts';
-import { selectBookings } from '../bookings/bookingRows.ts';
 import { type Club, getActiveClub } from '../clubs/clubSnapshots.ts';
 import { getPlayerDiscount } from '../customers/discounts.ts';
 import { getBookerStanding, IS_NOT_FULLY_PAID } from '../orders/bookerStanding.ts';
-import { listReservations, selectOwnHoldId } from '../reservations/readReservations.ts';
+import { selectOrders } from '../orders/orderRows.ts';
+import { listReservations } from '../reservations/readReservations.ts';
 
 const HAS_NO_MATCH = sql<SqlBool>`not exists (
   select from matches where booking_id = bookings.id and matches.status <> 'cancelled')`;
+
+const selectReservingOrders = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ ownerIds: string[] }>) =>
+    selectOrders(db)
+      .leftJoin('bookings', 'bookings.id', 'orders.id')
+      .select(['tournamentId', HAS_NO_MATCH.as('hasNoMatch')])
+      .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
+);
 
 export type OfferRequest = Readonly<{
   club: Club;
@@ -51,16 +60,12 @@ async function listOverlaps(db: Database, request: OfferRequest, now: Date) {
   const courtIds = club.courts.map(({ id }) => id);
   const reservations = await listReservations(db, courtIds, span, now);
   const ownerIds = reservations.map(({ ownerId }) => ownerId);
-  const bookings = await selectBookings(db)
-    .where(isAnyOf('orders.id', ownerIds))
-    .where(HAS_NO_MATCH)
-    .execute();
-  const ownBookings = bookings
-    .filter((booking) => booking.userId === organiserId)
+  const { rows: orders } = await selectReservingOrders(db, { ownerIds });
+  const ownOrders = orders.filter(({ userId }) => userId === organiserId);
+  const ownBookings = ownOrders
+    .filter(({ kind, hasNoMatch }) => kind === 'booking' && hasNoMatch)
     .filter((booking) => booking.tournamentId === null || booking.tournamentId === tournamentId);
-  const { ownHoldId } = await db
-    .selectNoFrom(selectOwnHoldId(organiserId).as('ownHoldId'))
-    .executeTakeFirstOrThrow();
+  const ownHoldId = ownOrders.find(({ status }) => status === 'held')?.id;
   return reservations
     .filter(({ ownerId }) => ownerId !== tournamentId && ownerId !== ownHoldId)
     .map((row) => ({ ...row, ownBooking: ownBookings.find(({ id }) => id === row.ownerId) }));

@@ -1,7 +1,7 @@
 import type { TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
-import { expressionBuilder, sql, type SqlBool } from 'kysely';
+import { expressionBuilder, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
@@ -33,7 +33,7 @@ const FIRST_PLAYERS = jsonArrayFrom(
 );
 
 /** Matches the tournaments that `userId` organises or has entered. */
-export function involvesUser(userId: string) {
+export function involvesUser(userId: string | RawBuilder<string>) {
   return sql<SqlBool>`(organiser_id = ${userId} or tournaments.id = any(array(
     select tournament_id from tournament_entries where user_id = ${userId})))`;
 }

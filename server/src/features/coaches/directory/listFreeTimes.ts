@@ -12,7 +12,7 @@ import { formatEpochMinute } from '@padel/core/domain/timeZones.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../../context.ts';
-import { hideFromPlanner, isAnyId } from '../../../database/expressions.ts';
+import { isAnyOf } from '../../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../../database/prepareQuery.ts';
 import type { Database } from '../../../database/schema.ts';
 import { memoize } from '../../../memoize.ts';
@@ -45,26 +45,26 @@ const selectOffers = prepareQuery((db, bindParameter: ParameterBinder<OfferParam
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select(['coachId', 'clubId', 'revision', 'coachClubs.weeklyHours', 'hoursByDate'])
     .select(durationMinutes.as('durationMinutes'))
-    .where(isAnyId('coaches.userId', bindParameter('coachIds')))
+    .where(isAnyOf('coaches.userId', bindParameter('coachIds')))
     .where(IS_BOOKABLE).where(sql<SqlBool>`is_accepted and clubs.status = 'active'
       and (club_id = ${bindParameter('clubId')}) is not false`);
 });
 
 const selectClubs = prepareDayQuery(
   (db, bindParameter: ParameterBinder<{ clubIds: readonly string[] }>) =>
-    selectActiveClubs(db).where(isAnyId('id', bindParameter('clubIds'))),
+    selectActiveClubs(db).where(isAnyOf('id', bindParameter('clubIds'))),
 );
 
 const selectBusyTime = prepareQuery(
   (db, bindParameter: ParameterBinder<TimeSpan & { coachIds: readonly string[]; now: Date }>) => {
     const span = {
-      startsAt: hideFromPlanner(bindParameter('startsAt'), 'timestamptz'),
-      endsAt: hideFromPlanner(bindParameter('endsAt'), 'timestamptz'),
+      startsAt: bindParameter('startsAt'),
+      endsAt: bindParameter('endsAt'),
     };
     return db
       .selectFrom('coaches')
       .select(['userId', selectBusyIntervals(span, bindParameter('now')).as('busyIntervals')])
-      .where(isAnyId('userId', bindParameter('coachIds')));
+      .where(isAnyOf('userId', bindParameter('coachIds')));
   },
 );
 
