@@ -91,8 +91,7 @@ type SessionParams = Record<'sessionIds' | 'clubIds', (string | null | undefined
 };
 
 const selectSessionUsers = prepareQuery((db, bindParameter: ParameterBinder<SessionParams>) => {
-  const bindIds = (name: 'sessionIds' | 'clubIds') =>
-    sql`${bindParameter(name)}::uuid[]`;
+  const bindIds = (name: 'sessionIds' | 'clubIds') => sql`${bindParameter(name)}::uuid[]`;
   const requests = sql<{ sessionId: string; clubId: string; requestIndex: number }>`(
     select session_id, club_id, ordinality - 1 as request_index
     from unnest(${bindIds('sessionIds')}, ${bindIds('clubIds')}) with ordinality as ids (session_id, club_id))`;

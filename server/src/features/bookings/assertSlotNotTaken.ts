@@ -13,13 +13,7 @@ const selectOverlaps = prepareQuery(
       .selectFrom('reservations')
       .select('ownerId')
       .where('courtId', '=', bindParameter('courtId'))
-      .where(
-        isOccupying(
-          bindParameter('startsAt'),
-          bindParameter('endsAt'),
-          bindParameter('now'),
-        ),
-      )
+      .where(isOccupying(bindParameter('startsAt'), bindParameter('endsAt'), bindParameter('now')))
       .where('ownerId', 'is distinct from', selectOwnHoldId(bindParameter('userId')))
       .where(
         sql<SqlBool>`not exists (select from idempotency_records

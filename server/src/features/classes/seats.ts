@@ -27,8 +27,9 @@ export function hasSeatIn(classId: string): RawBuilder<SqlBool> {
 
 /** Matches the rows of `enrollments` whose seat is taken at `now`. An expired hold counts as free. */
 export function isSeatTaken(now: Date | Expression<Date>): RawBuilder<SqlBool> {
-  return sql`seat_index is not null
-    and enrollments.id <> all(array(select id from orders where hold_expires_at <= ${now}))`;
+  // Without the null test, a generic plan expects a third of all orders.
+  return sql`seat_index is not null and enrollments.id <> all(array(
+    select id from orders where hold_expires_at is not null and hold_expires_at <= ${now}))`;
 }
 
 /** Cancels the locked class's expired holds, which the constraints would still count, and returns its seats. */

@@ -42,7 +42,7 @@ export function listUsers(
   let users = search
     ? selectUsers(db).where(matchesSearch(search)).orderBy('displayName').orderBy('id')
     : selectUsers(db).orderBy('createdAt', 'desc').orderBy('id', 'desc');
-  if (isSuspended !== undefined) users = users.where(IS_SUSPENDED, '=', isSuspended);
+  if (isSuspended !== undefined) users = users.where(IS_SUSPENDED, '=', sql.lit(isSuspended));
   return selectPage(users, page);
 }
 

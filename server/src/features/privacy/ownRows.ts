@@ -31,7 +31,8 @@ export function selectOwnShares(db: Database, userId: string | RawBuilder<string
 
 /** Matches the rows of `ledger_entries` that pay or return the account's shares. */
 export function isOwnShareEntry(userId: string): RawBuilder<SqlBool> {
-  return sql`(order_id, share_id) in (select order_id, id from shares where user_id = ${userId})`;
+  return sql`(order_id = any(array(select order_id from shares where user_id = ${userId}))
+    and share_id in (select id from shares where user_id = ${userId}))`;
 }
 
 /** Matches the account's holds and requests, and its confirmed bookings and lessons that have not started. */
