@@ -74,7 +74,7 @@ test.for([
   ['rgb="FFFFF2CC"', ['fill.yellow']],
   ['rgb="FF4472C4"', ['fill.blue']],
   ['rgb="FFD9D2E9"', ['fill.purple']],
-])('reads the fill color %s as %j', ([color, expected]) => {
+] as const)('reads the fill color %s as %j', ([color, expected]) => {
   const parts = {
     'xl/theme/theme1.xml': strToU8(`<a:clrScheme name="Office">
       <a:dk1><a:sysClr val="windowText" lastClr="000000"/></a:dk1><a:lt1><a:sysClr val="window" lastClr="FFFFFF"/></a:lt1>
