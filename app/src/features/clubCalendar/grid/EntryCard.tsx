@@ -114,7 +114,8 @@ export const EntryCard = memo(function EntryCard({
               key={index}
               text={line}
               maxLineCount={wrappedLines.includes(line) ? 2 : 1}
-              colors={colors} color={color}
+              colors={colors}
+              color={color}
               isStrong={line === title || (hasTime && iconByLine.has(line))}
               icon={hasTime ? iconByLine.get(line) : undefined}
             />
@@ -132,7 +133,8 @@ export const EntryCard = memo(function EntryCard({
               <EntryText
                 text={debt}
                 maxLineCount={1}
-                colors={colors} color="onPrimary"
+                colors={colors}
+                color="onPrimary"
                 isStrong
                 icon={frame.width >= TIME_MIN_SIZE.width ? TriangleAlert : undefined}
               />
