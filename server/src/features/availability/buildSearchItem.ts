@@ -15,7 +15,7 @@ import { resolveEpochMinute } from '@padel/core/domain/timeZones.ts';
 import type { PageRequest } from '../../database/pagination.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { getClubDay, listCourtStates } from './clubDays.ts';
-import { parseReservedTime, type ReservedTime } from './reservedTime.ts';
+import type { ReservedTime } from './reservedTime.ts';
 
 const SLOTS_PER_CLUB = 4;
 
@@ -59,7 +59,7 @@ export function buildSearchItem(
       court.sport === (search.sport ?? court.sport) &&
       court.isIndoor === (search.isIndoor ?? court.isIndoor),
   );
-  const courts = listCourtStates(matchingCourts, parseReservedTime(reservedTime), now);
+  const courts = listCourtStates(matchingCourts, reservedTime.getIntervals, now);
   const window = resolveWindow(search, club.timeZone);
   const slotSearch = { window, durationMinutes, now: toEpochMinute(now) };
   const cheapestByStart = new Map<number, CourtSlot>();

@@ -10,12 +10,7 @@ import { memoize } from '../../memoize.ts';
 import { attachClubs, type Club, selectActiveClubs } from '../clubs/clubSnapshots.ts';
 import { getDiscountsByClubId } from '../customers/discounts.ts';
 import { buildDayGrid, type GridSearch } from './buildDayGrid.ts';
-import {
-  type IntervalReader,
-  parseReservedTime,
-  type ReservedTime,
-  prepareDayQuery,
-} from './reservedTime.ts';
+import { type IntervalReader, type ReservedTime, prepareDayQuery } from './reservedTime.ts';
 
 const selectClub = prepareDayQuery((db, bindParameter: ParameterBinder<{ clubId: string }>) =>
   selectActiveClubs(db).where('id', '=', bindParameter('clubId')),
@@ -23,7 +18,7 @@ const selectClub = prepareDayQuery((db, bindParameter: ParameterBinder<{ clubId:
 
 const getCachedGrid = memoize(
   (club: Club, reservedTime: ReservedTime, search: GridSearch) =>
-    buildDayGrid(club, parseReservedTime(reservedTime), search),
+    buildDayGrid(club, reservedTime.getIntervals, search),
   {
     buildKey: (club, { fingerprint }, search) => [club.revision, fingerprint, search],
     // About 12 MB with the response bodies. The unit is a slot.
@@ -69,6 +64,6 @@ export async function getDayGrid(
   if (!movedBookingId || !userId) return getCachedGrid(club, reservedTime, search);
 
   const ownBooking = { bookingId: movedBookingId, bookerId: userId };
-  const getIntervals = await excludeOwnBooking(db, parseReservedTime(reservedTime), ownBooking);
+  const getIntervals = await excludeOwnBooking(db, reservedTime.getIntervals, ownBooking);
   return buildDayGrid(club, getIntervals, search);
 }

@@ -20,18 +20,23 @@ const FINGERPRINT = sql`coalesce(bit_xor(interval_hash_extended(ends_at - starts
 /** A null `date` is each club's today. */
 type DayParams = { date: string | null; now: Date };
 type ConditionalParams = DayParams & { knownFingerprints: readonly string[] };
-
-/** The time that is reserved at a club on one date. `intervalsJson` is parsed only when needed. */
-export type ReservedTime = Readonly<{ fingerprint: string; intervalsJson: string }>;
+type ReservedTimeRow = { fingerprint: string; intervalsJson: string };
 
 /** Returns a court's reserved intervals, in epoch minutes. */
-export type IntervalReader = (courtId: string) => Interval[];
+export type IntervalReader = (courtId: string) => readonly Interval[];
 
-/** Each entry has the `intervalsJson` of a query's latest rows, by fingerprint. Sizes are in bytes. */
-const knownIntervalsByParams = new LRUCache<string, Map<string, string>>({
-  maxSize: 6_000_000,
-  sizeCalculation: (jsonByFingerprint) =>
-    jsonByFingerprint.values().reduce((size, json) => size + json.length + 100, 500),
+/** The time that is reserved at a club on one date. */
+export type ReservedTime = Readonly<{
+  fingerprint: string;
+  intervalCount: number;
+  getIntervals: IntervalReader;
+}>;
+
+/** The values of each query's latest rows, by fingerprint. About 8 MB. The unit is an interval. */
+const knownValuesByParams = new LRUCache<string, Map<string, ReservedTime>>({
+  maxSize: 150_000,
+  sizeCalculation: (valueByFingerprint) =>
+    valueByFingerprint.values().reduce((size, { intervalCount }) => size + intervalCount + 10, 10),
 });
 
 /** A lateral subquery on a row of `clubs`. `intervalsJson` is empty for a known fingerprint. */
@@ -53,12 +58,26 @@ function selectReservedTime(bindParameter: ParameterBinder<ConditionalParams>) {
       select array[date_part('epoch', starts_at) / 60, date_part('epoch', ends_at) / 60]::integer[]
       from reservations where court_id = courts.id and ${isOnDate} order by starts_at)), '{}')::text
     from ${midnight}, courts where courts.club_id = clubs.id`;
-  return sql<ReservedTime>`(
+  return sql<ReservedTimeRow>`(
     select ${FINGERPRINT} as fingerprint,
       case when ${FINGERPRINT} = any(${knownFingerprints}::text[]) then ''
         else (${intervalsJson}) end as intervals_json
     from ${midnight}, courts join reservations on court_id = courts.id
     where courts.club_id = clubs.id and ${isOnDate})`.as('reservedTime');
+}
+
+function parseReservedTime({ fingerprint, intervalsJson }: ReservedTimeRow): ReservedTime {
+  const boundsByCourtId = JSON.parse(intervalsJson) as Record<string, [number, number][]>;
+  const intervalsByCourtId = new Map<string, Interval[]>();
+  let intervalCount = 0;
+  for (const [courtId, bounds] of Object.entries(boundsByCourtId)) {
+    if (bounds.length === 0) continue;
+    const intervals = bounds.map(([start, end]) => ({ start, end }));
+    intervalsByCourtId.set(courtId, intervals);
+    intervalCount += intervals.length;
+  }
+  const getIntervals = (courtId: string) => intervalsByCourtId.get(courtId) ?? [];
+  return { fingerprint, intervalCount, getIntervals };
 }
 
 /** Like `prepareQuery`, for a query on `clubs`. It adds each club's `reservedTime` on `date`. */
@@ -75,22 +94,15 @@ export function prepareDayQuery<Params, Row>(
   );
   return async (db, params) => {
     const key = JSON.stringify({ ...params, now: undefined });
-    const knownIntervals = knownIntervalsByParams.get(key) ?? new Map<string, string>();
-    const knownFingerprints = [...knownIntervals.keys()];
-    const { rows } = await runQuery(db, { ...params, knownFingerprints });
-    const latestIntervals = new Map<string, string>();
+    const knownValues = knownValuesByParams.get(key) ?? new Map<string, ReservedTime>();
+    const { rows } = await runQuery(db, { ...params, knownFingerprints: [...knownValues.keys()] });
+    const latestValues = new Map<string, ReservedTime>();
     const clubRows = rows.map((row) => {
-      const { fingerprint } = row;
-      const intervalsJson = knownIntervals.get(fingerprint) ?? row.intervalsJson;
-      latestIntervals.set(fingerprint, intervalsJson);
-      return { ...row, reservedTime: { fingerprint, intervalsJson } };
+      const reservedTime = knownValues.get(row.fingerprint) ?? parseReservedTime(row);
+      latestValues.set(row.fingerprint, reservedTime);
+      return { ...row, reservedTime };
     });
-    if (rows.some((row) => row.intervalsJson)) knownIntervalsByParams.set(key, latestIntervals);
+    if (rows.some((row) => row.intervalsJson)) knownValuesByParams.set(key, latestValues);
     return clubRows;
   };
-}
-
-export function parseReservedTime({ intervalsJson }: ReservedTime): IntervalReader {
-  const boundsByCourtId = JSON.parse(intervalsJson) as Record<string, [number, number][]>;
-  return (courtId) => (boundsByCourtId[courtId] ?? []).map(([start, end]) => ({ start, end }));
 }

@@ -11,7 +11,7 @@ import type { Selectable } from 'kysely';
 import type { ParameterBinder } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { getClubDay, listCourtStates } from '../availability/clubDays.ts';
-import { parseReservedTime, prepareDayQuery } from '../availability/reservedTime.ts';
+import { prepareDayQuery } from '../availability/reservedTime.ts';
 import { attachClubs, selectActiveClubs } from '../clubs/clubSnapshots.ts';
 
 export const SEARCH_COLUMNS = [
@@ -48,7 +48,7 @@ export async function listClubsWithReservedTime(
   const rows = await selectManagedClubs(db, { clubOrCityId, date, now });
   return (await attachClubs(db, rows)).map(({ club, reservedTime }) => ({
     club,
-    getReservedIntervals: parseReservedTime(reservedTime),
+    getReservedIntervals: reservedTime.getIntervals,
   }));
 }
 

@@ -8,7 +8,7 @@ import type { ParameterBinder } from '../../../database/prepareQuery.ts';
 import type { Database } from '../../../database/schema.ts';
 import { createNotFoundError } from '../../../http/ApiError.ts';
 import { getBookableDates } from '../../availability/clubDays.ts';
-import { parseReservedTime, prepareDayQuery } from '../../availability/reservedTime.ts';
+import { prepareDayQuery } from '../../availability/reservedTime.ts';
 import { attachClubs, type Club, selectActiveClubs } from '../../clubs/clubSnapshots.ts';
 import { getCity } from '../../users/cities.ts';
 import { IS_BOOKABLE, selectBusyIntervals, selectCoaches } from '../queries.ts';
@@ -63,7 +63,7 @@ async function getCoachDay(db: Database, coachId: string, query: Query, now: Dat
   );
   const date = query.date ?? bookableDates.today;
   const slots = venues.flatMap((venue) =>
-    listVenueSlots(venue, { ...offer, date, now }, parseReservedTime(venue.reservedTime)),
+    listVenueSlots(venue, { ...offer, date, now }, venue.reservedTime.getIntervals),
   );
   return { date, bookableDates, slots, venues };
 }

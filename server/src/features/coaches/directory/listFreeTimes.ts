@@ -17,11 +17,7 @@ import { type ParameterBinder, prepareQuery } from '../../../database/prepareQue
 import type { Database } from '../../../database/schema.ts';
 import { memoize } from '../../../memoize.ts';
 import { getClubDay } from '../../availability/clubDays.ts';
-import {
-  parseReservedTime,
-  type ReservedTime,
-  prepareDayQuery,
-} from '../../availability/reservedTime.ts';
+import { type ReservedTime, prepareDayQuery } from '../../availability/reservedTime.ts';
 import { attachClubs, selectActiveClubs } from '../../clubs/clubSnapshots.ts';
 import { IS_BOOKABLE, selectBusyIntervals, selectCoaches } from '../queries.ts';
 import type { Venue } from '../venues.ts';
@@ -71,7 +67,7 @@ const selectBusyTime = prepareQuery(
 /** Returns the first free start, or none. The cache holds about 2 MB. */
 const listFirstStart = memoize(
   (venue: Venue, search: LessonSearch, reservedTime: ReservedTime) =>
-    iterateFreeStarts(venue, search, parseReservedTime(reservedTime))
+    iterateFreeStarts(venue, search, reservedTime.getIntervals)
       .take(1)
       .map(({ start }) => ({ start, startsAt: formatEpochMinute(start, venue.club.timeZone) }))
       .toArray(),
