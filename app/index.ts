@@ -2,11 +2,11 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { reportCrash } from './src/api/reportCrash';
 import { App } from './src/App';
-import { playerScreenChunk } from './src/navigation/screenComponents';
-import { manageCodeDelivery } from './src/platform/codeDelivery';
+import { observeChunkFailures } from './src/platform/codeDelivery';
 import { observeUnhandledErrors } from './src/platform/unhandledErrors';
-import { preloadCatalog } from './src/state/language';
+import { startApp } from './src/startApp';
 
 observeUnhandledErrors(reportCrash);
-manageCodeDelivery({ preloadCatalog, loadPlayerScreens: () => playerScreenChunk.loadModule() });
+observeChunkFailures();
+void startApp();
 registerRootComponent(App);

@@ -1,10 +1,10 @@
 // The server inlines this script, without comments and indentation, before a link's first view.
-// The view covers the app until the app has rendered the current URL's screen.
+// It handles the view's taps until the app removes the view, in `platform/firstView.web.ts`.
 {
-  const root = document.getElementById('root');
+  const { classList } = document.documentElement;
   const launchParams = new URLSearchParams(location.hash.slice(1));
-  const getView = (page = document) => page.getElementById('first-view');
-  const observer = new MutationObserver(handOverIfRendered);
+  const isInTelegram = launchParams.has('tgWebAppData');
+  const findInView = (selector) => document.querySelector(`#first-view ${selector}`);
 
   // Telegram's theme overrides the system's. Its green channel approximates its luminance.
   function isDarkScheme() {
@@ -14,53 +14,26 @@
       : matchMedia('(prefers-color-scheme: dark)').matches;
   }
 
-  // Telegram covers a Mini App with its own placeholder until this event.
-  function notifyTelegram() {
-    const eventType = 'web_app_ready';
-    if (window.TelegramWebviewProxy) window.TelegramWebviewProxy.postEvent(eventType, '{}');
-    else if (parent !== window) parent.postMessage(JSON.stringify({ eventType }), '*');
-  }
-
-  // Returns the topmost scroll container of `axis`, at a point that is inside a club's grid.
-  function findScroller(axis) {
-    return document
-      .elementsFromPoint(innerWidth / 2, innerHeight * 0.75)
-      .find((element) => /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`]));
-  }
-
-  function replaceView(...replacements) {
-    const top = findScroller('Y')?.scrollTop;
-    const left = findScroller('X')?.scrollLeft;
-    getView().replaceWith(...replacements);
-    if (top) findScroller('Y')?.scrollBy({ top });
-    if (left) findScroller('X')?.scrollBy({ left });
-  }
-
-  // Every screen is a `main`, and every skeleton a busy progress bar.
-  function handOverIfRendered() {
-    if (!root.querySelector('main') || root.querySelector('[role=progressbar][aria-busy]')) return;
-    // A busy grid has rendered only its first rows and columns.
-    const isGridBusy = root.querySelector('[aria-busy=true]');
-    if (isGridBusy && (findScroller('Y')?.scrollTop || findScroller('X')?.scrollLeft)) return;
-    observer.disconnect();
-    root.ariaHidden = null;
-    replaceView();
+  function postTelegramEvent(eventType, eventData = {}) {
+    const proxy = window.TelegramWebviewProxy;
+    if (proxy) proxy.postEvent(eventType, JSON.stringify(eventData));
+    else parent.postMessage(JSON.stringify({ eventType, eventData }), '*');
   }
 
   async function loadView(url) {
-    const source = await (await fetch(url)).text();
-    const view = getView(new DOMParser().parseFromString(source, 'text/html'));
-    if (view && getView()?.querySelector('.pending')?.href === url) replaceView(view);
+    const page = new DOMParser().parseFromString(await (await fetch(url)).text(), 'text/html');
+    if (!page.querySelector('#first-view') || findInView('.pending')?.href !== url) return;
+    const { scrollTop } = findInView('.screen');
+    for (const selector of ['#first-view', '#page-data'])
+      document.querySelector(selector).replaceWith(page.querySelector(selector));
+    findInView('.screen').scrollTop = scrollTop;
   }
 
   // Following the link would restart the app's download. The app reads the URL when it starts, and
   // from then on after `popstate`.
-  function handleClick(event) {
-    const link = event.target.closest('#first-view a[href^="/"]');
-    if (!link || event.ctrlKey || event.metaKey || event.shiftKey) return;
-    event.preventDefault();
+  function openScreen(link) {
     const isInPlace = 'inPlace' in link.dataset;
-    const isReplacing = isInPlace || getView().querySelector('.pending:not([data-in-place])');
+    const isReplacing = isInPlace || findInView('.pending:not([data-in-place])');
     history[isReplacing ? 'replaceState' : 'pushState'](null, '', link.href + location.hash);
     dispatchEvent(new PopStateEvent('popstate'));
     link.classList.add('pending');
@@ -68,17 +41,29 @@
     if (isInPlace) loadView(link.href).catch(() => {});
   }
 
-  document.documentElement.classList.toggle('dark', isDarkScheme());
-  root.replaceChildren();
-  root.ariaHidden = 'true';
-  observer.observe(root, { childList: true, subtree: true, attributeFilter: ['aria-busy'] });
+  // Opens another site or a phone number in Telegram as `openExternalUrl` does.
+  function handleClick(event) {
+    const link = event.target.closest('#first-view a');
+    const isScreenLink = link?.origin === location.origin;
+    if (!link || !(isScreenLink || isInTelegram)) return;
+    if (event.ctrlKey || event.metaKey || event.shiftKey) return;
+    event.preventDefault();
+    if (isScreenLink) openScreen(link);
+    else if (link.protocol === 'tel:') open(link.href, '_blank', 'noopener');
+    else postTelegramEvent('web_app_open_link', { url: link.href });
+  }
+
+  // If the app's download has failed, a tap loads a new page, which repeats that download.
+  function handleLoadError({ target }) {
+    if (target.src?.endsWith('.js')) removeEventListener('click', handleClick);
+  }
+
+  classList.toggle('dark', isDarkScheme());
+  classList.add('firstFrame');
+  requestAnimationFrame(() => setTimeout(() => classList.remove('firstFrame')));
   addEventListener('click', handleClick);
-  addEventListener('popstate', () =>
-    getView()?.querySelector('.pending')?.classList.remove('pending'),
-  );
-  // The startup bundle is a deferred script, so it has downloaded by now.
-  addEventListener('DOMContentLoaded', () =>
-    document.head.append(document.getElementById('lazy-preloads').content),
-  );
-  if (launchParams.has('tgWebAppData')) notifyTelegram();
+  addEventListener('error', handleLoadError, true);
+  addEventListener('popstate', () => findInView('.pending')?.classList.remove('pending'));
+  // Telegram covers a Mini App with its own placeholder until this event.
+  if (isInTelegram) postTelegramEvent('web_app_ready');
 }

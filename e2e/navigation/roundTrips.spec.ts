@@ -12,6 +12,10 @@ test('shows a linked screen from its first response, without loading the tab und
   const heldRoutes = [];
   page.on('request', (request) => requestedPaths.push(new URL(request.url()).pathname));
   await page.route('**/availability*', (route) => void heldRoutes.push(route));
+  // The page contains only the grid of the default duration.
+  await page.evaluate(() =>
+    localStorage.setItem('preferences', '{"courtFilters":{"duration":"90"}}'),
+  );
   await page.goto(`/clubs/${club.id}`);
 
   // The second request follows the acknowledgement of the live subscription.

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { createMatch } from '../../server/test/support/matches.ts';
+import { buildSlot, FRIDAY } from '../../server/test/support/slots.ts';
 import { createTournament } from '../../server/test/support/tournaments.ts';
 import { expectText, getButton } from '../support/actions.ts';
 import {
@@ -19,8 +20,12 @@ const getLink = (scope, name) => getFirstView(scope).getByRole('link', { name })
 const test = baseTest.extend({
   /** Opens `path`, and holds the requests for `heldUrl` until `releaseApp` is called. */
   openLink: ({ openApp }, use) =>
-    use(async (path, { heldUrl = '**/_expo/**', ...options } = {}) => {
+    use(async (path, { heldUrl = '**/_expo/**', preferences = {}, ...options } = {}) => {
       const page = await openApp(BLANK_PATH, options);
+      await page.evaluate(
+        (json) => localStorage.setItem('preferences', json),
+        JSON.stringify(preferences),
+      );
       const { promise, resolve: releaseApp } = Promise.withResolvers();
       await page.route(heldUrl, (route) => promise.then(() => route.continue()));
       await page.goto(path, { waitUntil: 'commit' });
@@ -63,7 +68,7 @@ for (const [title, layout] of Object.entries(LAYOUT_CASES)) {
 
 for (const [moment, heldUrl] of Object.entries({
   'before the bundle has arrived': '**/_expo/**',
-  'while the app waits for its grid': '**/availability*',
+  'while the app waits for the grid of its stored duration': '**/availability*',
 })) {
   test(`opens a slot that is tapped ${moment}, without a reload`, async ({
     scenario,
@@ -71,7 +76,12 @@ for (const [moment, heldUrl] of Object.entries({
   }) => {
     const club = await scenario.createClub();
     const user = await scenario.createPlayer();
-    const { page, releaseApp } = await openLink(`/clubs/${club.id}`, { user, heldUrl });
+    const preferences = { courtFilters: { duration: '90' } };
+    const { page, releaseApp } = await openLink(`/clubs/${club.id}`, {
+      user,
+      heldUrl,
+      preferences,
+    });
     if (heldUrl.includes('availability')) await page.locator('#root h1').waitFor();
     await getLink(page, 'Fri 5').click();
     await expect(getLink(page, 'Fri 5')).toHaveAttribute('aria-current');
@@ -83,7 +93,7 @@ for (const [moment, heldUrl] of Object.entries({
     for (const text of ['Friday, 5 March', '18:00–19:00', 'Court 2']) await expectText(page, text);
 
     await page.goBack();
-    await expect(getButton(page, SLOT_NAME)).toBeVisible();
+    await expect(getButton(page, 'Court 2, 18:00, 105 ₾')).toBeVisible();
     await expect(page.getByRole('radio', { name: 'Friday, 5 March' })).toBeChecked();
     expect(await page.evaluate(() => performance.timeOrigin)).toBe(timeOrigin);
   });
@@ -104,6 +114,64 @@ test("opens a slot that is tapped in Telegram, in Telegram's theme", async ({
   await getLink(app, SLOT_NAME).click();
   releaseApp();
   await expect(getButton(app, 'Book for 70 ₾')).toBeVisible();
+});
+
+test('hands over without an API response, and then shows a booking that followed the page', async ({
+  scenario,
+  openLink,
+}) => {
+  const club = await scenario.createClub();
+  const { page, releaseApp } = await openLink(`/c/${club.slug}?date=${FRIDAY}`, {
+    heldUrl: '**/api/**',
+  });
+  await expect(getButton(page, 'Court 1, 18:00, 70 ₾')).toBeVisible({ timeout: 30_000 });
+
+  await (await scenario.createPlayer()).bookCourt(buildSlot(club));
+  releaseApp();
+  await expect(getButton(page, 'Court 1, 18:00, 70 ₾')).toBeHidden();
+  await expect(getButton(page, SLOT_NAME)).toBeVisible();
+});
+
+test('opens a slot whose press began before the hand-over', async ({ scenario, openLink }) => {
+  const { slug } = await scenario.createClub();
+  const { page, releaseApp } = await openLink(`/c/${slug}`, {
+    user: await scenario.createPlayer(),
+  });
+  await getLink(page, 'Court 2, 11:00').hover();
+  await page.mouse.down();
+  releaseApp();
+  await page.locator('#root [aria-label^="Court 2, 11:00"]').waitFor();
+  await page.mouse.up();
+  await expect(getButton(page, 'Book for 50 ₾')).toBeVisible();
+});
+
+test("repeats the app's failed download when a slot is tapped", async ({
+  scenario,
+  server,
+  page,
+}) => {
+  const { slug } = await scenario.createClub();
+  await page.route('**/index-*.js', (route) => route.abort(), { times: 1 });
+  await page.goto(`${server.origin}/c/${slug}`);
+  await getLink(page, SLOT_NAME).click();
+  await expect(getButton(page, 'Send code')).toBeVisible();
+});
+
+test('opens directions and a phone number through Telegram', async ({ scenario, openLink }) => {
+  const { slug } = await scenario.createClub({ phone: '+995555010203' });
+  const { page } = await openLink(`/c/${slug}?section=info#tgWebAppData=unused`);
+  await getLink(page, 'Directions').waitFor();
+  await page.evaluate(`{
+    window.calls = [];
+    window.open = (...parameters) => calls.push(parameters);
+    window.TelegramWebviewProxy = { postEvent: window.open };
+  }`);
+  await getLink(page, 'Directions').click();
+  await getLink(page, '555 01 02 03').click();
+  expect(await page.evaluate('calls')).toEqual([
+    ['web_app_open_link', expect.stringContaining('{"url":"https://')],
+    ['tel:+995555010203', '_blank', 'noopener'],
+  ]);
 });
 
 test("replaces the list prices with a signed-in player's own", async ({ scenario, openLink }) => {

@@ -41,7 +41,9 @@ test('is installable, and opens offline in Georgian with a screen that was never
 test.describe('when a chunk fails to load', () => {
   test.use({ serviceWorkers: 'block' });
   test.beforeEach(async ({ page }) => {
-    await page.route('**/SignInFlow-*.js', (route) => route.fulfill({ status: 404 }), { times: 1 });
+    await page.route('**/SignedOutScreen-*.js', (route) => route.fulfill({ status: 404 }), {
+      times: 1,
+    });
   });
 
   test('reloads the same screen if a new build was deployed', async ({ page, server }) => {

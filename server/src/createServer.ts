@@ -60,7 +60,7 @@ export async function createServer(dependencies: Dependencies) {
     features,
     updateBus,
     authenticateToken: (token, clubId) => authenticateToken(context, token, clubId),
-    getLinkPreview: (url, language) => getLinkPreview(context, url, language),
+    getLinkPreview: (request) => getLinkPreview(context, request),
   });
   metrics?.observeApp(app);
   const { checkIncidents, startMonitor, stopMonitor } = createIncidentMonitor(context);

@@ -1,6 +1,8 @@
 // The latest responses of the current account, kept across restarts for offline use.
 import { API_VERSION } from '@padel/core/contract/route.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { readPageData } from '../platform/firstView';
+import { recordServerTime } from '../state/serverTime';
 
 const KEY_PREFIX = 'responses:';
 const VERSIONED_KEY_PREFIX = `${KEY_PREFIX}v${API_VERSION}:`;
@@ -12,6 +14,8 @@ let storageKey = '';
 let responseByUrl = new Map<string, unknown>();
 /** Spares each save from serializing again the large responses that do not fit. */
 const jsonLengthByUrl = new Map<string, number>();
+/** Newer than the stored responses, but anonymous. Each is used until its refetch, and never stored. */
+let pageResponseByUrl = new Map<string, unknown>();
 let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Stores the most recently used responses, and skips each that does not fit. */
@@ -40,9 +44,18 @@ export async function loadResponseCache(userId = 'anonymous'): Promise<void> {
   jsonLengthByUrl.clear();
 }
 
+/** Loads the responses that a link's page contains, so that its screen needs no request to render. */
+export async function loadPageResponses(): Promise<void> {
+  const pageData = readPageData();
+  if (!pageData) return;
+  pageResponseByUrl = new Map(Object.entries(pageData.responseByUrl));
+  recordServerTime(pageData.serverTimeMs + performance.now());
+}
+
 export function deleteResponseCache(): Promise<void> {
   clearTimeout(saveTimer);
   responseByUrl.clear();
+  pageResponseByUrl.clear();
   return AsyncStorage.removeItem(storageKey);
 }
 
@@ -58,7 +71,7 @@ export async function deleteOutdatedResponseCaches(): Promise<void> {
 export function getCachedResponse(url: string): unknown {
   const response = responseByUrl.get(url);
   if (responseByUrl.delete(url)) responseByUrl.set(url, response);
-  return response;
+  return pageResponseByUrl.get(url) ?? response;
 }
 
 /** Returns the most recently used first. */
@@ -70,6 +83,7 @@ export function listCachedResponses(urlPrefix: string): unknown[] {
 }
 
 function deleteResponse(url: string): void {
+  pageResponseByUrl.delete(url);
   responseByUrl.delete(url);
   jsonLengthByUrl.delete(url);
 }

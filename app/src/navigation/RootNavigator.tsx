@@ -44,29 +44,29 @@ function TabNavigator() {
   // The Mini App has no anonymous visitors, so its home screen starts with onboarding.
   const accessOverride = getInitData() ? ({ access: 'user' } as const) : undefined;
   return (
-    <TabStack.Navigator
-      screenOptions={{ headerShown: false }}
-      initialRouteName={initialTab}
-      backBehavior="history"
-      tabBar={({ state, navigation }) =>
-        !isWide && (
-          <TabBar
-            activeName={state.routes[state.index]?.name}
-            onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
-          />
-        )
-      }
-    >
-      {TAB_SCREENS.map((screen) => (
-        <TabStack.Screen key={screen.name} name={screen.name}>
-          {({ route }) => (
-            <DeferUntilFocus>
+    <DeferUntilFocus>
+      <TabStack.Navigator
+        screenOptions={{ headerShown: false }}
+        initialRouteName={initialTab}
+        backBehavior="history"
+        tabBar={({ state, navigation }) =>
+          !isWide && (
+            <TabBar
+              activeName={state.routes[state.index]?.name}
+              onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
+            />
+          )
+        }
+      >
+        {TAB_SCREENS.map((screen) => (
+          <TabStack.Screen key={screen.name} name={screen.name}>
+            {({ route }) => (
               <ScreenHost screen={{ ...screen, ...accessOverride }} params={route.params} />
-            </DeferUntilFocus>
-          )}
-        </TabStack.Screen>
-      ))}
-    </TabStack.Navigator>
+            )}
+          </TabStack.Screen>
+        ))}
+      </TabStack.Navigator>
+    </DeferUntilFocus>
   );
 }
 

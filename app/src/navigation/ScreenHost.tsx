@@ -1,40 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useMe } from '../api/account';
-import { getInitData } from '../platform/telegram';
-import type { ScreenProps } from '../screenPaths/screenParams';
-import type { NamedScreen } from '../screenPaths/screens';
 import { useUserId } from '../state/session';
 import { createLazyComponent, LoadBoundary } from '../ui/feedback/LoadBoundary';
 import { Skeleton } from '../ui/feedback/Skeleton';
 import { ErrorState } from '../ui/feedback/StateViews';
 import { PlaceholderScreen, Screen } from '../ui/layout/Screen';
-import { screenComponents } from './screenComponents';
+import { screenComponents, signedOutChunk } from './screenComponents';
+import type { HostProps } from './SignedOutScreen';
 
-const SignInFlow = createLazyComponent(() => import('../features/auth/SignInFlow'));
+const SignedOutScreen = signedOutChunk.getComponent('default');
 const OnboardingFlow = createLazyComponent(() => import('../features/auth/OnboardingFlow'));
-const MatchLinkScreen = createLazyComponent(() => import('../features/matches/MatchLinkScreen'));
-const TournamentLinkScreen = createLazyComponent(
-  () => import('../features/tournaments/TournamentLinkScreen'),
-);
-
-type HostProps = { screen: NamedScreen; params: object | undefined };
-
-/** A link to a match or a tournament shows its subject, except in Telegram, where sign-in takes no step. */
-function SignedOutScreen({ screen, params }: HostProps) {
-  const [isSigningIn, setIsSigningIn] = useState(false);
-  if (isSigningIn || getInitData()) return <SignInFlow />;
-  if (screen.name === 'Tournament')
-    return (
-      <TournamentLinkScreen
-        {...(params as ScreenProps<'Tournament'>)}
-        renderSignIn={(banner) => <SignInFlow banner={banner} />}
-      />
-    );
-  if (screen.name !== 'Match') return <SignInFlow />;
-  return (
-    <MatchLinkScreen {...(params as ScreenProps<'Match'>)} onSignIn={() => setIsSigningIn(true)} />
-  );
-}
 
 /** Shows sign-in and onboarding in place of `children`, so that any link resumes after them. */
 function AccountGate({ children, ...host }: HostProps & { children: ReactNode }) {

@@ -16,7 +16,6 @@ export { TaughtLessonScreen as TaughtLesson } from '../features/lessons/console/
 export { LessonScreen as Lesson } from '../features/lessons/LessonScreen';
 export { CreateMatchScreen as CreateMatch } from '../features/matches/CreateMatchScreen';
 export { MatchesScreen as Matches } from '../features/matches/MatchesScreen';
-export { MatchScreen as Match } from '../features/matches/MatchScreen';
 export { InboxScreen as Inbox } from '../features/notifications/InboxScreen';
 export { NotificationSettingsScreen as NotificationSettings } from '../features/notifications/NotificationSettingsScreen';
 export { PaymentReturnScreen as PaymentReturn } from '../features/payments/PaymentReturnScreen';
@@ -35,6 +34,5 @@ export { CreateTournamentScreen as CreateTournament } from '../features/tourname
 export { EditTournamentScreen as EditTournament } from '../features/tournaments/form/EditTournamentScreen';
 export { ScoreboardCodeScreen as ScoreboardCode } from '../features/tournaments/scoreboard/ScoreboardCodeScreen';
 export { ScoreboardScreen as Scoreboard } from '../features/tournaments/scoreboard/ScoreboardScreen';
-export { TournamentScreen as Tournament } from '../features/tournaments/TournamentScreen';
 export { TournamentsScreen as Tournaments } from '../features/tournaments/TournamentsScreen';
 export { UnknownPathScreen as UnknownPath } from '../ui/feedback/UnknownPathScreen';

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { ScreenProps } from '../screenPaths/screenParams';
 import { type ScreenName, SCREENS } from '../screenPaths/screens';
-import { createLazyChunk, createLazyComponent } from '../ui/feedback/LoadBoundary';
+import { createLazyChunk } from '../ui/feedback/LoadBoundary';
 import * as startupScreens from './startupScreens';
 
 type ScreenComponents = { [Name in ScreenName]: ComponentType<ScreenProps<Name>> };
@@ -10,27 +10,45 @@ type ScreenComponents = { [Name in ScreenName]: ComponentType<ScreenProps<Name>>
 type RemainingScreens<Registered> = Omit<ScreenComponents, keyof Registered> &
   Partial<Record<keyof Registered, never>>;
 
-/** Each of these screens is a chunk of its own. */
-const ownChunkScreens = {
-  Admin: createLazyComponent(() => import('./consoles/AdminScreen')),
-  ClubConsole: createLazyComponent(() => import('./consoles/ClubConsoleScreen')),
-  CoachConsole: createLazyComponent(() => import('./consoles/CoachConsoleScreen')),
-  PrivacyPolicy: createLazyComponent(() => import('../features/legal/PrivacyPolicyScreen')),
-  Terms: createLazyComponent(() => import('../features/legal/TermsScreen')),
-} satisfies Partial<RemainingScreens<typeof startupScreens>>;
+type ScreenChunk<Screen> = ReturnType<typeof createLazyChunk<{ default: Screen }>>;
 
-const screensOutsidePlayerChunk = {
-  ...startupScreens,
-  ...ownChunkScreens,
-} satisfies Partial<ScreenComponents>;
+/** Each of these screens is the default export of a chunk of its own. */
+const ownChunks = {
+  Match: createLazyChunk(() => import('../features/matches/MatchScreen')),
+  Tournament: createLazyChunk(() => import('../features/tournaments/TournamentScreen')),
+  Admin: createLazyChunk(() => import('./consoles/AdminScreen')),
+  ClubConsole: createLazyChunk(() => import('./consoles/ClubConsoleScreen')),
+  CoachConsole: createLazyChunk(() => import('./consoles/CoachConsoleScreen')),
+  PrivacyPolicy: createLazyChunk(() => import('../features/legal/PrivacyPolicyScreen')),
+  Terms: createLazyChunk(() => import('../features/legal/TermsScreen')),
+} satisfies {
+  [Name in Exclude<ScreenName, keyof typeof startupScreens>]?: ScreenChunk<ScreenComponents[Name]>;
+};
 
-/** The web app downloads this chunk after its first screen, so that a later one waits only for data. */
-export const playerScreenChunk = createLazyChunk<
-  RemainingScreens<typeof screensOutsidePlayerChunk>
+const playerScreenChunk = createLazyChunk<
+  RemainingScreens<typeof startupScreens & typeof ownChunks>
 >(() => import('./playerScreens'));
+
+export const signedOutChunk = createLazyChunk(() => import('./SignedOutScreen'));
+
+/** Returns `undefined` for a screen of the startup bundle. */
+export function findScreenChunk(name: ScreenName) {
+  if (name in startupScreens) return undefined;
+  return name in ownChunks ? ownChunks[name as keyof typeof ownChunks] : playerScreenChunk;
+}
+
+/** The web app calls this after its first screen, so that a later one waits only for data. */
+export function loadPlayerScreens(): Promise<unknown> {
+  const chunks = [playerScreenChunk, ownChunks.Match, ownChunks.Tournament];
+  return Promise.all(chunks.map(({ loadModule }) => loadModule()));
+}
 
 /** Without prop types, because the navigator passes each screen the params of its own route. */
 export const screenComponents = Object.fromEntries([
   ...SCREENS.map(({ name }) => [name, playerScreenChunk.getComponent(name)]),
-  ...Object.entries(screensOutsidePlayerChunk),
+  ...Object.entries<ScreenChunk<unknown>>(ownChunks).map(([name, chunk]) => [
+    name,
+    chunk.getComponent('default'),
+  ]),
+  ...Object.entries(startupScreens),
 ]) as Record<ScreenName, ComponentType>;

@@ -1,4 +1,12 @@
-type CodeLoaders = Record<'preloadCatalog' | 'loadPlayerScreens', () => Promise<unknown>>;
+// A phone app contains all of its code, so only the web app downloads, caches and replaces it.
 
-/** A phone app contains all of its code, so only the web app downloads, caches and replaces it. */
-export function manageCodeDelivery(_loaders: CodeLoaders): void {}
+/** Calls `loadScreen` with the path of the page's URL. */
+export function downloadLinkedCode(_loadScreen: (path: string) => unknown): void {}
+
+/** Once the network is idle, downloads the players' screens. The service worker then stores all code. */
+export async function downloadRemainingCode(
+  _loadPlayerScreens: () => Promise<unknown>,
+): Promise<void> {}
+
+/** Reloads the page when a chunk is missing because a deployment has removed it. */
+export function observeChunkFailures(): void {}

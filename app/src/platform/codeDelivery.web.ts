@@ -13,33 +13,39 @@ function waitForNetworkIdle(): Promise<void> {
   });
 }
 
-/** Once the first screen has loaded, downloads the players' screens. The worker then stores all code. */
-async function downloadRemainingCode(loadPlayerScreens: () => Promise<unknown>): Promise<void> {
-  await waitForNetworkIdle();
-  await loadPlayerScreens();
-  await navigator.serviceWorker.register('/service-worker.js');
+/** The server adds this tag to the page of an exported build. */
+function findBuildId(): string | undefined {
+  return document.querySelector<HTMLMetaElement>('meta[name="build-id"]')?.content;
 }
 
-async function reloadIfOutdated(buildId: string): Promise<void> {
+async function reloadIfOutdated(): Promise<void> {
+  const buildId = findBuildId();
+  if (!buildId) return;
   const response = await fetch('/');
   if (response.ok && !(await response.text()).includes(buildId)) location.reload();
 }
 
-export const manageCodeDelivery: typeof Native.manageCodeDelivery = ({
-  preloadCatalog,
+export const downloadLinkedCode: typeof Native.downloadLinkedCode = (loadScreen) => {
+  loadScreen(location.pathname);
+};
+
+export const downloadRemainingCode: typeof Native.downloadRemainingCode = async (
   loadPlayerScreens,
-}) => {
-  preloadCatalog().catch(() => {});
-  // The server adds this tag to the page of an exported build.
-  const buildId = document.querySelector<HTMLMetaElement>('meta[name="build-id"]')?.content;
-  if (!buildId) return;
+) => {
+  if (!findBuildId()) return;
+  await waitForNetworkIdle();
+  await loadPlayerScreens();
   // Some embedded browsers and private windows have no service workers, and work only online.
-  downloadRemainingCode(loadPlayerScreens).catch(() => {});
-  // A deployment removes the previous build's chunks. Offline, the screen offers a retry instead.
+  if ('serviceWorker' in navigator)
+    await navigator.serviceWorker.register('/service-worker.js').catch(() => {});
+};
+
+export const observeChunkFailures: typeof Native.observeChunkFailures = () => {
+  // Offline, the screen offers a retry instead.
   addEventListener(
     'error',
     ({ target }) => {
-      if (target instanceof HTMLScriptElement) reloadIfOutdated(buildId).catch(() => {});
+      if (target instanceof HTMLScriptElement) reloadIfOutdated().catch(() => {});
     },
     { capture: true },
   );

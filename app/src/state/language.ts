@@ -80,19 +80,11 @@ export async function selectDefaultLanguage(language: Language): Promise<void> {
     await selectLanguage(language);
 }
 
-async function readPreferredLanguage(): Promise<Language> {
-  return resolveLanguage([await AsyncStorage.getItem(STORAGE_KEY), ...listDeviceLanguages()]);
-}
-
-/** Starts the download that `restoreLanguage` will wait for. */
-export async function preloadCatalog(): Promise<void> {
-  await loadCatalog(await readPreferredLanguage());
-}
-
 export async function restoreLanguage(): Promise<void> {
   const unsentLanguage = await AsyncStorage.getItem(UNSENT_STORAGE_KEY);
   if (unsentLanguage) store.set(unsentLanguageAtom, resolveLanguage([unsentLanguage]));
-  await applyLanguage(await readPreferredLanguage());
+  const storedLanguage = await AsyncStorage.getItem(STORAGE_KEY);
+  await applyLanguage(resolveLanguage([storedLanguage, ...listDeviceLanguages()]));
 }
 
 export function useLanguage(): Language {

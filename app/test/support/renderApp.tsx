@@ -2,6 +2,7 @@ import { configure, fireEvent, render, screen } from '@testing-library/react-nat
 import { Linking } from 'react-native';
 import { App } from '../../src/App';
 import { writeStoredSession } from '../../src/platform/storedSession';
+import { startApp } from '../../src/startApp';
 
 // Importing Expo installs a `fetch` whose native part is a stub, but these tests use the real server.
 Object.assign(globalThis, globalThis.nodeNetworking);
@@ -21,6 +22,7 @@ export async function callDevRoute(path, body?) {
 export async function renderApp(path = '/', session?) {
   await writeStoredSession(session ? JSON.stringify(session) : null);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`padel:/${path}`);
+  await startApp();
   await render(<App />);
 }
 

@@ -62,6 +62,10 @@ export type RouteTable = Readonly<Record<`${HttpMethod} /${string}`, RouteSchema
 /** Maps an error code to its HTTP status. The catalog has its text under `errors.<code>`. */
 export type ErrorTable = Readonly<Record<string, number>>;
 
+/** The anonymous responses that a link's page contains, as JSON in the element `PAGE_DATA_ID`. */
+export type PageData = { serverTimeMs: number; responseByUrl: Record<string, unknown> };
+export const PAGE_DATA_ID = 'page-data';
+
 type UrlValues = Readonly<Record<string, string | number | boolean | undefined>>;
 
 export function splitRouteKey(routeKey: string): { method: HttpMethod; path: string } {

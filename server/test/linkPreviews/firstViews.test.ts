@@ -4,7 +4,7 @@ import { buildSlot, FRIDAY } from '../support/slots.ts';
 import { createTournament } from '../support/tournaments.ts';
 import { test } from '../support/webFixtures.ts';
 
-const MARKUP = '"><b>$&';
+const MARKUP = '"><b>$&</script><!--';
 const ESCAPED_MARKUP = '&#34;&#62;&#60;b&#62;$&#38;';
 
 /** Requests `path` as a browser does. `text` is that of the first view, if the page has one. */
@@ -18,8 +18,11 @@ async function fetchPage({ origin }, path, headers?) {
   return {
     html,
     headers: Object.fromEntries(response.headers),
-    text: html.match(/id="first-view".*?<\/style>(.*)/s)?.[1].replace(/(?:<[^>]*>|\s)+/g, ' '),
+    text: html
+      .match(/id="first-view".*?<\/style>(.*)<script/s)?.[1]
+      .replace(/(?:<[^>]*>|\s)+/g, ' '),
     slots: listMatches(/aria-label="(.*?)"/g),
+    pageData: JSON.parse(html.match(/id="page-data">(.*?)<\/script>/s)?.[1] ?? 'null'),
     preloads: listMatches(/rel="preload"[^>]*\/(\w+)-/g),
   };
 }
@@ -64,10 +67,10 @@ test("applies the link's sport, duration and time", async ({ server, scenario })
 });
 
 test.for([
-  { courtCount: 4, start: 480, maxBytes: 5000 },
-  { courtCount: 64, start: 0, maxBytes: 8000 },
+  { courtCount: 4, start: 480, maxBytes: 6000 },
+  { courtCount: 64, start: 0, maxBytes: 10_000 },
 ])(
-  'sends a whole day of $courtCount courts in under $maxBytes bytes',
+  'sends a whole day of $courtCount courts, as markup and as a response, in under $maxBytes bytes',
   async ({ courtCount, start, maxBytes }, { server, scenario }) => {
     const club = await scenario.createClub({
       courtCount,
@@ -83,7 +86,8 @@ test.for([
 test("omits a club's hidden phone number", async ({ server, scenario }) => {
   for (const isPhoneHidden of [false, true]) {
     const club = await scenario.createClub({ phone: '+995555010203', isPhoneHidden });
-    const { text } = await fetchPage(server, `/clubs/${club.id}?section=info`);
+    const { text, html } = await fetchPage(server, `/clubs/${club.id}?section=info`);
+    expect(html.includes('555010203')).toBe(!isPhoneHidden);
     expect(text.includes('555 01 02 03')).toBe(!isPhoneHidden);
   }
 });
@@ -142,14 +146,60 @@ test("keeps users' text and the link's query as text", async ({ server, scenario
   }
 });
 
-test("preloads the visitor's catalog, and a lazy screen's code", async ({ server, scenario }) => {
-  const { path, club } = await createTournament(scenario);
+test('contains the responses of its screen exactly as the API gives them to an anonymous visitor', async ({
+  server,
+  scenario,
+}) => {
+  const club = await scenario.createClub();
+  const match = await createMatchOnBooking(club, [await scenario.createPlayer()]);
+  const apiPathsByPagePath = {
+    [`/c/${club.slug}?date=${FRIDAY}`]: [
+      `/club-slugs/${club.slug}`,
+      `/clubs/${club.id}`,
+      `/clubs/${club.id}/availability?date=${FRIDAY}&durationMinutes=60`,
+    ],
+    [match.path]: [`${match.path}/preview`],
+  };
+  for (const [pagePath, apiPaths] of Object.entries<string[]>(apiPathsByPagePath)) {
+    const responseByUrl = {};
+    for (const url of [...apiPaths, '/config'].map((path) => `/api/v1${path}`))
+      responseByUrl[url] = await (await fetch(server.origin + url)).json();
+    expect((await fetchPage(server, pagePath)).pageData).toEqual({
+      serverTimeMs: server.context.clock.getTime().getTime(),
+      responseByUrl,
+    });
+  }
+});
+
+test("preloads the visitor's catalog, and the SDK for a link from Telegram", async ({
+  server,
+  scenario,
+}) => {
+  const club = await scenario.createClub();
   const listPreloads = async (pagePath, language) =>
     (await fetchPage(server, pagePath, { 'accept-language': language })).preloads;
 
   expect(await listPreloads(`/clubs/${club.id}`, 'en')).toEqual([]);
   expect(await listPreloads('/', 'ka-GE')).toEqual(['kaStartup']);
-  expect(await listPreloads(path, 'ka')).toEqual(['kaStartup', 'kaDeferred', 'playerScreens']);
+  expect(await listPreloads(`/?tgWebAppStartParam=club_${club.id}`, 'ka')).toEqual([
+    'kaStartup',
+    'createTelegramClient',
+  ]);
+});
+
+test('reveals nothing of a hidden club, or of its match and tournament', async ({
+  server,
+  scenario,
+}) => {
+  const { club, ...tournament } = await createTournament(scenario, { startTime: '12:00' });
+  const match = await createMatchOnBooking(club, [await scenario.createPlayer()]);
+  await scenario.db
+    .updateTable('clubs')
+    .set({ status: 'hidden' })
+    .where('id', '=', club.id)
+    .execute();
+  for (const path of [`/c/${club.slug}`, `/clubs/${club.id}`, match.path, tournament.path])
+    expect((await fetchPage(server, path)).html, path).not.toMatch(/Blue Ridge|page-data/);
 });
 
 test("has no first view in the page that the service worker stores, or in a subject's other screens", async ({

@@ -122,7 +122,12 @@ test("keeps users' text as text", async ({ server, scenario }) => {
   const club = await scenario.createClub({ name: '"></title><script>$& $` {{count}}' });
   const { html, title } = await fetchPreview(server, `/clubs/${club.id}`);
   expect(title).toBe('&#34;&#62;&#60;/title&#62;&#60;script&#62;$&#38; $` {{count}}');
-  expect(html.match(/<script|<\/title>|<head>/g)).toEqual(['<head>', '</title>', '<script']);
+  expect(html.match(/<script|<\/title>|<head>/g)).toEqual([
+    '<head>',
+    '</title>',
+    '<script',
+    '<script',
+  ]);
   expect(html).toContain(`<h1 class="title">${title}</h1>`);
 });
 

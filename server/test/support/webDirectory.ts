@@ -16,7 +16,7 @@ export async function createWebDirectory() {
   await writeFile(chunkPath, CHUNK_SOURCE);
   await writeFile(`${chunkPath}.br`, brotliCompressSync(CHUNK_SOURCE));
   await writeFile(`${chunkPath}.gz`, gzipSync(CHUNK_SOURCE));
-  for (const moduleName of ['kaStartup', 'kaDeferred', 'enDeferred', 'playerScreens'])
+  for (const moduleName of ['kaStartup', 'kaDeferred', 'createTelegramClient'])
     await writeFile(chunkPath.replace('index-', `${moduleName}-`), CHUNK_SOURCE);
   return webDirectory;
 }

@@ -16,7 +16,7 @@ import { PhoneStep } from './PhoneStep';
 import { TelegramSignInStep } from './TelegramSignInStep';
 import { WelcomeBanner } from './WelcomeBanner';
 
-export default function SignInFlow({ banner = <WelcomeBanner /> }: { banner?: ReactNode }) {
+export function SignInFlow({ banner = <WelcomeBanner /> }: { banner?: ReactNode }) {
   const { t } = useTranslation();
   const languageChoice = useLanguageChoice();
   const hasPhoneSignIn = useConfig().data?.hasPhoneSignIn ?? true;

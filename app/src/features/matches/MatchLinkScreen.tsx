@@ -19,13 +19,7 @@ import { MatchCover } from './MatchCover';
 const SEAT_SIZE = 52;
 
 /** What a match's link shows before sign-in. */
-export default function MatchLinkScreen({
-  matchId,
-  onSignIn,
-}: {
-  matchId: string;
-  onSignIn: () => void;
-}) {
+export function MatchLinkScreen({ matchId, onSignIn }: { matchId: string; onSignIn: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatPrice } = useFormat();

@@ -87,7 +87,7 @@ function MatchView({ match, sheet }: { match: Match; sheet?: string }) {
   );
 }
 
-export function MatchScreen({ matchId, sheet }: ScreenProps<'Match'>) {
+export default function MatchScreen({ matchId, sheet }: ScreenProps<'Match'>) {
   const { t } = useTranslation();
   const now = new Date(useNow());
   const query = useApiQuery('GET /matches/:matchId', { params: { matchId } });

@@ -8,15 +8,13 @@ import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { showToast } from '../../state/overlays';
 import { useUserId } from '../../state/session';
 import { Button } from '../../ui/Button';
-import { createLazyComponent } from '../../ui/feedback/LoadBoundary';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { Screen } from '../../ui/layout/Screen';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Text } from '../../ui/Text';
+import { SignInFlow } from '../auth/SignInFlow';
 import { ConfirmDeletionStep } from './ConfirmDeletionStep';
 import { DeletionSummary } from './DeletionSummary';
-
-const SignInFlow = createLazyComponent(() => import('../auth/SignInFlow'));
 
 /** Shows sign-in itself, because the `SignIn` screen would also require onboarding. */
 function SignedOutStep() {

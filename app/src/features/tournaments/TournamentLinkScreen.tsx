@@ -7,7 +7,7 @@ import { TournamentHeading } from './TournamentHeading';
 type LinkScreenProps = { tournamentId: string; renderSignIn: (banner: ReactNode) => ReactNode };
 
 /** What a tournament's link shows before sign-in: the sign-in form, under the tournament's heading. */
-export default function TournamentLinkScreen({ tournamentId, renderSignIn }: LinkScreenProps) {
+export function TournamentLinkScreen({ tournamentId, renderSignIn }: LinkScreenProps) {
   const { t } = useTranslation();
   const query = useApiQuery('GET /tournaments/:tournamentId/scoreboard', {
     params: { tournamentId },

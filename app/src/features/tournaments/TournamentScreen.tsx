@@ -6,7 +6,11 @@ import { DetailsView } from './details/DetailsView';
 import { getFormatComponents } from './formatComponents';
 
 /** Both views are in one bundle, so neither needs a download during a tournament. */
-export function TournamentScreen({ tournamentId, section, team }: ScreenProps<'Tournament'>) {
+export default function TournamentScreen({
+  tournamentId,
+  section,
+  team,
+}: ScreenProps<'Tournament'>) {
   const { t } = useTranslation();
   const query = useApiQuery('GET /tournaments/:tournamentId', { params: { tournamentId } });
   const tournament = query.data;

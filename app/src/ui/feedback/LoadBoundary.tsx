@@ -25,8 +25,9 @@ export function createLazyChunk<Module>(importModule: () => Promise<Module>) {
 
   async function loadModule(): Promise<Module | RequestError> {
     try {
+      // The catalog is first, so that it does not queue behind the module's many small chunks.
       if (!loadedModule)
-        [loadedModule] = await Promise.all([importModule(), loadDeferredCatalog()]);
+        [, loadedModule] = await Promise.all([loadDeferredCatalog(), importModule()]);
       return loadedModule;
     } catch (cause) {
       return new RequestError('network_error', { cause });

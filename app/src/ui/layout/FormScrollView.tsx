@@ -61,8 +61,11 @@ export function FormScrollView({
   const [invalidFields] = useState(() => new Set<HostView>());
   const refusalCount = useAtomValue(formRefusalCountAtom);
 
-  // A passive effect would run after a first view's hand-over, and reset the offset that it restores.
+  // On mount, scrolling would force a layout in the browser.
+  const previousScrollKeyRef = useRef(scrollKey);
   useLayoutEffect(() => {
+    if (previousScrollKeyRef.current === scrollKey) return;
+    previousScrollKeyRef.current = scrollKey;
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollRef, scrollKey]);
 

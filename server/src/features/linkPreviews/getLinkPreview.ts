@@ -2,12 +2,10 @@ import { setTimeout } from 'node:timers/promises';
 import { APP_NAME } from '@padel/core/appName.ts';
 import { Id } from '@padel/core/contract/primitives.ts';
 import { resolveLaunchPath } from '@padel/core/domain/telegramLinks.ts';
-import type { Language } from '@padel/core/enums.ts';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import type { LinkPreview } from '../../http/webApp/linkPreview.ts';
+import type { LinkPreview, LinkRequest } from '../../http/webApp/linkPreview.ts';
 import { getTranslator } from '../../translator.ts';
-import { resolveClubSlug } from '../clubs/slugs.ts';
 import { readClubPreview } from './clubPreview.ts';
 import { readCoachPreview } from './coachPreview.ts';
 import { readClubView } from './firstViews/clubView.ts';
@@ -37,33 +35,33 @@ const SUBJECTS = new Map<string, Subject>([
 
 async function readSubject(
   context: Context,
-  requestUrl: string,
-  language: Language,
+  { url, language, readApi }: LinkRequest,
 ): Promise<LinkPreview | undefined> {
   const { publicUrl } = context.config;
-  const screenUrl = publicUrl + resolveLaunchPath(publicUrl + requestUrl);
+  const screenUrl = publicUrl + resolveLaunchPath(publicUrl + url);
   const { pathname: path, searchParams } = new URL(screenUrl);
   const [, collection = '', segment = '', nestedScreen] = path.split('/');
   const subject = SUBJECTS.get(collection);
-  const id = collection === 'c' ? (await resolveClubSlug(context.db, segment)).clubId : segment;
+  const id =
+    collection === 'c'
+      ? (await readApi('GET /club-slugs/:slug', { params: { slug: segment } })).clubId
+      : segment;
   if (!subject || !Id.allows(id)) return undefined;
-  const link = { path, query: Object.fromEntries(searchParams), language };
+  const link = { path, query: Object.fromEntries(searchParams), language, readApi };
+  const readFirstView = nestedScreen ? undefined : subject.readFirstView;
   const [preview, firstView] = await Promise.all([
     subject.readPreview(context, id, language),
-    nestedScreen ? undefined : subject.readFirstView?.(context, id, link),
+    readFirstView?.(context, id, link),
+    readFirstView && readApi('GET /config', {}),
   ]);
   return preview && { ...preview, firstView };
 }
 
-/** Returns the app's own preview, with no first view, if `url` has no subject or reading it fails. */
-export async function getLinkPreview(
-  context: Context,
-  url: string,
-  language: Language,
-): Promise<LinkPreview> {
+/** Returns the app's own preview, with no first view, if the URL has no subject or reading it fails. */
+export async function getLinkPreview(context: Context, request: LinkRequest): Promise<LinkPreview> {
   try {
     const preview = await Promise.race([
-      readSubject(context, url, language),
+      readSubject(context, request),
       setTimeout(READ_TIMEOUT_MS, undefined, { ref: false }),
     ]);
     if (preview) return preview;
@@ -71,5 +69,8 @@ export async function getLinkPreview(
     if (!(error instanceof ApiError))
       context.logger.warn({ err: error }, 'reading a link preview failed');
   }
-  return { title: APP_NAME, description: getTranslator(language)('linkPreviews.appDescription') };
+  return {
+    title: APP_NAME,
+    description: getTranslator(request.language)('linkPreviews.appDescription'),
+  };
 }

@@ -19,5 +19,6 @@ function renderValue(value: HtmlValue): string {
 
 /** A template tag that escapes every value but `Markup`, joins arrays, and omits false and nullish values. */
 export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Markup {
-  return new Markup(String.raw({ raw: strings }, ...values.map(renderValue)));
+  const raw = strings.map((text) => text.replace(/\s+/g, ' '));
+  return new Markup(String.raw({ raw }, ...values.map(renderValue)));
 }

@@ -5,6 +5,7 @@ import { resolveLanguage } from '@padel/core/enums.ts';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../../config.ts';
 import { createHtmlBody } from '../responseBody.ts';
+import { createApiReader } from './apiReader.ts';
 import type { LinkPreviewResolver } from './linkPreview.ts';
 import { renderPage } from './renderPage.ts';
 import { buildHelmetOptions } from './securityHeaders.ts';
@@ -50,13 +51,14 @@ export async function registerWebApp(
     const path = `/${params['*']}`;
     if (SERVER_PATH_PATTERN.test(path) || extname(path)) return reply.callNotFound();
     const language = resolveLanguage(headers['accept-language']?.split(',') ?? []);
-    const preview = await getLinkPreview(url, language);
+    const { readApi, pageData } = createApiReader(app);
+    const preview = await getLinkPreview({ url, language, readApi });
     reply.headers({
       // The back button and a restored tab show a `no-cache` page without revalidating it.
       'cache-control': preview.firstView ? 'no-store' : 'no-cache',
       vary: 'accept-language',
     });
-    const page = renderPage(build, preview, { origin: config.publicUrl, url, language });
+    const page = renderPage(build, preview, { origin: config.publicUrl, url, language, pageData });
     return createHtmlBody(page).send(reply);
   });
 }

@@ -1,12 +1,6 @@
 import type { Language } from '@padel/core/enums.ts';
+import type { ApiReader } from './apiReader.ts';
 import type { Markup } from './html.ts';
-
-/** A screen's content as plain HTML, which the page shows until the app has rendered that screen. */
-export type FirstView = Readonly<{
-  markup: Markup;
-  /** True if the app's screen is outside the startup bundle. */
-  isLazyScreen: boolean;
-}>;
 
 /** Anyone who has the link sees this, without a session. So it never names a player. */
 export type LinkPreview = Readonly<{
@@ -15,11 +9,12 @@ export type LinkPreview = Readonly<{
   imagePath?: string;
   /** Keeps the page out of search engines. */
   isUnlisted?: boolean;
-  firstView?: FirstView;
+  /** The screen's content as plain HTML, which the page shows until the app has rendered that screen. */
+  firstView?: Markup;
 }>;
 
-/**
- * `url` is a path with its query. Never rejects: the app's page must also load while the database is
- * unavailable.
- */
-export type LinkPreviewResolver = (url: string, language: Language) => Promise<LinkPreview>;
+/** `url` is a path with its query. */
+export type LinkRequest = Readonly<{ url: string; language: Language; readApi: ApiReader }>;
+
+/** Never rejects: the app's page must also load while the database is unavailable. */
+export type LinkPreviewResolver = (request: LinkRequest) => Promise<LinkPreview>;

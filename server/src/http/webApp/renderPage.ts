@@ -1,10 +1,11 @@
 import { APP_NAME } from '@padel/core/appName.ts';
+import { PAGE_DATA_ID, type PageData } from '@padel/core/contract/route.ts';
 import type { Language } from '@padel/core/enums.ts';
 import { html, Markup } from './html.ts';
-import type { FirstView, LinkPreview } from './linkPreview.ts';
+import type { LinkPreview } from './linkPreview.ts';
 import type { WebBuild } from './webBuild.ts';
 
-type PageRequest = { origin: string; url: string; language: Language };
+type PageRequest = { origin: string; url: string; language: Language; pageData: PageData };
 
 function renderMetaTags(keyAttribute: string, contentByKey: Record<string, string>): Markup[] {
   return Object.entries(contentByKey).map(
@@ -37,26 +38,32 @@ function renderPreviewTags(
   return html`<title>${title}</title>${metaTags}`;
 }
 
-function renderPreloads(build: WebBuild, moduleNames: string[]): Markup[] {
-  return moduleNames
+/** Preloads the chunks without which the app does not start. */
+function renderPreloads(build: WebBuild, { url, language }: PageRequest): Markup[] {
+  const isTelegramLink = url.includes('tgWebAppStartParam=');
+  return [`${language}Startup`, ...(isTelegramLink ? ['createTelegramClient'] : [])]
     .flatMap(build.listChunkPaths)
     .map((path) => html`<link rel="preload" as="script" fetchpriority="low" href="${path}" />`);
 }
 
-/** The script inserts the template's preloads once they no longer compete with the startup bundle. */
-function renderFirstView(build: WebBuild, { markup, isLazyScreen }: FirstView, language: Language) {
-  const script = new Markup(`<script>${build.firstViewScript}</script>`);
-  const preloads = isLazyScreen && renderPreloads(build, [`${language}Deferred`, 'playerScreens']);
-  return html`<template id="lazy-preloads">${preloads}</template>${script}${markup}`;
+function renderFirstView(build: WebBuild, firstView: Markup, pageData: PageData): string {
+  // Without `<`, users' text can neither end the script element nor open a comment in it.
+  const json = JSON.stringify(pageData).replaceAll('<', String.raw`\u003c`);
+  const dataScript = `<script type="application/json" id="${PAGE_DATA_ID}">${json}</script>`;
+  return `<script>${build.firstViewScript}</script>${firstView.source}${dataScript}`;
 }
 
 export function renderPage(build: WebBuild, preview: LinkPreview, request: PageRequest): string {
-  const catalogPreload = renderPreloads(build, [`${request.language}Startup`]);
-  const firstView =
-    preview.firstView && renderFirstView(build, preview.firstView, request.language);
-  const bodyEnd = html`${catalogPreload}${firstView}`;
+  const { firstView } = preview;
+  // Painting a part of the view would delay the rest.
+  const renderBlocker = html`<link rel="expect" blocking="render" href="#first-view" />`;
+  const headTags = html`${renderPreviewTags(build, preview, request)}${firstView && renderBlocker}`;
   // A replacement function keeps `$&` in users' text literal.
-  return build.pageTemplate
-    .replace(/<title>.*?<\/title>/, () => renderPreviewTags(build, preview, request).source)
-    .replace('</body>', (endTag) => bodyEnd.source + endTag);
+  const page = build.pageTemplate
+    .replace(/<title>.*?<\/title>/, () => headTags.source)
+    .replace('</body>', (endTag) => html`${renderPreloads(build, request)}`.source + endTag);
+  if (!firstView) return page;
+  return page
+    .replace(/<div id="splash">.*?<\/div>/, '')
+    .replace('</body>', (endTag) => renderFirstView(build, firstView, request.pageData) + endTag);
 }

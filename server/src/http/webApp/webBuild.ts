@@ -26,7 +26,7 @@ export async function readWebBuild(webDirectory: string) {
     .map(toChunkPath);
   return {
     id,
-    pageTemplate,
+    pageTemplate: pageTemplate.replace(INDENTATION_AND_COMMENT_PATTERN, ''),
     firstViewScript: firstViewSource.replace(INDENTATION_AND_COMMENT_PATTERN, ''),
     /** A lazily imported module's chunk is `<moduleName>-<hash>.js`. Any other module has none. */
     listChunkPaths: (moduleName: string) =>

@@ -15,9 +15,7 @@ import { SPORTS } from '@padel/core/enums.ts';
 import { formatIntervals, formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import { html } from '../../../http/webApp/html.ts';
 import { getBookableDates } from '../../availability/clubDays.ts';
-import { getDayGrid } from '../../availability/getDayGrid.ts';
 import { getActiveClub } from '../../clubs/clubSnapshots.ts';
-import { toClubDetails } from '../../clubs/getClubDetails.ts';
 import type { FirstViewReader, OpenedLink } from '../previewReader.ts';
 import { CONTROL_RULES, renderChoice, renderSearchControls } from './clubControls.ts';
 import { createFormat, type Format, renderFrame } from './frame.ts';
@@ -83,18 +81,22 @@ function renderInfo({ t }: Format, { kind, description, address, phone }: ClubDe
 export const readClubView: FirstViewReader = async (context, clubId, link) => {
   const now = context.clock.getTime();
   const snapshot = await getActiveClub(context.db, clubId);
-  const club = toClubDetails(snapshot, now);
+  const params = { clubId };
+  const club = await link.readApi('GET /clubs/:clubId', { params });
   const tab = resolveClubTab(club, link.query.section, 'padel');
   if (tab.section === 'events') return undefined;
 
   const format = createFormat(context, link.language, snapshot);
   const search = parseCourtSearch(link.query);
   const { today, firstDate } = getBookableDates(snapshot, now);
-  const date = LocalDate.allows(search.date) && search.date >= firstDate ? search.date : today;
+  const date = LocalDate.allows(search.date) && search.date >= firstDate ? search.date : undefined;
 
   async function renderBookingSection() {
-    const { durationMinutes } = search;
-    const grid = filterGridByTab(await getDayGrid(context, clubId, { date, durationMinutes }), tab);
+    const query = { date, durationMinutes: search.durationMinutes };
+    const grid = filterGridByTab(
+      await link.readApi('GET /clubs/:clubId/availability', { params, query }),
+      tab,
+    );
     const { rules, markup } = renderSlotGrid(format, { clubId, link, grid, search });
     return { rules, markup: html`${renderSearchControls(format, link, grid, search)}${markup}` };
   }
@@ -104,7 +106,8 @@ export const readClubView: FirstViewReader = async (context, clubId, link) => {
       : { rules: '', markup: renderInfo(format, club) };
   const content = html`<div class="gallery ${club.photoIds.length === 0 && 'empty'}"></div>
     <div class="content">
-      ${renderHeader(format, club, date)} ${renderTabs(format, link, club, tab)} ${section.markup}
+      ${renderHeader(format, club, date ?? today)} ${renderTabs(format, link, club, tab)}
+      ${section.markup}
     </div>`;
-  return { markup: renderFrame(format, CLUB_RULES + section.rules, content), isLazyScreen: false };
+  return renderFrame(format, CLUB_RULES + section.rules, content);
 };

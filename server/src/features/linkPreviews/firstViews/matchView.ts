@@ -5,7 +5,6 @@ import { formatMatchStatus, formatMissingCourt } from '@padel/core/i18n/eventTex
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { html } from '../../../http/webApp/html.ts';
 import { getActiveClub } from '../../clubs/clubSnapshots.ts';
-import { getMatchPreview } from '../../matches/getMatchPreview.ts';
 import type { FirstViewReader } from '../previewReader.ts';
 import { renderLevelTerms, renderPriceRow } from './eventParts.ts';
 import { createFormat, type Format, renderFrame } from './frame.ts';
@@ -34,8 +33,8 @@ function renderCourt({ t }: Format, { seatCount, freeSeatIndexes, shareTetri }: 
 }
 
 /** Mirrors the app's `MatchLinkScreen`. */
-export const readMatchView: FirstViewReader = async (context, matchId, { language }) => {
-  const match = await getMatchPreview(context, matchId);
+export const readMatchView: FirstViewReader = async (context, matchId, { language, readApi }) => {
+  const match = await readApi('GET /matches/:matchId/preview', { params: { matchId } });
   const { club, status, shareTetri } = match;
   const format = createFormat(context, language, await getActiveClub(context.db, club.id));
   const { t } = format;
@@ -60,5 +59,5 @@ export const readMatchView: FirstViewReader = async (context, matchId, { languag
         ${hasShare && renderPriceRow(format, t('matches.courtShare'), shareTetri)}
       </div>
     </div>`;
-  return { markup: renderFrame(format, MATCH_RULES, content), isLazyScreen: true };
+  return renderFrame(format, MATCH_RULES, content);
 };

@@ -43,5 +43,5 @@ export const readTournamentView: FirstViewReader = async (context, tournamentId,
         <p class="caption muted">${t(`tournaments.formatHints.${tournament.format}`)}</p>
       </div>
     </div>`;
-  return { markup: renderFrame(format, TOURNAMENT_RULES, content), isLazyScreen: true };
+  return renderFrame(format, TOURNAMENT_RULES, content);
 };
