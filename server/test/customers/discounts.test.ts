@@ -67,7 +67,7 @@ test('hides the discount of an unlinked record, and applies it to the booking th
 }) => {
   const { club, player } = await createDiscountedDesk(scenario, { isLinked: false });
   expect(await listShownPrices(player, club)).toEqual([7000, 7000, 7000]);
-  const body = buildSlot(club, { expectedPriceTetri: 5600 });
+  const body = buildSlot(club, { expectedPriceTetri: 6000 });
   expect((await player.sendRequest('POST /bookings', { body })).error).toMatchObject({
     code: 'price_changed',
     priceTetri: 7000,
@@ -120,9 +120,10 @@ test('answers a search with an invalid session as an anonymous one', async ({
 
 test.for([
   { isLinked: true, expectedPriceTetri: 0 },
+  { isLinked: false, expectedPriceTetri: 0 },
   { isLinked: false, expectedPriceTetri: 7000 },
 ])(
-  'confirms a card booking with a discount of 100% without a checkout, if isLinked is $isLinked',
+  'confirms a card booking with a discount of 100% without a checkout, if isLinked is $isLinked and expectedPriceTetri is $expectedPriceTetri',
   async ({ isLinked, expectedPriceTetri }, { scenario }) => {
     const { club, player } = await createDiscountedDesk(scenario, {
       discountPercent: 100,

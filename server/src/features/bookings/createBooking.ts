@@ -50,9 +50,9 @@ async function bookCourt(
     isReplaced: createHoldFilter(expectedMethod, [slot]),
   });
   const quotedTetri = await quoteCourtTime(transaction, club, slot, customer);
-  if (quotedTetri !== request.expectedPriceTetri)
-    throw new ApiError('price_changed', { priceTetri: quotedTetri });
   const priceTetri = applyDiscount(quotedTetri, customer.unquotedDiscountPercent);
+  if (![quotedTetri, priceTetri].includes(request.expectedPriceTetri))
+    throw new ApiError('price_changed', { priceTetri: quotedTetri });
   const paymentMethod = resolveMethod(priceTetri);
   const author = { source: 'app', bookerId: userId, paymentMethod } as const;
   const [row] = await insertBookings(transaction, club, author, [
