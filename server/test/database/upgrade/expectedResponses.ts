@@ -1,5 +1,5 @@
 // Applies the changes of meaning that CHANGELOG.md lists to the released version's responses.
-import { releasedFixture } from './releasedDatabase.ts';
+import { gamesFixture, releasedFixture } from './releasedDatabase.ts';
 
 const { ids, endedCheckoutIds } = releasedFixture;
 
@@ -58,8 +58,21 @@ function upgradeObject({ customerId, ...object }) {
   return sortCalendarEntries(object);
 }
 
-export function buildExpectedBody(releasedBody) {
-  return JSON.parse(JSON.stringify(releasedBody), (_key, value) =>
-    value?.constructor === Object ? upgradeObject(value) : value,
-  );
+function upgradeGamesObject(object) {
+  // A seat shows the rating at the start, and every played match precedes the first change from 3.0.
+  if (object.result) for (const seat of object.seats) seat.ratingMilli = 3000;
+  // The last half hour before closing is no longer a row.
+  object.startTimes?.pop();
+  // The byes of its unfinished round no longer count. `standingsAfterRound` is compared instead.
+  if (object.id === gamesFixture.ids.runningTournament) delete object.standings;
+  if (object.type === 'clubs.invited') object.title = "Invitation to a club's team";
+  return object;
 }
+
+const defineUpgrade = (mapObject) => (releasedBody) =>
+  JSON.parse(JSON.stringify(releasedBody), (_key, value) =>
+    value?.constructor === Object ? mapObject(value) : value,
+  );
+
+export const buildExpectedBody = defineUpgrade(upgradeObject);
+export const buildExpectedGamesBody = defineUpgrade(upgradeGamesObject);

@@ -1,11 +1,10 @@
-import { API_PREFIX } from '@padel/core/contract/route.ts';
 import { expect } from 'vitest';
 import { migrateDatabase } from '../../../src/database/migrate.ts';
 import { buildExpectedBody, sortCalendarEntries } from './expectedResponses.ts';
 import { executeSql, releasedFixture } from './releasedDatabase.ts';
 import { test } from './upgradeFixtures.ts';
 
-const { ids, tokens } = releasedFixture;
+const { ids } = releasedFixture;
 
 test("returns the released version's responses to every session", async ({
   databaseUrl,
@@ -13,17 +12,12 @@ test("returns the released version's responses to every session", async ({
 }) => {
   // The responses were recorded before these jobs ran.
   await executeSql(databaseUrl, 'delete from pgboss.job');
-  const { server } = await runUpgrade();
+  const { repeatReads } = await runUpgrade();
   expect.hasAssertions();
-  for (const [accountName, bodyByPath] of Object.entries(releasedFixture.responses)) {
-    const headers = { authorization: `Bearer ${tokens[accountName]}` };
-    for (const [path, releasedBody] of Object.entries(bodyByPath)) {
-      const body = await (await fetch(server.origin + API_PREFIX + path, { headers })).json();
-      expect
-        .soft(sortCalendarEntries(body), `${accountName}: ${path}`)
-        .toMatchObject(buildExpectedBody(releasedBody));
-    }
-  }
+  for await (const { description, body, releasedBody } of repeatReads())
+    expect
+      .soft(sortCalendarEntries(body), description)
+      .toMatchObject(buildExpectedBody(releasedBody));
 });
 
 test('charges a cancelled order only the card money that was kept', async ({ runUpgrade }) => {

@@ -7,11 +7,22 @@ import { runWithClient } from '../../../src/database/connection.ts';
 import { migrateDatabase } from '../../../src/database/migrate.ts';
 
 const LAST_RELEASED_MIGRATION = '0120_search';
-const QUEUE_NAMES = ['deliverNotification', 'matchSlotAlerts', 'processRefund'];
+const QUEUE_NAMES = [
+  'deletePhoto',
+  'deliverNotification',
+  'mailDeletionNotice',
+  'matchSlotAlerts',
+  'processRefund',
+];
 
-const readFixture = (fileName) => readFile(new URL(fileName, import.meta.url), 'utf8');
+async function readFixture(name) {
+  const readText = (extension) =>
+    readFile(new URL(`${name}.${extension}`, import.meta.url), 'utf8');
+  return { ...JSON.parse(await readText('json')), dump: await readText('sql') };
+}
 
-export const releasedFixture = JSON.parse(await readFixture('released.json'));
+export const releasedFixture = await readFixture('released');
+export const gamesFixture = await readFixture('releasedGames');
 
 export function executeSql(databaseUrl, text) {
   return runWithClient(databaseUrl, async (client) => (await client.query(text)).rows);
@@ -27,9 +38,9 @@ export async function createTemporaryDatabase(templateName?) {
   return databaseUrl;
 }
 
-/** Gives the empty database at `databaseUrl` the released version's schema, rows and jobs. */
-export async function loadReleasedDatabase(databaseUrl) {
-  await migrateDatabase(databaseUrl, new Date(releasedFixture.now), LAST_RELEASED_MIGRATION);
+/** Gives the empty database at `databaseUrl` the released version's schema, and a fixture's rows and jobs. */
+export async function loadReleasedDatabase(databaseUrl, { now, dump }) {
+  await migrateDatabase(databaseUrl, new Date(now), LAST_RELEASED_MIGRATION);
   const boss = await new PgBoss(databaseUrl).start();
   for (const name of QUEUE_NAMES) await boss.createQueue(name);
   await boss.stop();
@@ -42,6 +53,6 @@ export async function loadReleasedDatabase(databaseUrl) {
   const buildTriggerSql = (action) =>
     tables.map(({ tablename }) => `alter table ${tablename} ${action} trigger user;`).join('');
   await executeSql(databaseUrl, `${buildTriggerSql('disable')} delete from cities`);
-  await executeSql(databaseUrl, await readFixture('released.sql'));
+  await executeSql(databaseUrl, dump);
   await executeSql(databaseUrl, buildTriggerSql('enable'));
 }
