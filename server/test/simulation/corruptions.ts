@@ -43,6 +43,12 @@ export const CORRUPTIONS = {
   'a coach is booked twice': `update orders set ends_at = 'infinity' where kind = 'lesson'`,
   'a class is overfilled, or is cancelled and has a student': RESTORE_ENROLLMENTS,
   "an enrollment's seat disagrees with its order": RESTORE_ENROLLMENTS,
+  'an enrollment has another time than its class': `${RESTORE_ENROLLMENTS};
+    update orders set ends_at = ends_at + '1 minute' where kind = 'class'`,
+  "a day's grid differs from the reservations": updateRow(
+    'grid_reads',
+    'offered_starts = offered_starts || read_at',
+  ),
   'a player sits in two matches at once': `
     alter table match_seats drop constraint match_seats_no_overlap;
     update matches set status = 'full', cancellation_reason = null, ends_at = 'infinity' where booking_id is null`,

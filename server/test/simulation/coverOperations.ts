@@ -42,6 +42,11 @@ const STEPS = {
     const player = await addPlayer(scope);
     scope.players = { ...scope.players, pickItem: () => player };
   },
+  useOtherClub: (scope) => {
+    const clubs = scope.clubs.listItems();
+    const club = clubs.at(clubs.indexOf(scope.clubs.pickItem()) - 1);
+    scope.clubs = { ...scope.clubs, pickItem: () => club };
+  },
   passMinute: (scope) => advanceTimeAndRunJobs(scope, 1),
   passQuarterHour: (scope) => advanceTimeAndRunJobs(scope, 15),
   passStart: defineClockStep('startsAt', 30),

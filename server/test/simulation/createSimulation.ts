@@ -4,12 +4,10 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { pino } from 'pino';
 import { createAdjustableClock } from '../../dev/adjustableClock.ts';
-import { dropDatabase } from '../../dev/databases.ts';
 import { readDevConfig } from '../../dev/environment.ts';
 import { connectDatabase } from '../../src/database/connection.ts';
 import { startProviderMocks } from '../mocks/providerMocks.ts';
 import { START_TIME } from '../support/slots.ts';
-import { createTestDatabase } from '../support/testDatabase.ts';
 import { CREATE_CHECKER_SCHEMA } from './checker/index.ts';
 import { SERVER_APPLICATION_NAME } from './faults.ts';
 import { createPools, createRandom, RESOURCE_POOL_NAMES } from './random.ts';
@@ -24,9 +22,8 @@ const POPULATION_POOL_NAMES = [
   'players',
 ];
 
-/** Starts the database, mocks and servers of one run, and adds their teardown to `resources`. */
-export async function createSimulation(resources, { seed, signal, runSummary }) {
-  const databaseUrl = resources.adopt(await createTestDatabase(), dropDatabase);
+/** Starts the mocks and servers of one run on the new database at `databaseUrl`, and adds their teardown to `resources`. */
+export async function createSimulation(resources, { databaseUrl, seed, signal, runSummary }) {
   const photoDirectory = await mkdtemp(join(tmpdir(), 'padel-photos-'));
   resources.defer(() => rm(photoDirectory, { recursive: true }));
   const mocks = await startProviderMocks();
@@ -41,6 +38,7 @@ export async function createSimulation(resources, { seed, signal, runSummary }) 
     environment: {
       ...mocks.environment,
       DATABASE_URL: serverDatabaseUrl.href,
+      DATABASE_POOL_SIZE: '6',
       PHOTO_DIRECTORY: photoDirectory,
       PROVIDER_TIMEOUT_MS: '500',
       // Neither a slow nor a fast machine reaches a limit in elapsed time.
@@ -58,11 +56,12 @@ export async function createSimulation(resources, { seed, signal, runSummary }) 
   const db = connectDatabase(config, pino({ level: 'silent' }));
   resources.defer(() => db.destroy());
   // One session that queues its queries. They read whole tables, whose statistics are outdated.
+  // A `not in` whose rows exceed `work_mem` takes quadratic time.
   const client = new pg.Pool({
     connectionString: databaseUrl,
     max: 1,
     idleTimeoutMillis: 0,
-    options: '-c enable_nestloop=off -c jit=off',
+    options: '-c enable_nestloop=off -c jit=off -c work_mem=128MB',
   });
   resources.defer(() => client.end());
   await client.query(CREATE_CHECKER_SCHEMA);

@@ -4,6 +4,7 @@ import { insertCoach } from '../../dev/coachFixtures.ts';
 import { insertClub, insertStaffMember, insertPlayer } from '../../dev/fixtures.ts';
 import { createSession } from '../../src/features/auth/sessions.ts';
 
+export const TIME_ZONE = 'Asia/Tbilisi';
 export const HOURLY_RATE_TETRI = 6000;
 export const PRODUCT_PRICE_TETRI = 1000;
 export const CREDIT_PACKAGE = { amountTetri: 12_000, bonusTetri: 2000 };
@@ -13,7 +14,7 @@ const MANAGERS_PER_CLUB = 2;
 const COACH_COUNT = 10;
 const PLAYER_COUNT = 60;
 /** 06:00 to 06:00, so that there is something to book at every hour. */
-const ALL_DAY = { start: 360, end: 1800 };
+export const ALL_DAY = { start: 360, end: 1800 };
 
 export function createPhone({ getNextIndex }) {
   return `+995${599_000_000 + getNextIndex()}`;

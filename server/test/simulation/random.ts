@@ -49,6 +49,15 @@ function createPool(random) {
   };
 }
 
+/** Returns a view of `pool` that picks only the items that match `filter`. */
+export function filterPool(pool, filter) {
+  return {
+    ...pool,
+    pickItem: (predicate = (_item) => true) =>
+      pool.pickItem((item) => filter(item) && predicate(item)),
+  };
+}
+
 export function createPools(random, names) {
   return Object.fromEntries(names.map((name) => [name, createPool(random)]));
 }

@@ -3,13 +3,20 @@ import { setTimeout } from 'node:timers/promises';
 import { createApiClient } from '../support/apiClient.ts';
 import { SUCCESS } from './runSummary.ts';
 
+/** A response header with the server's time at the request's arrival. */
+export const REQUEST_TIME_HEADER = 'request-time';
+
 const LOST_RESPONSE_PROBABILITY = 0.03;
 const DUPLICATE_PROBABILITY = 0.03;
 const RETRY_DELAY_MS = 50;
 
 /** Resolves to the response, or to `undefined` if the request's outcome is unknown. */
-async function sendAttempt({ cluster, random, runSummary }, { actor, routeKey, ...input }) {
-  const client = createApiClient(random.pickItem(cluster.listOrigins()), actor.token);
+async function sendAttempt(
+  { cluster, random, runSummary },
+  { actor, routeKey, serverIndex, ...input },
+) {
+  const origins = cluster.listOrigins();
+  const client = createApiClient(origins[serverIndex] ?? random.pickItem(origins), actor.token);
   const response = await client.sendRequest(routeKey, input).catch(() => undefined);
   if (!response) return runSummary.countFault('retry after a connection failure');
   if (response.status === 503) return runSummary.countFault(`retry after ${response.error.code}`);

@@ -3,6 +3,7 @@ import { ALL_CHECKS, listPendingWork, listViolations, storeObservations } from '
 import { coverOperations } from './coverOperations.ts';
 import { createSimulation } from './createSimulation.ts';
 import { startProviderFaults, stopProviderFaults } from './faults.ts';
+import { readAllGrids } from './operations/grids.ts';
 import { OPERATIONS } from './operations/index.ts';
 import { readOrder } from './operations/orders.ts';
 import { readCoachBalances, readPayoutBalances } from './operations/payouts.ts';
@@ -51,6 +52,8 @@ async function runPhases(simulation, options) {
   startProviderFaults(simulation);
   await runOperations(simulation, options);
   stopProviderFaults(simulation);
+  await advanceTimeAndRunJobs(simulation, 0);
+  await readAllGrids(simulation);
   await drainPendingWork(simulation);
   await coverOperations(simulation);
   await drainPendingWork(simulation);
@@ -65,9 +68,9 @@ async function runPhases(simulation, options) {
  * `options` are those of `runOperations`. Returns `runSummary` and the checker's database client, which
  * is open until `resources` is disposed. Rejects with the summary so far once `signal` aborts.
  */
-export async function runSimulation(resources, { seed, signal, ...options }) {
+export async function runSimulation(resources, { databaseUrl, seed, signal, ...options }) {
   const runSummary = createRunSummary(OPERATIONS.map(({ name }) => name));
-  const simulation = await createSimulation(resources, { seed, signal, runSummary });
+  const simulation = await createSimulation(resources, { databaseUrl, seed, signal, runSummary });
   await runPhases(simulation, options).catch((cause) => {
     throw new Error(`The simulation did not finish.\n${formatRunSummary(runSummary)}`, { cause });
   });

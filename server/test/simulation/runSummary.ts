@@ -8,6 +8,8 @@ const INJECTED_ERROR =
   /terminating connection|Connection terminated|not queryable|ECONNRESET|EPIPE|Bank of Georgia|Expo/;
 /** A busy machine can exceed the fixed timeout for a database connection. The request gets a 503, and is retried. */
 const CONNECTION_TIMEOUT = /timeout exceeded when trying to connect|timeout expired/;
+/** It can also exceed the short timeout for a provider, which the mail's job then retries. */
+const MAIL_TIMEOUT = /SMTP delivery failed \(ETIMEDOUT\)/;
 /** `processRows` logs each row's own error, which is judged separately, before it throws this one. */
 const ROW_FAILURE_SUMMARY = /^\d+ of \d+ rows failed$/;
 
@@ -55,6 +57,7 @@ export function createRunSummary(operationNames) {
     addLogEntry: ({ msg: message, err, error = err }) => {
       if (message === DEADLOCK_MESSAGE) incrementCount(deadlockCounts, formatCallers(error.stack));
       else if (CONNECTION_TIMEOUT.test(error?.stack)) countFault('database connection timed out');
+      else if (MAIL_TIMEOUT.test(error?.message)) countFault('mail timed out');
       else if (
         error &&
         !INJECTED_ERROR.test(error.stack) &&

@@ -14,12 +14,14 @@ const DESK_PAYMENT = 'bookAtDesk takeDeskPayment';
 const COACH_CASH = 'enterLesson takeCoachCash';
 const STARTED_BOOKING = `useLateStarts ${DESK_PAYMENT} passStart`;
 const DEBT = 'useLateStarts bookAtDesk passEnd';
+const COACH_DEBT = 'useLateStarts enterLesson passEnd';
 const CREDIT = 'bookByCash sellCredit';
 const ENROLLMENT = 'scheduleClass enrollByCash';
 const FULL_MATCH = `createMatch ${repeatSteps('joinMatch', 7)}`;
 const PLAYED_MATCH = `useLateStarts ${FULL_MATCH} passStart`;
 const MATCH_WITH_REMOVAL = `${FULL_MATCH} ${repeatSteps('leaveMatch', 3)}`;
 const BOOKED_MATCH = 'bookByCash createMatchOnBooking useNewPlayer joinMatch';
+const GUEST_MATCH = 'bookByCash createMatchOnBooking seatGuest';
 const FULL_TOURNAMENT = `createTournament joinTournament ${repeatSteps('enterGuest', 7)}`;
 const KNOCKOUT_TEAMS = repeatSteps('enterGuest completeTeamWithGuest', 4);
 
@@ -76,6 +78,8 @@ const CUSTOMER_SCENARIOS = {
   enterWhileBanned: 'createTournament useNewPlayer *',
   ...shareScenarios(`${DEBT} *`, 'payDebt', 'writeOffDebts'),
   reverseWriteOff: `${DEBT} writeOffDebts *`,
+  writeOffCoachDebt: `${COACH_DEBT} *`,
+  reverseCoachWriteOff: `${COACH_DEBT} writeOffCoachDebt *`,
   ...shareScenarios(`${CREDIT} *`, 'sellProducts', 'cancelCreditPurchase', 'correctCredit'),
   ...shareScenarios(`${CREDIT} *`, 'payFromCredit', 'takeCreditAtDesk'),
   bookFromCredit: `${CREDIT} * cancelBookingAsClub cancelBookingAsClub`,
@@ -94,7 +98,10 @@ const COACHING_SCENARIOS = {
     'revokeLessonOnRequest',
   ),
   ...shareScenarios('scheduleClass * * * *', 'enrollByCash', 'enrollByCard'),
-  ...shareScenarios('scheduleClass *', 'addStudent', 'resizeClass'),
+  cancelLessonSeries: 'enterLessonSeries *',
+  resizeClass: 'scheduleClass *',
+  addStudent: 'scheduleClassSeries * *',
+  moveClass: 'scheduleClassSeries enrollByCash * *',
   ...shareScenarios(`${ENROLLMENT} *`, 'cancelClass', 'revokeClass'),
   ...shareScenarios(`${ENROLLMENT} *`, 'cancelEnrollment', 'removeStudent'),
 };
@@ -112,6 +119,9 @@ const MATCH_SCENARIOS = {
   takeShareAtDesk: `${BOOKED_MATCH} * cancelBookingAsClub returnAtDesk`,
   ...shareScenarios(`${BOOKED_MATCH} *`, 'setDirectPayment', 'moveOwnMatch'),
   leavePaidSeat: listCancellations(`${BOOKED_MATCH} takeShareAtDesk`),
+  seatGuest: 'createMatch *',
+  ...shareScenarios(`${GUEST_MATCH} *`, 'removeGuest', 'takeGuestShareAtDesk'),
+  takeGuestSeat: `useLateStarts ${GUEST_MATCH} takeGuestShareAtDesk passStart useNewPlayer *`,
   submitResult: `${PLAYED_MATCH} *`,
   ...shareScenarios(`${PLAYED_MATCH} submitResult *`, 'confirmResult', 'disputeResult'),
   resolveDispute: `${PLAYED_MATCH} submitResult disputeResult *`,
@@ -134,8 +144,11 @@ const TOURNAMENT_SCENARIOS = {
     'scoreGame',
     'undoRound',
     'redrawRound',
-    'substitutePlayer',
+    'substituteGuest',
   ),
+  substituteFromWaitlist: `${FULL_TOURNAMENT} useNewPlayer joinTournament startRound *`,
+  restoreReplacedPlayer: `${FULL_TOURNAMENT} startRound substituteGuest *`,
+  moveOntoOtherTournament: 'createTournament useOtherClub createTournament *',
   finishTournament: `${FULL_TOURNAMENT} startRound scoreGame scoreGame startRound *`,
   ...shareScenarios('createKnockout enterGuest *', 'joinTeam', 'completeTeamWithGuest'),
   ...shareScenarios(

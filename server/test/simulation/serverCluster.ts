@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { on, once } from 'node:events';
 import { join } from 'node:path';
 
-const PROCESS_COUNT = 2;
+export const PROCESS_COUNT = 2;
 
 async function waitForReply(childProcess, signal) {
   for await (const [{ hasRunJobs }] of on(childProcess, 'message', { signal }))

@@ -4,6 +4,7 @@ import { createAdjustableClock } from '../../dev/adjustableClock.ts';
 import { readDevConfig } from '../../dev/environment.ts';
 import { createProviders } from '../../src/adapters/createProviders.ts';
 import { createServer } from '../../src/createServer.ts';
+import { REQUEST_TIME_HEADER } from './requests.ts';
 import { tagTransactions } from './requestTagging.ts';
 
 Error.stackTraceLimit = 30;
@@ -16,6 +17,10 @@ const logger = pino({ level: 'warn' }, { write: (logLine) => process.send({ logL
 const providers = createProviders(environment, { config, clock });
 const server = await createServer({ config, clock, logger, ...providers });
 tagTransactions(server.app);
+server.app.addHook('onRequest', (_request, reply, done) => {
+  reply.header(REQUEST_TIME_HEADER, clock.getTime().toISOString());
+  done();
+});
 
 let jobRun;
 process.on('message', async ({ time, expectsReply }) => {

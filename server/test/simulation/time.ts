@@ -1,4 +1,6 @@
-import { MINUTE_MS } from '@padel/core/domain/dates.ts';
+import { addMinutes, getWallDate, getWallMinute, MINUTE_MS } from '@padel/core/domain/dates.ts';
+import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
+import { ALL_DAY, TIME_ZONE } from './population.ts';
 
 const GRID_STEP_MS = 30 * MINUTE_MS;
 /** Clients keep acting on a resource for this long after its end. */
@@ -11,6 +13,12 @@ const RETENTION_MINUTES_BY_POOL = {
 
 export function isFuture({ clock }, timestamp) {
   return new Date(timestamp) > clock.getTime();
+}
+
+/** Returns the business date of `instant`, and its minutes from that date's midnight. */
+export function getBusinessTime(instant) {
+  const timestamp = formatTimestamp(addMinutes(instant, -ALL_DAY.start), TIME_ZONE);
+  return { date: getWallDate(timestamp), startMinute: ALL_DAY.start + getWallMinute(timestamp) };
 }
 
 /** Returns a start on the half-hour grid within `hourRange` from now, unless a scenario has set `startHourRange`. */

@@ -4,6 +4,7 @@ import { defineTrigger } from './history.ts';
 /** A tournament that its organiser has started early counts as started, with its linked bookings. */
 export const CREATE_BLOCK_HISTORY = `
   create table started_games (block_id uuid, court_id uuid, owner_id uuid, spans tstzmultirange);
+  create index on started_games (block_id);
   ${defineTrigger(
     'record_started_games',
     'insert on court_blocks',
@@ -19,16 +20,22 @@ export const CREATE_BLOCK_HISTORY = `
      group by reservations.court_id, owner_id`,
   )}`;
 
+/** Bounds the range of the index that each block reads. */
+const IS_NEAR_BLOCK = `reservations.court_id = court
+  and reservations.starts_at between blocks.starts_at - interval '24 hours' and blocks.ends_at`;
+
 export const BLOCK_CHECKS = {
   'a court block leaves some of its time free': `
-    select id, court from court_blocks, unnest(court_ids) as court
+    select id, court from court_blocks as blocks, unnest(court_ids) as court
     where not tstzrange(starts_at, ends_at) <@ (
       select coalesce(range_agg(tstzrange(starts_at, ends_at)), '{}') from reservations
-      where court_id = court and hold_expires_at is null)`,
+      where ${IS_NEAR_BLOCK} and hold_expires_at is null)`,
   'a reservation was made inside a court block': `
-    select block_id, owner_id
-    from (select id as block_id, unnest(court_ids) as court_id, tstzrange(starts_at, ends_at) as blocked_span
-        from court_blocks) as blocks
-      join reservations using (court_id) left join started_games using (block_id, court_id, owner_id)
-    where kind <> 'block' and not blocked_span * tstzrange(starts_at, ends_at) <@ coalesce(spans, '{}')`,
+    select id, court from court_blocks as blocks, unnest(court_ids) as court
+    where (
+      select count(*) from reservations
+      where ${IS_NEAR_BLOCK} and kind <> 'block' and ends_at > blocks.starts_at
+        and not tstzrange(blocks.starts_at, blocks.ends_at) * tstzrange(starts_at, ends_at) <@ coalesce((
+          select spans from started_games
+          where (block_id, court_id, owner_id) = (blocks.id, court, reservations.owner_id)), '{}')) > 0`,
 };

@@ -28,7 +28,8 @@ export const CAPACITY_CHECKS = {
   'a player sits in two matches at once': selectOverlaps(
     'user_id',
     `select id, user_id, matches.starts_at, matches.ends_at
-     from matches join match_seats on match_id = id where status in ('open', 'full')`,
+     from matches join match_seats on match_id = id
+     where status in ('open', 'full') and user_id is not null`,
   ),
   'a confirmed booking or lesson has no reservation': `
     select id, court_id, starts_at, ends_at from ${COURT_USERS} as owners where status = 'confirmed'
@@ -50,6 +51,9 @@ export const CAPACITY_CHECKS = {
     having count(*) > min(max_students) or bool_or(class_orders.status = 'cancelled')`,
   "an enrollment's seat disagrees with its order": `
     select id from enrollments join orders using (id) where (seat_index is null) <> (status = 'cancelled')`,
+  'an enrollment has another time than its class': `
+    select class_id, starts_at, ends_at from enrollments join orders using (id) where status <> 'cancelled'
+    except select id, starts_at, ends_at from orders where kind = 'class'`,
   "a match's status disagrees with its seat count": `
     select id, status, count(match_id) from matches left join match_seats on match_id = id
     where status <> 'cancelled' group by id

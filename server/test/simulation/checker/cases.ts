@@ -9,7 +9,7 @@ const CASE_QUERIES = [
       when clubs.kind = 'external' then ' at an external club'
       when booker_id is null then ' entered for a customer'
       else ' placed in the app' end
-    from orders left join bookings using (id) join clubs on clubs.id = orders.club_id`,
+    from orders left join order_series using (id) join clubs on clubs.id = orders.club_id`,
   `select 'hold paid from credit' from orders join payments on order_id = orders.id
     where payment_method = 'credit' and payments.share_id is null`,
   `select 'hold switched to paying at the club' from orders
@@ -28,8 +28,17 @@ const CASE_QUERIES = [
   `select 'class filled' from enrollments group by class_id having count(seat_index) = min(seat_count)`,
   `select 'class below its minimum' from orders where kind = 'class' and cancellation_reason = 'below_minimum'`,
   `select 'lesson declined' from orders where cancellation_reason = 'declined'`,
-  `select 'series cancelled' from orders join bookings using (id)
-    where series_id is not null group by series_id having bool_and(status = 'cancelled')`,
+  `select kind || ' series cancelled' from orders join order_series using (id)
+    where series_id is not null group by series_id, kind having bool_and(status = 'cancelled')`,
+  `select 'enrollment in a later week' from enrollments join classes on classes.id = class_id
+    where class_id <> series_id`,
+  `select 'class moved with a student' from changes join enrollments on enrollments.id = subject_id
+    where change = 'moved'`,
+  `select 'later class moved' from changes join classes on classes.id = subject_id
+    where change = 'moved' and subject_id <> series_id group by subject_id, transaction_id`,
+  `select 'grid with reserved time compared' from grid_reads where reserved_start_count > 0`,
+  `select concat(name, ' lost to ', cause, case when key like '% ' || actor_id then ', by its own player' end)
+    from removals where cause is not null`,
   `select 'later week ' || action from order_events join bookings on bookings.id = order_id
     where order_id <> series_id`,
   `select 'later week paid' from ledger_entries join bookings on bookings.id = order_id
@@ -65,6 +74,7 @@ const CASE_QUERIES = [
   `select format('%s of a share %s', kind, case when method in ('card', 'credit') then 'by ' || method else 'in person' end)
     from transfers where share_id is not null`,
   `select 'share ' || case when is_paid_directly then 'paid directly' else status end from shares`,
+  `select 'share of a guest' from shares where user_id is null`,
   `select case when id in (select booking_id from matches) then 'match' else 'booking' end || ' moved by its booker'
     from bookings where move_count > 0`,
   `select 'card payment with several refunds' from refunds group by payment_id having count(*) > 1`,

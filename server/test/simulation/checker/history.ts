@@ -40,6 +40,8 @@ export const CREATE_HISTORY_FUNCTIONS = `
 
   alter table ledger_entries add column request_route text default get_request_value('route');
   alter table club_bans add column written_by xid8 default pg_current_xact_id();
+  alter table enrollments add column inserted_by xid8 default pg_current_xact_id(),
+    add column insertion_index bigint default nextval('history_indexes');
   alter table customers add column written_by xid8;
 
   create function set_written_by() returns trigger language plpgsql

@@ -8,6 +8,7 @@ import { CUSTOMER_CHECKS } from './customers.ts';
 import { DEBT_CHECKS } from './debts.ts';
 import { CREATE_DISCOUNT_HISTORY } from './discounts.ts';
 import { FEE_CHECKS } from './fees.ts';
+import { CREATE_GRID_HISTORY, GRID_CHECKS } from './grids.ts';
 import { CREATE_HISTORY_FUNCTIONS } from './history.ts';
 import { LEDGER_HISTORY_CHECKS, LEDGER_STATE_CHECKS } from './ledger.ts';
 import { CREATE_LEDGER_VIEWS } from './ledgerViews.ts';
@@ -18,6 +19,7 @@ import {
   SELECT_AUTOMATIC_RETURNS,
 } from './payments.ts';
 import { RATING_CHECKS } from './ratings.ts';
+import { CREATE_REMOVAL_HISTORY } from './removals.ts';
 import { MOVE_CHECKS, SHARE_STATE_CHECKS } from './shares.ts';
 import { SHIFT_CHECKS } from './shifts.ts';
 import { TEAM_HISTORY_CHECKS, TEAM_STATE_CHECKS } from './teams.ts';
@@ -32,6 +34,8 @@ export const CREATE_CHECKER_SCHEMA = [
   CREATE_CHANGE_HISTORY,
   CREATE_NOTIFICATION_HISTORY,
   CREATE_DISCOUNT_HISTORY,
+  CREATE_REMOVAL_HISTORY,
+  CREATE_GRID_HISTORY,
 ].join(';');
 
 /** These hold in every snapshot, even while requests run. */
@@ -52,6 +56,7 @@ export const STATE_CHECKS = {
 export const ALL_CHECKS = {
   ...STATE_CHECKS,
   ...WRITE_CHECKS,
+  ...GRID_CHECKS,
   ...TEAM_HISTORY_CHECKS,
   ...LEDGER_HISTORY_CHECKS,
   ...FEE_CHECKS,

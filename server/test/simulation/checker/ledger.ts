@@ -40,17 +40,19 @@ export const LEDGER_STATE_CHECKS = {
 
 export const LEDGER_HISTORY_CHECKS = {
   'GET /orders/:orderId differs from the tables': `
-    with expected as (
+    with refund_totals as (
+      select order_id, sum(refunds.amount_tetri) as refund_tetri
+      from refunds join payments on payments.id = payment_id group by order_id
+    ), expected as (
       select order_id, jsonb_build_object(
         'priceTetri', sum(price_tetri), 'feeTetri', sum(fee_tetri), 'totalTetri', sum(total_tetri),
         'paidTetri', sum(paid_tetri), 'dueTetri', sum(total_tetri - paid_tetri),
         'charges', sum(total_tetri), 'transfers', sum(paid_tetri),
         'pendingReturns', sum(greatest(0, paid_tetri - total_tetri, share_excess_tetri)),
-        'refunds', (
-          select coalesce(sum(refunds.amount_tetri), 0) from refunds
-            join payments on payments.id = payment_id where payments.order_id = balances.order_id)
+        'refunds', coalesce(min(refund_tetri), 0)
       ) as expected_amounts
-      from payee_balances as balances left join share_totals using (order_id) group by order_id
+      from payee_balances left join share_totals using (order_id) left join refund_totals using (order_id)
+      group by order_id
     ), actual as (
       -- Each list is replaced by the sum of its amounts.
       select (body ->> 'id')::uuid as order_id, body || (

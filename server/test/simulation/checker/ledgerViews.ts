@@ -11,6 +11,10 @@ export const CREATE_LEDGER_VIEWS = `
   alter table charges add column line_index bigint default nextval('line_indexes');
   alter table ledger_entries add column line_index bigint default nextval('line_indexes');
 
+  create view order_series as
+  select id, series_id from bookings union all select id, series_id from lessons
+  union all select id, series_id from classes;
+
   create view order_lines as
   select order_id, payee, line_index, kind as charge_kind, amount_tetri as charged_tetri, 0 as paid_tetri,
       null::uuid as share_id

@@ -14,7 +14,6 @@ export const SHIFT_CHECKS = {
   'a desk entry between two closings is not in exactly one shift': `
     select entries.id from ${DESK_ENTRIES} join (
       select club_id, min(after_entry_id), max(last_entry_id) from shifts group by club_id
-    ) as bounds using (club_id)
-    where entries.id > min and entries.id <= max
-      and (select count(*) from shifts where ${IS_IN_SHIFT}) <> 1`,
+    ) as bounds using (club_id) left join shifts on ${IS_IN_SHIFT}
+    where entries.id > min and entries.id <= max group by entries.id having count(shifts.id) <> 1`,
 };

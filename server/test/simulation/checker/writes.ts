@@ -1,13 +1,17 @@
 // Every acknowledged write survives a crash, and a retried request takes effect once.
+import { SELECT_CAUSED_REMOVALS } from './removals.ts';
+
+const selectFirstWeeks = (table) => `select id, coalesce(booker_id, created_by)
+  from orders join ${table} using (id) where id = coalesce(series_id, id)`;
 
 /** For each kind of row whose id the server chooses, selects the id and the creator. */
 const CREATION_QUERIES = {
-  booking: `select id, coalesce(booker_id, created_by) from orders join bookings using (id)
-    where id = coalesce(series_id, id)`,
+  booking: selectFirstWeeks('bookings'),
   block: 'select id, created_by from court_blocks',
-  lesson: `select id, coalesce(booker_id, created_by) from orders where kind = 'lesson'`,
-  class: `select id, created_by from orders where kind = 'class'`,
-  enrollment: `select id, coalesce(booker_id, created_by) from orders where kind = 'enrollment'`,
+  lesson: selectFirstWeeks('lessons'),
+  class: selectFirstWeeks('classes'),
+  enrollment: `select distinct on (inserted_by) id, coalesce(booker_id, created_by)
+    from orders join enrollments using (id) order by inserted_by, insertion_index`,
   match: 'select id, organiser_id from matches',
   sale: `select id, created_by from orders where kind in ('sale', 'credit_purchase')`,
   tournament: 'select id, organiser_id from tournaments',
@@ -27,9 +31,9 @@ const PARTIAL_FACT_QUERIES = {
   typedPrice: `select order_id, price_tetri from payee_balances
     where order_id not in (select order_id from charges where duration_minutes is not null)`,
   noShow: `select id, is_no_show from orders where id::text not in ${selectKeys('bookingMoved')}`,
-  weekCount: `select coalesce(series_id, id), count(*) from bookings where ${IS_UNEXTENDED} group by 1`,
+  weekCount: `select coalesce(series_id, id), count(*) from order_series where ${IS_UNEXTENDED} group by 1`,
   seriesCancelled: `select series_id, bool_and(status = 'cancelled')
-    from orders join bookings using (id) where id <> series_id and ${IS_UNEXTENDED} group by 1`,
+    from orders join order_series using (id) where id <> series_id and ${IS_UNEXTENDED} group by 1`,
   coachCash: `select orders.id, coalesce(sum(amount_tetri), 0) > 0
     from orders left join ledger_entries as entries on order_id = orders.id and received_by = 'coach'
     group by orders.id having count(*) filter (where entries.kind = 'return') = 0`,
@@ -47,7 +51,7 @@ const FACT_QUERIES = {
   ...CREATION_QUERIES,
   ...PARTIAL_FACT_QUERIES,
   bookingCourt: 'select id, court_id from bookings',
-  bookingStart: 'select id, extract(epoch from starts_at)::bigint * 1000 from orders',
+  orderStart: 'select id, extract(epoch from starts_at)::bigint * 1000 from orders',
   bookingDuration: 'select id, extract(epoch from ends_at - starts_at)::bigint / 60 from orders',
   weekSeries: 'select id, series_id from bookings',
   orderSubmitted: 'select id, submitted_at is not null from orders',
@@ -66,7 +70,7 @@ const FACT_QUERIES = {
   matchBooking: 'select id, booking_id from matches',
   matchVisibility: 'select id, visibility from matches',
   matchCancelled: `select id, status = 'cancelled' from matches`,
-  seat: `select match_id || ' ' || user_id, seat_index from match_seats`,
+  seat: `select match_id || ' ' || coalesce(user_id::text, guest_name), seat_index from match_seats`,
   result: `select match_id, replace(sets::text, ' ', '') from match_results`,
   resultConfirmed: `select match_id, status = 'confirmed' from match_results`,
   resultDisputed: 'select match_id, disputed_by is not null from match_results',
@@ -91,16 +95,8 @@ const REMOVABLE_FACTS = `
   -- Moving a match unseats, and notifies, a player who has another match then, or is banned there.
   union select 'seat', right(path, 36) || ' ' || user_id from sent_messages
     where type in ('matches.movedWithConflict', 'matches.movedToUnavailableClub')
-  -- Moving a tournament, or promoting its waitlist, does the same to an entry.
-  union select 'entry', right(path, 36) || ' ' || user_id from sent_messages
-    where type in ('tournaments.movedWithConflict', 'tournaments.notEligible')
-  -- Nobody is notified of their own action, so an organiser loses their own entry without a message.
-  union select 'entry', id || ' ' || organiser_id from tournaments
-    where id::text in ${selectKeys('tournamentStart')}
-      or id || ' ' || organiser_id in ${selectKeys('waitlisted')}
-  -- Finishing a tournament discards its waitlist, and a last round without a score.
-  union select 'entry', key from writes join tournaments on id::text = left(key, 36)
-    where name = 'waitlisted' and status = 'finished'
+  union ${SELECT_CAUSED_REMOVALS}
+  -- Finishing a tournament discards a last round without a score.
   union select 'round', id || ' ' || current_round + 1 from tournaments where status = 'finished'`;
 
 const quoteNames = (queries) =>
@@ -109,19 +105,18 @@ const quoteNames = (queries) =>
     .join();
 
 const selectCancellations = (condition) => `
-  select coalesce(series_id, id), true from orders left join bookings using (id)
+  select coalesce(series_id, id), true from orders join order_series using (id)
   where kind in ('booking', 'lesson') and ${condition}`;
 
-/** Only a request stores these facts. The first three may be acknowledged without an effect. */
+/** Only a request stores these facts. The first four may be acknowledged without an effect. */
 const REQUESTED_FACT_QUERIES = {
   cancelledByCustomer: selectCancellations(`cancellation_reason = 'player'
     and cancelled_by not in (select id from users where deleted_at is not null)`),
-  // A new court block cancels whatever it covers, and a class its enrollments.
+  // A new court block cancels whatever it covers.
   cancelledByProvider: selectCancellations(`cancellation_reason in ('club', 'coach', 'declined')
-    and (cancelled_by, cancelled_at) not in (select created_by, created_at from court_blocks)
-    and id not in (select enrollments.id from enrollments join orders on orders.id = class_id
-      where status = 'cancelled')`),
+    and (cancelled_by, cancelled_at) not in (select created_by, created_at from court_blocks)`),
   waiver: `select order_id || ' ' || payee, true from charges where kind = 'waiver'`,
+  coachWriteOff: `select order_id, true from charges where kind = 'write_off' and payee = 'coach'`,
   ...Object.fromEntries(
     ['deskReversal', 'refundClosed', 'seat', 'result', 'entry', 'round', 'scoreEdit'].map(
       (name) => [name, FACT_QUERIES[name]],

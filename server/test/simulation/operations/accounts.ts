@@ -61,6 +61,10 @@ export const accountOperations = {
     pickTarget: (simulation) => pickBusyAccount(simulation, simulation.players),
     executeOperation: async (simulation, player) => {
       const outcome = await deleteAccount(simulation, player);
+      const { tournaments } = simulation;
+      tournaments
+        .listItems(({ organiser }) => organiser.id === player.id)
+        .forEach(tournaments.deleteItem);
       if (simulation.players.deleteItem(player)) await addPlayer(simulation);
       return outcome;
     },

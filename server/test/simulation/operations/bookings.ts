@@ -30,7 +30,7 @@ export function listBookingFacts(id, creator, { courtId, startsAt, durationMinut
   return [
     ['booking', id, creator.id],
     ['bookingCourt', id, courtId],
-    ['bookingStart', id, startsAt.getTime()],
+    ['orderStart', id, startsAt.getTime()],
     ['bookingDuration', id, durationMinutes],
   ];
 }

@@ -53,6 +53,29 @@ const defineCancellation = (kind, party, weight, { isCustomerRequest = false } =
     }),
 });
 
+const defineSeriesCancellation = (kind, party) => ({
+  weight: 0.2,
+  cases: [`${kind} series cancelled`],
+  pickTarget: ({ orders }) =>
+    orders.pickItem(
+      (order) => order.kind === kind && order.seriesId && order.status === 'confirmed',
+    ),
+  executeOperation: (simulation, order) => {
+    const isCustomerRequest = simulation.random.pickBoolean();
+    return changeOrder(simulation, order, party, {
+      routeKey: ROUTE_KEYS[kind][party],
+      body: { scope: 'following', isCustomerRequest },
+      // A first week that has started stays.
+      listFacts: ({ status }) => [
+        ...listCancellationFacts(order, isCustomerRequest).filter(
+          ([name]) => name !== 'orderCancelled' || status === 'cancelled',
+        ),
+        ['seriesCancelled', order.id],
+      ],
+    });
+  },
+});
+
 export const cancellationOperations = {
   cancelBooking: defineCancellation('booking', 'customer', 2),
   cancelBookingAsClub: defineCancellation('booking', 'club', 0.8),
@@ -75,26 +98,8 @@ export const cancellationOperations = {
     cases: ['lesson declined'],
     pickTarget: ({ orders }) => orders.pickItem(({ status }) => status === 'requested'),
   },
-  cancelSeries: {
-    weight: 0.2,
-    cases: ['series cancelled'],
-    pickTarget: ({ orders }) =>
-      orders.pickItem(({ seriesId, status }) => seriesId && status === 'confirmed'),
-    executeOperation: (simulation, order) => {
-      const isCustomerRequest = simulation.random.pickBoolean();
-      return changeOrder(simulation, order, 'club', {
-        routeKey: STAFF_BOOKING_ROUTE,
-        body: { scope: 'following', isCustomerRequest },
-        // A first week that has started stays.
-        listFacts: ({ status }) => [
-          ...listCancellationFacts(order, isCustomerRequest).filter(
-            ([name]) => name !== 'orderCancelled' || status === 'cancelled',
-          ),
-          ['seriesCancelled', order.id],
-        ],
-      });
-    },
-  },
+  cancelSeries: defineSeriesCancellation('booking', 'club'),
+  cancelLessonSeries: defineSeriesCancellation('lesson', 'coach'),
   revokeTournament: {
     weight: 0.1,
     cases: ['tournament cancelled early by the club'],

@@ -5,6 +5,7 @@ import {
   getWallMinute,
 } from '@padel/core/domain/dates.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
+import { TIME_ZONE } from '../population.ts';
 import { readBody } from '../requests.ts';
 import { isFuture } from '../time.ts';
 import { isConfirmedBooking, pickSlot } from './bookings.ts';
@@ -35,7 +36,7 @@ function createCourtBlock(simulation, clubId, request) {
 }
 
 async function readOfferedMoves(simulation, clubId, { courtIds, ...span }) {
-  const { startsAt, endsAt } = formatTimeSpan(span, 'Asia/Tbilisi');
+  const { startsAt, endsAt } = formatTimeSpan(span, TIME_ZONE);
   const [startDate, endDate] = [startsAt, endsAt].map(getWallDate);
   const { displacements } = await readBody(simulation, {
     actor: simulation.admins.pickItem(),

@@ -1,5 +1,6 @@
 // A club bans a player or gives them a discount, and the player then acts there.
 import { HOURLY_RATE_TETRI } from '../population.ts';
+import { filterPool } from '../random.ts';
 import { sendWrite } from '../requests.ts';
 import { SUCCESS } from '../runSummary.ts';
 import { bookingOperations, listBookingFacts, pickSlot } from './bookings.ts';
@@ -9,6 +10,8 @@ import { matchOperations } from './matches.ts';
 import { storeOrder } from './orders.ts';
 import { tournamentOperations } from './tournaments.ts';
 
+/** Most bans and discounts are taken back. In a long run they would refuse most bookings. */
+const RETENTION_PROBABILITY = 0.15;
 const BAN_CODES = ['banned_from_club', 'customer_banned'];
 const FACT_NAMES = { isBanned: 'customerBanned', discountPercent: 'customerDiscount' };
 
@@ -16,16 +19,13 @@ const FACT_NAMES = { isBanned: 'customerBanned', discountPercent: 'customerDisco
 function pickCustomerScope(simulation) {
   const { clubs, players, matches, tournaments } = simulation;
   const [club, player] = [clubs.pickItem(), players.pickItem()];
-  const filterByClub = (pool) => ({
-    ...pool,
-    pickItem: (predicate) => pool.pickItem((item) => item.club.id === club.id && predicate(item)),
-  });
+  const isAtClub = (item) => item.club.id === club.id;
   return {
     ...simulation,
     clubs: { ...clubs, pickItem: () => club },
     players: { ...players, pickItem: () => player },
-    matches: filterByClub(matches),
-    tournaments: filterByClub(tournaments),
+    matches: filterPool(matches, isAtClub),
+    tournaments: filterPool(tournaments, isAtClub),
   };
 }
 
@@ -47,10 +47,18 @@ async function editCustomer(scope, field, value) {
   });
 }
 
-async function grantDiscount(scope) {
-  const discountPercent = scope.random.pickInteger(1, 99);
-  await editCustomer(scope, 'discountPercent', discountPercent);
-  return discountPercent;
+/** Runs `action` while `field` of the scope's customer has `value`, which `defaultValue` then usually replaces. */
+async function runWithTerm(scope, { field, value, defaultValue }, action) {
+  await editCustomer(scope, field, value);
+  const outcome = await action(value);
+  if (!scope.random.pickBoolean(RETENTION_PROBABILITY))
+    await editCustomer(scope, field, defaultValue);
+  return outcome;
+}
+
+function runWithDiscount(scope, action) {
+  const value = scope.random.pickInteger(1, 99);
+  return runWithTerm(scope, { field: 'discountPercent', value, defaultValue: 0 }, action);
 }
 
 /** Succeeds if the ban refuses `operation`. A concurrent request may lift it, so only the checker judges an admission. */
@@ -62,12 +70,27 @@ const defineBannedAttempt = (operation) => ({
     return target && { scope, target };
   },
   executeOperation: async (_, { scope, target }) => {
-    await editCustomer(scope, 'isBanned', true);
-    const outcome = await operation.executeOperation(scope, target);
+    const ban = { field: 'isBanned', value: true, defaultValue: false };
+    const outcome = await runWithTerm(scope, ban, () => operation.executeOperation(scope, target));
     if (outcome === SUCCESS) return 'admitted';
     return BAN_CODES.includes(outcome) ? SUCCESS : outcome;
   },
 });
+
+function bookWithDiscount(scope, discountPercent) {
+  const actor = scope.players.pickItem();
+  const { clubId, ...slot } = pickSlot(scope);
+  const expectedPriceTetri =
+    (HOURLY_RATE_TETRI * slot.durationMinutes * (100 - discountPercent)) / 60 / 100;
+  return sendWrite(scope, {
+    actor,
+    routeKey: 'POST /bookings',
+    body: { ...slot, paymentMethod: 'cash', expectedPriceTetri },
+    listFacts: ({ id }) => listBookingFacts(id, actor, slot),
+    onSuccess: (booking) =>
+      storeOrder(scope, { ...booking, kind: 'booking', clubId, customer: actor }),
+  });
+}
 
 export const customerTermOperations = {
   bookWhileBanned: defineBannedAttempt(bookingOperations.bookByCash),
@@ -80,29 +103,16 @@ export const customerTermOperations = {
     weight: 0.3,
     cases: ['discount applied in the app'],
     pickTarget: pickCustomerScope,
-    executeOperation: async (_, scope) => {
-      const paidPercent = 100 - (await grantDiscount(scope));
-      const actor = scope.players.pickItem();
-      const { clubId, ...slot } = pickSlot(scope);
-      const expectedPriceTetri =
-        (HOURLY_RATE_TETRI * slot.durationMinutes * paidPercent) / 60 / 100;
-      return sendWrite(scope, {
-        actor,
-        routeKey: 'POST /bookings',
-        body: { ...slot, paymentMethod: 'cash', expectedPriceTetri },
-        listFacts: ({ id }) => listBookingFacts(id, actor, slot),
-        onSuccess: (booking) =>
-          storeOrder(scope, { ...booking, kind: 'booking', clubId, customer: actor }),
-      });
-    },
+    executeOperation: (_, scope) =>
+      runWithDiscount(scope, (discountPercent) => bookWithDiscount(scope, discountPercent)),
   },
   bookWithDiscountAtDesk: {
     weight: 0.3,
     cases: ['discount applied at the desk'],
     pickTarget: pickCustomerScope,
-    executeOperation: async (_, scope) => {
-      await grantDiscount(scope);
-      return frontDeskOperations.bookAtDesk.executeOperation(scope, scope.players.pickItem());
-    },
+    executeOperation: (_, scope) =>
+      runWithDiscount(scope, () =>
+        frontDeskOperations.bookAtDesk.executeOperation(scope, scope.players.pickItem()),
+      ),
   },
 };

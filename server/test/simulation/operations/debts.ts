@@ -6,15 +6,28 @@ import { DESK_METHODS } from './payeeActions.ts';
 
 const CUSTOMER_PATH = '/clubs/:clubId/customers/:customerId';
 
+const isUnpaid = (simulation, { dueTetri, status, endsAt }) =>
+  dueTetri > 0 && (status === 'cancelled' || !isFuture(simulation, endsAt));
+
 function pickUnpaidOrder(simulation) {
   return simulation.orders.pickItem(
-    (order) =>
-      order.customerId &&
-      order.dueTetri > 0 &&
-      isVisibleTo('club', order) &&
-      (order.status === 'cancelled' || !isFuture(simulation, order.endsAt)),
+    (order) => order.customerId && isVisibleTo('club', order) && isUnpaid(simulation, order),
   );
 }
+
+const defineWriteOffReversal = (party, path) => ({
+  weight: 0.2,
+  cases: [`write_off for the ${party}`],
+  pickTarget: ({ orders }) =>
+    orders.pickItem(({ charges }) =>
+      charges?.some(({ kind, payee }) => kind === 'write_off' && payee === party),
+    ),
+  executeOperation: (simulation, order) =>
+    changeOrder(simulation, order, party, {
+      routeKey: `DELETE ${path}/orders/:orderId/write-off`,
+      listFacts: () => [],
+    }),
+});
 
 export const debtOperations = {
   payDebt: {
@@ -53,15 +66,19 @@ export const debtOperations = {
         listFacts: () => [],
       }),
   },
-  reverseWriteOff: {
-    weight: 0.2,
-    cases: ['write_off for the club'],
-    pickTarget: ({ orders }) =>
-      orders.pickItem(({ charges }) => charges?.some(({ kind }) => kind === 'write_off')),
+  reverseWriteOff: defineWriteOffReversal('club', '/clubs/:clubId'),
+  writeOffCoachDebt: {
+    weight: 0.4,
+    cases: ['write_off for the coach, taken off'],
+    pickTarget: (simulation) =>
+      simulation.orders.pickItem(
+        (order) => ['lesson', 'enrollment'].includes(order.kind) && isUnpaid(simulation, order),
+      ),
     executeOperation: (simulation, order) =>
-      changeOrder(simulation, order, 'club', {
-        routeKey: 'DELETE /clubs/:clubId/orders/:orderId/write-off',
-        listFacts: () => [],
+      changeOrder(simulation, order, 'coach', {
+        routeKey: 'PUT /me/coach/orders/:orderId/write-off',
+        listFacts: () => [['coachWriteOff', order.id]],
       }),
   },
+  reverseCoachWriteOff: defineWriteOffReversal('coach', '/me/coach'),
 };

@@ -81,7 +81,7 @@ export const frontDeskOperations = {
     pickTarget: pickUpcomingBooking,
     executeOperation: (simulation, booking) => {
       const { courtId, startsAt } = pickSlot(simulation, simulation.clubs.getItem(booking.clubId));
-      const facts = { bookingCourt: courtId, bookingStart: startsAt.getTime(), bookingMoved: true };
+      const facts = { bookingCourt: courtId, orderStart: startsAt.getTime(), bookingMoved: true };
       return editBooking(simulation, booking, { courtId, startsAt }, facts);
     },
   },

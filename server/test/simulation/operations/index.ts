@@ -11,6 +11,8 @@ import { customerTermOperations } from './customerTerms.ts';
 import { debtOperations } from './debts.ts';
 import { entryChangeOperations } from './entryChanges.ts';
 import { frontDeskOperations } from './frontDesk.ts';
+import { gridOperations } from './grids.ts';
+import { guestOperations } from './guests.ts';
 import { lessonOperations } from './lessons.ts';
 import { matchOperations } from './matches.ts';
 import { payeeOperations } from './payeeActions.ts';
@@ -45,7 +47,9 @@ export const OPERATIONS = Object.entries({
   ...seriesOperations,
   ...shiftOperations,
   ...courtBlockOperations,
+  ...gridOperations,
   ...matchOperations,
+  ...guestOperations,
   ...privateMatchOperations,
   ...shareOperations,
   ...resultOperations,

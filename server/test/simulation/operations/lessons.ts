@@ -48,31 +48,38 @@ const defineBooking = (paymentMethod, weight) => ({
     }),
 });
 
+const defineEntry = (weekCount, weight, cases) => ({
+  weight,
+  cases,
+  pickTarget: pickLessonDraft,
+  executeOperation: (simulation, { parties, slot, ...prices }) => {
+    const { coach, customer } = parties;
+    const coachPriceTetri = simulation.random.pickAmount(prices.coachPriceTetri);
+    return sendWrite(simulation, {
+      actor: coach,
+      routeKey: 'POST /me/coach/lessons',
+      body: {
+        ...slot,
+        weekCount,
+        coachPriceTetri,
+        customerName: customer.displayName,
+        customerPhone: customer.phone,
+      },
+      listFacts: ({ id }) => [
+        ...listLessonFacts(id, coach, { ...prices, coachPriceTetri }),
+        ['weekCount', id, weekCount],
+      ],
+      onSuccess: (lesson) =>
+        storeOrder(simulation, { ...lesson, ...parties, kind: 'lesson', mayNeedLink: true }),
+    });
+  },
+});
+
 export const lessonOperations = {
   bookLessonByCash: defineBooking('cash', 3),
   bookLessonByCard: defineBooking('card', 4),
-  enterLesson: {
-    weight: 1.2,
-    cases: ['lesson entered for a customer'],
-    pickTarget: pickLessonDraft,
-    executeOperation: (simulation, { parties, slot, ...prices }) => {
-      const { coach, customer } = parties;
-      const coachPriceTetri = simulation.random.pickAmount(prices.coachPriceTetri);
-      return sendWrite(simulation, {
-        actor: coach,
-        routeKey: 'POST /me/coach/lessons',
-        body: {
-          ...slot,
-          coachPriceTetri,
-          customerName: customer.displayName,
-          customerPhone: customer.phone,
-        },
-        listFacts: ({ id }) => listLessonFacts(id, coach, { ...prices, coachPriceTetri }),
-        onSuccess: (lesson) =>
-          storeOrder(simulation, { ...lesson, ...parties, kind: 'lesson', mayNeedLink: true }),
-      });
-    },
-  },
+  enterLesson: defineEntry(1, 1.2, ['lesson entered for a customer']),
+  enterLessonSeries: defineEntry(3, 0.4, ['lesson in a series']),
   acceptLesson: {
     weight: 2.5,
     pickTarget: ({ orders }) => orders.pickItem(({ status }) => status === 'requested'),

@@ -14,6 +14,36 @@ export function changeMatch(simulation, match, { params, ...write }) {
 
 export const listSeatIndexes = ({ seatCount }) => (seatCount === 2 ? [0, 2] : [0, 1, 2, 3]);
 
+export const listPlayerSeats = ({ seats }) => seats.filter(({ userId }) => userId);
+
+export function pickFreeSeatIndex({ random }, match) {
+  const isFree = (index) => match.seats.every(({ seatIndex }) => seatIndex !== index);
+  return random.pickItem(listSeatIndexes(match).filter(isFree));
+}
+
+/** A guest has no `userId`, and a unique name. A `seatIndex` of null is no seat. */
+export function buildSeatFact(match, occupant, seatIndex) {
+  return ['seat', `${match.id} ${occupant.userId ?? occupant.displayName}`, seatIndex];
+}
+
+export function takeSeat(simulation, match, actor, seatIndex) {
+  return changeMatch(simulation, match, {
+    actor,
+    routeKey: 'PUT /matches/:matchId/seats/:seatIndex',
+    params: { seatIndex },
+    listFacts: () => [buildSeatFact(match, { userId: actor.id }, seatIndex)],
+  });
+}
+
+export function removePlayer(simulation, match, userId, actorId = userId) {
+  return changeMatch(simulation, match, {
+    actor: simulation.accounts.getItem(actorId),
+    routeKey: 'DELETE /matches/:matchId/players/:userId',
+    params: { userId },
+    listFacts: () => [buildSeatFact(match, { userId }, null)],
+  });
+}
+
 export function pickUpcomingMatch(simulation, predicate = (_match) => true) {
   return simulation.matches.pickItem(
     (match) =>
@@ -97,32 +127,22 @@ export const matchOperations = {
         simulation,
         (match) => match.visibility === 'private' || isFuture(simulation, match.startsAt),
       ),
-    executeOperation: (simulation, match) => {
-      const actor = simulation.players.pickItem();
-      const seatIndex = simulation.random.pickItem(
-        listSeatIndexes(match).filter(
-          (index) => !match.seats.some((seat) => seat.seatIndex === index),
-        ),
-      );
-      return changeMatch(simulation, match, {
-        actor,
-        routeKey: 'PUT /matches/:matchId/seats/:seatIndex',
-        params: { seatIndex },
-        listFacts: () => [['seat', `${match.id} ${actor.id}`, seatIndex]],
-      });
-    },
+    executeOperation: (simulation, match) =>
+      takeSeat(
+        simulation,
+        match,
+        simulation.players.pickItem(),
+        pickFreeSeatIndex(simulation, match),
+      ),
   },
   leaveMatch: {
     weight: 1,
-    pickTarget: (simulation) => pickUpcomingMatch(simulation, ({ seats }) => seats.length > 0),
+    pickTarget: (simulation) =>
+      pickUpcomingMatch(simulation, (match) => listPlayerSeats(match).length > 0),
     executeOperation: (simulation, match) => {
-      const { userId } = simulation.random.pickItem(match.seats);
-      return changeMatch(simulation, match, {
-        actor: simulation.accounts.getItem(simulation.random.pickItem([userId, match.organiserId])),
-        routeKey: 'DELETE /matches/:matchId/players/:userId',
-        params: { userId },
-        listFacts: () => [['seat', `${match.id} ${userId}`, null]],
-      });
+      const { random } = simulation;
+      const { userId } = random.pickItem(listPlayerSeats(match));
+      return removePlayer(simulation, match, userId, random.pickItem([userId, match.organiserId]));
     },
   },
   cancelMatch: {

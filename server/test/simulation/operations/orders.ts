@@ -36,6 +36,10 @@ export function pickPayableOrder({ orders, random }, party) {
   );
 }
 
+export function pickScope({ random }) {
+  return random.pickItem(['single', 'following']);
+}
+
 export function pickManager({ clubs, random }, clubId) {
   return random.pickItem(clubs.getItem(clubId).managers);
 }

@@ -1,10 +1,16 @@
 import { sendRequestWithRetries } from '../requests.ts';
 import { SUCCESS } from '../runSummary.ts';
-import { changeMatch, listSeatIndexes, pickFillableMatch, pickUpcomingMatch } from './matches.ts';
+import {
+  buildSeatFact,
+  changeMatch,
+  listSeatIndexes,
+  pickFillableMatch,
+  pickUpcomingMatch,
+} from './matches.ts';
 
 /** For a write whose seat the server chooses: any one of these facts may be the stored one. */
-const listSeatFacts = (match, userId, seatIndexes) =>
-  seatIndexes.map((seatIndex) => ['seat', `${match.id} ${userId}`, seatIndex]);
+const listSeatFacts = (match, occupant, seatIndexes) =>
+  seatIndexes.map((seatIndex) => buildSeatFact(match, occupant, seatIndex));
 
 export const privateMatchOperations = {
   inviteToMatch: {
@@ -34,7 +40,7 @@ export const privateMatchOperations = {
       return changeMatch(simulation, match, {
         actor: simulation.accounts.getItem(userId),
         routeKey: 'POST /matches/:matchId/players',
-        listFacts: () => listSeatFacts(match, userId, listSeatIndexes(match)),
+        listFacts: () => listSeatFacts(match, { userId }, listSeatIndexes(match)),
       });
     },
   },
@@ -53,15 +59,15 @@ export const privateMatchOperations = {
     weight: 0.7,
     pickTarget: (simulation) => pickUpcomingMatch(simulation, ({ seats }) => seats.length > 1),
     executeOperation: (simulation, match) => {
-      const [{ occupantId }, ...otherSeats] = match.seats;
+      const [seat, ...otherSeats] = match.seats;
       const target = simulation.random.pickItem(otherSeats);
       return changeMatch(simulation, match, {
         routeKey: 'PUT /matches/:matchId/seats/:seatIndex/occupant',
         params: { seatIndex: target.seatIndex },
-        body: { occupantId, expected: { occupantId: target.occupantId } },
+        body: { occupantId: seat.occupantId, expected: { occupantId: target.occupantId } },
         listFacts: () => [
-          ...listSeatFacts(match, occupantId, [target.seatIndex]),
-          ...listSeatFacts(match, target.occupantId, [...listSeatIndexes(match), null]),
+          ...listSeatFacts(match, seat, [target.seatIndex]),
+          ...listSeatFacts(match, target, [...listSeatIndexes(match), null]),
         ],
       });
     },

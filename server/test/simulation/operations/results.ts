@@ -1,6 +1,6 @@
 import { addMinutes } from '@padel/core/domain/dates.ts';
 import { isFuture } from '../time.ts';
-import { changeMatch } from './matches.ts';
+import { changeMatch, listPlayerSeats } from './matches.ts';
 
 /** Returns one or two finished sets, so some results are draws. */
 function pickSets({ random }) {
@@ -10,22 +10,26 @@ function pickSets({ random }) {
   });
 }
 
+function listOpponents(match) {
+  const isTeamA = ({ seatIndex }) => seatIndex < 2;
+  const submitterSeat = match.seats.find(({ userId }) => userId === match.result.reportedBy);
+  return listPlayerSeats(match).filter((seat) => isTeamA(seat) !== isTeamA(submitterSeat));
+}
+
 const defineAnswer = ({ weight, cases, routeKey, body, factName }) => ({
   weight,
   cases,
-  pickTarget: ({ matches }) => matches.pickItem(({ result }) => result?.status === 'pending'),
-  executeOperation: (simulation, match) => {
-    const { seats, result } = match;
-    const isTeamA = ({ seatIndex }) => seatIndex < 2;
-    const submitterSeat = seats.find(({ userId }) => userId === result.reportedBy);
-    const opponents = seats.filter((seat) => isTeamA(seat) !== isTeamA(submitterSeat));
-    return changeMatch(simulation, match, {
-      actor: simulation.accounts.getItem(simulation.random.pickItem(opponents).userId),
+  pickTarget: ({ matches }) =>
+    matches.pickItem(
+      (match) => match.result?.status === 'pending' && listOpponents(match).length > 0,
+    ),
+  executeOperation: (simulation, match) =>
+    changeMatch(simulation, match, {
+      actor: simulation.accounts.getItem(simulation.random.pickItem(listOpponents(match)).userId),
       routeKey,
-      body: { sets: result.sets, ...body },
+      body: { sets: match.result.sets, ...body },
       listFacts: () => [[factName, match.id]],
-    });
-  },
+    }),
 });
 
 export const resultOperations = {
@@ -41,7 +45,8 @@ export const resultOperations = {
       ),
     executeOperation: (simulation, match) => {
       const sets = pickSets(simulation);
-      const userId = match.result?.reportedBy ?? simulation.random.pickItem(match.seats).userId;
+      const userId =
+        match.result?.reportedBy ?? simulation.random.pickItem(listPlayerSeats(match)).userId;
       return changeMatch(simulation, match, {
         actor: simulation.accounts.getItem(userId),
         routeKey: 'PUT /matches/:matchId/result',

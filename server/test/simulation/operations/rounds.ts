@@ -23,13 +23,6 @@ function canFinish({ status, currentRound, teamGames }) {
   return status === 'running' && (currentRound > 1 || teamGames.slice(-1).some(hasScore));
 }
 
-/** The organiser's entry is left out: their stale request to leave would remove the substitute. */
-function pickReplaceableEntry({ tournaments, random }) {
-  const tournament = tournaments.pickItem(({ status }) => status === 'running');
-  const entry = tournament && random.pickItem(tournament.entries);
-  return entry && entry.userId !== tournament.organiser.id && { ...tournament, entry };
-}
-
 export const roundOperations = {
   startRound: {
     weight: 2.5,
@@ -91,23 +84,6 @@ export const roundOperations = {
         routeKey: 'PUT /tournaments/:tournamentId/rounds/:roundNumber/draw',
         params: { roundNumber: tournament.currentRound },
         listFacts: () => [],
-      });
-    },
-  },
-  substitutePlayer: {
-    weight: 0.4,
-    pickTarget: pickReplaceableEntry,
-    executeOperation: (simulation, tournament) => {
-      const { id: entryId, userId, displayName } = tournament.entry;
-      const guestName = `Guest ${simulation.getNextIndex()}`;
-      return changeTournament(simulation, tournament, {
-        routeKey: 'POST /tournaments/:tournamentId/entries/:entryId/substitutions',
-        params: { entryId },
-        body: { guestName, expected: { userId, displayName } },
-        listFacts: () => [
-          ['entry', `${tournament.id} ${userId ?? displayName}`, null],
-          ['entry', `${tournament.id} ${guestName}`, 1],
-        ],
       });
     },
   },

@@ -29,7 +29,7 @@ export const seriesOperations = {
       const { courtId, startsAt } = pickSlot(simulation, simulation.clubs.getItem(booking.clubId));
       return editSeries(simulation, booking, { courtId, startsAt }, (response) => [
         ['bookingCourt', response.id, response.courtId],
-        ['bookingStart', response.id, Date.parse(response.startsAt)],
+        ['orderStart', response.id, Date.parse(response.startsAt)],
       ]);
     },
   },

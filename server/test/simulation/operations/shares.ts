@@ -3,18 +3,22 @@ import { isFuture } from '../time.ts';
 import { pickSlot, pickUpcomingBooking } from './bookings.ts';
 import { storeCheckout } from './cardPayments.ts';
 import { setCredit } from './credit.ts';
-import { changeMatch, listSeatIndexes, pickUpcomingMatch } from './matches.ts';
+import {
+  listPlayerSeats,
+  pickFreeSeatIndex,
+  pickUpcomingMatch,
+  removePlayer,
+  takeSeat,
+} from './matches.ts';
 import { changeOrder, refreshOrder } from './orders.ts';
 import { DESK_METHODS } from './payeeActions.ts';
-
-const listPlayerIds = ({ seats }) => seats.flatMap(({ userId }) => userId ?? []);
 
 /** Picks a seated player of a booked match who, as the clients last saw it, has not paid. */
 function pickShare(simulation) {
   const { accounts, orders, random } = simulation;
   const listShares = (match) =>
-    listPlayerIds(match).flatMap(
-      (id) => describeShare(simulation, match, accounts.getItem(id)) ?? [],
+    listPlayerSeats(match).flatMap(
+      ({ userId }) => describeShare(simulation, match, accounts.getItem(userId)) ?? [],
     );
   const match = pickUpcomingMatch(
     simulation,
@@ -66,7 +70,7 @@ const defineMove = (weight, subject, hasMatch) => ({
     const expectedPriceTetri = (HOURLY_RATE_TETRI * durationMinutes) / 60;
     const facts = {
       bookingCourt: courtId,
-      bookingStart: startsAt.getTime(),
+      orderStart: startsAt.getTime(),
       bookingDuration: durationMinutes,
     };
     return changeOrder(simulation, booking, 'customer', {
@@ -114,15 +118,7 @@ export const shareOperations = {
     executeOperation: async (simulation, share) => {
       const { match, order, player, customerId, amountTetri } = share;
       await setCredit(simulation, order, { customerId, creditTetri: 2 * amountTetri });
-      const seatIndex = listSeatIndexes(match).find((index) =>
-        match.seats.every((seat) => seat.seatIndex !== index),
-      );
-      await changeMatch(simulation, match, {
-        actor: player,
-        routeKey: 'PUT /matches/:matchId/seats/:seatIndex',
-        params: { seatIndex },
-        listFacts: () => [['seat', `${match.id} ${player.id}`, seatIndex]],
-      });
+      await takeSeat(simulation, match, player, pickFreeSeatIndex(simulation, match));
       return payShare(simulation, share, 'credit');
     },
   },
@@ -166,12 +162,7 @@ export const shareOperations = {
       return match && { match, userId: findPayer(match).userId };
     },
     executeOperation: async (simulation, { match, userId }) => {
-      const outcome = await changeMatch(simulation, match, {
-        actor: simulation.accounts.getItem(userId),
-        routeKey: 'DELETE /matches/:matchId/players/:userId',
-        params: { userId },
-        listFacts: () => [['seat', `${match.id} ${userId}`, null]],
-      });
+      const outcome = await removePlayer(simulation, match, userId);
       await refreshOrder(simulation, match.bookingId);
       return outcome;
     },

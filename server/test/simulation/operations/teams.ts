@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { pickStart } from '../time.ts';
-import { changeTournament, createTournament, listEntryFacts } from './tournaments.ts';
+import { changeTournament, createTournament, enterGuest, joinTournament } from './tournaments.ts';
 
 const pickKnockout = ({ tournaments }, expectedStatus) =>
   tournaments.pickItem(
@@ -30,31 +30,14 @@ export const teamOperations = {
   joinTeam: {
     weight: 2,
     pickTarget: pickOpenSeat,
-    executeOperation: (simulation, tournament) => {
-      const actor = simulation.players.pickItem();
-      return changeTournament(simulation, tournament, {
-        actor,
-        routeKey: 'POST /tournaments/:tournamentId/entries',
-        body: { teamId: tournament.entry.teamId },
-        listFacts: ({ waitlist }) => listEntryFacts(tournament.id, actor.id, waitlist),
-      });
-    },
+    executeOperation: (simulation, { entry: { teamId }, ...tournament }) =>
+      joinTournament(simulation, tournament, simulation.players.pickItem(), { teamId }),
   },
   completeTeamWithGuest: {
     weight: 2,
-    pickTarget: (simulation) => {
-      const tournament = pickOpenSeat(simulation);
-      // A guest whom the organiser names for their own team would leave with them.
-      return tournament?.entry.userId !== tournament?.organiser.id && tournament;
-    },
-    executeOperation: (simulation, tournament) => {
-      const guestName = `Guest ${simulation.getNextIndex()}`;
-      return changeTournament(simulation, tournament, {
-        routeKey: 'POST /tournaments/:tournamentId/guests',
-        body: { guestName, teamId: tournament.entry.teamId },
-        listFacts: () => listEntryFacts(tournament.id, guestName),
-      });
-    },
+    pickTarget: pickOpenSeat,
+    executeOperation: (simulation, { entry, ...tournament }) =>
+      enterGuest(simulation, tournament, entry.teamId),
   },
   scoreTeamGame: {
     weight: 2.5,

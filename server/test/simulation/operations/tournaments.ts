@@ -42,13 +42,35 @@ export function createTournament(simulation, actor, settings) {
   });
 }
 
-/** `playerKey` is a user's id or a guest's name. */
-export function listEntryFacts(tournamentId, playerKey, waitlist = []) {
-  const key = `${tournamentId} ${playerKey}`;
-  const isWaitlisted = waitlist.some(
-    ({ userId, displayName }) => (userId ?? displayName) === playerKey,
-  );
-  return [['entry', key, 1], ...(isWaitlisted ? [['waitlisted', key]] : [])];
+/** A guest has no `userId`, and a unique name. An `entryCount` of null is no entry. */
+export function buildEntryFact(tournament, player, entryCount = 1) {
+  return ['entry', `${tournament.id} ${player.userId ?? player.displayName}`, entryCount];
+}
+
+export function joinTournament(simulation, tournament, actor, body?) {
+  return changeTournament(simulation, tournament, {
+    actor,
+    routeKey: 'POST /tournaments/:tournamentId/entries',
+    body,
+    listFacts: () => [buildEntryFact(tournament, { userId: actor.id })],
+  });
+}
+
+export function enterGuest(simulation, tournament, teamId?) {
+  const guestName = `Guest ${simulation.getNextIndex()}`;
+  return changeTournament(simulation, tournament, {
+    routeKey: 'POST /tournaments/:tournamentId/guests',
+    body: { guestName, teamId },
+    listFacts: () => [buildEntryFact(tournament, { displayName: guestName })],
+  });
+}
+
+export function moveTournament(simulation, tournament, startsAt = pickStart(simulation, 8, 16)) {
+  return changeTournament(simulation, tournament, {
+    routeKey: 'PATCH /tournaments/:tournamentId',
+    body: { startsAt },
+    listFacts: () => [['tournamentStart', tournament.id, startsAt.getTime()]],
+  });
 }
 
 export const tournamentOperations = {
@@ -69,18 +91,7 @@ export const tournamentOperations = {
     executeOperation: (simulation, { customer, clubId, court, startsAt }) =>
       createTournament(simulation, customer, { clubId, courtIds: [court.id], startsAt }),
   },
-  moveTournament: {
-    weight: 0.4,
-    pickTarget: pickOpenTournament,
-    executeOperation: (simulation, tournament) => {
-      const startsAt = pickStart(simulation, 8, 16);
-      return changeTournament(simulation, tournament, {
-        routeKey: 'PATCH /tournaments/:tournamentId',
-        body: { startsAt },
-        listFacts: () => [['tournamentStart', tournament.id, startsAt.getTime()]],
-      });
-    },
-  },
+  moveTournament: { weight: 0.4, pickTarget: pickOpenTournament, executeOperation: moveTournament },
   cancelTournament: {
     weight: 0.2,
     cases: ['tournament cancelled early by the customer'],
@@ -94,41 +105,24 @@ export const tournamentOperations = {
   joinTournament: {
     weight: 7,
     pickTarget: pickOpenTournament,
-    executeOperation: (simulation, tournament) => {
-      const actor = simulation.players.pickItem();
-      return changeTournament(simulation, tournament, {
-        actor,
-        routeKey: 'POST /tournaments/:tournamentId/entries',
-        listFacts: ({ waitlist }) => listEntryFacts(tournament.id, actor.id, waitlist),
-      });
-    },
+    executeOperation: (simulation, tournament) =>
+      joinTournament(simulation, tournament, simulation.players.pickItem()),
   },
-  enterGuest: {
-    weight: 1.5,
-    pickTarget: pickOpenTournament,
-    executeOperation: (simulation, tournament) => {
-      const guestName = `Guest ${simulation.getNextIndex()}`;
-      return changeTournament(simulation, tournament, {
-        routeKey: 'POST /tournaments/:tournamentId/guests',
-        body: { guestName },
-        listFacts: ({ waitlist }) => listEntryFacts(tournament.id, guestName, waitlist),
-      });
-    },
-  },
+  enterGuest: { weight: 1.5, pickTarget: pickOpenTournament, executeOperation: enterGuest },
   leaveTournament: {
     weight: 1,
     pickTarget: (simulation) => {
       const tournament = pickOpenTournament(simulation);
       const entry =
         tournament && simulation.random.pickItem([...tournament.entries, ...tournament.waitlist]);
-      return entry?.userId && { tournament, entry };
+      return entry?.userId && { ...tournament, entry };
     },
-    executeOperation: (simulation, { tournament, entry }) =>
+    executeOperation: (simulation, { entry, ...tournament }) =>
       changeTournament(simulation, tournament, {
         actor: simulation.accounts.getItem(entry.userId),
         routeKey: 'DELETE /tournaments/:tournamentId/entries/:entryId',
         params: { entryId: entry.id },
-        listFacts: () => [['entry', `${tournament.id} ${entry.userId}`, null]],
+        listFacts: () => [buildEntryFact(tournament, entry, null)],
       }),
   },
 };
