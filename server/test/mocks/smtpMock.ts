@@ -13,13 +13,17 @@ export async function startSmtpMock(options?) {
     closeTimeout: 1,
     onConnect: (_, callback) =>
       callback(settings.isRefusing ? new Error('Unavailable') : undefined),
-    onData: async (stream, { envelope }, callback) => {
-      messages.push({
-        from: envelope.mailFrom.address,
-        to: envelope.rcptTo.map(({ address }) => address),
-        source: await readText(stream),
-      });
-      callback();
+    onData: (stream, { envelope }, callback) => {
+      const from = envelope.mailFrom.address;
+      const to = envelope.rcptTo.map(({ address }) => address);
+      // Rejects if the client disconnects while sending.
+      readText(stream).then(
+        (source) => {
+          messages.push({ from, to, source });
+          callback();
+        },
+        () => {},
+      );
     },
     ...options,
   });

@@ -27,12 +27,13 @@ export function createServerCluster({ environment, clock, onLogEntry, onFailure 
         originByProcess.set(childProcess, origin);
         childProcess.send({ time: clock.getTime() }, resolve);
       });
-      childProcess.on('error', onFailure).once('exit', (exitCode, signal) => {
+      const reportFailure = (error) => childProcess.killed || onFailure(error);
+      childProcess.on('error', reportFailure).once('exit', (exitCode, signal) => {
         childProcesses.delete(childProcess);
         originByProcess.delete(childProcess);
         const error = new Error(`Server ${childProcess.pid} exited with ${exitCode ?? signal}`);
         reject(error);
-        if (!childProcess.killed) onFailure(error);
+        reportFailure(error);
       });
     });
   }
