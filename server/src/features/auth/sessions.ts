@@ -115,7 +115,7 @@ const selectSessionUsers = prepareQuery((db, bindParameter: ParameterBinder<Sess
 
 /** A burst of requests takes one connection, and continues in the order of its arrival. */
 const readSessions = shareReads(
-  async (context: Context, _key, requests: readonly SessionRequest[]) => {
+  async (context: Context, _key: null, requests: readonly SessionRequest[]) => {
     const sessionIds = await Promise.all(
       requests.map(({ token }) => readSessionId(context, token)),
     );
@@ -155,7 +155,7 @@ export async function authenticateToken(
 ): Promise<SessionUser> {
   const request = { token, clubId };
   const { isTokenValid, user } =
-    (await readSessions(context, 'sessions', request)).get(request) ?? {};
+    (await readSessions(context, null, request)).get(request) ?? {};
   if (!isTokenValid) throw new ApiError('unauthenticated');
   if (!user) throw await createEndedSessionError(context.db, token);
   if (user.suspendedAt) throw new ApiError('account_suspended');

@@ -5,6 +5,7 @@ import { getLocalDate } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
 import type { ParameterBinder } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
+import { shareReads } from '../../database/shareReads.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { memoize } from '../../memoize.ts';
 import { attachClubs, type Club, selectActiveClubs } from '../clubs/clubSnapshots.ts';
@@ -15,6 +16,15 @@ import { type IntervalReader, type ReservedTime, prepareDayQuery } from './reser
 const selectClub = prepareDayQuery((db, bindParameter: ParameterBinder<{ clubId: string }>) =>
   selectActiveClubs(db).where('id', '=', bindParameter('clubId')),
 );
+
+/** Every viewer of the date refetches after each change. */
+const readClubDay = shareReads(async ({ db, clock }: Context, day: { clubId: string; date: string | null }) => {
+  const now = clock.getTime();
+  const rows = await selectClub(db, { ...day, now });
+  const [row] = await attachClubs(db, rows);
+  if (!row) throw createNotFoundError('clubId');
+  return { row, now };
+});
 
 const getCachedGrid = memoize(
   (club: Club, reservedTime: ReservedTime, search: GridSearch) =>
@@ -46,16 +56,13 @@ async function excludeOwnBooking(
 }
 
 export async function getDayGrid(
-  { db, clock }: Context,
+  context: Context,
   clubId: string,
   query: RouteQuery<'GET /clubs/:clubId/availability'>,
   userId?: string,
 ): Promise<DayGrid> {
-  const now = clock.getTime();
-  const rows = await selectClub(db, { clubId, date: query.date ?? null, now });
-  const [row] = await attachClubs(db, rows);
-  if (!row) throw createNotFoundError('clubId');
-
+  const { db } = context;
+  const { row, now } = await readClubDay(context, { clubId, date: query.date ?? null });
   const { club, reservedTime } = row;
   const { date = getLocalDate(now, club.timeZone), durationMinutes, movedBookingId } = query;
   const discountPercent = (await getDiscountsByClubId(db, userId)).get(clubId) ?? 0;

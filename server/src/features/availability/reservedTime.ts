@@ -1,17 +1,12 @@
 // A conditional read, like HTTP's with an ETag: the statement hashes a club's reservations of one
 // date into a fingerprint, and returns them only if this process does not have that fingerprint.
 import type { Interval } from '@padel/core/domain/intervals.ts';
-import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
-import { GAP_MARGIN_MINUTES } from '@padel/core/domain/slotOffers.ts';
-import { BOOKING_DURATIONS_MINUTES } from '@padel/core/enums.ts';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
+import { DAY_WINDOW } from '../reservations/publishReservations.ts';
 import { isOccupying } from '../reservations/readReservations.ts';
-
-/** The latest end of a slot, in minutes from its business date's midnight. */
-const LATEST_SLOT_END_MINUTE = LATEST_CLOSING_MINUTE + Math.max(...BOOKING_DURATIONS_MINUTES);
 
 /** 64 bits. Each hash seeds the next one, so two rows that exchange their courts change the result. */
 const FINGERPRINT = sql`coalesce(bit_xor(interval_hash_extended(ends_at - starts_at,
@@ -48,8 +43,8 @@ function selectReservedTime(bindParameter: ParameterBinder<ConditionalParams>) {
   const resolveMinute = (minute: number) =>
     sql<Date>`(midnight + make_interval(mins => ${sql.lit(minute)}))`;
   const isOnDate = isOccupying(
-    resolveMinute(-GAP_MARGIN_MINUTES),
-    resolveMinute(LATEST_SLOT_END_MINUTE + GAP_MARGIN_MINUTES),
+    resolveMinute(DAY_WINDOW.start),
+    resolveMinute(DAY_WINDOW.end),
     now,
   );
   const knownFingerprints = bindParameter('knownFingerprints');

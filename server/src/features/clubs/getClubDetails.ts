@@ -4,10 +4,13 @@ import { omitPastOverrides } from '@padel/core/domain/openingHours.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { getUtcOffsetMinutes } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
+import { shareReads } from '../../database/shareReads.ts';
 import { type Club, getActiveClub } from './clubSnapshots.ts';
 
+const readActiveClub = shareReads(getActiveClub);
+
 export async function getClubDetails({ db, clock }: Context, clubId: string): Promise<ClubDetails> {
-  return toClubDetails(await getActiveClub(db, clubId), clock.getTime());
+  return toClubDetails(await readActiveClub(db, clubId), clock.getTime());
 }
 
 export function toClubDetails(club: Club, now: Date): ClubDetails {

@@ -1,8 +1,10 @@
 // A player's discount is that of their linked record at the club. An unlinked record shows nothing
 // to the account with its number, because staff may have mistyped that number.
 import { type Expression, type RawBuilder, sql } from 'kysely';
+import { isAnyId } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
+import { shareReads } from '../../database/shareReads.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 
 type IdOperand = string | Expression<string>;
@@ -12,16 +14,21 @@ export function selectPlayerDiscount(clubId: IdOperand, userId: IdOperand): RawB
     select discount_percent from customers where owner_id = ${clubId} and user_id = ${userId}), 0)`;
 }
 
-const selectDiscounts = prepareQuery((db, bindParameter: ParameterBinder<{ userId: string }>) =>
-  db
-    .selectFrom('customers')
-    .select(['ownerId', 'discountPercent'])
-    .where('userId', '=', bindParameter('userId')),
+const selectDiscounts = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ userIds: readonly string[] }>) =>
+    db
+      .selectFrom('customers')
+      .select(['userId', 'ownerId', 'discountPercent'])
+      .where(isAnyId('userId', bindParameter('userIds'))),
+);
+
+const readDiscounts = shareReads(async (db: Database, _key: null, userIds: readonly string[]) =>
+  Map.groupBy((await selectDiscounts(db, { userIds })).rows, ({ userId }) => userId),
 );
 
 /** Returns the player's discounts in percent. An anonymous caller costs no query. */
 export async function getDiscountsByClubId(db: Database, userId: string | undefined) {
-  const rows = userId ? (await selectDiscounts(db, { userId })).rows : [];
+  const rows = userId ? ((await readDiscounts(db, null, userId)).get(userId) ?? []) : [];
   return new Map(rows.map(({ ownerId, discountPercent }) => [ownerId, discountPercent]));
 }
 
