@@ -5,6 +5,9 @@ import { ApiError } from '../http/ApiError.ts';
 /** How many tasks of one subject run at once in a process. */
 const CONCURRENCY_BY_KIND = { class: 1, club: 2, court: 1, match: 1, tournament: 1 };
 const MAX_WAITING_TASKS = 2000;
+/** While this many tasks wait, a pause follows each contended turn, so that they leave CPU time to other requests. */
+const MIN_PACED_TASKS = 50;
+const PAUSE_MS = 5;
 
 type Queue = { semaphore: SemaphoreInterface; taskCount: number };
 
@@ -41,7 +44,9 @@ export function createAdmissionQueue({ databaseTimeoutMs }: Pick<Config, 'databa
       [, endTurn] = await queue.semaphore.acquire().finally(() => (waitingCount -= 1));
       return await task({ hasWaited });
     } finally {
-      endTurn?.();
+      const isPaced = waitingCount >= MIN_PACED_TASKS && queue.taskCount > concurrency;
+      if (endTurn && isPaced) setTimeout(endTurn, PAUSE_MS);
+      else endTurn?.();
       queue.taskCount -= 1;
       if (queue.taskCount === 0) queueBySubject.delete(subject);
     }

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { getTournament } from '../../src/features/tournaments/getTournament.ts';
 import { runTransaction } from '../../src/database/transaction.ts';
 import { withdrawFromTournaments } from '../../src/features/tournaments/withdrawFromTournaments.ts';
 import { test } from '../support/fixtures.ts';
@@ -206,4 +207,22 @@ test('withdraws a user from what they organise, have entered and are playing', a
     userId: user.id,
     isAbsent: true,
   });
+});
+
+test('shows each of the viewers who share a read only their own fields', async ({ scenario }) => {
+  const [player, otherPlayer, spectator] = await scenario.createPlayers(3);
+  const chatUrl = 'https://t.me/americano';
+  const { id, organiser } = await createTournament(scenario, { players: [player, otherPlayer], chatUrl });
+
+  const views = await Promise.all(
+    [organiser, player, spectator, {}].map((viewer) => getTournament(scenario.db, id, viewer.id)),
+  );
+
+  expect(views.map((view) => [view.chatUrl, view.courtPriceTetri, ...view.entries.map(({ hasPaid }) => hasPaid)])).toEqual([
+    [chatUrl, 28_000, false, false],
+    [chatUrl, null, false, null],
+    [null, null, null, null],
+    [null, null, null, null],
+  ]);
+  expect(await getTournament(scenario.db, id)).toBe(views[2]);
 });
