@@ -197,11 +197,7 @@ test("refetches a club's queries for its settings, and a player's for their disc
     [player, ''],
     [viewer, allQueries],
   ]) {
-    const { id } = await scenario.db
-      .insertInto('customers')
-      .values({ clubId: club.id, name: 'Unlinked', phone: customer.phone, createdAt: new Date(0) })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+    const id = await scenario.linkCustomer(club, customer);
     await expectRefetches(names, () => desk.updateCustomer(id, { discountPercent: 10 }));
   }
 });

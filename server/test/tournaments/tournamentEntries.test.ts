@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { getTournament } from '../../src/features/tournaments/getTournament.ts';
 import { runTransaction } from '../../src/database/transaction.ts';
+import { getTournament } from '../../src/features/tournaments/getTournament.ts';
 import { withdrawFromTournaments } from '../../src/features/tournaments/withdrawFromTournaments.ts';
 import { test } from '../support/fixtures.ts';
 import { buildTbilisiTime, FRIDAY } from '../support/slots.ts';
@@ -212,13 +212,22 @@ test('withdraws a user from what they organise, have entered and are playing', a
 test('shows each of the viewers who share a read only their own fields', async ({ scenario }) => {
   const [player, otherPlayer, spectator] = await scenario.createPlayers(3);
   const chatUrl = 'https://t.me/americano';
-  const { id, organiser } = await createTournament(scenario, { players: [player, otherPlayer], chatUrl });
+  const { id, organiser } = await createTournament(scenario, {
+    players: [player, otherPlayer],
+    chatUrl,
+  });
 
   const views = await Promise.all(
     [organiser, player, spectator, {}].map((viewer) => getTournament(scenario.db, id, viewer.id)),
   );
 
-  expect(views.map((view) => [view.chatUrl, view.courtPriceTetri, ...view.entries.map(({ hasPaid }) => hasPaid)])).toEqual([
+  expect(
+    views.map((view) => [
+      view.chatUrl,
+      view.courtPriceTetri,
+      ...view.entries.map(({ hasPaid }) => hasPaid),
+    ]),
+  ).toEqual([
     [chatUrl, 28_000, false, false],
     [chatUrl, null, false, null],
     [null, null, null, null],

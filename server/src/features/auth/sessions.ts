@@ -154,8 +154,7 @@ export async function authenticateToken(
   clubId: string | null = null,
 ): Promise<SessionUser> {
   const request = { token, clubId };
-  const { isTokenValid, user } =
-    (await readSessions(context, null, request)).get(request) ?? {};
+  const { isTokenValid, user } = (await readSessions(context, null, request)).get(request) ?? {};
   if (!isTokenValid) throw new ApiError('unauthenticated');
   if (!user) throw await createEndedSessionError(context.db, token);
   if (user.suspendedAt) throw new ApiError('account_suspended');

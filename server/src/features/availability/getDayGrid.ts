@@ -18,13 +18,15 @@ const selectClub = prepareDayQuery((db, bindParameter: ParameterBinder<{ clubId:
 );
 
 /** Every viewer of the date refetches after each change. */
-const readClubDay = shareReads(async ({ db, clock }: Context, day: { clubId: string; date: string | null }) => {
-  const now = clock.getTime();
-  const rows = await selectClub(db, { ...day, now });
-  const [row] = await attachClubs(db, rows);
-  if (!row) throw createNotFoundError('clubId');
-  return { row, now };
-});
+const readClubDay = shareReads(
+  async ({ db, clock }: Context, day: { clubId: string; date: string | null }) => {
+    const now = clock.getTime();
+    const rows = await selectClub(db, { ...day, now });
+    const [row] = await attachClubs(db, rows);
+    if (!row) throw createNotFoundError('clubId');
+    return { row, now };
+  },
+);
 
 const getCachedGrid = memoize(
   (club: Club, reservedTime: ReservedTime, search: GridSearch) =>

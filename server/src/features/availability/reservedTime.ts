@@ -42,11 +42,7 @@ function selectReservedTime(bindParameter: ParameterBinder<ConditionalParams>) {
   const midnight = sql`timezone(clubs.time_zone, ${date}::timestamp) as midnight`;
   const resolveMinute = (minute: number) =>
     sql<Date>`(midnight + make_interval(mins => ${sql.lit(minute)}))`;
-  const isOnDate = isOccupying(
-    resolveMinute(DAY_WINDOW.start),
-    resolveMinute(DAY_WINDOW.end),
-    now,
-  );
+  const isOnDate = isOccupying(resolveMinute(DAY_WINDOW.start), resolveMinute(DAY_WINDOW.end), now);
   const knownFingerprints = bindParameter('knownFingerprints');
   const intervalsJson = sql`
     select coalesce(json_object_agg(courts.id, array(

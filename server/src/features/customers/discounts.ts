@@ -1,7 +1,7 @@
 // A player's discount is that of their linked record at the club. An unlinked record shows nothing
 // to the account with its number, because staff may have mistyped that number.
 import { type Expression, type RawBuilder, sql } from 'kysely';
-import { isAnyId } from '../../database/expressions.ts';
+import { isAnyOf } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { shareReads } from '../../database/shareReads.ts';
@@ -19,7 +19,7 @@ const selectDiscounts = prepareQuery(
     db
       .selectFrom('customers')
       .select(['userId', 'ownerId', 'discountPercent'])
-      .where(isAnyId('userId', bindParameter('userIds'))),
+      .where(isAnyOf('userId', bindParameter('userIds'))),
 );
 
 const readDiscounts = shareReads(async (db: Database, _key: null, userIds: readonly string[]) =>

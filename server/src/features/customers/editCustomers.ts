@@ -16,7 +16,6 @@ import { beginStaffWrite } from '../clubs/staff.ts';
 import { mergeCredit } from '../ledger/writeCredit.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { normalizePhone } from '../users/phoneNumbers.ts';
-import { findUserIdByPhone } from '../users/readUsers.ts';
 import { resendLinkRequest } from './accountLinks.ts';
 import { isPhoneBanned, setBan } from './bans.ts';
 import { findOrCreateCustomer } from './findOrCreateCustomer.ts';
@@ -45,15 +44,6 @@ function lockCustomers({ db }: Transaction, clubId: string, customerIds: readonl
     .orderBy('id')
     .forUpdate()
     .execute();
-}
-
-/** A discount and a ban apply to the account of `phone`, whether or not it is linked to the record. */
-async function publishTermsChange(
-  { db, publishUpdate }: Transaction,
-  phone: string | null,
-): Promise<void> {
-  const userId = phone && (await findUserIdByPhone(db, phone));
-  if (userId) publishUpdate(`user:${userId}`);
 }
 
 /** Returns the record's number if the change gave it a new one. */
@@ -85,9 +75,7 @@ export async function applyCustomerChange(
     .catch(
       mapConstraintErrors({ customers_unique_phone: 'customer_phone_taken' }, { field: 'phone' }),
     );
-  if (hasNewPhone && row.userId) transaction.publishUpdate(`user:${row.userId}`);
-  if (hasNewPhone) await publishTermsChange(transaction, row.phone);
-  if (hasNewPhone || hasNewTerms) await publishTermsChange(transaction, phone);
+  if ((hasNewPhone || hasNewTerms) && row.userId) transaction.publishUpdate(`user:${row.userId}`);
   if (hasNewPhone && row.userId && row.creditTetri > 0)
     transaction.recordEffect({ type: 'creditUnlinked', params: { creditTetri: row.creditTetri } });
 
@@ -187,7 +175,6 @@ export async function mergeCustomers(
     if (phone && (customer.isBanned || duplicate.isBanned))
       await setBan(transaction, staff.clubId, phone, true);
     if (userId) transaction.publishUpdate(`user:${userId}`);
-    for (const row of rows) await publishTermsChange(transaction, row.phone);
   });
   return getCustomer(context.db, { ...staff, customerId }, context.clock.getTime());
 }
