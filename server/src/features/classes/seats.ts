@@ -27,9 +27,9 @@ export function hasSeatIn(classId: string): RawBuilder<SqlBool> {
 
 /** Matches the rows of `enrollments` whose seat is taken at `now`. An expired hold counts as free. */
 export function isSeatTaken(now: Date | Expression<Date>): RawBuilder<SqlBool> {
-  // Without the null test, a generic plan expects a third of all orders.
+  // Without the lower bound, the planner expects a third of all orders.
   return sql`seat_index is not null and enrollments.id <> all(array(
-    select id from orders where hold_expires_at is not null and hold_expires_at <= ${now}))`;
+    select id from orders where hold_expires_at between '-infinity' and ${now}))`;
 }
 
 /** Cancels the locked class's expired holds, which the constraints would still count, and returns its seats. */
