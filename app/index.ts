@@ -8,5 +8,6 @@ import { startApp } from './src/startApp';
 
 observeUnhandledErrors(reportCrash);
 observeChunkFailures();
-void startApp();
 registerRootComponent(App);
+// Uses `import()`, whose loader `expo` installs on its first use. React renders in a later task.
+void startApp();
