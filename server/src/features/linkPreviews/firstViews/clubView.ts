@@ -34,6 +34,8 @@ const CLUB_RULES = `
   .tabs { display: flex; margin: 4px -16px 16px; padding: 0 6px; border-bottom: 1px solid var(--border) }
   .tabs a { flex: none; margin: 0 10px; line-height: ${MIN_TOUCH_SIZE}px; color: var(--textMuted) }
   .tabs [aria-current] { color: var(--text); box-shadow: inset 0 -3px var(--primary) }
+  .description { white-space: pre-line }
+  .phone { line-height: ${MIN_TOUCH_SIZE}px; color: var(--primary) }
   ${CONTROL_RULES}`;
 
 function renderHeader({ t }: Format, club: ClubDetails, date: string) {
@@ -71,9 +73,9 @@ function renderTabs({ t }: Format, link: OpenedLink, club: ClubDetails, tab: Clu
 function renderInfo({ t }: Format, { kind, description, address, phone }: ClubDetails) {
   return html`<div class="card body">
     ${kind === 'external' && html`<h2 class="heading">${t('courts.bookDirectly')}</h2>`}
-    ${description && html`<p>${description}</p>`}
+    ${description && html`<p class="description">${description}</p>`}
     <p>${address}</p>
-    ${phone && html`<a class="bodyStrong" href="tel:${phone}">${formatPhone(phone)}</a>`}
+    ${phone && html`<a class="phone bodyStrong" href="tel:${phone}">${formatPhone(phone)}</a>`}
   </div>`;
 }
 
