@@ -1,10 +1,19 @@
 // The routes that external scripts rely on. Requests use plain `fetch` and only the required
 // fields, so a renamed route or a new required field fails here even if the contract agrees with it.
 import { createHmac } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { seedDemoData } from '../../dev/seed/index.ts';
+import { expect, test } from 'vitest';
 import { buildTbilisiTime, START_TIME } from '../support/slots.ts';
-import { startTestServer } from '../support/testServer.ts';
+import {
+  buildBookingRequest,
+  callRoute,
+  createPlayers,
+  findSlot,
+  getReferenceClub,
+  registerDemoServerHooks,
+  sendRequest,
+  setClock,
+  signIn,
+} from './outlineClient.ts';
 
 const ANY_STRING = expect.any(String);
 const MATCH_RULES = {
@@ -15,69 +24,7 @@ const MATCH_RULES = {
 };
 
 // The tests share one seeded database, so each reserves courts on its own date.
-let server;
-
-beforeAll(async () => {
-  server = await startTestServer();
-  await seedDemoData(server.context);
-});
-beforeEach(() => setClock(START_TIME));
-afterAll(() => server.stopServer());
-
-/** Declares a JSON body even when there is none, as many HTTP clients do. */
-async function sendRequest(route, { token, body, headers } = {}) {
-  const [method, path] = route.split(' ');
-  const response = await fetch(server.origin + (path.startsWith('/dev') ? '' : '/api/v1') + path, {
-    method,
-    headers: {
-      'content-type': 'application/json',
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...headers,
-    },
-    body: JSON.stringify(body),
-  });
-  const isJson = response.headers.get('content-type')?.includes('json');
-  return { status: response.status, body: await (isJson ? response.json() : response.text()) };
-}
-
-async function callRoute(route, body?, token?) {
-  const response = await sendRequest(route, { token, body });
-  expect(response.status, `${route}: ${JSON.stringify(response.body)}`).toBeLessThan(300);
-  return response.body;
-}
-
-async function setClock(now) {
-  await callRoute('PUT /dev/clock', { now });
-}
-
-async function signIn(body, route = 'POST /dev/sessions') {
-  const { token, user } = await callRoute(route, body);
-  return { id: user.id, token, callRoute: (key, fields?) => callRoute(key, fields, token) };
-}
-
-function createPlayers(playerCount) {
-  return Promise.all(Array.from({ length: playerCount }, () => signIn({ ratingMilli: 3000 })));
-}
-
-/** Returns the id of Blue Ridge Padel and its courts, with their free hours on `date`. */
-async function getReferenceClub(date) {
-  const { cityId } = await (await signIn({ role: 'player' })).callRoute('GET /me');
-  const { items } = await callRoute(`GET /clubs?cityId=${cityId}&sport=padel&date=${date}`);
-  const clubId = items.find(({ name }) => name === 'Blue Ridge Padel').id;
-  const { courts } = await callRoute(
-    `GET /clubs/${clubId}/availability?date=${date}&durationMinutes=60`,
-  );
-  return { clubId, courts };
-}
-
-function findSlot({ slots }, time) {
-  return slots.find(({ startsAt }) => startsAt.endsWith(`T${time}:00+04:00`));
-}
-
-function buildBookingRequest(court, time, paymentMethod = 'cash') {
-  const { startsAt, priceTetri: expectedPriceTetri } = findSlot(court, time);
-  return { courtId: court.id, startsAt, durationMinutes: 60, paymentMethod, expectedPriceTetri };
-}
+registerDemoServerHooks();
 
 test('serves the health check, the API description, the dev page and the demo accounts', async () => {
   await callRoute('GET /health');

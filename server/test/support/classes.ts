@@ -77,3 +77,9 @@ export async function enrollByCard(scenario, groupClass, student) {
   await scenario.finalizePayment(enrollment.payment.id);
   return enrollment;
 }
+
+export const tryCreateClass = async (coach, club, options?) =>
+  (await coach.sendRequest('POST /classes', { body: buildClass(club, options) })).error;
+
+export const listClassIds = async (user, query?) =>
+  (await user.callApi('GET /classes', { query })).items.map(({ id }) => id);

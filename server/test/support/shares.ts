@@ -5,6 +5,10 @@ import { buildAmount } from './orders.ts';
 /** A quarter of the default booking's 70 GEL. */
 export const SHARE_TETRI = 1750;
 
+export const CARD_LINE = 'Goes back to your card: 17.50 ₾';
+export const CREDIT_LINE = 'Returned to your credit: 17.50 ₾';
+export const CASH_LINE = 'To be returned in person: 17.50 ₾';
+
 export const sendSharePayment = (
   player,
   orderId,
@@ -76,4 +80,12 @@ export async function createSharedBooking(scenario, { friendCount = 3, ...clubOp
 export async function describeLatestNotification(player) {
   const [{ type, body }] = await player.listNotifications();
   return [type, ...body.replaceAll('\u00A0', ' ').split('\n').slice(1)];
+}
+
+/** The friends have paid by card, from credit and in cash. */
+export async function createPaidShares(scenario, clubOptions?) {
+  const booking = await createSharedBooking(scenario, clubOptions);
+  for (const [index, method] of ['card', 'credit', 'cash'].entries())
+    await booking.payShare(booking.friends[index], method);
+  return booking;
 }
