@@ -22,6 +22,8 @@ export default defineConfig({
   test: {
     // A worker's server opens up to 17 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
+    // Dropping a worker's database waits for a checkpoint.
+    teardownTimeout: 60_000,
     projects: [
       { test: { ...SHARED_OPTIONS, name: 'core', include: ['core/test/**/*.test.ts'] } },
       {

@@ -17,6 +17,7 @@ import { createRecordingNotifier } from './recordingNotifier.ts';
 import { restoreAdmission } from './rowLock.ts';
 import { START_TIME } from './slots.ts';
 import { createTestDatabase } from './testDatabase.ts';
+import { waitForJobs } from './waitForJobs.ts';
 
 export function createFakes() {
   return {
@@ -79,10 +80,11 @@ export async function startTestServer({ environment = {}, templateName, ...overr
   return {
     ...server,
     dependencies,
+    drainJobs: () => waitForJobs(server),
     /** Restores the state after startup: no rows, the initial time, and fresh fakes or `replacements`. */
     resetState: async (replacements?) => {
       restoreAdmission(server.context);
-      await server.drainJobs();
+      await waitForJobs(server);
       await server.context.flushHealth();
       await deleteAllRows(server.context.db);
       for (const [name, fake] of Object.entries(createReplaceableDependencies())) {
