@@ -20,7 +20,14 @@ export default defineConfig({
     viewport: { width: 390, height: 820 },
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-quic', '--disable-gpu-compositing'],
+      args: [
+        '--disable-quic',
+        '--disable-gpu-compositing',
+        // Each context still has its own renderer, but no spare one.
+        '--renderer-process-limit=1',
+        // A page lives for seconds, which is too short for V8's optimizing compilers to pay off.
+        '--js-flags=--max-opt=1 --min-semi-space-size=16',
+      ],
     },
   },
 });

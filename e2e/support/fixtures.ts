@@ -24,14 +24,18 @@ function buildStorageItems({ user, language }) {
   return Object.entries(values).flatMap(([name, value]) => (value ? { name, value } : []));
 }
 
+/** Runs in the page. */
+function replaceStorage(items) {
+  if (window !== window.top) return;
+  sessionStorage.clear();
+  localStorage.clear();
+  for (const { name, value } of items) localStorage.setItem(name, value);
+}
+
 /** Like `openApp` with empty storage, but faster, because `page` keeps the app's compiled code. */
 export async function reopenApp(page, path, options) {
   await page.goto(BLANK_PATH);
-  await page.evaluate((items) => {
-    sessionStorage.clear();
-    localStorage.clear();
-    for (const { name, value } of items) localStorage.setItem(name, value);
-  }, buildStorageItems(options));
+  await page.evaluate(replaceStorage, buildStorageItems(options));
   await page.goto(path);
   await waitForHandOver(page);
 }
@@ -50,10 +54,8 @@ export const test = baseTest.extend({
     const contexts = [];
     const consoleErrors = [];
     await use(async (path, { user, language, ...contextOptions } = {}) => {
-      const localStorage = buildStorageItems({ user, language });
       const context = await browser.newContext({
         baseURL: server.origin,
-        storageState: { cookies: [], origins: [{ origin: server.origin, localStorage }] },
         serviceWorkers: 'block',
         ...contextOptions,
       });
@@ -64,7 +66,13 @@ export const test = baseTest.extend({
           consoleErrors.push(message.text());
       });
       const page = await context.newPage();
+      // `storageState` would start another renderer process to write the items.
+      const script = await page.addInitScript(
+        replaceStorage,
+        buildStorageItems({ user, language }),
+      );
       await page.goto(path);
+      await script.dispose();
       await waitForHandOver(page);
       return page;
     });
