@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { createApiClient } from '../../../server/test/support/apiClient.ts';
+// Its first transform can block the event loop for longer than a request's timeout.
+import '../../src/platform/SkiaLineChart';
 import { callDevRoute, pressControl, renderApp } from '../support/renderApp';
 import { createAccount, createPrivateMatch } from '../support/serverData';
 

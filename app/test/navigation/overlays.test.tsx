@@ -73,8 +73,12 @@ async function openUserSheet() {
 
 test('discards a sheet together with its confirmation', async () => {
   await typeInBookingSheet();
+  // The toast's timer could otherwise fire during a slow render.
+  jest.useFakeTimers();
   await act(() => showToast('Saved'));
   expect(screen.getByText('Saved')).toBeOnTheScreen();
+  await act(() => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
 
   await pressControl('button', 'Close');
   await expectOverlays(['New booking', 'Discard your changes?']);

@@ -8,6 +8,8 @@ import { ADMIN_CONSOLE_SECTIONS } from '../../src/navigation/consoles/AdminScree
 import { CLUB_CONSOLE_SECTIONS } from '../../src/navigation/consoles/ClubConsoleScreen';
 import { COACH_CONSOLE_SECTIONS } from '../../src/navigation/consoles/CoachConsoleScreen';
 import { screenComponents } from '../../src/navigation/screenComponents';
+// Its first transform can block the event loop for longer than a request's timeout.
+import '../../src/platform/SkiaLineChart';
 import { i18n } from '../../src/state/language';
 import { forkServer } from '../support/forkServer';
 import { renderApp } from '../support/renderApp';
