@@ -5,9 +5,13 @@ import { fromEpochInterval, toEpochInterval } from '@padel/core/domain/dates.ts'
 import { doIntervalsOverlap } from '@padel/core/domain/intervals.ts';
 import { computeBookedPercent } from '@padel/core/domain/occupancy.ts';
 import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
-import { getBusinessDate, resolveOpenIntervals } from '@padel/core/domain/schedule.ts';
+import {
+  getBusinessDate,
+  getBusinessDayInterval,
+  resolveOpenIntervals,
+} from '@padel/core/domain/schedule.ts';
+import { formatEpochMinute } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';
-import { getClubDay } from '../availability/clubDays.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
 import { sumDebtsByCustomer } from '../customers/readCustomers.ts';
 import { listReservations } from '../reservations/readReservations.ts';
@@ -46,7 +50,7 @@ export async function getCalendarDay(
   const club = await getClub(db, clubId);
   const currentDate = getBusinessDate(club, now);
   const date = requestedDate ?? currentDate;
-  const { dayInterval, startMinutes, formatMinute } = getClubDay(club, date);
+  const dayInterval = getBusinessDayInterval(club, date);
   const daySpan = fromEpochInterval(dayInterval);
   const courtIds = club.courts.map(({ id }) => id);
   const reservedIntervals = joinAdjacentRows(
@@ -66,8 +70,8 @@ export async function getCalendarDay(
     date,
     currentDate,
     rows: listGridMinutes(visibleInterval).map((minute) => ({
-      startsAt: formatMinute(minute),
-      isOpen: startMinutes.includes(minute),
+      startsAt: formatEpochMinute(minute, club.timeZone),
+      isOpen: openIntervals.some(({ start, end }) => start <= minute && minute < end),
     })),
     courts: club.courts.filter(
       (court) =>
