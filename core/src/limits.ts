@@ -42,6 +42,8 @@ export const ACCOUNT_LIMITS = {
   enteredLessonHours: 60,
   enteredLessonsPerDay: 100,
   classHours: 150,
+  lapsedClassHours: 24,
+  classHoursAfterLapses: 12,
   classesPerDay: 100,
   unpaidEnrollments: 12,
   enteredEnrollmentsPerDay: 500,

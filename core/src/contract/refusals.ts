@@ -20,6 +20,7 @@ export const limitErrors = {
   unpaid_hours_limit_reached: 409,
   entered_lesson_limit_reached: 409,
   class_limit_reached: 409,
+  lapsed_class_limit_reached: 409,
   enrollment_limit_reached: 409,
   court_tournament_limit_reached: 409,
   organised_tournament_limit_reached: 409,

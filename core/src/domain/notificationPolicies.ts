@@ -155,6 +155,7 @@ export const NOTIFICATION_POLICIES: Readonly<Record<NotificationType, Notificati
   'lessons.classCourtChanged': { ...SLOT_EDIT, supersedes: ['lessons.classCourtChanged'] },
   'lessons.classesCancelled': FINAL_STATE,
   'lessons.classesMoved': EDIT,
+  'lessons.emptyClassesCancelled': ESSENTIAL,
   'lessons.classJoined': STUDENT_ACTION,
   'lessons.classLeft': STUDENT_ACTION,
   'lessons.classMoved': { ...SLOT_EDIT, supersedes: ['lessons.classCourtChanged'] },

@@ -20,6 +20,8 @@ export type BookerStanding = Readonly<{
   };
   /** The lessons that the account has entered as a coach, or its classes. */
   coaching: { totalMinutes: number; dailyCount: number };
+  /** The court time that its unfilled classes have released late since one last took place. */
+  lapsedClassMinutes: number;
   tournaments: {
     upcomingCount: number;
     clubCount: number;
@@ -39,12 +41,17 @@ const COACHING_LIMITS = {
     code: 'entered_lesson_limit_reached',
   },
   class: { hours: 'classHours', perDay: 'classesPerDay', code: 'class_limit_reached' },
+  classAfterLapses: {
+    hours: 'classHoursAfterLapses',
+    perDay: 'classesPerDay',
+    code: 'lapsed_class_limit_reached',
+  },
 } as const;
 
 export type ProposedOrder = Readonly<
   | { kind: CheckoutKind; paymentMethod: BookingPaymentMethod; durationMinutes: number }
   /** What a coach schedules, with the minutes of all its weeks that count towards the limit. */
-  | { kind: keyof typeof COACHING_LIMITS; totalMinutes: number }
+  | { kind: 'enteredLesson' | 'class'; totalMinutes: number }
   | { kind: 'tournament'; hasCourts: boolean; isUnpaid: boolean }
 >;
 
@@ -52,6 +59,10 @@ export function findCheckoutRefusal(waitMinutes: number | null): Refusal | null 
   if (waitMinutes === null) return null;
   const limit = ACCOUNT_LIMITS.checkoutsPerHour;
   return { code: 'checkout_limit_reached', details: { limit, waitMinutes } };
+}
+
+export function hasTooManyLapses(lapsedClassMinutes: number): boolean {
+  return lapsedClassMinutes >= ACCOUNT_LIMITS.lapsedClassHours * 60;
 }
 
 function findClubCountRefusal({ orders, maxUnpaidBookings }: BookerStanding): Refusal | null {
@@ -96,7 +107,8 @@ export function findOrderRefusal(standing: BookerStanding, order: ProposedOrder)
     );
   }
   if ('totalMinutes' in order) {
-    const { hours, perDay, code } = COACHING_LIMITS[order.kind];
+    const isRestricted = order.kind === 'class' && hasTooManyLapses(standing.lapsedClassMinutes);
+    const { hours, perDay, code } = COACHING_LIMITS[isRestricted ? 'classAfterLapses' : order.kind];
     const totalMinutes = order.totalMinutes && coaching.totalMinutes + order.totalMinutes;
     return (
       findHoursRefusal(totalMinutes, ACCOUNT_LIMITS[hours], code) ??

@@ -6,6 +6,7 @@ export const REFUSAL_CODES = [
   'unpaid_hours_limit_reached',
   'entered_lesson_limit_reached',
   'class_limit_reached',
+  'lapsed_class_limit_reached',
   'enrollment_limit_reached',
   'checkout_limit_reached',
   'tournament_limit_reached',

@@ -133,6 +133,8 @@ export default {
       'This class has reached the limit of moves ({{limit}}). Cancel it and schedule another.',
     class_limit_reached:
       'Your upcoming classes can last up to {{limit}} hours in all. Schedule fewer weeks, or ask the club to mark you as trusted.',
+    lapsed_class_limit_reached:
+      "Your recent classes didn't fill. Until one takes place, your upcoming classes can last up to {{limit}} hours in all. Schedule fewer weeks, or ask the club to mark you as trusted.",
     enrollment_limit_reached:
       "You've reached the limit of unpaid spots in classes ({{limit}}). Pay for this one by card, or pay for or give up another.",
   },
@@ -185,6 +187,10 @@ export default {
       classSpotAvailable: {
         title: 'A spot in a class is free',
         body: '{{clubName}}, {{startsAt, dateAndTime}}. The first to take it has it.',
+      },
+      emptyClassesCancelled: {
+        title: 'Empty classes cancelled: {{classCount}}',
+        body: "Your recent classes didn't fill, so the courts of later ones without students are free again, at no charge.",
       },
       removedFromClass: {
         title: 'Your spot in a class is cancelled',

@@ -3,6 +3,7 @@ import { runTransaction } from '../../database/transaction.ts';
 import { processRows } from '../../processRows.ts';
 import { isInReminderWindow } from '../notifications/reminderWindow.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
+import { cancelEmptyClasses } from './cancelEmptyClasses.ts';
 import { findClosedError, IS_CLASS, lockClass } from './classRows.ts';
 import { markClassChanged } from './markClassChanged.ts';
 import { notifyClass } from './notifications.ts';
@@ -11,7 +12,8 @@ import { notifyClass } from './notifications.ts';
 export async function applyMinimumChecks(context: Context, now: Date): Promise<void> {
   const classes = await context.db
     .selectFrom('classes')
-    .select('id')
+    .innerJoin('orders', 'orders.id', 'classes.id')
+    .select(['classes.id', 'coachId'])
     .where('minimumCheckAt', '<=', now)
     .execute();
   await processRows(context, classes, ({ id }) =>
@@ -26,6 +28,12 @@ export async function applyMinimumChecks(context: Context, now: Date): Promise<v
         .execute();
       markClassChanged(transaction, classRow);
     }),
+  );
+  const coachIds = new Set(classes.flatMap(({ coachId }) => coachId ?? []));
+  await processRows(
+    context,
+    Array.from(coachIds, (id) => ({ id })),
+    ({ id }) => runTransaction(context, (transaction) => cancelEmptyClasses(transaction, id)),
   );
 }
 

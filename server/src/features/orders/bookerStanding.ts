@@ -28,7 +28,7 @@ type IdOperand = string | Expression<string>;
 export const IS_NOT_FULLY_PAID = sql<SqlBool>`(due_tetri > 0 or not ${HAS_ENTRIES})`;
 
 /** The club's staff and its trusted customers are outside the unpaid and tournament limits. */
-function selectIsExempt(clubId: IdOperand, userId: IdOperand): RawBuilder<boolean> {
+export function selectIsExempt(clubId: IdOperand, userId: IdOperand): RawBuilder<boolean> {
   const isUserAtClub = sql`club_id = ${clubId} and user_id = ${userId}`;
   return sql`(exists (select from club_staff where ${isUserAtClub})
     or exists (select from customers where ${isUserAtClub} and is_trusted))`;
@@ -90,6 +90,27 @@ function selectCoachingUsage(
       and ${isCounted('orders', bindParameter)})`;
 }
 
+/**
+ * Sums the coach's lapsed classes since one last used a court, within 90 days. A class lapses when it
+ * releases its court in its last 48 hours: below its minimum, or by its coach while it had no student.
+ * One that is cancelled within an hour of its creation is a corrected mistake.
+ */
+export function selectLapsedClassMinutes(
+  coachId: IdOperand,
+  now: Date | Expression<Date>,
+): RawBuilder<number> {
+  const recentClasses = sql`orders join classes using (id)
+    where coach_id = ${coachId} and kind = 'class' and court_id is not null
+      and starts_at > ${now}::timestamptz - interval '90 days'`;
+  const hasLapsed = sql`cancelled_at > greatest(starts_at - interval '48 hours', created_at + interval '1 hour')
+    and (cancellation_reason = 'below_minimum' or cancellation_reason = 'player'
+      and not exists (select from enrollments where class_id = orders.id))
+    and not ${selectIsExempt(sql.ref('orders.clubId'), coachId)}`;
+  return sql`(select ${sumMinutes(hasLapsed)} from ${recentClasses} and starts_at > (
+    select coalesce(max(starts_at), '-infinity') from ${recentClasses}
+      and status = 'confirmed' and starts_at <= ${now}))`;
+}
+
 function selectTournamentUsage(
   bindParameter: ParameterBinder<StandingParams>,
 ): RawBuilder<BookerStanding['tournaments']> {
@@ -140,6 +161,10 @@ function selectStanding(
       kind === 'enteredLesson' || kind === 'class',
       selectCoachingUsage(bindParameter, kind === 'class' ? kind : 'lesson'),
     ).as('coaching'),
+    selectIf(
+      kind === 'class',
+      selectLapsedClassMinutes(bindParameter('userId'), bindParameter('now')),
+    ).as('lapsedClassMinutes'),
     selectIf(kind === 'tournament', selectTournamentUsage(bindParameter)).as('tournaments'),
     eb
       .exists(ownOrders.where('endsAt', '>', bindParameter('now')).where('submittedAt', 'is', null))
@@ -174,6 +199,7 @@ export async function getBookerStanding(
     ...standing,
     maxUnpaidBookings,
     coaching: standing.coaching ?? { totalMinutes: 0, dailyCount: 0 },
+    lapsedClassMinutes: standing.lapsedClassMinutes ?? 0,
     tournaments: standing.tournaments ?? {
       upcomingCount: 0,
       clubCount: 0,
