@@ -118,6 +118,8 @@ export const Scoreboard = TournamentHeader.merge(TeamDraw).merge({
   /** The scoreboard's short address is `/tv/<scoreboardCode>`. */
   scoreboardCode: 'string',
   courts: type({ id: 'string', name: 'string' }).array(),
+  /** Those of `courts` that the organiser has taken out of play. */
+  pausedCourtIds: 'string[]',
   entries: PublicEntry.array(),
   /** Oldest first. */
   substitutions: PublicSubstitution.array(),

@@ -167,6 +167,11 @@ export const tournamentRoutes = {
     response: Tournament,
     status: 201,
   },
+  'PATCH /tournaments/:tournamentId/courts/:courtId': {
+    summary: 'Takes a court of a running tournament out of play, or returns it; it stays booked',
+    body: type({ isPaused: 'boolean' }),
+    response: Tournament,
+  },
   'PUT /tournaments/:tournamentId/rounds/:roundNumber': {
     summary: 'Pairs and publishes a round; round 1 starts the tournament',
     params: RoundParams,
@@ -182,7 +187,8 @@ export const tournamentRoutes = {
     response: Tournament,
   },
   'PUT /tournaments/:tournamentId/rounds/:roundNumber/draw': {
-    summary: 'Pairs a round that has no score again, if the present entries have changed',
+    summary:
+      'Pairs a round that has no score again, if attendance has changed or a court is paused',
     params: RoundParams,
     response: Tournament,
   },
@@ -229,6 +235,7 @@ export const tournamentErrors = {
   substitute_not_eligible: 409,
   tournament_cancelled: 409,
   tournament_capacity_too_low: 409,
+  tournament_court_required: 409,
   tournament_ended: 409,
   tournament_has_no_scores: 409,
   tournament_limit_reached: 409,

@@ -54,6 +54,10 @@ export default {
   })),
   'DELETE /tournaments/:tournamentId/rounds/:roundNumber': createRule(OWNER, 8, startFirstRound),
   'PUT /tournaments/:tournamentId/rounds/:roundNumber/draw': createRule(OWNER, 8, startFirstRound),
+  'PATCH /tournaments/:tournamentId/courts/:courtId': createRule(OWNER, 8, async (tournament) => ({
+    params: { courtId: (await tournament.startRound(1))[0].courtId },
+    body: { isPaused: true },
+  })),
   'GET /scoreboard-codes/:code': createRule(EVERYONE, 0, async (tournament) => ({
     params: { code: (await tournament.getDetails()).scoreboardCode },
   })),

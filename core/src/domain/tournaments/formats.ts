@@ -114,6 +114,11 @@ export function countUsableCourts(setup: Setup): number {
   return Math.min(countSimultaneousGames(setup, setup.maxPlayers), TOURNAMENT_LIMITS.courtCount);
 }
 
+/** Returns how many courts a running tournament must keep in play. */
+export function countRequiredCourts({ format }: Capacity, entries: Entries): number {
+  return FORMAT_RULES[format].needsCourtPerGame ? entries.length / PLAYERS_PER_GAME : 1;
+}
+
 /** Returns how many players of a full tournament sit out each round. */
 export function countByes({ format, maxPlayers }: Capacity, courtCount: number): number {
   if (!FORMAT_RULES[format].allowsByes) return 0;

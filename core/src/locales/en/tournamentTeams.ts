@@ -35,7 +35,7 @@ export default {
       },
       gameCalledOff: {
         title: 'Your game is called off',
-        body: '{{clubName}}. The teams or an earlier result have changed. See what is next.',
+        body: '{{clubName}}. The teams, the courts or an earlier result have changed. See what is next.',
       },
       invited: {
         title: '{{actorName}} invites you to play a tournament together',
@@ -72,6 +72,8 @@ export default {
     partnerKept: '{{name}} stays, and needs a new partner',
     pairsSplit: 'Splits the pairs ({{teamCount}}): each player gets an entry of their own',
     teamWithdrawn: 'The team loses its remaining games ({{gameCount}}) by walkover, and ranks last',
+    gameInterrupted:
+      'The game on this court stops and waits for another court. Its players are told',
     teamGamesUnplayed: 'Games not played: {{gameCount}}. Teams rank by how far they have come',
   },
   tournaments: {

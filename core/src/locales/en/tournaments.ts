@@ -9,6 +9,7 @@ export default {
     tournament_cancelled: 'This tournament is cancelled.',
     tournament_capacity_too_low:
       'More spots are taken already ({{entryCount}}). Remove some entries first.',
+    tournament_court_required: "The tournament can't go on without this court.",
     tournament_ended: 'This tournament is over.',
     tournament_has_no_scores: 'No game has a score yet. Enter one, or cancel the tournament.',
     tournament_limit_reached:
@@ -187,10 +188,20 @@ export default {
       undoRound: 'Undo this round',
       undoMessage: 'Its games are removed, and the players are told.',
       drawOutdated:
-        "Attendance has changed since this round was drawn. If play hasn't begun, draw it again.",
+        "Attendance or courts have changed since this round was drawn. If play hasn't begun, draw it again.",
       redraw: 'Redraw the round',
       firstPlace: 'First place',
       topCourt: 'Last winners on the top court: {{names}}',
+    },
+    courts: {
+      title: 'Courts in play',
+      hints: {
+        rounds:
+          "Switch off a court that can't be used, such as in rain. It gets no games from the next round on, and players who don't fit sit out in turn.",
+        teams:
+          "Switch off a court that can't be used, such as in rain. Its game waits for another court, and the players are told.",
+      },
+      bookingStays: 'The booking and its price stay the same.',
     },
     standings: {
       title: 'Standings',

@@ -22,6 +22,8 @@ export type TournamentTables = {
     organiserId: string;
     /** In the club's display order. The first is the top court. */
     courtIds: string[];
+    /** Those of `courtIds` that get no games. They stay booked. */
+    pausedCourtIds: Generated<string[]>;
     sport: Sport;
     startsAt: Date;
     endsAt: Date;

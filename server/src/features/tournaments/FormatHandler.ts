@@ -27,6 +27,8 @@ export type FormatHandler = Readonly<{
     tournament: TournamentRow,
     entry: EntryRow & { userId: string },
   ) => Promise<void>;
+  /** Applies changed `pausedCourtIds` at once. Without it, they apply from the next draw of a round. */
+  reassignCourts?: (transaction: Transaction, tournament: TournamentRow) => Promise<void>;
   /** Records, as effects, the games that a finish leaves without a score. */
   recordUnscoredGames: (transaction: Transaction, tournament: PlayedTournament) => void;
   /** Returns the entries of the team with which `entry` still has to play in the current round. */

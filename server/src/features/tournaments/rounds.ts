@@ -1,3 +1,4 @@
+import { listCourtsInPlay } from '@padel/core/domain/tournaments/courtsInPlay.ts';
 import { hasScore, listPlayers } from '@padel/core/domain/tournaments/games.ts';
 import { pairRound } from '@padel/core/domain/tournaments/pairRound.ts';
 import type { Transaction } from '../../context.ts';
@@ -10,7 +11,8 @@ import type { TournamentRow } from './tournamentState.ts';
 
 /** Pairs and stores the round after the current one. */
 export async function insertNextRound({ db }: Transaction, tournament: TournamentRow) {
-  const { id: tournamentId, courtIds } = tournament;
+  const tournamentId = tournament.id;
+  const courtIds = listCourtsInPlay(tournament);
   const roundNumber = tournament.currentRound + 1;
   const { entries } = await listEntries(db, tournamentId);
   const history = await getTournamentHistory(db, tournamentId);

@@ -12,6 +12,7 @@ import { joinTournament, updateEntry } from './entries.ts';
 import { getTournament, resolveScoreboardCode } from './getTournament.ts';
 import { listTournamentResults } from './listResults.ts';
 import { listTournaments } from './listTournaments.ts';
+import { setCourtPaused } from './pauseCourt.ts';
 import { inviteRemovedPlayer } from './removedPlayers.ts';
 import { removeEntry } from './removeEntries.ts';
 import { listScoreEdits, writeScore } from './scores.ts';
@@ -134,6 +135,13 @@ export const organiserRoutes = [
     handler: (request) =>
       changeTournamentAsOrganiser(request, (transaction, tournament) =>
         substitutePlayer(transaction, tournament, request.params.entryId, request.body),
+      ),
+  }),
+  defineRoute('PATCH /tournaments/:tournamentId/courts/:courtId', {
+    access: 'user',
+    handler: (request) =>
+      changeTournamentAsOrganiser(request, (transaction, tournament) =>
+        setCourtPaused(transaction, tournament, { ...request.params, ...request.body }),
       ),
   }),
   defineRoute('PUT /tournaments/:tournamentId/rounds/:roundNumber', {

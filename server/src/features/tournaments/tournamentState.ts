@@ -30,6 +30,7 @@ export const SUMMARY_COLUMNS = [
 export const TOURNAMENT_COLUMNS = [
   ...SUMMARY_COLUMNS,
   'tournaments.courtIds',
+  'tournaments.pausedCourtIds',
   'tournaments.groupCount',
   'tournaments.qualifiersPerGroup',
   'tournaments.hasThirdPlaceGame',

@@ -38,6 +38,14 @@ export async function undoRound(
 ): Promise<void> {
   if (roundNumber > tournament.currentRound) return;
   await retractRound(transaction, tournament, roundNumber);
+  // An open tournament can change its courts, so it has no paused ones.
+  if (roundNumber === 1) {
+    await transaction.db
+      .updateTable('tournaments')
+      .set({ pausedCourtIds: [] })
+      .where('id', '=', tournament.id)
+      .execute();
+  }
   await notifyParticipants(transaction, tournament, {
     type: roundNumber === 1 ? 'tournaments.startUndone' : 'tournaments.roundUndone',
     actorId: tournament.organiserId,
@@ -45,7 +53,7 @@ export async function undoRound(
   });
 }
 
-/** A round that has exactly the present entries is left unchanged. */
+/** A round whose draw is not outdated is left unchanged. */
 export async function redrawRound(
   transaction: Transaction,
   tournament: TournamentRow,

@@ -1,6 +1,7 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
-import { getFixedSettings } from '@padel/core/domain/tournaments/formats.ts';
+import { countRequiredCourts, getFixedSettings } from '@padel/core/domain/tournaments/formats.ts';
 import { TOURNAMENT_LIMITS } from '@padel/core/domain/tournaments/setup.ts';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Flag from 'lucide-react-native/icons/flag';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
@@ -12,6 +13,7 @@ import { showToast } from '../../../state/overlays';
 import { ListCard, ListRow } from '../../../ui/layout/List';
 import { OrganiserActions } from '../details/OrganiserActions';
 import { useViewer } from '../useViewer';
+import { CourtsSheet } from './CourtsSheet';
 import { ScoreLogSheet } from './ScoreLogSheet';
 import { useRoundControl } from './useRoundControl';
 
@@ -19,7 +21,8 @@ export function LiveActions({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const { isOrganiser } = useViewer(tournament);
   const { canUndo, finishTournament } = useRoundControl(tournament);
-  const [isLogOpen, setIsLogOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'log' | 'courts'>();
+  const sheetProps = { tournament, onClose: () => setOpenSheet(undefined) };
   const extension = useApiMutation('PATCH /tournaments/:tournamentId', {
     onSuccess: (updatedTournament) =>
       showToast(t('tournaments.live.roundAdded', { roundNumber: updatedTournament.roundCount })),
@@ -28,6 +31,8 @@ export function LiveActions({ tournament }: { tournament: Tournament }) {
   const { id: tournamentId, status, roundCount, currentRound: roundNumber } = tournament;
   const canControlRounds = isOrganiser && status === 'running';
   const maxRoundCount = getFixedSettings(tournament).roundCount ?? TOURNAMENT_LIMITS.roundCount;
+  const hasSpareCourt =
+    tournament.courts.length > countRequiredCourts(tournament, tournament.entries);
   const undoLabel = t(
     roundNumber === 1 ? 'tournaments.live.undoStart' : 'tournaments.live.undoRound',
   );
@@ -42,7 +47,7 @@ export function LiveActions({ tournament }: { tournament: Tournament }) {
         <ListRow
           icon={ListChecks}
           label={t('tournaments.scores.log')}
-          onPress={() => setIsLogOpen(true)}
+          onPress={() => setOpenSheet('log')}
         />
         {canControlRounds && roundCount < maxRoundCount && (
           <ListRow
@@ -56,6 +61,13 @@ export function LiveActions({ tournament }: { tournament: Tournament }) {
             }
           />
         )}
+        {canControlRounds && hasSpareCourt && (
+          <ListRow
+            icon={CloudRain}
+            label={t('tournaments.courts.title')}
+            onPress={() => setOpenSheet('courts')}
+          />
+        )}
         {isOrganiser && canUndo && <ListRow icon={Undo2} label={undoLabel} onPress={undoRound} />}
         {canControlRounds && (
           <ListRow
@@ -66,7 +78,8 @@ export function LiveActions({ tournament }: { tournament: Tournament }) {
         )}
       </ListCard>
       {isOrganiser && status === 'finished' && <OrganiserActions tournament={tournament} />}
-      {isLogOpen && <ScoreLogSheet tournament={tournament} onClose={() => setIsLogOpen(false)} />}
+      {openSheet === 'log' && <ScoreLogSheet {...sheetProps} />}
+      {openSheet === 'courts' && <CourtsSheet {...sheetProps} />}
     </>
   );
 }

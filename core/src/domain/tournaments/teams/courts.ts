@@ -1,3 +1,4 @@
+import { listCourtsInPlay } from '../courtsInPlay.ts';
 import type { ResolvedDraw } from './resolveDraw.ts';
 import { hasEnteredResult, isOnCourt, isPlayable, listSeeds, type TeamGame } from './teamGames.ts';
 
@@ -23,21 +24,27 @@ export function listWaitingGames(games: readonly TeamGame[]): TeamGame[] {
 
 /**
  * Gives each free court the first waiting game whose teams are both free. A game that can no longer
- * be played loses its court, and a played one keeps it as a record.
+ * be played, or whose court is paused, loses its court. A played one keeps it as a record.
  */
 export function assignCourts(draw: ResolvedDraw): ResolvedDraw {
-  const liveGames = draw.teamGames.filter(isOnCourt);
+  const courtIds = listCourtsInPlay(draw);
+  const games = draw.teamGames.map((game) =>
+    isOnCourt(game) && !courtIds.some((id) => id === game.courtId)
+      ? { ...game, courtId: null }
+      : game,
+  );
+  const liveGames = games.filter(isOnCourt);
   const busySeeds = new Set(liveGames.flatMap(listSeeds));
   const courtIdByGame = new Map(liveGames.map((game) => [game, game.courtId]));
-  const freeCourtIds = draw.courtIds.filter((id) => liveGames.every((game) => game.courtId !== id));
-  for (const game of draw.status === 'running' ? listWaitingGames(draw.teamGames) : []) {
+  const freeCourtIds = courtIds.filter((id) => liveGames.every((game) => game.courtId !== id));
+  for (const game of draw.status === 'running' ? listWaitingGames(games) : []) {
     if (listSeeds(game).some((seed) => busySeeds.has(seed))) continue;
     const courtId = freeCourtIds.shift();
     if (!courtId) break;
     courtIdByGame.set(game, courtId);
     for (const seed of listSeeds(game)) busySeeds.add(seed);
   }
-  const teamGames = draw.teamGames.map((game) =>
+  const teamGames = games.map((game) =>
     hasEnteredResult(game) ? game : { ...game, courtId: courtIdByGame.get(game) ?? null },
   );
   return { ...draw, teamGames };

@@ -1,5 +1,6 @@
 // Once a tournament has started, its seeds are fixed and identify its teams.
 import type { SetScore } from '../../matchScore.ts';
+import type { TournamentCourts } from '../courtsInPlay.ts';
 import type { TournamentStatus } from '../setup.ts';
 import type { TeamSettings } from './teamSettings.ts';
 
@@ -59,10 +60,10 @@ export type Withdrawal = 'group' | 'knockout';
 
 /** All that is stored of a started tournament. The group games are first in `teamGames`. */
 export type Draw = TeamSettings &
+  TournamentCourts &
   Readonly<{
     status: TournamentStatus;
     pointsPerGame: number;
-    courtIds: readonly string[];
     teams: readonly Readonly<{ id: string; seed: number; withdrawal: Withdrawal | null }>[];
     teamGames: readonly StoredGame[];
   }>;

@@ -1,8 +1,13 @@
 import { applyScore, canWithdraw } from '@padel/core/domain/tournaments/teams/changeDraw.ts';
+import { assignCourts } from '@padel/core/domain/tournaments/teams/courts.ts';
 import { rankTeams } from '@padel/core/domain/tournaments/teams/rankTeams.ts';
 import { resolveDraw } from '@padel/core/domain/tournaments/teams/resolveDraw.ts';
 import { orderTeams } from '@padel/core/domain/tournaments/teams/seeding.ts';
-import { findTeamSeed, isDecided } from '@padel/core/domain/tournaments/teams/teamGames.ts';
+import {
+  findTeamSeed,
+  isDecided,
+  isOnCourt,
+} from '@padel/core/domain/tournaments/teams/teamGames.ts';
 import { findUserEntry } from '../entryRows.ts';
 import type { FormatHandler, PlayedTournament } from '../FormatHandler.ts';
 import { getDraw, storeDrawChange } from './draw.ts';
@@ -44,6 +49,15 @@ export const teamHandler: FormatHandler = {
     const seed = findTeamSeed(draw, teamId);
     if (seed && canWithdraw(draw, seed))
       await withdrawTeam(transaction, tournament, teamId, userId);
+  },
+  reassignCourts: async (transaction, tournament) => {
+    const { pausedCourtIds, organiserId: actorId } = tournament;
+    const draw = await getDraw(transaction.db, tournament);
+    const liveGames = draw.teamGames.filter(isOnCourt);
+    if (liveGames.some(({ courtId }) => courtId && pausedCourtIds.includes(courtId)))
+      transaction.recordEffect({ type: 'gameInterrupted', params: {} });
+    const change = { draw: assignCourts(draw) };
+    await storeDrawChange(transaction, tournament, { draw, change, actorId });
   },
   recordUnscoredGames: ({ recordEffect }, tournament) => {
     const gameCount = resolveDraw(tournament).teamGames.filter((game) => !isDecided(game)).length;
