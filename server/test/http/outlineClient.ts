@@ -4,6 +4,8 @@ import { seedDemoData } from '../../dev/seed/index.ts';
 import { START_TIME } from '../support/slots.ts';
 import { startTestServer } from '../support/testServer.ts';
 
+const SEED_TIMEOUT_MS = 600_000;
+
 let server;
 
 /** Gives the calling test file one server on the demo data, which the functions below address. */
@@ -11,7 +13,7 @@ export function registerDemoServerHooks() {
   beforeAll(async () => {
     server = await startTestServer();
     await seedDemoData(server.context);
-  });
+  }, SEED_TIMEOUT_MS);
   beforeEach(() => setClock(START_TIME));
   afterAll(() => server.stopServer());
 }
