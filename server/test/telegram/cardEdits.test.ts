@@ -234,18 +234,23 @@ test('stops editing a deleted message, and keeps editing the other cards', async
   expect([deletedCard.countEdits(), card.countEdits()]).toEqual([2, 3]);
 });
 
-test('edits only the first cards of a match, and seats a player from any', async ({
+test('replaces a card over the limit with a link that has no names, also after a failed edit', async ({
+  botApi,
   createFriend,
   postCard,
   runJobsAfter,
 }) => {
   await createFriend();
   const cards = [];
-  while (cards.length <= LIMITS.telegramCardsPerMatch) cards.push(await postCard());
-
-  await cards.at(-1).pressJoin();
+  while (cards.length < LIMITS.telegramCardsPerMatch) cards.push(await postCard());
+  botApi.injectFault({ status: 502, body: 'Bad Gateway' }, 'editMessageText');
+  const linkCard = await postCard();
   await runJobsAfter(1);
-  expect(cards.findIndex((card) => !card.getText().includes('Dato'))).toBe(
-    LIMITS.telegramCardsPerMatch,
-  );
+
+  await cards[0].pressJoin();
+  await runJobsAfter(1);
+  expect(cards.filter((card) => !card.getText().includes('Dato'))).toEqual([]);
+  expect(linkCard.getText()).toBe('🎾 Match\nPadel\nTo take a seat, open the match in the app.');
+  expect(linkCard.listButtonLabels()).toEqual(['Open the app']);
+  expect(linkCard.countEdits()).toBe(2);
 });

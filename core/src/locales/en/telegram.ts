@@ -28,8 +28,6 @@ export default {
     chooseChat: 'Choose a chat',
     openMatchHint: 'To take a seat, open the match in the app.',
     joined: "You're in! {{clubName}}, {{startsAt, dateAndTime}}",
-    subscribeHint: 'To be told if a seat frees up, open the app.',
-    joinAnywayHint: 'To join anyway, open the app.',
   },
   errors: {
     invalid_init_data: "Telegram couldn't confirm your sign-in. Close the app and open it again.",

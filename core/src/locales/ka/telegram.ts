@@ -31,8 +31,6 @@ export default {
     chooseChat: 'ჩატის არჩევა',
     openMatchHint: 'ადგილის დასაკავებლად გახსენით მატჩი აპში.',
     joined: 'ადგილი თქვენია! {{clubName}}, {{startsAt, dateAndTime}}',
-    subscribeHint: 'გათავისუფლებული ადგილის შესახებ შეტყობინება აპში ჩართეთ.',
-    joinAnywayHint: 'თუ მაინც გსურთ შეერთება, გახსენით აპი.',
   },
   errors: {
     invalid_init_data: 'Telegram-მა შესვლა ვერ დაადასტურა. დახურეთ აპი და თავიდან გახსენით.',

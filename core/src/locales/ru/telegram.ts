@@ -31,8 +31,6 @@ export default {
     chooseChat: 'Выбрать чат',
     openMatchHint: 'Чтобы занять место, откройте матч в приложении.',
     joined: 'Вы в игре! {{clubName}}, {{startsAt, dateAndTime}}',
-    subscribeHint: 'Уведомление о свободном месте можно включить в приложении.',
-    joinAnywayHint: 'Чтобы всё равно записаться, откройте приложение.',
   },
   errors: {
     invalid_init_data: 'Telegram не подтвердил вход. Закройте приложение и откройте его снова.',

@@ -31,8 +31,6 @@ export default {
     chooseChat: 'Вибрати чат',
     openMatchHint: 'Щоб зайняти місце, відкрийте матч у застосунку.',
     joined: 'Ви у грі! {{clubName}}, {{startsAt, dateAndTime}}',
-    subscribeHint: 'Сповіщення про вільне місце можна ввімкнути в застосунку.',
-    joinAnywayHint: 'Щоб усе одно записатися, відкрийте застосунок.',
   },
   errors: {
     invalid_init_data: 'Telegram не підтвердив вхід. Закрийте застосунок і відкрийте його знову.',

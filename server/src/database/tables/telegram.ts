@@ -7,6 +7,8 @@ export type TelegramTables = {
     id: string;
     matchId: string;
     language: Language;
+    /** The card gets one edit, which leaves only a link, and the row is then deleted. */
+    isOverLimit: boolean;
     /** Identifies what the card shows. Null if that is unknown. */
     contentHash: string | null;
     /** From this instant on the card may be outdated. Null if only a write can outdate it. */

@@ -8,15 +8,6 @@ import { joinFromCard } from './joinFromCard.ts';
 import { listOfferedCards } from './offerCards.ts';
 import { trackCard } from './trackCards.ts';
 
-/** The Bot API's limit. */
-const MAX_ANSWER_LENGTH = 200;
-
-function truncateAnswer(text: string): string {
-  return text.length > MAX_ANSWER_LENGTH
-    ? `${text.slice(0, MAX_ANSWER_LENGTH - 1).toWellFormed()}…`
-    : text;
-}
-
 export function registerCardUpdates(bot: Bot, context: Context, writeLimiter: WriteLimiter): void {
   bot.on('inline_query', async (update) => {
     const cards = await listOfferedCards(context, update.from.id, update.inlineQuery.query);
@@ -49,7 +40,7 @@ export function registerCardUpdates(bot: Bot, context: Context, writeLimiter: Wr
     return update.answerCallbackQuery(
       outcome.status === 'app_required'
         ? { url: buildBotChatUrl(context.config.telegramBotUsername ?? '', `/matches/${matchId}`) }
-        : { text: truncateAnswer(outcome.text), show_alert: outcome.status === 'refused' },
+        : { text: outcome.text },
     );
   });
 }

@@ -7,7 +7,7 @@ import type { Context, Job } from '../../../context.ts';
 import { runTransaction } from '../../../database/transaction.ts';
 import { processRows, PROVIDER_CONCURRENCY } from '../../../processRows.ts';
 import { getMatch } from '../../matches/readMatches.ts';
-import { CHAT_VIEWER, renderCard } from './renderCard.ts';
+import { CHAT_VIEWER, renderCard, renderLinkCard } from './renderCard.ts';
 
 /** After this long, an edit counts as lost with its process. */
 const LEASE_MINUTES = 5;
@@ -17,7 +17,7 @@ const RETRY_DELAY_SECONDS = 60;
 /** Finds the changes that have no event, such as a club's new name. */
 const RECHECK_MINUTES = 30;
 
-type StoredCard = CardSubject & { id: string; contentHash: string | null };
+type StoredCard = CardSubject & { id: string; contentHash: string | null; isOverLimit: boolean };
 
 function isDue(now: Date) {
   return sql<SqlBool>`refresh_at <= ${now} and paused_until <= ${now}`;
@@ -32,10 +32,12 @@ function getNextRefresh(match: Match, now: Date, wasEdited: boolean): Date | nul
   return match.status === 'open' || wasEdited ? recheckAt : null;
 }
 
-/** Edits the card if it differs from its match. Returns its next state, or `undefined` if the message is gone. */
+/** Edits the card if it differs from its match. Returns its next state, or `undefined` if it gets no further edit. */
 async function sendLatestState(context: Context, storedCard: StoredCard, now: Date) {
   const match = await getMatch(context, CHAT_VIEWER, storedCard.matchId);
-  const card = await renderCard(context, match, storedCard.language);
+  const card = storedCard.isOverLimit
+    ? renderLinkCard(context, match, storedCard.language)
+    : await renderCard(context, match, storedCard.language);
   const contentHash = hash('sha256', JSON.stringify({ ...card, footer: '' }), 'base64url');
   if (contentHash === storedCard.contentHash)
     return { contentHash, refreshAt: getNextRefresh(match, now, false), pauseSeconds: 0 };
@@ -53,6 +55,7 @@ async function sendLatestState(context: Context, storedCard: StoredCard, now: Da
       return undefined;
     });
   if (result?.status === 'unreachable') return undefined;
+  if (result?.status === 'sent' && storedCard.isOverLimit) return undefined;
   if (result?.status === 'sent')
     return {
       contentHash,
@@ -74,7 +77,7 @@ async function refreshCard(context: Context, { id }: { id: string }): Promise<vo
     .set({ refreshAt: leaseEnd, pausedUntil: leaseEnd })
     .where('id', '=', id)
     .where(isDue(now))
-    .returning(['id', 'matchId', 'language', 'contentHash'])
+    .returning(['id', 'matchId', 'language', 'contentHash', 'isOverLimit'])
     .executeTakeFirst();
   if (!storedCard) return;
 

@@ -88,28 +88,41 @@ function describeStatus(match: Match, language: Language, now: Date): string {
   );
 }
 
+/** Has no name and no state of the match, so it never needs an edit. */
+export function renderLinkCard({ config }: Context, match: Match, language: Language): ChatCard {
+  const t = getTranslator(language);
+  const sportName = t(`sports.${match.sport}`);
+  return {
+    key: encodeCardKey({ matchId: match.id, language }),
+    title: `🎾 ${t('matches.match')}`,
+    summary: sportName,
+    body: sportName,
+    footer: t('telegramCard.openMatchHint'),
+    link: {
+      label: t('telegram.bot.openApp'),
+      url: buildMiniAppUrl(config.telegramBotUsername ?? '', `/matches/${match.id}`),
+    },
+  };
+}
+
 /** Shows what the match's link does, and the players' first names unless it is cancelled. */
 export async function renderCard(
-  { db, config, clock }: Context,
+  context: Context,
   match: Match,
   language: Language,
 ): Promise<ChatCard> {
   const t = getTranslator(language);
-  const now = clock.getTime();
-  const { id: matchId, club, startsAt, status } = match;
-  const { timeZone } = await getClub(db, club.id);
+  const now = context.clock.getTime();
+  const { club, startsAt, status } = match;
+  const { timeZone } = await getClub(context.db, club.id);
   const date = appendNight(formatDate(startsAt, language, 'long'), startsAt, language);
   const time = `${toSentenceCase(date, language)}, ${formatTimeRange(match)}`;
   const summary = joinDetails(club.name, t(`sports.${match.sport}`));
   const statusText = describeStatus(match, language, now);
   const card = {
-    key: encodeCardKey({ matchId, language }),
+    ...renderLinkCard(context, match, language),
     summary,
     footer: t('telegramCard.updated', { updatedAt: formatTimestamp(now, timeZone) }),
-    link: {
-      label: t('telegram.bot.openApp'),
-      url: buildMiniAppUrl(config.telegramBotUsername ?? '', `/matches/${matchId}`),
-    },
   };
   if (status === 'cancelled')
     return { ...card, title: `❌ ${joinDetails(statusText, time)}`, body: summary };
