@@ -87,7 +87,7 @@ export function BookingScreen({ bookingId }: ScreenProps<'Booking'>) {
   }
   return (
     <Screen
-      scrollKey={status}
+      scrollKey={[status, booking.startsAt, booking.endsAt, booking.court.id].join()}
       title={t('bookings.title')}
       actions={
         status === 'confirmed' && (

@@ -27,5 +27,5 @@ export function ActionBar({ actions }: { actions: readonly (Action | false)[] })
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1, alignItems: 'center', gap: 4, paddingHorizontal: 2, paddingVertical: 10 },
+  action: { flex: 1, alignItems: 'center', gap: 4, paddingHorizontal: 4, paddingVertical: 10 },
 });
