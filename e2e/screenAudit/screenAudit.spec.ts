@@ -76,9 +76,12 @@ for (const fileName of CASE_FILE_NAMES) {
         await waitForContent(page);
         await prepareScreen?.(page, t);
         await waitForContent(page);
-        const failureTitles = ['common.loadFailed', 'missing.title', 'missing.linkTitle'].map(
-          (key) => t(key),
-        );
+        const failureTitles = [
+          'common.loadFailed',
+          'common.unavailableOffline',
+          'missing.title',
+          'missing.linkTitle',
+        ].map((key) => t(key));
         await expect(
           page.getByText(new RegExp(`^(${failureTitles.join('|')})$`)).filter({ visible: true }),
           name,

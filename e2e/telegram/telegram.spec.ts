@@ -199,7 +199,7 @@ test("shows no other account's session, cache or language on a shared device", a
   await expect(app.getByRole('alert').last()).toBeVisible();
   await page.route('**/auth/telegram-sessions', (route) => route.continue());
   await clickButton(app, 'Повторить');
-  await expectText(app, "Couldn't load this");
+  await expectText(app, 'Not available offline');
   await expect(getText(app, /Nino|Blue Ridge|Browser user/)).toHaveCount(0);
 
   await page.unrouteAll();

@@ -1,8 +1,15 @@
 import { expect } from '@playwright/test';
+import { createClassScenario } from '../../server/test/support/classes.ts';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { createMatch } from '../../server/test/support/matches.ts';
 import { buildTbilisiTime, FRIDAY } from '../../server/test/support/slots.ts';
-import { clickButton, expectText, waitForStoredHomeScreen } from '../support/actions.ts';
+import {
+  clickButton,
+  expectText,
+  getButton,
+  openTab,
+  waitForStoredHomeScreen,
+} from '../support/actions.ts';
 import {
   buildConsolePath,
   DESKTOP_VIEWPORT,
@@ -72,6 +79,30 @@ test("opens another player's listed match offline, and loads its details on reco
 
   await page.context().setOffline(false);
   await expectText(page, 'Bring balls');
+});
+
+test('opens a listed class, coach and club offline with the data of their lists', async ({
+  server,
+  scenario,
+  openApp,
+}) => {
+  const { student } = await createClassScenario(server, scenario, { title: 'First steps' });
+  const page = await openApp('/', { user: student });
+  await waitForStoredHomeScreen(page);
+  await openTab(page, 'Coaches');
+  for (const name of [/First steps/, /^Levan A\./])
+    await expect(getButton(page, name)).toBeVisible();
+  await page.route('**/api/**', (route) => route.abort());
+
+  await clickButton(page, /First steps/);
+  await expect(page.getByRole('heading', { name: 'First steps' })).toBeVisible();
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Levan A\./);
+  for (const text of ['Not available offline', 'Levan A.']) await expectText(page, text);
+  await clickButton(page, 'Back');
+  await openTab(page, 'Courts');
+  await clickButton(page, /^Blue Ridge Padel/);
+  await expect(getButton(page, /^Directions/)).toBeVisible();
 });
 
 test('opens a court block offline, with all of its courts', async ({ scenario, openApp }) => {

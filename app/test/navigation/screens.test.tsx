@@ -85,9 +85,12 @@ async function mountCases(fileName) {
   for (const { name, path, session } of deduplicateCases(cases)) {
     await renderApp(path, session);
     await waitForContent(name);
-    const hasFailed = ['common.loadFailed', 'missing.title', 'missing.linkTitle'].some(
-      (key) => screen.queryAllByText(i18n.t(key)).length > 0,
-    );
+    const hasFailed = [
+      'common.loadFailed',
+      'common.unavailableOffline',
+      'missing.title',
+      'missing.linkTitle',
+    ].some((key) => screen.queryAllByText(i18n.t(key)).length > 0);
     if (hasFailed && !name.startsWith('missing-')) problems.push(`${name}: failed to load`);
     await screen.unmount();
     const messages = consoleError.mock.calls.map((values) => format(...values));

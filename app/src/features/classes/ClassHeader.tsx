@@ -1,4 +1,4 @@
-import type { ClassDetails } from '@padel/core/contract/classes.ts';
+import type { ClassDetails, ClassSummary } from '@padel/core/contract/classes.ts';
 import { formatLevelRange } from '@padel/core/i18n/eventTexts.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import { STATUS_TONES } from '../orders/orderStatus';
 function ClosedNotice({
   groupClass: { status, cancellationReason: reason },
 }: {
-  groupClass: ClassDetails;
+  groupClass: ClassSummary;
 }) {
   const { t } = useTranslation();
   if (status === 'confirmed') return null;
@@ -36,8 +36,10 @@ function ClosedNotice({
   );
 }
 
+type ClassHeaderProps = { groupClass: ClassSummary & Partial<Pick<ClassDetails, 'court'>> };
+
 /** The title, time and place of a class. It is violet until the class is over or cancelled. */
-export function ClassHeader({ groupClass }: { groupClass: ClassDetails }) {
+export function ClassHeader({ groupClass }: ClassHeaderProps) {
   const { t } = useTranslation();
   const { club, court, startsAt, endsAt, studentCount, maxStudents } = groupClass;
   const isConfirmed = groupClass.status === 'confirmed';

@@ -1,10 +1,12 @@
-import type { ClassDetails } from '@padel/core/contract/classes.ts';
+import type { ClassDetails, ClassSummary } from '@padel/core/contract/classes.ts';
 import type { PaymentMethod } from '@padel/core/enums.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { findCachedItem } from '../../api/useApiList';
 import { useApiQuery } from '../../api/useApiQuery';
 import { ItemPlaceholderScreen } from '../../components/agenda/ItemPlaceholderScreen';
 import { ClubInfoRow } from '../../components/ClubInfoRow';
+import { DirectionsRow } from '../../components/DirectionsRow';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useNow } from '../../state/serverTime';
@@ -27,10 +29,36 @@ import { EnrollFooter } from './EnrollFooter';
 import { ShareClassButton } from './ShareClassButton';
 import { StudentList } from './StudentList';
 
+function PriceCard({ priceTetri }: { priceTetri: number }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  return (
+    <Card gap={4}>
+      <DetailRow label={t('classes.pricePerPerson')} value={formatPrice(priceTetri)} />
+      <Text variant="caption" color="textMuted">
+        {t('classes.courtIncluded')}
+      </Text>
+    </Card>
+  );
+}
+
+/** Shows an item of a stored class list, whose details cannot be loaded. */
+function StoredClassView({ groupClass }: { groupClass: ClassSummary }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('classes.class')}>
+      <ClassHeader groupClass={groupClass} />
+      <ParticipantCard person={groupClass.coach} description={t('coaches.coach')}>
+        <DirectionsRow club={groupClass.club} />
+      </ParticipantCard>
+      <PriceCard priceTetri={groupClass.priceTetri} />
+    </Screen>
+  );
+}
+
 function StudentView({ groupClass }: { groupClass: ClassDetails }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatPrice } = useFormat();
   const [paymentMethod, setPaymentMethod] = useState<PaymentMethod>('cash');
   const { coach, priceTetri, ownEnrollmentId: enrollmentId } = groupClass;
   const isOpen = isClassOpen(groupClass, useNow());
@@ -66,12 +94,7 @@ function StudentView({ groupClass }: { groupClass: ClassDetails }) {
       >
         <ClubInfoRow club={groupClass.club} />
       </ParticipantCard>
-      <Card gap={4}>
-        <DetailRow label={t('classes.pricePerPerson')} value={formatPrice(priceTetri)} />
-        <Text variant="caption" color="textMuted">
-          {t('classes.courtIncluded')}
-        </Text>
-      </Card>
+      <PriceCard priceTetri={priceTetri} />
       {canEnroll && priceTetri > 0 && (
         <>
           <PaymentMethodSection
@@ -92,6 +115,9 @@ export function ClassScreen({ classId }: ScreenProps<'Class'>) {
   const { t } = useTranslation();
   const userId = useUserId();
   const query = useApiQuery('GET /classes/:classId', { params: { classId } });
+  const summary =
+    !query.data && query.error?.isTransient && findCachedItem('GET /classes', classId);
+  if (summary) return <StoredClassView groupClass={summary} />;
   if (!query.data)
     return <ItemPlaceholderScreen id={classId} title={t('classes.class')} query={query} />;
   return query.data.coach.id === userId ? (

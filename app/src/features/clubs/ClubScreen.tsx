@@ -4,7 +4,9 @@ import { formatIntervals, joinDetails } from '@padel/core/i18n/format.ts';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { useSport, useToday } from '../../api/account';
+import { findCachedItem } from '../../api/useApiList';
 import { useApiQuery } from '../../api/useApiQuery';
+import { DirectionsRow } from '../../components/DirectionsRow';
 import { ShareButton } from '../../components/ShareButton';
 import { openDirections } from '../../platform/links';
 import type { ScreenProps } from '../../screenPaths/screenParams';
@@ -13,6 +15,7 @@ import { LoadBoundary } from '../../ui/feedback/LoadBoundary';
 import { Skeleton } from '../../ui/feedback/Skeleton';
 import { ErrorState } from '../../ui/feedback/StateViews';
 import { Row, Stack } from '../../ui/layout/Layout';
+import { ListCard } from '../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { Heading, Text } from '../../ui/Text';
 import { useIsCompact } from '../../ui/theme';
@@ -38,7 +41,20 @@ export function ClubScreen({ clubId, section: sectionName, ...params }: ScreenPr
     query: { date, durationMinutes },
   });
   const club = clubQuery.data;
-  if (!club) return <PlaceholderScreen query={clubQuery} />;
+  if (!club) {
+    const listItem = clubQuery.error?.isTransient
+      ? findCachedItem('GET /clubs', clubId)
+      : undefined;
+    return (
+      <PlaceholderScreen title={listItem?.name} query={clubQuery}>
+        {listItem && (
+          <ListCard>
+            <DirectionsRow club={listItem} />
+          </ListCard>
+        )}
+      </PlaceholderScreen>
+    );
+  }
 
   const tab = resolveClubTab(club, sectionName, selectedSport);
   const { section } = tab;

@@ -2,8 +2,8 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useSport } from '../../api/account';
+import { findCachedItem } from '../../api/useApiList';
 import { useApiQuery } from '../../api/useApiQuery';
-import { formatLanguages } from '../../components/choices';
 import { ClassStrip } from '../../components/ClassStrip';
 import { ShareButton } from '../../components/ShareButton';
 import type { ScreenProps } from '../../screenPaths/screenParams';
@@ -11,15 +11,14 @@ import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavi
 import { useLanguage } from '../../state/language';
 import { useUserId } from '../../state/session';
 import { Notice } from '../../ui/feedback/Notice';
-import { Row, Section, Stack } from '../../ui/layout/Layout';
+import { Section } from '../../ui/layout/Layout';
 import { ListCard, ListRow, RadioList } from '../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { PlayerSafetyActions } from '../moderation/PlayerSafetyActions';
-import { CertifiedBadge } from './CertifiedBadge';
 import { CoachCalendar } from './CoachCalendar';
-import { CoachPortrait } from './CoachPortrait';
+import { CoachHeader } from './CoachHeader';
 import { useLessonFormat } from './useLessonFormat';
 
 export function CoachScreen({ coachId, lessonTypeId, date }: ScreenProps<'Coach'>) {
@@ -33,10 +32,21 @@ export function CoachScreen({ coachId, lessonTypeId, date }: ScreenProps<'Coach'
   const isOwnProfile = useUserId() === coachId;
   const query = useApiQuery('GET /coaches/:coachId', { params: { coachId } });
   const coach = query.data;
-  if (!coach) return <PlaceholderScreen title={t('coaches.coach')} query={query} />;
+  if (!coach) {
+    const listItem = query.error?.isTransient && findCachedItem('GET /coaches', coachId);
+    return (
+      <PlaceholderScreen title={t('coaches.coach')} query={query}>
+        {listItem && (
+          <CoachHeader
+            coach={listItem}
+            subtitle={t('coaches.fromPrice', { priceTetri: listItem.minPriceTetri })}
+          />
+        )}
+      </PlaceholderScreen>
+    );
+  }
 
   const { bios, clubs, lessonTypes } = coach;
-  const name = formatName(coach);
   const bio = [bios[language], bios.en, ...Object.values(bios)].find(Boolean);
   const lessonType =
     lessonTypes.find(({ id }) => id === lessonTypeId) ??
@@ -45,19 +55,9 @@ export function CoachScreen({ coachId, lessonTypeId, date }: ScreenProps<'Coach'
   return (
     <Screen
       title={t('coaches.coach')}
-      actions={<ShareButton text={name} path={`/coaches/${coachId}`} />}
+      actions={<ShareButton text={formatName(coach)} path={`/coaches/${coachId}`} />}
     >
-      <Row gap={12}>
-        <CoachPortrait coach={coach} />
-        <Stack gap={2} isFlexible>
-          <Text variant="title">{name}</Text>
-          <Text color="textMuted">{formatSports(coach.sports)}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatLanguages(coach.languages)}
-          </Text>
-          <CertifiedBadge />
-        </Stack>
-      </Row>
+      <CoachHeader coach={coach} subtitle={formatSports(coach.sports)} />
       {bio ? <Text>{bio}</Text> : null}
       <ClassStrip coachId={coachId} />
       {lessonType && clubs.length > 0 ? (

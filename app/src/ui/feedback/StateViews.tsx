@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type RequestError, translateError } from '../../api/RequestError';
@@ -44,8 +45,13 @@ export function EmptyState({
 
 export function ErrorState({ error, onRetry }: { error: RequestError; onRetry: () => unknown }) {
   const { t } = useTranslation();
+  const isOffline = error.code === 'network_error';
   return (
-    <EmptyState icon={CircleAlert} title={t('common.loadFailed')} message={translateError(error)}>
+    <EmptyState
+      icon={isOffline ? WifiOff : CircleAlert}
+      title={t(isOffline ? 'common.unavailableOffline' : 'common.loadFailed')}
+      message={translateError(error)}
+    >
       <Button label={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   );

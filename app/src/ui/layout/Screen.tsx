@@ -144,10 +144,13 @@ export function Screen({
   );
 }
 
-/** The screen to return while `query` has no data. */
-export function PlaceholderScreen({ query, title }: { query: Query<unknown>; title?: string }) {
+type PlaceholderScreenProps = { query: Query<unknown>; title?: string; children?: ReactNode };
+
+/** The screen to return while `query` has no data. `children` shows what a stored list has of it. */
+export function PlaceholderScreen({ query, title, children }: PlaceholderScreenProps) {
   return (
     <Screen title={title}>
+      {children}
       <QueryPlaceholder query={query} />
     </Screen>
   );

@@ -24,6 +24,7 @@ export default {
     retry: 'Retry',
     loading: 'Loading',
     loadFailed: "Couldn't load this",
+    unavailableOffline: 'Not available offline',
     share: 'Share',
     linkCopied: 'Link copied',
     today: 'Today',

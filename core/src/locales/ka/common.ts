@@ -27,6 +27,7 @@ export default {
     retry: 'ხელახლა ცდა',
     loading: 'იტვირთება',
     loadFailed: 'ჩატვირთვა ვერ მოხერხდა',
+    unavailableOffline: 'ოფლაინ მიუწვდომელია',
     share: 'გაზიარება',
     linkCopied: 'ბმული დაკოპირდა',
     today: 'დღეს',

@@ -27,6 +27,7 @@ export default {
     retry: 'Повторить',
     loading: 'Загрузка',
     loadFailed: 'Не удалось загрузить',
+    unavailableOffline: 'Недоступно без сети',
     share: 'Поделиться',
     linkCopied: 'Ссылка скопирована',
     today: 'Сегодня',

@@ -27,6 +27,7 @@ export default {
     retry: 'Повторити',
     loading: 'Завантаження',
     loadFailed: 'Не вдалося завантажити',
+    unavailableOffline: 'Недоступно без мережі',
     share: 'Поділитися',
     linkCopied: 'Посилання скопійовано',
     today: 'Сьогодні',
