@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   artwork: { position: 'absolute', top: -32, right: -28, opacity: 0.14 },
   time: { paddingTop: 3 },
   footer: { marginTop: 'auto', paddingTop: 10 },
-  capacity: { width: 112 },
+  capacity: { minWidth: 112, maxWidth: '56%' },
   vacancies: { textAlign: 'right' },
 });

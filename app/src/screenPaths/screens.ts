@@ -18,6 +18,8 @@ type ScreenDefinition = Readonly<{
   requiredQuery?: readonly string[];
   /** Hides the app's sidebar on a wide window, for a console or the scoreboard. */
   isFullWindow?: boolean;
+  /** The path of the screen's tab, if `path` does not begin with it. */
+  tabPath?: string;
   /** Makes the screen a tab. Tabs appear in the order of the table. */
   tab?: Readonly<{ icon: LucideIcon; labelKey: ParseKeys }>;
 }>;
@@ -90,10 +92,15 @@ const SCREEN_TABLE = {
     requiredQuery: ['lessonTypeId', 'clubId', 'date', 'startsAt'],
     query: ['extraStudents'],
   },
-  Lesson: { path: 'lessons/:lessonId', access: 'user' },
-  Classes: { path: 'classes', access: 'user', query: ['period', 'clubId', 'coachId'] },
-  Class: { path: 'classes/:classId', access: 'user' },
-  Enrollment: { path: 'enrollments/:enrollmentId', access: 'user' },
+  Lesson: { path: 'lessons/:lessonId', tabPath: 'coaches', access: 'user' },
+  Classes: {
+    path: 'classes',
+    tabPath: 'coaches',
+    access: 'user',
+    query: ['period', 'clubId', 'coachId'],
+  },
+  Class: { path: 'classes/:classId', tabPath: 'coaches', access: 'user' },
+  Enrollment: { path: 'enrollments/:enrollmentId', tabPath: 'coaches', access: 'user' },
   CreateClass: { path: 'coach/classes/new', access: 'user' },
   TaughtEnrollment: { path: 'coach/enrollments/:enrollmentId', access: 'user' },
   CoachApplication: { path: 'coach/application', access: 'user' },
@@ -155,10 +162,11 @@ export const TAB_SCREENS = SCREENS.flatMap(({ tab, ...screen }) =>
 );
 export const STACK_SCREENS = SCREENS.filter(({ tab }) => !tab);
 
-/** Returns the tab that a screen belongs to: the one whose path begins the screen's, or the first. */
+/** Returns the tab that a screen belongs to, or else the first. */
 export function getParentTab(routeName: string | undefined) {
-  const [pathSegment] = findScreen(routeName)?.path.split('/') ?? [];
-  const name = (TAB_SCREENS.find(({ path }) => path === pathSegment)?.name ?? 'Courts') as TabName;
+  const screen = findScreen(routeName);
+  const tabPath = screen?.tabPath ?? screen?.path.split('/')[0];
+  const name = (TAB_SCREENS.find(({ path }) => path === tabPath)?.name ?? 'Courts') as TabName;
   return { ...SCREEN_TABLE[name].tab, name };
 }
 
