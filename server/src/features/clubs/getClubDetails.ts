@@ -13,7 +13,7 @@ export async function getClubDetails({ db, clock }: Context, clubId: string): Pr
   return toClubDetails(await readActiveClub(db, clubId), clock.getTime());
 }
 
-export function toClubDetails(club: Club, now: Date): ClubDetails {
+function toClubDetails(club: Club, now: Date): ClubDetails {
   const businessDate = getBusinessDate(club, now);
   return {
     ...club,
