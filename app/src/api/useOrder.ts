@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { type Query, useApiQuery } from './useApiQuery';
 
 /** Reads the order of a booking, lesson or tournament. Staff pass `clubId`, so that it follows the club's changes. */

@@ -1,4 +1,4 @@
-import type { MatchSummary } from '@padel/core/contract/matches.ts';
+import type { MatchSummary } from '@padel/core/contract/matchViews.ts';
 import {
   getTeamIndex,
   listSeatIndexes,

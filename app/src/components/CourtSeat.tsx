@@ -1,4 +1,4 @@
-import type { MatchSeat } from '@padel/core/contract/matches.ts';
+import type { MatchSeat } from '@padel/core/contract/matchViews.ts';
 import { formatRating } from '@padel/core/i18n/format.ts';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Order, Transfer } from '@padel/core/contract/orders.ts';
+import type { Order, Transfer } from '@padel/core/contract/orderViews.ts';
 import {
   CHARGE_KINDS,
   returnsAutomatically,

@@ -1,5 +1,5 @@
 import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
-import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import type { OrderSummary } from '@padel/core/contract/orderViews.ts';
 import { returnsAutomatically, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { TFunction } from 'i18next';

@@ -1,4 +1,4 @@
-import type { OrderCustomer } from '@padel/core/contract/orders.ts';
+import type { OrderCustomer } from '@padel/core/contract/orderViews.ts';
 import { WALK_IN_NAME } from '@padel/core/domain/customers.ts';
 import { formatReference } from '@padel/core/domain/orders.ts';
 import type { TFunction } from 'i18next';

@@ -1,4 +1,4 @@
-import type { CancellationTerms, OrderSummary, Transfer } from '@padel/core/contract/orders.ts';
+import type { CancellationTerms, OrderSummary, Transfer } from '@padel/core/contract/orderViews.ts';
 import type { ProductLine } from '@padel/core/domain/billing/products.ts';
 import { isCancellationFree } from '@padel/core/domain/cancellation.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';

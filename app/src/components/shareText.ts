@@ -1,4 +1,4 @@
-import type { Order, Share } from '@padel/core/contract/orders.ts';
+import type { Order, Share } from '@padel/core/contract/orderViews.ts';
 import { formatReference } from '@padel/core/domain/orders.ts';
 import type { TFunction } from 'i18next';
 

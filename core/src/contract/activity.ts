@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { ACTIVITY_ACTIONS } from '../domain/orderEvents.ts';
-import { OrderReference } from './orders.ts';
+import { OrderReference } from './orderViews.ts';
 import { PageQuery } from './primitives.ts';
 import type { RouteTable } from './route.ts';
 

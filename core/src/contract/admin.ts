@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { ClubKind, ClubStatus, ClubSummary } from './clubs.ts';
-import { CreatedResource, NewClub, SetupSteps, WebsiteUrl } from './clubSettings.ts';
+import { CreatedResource, NewClub, WebsiteUrl } from './clubSettings.ts';
+import { SetupSteps } from './clubSettingsViews.ts';
 import {
   definePage,
   PageQuery,

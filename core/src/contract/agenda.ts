@@ -3,8 +3,8 @@ import { COMMITMENT_KINDS } from '../domain/overlaps.ts';
 import { TOURNAMENT_FORMATS } from '../domain/tournaments/setup.ts';
 import { ClubSummary } from './clubs.ts';
 import { LinkRequest } from './customers.ts';
-import { ScoreView } from './matches.ts';
-import { OrderState } from './orders.ts';
+import { ScoreView } from './matchViews.ts';
+import { OrderState } from './orderViews.ts';
 import { definePage, PageQuery, Participant, SportSchema, UserSummary } from './primitives.ts';
 import type { RouteTable } from './route.ts';
 

@@ -1,7 +1,8 @@
 import { type } from 'arktype';
 import { BookingDuration } from './availability.ts';
 import { ClubSummary, CourtSummary } from './clubs.ts';
-import { CancellationExpectations, OrderState } from './orders.ts';
+import { CancellationExpectations } from './orders.ts';
+import { OrderState } from './orderViews.ts';
 import { AmountTetri, definePage, Id, Instant, PageQuery, Precondition } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 

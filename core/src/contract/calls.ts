@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { OrderReference } from './orders.ts';
+import { OrderReference } from './orderViews.ts';
 import { AnnouncementText, GridMinute, LocalDate, PageQuery, QueryInteger } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 

@@ -3,7 +3,8 @@ import { MAX_CLASS_CAPACITY, MAX_CLASS_WEEKS, MIN_CLASS_CAPACITY } from '../doma
 import { BookingDuration } from './availability.ts';
 import { ClubSummary, CourtSummary } from './clubs.ts';
 import { CoachCancellation, Student, StudentChoice } from './lessons.ts';
-import { CancellationExpectations, OrderState } from './orders.ts';
+import { CancellationExpectations } from './orders.ts';
+import { OrderState } from './orderViews.ts';
 import {
   AmountTetri,
   definePage,

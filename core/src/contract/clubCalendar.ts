@@ -3,8 +3,9 @@ import { LIMITS } from '../limits.ts';
 import { ClassStudent } from './classes.ts';
 import { BookingEntry, clubBookingRoutes } from './clubCalendarBookings.ts';
 import { ClubKind, CourtSummary } from './clubs.ts';
-import { MatchSeat } from './matches.ts';
-import { OrderCustomer, OrderStatus, PendingReturn, ProviderCancellation } from './orders.ts';
+import { MatchSeat } from './matchViews.ts';
+import { ProviderCancellation } from './orders.ts';
+import { OrderCustomer, OrderStatus, PendingReturn } from './orderViews.ts';
 import { FreeText, GridMinute, Id, Instant, LocalDate, QueryInteger } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 

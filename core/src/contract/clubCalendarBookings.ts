@@ -1,10 +1,11 @@
-// Bookings as a club's staff see and change them.
 import { type } from 'arktype';
 import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
 import { MAX_STAFF_BOOKING_MINUTES } from '../domain/staffBookings.ts';
 import { LIMITS } from '../limits.ts';
 import { CourtSummary } from './clubs.ts';
-import { DeskPayment, OrderCustomer, OrderState, ProviderCancellation } from './orders.ts';
+import { DeskPayment, ProviderCancellation } from './orders.ts';
+// Bookings as a club's staff see and change them.
+import { OrderCustomer, OrderState } from './orderViews.ts';
 import {
   AmountTetri,
   FreeText,

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { MatchTypeSchema } from './matches.ts';
+import { MatchTypeSchema } from './matchViews.ts';
 import { SportSchema, UserSummary } from './primitives.ts';
 import type { RouteTable } from './route.ts';
 import { TournamentFormatSchema } from './tournamentViews.ts';

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
-import { DeskAmount, Order } from './orders.ts';
+import { DeskAmount } from './orders.ts';
+import { Order } from './orderViews.ts';
 import {
   AmountTetri,
   definePage,

@@ -1,5 +1,5 @@
 import type { EffectType } from '../i18n/catalog.ts';
-import type { CancellationOutcome } from './orders.ts';
+import type { CancellationOutcome } from './orderViews.ts';
 
 /** Something that a write does to someone's time, place, partners or money. */
 export type Effect = Readonly<{

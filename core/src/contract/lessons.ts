@@ -2,8 +2,9 @@ import { type } from 'arktype';
 import { MAX_EXTRA_STUDENTS } from '../domain/lessons.ts';
 import { BookingDuration } from './availability.ts';
 import { ClubSummary, CourtSummary } from './clubs.ts';
-import { LessonKindSchema } from './coaches.ts';
-import { CancellationExpectations, Order, OrderState, ProviderCancellation } from './orders.ts';
+import { LessonKindSchema } from './coachViews.ts';
+import { CancellationExpectations, ProviderCancellation } from './orders.ts';
+import { Order, OrderState } from './orderViews.ts';
 import {
   AmountTetri,
   definePage,

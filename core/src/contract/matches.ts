@@ -1,16 +1,18 @@
 import { type } from 'arktype';
-import {
-  DEFAULT_MATCH_DURATION_MINUTES,
-  MATCH_CANCELLATION_REASONS,
-  MATCH_STATUSES,
-  MATCH_TYPES,
-  MATCH_VISIBILITIES,
-  SEAT_COUNTS,
-} from '../domain/matches.ts';
+import { DEFAULT_MATCH_DURATION_MINUTES, SEAT_COUNTS } from '../domain/matches.ts';
 import { MAX_SET_COUNT, MAX_TIE_BREAK_POINTS } from '../domain/matchScore.ts';
 import { GRID_STEP_MINUTES } from '../domain/openingHours.ts';
-import { ClubSummary } from './clubs.ts';
 import { InviteeIds } from './invitations.ts';
+import {
+  DisputeResolution,
+  Lineup,
+  Match,
+  MatchPreview,
+  MatchSummary,
+  MatchTypeSchema,
+  SeatCountSchema,
+  VisibilitySchema,
+} from './matchViews.ts';
 import {
   ChatUrl,
   definePage,
@@ -25,118 +27,8 @@ import {
   RatingMilli,
   RequiredFreeText,
   SportSchema,
-  UserSummary,
 } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
-
-export const MatchTypeSchema = type.enumerated(...MATCH_TYPES);
-
-const Visibility = type.enumerated(...MATCH_VISIBILITIES);
-const SeatCount = type.enumerated(...SEAT_COUNTS);
-
-const ResultStatus = type("'pending' | 'confirmed' | 'disputed' | 'voided'");
-export type ResultStatus = typeof ResultStatus.infer;
-
-const DisputeResolution = type("'upheld' | 'corrected' | 'voided'");
-export type DisputeResolution = typeof DisputeResolution.infer;
-
-export const ScoreView = type({
-  sets: type(['number', 'number']).array(),
-  isLastSetUnfinished: 'boolean',
-});
-
-export const RatingChangeView = type({
-  beforeMilli: 'number',
-  afterMilli: 'number',
-  kFactorMilli: 'number',
-  expectedScore: 'number',
-});
-
-export const MatchSeat = type({
-  seatIndex: 'number',
-  /** The player's `userId`, or an id that a guest keeps on any seat of this match. */
-  occupantId: 'string',
-  /** Null for a guest. */
-  userId: 'string | null',
-  displayName: 'string | null',
-  photoId: 'string | null',
-  /** The player's rating at the start, which until then is the current one. Null if they have none. */
-  ratingMilli: 'number | null',
-  /** Set once the result is confirmed, unless the match was friendly or drawn. */
-  ratingChange: RatingChangeView.or('null'),
-});
-export type MatchSeat = typeof MatchSeat.infer;
-
-const MatchResult = ScoreView.merge({
-  status: ResultStatus,
-  reportedBy: 'string',
-  autoConfirmsAt: 'string',
-  disputedBy: 'string | null',
-  /** Visible only to participants and administrators. */
-  disputeReason: 'string | null',
-  resolution: DisputeResolution.or('null'),
-});
-export type MatchResult = typeof MatchResult.infer;
-
-/** What anyone with the match's link sees. */
-const MatchTerms = type({
-  id: 'string',
-  status: type.enumerated(...MATCH_STATUSES),
-  club: ClubSummary,
-  sport: SportSchema,
-  startsAt: 'string',
-  endsAt: 'string',
-  durationMinutes: 'number',
-  matchType: MatchTypeSchema,
-  minRatingMilli: 'number',
-  maxRatingMilli: 'number',
-  isVerifiedOnly: 'boolean',
-  visibility: Visibility,
-  seatCount: SeatCount,
-  /** One seat's part of the court's price. Null without a booking. */
-  shareTetri: 'number | null',
-});
-
-const MatchPreview = MatchTerms.merge({ freeSeatIndexes: 'number[]' });
-export type MatchPreview = typeof MatchPreview.infer;
-
-const MatchSummary = MatchTerms.merge({
-  organiserId: 'string',
-  bookingId: 'string | null',
-  /** The occupied seats, by `seatIndex`. */
-  seats: MatchSeat.array(),
-});
-export type MatchSummary = typeof MatchSummary.infer;
-
-const Match = MatchSummary.merge({
-  cancellationReason: type.enumerated(...MATCH_CANCELLATION_REASONS).or('null'),
-  description: 'string',
-  /** Visible only to participants. */
-  chatUrl: 'string | null',
-  court: type({ name: 'string', priceTetri: 'number' }).or('null'),
-  result: MatchResult.or('null'),
-  organiser: UserSummary,
-  /** Those who have yet to answer. Visible only to participants. */
-  invitees: UserSummary.array(),
-  /** Those who can return only by invitation. Visible only to the organiser. */
-  removedPlayers: UserSummary.array(),
-  /** This field and the next three describe the caller. */
-  isInvited: 'boolean',
-  wasRemoved: 'boolean',
-  hasSeatSubscription: 'boolean',
-  /** Whether the order of `bookingId` has shares that they can read. */
-  canSeeShares: 'boolean',
-});
-export type Match = typeof Match.infer;
-
-/** The other players of one of the caller's past matches. */
-const Lineup = type({
-  matchId: 'string',
-  startsAt: 'string',
-  seatCount: SeatCount,
-  players: UserSummary.array(),
-});
-export type Lineup = typeof Lineup.infer;
 
 const Games = type('number.integer >= 0').atMost(MAX_TIE_BREAK_POINTS);
 const Sets = type([Games, Games]).array().atLeastLength(1).atMostLength(MAX_SET_COUNT);
@@ -147,8 +39,8 @@ const OptionalScore = Teams.merge({ 'sets?': Sets, 'isLastSetUnfinished?': 'bool
 const MatchOptions = type({
   'description?': FreeText,
   'chatUrl?': ChatUrl.or('null'),
-  'visibility?': Visibility,
-  'seatCount?': SeatCount,
+  'visibility?': VisibilitySchema,
+  'seatCount?': SeatCountSchema,
 });
 
 const SeatParams = type({
@@ -164,7 +56,7 @@ export const matchRoutes = {
       'sport?': SportSchema,
       'date?': LocalDate,
       'matchType?': MatchTypeSchema,
-      'seatCount?': QueryInteger.to(SeatCount),
+      'seatCount?': QueryInteger.to(SeatCountSchema),
       /** Keeps the matches whose level range admits this rating. */
       'ratingMilli?': QueryInteger.to(RatingMilli),
     }),

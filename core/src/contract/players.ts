@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { MatchTypeSchema, RatingChangeView, ScoreView } from './matches.ts';
+import { MatchTypeSchema, RatingChangeView, ScoreView } from './matchViews.ts';
 import { definePage, PageQuery, Participant, SportSchema, UserSummary } from './primitives.ts';
 import { Rating } from './profiles.ts';
 import type { RouteTable } from './route.ts';

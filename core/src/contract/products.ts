@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { LIMITS } from '../limits.ts';
-import { DeskPayment, Order } from './orders.ts';
+import { DeskPayment } from './orders.ts';
+import { Order } from './orderViews.ts';
 import { AmountTetri, Id, Name, PositiveTetri, Precondition } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { REDUCTION_ACTIONS } from '../domain/orderEvents.ts';
 import { DESK_PAYMENT_METHODS } from '../enums.ts';
-import { OrderReference } from './orders.ts';
+import { OrderReference } from './orderViews.ts';
 import { AmountTetri, definePage, FreeText, PageQuery, Precondition } from './primitives.ts';
 import type { ErrorTable, RouteTable } from './route.ts';
 

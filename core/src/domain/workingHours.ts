@@ -1,4 +1,5 @@
-import type { CoachClub, HoursChange } from '../contract/coaches.ts';
+import type { HoursChange } from '../contract/coaches.ts';
+import type { CoachClub } from '../contract/coachViews.ts';
 import { isSameJson } from './edits.ts';
 import type { Interval } from './intervals.ts';
 

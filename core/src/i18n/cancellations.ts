@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { CancellationOutcome } from '../contract/orders.ts';
+import type { CancellationOutcome } from '../contract/orderViews.ts';
 import { hasAmount, LEDGER_METHODS, sumAmounts } from '../domain/billing/ledger.ts';
 
 /** Sums returns by the way that they go back: a method of the app or the desk, or the coach's cash. */

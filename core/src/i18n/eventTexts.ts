@@ -1,6 +1,6 @@
-// The texts of a match or a tournament that both the app and the server's first view show.
 import type { TFunction } from 'i18next';
-import type { MatchPreview } from '../contract/matches.ts';
+// The texts of a match or a tournament that both the app and the server's first view show.
+import type { MatchPreview } from '../contract/matchViews.ts';
 import type { TournamentHeader } from '../contract/tournamentViews.ts';
 import { hasLevelRange } from '../domain/ratingScale.ts';
 import { countSpots, getFormatKind, getTeamSize } from '../domain/tournaments/formats.ts';

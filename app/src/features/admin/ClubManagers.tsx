@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';

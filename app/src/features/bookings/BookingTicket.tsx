@@ -1,5 +1,5 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { findMoveProblem } from '@padel/core/domain/bookingMoves.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';

@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Eye from 'lucide-react-native/icons/eye';
 import Link from 'lucide-react-native/icons/link';

@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import Printer from 'lucide-react-native/icons/printer';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';

@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import type { ReactNode } from 'react';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';

@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import type { RouteKey } from '@padel/core/contract/types.ts';
 import { useState } from 'react';
 import { useForm } from '../../api/useForm';

@@ -1,5 +1,5 @@
 import type { ClubSummary } from '@padel/core/contract/clubs.ts';
-import type { LessonSlot } from '@padel/core/contract/coaches.ts';
+import type { LessonSlot } from '@padel/core/contract/coachViews.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import type { CoachDetails } from '@padel/core/contract/coaches.ts';
+import type { CoachDetails } from '@padel/core/contract/coachViews.ts';
 import { listRouteChannels } from '@padel/core/live/routeChannels.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';

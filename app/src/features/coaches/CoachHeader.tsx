@@ -1,4 +1,4 @@
-import type { CoachListItem } from '@padel/core/contract/coaches.ts';
+import type { CoachListItem } from '@padel/core/contract/coachViews.ts';
 import { formatLanguages } from '../../components/choices';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';

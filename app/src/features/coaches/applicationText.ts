@@ -1,4 +1,4 @@
-import type { CoachApplications } from '@padel/core/contract/coaches.ts';
+import type { CoachApplications } from '@padel/core/contract/coachViews.ts';
 import type { TFunction } from 'i18next';
 
 /** A certified coach's later application is named as such, since they stay certified. */

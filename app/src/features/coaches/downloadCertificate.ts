@@ -1,4 +1,4 @@
-import type { CoachApplication } from '@padel/core/contract/coaches.ts';
+import type { CoachApplication } from '@padel/core/contract/coachViews.ts';
 import { downloadFile } from '../../api/downloadFile';
 
 export function downloadCertificate(

@@ -1,5 +1,5 @@
 import type { ClubSummary } from '@padel/core/contract/clubs.ts';
-import type { CoachListItem } from '@padel/core/contract/coaches.ts';
+import type { CoachListItem } from '@padel/core/contract/coachViews.ts';
 import type { RouteQueryInput } from '@padel/core/contract/types.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { useCity, useSport } from '../../api/account';

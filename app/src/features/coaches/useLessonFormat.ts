@@ -1,4 +1,4 @@
-import type { LessonType } from '@padel/core/contract/coaches.ts';
+import type { LessonType } from '@padel/core/contract/coachViews.ts';
 import type { Lesson } from '@padel/core/contract/lessons.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';

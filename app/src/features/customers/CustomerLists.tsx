@@ -1,5 +1,5 @@
 import type { CustomerSummary } from '@padel/core/contract/customers.ts';
-import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import type { OrderSummary } from '@padel/core/contract/orderViews.ts';
 import type { CustomerFilter } from '@padel/core/domain/customers.ts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';

@@ -1,4 +1,4 @@
-import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import type { OrderSummary } from '@padel/core/contract/orderViews.ts';
 import { CUSTOMER_FILTERS } from '@padel/core/domain/customers.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';

@@ -1,4 +1,4 @@
-import type { LessonType } from '@padel/core/contract/coaches.ts';
+import type { LessonType } from '@padel/core/contract/coachViews.ts';
 import { MAX_EXTRA_STUDENTS } from '@padel/core/domain/lessons.ts';
 import { useTranslation } from 'react-i18next';
 import { type BoundField, Field } from '../../ui/fields/Field';

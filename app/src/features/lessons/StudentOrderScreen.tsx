@@ -1,5 +1,5 @@
 import type { Lesson } from '@padel/core/contract/lessons.ts';
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { parseDuration } from '@padel/core/domain/courtSearch.ts';
 import { getWallDate } from '@padel/core/domain/dates.ts';
 import { getWallBusinessDate } from '@padel/core/domain/openingHours.ts';

@@ -1,4 +1,4 @@
-import type { MatchPreview, MatchSummary } from '@padel/core/contract/matches.ts';
+import type { MatchPreview, MatchSummary } from '@padel/core/contract/matchViews.ts';
 import { formatMissingCourt } from '@padel/core/i18n/eventTexts.ts';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../ui/Text';

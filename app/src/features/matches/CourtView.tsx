@@ -1,4 +1,4 @@
-import type { Match, MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
+import type { Match, MatchSeat, MatchSummary } from '@padel/core/contract/matchViews.ts';
 import { listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import { formatDistinctNames } from '@padel/core/domain/names.ts';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import type { MatchScore } from '@padel/core/domain/matchScore.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { canDecideDispute } from '@padel/core/domain/matches.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Scale from 'lucide-react-native/icons/scale';

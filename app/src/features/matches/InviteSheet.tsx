@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { formatDistinctNames } from '@padel/core/domain/names.ts';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';

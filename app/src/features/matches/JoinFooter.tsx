@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../../api/RequestError';

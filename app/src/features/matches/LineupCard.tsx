@@ -1,4 +1,4 @@
-import type { Lineup } from '@padel/core/contract/matches.ts';
+import type { Lineup } from '@padel/core/contract/matchViews.ts';
 import { countDaysBetween, getWallDate } from '@padel/core/domain/dates.ts';
 import { formatDistinctNames } from '@padel/core/domain/names.ts';
 import type { Sport } from '@padel/core/enums.ts';

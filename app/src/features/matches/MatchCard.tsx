@@ -1,4 +1,4 @@
-import type { Match, MatchSummary } from '@padel/core/contract/matches.ts';
+import type { Match, MatchSummary } from '@padel/core/contract/matchViews.ts';
 import { getResultAction } from '@padel/core/domain/matches.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Lock from 'lucide-react-native/icons/lock';

@@ -1,4 +1,4 @@
-import type { Match, MatchPreview, MatchSummary } from '@padel/core/contract/matches.ts';
+import type { Match, MatchPreview, MatchSummary } from '@padel/core/contract/matchViews.ts';
 import { HEADER_HEIGHT } from '@padel/core/design/tokens.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Globe from 'lucide-react-native/icons/globe';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { findPlayerSeat } from '@padel/core/domain/matches.ts';
 import { hasGuest, listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import { previewRatingDeltas } from '@padel/core/domain/ratings.ts';

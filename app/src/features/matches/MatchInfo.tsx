@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { findPlayerSeat } from '@padel/core/domain/matches.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { deriveMatchState, getResultAction } from '@padel/core/domain/matches.ts';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import type { Match, MatchSeat } from '@padel/core/contract/matches.ts';
+import type { Match, MatchSeat } from '@padel/core/contract/matchViews.ts';
 import { useState } from 'react';
 import { translateError } from '../../api/RequestError';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { getResultAction } from '@padel/core/domain/matches.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';

@@ -1,4 +1,4 @@
-import type { Match, MatchSeat } from '@padel/core/contract/matches.ts';
+import type { Match, MatchSeat } from '@padel/core/contract/matchViews.ts';
 import { getTeamIndex } from '@padel/core/domain/matches.ts';
 import { listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';

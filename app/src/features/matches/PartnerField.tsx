@@ -1,4 +1,4 @@
-import type { MatchSeat } from '@padel/core/contract/matches.ts';
+import type { MatchSeat } from '@padel/core/contract/matchViews.ts';
 import { findPlayerSeat } from '@padel/core/domain/matches.ts';
 import { findPartnerSeat, swapSeats } from '@padel/core/domain/matchTeams.ts';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { findPlayerSeat } from '@padel/core/domain/matches.ts';
 import type { MatchScore } from '@padel/core/domain/matchScore.ts';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';

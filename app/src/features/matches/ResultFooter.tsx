@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { findResultSubmissionRefusal, type ResultAction } from '@padel/core/domain/matches.ts';
 import { listTeamAIds } from '@padel/core/domain/matchTeams.ts';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { buildCardUrl } from '@padel/core/domain/telegramCards.ts';
 import { buildMiniAppUrl } from '@padel/core/domain/telegramLinks.ts';
 import Send from 'lucide-react-native/icons/send';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { useTranslation } from 'react-i18next';
 import { ShareButton } from '../../components/ShareButton';
 import type { ButtonProps } from '../../ui/Button';

@@ -1,5 +1,5 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import type { SeatCount } from '@padel/core/domain/matches.ts';
 import { NO_LEVEL_LIMITS } from '@padel/core/domain/ratingScale.ts';
 import { useApiMutation } from '../../api/useApiMutation';

@@ -1,5 +1,5 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { useApiList } from '../../api/useApiList';
 import { useNow } from '../../state/serverTime';
 

@@ -1,4 +1,4 @@
-import type { MatchSeat } from '@padel/core/contract/matches.ts';
+import type { MatchSeat } from '@padel/core/contract/matchViews.ts';
 import { findTeamIndex, type TeamIndex } from '@padel/core/domain/matches.ts';
 import {
   computeSetDifference,

@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';

@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { CARD_HOLD_MINUTES } from '@padel/core/domain/cancellation.ts';
 import type { CancellationReason, OrderKind } from '@padel/core/domain/orders.ts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';

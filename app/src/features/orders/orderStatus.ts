@@ -1,4 +1,4 @@
-import type { Order, OrderState } from '@padel/core/contract/orders.ts';
+import type { Order, OrderState } from '@padel/core/contract/orderViews.ts';
 
 export const STATUS_TONES = {
   held: 'warning',

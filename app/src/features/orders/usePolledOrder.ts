@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { useEffect, useEffectEvent } from 'react';
 import type { Query } from '../../api/useApiQuery';
 import { useOrder } from '../../api/useOrder';

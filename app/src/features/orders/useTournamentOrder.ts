@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { useOrder } from '../../api/useOrder';
 

@@ -1,4 +1,4 @@
-import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import type { OrderSummary } from '@padel/core/contract/orderViews.ts';
 import { returnsAutomatically, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Undo2 from 'lucide-react-native/icons/undo-2';

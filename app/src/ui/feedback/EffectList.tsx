@@ -1,5 +1,5 @@
 import type { Effect } from '@padel/core/contract/effects.ts';
-import type { CancellationOutcome } from '@padel/core/contract/orders.ts';
+import type { CancellationOutcome } from '@padel/core/contract/orderViews.ts';
 import { describeCancellation } from '@padel/core/i18n/cancellations.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { ApplicationStatus, CoachApplication } from '@padel/core/contract/coaches.ts';
+import type { ApplicationStatus, CoachApplication } from '@padel/core/contract/coachViews.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import type { LessonKind } from '@padel/core/domain/lessons.ts';
 import type { BookingDurationMinutes, Language, Sport } from '@padel/core/enums.ts';

@@ -1,4 +1,4 @@
-import type { DisputeResolution, ResultStatus } from '@padel/core/contract/matches.ts';
+import type { DisputeResolution, ResultStatus } from '@padel/core/contract/matchViews.ts';
 import type { MatchRecord } from '@padel/core/contract/players.ts';
 import type {
   MatchCancellationReason,

@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import { listMissingSetupSteps, type SetupStep } from '@padel/core/domain/clubSetup.ts';
 import { omitPastOverrides } from '@padel/core/domain/openingHours.ts';
 import { getWeeklyRules, listPriceDates } from '@padel/core/domain/priceEditing.ts';

@@ -1,4 +1,4 @@
-import type { ClubTeam, OwnClubs } from '@padel/core/contract/clubSettings.ts';
+import type { ClubTeam, OwnClubs } from '@padel/core/contract/clubSettingsViews.ts';
 import type { ClubRole } from '@padel/core/domain/clubRoles.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../context.ts';

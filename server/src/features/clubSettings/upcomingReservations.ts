@@ -1,4 +1,4 @@
-import type { ReservationOutsideHours } from '@padel/core/contract/clubSettings.ts';
+import type { ReservationOutsideHours } from '@padel/core/contract/clubSettingsViews.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
 import { getBusinessDate, resolveOpenIntervals } from '@padel/core/domain/schedule.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';

@@ -1,5 +1,5 @@
 // Query fragments that several of this feature's use cases share.
-import type { CoachApplication, CoachClub, LessonType } from '@padel/core/contract/coaches.ts';
+import type { CoachApplication, CoachClub, LessonType } from '@padel/core/contract/coachViews.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import { MAX_LESSON_MINUTES } from '@padel/core/domain/lessons.ts';

@@ -1,4 +1,4 @@
-import type { Transfer } from '@padel/core/contract/orders.ts';
+import type { Transfer } from '@padel/core/contract/orderViews.ts';
 import type { UserSummary } from '@padel/core/contract/primitives.ts';
 import {
   type ChargeKind,

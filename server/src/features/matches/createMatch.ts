@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { findMatchCreationRefusal } from '@padel/core/domain/commitments.ts';

@@ -1,4 +1,4 @@
-import type { DisputeResolution, Match } from '@padel/core/contract/matches.ts';
+import type { DisputeResolution, Match } from '@padel/core/contract/matchViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { canDecideDispute } from '@padel/core/domain/matches.ts';
 import { areScoresEqual, type MatchScore } from '@padel/core/domain/matchScore.ts';

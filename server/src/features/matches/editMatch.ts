@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { isSameJson } from '@padel/core/domain/edits.ts';
 import { canChangeSeatCount } from '@padel/core/domain/matchSeating.ts';

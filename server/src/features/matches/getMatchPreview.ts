@@ -1,4 +1,4 @@
-import type { MatchPreview } from '@padel/core/contract/matches.ts';
+import type { MatchPreview } from '@padel/core/contract/matchViews.ts';
 import { listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';

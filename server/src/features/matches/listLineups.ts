@@ -1,4 +1,4 @@
-import type { Lineup } from '@padel/core/contract/matches.ts';
+import type { Lineup } from '@padel/core/contract/matchViews.ts';
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import type { Sport } from '@padel/core/enums.ts';

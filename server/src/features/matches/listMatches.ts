@@ -1,4 +1,4 @@
-import type { Match, MatchSummary } from '@padel/core/contract/matches.ts';
+import type { Match, MatchSummary } from '@padel/core/contract/matchViews.ts';
 import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
 import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import type { MatchType, SeatCount } from '@padel/core/domain/matches.ts';

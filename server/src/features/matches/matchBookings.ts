@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
 import { getDurationMinutes, type TimeSpan } from '@padel/core/domain/dates.ts';
 import { computeSeatShare, deriveMatchState, isMatchUpcoming } from '@padel/core/domain/matches.ts';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { listSeatsWithNewPartner, listTeamAIds, swapSeats } from '@padel/core/domain/matchTeams.ts';
 import type { Context, Transaction } from '../../context.ts';

@@ -1,4 +1,4 @@
-import type { MatchSeat } from '@padel/core/contract/matches.ts';
+import type { MatchSeat } from '@padel/core/contract/matchViews.ts';
 import { sql } from 'kysely';
 import { OCCUPANT_ID } from './matchState.ts';
 

@@ -1,4 +1,9 @@
-import type { Match, MatchResult, MatchSeat, MatchSummary } from '@padel/core/contract/matches.ts';
+import type {
+  Match,
+  MatchResult,
+  MatchSeat,
+  MatchSummary,
+} from '@padel/core/contract/matchViews.ts';
 import { PRICE_CHARGE_KINDS } from '@padel/core/domain/billing/ledger.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { computeSeatShare, deriveMatchState } from '@padel/core/domain/matches.ts';

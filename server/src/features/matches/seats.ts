@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import type { Precondition } from '@padel/core/contract/primitives.ts';
 import { findPlayerSeat } from '@padel/core/domain/matches.ts';
 import { listAvailableSeatIndexes, listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { addMinutes } from '@padel/core/domain/dates.ts';
 import {

@@ -1,5 +1,5 @@
 import type { ClubSummary } from '@padel/core/contract/clubs.ts';
-import type { OrderState } from '@padel/core/contract/orders.ts';
+import type { OrderState } from '@padel/core/contract/orderViews.ts';
 import type { Download } from '@padel/core/contract/types.ts';
 import { getWallDate } from '@padel/core/domain/dates.ts';
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';

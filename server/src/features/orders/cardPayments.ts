@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { CARD_HOLD_MINUTES } from '@padel/core/domain/cancellation.ts';
 import { addMinutes, getDurationMinutes } from '@padel/core/domain/dates.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { computeCreditPayable } from '@padel/core/domain/billing/payments.ts';
 import { findExpiryReason } from '@padel/core/domain/orders.ts';
 import type { Context, Transaction } from '../../context.ts';

@@ -1,4 +1,4 @@
-import type { OrderCustomer, OrderReference } from '@padel/core/contract/orders.ts';
+import type { OrderCustomer, OrderReference } from '@padel/core/contract/orderViews.ts';
 import { toEpochMinute } from '@padel/core/domain/dates.ts';
 import { formatEpochMinute } from '@padel/core/domain/timeZones.ts';
 import { type RawBuilder, sql } from 'kysely';

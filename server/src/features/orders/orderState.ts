@@ -1,5 +1,5 @@
 import type { TaughtLesson } from '@padel/core/contract/lessons.ts';
-import type { OrderCustomer, OrderState } from '@padel/core/contract/orders.ts';
+import type { OrderCustomer, OrderState } from '@padel/core/contract/orderViews.ts';
 import type { Payment } from '@padel/core/contract/payments.ts';
 import { splitAmountDue } from '@padel/core/domain/billing/ledger.ts';
 import {

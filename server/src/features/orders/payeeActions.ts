@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { DeskAmount, DeskPayment, Order } from '@padel/core/contract/orders.ts';
+import type { DeskAmount, DeskPayment } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { planFeeReductions } from '@padel/core/domain/billing/fees.ts';
 import { computeBalance, type Payee, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import {

@@ -1,10 +1,10 @@
+import type { OrderQuery } from '@padel/core/contract/orders.ts';
 import type {
   CancellationTerms,
   Order,
   OrderCustomer,
-  OrderQuery,
   OrderSummary,
-} from '@padel/core/contract/orders.ts';
+} from '@padel/core/contract/orderViews.ts';
 import { planCancellationCharges, previewCancellation } from '@padel/core/domain/billing/fees.ts';
 import {
   computeBalance,

@@ -1,4 +1,4 @@
-import type { CancellationOutcome } from '@padel/core/contract/orders.ts';
+import type { CancellationOutcome } from '@padel/core/contract/orderViews.ts';
 import { isSaleKind } from '@padel/core/domain/orders.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import type { Transaction } from '../../context.ts';

@@ -1,4 +1,4 @@
-import type { CoachAccount } from '@padel/core/contract/coaches.ts';
+import type { CoachAccount } from '@padel/core/contract/coachViews.ts';
 import {
   CLASS_HORIZON_DAYS,
   MAX_CLASS_CAPACITY,

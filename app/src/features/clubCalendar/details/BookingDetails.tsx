@@ -1,5 +1,5 @@
 import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { isMovable } from '@padel/core/domain/staffBookings.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Pencil from 'lucide-react-native/icons/pencil';

@@ -1,5 +1,5 @@
 import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { useTranslation } from 'react-i18next';
 import { useCustomer } from '../../../api/useCustomer';
 import { DeskCancellation } from '../../orders/desk/DeskCancellation';

@@ -1,5 +1,5 @@
 import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import type { SeriesScope } from '@padel/core/contract/series.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { listPayableWeeks } from '@padel/core/domain/weeklySeries.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';

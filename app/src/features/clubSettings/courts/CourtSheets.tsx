@@ -1,4 +1,4 @@
-import type { CourtSettings } from '@padel/core/contract/clubSettings.ts';
+import type { CourtSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import { SPORTS } from '@padel/core/enums.ts';
 import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';

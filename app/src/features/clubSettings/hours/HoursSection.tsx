@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import { listOverrideRanges, type OverrideRange } from '@padel/core/domain/openingHours.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import type { ReservationOutsideHours } from '@padel/core/contract/clubSettings.ts';
+import type { ReservationOutsideHours } from '@padel/core/contract/clubSettingsViews.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Trash2 from 'lucide-react-native/icons/trash-2';

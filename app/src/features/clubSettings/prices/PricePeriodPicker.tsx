@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import type { PricePeriod } from '@padel/core/domain/pricing.ts';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';

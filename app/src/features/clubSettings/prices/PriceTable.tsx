@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { mergeIntervals } from '@padel/core/domain/intervals.ts';
 import {

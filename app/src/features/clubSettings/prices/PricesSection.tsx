@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import { listScheduledPeriods } from '@padel/core/domain/priceEditing.ts';
 import { comparePeriods, type PricePeriod } from '@padel/core/domain/pricing.ts';
 import Tag from 'lucide-react-native/icons/tag';

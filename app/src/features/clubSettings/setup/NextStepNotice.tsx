@@ -1,4 +1,4 @@
-import type { ClubSettings } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings } from '@padel/core/contract/clubSettingsViews.ts';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../ui/layout/List';

@@ -1,4 +1,4 @@
-import type { ClubSettings, ClubTeam } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings, ClubTeam } from '@padel/core/contract/clubSettingsViews.ts';
 import type { UserSummary } from '@padel/core/contract/primitives.ts';
 import type { ClubRole } from '@padel/core/domain/clubRoles.ts';
 import UserCog from 'lucide-react-native/icons/user-cog';

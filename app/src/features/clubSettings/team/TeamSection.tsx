@@ -1,4 +1,4 @@
-import type { ClubSettings, ClubTeam } from '@padel/core/contract/clubSettings.ts';
+import type { ClubSettings, ClubTeam } from '@padel/core/contract/clubSettingsViews.ts';
 import { CLUB_ROLES, type ClubRole } from '@padel/core/domain/clubRoles.ts';
 import { MAX_DAILY_INVITATIONS } from '@padel/core/domain/notificationPolicies.ts';
 import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';

@@ -1,4 +1,4 @@
-import type { CoachClub } from '@padel/core/contract/coaches.ts';
+import type { CoachClub } from '@padel/core/contract/coachViews.ts';
 import { groupOverrides, type OverrideRange } from '@padel/core/domain/openingHours.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';

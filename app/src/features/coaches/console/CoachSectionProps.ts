@@ -1,3 +1,3 @@
-import type { CoachAccount } from '@padel/core/contract/coaches.ts';
+import type { CoachAccount } from '@padel/core/contract/coachViews.ts';
 
 export type CoachSectionProps = { coach: CoachAccount };

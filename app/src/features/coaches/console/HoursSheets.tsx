@@ -1,4 +1,4 @@
-import type { CoachClub } from '@padel/core/contract/coaches.ts';
+import type { CoachClub } from '@padel/core/contract/coachViews.ts';
 import { addDays, listDates } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import {

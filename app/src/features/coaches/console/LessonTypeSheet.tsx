@@ -1,4 +1,4 @@
-import type { LessonType } from '@padel/core/contract/coaches.ts';
+import type { LessonType } from '@padel/core/contract/coachViews.ts';
 import { LESSON_KINDS, MAX_EXTRA_STUDENTS } from '@padel/core/domain/lessons.ts';
 import { BOOKING_DURATIONS_MINUTES, SPORTS } from '@padel/core/enums.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';

@@ -1,4 +1,4 @@
-import type { LessonType } from '@padel/core/contract/coaches.ts';
+import type { LessonType } from '@padel/core/contract/coachViews.ts';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import type { VerifiablePlayer } from '@padel/core/contract/coaches.ts';
+import type { VerifiablePlayer } from '@padel/core/contract/coachViews.ts';
 import { formatRating, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../ui/Avatar';

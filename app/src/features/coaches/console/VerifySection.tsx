@@ -1,4 +1,4 @@
-import type { VerifiablePlayer } from '@padel/core/contract/coaches.ts';
+import type { VerifiablePlayer } from '@padel/core/contract/coachViews.ts';
 import { SPORTS } from '@padel/core/enums.ts';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';

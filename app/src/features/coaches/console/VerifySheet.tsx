@@ -1,4 +1,4 @@
-import type { VerifiablePlayer } from '@padel/core/contract/coaches.ts';
+import type { VerifiablePlayer } from '@padel/core/contract/coachViews.ts';
 import {
   LEVEL_STEP_MILLI,
   MAX_RATING_MILLI,

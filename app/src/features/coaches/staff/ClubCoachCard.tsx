@@ -1,4 +1,4 @@
-import type { ClubCoach } from '@padel/core/contract/coaches.ts';
+import type { ClubCoach } from '@padel/core/contract/coachViews.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';

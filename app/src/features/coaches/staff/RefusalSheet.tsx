@@ -1,4 +1,4 @@
-import type { ReviewedCoach } from '@padel/core/contract/coaches.ts';
+import type { ReviewedCoach } from '@padel/core/contract/coachViews.ts';
 import { useTranslation } from 'react-i18next';
 import { useEffectPreview } from '../../../api/effects';
 import { useForm } from '../../../api/useForm';

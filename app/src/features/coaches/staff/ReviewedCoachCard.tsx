@@ -1,4 +1,4 @@
-import type { ReviewedCoach } from '@padel/core/contract/coaches.ts';
+import type { ReviewedCoach } from '@padel/core/contract/coachViews.ts';
 import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';

@@ -1,4 +1,4 @@
-import type { Verification } from '@padel/core/contract/coaches.ts';
+import type { Verification } from '@padel/core/contract/coachViews.ts';
 import { formatRating, joinDetails } from '@padel/core/i18n/format.ts';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';

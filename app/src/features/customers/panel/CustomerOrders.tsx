@@ -1,4 +1,4 @@
-import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import type { OrderSummary } from '@padel/core/contract/orderViews.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { buildProductCharge } from '@padel/core/domain/billing/products.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';

@@ -1,5 +1,5 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
-import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import type { OrderSummary } from '@padel/core/contract/orderViews.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';

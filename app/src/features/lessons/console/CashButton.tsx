@@ -1,4 +1,4 @@
-import type { OrderSummary } from '@padel/core/contract/orders.ts';
+import type { OrderSummary } from '@padel/core/contract/orderViews.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';

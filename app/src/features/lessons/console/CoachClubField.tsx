@@ -1,4 +1,4 @@
-import type { CoachClub } from '@padel/core/contract/coaches.ts';
+import type { CoachClub } from '@padel/core/contract/coachViews.ts';
 import { useTranslation } from 'react-i18next';
 import type { BoundField } from '../../../ui/fields/Field';
 import { SelectField } from '../../../ui/fields/Select';

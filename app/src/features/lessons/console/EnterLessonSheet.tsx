@@ -1,4 +1,4 @@
-import type { CoachAccount, CoachClub, LessonType } from '@padel/core/contract/coaches.ts';
+import type { CoachAccount, CoachClub, LessonType } from '@padel/core/contract/coachViews.ts';
 import { addDays } from '@padel/core/domain/dates.ts';
 import { computeCoachPrice } from '@padel/core/domain/lessons.ts';
 import { MAX_SERIES_WEEKS } from '@padel/core/domain/weeklySeries.ts';

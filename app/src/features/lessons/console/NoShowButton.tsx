@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../state/serverTime';

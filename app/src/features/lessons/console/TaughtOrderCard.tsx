@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { computeBalance, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { sumWriteOffs } from '@padel/core/domain/billing/writeOffs.ts';
 import Undo2 from 'lucide-react-native/icons/undo-2';

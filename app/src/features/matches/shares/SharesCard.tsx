@@ -1,5 +1,5 @@
-import type { Match } from '@padel/core/contract/matches.ts';
-import type { Order, Share } from '@padel/core/contract/orders.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
+import type { Order, Share } from '@padel/core/contract/orderViews.ts';
 import { listFreeSeatIndexes } from '@padel/core/domain/matchSeating.ts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { findSeatShare } from '@padel/core/domain/billing/shares.ts';
 import { useConfig } from '../../../api/account';
 import { useUserId } from '../../../state/session';

@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { returnsAutomatically } from '@padel/core/domain/billing/ledger.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

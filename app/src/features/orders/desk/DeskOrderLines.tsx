@@ -1,4 +1,4 @@
-import type { Order, Transfer } from '@padel/core/contract/orders.ts';
+import type { Order, Transfer } from '@padel/core/contract/orderViews.ts';
 import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
 import { sumWriteOffs } from '@padel/core/domain/billing/writeOffs.ts';
 import { canEditProducts } from '@padel/core/domain/orders.ts';

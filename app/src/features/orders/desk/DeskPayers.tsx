@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { getDeskAmount } from '@padel/core/domain/billing/shares.ts';
 import Check from 'lucide-react-native/icons/check';

@@ -1,5 +1,5 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { WALK_IN_NAME } from '@padel/core/domain/customers.ts';
 import { isSaleKind } from '@padel/core/domain/orders.ts';
 import { formatTime, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';

@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import type { ProductLine } from '@padel/core/domain/billing/products.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import Plus from 'lucide-react-native/icons/plus';

@@ -1,4 +1,4 @@
-import type { Order, Transfer } from '@padel/core/contract/orders.ts';
+import type { Order, Transfer } from '@padel/core/contract/orderViews.ts';
 import { DESK_PAYMENT_METHODS, type DeskPaymentMethod } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';

@@ -1,4 +1,5 @@
-import type { DeskAmount, DeskPayment, Order } from '@padel/core/contract/orders.ts';
+import type { DeskAmount, DeskPayment } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { returnsAutomatically } from '@padel/core/domain/billing/ledger.ts';
 import { DESK_PAYMENT_METHODS } from '@padel/core/enums.ts';
 import { sumReturnsByRoute } from '@padel/core/i18n/cancellations.ts';

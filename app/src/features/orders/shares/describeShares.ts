@@ -1,4 +1,4 @@
-import type { Order, Share } from '@padel/core/contract/orders.ts';
+import type { Order, Share } from '@padel/core/contract/orderViews.ts';
 import { formatDistinctNames } from '@padel/core/domain/names.ts';
 import { describeReturns } from '@padel/core/i18n/cancellations.ts';
 import type { TFunction } from 'i18next';

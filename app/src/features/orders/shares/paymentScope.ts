@@ -1,4 +1,4 @@
-import type { Order, Share } from '@padel/core/contract/orders.ts';
+import type { Order, Share } from '@padel/core/contract/orderViews.ts';
 
 export type PaymentProps = {
   order: Order;

@@ -1,4 +1,4 @@
-import type { CoachAccount, CoachClub } from '@padel/core/contract/coaches.ts';
+import type { CoachAccount, CoachClub } from '@padel/core/contract/coachViews.ts';
 import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { getUtcOffsetMinutes } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../../context.ts';

@@ -1,4 +1,4 @@
-import type { LessonType } from '@padel/core/contract/coaches.ts';
+import type { LessonType } from '@padel/core/contract/coachViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { LANGUAGES } from '@padel/core/enums.ts';
 import type { Context } from '../../../context.ts';

@@ -1,4 +1,4 @@
-import type { ReviewedCoach } from '@padel/core/contract/coaches.ts';
+import type { ReviewedCoach } from '@padel/core/contract/coachViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { sql } from 'kysely';

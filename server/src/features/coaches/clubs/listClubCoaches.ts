@@ -1,4 +1,4 @@
-import type { ClubCoach } from '@padel/core/contract/coaches.ts';
+import type { ClubCoach } from '@padel/core/contract/coachViews.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../../context.ts';
 import { selectPage, type Page, type PageRequest } from '../../../database/pagination.ts';

@@ -1,4 +1,4 @@
-import type { CoachDetails } from '@padel/core/contract/coaches.ts';
+import type { CoachDetails } from '@padel/core/contract/coachViews.ts';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../../database/schema.ts';
 import { createNotFoundError } from '../../../http/ApiError.ts';

@@ -1,4 +1,4 @@
-import type { CoachListItem } from '@padel/core/contract/coaches.ts';
+import type { CoachListItem } from '@padel/core/contract/coachViews.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import type { Language } from '@padel/core/enums.ts';
 import { sql } from 'kysely';

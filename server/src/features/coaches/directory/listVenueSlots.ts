@@ -1,4 +1,4 @@
-import type { LessonSlot, LessonType } from '@padel/core/contract/coaches.ts';
+import type { LessonSlot, LessonType } from '@padel/core/contract/coachViews.ts';
 import { fromEpochMinute, toEpochMinute } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import {

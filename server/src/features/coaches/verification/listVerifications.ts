@@ -1,4 +1,4 @@
-import type { Verification } from '@padel/core/contract/coaches.ts';
+import type { Verification } from '@padel/core/contract/coachViews.ts';
 import { sql, type SqlBool } from 'kysely';
 import { containsText } from '../../../database/expressions.ts';
 import {

@@ -1,4 +1,4 @@
-import type { MatchPreview } from '@padel/core/contract/matches.ts';
+import type { MatchPreview } from '@padel/core/contract/matchViews.ts';
 import { HEADER_HEIGHT, PALETTES, RADIUS } from '@padel/core/design/tokens.ts';
 import { getTeamIndex, listSeatIndexes } from '@padel/core/domain/matches.ts';
 import { formatMatchStatus, formatMissingCourt } from '@padel/core/i18n/eventTexts.ts';

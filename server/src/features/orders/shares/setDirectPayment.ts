@@ -1,4 +1,4 @@
-import type { Order } from '@padel/core/contract/orders.ts';
+import type { Order } from '@padel/core/contract/orderViews.ts';
 import { computeShares, findSeatShare } from '@padel/core/domain/billing/shares.ts';
 import type { Context } from '../../../context.ts';
 import { runTransaction } from '../../../database/transaction.ts';

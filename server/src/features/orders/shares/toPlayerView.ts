@@ -1,4 +1,4 @@
-import type { Order, Share } from '@padel/core/contract/orders.ts';
+import type { Order, Share } from '@padel/core/contract/orderViews.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 
 const NO_OUTCOME = { feeTetri: 0, dueTetri: 0, returns: [] };

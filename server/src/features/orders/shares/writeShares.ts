@@ -1,5 +1,5 @@
 // The only module that creates shares and changes their status. Every function needs the order's lock.
-import type { Share } from '@padel/core/contract/orders.ts';
+import type { Share } from '@padel/core/contract/orderViews.ts';
 import { computeKeptAmount, findReplacedShare } from '@padel/core/domain/billing/shareMoney.ts';
 import {
   computeLeaveDeadline,

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { Match } from '@padel/core/contract/matches.ts';
+import type { Match } from '@padel/core/contract/matchViews.ts';
 import { addMinutes } from '@padel/core/domain/dates.ts';
 import type { CardSubject } from '@padel/core/domain/telegramCards.ts';
 import { sql, type SqlBool } from 'kysely';
