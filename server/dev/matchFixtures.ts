@@ -7,9 +7,9 @@ import type { Insertable } from 'kysely';
 import type { Context } from '../src/context.ts';
 import type { Tables } from '../src/database/schema.ts';
 import { runTransaction } from '../src/database/transaction.ts';
-import { applyResult } from '../src/features/matches/applyResult.ts';
 import { lockMatch } from '../src/features/matches/matchState.ts';
-import { writePendingResult } from '../src/features/matches/submitResult.ts';
+import { applyResult } from '../src/features/matches/results/applyResult.ts';
+import { writePendingResult } from '../src/features/matches/results/submitResult.ts';
 
 export type MatchOptions = Partial<Insertable<Tables['matches']>> & {
   clubId: string;

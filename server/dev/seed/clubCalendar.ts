@@ -8,7 +8,7 @@ import {
 import { listGridMinutes } from '@padel/core/domain/openingHours.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../src/context.ts';
-import { createCourtBlock } from '../../src/features/clubCalendar/createCourtBlock.ts';
+import { createCourtBlock } from '../../src/features/clubCalendar/courtBlocks/createCourtBlock.ts';
 import { createStaffBooking } from '../../src/features/clubCalendar/createStaffBooking.ts';
 import { listReservations } from '../../src/features/reservations/readReservations.ts';
 import type { Staff } from '../../src/http/defineRoute.ts';

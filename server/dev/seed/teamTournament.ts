@@ -1,7 +1,7 @@
 import { createRandomGenerator } from '@padel/core/domain/random.ts';
 import { isOnCourt } from '@padel/core/domain/tournaments/teams/teamGames.ts';
 import type { Transaction } from '../../src/context.ts';
-import { listEntries } from '../../src/features/tournaments/entryRows.ts';
+import { listEntries } from '../../src/features/tournaments/entries/entryRows.ts';
 import { writeScore } from '../../src/features/tournaments/scores.ts';
 import { getDraw } from '../../src/features/tournaments/teams/draw.ts';
 import { addGuests } from '../../src/features/tournaments/teams/partners.ts';

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { confirmOverdueResults } from '../../src/features/matches/confirmResult.ts';
+import { confirmOverdueResults } from '../../src/features/matches/results/confirmResult.ts';
 import { createApiClient } from '../support/apiClient.ts';
 import { test } from '../support/fixtures.ts';
 import {

@@ -7,7 +7,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { selectStudents } from '../classes/classRows.ts';
 import { selectChargeSum, SHARE_RETURN_SUM } from '../ledger/readLedger.ts';
-import { OCCUPANTS } from '../matches/occupants.ts';
+import { OCCUPANTS } from '../matches/seats/occupants.ts';
 import { belongsToUser } from '../orders/orderRows.ts';
 import { ENTRY_COUNT } from '../tournaments/listTournaments.ts';
 

@@ -21,7 +21,7 @@ import type { Database } from '../../database/schema.ts';
 import type { ScheduleParams } from '../commitments/selectCommitments.ts';
 import { selectInviter } from '../invitations/selectInviter.ts';
 import { UNSCORED_LISTING_MINUTES } from '../matches/listMatches.ts';
-import { OCCUPANTS } from '../matches/occupants.ts';
+import { OCCUPANTS } from '../matches/seats/occupants.ts';
 import { selectUserSummary } from '../users/readUsers.ts';
 
 /** Many friendly matches are never scored, and a weekly one must not be pending all week. */

@@ -10,7 +10,7 @@ import type { ReservationKind } from '../../database/tables/bookings.ts';
 import { selectStudents } from '../classes/classRows.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { OVERPAID_LEDGER, selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
-import { BOOKING_OCCUPANTS } from '../matches/occupants.ts';
+import { BOOKING_OCCUPANTS } from '../matches/seats/occupants.ts';
 import { LATEST_PAYMENT } from '../payments/paymentView.ts';
 import { ENTRY_COUNT } from '../tournaments/listTournaments.ts';
 import { toBookingEntry } from './bookingRows.ts';

@@ -1,11 +1,11 @@
 import { defineRoute } from '../../http/defineRoute.ts';
-import { createCourtBlock } from './createCourtBlock.ts';
+import { createCourtBlock } from './courtBlocks/createCourtBlock.ts';
+import { getCourtBlock, previewCourtBlock } from './courtBlocks/readCourtBlocks.ts';
+import { removeCourtBlock } from './courtBlocks/removeCourtBlock.ts';
 import { createStaffBooking } from './createStaffBooking.ts';
 import { getCalendarDay } from './getCalendarDay.ts';
 import { paySeries } from './paySeries.ts';
 import { getClubBooking } from './readClubBookings.ts';
-import { getCourtBlock, previewCourtBlock } from './readCourtBlocks.ts';
-import { removeCourtBlock } from './removeCourtBlock.ts';
 import { setBookingNoShow } from './setNoShow.ts';
 import { cancelClubBooking, revokeReservation } from './staffCancellations.ts';
 import { getStaffQuote } from './staffQuotes.ts';

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.ts';
 import { listOwnCredits } from '../ledger/readCredit.ts';
-import { getOrder } from '../orders/readOrders.ts';
+import { getOrder } from '../orders/getOrder.ts';
 import { confirmLink, correctCredit } from './editCredit.ts';
 import { listCreditEntries } from './listCreditEntries.ts';
 import { sellCredit } from './sellCredit.ts';

@@ -11,13 +11,13 @@ import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempoten
 import { isSpanOpen } from '../availability/quoteCourtTime.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { lockActingUser } from '../users/locks.ts';
-import { assertAdmitted, seatPlayer } from './admitPlayer.ts';
 import { cancelUnfilledMatchesOfUser } from './cancelMatch.ts';
 import { lockBookedVenue, type Venue } from './matchBookings.ts';
 import { sendInvitations } from './matchInvitations.ts';
 import { lockMatch, rethrowMatchError } from './matchState.ts';
 import { getMatch } from './readMatches.ts';
-import { countOrganisedMatches } from './schedules.ts';
+import { assertAdmitted, seatPlayer } from './seats/admitPlayer.ts';
+import { countOrganisedMatches } from './seats/schedules.ts';
 
 type MatchRequest = RouteBody<'POST /matches'>;
 

@@ -14,8 +14,8 @@ import { assertValidLevelRange, ORGANISER_SEAT_INDEX } from './createMatch.ts';
 import { assertOrganiser, assertUpcoming, type LockedMatch, updateMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
 import type { Viewer } from './readMatches.ts';
-import { lockConflictingSeats } from './schedules.ts';
-import { writeSeatIndexes } from './writeSeats.ts';
+import { lockConflictingSeats } from './seats/schedules.ts';
+import { writeSeatIndexes } from './seats/writeSeats.ts';
 
 /** Applies to everyone seated the rules that a seat in a competitive match is taken under. */
 async function assertPlayersCanCompete(transaction: Transaction, match: LockedMatch) {

@@ -1,6 +1,5 @@
 import type { Feature } from '../../feature.ts';
 import { cancelUnfilledMatches } from './cancelMatch.ts';
-import { confirmOverdueResults } from './confirmResult.ts';
 import {
   announceSeatShare,
   cancelMatchOfBooking,
@@ -8,6 +7,7 @@ import {
   moveMatchOfBooking,
 } from './matchBookings.ts';
 import { sendMatchReminders } from './reminders.ts';
+import { confirmOverdueResults } from './results/confirmResult.ts';
 import { matchRoutes } from './routes.ts';
 
 export const matchesFeature: Feature = {

@@ -21,7 +21,7 @@ import { assertOrganiser, assertUpcoming, type LockedMatch, lockMatch } from './
 import { moveMatch } from './moveMatch.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
 import { getMatch } from './readMatches.ts';
-import { grantFreeLeave } from './writeSeats.ts';
+import { grantFreeLeave } from './seats/writeSeats.ts';
 
 export type Venue = TimeSpan & Readonly<{ clubId: string; sport: Sport; bookingId: string | null }>;
 

@@ -5,7 +5,6 @@ import { ApiError } from '../../http/ApiError.ts';
 import { removeCandidates } from '../invitations/candidates.ts';
 import { inviteCoPlayers, listInviteeIds } from '../invitations/invitations.ts';
 import { subscribeToSeats } from '../invitations/seatSubscriptions.ts';
-import { assertAdmitted } from './admitPlayer.ts';
 import { changeMatch, runMatchTransaction } from './changeMatch.ts';
 import { markMatchChanged } from './markMatchChanged.ts';
 import {
@@ -17,6 +16,7 @@ import {
 } from './matchState.ts';
 import { notifyParticipants, toSubject } from './notifyParticipants.ts';
 import type { Viewer } from './readMatches.ts';
+import { assertAdmitted } from './seats/admitPlayer.ts';
 
 /** Invites, for the locked organiser, those of `userIds` who are not in the locked `match`. */
 export async function sendInvitations(

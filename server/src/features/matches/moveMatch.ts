@@ -7,8 +7,8 @@ import { isBannedFromClub } from '../customers/bans.ts';
 import { markMatchChanged } from './markMatchChanged.ts';
 import { type LockedMatch, type LockedSeat, updateMatch } from './matchState.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
-import { lockConflictingSeats } from './schedules.ts';
-import { deleteSeats } from './writeSeats.ts';
+import { lockConflictingSeats } from './seats/schedules.ts';
+import { deleteSeats } from './seats/writeSeats.ts';
 
 async function listBannedSeats({ db }: Transaction, { clubId, seats }: LockedMatch) {
   const bannedSeats: LockedSeat[] = [];

@@ -2,19 +2,19 @@ import { runTransaction } from '../../database/transaction.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { unsubscribeFromSeats } from '../invitations/seatSubscriptions.ts';
 import { cancelOwnMatch } from './cancelMatch.ts';
-import { confirmResult } from './confirmResult.ts';
 import { createMatch } from './createMatch.ts';
-import { disputeResult, resolveDispute } from './disputes.ts';
 import { editMatch } from './editMatch.ts';
 import { getMatchPreview } from './getMatchPreview.ts';
 import { listLineups } from './listLineups.ts';
 import { listDisputes, listOpenMatches, listOwnMatches } from './listMatches.ts';
 import { attachBooking } from './matchBookings.ts';
 import { endInvitation, inviteToMatch, subscribeToMatch } from './matchInvitations.ts';
-import { assignSeat } from './moveOccupant.ts';
 import { getMatch } from './readMatches.ts';
-import { joinMatch, removeGuest, removePlayer, seatGuest, takeSeat } from './seats.ts';
-import { submitResult } from './submitResult.ts';
+import { confirmResult } from './results/confirmResult.ts';
+import { disputeResult, resolveDispute } from './results/disputes.ts';
+import { submitResult } from './results/submitResult.ts';
+import { assignSeat } from './seats/moveOccupant.ts';
+import { joinMatch, removeGuest, removePlayer, seatGuest, takeSeat } from './seats/seats.ts';
 
 export const matchRoutes = [
   defineRoute('GET /matches', {

@@ -7,7 +7,7 @@ import type { SeatLoss } from '../orders/shares/writeShares.ts';
 import { markMatchCancelled } from './cancelMatch.ts';
 import { hasParticipant } from './listMatches.ts';
 import { lockMatchWithOrder } from './matchState.ts';
-import { releaseSeat } from './writeSeats.ts';
+import { releaseSeat } from './seats/writeSeats.ts';
 
 /** Cancels the upcoming matches that the locked user organises, and frees their seats in the others. */
 export async function withdrawFromMatches(

@@ -21,6 +21,7 @@ import {
 } from '../payments/checkout.ts';
 import { findMethodChangeRefusal } from './bookerStanding.ts';
 import { cancelOrderIfExpired, cancelOrder } from './cancelOrder.ts';
+import { getOrder } from './getOrder.ts';
 import { lockOrderForPayment, lockOwnOrder, restoreHold, submitHold } from './holds.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
 import {
@@ -30,7 +31,6 @@ import {
   publishOrderUpdate,
   updateOrder,
 } from './orderRows.ts';
-import { getOrder } from './readOrders.ts';
 import { getSharedOrder } from './shares/readShares.ts';
 import { enterCapturedShare, lockOwnShare } from './shares/sharePayments.ts';
 

@@ -12,9 +12,9 @@ import { getLedger } from '../ledger/readLedger.ts';
 import { recordPayment } from '../ledger/transfers.ts';
 import type { LedgerOrder } from '../ledger/writeLedger.ts';
 import { type PaymentRequest, submitHoldWithoutCard } from './cardPayments.ts';
+import { getOrder } from './getOrder.ts';
 import { lockOwnOrder } from './holds.ts';
 import { publishOrderUpdate } from './orderRows.ts';
-import { getOrder } from './readOrders.ts';
 import { completeOwnShare, lockOwnShare } from './shares/sharePayments.ts';
 
 /** Pays for the locked `order`, or for its share `shareId`, from the account's credit. */

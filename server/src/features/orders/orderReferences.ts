@@ -3,7 +3,7 @@ import { toEpochMinute } from '@padel/core/domain/dates.ts';
 import { formatEpochMinute } from '@padel/core/domain/timeZones.ts';
 import { type RawBuilder, sql } from 'kysely';
 import type { Club } from '../clubs/clubSnapshots.ts';
-import { COURT_IDS } from './readOrders.ts';
+import { COURT_IDS } from './orderSummaries.ts';
 
 /** `startsAt` is in UTC. */
 export type StoredOrderReference = OrderCustomer &

@@ -28,10 +28,10 @@ import {
 import { addCharges } from '../ledger/writeLedger.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { cancelOrderIfExpired } from './cancelOrder.ts';
+import { getOrder } from './getOrder.ts';
 import { announceCreditChange, notifyCustomer } from './notifyCustomer.ts';
 import { logReduction } from './orderEvents.ts';
 import { getOrderRow, isPayableTo, lockOrder, publishOrderUpdate } from './orderRows.ts';
-import { getOrder } from './readOrders.ts';
 import { takeShare } from './shares/sharePayments.ts';
 import { announceShareReturns, notifyAboutShare, refundShares } from './shares/shareReturns.ts';
 

@@ -1,9 +1,9 @@
 import type { RouteResponse } from '@padel/core/contract/types.ts';
 import { deriveMatchState } from '@padel/core/domain/matches.ts';
 import type { Context } from '../../context.ts';
-import { countOrganisedMatches, listSeats } from '../matches/schedules.ts';
+import { countOrganisedMatches, listSeats } from '../matches/seats/schedules.ts';
 import { listCompetitiveSports } from '../ratings/listCompetitiveSports.ts';
-import { listUpcomingEntries } from '../tournaments/schedules.ts';
+import { listUpcomingEntries } from '../tournaments/entries/schedules.ts';
 
 export async function getCommitments(
   { db, clock }: Context,

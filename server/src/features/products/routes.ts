@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.ts';
+import { getOrder } from '../orders/getOrder.ts';
 import { changeOrder } from '../orders/payeeActions.ts';
-import { getOrder } from '../orders/readOrders.ts';
 import { createOffering, deleteOffering, getOfferings, updateOffering } from './offerings.ts';
 import { sellProducts, setProductQuantity } from './sellProducts.ts';
 

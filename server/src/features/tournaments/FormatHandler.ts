@@ -1,7 +1,7 @@
 import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Transaction } from '../../context.ts';
-import type { EntryRow } from './entryRows.ts';
+import type { EntryRow } from './entries/entryRows.ts';
 import type { StoredHistory } from './history.ts';
 import type { TournamentRow } from './tournamentState.ts';
 

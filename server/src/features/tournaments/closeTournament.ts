@@ -9,17 +9,17 @@ import type { OrderCancellation } from '../../orderHandlers.ts';
 import { processRows } from '../../processRows.ts';
 import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { discardHeldNotifications } from '../notifications/coalescing.ts';
-import { getCourtCosts, releaseCourts, unlinkBookings } from './courtBookings.ts';
+import { getCourtCosts, releaseCourts, unlinkBookings } from './courts/courtBookings.ts';
+import { settleUnusedBookings } from './courts/unusedBookings.ts';
 import { recordPaidFees } from './effects.ts';
-import { listEntries } from './entryRows.ts';
+import { listEntries } from './entries/entryRows.ts';
 import { getFormatHandler } from './formatHandlers.ts';
 import { getTournamentHistory } from './history.ts';
 import { IS_ACTIVE } from './listTournaments.ts';
 import { getEntrySubject, notifyParticipants } from './notifications.ts';
-import { deleteLaterRounds } from './rounds.ts';
+import { deleteLaterRounds } from './rounds/rounds.ts';
 import { endInvitations } from './teams/invitationRows.ts';
 import { assertStatus, lockTournament, type TournamentRow } from './tournamentState.ts';
-import { settleUnusedBookings } from './unusedBookings.ts';
 
 /** Like a booking, court time that has begun stays booked. */
 async function closeTournament(

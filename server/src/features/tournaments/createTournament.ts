@@ -11,7 +11,7 @@ import { isExemptFromLimits } from '../orders/bookerStanding.ts';
 import { lockCourts } from '../reservations/lockCourts.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { assertValidSetup } from './assertValidSetup.ts';
-import { bookCourts, resolveCourts } from './courtBookings.ts';
+import { bookCourts, resolveCourts } from './courts/courtBookings.ts';
 import { recordByes } from './effects.ts';
 import { getTournament } from './getTournament.ts';
 

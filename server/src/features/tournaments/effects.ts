@@ -1,6 +1,6 @@
 import { countByes } from '@padel/core/domain/tournaments/formats.ts';
 import type { Transaction } from '../../context.ts';
-import type { EntryRow } from './entryRows.ts';
+import type { EntryRow } from './entries/entryRows.ts';
 import type { TournamentRow } from './tournamentState.ts';
 
 type Capacity = Pick<TournamentRow, 'format' | 'teamSize' | 'maxPlayers' | 'courtIds'>;

@@ -1,6 +1,6 @@
 import { type FormatKind, getFormatKind } from '@padel/core/domain/tournaments/formats.ts';
 import type { FormatHandler } from './FormatHandler.ts';
-import { roundHandler } from './roundHandler.ts';
+import { roundHandler } from './rounds/roundHandler.ts';
 import { teamHandler } from './teams/teamHandler.ts';
 import type { TournamentRow } from './tournamentState.ts';
 

@@ -9,7 +9,7 @@ import { shareReads } from '../../database/shareReads.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { memoize } from '../../memoize.ts';
 import { attachClubs, getCourt } from '../clubs/clubSnapshots.ts';
-import { getCourtCosts } from './courtBookings.ts';
+import { getCourtCosts } from './courts/courtBookings.ts';
 import { getFormatHandler } from './formatHandlers.ts';
 import { GAME_SELECTIONS } from './history.ts';
 import { TOURNAMENT_COLUMNS } from './tournamentState.ts';

@@ -1,6 +1,6 @@
 import type { Feature } from '../../feature.ts';
 import { closeAbandonedTournaments, revokeTournamentCourts } from './closeTournament.ts';
-import { findLinkedTournamentId } from './courtBookings.ts';
+import { findLinkedTournamentId } from './courts/courtBookings.ts';
 import { sendTournamentReminders } from './reminders.ts';
 import { organiserRoutes, playerRoutes, readRoutes } from './routes.ts';
 import { teamRoutes } from './teams/routes.ts';

@@ -3,7 +3,7 @@ import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import type { Transaction } from '../../context.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
 import { notifyAboutSubject, type SubjectMessage } from '../clubs/notifyAboutSubject.ts';
-import { listEntries } from './entryRows.ts';
+import { listEntries } from './entries/entryRows.ts';
 import { hasChanged, type TournamentChange, type TournamentRow } from './tournamentState.ts';
 
 export type TournamentMessage = SubjectMessage & {

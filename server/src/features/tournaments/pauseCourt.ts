@@ -2,7 +2,7 @@ import { listCourtsInPlay } from '@padel/core/domain/tournaments/courtsInPlay.ts
 import { countRequiredCourts } from '@padel/core/domain/tournaments/formats.ts';
 import type { Transaction } from '../../context.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
-import { listEntries } from './entryRows.ts';
+import { listEntries } from './entries/entryRows.ts';
 import { getFormatHandler } from './formatHandlers.ts';
 import { assertStatus, countUndo, type TournamentRow } from './tournamentState.ts';
 

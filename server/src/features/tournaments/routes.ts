@@ -6,20 +6,20 @@ import {
   changeTournamentScores,
 } from './changeTournament.ts';
 import { cancelOwnTournament, finishTournament } from './closeTournament.ts';
-import { getTournamentQuote } from './courtOffers.ts';
+import { getTournamentQuote } from './courts/courtOffers.ts';
 import { createTournament } from './createTournament.ts';
-import { joinTournament, updateEntry } from './entries.ts';
+import { joinTournament, updateEntry } from './entries/entries.ts';
+import { inviteRemovedPlayer } from './entries/removedPlayers.ts';
+import { removeEntry } from './entries/removeEntries.ts';
+import { substitutePlayer } from './entries/substitutePlayer.ts';
 import { getTournament, resolveScoreboardCode } from './getTournament.ts';
 import { listTournamentResults } from './listResults.ts';
 import { listTournaments } from './listTournaments.ts';
 import { setCourtPaused } from './pauseCourt.ts';
-import { inviteRemovedPlayer } from './removedPlayers.ts';
-import { removeEntry } from './removeEntries.ts';
+import { startRound } from './rounds/startRound.ts';
+import { redrawRound, undoRound } from './rounds/undoRound.ts';
 import { listScoreEdits, writeScore } from './scores.ts';
-import { startRound } from './startRound.ts';
-import { substitutePlayer } from './substitutePlayer.ts';
 import { addGuests, joinTeam } from './teams/partners.ts';
-import { redrawRound, undoRound } from './undoRound.ts';
 import { updateTournament } from './updateTournament.ts';
 
 export const readRoutes = [

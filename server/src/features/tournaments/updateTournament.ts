@@ -13,11 +13,12 @@ import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { isExemptFromLimits } from '../orders/bookerStanding.ts';
 import { assertValidSetup } from './assertValidSetup.ts';
-import { bookCourts, getCourtCosts, resolveCourts } from './courtBookings.ts';
+import { bookCourts, getCourtCosts, resolveCourts } from './courts/courtBookings.ts';
+import { settleUnusedBookings } from './courts/unusedBookings.ts';
 import { recordByes } from './effects.ts';
-import { listEntries } from './entryRows.ts';
+import { listEntries } from './entries/entryRows.ts';
+import { promoteWaitlist, removeOverlappingEntries } from './entries/removeEntries.ts';
 import { announceChange } from './notifications.ts';
-import { promoteWaitlist, removeOverlappingEntries } from './removeEntries.ts';
 import { splitPairs } from './teams/partners.ts';
 import {
   assertStatus,
@@ -25,7 +26,6 @@ import {
   type TournamentChange,
   type TournamentRow,
 } from './tournamentState.ts';
-import { settleUnusedBookings } from './unusedBookings.ts';
 
 const SCHEDULE_COLUMNS = ['courtIds', 'startsAt', 'endsAt'] as const;
 const COLUMNS_FIXED_AT_START = [

@@ -3,10 +3,10 @@ import type { Transaction } from '../../context.ts';
 import type { OrderCancellation } from '../../orderHandlers.ts';
 import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { closeWithoutOrganiser } from './closeTournament.ts';
-import { findUserEntry } from './entryRows.ts';
+import { findUserEntry } from './entries/entryRows.ts';
+import { announceDeparture, removeEntry } from './entries/removeEntries.ts';
 import { getFormatHandler } from './formatHandlers.ts';
 import { involvesUser, IS_ACTIVE } from './listTournaments.ts';
-import { announceDeparture, removeEntry } from './removeEntries.ts';
 import { lockTournament, type TournamentRow } from './tournamentState.ts';
 
 async function withdrawEntry(

@@ -5,7 +5,7 @@ import { runTransaction } from '../../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
 import type { SessionUser } from '../../../http/defineRoute.ts';
 import { lockActingUser } from '../../users/locks.ts';
-import { getOrder } from '../readOrders.ts';
+import { getOrder } from '../getOrder.ts';
 import { lockSharedOrder } from './sharePayments.ts';
 import { notifyAboutShare } from './shareReturns.ts';
 import { completeShare, storeShare, updateShares } from './writeShares.ts';

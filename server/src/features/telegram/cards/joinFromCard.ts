@@ -4,7 +4,7 @@ import { ApiError } from '../../../http/ApiError.ts';
 import type { WriteLimiter } from '../../../http/writeLimiter.ts';
 import { getTranslator } from '../../../translator.ts';
 import { getMatch } from '../../matches/readMatches.ts';
-import { joinMatch } from '../../matches/seats.ts';
+import { joinMatch } from '../../matches/seats/seats.ts';
 import { findAccount } from '../findAccount.ts';
 
 /** `callbackId` is the same when Telegram delivers one press again. */

@@ -11,7 +11,7 @@ import {
 } from '@padel/core/domain/tournaments/teams/teamGames.ts';
 import type { Transaction } from '../../../context.ts';
 import { type Club, getClub, getCourt } from '../../clubs/clubSnapshots.ts';
-import { listEntries } from '../entryRows.ts';
+import { listEntries } from '../entries/entryRows.ts';
 import type { ScoreWrite } from '../FormatHandler.ts';
 import { notifyParticipants, type TournamentMessage } from '../notifications.ts';
 import type { TournamentRow } from '../tournamentState.ts';

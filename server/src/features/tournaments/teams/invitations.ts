@@ -2,7 +2,7 @@ import type { Transaction } from '../../../context.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
 import { inviteCoPlayers } from '../../invitations/invitations.ts';
 import { findJoinError } from '../../ratings/assertCanJoin.ts';
-import { findUserEntry, listTeamMembers } from '../entryRows.ts';
+import { findUserEntry, listTeamMembers } from '../entries/entryRows.ts';
 import { notifyAboutEntry } from '../notifications.ts';
 import { assertOrganiser, type TournamentRow } from '../tournamentState.ts';
 import { endInvitations, listInvitations, toJoinableSubject } from './invitationRows.ts';

@@ -4,16 +4,16 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../../context.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
 import { hasPlayerBlock } from '../../users/readUsers.ts';
-import { admitPlayer, assertTakesEntries, insertEntry, type Player } from '../entries.ts';
+import { admitPlayer, assertTakesEntries, insertEntry, type Player } from '../entries/entries.ts';
 import {
   type EntryRow,
   findUserEntry,
   getEntry,
   listEntries,
   listTeamMembers,
-} from '../entryRows.ts';
+} from '../entries/entryRows.ts';
+import { promoteWaitlist } from '../entries/removeEntries.ts';
 import { notifyAboutEntry, notifyParticipants } from '../notifications.ts';
-import { promoteWaitlist } from '../removeEntries.ts';
 import { assertOrganiser, type TournamentRow } from '../tournamentState.ts';
 import { endInvitations, listInvitations } from './invitationRows.ts';
 

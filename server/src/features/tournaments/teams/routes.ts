@@ -1,6 +1,6 @@
 import { defineRoute } from '../../../http/defineRoute.ts';
 import { changeTournament, changeTournamentAsOrganiser } from '../changeTournament.ts';
-import { removeTeam } from '../removeEntries.ts';
+import { removeTeam } from '../entries/removeEntries.ts';
 import { endPartnerInvitation, invitePartner } from './invitations.ts';
 import { pairEntry } from './partners.ts';
 import { arrangeSeeds } from './seeds.ts';

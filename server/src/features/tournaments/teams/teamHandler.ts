@@ -8,7 +8,7 @@ import {
   isDecided,
   isOnCourt,
 } from '@padel/core/domain/tournaments/teams/teamGames.ts';
-import { findUserEntry } from '../entryRows.ts';
+import { findUserEntry } from '../entries/entryRows.ts';
 import type { FormatHandler, PlayedTournament } from '../FormatHandler.ts';
 import { getDraw, storeDrawChange } from './draw.ts';
 import { publishDraw } from './publishDraw.ts';

@@ -10,9 +10,9 @@ import {
 } from '@padel/core/domain/tournaments/teams/teamGames.ts';
 import type { Transaction } from '../../../context.ts';
 import { createNotFoundError } from '../../../http/ApiError.ts';
-import { listTeamMembers } from '../entryRows.ts';
+import { listTeamMembers } from '../entries/entryRows.ts';
+import { announceDeparture } from '../entries/removeEntries.ts';
 import { notifyParticipants } from '../notifications.ts';
-import { announceDeparture } from '../removeEntries.ts';
 import {
   assertOrganiser,
   assertStatus,
