@@ -1,4 +1,4 @@
-// The rating update. docs/rating.md has the formula and a worked example.
+// The rating update. docs/player-guide.md has the formula and a worked example.
 import { getTeamIndex, listSeatIndexes, type SeatCount } from './matches.ts';
 import { clampRating, roundRating } from './ratingScale.ts';
 

@@ -120,7 +120,7 @@ test('fits every chart point between three distinct ticks on the rating scale', 
   );
 });
 
-test('agrees with the worked example in docs/rating.md', () => {
+test('agrees with the worked example in docs/player-guide.md', () => {
   const players = [
     [3200, 20],
     [2800, 30],

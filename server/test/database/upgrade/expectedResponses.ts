@@ -1,4 +1,4 @@
-// Applies the changes of meaning that CHANGELOG.md lists to the released version's responses.
+// Applies the changes of behaviour that CHANGELOG.md lists to the released version's responses.
 import { gamesFixture, releasedFixture } from './releasedDatabase.ts';
 
 const { ids, endedCheckoutIds } = releasedFixture;
