@@ -74,6 +74,12 @@ export default async function listCases({ demo: { players, referenceClub }, scen
       prepareScreen: pressButton('tournaments.scores.log'),
     },
     {
+      name: 'tournament-courts',
+      path: runningPath,
+      user,
+      prepareScreen: pressButton('tournaments.courts.title'),
+    },
+    {
       name: 'tournament-entry',
       path: `${runningPath}?section=details`,
       user,

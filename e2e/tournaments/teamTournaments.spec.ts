@@ -61,10 +61,10 @@ test('takes 11 pairs on 4 courts from entry to the final, with the bracket on a 
   await clickButton(page, 'Invite a partner');
   await page.getByRole('checkbox', { name: 'Mariam' }).click();
   await clickButton(page, 'Invite');
-  await clickButton(page, 'Add a team');
+  await clickButton(page, 'Add a team of guests');
   await fillField(page, "Guest's name", 'Dato');
   await fillField(page, "Partner's name", 'Luka');
-  await clickButton(getDialog(page), 'Add a team');
+  await clickButton(getDialog(page), 'Add a team of guests');
   await expectText(page, 'Teams without a partner: 1.');
 
   const partnerPage = await openApp(tournament.path, { user: partner });

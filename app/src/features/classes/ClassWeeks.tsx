@@ -6,7 +6,7 @@ import { Row, ScrollRow, Section } from '../../ui/layout/Layout';
 import { Tile } from '../../ui/Tile';
 import { useFormat } from '../../ui/useFormat';
 
-const TILE_WIDTH = 112;
+const TILE_WIDTH = 132;
 
 /** The coming weeks of a class, each with its free spots. */
 export function ClassWeeks({ groupClass: { id, weeks } }: { groupClass: ClassDetails }) {

@@ -9,7 +9,7 @@ import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/StateViews';
-import { SegmentedControl } from '../../ui/fields/SegmentedControl';
+import { Tabs } from '../../ui/fields/Tabs';
 import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
 import { Stack } from '../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../ui/layout/List';
@@ -64,7 +64,7 @@ export function ComplaintsSection() {
       <PagedList
         query={query}
         header={
-          <SegmentedControl
+          <Tabs
             label={t('moderation.reports.title')}
             options={[
               { value: false, label: t('moderation.reports.open') },

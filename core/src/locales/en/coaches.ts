@@ -63,7 +63,7 @@ export default {
       add: 'Add a lesson',
       book: 'Book the lesson',
       studentName: "Student's name",
-      phoneHint: 'Optional. A student who uses the app is asked whether the lesson is theirs.',
+      phoneHint: 'A student who uses the app is asked whether the lesson is theirs.',
       start: 'Start',
       note: 'Private note',
       cancelOutcome: 'The student is notified.',

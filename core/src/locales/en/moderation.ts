@@ -50,7 +50,7 @@ export default {
       },
       removeMessage: "This can't be undone. The person is told, and can add another.",
       suspend: 'Suspend',
-      suspendMessage: 'The person can no longer sign in. Their paid bookings and lessons stay.',
+      suspendMessage: 'The person can no longer sign in. What they have booked and paid for stays.',
       removeSuspension: 'Lift suspension',
       deleteWarning:
         "Delete an account only when its owner asks, and check that the number is theirs. This can't be undone.",

@@ -149,7 +149,7 @@ export default {
     },
     entry: {
       enter: 'Enter a team',
-      add: 'Add a team',
+      add: 'Add a team of guests',
       partnerName: "Partner's name",
       playWith: 'Play with {{name}}',
       partner: 'Your partner: {{name}}',

@@ -150,7 +150,7 @@ export default {
     },
     entry: {
       enter: 'გუნდის ჩაწერა',
-      add: 'გუნდის დამატება',
+      add: 'სტუმრების დამატება',
       partnerName: 'მეწყვილის სახელი',
       playWith: 'წყვილში თამაში: {{name}}',
       partner: 'თქვენი მეწყვილე: {{name}}',

@@ -84,7 +84,7 @@ export default {
   },
   coachConsole: {
     prices: {
-      extraStudent: 'Цена за следующего ученика',
+      extraStudent: 'Доплата за ещё одного ученика',
       extraStudentHint:
         'Необязательно. Ученик сможет привести до {{limit}} партнёров и заплатит за всех.',
     },

@@ -156,7 +156,7 @@ export default {
     },
     entry: {
       enter: 'Заявить команду',
-      add: 'Добавить команду',
+      add: 'Добавить команду гостей',
       partnerName: 'Имя партнёра',
       playWith: 'Играть в паре: {{name}}',
       partner: 'Ваш партнёр: {{name}}',

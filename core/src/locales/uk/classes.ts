@@ -84,7 +84,7 @@ export default {
   },
   coachConsole: {
     prices: {
-      extraStudent: 'Ціна за наступного учня',
+      extraStudent: 'Доплата за ще одного учня',
       extraStudentHint:
         'Необов’язково. Учень зможе привести до {{limit}} партнерів і заплатить за всіх.',
     },

@@ -153,7 +153,7 @@ export default {
     },
     entry: {
       enter: 'Заявити команду',
-      add: 'Додати команду',
+      add: 'Додати команду гостей',
       partnerName: 'Ім’я партнера',
       playWith: 'Грати в парі: {{name}}',
       partner: 'Ваш партнер: {{name}}',
@@ -183,7 +183,7 @@ export default {
       thirdPlace: 'Гра за третє місце',
       gameLength: 'Кожна гра',
       estimate:
-        'Ігор: {{gameCount}}, приблизно по {{gameMinutes}} хв. На цих кортах це займе {{totalMinutes}} хв.',
+        'Усього ігор: {{gameCount}}, приблизно по {{gameMinutes}} хв. На цих кортах це займе {{totalMinutes}} хв.',
       tooLong: 'Не вкладеться у {{minutes}} хв',
     },
     gameLengths: {

@@ -40,11 +40,16 @@ export function SubstituteForm({ tournament, entry, onSuccess }: SubstituteFormP
   return (
     <>
       <Text color="textMuted">{t('tournaments.entries.substituteHint')}</Text>
-      <RadioList<string | undefined>
-        {...form.bindField('waitlistEntryId')}
-        label={t('tournaments.entries.substitute')}
-        options={[...waitlistOptions, { value: undefined, label: t('tournaments.entries.guest') }]}
-      />
+      {waitlist.length > 0 && (
+        <RadioList<string | undefined>
+          {...form.bindField('waitlistEntryId')}
+          label={t('tournaments.entries.substitute')}
+          options={[
+            ...waitlistOptions,
+            { value: undefined, label: t('tournaments.entries.guest') },
+          ]}
+        />
+      )}
       {!waitlistEntryId && (
         <TextField
           {...form.bindField('guestName')}

@@ -2,6 +2,7 @@ import type { Scoreboard, TournamentGame } from '@padel/core/contract/tournament
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
+import { Stack } from '../../../ui/layout/Layout';
 import { Text } from '../../../ui/Text';
 import { type ColorName, createStyles, MIN_TOUCH_SIZE, RADIUS } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -29,7 +30,11 @@ export function TeamRow({ scoreboard, game, side, onPress, isSelected }: TeamRow
   const rowStyle = [styles.row, side === 'B' && styles.secondRow];
   const content = (
     <>
-      <Text isFlexible>{formatEntries(game[`team${side}`], game.roundNumber, '\n')}</Text>
+      <Stack isFlexible gap={4}>
+        {game[`team${side}`].map((entryId) => (
+          <Text key={entryId}>{formatEntries([entryId], game.roundNumber)}</Text>
+        ))}
+      </Stack>
       <View style={[styles.points, onPress && styles.editable, isSelected && styles.selected]}>
         {points === null && onPress ? (
           <Icon icon={Pencil} color={color} size={18} />

@@ -9,6 +9,8 @@ import { useColors } from '../../../ui/theme';
 import { useEntryNames } from '../useEntryNames';
 import { useTournamentText } from '../useTournamentText';
 
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 /** Returns the texts that name the winners of a finished tournament. */
 export function useWinnerText(scoreboard: Scoreboard, maxNameLength?: number) {
   const { t } = useTranslation();
@@ -36,7 +38,10 @@ export function WinnersCard({ scoreboard }: { scoreboard: Scoreboard }) {
           <Heading color="onInk">{t('tournaments.live.firstPlace')}</Heading>
           <Icon icon={Trophy} color="accent" size={28} />
         </Row>
-        <Text variant="largeTitle" color="accent">
+        <Text
+          variant={winnerNames.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+          color="accent"
+        >
           {winnerNames}
         </Text>
         <Text color="onInk">{pointsText}</Text>

@@ -36,7 +36,8 @@ function useColumnLayout({ draw, formatTeam }: DrawView, columnCount: number) {
     columnCount,
     Math.max(2, Math.floor(contentWidth / (min + avatars))),
   );
-  const sharedWidth = Math.min(max, contentWidth / visibleCount - COLUMN_GAP);
+  const maxWidth = columnCount > 1 ? max : Infinity;
+  const sharedWidth = Math.min(maxWidth, contentWidth / visibleCount - COLUMN_GAP);
   return {
     width: Math.max(min, textWidth, sharedWidth),
     hasAvatars: textWidth + avatars <= sharedWidth,
