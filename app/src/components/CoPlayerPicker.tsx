@@ -1,8 +1,7 @@
 import type { UserSummary } from '@padel/core/contract/primitives.ts';
 import { formatDistinctNames } from '@padel/core/domain/names.ts';
+import { LIMITS } from '@padel/core/limits.ts';
 import Search from 'lucide-react-native/icons/search';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +9,13 @@ import { useApiList } from '../api/useApiList';
 import { Avatar } from '../ui/Avatar';
 import { QueryPlaceholder } from '../ui/feedback/QueryView';
 import { EmptyState } from '../ui/feedback/StateViews';
+import { CheckboxMark } from '../ui/fields/CheckboxMark';
 import { TextField } from '../ui/fields/TextField';
-import { Icon } from '../ui/Icon';
 import { Section } from '../ui/layout/Layout';
 import { ListCard, ListRow } from '../ui/layout/List';
 import { Touchable } from '../ui/Touchable';
 import { useFormat } from '../ui/useFormat';
 
-const PAGE_SIZE = 100;
 /** A longer list is reached through the search field. */
 const MAX_ROW_COUNT = 30;
 const MIN_SEARCHABLE_COUNT = 10;
@@ -47,7 +45,7 @@ export function CoPlayerPicker({
   const [searchText, setSearchText] = useState('');
   const query = useApiList(
     'GET /me/co-players',
-    { query: { limit: PAGE_SIZE } },
+    { query: { limit: LIMITS.pageSize } },
     { shouldLoadAll: true },
   );
   if (!query.data) return <QueryPlaceholder query={query} cardCount={2} />;
@@ -81,13 +79,7 @@ export function CoPlayerPicker({
           }
           isStrong
           leading={<Avatar user={player} />}
-          trailing={
-            <Icon
-              icon={isSelected ? SquareCheck : Square}
-              color={isSelected ? 'primary' : 'textMuted'}
-              size={22}
-            />
-          }
+          trailing={<CheckboxMark isChecked={isSelected} />}
         />
       </Touchable>
     );

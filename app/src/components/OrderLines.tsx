@@ -5,6 +5,7 @@ import {
   sumAmounts,
 } from '@padel/core/domain/billing/ledger.ts';
 import type { ProductLine } from '@padel/core/domain/billing/products.ts';
+import { isOrderClosed } from '@padel/core/domain/orders.ts';
 import { sumReturnsByRoute } from '@padel/core/i18n/cancellations.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
@@ -130,8 +131,8 @@ export function TransferLine({
 
 function BalanceLines({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const { status, dueTetri, pendingReturns } = order;
-  const isOverdue = status === 'completed' || status === 'cancelled';
+  const { dueTetri, pendingReturns } = order;
+  const isOverdue = isOrderClosed(order);
   const shareIds = [...new Set(pendingReturns.map(({ shareId = null }) => shareId))];
   const returns = shareIds.flatMap((id) =>
     sumReturnsByRoute(pendingReturns.filter(({ shareId = null }) => shareId === id)).map(

@@ -1,6 +1,7 @@
 import type { CalendarDay, CalendarEntry } from '@padel/core/contract/clubCalendar.ts';
 import type { OrderSummary } from '@padel/core/contract/orderViews.ts';
 import { returnsAutomatically, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { isOrderClosed } from '@padel/core/domain/orders.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { TFunction } from 'i18next';
 import type { Tone } from '../ui/theme';
@@ -39,7 +40,7 @@ export function describeOrderStatus(t: TFunction, order: OrderBalance): Status {
     return outcome
       ? { status: outcome, tone: 'neutral' }
       : { status: t('calendar.paid'), tone: 'success' };
-  return isCancelled || status === 'completed'
+  return isOrderClosed(order)
     ? { status: joinDetails(outcome, t('calendar.unpaid', { dueTetri })), tone: 'danger' }
     : { status: joinDetails(outcome, t('calendar.due', { dueTetri })), tone: 'primary' };
 }

@@ -1,10 +1,11 @@
-// The layout of a club's grid, which the app and the server's first view share.
 import type { TFunction } from 'i18next';
 import type { DayGrid } from '../contract/availability.ts';
 import { getBusinessMinute } from '../domain/calendarDay.ts';
 import type { CourtSearch } from '../domain/courtSearch.ts';
 import type { Interval } from '../domain/intervals.ts';
 import { combineRefusals, isCausedByReservations } from '../domain/slotRefusals.ts';
+// The layout of a club's grid, which the app and the server's first view share.
+import { getRoofKey } from '../i18n/courts.ts';
 import { MIN_TOUCH_SIZE } from './tokens.ts';
 
 /** A group and its court names fit on the smallest phone, so the names are in view at any offset. */
@@ -76,9 +77,6 @@ export function listRowGroups(rows: readonly GridRow[]) {
 export function computeRowTop(rowIndex: number): number {
   return (Math.floor(rowIndex / ROWS_PER_GROUP) + 2) * HEADER_ROW_HEIGHT + rowIndex * ROW_HEIGHT;
 }
-
-export const getRoofKey = ({ isIndoor }: GridCourt) =>
-  isIndoor ? 'courts.indoor' : 'courts.outdoor';
 
 /** Adjacent courts that are all indoor or all outdoor share one label. */
 export function listRoofGroups(courts: readonly GridCourt[]) {

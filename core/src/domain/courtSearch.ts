@@ -37,12 +37,15 @@ export function parseCourtSearch({
   };
 }
 
+export function toWindowParams(window: CourtSearch['window']) {
+  return { from: window?.start.toString(), to: window?.end.toString() };
+}
+
 /** Returns the params that carry `search` to a club or an alert. */
 export function toSearchParams({ date, window, durationMinutes, isIndoorOnly }: CourtSearch) {
   return {
     date,
-    from: window?.start.toString(),
-    to: window?.end.toString(),
+    ...toWindowParams(window),
     duration: String(durationMinutes),
     indoor: isIndoorOnly ? 'true' : undefined,
   };

@@ -26,6 +26,8 @@ export function isSaleKind(kind: OrderKind): kind is SaleKind {
 /** `held` awaits a card payment, and `requested` a coach's answer. */
 export type StoredOrderStatus = 'held' | 'requested' | 'confirmed' | 'cancelled';
 
+type DerivedOrderStatus = StoredOrderStatus | 'completed';
+
 export const CANCELLATION_REASONS = [
   'player',
   'club',
@@ -58,7 +60,7 @@ export function findExpiryReason({ status, holdExpiresAt }: StoredOrderState, no
 export function deriveOrderStatus(
   order: StoredOrderState,
   now: Date,
-): { status: StoredOrderStatus | 'completed'; cancellationReason: CancellationReason | null } {
+): { status: DerivedOrderStatus; cancellationReason: CancellationReason | null } {
   const expiryReason = findExpiryReason(order, now);
   if (expiryReason) return { status: 'cancelled', cancellationReason: expiryReason };
   const { status, cancellationReason, endsAt } = order;
@@ -68,14 +70,23 @@ export function deriveOrderStatus(
   };
 }
 
+/** Whether the stored status is `confirmed`, which reads as `completed` after the order's end. */
+export function isOrderConfirmed({ status }: { status: string }): boolean {
+  return status === 'confirmed' || status === 'completed';
+}
+
+/** From then on, its amount due is a debt. */
+export function isOrderClosed({ status }: { status: DerivedOrderStatus }): boolean {
+  return status === 'completed' || status === 'cancelled';
+}
+
 /** A cancelled or missed booking has its products reversed, and a hold has a checkout for its price. */
 export function canEditProducts(order: {
   kind: OrderKind;
-  status: StoredOrderStatus | 'completed';
+  status: DerivedOrderStatus;
   isNoShow: boolean;
 }): boolean {
-  const isConfirmed = order.status === 'confirmed' || order.status === 'completed';
-  return order.kind === 'booking' && isConfirmed && !order.isNoShow;
+  return order.kind === 'booking' && isOrderConfirmed(order) && !order.isNoShow;
 }
 
 /** Returns the short form of a record's or an account's id, which names its money after a deletion. */

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useLanguage } from '../../state/language';
-import { confirmAction } from '../../state/overlays';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { SwitchRow } from '../../ui/fields/SwitchRow';
 import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
@@ -15,16 +14,15 @@ function CityRow({ city }: { city: AdminCity }) {
   const name = city.names[useLanguage()];
   const update = useApiMutation('PATCH /admin/cities/:cityId');
 
-  async function setActive(isActive: boolean) {
-    const isConfirmed =
-      isActive ||
-      (await confirmAction({
-        title: name,
-        message: t('admin.cities.deactivateMessage'),
-        confirmLabel: t('admin.cities.deactivate'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) await update.sendRequest({ params: { cityId: city.id }, body: { isActive } });
+  function setActive(isActive: boolean) {
+    const confirmation = {
+      title: name,
+      message: t('admin.cities.deactivateMessage'),
+      confirmLabel: t('admin.cities.deactivate'),
+      isDestructive: true,
+    };
+    const input = { params: { cityId: city.id }, body: { isActive } };
+    return update.sendRequest(input, isActive ? undefined : confirmation);
   }
   return (
     <SwitchRow

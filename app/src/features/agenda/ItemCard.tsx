@@ -23,8 +23,8 @@ import { PaletteContext, useIsCompact } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormat } from '../../ui/useFormat';
 import { useBookingMatch } from '../matches/useBookingMatch';
-import { BalanceBadge } from '../orders/OrderRow';
-import { getDisplayedStatus, STATUS_TONES } from '../orders/orderStatus';
+import { BalanceBadge, OrderStatusBadge } from '../orders/OrderBadges';
+import { getDisplayedStatus } from '../orders/orderStatus';
 
 type ItemProps = { item: AgendaItem };
 
@@ -52,9 +52,7 @@ function ItemBadges({ item }: ItemProps) {
   return (
     <PaletteContext value="default">
       <Row gap={4} isWrapping>
-        {status !== 'confirmed' && status !== 'completed' && (
-          <Badge tone={STATUS_TONES[status]} label={t(`bookings.statuses.${status}`)} />
-        )}
+        {status !== 'confirmed' && status !== 'completed' && <OrderStatusBadge status={status} />}
         {role === 'coach' && <Badge tone="lesson" label={t('agenda.teaching')} />}
         {role === 'waitlisted' && (
           <Badge tone="warning" label={t('tournaments.roles.waitlisted')} />

@@ -3,7 +3,7 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
-import { confirmAction } from '../../state/overlays';
+import type { Confirmation } from '../../state/overlays';
 import { useFormat } from '../../ui/useFormat';
 import { AnswerButton, IconDisc, PendingActionRow } from './PendingActionRow';
 
@@ -16,16 +16,16 @@ export function LinkRequestRow({
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
   const { sendRequest, isPending } = useApiMutation('PUT /me/link-requests/:customerId');
-  const sendAnswer = (isMine: boolean) => sendRequest({ params: { customerId }, body: { isMine } });
+  const sendAnswer = (isMine: boolean, confirmation?: Confirmation) =>
+    sendRequest({ params: { customerId }, body: { isMine } }, confirmation);
 
-  async function rejectRequest() {
-    const isConfirmed = await confirmAction({
+  function rejectRequest() {
+    return sendAnswer(false, {
       title: t('bookings.linkRequest.rejectTitle'),
       message: t('bookings.linkRequest.rejectOutcome'),
       confirmLabel: t('bookings.linkRequest.reject'),
       isDestructive: true,
     });
-    if (isConfirmed) await sendAnswer(false);
   }
   return (
     <PendingActionRow

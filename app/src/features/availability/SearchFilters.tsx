@@ -1,4 +1,4 @@
-import { type CourtSearch, SORT_ORDERS } from '@padel/core/domain/courtSearch.ts';
+import { type CourtSearch, SORT_ORDERS, toWindowParams } from '@padel/core/domain/courtSearch.ts';
 import { formatIntervals } from '@padel/core/i18n/format.ts';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -16,11 +16,6 @@ type SearchFiltersProps = {
   search: CourtSearch;
   onChange: (change: ScreenProps<'Courts'>) => void;
 };
-
-const toWindowParams = (window: CourtSearch['window']) => ({
-  from: window?.start.toString(),
-  to: window?.end.toString(),
-});
 
 /** `onChange` closes the sheet, and `onEdit` leaves it open. */
 function SearchFields({

@@ -2,6 +2,7 @@ import type { Quote } from '@padel/core/contract/availability.ts';
 import { CANCELLATION_GRACE_MINUTES } from '@padel/core/domain/cancellation.ts';
 import { parseDuration } from '@padel/core/domain/courtSearch.ts';
 import type { BookingPaymentMethod } from '@padel/core/enums.ts';
+import { getRoofKey } from '@padel/core/i18n/courts.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { formatSlotRefusal } from '@padel/core/i18n/slotRefusals.ts';
 import Coins from 'lucide-react-native/icons/coins';
@@ -153,7 +154,7 @@ export function ConfirmBookingScreen({ courtId, startsAt, duration }: Params) {
           quote.club.name,
           quote.court.name,
           t(`sports.${quote.court.sport}`),
-          t(quote.court.isIndoor ? 'courts.indoor' : 'courts.outdoor'),
+          t(getRoofKey(quote.court)),
         )}
       />
       <Section title={t('common.duration')}>

@@ -1,10 +1,10 @@
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import { isSameJson } from '@padel/core/domain/edits.ts';
 import type { BookingDurationMinutes } from '@padel/core/enums.ts';
+import { getRoofKey } from '@padel/core/i18n/courts.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { useEffectPreview } from '../../api/effects';
-import { useApiMutation } from '../../api/useApiMutation';
+import { usePreviewedMutation } from '../../api/usePreviewedMutation';
 import { EffectList } from '../../ui/feedback/EffectList';
 import { Notice } from '../../ui/feedback/Notice';
 import { Stack } from '../../ui/layout/Layout';
@@ -54,36 +54,24 @@ export function MoveSheet({ booking, target, onMoved, onClose }: MoveSheetProps)
     params: { bookingId: booking.id },
     body: { ...slot, expected, expectedPriceTetri: priceTetri },
   };
-  const { preview, error } = useEffectPreview('PATCH /bookings/:bookingId', input);
-  const move = useApiMutation('PATCH /bookings/:bookingId', {
-    isErrorInline: true,
-    onSuccess: onMoved,
-  });
+  const move = usePreviewedMutation('PATCH /bookings/:bookingId', input, { onSuccess: onMoved });
   return (
     <FormSheet
       title={t('bookingMoves.confirmTitle')}
-      form={{
-        isDirty: false,
-        isPending: move.isPending || !(preview ?? error),
-        error: move.error ?? error,
-      }}
+      form={move}
       submitLabel={t('bookingMoves.confirm', { priceTetri })}
       disabledReason={isSameJson(slot, expected) ? t('bookingMoves.sameSlot') : undefined}
-      onSubmit={() => move.sendRequest(input, preview)}
+      onSubmit={move.sendRequest}
       onClose={onClose}
     >
       <Stack gap={4}>
         <Text variant="title">{formatDayAndTime(startsAt)}</Text>
         <Text>
-          {joinDetails(
-            court.name,
-            t(court.isIndoor ? 'courts.indoor' : 'courts.outdoor'),
-            formatDuration(durationMinutes),
-          )}
+          {joinDetails(court.name, t(getRoofKey(court)), formatDuration(durationMinutes))}
         </Text>
         <CurrentSlotText booking={booking} />
       </Stack>
-      <EffectList effects={preview?.effects} />
+      <EffectList effects={move.effects} />
       {booking.remainingMoveCount === 1 && (
         <Notice tone="warning" message={t('bookingMoves.lastMove')} />
       )}

@@ -1,6 +1,7 @@
 import type { ClubDetails } from '@padel/core/contract/clubs.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import { listOverrideRanges } from '@padel/core/domain/openingHours.ts';
+import { getRoofKey } from '@padel/core/i18n/courts.ts';
 import { formatIntervals, formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -78,10 +79,7 @@ export function ClubInfo({ club }: { club: ClubDetails }) {
             <DetailRow
               key={court.id}
               label={court.name}
-              value={joinDetails(
-                t(`sports.${court.sport}`),
-                t(court.isIndoor ? 'courts.indoor' : 'courts.outdoor'),
-              )}
+              value={joinDetails(t(`sports.${court.sport}`), t(getRoofKey(court)))}
             />
           ))}
         </Card>

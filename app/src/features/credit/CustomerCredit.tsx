@@ -5,18 +5,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiList } from '../../api/useApiList';
-import { useApiMutation } from '../../api/useApiMutation';
 import { useClubPermissions } from '../../api/useClubPermissions';
 import { useOfferings } from '../../api/useOfferings';
-import { Button } from '../../ui/Button';
+import { MutationButton } from '../../components/MutationButton';
 import { Notice } from '../../ui/feedback/Notice';
 import { QueryView } from '../../ui/feedback/QueryView';
+import { InlineAction } from '../../ui/InlineAction';
 import { Section } from '../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { ShowMoreButton } from '../../ui/layout/ShowMoreButton';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
-import { InlineAction } from '../orders/desk/InlineAction';
 import { CorrectCreditSheet } from './CorrectCreditSheet';
 
 const PAGE_SIZE = 4;
@@ -29,18 +28,12 @@ export function LinkConfirmationNotice({
   customer: { id: customerId, phone },
 }: CustomerProps) {
   const { t } = useTranslation();
-  const confirmation = useApiMutation('PUT /clubs/:clubId/customers/:customerId/link-confirmation');
   return (
     <Notice tone="warning" message={t('credit.link.message', { phone: formatPhone(phone ?? '') })}>
-      <Button
+      <MutationButton
         label={t('credit.link.confirm')}
-        isPending={confirmation.isPending}
-        onPress={() =>
-          confirmation.sendRequest({
-            params: { clubId, customerId },
-            body: { expected: { phone } },
-          })
-        }
+        routeKey="PUT /clubs/:clubId/customers/:customerId/link-confirmation"
+        input={{ params: { clubId, customerId }, body: { expected: { phone } } }}
       />
     </Notice>
   );

@@ -2,13 +2,12 @@ import { addDays } from '@padel/core/domain/dates.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/account';
-import { useEffectPreview } from '../../api/effects';
-import { useApiMutation } from '../../api/useApiMutation';
+import { usePreviewedMutation } from '../../api/usePreviewedMutation';
 import { EffectList } from '../../ui/feedback/EffectList';
 import { DateField } from '../../ui/fields/DateField';
+import { InlineAction } from '../../ui/InlineAction';
 import { FormSheet } from '../../ui/overlays/FormSheet';
 import { Text } from '../../ui/Text';
-import { InlineAction } from '../orders/desk/InlineAction';
 
 const DEFAULT_DEBT_AGE_DAYS = 30;
 
@@ -17,24 +16,18 @@ function WriteOffSheet({ clubId, onClose }: { clubId: string; onClose: () => voi
   const today = useToday();
   const [beforeDate, setBeforeDate] = useState(addDays(today, -DEFAULT_DEBT_AGE_DAYS));
   const input = { params: { clubId }, body: { beforeDate } };
-  const { preview, error } = useEffectPreview('POST /clubs/:clubId/write-offs', input);
-  const writeOff = useApiMutation('POST /clubs/:clubId/write-offs', {
-    isErrorInline: true,
+  const writeOff = usePreviewedMutation('POST /clubs/:clubId/write-offs', input, {
     onSuccess: onClose,
   });
-  const isEmpty = error?.code === 'nothing_to_write_off';
+  const isEmpty = writeOff.error?.code === 'nothing_to_write_off';
   return (
     <FormSheet
       title={t('debts.writeOffOld')}
-      form={{
-        isDirty: false,
-        isPending: writeOff.isPending || !(preview ?? error),
-        error: isEmpty ? undefined : (writeOff.error ?? error),
-      }}
+      form={{ ...writeOff, error: isEmpty ? undefined : writeOff.error }}
       submitLabel={t('debts.writeOff')}
       submitVariant="destructive"
       disabledReason={isEmpty ? t('errors.nothing_to_write_off') : undefined}
-      onSubmit={() => writeOff.sendRequest(input, preview)}
+      onSubmit={writeOff.sendRequest}
       onClose={onClose}
     >
       <DateField
@@ -43,7 +36,7 @@ function WriteOffSheet({ clubId, onClose }: { clubId: string; onClose: () => voi
         maxDate={today}
         onChange={setBeforeDate}
       />
-      <EffectList effects={preview?.effects} />
+      <EffectList effects={writeOff.effects} />
       <Text color="textMuted">{t('debts.writeOffHint')}</Text>
     </FormSheet>
   );

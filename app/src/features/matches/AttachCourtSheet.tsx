@@ -3,6 +3,7 @@ import type { Match } from '@padel/core/contract/matchViews.ts';
 import { parseDuration } from '@padel/core/domain/courtSearch.ts';
 import { getWallDate } from '@padel/core/domain/dates.ts';
 import { getWallBusinessDate } from '@padel/core/domain/openingHours.ts';
+import { getRoofKey } from '@padel/core/i18n/courts.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
@@ -60,7 +61,7 @@ function FreeCourts({ match, onClose }: SheetProps) {
           <ListRow
             key={id}
             label={joinDetails(name, formatPrice(priceTetri))}
-            description={t(isIndoor ? 'courts.indoor' : 'courts.outdoor')}
+            description={t(getRoofKey({ isIndoor }))}
             isStrong
             onPress={() => bookCourt(id)}
           />

@@ -5,10 +5,9 @@ import { translateError } from '../../api/RequestError';
 import { useApiMutation } from '../../api/useApiMutation';
 import { FindCoachButton } from '../../components/FindCoachButton';
 import { LimitNotice } from '../../components/LimitNotice';
+import { MutationButton } from '../../components/MutationButton';
 import { SeatSubscriptionButton } from '../../components/SeatSubscriptionButton';
-import { useIsOnline } from '../../state/connection';
 import { useUserId } from '../../state/session';
-import { Button } from '../../ui/Button';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
@@ -77,15 +76,13 @@ function FullMatchActions({ match, disabledReason }: ActionProps) {
 function DeclineButton({ matchId }: { matchId: string }) {
   const { t } = useTranslation();
   const userId = useUserId();
-  const isOnline = useIsOnline();
-  const { sendRequest, isPending } = useApiMutation('DELETE /matches/:matchId/invitations/:userId');
+  if (!userId) return null;
   return (
-    <Button
+    <MutationButton
       variant="plain"
       label={t('invitations.decline')}
-      isDisabled={!isOnline}
-      isPending={isPending}
-      onPress={() => userId && sendRequest({ params: { matchId, userId } })}
+      routeKey="DELETE /matches/:matchId/invitations/:userId"
+      input={{ params: { matchId, userId } }}
     />
   );
 }

@@ -6,15 +6,13 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
 import { useIsOnline } from '../../state/connection';
-import { Avatar } from '../../ui/Avatar';
+import { AvatarStack } from '../../ui/AvatarStack';
 import { Button } from '../../ui/Button';
 import { Card, Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
-import { createStyles } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
 import { joinNames, SHORT_NAME_LENGTH } from './useSeatNames';
 
-const AVATAR_OVERLAP = 8;
 const WEEKLY_INTERVALS_DAYS = [7, 14, 21];
 
 /** Returns the player's recent group on the weekday of `startsAt`, or else their latest one. */
@@ -40,17 +38,12 @@ export function LineupCard({
   onInvite,
 }: LineupCardProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const { formatName } = useFormat();
   return (
     <Card padding={12}>
       <Row gap={12}>
-        <Row gap={0} style={styles.avatars}>
-          {players.map((player) => (
-            <Avatar key={player.id} user={player} size={42} style={styles.avatar} />
-          ))}
-        </Row>
+        <AvatarStack people={players} size={42} />
         <Stack gap={0} isFlexible>
           <Text variant="bodyStrong">
             {joinNames(formatDistinctNames(players.map(formatName), SHORT_NAME_LENGTH))}
@@ -71,8 +64,3 @@ export function LineupCard({
     </Card>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  avatars: { paddingLeft: AVATAR_OVERLAP },
-  avatar: { marginLeft: -AVATAR_OVERLAP, borderWidth: 2, borderColor: colors.surface },
-}));

@@ -4,10 +4,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
-import { useApiMutation } from '../../api/useApiMutation';
+import { MutationButton } from '../../components/MutationButton';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { Tabs } from '../../ui/fields/Tabs';
 import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';
@@ -23,7 +22,6 @@ type ComplaintCardProps = { complaint: Complaint; onOpenUser: (userId: string) =
 function ComplaintCard({ complaint, onOpenUser }: ComplaintCardProps) {
   const { t } = useTranslation();
   const { formatName } = useFormat();
-  const closure = useApiMutation('PUT /admin/reports/:reportId/closure');
   const { reportedUser } = complaint;
   return (
     <ListCard>
@@ -43,10 +41,10 @@ function ComplaintCard({ complaint, onOpenUser }: ComplaintCardProps) {
           )}
         </Text>
         {!complaint.isClosed && (
-          <Button
+          <MutationButton
             label={t('moderation.reports.close')}
-            isPending={closure.isPending}
-            onPress={() => closure.sendRequest({ params: { reportId: complaint.id } })}
+            routeKey="PUT /admin/reports/:reportId/closure"
+            input={{ params: { reportId: complaint.id } }}
           />
         )}
       </Stack>

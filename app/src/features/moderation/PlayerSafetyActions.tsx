@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
-import { confirmAction } from '../../state/overlays';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout/Layout';
 import { ComplaintSheet } from './ComplaintSheet';
@@ -18,14 +17,13 @@ export function PlayerSafetyActions({ userId }: { userId: string }) {
   const isPlayerBlocked = blockedPlayers?.some(({ id }) => id === userId);
   const input = { params: { userId } };
 
-  async function confirmPlayerBlock() {
-    const isConfirmed = await confirmAction({
+  function confirmPlayerBlock() {
+    return playerBlockCreation.sendRequest(input, {
       title: t('safety.blockTitle'),
       message: t('safety.blockMessage'),
       confirmLabel: t('safety.block'),
       isDestructive: true,
     });
-    if (isConfirmed) await playerBlockCreation.sendRequest(input);
   }
   return (
     <Row justify="center" isWrapping>

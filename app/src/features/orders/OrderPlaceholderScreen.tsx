@@ -8,8 +8,8 @@ import { Card } from '../../ui/layout/Layout';
 import { DetailRow, ListCard } from '../../ui/layout/List';
 import { PlaceholderScreen, Screen } from '../../ui/layout/Screen';
 import { useFormat } from '../../ui/useFormat';
+import { BalanceBadge } from './OrderBadges';
 import { OrderHeader } from './OrderHeader';
-import { BalanceBadge } from './OrderRow';
 
 type OrderPlaceholderScreenProps = {
   kind: 'booking' | 'lesson' | 'enrollment';

@@ -2,7 +2,7 @@ import type { FailingRefund } from '@padel/core/contract/payouts.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
 import { PhoneLink } from '../../components/PhoneLink';
-import { confirmAction, showToast } from '../../state/overlays';
+import { showToast } from '../../state/overlays';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -23,14 +23,16 @@ function RefundActions({ refund, onClosed }: RefundCardProps) {
   });
   const closure = useApiMutation('PUT /admin/refunds/:refundId/closure', { onSuccess: onClosed });
 
-  async function confirmClosure() {
-    const isConfirmed = await confirmAction({
-      title: t('failingRefunds.closeTitle'),
-      message: t('failingRefunds.closeMessage', { amountTetri }),
-      confirmLabel: t('failingRefunds.confirmClose'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await closure.sendRequest({ params: { refundId } });
+  function confirmClosure() {
+    return closure.sendRequest(
+      { params: { refundId } },
+      {
+        title: t('failingRefunds.closeTitle'),
+        message: t('failingRefunds.closeMessage', { amountTetri }),
+        confirmLabel: t('failingRefunds.confirmClose'),
+        isDestructive: true,
+      },
+    );
   }
   return (
     <>

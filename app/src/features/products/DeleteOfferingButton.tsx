@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../api/useApiMutation';
-import { Button } from '../../ui/Button';
+import { MutationButton } from '../../components/MutationButton';
 
 type DeleteOfferingButtonProps = {
   routeKey:
@@ -18,24 +17,19 @@ export function DeleteOfferingButton({
   onDeleted,
 }: DeleteOfferingButtonProps) {
   const { t } = useTranslation();
-  const deletion = useApiMutation(routeKey, { onSuccess: onDeleted });
   const params = { clubId, productId: id, creditPackageId: id };
   return (
-    <Button
+    <MutationButton
       variant="secondaryDestructive"
       label={t('products.delete')}
-      isPending={deletion.isPending}
-      onPress={() =>
-        deletion.sendRequest(
-          { params },
-          {
-            title: t('products.deleteTitle'),
-            message: t('products.soldHint'),
-            confirmLabel: t('products.delete'),
-            isDestructive: true,
-          },
-        )
-      }
+      routeKey={routeKey}
+      input={{ params }}
+      confirmation={{
+        title: t('products.deleteTitle'),
+        message: t('products.soldHint'),
+        isDestructive: true,
+      }}
+      onSuccess={onDeleted}
     />
   );
 }

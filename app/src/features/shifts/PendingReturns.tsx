@@ -1,5 +1,5 @@
 import type { OrderSummary } from '@padel/core/contract/orderViews.ts';
-import { returnsAutomatically, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
@@ -12,15 +12,12 @@ import { Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { createStyles, RADIUS } from '../../ui/theme';
 import { useFormat } from '../../ui/useFormat';
+import { isDeskReturn } from '../orders/desk/deskTransfers';
 
 const MAX_ORDER_COUNT = 3;
 
 function sumDeskReturns({ pendingReturns }: OrderSummary): number {
-  return sumAmounts(
-    pendingReturns.filter(
-      ({ receivedBy, method }) => receivedBy === 'club' && !returnsAutomatically(method),
-    ),
-  );
+  return sumAmounts(pendingReturns.filter(isDeskReturn));
 }
 
 type PendingReturnsProps = { clubId: string; onOpenOrder: (orderId: string) => void };

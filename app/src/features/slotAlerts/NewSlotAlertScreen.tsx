@@ -1,4 +1,4 @@
-import { parseCourtSearch } from '@padel/core/domain/courtSearch.ts';
+import { parseCourtSearch, toWindowParams } from '@padel/core/domain/courtSearch.ts';
 import { LATEST_CLOSING_MINUTE } from '@padel/core/domain/openingHours.ts';
 import { parseEnum, SPORTS } from '@padel/core/enums.ts';
 import { formatIntervals } from '@padel/core/i18n/format.ts';
@@ -113,7 +113,7 @@ export function NewSlotAlertScreen({ clubId, cityId, ...params }: Params) {
             value={window}
             onChange={(newWindow) => {
               setIsWindowOpen(false);
-              changeSearch({ from: newWindow?.start.toString(), to: newWindow?.end.toString() });
+              changeSearch(toWindowParams(newWindow));
             }}
           />
         </Sheet>

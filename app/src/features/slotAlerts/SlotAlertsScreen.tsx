@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../api/useApiList';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
-import { confirmAction } from '../../state/overlays';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { PagedList } from '../../ui/layout/PagedList';
@@ -16,14 +15,16 @@ function SlotAlertRow({ alert }: { alert: SlotAlert }) {
   const { t } = useTranslation();
   const deletion = useApiMutation('DELETE /slot-alerts/:alertId');
 
-  async function deleteAlert() {
-    const isConfirmed = await confirmAction({
-      title: t('slotAlerts.deleteTitle'),
-      message: t('slotAlerts.deleteMessage'),
-      confirmLabel: t('slotAlerts.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deletion.sendRequest({ params: { alertId: alert.id } });
+  function deleteAlert() {
+    return deletion.sendRequest(
+      { params: { alertId: alert.id } },
+      {
+        title: t('slotAlerts.deleteTitle'),
+        message: t('slotAlerts.deleteMessage'),
+        confirmLabel: t('slotAlerts.delete'),
+        isDestructive: true,
+      },
+    );
   }
   return (
     <SlotAlertCard

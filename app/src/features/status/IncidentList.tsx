@@ -2,9 +2,7 @@ import type { Incident } from '@padel/core/contract/status.ts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../api/useApiMutation';
-import { confirmAction } from '../../state/overlays';
-import { Button } from '../../ui/Button';
+import { MutationButton } from '../../components/MutationButton';
 import { Notice } from '../../ui/feedback/Notice';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
@@ -13,17 +11,6 @@ function IncidentNotice({ incident }: { incident: Incident }) {
   const { t } = useTranslation();
   const { id: incidentId, kind, subject, openedAt, isDismissible, isRecovering } = incident;
   const tone = isRecovering ? 'warning' : 'danger';
-  const dismissal = useApiMutation('PUT /admin/incidents/:incidentId/dismissal');
-
-  async function dismissIncident() {
-    const isConfirmed = await confirmAction({
-      title: t('status.dismissTitle'),
-      message: t('status.dismissMessage', { subject }),
-      confirmLabel: t('status.dismiss'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await dismissal.sendRequest({ params: { incidentId } });
-  }
   return (
     <Notice tone={tone} icon={TriangleAlert} title={t(`status.incidents.${kind}`)}>
       <Row isWrapping>
@@ -35,10 +22,15 @@ function IncidentNotice({ incident }: { incident: Incident }) {
         </Text>
       </Row>
       {isDismissible && (
-        <Button
+        <MutationButton
           label={t('status.dismiss')}
-          isPending={dismissal.isPending}
-          onPress={dismissIncident}
+          routeKey="PUT /admin/incidents/:incidentId/dismissal"
+          input={{ params: { incidentId } }}
+          confirmation={{
+            title: t('status.dismissTitle'),
+            message: t('status.dismissMessage', { subject }),
+            isDestructive: true,
+          }}
         />
       )}
     </Notice>

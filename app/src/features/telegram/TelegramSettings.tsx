@@ -8,7 +8,7 @@ import { clearSession } from '../../api/session';
 import { useApiMutation } from '../../api/useApiMutation';
 import { openExternalUrl } from '../../platform/links';
 import { getInitData } from '../../platform/telegram';
-import { confirmAction, showToast } from '../../state/overlays';
+import { showToast } from '../../state/overlays';
 import { requestPhoneVerification } from '../../state/phoneVerification';
 import { ListCard, ListRow } from '../../ui/layout/List';
 
@@ -21,14 +21,16 @@ function UnlinkRow() {
     },
   });
 
-  async function unlinkTelegram() {
-    const isConfirmed = await confirmAction({
-      title: t('telegram.unlinkTitle'),
-      message: t('telegram.unlinkMessage'),
-      confirmLabel: t('telegram.unlink'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await unlinking.sendRequest({});
+  function unlinkTelegram() {
+    return unlinking.sendRequest(
+      {},
+      {
+        title: t('telegram.unlinkTitle'),
+        message: t('telegram.unlinkMessage'),
+        confirmLabel: t('telegram.unlink'),
+        isDestructive: true,
+      },
+    );
   }
   return <ListRow icon={Unlink} label={t('telegram.unlink')} onPress={unlinkTelegram} />;
 }

@@ -8,7 +8,7 @@ import { Sheet } from './Sheet';
 type FormSheetProps = {
   title: string;
   form: {
-    isDirty: boolean;
+    isDirty?: boolean;
     isPending: boolean;
     error: RequestError | undefined;
     restoreEdits?: () => void;

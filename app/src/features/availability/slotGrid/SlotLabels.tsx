@@ -1,7 +1,6 @@
 import { type GridArea, toIndexRange } from '@padel/core/design/gridWindow.ts';
 import {
   computeRowTop,
-  getRoofKey,
   type GridCourt,
   type GridRow,
   HEADER_ROW_HEIGHT,
@@ -12,6 +11,7 @@ import {
   TIME_COLUMN_WIDTH,
 } from '@padel/core/design/slotGridLayout.ts';
 import { containsInterval, type Interval } from '@padel/core/domain/intervals.ts';
+import { getRoofKey } from '@padel/core/i18n/courts.ts';
 import { formatTime } from '@padel/core/i18n/format.ts';
 import Sun from 'lucide-react-native/icons/sun';
 import Warehouse from 'lucide-react-native/icons/warehouse';

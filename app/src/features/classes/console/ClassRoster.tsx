@@ -7,7 +7,6 @@ import { useApiMutation } from '../../../api/useApiMutation';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { useNow } from '../../../state/serverTime';
 import { Avatar } from '../../../ui/Avatar';
-import { Badge } from '../../../ui/Badge';
 import { QueryView } from '../../../ui/feedback/QueryView';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { ButtonRow } from '../../../ui/layout/ButtonRow';
@@ -16,14 +15,13 @@ import { ListCard, ListRow } from '../../../ui/layout/List';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
 import { CashButton, getCoachCashTetri } from '../../lessons/console/CashButton';
-import { BalanceBadge } from '../../orders/OrderRow';
-import { getDisplayedStatus, STATUS_TONES } from '../../orders/orderStatus';
+import { BalanceBadge, OrderStatusBadge } from '../../orders/OrderBadges';
+import { getDisplayedStatus } from '../../orders/orderStatus';
 import { AddStudentSheet } from './AddStudentSheet';
 
 type RowProps = { enrollment: TaughtEnrollment };
 
 function StudentRow({ enrollment, hasStarted }: RowProps & { hasStarted: boolean }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatName } = useFormat();
   const status = getDisplayedStatus(enrollment);
@@ -35,7 +33,7 @@ function StudentRow({ enrollment, hasStarted }: RowProps & { hasStarted: boolean
         badge={
           <Row gap={4} isWrapping>
             {(status === 'cancelled' || status === 'no_show') && (
-              <Badge tone={STATUS_TONES[status]} label={t(`bookings.statuses.${status}`)} />
+              <OrderStatusBadge status={status} />
             )}
             <BalanceBadge order={enrollment} />
           </Row>

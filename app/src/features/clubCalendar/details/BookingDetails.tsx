@@ -1,14 +1,15 @@
 import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { Order } from '@padel/core/contract/orderViews.ts';
+import { isOrderConfirmed } from '@padel/core/domain/orders.ts';
 import { isMovable } from '@padel/core/domain/staffBookings.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../../api/useApiMutation';
 import { useOrder } from '../../../api/useOrder';
+import { MutationButton } from '../../../components/MutationButton';
 import { useNow } from '../../../state/serverTime';
-import { Button, IconButton } from '../../../ui/Button';
+import { IconButton } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/layout/ButtonRow';
 import { OrderPanel } from '../../orders/desk/OrderPanel';
 import { StaffNote } from '../../orders/desk/StaffNote';
@@ -35,14 +36,11 @@ function EditBookingButton(props: BookingProps) {
 
 function NoShowButton({ order: { clubId, id: bookingId, isNoShow } }: { order: Order }) {
   const { t } = useTranslation();
-  const noShow = useApiMutation('PUT /clubs/:clubId/bookings/:bookingId/no-show');
   return (
-    <Button
+    <MutationButton
       label={t(isNoShow ? 'calendar.clearNoShow' : 'calendar.noShow')}
-      isPending={noShow.isPending}
-      onPress={() =>
-        noShow.sendRequest({ params: { clubId, bookingId }, body: { isNoShow: !isNoShow } })
-      }
+      routeKey="PUT /clubs/:clubId/bookings/:bookingId/no-show"
+      input={{ params: { clubId, bookingId }, body: { isNoShow: !isNoShow } }}
     />
   );
 }
@@ -63,7 +61,7 @@ export function BookingDetails({ day, id, onClose }: DetailsProps) {
   if (!booking || !order) return <OrderPanel {...panel} />;
 
   const { status, seriesId, note } = booking;
-  const isConfirmed = status === 'confirmed' || status === 'completed';
+  const isConfirmed = isOrderConfirmed(booking);
   return (
     <OrderPanel
       {...panel}

@@ -1,5 +1,6 @@
 import type { ClubBookingDetails } from '@padel/core/contract/clubCalendarBookings.ts';
 import type { Order } from '@padel/core/contract/orderViews.ts';
+import type { SeriesScope } from '@padel/core/contract/series.ts';
 import { useTranslation } from 'react-i18next';
 import { useCustomer } from '../../../api/useCustomer';
 import { DeskCancellation } from '../../orders/desk/DeskCancellation';
@@ -7,7 +8,7 @@ import { DeskCancellation } from '../../orders/desk/DeskCancellation';
 type CancelBookingButtonProps = {
   booking: ClubBookingDetails;
   order: Order;
-  scope: 'single' | 'following';
+  scope: SeriesScope;
 };
 
 export function CancelBookingButton({ booking, order, scope }: CancelBookingButtonProps) {

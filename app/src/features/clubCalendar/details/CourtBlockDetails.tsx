@@ -4,7 +4,6 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { QueryView } from '../../../ui/feedback/QueryView';
 import { Chip } from '../../../ui/fields/Chip';
@@ -37,13 +36,15 @@ export function CourtBlockDetails({ day, id, onClose }: DetailsProps) {
 
   const formatInstant = (timestamp: string) => t('common.dateAndTime', { timestamp });
 
-  async function removeCourtBlock(court?: CourtSummary) {
-    const isConfirmed = await confirmAction({
-      title: joinDetails(t('calendar.block.remove'), court?.name),
-      message: t('calendar.block.removeMessage'),
-      confirmLabel: t('calendar.block.remove'),
-    });
-    if (isConfirmed) await removal.sendRequest({ params, query: { courtId: court?.id } });
+  function removeCourtBlock(court?: CourtSummary) {
+    return removal.sendRequest(
+      { params, query: { courtId: court?.id } },
+      {
+        title: joinDetails(t('calendar.block.remove'), court?.name),
+        message: t('calendar.block.removeMessage'),
+        confirmLabel: t('calendar.block.remove'),
+      },
+    );
   }
   return (
     <SidePanel title={t('calendar.block.title')} onClose={onClose}>

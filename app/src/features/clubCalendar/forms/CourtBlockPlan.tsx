@@ -5,14 +5,12 @@ import type {
 } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import Clock from 'lucide-react-native/icons/clock';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { formatEntryTitle } from '../../../components/calendarEntryText';
 import { Notice } from '../../../ui/feedback/Notice';
+import { CheckboxMark } from '../../../ui/fields/CheckboxMark';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';
-import { Icon } from '../../../ui/Icon';
 import { Section } from '../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../ui/layout/List';
 import { useExpandableList } from '../../../ui/layout/useExpandableList';
@@ -63,13 +61,7 @@ function PlannedRow({
       <DisplacementRow
         displacement={displacement}
         isPlanned
-        trailing={
-          <Icon
-            icon={isMoved ? SquareCheck : Square}
-            color={isMoved ? 'primary' : 'textMuted'}
-            size={22}
-          />
-        }
+        trailing={<CheckboxMark isChecked={isMoved} />}
       />
     </Touchable>
   );

@@ -1,4 +1,5 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
+import { getRoofKey } from '@padel/core/i18n/courts.ts';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../ui/layout/Layout';
@@ -13,7 +14,7 @@ type CourtHeaderProps = CalendarDay['courts'][number] & { width: number };
 export const CourtHeader = memo(function CourtHeader({ width, ...court }: CourtHeaderProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const courtType = t(court.isIndoor ? 'courts.indoor' : 'courts.outdoor');
+  const courtType = t(getRoofKey(court));
   return (
     <Stack gap={0} padding={4} align="center" style={{ width }}>
       <Text {...LINE_PROPS} variant={isWide ? 'bodyStrong' : 'captionStrong'}>

@@ -1,3 +1,4 @@
+import { getRoofKey } from '@padel/core/i18n/courts.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -49,10 +50,7 @@ export function CourtsSection(props: SectionProps) {
                   key={court.id}
                   label={court.name}
                   isStrong={!court.isArchived}
-                  description={joinDetails(
-                    t(`sports.${court.sport}`),
-                    t(court.isIndoor ? 'courts.indoor' : 'courts.outdoor'),
-                  )}
+                  description={joinDetails(t(`sports.${court.sport}`), t(getRoofKey(court)))}
                   badge={
                     court.isArchived && (
                       <Badge tone="neutral" label={t('clubSettings.courts.archived')} />

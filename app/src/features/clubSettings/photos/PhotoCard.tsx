@@ -5,7 +5,6 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { confirmAction } from '../../../state/overlays';
 import { Badge } from '../../../ui/Badge';
 import { IconButton } from '../../../ui/Button';
 import { Card, Row } from '../../../ui/layout/Layout';
@@ -23,14 +22,16 @@ export function PhotoCard({ club, photoId }: { club: ClubSettings; photoId: stri
   const movePhoto = (newIndex: number) =>
     indexUpdate.sendRequest({ params, body: { index: newIndex, expected } });
 
-  async function deletePhoto() {
-    const isConfirmed = await confirmAction({
-      title: t('clubSettings.photos.deleteTitle'),
-      message: t('clubSettings.photos.deleteMessage'),
-      confirmLabel: t('clubSettings.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deletion.sendRequest({ params });
+  function deletePhoto() {
+    return deletion.sendRequest(
+      { params },
+      {
+        title: t('clubSettings.photos.deleteTitle'),
+        message: t('clubSettings.photos.deleteMessage'),
+        confirmLabel: t('clubSettings.delete'),
+        isDestructive: true,
+      },
+    );
   }
   return (
     <Card

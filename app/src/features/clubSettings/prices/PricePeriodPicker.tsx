@@ -4,7 +4,6 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { confirmAction } from '../../../state/overlays';
 import { Button, IconButton } from '../../../ui/Button';
 import { ChipField } from '../../../ui/fields/Chip';
 import type { BoundField } from '../../../ui/fields/Field';
@@ -29,18 +28,19 @@ export function PricePeriodPicker({
     ...periods.map((period) => ({ value: period, label: formatPeriod(period) })),
   ];
 
-  async function deleteChange({ firstDate, lastDate }: PricePeriod) {
-    const isConfirmed = await confirmAction({
-      title: t('clubSettings.prices.deleteChange'),
-      message: t('clubSettings.prices.deleteChangeMessage'),
-      confirmLabel: t('clubSettings.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      await deletion.sendRequest({
+  function deleteChange({ firstDate, lastDate }: PricePeriod) {
+    return deletion.sendRequest(
+      {
         params: { clubId: club.id, date: firstDate },
         query: { lastDate: lastDate ?? undefined },
-      });
+      },
+      {
+        title: t('clubSettings.prices.deleteChange'),
+        message: t('clubSettings.prices.deleteChangeMessage'),
+        confirmLabel: t('clubSettings.delete'),
+        isDestructive: true,
+      },
+    );
   }
   return (
     <Stack gap={8}>

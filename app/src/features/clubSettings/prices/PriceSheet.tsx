@@ -4,7 +4,7 @@ import { listReplacedRates, type PriceScope } from '@padel/core/domain/priceEdit
 import type { PricePeriod } from '@padel/core/domain/pricing.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { confirmAction } from '../../../state/overlays';
+import type { Confirmation } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { IntervalField } from '../../../ui/fields/IntervalField';
 import { MoneyField } from '../../../ui/fields/MoneyField';
@@ -52,7 +52,7 @@ export function PriceSheet({ club, selection, hasFixedDates, onSaved, onClose }:
     )
     .join(' / ');
 
-  async function saveRate(hourlyRateTetri: number | null) {
+  async function saveRate(hourlyRateTetri: number | null, confirmation?: Confirmation) {
     const { firstDate: effectiveDate, ...scope } = values;
     const body = {
       ...scope,
@@ -60,17 +60,16 @@ export function PriceSheet({ club, selection, hasFixedDates, onSaved, onClose }:
       hourlyRateTetri,
       expected: { hourlyRatesTetri: replacedRates },
     };
-    if (await form.submitForm({ params: { clubId: club.id }, body })) onSaved(values);
+    if (await form.submitForm({ params: { clubId: club.id }, body }, confirmation)) onSaved(values);
   }
 
-  async function removeRate() {
-    const isConfirmed = await confirmAction({
+  function removeRate() {
+    return saveRate(null, {
       title: t('clubSettings.prices.remove'),
       message: t('clubSettings.prices.removeMessage'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) await saveRate(null);
   }
   return (
     <FormSheet

@@ -1,11 +1,10 @@
 import type { CoachClub } from '@padel/core/contract/coachViews.ts';
-import { groupOverrides, type OverrideRange } from '@padel/core/domain/openingHours.ts';
+import { groupOverrides } from '@padel/core/domain/openingHours.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../../api/useApiMutation';
 import { HoursRow } from '../../../components/HoursRow';
-import { Button } from '../../../ui/Button';
+import { MutationButton } from '../../../components/MutationButton';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Section } from '../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../ui/layout/List';
@@ -14,22 +13,17 @@ import { OverrideSheet } from './HoursSheets';
 
 function LeaveClubButton({ club }: { club: CoachClub }) {
   const { t } = useTranslation();
-  const { sendRequest, isPending } = useApiMutation('DELETE /me/coach/clubs/:clubId');
-  const label = t('coachConsole.availability.leave');
-
-  async function leaveClub() {
-    const message = t('coachConsole.availability.leaveOutcome');
-    await sendRequest(
-      { params: { clubId: club.id } },
-      { title: club.name, message, confirmLabel: label, isDestructive: true },
-    );
-  }
   return (
-    <Button
+    <MutationButton
       variant="secondaryDestructive"
-      label={label}
-      isPending={isPending}
-      onPress={leaveClub}
+      label={t('coachConsole.availability.leave')}
+      routeKey="DELETE /me/coach/clubs/:clubId"
+      input={{ params: { clubId: club.id } }}
+      confirmation={{
+        title: club.name,
+        message: t('coachConsole.availability.leaveOutcome'),
+        isDestructive: true,
+      }}
     />
   );
 }
@@ -42,12 +36,9 @@ type ClubHoursProps = {
 
 export function ClubHours({ clubs, club, onEditWeekday }: ClubHoursProps) {
   const { t } = useTranslation();
-  const { formatWeekday, formatDate } = useFormat();
+  const { formatWeekday, formatDateRange } = useFormat();
   const [editTarget, setEditTarget] = useState<{ date?: string }>();
-  const formatRange = ({ firstDate, lastDate }: OverrideRange) =>
-    firstDate === lastDate
-      ? formatDate(firstDate, 'short')
-      : [firstDate, lastDate].map((date) => formatDate(date, 'shortDayMonth')).join(' – ');
+
   return (
     <>
       {club.unbookableReason && (
@@ -78,7 +69,7 @@ export function ClubHours({ clubs, club, onEditWeekday }: ClubHoursProps) {
           {groupOverrides(club.overrides).map((override) => (
             <HoursRow
               key={override.firstDate}
-              label={formatRange(override)}
+              label={formatDateRange(override)}
               intervals={override.intervals}
               closedLabel={t('coachConsole.availability.dayOff')}
               onPress={() => setEditTarget({ date: override.firstDate })}

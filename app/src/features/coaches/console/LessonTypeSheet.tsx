@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useEditForm } from '../../../api/useEditForm';
 import { useDurationOptions } from '../../../components/useDurationOptions';
-import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { ChipField } from '../../../ui/fields/Chip';
@@ -68,12 +67,12 @@ export function LessonTypeSheet({
     ? joinDetails(t(`lessons.kinds.${kind}`), t(`sports.${sport}`), formatDuration(durationMinutes))
     : t('coachConsole.prices.add');
 
-  async function removeLessonType(lessonTypeId: string) {
+  function removeLessonType(lessonTypeId: string) {
     const message = t('coachConsole.prices.removeOutcome');
-    if (
-      await confirmAction({ title, message, confirmLabel: t('common.remove'), isDestructive: true })
-    )
-      await removal.sendRequest({ params: { lessonTypeId } });
+    return removal.sendRequest(
+      { params: { lessonTypeId } },
+      { title, message, confirmLabel: t('common.remove'), isDestructive: true },
+    );
   }
   return (
     <FormSheet

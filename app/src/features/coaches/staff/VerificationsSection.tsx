@@ -3,10 +3,9 @@ import { formatRating, joinDetails } from '@padel/core/i18n/format.ts';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
-import { useApiMutation } from '../../../api/useApiMutation';
+import { MutationButton } from '../../../components/MutationButton';
 import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
-import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/feedback/StateViews';
 import { TextField } from '../../../ui/fields/TextField';
 import { useSearchField } from '../../../ui/fields/useSearchField';
@@ -19,19 +18,9 @@ import { useFormat } from '../../../ui/useFormat';
 function VerificationCard({ verification }: { verification: Verification }) {
   const { t } = useTranslation();
   const { formatName, formatDate } = useFormat();
-  const { sendRequest, isPending } = useApiMutation('DELETE /admin/verifications/:verificationId');
   const { id: verificationId, player, coach, sport, beforeMilli, afterMilli } = verification;
   const ratings = [beforeMilli, afterMilli].filter((ratingMilli) => ratingMilli !== null);
 
-  const undoVerification = () =>
-    sendRequest(
-      { params: { verificationId } },
-      {
-        title: t('coachAdmin.undoTitle', { name: formatName(player) }),
-        confirmLabel: t('coachAdmin.undo'),
-        isDestructive: true,
-      },
-    );
   return (
     <ListCard>
       <ListRow
@@ -49,11 +38,15 @@ function VerificationCard({ verification }: { verification: Verification }) {
         {verification.isUndone ? (
           <Badge tone="neutral" label={t('coachAdmin.undone')} />
         ) : (
-          <Button
+          <MutationButton
             variant="secondaryDestructive"
             label={t('coachAdmin.undo')}
-            isPending={isPending}
-            onPress={undoVerification}
+            routeKey="DELETE /admin/verifications/:verificationId"
+            input={{ params: { verificationId } }}
+            confirmation={{
+              title: t('coachAdmin.undoTitle', { name: formatName(player) }),
+              isDestructive: true,
+            }}
           />
         )}
       </Row>

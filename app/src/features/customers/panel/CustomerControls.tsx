@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { formatCustomerName } from '../../../components/customerText';
-import { confirmAction } from '../../../state/overlays';
 import { Button } from '../../../ui/Button';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { ButtonRow } from '../../../ui/layout/ButtonRow';
@@ -22,15 +21,15 @@ export function CustomerControls({ clubId, customer }: { clubId: string; custome
   const params = { clubId, customerId: customer.id };
   const { isBanned, isTrusted, phone } = customer;
 
-  async function toggleBan() {
+  function toggleBan() {
     const confirmation = {
       title: formatCustomerName(t, customer),
       message: t('customers.banMessage'),
       confirmLabel: t('customers.ban'),
       isDestructive: true,
     };
-    if (isBanned || (await confirmAction(confirmation)))
-      await ban.sendRequest({ params, body: { isBanned: !isBanned } });
+    const input = { params, body: { isBanned: !isBanned } };
+    return ban.sendRequest(input, isBanned ? undefined : confirmation);
   }
   return (
     <Stack gap={8}>

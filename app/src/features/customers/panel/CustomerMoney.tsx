@@ -9,7 +9,7 @@ import { Section, Stack } from '../../../ui/layout/Layout';
 import { DetailRow } from '../../../ui/layout/List';
 import { ShowMoreButton } from '../../../ui/layout/ShowMoreButton';
 import { Text } from '../../../ui/Text';
-import { createStyles } from '../../../ui/theme';
+import { createStyles, MIN_TOUCH_SIZE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useFormat } from '../../../ui/useFormat';
 
@@ -100,7 +100,7 @@ export function CustomerMoney({ onOpenOrder, ...params }: CustomerMoneyProps) {
 
 const useStyles = createStyles((colors) => ({
   row: {
-    minHeight: 44,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

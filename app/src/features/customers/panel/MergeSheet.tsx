@@ -78,7 +78,7 @@ function MergeConfirmation({
   return (
     <FormSheet
       title={t('customers.merge.question')}
-      form={{ ...merge, isDirty: false }}
+      form={merge}
       submitLabel={t('customers.merge.confirm')}
       submitVariant="destructive"
       onSubmit={() => merge.sendRequest({ params, body: { duplicateId: duplicate.id } })}

@@ -1,11 +1,9 @@
 import type { SeriesScope } from '@padel/core/contract/series.ts';
 import { type ReactNode, useState } from 'react';
-import { useEffectPreview } from '../../../api/effects';
-import { useApiMutation } from '../../../api/useApiMutation';
+import { usePreviewedMutation } from '../../../api/usePreviewedMutation';
 import { SeriesScopeField } from '../../../components/SeriesScopeField';
 import { EffectList } from '../../../ui/feedback/EffectList';
-import { Sheet } from '../../../ui/overlays/Sheet';
-import { PrimaryAction } from '../../../ui/PrimaryAction';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { Text } from '../../../ui/Text';
 
 type CancellationRouteKey =
@@ -39,32 +37,26 @@ export function CancellationSheet({
   children,
 }: CancellationSheetProps) {
   const [scope, setScope] = useState<SeriesScope>('single');
-  const cancellation = useApiMutation(routeKey, { isErrorInline: true, onSuccess: onClose });
   const input = {
     params: { lessonId: id, enrollmentId: id, classId: id },
     body: { isCustomerRequest, scope },
   };
-  const { preview, error } = useEffectPreview(routeKey, input);
+  const cancellation = usePreviewedMutation(routeKey, input, { onSuccess: onClose });
   return (
-    <Sheet
+    <FormSheet
       title={title}
+      form={cancellation}
+      submitLabel={submitLabel}
+      submitVariant="destructive"
+      onSubmit={cancellation.sendRequest}
       onClose={onClose}
-      footer={
-        <PrimaryAction
-          variant="destructive"
-          label={submitLabel}
-          isPending={cancellation.isPending || !(preview ?? error)}
-          error={cancellation.error ?? error}
-          onPress={() => cancellation.sendRequest(input, preview)}
-        />
-      }
     >
       {isWeekly && <SeriesScopeField startsAt={startsAt} value={scope} onChange={setScope} />}
       {children}
-      <EffectList effects={preview?.effects} />
+      <EffectList effects={cancellation.effects} />
       <Text variant="caption" color="textMuted">
         {hint}
       </Text>
-    </Sheet>
+    </FormSheet>
   );
 }

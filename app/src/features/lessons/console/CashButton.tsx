@@ -1,9 +1,10 @@
 import type { OrderSummary } from '@padel/core/contract/orderViews.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
+import { isOrderConfirmed } from '@padel/core/domain/orders.ts';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
+import { MutationButton } from '../../../components/MutationButton';
 import type { ButtonProps } from '../../../ui/Button';
-import { MutationButton } from './MutationButton';
 
 type CashOrder = Pick<OrderSummary, 'id' | 'status' | 'dueTetri'> &
   Partial<Pick<OrderSummary, 'pendingReturns'>>;
@@ -12,7 +13,7 @@ type CashOrder = Pick<OrderSummary, 'id' | 'status' | 'dueTetri'> &
 export function getCoachCashTetri({ status, dueTetri, pendingReturns = [] }: CashOrder): number {
   if (dueTetri < 0)
     return -sumAmounts(pendingReturns.filter(({ receivedBy }) => receivedBy === 'coach'));
-  return status === 'confirmed' || status === 'completed' ? dueTetri : 0;
+  return isOrderConfirmed({ status }) ? dueTetri : 0;
 }
 
 /** Records the payment or the return of `getCoachCashTetri(order)`, which must not be 0. */

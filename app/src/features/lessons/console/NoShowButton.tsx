@@ -1,8 +1,8 @@
 import type { Order } from '@padel/core/contract/orderViews.ts';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
+import { MutationButton } from '../../../components/MutationButton';
 import { useNow } from '../../../state/serverTime';
-import { MutationButton } from './MutationButton';
 
 /** Marks or unmarks a lesson or a spot in a class as missed, once it has started. */
 export function NoShowButton({ order }: { order: Order }) {

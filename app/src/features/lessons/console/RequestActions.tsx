@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
+import { MutationButton } from '../../../components/MutationButton';
 import type { ButtonProps } from '../../../ui/Button';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
-import { MutationButton } from './MutationButton';
 
 export function AcceptLessonButton({
   lessonId,

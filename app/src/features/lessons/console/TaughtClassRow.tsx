@@ -7,7 +7,7 @@ import { Badge } from '../../../ui/Badge';
 import { Row } from '../../../ui/layout/Layout';
 import { ListCard, ListRow } from '../../../ui/layout/List';
 import { useFormat } from '../../../ui/useFormat';
-import { STATUS_TONES } from '../../orders/orderStatus';
+import { OrderStatusBadge } from '../../orders/OrderBadges';
 
 /** A class among the lessons of its coach's schedule. */
 export function TaughtClassRow({ groupClass }: { groupClass: ClassSummary }) {
@@ -34,9 +34,7 @@ export function TaughtClassRow({ groupClass }: { groupClass: ClassSummary }) {
               icon={UsersRound}
               label={t('calendar.class.students', { playerCount, maxPlayers })}
             />
-            {status !== 'confirmed' && (
-              <Badge tone={STATUS_TONES[status]} label={t(`bookings.statuses.${status}`)} />
-            )}
+            {status !== 'confirmed' && <OrderStatusBadge status={status} />}
           </Row>
         }
         isStrong

@@ -1,11 +1,12 @@
 import type { Order } from '@padel/core/contract/orderViews.ts';
 import { computeBalance, sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { sumWriteOffs } from '@padel/core/domain/billing/writeOffs.ts';
+import { isOrderClosed } from '@padel/core/domain/orders.ts';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
+import { MutationButton } from '../../../components/MutationButton';
 import { OrderLines } from '../../../components/OrderLines';
 import { Card } from '../../../ui/layout/Layout';
-import { MutationButton } from './MutationButton';
 
 /** An order's lines for its coach, who can undo their cash payment, waive their fee and write off their part. */
 export function TaughtOrderCard({ order }: { order: Order }) {
@@ -17,9 +18,8 @@ export function TaughtOrderCard({ order }: { order: Order }) {
         kind === 'payment' && receivedBy === 'coach' && isReversible,
     ),
   );
-  const isOver = order.status === 'completed' || order.status === 'cancelled';
   // `creditPayableTetri` is the club's part of the amount due.
-  const hasCoachDebt = isOver && order.dueTetri > order.creditPayableTetri;
+  const hasCoachDebt = isOrderClosed(order) && order.dueTetri > order.creditPayableTetri;
   const params = { orderId: order.id };
   return (
     <Card>

@@ -1,8 +1,7 @@
 import type { Order } from '@padel/core/contract/orderViews.ts';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../../api/useApiMutation';
 import { useClubPermissions } from '../../../api/useClubPermissions';
-import { Button } from '../../../ui/Button';
+import { MutationButton } from '../../../components/MutationButton';
 
 export function CancelSaleButton({
   order: { id: orderId, clubId, kind, status },
@@ -11,25 +10,19 @@ export function CancelSaleButton({
 }) {
   const { t } = useTranslation();
   const hasPermission = useClubPermissions(clubId);
-  const cancellation = useApiMutation('POST /clubs/:clubId/sales/:orderId/cancellation');
   if (status === 'cancelled' || (kind === 'credit_purchase' && !hasPermission('correctCredit')))
     return null;
   return (
-    <Button
+    <MutationButton
       variant="secondaryDestructive"
       label={t('sales.cancel')}
-      isPending={cancellation.isPending}
-      onPress={() =>
-        cancellation.sendRequest(
-          { params: { clubId, orderId } },
-          {
-            title: t('sales.cancelTitle'),
-            confirmLabel: t('sales.cancel'),
-            dismissLabel: t('sales.keep'),
-            isDestructive: true,
-          },
-        )
-      }
+      routeKey="POST /clubs/:clubId/sales/:orderId/cancellation"
+      input={{ params: { clubId, orderId } }}
+      confirmation={{
+        title: t('sales.cancelTitle'),
+        dismissLabel: t('sales.keep'),
+        isDestructive: true,
+      }}
     />
   );
 }

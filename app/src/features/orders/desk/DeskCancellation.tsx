@@ -1,14 +1,14 @@
 import type { Order } from '@padel/core/contract/orderViews.ts';
-import { returnsAutomatically } from '@padel/core/domain/billing/ledger.ts';
+import type { SeriesScope } from '@padel/core/contract/series.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEffectPreview } from '../../../api/effects';
-import { useApiMutation } from '../../../api/useApiMutation';
+import { usePreviewedMutation } from '../../../api/usePreviewedMutation';
 import { Button } from '../../../ui/Button';
 import { EffectList } from '../../../ui/feedback/EffectList';
 import { RadioList } from '../../../ui/layout/List';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { Text } from '../../../ui/Text';
+import { isDeskReturn } from './deskTransfers';
 
 type DeskCancellationProps = {
   label: string;
@@ -16,7 +16,7 @@ type DeskCancellationProps = {
   message: string;
   order: Order;
   /** The weeks of a booking's series. */
-  scope?: 'single' | 'following';
+  scope?: SeriesScope;
   onCancelled?: () => void;
 };
 
@@ -38,30 +38,22 @@ function CancellationSheet({
     params: { clubId, bookingId: id, ownerId: id },
     body: { isCustomerRequest, scope },
   };
-  const { preview, error } = useEffectPreview(routeKey, input);
-  const cancellation = useApiMutation(routeKey, {
-    isErrorInline: true,
+  const cancellation = usePreviewedMutation(routeKey, input, {
     onSuccess: () => {
       onClose();
       onCancelled?.();
     },
   });
-  const hasDeskReturn = preview?.effects.some(({ outcome }) =>
-    outcome?.returns.some(
-      ({ receivedBy, method }) => receivedBy === 'club' && !returnsAutomatically(method),
-    ),
+  const hasDeskReturn = cancellation.effects?.some(({ outcome }) =>
+    outcome?.returns.some(isDeskReturn),
   );
   return (
     <FormSheet
       title={label}
-      form={{
-        isDirty: false,
-        isPending: cancellation.isPending || !(preview ?? error),
-        error: cancellation.error ?? error,
-      }}
+      form={cancellation}
       submitLabel={label}
       submitVariant="destructive"
-      onSubmit={() => cancellation.sendRequest(input, preview)}
+      onSubmit={cancellation.sendRequest}
       onClose={onClose}
     >
       {kind !== 'tournament' && (
@@ -76,7 +68,7 @@ function CancellationSheet({
           onChange={setIsCustomerRequest}
         />
       )}
-      <EffectList effects={preview?.effects} />
+      <EffectList effects={cancellation.effects} />
       {hasDeskReturn && <Text>{t('desk.cancellation.returnHint')}</Text>}
       <Text color="textMuted">{message}</Text>
     </FormSheet>

@@ -4,10 +4,9 @@ import { sumWriteOffs } from '@padel/core/domain/billing/writeOffs.ts';
 import { canEditProducts } from '@padel/core/domain/orders.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../../api/useApiMutation';
 import { useClubPermissions } from '../../../api/useClubPermissions';
+import { MutationButton } from '../../../components/MutationButton';
 import { OrderLines } from '../../../components/OrderLines';
-import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Section } from '../../../ui/layout/Layout';
 import { Heading } from '../../../ui/Text';
@@ -20,27 +19,25 @@ import type { PayerSelection } from './usePayerSelection';
 
 function FeeWaiverButton({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const waiver = useApiMutation('PUT /clubs/:clubId/orders/:orderId/fee-waiver');
   const { feeTetri } = computeBalance({ charges: order.charges, entries: [] }, 'club');
   if (feeTetri <= 0) return null;
-  const label = t('desk.waiver.action', { feeTetri });
-
-  const waiveFee = () =>
-    waiver.sendRequest(
-      { params: { clubId: order.clubId, orderId: order.id } },
-      { title: t('desk.waiver.title'), message: t('desk.waiver.message'), confirmLabel: label },
-    );
-  return <Button label={label} isPending={waiver.isPending} onPress={waiveFee} />;
+  return (
+    <MutationButton
+      label={t('desk.waiver.action', { feeTetri })}
+      routeKey="PUT /clubs/:clubId/orders/:orderId/fee-waiver"
+      input={{ params: { clubId: order.clubId, orderId: order.id } }}
+      confirmation={{ title: t('desk.waiver.title'), message: t('desk.waiver.message') }}
+    />
+  );
 }
 
 function WriteOffReversalButton({ order: { id: orderId, clubId } }: { order: Order }) {
   const { t } = useTranslation();
-  const reversal = useApiMutation('DELETE /clubs/:clubId/orders/:orderId/write-off');
   return (
-    <Button
+    <MutationButton
       label={t('debts.reverseWriteOff')}
-      isPending={reversal.isPending}
-      onPress={() => reversal.sendRequest({ params: { clubId, orderId } })}
+      routeKey="DELETE /clubs/:clubId/orders/:orderId/write-off"
+      input={{ params: { clubId, orderId } }}
     />
   );
 }

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiMutation } from '../../../api/useApiMutation';
+import { InlineAction } from '../../../ui/InlineAction';
 import { Row } from '../../../ui/layout/Layout';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
 import { DeskMethodField } from './DeskMethodField';
 import { describeDeskTransfer, type DeskTransfer, DESK_TRANSFER_ROUTES } from './deskTransfers';
-import { InlineAction } from './InlineAction';
 import { OtherAmountSheet } from './OtherAmountSheet';
 
 /** Takes what is due, or records a return, in one press. `deskTransfers` has one item per method. */

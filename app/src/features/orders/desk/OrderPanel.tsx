@@ -1,7 +1,7 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
 import type { Order } from '@padel/core/contract/orderViews.ts';
 import { WALK_IN_NAME } from '@padel/core/domain/customers.ts';
-import { isSaleKind } from '@padel/core/domain/orders.ts';
+import { isOrderClosed, isSaleKind } from '@padel/core/domain/orders.ts';
 import { formatTime, formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
 import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
 import { QueryPlaceholder } from '../../../ui/feedback/QueryView';
+import { InlineAction } from '../../../ui/InlineAction';
 import { Row, Stack } from '../../../ui/layout/Layout';
 import { SidePanel } from '../../../ui/layout/SidePanel';
 import { Text } from '../../../ui/Text';
@@ -26,7 +27,6 @@ import { DebtNotice } from './DebtNotice';
 import { DeskOrderLines } from './DeskOrderLines';
 import { DeskTransferControls } from './DeskTransferControls';
 import { listDeskTransfers } from './deskTransfers';
-import { InlineAction } from './InlineAction';
 import { StaffNote } from './StaffNote';
 import { usePayerSelection } from './usePayerSelection';
 
@@ -52,9 +52,8 @@ function OrderHeading({ order, caption }: { order: Order; caption: string | unde
 function CustomerFacts({ order, customer }: { order: Order; customer: Customer | undefined }) {
   const { t } = useTranslation();
   const updateParams = useParamsUpdater<ScreenProps<'ClubConsole'>>();
-  const { customerId, customerPhone, status, dueTetri } = order;
-  const ownUnpaidTetri =
-    status === 'completed' || status === 'cancelled' ? Math.max(0, dueTetri) : 0;
+  const { customerId, customerPhone, dueTetri } = order;
+  const ownUnpaidTetri = isOrderClosed(order) ? Math.max(0, dueTetri) : 0;
   const otherUnpaidTetri = (customer?.unpaidTetri ?? 0) - ownUnpaidTetri;
   return (
     <>

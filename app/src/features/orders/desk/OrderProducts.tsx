@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useOfferings } from '../../../api/useOfferings';
 import { QuantityStepper } from '../../../ui/fields/QuantityStepper';
+import { InlineAction } from '../../../ui/InlineAction';
 import { ListCard, ListRow } from '../../../ui/layout/List';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
-import { InlineAction } from './InlineAction';
 
 /** Returns a function that saves a new quantity of `seenLine`, unless that line has changed. */
 function useQuantitySaver({ id: orderId, clubId }: Order) {

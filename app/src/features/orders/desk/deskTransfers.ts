@@ -1,6 +1,6 @@
 import type { DeskAmount, DeskPayment } from '@padel/core/contract/orders.ts';
 import type { Order } from '@padel/core/contract/orderViews.ts';
-import { returnsAutomatically } from '@padel/core/domain/billing/ledger.ts';
+import { type PaymentSource, returnsAutomatically } from '@padel/core/domain/billing/ledger.ts';
 import { DESK_PAYMENT_METHODS } from '@padel/core/enums.ts';
 import { sumReturnsByRoute } from '@padel/core/i18n/cancellations.ts';
 import type { TFunction } from 'i18next';
@@ -28,6 +28,14 @@ export function describeDeskTransfer(
 /** Returns the ways in which a customer with `creditTetri` can pay at the desk. */
 export function listPaymentMethods(creditTetri = 0): readonly DeskPayment['method'][] {
   return creditTetri > 0 ? [...DESK_PAYMENT_METHODS, 'credit'] : DESK_PAYMENT_METHODS;
+}
+
+/** Whether the club's staff must hand this money back. */
+export function isDeskReturn({
+  receivedBy,
+  method,
+}: Pick<PaymentSource, 'receivedBy' | 'method'>): boolean {
+  return receivedBy === 'club' && !returnsAutomatically(method);
 }
 
 /** Money returns only by the method that it came by. */

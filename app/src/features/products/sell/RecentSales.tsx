@@ -2,7 +2,7 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useApiList } from '../../../api/useApiList';
+import { useClubOrders } from '../../../api/useClubOrders';
 import { formatCustomerName, getCustomerContact } from '../../../components/customerText';
 import { describeOrderSubject } from '../../../components/orderText';
 import { QueryView } from '../../../ui/feedback/QueryView';
@@ -23,10 +23,7 @@ export function RecentSales({
 }) {
   const { t } = useTranslation();
   const { formatDayAndTime, formatPrice } = useFormat();
-  const query = useApiList('GET /clubs/:clubId/orders', {
-    params: { clubId },
-    query: { isSale: true, limit: PAGE_SIZE },
-  });
+  const query = useClubOrders(clubId, { isSale: true, limit: PAGE_SIZE });
   if (query.data?.items.length === 0)
     return <EmptyState icon={ShoppingBag} title={t('sales.empty')} />;
   return (

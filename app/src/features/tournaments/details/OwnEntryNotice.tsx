@@ -3,34 +3,22 @@ import { isActive } from '@padel/core/domain/tournaments/setup.ts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../../api/useApiMutation';
-import { useIsOnline } from '../../../state/connection';
-import { Button } from '../../../ui/Button';
+import { MutationButton } from '../../../components/MutationButton';
 import { Notice } from '../../../ui/feedback/Notice';
 import { useViewer } from '../useViewer';
 
 function LeaveButton(params: { tournamentId: string; entryId: string }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const removal = useApiMutation('DELETE /tournaments/:tournamentId/entries/:entryId');
-
-  function leaveTournament() {
-    return removal.sendRequest(
-      { params },
-      {
+  return (
+    <MutationButton
+      label={t('tournaments.entries.leave')}
+      routeKey="DELETE /tournaments/:tournamentId/entries/:entryId"
+      input={{ params }}
+      confirmation={{
         title: t('tournaments.entries.leaveTitle'),
         message: t('tournaments.entries.leaveMessage'),
-        confirmLabel: t('tournaments.entries.leave'),
         isDestructive: true,
-      },
-    );
-  }
-  return (
-    <Button
-      label={t('tournaments.entries.leave')}
-      isDisabled={!isOnline}
-      isPending={removal.isPending}
-      onPress={leaveTournament}
+      }}
     />
   );
 }

@@ -2,17 +2,14 @@ import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { findStartRefusal, listUnusedCourts } from '@padel/core/domain/tournaments/formats.ts';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEffectPreview } from '../../../api/effects';
-import { useApiMutation } from '../../../api/useApiMutation';
+import { usePreviewedMutation } from '../../../api/usePreviewedMutation';
 import { useNow } from '../../../state/serverTime';
 import { EffectList } from '../../../ui/feedback/EffectList';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { ListCard } from '../../../ui/layout/List';
-import { Sheet } from '../../../ui/overlays/Sheet';
+import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { PrimaryAction } from '../../../ui/PrimaryAction';
 import { Text } from '../../../ui/Text';
-
-const ROUND_ROUTE = 'PUT /tournaments/:tournamentId/rounds/:roundNumber';
 
 function StartSheet({ tournament, onClose }: { tournament: Tournament; onClose: () => void }) {
   const { t } = useTranslation();
@@ -24,24 +21,19 @@ function StartSheet({ tournament, onClose }: { tournament: Tournament; onClose: 
     params: { tournamentId, roundNumber: 1 },
     body: { releasesUnusedCourts: canRelease && shouldRelease },
   };
-  const { preview, error } = useEffectPreview(ROUND_ROUTE, input);
-  const start = useApiMutation(ROUND_ROUTE, { isErrorInline: true, onSuccess: onClose });
+  const start = usePreviewedMutation('PUT /tournaments/:tournamentId/rounds/:roundNumber', input, {
+    onSuccess: onClose,
+  });
   return (
-    <Sheet
+    <FormSheet
       title={t('tournaments.startTitle')}
+      form={start}
+      submitLabel={t('tournaments.startNow')}
+      onSubmit={start.sendRequest}
       onClose={onClose}
-      footer={
-        <PrimaryAction
-          label={t('tournaments.startNow')}
-          disabledReason={preview || error ? undefined : t('common.loading')}
-          isPending={start.isPending}
-          error={start.error ?? error}
-          onPress={() => start.sendRequest(input, preview)}
-        />
-      }
     >
       <Text color="textMuted">{t('tournaments.startMessage')}</Text>
-      <EffectList effects={preview?.effects} />
+      <EffectList effects={start.effects} />
       {canRelease && (
         <ListCard>
           <SwitchRow
@@ -51,7 +43,7 @@ function StartSheet({ tournament, onClose }: { tournament: Tournament; onClose: 
           />
         </ListCard>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

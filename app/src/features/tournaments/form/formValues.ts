@@ -8,11 +8,7 @@ import {
   MINUTES_PER_DAY,
 } from '@padel/core/domain/dates.ts';
 import { findEveningDate } from '@padel/core/domain/openingHours.ts';
-import {
-  type LevelRequirement,
-  MAX_RATING_MILLI,
-  MIN_RATING_MILLI,
-} from '@padel/core/domain/ratingScale.ts';
+import { type LevelRequirement, NO_LEVEL_LIMITS } from '@padel/core/domain/ratingScale.ts';
 import { type FormatKind, getFormatKind } from '@padel/core/domain/tournaments/formats.ts';
 import { suggestRoundCount, type TournamentFormat } from '@padel/core/domain/tournaments/setup.ts';
 import {
@@ -70,9 +66,7 @@ export function createDefaultValues(today: string): FormValues {
     startMinute: 19 * 60,
     durationMinutes: 120,
     chosenCourtIds: undefined,
-    minRatingMilli: MIN_RATING_MILLI,
-    maxRatingMilli: MAX_RATING_MILLI,
-    isVerifiedOnly: false,
+    ...NO_LEVEL_LIMITS,
     title: '',
     description: '',
     chatUrl: '',

@@ -1,8 +1,7 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { isDrawOutdated } from '@padel/core/domain/tournaments/rounds.ts';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../../api/useApiMutation';
-import { Button } from '../../../ui/Button';
+import { MutationButton } from '../../../components/MutationButton';
 import { Notice } from '../../../ui/feedback/Notice';
 import { useRoundControl } from './useRoundControl';
 
@@ -10,15 +9,14 @@ import { useRoundControl } from './useRoundControl';
 export function RedrawNotice({ tournament }: { tournament: Tournament }) {
   const { t } = useTranslation();
   const { canUndo } = useRoundControl(tournament);
-  const redraw = useApiMutation('PUT /tournaments/:tournamentId/rounds/:roundNumber/draw');
   const { id: tournamentId, currentRound: roundNumber, entries } = tournament;
   if (!canUndo || !isDrawOutdated(tournament, entries)) return null;
   return (
     <Notice tone="warning" message={t('tournaments.live.drawOutdated')}>
-      <Button
+      <MutationButton
         label={t('tournaments.live.redraw')}
-        isPending={redraw.isPending}
-        onPress={() => redraw.sendRequest({ params: { tournamentId, roundNumber } })}
+        routeKey="PUT /tournaments/:tournamentId/rounds/:roundNumber/draw"
+        input={{ params: { tournamentId, roundNumber } }}
       />
     </Notice>
   );

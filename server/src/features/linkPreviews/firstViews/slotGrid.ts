@@ -2,7 +2,6 @@ import type { DayGrid } from '@padel/core/contract/availability.ts';
 import {
   applySearch,
   computeMinColumnWidth,
-  getRoofKey,
   type GridCourt,
   type GridRow,
   HEADER_ROW_HEIGHT,
@@ -11,6 +10,7 @@ import {
   ROW_HEIGHT,
 } from '@padel/core/design/slotGridLayout.ts';
 import { type CourtSearch, toSearchParams } from '@padel/core/domain/courtSearch.ts';
+import { getRoofKey } from '@padel/core/i18n/courts.ts';
 import { formatNight, formatTime } from '@padel/core/i18n/format.ts';
 import { formatSlotRefusal } from '@padel/core/i18n/slotRefusals.ts';
 import { html, type Markup } from '../../../http/webApp/html.ts';

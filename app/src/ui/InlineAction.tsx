@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import type { ButtonProps } from '../../../ui/Button';
-import { Icon } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
-import { Touchable } from '../../../ui/Touchable';
+import type { ButtonProps } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** A text button that takes one line of the layout, with a full-size touch target. */
 export function InlineAction({

@@ -1,0 +1,3 @@
+export function getRoofKey({ isIndoor }: { isIndoor: boolean }) {
+  return isIndoor ? 'courts.indoor' : 'courts.outdoor';
+}
