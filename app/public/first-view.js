@@ -59,6 +59,7 @@
   }
 
   classList.toggle('dark', isDarkScheme());
+  classList.toggle('telegram', isInTelegram);
   classList.add('firstFrame');
   requestAnimationFrame(() => setTimeout(() => classList.remove('firstFrame')));
   addEventListener('click', handleClick);

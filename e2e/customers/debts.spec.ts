@@ -71,3 +71,14 @@ test("writes off old debts and then one customer's, and undoes one write-off", a
   await clickButton(page, 'Undo the write-off');
   await expect(getFilter(page, 'Owing · 1 50 ₾')).toBeVisible();
 });
+
+test('names the night of an unpaid game after midnight', async ({ scenario, openApp }) => {
+  const { club, desk } = await createFrontDesk(scenario);
+  await desk.createBooking({ date: '2027-02-26', startTime: '00:30', customerName: 'Natia', priceTetri: 5000 });
+  const page = await openApp(buildCustomersPath(club), {
+    user: await scenario.createReceptionist(club),
+    viewport: DESKTOP_VIEWPORT,
+  });
+  await getEntry(page, /Natia.*Owes 50/).click();
+  await expectText(page, 'No full payment is recorded for 26 Feb (night from Thu to Fri)');
+});

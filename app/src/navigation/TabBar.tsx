@@ -1,10 +1,11 @@
+import { useLanguage } from '../state/language';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_SCREENS } from '../screenPaths/screens';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { createStyles, RADIUS } from '../ui/theme';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS, useIsCompact } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { ConsoleBar } from './ConsoleBar';
 
@@ -18,6 +19,8 @@ export function TabBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+const isCompact = useIsCompact();
+const labelStyle = useLanguage() === 'ka' && isCompact && styles.condensedLabel;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <ConsoleBar />
@@ -35,7 +38,7 @@ export function TabBar({
               <View style={[styles.indicator, name === activeName && styles.activeIndicator]}>
                 <Icon icon={icon} color={color} size={22} />
               </View>
-              <Text variant="tabLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <Text variant="tabLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={labelStyle}>
                 {t(labelKey)}
               </Text>
             </Touchable>
@@ -53,12 +56,13 @@ const useStyles = createStyles((colors) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 44,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-  },
+},
+condensedLabel: { fontSize: 10, letterSpacing: -0.3 },
   indicator: {
     paddingHorizontal: 13,
     paddingVertical: 4,

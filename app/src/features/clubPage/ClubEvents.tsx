@@ -15,8 +15,7 @@ import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { ClubEventCard } from './ClubEventCard';
 
-/** No channel reports the seats of one club's events. */
-const REFRESH_INTERVAL_MS = 30_000;
+
 
 function EventDays({ events }: { events: readonly ClubEvent[] }) {
   const { formatDate, formatDay } = useFormat();
@@ -72,7 +71,7 @@ export function ClubEvents({ clubId }: { clubId: string }) {
   const query = useApiQuery(
     'GET /clubs/:clubId/events',
     { params: { clubId } },
-    { refreshIntervalMs: REFRESH_INTERVAL_MS },
+    
   );
   return (
     <QueryView query={query}>

@@ -1,4 +1,5 @@
 import type { Match, MatchPreview, MatchSummary } from '@padel/core/contract/matchViews.ts';
+import { getTelegramClient } from '../../platform/telegram';
 import { HEADER_HEIGHT } from '@padel/core/design/tokens.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Globe from 'lucide-react-native/icons/globe';
@@ -30,7 +31,7 @@ export function MatchCover({
     <Stack style={styles.cover}>
       <PaletteContext value="court">
         <Stack gap={2}>
-          <Row style={styles.header}>
+          <Row style={[styles.header, !getTelegramClient() && styles.withBack]}>
             <Icon icon={visibility === 'private' ? Lock : Globe} size={18} />
             <Text variant="bodyStrong">{t(`matches.visibilities.${visibility}`)}</Text>
           </Row>
@@ -58,9 +59,8 @@ export function MatchCover({
 const useStyles = createStyles((colors) => ({
   cover: { padding: 16, paddingTop: 0, marginBottom: 12, backgroundColor: colors.courtDark },
   // Between the buttons of the screen's header.
-  header: {
-    minHeight: HEADER_HEIGHT,
-    paddingLeft: MIN_TOUCH_SIZE + 4,
-    paddingRight: 2 * MIN_TOUCH_SIZE,
-  },
+  header: { minHeight: HEADER_HEIGHT,
+    paddingRight: 2 * MIN_TOUCH_SIZE },
+// Telegram shows the back button in its own bar.
+withBack: { paddingLeft: MIN_TOUCH_SIZE + 4 },
 }));

@@ -13,10 +13,10 @@ type LineProps = { line: LedgerLine; label: string; detail?: string | null };
 
 function LineContent({ line, label, detail }: LineProps) {
   const { t } = useTranslation();
-  const { formatDate, formatPriceChange } = useFormat();
+  const { formatShortDay, formatPriceChange } = useFormat();
   const { order, occurredAt, amountTetri } = line;
   const formatDateAndTime = (timestamp: string) =>
-    `${formatDate(timestamp, 'shortDayMonth')}, ${formatTime(timestamp)}`;
+    `${formatShortDay(timestamp)}, ${formatTime(timestamp)}`;
   return (
     <Stack gap={2}>
       <Row align="flex-start">

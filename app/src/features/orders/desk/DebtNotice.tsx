@@ -28,17 +28,12 @@ export function DebtNotice({
   action,
 }: DebtNoticeProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatShortDay } = useFormat();
   const styles = useStyles();
   const orders = useClubOrders(clubId, { customerId, balanceStatus: 'unpaid' }).data?.items ?? [];
-  const dates = [
-    ...new Set(orders.flatMap(({ id, date }) => (id === excludedOrderId ? [] : date))),
-  ];
-  const dateTexts = dates
-    .slice(0, MAX_DATE_COUNT)
-    .map((date) => formatDate(date, 'shortDayMonth').replace(' ', '\u00A0'));
-  return (
-    <Row padding={12} isWrapping style={styles.notice}>
+  const days = orders.filter(({ id }) => id !== excludedOrderId).map(({ startsAt }) => formatShortDay(startsAt).replace(' ', '\u00A0'));
+const dates = [...new Set(days)];
+return (<Row padding={12} isWrapping style={styles.notice}>
       <Row style={styles.summary}>
         <Icon icon={TriangleAlert} color="danger" />
         <Stack gap={0} isFlexible>
@@ -47,7 +42,7 @@ export function DebtNotice({
           </Text>
           {dates.length > 0 && (
             <Text variant="caption" color="danger">
-              {t('debts.dates', { dates: dateTexts.join(', ') })}
+              {t('debts.dates', { dates: dates.slice(0, MAX_DATE_COUNT).join(', ') })}
               {dates.length > MAX_DATE_COUNT && '…'}
             </Text>
           )}

@@ -13,6 +13,7 @@ const MATCH_RULES = `
   .cover { padding: 0 16px 16px; background: var(--courtDark); color: var(--onCourt) }
   .cover .muted { color: ${PALETTES.court.light.textMuted} }
   .visibility { height: ${HEADER_HEIGHT}px; padding: 0 88px 0 74px }
+  .telegram .visibility { padding-left: 26px }
   .court { display: grid; grid: auto-flow dense / 1fr 1fr; margin-top: 10px; padding: 6px; border-radius: ${RADIUS.control}px;
     outline: 1px solid var(--courtLine); outline-offset: -7px; color: var(--text); text-align: center;
     background: linear-gradient(var(--courtLine) 0 0) center / 2px 96% no-repeat var(--primarySubtle) }

@@ -10,7 +10,9 @@ import type { FirstViewReader } from '../previewReader.ts';
 import { renderLevelTerms, renderPriceRow } from './eventParts.ts';
 import { createFormat, type Format, renderFrame } from './frame.ts';
 
-const TOURNAMENT_RULES = `.header { height: ${HEADER_HEIGHT}px; padding-left: 56px }`;
+const TOURNAMENT_RULES = `
+  .header { height: ${HEADER_HEIGHT}px; padding-left: 56px }
+  .telegram .header { padding-left: 16px }`;
 
 function renderEntryTerms(format: Format, tournament: Tournament) {
   const { t } = format;
