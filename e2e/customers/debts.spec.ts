@@ -74,7 +74,12 @@ test("writes off old debts and then one customer's, and undoes one write-off", a
 
 test('names the night of an unpaid game after midnight', async ({ scenario, openApp }) => {
   const { club, desk } = await createFrontDesk(scenario);
-  await desk.createBooking({ date: '2027-02-26', startTime: '00:30', customerName: 'Natia', priceTetri: 5000 });
+  await desk.createBooking({
+    date: '2027-02-26',
+    startTime: '00:30',
+    customerName: 'Natia',
+    priceTetri: 5000,
+  });
   const page = await openApp(buildCustomersPath(club), {
     user: await scenario.createReceptionist(club),
     viewport: DESKTOP_VIEWPORT,

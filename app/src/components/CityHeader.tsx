@@ -10,9 +10,9 @@ import { Button, IconButton } from '../ui/Button';
 import { Row } from '../ui/layout/Layout';
 import { Heading } from '../ui/Text';
 import { useIsCompact } from '../ui/theme';
+import { SportAndCityPicker } from './fields/SportAndCityPicker';
 import { InactiveCityNotice } from './InactiveCityNotice';
 import { InboxButton } from './InboxButton';
-import { SportAndCityPicker } from './SportAndCityPicker';
 
 function SignInButton() {
   const { t } = useTranslation();

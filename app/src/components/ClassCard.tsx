@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 import { PaletteContext } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useFormat } from '../ui/useFormat';
-import { formatClassTitle, formatVacancies } from './classText';
+import { formatClassTitle, formatVacancies } from './texts/classText';
 
 /** The faint ball in the corner of a violet card. */
 export function ClassArtwork() {

@@ -6,7 +6,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/feedback/Notice';
 import { SelectSheet } from '../ui/fields/Select';
 import { Stack } from '../ui/layout/Layout';
-import { useCityChoice } from './choices';
+import { useCityChoice } from './fields/choices';
 
 export function InactiveCityNotice() {
   const { t } = useTranslation();

@@ -15,8 +15,8 @@ import { Row, Stack } from '../ui/layout/Layout';
 import { Text } from '../ui/Text';
 import type { ColorName } from '../ui/theme';
 import { useFormat } from '../ui/useFormat';
-import { describeTransfer, formatProductLine } from './orderText';
-import { findHolderName } from './shareText';
+import { describeTransfer, formatProductLine } from './texts/orderText';
+import { findHolderName } from './texts/shareText';
 
 type AmountLineProps = {
   label: string;

@@ -7,8 +7,7 @@ type QuoteFooterProps = {
   label: string;
   quote: {
     occurrences: readonly Occurrence[];
-    /** Why the form cannot be submitted. */
-    refusal: string | undefined;
+    disabledReason: string | undefined;
     isLoading: boolean;
     error: RequestError | undefined;
   };
@@ -24,7 +23,7 @@ export function QuoteFooter({ label, quote, form, disabledReason, onSubmit }: Qu
       <SkippedDatesNotice occurrences={quote.occurrences} />
       <PrimaryAction
         label={label}
-        disabledReason={form.isPending ? undefined : (quote.refusal ?? disabledReason)}
+        disabledReason={form.isPending ? undefined : (quote.disabledReason ?? disabledReason)}
         isPending={form.isPending || quote.isLoading}
         error={form.error ?? quote.error}
         onRestoreEdits={form.restoreEdits}

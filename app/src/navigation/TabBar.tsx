@@ -1,8 +1,8 @@
-import { useLanguage } from '../state/language';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_SCREENS } from '../screenPaths/screens';
+import { useLanguage } from '../state/language';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, useIsCompact } from '../ui/theme';
@@ -19,8 +19,8 @@ export function TabBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-const isCompact = useIsCompact();
-const labelStyle = useLanguage() === 'ka' && isCompact && styles.condensedLabel;
+  const isCompact = useIsCompact();
+  const labelStyle = useLanguage() === 'ka' && isCompact && styles.condensedLabel;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <ConsoleBar />
@@ -38,7 +38,13 @@ const labelStyle = useLanguage() === 'ka' && isCompact && styles.condensedLabel;
               <View style={[styles.indicator, name === activeName && styles.activeIndicator]}>
                 <Icon icon={icon} color={color} size={22} />
               </View>
-              <Text variant="tabLabel" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={labelStyle}>
+              <Text
+                variant="tabLabel"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={labelStyle}
+              >
                 {t(labelKey)}
               </Text>
             </Touchable>
@@ -61,8 +67,8 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-},
-condensedLabel: { fontSize: 10, letterSpacing: -0.3 },
+  },
+  condensedLabel: { fontSize: 10, letterSpacing: -0.3 },
   indicator: {
     paddingHorizontal: 13,
     paddingVertical: 4,

@@ -14,7 +14,7 @@ export { CoachApplicationScreen as CoachApplication } from '../features/coaches/
 export { ConfirmLessonScreen as ConfirmLesson } from '../features/lessons/ConfirmLessonScreen';
 export { TaughtLessonScreen as TaughtLesson } from '../features/lessons/console/TaughtLessonScreen';
 export { LessonScreen as Lesson } from '../features/lessons/LessonScreen';
-export { CreateMatchScreen as CreateMatch } from '../features/matches/CreateMatchScreen';
+export { CreateMatchScreen as CreateMatch } from '../features/matches/form/CreateMatchScreen';
 export { MatchesScreen as Matches } from '../features/matches/MatchesScreen';
 export { InboxScreen as Inbox } from '../features/notifications/InboxScreen';
 export { NotificationSettingsScreen as NotificationSettings } from '../features/notifications/NotificationSettingsScreen';

@@ -41,9 +41,10 @@ export function createFormatters(t: TFunction, language: Language, today: string
     formatWeekday: (weekdayIndex: number, style: 'weekday' | 'shortWeekday' = 'weekday') =>
       formatDateLabel(addDays(REFERENCE_MONDAY, weekdayIndex), style),
     formatDay,
-/** "5 Mar", or "6 Mar (night from Fri to Sat)". */
-formatShortDay: (timestamp: string) => appendNight(formatDateLabel(timestamp, 'shortDayMonth'), timestamp, language),
-/** "Fri, 5 Mar", or "5 Mar – 9 Mar". The last date has its year unless that is the current one. */
+    /** "5 Mar", or "6 Mar (night from Fri to Sat)". */
+    formatShortDay: (timestamp: string) =>
+      appendNight(formatDateLabel(timestamp, 'shortDayMonth'), timestamp, language),
+    /** "Fri, 5 Mar", or "5 Mar – 9 Mar". The last date has its year unless that is the current one. */
     formatDateRange: ({ firstDate, lastDate }: { firstDate: string; lastDate: string }) => {
       const year = lastDate.slice(0, 4);
       const text =

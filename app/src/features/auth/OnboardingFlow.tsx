@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfig, useSport } from '../../api/account';
 import { useForm } from '../../api/useForm';
-import { useCityChoice, useHomeCityUpdate, useSportChoice } from '../../components/choices';
+import { useCityChoice, useHomeCityUpdate, useSportChoice } from '../../components/fields/choices';
 import { updateDrafts, useDrafts } from '../../state/drafts';
 import { updateLocation } from '../../state/location';
 import { updatePreferences } from '../../state/preferences';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useConfig } from '../../api/account';
-import { useLanguageChoice } from '../../components/choices';
+import { useLanguageChoice } from '../../components/fields/choices';
 import { getInitData } from '../../platform/telegram';
 import { Button } from '../../ui/Button';
 import { ChipField } from '../../ui/fields/Chip';

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguageChoice } from '../../components/choices';
+import { useLanguageChoice } from '../../components/fields/choices';
 import { getInitData } from '../../platform/telegram';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { ChipField } from '../../ui/fields/Chip';

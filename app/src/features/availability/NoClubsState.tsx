@@ -2,7 +2,7 @@ import type { CourtSearch } from '@padel/core/domain/courtSearch.ts';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCityChoice } from '../../components/choices';
+import { useCityChoice } from '../../components/fields/choices';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Button } from '../../ui/Button';

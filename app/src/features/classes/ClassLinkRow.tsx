@@ -1,7 +1,7 @@
 import type { Enrollment } from '@padel/core/contract/classes.ts';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
-import { formatClassTitle } from '../../components/classText';
+import { formatClassTitle } from '../../components/texts/classText';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { ListRow } from '../../ui/layout/List';
 

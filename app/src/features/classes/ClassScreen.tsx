@@ -42,8 +42,8 @@ function PriceCard({ priceTetri }: { priceTetri: number }) {
   );
 }
 
-/** Shows an item of a stored class list, whose details cannot be loaded. */
-function StoredClassView({ groupClass }: { groupClass: ClassSummary }) {
+/** Shows an item of a cached class list, whose details cannot be loaded. */
+function CachedClassView({ groupClass }: { groupClass: ClassSummary }) {
   const { t } = useTranslation();
   return (
     <Screen title={t('classes.class')}>
@@ -117,7 +117,7 @@ export function ClassScreen({ classId }: ScreenProps<'Class'>) {
   const query = useApiQuery('GET /classes/:classId', { params: { classId } });
   const summary =
     !query.data && query.error?.isTransient && findCachedItem('GET /classes', classId);
-  if (summary) return <StoredClassView groupClass={summary} />;
+  if (summary) return <CachedClassView groupClass={summary} />;
   if (!query.data)
     return <ItemPlaceholderScreen id={classId} title={t('classes.class')} query={query} />;
   return query.data.coach.id === userId ? (

@@ -1,6 +1,6 @@
 import type { ClassDetails } from '@padel/core/contract/classes.ts';
 import { useTranslation } from 'react-i18next';
-import { formatVacancies } from '../../components/classText';
+import { formatVacancies } from '../../components/texts/classText';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Row, ScrollRow, Section } from '../../ui/layout/Layout';
 import { Tile } from '../../ui/Tile';

@@ -58,7 +58,7 @@ export function CalendarSection({ clubId, date, bookingId, newBookingCustomerId 
   const actions = day && (
     <CalendarActions clubId={clubId} isCompact={Boolean(selection)} onOpenForm={setFormRequest} />
   );
-  const navigator = (
+  const dayNavigator = (
     <DayNavigator
       date={date ?? query.data?.date}
       day={day}
@@ -90,13 +90,13 @@ export function CalendarSection({ clubId, date, bookingId, newBookingCustomerId 
     <Row gap={0} align="stretch" isFlexible>
       <ConsoleScreen
         title={t('calendar.title')}
-        header={isWide ? navigator : undefined}
+        header={isWide ? dayNavigator : undefined}
         actions={actions}
         footer={footer}
         isScrollable={false}
         isFullWidth
       >
-        {!isWide && navigator}
+        {!isWide && dayNavigator}
         {day ? (
           <Row gap={0} align="stretch" isFlexible>
             <DayGrid

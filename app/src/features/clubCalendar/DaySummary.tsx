@@ -1,6 +1,6 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import { useTranslation } from 'react-i18next';
-import { hasEntryEnded } from '../../components/calendarEntryText';
+import { hasEntryEnded } from '../../components/texts/calendarEntryText';
 import { useNow } from '../../state/serverTime';
 import { Text } from '../../ui/Text';
 

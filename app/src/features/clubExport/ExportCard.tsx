@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/account';
-import { buildPresetPeriods } from '../../components/PeriodField';
+import { buildPresetPeriods } from '../../components/fields/PeriodField';
 import { Card } from '../../ui/layout/Layout';
 import { Heading } from '../../ui/Text';
 import { ExportForm } from './ExportForm';

@@ -4,7 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { downloadFile } from '../../api/downloadFile';
-import { PeriodField } from '../../components/PeriodField';
+import { PeriodField } from '../../components/fields/PeriodField';
 import { useLanguage } from '../../state/language';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { ChipField } from '../../ui/fields/Chip';

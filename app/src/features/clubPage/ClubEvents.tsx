@@ -15,8 +15,6 @@ import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { ClubEventCard } from './ClubEventCard';
 
-
-
 function EventDays({ events }: { events: readonly ClubEvent[] }) {
   const { formatDate, formatDay } = useFormat();
   const dates = [...new Set(events.map(({ startsAt }) => getWallDate(startsAt)))];
@@ -68,11 +66,7 @@ function CoachList({ coaches }: Pick<ClubEventsResponse, 'coaches'>) {
 export function ClubEvents({ clubId }: { clubId: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useApiQuery(
-    'GET /clubs/:clubId/events',
-    { params: { clubId } },
-    
-  );
+  const query = useApiQuery('GET /clubs/:clubId/events', { params: { clubId } });
   return (
     <QueryView query={query}>
       {({ events, coaches }) => (

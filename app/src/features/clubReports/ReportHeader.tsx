@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PeriodField } from '../../components/PeriodField';
+import { PeriodField } from '../../components/fields/PeriodField';
 import { Button, IconButton } from '../../ui/Button';
 import { SegmentedControl } from '../../ui/fields/SegmentedControl';
 import { Row, Stack } from '../../ui/layout/Layout';

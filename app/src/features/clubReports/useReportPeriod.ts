@@ -2,7 +2,7 @@ import type { Period } from '@padel/core/contract/primitives.ts';
 import { getPreviousPeriod } from '@padel/core/domain/periods.ts';
 import { useState } from 'react';
 import { useToday } from '../../api/account';
-import { buildPresetPeriods } from '../../components/PeriodField';
+import { buildPresetPeriods } from '../../components/fields/PeriodField';
 
 export const REPORT_PRESETS = ['last7Days', 'last30Days', 'monthToDate'] as const;
 

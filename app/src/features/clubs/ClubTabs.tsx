@@ -2,7 +2,7 @@ import type { ClubDetails } from '@padel/core/contract/clubs.ts';
 import type { ClubTab, PageSection } from '@padel/core/domain/clubTabs.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
-import { useSportChoice } from '../../components/choices';
+import { useSportChoice } from '../../components/fields/choices';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../screenPaths/useAppNavigation';
 import { Tabs } from '../../ui/fields/Tabs';

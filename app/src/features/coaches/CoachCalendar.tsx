@@ -3,7 +3,7 @@ import { listRouteChannels } from '@padel/core/live/routeChannels.ts';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/useApiQuery';
-import { BookableDayStrip } from '../../components/BookableDayStrip';
+import { BookableDayStrip } from '../../components/fields/BookableDayStrip';
 import { HeldBookingNotice } from '../../components/HeldBookingNotice';
 import type { ScreenProps } from '../../screenPaths/screenParams';
 import { useAppNavigation, useParamsUpdater } from '../../screenPaths/useAppNavigation';

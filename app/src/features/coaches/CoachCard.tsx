@@ -3,7 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiQuery } from '../../api/useApiQuery';
-import { formatLanguages } from '../../components/choices';
+import { formatLanguages } from '../../components/fields/choices';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { Card, Row, Stack } from '../../ui/layout/Layout';
 import { StatusText } from '../../ui/StatusText';

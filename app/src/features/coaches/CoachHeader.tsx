@@ -1,5 +1,5 @@
 import type { CoachListItem } from '@padel/core/contract/coachViews.ts';
-import { formatLanguages } from '../../components/choices';
+import { formatLanguages } from '../../components/fields/choices';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';

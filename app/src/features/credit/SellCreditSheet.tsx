@@ -4,7 +4,7 @@ import { DESK_PAYMENT_METHODS, type DeskPaymentMethod } from '@padel/core/enums.
 import { formatPhone, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../api/useForm';
-import { formatCustomerName } from '../../components/customerText';
+import { formatCustomerName } from '../../components/texts/customerText';
 import { showToast } from '../../state/overlays';
 import { MoneyField } from '../../ui/fields/MoneyField';
 import { Card } from '../../ui/layout/Layout';

@@ -2,7 +2,7 @@ import { formatPhone } from '@padel/core/i18n/format.ts';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInputProps, View } from 'react-native';
-import { formatCustomerName } from '../../components/customerText';
+import { formatCustomerName } from '../../components/texts/customerText';
 import type { BoundField } from '../../ui/fields/Field';
 import { FieldPair } from '../../ui/fields/FieldPair';
 import { TextField } from '../../ui/fields/TextField';

@@ -18,7 +18,7 @@ import { Sheet } from '../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
-import { useAttachableBookings } from './useCurrentMatches';
+import { useAttachableBookings } from './useAttachableBookings';
 
 type SheetProps = { match: Match; onClose: () => void };
 

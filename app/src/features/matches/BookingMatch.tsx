@@ -1,4 +1,3 @@
-// The parts of a confirmed booking's screen that concern its match. They are a chunk of their own.
 import type { Booking } from '@padel/core/contract/bookings.ts';
 import { computeSeatShare, getDefaultSeatCount } from '@padel/core/domain/matches.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
@@ -11,7 +10,9 @@ import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { ListCard, ListRow } from '../../ui/layout/List';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { Text } from '../../ui/Text';
-import { LineupCard, useUsualLineup } from './LineupCard';
+import { LineupCard } from './invitations/LineupCard';
+// The parts of a confirmed booking's screen that concern its match. They are a chunk of their own.
+import { useUsualLineup } from './invitations/useUsualLineup';
 import { useBookingMatch } from './useBookingMatch';
 
 /** Offers the usual group and the city's players until the start, and afterwards opens the match. */

@@ -1,5 +1,4 @@
 import type { Match, MatchPreview, MatchSummary } from '@padel/core/contract/matchViews.ts';
-import { getTelegramClient } from '../../platform/telegram';
 import { HEADER_HEIGHT } from '@padel/core/design/tokens.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import Globe from 'lucide-react-native/icons/globe';
@@ -7,6 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LevelTerms } from '../../components/LevelRequirement';
+import { getTelegramClient } from '../../platform/telegram';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout/Layout';
 import { Heading, Text } from '../../ui/Text';
@@ -59,8 +59,7 @@ export function MatchCover({
 const useStyles = createStyles((colors) => ({
   cover: { padding: 16, paddingTop: 0, marginBottom: 12, backgroundColor: colors.courtDark },
   // Between the buttons of the screen's header.
-  header: { minHeight: HEADER_HEIGHT,
-    paddingRight: 2 * MIN_TOUCH_SIZE },
-// Telegram shows the back button in its own bar.
-withBack: { paddingLeft: MIN_TOUCH_SIZE + 4 },
+  header: { minHeight: HEADER_HEIGHT, paddingRight: 2 * MIN_TOUCH_SIZE },
+  // Telegram shows the back button in its own bar.
+  withBack: { paddingLeft: MIN_TOUCH_SIZE + 4 },
 }));

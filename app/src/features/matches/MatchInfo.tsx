@@ -16,7 +16,7 @@ import { ListCard, ListRow } from '../../ui/layout/List';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/useFormat';
 import { AttachCourtSheet } from './AttachCourtSheet';
-import { useMatchRole } from './useSeating';
+import { useMatchRole } from './useMatchRole';
 import { useSeatNames } from './useSeatNames';
 
 export function MatchInfo({ match }: { match: Match }) {

@@ -12,24 +12,24 @@ import { useUserId } from '../../state/session';
 import { IconButton } from '../../ui/Button';
 import { Screen } from '../../ui/layout/Screen';
 import { SharePayment } from '../orders/shares/SharePayment';
-import { EditMatchSheet } from './EditMatchSheet';
-import { InviteeList } from './InviteeList';
-import { JoinFooter } from './JoinFooter';
+import { CachedMatchScreen } from './CachedMatchScreen';
+import { EditMatchSheet } from './form/EditMatchSheet';
+import { InviteeList } from './invitations/InviteeList';
+import { ShareCardButton } from './invitations/ShareCardButton';
+import { ShareMatchButton } from './invitations/ShareMatchButton';
 import { MatchCover } from './MatchCover';
 import { MatchExitActions } from './MatchExitActions';
 import { MatchForecast } from './MatchForecast';
 import { MatchInfo } from './MatchInfo';
-import { MatchSeats } from './MatchSeats';
 import { MatchStatusNotice } from './MatchStatusNotice';
-import { RatingExplanation } from './RatingExplanation';
-import { ResultFooter } from './ResultFooter';
-import { Scoreboard } from './Scoreboard';
-import { ShareCardButton } from './ShareCardButton';
-import { ShareMatchButton } from './ShareMatchButton';
+import { RatingExplanation } from './result/RatingExplanation';
+import { ResultFooter } from './result/ResultFooter';
+import { SetScoreCard } from './result/SetScoreCard';
+import { JoinFooter } from './seats/JoinFooter';
+import { MatchSeats } from './seats/MatchSeats';
 import { SharesCard } from './shares/SharesCard';
 import { useMatchShares } from './shares/useMatchShares';
-import { StoredMatchScreen } from './StoredMatchScreen';
-import { useMatchRole } from './useSeating';
+import { useMatchRole } from './useMatchRole';
 
 function MatchView({ match, sheet }: { match: Match; sheet?: string }) {
   const { t } = useTranslation();
@@ -74,7 +74,7 @@ function MatchView({ match, sheet }: { match: Match; sheet?: string }) {
       footer={renderFooter()}
     >
       {!isUpcoming && <MatchStatusNotice match={match} />}
-      {result && result.status !== 'voided' && <Scoreboard seats={seats} score={result} />}
+      {result && result.status !== 'voided' && <SetScoreCard seats={seats} score={result} />}
       {result?.status === 'confirmed' && <RatingExplanation match={match} score={result} />}
       {!isSeatingOpen && <MatchSeats match={match} />}
       <SharesCard match={match} {...shares} />
@@ -94,7 +94,7 @@ export default function MatchScreen({ matchId, sheet }: ScreenProps<'Match'>) {
   const match =
     query.data ?? (query.error?.isTransient && findCachedItem('GET /me/matches', matchId));
   const summary = !match && query.error?.isTransient && findCachedItem('GET /matches', matchId);
-  if (summary) return <StoredMatchScreen match={summary} />;
+  if (summary) return <CachedMatchScreen match={summary} />;
   if (!match)
     return <ItemPlaceholderScreen id={matchId} title={t('matches.match')} query={query} />;
   return <MatchView match={{ ...match, ...deriveMatchState(match, now) }} sheet={sheet} />;

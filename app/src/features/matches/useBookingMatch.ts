@@ -5,8 +5,8 @@ import { NO_LEVEL_LIMITS } from '@padel/core/domain/ratingScale.ts';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { useUserId } from '../../state/session';
+import { useCreationRefusal } from './seats/useSeatRefusal';
 import { useCurrentMatches } from './useCurrentMatches';
-import { useCreationRefusal } from './useSeating';
 
 const PRIVATE_TERMS = { ...NO_LEVEL_LIMITS, matchType: 'friendly', visibility: 'private' } as const;
 

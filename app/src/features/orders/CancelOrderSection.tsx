@@ -2,14 +2,14 @@ import type { Order } from '@padel/core/contract/orderViews.ts';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/useApiMutation';
-import { getCustomerCancellation } from '../../components/orderText';
+import { getCustomerCancellation } from '../../components/texts/orderText';
 import { useIsOnline } from '../../state/connection';
 import { useNow } from '../../state/serverTime';
 import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/feedback/Notice';
 import { Stack } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
-import { getTextSection } from './orderTexts';
+import { getTextSection } from './getTextSection';
 
 const CANCELLATION_ROUTES = {
   bookings: 'POST /bookings/:bookingId/cancellation',
@@ -32,17 +32,17 @@ export function CancelOrderSection({ order }: { order: Order }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const now = new Date(useNow(1000));
-  const scope = getTextSection(order.kind);
-  const cancellation = useApiMutation(CANCELLATION_ROUTES[scope], { isErrorInline: true });
+  const textSection = getTextSection(order.kind);
+  const cancellation = useApiMutation(CANCELLATION_ROUTES[textSection], { isErrorInline: true });
   if (order.status === 'cancelled' || now >= new Date(order.startsAt)) return null;
 
   const requestCancellation = () =>
     cancellation.sendRequest(
       { params: { bookingId: order.id, lessonId: order.id, enrollmentId: order.id } },
       {
-        title: t(`${scope}.cancelTitle`),
-        confirmLabel: t(`${scope}.cancel`),
-        dismissLabel: t(`${scope}.keep`),
+        title: t(`${textSection}.cancelTitle`),
+        confirmLabel: t(`${textSection}.cancel`),
+        dismissLabel: t(`${textSection}.keep`),
         isDestructive: true,
       },
     );
@@ -54,7 +54,7 @@ export function CancelOrderSection({ order }: { order: Order }) {
       </Text>
       <Button
         variant="secondaryDestructive"
-        label={t(`${scope}.cancel`)}
+        label={t(`${textSection}.cancel`)}
         isDisabled={!isOnline}
         isPending={cancellation.isPending}
         onPress={requestCancellation}

@@ -12,8 +12,8 @@ import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout/Layout';
 import { Text } from '../../ui/Text';
 import { PaletteContext } from '../../ui/theme';
+import { getTextSection } from './getTextSection';
 import { getDisplayedStatus, STATUS_TONES } from './orderStatus';
-import { getTextSection } from './orderTexts';
 
 const TONE_ICONS = { warning: Timer, danger: CircleX, neutral: CircleCheck };
 

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/account';
 import { useApiList } from '../../api/useApiList';
-import { buildPresetPeriods } from '../../components/PeriodField';
+import { buildPresetPeriods } from '../../components/fields/PeriodField';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { EmptyState } from '../../ui/feedback/StateViews';
 import { ConsoleScreen } from '../../ui/layout/ConsoleScreen';

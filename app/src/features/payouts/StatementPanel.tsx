@@ -3,7 +3,7 @@ import type { Period } from '@padel/core/contract/primitives.ts';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeriodField } from '../../components/PeriodField';
+import { PeriodField } from '../../components/fields/PeriodField';
 import { useLanguage } from '../../state/language';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/feedback/QueryView';

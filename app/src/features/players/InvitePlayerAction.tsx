@@ -24,9 +24,10 @@ import { Sheet } from '../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../ui/PrimaryAction';
 import { StatusText } from '../../ui/StatusText';
 import { useFormat } from '../../ui/useFormat';
-import { ShareMatchButton } from '../matches/ShareMatchButton';
+import { ShareMatchButton } from '../matches/invitations/ShareMatchButton';
+import { useAttachableBookings } from '../matches/useAttachableBookings';
 import { useBookingMatch } from '../matches/useBookingMatch';
-import { useAttachableBookings, useCurrentMatches } from '../matches/useCurrentMatches';
+import { useCurrentMatches } from '../matches/useCurrentMatches';
 
 type InviteeProps = { inviteeId: string; onClose: () => void };
 type MatchOptionProps = { match: Match; inviteeId: string; isCoPlayer: boolean };

@@ -3,7 +3,7 @@ import type { Rating } from '@padel/core/contract/profiles.ts';
 import { MAX_UNVERIFIED_RATING_MILLI } from '@padel/core/domain/ratingScale.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { useTranslation } from 'react-i18next';
-import { useSportChoice } from '../../components/choices';
+import { useSportChoice } from '../../components/fields/choices';
 import { Notice } from '../../ui/feedback/Notice';
 import { Tabs } from '../../ui/fields/Tabs';
 import { Stack } from '../../ui/layout/Layout';

@@ -6,7 +6,11 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/account';
 import { signOut } from '../../api/signOut';
-import { useCityChoice, useHomeCityUpdate, useLanguageChoice } from '../../components/choices';
+import {
+  useCityChoice,
+  useHomeCityUpdate,
+  useLanguageChoice,
+} from '../../components/fields/choices';
 import { getInitData } from '../../platform/telegram';
 import { useAppNavigation } from '../../screenPaths/useAppNavigation';
 import { requestLocation, useDistances } from '../../state/location';

@@ -12,11 +12,11 @@ import { TournamentCard } from './TournamentCard';
 /** The unfinished tournaments that were opened on this device, for reaching them offline. */
 export function CachedTournaments({ excludedIds }: { excludedIds: readonly string[] }) {
   const { t } = useTranslation();
-  const now = useNow();
+  const nowMs = useNow();
   const responses = listCachedResponses(`${buildRouteUrl('GET /tournaments')}/`) as Scoreboard[];
   const tournaments = responses
     .filter((response): response is Tournament => 'organiser' in response && isActive(response))
-    .filter(({ id, endsAt }) => !excludedIds.includes(id) && Date.parse(endsAt) > now - DAY_MS)
+    .filter(({ id, endsAt }) => !excludedIds.includes(id) && Date.parse(endsAt) > nowMs - DAY_MS)
     .sort((first, second) =>
       (first.startsAt + first.id).localeCompare(second.startsAt + second.id),
     );

@@ -19,7 +19,7 @@ import { CitiesSection } from '../../features/admin/CitiesSection';
 import { ClubsSection } from '../../features/admin/ClubsSection';
 import { AdminCoachesSection } from '../../features/coaches/staff/AdminCoachesSection';
 import { VerificationsSection } from '../../features/coaches/staff/VerificationsSection';
-import { DisputesSection } from '../../features/matches/DisputesSection';
+import { DisputesSection } from '../../features/matches/result/DisputesSection';
 import { ActionLogSection } from '../../features/moderation/ActionLogSection';
 import { ComplaintsSection } from '../../features/moderation/ComplaintsSection';
 import { DeletionsSection } from '../../features/moderation/DeletionsSection';

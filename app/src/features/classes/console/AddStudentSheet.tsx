@@ -2,7 +2,7 @@ import type { ClassDetails } from '@padel/core/contract/classes.ts';
 import type { SeriesScope } from '@padel/core/contract/series.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { SeriesScopeField } from '../../../components/SeriesScopeField';
+import { SeriesScopeField } from '../../../components/fields/SeriesScopeField';
 import { useNow } from '../../../state/serverTime';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import {

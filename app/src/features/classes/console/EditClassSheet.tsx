@@ -4,7 +4,7 @@ import { MAX_CLASS_CAPACITY, MIN_CLASS_CAPACITY } from '@padel/core/domain/class
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditForm } from '../../../api/useEditForm';
-import { SeriesScopeField } from '../../../components/SeriesScopeField';
+import { SeriesScopeField } from '../../../components/fields/SeriesScopeField';
 import { MoneyField } from '../../../ui/fields/MoneyField';
 import { Stepper } from '../../../ui/fields/Stepper';
 import { TextField } from '../../../ui/fields/TextField';

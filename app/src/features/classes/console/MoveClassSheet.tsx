@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEffectPreview } from '../../../api/effects';
 import { useEditForm } from '../../../api/useEditForm';
-import { SeriesScopeField } from '../../../components/SeriesScopeField';
+import { SeriesScopeField } from '../../../components/fields/SeriesScopeField';
 import { EffectList } from '../../../ui/feedback/EffectList';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { Text } from '../../../ui/Text';

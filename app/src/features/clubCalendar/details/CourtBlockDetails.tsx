@@ -13,9 +13,9 @@ import { DetailRow } from '../../../ui/layout/List';
 import { SidePanel } from '../../../ui/layout/SidePanel';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/useFormat';
+import { CachedEntryPanel } from './CachedEntryPanel';
 import type { DetailsProps } from './DetailsProps';
 import { DisplacementList } from './DisplacementList';
-import { StoredEntryPanel } from './StoredEntryPanel';
 
 export function CourtBlockDetails({ day, id, onClose }: DetailsProps) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function CourtBlockDetails({ day, id, onClose }: DetailsProps) {
   });
   const entry = day.entries.find((dayEntry) => dayEntry.id === id);
   if (entry && !query.data && query.error?.isTransient)
-    return <StoredEntryPanel day={day} entry={entry} onClose={onClose} />;
+    return <CachedEntryPanel day={day} entry={entry} onClose={onClose} />;
 
   const formatInstant = (timestamp: string) => t('common.dateAndTime', { timestamp });
 

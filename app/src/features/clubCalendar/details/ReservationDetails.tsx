@@ -2,7 +2,7 @@ import type { LessonOrTournamentEntry } from '@padel/core/contract/clubCalendar.
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useOrder } from '../../../api/useOrder';
-import { formatEntryNote, formatEntryTitle } from '../../../components/calendarEntryText';
+import { formatEntryNote, formatEntryTitle } from '../../../components/texts/calendarEntryText';
 import { useNow } from '../../../state/serverTime';
 import { DeskCancellation } from '../../orders/desk/DeskCancellation';
 import { OrderPanel } from '../../orders/desk/OrderPanel';

@@ -7,7 +7,7 @@ import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { formatEntryTitle } from '../../../components/calendarEntryText';
+import { formatEntryTitle } from '../../../components/texts/calendarEntryText';
 import { Notice } from '../../../ui/feedback/Notice';
 import { CheckboxMark } from '../../../ui/fields/CheckboxMark';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';

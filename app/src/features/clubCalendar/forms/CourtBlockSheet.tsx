@@ -63,7 +63,7 @@ export function CourtBlockSheet({ day, onClose, onCreated }: CourtBlockSheetProp
   const { span, moves, displacements, error } = plan;
   const cancellationCount = displacements.filter(({ outcome }) => outcome === 'cancelled').length;
   const label = describeOutcome(t, moves.length, cancellationCount);
-  const refusal = area ? error && translateError(error) : t('calendar.block.chooseCourts');
+  const disabledReason = area ? error && translateError(error) : t('calendar.block.chooseCourts');
 
   async function createCourtBlock() {
     const confirmation = {
@@ -90,8 +90,8 @@ export function CourtBlockSheet({ day, onClose, onCreated }: CourtBlockSheetProp
     <PrimaryAction
       variant={cancellationCount > 0 ? 'destructive' : 'primary'}
       label={label}
-      disabledReason={refusal}
-      isPending={form.isPending || (!span && !refusal)}
+      disabledReason={disabledReason}
+      isPending={form.isPending || (!span && !disabledReason)}
       error={form.error}
       onPress={createCourtBlock}
     />

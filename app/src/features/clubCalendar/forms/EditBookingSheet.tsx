@@ -4,7 +4,7 @@ import type { SeriesScope } from '@padel/core/contract/series.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditForm } from '../../../api/useEditForm';
-import { SeriesScopeField } from '../../../components/SeriesScopeField';
+import { SeriesScopeField } from '../../../components/fields/SeriesScopeField';
 import { Button } from '../../../ui/Button';
 import { MoneyField } from '../../../ui/fields/MoneyField';
 import { TextField } from '../../../ui/fields/TextField';

@@ -1,10 +1,10 @@
 import type { CalendarDay } from '@padel/core/contract/clubCalendar.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { formatEntryTitle } from '../../../components/calendarEntryText';
+import { SeriesScopeField } from '../../../components/fields/SeriesScopeField';
 import { OccurrenceList } from '../../../components/OccurrenceList';
 import { QuoteFooter } from '../../../components/QuoteFooter';
-import { SeriesScopeField } from '../../../components/SeriesScopeField';
+import { formatEntryTitle } from '../../../components/texts/calendarEntryText';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
 import { MoneyField } from '../../../ui/fields/MoneyField';
@@ -26,16 +26,16 @@ export function MoveBookingSheet({ day, onClose, ...request }: MoveBookingSheetP
     onClose();
     if (date !== day.date) updateParams({ date });
   });
-  const { first, listPriceTetri, priceTetri = booking.priceTetri } = quote;
+  const { span, listPriceTetri, priceTetri = booking.priceTetri } = quote;
   const isSeries = move.scopeField.value === 'following';
   const title = t(`calendar.${mode}.title`);
 
   function describeOutcome(): string {
-    if (!first) return title;
+    if (!span) return title;
     if (isSeries) return t('series.change', { count: quote.freeWeekCount });
     return joinDetails(
       t(mode === 'move' ? 'calendar.move.submit' : 'calendar.extend.submit', {
-        timeRange: formatTimeRange(first),
+        timeRange: formatTimeRange(span),
       }),
       priceTetri !== booking.priceTetri && formatPrice(priceTetri),
     );

@@ -4,9 +4,9 @@ import { MAX_SERIES_WEEKS } from '@padel/core/domain/weeklySeries.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
+import { RepeatField } from '../../../components/fields/RepeatField';
 import { OccurrenceList } from '../../../components/OccurrenceList';
 import { QuoteFooter } from '../../../components/QuoteFooter';
-import { RepeatField } from '../../../components/RepeatField';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
 import { showToast } from '../../../state/overlays';
@@ -63,18 +63,18 @@ export function NewBookingSheet({ day, cell, customer, onClose }: NewBookingShee
     ...values,
     customerId: values.customerId ?? phoneCustomer?.id,
   });
-  const { first, conflictDates } = quote;
+  const { span, conflictDates } = quote;
   const isSeries = values.weekCount > 1;
 
   async function createBooking() {
-    if (!first || quote.refusal) return;
+    if (!span || quote.disabledReason) return;
     const { customerId, customerName, customerPhone, ...details } = values;
     await form.submitForm({
       params: { clubId: day.clubId },
       body: {
         ...details,
         ...toCustomerChoice(values),
-        startsAt: first.startsAt,
+        startsAt: span.startsAt,
         skippedDates: conflictDates,
       },
     });

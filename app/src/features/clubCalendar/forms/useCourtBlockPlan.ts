@@ -29,7 +29,7 @@ export function useCourtBlockPlan(clubId: string, area: Area | null) {
       : offer,
   );
   return {
-    /** Undefined until the server has answered for the present choices. */
+    /** Undefined until the server has answered for the current choices. */
     span: preview && { startsAt: preview.startsAt, endsAt: preview.endsAt },
     error,
     displacements,

@@ -59,7 +59,7 @@ export function useMoveForm(
     initialChange: getInitialChange(savedValues, request),
     toBody: ({ start, ...values }): Body => ({
       ...values,
-      startsAt: start.startsAt ?? quote.first?.startsAt,
+      startsAt: start.startsAt ?? quote.span?.startsAt,
     }),
     onSuccess,
   });
@@ -77,7 +77,7 @@ export function useMoveForm(
 
   async function saveMove() {
     const body = { scope, extensionPriceTetri, skippedDates: quote.conflictDates };
-    if (quote.first)
+    if (quote.span)
       await form.saveChanges({ params: { clubId, bookingId }, body }, describeConfirmation(scope));
   }
   return {
@@ -86,7 +86,7 @@ export function useMoveForm(
     slot,
     addedMinutes,
     isUnchanged:
-      addedMinutes === 0 && slot.courtId === courtId && quote.first?.startsAt === startsAt,
+      addedMinutes === 0 && slot.courtId === courtId && quote.span?.startsAt === startsAt,
     scopeField: { value: scope, onChange: setScope },
     priceField: { value: typedPriceTetri, onChange: setTypedPriceTetri },
     changeCell: ({ courtId: newCourtId, ...start }: Partial<Cell>) =>

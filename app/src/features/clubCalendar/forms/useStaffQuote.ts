@@ -24,7 +24,7 @@ export function useStaffQuote(clubId: string, request: QuoteRequest) {
   const listPriceTetri =
     new Set(pricesTetri).size === 1 ? (pricesTetri[0] ?? undefined) : undefined;
 
-  function findRefusal(): string | undefined {
+  function findDisabledReason(): string | undefined {
     if (occurrences.length === 0) return t('errors.series_ended');
     if (pricesTetri.length === 0) return t('bookings.slotUnavailable');
     if (request.priceTetri !== undefined || !pricesTetri.includes(null)) return undefined;
@@ -32,7 +32,7 @@ export function useStaffQuote(clubId: string, request: QuoteRequest) {
   }
   return {
     /** The instants of the requested time. */
-    first: data,
+    span: data,
     occurrences: occurrences.map((occurrence) => ({
       ...occurrence,
       priceTetri: request.priceTetri ?? occurrence.priceTetri,
@@ -45,8 +45,7 @@ export function useStaffQuote(clubId: string, request: QuoteRequest) {
     priceTetri: request.priceTetri ?? listPriceTetri,
     /** The quoted price, if all free weeks have the same. */
     listPriceTetri,
-    /** Why the form cannot be submitted. */
-    refusal: data && findRefusal(),
+    disabledReason: data && findDisabledReason(),
     isLoading: !data && !error,
     error,
   };

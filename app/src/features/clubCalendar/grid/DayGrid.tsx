@@ -4,7 +4,7 @@ import { selectRenderedControls } from '@padel/core/design/gridWindow.ts';
 import { useMemo } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { getEarlierDebtTetri, hasEntryEnded } from '../../../components/calendarEntryText';
+import { getEarlierDebtTetri, hasEntryEnded } from '../../../components/texts/calendarEntryText';
 import { useNow } from '../../../state/serverTime';
 import { Card } from '../../../ui/layout/Layout';
 import { createStyles, useIsWide } from '../../../ui/theme';

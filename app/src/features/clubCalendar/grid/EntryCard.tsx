@@ -11,7 +11,7 @@ import {
   describeEntryStatus,
   formatEntryNote,
   formatEntryTitle,
-} from '../../../components/calendarEntryText';
+} from '../../../components/texts/calendarEntryText';
 import type { IconComponent } from '../../../ui/Icon';
 import { RADIUS, type Tone, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';

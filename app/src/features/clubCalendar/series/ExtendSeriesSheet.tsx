@@ -3,9 +3,9 @@ import { MAX_SERIES_WEEKS } from '@padel/core/domain/weeklySeries.ts';
 import { formatTimeRange, joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../api/useForm';
-import { formatEntryTitle } from '../../../components/calendarEntryText';
 import { OccurrenceList } from '../../../components/OccurrenceList';
 import { QuoteFooter } from '../../../components/QuoteFooter';
+import { formatEntryTitle } from '../../../components/texts/calendarEntryText';
 import { FieldPair } from '../../../ui/fields/FieldPair';
 import { MoneyField } from '../../../ui/fields/MoneyField';
 import { Sheet } from '../../../ui/overlays/Sheet';
@@ -37,8 +37,8 @@ export function ExtendSeriesSheet({ clubId, booking, series, onClose }: SeriesSh
   });
 
   async function addWeeks() {
-    if (!quote.first) return;
-    const body = { ...template, startsAt: quote.first.startsAt, skippedDates: quote.conflictDates };
+    if (!quote.span) return;
+    const body = { ...template, startsAt: quote.span.startsAt, skippedDates: quote.conflictDates };
     await form.submitForm({ params: { clubId }, body });
   }
   const label = t('calendar.series.book', { count: quote.freeWeekCount });

@@ -7,7 +7,7 @@ import {
 } from '@padel/core/domain/openingHours.ts';
 import { formatIntervals } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
-import { DayHoursField } from '../../../components/DayHoursField';
+import { DayHoursField } from '../../../components/fields/DayHoursField';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import type { BoundField } from '../../../ui/fields/Field';

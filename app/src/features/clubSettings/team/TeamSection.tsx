@@ -108,7 +108,7 @@ export function TeamSection(props: SectionProps) {
   const { t } = useTranslation();
   const query = useClubTeam(props.clubId);
   const [isInviting, setIsInviting] = useState(false);
-  function findInvitationRefusal({ status }: ClubSettings): string | undefined {
+  function findDisabledReason({ status }: ClubSettings): string | undefined {
     if (status !== 'active') return t('errors.club_not_listed');
     if (query.data?.remainingInvitationCount !== 0) return undefined;
     return t('errors.daily_invitation_limit_reached', { limit: MAX_DAILY_INVITATIONS });
@@ -119,7 +119,7 @@ export function TeamSection(props: SectionProps) {
       title={t('clubSettings.team.title')}
       renderFooter={(club) => (
         <PrimaryAction
-          disabledReason={findInvitationRefusal(club)}
+          disabledReason={findDisabledReason(club)}
           label={t('clubSettings.team.inviteStaffMember')}
           onPress={() => setIsInviting(true)}
         />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSport } from '../../../api/account';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useApiQuery } from '../../../api/useApiQuery';
-import { useSportChoice } from '../../../components/choices';
+import { useSportChoice } from '../../../components/fields/choices';
 import { pickDocument, type PickedFile, pickPhotos } from '../../../platform/files';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { Button } from '../../../ui/Button';

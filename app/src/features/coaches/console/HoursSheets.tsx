@@ -15,7 +15,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEarliestDate, useToday } from '../../../api/account';
 import { useEditForm } from '../../../api/useEditForm';
-import { DayHoursField } from '../../../components/DayHoursField';
+import { DayHoursField } from '../../../components/fields/DayHoursField';
 import { Button } from '../../../ui/Button';
 import { DateField } from '../../../ui/fields/DateField';
 import type { BoundField } from '../../../ui/fields/Field';

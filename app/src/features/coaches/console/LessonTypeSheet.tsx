@@ -5,7 +5,7 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useEditForm } from '../../../api/useEditForm';
-import { useDurationOptions } from '../../../components/useDurationOptions';
+import { useDurationOptions } from '../../../components/fields/useDurationOptions';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/feedback/Notice';
 import { ChipField } from '../../../ui/fields/Chip';

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
 import { useEditForm } from '../../../api/useEditForm';
-import { LANGUAGE_NAMES } from '../../../components/choices';
+import { LANGUAGE_NAMES } from '../../../components/fields/choices';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
 import { MultiChipField } from '../../../ui/fields/Chip';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';

@@ -9,13 +9,13 @@ import { ConsoleScreen } from '../../../ui/layout/ConsoleScreen';
 import { Section } from '../../../ui/layout/Layout';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { ClubCoachCard } from './ClubCoachCard';
-import { type Refusal, RefusalSheet } from './RefusalSheet';
+import { type Denial, DenialSheet } from './DenialSheet';
 import { ReviewedCoachCard } from './ReviewedCoachCard';
 
 export function AdminCoachesSection() {
   const { t } = useTranslation();
   const { searchText: name, searchField } = useSearchField(t('coaches.searchByName'));
-  const [refusal, setRefusal] = useState<Refusal>();
+  const [denial, setDenial] = useState<Denial>();
   const query = useApiList('POST /admin/coach-searches', { body: { text: name } });
   const requests = useApiList('GET /admin/coach-requests', {}).data?.items ?? [];
   return (
@@ -34,10 +34,10 @@ export function AdminCoachesSection() {
             <TextField {...searchField} />
           </>
         }
-        renderItem={(coach) => <ReviewedCoachCard coach={coach} onRefuse={setRefusal} />}
+        renderItem={(coach) => <ReviewedCoachCard coach={coach} onDeny={setDenial} />}
         emptyState={<EmptyState icon={GraduationCap} title={t('coachAdmin.noCoaches')} />}
       />
-      {refusal && <RefusalSheet {...refusal} onClose={() => setRefusal(undefined)} />}
+      {denial && <DenialSheet {...denial} onClose={() => setDenial(undefined)} />}
     </ConsoleScreen>
   );
 }

@@ -14,7 +14,7 @@ import { ListCard, ListRow } from '../../../ui/layout/List';
 import { useFormat } from '../../../ui/useFormat';
 import { describeApplication } from '../applicationText';
 import { downloadCertificate } from '../downloadCertificate';
-import type { Refusal } from './RefusalSheet';
+import type { Denial } from './DenialSheet';
 
 const STATUS_TONES = {
   pending: 'warning',
@@ -23,20 +23,20 @@ const STATUS_TONES = {
   revoked: 'danger',
 } as const;
 
-type ReviewedCoachCardProps = { coach: ReviewedCoach; onRefuse: (refusal: Refusal) => void };
+type ReviewedCoachCardProps = { coach: ReviewedCoach; onDeny: (denial: Denial) => void };
 
-export function ReviewedCoachCard({ coach, onRefuse }: ReviewedCoachCardProps) {
+export function ReviewedCoachCard({ coach, onDeny }: ReviewedCoachCardProps) {
   const { t } = useTranslation();
   const { formatName, formatSports } = useFormat();
   const certification = useApiMutation('PUT /admin/coaches/:coachId/certification');
   const { id: coachId, phone, isCertified, application, approvedApplication } = coach;
   // The card can follow a resubmission while the earlier certificate is open in another window.
   const [openedApplicationId, setOpenedApplicationId] = useState<string>();
-  const renderRefusalButton = (status: Refusal['status']) => (
+  const renderDenialButton = (status: Denial['status']) => (
     <Button
       variant="secondaryDestructive"
       label={t(`coachAdmin.decisions.${status}`)}
-      onPress={() => onRefuse({ coach, status })}
+      onPress={() => onDeny({ coach, status })}
     />
   );
 
@@ -97,8 +97,8 @@ export function ReviewedCoachCard({ coach, onRefuse }: ReviewedCoachCardProps) {
             onPress={certifyCoach}
           />
         )}
-        {application.status === 'pending' && renderRefusalButton('rejected')}
-        {isCertified && renderRefusalButton('revoked')}
+        {application.status === 'pending' && renderDenialButton('rejected')}
+        {isCertified && renderDenialButton('revoked')}
       </ButtonRow>
     </ListCard>
   );

@@ -2,7 +2,7 @@ import type { Customer } from '@padel/core/contract/customers.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { formatCustomerName } from '../../../components/customerText';
+import { formatCustomerName } from '../../../components/texts/customerText';
 import { Button } from '../../../ui/Button';
 import { SwitchRow } from '../../../ui/fields/SwitchRow';
 import { ButtonRow } from '../../../ui/layout/ButtonRow';

@@ -1,8 +1,8 @@
 import type { Customer } from '@padel/core/contract/customers.ts';
 import { useTranslation } from 'react-i18next';
 import { useClubPermissions } from '../../../api/useClubPermissions';
-import { formatCustomerName } from '../../../components/customerText';
 import { MutationButton } from '../../../components/MutationButton';
+import { formatCustomerName } from '../../../components/texts/customerText';
 import { DebtNotice } from '../../orders/desk/DebtNotice';
 
 export function CustomerDebt({ clubId, customer }: { clubId: string; customer: Customer }) {

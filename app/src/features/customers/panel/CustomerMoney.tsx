@@ -3,7 +3,7 @@ import { joinDetails } from '@padel/core/i18n/format.ts';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../../api/useApiList';
-import { describeTransfer, formatProductLine } from '../../../components/orderText';
+import { describeTransfer, formatProductLine } from '../../../components/texts/orderText';
 import { QueryView } from '../../../ui/feedback/QueryView';
 import { Section, Stack } from '../../../ui/layout/Layout';
 import { DetailRow } from '../../../ui/layout/List';

@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { formatCustomerName } from '../../../components/customerText';
+import { formatCustomerName } from '../../../components/texts/customerText';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useParamsUpdater } from '../../../screenPaths/useAppNavigation';
 import { showToast } from '../../../state/overlays';

@@ -2,7 +2,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { type CustomerContact, formatCustomerName } from '../../../components/customerText';
+import { type CustomerContact, formatCustomerName } from '../../../components/texts/customerText';
 import { Avatar } from '../../../ui/Avatar';
 import { Stack } from '../../../ui/layout/Layout';
 import { ListRow } from '../../../ui/layout/List';

@@ -1,7 +1,7 @@
 import type { SeriesScope } from '@padel/core/contract/series.ts';
 import { type ReactNode, useState } from 'react';
 import { usePreviewedMutation } from '../../../api/usePreviewedMutation';
-import { SeriesScopeField } from '../../../components/SeriesScopeField';
+import { SeriesScopeField } from '../../../components/fields/SeriesScopeField';
 import { EffectList } from '../../../ui/feedback/EffectList';
 import { FormSheet } from '../../../ui/overlays/FormSheet';
 import { Text } from '../../../ui/Text';

@@ -26,9 +26,9 @@ export function useScheduleQuote({
     query: { kind, clubId, sport, date, startMinute, durationMinutes, weekCount },
   });
   const occurrences = data?.occurrences ?? [];
-  const [first] = occurrences;
+  const [firstWeek] = occurrences;
   const freeWeeks = occurrences.filter(({ conflict }) => !conflict);
-  const blockingConflict = freeWeeks.length === 0 && first?.conflict;
+  const blockingConflict = freeWeeks.length === 0 && firstWeek?.conflict;
   return {
     occurrences,
     freeWeekCount: data ? freeWeeks.length : weekCount,
@@ -36,12 +36,12 @@ export function useScheduleQuote({
     /** Set if cancelling a class this close to its start costs the court's whole price. */
     lateFeeHours: data?.chargesLateCancellations ? data.freeCancellationHours : undefined,
     /** The fields of the write that schedule the free weeks. */
-    schedule: first && {
-      startsAt: first.startsAt,
+    schedule: firstWeek && {
+      startsAt: firstWeek.startsAt,
       weekCount,
       skippedDates: occurrences.flatMap((week) => (week.conflict ? week.date : [])),
     },
-    refusal: blockingConflict
+    disabledReason: blockingConflict
       ? t(CONFLICT_KEYS[blockingConflict])
       : translateRefusal(data?.refusal),
     isLoading: !data && !error,

@@ -31,9 +31,12 @@ export function DebtNotice({
   const { formatShortDay } = useFormat();
   const styles = useStyles();
   const orders = useClubOrders(clubId, { customerId, balanceStatus: 'unpaid' }).data?.items ?? [];
-  const days = orders.filter(({ id }) => id !== excludedOrderId).map(({ startsAt }) => formatShortDay(startsAt).replace(' ', '\u00A0'));
-const dates = [...new Set(days)];
-return (<Row padding={12} isWrapping style={styles.notice}>
+  const days = orders
+    .filter(({ id }) => id !== excludedOrderId)
+    .map(({ startsAt }) => formatShortDay(startsAt).replace(' ', '\u00A0'));
+  const dates = [...new Set(days)];
+  return (
+    <Row padding={12} isWrapping style={styles.notice}>
       <Row style={styles.summary}>
         <Icon icon={TriangleAlert} color="danger" />
         <Stack gap={0} isFlexible>

@@ -5,7 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../api/useApiMutation';
-import { formatCustomerName, getCustomerContact } from '../../../components/customerText';
+import { formatCustomerName, getCustomerContact } from '../../../components/texts/customerText';
 import { Avatar } from '../../../ui/Avatar';
 import { Button } from '../../../ui/Button';
 import { CheckboxMark } from '../../../ui/fields/CheckboxMark';

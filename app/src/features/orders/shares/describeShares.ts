@@ -2,8 +2,8 @@ import type { Order, Share } from '@padel/core/contract/orderViews.ts';
 import { formatDistinctNames } from '@padel/core/domain/names.ts';
 import { describeReturns } from '@padel/core/i18n/cancellations.ts';
 import type { TFunction } from 'i18next';
-import { describeTransfer } from '../../../components/orderText';
-import { formatHolderName } from '../../../components/shareText';
+import { describeTransfer } from '../../../components/texts/orderText';
+import { formatHolderName } from '../../../components/texts/shareText';
 import type { ShareStatusText } from './ShareRow';
 
 const MAX_NAME_LENGTH = 16;

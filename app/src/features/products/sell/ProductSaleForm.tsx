@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatCustomerName } from '../../../components/customerText';
+import { formatCustomerName } from '../../../components/texts/customerText';
 import { IconButton } from '../../../ui/Button';
 import { QuantityStepper } from '../../../ui/fields/QuantityStepper';
 import { Card, Row, Stack } from '../../../ui/layout/Layout';

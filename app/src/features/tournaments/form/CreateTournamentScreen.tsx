@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSport, useToday } from '../../../api/account';
 import { useApiQuery } from '../../../api/useApiQuery';
 import { useForm } from '../../../api/useForm';
-import { ClubField, SportAndClubFields } from '../../../components/ClubFields';
+import { ClubField, SportAndClubFields } from '../../../components/fields/ClubFields';
 import { LimitNotice } from '../../../components/LimitNotice';
 import type { ScreenProps } from '../../../screenPaths/screenParams';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';

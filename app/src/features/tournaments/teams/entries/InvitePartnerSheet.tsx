@@ -3,7 +3,7 @@ import { groupByTeam } from '@padel/core/domain/tournaments/teams/seeding.ts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../../api/useApiMutation';
-import { CoPlayerPicker } from '../../../../components/CoPlayerPicker';
+import { CoPlayerPicker } from '../../../../components/fields/CoPlayerPicker';
 import { ShareButton } from '../../../../components/ShareButton';
 import { Sheet } from '../../../../ui/overlays/Sheet';
 import { PrimaryAction } from '../../../../ui/PrimaryAction';

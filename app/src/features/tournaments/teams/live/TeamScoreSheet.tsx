@@ -33,7 +33,7 @@ import {
   SetEditor,
   toDraftSet,
   WinnerField,
-} from '../../../../components/SetEditor';
+} from '../../../../components/fields/SetEditor';
 import { createRandomId } from '../../../../platform/randomId';
 import { confirmAction, showToast } from '../../../../state/overlays';
 import { useUserId } from '../../../../state/session';
