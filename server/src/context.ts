@@ -75,7 +75,7 @@ export type Transaction = Readonly<{
   ) => Promise<void>;
   /** Before the commit, `handler` runs once with all the items that were deferred to it. */
   deferItem: <Item>(handler: DeferredHandler<Item>, item: Item) => void;
-  /** The users whom this transaction has locked, and found neither suspended nor deleted. */
+  /** The active users whom `runIdempotentWrite` has locked, so that `lockActingUser` needs no query. */
   lockedActorIds: Set<string>;
   /** False if nobody will see the effects, so that a query that only serves one can be skipped. */
   showsEffects: boolean;
@@ -84,6 +84,9 @@ export type Transaction = Readonly<{
   /** Takes effect after the commit. */
   publishUpdate: (channel: Channel) => void;
 }>;
+
+/** For a query that runs both inside and outside a transaction. */
+export type QueryContext = Pick<Transaction, 'db' | 'now'>;
 
 export type DeferredHandler<Item> = (transaction: Transaction, items: Item[]) => Promise<void>;
 

@@ -1,6 +1,9 @@
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from './schema.ts';
 
+/** A value, or the SQL for one, such as a column or a parameter of `prepareQuery`. */
+export type Operand<Value> = Value | Expression<Value>;
+
 /** pg would send an array as a PostgreSQL array, so a `jsonb` value is serialized here. */
 export function toJsonb<Value>(value: Value): RawBuilder<Value> {
   return sql`${JSON.stringify(value)}::jsonb`;

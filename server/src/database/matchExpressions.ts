@@ -1,14 +1,15 @@
 import { LATE_SEATING_MINUTES } from '@padel/core/domain/matches.ts';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import type { Operand } from './expressions.ts';
 
 /** A condition on `matches`: the row is still `open`, but `deriveMatchState` reads it as cancelled. */
-export function isPastSeatingDeadline(now: Date | RawBuilder<Date>): RawBuilder<SqlBool> {
+export function isPastSeatingDeadline(now: Operand<Date>): RawBuilder<SqlBool> {
   return sql`(matches.status = 'open' and matches.starts_at <= ${now}
     and (matches.booking_id is null
       or matches.ends_at <= ${now}::timestamptz - make_interval(mins => ${sql.lit(LATE_SEATING_MINUTES)})))`;
 }
 
-export function isMatchCancelled(now: Date | RawBuilder<Date>): RawBuilder<SqlBool> {
+export function isMatchCancelled(now: Operand<Date>): RawBuilder<SqlBool> {
   return sql`(matches.status = 'cancelled' or ${isPastSeatingDeadline(now)})`;
 }
 
@@ -16,7 +17,7 @@ export function isMatchCancelled(now: Date | RawBuilder<Date>): RawBuilder<SqlBo
  * A condition on `matches`: someone without the match's link may be shown it. Every list, profile
  * and search that is not the viewer's own must apply it.
  */
-export function isMatchListed(now: Date | RawBuilder<Date>): RawBuilder<boolean> {
+export function isMatchListed(now: Operand<Date>): RawBuilder<boolean> {
   return sql`(case matches.status
     when 'open' then matches.visibility = 'open' and matches.starts_at > ${now}
       and exists (select from match_seats where match_id = matches.id)

@@ -1,4 +1,4 @@
-import type { Transaction } from '../../context.ts';
+import type { QueryContext } from '../../context.ts';
 import { selectPage, type PageRequest } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
@@ -24,7 +24,7 @@ export function listAdministrators(db: Database, page: PageRequest) {
 
 /** Returns false, and logs nothing, if `isAdmin` already has that value. */
 async function setAdminRole(
-  transaction: Pick<Transaction, 'db' | 'now'> & { adminId: string | null },
+  transaction: QueryContext & { adminId: string | null },
   userId: string,
   isAdmin: boolean,
 ): Promise<boolean> {

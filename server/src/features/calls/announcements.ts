@@ -3,7 +3,7 @@ import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { formatTimestamp, resolveInstant } from '@padel/core/domain/timeZones.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { sql } from 'kysely';
-import type { Context, Transaction } from '../../context.ts';
+import type { Context, QueryContext } from '../../context.ts';
 import { ApiError, createValidationError } from '../../http/ApiError.ts';
 import type { Staff } from '../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../http/idempotency.ts';
@@ -15,12 +15,11 @@ import { isCreatedInLastDay } from '../users/dailyLimits.ts';
 import { filterUnreachable, listParticipants, type Participant } from './participants.ts';
 import { storeCalls } from './writeCalls.ts';
 
-type Reader = Pick<Transaction, 'db' | 'now'>;
 type AnnouncementSpan = RouteQuery<'GET /clubs/:clubId/announcement-preview'>;
 
 /** Returns each person but the sender once, with their earliest game. */
 async function listRecipients(
-  { db, now }: Reader,
+  { db, now }: QueryContext,
   club: Club,
   { date, startMinute, endMinute }: AnnouncementSpan,
   senderId: string,
@@ -40,7 +39,7 @@ async function listRecipients(
   );
 }
 
-function listRecentAnnouncements({ db, now }: Reader, clubId: string) {
+function listRecentAnnouncements({ db, now }: QueryContext, clubId: string) {
   return db
     .selectFrom('announcements')
     .select(['id', 'text', 'createdAt'])
@@ -55,10 +54,10 @@ export async function previewAnnouncement(
   staff: Staff,
   span: AnnouncementSpan,
 ): Promise<RouteResponse<'GET /clubs/:clubId/announcement-preview'>> {
-  const reader = { db: context.db, now: context.clock.getTime() };
-  const club = await getClub(reader.db, staff.clubId);
-  const recipients = await listRecipients(reader, club, span, staff.userId);
-  const announcements = await listRecentAnnouncements(reader, club.id);
+  const queryContext = { db: context.db, now: context.clock.getTime() };
+  const club = await getClub(queryContext.db, staff.clubId);
+  const recipients = await listRecipients(queryContext, club, span, staff.userId);
+  const announcements = await listRecentAnnouncements(queryContext, club.id);
   return {
     recipientCount: recipients.length,
     unreachableCount: (await filterUnreachable(context, recipients, () => 'bookings')).length,

@@ -1,6 +1,7 @@
 import type { ClassStudent } from '@padel/core/contract/classes.ts';
-import { type Expression, type NotNull, type RawBuilder, sql, type SqlBool } from 'kysely';
-import type { Transaction } from '../../context.ts';
+import { type NotNull, type RawBuilder, sql, type SqlBool } from 'kysely';
+import type { QueryContext, Transaction } from '../../context.ts';
+import type { Operand } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { hasOrderId, lockOrderIds, selectOrders } from '../orders/orderRows.ts';
@@ -12,7 +13,7 @@ export const IS_CLASS = sql<SqlBool>`orders.kind = 'class'`;
  * Whether a row of `classes` has failed its minimum check, which `applyMinimumChecks` has yet to
  * store. It counts the students at the time of the check, so a delay of the job changes nothing.
  */
-export function isBelowMinimum(now: Date | Expression<Date>): RawBuilder<boolean> {
+export function isBelowMinimum(now: Operand<Date>): RawBuilder<boolean> {
   return sql`case when minimum_check_at <= ${now} and not ignores_minimum then min_students > (
     select count(*) from enrollments join orders as spots using (id)
     where class_id = classes.id and spots.submitted_at < minimum_check_at
@@ -34,7 +35,7 @@ export function selectStudents({
     where class_id = classes.id and spots.status = 'confirmed' order by seat_index))`;
 }
 
-export function getClassRow({ db, now }: Pick<Transaction, 'db' | 'now'>, classId: string) {
+export function getClassRow({ db, now }: QueryContext, classId: string) {
   return selectOrders(db)
     .innerJoin('classes', 'classes.id', 'orders.id')
     .select(['sport', 'priceTetri', 'maxStudents', 'minRatingMilli', 'maxRatingMilli'])

@@ -6,6 +6,7 @@ import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { type Expression, type InferResult, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
+import type { Operand } from '../../database/expressions.ts';
 import { fetchPage, type Page, type RowRange, selectPage } from '../../database/pagination.ts';
 import { type ParameterBinder, prepareQueryVariants } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
@@ -19,7 +20,7 @@ const WEEK_MINUTES = 7 * MINUTES_PER_DAY;
 export function selectClassSummaries(
   db: Database,
   viewerId: string | Expression<string | null>,
-  now: Date | Expression<Date>,
+  now: Operand<Date>,
 ) {
   const fromTakenSeats = sql`from enrollments where class_id = classes.id and ${isSeatTaken(now)}`;
   const isOwnSeat = sql`student_record_id = any(array(select id from customers where user_id = ${viewerId}))`;
@@ -67,7 +68,7 @@ async function toSummaryPage(
 }
 
 /** Matches the classes that will take place after `instant`, as far as is known at `now`. */
-export function isScheduledAfter(instant: Date | Expression<Date>, now: Date | Expression<Date>) {
+export function isScheduledAfter(instant: Operand<Date>, now: Operand<Date>) {
   return sql<SqlBool>`starts_at > ${instant} and orders.status = 'confirmed' and not ${isBelowMinimum(now)}`;
 }
 

@@ -1,7 +1,8 @@
-// The seats of a class, and the players who wait for one.
 import { getOrderPath } from '@padel/core/domain/orderKinds.ts';
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../context.ts';
+// The seats of a class, and the players who wait for one.
+import type { Operand } from '../../database/expressions.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import {
   announceFreeSeat,
@@ -26,7 +27,7 @@ export function hasSeatIn(classId: string): RawBuilder<SqlBool> {
 }
 
 /** Matches the rows of `enrollments` whose seat is taken at `now`. An expired hold counts as free. */
-export function isSeatTaken(now: Date | Expression<Date>): RawBuilder<SqlBool> {
+export function isSeatTaken(now: Operand<Date>): RawBuilder<SqlBool> {
   // Without the lower bound, the planner expects a third of all orders.
   return sql`seat_index is not null and enrollments.id <> all(array(
     select id from orders where hold_expires_at between '-infinity' and ${now}))`;

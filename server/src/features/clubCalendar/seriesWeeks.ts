@@ -4,14 +4,12 @@ import { getBusinessDate } from '@padel/core/domain/schedule.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
 import { getExtensionDate, MAX_UPCOMING_SERIES_WEEKS } from '@padel/core/domain/weeklySeries.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import type { Transaction } from '../../context.ts';
+import type { QueryContext, Transaction } from '../../context.ts';
 import { countMatchingRows } from '../../database/expressions.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { lockOrderIds } from '../orders/orderRows.ts';
 import { type ClubBookingRow, getClubBookingRow, selectClubBookings } from './bookingRows.ts';
-
-type Reader = Pick<Transaction, 'db' | 'now'>;
 
 function isInSeries(seriesId: string | Expression<string | null>): RawBuilder<SqlBool> {
   return sql`orders.id = any(array(select id from bookings where series_id = ${seriesId}))`;
@@ -23,7 +21,7 @@ function isUpcoming(now: Date): RawBuilder<SqlBool> {
 
 /** Returns the weeks on which an action on `booking` works, earliest first. Every series action uses this. */
 export async function listWeeksInScope(
-  { db, now }: Reader,
+  { db, now }: QueryContext,
   booking: ClubBookingRow,
   scope: SeriesScope = 'single',
 ): Promise<ClubBookingRow[]> {
@@ -56,7 +54,7 @@ export async function lockWeeksInScope(
   return { booking, weeks: await listWeeksInScope(transaction, booking, scope) };
 }
 
-function getSeriesExtent({ db, now }: Reader, clubId: string, seriesId: string) {
+function getSeriesExtent({ db, now }: QueryContext, clubId: string, seriesId: string) {
   return db
     .selectFrom('orders')
     .select(countMatchingRows(isUpcoming(now)).as('upcomingCount'))
@@ -68,25 +66,25 @@ function getSeriesExtent({ db, now }: Reader, clubId: string, seriesId: string) 
 }
 
 export async function assertSeriesCanGrow(
-  reader: Reader,
+  queryContext: QueryContext,
   clubId: string,
   seriesId: string,
   addedWeekCount: number,
 ): Promise<void> {
-  const { upcomingCount } = await getSeriesExtent(reader, clubId, seriesId);
+  const { upcomingCount } = await getSeriesExtent(queryContext, clubId, seriesId);
   if (upcomingCount + addedWeekCount > MAX_UPCOMING_SERIES_WEEKS)
     throw new ApiError('series_too_long', { maxWeeks: MAX_UPCOMING_SERIES_WEEKS });
 }
 
 export async function findBookingSeries(
-  reader: Reader,
+  queryContext: QueryContext,
   club: Club,
   booking: ClubBookingRow,
 ): Promise<BookingSeries | null> {
   if (!booking.seriesId) return null;
   const getDate = (instant: Date) => getBusinessDate(club, instant);
-  const weeks = await listWeeksInScope(reader, booking, 'following');
-  const { lastStartsAt } = await getSeriesExtent(reader, club.id, booking.seriesId);
+  const weeks = await listWeeksInScope(queryContext, booking, 'following');
+  const { lastStartsAt } = await getSeriesExtent(queryContext, club.id, booking.seriesId);
   return {
     weeks: weeks.map((week) => ({
       ...week,
@@ -96,7 +94,7 @@ export async function findBookingSeries(
     extensionDate: getExtensionDate(
       getDate(booking.startsAt),
       getDate(lastStartsAt ?? booking.startsAt),
-      getDate(reader.now),
+      getDate(queryContext.now),
     ),
   };
 }

@@ -2,7 +2,7 @@ import type { RouteQuery, RouteResponse } from '@padel/core/contract/types.ts';
 import { sumAmounts } from '@padel/core/domain/billing/ledger.ts';
 import { type CourtSpan, createTimeSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimeSpan, resolveInstant } from '@padel/core/domain/timeZones.ts';
-import type { Context, Transaction } from '../../context.ts';
+import type { Context, QueryContext } from '../../context.ts';
 import { listCourtOccurrences, repeatWeekly, toOccurrence } from '../availability/occurrences.ts';
 import { type Club, getClub, getCourt } from '../clubs/clubSnapshots.ts';
 import { getCustomerDiscount } from '../customers/discounts.ts';
@@ -16,19 +16,24 @@ type QuoteQuery = RouteQuery<'GET /clubs/:clubId/booking-quote'>;
 
 /** Returns the weeks in `scope` as they would follow the booking to `target`, each with its new total. */
 async function quoteMove(
-  reader: Pick<Transaction, 'db' | 'now'>,
+  queryContext: QueryContext,
   club: Club,
   { bookingId, scope, extensionPriceTetri }: QuoteQuery & { bookingId: string },
   target: CourtSpan,
 ) {
-  const booking = await getClubBookingRow(reader.db, club.id, bookingId);
-  const targets = listWeekTargets(club, booking, await listWeeksInScope(reader, booking, scope), {
-    ...target,
-    durationMinutes: getDurationMinutes(target),
-  });
+  const booking = await getClubBookingRow(queryContext.db, club.id, bookingId);
+  const targets = listWeekTargets(
+    club,
+    booking,
+    await listWeeksInScope(queryContext, booking, scope),
+    {
+      ...target,
+      durationMinutes: getDurationMinutes(target),
+    },
+  );
   const occurrences = [];
-  for (const { week, ...occurrence } of await listCourtOccurrences(reader, club, targets)) {
-    const ledger = await getLedger(reader.db, week.id);
+  for (const { week, ...occurrence } of await listCourtOccurrences(queryContext, club, targets)) {
+    const ledger = await getLedger(queryContext.db, week.id);
     const charges = planBookingCharges(club, { ...week, ...ledger }, occurrence, {
       extensionPriceTetri,
     });
@@ -45,7 +50,7 @@ export async function getStaffQuote(
   clubId: string,
   query: QuoteQuery,
 ): Promise<RouteResponse<'GET /clubs/:clubId/booking-quote'>> {
-  const reader = { db, now: clock.getTime() };
+  const queryContext = { db, now: clock.getTime() };
   const club = await getClub(db, clubId);
   const startsAt = resolveInstant(query.date, query.startMinute, club.timeZone);
   const first = {
@@ -55,9 +60,9 @@ export async function getStaffQuote(
   const { movedBookingId: bookingId, weekCount, customerId } = query;
   const discountPercent = customerId ? await getCustomerDiscount(db, clubId, customerId) : 0;
   const occurrences = bookingId
-    ? await quoteMove(reader, club, { ...query, bookingId }, first)
+    ? await quoteMove(queryContext, club, { ...query, bookingId }, first)
     : await listCourtOccurrences(
-        reader,
+        queryContext,
         club,
         repeatWeekly(club, first, weekCount),
         discountPercent,

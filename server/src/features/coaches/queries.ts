@@ -1,10 +1,11 @@
-// Query fragments that several of this feature's use cases share.
 import type { CoachApplication, CoachClub, LessonType } from '@padel/core/contract/coachViews.ts';
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import type { Interval } from '@padel/core/domain/intervals.ts';
 import { MAX_LESSON_MINUTES } from '@padel/core/domain/lessons.ts';
 import type { Language, Sport } from '@padel/core/enums.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+// Query fragments that several of this feature's use cases share.
+import type { Operand } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { hasTrait, isInForce } from '../orders/orderRows.ts';
 
@@ -41,7 +42,7 @@ export function selectApplicants(db: Database) {
 
 /** Needs `coachClubs` and `clubs`. `sport` replaces the sports of the coach's lesson types. */
 export function selectUnbookableReason(
-  now: Date | Expression<Date>,
+  now: Operand<Date>,
   sport?: Sport,
 ): RawBuilder<CoachClub['unbookableReason']> {
   const taughtSports = sql`coalesce(
@@ -63,7 +64,7 @@ export function selectUnbookableReason(
 /** Counts the future lessons and classes whose orders match `condition`. */
 export function countUpcomingLessons(
   condition: Expression<SqlBool>,
-  now: Date | Expression<Date>,
+  now: Operand<Date>,
 ): RawBuilder<number> {
   return sql`(
     select count(*) from orders
@@ -71,11 +72,11 @@ export function countUpcomingLessons(
       and starts_at > ${now} and orders.status in ('requested', 'confirmed'))`;
 }
 
-type SpanOperand = Record<keyof TimeSpan, Date | Expression<Date>>;
+type SpanOperand = Record<keyof TimeSpan, Operand<Date>>;
 
 /** Matches the orders of the coach's lessons and classes, of any status, that overlap the span. */
 export function isTaughtDuring(
-  coachId: string | Expression<string>,
+  coachId: Operand<string>,
   { startsAt, endsAt }: SpanOperand,
 ): RawBuilder<SqlBool> {
   return sql`orders.coach_id = ${coachId}
@@ -84,10 +85,7 @@ export function isTaughtDuring(
 }
 
 /** Selects the lessons and classes of a row of `coaches` that overlap `span`, in epoch minutes. */
-export function selectBusyIntervals(
-  span: SpanOperand,
-  now: Date | Expression<Date>,
-): RawBuilder<Interval[]> {
+export function selectBusyIntervals(span: SpanOperand, now: Operand<Date>): RawBuilder<Interval[]> {
   return sql`to_json(array(
     select json_build_object(
       'start', date_part('epoch', starts_at) / 60, 'end', date_part('epoch', ends_at) / 60)

@@ -4,6 +4,7 @@ import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { LIMITS } from '@padel/core/limits.ts';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
+import type { Operand } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { runTransaction } from '../../database/transaction.ts';
@@ -20,7 +21,7 @@ import { findUserIdByPhone } from '../users/readUsers.ts';
 function selectUnclaimedOrders(
   db: Database,
   phone: string | RawBuilder<string | null>,
-  now: Date | RawBuilder<Date>,
+  now: Operand<Date>,
 ) {
   return db
     .selectFrom('customers')

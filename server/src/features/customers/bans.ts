@@ -1,14 +1,12 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { selectValue } from '../../database/expressions.ts';
+import { type Operand, selectValue } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { hashPhone, hasPhoneHash } from '../users/phoneHashes.ts';
 
-type IdOperand = string | Expression<string | null>;
-
 export function isPhoneBanned(
-  clubId: IdOperand,
+  clubId: Operand<string | null>,
   phone: Expression<string | null>,
 ): RawBuilder<boolean> {
   return sql`exists (
@@ -16,7 +14,10 @@ export function isPhoneBanned(
 }
 
 /** A ban does not apply to the club's own staff. */
-export function isUserBanned(clubId: IdOperand, userId: IdOperand): RawBuilder<boolean> {
+export function isUserBanned(
+  clubId: Operand<string | null>,
+  userId: Operand<string | null>,
+): RawBuilder<boolean> {
   const phone = sql<string>`(select phone from users where id = ${userId})`;
   return sql`(${isPhoneBanned(clubId, phone)}
     and not exists (select from club_staff where club_id = ${clubId} and user_id = ${userId}))`;

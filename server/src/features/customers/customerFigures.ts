@@ -1,9 +1,9 @@
 // The list sorts and counts by figures that are stored on each record. They change with its orders,
 // which a trigger reports in `customer_refreshes`, and with the clock, which a refresh schedules there.
 import { ABSENCE_DAYS } from '@padel/core/domain/customers.ts';
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Context, Transaction } from '../../context.ts';
-import { countMatchingRows, isAnyOf } from '../../database/expressions.ts';
+import { countMatchingRows, isAnyOf, type Operand } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { runTransaction } from '../../database/transaction.ts';
 import { processRows } from '../../processRows.ts';
@@ -12,7 +12,7 @@ import { IS_SALE } from '../ledger/readLedger.ts';
 const REFRESHES_PER_TRANSACTION = 1000;
 
 /** Computes the figures of the outer query's row of `customers`, and when the clock next changes them. */
-export function selectFigures(now: Date | Expression<Date>) {
+export function selectFigures(now: Operand<Date>) {
   const hasStarted = sql`status = 'confirmed' and starts_at <= ${now} and not ${IS_SALE}`;
   return sql`(select count(*) as order_count,
       ${countMatchingRows(hasStarted, sql`not is_no_show`)} as visit_count,
@@ -25,7 +25,7 @@ export function selectFigures(now: Date | Expression<Date>) {
 }
 
 /** Applies to `customers` and to `customer_counts`. */
-export function isAbsent(now: Date | Expression<Date>): RawBuilder<SqlBool> {
+export function isAbsent(now: Operand<Date>): RawBuilder<SqlBool> {
   return sql`last_visit_at <= ${now}::timestamptz - ${sql.lit(`${ABSENCE_DAYS} days`)}::interval`;
 }
 

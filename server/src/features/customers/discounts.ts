@@ -1,15 +1,16 @@
 // A player's discount is that of their linked record at the club. An unlinked record shows nothing
 // to the account with its number, because staff may have mistyped that number.
-import { type Expression, type RawBuilder, sql } from 'kysely';
-import { isAnyOf } from '../../database/expressions.ts';
+import { type RawBuilder, sql } from 'kysely';
+import { isAnyOf, type Operand } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { shareReads } from '../../database/shareReads.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 
-type IdOperand = string | Expression<string>;
-
-export function selectPlayerDiscount(clubId: IdOperand, userId: IdOperand): RawBuilder<number> {
+export function selectPlayerDiscount(
+  clubId: Operand<string>,
+  userId: Operand<string>,
+): RawBuilder<number> {
   return sql`coalesce((
     select discount_percent from customers where owner_id = ${clubId} and user_id = ${userId}), 0)`;
 }

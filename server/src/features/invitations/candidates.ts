@@ -3,7 +3,7 @@
 import type { NotificationType } from '@padel/core/i18n/catalog.ts';
 import { type RawBuilder, sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { selectValue } from '../../database/expressions.ts';
+import { type Operand, selectValue } from '../../database/expressions.ts';
 import type { JoinableKind } from '../../database/tables/invitations.ts';
 import { notifyAboutSubject, type SubjectMessage } from '../clubs/notifyAboutSubject.ts';
 import { discardHeldNotifications } from '../notifications/coalescing.ts';
@@ -23,7 +23,7 @@ const CANDIDATES = sql`(
   select subject_id, user_id from invitations
   union all select subject_id, user_id from seat_subscriptions) as candidates`;
 
-export function selectCandidateIds(subjectId: string | RawBuilder<string>): RawBuilder<string[]> {
+export function selectCandidateIds(subjectId: Operand<string>): RawBuilder<string[]> {
   return sql`array(select user_id from ${CANDIDATES} where subject_id = ${subjectId})`;
 }
 

@@ -1,5 +1,5 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
-import { isAnyOf } from '../../database/expressions.ts';
+import { isAnyOf, type Operand } from '../../database/expressions.ts';
 import { type PageRequest, selectPage } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
@@ -30,7 +30,7 @@ function selectParticipations(userId: string): RawBuilder<{ userId: string }> {
 }
 
 /** A condition on `users`: another active account, with no block in either direction. */
-export function isReachableBy(userId: string | RawBuilder<string>): RawBuilder<SqlBool> {
+export function isReachableBy(userId: Operand<string>): RawBuilder<SqlBool> {
   return sql`(users.id <> ${userId} and users.deleted_at is null and users.suspended_at is null
     and not exists (select from user_blocks where blocker_id = ${userId} and blocked_id = users.id)
     and not exists (select from user_blocks where blocked_id = ${userId} and blocker_id = users.id))`;

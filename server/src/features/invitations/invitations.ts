@@ -1,14 +1,14 @@
 import { LIMITS } from '@padel/core/limits.ts';
 import { type RawBuilder, sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { selectValue } from '../../database/expressions.ts';
+import { type Operand, selectValue } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { notifyAboutSubject, type SubjectMessage } from '../clubs/notifyAboutSubject.ts';
 import type { JoinableSubject } from './candidates.ts';
 import { assertCoPlayers } from './coPlayers.ts';
 
-export function selectInviteeIds(subjectId: string | RawBuilder<string>): RawBuilder<string[]> {
+export function selectInviteeIds(subjectId: Operand<string>): RawBuilder<string[]> {
   return sql`array(select user_id from invitations where subject_id = ${subjectId})`;
 }
 

@@ -1,10 +1,11 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
+import type { Operand } from '../../database/expressions.ts';
 import type { JoinableSubject } from './candidates.ts';
 
 export function hasSeatSubscription(
   subjectId: RawBuilder<string>,
-  userId: string | RawBuilder<string>,
+  userId: Operand<string>,
 ): RawBuilder<boolean> {
   return sql`exists (select from seat_subscriptions where subject_id = ${subjectId} and user_id = ${userId})`;
 }

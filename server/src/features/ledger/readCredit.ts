@@ -1,7 +1,6 @@
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
+import type { Operand } from '../../database/expressions.ts';
 import type { Database } from '../../database/schema.ts';
-
-type IdOperand = string | Expression<string>;
 
 /** Needs `customers`. Staff may have mistyped the number under which the credit was bought. */
 export const NEEDS_LINK_CONFIRMATION = sql<boolean>`(credit_tetri > 0
@@ -16,7 +15,10 @@ export const PURCHASE_BONUS = sql<number>`coalesce(case orders.kind when 'credit
   select amount_tetri from credit_entries where order_id = orders.id and kind = 'bonus') end, 0)`;
 
 /** Selects what the account can spend of its credit at the club. */
-export function selectSpendableCredit(clubId: IdOperand, userId: IdOperand): RawBuilder<number> {
+export function selectSpendableCredit(
+  clubId: Operand<string>,
+  userId: Operand<string>,
+): RawBuilder<number> {
   return sql`coalesce((select credit_tetri from customers
     where user_id = ${userId} and owner_id = ${clubId} and credit_user_id = user_id), 0)`;
 }

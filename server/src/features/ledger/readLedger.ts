@@ -8,15 +8,9 @@ import {
   type Receiver,
 } from '@padel/core/domain/billing/ledger.ts';
 import { SALE_KINDS } from '@padel/core/domain/orders.ts';
-import {
-  type Expression,
-  expressionBuilder,
-  type NotNull,
-  type RawBuilder,
-  sql,
-  type SqlBool,
-} from 'kysely';
+import { expressionBuilder, type NotNull, type RawBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Operand } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
@@ -157,7 +151,7 @@ export const HAS_CLUB_CHARGE = sql<boolean>`(orders.coach_id is null
   or exists (select from charges where order_id = orders.id and payee = 'club'))`;
 
 /** Matches the orders that have ended or are cancelled, and still have an amount due. */
-export function isUnpaid(now: Date | Expression<Date>): RawBuilder<SqlBool> {
+export function isUnpaid(now: Operand<Date>): RawBuilder<SqlBool> {
   // The `case` is the last key of `orders_due`, so a scan skips upcoming orders without reading them.
   return sql`(orders.due_tetri > 0
     and case orders.status when 'cancelled' then '-infinity' when 'confirmed' then orders.ends_at end <= ${now})`;
@@ -180,7 +174,7 @@ export const SHARE_RETURN_SUM = sql<number>`greatest(0, ${SHARE_EXCESS_SUM},
     select coalesce(sum(amount_tetri), 0) from ledger_entries where order_id = orders.id and share_id is null) end)`;
 
 /** A cancelled order has left the calendar, so this is how staff find a fee to waive. */
-export function isRecentLateCancellation(now: Date | Expression<Date>): RawBuilder<SqlBool> {
+export function isRecentLateCancellation(now: Operand<Date>): RawBuilder<SqlBool> {
   return sql`(orders.starts_at > ${now}::timestamptz - interval '30 days' and submitted_at is not null
     and orders.cancellation_reason = 'player' and cancelled_at > free_cancellation_until)`;
 }

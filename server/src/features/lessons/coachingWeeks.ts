@@ -11,7 +11,7 @@ import {
 import { findOrderRefusal } from '@padel/core/domain/orderLimits.ts';
 import { applyDiscount } from '@padel/core/domain/pricing.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
-import type { Context, Transaction } from '../../context.ts';
+import type { Context, QueryContext, Transaction } from '../../context.ts';
 import { ApiError, assertNoRefusal, createNotFoundError } from '../../http/ApiError.ts';
 import { acceptOccurrences, repeatWeekly, toOccurrence } from '../availability/occurrences.ts';
 import { type Club, getActiveClub } from '../clubs/clubSnapshots.ts';
@@ -36,12 +36,8 @@ type CoachingPlan = TimeSpan &
   }>;
 
 /** Gives each week its cheapest free court, or its conflict. `refusal` is about the weeks that remain. */
-export async function quoteWeeks(
-  reader: Pick<Transaction, 'db' | 'now'>,
-  club: Club,
-  plan: CoachingPlan,
-) {
-  const { db, now } = reader;
+export async function quoteWeeks(queryContext: QueryContext, club: Club, plan: CoachingPlan) {
+  const { db, now } = queryContext;
   const {
     kind,
     coachId,
@@ -54,7 +50,7 @@ export async function quoteWeeks(
   } = plan;
   const spans = repeatWeekly(club, { startsAt, endsAt }, weekCount);
   const period = getEnclosingSpan(spans);
-  const standing = await getBookerStanding(reader, club, { kind, userId: coachId, orderId });
+  const standing = await getBookerStanding(queryContext, club, { kind, userId: coachId, orderId });
   const reservations = await listReservationsInSpans(db, listCourtIds(club, sport), spans, now);
   const busySpans = await db
     .selectFrom('orders')

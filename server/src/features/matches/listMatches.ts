@@ -7,6 +7,7 @@ import { resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { Sport } from '@padel/core/enums.ts';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
+import type { Operand } from '../../database/expressions.ts';
 import { isMatchListed, isPastSeatingDeadline } from '../../database/matchExpressions.ts';
 import {
   fetchPage,
@@ -145,7 +146,7 @@ export async function listDisputes(
 }
 
 /** A condition on `matches`: `userId` has a seat or is the organiser. */
-export function hasParticipant(userId: string | RawBuilder<string>) {
+export function hasParticipant(userId: Operand<string>) {
   return sql<SqlBool>`matches.id = any(array(
     select match_id from match_seats where user_id = ${userId}
     union all select id from matches where organiser_id = ${userId}))`;

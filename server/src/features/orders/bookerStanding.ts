@@ -8,7 +8,8 @@ import {
 import type { Refusal } from '@padel/core/domain/refusals.ts';
 import { parseEnum } from '@padel/core/enums.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import { countMatchingRows, selectValue } from '../../database/expressions.ts';
+import type { QueryContext } from '../../context.ts';
+import { countMatchingRows, type Operand, selectValue } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQueryVariants } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
@@ -22,13 +23,14 @@ import { selectCheckoutWaitMinutes } from '../payments/checkoutLimit.ts';
 import { isCreatedInLastDay } from '../users/dailyLimits.ts';
 import { hasTrait, isInForce } from './orderRows.ts';
 
-type IdOperand = string | Expression<string>;
-
 /** An order that costs nothing counts too, or a player could reserve every free court. */
 export const IS_NOT_FULLY_PAID = sql<SqlBool>`(due_tetri > 0 or not ${HAS_ENTRIES})`;
 
 /** The club's staff and its trusted customers are outside the unpaid and tournament limits. */
-export function selectIsExempt(clubId: IdOperand, userId: IdOperand): RawBuilder<boolean> {
+export function selectIsExempt(
+  clubId: Operand<string>,
+  userId: Operand<string>,
+): RawBuilder<boolean> {
   const isUserAtClub = sql`club_id = ${clubId} and user_id = ${userId}`;
   return sql`(exists (select from club_staff where ${isUserAtClub})
     or exists (select from customers where ${isUserAtClub} and is_trusted))`;
@@ -96,8 +98,8 @@ function selectCoachingUsage(
  * One that is cancelled within an hour of its creation is a corrected mistake.
  */
 export function selectLapsedClassMinutes(
-  coachId: IdOperand,
-  now: Date | Expression<Date>,
+  coachId: Operand<string>,
+  now: Operand<Date>,
 ): RawBuilder<number> {
   const recentClasses = sql`orders join classes using (id)
     where coach_id = ${coachId} and kind = 'class' and court_id is not null
@@ -187,7 +189,7 @@ export type StandingRequest = Pick<ProposedOrder, 'kind'> &
   }>;
 
 export async function getBookerStanding(
-  { db, now }: { db: Database; now: Date },
+  { db, now }: QueryContext,
   { id: clubId, maxUnpaidBookings }: Club,
   { kind, userId, orderId, owner }: StandingRequest,
 ) {
@@ -211,13 +213,13 @@ export async function getBookerStanding(
 
 /** Decides whether `userId` may turn their card `hold` into an order that is paid by `paymentMethod`. */
 export async function findMethodChangeRefusal(
-  snapshot: { db: Database; now: Date },
+  queryContext: QueryContext,
   club: Club,
   hold: OrderRow,
   { userId, paymentMethod }: { userId: string; paymentMethod: 'cash' | 'credit' },
 ): Promise<Refusal | null> {
   const kind = parseEnum(CHECKOUT_KINDS, hold.kind) ?? 'booking';
-  const standing = await getBookerStanding(snapshot, club, { kind, userId, orderId: hold.id });
+  const standing = await getBookerStanding(queryContext, club, { kind, userId, orderId: hold.id });
   return findOrderRefusal(standing, {
     kind,
     paymentMethod,

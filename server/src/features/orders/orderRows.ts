@@ -9,7 +9,7 @@ import {
   type Updateable,
 } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { isAnyOf } from '../../database/expressions.ts';
+import { isAnyOf, type Operand } from '../../database/expressions.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
@@ -35,7 +35,7 @@ export function selectOrders(db: Database) {
 }
 
 /** The two ways in which an order belongs to `userId`. Each has an index that ends with `ends_at`. */
-export function listOwnerConditions(userId: string | RawBuilder<string>): RawBuilder<SqlBool>[] {
+export function listOwnerConditions(userId: Operand<string>): RawBuilder<SqlBool>[] {
   return [
     sql`orders.booker_id = ${userId}`,
     sql`orders.booker_id is null
@@ -44,7 +44,7 @@ export function listOwnerConditions(userId: string | RawBuilder<string>): RawBui
 }
 
 /** Matches the orders whose `userId` is `userId`, through the indexes of `orders`. */
-export function belongsToUser(userId: string | RawBuilder<string>): RawBuilder<SqlBool> {
+export function belongsToUser(userId: Operand<string>): RawBuilder<SqlBool> {
   return sql`(${sql.join(listOwnerConditions(userId), sql` or `)})`;
 }
 
@@ -53,17 +53,14 @@ export function hasTrait(trait: OrderTrait): RawBuilder<SqlBool> {
 }
 
 /** Matches the orders that the club's staff, or the coach, with the id `payeeId` see. */
-export function isPayableTo(
-  payee: Payee,
-  payeeId: string | RawBuilder<string>,
-): RawBuilder<SqlBool> {
+export function isPayableTo(payee: Payee, payeeId: Operand<string>): RawBuilder<SqlBool> {
   return payee === 'club'
     ? sql`orders.club_id = ${payeeId} and ${HAS_CLUB_CHARGE}`
     : sql`orders.coach_id = ${payeeId} and ${hasTrait('paysCoach')} and orders.submitted_at is not null`;
 }
 
 /** Matches the orders that are confirmed, or whose hold or request is running. */
-export function isInForce(now: Date | Expression<Date>): RawBuilder<SqlBool> {
+export function isInForce(now: Operand<Date>): RawBuilder<SqlBool> {
   return sql`(orders.status = 'confirmed' or coalesce(orders.hold_expires_at > ${now}, false))`;
 }
 
@@ -124,7 +121,7 @@ export async function lockOrders(
     .execute();
 }
 
-export function hasOrderId(orderId: string | RawBuilder<string>): RawBuilder<SqlBool> {
+export function hasOrderId(orderId: Operand<string>): RawBuilder<SqlBool> {
   return sql`orders.id = ${orderId}`;
 }
 

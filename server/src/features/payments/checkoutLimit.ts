@@ -1,10 +1,11 @@
 import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
+import type { Operand } from '../../database/expressions.ts';
 
 /** The minutes until `payerId` may start another card checkout, or null if they may now. */
 export function selectCheckoutWaitMinutes(
-  payerId: string | Expression<string>,
-  now: Date | Expression<Date>,
+  payerId: Operand<string>,
+  now: Operand<Date>,
 ): RawBuilder<number | null> {
   const hourAgo = sql`(${now}::timestamptz - interval '1 hour')`;
   return sql`(select ceil(date_part('epoch', created_at - ${hourAgo}) / 60) from payments

@@ -1,15 +1,15 @@
 import type { RankingEntry } from '@padel/core/contract/players.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import type { Sport } from '@padel/core/enums.ts';
-import { type Expression, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import type { Operand } from '../../database/expressions.ts';
 import { fetchPage, type RowRange } from '../../database/pagination.ts';
 import type { Database } from '../../database/schema.ts';
 import { getCity } from '../users/cities.ts';
 
 const ROWS_ABOVE_CALLER = 3;
 
-type Operand<Value> = Value | Expression<Value>;
 type Ranking = Readonly<{
   cityId: Operand<string | null>;
   sport: Operand<Sport>;

@@ -1,5 +1,6 @@
-// Conditions that deletion, its preview and the export share.
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
+// Conditions that deletion, its preview and the export share.
+import type { Operand } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
@@ -25,7 +26,7 @@ export async function getAccount(db: Database, userId: string) {
 
 export type Account = Awaited<ReturnType<typeof getAccount>>;
 
-export function selectOwnShares(db: Database, userId: string | RawBuilder<string>) {
+export function selectOwnShares(db: Database, userId: Operand<string>) {
   return db.selectFrom('shares').where('shares.userId', '=', userId);
 }
 
@@ -36,10 +37,7 @@ export function isOwnShareEntry(userId: string): RawBuilder<SqlBool> {
 }
 
 /** Matches the account's holds and requests, and its confirmed bookings and lessons that have not started. */
-export function isCancellable(
-  userId: string | RawBuilder<string>,
-  now: Date | RawBuilder<Date>,
-): RawBuilder<SqlBool> {
+export function isCancellable(userId: Operand<string>, now: Operand<Date>): RawBuilder<SqlBool> {
   return sql`${belongsToUser(userId)} and orders.kind <> 'tournament' and not ${IS_SALE}
     and orders.status <> 'cancelled' and (orders.status <> 'confirmed' or starts_at > ${now})`;
 }

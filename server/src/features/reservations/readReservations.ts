@@ -1,16 +1,14 @@
 import type { TimeSpan } from '@padel/core/domain/dates.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
-import { isAnyOf } from '../../database/expressions.ts';
+import { isAnyOf, type Operand } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 
-type InstantOperand = Date | Expression<Date>;
-
 /** Matches the reservations that occupy part of [`startsAt`, `endsAt`) at the time `now`. */
 export function isOccupying(
-  startsAt: InstantOperand,
-  endsAt: InstantOperand,
-  now: InstantOperand,
+  startsAt: Operand<Date>,
+  endsAt: Operand<Date>,
+  now: Operand<Date>,
 ): RawBuilder<SqlBool> {
   // The first condition follows from the 24-hour limit on a row, and bounds the index scan.
   return sql`reservations.starts_at > ${startsAt}::timestamptz - interval '24 hours'

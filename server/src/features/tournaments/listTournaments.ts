@@ -1,9 +1,10 @@
 import type { TournamentSummary } from '@padel/core/contract/tournamentViews.ts';
 import type { RouteQuery } from '@padel/core/contract/types.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
-import { expressionBuilder, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
+import type { Operand } from '../../database/expressions.ts';
 import { type Page, selectPage } from '../../database/pagination.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
@@ -33,7 +34,7 @@ const FIRST_PLAYERS = jsonArrayFrom(
 );
 
 /** Matches the tournaments that `userId` organises or has entered. */
-export function involvesUser(userId: string | RawBuilder<string>) {
+export function involvesUser(userId: Operand<string>) {
   return sql<SqlBool>`(organiser_id = ${userId} or tournaments.id = any(array(
     select tournament_id from tournament_entries where user_id = ${userId})))`;
 }

@@ -1,12 +1,12 @@
 import { type DailyLimitName, findDailyRefusal } from '@padel/core/domain/refusals.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { selectValue } from '../../database/expressions.ts';
+import { type Operand, selectValue } from '../../database/expressions.ts';
 import type { Tables } from '../../database/schema.ts';
 import { assertNoRefusal } from '../../http/ApiError.ts';
 
 /** Matches the rows that a daily limit counts. */
-export function isCreatedInLastDay(now: Date | Expression<Date>): RawBuilder<SqlBool> {
+export function isCreatedInLastDay(now: Operand<Date>): RawBuilder<SqlBool> {
   return sql`created_at > ${now}::timestamptz - interval '24 hours'`;
 }
 

@@ -4,7 +4,7 @@ import { listOpenCourts } from '@padel/core/domain/clubSetup.ts';
 import { assignFreeCourts, MAX_COURT_BLOCK_DAYS } from '@padel/core/domain/courtBlocks.ts';
 import { getDurationMinutes, getEnclosingSpan, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { sql } from 'kysely';
-import type { Transaction } from '../../../context.ts';
+import type { QueryContext } from '../../../context.ts';
 import { isAnyOf } from '../../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../../database/prepareQuery.ts';
 import { ApiError } from '../../../http/ApiError.ts';
@@ -17,7 +17,6 @@ import {
 } from '../../tournaments/courts/courtWithdrawal.ts';
 import type { Reservation } from '../calendarEntries.ts';
 
-type Reader = Pick<Transaction, 'db' | 'now'>;
 type MoveFilter = (orderId: string, courtId: string) => boolean;
 
 export type DisplacedReservation = Reservation &
@@ -56,7 +55,7 @@ const selectGameStates = prepareQuery(
  * a tournament that was started early. A card hold always leaves, because it expires with no
  * transaction in which the block could cover its time.
  */
-export async function listAffectedReservations({ db, now }: Reader, area: CourtArea) {
+export async function listAffectedReservations({ db, now }: QueryContext, area: CourtArea) {
   const reservations = await listReservations(db, area.courtIds, area, now);
   const orderIds = reservations.map(({ ownerId }) => ownerId);
   const { rows: orders } = await selectGameStates(db, { orderIds });
@@ -73,7 +72,7 @@ export async function listAffectedReservations({ db, now }: Reader, area: CourtA
 
 /** Finds a free court of the same sport for as many of `games` as possible, indoor courts first. */
 async function planMoves(
-  { db, now }: Reader,
+  { db, now }: QueryContext,
   club: Club,
   { courtIds: blockedIds }: CourtArea,
   games: readonly Reservation[],
@@ -102,13 +101,13 @@ function listFirstReservations(rows: readonly { reservation: Reservation }[]): R
 }
 
 export async function planCourtBlock(
-  reader: Reader,
+  queryContext: QueryContext,
   club: Club,
   area: CourtArea,
   isMoveAllowed: MoveFilter,
 ): Promise<CourtBlockPlan> {
   const getCourtIndex = ({ courtId }: Reservation) => club.courts.indexOf(getCourt(club, courtId));
-  const allRows = (await listAffectedReservations(reader, area)).sort(
+  const allRows = (await listAffectedReservations(queryContext, area)).sort(
     ({ reservation: first }, { reservation: second }) =>
       first.startsAt.getTime() - second.startsAt.getTime() ||
       getCourtIndex(first) - getCourtIndex(second),
@@ -118,12 +117,12 @@ export async function planCourtBlock(
   for (const [tournamentId, group] of Map.groupBy(rows, (row) => row.tournamentId)) {
     const courtIds = group.map(({ reservation }) => reservation.courtId);
     if (tournamentId)
-      withdrawals.push(await planCourtWithdrawal(reader, club, tournamentId, courtIds));
+      withdrawals.push(await planCourtWithdrawal(queryContext, club, tournamentId, courtIds));
   }
   const movableGames = rows.flatMap(({ reservation, isHold, tournamentId }) =>
     !isHold && !tournamentId ? reservation : [],
   );
-  const targetByOrderId = await planMoves(reader, club, area, movableGames, isMoveAllowed);
+  const targetByOrderId = await planMoves(queryContext, club, area, movableGames, isMoveAllowed);
 
   const displacements = listFirstReservations(rows).map((reservation): DisplacedReservation => {
     const targetCourtId = targetByOrderId.get(reservation.ownerId) ?? null;
@@ -134,7 +133,9 @@ export async function planCourtBlock(
     return { ...reservation, targetCourtId, outcome: isReduced ? 'reduced' : 'cancelled' };
   });
   const startedReservations = listFirstReservations(
-    allRows.filter(({ hasStarted, reservation }) => hasStarted && reservation.endsAt > reader.now),
+    allRows.filter(
+      ({ hasStarted, reservation }) => hasStarted && reservation.endsAt > queryContext.now,
+    ),
   );
   return { displacements, startedReservations, withdrawals };
 }

@@ -2,7 +2,7 @@
 import { computeBalance, hasAmount } from '@padel/core/domain/billing/ledger.ts';
 import { type CourtSpan, getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { findSetupViolation } from '@padel/core/domain/tournaments/formats.ts';
-import type { Transaction } from '../../../context.ts';
+import type { QueryContext, Transaction } from '../../../context.ts';
 import { isAnyOf } from '../../../database/expressions.ts';
 import { findCourtPrice } from '../../availability/quoteCourtTime.ts';
 import { type Club, getCourt } from '../../clubs/clubSnapshots.ts';
@@ -16,8 +16,6 @@ import { replaceReservations } from '../../reservations/writeReservations.ts';
 import { revokeTournamentCourts } from '../closeTournament.ts';
 import { notifyParticipants } from '../notifications.ts';
 import { selectTournament, type TournamentRow } from '../tournamentState.ts';
-
-type Reader = Pick<Transaction, 'db' | 'now'>;
 
 export type CourtWithdrawal = Readonly<{
   tournament: TournamentRow;
@@ -34,7 +32,7 @@ function canContinue(tournament: TournamentRow, courtCount: number): boolean {
 
 /** Returns the share of the agreed price that falls on `lostCourtIds`: by list price, or else by time. */
 export async function computeReduction(
-  { db, now }: Reader,
+  { db, now }: QueryContext,
   club: Club,
   tournament: TournamentRow,
   lostCourtIds: readonly string[],
@@ -54,12 +52,15 @@ export async function computeReduction(
 
 /** A tournament uses a court from its start to its end, so it loses each of `courtIds` whole. */
 export async function planCourtWithdrawal(
-  reader: Reader,
+  queryContext: QueryContext,
   club: Club,
   tournamentId: string,
   courtIds: readonly string[],
 ): Promise<CourtWithdrawal> {
-  const tournament = await selectTournament(reader.db, tournamentId).executeTakeFirstOrThrow();
+  const tournament = await selectTournament(
+    queryContext.db,
+    tournamentId,
+  ).executeTakeFirstOrThrow();
   const lostCourtIds = tournament.courtIds.filter((courtId) => courtIds.includes(courtId));
   const remainingCourtIds = tournament.courtIds.filter((courtId) => !courtIds.includes(courtId));
   const isCancelled = !canContinue(tournament, remainingCourtIds.length);
@@ -70,7 +71,7 @@ export async function planCourtWithdrawal(
     isCancelled,
     reductionTetri: isCancelled
       ? 0
-      : await computeReduction(reader, club, tournament, lostCourtIds),
+      : await computeReduction(queryContext, club, tournament, lostCourtIds),
   };
 }
 
