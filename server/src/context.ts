@@ -72,7 +72,7 @@ export type Transaction = Readonly<{
     job: AnyJob<Payload>,
     payload: Payload,
     options?: Pick<QueuedJob, 'delaySeconds'>,
-  ) => Promise<void>;
+  ) => void;
   /** Before the commit, `handler` runs once with all the items that were deferred to it. */
   deferItem: <Item>(handler: DeferredHandler<Item>, item: Item) => void;
   /** The active users whom `runIdempotentWrite` has locked, so that `lockActingUser` needs no query. */

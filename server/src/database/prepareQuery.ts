@@ -70,3 +70,9 @@ export function prepareQueryVariants<Params, Variant, Row>(
     return runQuery(db, params);
   };
 }
+
+/** For a statement that always returns one row, such as an aggregate. */
+export function getOnlyRow<Row>({ rows: [row] }: QueryResult<Row>): Row {
+  if (!row) throw new Error('the statement must return one row, received none');
+  return row;
+}

@@ -23,10 +23,7 @@ async function attemptTransaction<Result>(
       emitEvent: async (name, event) => {
         for (const handlers of context.eventHandlers) await handlers[name]?.(transaction, event);
       },
-      enqueueJob: ({ name }, payload, options) => {
-        jobs.push({ name, payload, ...options });
-        return Promise.resolve();
-      },
+      enqueueJob: ({ name }, payload, options) => void jobs.push({ name, payload, ...options }),
       deferItem: (handler, item) => {
         const items = itemsByHandler.get(handler) ?? [];
         items.push(item);

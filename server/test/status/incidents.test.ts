@@ -47,7 +47,7 @@ test('announces 200 failed jobs once', async ({ startDeployment }) => {
   const { server, scenario, runMonitor, getStatus, listAnnouncements } = await startDeployment();
   await runTransaction(server.context, async ({ enqueueJob }) => {
     for (let index = 0; index < 200; index += 1)
-      await enqueueJob(processRefundJob, { paymentId: 'not a UUID' });
+      enqueueJob(processRefundJob, { paymentId: 'not a UUID' });
   });
   await server.drainJobs();
 

@@ -11,7 +11,7 @@ import type { OrderRow } from '../../orderHandlers.ts';
 import { getActiveClub } from '../clubs/clubSnapshots.ts';
 import { recordOverlaps } from '../commitments/recordOverlaps.ts';
 import { admitBooker } from '../orders/admitBooker.ts';
-import { createOrders, type OrderAuthor, type OrderDraft } from '../orders/createOrders.ts';
+import { createOrder, type OrderAuthor, type OrderDraft } from '../orders/createOrders.ts';
 import { openCheckout, requirePaymentProvider } from '../payments/checkout.ts';
 import { assertCanJoin } from '../ratings/assertCanJoin.ts';
 import { lockActingUser } from '../users/locks.ts';
@@ -29,19 +29,16 @@ export async function insertEnrollment(
 ): Promise<OrderRow> {
   const { id: classId, coachId, startsAt, endsAt, priceTetri, maxStudents: seatCount } = classRow;
   const club = await getActiveClub(transaction.db, classRow.clubId);
-  const [order] = await createOrders(transaction, club, author, [
-    {
-      id,
-      kind: 'enrollment',
-      customer,
-      coachId,
-      startsAt,
-      endsAt,
-      charges: [{ kind: 'coaching', payee: 'coach', amountTetri: priceTetri }],
-      freeCancellationUntil: computeLessonCancellationDeadline(startsAt, club.timeZone),
-    },
-  ]);
-  if (!order) throw new Error('createOrders must return one order per draft');
+  const order = await createOrder(transaction, club, author, {
+    id,
+    kind: 'enrollment',
+    customer,
+    coachId,
+    startsAt,
+    endsAt,
+    charges: [{ kind: 'coaching', payee: 'coach', amountTetri: priceTetri }],
+    freeCancellationUntil: computeLessonCancellationDeadline(startsAt, club.timeZone),
+  });
   await transaction.db
     .insertInto('enrollments')
     .values({ id, classId, seatCount, seatIndex, studentRecordId: customer.id })

@@ -49,5 +49,5 @@ export async function deletePhoto(
   if (!club.photoIds.includes(photoId)) return;
   const otherIds = club.photoIds.filter((id) => id !== photoId);
   await setPhotoIds(transaction, club, otherIds);
-  await transaction.enqueueJob(deletePhotoJob, { photoId });
+  transaction.enqueueJob(deletePhotoJob, { photoId });
 }

@@ -1,7 +1,7 @@
 import type { RouteResponse } from '@padel/core/contract/types.ts';
 import { type Expression, sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
+import { getOnlyRow, type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import {
   HAS_CLUB_CHARGE,
   HAS_PENDING_RETURNS,
@@ -36,7 +36,5 @@ const selectTotals = prepareQuery(
 
 export async function getCustomerTotals(context: Context, clubId: string): Promise<CustomerTotals> {
   await refreshCustomerFigures(context, clubId);
-  const [totals] = (await selectTotals(context.db, { clubId, now: context.clock.getTime() })).rows;
-  if (!totals) throw new Error('selectTotals must return one row');
-  return totals;
+  return getOnlyRow(await selectTotals(context.db, { clubId, now: context.clock.getTime() }));
 }

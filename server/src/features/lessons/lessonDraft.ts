@@ -9,7 +9,7 @@ import type { OrderRow, SubmittedState } from '../../orderHandlers.ts';
 import { assertBookableStart } from '../availability/quoteCourtTime.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
 import { lockVenue } from '../coaches/venues.ts';
-import { createOrders, type OrderAuthor, type OrderDraft } from '../orders/createOrders.ts';
+import { createOrder, type OrderAuthor, type OrderDraft } from '../orders/createOrders.ts';
 import { reserveCoachTime } from './coachTime.ts';
 import { type CourtOffer, reserveLessonCourt } from './lessonCourts.ts';
 
@@ -68,17 +68,14 @@ export async function insertLesson(
 ): Promise<OrderRow> {
   const courtCharge = { kind: 'court', payee: 'club', amountTetri: courtPriceTetri } as const;
   const coachCharge = { kind: 'coaching', payee: 'coach', amountTetri: coachPriceTetri } as const;
-  const [order] = await createOrders(transaction, club, author, [
-    {
-      ...lesson,
-      ...state,
-      kind: 'lesson',
-      customer,
-      charges: lesson.courtId ? [courtCharge, coachCharge] : [coachCharge],
-      freeCancellationUntil: computeLessonCancellationDeadline(lesson.startsAt, club.timeZone),
-    },
-  ]);
-  if (!order) throw new Error('createOrders must return one order per draft');
+  const order = await createOrder(transaction, club, author, {
+    ...lesson,
+    ...state,
+    kind: 'lesson',
+    customer,
+    charges: lesson.courtId ? [courtCharge, coachCharge] : [coachCharge],
+    freeCancellationUntil: computeLessonCancellationDeadline(lesson.startsAt, club.timeZone),
+  });
   await transaction.db.insertInto('lessons').values(lesson).execute();
   await reserveCoachTime(transaction, lesson.coachId, order);
   await reserveLessonCourt(transaction, { ...order, courtPriceTetri });

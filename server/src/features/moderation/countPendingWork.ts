@@ -1,7 +1,7 @@
 import { LIMITS } from '@padel/core/limits.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { prepareQuery } from '../../database/prepareQuery.ts';
+import { getOnlyRow, prepareQuery } from '../../database/prepareQuery.ts';
 import { listClubs } from '../admin/listClubs.ts';
 import { IS_BOOKABLE } from '../coaches/queries.ts';
 
@@ -19,8 +19,7 @@ const selectCounts = prepareQuery(
 );
 
 export async function countPendingWork(context: Context) {
-  const [counts] = (await selectCounts(context.db, {})).rows;
-  if (!counts) throw new Error('selectCounts must return one row');
+  const counts = getOnlyRow(await selectCounts(context.db, {}));
   const clubs = await listClubs(context, { status: 'pending', limit: LIMITS.pageSize });
   const readyClubs = clubs.items.filter(({ missingSteps }) => missingSteps.length === 0);
   return { ...counts, clubs: readyClubs.length };

@@ -33,19 +33,16 @@ async function sendBotMessage(
     }
   };
   const result = (await attemptDelivery()) ?? (await attemptDelivery());
-  await runTransaction(context, (transaction) =>
-    result?.status === 'rate_limited' && delayCount < MAX_RATE_LIMIT_DELAYS
-      ? transaction.enqueueJob(
-          getBotJob(delivery),
-          { notificationId, delayCount: delayCount + 1 },
-          { delaySeconds: result.retryAfterSeconds },
-        )
-      : recordDeliveryStatus(
-          transaction,
-          [delivery],
-          result?.status === 'sent' ? 'bot_sent' : 'failed',
-        ),
-  );
+  await runTransaction(context, async (transaction) => {
+    if (result?.status === 'rate_limited' && delayCount < MAX_RATE_LIMIT_DELAYS) {
+      const payload = { notificationId, delayCount: delayCount + 1 };
+      const delaySeconds = result.retryAfterSeconds;
+      transaction.enqueueJob(getBotJob(delivery), payload, { delaySeconds });
+      return;
+    }
+    const status = result?.status === 'sent' ? 'bot_sent' : 'failed';
+    await recordDeliveryStatus(transaction, [delivery], status);
+  });
 }
 
 export const BOT_JOBS: Record<NotificationPriority, Job<Payload>> = {
@@ -77,7 +74,7 @@ export async function fallBackToBot(
   await recordDeliveryStatus(transaction, unreachable, finalStatus);
   await recordDeliveryStatus(transaction, reachable, 'bot_pending');
   for (const delivery of reachable)
-    await transaction.enqueueJob(getBotJob(delivery), {
+    transaction.enqueueJob(getBotJob(delivery), {
       notificationId: delivery.id,
       delayCount: 0,
     });

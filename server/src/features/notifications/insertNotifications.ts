@@ -45,7 +45,7 @@ export async function insertNotifications(
     .execute();
   for (const { id, userId, deliveryStatus } of notifications) {
     if (deliveryStatus === 'pending')
-      await transaction.enqueueJob(DELIVERY_JOBS[priority], { notificationId: id });
+      transaction.enqueueJob(DELIVERY_JOBS[priority], { notificationId: id });
     transaction.publishUpdate(`user:${userId}`);
   }
 }

@@ -10,7 +10,11 @@ import { parseEnum } from '@padel/core/enums.ts';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { QueryContext } from '../../context.ts';
 import { countMatchingRows, type Operand, selectValue } from '../../database/expressions.ts';
-import { type ParameterBinder, prepareQueryVariants } from '../../database/prepareQuery.ts';
+import {
+  getOnlyRow,
+  type ParameterBinder,
+  prepareQueryVariants,
+} from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
@@ -195,8 +199,7 @@ export async function getBookerStanding(
 ) {
   const ownerId = owner ? getOwnerId(owner) : null;
   const params = { clubId, ownerId, userId, orderId: orderId ?? null, now };
-  const [standing] = (await selectStandingByKind(db, params, kind)).rows;
-  if (!standing) throw new Error('selectStanding must return one row');
+  const standing = getOnlyRow(await selectStandingByKind(db, params, kind));
   return {
     ...standing,
     maxUnpaidBookings,

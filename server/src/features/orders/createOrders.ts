@@ -105,3 +105,14 @@ export async function createOrders<Draft extends OrderDraft>(
   for (const order of orders) publishOrderUpdate(transaction, order);
   return orders;
 }
+
+export async function createOrder<Draft extends OrderDraft>(
+  transaction: Transaction,
+  club: Club,
+  author: OrderAuthor,
+  draft: Draft,
+): Promise<Draft & OrderRow> {
+  const [order] = await createOrders(transaction, club, author, [draft]);
+  if (!order) throw new Error('createOrders must return one order per draft');
+  return order;
+}

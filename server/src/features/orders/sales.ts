@@ -10,7 +10,7 @@ import type { Club } from '../clubs/clubSnapshots.ts';
 import { assertCanReverseTransfer } from '../ledger/shiftMembership.ts';
 import type { TransferCorrection } from '../ledger/transfers.ts';
 import { cancelOrder } from './cancelOrder.ts';
-import { createOrders, type OrderDraft } from './createOrders.ts';
+import { createOrder, type OrderDraft } from './createOrders.ts';
 import { announceCreditChange } from './notifyCustomer.ts';
 import { getOrderRow } from './orderRows.ts';
 import { correctTransfer, type PayeeActor, takePayment } from './payeeActions.ts';
@@ -27,12 +27,14 @@ export async function createPaidSale(
   actorId: string,
 ): Promise<void> {
   const { now } = transaction;
-  const orders = await createOrders(transaction, club, { createdBy: actorId }, [
+  const order = await createOrder(
+    transaction,
+    club,
+    { createdBy: actorId },
     { ...draft, startsAt: now, endsAt: now, freeCancellationUntil: now },
-  ]);
+  );
   const payment = { method, amountTetri: sumAmounts(draft.charges) };
-  for (const order of orders)
-    await takePayment(transaction, order, { payee: 'club', actorId }, payment);
+  await takePayment(transaction, order, { payee: 'club', actorId }, payment);
 }
 
 /** Its money then returns like that of any cancelled order. */

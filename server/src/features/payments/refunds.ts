@@ -148,6 +148,6 @@ export async function startRefund(
     .values({ paymentId, amountTetri, nextAttemptAt: addMinutes(now, 1), createdAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await enqueueJob(processRefundJob, { paymentId });
+  enqueueJob(processRefundJob, { paymentId });
   return id;
 }

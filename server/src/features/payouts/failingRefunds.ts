@@ -92,6 +92,6 @@ export async function closeRefund(transaction: AdminTransaction, refundId: strin
     targetId: paymentId,
   });
   // Starts the payment's next refund, if one is waiting.
-  await transaction.enqueueJob(processRefundJob, { paymentId });
+  transaction.enqueueJob(processRefundJob, { paymentId });
   transaction.publishUpdate(`user:${payerId}`);
 }

@@ -10,7 +10,7 @@ import { sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
 import { isMatchListed } from '../../database/matchExpressions.ts';
-import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
+import { getOnlyRow, type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { SEAT_RATING_CHANGE } from '../matches/readMatches.ts';
 import { type Occupant, OCCUPANTS } from '../matches/seats/occupants.ts';
 import { RATING_COLUMNS } from '../ratings/ratingStore.ts';
@@ -93,8 +93,7 @@ export async function getPlayerProfile(
   const sport = requestedSport ?? player.mainSport;
   const rankingPeriodStart = addMinutes(now, -RANKING_PERIOD_MINUTES);
   const params = { userId, callerId, cityId: player.cityId, sport, now, rankingPeriodStart };
-  const [statistics] = (await selectStatistics(db, params)).rows;
-  if (!statistics) throw new Error('selectStatistics must return one row');
+  const statistics = getOnlyRow(await selectStatistics(db, params));
   const { rating, cityRank, qualifyingCount, history, matches } = statistics;
   const { record, bestPartners, asPartner, asOpponent } = statistics;
   return {

@@ -64,7 +64,7 @@ export async function deleteAccount(
   await erasePersonalData(transaction, account);
   await db.insertInto('accountDeletions').values({ userId, actorId, createdAt: now }).execute();
   if (await needsDeletionNotice(transaction, account))
-    await transaction.enqueueJob(mailDeletionNoticeJob, { userId });
+    transaction.enqueueJob(mailDeletionNoticeJob, { userId });
   transaction.publishUpdate(`user:${userId}`);
 }
 

@@ -30,7 +30,7 @@ export async function erasePhoto(
 ) {
   if (!photoId) return;
   await db.updateTable('users').set({ photoId: null }).where('id', '=', id).execute();
-  await enqueueJob(deletePhotoJob, { photoId });
+  enqueueJob(deletePhotoJob, { photoId });
 }
 
 /** Push tokens and their receipts cascade from `sessions`. */

@@ -47,7 +47,7 @@ export function setProfilePhoto(
     const previousProfile = await getMe(transaction.db, userId);
     await transaction.db.updateTable('users').set({ photoId }).where('id', '=', userId).execute();
     if (previousProfile.photoId)
-      await transaction.enqueueJob(deletePhotoJob, { photoId: previousProfile.photoId });
+      transaction.enqueueJob(deletePhotoJob, { photoId: previousProfile.photoId });
     return { ...previousProfile, photoId };
   });
 }

@@ -36,7 +36,7 @@ async function enqueueClubMatching(
     ({ end }) => end > toEpochMinute(now),
   );
   if (releasedIntervals.length > 0)
-    await enqueueJob(matchSlotAlertsJob, { ...release, releasedIntervals });
+    enqueueJob(matchSlotAlertsJob, { ...release, releasedIntervals });
 }
 
 async function enqueueMatchingJobs(transaction: Transaction, releases: ReleasedTime[]) {

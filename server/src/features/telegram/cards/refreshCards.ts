@@ -100,7 +100,7 @@ async function refreshCard(context: Context, { id }: { id: string }): Promise<vo
       .returning(sql<SqlBool>`refresh_at <= ${transaction.now}`.as('isOutdated'))
       .executeTakeFirst();
     if (releasedCard?.isOutdated)
-      await transaction.enqueueJob(refreshCardJob, { id }, { delaySeconds: pauseSeconds });
+      transaction.enqueueJob(refreshCardJob, { id }, { delaySeconds: pauseSeconds });
   });
 }
 

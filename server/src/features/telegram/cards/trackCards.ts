@@ -27,7 +27,7 @@ async function markCardsOutdated(
     .execute();
   for (const { id, refreshAt, pausedUntil } of cards) {
     const delaySeconds = Math.max(0, Math.ceil((pausedUntil.getTime() - now.getTime()) / 1000));
-    if (!refreshAt || refreshAt > now) await enqueueJob(refreshCardJob, { id }, { delaySeconds });
+    if (!refreshAt || refreshAt > now) enqueueJob(refreshCardJob, { id }, { delaySeconds });
   }
 }
 
@@ -68,6 +68,6 @@ export function trackCard(context: Context, id: string, subject: CardSubject): P
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (newCard) await enqueueJob(refreshCardJob, newCard);
+    if (newCard) enqueueJob(refreshCardJob, newCard);
   });
 }

@@ -16,7 +16,7 @@ import { addCharges } from '../../ledger/writeLedger.ts';
 import { discardHeldNotifications } from '../../notifications/coalescing.ts';
 import { admitBooker, assertCanOrder } from '../../orders/admitBooker.ts';
 import { cancelOrder } from '../../orders/cancelOrder.ts';
-import { createOrders } from '../../orders/createOrders.ts';
+import { createOrder } from '../../orders/createOrders.ts';
 import { buildMoveEvent, logOrderEvent } from '../../orders/orderEvents.ts';
 import { hasOrderId, lockOrderIds, lockOrders, updateOrder } from '../../orders/orderRows.ts';
 import { releaseReservations, reserveCourts } from '../../reservations/writeReservations.ts';
@@ -88,8 +88,10 @@ async function writeCourtOrder(
   const order = await lockCourtOrder(transaction, id);
   const hasCourts = slots.length > 0;
   const proposal = { kind: 'tournament', userId, orderId: id, hasCourts } as const;
-  if (!order && !hasCourts)
-    return assertCanOrder(transaction, club, { ...proposal, isUnpaid: false });
+  if (!order && !hasCourts) {
+    await assertCanOrder(transaction, club, { ...proposal, isUnpaid: false });
+    return;
+  }
 
   const balance = order && computeBalance(await getLedger(transaction.db, id));
   const isPaid = balance !== undefined && balance.paidTetri >= priceTetri;
@@ -111,9 +113,12 @@ async function writeCourtOrder(
     return addCharges(transaction, order, [adjustment].filter(hasAmount), userId);
   }
   const charges = [{ kind: 'court', payee: 'club', amountTetri } as const];
-  await createOrders(transaction, club, { bookerId: userId, paymentMethod: 'cash' }, [
+  await createOrder(
+    transaction,
+    club,
+    { bookerId: userId, paymentMethod: 'cash' },
     { ...times, id, kind: 'tournament', customer, charges },
-  ]);
+  );
 }
 
 async function notifyStaff(
