@@ -30,7 +30,7 @@ const AgendaItem = OrderState.pick(
   /** A match's occupants, a lesson's coach or student, a class's students, or a tournament's first players. */
   people: Participant.merge({ 'seatIndex?': 'number' }).array(),
   'capacity?': { playerCount: 'number', maxPlayers: 'number' },
-  /** Set for a `class`, which the caller teaches, and for an `enrollment`, their spot in one. */
+  /** Set for a `class`, which the caller teaches, and for an `enrollment`, their seat in one. */
   'classId?': 'string',
   'title?': 'string',
   'format?': type.enumerated(...TOURNAMENT_FORMATS),

@@ -43,7 +43,7 @@ const ClassSummary = OrderState.pick(
   maxStudents: 'number',
   minRatingMilli: 'number',
   maxRatingMilli: 'number',
-  /** The caller's spot, confirmed or held. */
+  /** The caller's enrollment, confirmed or held. */
   ownEnrollmentId: 'string | null',
 });
 export type ClassSummary = typeof ClassSummary.infer;
@@ -74,12 +74,12 @@ const ClassDetails = ClassSummary.merge({
     'ownEnrollmentId',
   ).array(),
   hasSeatSubscription: 'boolean',
-  /** Why the caller cannot take a spot. */
+  /** Why the caller cannot enroll. */
   refusals: PaymentRefusals,
 });
 export type ClassDetails = typeof ClassDetails.infer;
 
-/** A student's spot in a class. Its order has the same id. */
+/** A student's seat in a class. Its order has the same id. */
 const Enrollment = OrderState.merge(
   ClassDetails.pick('title', 'sport', 'coach', 'club', 'court'),
 ).merge({
@@ -132,7 +132,7 @@ export const classRoutes = {
   'GET /classes/:classId': { summary: 'A class of any status', response: ClassDetails },
   'PATCH /classes/:classId': {
     summary:
-      "Changes the caller's class and any later weeks in `scope`. Taken spots keep their price",
+      "Changes the caller's class and any later weeks in `scope`. Enrollments keep their price",
     body: Precondition.merge({
       'title?': Name,
       'maxStudents?': Capacity,
@@ -154,27 +154,30 @@ export const classRoutes = {
     body: type({ 'scope?': SeriesScope }),
     response: ClassDetails,
   },
-  'PUT /classes/:classId/seat-subscription': { summary: 'Notifies the caller when a spot frees' },
+  'PUT /classes/:classId/seat-subscription': { summary: 'Notifies the caller when a seat frees' },
   'DELETE /classes/:classId/seat-subscription': { summary: "Ends the caller's subscription" },
   'POST /classes/:classId/enrollments': {
-    summary: 'Takes a spot: held for a card, and otherwise confirmed',
+    summary: 'Enrolls the caller: held for a card, and otherwise confirmed',
     body: type({ paymentMethod: PaymentMethodSchema, expectedPriceTetri: AmountTetri }),
     response: Enrollment,
     status: 201,
   },
 
   'GET /enrollments': {
-    summary: "The caller's spots: upcoming ones soonest first, or the others newest first",
+    summary: "The caller's enrollments: upcoming ones soonest first, or the others newest first",
     query: PeriodQuery,
     response: definePage(Enrollment),
   },
-  'GET /enrollments/:enrollmentId': { summary: "One of the caller's spots", response: Enrollment },
+  'GET /enrollments/:enrollmentId': {
+    summary: "One of the caller's enrollments",
+    response: Enrollment,
+  },
   'GET /enrollments/:enrollmentId/calendar-event': {
-    summary: "The spot's class as an ICS file",
+    summary: "The enrollment's class as an ICS file",
     downloadType: 'text/calendar; charset=utf-8',
   },
   'POST /enrollments/:enrollmentId/cancellation': {
-    summary: 'Gives up a spot; refunds until the end of the day before',
+    summary: 'Cancels an enrollment; refunds until the end of the day before',
     body: CancellationExpectations,
     response: Enrollment,
   },
@@ -185,7 +188,7 @@ export const classRoutes = {
     response: definePage(ClassSummary),
   },
   'GET /me/coach/classes/:classId/enrollments': {
-    summary: 'The confirmed spots of a class, and then the cancelled ones that had a payment',
+    summary: 'The confirmed enrollments of a class, and then the cancelled ones that had a payment',
     query: PageQuery,
     response: definePage(TaughtEnrollment),
   },
@@ -196,7 +199,7 @@ export const classRoutes = {
     status: 201,
   },
   'GET /me/coach/enrollments/:enrollmentId': {
-    summary: "A spot in one of the caller's classes",
+    summary: "An enrollment in one of the caller's classes",
     response: TaughtEnrollment,
   },
   'POST /me/coach/enrollments/:enrollmentId/cancellation': {

@@ -189,12 +189,12 @@ export const lessonRoutes = {
     response: TaughtLesson,
   },
   'PUT /me/coach/orders/:orderId/cash-payment': {
-    summary: 'Records or reverses the cash for a lesson or a spot in a class',
+    summary: 'Records or reverses the cash for a lesson or an enrollment',
     body: CashPayment,
     response: Order,
   },
   'PUT /me/coach/orders/:orderId/no-show': {
-    summary: 'Marks or unmarks a lesson or a spot in a class as missed, once it has started',
+    summary: 'Marks or unmarks a lesson or an enrollment as missed, once it has started',
     body: type({ isNoShow: 'boolean' }),
     response: Order,
   },

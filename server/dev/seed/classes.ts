@@ -15,7 +15,7 @@ export type DemoClass = {
   maxStudents: number;
   priceTetri: number;
   maxRatingMilli?: number;
-  /** How many demo players take a spot in the first week. */
+  /** How many demo players enroll in the first week. */
   playerCount?: number;
   /** The students whom the coach adds to every week. */
   studentNames?: string[];

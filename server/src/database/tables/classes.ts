@@ -23,7 +23,7 @@ export type ClassTables = {
     ignoresMinimum: Generated<boolean>;
     isReminded: Generated<boolean>;
   };
-  /** What a student's spot in a class adds to its order, whose lock covers this row. */
+  /** What an enrollment adds to its order, whose lock covers this row. */
   enrollments: {
     id: string;
     classId: string;

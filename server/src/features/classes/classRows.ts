@@ -15,9 +15,9 @@ export const IS_CLASS = sql<SqlBool>`orders.kind = 'class'`;
  */
 export function isBelowMinimum(now: Operand<Date>): RawBuilder<boolean> {
   return sql`case when minimum_check_at <= ${now} and not ignores_minimum then min_students > (
-    select count(*) from enrollments join orders as spots using (id)
-    where class_id = classes.id and spots.submitted_at < minimum_check_at
-      and coalesce(spots.cancelled_at >= minimum_check_at, true)) else false end`;
+    select count(*) from enrollments join orders as enrollment_orders using (id)
+    where class_id = classes.id and enrollment_orders.submitted_at < minimum_check_at
+      and coalesce(enrollment_orders.cancelled_at >= minimum_check_at, true)) else false end`;
 }
 
 /** Selects the confirmed students of a row of `classes`. Only the coach and staff see what the coach typed. */
@@ -29,10 +29,10 @@ export function selectStudents({
   return sql`to_json(array(
     select json_build_object('id', users.id, 'photoId', users.photo_id,
       'displayName', coalesce(users.display_name, ${hasTypedNames ? sql`records.name` : sql`null`}))
-    from enrollments join orders as spots using (id)
+    from enrollments join orders as enrollment_orders using (id)
       join customers as records on records.id = student_record_id
       left join users on users.id = records.user_id
-    where class_id = classes.id and spots.status = 'confirmed' order by seat_index))`;
+    where class_id = classes.id and enrollment_orders.status = 'confirmed' order by seat_index))`;
 }
 
 export function getClassRow({ db, now }: QueryContext, classId: string) {

@@ -20,7 +20,7 @@ export async function notifyClass(
     await notifyCustomer(transaction, recipient, message);
 }
 
-/** To the coach, a student's spots in one class are one subject, however often they take it again. */
+/** To the coach, a student's enrollments in one class are one subject, however often they enroll again. */
 export const buildStudentSubject = (classId: string, { customerId }: OrderRow) =>
   `class:${classId}:${customerId}`;
 

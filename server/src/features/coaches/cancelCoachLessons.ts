@@ -4,7 +4,7 @@ import type { Operand } from '../../database/expressions.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { hasTrait, lockOrders } from '../orders/orderRows.ts';
 
-/** Matches the orders of the coach's lessons, classes and their spots that have not started and are not cancelled. */
+/** Matches the orders of the coach's lessons, classes and their enrollments that have not started and are not cancelled. */
 export function isFutureLesson(coachId: Operand<string>, now: Operand<Date>): RawBuilder<SqlBool> {
   return sql`(orders.coach_id = ${coachId} and starts_at > ${now} and orders.status <> 'cancelled')`;
 }

@@ -29,7 +29,7 @@ export async function cancelOwnLesson(
   return getOwnLesson(context, userId, lessonId);
 }
 
-/** A coach cancels a student's lessons or spots. Several weeks get one message, of `seriesType`. */
+/** A coach cancels a student's lessons or enrollments. Several weeks get one message, of `seriesType`. */
 export async function cancelStudentWeeks(
   transaction: Transaction,
   target: Omit<ScopedOrder, 'scope'>,

@@ -1,4 +1,4 @@
-// What a coach records about a lesson or a spot in a class. Each takes the locked order.
+// What a coach records about a lesson or an enrollment. Each takes the locked order.
 import type { CashPayment } from '@padel/core/contract/lessons.ts';
 import { computeBalance } from '@padel/core/domain/billing/ledger.ts';
 import type { Transaction } from '../../context.ts';

@@ -24,7 +24,7 @@ import {
   lockMatch,
   updateMatch,
 } from './matchState.ts';
-import { notifyParticipants, toSubject } from './notifyParticipants.ts';
+import { notifyParticipants, toJoinableMatch } from './notifyParticipants.ts';
 import type { Viewer } from './readMatches.ts';
 
 const NOTIFICATION_TYPES: Record<MatchCancellationReason, NotificationType> = {
@@ -42,7 +42,7 @@ type BookingOutcome = { earlierReturns?: readonly ShareReturn[]; informedUserId?
  * Cancels the locked `match` and notifies its participants. Its booking stays. Before the start, this
  * needs the order's lock, and returns the shares that are not among `earlierReturns`.
  */
-export async function markMatchCancelled(
+export async function cancelMatch(
   transaction: Transaction,
   match: LockedMatch,
   reason: MatchCancellationReason,
@@ -51,7 +51,7 @@ export async function markMatchCancelled(
 ): Promise<void> {
   await updateMatch(transaction, match.id, { status: 'cancelled', cancellationReason: reason });
   if (actorId) await recordSubjectEffect(transaction, match, 'matchCancelled');
-  await removeCandidates(transaction, toSubject(match));
+  await removeCandidates(transaction, toJoinableMatch(match));
   // The court time of such a match is long over, so nobody's plans change.
   if (reason === 'not_filled' && match.bookingId) return;
   const shareReturns = [...earlierReturns];
@@ -72,7 +72,7 @@ export function cancelOwnMatch(context: Context, user: Viewer, matchId: string):
     assertOrganiser(match, user.id);
     if (deriveMatchState(match, transaction.now).status === 'cancelled') return;
     assertUpcoming(match, transaction.now);
-    await markMatchCancelled(transaction, match, 'organiser', user.id);
+    await cancelMatch(transaction, match, 'organiser', user.id);
   });
 }
 
@@ -83,7 +83,7 @@ function selectUnfilledMatches(db: Database, now: Date) {
 async function cancelMatchIfUnfilled(transaction: Transaction, matchId: string): Promise<void> {
   const match = await lockMatch(transaction, matchId);
   if (match.status === 'open' && deriveMatchState(match, transaction.now).status === 'cancelled')
-    await markMatchCancelled(transaction, match, 'not_filled', null);
+    await cancelMatch(transaction, match, 'not_filled', null);
 }
 
 export async function cancelUnfilledMatches(context: Context, now: Date): Promise<void> {

@@ -16,7 +16,7 @@ import { getLedger } from '../ledger/readLedger.ts';
 import { getOrderRow } from '../orders/orderRows.ts';
 import { announceShareReturns } from '../orders/shares/shareReturns.ts';
 import { lockActingUser } from '../users/locks.ts';
-import { markMatchCancelled } from './cancelMatch.ts';
+import { cancelMatch } from './cancelMatch.ts';
 import { assertOrganiser, assertUpcoming, type LockedMatch, lockMatch } from './matchState.ts';
 import { moveMatch } from './moveMatch.ts';
 import { notifyParticipants } from './notifyParticipants.ts';
@@ -107,7 +107,7 @@ export async function cancelMatchOfBooking(
   }
   const isSuspension = reason === 'account_suspended';
   const matchReason = isSuspension ? 'organiser_unavailable' : 'booking_cancelled';
-  await markMatchCancelled(transaction, match, matchReason, actorId, {
+  await cancelMatch(transaction, match, matchReason, actorId, {
     earlierReturns: shareReturns,
     informedUserId: isSuspension ? null : await findBookerId(transaction, bookingId),
   });
@@ -121,7 +121,7 @@ export async function cancelMatchOfFormerCustomer(
   const match = await lockDependentMatch(transaction, bookingId);
   if (!match || !isMatchUpcoming(match, transaction.now)) return;
   if ((await getBookingRow(transaction.db, bookingId)).userId !== match.organiserId)
-    await markMatchCancelled(transaction, match, 'booking_cancelled', actorId, {
+    await cancelMatch(transaction, match, 'booking_cancelled', actorId, {
       informedUserId: formerUserId,
     });
 }

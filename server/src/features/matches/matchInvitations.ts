@@ -14,7 +14,7 @@ import {
   listParticipantIds,
   type LockedMatch,
 } from './matchState.ts';
-import { notifyParticipants, toSubject } from './notifyParticipants.ts';
+import { notifyParticipants, toJoinableMatch } from './notifyParticipants.ts';
 import type { Viewer } from './readMatches.ts';
 import { assertAdmitted } from './seats/admitPlayer.ts';
 
@@ -28,7 +28,7 @@ export async function sendInvitations(
   const inviteeIds = userIds.filter((userId) => !listParticipantIds(match).includes(userId));
   const sentCount = await inviteCoPlayers(
     transaction,
-    toSubject(match),
+    toJoinableMatch(match),
     { inviteeIds, formerPlayerIds: match.removedUserIds },
     { type: 'matches.invited', actorId: match.organiserId },
   );
@@ -60,7 +60,7 @@ export function endInvitation(
   return runMatchTransaction(context, user, matchId, async (transaction, match) => {
     if (userId !== user.id) assertOrganiser(match, user.id);
     if (!(await listInviteeIds(transaction.db, matchId)).includes(userId)) return;
-    await removeCandidates(transaction, toSubject(match), userId);
+    await removeCandidates(transaction, toJoinableMatch(match), userId);
     markMatchChanged(transaction, matchId);
     await notifyParticipants(transaction, match, {
       type: 'matches.invitationDeclined',
@@ -76,6 +76,6 @@ export function subscribeToMatch(context: Context, user: Viewer, matchId: string
     if (listParticipantIds(match).includes(user.id)) return;
     assertUpcoming(match, transaction.now);
     await assertAdmitted(transaction, match, user.id);
-    await subscribeToSeats(transaction, toSubject(match), user.id);
+    await subscribeToSeats(transaction, toJoinableMatch(match), user.id);
   });
 }

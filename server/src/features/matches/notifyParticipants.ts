@@ -8,7 +8,7 @@ import type { JoinableSubject } from '../invitations/candidates.ts';
 import { announceShareReturns } from '../orders/shares/shareReturns.ts';
 import { listParticipantIds, type LockedMatch } from './matchState.ts';
 
-export function toSubject({ id, clubId, startsAt }: LockedMatch): JoinableSubject {
+export function toJoinableMatch({ id, clubId, startsAt }: LockedMatch): JoinableSubject {
   return { kind: 'match', id, clubId, startsAt, path: `/matches/${id}` };
 }
 
@@ -24,7 +24,7 @@ export async function notifyParticipants(
   match: LockedMatch,
   { recipientIds = listParticipantIds(match), shareReturns = [], ...message }: MatchMessage,
 ): Promise<void> {
-  const subject = toSubject(match);
+  const subject = toJoinableMatch(match);
   const otherIds = recipientIds.filter((id) => shareReturns.every(({ userId }) => userId !== id));
   await notifyAboutSubject(transaction, otherIds, subject, message);
   for (const shareReturn of shareReturns) {

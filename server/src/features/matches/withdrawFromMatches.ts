@@ -4,7 +4,7 @@ import { isAnyOf } from '../../database/expressions.ts';
 import { recordSubjectEffect } from '../clubs/recordSubjectEffect.ts';
 import { lockOrderIds } from '../orders/orderRows.ts';
 import type { SeatLoss } from '../orders/shares/writeShares.ts';
-import { markMatchCancelled } from './cancelMatch.ts';
+import { cancelMatch } from './cancelMatch.ts';
 import { hasParticipant } from './listMatches.ts';
 import { lockMatchWithOrder } from './matchState.ts';
 import { releaseSeat } from './seats/writeSeats.ts';
@@ -35,7 +35,7 @@ export async function withdrawFromMatches(
     if (!isMatchUpcoming(match, now)) continue;
     const seat = findPlayerSeat(match.seats, userId);
     if (match.organiserId === userId)
-      await markMatchCancelled(transaction, match, 'organiser_unavailable', userId);
+      await cancelMatch(transaction, match, 'organiser_unavailable', userId);
     else if (seat) {
       await recordSubjectEffect(transaction, match, 'seatWithdrawn');
       await releaseSeat(transaction, match, seat, userId, seatLoss);

@@ -29,7 +29,7 @@ import { releaseReservations } from '../reservations/writeReservations.ts';
 import { buildProductsSubject, notifyCustomer } from './notifyCustomer.ts';
 import { logOrderEvent } from './orderEvents.ts';
 import { updateOrder } from './orderRows.ts';
-import { recordCancellation } from './recordCancellation.ts';
+import { recordCancellationEffect } from './recordCancellationEffect.ts';
 import { releaseShares } from './shares/writeShares.ts';
 
 export function getFeeTerms(order: OrderRow, reason: CancellationReason, now: Date): FeeTerms {
@@ -78,7 +78,7 @@ export async function cancelOrder(
   const visibleReturns = actorId === order.userId ? returns : allReturns;
   // A checkout that its own customer abandons was never a booking.
   if (actorId && (order.status !== 'held' || actorId !== order.userId))
-    await recordCancellation(
+    await recordCancellationEffect(
       transaction,
       order,
       { feeTetri, dueTetri, returns: visibleReturns },

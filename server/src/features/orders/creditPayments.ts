@@ -43,7 +43,7 @@ export async function spendOwnCredit(
   await recordPayment(transaction, order, payment, userId);
 }
 
-async function lockAmountDue(transaction: Transaction, userId: string, orderId: string) {
+async function lockCreditPayable(transaction: Transaction, userId: string, orderId: string) {
   const order = await lockOwnOrder(transaction, userId, orderId);
   const dueTetri = computeCreditPayable(await getLedger(transaction.db, orderId));
   if (dueTetri === 0 || findExpiryReason(order, transaction.now)) throw new ApiError('nothing_due');
@@ -58,7 +58,7 @@ export async function payFromCredit(
   idempotency?: IdempotentRequest,
 ): Promise<Order> {
   await runIdempotentWrite(context, idempotency, async (transaction) => {
-    const lockScope = scope === 'share' ? lockOwnShare : lockAmountDue;
+    const lockScope = scope === 'share' ? lockOwnShare : lockCreditPayable;
     const { order, shareId, dueTetri } = await lockScope(transaction, user.id, orderId);
     const creditTetri = await selectValue(
       transaction.db,

@@ -4,7 +4,7 @@ import type { Transaction } from '../../context.ts';
 import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { listEntries } from './entries/entryRows.ts';
 import { getFormatHandler } from './formatHandlers.ts';
-import { assertStatus, countUndo, type TournamentRow } from './tournamentState.ts';
+import { assertStatus, incrementUndoCount, type TournamentRow } from './tournamentState.ts';
 
 /** Changes only where games are played, not the booking. A court that is already in the requested state is left unchanged. */
 export async function setCourtPaused(
@@ -24,7 +24,7 @@ export async function setCourtPaused(
   const courtCount = countRequiredCourts(tournament, entries);
   if (listCourtsInPlay(updatedTournament).length < courtCount)
     throw new ApiError('tournament_court_required', { courtCount });
-  if (!isPaused) await countUndo(transaction, tournament);
+  if (!isPaused) await incrementUndoCount(transaction, tournament);
 
   await db
     .updateTable('tournaments')

@@ -96,7 +96,7 @@ export function assertStatus(
 }
 
 /** Precedes each undo. The limit bounds the players' notifications. */
-export async function countUndo(
+export async function incrementUndoCount(
   { db }: Transaction,
   { id, undoCount }: TournamentRow,
 ): Promise<void> {

@@ -8,7 +8,7 @@ import { ApiError, createValidationError } from '../../../http/ApiError.ts';
 import { logAdminAction } from '../../adminLog/logAdminAction.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { listAdminIds } from '../../users/administrators.ts';
-import { markMatchCancelled } from '../cancelMatch.ts';
+import { cancelMatch } from '../cancelMatch.ts';
 import { changeMatch } from '../changeMatch.ts';
 import { updateMatch } from '../matchState.ts';
 import { notifyParticipants } from '../notifyParticipants.ts';
@@ -87,8 +87,7 @@ export function resolveDispute(
       targetKind: 'match',
       targetId: matchId,
     });
-    if (resolution === 'voided')
-      return markMatchCancelled(transaction, match, 'result_voided', admin.id);
+    if (resolution === 'voided') return cancelMatch(transaction, match, 'result_voided', admin.id);
     if (resolution === 'upheld')
       return finalizeResult(transaction, match, score, admin.id, 'matches.resultUpheld');
     const correctedMatch = await correctTeams(transaction, match, request.teamA);

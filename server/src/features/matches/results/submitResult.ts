@@ -26,7 +26,7 @@ import { removeCandidates } from '../../invitations/candidates.ts';
 import { changeMatch } from '../changeMatch.ts';
 import { markMatchChanged } from '../markMatchChanged.ts';
 import type { LockedMatch } from '../matchState.ts';
-import { notifyTeams, toSubject } from '../notifyParticipants.ts';
+import { notifyTeams, toJoinableMatch } from '../notifyParticipants.ts';
 import type { Viewer } from '../readMatches.ts';
 import { writeSeatIndexes } from '../seats/writeSeats.ts';
 
@@ -110,7 +110,7 @@ export function submitResult(
       if (result.reportedBy !== user.id) throw new ApiError('result_already_reported');
     } else {
       assertNoRefusal(findResultSubmissionRefusal({ ...match, status }, transaction.now));
-      await removeCandidates(transaction, toSubject(match));
+      await removeCandidates(transaction, toJoinableMatch(match));
     }
     const correctedMatch = await correctTeams(transaction, match, teamA);
     await writePendingResult(transaction, matchId, score, user.id);

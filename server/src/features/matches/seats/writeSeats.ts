@@ -20,7 +20,7 @@ import {
   OCCUPANT_ID,
   updateMatch,
 } from '../matchState.ts';
-import { notifyParticipants, toSubject } from '../notifyParticipants.ts';
+import { notifyParticipants, toJoinableMatch } from '../notifyParticipants.ts';
 
 async function deleteSeatRows({ db }: Transaction, matchId: string, seats: readonly LockedSeat[]) {
   if (seats.length === 0) return;
@@ -64,8 +64,9 @@ export async function insertSeat(
   });
 
   const hasBecomeFull = isFull && matchStatus === 'open';
-  if (seat.userId) await removeCandidates(transaction, toSubject(match), seat.userId);
-  if (hasBecomeFull) await retractFreeSeat(transaction, toSubject(match), 'matches.seatAvailable');
+  if (seat.userId) await removeCandidates(transaction, toJoinableMatch(match), seat.userId);
+  if (hasBecomeFull)
+    await retractFreeSeat(transaction, toJoinableMatch(match), 'matches.seatAvailable');
   const seatType = seat.userId ? 'matches.seatTaken' : 'matches.guestSeated';
   await notifyParticipants(transaction, match, {
     type: hasBecomeFull ? 'matches.full' : seatType,
@@ -126,7 +127,7 @@ export async function deleteSeats(
     await deleteSeatRows(transaction, match.id, seats);
     await updateMatch(transaction, match.id, { status: 'open' });
     if (match.status === 'full')
-      await announceFreeSeat(transaction, toSubject(match), {
+      await announceFreeSeat(transaction, toJoinableMatch(match), {
         type: 'matches.seatAvailable',
         actorId,
       });

@@ -4,7 +4,7 @@ import { ApiError } from '../../../http/ApiError.ts';
 import { listEntries } from '../entries/entryRows.ts';
 import { getTournamentHistory } from '../history.ts';
 import { notifyParticipants } from '../notifications.ts';
-import { assertStatus, countUndo, type TournamentRow } from '../tournamentState.ts';
+import { assertStatus, incrementUndoCount, type TournamentRow } from '../tournamentState.ts';
 import { deleteLaterRounds, publishNextRound } from './rounds.ts';
 
 /** Deletes the published `roundNumber`, and returns the updated row. */
@@ -19,7 +19,7 @@ async function retractRound(
   const history = await getTournamentHistory(db, id);
   if (roundNumber < currentRound || !canUndoRound({ ...tournament, ...history }))
     throw new ApiError('round_has_scores');
-  await countUndo(transaction, tournament);
+  await incrementUndoCount(transaction, tournament);
 
   const columns = {
     status: roundNumber === 1 ? 'open' : 'running',

@@ -26,7 +26,7 @@ export type DrawUpdate = Pick<ScoreWrite, 'playedGames'> & {
 type TeamMessage = TournamentMessage & { seeds: number[] };
 
 /** Calls the teams of each game that has a new court or new teams, unless they have played it already. */
-function listCalls(
+function listCourtMessages(
   club: Club,
   { previousDraw, draw, playedGames = [] }: DrawUpdate,
 ): TeamMessage[] {
@@ -71,7 +71,7 @@ export async function announceDraw(
   const { draw, actorId } = update;
   const { entries } = await listEntries(transaction.db, tournament.id);
   const club = await getClub(transaction.db, tournament.clubId);
-  const messages = [...listCalls(club, update), ...listOtherMessages(update)];
+  const messages = [...listCourtMessages(club, update), ...listOtherMessages(update)];
   const playersByMessage = Map.groupBy(entries, ({ teamId }) => {
     const seed = findTeamSeed(draw, teamId) ?? 0;
     return messages.find(({ seeds }) => seeds.includes(seed) && !hasWithdrawn(draw, seed));

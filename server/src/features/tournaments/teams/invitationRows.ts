@@ -7,7 +7,7 @@ import type { TournamentRow } from '../tournamentState.ts';
 type Invitation = Readonly<{ userId: string; inviterId: string }>;
 
 /** An invitee can have an entry too, whose held notifications must outlast the invitation. */
-export function toJoinableSubject(tournament: TournamentRow): JoinableSubject {
+export function toJoinableTournament(tournament: TournamentRow): JoinableSubject {
   const path = `/tournaments/${tournament.id}`;
   return { ...tournament, kind: 'tournament', path, notificationSubject: `${path}/invitation` };
 }
@@ -28,6 +28,6 @@ export async function endInvitations(
 ): Promise<Invitation[]> {
   const invitations = (await listInvitations(transaction.db, tournament.id)).filter(predicate);
   for (const { userId } of invitations)
-    await removeCandidates(transaction, toJoinableSubject(tournament), userId);
+    await removeCandidates(transaction, toJoinableTournament(tournament), userId);
   return invitations;
 }

@@ -5,7 +5,7 @@ import { findJoinError } from '../../ratings/assertCanJoin.ts';
 import { findUserEntry, listTeamMembers } from '../entries/entryRows.ts';
 import { notifyAboutEntry } from '../notifications.ts';
 import { assertOrganiser, type TournamentRow } from '../tournamentState.ts';
-import { endInvitations, listInvitations, toJoinableSubject } from './invitationRows.ts';
+import { endInvitations, listInvitations, toJoinableTournament } from './invitationRows.ts';
 import { getUnpairedEntry } from './partners.ts';
 
 type InvitationChange = Readonly<{ inviteeId: string; actorId: string }>;
@@ -34,7 +34,7 @@ export async function invitePartner(
   );
   await inviteCoPlayers(
     transaction,
-    toJoinableSubject(tournament),
+    toJoinableTournament(tournament),
     { inviteeIds: [inviteeId] },
     { type: 'tournaments.invited', actorId },
   );

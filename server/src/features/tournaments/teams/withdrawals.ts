@@ -16,7 +16,7 @@ import { notifyParticipants } from '../notifications.ts';
 import {
   assertOrganiser,
   assertStatus,
-  countUndo,
+  incrementUndoCount,
   type TournamentRow,
 } from '../tournamentState.ts';
 import { getDraw, storeDrawChange } from './draw.ts';
@@ -40,7 +40,7 @@ async function setWithdrawn(
     const games = draw.teamGames.filter((game) => hasTeam(game, seed) && !isDecided(game));
     recordEffect({ type: 'teamWithdrawn', params: { gameCount: games.length } });
     await announceDeparture(transaction, tournament, actorId);
-  } else await countUndo(transaction, tournament);
+  } else await incrementUndoCount(transaction, tournament);
   const type = isWithdrawn ? 'tournaments.teamWithdrawn' : 'tournaments.teamReinstated';
   await notifyParticipants(transaction, tournament, { type, actorId, players });
   const change = isWithdrawn ? applyWithdrawal(draw, seed) : undoWithdrawal(draw, seed);

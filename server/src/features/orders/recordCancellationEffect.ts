@@ -8,7 +8,7 @@ import { selectOrders } from './orderRows.ts';
 import { STUDENT } from './orderState.ts';
 
 /** Records the cancellation of `order` as an effect. It names the club to the customer, and the customer to others. */
-export async function recordCancellation(
+export async function recordCancellationEffect(
   { db, recordEffect }: Transaction,
   order: OrderRow,
   { feeTetri, dueTetri, returns }: CancellationOutcome,
