@@ -5,8 +5,9 @@ import { createStaffBooking } from '../../src/features/clubCalendar/createStaffB
 import { cancelClubBooking } from '../../src/features/clubCalendar/staffCancellations.ts';
 import { updateClubBooking } from '../../src/features/clubCalendar/updateClubBooking.ts';
 import { listReservations } from '../../src/features/reservations/readReservations.ts';
+import { backdateContext } from './backdateContext.ts';
 import { getRegularContact } from './bookings.ts';
-import type { DemoData } from './demoData.ts';
+import { type DemoData, getDemoStaff } from './demoData.ts';
 
 const HOUR_COUNT = 12;
 
@@ -28,21 +29,14 @@ async function listFreeSlots({ db, clock }: Context, { referenceClub: club, toda
 
 /** In the last two hours, the receptionist has booked, moved and cancelled. One of tomorrow's hours stays booked. */
 export async function seedActivity(context: Context, demo: DemoData): Promise<void> {
-  const staff = {
-    userId: demo.accounts.receptionist.id,
-    isAdmin: false,
-    clubRole: 'receptionist',
-    clubId: demo.referenceClub.id,
-  } as const;
+  const staff = getDemoStaff(demo, 'receptionist');
   const [firstSlot, secondSlot] = await listFreeSlots(context, demo);
   if (!firstSlot || !secondSlot) return;
   const now = context.clock.getTime();
-  const backdateContext = (minutesAgo: number) => ({
-    ...context,
-    clock: { getTime: () => addMinutes(now, -minutesAgo) },
-  });
+  const backdateByMinutes = (minutesAgo: number) =>
+    backdateContext(context, addMinutes(now, -minutesAgo));
   const bookFirstSlot = (minutesAgo: number, customerIndex: number) =>
-    createStaffBooking(backdateContext(minutesAgo), staff, {
+    createStaffBooking(backdateByMinutes(minutesAgo), staff, {
       ...firstSlot,
       customerName: getRegularContact(customerIndex).customerName ?? undefined,
       customerPhone: getRegularContact(customerIndex).customerPhone,
@@ -51,10 +45,10 @@ export async function seedActivity(context: Context, demo: DemoData): Promise<vo
     });
 
   const { id: cancelledId } = await bookFirstSlot(115, 3);
-  await cancelClubBooking(backdateContext(70), staff, cancelledId, {
+  await cancelClubBooking(backdateByMinutes(70), staff, cancelledId, {
     scope: 'single',
     isCustomerRequest: true,
   });
   const { id: movedId } = await bookFirstSlot(45, 5);
-  await updateClubBooking(backdateContext(10), staff, movedId, secondSlot);
+  await updateClubBooking(backdateByMinutes(10), staff, movedId, secondSlot);
 }

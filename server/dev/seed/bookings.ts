@@ -24,6 +24,7 @@ import {
 } from '../../src/features/customers/findOrCreateCustomer.ts';
 import { listReservations } from '../../src/features/reservations/readReservations.ts';
 import { PLAYER_NAMES } from './accounts.ts';
+import { backdateContext } from './backdateContext.ts';
 import type { DemoData } from './demoData.ts';
 
 type DemoBooking = TimeSpan & { courtId: string };
@@ -38,8 +39,8 @@ function runBackdatedTransaction(
   callback: (transaction: Transaction) => Promise<unknown>,
 ) {
   const now = context.clock.getTime();
-  const clock = { getTime: () => addMinutes(instant < now ? instant : now, -2 * MINUTES_PER_DAY) };
-  return runTransaction({ ...context, clock }, async (transaction) => {
+  const bookedAt = addMinutes(instant < now ? instant : now, -2 * MINUTES_PER_DAY);
+  return runTransaction(backdateContext(context, bookedAt), async (transaction) => {
     await lockClubCourts(transaction, club);
     await callback(transaction);
   });

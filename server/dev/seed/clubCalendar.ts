@@ -12,7 +12,8 @@ import { createCourtBlock } from '../../src/features/clubCalendar/courtBlocks/cr
 import { createStaffBooking } from '../../src/features/clubCalendar/createStaffBooking.ts';
 import { listReservations } from '../../src/features/reservations/readReservations.ts';
 import type { Staff } from '../../src/http/defineRoute.ts';
-import type { DemoData } from './demoData.ts';
+import { backdateContext } from './backdateContext.ts';
+import { type DemoData, getDemoStaff } from './demoData.ts';
 
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 const SERIES_WEEK_COUNT = 4;
@@ -57,8 +58,8 @@ async function seedSeries(context: Context, demo: DemoData, staff: Staff): Promi
     .find((weeks) => weeks.every(isFree))
     ?.at(-1);
   if (!firstWeek) return;
-  const clock = { getTime: () => addMinutes(firstWeek.startsAt, -2 * MINUTES_PER_DAY) };
-  await createStaffBooking({ ...context, clock }, staff, {
+  const bookedAt = addMinutes(firstWeek.startsAt, -2 * MINUTES_PER_DAY);
+  await createStaffBooking(backdateContext(context, bookedAt), staff, {
     ...firstWeek,
     durationMinutes: DURATION_MINUTES,
     weekCount: SERIES_WEEK_COUNT,
@@ -80,12 +81,7 @@ async function seedCourtBlock(context: Context, demo: DemoData, staff: Staff): P
 }
 
 export async function seedClubCalendar(context: Context, demo: DemoData): Promise<void> {
-  const staff = {
-    userId: demo.accounts.manager.id,
-    isAdmin: false,
-    clubRole: 'manager' as const,
-    clubId: demo.referenceClub.id,
-  };
+  const staff = getDemoStaff(demo, 'manager');
   await seedSeries(context, demo, staff);
   await seedCourtBlock(context, demo, staff);
 }

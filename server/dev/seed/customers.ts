@@ -2,7 +2,8 @@ import { addDays } from '@padel/core/domain/dates.ts';
 import { resolveInstant } from '@padel/core/domain/timeZones.ts';
 import type { Context } from '../../src/context.ts';
 import { createStaffBooking } from '../../src/features/clubCalendar/createStaffBooking.ts';
-import type { DemoData } from './demoData.ts';
+import { backdateContext } from './backdateContext.ts';
+import { type DemoData, getDemoStaff } from './demoData.ts';
 
 /** Nobody records a payment for this customer's past bookings. */
 export const DEBTOR_PHONE = '+995555000911';
@@ -16,30 +17,23 @@ const CUSTOMERS = [
 ];
 
 /** Books the reference club's first hour on its last court, before `seedOccupancy` can take it. */
-export async function seedCustomers(
-  context: Context,
-  { accounts, referenceClub: club, today }: DemoData,
-): Promise<void> {
-  const staff = {
-    userId: accounts.receptionist.id,
-    isAdmin: false,
-    clubRole: 'receptionist',
-    clubId: club.id,
-  } as const;
+export async function seedCustomers(context: Context, demo: DemoData): Promise<void> {
+  const { referenceClub: club, today } = demo;
+  const staff = getDemoStaff(demo, 'receptionist');
   const courtId = club.courts.at(-1)?.id;
   if (!courtId) throw new Error('referenceClub must have a court');
   const resolveStart = (dayOffset: number) =>
     resolveInstant(addDays(today, dayOffset), 480, club.timeZone);
   for (const { dayOffsets, ...contact } of CUSTOMERS) {
     for (const dayOffset of dayOffsets) {
-      const clock = { getTime: () => resolveStart(dayOffset - 3) };
+      const pastContext = backdateContext(context, resolveStart(dayOffset - 3));
       const slot = {
         courtId,
         startsAt: resolveStart(dayOffset),
         durationMinutes: 60,
         weekCount: 1,
       };
-      await createStaffBooking({ ...context, clock }, staff, { ...contact, ...slot });
+      await createStaffBooking(pastContext, staff, { ...contact, ...slot });
     }
   }
 }

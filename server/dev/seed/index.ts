@@ -6,6 +6,7 @@ import type { Context } from '../../src/context.ts';
 import { insertStaffMember } from '../fixtures.ts';
 import { seedAccounts } from './accounts.ts';
 import { seedActivity } from './activity.ts';
+import { backdateContext } from './backdateContext.ts';
 import { seedLinkRequest, seedOccupancy, seedPlayerBookings } from './bookings.ts';
 import { seedClubCalendar } from './clubCalendar.ts';
 import { seedClubs } from './clubs.ts';
@@ -25,10 +26,10 @@ const ACCOUNT_AGE_DAYS = 120;
 
 export async function seedDemoData(context: Context): Promise<DemoData> {
   const now = context.clock.getTime();
-  const pastContext = {
-    ...context,
-    clock: { getTime: () => addMinutes(now, -ACCOUNT_AGE_DAYS * MINUTES_PER_DAY) },
-  };
+  const pastContext = backdateContext(
+    context,
+    addMinutes(now, -ACCOUNT_AGE_DAYS * MINUTES_PER_DAY),
+  );
   const accounts = await seedAccounts(pastContext);
   const clubs = await seedClubs(pastContext);
   for (const role of CLUB_ROLES)

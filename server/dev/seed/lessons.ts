@@ -6,6 +6,7 @@ import { setCashPayment } from '../../src/features/lessons/coachActions.ts';
 import { createLesson } from '../../src/features/lessons/createLesson.ts';
 import { recordPaymentStatus } from '../../src/features/payments/paymentStatus.ts';
 import type { SessionUser } from '../../src/http/defineRoute.ts';
+import { backdateContext } from './backdateContext.ts';
 import type { DemoData } from './demoData.ts';
 
 const START_MINUTE = 600;
@@ -26,7 +27,7 @@ export async function seedLessons(
   ) {
     const startsAt = resolveInstant(addDays(today, dayOffset), START_MINUTE, club.timeZone);
     const bookedAt = addMinutes(startsAt, -2 * MINUTES_PER_DAY);
-    const pastContext = { ...context, clock: { getTime: () => bookedAt } };
+    const pastContext = backdateContext(context, bookedAt);
     const { id: lessonId, payment } = await createLesson(pastContext, student, {
       lessonTypeId: lessonType.id,
       clubId: club.id,

@@ -17,8 +17,9 @@ import { lockOrders } from '../../src/features/orders/orderRows.ts';
 import { takePayment } from '../../src/features/orders/payeeActions.ts';
 import { sellProducts } from '../../src/features/products/sellProducts.ts';
 import type { Staff } from '../../src/http/defineRoute.ts';
+import { backdateContext } from './backdateContext.ts';
 import { getRegularContact } from './bookings.ts';
-import type { DemoData } from './demoData.ts';
+import { type DemoData, getDemoStaff } from './demoData.ts';
 
 const SMALL_PACKAGE = { amountTetri: 20_000, bonusTetri: 2000 };
 const LARGE_PACKAGE = { amountTetri: 50_000, bonusTetri: 10_000 };
@@ -35,14 +36,13 @@ const SALE_DAY_COUNT = 7;
 /** The day before the first shift of `seedShifts`. */
 const LAST_SALE_DAY_OFFSET = -3;
 
-/** Returns `context` at noon of a past date. */
-function backdateContext(
+function backdateToNoon(
   context: Context,
   { today, referenceClub }: DemoData,
   dayOffset: number,
 ): Context {
   const noon = resolveInstant(addDays(today, dayOffset), 720, referenceClub.timeZone);
-  return { ...context, clock: { getTime: () => noon } };
+  return backdateContext(context, noon);
 }
 
 function seedRentals(
@@ -51,7 +51,7 @@ function seedRentals(
   staff: Staff,
   racket: Omit<Product, 'isListed'>,
 ) {
-  const firstStart = backdateContext(context, demo, -SALE_DAY_COUNT).clock.getTime();
+  const firstStart = backdateToNoon(context, demo, -SALE_DAY_COUNT).clock.getTime();
   return runTransaction(context, async (transaction) => {
     const bookings = await lockOrders(
       transaction,
@@ -67,7 +67,7 @@ function seedRentals(
 async function seedRegularsCredit(context: Context, demo: DemoData, staff: Staff): Promise<void> {
   const actor = { payee: 'club', actorId: staff.userId } as const;
   for (const { index, dayOffset } of CREDIT_BUYERS) {
-    const pastContext = backdateContext(context, demo, dayOffset);
+    const pastContext = backdateToNoon(context, demo, dayOffset);
     const { id: customerId } = await runTransaction(pastContext, (transaction) =>
       findOrCreateCustomer(transaction, { clubId: staff.clubId }, getRegularContact(index)),
     );
@@ -92,12 +92,7 @@ export async function seedSales(context: Context, demo: DemoData): Promise<void>
     referenceClub: { id: clubId },
     accounts,
   } = demo;
-  const staff = {
-    userId: accounts.manager.id,
-    isAdmin: false,
-    clubRole: 'manager',
-    clubId,
-  } as const;
+  const staff = getDemoStaff(demo, 'manager');
   const buildRow = <Fields>(fields: Fields) => ({ ...fields, id: randomUUID(), clubId });
   const racket = buildRow({ name: 'Racket rental', priceTetri: 1000 });
   const balls = buildRow({ name: 'Balls', priceTetri: 1500 });
@@ -113,7 +108,7 @@ export async function seedSales(context: Context, demo: DemoData): Promise<void>
   for (let dayOffset = -SALE_DAY_COUNT; dayOffset <= LAST_SALE_DAY_OFFSET; dayOffset += 1) {
     const { id: productId, priceTetri } = dayOffset % 3 === 0 ? balls : water;
     const quantity = 1 - (dayOffset % 4);
-    await sellProducts(backdateContext(context, demo, dayOffset), staff, {
+    await sellProducts(backdateToNoon(context, demo, dayOffset), staff, {
       items: [{ productId, quantity }],
       expectedAmountTetri: priceTetri * quantity,
       method: 'cash',
@@ -122,7 +117,7 @@ export async function seedSales(context: Context, demo: DemoData): Promise<void>
   const customerId = await runTransaction(context, (transaction) =>
     linkCustomerAccount(transaction, { clubId }, accounts.player.id),
   );
-  await sellCredit(backdateContext(context, demo, LAST_SALE_DAY_OFFSET), staff, {
+  await sellCredit(backdateToNoon(context, demo, LAST_SALE_DAY_OFFSET), staff, {
     ...SMALL_PACKAGE,
     customerId,
     method: 'cash',

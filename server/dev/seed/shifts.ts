@@ -11,8 +11,9 @@ import { takePayment } from '../../src/features/orders/payeeActions.ts';
 import { closeShift } from '../../src/features/shifts/closeShift.ts';
 import { getCurrentShift } from '../../src/features/shifts/readShifts.ts';
 import type { Staff } from '../../src/http/defineRoute.ts';
+import { backdateContext } from './backdateContext.ts';
 import { DEBTOR_PHONE } from './customers.ts';
-import type { DemoData } from './demoData.ts';
+import { type DemoData, getDemoStaff } from './demoData.ts';
 
 const NO_SHOW_PROBABILITY = 0.04;
 const DEBT_PROBABILITY = 0.005;
@@ -67,20 +68,14 @@ async function seedDeskPayments(
 /** Collects what is due for past bookings. A shift is a range of ids, so payments and closings alternate. */
 export async function seedShifts(context: Context, demo: DemoData): Promise<void> {
   const { id: clubId, timeZone } = demo.referenceClub;
-  const buildStaff = (clubRole: 'receptionist' | 'manager') => ({
-    userId: demo.accounts[clubRole].id,
-    isAdmin: false,
-    clubRole,
-    clubId,
-  });
   let openedAt = new Date(0);
   for (const { dayOffset, minute, role, differenceTetri, note } of CLOSINGS) {
     const closedAt = resolveInstant(addDays(demo.today, dayOffset), minute, timeZone);
-    const pastContext = { ...context, clock: { getTime: () => closedAt } };
-    await seedDeskPayments(pastContext, demo, buildStaff(role), openedAt);
+    const pastContext = backdateContext(context, closedAt);
+    await seedDeskPayments(pastContext, demo, getDemoStaff(demo, role), openedAt);
     const shift = await getCurrentShift(pastContext, clubId, { lineType: 'transfers', limit: 1 });
     const openingCashTetri = REMAINING_CASH_TETRI - shift.openingCashTetri;
-    await closeShift(pastContext, buildStaff(role), {
+    await closeShift(pastContext, getDemoStaff(demo, role), {
       openingCashTetri,
       countedCashTetri: openingCashTetri + shift.expectedCashTetri + differenceTetri,
       remainingCashTetri: REMAINING_CASH_TETRI,
@@ -88,5 +83,5 @@ export async function seedShifts(context: Context, demo: DemoData): Promise<void
     });
     openedAt = closedAt;
   }
-  await seedDeskPayments(context, demo, buildStaff('receptionist'), openedAt);
+  await seedDeskPayments(context, demo, getDemoStaff(demo, 'receptionist'), openedAt);
 }

@@ -14,6 +14,7 @@ import { insertNextRound } from '../../src/features/tournaments/rounds/rounds.ts
 import { writeScore } from '../../src/features/tournaments/scores.ts';
 import { lockTournament } from '../../src/features/tournaments/tournamentState.ts';
 import type { SessionUser } from '../../src/http/defineRoute.ts';
+import { backdateContext } from './backdateContext.ts';
 import type { DemoData } from './demoData.ts';
 import { playTeamGames } from './teamTournament.ts';
 
@@ -85,7 +86,7 @@ async function insertDemoTournament(context: Context, demo: DemoData, plan: Demo
     context.clock.getTime(),
     Math.min(dayOffset - 2, 0) * MINUTES_PER_DAY,
   );
-  const pastContext = { ...context, clock: { getTime: () => createdAt } };
+  const pastContext = backdateContext(context, createdAt);
 
   const { courts } = await getTournamentQuote(pastContext, organiser.id, club.id, settings);
   const courtIds = courts
@@ -93,7 +94,7 @@ async function insertDemoTournament(context: Context, demo: DemoData, plan: Demo
     .slice(0, courtCount ?? settings.maxPlayers / PLAYERS_PER_GAME)
     .map(({ id }) => id);
   const { id } = await createTournament(pastContext, organiser.id, { ...settings, courtIds });
-  const playContext = dayOffset < 0 ? { ...context, clock: { getTime: () => startsAt } } : context;
+  const playContext = dayOffset < 0 ? backdateContext(context, startsAt) : context;
   await runTransaction(playContext, async (transaction) => {
     const tournament = await lockTournament(transaction, id);
     for (const entrant of entrants)
