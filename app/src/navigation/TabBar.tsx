@@ -68,7 +68,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: 2,
   },
-  condensedLabel: { fontSize: 10, letterSpacing: -0.3 },
+  condensedLabel: { fontSize: 10, letterSpacing: -0.3, paddingHorizontal: 1 },
   indicator: {
     paddingHorizontal: 13,
     paddingVertical: 4,
