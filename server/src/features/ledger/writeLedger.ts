@@ -56,7 +56,7 @@ const buildChargeInsert = defineBulkInsert('charges', [
   'businessDate',
 ]);
 
-const buildEntryInsert = defineBulkInsert('ledgerEntries', [
+const ENTRY_COLUMNS = [
   'transferId',
   'kind',
   'orderId',
@@ -81,7 +81,9 @@ const buildEntryInsert = defineBulkInsert('ledgerEntries', [
   'actorId',
   'occurredAt',
   'businessDate',
-]);
+] as const;
+
+const buildEntryInsert = defineBulkInsert('ledgerEntries', ENTRY_COLUMNS);
 
 async function lockShiftForEntries(
   transaction: Transaction,
@@ -252,7 +254,7 @@ export async function reverseOrderlessTransfer(
   const { db, now } = transaction;
   const entries = await db
     .selectFrom('ledgerEntries')
-    .selectAll()
+    .select(ENTRY_COLUMNS)
     .select(IS_UNREVERSED.as('isUnreversed'))
     .where((eb) => eb.and(criteria))
     .where('orderId', 'is', null)

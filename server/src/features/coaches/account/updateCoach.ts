@@ -59,7 +59,7 @@ export function saveLessonType(
       .onConflict((conflict) =>
         conflict.columns(['coachId', 'sport', 'kind', 'durationMinutes']).doUpdateSet(prices),
       )
-      .returningAll()
+      .returning(['id', 'sport', 'kind', 'durationMinutes', 'priceTetri', 'extraStudentPriceTetri'])
       .executeTakeFirstOrThrow();
   });
 }
