@@ -122,6 +122,27 @@ test("keeps a ban after its record has got another number, and lists the number'
   expect(await listNames(desk, 'banned')).toEqual(['Davit']);
 });
 
+test('lists a banned number through a merge, and again after its account is deleted and recreated', async ({
+  scenario,
+}) => {
+  const { club, desk, player } = await createFrontDesk(scenario);
+  const duplicateId = await scenario.linkCustomer(club, player);
+  await desk.updateCustomer(duplicateId, { isBanned: true });
+  const { customerId } = await desk.createBooking(DATO);
+  await desk.mergeCustomers(customerId, { duplicateId });
+  expect(await desk.searchCustomers({ filter: 'banned' })).toMatchObject([
+    { id: customerId, phone: player.phone },
+  ]);
+
+  await player.callApi('DELETE /me');
+  expect(await listNames(desk, 'banned')).toEqual([]);
+  await scenario.linkCustomer(
+    club,
+    await scenario.createPlayer({ phone: player.phone, displayName: 'Nina' }),
+  );
+  expect(await listNames(desk, 'banned')).toEqual(['Nina']);
+});
+
 test('lists a buyer of credit under withCredit, with no visit', async ({ scenario }) => {
   const { club, desk, player } = await createFrontDesk(scenario);
   await desk.createBooking(DATO);

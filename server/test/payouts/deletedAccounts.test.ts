@@ -1,8 +1,10 @@
 import { formatReference } from '@padel/core/domain/orders.ts';
 import { expect } from 'vitest';
+import { createClass, enrollByCard } from '../support/classes.ts';
 import { bookLesson, bookPaidLesson } from '../support/coaches.ts';
 import { test } from '../support/fixtures.ts';
 import { bookCourtByCard } from '../support/frontDesk.ts';
+import { buildAmount } from '../support/orders.ts';
 import {
   bookLessonPaidToCoach,
   createSettlementScenario,
@@ -101,5 +103,20 @@ test("previews a coach's part of unpaid lessons, except those that the deletion 
   clock.setTime(endsAt);
   expect((await coach.callApi('GET /me/deletion-preview')).openAmounts).toMatchObject([
     { kind: 'owedByStudents', amountTetri: 8000 },
+  ]);
+});
+
+test("previews the return of a class's prepaid court, and no payout for its students", async ({
+  server,
+  scenario,
+}) => {
+  const { club, coach, student, desk } = await createSettlementScenario(server, scenario);
+  const groupClass = await createClass(coach, club);
+  await enrollByCard(scenario, groupClass, student);
+  expect((await coach.callApi('GET /me/deletion-preview')).openAmounts).toEqual([]);
+
+  await desk.recordPayment(groupClass.id, buildAmount(2000));
+  expect((await coach.callApi('GET /me/deletion-preview')).openAmounts).toMatchObject([
+    { kind: 'return', amountTetri: 2000, counterpartyName: club.name },
   ]);
 });
