@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip, gzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 
@@ -9,10 +9,13 @@ const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
 /** Compression of any size costs as much CPU time as a simple request. */
 const MIN_COMPRESSED_JSON_BYTES = 8 * 1024;
 
-/** Both run in the thread pool. */
+/** Up to this length, gzip takes under a millisecond, and the thread pool would add about as much. */
+const MAX_INLINE_GZIP_LENGTH = 64 * 1024;
+
 const COMPRESSORS = {
   br: (text: string) => promisify(brotliCompress)(text, BROTLI_OPTIONS),
-  gzip: (text: string) => promisify(gzip)(text),
+  gzip: async (text: string) =>
+    text.length > MAX_INLINE_GZIP_LENGTH ? promisify(gzip)(text) : gzipSync(text),
 };
 
 type Encoding = keyof typeof COMPRESSORS;
