@@ -21,15 +21,16 @@ export type Participant = Readonly<{
   path: string;
 }>;
 
-type ParticipantRow = Omit<Participant, 'path'> & { path: string | null };
-
 /**
- * Selects the customer, coach, students, seated players and entries of each order that matches `condition`,
+ * Returns the customer, coach, students, seated players and entries of each order that matches `condition`,
  * earliest order first. A guest has no contact details, and so is omitted.
  */
-function selectParticipants(condition: Expression<SqlBool>) {
+export async function listParticipants(
+  db: Database,
+  condition: Expression<SqlBool>,
+): Promise<Participant[]> {
   // A tournament can have several orders, and its entries belong to the first.
-  return sql<ParticipantRow>`
+  const { rows } = await sql<Omit<Participant, 'path'> & { path: string | null }>`
     with games as (
       select orders.id as order_id, orders.kind, orders.starts_at, orders.ends_at, orders.coach_id,
         customer_id, coalesce(booker_id, customers.user_id) as account_id,
@@ -52,47 +53,34 @@ function selectParticipants(condition: Expression<SqlBool>) {
         where user_id is not null and user_id is distinct from account_id
         order by user_id, path, starts_at, order_id))
     select order_id, kind, ends_at, is_customer, user_id, path, coalesce(user_id, customer_id) as person_id
-    from participants order by starts_at, order_id, is_customer desc, user_id`;
+    from participants order by starts_at, order_id, is_customer desc, user_id`.execute(db);
+  return rows.map((row) => ({
+    ...row,
+    path: row.path ?? getOrderPath({ ...row, id: row.orderId }),
+  }));
 }
 
-function toParticipant(row: ParticipantRow): Participant {
-  return { ...row, path: row.path ?? getOrderPath({ ...row, id: row.orderId }) };
-}
-
-export async function listParticipants(db: Database, condition: Expression<SqlBool>) {
-  return (await selectParticipants(condition).execute(db)).rows.map(toParticipant);
-}
-
-type IdParams = { ids: readonly string[] };
-
-const selectOrderParticipants = prepareQuery((_db, bindParameter: ParameterBinder<IdParams>) =>
-  selectParticipants(isAnyOf('orders.id', bindParameter('ids'))),
+const selectChannelSettings = prepareQuery(
+  (db, bindParameter: ParameterBinder<{ userIds: string[] }>) =>
+    db
+      .selectFrom('users')
+      .select(['id', 'telegramId', 'mutedCategories'])
+      .where(isAnyOf('id', bindParameter('userIds'))),
 );
 
-export async function listOrderParticipants(db: Database, orderIds: readonly string[]) {
-  return (await selectOrderParticipants(db, { ids: orderIds })).rows.map(toParticipant);
-}
-
-const selectChannelSettings = prepareQuery((db, bindParameter: ParameterBinder<IdParams>) =>
-  db
-    .selectFrom('users')
-    .select(['id', 'telegramId', 'mutedCategories'])
-    .where(isAnyOf('id', bindParameter('ids'))),
-);
-
-/** Returns those of `participants` who have no channel, or have muted their message's category. */
-export async function filterUnreachable(
+/** Returns those of `recipients` who have no channel, or have muted their message's category. */
+export async function filterUnreachable<Recipient extends Pick<Participant, 'userId'>>(
   context: Context,
-  participants: readonly Participant[],
-  getCategory: (participant: Participant) => NotificationCategory,
-): Promise<Participant[]> {
-  const userIds = participants.flatMap(({ userId }) => userId ?? []);
+  recipients: readonly Recipient[],
+  getCategory: (recipient: Recipient) => NotificationCategory,
+): Promise<Recipient[]> {
+  const userIds = recipients.flatMap(({ userId }) => userId ?? []);
   const tokensByUserId = await getPushTokensByUserId(context, userIds);
-  const { rows: users } = await selectChannelSettings(context.db, { ids: userIds });
+  const { rows: users } = await selectChannelSettings(context.db, { userIds });
   const userById = new Map(users.map((user) => [user.id, user]));
-  return participants.filter((participant) => {
-    const user = participant.userId && userById.get(participant.userId);
-    if (!user || user.mutedCategories.includes(getCategory(participant))) return true;
+  return recipients.filter((recipient) => {
+    const user = recipient.userId && userById.get(recipient.userId);
+    if (!user || user.mutedCategories.includes(getCategory(recipient))) return true;
     return !tokensByUserId.has(user.id) && !(context.telegramNotifier && user.telegramId);
   });
 }

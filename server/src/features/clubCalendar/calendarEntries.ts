@@ -23,15 +23,15 @@ type OmitCourtTime<Entry> = Entry extends unknown
   ? Omit<Entry, 'courtId' | 'startsAt' | 'endsAt'>
   : never;
 type Owner = OmitCourtTime<CalendarEntry>;
-type OwnerQuery = Readonly<{ db: Database; ownerIds: readonly string[]; now: Date }>;
+type OwnerParams = Readonly<{ ownerIds: readonly string[] }>;
+type OwnerQuery = OwnerParams & Readonly<{ db: Database; now: Date }>;
 
-const selectBookingsById = prepareQuery(
-  (db, bindParameter: ParameterBinder<{ ownerIds: readonly string[] }>) =>
-    selectDeskOrders(db)
-      .innerJoin('bookings', 'bookings.id', 'orders.id')
-      .select(['bookings.note', 'seriesId', 'tournamentId', LATEST_PAYMENT.as('payment')])
-      .select([BOOKING_OCCUPANTS.as('players'), OVERPAID_LEDGER.as('ledger')])
-      .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
+const selectBookingsById = prepareQuery((db, bindParameter: ParameterBinder<OwnerParams>) =>
+  selectDeskOrders(db)
+    .innerJoin('bookings', 'bookings.id', 'orders.id')
+    .select(['bookings.note', 'seriesId', 'tournamentId', LATEST_PAYMENT.as('payment')])
+    .select([BOOKING_OCCUPANTS.as('players'), OVERPAID_LEDGER.as('ledger')])
+    .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
 );
 
 async function listBookingOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
@@ -43,16 +43,15 @@ async function listBookingOwners({ db, ownerIds, now }: OwnerQuery): Promise<Own
   }));
 }
 
-const selectLessonsById = prepareQuery(
-  (db, bindParameter: ParameterBinder<{ ownerIds: readonly string[] }>) =>
-    selectDeskOrders(db)
-      .innerJoin('users as coach', 'coach.id', 'orders.coachId')
-      .select([
-        'coach.displayName as title',
-        selectChargeSum(['court']).as('courtPriceTetri'),
-        selectReceivedSum('operator').as('cardPaidTetri'),
-      ])
-      .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
+const selectLessonsById = prepareQuery((db, bindParameter: ParameterBinder<OwnerParams>) =>
+  selectDeskOrders(db)
+    .innerJoin('users as coach', 'coach.id', 'orders.coachId')
+    .select([
+      'coach.displayName as title',
+      selectChargeSum(['court']).as('courtPriceTetri'),
+      selectReceivedSum('operator').as('cardPaidTetri'),
+    ])
+    .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
 );
 
 async function listLessonOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
@@ -70,12 +69,15 @@ async function listLessonOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owne
   });
 }
 
-async function listClassOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
-  const rows = await selectDeskOrders(db)
+const selectClassesById = prepareQuery((db, bindParameter: ParameterBinder<OwnerParams>) =>
+  selectDeskOrders(db)
     .innerJoin('classes', 'classes.id', 'orders.id')
     .select(['title', 'maxStudents', selectStudents({ hasTypedNames: true }).as('students')])
-    .where(isAnyOf('orders.id', ownerIds))
-    .execute();
+    .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
+);
+
+async function listClassOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
+  const { rows } = await selectClassesById(db, { ownerIds });
   return rows.map((row) => ({
     ...toDeskOrder(row, now),
     kind: 'class',
@@ -87,13 +89,16 @@ async function listClassOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner
   }));
 }
 
-async function listTournamentOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
-  const rows = await selectDeskOrders(db)
+const selectTournamentsById = prepareQuery((db, bindParameter: ParameterBinder<OwnerParams>) =>
+  selectDeskOrders(db)
     .innerJoin('tournaments', 'tournaments.id', 'orders.id')
     .select(['title', 'maxPlayers', ENTRY_COUNT.as('playerCount')])
     .select(selectChargeSum(CHARGE_KINDS).as('courtPriceTetri'))
-    .where(isAnyOf('orders.id', ownerIds))
-    .execute();
+    .where(isAnyOf('orders.id', bindParameter('ownerIds'))),
+);
+
+async function listTournamentOwners({ db, ownerIds, now }: OwnerQuery): Promise<Owner[]> {
+  const { rows } = await selectTournamentsById(db, { ownerIds });
   return rows.map((row) => ({
     ...row,
     ...toDeskOrder(row, now),

@@ -1,9 +1,13 @@
 import type { Displacement } from '@padel/core/contract/clubCalendar.ts';
 import { ORDER_KIND_RULES } from '@padel/core/domain/orderKinds.ts';
+import type { ReservingOrderKind } from '@padel/core/domain/orders.ts';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { filterUnreachable, listOrderParticipants } from '../calls/participants.ts';
+import type { OrderRow } from '../../orderHandlers.ts';
+import { filterUnreachable } from '../calls/participants.ts';
 import { selectCallRecipients, selectContactState } from '../calls/readCalls.ts';
+
+export type ReservingOrder = OrderRow & { kind: ReservingOrderKind };
 
 export type ContactStateByOrderId = ReadonlyMap<
   string,
@@ -31,23 +35,22 @@ export async function getContactStates(
   );
 }
 
+/** Considers only each order's customer. */
 export async function predictContactStates(
   context: Context,
-  orderIds: readonly string[],
+  orders: readonly ReservingOrder[],
 ): Promise<ContactStateByOrderId> {
-  const participants = await listOrderParticipants(context.db, orderIds);
-  const customers = participants.filter(({ isCustomer }) => isCustomer);
-  const unreachableCustomers = new Set(
+  const unreachableOrders = new Set(
     await filterUnreachable(
       context,
-      customers,
+      orders,
       ({ kind }) => ORDER_KIND_RULES[kind].notificationCategory,
     ),
   );
   return new Map(
-    customers.map((customer) => [
-      customer.orderId,
-      { isSending: false, needsCall: unreachableCustomers.has(customer) },
+    orders.map((order) => [
+      order.id,
+      { isSending: false, needsCall: unreachableOrders.has(order) },
     ]),
   );
 }

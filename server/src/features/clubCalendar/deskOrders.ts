@@ -1,7 +1,7 @@
 import { deriveOrderStatus } from '@padel/core/domain/orders.ts';
 import type { InferResult } from 'kysely';
 import type { Database } from '../../database/schema.ts';
-import { IS_WRITTEN_OFF, selectChargeSum, selectReceivedSum } from '../ledger/readLedger.ts';
+import { CHARGE_SUMMARY, selectReceivedSum } from '../ledger/readLedger.ts';
 import { CUSTOMER_COLUMNS, getDeskAmounts, toOrderCustomer } from '../orders/orderState.ts';
 
 /** Selects what the calendar shows of an order of any kind, and no more: a day has hundreds. */
@@ -9,21 +9,11 @@ export function selectDeskOrders(db: Database) {
   return db
     .selectFrom('orders')
     .innerJoin('customers', 'customers.id', 'orders.customerId')
-    .select([
-      'orders.id',
-      'orders.status',
-      'orders.cancellationReason',
-      'holdExpiresAt',
-      'orders.endsAt',
-    ])
-    .select([
-      'isNoShow',
-      'dueTetri',
-      'customerId',
-      IS_WRITTEN_OFF.as('isWrittenOff'),
-      ...CUSTOMER_COLUMNS,
-    ])
-    .select([selectChargeSum().as('priceTetri'), selectReceivedSum('club').as('deskPaidTetri')]);
+    .crossJoinLateral(CHARGE_SUMMARY.as('chargeSummary'))
+    .select(['orders.id', 'orders.status', 'orders.cancellationReason', 'holdExpiresAt'])
+    .select(['orders.endsAt', 'isNoShow', 'customerId', ...CUSTOMER_COLUMNS])
+    .select(['chargeSummary.priceTetri', 'dueTetri', 'isWrittenOff'])
+    .select(selectReceivedSum('club').as('deskPaidTetri'));
 }
 
 export type DeskOrderRow = InferResult<ReturnType<typeof selectDeskOrders>>[number];

@@ -37,7 +37,7 @@ export function selectApplicants(db: Database) {
     .innerJoin('coachApplications', 'coachId', 'coaches.userId')
     .select(['users.id', 'isCertified'])
     .select([application.as('application'), approvedApplication.as('approvedApplication')])
-    .where('isLatest', '=', true);
+    .where('isLatest', '=', sql.lit(true));
 }
 
 /** Needs `coachClubs` and `clubs`. `sport` replaces the sports of the coach's lesson types. */

@@ -159,6 +159,12 @@ export function isUnpaid(now: Operand<Date>): RawBuilder<SqlBool> {
 
 export const IS_WRITTEN_OFF = sql<boolean>`${selectChargeSum(['write_off'])} < 0`;
 
+/** A lateral subquery with `selectChargeSum()` and `IS_WRITTEN_OFF`, which reads the charges once. */
+export const CHARGE_SUMMARY = sql<{ priceTetri: number; isWrittenOff: boolean }>`(
+  select coalesce(sum(amount_tetri) filter (where kind in (${listLiterals(PRICE_CHARGE_KINDS)})), 0) as price_tetri,
+    coalesce(sum(amount_tetri) filter (where kind = 'write_off'), 0) < 0 as is_written_off
+  from charges where order_id = orders.id)`;
+
 /** A share can have money to return while its order has an amount due. */
 export const HAS_PENDING_RETURNS = sql<SqlBool>`(orders.due_tetri < 0
   or orders.id = any(array(select order_id from shares where excess_tetri > 0)))`;

@@ -180,7 +180,6 @@ function selectStanding(
   ]);
 }
 
-/** With the kind as a parameter, PostgreSQL would plan the statement on every call. */
 const selectStandingByKind = prepareQueryVariants(selectStanding);
 
 export type StandingRequest = Pick<ProposedOrder, 'kind'> &

@@ -7,6 +7,7 @@ import type { Payee } from '@padel/core/domain/billing/ledger.ts';
 import { computeCoachBalance, isSettled } from '@padel/core/domain/billing/settlements.ts';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { fetchPage, type Page, type PageRequest, selectPage } from '../../database/pagination.ts';
+import { type ParameterBinder, prepareQueryVariants } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
 import { getClub } from '../clubs/clubSnapshots.ts';
@@ -15,14 +16,14 @@ import { selectPayeeSummary } from './payees.ts';
 
 export type BalanceParties = Readonly<{ clubId: string; coachId: string }>;
 
+const PARTY_NAMES = ['clubId', 'coachId'] as const;
+type PartyName = (typeof PARTY_NAMES)[number];
+
 /** Selects the entries by which a club or a coach holds the other's money. */
-function selectHeldEntries(db: Database, { clubId, coachId }: Partial<BalanceParties>) {
-  let query = db
+function selectHeldEntries(db: Database) {
+  return db
     .selectFrom('ledgerEntries')
     .where(sql<SqlBool>`received_by <> 'operator' and received_by <> payee`);
-  if (clubId) query = query.where('ledgerEntries.clubId', '=', clubId);
-  if (coachId) query = query.where('ledgerEntries.coachId', '=', coachId);
-  return query;
 }
 
 function sumHeldAmount(receivedBy: Payee): RawBuilder<number> {
@@ -34,17 +35,23 @@ const HELD_AMOUNTS = [
   sumHeldAmount('coach').as('heldByCoachTetri'),
 ] as const;
 
+const selectBalances = prepareQueryVariants(
+  (db, bindParameter: ParameterBinder<Partial<BalanceParties>>, names: PartyName[]) =>
+    selectHeldEntries(db)
+      .select([selectPayeeSummary('clubId').as('club'), selectPayeeSummary('coachId').as('coach')])
+      .select(HELD_AMOUNTS)
+      .where((eb) => eb.and(names.map((name) => eb(sql.ref(name), '=', bindParameter(name)))))
+      .groupBy(['clubId', 'coachId'])
+      .orderBy(({ fn }) => fn.max('id'), 'desc'),
+);
+
 /** Returns the balance of each pair that matches `parties` and has entries, unsettled ones first. */
 export async function listCoachBalances(
   db: Database,
   parties: Partial<BalanceParties>,
 ): Promise<CoachBalance[]> {
-  const rows = await selectHeldEntries(db, parties)
-    .select([selectPayeeSummary('clubId').as('club'), selectPayeeSummary('coachId').as('coach')])
-    .select(HELD_AMOUNTS)
-    .groupBy(['clubId', 'coachId'])
-    .orderBy(({ fn }) => fn.max('id'), 'desc')
-    .execute();
+  const names = PARTY_NAMES.filter((name) => parties[name]);
+  const { rows } = await selectBalances(db, parties, names);
   return rows
     .map((row) => ({ ...row, balanceTetri: computeCoachBalance(row) }))
     .toSorted((first, second) => Number(isSettled(first)) - Number(isSettled(second)));
@@ -77,11 +84,13 @@ export async function getCoachBalanceDetails(
   const balance = await getCoachBalance(db, parties);
   const { timeZone } = await getClub(db, parties.clubId);
   const columns = ['ledgerEntries.kind', 'method', ...LINE_COLUMNS] as const;
-  const transfers = selectHeldEntries(db, parties)
+  const transfers = selectHeldEntries(db)
     .leftJoin('orders', 'orders.id', 'orderId')
     .select([...columns, ...HELD_AMOUNTS, REVERSIBLE_TRANSFER_ID])
     .select(({ fn }) => fn.max('ledgerEntries.id').as('id'))
     .$narrowType<{ kind: CoachBalanceLine['kind'] }>()
+    .where('ledgerEntries.clubId', '=', parties.clubId)
+    .where('ledgerEntries.coachId', '=', parties.coachId)
     .groupBy(['transferId', ...columns])
     .orderBy('id', 'desc');
   const { items, nextCursor } = await selectPage(transfers, page);

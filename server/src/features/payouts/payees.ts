@@ -40,7 +40,7 @@ export async function lockPayee({ db }: Transaction, payeeId: string): Promise<v
   await sql`select pg_advisory_xact_lock(hashtextextended(${`payee:${payeeId}`}, 0))`.execute(db);
 }
 
-export function selectPayoutBalance(payeeId: string): RawBuilder<number> {
+export function selectPayoutBalance(payeeId: string | RawBuilder<string>): RawBuilder<number> {
   return sql`(select coalesce(sum(amount_tetri), 0) from payout_balances where payee_id = ${payeeId})`;
 }
 

@@ -11,29 +11,18 @@ import {
 import { isCustomerMoney, planReturns } from '@padel/core/domain/billing/payments.ts';
 import { type CancellationReason, formatReference } from '@padel/core/domain/orders.ts';
 import { sql, type SqlBool } from 'kysely';
-import { isAnyOf } from '../../database/expressions.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database } from '../../database/schema.ts';
 import type { OrderRow } from '../../orderHandlers.ts';
 import { isFutureLesson } from '../coaches/cancelCoachLessons.ts';
-import { LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
+import { HAS_ENTRIES, LEDGER_SELECTIONS } from '../ledger/readLedger.ts';
 import { getFeeTerms } from '../orders/cancelOrder.ts';
 import { belongsToUser, selectOrders } from '../orders/orderRows.ts';
 import { listCoachBalances } from '../payouts/coachBalances.ts';
-import { getPayoutBalance } from '../payouts/payees.ts';
+import { selectPayoutBalance } from '../payouts/payees.ts';
 import { isCancellable, type PreviewParams } from './ownRows.ts';
 
 // What the deletion of an account would do to its orders, and the money that would then be open.
-
-function selectOrderLedgers(db: Database) {
-  return selectOrders(db)
-    .innerJoin('clubs', 'clubs.id', 'orders.clubId')
-    .leftJoin('users', 'users.id', 'orders.coachId')
-    .select(['clubs.name as clubName', 'users.displayName as coachName', 'customers.ownerId'])
-    .select(LEDGER_SELECTIONS)
-    .orderBy('orders.startsAt')
-    .orderBy('orders.id');
-}
 
 /** Returns the fee, the debt and the customer's returns of `order`: after its cancellation if `isCancelled`. */
 function previewOrder<Row extends OrderRow & Ledger & { isCancelled: SqlBool }>(
@@ -52,10 +41,18 @@ const selectOwnOrders = prepareQuery((db, bindParameter: ParameterBinder<Preview
   // A tournament's order is cancelled with the tournament, unless it has begun.
   const isCancelled = sql<SqlBool>`(${isCancellable(userId, now)}
     or orders.kind = 'tournament' and orders.status = 'confirmed' and starts_at > ${now})`;
-  return selectOrderLedgers(db)
-    .select(isCancelled.as('isCancelled'))
+  // A class is cancelled with no fee, so it counts only if its court was paid.
+  const isPreviewed = sql<SqlBool>`case when ${isCancelled}
+    then orders.kind <> 'class' or ${HAS_ENTRIES} else due_tetri <> 0 end`;
+  return selectOrders(db)
+    .innerJoin('clubs', 'clubs.id', 'orders.clubId')
+    .leftJoin('users', 'users.id', 'orders.coachId')
+    .select(['clubs.name as clubName', 'users.displayName as coachName', 'customers.ownerId'])
+    .select([...LEDGER_SELECTIONS, isCancelled.as('isCancelled')])
     .where(belongsToUser(userId))
-    .where(sql<SqlBool>`(due_tetri <> 0 or ${isCancelled})`);
+    .where(isPreviewed)
+    .orderBy('orders.startsAt')
+    .orderBy('orders.id');
 });
 
 /** Previews the account's orders that its deletion cancels, and any other whose amount due is not 0. */
@@ -103,18 +100,28 @@ export function sumCustomerAmounts(
   return [...amountByKey.values()].filter(hasAmount);
 }
 
-/** A future lesson leaves money open only if something was paid. Each part of the union has its index. */
-const selectOpenLessons = prepareQuery((db, bindParameter: ParameterBinder<PreviewParams>) => {
-  const [coachId, now] = [bindParameter('userId'), bindParameter('now')];
-  const isCancelled = isFutureLesson(coachId, now);
-  const lessonIds = sql<string[]>`array(
-    select id from orders where ${isCancelled}
-      and exists (select from ledger_entries where coach_id = orders.coach_id and order_id = orders.id)
-    union all select id from orders
-      where coach_id = ${coachId} and (due_tetri > 0 or due_tetri < 0) and not ${isCancelled})`;
-  return selectOrderLedgers(db)
-    .select(isCancelled.as('isCancelled'))
-    .where(isAnyOf('orders.id', lessonIds));
+const selectUnsettledLessons = prepareQuery((db, bindParameter: ParameterBinder<PreviewParams>) =>
+  db
+    .selectFrom('orders')
+    .select(LEDGER_SELECTIONS)
+    .where('coachId', '=', bindParameter('userId'))
+    .where(sql<SqlBool>`(due_tetri > 0 or due_tetri < 0)`)
+    .where((eb) => eb.not(isFutureLesson(bindParameter('userId'), bindParameter('now')))),
+);
+
+type CoachAmounts = { payoutTetri: number; prepaidTetri: number };
+
+/** A future lesson is cancelled with no fee, so all that was paid for it goes back. */
+const selectCoachAmounts = prepareQuery((_db, bindParameter: ParameterBinder<PreviewParams>) => {
+  const coachId = bindParameter('userId');
+  return sql<CoachAmounts>`
+    select ${selectPayoutBalance(coachId)} - coalesce(sum(refund_tetri), 0) as payout_tetri,
+      coalesce(sum(prepaid_tetri), 0) as prepaid_tetri
+    from orders, lateral (
+      select sum(amount_tetri) filter (where received_by = 'operator' and payee = 'coach') as refund_tetri,
+        sum(amount_tetri) filter (where received_by = 'coach') as prepaid_tetri
+      from ledger_entries where coach_id = orders.coach_id and order_id = orders.id) as entry_sums
+    where ${isFutureLesson(coachId, bindParameter('now'))}`;
 });
 
 /** Returns a coach's open money after the deletion has cancelled and refunded their future lessons. */
@@ -123,26 +130,22 @@ export async function previewCoachAmounts(
   coachId: string,
   now: Date,
 ): Promise<OpenAmount[]> {
-  const { rows: lessons } = await selectOpenLessons(db, { userId: coachId, now });
-  const returns = lessons.flatMap(
-    (lesson) => previewOrder(lesson, 'coach_unavailable', now).returns,
+  const params = { userId: coachId, now };
+  const [amounts] = (await selectCoachAmounts(db, params)).rows;
+  if (!amounts) throw new Error('selectCoachAmounts must return one row');
+  const { rows: lessons } = await selectUnsettledLessons(db, params);
+  const returns = lessons.flatMap(planReturns).filter(({ receivedBy }) => receivedBy === 'coach');
+  const unpaidTetri = lessons.reduce(
+    (totalTetri, lesson) => totalTetri + Math.max(0, computeBalance(lesson, 'coach').dueTetri),
+    0,
   );
-  const refundedParts = returns
-    .filter(({ receivedBy }) => receivedBy === 'operator')
-    .flatMap(({ parts }) => parts.filter(({ payee }) => payee === 'coach'));
-  const unpaidTetri = lessons
-    .filter((lesson) => !lesson.isCancelled)
-    .reduce(
-      (totalTetri, lesson) => totalTetri + Math.max(0, computeBalance(lesson, 'coach').dueTetri),
-      0,
-    );
   const buildAmount = (
     kind: OpenAmount['kind'],
     amountTetri: number,
     counterpartyName: string | null = null,
   ) => ({ kind, amountTetri, counterpartyName, reference: formatReference(coachId) });
   return [
-    buildAmount('payout', (await getPayoutBalance(db, coachId)) - sumAmounts(refundedParts)),
+    buildAmount('payout', amounts.payoutTetri),
     ...(await listCoachBalances(db, { coachId })).map(({ club, balanceTetri }) =>
       buildAmount(
         balanceTetri > 0 ? 'owedByClub' : 'owedToClub',
@@ -151,9 +154,6 @@ export async function previewCoachAmounts(
       ),
     ),
     buildAmount('owedByStudents', unpaidTetri),
-    buildAmount(
-      'owedToStudents',
-      sumAmounts(returns.filter(({ receivedBy }) => receivedBy === 'coach')),
-    ),
+    buildAmount('owedToStudents', amounts.prepaidTetri + sumAmounts(returns)),
   ].filter(hasAmount);
 }

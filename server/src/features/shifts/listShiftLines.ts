@@ -25,8 +25,7 @@ const SHARED_COLUMNS = sql`id, ${selectOrderReference('orderId')} as order,
   (select display_name from users where id = actor_id) as actor_name`;
 
 const buildPageClause = (bindParameter: ParameterBinder<LineParams>) =>
-  sql`order by id desc limit ${bindParameter('limit')}
-    offset ${bindParameter('offset')}`;
+  sql`order by id desc limit ${bindParameter('limit')} offset ${bindParameter('offset')}`;
 
 const selectTransfers = prepareQuery((db, bindParameter: ParameterBinder<LineParams>) => {
   return sql<LineRow>`

@@ -7,7 +7,7 @@ import { isAnyOf } from '../../../database/expressions.ts';
 import { ApiError } from '../../../http/ApiError.ts';
 import type { Staff } from '../../../http/defineRoute.ts';
 import { type IdempotentRequest, runIdempotentWrite } from '../../../http/idempotency.ts';
-import { listOrderParticipants } from '../../calls/participants.ts';
+import { listParticipants } from '../../calls/participants.ts';
 import { storeCalls } from '../../calls/writeCalls.ts';
 import { type Club, getCourt } from '../../clubs/clubSnapshots.ts';
 import { recordSubjectEffect } from '../../clubs/recordSubjectEffect.ts';
@@ -102,7 +102,7 @@ async function insertCourtBlock(
   );
   const orderIds = displacements.map(({ ownerId }) => ownerId);
   // Read before the cancellations, which end the matches.
-  const participants = await listOrderParticipants(db, orderIds);
+  const participants = await listParticipants(db, isAnyOf('orders.id', orderIds));
   // Tournaments come first, because cancelling a booking that is still linked cancels its tournament.
   for (const withdrawal of withdrawals)
     await applyCourtWithdrawal(transaction, withdrawal, actorId);

@@ -14,6 +14,7 @@ import {
   type ContactStateByOrderId,
   getContactStates,
   predictContactStates,
+  type ReservingOrder,
 } from '../contactStates.ts';
 import {
   assertCourtBlockArea,
@@ -24,6 +25,7 @@ import {
 const selectLedgers = prepareQuery((db, bindParameter: ParameterBinder<{ orderIds: string[] }>) =>
   selectOrders(db)
     .select(LEDGER_SELECTIONS)
+    .$narrowType<Pick<ReservingOrder, 'kind'>>()
     .where(isAnyOf('orders.id', bindParameter('orderIds'))),
 );
 
@@ -31,12 +33,13 @@ async function toDisplacements(
   { db, clock }: Context,
   club: Club,
   reservations: readonly DisplacedReservation[],
-  contactStateByOrderId: ContactStateByOrderId,
+  readContactStates: (orders: readonly ReservingOrder[]) => Promise<ContactStateByOrderId>,
 ): Promise<Displacement[]> {
   const entries = await toCalendarEntries(db, club, reservations, clock.getTime());
   const entryById = new Map(entries.map((entry) => [entry.id, entry]));
   const { rows: orders } = await selectLedgers(db, { orderIds: [...entryById.keys()] });
   const orderById = new Map(orders.map((order) => [order.id, order]));
+  const contactStateByOrderId = await readContactStates(orders);
   return reservations.flatMap(({ ownerId, courtId, outcome, targetCourtId }) => {
     const entry = entryById.get(ownerId);
     const order = orderById.get(ownerId);
@@ -73,8 +76,9 @@ export async function getCourtBlock(
     .orderBy('startsAt')
     .orderBy('ownerId')
     .execute();
-  const contactStates = await getContactStates(context, courtBlockId);
-  const displacements = await toDisplacements(context, club, reservations, contactStates);
+  const displacements = await toDisplacements(context, club, reservations, () =>
+    getContactStates(context, courtBlockId),
+  );
   const courtIds = courtBlock.endsAt > clock.getTime() ? courtBlock.courtIds : [];
   return {
     id: courtBlockId,
@@ -104,9 +108,9 @@ export async function previewCourtBlock(
   const isMoveAllowed = (orderId: string) => !query.unmovedOrderIds?.includes(orderId);
   const now = clock.getTime();
   const plan = await planCourtBlock({ db, now }, club, area, isMoveAllowed);
-  const orderIds = plan.displacements.map(({ ownerId }) => ownerId);
-  const contactStates = await predictContactStates(context, orderIds);
-  const displacements = await toDisplacements(context, club, plan.displacements, contactStates);
+  const displacements = await toDisplacements(context, club, plan.displacements, (orders) =>
+    predictContactStates(context, orders),
+  );
   return {
     ...formatTimeSpan(area, club.timeZone),
     displacements,

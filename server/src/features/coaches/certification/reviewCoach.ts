@@ -1,10 +1,6 @@
-import type { ReviewedCoach } from '@padel/core/contract/coachViews.ts';
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import type { Sport } from '@padel/core/enums.ts';
-import { sql } from 'kysely';
-import type { Context, Transaction } from '../../../context.ts';
-import { containsText } from '../../../database/expressions.ts';
-import { type Page, type PageRequest, selectPage } from '../../../database/pagination.ts';
+import type { Transaction } from '../../../context.ts';
 import { ApiError, createNotFoundError } from '../../../http/ApiError.ts';
 import { assertUnchanged } from '../../../http/assertUnchanged.ts';
 import { logUserAction } from '../../adminLog/logAdminAction.ts';
@@ -12,7 +8,7 @@ import type { AdminTransaction } from '../../adminLog/runAdminTransaction.ts';
 import { notifyUsers } from '../../notifications/notifyUsers.ts';
 import { cancelCoachLessons } from '../cancelCoachLessons.ts';
 import { lockCoachListing } from '../locks.ts';
-import { countUpcomingLessons, selectApplicants } from '../queries.ts';
+import { selectApplicants } from '../queries.ts';
 
 /** Each name is both an admin log action and a notification of the `account` category. */
 const DECISION_NAMES = {
@@ -20,21 +16,6 @@ const DECISION_NAMES = {
   rejected: 'coachRejected',
   revoked: 'coachRevoked',
 } as const;
-
-export function listReviewedCoaches(
-  { db, clock }: Context,
-  name: string,
-  page: PageRequest,
-): Promise<Page<ReviewedCoach>> {
-  const lessonCount = countUpcomingLessons(sql`orders.coach_id = users.id`, clock.getTime());
-  const coaches = selectApplicants(db)
-    .select(['displayName', 'photoId', 'phone', lessonCount.as('upcomingLessonCount')])
-    .where(containsText('displayName', name))
-    .orderBy((eb) => eb('status', '=', 'pending'), 'desc')
-    .orderBy('submittedAt', 'desc')
-    .orderBy('users.id');
-  return selectPage(coaches, page);
-}
 
 async function certifyCoach(
   { db, recordEffect }: Transaction,

@@ -1,7 +1,8 @@
 import { defineRoute } from '../../../http/defineRoute.ts';
 import { runAdminTransaction } from '../../adminLog/runAdminTransaction.ts';
 import { getCertificate } from './certificates.ts';
-import { listReviewedCoaches, reviewCoach } from './reviewCoach.ts';
+import { listReviewedCoaches } from './listReviewedCoaches.ts';
+import { reviewCoach } from './reviewCoach.ts';
 import { submitApplication } from './submitApplication.ts';
 
 export const certificationRoutes = [
