@@ -89,11 +89,12 @@ function selectCoachingUsage(
   kind: 'lesson' | 'class',
 ): RawBuilder<BookerStanding['coaching']> {
   const isUpcoming = sql`starts_at > ${bindParameter('now')} and status = 'confirmed'`;
+  // "is true" keeps the planner from the partial index of all clubs' orders that have no booker.
   return sql`(select json_build_object(
       'totalMinutes', ${sumMinutes(sql`${isUpcoming} and (kind = 'class' or ${HAS_CLUB_CHARGE})`)},
       'dailyCount', ${countMatchingRows(isCreatedInLastDay(bindParameter('now')))})
-    from orders where coach_id = ${bindParameter('userId')} and kind = ${sql.lit(kind)} and booker_id is null
-      and ${isCounted('orders', bindParameter)})`;
+    from orders where coach_id = ${bindParameter('userId')} and kind = ${sql.lit(kind)}
+      and (booker_id is null) is true and ${isCounted('orders', bindParameter)})`;
 }
 
 /**
