@@ -73,7 +73,10 @@ export type Transaction = Readonly<{
     payload: Payload,
     options?: Pick<QueuedJob, 'delaySeconds'>,
   ) => void;
-  /** Before the commit, `handler` runs once with all the items that were deferred to it. */
+  /**
+   * Before the commit, `handler` runs with all the items that were deferred to it, and again with any
+   * that a later handler defers.
+   */
   deferItem: <Item>(handler: DeferredHandler<Item>, item: Item) => void;
   /** The active users whom `runIdempotentWrite` has locked, so that `lockActingUser` needs no query. */
   lockedActorIds: Set<string>;

@@ -34,7 +34,10 @@ async function attemptTransaction<Result>(
       publishUpdate: (channel) => void channels.add(channel),
     };
     const callbackResult = await callback(transaction);
-    for (const [handler, items] of itemsByHandler) await handler(transaction, items as never[]);
+    for (const [handler, items] of itemsByHandler) {
+      itemsByHandler.delete(handler);
+      await handler(transaction, items as never[]);
+    }
     assertEffectsConfirmed(effects, context.confirmedEffects);
     for (const [name, queueJobs] of Map.groupBy(jobs, (job) => job.name))
       await context.jobQueue.insertJobs(db, name, queueJobs);
