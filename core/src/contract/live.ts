@@ -2,7 +2,8 @@
 export const LIVE_PATH = '/live';
 
 /** What players find in a list. */
-export type ListedKind = 'class' | 'coach' | 'match' | 'tournament';
+export const LISTED_KINDS = ['class', 'coach', 'match', 'tournament'] as const;
+export type ListedKind = (typeof LISTED_KINDS)[number];
 
 type ChannelKind =
   | ListedKind

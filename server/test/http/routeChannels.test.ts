@@ -275,3 +275,39 @@ test('refetches the class lists for a class and its seats', async ({ screens }) 
   await expectRefetches(scheduleQueries, () => groupClass.moveClass({ startMinute: 720 }));
   await expectRefetches(scheduleQueries, () => groupClass.cancelClass());
 });
+
+test("refetches a city's lists when an administrator hides a club", async ({
+  screens,
+  scenario,
+}) => {
+  const { player, expectRefetches } = screens;
+  const [club, admin] = [await scenario.createClub(), await scenario.createAdmin()];
+  await expectRefetches('matches', () => createMatch(club, [player]));
+
+  await expectRefetches('matches tournaments classes coaches', () =>
+    admin.callApi('PATCH /admin/clubs/:clubId', {
+      params: { clubId: club.id },
+      body: { status: 'hidden' },
+    }),
+  );
+});
+
+test('refetches what shows a renamed player or coach', async ({ screens, scenario }) => {
+  const { club, coach, player, addQuery, expectRefetches } = screens;
+  const renameUser = (user) => () => user.callApi('PATCH /me', { body: { displayName: 'Tamar' } });
+  const match = await expectRefetches('events matches', () => createMatch(club, [player]));
+  const tournament = await expectRefetches(`events tournaments ${FRIDAY_QUERIES}`, () =>
+    createTournament(scenario, { club }),
+  );
+  await expectRefetches('events tournaments', () =>
+    tournament.callApi('POST /entries', { user: player }),
+  );
+  await addQuery('match', ['GET /matches/:matchId', { params: { matchId: match.id } }]);
+  await addQuery('scoreboard', [
+    'GET /tournaments/:tournamentId/scoreboard',
+    { params: { tournamentId: tournament.id } },
+  ]);
+
+  await expectRefetches('events matches match tournaments scoreboard', renameUser(player));
+  await expectRefetches('coachDay freeTimes coaches events', renameUser(coach));
+});

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@padel/core/domain/dates.ts';
 import { joinDetails } from '@padel/core/i18n/format.ts';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,12 @@ export function CoachCard({ coach }: { coach: ListedCoach }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatName, formatDistance, formatDayAndTime } = useFormat();
-  const freeTimes = useApiQuery('GET /coaches/free-times', { query: coach.freeTimeQuery }).data;
+  // Like the court search, it polls for the bookings that take a club's last free court.
+  const freeTimes = useApiQuery(
+    'GET /coaches/free-times',
+    { query: coach.freeTimeQuery },
+    { refreshIntervalMs: MINUTE_MS },
+  ).data;
   const nextFreeAt = freeTimes?.items.find(({ id }) => id === coach.id)?.nextFreeAt;
   return (
     <Touchable onPress={() => navigation.navigate('Coach', { coachId: coach.id })}>

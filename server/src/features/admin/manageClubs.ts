@@ -6,6 +6,7 @@ import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import { runIdempotentWrite, type IdempotentRequest } from '../../http/idempotency.ts';
 import { logAdminAction } from '../adminLog/logAdminAction.ts';
 import type { AdminTransaction } from '../adminLog/runAdminTransaction.ts';
+import { setClubStatus } from '../clubs/setClubStatus.ts';
 import { listManagerIds } from '../clubs/staff.ts';
 import { insertPendingClub } from '../clubSettings/applications.ts';
 import { lockClub } from '../clubSettings/editClub.ts';
@@ -72,7 +73,7 @@ export async function updateListing(
   if (kind === 'managed' && club.kind === 'external')
     await reserveExternalCourts(transaction, club);
 
-  await db.updateTable('clubs').set({ status, kind }).where('id', '=', clubId).execute();
+  await setClubStatus(transaction, club, { status, kind });
   if (kind !== club.kind) await recordClubAction(transaction, 'clubKindChanged', clubId);
   if (status === club.status) return;
   const isApplication = club.status === 'pending' && club.kind === 'managed';

@@ -7,6 +7,7 @@ import { ApiError, createNotFoundError } from '../../http/ApiError.ts';
 import { assertUnchanged } from '../../http/assertUnchanged.ts';
 import type { SessionUser } from '../../http/defineRoute.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
+import { setClubStatus } from '../clubs/setClubStatus.ts';
 import { findClubRole, listManagerIds } from '../clubs/staff.ts';
 import { notifyUsers } from '../notifications/notifyUsers.ts';
 import { notifyAdminsOfClub } from './applications.ts';
@@ -113,7 +114,7 @@ export async function deleteStaffMember(
   });
 
   if (club.kind === 'external' || !wasLastManager) return;
-  await db.updateTable('clubs').set({ status: 'hidden' }).where('id', '=', club.id).execute();
+  await setClubStatus(transaction, club, { status: 'hidden' });
   transaction.recordEffect({ type: 'clubHidden', params: { clubName: club.name } });
   await notifyAdminsOfClub(transaction, 'clubs.lastManagerRemoved', club, actorId);
 }

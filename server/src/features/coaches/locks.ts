@@ -26,9 +26,12 @@ export function lockCoach({ db, publishUpdate }: Transaction, coachId: string): 
     .executeTakeFirstOrThrow(() => createNotFoundError('coachId'));
 }
 
-/** Like `lockCoach`, for a write that can change where or how the coach is listed. */
-export async function lockCoachListing(transaction: Transaction, coachId: string): Promise<Coach> {
-  const coach = await lockCoach(transaction, coachId);
+/** Makes the coach's screen refetch, and the lists of their clubs. */
+export async function publishCoachListing(
+  transaction: Transaction,
+  coachId: string,
+): Promise<void> {
+  transaction.publishUpdate(`coach:${coachId}`);
   const clubs = await transaction.db
     .selectFrom('coachClubs')
     .innerJoin('clubs', 'clubs.id', 'clubId')
@@ -36,6 +39,12 @@ export async function lockCoachListing(transaction: Transaction, coachId: string
     .where('coachId', '=', coachId)
     .execute();
   for (const club of clubs) publishListChange(transaction, 'coach', club);
+}
+
+/** Like `lockCoach`, for a write that can change where or how the coach is listed. */
+export async function lockCoachListing(transaction: Transaction, coachId: string): Promise<Coach> {
+  const coach = await lockCoach(transaction, coachId);
+  await publishCoachListing(transaction, coachId);
   return coach;
 }
 

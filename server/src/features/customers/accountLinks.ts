@@ -1,4 +1,5 @@
 import type { LinkRequest } from '@padel/core/contract/customers.ts';
+import type { Channel } from '@padel/core/contract/live.ts';
 import { getOrderPath } from '@padel/core/domain/orderKinds.ts';
 import { formatTimestamp } from '@padel/core/domain/timeZones.ts';
 import { LIMITS } from '@padel/core/limits.ts';
@@ -16,6 +17,13 @@ import { IS_SALE } from '../ledger/readLedger.ts';
 import { discardHeldNotifications } from '../notifications/coalescing.ts';
 import { lockActingUser } from '../users/locks.ts';
 import { findUserIdByPhone } from '../users/readUsers.ts';
+
+function getOwnerChannel({
+  clubId,
+  coachId,
+}: Record<'clubId' | 'coachId', string | null>): Channel {
+  return clubId ? `club:${clubId}` : `user:${coachId}`;
+}
 
 /** Selects the next order that staff or a coach entered for each unlinked record with `phone`. */
 function selectUnclaimedOrders(
@@ -118,7 +126,7 @@ export function answerLinkRequest(
       userIds: [user.id],
     });
     transaction.publishUpdate(`user:${user.id}`);
-    transaction.publishUpdate(clubId ? `club:${clubId}` : `user:${coachId}`);
+    transaction.publishUpdate(getOwnerChannel(customer));
     if (!isMine) await announceWrongNumber(transaction, { id: customerId, clubId, coachId });
   });
 }
@@ -153,11 +161,11 @@ async function announceWrongNumber(
 
 /** Gives the locked user's new name to their records, except those that staff have named differently. */
 export async function renameLinkedCustomers(
-  { db }: Transaction,
+  { db, publishUpdate }: Transaction,
   userId: string,
   name: string | null,
 ): Promise<void> {
-  await db
+  const customers = await db
     .updateTable('customers')
     .set({ name })
     .where('userId', '=', userId)
@@ -166,7 +174,9 @@ export async function renameLinkedCustomers(
       'is not distinct from',
       db.selectFrom('users').select('displayName').where('id', '=', userId),
     )
+    .returning(['clubId', 'coachId'])
     .execute();
+  for (const customer of customers) publishUpdate(getOwnerChannel(customer));
 }
 
 /** Makes the account's records anonymous. An unlinked one may be someone else's, and loses only the number. */

@@ -1,5 +1,6 @@
 import type { Feature } from '../../feature.ts';
 import { cancelUnfilledMatches } from './cancelMatch.ts';
+import { markPlayerMatchesChanged } from './markMatchChanged.ts';
 import {
   announceSeatShare,
   cancelMatchOfBooking,
@@ -18,5 +19,6 @@ export const matchesFeature: Feature = {
     bookingCustomerChanged: cancelMatchOfFormerCustomer,
     bookingMoved: moveMatchOfBooking,
     bookingRepriced: announceSeatShare,
+    userRenamed: markPlayerMatchesChanged,
   },
 };

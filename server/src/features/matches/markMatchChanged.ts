@@ -32,3 +32,17 @@ async function publishMatchChanges(transaction: Transaction, matchIds: string[])
 export function markMatchChanged(transaction: Transaction, matchId: string): void {
   transaction.deferItem(publishMatchChanges, matchId);
 }
+
+/** Follows a change of the player's name, which their matches show. */
+export async function markPlayerMatchesChanged(
+  transaction: Transaction,
+  { userId }: { userId: string },
+): Promise<void> {
+  const seats = await transaction.db
+    .selectFrom('matchSeats')
+    .select('matchId')
+    .where('userId', '=', userId)
+    .where('endsAt', '>', transaction.now)
+    .execute();
+  for (const { matchId } of seats) markMatchChanged(transaction, matchId);
+}

@@ -1,6 +1,7 @@
 import type { Feature } from '../../feature.ts';
 import { closeAbandonedTournaments, revokeTournamentCourts } from './closeTournament.ts';
 import { findLinkedTournamentId } from './courts/courtBookings.ts';
+import { publishPlayerTournaments } from './publishPlayerTournaments.ts';
 import { sendTournamentReminders } from './reminders.ts';
 import { organiserRoutes, playerRoutes, readRoutes } from './routes.ts';
 import { teamRoutes } from './teams/routes.ts';
@@ -13,5 +14,6 @@ export const tournamentsFeature: Feature = {
       const tournamentId = await findLinkedTournamentId(transaction, bookingId);
       if (tournamentId) await revokeTournamentCourts(transaction, tournamentId, actorId);
     },
+    userRenamed: publishPlayerTournaments,
   },
 };
