@@ -4,6 +4,14 @@ import { test } from '../support/fixtures.ts';
 
 const MAX_RENDERED_SLOT_COUNT = 400;
 
+/** Runs in the page. Resolves after the timer with which a scroll view reports the end of a scroll. */
+function clickWhileScrolling(button) {
+  for (let ancestor = button; ancestor; ancestor = ancestor.parentElement)
+    ancestor.dispatchEvent(new Event('scroll'));
+  button.click();
+  return new Promise((resolve) => setTimeout(resolve, 100));
+}
+
 test('renders the slots near the viewport of a 64-court grid, which follows the scroll', async ({
   scenario,
   openApp,
@@ -19,8 +27,9 @@ test('renders the slots near the viewport of a 64-court grid, which follows the 
   await expect(getText(page, /^20:00$/)).toBeInViewport();
   expect(await getButton(page, /^Court/).count()).toBeLessThan(MAX_RENDERED_SLOT_COUNT);
 
-  await getButton(page, /^Court 40, 20:00/).click();
+  await getButton(page, /^Court 40, 20:00/).evaluate(clickWhileScrolling);
   await expectText(page, '20:00–21:00');
+  await expectText(page, 'Court 40');
   await page.goBack();
   await expect(getButton(page, /^Court 40, 20:00/)).toBeInViewport();
 });

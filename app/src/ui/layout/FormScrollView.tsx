@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { formRefusalCountAtom } from '../../state/formErrors';
+import { ignoreWhileHidden } from './ignoreWhileHidden';
 import { createScrollTracker, ScrollTrackerContext } from './scrollTracker';
 
 const FIELD_MARGIN = 16;
@@ -83,10 +84,12 @@ export function FormScrollView({
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       stickyHeaderIndices={stickyRow ? [1] : undefined}
-      onScroll={(event) => {
+      // Android throttles a longer interval by dropping events, which can include the last one.
+      scrollEventThrottle={16}
+      onScroll={ignoreWhileHidden((event) => {
         tracker.notifyListeners(event.nativeEvent.contentOffset.y);
         onScroll?.(event);
-      }}
+      })}
       onContentSizeChange={() => tracker.notifyListeners()}
     >
       {stickyRow ? <View>{intro}</View> : null}

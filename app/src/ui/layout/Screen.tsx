@@ -114,7 +114,6 @@ export function Screen({
           refreshControl={
             isWeb || !isRefreshable ? undefined : <RefreshControl {...refreshProps} />
           }
-          scrollEventThrottle={50}
           onScroll={
             hasCover
               ? ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > HEADER_HEIGHT / 2)

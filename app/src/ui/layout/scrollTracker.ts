@@ -15,8 +15,12 @@ export function createScrollTracker() {
     contentOffset = newContentOffset;
     const content = scrollRef.current?.getInnerViewRef();
     if (!content) return;
-    for (const [view, listener] of listenerByView)
-      view.measureLayout(content, (_left, top) => listener(contentOffset - top));
+    for (const [view, listener] of listenerByView) {
+      view.measureLayout(content, (_left, top, width) => {
+        // A hidden screen has no layout in a browser.
+        if (width > 0) listener(contentOffset - top);
+      });
+    }
   }
 
   function addListener(view: HostView, listener: OffsetListener): () => void {

@@ -21,6 +21,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import useLatestCallback from 'use-latest-callback';
 import { useIsOnline } from '../../../state/connection';
 import { useLanguage } from '../../../state/language';
+import { ignoreWhileHidden } from '../../../ui/layout/ignoreWhileHidden';
 import { useScrollOffsetRef } from '../../../ui/layout/scrollTracker';
 import { useGridWindow } from '../../../ui/layout/useGridWindow';
 import { CONTENT_MAX_WIDTH } from '../../../ui/theme';
@@ -87,7 +88,7 @@ export function SlotGrid({ rows, courts, searchedMinute, ...handlers }: SlotGrid
       <ScrollView
         horizontal
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => trackOffsetX(nativeEvent.contentOffset.x)}
+        onScroll={ignoreWhileHidden(({ nativeEvent }) => trackOffsetX(nativeEvent.contentOffset.x))}
         contentContainerStyle={styles.columns}
       >
         <View style={[styles.columns, contentSize]}>
