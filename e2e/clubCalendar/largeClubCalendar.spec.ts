@@ -1,18 +1,19 @@
 import { expect } from '@playwright/test';
 import { createFrontDesk } from '../../server/test/support/frontDesk.ts';
 import { FRIDAY } from '../../server/test/support/slots.ts';
-import { chooseOption, clickButton, getButton } from '../support/actions.ts';
+import { chooseOption, clickButton, expectText, getButton } from '../support/actions.ts';
 import {
   buildBookingPath,
   buildConsolePath,
   DESKTOP_VIEWPORT,
   getEntry,
+  getPanel,
 } from '../support/deskActions.ts';
-import { test } from '../support/fixtures.ts';
+import { BLANK_PATH, test } from '../support/fixtures.ts';
 
 const MAX_RENDERED_CELL_COUNT = 400;
 
-test("opens a 64-court calendar at a link's booking, renders the cells near it, and moves it", async ({
+test("opens a 64-court calendar at a link's booking, drags it far, and follows its move", async ({
   scenario,
   openApp,
 }) => {
@@ -28,17 +29,44 @@ test("opens a 64-court calendar at a link's booking, renders the cells near it, 
   await expect(page.getByRole('main').getByText('18:00', { exact: true })).toBeInViewport();
   expect(await getButton(page, /^New booking:/).count()).toBeLessThan(MAX_RENDERED_CELL_COUNT);
 
-  const position = { x: 40, y: 16 };
-  await entry.dragTo(getButton(page, 'New booking: Court 51, 20:00'), {
-    sourcePosition: position,
-    targetPosition: position,
-    steps: 4,
-    force: true,
-  });
-  await clickButton(page, 'Court: Court 51');
-  await chooseOption(page, 'Court 52');
+  // The wheel scrolls to a cell that was not rendered when the drag began.
+  const pointer = { position: { x: 40, y: 16 }, force: true };
+  await entry.hover(pointer);
+  await page.mouse.down();
+  const nearCell = getButton(page, 'New booking: Court 51, 19:00');
+  await nearCell.hover(pointer);
+  await page.mouse.wheel(-30 * (await nearCell.boundingBox()).width, 0);
+  const distantCell = getButton(page, 'New booking: Court 21, 20:00');
+  await expect(distantCell).toBeInViewport({ ratio: 1 });
+  await distantCell.hover(pointer);
+  await page.mouse.up();
+
+  await clickButton(page, 'Court: Court 21');
+  await chooseOption(page, 'Court 60');
   await clickButton(page, 'Move to 20:00–21:00');
-  await expect(getEntry(page, 'Court 52, 20:00–21:00')).toBeInViewport();
+  await expect(getEntry(page, 'Court 60, 20:00–21:00')).toBeInViewport();
+});
+
+test("scrolls to a link's booking that the stored day lacks, but not to a block's first court", async ({
+  scenario,
+  openApp,
+}) => {
+  const { club, manager, desk } = await createFrontDesk(scenario, { courtCount: 64 });
+  await desk.createCourtBlock({ startTime: '20:00', endTime: '21:00' });
+  const page = await openApp(buildConsolePath(club, { date: FRIDAY }), {
+    user: manager,
+    viewport: DESKTOP_VIEWPORT,
+  });
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('/calendar?'));
+  await page.goto(BLANK_PATH);
+
+  await page.goto(buildBookingPath(club, await desk.createBooking({ courtIndex: 49 })));
+  const entry = getEntry(page, 'Court 50, 18:00–19:00');
+  await expect(entry).toBeInViewport({ ratio: 1 });
+
+  await getEntry(page, 'Court 50, 20:00–21:00').click();
+  await expectText(getPanel(page), 'Rain');
+  await expect(entry).toBeInViewport({ ratio: 1 });
 });
 
 test('moves the keyboard focus through the entries of a 64-court calendar, across empty courts', async ({

@@ -20,7 +20,8 @@ function useVisibleRange(axis: ScrollAxis, overscan: number) {
   }
   // After a change of `axis` or `overscan`, the two offsets may no longer give the same range.
   useEffect(() => trackOffset(latestOffsetRef.current));
-  return [range, trackOffset] as const;
+  const getViewportRange = () => computeVisibleRange(axis, latestOffsetRef.current, 0);
+  return { range, trackOffset, getViewportRange };
 }
 
 /**
@@ -31,7 +32,13 @@ export function useGridWindow(columnAxis: ScrollAxis, rowAxis: ScrollAxis) {
   const isPartial = useDeferredValue(false, true);
   const fullOverscan = columnAxis.itemCount > MAX_UNWINDOWED_COLUMN_COUNT ? OVERSCAN : Infinity;
   const overscan = isPartial ? 0 : fullOverscan;
-  const [columns, trackOffsetX] = useVisibleRange(columnAxis, overscan);
-  const [rows, trackOffsetY] = useVisibleRange(rowAxis, overscan);
-  return { window: { columns, rows }, isPartial, trackOffsetX, trackOffsetY };
+  const columns = useVisibleRange(columnAxis, overscan);
+  const rows = useVisibleRange(rowAxis, overscan);
+  return {
+    window: { columns: columns.range, rows: rows.range },
+    isPartial,
+    trackOffsetX: columns.trackOffset,
+    trackOffsetY: rows.trackOffset,
+    getViewportArea: () => ({ columns: columns.getViewportRange(), rows: rows.getViewportRange() }),
+  };
 }

@@ -36,14 +36,15 @@ export function DayGrid({
   const styles = useStyles();
   const isWide = useIsWide();
   const nowMs = useNow();
+  const areasByCourt = useMemo(() => listEntryAreasByCourt(day), [day]);
+  const entryAreas = useMemo(() => areasByCourt.flatMap(({ areas }) => areas), [areasByCourt]);
+  const selectedAreas = entryAreas.filter(({ entry }) => entry.id === selectedId);
   const { cellSize, window, isPartial, scrollX, scrollY, horizontalProps, verticalProps } =
-    useGridScroll(day, selectedId, nowMs);
+    useGridScroll(day, selectedAreas, nowMs);
   const grid = { day, cellSize };
   const { drag, gridProps, recordPress } = useBookingDrag(grid, onDropBooking);
   const selectEntry = useLatestCallback(onSelectEntry);
 
-  const areasByCourt = useMemo(() => listEntryAreasByCourt(day), [day]);
-  const entryAreas = useMemo(() => areasByCourt.flatMap(({ areas }) => areas), [areasByCourt]);
   const columns = areasByCourt.slice(window.columns.start, window.columns.end);
   return (
     <Card

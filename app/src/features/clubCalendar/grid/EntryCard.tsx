@@ -6,7 +6,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Animated, type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type Animated, StyleSheet, View } from 'react-native';
 import {
   describeEntryStatus,
   formatEntryNote,
@@ -44,7 +44,7 @@ type EntryCardProps = {
   scrollY: Animated.Value;
   isSelected: boolean;
   isDragged: boolean;
-  onPressStart: (entry: CalendarEntry, event: GestureResponderEvent) => void;
+  onPressStart: (entry: CalendarEntry) => void;
   onPress: (entry: CalendarEntry) => void;
 };
 
@@ -89,8 +89,8 @@ export const EntryCard = memo(function EntryCard({
   const maxTextOffset = spareHeight - wrappedLines.length * LINE_HEIGHT;
   return (
     <View
-      onStartShouldSetResponderCapture={(event) => {
-        onPressStart(entry, event);
+      onStartShouldSetResponderCapture={() => {
+        onPressStart(entry);
         return false;
       }}
       style={[styles.frame, frame, isDragged && styles.dragged]}

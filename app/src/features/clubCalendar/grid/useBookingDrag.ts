@@ -13,6 +13,9 @@ export type Drag = Readonly<{
   rowIndex: number;
 }>;
 
+/** The coordinates are relative to the grid's content, so they hold while it scrolls. */
+type DragOrigin = { x: number; y: number; isMouse: boolean; booking?: BookingEntry };
+
 function clampIndex(index: number, itemCount: number): number {
   return Math.max(0, Math.min(itemCount - 1, Math.round(index)));
 }
@@ -23,17 +26,17 @@ export function useBookingDrag(
   onDrop: (booking: BookingEntry, target: Cell) => void,
 ) {
   const isEnabled = useIsWide() && Platform.OS === 'web';
-  const originRef = useRef<{ booking: BookingEntry; pageX: number; pageY: number }>(undefined);
+  const originRef = useRef<DragOrigin>(undefined);
   const [drag, setDrag] = useState<Drag>();
 
   /** Returns `undefined` unless a booking is pressed and is nearer to another cell than to its own. */
   function locateDrag({ nativeEvent }: GestureResponderEvent): Drag | undefined {
-    if (!originRef.current) return undefined;
-    const { booking, pageX, pageY } = originRef.current;
+    if (!originRef.current?.booking) return undefined;
+    const { booking, x, y } = originRef.current;
     const ownRowIndex = getRowInterval(day, booking).start;
     const ownColumnIndex = day.courts.findIndex(({ id }) => id === booking.courtId);
-    const rowOffset = ownRowIndex + (nativeEvent.pageY - pageY) / cellSize.height;
-    const columnOffset = ownColumnIndex + (nativeEvent.pageX - pageX) / cellSize.width;
+    const rowOffset = ownRowIndex + (nativeEvent.locationY - y) / cellSize.height;
+    const columnOffset = ownColumnIndex + (nativeEvent.locationX - x) / cellSize.width;
     const rowIndex = clampIndex(rowOffset, day.rows.length);
     const court = day.courts[clampIndex(columnOffset, day.courts.length)];
     const hasMoved = court?.id !== booking.courtId || rowIndex !== ownRowIndex;
@@ -42,12 +45,15 @@ export function useBookingDrag(
 
   // The whole grid follows the gesture, because a fast pointer leaves the entry in its first move.
   const gridProps: ViewProps = {
-    onStartShouldSetResponderCapture: () => {
-      originRef.current = undefined;
+    onStartShouldSetResponderCapture: ({ nativeEvent }) => {
+      const isMouse = 'type' in nativeEvent && nativeEvent.type === 'mousedown';
+      originRef.current = { x: nativeEvent.locationX, y: nativeEvent.locationY, isMouse };
       return false;
     },
     onMoveShouldSetResponderCapture: (event) => locateDrag(event) !== undefined,
     onResponderMove: (event) => setDrag(locateDrag(event)),
+    // A wheel scrolls to a distant cell during a drag. A finger that scrolls is not dragging.
+    onResponderTerminationRequest: () => !originRef.current?.isMouse,
     onResponderTerminate: () => setDrag(undefined),
     onResponderRelease: (event) => {
       const target = locateDrag(event);
@@ -58,11 +64,9 @@ export function useBookingDrag(
     },
   };
 
-  const recordPress = useLatestCallback(
-    (entry: CalendarEntry, { nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
-      if (isEnabled && entry.kind === 'booking' && isMovable(entry))
-        originRef.current = { booking: entry, pageX, pageY };
-    },
-  );
+  const recordPress = useLatestCallback((entry: CalendarEntry) => {
+    if (originRef.current && isEnabled && entry.kind === 'booking' && isMovable(entry))
+      originRef.current.booking = entry;
+  });
   return { drag, gridProps, recordPress };
 }
