@@ -19,6 +19,8 @@ export const MEAN_ROW_HEIGHT = ROW_HEIGHT + HEADER_ROW_HEIGHT / ROWS_PER_GROUP;
 export const TIME_COLUMN_WIDTH = 44;
 /** The part of the screen's width that the courts do not get: its padding and the times. */
 export const GRID_INSET = 2 * 16 + TIME_COLUMN_WIDTH;
+/** A phone shows about this many columns, so one centered label stays in view. */
+const COURTS_PER_REPEATED_ROOF = 4;
 const MIN_COLUMN_WIDTH = 52;
 const MAX_COLUMN_WIDTH = 200;
 const CHARACTER_WIDTHS = { ascii: 7.4, other: 8.5 };
@@ -78,9 +80,13 @@ export function computeRowTop(rowIndex: number): number {
   return (Math.floor(rowIndex / ROWS_PER_GROUP) + 2) * HEADER_ROW_HEIGHT + rowIndex * ROW_HEIGHT;
 }
 
-/** Adjacent courts that are all indoor or all outdoor share one label. */
+/** Adjacent courts that are all indoor or all outdoor share one label, which a long run repeats. */
 export function listRoofGroups(courts: readonly GridCourt[]) {
-  return groupAdjacent(courts, getRoofKey);
+  return groupAdjacent(courts, getRoofKey).flatMap((run) =>
+    run.length < 2 * COURTS_PER_REPEATED_ROOF
+      ? [run]
+      : groupAdjacent(run, (_, index) => Math.floor(index / COURTS_PER_REPEATED_ROOF)),
+  );
 }
 
 /** Returns the time window of the longest run of full rows. */
