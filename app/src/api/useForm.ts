@@ -12,11 +12,9 @@ import type * as Validator from './validateBody';
 // The schemas are large, so they load after a form mounts. Until then only the server validates.
 let validator: typeof Validator | undefined;
 
-function loadValidator(): void {
-  import('./validateBody').then(
-    (module) => (validator = module),
-    () => {},
-  );
+async function loadValidator(routeKey: RouteKey): Promise<void> {
+  validator ??= await import('./validateBody').catch(() => undefined);
+  await validator?.loadRouteSchema(routeKey);
 }
 
 function translateIssue({ code, limit }: FieldIssue): string {
@@ -47,7 +45,7 @@ export function useFormBinding<Key extends RouteKey, Values extends object>(
     ...options,
     isErrorInline: true,
   });
-  useEffect(loadValidator, []);
+  useEffect(() => void loadValidator(routeKey), [routeKey]);
   useScrollToError(error);
 
   function updateValues(change: Partial<Values>) {

@@ -1,84 +1,39 @@
-import { activityRoutes } from './activity.ts';
-import { adminErrors, adminRoutes } from './admin.ts';
-import { agendaRoutes } from './agenda.ts';
-import { authErrors, authRoutes } from './auth.ts';
-import { availabilityErrors, availabilityRoutes } from './availability.ts';
-import { bookingErrors, bookingRoutes } from './bookings.ts';
-import { callErrors, callRoutes } from './calls.ts';
-import { classErrors, classRoutes } from './classes.ts';
-import { clubCalendarErrors, clubCalendarRoutes } from './clubCalendar.ts';
-import { clubExportRoutes } from './clubExport.ts';
-import { clubImportErrors, clubImportRoutes } from './clubImport.ts';
-import { clubPageRoutes } from './clubPage.ts';
-import { clubReportRoutes } from './clubReports.ts';
-import { clubRoutes } from './clubs.ts';
-import { clubSettingsErrors, clubSettingsRoutes } from './clubSettings.ts';
-import { coachErrors, coachRoutes } from './coaches.ts';
-import { creditErrors, creditRoutes } from './credit.ts';
-import { customerErrors, customerRoutes } from './customers.ts';
-import { debtErrors, debtRoutes } from './debts.ts';
-import { invitationErrors, invitationRoutes } from './invitations.ts';
-import { lessonErrors, lessonRoutes } from './lessons.ts';
-import { matchErrors, matchRoutes } from './matches.ts';
-import { moderationErrors, moderationRoutes } from './moderation.ts';
-import { notificationRoutes } from './notifications.ts';
-import { orderErrors, orderRoutes } from './orders.ts';
+import { adminErrors } from './admin.ts';
+import { authErrors } from './auth.ts';
+import { availabilityErrors } from './availability.ts';
+import { bookingErrors } from './bookings.ts';
+import { callErrors } from './calls.ts';
+import { classErrors } from './classes.ts';
+import { clubCalendarErrors } from './clubCalendar.ts';
+import { clubImportErrors } from './clubImport.ts';
+import { clubSettingsErrors } from './clubSettings.ts';
+import { coachErrors } from './coaches.ts';
+import { creditErrors } from './credit.ts';
+import { customerErrors } from './customers.ts';
+import { debtErrors } from './debts.ts';
+import { invitationErrors } from './invitations.ts';
+import { lessonErrors } from './lessons.ts';
+import { matchErrors } from './matches.ts';
+import { moderationErrors } from './moderation.ts';
+import { orderErrors } from './orders.ts';
 import { paymentErrors } from './payments.ts';
-import { payoutErrors, payoutRoutes } from './payouts.ts';
-import { photoErrors, photoRoutes } from './photos.ts';
-import { playerRoutes } from './players.ts';
-import { privacyRoutes } from './privacy.ts';
-import { productErrors, productRoutes } from './products.ts';
-import { profileErrors, profileRoutes } from './profiles.ts';
+import { payoutErrors } from './payouts.ts';
+import { photoErrors } from './photos.ts';
+import { productErrors } from './products.ts';
+import { profileErrors } from './profiles.ts';
 import { limitErrors } from './refusals.ts';
-import { shiftErrors, shiftRoutes } from './shifts.ts';
-import { slotAlertErrors, slotAlertRoutes } from './slotAlerts.ts';
-import { statusRoutes } from './status.ts';
-import { systemErrors, systemRoutes } from './system.ts';
-import { telegramErrors, telegramRoutes } from './telegram.ts';
-import { tournamentErrors, tournamentRoutes } from './tournaments.ts';
-import { tournamentTeamErrors, tournamentTeamRoutes } from './tournamentTeams.ts';
+import { ROUTE_TABLE_GETTERS, type Routes } from './routeTables.ts';
+import { shiftErrors } from './shifts.ts';
+import { slotAlertErrors } from './slotAlerts.ts';
+import { systemErrors } from './system.ts';
+import { telegramErrors } from './telegram.ts';
+import { tournamentErrors } from './tournaments.ts';
+import { tournamentTeamErrors } from './tournamentTeams.ts';
 
-export const routes = {
-  ...systemRoutes,
-  ...authRoutes,
-  ...photoRoutes,
-  ...notificationRoutes,
-  ...clubRoutes,
-  ...availabilityRoutes,
-  ...customerRoutes,
-  ...debtRoutes,
-  ...orderRoutes,
-  ...creditRoutes,
-  ...productRoutes,
-  ...payoutRoutes,
-  ...bookingRoutes,
-  ...telegramRoutes,
-  ...invitationRoutes,
-  ...matchRoutes,
-  ...tournamentRoutes,
-  ...tournamentTeamRoutes,
-  ...coachRoutes,
-  ...slotAlertRoutes,
-  ...playerRoutes,
-  ...agendaRoutes,
-  ...clubSettingsRoutes,
-  ...clubCalendarRoutes,
-  ...activityRoutes,
-  ...callRoutes,
-  ...shiftRoutes,
-  ...clubImportRoutes,
-  ...clubExportRoutes,
-  ...clubReportRoutes,
-  ...clubPageRoutes,
-  ...privacyRoutes,
-  ...adminRoutes,
-  ...moderationRoutes,
-  ...lessonRoutes,
-  ...classRoutes,
-  ...profileRoutes,
-  ...statusRoutes,
-};
+export const routes = Object.assign(
+  {},
+  ...ROUTE_TABLE_GETTERS.map((getTable) => getTable()),
+) as Routes;
 
 export const errorStatuses = {
   ...systemErrors,

@@ -1,7 +1,7 @@
 // Types derived from the route table. Importing them adds nothing to a bundle.
-import type { errorStatuses, routes } from './index.ts';
+import type { errorStatuses } from './index.ts';
+import type { Routes } from './routeTables.ts';
 
-type Routes = typeof routes;
 export type RouteKey = keyof Routes;
 export type SearchRouteKey = {
   [Key in RouteKey]: Routes[Key] extends { isSearch: true } ? Key : never;
