@@ -4,7 +4,7 @@ import { chooseOption, clickButton, expectText, pressButton } from '../support/a
 export default async function listCases({ demo: { players, referenceClub }, scenario }) {
   const rows = await scenario.db
     .selectFrom('tournaments')
-    .select(['id', 'scoreboardCode'])
+    .select('id')
     .where('format', '<>', 'groups_knockout')
     .orderBy('startsAt')
     .execute();
@@ -114,6 +114,6 @@ export default async function listCases({ demo: { players, referenceClub }, scen
       prepareScreen: scrollToText('tournaments.results'),
     },
     { name: 'scoreboard', path: `${runningPath}/scoreboard` },
-    { name: 'scoreboard-finished', path: `/tv/${rows[0].scoreboardCode}` },
+    { name: 'scoreboard-finished', path: `${finishedPath}/scoreboard` },
   ];
 }

@@ -1,3 +1,4 @@
+import { addMinutes, MINUTES_PER_DAY } from '@padel/core/domain/dates.ts';
 import { listPlayers } from '@padel/core/domain/tournaments/games.ts';
 import { expect } from 'vitest';
 import { test } from '../support/fixtures.ts';
@@ -247,4 +248,20 @@ test('closes abandoned tournaments a day after their end', async ({ scenario, cl
   }
   expect(await listStatusesAt('19:59')).toEqual(['open', 'running']);
   expect(await listStatusesAt('20:00')).toEqual(['cancelled', 'finished']);
+});
+
+test("expires a scoreboard's code 7 days after the end, and keeps its link", async ({
+  scenario,
+  clock,
+}) => {
+  const tournament = await createTournament(scenario);
+  const { id, scoreboardCode: code, endsAt } = await tournament.getDetails();
+  const user = scenario.anonymous;
+  const resolveCode = () => user.sendRequest('GET /scoreboard-codes/:code', { params: { code } });
+
+  clock.setTime(addMinutes(new Date(endsAt), 7 * MINUTES_PER_DAY - 1));
+  expect((await resolveCode()).body).toEqual({ tournamentId: id });
+  clock.advanceMinutes(1);
+  expect((await resolveCode()).error.code).toBe('not_found');
+  expect(await tournament.callApi('GET /scoreboard', { user })).toMatchObject({ id });
 });

@@ -1,8 +1,10 @@
 import type { Tournament } from '@padel/core/contract/tournamentViews.ts';
 import { getDurationMinutes } from '@padel/core/domain/dates.ts';
 import { formatTimeSpan } from '@padel/core/domain/timeZones.ts';
+import { isScoreboardCodeValid } from '@padel/core/domain/tournaments/scoreboardCode.ts';
 import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import type { Context } from '../../context.ts';
 import { type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import type { Database, Tables } from '../../database/schema.ts';
 import { shareReads } from '../../database/shareReads.ts';
@@ -168,13 +170,16 @@ export async function getTournament(
   };
 }
 
-export function resolveScoreboardCode(
-  db: Database,
+export async function resolveScoreboardCode(
+  { db, clock }: Context,
   code: string,
 ): Promise<{ tournamentId: string }> {
-  return db
+  const tournament = await db
     .selectFrom('tournaments')
-    .select('id as tournamentId')
+    .select(['id', 'endsAt'])
     .where('scoreboardCode', '=', code.toLowerCase())
-    .executeTakeFirstOrThrow(() => createNotFoundError('code'));
+    .executeTakeFirst();
+  if (!tournament || !isScoreboardCodeValid(tournament, clock.getTime()))
+    throw createNotFoundError('code');
+  return { tournamentId: tournament.id };
 }

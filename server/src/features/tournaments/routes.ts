@@ -42,7 +42,7 @@ export const readRoutes = [
   }),
   defineRoute('GET /scoreboard-codes/:code', {
     access: 'public',
-    handler: ({ context, params }) => resolveScoreboardCode(context.db, params.code),
+    handler: ({ context, params }) => resolveScoreboardCode(context, params.code),
   }),
   defineRoute('GET /tournaments/:tournamentId/score-edits', {
     access: 'user',

@@ -1,9 +1,11 @@
 import type { Scoreboard } from '@padel/core/contract/tournamentViews.ts';
+import { isScoreboardCodeValid } from '@padel/core/domain/tournaments/scoreboardCode.ts';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShareButton } from '../../../components/ShareButton';
 import { useAppNavigation } from '../../../screenPaths/useAppNavigation';
+import { useNow } from '../../../state/serverTime';
 import { Button, IconButton } from '../../../ui/Button';
 import { Row, Stack } from '../../../ui/layout/Layout';
 import { Sheet } from '../../../ui/overlays/Sheet';
@@ -18,6 +20,7 @@ export function ScoreboardButton({ tournament }: { tournament: Scoreboard }) {
   const [isOpen, setIsOpen] = useState(false);
   const { title } = useTournamentText(tournament);
   const { path, shortAddress } = useScoreboardLink(tournament);
+  const hasShortAddress = isScoreboardCodeValid(tournament, new Date(useNow()));
   const label = t('tournaments.scoreboard.title');
 
   function openScoreboard() {
@@ -41,14 +44,16 @@ export function ScoreboardButton({ tournament }: { tournament: Scoreboard }) {
         >
           <Stack align="center">
             <ScoreboardQrCode scoreboard={tournament} size={200} />
-            <Stack gap={2} align="center">
-              <Text variant="caption" color="textMuted">
-                {t('tournaments.scoreboard.address')}
-              </Text>
-              <Text variant="title" selectable isCentered>
-                {shortAddress}
-              </Text>
-            </Stack>
+            {hasShortAddress && (
+              <Stack gap={2} align="center">
+                <Text variant="caption" color="textMuted">
+                  {t('tournaments.scoreboard.address')}
+                </Text>
+                <Text variant="title" selectable isCentered>
+                  {shortAddress}
+                </Text>
+              </Stack>
+            )}
           </Stack>
           <Row>
             <Text color="textMuted" isFlexible>
