@@ -100,6 +100,22 @@ test('takes 11 pairs on 4 courts from entry to the final, with the bracket on a 
   await expectText(partnerPage, 'First place');
 });
 
+test('names a substitute only in the games after the substitution', async ({
+  scenario,
+  openApp,
+}) => {
+  const tournament = await createTeamTournament(scenario, { guestTeamCount: 4 });
+  await tournament.startPlay();
+  const { entries } = await tournament.playGames(({ stage }) => stage !== 'final');
+  await tournament.callApi('POST /entries/:entryId/substitutions', {
+    params: { entryId: entries[0].id },
+    body: { guestName: 'Dato' },
+  });
+  const page = await openApp(tournament.path, { user: tournament.organiser });
+  await openTab(page, 'Bracket');
+  await expect(page.getByRole('button', { name: /Partner 1/ })).toContainText(['Guest 1', 'Dato']);
+});
+
 test("seats a partner through the team's link, and counts the waitlist in teams", async ({
   scenario,
   openApp,

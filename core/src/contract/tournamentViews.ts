@@ -108,6 +108,8 @@ const PublicSubstitution = type({
   id: 'number',
   entryId: 'string',
   lastRoundNumber: 'number',
+  /** In `groups_knockout`, the team's games that were played before the substitution. */
+  teamGameIds: 'string[]',
   displayName: 'string | null',
   /** The player has since been put back. */
   hasReturned: 'boolean',
@@ -115,7 +117,7 @@ const PublicSubstitution = type({
 
 /** What anyone with the link may see: names, but no account ids, photos or ratings. */
 export const Scoreboard = TournamentHeader.merge(TeamDraw).merge({
-  /** The scoreboard's short address is `/tv/<scoreboardCode>`. */
+  /** The scoreboard's short address is `/tv/<scoreboardCode>`, while `isScoreboardCodeValid`. */
   scoreboardCode: 'string',
   courts: type({ id: 'string', name: 'string' }).array(),
   /** Those of `courts` that the organiser has taken out of play. */

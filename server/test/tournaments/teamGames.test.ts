@@ -254,6 +254,23 @@ test('substitutes one player of a waitlisted pair into a team, and puts the repl
   expect((await tournament.sendResult(game, { scoreA: 6, scoreB: 0 }, player)).status).toBe(200);
 });
 
+test("keeps a replaced player's game through a correction, until its score is cleared", async ({
+  scenario,
+}) => {
+  const tournament = await createTeamTournament(scenario, { guestTeamCount: 4 });
+  const [game] = await tournament.startPlay();
+  const { entries, teams } = await tournament.playGames(({ stage }) => stage !== 'final');
+  await tournament.callApi('POST /entries/:entryId/substitutions', {
+    params: { entryId: entries.find(({ teamId }) => teamId === teams[game.seedA - 1].id).id },
+    body: { guestName: 'Dato' },
+  });
+  const listGameIdsAfter = async (result) =>
+    (await tournament.sendResult(game, result)).body.substitutions[0].teamGameIds;
+
+  expect(await listGameIdsAfter({ scoreA: 6, scoreB: 4 })).toEqual([game.id]);
+  expect(await listGameIdsAfter(CLEARED)).toEqual([]);
+});
+
 test("exports a partner's entry, and withdraws the team when their account is deleted", async ({
   scenario,
 }) => {

@@ -8,6 +8,8 @@ import { useFormat } from '../../ui/useFormat';
 /** An entry or a substitution. */
 type Player = { id: string | number; displayName: string | null };
 
+type TeamNameOptions = { gameId?: string; separator?: string };
+
 /** Names a tournament's players so that no two read the same, within `maxLength` characters. */
 export function useEntryNames(
   scoreboard: Scoreboard & { waitlist?: Scoreboard['entries'] },
@@ -46,14 +48,26 @@ export function useEntryNames(
       .join(separator);
   }
 
-  function formatTeam(teamId: string | undefined, separator = ', '): string {
-    const members = [...entries, ...waitlist].filter((entry) => entry.teamId === teamId);
-    return members.map(formatPlayer).join(separator);
+  /** Returns those who played `gameId` for the team, or its current players without it. */
+  function listTeamPlayers(teamId: string | undefined, gameId?: string) {
+    const laterSubstitutions = substitutions.filter(({ teamGameIds }) =>
+      teamGameIds.some((id) => id === gameId),
+    );
+    return [...entries, ...waitlist]
+      .filter((entry) => entry.teamId === teamId)
+      .map((entry) => laterSubstitutions.find(({ entryId }) => entryId === entry.id) ?? entry);
+  }
+
+  function formatTeam(
+    teamId: string | undefined,
+    { gameId, separator = ', ' }: TeamNameOptions = {},
+  ): string {
+    return listTeamPlayers(teamId, gameId).map(formatPlayer).join(separator);
   }
 
   /** Names the teams of a game. */
-  function formatPairing(seeds: readonly number[]): string {
-    return seeds.map((seed) => formatTeam(scoreboard.teams[seed - 1]?.id)).join(' – ');
+  function formatPairing(gameId: string, seeds: readonly number[]): string {
+    return seeds.map((seed) => formatTeam(scoreboard.teams[seed - 1]?.id, { gameId })).join(' – ');
   }
 
   /** Returns `undefined` if the round has no byes. */
@@ -63,5 +77,5 @@ export function useEntryNames(
     const names = formatEntries(entryIds, roundNumber);
     return t('tournaments.live.byes', { points: getByePoints(pointsPerGame), names });
   }
-  return { formatPlayer, formatEntries, formatTeam, formatPairing, formatByes };
+  return { listTeamPlayers, formatPlayer, formatEntries, formatTeam, formatPairing, formatByes };
 }

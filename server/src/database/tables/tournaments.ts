@@ -78,6 +78,8 @@ export type TournamentTables = {
     tournamentId: string;
     entryId: string;
     lastRoundNumber: number;
+    /** The games of their fixed team that had a result when they were replaced, and still have one. */
+    teamGameIds: Generated<string[]>;
     hasPaid: Generated<boolean>;
     /** The player has since continued an entry again. */
     hasReturned: Generated<boolean>;

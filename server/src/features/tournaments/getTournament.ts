@@ -48,7 +48,7 @@ const PEOPLE_SELECTIONS = [
       .selectFrom('tournamentSubstitutions')
       .leftJoin('users', 'users.id', 'userId')
       .select(['tournamentSubstitutions.id', 'entryId', 'lastRoundNumber', 'hasReturned'])
-      .select(['userId', playerName, 'photoId', 'hasPaid'])
+      .select(['teamGameIds', 'userId', playerName, 'photoId', 'hasPaid'])
       .whereRef('tournamentId', '=', 'tournaments.id')
       .orderBy('tournamentSubstitutions.id'),
   ).as('substitutions'),

@@ -37,7 +37,7 @@ export function ScoreLogSheet({
             {items.map(({ id, authorName, createdAt, seeds, ...edit }) => (
               <ListRow
                 key={id}
-                label={seeds ? formatPairing(seeds) : formatScoredGame(t, edit)}
+                label={seeds ? formatPairing(edit.gameId, seeds) : formatScoredGame(t, edit)}
                 description={joinDetails(
                   seeds && formatScoredGame(t, edit),
                   formatTime(createdAt),

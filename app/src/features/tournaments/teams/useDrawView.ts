@@ -41,7 +41,7 @@ export function useDrawView(
 ) {
   const { t } = useTranslation();
   const names = useEntryNames(scoreboard, maxNameLength);
-  const { teams, entries, courts, groupCount } = scoreboard;
+  const { teams, courts, groupCount } = scoreboard;
   const draw = pendingScores.reduce(
     (currentDraw, { params, body }) =>
       applyScore(currentDraw, { ...params, ...body }, viewer).draw ?? currentDraw,
@@ -54,9 +54,8 @@ export function useDrawView(
     t('teams.group', { letter: getGroupLetter(groupIndex) });
 
   const findTeamId = (seed: number | null) => teams.find((team) => team.seed === seed)?.id;
-  const listPlayers = (seed: number) => entries.filter(({ teamId }) => teamId === findTeamId(seed));
   const formatTeam = (seed: number | null, separator?: string) =>
-    names.formatTeam(findTeamId(seed), separator);
+    names.formatTeam(findTeamId(seed), { separator });
 
   function formatSource(source: string): string {
     const { kind, number } = parseSource(source);
@@ -77,13 +76,17 @@ export function useDrawView(
     liveGames,
     ownGame: liveGames.find((game) => hasTeam(game, viewer.seed)),
     isPending: ({ id }: TeamGame) => pendingScores.some(({ params }) => params.gameId === id),
-    listPlayers,
+    listPlayers: (game: TeamGame, side: Side) =>
+      names
+        .listTeamPlayers(findTeamId(game[`seed${side}`]), game.id)
+        .map((player) => ({ ...player, id: String(player.id) })),
     formatGroup,
     formatTeam,
-    formatPairing: (game: TeamGame) => names.formatPairing(listSeeds(game)),
+    formatPairing: (game: TeamGame) => names.formatPairing(game.id, listSeeds(game)),
     /** Names the team, or where it will come from. */
     formatSide: (game: TeamGame, side: Side, separator?: string) =>
-      formatTeam(game[`seed${side}`], separator) || formatSource(game[`source${side}`]),
+      names.formatTeam(findTeamId(game[`seed${side}`]), { gameId: game.id, separator }) ||
+      formatSource(game[`source${side}`]),
     formatOpponents: ({ seedA, seedB }: TeamGame) =>
       formatTeam(seedA === viewer.seed ? seedB : seedA),
     formatStage: ({ stage, seedA }: TeamGame) =>

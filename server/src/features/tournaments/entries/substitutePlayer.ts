@@ -1,5 +1,10 @@
 import type { RouteBody } from '@padel/core/contract/types.ts';
 import { findOverlapRefusal } from '@padel/core/domain/overlaps.ts';
+import {
+  findTeamSeed,
+  hasEnteredResult,
+  hasTeam,
+} from '@padel/core/domain/tournaments/teams/teamGames.ts';
 import { ACCOUNT_LIMITS } from '@padel/core/limits.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../../context.ts';
@@ -7,6 +12,7 @@ import { selectValue } from '../../../database/expressions.ts';
 import { ApiError, createNotFoundError, createValidationError } from '../../../http/ApiError.ts';
 import { assertUnchanged } from '../../../http/assertUnchanged.ts';
 import { findJoinError } from '../../ratings/assertCanJoin.ts';
+import type { PlayedTournament } from '../FormatHandler.ts';
 import { getFormatHandler } from '../formatHandlers.ts';
 import { getTournamentHistory } from '../history.ts';
 import { notifyParticipants } from '../notifications.ts';
@@ -73,6 +79,14 @@ async function canSubstitute(
   );
 }
 
+function listScoredTeamGameIds(tournament: PlayedTournament, teamId: string): string[] {
+  const draw = getFormatHandler(tournament).deriveResults(tournament);
+  const seed = findTeamSeed(draw, teamId);
+  return draw.teamGames
+    .filter((game) => hasEnteredResult(game) && hasTeam(game, seed))
+    .map(({ id }) => id);
+}
+
 /** The substitute continues the entry with its points, from its first game without a score. */
 export async function substitutePlayer(
   transaction: Transaction,
@@ -95,13 +109,14 @@ export async function substitutePlayer(
   if (substitute.userId && !(await canSubstitute(transaction, tournament, substitute.userId)))
     throw new ApiError('substitute_not_eligible');
 
-  const history = await getTournamentHistory(db, tournamentId);
-  const team = getFormatHandler(tournament).findPlayingTeam({ ...tournament, ...history }, entry);
+  const playedTournament = { ...tournament, ...(await getTournamentHistory(db, tournamentId)) };
+  const team = getFormatHandler(tournament).findPlayingTeam(playedTournament, entry);
+  const teamGameIds = listScoredTeamGameIds(playedTournament, entry.teamId);
   const { userId, guestName, hasPaid } = entry;
   const lastRoundNumber = team ? currentRound - 1 : currentRound;
   await db
     .insertInto('tournamentSubstitutions')
-    .values({ tournamentId, entryId, lastRoundNumber, userId, guestName, hasPaid })
+    .values({ tournamentId, entryId, lastRoundNumber, teamGameIds, userId, guestName, hasPaid })
     .execute();
   await db
     .updateTable('tournamentEntries')

@@ -10,6 +10,7 @@ import {
   NO_RESULT,
   type TeamGame,
 } from '@padel/core/domain/tournaments/teams/teamGames.ts';
+import { sql } from 'kysely';
 import type { Transaction } from '../../../context.ts';
 import { toJsonb } from '../../../database/expressions.ts';
 import type { Database } from '../../../database/schema.ts';
@@ -28,6 +29,19 @@ function toColumns(game: TeamGame) {
   const { id, courtId, finishOrder, isScoredByOrganiser } = game;
   const { scoreA, scoreB, sets, isWalkover } = hasEnteredResult(game) ? game : NO_RESULT;
   return { id, courtId, finishOrder, isScoredByOrganiser, scoreA, scoreB, sets, isWalkover };
+}
+
+/** A game whose result is cleared is still to be played, by its teams' current players. */
+export async function removeGameFromSubstitutions(
+  { db }: Transaction,
+  tournamentId: string,
+  gameId: string,
+): Promise<void> {
+  await db
+    .updateTable('tournamentSubstitutions')
+    .set({ teamGameIds: sql`array_remove(team_game_ids, ${gameId})` })
+    .where('tournamentId', '=', tournamentId)
+    .execute();
 }
 
 /** Stores the games that `change` makes of those of `draw`, and notifies. Throws its refusal. */

@@ -10,7 +10,7 @@ import {
 } from '@padel/core/domain/tournaments/teams/teamGames.ts';
 import { findUserEntry } from '../entries/entryRows.ts';
 import type { FormatHandler, PlayedTournament } from '../FormatHandler.ts';
-import { getDraw, storeDrawChange } from './draw.ts';
+import { getDraw, removeGameFromSubstitutions, storeDrawChange } from './draw.ts';
 import { publishDraw } from './publishDraw.ts';
 import { withdrawTeam } from './withdrawals.ts';
 
@@ -43,6 +43,8 @@ export const teamHandler: FormatHandler = {
       actorId: write.authorId,
       playedGames: isOrganiser ? write.playedGames : [],
     });
+    if (write.scoreA === null)
+      await removeGameFromSubstitutions(transaction, tournament.id, write.gameId);
   },
   excludePlayer: async (transaction, tournament, { teamId, userId }) => {
     const draw = await getDraw(transaction.db, tournament);

@@ -1,6 +1,7 @@
 import { listPreviousGames } from '@padel/core/domain/tournaments/teams/bracket.ts';
 import {
   BRACKET_STAGES,
+  hasEnteredResult,
   isDecided,
   listSeeds,
   type TeamGame,
@@ -24,10 +25,16 @@ const CARD_WIDTHS = { min: 150, max: 260, frame: 26, avatars: 51, letter: 8, sco
 const FINAL_OVERLAP = 48;
 
 /** Columns share the screen. The avatars give way to long names, and then the bracket scrolls. */
-function useColumnLayout({ draw, formatTeam }: DrawView, columnCount: number) {
+function useColumnLayout({ draw, formatTeam, formatSide }: DrawView, columnCount: number) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { min, max, frame, avatars, letter, score } = CARD_WIDTHS;
-  const names = draw.teams.flatMap(({ seed }) => formatTeam(seed, '\n').split('\n'));
+  const names = [
+    ...draw.teams.map(({ seed }) => formatTeam(seed, '\n')),
+    // A finished game can name a player who has since been replaced.
+    ...draw.teamGames
+      .filter(hasEnteredResult)
+      .flatMap((game) => [formatSide(game, 'A', '\n'), formatSide(game, 'B', '\n')]),
+  ].flatMap((teamName) => teamName.split('\n'));
   const nameWidth = letter * Math.max(...names.map(({ length }) => length));
   const textWidth =
     frame + fontScale * (nameWidth + score * (draw.gameLength === 'best_of_three' ? 2.5 : 1));

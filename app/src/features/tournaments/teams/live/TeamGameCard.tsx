@@ -58,7 +58,7 @@ export function TeamGameCard({
     return (
       <Row key={side} gap={4} style={styles.side}>
         {hasAvatars && seed !== null && (
-          <AvatarStack people={view.listPlayers(seed)} size={AVATAR_SIZE} />
+          <AvatarStack people={view.listPlayers(game, side)} size={AVATAR_SIZE} />
         )}
         {hasAvatars && seed === null && <View style={styles.unknownTeam} />}
         <Text

@@ -73,7 +73,7 @@ export function TeamScoreSheet({ tournamentId, view, game, onClose }: TeamScoreS
   const [operationId] = useState(createRandomId);
   const [drafts, setDrafts] = useState(() => createDrafts(draw, game));
   const [isWalkover, setIsWalkover] = useState(game.isWalkover);
-  const teamNames = [view.formatTeam(game.seedA, '\n'), view.formatTeam(game.seedB, '\n')] as const;
+  const teamNames = [view.formatSide(game, 'A', '\n'), view.formatSide(game, 'B', '\n')] as const;
   const target = { gameId: game.id, expectedSeeds: listSeeds(game) };
   const courtName = view.formatCourt(game);
 
@@ -94,7 +94,7 @@ export function TeamScoreSheet({ tournamentId, view, game, onClose }: TeamScoreS
       ...result,
       sets: listSets(result).map((set) => orientSet(set, winnerIndex)),
     }),
-    names: view.formatTeam(winnerIndex === 0 ? game.seedA : game.seedB),
+    names: view.formatSide(game, winnerIndex === 0 ? 'A' : 'B'),
   });
   const setDraft = (setIndex: number, changedDraft: DraftSet) =>
     setDrafts(drafts.map((draft, index) => (index === setIndex ? changedDraft : draft)));
