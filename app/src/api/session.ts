@@ -1,4 +1,5 @@
 import type { Session } from '@padel/core/contract/auth.ts';
+import { deleteDownloads } from '../platform/downloadCache';
 import { readStoredSession, writeStoredSession } from '../platform/storedSession';
 import { deleteDrafts, loadDrafts } from '../state/drafts';
 import { sessionAtom } from '../state/session';
@@ -10,7 +11,7 @@ function loadAccountData(userId?: string): Promise<unknown> {
 }
 
 function deleteAccountData(): Promise<unknown> {
-  return Promise.all([deleteResponseCache(), deleteDrafts()]);
+  return Promise.all([deleteResponseCache(), deleteDrafts(), deleteDownloads()]);
 }
 
 async function activateSession(session: Session | null): Promise<void> {

@@ -1,10 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import { getDownloadDirectory } from './downloadCache';
 
 export type PickedFile = Readonly<{ name: string; content: Uint8Array }>;
 
@@ -34,8 +35,13 @@ export async function pickPhotos(maxCount: number): Promise<FileSelection> {
 }
 
 export async function pickDocument(mediaTypes: string[]): Promise<PickedFile | undefined> {
-  const asset = (await getDocumentAsync({ type: mediaTypes })).assets?.[0];
-  return asset && { name: asset.name, content: await new File(asset.uri).bytes() };
+  const { assets } = await getDocumentAsync({ type: mediaTypes, copyToCacheDirectory: true });
+  const asset = assets?.[0];
+  if (!asset) return undefined;
+  const cachedCopy = new File(asset.uri);
+  const content = await cachedCopy.bytes();
+  cachedCopy.delete();
+  return { name: asset.name, content };
 }
 
 /** Opens the share sheet on a phone, and downloads the file in a browser. */
@@ -44,7 +50,9 @@ export async function saveFile(
   content: ArrayBuffer,
   mediaType: string,
 ): Promise<void> {
-  const file = new File(Paths.cache, fileName);
+  const directory = getDownloadDirectory();
+  directory.create({ idempotent: true });
+  const file = new File(directory, fileName);
   await file.write(new Uint8Array(content));
   await shareAsync(file.uri, { mimeType: mediaType });
 }

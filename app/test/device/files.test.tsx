@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { signOut } from '../../src/api/signOut';
 import { FetchUploadRequest } from '../support/FetchUploadRequest';
 import { pressControl, renderApp } from '../support/renderApp';
 import { createAccount } from '../support/serverData';
@@ -57,9 +58,10 @@ test('previews a file from the document picker, after a cancelled attempt', asyn
   expect(
     await screen.findByRole('button', { name: 'Import 1 booking', disabled: false }),
   ).toBeOnTheScreen();
+  expect(new File(Paths.cache, 'bookings.csv').exists).toBe(false);
 });
 
-test('passes a downloaded file to the share sheet', async () => {
+test('passes a downloaded file to the share sheet, and deletes it at sign-out', async () => {
   const { session } = await createAccount();
   await renderApp('/settings', session);
   await pressControl('button', /^Download my data/);
@@ -71,6 +73,9 @@ test('passes a downloaded file to the share sheet', async () => {
     { mimeType: 'application/json' },
   ]);
   expect(JSON.parse(await new File(uri).text()).profile.phone).toBe(session.user.phone);
+
+  await act(signOut);
+  expect(new File(uri).exists).toBe(false);
 });
 
 test("passes a club's link to the share sheet", async () => {
