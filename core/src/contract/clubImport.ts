@@ -154,6 +154,7 @@ export const clubImportErrors = {
   import_malformed_xlsx: 422,
   import_empty: 422,
   import_too_many_rows: 413,
+  import_too_many_columns: 413,
   import_too_complex: 413,
   import_missing_columns: 422,
   import_ambiguous_date: 422,

@@ -251,6 +251,11 @@ test.for([
     () => writeXlsxFile(Array(300).fill(['a'.repeat(30_000)])).toBuffer(),
   ],
   ['a header without rows', 'import_empty', () => buildFile(HEADER)],
+  [
+    'a value in column 101',
+    'import_too_many_columns',
+    () => buildFile(HEADER, ROW, `${','.repeat(100)}Dato`),
+  ],
   ['20,001 rows', 'import_too_many_rows', () => buildFile(HEADER, `${ROW}\n`.repeat(20_001))],
   [
     'a truncated workbook',
@@ -270,4 +275,10 @@ test.for([
 ])('refuses %s with %s', async ([, expectedCode, createFile], { scenario }) => {
   const { desk } = await createFrontDesk(scenario);
   expect((await previewFile(desk, await createFile())).code).toBe(expectedCode);
+});
+
+test('accepts blank cells past column 100', async ({ scenario }) => {
+  const { desk } = await createFrontDesk(scenario);
+  const { rows } = await previewFile(desk, buildFile(HEADER, ROW + ', '.repeat(200)));
+  expect(rows).toMatchObject([{ result: 'new' }]);
 });

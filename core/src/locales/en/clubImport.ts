@@ -171,6 +171,8 @@ export default {
     import_malformed_csv: 'Row {{rowNumber}} has a quotation mark that is never closed.',
     import_malformed_xlsx: 'This workbook can\'t be read. Save it again as XLSX or "CSV UTF-8".',
     import_empty: 'The file has no rows to import.',
+    import_too_many_columns:
+      'Too many columns: the limit is {{maxColumns}} on each sheet. Delete the extra ones, or split the file.',
     import_too_many_rows: 'Too many rows: the limit is {{maxRows}}. Split the file.',
     import_too_complex:
       'The file has too many cells to read. Copy only the bookings into a new file, or split it.',

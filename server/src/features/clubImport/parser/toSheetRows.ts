@@ -30,9 +30,12 @@ function formatCell(value: unknown): string {
 }
 
 export function toSheetRows(records: readonly (readonly unknown[])[]): SheetRow[] {
+  const maxColumns = LIMITS.importColumns;
   let characterCount = 0;
   return records.flatMap((record, index) => {
-    const cells = record.slice(0, LIMITS.importColumns).map(formatCell);
+    if (record.slice(maxColumns).some(formatCell))
+      throw new ApiError('import_too_many_columns', { maxColumns });
+    const cells = record.slice(0, maxColumns).map(formatCell);
     // XLSX stores a repeated text once, so the size of the file does not bound that of its cells.
     for (const cell of cells) characterCount += cell.length;
     if (characterCount > MAX_SHEET_CHARACTERS) throw new ApiError('import_too_complex');
