@@ -14,12 +14,12 @@ export function isMatchCancelled(now: Operand<Date>): RawBuilder<SqlBool> {
 }
 
 /**
- * A condition on `matches`: someone without the match's link may be shown it. Every list, profile
- * and search that is not the viewer's own must apply it.
+ * A condition on `matches`: someone without the match's link may find it. Every list and search that
+ * is not the viewer's own must apply it. Only a profile shows every scored match.
  */
 export function isMatchListed(now: Operand<Date>): RawBuilder<boolean> {
-  return sql`(case matches.status
-    when 'open' then matches.visibility = 'open' and matches.starts_at > ${now}
+  return sql`(matches.visibility = 'open' and case matches.status
+    when 'open' then matches.starts_at > ${now}
       and exists (select from match_seats where match_id = matches.id)
     else matches.status = 'scored' end)`;
 }

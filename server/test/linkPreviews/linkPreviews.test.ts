@@ -4,7 +4,7 @@ import { storePhoto } from '../../src/features/photos/photoStore.ts';
 import { createClassScenario } from '../support/classes.ts';
 import { createCoach } from '../support/coaches.ts';
 import { createImage } from '../support/images.ts';
-import { createMatch } from '../support/matches.ts';
+import { createMatch, createPlayedMatch, STRAIGHT_SETS } from '../support/matches.ts';
 import { createTournament } from '../support/tournaments.ts';
 import { test } from '../support/webFixtures.ts';
 
@@ -70,18 +70,22 @@ test('names the night of a match after midnight', async ({ server, scenario }) =
   );
 });
 
-test('previews a private match in a chat, but keeps it out of search engines', async ({
+test('previews a private match in a chat, but keeps it out of search engines, also once it is scored', async ({
   server,
   scenario,
 }) => {
   const club = await scenario.createClub();
   for (const visibility of ['open', 'private']) {
-    const match = await createMatch(club, [await scenario.createPlayer()], { visibility });
-    const { title, html } = await fetchPreview(server, match.path);
-    expect([title, html.includes('noindex')]).toEqual([
-      'Competitive match',
-      visibility === 'private',
-    ]);
+    const openMatch = await createMatch(club, [await scenario.createPlayer()], { visibility });
+    const options = { visibility, sets: STRAIGHT_SETS, isConfirmed: true };
+    const { match: scoredMatch } = await createPlayedMatch(server, scenario, options);
+    for (const { path } of [openMatch, scoredMatch]) {
+      const { title, html } = await fetchPreview(server, path);
+      expect([title, html.includes('noindex')]).toEqual([
+        'Competitive match',
+        visibility === 'private',
+      ]);
+    }
   }
 });
 

@@ -9,7 +9,6 @@ import type { Sport } from '@padel/core/enums.ts';
 import { sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context.ts';
-import { isMatchListed } from '../../database/matchExpressions.ts';
 import { getOnlyRow, type ParameterBinder, prepareQuery } from '../../database/prepareQuery.ts';
 import { SEAT_RATING_CHANGE } from '../matches/readMatches.ts';
 import { type Occupant, OCCUPANTS } from '../matches/seats/occupants.ts';
@@ -63,7 +62,6 @@ const selectStatistics = prepareQuery((db, bindParameter: ParameterBinder<Statis
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select(['matches.startsAt', 'timeZone', 'matchType', 'seatIndex'])
     .select([SCORE.as('score'), SEAT_RATING_CHANGE.as('ratingChange'), OCCUPANTS.as('seats')])
-    .where(isMatchListed(bindParameter('now')))
     .limit(sql.lit(RECENT_MATCH_COUNT));
   return db.selectNoFrom([
     jsonObjectFrom(rating).as('rating'),
