@@ -1,4 +1,4 @@
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { createSmtpMailer } from '../../src/adapters/smtpMailer.ts';
 import { startSmtpMock } from '../mocks/smtpMock.ts';
 import { bookPaidLesson, createLessonScenario, getLesson } from '../support/coaches.ts';
@@ -238,10 +238,12 @@ test('mails the administrators one notice over SMTP, with no name or number', as
   expect(messages[0].source).not.toMatch(/Nino|555123456/);
 });
 
-test('mails at most 10 notices an hour for accounts with no number, and every other one', async ({
+test('logs every deletion, and mails at most 10 an hour of accounts with no number', async ({
   server,
   scenario,
 }) => {
+  const logInfo = vi.spyOn(server.context.logger, 'info');
+  onTestFinished(() => logInfo.mockRestore());
   for (let index = 0; index < 12; index += 1)
     await deleteAccount(await scenario.createPlayer({ phone: null, telegramId: '1001' }));
   const player = await scenario.createPlayer();
@@ -251,4 +253,8 @@ test('mails at most 10 notices an hour for accounts with no number, and every ot
   const mails = server.dependencies.mailer.listMails();
   expect(mails).toHaveLength(11);
   expect(JSON.stringify(mails)).toContain(player.id);
+  expect(logInfo.mock.calls.filter(([, message]) => message === 'account deleted')).toHaveLength(
+    13,
+  );
+  expect(logInfo).toHaveBeenCalledWith({ userId: player.id }, 'account deleted');
 });

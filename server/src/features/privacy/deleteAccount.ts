@@ -13,11 +13,14 @@ import { withdrawAccount } from './withdrawAccount.ts';
 
 const MAX_HOURLY_NOTICES = 10;
 
-export const mailDeletionNoticeJob: Job<{ userId: string }> = {
+/** Records a deletion outside the database, so that the operator can repeat it after a restore. */
+export const mailDeletionNoticeJob: Job<{ userId: string; isLogOnly?: boolean }> = {
   name: 'mailDeletionNotice',
   retryLimit: 24,
   retryDelaySeconds: 3600,
-  handler: async ({ mailer, config }, { userId }) => {
+  handler: async ({ mailer, config, logger }, { userId, isLogOnly }) => {
+    logger.info({ userId }, 'account deleted');
+    if (isLogOnly) return;
     await mailer?.sendAdminMail({
       subject: 'An account was deleted',
       text: [
@@ -31,7 +34,7 @@ export const mailDeletionNoticeJob: Job<{ userId: string }> = {
 };
 
 /** One Telegram user can create and delete accounts without limit, since those need no sign-in code. */
-async function needsDeletionNotice({ db, now }: Transaction, { phone }: Account) {
+async function needsDeletionMail({ db, now }: Transaction, { phone }: Account) {
   if (phone) return true;
   const deletionCount = sql<number>`(
     select count(*) from account_deletions where created_at > ${addMinutes(now, -60)})`;
@@ -63,8 +66,8 @@ export async function deleteAccount(
   await retainSanctions(transaction, account);
   await erasePersonalData(transaction, account);
   await db.insertInto('accountDeletions').values({ userId, actorId, createdAt: now }).execute();
-  if (await needsDeletionNotice(transaction, account))
-    transaction.enqueueJob(mailDeletionNoticeJob, { userId });
+  const isLogOnly = !(await needsDeletionMail(transaction, account));
+  transaction.enqueueJob(mailDeletionNoticeJob, { userId, isLogOnly });
   transaction.publishUpdate(`user:${userId}`);
 }
 
