@@ -33,6 +33,11 @@ export default async function listCases({ demo, scenario }) {
       prepareScreen: (page, t) => clickButton(page, t('safety.report')),
     },
     ...['reports', 'users', 'deletions', 'log'].map(createAdminCase),
+    {
+      ...createAdminCase('deletions'),
+      name: 'admin-phone-suspension',
+      prepareScreen: (page, t) => clickButton(page, t('moderation.phoneSuspension.title')),
+    },
     { ...createAdminCase('reports'), name: 'admin-account', prepareScreen: openAccount },
     {
       ...createAdminCase('reports'),

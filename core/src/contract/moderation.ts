@@ -6,6 +6,7 @@ import {
   FreeText,
   Id,
   PageQuery,
+  PhoneText,
   Precondition,
   QueryBoolean,
   TextSearch,
@@ -105,6 +106,10 @@ export const moderationRoutes = {
     summary: 'Suspends an account, and withdraws it from matches, tournaments and teaching',
   },
   'DELETE /admin/users/:userId/suspension': { summary: 'Removes a suspension' },
+  'POST /admin/suspension-removals': {
+    summary: "Removes a phone number's suspension, also one that outlasted a deleted account",
+    body: type({ phone: PhoneText }),
+  },
   'GET /admin/users/:userId/deletion-preview': {
     summary: 'What deleting an account now would cancel, refund and hide',
     response: DeletionPreview,

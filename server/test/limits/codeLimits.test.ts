@@ -126,6 +126,30 @@ test('keeps a suspension and a ban for 2 years after the deletion', async ({
   expect(await countRetainedRows()).toEqual([0, 1]);
 });
 
+test("lifts the suspension of one number, also a deleted account's, and logs it once", async ({
+  scenario,
+  codeSender,
+}) => {
+  const admin = await scenario.createAdmin();
+  const players = await scenario.createPlayers(3);
+  for (const player of players)
+    await admin.callApi('PUT /admin/users/:userId/suspension', buildUserInput(player));
+  for (const player of players.slice(1))
+    await admin.callApi('DELETE /admin/users/:userId', buildUserInput(player));
+  for (const { phone } of [players[0], players[1], players[1]])
+    await admin.callApi('POST /admin/suspension-removals', { body: { phone } });
+
+  const errorCodes = [];
+  for (const { phone } of players)
+    errorCodes.push((await signInByCode(scenario, codeSender, phone)).error?.code);
+  expect(errorCodes).toEqual([undefined, undefined, 'account_suspended']);
+  const { items } = await admin.callApi('GET /admin/actions');
+  expect(items.filter(({ action }) => action === 'suspensionLifted')).toMatchObject([
+    { targetId: players[1].id },
+    { targetId: players[0].id },
+  ]);
+});
+
 test("keeps two attempts for a code's requester, whatever other addresses guess", async ({
   scenario,
   codeSender,

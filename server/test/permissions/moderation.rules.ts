@@ -33,6 +33,10 @@ export default {
   },
   'PUT /admin/users/:userId/suspension': ADMIN_USER_RULE,
   'DELETE /admin/users/:userId/suspension': ADMIN_USER_RULE,
+  'POST /admin/suspension-removals': {
+    allowedCallers: ADMIN,
+    prepareInput: ({ owner: { phone } }) => ({ body: { phone } }),
+  },
   'GET /admin/users/:userId/deletion-preview': ADMIN_USER_RULE,
   'DELETE /admin/users/:userId': ADMIN_USER_RULE,
   'GET /admin/deletions': { allowedCallers: ADMIN },

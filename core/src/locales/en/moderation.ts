@@ -62,6 +62,11 @@ export default {
       byOwner: 'Deleted by its owner',
       byAdmin: 'Deleted on request by {{name}}',
     },
+    phoneSuspension: {
+      title: "Lift a number's suspension",
+      hint: "If a suspended account is deleted, its number can't sign up for 2 years. You can end that sooner, for example if the number has a new owner.",
+      removed: 'This number can sign in now',
+    },
     log: {
       title: 'Action log',
       empty: 'No actions yet',

@@ -51,7 +51,7 @@ export type AccountTables = {
     createdAt: Date;
   };
   /** The numbers of suspended accounts that were deleted. */
-  suspendedPhones: { phoneHash: Buffer; accountDeletedAt: Date };
+  suspendedPhones: { phoneHash: Buffer; userId: string; accountDeletedAt: Date };
   idempotencyRecords: {
     userId: string;
     routeKey: string;

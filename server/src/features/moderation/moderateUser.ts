@@ -23,6 +23,9 @@ import { eraseCoachBio, erasePhoto } from '../privacy/erasers.ts';
 import { getAccount } from '../privacy/ownRows.ts';
 import { withdrawFromTournaments } from '../tournaments/withdrawFromTournaments.ts';
 import { lockUser } from '../users/locks.ts';
+import { normalizePhone } from '../users/phoneNumbers.ts';
+import { findUserIdByPhone } from '../users/readUsers.ts';
+import { deleteSuspendedPhone } from '../users/suspendedPhones.ts';
 import { getUserDetails } from './readUsers.ts';
 
 async function lockUserDetails(transaction: Transaction, userId: string) {
@@ -103,6 +106,18 @@ export async function removeSuspension(
   // The sessions stayed until now, so that their requests got `account_suspended`.
   await db.deleteFrom('sessions').where('userId', '=', userId).execute();
   await logUserAction(transaction, 'suspensionLifted', userId);
+}
+
+/** Lets the number sign in again, whether its suspended account still exists or was deleted. */
+export async function removePhoneSuspension(
+  transaction: AdminTransaction,
+  phoneText: string,
+): Promise<void> {
+  const phone = normalizePhone(phoneText);
+  const userId = await findUserIdByPhone(transaction.db, phone);
+  if (userId) await removeSuspension(transaction, userId);
+  const deletedUserId = await deleteSuspendedPhone(transaction, phone);
+  if (deletedUserId) await logUserAction(transaction, 'suspensionLifted', deletedUserId);
 }
 
 export async function deleteUserOnRequest(

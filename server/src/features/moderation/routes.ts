@@ -6,6 +6,7 @@ import { countPendingWork } from './countPendingWork.ts';
 import { listAdminActions } from './listAdminActions.ts';
 import {
   deleteUserOnRequest,
+  removePhoneSuspension,
   removeSuspension,
   removeProfileField,
   suspendUser,
@@ -66,6 +67,11 @@ export const moderationRoutes = [
     access: 'admin',
     handler: ({ params, ...request }) =>
       runAdminTransaction(request, (transaction) => removeSuspension(transaction, params.userId)),
+  }),
+  defineRoute('POST /admin/suspension-removals', {
+    access: 'admin',
+    handler: ({ body, ...request }) =>
+      runAdminTransaction(request, (transaction) => removePhoneSuspension(transaction, body.phone)),
   }),
   defineRoute('GET /admin/users/:userId/deletion-preview', {
     access: 'admin',

@@ -50,7 +50,8 @@ async function retainSanctions(transaction: Transaction, { id, phone }: Account)
     .set({ accountDeletedAt: now })
     .where(hasPhoneHash(phone))
     .execute();
-  if ((await lockUser(transaction, id)).suspendedAt) await insertSuspendedPhone(transaction, phone);
+  if ((await lockUser(transaction, id)).suspendedAt)
+    await insertSuspendedPhone(transaction, phone, id);
 }
 
 /** Deletes the account of the locked user. Its row stays, anonymous, for past results and payments. */
