@@ -79,6 +79,8 @@ test('counts a link request with or without an account, and past the limit books
     status: 'confirmed',
   });
   expect(await laterPlayer.listNotifications()).toEqual([]);
+  expect((await laterPlayer.callApi('GET /me/link-requests')).items).toHaveLength(1);
+  expect((await desk.createCourtBlock()).displacements).toMatchObject([{ needsCall: true }]);
 });
 
 test("shows a club application's name only to administrators, and refuses its invitations", async ({
