@@ -41,6 +41,15 @@ test("shows a club's slots that are free at the time of each request, and forbid
   expect(headers).toMatchObject({ 'cache-control': 'no-store', 'content-encoding': 'br' });
 });
 
+test('blocks rendering until the element after the view has been parsed', async ({
+  server,
+  scenario,
+}) => {
+  const { html } = await fetchPage(server, `/clubs/${(await scenario.createClub()).id}`);
+  const [, id] = html.match(/rel="expect" blocking="render" href="#(.*?)"/);
+  expect(html.indexOf(`id="${id}"`)).toBeGreaterThan(html.lastIndexOf('</a'));
+});
+
 test("shows today's slots for a slug, a Telegram start parameter, and a past or malformed date", async ({
   server,
   scenario,

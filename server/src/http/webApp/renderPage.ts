@@ -55,8 +55,9 @@ function renderFirstView(build: WebBuild, firstView: Markup, pageData: PageData)
 
 export function renderPage(build: WebBuild, preview: LinkPreview, request: PageRequest): string {
   const { firstView } = preview;
-  // Painting a part of the view would delay the rest.
-  const renderBlocker = html`<link rel="expect" blocking="render" href="#first-view" />`;
+  // Painting a part of the view would delay the rest. Chromium unblocks at the expected element's start
+  // tag, so this names the element after the view.
+  const renderBlocker = html`<link rel="expect" blocking="render" href="#${PAGE_DATA_ID}" />`;
   const headTags = html`${renderPreviewTags(build, preview, request)}${firstView && renderBlocker}`;
   // A replacement function keeps `$&` in users' text literal.
   const page = build.pageTemplate

@@ -11,6 +11,7 @@ import { CONTENT_MAX_WIDTH, MIN_TOUCH_SIZE, RADIUS } from '@padel/core/design/to
 const VIEWPORT_WIDTH = `(min(100vw, ${CONTENT_MAX_WIDTH}px) - ${GRID_INSET}px)`;
 
 // The first frame lays out one row group. `content-visibility` then skips those far below the window.
+// On the first group, it would add a second style and layout pass to that frame.
 const GRID_RULES = `
   .filters { display: flex; justify-content: space-between; padding-top: 8px; line-height: ${MIN_TOUCH_SIZE}px;
     color: var(--primary) }
@@ -19,7 +20,7 @@ const GRID_RULES = `
   .times p { display: grid; align-content: center; height: ${ROW_HEIGHT}px }
   .viewport { flex: 1; overflow: auto hidden }
   .courts { line-height: ${HEADER_ROW_HEIGHT}px; text-align: center; white-space: nowrap }
-  .courts div { content-visibility: auto }
+  .courts div + div { content-visibility: auto }
   .firstFrame :is(.courts, .times) div + div { display: none }
   .courts span { flex: 1; overflow: hidden; text-overflow: ellipsis }
   .roofs span { margin: 0 2px; line-height: ${HEADER_ROW_HEIGHT - 1}px; border-bottom: 1px solid var(--border) }
