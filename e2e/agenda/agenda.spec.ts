@@ -10,7 +10,14 @@ import {
 import { createSharedBooking } from '../../server/test/support/shares.ts';
 import { buildSlot, buildTbilisiTime, TODAY, TOMORROW } from '../../server/test/support/slots.ts';
 import { createTournament } from '../../server/test/support/tournaments.ts';
-import { clickButton, expectText, getButton, getDialog, getText } from '../support/actions.ts';
+import {
+  clickButton,
+  expectText,
+  getButton,
+  getDialog,
+  getText,
+  waitForPlayerScreens,
+} from '../support/actions.ts';
 import { BLANK_PATH, test } from '../support/fixtures.ts';
 
 const getClubCard = (page) => page.getByRole('group', { name: 'Blue Ridge Padel' });
@@ -181,6 +188,7 @@ test("follows a tournament's entries, makes a match of a booking, and opens an i
   await expectText(page, 'Padel · 1 of 4 players');
   await expect(getText(page, 'Padel court')).toHaveCount(0);
 
+  await waitForPlayerScreens(page);
   await page.context().setOffline(true);
   await clickButton(page, /Americano · Padel/);
   await expect(getButton(page, /^Directions/)).toBeVisible();

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { expectText, getButton, openTab } from '../support/actions.ts';
+import { createMatch } from '../../server/test/support/matches.ts';
+import { expectText, getButton, openTab, waitForPlayerScreens } from '../support/actions.ts';
 import { BLANK_PATH, test } from '../support/fixtures.ts';
 
 test('shows a linked screen from its first response, without loading the tab under it', async ({
@@ -25,14 +26,29 @@ test('shows a linked screen from its first response, without loading the tab und
   expect(requestedPaths).not.toContain('/api/v1/clubs');
 });
 
+test("requests a linked match while its screen's code downloads", async ({ scenario, openApp }) => {
+  const user = await scenario.createPlayer();
+  const match = await createMatch(await scenario.createClub(), [user], {
+    description: 'Bring balls',
+  });
+  const page = await openApp(BLANK_PATH, { user });
+  const { promise, resolve: releaseCode } = Promise.withResolvers();
+  await page.route('**/MatchScreen-*.js', (route) => promise.then(() => route.continue()));
+  const responses = ['/me', match.path].map((path) => page.waitForResponse(`**/api/v1${path}`));
+  await page.goto(match.path, { waitUntil: 'commit' });
+  await Promise.all(responses);
+
+  await page.route('**/api/**', () => {});
+  releaseCode();
+  await expectText(page, 'Bring balls');
+});
+
 test('opens another tab without a request for code, once the first screen is idle', async ({
   scenario,
   openApp,
 }) => {
   const page = await openApp('/', { user: await scenario.createPlayer() });
-  await page.waitForFunction(() =>
-    performance.getEntriesByType('resource').some(({ name }) => name.includes('/playerScreens-')),
-  );
+  await waitForPlayerScreens(page);
   const requestedUrls = [];
   page.on('request', (request) => requestedUrls.push(request.url()));
 

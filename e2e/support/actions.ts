@@ -67,6 +67,21 @@ export async function waitForStoredHomeScreen(page) {
     await expect.poll(readStorage).toContain(urlPart);
 }
 
+/** Runs in the page. Expo's loader removes a chunk's script element once that has loaded. */
+function hasPlayerScreens() {
+  const urls = performance.getEntriesByType('resource').map(({ name }) => name);
+  const hasChunk = (moduleName) => urls.some((url) => url.includes(`/${moduleName}-`));
+  return (
+    ['playerScreens', 'MatchScreen', 'TournamentScreen'].every(hasChunk) &&
+    !document.head.querySelector('script[src]')
+  );
+}
+
+/** Waits for the code that the app downloads after its first screen. */
+export function waitForPlayerScreens(page) {
+  return expect.poll(() => page.evaluate(hasPlayerScreens), { timeout: 30_000 }).toBe(true);
+}
+
 /** The worker activates after it has downloaded every chunk, one at a time. */
 export function waitForServiceWorker(page) {
   const readState = () => page.evaluate(() => navigator.serviceWorker.controller?.state);

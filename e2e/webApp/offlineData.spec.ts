@@ -8,6 +8,7 @@ import {
   expectText,
   getButton,
   openTab,
+  waitForPlayerScreens,
   waitForStoredHomeScreen,
 } from '../support/actions.ts';
 import {
@@ -60,6 +61,7 @@ test("opens one of the player's listed matches offline", async ({ scenario, open
   await createMatch(await scenario.createClub(), [user], { description: 'Bring balls' });
   const page = await openApp('/matches?view=current', { user });
   await expectText(page, '3 seats left');
+  await waitForPlayerScreens(page);
   await page.context().setOffline(true);
   await clickButton(page, /^Fri, 5 Mar, 18:00/);
   await expectText(page, 'Bring balls');
@@ -73,6 +75,7 @@ test("opens another player's listed match offline, and loads its details on reco
   await createMatch(await scenario.createClub(), [organiser], { description: 'Bring balls' });
   const page = await openApp('/matches', { user });
   await expectText(page, '3 seats left');
+  await waitForPlayerScreens(page);
   await page.context().setOffline(true);
   await clickButton(page, /Fri, 5 Mar, 18:00/);
   await expectText(page.getByRole('group', { name: 'Team 1' }), organiser.displayName);

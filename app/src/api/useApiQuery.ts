@@ -38,9 +38,28 @@ export function refreshQueries(): Promise<unknown> {
 }
 
 /** Stores a write's response as the data of `url`, which then shows even if the refetch fails. */
-export async function setQueryData(url: string, userId: string, response: unknown): Promise<void> {
+export async function setQueryData(
+  url: string,
+  userId: string | undefined,
+  response: unknown,
+): Promise<void> {
   if (store.get(sessionAtom)?.user.id === userId) cacheResponse(url, response);
   await mutateAll([url, userId], response);
+}
+
+/**
+ * Requests an uncached response before its query mounts. The query still fetches for itself, and reports
+ * any failure. Its response is the newer one, so this never replaces it.
+ */
+export async function prefetchQuery<Key extends QueryRouteKey>(
+  routeKey: Key,
+  input: RouteInput<Key>,
+): Promise<void> {
+  const url = buildRouteUrl(routeKey, input as AnyRouteInput);
+  if (getCachedResponse(url)) return;
+  const userId = store.get(sessionAtom)?.user.id;
+  const response = await callApi(routeKey, input).catch(() => undefined);
+  if (response && !getCachedResponse(url)) await setQueryData(url, userId, response);
 }
 
 /** Caches the result of `fetchData` under `cacheKey` for the current account. Null disables it. */

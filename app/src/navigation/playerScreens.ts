@@ -8,14 +8,12 @@ export { TaughtEnrollmentScreen as TaughtEnrollment } from '../features/classes/
 export { EnrollmentScreen as Enrollment } from '../features/classes/EnrollmentScreen';
 export { ClubApplicationScreen as ClubApplication } from '../features/clubSettings/ClubApplicationScreen';
 export { ClubInvitationsScreen as ClubInvitations } from '../features/clubSettings/team/ClubInvitationsScreen';
-export { CoachesScreen as Coaches } from '../features/coaches/CoachesScreen';
 export { CoachScreen as Coach } from '../features/coaches/CoachScreen';
 export { CoachApplicationScreen as CoachApplication } from '../features/coaches/console/CoachApplicationScreen';
 export { ConfirmLessonScreen as ConfirmLesson } from '../features/lessons/ConfirmLessonScreen';
 export { TaughtLessonScreen as TaughtLesson } from '../features/lessons/console/TaughtLessonScreen';
 export { LessonScreen as Lesson } from '../features/lessons/LessonScreen';
 export { CreateMatchScreen as CreateMatch } from '../features/matches/form/CreateMatchScreen';
-export { MatchesScreen as Matches } from '../features/matches/MatchesScreen';
 export { InboxScreen as Inbox } from '../features/notifications/InboxScreen';
 export { NotificationSettingsScreen as NotificationSettings } from '../features/notifications/NotificationSettingsScreen';
 export { PaymentReturnScreen as PaymentReturn } from '../features/payments/PaymentReturnScreen';
@@ -25,7 +23,6 @@ export { RatingHistoryScreen as RatingHistory } from '../features/players/Rating
 export { BlockedPlayersScreen as BlockedPlayers } from '../features/privacy/BlockedPlayersScreen';
 export { DeleteAccountScreen as DeleteAccount } from '../features/privacy/DeleteAccountScreen';
 export { EditProfileScreen as EditProfile } from '../features/profiles/EditProfileScreen';
-export { ProfileScreen as Profile } from '../features/profiles/ProfileScreen';
 export { SettingsScreen as Settings } from '../features/profiles/SettingsScreen';
 export { QuestionnaireScreen as Questionnaire } from '../features/ratings/QuestionnaireScreen';
 export { NewSlotAlertScreen as NewSlotAlert } from '../features/slotAlerts/NewSlotAlertScreen';
@@ -34,5 +31,4 @@ export { CreateTournamentScreen as CreateTournament } from '../features/tourname
 export { EditTournamentScreen as EditTournament } from '../features/tournaments/form/EditTournamentScreen';
 export { ScoreboardCodeScreen as ScoreboardCode } from '../features/tournaments/scoreboard/ScoreboardCodeScreen';
 export { ScoreboardScreen as Scoreboard } from '../features/tournaments/scoreboard/ScoreboardScreen';
-export { TournamentsScreen as Tournaments } from '../features/tournaments/TournamentsScreen';
 export { UnknownPathScreen as UnknownPath } from '../ui/feedback/UnknownPathScreen';

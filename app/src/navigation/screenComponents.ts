@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { ScreenProps } from '../screenPaths/screenParams';
-import { type ScreenName, SCREENS } from '../screenPaths/screens';
+import { findScreen, type ScreenName, SCREENS, type TabName } from '../screenPaths/screens';
 import { createLazyChunk } from '../ui/feedback/LoadBoundary';
 import * as startupScreens from './startupScreens';
 
@@ -25,8 +25,12 @@ const ownChunks = {
   [Name in Exclude<ScreenName, keyof typeof startupScreens>]?: ScreenChunk<ScreenComponents[Name]>;
 };
 
+type TabScreens = Pick<ScreenComponents, Exclude<TabName, keyof typeof startupScreens>>;
+
+const tabScreenChunk = createLazyChunk<TabScreens>(() => import('./tabScreens'));
+
 const playerScreenChunk = createLazyChunk<
-  RemainingScreens<typeof startupScreens & typeof ownChunks>
+  RemainingScreens<typeof startupScreens & typeof ownChunks & TabScreens>
 >(() => import('./playerScreens'));
 
 export const signedOutChunk = createLazyChunk(() => import('./SignedOutScreen'));
@@ -34,18 +38,25 @@ export const signedOutChunk = createLazyChunk(() => import('./SignedOutScreen'))
 /** Returns `undefined` for a screen of the startup bundle. */
 export function findScreenChunk(name: ScreenName) {
   if (name in startupScreens) return undefined;
-  return name in ownChunks ? ownChunks[name as keyof typeof ownChunks] : playerScreenChunk;
+  if (name in ownChunks) return ownChunks[name as keyof typeof ownChunks];
+  return findScreen(name)?.tab ? tabScreenChunk : playerScreenChunk;
 }
 
 /** The web app calls this after its first screen, so that a later one waits only for data. */
-export function loadPlayerScreens(): Promise<unknown> {
+export async function loadPlayerScreens(): Promise<void> {
+  await tabScreenChunk.loadModule();
   const chunks = [playerScreenChunk, ownChunks.Match, ownChunks.Tournament];
-  return Promise.all(chunks.map(({ loadModule }) => loadModule()));
+  await Promise.all(chunks.map(({ loadModule }) => loadModule()));
 }
 
 /** Without prop types, because the navigator passes each screen the params of its own route. */
 export const screenComponents = Object.fromEntries([
-  ...SCREENS.map(({ name }) => [name, playerScreenChunk.getComponent(name)]),
+  ...SCREENS.map(({ name, tab }) => [
+    name,
+    tab
+      ? tabScreenChunk.getComponent(name as keyof TabScreens)
+      : playerScreenChunk.getComponent(name),
+  ]),
   ...Object.entries<ScreenChunk<unknown>>(ownChunks).map(([name, chunk]) => [
     name,
     chunk.getComponent('default'),
