@@ -33,7 +33,7 @@ export async function prepareForResets(db) {
 /** Prefers `delete`, because `truncate` syncs a file for each index and discards the cached plans. */
 export async function deleteAllRows(db) {
   const usedTables = (await listTables(db)).filter(({ sizeBytes }) => sizeBytes > 0);
-  const tableNames = usedTables.map(({ name }) => name);
+  const tableNames: string[] = usedTables.map(({ name }) => name);
   // Each deleted row scans the tables that refer to it, so the time grows with the square of the size.
   if (usedTables.some(({ sizeBytes }) => sizeBytes > MAX_DELETED_TABLE_BYTES))
     await executeSql(db, `truncate ${tableNames.join(', ')} cascade`);
