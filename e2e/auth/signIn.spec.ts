@@ -14,7 +14,7 @@ import {
   openTab,
   signInByPhone,
 } from '../support/actions.ts';
-import { test } from '../support/fixtures.ts';
+import { BLANK_PATH, test } from '../support/fixtures.ts';
 
 const PHONE = '+995555123456';
 
@@ -186,7 +186,7 @@ test("gives a suspended user the operator's contact, at launch and at sign-in", 
 });
 
 test('asks for the city only once the list of cities has loaded', async ({ scenario, openApp }) => {
-  const page = await openApp('about:blank', {
+  const page = await openApp(BLANK_PATH, {
     user: await scenario.createPlayer({ cityId: null }),
   });
   await page.route('**/api/v1/config', (route) => route.abort());
