@@ -43,8 +43,10 @@ export function findScreenChunk(name: ScreenName) {
 }
 
 /** The web app calls this after its first screen, so that a later one waits only for data. */
-export async function loadPlayerScreens(): Promise<void> {
+export async function loadPlayerScreens(waitForNetworkIdle: () => Promise<void>): Promise<void> {
   await tabScreenChunk.loadModule();
+  // The many small chunks of the other screens would delay the requests of the first tap.
+  await waitForNetworkIdle();
   const chunks = [playerScreenChunk, ownChunks.Match, ownChunks.Tournament];
   await Promise.all(chunks.map(({ loadModule }) => loadModule()));
 }

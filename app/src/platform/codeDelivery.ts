@@ -3,9 +3,9 @@
 /** Calls `loadScreen` with the path of the page's URL. */
 export function downloadLinkedCode(_loadScreen: (path: string) => unknown): void {}
 
-/** Once the network is idle, downloads the players' screens. The service worker then stores all code. */
+/** Downloads the players' screens. The service worker then stores all code. */
 export async function downloadRemainingCode(
-  _loadPlayerScreens: () => Promise<unknown>,
+  _loadPlayerScreens: (waitForNetworkIdle: () => Promise<void>) => Promise<unknown>,
 ): Promise<void> {}
 
 /** Reloads the page when a chunk is missing because a deployment has removed it. */

@@ -33,8 +33,7 @@ export const downloadRemainingCode: typeof Native.downloadRemainingCode = async 
   loadPlayerScreens,
 ) => {
   if (!findBuildId()) return;
-  await waitForNetworkIdle();
-  await loadPlayerScreens();
+  await loadPlayerScreens(waitForNetworkIdle);
   // Some embedded browsers and private windows have no service workers, and work only online.
   if ('serviceWorker' in navigator)
     await navigator.serviceWorker.register('/service-worker.js').catch(() => {});
