@@ -1,14 +1,18 @@
 import { createPhone } from '../population.ts';
 import { sendRequestWithRetries, sendWrite } from '../requests.ts';
 import { NO_TARGET } from '../runSummary.ts';
-import { changeOrder } from './orders.ts';
+import { changeOrder, isVisibleTo } from './orders.ts';
 
 const CUSTOMER_PATH = '/clubs/:clubId/customers/:customerId';
 
 /** Staff reach a record through an order that they have read. A coach's is left out, so that it gets no discount. */
 function pickOrderWithRecord({ coaches, orders }, predicate = (_order) => true) {
   return orders.pickItem(
-    (order) => order.customerId && !coaches.getItem(order.customer.id) && predicate(order),
+    (order) =>
+      order.customerId &&
+      isVisibleTo('club', order) &&
+      !coaches.getItem(order.customer.id) &&
+      predicate(order),
   );
 }
 

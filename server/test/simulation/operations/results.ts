@@ -40,6 +40,7 @@ export const resultOperations = {
         ({ status, seats, seatCount, result, startsAt }) =>
           status !== 'cancelled' &&
           seats.length === seatCount &&
+          listPlayerSeats({ seats }).length > 0 &&
           (!result || result.status === 'pending') &&
           !isFuture(simulation, addMinutes(new Date(startsAt), 30)),
       ),
