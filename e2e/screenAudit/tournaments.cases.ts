@@ -4,7 +4,7 @@ import { chooseOption, clickButton, expectText, pressButton } from '../support/a
 export default async function listCases({ demo: { players, referenceClub }, scenario }) {
   const rows = await scenario.db
     .selectFrom('tournaments')
-    .select('id')
+    .select(['id', 'scoreboardCode'])
     .where('format', '<>', 'groups_knockout')
     .orderBy('startsAt')
     .execute();
@@ -113,7 +113,7 @@ export default async function listCases({ demo: { players, referenceClub }, scen
       role,
       prepareScreen: scrollToText('tournaments.results'),
     },
-    { name: 'scoreboard', path: `${runningPath}/scoreboard` },
+    { name: 'scoreboard', path: `/tv/${rows[1].scoreboardCode}` },
     { name: 'scoreboard-finished', path: `${finishedPath}/scoreboard` },
   ];
 }
