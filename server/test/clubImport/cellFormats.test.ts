@@ -51,6 +51,20 @@ test("ends a grid's booking where the format changes, but not inside a merged ra
   ]);
 });
 
+test("continues a grid's booking across a color that means nothing", async () => {
+  const shadedCell = { value: 'Nino', backgroundColor: '#D9D9D9' };
+  const sheets = await readRows([
+    ['5 March 2027', 'Court 1', 'Court 2'],
+    ['18:00', 'Nino', null],
+    ['18:30', shadedCell, null],
+    ['19:00', 'Nino', null],
+    ['19:30', { ...shadedCell, ...STRIKETHROUGH }, null],
+  ]);
+  const { layout, rows } = parseSheets(sheets, { formatStatuses: ['cancelled', 'confirmed'] });
+  expect(layout.unknownValues.format).toEqual(['strikethrough', 'fill.grey']);
+  expect(rows.map(describeSpan)).toEqual(['2027-03-05T18:00 90', { code: 'cancelled' }]);
+});
+
 test('gives a struck-through customer no credit until the manager says so', async () => {
   const sheets = await readRows([
     ['Name', 'Phone', 'Credit'],

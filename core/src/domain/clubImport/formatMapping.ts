@@ -1,5 +1,11 @@
 import type { RowIssue } from '../../contract/clubImport.ts';
-import { CELL_FORMATS, type CellFormat, IMPORT_STATUSES, type ImportStatus } from './fields.ts';
+import {
+  CELL_FORMATS,
+  type CellFormat,
+  IMPORT_STATUSES,
+  type ImportStatus,
+  type Sheet,
+} from './fields.ts';
 import { hasCustomer, type ImportRecord } from './records.ts';
 
 /** Returns, by column, the colors that all `records` have. They tell no record from another. */
@@ -38,7 +44,18 @@ export function createFormatMapping(
     if (!statuses.every(Boolean)) issues.push({ code: 'unknownFormat' });
     return IMPORT_STATUSES.findLast((status) => status === textStatus || statuses.includes(status));
   }
-  return { unknownFormats, readStatus };
+  const ignoredFormats = unknownFormats.filter((_, index) => answers[index] === 'confirmed');
+  return { unknownFormats, ignoredFormats, readStatus };
 }
 
 export type FormatMapping = ReturnType<typeof createFormatMapping>;
+
+export function removeFormats(sheet: Sheet, removedFormats: readonly CellFormat[]): Sheet {
+  const formatsByRowNumber = new Map(
+    Array.from(sheet.formatsByRowNumber ?? [], ([rowNumber, rowFormats]) => [
+      rowNumber,
+      rowFormats.map((formats) => formats?.filter((format) => !removedFormats.includes(format))),
+    ]),
+  );
+  return { ...sheet, formatsByRowNumber };
+}

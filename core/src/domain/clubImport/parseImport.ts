@@ -6,6 +6,7 @@ import { createDayResolver } from './businessDays.ts';
 import { createCourtFinder, type ImportCourt } from './courtNames.ts';
 import { inferDateOrder, listPossiblePeriods } from './dateQuestions.ts';
 import { PAID_FIELDS, type Sheet } from './fields.ts';
+import { removeFormats } from './formatMapping.ts';
 import { parseDate } from './parseDate.ts';
 import type { ParsedRow } from './parsedRows.ts';
 import { readBookings } from './readBookings.ts';
@@ -84,8 +85,19 @@ export function parseImport(
     pastPaidState: hasPayments ? 'unpaid' : (options.pastPaidState ?? 'unpaid'),
     readDate: (text: string) => parseDate(text, dateOrder, firstDate),
   };
-  const rows = records.flatMap((record) => readBookings(record, context));
+  // The questions must not depend on the answers, so a second read joins a grid's slots across ignored formats.
+  const { ignoredFormats } = mappings.format;
+  const { records: bookingRecords, rowCount } =
+    table.tableKind === 'grid' && ignoredFormats.length > 0
+      ? readTable(
+          sheets.map((sheet) => removeFormats(sheet, ignoredFormats)),
+          options,
+          findCourt,
+          timeZone,
+        )
+      : { ...table, records };
+  const rows = bookingRecords.flatMap((record) => readBookings(record, context));
   const lacksPayments =
     !hasPayments && rows.some(({ booking }) => booking && booking.endsAt <= now);
-  return { layout: { ...layout, lacksPayments }, rows };
+  return { layout: { ...layout, rowCount, lacksPayments }, rows };
 }
