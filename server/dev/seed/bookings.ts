@@ -178,7 +178,7 @@ export async function seedPlayerBookings(
     await runBackdatedTransaction(context, club, span.startsAt, async (transaction) => {
       const customer = {
         userId,
-        id: await linkCustomerAccount(transaction, { clubId: club.id }, userId),
+        id: (await linkCustomerAccount(transaction, { clubId: club.id }, userId)).id,
       };
       const author = { source: 'app', bookerId: userId, paymentMethod: 'cash' } as const;
       await insertBookings(transaction, club, author, [

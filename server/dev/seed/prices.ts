@@ -23,7 +23,7 @@ export async function seedPrices(context: Context, demo: DemoData): Promise<void
       lastDate: addDays(demo.today, 16),
     });
     await db.updateTable('clubs').set({ avoidsGaps: true }).where('id', '=', club.id).execute();
-    const customerId = await linkCustomerAccount(
+    const { id: customerId } = await linkCustomerAccount(
       transaction,
       { clubId: club.id },
       demo.accounts.player.id,

@@ -114,7 +114,7 @@ export async function seedSales(context: Context, demo: DemoData): Promise<void>
       method: 'cash',
     });
   }
-  const customerId = await runTransaction(context, (transaction) =>
+  const { id: customerId } = await runTransaction(context, (transaction) =>
     linkCustomerAccount(transaction, { clubId }, accounts.player.id),
   );
   await sellCredit(backdateToNoon(context, demo, LAST_SALE_DAY_OFFSET), staff, {

@@ -79,6 +79,23 @@ test('hides the discount of an unlinked record, and applies it to the booking th
   ).toMatchObject({ priceTetri: 5600 });
 });
 
+test('applies a discount that commits while the linking booking waits for its record', async ({
+  scenario,
+}) => {
+  const { club, desk, player, customerId } = await createDiscountedDesk(scenario, {
+    isLinked: false,
+  });
+  const lock = await scenario.acquireRowLock('customers', customerId);
+  const update = desk.updateCustomer(customerId, { discountPercent: 50 });
+  await lock.waitForBlockedTransactions(1);
+  const booking = player.bookCourt(buildSlot(club));
+  await lock.waitForBlockedTransactions(2);
+  await lock.releaseLock();
+
+  await update;
+  expect(await booking).toMatchObject({ priceTetri: 3500 });
+});
+
 test('discounts the tournament or the class that links a record', async ({ server, scenario }) => {
   const { club, desk, player } = await createDiscountedDesk(scenario, { isLinked: false });
   const options = { club, organiser: player, expectedPriceTetri: 28_000 };

@@ -58,7 +58,7 @@ export function createScenario(server) {
     linkCustomer: (club, player) =>
       runTransaction(context, (transaction) =>
         linkCustomerAccount(transaction, { clubId: club.id }, player.id),
-      ),
+      ).then(({ id }) => id),
     banPlayer: (club, player) =>
       runTransaction(context, (transaction) => setBan(transaction, club.id, player.phone, true)),
     /** By default: 2 padel courts, open 08:00 to 02:00, at 50 GEL before 17:00 and 70 GEL after. */

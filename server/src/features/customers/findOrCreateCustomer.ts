@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { OnConflictBuilder, Selectable } from 'kysely';
+import { type OnConflictBuilder, type Selectable, sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import type { Tables } from '../../database/schema.ts';
 import { createNotFoundError } from '../../http/ApiError.ts';
@@ -92,34 +92,20 @@ function targetPhoneConflict(conflict: OnConflictBuilder<Tables, 'customers'>) {
 }
 
 /**
- * Like `linkCustomerAccount`. The order that links a record was quoted without its discount, so the
- * caller applies `unquotedDiscountPercent` to the court's quoted price.
+ * Links the owner's record with the number of the locked user, or creates one. An unlinked record was
+ * quoted without its discount, so the caller applies `unquotedDiscountPercent` to the court's price.
  */
-export async function linkCustomerForOrder(
-  transaction: Transaction,
-  owner: CustomerOwner,
-  userId: string,
-): Promise<{ id: string; unquotedDiscountPercent: number }> {
-  const { db } = transaction;
-  const unlinkedRecord = await db
-    .selectFrom('customers')
-    .select('discountPercent')
-    .where('ownerId', '=', getOwnerId(owner))
-    .where('phone', '=', db.selectFrom('users').select('phone').where('id', '=', userId))
-    .where('userId', 'is', null)
-    .executeTakeFirst();
-  const id = await linkCustomerAccount(transaction, owner, userId);
-  return { id, unquotedDiscountPercent: unlinkedRecord?.discountPercent ?? 0 };
-}
-
-/** Links the owner's record with the number of the locked user, or creates one, and returns its id. */
-export async function linkCustomerAccount(
+export function linkCustomerAccount(
   { db, now }: Transaction,
   owner: CustomerOwner,
   userId: string,
-): Promise<string> {
+): Promise<{ id: string; unquotedDiscountPercent: number }> {
   const user = db.selectFrom('users').where('id', '=', userId);
-  const { id } = await db
+  // The subquery sees the record as it was before this statement.
+  const unquotedDiscountPercent = sql<number>`case when exists (
+    select from customers as linked where linked.id = customers.id and linked.user_id is not null
+  ) then 0 else discount_percent end`;
+  return db
     .insertInto('customers')
     .values({
       ...owner,
@@ -129,7 +115,6 @@ export async function linkCustomerAccount(
       createdAt: now,
     })
     .onConflict((conflict) => targetPhoneConflict(conflict).doUpdateSet({ userId }))
-    .returning('id')
+    .returning(['id', unquotedDiscountPercent.as('unquotedDiscountPercent')])
     .executeTakeFirstOrThrow();
-  return id;
 }

@@ -3,7 +3,7 @@ import { findOrderRefusal, type ProposedOrder } from '@padel/core/domain/orderLi
 import type { Transaction } from '../../context.ts';
 import { assertNoRefusal } from '../../http/ApiError.ts';
 import type { Club } from '../clubs/clubSnapshots.ts';
-import { linkCustomerForOrder } from '../customers/findOrCreateCustomer.ts';
+import { linkCustomerAccount } from '../customers/findOrCreateCustomer.ts';
 import { getBookerStanding, type StandingRequest } from './bookerStanding.ts';
 import type { OrderDraft } from './createOrders.ts';
 import { replaceHolds } from './holds.ts';
@@ -30,7 +30,7 @@ export async function admitBooker(
   assertNoRefusal(findOrderRefusal(standing, request));
   const record = standing.customerId
     ? { id: standing.customerId, unquotedDiscountPercent: 0 }
-    : await linkCustomerForOrder(transaction, owner, userId);
+    : await linkCustomerAccount(transaction, owner, userId);
   if (standing.hasCheckout) await replaceHolds(transaction, userId, request.isReplaced);
   return { ...record, userId, discountPercent: standing.discountPercent };
 }
