@@ -4,13 +4,16 @@ import { startTestServer } from './testServer.ts';
 
 /** Returns fixtures for Vitest or Playwright. A worker has one server, and each test starts with no rows. */
 export function buildServerFixtures(serverOptions?) {
+  // Vitest sets a worker fixture up once per `test.extend`, and each server holds up to 17 connections.
+  let startedServer;
   return {
     workerServer: [
       async ({}, use) => {
-        const server = await startTestServer(serverOptions);
-        await prepareForResets(server.context.db);
-        await use(server);
-        await server.stopServer();
+        if (startedServer) return use(startedServer);
+        startedServer = await startTestServer(serverOptions);
+        await prepareForResets(startedServer.context.db);
+        await use(startedServer);
+        await startedServer.stopServer();
       },
       { scope: 'worker' },
     ],
